@@ -1,0 +1,51 @@
+import { del, get, set } from 'idb-keyval';
+import type { NetworkMonitor } from '../../src/core/runtime/services';
+import type { Services } from '../../src/hooks/use-services';
+import { deviceAppLifecycle } from '../../src/platform/device-app-lifecycle';
+import { deviceLocationProvider } from '../../src/platform/device-location-provider';
+import { fetchHttpClient } from '../../src/platform/fetch-http-client';
+import { FakeNotificationScheduler } from '../fakes/fake-notification-scheduler';
+import { JsMenu } from '../fakes/js-menu';
+import { JsTabNavigator } from '../fakes/js-tab-navigator';
+import { browserCryptoProvider } from './browser-crypto-provider';
+import { BrowserDatePicker } from './browser-date-picker';
+import { browserFileSystem } from './browser-file-system';
+import { openBrowserSqliteConnection } from './open-browser-sqlite-connection';
+
+const browserNetworkMonitor: NetworkMonitor = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    window.addEventListener('online', () => listener(true), { signal: controller.signal });
+    window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+    listener(navigator.onLine);
+    return () => controller.abort();
+  },
+};
+
+export function createBrowserServices(): Services {
+  return {
+    clock: { getCurrentTime: () => Date.now() },
+    cryptoProvider: browserCryptoProvider,
+    openSqliteConnection: openBrowserSqliteConnection,
+    fileSystem: browserFileSystem,
+    httpClient: fetchHttpClient,
+    secureStore: {
+      getSecret: async (key) => (await get<string>(`secret:${key}`)) ?? null,
+      setSecret: (key, value) => set(`secret:${key}`, value),
+      deleteSecret: (key) => del(`secret:${key}`),
+    },
+    keyValueStore: localStorage,
+    networkMonitor: browserNetworkMonitor,
+    appLifecycle: deviceAppLifecycle,
+    locationProvider: deviceLocationProvider,
+    notificationScheduler: new FakeNotificationScheduler(),
+    clipboard: { readText: () => navigator.clipboard.readText() },
+    haptics: { playFeedback: () => undefined },
+    controls: {
+      TabNavigator: JsTabNavigator,
+      Menu: JsMenu,
+      DatePicker: BrowserDatePicker,
+      confirmAction: async ({ title, message = '' }) => window.confirm(`${title}\n${message}`),
+    },
+  };
+}

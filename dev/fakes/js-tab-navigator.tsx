@@ -1,0 +1,31 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import type { TabNavigatorProps } from '../../src/ui/controls';
+import { Icon } from '../../src/ui/icon';
+import { useTheme } from '../../src/ui/use-theme';
+
+/** Stands in for the native tab bar in the browser and in screen tests. */
+export function JsTabNavigator({ tabs }: TabNavigatorProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarStyle: { height: 56, backgroundColor: colors.surface },
+      }}
+    >
+      {tabs.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: `${title} tab`,
+            tabBarIcon: ({ focused }) => <Icon source={icon} color={focused ? 'accent' : 'textSecondary'} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

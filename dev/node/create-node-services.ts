@@ -1,0 +1,37 @@
+import crypto from 'node:crypto';
+import path from 'node:path';
+import type { CoreServices } from '../../src/core/runtime/services';
+import { createCryptoProvider } from '../../src/platform/create-crypto-provider';
+import { FakeEventSource } from '../fakes/fake-event-source';
+import { FakeLocationProvider } from '../fakes/fake-location-provider';
+import { FakeNotificationScheduler } from '../fakes/fake-notification-scheduler';
+import { MemoryStore } from '../fakes/memory-store';
+import { createNodeFileSystem } from './create-node-file-system';
+import { nodeHttpClient } from './node-http-client';
+import { openNodeSqliteConnection } from './open-node-sqlite-connection';
+
+export interface NodeServices extends CoreServices {
+  secureStore: MemoryStore;
+  keyValueStore: MemoryStore;
+  networkMonitor: FakeEventSource<boolean>;
+  appLifecycle: FakeEventSource<boolean>;
+  locationProvider: FakeLocationProvider;
+  notificationScheduler: FakeNotificationScheduler;
+}
+
+/** One simulated phone: real files under `rootDirectory`, real HTTP, and settings and secrets in memory. */
+export function createNodeServices(rootDirectory: string): NodeServices {
+  return {
+    clock: { getCurrentTime: () => Date.now() },
+    cryptoProvider: createCryptoProvider(crypto),
+    openSqliteConnection: async (relativePath) => openNodeSqliteConnection(path.join(rootDirectory, relativePath)),
+    fileSystem: createNodeFileSystem(rootDirectory),
+    httpClient: nodeHttpClient,
+    secureStore: new MemoryStore(),
+    keyValueStore: new MemoryStore(),
+    networkMonitor: new FakeEventSource(),
+    appLifecycle: new FakeEventSource(),
+    locationProvider: new FakeLocationProvider(),
+    notificationScheduler: new FakeNotificationScheduler(),
+  };
+}

@@ -1,0 +1,80 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
+import {
+  EXPO_OFFLINE_ENV,
+  findFreePort,
+  LOOPBACK_ADDRESS,
+  stopProcess,
+  waitForHttpServer,
+} from './node/child-processes';
+import { ENCRYPTED_BUDGET_NAME, KEY_PASSWORD, seedServer } from './seed/seed-server';
+import { SERVER_PASSWORD, startSyncServer } from './server/start-sync-server';
+
+const DATA_DIRECTORY = '.dev-data/server';
+
+async function main(): Promise<void> {
+  const { values: options } = parseArgs({
+    options: {
+      lan: { type: 'boolean', default: false },
+      port: { type: 'string', default: '8081' },
+      'server-port': { type: 'string', default: '5006' },
+    },
+  });
+  const expoPort = await requireFreePort(options.port, '--port');
+  const serverPort = await requireFreePort(options['server-port'], '--server-port');
+  const host = options.lan ? getLanAddress() : LOOPBACK_ADDRESS;
+
+  console.log('Starting the sync server. The first run also creates the sample budgets.');
+  await seedServer(DATA_DIRECTORY);
+  const server = await startSyncServer({
+    dataDirectory: DATA_DIRECTORY,
+    port: serverPort,
+    env: options.lan ? { ACTUAL_HOSTNAME: '0.0.0.0' } : {},
+  });
+  const expoArgs = ['start', 'dev', '--dev-client', options.lan ? '--lan' : '--localhost', '--port', String(expoPort)];
+  const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArgs], {
+    stdio: 'inherit',
+    env: { ...process.env, ...EXPO_OFFLINE_ENV, ...(options.lan && { REACT_NATIVE_PACKAGER_HOSTNAME: host }) },
+  });
+  const stopRequest = Promise.race([once(expo, 'exit'), once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  try {
+    await waitForHttpServer(`http://localhost:${expoPort}/status`, expo);
+    console.log(`
+  Browser preview   http://localhost:${expoPort}
+  Development build http://${host}:${expoPort}
+  Server address    http://${host}:${serverPort}
+  Server password   ${SERVER_PASSWORD}
+  Key password      ${KEY_PASSWORD} (for "${ENCRYPTED_BUDGET_NAME}")
+
+  Press Ctrl-C to stop.
+`);
+    await stopRequest;
+  } finally {
+    await Promise.all([stopProcess(expo), server.stop()]);
+  }
+}
+
+function requireFreePort(port: string, optionName: string): Promise<number> {
+  return findFreePort(Number(port)).catch(() => {
+    throw new Error(
+      `Port ${port} is not available. Stop the program that uses it, or run: npm run dev -- ${optionName} <port>`,
+    );
+  });
+}
+
+function getLanAddress(): string {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((entry) => entry?.family === 'IPv4' && !entry.internal);
+  if (lanInterface === undefined) {
+    throw new Error('--lan needs a network interface with an IPv4 address.');
+  }
+  return lanInterface.address;
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,49 @@
+import { expect } from '@playwright/test';
+import { ENCRYPTED_BUDGET_NAME, KEY_PASSWORD } from '../dev/seed/seed-server';
+import { getButton, getVisibleText, openHousehold, pressKeys, signIn, test } from './support/fixtures';
+import { dumpHousehold } from './support/dump-household';
+
+test('a transaction added offline reaches the server when the connection returns', async ({
+  page,
+  context,
+  server,
+}) => {
+  await openHousehold(page, server);
+  await context.setOffline(true);
+
+  await getButton(page, 'Add Transaction').click();
+  await pressKeys(page, '12.50+3×2');
+  await expect(getVisibleText(page, '−$18.50')).toBeVisible();
+  await page.getByLabel('Notes', { exact: true }).fill('Added offline');
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, 'Offline. 1 change will sync later.')).toBeVisible();
+
+  const syncResponse = page.waitForResponse(`${server.url}/sync/sync`, { timeout: 10_000 });
+  await context.setOffline(false);
+  await syncResponse;
+
+  const { transactions } = await dumpHousehold(server);
+  expect(transactions.filter(({ notes }) => notes === 'Added offline')).toMatchObject([{ amount: -1850 }]);
+});
+
+test('an encrypted budget opens only with the correct key password', async ({ page, server }) => {
+  await signIn(page, server);
+  await getButton(page, new RegExp(ENCRYPTED_BUDGET_NAME)).click();
+
+  await page.getByLabel('Key password').fill('wrong');
+  await getButton(page, 'Unlock').click();
+  await expect(getVisibleText(page, 'Key incorrect')).toBeVisible();
+
+  await page.getByLabel('Key password').fill(KEY_PASSWORD);
+  await getButton(page, 'Unlock').click();
+  await expect(getButton(page, /^Groceries,/)).toBeVisible();
+});
+
+test('a later launch shows the Budget tab while the server is down', async ({ page, server }) => {
+  await openHousehold(page, server);
+  await server.stop();
+
+  await page.goto('/');
+
+  await expect(getButton(page, /^Groceries,/)).toBeVisible();
+});

@@ -1,0 +1,71 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { cpSync, rmSync } from 'node:fs';
+import { ENVELOPE_BUDGET_NAME } from '../../dev/seed/seed-server';
+import { SERVER_PASSWORD, startSyncServer } from '../../dev/server/start-sync-server';
+import { getKeyLabels } from '../../test/support/keypad-labels';
+
+export const test = baseTest.extend({
+  baseURL: ({}, provideFixture) => provideFixture(process.env.PREVIEW_URL),
+
+  /** Each test has its own server with a fresh copy of the sample budgets. */
+  server: async ({}, provideFixture, testInfo) => {
+    const dataDirectory = testInfo.outputPath('server');
+    cpSync(process.env.SEED_DIRECTORY, dataDirectory, { recursive: true });
+    const server = await startSyncServer({ dataDirectory });
+    await provideFixture(server);
+    await server.stop();
+    rmSync(dataDirectory, { recursive: true });
+  },
+
+  /** The origins that the app may contact. A test adds those of any further server that it starts. */
+  allowedOrigins: ({ baseURL, server }, provideFixture) => provideFixture([baseURL, server.url]),
+
+  /** Fails the test on an uncaught error, or on a request to any other origin. */
+  page: async ({ page, allowedOrigins }, provideFixture) => {
+    const violations = [];
+    page.on('pageerror', (error) => violations.push(`Uncaught error: ${error.message}`));
+    await page.context().route(
+      (url) => !allowedOrigins.includes(url.origin),
+      (route) => {
+        violations.push(`Request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await provideFixture(page);
+    expect(violations).toEqual([]);
+  },
+});
+
+/** `name` is a whole label or a regular expression. The last match is the topmost one when a sheet is open. */
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).last();
+}
+
+export function getVisibleText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export async function pressKeys(page, keys) {
+  for (const label of getKeyLabels(keys)) {
+    await getButton(page, label).click();
+  }
+}
+
+export function openTab(page, title) {
+  return page.getByLabel(`${title} tab`).click();
+}
+
+export async function signIn(page, server) {
+  await page.goto('/');
+  await page.getByLabel('Server address').fill(server.url);
+  await getButton(page, 'Continue').click();
+  await page.getByLabel('Password', { exact: true }).fill(SERVER_PASSWORD);
+  await getButton(page, 'Sign In').click();
+}
+
+/** Signs in and opens the sample envelope budget on its Budget tab. */
+export async function openHousehold(page, server) {
+  await signIn(page, server);
+  await getButton(page, new RegExp(`^${ENVELOPE_BUDGET_NAME}`)).click();
+  await expect(getButton(page, 'Add Transaction')).toBeVisible();
+}

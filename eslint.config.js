@@ -1,0 +1,63 @@
+const expoConfig = require('eslint-config-expo/flat');
+const jestPlugin = require('eslint-plugin-jest');
+const { defineConfig } = require('eslint/config');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+const createHermesBan = (restriction) => ({ ...restriction, message: 'Hermes does not implement this.' });
+
+module.exports = defineConfig([
+  { ignores: ['**/.expo/', '.cache/', '.dev-data/', 'android/', 'ios/', 'dist/', 'test-results/'] },
+  expoConfig,
+  {
+    languageOptions: { globals: { __dirname: 'readonly' } },
+    rules: {
+      // tsc and dependency-cruiser check imports, and do so much faster.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-nested-ternary': 'error',
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': [
+        'error',
+        ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({ name, message: 'Use sendServerRequest.' })),
+        ...['Buffer', 'Temporal', 'WebAssembly', 'crypto', 'document', 'localStorage', 'window'].map((name) =>
+          createHermesBan({ name }),
+        ),
+      ],
+      'no-restricted-properties': [
+        'error',
+        createHermesBan({ property: 'toSorted' }),
+        createHermesBan({ property: 'formatToParts' }),
+        createHermesBan({ object: 'Array', property: 'fromAsync' }),
+        createHermesBan({ object: 'Uint8Array', property: 'fromBase64' }),
+        ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) =>
+          createHermesBan({ object: 'Intl', property }),
+        ),
+        ...['getExpoPushTokenAsync', 'getDevicePushTokenAsync'].map((property) => ({
+          property,
+          message: 'A push token contacts a third party.',
+        })),
+      ],
+    },
+  },
+  { files: ['src/platform/fetch-http-client.ts'], rules: { 'no-restricted-globals': 'off' } },
+  { files: ['dev/**', ...TEST_FILES], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['**/*.test.{ts,tsx}'], ...jestPlugin.configs['flat/recommended'] },
+]);

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useServices } from '../../../hooks/use-services';
+import type { TabNavigatorProps } from '../../../ui/controls';
+import { ICONS } from '../../../ui/icons';
+
+const TABS: TabNavigatorProps['tabs'] = [
+  { name: 'budget', title: 'Budget', icon: { ios: 'envelope', material: 'mail' } },
+  { name: 'accounts', title: 'Accounts', icon: { ios: 'building.columns', material: 'account_balance' } },
+  { name: 'more', title: 'More', icon: ICONS.more },
+];
+
+export default function TabsLayout(): ReactElement {
+  const { TabNavigator } = useServices().controls;
+  return <TabNavigator tabs={TABS} />;
+}

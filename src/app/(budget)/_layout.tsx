@@ -1,0 +1,17 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { BudgetProviders } from '../../components/budget-providers';
+import { SHEET_OPTIONS, STACK_OPTIONS } from '../../ui/stack-options';
+
+/** Keeps the tabs under a screen that a link opens. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function BudgetLayout(): ReactElement {
+  return (
+    <BudgetProviders>
+      <Stack screenOptions={({ route }) => (route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : STACK_OPTIONS)}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      </Stack>
+    </BudgetProviders>
+  );
+}

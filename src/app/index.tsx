@@ -1,0 +1,14 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SERVER_PROFILE } from '../core/runtime/server-profile';
+import { useRuntimeState } from '../hooks/use-runtime';
+import { useSetting } from '../hooks/use-setting';
+
+export default function IndexRoute(): ReactElement {
+  const hasOpenBudget = useRuntimeState((state) => state.session !== null);
+  const [serverProfile] = useSetting(SERVER_PROFILE);
+  if (hasOpenBudget) {
+    return <Redirect href="/budget" />;
+  }
+  return <Redirect href={serverProfile === null ? '/connect' : '/budgets'} />;
+}

@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { AmountKey } from '../core/money/amount-input';
+import { NUMBER_FORMAT_SEPARATORS } from '../core/money/number-format';
+import { useDisplayPreferences } from '../hooks/use-display-preferences';
+import { useServices } from '../hooks/use-services';
+import { createStyles } from '../ui/create-styles';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { RADIUS, SPACING } from '../ui/theme';
+import { Touchable } from '../ui/touchable';
+
+const KEY_ROWS: AmountKey[][] = [
+  ['7', '8', '9', '÷'],
+  ['4', '5', '6', '×'],
+  ['1', '2', '3', '−'],
+  ['.', '0', 'backspace', '+'],
+];
+
+const OPERATOR_LABELS: Partial<Record<AmountKey, string>> = {
+  '÷': 'Divide',
+  '×': 'Multiply',
+  '−': 'Minus',
+  '+': 'Plus',
+  sign: 'Change sign',
+};
+const KEY_LABELS: Partial<Record<AmountKey, string>> = {
+  ...OPERATOR_LABELS,
+  '.': 'Decimal point',
+  backspace: 'Backspace',
+};
+
+interface AmountKeypadProps {
+  onKeyPress: (key: AmountKey) => void;
+  /** Fills the last row beside the sign key, usually with Save. */
+  children: ReactNode;
+}
+
+export function AmountKeypad({ onKeyPress, children }: AmountKeypadProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View>
+      {KEY_ROWS.map((keys) => (
+        <View key={keys[0]} style={styles.row}>
+          {keys.map((key) => (
+            <KeypadKey key={key} amountKey={key} onKeyPress={onKeyPress} />
+          ))}
+        </View>
+      ))}
+      <View style={styles.row}>
+        <KeypadKey amountKey="sign" onKeyPress={onKeyPress} />
+        <View style={styles.actions}>{children}</View>
+      </View>
+    </View>
+  );
+}
+
+function KeypadKey({
+  amountKey,
+  onKeyPress,
+}: {
+  amountKey: AmountKey;
+  onKeyPress: (key: AmountKey) => void;
+}): ReactElement {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const { decimalSeparator } = NUMBER_FORMAT_SEPARATORS[useDisplayPreferences().moneyFormat.numberFormat];
+  const captions: Partial<Record<AmountKey, string>> = { '.': decimalSeparator, sign: '+/−' };
+  const isOperator = amountKey in OPERATOR_LABELS;
+
+  function handlePress(): void {
+    if (amountKey === 'sign') {
+      haptics.playFeedback('selection');
+    }
+    onKeyPress(amountKey);
+  }
+
+  return (
+    <Touchable aria-label={KEY_LABELS[amountKey] ?? amountKey} onPress={handlePress} style={styles.keyTarget}>
+      <View style={[styles.key, isOperator && styles.operatorKey]}>
+        {amountKey === 'backspace' ? (
+          <Icon source={{ ios: 'delete.backward', material: 'backspace' }} color="text" />
+        ) : (
+          <Text variant="title" color={isOperator ? 'accent' : 'text'} maxFontSizeMultiplier={1.5}>
+            {captions[amountKey] ?? amountKey}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const KEY_PADDING = SPACING.xs / 2;
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row' },
+  keyTarget: { width: '25%', minHeight: 52, padding: KEY_PADDING },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.background,
+  },
+  operatorKey: { backgroundColor: colors.accentFill },
+  actions: { flex: 1, padding: KEY_PADDING },
+}));

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import type { Amount } from '../core/money/amount';
+import type { FormatMoneyOptions } from '../core/money/format-money';
+import { useMoneyFormatter } from '../hooks/use-money-formatter';
+import { Text, type TextProps } from '../ui/text';
+
+interface AmountTextProps extends FormatMoneyOptions, Pick<TextProps, 'variant' | 'color' | 'style'> {
+  amount: Amount;
+}
+
+export function AmountText({ amount, showSymbol, showPlusSign, variant, color, style }: AmountTextProps): ReactElement {
+  const { formatAmount, describeAmount, isHidden } = useMoneyFormatter();
+  return (
+    <Text
+      variant={variant}
+      color={isHidden || amount === 0 ? 'textSecondary' : color}
+      aria-label={isHidden ? describeAmount(amount) : undefined}
+      numberOfLines={1}
+      adjustsFontSizeToFit={variant === 'display'}
+      style={[{ fontVariant: ['tabular-nums'], flexShrink: 0 }, style]}
+    >
+      {formatAmount(amount, { showSymbol, showPlusSign })}
+    </Text>
+  );
+}

@@ -1,0 +1,39 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import type { Runtime } from '../core/runtime/runtime';
+import { RuntimeContext } from '../hooks/use-runtime';
+import { ServicesContext, type Services } from '../hooks/use-services';
+import { ColorSchemeContext } from '../ui/use-theme';
+
+interface AppProvidersProps {
+  services: Services;
+  runtime: Runtime;
+  children: ReactNode;
+}
+
+// A server on the local network works without internet access, and a failed login must never be retried.
+// Unused results are dropped at once, so that no password or closed budget's data stays in the cache.
+const REQUEST_DEFAULTS = { networkMode: 'always', retry: false, gcTime: 0 } as const;
+
+export function AppProviders({ services, runtime, children }: AppProvidersProps): ReactElement {
+  const [queryClient] = useState(
+    () => new QueryClient({ defaultOptions: { queries: REQUEST_DEFAULTS, mutations: REQUEST_DEFAULTS } }),
+  );
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <ServicesContext value={services}>
+      <RuntimeContext value={runtime}>
+        <QueryClientProvider client={queryClient}>
+          <ColorSchemeContext value={colorScheme}>
+            <GestureHandlerRootView>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </GestureHandlerRootView>
+          </ColorSchemeContext>
+        </QueryClientProvider>
+      </RuntimeContext>
+    </ServicesContext>
+  );
+}

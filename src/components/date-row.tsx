@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import type { CalendarDate } from '../core/dates/calendar-date';
+import { formatRelativeDate } from '../core/dates/format-date';
+import { useDisplayPreferences } from '../hooks/use-display-preferences';
+import { useServices } from '../hooks/use-services';
+import { useToday } from '../hooks/use-today';
+import { ListRow } from '../ui/list-row';
+
+interface DateRowProps {
+  title: string;
+  date: CalendarDate;
+  onChange: (date: CalendarDate) => void;
+  onPress?: () => void;
+}
+
+/** A form row that opens the system date picker. */
+export function DateRow({ title, date, onChange, onPress }: DateRowProps): ReactElement {
+  const { DatePicker } = useServices().controls;
+  const { dateFormat } = useDisplayPreferences();
+  const today = useToday();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function togglePicker(): void {
+    setIsPickerOpen(!isPickerOpen);
+    onPress?.();
+  }
+
+  function selectDate(selectedDate: CalendarDate): void {
+    setIsPickerOpen(false);
+    onChange(selectedDate);
+  }
+
+  return (
+    <>
+      <ListRow title={title} value={formatRelativeDate(date, today, dateFormat)} onPress={togglePicker} />
+      {isPickerOpen && <DatePicker date={date} onSelect={selectDate} onDismiss={() => setIsPickerOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { foldText } from '../core/encoding/fold-text';
+import { EmptyState } from '../ui/empty-state';
+import { Icon } from '../ui/icon';
+import { ICONS } from '../ui/icons';
+import { ListHeading } from '../ui/list-heading';
+import { ListRow } from '../ui/list-row';
+import { SearchField } from '../ui/search-field';
+import { Separator } from '../ui/separator';
+import { Sheet } from '../ui/sheet';
+import { VirtualList } from '../ui/virtual-list';
+
+export interface PickerOption<Id> {
+  id: Id;
+  title: string;
+  /** Adjacent options with the same section share a heading. */
+  section?: string;
+  value?: ReactNode;
+}
+
+interface OptionPickerProps<Id> {
+  title: string;
+  options: PickerOption<Id>[];
+  selectedId?: Id | null;
+  onSelect: (id: Id) => void;
+  onClose: () => void;
+  /** Offers to create an option from the search text. */
+  onCreate?: (title: string) => void;
+}
+
+const MIN_SEARCHABLE_OPTION_COUNT = 9;
+
+/** A sheet for choosing one option, with search when the list is long. It closes itself after a choice. */
+export function OptionPicker<Id extends string | number | null>({
+  title,
+  options,
+  selectedId,
+  onSelect,
+  onClose,
+  onCreate,
+}: OptionPickerProps<Id>): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const newTitle = searchText.trim();
+  const searchTerm = foldText(newTitle);
+  const matches = options.filter((option) => foldText(option.title).includes(searchTerm));
+  const canCreate =
+    onCreate !== undefined &&
+    newTitle !== '' &&
+    !matches.some((option) => option.title.toLowerCase() === newTitle.toLowerCase());
+
+  function selectOption(id: Id): void {
+    onClose();
+    onSelect(id);
+  }
+
+  function createOption(): void {
+    onClose();
+    onCreate?.(newTitle);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {(onCreate !== undefined || options.length >= MIN_SEARCHABLE_OPTION_COUNT) && (
+        <SearchField
+          label="Search"
+          value={searchText}
+          onChangeText={setSearchText}
+          autoFocus={onCreate !== undefined}
+        />
+      )}
+      <VirtualList
+        data={matches}
+        keyExtractor={(option) => String(option.id)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          canCreate ? (
+            <ListRow
+              title={`Create “${newTitle}”`}
+              titleColor="accent"
+              icon={ICONS.add}
+              accessory={null}
+              onPress={createOption}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          canCreate ? null : (
+            <EmptyState title={newTitle === '' ? 'Nothing to choose yet' : `No match for “${newTitle}”`} />
+          )
+        }
+        renderItem={({ item, index }) => (
+          <>
+            {item.section !== undefined && item.section !== matches[index - 1]?.section ? (
+              <ListHeading title={item.section} />
+            ) : (
+              index > 0 && <Separator />
+            )}
+            <ListRow
+              title={item.title}
+              value={item.value}
+              aria-selected={item.id === selectedId}
+              accessory={item.id === selectedId ? <Icon source={ICONS.check} color="accent" size={18} /> : null}
+              onPress={() => selectOption(item.id)}
+            />
+          </>
+        )}
+      />
+    </Sheet>
+  );
+}

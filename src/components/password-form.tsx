@@ -1,0 +1,47 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { describeError } from '../core/errors/describe-error';
+import { useServices } from '../hooks/use-services';
+import { Button } from '../ui/button';
+import { TextField } from '../ui/text-field';
+
+interface PasswordFormProps {
+  label: string;
+  submitLabel: string;
+  error: Error | null;
+  isSubmitting: boolean;
+  onSubmit: (password: string) => void;
+}
+
+export function PasswordForm({ label, submitLabel, error, isSubmitting, onSubmit }: PasswordFormProps): ReactElement {
+  const { haptics } = useServices();
+  const [password, setPassword] = useState('');
+  useEffect(() => {
+    if (error !== null) {
+      haptics.playFeedback('error');
+    }
+  }, [error, haptics]);
+
+  function submitPassword(): void {
+    if (password !== '' && !isSubmitting) {
+      onSubmit(password);
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        label={label}
+        value={password}
+        onChangeText={setPassword}
+        onSubmitEditing={submitPassword}
+        error={error && describeError(error)}
+        secureTextEntry
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="current-password"
+        returnKeyType="go"
+      />
+      <Button label={submitLabel} isDisabled={password === ''} isLoading={isSubmitting} onPress={submitPassword} />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Database } from '../database/database';
+import { queryBuilder } from '../database/query-builder';
+import { sumAmounts, type Amount } from '../money/amount';
+
+export interface Account {
+  id: string;
+  name: string;
+  isOffBudget: boolean;
+  isClosed: boolean;
+  sortOrder: number | null;
+  /** Includes uncleared and future-dated transactions. */
+  balance: Amount;
+  clearedBalance: Amount;
+  /** Counts split lines instead of their parents, as the budget does. It differs when a split is unbalanced. */
+  leafBalance: Amount;
+}
+
+/** Includes closed accounts. */
+export function listAccounts(database: Database): Account[] {
+  const rows = database.selectRows(
+    queryBuilder
+      .selectFrom('accounts')
+      .leftJoin('client_account_sums as sums', 'sums.account_id', 'accounts.id')
+      .select(['id', 'name', 'offbudget', 'closed', 'sort_order', 'balance', 'cleared_balance', 'leaf_balance'])
+      .where('tombstone', '=', 0)
+      .orderBy('sort_order')
+      .orderBy('name'),
+  );
+  return rows.map((row) => ({
+    id: row.id,
+    name: row.name ?? '',
+    isOffBudget: row.offbudget === 1,
+    isClosed: row.closed === 1,
+    sortOrder: row.sort_order,
+    balance: row.balance ?? 0,
+    clearedBalance: row.cleared_balance ?? 0,
+    leafBalance: row.leaf_balance ?? 0,
+  }));
+}
+
+/** The All Accounts, On Budget or Off Budget total. It leaves out closed accounts. */
+export function calculateAccountsTotal(accounts: readonly Account[]): Amount {
+  return sumAmounts(accounts, (account) => (account.isClosed ? 0 : account.leafBalance));
+}

@@ -1,0 +1,16 @@
+import type { BudgetTableName } from '../changes/month-inputs';
+import type { Database } from '../database/database';
+import { getPreference } from '../preferences/preferences';
+
+export type BudgetType = 'envelope' | 'tracking';
+
+export function getBudgetType(database: Database): BudgetType {
+  const value = getPreference(database, 'budgetType');
+  // Old files and old messages call a tracking budget "report".
+  return value === 'tracking' || value === 'report' ? 'tracking' : 'envelope';
+}
+
+/** Each budget type keeps its own amounts. */
+export function getBudgetTable(budgetType: BudgetType): BudgetTableName {
+  return budgetType === 'tracking' ? 'reflect_budgets' : 'zero_budgets';
+}

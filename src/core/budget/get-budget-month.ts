@@ -1,0 +1,82 @@
+import type { Database } from '../database/database';
+import type { Month } from '../dates/month';
+import { sumAmounts, type Amount } from '../money/amount';
+import { getBudgetType, type BudgetType } from './budget-type';
+import type { EnvelopeSummary } from './calculate-month-state';
+import { getMonthState } from './get-month-state';
+import { listCategoryGroups, type Category, type CategoryGroup } from './list-category-groups';
+import { getFirstMonth } from './month-range';
+
+export interface BudgetAmounts {
+  budgeted: Amount;
+  /** The signed sum of transactions: negative for spending, positive for income. */
+  spent: Amount;
+  balance: Amount;
+}
+
+export interface CategoryMonth extends Category, BudgetAmounts {
+  /** The balance brought in from the previous month. */
+  carried: Amount;
+  hasCarryover: boolean;
+}
+
+export type GroupMonth = CategoryGroup<CategoryMonth> & BudgetAmounts;
+
+export interface BudgetMonth {
+  month: Month;
+  budgetType: BudgetType;
+  groups: GroupMonth[];
+  expenseTotals: BudgetAmounts;
+  incomeTotals: BudgetAmounts;
+  /** Null in a tracking budget. */
+  envelope: EnvelopeSummary | null;
+}
+
+/** Every figure of one month, as the official app calculates it. `currentMonth` bounds the budget's first month. */
+export function getBudgetMonth(database: Database, month: Month, currentMonth: Month): BudgetMonth {
+  const budgetType = getBudgetType(database);
+  const structure = {
+    budgetType,
+    firstMonth: getFirstMonth(database, currentMonth),
+    groups: listCategoryGroups(database),
+  };
+  const { inputs, previous, state } = getMonthState(database, structure, month);
+
+  let categoryOffset = 0;
+  const groups = structure.groups.map((group): GroupMonth => {
+    const categories = group.categories.map((category, index) => ({
+      ...category,
+      budgeted: budgetType === 'envelope' && category.isIncome ? 0 : (inputs.budgeted[category.id] ?? 0),
+      spent: inputs.spent[category.id] ?? 0,
+      balance: state.balances[categoryOffset + index] ?? 0,
+      carried: previous?.carriedOut[categoryOffset + index] ?? 0,
+      hasCarryover: inputs.carryover[category.id] === 1,
+    }));
+    categoryOffset += categories.length;
+    return { ...group, ...sumBudgetAmounts(budgetType, categories), categories };
+  });
+
+  // Actual counts only the first income group.
+  const incomeCategories = groups.find((group) => group.isIncome)?.categories ?? [];
+  return {
+    month,
+    budgetType,
+    groups,
+    expenseTotals: sumBudgetAmounts(
+      budgetType,
+      groups.filter((group) => !group.isIncome),
+    ),
+    incomeTotals: sumBudgetAmounts(budgetType, incomeCategories),
+    envelope: state.envelope,
+  };
+}
+
+/** Envelope totals include hidden categories and groups; tracking totals do not. */
+function sumBudgetAmounts(budgetType: BudgetType, items: (BudgetAmounts & { isHidden: boolean })[]): BudgetAmounts {
+  const countedItems = budgetType === 'envelope' ? items : items.filter((item) => !item.isHidden);
+  return {
+    budgeted: sumAmounts(countedItems, (item) => item.budgeted),
+    spent: sumAmounts(countedItems, (item) => item.spent),
+    balance: sumAmounts(countedItems, (item) => item.balance),
+  };
+}

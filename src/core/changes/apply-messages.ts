@@ -1,0 +1,81 @@
+import { deserializeValue, type Message } from '../crdt/message';
+import type { Timestamp } from '../crdt/timestamp';
+import type { Database } from '../database/database';
+import { maintainDerivedData } from './maintain-derived-data';
+import { logMessages } from './message-log';
+import { updateSyncState } from './sync-state';
+import { getWritableColumns } from './writable-columns';
+import { writeCells, type CellsByRow } from './write-cells';
+
+/** Not a table: its row `budgetName` renames the budget. */
+const METADATA_DATASET = 'prefs';
+
+/**
+ * Applies local or remote messages, which must be in timestamp order. Call it inside a transaction. Every new message
+ * is logged, including one for a table, column or value type that this file does not have.
+ */
+export function applyMessages(database: Database, messages: readonly Message[]): void {
+  const newMessages = logMessages(database, messages);
+  const earliestTimestamp = newMessages[0]?.timestamp;
+  if (earliestTimestamp === undefined) {
+    return;
+  }
+  for (const [dataset, cellsByRow] of groupLatestCells(database, newMessages)) {
+    removeSupersededCells(database, dataset, cellsByRow, earliestTimestamp);
+    if (dataset === METADATA_DATASET) {
+      applyBudgetName(database, cellsByRow);
+    } else {
+      maintainDerivedData(database, dataset, cellsByRow, () => writeCells(database, dataset, cellsByRow));
+    }
+  }
+}
+
+function groupLatestCells(database: Database, messages: readonly Message[]): Map<string, CellsByRow> {
+  const writableColumns = getWritableColumns(database);
+  const datasets = new Map<string, CellsByRow>();
+  for (const { timestamp, dataset, row, column, value: serializedValue } of messages) {
+    const value = deserializeValue(serializedValue);
+    if (value !== undefined && (writableColumns.get(dataset)?.has(column) || dataset === METADATA_DATASET)) {
+      getOrCreateMap(getOrCreateMap(datasets, dataset), row).set(column, { timestamp, value });
+    }
+  }
+  return datasets;
+}
+
+function getOrCreateMap<Value>(parent: Map<string, Map<string, Value>>, key: string): Map<string, Value> {
+  let child = parent.get(key);
+  if (child === undefined) {
+    child = new Map();
+    parent.set(key, child);
+  }
+  return child;
+}
+
+/** Removes each cell for which the log has a later message. */
+function removeSupersededCells(
+  database: Database,
+  dataset: string,
+  cellsByRow: CellsByRow,
+  earliestTimestamp: Timestamp,
+): void {
+  const loggedCells = database.selectRows<{ row: string; column: string; timestamp: Timestamp }>(
+    `SELECT "row", "column", max(timestamp) AS timestamp FROM messages_crdt
+     WHERE dataset = ? AND "row" IN (SELECT value FROM json_each(?)) AND +timestamp >= ?
+     GROUP BY "row", "column"
+     HAVING count(*) > 1`,
+    [dataset, JSON.stringify([...cellsByRow.keys()]), earliestTimestamp],
+  );
+  for (const { row, column, timestamp } of loggedCells) {
+    const cells = cellsByRow.get(row);
+    if (cells?.get(column)?.timestamp !== timestamp) {
+      cells?.delete(column);
+    }
+  }
+}
+
+function applyBudgetName(database: Database, cellsByRow: CellsByRow): void {
+  const budgetName = cellsByRow.get('budgetName')?.get('value')?.value;
+  if (typeof budgetName === 'string') {
+    updateSyncState(database, { budget_name: budgetName });
+  }
+}

@@ -1,0 +1,73 @@
+import type { Database } from '../database/database';
+import { toStoredMonth } from '../dates/month';
+import { invalidateAllMonthInputs, invalidateMonthInputs } from './month-inputs';
+import { addToStoredSums, type TransactionFilter } from './stored-sums';
+import type { CellsByRow } from './write-cells';
+
+const ID_LIST_SQL = 'SELECT value FROM json_each(?)';
+
+/** Runs `writeRows`, and keeps the stored sums and the cached month inputs equal to a full recalculation. */
+export function maintainDerivedData(
+  database: Database,
+  table: string,
+  cellsByRow: CellsByRow,
+  writeRows: () => void,
+): void {
+  const rowIds = [...cellsByRow.keys()];
+  switch (table) {
+    case 'transactions':
+      return replaceSums(database, filterByTransactions(rowIds), writeRows);
+    case 'accounts':
+      return replaceSums(database, filterByReclassifiedAccounts(database, cellsByRow), writeRows);
+    case 'zero_budgets':
+    case 'reflect_budgets':
+      // A message can move a row to another month.
+      invalidateMonthInputs(database, listBudgetRowMonths(database, table, rowIds));
+      writeRows();
+      return invalidateMonthInputs(database, listBudgetRowMonths(database, table, rowIds));
+    case 'zero_budget_months':
+      writeRows();
+      return invalidateMonthInputs(database, rowIds.map(toStoredMonth));
+    case 'category_mapping':
+      writeRows();
+      return invalidateAllMonthInputs(database);
+    default:
+      return writeRows();
+  }
+}
+
+function replaceSums(database: Database, filter: TransactionFilter, writeRows: () => void): void {
+  invalidateMonthInputs(database, addToStoredSums(database, filter, -1));
+  writeRows();
+  invalidateMonthInputs(database, addToStoredSums(database, filter, 1));
+}
+
+/** Includes split children, because a child is live only while its parent is. */
+function filterByTransactions(transactionIds: string[]): TransactionFilter {
+  const idsJson = JSON.stringify(transactionIds);
+  return {
+    sql: `id IN (${ID_LIST_SQL} UNION ALL SELECT id FROM transactions WHERE parent_id IN (${ID_LIST_SQL}))`,
+    parameters: [idsJson, idsJson],
+  };
+}
+
+/** An account affects the category sums only when its row is created or its `offbudget` value changes. */
+function filterByReclassifiedAccounts(database: Database, cellsByRow: CellsByRow): TransactionFilter {
+  const existingIds = new Set(database.selectRows<{ id: string }>('SELECT id FROM accounts').map((row) => row.id));
+  const accountIds = [...cellsByRow]
+    .filter(([accountId, cells]) => cells.has('offbudget') || !existingIds.has(accountId))
+    .map(([accountId]) => accountId);
+  return { sql: `accountId IN (${ID_LIST_SQL})`, parameters: [JSON.stringify(accountIds)] };
+}
+
+function listBudgetRowMonths(
+  database: Database,
+  table: 'zero_budgets' | 'reflect_budgets',
+  rowIds: string[],
+): number[] {
+  return database
+    .selectRows<{ month: number }>(`SELECT DISTINCT month FROM ${table} WHERE id IN (${ID_LIST_SQL})`, [
+      JSON.stringify(rowIds),
+    ])
+    .map((row) => row.month);
+}

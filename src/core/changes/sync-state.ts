@@ -1,0 +1,34 @@
+import type { Timestamp } from '../crdt/timestamp';
+import type { ClientTables } from '../database/client-tables';
+import type { Database } from '../database/database';
+import { queryBuilder } from '../database/query-builder';
+
+export interface SyncState {
+  /** Identifies the budget permanently. */
+  fileId: string;
+  /** Identifies the server's message log. It changes at every sync reset. */
+  groupId: string;
+  keyId: string | null;
+  budgetName: string;
+  /** Identifies this copy of the budget in timestamps. */
+  nodeId: string;
+  /** The next sync requests the messages after this timestamp. */
+  cursor: Timestamp;
+  /** Null until the first sync has converged. */
+  lastSyncedAt: number | null;
+}
+
+export function getSyncState(database: Database): SyncState {
+  const state = database.selectRow<SyncState>(`
+    SELECT file_id AS fileId, group_id AS groupId, key_id AS keyId, budget_name AS budgetName, node_id AS nodeId,
+      cursor, last_synced_at AS lastSyncedAt
+    FROM client_sync_state`);
+  if (state === null) {
+    throw new Error('client_sync_state has no row');
+  }
+  return state;
+}
+
+export function updateSyncState(database: Database, values: Partial<ClientTables['client_sync_state']>): void {
+  database.runStatement(queryBuilder.updateTable('client_sync_state').set(values));
+}

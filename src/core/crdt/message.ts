@@ -1,0 +1,41 @@
+import type { SqlValue } from '../database/sqlite-connection';
+import type { Timestamp } from './timestamp';
+
+/** Sets one cell. Of two messages for a cell, the one with the later timestamp applies. */
+export interface Message {
+  timestamp: Timestamp;
+  /** The table name. */
+  dataset: string;
+  /** The row id. */
+  row: string;
+  column: string;
+  /** The output of `serializeValue`. */
+  value: string;
+}
+
+export function serializeValue(value: SqlValue): string {
+  if (value === null) {
+    return '0:';
+  }
+  if (typeof value === 'string') {
+    return `S:${value}`;
+  }
+  if (!Number.isFinite(value)) {
+    throw new RangeError(`value must be a finite number, received ${value}`);
+  }
+  return `N:${value}`;
+}
+
+/** Returns undefined for a value type that this version does not know. */
+export function deserializeValue(serializedValue: string): SqlValue | undefined {
+  switch (serializedValue[0]) {
+    case '0':
+      return null;
+    case 'S':
+      return serializedValue.slice(2);
+    case 'N':
+      return parseFloat(serializedValue.slice(2));
+    default:
+      return undefined;
+  }
+}

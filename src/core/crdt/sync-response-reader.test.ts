@@ -1,0 +1,40 @@
+import { create, SyncResponseSchema, toBinary } from '@actual-app/crdt';
+import { SyncResponseReader } from './sync-response-reader';
+
+const TIMESTAMP = '2027-01-07T12:34:56.789Z-000A-0123456789abcdef';
+const ENVELOPE = {
+  timestamp: TIMESTAMP,
+  content: new Uint8Array(Buffer.from('0a056e6f7465731201611a046e6f74652204533ac3a9', 'hex')),
+};
+
+function encodeResponse(messages) {
+  return toBinary(SyncResponseSchema, create(SyncResponseSchema, { messages, merkle: '{"hash":7}' }));
+}
+
+function readResponse(bytes) {
+  const reader = new SyncResponseReader(bytes, null);
+  return { messages: reader.readMessages(Infinity), trie: reader.getServerTrie() };
+}
+
+describe('SyncResponseReader', () => {
+  it('decodes the messages and the trie', () => {
+    expect(readResponse(encodeResponse([ENVELOPE]))).toEqual({
+      messages: [{ timestamp: TIMESTAMP, dataset: 'notes', row: 'a', column: 'note', value: 'S:é' }],
+      trie: { hash: 7 },
+    });
+  });
+
+  it('stops at the requested message count', () => {
+    expect(new SyncResponseReader(encodeResponse([ENVELOPE, ENVELOPE, ENVELOPE]), null).readMessages(2)).toHaveLength(
+      2,
+    );
+  });
+
+  it.each([
+    ['an HTML page', new TextEncoder().encode('<!doctype html><title>Sign in</title>')],
+    ['an empty body', new Uint8Array()],
+    ['a truncated body', encodeResponse([ENVELOPE]).slice(0, 60)],
+  ])('rejects %s', (_title, bytes) => {
+    expect(() => readResponse(bytes)).toThrow(expect.objectContaining({ code: 'unexpectedResponse' }));
+  });
+});

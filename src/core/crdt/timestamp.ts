@@ -1,0 +1,37 @@
+/**
+ * A hybrid logical clock value, such as `2027-01-07T12:34:56.789Z-000A-0123456789abcdef`: UTC time, a counter and a
+ * node id. String order is clock order.
+ */
+export type Timestamp = string;
+
+const TIME_LENGTH = 24;
+const COUNTER_LENGTH = 4;
+const MAX_COUNTER = 0xffff;
+
+/** The lowest timestamp at `timeMs`. */
+export function getLowerBoundTimestamp(timeMs: number): Timestamp {
+  return `${new Date(timeMs).toISOString()}-0000-0000000000000000`;
+}
+
+export const EPOCH_TIMESTAMP = getLowerBoundTimestamp(0);
+
+export function getTimestampTime(timestamp: Timestamp): number {
+  return Date.parse(timestamp.slice(0, TIME_LENGTH));
+}
+
+/** Returns a timestamp after `latestTimestamp`, whatever the device time. It never throws, so an edit always saves. */
+export function getNextTimestamp(latestTimestamp: Timestamp, currentTimeMs: number, nodeId: string): Timestamp {
+  const latestTimeMs = getTimestampTime(latestTimestamp);
+  if (currentTimeMs > latestTimeMs) {
+    return formatTimestamp(currentTimeMs, 0, nodeId);
+  }
+  const counter = parseInt(latestTimestamp.slice(TIME_LENGTH + 1, TIME_LENGTH + 1 + COUNTER_LENGTH), 16);
+  return counter < MAX_COUNTER
+    ? formatTimestamp(latestTimeMs, counter + 1, nodeId)
+    : formatTimestamp(latestTimeMs + 1, 0, nodeId);
+}
+
+function formatTimestamp(timeMs: number, counter: number, nodeId: string): Timestamp {
+  const counterText = counter.toString(16).toUpperCase().padStart(COUNTER_LENGTH, '0');
+  return `${new Date(timeMs).toISOString()}-${counterText}-${nodeId}`;
+}

@@ -1,0 +1,108 @@
+import type { Compilable } from 'kysely';
+import type { SqliteConnection, SqliteStatement, SqlValue } from './sqlite-connection';
+
+const MAX_CACHED_STATEMENTS = 200;
+
+/** A Kysely query, or SQL text whose parameters are passed separately. */
+type Query<Row> = Compilable<Row> | string;
+
+/** Synchronous access to one budget file. A synchronous transaction cannot interleave with another write. */
+export class Database {
+  private readonly connection: SqliteConnection;
+  private readonly statements = new Map<string, SqliteStatement>();
+  private readonly caches = new Map<(database: Database) => unknown, unknown>();
+  private isInTransaction = false;
+
+  constructor(connection: SqliteConnection) {
+    this.connection = connection;
+  }
+
+  selectRows<Row>(query: Query<Row>, parameters: readonly SqlValue[] = []): Row[] {
+    const compiled = compileQuery(query, parameters);
+    return this.getStatement(compiled.sql).selectRows(compiled.parameters) as Row[];
+  }
+
+  selectRow<Row>(query: Query<Row>, parameters: readonly SqlValue[] = []): Row | null {
+    return this.selectRows(query, parameters)[0] ?? null;
+  }
+
+  /** Returns the number of changed rows. Synced tables are written only through `commitChange`. */
+  runStatement(query: Query<unknown>, parameters: readonly SqlValue[] = []): number {
+    const compiled = compileQuery(query, parameters);
+    return this.getStatement(compiled.sql).run(compiled.parameters);
+  }
+
+  /** Runs several statements. They may change the schema, so the in-memory caches are discarded. */
+  runScript(sql: string): void {
+    this.caches.clear();
+    this.connection.runScript(sql);
+  }
+
+  /** Commits when `callback` returns and rolls back when it throws. A nested call joins the outer transaction. */
+  runTransaction<Result>(callback: () => Result): Result {
+    if (this.isInTransaction) {
+      return callback();
+    }
+    this.runStatement('BEGIN IMMEDIATE');
+    this.isInTransaction = true;
+    try {
+      const result = callback();
+      this.runStatement('COMMIT');
+      return result;
+    } catch (error) {
+      this.rollBackTransaction();
+      throw error;
+    } finally {
+      this.isInTransaction = false;
+    }
+  }
+
+  /** Returns this database's instance of an in-memory cache. A rollback or a schema change discards it. */
+  getCache<Cache>(createCache: (database: Database) => Cache): Cache {
+    if (!this.caches.has(createCache)) {
+      this.caches.set(createCache, createCache(this));
+    }
+    return this.caches.get(createCache) as Cache;
+  }
+
+  close(): void {
+    this.finalizeStatements();
+    this.connection.close();
+  }
+
+  private rollBackTransaction(): void {
+    try {
+      this.runScript('ROLLBACK');
+    } catch {
+      // After a full disk or an I/O error SQLite has already rolled back. The caller rethrows that original error.
+    }
+  }
+
+  private getStatement(sql: string): SqliteStatement {
+    let statement = this.statements.get(sql);
+    if (statement === undefined) {
+      if (this.statements.size >= MAX_CACHED_STATEMENTS) {
+        this.finalizeStatements();
+      }
+      statement = this.connection.prepareStatement(sql);
+      this.statements.set(sql, statement);
+    }
+    return statement;
+  }
+
+  private finalizeStatements(): void {
+    this.statements.forEach((statement) => statement.finalize());
+    this.statements.clear();
+  }
+}
+
+function compileQuery(
+  query: Query<unknown>,
+  parameters: readonly SqlValue[],
+): { sql: string; parameters: readonly SqlValue[] } {
+  if (typeof query === 'string') {
+    return { sql: query, parameters };
+  }
+  const compiled = query.compile();
+  return { sql: compiled.sql, parameters: compiled.parameters as SqlValue[] };
+}

@@ -1,0 +1,105 @@
+import { AppError } from '../errors/app-error';
+import type { Database } from './database';
+
+/** Entry n upgrades storage format n to n + 1. Append only: released entries have already run on phones. */
+const CLIENT_MIGRATIONS = [
+  `
+  CREATE TABLE client_sync_state (
+    file_id TEXT NOT NULL,
+    group_id TEXT NOT NULL,
+    key_id TEXT,
+    budget_name TEXT NOT NULL,
+    node_id TEXT NOT NULL,
+    cursor TEXT NOT NULL,
+    last_synced_at INTEGER
+  );
+
+  -- The messages of messages_crdt that the server has not acknowledged.
+  CREATE TABLE client_outbox (
+    timestamp TEXT PRIMARY KEY,
+    history_id INTEGER NOT NULL,
+    previous_value TEXT NOT NULL,
+    is_insert INTEGER NOT NULL
+  ) WITHOUT ROWID;
+
+  -- Timestamp hashes that are logged but not yet merged into the trie in messages_clock.
+  CREATE TABLE client_pending_hashes (minute INTEGER PRIMARY KEY, hash INTEGER NOT NULL);
+
+  CREATE TABLE client_history (
+    id INTEGER PRIMARY KEY,
+    created_at INTEGER NOT NULL,
+    description TEXT NOT NULL,
+    row_changes TEXT NOT NULL,
+    is_undone INTEGER NOT NULL DEFAULT 0
+  );
+
+  CREATE TABLE client_values (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
+
+  -- category_id is unmapped, so that deleting a category does not change these rows.
+  CREATE TABLE client_category_sums (
+    month INTEGER NOT NULL,
+    category_id TEXT NOT NULL,
+    amount INTEGER NOT NULL,
+    PRIMARY KEY (month, category_id)
+  ) WITHOUT ROWID;
+
+  -- balance counts split parents and leaf_balance their children. They differ when a split is unbalanced.
+  CREATE TABLE client_account_sums (
+    account_id TEXT PRIMARY KEY,
+    balance INTEGER NOT NULL,
+    cleared_balance INTEGER NOT NULL,
+    leaf_balance INTEGER NOT NULL
+  ) WITHOUT ROWID;
+
+  CREATE INDEX client_transactions_by_account ON transactions (acct, date DESC);
+  CREATE INDEX client_zero_budgets_by_month ON zero_budgets (month, category);
+  CREATE INDEX client_reflect_budgets_by_month ON reflect_budgets (month, category);
+
+  -- The one definition of a live transaction.
+  CREATE VIEW client_live_transactions AS
+  SELECT
+    t.id,
+    t.acct AS accountId,
+    t.date,
+    IFNULL(t.amount, 0) AS amount,
+    (SELECT p.id FROM payee_mapping m JOIN payees p ON p.id = m.targetId
+      WHERE m.id = t.description AND p.tombstone = 0) AS payeeId,
+    (SELECT c.id FROM category_mapping m JOIN categories c ON c.id = m.transferId
+      WHERE m.id = t.category AND c.tombstone = 0 AND t.isParent = 0) AS categoryId,
+    t.description AS unmappedPayeeId,
+    t.category AS unmappedCategoryId,
+    t.notes,
+    t.isParent,
+    t.isChild,
+    t.parent_id AS parentId,
+    t.transferred_id AS transferId,
+    t.cleared AS isCleared,
+    t.reconciled AS isReconciled,
+    t.starting_balance_flag AS isStartingBalance,
+    t.financial_id AS importedId,
+    t.imported_description AS importedPayee,
+    t.schedule AS scheduleId,
+    t.sort_order AS sortOrder
+  FROM transactions t
+  WHERE IFNULL(t.tombstone, 0) = 0
+    -- The unary plus keeps SQLite from choosing an index for these two conditions, which match almost every row.
+    AND +t.date IS NOT NULL
+    AND +t.acct IS NOT NULL
+    AND (t.isChild = 0 OR (SELECT parent.tombstone FROM transactions parent WHERE parent.id = t.parent_id) = 0);
+  `,
+];
+
+/** Creates or upgrades the `client_` tables. Their version is independent of Actual's migrations. */
+export function migrateClientSchema(database: Database): void {
+  database.runScript('CREATE TABLE IF NOT EXISTS client_migrations (version INTEGER PRIMARY KEY)');
+  const storedVersion = database.selectRows('SELECT version FROM client_migrations').length;
+  if (storedVersion > CLIENT_MIGRATIONS.length) {
+    throw new AppError('storageTooNew', `Storage format ${storedVersion} is newer than ${CLIENT_MIGRATIONS.length}`);
+  }
+  CLIENT_MIGRATIONS.slice(storedVersion).forEach((script, index) => {
+    database.runTransaction(() => {
+      database.runScript(script);
+      database.runStatement('INSERT INTO client_migrations (version) VALUES (?)', [storedVersion + index + 1]);
+    });
+  });
+}

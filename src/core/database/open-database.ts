@@ -1,0 +1,21 @@
+import { Database } from './database';
+import type { SqliteConnection } from './sqlite-connection';
+
+/** Configures `connection` and runs `prepareDatabase`. Closes the connection when either throws. */
+export function openDatabase(connection: SqliteConnection, prepareDatabase: (database: Database) => void): Database {
+  const database = new Database(connection);
+  try {
+    // synchronous = FULL makes a saved edit survive a power loss. A message may refer to a row that arrives later.
+    database.runScript(`
+      PRAGMA busy_timeout = 5000;
+      PRAGMA journal_mode = WAL;
+      PRAGMA synchronous = FULL;
+      PRAGMA foreign_keys = OFF;
+    `);
+    prepareDatabase(database);
+    return database;
+  } catch (error) {
+    database.close();
+    throw error;
+  }
+}

@@ -1,0 +1,4 @@
+export interface DeviceClock {
+  /** Milliseconds since the Unix epoch. */
+  getCurrentTime(): number;
+}

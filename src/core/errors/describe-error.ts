@@ -1,0 +1,44 @@
+import { toAppError, type ErrorCode } from './app-error';
+
+const ERROR_TEXTS: Record<ErrorCode, string> = {
+  invalidServerUrl: 'Enter your server’s address, such as https://budget.example.com.',
+  serverUnreachable: 'Can’t reach the server. Check the address and your connection.',
+  requestTimeout: 'The server took too long to answer. Try again.',
+  cancelled: 'Cancelled.',
+  unexpectedResponse: 'That address didn’t answer like an Actual server. Check the address.',
+  serverError: 'The server had a problem. Try again in a moment.',
+  serverNotBootstrapped: 'This server isn’t set up yet. Open it in a browser and choose a password first.',
+  invalidPassword: 'Wrong password.',
+  tooManyRequests: 'Too many attempts. Wait a few minutes and try again.',
+  unauthorized: 'Your sign-in has expired. Sign in again to keep syncing.',
+  accessDenied: 'The server doesn’t allow this for your sign-in. Ask the budget’s owner for access.',
+  fileNotFound: 'This budget isn’t on the server.',
+  fileNeedsUpload: 'This budget’s sync was reset and hasn’t been uploaded yet. Open it in Actual to finish.',
+  fileHasReset: 'This budget’s sync was reset on another device.',
+  corruptDownload: 'The download was incomplete or damaged. Try again.',
+  budgetTooOld:
+    'This budget was saved by an old version of Actual. Open it in Actual and choose Settings › Reset sync.',
+  storageTooNew: 'This budget was saved by a newer version of this app. Update the app to open it.',
+  keyRequired: 'This budget is encrypted. Enter its key password.',
+  keyIncorrect: 'Key incorrect',
+  unsupportedKey: 'This budget’s encryption key can’t be used. Create a new key in Actual’s settings.',
+  decryptionFailed: 'Some of this budget’s data couldn’t be decrypted. Reset sync in Actual’s settings.',
+  clockDrift: 'This phone’s clock is wrong. Set the date and time automatically to keep syncing.',
+  outOfSync: 'This phone and the server disagree about past changes.',
+  invalidAmount: 'That amount is too large.',
+  invalidDate: 'Choose a date in 1995 or later.',
+  unbalancedSplit: 'The split lines must add up to the total.',
+  transferToSameAccount: 'Choose two different accounts for a transfer.',
+  transferIsSplitLine: 'The other side of this transfer is part of a split. Change it in that split.',
+  emptyName: 'Enter a name.',
+  duplicateName: 'That name is already in use.',
+  accountDeleted: 'That account was deleted. Choose another.',
+  categoryDeleted: 'That category was deleted. Choose another.',
+  payeeDeleted: 'That payee was deleted. Choose another.',
+  rowDeleted: 'This was deleted, perhaps on another device.',
+  unknown: 'Something went wrong. Try again.',
+};
+
+export function describeError(error: unknown): string {
+  return ERROR_TEXTS[toAppError(error).code];
+}

@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+import { evaluateAmountExpression } from './evaluate-amount-expression';
+
+describe('evaluateAmountExpression', () => {
+  it.each([
+    ['12.50+3×2', 1850],
+    ['12,50+3×2', 1850],
+    ['0.1+0.2', 30],
+    ['10.10÷4', 253],
+    ['−10.10÷4', -253],
+    ['8.', 800],
+    ['.5', 50],
+    ['007', 700],
+    ['9,4', 940],
+    ['۴۷٫۵', 4750],
+    ['٤٥.٠٠', 4500],
+    ['10−2−3', 500],
+    ['100÷5÷2', 1000],
+    ['1÷3×3', 100],
+    ['5×−2', -1000],
+    [' 2 * 3 - 1 ', 500],
+    ['−0.001', 0],
+  ])('evaluates "%s" to %i', (text, amount) => {
+    expect(evaluateAmountExpression(text)).toEqual({ status: 'valid', amount });
+  });
+
+  it.each([
+    '5÷0',
+    '5÷0.00',
+    '7+',
+    '',
+    '.',
+    '×2',
+    '1.2.3',
+    '1 2',
+    'abc',
+    '1e3',
+    '99999999999999999',
+    '1+'.repeat(200) + '1',
+  ])('rejects "%s"', (text) => {
+    expect(evaluateAmountExpression(text)).toEqual({ status: 'invalid' });
+  });
+
+  it('returns a safe integer or "invalid" for any keypad text', () => {
+    const keypadText = fc.string({ unit: fc.constantFrom(...'0123456789.,+−×÷ '), maxLength: 30 });
+
+    fc.assert(
+      fc.property(keypadText, (text) =>
+        expect(Number.isSafeInteger(evaluateAmountExpression(text).amount ?? 0)).toBe(true),
+      ),
+      { seed: 1, numRuns: 2000 },
+    );
+  });
+});

@@ -1,0 +1,54 @@
+import { AMOUNT_SCALE, type Amount } from './amount';
+import { NUMBER_FORMAT_SEPARATORS, type NumberFormat } from './number-format';
+
+export interface MoneyFormat {
+  numberFormat: NumberFormat;
+  /** Empty when the budget has no currency. */
+  currencySymbol: string;
+  symbolPosition: 'before' | 'after';
+  hasSymbolSpace: boolean;
+  isFractionHidden: boolean;
+  /** The Hide Balances setting. */
+  isHidden: boolean;
+}
+
+export interface FormatMoneyOptions {
+  /** Summaries show the currency symbol; columns do not. */
+  showSymbol?: boolean;
+  showPlusSign?: boolean;
+}
+
+export const HIDDEN_AMOUNT_TEXT = '•••';
+
+const NARROW_NO_BREAK_SPACE = '\u202f';
+
+/** The one place where an amount becomes text. */
+export function formatMoney(amount: Amount, format: MoneyFormat, options: FormatMoneyOptions = {}): string {
+  if (format.isHidden) {
+    return HIDDEN_AMOUNT_TEXT;
+  }
+  const roundingUnit = format.isFractionHidden ? AMOUNT_SCALE : 1;
+  const magnitude = Math.round(Math.abs(amount) / roundingUnit) * roundingUnit;
+  const digits = formatMagnitude(magnitude, format);
+  const text = options.showSymbol ? addCurrencySymbol(digits, format) : digits;
+  if (magnitude === 0) {
+    return text;
+  }
+  if (amount < 0) {
+    return `−${text}`;
+  }
+  return options.showPlusSign ? `+${text}` : text;
+}
+
+function formatMagnitude(magnitude: Amount, { numberFormat, isFractionHidden }: MoneyFormat): string {
+  const { groupSeparator, decimalSeparator } = NUMBER_FORMAT_SEPARATORS[numberFormat];
+  const groupBoundaryPattern = numberFormat === 'comma-dot-in' ? /\B(?=(\d{2})*\d{3}$)/g : /\B(?=(\d{3})+$)/g;
+  const wholeUnits = String(Math.floor(magnitude / AMOUNT_SCALE)).replace(groupBoundaryPattern, groupSeparator);
+  const fraction = String(magnitude % AMOUNT_SCALE).padStart(2, '0');
+  return isFractionHidden ? wholeUnits : wholeUnits + decimalSeparator + fraction;
+}
+
+function addCurrencySymbol(digits: string, { currencySymbol, symbolPosition, hasSymbolSpace }: MoneyFormat): string {
+  const space = hasSymbolSpace && currencySymbol !== '' ? NARROW_NO_BREAK_SPACE : '';
+  return symbolPosition === 'before' ? currencySymbol + space + digits : digits + space + currencySymbol;
+}

@@ -1,0 +1,30 @@
+import type { Database } from '../database/database';
+import { DATE_FORMATS, type DateFormat } from '../dates/format-date';
+import { getCurrencySymbol, isZeroDecimalCurrency } from '../money/currencies';
+import type { MoneyFormat } from '../money/format-money';
+import { NUMBER_FORMATS } from '../money/number-format';
+import { getPreference, getPreferenceChoice } from './preferences';
+
+export interface DisplayPreferences {
+  /** Empty when the budget has no currency. */
+  currencyCode: string;
+  moneyFormat: MoneyFormat;
+  dateFormat: DateFormat;
+}
+
+/** Combines the budget's synced formats with this phone's Hide Balances setting. */
+export function getDisplayPreferences(database: Database, areBalancesHidden: boolean): DisplayPreferences {
+  const currencyCode = getPreference(database, 'defaultCurrencyCode') ?? '';
+  return {
+    currencyCode,
+    dateFormat: getPreferenceChoice(database, 'dateFormat', DATE_FORMATS),
+    moneyFormat: {
+      numberFormat: getPreferenceChoice(database, 'numberFormat', NUMBER_FORMATS),
+      currencySymbol: getCurrencySymbol(currencyCode),
+      symbolPosition: getPreferenceChoice(database, 'currencySymbolPosition', ['before', 'after']),
+      hasSymbolSpace: getPreference(database, 'currencySpaceBetweenAmountAndSymbol') === 'true',
+      isFractionHidden: getPreference(database, 'hideFraction') === 'true' || isZeroDecimalCurrency(currencyCode),
+      isHidden: areBalancesHidden,
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import type { Budget } from '../changes/budget';
+import { countUnsentChanges } from '../changes/outbox';
+import { getSyncState } from '../changes/sync-state';
+import { syncBudget } from '../sync/sync-budget';
+import { SyncScheduler } from '../sync/sync-scheduler';
+import { ACTIVE_BUDGET_DIRECTORY, type LocalBudget } from './local-budgets';
+import type { BudgetSession, Runtime } from './runtime';
+import { getServerConnection } from './server-profile';
+import { loadBudgetKey } from './stored-budget-keys';
+
+/** Edits within this time share one request. */
+const SYNC_DEBOUNCE_MS = 1000;
+
+/** Makes `budget` the open budget, now and at the next launch, and starts to sync it. */
+export async function startBudgetSession(
+  runtime: Runtime,
+  localBudget: LocalBudget,
+  budget: Budget,
+): Promise<BudgetSession> {
+  const previousSession = runtime.state.getState().session;
+  const syncScheduler = new SyncScheduler((signal) => syncWithStoredCredentials(runtime, budget, signal));
+  const unsubscribeFunctions = subscribeToSyncTriggers(runtime, budget, syncScheduler);
+  const session: BudgetSession = {
+    localBudget,
+    budget,
+    syncScheduler,
+    async close() {
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      await syncScheduler.stop();
+      budget.database.close();
+    },
+  };
+  runtime.settings.setValue(ACTIVE_BUDGET_DIRECTORY, localBudget.directory);
+  runtime.state.setState({ session, startupError: null });
+  await previousSession?.close();
+  syncScheduler.scheduleSync(0);
+  return session;
+}
+
+export async function closeBudgetSession(runtime: Runtime): Promise<void> {
+  const { session } = runtime.state.getState();
+  runtime.state.setState({ session: null });
+  await session?.close();
+}
+
+async function syncWithStoredCredentials(runtime: Runtime, budget: Budget, signal: AbortSignal): Promise<void> {
+  const connection = await getServerConnection(runtime);
+  const key = await loadBudgetKey(runtime.services.secureStore, getSyncState(budget.database).keyId);
+  await syncBudget({ budget, connection, key, signal });
+}
+
+function subscribeToSyncTriggers(
+  { state, services }: Runtime,
+  budget: Budget,
+  syncScheduler: SyncScheduler,
+): (() => void)[] {
+  return [
+    budget.lastCommit.subscribe(({ origin }) => {
+      if (origin === 'edit') {
+        syncScheduler.scheduleSync(SYNC_DEBOUNCE_MS);
+      }
+    }),
+    state.subscribe(({ isConnected }, previousState) => {
+      if (isConnected && !previousState.isConnected) {
+        void syncScheduler.syncNow();
+      }
+    }),
+    services.appLifecycle.subscribe((isForeground) => {
+      // Timers stop in the background, so an edit made just before leaving the app is sent at once.
+      if (isForeground || countUnsentChanges(budget.database) > 0) {
+        void syncScheduler.syncNow();
+      }
+    }),
+  ];
+}

@@ -1,0 +1,43 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Budget } from '../changes/budget';
+import type { AppError } from '../errors/app-error';
+import { createSettingsStore, type SettingsStore } from '../settings/settings-store';
+import type { SyncScheduler } from '../sync/sync-scheduler';
+import type { LocalBudget } from './local-budgets';
+import type { CoreServices } from './services';
+
+/** An open budget and the scheduler that keeps it in sync. */
+export interface BudgetSession {
+  localBudget: LocalBudget;
+  budget: Budget;
+  syncScheduler: SyncScheduler;
+  close(): Promise<void>;
+}
+
+export interface RuntimeState {
+  isStarted: boolean;
+  /** Why the last used budget did not open. */
+  startupError: AppError | null;
+  /** Whether the device has a network. The server may still be unreachable. */
+  isConnected: boolean;
+  session: BudgetSession | null;
+}
+
+/** The app without its screens. It lives outside React, so that background work can use it. */
+export interface Runtime {
+  services: CoreServices;
+  /** The settings of this phone. */
+  settings: SettingsStore;
+  state: StoreApi<RuntimeState>;
+}
+
+export function createRuntime(services: CoreServices): Runtime {
+  const state = createStore<RuntimeState>(() => ({
+    isStarted: false,
+    startupError: null,
+    isConnected: true,
+    session: null,
+  }));
+  services.networkMonitor.subscribe((isConnected) => state.setState({ isConnected }));
+  return { services, settings: createSettingsStore(services.keyValueStore), state };
+}

@@ -1,0 +1,27 @@
+import type { NotificationScheduler } from '../notifications/notification-scheduler';
+import type { LocationProvider } from '../payees/location-provider';
+import type { HttpClient } from '../server/http-client';
+import type { SecureStore } from '../server/secure-store';
+import type { KeyValueStore } from '../settings/settings-store';
+import type { DownloadServices } from '../sync/download-budget';
+
+export interface NetworkMonitor {
+  /** Reports the current state and each change. Returns a function that unsubscribes. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+export interface AppLifecycle {
+  /** Reports each move between the foreground and the background. Returns a function that unsubscribes. */
+  subscribe(listener: (isForeground: boolean) => void): () => void;
+}
+
+/** The device capabilities that the core uses. An entry point passes in their implementations. */
+export interface CoreServices extends DownloadServices {
+  httpClient: HttpClient;
+  secureStore: SecureStore;
+  keyValueStore: KeyValueStore;
+  networkMonitor: NetworkMonitor;
+  appLifecycle: AppLifecycle;
+  locationProvider: LocationProvider;
+  notificationScheduler: NotificationScheduler;
+}

@@ -1,0 +1,20 @@
+import { createBudget, type Budget, type BudgetServices } from '../changes/budget';
+import type { Database } from '../database/database';
+import { migrateClientSchema } from '../database/migrate-client-schema';
+import { openDatabase } from '../database/open-database';
+import type { OpenSqliteConnection } from '../database/sqlite-connection';
+
+export const DATABASE_FILE_NAME = 'db.sqlite';
+
+export interface StorageServices extends BudgetServices {
+  openSqliteConnection: OpenSqliteConnection;
+}
+
+export async function openBudgetDirectory(
+  services: StorageServices,
+  directory: string,
+  prepareDatabase: (database: Database) => void = migrateClientSchema,
+): Promise<Budget> {
+  const connection = await services.openSqliteConnection(`${directory}/${DATABASE_FILE_NAME}`);
+  return createBudget(openDatabase(connection, prepareDatabase), services);
+}

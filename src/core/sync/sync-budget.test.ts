@@ -1,0 +1,73 @@
+import { insertPayee } from '../../../test/support/builders';
+import { getStoredRow, listMessages, runCommand } from '../../../test/support/test-budget';
+import { openOnPhone, setUpTestServer, uploadBudget } from '../../../test/support/test-server';
+import { countUnsentChanges } from '../changes/outbox';
+import { listPayees } from '../payees/payee-queries';
+
+const server = setUpTestServer();
+
+async function openOnTwoPhones(firstPhoneServices = {}) {
+  const remoteBudget = await uploadBudget(server);
+  return [await openOnPhone(server, remoteBudget, firstPhoneServices), await openOnPhone(server, remoteBudget)];
+}
+
+describe('syncBudget', () => {
+  it('empties the outbox', async () => {
+    const { budget, syncNow } = await openOnPhone(server, await uploadBudget(server));
+    insertPayee(budget);
+
+    await syncNow();
+
+    expect(countUnsentChanges(budget.database)).toBe(0);
+  });
+
+  it('fetches a message that reached the server behind the cursor', async () => {
+    const [latePhone, phone] = await openOnTwoPhones({ clock: { getCurrentTime: () => Date.now() - 86_400_000 } });
+    const payeeId = insertPayee(latePhone.budget, { name: 'Late' });
+    insertPayee(phone.budget);
+    await phone.syncNow();
+    await latePhone.syncNow();
+
+    await phone.syncNow();
+
+    expect(getStoredRow(phone.budget, 'payees', payeeId).name).toBe('Late');
+  });
+
+  it('delivers 1,200 queued messages and an edit made during the sync', async () => {
+    const [sender, receiver] = await openOnTwoPhones();
+    runCommand(sender.budget, (change) =>
+      change.writeRows(
+        'payees',
+        Array.from({ length: 1200 }, (_, index) => ({ id: `p${index}`, name: 'Queued' })),
+      ),
+    );
+    const unsubscribe = sender.budget.lastCommit.subscribe(() => {
+      unsubscribe();
+      insertPayee(sender.budget);
+    });
+
+    await sender.syncNow();
+    await receiver.syncNow();
+
+    expect(listPayees(receiver.budget.database)).toHaveLength(1201);
+  });
+
+  it('uploads logged messages that the server lacks', async () => {
+    const [sender, receiver] = await openOnTwoPhones();
+    insertPayee(sender.budget);
+    sender.budget.database.runStatement('DELETE FROM client_outbox');
+
+    await sender.syncNow();
+    await receiver.syncNow();
+
+    expect(listMessages(receiver.budget)).toHaveLength(2);
+  });
+
+  it('rebuilds a stored trie that does not match the log', async () => {
+    const { budget, syncNow } = await openOnPhone(server, await uploadBudget(server));
+    insertPayee(budget);
+    budget.database.runStatement('UPDATE client_pending_hashes SET hash = 1');
+
+    await expect(syncNow()).resolves.toBeUndefined();
+  });
+});

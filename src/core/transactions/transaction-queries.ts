@@ -1,0 +1,41 @@
+import type { LiveTransactionRow } from '../database/client-tables';
+import type { Database } from '../database/database';
+import { AppError } from '../errors/app-error';
+import { toTransaction, type Transaction } from './transaction';
+
+/** Actual's order for registers and for the lines of a split. */
+export const REGISTER_ORDER_SQL = 'date DESC, isStartingBalance, sortOrder DESC, id';
+
+/** Converts rows of `client_live_transactions`, and loads the lines of the splits among them. */
+export function loadTransactions(database: Database, rows: readonly LiveTransactionRow[]): Transaction[] {
+  const parentIds = rows.filter((row) => row.isParent === 1).map((row) => row.id);
+  const childRows = database.selectRows<LiveTransactionRow>(
+    `SELECT * FROM client_live_transactions
+     WHERE parentId IN (SELECT value FROM json_each(?)) AND isChild = 1
+     ORDER BY parentId, ${REGISTER_ORDER_SQL}`,
+    [JSON.stringify(parentIds)],
+  );
+  const childRowsByParentId = Object.groupBy(childRows, (row) => row.parentId ?? '');
+  return rows.map((row) =>
+    toTransaction(
+      row,
+      childRowsByParentId[row.id]?.map((childRow) => toTransaction(childRow)),
+    ),
+  );
+}
+
+/** Returns null unless the transaction is live. */
+export function findTransaction(database: Database, transactionId: string | null): Transaction | null {
+  const rows = database.selectRows<LiveTransactionRow>('SELECT * FROM client_live_transactions WHERE id = ?', [
+    transactionId,
+  ]);
+  return loadTransactions(database, rows)[0] ?? null;
+}
+
+export function getTransaction(database: Database, transactionId: string): Transaction {
+  const transaction = findTransaction(database, transactionId);
+  if (transaction === null) {
+    throw new AppError('rowDeleted', `transactionId ${transactionId} is not a live transaction`);
+  }
+  return transaction;
+}

@@ -1,0 +1,51 @@
+import type { LiveTransactionRow } from '../database/client-tables';
+import { fromStoredDate, type CalendarDate } from '../dates/calendar-date';
+import type { Amount } from '../money/amount';
+
+/** The fields that a command can set. */
+export interface TransactionFields {
+  accountId: string;
+  date: CalendarDate;
+  amount: Amount;
+  /** A transfer payee makes the transaction one side of a transfer. */
+  payeeId: string | null;
+  categoryId: string | null;
+  notes: string | null;
+  isCleared: boolean;
+  isReconciled: boolean;
+  isStartingBalance: boolean;
+  importedId: string | null;
+  importedPayee: string | null;
+  scheduleId: string | null;
+}
+
+export interface Transaction extends TransactionFields {
+  id: string;
+  /** Set on a split line. */
+  parentId: string | null;
+  /** The id of the transfer's other side. */
+  transferId: string | null;
+  /** The split lines. */
+  children: Transaction[];
+}
+
+export function toTransaction(row: LiveTransactionRow, children: Transaction[] = []): Transaction {
+  return {
+    id: row.id,
+    accountId: row.accountId,
+    date: fromStoredDate(row.date),
+    amount: row.amount,
+    payeeId: row.payeeId,
+    categoryId: row.categoryId,
+    notes: row.notes,
+    isCleared: row.isCleared === 1,
+    isReconciled: row.isReconciled === 1,
+    isStartingBalance: row.isStartingBalance === 1,
+    importedId: row.importedId,
+    importedPayee: row.importedPayee,
+    scheduleId: row.scheduleId,
+    parentId: row.isChild === 1 ? row.parentId : null,
+    transferId: row.transferId,
+    children,
+  };
+}

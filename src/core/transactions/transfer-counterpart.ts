@@ -1,0 +1,79 @@
+import type { Change } from '../changes/change';
+import { deriveId } from '../changes/row-id';
+import { AppError } from '../errors/app-error';
+import { negateAmount } from '../money/amount';
+import { findPayee, findTransferPayee } from '../payees/payee-queries';
+import { getCategorySide } from './category-side';
+import type { Transaction } from './transaction';
+import { toTransactionColumns } from './transaction-draft';
+import { findTransaction, getTransaction } from './transaction-queries';
+
+/**
+ * Creates, updates or deletes the other side of a transfer to match row `transactionId`, which was just written.
+ * `categoryId` is the category that the write asked for, if any.
+ */
+export function updateTransferCounterpart(
+  change: Change,
+  transactionId: string,
+  categoryId: string | null | undefined,
+): void {
+  const { database } = change;
+  const transaction = getTransaction(database, transactionId);
+  const transferAccountId = findPayee(database, transaction.payeeId)?.transferAccountId ?? null;
+  if (transferAccountId === null || transaction.children.length > 0) {
+    return deleteTransferCounterpart(change, transaction);
+  }
+  if (transferAccountId === transaction.accountId) {
+    throw new AppError('transferToSameAccount', `Transaction ${transactionId} transfers to its own account`);
+  }
+
+  const hasCategory = getCategorySide(database, transaction.accountId, transaction.payeeId) === 'counterpart';
+  const mirroredFields = {
+    accountId: transferAccountId,
+    amount: negateAmount(transaction.amount),
+    payeeId: findTransferPayee(database, transaction.accountId)?.id ?? null,
+    categoryId: hasCategory ? categoryId : null,
+    notes: transaction.notes,
+    scheduleId: transaction.scheduleId,
+  };
+  const counterpart = findTransaction(database, transaction.transferId);
+  if (counterpart === null) {
+    const counterpartId = change.insertRow('transactions', {
+      ...toTransactionColumns({ ...mirroredFields, date: transaction.date, isCleared: false, sortOrder: change.time }),
+      id: createRelatedId(change, 'transfer', transactionId),
+      transferred_id: transactionId,
+    });
+    return change.updateRow('transactions', transactionId, { transferred_id: counterpartId });
+  }
+  if (
+    counterpart.parentId !== null &&
+    (counterpart.amount !== mirroredFields.amount || counterpart.accountId !== transferAccountId)
+  ) {
+    throw new AppError(
+      'transferIsSplitLine',
+      `Counterpart ${counterpart.id} is a split line, so its amount and account are fixed`,
+    );
+  }
+  change.updateRow('transactions', counterpart.id, toTransactionColumns(mirroredFields));
+}
+
+/** A counterpart that is a split line is only unlinked, because deleting it would unbalance its split. */
+export function deleteTransferCounterpart(change: Change, transaction: Pick<Transaction, 'id' | 'transferId'>): void {
+  if (transaction.transferId === null) {
+    return;
+  }
+  const counterpart = findTransaction(change.database, transaction.transferId);
+  change.updateRow('transactions', transaction.id, { transferred_id: null });
+  if (counterpart?.parentId) {
+    change.updateRow('transactions', counterpart.id, { transferred_id: null, description: null });
+  } else if (counterpart) {
+    change.deleteRow('transactions', counterpart.id);
+  }
+}
+
+/** Derived, so that two phones that create the same transaction also create the same lines and counterpart. */
+export function createRelatedId(change: Change, ...parts: string[]): string {
+  const derivedId = deriveId(...parts);
+  const isUsed = change.database.selectRow('SELECT 1 FROM transactions WHERE id = ?', [derivedId]) !== null;
+  return isUsed ? change.createId() : derivedId;
+}

@@ -1,0 +1,26 @@
+import { AccessibilityInfo } from 'react-native';
+import { toast } from 'sonner-native';
+import type { Change } from '../core/changes/change';
+import { commitChange, type CommittedChange } from '../core/changes/commit-change';
+import { describeError } from '../core/errors/describe-error';
+import { useBudgetSession } from './use-budget-session';
+
+export type RunCommand = <Result>(
+  description: string,
+  command: (change: Change) => Result,
+) => CommittedChange<Result> | null;
+
+/** Returns a function that commits a change. When the command fails, it shows the reason and returns null. */
+export function useBudgetCommand(): RunCommand {
+  const { budget } = useBudgetSession();
+  return (description, command) => {
+    try {
+      return commitChange(budget, description, command);
+    } catch (error) {
+      const message = `Not saved. ${describeError(error)}`;
+      toast.error(message);
+      AccessibilityInfo.announceForAccessibility(message);
+      return null;
+    }
+  };
+}

@@ -1,0 +1,24 @@
+import { usePreventRemove, useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useServices } from './use-services';
+
+/**
+ * Asks before Cancel, a swipe or the back button closes a form route that has unsaved input. Returns a function that
+ * closes the route without asking, for use after a save.
+ */
+export function useDiscardConfirmation(hasUnsavedInput: boolean): () => void {
+  const { confirmAction } = useServices().controls;
+  const router = useRouter();
+  const [isClosing, setIsClosing] = useState(false);
+  const disablePrevention = usePreventRemove(hasUnsavedInput && !isClosing, async ({ repeat }) => {
+    if (await confirmAction({ title: 'Discard changes?', confirmLabel: 'Discard', isDestructive: true })) {
+      setIsClosing(true);
+      repeat();
+    }
+  });
+  return () => {
+    setIsClosing(true);
+    disablePrevention();
+    router.back();
+  };
+}

@@ -1,0 +1,20 @@
+import type { Amount } from '../core/money/amount';
+import { formatMoney, type FormatMoneyOptions } from '../core/money/format-money';
+import { useDisplayPreferences } from './use-display-preferences';
+
+export interface MoneyFormatter {
+  formatAmount: (amount: Amount, options?: FormatMoneyOptions) => string;
+  /** For accessibility labels. */
+  describeAmount: (amount: Amount) => string;
+  /** With Hide Balances on, colors and progress bars must not reveal an amount either. */
+  isHidden: boolean;
+}
+
+export function useMoneyFormatter(): MoneyFormatter {
+  const { moneyFormat } = useDisplayPreferences();
+  return {
+    formatAmount: (amount, options) => formatMoney(amount, moneyFormat, options),
+    describeAmount: (amount) => (moneyFormat.isHidden ? 'amount hidden' : formatMoney(amount, moneyFormat)),
+    isHidden: moneyFormat.isHidden,
+  };
+}

@@ -1,0 +1,45 @@
+import { getStringAsync } from 'expo-clipboard';
+import { Storage } from 'expo-sqlite/kv-store';
+import QuickCrypto from 'react-native-quick-crypto';
+import type { Services } from '../hooks/use-services';
+import { confirmWithAlert } from './confirm-with-alert';
+import { createCryptoProvider } from './create-crypto-provider';
+import { createDeviceNetworkMonitor } from './create-device-network-monitor';
+import { deviceAppLifecycle } from './device-app-lifecycle';
+import { deviceFileSystem } from './device-file-system';
+import { deviceHaptics } from './device-haptics';
+import { deviceLocationProvider } from './device-location-provider';
+import { deviceNotificationScheduler } from './device-notification-scheduler';
+import { deviceSecureStore } from './device-secure-store';
+import { fetchHttpClient } from './fetch-http-client';
+import { NativeDatePicker } from './native-date-picker';
+import { NativeMenu } from './native-menu';
+import { NativeTabNavigator } from './native-tab-navigator';
+import { openDeviceSqliteConnection } from './open-device-sqlite-connection';
+
+export function createDeviceServices(): Services {
+  return {
+    clock: { getCurrentTime: () => Date.now() },
+    cryptoProvider: createCryptoProvider(QuickCrypto),
+    openSqliteConnection: openDeviceSqliteConnection,
+    fileSystem: deviceFileSystem,
+    httpClient: fetchHttpClient,
+    secureStore: deviceSecureStore,
+    keyValueStore: {
+      getItem: (key) => Storage.getItemSync(key),
+      setItem: (key, value) => Storage.setItemSync(key, value),
+    },
+    networkMonitor: createDeviceNetworkMonitor(),
+    appLifecycle: deviceAppLifecycle,
+    locationProvider: deviceLocationProvider,
+    notificationScheduler: deviceNotificationScheduler,
+    clipboard: { readText: () => getStringAsync() },
+    haptics: deviceHaptics,
+    controls: {
+      TabNavigator: NativeTabNavigator,
+      Menu: NativeMenu,
+      DatePicker: NativeDatePicker,
+      confirmAction: confirmWithAlert,
+    },
+  };
+}

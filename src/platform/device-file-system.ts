@@ -1,0 +1,31 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { unzip } from 'react-native-zip-archive';
+import type { FileSystem } from '../core/database/file-system';
+
+/** Native libraries take plain paths, and expo-file-system returns percent-encoded URIs. */
+export function toNativePath(path: string): string {
+  return decodeURIComponent(Paths.join(Paths.document, path).replace('file://', ''));
+}
+
+export const deviceFileSystem: FileSystem = {
+  async writeFile(path, bytes) {
+    const file = new File(Paths.document, path);
+    file.create({ intermediates: true, overwrite: true });
+    await file.write(bytes);
+  },
+  async deleteFile(path) {
+    new File(Paths.document, path).delete();
+  },
+  async deleteDirectory(path) {
+    const directory = new Directory(Paths.document, path);
+    if (directory.exists) {
+      directory.delete();
+    }
+  },
+  async extractZipEntry(zipPath, entryName, outputDirectory) {
+    await unzip(toNativePath(zipPath), toNativePath(outputDirectory), { entries: [entryName] });
+    if (!new File(Paths.document, outputDirectory, entryName).exists) {
+      throw new Error(`${zipPath} has no entry named ${entryName}`);
+    }
+  },
+};

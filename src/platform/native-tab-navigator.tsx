@@ -1,0 +1,25 @@
+import { NativeTabs } from 'expo-router/native-tabs';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import type { TabNavigatorProps } from '../ui/controls';
+import { useTheme } from '../ui/use-theme';
+
+export function NativeTabNavigator({ tabs }: TabNavigatorProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeTabs
+      tintColor={colors.accent}
+      backgroundColor={colors.surface}
+      indicatorColor={colors.accentFill}
+      labelVisibilityMode="labeled"
+    >
+      {tabs.map(({ name, title, icon }) => (
+        // Screens apply the safe area themselves, so automatic insets would double it on iOS.
+        <NativeTabs.Trigger key={name} name={name} disableAutomaticContentInsets={Platform.OS === 'ios'}>
+          <NativeTabs.Trigger.Label>{title}</NativeTabs.Trigger.Label>
+          <NativeTabs.Trigger.Icon sf={icon.ios} md={icon.material} />
+        </NativeTabs.Trigger>
+      ))}
+    </NativeTabs>
+  );
+}

@@ -1,0 +1,21 @@
+// This import must come first.
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { ExpoRoot, SplashScreen } from 'expo-router';
+import { AppProviders } from './components/app-providers';
+import { createRuntime } from './core/runtime/runtime';
+import { startRuntime } from './core/runtime/start-runtime';
+import type { Services } from './hooks/use-services';
+
+const routes = require.context('./app');
+
+export function startApp(services: Services): void {
+  void SplashScreen.preventAutoHideAsync();
+  const runtime = createRuntime(services);
+  void startRuntime(runtime);
+  registerRootComponent(() => (
+    <AppProviders services={services} runtime={runtime}>
+      <ExpoRoot context={routes} />
+    </AppProviders>
+  ));
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles } from './create-styles';
+import { Text } from './text';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, type ColorRole } from './theme';
+import { Touchable } from './touchable';
+import { useTheme } from './use-theme';
+
+const LABEL_COLORS = {
+  primary: 'onAccent',
+  secondary: 'accent',
+  plain: 'accent',
+  destructive: 'negative',
+} satisfies Record<string, ColorRole>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof LABEL_COLORS;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  isDisabled = false,
+  isLoading = false,
+  style,
+}: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={[styles.button, styles[variant], style]}
+    >
+      {isLoading && <ActivityIndicator color={colors[LABEL_COLORS[variant]]} />}
+      <Text variant={variant === 'plain' ? 'body' : 'headline'} color={LABEL_COLORS[variant]} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.control,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+  primary: { backgroundColor: colors.accent },
+  secondary: { backgroundColor: colors.accentFill },
+  destructive: { backgroundColor: colors.negativeFill },
+  plain: {},
+}));

@@ -1,0 +1,45 @@
+import type { ComponentType, ReactNode } from 'react';
+import type { IconSource } from './icon';
+
+export interface TabNavigatorProps {
+  tabs: readonly { name: string; title: string; icon: IconSource }[];
+}
+
+export interface MenuAction {
+  /** Unique within its menu. */
+  title: string;
+  icon?: IconSource;
+  isChecked?: boolean;
+  isDestructive?: boolean;
+  onSelect: () => void;
+}
+
+export interface MenuProps {
+  /** The accessibility label of the button that opens the menu. */
+  label: string;
+  sections: MenuAction[][];
+  /** The button's content. It must not handle touches itself. */
+  children: ReactNode;
+}
+
+/** Mounting the picker opens it. Dates are `YYYY-MM-DD`. */
+export interface DatePickerProps {
+  date: string;
+  onSelect: (date: string) => void;
+  onDismiss: () => void;
+}
+
+export interface Confirmation {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+}
+
+/** The controls that the operating system draws. An entry point passes in their implementations. */
+export interface Controls {
+  TabNavigator: ComponentType<TabNavigatorProps>;
+  Menu: ComponentType<MenuProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+  confirmAction: (confirmation: Confirmation) => Promise<boolean>;
+}

@@ -1,0 +1,94 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles } from './create-styles';
+import { Icon, type IconSource } from './icon';
+import { ICONS } from './icons';
+import { Text } from './text';
+import { MIN_TOUCH_SIZE, SPACING, type ColorRole } from './theme';
+import { Touchable, type TouchableProps } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
+
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'aria-label' | 'aria-selected' | 'accessibilityActions' | 'onAccessibilityAction'
+> {
+  title: string;
+  titleColor?: ColorRole;
+  subtitle?: string;
+  icon?: IconSource;
+  /** Text truncates before the title does. An element, such as an amount, keeps its width. */
+  value?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+  onLongPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  icon,
+  value,
+  accessory,
+  onPress,
+  onLongPress,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const content = (
+    <>
+      {icon && <Icon source={icon} color={titleColor ?? 'accent'} />}
+      <View style={isLargeText ? styles.stackedContent : styles.content}>
+        <View style={styles.titles}>
+          <Text color={titleColor} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {typeof value === 'string' ? (
+          <Text
+            color="textSecondary"
+            numberOfLines={isLargeText ? undefined : 1}
+            style={!isLargeText && styles.textValue}
+          >
+            {value}
+          </Text>
+        ) : (
+          value
+        )}
+      </View>
+      {accessory === undefined && onPress ? <Icon source={ICONS.chevronForward} size={16} /> : accessory}
+    </>
+  );
+  return onPress ? (
+    <Touchable {...accessibilityProps} onPress={() => onPress()} onLongPress={onLongPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View {...accessibilityProps} accessible={!accessory} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.surface,
+  },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
+  stackedContent: { flex: 1, alignItems: 'flex-start' },
+  titles: { flexShrink: 1 },
+  textValue: { maxWidth: '65%' },
+}));

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles } from './create-styles';
+import { RADIUS, type ColorRole } from './theme';
+import { useTheme } from './use-theme';
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  color?: ColorRole;
+  /** Without a label the bar is decorative. */
+  label?: string;
+}
+
+export function ProgressBar({ fraction, color = 'accent', label }: ProgressBarProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  return (
+    <View
+      accessible={label !== undefined}
+      aria-hidden={label === undefined}
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  track: { height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.separator },
+  fill: { height: '100%', borderRadius: RADIUS.pill },
+}));

@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { READABLE_WIDTH, SPACING } from './theme';
+
+interface ScrollScreenProps {
+  children: ReactNode;
+  /** Extra space under the content, for a floating button. */
+  bottomClearance?: number;
+}
+
+/** A scrolling page of sections. It keeps the focused field above the keyboard. */
+export function ScrollScreen({ children, bottomClearance = 0 }: ScrollScreenProps): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg + bottomClearance;
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={SPACING.xxl * 3}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[READABLE_WIDTH, { padding: SPACING.lg, paddingBottom, gap: SPACING.xl }]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles } from './create-styles';
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+import { ICONS } from './icons';
+import { TextInput } from './text-input';
+import { RADIUS, SPACING } from './theme';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  autoFocus?: boolean;
+}
+
+export function SearchField(props: SearchFieldProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <Icon source={ICONS.search} size={20} />
+      <TextInput {...props} placeholder={props.label} autoCorrect={false} returnKeyType="search" style={styles.input} />
+      {props.value !== '' && (
+        <IconButton
+          label="Clear search"
+          icon={ICONS.clear}
+          color="textSecondary"
+          onPress={() => props.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginHorizontal: SPACING.lg,
+    marginVertical: SPACING.sm,
+    paddingStart: SPACING.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
+  input: { flex: 1 },
+}));

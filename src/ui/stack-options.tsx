@@ -1,0 +1,14 @@
+import { router, type NativeStackNavigationOptions } from 'expo-router';
+import { Button } from './button';
+
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShadowVisible: false,
+  headerBackButtonDisplayMode: 'minimal',
+};
+
+export const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  ...STACK_OPTIONS,
+  presentation: 'modal',
+  headerTitleAlign: 'center',
+  headerLeft: () => <Button variant="plain" label="Cancel" onPress={() => router.back()} />,
+};

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles } from './create-styles';
+import { ErrorText } from './error-text';
+import { Text } from './text';
+import { TextInput, type TextInputProps } from './text-input';
+import { RADIUS, SPACING } from './theme';
+
+/** An input with its label above and its error below. */
+export function TextField({ error, style, ...inputProps }: TextInputProps & { error?: string | null }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <Text variant="secondary" color="textSecondary" aria-hidden style={styles.label}>
+        {inputProps.label}
+      </Text>
+      <TextInput {...inputProps} style={[styles.input, error ? styles.invalidInput : null, style]} />
+      {error ? <ErrorText message={error} /> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  field: { gap: SPACING.sm },
+  label: { fontWeight: '600' },
+  input: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
+  invalidInput: { borderColor: colors.negative },
+}));

@@ -1,0 +1,26 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { READABLE_WIDTH, SPACING } from './theme';
+
+interface VirtualListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+  /** Extra space under the last row, for a floating button. */
+  bottomClearance?: number;
+}
+
+/** A virtualized list that fills its screen, at a readable width and clear of the home bar. */
+export function VirtualList<Item>({ bottomClearance = 0, ...props }: VirtualListProps<Item>): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg + bottomClearance;
+  return (
+    <View style={[READABLE_WIDTH, { flex: 1 }]}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingBottom }}
+        {...props}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+const KEY_LABELS = {
+  '.': 'Decimal point',
+  '+': 'Plus',
+  '−': 'Minus',
+  '×': 'Multiply',
+  '÷': 'Divide',
+  '±': 'Change sign',
+  '⌫': 'Backspace',
+};
+
+/** The accessibility label of each keypad key in `keys`. "±" is the sign key and "⌫" is backspace. */
+export function getKeyLabels(keys) {
+  return [...keys].map((key) => KEY_LABELS[key] ?? key);
+}

@@ -1,0 +1,61 @@
+import crypto from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { openNodeSqliteConnection } from '../../dev/node/open-node-sqlite-connection';
+import { applyMessages } from '../../src/core/changes/apply-messages';
+import { createBudget, notifyCommit } from '../../src/core/changes/budget';
+import { commitChange } from '../../src/core/changes/commit-change';
+import { listLoggedMessages } from '../../src/core/changes/message-log';
+import { EPOCH_TIMESTAMP } from '../../src/core/crdt/timestamp';
+import { openDatabase } from '../../src/core/database/open-database';
+import { prepareSnapshot } from '../../src/core/sync/prepare-snapshot';
+import { createCryptoProvider } from '../../src/platform/create-crypto-provider';
+import { EMPTY_SNAPSHOT_PATH } from './test-paths';
+
+export const TEST_TODAY = '2027-01-15';
+export const TEST_MONTH = '2027-01';
+
+/** Starts at local noon of `today`. Each reading advances it by 1 ms, so that writes have a stable order. */
+export function createTestClock(today = TEST_TODAY) {
+  let time = new Date(`${today}T12:00`).getTime();
+  return {
+    getCurrentTime: () => time++,
+    setToday(date) {
+      time = new Date(`${date}T12:00`).getTime();
+    },
+  };
+}
+
+/** An in-memory budget with Actual's schema and no accounts, payees or categories. */
+export function createTestBudget({ today = TEST_TODAY } = {}) {
+  const cryptoProvider = createCryptoProvider(crypto);
+  const identity = { fileId: 'test-file', groupId: 'test-group', keyId: null, budgetName: 'Test Budget' };
+  const connection = openNodeSqliteConnection(readFileSync(EMPTY_SNAPSHOT_PATH));
+  const database = openDatabase(connection, (snapshot) => prepareSnapshot(snapshot, identity, cryptoProvider));
+  return createBudget(database, { clock: createTestClock(today), cryptoProvider });
+}
+
+/** Commits `command` and returns its result. */
+export function runCommand(budget, command) {
+  return commitChange(budget, 'Test change', command).result;
+}
+
+export function listMessages(budget) {
+  return listLoggedMessages(budget.database, EPOCH_TIMESTAMP, Number.MAX_SAFE_INTEGER);
+}
+
+/** Applies `messages` as a sync does. */
+export function receiveMessages(budget, messages) {
+  budget.database.runTransaction(() => applyMessages(budget.database, messages));
+  notifyCommit(budget, 'sync');
+}
+
+/** Exchanges the logs of two budgets without a server. */
+export function mergeBudgets(first, second) {
+  receiveMessages(second, listMessages(first));
+  receiveMessages(first, listMessages(second));
+}
+
+/** The raw row, whether or not it is live. */
+export function getStoredRow(budget, table, id) {
+  return budget.database.selectRow(`SELECT * FROM ${table} WHERE id = ?`, [id]);
+}
