@@ -18,7 +18,8 @@ const USAGE = 'Usage: SERVER_PASSWORD=… [KEY_PASSWORD=…] npm run -s dump-bud
 async function main(): Promise<void> {
   const { values } = parseArgs({ options: { 'server-url': { type: 'string' }, 'budget-name': { type: 'string' } } });
   const { 'server-url': serverUrl, 'budget-name': budgetName } = values;
-  const { SERVER_PASSWORD: serverPassword, KEY_PASSWORD: keyPassword } = process.env;
+  const serverPassword = process.env.SERVER_PASSWORD;
+  const keyPassword = process.env.KEY_PASSWORD;
   if (!serverUrl || !budgetName || !serverPassword) {
     throw new Error(USAGE);
   }

@@ -9,6 +9,7 @@ export function JsTabNavigator({ tabs }: TabNavigatorProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Tabs
+      backBehavior="initialRoute"
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,

@@ -47,7 +47,7 @@ export const MONTHLY_TRANSACTIONS: {
   { day: 14, account: 'Credit Card', payee: 'Beacon Mobile', category: 'Phone', amount: -68.4 },
   { day: 20, account: 'Checking', payee: 'Keystone Insurance', category: 'Insurance', amount: -138 },
   { day: 22, account: 'Credit Card', payee: 'Tunewave', category: 'Subscriptions', amount: -11.99 },
-  { day: 25, account: 'Checking', transferTo: 'Credit Card', amount: -1330 },
+  { day: 25, account: 'Checking', transferTo: 'Credit Card', amount: -1475 },
 ];
 
 /** Purchases on random days: `count` a month, each between `min` and `max`. */

@@ -8,6 +8,7 @@ export function NativeTabNavigator({ tabs }: TabNavigatorProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeTabs
+      backBehavior="initialRoute"
       tintColor={colors.accent}
       backgroundColor={colors.surface}
       indicatorColor={colors.accentFill}

@@ -4,9 +4,15 @@ import { createStyles } from './create-styles';
 import { SPACING } from './theme';
 
 export function Separator(): ReactElement {
-  return <View style={useStyles().separator} />;
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.separator} />
+    </View>
+  );
 }
 
 const useStyles = createStyles((colors) => ({
+  container: { backgroundColor: colors.surface },
   separator: { height: StyleSheet.hairlineWidth, marginStart: SPACING.lg, backgroundColor: colors.separator },
 }));

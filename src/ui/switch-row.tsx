@@ -18,7 +18,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
           aria-label={rowProps.title}
           value={value}
           onValueChange={onValueChange}
-          trackColor={{ true: colors.accent }}
+          trackColor={{ true: colors.accent, false: colors.separator }}
         />
       }
     />

@@ -25,7 +25,7 @@ export function createTestClock(today = TEST_TODAY) {
   };
 }
 
-/** An in-memory budget with Actual's schema and no accounts, payees or categories. */
+/** An in-memory budget with Actual's schema and its required Income group, but no accounts, payees or categories. */
 export function createTestBudget({ today = TEST_TODAY } = {}) {
   const cryptoProvider = createCryptoProvider(crypto);
   const identity = { fileId: 'test-file', groupId: 'test-group', keyId: null, budgetName: 'Test Budget' };

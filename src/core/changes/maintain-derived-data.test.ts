@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readMonth } from '../../../test/support/builders';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
 import { listAccounts } from '../accounts/list-accounts';

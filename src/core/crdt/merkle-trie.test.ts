@@ -1,5 +1,5 @@
 import { merkle, Timestamp } from '@actual-app/crdt';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { findDivergenceTime, hashTimestamps, insertMinuteHash } from './merkle-trie';
 import { getLowerBoundTimestamp } from './timestamp';
 

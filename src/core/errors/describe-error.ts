@@ -16,6 +16,8 @@ const ERROR_TEXTS: Record<ErrorCode, string> = {
   fileNeedsUpload: 'This budget’s sync was reset and hasn’t been uploaded yet. Open it in Actual to finish.',
   fileHasReset: 'This budget’s sync was reset on another device.',
   corruptDownload: 'The download was incomplete or damaged. Try again.',
+  downloadTooLarge: 'This budget is too large for the phone. Choose Settings › Reset sync in Actual to shrink it.',
+  requestTooLarge: 'The server or its proxy refused an upload as too large. Raise its upload limit.',
   budgetTooOld:
     'This budget was saved by an old version of Actual. Open it in Actual and choose Settings › Reset sync.',
   storageTooNew: 'This budget was saved by a newer version of this app. Update the app to open it.',
@@ -30,6 +32,7 @@ const ERROR_TEXTS: Record<ErrorCode, string> = {
   unbalancedSplit: 'The split lines must add up to the total.',
   transferToSameAccount: 'Choose two different accounts for a transfer.',
   transferIsSplitLine: 'The other side of this transfer is part of a split. Change it in that split.',
+  textTooLong: 'That text is too long.',
   emptyName: 'Enter a name.',
   duplicateName: 'That name is already in use.',
   accountDeleted: 'That account was deleted. Choose another.',

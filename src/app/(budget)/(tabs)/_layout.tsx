@@ -9,6 +9,8 @@ const TABS: TabNavigatorProps['tabs'] = [
   { name: 'more', title: 'More', icon: ICONS.more },
 ];
 
+export const unstable_settings = { anchor: 'budget' };
+
 export default function TabsLayout(): ReactElement {
   const { TabNavigator } = useServices().controls;
   return <TabNavigator tabs={TABS} />;
