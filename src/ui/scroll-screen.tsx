@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READABLE_WIDTH, SPACING } from './theme';
@@ -7,14 +8,17 @@ interface ScrollScreenProps {
   children: ReactNode;
   /** Extra space under the content, for a floating button. */
   bottomClearance?: number;
+  /** Enables pull to refresh. */
+  refresh?: { refreshing: boolean; onRefresh: () => void };
 }
 
 /** A scrolling page of sections. It keeps the focused field above the keyboard. */
-export function ScrollScreen({ children, bottomClearance = 0 }: ScrollScreenProps): ReactElement {
+export function ScrollScreen({ children, bottomClearance = 0, refresh }: ScrollScreenProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg + bottomClearance;
   return (
     <KeyboardAwareScrollView
       bottomOffset={SPACING.xxl * 3}
+      refreshControl={refresh && <RefreshControl {...refresh} />}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[READABLE_WIDTH, { padding: SPACING.lg, paddingBottom, gap: SPACING.xl }]}
     >

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Amount } from '../core/money/amount';
+import { applyAmountKey, createAmountInput, evaluateAmountInput } from '../core/money/amount-input';
+import { BottomPanel } from '../ui/bottom-panel';
+import { Button } from '../ui/button';
+import { createStyles } from '../ui/create-styles';
+import { ErrorText } from '../ui/error-text';
+import { Sheet } from '../ui/sheet';
+import { SPACING } from '../ui/theme';
+import { AmountDisplay } from './amount-display';
+import { AmountKeypad } from './amount-keypad';
+
+export interface AmountSheetProps {
+  title: string;
+  amount: Amount;
+  allowsNegative?: boolean;
+  onChange: (amount: Amount) => void;
+  onClose: () => void;
+}
+
+/** Edits one amount with the keypad. It closes itself after Done. */
+export function AmountSheet({
+  title,
+  amount,
+  allowsNegative = false,
+  onChange,
+  onClose,
+}: AmountSheetProps): ReactElement {
+  const styles = useStyles();
+  const [input, setInput] = useState(() => createAmountInput(amount));
+  const evaluation = evaluateAmountInput(input);
+  const isRefusedNegative = evaluation.status === 'valid' && evaluation.amount < 0 && !allowsNegative;
+
+  function submitAmount(): void {
+    if (evaluation.status === 'valid') {
+      onClose();
+      onChange(evaluation.amount);
+    }
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View style={styles.display}>
+        <AmountDisplay input={input} evaluation={evaluation} />
+        {isRefusedNegative && <ErrorText message="This amount can’t be negative." />}
+      </View>
+      <BottomPanel>
+        <AmountKeypad onKeyPress={(key) => setInput((current) => applyAmountKey(current, key))}>
+          <Button
+            label="Done"
+            isDisabled={evaluation.status === 'invalid' || isRefusedNegative}
+            onPress={submitAmount}
+          />
+        </AmountKeypad>
+      </BottomPanel>
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  display: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
+}));

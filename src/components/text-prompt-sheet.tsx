@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { useServices } from '../hooks/use-services';
+import { ScrollScreen } from '../ui/scroll-screen';
+import { Sheet } from '../ui/sheet';
+import { TextField } from '../ui/text-field';
+
+interface TextPromptSheetProps {
+  title: string;
+  label: string;
+  initialText?: string;
+  isMultiline?: boolean;
+  /** Returns the message to show beside the field, or null when `text` is valid. */
+  validateText?: (text: string) => string | null;
+  /** Returns whether the text was saved. The sheet then closes itself. */
+  onSave: (text: string) => boolean;
+  onClose: () => void;
+}
+
+const MULTILINE_STYLE = { minHeight: 160, textAlignVertical: 'top' } as const;
+
+/** Edits one name or note. */
+export function TextPromptSheet({
+  title,
+  label,
+  initialText = '',
+  isMultiline = false,
+  validateText,
+  onSave,
+  onClose,
+}: TextPromptSheetProps): ReactElement {
+  const { confirmAction } = useServices().controls;
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState<string | null>(null);
+
+  function saveText(): void {
+    const validationError = validateText?.(text) ?? null;
+    setError(validationError);
+    if (validationError === null && onSave(text)) {
+      onClose();
+    }
+  }
+
+  async function cancelEditing(): Promise<void> {
+    if (
+      text === initialText ||
+      (await confirmAction({ title: 'Discard changes?', confirmLabel: 'Discard', isDestructive: true }))
+    ) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet title={title} onClose={cancelEditing} action={{ label: 'Save', onPress: saveText }}>
+      <ScrollScreen>
+        <TextField
+          label={label}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={isMultiline ? undefined : saveText}
+          error={error}
+          multiline={isMultiline}
+          style={isMultiline && MULTILINE_STYLE}
+          autoFocus
+        />
+      </ScrollScreen>
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles } from './create-styles';
+import { Text } from './text';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme';
+import { Touchable } from './touchable';
+
+interface SegmentedControlProps<Id> {
+  label: string;
+  options: readonly { id: Id; title: string }[];
+  selectedId: Id;
+  onSelect: (id: Id) => void;
+}
+
+/** A choice between two to four short options. */
+export function SegmentedControl<Id extends string>({
+  label,
+  options,
+  selectedId,
+  onSelect,
+}: SegmentedControlProps<Id>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.control}>
+      {options.map(({ id, title }) => (
+        <Touchable
+          key={id}
+          role="radio"
+          aria-checked={id === selectedId}
+          onPress={() => onSelect(id)}
+          style={styles.target}
+        >
+          <View style={[styles.segment, id === selectedId && styles.selectedSegment]}>
+            <Text
+              variant="secondary"
+              color={id === selectedId ? 'accent' : 'textSecondary'}
+              style={[styles.title, id === selectedId && styles.selectedTitle]}
+            >
+              {title}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  control: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.surface },
+  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: SPACING.xs },
+  segment: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: RADIUS.control - SPACING.xs },
+  selectedSegment: { backgroundColor: colors.accentFill },
+  title: { textAlign: 'center' },
+  selectedTitle: { fontWeight: '600' },
+}));
