@@ -52,6 +52,12 @@ const CLIENT_MIGRATIONS = [
   ) WITHOUT ROWID;
 
   CREATE INDEX client_transactions_by_account ON transactions (acct, date DESC);
+  CREATE INDEX client_transactions_by_payee ON transactions (description, date DESC);
+  CREATE INDEX client_transactions_by_imported_id ON transactions (financial_id) WHERE financial_id IS NOT NULL;
+  -- Covers a count of client_live_transactions WHERE unmappedCategoryId IS NULL AND isParent = 0.
+  CREATE INDEX client_transactions_without_category
+    ON transactions (category, isParent, acct, date, description, isChild, parent_id, tombstone)
+    WHERE category IS NULL;
   CREATE INDEX client_zero_budgets_by_month ON zero_budgets (month, category);
   CREATE INDEX client_reflect_budgets_by_month ON reflect_budgets (month, category);
 

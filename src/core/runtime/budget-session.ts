@@ -4,6 +4,7 @@ import { getSyncState } from '../changes/sync-state';
 import { syncBudget } from '../sync/sync-budget';
 import { SyncScheduler } from '../sync/sync-scheduler';
 import { ACTIVE_BUDGET_DIRECTORY, type LocalBudget } from './local-budgets';
+import { runAutomations } from './run-automations';
 import type { BudgetSession, Runtime } from './runtime';
 import { getServerConnection } from './server-profile';
 import { loadBudgetKey } from './stored-budget-keys';
@@ -47,6 +48,7 @@ async function syncWithStoredCredentials(runtime: Runtime, budget: Budget, signa
   const connection = await getServerConnection(runtime);
   const key = await loadBudgetKey(runtime.services.secureStore, getSyncState(budget.database).keyId);
   await syncBudget({ budget, connection, key, signal });
+  runAutomations(runtime, budget);
 }
 
 function subscribeToSyncTriggers(
