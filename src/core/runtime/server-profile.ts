@@ -1,11 +1,11 @@
 import { type } from 'arktype';
 import { AppError } from '../errors/app-error';
-import { logInWithPassword } from '../server/account-requests';
+import { fetchServerVersion, logInWithPassword } from '../server/account-requests';
 import type { ServerConnection } from '../server/send-server-request';
 import type { Setting } from '../settings/settings-store';
 import type { Runtime } from './runtime';
 
-const serverProfileSchema = type({ serverUrl: 'string' });
+const serverProfileSchema = type({ serverUrl: 'string', 'serverVersion?': 'string' });
 
 /** The server that the user signed in to. */
 export const SERVER_PROFILE: Setting<typeof serverProfileSchema.infer | null> = {
@@ -34,4 +34,16 @@ export async function signInWithPassword(runtime: Runtime, serverUrl: string, pa
   const token = await logInWithPassword(createAnonymousConnection(runtime, serverUrl), password);
   await runtime.services.secureStore.setSecret(TOKEN_SECRET_KEY, token);
   runtime.settings.setValue(SERVER_PROFILE, { serverUrl });
+  await refreshServerVersion(runtime);
+}
+
+/** Never rejects: while the server is unreachable, the last known version stays. */
+export async function refreshServerVersion(runtime: Runtime): Promise<void> {
+  const profile = runtime.settings.getValue(SERVER_PROFILE);
+  const serverVersion = await getServerConnection(runtime)
+    .then(fetchServerVersion)
+    .catch(() => null);
+  if (profile !== null && serverVersion !== null && runtime.settings.getValue(SERVER_PROFILE) === profile) {
+    runtime.settings.setValue(SERVER_PROFILE, { ...profile, serverVersion });
+  }
 }

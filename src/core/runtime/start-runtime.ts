@@ -2,6 +2,7 @@ import { toAppError } from '../errors/app-error';
 import { ACTIVE_BUDGET_DIRECTORY, LOCAL_BUDGETS } from './local-budgets';
 import { openLocalBudget } from './open-budget';
 import type { Runtime } from './runtime';
+import { refreshServerVersion } from './server-profile';
 
 /** Opens the last used budget from local storage. It never waits for the network and never rejects. */
 export async function startRuntime(runtime: Runtime): Promise<void> {
@@ -15,4 +16,5 @@ export async function startRuntime(runtime: Runtime): Promise<void> {
     runtime.state.setState({ startupError: toAppError(error) });
   }
   runtime.state.setState({ isStarted: true });
+  void refreshServerVersion(runtime);
 }

@@ -32,3 +32,9 @@ export async function logInWithPassword(connection: ServerConnection, password: 
   const request = { path: '/account/login', json: { loginMethod: 'password', password } };
   return (await fetchJson(connection, request, loginSchema)).data.token;
 }
+
+const infoSchema = type({ build: { version: 'string' } });
+
+export async function fetchServerVersion(connection: ServerConnection): Promise<string> {
+  return (await fetchJson(connection, { path: '/info', idleTimeoutMs: 10_000 }, infoSchema)).build.version;
+}

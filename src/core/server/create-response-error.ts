@@ -29,6 +29,9 @@ export function createResponseError(path: string, { status, body }: HttpResponse
 }
 
 function getStatusErrorCode(status: number): ErrorCode {
+  if (status === 413) {
+    return 'requestTooLarge';
+  }
   if (status === 429) {
     return 'tooManyRequests';
   }

@@ -15,6 +15,8 @@ export interface ServerRequest extends Partial<Omit<HttpRequest, 'url'>> {
   json?: object;
   /** The longest time without receiving data. */
   idleTimeoutMs?: number;
+  /** A larger response is aborted as soon as its size is known, with `downloadTooLarge`. */
+  maxResponseByteCount?: number;
 }
 
 const DEFAULT_IDLE_TIMEOUT_MS = 30_000;
@@ -45,15 +47,16 @@ async function sendWithTimeout(
   { httpClient, serverUrl, token }: ServerConnection,
   request: ServerRequest,
 ): Promise<HttpResponse> {
-  const { path, json, signal, idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS } = request;
+  const { path, json, signal, idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS, maxResponseByteCount = Infinity } = request;
   const body = json === undefined ? request.body : JSON.stringify(json);
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   let timer = setTimeout(abortRequest, idleTimeoutMs);
+  let isTooLarge = false;
   signal?.addEventListener('abort', abortRequest);
   try {
     signal?.throwIfAborted();
-    return await httpClient.sendRequest({
+    const response = await httpClient.sendRequest({
       url: serverUrl + path,
       method: request.method ?? (body === undefined ? 'GET' : 'POST'),
       headers: {
@@ -64,12 +67,22 @@ async function sendWithTimeout(
       body,
       signal: controller.signal,
       onDownloadProgress(receivedByteCount, totalByteCount) {
+        if (Math.max(receivedByteCount, totalByteCount ?? 0) > maxResponseByteCount) {
+          isTooLarge = true;
+          abortRequest();
+          return;
+        }
         clearTimeout(timer);
         timer = setTimeout(abortRequest, idleTimeoutMs);
         request.onDownloadProgress?.(receivedByteCount, totalByteCount);
       },
     });
+    controller.signal.throwIfAborted();
+    return response;
   } catch (cause) {
+    if (isTooLarge) {
+      throw new AppError('downloadTooLarge', `${path} exceeds maxResponseByteCount ${maxResponseByteCount}`);
+    }
     if (signal?.aborted) {
       throw new AppError('cancelled', `${path} was cancelled`, { cause });
     }
