@@ -1,0 +1,76 @@
+import type { Change } from '../changes/change';
+import { getMonthInputs } from '../changes/month-inputs';
+import type { Database } from '../database/database';
+import { formatDate } from '../dates/format-date';
+import type { Month } from '../dates/month';
+import { AppError } from '../errors/app-error';
+import { AMOUNT_SCALE, type Amount } from '../money/amount';
+import { formatMoney } from '../money/format-money';
+import { getDisplayPreferences } from '../preferences/get-display-preferences';
+import { getNote, setNote } from '../preferences/notes';
+import { getBudgetTable, getBudgetType } from './budget-type';
+import { getMonthNoteId } from './note-ids';
+import { writeBudgetRows } from './write-budget-rows';
+
+/** A null category id stands for To Budget. */
+export interface MoneyMove {
+  month: Month;
+  sourceCategoryId: string | null;
+  targetCategoryId: string | null;
+  amount: Amount;
+}
+
+/**
+ * Lowers the source's budgeted amount, raises the target's, and records the move in the month note as Actual does.
+ * The source's balance can become negative.
+ */
+export function moveMoney(change: Change, { month, sourceCategoryId, targetCategoryId, amount }: MoneyMove): void {
+  if (amount < 0) {
+    throw new AppError('invalidAmount', `amount must not be negative, received ${amount}`);
+  }
+  if (amount === 0 || sourceCategoryId === targetCategoryId) {
+    return;
+  }
+  const { database } = change;
+  const route = `${getCategoryName(database, sourceCategoryId)} → ${getCategoryName(database, targetCategoryId)}`;
+  const { budgeted } = getMonthInputs(database, getBudgetTable(getBudgetType(database)), month);
+  const adjustments = [
+    { categoryId: sourceCategoryId, difference: -amount },
+    { categoryId: targetCategoryId, difference: amount },
+  ];
+  writeBudgetRows(
+    change,
+    adjustments.flatMap(({ categoryId, difference }) =>
+      categoryId === null ? [] : [{ month, categoryId, amount: (budgeted[categoryId] ?? 0) + difference }],
+    ),
+  );
+  const day = formatDate(change.today, 'MMMM dd');
+  appendMonthNote(change, month, `- Reassigned ${formatNoteAmount(database, amount)} from ${route} on ${day}`);
+}
+
+function getCategoryName(database: Database, categoryId: string | null): string {
+  if (categoryId === null) {
+    return 'To Budget';
+  }
+  const category = database.selectRow<{ name: string | null }>(
+    'SELECT name FROM categories WHERE id = ? AND tombstone = 0',
+    [categoryId],
+  );
+  if (category === null) {
+    throw new AppError('categoryDeleted', `categoryId ${categoryId} is not a live category`);
+  }
+  return category.name ?? '';
+}
+
+/** The note is shared with the household, so neither Hide Balances nor hidden decimals may alter the amount. */
+function formatNoteAmount(database: Database, amount: Amount): string {
+  const { moneyFormat } = getDisplayPreferences(database, false);
+  const isFractionHidden = moneyFormat.isFractionHidden && amount % AMOUNT_SCALE === 0;
+  return formatMoney(amount, { ...moneyFormat, isFractionHidden });
+}
+
+function appendMonthNote(change: Change, month: Month, line: string): void {
+  const noteId = getMonthNoteId(month);
+  const note = getNote(change.database, noteId);
+  setNote(change, noteId, note === '' ? line : `${note}\n${line}`);
+}
