@@ -1,0 +1,33 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useId } from 'react';
+import { useStore } from 'zustand';
+import type { Database } from '../core/database/database';
+import { useBudgetSession } from './use-budget-session';
+
+type BudgetScan<Args extends unknown[], Result> = (
+  database: Database,
+  signal: AbortSignal,
+  ...args: Args
+) => Promise<Result>;
+
+/**
+ * Runs `scan(database, signal, ...args)`, and again after each commit while the screen is focused. A commit, new `args`
+ * or unmounting cancels a running scan. `data` is undefined until the first result, and then keeps the previous result
+ * during a scan. `scan` must be the same function in every render, and `args` JSON values. See `scanTransactions`.
+ */
+export function useBudgetScan<Args extends unknown[], Result>(
+  scan: BudgetScan<Args, Result>,
+  ...args: Args
+): UseQueryResult<Result> {
+  const { database, lastCommit } = useBudgetSession().budget;
+  const revision = useStore(lastCommit, (commit) => commit.revision);
+  const scanId = useId();
+  return useQuery({
+    queryKey: ['budgetScan', scanId, revision, args],
+    queryFn: ({ signal }) => scan(database, signal, ...args),
+    enabled: useIsFocused(),
+    staleTime: Infinity,
+    placeholderData: keepPreviousData,
+  });
+}
