@@ -1,10 +1,14 @@
 import type { Database } from '../database/database';
 import { queryBuilder } from '../database/query-builder';
 import { sumAmounts, type Amount } from '../money/amount';
+import { getAccountKind, type AccountKind } from './account-kind';
 
 export interface Account {
   id: string;
   name: string;
+  kind: AccountKind;
+  /** It can refer to a deleted group, which means that the account is ungrouped. */
+  groupId: string | null;
   isOffBudget: boolean;
   isClosed: boolean;
   sortOrder: number | null;
@@ -21,7 +25,9 @@ export function listAccounts(database: Database): Account[] {
     queryBuilder
       .selectFrom('accounts')
       .leftJoin('client_account_sums as sums', 'sums.account_id', 'accounts.id')
-      .select(['id', 'name', 'offbudget', 'closed', 'sort_order', 'balance', 'cleared_balance', 'leaf_balance'])
+      // An older budget file has no account_group_id column, so the query cannot name it.
+      .selectAll('accounts')
+      .select(['balance', 'cleared_balance', 'leaf_balance'])
       .where('tombstone', '=', 0)
       .orderBy('sort_order')
       .orderBy('name'),
@@ -29,6 +35,8 @@ export function listAccounts(database: Database): Account[] {
   return rows.map((row) => ({
     id: row.id,
     name: row.name ?? '',
+    kind: getAccountKind(row.type),
+    groupId: row.account_group_id ?? null,
     isOffBudget: row.offbudget === 1,
     isClosed: row.closed === 1,
     sortOrder: row.sort_order,

@@ -1,0 +1,6 @@
+import { listTags, type Tag } from '../core/tags/list-tags';
+import { useBudgetQuery } from './use-budget-query';
+
+export function useTags(): Tag[] {
+  return useBudgetQuery(listTags);
+}
