@@ -1,28 +1,13 @@
-const ES_MODULE_PACKAGES = [
-  '@actual-app/crdt',
-  '@expo',
-  '@noble',
-  '@react-native',
-  '@shopify/flash-list',
-  'arktype',
-  'd3-',
-  'expo',
-  'fast-check',
-  'internmap',
-  'pure-rand',
-  'kysely',
-  'react-native',
-  'sonner-native',
-  'standard-navigation',
-  'uuid',
-];
+/** Packages that are published only as ES modules. */
+const ES_MODULE_PACKAGES = '@actual-app/crdt|@noble|@zip.js|arktype|d3-|fast-check|internmap|kysely|pure-rand|uuid';
+const REACT_NATIVE_PACKAGES = '@?expo|@?react-native|@shopify/flash-list|sonner-native|standard-navigation';
 
-const babelTransform = ['babel-jest', { presets: ['babel-preset-expo'] }];
+const ESBUILD_TRANSFORMER = '<rootDir>/test/support/esbuild-transformer.js';
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   transformIgnorePatterns: [
-    `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+    `/node_modules/(?!${ES_MODULE_PACKAGES}|${REACT_NATIVE_PACKAGES})`,
     '/node_modules/@react-native/babel-preset/',
   ],
 };
@@ -40,14 +25,14 @@ module.exports = {
       ...sharedOptions,
       displayName: 'core',
       testMatch: ['**/*.test.ts'],
-      transform: { '\\.m?[jt]s$': babelTransform },
+      transform: { '\\.m?[jt]s$': ESBUILD_TRANSFORMER },
     },
     ...['ios', 'android'].map((platform) => ({
       ...sharedOptions,
       displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: ['**/*.test.tsx'],
-      transform: { '\\.mjs$': babelTransform },
+      transform: { [`\\.mjs$|/node_modules/(${ES_MODULE_PACKAGES}).*\\.js$`]: ESBUILD_TRANSFORMER },
       resolver: 'react-native-reanimated/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/test/support/screen-setup.ts'],
     })),
