@@ -1,0 +1,53 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
+import { insertAccount, insertTransaction } from '../support/builders';
+import { openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+
+const server = setUpTestServer();
+
+function dumpBudget(budgetName, keyPassword) {
+  const args = ['run', '-s', 'dump-budget', '--', '--server-url', server.url, '--budget-name', budgetName];
+  return promisify(execFile)('npm', args, { env: { ...process.env, SERVER_PASSWORD, KEY_PASSWORD: keyPassword } });
+}
+
+describe('npm run dump-budget', () => {
+  it('prints an encrypted budget as JSON', async () => {
+    const remoteBudget = await uploadBudget(server, { name: 'Dumped', keyPassword: 'secret' });
+    const { budget, syncNow } = await openOnPhone(server, remoteBudget, { keyPassword: 'secret' });
+    const accountId = insertAccount(budget);
+    const id = insertTransaction(budget, { date: '2026-12-31', amount: -1850 });
+    await syncNow();
+
+    const { stdout } = await dumpBudget('Dumped', 'secret');
+
+    expect(JSON.parse(stdout)).toEqual({
+      accounts: [{ id: accountId, balance: -1850 }],
+      months: expect.arrayContaining([{ month: '2026-12', toBudget: 0, categories: [] }]),
+      transactions: [
+        {
+          id,
+          accountId,
+          date: '2026-12-31',
+          amount: -1850,
+          payeeId: null,
+          categoryId: null,
+          parentId: null,
+          transferId: null,
+          notes: null,
+          cleared: false,
+        },
+      ],
+    });
+  });
+
+  it("prints the app's error text and exits with 1", async () => {
+    await uploadBudget(server, { name: 'Locked', keyPassword: 'secret' });
+
+    await expect(dumpBudget('Locked', 'wrong')).rejects.toMatchObject({
+      code: 1,
+      stdout: '',
+      stderr: 'Key incorrect\n',
+    });
+  });
+});
