@@ -1,5 +1,6 @@
 import type { Database } from '../database/database';
 import { queryBuilder } from '../database/query-builder';
+import { AppError } from '../errors/app-error';
 import { sumAmounts, type Amount } from '../money/amount';
 import { getAccountKind, type AccountKind } from './account-kind';
 
@@ -44,6 +45,14 @@ export function listAccounts(database: Database): Account[] {
     clearedBalance: row.cleared_balance ?? 0,
     leafBalance: row.leaf_balance ?? 0,
   }));
+}
+
+export function getAccount(database: Database, accountId: string): Account {
+  const account = listAccounts(database).find(({ id }) => id === accountId);
+  if (account === undefined) {
+    throw new AppError('accountDeleted', `accountId ${accountId} is not a live account`);
+  }
+  return account;
 }
 
 /** The All Accounts, On Budget or Off Budget total. It leaves out closed accounts. */

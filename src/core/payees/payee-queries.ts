@@ -17,6 +17,10 @@ export function listPayees(database: Database): Payee[] {
   return database.selectRows<Payee>(`${LIVE_PAYEES_SQL} ORDER BY p.transfer_acct IS NOT NULL, 2 COLLATE NOCASE, p.id`);
 }
 
+export function listOrdinaryPayees(database: Database): Payee[] {
+  return listPayees(database).filter((payee) => payee.transferAccountId === null);
+}
+
 export function findPayee(database: Database, payeeId: string | null): Payee | null {
   return database.selectRow<Payee>(`${LIVE_PAYEES_SQL} AND p.id = ?`, [payeeId]);
 }

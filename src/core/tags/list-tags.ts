@@ -35,3 +35,12 @@ export function listTags(database: Database): Tag[] {
     tag ? [{ id, name: tag, color: COLOR_PATTERN.test(color ?? '') ? color : null, isHidden: hidden === 1 }] : [],
   );
 }
+
+/** A deleted row keeps its name, and the UNIQUE constraint still applies to it. */
+export function listDeletedTagNames(database: Database): string[] {
+  return hasTagsTable(database)
+    ? database
+        .selectRows(queryBuilder.selectFrom('tags').select('tag').where('tombstone', 'is not', 0))
+        .flatMap((row) => row.tag ?? [])
+    : [];
+}

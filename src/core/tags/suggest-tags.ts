@@ -1,6 +1,7 @@
 import type { Database } from '../database/database';
 import { foldText } from '../encoding/fold-text';
 import { parseTags, type TagAtCursor } from '../encoding/parse-tags';
+import { listDeletedTagNames } from './list-tags';
 
 const RECENT_TRANSACTION_COUNT = 2000;
 const MAX_SUGGESTION_COUNT = 12;
@@ -12,7 +13,8 @@ export function listRecentTagNames(database: Database): string[] {
      WHERE instr(notes, '#') > 0`,
     [RECENT_TRANSACTION_COUNT],
   );
-  return parseTags(rows.map((row) => row.notes).join(' '));
+  const deletedNames = listDeletedTagNames(database);
+  return parseTags(rows.map((row) => row.notes).join(' ')).filter((name) => !deletedNames.includes(name));
 }
 
 /** The names that start with `prefix`, then those that contain it. Letter case and accents are ignored. */

@@ -1,0 +1,65 @@
+import type { Change } from '../changes/change';
+import type { Database } from '../database/database';
+import { AppError } from '../errors/app-error';
+import { negateAmount } from '../money/amount';
+import { findTransferPayee } from '../payees/payee-queries';
+import { createTransaction } from '../transactions/create-transaction';
+import { getAccount, type Account } from './list-accounts';
+
+export interface BalanceTransfer {
+  accountId: string;
+  /** It applies when exactly one of the two accounts is off-budget. */
+  categoryId?: string | null;
+}
+
+const UNLINKED_BANK_COLUMNS = {
+  account_id: null,
+  account_sync_source: null,
+  bank: null,
+  bank_sync_status: null,
+  balance_current: null,
+  balance_available: null,
+  balance_limit: null,
+};
+
+/** Closes the account, or deletes it when it has no transactions. A balance other than zero requires `transfer`. */
+export function closeAccount(change: Change, accountId: string, transfer?: BalanceTransfer): void {
+  const account = getAccount(change.database, accountId);
+  change.updateRow('accounts', accountId, UNLINKED_BANK_COLUMNS);
+  if (!hasTransactions(change.database, accountId)) {
+    return change.deleteRow('accounts', accountId);
+  }
+  if (account.leafBalance !== 0) {
+    transferBalance(change, account, transfer);
+  }
+  change.updateRow('accounts', accountId, { closed: 1 });
+}
+
+export function reopenAccount(change: Change, accountId: string): void {
+  change.updateRow('accounts', accountId, { closed: 0 });
+}
+
+export function hasTransactions(database: Database, accountId: string): boolean {
+  return (
+    database.selectRow('SELECT 1 FROM transactions WHERE acct = ? AND tombstone = 0 LIMIT 1', [accountId]) !== null
+  );
+}
+
+function transferBalance(change: Change, account: Account, transfer: BalanceTransfer | undefined): void {
+  if (transfer === undefined) {
+    throw new Error(`transfer is required, because the balance of account ${account.id} is not zero`);
+  }
+  const transferPayee = findTransferPayee(change.database, transfer.accountId);
+  if (transferPayee === null) {
+    throw new AppError('accountDeleted', `transfer.accountId ${transfer.accountId} has no live transfer payee`);
+  }
+  createTransaction(change, {
+    accountId: account.id,
+    date: change.today,
+    amount: negateAmount(account.leafBalance),
+    payeeId: transferPayee.id,
+    categoryId: transfer.categoryId,
+    notes: 'Closing account',
+    isCleared: true,
+  });
+}

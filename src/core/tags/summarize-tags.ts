@@ -1,0 +1,72 @@
+import type { Database } from '../database/database';
+import { scanTransactions } from '../database/scan-transactions';
+import { parseTags } from '../encoding/parse-tags';
+import type { Amount } from '../money/amount';
+import { listDeletedTagNames } from './list-tags';
+import { resolveTagName, type DisplayedTag, type TagEdit } from './pending-tag-edits';
+
+interface Totals {
+  /** Each line of a split counts as one transaction. */
+  transactionCount: number;
+  total: Amount;
+}
+
+/** The totals of the transactions that have exactly these tags. */
+export interface TagUsage extends Totals {
+  names: string[];
+}
+
+export interface TagSummary extends DisplayedTag, Totals {
+  /** It differs from `name` while a rename is pending. */
+  nameInNotes: string;
+  /** The tag has no `tags` row, and none was requested. */
+  isOnlyInNotes: boolean;
+}
+
+// As in Actual's filters, the notes of a split parent apply to each of its lines.
+const TAGGED_NOTES_SQL = `
+  SELECT IFNULL(t.notes, '') || ' ' || IFNULL(parent.notes, '') AS combinedNotes,
+    count(*) AS transactionCount, total(t.amount) AS total
+  FROM client_live_transactions t
+  LEFT JOIN transactions parent ON t.isChild = 1 AND parent.id = t.parentId
+  WHERE t.date BETWEEN ? AND ? AND t.isParent = 0 AND instr(combinedNotes, '#') > 0
+  GROUP BY combinedNotes`;
+
+/** Reads every transaction. Deleted tags are left out, although notes still contain them. */
+export async function scanTagUsages(database: Database, signal?: AbortSignal): Promise<TagUsage[]> {
+  const deletedNames = new Set(listDeletedTagNames(database));
+  return scanTransactions(database, { signal }, (bounds) => {
+    const usagesByKey = new Map<string, TagUsage>();
+    for (const row of database.selectRows<Totals & { combinedNotes: string }>(TAGGED_NOTES_SQL, bounds)) {
+      const names = parseTags(row.combinedNotes).filter((name) => !deletedNames.has(name));
+      const key = names.join(' ');
+      usagesByKey.set(key, { names, ...addTotals(row, usagesByKey.get(key)) });
+    }
+    return [...usagesByKey.values()];
+  });
+}
+
+/** Lists `tags` and the tags that exist only in notes, by name, each with its totals. */
+export function summarizeTags(
+  tags: readonly DisplayedTag[],
+  usages: readonly TagUsage[],
+  pendingEdits: readonly TagEdit[],
+): TagSummary[] {
+  const totalsByName = new Map<string, Totals & { nameInNotes: string }>();
+  for (const usage of usages) {
+    const noteNamesByName = new Map(usage.names.map((name) => [resolveTagName(name, pendingEdits), name]));
+    for (const [name, nameInNotes] of noteNamesByName) {
+      totalsByName.set(name, { nameInNotes, ...addTotals(usage, totalsByName.get(name)) });
+    }
+  }
+  const tagsByName = new Map(tags.map((tag) => [tag.name, tag]));
+  return [...new Set([...tagsByName.keys(), ...totalsByName.keys()])].sort(new Intl.Collator().compare).map((name) => ({
+    ...(tagsByName.get(name) ?? { name, color: null, isHidden: false, isPending: false }),
+    ...(totalsByName.get(name) ?? { nameInNotes: name, transactionCount: 0, total: 0 }),
+    isOnlyInNotes: !tagsByName.has(name),
+  }));
+}
+
+function addTotals(first: Totals, second: Totals = { transactionCount: 0, total: 0 }): Totals {
+  return { transactionCount: first.transactionCount + second.transactionCount, total: first.total + second.total };
+}
