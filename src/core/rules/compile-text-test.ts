@@ -1,0 +1,77 @@
+import type { RuleCondition } from './rule';
+
+type TextTest = (text: string) => boolean;
+
+/** Returns null when `source` is not a valid regular expression. */
+export function parsePattern(source: string): RegExp | null {
+  try {
+    return new RegExp(source);
+  } catch {
+    return null;
+  }
+}
+
+/** The test takes lower-case text. Actual also lower-cases a regular expression's source, so `\D` acts as `\d`. */
+export function compileTextTest({ op, value }: RuleCondition): TextTest | null {
+  if (op === 'oneOf' || op === 'notOneOf') {
+    const items: unknown[] | null = Array.isArray(value) ? value.filter(Boolean) : null;
+    return items?.every((item) => typeof item === 'string')
+      ? compileOperator(
+          op,
+          items.map((item) => item.toLowerCase()),
+        )
+      : null;
+  }
+  const isValid = typeof value === 'string' && (value !== '' || op === 'is' || op === 'isNot');
+  return isValid ? compileOperator(op, value.toLowerCase()) : null;
+}
+
+/** Only `is` and `isNot` can match a missing id. Text operators test the id, not the row's name. */
+export function compileIdTest({ op, value }: RuleCondition): ((id: string | null) => boolean) | null {
+  if (op === 'is' || op === 'isNot') {
+    return compileEquality(op, value);
+  }
+  const testText = compileOperator(op, value);
+  return testText && ((id) => id !== null && testText(id));
+}
+
+function compileEquality(operator: 'is' | 'isNot', operand: unknown): (value: unknown) => boolean {
+  return operator === 'is' ? (value) => value === operand : (value) => value !== operand;
+}
+
+function compileOperator(operator: string, operand: unknown): TextTest | null {
+  const operandText = String(operand);
+  switch (operator) {
+    case 'is':
+    case 'isNot':
+      return compileEquality(operator, operand);
+    case 'oneOf':
+      return Array.isArray(operand) ? (text) => operand.includes(text) : null;
+    case 'notOneOf':
+      return Array.isArray(operand) ? (text) => !operand.includes(text) : null;
+    case 'contains':
+      return (text) => text.includes(operandText);
+    case 'doesNotContain':
+      return (text) => !text.includes(operandText);
+    case 'matches': {
+      // An invalid expression matches nothing, and the rule's other conditions still apply.
+      const pattern = parsePattern(operandText);
+      return (text) => pattern !== null && pattern.test(text);
+    }
+    default:
+      return compileTagTest(operator, operandText);
+  }
+}
+
+function compileTagTest(operator: string, tagList: string): TextTest {
+  const tags = (tagList.match(/[^#\s]+/g) ?? []).map((name) => `#${name}`);
+  return (text) => {
+    // An escaped tag keeps its `##` here, so it equals none of `tags`.
+    const textTags: string[] = text.match(/#+[^#\s]+/g) ?? [];
+    const matchCount = tags.filter((tag) => textTags.includes(tag)).length;
+    if (operator === 'hasNoneOfTags') {
+      return tags.length > 0 && matchCount === 0;
+    }
+    return operator === 'hasTags' ? matchCount === tags.length : matchCount > 0;
+  };
+}

@@ -1,0 +1,40 @@
+import type { Database } from '../database/database';
+import type { Flag } from '../database/synced-tables';
+import { findPayee, findPayeeByName, listPayees, type Payee } from '../payees/payee-queries';
+
+type Lookup<Row> = (key: string | null) => Row | null;
+
+/** The live rows that rules refer to. Each key is read once, so create an instance for each batch of work. */
+export interface RuleLookups {
+  findAccount: Lookup<{ id: string; groupId: string | null; isOffBudget: Flag }>;
+  findCategory: Lookup<{ id: string; groupId: string | null }>;
+  findPayee: Lookup<Payee>;
+  findPayeeByName: Lookup<Payee>;
+}
+
+const ACCOUNT_SQL =
+  'SELECT id, account_group_id AS groupId, offbudget AS isOffBudget FROM accounts WHERE id = ? AND tombstone = 0';
+const CATEGORY_SQL = 'SELECT id, cat_group AS groupId FROM categories WHERE id = ? AND tombstone = 0';
+
+export function createRuleLookups(database: Database): RuleLookups {
+  let payees: Payee[] | undefined;
+  return {
+    findAccount: memoizeLookup((id) => database.selectRow(ACCOUNT_SQL, [id])),
+    findCategory: memoizeLookup((id) => database.selectRow(CATEGORY_SQL, [id])),
+    findPayee: memoizeLookup((id) => findPayee(database, id)),
+    findPayeeByName: memoizeLookup((name) => findPayeeByName((payees ??= listPayees(database)), name)),
+  };
+}
+
+function memoizeLookup<Row>(findRow: (key: string) => Row | null): Lookup<Row> {
+  const rows = new Map<string, Row | null>();
+  return (key) => {
+    if (key === null) {
+      return null;
+    }
+    if (!rows.has(key)) {
+      rows.set(key, findRow(key));
+    }
+    return rows.get(key) ?? null;
+  };
+}

@@ -1,0 +1,14 @@
+import type { Change } from '../changes/change';
+import { AppError } from '../errors/app-error';
+import type { RuleDraft } from './rule';
+import { toRuleColumns } from './rule-row';
+
+/** Creates or replaces the rule and returns its id. Parts are stored as given, also those that this app cannot run. */
+export function saveRule(change: Change, rule: RuleDraft): string {
+  const { id = change.createId() } = rule;
+  if (change.database.selectRow('SELECT 1 FROM rules WHERE id = ? AND tombstone = 1', [id]) !== null) {
+    throw new AppError('rowDeleted', `Rule ${id} is deleted`);
+  }
+  change.writeRows('rules', [{ ...toRuleColumns(rule), id }]);
+  return id;
+}
