@@ -1,0 +1,51 @@
+import { type } from 'arktype';
+import type { Change } from '../changes/change';
+import type { Database } from '../database/database';
+import { isLiveRow } from '../database/is-live-row';
+import { AppError } from '../errors/app-error';
+import { isValidAmount } from '../money/amount';
+import { findSharedEntity, listSharedEntities, setSharedEntity } from '../preferences/shared-entities';
+
+const fundingTermsSchema = type({
+  sourceCategoryId: 'string',
+  targetCategoryId: 'string',
+  /** `fixed` moves `amount` each month. `upTo` raises the target's balance to `amount`. */
+  mode: "'fixed' | 'upTo'",
+  amount: type('number > 0').narrow((amount) => isValidAmount(amount)),
+  runDay: '1 <= number.integer <= 31',
+}).narrow((terms) => terms.sourceCategoryId !== terms.targetCategoryId);
+
+export type FundingTerms = typeof fundingTermsSchema.infer;
+
+export interface FundingAutomation extends FundingTerms {
+  id: string;
+}
+
+const FUNDING_ENTITY = { name: 'funding', schema: fundingTermsSchema };
+
+/** In the order in which they run: by day, then by id, which is the same on every phone. */
+export function listFundingAutomations(database: Database): FundingAutomation[] {
+  return listSharedEntities<FundingTerms>(database, FUNDING_ENTITY)
+    .map(({ id, value }) => ({ ...value, id }))
+    .sort((first, second) => first.runDay - second.runDay);
+}
+
+export function findFundingTerms(database: Database, automationId: string | null): FundingTerms | null {
+  return automationId === null ? null : findSharedEntity<FundingTerms>(database, FUNDING_ENTITY, automationId);
+}
+
+/** Creates an automation when `automationId` is null. Returns the id. */
+export function saveFundingAutomation(change: Change, automationId: string | null, terms: FundingTerms): string {
+  for (const categoryId of [terms.sourceCategoryId, terms.targetCategoryId]) {
+    if (!isLiveRow(change.database, 'categories', categoryId)) {
+      throw new AppError('categoryDeleted', `categoryId ${categoryId} is not a live category`);
+    }
+  }
+  const id = automationId ?? change.createId();
+  setSharedEntity<FundingTerms>(change, FUNDING_ENTITY, id, fundingTermsSchema.assert(terms));
+  return id;
+}
+
+export function deleteFundingAutomation(change: Change, automationId: string): void {
+  setSharedEntity<FundingTerms>(change, FUNDING_ENTITY, automationId, null);
+}

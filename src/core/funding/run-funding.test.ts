@@ -1,0 +1,240 @@
+import {
+  insertCategory,
+  insertTransaction,
+  readCategoryMonth,
+  readMonth,
+  setBudgetRow,
+  setPreferences,
+} from '../../../test/support/builders';
+import { createTestBudget, mergeBudgets, runCommand } from '../../../test/support/test-budget';
+import { undoHistoryEntry } from '../history/undo-history-entry';
+import { deleteFundingAutomation, saveFundingAutomation } from './funding-automation';
+import { listFundingStatuses } from './list-funding-statuses';
+import { runDueFunding, runFundingNow } from './run-funding';
+
+function createFundedBudget({ today = '2027-01-15', sourceBalance = 50000, targetBalance = 0, ...termOverrides } = {}) {
+  const budget = createTestBudget({ today });
+  const sourceCategoryId = insertCategory(budget, { name: 'Buffer' });
+  const targetCategoryId = insertCategory(budget, { name: 'Gifts' });
+  setBudgetRow(budget, { categoryId: sourceCategoryId, amount: sourceBalance });
+  setBudgetRow(budget, { categoryId: targetCategoryId, amount: targetBalance });
+  const terms = { sourceCategoryId, targetCategoryId, mode: 'fixed', amount: 10000, runDay: 15, ...termOverrides };
+  const automationId = runCommand(budget, (change) => saveFundingAutomation(change, null, terms));
+  const readBalances = (month = '2027-01', phone = budget) =>
+    [sourceCategoryId, targetCategoryId].map((id) => readCategoryMonth(phone, id, month).balance);
+  return { budget, terms, automationId, readBalances };
+}
+
+function createSecondPhone(budget) {
+  const secondPhone = createTestBudget();
+  mergeBudgets(budget, secondPhone);
+  return secondPhone;
+}
+
+function undoLatestEntry(budget) {
+  undoHistoryEntry(budget, budget.database.selectRow('SELECT max(id) AS id FROM client_history').id);
+}
+
+describe('runDueFunding', () => {
+  it.each([
+    ['a fixed amount whatever the target holds', { targetBalance: 30000 }, [40000, 40000]],
+    ['only what the source holds', { sourceBalance: 2500 }, [0, 2500]],
+    ['nothing from an overspent source', { sourceBalance: -100 }, [-100, 0]],
+    ['what an up-to target needs', { mode: 'upTo', targetBalance: 7000 }, [47000, 10000]],
+    ['nothing to an up-to target above the amount', { mode: 'upTo', targetBalance: 12000 }, [50000, 12000]],
+    ['at most the amount to an overspent up-to target', { mode: 'upTo', targetBalance: -4000 }, [40000, 6000]],
+    ['nothing before the run day', { runDay: 16 }, [50000, 0]],
+    ['the amount when the run day was missed', { runDay: 2 }, [40000, 10000]],
+  ])('moves %s', (_title, options, expectedBalances) => {
+    const { budget, readBalances } = createFundedBudget(options);
+
+    runDueFunding(budget);
+
+    expect(readBalances()).toEqual(expectedBalances);
+  });
+
+  it.each([
+    ['2027-02-27', [50000, 0]],
+    ['2027-02-28', [40000, 10000]],
+  ])('treats day 31 as the last day of February (%s)', (today, expectedBalances) => {
+    const { budget, readBalances } = createFundedBudget({ today, runDay: 31 });
+
+    runDueFunding(budget);
+
+    expect(readBalances('2027-02')).toEqual(expectedBalances);
+  });
+
+  it('leaves To Budget unchanged', () => {
+    const { budget } = createFundedBudget();
+
+    runDueFunding(budget);
+
+    expect(readMonth(budget).envelope.toBudget).toBe(-50000);
+  });
+
+  it('does not commit when nothing is due', () => {
+    const { budget } = createFundedBudget();
+    runDueFunding(budget);
+    const { revision } = budget.lastCommit.getState();
+
+    runDueFunding(budget);
+
+    expect(budget.lastCommit.getState().revision).toBe(revision);
+  });
+
+  it('runs again in the next month', () => {
+    const { budget, readBalances } = createFundedBudget();
+    runDueFunding(budget);
+    budget.clock.setToday('2027-02-15');
+
+    runDueFunding(budget);
+
+    expect(readBalances('2027-02')).toEqual([30000, 20000]);
+  });
+
+  it('does not top up later in a month whose run needed nothing', () => {
+    const { budget, terms, readBalances } = createFundedBudget({ mode: 'upTo', targetBalance: 10000 });
+    runDueFunding(budget);
+    insertTransaction(budget, { categoryId: terms.targetCategoryId, amount: -3000 });
+
+    runDueFunding(budget);
+
+    expect(readBalances()).toEqual([50000, 7000]);
+  });
+
+  it('never overdraws a source that two automations share', () => {
+    const { budget, terms, readBalances } = createFundedBudget({ sourceBalance: 15000 });
+    runCommand(budget, (change) => saveFundingAutomation(change, null, terms));
+
+    runDueFunding(budget);
+
+    expect(readBalances()).toEqual([0, 15000]);
+  });
+
+  it('does not repeat the run of another phone', () => {
+    const { budget, readBalances } = createFundedBudget();
+    runDueFunding(budget);
+    const secondPhone = createSecondPhone(budget);
+
+    runDueFunding(secondPhone);
+
+    expect(readBalances('2027-01', secondPhone)).toEqual([40000, 10000]);
+  });
+
+  it('moves the money once when two phones run before either uploads', () => {
+    const { budget, readBalances } = createFundedBudget();
+    const secondPhone = createSecondPhone(budget);
+    runDueFunding(budget);
+    runDueFunding(secondPhone);
+
+    mergeBudgets(budget, secondPhone);
+
+    expect(readBalances()).toEqual([40000, 10000]);
+  });
+
+  it('does not repeat a scheduled run that was undone', () => {
+    const { budget, readBalances } = createFundedBudget();
+    runDueFunding(budget);
+    undoLatestEntry(budget);
+
+    runDueFunding(budget);
+
+    expect(readBalances()).toEqual([50000, 0]);
+  });
+
+  it('skips a deleted automation', () => {
+    const { budget, automationId, readBalances } = createFundedBudget();
+    runCommand(budget, (change) => deleteFundingAutomation(change, automationId));
+
+    runDueFunding(budget);
+
+    expect(readBalances()).toEqual([50000, 0]);
+  });
+
+  it('skips an automation whose target was deleted', () => {
+    const { budget, terms } = createFundedBudget();
+    runCommand(budget, (change) => change.deleteRow('categories', terms.targetCategoryId));
+
+    runDueFunding(budget);
+
+    expect(readCategoryMonth(budget, terms.sourceCategoryId).balance).toBe(50000);
+  });
+
+  it('skips a corrupt automation and runs the others', () => {
+    const { budget, terms, readBalances } = createFundedBudget();
+    setPreferences(budget, { 'budgetclient:funding:corrupt': JSON.stringify({ ...terms, amount: 0.5 }) });
+
+    runDueFunding(budget);
+
+    expect(readBalances()).toEqual([40000, 10000]);
+  });
+});
+
+describe('runFundingNow', () => {
+  it('returns what it moved before the run day', () => {
+    const { budget, terms } = createFundedBudget({ runDay: 28 });
+
+    expect(runCommand(budget, runFundingNow)).toEqual([
+      { sourceCategoryId: terms.sourceCategoryId, targetCategoryId: terms.targetCategoryId, amount: 10000 },
+    ]);
+  });
+
+  it('replaces the scheduled run of the month', () => {
+    const { budget } = createFundedBudget({ runDay: 28 });
+
+    runCommand(budget, runFundingNow);
+
+    expect(listFundingStatuses(budget.database, '2027-01-15')).toMatchObject([{ nextRunDate: '2027-02-28' }]);
+  });
+
+  it('keeps the scheduled run when it moves nothing', () => {
+    const { budget } = createFundedBudget({ runDay: 28, sourceBalance: 0 });
+
+    runCommand(budget, runFundingNow);
+
+    expect(listFundingStatuses(budget.database, '2027-01-15')).toMatchObject([{ nextRunDate: '2027-01-28' }]);
+  });
+
+  it('keeps the scheduled run when it is undone', () => {
+    const { budget } = createFundedBudget({ runDay: 28 });
+    runCommand(budget, runFundingNow);
+
+    undoLatestEntry(budget);
+
+    expect(listFundingStatuses(budget.database, '2027-01-15')).toMatchObject([{ nextRunDate: '2027-01-28' }]);
+  });
+
+  it('does not move a fixed amount twice in a month', () => {
+    const { budget } = createFundedBudget();
+    runDueFunding(budget);
+
+    expect(runCommand(budget, runFundingNow)).toEqual([]);
+  });
+
+  it('moves the rest of a fixed amount that the source could not cover', () => {
+    const { budget, terms } = createFundedBudget({ sourceBalance: 2500 });
+    runDueFunding(budget);
+    setBudgetRow(budget, { categoryId: terms.sourceCategoryId, amount: 50000 });
+
+    expect(runCommand(budget, runFundingNow)).toMatchObject([{ amount: 7500 }]);
+  });
+
+  it('tops an up-to target up again after spending', () => {
+    const { budget, terms } = createFundedBudget({ mode: 'upTo' });
+    runDueFunding(budget);
+    insertTransaction(budget, { categoryId: terms.targetCategoryId, amount: -3000 });
+
+    expect(runCommand(budget, runFundingNow)).toMatchObject([{ amount: 3000 }]);
+  });
+});
+
+describe('saveFundingAutomation', () => {
+  it('refuses a deleted category', () => {
+    const { budget, terms } = createFundedBudget();
+    runCommand(budget, (change) => change.deleteRow('categories', terms.sourceCategoryId));
+
+    expect(() => runCommand(budget, (change) => saveFundingAutomation(change, null, terms))).toThrow(
+      expect.objectContaining({ code: 'categoryDeleted' }),
+    );
+  });
+});
