@@ -1,50 +1,140 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DisplayNames } from '../core/accounts/get-display-names';
-import { getTransactionLabels } from '../core/accounts/get-transaction-labels';
+import { getDisplayedPayeeId, getTransactionLabels } from '../core/accounts/get-transaction-labels';
+import type { Amount } from '../core/money/amount';
 import type { Transaction } from '../core/transactions/transaction';
 import { useMoneyFormatter } from '../hooks/use-money-formatter';
 import { createStyles } from '../ui/create-styles';
 import { Text } from '../ui/text';
-import { SPACING } from '../ui/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../ui/theme';
+import { Touchable, type TouchableProps } from '../ui/touchable';
+import { useIsLargeText } from '../ui/use-is-large-text';
 import { AmountText } from './amount-text';
+import { TransactionDetails } from './transaction-details';
 
-interface TransactionRowProps {
+interface TransactionRowProps extends Pick<TouchableProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   transaction: Transaction;
   names: DisplayNames;
   showsAccount?: boolean;
+  runningBalance?: Amount;
+  isSelected?: boolean;
+  /** A separate control at the end of the row, `MIN_TOUCH_SIZE` wide. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+  onLongPress?: () => void;
 }
 
-export function TransactionRow({ transaction, names, showsAccount }: TransactionRowProps): ReactElement {
+export const TRANSACTION_ROW_HEIGHT = 60;
+
+/** A transaction and its split lines, as one accessibility element. */
+export function TransactionRow({
+  transaction,
+  names,
+  showsAccount,
+  runningBalance,
+  isSelected,
+  accessory,
+  onPress,
+  ...touchableProps
+}: TransactionRowProps): ReactElement {
   const styles = useStyles();
   const { describeAmount } = useMoneyFormatter();
-  const labels = getTransactionLabels(transaction, names);
-  const details = [labels.category, showsAccount && labels.account, transaction.notes].filter(Boolean);
-  return (
-    <View
-      accessible
-      aria-label={[labels.payee, describeAmount(transaction.amount), ...details].join(', ')}
-      style={styles.row}
-    >
-      <View style={styles.labels}>
-        <Text numberOfLines={1}>{labels.payee}</Text>
-        <Text variant="caption" color={labels.isUncategorized ? 'warning' : 'textSecondary'} numberOfLines={1}>
-          {details.join(' · ')}
-        </Text>
+  const lineStyle = useIsLargeText() ? styles.stackedLine : styles.line;
+  const { amount, notes } = transaction;
+  const labels = getTransactionLabels({ ...transaction, payeeId: getDisplayedPayeeId(transaction) }, names);
+  const context = [transaction.parentId !== null && 'Split', showsAccount === true && labels.account].filter(
+    (text) => text !== false,
+  );
+  const splitLines = transaction.children.map((line) => {
+    const { payee, category, isUncategorized } = getTransactionLabels(line, names);
+    const isPlainTransfer = line.transferId !== null && line.categoryId === null;
+    return { ...line, isUncategorized, title: isPlainTransfer ? payee : category };
+  });
+  const label = [
+    labels.payee,
+    describeAmount(amount),
+    labels.category,
+    ...context,
+    notes,
+    ...splitLines.flatMap((line) => [`${line.title} ${describeAmount(line.amount)}`, line.notes]),
+    runningBalance !== undefined && `balance ${describeAmount(runningBalance)}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  const content = (
+    <>
+      <View style={styles.summary}>
+        <View style={lineStyle}>
+          <Text numberOfLines={1} style={styles.payee}>
+            {labels.payee}
+          </Text>
+          <AmountText amount={amount} color={amount > 0 ? 'positive' : 'text'} showPlusSign />
+        </View>
+        <View style={lineStyle}>
+          <TransactionDetails
+            title={labels.category}
+            isUncategorized={labels.isUncategorized}
+            context={context}
+            notes={notes}
+          />
+          {runningBalance !== undefined && (
+            <AmountText amount={runningBalance} variant="caption" color="textSecondary" />
+          )}
+        </View>
       </View>
-      <AmountText amount={transaction.amount} color={transaction.amount > 0 ? 'positive' : 'text'} showPlusSign />
+      {splitLines.length > 0 && (
+        <View style={styles.splitLines}>
+          {splitLines.map((line) => (
+            <View key={line.id} style={lineStyle}>
+              <TransactionDetails title={line.title} isUncategorized={line.isUncategorized} notes={line.notes} />
+              <AmountText amount={line.amount} variant="caption" color="textSecondary" showPlusSign />
+            </View>
+          ))}
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, isSelected && styles.selectedRow]}>
+      {onPress ? (
+        <Touchable
+          {...touchableProps}
+          aria-label={label}
+          aria-selected={isSelected}
+          onPress={() => onPress()}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible aria-label={label} style={styles.content}>
+          {content}
+        </View>
+      )}
+      <View style={accessory ? styles.accessory : styles.endMargin}>{accessory}</View>
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  row: {
-    minHeight: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    backgroundColor: colors.surface,
+  row: { flexDirection: 'row', backgroundColor: colors.surface },
+  selectedRow: { backgroundColor: colors.accentFill },
+  content: { flex: 1, paddingStart: SPACING.lg },
+  summary: { minHeight: TRANSACTION_ROW_HEIGHT, justifyContent: 'center', gap: 2, paddingVertical: SPACING.sm },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
+  stackedLine: { flexDirection: 'column' },
+  payee: { flexShrink: 1 },
+  splitLines: {
+    gap: SPACING.sm,
+    marginBottom: SPACING.md,
+    marginStart: SPACING.xs,
+    paddingStart: SPACING.md,
+    borderStartWidth: 2,
+    borderColor: colors.separator,
   },
-  labels: { flex: 1 },
+  accessory: { width: MIN_TOUCH_SIZE },
+  endMargin: { width: SPACING.lg },
 }));

@@ -1,4 +1,4 @@
-import type { TransactionFields } from '../transactions/transaction';
+import type { Transaction, TransactionFields } from '../transactions/transaction';
 import type { DisplayNames } from './get-display-names';
 
 export interface TransactionLabels {
@@ -26,6 +26,11 @@ export function getTransactionLabels(transaction: LabelledTransaction, names: Di
     account: names.accounts[transaction.accountId]?.name ?? 'Deleted account',
     isUncategorized: exemption === null && categoryName === undefined,
   };
+}
+
+/** Actual's editor moves a split's payee to its lines, so a parent without one shows that of its first line. */
+export function getDisplayedPayeeId({ payeeId, children }: Transaction): string | null {
+  return payeeId ?? children.find((line) => line.payeeId !== null && line.transferId === null)?.payeeId ?? null;
 }
 
 function getCategoryExemption(

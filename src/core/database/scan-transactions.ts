@@ -11,6 +11,12 @@ export interface DateRange {
   endDate?: CalendarDate;
 }
 
+interface ScanOptions extends DateRange {
+  signal?: AbortSignal;
+  /** Sizes the chunks by this account's transactions. `selectChunk` must still filter by it. */
+  accountId?: string | null;
+}
+
 /** The parameters of `date BETWEEN ? AND ?`, as `YYYYMMDD`. */
 export type ChunkBounds = [startDate: number, endDate: number];
 
@@ -20,14 +26,14 @@ export type ChunkBounds = [startDate: number, endDate: number];
  */
 export async function scanTransactions<Row>(
   database: Database,
-  { signal, startDate = '0000-01-01', endDate = '9999-12-31' }: DateRange & { signal?: AbortSignal },
+  { signal, accountId = null, startDate = '0000-01-01', endDate = '9999-12-31' }: ScanOptions,
   selectChunk: (bounds: ChunkBounds) => readonly Row[],
 ): Promise<Row[]> {
   const rows: Row[] = [];
   const rangeStart = toStoredDate(startDate);
   let chunkEnd = toStoredDate(endDate);
   while (chunkEnd >= rangeStart) {
-    const chunkStart = findChunkStart(database, [rangeStart, chunkEnd]) ?? rangeStart;
+    const chunkStart = findChunkStart(database, accountId, [rangeStart, chunkEnd]) ?? rangeStart;
     selectChunk([chunkStart, chunkEnd]).forEach((row) => rows.push(row));
     chunkEnd = chunkStart - 1;
     if (chunkEnd >= rangeStart) {
@@ -38,10 +44,11 @@ export async function scanTransactions<Row>(
 }
 
 /** Returns undefined when the transactions within `bounds` fit in one chunk. */
-function findChunkStart(database: Database, bounds: ChunkBounds): number | undefined {
+function findChunkStart(database: Database, accountId: string | null, bounds: ChunkBounds): number | undefined {
   return database.selectRow<{ day: number }>(
     `SELECT CAST(date AS INTEGER) AS day FROM transactions
-     WHERE date BETWEEN ? AND ? ORDER BY date DESC LIMIT 1 OFFSET ${CHUNK_ROW_COUNT}`,
-    bounds,
+     WHERE date BETWEEN ? AND ? ${accountId === null ? '' : 'AND acct = ?'}
+     ORDER BY date DESC LIMIT 1 OFFSET ${CHUNK_ROW_COUNT}`,
+    accountId === null ? bounds : [...bounds, accountId],
   )?.day;
 }

@@ -1,30 +1,115 @@
 import type { LiveTransactionRow } from '../database/client-tables';
 import type { Database } from '../database/database';
+import { scanTransactions } from '../database/scan-transactions';
+import { joinConditions, type SqlCondition } from '../database/sql-condition';
+import { fromStoredDate, toStoredDate, type CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
-import type { Transaction } from './transaction';
+import { createSearchCondition, parseSearchTerms } from './search-condition';
+import { toTransaction, type Transaction } from './transaction';
 import { loadTransactions, REGISTER_ORDER_SQL } from './transaction-queries';
 
-export interface RegisterEntry {
-  transaction: Transaction;
-  /** The account's balance after this transaction. Null in All Accounts. */
-  runningBalance: Amount | null;
+export const MAX_SEARCH_LENGTH = 100;
+
+const STATUS_SQL = {
+  all: 'true',
+  uncleared: 'isCleared IS NOT 1 AND isReconciled IS NOT 1',
+  cleared: 'isCleared = 1 AND isReconciled IS NOT 1',
+  reconciled: 'isReconciled = 1',
+  unreconciled: 'isReconciled IS NOT 1',
+};
+
+export type StatusFilter = keyof typeof STATUS_SQL;
+
+export interface RegisterFilter {
+  /** Null for all accounts. */
+  accountId: string | null;
+  searchText?: string;
+  status?: StatusFilter;
+  startDate?: CalendarDate;
 }
 
-/** The newest `limit` transactions of one account, or of all accounts when `accountId` is null. */
-export function listRegisterTransactions(database: Database, accountId: string | null, limit: number): RegisterEntry[] {
-  const rows = database.selectRows<LiveTransactionRow>(
-    `SELECT * FROM client_live_transactions
-     WHERE isChild = 0 ${accountId === null ? '' : 'AND accountId = ?'}
-     ORDER BY ${REGISTER_ORDER_SQL} LIMIT ?`,
-    accountId === null ? [limit] : [accountId, limit],
-  );
-  // Subtracting from the stored balance keeps the cost independent of the account's size.
-  let balance =
-    database.selectRow<{ balance: Amount }>('SELECT balance FROM client_account_sums WHERE account_id = ?', [accountId])
-      ?.balance ?? 0;
-  return loadTransactions(database, rows).map((transaction) => {
-    const runningBalance = accountId === null ? null : balance;
-    balance -= transaction.amount;
-    return { transaction, runningBalance };
+/** One row of a list. It is small because only the rows on screen load their transaction. */
+export interface RegisterEntry {
+  id: string;
+  /** `YYYYMMDD`. */
+  storedDate: number;
+  amount: Amount;
+  /** The account's balance after this transaction. Set only in an unfiltered register of one account. */
+  runningBalance?: Amount;
+}
+
+/** The cast keeps one corrupt amount from spreading to totals and running balances. */
+export const ENTRY_COLUMNS_SQL = 'id, date AS storedDate, CAST(amount AS INTEGER) AS amount';
+
+export function isRegisterFiltered({ searchText = '', status = 'all' }: RegisterFilter): boolean {
+  return searchText.trim() !== '' || status !== 'all';
+}
+
+/** The matching transactions, newest first. A search text longer than `MAX_SEARCH_LENGTH` matches nothing. */
+export async function listRegisterTransactions(
+  database: Database,
+  signal: AbortSignal | undefined,
+  filter: RegisterFilter,
+): Promise<RegisterEntry[]> {
+  const { accountId, searchText = '', status = 'all', startDate } = filter;
+  if (searchText.length > MAX_SEARCH_LENGTH) {
+    return [];
+  }
+  const terms = parseSearchTerms(database, searchText);
+  const hasRunningBalance = accountId !== null && !isRegisterFiltered(filter);
+  // Subtracting from the stored balance avoids reading the transactions before startDate.
+  let balance = getStoredBalance(database, accountId);
+
+  return scanTransactions(database, { signal, accountId, startDate }, (bounds) => {
+    const scope = joinConditions([{ sql: 'date BETWEEN ? AND ?', parameters: bounds }, filterByAccount(accountId)]);
+    const condition = joinConditions([scope, terms.length > 0 && createSearchCondition(database, terms, scope)]);
+    const entries = database.selectRows<RegisterEntry>(
+      `SELECT ${ENTRY_COLUMNS_SQL} FROM client_live_transactions AS entry
+       WHERE isChild = 0 AND ${STATUS_SQL[status]} AND ${condition.sql} ORDER BY ${REGISTER_ORDER_SQL}`,
+      condition.parameters,
+    );
+    if (hasRunningBalance) {
+      for (const entry of entries) {
+        entry.runningBalance = balance;
+        balance -= entry.amount;
+      }
+    }
+    return entries;
   });
+}
+
+/** The `startDate` that lists at least `rowCount` more transactions than `currentStartDate`. Undefined lists all. */
+export function findPageStartDate(
+  database: Database,
+  accountId: string | null,
+  rowCount: number,
+  currentStartDate: CalendarDate = '9999-12-31',
+): CalendarDate | undefined {
+  const condition = joinConditions([
+    { sql: 'date > 0 AND date < ?', parameters: [toStoredDate(currentStartDate)] },
+    filterByAccount(accountId),
+  ]);
+  const row = database.selectRow<{ date: number }>(
+    `SELECT date FROM client_live_transactions WHERE isChild = 0 AND ${condition.sql}
+     ORDER BY date DESC LIMIT 1 OFFSET ?`,
+    [...condition.parameters, rowCount - 1],
+  );
+  return row === null ? undefined : fromStoredDate(row.date);
+}
+
+/** Like `findTransaction`, with one statement instead of two unless the row is a split. Each row on screen calls it. */
+export function findEntryTransaction(database: Database, entryId: string): Transaction | undefined {
+  const rows = database.selectRows<LiveTransactionRow>('SELECT * FROM client_live_transactions WHERE id = ?', [
+    entryId,
+  ]);
+  return rows[0]?.isParent === 0 ? toTransaction(rows[0]) : loadTransactions(database, rows)[0];
+}
+
+function filterByAccount(accountId: string | null): SqlCondition | false {
+  return accountId !== null && { sql: 'accountId = ?', parameters: [accountId] };
+}
+
+function getStoredBalance(database: Database, accountId: string | null): Amount {
+  const sql = 'SELECT balance FROM client_account_sums WHERE account_id = ?';
+  return database.selectRow<{ balance: Amount }>(sql, [accountId])?.balance ?? 0;
 }

@@ -1,62 +1,112 @@
-import { Stack } from 'expo-router';
+import { type } from 'arktype';
+import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { ADD_BUTTON_CLEARANCE, AddTransactionButton } from '../../components/add-transaction-button';
-import { AmountText } from '../../components/amount-text';
+import { View } from 'react-native';
+import { AddTransactionButton } from '../../components/add-transaction-button';
+import { MenuButton } from '../../components/menu-button';
 import { SyncBanner } from '../../components/sync-banner';
-import { TransactionRow } from '../../components/transaction-row';
-import { getDisplayNames } from '../../core/accounts/get-display-names';
-import { calculateAccountsTotal, listAccounts } from '../../core/accounts/list-accounts';
-import { formatRelativeDate } from '../../core/dates/format-date';
-import { listRegisterTransactions } from '../../core/transactions/list-register-transactions';
+import { listAccounts } from '../../core/accounts/list-accounts';
+import type { Setting } from '../../core/settings/settings-store';
+import type { StatusFilter } from '../../core/transactions/list-register-transactions';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useToday } from '../../hooks/use-today';
-import { createStyles } from '../../ui/create-styles';
-import { EmptyState } from '../../ui/empty-state';
-import { ListHeading } from '../../ui/list-heading';
-import { Separator } from '../../ui/separator';
-import { SPACING } from '../../ui/theme';
-import { VirtualList } from '../../ui/virtual-list';
+import { useSetting } from '../../hooks/use-setting';
+import type { MenuAction } from '../../ui/controls';
+import { IconButton } from '../../ui/icon-button';
+import { ICONS } from '../../ui/icons';
+import { SearchField } from '../../ui/search-field';
+import { READABLE_WIDTH } from '../../ui/theme';
+import { MissingAccount } from './missing-account';
+import { RegisterHeader } from './register-header';
+import { RegisterList } from './register-list';
+import { STATUS_FILTER_OPTIONS, StatusFilters } from './status-filters';
+import { useSelection } from './use-selection';
 
-const PAGE_SIZE = 100;
+const SHOW_RUNNING_BALANCE: Setting<boolean> = {
+  key: 'showRunningBalance',
+  schema: type('boolean'),
+  defaultValue: false,
+};
 
 /** `accountId` is null for All Accounts. */
 export function RegisterScreen({ accountId }: { accountId: string | null }): ReactElement {
-  const styles = useStyles();
-  const today = useToday();
-  const { dateFormat } = useDisplayPreferences();
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const entries = useBudgetQuery(listRegisterTransactions, accountId, limit);
-  const names = useBudgetQuery(getDisplayNames);
-  const accounts = useBudgetQuery(listAccounts);
-  const account = accounts.find(({ id }) => id === accountId);
-  const balance = accountId === null ? calculateAccountsTotal(accounts) : (account?.balance ?? 0);
+  const router = useRouter();
+  const selection = useSelection();
+  const [showsRunningBalance, setShowsRunningBalance] = useSetting(SHOW_RUNNING_BALANCE);
+  // Null while the search field is closed.
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [status, setStatus] = useState<StatusFilter>('all');
+  const account = useBudgetQuery(listAccounts).find(({ id }) => id === accountId);
+  const title = account?.name ?? 'All Accounts';
+  const isSearching = searchText !== null;
+
+  if (accountId !== null && account === undefined) {
+    return <MissingAccount />;
+  }
+
+  function closeSearch(): void {
+    setSearchText(null);
+    setStatus('all');
+  }
+
+  const menuSections: MenuAction[][] = [
+    [
+      {
+        title: 'Select Transactions',
+        icon: { ios: 'checkmark.square', material: 'check_box' },
+        onSelect: () => selection.setSelectedIds([]),
+      },
+    ],
+    STATUS_FILTER_OPTIONS.map((option) => ({
+      title: `Show ${option.title}`,
+      isChecked: option.status === status,
+      onSelect: () => setStatus(option.status),
+    })),
+  ];
+  if (account !== undefined) {
+    menuSections.push([
+      {
+        title: 'Running Balance',
+        isChecked: showsRunningBalance,
+        onSelect: () => setShowsRunningBalance(!showsRunningBalance),
+      },
+      {
+        title: 'Edit Account',
+        icon: ICONS.edit,
+        onSelect: () => router.push({ pathname: '/edit-account', params: { accountId: account.id } }),
+      },
+    ]);
+  }
+
+  const renderHeaderButtons = (): ReactElement => (
+    <View style={{ flexDirection: 'row' }}>
+      {isSearching ? (
+        <IconButton label="Close search" icon={ICONS.close} onPress={closeSearch} />
+      ) : (
+        <IconButton label="Search" icon={ICONS.search} onPress={() => setSearchText('')} />
+      )}
+      <MenuButton label="Register options" sections={menuSections} />
+    </View>
+  );
 
   return (
     <>
-      <Stack.Screen options={{ title: accountId === null ? 'All Accounts' : (account?.name ?? 'Deleted Account') }} />
+      <Stack.Screen options={{ title, headerRight: renderHeaderButtons }} />
       <SyncBanner />
-      <VirtualList
-        data={entries}
-        keyExtractor={(entry) => entry.transaction.id}
-        onEndReached={() => setLimit(entries.length + PAGE_SIZE)}
-        bottomClearance={ADD_BUTTON_CLEARANCE}
-        ListHeaderComponent={<AmountText amount={balance} variant="display" showSymbol style={styles.balance} />}
-        ListEmptyComponent={<EmptyState title="No transactions yet" message="Tap + to add the first one." />}
-        renderItem={({ item: { transaction }, index }) => (
-          <>
-            {transaction.date === entries[index - 1]?.transaction.date ? (
-              <Separator />
-            ) : (
-              <ListHeading title={formatRelativeDate(transaction.date, today, dateFormat)} />
-            )}
-            <TransactionRow transaction={transaction} names={names} showsAccount={accountId === null} />
-          </>
+      <View style={READABLE_WIDTH}>
+        {isSearching && (
+          <SearchField label={`Search ${title}`} value={searchText} onChangeText={setSearchText} autoFocus />
         )}
+        {(isSearching || status !== 'all') && <StatusFilters selectedStatus={status} onSelect={setStatus} />}
+      </View>
+      <RegisterList
+        filter={{ accountId, searchText: searchText ?? '', status }}
+        selection={selection}
+        header={isSearching ? null : <RegisterHeader account={account} />}
+        showsRunningBalance={showsRunningBalance && !isSearching}
       />
-      <AddTransactionButton accountId={account?.id} />
+      {selection.selectedIds === null && !isSearching && !account?.isClosed && (
+        <AddTransactionButton accountId={account?.id} />
+      )}
     </>
   );
 }
-
-const useStyles = createStyles(() => ({ balance: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm } }));

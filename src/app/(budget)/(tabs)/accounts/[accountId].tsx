@@ -4,5 +4,5 @@ import { RegisterScreen } from '../../../../features/register/register-screen';
 
 export default function AccountRoute(): ReactElement {
   const { accountId } = useLocalSearchParams<{ accountId: string }>();
-  return <RegisterScreen accountId={accountId} />;
+  return <RegisterScreen key={accountId} accountId={accountId} />;
 }

@@ -1,0 +1,32 @@
+import { type } from 'arktype';
+import { Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { isCalendarDate } from '../../core/dates/calendar-date';
+import { FilteredTransactionsScreen } from '../../features/register/filtered-transactions-screen';
+import { EmptyState } from '../../ui/empty-state';
+
+const dateSchema = type('string').narrow(isCalendarDate);
+const paramsSchema = type({
+  'title?': 'string | undefined',
+  'categoryId?': 'string | undefined',
+  'groupId?': 'string | undefined',
+  'payeeId?': 'string | undefined',
+  'tag?': 'string | undefined',
+  'startDate?': dateSchema.or('undefined'),
+  'endDate?': dateSchema.or('undefined'),
+});
+
+export default function TransactionsRoute(): ReactElement {
+  const params = paramsSchema(useLocalSearchParams());
+  const isInvalid = params instanceof type.errors;
+  return (
+    <>
+      <Stack.Screen options={{ title: (!isInvalid && params.title) || 'Transactions' }} />
+      {isInvalid ? (
+        <EmptyState title="This link isn’t valid" message="Go back and open the list again." />
+      ) : (
+        <FilteredTransactionsScreen filter={params} />
+      )}
+    </>
+  );
+}

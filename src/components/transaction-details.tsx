@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { parseTags } from '../core/encoding/parse-tags';
+import { createStyles } from '../ui/create-styles';
+import { Text } from '../ui/text';
+import { SPACING } from '../ui/theme';
+import { TagChip } from './tag-chip';
+
+interface TransactionDetailsProps {
+  /** The category, or the reason why there is none. */
+  title: string;
+  isUncategorized: boolean;
+  /** Shown between the title and the notes, such as the account's name. */
+  context?: string[];
+  notes: string | null;
+}
+
+const MAX_CHIP_COUNT = 2;
+
+/** One line of small text. The first tags that are whole words of the notes become chips. */
+export function TransactionDetails({
+  title,
+  isUncategorized,
+  context = [],
+  notes,
+}: TransactionDetailsProps): ReactElement {
+  const styles = useStyles();
+  const words: string[] = notes?.match(/\S+/g) ?? [];
+  const tagNames = parseTags(words.filter((word) => word.lastIndexOf('#') === 0).join(' ')).slice(0, MAX_CHIP_COUNT);
+  const otherWords = words.filter((word) => !tagNames.some((name) => word === `#${name}`));
+  const details = [...context, otherWords.join(' ')].filter(Boolean);
+  return (
+    <View style={styles.details}>
+      <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.text}>
+        <Text variant="caption" color={isUncategorized ? 'warning' : 'textSecondary'}>
+          {title}
+        </Text>
+        {details.map((detail) => ` · ${detail}`).join('')}
+      </Text>
+      {tagNames.length > 0 && (
+        <View style={styles.chips}>
+          {tagNames.map((name) => (
+            <TagChip key={name} name={name} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  details: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flexShrink: 1 },
+  chips: { maxWidth: '65%', flexDirection: 'row', gap: SPACING.xs },
+}));

@@ -1,0 +1,79 @@
+import type { Budget } from '../changes/budget';
+import type { Change } from '../changes/change';
+import { commitChange } from '../changes/commit-change';
+import type { Database } from '../database/database';
+import { toCalendarDate, type CalendarDate } from '../dates/calendar-date';
+import type { Amount } from '../money/amount';
+import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
+import { MAX_BULK_TRANSACTION_COUNT } from '../transactions/bulk-commands';
+import { createTransaction } from '../transactions/create-transaction';
+import { listRegisterTransactions } from '../transactions/list-register-transactions';
+import { setTransactionStatus } from '../transactions/transaction-status';
+import { listAccounts } from './list-accounts';
+
+export interface Statement {
+  accountId: string;
+  balance: Amount;
+}
+
+/** Adds a cleared transaction for `difference`, dated today. */
+export function createReconcileAdjustment(change: Change, accountId: string, difference: Amount): string {
+  const draft = {
+    accountId,
+    date: change.today,
+    amount: difference,
+    notes: 'Reconciliation balance adjustment',
+    isCleared: true,
+  };
+  return createTransaction(change, draft);
+}
+
+/**
+ * Returns the ids for `finishReconciliation`. A first reconciliation can cover more transactions than one change may
+ * write, so this locks the older ones in batches, each a change of its own.
+ */
+export async function prepareReconciliation(budget: Budget, statement: Statement): Promise<string[]> {
+  const filter = { accountId: statement.accountId, status: 'cleared' } as const;
+  const ids = (await listRegisterTransactions(budget.database, undefined, filter)).map((entry) => entry.id);
+  while (ids.length > MAX_BULK_TRANSACTION_COUNT && isBalanced(budget.database, statement)) {
+    const oldestIds = ids.splice(-MAX_BULK_TRANSACTION_COUNT);
+    commitChange(budget, 'Locked older transactions', (change) => lockTransactions(change, statement, oldestIds));
+    await yieldToEventLoop();
+  }
+  return ids;
+}
+
+/** Locks the transactions and records the time, unless the cleared balance differs from the statement's. */
+export function finishReconciliation(
+  change: Change,
+  statement: Statement,
+  transactionIds: string[],
+): 'reconciled' | 'balanceDiffers' {
+  if (!isBalanced(change.database, statement)) {
+    return 'balanceDiffers';
+  }
+  lockTransactions(change, statement, transactionIds);
+  change.updateRow('accounts', statement.accountId, { last_reconciled: String(change.time) });
+  return 'reconciled';
+}
+
+export function findLastReconciledDate(database: Database, accountId: string): CalendarDate | null {
+  const sql = 'SELECT last_reconciled AS time FROM accounts WHERE id = ?';
+  const timeText = database.selectRow<{ time: string | null }>(sql, [accountId])?.time ?? '';
+  return /^\d{1,14}$/.test(timeText) ? toCalendarDate(Number(timeText)) : null;
+}
+
+function isBalanced(database: Database, { accountId, balance }: Statement): boolean {
+  return listAccounts(database).some((account) => account.id === accountId && account.clearedBalance === balance);
+}
+
+/** Skips a transaction that a sync has uncleared or moved since its id was read. */
+function lockTransactions(change: Change, { accountId }: Statement, transactionIds: string[]): void {
+  const clearedRows = change.database.selectRows<{ id: string }>(
+    `SELECT id FROM client_live_transactions
+     WHERE id IN (SELECT value FROM json_each(?)) AND +accountId = ? AND isCleared = 1`,
+    [JSON.stringify(transactionIds), accountId],
+  );
+  const clearedIds = clearedRows.map((row) => row.id);
+  setTransactionStatus(change, clearedIds, 'reconciled');
+}

@@ -1,0 +1,50 @@
+import type { Change } from '../changes/change';
+import { AppError } from '../errors/app-error';
+import { findTransferPayee } from '../payees/payee-queries';
+import { getCategorySide } from './category-side';
+import type { Transaction } from './transaction';
+import { getTransaction } from './transaction-queries';
+
+export type LinkRefusal = 'alreadyTransfer' | 'sameAccount' | 'amountsNotOpposite' | 'split';
+
+/** Makes two existing transactions the two sides of a transfer. A refusal writes nothing. */
+export function linkTransfer(change: Change, firstId: string, secondId: string): LinkRefusal | null {
+  const first = getTransaction(change.database, firstId);
+  const second = getTransaction(change.database, secondId);
+  const refusal = getLinkRefusal(first, second);
+  if (refusal === null) {
+    writeTransferLink(change, first, second);
+  }
+  return refusal;
+}
+
+/** Points each row at the other, and removes its category unless the transfer enters or leaves the budget there. */
+export function writeTransferLink(change: Change, first: Transaction, second: Transaction): void {
+  linkToCounterpart(change, first, second);
+  linkToCounterpart(change, second, first);
+}
+
+function getLinkRefusal(first: Transaction, second: Transaction): LinkRefusal | null {
+  if (first.transferId !== null || second.transferId !== null) {
+    return 'alreadyTransfer';
+  }
+  if (first.accountId === second.accountId) {
+    return 'sameAccount';
+  }
+  if (first.amount + second.amount !== 0) {
+    return 'amountsNotOpposite';
+  }
+  return [first, second].some(({ parentId, children }) => parentId !== null || children.length > 0) ? 'split' : null;
+}
+
+function linkToCounterpart(change: Change, transaction: Transaction, counterpart: Transaction): void {
+  const payee = findTransferPayee(change.database, counterpart.accountId);
+  if (payee === null) {
+    throw new AppError('accountDeleted', `accountId ${counterpart.accountId} has no live transfer payee`);
+  }
+  change.updateRow('transactions', transaction.id, {
+    description: payee.id,
+    transferred_id: counterpart.id,
+    ...(getCategorySide(change.database, transaction.accountId, payee.id) !== 'own' && { category: null }),
+  });
+}

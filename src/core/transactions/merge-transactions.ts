@@ -1,0 +1,94 @@
+import type { Change } from '../changes/change';
+import type { Database } from '../database/database';
+import { toFlag } from '../database/synced-tables';
+import { deleteTransaction } from './delete-transaction';
+import { writeTransferLink } from './link-transfer';
+import type { Transaction } from './transaction';
+import { toTransactionColumns } from './transaction-draft';
+import { findTransaction, getTransaction } from './transaction-queries';
+
+export type MergeRefusal = 'accountsDiffer' | 'amountsDiffer' | 'destinationsDiffer' | 'splitLine' | 'splitAndTransfer';
+
+/** Merges two records of the same payment, and their transfer counterparts. A refusal writes nothing. */
+export function mergeTransactions(change: Change, firstId: string, secondId: string): MergeRefusal | null {
+  const { database } = change;
+  const first = getTransaction(database, firstId);
+  const second = getTransaction(database, secondId);
+  const refusal = getMergeRefusal(database, first, second);
+  if (refusal !== null) {
+    return refusal;
+  }
+
+  const firstCounterpart = findTransaction(database, first.transferId);
+  const secondCounterpart = findTransaction(database, second.transferId);
+  const kept = mergeRows(change, first, second);
+  const counterpart =
+    firstCounterpart && secondCounterpart
+      ? mergeRows(change, firstCounterpart, secondCounterpart)
+      : (firstCounterpart ?? secondCounterpart);
+  if (counterpart !== null) {
+    writeTransferLink(change, kept, counterpart);
+  }
+  return null;
+}
+
+function getMergeRefusal(database: Database, first: Transaction, second: Transaction): MergeRefusal | null {
+  const pair = [first, second];
+  if (first.accountId !== second.accountId) {
+    return 'accountsDiffer';
+  }
+  if (first.amount !== second.amount) {
+    return 'amountsDiffer';
+  }
+  if (pair.some(({ parentId }) => parentId !== null)) {
+    return 'splitLine';
+  }
+  if (pair.some(({ children }) => children.length > 0) && pair.some(({ transferId }) => transferId !== null)) {
+    return 'splitAndTransfer';
+  }
+  const counterparts = pair.flatMap(({ transferId }) => findTransaction(database, transferId) ?? []);
+  if (counterparts.length < 2) {
+    return null;
+  }
+  if (first.payeeId !== second.payeeId) {
+    return 'destinationsDiffer';
+  }
+  return counterparts.some(({ parentId }) => parentId !== null) ? 'splitLine' : null;
+}
+
+/** Fills the kept row's empty fields from the other row, and deletes that one. Returns the kept row as it was. */
+function mergeRows(change: Change, first: Transaction, second: Transaction): Transaction {
+  const [kept, removed] = isFirstKept(first, second) ? [first, second] : [second, first];
+  const lines = kept.children.length > 0 ? kept.children : removed.children;
+  const sharedColumns = toTransactionColumns({
+    date: kept.date,
+    isCleared: kept.isCleared || removed.isCleared,
+    isReconciled: kept.isReconciled || removed.isReconciled,
+  });
+  change.writeRows('transactions', [
+    {
+      ...sharedColumns,
+      id: kept.id,
+      isParent: toFlag(lines.length > 0),
+      description: kept.payeeId ?? removed.payeeId,
+      category: lines.length > 0 ? null : (kept.categoryId ?? removed.categoryId),
+      notes: kept.notes || removed.notes,
+      schedule: kept.scheduleId ?? removed.scheduleId,
+    },
+    ...lines.map(({ id }) => ({ ...sharedColumns, id, parent_id: kept.id })),
+    // Without its link, the removed row is deleted without its transfer counterpart.
+    { id: removed.id, transferred_id: null },
+  ]);
+  deleteTransaction(change, removed.id);
+  return kept;
+}
+
+/** Actual keeps the row from bank sync, then the row from a file import, then the earlier one. */
+function isFirstKept(first: Transaction, second: Transaction): boolean {
+  for (const field of ['importedId', 'importedPayee'] as const) {
+    if (Boolean(first[field]) !== Boolean(second[field])) {
+      return Boolean(first[field]);
+    }
+  }
+  return first.date < second.date;
+}

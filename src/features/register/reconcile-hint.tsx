@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { explainDifference } from '../../core/accounts/explain-difference';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import { getDisplayedPayeeId, getTransactionLabels } from '../../core/accounts/get-transaction-labels';
+import type { Amount } from '../../core/money/amount';
+import { listRegisterTransactions } from '../../core/transactions/list-register-transactions';
+import { listTransactionsById } from '../../core/transactions/list-transactions-by-id';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useBudgetScan } from '../../hooks/use-budget-scan';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
+import { Text } from '../../ui/text';
+import { RADIUS, SPACING } from '../../ui/theme';
+import { useTransactionActions } from './use-transaction-actions';
+
+interface ReconcileHintProps {
+  accountId: string;
+  difference: Amount;
+  /** Shown when no transaction explains the difference. */
+  fallbackText: string;
+}
+
+/** Offers to clear the one or two transactions that add up to the difference. */
+export function ReconcileHint({ accountId, difference, fallbackText }: ReconcileHintProps): ReactElement {
+  const styles = useStyles();
+  const { formatAmount } = useMoneyFormatter();
+  const names = useBudgetQuery(getDisplayNames);
+  const { data = [], isPlaceholderData } = useBudgetScan(listRegisterTransactions, { accountId, status: 'uncleared' });
+  // The previous scan can list a transaction that has just been cleared.
+  const transactions = useBudgetQuery(
+    listTransactionsById,
+    isPlaceholderData ? [] : explainDifference(data, difference),
+  );
+  const { toggleCleared } = useTransactionActions(transactions);
+
+  if (transactions.length === 0) {
+    return (
+      <Text variant="secondary" color="textSecondary" style={styles.fallback}>
+        {fallbackText}
+      </Text>
+    );
+  }
+  const descriptions = transactions.map((transaction) => {
+    const { payee } = getTransactionLabels({ ...transaction, payeeId: getDisplayedPayeeId(transaction) }, names);
+    return `${payee} (${formatAmount(transaction.amount)})`;
+  });
+  return (
+    <View style={styles.hint}>
+      <Text variant="secondary" aria-live="polite" style={styles.message}>
+        {`${descriptions.join(' and ')} would explain the difference.`}
+      </Text>
+      <Button label={transactions.length === 1 ? 'Clear It' : 'Clear Both'} onPress={toggleCleared} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  fallback: { paddingHorizontal: SPACING.xl, textAlign: 'center' },
+  hint: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginHorizontal: SPACING.lg,
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.accentFill,
+  },
+  message: { flexGrow: 1, flexBasis: '50%' },
+}));

@@ -1,0 +1,139 @@
+import { useMutation } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { AmountKeypad } from '../../components/amount-keypad';
+import { listAccounts, type Account } from '../../core/accounts/list-accounts';
+import {
+  createReconcileAdjustment,
+  findLastReconciledDate,
+  finishReconciliation,
+  prepareReconciliation,
+  type Statement,
+} from '../../core/accounts/reconcile-account';
+import { formatDate } from '../../core/dates/format-date';
+import { describeError } from '../../core/errors/describe-error';
+import {
+  applyAmountKey,
+  createAmountInput,
+  evaluateAmountInput,
+  type AmountInput,
+  type AmountKey,
+} from '../../core/money/amount-input';
+import { listRegisterTransactions } from '../../core/transactions/list-register-transactions';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useBudgetScan } from '../../hooks/use-budget-scan';
+import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useServices } from '../../hooks/use-services';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { BottomPanel } from '../../ui/bottom-panel';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { ErrorText } from '../../ui/error-text';
+import { MissingAccount } from './missing-account';
+import { ReconcileHint } from './reconcile-hint';
+import { ReconcileSummary } from './reconcile-summary';
+import { showRefusal } from './show-refusal';
+import { TransactionList } from './transaction-list';
+
+export function ReconcileScreen({ accountId }: { accountId: string | undefined }): ReactElement {
+  const account = useBudgetQuery(listAccounts).find(({ id }) => id === accountId);
+  return account === undefined ? <MissingAccount /> : <ReconcileForm key={account.id} account={account} />;
+}
+
+function ReconcileForm({ account: { id: accountId, name, clearedBalance } }: { account: Account }): ReactElement {
+  const { budget } = useBudgetSession();
+  const { haptics } = useServices();
+  const { dateFormat } = useDisplayPreferences();
+  const runCommand = useUndoableCommand();
+  const [input, setInput] = useState(() => createAmountInput(clearedBalance));
+  const [isKeypadOpen, setIsKeypadOpen] = useState(true);
+  const hasTypedBalance = !input.isPrefilled && input.expression !== '';
+  const closeScreen = useDiscardConfirmation(hasTypedBalance);
+  const lastReconciledDate = useBudgetQuery(findLastReconciledDate, accountId);
+  const scan = useBudgetScan(listRegisterTransactions, { accountId, status: 'unreconciled' });
+  const preparation = useMutation({ mutationFn: (statement: Statement) => prepareReconciliation(budget, statement) });
+  const evaluation = evaluateAmountInput(input);
+  const difference = evaluation.status === 'valid' ? evaluation.amount - clearedBalance : null;
+
+  function lockTransactions(): void {
+    const statement = { accountId, balance: clearedBalance };
+    preparation.mutate(statement, {
+      onSuccess(ids) {
+        const outcome = runCommand(`Reconciled ${name}`, (change) => finishReconciliation(change, statement, ids));
+        if (outcome?.result === 'reconciled') {
+          haptics.playFeedback('success');
+          closeScreen();
+        } else if (outcome !== null) {
+          showRefusal(outcome.result);
+        }
+      },
+    });
+  }
+
+  function addAdjustment(): void {
+    if (difference !== null) {
+      runCommand('Added a balance adjustment', (change) => createReconcileAdjustment(change, accountId, difference));
+    }
+  }
+
+  function getGuidance(): string {
+    if (difference !== 0) {
+      return 'Clear each transaction that is on your statement.';
+    }
+    if (hasTypedBalance) {
+      return 'The cleared balance matches your statement.';
+    }
+    const lastTime = lastReconciledDate && ` Last reconciled ${formatDate(lastReconciledDate, dateFormat)}.`;
+    return `Enter the balance that your bank shows.${lastTime ?? ''}`;
+  }
+
+  function renderMainButton(): ReactElement {
+    if (difference === 0) {
+      return <Button label="Lock Transactions" isLoading={preparation.isPending} onPress={lockTransactions} />;
+    }
+    return isKeypadOpen ? (
+      <Button label="Done" isDisabled={difference === null} onPress={() => setIsKeypadOpen(false)} />
+    ) : (
+      <Button variant="secondary" label="Add Adjustment" isDisabled={difference === null} onPress={addAdjustment} />
+    );
+  }
+
+  return (
+    <>
+      <Stack.Screen options={{ title: `Reconcile ${name}` }} />
+      <ReconcileSummary
+        statementInput={input}
+        isEditing={isKeypadOpen}
+        clearedBalance={clearedBalance}
+        difference={difference}
+        onEdit={() => setIsKeypadOpen(true)}
+      />
+      <TransactionList
+        entries={scan.data}
+        error={scan.error}
+        header={<ReconcileHint accountId={accountId} difference={difference ?? 0} fallbackText={getGuidance()} />}
+        emptyState={<EmptyState title="No transactions to check" />}
+        showsAccount={false}
+        onScrollBeginDrag={() => setIsKeypadOpen(false)}
+      />
+      <BottomPanel>
+        {preparation.isError && <ErrorText message={describeError(preparation.error)} />}
+        {isKeypadOpen ? (
+          <AmountKeypad onKeyPress={(key) => setInput((current) => applyStatementKey(current, key))}>
+            {renderMainButton()}
+          </AmountKeypad>
+        ) : (
+          renderMainButton()
+        )}
+      </BottomPanel>
+    </>
+  );
+}
+
+/** Typing over a negative balance keeps its sign, because a card statement prints the debt without one. */
+function applyStatementKey(input: AmountInput, key: AmountKey): AmountInput {
+  const replacesDebt = input.isPrefilled && input.expression.startsWith('−') && /^[\d.]$/.test(key);
+  return applyAmountKey(replacesDebt ? { expression: '−', isPrefilled: false } : input, key);
+}

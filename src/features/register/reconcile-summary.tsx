@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AmountDisplay } from '../../components/amount-display';
+import { AMOUNT_SCALE, type Amount } from '../../core/money/amount';
+import { evaluateAmountInput, type AmountInput } from '../../core/money/amount-input';
+import { DisplayPreferencesContext, useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { createStyles } from '../../ui/create-styles';
+import { Text } from '../../ui/text';
+import { RADIUS, READABLE_WIDTH, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { LabelledAmount } from './labelled-amount';
+
+interface ReconcileSummaryProps {
+  statementInput: AmountInput;
+  isEditing: boolean;
+  clearedBalance: Amount;
+  /** Null while the statement balance is invalid. */
+  difference: Amount | null;
+  onEdit: () => void;
+}
+
+export function ReconcileSummary({
+  statementInput,
+  isEditing,
+  clearedBalance,
+  difference,
+  onEdit,
+}: ReconcileSummaryProps): ReactElement {
+  const styles = useStyles();
+  const preferences = useDisplayPreferences();
+  // A difference of a few cents must not be rounded to 0 when the budget hides decimals.
+  const isFractionHidden = preferences.moneyFormat.isFractionHidden && (difference ?? 0) % AMOUNT_SCALE === 0;
+  const moneyFormat = { ...preferences.moneyFormat, isFractionHidden };
+  return (
+    <View style={READABLE_WIDTH}>
+      <View style={styles.card}>
+        <Touchable onPress={onEdit} style={styles.statement}>
+          <Text variant="caption" color="textSecondary">
+            Statement balance
+          </Text>
+          <AmountDisplay
+            input={statementInput}
+            evaluation={evaluateAmountInput(statementInput)}
+            variant="display"
+            color={isEditing ? 'accent' : 'text'}
+          />
+        </Touchable>
+        <DisplayPreferencesContext value={{ ...preferences, moneyFormat }}>
+          <View aria-live="polite" style={styles.figures}>
+            <LabelledAmount label="Cleared" amount={clearedBalance} variant="headline" style={styles.figure} />
+            {difference !== null && (
+              <LabelledAmount
+                label="Difference"
+                amount={difference}
+                variant="headline"
+                color="warning"
+                style={styles.figure}
+              />
+            )}
+          </View>
+        </DisplayPreferencesContext>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: {
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  statement: { alignItems: 'center', padding: SPACING.sm },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingVertical: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.separator,
+  },
+  figure: { flexGrow: 1, minWidth: '50%', alignItems: 'center' },
+}));

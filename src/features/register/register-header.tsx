@@ -1,0 +1,40 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountText } from '../../components/amount-text';
+import { calculateAccountsTotal, listAccounts, type Account } from '../../core/accounts/list-accounts';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { Chip } from '../../ui/chip';
+import { createStyles } from '../../ui/create-styles';
+import { SPACING } from '../../ui/theme';
+import { LabelledAmount } from './labelled-amount';
+
+/** `account` is undefined for All Accounts. */
+export function RegisterHeader({ account }: { account: Account | undefined }): ReactElement {
+  const styles = useStyles();
+  const router = useRouter();
+  const accounts = useBudgetQuery(listAccounts);
+  return (
+    <View style={styles.header}>
+      <AmountText amount={account?.balance ?? calculateAccountsTotal(accounts)} variant="display" showSymbol />
+      {account && (
+        <View style={styles.details}>
+          <LabelledAmount label="Cleared" amount={account.clearedBalance} />
+          <LabelledAmount label="Uncleared" amount={account.balance - account.clearedBalance} />
+          <View style={styles.action}>
+            <Chip
+              label="Reconcile"
+              onPress={() => router.push({ pathname: '/reconcile', params: { accountId: account.id } })}
+            />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  header: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.lg },
+  action: { flexGrow: 1, alignItems: 'flex-end' },
+}));

@@ -1,0 +1,88 @@
+import { useRouter } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { TransactionRow } from '../../components/transaction-row';
+import type { DisplayNames } from '../../core/accounts/get-display-names';
+import type { Amount } from '../../core/money/amount';
+import { findEntryTransaction } from '../../core/transactions/list-register-transactions';
+import type { Transaction } from '../../core/transactions/transaction';
+import { getTransactionStatus } from '../../core/transactions/transaction-status';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useServices } from '../../hooks/use-services';
+import { STATUS_DISPLAYS } from './status-displays';
+import { SelectionMark, StatusMark } from './status-mark';
+import { SwipeActions } from './swipe-actions';
+import { useTransactionActions } from './use-transaction-actions';
+
+interface RowProps {
+  names: DisplayNames;
+  showsAccount: boolean;
+  runningBalance?: Amount;
+  /** Undefined while the list is not in selection mode. */
+  isSelected?: boolean;
+  onToggleSelection?: (transactionId: string) => void;
+}
+
+/** Reads its own transaction, so that a commit re-renders only the rows that it changed. */
+export function RegisterRow({ transactionId, ...rowProps }: RowProps & { transactionId: string }): ReactElement | null {
+  const transaction = useBudgetQuery(findEntryTransaction, transactionId);
+  return transaction === undefined ? null : <InteractiveRow transaction={transaction} {...rowProps} />;
+}
+
+const InteractiveRow = memo(function InteractiveRow({
+  transaction,
+  isSelected,
+  onToggleSelection,
+  ...rowProps
+}: RowProps & { transaction: Transaction }): ReactElement {
+  const router = useRouter();
+  const { haptics } = useServices();
+  const { toggleCleared, unlockAll, deleteAll } = useTransactionActions([transaction]);
+  const status = getTransactionStatus(transaction);
+  const { actionLabel } = STATUS_DISPLAYS[status];
+  const isSelecting = isSelected !== undefined;
+  const toggleSelection = onToggleSelection && ((): void => onToggleSelection(transaction.id));
+
+  function openEditor(): void {
+    router.push({ pathname: '/edit-transaction', params: { transactionId: transaction.parentId ?? transaction.id } });
+  }
+
+  function toggleStatus(): void {
+    haptics.playFeedback('selection');
+    void (status === 'reconciled' ? unlockAll() : toggleCleared());
+  }
+
+  const gestureActions = [
+    { name: 'toggleStatus', label: actionLabel, run: toggleStatus },
+    { name: 'delete', label: 'Delete', run: deleteAll },
+    { name: 'longpress', label: 'Select', run: toggleSelection },
+  ].filter((action) => action.run !== undefined && !isSelecting);
+
+  return (
+    <SwipeActions
+      transactionId={transaction.id}
+      isEnabled={!isSelecting}
+      statusActionLabel={actionLabel}
+      onToggleStatus={toggleStatus}
+      onDelete={deleteAll}
+    >
+      <TransactionRow
+        {...rowProps}
+        transaction={transaction}
+        isSelected={isSelected}
+        onPress={isSelecting ? toggleSelection : openEditor}
+        onLongPress={toggleSelection}
+        accessibilityActions={gestureActions.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          gestureActions.find((action) => action.name === nativeEvent.actionName)?.run?.()
+        }
+        accessory={
+          isSelecting ? (
+            <SelectionMark isSelected={isSelected} onPress={toggleSelection} />
+          ) : (
+            <StatusMark status={status} onPress={toggleStatus} />
+          )
+        }
+      />
+    </SwipeActions>
+  );
+});

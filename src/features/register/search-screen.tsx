@@ -1,0 +1,24 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { StatusFilter } from '../../core/transactions/list-register-transactions';
+import { SearchField } from '../../ui/search-field';
+import { READABLE_WIDTH } from '../../ui/theme';
+import { RegisterList } from './register-list';
+import { StatusFilters } from './status-filters';
+import { useSelection } from './use-selection';
+
+/** Searches all accounts. Until the user types, it lists the latest transactions. */
+export function SearchScreen(): ReactElement {
+  const selection = useSelection();
+  const [searchText, setSearchText] = useState('');
+  const [status, setStatus] = useState<StatusFilter>('all');
+  return (
+    <>
+      <View style={READABLE_WIDTH}>
+        <SearchField label="Search all accounts" value={searchText} onChangeText={setSearchText} autoFocus />
+        <StatusFilters selectedStatus={status} onSelect={setStatus} />
+      </View>
+      <RegisterList filter={{ accountId: null, searchText, status }} selection={selection} />
+    </>
+  );
+}

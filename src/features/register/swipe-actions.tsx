@@ -1,0 +1,88 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, { SwipeDirection, type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { createStyles } from '../../ui/create-styles';
+import { Icon } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+interface SwipeActionsProps {
+  transactionId: string;
+  isEnabled: boolean;
+  statusActionLabel: string;
+  onToggleStatus: () => void;
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+/** Leaves the screen's edge to the system's back gesture. */
+const HIT_SLOP = { left: -SPACING.xl };
+
+/**
+ * A swipe from the start changes the status at once. A swipe from the end reveals Delete, which takes a tap. Both are
+ * hidden from screen readers, which use the row's accessibility actions.
+ */
+export function SwipeActions({
+  transactionId,
+  isEnabled,
+  statusActionLabel,
+  onToggleStatus,
+  onDelete,
+  children,
+}: SwipeActionsProps): ReactElement {
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  // The list recycles rows, and another transaction must not appear with Delete revealed.
+  useEffect(() => {
+    swipeableRef.current?.reset();
+  }, [transactionId, isEnabled]);
+
+  function handleOpen(direction: SwipeDirection): void {
+    if (direction === SwipeDirection.RIGHT) {
+      swipeableRef.current?.close();
+      onToggleStatus();
+    }
+  }
+
+  function handleDelete(): void {
+    swipeableRef.current?.close();
+    onDelete();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      enabled={isEnabled}
+      hitSlop={HIT_SLOP}
+      overshootLeft={false}
+      overshootRight={false}
+      onSwipeableWillOpen={handleOpen}
+      renderLeftActions={() => (
+        <View aria-hidden style={[styles.action, styles.statusAction]}>
+          <Text variant="headline" color="onAccent">
+            {statusActionLabel}
+          </Text>
+        </View>
+      )}
+      renderRightActions={() => (
+        <Touchable aria-hidden onPress={handleDelete} style={[styles.action, styles.deleteAction]}>
+          <Icon source={ICONS.delete} color="surface" size={20} />
+          <Text variant="caption" color="surface">
+            Delete
+          </Text>
+        </Touchable>
+      )}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  action: { minWidth: 96, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  statusAction: { backgroundColor: colors.accent },
+  deleteAction: { backgroundColor: colors.negative },
+}));

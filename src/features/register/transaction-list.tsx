@@ -1,0 +1,90 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import { fromStoredDate } from '../../core/dates/calendar-date';
+import { formatRelativeDate } from '../../core/dates/format-date';
+import { describeError } from '../../core/errors/describe-error';
+import type { RegisterEntry } from '../../core/transactions/list-register-transactions';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useSyncRefresh } from '../../hooks/use-sync-refresh';
+import { useToday } from '../../hooks/use-today';
+import { EmptyState } from '../../ui/empty-state';
+import { ListHeading } from '../../ui/list-heading';
+import { Separator } from '../../ui/separator';
+import { VirtualList } from '../../ui/virtual-list';
+import { RegisterRow } from './register-row';
+import type { Selection } from './use-selection';
+
+interface TransactionListProps extends Pick<FlashListProps<RegisterEntry>, 'onEndReached' | 'onScrollBeginDrag'> {
+  /** Undefined until the first scan ends. */
+  entries: RegisterEntry[] | undefined;
+  error: Error | null;
+  /** Identifies the filter that produced `entries`. The list scrolls to the top when it changes. */
+  filterKey?: string;
+  header: ReactElement | null;
+  emptyState: ReactElement;
+  showsAccount: boolean;
+  showsRunningBalance?: boolean;
+  selection?: Selection;
+  bottomClearance?: number;
+}
+
+/** FlashList keeps the visible rows in place when rows are inserted above them, except at the very top. */
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 1 };
+
+/** Transactions under date headings, with pull to refresh. */
+export function TransactionList({
+  entries,
+  error,
+  filterKey,
+  header,
+  emptyState,
+  showsAccount,
+  showsRunningBalance,
+  selection,
+  ...listProps
+}: TransactionListProps): ReactElement {
+  const today = useToday();
+  const { dateFormat } = useDisplayPreferences();
+  const names = useBudgetQuery(getDisplayNames);
+  const refreshProps = useSyncRefresh();
+  const listRef = useRef<FlashListRef<RegisterEntry>>(null);
+  const errorState = error && <EmptyState title="Can’t show transactions" message={describeError(error)} />;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
+
+  return (
+    <VirtualList
+      {...listProps}
+      {...refreshProps}
+      ref={listRef}
+      testID="transaction-list"
+      data={entries}
+      keyExtractor={(entry) => entry.id}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onEndReachedThreshold={2}
+      ListHeaderComponent={header}
+      ListEmptyComponent={entries === undefined ? errorState : emptyState}
+      renderItem={({ item: { id, storedDate, runningBalance }, index }) => (
+        <>
+          {storedDate === entries?.[index - 1]?.storedDate ? (
+            <Separator />
+          ) : (
+            <ListHeading title={formatRelativeDate(fromStoredDate(storedDate), today, `EEE ${dateFormat}`)} />
+          )}
+          <RegisterRow
+            transactionId={id}
+            names={names}
+            showsAccount={showsAccount}
+            runningBalance={showsRunningBalance ? runningBalance : undefined}
+            isSelected={selection?.selectedIds?.includes(id)}
+            onToggleSelection={selection?.toggleId}
+          />
+        </>
+      )}
+    />
+  );
+}
