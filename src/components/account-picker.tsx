@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { groupAccounts } from '../core/accounts/group-accounts';
 import { listAccounts } from '../core/accounts/list-accounts';
+import { useAccountGroups } from '../hooks/use-account-groups';
 import { useBudgetQuery } from '../hooks/use-budget-query';
 import { AmountText } from './amount-text';
 import { OptionPicker } from './option-picker';
@@ -12,15 +14,19 @@ interface AccountPickerProps {
   onClose: () => void;
 }
 
+/** Lists the open accounts in the order of the Accounts tab. */
 export function AccountPicker({ title = 'Account', excludedId, ...pickerProps }: AccountPickerProps): ReactElement {
-  const options = useBudgetQuery(listAccounts)
-    .filter((account) => !account.isClosed && account.id !== excludedId)
-    .sort((first, second) => Number(first.isOffBudget) - Number(second.isOffBudget))
-    .map(({ id, name, isOffBudget, balance }) => ({
-      id,
-      title: name,
-      section: isOffBudget ? 'Off Budget' : 'On Budget',
-      value: <AmountText amount={balance} color="textSecondary" />,
-    }));
+  const sections = groupAccounts(useBudgetQuery(listAccounts), useAccountGroups() ?? []);
+  const options = sections.flatMap((section) =>
+    section.subsections
+      .flatMap((subsection) => subsection.accounts)
+      .filter((account) => account.id !== excludedId)
+      .map(({ id, name, balance }) => ({
+        id,
+        title: name,
+        section: section.title,
+        value: <AmountText amount={balance} color="textSecondary" />,
+      })),
+  );
   return <OptionPicker title={title} options={options} {...pickerProps} />;
 }

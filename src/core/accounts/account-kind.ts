@@ -25,3 +25,8 @@ export function getAccountKind(accountType: string | null): AccountKind {
       return 'checking';
   }
 }
+
+/** The balance of a debt is normally negative. */
+export function isDebtKind(kind: AccountKind): boolean {
+  return kind === 'credit' || kind === 'loan';
+}

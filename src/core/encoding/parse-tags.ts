@@ -7,6 +7,10 @@ export function parseTags(notes: string | null): string[] {
   return [...new Set(names)].filter((name) => name !== '');
 }
 
+export function isTagName(name: string): boolean {
+  return /^[^#\s]+$/.test(name);
+}
+
 export function replaceTag(notes: string, oldName: string, newName: string): string {
   return notes.replace(TAG_PATTERN, (tag, name) => (name === oldName ? `#${newName}` : tag));
 }

@@ -1,5 +1,6 @@
 import type { Budget } from '../changes/budget';
 import { commitChange } from '../changes/commit-change';
+import { isTagName } from '../encoding/parse-tags';
 import { hasTagsTable, listDeletedTagNames, listTags } from './list-tags';
 import { PENDING_TAG_EDITS, previewTagEdits, resolveTagName, type TagEdit } from './pending-tag-edits';
 
@@ -65,7 +66,7 @@ function findSyntaxRefusal(name: string): TagEditRefusal | null {
   if (name.length > MAX_TAG_NAME_LENGTH) {
     return 'nameTooLong';
   }
-  return /[#\s]/.test(name) ? 'invalidName' : null;
+  return isTagName(name) ? null : 'invalidName';
 }
 
 function findConflictRefusal(budget: Budget, name: string, previousName: string | null): TagEditRefusal | null {

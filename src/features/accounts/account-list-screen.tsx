@@ -1,58 +1,53 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ADD_BUTTON_CLEARANCE, AddTransactionButton } from '../../components/add-transaction-button';
-import { AmountText } from '../../components/amount-text';
 import { SyncBanner } from '../../components/sync-banner';
-import { calculateAccountsTotal, listAccounts, type Account } from '../../core/accounts/list-accounts';
+import { groupAccounts } from '../../core/accounts/group-accounts';
+import { calculateAccountsTotal, listAccounts } from '../../core/accounts/list-accounts';
+import { useAccountGroups } from '../../hooks/use-account-groups';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { ListRow } from '../../ui/list-row';
+import { useSyncRefresh } from '../../hooks/use-sync-refresh';
+import { EmptyState } from '../../ui/empty-state';
 import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
+import { AccountCard } from './account-card';
+import { AccountSectionView } from './account-section-view';
+import { AllAccountsCard } from './all-accounts-card';
 
 export function AccountListScreen(): ReactElement {
   const router = useRouter();
+  const refresh = useSyncRefresh();
   const accounts = useBudgetQuery(listAccounts);
-  const openAccounts = accounts.filter((account) => !account.isClosed);
+  const sections = groupAccounts(accounts, useAccountGroups() ?? []);
+  const closedAccounts = accounts.filter((account) => account.isClosed);
+  const [areClosedAccountsShown, setAreClosedAccountsShown] = useState(false);
   return (
     <>
       <SyncBanner />
-      <ScrollScreen bottomClearance={ADD_BUTTON_CLEARANCE}>
-        <Section>
-          <ListRow
-            title="All Accounts"
-            value={<AmountText amount={calculateAccountsTotal(accounts)} variant="headline" showSymbol />}
-            onPress={() => router.push('/accounts/all')}
+      <ScrollScreen bottomClearance={ADD_BUTTON_CLEARANCE} refresh={refresh}>
+        {accounts.length === 0 ? (
+          <EmptyState
+            title="No accounts yet"
+            message="Add the account that you spend from, with today’s balance."
+            action={{ label: 'Add Account', onPress: () => router.push('/edit-account') }}
           />
-        </Section>
-        <AccountSection title="On Budget" accounts={openAccounts.filter((account) => !account.isOffBudget)} />
-        <AccountSection title="Off Budget" accounts={openAccounts.filter((account) => account.isOffBudget)} />
-        <AccountSection title="Closed" accounts={accounts.filter((account) => account.isClosed)} />
+        ) : (
+          <AllAccountsCard total={calculateAccountsTotal(accounts)} />
+        )}
+        {sections.map((section) => (
+          <AccountSectionView key={section.title} section={section} />
+        ))}
+        {closedAccounts.length > 0 && (
+          <AccountCard
+            accounts={closedAccounts}
+            header={{
+              title: `Closed (${closedAccounts.length})`,
+              isExpanded: areClosedAccountsShown,
+              onToggle: () => setAreClosedAccountsShown(!areClosedAccountsShown),
+            }}
+          />
+        )}
       </ScrollScreen>
-      <AddTransactionButton />
+      {accounts.length > closedAccounts.length && <AddTransactionButton />}
     </>
-  );
-}
-
-function AccountSection({ title, accounts }: { title: string; accounts: Account[] }): ReactElement | null {
-  const router = useRouter();
-  if (accounts.length === 0) {
-    return null;
-  }
-  return (
-    <Section
-      title={title}
-      trailing={
-        <AmountText amount={calculateAccountsTotal(accounts)} variant="secondary" color="textSecondary" showSymbol />
-      }
-    >
-      {accounts.map(({ id, name, balance }) => (
-        <ListRow
-          key={id}
-          title={name}
-          value={<AmountText amount={balance} />}
-          onPress={() => router.push({ pathname: '/accounts/[accountId]', params: { accountId: id } })}
-        />
-      ))}
-    </Section>
   );
 }

@@ -1,0 +1,15 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { isTagName } from '../../../core/encoding/parse-tags';
+import { TagEditorScreen } from '../../../features/tags/tag-editor-screen';
+
+export default function EditTagRoute(): ReactElement {
+  const { tag } = useLocalSearchParams();
+  const tagName = typeof tag === 'string' && isTagName(tag) ? tag : null;
+  return (
+    <>
+      <Stack.Screen options={{ title: tagName === null ? 'New Tag' : 'Edit Tag' }} />
+      <TagEditorScreen key={tagName} tagName={tagName} />
+    </>
+  );
+}

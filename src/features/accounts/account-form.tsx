@@ -1,0 +1,86 @@
+import { Stack } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ChoiceRow } from '../../components/choice-row';
+import { OptionPicker } from '../../components/option-picker';
+import type { AccountGroup } from '../../core/accounts/account-groups';
+import { useAccountGroups } from '../../hooks/use-account-groups';
+import { Button } from '../../ui/button';
+import { ListRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { TextField } from '../../ui/text-field';
+import { ACCOUNT_KIND_OPTIONS } from './account-kinds';
+import type { AccountFormState } from './use-account-form';
+
+interface AccountFormProps {
+  form: AccountFormState;
+  onSave: () => void;
+  /** Shown before the notes. */
+  balanceSection?: ReactNode;
+  footer?: ReactNode;
+}
+
+const NOTES_STYLE = { minHeight: 96, textAlignVertical: 'top' } as const;
+
+/** The fields and the Save button that a new and an existing account share. */
+export function AccountForm({ form, onSave, balanceSection, footer }: AccountFormProps): ReactElement {
+  const { values, nameError, updateValues } = form;
+  const groups = useAccountGroups();
+  return (
+    <ScrollScreen>
+      <Stack.Screen options={{ headerRight: () => <Button variant="plain" label="Save" onPress={onSave} /> }} />
+      <TextField
+        label="Name"
+        value={values.name}
+        onChangeText={(name) => updateValues({ name })}
+        error={nameError}
+        autoCapitalize="words"
+        autoFocus={values.name === ''}
+        returnKeyType="done"
+      />
+      <Section>
+        <ChoiceRow
+          title="Kind"
+          options={ACCOUNT_KIND_OPTIONS}
+          selectedId={values.kind}
+          onSelect={(kind) => updateValues({ kind })}
+        />
+        {groups && <GroupRow form={form} groups={groups} />}
+      </Section>
+      {balanceSection}
+      <TextField
+        label="Notes"
+        value={values.notes}
+        onChangeText={(notes) => updateValues({ notes })}
+        multiline
+        style={NOTES_STYLE}
+      />
+      {footer}
+    </ScrollScreen>
+  );
+}
+
+function GroupRow({ form, groups }: { form: AccountFormState; groups: AccountGroup[] }): ReactElement {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { groupId, newGroupName } = form.values;
+  const selectedGroup = groups.find((group) => group.id === groupId);
+  return (
+    <>
+      <ListRow
+        title="Group"
+        value={newGroupName ?? selectedGroup?.name ?? 'None'}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <OptionPicker
+          title="Group"
+          options={[{ id: null, title: 'None' }, ...groups.map(({ id, name }) => ({ id, title: name }))]}
+          selectedId={newGroupName === undefined ? (selectedGroup?.id ?? null) : undefined}
+          onSelect={(id) => form.updateValues({ groupId: id, newGroupName: undefined })}
+          onCreate={(name) => form.updateValues({ groupId: null, newGroupName: name })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import type { AccountKind } from '../../core/accounts/account-kind';
+import type { IconSource } from '../../ui/icon';
+
+export const ACCOUNT_KIND_OPTIONS: { id: AccountKind; title: string }[] = [
+  { id: 'checking', title: 'Checking' },
+  { id: 'savings', title: 'Savings' },
+  { id: 'credit', title: 'Credit Card' },
+  { id: 'cash', title: 'Cash' },
+  { id: 'loan', title: 'Loan' },
+];
+
+export const ACCOUNT_KIND_ICONS: Record<AccountKind, IconSource> = {
+  checking: { ios: 'building.columns', material: 'account_balance' },
+  savings: { ios: 'chart.line.uptrend.xyaxis', material: 'savings' },
+  credit: { ios: 'creditcard', material: 'credit_card' },
+  cash: { ios: 'banknote', material: 'payments' },
+  loan: { ios: 'percent', material: 'percent' },
+};

@@ -1,0 +1,46 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { MenuButton } from '../../components/menu-button';
+import { HIDE_BALANCES } from '../../core/settings/display-settings';
+import { useAccountGroups } from '../../hooks/use-account-groups';
+import { useSetting } from '../../hooks/use-setting';
+import type { MenuAction } from '../../ui/controls';
+import type { IconSource } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
+import { ICONS } from '../../ui/icons';
+
+const VISIBLE_ICON: IconSource = { ios: 'eye', material: 'visibility' };
+const HIDDEN_ICON: IconSource = { ios: 'eye.slash', material: 'visibility_off' };
+
+/** The header buttons of the Accounts tab. */
+export function AccountListActions(): ReactElement {
+  const router = useRouter();
+  const [areBalancesHidden, setAreBalancesHidden] = useSetting(HIDE_BALANCES);
+  const areGroupsSupported = useAccountGroups() !== null;
+  const actions: MenuAction[] = [
+    { title: 'Add Account', icon: ICONS.add, onSelect: () => router.push('/edit-account') },
+    {
+      title: 'Reorder',
+      icon: { ios: 'arrow.up.arrow.down', material: 'swap_vert' },
+      onSelect: () => router.push('/reorder-accounts'),
+    },
+  ];
+  if (areGroupsSupported) {
+    actions.push({
+      title: 'Account Groups',
+      icon: { ios: 'folder', material: 'folder' },
+      onSelect: () => router.push('/account-groups'),
+    });
+  }
+  return (
+    <View style={{ flexDirection: 'row' }}>
+      <IconButton
+        label={areBalancesHidden ? 'Show Balances' : 'Hide Balances'}
+        icon={areBalancesHidden ? HIDDEN_ICON : VISIBLE_ICON}
+        onPress={() => setAreBalancesHidden(!areBalancesHidden)}
+      />
+      <MenuButton label="Manage accounts" sections={[actions]} />
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AmountText } from '../../components/amount-text';
+import type { Account } from '../../core/accounts/list-accounts';
+import { ListRow } from '../../ui/list-row';
+import { ACCOUNT_KIND_ICONS } from './account-kinds';
+
+export function AccountRow({ account }: { account: Account }): ReactElement {
+  const router = useRouter();
+  const params = { accountId: account.id };
+  const openEditor = (): void => router.push({ pathname: '/edit-account', params });
+  return (
+    <ListRow
+      title={account.name}
+      titleColor={account.isClosed ? 'textSecondary' : undefined}
+      icon={ACCOUNT_KIND_ICONS[account.kind]}
+      value={<AmountText amount={account.balance} />}
+      onPress={() => router.push({ pathname: '/accounts/[accountId]', params })}
+      onLongPress={openEditor}
+      accessibilityActions={[{ name: 'edit', label: 'Edit Account' }]}
+      onAccessibilityAction={openEditor}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { type } from 'arktype';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountText } from '../../components/amount-text';
+import type { AccountSection } from '../../core/accounts/group-accounts';
+import type { Setting } from '../../core/settings/settings-store';
+import { useBudgetSetting } from '../../hooks/use-setting';
+import { createStyles } from '../../ui/create-styles';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { AccountCard } from './account-card';
+
+const COLLAPSED_SUBSECTION_IDS: Setting<string[]> = {
+  key: 'collapsedAccountSubsectionIds',
+  schema: type('string[]'),
+  defaultValue: [],
+};
+
+/** The On Budget or Off Budget total, and a card for each group that has such accounts. */
+export function AccountSectionView({ section }: { section: AccountSection }): ReactElement | null {
+  const styles = useStyles();
+  const [collapsedIds, setCollapsedIds] = useBudgetSetting(COLLAPSED_SUBSECTION_IDS);
+  const subsections = section.subsections.filter(({ accounts }) => accounts.length > 0);
+
+  function toggleSubsection(id: string): void {
+    setCollapsedIds(
+      collapsedIds.includes(id) ? collapsedIds.filter((otherId) => otherId !== id) : [...collapsedIds, id],
+    );
+  }
+
+  if (subsections.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <View accessible role="heading" style={styles.heading}>
+        <Text variant="secondary" color="textSecondary" style={styles.headingText}>
+          {section.title}
+        </Text>
+        <AmountText
+          amount={section.total}
+          variant="secondary"
+          color="textSecondary"
+          showSymbol
+          style={styles.headingText}
+        />
+      </View>
+      {subsections.map(({ id, group, accounts, subtotal }) => (
+        <AccountCard
+          key={id}
+          accounts={accounts}
+          header={
+            group && {
+              title: group.name,
+              subtotal,
+              isExpanded: !collapsedIds.includes(id),
+              onToggle: () => toggleSubsection(id),
+            }
+          }
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  section: { gap: SPACING.sm },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingHorizontal: SPACING.lg },
+  headingText: { fontWeight: '600' },
+}));

@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AccountPicker } from '../../components/account-picker';
+import { AmountText } from '../../components/amount-text';
+import { CategoryPicker } from '../../components/category-picker';
+import type { BalanceTransfer } from '../../core/accounts/close-account';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import type { Account } from '../../core/accounts/list-accounts';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
+import { ListRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+
+interface CloseAccountSheetProps {
+  account: Account;
+  onConfirm: (transfer: BalanceTransfer) => void;
+  onClose: () => void;
+}
+
+/** Asks where the balance of an account goes before it is closed. */
+export function CloseAccountSheet({ account, onConfirm, onClose }: CloseAccountSheetProps): ReactElement {
+  const styles = useStyles();
+  const names = useBudgetQuery(getDisplayNames);
+  const [destinationId, setDestinationId] = useState('');
+  const [categoryId, setCategoryId] = useState<string | null>(null);
+  const [openPicker, setOpenPicker] = useState<'account' | 'category' | null>(null);
+  const destination = names.accounts[destinationId];
+  const category = names.categories[categoryId ?? ''];
+  const needsCategory = destination !== undefined && destination.isOffBudget !== account.isOffBudget;
+  const closePicker = (): void => setOpenPicker(null);
+  return (
+    <Sheet title="Close Account" onClose={onClose}>
+      <ScrollScreen>
+        <View style={styles.summary}>
+          <AmountText amount={account.leafBalance} variant="display" showSymbol />
+          <Text variant="secondary" color="textSecondary" style={styles.explanation}>
+            {account.name} still has a balance. Transfer it to another account to close this one.
+          </Text>
+        </View>
+        <Section
+          footer={needsCategory ? 'One of the accounts is off budget, so the transfer needs a category.' : undefined}
+        >
+          <ListRow title="Transfer To" value={destination?.name ?? 'Choose'} onPress={() => setOpenPicker('account')} />
+          {needsCategory && (
+            <ListRow title="Category" value={category?.name ?? 'Choose'} onPress={() => setOpenPicker('category')} />
+          )}
+        </Section>
+        <Button
+          label="Transfer and Close"
+          isDisabled={destination === undefined || (needsCategory && category === undefined)}
+          onPress={() => onConfirm({ accountId: destinationId, categoryId: needsCategory ? categoryId : null })}
+        />
+      </ScrollScreen>
+      {openPicker === 'account' && (
+        <AccountPicker
+          title="Transfer To"
+          selectedId={destinationId}
+          excludedId={account.id}
+          onSelect={setDestinationId}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'category' && (
+        <CategoryPicker selectedId={categoryId} onSelect={setCategoryId} onClose={closePicker} />
+      )}
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  summary: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  explanation: { textAlign: 'center' },
+}));

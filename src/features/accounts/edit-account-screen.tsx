@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { closeAccount, hasTransactions, reopenAccount, type BalanceTransfer } from '../../core/accounts/close-account';
+import { listAccounts, type Account } from '../../core/accounts/list-accounts';
+import { getAccountNotes, updateAccount } from '../../core/accounts/update-account';
+import type { Change } from '../../core/changes/change';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { AccountForm } from './account-form';
+import { CloseAccountSheet } from './close-account-sheet';
+import { useAccountForm } from './use-account-form';
+
+export function EditAccountScreen({ accountId }: { accountId: string }): ReactElement {
+  const liveAccount = useBudgetQuery(listAccounts).find(({ id }) => id === accountId);
+  // The form and its input stay on screen when the account is deleted while it is open.
+  const [initialAccount] = useState(liveAccount);
+  const account = liveAccount ?? initialAccount;
+  return account ? (
+    <AccountEditor account={account} />
+  ) : (
+    <EmptyState title="Account not found" message="It may have been deleted on another device." />
+  );
+}
+
+function AccountEditor({ account }: { account: Account }): ReactElement {
+  const { id, name, kind, groupId } = account;
+  const runCommand = useUndoableCommand();
+  const form = useAccountForm({ name, kind, groupId, notes: useBudgetQuery(getAccountNotes, id) }, id);
+  const isUnused = !useBudgetQuery(hasTransactions, id);
+  const [isCloseSheetOpen, setIsCloseSheetOpen] = useState(false);
+  const closeForm = useDiscardConfirmation(form.hasChanges);
+
+  /** Saves the form's edits, and runs `command` in the same change. */
+  function saveAccount(description: string, command?: (change: Change) => void): void {
+    if (!form.validateName()) {
+      return;
+    }
+    const committedChange = runCommand(description, (change) => {
+      updateAccount(change, id, form.patch);
+      command?.(change);
+    });
+    if (committedChange !== null) {
+      closeForm();
+    }
+  }
+
+  function saveAndCloseAccount(transfer?: BalanceTransfer): void {
+    saveAccount(`${isUnused ? 'Deleted' : 'Closed'} ${name}`, (change) => closeAccount(change, id, transfer));
+  }
+
+  function requestClose(): void {
+    if (account.leafBalance === 0) {
+      saveAndCloseAccount();
+    } else if (form.validateName()) {
+      setIsCloseSheetOpen(true);
+    }
+  }
+
+  const footer = account.isClosed ? (
+    <Button
+      variant="secondary"
+      label="Reopen Account"
+      onPress={() => saveAccount(`Reopened ${name}`, (change) => reopenAccount(change, id))}
+    />
+  ) : (
+    <Button variant="destructive" label={isUnused ? 'Delete Account' : 'Close Account'} onPress={requestClose} />
+  );
+  return (
+    <>
+      <AccountForm form={form} onSave={() => saveAccount(`Edited ${name}`)} footer={footer} />
+      {isCloseSheetOpen && !account.isClosed && (
+        <CloseAccountSheet
+          account={account}
+          onConfirm={saveAndCloseAccount}
+          onClose={() => setIsCloseSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

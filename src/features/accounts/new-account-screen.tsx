@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { AmountRow } from '../../components/amount-row';
+import { isDebtKind } from '../../core/accounts/account-kind';
+import { createAccount } from '../../core/accounts/create-account';
+import { negateAmount } from '../../core/money/amount';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { Section } from '../../ui/section';
+import { SwitchRow } from '../../ui/switch-row';
+import { AccountForm } from './account-form';
+import { useAccountForm } from './use-account-form';
+
+export function NewAccountScreen(): ReactElement {
+  const runCommand = useUndoableCommand();
+  const form = useAccountForm({ name: '', kind: 'checking', groupId: null, notes: '' });
+  const [enteredAmount, setEnteredAmount] = useState(0);
+  const [isOffBudget, setIsOffBudget] = useState(false);
+  const closeForm = useDiscardConfirmation(form.hasChanges || enteredAmount !== 0);
+  const isDebt = isDebtKind(form.values.kind);
+
+  function saveAccount(): void {
+    const startingBalance = isDebt ? negateAmount(enteredAmount) : enteredAmount;
+    const draft = { ...form.values, isOffBudget, startingBalance };
+    if (form.validateName() && runCommand(`Added ${draft.name.trim()}`, (change) => createAccount(change, draft))) {
+      closeForm();
+    }
+  }
+
+  return (
+    <AccountForm
+      form={form}
+      onSave={saveAccount}
+      balanceSection={
+        <Section footer="An off-budget account, such as a loan or an investment, doesn’t count toward your budget. This can’t be changed later.">
+          <AmountRow
+            title={isDebt ? 'Amount Owed' : 'Starting Balance'}
+            amount={enteredAmount}
+            onChange={setEnteredAmount}
+            allowsNegative
+          />
+          <SwitchRow title="Off Budget" value={isOffBudget} onValueChange={setIsOffBudget} />
+        </Section>
+      }
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { findAccountNameError, type AccountPatch } from '../../core/accounts/update-account';
+import { describeError } from '../../core/errors/describe-error';
+import { useBudgetSession } from '../../hooks/use-budget-session';
+
+type AccountValues = AccountPatch & Required<Pick<AccountPatch, 'name' | 'kind' | 'groupId' | 'notes'>>;
+
+export interface AccountFormState {
+  values: AccountValues;
+  /** Only the fields that the user changed, so that a save keeps another device's edits of the other fields. */
+  patch: AccountPatch;
+  hasChanges: boolean;
+  nameError: string | null;
+  updateValues: (values: AccountPatch) => void;
+  /** Returns whether the name is valid, and otherwise sets `nameError`. */
+  validateName: () => boolean;
+}
+
+/** `accountId` is undefined for a new account, and `savedValues` then holds its defaults. */
+export function useAccountForm(savedValues: AccountValues, accountId?: string): AccountFormState {
+  const { database } = useBudgetSession().budget;
+  const [enteredValues, setEnteredValues] = useState<AccountPatch>({});
+  const [nameError, setNameError] = useState<string | null>(null);
+  const values = { ...savedValues, ...enteredValues };
+  const changedEntries = Object.entries(enteredValues).filter(
+    ([field, value]) => value !== savedValues[field as keyof AccountPatch],
+  );
+  return {
+    values,
+    patch: Object.fromEntries(changedEntries),
+    hasChanges: changedEntries.length > 0,
+    nameError,
+    updateValues: (newValues) => {
+      setEnteredValues((currentValues) => ({ ...currentValues, ...newValues }));
+      setNameError(null);
+    },
+    validateName: () => {
+      const isUnchanged = accountId !== undefined && values.name === savedValues.name;
+      const error = isUnchanged ? null : findAccountNameError(database, values.name, accountId);
+      setNameError(error && describeError(error));
+      return error === null;
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { OptionPicker } from '../../components/option-picker';
+import { mergePayees } from '../../core/payees/edit-payees';
+import { listOrdinaryPayees, type Payee } from '../../core/payees/payee-queries';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { describePayees } from './describe-payees';
+
+interface MergePayeesSheetProps {
+  payees: Payee[];
+  onMerged: () => void;
+  onClose: () => void;
+}
+
+/** Merges one payee into any other, or several payees into one of them. */
+export function MergePayeesSheet({ payees, onMerged, onClose }: MergePayeesSheetProps): ReactElement {
+  const runCommand = useUndoableCommand();
+  const payeeIds = payees.map((payee) => payee.id);
+  const allPayees = useBudgetQuery(listOrdinaryPayees);
+  const targets = payees.length > 1 ? payees : allPayees.filter((payee) => !payeeIds.includes(payee.id));
+
+  function mergeInto(targetId: string): void {
+    const sourceNames = describePayees(payees.filter(({ id }) => id !== targetId));
+    const targetName = describePayees(targets.filter(({ id }) => id === targetId));
+    if (runCommand(`Merged ${sourceNames} into ${targetName}`, (change) => mergePayees(change, targetId, payeeIds))) {
+      onMerged();
+    }
+  }
+
+  const options = targets.map(({ id, name }) => ({ id, title: name }));
+  return <OptionPicker title="Merge Into" options={options} onSelect={mergeInto} onClose={onClose} />;
+}

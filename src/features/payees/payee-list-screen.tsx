@@ -1,0 +1,103 @@
+import { Stack } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { foldText } from '../../core/encoding/fold-text';
+import { countPayeeTransactions } from '../../core/payees/count-payee-transactions';
+import { deletePayees } from '../../core/payees/edit-payees';
+import { listOrdinaryPayees, type Payee } from '../../core/payees/payee-queries';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useBudgetScan } from '../../hooks/use-budget-scan';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { Button } from '../../ui/button';
+import type { MenuAction } from '../../ui/controls';
+import { EmptyState } from '../../ui/empty-state';
+import type { IconSource } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { SearchField } from '../../ui/search-field';
+import { Separator } from '../../ui/separator';
+import { VirtualList } from '../../ui/virtual-list';
+import { describePayees } from './describe-payees';
+import { MergePayeesSheet } from './merge-payees-sheet';
+import { PayeeRow, SelectablePayeeRow } from './payee-row';
+import { PayeeSelectionBar } from './payee-selection-bar';
+import { RenamePayeeSheet } from './rename-payee-sheet';
+
+const MERGE_ICON: IconSource = { ios: 'arrow.triangle.merge', material: 'merge' };
+
+export function PayeeListScreen(): ReactElement {
+  const runCommand = useUndoableCommand();
+  const payees = useBudgetQuery(listOrdinaryPayees);
+  const transactionCounts = useBudgetScan(countPayeeTransactions).data;
+  const [searchText, setSearchText] = useState('');
+  // Null outside selection mode.
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const [payeeToRename, setPayeeToRename] = useState<Payee | null>(null);
+  const [payeesToMerge, setPayeesToMerge] = useState<Payee[] | null>(null);
+  const searchTerm = foldText(searchText.trim());
+  const selectedPayees = payees.filter((payee) => selectedIds?.includes(payee.id));
+  const endSelection = (): void => setSelectedIds(null);
+
+  function removePayees(removedPayees: Payee[]): void {
+    const payeeIds = removedPayees.map((payee) => payee.id);
+    if (runCommand(`Deleted ${describePayees(removedPayees)}`, (change) => deletePayees(change, payeeIds))) {
+      endSelection();
+    }
+  }
+
+  function listActions(payee: Payee): MenuAction[] {
+    return [
+      { title: 'Rename', icon: ICONS.edit, onSelect: () => setPayeeToRename(payee) },
+      { title: 'Merge Into…', icon: MERGE_ICON, onSelect: () => setPayeesToMerge([payee]) },
+      { title: 'Delete', icon: ICONS.delete, isDestructive: true, onSelect: () => removePayees([payee]) },
+    ];
+  }
+
+  function renderRow(payee: Payee): ReactElement {
+    const rowProps = { payee, transactionCount: transactionCounts && (transactionCounts.get(payee.id) ?? 0) };
+    if (selectedIds === null) {
+      return <PayeeRow {...rowProps} actions={listActions(payee)} />;
+    }
+    const isSelected = selectedIds.includes(payee.id);
+    const toggledIds = isSelected ? selectedIds.filter((id) => id !== payee.id) : [...selectedIds, payee.id];
+    return <SelectablePayeeRow {...rowProps} isSelected={isSelected} onToggle={() => setSelectedIds(toggledIds)} />;
+  }
+
+  function renderHeaderButton(): ReactElement {
+    return selectedIds === null ? (
+      <Button variant="plain" label="Select" isDisabled={payees.length === 0} onPress={() => setSelectedIds([])} />
+    ) : (
+      <Button variant="plain" label="Done" onPress={endSelection} />
+    );
+  }
+
+  return (
+    <>
+      <Stack.Screen options={{ headerRight: renderHeaderButton }} />
+      <SearchField label="Search payees" value={searchText} onChangeText={setSearchText} />
+      <VirtualList
+        data={searchTerm === '' ? payees : payees.filter((payee) => foldText(payee.name).includes(searchTerm))}
+        keyExtractor={(payee) => payee.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => renderRow(item)}
+        ItemSeparatorComponent={Separator}
+        ListEmptyComponent={
+          searchTerm === '' ? (
+            <EmptyState title="No payees yet" message="A payee appears here once you name it in a transaction." />
+          ) : (
+            <EmptyState title={`No match for “${searchText.trim()}”`} />
+          )
+        }
+      />
+      {selectedIds && (
+        <PayeeSelectionBar
+          selectedCount={selectedPayees.length}
+          onMerge={() => setPayeesToMerge(selectedPayees)}
+          onDelete={() => removePayees(selectedPayees)}
+        />
+      )}
+      {payeeToRename && <RenamePayeeSheet payee={payeeToRename} onClose={() => setPayeeToRename(null)} />}
+      {payeesToMerge && (
+        <MergePayeesSheet payees={payeesToMerge} onMerged={endSelection} onClose={() => setPayeesToMerge(null)} />
+      )}
+    </>
+  );
+}

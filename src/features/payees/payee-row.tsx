@@ -1,0 +1,71 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { MenuButton } from '../../components/menu-button';
+import { formatCount } from '../../core/encoding/format-count';
+import type { Payee } from '../../core/payees/payee-queries';
+import type { MenuAction } from '../../ui/controls';
+import { createStyles } from '../../ui/create-styles';
+import { Icon, type IconSource } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { SPACING } from '../../ui/theme';
+
+interface PayeeRowProps {
+  payee: Payee;
+  /** Undefined until the transactions are counted. */
+  transactionCount: number | undefined;
+}
+
+export function PayeeRow({
+  payee,
+  transactionCount,
+  actions,
+}: PayeeRowProps & { actions: MenuAction[] }): ReactElement {
+  const styles = useStyles();
+  const router = useRouter();
+  return (
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <ListRow
+          title={payee.name}
+          subtitle={describeUsage(transactionCount)}
+          accessory={null}
+          onPress={() => router.push({ pathname: '/transactions', params: { payeeId: payee.id, title: payee.name } })}
+        />
+      </View>
+      <MenuButton label={`Actions for ${payee.name}`} sections={[actions]} />
+    </View>
+  );
+}
+
+const SELECTED_ICON: IconSource = { ios: 'checkmark.circle.fill', material: 'check_circle' };
+const UNSELECTED_ICON: IconSource = { ios: 'circle', material: 'radio_button_unchecked' };
+
+export function SelectablePayeeRow({
+  payee,
+  transactionCount,
+  isSelected,
+  onToggle,
+}: PayeeRowProps & { isSelected: boolean; onToggle: () => void }): ReactElement {
+  return (
+    <ListRow
+      title={payee.name}
+      subtitle={describeUsage(transactionCount)}
+      aria-selected={isSelected}
+      accessory={isSelected ? <Icon source={SELECTED_ICON} color="accent" /> : <Icon source={UNSELECTED_ICON} />}
+      onPress={onToggle}
+    />
+  );
+}
+
+function describeUsage(transactionCount: number | undefined): string {
+  if (transactionCount === undefined) {
+    return 'Counting…';
+  }
+  return transactionCount === 0 ? 'No transactions' : formatCount(transactionCount, 'transaction');
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.xs, backgroundColor: colors.surface },
+  summary: { flex: 1 },
+}));

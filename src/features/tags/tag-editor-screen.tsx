@@ -1,0 +1,93 @@
+import { Stack } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { TagChip } from '../../components/tag-chip';
+import { describeError } from '../../core/errors/describe-error';
+import { deleteTag } from '../../core/tags/delete-tag';
+import {
+  MAX_TAG_NAME_LENGTH,
+  normalizeTagName,
+  requestTagEdit,
+  type TagEditRefusal,
+} from '../../core/tags/request-tag-edit';
+import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useTags } from '../../hooks/use-tags';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { Button } from '../../ui/button';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { TextField } from '../../ui/text-field';
+import { ColorPicker } from './color-picker';
+
+const REFUSAL_TEXTS: Record<TagEditRefusal, string> = {
+  emptyName: 'Enter a name.',
+  invalidName: 'A tag can’t contain spaces or another #.',
+  nameTooLong: `Use at most ${MAX_TAG_NAME_LENGTH} characters.`,
+  duplicateName: 'Another tag has this name.',
+  deletedName: 'A deleted tag had this name, and Actual keeps it reserved. Choose another.',
+  unsupported: 'This budget is too old for tags. Open it in Actual and choose Settings › Reset sync.',
+};
+
+/** `tagName` is null for a new tag. */
+export function TagEditorScreen({ tagName }: { tagName: string | null }): ReactElement {
+  const { budget, syncScheduler } = useBudgetSession();
+  const runCommand = useUndoableCommand();
+  const tag = useTags().find((candidate) => candidate.name === tagName);
+  const [name, setName] = useState(tagName ?? '');
+  const [chosenColor, setChosenColor] = useState<string | null>();
+  const [errorText, setErrorText] = useState<string | null>(null);
+  const closeForm = useDiscardConfirmation(name !== (tagName ?? '') || chosenColor !== undefined);
+  const color = chosenColor === undefined ? (tag?.color ?? null) : chosenColor;
+
+  function changeName(text: string): void {
+    setName(text);
+    setErrorText(null);
+  }
+
+  function saveTag(): void {
+    try {
+      const refusal = requestTagEdit(budget, { previousName: tagName, name, color: chosenColor });
+      if (refusal === null) {
+        void syncScheduler.syncNow();
+        closeForm();
+      } else {
+        setErrorText(REFUSAL_TEXTS[refusal]);
+      }
+    } catch (error) {
+      setErrorText(`Not saved. ${describeError(error)}`);
+    }
+  }
+
+  function removeTag(deletedName: string): void {
+    if (runCommand(`Deleted #${deletedName}`, (change) => deleteTag(change, budget.settings, deletedName))) {
+      closeForm();
+    }
+  }
+
+  return (
+    <ScrollScreen>
+      <Stack.Screen options={{ headerRight: () => <Button variant="plain" label="Save" onPress={saveTag} /> }} />
+      <View aria-hidden style={{ alignItems: 'center' }}>
+        <TagChip name={normalizeTagName(name) || 'tag'} color={color} size="large" />
+      </View>
+      <TextField
+        label="Name"
+        value={name}
+        onChangeText={changeName}
+        error={errorText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus={tagName === null}
+        returnKeyType="done"
+      />
+      <Section
+        title="Color"
+        footer={tag && 'A new name replaces the tag in every note. Deleting the tag leaves notes as they are.'}
+      >
+        <ColorPicker selectedColor={color} onSelect={setChosenColor} />
+      </Section>
+      {tag && <Button variant="destructive" label="Delete Tag" onPress={() => removeTag(tag.name)} />}
+    </ScrollScreen>
+  );
+}
