@@ -1,4 +1,7 @@
 import { startApp } from '../src/start-app';
+import { completeOpenIdPopup } from './browser/complete-openid-popup';
 import { createDevServices } from './create-dev-services';
 
-startApp(createDevServices());
+if (!completeOpenIdPopup()) {
+  startApp(createDevServices());
+}

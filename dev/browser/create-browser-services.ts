@@ -2,6 +2,7 @@ import { del, get, set } from 'idb-keyval';
 import type { NetworkMonitor } from '../../src/core/runtime/services';
 import type { Services } from '../../src/hooks/use-services';
 import { deviceAppLifecycle } from '../../src/platform/device-app-lifecycle';
+import { deviceAuthBrowser } from '../../src/platform/device-auth-browser';
 import { deviceLocationProvider } from '../../src/platform/device-location-provider';
 import { fetchHttpClient } from '../../src/platform/fetch-http-client';
 import { FakeNotificationScheduler } from '../fakes/fake-notification-scheduler';
@@ -29,6 +30,8 @@ export function createBrowserServices(): Services {
     openSqliteConnection: openBrowserSqliteConnection,
     fileSystem: browserFileSystem,
     httpClient: fetchHttpClient,
+    // A page cannot receive a custom scheme. The server also accepts http://localhost on any port.
+    authBrowser: { ...deviceAuthBrowser, returnOrigin: location.origin },
     secureStore: {
       getSecret: async (key) => (await get<string>(`secret:${key}`)) ?? null,
       setSecret: (key, value) => set(`secret:${key}`, value),

@@ -9,7 +9,7 @@ import { openRemoteBudget } from '../../src/core/runtime/open-budget';
 import { createRuntime, type Runtime } from '../../src/core/runtime/runtime';
 import { getServerConnection, signInWithPassword } from '../../src/core/runtime/server-profile';
 import { listRemoteBudgets, type RemoteBudget } from '../../src/core/server/file-requests';
-import { normalizeServerUrl } from '../../src/core/server/normalize-server-url';
+import { findServer } from '../../src/core/server/find-server';
 import { createNodeServices } from '../node/create-node-services';
 import { createBudgetDump } from './create-budget-dump';
 
@@ -27,7 +27,8 @@ async function main(): Promise<void> {
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'dump-budget-'));
   const runtime = createRuntime(createNodeServices(rootDirectory));
   try {
-    await signInWithPassword(runtime, normalizeServerUrl(serverUrl), serverPassword);
+    const { endpoint } = await findServer(runtime.services.httpClient, serverUrl);
+    await signInWithPassword(runtime, endpoint.serverUrl, serverPassword);
     const { budget } = await openRemoteBudget(runtime, await findRemoteBudget(runtime, budgetName), { keyPassword });
     console.log(JSON.stringify(createBudgetDump(budget)));
   } finally {

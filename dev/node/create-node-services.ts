@@ -1,6 +1,7 @@
 import crypto from 'node:crypto';
 import path from 'node:path';
 import type { CoreServices } from '../../src/core/runtime/services';
+import { APP_RETURN_ORIGIN } from '../../src/core/server/log-in-with-openid';
 import { createCryptoProvider } from '../../src/platform/create-crypto-provider';
 import { FakeEventSource } from '../fakes/fake-event-source';
 import { FakeLocationProvider } from '../fakes/fake-location-provider';
@@ -27,6 +28,7 @@ export function createNodeServices(rootDirectory: string): NodeServices {
     openSqliteConnection: async (relativePath) => openNodeSqliteConnection(path.join(rootDirectory, relativePath)),
     fileSystem: createNodeFileSystem(rootDirectory),
     httpClient: nodeHttpClient,
+    authBrowser: { returnOrigin: APP_RETURN_ORIGIN, openAuthSession: async () => null },
     secureStore: new MemoryStore(),
     keyValueStore: new MemoryStore(),
     networkMonitor: new FakeEventSource(),

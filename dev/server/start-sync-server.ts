@@ -1,7 +1,8 @@
 import { spawn } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { logInWithPassword, probeServer } from '../../src/core/server/account-requests';
+import { logInWithPassword } from '../../src/core/server/account-requests';
+import { probeServer } from '../../src/core/server/probe-server';
 import { sendServerRequest, type ServerConnection } from '../../src/core/server/send-server-request';
 import { findFreePort, LOOPBACK_ADDRESS, stopProcess, waitForHttpServer } from '../node/child-processes';
 import { nodeHttpClient } from '../node/node-http-client';

@@ -1,8 +1,14 @@
-import { Stack } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { SERVER_PROFILE } from '../core/runtime/server-profile';
 import { BudgetPickerScreen } from '../features/budget-picker/budget-picker-screen';
+import { useSetting } from '../hooks/use-setting';
 
 export default function BudgetsRoute(): ReactElement {
+  const [serverProfile] = useSetting(SERVER_PROFILE);
+  if (serverProfile === null) {
+    return <Redirect href="/connect" />;
+  }
   return (
     <>
       <Stack.Screen options={{ title: 'Choose a Budget' }} />

@@ -6,13 +6,23 @@ import { TextField } from '../ui/text-field';
 
 interface PasswordFormProps {
   label: string;
+  placeholder?: string;
+  autoComplete?: 'current-password' | 'off';
   submitLabel: string;
   error: Error | null;
   isSubmitting: boolean;
   onSubmit: (password: string) => void;
 }
 
-export function PasswordForm({ label, submitLabel, error, isSubmitting, onSubmit }: PasswordFormProps): ReactElement {
+export function PasswordForm({
+  label,
+  placeholder,
+  autoComplete = 'current-password',
+  submitLabel,
+  error,
+  isSubmitting,
+  onSubmit,
+}: PasswordFormProps): ReactElement {
   const { haptics } = useServices();
   const [password, setPassword] = useState('');
   useEffect(() => {
@@ -31,6 +41,7 @@ export function PasswordForm({ label, submitLabel, error, isSubmitting, onSubmit
     <>
       <TextField
         label={label}
+        placeholder={placeholder}
         value={password}
         onChangeText={setPassword}
         onSubmitEditing={submitPassword}
@@ -38,7 +49,7 @@ export function PasswordForm({ label, submitLabel, error, isSubmitting, onSubmit
         secureTextEntry
         autoFocus
         autoCapitalize="none"
-        autoComplete="current-password"
+        autoComplete={autoComplete}
         returnKeyType="go"
       />
       <Button label={submitLabel} isDisabled={password === ''} isLoading={isSubmitting} onPress={submitPassword} />

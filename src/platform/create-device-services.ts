@@ -1,17 +1,19 @@
+import { requireOptionalNativeModule } from 'expo';
 import { getStringAsync } from 'expo-clipboard';
 import { Storage } from 'expo-sqlite/kv-store';
 import QuickCrypto from 'react-native-quick-crypto';
 import type { Services } from '../hooks/use-services';
 import { confirmWithAlert } from './confirm-with-alert';
 import { createCryptoProvider } from './create-crypto-provider';
+import { createDeviceHttpClient } from './create-device-http-client';
 import { createDeviceNetworkMonitor } from './create-device-network-monitor';
 import { deviceAppLifecycle } from './device-app-lifecycle';
+import { deviceAuthBrowser } from './device-auth-browser';
 import { deviceFileSystem } from './device-file-system';
 import { deviceHaptics } from './device-haptics';
 import { deviceLocationProvider } from './device-location-provider';
 import { deviceNotificationScheduler } from './device-notification-scheduler';
 import { deviceSecureStore } from './device-secure-store';
-import { fetchHttpClient } from './fetch-http-client';
 import { NativeDatePicker } from './native-date-picker';
 import { NativeMenu } from './native-menu';
 import { NativeTabNavigator } from './native-tab-navigator';
@@ -23,7 +25,8 @@ export function createDeviceServices(): Services {
     cryptoProvider: createCryptoProvider(QuickCrypto),
     openSqliteConnection: openDeviceSqliteConnection,
     fileSystem: deviceFileSystem,
-    httpClient: fetchHttpClient,
+    httpClient: createDeviceHttpClient(requireOptionalNativeModule('PinnedHttp')),
+    authBrowser: deviceAuthBrowser,
     secureStore: deviceSecureStore,
     keyValueStore: {
       getItem: (key) => Storage.getItemSync(key),

@@ -1,13 +1,21 @@
 export type ErrorCode =
   // Connection
   | 'invalidServerUrl'
+  | 'insecureServerUrl'
   | 'serverUnreachable'
+  | 'untrustedCertificate'
+  | 'crossOriginRedirect'
   | 'requestTimeout'
   | 'cancelled'
   | 'unexpectedResponse'
   | 'serverError'
   | 'serverNotBootstrapped'
   | 'invalidPassword'
+  | 'invalidApiKey'
+  | 'openIdRequired'
+  | 'openIdUnavailable'
+  | 'openIdIncomplete'
+  | 'invalidOpenIdCallback'
   | 'tooManyRequests'
   | 'unauthorized'
   | 'accessDenied'
@@ -42,14 +50,26 @@ export type ErrorCode =
   | 'rowDeleted'
   | 'unknown';
 
+/** Values that the user needs in order to act on a failure. */
+interface ErrorDetails {
+  /** Of `tooManyRequests`. */
+  retryAfterSeconds?: number;
+  /** Of `crossOriginRedirect`. */
+  redirectOrigin?: string;
+  /** Of `untrustedCertificate`. */
+  certificateFingerprint?: string;
+}
+
 /** The one failure type. `message` is for developers; `describeError` maps `code` to the user's words. */
 export class AppError extends Error {
   readonly code: ErrorCode;
+  readonly details: ErrorDetails;
 
-  constructor(code: ErrorCode, message: string, options?: ErrorOptions) {
+  constructor(code: ErrorCode, message: string, options?: ErrorOptions & { details?: ErrorDetails }) {
     super(message, options);
     this.name = 'AppError';
     this.code = code;
+    this.details = options?.details ?? {};
   }
 }
 

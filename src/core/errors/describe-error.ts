@@ -1,15 +1,27 @@
+import { formatCount } from '../encoding/format-count';
 import { toAppError, type ErrorCode } from './app-error';
 
 const ERROR_TEXTS: Record<ErrorCode, string> = {
   invalidServerUrl: 'Enter your server’s address, such as https://budget.example.com.',
+  insecureServerUrl: 'Use https:// for this address. Plain http:// works only on a home network or Tailscale.',
   serverUnreachable: 'Can’t reach the server. Check the address and your connection.',
+  untrustedCertificate: 'The server showed a certificate that you haven’t trusted. Sign in again to review it.',
+  crossOriginRedirect:
+    'If your server has moved there, sign in with that address. If that is a proxy’s login page, add proxy headers.',
   requestTimeout: 'The server took too long to answer. Try again.',
   cancelled: 'Cancelled.',
-  unexpectedResponse: 'That address didn’t answer like an Actual server. Check the address.',
-  serverError: 'The server had a problem. Try again in a moment.',
+  unexpectedResponse:
+    'Something other than Actual answered, such as a proxy or login page. Check the address and any proxy headers.',
+  serverError: 'The server or its proxy had a problem. Try again in a moment.',
   serverNotBootstrapped: 'This server isn’t set up yet. Open it in a browser and choose a password first.',
   invalidPassword: 'Wrong password.',
-  tooManyRequests: 'Too many attempts. Wait a few minutes and try again.',
+  invalidApiKey: 'The server doesn’t accept this API key. Check that you pasted all of it and that it wasn’t revoked.',
+  openIdRequired: 'This server doesn’t accept a password. Sign in with OpenID.',
+  openIdUnavailable: 'The server couldn’t start an OpenID sign-in. Check its OpenID settings and its provider.',
+  openIdIncomplete:
+    'Sign-in wasn’t finished. If the browser showed an error, ask the server’s owner to add you as a user.',
+  invalidOpenIdCallback: 'The browser’s answer didn’t belong to this sign-in, so it was ignored. Try again.',
+  tooManyRequests: 'Too many attempts. Wait up to 15 minutes and try again.',
   unauthorized: 'Your sign-in has expired. Sign in again to keep syncing.',
   accessDenied: 'The server doesn’t allow this for your sign-in. Ask the budget’s owner for access.',
   fileNotFound: 'This budget isn’t on the server.',
@@ -43,5 +55,12 @@ const ERROR_TEXTS: Record<ErrorCode, string> = {
 };
 
 export function describeError(error: unknown): string {
-  return ERROR_TEXTS[toAppError(error).code];
+  const { code, details } = toAppError(error);
+  if (details.retryAfterSeconds !== undefined) {
+    return `Too many attempts. Try again in ${formatCount(Math.ceil(details.retryAfterSeconds / 60), 'minute')}.`;
+  }
+  if (details.redirectOrigin !== undefined) {
+    return `This address redirects to ${details.redirectOrigin}. ${ERROR_TEXTS[code]}`;
+  }
+  return ERROR_TEXTS[code];
 }

@@ -1,6 +1,7 @@
 import type { NotificationScheduler } from '../notifications/notification-scheduler';
 import type { LocationProvider } from '../payees/location-provider';
 import type { HttpClient } from '../server/http-client';
+import type { AuthBrowser } from '../server/log-in-with-openid';
 import type { SecureStore } from '../server/secure-store';
 import type { KeyValueStore } from '../settings/settings-store';
 import type { DownloadServices } from '../sync/download-budget';
@@ -18,6 +19,7 @@ export interface AppLifecycle {
 /** The device capabilities that the core uses. An entry point passes in their implementations. */
 export interface CoreServices extends DownloadServices {
   httpClient: HttpClient;
+  authBrowser: AuthBrowser;
   secureStore: SecureStore;
   keyValueStore: KeyValueStore;
   networkMonitor: NetworkMonitor;

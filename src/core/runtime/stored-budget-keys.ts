@@ -1,18 +1,37 @@
+import { type } from 'arktype';
 import { fromByteArray, toByteArray } from 'base64-js';
-import { deriveId } from '../changes/row-id';
+import { parseJson } from '../encoding/parse-json';
 import type { SecureStore } from '../server/secure-store';
 import type { BudgetKey } from '../sync/budget-key';
 
-/** The key id comes from the server and may hold characters that the secure store rejects. */
-function getSecretKey(keyId: string): string {
-  return `budgetKey.${deriveId(keyId)}`;
+/** All keys share one secret. The secure store cannot list its entries, so others could not be found after a reinstall. */
+const SECRET_KEY = 'budgetKeys';
+
+const storedKeysSchema = type({ id: 'string', base64: 'string' }).array();
+
+async function loadStoredKeys(secureStore: SecureStore): Promise<typeof storedKeysSchema.infer> {
+  return parseJson(await secureStore.getSecret(SECRET_KEY), storedKeysSchema) ?? [];
 }
 
 export async function loadBudgetKey(secureStore: SecureStore, keyId: string | null): Promise<BudgetKey | null> {
-  const base64 = keyId === null ? null : await secureStore.getSecret(getSecretKey(keyId));
-  return keyId === null || base64 === null ? null : { id: keyId, bytes: toByteArray(base64) };
+  if (keyId === null) {
+    return null;
+  }
+  const storedKey = (await loadStoredKeys(secureStore)).find(({ id }) => id === keyId);
+  return storedKey === undefined ? null : { id: keyId, bytes: toByteArray(storedKey.base64) };
 }
 
-export function saveBudgetKey(secureStore: SecureStore, key: BudgetKey): Promise<void> {
-  return secureStore.setSecret(getSecretKey(key.id), fromByteArray(key.bytes));
+export async function saveBudgetKey(secureStore: SecureStore, key: BudgetKey): Promise<void> {
+  const otherKeys = (await loadStoredKeys(secureStore)).filter(({ id }) => id !== key.id);
+  const storedKey = { id: key.id, base64: fromByteArray(key.bytes) };
+  await secureStore.setSecret(SECRET_KEY, JSON.stringify([...otherKeys, storedKey]));
+}
+
+export async function deleteBudgetKey(secureStore: SecureStore, keyId: string): Promise<void> {
+  const otherKeys = (await loadStoredKeys(secureStore)).filter(({ id }) => id !== keyId);
+  await secureStore.setSecret(SECRET_KEY, JSON.stringify(otherKeys));
+}
+
+export function deleteAllBudgetKeys(secureStore: SecureStore): Promise<void> {
+  return secureStore.deleteSecret(SECRET_KEY);
 }

@@ -1,29 +1,7 @@
 import { type } from 'arktype';
-import { AppError } from '../errors/app-error';
-import { fetchJson, type ServerConnection } from './send-server-request';
-
-export interface ServerProbe {
-  serverUrl: string;
-  loginMethods: string[];
-}
-
-const bootstrapSchema = type({
-  data: { bootstrapped: 'boolean', 'availableLoginMethods?': type({ method: 'string' }).array() },
-});
-
-/** Confirms that an Actual server answers. A wrong path also returns status 200, with the web app's HTML. */
-export async function probeServer(connection: ServerConnection): Promise<ServerProbe> {
-  const { data } = await fetchJson(
-    connection,
-    { path: '/account/needs-bootstrap', idleTimeoutMs: 10_000 },
-    bootstrapSchema,
-  );
-  if (!data.bootstrapped) {
-    throw new AppError('serverNotBootstrapped', 'The server reports bootstrapped = false');
-  }
-  const loginMethods = data.availableLoginMethods?.map(({ method }) => method) ?? ['password'];
-  return { serverUrl: connection.serverUrl, loginMethods };
-}
+import { AppError, toAppError } from '../errors/app-error';
+import { isApiKey } from './is-api-key';
+import { fetchJson, sendServerRequest, type ServerConnection } from './send-server-request';
 
 const loginSchema = type({ data: { token: 'string' } });
 
@@ -31,6 +9,32 @@ const loginSchema = type({ data: { token: 'string' } });
 export async function logInWithPassword(connection: ServerConnection, password: string): Promise<string> {
   const request = { path: '/account/login', json: { loginMethod: 'password', password } };
   return (await fetchJson(connection, request, loginSchema)).data.token;
+}
+
+const validationSchema = type({ data: { validated: 'true' } });
+
+/** Returns the key, which serves as the token, once the server has accepted it. */
+export async function logInWithApiKey(connection: ServerConnection, pastedText: string): Promise<string> {
+  const token = pastedText.replace(/\s/g, '');
+  if (!isApiKey(token)) {
+    throw new AppError('invalidApiKey', 'pastedText does not have the format of an API key');
+  }
+  try {
+    await fetchJson({ ...connection, token }, { path: '/account/validate' }, validationSchema);
+    return token;
+  } catch (cause) {
+    const isRejected = ['unauthorized', 'accessDenied'].includes(toAppError(cause).code);
+    throw isRejected ? new AppError('invalidApiKey', 'The server rejected the API key', { cause }) : cause;
+  }
+}
+
+/** Fails on servers before 26.11, which lack the route. It has no effect on an API key. */
+export async function revokeToken(connection: ServerConnection): Promise<void> {
+  await sendServerRequest(connection, {
+    path: '/account/logout',
+    json: { token: connection.token },
+    idleTimeoutMs: 10_000,
+  });
 }
 
 const infoSchema = type({ build: { version: 'string' } });

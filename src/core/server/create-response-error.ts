@@ -2,11 +2,17 @@ import { type } from 'arktype';
 import { parseJson } from '../encoding/parse-json';
 import { AppError, type ErrorCode } from '../errors/app-error';
 import type { HttpResponse } from './http-client';
+import { isApiKey } from './is-api-key';
 
 const ERROR_CODES_BY_REASON = new Map<string, ErrorCode>([
   ['invalid-password', 'invalidPassword'],
-  ['unauthorized', 'unauthorized'],
-  ['token-expired', 'unauthorized'],
+  ['openid-enforced', 'openIdRequired'],
+  ['openid-not-configured', 'openIdUnavailable'],
+  ['openid-setup-failed', 'openIdUnavailable'],
+  ['openid-provider-unreachable', 'openIdUnavailable'],
+  ['invalid-return-url', 'openIdUnavailable'],
+  ['Invalid redirect URL', 'openIdUnavailable'],
+  ['Access denied', 'accessDenied'],
   ['file-access-not-allowed', 'accessDenied'],
   ['file-not-found', 'fileNotFound'],
   ['User or file not found', 'fileNotFound'],
@@ -18,14 +24,27 @@ const ERROR_CODES_BY_REASON = new Map<string, ErrorCode>([
   ['clock-drift', 'clockDrift'],
 ]);
 
-const errorBodySchema = type({ reason: 'string' });
+const errorBodySchema = type({ reason: 'string', 'details?': 'unknown' });
 
-/** The server states its reason either in a JSON object or as the whole body. */
-export function createResponseError(path: string, { status, body }: HttpResponse): AppError {
+export function createResponseError(path: string, response: HttpResponse, token: string | null): AppError {
+  const code = getErrorCode(response, token);
+  const retryAfterSeconds = Number(response.headers['retry-after']);
+  const details = code === 'tooManyRequests' && retryAfterSeconds > 0 ? { retryAfterSeconds } : {};
+  return new AppError(code, `${path} returned status ${response.status} (${code})`, { details });
+}
+
+/** The server states its reason in a JSON object or as the whole body. Any other 401 or 403 comes from a proxy. */
+function getErrorCode({ status, body }: HttpResponse, token: string | null): ErrorCode {
   const text = new TextDecoder().decode(body);
-  const reason = parseJson(text, errorBodySchema)?.reason ?? text;
-  const code = ERROR_CODES_BY_REASON.get(reason) ?? getStatusErrorCode(status);
-  return new AppError(code, `${path} returned status ${status} (${code})`);
+  const errorBody = parseJson(text, errorBodySchema);
+  if (errorBody !== null && status === 401) {
+    // A route that takes no API keys looks the key up as a session token. A revoked key has no details.
+    return isApiKey(token) && errorBody.details === 'token-not-found' ? 'accessDenied' : 'unauthorized';
+  }
+  if (errorBody !== null && status === 403) {
+    return 'accessDenied';
+  }
+  return ERROR_CODES_BY_REASON.get(errorBody?.reason ?? text) ?? getStatusErrorCode(status);
 }
 
 function getStatusErrorCode(status: number): ErrorCode {

@@ -1,16 +1,23 @@
 import { parseJson, type Schema } from '../encoding/parse-json';
 import { AppError } from '../errors/app-error';
 import { createResponseError } from './create-response-error';
+import { followSameOriginRedirects } from './follow-same-origin-redirects';
 import type { HttpClient, HttpRequest, HttpResponse } from './http-client';
+import type { ProxyHeader } from './proxy-headers';
 
-export interface ServerConnection {
-  httpClient: HttpClient;
+/** What it takes to reach a server, before any login. */
+export interface ServerEndpoint extends Pick<HttpRequest, 'trustedFingerprint'> {
   /** Without a trailing slash. It may have a path. */
   serverUrl: string;
+  proxyHeaders?: ProxyHeader[];
+}
+
+export interface ServerConnection extends ServerEndpoint {
+  httpClient: HttpClient;
   token: string | null;
 }
 
-export interface ServerRequest extends Partial<Omit<HttpRequest, 'url'>> {
+export interface ServerRequest extends Partial<Omit<HttpRequest, 'url' | 'trustedFingerprint'>> {
   path: string;
   json?: object;
   /** The longest time without receiving data. */
@@ -21,11 +28,11 @@ export interface ServerRequest extends Partial<Omit<HttpRequest, 'url'>> {
 
 const DEFAULT_IDLE_TIMEOUT_MS = 30_000;
 
-/** Every request to the server goes through this function. It throws an `AppError` unless the status is 2xx. */
+/** Every request goes through this function. It throws an `AppError` for a web page or a non-2xx status. */
 export async function sendServerRequest(connection: ServerConnection, request: ServerRequest): Promise<HttpResponse> {
   const response = await sendWithTimeout(connection, request);
-  if (response.status < 200 || response.status >= 300) {
-    throw createResponseError(request.path, response);
+  if (response.status < 200 || response.status >= 300 || isHtmlPage(response)) {
+    throw createResponseError(request.path, response, connection.token);
   }
   return response;
 }
@@ -38,13 +45,19 @@ export async function fetchJson<Value>(
   const response = await sendServerRequest(connection, request);
   const value = parseJson(new TextDecoder().decode(response.body), schema);
   if (value === null) {
-    throw createResponseError(request.path, response);
+    throw createResponseError(request.path, response, connection.token);
   }
   return value;
 }
 
+/** A proxy's login page and a Wi-Fi portal both answer with status 200. The server also labels plain text as HTML. */
+function isHtmlPage({ headers, body }: HttpResponse): boolean {
+  const isLabelledHtml = headers['content-type']?.includes('text/html') ?? false;
+  return isLabelledHtml && new TextDecoder().decode(body.subarray(0, 256)).trimStart().startsWith('<');
+}
+
 async function sendWithTimeout(
-  { httpClient, serverUrl, token }: ServerConnection,
+  { httpClient, serverUrl, token, proxyHeaders = [], trustedFingerprint }: ServerConnection,
   request: ServerRequest,
 ): Promise<HttpResponse> {
   const { path, json, signal, idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS, maxResponseByteCount = Infinity } = request;
@@ -56,15 +69,17 @@ async function sendWithTimeout(
   signal?.addEventListener('abort', abortRequest);
   try {
     signal?.throwIfAborted();
-    const response = await httpClient.sendRequest({
+    const response = await followSameOriginRedirects(httpClient, {
       url: serverUrl + path,
       method: request.method ?? (body === undefined ? 'GET' : 'POST'),
       headers: {
+        ...Object.fromEntries(proxyHeaders.map(({ name, value }) => [name, value])),
         ...(token !== null && { 'X-ACTUAL-TOKEN': token }),
         ...(json !== undefined && { 'Content-Type': 'application/json' }),
         ...request.headers,
       },
       body,
+      trustedFingerprint,
       signal: controller.signal,
       onDownloadProgress(receivedByteCount, totalByteCount) {
         if (Math.max(receivedByteCount, totalByteCount ?? 0) > maxResponseByteCount) {
@@ -88,6 +103,9 @@ async function sendWithTimeout(
     }
     if (controller.signal.aborted) {
       throw new AppError('requestTimeout', `${path} received no data for ${idleTimeoutMs} ms`, { cause });
+    }
+    if (cause instanceof AppError) {
+      throw cause;
     }
     throw new AppError('serverUnreachable', `${path} failed without a complete response`, { cause });
   } finally {

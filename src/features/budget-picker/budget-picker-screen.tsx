@@ -1,24 +1,24 @@
-import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { PasswordForm } from '../../components/password-form';
-import { describeError } from '../../core/errors/describe-error';
+import type { MovedBudget } from '../../core/runtime/find-moved-budget';
 import { Button } from '../../ui/button';
-import { ErrorText } from '../../ui/error-text';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Text } from '../../ui/text';
+import { BudgetLists } from './budget-lists';
 import { DownloadSteps } from './download-steps';
-import { RemoteBudgetList } from './remote-budget-list';
+import { MovedServerPrompt } from './moved-server-prompt';
 import { useOpenBudget } from './use-open-budget';
 
 export function BudgetPickerScreen(): ReactElement {
-  const router = useRouter();
-  const { selectedBudget, needsKeyPassword, isOpening, progress, error, openBudget, cancelOpening } = useOpenBudget();
+  const { choice, needsKeyPassword, isOpening, progress, error, openBudget, submitKeyPassword, cancelOpening } =
+    useOpenBudget();
+  const [movedBudget, setMovedBudget] = useState<MovedBudget | null>(null);
 
-  if (selectedBudget !== undefined && (isOpening || needsKeyPassword)) {
+  if (choice !== undefined && (isOpening || needsKeyPassword)) {
     return (
       <ScrollScreen>
         <Text role="heading" variant="display">
-          {selectedBudget.name}
+          {choice.budget.name}
         </Text>
         {needsKeyPassword && (
           <>
@@ -30,20 +30,17 @@ export function BudgetPickerScreen(): ReactElement {
               submitLabel="Unlock"
               error={error}
               isSubmitting={isOpening}
-              onSubmit={(keyPassword) => openBudget({ remoteBudget: selectedBudget, keyPassword })}
+              onSubmit={submitKeyPassword}
             />
           </>
         )}
         {progress && <DownloadSteps progress={progress} />}
-        <Button variant="plain" label="Cancel" onPress={cancelOpening} />
+        {choice.source === 'remote' && <Button variant="plain" label="Cancel" onPress={cancelOpening} />}
       </ScrollScreen>
     );
   }
-  return (
-    <ScrollScreen>
-      <RemoteBudgetList onSelect={(remoteBudget) => openBudget({ remoteBudget })} />
-      {error && <ErrorText message={describeError(error)} />}
-      <Button variant="plain" label="Change Server" onPress={() => router.push('/connect')} />
-    </ScrollScreen>
-  );
+  if (movedBudget !== null) {
+    return <MovedServerPrompt {...movedBudget} onChoose={openBudget} onClose={() => setMovedBudget(null)} />;
+  }
+  return <BudgetLists openError={error} onChoose={openBudget} onChooseMoved={setMovedBudget} />;
 }

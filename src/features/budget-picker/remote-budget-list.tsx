@@ -1,50 +1,60 @@
-import { useQuery } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { describeError } from '../../core/errors/describe-error';
-import { getServerConnection, SERVER_PROFILE } from '../../core/runtime/server-profile';
-import { listRemoteBudgets, type RemoteBudget } from '../../core/server/file-requests';
-import { useRuntime } from '../../hooks/use-runtime';
-import { useSetting } from '../../hooks/use-setting';
+import { requiresSignIn } from '../../core/errors/requires-sign-in';
+import type { RemoteBudget } from '../../core/server/file-requests';
 import { EmptyState } from '../../ui/empty-state';
 import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 
-export function RemoteBudgetList({ onSelect }: { onSelect: (remoteBudget: RemoteBudget) => void }): ReactElement {
-  const runtime = useRuntime();
-  const [serverProfile] = useSetting(SERVER_PROFILE);
-  const budgets = useQuery({
-    queryKey: ['remoteBudgets', serverProfile],
-    queryFn: async () => listRemoteBudgets(await getServerConnection(runtime)),
-  });
-  const retryAction = { label: 'Try Again', onPress: () => void budgets.refetch() };
+interface RemoteBudgetListProps {
+  /** The request for all of the server's budgets. */
+  query: UseQueryResult<RemoteBudget[]>;
+  /** Those to list. */
+  budgets: RemoteBudget[];
+  onSelect: (remoteBudget: RemoteBudget) => void;
+}
 
-  if (budgets.isPending) {
+export function RemoteBudgetList({ query, budgets, onSelect }: RemoteBudgetListProps): ReactElement | null {
+  const router = useRouter();
+  const retryAction = { label: 'Try Again', onPress: () => void query.refetch() };
+  const signInAction = { label: 'Sign In', onPress: () => router.push('/connect') };
+
+  if (query.isPending) {
     return <ActivityIndicator aria-label="Loading budgets" />;
   }
-  if (budgets.isError) {
-    return (
-      <EmptyState title="Couldn’t load your budgets" message={describeError(budgets.error)} action={retryAction} />
-    );
-  }
-  if (budgets.data.length === 0) {
+  if (query.isError) {
     return (
       <EmptyState
-        title="No budgets yet"
-        message="Create one in Actual’s web app, then come back."
+        title="Couldn’t check the server"
+        message={describeError(query.error)}
+        action={requiresSignIn(query.error) ? signInAction : retryAction}
+      />
+    );
+  }
+  if (query.data.length === 0) {
+    return (
+      <EmptyState
+        title="No budgets on the server"
+        message="Create one in Actual’s web app, or ask a budget’s owner to share it with you."
         action={retryAction}
       />
     );
   }
+  if (budgets.length === 0) {
+    return null;
+  }
   return (
-    <Section footer={serverProfile?.serverUrl}>
-      {budgets.data.map((remoteBudget) => (
+    <Section title="On the server">
+      {budgets.map((remoteBudget) => (
         <ListRow
           key={remoteBudget.fileId}
           title={remoteBudget.name}
           subtitle={remoteBudget.keyId === null ? undefined : 'Encrypted'}
-          icon={remoteBudget.keyId === null ? { ios: 'doc.text', material: 'description' } : ICONS.lock}
+          icon={remoteBudget.keyId === null ? { ios: 'arrow.down.circle', material: 'download' } : ICONS.lock}
           onPress={() => onSelect(remoteBudget)}
         />
       ))}

@@ -1,39 +1,47 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { countUnsentChanges } from '../../core/changes/outbox';
+import { formatCount } from '../../core/encoding/format-count';
 import { toAppError } from '../../core/errors/app-error';
-import { openRemoteBudget } from '../../core/runtime/open-budget';
-import type { RemoteBudget } from '../../core/server/file-requests';
+import type { BudgetSession } from '../../core/runtime/runtime';
+import { switchBudget, type BudgetChoice } from '../../core/runtime/switch-budget';
 import type { DownloadProgress } from '../../core/sync/download-budget';
 import { useRuntime } from '../../hooks/use-runtime';
+import { useServices } from '../../hooks/use-services';
+import type { Confirmation } from '../../ui/controls';
 
 interface OpenRequest {
-  remoteBudget: RemoteBudget;
+  choice: BudgetChoice;
   keyPassword?: string;
 }
 
 interface BudgetOpener {
-  /** The budget of the latest attempt, until it is cancelled. */
-  selectedBudget: RemoteBudget | undefined;
+  /** The choice of the latest attempt, until it is cancelled. */
+  choice: BudgetChoice | undefined;
   needsKeyPassword: boolean;
   isOpening: boolean;
   /** Null unless a download is running. */
   progress: DownloadProgress | null;
   error: Error | null;
-  openBudget: (request: OpenRequest) => void;
+  /** Asks first when the open budget has unsent changes. */
+  openBudget: (choice: BudgetChoice) => Promise<void>;
+  submitKeyPassword: (keyPassword: string) => void;
   cancelOpening: () => void;
 }
 
 export function useOpenBudget(): BudgetOpener {
   const runtime = useRuntime();
   const router = useRouter();
+  const { confirmAction } = useServices().controls;
   const abortController = useRef<AbortController>(null);
   const [progress, setProgress] = useState<DownloadProgress | null>(null);
   const mutation = useMutation({
-    mutationFn: ({ remoteBudget, keyPassword }: OpenRequest) => {
+    mutationFn: ({ choice, keyPassword }: OpenRequest) => {
+      abortController.current?.abort();
       abortController.current = new AbortController();
       setProgress(null);
-      return openRemoteBudget(runtime, remoteBudget, {
+      return switchBudget(runtime, choice, {
         keyPassword,
         signal: abortController.current.signal,
         onProgress: setProgress,
@@ -41,18 +49,42 @@ export function useOpenBudget(): BudgetOpener {
     },
     onSuccess: () => router.dismissTo('/budget'),
   });
+  // After Back, a download that continued would replace the budget that the user has returned to.
+  useEffect(() => () => abortController.current?.abort(), []);
+  const request = mutation.variables;
   const isKeyRequired = mutation.isError && toAppError(mutation.error).code === 'keyRequired';
 
   return {
-    selectedBudget: mutation.variables?.remoteBudget,
-    needsKeyPassword: isKeyRequired || mutation.variables?.keyPassword !== undefined,
+    choice: request?.choice,
+    needsKeyPassword: isKeyRequired || request?.keyPassword !== undefined,
     isOpening: mutation.isPending,
     progress: mutation.isPending ? progress : null,
     error: isKeyRequired ? null : mutation.error,
-    openBudget: mutation.mutate,
+    async openBudget(choice) {
+      const confirmation = getSwitchConfirmation(runtime.state.getState().session, choice);
+      if (confirmation === null || (await confirmAction(confirmation))) {
+        mutation.mutate({ choice });
+      }
+    },
+    submitKeyPassword: (keyPassword) => request && mutation.mutate({ ...request, keyPassword }),
     cancelOpening() {
       abortController.current?.abort();
       mutation.reset();
     },
+  };
+}
+
+function getSwitchConfirmation(session: BudgetSession | null, choice: BudgetChoice): Confirmation | null {
+  if (session === null || (choice.source !== 'remote' && choice.budget.directory === session.localBudget.directory)) {
+    return null;
+  }
+  const unsentCount = countUnsentChanges(session.budget.database);
+  if (unsentCount === 0) {
+    return null;
+  }
+  return {
+    title: `“${session.localBudget.name}” has ${formatCount(unsentCount, 'unsent change')}`,
+    message: 'Unsent changes stay on this phone, but won’t sync until you open that budget again.',
+    confirmLabel: 'Switch',
   };
 }

@@ -1,79 +1,67 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { Image, View } from 'react-native';
+import type { ReactElement } from 'react';
 import { describeError } from '../../core/errors/describe-error';
-import { createAnonymousConnection, SERVER_PROFILE, signInWithPassword } from '../../core/runtime/server-profile';
-import { probeServer } from '../../core/server/account-requests';
-import { normalizeServerUrl } from '../../core/server/normalize-server-url';
-import { useRuntime } from '../../hooks/use-runtime';
+import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets';
+import { useRuntimeState } from '../../hooks/use-runtime';
 import { useSetting } from '../../hooks/use-setting';
 import { Button } from '../../ui/button';
-import { createStyles } from '../../ui/create-styles';
+import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
-import { Text } from '../../ui/text';
+import { Section } from '../../ui/section';
 import { TextField } from '../../ui/text-field';
-import { SPACING } from '../../ui/theme';
-import { PasswordForm } from '../../components/password-form';
+import { CertificatePrompt } from './certificate-prompt';
+import { ConnectIntroduction } from './connect-introduction';
+import { ConnectionStatus } from './connection-status';
+import { ProxyHeadersRow } from './proxy-headers-row';
+import { SignInOptions } from './sign-in-options';
+import { useServerSearch } from './use-server-search';
 
 export function ServerConnectScreen(): ReactElement {
-  const styles = useStyles();
-  const runtime = useRuntime();
   const router = useRouter();
-  const [serverProfile] = useSetting(SERVER_PROFILE);
-  const [address, setAddress] = useState(serverProfile?.serverUrl ?? '');
-  const probe = useMutation({
-    mutationFn: async () => probeServer(createAnonymousConnection(runtime, normalizeServerUrl(address))),
-  });
-  const signIn = useMutation({
-    mutationFn: ({ serverUrl, password }: { serverUrl: string; password: string }) =>
-      signInWithPassword(runtime, serverUrl, password),
-    onSuccess: () => router.replace('/budgets'),
-  });
-
-  function changeAddress(text: string): void {
-    setAddress(text);
-    probe.reset();
-    signIn.reset();
-  }
+  const hasOpenBudget = useRuntimeState((state) => state.session !== null);
+  const [localBudgets] = useSetting(LOCAL_BUDGETS);
+  const search = useServerSearch();
 
   return (
     <ScrollScreen>
-      <View style={styles.introduction}>
-        <Image source={require('../../../assets/splash-icon.png')} style={styles.logo} aria-hidden />
-        <Text role="heading" variant="display">
-          Connect to your server
-        </Text>
-        <Text color="textSecondary">Enter the address of your Actual server. This app talks to nothing else.</Text>
-      </View>
+      <ConnectIntroduction hasLocalBudgets={localBudgets.length > 0} />
       <TextField
         label="Server address"
-        placeholder="https://budget.example.com"
-        value={address}
-        onChangeText={changeAddress}
-        onSubmitEditing={() => probe.mutate()}
-        error={probe.error && describeError(probe.error)}
+        placeholder="budget.example.com"
+        value={search.address}
+        onChangeText={search.changeAddress}
+        onSubmitEditing={() => search.submitAddress()}
+        error={search.error && describeError(search.error)}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="next"
       />
-      {probe.isSuccess ? (
-        <PasswordForm
-          label="Password"
-          submitLabel="Sign In"
-          error={signIn.error}
-          isSubmitting={signIn.isPending}
-          onSubmit={(password) => signIn.mutate({ serverUrl: probe.data.serverUrl, password })}
+      {search.server && (
+        <>
+          <ConnectionStatus endpoint={search.server.endpoint} />
+          <SignInOptions server={search.server} />
+        </>
+      )}
+      {search.certificate && <CertificatePrompt {...search.certificate} onTrust={search.trustCertificate} />}
+      {!search.server && !search.certificate && (
+        <Button label="Continue" isLoading={search.isSearching} onPress={search.submitAddress} />
+      )}
+      <Section title="Connection options">
+        <ProxyHeadersRow headers={search.proxyHeaders} onChange={search.changeProxyHeaders} />
+        <ListRow
+          title="Self-Signed Certificates"
+          icon={{ ios: 'questionmark.circle', material: 'help' }}
+          onPress={() => router.push('/certificate-help')}
         />
-      ) : (
-        <Button label="Continue" isLoading={probe.isPending} onPress={probe.mutate} />
+      </Section>
+      {localBudgets.length > 0 && (
+        <Button
+          variant="plain"
+          label="Continue Offline"
+          onPress={() => router.dismissTo(hasOpenBudget ? '/budget' : '/budgets')}
+        />
       )}
     </ScrollScreen>
   );
 }
-
-const useStyles = createStyles(() => ({
-  introduction: { gap: SPACING.sm },
-  logo: { width: 64, height: 64, marginBottom: SPACING.sm },
-}));

@@ -1,0 +1,34 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SERVER_PROFILE } from '../core/runtime/server-profile';
+import { formatServerAddress } from '../core/server/format-server-address';
+import { useBudgetSession } from '../hooks/use-budget-session';
+import { useSetting } from '../hooks/use-setting';
+import { ListRow } from '../ui/list-row';
+import { Section } from '../ui/section';
+import { SignOutRow } from './sign-out-row';
+
+/** The open budget's server, and the ways to leave it. */
+export function ServerAccountSection(): ReactElement {
+  const router = useRouter();
+  const { serverUrl } = useBudgetSession().localBudget;
+  const [serverProfile] = useSetting(SERVER_PROFILE);
+  const serverVersion = serverProfile?.serverUrl === serverUrl ? serverProfile.serverVersion : undefined;
+  return (
+    <Section title="Server">
+      <ListRow
+        title="Address"
+        subtitle={formatServerAddress(serverUrl)}
+        icon={{ ios: 'server.rack', material: 'dns' }}
+        onPress={() => router.push('/connect')}
+      />
+      <ListRow title="Version" icon={{ ios: 'info.circle', material: 'info' }} value={serverVersion ?? 'Unknown'} />
+      <ListRow
+        title="Switch Budget"
+        icon={{ ios: 'folder', material: 'folder' }}
+        onPress={() => router.push('/budgets')}
+      />
+      <SignOutRow />
+    </Section>
+  );
+}

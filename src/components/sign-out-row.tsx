@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { toast } from 'sonner-native';
+import { describeError } from '../core/errors/describe-error';
+import { describeUnsentChangeLoss } from '../core/runtime/describe-unsent-change-loss';
+import { LOCAL_BUDGETS } from '../core/runtime/local-budgets';
+import { signOut } from '../core/runtime/sign-out';
+import { useRuntime } from '../hooks/use-runtime';
+import { useServices } from '../hooks/use-services';
+import { ListRow } from '../ui/list-row';
+
+export function SignOutRow(): ReactElement {
+  const runtime = useRuntime();
+  const { confirmAction } = useServices().controls;
+  const { mutate, isPending } = useMutation({
+    async mutationFn() {
+      const warning = await describeUnsentChangeLoss(runtime, runtime.settings.getValue(LOCAL_BUDGETS));
+      const isConfirmed = await confirmAction({
+        title: 'Sign out?',
+        message: `This removes every budget from this phone. ${warning ?? 'Nothing is deleted from your server.'}`,
+        confirmLabel: 'Sign Out',
+        isDestructive: true,
+      });
+      if (!isConfirmed) {
+        return;
+      }
+      const { isTokenRevoked } = await signOut(runtime);
+      if (!isTokenRevoked) {
+        toast('Signed out on this phone. The server didn’t confirm that it ended the session.');
+      }
+    },
+    onError: (error) => toast.error(describeError(error)),
+  });
+  return (
+    <ListRow
+      title="Sign Out"
+      titleColor="negative"
+      icon={{ ios: 'rectangle.portrait.and.arrow.right', material: 'logout' }}
+      accessory={null}
+      onPress={isPending ? undefined : mutate}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { RemoteBudget } from '../server/file-requests';
+import { closeBudgetSession } from './budget-session';
+import { LOCAL_BUDGETS, type LocalBudget } from './local-budgets';
+import { openLocalBudget, openRemoteBudget, type OpenBudgetOptions } from './open-budget';
+import type { BudgetSession, Runtime } from './runtime';
+import { getAccountConnection } from './server-profile';
+
+export type BudgetChoice =
+  | { source: 'local'; budget: LocalBudget }
+  | { source: 'remote'; budget: RemoteBudget }
+  /** The user confirmed that the server of this copy has moved to the address that they are signed in to. */
+  | { source: 'moved'; budget: LocalBudget };
+
+export async function switchBudget(
+  runtime: Runtime,
+  choice: BudgetChoice,
+  options?: OpenBudgetOptions,
+): Promise<BudgetSession> {
+  if (choice.source === 'local') {
+    return openLocalBudget(runtime, choice.budget);
+  }
+  const { serverUrl } = await getAccountConnection(runtime);
+  // getServerConnection refuses every request while a budget of another server is open.
+  if (runtime.state.getState().session?.localBudget.serverUrl !== serverUrl) {
+    await closeBudgetSession(runtime);
+  }
+  if (choice.source === 'remote') {
+    return openRemoteBudget(runtime, choice.budget, options);
+  }
+  const movedBudget = { ...choice.budget, serverUrl };
+  const localBudgets = runtime.settings.getValue(LOCAL_BUDGETS);
+  runtime.settings.setValue(
+    LOCAL_BUDGETS,
+    localBudgets.map((localBudget) => (localBudget.directory === movedBudget.directory ? movedBudget : localBudget)),
+  );
+  return openLocalBudget(runtime, movedBudget);
+}

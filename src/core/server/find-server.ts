@@ -1,0 +1,34 @@
+import { toAppError, type AppError, type ErrorCode } from '../errors/app-error';
+import type { HttpClient } from './http-client';
+import { listCandidateUrls } from './list-candidate-urls';
+import { probeServer, type ServerProbe } from './probe-server';
+import type { ServerEndpoint } from './send-server-request';
+
+export interface FoundServer extends ServerProbe {
+  endpoint: ServerEndpoint;
+}
+
+const NO_RESPONSE_CODES: ErrorCode[] = ['serverUnreachable', 'requestTimeout'];
+
+/** Probes each URL that `address` can mean, and returns the first at which an Actual server answers. */
+export async function findServer(
+  httpClient: HttpClient,
+  address: string,
+  options: Omit<ServerEndpoint, 'serverUrl'> = {},
+): Promise<FoundServer> {
+  const errors: AppError[] = [];
+  for (const serverUrl of listCandidateUrls(address)) {
+    const endpoint = { ...options, serverUrl };
+    try {
+      return { ...(await probeServer({ ...endpoint, httpClient, token: null })), endpoint };
+    } catch (cause) {
+      const error = toAppError(cause);
+      // The user decides about a certificate. Trying the next URL would fall back to plain HTTP instead.
+      if (error.code === 'untrustedCertificate') {
+        throw error;
+      }
+      errors.push(error);
+    }
+  }
+  throw errors.find(({ code }) => !NO_RESPONSE_CODES.includes(code)) ?? errors[0];
+}

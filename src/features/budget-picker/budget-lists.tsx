@@ -1,0 +1,85 @@
+import { useQuery } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SignOutRow } from '../../components/sign-out-row';
+import { describeError } from '../../core/errors/describe-error';
+import { findMovedBudget, listDownloadableBudgets, type MovedBudget } from '../../core/runtime/find-moved-budget';
+import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets';
+import { getAccountConnection, SERVER_PROFILE } from '../../core/runtime/server-profile';
+import type { BudgetChoice } from '../../core/runtime/switch-budget';
+import { listRemoteBudgets } from '../../core/server/file-requests';
+import { formatServerAddress } from '../../core/server/format-server-address';
+import { useRuntime, useRuntimeState } from '../../hooks/use-runtime';
+import { useSetting } from '../../hooks/use-setting';
+import { ErrorText } from '../../ui/error-text';
+import { ListRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { LocalBudgetRow } from './local-budget-row';
+import { RemoteBudgetList } from './remote-budget-list';
+
+interface BudgetListsProps {
+  /** Why the previous choice did not open. */
+  openError: Error | null;
+  onChoose: (choice: BudgetChoice) => void;
+  onChooseMoved: (movedBudget: MovedBudget) => void;
+}
+
+/** The budgets on the phone, which open without a network, and those that are only on the server. */
+export function BudgetLists({ openError, onChoose, onChooseMoved }: BudgetListsProps): ReactElement {
+  const runtime = useRuntime();
+  const router = useRouter();
+  const startupError = useRuntimeState((state) => state.startupError);
+  const [serverProfile] = useSetting(SERVER_PROFILE);
+  const [localBudgets] = useSetting(LOCAL_BUDGETS);
+  const serverUrl = serverProfile?.serverUrl ?? '';
+  const query = useQuery({
+    queryKey: ['remoteBudgets', serverUrl],
+    queryFn: async () => listRemoteBudgets(await getAccountConnection(runtime)),
+  });
+  const listing = { serverUrl, remoteBudgets: query.data ?? [], localBudgets };
+
+  function chooseBudget(choice: BudgetChoice): void {
+    const movedBudget = findMovedBudget(listing, choice.budget.fileId);
+    if (movedBudget === null) {
+      onChoose(choice);
+    } else {
+      onChooseMoved(choice.source === 'local' ? { ...movedBudget, localBudget: choice.budget } : movedBudget);
+    }
+  }
+
+  return (
+    <ScrollScreen refresh={{ refreshing: query.isRefetching, onRefresh: () => void query.refetch() }}>
+      {openError && <ErrorText message={describeError(openError)} />}
+      {!openError && startupError && (
+        <ErrorText message={`Your last budget didn’t open. ${describeError(startupError)}`} />
+      )}
+      {localBudgets.length > 0 && (
+        <Section title="On this phone">
+          {localBudgets.map((budget) => (
+            <LocalBudgetRow
+              key={budget.directory}
+              localBudget={budget}
+              isFromOtherServer={budget.serverUrl !== serverUrl}
+              onPress={() => chooseBudget({ source: 'local', budget })}
+            />
+          ))}
+        </Section>
+      )}
+      <RemoteBudgetList
+        query={query}
+        budgets={listDownloadableBudgets(listing)}
+        onSelect={(budget) => chooseBudget({ source: 'remote', budget })}
+      />
+      <Section>
+        <ListRow
+          title="Change Server"
+          subtitle={formatServerAddress(serverUrl)}
+          icon={{ ios: 'server.rack', material: 'dns' }}
+          onPress={() => router.push('/connect')}
+        />
+        <SignOutRow />
+      </Section>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import type { MovedBudget } from '../../core/runtime/find-moved-budget';
+import type { BudgetChoice } from '../../core/runtime/switch-budget';
+import { formatServerAddress } from '../../core/server/format-server-address';
+import { Button } from '../../ui/button';
+import { ListRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+
+interface MovedServerPromptProps extends MovedBudget {
+  onChoose: (choice: BudgetChoice) => void;
+  onClose: () => void;
+}
+
+export function MovedServerPrompt({
+  localBudget,
+  remoteBudget,
+  onChoose,
+  onClose,
+}: MovedServerPromptProps): ReactElement {
+  function chooseBudget(choice: BudgetChoice): void {
+    onClose();
+    onChoose(choice);
+  }
+
+  return (
+    <ScrollScreen>
+      <Text role="heading" variant="display">
+        Did your server move?
+      </Text>
+      <Text color="textSecondary">
+        “{localBudget.name}” came to this phone from {formatServerAddress(localBudget.serverUrl)}. The server that
+        you’re signed in to has the same budget.
+      </Text>
+      <Section>
+        <ListRow
+          title="Yes, Sync with the New Address"
+          subtitle="Keeps this phone’s copy and sends its unsent changes."
+          onPress={() => chooseBudget({ source: 'moved', budget: localBudget })}
+        />
+        <ListRow
+          title="No, Download a Separate Copy"
+          subtitle="The earlier copy stays on this phone as it is."
+          onPress={() => chooseBudget({ source: 'remote', budget: remoteBudget })}
+        />
+        <ListRow
+          title="Decide Later"
+          subtitle="Opens this phone’s copy without syncing."
+          onPress={() => chooseBudget({ source: 'local', budget: localBudget })}
+        />
+      </Section>
+      <Button variant="plain" label="Cancel" onPress={onClose} />
+    </ScrollScreen>
+  );
+}

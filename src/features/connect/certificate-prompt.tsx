@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
+import { Icon } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { Text } from '../../ui/text';
+import { RADIUS, SPACING } from '../../ui/theme';
+
+interface CertificatePromptProps {
+  fingerprint: string;
+  /** Whether this phone has connected to the same address with another certificate. */
+  hasChanged: boolean;
+  onTrust: () => void;
+}
+
+const EIGHT_BYTES_PATTERN = /((?:\w\w:){7}\w\w):/g;
+
+export function CertificatePrompt({ fingerprint, hasChanged, onTrust }: CertificatePromptProps): ReactElement {
+  const styles = useStyles();
+  const color = hasChanged ? 'negative' : 'warning';
+  return (
+    <View style={styles.card}>
+      <View style={styles.header}>
+        <Icon source={ICONS.warning} color={color} />
+        <Text role="alert" variant="headline" color={color} style={styles.title}>
+          {hasChanged ? 'The certificate has changed' : 'Trust this certificate?'}
+        </Text>
+      </View>
+      <Text variant="secondary" color="textSecondary">
+        {hasChanged
+          ? 'If nobody replaced it on your server, this network may be intercepting the connection.'
+          : 'Your phone can’t verify it, which is usual for a self-signed certificate.'}{' '}
+        Trust it only if this SHA-256 fingerprint matches your server’s.
+      </Text>
+      <Text variant="secondary" selectable style={styles.fingerprint}>
+        {fingerprint.replace(EIGHT_BYTES_PATTERN, '$1\n')}
+      </Text>
+      <Button variant={hasChanged ? 'destructive' : 'secondary'} label="Trust Certificate" onPress={onTrust} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+  fingerprint: {
+    padding: SPACING.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.background,
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    textAlign: 'center',
+  },
+}));

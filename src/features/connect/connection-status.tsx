@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ServerEndpoint } from '../../core/server/send-server-request';
+import { createStyles } from '../../ui/create-styles';
+import { Icon } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+
+/** Shows where a password will go, since the typed address may lack the scheme. */
+export function ConnectionStatus({ endpoint: { serverUrl } }: { endpoint: ServerEndpoint }): ReactElement {
+  const styles = useStyles();
+  const isEncrypted = serverUrl.startsWith('https:');
+  const color = isEncrypted ? 'positive' : 'warning';
+  return (
+    <View style={styles.status}>
+      <Icon source={isEncrypted ? ICONS.lock : { ios: 'lock.open', material: 'lock_open' }} color={color} size={16} />
+      <Text variant="caption" color={color} aria-live="polite" style={styles.text}>
+        {isEncrypted ? 'Encrypted' : 'Unencrypted'} connection to {serverUrl}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: -SPACING.lg },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,114 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { PasswordForm } from '../../components/password-form';
+import { toAppError } from '../../core/errors/app-error';
+import { describeError } from '../../core/errors/describe-error';
+import { signIn, type Login } from '../../core/runtime/server-profile';
+import type { FoundServer } from '../../core/server/find-server';
+import { useRuntime } from '../../hooks/use-runtime';
+import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
+import { ErrorText } from '../../ui/error-text';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+
+type SignInForm = 'openId' | 'firstOpenId' | 'password' | 'apiKey';
+
+export function SignInOptions({ server }: { server: FoundServer }): ReactElement {
+  const styles = useStyles();
+  const runtime = useRuntime();
+  const router = useRouter();
+  const queryClient = useQueryClient();
+  const [form, setForm] = useState<SignInForm>(server.offersOpenId ? 'openId' : 'password');
+  const { mutate, reset, error, isPending } = useMutation({
+    mutationFn: (login: Login) => signIn(runtime, server.endpoint, login),
+    onSuccess() {
+      void queryClient.invalidateQueries();
+      const { session } = runtime.state.getState();
+      void session?.syncScheduler.syncNow();
+      router.dismissTo(session?.localBudget.serverUrl === server.endpoint.serverUrl ? '/budget' : '/budgets');
+    },
+    onError(signInError) {
+      // A server before 27.1 that enforces OpenID does not reveal that it has a password.
+      if (form === 'openId' && toAppError(signInError).code === 'invalidPassword') {
+        setForm('firstOpenId');
+      }
+    },
+  });
+  const formState = { error, isSubmitting: isPending };
+
+  function showForm(newForm: SignInForm): void {
+    reset();
+    setForm(newForm);
+  }
+
+  function startOpenId(): void {
+    if (server.openIdNeedsPassword) {
+      showForm('firstOpenId');
+    } else {
+      showForm('openId');
+      mutate({ method: 'openId' });
+    }
+  }
+
+  return (
+    <View style={styles.options}>
+      {server.offersOpenId && form !== 'firstOpenId' && (
+        <Button
+          label="Sign In with OpenID"
+          variant={form === 'openId' ? 'primary' : 'secondary'}
+          isDisabled={isPending}
+          isLoading={isPending && form === 'openId'}
+          onPress={startOpenId}
+        />
+      )}
+      {form === 'openId' && error && <ErrorText message={describeError(error)} />}
+      {form === 'firstOpenId' && (
+        <>
+          <Text variant="secondary" color="textSecondary">
+            You’re the first to use OpenID here, so you’ll become the server’s owner. Confirm with its password.
+          </Text>
+          <PasswordForm
+            {...formState}
+            label="Server password"
+            submitLabel="Continue with OpenID"
+            onSubmit={(password) => mutate({ method: 'openId', password })}
+          />
+        </>
+      )}
+      {form === 'password' && (
+        <PasswordForm
+          {...formState}
+          label="Password"
+          submitLabel="Sign In"
+          onSubmit={(password) => mutate({ method: 'password', password })}
+        />
+      )}
+      {form === 'apiKey' && (
+        <PasswordForm
+          {...formState}
+          label="API key"
+          placeholder="actual_…"
+          autoComplete="off"
+          submitLabel="Sign In"
+          onSubmit={(apiKey) => mutate({ method: 'apiKey', apiKey })}
+        />
+      )}
+      <View style={styles.alternatives}>
+        {server.offersPassword && form !== 'password' && (
+          <Button variant="plain" label="Use Password" isDisabled={isPending} onPress={() => showForm('password')} />
+        )}
+        {form !== 'apiKey' && (
+          <Button variant="plain" label="Use API Key" isDisabled={isPending} onPress={() => showForm('apiKey')} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  options: { gap: SPACING.lg },
+  alternatives: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginVertical: -SPACING.sm },
+}));

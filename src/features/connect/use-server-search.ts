@@ -1,0 +1,63 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { toAppError } from '../../core/errors/app-error';
+import { SERVER_PROFILE } from '../../core/runtime/server-profile';
+import { loadCredentials } from '../../core/runtime/stored-credentials';
+import { findServer, type FoundServer } from '../../core/server/find-server';
+import type { ProxyHeader } from '../../core/server/proxy-headers';
+import { useRuntime, useRuntimeState } from '../../hooks/use-runtime';
+import { useSetting } from '../../hooks/use-setting';
+
+interface ServerSearch {
+  address: string;
+  proxyHeaders: ProxyHeader[];
+  isSearching: boolean;
+  /** At most one of `server`, `certificate` and `error` is set. */
+  server: FoundServer | undefined;
+  /** A certificate that the user must trust before the search can continue. */
+  certificate: { fingerprint: string; hasChanged: boolean } | null;
+  error: Error | null;
+  changeAddress: (address: string) => void;
+  changeProxyHeaders: (proxyHeaders: ProxyHeader[]) => void;
+  submitAddress: () => void;
+  trustCertificate: () => void;
+}
+
+export function useServerSearch(): ServerSearch {
+  const { httpClient, secureStore } = useRuntime().services;
+  const openBudgetUrl = useRuntimeState((state) => state.session?.localBudget.serverUrl);
+  const [serverProfile] = useSetting(SERVER_PROFILE);
+  const [address, setAddress] = useState(openBudgetUrl ?? serverProfile?.serverUrl ?? '');
+  const { data: credentials } = useQuery({ queryKey: ['credentials'], queryFn: () => loadCredentials(secureStore) });
+
+  // The stored headers, edited or not, are secrets of the stored address. Another address has a list of its own.
+  const storedEndpoint = credentials?.serverUrl === address ? credentials : null;
+  const headerScope = storedEndpoint === null ? 'newAddress' : 'storedAddress';
+  const [editedHeaders, setEditedHeaders] = useState<{ newAddress?: ProxyHeader[]; storedAddress?: ProxyHeader[] }>({});
+  const proxyHeaders = editedHeaders[headerScope] ?? storedEndpoint?.proxyHeaders ?? [];
+
+  const search = useMutation({
+    mutationFn: (trustedFingerprint: string | undefined) =>
+      findServer(httpClient, address, { proxyHeaders, trustedFingerprint }),
+  });
+  const fingerprint = search.isError ? toAppError(search.error).details.certificateFingerprint : undefined;
+
+  return {
+    address,
+    proxyHeaders,
+    isSearching: search.isPending,
+    server: search.data,
+    certificate: fingerprint === undefined ? null : { fingerprint, hasChanged: storedEndpoint !== null },
+    error: fingerprint === undefined ? search.error : null,
+    changeAddress(newAddress) {
+      setAddress(newAddress);
+      search.reset();
+    },
+    changeProxyHeaders(newHeaders) {
+      setEditedHeaders({ ...editedHeaders, [headerScope]: newHeaders });
+      search.reset();
+    },
+    submitAddress: () => search.mutate(storedEndpoint?.trustedFingerprint),
+    trustCertificate: () => search.mutate(fingerprint),
+  };
+}
