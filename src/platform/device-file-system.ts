@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { unzip } from 'react-native-zip-archive';
+import { getUncompressedSize, unzip } from 'react-native-zip-archive';
 import type { FileSystem } from '../core/database/file-system';
 
 /** Native libraries take plain paths, and expo-file-system returns percent-encoded URIs. */
@@ -8,6 +8,7 @@ export function toNativePath(path: string): string {
 }
 
 export const deviceFileSystem: FileSystem = {
+  hasFile: async (path) => new File(Paths.document, path).exists,
   async writeFile(path, bytes) {
     const file = new File(Paths.document, path);
     file.create({ intermediates: true, overwrite: true });
@@ -22,6 +23,8 @@ export const deviceFileSystem: FileSystem = {
       directory.delete();
     }
   },
+  moveDirectory: (path, newPath) => new Directory(Paths.document, path).move(new Directory(Paths.document, newPath)),
+  getUnpackedByteCount: (zipPath) => getUncompressedSize(toNativePath(zipPath)),
   async extractZipEntry(zipPath, entryName, outputDirectory) {
     await unzip(toNativePath(zipPath), toNativePath(outputDirectory), { entries: [entryName] });
     if (!new File(Paths.document, outputDirectory, entryName).exists) {

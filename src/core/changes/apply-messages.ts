@@ -2,7 +2,7 @@ import { deserializeValue, type Message } from '../crdt/message';
 import type { Timestamp } from '../crdt/timestamp';
 import type { Database } from '../database/database';
 import { maintainDerivedData } from './maintain-derived-data';
-import { logMessages } from './message-log';
+import { getLatestTimestamp, logMessages } from './message-log';
 import { updateSyncState } from './sync-state';
 import { getWritableColumns } from './writable-columns';
 import { writeCells, type CellsByRow } from './write-cells';
@@ -15,18 +15,35 @@ const METADATA_DATASET = 'prefs';
  * is logged, including one for a table, column or value type that this file does not have.
  */
 export function applyMessages(database: Database, messages: readonly Message[]): void {
+  const previousLatestTimestamp = getLatestTimestamp(database);
   const newMessages = logMessages(database, messages);
   const earliestTimestamp = newMessages[0]?.timestamp;
   if (earliestTimestamp === undefined) {
     return;
   }
   for (const [dataset, cellsByRow] of groupLatestCells(database, newMessages)) {
-    removeSupersededCells(database, dataset, cellsByRow, earliestTimestamp);
-    if (dataset === METADATA_DATASET) {
-      applyBudgetName(database, cellsByRow);
-    } else {
-      maintainDerivedData(database, dataset, cellsByRow, () => writeCells(database, dataset, cellsByRow));
+    if (earliestTimestamp < previousLatestTimestamp) {
+      removeSupersededCells(database, dataset, cellsByRow, earliestTimestamp);
     }
+    applyCells(database, dataset, cellsByRow);
+  }
+}
+
+/** Fills a column that a migration has added from the messages that were logged before it existed. */
+export function reapplyLoggedColumn(database: Database, table: string, column: string): void {
+  const messages = database.selectRows<Message>(
+    `SELECT timestamp, dataset, "row", "column", value FROM messages_crdt
+     WHERE dataset = ? AND "column" = ? ORDER BY timestamp`,
+    [table, column],
+  );
+  groupLatestCells(database, messages).forEach((cellsByRow) => applyCells(database, table, cellsByRow));
+}
+
+function applyCells(database: Database, dataset: string, cellsByRow: CellsByRow): void {
+  if (dataset === METADATA_DATASET) {
+    applyBudgetName(database, cellsByRow);
+  } else {
+    maintainDerivedData(database, dataset, cellsByRow, () => writeCells(database, dataset, cellsByRow));
   }
 }
 

@@ -1,15 +1,14 @@
-import { serializeValue, type Message } from '../crdt/message';
-import { getNextTimestamp } from '../crdt/timestamp';
+import { serializeValue } from '../crdt/message';
+import type { Timestamp } from '../crdt/timestamp';
 import type { Database } from '../database/database';
 import type { SqlValue } from '../database/sqlite-connection';
 import type { DeletableTableName, SyncedTableName, SyncedTables } from '../database/synced-tables';
 import { toCalendarDate, type CalendarDate } from '../dates/calendar-date';
 import { applyMessages } from './apply-messages';
 import type { Budget } from './budget';
-import { getLatestTimestamp } from './message-log';
-import type { OutboxEntry } from './outbox';
+import { assignTimestamps } from './logical-clock';
 import { createRandomId } from './row-id';
-import { getSyncState } from './sync-state';
+import { validateRowChanges } from './validate-row-changes';
 
 /** Columns that are absent or undefined are not written. */
 export type RowValues<Table extends SyncedTableName> = Partial<SyncedTables[Table]>;
@@ -30,15 +29,14 @@ export class Change {
   /** The device time at the start of the change, in milliseconds. */
   readonly time: number;
   readonly rowChanges: RowChange[] = [];
-  readonly outboxEntries: OutboxEntry[] = [];
+  /** The timestamps of the messages that this change has logged. */
+  readonly timestamps: Timestamp[] = [];
   private readonly budget: Budget;
-  private readonly nodeId: string;
 
   constructor(budget: Budget) {
     this.budget = budget;
     this.database = budget.database;
     this.time = budget.clock.getCurrentTime();
-    this.nodeId = getSyncState(budget.database).nodeId;
   }
 
   get today(): CalendarDate {
@@ -76,25 +74,17 @@ export class Change {
   }
 
   private applyRowChanges(rowChanges: RowChange[]): void {
-    const messages: Message[] = [];
-    let timestamp = getLatestTimestamp(this.database);
-    for (const rowChange of rowChanges) {
-      for (const { column, previousValue, value } of rowChange.cells) {
-        timestamp = getNextTimestamp(timestamp, this.time, this.nodeId);
-        messages.push({
-          timestamp,
-          dataset: rowChange.table,
-          row: rowChange.rowId,
-          column,
-          value: serializeValue(value),
-        });
-        this.outboxEntries.push({ timestamp, previousValue, isInsert: rowChange.isInsert });
-      }
-      this.rowChanges.push(rowChange);
+    if (rowChanges.length === 0) {
+      return;
     }
-    if (messages.length > 0) {
-      applyMessages(this.database, messages);
-    }
+    validateRowChanges(this.database, rowChanges);
+    const writes = rowChanges.flatMap(({ table, rowId, cells }) =>
+      cells.map(({ column, value }) => ({ dataset: table, row: rowId, column, value: serializeValue(value) })),
+    );
+    const messages = assignTimestamps(this.database, this.time, writes);
+    applyMessages(this.database, messages);
+    rowChanges.forEach((rowChange) => this.rowChanges.push(rowChange));
+    messages.forEach((message) => this.timestamps.push(message.timestamp));
   }
 }
 

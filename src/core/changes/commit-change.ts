@@ -26,7 +26,7 @@ export function commitChange<Result>(
   return committedChange;
 }
 
-function recordChange({ database, time, rowChanges, outboxEntries }: Change, description: string): number {
+function recordChange({ database, time, rowChanges, timestamps }: Change, description: string): number {
   const latestEntry = database.selectRow<{ id: number | null }>('SELECT max(id) AS id FROM client_history');
   const historyEntryId = (latestEntry?.id ?? 0) + 1;
   database.runStatement('INSERT INTO client_history (id, created_at, description, row_changes) VALUES (?, ?, ?, ?)', [
@@ -35,6 +35,6 @@ function recordChange({ database, time, rowChanges, outboxEntries }: Change, des
     description,
     JSON.stringify(rowChanges),
   ]);
-  addToOutbox(database, historyEntryId, outboxEntries);
+  addToOutbox(database, historyEntryId, timestamps);
   return historyEntryId;
 }

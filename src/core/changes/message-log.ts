@@ -1,17 +1,20 @@
 import type { Message } from '../crdt/message';
-import { EPOCH_TIMESTAMP, type Timestamp } from '../crdt/timestamp';
+import { EPOCH_TIMESTAMP, MAX_TIMESTAMP, type Timestamp } from '../crdt/timestamp';
 import type { Database } from '../database/database';
 import { toggleTrieTimestamps } from './stored-trie';
 
-/** The state of the logical clock: the next local timestamp follows every logged one. */
-export function getLatestTimestamp(database: Database): Timestamp {
-  const row = database.selectRow<{ timestamp: Timestamp | null }>(
-    'SELECT max(timestamp) AS timestamp FROM messages_crdt',
+/** The latest logged timestamp below `before`. It skips a timestamp without a valid time, which a snapshot can hold. */
+export function getLatestTimestamp(database: Database, before: Timestamp = MAX_TIMESTAMP): Timestamp {
+  const row = database.selectRow<{ timestamp: Timestamp }>(
+    `SELECT timestamp FROM messages_crdt
+     WHERE timestamp < ? AND unixepoch(substr(timestamp, 1, 24)) IS NOT NULL
+     ORDER BY timestamp DESC LIMIT 1`,
+    [before],
   );
   return row?.timestamp ?? EPOCH_TIMESTAMP;
 }
 
-/** Adds `messages` to the log and the trie, and returns those that were not already logged. */
+/** Adds `messages`, which are in timestamp order, to the log and the trie. Returns those that were not yet logged. */
 export function logMessages(database: Database, messages: readonly Message[]): readonly Message[] {
   const newMessages = removeLoggedMessages(database, messages);
   const rows = newMessages.map(({ timestamp, dataset, row, column, value }) => [
@@ -21,9 +24,11 @@ export function logMessages(database: Database, messages: readonly Message[]): r
     column,
     value,
   ]);
+  // OR FAIL saves SQLite a statement journal. After a failure the enclosing transaction rolls back.
   database.runStatement(
-    `INSERT INTO messages_crdt (timestamp, dataset, "row", "column", value)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
+    `INSERT OR FAIL INTO messages_crdt (timestamp, dataset, "row", "column", value)
+     SELECT value ->> '$[0]', value ->> '$[1]', value ->> '$[2]', value ->> '$[3]', value ->> '$[4]'
+     FROM jsonb_each(?)`,
     [JSON.stringify(rows)],
   );
   toggleTrieTimestamps(
@@ -34,14 +39,12 @@ export function logMessages(database: Database, messages: readonly Message[]): r
 }
 
 function removeLoggedMessages(database: Database, messages: readonly Message[]): readonly Message[] {
-  const latestTimestamp = getLatestTimestamp(database);
-  const candidates = messages.map((message) => message.timestamp).filter((timestamp) => timestamp <= latestTimestamp);
   const loggedRows = database.selectRows<{ timestamp: Timestamp }>(
-    'SELECT timestamp FROM messages_crdt WHERE timestamp IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(candidates)],
+    'SELECT timestamp FROM messages_crdt WHERE timestamp BETWEEN ? AND ?',
+    [messages[0]?.timestamp ?? null, messages.at(-1)?.timestamp ?? null],
   );
   const loggedTimestamps = new Set(loggedRows.map((row) => row.timestamp));
-  return messages.filter((message) => !loggedTimestamps.has(message.timestamp));
+  return loggedRows.length === 0 ? messages : messages.filter((message) => !loggedTimestamps.has(message.timestamp));
 }
 
 export function listLoggedMessages(database: Database, after: Timestamp, maxMessageCount: number): Message[] {

@@ -1,38 +1,56 @@
-import { serializeValue, type Message } from '../crdt/message';
-import type { Timestamp } from '../crdt/timestamp';
+import type { Message } from '../crdt/message';
+import { EPOCH_TIMESTAMP, type Timestamp } from '../crdt/timestamp';
 import type { Database } from '../database/database';
-import { queryBuilder, toSqlList } from '../database/query-builder';
-import type { SqlValue } from '../database/sqlite-connection';
 
-/** `previousValue` and `isInsert` tell whether an unsent edit still applies after a sync reset. */
-export interface OutboxEntry {
-  timestamp: Timestamp;
-  previousValue: SqlValue;
-  isInsert: boolean;
+export interface OutboxMessage extends Message {
+  historyEntryId: number;
 }
 
-export function addToOutbox(database: Database, historyEntryId: number, entries: readonly OutboxEntry[]): void {
-  const rows = entries.map((entry) => [entry.timestamp, serializeValue(entry.previousValue), entry.isInsert]);
-  database.runStatement(
-    `INSERT INTO client_outbox (history_id, timestamp, previous_value, is_insert)
-     SELECT ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
-    [historyEntryId, JSON.stringify(rows)],
-  );
+const OUTBOX_MESSAGES_SQL = 'client_outbox CROSS JOIN messages_crdt USING (timestamp)';
+const IS_WITHHELD_SQL = '(dataset, "column") IN (SELECT table_name, column_name FROM client_withheld_columns)';
+
+export function addToOutbox(database: Database, historyEntryId: number, timestamps: readonly Timestamp[]): void {
+  database.runStatement('INSERT INTO client_outbox (history_id, timestamp) SELECT ?, value FROM json_each(?)', [
+    historyEntryId,
+    JSON.stringify(timestamps),
+  ]);
 }
 
-/** The oldest unsent messages. */
-export function listOutboxMessages(database: Database, maxMessageCount: number): Message[] {
-  return database.selectRows<Message>(
-    `SELECT timestamp, dataset, "row", "column", value
-     FROM client_outbox CROSS JOIN messages_crdt USING (timestamp)
+/** The oldest unsent messages after `after`, without those for withheld columns. */
+export function listOutboxMessages(
+  database: Database,
+  maxMessageCount: number,
+  after: Timestamp = EPOCH_TIMESTAMP,
+): OutboxMessage[] {
+  return database.selectRows<OutboxMessage>(
+    `SELECT timestamp, dataset, "row", "column", value, history_id AS historyEntryId
+     FROM ${OUTBOX_MESSAGES_SQL}
+     WHERE timestamp > ? AND NOT ${IS_WITHHELD_SQL}
      ORDER BY timestamp LIMIT ?`,
-    [maxMessageCount],
+    [after, maxMessageCount],
   );
+}
+
+/** The oldest logged messages after `after` that are not in the outbox. */
+export function listAcknowledgedMessages(database: Database, after: Timestamp, maxMessageCount: number): Message[] {
+  return database.selectRows<Message>(
+    `SELECT timestamp, dataset, "row", "column", value FROM messages_crdt
+     WHERE timestamp > ? AND timestamp NOT IN (SELECT timestamp FROM client_outbox)
+     ORDER BY timestamp LIMIT ?`,
+    [after, maxMessageCount],
+  );
+}
+
+export function listOutboxTimestamps(database: Database): Timestamp[] {
+  return database
+    .selectRows<{ timestamp: Timestamp }>('SELECT timestamp FROM client_outbox')
+    .map((row) => row.timestamp);
 }
 
 export function removeFromOutbox(database: Database, messages: readonly Message[]): void {
-  const timestamps = toSqlList(messages.map((message) => message.timestamp));
-  database.runStatement(queryBuilder.deleteFrom('client_outbox').where('timestamp', 'in', timestamps));
+  database.runStatement('DELETE FROM client_outbox WHERE timestamp IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(messages.map((message) => message.timestamp)),
+  ]);
 }
 
 /** Counts the user's actions, not their messages. */
@@ -40,4 +58,9 @@ export function countUnsentChanges(database: Database): number {
   return (
     database.selectRow<{ count: number }>('SELECT count(DISTINCT history_id) AS count FROM client_outbox')?.count ?? 0
   );
+}
+
+/** Whether an unsent message waits for a newer version of Actual. */
+export function hasWithheldMessages(database: Database): boolean {
+  return database.selectRow(`SELECT 1 FROM ${OUTBOX_MESSAGES_SQL} WHERE ${IS_WITHHELD_SQL} LIMIT 1`) !== null;
 }

@@ -16,12 +16,16 @@ export interface SyncState {
   cursor: Timestamp;
   /** Null until the first sync has converged. */
   lastSyncedAt: number | null;
+  /** The server's time at the latest response. Null when that response did not state it. */
+  serverTime: number | null;
+  /** How far the device clock was ahead of the server's at the latest response. Negative when it was behind. */
+  clockOffsetMs: number;
 }
 
 export function getSyncState(database: Database): SyncState {
   const state = database.selectRow<SyncState>(`
     SELECT file_id AS fileId, group_id AS groupId, key_id AS keyId, budget_name AS budgetName, node_id AS nodeId,
-      cursor, last_synced_at AS lastSyncedAt
+      cursor, last_synced_at AS lastSyncedAt, server_time AS serverTime, clock_offset_ms AS clockOffsetMs
     FROM client_sync_state`);
   if (state === null) {
     throw new Error('client_sync_state has no row');

@@ -1,4 +1,6 @@
 import { create, EncryptedDataSchema, MessageSchema, SyncRequestSchema, toBinary } from '@actual-app/crdt';
+import { BinaryWriter } from '@bufbuild/protobuf/wire';
+import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import type { Cipher } from './cipher';
 import type { Message } from './message';
 import type { Timestamp } from './timestamp';
@@ -11,17 +13,29 @@ export interface SyncRequest {
   messages: readonly Message[];
 }
 
-export function encodeSyncRequest({ messages, keyId, ...fields }: SyncRequest, cipher: Cipher | null): Uint8Array {
+const ENCODE_CHUNK_SIZE = 200;
+
+export async function encodeSyncRequest(
+  { messages, keyId, ...fields }: SyncRequest,
+  cipher: Cipher | null,
+): Promise<Uint8Array> {
   // The server accepts plaintext for an encrypted budget, so only this check prevents that leak.
   if (keyId !== null && cipher === null) {
     throw new Error(`cipher is required for keyId ${keyId}`);
   }
-  const envelopes = messages.map((message) => ({
-    timestamp: message.timestamp,
-    isEncrypted: cipher !== null,
-    content: encodeContent(message, cipher),
-  }));
-  return toBinary(SyncRequestSchema, create(SyncRequestSchema, { ...fields, keyId: keyId ?? '', messages: envelopes }));
+  // Concatenated protobuf messages decode as one, with their repeated fields appended.
+  const writer = new BinaryWriter();
+  writer.raw(toBinary(SyncRequestSchema, create(SyncRequestSchema, { ...fields, keyId: keyId ?? '' })));
+  for (let index = 0; index < messages.length; index += ENCODE_CHUNK_SIZE) {
+    const envelopes = messages.slice(index, index + ENCODE_CHUNK_SIZE).map((message) => ({
+      timestamp: message.timestamp,
+      isEncrypted: cipher !== null,
+      content: encodeContent(message, cipher),
+    }));
+    writer.raw(toBinary(SyncRequestSchema, create(SyncRequestSchema, { messages: envelopes })));
+    await yieldToEventLoop();
+  }
+  return writer.finish();
 }
 
 function encodeContent({ dataset, row, column, value }: Message, cipher: Cipher | null): Uint8Array {

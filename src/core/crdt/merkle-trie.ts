@@ -1,5 +1,5 @@
 import { merkle } from '@actual-app/crdt';
-import murmurhash from 'murmurhash';
+import { calculateMurmurHash } from './calculate-murmur-hash';
 import type { Timestamp } from './timestamp';
 
 /** A node holds the XOR of the timestamp hashes below it. The path to a leaf is its minute since 1970 in base 3. */
@@ -23,6 +23,7 @@ const MINUTE_PREFIX_LENGTH = 'YYYY-MM-DDTHH:MM'.length;
 export function hashTimestamps(timestamps: readonly Timestamp[]): MinuteHash[] {
   // Timestamps are ASCII, so string offsets are byte offsets. One encoder call replaces one for each timestamp.
   const bytes = new TextEncoder().encode(timestamps.join(''));
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const minuteHashes: MinuteHash[] = [];
   let minuteHash: MinuteHash = { minute: 0, hash: 0 };
   let minutePrefix: string | null = null;
@@ -33,7 +34,7 @@ export function hashTimestamps(timestamps: readonly Timestamp[]): MinuteHash[] {
       minuteHash = { minute: Date.parse(`${minutePrefix}:00Z`) / 60_000, hash: 0 };
       minuteHashes.push(minuteHash);
     }
-    minuteHash.hash ^= murmurhash.v3(bytes.subarray(offset, offset + timestamp.length));
+    minuteHash.hash ^= calculateMurmurHash(view, offset, timestamp.length);
     offset += timestamp.length;
   }
   return minuteHashes;

@@ -6,6 +6,7 @@ import type { Cipher } from './cipher';
 import type { EncryptedData } from './crypto-provider';
 import type { TrieNode } from './merkle-trie';
 import type { Message } from './message';
+import { normalizeTimestamp, type Timestamp } from './timestamp';
 
 const NO_BYTES: Uint8Array = new Uint8Array();
 const trieSchema = type({ 'hash?': 'number' });
@@ -17,7 +18,8 @@ export class SyncResponseReader {
   private trieJson: string | null = null;
 
   constructor(bytes: Uint8Array, cipher: Cipher | null) {
-    this.reader = new BinaryReader(bytes);
+    // A plain view, because subarray() of a subclass such as Buffer is several times slower.
+    this.reader = new BinaryReader(new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength));
     this.cipher = cipher;
   }
 
@@ -30,6 +32,7 @@ export class SyncResponseReader {
     return this.reader.pos / this.reader.len;
   }
 
+  /** Returns the next messages, in timestamp order. */
   readMessages(maxMessageCount: number): Message[] {
     const { reader } = this;
     const messages: Message[] = [];
@@ -45,7 +48,7 @@ export class SyncResponseReader {
         ? cause
         : new AppError('unexpectedResponse', `Invalid sync response at byte ${reader.pos}`, { cause });
     }
-    return messages;
+    return normalizeMessages(messages);
   }
 
   /** Available once `isFinished` is true. */
@@ -56,6 +59,20 @@ export class SyncResponseReader {
     }
     return trie;
   }
+}
+
+function normalizeMessages(messages: Message[]): Message[] {
+  if (messages.every(({ timestamp }) => normalizeTimestamp(timestamp) === timestamp)) {
+    return messages;
+  }
+  const messagesByTimestamp = new Map<Timestamp, Message>();
+  for (const message of messages) {
+    const timestamp = normalizeTimestamp(message.timestamp);
+    if (timestamp !== null) {
+      messagesByTimestamp.set(timestamp, { ...message, timestamp });
+    }
+  }
+  return [...messagesByTimestamp.values()].sort((first, second) => (first.timestamp < second.timestamp ? -1 : 1));
 }
 
 // A tag is the field number × 8 plus the wire type: 2 for strings, bytes and messages, and 0 for booleans.

@@ -1,3 +1,5 @@
+import { Timestamp as ActualTimestamp } from '@actual-app/crdt';
+
 /**
  * A hybrid logical clock value, such as `2027-01-07T12:34:56.789Z-000A-0123456789abcdef`: UTC time, a counter and a
  * node id. String order is clock order.
@@ -7,6 +9,10 @@ export type Timestamp = string;
 const TIME_LENGTH = 24;
 const COUNTER_LENGTH = 4;
 const MAX_COUNTER = 0xffff;
+const CANONICAL_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z-[0-9A-F]{4}-\w{16}$/;
+
+/** Actual refuses a message that is further ahead of the receiver's clock. */
+export const MAX_CLOCK_DRIFT_MS = 300_000;
 
 /** The lowest timestamp at `timeMs`. */
 export function getLowerBoundTimestamp(timeMs: number): Timestamp {
@@ -14,6 +20,20 @@ export function getLowerBoundTimestamp(timeMs: number): Timestamp {
 }
 
 export const EPOCH_TIMESTAMP = getLowerBoundTimestamp(0);
+export const MAX_TIMESTAMP = '9999-12-31T23:59:59.999Z-FFFF-zzzzzzzzzzzzzzzz';
+
+/** The lowest timestamp that is future-dated at `timeMs`. */
+export function getFutureBoundary(timeMs: number): Timestamp {
+  return getLowerBoundTimestamp(timeMs + MAX_CLOCK_DRIFT_MS);
+}
+
+/**
+ * The server relays a timestamp as it was written, but hashes its canonical form. Returns that form, or null when
+ * `text` is not a timestamp.
+ */
+export function normalizeTimestamp(text: string): Timestamp | null {
+  return CANONICAL_PATTERN.test(text) ? text : (ActualTimestamp.parse(text)?.toString() ?? null);
+}
 
 export function getTimestampTime(timestamp: Timestamp): number {
   return Date.parse(timestamp.slice(0, TIME_LENGTH));

@@ -39,8 +39,11 @@ export interface ClientTables {
     node_id: string;
     cursor: string;
     last_synced_at: number | null;
+    server_time: number | null;
+    clock_offset_ms: number;
   };
-  client_outbox: { timestamp: string; history_id: number; previous_value: string; is_insert: Flag };
+  client_outbox: { timestamp: string; history_id: number };
+  client_withheld_columns: { table_name: string; column_name: string };
   client_history: { id: number; created_at: number; description: string; row_changes: string; is_undone: Flag };
   client_category_sums: { month: number; category_id: string; amount: number };
   client_account_sums: { account_id: string; balance: number; cleared_balance: number; leaf_balance: number };

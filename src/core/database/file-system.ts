@@ -1,10 +1,15 @@
 /** The app's private storage. Every path is relative to its root and uses "/". */
 export interface FileSystem {
+  hasFile(path: string): Promise<boolean>;
   /** Creates missing parent directories. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   deleteFile(path: string): Promise<void>;
   /** Does nothing when the directory does not exist. */
   deleteDirectory(path: string): Promise<void>;
+  /** `newPath` must not exist, and its parent directory must. */
+  moveDirectory(path: string, newPath: string): Promise<void>;
+  /** The total size that the archive declares for its entries. */
+  getUnpackedByteCount(zipPath: string): Promise<number>;
   /** Writes the entry to `<outputDirectory>/<entryName>`. Rejects when the archive is damaged or lacks the entry. */
   extractZipEntry(zipPath: string, entryName: string, outputDirectory: string): Promise<void>;
 }

@@ -11,15 +11,19 @@ const CLIENT_MIGRATIONS = [
     budget_name TEXT NOT NULL,
     node_id TEXT NOT NULL,
     cursor TEXT NOT NULL,
-    last_synced_at INTEGER
+    last_synced_at INTEGER,
+    server_time INTEGER,
+    clock_offset_ms INTEGER NOT NULL
   );
 
   -- The messages of messages_crdt that the server has not acknowledged.
-  CREATE TABLE client_outbox (
-    timestamp TEXT PRIMARY KEY,
-    history_id INTEGER NOT NULL,
-    previous_value TEXT NOT NULL,
-    is_insert INTEGER NOT NULL
+  CREATE TABLE client_outbox (timestamp TEXT PRIMARY KEY, history_id INTEGER NOT NULL) WITHOUT ROWID;
+
+  -- Columns that the household's version of Actual may lack. Messages for them stay in the outbox.
+  CREATE TABLE client_withheld_columns (
+    table_name TEXT NOT NULL,
+    column_name TEXT NOT NULL,
+    PRIMARY KEY (table_name, column_name)
   ) WITHOUT ROWID;
 
   -- Timestamp hashes that are logged but not yet merged into the trie in messages_clock.

@@ -8,11 +8,15 @@ export function openDatabase(connection: SqliteConnection, prepareDatabase: (dat
     // synchronous = FULL makes a saved edit survive a power loss. A message may refer to a row that arrives later.
     database.runScript(`
       PRAGMA busy_timeout = 5000;
-      PRAGMA journal_mode = WAL;
       PRAGMA synchronous = FULL;
       PRAGMA foreign_keys = OFF;
+      PRAGMA trusted_schema = OFF;
+      PRAGMA temp_store = MEMORY;
+      PRAGMA cache_size = -16000;
     `);
     prepareDatabase(database);
+    // The mode is stored in the file. It is set last, because WAL would write the new indexes of a snapshot twice.
+    database.runScript('PRAGMA journal_mode = WAL');
     return database;
   } catch (error) {
     database.close();

@@ -1,12 +1,13 @@
 import type { Budget } from '../changes/budget';
 import { countUnsentChanges } from '../changes/outbox';
 import { getSyncState } from '../changes/sync-state';
+import { releaseWithheldColumns } from '../sync/migrate-actual-schema';
 import { syncBudget } from '../sync/sync-budget';
 import { SyncScheduler } from '../sync/sync-scheduler';
 import { ACTIVE_BUDGET_DIRECTORY, type LocalBudget } from './local-budgets';
 import { runAutomations } from './run-automations';
 import type { BudgetSession, Runtime } from './runtime';
-import { getServerConnection } from './server-profile';
+import { getServerConnection, SERVER_PROFILE } from './server-profile';
 import { loadBudgetKey } from './stored-budget-keys';
 
 /** Edits within this time share one request. */
@@ -47,6 +48,7 @@ export async function closeBudgetSession(runtime: Runtime): Promise<void> {
 async function syncWithStoredCredentials(runtime: Runtime, budget: Budget, signal: AbortSignal): Promise<void> {
   const connection = await getServerConnection(runtime);
   const key = await loadBudgetKey(runtime.services.secureStore, getSyncState(budget.database).keyId);
+  releaseWithheldColumns(budget.database, runtime.settings.getValue(SERVER_PROFILE)?.serverVersion);
   await syncBudget({ budget, connection, key, signal });
   runAutomations(runtime, budget);
 }

@@ -1,24 +1,46 @@
+import { type } from 'arktype';
 import type { Budget } from '../changes/budget';
-import { getLatestTimestamp } from '../changes/message-log';
+import { runDueFunding } from '../funding/run-funding';
+import type { Setting } from '../settings/settings-store';
+import { applyPendingTagEdits } from '../tags/apply-pending-tag-edits';
 import type { Runtime } from './runtime';
 
-/** A write that the app makes by itself. It must write nothing when it runs again, or sync would never become idle. */
+/** A write that the app makes by itself. Once its work is done it must write nothing, or sync would never stop. */
 type Automation = (budget: Budget) => void;
 
-const AUTOMATIONS: Automation[] = [];
+const AUTOMATIONS: Automation[] = [applyPendingTagEdits, runDueFunding];
 
-/** Call it after a successful sync, so that each automation sees what other devices have already done. */
+/** Whether an automation threw in the latest run. */
+export const HAS_AUTOMATION_FAILED: Setting<boolean> = {
+  key: 'hasAutomationFailed',
+  schema: type('boolean'),
+  defaultValue: false,
+};
+
+/**
+ * Call it after a successful sync, so that each automation sees what other devices have already done. A failure stops
+ * neither the other automations nor sync, and the automation runs again after the next sync.
+ */
 export function runAutomations(runtime: Runtime, budget: Budget, automations: Automation[] = AUTOMATIONS): void {
-  const previousTimestamp = getLatestTimestamp(budget.database);
+  let hasEdited = false;
+  let hasFailed = false;
+  const unsubscribe = budget.lastCommit.subscribe(({ origin }) => {
+    hasEdited ||= origin === 'edit';
+  });
   for (const runAutomation of automations) {
     try {
       runAutomation(budget);
-    } catch (error) {
-      console.warn(`Automation ${runAutomation.name} failed and will run again after the next sync`, error);
+    } catch {
+      hasFailed = true;
     }
   }
+  unsubscribe();
+
+  if (budget.settings.getValue(HAS_AUTOMATION_FAILED) !== hasFailed) {
+    budget.settings.setValue(HAS_AUTOMATION_FAILED, hasFailed);
+  }
   const { session } = runtime.state.getState();
-  if (session?.budget === budget && getLatestTimestamp(budget.database) !== previousTimestamp) {
+  if (hasEdited && session?.budget === budget) {
     void session.syncScheduler.syncNow();
   }
 }

@@ -1,12 +1,10 @@
 import type { Budget } from '../changes/budget';
-import { createCipher, toEncryptedData } from '../crdt/cipher';
+import { getSyncState } from '../changes/sync-state';
 import type { FileSystem } from '../database/file-system';
-import { AppError } from '../errors/app-error';
-import { downloadFile, fetchFileInfo, type FileInfo } from '../server/file-requests';
-import type { ServerConnection } from '../server/send-server-request';
-import type { BudgetKey } from './budget-key';
-import { DATABASE_FILE_NAME, openBudgetDirectory, type StorageServices } from './open-budget-directory';
-import { prepareSnapshot } from './prepare-snapshot';
+import { toAppError, type ErrorCode } from '../errors/app-error';
+import { downloadSnapshot, fetchSnapshotInfo, type SnapshotRequest } from './download-snapshot';
+import { openBudgetDirectory, type StorageServices } from './open-budget-directory';
+import { hasStoredSnapshot, storeSnapshot } from './store-snapshot';
 import { syncBudget } from './sync-budget';
 
 export interface DownloadProgress {
@@ -19,74 +17,67 @@ export interface DownloadServices extends StorageServices {
   fileSystem: FileSystem;
 }
 
-export interface DownloadRequest {
-  connection: ServerConnection;
-  fileId: string;
-  key: BudgetKey | null;
-  /** A new directory. It is deleted when the download fails. */
+export interface DownloadRequest extends SnapshotRequest {
+  /** A new directory, or that of an interrupted download of the same file. Never that of a budget in use. */
   directory: string;
-  signal?: AbortSignal;
   onProgress?: (progress: DownloadProgress) => void;
 }
 
-/** Downloads the snapshot and syncs it. The snapshot alone can be weeks old, so it is never returned unsynced. */
+const RESUMABLE_ERROR_CODES: ErrorCode[] = [
+  'serverUnreachable',
+  'requestTimeout',
+  'serverError',
+  'tooManyRequests',
+  'unexpectedResponse',
+];
+
+/**
+ * Downloads the snapshot and syncs it. The snapshot alone can be weeks old, so it is never returned unsynced. When the
+ * connection fails during that sync, the directory stays for the next attempt. Any other failure deletes it.
+ */
 export async function downloadBudget(services: DownloadServices, request: DownloadRequest): Promise<Budget> {
-  const { connection, fileId, key, directory, signal, onProgress } = request;
+  const { fileSystem } = services;
+  const { directory, onProgress } = request;
   let budget: Budget | null = null;
   try {
-    const { groupId, name, encryptMeta } = await downloadSnapshot(services, request);
-    const identity = { fileId, groupId, keyId: encryptMeta?.keyId ?? null, budgetName: name };
-    budget = await openBudgetDirectory(services, directory, (database) =>
-      prepareSnapshot(database, identity, services.cryptoProvider),
-    );
+    onProgress?.({ step: 'download', fraction: 0 });
+    budget = (await openInterruptedDownload(services, request)) ?? (await openNewSnapshot(services, request));
     onProgress?.({ step: 'sync', fraction: 0 });
-    await syncBudget({
-      budget,
-      connection,
-      key,
-      signal,
-      onProgress: (fraction) => onProgress?.({ step: 'sync', fraction }),
-    });
+    await syncBudget({ ...request, budget, onProgress: (fraction) => onProgress?.({ step: 'sync', fraction }) });
     return budget;
   } catch (error) {
+    const { code } = toAppError(error);
+    // This copy has every message that the server returns, and another download would end the same way.
+    if (budget !== null && code === 'outOfSync') {
+      return budget;
+    }
     budget?.database.close();
-    await services.fileSystem.deleteDirectory(directory);
+    if (!RESUMABLE_ERROR_CODES.includes(code) || !(await hasStoredSnapshot(fileSystem, directory))) {
+      await fileSystem.deleteDirectory(directory);
+    }
     throw error;
   }
 }
 
-async function downloadSnapshot(
-  { fileSystem, cryptoProvider }: DownloadServices,
-  request: DownloadRequest,
-): Promise<FileInfo & { groupId: string }> {
-  const { connection, fileId, key, directory, signal, onProgress } = request;
-  onProgress?.({ step: 'download', fraction: 0 });
-  const { groupId, name, encryptMeta } = await fetchFileInfo(connection, fileId, signal);
-  if (groupId === null) {
-    throw new AppError('fileNeedsUpload', `File ${fileId} has no groupId`);
+/** Returns null when there is nothing to resume, or when the budget has been reset since. */
+async function openInterruptedDownload(services: DownloadServices, request: DownloadRequest): Promise<Budget | null> {
+  if (!(await hasStoredSnapshot(services.fileSystem, request.directory))) {
+    return null;
   }
-  if (encryptMeta !== null && encryptMeta.keyId !== key?.id) {
-    throw new AppError('keyRequired', `File ${fileId} needs key ${encryptMeta.keyId}`);
+  const { groupId } = await fetchSnapshotInfo(request);
+  const budget = await openBudgetDirectory(services, request.directory);
+  if (getSyncState(budget.database).groupId === groupId) {
+    return budget;
   }
-  const bytes = await downloadFile(connection, fileId, {
-    signal,
-    onDownloadProgress: (receivedByteCount, totalByteCount) =>
-      onProgress?.({ step: 'download', fraction: totalByteCount ? receivedByteCount / totalByteCount : 0 }),
-  });
+  budget.database.close();
+  return null;
+}
 
+async function openNewSnapshot(services: DownloadServices, request: DownloadRequest): Promise<Budget> {
+  const { fileId, directory, onProgress } = request;
+  const snapshot = await downloadSnapshot(services.cryptoProvider, request, (fraction) =>
+    onProgress?.({ step: 'download', fraction }),
+  );
   onProgress?.({ step: 'unpack', fraction: 0 });
-  const zipBytes =
-    encryptMeta && key
-      ? createCipher(cryptoProvider, key.bytes).decryptBytes(toEncryptedData(bytes, encryptMeta))
-      : bytes;
-  const zipPath = `${directory}/snapshot.zip`;
-  await fileSystem.writeFile(zipPath, zipBytes);
-  // The archive's metadata.json is not extracted, because it holds the uploader's login token.
-  await fileSystem.extractZipEntry(zipPath, DATABASE_FILE_NAME, directory).catch((cause: unknown) => {
-    throw new AppError('corruptDownload', `Could not extract ${DATABASE_FILE_NAME} from ${zipBytes.length} bytes`, {
-      cause,
-    });
-  });
-  await fileSystem.deleteFile(zipPath);
-  return { groupId, name, encryptMeta };
+  return storeSnapshot(services, directory, { fileId, ...snapshot });
 }

@@ -7,11 +7,13 @@ import { encodeSyncRequest } from '../crdt/encode-sync-request';
 import type { TrieNode } from '../crdt/merkle-trie';
 import type { Message } from '../crdt/message';
 import { SyncResponseReader } from '../crdt/sync-response-reader';
-import type { Timestamp } from '../crdt/timestamp';
+import { getFutureBoundary, type Timestamp } from '../crdt/timestamp';
 import { AppError } from '../errors/app-error';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { sendServerRequest, type ServerConnection } from '../server/send-server-request';
 import type { BudgetKey } from './budget-key';
+import { retryOnNetworkError } from './retry-on-network-error';
+import { readServerClock } from './server-clock';
 
 export interface SyncContext {
   budget: Budget;
@@ -22,7 +24,10 @@ export interface SyncContext {
   onProgress?: (fraction: number) => void;
 }
 
-const APPLY_CHUNK_SIZE = 1000;
+const APPLY_CHUNK_SIZE = 500;
+
+/** About 1.4 million encrypted messages. The server does not page, so the whole response is in memory. */
+const MAX_RESPONSE_BYTE_COUNT = 250_000_000;
 
 /** One round trip: sends `messages`, applies the server's messages after `since`, and returns the server's trie. */
 export async function exchangeMessages(
@@ -31,18 +36,28 @@ export async function exchangeMessages(
   messages: readonly Message[],
 ): Promise<TrieNode> {
   const { budget, connection, signal } = context;
-  const { fileId, groupId, keyId } = getSyncState(budget.database);
+  const { database, clock } = budget;
+  const { fileId, groupId, keyId } = getSyncState(database);
   const cipher = getCipher(context, keyId);
-  const response = await sendServerRequest(connection, {
+  const request = {
     path: '/sync/sync',
     headers: { 'Content-Type': 'application/actual-sync' },
-    body: encodeSyncRequest({ fileId, groupId, keyId, since, messages }, cipher),
+    body: await encodeSyncRequest({ fileId, groupId, keyId, since, messages }, cipher),
+    maxResponseByteCount: MAX_RESPONSE_BYTE_COUNT,
     signal,
-  });
+  };
+  const requestTime = clock.getCurrentTime();
+  const response = await retryOnNetworkError(() => sendServerRequest(connection, request));
+  const { serverTime, clockOffsetMs } = readServerClock(response.headers.date, requestTime, clock.getCurrentTime());
   try {
-    const serverTrie = await applyResponse(context, new SyncResponseReader(response.body, cipher));
+    const reader = new SyncResponseReader(response.body, cipher);
+    await applyResponse(context, reader, getFutureBoundary(serverTime ?? requestTime));
     // Only a response that decodes completely is an acknowledgement. A proxy can answer 200 with its own page.
-    removeFromOutbox(budget.database, messages);
+    const serverTrie = reader.getServerTrie();
+    database.runTransaction(() => {
+      removeFromOutbox(database, messages);
+      updateSyncState(database, { server_time: serverTime, clock_offset_ms: clockOffsetMs });
+    });
     return serverTrie;
   } finally {
     notifyCommit(budget, 'sync');
@@ -59,21 +74,30 @@ function getCipher({ budget, key }: SyncContext, keyId: string | null): Cipher |
   return createCipher(budget.cryptoProvider, key.bytes);
 }
 
+/** Each chunk is committed with the cursor, so an interrupted sync continues after the last chunk. */
 async function applyResponse(
   { budget: { database }, signal, onProgress }: SyncContext,
   reader: SyncResponseReader,
-): Promise<TrieNode> {
+  futureBoundary: Timestamp,
+): Promise<void> {
   while (!reader.isFinished) {
     const messages = reader.readMessages(APPLY_CHUNK_SIZE);
     const lastMessage = messages.at(-1);
-    if (lastMessage !== undefined) {
-      database.runTransaction(() => {
-        applyMessages(database, messages);
-        updateSyncState(database, { cursor: lastMessage.timestamp });
-      });
-      onProgress?.(reader.progress);
-      await yieldToEventLoop(signal);
+    if (lastMessage === undefined) {
+      continue;
     }
+    await yieldToEventLoop(signal);
+    database.runTransaction(() => {
+      applyMessages(database, messages);
+      if (lastMessage.timestamp < futureBoundary) {
+        updateSyncState(database, { cursor: lastMessage.timestamp });
+      } else {
+        // A future-dated cursor would skip the messages of the present. The server has these messages, so any of our
+        // own among them must keep their timestamps.
+        removeFromOutbox(database, messages);
+      }
+    });
+    onProgress?.(reader.progress);
+    await yieldToEventLoop(signal);
   }
-  return reader.getServerTrie();
 }

@@ -3,6 +3,7 @@ import type { Database } from '../database/database';
 import { migrateClientSchema } from '../database/migrate-client-schema';
 import { openDatabase } from '../database/open-database';
 import type { OpenSqliteConnection } from '../database/sqlite-connection';
+import { migrateActualSchema } from './migrate-actual-schema';
 
 export const DATABASE_FILE_NAME = 'db.sqlite';
 
@@ -10,10 +11,15 @@ export interface StorageServices extends BudgetServices {
   openSqliteConnection: OpenSqliteConnection;
 }
 
+function migrateSchemas(database: Database): void {
+  migrateClientSchema(database);
+  migrateActualSchema(database);
+}
+
 export async function openBudgetDirectory(
   services: StorageServices,
   directory: string,
-  prepareDatabase: (database: Database) => void = migrateClientSchema,
+  prepareDatabase: (database: Database) => void = migrateSchemas,
 ): Promise<Budget> {
   const connection = await services.openSqliteConnection(`${directory}/${DATABASE_FILE_NAME}`);
   return createBudget(openDatabase(connection, prepareDatabase), services);

@@ -6,9 +6,9 @@ import type { Database } from '../database/database';
 import { migrateClientSchema } from '../database/migrate-client-schema';
 import { queryBuilder } from '../database/query-builder';
 import { AppError } from '../errors/app-error';
-
-/** Actual's migration of August 2024 that added the `preferences` table. */
-const MIN_MIGRATION_ID = 1723665565000;
+import { MIN_MIGRATION_ID } from './actual-migrations';
+import { migrateActualSchema } from './migrate-actual-schema';
+import { sanitizeSnapshot } from './sanitize-snapshot';
 
 type BudgetIdentity = Pick<SyncState, 'fileId' | 'groupId' | 'keyId' | 'budgetName'>;
 
@@ -18,10 +18,10 @@ export function prepareSnapshot(database: Database, identity: BudgetIdentity, cr
     throw new AppError('budgetTooOld', `The snapshot lacks migration ${MIN_MIGRATION_ID}`);
   }
   database.runTransaction(() => {
-    // The file's query statistics date from when it was nearly empty, and make SQLite scan tables instead of indexes.
-    database.runScript('DROP TABLE IF EXISTS sqlite_stat1; DROP TABLE IF EXISTS sqlite_stat4');
+    sanitizeSnapshot(database);
     migrateClientSchema(database);
     rebuildStoredSums(database);
+    migrateActualSchema(database);
     database.runStatement(
       queryBuilder.insertInto('client_sync_state').values({
         file_id: identity.fileId,
@@ -31,6 +31,7 @@ export function prepareSnapshot(database: Database, identity: BudgetIdentity, cr
         // The server silently drops a message whose timestamp it already has, so every copy needs its own node id.
         node_id: createNodeId(cryptoProvider),
         cursor: getLatestTimestamp(database),
+        clock_offset_ms: 0,
       }),
     );
   });

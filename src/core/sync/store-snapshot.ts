@@ -1,0 +1,60 @@
+import type { Budget } from '../changes/budget';
+import type { FileSystem } from '../database/file-system';
+import { AppError } from '../errors/app-error';
+import type { SnapshotInfo } from './download-snapshot';
+import { DATABASE_FILE_NAME, openBudgetDirectory, type StorageServices } from './open-budget-directory';
+import { prepareSnapshot } from './prepare-snapshot';
+
+const ZIP_FILE_NAME = 'snapshot.zip';
+const MAX_UNPACKED_BYTE_COUNT = 1_000_000_000;
+
+/** How SQLite reports a file that is damaged, or is not a budget. The drivers have no error codes in common. */
+const INVALID_DATABASE_PATTERN = /not a database|malformed|no such (table|column)/;
+
+/** Unpacks the archive into `directory` and opens it as this phone's copy. */
+export async function storeSnapshot(
+  services: StorageServices & { fileSystem: FileSystem },
+  directory: string,
+  { fileId, info, zipBytes }: { fileId: string; info: SnapshotInfo; zipBytes: Uint8Array },
+): Promise<Budget> {
+  const { fileSystem, cryptoProvider } = services;
+  const zipPath = `${directory}/${ZIP_FILE_NAME}`;
+  await fileSystem.deleteDirectory(directory);
+  await fileSystem.writeFile(zipPath, zipBytes);
+  await extractDatabase(fileSystem, zipPath, directory);
+
+  const identity = { fileId, groupId: info.groupId, keyId: info.encryptMeta?.keyId ?? null, budgetName: info.name };
+  let budget: Budget | undefined;
+  try {
+    budget = await openBudgetDirectory(services, directory, (database) =>
+      prepareSnapshot(database, identity, cryptoProvider),
+    );
+    await fileSystem.deleteFile(zipPath);
+    return budget;
+  } catch (cause) {
+    budget?.database.close();
+    throw INVALID_DATABASE_PATTERN.test(String(cause))
+      ? new AppError('corruptDownload', `${DATABASE_FILE_NAME} of file ${fileId} is not a budget`, { cause })
+      : cause;
+  }
+}
+
+/** Whether `storeSnapshot` has completed in `directory`. Its last step deletes the archive. */
+export async function hasStoredSnapshot(fileSystem: FileSystem, directory: string): Promise<boolean> {
+  return (
+    (await fileSystem.hasFile(`${directory}/${DATABASE_FILE_NAME}`)) &&
+    !(await fileSystem.hasFile(`${directory}/${ZIP_FILE_NAME}`))
+  );
+}
+
+async function extractDatabase(fileSystem: FileSystem, zipPath: string, directory: string): Promise<void> {
+  function throwCorruptDownload(cause: unknown): never {
+    throw new AppError('corruptDownload', `Could not extract ${DATABASE_FILE_NAME} from ${zipPath}`, { cause });
+  }
+  const byteCount = await fileSystem.getUnpackedByteCount(zipPath).catch(throwCorruptDownload);
+  if (byteCount > MAX_UNPACKED_BYTE_COUNT) {
+    throw new AppError('downloadTooLarge', `The archive holds ${byteCount} bytes, above ${MAX_UNPACKED_BYTE_COUNT}`);
+  }
+  // The archive's metadata.json is not extracted, because it holds the uploader's login token.
+  await fileSystem.extractZipEntry(zipPath, DATABASE_FILE_NAME, directory).catch(throwCorruptDownload);
+}
