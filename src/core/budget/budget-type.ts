@@ -1,6 +1,7 @@
+import type { Change } from '../changes/change';
 import type { BudgetTableName } from '../changes/month-inputs';
 import type { Database } from '../database/database';
-import { getPreference } from '../preferences/preferences';
+import { getPreference, setPreference } from '../preferences/preferences';
 
 export type BudgetType = 'envelope' | 'tracking';
 
@@ -10,7 +11,16 @@ export function getBudgetType(database: Database): BudgetType {
   return value === 'tracking' || value === 'report' ? 'tracking' : 'envelope';
 }
 
+export function setBudgetType(change: Change, budgetType: BudgetType): void {
+  setPreference(change, 'budgetType', budgetType);
+}
+
 /** Each budget type keeps its own amounts. */
 export function getBudgetTable(budgetType: BudgetType): BudgetTableName {
   return budgetType === 'tracking' ? 'reflect_budgets' : 'zero_budgets';
+}
+
+/** Income has no budgeted amount and no balance in an envelope budget. */
+export function isBudgetable(budgetType: BudgetType, { isIncome }: { isIncome: boolean }): boolean {
+  return budgetType === 'tracking' || !isIncome;
 }

@@ -4,8 +4,7 @@ import { addMonths, listMonths, toStoredMonth, type Month } from '../dates/month
 import { sumAmounts, type Amount } from '../money/amount';
 import { getBudgetTable, getBudgetType } from './budget-type';
 
-interface AverageRequest {
-  categoryId: string;
+interface AverageWindow {
   /** The month that is being budgeted. */
   month: Month;
   currentMonth: Month;
@@ -16,22 +15,31 @@ interface AverageRequest {
  * The signed monthly mean of the category's transactions, negative for spending. The window holds up to `monthCount`
  * complete months before `month`, and none before the category's first budget row or transaction.
  */
-export function calculateCategoryAverage(
+export function calculateCategoryAverage(database: Database, request: AverageWindow & { categoryId: string }): Amount {
+  return createAverageCalculator(database, request)(request.categoryId);
+}
+
+/** Loads the window once, and returns `calculateCategoryAverage` as a function of the category id. */
+export function createAverageCalculator(
   database: Database,
-  { categoryId, month, currentMonth, monthCount }: AverageRequest,
-): Amount {
+  { month, currentMonth, monthCount }: AverageWindow,
+): (categoryId: string) => Amount {
   const budgetTable = getBudgetTable(getBudgetType(database));
   const lastMonth = addMonths(month < currentMonth ? month : currentMonth, -1);
-  const firstStoredMonth = findFirstActivityMonth(database, budgetTable, categoryId) ?? Infinity;
-  const months = listMonths(addMonths(lastMonth, 1 - monthCount), lastMonth).filter(
-    (windowMonth) => toStoredMonth(windowMonth) >= firstStoredMonth,
-  );
-  const total = sumAmounts(
-    months,
-    (windowMonth) => getMonthInputs(database, budgetTable, windowMonth).spent[categoryId] ?? 0,
-  );
-  // Actual rounds a half towards positive infinity. Adding 0 turns -0 into 0.
-  return months.length === 0 ? 0 : Math.round(total / months.length) + 0;
+  const windowMonths = listMonths(addMonths(lastMonth, 1 - monthCount), lastMonth).map((windowMonth) => ({
+    storedMonth: toStoredMonth(windowMonth),
+    spent: getMonthInputs(database, budgetTable, windowMonth).spent,
+  }));
+  return (categoryId) => {
+    const total = sumAmounts(windowMonths, ({ spent }) => spent[categoryId] ?? 0);
+    if (total === 0) {
+      return 0;
+    }
+    const firstStoredMonth = findFirstActivityMonth(database, budgetTable, categoryId) ?? 0;
+    const activeMonthCount = windowMonths.filter(({ storedMonth }) => storedMonth >= firstStoredMonth).length;
+    // Actual rounds a half towards positive infinity. Adding 0 turns -0 into 0.
+    return Math.round(total / activeMonthCount) + 0;
+  };
 }
 
 /** Returns `YYYYMM`. A stored sum of 0 is activity only when live transactions cancel out, not when all were deleted. */

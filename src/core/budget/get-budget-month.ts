@@ -1,7 +1,7 @@
 import type { Database } from '../database/database';
 import type { Month } from '../dates/month';
 import { sumAmounts, type Amount } from '../money/amount';
-import { getBudgetType, type BudgetType } from './budget-type';
+import { getBudgetType, isBudgetable, type BudgetType } from './budget-type';
 import type { EnvelopeSummary } from './calculate-month-state';
 import { getMonthState } from './get-month-state';
 import { listCategoryGroups, type Category, type CategoryGroup } from './list-category-groups';
@@ -45,38 +45,52 @@ export function getBudgetMonth(database: Database, month: Month, currentMonth: M
   let categoryOffset = 0;
   const groups = structure.groups.map((group): GroupMonth => {
     const categories = group.categories.map((category, index) => ({
-      ...category,
-      budgeted: budgetType === 'envelope' && category.isIncome ? 0 : (inputs.budgeted[category.id] ?? 0),
+      budgeted: isBudgetable(budgetType, category) ? (inputs.budgeted[category.id] ?? 0) : 0,
       spent: inputs.spent[category.id] ?? 0,
       balance: state.balances[categoryOffset + index] ?? 0,
       carried: previous?.carriedOut[categoryOffset + index] ?? 0,
       hasCarryover: inputs.carryover[category.id] === 1,
+      ...category,
     }));
     categoryOffset += categories.length;
-    return { ...group, ...sumBudgetAmounts(budgetType, categories), categories };
+    return { ...group, ...sumBudgetAmounts(filterCountedItems(budgetType, categories)), categories };
   });
 
-  // Actual counts only the first income group.
-  const incomeCategories = groups.find((group) => group.isIncome)?.categories ?? [];
+  const { expenseCategories, incomeCategories } = listCountedCategories({ budgetType, groups });
   return {
     month,
     budgetType,
     groups,
-    expenseTotals: sumBudgetAmounts(
-      budgetType,
-      groups.filter((group) => !group.isIncome),
-    ),
-    incomeTotals: sumBudgetAmounts(budgetType, incomeCategories),
+    expenseTotals: sumBudgetAmounts(expenseCategories),
+    incomeTotals: sumBudgetAmounts(incomeCategories),
     envelope: state.envelope,
   };
 }
 
-/** Envelope totals include hidden categories and groups; tracking totals do not. */
-function sumBudgetAmounts(budgetType: BudgetType, items: (BudgetAmounts & { isHidden: boolean })[]): BudgetAmounts {
-  const countedItems = budgetType === 'envelope' ? items : items.filter((item) => !item.isHidden);
+/** The categories that the month's totals include. Actual counts only the first income group. */
+export function listCountedCategories<Item extends Category>({
+  budgetType,
+  groups,
+}: {
+  budgetType: BudgetType;
+  groups: CategoryGroup<Item>[];
+}): { expenseCategories: Item[]; incomeCategories: Item[] } {
+  const expenseGroups = filterCountedItems(budgetType, groups).filter((group) => !group.isIncome);
   return {
-    budgeted: sumAmounts(countedItems, (item) => item.budgeted),
-    spent: sumAmounts(countedItems, (item) => item.spent),
-    balance: sumAmounts(countedItems, (item) => item.balance),
+    expenseCategories: expenseGroups.flatMap((group) => filterCountedItems(budgetType, group.categories)),
+    incomeCategories: filterCountedItems(budgetType, groups.find((group) => group.isIncome)?.categories ?? []),
+  };
+}
+
+/** Envelope totals include hidden categories and groups; tracking totals do not. */
+export function filterCountedItems<Item extends { isHidden: boolean }>(budgetType: BudgetType, items: Item[]): Item[] {
+  return budgetType === 'envelope' ? items : items.filter((item) => !item.isHidden);
+}
+
+function sumBudgetAmounts(items: BudgetAmounts[]): BudgetAmounts {
+  return {
+    budgeted: sumAmounts(items, (item) => item.budgeted),
+    spent: sumAmounts(items, (item) => item.spent),
+    balance: sumAmounts(items, (item) => item.balance),
   };
 }

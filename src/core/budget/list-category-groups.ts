@@ -1,6 +1,4 @@
 import type { Database } from '../database/database';
-import { queryBuilder } from '../database/query-builder';
-import type { SyncedTables } from '../database/synced-tables';
 
 interface CategoryFields {
   id: string;
@@ -19,40 +17,33 @@ export interface CategoryGroup<Item extends Category = Category> extends Categor
   categories: Item[];
 }
 
-const COLUMNS = ['id', 'name', 'is_income', 'hidden', 'sort_order'] as const;
+/** The arguments of `json_object` for `CategoryFields`. */
+const FIELDS_SQL = `
+  'id', id,
+  'name', IFNULL(name, ''),
+  'isIncome', json(iif(is_income = 1, 'true', 'false')),
+  'isHidden', json(iif(hidden = 1, 'true', 'false')),
+  'sortOrder', sort_order`;
 
 /** Expense groups, then income groups, hidden ones included. A category without a live group is not in the budget. */
 export function listCategoryGroups(database: Database): CategoryGroup[] {
-  const groupRows = database.selectRows(
-    queryBuilder
-      .selectFrom('category_groups')
-      .select(COLUMNS)
-      .where('tombstone', '=', 0)
-      .orderBy('is_income')
-      .orderBy('sort_order')
-      .orderBy('id'),
+  // Every read of a month runs this query, and two JSON values are much cheaper to transfer than a row for each category.
+  const row = database.selectRow<{ groupsJson: string; categoriesJson: string }>(
+    `SELECT
+       (SELECT json_group_array(json_object(${FIELDS_SQL}) ORDER BY is_income, sort_order, id)
+        FROM category_groups WHERE tombstone = 0) AS groupsJson,
+       (SELECT json_group_array(json_object(${FIELDS_SQL}, 'groupId', cat_group) ORDER BY sort_order, id)
+        FROM categories WHERE tombstone = 0) AS categoriesJson`,
   );
-  const categoryRows = database.selectRows(
-    queryBuilder
-      .selectFrom('categories')
-      .select([...COLUMNS, 'cat_group'])
-      .where('tombstone', '=', 0)
-      .orderBy('sort_order')
-      .orderBy('id'),
-  );
-  const rowsByGroupId = Object.groupBy(categoryRows, (row) => row.cat_group ?? '');
-  return groupRows.map((group) => ({
-    ...toCategoryFields(group),
-    categories: (rowsByGroupId[group.id] ?? []).map((row) => ({ ...toCategoryFields(row), groupId: group.id })),
-  }));
+  const groups: CategoryFields[] = JSON.parse(row?.groupsJson ?? '[]');
+  const categories: Category[] = JSON.parse(row?.categoriesJson ?? '[]');
+  const categoriesByGroupId = Object.groupBy(categories, (category) => category.groupId);
+  return groups.map((group) => ({ categories: categoriesByGroupId[group.id] ?? [], ...group }));
 }
 
-function toCategoryFields(row: Pick<SyncedTables['categories'], (typeof COLUMNS)[number]>): CategoryFields {
-  return {
-    id: row.id,
-    name: row.name ?? '',
-    isIncome: row.is_income === 1,
-    isHidden: row.hidden === 1,
-    sortOrder: row.sort_order,
-  };
+export function findCategory<Item extends Category>(
+  groups: CategoryGroup<Item>[],
+  categoryId: string | null | undefined,
+): Item | null {
+  return groups.flatMap((group) => group.categories).find(({ id }) => id === categoryId) ?? null;
 }

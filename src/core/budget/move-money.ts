@@ -8,8 +8,8 @@ import { AMOUNT_SCALE, type Amount } from '../money/amount';
 import { formatMoney } from '../money/format-money';
 import { getDisplayPreferences } from '../preferences/get-display-preferences';
 import { getNote, setNote } from '../preferences/notes';
+import { getMonthNoteId } from './budget-notes';
 import { getBudgetTable, getBudgetType } from './budget-type';
-import { getMonthNoteId } from './note-ids';
 import { writeBudgetRows } from './write-budget-rows';
 
 /** A null category id stands for To Budget. */
@@ -18,13 +18,18 @@ export interface MoneyMove {
   sourceCategoryId: string | null;
   targetCategoryId: string | null;
   amount: Amount;
+  /** Replaces the target's name in the month note. */
+  targetName?: string;
 }
 
 /**
  * Lowers the source's budgeted amount, raises the target's, and records the move in the month note as Actual does.
  * The source's balance can become negative.
  */
-export function moveMoney(change: Change, { month, sourceCategoryId, targetCategoryId, amount }: MoneyMove): void {
+export function moveMoney(
+  change: Change,
+  { month, sourceCategoryId, targetCategoryId, amount, targetName }: MoneyMove,
+): void {
   if (amount < 0) {
     throw new AppError('invalidAmount', `amount must not be negative, received ${amount}`);
   }
@@ -32,7 +37,7 @@ export function moveMoney(change: Change, { month, sourceCategoryId, targetCateg
     return;
   }
   const { database } = change;
-  const route = `${getCategoryName(database, sourceCategoryId)} → ${getCategoryName(database, targetCategoryId)}`;
+  const route = `${getCategoryName(database, sourceCategoryId)} → ${targetName ?? getCategoryName(database, targetCategoryId)}`;
   const { budgeted } = getMonthInputs(database, getBudgetTable(getBudgetType(database)), month);
   const adjustments = [
     { categoryId: sourceCategoryId, difference: -amount },

@@ -1,0 +1,30 @@
+import { getMonthInputs } from '../changes/month-inputs';
+import type { Database } from '../database/database';
+import { addMonths, listMonths, type Month } from '../dates/month';
+import type { Amount } from '../money/amount';
+import { getBudgetTable, getBudgetType } from './budget-type';
+import { getFirstMonth } from './month-range';
+
+const RECENT_MONTH_COUNT = 6;
+
+export interface RecentCategoryMonth {
+  month: Month;
+  budgeted: Amount;
+  spent: Amount;
+}
+
+/** `month` and up to five months before it, newest first. */
+export function listRecentCategoryMonths(
+  database: Database,
+  { categoryId, month, currentMonth }: { categoryId: string; month: Month; currentMonth: Month },
+): RecentCategoryMonth[] {
+  const budgetTable = getBudgetTable(getBudgetType(database));
+  const firstMonth = getFirstMonth(database, currentMonth);
+  return listMonths(addMonths(month, 1 - RECENT_MONTH_COUNT), month)
+    .filter((recentMonth) => recentMonth >= firstMonth)
+    .reverse()
+    .map((recentMonth) => {
+      const { budgeted, spent } = getMonthInputs(database, budgetTable, recentMonth);
+      return { month: recentMonth, budgeted: budgeted[categoryId] ?? 0, spent: spent[categoryId] ?? 0 };
+    });
+}

@@ -1,0 +1,27 @@
+import { listCategoryGroups } from '../budget/list-category-groups';
+import type { Change } from '../changes/change';
+import { getAppendSortOrder, moveSortedRow } from '../changes/sort-order';
+import { toFlag } from '../database/synced-tables';
+import { assertValidName } from './category-names';
+
+/** Creates an expense group after the existing ones, and returns its id. */
+export function createCategoryGroup(change: Change, name: string): string {
+  const groups = listCategoryGroups(change.database);
+  assertValidName({ name }, groups);
+  return change.insertRow('category_groups', { name: name.trim(), sort_order: getAppendSortOrder(groups) });
+}
+
+export function renameCategoryGroup(change: Change, id: string, name: string): void {
+  assertValidName({ id, name }, listCategoryGroups(change.database));
+  change.updateRow('category_groups', id, { name: name.trim() });
+}
+
+export function setCategoryGroupHidden(change: Change, id: string, isHidden: boolean): void {
+  change.updateRow('category_groups', id, { hidden: toFlag(isHidden) });
+}
+
+/** Places the expense group before `beforeId`, or last when that is null. Income always follows the expense groups. */
+export function moveCategoryGroup(change: Change, { id, beforeId }: { id: string; beforeId: string | null }): void {
+  const siblings = listCategoryGroups(change.database).filter((group) => !group.isIncome);
+  moveSortedRow(change, 'category_groups', { id, beforeId, siblings });
+}
