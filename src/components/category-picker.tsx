@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { Category } from '../core/budget/list-category-groups';
 import type { Month } from '../core/dates/month';
 import { useBudgetMonth } from '../hooks/use-budget-month';
 import { AmountText } from './amount-text';
@@ -11,6 +12,8 @@ interface CategoryPickerProps {
   selectedId?: string | null;
   /** The title of an option that selects null. Without it, a category is required. */
   noCategoryTitle?: string;
+  /** Limits the options. */
+  filterCategory?: (category: Category) => boolean;
   onSelect: (categoryId: string | null) => void;
   onClose: () => void;
 }
@@ -19,11 +22,13 @@ export function CategoryPicker({
   title = 'Category',
   month,
   noCategoryTitle,
+  filterCategory = () => true,
   ...pickerProps
 }: CategoryPickerProps): ReactElement {
   const categoryOptions = useBudgetMonth(month).groups.flatMap((group) =>
     group.categories
       .filter((category) => category.id === pickerProps.selectedId || !(category.isHidden || group.isHidden))
+      .filter(filterCategory)
       .map(({ id, name, isIncome, balance }): PickerOption<string | null> => ({
         id,
         title: name,

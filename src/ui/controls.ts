@@ -14,10 +14,20 @@ export interface MenuAction {
   onSelect: () => void;
 }
 
+export interface Submenu {
+  /** Unique within its menu. */
+  title: string;
+  icon?: IconSource;
+  sections: MenuAction[][];
+}
+
+export type MenuItem = MenuAction | Submenu;
+
 export interface MenuProps {
   /** The accessibility label of the button that opens the menu. */
   label: string;
-  sections: MenuAction[][];
+  /** An empty section is not shown. */
+  sections: MenuItem[][];
   /** The button's content. It must not handle touches itself. */
   children: ReactNode;
 }

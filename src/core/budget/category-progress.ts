@@ -3,7 +3,7 @@ import { calculateGoalShortfall } from './category-goals';
 import type { CategoryMonth } from './get-budget-month';
 import type { CategoryView } from './get-budget-view';
 
-export type CategoryStatus = 'overspent' | 'underfunded' | 'normal';
+export type CategoryStatus = 'overspent' | 'underfunded' | 'funded' | 'neutral';
 
 /** Converts a signed sum to the amount spent or, for income, the amount received. */
 export function toActivity(spent: Amount, isIncome: boolean): Amount {
@@ -14,7 +14,10 @@ export function getCategoryStatus(category: CategoryView): CategoryStatus {
   if (category.balance < 0 && !category.isIncome) {
     return 'overspent';
   }
-  return category.goal !== null && calculateGoalShortfall(category.goal, category) > 0 ? 'underfunded' : 'normal';
+  if (category.goal === null) {
+    return 'neutral';
+  }
+  return calculateGoalShortfall(category.goal, category) > 0 ? 'underfunded' : 'funded';
 }
 
 /** The used fraction of the budgeted and carried money, from 0 to 1, or with `isInverse` the remaining fraction. */

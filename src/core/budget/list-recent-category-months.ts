@@ -13,14 +13,14 @@ export interface RecentCategoryMonth {
   spent: Amount;
 }
 
-/** `month` and up to five months before it, newest first. */
+/** Up to six months before `month`, newest first. */
 export function listRecentCategoryMonths(
   database: Database,
   { categoryId, month, currentMonth }: { categoryId: string; month: Month; currentMonth: Month },
 ): RecentCategoryMonth[] {
   const budgetTable = getBudgetTable(getBudgetType(database));
   const firstMonth = getFirstMonth(database, currentMonth);
-  return listMonths(addMonths(month, 1 - RECENT_MONTH_COUNT), month)
+  return listMonths(addMonths(month, -RECENT_MONTH_COUNT), addMonths(month, -1))
     .filter((recentMonth) => recentMonth >= firstMonth)
     .reverse()
     .map((recentMonth) => {

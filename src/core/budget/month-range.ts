@@ -1,4 +1,5 @@
 import type { Database } from '../database/database';
+import { isCalendarDate } from '../dates/calendar-date';
 import { addMonths, fromStoredMonth, type Month } from '../dates/month';
 import { getBudgetTable, getBudgetType } from './budget-type';
 
@@ -25,6 +26,11 @@ export function getFirstMonth(database: Database, currentMonth: Month): Month {
 
 export function getMonthRange(database: Database, currentMonth: Month): MonthRange {
   return { firstMonth: getFirstMonth(database, currentMonth), lastMonth: getLastMonth(database, currentMonth) };
+}
+
+/** False also for text that is not a month, such as a parameter of a link. */
+export function isMonthInRange(month: string, { firstMonth, lastMonth }: MonthRange): boolean {
+  return isCalendarDate(`${month}-01`) && month >= firstMonth && month <= lastMonth;
 }
 
 function getLastMonth(database: Database, currentMonth: Month): Month {

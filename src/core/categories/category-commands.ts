@@ -1,7 +1,8 @@
 import type { Change } from '../changes/change';
 import { moveSortedRow } from '../changes/sort-order';
 import { toFlag } from '../database/synced-tables';
-import { assertValidName, findNameError } from './category-names';
+import { throwIfError } from '../errors/find-name-error';
+import { findCategoryNameError } from './category-names';
 import { getCategory, getCategoryGroup } from './category-queries';
 
 export type CategoryMoveRefusal = 'incomeMismatch' | 'duplicateName';
@@ -9,7 +10,7 @@ export type CategoryMoveRefusal = 'incomeMismatch' | 'duplicateName';
 /** Returns the new id. As in Actual, the category becomes the first of its group. */
 export function createCategory(change: Change, { name, groupId }: { name: string; groupId: string }): string {
   const { categories, isIncome } = getCategoryGroup(change.database, groupId);
-  assertValidName({ name }, categories);
+  throwIfError(findCategoryNameError(change.database, { name, groupId }));
   const id = change.insertRow('categories', { name: name.trim(), cat_group: groupId, is_income: toFlag(isIncome) });
   moveSortedRow(change, 'categories', { id, beforeId: categories[0]?.id ?? null, siblings: categories });
   change.insertRow('category_mapping', { id, transferId: id });
@@ -18,7 +19,7 @@ export function createCategory(change: Change, { name, groupId }: { name: string
 
 export function renameCategory(change: Change, id: string, name: string): void {
   const { groupId } = getCategory(change.database, id);
-  assertValidName({ id, name }, getCategoryGroup(change.database, groupId).categories);
+  throwIfError(findCategoryNameError(change.database, { id, name, groupId }));
   change.updateRow('categories', id, { name: name.trim() });
 }
 
@@ -37,7 +38,7 @@ export function moveCategory(
     if (category.isIncome !== group.isIncome) {
       return 'incomeMismatch';
     }
-    if (findNameError(category, group.categories)?.code === 'duplicateName') {
+    if (findCategoryNameError(change.database, { ...category, groupId })?.code === 'duplicateName') {
       return 'duplicateName';
     }
     change.updateRow('categories', id, { cat_group: groupId });

@@ -2,17 +2,18 @@ import { listCategoryGroups } from '../budget/list-category-groups';
 import type { Change } from '../changes/change';
 import { getAppendSortOrder, moveSortedRow } from '../changes/sort-order';
 import { toFlag } from '../database/synced-tables';
-import { assertValidName } from './category-names';
+import { throwIfError } from '../errors/find-name-error';
+import { findGroupNameError } from './category-names';
 
 /** Creates an expense group after the existing ones, and returns its id. */
 export function createCategoryGroup(change: Change, name: string): string {
+  throwIfError(findGroupNameError(change.database, { name }));
   const groups = listCategoryGroups(change.database);
-  assertValidName({ name }, groups);
   return change.insertRow('category_groups', { name: name.trim(), sort_order: getAppendSortOrder(groups) });
 }
 
 export function renameCategoryGroup(change: Change, id: string, name: string): void {
-  assertValidName({ id, name }, listCategoryGroups(change.database));
+  throwIfError(findGroupNameError(change.database, { id, name }));
   change.updateRow('category_groups', id, { name: name.trim() });
 }
 

@@ -1,6 +1,7 @@
-import { AppError } from '../errors/app-error';
-
-const MAX_NAME_LENGTH = 100;
+import { listCategoryGroups } from '../budget/list-category-groups';
+import type { Database } from '../database/database';
+import type { AppError } from '../errors/app-error';
+import { findNameError } from '../errors/find-name-error';
 
 interface NamedRow {
   /** Absent for a row that is not created yet. */
@@ -8,22 +9,21 @@ interface NamedRow {
   name: string;
 }
 
-/** `siblings` are the categories of the row's group, or all groups. Actual compares names without letter case. */
-export function findNameError({ id, name }: NamedRow, siblings: readonly NamedRow[]): AppError | null {
-  const comparableName = name.trim().toUpperCase();
-  if (comparableName === '') {
-    return new AppError('emptyName', 'name must not be empty');
-  }
-  if (name.trim().length > MAX_NAME_LENGTH) {
-    return new AppError('textTooLong', `name must have at most ${MAX_NAME_LENGTH} characters, received ${name.length}`);
-  }
-  const isDuplicate = siblings.some((sibling) => sibling.id !== id && sibling.name.toUpperCase() === comparableName);
-  return isDuplicate ? new AppError('duplicateName', 'name must be unique among its siblings') : null;
+/** A category's name is unique within its group. */
+export function findCategoryNameError(
+  database: Database,
+  { id, name, groupId }: NamedRow & { groupId: string },
+): AppError | null {
+  const categories = listCategoryGroups(database).find((group) => group.id === groupId)?.categories ?? [];
+  return findNameError(
+    name,
+    categories.filter((category) => category.id !== id),
+  );
 }
 
-export function assertValidName(row: NamedRow, siblings: readonly NamedRow[]): void {
-  const error = findNameError(row, siblings);
-  if (error !== null) {
-    throw error;
-  }
+export function findGroupNameError(database: Database, { id, name }: NamedRow): AppError | null {
+  return findNameError(
+    name,
+    listCategoryGroups(database).filter((group) => group.id !== id),
+  );
 }

@@ -27,7 +27,7 @@ export function deleteCategoryGroup(change: Change, groupId: string, transferId:
 }
 
 /** True when one of the categories has a transaction or a budgeted amount. */
-export function isTransferRequired(database: Database, categoryIds: string[], currentMonth: Month): boolean {
+function isTransferRequired(database: Database, categoryIds: string[], currentMonth: Month): boolean {
   const transaction = database.selectRow(
     queryBuilder
       .selectFrom('client_live_transactions')

@@ -1,12 +1,21 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
+import { toast } from 'sonner-native';
 import { AmountDisplay } from '../../components/amount-display';
 import { AmountKeypad } from '../../components/amount-keypad';
-import type { CategoryMonth } from '../../core/budget/get-budget-month';
+import type { BudgetView, CategoryView } from '../../core/budget/get-budget-view';
 import { assignAmount } from '../../core/budget/write-budget-rows';
-import type { Month } from '../../core/dates/month';
-import { applyAmountKey, createAmountInput, evaluateAmountInput } from '../../core/money/amount-input';
-import { useBudgetCommand } from '../../hooks/use-budget-command';
+import {
+  applyAmountKey,
+  createAmountInput,
+  evaluateAmountInput,
+  type AmountInput,
+} from '../../core/money/amount-input';
+import { useBackButton } from '../../hooks/use-back-button';
+import { useBudgetCommand, type RunCommand } from '../../hooks/use-budget-command';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useServices } from '../../hooks/use-services';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { Button } from '../../ui/button';
 import { createStyles } from '../../ui/create-styles';
@@ -14,49 +23,133 @@ import { IconButton } from '../../ui/icon-button';
 import { ICONS } from '../../ui/icons';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { AssignShortcuts } from './assign-shortcuts';
+import { getUnassignedFigure } from './budget-figures';
+import type { BudgetRowActions } from './budget-rows';
+
+export interface AssignPanelHandle {
+  /** Saves the typed amount. Resolves to false when it was neither saved nor discarded by the user. */
+  finishInput: () => Promise<boolean>;
+}
 
 interface AssignPanelProps {
-  month: Month;
-  category: CategoryMonth;
+  ref: Ref<AssignPanelHandle>;
+  view: BudgetView;
+  category: CategoryView;
+  nextCategoryId: string | null;
+  actions: BudgetRowActions;
   onClose: () => void;
 }
 
-export function AssignPanel({ month, category, onClose }: AssignPanelProps): ReactElement {
+/** The docked keypad. It holds the typed input itself, so that a key press does not render the list. */
+export function AssignPanel({ ref, view, category, nextCategoryId, actions, onClose }: AssignPanelProps): ReactElement {
   const styles = useStyles();
+  const { confirmAction } = useServices().controls;
+  const { formatAmount, isHidden } = useMoneyFormatter();
   const runCommand = useBudgetCommand();
-  const [input, setInput] = useState(() => createAmountInput(category.budgeted));
-  const evaluation = evaluateAmountInput(input);
+  const runUndoableCommand = useUndoableCommand();
+  const [typedInput, setTypedInput] = useState<AmountInput | null>(null);
 
-  function saveAmount(): void {
-    if (evaluation.status === 'invalid') {
-      return;
+  const input = typedInput ?? createAmountInput(category.budgeted);
+  const evaluation = evaluateAmountInput(input);
+  const isInvalid = evaluation.status === 'invalid';
+  const assignment = { categoryId: category.id, amount: isInvalid ? category.budgeted : evaluation.amount };
+  const unassigned = getUnassignedFigure(view, [assignment]);
+
+  async function discardInput(): Promise<boolean> {
+    const isDiscarded =
+      typedInput === null ||
+      (await confirmAction({ title: 'Discard this amount?', confirmLabel: 'Discard', isDestructive: true }));
+    if (isDiscarded) {
+      setTypedInput(null);
     }
-    const assignment = { month, categoryId: category.id, amount: evaluation.amount };
-    if (runCommand(`Budgeted ${category.name}`, (change) => assignAmount(change, assignment))) {
+    return isDiscarded;
+  }
+
+  async function saveInput(commit: RunCommand): Promise<boolean> {
+    if (isInvalid) {
+      return discardInput();
+    }
+    const isSaved =
+      assignment.amount === category.budgeted ||
+      commit(`Budgeted ${category.name}`, (change) => assignAmount(change, { ...assignment, month: view.month })) !==
+        null;
+    if (isSaved) {
+      setTypedInput(null);
+    }
+    return isSaved;
+  }
+
+  async function closeAfter(isFinished: Promise<boolean>): Promise<void> {
+    if (await isFinished) {
       onClose();
     }
   }
 
+  // A toast would cover the keys, so Undo is offered only when the keypad closes.
+  useEffect(() => void toast.dismiss(), []);
+  useImperativeHandle(ref, () => ({ finishInput: () => saveInput(runCommand) }));
+  useBackButton(() => closeAfter(saveInput(runUndoableCommand)));
+
   return (
     <BottomPanel>
-      <View style={styles.header}>
-        <IconButton label="Close keypad" icon={ICONS.close} color="textSecondary" onPress={onClose} />
-        <Text variant="headline" numberOfLines={1} style={styles.name}>
-          {category.name}
-        </Text>
-        <View style={styles.amount}>
-          <AmountDisplay input={input} evaluation={evaluation} variant="title" />
+      <View>
+        <View style={styles.header}>
+          <IconButton
+            label="Close keypad"
+            icon={ICONS.close}
+            color="textSecondary"
+            onPress={() => closeAfter(discardInput())}
+          />
+          <View style={styles.fill}>
+            <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {category.name}
+            </Text>
+            <Text
+              variant="caption"
+              color={unassigned.amount < 0 && !isHidden ? 'negative' : 'textSecondary'}
+              maxFontSizeMultiplier={1.3}
+            >
+              {unassigned.label} {formatAmount(unassigned.amount)}
+            </Text>
+          </View>
+          <View aria-live="polite" style={styles.amount}>
+            <AmountDisplay input={input} evaluation={evaluation} variant="title" color="accent" />
+          </View>
         </View>
+        <AssignShortcuts
+          month={view.month}
+          category={category}
+          actions={actions}
+          onSelectAmount={(amount) => setTypedInput(createAmountInput(amount))}
+        />
+        <AmountKeypad onKeyPress={(key) => setTypedInput((current) => applyAmountKey(current ?? input, key))}>
+          <View style={styles.buttons}>
+            {nextCategoryId !== null && (
+              <Button
+                variant="secondary"
+                label="Next"
+                isDisabled={isInvalid}
+                onPress={() => actions.openKeypad(nextCategoryId)}
+                style={styles.fill}
+              />
+            )}
+            <Button
+              label="Done"
+              isDisabled={isInvalid}
+              onPress={() => closeAfter(saveInput(runUndoableCommand))}
+              style={styles.fill}
+            />
+          </View>
+        </AmountKeypad>
       </View>
-      <AmountKeypad onKeyPress={(key) => setInput((current) => applyAmountKey(current, key))}>
-        <Button label="Done" isDisabled={evaluation.status === 'invalid'} onPress={saveAmount} />
-      </AmountKeypad>
     </BottomPanel>
   );
 }
 
 const useStyles = createStyles(() => ({
   header: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1 },
-  amount: { alignItems: 'flex-end', paddingHorizontal: SPACING.sm },
+  fill: { flex: 1 },
+  amount: { maxWidth: '55%', alignItems: 'flex-end', paddingHorizontal: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: SPACING.xs },
 }));

@@ -1,70 +1,102 @@
-import { Stack } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { ADD_BUTTON_CLEARANCE, AddTransactionButton } from '../../components/add-transaction-button';
+import { Stack, useRouter } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { AddTransactionButton } from '../../components/add-transaction-button';
+import { MonthSwitcher } from '../../components/month-switcher';
 import { SyncBanner } from '../../components/sync-banner';
+import { findCategory } from '../../core/budget/list-category-groups';
 import { getMonthRange } from '../../core/budget/month-range';
+import { COLLAPSED_GROUP_IDS, VIEW_OPTIONS } from '../../core/budget/view-settings';
 import { getMonth, type Month } from '../../core/dates/month';
-import { useBudgetMonth } from '../../hooks/use-budget-month';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useBudgetSetting, useSetting } from '../../hooks/use-setting';
 import { useToday } from '../../hooks/use-today';
-import { VirtualList } from '../../ui/virtual-list';
+import { IconButton } from '../../ui/icon-button';
+import { ICONS } from '../../ui/icons';
 import { AssignPanel } from './assign-panel';
-import { BudgetSummary } from './budget-summary';
-import { CategoryRow } from './category-row';
-import { GroupHeader } from './group-header';
-import { MonthSwitcher } from './month-switcher';
+import { BudgetActionsMenu } from './budget-actions-menu';
+import { BudgetList } from './budget-list';
+import type { BudgetPrompt } from './budget-prompt';
+import { BudgetPromptSheet } from './budget-prompt-sheet';
+import { findNextCategoryId, listBudgetRows, type BudgetRowActions } from './budget-rows';
+import { CategoryMenuSheet } from './category-menu-sheet';
+import { GroupMenuSheet } from './group-menu-sheet';
+import { useAssignPanel } from './use-assign-panel';
+import { useBudgetView } from './use-budget-view';
 
 export function BudgetScreen(): ReactElement {
-  const currentMonth = getMonth(useToday());
-  const [selectedMonth, setSelectedMonth] = useState<Month | null>(null);
-  const [selectedCategoryId, setSelectedCategoryId] = useState<string | null>(null);
-  const month = selectedMonth ?? currentMonth;
-  const range = useBudgetQuery(getMonthRange, currentMonth);
-  const budgetMonth = useBudgetMonth(month);
-  const visibleGroups = budgetMonth.groups.filter((group) => !group.isHidden);
-  const rows = visibleGroups.flatMap((group) => [group, ...group.categories.filter((category) => !category.isHidden)]);
-  const selectedCategory = visibleGroups
-    .flatMap((group) => group.categories)
-    .find(({ id }) => id === selectedCategoryId);
+  const router = useRouter();
+  const { panelRef, selectedCategoryId, selectCategory, runAfterSave, runAfterClose } = useAssignPanel();
+  const [selectedMonth, setSelectedMonth] = useState<Month>();
+  const [menuRowId, setMenuRowId] = useState<string | null>(null);
+  const [prompt, setPrompt] = useState<BudgetPrompt | null>(null);
+  const [viewOptions] = useSetting(VIEW_OPTIONS);
+  const [collapsedGroupIds] = useBudgetSetting(COLLAPSED_GROUP_IDS);
+  const range = useBudgetQuery(getMonthRange, getMonth(useToday()));
+  const view = useBudgetView(selectedMonth);
+
+  const { month, groups } = view;
+  const rows = listBudgetRows(groups, viewOptions, collapsedGroupIds);
+  const selectedCategory = findCategory(groups, selectedCategoryId);
+  const menuCategory = findCategory(groups, menuRowId);
+  const menuGroup = groups.find(({ id }) => id === menuRowId);
+
+  // Rows are memoized, so this object must keep its identity when an amount changes.
+  const rowActions = useMemo(
+    (): BudgetRowActions => ({
+      openKeypad: (categoryId) => runAfterSave(() => selectCategory(categoryId)),
+      openDetails: (categoryId) =>
+        runAfterSave(() => router.push({ pathname: '/category', params: { categoryId, month } })),
+      openMoveMoney: (categoryId) =>
+        runAfterClose(() => router.push({ pathname: '/move-money', params: { categoryId, month } })),
+      openMenu: (rowId) => runAfterClose(() => setMenuRowId(rowId)),
+      openPrompt: setPrompt,
+    }),
+    [month, router, selectCategory, runAfterSave, runAfterClose],
+  );
 
   return (
     <>
       <Stack.Screen
         options={{
           headerTitleAlign: 'center',
-          headerTitle: () => <MonthSwitcher month={month} range={range} onChange={setSelectedMonth} />,
+          headerLeft: () => (
+            <IconButton label="Search transactions" icon={ICONS.search} onPress={() => router.push('/search')} />
+          ),
+          headerTitle: () => (
+            <MonthSwitcher
+              month={month}
+              range={range}
+              onChange={(newMonth) => runAfterSave(() => setSelectedMonth(newMonth))}
+            />
+          ),
+          headerRight: () => <BudgetActionsMenu view={view} onPrompt={setPrompt} onAction={runAfterClose} />,
         }}
       />
       <SyncBanner />
-      <VirtualList
-        data={rows}
-        keyExtractor={(row) => row.id}
-        getItemType={(row) => ('categories' in row ? 'group' : 'category')}
-        bottomClearance={ADD_BUTTON_CLEARANCE}
-        ListHeaderComponent={<BudgetSummary budgetMonth={budgetMonth} />}
-        renderItem={({ item }) =>
-          'categories' in item ? (
-            <GroupHeader group={item} />
-          ) : (
-            <CategoryRow
-              category={item}
-              isBudgetable={!item.isIncome || budgetMonth.budgetType === 'tracking'}
-              isSelected={item.id === selectedCategoryId}
-              onSelect={setSelectedCategoryId}
-            />
-          )
-        }
-      />
-      {selectedCategory ? (
+      <BudgetList view={view} rows={rows} selectedCategoryId={selectedCategoryId} actions={rowActions} />
+      {selectedCategory?.isBudgetable ? (
         <AssignPanel
           key={month + selectedCategory.id}
-          month={month}
+          ref={panelRef}
+          view={view}
           category={selectedCategory}
-          onClose={() => setSelectedCategoryId(null)}
+          nextCategoryId={findNextCategoryId(rows, selectedCategory.id)}
+          actions={rowActions}
+          onClose={() => selectCategory(null)}
         />
       ) : (
         <AddTransactionButton />
       )}
+      {menuCategory && (
+        <CategoryMenuSheet
+          view={view}
+          category={menuCategory}
+          actions={rowActions}
+          onClose={() => setMenuRowId(null)}
+        />
+      )}
+      {menuGroup && <GroupMenuSheet group={menuGroup} onPrompt={setPrompt} onClose={() => setMenuRowId(null)} />}
+      {prompt && <BudgetPromptSheet prompt={prompt} onClose={() => setPrompt(null)} />}
     </>
   );
 }

@@ -1,46 +1,97 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amount-text';
-import type { BudgetMonth } from '../../core/budget/get-budget-month';
-import { negateAmount } from '../../core/money/amount';
+import { calculateProgress } from '../../core/budget/category-progress';
+import type { BudgetView } from '../../core/budget/get-budget-view';
+import { calculateActualSavings } from '../../core/budget/unassigned-amount';
+import { VIEW_OPTIONS } from '../../core/budget/view-settings';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useSetting } from '../../hooks/use-setting';
 import { createStyles } from '../../ui/create-styles';
+import { Icon } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { getUnassignedFigure, listOptionalFigures, type Figure } from './budget-figures';
 
-export function BudgetSummary({
-  budgetMonth: { envelope, expenseTotals },
-}: {
-  budgetMonth: BudgetMonth;
-}): ReactElement {
+/** To Budget in an envelope budget. In a tracking budget, budgeted against spent, and the savings. */
+export function BudgetSummary({ view }: { view: BudgetView }): ReactElement {
   const styles = useStyles();
-  const { formatAmount, describeAmount } = useMoneyFormatter();
-  const title = envelope === null ? 'Left to Spend' : 'To Budget';
-  const amount = envelope?.toBudget ?? expenseTotals.balance;
-  const spent = negateAmount(expenseTotals.spent);
+  const router = useRouter();
+  const [viewOptions] = useSetting(VIEW_OPTIONS);
+  const { describeAmount, isHidden } = useMoneyFormatter();
+  const isTracking = view.budgetType === 'tracking';
+  const { budgeted, balance } = view.expenseTotals;
+  const expenses = { budgeted, spent: view.displayedSpent, carried: 0, isIncome: false, isBudgetable: true };
+
+  const headline = isTracking ? { label: 'Left to Spend', amount: balance } : getUnassignedFigure(view);
+  const totals = listOptionalFigures(expenses, viewOptions);
+  const savings = isTracking
+    ? [getUnassignedFigure(view), { label: 'Actual Savings', amount: calculateActualSavings(view) }]
+    : [];
+  const details = [...totals, ...savings].map(({ label, amount }) => `${label} ${describeAmount(amount)}`);
+
   return (
-    <View
-      accessible
-      aria-label={`${title}, ${describeAmount(amount)}, ${describeAmount(spent)} spent of ${describeAmount(expenseTotals.budgeted)}`}
-      style={styles.card}
+    <Touchable
+      aria-label={[headline.label, describeAmount(headline.amount), ...details].join(', ')}
+      onPress={() => router.push({ pathname: '/month-summary', params: { month: view.month } })}
+      style={styles.summary}
     >
-      <Text variant="secondary" color="textSecondary">
-        {title}
-      </Text>
-      <AmountText amount={amount} variant="display" color={amount < 0 ? 'negative' : 'positive'} showSymbol />
-      <Text variant="caption" color="textSecondary">
-        Budgeted {formatAmount(expenseTotals.budgeted)} · Spent {formatAmount(spent)}
-      </Text>
+      <View style={styles.line}>
+        <View style={styles.figures}>
+          <View style={styles.headline}>
+            <Text variant="secondary" color="textSecondary" style={styles.emphasis}>
+              {headline.label}
+            </Text>
+            <AmountText
+              amount={headline.amount}
+              variant="display"
+              color={headline.amount < 0 ? 'negative' : 'positive'}
+              showSymbol
+            />
+          </View>
+          <FigureTable figures={totals} />
+        </View>
+        <Icon source={ICONS.chevronForward} size={16} />
+      </View>
+      {isTracking && (
+        <>
+          <ProgressBar
+            fraction={isHidden ? 0 : calculateProgress(expenses, false)}
+            color={balance < 0 ? 'negative' : 'positive'}
+          />
+          <FigureTable figures={savings} />
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+function FigureTable({ figures }: { figures: Figure[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.table}>
+      {figures.map(({ label, amount }) => (
+        <View key={label} style={styles.tableRow}>
+          <Text variant="caption" color="textSecondary">
+            {label}
+          </Text>
+          <AmountText amount={amount} variant="caption" style={styles.emphasis} />
+        </View>
+      ))}
     </View>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  card: {
-    marginHorizontal: SPACING.lg,
-    marginVertical: SPACING.sm,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-  },
+const useStyles = createStyles(() => ({
+  summary: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  headline: { flexGrow: 1, maxWidth: '100%' },
+  table: { gap: SPACING.xs },
+  tableRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
+  emphasis: { fontWeight: '600' },
 }));

@@ -1,41 +1,95 @@
-import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amount-text';
-import type { CategoryMonth } from '../../core/budget/get-budget-month';
-import { negateAmount } from '../../core/money/amount';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { ListRow } from '../../ui/list-row';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { CategoryView } from '../../core/budget/get-budget-view';
+import { useMoneyFormatter, type MoneyFormatter } from '../../hooks/use-money-formatter';
+import { createStyles } from '../../ui/create-styles';
+import { Separator } from '../../ui/separator';
+import { RADIUS, SPACING } from '../../ui/theme';
+import { Touchable, type TouchableProps } from '../../ui/touchable';
+import { getActivityFigure, getMainFigure, type Figure } from './budget-figures';
+import type { BudgetRowActions } from './budget-rows';
+import { listCategoryMarks } from './category-name';
+import { CleanRowContent } from './clean-row-content';
+import { CompactRowContent } from './compact-row-content';
+import { useGoalStatus } from './use-goal-status';
+
+const MENU_ACTION = { name: 'longpress', label: 'Category Actions' };
+const MOVE_ACTION = { name: 'moveMoney', label: 'Move Money' };
 
 interface CategoryRowProps {
-  category: CategoryMonth;
-  /** False for income in an envelope budget, which has no budgeted amount. */
-  isBudgetable: boolean;
+  category: CategoryView;
+  isFirst: boolean;
+  isLast: boolean;
   isSelected: boolean;
-  onSelect: (categoryId: string) => void;
+  /** Null in the Clean view. */
+  columnWidth: number | null;
+  actions: BudgetRowActions;
 }
 
-export function CategoryRow({ category, isBudgetable, isSelected, onSelect }: CategoryRowProps): ReactElement {
-  const { formatAmount, describeAmount } = useMoneyFormatter();
-  const { id, name, isIncome, budgeted, spent, balance } = category;
-  if (!isBudgetable) {
-    return (
-      <ListRow
-        title={name}
-        value={<AmountText amount={spent} />}
-        aria-label={`${name}, ${describeAmount(spent)} received`}
-      />
-    );
-  }
-  const activity = isIncome ? spent : negateAmount(spent);
-  const verb = isIncome ? 'Received' : 'Spent';
+export const CategoryRow = memo(function CategoryRow({
+  category,
+  isFirst,
+  isLast,
+  isSelected,
+  columnWidth,
+  actions,
+}: CategoryRowProps): ReactElement {
+  const styles = useStyles();
+  const formatter = useMoneyFormatter();
+  const goalStatus = useGoalStatus(category);
+  const { id, isIncome, isBudgetable } = category;
+  const isClean = columnWidth === null;
+  const states = [goalStatus?.text, ...listCategoryMarks(category).map(({ label }) => label)].filter(Boolean);
+
+  const selectRow = (): void => (isBudgetable ? actions.openKeypad(id) : actions.openDetails(id));
+  const openMenu = (): void => actions.openMenu(id);
+  const openMoveMoney = (): void => actions.openMoveMoney(id);
+  // The row is one accessibility element, so a screen reader reaches the pill through the Move Money action.
+  const pillProps: TouchableProps = {
+    role: 'none',
+    accessible: false,
+    focusable: false,
+    onPress: isIncome ? selectRow : openMoveMoney,
+    onLongPress: openMenu,
+  };
+
   return (
-    <ListRow
-      title={name}
-      titleColor={isSelected ? 'accent' : 'text'}
-      subtitle={`${verb} ${formatAmount(activity)} of ${formatAmount(budgeted)}`}
-      value={<AmountText amount={balance} color={balance < 0 && !isIncome ? 'negative' : 'text'} />}
-      accessory={null}
-      aria-label={`${name}, ${describeAmount(balance)} available, ${describeAmount(activity)} ${verb.toLowerCase()} of ${describeAmount(budgeted)}`}
-      onPress={() => onSelect(id)}
-    />
+    <View style={[styles.row, isClean && [styles.card, isFirst && styles.cardTop, isLast && styles.cardBottom]]}>
+      {!isFirst && <Separator />}
+      <Touchable
+        aria-label={describeCategory(category, formatter)}
+        aria-valuetext={states.length > 0 ? states.join(', ') : undefined}
+        aria-selected={isSelected}
+        accessibilityActions={isIncome ? [MENU_ACTION] : [MOVE_ACTION, MENU_ACTION]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === MOVE_ACTION.name ? openMoveMoney() : openMenu()
+        }
+        onPress={selectRow}
+        onLongPress={openMenu}
+        style={isSelected && styles.selected}
+      >
+        {isClean ? (
+          <CleanRowContent category={category} pillProps={pillProps} />
+        ) : (
+          <CompactRowContent category={category} columnWidth={columnWidth} pillProps={pillProps} />
+        )}
+      </Touchable>
+    </View>
   );
+});
+
+function describeCategory(category: CategoryView, { describeAmount }: MoneyFormatter): string {
+  const describeFigure = ({ amount, label }: Figure): string => `${describeAmount(amount)} ${label.toLowerCase()}`;
+  const summary = `${category.name}, ${describeFigure(getMainFigure(category))}`;
+  return category.isBudgetable
+    ? `${summary}, ${describeFigure(getActivityFigure(category))} of ${describeAmount(category.budgeted)}`
+    : summary;
 }
+
+const useStyles = createStyles((colors) => ({
+  row: { backgroundColor: colors.surface },
+  card: { marginHorizontal: SPACING.lg, overflow: 'hidden' },
+  cardTop: { borderTopStartRadius: RADIUS.card, borderTopEndRadius: RADIUS.card },
+  cardBottom: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
+  selected: { backgroundColor: colors.accentFill },
+}));

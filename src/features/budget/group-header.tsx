@@ -1,31 +1,124 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amount-text';
-import type { GroupMonth } from '../../core/budget/get-budget-month';
+import type { GroupView } from '../../core/budget/get-budget-view';
+import { COLLAPSED_GROUP_IDS, VIEW_OPTIONS } from '../../core/budget/view-settings';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useSetting } from '../../hooks/use-setting';
 import { createStyles } from '../../ui/create-styles';
+import { Icon } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
+import { PILL_DECORATION_WIDTH, PILL_PADDING } from './balance-pill';
+import { getMainFigure, listOptionalFigures, type Figure } from './budget-figures';
+import { BUDGET_ICONS } from './budget-icons';
+import { useIdFlag } from './use-id-flag';
 
-export function GroupHeader({ group }: { group: GroupMonth }): ReactElement {
+const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Group Actions' }];
+
+interface GroupHeaderProps {
+  group: GroupView;
+  /** Null in the Clean view. */
+  columnWidth: number | null;
+  onOpenMenu: (groupId: string) => void;
+  onToggle?: () => void;
+}
+
+export const GroupHeader = memo(function GroupHeader({
+  group,
+  columnWidth,
+  onOpenMenu,
+  onToggle,
+}: GroupHeaderProps): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { describeAmount } = useMoneyFormatter();
+  const [viewOptions] = useSetting(VIEW_OPTIONS);
+  const [isCollapsed, toggleCollapsed] = useIdFlag(COLLAPSED_GROUP_IDS, group.id);
+  const mainFigure = getMainFigure(group);
+
+  function toggleGroup(): void {
+    toggleCollapsed();
+    onToggle?.();
+  }
+
+  return (
+    <View style={styles.backdrop}>
+      <Touchable
+        aria-label={`Group ${group.name}, ${describeAmount(mainFigure.amount)} ${mainFigure.label.toLowerCase()}`}
+        aria-expanded={!isCollapsed}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={() => onOpenMenu(group.id)}
+        onPress={toggleGroup}
+        onLongPress={() => onOpenMenu(group.id)}
+        style={[
+          styles.header,
+          columnWidth === null ? styles.cleanHeader : styles.compactHeader,
+          isLargeText && styles.stackedHeader,
+        ]}
+      >
+        <View style={styles.title}>
+          <Icon source={isCollapsed ? ICONS.chevronForward : ICONS.chevronDown} size={14} />
+          <Text
+            variant={columnWidth === null ? 'headline' : 'secondary'}
+            numberOfLines={columnWidth === null ? 1 : 2}
+            style={styles.name}
+          >
+            {group.name}
+          </Text>
+          {group.isHidden && <Icon source={BUDGET_ICONS.hidden} size={14} />}
+        </View>
+        {columnWidth === null ? (
+          <AmountText
+            amount={mainFigure.amount}
+            variant="secondary"
+            color="textSecondary"
+            showSymbol
+            style={styles.amount}
+          />
+        ) : (
+          <>
+            {listOptionalFigures({ ...group, spent: group.displayedSpent }, viewOptions).map((figure) => (
+              <ColumnTotal key={figure.label} figure={figure} width={columnWidth} />
+            ))}
+            <ColumnTotal figure={mainFigure} width={columnWidth + PILL_DECORATION_WIDTH - PILL_PADDING} />
+          </>
+        )}
+      </Touchable>
+    </View>
+  );
+});
+
+function ColumnTotal({ figure, width }: { figure: Figure; width: number }): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible role="heading" style={styles.header}>
-      <Text variant="headline" numberOfLines={1} style={styles.name}>
-        {group.name}
+    <View style={[styles.column, { minWidth: width }]}>
+      <Text variant="caption" color="textSecondary">
+        {figure.label}
       </Text>
-      <AmountText amount={group.isIncome ? group.spent : group.balance} variant="headline" showSymbol />
+      <AmountText amount={figure.amount} variant="caption" style={styles.amount} />
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  // The pressed state fades the touchable only, so the pinned header stays opaque.
+  backdrop: { backgroundColor: colors.background },
   header: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    backgroundColor: colors.background,
+    columnGap: SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
-  name: { flex: 1 },
+  cleanHeader: { paddingStart: SPACING.lg, paddingEnd: SPACING.xxl + PILL_PADDING },
+  compactHeader: { paddingStart: SPACING.sm, paddingEnd: SPACING.sm + PILL_PADDING },
+  stackedHeader: { flexDirection: 'column', alignItems: 'stretch' },
+  title: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  name: { flexShrink: 1, fontWeight: '600' },
+  column: { alignItems: 'flex-end' },
+  amount: { fontWeight: '600' },
 }));

@@ -1,0 +1,12 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ReorderCategoriesScreen } from '../../features/budget/reorder-categories-screen';
+
+export default function ReorderCategoriesRoute(): ReactElement {
+  return (
+    <>
+      <Stack.Screen options={{ title: 'Reorder' }} />
+      <ReorderCategoriesScreen />
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { MonthRange } from '../core/budget/month-range';
+import { formatMonth } from '../core/dates/format-date';
+import { addMonths, type Month } from '../core/dates/month';
+import { useServices } from '../hooks/use-services';
+import { createStyles } from '../ui/create-styles';
+import { Icon } from '../ui/icon';
+import { IconButton } from '../ui/icon-button';
+import { ICONS } from '../ui/icons';
+import { Text } from '../ui/text';
+import { MIN_TOUCH_SIZE, SPACING } from '../ui/theme';
+import { Touchable } from '../ui/touchable';
+import { MonthPicker } from './month-picker';
+
+/** Each width fits the longest month, so that the arrows stay under the finger. */
+const LONG_TITLE = { pattern: 'MMMM yyyy', minWidth: 148 };
+const SHORT_TITLE = { pattern: 'MMM yyyy', minWidth: 104 };
+/** The window width that leaves room for the long title and one header button on each side. */
+const MIN_LONG_TITLE_WINDOW_WIDTH = 390;
+
+interface MonthSwitcherProps {
+  month: Month;
+  range: MonthRange;
+  onChange: (month: Month) => void;
+}
+
+/** A header title that steps through months and opens the month grid. */
+export function MonthSwitcher({ month, range, onChange }: MonthSwitcherProps): ReactElement {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const { width, fontScale } = useWindowDimensions();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { pattern, minWidth } = width / fontScale >= MIN_LONG_TITLE_WINDOW_WIDTH ? LONG_TITLE : SHORT_TITLE;
+
+  function selectMonth(selectedMonth: Month): void {
+    haptics.playFeedback('selection');
+    onChange(selectedMonth);
+  }
+
+  return (
+    <View style={styles.switcher}>
+      <IconButton
+        label="Previous month"
+        icon={ICONS.chevronBack}
+        isDisabled={month <= range.firstMonth}
+        onPress={() => selectMonth(addMonths(month, -1))}
+      />
+      <Touchable
+        aria-label={`${formatMonth(month)}, choose month`}
+        onPress={() => setIsPickerOpen(true)}
+        style={[styles.title, { minWidth }]}
+      >
+        <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {formatMonth(month, pattern)}
+        </Text>
+        <Icon source={ICONS.chevronDown} color="accent" size={14} />
+      </Touchable>
+      <IconButton
+        label="Next month"
+        icon={ICONS.chevronForward}
+        isDisabled={month >= range.lastMonth}
+        onPress={() => selectMonth(addMonths(month, 1))}
+      />
+      {isPickerOpen && (
+        <MonthPicker
+          selectedMonth={month}
+          range={range}
+          onSelect={selectMonth}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  switcher: { flexDirection: 'row', alignItems: 'center', alignSelf: 'center' },
+  title: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
+}));

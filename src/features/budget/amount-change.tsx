@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountText } from '../../components/amount-text';
+import type { Amount } from '../../core/money/amount';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { Icon } from '../../ui/icon';
+import { SPACING } from '../../ui/theme';
+
+/** An amount before and after an action, or the amount alone when it stays the same. */
+export function AmountChange({ before, after }: { before: Amount; after: Amount }): ReactElement {
+  const { describeAmount } = useMoneyFormatter();
+  const result = (
+    <AmountText
+      amount={after}
+      variant="secondary"
+      color={after < 0 ? 'negative' : 'text'}
+      style={{ fontWeight: '600' }}
+    />
+  );
+  if (before === after) {
+    return result;
+  }
+  return (
+    <View
+      aria-label={`from ${describeAmount(before)} to ${describeAmount(after)}`}
+      style={{ flexDirection: 'row', alignItems: 'center', gap: SPACING.xs }}
+    >
+      <AmountText amount={before} variant="secondary" color="textSecondary" />
+      <Icon source={{ ios: 'arrow.forward', material: 'arrow_forward' }} size={14} />
+      {result}
+    </View>
+  );
+}

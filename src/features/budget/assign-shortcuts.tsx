@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import type { CategoryView } from '../../core/budget/get-budget-view';
+import { listAmountSuggestions, type AmountSuggestion } from '../../core/budget/list-amount-suggestions';
+import { getMonth, type Month } from '../../core/dates/month';
+import type { Amount } from '../../core/money/amount';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useToday } from '../../hooks/use-today';
+import { Chip } from '../../ui/chip';
+import { ICONS } from '../../ui/icons';
+import { SPACING } from '../../ui/theme';
+import { BUDGET_ICONS } from './budget-icons';
+import type { BudgetRowActions } from './budget-rows';
+
+const SUGGESTION_LABELS: Record<AmountSuggestion['kind'], string> = {
+  goal: 'Goal',
+  lastMonth: 'Last Month',
+  threeMonthAverage: 'Average',
+};
+
+interface AssignShortcutsProps {
+  month: Month;
+  category: CategoryView;
+  actions: BudgetRowActions;
+  onSelectAmount: (amount: Amount) => void;
+}
+
+/** The chips above the keypad: the category's actions, then amounts to fill in. */
+export function AssignShortcuts({ month, category, actions, onSelectAmount }: AssignShortcutsProps): ReactElement {
+  const { formatAmount } = useMoneyFormatter();
+  const suggestions = useBudgetQuery(listAmountSuggestions, { category, month, currentMonth: getMonth(useToday()) });
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={{ marginHorizontal: -SPACING.sm }}
+      contentContainerStyle={{ gap: SPACING.sm, paddingHorizontal: SPACING.md }}
+    >
+      {!category.isIncome && (
+        <Chip label="Move Money" icon={ICONS.transfer} onPress={() => actions.openMoveMoney(category.id)} />
+      )}
+      <Chip label="Transactions" icon={BUDGET_ICONS.details} onPress={() => actions.openDetails(category.id)} />
+      {suggestions.map(({ kind, amount }) => (
+        <Chip
+          key={kind}
+          label={`${SUGGESTION_LABELS[kind]} ${formatAmount(amount)}`}
+          onPress={() => onSelectAmount(amount)}
+        />
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,100 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { toast } from 'sonner-native';
+import { MenuButton } from '../../components/menu-button';
+import { setBudgetType } from '../../core/budget/budget-type';
+import type { BudgetView } from '../../core/budget/get-budget-view';
+import { runFundingNow } from '../../core/funding/run-funding';
+import { useServices } from '../../hooks/use-services';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import type { MenuAction, Submenu } from '../../ui/controls';
+import type { IconSource } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { BUDGET_ICONS } from './budget-icons';
+import { createMonthNotePrompt, type BudgetPrompt } from './budget-prompt';
+import { useViewOptionsMenu } from './use-view-options-menu';
+
+const MENU_ICONS = {
+  budgetType: { ios: 'arrow.triangle.2.circlepath', material: 'sync_alt' },
+  funding: { ios: 'calendar.badge.clock', material: 'event_repeat' },
+  group: { ios: 'folder.badge.plus', material: 'create_new_folder' },
+  presets: { ios: 'doc.on.doc', material: 'content_copy' },
+  run: { ios: 'play', material: 'play_arrow' },
+} satisfies Record<string, IconSource>;
+
+const OTHER_BUDGET_TYPES = {
+  envelope: { budgetType: 'tracking', name: 'Tracking Budget' },
+  tracking: { budgetType: 'envelope', name: 'Envelope Budget' },
+} as const;
+
+interface BudgetActionsMenuProps {
+  view: BudgetView;
+  onPrompt: (prompt: BudgetPrompt) => void;
+  /** Receives the selected action, and runs it when the screen is ready. */
+  onAction: (runAction: () => void) => void;
+}
+
+export function BudgetActionsMenu({ view, onPrompt, onAction }: BudgetActionsMenuProps): ReactElement {
+  const router = useRouter();
+  const { confirmAction } = useServices().controls;
+  const runCommand = useUndoableCommand();
+  const viewOptionsMenu = useViewOptionsMenu(view.groups.map(({ id }) => id));
+  const otherType = OTHER_BUDGET_TYPES[view.budgetType];
+  const params = { month: view.month };
+
+  function createAction(title: string, icon: IconSource | undefined, runAction: () => void): MenuAction {
+    return { title, icon, onSelect: () => onAction(runAction) };
+  }
+
+  function runFunding(): void {
+    if (runCommand('Ran funding automation', runFundingNow)?.result.length === 0) {
+      toast('No funding automation has money to move right now.');
+    }
+  }
+
+  async function switchBudgetType(): Promise<void> {
+    const message =
+      'This changes the budget on every device. Each type keeps its own budgeted amounts, so yours are still there if you switch back.';
+    if (await confirmAction({ title: `Switch to ${otherType.name}?`, message, confirmLabel: 'Switch' })) {
+      runCommand(`Switched to ${otherType.name}`, (change) => setBudgetType(change, otherType.budgetType));
+    }
+  }
+
+  const newCategoryMenu: Submenu = {
+    title: 'New Category',
+    icon: ICONS.add,
+    sections: [
+      view.groups
+        .filter(({ isHidden }) => !isHidden)
+        .map(({ id, name }) =>
+          createAction(`In ${name}`, undefined, () => onPrompt({ type: 'createCategory', groupId: id })),
+        ),
+    ],
+  };
+
+  return (
+    <MenuButton
+      label="Budget actions"
+      sections={[
+        [
+          createAction('Move Money', ICONS.transfer, () => router.push({ pathname: '/move-money', params })),
+          createAction('Set All Amounts', MENU_ICONS.presets, () => router.push({ pathname: '/set-amounts', params })),
+          createAction('Apply Templates', BUDGET_ICONS.template, () =>
+            router.push({ pathname: '/apply-templates', params }),
+          ),
+          createAction('Month Note', BUDGET_ICONS.note, () => onPrompt(createMonthNotePrompt(view.month))),
+        ],
+        [
+          createAction('Run Funding Now', MENU_ICONS.run, runFunding),
+          createAction('Funding Automation', MENU_ICONS.funding, () => router.push('/funding')),
+        ],
+        [
+          newCategoryMenu,
+          createAction('New Group', MENU_ICONS.group, () => onPrompt({ type: 'createGroup' })),
+          createAction('Reorder', BUDGET_ICONS.reorder, () => router.push('/reorder-categories')),
+        ],
+        [viewOptionsMenu, createAction(`Switch to ${otherType.name}`, MENU_ICONS.budgetType, switchBudgetType)],
+      ]}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { TransactionRow } from '../../components/transaction-row';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import type { Category } from '../../core/budget/list-category-groups';
+import { listCategoryTransactions } from '../../core/budget/list-category-transactions';
+import { addCalendarDays } from '../../core/dates/calendar-date';
+import { formatDate, formatMonth } from '../../core/dates/format-date';
+import { addMonths, type Month } from '../../core/dates/month';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { createStyles } from '../../ui/create-styles';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+
+const MAX_ROW_COUNT = 8;
+
+/** The month's newest transactions. The full list is a register. */
+export function CategoryTransactions({ month, category }: { month: Month; category: Category }): ReactElement {
+  const styles = useStyles();
+  const router = useRouter();
+  const names = useBudgetQuery(getDisplayNames);
+  const transactions = useBudgetQuery(listCategoryTransactions, {
+    categoryId: category.id,
+    month,
+    limit: MAX_ROW_COUNT + 1,
+  });
+
+  function openRegister(): void {
+    const dates = { startDate: `${month}-01`, endDate: addCalendarDays(`${addMonths(month, 1)}-01`, -1) };
+    router.push({ pathname: '/transactions', params: { title: category.name, categoryId: category.id, ...dates } });
+  }
+
+  return (
+    <Section title="Transactions">
+      {transactions.length === 0 && (
+        <ListRow title={`No transactions in ${formatMonth(month, 'MMMM')}`} titleColor="textSecondary" />
+      )}
+      {transactions.slice(0, MAX_ROW_COUNT).map((transaction) => (
+        <View key={transaction.id} style={styles.row}>
+          <View accessible aria-label={formatDate(transaction.date, 'MMMM d')} style={styles.date}>
+            <Text variant="headline">{formatDate(transaction.date, 'd')}</Text>
+            <Text variant="caption" color="textSecondary">
+              {formatMonth(month, 'MMM')}
+            </Text>
+          </View>
+          <View style={styles.transaction}>
+            <TransactionRow
+              transaction={transaction}
+              names={names}
+              showsAccount
+              onPress={() =>
+                router.push({
+                  pathname: '/edit-transaction',
+                  params: { transactionId: transaction.parentId ?? transaction.id },
+                })
+              }
+            />
+          </View>
+        </View>
+      ))}
+      {transactions.length > MAX_ROW_COUNT && <ListRow title="Show All" titleColor="accent" onPress={openRegister} />}
+    </Section>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.lg },
+  date: { minWidth: 28, alignItems: 'center' },
+  transaction: { flex: 1 },
+}));

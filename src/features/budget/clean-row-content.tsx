@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { CategoryView } from '../../core/budget/get-budget-view';
+import { VIEW_OPTIONS, type ViewOptions } from '../../core/budget/view-settings';
+import { useMoneyFormatter, type MoneyFormatter } from '../../hooks/use-money-formatter';
+import { useSetting } from '../../hooks/use-setting';
+import { createStyles } from '../../ui/create-styles';
+import { Text } from '../../ui/text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
+import { Touchable, type TouchableProps } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
+import { BalancePill } from './balance-pill';
+import { getActivityFigure } from './budget-figures';
+import { CategoryName } from './category-name';
+import { CategoryProgressBar } from './category-progress-bar';
+import { useGoalStatus } from './use-goal-status';
+
+interface CleanRowContentProps {
+  category: CategoryView;
+  pillProps: TouchableProps;
+}
+
+export function CleanRowContent({ category, pillProps }: CleanRowContentProps): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const [viewOptions] = useSetting(VIEW_OPTIONS);
+  const caption = formatCaption(category, viewOptions, useMoneyFormatter());
+  const goalStatus = useGoalStatus(category);
+  return (
+    <View style={styles.content}>
+      <View style={isLargeText ? styles.stackedTitle : styles.title}>
+        <CategoryName category={category} variant="body" />
+        <Touchable {...pillProps} style={styles.pillTarget}>
+          <BalancePill category={category} variant="secondary" />
+        </Touchable>
+      </View>
+      <CategoryProgressBar category={category} />
+      {(caption !== null || goalStatus !== null) && (
+        <View style={styles.captions}>
+          <Text variant="caption" color="textSecondary" style={styles.figures}>
+            {caption}
+          </Text>
+          {goalStatus && (
+            <Text variant="caption" color={goalStatus.color} style={styles.figures}>
+              {goalStatus.text}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function formatCaption(
+  category: CategoryView,
+  { showsSpent, hidesBudgeted }: ViewOptions,
+  { formatAmount }: MoneyFormatter,
+): string | null {
+  if (!category.isBudgetable) {
+    return null;
+  }
+  const budgeted = formatAmount(category.budgeted);
+  if (!showsSpent) {
+    return hidesBudgeted ? null : `Budgeted ${budgeted}`;
+  }
+  const { label, amount } = getActivityFigure(category);
+  const activity = `${label} ${formatAmount(amount)}`;
+  return hidesBudgeted ? activity : `${activity} of ${budgeted}`;
+}
+
+const useStyles = createStyles(() => ({
+  content: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    gap: 3,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  title: { zIndex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
+  stackedTitle: { zIndex: 1, alignItems: 'flex-start' },
+  // The margins cancel the padding, which makes the target 48 high without making the row taller.
+  pillTarget: { padding: SPACING.lg, margin: -SPACING.lg, paddingTop: SPACING.sm, marginTop: -SPACING.sm },
+  captions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
+  figures: { fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountText } from '../../components/amount-text';
+import type { CategoryView } from '../../core/budget/get-budget-view';
+import { VIEW_OPTIONS } from '../../core/budget/view-settings';
+import { useSetting } from '../../hooks/use-setting';
+import { createStyles } from '../../ui/create-styles';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
+import { Touchable, type TouchableProps } from '../../ui/touchable';
+import { BalancePill, PILL_DECORATION_WIDTH } from './balance-pill';
+import { listOptionalFigures } from './budget-figures';
+import { CategoryName } from './category-name';
+import { CategoryProgressBar } from './category-progress-bar';
+
+interface CompactRowContentProps {
+  category: CategoryView;
+  columnWidth: number;
+  pillProps: TouchableProps;
+}
+
+export function CompactRowContent({ category, columnWidth, pillProps }: CompactRowContentProps): ReactElement {
+  const styles = useStyles();
+  const [viewOptions] = useSetting(VIEW_OPTIONS);
+  return (
+    <View style={styles.content}>
+      <View style={styles.title}>
+        <CategoryName category={category} variant="secondary" />
+        <CategoryProgressBar category={category} />
+      </View>
+      {listOptionalFigures(category, viewOptions).map(({ label, amount }) => (
+        <View key={label} style={[styles.column, { minWidth: columnWidth }]}>
+          <AmountText amount={amount} variant="caption" />
+        </View>
+      ))}
+      <Touchable {...pillProps} style={[styles.column, { minWidth: columnWidth + PILL_DECORATION_WIDTH }]}>
+        <BalancePill category={category} variant="caption" />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  content: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    paddingStart: SPACING.lg,
+    paddingEnd: SPACING.sm,
+  },
+  title: { flex: 1, justifyContent: 'center', gap: SPACING.xs },
+  column: { alignItems: 'flex-end', justifyContent: 'center' },
+}));

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { coverDeficit } from '../../core/budget/cover-deficit';
+import type { BudgetView } from '../../core/budget/get-budget-view';
+import { listCoverSources, type MoveEndpoint } from '../../core/budget/move-endpoints';
+import { useServices } from '../../hooks/use-services';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { EmptyState } from '../../ui/empty-state';
+import { ListHeading } from '../../ui/list-heading';
+import { ListRow } from '../../ui/list-row';
+import { Separator } from '../../ui/separator';
+import { SPACING } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
+import { AmountChange } from './amount-change';
+import { HeadlineFigure } from './headline-figure';
+
+interface CoverSourceListProps {
+  view: BudgetView;
+  /** An overspent category, or a negative To Budget. */
+  target: Pick<MoveEndpoint, 'id' | 'name' | 'balance'>;
+  /** Runs when no deficit remains. After a partial cover the list stays, for a second source. */
+  onCovered: () => void;
+}
+
+/** The sources that have money. One tap on a source covers as much of the target's deficit as it can. */
+export function CoverSourceList({ view, target, onCovered }: CoverSourceListProps): ReactElement {
+  const { haptics } = useServices();
+  const runCommand = useUndoableCommand();
+  const sources = listCoverSources(view);
+  const deficit = -target.balance;
+
+  function coverFromSource(source: MoveEndpoint): void {
+    const cover = { month: view.month, sourceCategoryId: source.id, targetCategoryId: target.id };
+    const isSaved =
+      runCommand(`Covered ${target.name} from ${source.name}`, (change) => coverDeficit(change, cover)) !== null;
+    if (isSaved && source.balance >= deficit) {
+      haptics.playFeedback('success');
+      onCovered();
+    }
+  }
+
+  return (
+    <>
+      <View style={{ paddingVertical: SPACING.lg }}>
+        <HeadlineFigure label={target.name} amount={target.balance}>
+          Choose where to take the money from.
+        </HeadlineFigure>
+      </View>
+      <VirtualList
+        data={sources}
+        keyExtractor={({ id }) => String(id)}
+        ListEmptyComponent={
+          <EmptyState title="No money to move" message="You can cover this when new income arrives." />
+        }
+        renderItem={({ item: source, index }) => (
+          <>
+            {source.groupName !== undefined &&
+              (source.groupName === sources[index - 1]?.groupName ? (
+                <Separator />
+              ) : (
+                <ListHeading title={source.groupName} />
+              ))}
+            <ListRow
+              title={source.name}
+              subtitle={source.balance < deficit ? 'Covers part of it' : undefined}
+              value={<AmountChange before={source.balance} after={Math.max(0, source.balance - deficit)} />}
+              accessory={null}
+              onPress={() => coverFromSource(source)}
+            />
+          </>
+        )}
+      />
+    </>
+  );
+}

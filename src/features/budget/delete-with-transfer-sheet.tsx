@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { CategoryPicker } from '../../components/category-picker';
+import {
+  findCategory,
+  listCategoryGroups,
+  type Category,
+  type CategoryGroup,
+} from '../../core/budget/list-category-groups';
+import { isTransferTarget } from '../../core/categories/delete-categories';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { Button } from '../../ui/button';
+import { ListRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { useDeletion } from './use-deletion';
+
+interface DeleteWithTransferSheetProps {
+  item: Category | CategoryGroup;
+  onClose: () => void;
+}
+
+export function DeleteWithTransferSheet({ item, onClose }: DeleteWithTransferSheetProps): ReactElement {
+  const deleteItem = useDeletion(item);
+  const [transferId, setTransferId] = useState<string | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const target = findCategory(useBudgetQuery(listCategoryGroups), transferId);
+  const deletedCategories = 'categories' in item ? item.categories : [item];
+  const contents = item.isIncome ? 'transactions' : 'transactions and budgeted amounts';
+
+  function confirmDeletion(): void {
+    if (deleteItem(transferId) === 'deleted') {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet title={'categories' in item ? 'Delete Group' : 'Delete Category'} onClose={onClose}>
+      <ScrollScreen>
+        <Text>
+          {item.name} is in use. Choose the category that takes over its {contents}.
+        </Text>
+        <Section footer="This also changes past months. To keep them as they are, hide it instead.">
+          <ListRow title="Transfer To" value={target?.name ?? 'Choose'} onPress={() => setIsPickerOpen(true)} />
+        </Section>
+        <Button
+          variant="destructive"
+          label={`Delete ${item.name}`}
+          isDisabled={target === null}
+          onPress={confirmDeletion}
+        />
+      </ScrollScreen>
+      {isPickerOpen && (
+        <CategoryPicker
+          title="Transfer To"
+          selectedId={transferId}
+          filterCategory={(category) => isTransferTarget(category, deletedCategories)}
+          onSelect={setTransferId}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

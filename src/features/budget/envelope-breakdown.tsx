@@ -1,0 +1,78 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { AmountSheet } from '../../components/amount-sheet';
+import type { EnvelopeSummary } from '../../core/budget/calculate-month-state';
+import { getHoldableAmount, holdForNextMonth, releaseHold } from '../../core/budget/hold-money';
+import { formatMonth } from '../../core/dates/format-date';
+import { addMonths, getMonth, type Month } from '../../core/dates/month';
+import { negateAmount } from '../../core/money/amount';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useToday } from '../../hooks/use-today';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { BUDGET_ICONS } from './budget-icons';
+import { FigureRow } from './figure-row';
+import { HeadlineFigure } from './headline-figure';
+
+/** The terms of To Budget, and the actions that change it. */
+export function EnvelopeBreakdown({ month, envelope }: { month: Month; envelope: EnvelopeSummary }): ReactElement {
+  const router = useRouter();
+  const runCommand = useUndoableCommand();
+  const holdableAmount = useBudgetQuery(getHoldableAmount, month, getMonth(useToday()));
+  const [isHoldSheetOpen, setIsHoldSheetOpen] = useState(false);
+  const getMonthName = (offset: number): string => formatMonth(addMonths(month, offset), 'MMMM');
+  const holdTitle = `Hold for ${getMonthName(1)}`;
+
+  return (
+    <>
+      <HeadlineFigure label="To Budget" amount={envelope.toBudget} />
+      <Section title="Where It Comes From">
+        <FigureRow label={`Left from ${getMonthName(-1)}`} amount={envelope.fromLastMonth} />
+        <FigureRow label={`Overspent in ${getMonthName(-1)}`} amount={envelope.lastMonthOverspent} />
+        <FigureRow label={`Income in ${getMonthName(0)}`} amount={envelope.income} />
+        <FigureRow label={`Budgeted in ${getMonthName(0)}`} amount={negateAmount(envelope.budgeted)} />
+        <FigureRow label={`Held for ${getMonthName(1)}`} amount={negateAmount(envelope.heldForNextMonth)} />
+      </Section>
+      <Section>
+        <ListRow
+          title="Move Money"
+          icon={ICONS.transfer}
+          onPress={() => router.push({ pathname: '/move-money', params: { month } })}
+        />
+        {envelope.toBudget < 0 && (
+          <ListRow
+            title="Cover from a Category"
+            icon={ICONS.error}
+            onPress={() => router.push({ pathname: '/cover-overbudgeted', params: { month } })}
+          />
+        )}
+        {holdableAmount > 0 && (
+          <ListRow title={holdTitle} icon={BUDGET_ICONS.rollover} onPress={() => setIsHoldSheetOpen(true)} />
+        )}
+        {envelope.heldForNextMonth !== 0 && (
+          <ListRow
+            title="Release Held Money"
+            icon={{ ios: 'arrow.uturn.backward', material: 'undo' }}
+            accessory={null}
+            onPress={() => runCommand('Released held money', (change) => releaseHold(change, month))}
+          />
+        )}
+      </Section>
+      {isHoldSheetOpen && (
+        <AmountSheet
+          title={holdTitle}
+          amount={holdableAmount}
+          onChange={(amount) =>
+            runCommand(
+              `Held ${amount < holdableAmount ? 'money' : 'all of To Budget'} for ${getMonthName(1)}`,
+              (change) => holdForNextMonth(change, { month, amount }),
+            )
+          }
+          onClose={() => setIsHoldSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

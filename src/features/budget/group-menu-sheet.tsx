@@ -1,0 +1,32 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { GroupView } from '../../core/budget/get-budget-view';
+import type { MenuAction } from '../../ui/controls';
+import { ICONS } from '../../ui/icons';
+import { MenuSections } from '../../ui/menu-sections';
+import { OverlaySheet } from '../../ui/overlay-sheet';
+import { BUDGET_ICONS } from './budget-icons';
+import type { BudgetPrompt } from './budget-prompt';
+import { useRemovalActions } from './use-removal-actions';
+
+interface GroupMenuSheetProps {
+  group: GroupView;
+  onPrompt: (prompt: BudgetPrompt) => void;
+  onClose: () => void;
+}
+
+export function GroupMenuSheet({ group, onPrompt, onClose }: GroupMenuSheetProps): ReactElement {
+  const router = useRouter();
+  const removalActions = useRemovalActions(group, onPrompt);
+  const editActions: MenuAction[] = [
+    { title: 'New Category', icon: ICONS.add, onSelect: () => onPrompt({ type: 'createCategory', groupId: group.id }) },
+    { title: 'Rename', icon: ICONS.edit, onSelect: () => onPrompt({ type: 'renameGroup', group }) },
+    { title: 'Reorder', icon: BUDGET_ICONS.reorder, onSelect: () => router.push('/reorder-categories') },
+  ];
+  return (
+    <OverlaySheet title={group.name} onClose={onClose}>
+      {/* Actual requires its income group. */}
+      <MenuSections sections={group.isIncome ? [editActions] : [editActions, removalActions]} onClose={onClose} />
+    </OverlaySheet>
+  );
+}

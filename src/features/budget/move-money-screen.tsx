@@ -1,0 +1,117 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { toast } from 'sonner-native';
+import { AmountDisplay } from '../../components/amount-display';
+import { AmountKeypad } from '../../components/amount-keypad';
+import { findMoveRefusal, listMoveEndpoints, type MoveRefusal } from '../../core/budget/move-endpoints';
+import { moveMoney } from '../../core/budget/move-money';
+import { suggestMove, type MoveRoute } from '../../core/budget/suggest-move';
+import { formatMonth } from '../../core/dates/format-date';
+import { applyAmountKey, createAmountInput, evaluateAmountInput } from '../../core/money/amount-input';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useServices } from '../../hooks/use-services';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { BottomPanel } from '../../ui/bottom-panel';
+import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
+import { ErrorText } from '../../ui/error-text';
+import { IconButton } from '../../ui/icon-button';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { RADIUS, READABLE_WIDTH, SPACING } from '../../ui/theme';
+import { BUDGET_ICONS } from './budget-icons';
+import { MoveEndpointRow } from './move-endpoint-row';
+import { useBudgetView } from './use-budget-view';
+
+const REFUSAL_TEXTS: Record<MoveRefusal, string> = {
+  noSource: 'Choose where the money comes from.',
+  noTarget: 'Choose where the money goes.',
+  amountNotPositive: 'Enter an amount above zero.',
+  exceedsToBudget: 'That’s more than is left to budget.',
+};
+
+export function MoveMoneyScreen({ month, categoryId }: { month?: string; categoryId?: string }): ReactElement {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const runCommand = useUndoableCommand();
+  const view = useBudgetView(month);
+  const endpoints = listMoveEndpoints(view);
+  const suggestion = suggestMove(endpoints, categoryId);
+  const [{ sourceId, targetId }, setRoute] = useState<MoveRoute>(suggestion);
+  const [input, setInput] = useState(createAmountInput(suggestion.amount));
+  const closeScreen = useDiscardConfirmation(input.expression !== '' && !input.isPrefilled);
+
+  const source = endpoints.find(({ id }) => id === sourceId);
+  const target = endpoints.find(({ id }) => id === targetId);
+  const evaluation = evaluateAmountInput(input);
+  const amount = evaluation.status === 'valid' ? Math.max(0, evaluation.amount) : 0;
+  const refusal = findMoveRefusal(source, target, amount);
+
+  // The toast of an earlier action would cover the keypad.
+  useEffect(() => void toast.dismiss(), []);
+
+  function saveMove(): void {
+    if (source === undefined || target === undefined) {
+      return;
+    }
+    const move = { month: view.month, sourceCategoryId: source.id, targetCategoryId: target.id, amount };
+    if (runCommand(`Moved money from ${source.name} to ${target.name}`, (change) => moveMoney(change, move))) {
+      haptics.playFeedback('success');
+      closeScreen();
+    }
+  }
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={[READABLE_WIDTH, styles.content]}>
+        <View style={styles.amount}>
+          <AmountDisplay input={input} evaluation={evaluation} />
+          {refusal === 'exceedsToBudget' ? (
+            <ErrorText message={REFUSAL_TEXTS[refusal]} />
+          ) : (
+            <Text variant="secondary" color="textSecondary">
+              {refusal === null ? `in ${formatMonth(view.month)}` : REFUSAL_TEXTS[refusal]}
+            </Text>
+          )}
+        </View>
+        <View style={styles.card}>
+          <View style={styles.endpoints}>
+            <Section>
+              <MoveEndpointRow
+                label="From"
+                endpoint={source}
+                balanceChange={-amount}
+                options={endpoints.filter((endpoint) => endpoint !== target)}
+                onSelect={(id) => setRoute({ sourceId: id, targetId })}
+              />
+              <MoveEndpointRow
+                label="To"
+                endpoint={target}
+                balanceChange={amount}
+                options={endpoints.filter((endpoint) => endpoint !== source)}
+                onSelect={(id) => setRoute({ sourceId, targetId: id })}
+              />
+            </Section>
+          </View>
+          <IconButton
+            label="Swap From and To"
+            icon={BUDGET_ICONS.reorder}
+            onPress={() => setRoute({ sourceId: targetId, targetId: sourceId })}
+          />
+        </View>
+      </ScrollView>
+      <BottomPanel>
+        <AmountKeypad onKeyPress={(key) => setInput((current) => applyAmountKey(current, key))}>
+          <Button label="Move" isDisabled={refusal !== null} onPress={saveMove} />
+        </AmountKeypad>
+      </BottomPanel>
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
+  amount: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  endpoints: { flex: 1 },
+}));

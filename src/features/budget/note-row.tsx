@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { HIDDEN_AMOUNT_TEXT } from '../../core/money/format-money';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { createStyles } from '../../ui/create-styles';
+import { Icon } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { Text } from '../../ui/text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { BUDGET_ICONS } from './budget-icons';
+
+/** Digits, with the group and decimal separators of every number format between them. */
+const NUMBER_PATTERN = /\d+(?:[.,'’\u00a0\u202f]\d+)*/g;
+
+interface NoteRowProps {
+  label: string;
+  note: string;
+  lineCount: number;
+  onPress: () => void;
+}
+
+/** Hide Balances masks the numbers of a note, because money moves and templates put amounts there. */
+export function NoteRow({ label, note, lineCount, onPress }: NoteRowProps): ReactElement {
+  const styles = useStyles();
+  const text = (useMoneyFormatter().isHidden ? note.replace(NUMBER_PATTERN, HIDDEN_AMOUNT_TEXT) : note).trim();
+  const isEmpty = text === '';
+  const color = isEmpty ? 'accent' : 'textSecondary';
+  return (
+    <Touchable aria-label={`${label}, ${isEmpty ? 'empty' : text}`} onPress={onPress} style={styles.row}>
+      <Icon source={isEmpty ? ICONS.add : BUDGET_ICONS.note} color={color} size={18} />
+      <Text variant="secondary" color={color} numberOfLines={lineCount} style={styles.text}>
+        {isEmpty ? label : text}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.lg },
+  text: { flex: 1, margin: SPACING.sm },
+}));

@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { TextPromptSheet } from '../../components/text-prompt-sheet';
+import { findNoteError, saveEditedNote } from '../../core/budget/budget-notes';
+import { describeError } from '../../core/errors/describe-error';
+import { getNote } from '../../core/preferences/notes';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+
+interface NoteSheetProps {
+  /** What the note is about. */
+  title: string;
+  noteId: string;
+  onClose: () => void;
+}
+
+export function NoteSheet({ title, noteId, onClose }: NoteSheetProps): ReactElement {
+  const runCommand = useUndoableCommand();
+  const currentText = useBudgetQuery(getNote, noteId);
+  const [originalText] = useState(currentText);
+
+  function validateNote(text: string): string | null {
+    const error = findNoteError(text);
+    return error && describeError(error);
+  }
+
+  function saveNote(editedText: string): boolean {
+    const edit = { noteId, originalText, editedText };
+    return runCommand(`Edited the note for ${title}`, (change) => saveEditedNote(change, edit)) !== null;
+  }
+
+  return (
+    <TextPromptSheet
+      title={title}
+      label="Note"
+      initialText={originalText}
+      isMultiline
+      validateText={validateNote}
+      onSave={saveNote}
+      onClose={onClose}
+    />
+  );
+}

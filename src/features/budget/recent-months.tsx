@@ -1,0 +1,68 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { CategoryView } from '../../core/budget/get-budget-view';
+import { listRecentCategoryMonths } from '../../core/budget/list-recent-category-months';
+import { formatMonth } from '../../core/dates/format-date';
+import { getMonth, type Month } from '../../core/dates/month';
+import type { Amount } from '../../core/money/amount';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useToday } from '../../hooks/use-today';
+import { createStyles } from '../../ui/create-styles';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { getActivityFigure } from './budget-figures';
+
+/** The months before `month`. The bars share one scale, so they compare the months with each other. */
+export function RecentMonths({ month, category }: { month: Month; category: CategoryView }): ReactElement | null {
+  const styles = useStyles();
+  const router = useRouter();
+  const { formatAmount, describeAmount, isHidden } = useMoneyFormatter();
+  const { id: categoryId, isIncome, isBudgetable } = category;
+  const rows = useBudgetQuery(listRecentCategoryMonths, { categoryId, month, currentMonth: getMonth(useToday()) }).map(
+    (row) => ({
+      ...row,
+      activity: getActivityFigure({ spent: row.spent, isIncome }),
+    }),
+  );
+  const maxActivity = Math.max(1, ...rows.map(({ activity }) => activity.amount));
+
+  function formatSummary({ activity, budgeted }: (typeof rows)[number], toText: (amount: Amount) => string): string {
+    const summary = `${activity.label} ${toText(activity.amount)}`;
+    return isBudgetable ? `${summary} of ${toText(budgeted)}` : summary;
+  }
+
+  if (rows.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="Recent Months">
+      {rows.map((row) => (
+        <Touchable
+          key={row.month}
+          aria-label={`${formatMonth(row.month)}, ${formatSummary(row, describeAmount)}`}
+          onPress={() => router.push({ pathname: '/category', params: { categoryId, month: row.month } })}
+          style={styles.row}
+        >
+          <View style={styles.labels}>
+            <Text>{formatMonth(row.month, 'MMMM')}</Text>
+            <Text variant="caption" color="textSecondary" style={styles.figures}>
+              {formatSummary(row, formatAmount)}
+            </Text>
+          </View>
+          <ProgressBar fraction={isHidden ? 0 : row.activity.amount / maxActivity} color="textSecondary" />
+        </Touchable>
+      ))}
+    </Section>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
+  figures: { fontVariant: ['tabular-nums'] },
+}));

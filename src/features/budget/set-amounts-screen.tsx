@@ -1,0 +1,100 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { applyBudgetPreset, planBudgetPreset, type BudgetPreset } from '../../core/budget/budget-presets';
+import { formatMonth } from '../../core/dates/format-date';
+import { getMonth } from '../../core/dates/month';
+import { formatCount } from '../../core/encoding/format-count';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useServices } from '../../hooks/use-services';
+import { useToday } from '../../hooks/use-today';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { BottomPanel } from '../../ui/bottom-panel';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { ListHeading } from '../../ui/list-heading';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { Separator } from '../../ui/separator';
+import { SPACING } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
+import { AmountChange } from './amount-change';
+import { getUnassignedFigure } from './budget-figures';
+import { useBudgetView } from './use-budget-view';
+
+const PRESET_OPTIONS = [
+  { preset: 'lastMonth', title: 'Copy Last Month', outcome: 'last month’s amounts' },
+  { preset: 'threeMonthAverage', title: '3-Month Average', outcome: 'the 3-month average' },
+  { preset: 'sixMonthAverage', title: '6-Month Average', outcome: 'the 6-month average' },
+  { preset: 'twelveMonthAverage', title: '12-Month Average', outcome: 'the 12-month average' },
+  { preset: 'zero', title: 'Set to Zero', outcome: 'zero' },
+] as const satisfies { preset: BudgetPreset; title: string; outcome: string }[];
+
+/** Sets every category of a month at once, after a preview of each change and of the resulting To Budget. */
+export function SetAmountsScreen({ month: requestedMonth }: { month?: string }): ReactElement {
+  const router = useRouter();
+  const { haptics } = useServices();
+  const runCommand = useUndoableCommand();
+  const view = useBudgetView(requestedMonth);
+  const { month } = view;
+  const [{ preset, outcome }, selectOption] = useState<(typeof PRESET_OPTIONS)[number]>(PRESET_OPTIONS[0]);
+  const assignments = useBudgetQuery(planBudgetPreset, { preset, month, currentMonth: getMonth(useToday()) });
+
+  const amountsByCategoryId = new Map(assignments.map(({ categoryId, amount }) => [categoryId, amount]));
+  const changes = view.groups
+    .flatMap((group) => group.categories)
+    .map(({ id, name, budgeted }) => ({ id, name, before: budgeted, after: amountsByCategoryId.get(id) ?? budgeted }))
+    .filter(({ before, after }) => before !== after);
+  const unassigned = getUnassignedFigure(view);
+
+  function applyPreset(): void {
+    if (
+      runCommand(`Set ${formatMonth(month)} to ${outcome}`, (change) => applyBudgetPreset(change, { preset, month }))
+    ) {
+      haptics.playFeedback('success');
+      router.back();
+    }
+  }
+
+  return (
+    <>
+      <VirtualList
+        data={changes}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={Separator}
+        ListHeaderComponent={
+          <>
+            <View style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }}>
+              <Section footer="An average is of what was spent in complete months.">
+                {PRESET_OPTIONS.map((option) => (
+                  <ListRow
+                    key={option.preset}
+                    title={option.title}
+                    aria-selected={option.preset === preset}
+                    accessory={option.preset === preset ? <Icon source={ICONS.check} color="accent" size={18} /> : null}
+                    onPress={() => selectOption(option)}
+                  />
+                ))}
+              </Section>
+            </View>
+            <ListHeading
+              title={`${changes.length === 0 ? 'No changes' : formatCount(changes.length, 'change')} in ${formatMonth(month)}`}
+            />
+          </>
+        }
+        renderItem={({ item }) => (
+          <ListRow title={item.name} value={<AmountChange before={item.before} after={item.after} />} />
+        )}
+      />
+      <BottomPanel>
+        <ListRow
+          title={unassigned.label}
+          value={<AmountChange before={unassigned.amount} after={getUnassignedFigure(view, assignments).amount} />}
+        />
+        <Button label="Apply" isDisabled={changes.length === 0} onPress={applyPreset} />
+      </BottomPanel>
+    </>
+  );
+}

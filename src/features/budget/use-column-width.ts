@@ -1,0 +1,26 @@
+import { useWindowDimensions } from 'react-native';
+import type { BudgetView } from '../../core/budget/get-budget-view';
+import { VIEW_OPTIONS } from '../../core/budget/view-settings';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useSetting } from '../../hooks/use-setting';
+import { useIsLargeText } from '../../ui/use-is-large-text';
+
+/** The mean width of a digit or separator in the caption type, and the width of the widest column heading. */
+const CHARACTER_WIDTH = 7.4;
+const HEADING_WIDTH = 60;
+
+/** The width of a Compact column that fits the month's longest amount. Null in the Clean view and with large text. */
+export function useColumnWidth({ groups }: BudgetView): number | null {
+  const [{ layout }] = useSetting(VIEW_OPTIONS);
+  const { formatAmount } = useMoneyFormatter();
+  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  if (layout === 'clean' || isLargeText) {
+    return null;
+  }
+  const magnitudes = groups
+    .flatMap((group) => [group, ...group.categories])
+    .flatMap(({ budgeted, spent, balance }) => [budgeted, spent, balance].map(Math.abs));
+  const characterCount = formatAmount(Math.max(0, ...magnitudes)).length;
+  return Math.max(HEADING_WIDTH, characterCount * CHARACTER_WIDTH) * fontScale;
+}

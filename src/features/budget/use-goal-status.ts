@@ -1,0 +1,16 @@
+import { calculateGoalShortfall } from '../../core/budget/category-goals';
+import type { CategoryView } from '../../core/budget/get-budget-view';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import type { ColorRole } from '../../ui/theme';
+
+/** Null without a goal, and while Hide Balances is on. */
+export function useGoalStatus(category: CategoryView): { text: string; color: ColorRole } | null {
+  const { formatAmount, isHidden } = useMoneyFormatter();
+  if (category.goal === null || isHidden) {
+    return null;
+  }
+  const shortfall = calculateGoalShortfall(category.goal, category);
+  return shortfall === 0
+    ? { text: 'Funded', color: 'positive' }
+    : { text: `${formatAmount(shortfall)} to go`, color: 'warning' };
+}

@@ -1,0 +1,35 @@
+import type { Category, CategoryGroup } from '../../core/budget/list-category-groups';
+import { setCategoryHidden } from '../../core/categories/category-commands';
+import { setCategoryGroupHidden } from '../../core/categories/category-group-commands';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import type { MenuAction } from '../../ui/controls';
+import { ICONS } from '../../ui/icons';
+import { BUDGET_ICONS } from './budget-icons';
+import type { BudgetPrompt } from './budget-prompt';
+import { useDeletion } from './use-deletion';
+
+/** The Hide and Delete menu items of a category or group. */
+export function useRemovalActions(
+  item: Category | CategoryGroup,
+  onPrompt: (prompt: BudgetPrompt) => void,
+): MenuAction[] {
+  const runCommand = useUndoableCommand();
+  const deleteItem = useDeletion(item);
+  const { id, name, isHidden } = item;
+  const setHidden = 'categories' in item ? setCategoryGroupHidden : setCategoryHidden;
+
+  function requestDeletion(): void {
+    if (deleteItem(null) === 'transferRequired') {
+      onPrompt({ type: 'deleteWithTransfer', item });
+    }
+  }
+
+  return [
+    {
+      title: isHidden ? 'Unhide' : 'Hide',
+      icon: isHidden ? BUDGET_ICONS.visible : BUDGET_ICONS.hidden,
+      onSelect: () => runCommand(`${isHidden ? 'Unhid' : 'Hid'} ${name}`, (change) => setHidden(change, id, !isHidden)),
+    },
+    { title: 'Delete', icon: ICONS.delete, isDestructive: true, onSelect: requestDeletion },
+  ];
+}

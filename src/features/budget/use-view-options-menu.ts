@@ -1,0 +1,35 @@
+import { COLLAPSED_GROUP_IDS, VIEW_OPTIONS, type ViewOptions } from '../../core/budget/view-settings';
+import { useBudgetSetting, useSetting } from '../../hooks/use-setting';
+import type { MenuAction, Submenu } from '../../ui/controls';
+
+export function useViewOptionsMenu(groupIds: string[]): Submenu {
+  const [options, setOptions] = useSetting(VIEW_OPTIONS);
+  const [, setCollapsedGroupIds] = useBudgetSetting(COLLAPSED_GROUP_IDS);
+
+  function createLayoutAction(title: string, layout: ViewOptions['layout']): MenuAction {
+    return { title, isChecked: options.layout === layout, onSelect: () => setOptions({ ...options, layout }) };
+  }
+
+  function createToggleAction(title: string, key: Exclude<keyof ViewOptions, 'layout'>): MenuAction {
+    return { title, isChecked: options[key], onSelect: () => setOptions({ ...options, [key]: !options[key] }) };
+  }
+
+  return {
+    title: 'View Options',
+    icon: { ios: 'slider.horizontal.3', material: 'tune' },
+    sections: [
+      [createLayoutAction('Clean', 'clean'), createLayoutAction('Compact', 'compact')],
+      [
+        createToggleAction('Show Overview', 'showsOverview'),
+        createToggleAction('Show Spent', 'showsSpent'),
+        createToggleAction('Show Hidden Categories', 'showsHiddenCategories'),
+        createToggleAction('Hide Budgeted Amounts', 'hidesBudgeted'),
+        createToggleAction('Hide Income Group', 'hidesIncome'),
+      ],
+      [
+        { title: 'Expand All Groups', onSelect: () => setCollapsedGroupIds([]) },
+        { title: 'Collapse All Groups', onSelect: () => setCollapsedGroupIds(groupIds) },
+      ],
+    ],
+  };
+}

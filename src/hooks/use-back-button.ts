@@ -1,0 +1,18 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Replaces Android's back action while the calling component is mounted on the focused screen. */
+export function useBackButton(onPress: () => void): void {
+  const isFocused = useIsFocused();
+  const handlePress = useEffectEvent(() => {
+    onPress();
+    return true;
+  });
+  useEffect(() => {
+    if (isFocused && Platform.OS === 'android') {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
+      return () => subscription.remove();
+    }
+  }, [isFocused]);
+}
