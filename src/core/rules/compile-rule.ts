@@ -8,19 +8,30 @@ export type RuleConditions = Pick<RuleDraft, 'conditions' | 'conditionsOp'>;
 
 export interface CompiledRule {
   id: string;
+  /** The rule's index in the order of execution. */
+  rank: number;
   /** Tests the transaction as it was before any rule ran. Null when the rule is a candidate for every transaction. */
   isCandidate: ConditionTest | null;
+  /** The only payee that the conditions can match, if there is one. */
+  requiredPayeeId: string | null;
   isMatch: ConditionTest;
   runActions: RunActions;
 }
 
 /** Returns null when any condition or action is invalid. */
-export function compileRule(rule: Rule): CompiledRule | null {
+export function compileRule(rule: Rule, rank: number): CompiledRule | null {
   const isMatch = compileConditions(rule);
   const runActions = compileActions(rule.actions);
-  return (
-    isMatch && runActions && { id: rule.id, isCandidate: compileCandidateTest(rule.conditions), isMatch, runActions }
-  );
+  if (isMatch === null || runActions === null) {
+    return null;
+  }
+  const isCandidate = compileCandidateTest(rule.conditions);
+  return { id: rule.id, rank, isCandidate, requiredPayeeId: findRequiredPayeeId(rule), isMatch, runActions };
+}
+
+function findRequiredPayeeId({ conditions, conditionsOp }: RuleConditions): string | null {
+  const payeeId = conditions.find(({ field, op }) => field === 'payee' && op === 'is')?.value;
+  return conditionsOp === 'and' && typeof payeeId === 'string' ? payeeId : null;
 }
 
 /** Returns null when any condition is invalid. A rule without conditions matches nothing. */

@@ -1,6 +1,6 @@
 export type FieldType = 'string' | 'id' | 'number' | 'date' | 'boolean';
 
-const TEXT_OPERATORS = ['contains', 'doesNotContain', 'matches'] as const;
+export const TEXT_OPERATORS = ['contains', 'doesNotContain', 'matches'] as const;
 const LIST_OPERATORS = ['oneOf', 'notOneOf'] as const;
 const TAG_OPERATORS = ['hasTags', 'hasAnyTag', 'hasNoneOfTags'] as const;
 const BASIC_OPERATORS = ['is', 'isNot', ...LIST_OPERATORS, ...TEXT_OPERATORS] as const;

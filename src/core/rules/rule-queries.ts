@@ -1,4 +1,5 @@
 import type { Database } from '../database/database';
+import type { Flag } from '../database/synced-tables';
 import type { Rule } from './rule';
 import { parseRuleRow, type RuleRow } from './rule-row';
 
@@ -36,4 +37,19 @@ function parseRuleRows(database: Database, rows: readonly RuleRow[]): Rule[] {
 /** A schedule keeps its payee, account, amount and date in the conditions of its rule. */
 export function isScheduleRule(database: Database, ruleId: string): boolean {
   return database.selectRow('SELECT 1 FROM schedules WHERE rule = ? AND tombstone = 0', [ruleId]) !== null;
+}
+
+export interface ScheduleLink {
+  scheduleId: string;
+  ruleId: string;
+  name: string | null;
+  isCompleted: Flag;
+}
+
+/** The live schedules, each with the id of its rule. */
+export function listScheduleLinks(database: Database): ScheduleLink[] {
+  return database.selectRows<ScheduleLink>(
+    `SELECT id AS scheduleId, rule AS ruleId, name, completed AS isCompleted
+     FROM schedules WHERE tombstone = 0 AND rule IS NOT NULL`,
+  );
 }

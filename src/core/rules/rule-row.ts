@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import type { RowValues } from '../changes/change';
 import type { SyncedTables } from '../database/synced-tables';
 import { parseJson } from '../encoding/parse-json';
 import type { Rule, RuleAction, RuleCondition, RuleDraft, RuleStage } from './rule';
@@ -48,12 +49,12 @@ export function parseRuleRow(row: RuleRow, targetIds: ReadonlyMap<unknown, strin
   };
 }
 
-export function toRuleColumns(rule: RuleDraft): Omit<RuleRow, 'id'> {
+export function toRuleColumns({ stage, conditionsOp, conditions, actions }: Partial<RuleDraft>): RowValues<'rules'> {
   return {
-    stage: rule.stage === 'default' ? null : rule.stage,
-    conditions_op: rule.conditionsOp,
-    conditions: serializeParts(rule.conditions),
-    actions: serializeParts(rule.actions),
+    stage: stage === 'default' ? null : stage,
+    conditions_op: conditionsOp,
+    conditions: conditions && serializeParts(conditions),
+    actions: actions && serializeParts(actions),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Change } from '../changes/change';
+import { isLiveRow } from '../database/is-live-row';
 import { AppError } from '../errors/app-error';
 import type { RuleDraft } from './rule';
 import { toRuleColumns } from './rule-row';
@@ -11,4 +12,12 @@ export function saveRule(change: Change, rule: RuleDraft): string {
   }
   change.writeRows('rules', [{ ...toRuleColumns(rule), id }]);
   return id;
+}
+
+/** Replaces only the fields in `patch`, so an edit that a sync has since made to another field stays. */
+export function updateRule(change: Change, ruleId: string, patch: Partial<RuleDraft>): void {
+  if (!isLiveRow(change.database, 'rules', ruleId)) {
+    throw new AppError('rowDeleted', `ruleId ${ruleId} is not a live rule`);
+  }
+  change.updateRow('rules', ruleId, toRuleColumns(patch));
 }

@@ -52,10 +52,11 @@ function getBalanceBefore(database: Database, { id, accountId, date, sortOrder }
   const row = database.selectRow<{ balance: Amount }>(
     `SELECT leaf_balance - (
        SELECT IFNULL(SUM(amount), 0) FROM client_live_transactions
-       WHERE accountId = account_id AND isParent = 0 AND date >= ? AND (date > ? OR id = ? OR sortOrder >= ?)
+       WHERE accountId = account_id AND isParent = 0 AND date >= ?
+         AND (date > ? OR id = ? OR sortOrder >= IFNULL(?, (SELECT sort_order FROM transactions WHERE id = ?)))
      ) AS balance
      FROM client_account_sums WHERE account_id = ?`,
-    [storedDate, storedDate, id, sortOrder, accountId],
+    [storedDate, storedDate, id, sortOrder, id, accountId],
   );
   return row?.balance ?? 0;
 }

@@ -1,0 +1,20 @@
+import { Stack, useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { RuleListScreen } from '../../features/rules/rule-list-screen';
+import { IconButton } from '../../ui/icon-button';
+import { ICONS } from '../../ui/icons';
+
+export default function RulesRoute(): ReactElement {
+  const router = useRouter();
+  return (
+    <>
+      <Stack.Screen
+        options={{
+          title: 'Rules',
+          headerRight: () => <IconButton label="Add Rule" icon={ICONS.add} onPress={() => router.push('/edit-rule')} />,
+        }}
+      />
+      <RuleListScreen />
+    </>
+  );
+}

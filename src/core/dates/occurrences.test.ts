@@ -1,0 +1,140 @@
+import { describeRecurrence } from './describe-recurrence';
+import { findNextOccurrence, listOccurrences, listUnshiftedOccurrences } from './occurrences';
+import { isRecurrence } from './recurrence';
+
+const createMonthly = (start, fields = {}) => ({ start, frequency: 'monthly', ...fields });
+const LAST_DAY = { type: 'day', value: -1 };
+const SECOND_FRIDAY = { type: 'FR', value: 2 };
+const BEFORE_WEEKEND = { skipWeekend: true, weekendSolveMode: 'before' };
+
+describe('listOccurrences', () => {
+  it.each([
+    [
+      'moves day 31 to the end of a short month',
+      createMonthly('2027-01-31'),
+      ['2027-01-31', '2027-02-28', '2027-03-31'],
+    ],
+    [
+      'moves day pattern 30 to the end of February',
+      createMonthly('2027-01-01', { patterns: [{ type: 'day', value: 30 }] }),
+      ['2027-01-30', '2027-02-28', '2027-03-30'],
+    ],
+    [
+      'counts occurrences across all patterns',
+      createMonthly('2027-01-01', {
+        patterns: [LAST_DAY, SECOND_FRIDAY],
+        endMode: 'after_n_occurrences',
+        endOccurrences: 3,
+      }),
+      ['2027-01-08', '2027-01-31', '2027-02-12'],
+    ],
+    [
+      'leaves out a pattern day before the start',
+      createMonthly('2027-02-13', { patterns: [SECOND_FRIDAY] }),
+      ['2027-03-12'],
+    ],
+    [
+      'skips a month without a fifth Friday',
+      createMonthly('2027-01-01', { patterns: [{ type: 'FR', value: 5 }] }),
+      ['2027-01-29'],
+    ],
+    [
+      'includes the end date',
+      { start: '2027-01-04', frequency: 'weekly', interval: 2, endMode: 'on_date', endDate: '2027-01-18' },
+      ['2027-01-04', '2027-01-18'],
+    ],
+    [
+      'ignores the end fields of another end mode',
+      createMonthly('2027-02-10', { endMode: 'never', endOccurrences: 1, endDate: '2027-02-10' }),
+      ['2027-02-10', '2027-03-10'],
+    ],
+    [
+      'lists shifted days once',
+      { start: '2027-03-26', frequency: 'daily', ...BEFORE_WEEKEND },
+      ['2027-03-26', '2027-03-29', '2027-03-30', '2027-03-31'],
+    ],
+  ])('%s', (_title, recurrence, expectedDates) => {
+    expect(listOccurrences(recurrence, '2027-01-01', '2027-03-31')).toEqual(expectedDates);
+  });
+
+  it('moves a yearly February 29 to February 28 in common years', () => {
+    const recurrence = { start: '2024-02-29', frequency: 'yearly' };
+
+    expect(listOccurrences(recurrence, '2027-01-01', '2028-12-31')).toEqual(['2027-02-28', '2028-02-29']);
+  });
+
+  it('includes an occurrence that the weekend shift moves into the range', () => {
+    expect(listOccurrences(createMonthly('2027-05-01', BEFORE_WEEKEND), '2027-04-01', '2027-04-30')).toEqual([
+      '2027-04-30',
+    ]);
+  });
+});
+
+describe('listUnshiftedOccurrences', () => {
+  it('keeps an occurrence on its weekend day', () => {
+    const recurrence = createMonthly('2027-05-01', BEFORE_WEEKEND);
+
+    expect(listUnshiftedOccurrences(recurrence, '2027-04-01', '2027-05-31')).toEqual(['2027-05-01']);
+  });
+});
+
+describe('findNextOccurrence', () => {
+  it.each([
+    ['returns the given date when it is an occurrence', createMonthly('2020-01-06'), '2027-02-06'],
+    ['advances past an occurrence that was moved to Friday', createMonthly('2027-01-06', BEFORE_WEEKEND), '2027-03-05'],
+    [
+      'advances past a whole weekend of a daily recurrence',
+      { start: '2027-01-01', frequency: 'daily', ...BEFORE_WEEKEND },
+      '2027-02-08',
+    ],
+    [
+      'returns null after the last occurrence',
+      createMonthly('2026-12-06', { endMode: 'after_n_occurrences', endOccurrences: 2 }),
+      null,
+    ],
+    [
+      'returns null for a pattern that never occurs',
+      createMonthly('2027-01-01', { patterns: [{ type: 'FR', value: 6 }] }),
+      null,
+    ],
+    ['returns null when the interval passes the year 9999', createMonthly('2027-01-01', { interval: 1e15 }), null],
+  ])('%s', (_title, recurrence, expectedDate) => {
+    expect(findNextOccurrence(recurrence, '2027-02-06')).toBe(expectedDate);
+  });
+});
+
+describe('isRecurrence', () => {
+  it.each([
+    ['an impossible start', createMonthly('2027-02-30')],
+    ['an unknown frequency', { start: '2027-01-01', frequency: 'hourly' }],
+    ['a negative interval', createMonthly('2027-01-01', { interval: -1 })],
+    ['day 0', createMonthly('2027-01-01', { patterns: [{ type: 'day', value: 0 }] })],
+    ['an unreadable end date', createMonthly('2027-01-01', { endMode: 'on_date', endDate: 'soon' })],
+    ['null', null],
+  ])('rejects %s', (_title, value) => {
+    expect(isRecurrence(value)).toBe(false);
+  });
+});
+
+describe('describeRecurrence', () => {
+  it.each([
+    ['Every month on the 1st', createMonthly('2027-01-01')],
+    ['Every 2 weeks on Friday', { start: '2027-01-08', frequency: 'weekly', interval: 2 }],
+    ['Every year on March 23rd', { start: '2027-03-23', frequency: 'yearly' }],
+    [
+      'Every day, 3 times',
+      { start: '2027-01-01', frequency: 'daily', endMode: 'after_n_occurrences', endOccurrences: 3 },
+    ],
+    [
+      'Every month on the 2nd Friday and last day',
+      createMonthly('2027-01-01', { patterns: [LAST_DAY, SECOND_FRIDAY] }),
+    ],
+    [
+      'Every month on the 12th, until Jun 1, 2027',
+      createMonthly('2027-01-12', { endMode: 'on_date', endDate: '2027-06-01' }),
+    ],
+    ['Every month on the 6th, weekends move to Friday', createMonthly('2027-01-06', BEFORE_WEEKEND)],
+  ])('returns "%s"', (expectedText, recurrence) => {
+    expect(describeRecurrence(recurrence)).toBe(expectedText);
+  });
+});

@@ -1,0 +1,81 @@
+import type { Change } from '../changes/change';
+import { compileActions } from '../rules/compile-actions';
+import type { RuleAction } from '../rules/rule';
+import { createRuleLookups } from '../rules/rule-lookups';
+import { createNewPayees } from './create-transaction-from-rules';
+import { deleteTransaction } from './delete-transaction';
+import { toRuleResult, toRuleTransaction, type RuleResult } from './rule-result';
+import type { Transaction } from './transaction';
+import { findTransaction } from './transaction-queries';
+import { updateTransaction } from './update-transaction';
+
+/** The fields that a reconciliation or a split's parent fixes. */
+const BALANCE_FIELDS = ['accountId', 'date', 'amount', 'isCleared', 'isReconciled'] as const;
+
+export interface AppliedActions {
+  changedCount: number;
+  /** Transactions left as they were, because the change would break a reconciliation or a split. */
+  skippedCount: number;
+  /** The other sides of the changed transfers. They mirror the change, so the actions must not run on them again. */
+  counterpartIds: string[];
+}
+
+/** Runs a rule's actions on saved transactions, whatever its conditions. */
+export function applyActionsToTransactions(
+  change: Change,
+  actions: readonly RuleAction[],
+  transactionIds: readonly string[],
+): AppliedActions {
+  const runActions = createActionRunner(change, actions);
+  const applied: AppliedActions = { changedCount: 0, skippedCount: 0, counterpartIds: [] };
+  for (const transactionId of transactionIds) {
+    const transaction = findTransaction(change.database, transactionId);
+    if (transaction === null || applied.counterpartIds.includes(transactionId)) {
+      continue;
+    }
+    const result = runActions(transaction);
+    if (isProtected(change, transaction, result)) {
+      applied.skippedCount += 1;
+    } else if (writeResult(change, transaction, result)) {
+      applied.changedCount += 1;
+      applied.counterpartIds.push(...(transaction.transferId === null ? [] : [transaction.transferId]));
+    }
+  }
+  return applied;
+}
+
+function createActionRunner(
+  { database, today }: Change,
+  actions: readonly RuleAction[],
+): (transaction: Transaction) => RuleResult {
+  const lookups = createRuleLookups(database);
+  const runActions = compileActions(actions);
+  return (transaction) => {
+    const original = toRuleTransaction(transaction, lookups);
+    return toRuleResult(original, runActions?.(original, { database, lookups, today, original }) ?? original, lookups);
+  };
+}
+
+function isProtected({ database }: Change, transaction: Transaction, result: RuleResult): boolean {
+  const isFixed = (row: Transaction | null): boolean => row !== null && (row.isReconciled || row.parentId !== null);
+  const changesBalance = result.isDeleted || BALANCE_FIELDS.some((field) => result[field] !== transaction[field]);
+  const changesCounterpart =
+    transaction.transferId !== null && (changesBalance || result.payeeId !== transaction.payeeId);
+  return (
+    (changesBalance && isFixed(transaction)) ||
+    (changesCounterpart && isFixed(findTransaction(database, transaction.transferId)))
+  );
+}
+
+/** Returns whether any row changed. */
+function writeResult(change: Change, transaction: Transaction, result: RuleResult): boolean {
+  const previousWriteCount = change.rowChanges.length;
+  if (result.isDeleted) {
+    deleteTransaction(change, transaction.id);
+  } else {
+    // On the off-budget side of a transfer, an explicit null would clear the other side's category.
+    const categoryId = result.categoryId === transaction.categoryId ? undefined : result.categoryId;
+    updateTransaction(change, transaction.id, { ...createNewPayees(change, result), categoryId });
+  }
+  return change.rowChanges.length > previousWriteCount;
+}

@@ -1,0 +1,51 @@
+import type { Budget } from '../changes/budget';
+import { commitChange } from '../changes/commit-change';
+import { listSplitIndexes } from '../rules/edit-actions';
+import type { RuleAction } from '../rules/rule';
+import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
+import { applyActionsToTransactions } from './apply-actions-to-transactions';
+
+const CHUNK_ROW_COUNT = 100;
+
+export interface ApplyProgress {
+  processedCount: number;
+  changedCount: number;
+  skippedCount: number;
+  /** One for each chunk that changed a transaction, oldest first. */
+  historyEntryIds: number[];
+}
+
+interface ApplyRequest {
+  actions: readonly RuleAction[];
+  transactionIds: readonly string[];
+  /** Stops after the current chunk. The chunks that were committed stay. */
+  signal?: AbortSignal;
+  onProgress?: (progress: ApplyProgress) => void;
+}
+
+/** Apply to Existing. Each chunk is one change, and the event loop runs between chunks. */
+export async function applyRuleToExisting(
+  budget: Budget,
+  { actions, transactionIds, signal, onProgress }: ApplyRequest,
+): Promise<ApplyProgress> {
+  const chunkSize = Math.ceil(CHUNK_ROW_COUNT / (1 + listSplitIndexes(actions).length));
+  const counterpartIds = new Set<string>();
+  let progress: ApplyProgress = { processedCount: 0, changedCount: 0, skippedCount: 0, historyEntryIds: [] };
+  while (progress.processedCount < transactionIds.length && !signal?.aborted) {
+    const chunk = transactionIds.slice(progress.processedCount, progress.processedCount + chunkSize);
+    const ids = chunk.filter((id) => !counterpartIds.has(id));
+    const { result, historyEntryId } = commitChange(budget, 'Applied rule to existing transactions', (change) =>
+      applyActionsToTransactions(change, actions, ids),
+    );
+    result.counterpartIds.forEach((id) => counterpartIds.add(id));
+    progress = {
+      processedCount: progress.processedCount + chunk.length,
+      changedCount: progress.changedCount + result.changedCount,
+      skippedCount: progress.skippedCount + result.skippedCount,
+      historyEntryIds: progress.historyEntryIds.concat(historyEntryId ?? []),
+    };
+    onProgress?.(progress);
+    await yieldToEventLoop();
+  }
+  return progress;
+}

@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { MAX_SPLIT_LINE_COUNT } from '../../core/rules/compile-action';
+import { addAction, addSplitLine, listSplitIndexes, removeSplitLine } from '../../core/rules/edit-actions';
+import { getSplitIndex, type RuleAction } from '../../core/rules/rule';
+import { findActionProblem } from '../../core/rules/rule-problems';
+import type { IconSource } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { createAction, isEditableAction } from './action-form';
+import { ActionSheet } from './action-sheet';
+import { AddRow } from './add-row';
+import { describeAction } from './describe-rule';
+import { PROBLEM_TEXTS } from './rule-labels';
+import { SentenceRow } from './sentence-row';
+import { SplitAmountSheet } from './split-amount-sheet';
+import { useSentenceFormat } from './use-sentence-format';
+
+const SPLIT_ICON: IconSource = { ios: 'arrow.triangle.branch', material: 'call_split' };
+
+interface ActionSectionsProps {
+  actions: RuleAction[];
+  isScheduleRule: boolean;
+  onChange: (actions: RuleAction[]) => void;
+}
+
+/** The actions on the whole transaction, and one section for each split line. */
+export function ActionSections({ actions, isScheduleRule, onChange }: ActionSectionsProps): ReactElement {
+  const format = useSentenceFormat();
+  const [openAction, setOpenAction] = useState<RuleAction | null>(null);
+  const splitIndexes = listSplitIndexes(actions);
+  const FormSheet = openAction?.op === 'set-split-amount' ? SplitAmountSheet : ActionSheet;
+
+  function saveAction(savedAction: RuleAction): void {
+    const isExisting = actions.some((action) => action === openAction);
+    onChange(
+      isExisting
+        ? actions.map((action) => (action === openAction ? savedAction : action))
+        : addAction(actions, savedAction),
+    );
+  }
+
+  function renderActions(splitIndex: number): ReactElement[] {
+    return actions
+      .filter((action) => getSplitIndex(action) === splitIndex)
+      .map((action, index) => {
+        const problem = findActionProblem(action);
+        const isRequired = action.op === 'set-split-amount' || (action.op === 'link-schedule' && isScheduleRule);
+        return (
+          <SentenceRow
+            key={index}
+            sentences={[describeAction(action, format)]}
+            warning={problem && PROBLEM_TEXTS[problem]}
+            onPress={isEditableAction(action) ? () => setOpenAction(action) : undefined}
+            onRemove={isRequired ? undefined : () => onChange(actions.filter((other) => other !== action))}
+          />
+        );
+      });
+  }
+
+  return (
+    <>
+      <Section title="Then">
+        {renderActions(0)}
+        <AddRow title="Add Action" onPress={() => setOpenAction(createAction(0))} />
+        {splitIndexes.length === 0 && (
+          <AddRow title="Split the Transaction" icon={SPLIT_ICON} onPress={() => onChange(addSplitLine(actions))} />
+        )}
+      </Section>
+      {splitIndexes.map((splitIndex) => (
+        <Section key={splitIndex} title={`Split Line ${splitIndex}`}>
+          {renderActions(splitIndex)}
+          <AddRow
+            title="Add Action"
+            aria-label={`Add Action to Line ${splitIndex}`}
+            onPress={() => setOpenAction(createAction(splitIndex))}
+          />
+          <ListRow
+            title={`Remove Line ${splitIndex}`}
+            titleColor="textSecondary"
+            icon={ICONS.delete}
+            accessory={null}
+            onPress={() => onChange(removeSplitLine(actions, splitIndex))}
+          />
+        </Section>
+      ))}
+      {splitIndexes.length > 0 && splitIndexes.length < MAX_SPLIT_LINE_COUNT && (
+        <Section>
+          <AddRow title="Add Split Line" icon={SPLIT_ICON} onPress={() => onChange(addSplitLine(actions))} />
+        </Section>
+      )}
+      {openAction && <FormSheet initialAction={openAction} onDone={saveAction} onClose={() => setOpenAction(null)} />}
+    </>
+  );
+}

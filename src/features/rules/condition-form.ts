@@ -1,0 +1,153 @@
+import type { PickerOption } from '../../components/option-picker';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+import { compileCondition } from '../../core/rules/compile-condition';
+import type { RuleCondition } from '../../core/rules/rule';
+import {
+  isFieldOperator,
+  isRuleField,
+  RULE_FIELDS,
+  TEXT_OPERATORS,
+  type ConditionOperator,
+  type RuleField,
+} from '../../core/rules/rule-fields';
+import { findConditionProblem } from '../../core/rules/rule-problems';
+import { isServerAtLeast } from '../../core/server/is-server-at-least';
+import { capitalizeLabel, FIELD_LABELS, getOperatorLabel } from './rule-labels';
+import { findTextLengthError, getDefaultValue, toList, toText, type ValueKind } from './value-kind';
+
+export interface EditableCondition extends RuleCondition {
+  field: RuleField;
+  op: ConditionOperator;
+}
+
+export const NEW_CONDITION: EditableCondition = { field: 'payee', op: 'is' };
+
+/** The fields of Actual's own editor, so that it can show every rule made here. */
+const OFFERED_FIELDS: RuleField[] = [
+  'payee',
+  'imported_payee',
+  'amount',
+  'notes',
+  'account',
+  'account_group',
+  'category',
+  'category_group',
+  'date',
+];
+
+export function isEditableCondition(condition: RuleCondition): condition is EditableCondition {
+  return isRuleField(condition.field) && isFieldOperator(condition.field, condition.op);
+}
+
+/** An older server's web app would skip a rule that has one of the newer conditions. */
+function isSupported(field: RuleField, operator: ConditionOperator, serverVersion: string | undefined): boolean {
+  const isNew =
+    field === 'account_group' || operator === 'hasNoneOfTags' || (field === 'date' && operator === 'isbetween');
+  return !isNew || isServerAtLeast(serverVersion, '27.1');
+}
+
+function isTextOperator(operator: ConditionOperator): boolean {
+  return TEXT_OPERATORS.some((textOperator) => textOperator === operator);
+}
+
+export function listFieldOptions(
+  condition: EditableCondition,
+  serverVersion: string | undefined,
+): PickerOption<RuleField>[] {
+  const fields = new Set([
+    ...OFFERED_FIELDS.filter((field) => isSupported(field, 'is', serverVersion)),
+    condition.field,
+  ]);
+  return [...fields].map((field) => ({ id: field, title: capitalizeLabel(FIELD_LABELS[field]) }));
+}
+
+export function listOperatorOptions(
+  { field, op }: EditableCondition,
+  serverVersion: string | undefined,
+): PickerOption<ConditionOperator>[] {
+  const { type, operators } = RULE_FIELDS[field];
+  // On an id field a text operator tests the id and not the name, which no user intends.
+  const isOffered = (operator: ConditionOperator): boolean =>
+    isSupported(field, operator, serverVersion) && !(type === 'id' && isTextOperator(operator));
+  return operators
+    .filter((operator) => operator === op || isOffered(operator))
+    .map((operator) => ({ id: operator, title: getOperatorLabel(field, operator) }));
+}
+
+export function getConditionValueKind({ field, op }: EditableCondition): ValueKind {
+  const isList = op === 'oneOf' || op === 'notOneOf';
+  if (op === 'onBudget' || op === 'offBudget') {
+    return 'none';
+  }
+  switch (isTextOperator(op) ? 'string' : RULE_FIELDS[field].type) {
+    case 'string':
+      return isList ? 'textList' : 'text';
+    case 'id':
+      return isList ? 'idList' : 'id';
+    case 'number':
+      return op === 'isbetween' ? 'amountRange' : 'amount';
+    case 'date':
+      return op === 'isbetween' ? 'dateRange' : 'date';
+    case 'boolean':
+      return 'boolean';
+  }
+}
+
+export function changeConditionField(
+  condition: EditableCondition,
+  field: RuleField,
+  today: CalendarDate,
+): EditableCondition {
+  if (field === condition.field) {
+    return condition;
+  }
+  const isText = RULE_FIELDS[field].type === 'string';
+  const op = isText ? 'contains' : 'is';
+  const keepsText = isText && getConditionValueKind(condition) === 'text';
+  const value = keepsText ? condition.value : getDefaultValue(getConditionValueKind({ field, op }), today);
+  return { field, op, value, ...(field === 'amount' && { options: { outflow: true } }) };
+}
+
+/** Keeps as much of the value as the new operator can hold. */
+export function changeConditionOperator(
+  condition: EditableCondition,
+  op: ConditionOperator,
+  today: CalendarDate,
+): EditableCondition {
+  const kind = getConditionValueKind({ ...condition, op });
+  const items: unknown[] = [condition.value].flat().filter(Boolean);
+  if (kind === 'textList' || kind === 'idList') {
+    return { ...condition, op, value: items };
+  }
+  const isRange = kind === 'amountRange' || kind === 'dateRange';
+  const value = isRange && condition.op !== op ? { num1: condition.value, num2: condition.value } : items[0];
+  const canKeepValue = kind !== 'none' && compileCondition({ ...condition, op, value }) !== null;
+  return { ...condition, op, value: canKeepValue ? value : getDefaultValue(kind, today) };
+}
+
+/** Removes the blank lines that typing a list leaves. */
+export function normalizeCondition(condition: EditableCondition): EditableCondition {
+  return getConditionValueKind(condition) === 'textList'
+    ? { ...condition, value: toList(condition.value).filter((item) => toText(item).trim() !== '') }
+    : condition;
+}
+
+/** The message to show beside the value, or null when the condition can be saved. */
+export function findConditionError(condition: EditableCondition): string | null {
+  const { field, op, value } = condition;
+  const kind = getConditionValueKind(condition);
+  const problem = findConditionProblem(condition);
+  if ((kind === 'id' && value === undefined) || (kind === 'idList' && toList(value).length === 0)) {
+    return `Choose the ${FIELD_LABELS[field]}.`;
+  }
+  if (problem === 'invalidCondition' || (kind === 'textList' && toList(value).length === 0)) {
+    return 'Enter a value.';
+  }
+  if (problem === 'invalidPattern') {
+    return 'This isn’t a valid regular expression.';
+  }
+  if (op.startsWith('has') && !/[^#\s]/.test(toText(value))) {
+    return 'Enter a tag, such as #work.';
+  }
+  return findTextLengthError(toText(value));
+}

@@ -1,0 +1,52 @@
+import type { PickerOption } from '../../components/option-picker';
+import { listAccountGroups } from '../../core/accounts/account-groups';
+import { listAccounts } from '../../core/accounts/list-accounts';
+import { listCategoryGroups } from '../../core/budget/list-category-groups';
+import { getWritableColumns } from '../../core/changes/writable-columns';
+import type { Database } from '../../core/database/database';
+import { listPayees } from '../../core/payees/payee-queries';
+import { listScheduleLinks } from '../../core/rules/rule-queries';
+
+const ID_FIELDS = ['payee', 'account', 'account_group', 'category', 'category_group'];
+
+/** The rows that the value of an id field can refer to. */
+export function listRuleOptions(database: Database, field: string): PickerOption<string>[] {
+  switch (field) {
+    case 'payee':
+      return listPayees(database).map((payee) =>
+        toOption(payee, payee.transferAccountId ? 'Transfer To/From' : 'Payees'),
+      );
+    case 'account':
+      return listAccounts(database)
+        .sort((first, second) => Number(first.isClosed) - Number(second.isClosed))
+        .map((account) => toOption(account, account.isClosed ? 'Closed' : undefined));
+    case 'account_group':
+      return getWritableColumns(database).has('account_groups')
+        ? listAccountGroups(database).map((group) => toOption(group))
+        : [];
+    case 'category':
+      return listCategoryGroups(database).flatMap((group) =>
+        group.categories.map((item) => toOption(item, group.name)),
+      );
+    case 'category_group':
+      return listCategoryGroups(database).map((group) => toOption(group));
+    default:
+      return [];
+  }
+}
+
+function toOption({ id, name }: { id: string; name: string }, section?: string): PickerOption<string> {
+  return { id, title: name, section };
+}
+
+/** The id and name of every row that a rule can refer to. */
+export function listRuleNames(database: Database): [id: string, name: string][] {
+  const schedules = listScheduleLinks(database).map((link) => ({
+    id: link.scheduleId,
+    title: link.name || 'its schedule',
+  }));
+  return [...ID_FIELDS.flatMap((field) => listRuleOptions(database, field)), ...schedules].map(({ id, title }) => [
+    id,
+    title,
+  ]);
+}

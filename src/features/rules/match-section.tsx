@@ -1,0 +1,118 @@
+import { useState, type ReactElement } from 'react';
+import { AmountText } from '../../components/amount-text';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import { getTransactionLabels } from '../../core/accounts/get-transaction-labels';
+import { formatDate } from '../../core/dates/format-date';
+import { formatCount } from '../../core/encoding/format-count';
+import { listSplitIndexes } from '../../core/rules/edit-actions';
+import type { RuleDraft } from '../../core/rules/rule';
+import { listRuleMatches, scanRuleMatches } from '../../core/transactions/scan-rule-matches';
+import type { Transaction } from '../../core/transactions/transaction';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useBudgetScan } from '../../hooks/use-budget-scan';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useServices } from '../../hooks/use-services';
+import { Button } from '../../ui/button';
+import type { IconSource } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { useApplyRule } from './use-apply-rule';
+
+const APPLY_ICON: IconSource = { ios: 'wand.and.stars', material: 'auto_fix_high' };
+const INITIAL_ROW_COUNT = 5;
+const PAGE_ROW_COUNT = 20;
+
+/** The saved transactions that meet the rule's conditions, and Apply to Existing. */
+export function MatchSection({ rule }: { rule: RuleDraft }): ReactElement {
+  const { confirmAction } = useServices().controls;
+  const { progress, applyRule, stopApplying } = useApplyRule();
+
+  async function confirmApply(transactionIds: string[]): Promise<void> {
+    const countText = formatCount(transactionIds.length, 'transaction');
+    const confirmation = rule.actions.some((action) => action.op === 'delete-transaction')
+      ? { title: `Delete ${countText}?`, confirmLabel: 'Delete', isDestructive: true }
+      : {
+          title: `Apply to ${countText}?`,
+          message: 'The rule’s values replace the ones they have now.',
+          confirmLabel: 'Apply',
+        };
+    if (await confirmAction(confirmation)) {
+      applyRule({ actions: rule.actions, transactionIds });
+    }
+  }
+
+  // The preview is unmounted meanwhile, because each committed chunk would restart its scan.
+  return progress === null ? (
+    <MatchPreview rule={rule} onApply={confirmApply} />
+  ) : (
+    <Section title="Matching Transactions">
+      <ListRow
+        title={`Applying… ${Math.floor(progress * 100)}%`}
+        accessory={<Button variant="plain" label="Stop" onPress={stopApplying} />}
+      />
+    </Section>
+  );
+}
+
+interface MatchPreviewProps {
+  rule: RuleDraft;
+  onApply: (transactionIds: string[]) => void;
+}
+
+function MatchPreview({ rule: { conditions, conditionsOp, actions }, onApply }: MatchPreviewProps): ReactElement {
+  const includesSplitLines = listSplitIndexes(actions).length === 0;
+  const scan = useBudgetScan(scanRuleMatches, { conditions, conditionsOp, includesSplitLines });
+  const matchIds = scan.data ?? [];
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const transactions = useBudgetQuery(listRuleMatches, matchIds.slice(0, rowCount));
+  // During a scan `matchIds` may belong to earlier conditions, so it must not be applied.
+  const isCurrent = scan.isSuccess && !scan.isPlaceholderData;
+
+  return (
+    <Section
+      title={
+        isCurrent && matchIds.length > 0
+          ? formatCount(matchIds.length, 'Matching Transaction')
+          : 'Matching Transactions'
+      }
+    >
+      {!isCurrent && <ListRow title={scan.isError ? 'The search failed.' : 'Searching…'} titleColor="textSecondary" />}
+      {isCurrent && matchIds.length === 0 && (
+        <ListRow title="No saved transaction matches." titleColor="textSecondary" />
+      )}
+      {isCurrent && matchIds.length > 0 && actions.length > 0 && (
+        <ListRow
+          title="Apply to Existing"
+          titleColor="accent"
+          icon={APPLY_ICON}
+          accessory={null}
+          onPress={() => onApply(matchIds)}
+        />
+      )}
+      {transactions.map((transaction) => (
+        <MatchRow key={transaction.id} transaction={transaction} />
+      ))}
+      {matchIds.length > rowCount && (
+        <ListRow
+          title="Show More"
+          titleColor="accent"
+          accessory={null}
+          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+        />
+      )}
+    </Section>
+  );
+}
+
+function MatchRow({ transaction }: { transaction: Transaction }): ReactElement {
+  const { dateFormat } = useDisplayPreferences();
+  const labels = getTransactionLabels(transaction, useBudgetQuery(getDisplayNames));
+  const { date, amount, notes } = transaction;
+  return (
+    <ListRow
+      title={labels.payee}
+      subtitle={[formatDate(date, dateFormat), labels.category, notes].filter(Boolean).join(' · ')}
+      value={<AmountText amount={amount} color={amount > 0 ? 'positive' : 'text'} showPlusSign />}
+    />
+  );
+}

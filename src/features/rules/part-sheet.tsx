@@ -1,0 +1,64 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useServices } from '../../hooks/use-services';
+import { createStyles } from '../../ui/create-styles';
+import { ErrorText } from '../../ui/error-text';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+
+interface PartSheetProps {
+  title: string;
+  hasChanges: boolean;
+  /** Blocks Done, and is shown once Done has been pressed. */
+  error: string | null;
+  hint?: string;
+  onDone: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The frame of the form for one condition or action. The value's control is the last child. */
+export function PartSheet({ title, hasChanges, error, hint, onDone, onClose, children }: PartSheetProps): ReactElement {
+  const styles = useStyles();
+  const { confirmAction } = useServices().controls;
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  function submitPart(): void {
+    setIsSubmitted(true);
+    if (error === null) {
+      onDone();
+      onClose();
+    }
+  }
+
+  async function cancelEditing(): Promise<void> {
+    if (
+      !hasChanges ||
+      (await confirmAction({ title: 'Discard changes?', confirmLabel: 'Discard', isDestructive: true }))
+    ) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet title={title} onClose={cancelEditing} action={{ label: 'Done', onPress: submitPart }}>
+      <ScrollScreen>
+        {children}
+        <View style={styles.notes}>
+          {isSubmitted && error !== null && <ErrorText message={error} />}
+          {hint !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {hint}
+            </Text>
+          )}
+        </View>
+      </ScrollScreen>
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  notes: { gap: SPACING.sm, marginTop: -SPACING.lg, paddingHorizontal: SPACING.lg },
+}));

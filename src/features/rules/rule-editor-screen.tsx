@@ -1,0 +1,30 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useBudgetSession } from '../../hooks/use-budget-session';
+import { EmptyState } from '../../ui/empty-state';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { DeleteRuleButton } from './delete-rule-button';
+import { loadRuleDraft, type RuleSource } from './load-rule-draft';
+import { RuleForm } from './rule-form';
+import { CORRUPT_RULE_TEXT } from './rule-labels';
+
+export function RuleEditorScreen(source: RuleSource): ReactElement {
+  const router = useRouter();
+  const { database } = useBudgetSession().budget;
+  // Read once, so that a sync does not replace the form while it is open.
+  const [initialRule] = useState(() => loadRuleDraft(database, source));
+
+  if (initialRule === null) {
+    const title = source.ruleId === undefined ? 'Transaction not found' : 'Rule not found';
+    return <EmptyState title={title} message="It may have been deleted on another device." />;
+  }
+  if (initialRule.isCorrupt && initialRule.id !== undefined) {
+    return (
+      <ScrollScreen>
+        <EmptyState title="Unreadable rule" message={CORRUPT_RULE_TEXT} />
+        <DeleteRuleButton ruleId={initialRule.id} onDeleted={() => router.back()} />
+      </ScrollScreen>
+    );
+  }
+  return <RuleForm initialRule={initialRule} />;
+}

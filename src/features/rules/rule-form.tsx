@@ -1,0 +1,93 @@
+import { Stack } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import type { RuleDraft } from '../../core/rules/rule';
+import { isScheduleRule } from '../../core/rules/rule-queries';
+import { saveRule, updateRule } from '../../core/rules/save-rule';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useServices } from '../../hooks/use-services';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { ICONS } from '../../ui/icons';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { ActionSections } from './action-sections';
+import { ConditionSection } from './condition-section';
+import { DeleteRuleButton } from './delete-rule-button';
+import { MatchSection } from './match-section';
+
+const STAGE_OPTIONS = [
+  { id: 'pre', title: 'Pre' },
+  { id: 'default', title: 'Default' },
+  { id: 'post', title: 'Post' },
+] as const;
+
+export function RuleForm({ initialRule }: { initialRule: RuleDraft }): ReactElement {
+  const { haptics } = useServices();
+  const runCommand = useUndoableCommand();
+  const [edits, setEdits] = useState<Partial<RuleDraft>>({});
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const rule = { ...initialRule, ...edits };
+  const ruleId = rule.id;
+  const belongsToSchedule = useBudgetQuery(isScheduleRule, ruleId ?? '');
+  const closeEditor = useDiscardConfirmation(JSON.stringify(rule) !== JSON.stringify(initialRule));
+  const error = findRuleError(rule);
+  const editRule = (fields: Partial<RuleDraft>): void => setEdits({ ...edits, ...fields });
+
+  function submitRule(): void {
+    setIsSubmitted(true);
+    if (error !== null) {
+      return;
+    }
+    const committedChange =
+      ruleId === undefined
+        ? runCommand('Added rule', (change) => saveRule(change, rule))
+        : runCommand('Edited rule', (change) => updateRule(change, ruleId, edits));
+    if (committedChange !== null) {
+      haptics.playFeedback('success');
+      closeEditor();
+    }
+  }
+
+  return (
+    <>
+      <Stack.Screen options={{ headerRight: () => <Button variant="plain" label="Save" onPress={submitRule} /> }} />
+      {isSubmitted && error !== null && <Banner tone="negative" icon={ICONS.error} message={error} />}
+      <ScrollScreen>
+        <ConditionSection
+          conditions={rule.conditions}
+          conditionsOp={rule.conditionsOp}
+          isScheduleRule={belongsToSchedule}
+          onChange={editRule}
+        />
+        <ActionSections
+          actions={rule.actions}
+          isScheduleRule={belongsToSchedule}
+          onChange={(actions) => editRule({ actions })}
+        />
+        <Section
+          title="Stage"
+          footer="Pre rules run first and Post rules last. Within a stage, the most specific rule wins."
+        >
+          <SegmentedControl
+            label="Stage"
+            options={STAGE_OPTIONS}
+            selectedId={rule.stage}
+            onSelect={(stage) => editRule({ stage })}
+          />
+        </Section>
+        {rule.conditions.length > 0 && <MatchSection rule={rule} />}
+        {ruleId !== undefined && <DeleteRuleButton ruleId={ruleId} onDeleted={closeEditor} />}
+      </ScrollScreen>
+    </>
+  );
+}
+
+function findRuleError({ conditions, actions }: RuleDraft): string | null {
+  if (conditions.length === 0) {
+    return 'Add a condition to choose which transactions this rule is for.';
+  }
+  return actions.length === 0 ? 'Add an action to say what this rule does.' : null;
+}

@@ -1,0 +1,16 @@
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { listRuleNames } from './list-rule-options';
+import type { SentenceFormat } from './sentence';
+
+export function useSentenceFormat(): SentenceFormat {
+  const { formatAmount } = useMoneyFormatter();
+  const { dateFormat } = useDisplayPreferences();
+  const names = useBudgetQuery(listRuleNames);
+  return {
+    names: new Map(names),
+    formatAmount: (amount) => formatAmount(amount, { showSymbol: true }),
+    datePattern: dateFormat,
+  };
+}
