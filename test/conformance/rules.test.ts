@@ -105,7 +105,7 @@ async function runScenarios({ budget, syncNow, engine }, scenarios) {
 describe('rules made on the phone', () => {
   it('give the official results for 400 random rules and 500 transactions', async () => {
     const sides = await openOnBothSides();
-    const scenarios = fc.sample(generateScenario(sides.ids), { seed: SEED, numRuns: 50 });
+    const scenarios = await fc.sample(generateScenario(sides.ids), { seed: SEED, numRuns: 50 });
 
     const { client, official } = await runScenarios(sides, scenarios);
 
@@ -171,13 +171,28 @@ describe('a schedule made by the official engine', () => {
   });
 });
 
+/** 60 is a multiple of 4, so February 29 stays valid. */
+function addSixtyYears(date) {
+  return `${Number(date.slice(0, 4)) + 60}${date.slice(4)}`;
+}
+
+function listFirstOccurrences(config) {
+  return listOccurrences(config, '2086-01-01', config.frequency === 'yearly' ? '2150-01-01' : '2094-01-01').slice(
+    0,
+    OCCURRENCE_COUNT,
+  );
+}
+
 describe('recurrences', () => {
   it('give the official dates for 300 random recurrences', async () => {
     const engine = await startTestEngine();
     // The official handler lists dates from today, so the recurrences are moved far into the future.
-    const recurrences = JSON.parse(
-      JSON.stringify(fc.sample(recurrence, { seed: SEED, numRuns: 300 })).replaceAll('"202', '"209'),
-    );
+    const samples = await fc.sample(recurrence, { seed: SEED, numRuns: 300 });
+    const recurrences = samples.map((config) => ({
+      ...config,
+      start: addSixtyYears(config.start),
+      endDate: addSixtyYears(config.endDate),
+    }));
 
     const officialDates = await Promise.all(
       recurrences.map((config) =>
@@ -190,10 +205,3 @@ describe('recurrences', () => {
     );
   });
 });
-
-function listFirstOccurrences(config) {
-  return listOccurrences(config, '2096-01-01', config.frequency === 'yearly' ? '2160-01-01' : '2104-01-01').slice(
-    0,
-    OCCURRENCE_COUNT,
-  );
-}

@@ -11,17 +11,19 @@ type SelectRules = (scheduleId: string | null, payee: FieldValue) => readonly Co
  */
 export function createRuleSelector(rules: readonly CompiledRule[], links: readonly ScheduleLink[]): SelectRules {
   const linksByRuleId = new Map(links.map((link) => [link.ruleId, link]));
-  const scheduleRules = new Map<string | null | undefined, CompiledRule>(
-    rules.filter((rule) => linksByRuleId.has(rule.id)).map((rule) => [linksByRuleId.get(rule.id)?.scheduleId, rule]),
-  );
+  const ruleIdsByScheduleId = new Map<string | null, string>(links.map((link) => [link.scheduleId, link.ruleId]));
+  const rulesById = new Map(rules.map((rule) => [rule.id, rule]));
   const selectActiveRules = indexRulesByPayee(rules.filter((rule) => !linksByRuleId.get(rule.id)?.isCompleted));
   const selectOrdinaryRules = indexRulesByPayee(rules.filter((rule) => !linksByRuleId.has(rule.id)));
 
   return (scheduleId, payee) => {
-    const ownRule = scheduleRules.get(scheduleId);
-    return ownRule === undefined
-      ? selectActiveRules(payee)
-      : insertRule(selectOrdinaryRules(payee), { ...ownRule, isMatch: () => true });
+    const ownRuleId = ruleIdsByScheduleId.get(scheduleId);
+    if (ownRuleId === undefined) {
+      return selectActiveRules(payee);
+    }
+    const ordinaryRules = selectOrdinaryRules(payee);
+    const ownRule = rulesById.get(ownRuleId);
+    return ownRule === undefined ? ordinaryRules : insertRule(ordinaryRules, { ...ownRule, isMatch: () => true });
   };
 }
 
