@@ -6,8 +6,9 @@ import { toCalendarDate, type CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { MAX_BULK_TRANSACTION_COUNT } from '../transactions/bulk-commands';
-import { createTransaction } from '../transactions/create-transaction';
+import { createTransactionFromRules } from '../transactions/create-transaction-from-rules';
 import { listRegisterTransactions } from '../transactions/list-register-transactions';
+import { runRulesOnDraft } from '../transactions/run-rules-on-draft';
 import { setTransactionStatus } from '../transactions/transaction-status';
 import { listAccounts } from './list-accounts';
 
@@ -16,8 +17,8 @@ export interface Statement {
   balance: Amount;
 }
 
-/** Adds a cleared transaction for `difference`, dated today. */
-export function createReconcileAdjustment(change: Change, accountId: string, difference: Amount): string {
+/** Adds a cleared transaction for `difference`, dated today. Returns its id, or null when a rule deleted it. */
+export function createReconcileAdjustment(change: Change, accountId: string, difference: Amount): string | null {
   const draft = {
     accountId,
     date: change.today,
@@ -25,7 +26,7 @@ export function createReconcileAdjustment(change: Change, accountId: string, dif
     notes: 'Reconciliation balance adjustment',
     isCleared: true,
   };
-  return createTransaction(change, draft);
+  return createTransactionFromRules(change, runRulesOnDraft(change.database, draft, change.today));
 }
 
 /**

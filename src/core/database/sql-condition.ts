@@ -6,11 +6,11 @@ export interface SqlCondition {
   parameters: SqlValue[];
 }
 
-/** Combines the conditions with AND. An entry that is `false` is left out. */
-export function joinConditions(conditions: (SqlCondition | false)[]): SqlCondition {
+/** An entry that is `false` is left out. */
+export function joinConditions(conditions: (SqlCondition | false)[], operator: 'AND' | 'OR' = 'AND'): SqlCondition {
   const includedConditions = conditions.filter((condition) => condition !== false);
   return {
-    sql: includedConditions.map((condition) => `(${condition.sql})`).join(' AND '),
+    sql: includedConditions.map((condition) => `(${condition.sql})`).join(` ${operator} `),
     parameters: includedConditions.flatMap((condition) => condition.parameters),
   };
 }

@@ -2,40 +2,26 @@ import { listCategoryGroups } from '../budget/list-category-groups';
 import type { Database } from '../database/database';
 import { joinConditions, type SqlCondition } from '../database/sql-condition';
 import { foldText } from '../encoding/fold-text';
-import { AMOUNT_SCALE, type Amount } from '../money/amount';
+import { AMOUNT_SCALE } from '../money/amount';
 import { normalizeDigits } from '../money/normalize-digits';
 import { parseAmountText } from '../money/parse-amount-text';
 import type { AmountTextOptions } from '../money/parse-number-text';
 import { listPayees } from '../payees/payee-queries';
 import { getDisplayPreferences } from '../preferences/get-display-preferences';
 
-interface AmountRange {
-  minMagnitude: Amount;
-  maxMagnitude: Amount;
-  /** 0 matches inflows and outflows. */
-  sign: number;
-}
-
-/** One word of the search text, with the payees, categories and amounts that it matches. */
+/** One word of the search text. */
 interface SearchTerm {
   foldedText: string;
-  payeeIds: string[];
-  categoryIds: string[];
-  amountRange: AmountRange | null;
+  /** One condition for each field that can match. */
+  fieldConditions: (SqlCondition | false)[];
 }
 
-// The unary plus keeps SQLite on the date index.
-const ROW_MATCH_SQL = `
-  +unmappedPayeeId IN (SELECT id FROM payee_mapping WHERE targetId IN (SELECT value FROM json_each(?)))
-  OR (isParent = 0 AND +unmappedCategoryId IN (
-    SELECT id FROM category_mapping WHERE transferId IN (SELECT value FROM json_each(?))))
-  OR instr(lower(notes), ?) > 0
-  OR notes IN (SELECT value FROM json_each(?))
-  OR (abs(amount) BETWEEN ? AND ? AND amount * ? >= 0)`;
+const VALUE_LIST_SQL = '(SELECT value FROM json_each(?))';
 
-const TERM_MATCH_SQL = `${ROW_MATCH_SQL}
-  OR (isParent = 1 AND EXISTS (
-    SELECT 1 FROM client_live_transactions WHERE parentId = entry.id AND isChild = 1 AND (${ROW_MATCH_SQL})))`;
+// The unary plus keeps SQLite on the date index.
+const PAYEE_MATCH_SQL = `+unmappedPayeeId IN (SELECT id FROM payee_mapping WHERE targetId IN ${VALUE_LIST_SQL})`;
+const CATEGORY_MATCH_SQL = `isParent = 0
+  AND +unmappedCategoryId IN (SELECT id FROM category_mapping WHERE transferId IN ${VALUE_LIST_SQL})`;
 
 export function parseSearchTerms(database: Database, searchText: string): SearchTerm[] {
   const words = foldText(searchText).match(/\S+/g);
@@ -47,9 +33,12 @@ export function parseSearchTerms(database: Database, searchText: string): Search
   const findCategoryIds = createNameMatcher(listCategoryGroups(database).flatMap((group) => group.categories));
   return words.map((word) => ({
     foldedText: word,
-    payeeIds: findPayeeIds(word),
-    categoryIds: findCategoryIds(word),
-    amountRange: parseAmountRange(word, { currencyCode, numberFormat: moneyFormat.numberFormat }),
+    fieldConditions: [
+      matchValues(PAYEE_MATCH_SQL, findPayeeIds(word)),
+      matchValues(CATEGORY_MATCH_SQL, findCategoryIds(word)),
+      matchAmount(word, { currencyCode, numberFormat: moneyFormat.numberFormat }),
+      { sql: 'notes IS NOT NULL AND instr(lower(notes), ?) > 0', parameters: [word] },
+    ],
   }));
 }
 
@@ -67,19 +56,21 @@ export function createSearchCondition(database: Database, terms: SearchTerm[], s
     ),
   );
   return joinConditions(
-    terms.map(({ foldedText, payeeIds, categoryIds, amountRange }) => {
-      const rowParameters = [
-        JSON.stringify(payeeIds),
-        JSON.stringify(categoryIds),
-        foldedText,
-        JSON.stringify(findNotes(foldedText)),
-        amountRange?.minMagnitude ?? null,
-        amountRange?.maxMagnitude ?? null,
-        amountRange?.sign ?? null,
-      ];
-      return { sql: TERM_MATCH_SQL, parameters: [...rowParameters, ...rowParameters] };
+    terms.map(({ foldedText, fieldConditions }) => {
+      const notesCondition = matchValues(`notes IN ${VALUE_LIST_SQL}`, findNotes(foldedText));
+      const { sql, parameters } = joinConditions([...fieldConditions, notesCondition], 'OR');
+      return {
+        sql: `${sql} OR (isParent = 1 AND EXISTS (
+          SELECT 1 FROM client_live_transactions WHERE parentId = entry.id AND isChild = 1 AND (${sql})))`,
+        parameters: [...parameters, ...parameters],
+      };
     }),
   );
+}
+
+/** `sql` has one `VALUE_LIST_SQL`. */
+function matchValues(sql: string, values: string[]): SqlCondition | false {
+  return values.length > 0 && { sql, parameters: [JSON.stringify(values)] };
 }
 
 /** Returns a function that lists the ids of the rows whose name contains `foldedText`. */
@@ -89,17 +80,17 @@ function createNameMatcher(rows: { id: string; name: string }[]): (foldedText: s
 }
 
 /** Decimals that were not typed match any digit: "12" is 12.00 to 12.99, and "12.5" is 12.50 to 12.59. */
-function parseAmountRange(word: string, options: AmountTextOptions): AmountRange | null {
+function matchAmount(word: string, options: AmountTextOptions): SqlCondition | false {
   const parsed = parseAmountText(word, options);
   if (parsed.status !== 'valid') {
-    return null;
+    return false;
   }
   const decimalCount = /[.,](\d\d?)\D*$/.exec(normalizeDigits(word))?.[1]?.length ?? 0;
   const minMagnitude = Math.abs(parsed.amount);
-  const hasSign = parsed.amount < 0 || word.startsWith('+');
-  return {
-    minMagnitude,
-    maxMagnitude: minMagnitude + AMOUNT_SCALE / 10 ** decimalCount - 1,
-    sign: hasSign ? Math.sign(parsed.amount) : 0,
-  };
+  const maxMagnitude = minMagnitude + AMOUNT_SCALE / 10 ** decimalCount - 1;
+  return joinConditions([
+    { sql: 'abs(amount) BETWEEN ? AND ?', parameters: [minMagnitude, maxMagnitude] },
+    parsed.amount < 0 && { sql: 'amount < 0', parameters: [] },
+    word.startsWith('+') && { sql: 'amount > 0', parameters: [] },
+  ]);
 }

@@ -12,6 +12,7 @@ import {
 } from '../../core/accounts/reconcile-account';
 import { formatDate } from '../../core/dates/format-date';
 import { describeError } from '../../core/errors/describe-error';
+import type { Amount } from '../../core/money/amount';
 import {
   applyAmountKey,
   createAmountInput,
@@ -72,9 +73,12 @@ function ReconcileForm({ account: { id: accountId, name, clearedBalance } }: { a
     });
   }
 
-  function addAdjustment(): void {
-    if (difference !== null) {
-      runCommand('Added a balance adjustment', (change) => createReconcileAdjustment(change, accountId, difference));
+  function addAdjustment(amount: Amount): void {
+    const outcome = runCommand('Added a balance adjustment', (change) =>
+      createReconcileAdjustment(change, accountId, amount),
+    );
+    if (outcome?.result === null) {
+      showRefusal('deletedByRule');
     }
   }
 
@@ -93,10 +97,10 @@ function ReconcileForm({ account: { id: accountId, name, clearedBalance } }: { a
     if (difference === 0) {
       return <Button label="Lock Transactions" isLoading={preparation.isPending} onPress={lockTransactions} />;
     }
-    return isKeypadOpen ? (
+    return isKeypadOpen || difference === null ? (
       <Button label="Done" isDisabled={difference === null} onPress={() => setIsKeypadOpen(false)} />
     ) : (
-      <Button variant="secondary" label="Add Adjustment" isDisabled={difference === null} onPress={addAdjustment} />
+      <Button variant="secondary" label="Add Adjustment" onPress={() => addAdjustment(difference)} />
     );
   }
 

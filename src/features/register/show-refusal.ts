@@ -3,12 +3,14 @@ import { toast } from 'sonner-native';
 import type { LinkRefusal } from '../../core/transactions/link-transfer';
 import type { MergeRefusal } from '../../core/transactions/merge-transactions';
 
-export type Refusal = MergeRefusal | LinkRefusal | 'notTwoTransactions' | 'nothingToCategorize' | 'balanceDiffers';
+export type Refusal =
+  MergeRefusal | LinkRefusal | 'notTwoTransactions' | 'nothingToCategorize' | 'balanceDiffers' | 'deletedByRule';
 
 const REFUSAL_TEXTS: Record<Refusal, string> = {
   notTwoTransactions: 'Select exactly two transactions.',
   nothingToCategorize: 'Splits, off-budget transactions and transfers within the budget don’t take a category.',
   balanceDiffers: 'The cleared balance changed and no longer matches your statement.',
+  deletedByRule: 'Not added. One of your rules deletes this adjustment.',
   accountsDiffer: 'To merge, both transactions must be in the same account.',
   amountsDiffer: 'To merge, both transactions must have the same amount.',
   destinationsDiffer: 'Transfers to different accounts can’t be merged.',

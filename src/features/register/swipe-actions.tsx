@@ -55,6 +55,7 @@ export function SwipeActions({
   return (
     <Swipeable
       ref={swipeableRef}
+      testID="swipe-actions"
       enabled={isEnabled}
       hitSlop={HIT_SLOP}
       overshootLeft={false}

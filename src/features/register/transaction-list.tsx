@@ -1,5 +1,6 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { getDisplayNames } from '../../core/accounts/get-display-names';
 import { fromStoredDate } from '../../core/dates/calendar-date';
 import { formatRelativeDate } from '../../core/dates/format-date';
@@ -58,6 +59,8 @@ export function TransactionList({
 
   return (
     <VirtualList
+      keyboardDismissMode="none"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       {...listProps}
       {...refreshProps}
       ref={listRef}

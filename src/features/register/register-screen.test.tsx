@@ -1,0 +1,378 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  insertAccount,
+  insertCategory,
+  insertPayee,
+  insertTransaction,
+  readAccount,
+  setPreferences,
+} from '../../../test/support/builders';
+import { insertDailyRows } from '../../../test/support/insert-daily-rows';
+import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
+import { createTestBudget, mergeBudgets, runCommand } from '../../../test/support/test-budget';
+import { HIDE_BALANCES } from '../../core/settings/display-settings';
+import { findTransaction } from '../../core/transactions/transaction-queries';
+import { updateTransaction } from '../../core/transactions/update-transaction';
+
+// FlashList's Jest setup gives every item this height.
+const ITEM_HEIGHT = 100;
+
+let budget;
+let accountId;
+
+beforeEach(() => {
+  budget = createTestBudget();
+  accountId = insertAccount(budget);
+});
+
+const renderRegister = () => renderApp(budget, `/accounts/${accountId}`);
+const readTransaction = (id) => findTransaction(budget.database, id);
+const findRow = (payeeName) => screen.findByRole('button', { name: new RegExp(`^${payeeName},`) });
+const pressMark = async (name) => userEvent.press(await screen.findByRole('checkbox', { name }));
+
+function insertPurchase(payeeName, fields = {}) {
+  return insertTransaction(budget, { payeeId: insertPayee(budget, { name: payeeName }), ...fields });
+}
+
+async function runRowAction(payeeName, actionName) {
+  await fireEvent(await findRow(payeeName), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+async function selectRows(firstPayeeName, secondPayeeName) {
+  await userEvent.longPress(await findRow(firstPayeeName));
+  await userEvent.press(await findRow(secondPayeeName));
+}
+
+async function scrollToIndex(index) {
+  await fireEvent.scroll(screen.getByTestId('transaction-list'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: index * ITEM_HEIGHT },
+      contentSize: { width: 400, height: 100 * ITEM_HEIGHT },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+}
+
+describe('a register', () => {
+  it('shows the uncleared part of the balance', async () => {
+    insertPurchase('Employer', { amount: 50000, isCleared: true });
+    insertPurchase('Deli', { amount: -650 });
+
+    await renderRegister();
+
+    expect(await screen.findByLabelText('Uncleared, −6.50')).toBeOnTheScreen();
+  });
+
+  it('reads a split and its lines as one element', async () => {
+    insertPurchase('Market', { children: [{ amount: -600, categoryId: insertCategory(budget) }, { amount: -400 }] });
+
+    await renderRegister();
+
+    expect(await findRow('Market')).toHaveAccessibleName('Market, −10.00, Split, Groceries −6.00, Uncategorized −4.00');
+  });
+
+  it('shows running balances after they are turned on', async () => {
+    insertPurchase('Employer', { amount: 50000 });
+    insertPurchase('Deli', { amount: -650 });
+    await renderRegister();
+
+    await selectMenuItem('Register options', 'Running Balance');
+
+    expect(await findRow('Deli')).toHaveAccessibleName(/balance 493\.50$/);
+  });
+
+  it('reveals no amount with Hide Balances on', async () => {
+    insertPurchase('Deli', { amount: -650, children: [{ amount: -650 }] });
+    const { runtime } = await renderRegister();
+    await selectMenuItem('Register options', 'Running Balance');
+
+    await act(() => runtime.settings.setValue(HIDE_BALANCES, true));
+
+    expect([...screen.queryAllByText(/6\.50/), ...screen.queryAllByLabelText(/6\.50/)]).toEqual([]);
+  });
+
+  it('clears a transaction with its mark', async () => {
+    const id = insertPurchase('Deli');
+    await renderRegister();
+
+    await pressMark('Cleared');
+
+    expect(readTransaction(id).isCleared).toBe(true);
+  });
+
+  it('keeps a transaction cleared when it is unlocked', async () => {
+    const id = insertPurchase('Deli', { isCleared: true, isReconciled: true });
+    await renderRegister();
+
+    await pressMark('Reconciled');
+
+    expect(readTransaction(id)).toMatchObject({ isCleared: true, isReconciled: false });
+  });
+
+  it.each(['toggleStatus', 'delete'])('keeps a reconciled transaction when %s is not confirmed', async (actionName) => {
+    const id = insertPurchase('Deli', { isCleared: true, isReconciled: true });
+    const { services } = await renderRegister();
+    services.controls.confirmAction.mockResolvedValue(false);
+
+    await runRowAction('Deli', actionName);
+
+    expect(readTransaction(id).isReconciled).toBe(true);
+  });
+
+  it('restores a deleted transaction with Undo', async () => {
+    insertPurchase('Deli');
+    await renderRegister();
+    await runRowAction('Deli', 'delete');
+    await screen.findByText('No transactions yet');
+
+    await userEvent.press(await screen.findByText('Undo'));
+
+    expect(await findRow('Deli')).toBeOnTheScreen();
+  });
+
+  it('explains a link to an account that does not exist', async () => {
+    await renderApp(budget, '/accounts/unknown');
+
+    expect(screen.getByText('Account not found')).toBeOnTheScreen();
+  });
+});
+
+describe('a long register', () => {
+  beforeEach(async () => {
+    insertDailyRows(budget, accountId, 300);
+    await renderRegister();
+    await screen.findByLabelText(/row-1$/);
+  });
+
+  it('re-renders only the edited row', async () => {
+    // React gives an element a new props object each time that it renders.
+    const propsBefore = screen.getAllByLabelText(/row-/).map((row) => row.props);
+
+    await act(() => runCommand(budget, (change) => updateTransaction(change, 'row-3', { amount: -700 })));
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    const renderedRows = screen.getAllByLabelText(/row-/).filter((row) => !propsBefore.includes(row.props));
+    expect(renderedRows).toEqual([screen.getByLabelText('No payee, −7.00, Uncategorized, row-3')]);
+  });
+
+  it('keeps the visible rows on screen when a sync adds more than a page above them', async () => {
+    const otherPhone = createTestBudget();
+    mergeBudgets(budget, otherPhone);
+    Array.from({ length: 120 }, () => insertTransaction(otherPhone));
+    await scrollToIndex(50);
+
+    await act(() => mergeBudgets(budget, otherPhone));
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(screen.getByLabelText(/row-52$/)).toBeOnTheScreen();
+  });
+
+  it('loads older transactions near the end of the first page', async () => {
+    await scrollToIndex(95);
+
+    expect(await screen.findByLabelText(/row-102$/)).toBeOnTheScreen();
+  });
+});
+
+describe('search', () => {
+  beforeEach(() => {
+    insertPurchase('Deli', { isCleared: true });
+    insertPurchase('CAFÉ', { accountId: insertAccount(budget, { name: 'Cash' }) });
+  });
+
+  it('finds a transaction in any account', async () => {
+    await renderApp(budget, '/search');
+
+    await fillField('Search all accounts', 'cafe');
+
+    await screen.findByText('1 match');
+    expect(await findRow('CAFÉ')).toHaveAccessibleName(/Cash$/);
+  });
+
+  it('quotes a search that has no match in this account', async () => {
+    await renderRegister();
+    await pressButton('Search');
+
+    await fillField('Search Checking', 'cafe');
+
+    expect(await screen.findByText('No match for “cafe”')).toBeOnTheScreen();
+  });
+
+  it('filters by status', async () => {
+    await renderApp(budget, '/accounts/all');
+
+    await selectMenuItem('Register options', 'Show Cleared');
+
+    await screen.findByText('1 match');
+    expect(await findRow('Deli')).toBeOnTheScreen();
+  });
+});
+
+describe('a selection', () => {
+  async function renderSelection(secondFields = {}) {
+    const ids = [insertPurchase('Deli', { amount: -650 }), insertPurchase('Market', secondFields)];
+    await renderApp(budget, '/accounts/all');
+    await selectRows('Deli', 'Market');
+    return () => ids.map(readTransaction);
+  }
+
+  it('shows its total', async () => {
+    insertPurchase('Other');
+
+    await renderSelection({ amount: -2000 });
+
+    expect(screen.getByText('−26.50')).toBeOnTheScreen();
+  });
+
+  it('is categorized', async () => {
+    const categoryId = insertCategory(budget);
+    const readSelected = await renderSelection();
+
+    await pressButton('Categorize');
+    await pressButton(/^Groceries/);
+
+    expect(readSelected()).toMatchObject([{ categoryId }, { categoryId }]);
+  });
+
+  it('is tagged with a suggested tag', async () => {
+    const readSelected = await renderSelection({ notes: '#work' });
+
+    await pressButton('Tag');
+    await pressButton('#work');
+
+    expect(readSelected()).toMatchObject([{ notes: '#work' }, { notes: '#work' }]);
+  });
+
+  it('refuses a tag name with a space beside the field', async () => {
+    await renderSelection();
+    await pressButton('Tag');
+
+    await fillField('Tag name', 'road trip');
+    await pressButton('Add');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter one word, without spaces or #.');
+  });
+
+  it('is cleared without unlocking a reconciled transaction', async () => {
+    const readSelected = await renderSelection({ isCleared: true, isReconciled: true });
+
+    await pressButton('Clear');
+
+    expect(readSelected()).toMatchObject([{ isCleared: true }, { isReconciled: true }]);
+  });
+
+  it('is merged', async () => {
+    await renderSelection({ amount: -650 });
+
+    await pressButton('Merge');
+
+    expect(readAccount(budget, accountId).balance).toBe(-650);
+  });
+
+  it('explains why it cannot be merged', async () => {
+    await renderSelection({ amount: -700 });
+
+    await pressButton('Merge');
+
+    expect(await screen.findByText('To merge, both transactions must have the same amount.')).toBeOnTheScreen();
+  });
+
+  it('is linked as a transfer', async () => {
+    const readSelected = await renderSelection({ amount: 650, accountId: insertAccount(budget, { name: 'Cash' }) });
+
+    await pressButton('Link');
+
+    const [outflow, inflow] = readSelected();
+    expect(outflow.transferId).toBe(inflow.id);
+  });
+
+  it('is deleted', async () => {
+    const readSelected = await renderSelection();
+
+    await pressButton('Delete');
+
+    expect(readSelected()).toEqual([null, null]);
+  });
+});
+
+describe('a filtered list', () => {
+  it('lists the matching split line instead of its parent', async () => {
+    const categoryId = insertCategory(budget);
+    insertPurchase('Market', { children: [{ amount: -600, categoryId }, { amount: -400 }] });
+
+    await renderApp(budget, `/transactions?categoryId=${categoryId}&startDate=2027-01-01&endDate=2027-01-31`);
+
+    expect(await findRow('Market')).toHaveAccessibleName('Market, −6.00, Groceries, Split, Checking');
+  });
+
+  it.each(['startDate=soon', 'tag=a&tag=b'])('refuses the link parameters %s', async (query) => {
+    await renderApp(budget, `/transactions?${query}`);
+
+    expect(screen.getByText('This link isn’t valid')).toBeOnTheScreen();
+  });
+});
+
+describe('reconciling', () => {
+  async function renderReconcile(clearedBalance) {
+    const clearedId = insertPurchase('Opening', { amount: clearedBalance, isCleared: true });
+    await renderRegister();
+    await pressButton('Reconcile');
+    return clearedId;
+  }
+
+  it('updates the difference while the statement balance is typed', async () => {
+    await renderReconcile(10000);
+
+    await pressKeys('93.5');
+
+    expect(screen.getByLabelText('Difference, −6.50')).toBeOnTheScreen();
+  });
+
+  it("keeps the sign of a card's debt", async () => {
+    await renderReconcile(-10000);
+
+    await pressKeys('110');
+
+    expect(screen.getByLabelText('Difference, −10.00')).toBeOnTheScreen();
+  });
+
+  it('clears the two transactions that explain the difference', async () => {
+    insertPurchase('Deli', { amount: -650 });
+    insertPurchase('Florist', { amount: -1200 });
+    insertPurchase('Market', { amount: -350 });
+    await renderReconcile(10000);
+    await pressKeys('90');
+
+    await pressButton('Clear Both');
+
+    expect(readAccount(budget, accountId).clearedBalance).toBe(9000);
+  });
+
+  it('adds an adjustment for the difference', async () => {
+    await renderReconcile(10000);
+    await pressKeys('99');
+    await pressButton('Done');
+
+    await pressButton('Add Adjustment');
+
+    expect(readAccount(budget, accountId).clearedBalance).toBe(9900);
+  });
+
+  it('locks the prefilled balance without an adjustment when decimals are hidden', async () => {
+    setPreferences(budget, { hideFraction: 'true' });
+    const clearedId = await renderReconcile(64037);
+
+    await pressButton('Lock Transactions');
+
+    await waitFor(() => expect(readTransaction(clearedId).isReconciled).toBe(true));
+  });
+
+  it('shows a difference of cents when decimals are hidden', async () => {
+    setPreferences(budget, { hideFraction: 'true' });
+    await renderReconcile(64037);
+
+    await pressKeys('640');
+
+    expect(screen.getByLabelText('Difference, −0.37')).toBeOnTheScreen();
+  });
+});
