@@ -24,6 +24,14 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: '#7A14CF',
     },
+    // The OpenID callback. The server refuses a return URL with the app's own scheme.
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: { scheme: 'actualbudget', host: 'localhost', pathPrefix: '/budgetclient/' },
+      },
+    ],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -34,7 +42,7 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-secure-store',
     'react-native-quick-crypto',
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    './plugins/with-network-security.ts',
     [
       'expo-splash-screen',
       {

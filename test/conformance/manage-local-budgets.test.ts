@@ -1,0 +1,183 @@
+import { globSync, writeFileSync } from 'node:fs';
+import { createNodeServices } from '../../dev/node/create-node-services';
+import { nodeHttpClient } from '../../dev/node/node-http-client';
+import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
+import { countUnsentChanges } from '../../src/core/changes/outbox';
+import { closeBudgetSession } from '../../src/core/runtime/budget-session';
+import { describeUnsentChangeLoss } from '../../src/core/runtime/describe-unsent-change-loss';
+import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets';
+import { removeLocalBudget } from '../../src/core/runtime/remove-local-budget';
+import { getServerConnection, signIn } from '../../src/core/runtime/server-profile';
+import { signOut } from '../../src/core/runtime/sign-out';
+import { startRuntime } from '../../src/core/runtime/start-runtime';
+import { loadBudgetKey } from '../../src/core/runtime/stored-budget-keys';
+import { switchBudget } from '../../src/core/runtime/switch-budget';
+import { listRemoteBudgets } from '../../src/core/server/file-requests';
+import { insertPayee } from '../support/builders';
+import { startReverseProxy } from '../support/start-reverse-proxy';
+import { createTestDirectory } from '../support/test-paths';
+import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+
+const keyPassword = 'secret';
+
+const server = setUpTestServer();
+
+/** A phone on which an encrypted budget is open and synced. */
+async function createPhone() {
+  const directory = createTestDirectory();
+  const httpClient = { sendRequest: jest.fn(nodeHttpClient.sendRequest) };
+  const remoteBudget = await uploadBudget(server, { name: 'Household', keyPassword });
+  const phone = await openOnPhone(server, remoteBudget, { ...createNodeServices(directory), httpClient, keyPassword });
+  await phone.syncNow();
+  const { localBudget } = phone.runtime.state.getState().session;
+  const listFiles = () => globSync('**/*.*', { cwd: directory });
+  return { ...phone, ...phone.runtime.services, directory, remoteBudget, localBudget, listFiles };
+}
+
+const switchToNewBudget = async (runtime) =>
+  switchBudget(runtime, { source: 'remote', budget: await uploadBudget(server) });
+
+const listPayeeNames = ({ database }) => database.selectRows('SELECT name FROM payees').map(({ name }) => name);
+
+describe('switchBudget', () => {
+  it('keeps the unsent changes of the previous budget', async () => {
+    const { runtime, budget, localBudget } = await createPhone();
+    await runtime.state.getState().session.syncScheduler.stop();
+    insertPayee(budget);
+    await switchToNewBudget(runtime);
+
+    const session = await switchBudget(runtime, { source: 'local', budget: localBudget });
+
+    expect(countUnsentChanges(session.budget.database)).toBe(1);
+  });
+
+  it('does not apply a late response of the previous budget to the new one', async () => {
+    const { runtime, httpClient, remoteBudget, localBudget } = await createPhone();
+    const { localBudget: secondBudget } = await switchToNewBudget(runtime);
+    const otherPhone = await openOnPhone(server, remoteBudget, { keyPassword });
+    insertPayee(otherPhone.budget, { name: 'Bakery' });
+    await otherPhone.syncNow();
+    const { syncScheduler } = await switchBudget(runtime, { source: 'local', budget: localBudget });
+    httpClient.sendRequest.mockImplementationOnce(async (request) => {
+      const response = await nodeHttpClient.sendRequest(request);
+      const sessionChange = new Promise((resolve) => runtime.state.subscribe(resolve));
+      void switchBudget(runtime, { source: 'local', budget: secondBudget });
+      await sessionChange;
+      return response;
+    });
+
+    await syncScheduler.syncNow();
+
+    expect(listPayeeNames(runtime.state.getState().session.budget)).toEqual([]);
+  });
+});
+
+describe('after a sign-in at another address', () => {
+  async function createPhoneAtNewAddress() {
+    const phone = await createPhone();
+    const proxy = await startReverseProxy(server);
+    const endpoint = { serverUrl: proxy.url, trustedFingerprint: proxy.fingerprint };
+    await signIn(phone.runtime, endpoint, { method: 'password', password: SERVER_PASSWORD });
+    insertPayee(phone.budget, { name: 'Bakery' });
+    phone.httpClient.sendRequest.mockClear();
+    return phone;
+  }
+
+  it('the open budget sends no request to either address', async () => {
+    const { syncNow, httpClient } = await createPhoneAtNewAddress();
+
+    await expect(syncNow()).rejects.toMatchObject({ code: 'unauthorized' });
+
+    expect(httpClient.sendRequest).not.toHaveBeenCalled();
+  });
+
+  it('unsent changes reach the server once the user confirms that it moved', async () => {
+    const { runtime, localBudget, remoteBudget } = await createPhoneAtNewAddress();
+
+    const { syncScheduler } = await switchBudget(runtime, { source: 'moved', budget: localBudget });
+    await syncScheduler.syncNow();
+
+    expect(listPayeeNames((await openOnPhone(server, remoteBudget, { keyPassword })).budget)).toEqual(['Bakery']);
+  });
+
+  it('a separate download leaves the unsent changes of the earlier copy', async () => {
+    const { runtime, localBudget, remoteBudget } = await createPhoneAtNewAddress();
+
+    await switchBudget(runtime, { source: 'remote', budget: remoteBudget });
+
+    expect(await describeUnsentChangeLoss(runtime, [localBudget])).toBe('1 unsent change in “Household” will be lost.');
+  });
+});
+
+describe('describeUnsentChangeLoss', () => {
+  it('is null for a synced budget', async () => {
+    const { runtime, localBudget } = await createPhone();
+
+    expect(await describeUnsentChangeLoss(runtime, [localBudget])).toBeNull();
+  });
+
+  it('warns about a budget whose file is unreadable', async () => {
+    const { runtime, localBudget, directory } = await createPhone();
+    await closeBudgetSession(runtime);
+    writeFileSync(`${directory}/${localBudget.directory}/db.sqlite`, 'not a database');
+
+    expect(await describeUnsentChangeLoss(runtime, [localBudget])).toContain('“Household” can’t be read.');
+  });
+});
+
+describe('removeLocalBudget', () => {
+  it('deletes the files', async () => {
+    const { runtime, localBudget, listFiles } = await createPhone();
+
+    await removeLocalBudget(runtime, localBudget);
+
+    expect(listFiles()).toEqual([]);
+  });
+
+  it('deletes the key', async () => {
+    const { runtime, localBudget, remoteBudget, secureStore } = await createPhone();
+
+    await removeLocalBudget(runtime, localBudget);
+
+    expect(await loadBudgetKey(secureStore, remoteBudget.keyId)).toBeNull();
+  });
+
+  it('leaves another budget open', async () => {
+    const { runtime, localBudget } = await createPhone();
+    const session = await switchToNewBudget(runtime);
+
+    await removeLocalBudget(runtime, localBudget);
+
+    expect(runtime.state.getState().session).toBe(session);
+  });
+});
+
+describe('signOut', () => {
+  it('revokes the token', async () => {
+    const { runtime } = await createPhone();
+    const connection = await getServerConnection(runtime);
+
+    await signOut(runtime);
+
+    await expect(listRemoteBudgets(connection)).rejects.toMatchObject({ code: 'unauthorized' });
+  });
+
+  it('erases every file, secret and budget name while offline', async () => {
+    const { runtime, httpClient, secureStore, listFiles } = await createPhone();
+    httpClient.sendRequest.mockRejectedValue(new Error('Offline'));
+
+    await signOut(runtime);
+
+    expect([...listFiles(), ...secureStore.values, ...runtime.settings.getValue(LOCAL_BUDGETS)]).toEqual([]);
+  });
+});
+
+describe('the first launch after a reinstall', () => {
+  it('deletes the token and the keys that the secure store kept', async () => {
+    const { secureStore } = await createPhone();
+
+    await startRuntime(createTestRuntime({ secureStore }));
+
+    expect([...secureStore.values]).toEqual([]);
+  });
+});
