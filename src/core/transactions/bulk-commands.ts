@@ -4,7 +4,6 @@ import type { Database } from '../database/database';
 import { parseTags } from '../encoding/parse-tags';
 import { getCategorySide } from './category-side';
 import { listCounterparts, listOwnRows, listTransactionsById, listWholeTransactions } from './list-transactions-by-id';
-import type { Transaction } from './transaction';
 import { deleteTransferCounterpart } from './transfer-counterpart';
 import { validateTransactionPatch } from './validate-transaction-patch';
 
@@ -12,18 +11,30 @@ import { validateTransactionPatch } from './validate-transaction-patch';
 export const MAX_BULK_TRANSACTION_COUNT = 500;
 
 /** The ids of the rows that hold the transactions' categories. Splits and transfers within the budget have none. */
-export function listCategoryRowIds(database: Database, transactions: Transaction[]): string[] {
-  const { own = [], counterpart = [] } = Object.groupBy(transactions, ({ accountId, payeeId, children }) =>
-    children.length > 0 ? 'none' : getCategorySide(database, accountId, payeeId),
+export function listCategoryRowIds(database: Database, transactionIds: string[]): string[] {
+  // The category side depends only on the account and the transfer payee, so it is looked up once for each pair.
+  const groups = database.selectRows<{ accountId: string; transferPayeeId: string | null; idsJson: string }>(
+    `SELECT t.accountId, payees.id AS transferPayeeId, json_group_array(t.id) AS idsJson
+     FROM client_live_transactions AS t
+     LEFT JOIN payees ON payees.id = t.payeeId AND payees.transfer_acct IS NOT NULL
+     WHERE t.id IN (SELECT value FROM json_each(?)) AND t.isParent = 0
+     GROUP BY +t.accountId, payees.id`,
+    [JSON.stringify(transactionIds)],
   );
-  return [...new Set([...own, ...listCounterparts(database, counterpart)].map((row) => row.id))];
+  const rowIds = groups.flatMap(({ accountId, transferPayeeId, idsJson }) => {
+    const ids: string[] = JSON.parse(idsJson);
+    const side = getCategorySide(database, accountId, transferPayeeId);
+    if (side === 'counterpart') {
+      return listCounterparts(database, listTransactionsById(database, ids)).map((row) => row.id);
+    }
+    return side === 'own' ? ids : [];
+  });
+  return [...new Set(rowIds)];
 }
 
 export function categorizeTransactions(change: Change, transactionIds: string[], categoryId: string | null): void {
-  const { database } = change;
-  validateTransactionPatch(database, { categoryId });
-  const rowIds = listCategoryRowIds(database, listTransactionsById(database, transactionIds));
-  const updates = rowIds.map((id) => ({ id, category: categoryId }));
+  validateTransactionPatch(change.database, { categoryId });
+  const updates = listCategoryRowIds(change.database, transactionIds).map((id) => ({ id, category: categoryId }));
   change.writeRows('transactions', updates);
 }
 

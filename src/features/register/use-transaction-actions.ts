@@ -71,7 +71,7 @@ export function useTransactionActions(transactions: Transaction[]): TransactionA
   }
 
   async function setCategory(categoryId: string | null): Promise<boolean> {
-    const rowCount = listCategoryRowIds(database, transactions).length;
+    const rowCount = listCategoryRowIds(database, ids).length;
     const description = `Categorized ${formatCount(rowCount, 'transaction')}`;
     return rowCount === 0
       ? showRefusal('nothingToCategorize')
