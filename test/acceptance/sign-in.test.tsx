@@ -228,10 +228,11 @@ describe('the budget picker', () => {
     await waitFor(() => expect(screen.queryByText('On this phone')).not.toBeOnTheScreen());
   });
 
-  it('shows an empty Server Connect after signing out', async () => {
+  it('shows an empty Server Connect after signing out offline', async () => {
     await openPicker();
 
     await pressButton('Sign Out');
+    await screen.findByText(/^Signed out on this phone/);
 
     expect(await screen.findByLabelText('Server address')).toHaveDisplayValue('');
   });
