@@ -1,0 +1,21 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { getMonthRange } from '../../../core/budget/month-range';
+import { getMonth, listMonths } from '../../../core/dates/month';
+import { ApplyTemplatesScreen } from '../../../features/templates/apply-templates-screen';
+import { useBudgetQuery } from '../../../hooks/use-budget-query';
+import { useToday } from '../../../hooks/use-today';
+
+export default function ApplyTemplatesRoute(): ReactElement {
+  const parameters = useLocalSearchParams();
+  const categoryId = parameters.categoryId?.toString();
+  const currentMonth = getMonth(useToday());
+  const { firstMonth, lastMonth } = useBudgetQuery(getMonthRange, currentMonth);
+  const month = listMonths(firstMonth, lastMonth).find((candidate) => candidate === parameters.month) ?? currentMonth;
+  return (
+    <>
+      <Stack.Screen options={{ title: categoryId === undefined ? 'Apply Templates' : 'Apply Template' }} />
+      <ApplyTemplatesScreen month={month} categoryId={categoryId} />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { findCategoryMonth } from '../../../core/templates/template-context';
+import { TemplateEditorScreen } from '../../../features/templates/template-editor-screen';
+import { useBudgetMonth } from '../../../hooks/use-budget-month';
+
+export default function EditTemplateRoute(): ReactElement {
+  const categoryId = useLocalSearchParams().categoryId?.toString() ?? '';
+  const category = findCategoryMonth(useBudgetMonth(), categoryId);
+  return (
+    <>
+      <Stack.Screen options={{ title: category?.name ?? 'Template' }} />
+      <TemplateEditorScreen key={categoryId} categoryId={categoryId} />
+    </>
+  );
+}

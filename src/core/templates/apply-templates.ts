@@ -1,0 +1,32 @@
+import { getBudgetTable, getBudgetType } from '../budget/budget-type';
+import { writeBudgetRows } from '../budget/write-budget-rows';
+import type { Change } from '../changes/change';
+import { toStoredMonth, type Month } from '../dates/month';
+import { planTemplates, type TemplatePlan, type TemplateRun } from './plan-templates';
+
+/** Writes each category's amount and goal, and returns the plan. It writes nothing when the plan has an error. */
+export function applyTemplates(change: Change, run: TemplateRun): TemplatePlan {
+  const { month } = run;
+  const plan = planTemplates(change.database, run, change.today);
+  if (plan.errors.length === 0) {
+    writeBudgetRows(
+      change,
+      plan.assignments.map(({ categoryId, amount, goal }) => ({ month, categoryId, amount, goal })),
+    );
+    clearGoals(change, month, plan.categoryIdsWithoutTemplates);
+  }
+  return plan;
+}
+
+/** Creates no budget row for a category that has none. */
+export function clearGoals(change: Change, month: Month, categoryIds: string[]): void {
+  const rows = change.database.selectRows<{ categoryId: string }>(
+    `SELECT DISTINCT category AS categoryId FROM ${getBudgetTable(getBudgetType(change.database))}
+     WHERE month = ? AND category IN (SELECT value FROM json_each(?)) AND goal IS NOT NULL`,
+    [toStoredMonth(month), JSON.stringify(categoryIds)],
+  );
+  writeBudgetRows(
+    change,
+    rows.map(({ categoryId }) => ({ month, categoryId, goal: { amount: null, isLongTerm: false } })),
+  );
+}

@@ -1,0 +1,64 @@
+import { findPercentageBase } from './percentage-template';
+import { findTemplateSchedule } from './schedule-template';
+import { listExpiredTargets } from './target-templates';
+import { filterTemplates, type Template } from './template';
+import type { TemplateContext } from './template-context';
+import { listLimits } from './template-limit';
+
+export const MAX_TEMPLATE_COUNT = 100;
+
+export type TemplateError =
+  | { reason: 'unknownSchedule' | 'unknownIncomeCategory'; name: string }
+  | {
+      reason:
+        | 'tooManyTemplates'
+        | 'invalidInterval'
+        | 'mixedPriorities'
+        | 'multipleLimits'
+        | 'weeklyLimitWithoutStart'
+        | 'multipleSpendTargets'
+        | 'multipleGoals'
+        | 'amountTooLarge';
+    };
+
+/** Returns the first reason that a category's templates cannot run, or null. */
+export function findTemplateError(context: TemplateContext, templates: Template[]): TemplateError | null {
+  if (templates.length > MAX_TEMPLATE_COUNT) {
+    return { reason: 'tooManyTemplates' };
+  }
+  return findUnknownReference(context, templates) ?? findInvalidCombination(context, templates);
+}
+
+function findUnknownReference(context: TemplateContext, templates: Template[]): TemplateError | null {
+  for (const template of templates) {
+    if (template.type === 'schedule' && findTemplateSchedule(context.getSchedules(), template) === undefined) {
+      return { reason: 'unknownSchedule', name: template.name ?? '' };
+    }
+    if (template.type === 'percentage' && findPercentageBase(context.budgetMonth, template.category, 0) === null) {
+      return { reason: 'unknownIncomeCategory', name: template.category };
+    }
+  }
+  return null;
+}
+
+function findInvalidCombination({ month }: TemplateContext, templates: Template[]): TemplateError | null {
+  const intervals = filterTemplates(templates, 'periodic').map(({ period }) => period.amount);
+  if (intervals.some((interval) => !Number.isSafeInteger(interval) || interval < 1)) {
+    return { reason: 'invalidInterval' };
+  }
+  if (new Set(filterTemplates(templates, 'by', 'schedule').map(({ priority }) => priority)).size > 1) {
+    return { reason: 'mixedPriorities' };
+  }
+  const limits = listLimits(templates);
+  if (limits.length > 1) {
+    return { reason: 'multipleLimits' };
+  }
+  if (limits.some(({ period, start }) => period === 'weekly' && !start)) {
+    return { reason: 'weeklyLimitWithoutStart' };
+  }
+  const spendTargets = filterTemplates(templates, 'spend');
+  if (spendTargets.length - listExpiredTargets(spendTargets, month).length > 1) {
+    return { reason: 'multipleSpendTargets' };
+  }
+  return filterTemplates(templates, 'goal').length > 1 ? { reason: 'multipleGoals' } : null;
+}

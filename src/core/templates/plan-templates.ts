@@ -1,0 +1,135 @@
+import type { BudgetMonth, CategoryMonth } from '../budget/get-budget-month';
+import type { Database } from '../database/database';
+import type { CalendarDate } from '../dates/calendar-date';
+import { getMonth, type Month } from '../dates/month';
+import { isValidAmount, sumAmounts, type Amount } from '../money/amount';
+import { allocateFunds, type CategoryTemplates, type TemplateAssignment } from './allocate-funds';
+import { findTemplateError, type TemplateError } from './find-template-error';
+import { getTemplatesByCategoryId } from './stored-templates';
+import { listExpiredTargets, type TargetTemplate } from './target-templates';
+import { filterTemplates, type Template, type TemplateOfType } from './template';
+import { acceptsTemplates, createTemplateContext, type TemplateContext } from './template-context';
+
+export type TemplateMode = 'fillEmpty' | 'overwrite';
+
+/** A run covers the month's visible categories, or one category, whose amount it always overwrites. */
+export type TemplateRun = { month: Month } & ({ mode: TemplateMode } | { categoryId: string });
+
+interface CategoryReference {
+  categoryId: string;
+  categoryName: string;
+}
+
+export interface TemplatePlan {
+  /** Empty when there is an error. */
+  assignments: TemplateAssignment[];
+  /** Any error cancels the whole run. */
+  errors: (CategoryReference & { error: TemplateError })[];
+  /** Unreadable templates and expired targets. They request nothing, and the run continues. */
+  ignoredTemplates: (CategoryReference & { template: TemplateOfType<'error'> | TargetTemplate })[];
+  /** The categories with templates that `fillEmpty` skips because they already have an amount. */
+  skippedCategoryCount: number;
+  /** The run clears the goals of these categories. An expired target does not count as a template. */
+  categoryIdsWithoutTemplates: string[];
+  availableFundsBefore: Amount;
+  availableFundsAfter: Amount;
+}
+
+/** Calculates what `applyTemplates` would write. */
+export function planTemplates(database: Database, run: TemplateRun, today: CalendarDate): TemplatePlan {
+  const context = createTemplateContext(database, run.month, today);
+  const templatesByCategoryId = getTemplatesByCategoryId(database);
+  const categories = listRunCategories(context.budgetMonth, run).map((category) => ({
+    category,
+    templates: templatesByCategoryId.get(category.id) ?? [],
+  }));
+  return planCategoryTemplates(context, categories, 'mode' in run ? run.mode : 'overwrite');
+}
+
+export function planCategoryTemplates(
+  context: TemplateContext,
+  categories: CategoryTemplates[],
+  mode: TemplateMode,
+): TemplatePlan {
+  const candidates = categories.filter(({ templates }) => templates.length > 0);
+  const participants = candidates.filter(({ category }) => mode === 'overwrite' || category.budgeted === 0);
+  const { assignments, errors } = calculateAssignments(context, participants);
+  return {
+    assignments,
+    errors,
+    ignoredTemplates: candidates.flatMap((candidate) => listIgnoredTemplates(context, candidate)),
+    skippedCategoryCount: candidates.length - participants.length,
+    categoryIdsWithoutTemplates: categories
+      .filter(({ templates }) => removeExpiredTargets(templates, context.month).length === 0)
+      .map(({ category }) => category.id),
+    availableFundsBefore: context.availableFunds,
+    availableFundsAfter: context.availableFunds + calculateFundsChange(context.budgetMonth, assignments),
+  };
+}
+
+function listRunCategories(budgetMonth: BudgetMonth, run: TemplateRun): CategoryMonth[] {
+  return budgetMonth.groups
+    .flatMap((group) =>
+      group.categories.filter(({ id, isHidden }) =>
+        'categoryId' in run ? id === run.categoryId : !isHidden && !group.isHidden,
+      ),
+    )
+    .filter((category) => acceptsTemplates(budgetMonth, category));
+}
+
+function calculateAssignments(
+  context: TemplateContext,
+  participants: CategoryTemplates[],
+): Pick<TemplatePlan, 'assignments' | 'errors'> {
+  const errors = participants.flatMap(({ category, templates }) => {
+    const error = findTemplateError(context, templates);
+    return error === null ? [] : [{ categoryId: category.id, categoryName: category.name, error }];
+  });
+  if (errors.length > 0) {
+    return { assignments: [], errors };
+  }
+  const activeParticipants = participants
+    .map(({ category, templates }) => ({ category, templates: removeExpiredTargets(templates, context.month) }))
+    .filter(({ templates }) => templates.length > 0);
+  const assignments = allocateFunds(context, activeParticipants);
+  const overflow = assignments.find(({ amount, goal }) => !isValidAmount(amount) || !isValidAmount(goal.amount ?? 0));
+  if (overflow !== undefined) {
+    const { categoryId, categoryName } = overflow;
+    return { assignments: [], errors: [{ categoryId, categoryName, error: { reason: 'amountTooLarge' } }] };
+  }
+  return { assignments, errors };
+}
+
+/** Returns no templates when only unreadable ones remain, so that the category keeps its amount. */
+function removeExpiredTargets(templates: Template[], month: Month): Template[] {
+  const expiredTargets: Template[] = listExpiredTargets(templates, month);
+  return expiredTargets.length === 0
+    ? templates
+    : templates.filter((template) => template.type !== 'error' && !expiredTargets.includes(template));
+}
+
+function listIgnoredTemplates(
+  { month, today }: TemplateContext,
+  { category, templates }: CategoryTemplates,
+): TemplatePlan['ignoredTemplates'] {
+  // A target that is still ahead today is not worth a warning when a later month is budgeted.
+  const expiredTargets = listExpiredTargets(listExpiredTargets(templates, month), getMonth(today));
+  return [...filterTemplates(templates, 'error'), ...expiredTargets].map((template) => ({
+    categoryId: category.id,
+    categoryName: category.name,
+    template,
+  }));
+}
+
+/** A tracking budget counts budgeted income, but only visible categories and only its first income group. */
+function calculateFundsChange({ budgetType, groups }: BudgetMonth, assignments: TemplateAssignment[]): Amount {
+  const differences = new Map(assignments.map((item) => [item.categoryId, item.amount - item.previousAmount]));
+  const isCounted = ({ isHidden }: { isHidden: boolean }): boolean => budgetType === 'envelope' || !isHidden;
+  const sumDifferences = (categories: CategoryMonth[]): Amount =>
+    sumAmounts(categories.filter(isCounted), ({ id }) => differences.get(id) ?? 0);
+  const expenseGroups = groups.filter((group) => !group.isIncome && isCounted(group));
+  return (
+    sumDifferences(groups.find((group) => group.isIncome)?.categories ?? []) -
+    sumDifferences(expenseGroups.flatMap((group) => group.categories))
+  );
+}

@@ -1,0 +1,22 @@
+import type { Database } from '../database/database';
+import type { CalendarDate } from '../dates/calendar-date';
+import { getMonth } from '../dates/month';
+import { planCategoryTemplates, type TemplatePlan } from './plan-templates';
+import { getStoredTemplates } from './stored-templates';
+import { createTemplateContext, findCategoryMonth } from './template-context';
+import type { TemplateForm } from './template-form';
+import { updateStoredTemplates } from './update-stored-templates';
+
+/** What the category's templates would do in the current month once `form` is saved. */
+export function previewTemplateForm(
+  database: Database,
+  categoryId: string,
+  form: TemplateForm,
+  today: CalendarDate,
+): TemplatePlan {
+  const context = createTemplateContext(database, getMonth(today), today);
+  const category = findCategoryMonth(context.budgetMonth, categoryId);
+  const { entries } = updateStoredTemplates(getStoredTemplates(database, categoryId), form, context.month);
+  const templates = entries.map((entry) => entry.template);
+  return planCategoryTemplates(context, category === undefined ? [] : [{ category, templates }], 'overwrite');
+}

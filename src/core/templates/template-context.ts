@@ -1,0 +1,56 @@
+import { getBudgetMonth, type BudgetMonth, type CategoryMonth } from '../budget/get-budget-month';
+import type { Database } from '../database/database';
+import type { CalendarDate } from '../dates/calendar-date';
+import { getMonth, type Month } from '../dates/month';
+import type { Amount } from '../money/amount';
+import { getPreference } from '../preferences/preferences';
+import { listSchedules } from '../schedules/list-schedules';
+import type { Schedule } from '../schedules/schedule';
+
+/** What one run of templates reads. It is valid until the next write. */
+export interface TemplateContext {
+  database: Database;
+  today: CalendarDate;
+  /** The month that is being budgeted. */
+  month: Month;
+  budgetMonth: BudgetMonth;
+  /** To Budget, or the projected savings of a tracking budget. */
+  availableFunds: Amount;
+  roundsToWholeUnits: boolean;
+  getOtherMonth(month: Month): BudgetMonth;
+  getSchedules(): Schedule[];
+}
+
+export interface CategoryContext extends TemplateContext {
+  category: CategoryMonth;
+  /** The balance that enters the month. Zero for income. */
+  carried: Amount;
+  /** The most that the category's limit allows to be budgeted. Infinity without a limit. */
+  maxAmount: number;
+}
+
+export function createTemplateContext(database: Database, month: Month, today: CalendarDate): TemplateContext {
+  const budgetMonth = getBudgetMonth(database, month, getMonth(today));
+  const { envelope, incomeTotals, expenseTotals } = budgetMonth;
+  const otherMonths: Record<Month, BudgetMonth> = {};
+  let schedules: Schedule[] | undefined;
+  return {
+    database,
+    today,
+    month,
+    budgetMonth,
+    availableFunds: envelope?.toBudget ?? incomeTotals.budgeted - expenseTotals.budgeted,
+    roundsToWholeUnits: getPreference(database, 'hideFraction') === 'true',
+    getOtherMonth: (otherMonth) => (otherMonths[otherMonth] ??= getBudgetMonth(database, otherMonth, getMonth(today))),
+    getSchedules: () => (schedules ??= listSchedules(database)),
+  };
+}
+
+export function findCategoryMonth({ groups }: BudgetMonth, categoryId: string): CategoryMonth | undefined {
+  return groups.flatMap((group) => group.categories).find(({ id }) => id === categoryId);
+}
+
+/** Income is budgeted only in a tracking budget. */
+export function acceptsTemplates({ budgetType }: BudgetMonth, category: CategoryMonth): boolean {
+  return budgetType === 'tracking' || !category.isIncome;
+}

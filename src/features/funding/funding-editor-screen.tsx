@@ -1,0 +1,138 @@
+import { useState, type ReactElement } from 'react';
+import { AmountRow } from '../../components/amount-row';
+import { ChoiceRow } from '../../components/choice-row';
+import { listCategoryGroups, type CategoryGroup } from '../../core/budget/list-category-groups';
+import type { Change } from '../../core/changes/change';
+import { formatDate } from '../../core/dates/format-date';
+import { getMonth } from '../../core/dates/month';
+import {
+  deleteFundingAutomation,
+  findFundingTerms,
+  saveFundingAutomation,
+  type FundingTerms,
+} from '../../core/funding/funding-automation';
+import { getRunDate } from '../../core/funding/list-funding-statuses';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useServices } from '../../hooks/use-services';
+import { useToday } from '../../hooks/use-today';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { SavePanel } from '../../ui/save-panel';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { describeRunDay } from './describe-funding';
+import { ExpenseCategoryRow } from './expense-category-row';
+
+const NEW_TERMS: FundingTerms = { sourceCategoryId: '', targetCategoryId: '', mode: 'fixed', amount: 0, runDay: 1 };
+
+const MODE_OPTIONS: { id: FundingTerms['mode']; title: string }[] = [
+  { id: 'fixed', title: 'Fixed Amount' },
+  { id: 'upTo', title: 'Top Up' },
+];
+
+const MODE_TEXTS = {
+  fixed: { amountTitle: 'Amount', footer: 'Moves this amount each month, or what the source has if that’s less.' },
+  upTo: { amountTitle: 'Up to', footer: 'Moves what brings the balance up to this amount, if the source has it.' },
+};
+
+const RUN_DAY_OPTIONS = Array.from({ length: 31 }, (_, index) => ({
+  id: index + 1,
+  title: `On the ${describeRunDay(index + 1)}`,
+}));
+
+/** Creates an automation when `automationId` is null. */
+export function FundingEditorScreen({ automationId }: { automationId: string | null }): ReactElement {
+  const { haptics } = useServices();
+  const runCommand = useUndoableCommand();
+  const today = useToday();
+  const groups = useBudgetQuery(listCategoryGroups);
+  const [initialTerms] = useState(useBudgetQuery(findFundingTerms, automationId) ?? NEW_TERMS);
+  const [terms, setTerms] = useState(initialTerms);
+  const closeEditor = useDiscardConfirmation(terms !== initialTerms);
+
+  function commitAndClose(description: string, command: (change: Change) => unknown): void {
+    if (runCommand(description, command)) {
+      haptics.playFeedback('success');
+      closeEditor();
+    }
+  }
+
+  if (automationId !== null && initialTerms === NEW_TERMS) {
+    return <EmptyState title="Automation not found" message="It may have been deleted on another device." />;
+  }
+  const missingInputText = describeMissingInput(terms, groups);
+  const firstRunDate = getRunDate(getMonth(today), terms.runDay);
+  const firstRunText = `First run: ${firstRunDate <= today ? 'after the next sync' : formatDate(firstRunDate, 'MMMM d')}`;
+  return (
+    <>
+      <ScrollScreen>
+        <SegmentedControl
+          label="Type"
+          options={MODE_OPTIONS}
+          selectedId={terms.mode}
+          onSelect={(mode) => setTerms({ ...terms, mode })}
+        />
+        <Section footer={MODE_TEXTS[terms.mode].footer}>
+          <ExpenseCategoryRow
+            title="From"
+            selectedId={terms.sourceCategoryId}
+            onSelect={(sourceCategoryId) => setTerms({ ...terms, sourceCategoryId })}
+          />
+          <ExpenseCategoryRow
+            title="To"
+            selectedId={terms.targetCategoryId}
+            onSelect={(targetCategoryId) => setTerms({ ...terms, targetCategoryId })}
+          />
+          <AmountRow
+            title={MODE_TEXTS[terms.mode].amountTitle}
+            amount={terms.amount}
+            onChange={(amount) => setTerms({ ...terms, amount })}
+          />
+          <ChoiceRow
+            title="Every month"
+            options={RUN_DAY_OPTIONS}
+            selectedId={terms.runDay}
+            onSelect={(runDay) => setTerms({ ...terms, runDay })}
+          />
+        </Section>
+        {automationId !== null && (
+          <Button
+            variant="destructive"
+            label="Delete Automation"
+            onPress={() =>
+              commitAndClose('Deleted funding automation', (change) => deleteFundingAutomation(change, automationId))
+            }
+          />
+        )}
+      </ScrollScreen>
+      <SavePanel
+        hint={missingInputText ?? (automationId === null ? firstRunText : undefined)}
+        isDisabled={missingInputText !== null}
+        onSave={() =>
+          commitAndClose('Saved funding automation', (change) => saveFundingAutomation(change, automationId, terms))
+        }
+      />
+    </>
+  );
+}
+
+/** Returns null when the terms can be saved. */
+function describeMissingInput(
+  { sourceCategoryId, targetCategoryId, amount }: FundingTerms,
+  groups: CategoryGroup[],
+): string | null {
+  const categoryIds = groups.flatMap((group) => group.categories.map((category) => category.id));
+  if (!categoryIds.includes(sourceCategoryId)) {
+    return 'Choose where the money comes from';
+  }
+  if (!categoryIds.includes(targetCategoryId)) {
+    return 'Choose where the money goes';
+  }
+  if (sourceCategoryId === targetCategoryId) {
+    return 'Choose two different categories';
+  }
+  return amount === 0 ? 'Enter an amount' : null;
+}

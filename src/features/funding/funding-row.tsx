@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountText } from '../../components/amount-text';
+import type { FundingStatus } from '../../core/funding/list-funding-statuses';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useToday } from '../../hooks/use-today';
+import { createStyles } from '../../ui/create-styles';
+import { Icon, type IconSource } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
+import { describeFundingRuns, describeFundingTerms } from './describe-funding';
+
+const PENDING_ICON: IconSource = { ios: 'clock', material: 'schedule' };
+
+interface FundingRowProps {
+  automation: FundingStatus;
+  onPress: () => void;
+}
+
+export function FundingRow({ automation, onPress }: FundingRowProps): ReactElement {
+  const styles = useStyles();
+  const today = useToday();
+  const isLargeText = useIsLargeText();
+  const { formatAmount, describeAmount } = useMoneyFormatter();
+  const title = automation.targetName ?? 'Deleted category';
+  const termsText = describeFundingTerms(automation);
+  const isPaused = automation.nextRunDate === null;
+  const statusColor = isPaused ? 'warning' : 'textSecondary';
+  const runIcon = automation.hasRun ? ICONS.check : PENDING_ICON;
+  return (
+    <Touchable
+      aria-label={`${title}, ${describeAmount(automation.amount)}, ${termsText}, ${describeFundingRuns(automation, today, describeAmount)}`}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.content}>
+        <View style={!isLargeText && styles.line}>
+          <Text numberOfLines={2} style={!isLargeText && styles.lineText}>
+            {title}
+          </Text>
+          <AmountText amount={automation.amount} />
+        </View>
+        <Text variant="secondary" color="textSecondary">
+          {termsText}
+        </Text>
+        <View style={styles.line}>
+          <Icon source={isPaused ? ICONS.warning : runIcon} color={statusColor} size={14} />
+          <Text variant="caption" color={statusColor} style={styles.lineText}>
+            {describeFundingRuns(automation, today, formatAmount)}
+          </Text>
+        </View>
+      </View>
+      <Icon source={ICONS.chevronForward} size={16} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  content: { flex: 1, gap: SPACING.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  lineText: { flex: 1 },
+}));

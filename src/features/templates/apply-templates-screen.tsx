@@ -1,0 +1,118 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatMonth } from '../../core/dates/format-date';
+import type { Month } from '../../core/dates/month';
+import { applyTemplates } from '../../core/templates/apply-templates';
+import { planTemplates, type TemplateMode, type TemplateRun } from '../../core/templates/plan-templates';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useServices } from '../../hooks/use-services';
+import { useToday } from '../../hooks/use-today';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { BottomPanel } from '../../ui/bottom-panel';
+import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
+import { EmptyState } from '../../ui/empty-state';
+import { ListHeading } from '../../ui/list-heading';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Separator } from '../../ui/separator';
+import { RADIUS, SPACING } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
+import { AssignmentRow } from './assignment-row';
+import { NoTemplatesState } from './no-templates-state';
+import { PlanIssues } from './plan-issues';
+import { PlanSummary } from './plan-summary';
+
+const MODE_OPTIONS: { id: TemplateMode; title: string }[] = [
+  { id: 'fillEmpty', title: 'Fill Empty' },
+  { id: 'overwrite', title: 'Overwrite' },
+];
+
+interface ApplyTemplatesScreenProps {
+  month: Month;
+  /** Without it, the templates of all visible categories apply. */
+  categoryId?: string;
+}
+
+export function ApplyTemplatesScreen({ month, categoryId }: ApplyTemplatesScreenProps): ReactElement {
+  const styles = useStyles();
+  const router = useRouter();
+  const { haptics } = useServices();
+  const runCommand = useUndoableCommand();
+  const [mode, setMode] = useState<TemplateMode>('fillEmpty');
+  const run: TemplateRun = categoryId === undefined ? { month, mode } : { month, categoryId };
+  const plan = useBudgetQuery(planTemplates, run, useToday());
+  const { assignments, errors, ignoredTemplates, skippedCategoryCount } = plan;
+
+  function editTemplate(editedCategoryId: string): void {
+    router.push({ pathname: '/edit-template', params: { categoryId: editedCategoryId } });
+  }
+
+  function applyPlan(): void {
+    const subject = categoryId === undefined ? formatMonth(month) : assignments[0]?.categoryName;
+    const committed = runCommand(`Applied templates to ${subject}`, (change) => applyTemplates(change, run));
+    if (committed?.result.errors.length === 0) {
+      haptics.playFeedback('success');
+      router.back();
+    }
+  }
+
+  if (assignments.length + errors.length + ignoredTemplates.length + skippedCategoryCount === 0) {
+    return <NoTemplatesState categoryId={categoryId} onAddTemplate={editTemplate} />;
+  }
+  return (
+    <>
+      <VirtualList
+        data={assignments}
+        keyExtractor={(assignment) => assignment.categoryId}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {categoryId === undefined && (
+              <SegmentedControl
+                label="Categories to budget"
+                options={MODE_OPTIONS}
+                selectedId={mode}
+                onSelect={setMode}
+              />
+            )}
+            {assignments.length > 0 && <PlanSummary plan={plan} month={month} />}
+            <PlanIssues plan={plan} onSelectCategory={editTemplate} />
+            {assignments.length > 0 && <ListHeading title={`Budgeted for ${formatMonth(month)}`} />}
+          </View>
+        }
+        ListEmptyComponent={
+          errors.length === 0 && skippedCategoryCount > 0 ? (
+            <EmptyState
+              title="Nothing to fill"
+              message={`Every category with a template already has an amount in ${formatMonth(month)}.`}
+              action={{ label: 'Preview Overwrite', onPress: () => setMode('overwrite') }}
+            />
+          ) : null
+        }
+        renderItem={({ item, index }) => (
+          <View
+            style={[styles.row, index === 0 && styles.firstRow, index === assignments.length - 1 && styles.lastRow]}
+          >
+            {index > 0 && <Separator />}
+            <AssignmentRow assignment={item} onPress={() => editTemplate(item.categoryId)} />
+          </View>
+        )}
+      />
+      <BottomPanel>
+        <Button
+          label={assignments.length > 1 ? `Apply to ${assignments.length} Categories` : 'Apply'}
+          isDisabled={assignments.length === 0}
+          onPress={applyPlan}
+        />
+      </BottomPanel>
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  header: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  row: { marginHorizontal: SPACING.lg, backgroundColor: colors.surface, overflow: 'hidden' },
+  firstRow: { borderTopStartRadius: RADIUS.card, borderTopEndRadius: RADIUS.card },
+  lastRow: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
+}));

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { AmountText } from '../../components/amount-text';
+import type { Amount } from '../../core/money/amount';
+import type { TemplateAssignment } from '../../core/templates/allocate-funds';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { ListRow } from '../../ui/list-row';
+
+interface AssignmentRowProps {
+  assignment: TemplateAssignment;
+  onPress: () => void;
+}
+
+export function AssignmentRow({ assignment, onPress }: AssignmentRowProps): ReactElement {
+  const { formatAmount, describeAmount, isHidden } = useMoneyFormatter();
+  const { categoryName, amount, previousAmount, shortfall, goal } = assignment;
+
+  function listDetails(format: (value: Amount) => string): string[] {
+    return [
+      amount === previousAmount && !isHidden ? 'No change' : `Was ${format(previousAmount)}`,
+      ...(shortfall > 0 && !isHidden ? [`${format(shortfall)} short`] : []),
+      ...(goal.isLongTerm ? [`Goal ${format(goal.amount ?? 0)}`] : []),
+    ];
+  }
+
+  return (
+    <ListRow
+      title={categoryName}
+      subtitle={listDetails(formatAmount).join(' · ')}
+      value={<AmountText amount={amount} color={amount === previousAmount ? 'textSecondary' : 'text'} />}
+      aria-label={[categoryName, describeAmount(amount), ...listDetails(describeAmount)].join(', ')}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { acceptsTemplates } from '../../core/templates/template-context';
+import { useBudgetMonth } from '../../hooks/use-budget-month';
+import { EmptyState } from '../../ui/empty-state';
+import { ListHeading } from '../../ui/list-heading';
+import { ListRow } from '../../ui/list-row';
+import { Separator } from '../../ui/separator';
+import { VirtualList } from '../../ui/virtual-list';
+
+interface NoTemplatesStateProps {
+  /** Without it, the user chooses a category first. */
+  categoryId?: string;
+  onAddTemplate: (categoryId: string) => void;
+}
+
+/** The categories are listed in place, because iOS cannot present the editor while a picker sheet closes. */
+export function NoTemplatesState({ categoryId, onAddTemplate }: NoTemplatesStateProps): ReactElement {
+  const budgetMonth = useBudgetMonth();
+  const [isChoosingCategory, setIsChoosingCategory] = useState(false);
+
+  if (isChoosingCategory) {
+    const categories = budgetMonth.groups
+      .flatMap((group) => (group.isHidden ? [] : group.categories))
+      .filter((category) => !category.isHidden && acceptsTemplates(budgetMonth, category));
+    return (
+      <VirtualList
+        data={categories}
+        keyExtractor={(category) => category.id}
+        ListHeaderComponent={<ListHeading title="Choose a category" />}
+        ListEmptyComponent={<EmptyState title="No categories yet" message="Add one on the Budget tab." />}
+        ItemSeparatorComponent={Separator}
+        renderItem={({ item }) => <ListRow title={item.name} onPress={() => onAddTemplate(item.id)} />}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      title={categoryId === undefined ? 'No templates yet' : 'No template yet'}
+      message="A template says how much a category needs, so a month’s budget fills itself in."
+      action={{
+        label: 'Add Template',
+        onPress: () => (categoryId === undefined ? setIsChoosingCategory(true) : onAddTemplate(categoryId)),
+      }}
+    />
+  );
+}

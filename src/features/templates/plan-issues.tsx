@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import type { TemplatePlan } from '../../core/templates/plan-templates';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { describeTemplate } from './describe-template';
+import { describeTemplateError } from './describe-template-error';
+
+/** The sections are not virtualized. */
+const MAX_LISTED_ISSUE_COUNT = 20;
+
+interface PlanIssuesProps {
+  plan: TemplatePlan;
+  onSelectCategory: (categoryId: string) => void;
+}
+
+interface IssueSectionProps extends Pick<PlanIssuesProps, 'onSelectCategory'> {
+  title: string;
+  tone: 'negative' | 'warning';
+  issues: { categoryId: string; categoryName: string; message: string }[];
+}
+
+export function PlanIssues({ plan, onSelectCategory }: PlanIssuesProps): ReactElement {
+  const formatter = useMoneyFormatter();
+  // With Hide Balances on, even the existence of a shortfall stays hidden.
+  const shortfalls = formatter.isHidden ? [] : plan.assignments.filter(({ shortfall }) => shortfall > 0);
+  return (
+    <>
+      <IssueSection
+        title="Fix before applying"
+        tone="negative"
+        issues={plan.errors.map((issue) => ({ ...issue, message: describeTemplateError(issue.error) }))}
+        onSelectCategory={onSelectCategory}
+      />
+      <IssueSection
+        title="Not enough money"
+        tone="warning"
+        issues={shortfalls.map(({ amount, shortfall, ...issue }) => ({
+          ...issue,
+          message: `${formatter.formatAmount(shortfall)} short of ${formatter.formatAmount(amount + shortfall)}`,
+        }))}
+        onSelectCategory={onSelectCategory}
+      />
+      <IssueSection
+        title="Skipped templates"
+        tone="warning"
+        issues={plan.ignoredTemplates.map(({ template, ...issue }) => ({
+          ...issue,
+          message: (template.type === 'error' ? '' : 'The date has passed: ') + describeTemplate(template, formatter),
+        }))}
+        onSelectCategory={onSelectCategory}
+      />
+    </>
+  );
+}
+
+function IssueSection({ title, tone, issues, onSelectCategory }: IssueSectionProps): ReactElement | null {
+  const unlistedCount = issues.length - MAX_LISTED_ISSUE_COUNT;
+  if (issues.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title} footer={unlistedCount > 0 ? `And ${unlistedCount} more` : undefined}>
+      {issues.slice(0, MAX_LISTED_ISSUE_COUNT).map(({ categoryId, categoryName, message }, index) => (
+        <ListRow
+          key={index}
+          title={categoryName}
+          titleColor={tone}
+          subtitle={message}
+          icon={tone === 'negative' ? ICONS.error : ICONS.warning}
+          aria-label={`${categoryName}, ${message}`}
+          onPress={() => onSelectCategory(categoryId)}
+        />
+      ))}
+    </Section>
+  );
+}

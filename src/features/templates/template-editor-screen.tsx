@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { formatMonth } from '../../core/dates/format-date';
+import { previewTemplateForm } from '../../core/templates/preview-template-form';
+import { saveTemplateForm } from '../../core/templates/save-template-form';
+import { getStoredTemplates } from '../../core/templates/stored-templates';
+import { acceptsTemplates, findCategoryMonth } from '../../core/templates/template-context';
+import { partitionTemplates, type TemplateForm } from '../../core/templates/template-form';
+import { useBudgetMonth } from '../../hooks/use-budget-month';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useServices } from '../../hooks/use-services';
+import { useToday } from '../../hooks/use-today';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { EmptyState } from '../../ui/empty-state';
+import { SavePanel } from '../../ui/save-panel';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { describeTemplateError } from './describe-template-error';
+import { OtherTemplates } from './other-templates';
+import { TemplateFields } from './template-fields';
+
+export function TemplateEditorScreen({ categoryId }: { categoryId: string }): ReactElement {
+  const { haptics } = useServices();
+  const { formatAmount } = useMoneyFormatter();
+  const runCommand = useUndoableCommand();
+  const budgetMonth = useBudgetMonth();
+  const category = findCategoryMonth(budgetMonth, categoryId);
+  const stored = useBudgetQuery(getStoredTemplates, categoryId);
+  const { form: savedForm, otherTemplates } = partitionTemplates(
+    stored.entries.map((entry) => entry.template),
+    budgetMonth.month,
+  );
+  const [editedForm, setEditedForm] = useState<TemplateForm | null>(null);
+  const form = editedForm ?? savedForm;
+  const closeEditor = useDiscardConfirmation(editedForm !== null);
+  const today = useToday();
+  const savedPreview = useBudgetQuery(previewTemplateForm, categoryId, savedForm, today);
+  const preview = useBudgetQuery(previewTemplateForm, categoryId, form, today);
+
+  if (category === undefined) {
+    return <EmptyState title="Category not found" message="It may have been deleted on another device." />;
+  }
+  if (!acceptsTemplates(budgetMonth, category)) {
+    return <EmptyState title="No template for income" message="Only a tracking budget plans its income." />;
+  }
+
+  const saveForm = (): void => {
+    if (runCommand(`Edited the template of ${category.name}`, (change) => saveTemplateForm(change, categoryId, form))) {
+      haptics.playFeedback('success');
+      closeEditor();
+    }
+  };
+
+  const needsAmount = form.kind !== 'none' && form.amount === 0;
+  const [error] = preview.errors;
+  // An error that the saved templates already have may be outside the form, so it does not prevent a save.
+  const hasNewError = error !== undefined && savedPreview.errors.length === 0;
+  const { amount = 0, shortfall = 0 } = preview.assignments[0] ?? {};
+  const requestText = `Asks for ${formatAmount(amount + shortfall, { showSymbol: true })} in ${formatMonth(budgetMonth.month, 'MMMM')}`;
+  const hint = needsAmount ? 'Enter an amount' : requestText;
+  return (
+    <>
+      <ScrollScreen>
+        <TemplateFields
+          form={form}
+          currentMonth={budgetMonth.month}
+          onChange={(fields) => setEditedForm({ ...form, ...fields })}
+        />
+        {otherTemplates.length > 0 && <OtherTemplates templates={otherTemplates} source={stored.source} />}
+      </ScrollScreen>
+      <SavePanel
+        hint={form.kind === 'none' ? undefined : hint}
+        errorMessage={error && describeTemplateError(error.error)}
+        isDisabled={editedForm === null || needsAmount || hasNewError}
+        onSave={saveForm}
+      />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { BottomPanel } from './bottom-panel';
+import { Button } from './button';
+import { createStyles } from './create-styles';
+import { ErrorText } from './error-text';
+import { Text } from './text';
+import { SPACING } from './theme';
+
+interface SavePanelProps {
+  /** Why Save is disabled, or what it will do. */
+  hint?: string;
+  /** Replaces the hint. */
+  errorMessage?: string;
+  isDisabled: boolean;
+  onSave: () => void;
+}
+
+/** A form's docked Save button. */
+export function SavePanel({ hint, errorMessage, isDisabled, onSave }: SavePanelProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <BottomPanel>
+      {(errorMessage ?? hint) !== undefined && (
+        <View style={styles.message}>
+          {errorMessage === undefined ? (
+            <Text variant="secondary" color="textSecondary" aria-live="polite">
+              {hint}
+            </Text>
+          ) : (
+            <ErrorText message={errorMessage} />
+          )}
+        </View>
+      )}
+      <Button label="Save" isDisabled={isDisabled} onPress={onSave} />
+    </BottomPanel>
+  );
+}
+
+const useStyles = createStyles(() => ({ message: { alignItems: 'center', padding: SPACING.xs } }));
