@@ -1,0 +1,76 @@
+import { expect } from '@playwright/test';
+import { ENVELOPE_BUDGET_NAME } from '../dev/seed/seed-server';
+import { startOfficialEngine } from '../dev/server/start-official-engine';
+import { getButton, getVisibleText, openHousehold, test } from './support/fixtures';
+
+async function openRules(page, server) {
+  await openHousehold(page, server);
+  await page.goto('/rules');
+}
+
+async function chooseOption(page, rowTitle, optionTitle) {
+  await getButton(page, new RegExp(`^${rowTitle}`)).click();
+  await getButton(page, optionTitle).click();
+}
+
+/** The notes that the official engine gives a transaction with this imported payee. */
+async function readOfficialNotes(server, importedPayee) {
+  const engine = await startOfficialEngine(server.url);
+  try {
+    const budgets = await engine.api.getBudgets();
+    await engine.api.downloadBudget(budgets.find(({ name }) => name === ENVELOPE_BUDGET_NAME).groupId);
+    const result = await engine.callHandler('rules-run', { transaction: { imported_payee: importedPayee } });
+    return result.notes;
+  } finally {
+    await engine.stop();
+  }
+}
+
+test('a rule made on the phone runs in the official engine', async ({ page, server }) => {
+  await openRules(page, server);
+
+  await getButton(page, 'Add Rule').click();
+  await getButton(page, 'Add Condition').click();
+  await chooseOption(page, 'Field', 'Imported payee');
+  await page.getByRole('textbox', { name: 'Imported payee' }).fill('METRO TRANSIT');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Add Action').click();
+  await chooseOption(page, 'Action', 'Set notes');
+  await page.getByRole('textbox', { name: 'Notes' }).fill('#commute');
+  await getButton(page, 'Done').click();
+  const syncResponse = page.waitForResponse(`${server.url}/sync/sync`);
+  await getButton(page, 'Save').click();
+  await syncResponse;
+
+  expect(await readOfficialNotes(server, 'Metro Transit 0317')).toBe('#commute');
+});
+
+test('Apply to Existing changes the previewed transactions, and Undo restores them', async ({ page, server }) => {
+  await openRules(page, server);
+  await page.getByLabel('Search rules').fill('oak street');
+  await getButton(page, /^If payee is Oak Street Hardware/).click();
+  await getButton(page, 'set category to Household').click();
+  await getButton(page, /^Category/).click();
+  await page.getByLabel('Search', { exact: true }).fill('Gifts');
+  await getButton(page, 'Gifts').click();
+  await getButton(page, 'Done').click();
+  page.once('dialog', (dialog) => dialog.accept());
+
+  await getButton(page, 'Apply to Existing').click();
+  await expect(getVisibleText(page, /· Gifts/)).toHaveCount(5);
+
+  await getVisibleText(page, 'Undo').click();
+  await expect(getVisibleText(page, /· Gifts/)).toHaveCount(0);
+});
+
+test('a deleted rule leaves the list, and Undo restores it', async ({ page, server }) => {
+  await openRules(page, server);
+  await page.getByLabel('Search rules').fill('sq *pine');
+  await getButton(page, /Then set payee to Pine Florist$/).click();
+
+  await getButton(page, 'Delete Rule').click();
+  await expect(getVisibleText(page, 'No rule matches “sq *pine”')).toBeVisible();
+
+  await getVisibleText(page, 'Undo').click();
+  await expect(getButton(page, /Then set payee to Pine Florist$/)).toBeVisible();
+});
