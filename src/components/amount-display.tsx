@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { AMOUNT_SCALE } from '../core/money/amount';
 import { hasOperator, type AmountInput } from '../core/money/amount-input';
 import type { AmountEvaluation } from '../core/money/evaluate-amount-expression';
 import { formatMoney } from '../core/money/format-money';
+import { getEntryFormat } from '../core/money/get-entry-format';
 import { NUMBER_FORMAT_SEPARATORS } from '../core/money/number-format';
 import { useDisplayPreferences } from '../hooks/use-display-preferences';
 import { createStyles } from '../ui/create-styles';
@@ -41,18 +41,14 @@ export function AmountDisplay({
       </Text>
     );
   }
-  // What the user types is always shown in full, even with Hide Balances on or decimals hidden.
-  const entryFormat = {
-    ...moneyFormat,
-    isHidden: moneyFormat.isHidden && input.isPrefilled,
-    isFractionHidden: moneyFormat.isFractionHidden && evaluation.amount % AMOUNT_SCALE === 0,
-  };
+  const isNeutral = input.expression === '' || (moneyFormat.isHidden && input.isPrefilled);
+  const isRounded = /\.\d{3}/.test(input.expression);
   return (
     <>
-      <Text {...textProps} color={input.expression === '' ? 'textSecondary' : color}>
-        {formatMoney(evaluation.amount, entryFormat, { showSymbol: true })}
+      <Text {...textProps} color={isNeutral ? 'textSecondary' : color}>
+        {formatMoney(evaluation.amount, getEntryFormat(moneyFormat, input, evaluation.amount), { showSymbol: true })}
       </Text>
-      {hasOperator(input) && (
+      {(hasOperator(input) || isRounded) && (
         <Text variant="secondary" color="textSecondary" numberOfLines={1} ellipsizeMode="head" style={styles.figures}>
           {expression}
         </Text>

@@ -10,11 +10,10 @@ import { Text } from '../ui/text';
 import { RADIUS, SPACING } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 
-const KEY_ROWS: AmountKey[][] = [
+const UPPER_KEY_ROWS: AmountKey[][] = [
   ['7', '8', '9', '÷'],
   ['4', '5', '6', '×'],
   ['1', '2', '3', '−'],
-  ['.', '0', 'backspace', '+'],
 ];
 
 const OPERATOR_LABELS: Partial<Record<AmountKey, string>> = {
@@ -27,20 +26,24 @@ const OPERATOR_LABELS: Partial<Record<AmountKey, string>> = {
 const KEY_LABELS: Partial<Record<AmountKey, string>> = {
   ...OPERATOR_LABELS,
   '.': 'Decimal point',
+  '00': 'Double zero',
   backspace: 'Backspace',
 };
 
 interface AmountKeypadProps {
   onKeyPress: (key: AmountKey) => void;
+  /** Replaces the decimal point, for cents-first entry. */
+  hasDoubleZeroKey?: boolean;
   /** Fills the last row beside the sign key, usually with Save. */
   children: ReactNode;
 }
 
-export function AmountKeypad({ onKeyPress, children }: AmountKeypadProps): ReactElement {
+export function AmountKeypad({ onKeyPress, hasDoubleZeroKey = false, children }: AmountKeypadProps): ReactElement {
   const styles = useStyles();
+  const keyRows: AmountKey[][] = [...UPPER_KEY_ROWS, [hasDoubleZeroKey ? '00' : '.', '0', 'backspace', '+']];
   return (
     <View>
-      {KEY_ROWS.map((keys) => (
+      {keyRows.map((keys) => (
         <View key={keys[0]} style={styles.row}>
           {keys.map((key) => (
             <KeypadKey key={key} amountKey={key} onKeyPress={onKeyPress} />

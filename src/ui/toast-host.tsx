@@ -1,21 +1,51 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster } from 'sonner-native';
 import { useTheme } from './use-theme';
 
 /** Keeps toasts above the tab bar and the Add button. */
 const BOTTOM_OFFSET = 140;
-const TOAST_DURATION_MS = 6000;
+const DEFAULT_DURATION_MS = 6000;
 
 export function ToastHost(): ReactElement {
   const { colors, colorScheme } = useTheme();
+  const durationMs = useToastDuration();
+  const bottomInset = useSafeAreaInsets().bottom;
   return (
     <Toaster
       position="bottom-center"
-      offset={BOTTOM_OFFSET}
-      duration={TOAST_DURATION_MS}
+      offset={BOTTOM_OFFSET + bottomInset}
+      duration={durationMs}
+      closeButton={durationMs === Infinity}
       visibleToasts={1}
       theme={colorScheme}
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
       toastOptions={{ style: { backgroundColor: colors.surface }, titleStyle: { color: colors.text } }}
     />
   );
+}
+
+/** The library's own overlay is modal for VoiceOver, which would hide the screen for as long as a toast stays. */
+function NonModalOverlay({ children }: { children: ReactNode }): ReactElement {
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
+}
+
+function useToastDuration(): number {
+  const [durationMs, setDurationMs] = useState(DEFAULT_DURATION_MS);
+  useEffect(() => {
+    const updateDuration = (): void => void readToastDuration().then(setDurationMs, () => undefined);
+    updateDuration();
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', updateDuration);
+    return () => subscription.remove();
+  }, []);
+  return durationMs;
+}
+
+/** With a screen reader a toast stays until it is dismissed. Android's "Time to take action" setting extends it. */
+async function readToastDuration(): Promise<number> {
+  const recommendedDurationMs = await AccessibilityInfo.getRecommendedTimeoutMillis(DEFAULT_DURATION_MS);
+  const hasScreenReader = await AccessibilityInfo.isScreenReaderEnabled();
+  return hasScreenReader ? Infinity : Math.max(DEFAULT_DURATION_MS, recommendedDurationMs);
 }

@@ -1,4 +1,4 @@
-import { applyAmountKey, createAmountInput, evaluateAmountInput } from './amount-input';
+import { applyAmountKey, applyCentsFirstKey, createAmountInput, evaluateAmountInput } from './amount-input';
 
 describe('applyAmountKey', () => {
   it.each([
@@ -19,5 +19,23 @@ describe('applyAmountKey', () => {
 describe('evaluateAmountInput', () => {
   it('reads an empty field as zero', () => {
     expect(evaluateAmountInput(createAmountInput())).toEqual({ status: 'valid', amount: 0 });
+  });
+});
+
+describe('applyCentsFirstKey', () => {
+  it.each([
+    ['the first digit is a cent', 0, ['5'], '0.05'],
+    ['digits shift in from the right', 0, ['1', '2', '5', '0'], '12.50'],
+    ['the double zero shifts twice', 0, ['7', '00'], '7.00'],
+    ['a leading zero is an amount of zero', 0, ['0'], '0.00'],
+    ['backspace shifts a digit out', 0, ['1', '2', '5', 'backspace'], '0.12'],
+    ['backspace on the last digit empties the field', 0, ['5', 'backspace'], ''],
+    ['backspace removes an operator', 0, ['5', '+', 'backspace'], '0.05'],
+    ['backspace shifts a prefilled whole amount', 60000, ['backspace'], '60.00'],
+    ['a digit replaces a prefilled amount', 60000, ['7'], '0.07'],
+    ['an added amount is entered cents first', 0, ['5', '+', '2', '5'], '0.05+0.25'],
+    ['a multiplier is a plain number', 0, ['3', '5', '0', '×', '2'], '3.50×2'],
+  ])('%s', (_title, initialAmount, keys, expectedExpression) => {
+    expect(keys.reduce(applyCentsFirstKey, createAmountInput(initialAmount)).expression).toBe(expectedExpression);
   });
 });

@@ -3,7 +3,9 @@ import { deriveId } from '../changes/row-id';
 import { AppError } from '../errors/app-error';
 import { negateAmount } from '../money/amount';
 import { findPayee, findTransferPayee } from '../payees/payee-queries';
+import { getPreference } from '../preferences/preferences';
 import { getCategorySide } from './category-side';
+import { listCounterparts, listOwnRows } from './list-transactions-by-id';
 import type { Transaction } from './transaction';
 import { toTransactionColumns } from './transaction-draft';
 import { findTransaction, getTransaction } from './transaction-queries';
@@ -45,16 +47,28 @@ export function updateTransferCounterpart(
     });
     return change.updateRow('transactions', transactionId, { transferred_id: counterpartId });
   }
-  if (
-    counterpart.parentId !== null &&
-    (counterpart.amount !== mirroredFields.amount || counterpart.accountId !== transferAccountId)
-  ) {
+  const isPartOfSplit = counterpart.parentId !== null || counterpart.children.length > 0;
+  if (isPartOfSplit && (counterpart.amount !== mirroredFields.amount || counterpart.accountId !== transferAccountId)) {
     throw new AppError(
       'transferIsSplitLine',
-      `Counterpart ${counterpart.id} is a split line, so its amount and account are fixed`,
+      `Counterpart ${counterpart.id} is part of a split, so its amount and account are fixed`,
     );
   }
   change.updateRow('transactions', counterpart.id, toTransactionColumns(mirroredFields));
+}
+
+/** The two sides keep their own dates unless the budget asks otherwise. A split line always has its parent's date. */
+export function mirrorTransferDate(change: Change, transactionId: string): void {
+  const { database } = change;
+  if (getPreference(database, 'sync-transfer-date') !== 'true') {
+    return;
+  }
+  const transaction = getTransaction(database, transactionId);
+  for (const counterpart of listCounterparts(database, listOwnRows(transaction))) {
+    if (counterpart.parentId === null) {
+      change.updateRow('transactions', counterpart.id, toTransactionColumns({ date: transaction.date }));
+    }
+  }
 }
 
 /** A counterpart that is a split line is only unlinked, because deleting it would unbalance its split. */

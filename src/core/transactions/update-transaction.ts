@@ -2,9 +2,9 @@ import type { Change } from '../changes/change';
 import { AppError } from '../errors/app-error';
 import { getCategorySide } from './category-side';
 import type { Transaction } from './transaction';
-import { toTransactionColumns, type TransactionPatch } from './transaction-draft';
+import { toTransactionColumns, type SplitLineDraft, type TransactionPatch } from './transaction-draft';
 import { getTransaction } from './transaction-queries';
-import { updateTransferCounterpart } from './transfer-counterpart';
+import { mirrorTransferDate, updateTransferCounterpart } from './transfer-counterpart';
 import { validateTransactionPatch } from './validate-transaction-patch';
 import { replaceSplitLines, writeSplitLine } from './write-split-lines';
 
@@ -19,26 +19,35 @@ export function updateTransaction(change: Change, transactionId: string, patch: 
 
   const { accountId = original.accountId, payeeId = original.payeeId, children = original.children } = patch;
   const hasCategory = children.length === 0 && getCategorySide(database, accountId, payeeId) === 'own';
-  change.updateRow(
-    'transactions',
-    transactionId,
-    toTransactionColumns({ ...patch, categoryId: hasCategory ? patch.categoryId : null }),
-  );
+  const hadLines = original.children.length > 0;
+  // A parent's column can still hold the category from before its split, which must not reappear.
+  const { categoryId = hadLines ? null : undefined } = patch;
+  change.updateRow('transactions', transactionId, {
+    ...toTransactionColumns({ ...patch, categoryId: hasCategory ? categoryId : null }),
+    // Concurrent edits can leave a parent without lines, and readers ignore a parent's category.
+    isParent: categoryId && !hadLines ? 0 : undefined,
+  });
 
   const updated = getTransaction(database, transactionId);
-  // A new payee reaches the lines that had the old one.
-  const currentLines = updated.children.map(({ id, amount, payeeId: linePayeeId }) => ({
-    id,
-    amount,
-    payeeId: linePayeeId === original.payeeId ? payeeId : linePayeeId,
-  }));
+  const lines = (patch.children ?? original.children.map(({ id, amount }) => ({ id, amount }))).map((line) =>
+    inheritsNewPayee(line, original, updated) ? { ...line, payeeId } : line,
+  );
   if (patch.children !== undefined || updated.amount !== original.amount) {
-    replaceSplitLines(change, updated, patch.children ?? currentLines);
+    replaceSplitLines(change, updated, lines);
   } else {
     // Actual saves unbalanced splits. An edit that changes no amount must work on them, so this skips the balance check.
-    currentLines.forEach((line) => writeSplitLine(change, updated, line));
+    lines.forEach((line) => writeSplitLine(change, updated, line));
   }
   updateTransferCounterpart(change, transactionId, patch.categoryId);
+  if (updated.date !== original.date) {
+    mirrorTransferDate(change, transactionId);
+  }
+}
+
+/** A new payee reaches the lines that had the old one. */
+function inheritsNewPayee(line: SplitLineDraft, original: Transaction, updated: Transaction): boolean {
+  const hadParentPayee = original.children.some(({ id, payeeId }) => id === line.id && payeeId === original.payeeId);
+  return updated.payeeId !== original.payeeId && line.payeeId === undefined && hadParentPayee;
 }
 
 function validateSplitLinePatch(original: Transaction, patch: TransactionPatch): void {

@@ -7,7 +7,7 @@ import { findPayee } from '../payees/payee-queries';
 import type { TransactionPatch } from './transaction-draft';
 
 /** Actual rejects earlier dates. */
-const MIN_TRANSACTION_DATE = '1995-01-01';
+export const MIN_TRANSACTION_DATE = '1995-01-01';
 
 /** A sync can delete a row while a form has it selected, so references are checked when they are written. */
 export function validateTransactionPatch(database: Database, patch: TransactionPatch): void {

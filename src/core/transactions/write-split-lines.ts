@@ -43,7 +43,7 @@ export function writeSplitLine(
     accountId,
     date,
     amount,
-    payeeId,
+    payeeId: existingLine === undefined ? payeeId : line.payeeId,
     categoryId,
     notes,
     isCleared,

@@ -1,32 +1,50 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { AccountPicker } from '../../components/account-picker';
 import { CategoryPicker } from '../../components/category-picker';
 import { DateRow } from '../../components/date-row';
-import { PayeePicker } from '../../components/payee-picker';
 import { getDisplayNames } from '../../core/accounts/get-display-names';
 import { getMonth } from '../../core/dates/month';
-import { getCategorySide } from '../../core/transactions/category-side';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { Chip } from '../../ui/chip';
+import { createStyles } from '../../ui/create-styles';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { TextInput } from '../../ui/text-input';
 import { SPACING } from '../../ui/theme';
-import type { TransactionForm } from './transaction-form';
+import { getFieldLabels } from './get-field-labels';
+import { PayeeChoicePicker } from './payee-choice-picker';
+import { choosePayee, type FormEntries, type TransactionForm } from './transaction-form';
 
 type PickerName = 'payee' | 'category' | 'account';
 
 interface TransactionFieldsProps {
   form: TransactionForm;
-  onChange: (fields: Partial<TransactionForm>) => void;
+  hasCategory: boolean;
+  /** Shown instead of the category while the form has lines. */
+  splitRows: ReactNode;
+  onChange: (entries: FormEntries) => void;
+  onSplit: () => void;
   /** Called when a field takes the focus from the amount. */
   onFocus: () => void;
 }
 
-export function TransactionFields({ form, onChange, onFocus }: TransactionFieldsProps): ReactElement {
+/** The card with the payee, the category or split, the account and the date. */
+export function TransactionFields({
+  form,
+  hasCategory,
+  splitRows,
+  onChange,
+  onSplit,
+  onFocus,
+}: TransactionFieldsProps): ReactElement {
+  const styles = useStyles();
   const names = useBudgetQuery(getDisplayNames);
-  const hasCategory = useBudgetQuery(getCategorySide, form.accountId ?? '', form.payeeId) !== 'none';
   const [openPicker, setOpenPicker] = useState<PickerName | null>(null);
   const closePicker = (): void => setOpenPicker(null);
+  const labels = getFieldLabels(form, names);
+  const transferAccountId = names.payees[form.payee.payeeId ?? '']?.transferAccountId ?? null;
+  const isTransfer = transferAccountId !== null;
+  const isSplit = form.lines.length > 0;
 
   function showPicker(pickerName: PickerName): void {
     onFocus();
@@ -36,39 +54,30 @@ export function TransactionFields({ form, onChange, onFocus }: TransactionFields
   return (
     <>
       <Section>
-        <ListRow
-          title="Payee"
-          value={form.newPayeeName ?? names.payees[form.payeeId ?? '']?.name}
-          onPress={() => showPicker('payee')}
-        />
-        {hasCategory && (
-          <ListRow
-            title="Category"
-            value={names.categories[form.categoryId ?? '']?.name}
-            onPress={() => showPicker('category')}
-          />
+        <ListRow title="Payee" value={labels.payee} onPress={() => showPicker('payee')} />
+        {isSplit && splitRows}
+        {!isSplit && (hasCategory || !isTransfer) && (
+          <View style={[styles.categoryRow, !isTransfer && styles.categoryRowWithSplit]}>
+            <View style={styles.category}>
+              <ListRow
+                title="Category"
+                value={labels.category}
+                accessory={isTransfer ? undefined : null}
+                onPress={hasCategory ? () => showPicker('category') : undefined}
+              />
+            </View>
+            {!isTransfer && <Chip label="Split" onPress={onSplit} />}
+          </View>
         )}
-        <ListRow
-          title="Account"
-          value={names.accounts[form.accountId ?? '']?.name}
-          onPress={() => showPicker('account')}
-        />
+        <ListRow title="Account" value={labels.account} onPress={() => showPicker('account')} />
         <DateRow title="Date" date={form.date} onChange={(date) => onChange({ date })} onPress={onFocus} />
-        <TextInput
-          label="Notes"
-          placeholder="Notes"
-          value={form.notes}
-          onChangeText={(notes) => onChange({ notes })}
-          onFocus={onFocus}
-          style={{ paddingHorizontal: SPACING.lg }}
-        />
       </Section>
       {openPicker === 'payee' && (
-        <PayeePicker
-          selectedId={form.payeeId}
+        <PayeeChoicePicker
+          payee={form.payee}
           accountId={form.accountId}
-          onSelect={(payeeId) => onChange({ payeeId, newPayeeName: null })}
-          onCreate={(newPayeeName) => onChange({ payeeId: null, newPayeeName })}
+          allowsTransfers={!isSplit}
+          onSelect={(payee) => onChange(choosePayee(payee))}
           onClose={closePicker}
         />
       )}
@@ -84,6 +93,7 @@ export function TransactionFields({ form, onChange, onFocus }: TransactionFields
       {openPicker === 'account' && (
         <AccountPicker
           selectedId={form.accountId}
+          excludedId={transferAccountId}
           onSelect={(accountId) => onChange({ accountId })}
           onClose={closePicker}
         />
@@ -91,3 +101,9 @@ export function TransactionFields({ form, onChange, onFocus }: TransactionFields
     </>
   );
 }
+
+const useStyles = createStyles(() => ({
+  categoryRow: { flexDirection: 'row', alignItems: 'center' },
+  categoryRowWithSplit: { paddingEnd: SPACING.sm },
+  category: { flex: 1 },
+}));

@@ -1,64 +1,91 @@
-import type { Change } from '../../core/changes/change';
 import type { CalendarDate } from '../../core/dates/calendar-date';
-import { negateAmount, type Amount } from '../../core/money/amount';
-import {
-  applyAmountKey,
-  createAmountInput,
-  evaluateAmountInput,
-  type AmountInput,
-  type AmountKey,
-} from '../../core/money/amount-input';
-import type { AmountEvaluation } from '../../core/money/evaluate-amount-expression';
-import { findOrCreatePayee } from '../../core/payees/create-payee';
-import { createTransaction } from '../../core/transactions/create-transaction';
+import type { RuleInput } from '../../core/transactions/rule-result';
+import { createAmountField, getFieldAmount, type AmountField } from './amount-field';
 
-export interface TransactionForm {
-  amountInput: AmountInput;
-  isOutflow: boolean;
-  accountId: string | null;
-  date: CalendarDate;
+export interface PayeeChoice {
   payeeId: string | null;
   /** A payee that is created when the transaction is saved. */
   newPayeeName: string | null;
-  categoryId: string | null;
-  notes: string;
 }
 
-export function createTransactionForm(accountId: string | null, date: CalendarDate): TransactionForm {
+export interface SplitLineForm {
+  /** A saved line's row id, or a key that is unique within the form. */
+  id: string;
+  amount: AmountField;
+  categoryId: string | null;
+  /** Absent when the line has the transaction's payee. */
+  payee?: PayeeChoice;
+  /** Null hides the field. */
+  notes: string | null;
+}
+
+export interface TransactionForm {
+  amount: AmountField;
+  /** Empty when the budget has no open account. */
+  accountId: string;
+  date: CalendarDate;
+  payee: PayeeChoice;
+  categoryId: string | null;
+  notes: string;
+  /** True from an edit of the notes until the next choice of a payee. Rules add nothing to final notes. */
+  areNotesFinal: boolean;
+  isCleared: boolean;
+  isReconciled: boolean;
+  scheduleId: string | null;
+  lines: SplitLineForm[];
+}
+
+/** The fields that the user has set. */
+export type FormEntries = Partial<TransactionForm>;
+
+export const MAX_NOTES_LENGTH = 10_000;
+
+export function toPayeeChoice(payeeId: string | null): PayeeChoice {
+  return { payeeId, newPayeeName: null };
+}
+
+export function hasPayee({ payeeId, newPayeeName }: PayeeChoice): boolean {
+  return payeeId !== null || newPayeeName !== null;
+}
+
+export function choosePayee(payee: PayeeChoice): FormEntries {
+  return { payee, areNotesFinal: false };
+}
+
+export function createTransactionForm(accountId: string, date: CalendarDate): TransactionForm {
   return {
-    amountInput: createAmountInput(),
-    isOutflow: true,
+    amount: createAmountField(),
     accountId,
     date,
-    payeeId: null,
-    newPayeeName: null,
+    payee: toPayeeChoice(null),
     categoryId: null,
     notes: '',
+    areNotesFinal: false,
+    isCleared: false,
+    isReconciled: false,
+    scheduleId: null,
+    lines: [],
   };
 }
 
-/** The sign key reverses the whole result, so "12.50+3" is an outflow of 15.50 until it is pressed. */
-export function applyFormAmountKey(form: TransactionForm, key: AmountKey): TransactionForm {
-  return key === 'sign'
-    ? { ...form, isOutflow: !form.isOutflow }
-    : { ...form, amountInput: applyAmountKey(form.amountInput, key) };
-}
-
-export function evaluateFormAmount({ amountInput, isOutflow }: TransactionForm): AmountEvaluation {
-  const evaluation = evaluateAmountInput(amountInput);
-  return evaluation.status === 'valid' && isOutflow
-    ? { status: 'valid', amount: negateAmount(evaluation.amount) }
-    : evaluation;
-}
-
-export function saveTransactionForm(change: Change, form: TransactionForm, accountId: string, amount: Amount): string {
-  const payeeId = form.newPayeeName === null ? form.payeeId : findOrCreatePayee(change, form.newPayeeName);
-  return createTransaction(change, {
+export function toTransactionDraft(form: TransactionForm): RuleInput {
+  const { accountId, date, payee, isCleared, isReconciled, scheduleId, lines } = form;
+  return {
     accountId,
-    amount,
-    payeeId,
-    date: form.date,
-    categoryId: form.categoryId,
+    date,
+    amount: getFieldAmount(form.amount),
+    ...payee,
+    categoryId: lines.length === 0 ? form.categoryId : null,
     notes: form.notes.trim() || null,
-  });
+    isCleared,
+    isReconciled,
+    scheduleId,
+    children: lines.map((line) => ({
+      id: line.id,
+      amount: getFieldAmount(line.amount),
+      ...(line.payee ?? payee),
+      categoryId: line.categoryId,
+      notes: line.notes?.trim() || null,
+    })),
+  };
 }

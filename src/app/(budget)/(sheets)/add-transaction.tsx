@@ -1,13 +1,13 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { TransactionEditorScreen } from '../../../features/transaction-editor/transaction-editor-screen';
+import { AddTransactionScreen } from '../../../features/transaction-editor/add-transaction-screen';
 
 export default function AddTransactionRoute(): ReactElement {
-  const { accountId } = useLocalSearchParams<{ accountId?: string }>();
+  const parameters = useLocalSearchParams();
   return (
     <>
       <Stack.Screen options={{ title: 'New Transaction' }} />
-      <TransactionEditorScreen accountId={accountId} />
+      <AddTransactionScreen parameters={parameters} />
     </>
   );
 }

@@ -1,0 +1,74 @@
+import type { RowChange } from '../changes/change';
+import { getWritableColumns } from '../changes/writable-columns';
+import type { Database } from '../database/database';
+import type { DeletableTableName, SyncedTableName } from '../database/synced-tables';
+import type { IntegrityViolation } from './undo-refusal';
+
+/** The SQL condition holds when row `source` is in use and refers to row `target`. */
+type Reference = [sourceTable: SyncedTableName, targetTable: DeletableTableName, conditionSql: string];
+
+const matchColumn = (column: string): string => `+source.tombstone = 0 AND source.${column} = target.id`;
+const matchMapping = (column: string): string => `source.id != target.id AND source.${column} = target.id`;
+const RULE_CONDITION_SQL = 'source.tombstone = 0 AND instr(source.conditions || source.actions, target.id)';
+const BUDGET_CONDITION_SQL = 'source.amount != 0 AND source.category = target.id';
+
+const REFERENCES: Reference[] = [
+  ['transactions', 'accounts', matchColumn('acct')],
+  ['transactions', 'categories', `source.isParent = 0 AND ${matchColumn('category')}`],
+  ['transactions', 'payees', matchColumn('description')],
+  ['transactions', 'schedules', matchColumn('schedule')],
+  ['accounts', 'account_groups', matchColumn('account_group_id')],
+  ['categories', 'category_groups', matchColumn('cat_group')],
+  ['schedules', 'rules', matchColumn('rule')],
+  ['category_mapping', 'categories', matchMapping('transferId')],
+  ['payee_mapping', 'payees', matchMapping('targetId')],
+  ['rules', 'accounts', RULE_CONDITION_SQL],
+  ['rules', 'categories', RULE_CONDITION_SQL],
+  ['rules', 'payees', RULE_CONDITION_SQL],
+  ['zero_budgets', 'categories', BUDGET_CONDITION_SQL],
+  ['reflect_budgets', 'categories', BUDGET_CONDITION_SQL],
+];
+
+/** Transactions and rules resolve a deleted category or payee to the live one that it was merged into. */
+const MERGED_TARGET_SQL: Partial<Record<DeletableTableName, string>> = {
+  categories: `SELECT 1 FROM category_mapping m JOIN categories c ON c.id = m.transferId
+    WHERE m.id = target.id AND c.tombstone = 0`,
+  payees: 'SELECT 1 FROM payee_mapping m JOIN payees p ON p.id = m.targetId WHERE m.id = target.id AND p.tombstone = 0',
+};
+
+/** The references to deleted rows that start or end at a row of `rowChanges`. */
+export function listDanglingReferences(database: Database, rowChanges: readonly RowChange[]): IntegrityViolation[] {
+  const existingTables = getWritableColumns(database);
+  return REFERENCES.filter(([, targetTable]) => existingTables.has(targetTable)).flatMap((reference) => [
+    ...selectViolations(database, reference, 'source', rowChanges),
+    ...selectViolations(database, reference, 'target', rowChanges),
+  ]);
+}
+
+function selectViolations(
+  database: Database,
+  [sourceTable, targetTable, conditionSql]: Reference,
+  changedSide: 'source' | 'target',
+  rowChanges: readonly RowChange[],
+): IntegrityViolation[] {
+  const changedTable = changedSide === 'source' ? sourceTable : targetTable;
+  const changedIds = rowChanges.filter(({ table }) => table === changedTable).map(({ rowId }) => rowId);
+  if (changedIds.length === 0) {
+    return [];
+  }
+  const followsMerges = sourceTable === 'transactions' || sourceTable === 'rules';
+  const mergedTargetSql = followsMerges ? MERGED_TARGET_SQL[targetTable] : undefined;
+  const rows = database.selectRows<{ sourceId: string; targetId: string }>(
+    `SELECT source.id AS sourceId, target.id AS targetId
+     FROM ${sourceTable} source JOIN ${targetTable} target ON ${conditionSql}
+     WHERE ${changedSide}.id IN (SELECT value FROM json_each(?)) AND +target.tombstone = 1
+       ${mergedTargetSql === undefined ? '' : `AND NOT EXISTS (${mergedTargetSql})`}`,
+    [JSON.stringify(changedIds)],
+  );
+  return rows.map(({ sourceId, targetId }) => {
+    const key = `${sourceTable}/${sourceId}/${targetId}`;
+    return changedSide === 'source'
+      ? { key, refusal: 'refersToDeletedRow', table: targetTable, rowIds: [targetId] }
+      : { key, refusal: 'stillInUse', table: sourceTable, rowIds: [sourceId] };
+  });
+}

@@ -1,0 +1,28 @@
+import type { SyncedTableName } from '../database/synced-tables';
+
+const REFUSAL_TEXTS = {
+  alreadyUndone: 'This was already undone.',
+  changedSince: 'Can’t undo: this has been changed since.',
+  deletedSince: 'Can’t undo: this has been deleted since.',
+  reconciledSince: 'Can’t undo: this transaction has been reconciled since.',
+  refersToDeletedRow: 'Can’t undo: an account, category, payee or group that this needs has been deleted since.',
+  stillInUse: 'Can’t undo: something that this added is now in use.',
+  breaksTransfer: 'Can’t undo: the two sides of a transfer would no longer match.',
+  breaksSplit: 'Can’t undo: the lines of a split would no longer match their transaction.',
+  renamesTag: 'Can’t undo: another device may be using the tag’s old name. Rename it in Tags instead.',
+};
+
+export type UndoRefusal = keyof typeof REFUSAL_TEXTS;
+
+/** An inconsistency between rows. A write to any of `rowIds` can have caused it. */
+export interface IntegrityViolation {
+  /** Identifies the same violation before and after an undo. */
+  key: string;
+  refusal: UndoRefusal;
+  table: SyncedTableName;
+  rowIds: string[];
+}
+
+export function describeUndoRefusal(refusal: UndoRefusal): string {
+  return REFUSAL_TEXTS[refusal];
+}

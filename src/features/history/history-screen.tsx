@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { toCalendarDate } from '../../core/dates/calendar-date';
+import { formatRelativeDate } from '../../core/dates/format-date';
+import { listHistoryEntries } from '../../core/history/list-history-entries';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useServices } from '../../hooks/use-services';
+import { useToday } from '../../hooks/use-today';
+import { useUndo } from '../../hooks/use-undo';
+import { EmptyState } from '../../ui/empty-state';
+import { ListHeading } from '../../ui/list-heading';
+import { Separator } from '../../ui/separator';
+import { VirtualList } from '../../ui/virtual-list';
+import { HistoryRow } from './history-row';
+
+const PAGE_SIZE = 100;
+
+export function HistoryScreen(): ReactElement {
+  const { haptics } = useServices();
+  const today = useToday();
+  const undoEntry = useUndo();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [failure, setFailure] = useState<{ entryId: number; reason: string } | null>(null);
+  const entries = useBudgetQuery(listHistoryEntries, limit);
+
+  function undoOrShowReason(entryId: number): void {
+    const reason = undoEntry(entryId);
+    setFailure(reason === null ? null : { entryId, reason });
+    haptics.playFeedback(reason === null ? 'success' : 'error');
+  }
+
+  return (
+    <VirtualList
+      data={entries}
+      extraData={failure}
+      keyExtractor={({ id }) => String(id)}
+      onEndReached={() => setLimit(entries.length + PAGE_SIZE)}
+      ListEmptyComponent={
+        <EmptyState title="No changes yet" message="Changes that you make on this phone appear here, each with Undo." />
+      }
+      renderItem={({ item: entry, index }) => {
+        const date = toCalendarDate(entry.timeMs);
+        const newerEntry = entries[index - 1];
+        return (
+          <>
+            {newerEntry !== undefined && toCalendarDate(newerEntry.timeMs) === date ? (
+              <Separator />
+            ) : (
+              <ListHeading title={formatRelativeDate(date, today, 'EEEE, MMMM d, yyyy')} />
+            )}
+            <HistoryRow
+              entry={entry}
+              failureReason={failure?.entryId === entry.id ? failure.reason : null}
+              onUndo={() => undoOrShowReason(entry.id)}
+            />
+          </>
+        );
+      }}
+    />
+  );
+}

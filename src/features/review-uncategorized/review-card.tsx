@@ -1,0 +1,103 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountText } from '../../components/amount-text';
+import { CategoryPicker } from '../../components/category-picker';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import { getTransactionLabels } from '../../core/accounts/get-transaction-labels';
+import { formatRelativeDate } from '../../core/dates/format-date';
+import { getMonth } from '../../core/dates/month';
+import { suggestCategories } from '../../core/transactions/suggest-categories';
+import type { Transaction } from '../../core/transactions/transaction';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useToday } from '../../hooks/use-today';
+import { Button } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { createStyles } from '../../ui/create-styles';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+
+interface ReviewCardProps {
+  transaction: Transaction;
+  onCategorize: (categoryId: string) => void;
+  onSkip: () => void;
+}
+
+export function ReviewCard({ transaction, onCategorize, onSkip }: ReviewCardProps): ReactElement {
+  const styles = useStyles();
+  const router = useRouter();
+  const today = useToday();
+  const { dateFormat } = useDisplayPreferences();
+  const labels = getTransactionLabels(transaction, useBudgetQuery(getDisplayNames));
+  const suggestions = useBudgetQuery(suggestCategories, transaction, today);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { id, amount, date, notes, importedPayee, parentId } = transaction;
+  const origin = [formatRelativeDate(date, today, dateFormat), labels.account, parentId !== null && 'Part of a split'];
+  const remarks = [notes, importedPayee !== labels.payee && importedPayee];
+
+  return (
+    <View style={styles.card}>
+      <Section>
+        <View accessible style={styles.summary}>
+          <Text variant="title" numberOfLines={2} style={styles.centeredText}>
+            {labels.payee}
+          </Text>
+          <AmountText
+            amount={amount}
+            variant="display"
+            color={amount > 0 ? 'positive' : 'text'}
+            showSymbol
+            showPlusSign
+          />
+          <Text variant="secondary" color="textSecondary" style={styles.centeredText}>
+            {origin.filter(Boolean).join(' · ')}
+          </Text>
+          {remarks.some(Boolean) && (
+            <Text variant="secondary" color="textSecondary" numberOfLines={3} style={styles.centeredText}>
+              {remarks.filter(Boolean).join(' · ')}
+            </Text>
+          )}
+        </View>
+        {suggestions.length > 0 && (
+          <View style={styles.chips}>
+            {suggestions.map((category) => (
+              <Chip key={category.id} label={category.name} onPress={() => onCategorize(category.id)} />
+            ))}
+          </View>
+        )}
+        <ListRow title="All Categories" icon={ICONS.search} onPress={() => setIsPickerOpen(true)} />
+        <ListRow
+          title="Split, Transfer or Edit"
+          icon={ICONS.edit}
+          onPress={() => router.push({ pathname: '/edit-transaction', params: { transactionId: id } })}
+        />
+      </Section>
+      <Button variant="plain" label="Skip" onPress={onSkip} />
+      {isPickerOpen && (
+        <CategoryPicker
+          month={getMonth(date)}
+          onSelect={(categoryId) => categoryId !== null && onCategorize(categoryId)}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  card: { gap: SPACING.sm },
+  // The minimum height has room for a line of notes, so the chips stay in place from one transaction to the next.
+  summary: { minHeight: 148, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, padding: SPACING.lg },
+  centeredText: { textAlign: 'center' },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+}));

@@ -1,0 +1,128 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import { formatCount } from '../../core/encoding/format-count';
+import { learnCategories } from '../../core/rules/learn-categories';
+import {
+  countUncategorizedTransactions,
+  findNextUncategorizedTransaction,
+} from '../../core/transactions/uncategorized-transactions';
+import { updateTransaction } from '../../core/transactions/update-transaction';
+import { useBudgetCommand } from '../../hooks/use-budget-command';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useServices } from '../../hooks/use-services';
+import { useUndo } from '../../hooks/use-undo';
+import { BottomPanel } from '../../ui/bottom-panel';
+import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
+import { EmptyState } from '../../ui/empty-state';
+import { ErrorText } from '../../ui/error-text';
+import { ProgressBar } from '../../ui/progress-bar';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { ReviewCard } from './review-card';
+
+interface Decision {
+  transactionId: string;
+  historyEntryId: number;
+  description: string;
+}
+
+/** Undo is a row of the screen, because a toast would cover the next transaction's suggestions. */
+export function ReviewUncategorizedScreen(): ReactElement {
+  const styles = useStyles();
+  const router = useRouter();
+  const { haptics } = useServices();
+  const runCommand = useBudgetCommand();
+  const undoEntry = useUndo();
+  const names = useBudgetQuery(getDisplayNames);
+  const [decisions, setDecisions] = useState<Decision[]>([]);
+  const [skippedIds, setSkippedIds] = useState<string[]>([]);
+  const [currentId, setCurrentId] = useState<string | null>(null);
+  const [undoFailure, setUndoFailure] = useState<string | null>(null);
+  const remainingCount = useBudgetQuery(countUncategorizedTransactions);
+  const transaction = useBudgetQuery(findNextUncategorizedTransaction, currentId, skippedIds);
+  const lastDecision = decisions.at(-1);
+
+  // A newer transaction that arrives by sync must not replace the one that the user is about to categorize.
+  if (transaction !== null && transaction.id !== currentId) {
+    setCurrentId(transaction.id);
+  }
+
+  function categorizeTransaction(transactionId: string, categoryId: string): void {
+    const description = `Categorized as ${names.categories[categoryId]?.name}`;
+    const historyEntryId = runCommand(description, (change) => {
+      updateTransaction(change, transactionId, { categoryId });
+      learnCategories(change, [transactionId]);
+    })?.historyEntryId;
+    if (historyEntryId) {
+      haptics.playFeedback('selection');
+      AccessibilityInfo.announceForAccessibility(description);
+      setDecisions([...decisions, { transactionId, historyEntryId, description }]);
+      setUndoFailure(null);
+    }
+  }
+
+  function undoLastDecision({ transactionId, historyEntryId }: Decision): void {
+    setCurrentId(transactionId);
+    setDecisions(decisions.slice(0, -1));
+    setUndoFailure(undoEntry(historyEntryId));
+  }
+
+  return (
+    <>
+      <ScrollScreen>
+        {remainingCount > 0 && (
+          <View style={styles.progress}>
+            <Text
+              variant="secondary"
+              color="textSecondary"
+            >{`${formatCount(remainingCount, 'transaction')} left`}</Text>
+            <ProgressBar fraction={decisions.length / (decisions.length + remainingCount)} />
+          </View>
+        )}
+        {undoFailure !== null && <ErrorText message={undoFailure} />}
+        {transaction !== null && (
+          <ReviewCard
+            key={transaction.id}
+            transaction={transaction}
+            onCategorize={(categoryId) => categorizeTransaction(transaction.id, categoryId)}
+            onSkip={() => setSkippedIds([...skippedIds, transaction.id])}
+          />
+        )}
+        {transaction === null && remainingCount > 0 && (
+          <EmptyState
+            title="You skipped the rest"
+            message="They stay uncategorized until you come back to them."
+            action={{ label: 'Review Skipped', onPress: () => setSkippedIds([]) }}
+          />
+        )}
+        {remainingCount === 0 && (
+          <EmptyState
+            title="All caught up"
+            message="Every transaction has a category."
+            action={{ label: 'Done', onPress: () => router.back() }}
+          />
+        )}
+      </ScrollScreen>
+      {lastDecision !== undefined && (
+        <BottomPanel>
+          <View style={styles.decision}>
+            <Text variant="secondary" numberOfLines={2} style={styles.description}>
+              {lastDecision.description}
+            </Text>
+            <Button variant="plain" label="Undo" onPress={() => undoLastDecision(lastDecision)} />
+          </View>
+        </BottomPanel>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  progress: { gap: SPACING.sm },
+  decision: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.sm },
+  description: { flex: 1 },
+}));

@@ -1,0 +1,108 @@
+import { useState, type ReactElement } from 'react';
+import { listAccounts } from '../../core/accounts/list-accounts';
+import { listNearbyPayeeIds } from '../../core/payees/payee-locations';
+import { findPayee } from '../../core/payees/payee-queries';
+import { createRuleRunner } from '../../core/transactions/run-rules-on-draft';
+import { findLastCategoryId } from '../../core/transactions/suggest-categories';
+import { CATEGORY_FROM_PAYEE_HISTORY, LAST_ACCOUNT_ID } from '../../core/transactions/transaction-settings';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useNearbyPayees } from '../../hooks/use-nearby-payees';
+import { useBudgetSetting, useSetting } from '../../hooks/use-setting';
+import { useToday } from '../../hooks/use-today';
+import { Banner } from '../../ui/banner';
+import { ICONS } from '../../ui/icons';
+import { Section } from '../../ui/section';
+import { SwitchRow } from '../../ui/switch-row';
+import { applyRulesToForm } from './apply-rules-to-form';
+import { parseTransactionLink, type LinkParameters } from './parse-transaction-link';
+import { PayeeSuggestions } from './payee-suggestions';
+import { saveNewTransaction } from './save-transaction-form';
+import { TransactionEditor } from './transaction-editor';
+import {
+  choosePayee,
+  createTransactionForm,
+  hasPayee,
+  toPayeeChoice,
+  type FormEntries,
+  type TransactionForm,
+} from './transaction-form';
+import { useClosingCommand } from './use-closing-command';
+import { useCurrentLocation } from './use-current-location';
+
+export function AddTransactionScreen({ parameters }: { parameters: LinkParameters }): ReactElement {
+  const today = useToday();
+  const [link] = useState(useBudgetQuery(parseTransactionLink, parameters));
+  const [entries, setEntries] = useState(link.entries);
+  const [lastAccountId, setLastAccountId] = useBudgetSetting(LAST_ACCOUNT_ID);
+  const form = useCompletedForm(entries, lastAccountId);
+  const runClosingCommand = useClosingCommand(entries !== link.entries);
+  const isTransfer = Boolean(useBudgetQuery(findPayee, form.payee.payeeId)?.transferAccountId);
+
+  const nearbyPayees = useNearbyPayees();
+  const coordinates = useCurrentLocation(nearbyPayees.status === 'on');
+  const isLocationKnown = useBudgetQuery(listNearbyPayeeIds, coordinates).includes(form.payee.payeeId ?? '');
+  // An earlier purchase, or one that a notification or link describes, may be entered far from the shop.
+  const isAtPayee = hasPayee(form.payee) && !isTransfer && form.date === today && link.entries.payee === undefined;
+  const canSaveLocation = coordinates !== null && isAtPayee && !isLocationKnown;
+  const [shouldSaveLocation, setShouldSaveLocation] = useState(true);
+
+  function saveTransaction(savedForm: TransactionForm): void {
+    const payeeLocation = canSaveLocation && shouldSaveLocation ? coordinates : null;
+    const isSaved = runClosingCommand(isTransfer ? 'Added transfer' : 'Added transaction', [savedForm.date], (change) =>
+      saveNewTransaction(change, savedForm, payeeLocation),
+    );
+    if (isSaved) {
+      setLastAccountId(savedForm.accountId);
+    }
+  }
+
+  const header = (
+    <>
+      {link.rejectedFieldNames.length > 0 && (
+        <Section>
+          <Banner
+            tone="warning"
+            icon={ICONS.warning}
+            message={`Couldn’t use these from the link: ${link.rejectedFieldNames.join(', ')}.`}
+          />
+        </Section>
+      )}
+      {(form.lines.length === 0 || !hasPayee(form.payee)) && (
+        <PayeeSuggestions
+          coordinates={coordinates}
+          selectedId={form.payee.payeeId}
+          onSelect={(payeeId) => setEntries((current) => ({ ...current, ...choosePayee(toPayeeChoice(payeeId)) }))}
+          onRequestLocation={
+            nearbyPayees.status === 'needsPermission' ? () => nearbyPayees.setIsEnabled(true) : undefined
+          }
+        />
+      )}
+    </>
+  );
+  return (
+    <TransactionEditor
+      form={form}
+      header={header}
+      extraRow={
+        canSaveLocation && (
+          <SwitchRow title="Remember This Location" value={shouldSaveLocation} onValueChange={setShouldSaveLocation} />
+        )
+      }
+      onChange={setEntries}
+      onSave={saveTransaction}
+    />
+  );
+}
+
+/** The user's entries come first, then the rules, then the payee's history and the defaults. */
+function useCompletedForm(entries: FormEntries, lastAccountId: string | null): TransactionForm {
+  const today = useToday();
+  const [usesPayeeHistory] = useSetting(CATEGORY_FROM_PAYEE_HISTORY);
+  const accounts = useBudgetQuery(listAccounts).filter((account) => !account.isClosed);
+  const defaultAccount =
+    accounts.find(({ id }) => id === lastAccountId) ?? accounts.find(({ isOffBudget }) => !isOffBudget) ?? accounts[0];
+  const [defaults] = useState(() => createTransactionForm(defaultAccount?.id ?? '', today));
+  const form = applyRulesToForm(defaults, entries, useBudgetQuery(createRuleRunner, today));
+  const lastCategoryId = useBudgetQuery(findLastCategoryId, usesPayeeHistory ? form.payee.payeeId : null);
+  return entries.categoryId === undefined && form.categoryId === null ? { ...form, categoryId: lastCategoryId } : form;
+}

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountDisplay } from '../../components/amount-display';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useServices } from '../../hooks/use-services';
+import { createStyles } from '../../ui/create-styles';
+import { ErrorText } from '../../ui/error-text';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { MIN_TOUCH_SIZE } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { createTypedAmountField, evaluateAmountField, type AmountField } from './amount-field';
+import { readPastedAmount } from './read-pasted-amount';
+
+interface AmountHeaderProps {
+  field: AmountField;
+  isActive: boolean;
+  onPress: () => void;
+  onPaste: (field: AmountField) => void;
+}
+
+export function AmountHeader({ field, isActive, onPress, onPaste }: AmountHeaderProps): ReactElement {
+  const styles = useStyles();
+  const { clipboard } = useServices();
+  const { currencyCode, moneyFormat } = useDisplayPreferences();
+  // The error stays until the expression changes.
+  const [pasteError, setPasteError] = useState<{ message: string; expression: string } | null>(null);
+  const isMasked = moneyFormat.isHidden && field.input.isPrefilled && !isActive;
+  const direction = field.isOutflow ? 'Outflow' : 'Inflow';
+
+  async function pasteAmount(): Promise<void> {
+    // The system asks before an app may read the clipboard, and the user can refuse.
+    const text = await clipboard.readText().catch(() => '');
+    const result = readPastedAmount(text, { currencyCode, numberFormat: moneyFormat.numberFormat });
+    if ('error' in result) {
+      setPasteError({ message: result.error, expression: field.input.expression });
+    } else {
+      setPasteError(null);
+      onPaste({ ...createTypedAmountField(result.amount), isOutflow: field.isOutflow || result.amount < 0 });
+    }
+  }
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <Touchable
+          accessibilityHint="Edits the amount"
+          aria-selected={isActive}
+          onPress={onPress}
+          style={styles.amount}
+        >
+          <Text variant="caption" color={isActive ? 'accent' : 'textSecondary'} style={styles.direction}>
+            {isMasked ? 'Amount' : direction}
+          </Text>
+          <AmountDisplay
+            input={field.input}
+            evaluation={evaluateAmountField(field)}
+            color={field.isOutflow ? 'text' : 'positive'}
+          />
+        </Touchable>
+        <IconButton
+          label="Paste amount"
+          icon={{ ios: 'doc.on.clipboard', material: 'content_paste' }}
+          onPress={pasteAmount}
+        />
+      </View>
+      {pasteError?.expression === field.input.expression && <ErrorText message={pasteError.message} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  header: { alignItems: 'center' },
+  row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', paddingStart: MIN_TOUCH_SIZE },
+  amount: { flex: 1, alignItems: 'center' },
+  direction: { fontWeight: '600' },
+}));

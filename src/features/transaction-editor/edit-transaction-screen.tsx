@@ -1,0 +1,106 @@
+import { Stack, useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { MenuButton } from '../../components/menu-button';
+import { deleteTransaction } from '../../core/transactions/delete-transaction';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useServices } from '../../hooks/use-services';
+import { Button } from '../../ui/button';
+import type { MenuAction } from '../../ui/controls';
+import { EmptyState } from '../../ui/empty-state';
+import { ICONS } from '../../ui/icons';
+import { SwitchRow } from '../../ui/switch-row';
+import { loadSavedTransaction, type SavedTransaction } from './load-saved-transaction';
+import { saveEditedTransaction } from './save-transaction-form';
+import { TransactionEditor } from './transaction-editor';
+import type { FormEntries, TransactionForm } from './transaction-form';
+import { useClosingCommand } from './use-closing-command';
+
+export function EditTransactionScreen({ transactionId }: { transactionId: string }): ReactElement {
+  // A sync must not change the fields while the user edits them.
+  const [initial] = useState(useBudgetQuery(loadSavedTransaction, transactionId));
+  if (initial === null) {
+    return <EmptyState title="Transaction not found" message="It was deleted, perhaps on another device." />;
+  }
+  return <SavedTransactionEditor initial={initial} />;
+}
+
+function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): ReactElement {
+  const router = useRouter();
+  const { confirmAction } = useServices().controls;
+  const transactionId = initial.transaction.id;
+  const current = useBudgetQuery(loadSavedTransaction, transactionId);
+  const { transaction, counterparts } = current ?? initial;
+  const [entries, setEntries] = useState<FormEntries>({});
+  const form = { ...initial.form, ...entries };
+  const hasUnsavedInput = JSON.stringify(form) !== JSON.stringify(initial.form);
+  const runClosingCommand = useClosingCommand(hasUnsavedInput);
+  const storedDates = [transaction, ...counterparts].map(({ date }) => date);
+  const isTransfer = transaction.transferId !== null;
+  const noun = isTransfer ? 'transfer' : 'transaction';
+
+  async function confirmIfReconciled(confirmLabel: 'Save' | 'Delete'): Promise<boolean> {
+    if (![transaction, ...counterparts].some(({ isReconciled }) => isReconciled)) {
+      return true;
+    }
+    return confirmAction({
+      title: transaction.isReconciled ? `This ${noun} is reconciled` : 'The other side of this transfer is reconciled',
+      message: 'After this change, the account may no longer match its statement.',
+      confirmLabel,
+      isDestructive: confirmLabel === 'Delete',
+    });
+  }
+
+  async function saveChanges(savedForm: TransactionForm): Promise<void> {
+    if (!hasUnsavedInput || (await confirmIfReconciled('Save'))) {
+      runClosingCommand(`Edited ${noun}`, [...storedDates, savedForm.date], (change) =>
+        saveEditedTransaction(change, transactionId, initial.form, savedForm),
+      );
+    }
+  }
+
+  async function deleteAndClose(): Promise<void> {
+    if (await confirmIfReconciled('Delete')) {
+      runClosingCommand(`Deleted ${noun}`, storedDates, (change) => deleteTransaction(change, transactionId));
+    }
+  }
+
+  const createRuleAction: MenuAction = {
+    title: 'Create Rule',
+    icon: { ios: 'wand.and.stars', material: 'auto_fix_high' },
+    onSelect: () => router.push({ pathname: '/edit-rule', params: { transactionId } }),
+  };
+  const deleteAction = { title: 'Delete', icon: ICONS.delete, isDestructive: true, onSelect: deleteAndClose };
+  return (
+    <>
+      <Stack.Screen
+        options={{
+          headerRight: () => <MenuButton label="Transaction actions" sections={[[createRuleAction], [deleteAction]]} />,
+        }}
+      />
+      <TransactionEditor
+        form={form}
+        blocker={current === null ? `This ${noun} was deleted` : undefined}
+        extraRow={
+          initial.form.isReconciled && (
+            <SwitchRow
+              title="Reconciled"
+              icon={ICONS.lock}
+              value={form.isReconciled}
+              onValueChange={(isReconciled) => setEntries({ ...entries, isReconciled, isCleared: true })}
+            />
+          )
+        }
+        footer={
+          <Button
+            variant="destructive"
+            label={isTransfer ? 'Delete Transfer' : 'Delete Transaction'}
+            isDisabled={current === null}
+            onPress={deleteAndClose}
+          />
+        }
+        onChange={setEntries}
+        onSave={saveChanges}
+      />
+    </>
+  );
+}

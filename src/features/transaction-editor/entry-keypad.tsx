@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { AmountKeypad } from '../../components/amount-keypad';
+import { applyAmountKey, applyCentsFirstKey, isEnteringQuantity, type AmountKey } from '../../core/money/amount-input';
+import { isZeroDecimalCurrency } from '../../core/money/currencies';
+import { CENTS_FIRST_ENTRY } from '../../core/transactions/transaction-settings';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useSetting } from '../../hooks/use-setting';
+import { reverseAmountField, type AmountField } from './amount-field';
+
+interface EntryKeypadProps {
+  field: AmountField;
+  /** Receives a function, so that two keys that are pressed before the next render both count. */
+  onEdit: (editField: (field: AmountField) => AmountField) => void;
+  children: ReactNode;
+}
+
+/** The keypad of an `AmountField`, with decimal or cents-first entry. */
+export function EntryKeypad({ field, onEdit, children }: EntryKeypadProps): ReactElement {
+  const { currencyCode } = useDisplayPreferences();
+  const [prefersCentsFirst] = useSetting(CENTS_FIRST_ENTRY);
+  const isCentsFirst = prefersCentsFirst && !isZeroDecimalCurrency(currencyCode);
+  const applyKey = isCentsFirst ? applyCentsFirstKey : applyAmountKey;
+
+  function handleKeyPress(key: AmountKey): void {
+    onEdit(key === 'sign' ? reverseAmountField : (current) => ({ ...current, input: applyKey(current.input, key) }));
+  }
+
+  return (
+    <AmountKeypad hasDoubleZeroKey={isCentsFirst && !isEnteringQuantity(field.input)} onKeyPress={handleKeyPress}>
+      {children}
+    </AmountKeypad>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountText } from '../../components/amount-text';
+import type { CategoryImpact } from '../../core/budget/measure-category-impact';
+import { formatMonth } from '../../core/dates/format-date';
+import type { Month } from '../../core/dates/month';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { createStyles } from '../../ui/create-styles';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
+
+/** More rows would not fit above the toast on a small phone. */
+const MAX_ROW_COUNT = 8;
+
+/** The old and new balance of each category that a save affected. */
+export function ImpactPopup({
+  impacts,
+  currentMonth,
+}: {
+  impacts: CategoryImpact[];
+  currentMonth: Month;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.popup}>
+      {impacts.slice(0, MAX_ROW_COUNT).map((impact) => (
+        <ImpactRow key={impact.month + impact.categoryId} impact={impact} showsMonth={impact.month !== currentMonth} />
+      ))}
+      {impacts.length > MAX_ROW_COUNT && (
+        <Text variant="caption" color="textSecondary">{`and ${impacts.length - MAX_ROW_COUNT} more`}</Text>
+      )}
+    </View>
+  );
+}
+
+function ImpactRow({ impact, showsMonth }: { impact: CategoryImpact; showsMonth: boolean }): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { describeAmount } = useMoneyFormatter();
+  const { name, month, isIncome, oldAmount, newAmount } = impact;
+  const title = `${name}${isIncome ? ' received' : ''}${showsMonth ? ` in ${formatMonth(month, 'MMM yyyy')}` : ''}`;
+  return (
+    <View
+      accessible
+      aria-label={`${title}, from ${describeAmount(oldAmount)} to ${describeAmount(newAmount)}`}
+      style={!isLargeText && styles.row}
+    >
+      <Text variant="headline" numberOfLines={1} style={!isLargeText && styles.title}>
+        {title}
+      </Text>
+      <View style={styles.row}>
+        <AmountText amount={oldAmount} variant="secondary" color="textSecondary" />
+        <Icon source={{ ios: 'arrow.forward', material: 'arrow_forward' }} size={14} />
+        <AmountText amount={newAmount} variant="headline" color={newAmount < 0 ? 'negative' : 'positive'} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  popup: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+}));

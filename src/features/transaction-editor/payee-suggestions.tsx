@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import type { Coordinates } from '../../core/payees/location-provider';
+import { suggestPayees } from '../../core/payees/suggest-payees';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { Chip } from '../../ui/chip';
+import { createStyles } from '../../ui/create-styles';
+import type { IconSource } from '../../ui/icon';
+import { SPACING } from '../../ui/theme';
+
+const NEARBY_ICON: IconSource = { ios: 'location.fill', material: 'near_me' };
+
+interface PayeeSuggestionsProps {
+  coordinates: Coordinates | null;
+  selectedId: string | null;
+  onSelect: (payeeId: string) => void;
+  /** Adds a chip that asks for location access. */
+  onRequestLocation?: () => void;
+}
+
+export function PayeeSuggestions({
+  coordinates,
+  selectedId,
+  onSelect,
+  onRequestLocation,
+}: PayeeSuggestionsProps): ReactElement | null {
+  const styles = useStyles();
+  const suggestions = useBudgetQuery(suggestPayees, coordinates);
+  if (suggestions.length === 0) {
+    return null;
+  }
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.chips}
+    >
+      {suggestions.map(({ id, name, isNearby }) => (
+        <Chip
+          key={id}
+          label={name}
+          icon={isNearby ? NEARBY_ICON : undefined}
+          isSelected={id === selectedId}
+          onPress={() => onSelect(id)}
+        />
+      ))}
+      {onRequestLocation && <Chip label="Suggest Nearby" icon={NEARBY_ICON} onPress={onRequestLocation} />}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  // The chips scroll to the screen's edges, and their touch targets overlap the gaps above and below.
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm },
+  chips: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+}));

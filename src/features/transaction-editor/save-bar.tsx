@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatMoney } from '../../core/money/format-money';
+import { getEntryFormat } from '../../core/money/get-entry-format';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
+import { Text } from '../../ui/text';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { getFieldAmount } from './amount-field';
+import { calculateRemainder } from './split-lines';
+import type { TransactionForm } from './transaction-form';
+
+/** The bar shares a row with the keypad, which cannot scroll. */
+const MAX_FONT_SCALE = 1.3;
+
+interface SaveBarProps {
+  form: TransactionForm;
+  blocker: string | null;
+  onAssignRemainder: () => void;
+  onSave: () => void;
+}
+
+/** Save, and beside it the reason why it is disabled. A split's remainder is also the button that assigns it. */
+export function SaveBar({ form, blocker, onAssignRemainder, onSave }: SaveBarProps): ReactElement {
+  const styles = useStyles();
+  const { moneyFormat } = useDisplayPreferences();
+  const remainder = calculateRemainder(form);
+  const remainderText = formatMoney(Math.abs(remainder), getEntryFormat(moneyFormat, form.amount.input, remainder));
+  const isOverTotal = Math.sign(remainder) !== Math.sign(getFieldAmount(form.amount));
+  return (
+    <View style={styles.bar}>
+      {blocker !== null && (
+        <View style={styles.reason}>
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
+            {blocker}
+          </Text>
+        </View>
+      )}
+      {blocker === null && remainder !== 0 && (
+        <Touchable aria-live="polite" onPress={onAssignRemainder} style={[styles.reason, styles.remainder]}>
+          <Text variant="secondary" color="warning" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.remainderText}>
+            {`${remainderText} ${isOverTotal ? 'over' : 'left'}`}
+          </Text>
+          <Text variant="caption" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {isOverTotal ? 'Balance Lines' : 'Use Remainder'}
+          </Text>
+        </Touchable>
+      )}
+      <Button label="Save" isDisabled={blocker !== null || remainder !== 0} onPress={onSave} style={styles.button} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { flexDirection: 'row', gap: SPACING.xs },
+  reason: {
+    flex: 2,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
+  text: { textAlign: 'center' },
+  remainder: { borderRadius: RADIUS.control, backgroundColor: colors.warningFill },
+  remainderText: { textAlign: 'center', fontWeight: '600', fontVariant: ['tabular-nums'] },
+  button: { flexGrow: 1 },
+}));

@@ -1,0 +1,160 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountDisplay } from '../../components/amount-display';
+import { CategoryPicker } from '../../components/category-picker';
+import { MenuButton } from '../../components/menu-button';
+import { NotesField } from '../../components/notes-field';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import { getMonth } from '../../core/dates/month';
+import { formatMoney } from '../../core/money/format-money';
+import { getEntryFormat } from '../../core/money/get-entry-format';
+import { getCategorySide } from '../../core/transactions/category-side';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import type { MenuAction } from '../../ui/controls';
+import { createStyles } from '../../ui/create-styles';
+import { ICONS } from '../../ui/icons';
+import { Text } from '../../ui/text';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
+import { evaluateAmountField, getFieldAmount } from './amount-field';
+import { getFieldLabels } from './get-field-labels';
+import { PayeeChoicePicker } from './payee-choice-picker';
+import type { SplitLineForm, TransactionForm } from './transaction-form';
+
+interface SplitLineRowProps {
+  form: TransactionForm;
+  line: SplitLineForm;
+  /** Whether the keypad edits this line. */
+  isActive: boolean;
+  onChange: (fields: Partial<SplitLineForm>) => void;
+  onRemove: () => void;
+  onAmountPress: () => void;
+  /** Called when a field takes the focus from the amount. */
+  onFocus: () => void;
+  /** Called with the row's offset in its card when it becomes active. */
+  onReveal: (offsetY: number) => void;
+}
+
+export function SplitLineRow({
+  form,
+  line,
+  isActive,
+  onChange,
+  onRemove,
+  onAmountPress,
+  onFocus,
+  onReveal,
+}: SplitLineRowProps): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { moneyFormat } = useDisplayPreferences();
+  const { accountId } = form;
+  const { payee = form.payee } = line;
+  const labels = getFieldLabels({ ...line, accountId, payee }, useBudgetQuery(getDisplayNames));
+  const hasCategory = useBudgetQuery(getCategorySide, accountId, payee.payeeId) === 'own';
+  const [openPicker, setOpenPicker] = useState<'payee' | 'category' | null>(null);
+  const [offsetY, setOffsetY] = useState<number | null>(null);
+  const lineName = `Line ${form.lines.indexOf(line) + 1}`;
+  const amount = getFieldAmount(line.amount);
+  const amountText = formatMoney(amount, getEntryFormat(moneyFormat, line.amount.input, amount));
+  const needsCategory = hasCategory && line.categoryId === null;
+
+  useEffect(() => {
+    if (isActive && offsetY !== null) {
+      onReveal(offsetY);
+    }
+  }, [isActive, offsetY, onReveal]);
+
+  function showPicker(pickerName: 'payee' | 'category'): void {
+    onFocus();
+    setOpenPicker(pickerName);
+  }
+
+  const detailActions: MenuAction[] = [
+    { title: 'Choose Payee', icon: { ios: 'person', material: 'person' }, onSelect: () => showPicker('payee') },
+    ...(line.notes === null ? [{ title: 'Add Notes', icon: ICONS.edit, onSelect: () => onChange({ notes: '' }) }] : []),
+  ];
+  const removeAction = { title: 'Remove Line', icon: ICONS.delete, isDestructive: true, onSelect: onRemove };
+
+  return (
+    <View onLayout={({ nativeEvent }) => setOffsetY(nativeEvent.layout.y)}>
+      <View style={styles.row}>
+        <View style={isLargeText ? styles.stackedFields : styles.fields}>
+          <Touchable
+            aria-label={`${lineName} category, ${labels.category}${line.payee ? `, ${labels.payee}` : ''}`}
+            onPress={() => showPicker(hasCategory ? 'category' : 'payee')}
+            style={[styles.target, styles.category]}
+          >
+            <Text color={needsCategory ? 'accent' : 'text'} numberOfLines={1}>
+              {needsCategory ? 'Choose Category' : labels.category}
+            </Text>
+            {line.payee && (
+              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                {labels.payee}
+              </Text>
+            )}
+          </Touchable>
+          <Touchable
+            aria-label={`${lineName} amount, ${amountText}`}
+            aria-selected={isActive}
+            onPress={onAmountPress}
+            style={styles.target}
+          >
+            <View style={[styles.amount, isActive && styles.activeAmount]}>
+              <AmountDisplay
+                input={line.amount.input}
+                evaluation={evaluateAmountField(line.amount)}
+                variant="headline"
+                color={line.amount.isOutflow ? 'text' : 'positive'}
+              />
+            </View>
+          </Touchable>
+        </View>
+        <MenuButton label={`${lineName} actions`} sections={[detailActions, [removeAction]]} />
+      </View>
+      {line.notes !== null && (
+        <NotesField value={line.notes} onChangeText={(notes) => onChange({ notes })} onFocus={onFocus} />
+      )}
+      {openPicker === 'category' && (
+        <CategoryPicker
+          month={getMonth(form.date)}
+          selectedId={line.categoryId}
+          noCategoryTitle="Uncategorized"
+          onSelect={(categoryId) => onChange({ categoryId })}
+          onClose={() => setOpenPicker(null)}
+        />
+      )}
+      {openPicker === 'payee' && (
+        <PayeeChoicePicker
+          payee={payee}
+          accountId={accountId}
+          allowsTransfers
+          onSelect={(linePayee) => onChange({ payee: linePayee })}
+          onClose={() => setOpenPicker(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.lg },
+  fields: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stackedFields: { flex: 1 },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
+  category: { flexGrow: 1, flexShrink: 1 },
+  amount: {
+    minWidth: 96,
+    maxWidth: 200,
+    alignItems: 'flex-end',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.background,
+  },
+  activeAmount: { borderColor: colors.accent, backgroundColor: colors.accentFill },
+}));

@@ -1,0 +1,193 @@
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast } from 'sonner-native';
+import { NotesField } from '../../components/notes-field';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import { getCategorySide } from '../../core/transactions/category-side';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { BottomPanel } from '../../ui/bottom-panel';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { SwitchRow } from '../../ui/switch-row';
+import { MIN_TOUCH_SIZE, READABLE_WIDTH, SPACING } from '../../ui/theme';
+import { isAmountFieldEmpty, type AmountField } from './amount-field';
+import { AmountHeader } from './amount-header';
+import { EntryKeypad } from './entry-keypad';
+import { findSaveBlocker } from './find-save-blocker';
+import { SaveBar } from './save-bar';
+import { SplitLineRow } from './split-line-row';
+import {
+  assignRemainder,
+  createSplitLine,
+  getAmountField,
+  removeSplitLine,
+  setAmountField,
+  startSplit,
+  TOTAL_FIELD_ID,
+  updateSplitLine,
+} from './split-lines';
+import { TransactionFields } from './transaction-fields';
+import type { FormEntries, SplitLineForm, TransactionForm } from './transaction-form';
+
+/** Keeps the Save bar and the tag suggestions under a focused field clear of the system keyboard. */
+const KEYBOARD_CLEARANCE = 3 * MIN_TOUCH_SIZE;
+
+/** On the smallest phones, a row at this offset in the card is the last one above the keypad. */
+const LAST_VISIBLE_ROW_OFFSET = 2 * MIN_TOUCH_SIZE + SPACING.sm;
+
+const CONTENT_STYLE = [READABLE_WIDTH, { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.md }];
+
+interface TransactionEditorProps {
+  form: TransactionForm;
+  /** Disables Save whatever the form holds. */
+  blocker?: string;
+  /** Shown between the amount and the cards. */
+  header?: ReactNode;
+  /** The last row of the notes card. */
+  extraRow?: ReactNode;
+  footer?: ReactNode;
+  onChange: (updateEntries: (entries: FormEntries) => FormEntries) => void;
+  onSave: (form: TransactionForm) => void;
+}
+
+/** The page that Add Transaction and Edit Transaction share. */
+export function TransactionEditor({
+  form,
+  blocker,
+  header,
+  extraRow,
+  footer,
+  onChange,
+  onSave,
+}: TransactionEditorProps): ReactElement {
+  const names = useBudgetQuery(getDisplayNames);
+  const hasCategory = useBudgetQuery(getCategorySide, form.accountId, form.payee.payeeId) !== 'none';
+  const formToSave = hasCategory && form.lines.length === 0 ? form : { ...form, categoryId: null };
+  const bottomInset = useSafeAreaInsets().bottom;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  // The amount that the keypad edits. Null hides the keypad.
+  const [activeFieldId, setActiveFieldId] = useState<string | null>(
+    isAmountFieldEmpty(form.amount) ? TOTAL_FIELD_ID : null,
+  );
+  const hideKeypad = (): void => setActiveFieldId(null);
+  const setFields = (fields: FormEntries): void => onChange((entries) => ({ ...entries, ...fields }));
+  const revealRow = useCallback((offsetY: number) => {
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, offsetY - LAST_VISIBLE_ROW_OFFSET) });
+  }, []);
+
+  // The previous save's toast would cover the keypad.
+  useEffect(() => void toast.dismiss(), []);
+
+  function showKeypad(fieldId: string): void {
+    Keyboard.dismiss();
+    setActiveFieldId(fieldId);
+  }
+
+  function editAmount(fieldId: string, editField: (field: AmountField) => AmountField): void {
+    onChange((entries) => {
+      const currentForm = { ...form, ...entries };
+      return { ...entries, ...setAmountField(currentForm, fieldId, editField(getAmountField(currentForm, fieldId))) };
+    });
+  }
+
+  function addLines(newLines: SplitLineForm[]): void {
+    const [firstLine] = newLines;
+    setFields({ lines: [...form.lines, ...newLines] });
+    showKeypad(firstLine === undefined || isAmountFieldEmpty(form.amount) ? TOTAL_FIELD_ID : firstLine.id);
+  }
+
+  const splitRows = [
+    ...form.lines.map((line) => (
+      <SplitLineRow
+        key={line.id}
+        form={form}
+        line={line}
+        isActive={line.id === activeFieldId}
+        onChange={(fields) => setFields(updateSplitLine(form, line.id, fields))}
+        onRemove={() => {
+          hideKeypad();
+          setFields(removeSplitLine(form, line.id));
+        }}
+        onAmountPress={() => showKeypad(line.id)}
+        onFocus={hideKeypad}
+        onReveal={revealRow}
+      />
+    )),
+    <ListRow
+      key="add"
+      title="Add Line"
+      titleColor="accent"
+      icon={ICONS.add}
+      accessory={null}
+      onPress={() => addLines([createSplitLine(form)])}
+    />,
+  ];
+  const saveBar = (
+    <SaveBar
+      form={form}
+      blocker={blocker ?? findSaveBlocker(formToSave, names)}
+      onAssignRemainder={() => setFields(assignRemainder(form))}
+      onSave={() => onSave(formToSave)}
+    />
+  );
+  return (
+    <>
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={hideKeypad}
+        contentContainerStyle={CONTENT_STYLE}
+      >
+        <AmountHeader
+          field={form.amount}
+          isActive={activeFieldId === TOTAL_FIELD_ID}
+          onPress={() => showKeypad(TOTAL_FIELD_ID)}
+          onPaste={(field) => editAmount(TOTAL_FIELD_ID, () => field)}
+        />
+        {header}
+        <TransactionFields
+          form={form}
+          hasCategory={hasCategory}
+          splitRows={splitRows}
+          onChange={setFields}
+          onSplit={() => addLines(startSplit(form))}
+          onFocus={hideKeypad}
+        />
+        <Section>
+          <NotesField
+            value={form.notes}
+            onChangeText={(notes) => setFields({ notes, areNotesFinal: true })}
+            onFocus={hideKeypad}
+          />
+          {!form.isReconciled && (
+            <SwitchRow title="Cleared" value={form.isCleared} onValueChange={(isCleared) => setFields({ isCleared })} />
+          )}
+          {extraRow}
+        </Section>
+        {footer}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <BottomPanel>
+          {activeFieldId === null ? (
+            saveBar
+          ) : (
+            <EntryKeypad
+              field={getAmountField(form, activeFieldId)}
+              onEdit={(editField) => editAmount(activeFieldId, editField)}
+            >
+              {saveBar}
+            </EntryKeypad>
+          )}
+        </BottomPanel>
+      </KeyboardStickyView>
+    </>
+  );
+}

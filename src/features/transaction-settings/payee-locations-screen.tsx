@@ -1,0 +1,69 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { toCalendarDate } from '../../core/dates/calendar-date';
+import { formatDate } from '../../core/dates/format-date';
+import { deletePayeeLocations, listPayeeLocations, type PayeeLocation } from '../../core/payees/payee-locations';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { IconButton } from '../../ui/icon-button';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Separator } from '../../ui/separator';
+import { VirtualList } from '../../ui/virtual-list';
+
+/** Shows coordinates instead of a map or an address, which a third party would have to provide. */
+export function PayeeLocationsScreen(): ReactElement {
+  const runCommand = useUndoableCommand();
+  const { dateFormat } = useDisplayPreferences();
+  const locations = useBudgetQuery(listPayeeLocations);
+
+  function deleteLocations(description: string, deletedLocations: PayeeLocation[]): void {
+    const locationIds = deletedLocations.map(({ id }) => id);
+    runCommand(description, (change) => deletePayeeLocations(change, locationIds));
+  }
+
+  const clearButton = locations.length > 0 && (
+    <Button variant="plain" label="Clear All" onPress={() => deleteLocations('Cleared payee locations', locations)} />
+  );
+  return (
+    <>
+      <Stack.Screen options={{ headerRight: () => clearButton }} />
+      <VirtualList
+        data={locations}
+        keyExtractor={({ id }) => id}
+        ItemSeparatorComponent={Separator}
+        ListEmptyComponent={
+          <EmptyState
+            title="No payee locations"
+            message="With Suggest Nearby Payees on, a purchase that you add remembers where you were."
+          />
+        }
+        renderItem={({ item: location }) => (
+          <ListRow
+            title={location.payeeName}
+            subtitle={describeLocation(location, dateFormat)}
+            icon={{ ios: 'mappin.and.ellipse', material: 'location_on' }}
+            accessory={
+              <IconButton
+                label={`Remove location of ${location.payeeName}`}
+                icon={ICONS.delete}
+                color="textSecondary"
+                onPress={() => deleteLocations(`Removed a location of ${location.payeeName}`, [location])}
+              />
+            }
+          />
+        )}
+      />
+    </>
+  );
+}
+
+function describeLocation({ latitude, longitude, createdAtMs }: PayeeLocation, dateFormat: string): string {
+  const latitudeText = `${Math.abs(latitude).toFixed(4)}° ${latitude < 0 ? 'S' : 'N'}`;
+  const longitudeText = `${Math.abs(longitude).toFixed(4)}° ${longitude < 0 ? 'W' : 'E'}`;
+  const dateText = createdAtMs === null ? '' : `\nSaved ${formatDate(toCalendarDate(createdAtMs), dateFormat)}`;
+  return `${latitudeText}, ${longitudeText}${dateText}`;
+}

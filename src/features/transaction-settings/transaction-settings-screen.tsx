@@ -1,0 +1,99 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { listPayeeLocations } from '../../core/payees/payee-locations';
+import { getPreference, setPreference } from '../../core/preferences/preferences';
+import { CATEGORY_FROM_PAYEE_HISTORY, CENTS_FIRST_ENTRY } from '../../core/transactions/transaction-settings';
+import { useBudgetCommand } from '../../hooks/use-budget-command';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useNearbyPayees } from '../../hooks/use-nearby-payees';
+import { useSetting } from '../../hooks/use-setting';
+import { Banner } from '../../ui/banner';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { SwitchRow } from '../../ui/switch-row';
+
+const LEARN_CATEGORIES_KEY = 'learn-categories';
+
+export function TransactionSettingsScreen(): ReactElement {
+  const router = useRouter();
+  const runCommand = useBudgetCommand();
+  const [isCentsFirst, setIsCentsFirst] = useSetting(CENTS_FIRST_ENTRY);
+  const [usesPayeeHistory, setUsesPayeeHistory] = useSetting(CATEGORY_FROM_PAYEE_HISTORY);
+  const learnsCategories = useBudgetQuery(getPreference, LEARN_CATEGORIES_KEY) !== 'false';
+
+  function setLearnsCategories(isEnabled: boolean): void {
+    runCommand(`Turned category learning ${isEnabled ? 'on' : 'off'}`, (change) =>
+      setPreference(change, LEARN_CATEGORIES_KEY, String(isEnabled)),
+    );
+  }
+
+  return (
+    <ScrollScreen>
+      <Section title="Amounts">
+        <SwitchRow
+          title="Cents-First Entry"
+          subtitle="Type 1250 for 12.50."
+          value={isCentsFirst}
+          onValueChange={setIsCentsFirst}
+        />
+      </Section>
+      <Section
+        title="Categories"
+        footer="Rules come before payee history. Neither replaces a category that you choose."
+      >
+        <SwitchRow
+          title="Category from Payee History"
+          subtitle="Fills in the category last used with the payee."
+          value={usesPayeeHistory}
+          onValueChange={setUsesPayeeHistory}
+        />
+        <SwitchRow
+          title="Learn Categories"
+          subtitle="Creates a rule when 3 of a payee’s last 5 transactions share a category. Applies on every device."
+          value={learnsCategories}
+          onValueChange={setLearnsCategories}
+        />
+        <ListRow title="Rules" onPress={() => router.push('/rules')} />
+      </Section>
+      <LocationSection />
+    </ScrollScreen>
+  );
+}
+
+function LocationSection(): ReactElement {
+  const router = useRouter();
+  const { status, setIsEnabled } = useNearbyPayees();
+  const locationCount = useBudgetQuery(listPayeeLocations).length;
+  if (status === 'unsupported') {
+    return (
+      <Section title="Location">
+        <ListRow title="Suggest Nearby Payees" subtitle="Needs Actual 26.4 or later." value="Off" />
+      </Section>
+    );
+  }
+  return (
+    <Section
+      title="Location"
+      footer="Your location is read only while you add a transaction. Payee locations are part of the budget, so everyone who shares it can see them."
+    >
+      <SwitchRow
+        title="Suggest Nearby Payees"
+        subtitle="Remembers where you use each payee."
+        value={status === 'on'}
+        onValueChange={setIsEnabled}
+      />
+      {status === 'denied' && (
+        <Banner
+          tone="warning"
+          icon={ICONS.warning}
+          message="Location access is off, so payees are suggested by how often you use them."
+          action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
+        />
+      )}
+      <ListRow title="Payee Locations" value={String(locationCount)} onPress={() => router.push('/payee-locations')} />
+    </Section>
+  );
+}

@@ -1,0 +1,22 @@
+import { AccessibilityInfo } from 'react-native';
+import { describeError } from '../core/errors/describe-error';
+import { undoHistoryEntry } from '../core/history/undo-history-entry';
+import { describeUndoRefusal } from '../core/history/undo-refusal';
+import { useBudgetSession } from './use-budget-session';
+
+/** Returns a function that undoes a history entry. Its result is null, or the reason for a refusal or a failure. */
+export function useUndo(): (entryId: number) => string | null {
+  const { budget } = useBudgetSession();
+  return (entryId) => {
+    try {
+      const result = undoHistoryEntry(budget, entryId);
+      if (result.status === 'refused') {
+        return describeUndoRefusal(result.reason);
+      }
+    } catch (error) {
+      return `Not undone. ${describeError(error)}`;
+    }
+    AccessibilityInfo.announceForAccessibility('Undone');
+    return null;
+  };
+}

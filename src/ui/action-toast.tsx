@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { toast } from 'sonner-native';
+import { createStyles } from './create-styles';
+import { IconButton } from './icon-button';
+import { ICONS } from './icons';
+import { Text } from './text';
+import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, READABLE_WIDTH, SPACING } from './theme';
+import { Touchable } from './touchable';
+
+interface ActionToastProps {
+  message: string;
+  action: { label: string; onPress: () => void };
+  /** The content of a second card above the message. */
+  popup?: ReactNode;
+  onDismiss: () => void;
+}
+
+/** The toast is rendered above the navigator, so `popup` cannot use the open budget's hooks. */
+export function showActionToast(props: Omit<ActionToastProps, 'onDismiss'>): void {
+  const toastId = toast.custom(<ActionToast {...props} onDismiss={() => toast.dismiss(toastId)} />);
+}
+
+function ActionToast({ message, action, popup, onDismiss }: ActionToastProps): ReactElement {
+  const styles = useStyles();
+
+  function runAction(): void {
+    onDismiss();
+    action.onPress();
+  }
+
+  return (
+    <View style={[READABLE_WIDTH, styles.container]}>
+      {popup ? <View style={[styles.card, FLOATING_SHADOW]}>{popup}</View> : null}
+      <View style={[styles.card, styles.bar, FLOATING_SHADOW]}>
+        <Text variant="secondary" numberOfLines={3} style={styles.message}>
+          {message}
+        </Text>
+        <Touchable aria-label={action.label} onPress={runAction} style={styles.action}>
+          <Text variant="headline" color="accent">
+            {action.label}
+          </Text>
+        </Touchable>
+        <IconButton label="Dismiss message" icon={ICONS.close} color="textSecondary" onPress={onDismiss} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  card: {
+    borderRadius: RADIUS.card,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.lg },
+  message: { flex: 1, paddingVertical: SPACING.sm, fontWeight: '500' },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.sm },
+}));
