@@ -12,8 +12,14 @@ interface Totals {
 }
 
 /** The totals of the transactions that have exactly these tags. */
-export interface TagUsage extends Totals {
+interface TagUsage extends Totals {
   names: string[];
+}
+
+export interface TagScan {
+  usages: TagUsage[];
+  /** Notes can still contain these tags. */
+  deletedNames: string[];
 }
 
 export interface TagSummary extends DisplayedTag, Totals {
@@ -32,24 +38,24 @@ const TAGGED_NOTES_SQL = `
   WHERE t.date BETWEEN ? AND ? AND t.isParent = 0 AND instr(combinedNotes, '#') > 0
   GROUP BY combinedNotes`;
 
-/** Reads every transaction. Deleted tags are left out, although notes still contain them. */
-export async function scanTagUsages(database: Database, signal?: AbortSignal): Promise<TagUsage[]> {
-  const deletedNames = new Set(listDeletedTagNames(database));
-  return scanTransactions(database, { signal }, (bounds) => {
+/** Reads every transaction. */
+export async function scanTags(database: Database, signal?: AbortSignal): Promise<TagScan> {
+  const usages = await scanTransactions(database, { signal }, (bounds) => {
     const usagesByKey = new Map<string, TagUsage>();
     for (const row of database.selectRows<Totals & { combinedNotes: string }>(TAGGED_NOTES_SQL, bounds)) {
-      const names = parseTags(row.combinedNotes).filter((name) => !deletedNames.has(name));
+      const names = parseTags(row.combinedNotes);
       const key = names.join(' ');
       usagesByKey.set(key, { names, ...addTotals(row, usagesByKey.get(key)) });
     }
     return [...usagesByKey.values()];
   });
+  return { usages, deletedNames: listDeletedTagNames(database) };
 }
 
 /** Lists `tags` and the tags that exist only in notes, by name, each with its totals. */
 export function summarizeTags(
   tags: readonly DisplayedTag[],
-  usages: readonly TagUsage[],
+  { usages, deletedNames }: TagScan,
   pendingEdits: readonly TagEdit[],
 ): TagSummary[] {
   const totalsByName = new Map<string, Totals & { nameInNotes: string }>();
@@ -60,7 +66,8 @@ export function summarizeTags(
     }
   }
   const tagsByName = new Map(tags.map((tag) => [tag.name, tag]));
-  return [...new Set([...tagsByName.keys(), ...totalsByName.keys()])].sort(new Intl.Collator().compare).map((name) => ({
+  const usedNames = [...totalsByName.keys()].filter((name) => !deletedNames.includes(name));
+  return [...new Set([...tagsByName.keys(), ...usedNames])].sort(new Intl.Collator().compare).map((name) => ({
     ...(tagsByName.get(name) ?? { name, color: null, isHidden: false, isPending: false }),
     ...(totalsByName.get(name) ?? { nameInNotes: name, transactionCount: 0, total: 0 }),
     isOnlyInNotes: !tagsByName.has(name),

@@ -1,0 +1,69 @@
+import { getTransferPayeeId, insertAccount, insertPayee, insertTransaction } from '../../../test/support/builders';
+import { createTestBudget, runCommand } from '../../../test/support/test-budget';
+import { commitChange } from '../changes/commit-change';
+import { undoHistoryEntry } from '../history/undo-history-entry';
+import { getTransaction } from '../transactions/transaction-queries';
+import { countPayeeTransactions } from './count-payee-transactions';
+import { deletePayees, mergePayees, renamePayee } from './edit-payees';
+import { findPayee } from './payee-queries';
+
+let budget, deliId, marketId, transactionId;
+beforeEach(() => {
+  budget = createTestBudget();
+  deliId = insertPayee(budget, { name: 'DELI' });
+  marketId = insertPayee(budget, { name: 'Market' });
+  transactionId = insertTransaction(budget, { payeeId: deliId });
+});
+
+describe('renamePayee', () => {
+  it('changes the letter case of a name', () => {
+    runCommand(budget, (change) => renamePayee(change, deliId, ' Deli '));
+
+    expect(findPayee(budget.database, deliId).name).toBe('Deli');
+  });
+});
+
+describe('mergePayees', () => {
+  it('keeps the target when it is among the merged payees', () => {
+    runCommand(budget, (change) => mergePayees(change, marketId, [deliId, marketId]));
+
+    expect(getTransaction(budget.database, transactionId).payeeId).toBe(marketId);
+  });
+
+  it('refuses a deleted target', () => {
+    runCommand(budget, (change) => deletePayees(change, [marketId]));
+
+    expect(() => runCommand(budget, (change) => mergePayees(change, marketId, [deliId]))).toThrow('is deleted');
+  });
+
+  it('can be undone', () => {
+    const { historyEntryId } = commitChange(budget, 'Merged', (change) => mergePayees(change, marketId, [deliId]));
+
+    undoHistoryEntry(budget, historyEntryId);
+
+    expect(getTransaction(budget.database, transactionId).payeeId).toBe(deliId);
+  });
+});
+
+describe('deletePayees', () => {
+  it('refuses a transfer payee', () => {
+    const payeeId = getTransferPayeeId(budget, insertAccount(budget));
+
+    expect(() => runCommand(budget, (change) => deletePayees(change, [payeeId]))).toThrow('transfer payee');
+  });
+});
+
+describe('countPayeeTransactions', () => {
+  it('includes the transactions of merged payees', async () => {
+    insertTransaction(budget, { payeeId: marketId });
+    runCommand(budget, (change) => mergePayees(change, marketId, [deliId]));
+
+    expect(await countPayeeTransactions(budget.database)).toEqual(new Map([[marketId, 2]]));
+  });
+
+  it('counts a split once', async () => {
+    insertTransaction(budget, { payeeId: marketId, amount: -300, children: [{ amount: -100 }, { amount: -200 }] });
+
+    expect((await countPayeeTransactions(budget.database)).get(marketId)).toBe(1);
+  });
+});
