@@ -1,0 +1,91 @@
+import { expect } from '@playwright/test';
+import { dumpHousehold } from './support/dump-household';
+import { getButton, getVisibleText, openHousehold, openTab, pressKeys, test } from './support/fixtures';
+
+async function selectMenuItem(page, menuLabel, itemTitle) {
+  await getButton(page, menuLabel).click();
+  await page.getByRole('menuitem', { name: itemTitle }).click();
+}
+
+async function dragRow(page, title, destinationTitle) {
+  const destination = await getButton(page, `Reorder ${destinationTitle}`).boundingBox();
+  await getButton(page, `Reorder ${title}`).hover();
+  await page.mouse.down();
+  // The list raises the row above the others once the drag has started.
+  await expect(page.getByRole('listitem', { name: title }).locator('..')).toHaveCSS('z-index', '999');
+  await page.mouse.move(destination.x + destination.width / 2, destination.y + 8, { steps: 30 });
+  await page.mouse.up();
+}
+
+test('an account is created, closed with a balance transfer and reopened', async ({ page, server }) => {
+  await openHousehold(page, server);
+  await openTab(page, 'Accounts');
+
+  await selectMenuItem(page, 'Manage accounts', 'Add Account');
+  await page.getByLabel('Name', { exact: true }).fill('Holiday Jar');
+  await getButton(page, /^Starting Balance/).click();
+  await pressKeys(page, '137.25');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, /^Holiday Jar/)).toContainText('137.25');
+
+  await getButton(page, /^Holiday Jar/).click({ delay: 800 });
+  await getButton(page, 'Close Account').click();
+  await getButton(page, /^Transfer To/).click();
+  await getButton(page, /^Checking/).click();
+  await getButton(page, 'Transfer and Close').click();
+  await getButton(page, /^Closed \(/).click();
+  await expect(getButton(page, /^Holiday Jar/)).toContainText('0.00');
+
+  await getButton(page, /^Holiday Jar/).click({ delay: 800 });
+  await getButton(page, 'Reopen Account').click();
+  await expect(getVisibleText(page, 'Reopened Holiday Jar')).toBeVisible();
+});
+
+test('a dragged account keeps its position on the Accounts tab', async ({ page, server }) => {
+  await openHousehold(page, server);
+  await openTab(page, 'Accounts');
+  await selectMenuItem(page, 'Manage accounts', 'Reorder');
+
+  await dragRow(page, 'Cash', 'Checking');
+
+  const names = /^(Cash|Checking)/;
+  await expect(page.getByRole('listitem', { name: names })).toHaveText([/Cash/, /Checking/]);
+  await page.goBack();
+  await expect(page.getByRole('button', { name: names })).toHaveText([/Cash/, /Checking/]);
+});
+
+test('a tag renamed offline is shown at once and renamed in the notes after the next sync', async ({
+  page,
+  context,
+  server,
+}) => {
+  await openHousehold(page, server);
+  await page.goto('/tags');
+  await getButton(page, 'Edit #work').click();
+  await context.setOffline(true);
+
+  await page.getByLabel('Name', { exact: true }).fill('office');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, /^#office,/)).toContainText('Waiting to sync');
+
+  await context.setOffline(false);
+  await expect(getButton(page, /^#office,/)).not.toContainText('Waiting to sync');
+  await expect
+    .poll(async () => (await dumpHousehold(server)).transactions.map(({ notes }) => notes))
+    .toContain('Team lunch #office');
+});
+
+test('a merged payee passes its transactions to the target', async ({ page, server }) => {
+  await openHousehold(page, server);
+  await page.goto('/payees');
+
+  await page.getByLabel('Search payees').fill('noodle');
+  await selectMenuItem(page, 'Actions for Noodle House', 'Merge Into…');
+  await page.getByLabel('Search', { exact: true }).fill('fiberline');
+  await getButton(page, 'Fiberline').click();
+
+  await page.getByLabel('Search payees').fill('fiberline');
+  await getButton(page, /^Fiberline/).click();
+  await expect(page.getByRole('button', { name: /Fiberline.*31\.50/ }).first()).toBeVisible();
+});
