@@ -15,6 +15,8 @@ export interface ReorderItem {
   title: string;
   /** A heading cannot be dragged. The rows up to the next heading belong to it. */
   isHeading?: boolean;
+  /** Draws a heading larger, to set it above the headings that follow. */
+  isProminent?: boolean;
 }
 
 export interface ReorderMove<Item> {
@@ -62,9 +64,13 @@ export function ReorderList<Item extends ReorderItem>({ items, onMove }: Reorder
       }}
       renderItem={({ item, index }) =>
         item.isHeading ? (
-          <ListHeading title={item.title} />
+          <ReorderHeading item={item} />
         ) : (
-          <ReorderRow title={item.title} onMoveBy={(offset) => moveItem(index, index + offset)} />
+          <ReorderRow
+            title={item.title}
+            positionText={`Row ${index + 1} of ${items.length}`}
+            onMoveBy={(offset) => moveItem(index, index + offset)}
+          />
         )
       }
       contentContainerStyle={[READABLE_WIDTH, { paddingBottom }]}
@@ -72,12 +78,30 @@ export function ReorderList<Item extends ReorderItem>({ items, onMove }: Reorder
   );
 }
 
+function ReorderHeading({ item }: { item: ReorderItem }): ReactElement {
+  const styles = useStyles();
+  return item.isProminent ? (
+    <Text role="heading" variant="title" style={styles.prominentHeading}>
+      {item.title}
+    </Text>
+  ) : (
+    <ListHeading title={item.title} />
+  );
+}
+
+interface ReorderRowProps {
+  title: string;
+  /** Tells a screen reader's user where the row is after a move. */
+  positionText: string;
+  onMoveBy: (offset: number) => void;
+}
+
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move Up' },
   { name: 'moveDown', label: 'Move Down' },
 ];
 
-function ReorderRow({ title, onMoveBy }: { title: string; onMoveBy: (offset: number) => void }): ReactElement {
+function ReorderRow({ title, positionText, onMoveBy }: ReorderRowProps): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices();
   const startDrag = useReorderableDrag();
@@ -86,6 +110,7 @@ function ReorderRow({ title, onMoveBy }: { title: string; onMoveBy: (offset: num
       accessible
       role="listitem"
       aria-label={title}
+      aria-valuetext={positionText}
       accessibilityActions={MOVE_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => onMoveBy(nativeEvent.actionName === 'moveUp' ? -1 : 1)}
       style={styles.row}
@@ -119,5 +144,6 @@ const useStyles = createStyles((colors) => ({
     borderBottomColor: colors.separator,
     backgroundColor: colors.surface,
   },
+  prominentHeading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xl, paddingBottom: SPACING.xs },
   title: { flex: 1, paddingVertical: SPACING.sm },
 }));

@@ -9,12 +9,12 @@ import { closeAccount, reopenAccount } from '../../src/core/accounts/close-accou
 import { createAccount } from '../../src/core/accounts/create-account';
 import { moveAccount, updateAccount } from '../../src/core/accounts/update-account';
 import { deletePayees, mergePayees, renamePayee } from '../../src/core/payees/edit-payees';
+import { fetchFileInfo } from '../../src/core/server/file-requests';
 import { applyPendingTagEdits } from '../../src/core/tags/apply-pending-tag-edits';
 import { deleteTag } from '../../src/core/tags/delete-tag';
 import { requestTagEdit } from '../../src/core/tags/request-tag-edit';
 import { runCommand } from '../support/test-budget';
 import { openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
-import { fetchFileInfo } from '../../src/core/server/file-requests';
 
 const TABLES = ['accounts', 'account_groups', 'categories', 'tags', 'payees', 'transactions', 'payee_mapping', 'notes'];
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;

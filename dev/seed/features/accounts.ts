@@ -12,7 +12,7 @@ const KINDS_BY_ACCOUNT: Record<string, AccountKind> = {
 
 const ACCOUNTS_BY_GROUP = {
   'Day to Day': ['Checking', 'Credit Card', 'Cash'],
-  'Long Term': ['Savings', 'Retirement', 'Car Loan'],
+  'Long Term': ['Savings', 'Retirement'],
 };
 
 export async function seedFeature({ engine, getId }: SeedContext): Promise<void> {

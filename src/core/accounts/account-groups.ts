@@ -1,6 +1,5 @@
 import type { Change } from '../changes/change';
 import { getAppendSortOrder, moveSortedRow } from '../changes/sort-order';
-import { getWritableColumns } from '../changes/writable-columns';
 import type { Database } from '../database/database';
 import { isLiveRow } from '../database/is-live-row';
 import { queryBuilder } from '../database/query-builder';
@@ -17,10 +16,9 @@ export interface AccountGroup {
 
 const MIN_SERVER_VERSION = '26.9';
 
-/** Returns null when groups must not be used: the web app of an older server fails on their messages. */
+/** Returns null when groups must not be used: the web app of an older server has no table for them. */
 export function listSupportedAccountGroups(database: Database, serverVersion: string | null): AccountGroup[] | null {
-  const hasTable = getWritableColumns(database).has('account_groups');
-  return hasTable && isServerAtLeast(serverVersion, MIN_SERVER_VERSION) ? listAccountGroups(database) : null;
+  return isServerAtLeast(serverVersion, MIN_SERVER_VERSION) ? listAccountGroups(database) : null;
 }
 
 export function listAccountGroups(database: Database): AccountGroup[] {

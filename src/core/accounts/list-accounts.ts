@@ -26,7 +26,6 @@ export function listAccounts(database: Database): Account[] {
     queryBuilder
       .selectFrom('accounts')
       .leftJoin('client_account_sums as sums', 'sums.account_id', 'accounts.id')
-      // An older budget file has no account_group_id column, so the query cannot name it.
       .selectAll('accounts')
       .select(['balance', 'cleared_balance', 'leaf_balance'])
       .where('tombstone', '=', 0)
@@ -37,7 +36,7 @@ export function listAccounts(database: Database): Account[] {
     id: row.id,
     name: row.name ?? '',
     kind: getAccountKind(row.type),
-    groupId: row.account_group_id ?? null,
+    groupId: row.account_group_id,
     isOffBudget: row.offbudget === 1,
     isClosed: row.closed === 1,
     sortOrder: row.sort_order,

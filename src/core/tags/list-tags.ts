@@ -1,4 +1,3 @@
-import { getWritableColumns } from '../changes/writable-columns';
 import type { Database } from '../database/database';
 import { queryBuilder } from '../database/query-builder';
 
@@ -14,16 +13,8 @@ export interface Tag {
 
 const COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
 
-/** A budget file that was last uploaded by an older Actual has no `tags` table. */
-export function hasTagsTable(database: Database): boolean {
-  return getWritableColumns(database).has('tags');
-}
-
 /** The tags that have a `tags` row, by name. It reads no transaction, so it lacks tags that exist only in notes. */
 export function listTags(database: Database): Tag[] {
-  if (!hasTagsTable(database)) {
-    return [];
-  }
   const rows = database.selectRows(
     queryBuilder
       .selectFrom('tags')
@@ -36,11 +27,9 @@ export function listTags(database: Database): Tag[] {
   );
 }
 
-/** A deleted row keeps its name, and the UNIQUE constraint still applies to it. */
+/** A deleted row keeps its name, and the UNIQUE constraint of the official clients still applies to it. */
 export function listDeletedTagNames(database: Database): string[] {
-  return hasTagsTable(database)
-    ? database
-        .selectRows(queryBuilder.selectFrom('tags').select('tag').where('tombstone', 'is not', 0))
-        .flatMap((row) => row.tag ?? [])
-    : [];
+  return database
+    .selectRows(queryBuilder.selectFrom('tags').select('tag').where('tombstone', 'is not', 0))
+    .flatMap((row) => row.tag ?? []);
 }

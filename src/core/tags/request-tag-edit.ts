@@ -1,7 +1,7 @@
 import type { Budget } from '../changes/budget';
 import { commitChange } from '../changes/commit-change';
 import { isTagName } from '../encoding/parse-tags';
-import { hasTagsTable, listDeletedTagNames, listTags } from './list-tags';
+import { listDeletedTagNames, listTags } from './list-tags';
 import { PENDING_TAG_EDITS, previewTagEdits, resolveTagName, type TagEdit } from './pending-tag-edits';
 
 export const MAX_TAG_NAME_LENGTH = 100;
@@ -15,8 +15,7 @@ export interface TagEditRequest {
   color?: string | null;
 }
 
-export type TagEditRefusal =
-  'emptyName' | 'invalidName' | 'nameTooLong' | 'duplicateName' | 'deletedName' | 'unsupported';
+export type TagEditRefusal = 'emptyName' | 'invalidName' | 'nameTooLong' | 'duplicateName' | 'deletedName';
 
 export function normalizeTagName(typedName: string): string {
   return typedName.trim().replace(/^#/, '');
@@ -29,9 +28,6 @@ export function normalizeTagName(typedName: string): string {
 export function requestTagEdit(budget: Budget, request: TagEditRequest): TagEditRefusal | null {
   const { previousName, color } = request;
   const name = normalizeTagName(request.name);
-  if (!hasTagsTable(budget.database)) {
-    return 'unsupported';
-  }
   if (name === previousName) {
     if (color !== undefined) {
       recolorTag(budget, name, color);

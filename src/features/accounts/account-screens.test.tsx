@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { insertAccount, insertCategory, insertTransaction, readAccount } from '../../../test/support/builders';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
@@ -142,9 +143,10 @@ describe('the form of an existing account', () => {
     expect(screen.getByRole('button', { name: 'Transfer and Close' })).toBeDisabled();
   });
 
-  it('deletes an account without transactions', async () => {
-    insertAccount(budget);
-    await openEditor('Checking');
+  it('returns from the register to the list after deleting an account without transactions', async () => {
+    const accountId = insertAccount(budget);
+    await renderAccounts({ url: `/accounts/${accountId}` });
+    await act(() => router.push({ pathname: '/edit-account', params: { accountId } }));
 
     await pressButton('Delete Account');
 

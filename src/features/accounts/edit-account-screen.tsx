@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { closeAccount, hasTransactions, reopenAccount, type BalanceTransfer } from '../../core/accounts/close-account';
 import { listAccounts, type Account } from '../../core/accounts/list-accounts';
@@ -26,16 +27,17 @@ export function EditAccountScreen({ accountId }: { accountId: string }): ReactEl
 
 function AccountEditor({ account }: { account: Account }): ReactElement {
   const { id, name, kind, groupId } = account;
+  const router = useRouter();
   const runCommand = useUndoableCommand();
   const form = useAccountForm({ name, kind, groupId, notes: useBudgetQuery(getAccountNotes, id) }, id);
   const isUnused = !useBudgetQuery(hasTransactions, id);
   const [isCloseSheetOpen, setIsCloseSheetOpen] = useState(false);
   const closeForm = useDiscardConfirmation(form.hasChanges);
 
-  /** Saves the form's edits, and runs `command` in the same change. */
-  function saveAccount(description: string, command?: (change: Change) => void): void {
+  /** Saves the form's edits, and runs `command` in the same change. Returns whether it was committed. */
+  function saveAccount(description: string, command?: (change: Change) => void): boolean {
     if (!form.validateName()) {
-      return;
+      return false;
     }
     const committedChange = runCommand(description, (change) => {
       updateAccount(change, id, form.patch);
@@ -44,10 +46,15 @@ function AccountEditor({ account }: { account: Account }): ReactElement {
     if (committedChange !== null) {
       closeForm();
     }
+    return committedChange !== null;
   }
 
   function saveAndCloseAccount(transfer?: BalanceTransfer): void {
-    saveAccount(`${isUnused ? 'Deleted' : 'Closed'} ${name}`, (change) => closeAccount(change, id, transfer));
+    const description = `${isUnused ? 'Deleted' : 'Closed'} ${name}`;
+    if (saveAccount(description, (change) => closeAccount(change, id, transfer))) {
+      // The screen under this form can be the account's register.
+      router.dismissTo('/accounts');
+    }
   }
 
   function requestClose(): void {

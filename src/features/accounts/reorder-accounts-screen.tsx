@@ -78,7 +78,7 @@ function toAccountItems({ title, isOffBudget, subsections }: AccountSection): Ac
   return subsections.flatMap(({ id, group, accounts }) => {
     const placement = { isOffBudget, groupId: group?.id ?? null };
     return [
-      { ...placement, id, title: group === null ? title : `${title} · ${group.name}`, isHeading: true },
+      { ...placement, id, title: group?.name ?? title, isHeading: true, isProminent: group === null },
       ...accounts.map((account) => ({ ...placement, id: account.id, title: account.name })),
     ];
   });

@@ -26,7 +26,6 @@ const REFUSAL_TEXTS: Record<TagEditRefusal, string> = {
   nameTooLong: `Use at most ${MAX_TAG_NAME_LENGTH} characters.`,
   duplicateName: 'Another tag has this name.',
   deletedName: 'A deleted tag had this name, and Actual keeps it reserved. Choose another.',
-  unsupported: 'This budget is too old for tags. Open it in Actual and choose Settings › Reset sync.',
 };
 
 /** `tagName` is null for a new tag. */
