@@ -1,24 +1,24 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { countUnsentChanges } from '../core/changes/outbox';
 import { formatCount } from '../core/encoding/format-count';
-import { describeError } from '../core/errors/describe-error';
 import { useBudgetQuery } from '../hooks/use-budget-query';
 import { useBudgetSession } from '../hooks/use-budget-session';
-import { useRuntimeState } from '../hooks/use-runtime';
+import { useSyncProblem } from '../hooks/use-sync-problem';
 import { Banner } from '../ui/banner';
 import { ICONS } from '../ui/icons';
 
-/** Appears while the budget cannot sync. */
+/** Appears while something hinders sync. */
 export function SyncBanner(): ReactElement | null {
   const router = useRouter();
   const { syncScheduler } = useBudgetSession();
-  const error = useStore(syncScheduler.status, (status) => status.error);
-  const isConnected = useRuntimeState((state) => state.isConnected);
+  const problem = useSyncProblem();
   const unsentCount = useBudgetQuery(countUnsentChanges);
 
-  if (!isConnected || error?.code === 'serverUnreachable' || error?.code === 'requestTimeout') {
+  if (problem === null) {
+    return null;
+  }
+  if (problem.severity === 'offline') {
     const changes = unsentCount === 0 ? 'Changes' : formatCount(unsentCount, 'change');
     return (
       <Banner
@@ -28,12 +28,22 @@ export function SyncBanner(): ReactElement | null {
       />
     );
   }
-  if (error === null) {
-    return null;
-  }
-  const action =
-    error.code === 'unauthorized'
-      ? { label: 'Sign In', onPress: () => router.push('/connect') }
-      : { label: 'Retry', onPress: () => void syncScheduler.syncNow() };
-  return <Banner tone="negative" icon={ICONS.error} message={describeError(error)} action={action} />;
+
+  const openStatus = (): void => router.push('/server-and-sync');
+  const actionsByRemedy = {
+    retry: { label: 'Retry', onPress: () => void syncScheduler.syncNow() },
+    signIn: { label: 'Sign In', onPress: () => router.push('/connect') },
+    enterKey: { label: 'Unlock', onPress: openStatus },
+    downloadAgain: { label: 'Review', onPress: openStatus },
+    external: { label: 'Details', onPress: openStatus },
+  };
+  const isError = problem.severity === 'error';
+  return (
+    <Banner
+      tone={isError ? 'negative' : 'warning'}
+      icon={isError ? ICONS.error : ICONS.warning}
+      message={problem.cause}
+      action={actionsByRemedy[problem.remedy]}
+    />
+  );
 }

@@ -24,6 +24,10 @@ describe('SyncResponseReader', () => {
     });
   });
 
+  it('drops a message whose timestamp does not parse', () => {
+    expect(readResponse(encodeResponse([{ ...ENVELOPE, timestamp: 'tomorrow' }])).messages).toEqual([]);
+  });
+
   it('stops at the requested message count', () => {
     expect(new SyncResponseReader(encodeResponse([ENVELOPE, ENVELOPE, ENVELOPE]), null).readMessages(2)).toHaveLength(
       2,

@@ -57,6 +57,16 @@ export class Database {
     }
   }
 
+  /** Like `runTransaction`, but does not wait for the disk. A power loss can undo it, so it is not for edits. */
+  runUnflushedTransaction<Result>(callback: () => Result): Result {
+    this.connection.runScript('PRAGMA synchronous = NORMAL');
+    try {
+      return this.runTransaction(callback);
+    } finally {
+      this.connection.runScript('PRAGMA synchronous = FULL');
+    }
+  }
+
   /** Returns this database's instance of an in-memory cache. A rollback or a schema change discards it. */
   getCache<Cache>(createCache: (database: Database) => Cache): Cache {
     if (!this.caches.has(createCache)) {

@@ -1,6 +1,8 @@
 import type { Budget } from '../changes/budget';
 import { countUnsentChanges } from '../changes/outbox';
 import { getSyncState } from '../changes/sync-state';
+import { AppError } from '../errors/app-error';
+import { fetchFileInfo } from '../server/file-requests';
 import { releaseWithheldColumns } from '../sync/migrate-actual-schema';
 import { syncBudget } from '../sync/sync-budget';
 import { SyncScheduler } from '../sync/sync-scheduler';
@@ -47,7 +49,12 @@ export async function closeBudgetSession(runtime: Runtime): Promise<void> {
 
 async function syncWithStoredCredentials(runtime: Runtime, budget: Budget, signal: AbortSignal): Promise<void> {
   const connection = await getServerConnection(runtime);
-  const key = await loadBudgetKey(runtime.services.secureStore, getSyncState(budget.database).keyId);
+  const { fileId, groupId, keyId } = getSyncState(budget.database);
+  const key = await loadBudgetKey(runtime.services.secureStore, keyId);
+  // After a key change no password gives the missing key, so the remedy is a recovery.
+  if (keyId !== null && key === null && (await fetchFileInfo(connection, fileId, signal)).groupId !== groupId) {
+    throw new AppError('fileHasReset', `File ${fileId} is no longer in group ${groupId}`);
+  }
   releaseWithheldColumns(budget.database, runtime.settings.getValue(SERVER_PROFILE)?.serverVersion);
   await syncBudget({ budget, connection, key, signal });
   runAutomations(runtime, budget);

@@ -18,3 +18,10 @@ export const ACTIVE_BUDGET_DIRECTORY: Setting<string | null> = {
   schema: type('string | null'),
   defaultValue: null,
 };
+
+/** The directories of interrupted downloads. A key is derived from the server URL and the file id. */
+export const DOWNLOAD_DIRECTORIES: Setting<Record<string, string>> = {
+  key: 'downloadDirectories',
+  schema: type('Record<string, string>'),
+  defaultValue: {},
+};

@@ -12,6 +12,7 @@ import {
 import { countUnsentChanges } from '../changes/outbox';
 import { getSyncState } from '../changes/sync-state';
 import { closeBudgetSession } from './budget-session';
+import { DOWNLOAD_DIRECTORIES, LOCAL_BUDGETS } from './local-budgets';
 import { openRemoteBudget } from './open-budget';
 import { startRuntime } from './start-runtime';
 
@@ -23,7 +24,8 @@ async function createInspectablePhone() {
   const listStoredData = () => [
     ...globSync('budgets/*', { cwd: directory }),
     ...runtime.services.secureStore.values.keys(),
-    ...runtime.services.keyValueStore.values.keys(),
+    ...runtime.settings.getValue(LOCAL_BUDGETS),
+    ...Object.values(runtime.settings.getValue(DOWNLOAD_DIRECTORIES)),
   ];
   return { runtime, listStoredData };
 }

@@ -87,7 +87,7 @@ async function applyResponse(
       continue;
     }
     await yieldToEventLoop(signal);
-    database.runTransaction(() => {
+    database.runUnflushedTransaction(() => {
       applyMessages(database, messages);
       if (lastMessage.timestamp < futureBoundary) {
         updateSyncState(database, { cursor: lastMessage.timestamp });

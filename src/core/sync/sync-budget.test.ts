@@ -4,6 +4,8 @@ import { openOnPhone, setUpTestServer, uploadBudget } from '../../../test/suppor
 import { countUnsentChanges } from '../changes/outbox';
 import { listPayees } from '../payees/payee-queries';
 
+const SYNCHRONOUS_FULL = 2;
+
 const server = setUpTestServer();
 
 async function openOnTwoPhones(firstPhoneServices = {}) {
@@ -19,6 +21,16 @@ describe('syncBudget', () => {
     await syncNow();
 
     expect(countUnsentChanges(budget.database)).toBe(0);
+  });
+
+  it('leaves edits durable after it has applied messages', async () => {
+    const [sender, receiver] = await openOnTwoPhones();
+    insertPayee(sender.budget);
+    await sender.syncNow();
+
+    await receiver.syncNow();
+
+    expect(receiver.budget.database.selectRow('PRAGMA synchronous')).toEqual({ synchronous: SYNCHRONOUS_FULL });
   });
 
   it('fetches a message that reached the server behind the cursor', async () => {

@@ -115,7 +115,12 @@ async function exchangeBatch(
   try {
     return { serverTrie: await exchangeMessages(run, since, batch), lastSent: batch.at(-1)?.timestamp };
   } catch (error) {
-    if (toAppError(error).code !== 'requestTooLarge' || batch.length <= 1) {
+    const { code } = toAppError(error);
+    if (code === 'clockDrift') {
+      // The stored server time was too late. While it stays, every request would hold the refused message.
+      updateSyncState(run.budget.database, { server_time: null });
+    }
+    if (code !== 'requestTooLarge' || batch.length <= 1) {
       throw error;
     }
     run.maxBatchByteCount = batch.reduce((sum, message) => sum + estimateByteCount(message), 0) / 2;

@@ -2,11 +2,11 @@ import { AppError } from '../errors/app-error';
 import { SyncScheduler } from './sync-scheduler';
 
 /** Records the time of each attempt in seconds. */
-function createFailingScheduler(code) {
+function createFailingScheduler(code, details = {}) {
   const attemptTimes = [];
   const scheduler = new SyncScheduler(async () => {
     attemptTimes.push(Date.now() / 1000);
-    throw new AppError(code, 'Sync failed');
+    throw new AppError(code, 'Sync failed', { details });
   });
   return { scheduler, attemptTimes };
 }
@@ -21,6 +21,15 @@ describe('SyncScheduler', () => {
     await jest.advanceTimersByTimeAsync(1_000_000);
 
     expect(attemptTimes).toEqual([0, 5, 15, 35, 75, 155, 315, 615, 915]);
+  });
+
+  it('waits as long as a rate limit asks', async () => {
+    const { scheduler, attemptTimes } = createFailingScheduler('tooManyRequests', { retryAfterSeconds: 40 });
+
+    await scheduler.syncNow();
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(attemptTimes).toEqual([0, 40]);
   });
 
   it('does not retry a failure that needs the user', async () => {

@@ -19,6 +19,8 @@ const PERMANENT_ERROR_CODES: ErrorCode[] = [
   'keyRequired',
   'budgetTooOld',
   'decryptionFailed',
+  'downloadTooLarge',
+  'outOfSync',
 ];
 
 /** Runs one sync at a time, and retries a failure with exponential backoff. */
@@ -71,7 +73,9 @@ export class SyncScheduler {
     } catch (cause) {
       error = toAppError(cause);
       if (!PERMANENT_ERROR_CODES.includes(error.code)) {
-        this.scheduleSync(Math.min(MIN_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS));
+        const backoffMs = MIN_RETRY_DELAY_MS * 2 ** this.failureCount;
+        const retryAfterMs = (error.details.retryAfterSeconds ?? 0) * 1000;
+        this.scheduleSync(Math.min(Math.max(backoffMs, retryAfterMs), MAX_RETRY_DELAY_MS));
         this.failureCount += 1;
       }
     }

@@ -1,0 +1,170 @@
+import { startOfficialEngine } from '../../../dev/server/start-official-engine';
+import { insertPayee } from '../../../test/support/builders';
+import { DOWNLOAD_PATH, FAULTS, startFaultProxy } from '../../../test/support/start-fault-proxy';
+import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../../../test/support/test-server';
+import { countUnsentChanges } from '../changes/outbox';
+import { fetchFileInfo } from '../server/file-requests';
+import { sendServerRequest } from '../server/send-server-request';
+import { openBudgetDirectory } from '../sync/open-budget-directory';
+import { closeBudgetSession } from './budget-session';
+import { recoverBudget } from './recover-budget';
+import { startRuntime } from './start-runtime';
+import { deleteAllBudgetKeys } from './stored-budget-keys';
+import { unlockBudget } from './unlock-budget';
+
+const server = setUpTestServer();
+
+let engine;
+beforeAll(async () => {
+  engine = await startOfficialEngine(server.url);
+});
+afterAll(() => engine.stop());
+
+/** Opens one budget in the official engine and on a phone, which then syncs the payee "Synced". */
+async function openOnBothDevices(keyPassword = undefined) {
+  const remoteBudget = await uploadBudget(server, { keyPassword });
+  const { groupId } = await fetchFileInfo(server.connection, remoteBudget.fileId);
+  await engine.api.downloadBudget(groupId, { password: keyPassword });
+  const proxy = await startFaultProxy(server);
+  const phone = await openOnPhone(proxy, remoteBudget, { keyPassword });
+  insertPayee(phone.budget, { name: 'Synced' });
+  await phone.syncNow();
+  const { session } = phone.runtime.state.getState();
+  const runRecovery = (options) => recoverBudget(phone.runtime, session, { shouldApplyChanges: true, ...options });
+  return { ...phone, session, proxy, runRecovery };
+}
+
+async function resetWithUnsentChange() {
+  const phone = await openOnBothDevices();
+  await engine.callHandler('sync-reset');
+  insertPayee(phone.budget, { name: 'Unsent' });
+  return phone;
+}
+
+async function listOfficialPayeeNames(session) {
+  await session.syncScheduler.syncNow();
+  await engine.api.sync();
+  return (await engine.api.getPayees()).map(({ name }) => name).sort();
+}
+
+describe('after a sync reset', () => {
+  it('reports fileHasReset and keeps the unsent change', async () => {
+    const { budget, syncNow } = await resetWithUnsentChange();
+
+    await expect(syncNow()).rejects.toMatchObject({ code: 'fileHasReset' });
+
+    expect(countUnsentChanges(budget.database)).toBe(1);
+  });
+
+  it('a recovery delivers the unsent change, and the synced one that the resetting client lacked', async () => {
+    const { runRecovery } = await resetWithUnsentChange();
+
+    expect(await listOfficialPayeeNames(await runRecovery())).toEqual(['Synced', 'Unsent']);
+  });
+
+  it('a recovery delivers an edit made during the download', async () => {
+    const { budget, runRecovery } = await resetWithUnsentChange();
+
+    const session = await runRecovery({
+      onProgress: ({ step }) => step === 'unpack' && insertPayee(budget, { name: 'During' }),
+    });
+
+    expect(await listOfficialPayeeNames(session)).toContain('During');
+  });
+
+  it('a recovery keeps the old database', async () => {
+    const { runtime, runRecovery } = await resetWithUnsentChange();
+
+    const { localBudget } = await runRecovery();
+
+    const oldCopy = await openBudgetDirectory(runtime.services, `${localBudget.directory}/replaced`);
+    expect(countUnsentChanges(oldCopy.database)).toBe(1);
+  });
+
+  it('the old copy refuses an edit as soon as it is replaced', async () => {
+    const { runtime, budget, runRecovery } = await resetWithUnsentChange();
+    const lateEdit = new Promise((resolve) => runtime.state.subscribe(resolve)).then(() => insertPayee(budget));
+
+    const [editResult] = await Promise.allSettled([lateEdit, runRecovery()]);
+
+    expect(editResult.reason.message).toBe('attempt to write a readonly database');
+  });
+
+  it('the next launch opens the recovered copy', async () => {
+    const { runtime, runRecovery } = await resetWithUnsentChange();
+    await runRecovery();
+    await closeBudgetSession(runtime);
+    const restartedRuntime = createTestRuntime(runtime.services);
+
+    await startRuntime(restartedRuntime);
+
+    expect(await restartedRuntime.state.getState().session.syncScheduler.syncNow()).toBeNull();
+  });
+
+  it('a truncated download leaves the old copy for the next launch', async () => {
+    const { runtime, proxy, runRecovery } = await resetWithUnsentChange();
+    proxy.injectFault(DOWNLOAD_PATH, FAULTS.shortenBody);
+    await expect(runRecovery()).rejects.toMatchObject({ code: 'corruptDownload' });
+    await closeBudgetSession(runtime);
+    const restartedRuntime = createTestRuntime(runtime.services);
+
+    await startRuntime(restartedRuntime);
+
+    expect(countUnsentChanges(restartedRuntime.state.getState().session.budget.database)).toBe(1);
+  });
+});
+
+describe('after a key change', () => {
+  async function changeKey() {
+    const phone = await openOnBothDevices('old password');
+    await engine.callHandler('key-make', { password: 'new password' });
+    return phone;
+  }
+
+  it.each([
+    [undefined, 'keyRequired'],
+    ['old password', 'keyIncorrect'],
+  ])('a recovery with the password %j fails with %s', async (keyPassword, code) => {
+    const { runRecovery } = await changeKey();
+
+    await expect(runRecovery({ keyPassword })).rejects.toMatchObject({ code });
+  });
+
+  it('a recovery with the new password delivers the changes', async () => {
+    const { runRecovery } = await changeKey();
+
+    expect(await listOfficialPayeeNames(await runRecovery({ keyPassword: 'new password' }))).toEqual(['Synced']);
+  });
+
+  it('a phone that has lost the old key reports fileHasReset', async () => {
+    const { runtime, syncNow } = await changeKey();
+    await deleteAllBudgetKeys(runtime.services.secureStore);
+
+    await expect(syncNow()).rejects.toMatchObject({ code: 'fileHasReset' });
+  });
+});
+
+describe('unlockBudget', () => {
+  it('resumes sync on a phone that has lost the key', async () => {
+    const { runtime, session, budget } = await openOnBothDevices('secret');
+    await deleteAllBudgetKeys(runtime.services.secureStore);
+    insertPayee(budget);
+
+    await unlockBudget(runtime, session, 'secret');
+
+    expect(countUnsentChanges(budget.database)).toBe(0);
+  });
+});
+
+describe('after the budget is deleted on the server', () => {
+  it('reports fileNotFound and keeps the unsent change', async () => {
+    const remoteBudget = await uploadBudget(server);
+    const { budget, syncNow } = await openOnPhone(server, remoteBudget);
+    await sendServerRequest(server.connection, { path: '/sync/delete-user-file', json: remoteBudget });
+    insertPayee(budget);
+
+    await expect(syncNow()).rejects.toMatchObject({ code: 'fileNotFound' });
+
+    expect(countUnsentChanges(budget.database)).toBe(1);
+  });
+});

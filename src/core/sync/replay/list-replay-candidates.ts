@@ -1,0 +1,77 @@
+import { validate as isUuid, version as getUuidVersion } from 'uuid';
+import type { RowChange } from '../../changes/change';
+import type { Database } from '../../database/database';
+import { mergeRowChanges } from '../../history/merge-row-changes';
+import { readStoredRow } from '../../history/read-stored-row';
+import { yieldToEventLoop } from '../../scheduling/yield-to-event-loop';
+
+/** A history entry of the old copy. Each row occurs once in `rowChanges`. */
+export interface PastChange {
+  id: number;
+  timeMs: number;
+  description: string;
+  rowChanges: RowChange[];
+}
+
+const PAGE_SIZE = 50;
+const RANDOM_UUID_VERSION = 4;
+
+/**
+ * The changes of `oldDatabase` up to id `lastId` that `newDatabase` may lack, oldest first: the unsent ones, and the
+ * synced ones after the last that the resetting device is known to have received.
+ */
+export async function listReplayCandidates(
+  oldDatabase: Database,
+  newDatabase: Database,
+  { lastId, signal }: { lastId: number; signal?: AbortSignal },
+): Promise<PastChange[]> {
+  const unsentRows = oldDatabase.selectRows<{ id: number }>(
+    'SELECT DISTINCT history_id AS id FROM client_outbox ORDER BY id',
+  );
+  const unsentIds = new Set(unsentRows.map(({ id }) => id));
+  const candidates: PastChange[] = [];
+  let isReceived = false;
+  let firstId = 1;
+  for (let pageEndId = lastId; pageEndId >= firstId; pageEndId -= PAGE_SIZE) {
+    for (const pastChange of listPastChanges(oldDatabase, pageEndId - PAGE_SIZE, pageEndId).reverse()) {
+      const isUnsent = unsentIds.has(pastChange.id);
+      // Changes reach other devices in order, so a device that has this change has also received the earlier ones.
+      if (!isReceived && !isUnsent && hasCreatedRow(newDatabase, pastChange)) {
+        isReceived = true;
+        firstId = unsentRows[0]?.id ?? pastChange.id;
+      }
+      if (isUnsent || !isReceived) {
+        candidates.push(pastChange);
+      }
+    }
+    await yieldToEventLoop(signal);
+  }
+  return candidates.reverse();
+}
+
+/** A row with a random id can only have come from this change. An equal value could be a coincidence. */
+function hasCreatedRow(database: Database, { rowChanges }: PastChange): boolean {
+  return rowChanges.some(
+    ({ table, rowId, isInsert }) =>
+      isInsert &&
+      // A note has the id of its account or category.
+      table !== 'notes' &&
+      isUuid(rowId) &&
+      getUuidVersion(rowId) === RANDOM_UUID_VERSION &&
+      'id' in readStoredRow(database, table, rowId),
+  );
+}
+
+export function getLastChangeId(database: Database): number {
+  return database.selectRow<{ id: number | null }>('SELECT max(id) AS id FROM client_history')?.id ?? 0;
+}
+
+export function listPastChanges(database: Database, afterId: number, lastId: number): PastChange[] {
+  return database
+    .selectRows<Omit<PastChange, 'rowChanges'> & { rowChangesJson: string }>(
+      `SELECT id, created_at AS timeMs, description, row_changes AS rowChangesJson
+       FROM client_history WHERE id > ? AND id <= ? ORDER BY id`,
+      [afterId, lastId],
+    )
+    .map(({ rowChangesJson, ...entry }) => ({ ...entry, rowChanges: mergeRowChanges(JSON.parse(rowChangesJson)) }));
+}

@@ -1,0 +1,38 @@
+import { type } from 'arktype';
+import type { Setting } from '../../settings/settings-store';
+
+const refusedChangeSchema = type({
+  description: 'string',
+  timeMs: 'number',
+  reason: "'changed' | 'deleted' | 'dependencyDeleted' | 'inconsistent' | 'duplicate' | 'declined'",
+  /** The change's `HistoryDetails` in the replaced copy, which has the names of rows that were deleted since. */
+  details: {
+    summary: '(string | number)[]',
+    fieldChanges: type({ label: 'string', value: 'string | number' }).array(),
+  },
+});
+
+/** A change of this phone that the downloaded budget lacks, and that was not applied to it. */
+export type RefusedChange = typeof refusedChangeSchema.infer;
+export type ReplayRefusal = RefusedChange['reason'];
+
+const replayReportSchema = type({ appliedCount: 'number', refusedChanges: refusedChangeSchema.array() });
+
+export type ReplayReport = typeof replayReportSchema.infer;
+
+/** The result of the latest recovery, until the user dismisses it. */
+export const REPLAY_REPORT: Setting<ReplayReport | null> = {
+  key: 'replayReport',
+  schema: replayReportSchema,
+  defaultValue: null,
+};
+
+/** Rolls back the replay of one change. */
+export class ReplayRefusedError extends Error {
+  readonly reason: ReplayRefusal;
+
+  constructor(reason: ReplayRefusal) {
+    super(`The change was refused with reason ${reason}`);
+    this.reason = reason;
+  }
+}

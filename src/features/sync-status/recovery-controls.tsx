@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { PasswordForm } from '../../components/password-form';
+import { describeError } from '../../core/errors/describe-error';
+import type { DownloadProgress } from '../../core/sync/download-budget';
+import { useServices } from '../../hooks/use-services';
+import { Button } from '../../ui/button';
+import { ErrorText } from '../../ui/error-text';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Separator } from '../../ui/separator';
+import { SwitchRow } from '../../ui/switch-row';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import type { BudgetRecovery } from './use-budget-recovery';
+
+const STEP_LABELS: Record<DownloadProgress['step'], string> = {
+  download: 'Step 1 of 3: Downloading',
+  unpack: 'Step 2 of 3: Unpacking',
+  sync: 'Step 3 of 3: Applying changes',
+};
+
+export function RecoveryControls({ recovery }: { recovery: BudgetRecovery }): ReactElement {
+  const { controls } = useServices();
+  const [shouldApplyChanges, setShouldApplyChanges] = useState(true);
+  const { isRunning, progress, needsKeyPassword, error, startRecovery, cancelRecovery } = recovery;
+
+  async function confirmRecovery(): Promise<void> {
+    const changesText = shouldApplyChanges
+      ? 'Your changes are applied again, and any that no longer fit are listed.'
+      : 'Changes that only this phone has are listed, but not applied.';
+    const isConfirmed = await controls.confirmAction({
+      title: 'Download this budget again?',
+      message: `${changesText} The current copy stays on this phone as a backup.`,
+      confirmLabel: 'Download',
+    });
+    if (isConfirmed) {
+      startRecovery({ shouldApplyChanges });
+    }
+  }
+
+  const cancelButton = <Button variant="plain" label="Cancel" onPress={cancelRecovery} />;
+  if (progress !== null) {
+    return (
+      <>
+        <Text variant="secondary">{STEP_LABELS[progress.step]}</Text>
+        <ProgressBar label="Download progress" fraction={progress.fraction} />
+        {cancelButton}
+      </>
+    );
+  }
+  if (needsKeyPassword) {
+    return (
+      <>
+        <PasswordForm
+          label="New key password"
+          submitLabel="Unlock and Download"
+          error={error}
+          isSubmitting={isRunning}
+          onSubmit={(keyPassword) => startRecovery({ shouldApplyChanges, keyPassword })}
+        />
+        {cancelButton}
+      </>
+    );
+  }
+  return (
+    <>
+      <View style={{ marginHorizontal: -SPACING.lg }}>
+        <Separator />
+        <SwitchRow
+          title="Keep This Phone’s Changes"
+          subtitle="Turn off if the budget was restored to an earlier date on purpose."
+          value={shouldApplyChanges}
+          onValueChange={setShouldApplyChanges}
+        />
+      </View>
+      {error !== null && <ErrorText message={describeError(error)} />}
+      <Button label="Download Again" isLoading={isRunning} onPress={() => void confirmRecovery()} />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { HistoryValue } from '../../core/history/history-details';
+import type { Amount } from '../../core/money/amount';
+import type { RefusedChange, ReplayRefusal } from '../../core/sync/replay/replay-report';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useToday } from '../../hooks/use-today';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { formatDateAndTime } from './format-date-and-time';
+
+const REASON_TEXTS: Record<ReplayRefusal, string> = {
+  changed: 'Also changed on another device.',
+  deleted: 'Deleted on another device.',
+  dependencyDeleted: 'An account, category, payee or group that this needs was deleted.',
+  inconsistent: 'Doesn’t fit a transfer, split or other item as another device left it.',
+  duplicate: 'Already added on another device.',
+  declined: 'You chose not to keep this phone’s changes.',
+};
+
+/** Shows enough of a change to enter it again. */
+export function RefusedChangeRow({ refusedChange }: { refusedChange: RefusedChange }): ReactElement {
+  const { formatAmount, describeAmount } = useMoneyFormatter();
+  const { description, details, reason, timeMs } = refusedChange;
+  const time = formatDateAndTime(timeMs, useToday());
+  return (
+    <View
+      accessible
+      aria-label={[description, formatDetails(details, describeAmount), REASON_TEXTS[reason], time].join(', ')}
+      style={{ gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md }}
+    >
+      <Text style={{ fontWeight: '500' }}>{description}</Text>
+      {details.summary.length + details.fieldChanges.length > 0 && (
+        <Text variant="secondary">{formatDetails(details, formatAmount)}</Text>
+      )}
+      <Text variant="secondary" color="textSecondary">
+        {REASON_TEXTS[reason]}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {time}
+      </Text>
+    </View>
+  );
+}
+
+function formatDetails(details: RefusedChange['details'], formatAmount: (amount: Amount) => string): string {
+  const formatValue = (value: HistoryValue): string => (typeof value === 'number' ? formatAmount(value) : value);
+  const fields = details.fieldChanges.map(({ label, value }) => `${label}: ${formatValue(value)}`);
+  return [...details.summary.map(formatValue), ...fields].join(' · ');
+}

@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { PasswordForm } from '../../components/password-form';
+import { unlockBudget } from '../../core/runtime/unlock-budget';
+import type { SyncProblem } from '../../core/sync/get-sync-problem';
+import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useRuntime } from '../../hooks/use-runtime';
+import { Button } from '../../ui/button';
+import { RecoveryControls } from './recovery-controls';
+import { useBudgetRecovery } from './use-budget-recovery';
+
+export function RemedyControls({ remedy }: Pick<SyncProblem, 'remedy'>): ReactElement {
+  const router = useRouter();
+  const { syncScheduler } = useBudgetSession();
+  const isSyncing = useStore(syncScheduler.status, (status) => status.isSyncing);
+  const recovery = useBudgetRecovery();
+
+  // A brief loss of the network changes the remedy, which must not hide a running download.
+  if (remedy === 'downloadAgain' || recovery.isRunning) {
+    return <RecoveryControls recovery={recovery} />;
+  }
+  if (remedy === 'enterKey') {
+    return <UnlockForm />;
+  }
+  return (
+    <>
+      {remedy === 'signIn' && <Button label="Sign In" onPress={() => router.push('/connect')} />}
+      <Button variant="secondary" label="Sync Now" isLoading={isSyncing} onPress={() => void syncScheduler.syncNow()} />
+    </>
+  );
+}
+
+function UnlockForm(): ReactElement {
+  const runtime = useRuntime();
+  const session = useBudgetSession();
+  const { error, isPending, mutate } = useMutation({
+    mutationFn: (keyPassword: string) => unlockBudget(runtime, session, keyPassword),
+  });
+  return (
+    <PasswordForm label="Key password" submitLabel="Unlock" error={error} isSubmitting={isPending} onSubmit={mutate} />
+  );
+}

@@ -1,0 +1,69 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { formatCount } from '../../core/encoding/format-count';
+import { REPLAY_REPORT } from '../../core/sync/replay/replay-report';
+import { useServices } from '../../hooks/use-services';
+import { useBudgetSetting } from '../../hooks/use-setting';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { RefusedChangeRow } from './refused-change-row';
+
+const PAGE_SIZE = 30;
+
+/** What became of this phone's changes in the latest recovery. */
+export function ReplayReportSection(): ReactElement | null {
+  const router = useRouter();
+  const { controls } = useServices();
+  const [report, setReport] = useBudgetSetting(REPLAY_REPORT);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  if (report === null) {
+    return null;
+  }
+  const { appliedCount, refusedChanges } = report;
+  const refusedCount = refusedChanges.length;
+
+  async function dismissReport(): Promise<void> {
+    const confirmation = {
+      title: 'Dismiss this list?',
+      message: 'First enter again any change that you still want.',
+      confirmLabel: 'Dismiss',
+      isDestructive: true,
+    };
+    if (refusedCount === 0 || (await controls.confirmAction(confirmation))) {
+      setReport(null);
+    }
+  }
+
+  return (
+    <Section title="Downloaded Again">
+      {appliedCount + refusedCount === 0 && <ListRow title="None of your changes were missing" icon={ICONS.check} />}
+      {appliedCount > 0 && (
+        <ListRow
+          title={`${formatCount(appliedCount, 'change')} applied again`}
+          icon={ICONS.check}
+          onPress={() => router.push('/history')}
+        />
+      )}
+      {refusedCount > 0 && (
+        <ListRow
+          title={`${formatCount(refusedCount, 'change')} not applied`}
+          titleColor="warning"
+          icon={ICONS.warning}
+        />
+      )}
+      {refusedChanges.slice(0, visibleCount).map((refusedChange, index) => (
+        <RefusedChangeRow key={index} refusedChange={refusedChange} />
+      ))}
+      {refusedCount > visibleCount && (
+        <ListRow
+          title="Show More"
+          titleColor="accent"
+          accessory={null}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+      <ListRow title="Dismiss" titleColor="accent" accessory={null} onPress={() => void dismissReport()} />
+    </Section>
+  );
+}

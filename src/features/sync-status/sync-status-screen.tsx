@@ -1,0 +1,54 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ServerAccountSection } from '../../components/server-account-section';
+import { countUnsentChanges, hasWithheldMessages } from '../../core/changes/outbox';
+import { getSyncState } from '../../core/changes/sync-state';
+import { HAS_AUTOMATION_FAILED } from '../../core/runtime/run-automations';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useBudgetSetting } from '../../hooks/use-setting';
+import { useSyncRefresh } from '../../hooks/use-sync-refresh';
+import { useToday } from '../../hooks/use-today';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { formatDateAndTime } from './format-date-and-time';
+import { ReplacedCopySection } from './replaced-copy-section';
+import { ReplayReportSection } from './replay-report-section';
+import { StatusCard } from './status-card';
+
+const WITHHELD_FOOTER = 'Some details need Actual 26.9 or later. They sync after you update your server.';
+
+export function SyncStatusScreen(): ReactElement {
+  const router = useRouter();
+  const today = useToday();
+  const { budgetName, keyId, lastSyncedAt } = useBudgetQuery(getSyncState);
+  const unsentCount = useBudgetQuery(countUnsentChanges);
+  const isWithholding = useBudgetQuery(hasWithheldMessages);
+  const [hasAutomationFailed] = useBudgetSetting(HAS_AUTOMATION_FAILED);
+  return (
+    <ScrollScreen refresh={useSyncRefresh()}>
+      <StatusCard unsentCount={unsentCount} />
+      <ReplayReportSection />
+      <Section title={budgetName} footer={isWithholding ? WITHHELD_FOOTER : undefined}>
+        <ListRow title="Last Sync" value={lastSyncedAt === null ? 'Never' : formatDateAndTime(lastSyncedAt, today)} />
+        <ListRow
+          title="Unsent Changes"
+          value={unsentCount === 0 ? 'None' : String(unsentCount)}
+          onPress={unsentCount === 0 ? undefined : () => router.push('/history')}
+        />
+        <ListRow title="End-to-End Encryption" value={keyId === null ? 'Off' : 'On'} />
+        {hasAutomationFailed && (
+          <ListRow
+            title="An automatic change failed"
+            titleColor="warning"
+            icon={ICONS.warning}
+            subtitle="A funding automation, for example. It is tried again after each sync."
+          />
+        )}
+      </Section>
+      <ReplacedCopySection />
+      <ServerAccountSection />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,131 @@
+import { createRandom } from '../../dev/seed/create-random';
+import { deleteTransaction } from '../../src/core/transactions/delete-transaction';
+import { updateTransaction } from '../../src/core/transactions/update-transaction';
+import { insertAccount, insertCategory, insertTransaction, insertTransfer, setBudgetRow } from '../support/builders';
+import { openSyncClient } from '../support/open-sync-client';
+import { readFigures } from '../support/read-figures';
+import { FAULTS, startFaultProxy, SYNC_PATH } from '../support/start-fault-proxy';
+import { getStoredRow, runCommand } from '../support/test-budget';
+import { openInOfficialEngine, setUpTestServer, uploadBudget } from '../support/test-server';
+
+const STEP_COUNT = 200;
+const MINUTE_MS = 60_000;
+const CLOCK_OFFSETS_MS = [0, 0, 2, 10, 3000, -10, -3000].map((minuteCount) => minuteCount * MINUTE_MS);
+const SYNC_FAULTS = [FAULTS.cutBeforeServer, FAULTS.cutAfterServer, FAULTS.cutMidResponse, FAULTS.answerWithHtml];
+const TABLES = ['accounts', 'categories', 'notes', 'payees', 'transactions', 'zero_budgets'];
+const MONTH = new Date().toISOString().slice(0, 7);
+const DATE = `${MONTH}-01`;
+
+function pickTransactionId({ random }, { budget }, conditionSql) {
+  const rows = budget.database.selectRows(
+    `SELECT id FROM client_live_transactions WHERE isChild = 0 AND ${conditionSql} ORDER BY amount`,
+  );
+  return rows.length === 0 ? insertTransaction(budget, { date: DATE }) : random.pickItem(rows).id;
+}
+
+/** Each receives the simulation, a random client and an amount that no other step has. */
+const ACTIONS = {
+  addTransaction({ createdIds, categoryId }, { budget }, amount) {
+    createdIds.push(insertTransaction(budget, { date: DATE, amount, categoryId }));
+  },
+  addTransfer({ createdIds, accountIds: [fromAccountId, toAccountId] }, { budget }, amount) {
+    const { sourceId, counterpartId } = insertTransfer(budget, { date: DATE, amount, fromAccountId, toAccountId });
+    createdIds.push(sourceId, counterpartId);
+  },
+  addSplit({ createdIds, categoryId }, { budget }, amount) {
+    const children = [{ amount: amount - 1, categoryId }, { amount: 1 }];
+    createdIds.push(insertTransaction(budget, { date: DATE, amount, children }));
+  },
+  changeAmount(simulation, client, amount) {
+    const id = pickTransactionId(simulation, client, 'isParent = 0');
+    runCommand(client.budget, (change) => updateTransaction(change, id, { amount }));
+    expect(getStoredRow(client.budget, 'transactions', id).amount).toBe(amount);
+  },
+  removeTransaction(simulation, client) {
+    const id = pickTransactionId(simulation, client, 'true');
+    runCommand(client.budget, (change) => deleteTransaction(change, id));
+  },
+  assignMoney: ({ categoryId }, { budget }, amount) => setBudgetRow(budget, { month: MONTH, categoryId, amount }),
+  /** No other client writes this note, so its last value must survive. */
+  writeOwnNote({ clients, expectedNotes }, client, amount) {
+    const id = `client-${clients.indexOf(client)}`;
+    expectedNotes[id] = String(amount);
+    runCommand(client.budget, (change) => change.updateRow('notes', id, { note: String(amount) }));
+  },
+  async editInOfficialEngine({ engine, accountIds, categoryId }, _client, amount) {
+    await engine.api.addTransactions(accountIds[0], [{ date: DATE, amount, category: categoryId }]);
+    await engine.api.setBudgetAmount(MONTH, categoryId, amount);
+  },
+  syncOfficialEngine: ({ engine }) => engine.api.sync(),
+  setClock({ random }, client) {
+    client.clockOffsetMs = random.pickItem(CLOCK_OFFSETS_MS);
+  },
+  setConnection({ random }, client) {
+    client.isOffline = random.nextInteger(0, 2) === 0;
+  },
+  injectFault({ random, proxy }) {
+    proxy.injectFault(SYNC_PATH, random.pickItem(SYNC_FAULTS), random.nextInteger(1, 3));
+  },
+};
+
+async function startSimulation(server, seed) {
+  const remoteBudget = await uploadBudget(server);
+  const proxy = await startFaultProxy(server);
+  const firstClient = await openSyncClient(proxy, remoteBudget);
+  const accountIds = [insertAccount(firstClient.budget), insertAccount(firstClient.budget, { name: 'Savings' })];
+  const categoryId = insertCategory(firstClient.budget);
+  await firstClient.runSync();
+  const clients = [firstClient, await openSyncClient(proxy, remoteBudget), await openSyncClient(proxy, remoteBudget)];
+  const engine = await openInOfficialEngine(server, remoteBudget);
+  const random = createRandom(seed);
+  return { random, proxy, clients, engine, accountIds, categoryId, createdIds: [], expectedNotes: {} };
+}
+
+async function runSteps(simulation) {
+  const { random, clients } = simulation;
+  for (let stepNumber = 1; stepNumber <= STEP_COUNT; stepNumber += 1) {
+    const client = random.pickItem(clients);
+    await random.pickItem(Object.values(ACTIONS))(simulation, client, stepNumber * 100);
+    if (!client.isOffline && random.nextInteger(0, 1) === 0) {
+      await client.runSync();
+    }
+  }
+}
+
+/** Removes every fault and syncs each device twice. Returns the error codes of our clients. */
+async function syncAllDevices({ proxy, clients, engine }) {
+  proxy.clearFault();
+  clients.forEach((client) => (client.clockOffsetMs = 0));
+  const errorCodes = await Promise.all(clients.map((client) => client.runSync()));
+  await engine.api.sync();
+  return [...errorCodes, ...(await Promise.all(clients.map((client) => client.runSync())))];
+}
+
+function readTables(source) {
+  return Promise.all(TABLES.map((table) => source.selectRows(`SELECT * FROM ${table} ORDER BY id`)));
+}
+
+describe.each([1, 2])('three clients and the official engine, with seed %i', (seed) => {
+  // Each seed has its own server, which allows 500 requests a minute.
+  const server = setUpTestServer();
+
+  it('converge to identical tables and lose no edit', async () => {
+    const simulation = await startSimulation(server, seed);
+    const { clients, engine, createdIds, expectedNotes } = simulation;
+    await runSteps(simulation);
+
+    const errorCodes = await syncAllDevices(simulation);
+
+    const [{ budget }] = clients;
+    const officialTables = await readTables(engine);
+    const notes = await engine.selectRows('SELECT id, note FROM notes');
+    const { official, client } = await readFigures(budget, engine);
+    expect(errorCodes).toEqual(Array(6).fill(null));
+    expect(await Promise.all(clients.map((each) => readTables(each.budget.database)))).toEqual(
+      Array(3).fill(officialTables),
+    );
+    expect(client.accounts).toEqual(official.accounts);
+    expect(createdIds.filter((id) => getStoredRow(budget, 'transactions', id) === null)).toEqual([]);
+    expect(Object.fromEntries(notes.map(({ id, note }) => [id, note]))).toEqual(expectedNotes);
+  });
+});
