@@ -4,7 +4,7 @@ import type { MenuAction, MenuItem, MenuProps, Submenu } from '../../src/ui/cont
 import { createStyles } from '../../src/ui/create-styles';
 import { MenuSections } from '../../src/ui/menu-sections';
 import { BACKDROP_STYLE } from '../../src/ui/overlay-sheet';
-import { SPACING } from '../../src/ui/theme';
+import { RADIUS, SPACING } from '../../src/ui/theme';
 import { Touchable } from '../../src/ui/touchable';
 
 /** Stands in for the native menu in the browser and in screen tests. */
@@ -35,6 +35,14 @@ export function JsMenu({ label, sections, children }: MenuProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(() => ({
-  menu: { position: 'absolute', top: 56, end: SPACING.lg, width: 290, maxHeight: '85%' },
+const useStyles = createStyles((colors) => ({
+  menu: {
+    position: 'absolute',
+    top: 56,
+    end: SPACING.lg,
+    width: 290,
+    maxHeight: '85%',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.background,
+  },
 }));

@@ -25,14 +25,16 @@ export function ProgressBar({ fraction, color = 'accent', label }: ProgressBarPr
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={styles.bar}
     >
+      <View style={styles.track} />
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  track: { height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.separator },
+  bar: { height: 4 },
+  track: { position: 'absolute', inset: 0, opacity: 0.6, borderRadius: RADIUS.pill, backgroundColor: colors.separator },
   fill: { height: '100%', borderRadius: RADIUS.pill },
 }));

@@ -7,52 +7,55 @@ import { createStyles } from '../../ui/create-styles';
 import { Icon, type IconSource } from '../../ui/icon';
 import { ICONS } from '../../ui/icons';
 import { RADIUS, SPACING, type ColorRole } from '../../ui/theme';
-import { useTheme } from '../../ui/use-theme';
 import { getMainFigure } from './budget-figures';
 import { useCategoryStatus } from './use-category-status';
 
-const ICON_SIZE = 12;
 export const PILL_PADDING = SPACING.sm;
-/** What a Compact column adds for the pill. An icon uses the room that its shorter amount leaves. */
-export const PILL_DECORATION_WIDTH = 2 * PILL_PADDING;
 
-const APPEARANCES: Record<CategoryStatus, { color: ColorRole; fill: ColorRole; icon?: IconSource }> = {
-  overspent: { color: 'negative', fill: 'negativeFill', icon: ICONS.error },
-  underfunded: {
-    color: 'warning',
-    fill: 'warningFill',
-    icon: { ios: 'circle.lefthalf.filled', material: 'timelapse' },
-  },
-  funded: { color: 'positive', fill: 'positiveFill', icon: ICONS.check },
-  neutral: { color: 'text', fill: 'background' },
+export const STATUS_APPEARANCES: Record<CategoryStatus, { color: ColorRole; icon?: IconSource }> = {
+  overspent: { color: 'negative', icon: ICONS.error },
+  underfunded: { color: 'warning', icon: { ios: 'circle.lefthalf.filled', material: 'timelapse' } },
+  funded: { color: 'positive', icon: ICONS.check },
+  neutral: { color: 'text' },
 };
 
+/** A compact pill has no status icon, so that it fits its column. */
 export function BalancePill({
   category,
-  variant,
+  isCompact = false,
 }: {
   category: CategoryView;
-  variant: 'secondary' | 'caption';
+  isCompact?: boolean;
 }): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const { color, fill, icon } = APPEARANCES[useCategoryStatus(category)];
+  const status = useCategoryStatus(category);
+  const { color, icon } = STATUS_APPEARANCES[status];
   return (
-    <View style={[styles.pill, !category.isIncome && { backgroundColor: colors[fill] }]}>
-      {icon && <Icon source={icon} color={color} size={ICON_SIZE} />}
-      <AmountText amount={getMainFigure(category).amount} variant={variant} color={color} style={styles.amount} />
+    <View style={styles.pill}>
+      {!category.isIncome && <View style={[styles.fill, styles[status]]} />}
+      {icon && !isCompact && <Icon source={icon} color={color} size={14} />}
+      <AmountText
+        amount={getMainFigure(category).amount}
+        variant={isCompact ? 'caption' : 'secondary'}
+        color={color}
+        style={styles.amount}
+      />
     </View>
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles((colors) => ({
   pill: {
     minHeight: 24,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: PILL_PADDING,
-    borderRadius: RADIUS.pill,
   },
+  fill: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill },
+  overspent: { backgroundColor: colors.negativeFill },
+  underfunded: { backgroundColor: colors.warningFill },
+  funded: { backgroundColor: colors.positiveFill },
+  neutral: { backgroundColor: colors.separator, opacity: 0.5 },
   amount: { fontWeight: '600' },
 }));

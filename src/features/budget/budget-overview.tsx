@@ -34,7 +34,7 @@ export function BudgetOverview({ view, onPrompt }: BudgetOverviewProps): ReactEl
   const toBudget = view.envelope?.toBudget ?? 0;
 
   return (
-    <View style={{ paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs }}>
+    <View style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs }}>
       <Section>
         {showsOverview && <BudgetSummary view={view} />}
         {!isHidden && toBudget < 0 && (
@@ -65,7 +65,7 @@ export function BudgetOverview({ view, onPrompt }: BudgetOverviewProps): ReactEl
           <NoteRow
             label="Month note"
             note={note}
-            lineCount={2}
+            lineCount={1}
             onPress={() => onPrompt(createMonthNotePrompt(month))}
           />
         )}

@@ -31,7 +31,7 @@ export function CleanRowContent({ category, pillProps }: CleanRowContentProps): 
       <View style={isLargeText ? styles.stackedTitle : styles.title}>
         <CategoryName category={category} variant="body" />
         <Touchable {...pillProps} style={styles.pillTarget}>
-          <BalancePill category={category} variant="secondary" />
+          <BalancePill category={category} />
         </Touchable>
       </View>
       <CategoryProgressBar category={category} />

@@ -7,10 +7,11 @@ import { useSetting } from '../../hooks/use-setting';
 import { createStyles } from '../../ui/create-styles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable, type TouchableProps } from '../../ui/touchable';
-import { BalancePill, PILL_DECORATION_WIDTH } from './balance-pill';
+import { BalancePill, PILL_PADDING, STATUS_APPEARANCES } from './balance-pill';
 import { listOptionalFigures } from './budget-figures';
 import { CategoryName } from './category-name';
 import { CategoryProgressBar } from './category-progress-bar';
+import { useCategoryStatus } from './use-category-status';
 
 interface CompactRowContentProps {
   category: CategoryView;
@@ -21,10 +22,14 @@ interface CompactRowContentProps {
 export function CompactRowContent({ category, columnWidth, pillProps }: CompactRowContentProps): ReactElement {
   const styles = useStyles();
   const [viewOptions] = useSetting(VIEW_OPTIONS);
+  const { icon, color } = STATUS_APPEARANCES[useCategoryStatus(category)];
   return (
     <View style={styles.content}>
       <View style={styles.title}>
-        <CategoryName category={category} variant="secondary" />
+        <View style={styles.name}>
+          <CategoryName category={category} variant="secondary" />
+          {icon && <Icon source={icon} color={color} size={14} />}
+        </View>
         <CategoryProgressBar category={category} />
       </View>
       {listOptionalFigures(category, viewOptions).map(({ label, amount }) => (
@@ -32,8 +37,8 @@ export function CompactRowContent({ category, columnWidth, pillProps }: CompactR
           <AmountText amount={amount} variant="caption" />
         </View>
       ))}
-      <Touchable {...pillProps} style={[styles.column, { minWidth: columnWidth + PILL_DECORATION_WIDTH }]}>
-        <BalancePill category={category} variant="caption" />
+      <Touchable {...pillProps} style={[styles.column, { minWidth: columnWidth + 2 * PILL_PADDING }]}>
+        <BalancePill category={category} isCompact />
       </Touchable>
     </View>
   );
@@ -48,5 +53,6 @@ const useStyles = createStyles(() => ({
     paddingEnd: SPACING.sm,
   },
   title: { flex: 1, justifyContent: 'center', gap: SPACING.xs },
+  name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   column: { alignItems: 'flex-end', justifyContent: 'center' },
 }));

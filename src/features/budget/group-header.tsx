@@ -12,7 +12,7 @@ import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useIsLargeText } from '../../ui/use-is-large-text';
-import { PILL_DECORATION_WIDTH, PILL_PADDING } from './balance-pill';
+import { PILL_PADDING } from './balance-pill';
 import { getMainFigure, listOptionalFigures, type Figure } from './budget-figures';
 import { BUDGET_ICONS } from './budget-icons';
 import { useIdFlag } from './use-id-flag';
@@ -84,7 +84,7 @@ export const GroupHeader = memo(function GroupHeader({
             {listOptionalFigures({ ...group, spent: group.displayedSpent }, viewOptions).map((figure) => (
               <ColumnTotal key={figure.label} figure={figure} width={columnWidth} />
             ))}
-            <ColumnTotal figure={mainFigure} width={columnWidth + PILL_DECORATION_WIDTH - PILL_PADDING} />
+            <ColumnTotal figure={mainFigure} width={columnWidth + PILL_PADDING} />
           </>
         )}
       </Touchable>

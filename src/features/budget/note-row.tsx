@@ -37,5 +37,5 @@ export function NoteRow({ label, note, lineCount, onPress }: NoteRowProps): Reac
 
 const useStyles = createStyles(() => ({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.lg },
-  text: { flex: 1, margin: SPACING.sm },
+  text: { flex: 1, margin: SPACING.sm, marginEnd: SPACING.lg },
 }));

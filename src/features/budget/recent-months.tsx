@@ -54,7 +54,7 @@ export function RecentMonths({ month, category }: { month: Month; category: Cate
               {formatSummary(row, formatAmount)}
             </Text>
           </View>
-          <ProgressBar fraction={isHidden ? 0 : row.activity.amount / maxActivity} color="textSecondary" />
+          <ProgressBar fraction={isHidden ? 0 : row.activity.amount / maxActivity} />
         </Touchable>
       ))}
     </Section>

@@ -11,12 +11,14 @@ import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
 import { Icon } from '../../ui/icon';
 import { ICONS } from '../../ui/icons';
 import { ListHeading } from '../../ui/list-heading';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { Separator } from '../../ui/separator';
+import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
 import { AmountChange } from './amount-change';
@@ -33,6 +35,7 @@ const PRESET_OPTIONS = [
 
 /** Sets every category of a month at once, after a preview of each change and of the resulting To Budget. */
 export function SetAmountsScreen({ month: requestedMonth }: { month?: string }): ReactElement {
+  const styles = useStyles();
   const router = useRouter();
   const { haptics } = useServices();
   const runCommand = useUndoableCommand();
@@ -63,11 +66,10 @@ export function SetAmountsScreen({ month: requestedMonth }: { month?: string }):
         data={changes}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={Separator}
         ListHeaderComponent={
           <>
-            <View style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }}>
-              <Section footer="An average is of what was spent in complete months.">
+            <View style={styles.presets}>
+              <Section footer="Averages use spending in complete months.">
                 {PRESET_OPTIONS.map((option) => (
                   <ListRow
                     key={option.preset}
@@ -84,17 +86,25 @@ export function SetAmountsScreen({ month: requestedMonth }: { month?: string }):
             />
           </>
         }
-        renderItem={({ item }) => (
-          <ListRow title={item.name} value={<AmountChange before={item.before} after={item.after} />} />
+        renderItem={({ item, index }) => (
+          <>
+            {index > 0 && <Separator />}
+            <ListRow title={item.name} value={<AmountChange before={item.before} after={item.after} />} />
+          </>
         )}
       />
       <BottomPanel>
-        <ListRow
-          title={unassigned.label}
-          value={<AmountChange before={unassigned.amount} after={getUnassignedFigure(view, assignments).amount} />}
-        />
+        <View accessible aria-live="polite" style={styles.result}>
+          <Text variant="headline">{unassigned.label}</Text>
+          <AmountChange before={unassigned.amount} after={getUnassignedFigure(view, assignments).amount} />
+        </View>
         <Button label="Apply" isDisabled={changes.length === 0} onPress={applyPreset} />
       </BottomPanel>
     </>
   );
 }
+
+const useStyles = createStyles(() => ({
+  presets: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  result: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', padding: SPACING.sm },
+}));

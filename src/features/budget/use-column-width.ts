@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { toActivity } from '../../core/budget/category-progress';
 import type { BudgetView } from '../../core/budget/get-budget-view';
 import { VIEW_OPTIONS } from '../../core/budget/view-settings';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
@@ -18,9 +19,10 @@ export function useColumnWidth({ groups }: BudgetView): number | null {
   if (layout === 'clean' || isLargeText) {
     return null;
   }
-  const magnitudes = groups
+  const amounts = groups
     .flatMap((group) => [group, ...group.categories])
-    .flatMap(({ budgeted, spent, balance }) => [budgeted, spent, balance].map(Math.abs));
-  const characterCount = formatAmount(Math.max(0, ...magnitudes)).length;
+    .flatMap(({ budgeted, spent, balance, isIncome }) => [budgeted, toActivity(spent, isIncome), balance]);
+  const extremes = [Math.min(0, ...amounts), Math.max(0, ...amounts)];
+  const characterCount = Math.max(...extremes.map((amount) => formatAmount(amount).length));
   return Math.max(HEADING_WIDTH, characterCount * CHARACTER_WIDTH) * fontScale;
 }

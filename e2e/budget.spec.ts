@@ -1,0 +1,85 @@
+import { expect } from '@playwright/test';
+import { dumpHousehold } from './support/dump-household';
+import { getButton, openHousehold, pressKeys, test } from './support/fixtures';
+
+const LONG_PRESS = { delay: 700 };
+
+const selectMenuItem = (page, name) => page.getByRole('menuitem', { name, exact: true }).click();
+
+async function selectBudgetAction(page, title) {
+  await getButton(page, 'Budget actions').click();
+  await selectMenuItem(page, title);
+}
+
+/** Creates the category Pets in the first group, with 50.00 spent today. */
+async function createOverspentCategory(page) {
+  await selectBudgetAction(page, 'New Category');
+  await selectMenuItem(page, 'In Everyday');
+  await page.getByLabel('Name', { exact: true }).fill('Pets');
+  await getButton(page, 'Save').click();
+  await getButton(page, /^Pets,/).click();
+  await getButton(page, 'Transactions').click();
+  await getButton(page, 'Add Transaction').click();
+  await pressKeys(page, '50');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, /−50\.00, Pets/)).toBeVisible();
+  await page.goBack();
+  await getButton(page, 'Done').click();
+}
+
+async function readSpentTotal(page) {
+  const label = await getButton(page, /^To Budget,/).getAttribute('aria-label');
+  return Number(label.split('Spent ')[1].replace(/\D/g, ''));
+}
+
+test('excluding a category with 50 spent drops the Spent total by 50, and it can still be covered', async ({
+  page,
+  server,
+}) => {
+  await openHousehold(page, server);
+  await createOverspentCategory(page);
+  const initialTotal = await readSpentTotal(page);
+
+  await getButton(page, /^Pets,/).click(LONG_PRESS);
+  await selectMenuItem(page, 'Exclude from Spent');
+  await expect.poll(() => readSpentTotal(page)).toBe(initialTotal - 5000);
+
+  await getButton(page, /overspent, Cover$/).click();
+  await getButton(page, /^Pets /).click();
+  await getButton(page, /^To Budget /).click();
+  await getButton(page, 'Cancel').click();
+  await expect(getButton(page, 'Pets, 0.00 available, 50.00 spent of 50.00')).toBeVisible();
+});
+
+test('the keypad keeps its row visible, and the amount reaches the server', async ({ page, server }) => {
+  await openHousehold(page, server);
+
+  await getButton(page, /^Household,/).click();
+  await getButton(page, 'Next').click();
+  await expect(getButton(page, /^Rent,/)).toBeInViewport({ ratio: 1 });
+
+  await pressKeys(page, '1234.56');
+  const syncResponse = page.waitForResponse((response) => response.request().postDataBuffer()?.includes('N:123456'));
+  await getButton(page, 'Done').click();
+  await syncResponse;
+
+  const { months } = await dumpHousehold(server);
+  expect(months.flatMap(({ categories }) => categories).filter(({ budgeted }) => budgeted === 123456)).toHaveLength(1);
+});
+
+test('dragging a category under another heading moves it to that group', async ({ page, server }) => {
+  await openHousehold(page, server);
+  await selectBudgetAction(page, 'Reorder');
+
+  await getButton(page, 'Reorder Fuel').hover();
+  const { x, y } = await getButton(page, 'Reorder Electricity').boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x, y, { steps: 60 });
+  await page.mouse.up();
+  await expect(page.getByRole('listitem')).toContainText(['Rent', 'Fuel']);
+
+  await page.goBack();
+  await getButton(page, /^Group Everyday,/).click();
+  await expect(getButton(page, /^Groceries,/)).toBeHidden();
+  await expect(getButton(page, /^Fuel,/)).toBeVisible();
+});
