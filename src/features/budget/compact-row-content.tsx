@@ -5,6 +5,7 @@ import type { CategoryView } from '../../core/budget/get-budget-view';
 import { VIEW_OPTIONS } from '../../core/budget/view-settings';
 import { useSetting } from '../../hooks/use-setting';
 import { createStyles } from '../../ui/create-styles';
+import { Icon } from '../../ui/icon';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable, type TouchableProps } from '../../ui/touchable';
 import { BalancePill, PILL_PADDING, STATUS_APPEARANCES } from './balance-pill';
