@@ -35,7 +35,7 @@ async function swipeRow(page, rowName, distance) {
 test('finding a transaction takes 2 taps', async ({ page, server }) => {
   await openHousehold(page, server);
 
-  await getButton(page, /^Search/).click();
+  await getButton(page, 'Search transactions').click();
   await expect(page.getByLabel('Search all accounts').last()).toBeFocused();
   await page.keyboard.type('NOODLE team 31.5');
   await expect(getVisibleText(page, '1 match')).toBeVisible();

@@ -9,7 +9,7 @@ import {
 } from '../../../test/support/builders';
 import { insertDailyRows } from '../../../test/support/insert-daily-rows';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
-import { createTestBudget, mergeBudgets, runCommand } from '../../../test/support/test-budget';
+import { createTestBudget, listMessages, receiveMessages, runCommand } from '../../../test/support/test-budget';
 import { HIDE_BALANCES } from '../../core/settings/display-settings';
 import { findTransaction } from '../../core/transactions/transaction-queries';
 import { updateTransaction } from '../../core/transactions/update-transaction';
@@ -152,16 +152,16 @@ describe('a long register', () => {
     await act(() => jest.advanceTimersByTimeAsync(100));
 
     const renderedRows = screen.getAllByLabelText(/row-/).filter((row) => !propsBefore.includes(row.props));
-    expect(renderedRows).toEqual([screen.getByLabelText('No payee, −7.00, Uncategorized, row-3')]);
+    expect(renderedRows.map((row) => row.props.accessibilityLabel)).toEqual(['No payee, −7.00, Uncategorized, row-3']);
   });
 
   it('keeps the visible rows on screen when a sync adds more than a page above them', async () => {
     const otherPhone = createTestBudget();
-    mergeBudgets(budget, otherPhone);
+    receiveMessages(otherPhone, listMessages(budget));
     Array.from({ length: 120 }, () => insertTransaction(otherPhone));
     await scrollToIndex(50);
 
-    await act(() => mergeBudgets(budget, otherPhone));
+    await act(() => receiveMessages(budget, listMessages(otherPhone)));
     await act(() => jest.advanceTimersByTimeAsync(100));
 
     expect(screen.getByLabelText(/row-52$/)).toBeOnTheScreen();
@@ -315,8 +315,7 @@ describe('a filtered list', () => {
 describe('reconciling', () => {
   async function renderReconcile(clearedBalance) {
     const clearedId = insertPurchase('Opening', { amount: clearedBalance, isCleared: true });
-    await renderRegister();
-    await pressButton('Reconcile');
+    await renderApp(budget, `/reconcile?accountId=${accountId}`);
     return clearedId;
   }
 
