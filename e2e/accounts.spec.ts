@@ -25,8 +25,8 @@ async function readClearedDebt(page) {
 }
 
 async function swipeRow(page, rowName, distance) {
+  await getButton(page, rowName).hover();
   const { x, y, width, height } = await getButton(page, rowName).boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 10 });
   await page.mouse.up();

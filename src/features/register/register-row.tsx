@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { TransactionRow } from '../../components/transaction-row';
 import type { DisplayNames } from '../../core/accounts/get-display-names';
 import type { Amount } from '../../core/money/amount';
@@ -37,12 +37,16 @@ const InteractiveRow = memo(function InteractiveRow({
   const router = useRouter();
   const { haptics } = useServices();
   const { toggleCleared, unlockAll, deleteAll } = useTransactionActions([transaction]);
+  const [isSwiping, setIsSwiping] = useState(false);
   const status = getTransactionStatus(transaction);
   const { actionLabel } = STATUS_DISPLAYS[status];
   const isSelecting = isSelected !== undefined;
   const toggleSelection = onToggleSelection && ((): void => onToggleSelection(transaction.id));
 
   function openEditor(): void {
+    if (isSwiping) {
+      return;
+    }
     router.push({ pathname: '/edit-transaction', params: { transactionId: transaction.parentId ?? transaction.id } });
   }
 
@@ -64,6 +68,7 @@ const InteractiveRow = memo(function InteractiveRow({
       statusActionLabel={actionLabel}
       onToggleStatus={toggleStatus}
       onDelete={deleteAll}
+      onSwipingChange={setIsSwiping}
     >
       <TransactionRow
         {...rowProps}

@@ -14,6 +14,8 @@ interface SwipeActionsProps {
   statusActionLabel: string;
   onToggleStatus: () => void;
   onDelete: () => void;
+  /** Called with true when a swipe starts, and with false when the row has closed. Its identity must be stable. */
+  onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
@@ -30,6 +32,7 @@ export function SwipeActions({
   statusActionLabel,
   onToggleStatus,
   onDelete,
+  onSwipingChange,
   children,
 }: SwipeActionsProps): ReactElement {
   const styles = useStyles();
@@ -38,7 +41,8 @@ export function SwipeActions({
   // The list recycles rows, and another transaction must not appear with Delete revealed.
   useEffect(() => {
     swipeableRef.current?.reset();
-  }, [transactionId, isEnabled]);
+    onSwipingChange(false);
+  }, [transactionId, isEnabled, onSwipingChange]);
 
   function handleOpen(direction: SwipeDirection): void {
     if (direction === SwipeDirection.RIGHT) {
@@ -60,7 +64,9 @@ export function SwipeActions({
       hitSlop={HIT_SLOP}
       overshootLeft={false}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
       onSwipeableWillOpen={handleOpen}
+      onSwipeableClose={() => onSwipingChange(false)}
       renderLeftActions={() => (
         <View aria-hidden style={[styles.action, styles.statusAction]}>
           <Text variant="headline" color="onAccent">
