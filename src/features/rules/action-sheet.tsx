@@ -65,9 +65,8 @@ function ActionValueEditor({
         {...LITERAL_INPUT_PROPS}
         label="Template"
         value={action.options.template}
-        onChangeText={(template) => onChange(replaceTemplate(action, template))}
-        // iOS's default keyboard types curly quotes, which Handlebars does not accept.
-        keyboardType="ascii-capable"
+        // The iOS keyboard types curly quotes, which Handlebars does not accept.
+        onChangeText={(template) => onChange(replaceTemplate(action, template.replace(/[“”]/g, '"')))}
         multiline
         style={MULTILINE_STYLE}
       />

@@ -67,6 +67,7 @@ function MatchPreview({ rule: { conditions, conditionsOp, actions }, onApply }: 
   const transactions = useBudgetQuery(listRuleMatches, matchIds.slice(0, rowCount));
   // During a scan `matchIds` may belong to earlier conditions, so it must not be applied.
   const isCurrent = scan.isSuccess && !scan.isPlaceholderData;
+  const noMatchText = includesSplitLines ? 'No saved transaction matches.' : 'No unsplit transaction matches.';
 
   return (
     <Section
@@ -77,9 +78,7 @@ function MatchPreview({ rule: { conditions, conditionsOp, actions }, onApply }: 
       }
     >
       {!isCurrent && <ListRow title={scan.isError ? 'The search failed.' : 'Searching…'} titleColor="textSecondary" />}
-      {isCurrent && matchIds.length === 0 && (
-        <ListRow title="No saved transaction matches." titleColor="textSecondary" />
-      )}
+      {isCurrent && matchIds.length === 0 && <ListRow title={noMatchText} titleColor="textSecondary" />}
       {isCurrent && matchIds.length > 0 && actions.length > 0 && (
         <ListRow
           title="Apply to Existing"
