@@ -10,6 +10,9 @@ import { getTemplateVariables, type ActionContext } from './template-variables';
 
 export const MAX_SPLIT_LINE_COUNT = 100;
 
+/** Well below the length at which a write is refused, so that a rule cannot stop a save. */
+const MAX_ACTION_TEXT_LENGTH = 10_000;
+
 /** What Actual stores when a template gives no date. */
 const INVALID_TEMPLATE_DATE = '9999-12-31';
 
@@ -25,10 +28,11 @@ export function isFormulaAction({ op, options }: RuleAction): boolean {
 export function compileAction(action: RuleAction): RunAction | null {
   const { op, value, options } = action;
   const splitIndex = getSplitIndex(action);
-  if (!Number.isInteger(splitIndex) || splitIndex < 0 || splitIndex > MAX_SPLIT_LINE_COUNT) {
+  const text = typeof value === 'string' ? value : '';
+  const isSplitIndexValid = Number.isInteger(splitIndex) && splitIndex >= 0 && splitIndex <= MAX_SPLIT_LINE_COUNT;
+  if (!isSplitIndexValid || text.length > MAX_ACTION_TEXT_LENGTH) {
     return null;
   }
-  const text = typeof value === 'string' ? value : '';
   switch (op) {
     case 'set':
       return compileSetAction(action);
@@ -68,7 +72,10 @@ function compileTemplateAction(field: RuleField, source: string): RunAction {
   return (transaction, context) => {
     renderTemplate ??= compileTemplate(source) ?? (() => null);
     const text = renderTemplate(getTemplateVariables(transaction, context));
-    return text === null ? null : getFieldChanges(field, parseOutput(text, RULE_FIELDS[field].type), context.lookups);
+    if (text === null || text.length > MAX_ACTION_TEXT_LENGTH) {
+      return null;
+    }
+    return getFieldChanges(field, parseOutput(text, RULE_FIELDS[field].type), context.lookups);
   };
 }
 

@@ -24,7 +24,13 @@ export function compileCondition(condition: RuleCondition): ConditionTest | null
   }
   // `toConditionInput` gives each field a value of the field's type.
   const testValue = compileValueTest(RULE_FIELDS[field].type, condition) as ValueTest<FieldValue> | null;
-  return testValue && ((input) => input[field] !== undefined && testValue(input[field]));
+  if (testValue === null) {
+    return null;
+  }
+  return (input) => {
+    const fieldValue = input[field];
+    return fieldValue !== undefined && testValue(fieldValue);
+  };
 }
 
 function compileValueTest(type: FieldType, condition: RuleCondition): ValueTest<never> | null {

@@ -21,6 +21,7 @@ export function toConditionInput(
   originalAccountId = transaction.accountId,
 ): ConditionInput {
   const { accountId, payeeId, categoryId } = transaction;
+  const originalAccount = lookups.findAccount(originalAccountId);
   return {
     imported_payee: transaction.importedPayee?.toLowerCase() ?? '',
     payee_name: transaction.payeeName?.toLowerCase() ?? '',
@@ -37,6 +38,6 @@ export function toConditionInput(
     // Actual accepts these two fields in a rule, but evaluates them only in filters.
     transfer: undefined,
     parent: undefined,
-    isOffBudget: lookups.findAccount(originalAccountId)?.isOffBudget,
+    isOffBudget: originalAccount === null ? undefined : originalAccount.isOffBudget === 1,
   };
 }

@@ -1,6 +1,4 @@
 import type { Change } from '../changes/change';
-import type { Database } from '../database/database';
-import type { SyncedTables } from '../database/synced-tables';
 import { addCalendarDays, fromStoredDate, isCalendarDate, toStoredDate } from '../dates/calendar-date';
 import { getPreference } from '../preferences/preferences';
 import type { Rule } from './rule';
@@ -23,7 +21,7 @@ const ID_LIST_SQL = 'SELECT value FROM json_each(?)';
 const EDITED_ROWS_SQL = `
   SELECT id, date, payeeId, categoryId FROM client_live_transactions
   WHERE id IN (${ID_LIST_SQL} UNION SELECT id FROM transactions WHERE parent_id IN (${ID_LIST_SQL}))
-    AND categoryId IS NOT NULL AND payeeId IS NOT NULL
+    AND categoryId IS NOT NULL AND (SELECT learn_categories FROM payees WHERE id = payeeId) = 1
   ORDER BY date`;
 
 const LATEST_ROWS_SQL = `
@@ -53,9 +51,7 @@ export function learnCategories(change: Change, transactionIds: readonly string[
 
 function findUsualCategories({ database, today }: Change, transactionIds: readonly string[]): Map<string, string> {
   const idsJson = JSON.stringify(transactionIds);
-  const editedRows = database
-    .selectRows<SampleRow>(EDITED_ROWS_SQL, [idsJson, idsJson])
-    .filter((row) => isLearningPayee(database, row.payeeId));
+  const editedRows = database.selectRows<SampleRow>(EDITED_ROWS_SQL, [idsJson, idsJson]);
   const editedIds = new Set(editedRows.map((row) => row.id));
   const oldestDate = editedRows.map((row) => fromStoredDate(row.date)).find(isCalendarDate);
   const categoryIdsByPayeeId = new Map<string, string>();
@@ -75,12 +71,6 @@ function findUsualCategories({ database, today }: Change, transactionIds: readon
     }
   }
   return categoryIdsByPayeeId;
-}
-
-function isLearningPayee(database: Database, payeeId: string): boolean {
-  // An older budget file has no learn_categories column, so the query cannot name it.
-  const payee = database.selectRow<SyncedTables['payees']>('SELECT * FROM payees WHERE id = ?', [payeeId]);
-  return payee?.learn_categories !== 0;
 }
 
 function findMajorityCategoryId(sample: readonly SampleRow[]): string | null {

@@ -1,5 +1,5 @@
 import type { Database } from '../database/database';
-import type { SyncedTables } from '../database/synced-tables';
+import type { Flag } from '../database/synced-tables';
 import { fromStoredDate, isCalendarDate } from '../dates/calendar-date';
 import { isRecurrence } from '../dates/recurrence';
 import { isValidAmount, type Amount } from '../money/amount';
@@ -8,11 +8,20 @@ import { createRuleLookups, type RuleLookups } from '../rules/rule-lookups';
 import { listRulesByIds } from '../rules/rule-queries';
 import type { Schedule, ScheduleAmountCondition, ScheduleDateCondition } from './schedule';
 
-type ScheduleRow = SyncedTables['schedules'] & { rule: string; nextDate: number | null };
+interface ScheduleRow {
+  id: string;
+  name: string | null;
+  ruleId: string;
+  nextDate: number | null;
+  isCompleted: Flag;
+  postsTransaction: Flag;
+  customUpcomingLength: string | null;
+}
 
-// An older budget file has no custom_upcoming_length column, so the query cannot name it.
 const SCHEDULES_SQL = `
-  SELECT s.*, IIF(n.local_next_date_ts = n.base_next_date_ts, n.local_next_date, n.base_next_date) AS nextDate
+  SELECT s.id, s.name, s.rule AS ruleId, s.completed AS isCompleted, s.posts_transaction AS postsTransaction,
+    s.custom_upcoming_length AS customUpcomingLength,
+    IIF(n.local_next_date_ts = n.base_next_date_ts, n.local_next_date, n.base_next_date) AS nextDate
   FROM schedules_next_date n JOIN schedules s ON s.id = n.schedule_id
   WHERE s.tombstone = 0 AND s.rule IS NOT NULL
   GROUP BY s.id
@@ -21,11 +30,11 @@ const SCHEDULES_SQL = `
 /** Live schedules, completed ones included, by next date. One without a readable rule, date or amount is left out. */
 export function listSchedules(database: Database): Schedule[] {
   const rows = database.selectRows<ScheduleRow>(SCHEDULES_SQL);
-  const ruleIds = rows.map((row) => row.rule);
+  const ruleIds = rows.map((row) => row.ruleId);
   const rulesById = new Map(listRulesByIds(database, ruleIds).map((rule) => [rule.id, rule]));
   const lookups = createRuleLookups(database);
   return rows.flatMap((row) => {
-    const rule = rulesById.get(row.rule);
+    const rule = rulesById.get(row.ruleId);
     return (rule && parseSchedule(row, rule, lookups)) ?? [];
   });
 }
@@ -47,9 +56,9 @@ function parseSchedule(row: ScheduleRow, rule: Rule, lookups: RuleLookups): Sche
     amount: getEffectiveAmount(amountCondition),
     dateCondition,
     nextDate,
-    isCompleted: row.completed === 1,
-    postsTransaction: row.posts_transaction === 1,
-    customUpcomingLength: row.custom_upcoming_length ?? null,
+    isCompleted: row.isCompleted === 1,
+    postsTransaction: row.postsTransaction === 1,
+    customUpcomingLength: row.customUpcomingLength,
     actions: rule.actions,
   };
 }

@@ -20,6 +20,6 @@ export function createRuleRunner(database: Database, today: CalendarDate): RunRu
   const runRules = createRuleEngine(database, lookups, today);
   return (draft) => {
     const input = toRuleTransaction(draft, lookups);
-    return { ...draft, ...toRuleResult(input, runRules(input), lookups) };
+    return Object.assign({}, draft, toRuleResult(input, runRules(input), lookups));
   };
 }

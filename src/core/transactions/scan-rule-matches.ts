@@ -5,8 +5,8 @@ import { compileConditions, type RuleConditions } from '../rules/compile-rule';
 import { toConditionInput, type ConditionInput } from '../rules/condition-input';
 import { createRuleLookups, type RuleLookups } from '../rules/rule-lookups';
 import { toRuleTransaction } from './rule-result';
-import { toTransaction, type Transaction } from './transaction';
-import { loadTransactions, REGISTER_ORDER_SQL } from './transaction-queries';
+import { toTransaction } from './transaction';
+import { REGISTER_ORDER_SQL } from './transaction-queries';
 
 const CHUNK_SQL = `
   SELECT * FROM client_live_transactions
@@ -35,13 +35,4 @@ function readConditionInput(row: LiveTransactionRow, lookups: RuleLookups): Cond
   const input = toConditionInput(toRuleTransaction(toTransaction(row), lookups), lookups);
   // As in Actual's preview, "category is nothing" leaves out transfers, which need no category.
   return row.transferId !== null && row.categoryId === null ? { ...input, category: undefined } : input;
-}
-
-/** The live transactions among `transactionIds`, newest first. */
-export function listRuleMatches(database: Database, transactionIds: readonly string[]): Transaction[] {
-  const rows = database.selectRows<LiveTransactionRow>(
-    `SELECT * FROM client_live_transactions WHERE id IN (SELECT value FROM json_each(?)) ORDER BY ${REGISTER_ORDER_SQL}`,
-    [JSON.stringify(transactionIds)],
-  );
-  return loadTransactions(database, rows);
 }

@@ -6,7 +6,8 @@ import { formatDate } from '../../core/dates/format-date';
 import { formatCount } from '../../core/encoding/format-count';
 import { listSplitIndexes } from '../../core/rules/edit-actions';
 import type { RuleDraft } from '../../core/rules/rule';
-import { listRuleMatches, scanRuleMatches } from '../../core/transactions/scan-rule-matches';
+import { listTransactionsById } from '../../core/transactions/list-transactions-by-id';
+import { scanRuleMatches } from '../../core/transactions/scan-rule-matches';
 import type { Transaction } from '../../core/transactions/transaction';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetScan } from '../../hooks/use-budget-scan';
@@ -64,7 +65,7 @@ function MatchPreview({ rule: { conditions, conditionsOp, actions }, onApply }: 
   const scan = useBudgetScan(scanRuleMatches, { conditions, conditionsOp, includesSplitLines });
   const matchIds = scan.data ?? [];
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const transactions = useBudgetQuery(listRuleMatches, matchIds.slice(0, rowCount));
+  const transactions = useBudgetQuery(listTransactionsById, matchIds.slice(0, rowCount));
   // During a scan `matchIds` may belong to earlier conditions, so it must not be applied.
   const isCurrent = scan.isSuccess && !scan.isPlaceholderData;
   const noMatchText = includesSplitLines ? 'No saved transaction matches.' : 'No unsplit transaction matches.';
