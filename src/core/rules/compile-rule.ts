@@ -29,7 +29,7 @@ export function compileRule(rule: Rule, rank: number): CompiledRule | null {
   return { id: rule.id, rank, isCandidate, requiredPayeeId: findRequiredPayeeId(rule), isMatch, runActions };
 }
 
-function findRequiredPayeeId({ conditions, conditionsOp }: RuleConditions): string | null {
+export function findRequiredPayeeId({ conditions, conditionsOp }: RuleConditions): string | null {
   const payeeId = conditions.find(({ field, op }) => field === 'payee' && op === 'is')?.value;
   return conditionsOp === 'and' && typeof payeeId === 'string' ? payeeId : null;
 }

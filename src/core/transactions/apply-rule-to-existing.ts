@@ -5,7 +5,7 @@ import type { RuleAction } from '../rules/rule';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { applyActionsToTransactions } from './apply-actions-to-transactions';
 
-const CHUNK_ROW_COUNT = 100;
+const CHUNK_ROW_COUNT = 40;
 
 export interface ApplyProgress {
   processedCount: number;

@@ -1,38 +1,52 @@
-import type { LiveTransactionRow } from '../database/client-tables';
 import type { Database } from '../database/database';
 import { scanTransactions } from '../database/scan-transactions';
-import { compileConditions, type RuleConditions } from '../rules/compile-rule';
+import { compileConditions, findRequiredPayeeId, type RuleConditions } from '../rules/compile-rule';
 import { toConditionInput, type ConditionInput } from '../rules/condition-input';
 import { createRuleLookups, type RuleLookups } from '../rules/rule-lookups';
+import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
+import { listTransactionsById } from './list-transactions-by-id';
 import { toRuleTransaction } from './rule-result';
-import { toTransaction } from './transaction';
+import type { Transaction } from './transaction';
 import { REGISTER_ORDER_SQL } from './transaction-queries';
 
-const CHUNK_SQL = `
-  SELECT * FROM client_live_transactions
-  WHERE date BETWEEN ? AND ? AND isParent = 0 AND (isChild = 0 OR ?) ORDER BY ${REGISTER_ORDER_SQL}`;
+/** Conditions run in JavaScript, which needs smaller chunks than the SQL of `scanTransactions`. */
+const EVALUATION_CHUNK_SIZE = 1000;
+
+const CANDIDATES_SQL = `
+  SELECT id FROM client_live_transactions
+  WHERE date BETWEEN ? AND ? AND isParent = 0 AND (isChild = 0 OR ?) AND (? IS NULL OR payeeId = ?)
+  ORDER BY ${REGISTER_ORDER_SQL}`;
+
+type MatchRequest = RuleConditions & { includesSplitLines: boolean };
 
 /** The ids of the saved transactions that meet the conditions, newest first. A split counts as its lines. */
-export async function scanRuleMatches(
-  database: Database,
-  signal: AbortSignal,
-  rule: RuleConditions & { includesSplitLines: boolean },
-): Promise<string[]> {
+export async function scanRuleMatches(database: Database, signal: AbortSignal, rule: MatchRequest): Promise<string[]> {
   const isMatch = compileConditions(rule);
   if (isMatch === null || rule.conditions.length === 0) {
     return [];
   }
   const lookups = createRuleLookups(database);
+  const candidateIds = await scanCandidateIds(database, signal, rule);
+  const matchIds: string[] = [];
+  for (let index = 0; index < candidateIds.length; index += EVALUATION_CHUNK_SIZE) {
+    await yieldToEventLoop(signal);
+    const candidates = listTransactionsById(database, candidateIds.slice(index, index + EVALUATION_CHUNK_SIZE));
+    const matches = candidates.filter((transaction) => isMatch(readConditionInput(transaction, lookups)));
+    matchIds.push(...matches.map(({ id }) => id));
+  }
+  return matchIds;
+}
+
+function scanCandidateIds(database: Database, signal: AbortSignal, rule: MatchRequest): Promise<string[]> {
+  const payeeId = findRequiredPayeeId(rule);
+  const parameters = [Number(rule.includesSplitLines), payeeId, payeeId];
   return scanTransactions(database, { signal }, (bounds) =>
-    database
-      .selectRows<LiveTransactionRow>(CHUNK_SQL, [...bounds, Number(rule.includesSplitLines)])
-      .filter((row) => isMatch(readConditionInput(row, lookups)))
-      .map((row) => row.id),
+    database.selectRows<{ id: string }>(CANDIDATES_SQL, [...bounds, ...parameters]).map(({ id }) => id),
   );
 }
 
-function readConditionInput(row: LiveTransactionRow, lookups: RuleLookups): ConditionInput {
-  const input = toConditionInput(toRuleTransaction(toTransaction(row), lookups), lookups);
+function readConditionInput(transaction: Transaction, lookups: RuleLookups): ConditionInput {
+  const input = toConditionInput(toRuleTransaction(transaction, lookups), lookups);
   // As in Actual's preview, "category is nothing" leaves out transfers, which need no category.
-  return row.transferId !== null && row.categoryId === null ? { ...input, category: undefined } : input;
+  return transaction.transferId !== null && transaction.categoryId === null ? { ...input, category: undefined } : input;
 }
