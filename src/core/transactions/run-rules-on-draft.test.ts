@@ -1,7 +1,6 @@
 import {
   getTransferPayeeId,
   insertAccount,
-  insertCategory,
   insertPayee,
   insertTransaction,
   readAccount,
