@@ -11,7 +11,7 @@ import { Touchable } from './touchable';
 interface ActionToastProps {
   message: string;
   action: { label: string; onPress: () => void };
-  /** The content of a second card above the message. */
+  /** Shown above the message. */
   popup?: ReactNode;
   onDismiss: () => void;
 }
@@ -31,17 +31,19 @@ function ActionToast({ message, action, popup, onDismiss }: ActionToastProps): R
 
   return (
     <View style={[READABLE_WIDTH, styles.container]}>
-      {popup ? <View style={[styles.card, FLOATING_SHADOW]}>{popup}</View> : null}
-      <View style={[styles.card, styles.bar, FLOATING_SHADOW]}>
-        <Text variant="secondary" numberOfLines={3} style={styles.message}>
-          {message}
-        </Text>
-        <Touchable aria-label={action.label} onPress={runAction} style={styles.action}>
-          <Text variant="headline" color="accent">
-            {action.label}
+      <View style={[styles.card, FLOATING_SHADOW]}>
+        {popup ? <View style={styles.popup}>{popup}</View> : null}
+        <View style={styles.bar}>
+          <Text variant="secondary" numberOfLines={3} style={styles.message}>
+            {message}
           </Text>
-        </Touchable>
-        <IconButton label="Dismiss message" icon={ICONS.close} color="textSecondary" onPress={onDismiss} />
+          <Touchable aria-label={action.label} onPress={runAction} style={styles.action}>
+            <Text variant="headline" color="accent">
+              {action.label}
+            </Text>
+          </Touchable>
+          <IconButton label="Dismiss message" icon={ICONS.close} color="textSecondary" onPress={onDismiss} />
+        </View>
       </View>
     </View>
   );
@@ -49,12 +51,8 @@ function ActionToast({ message, action, popup, onDismiss }: ActionToastProps): R
 
 const useStyles = createStyles((colors) => ({
   container: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  card: {
-    borderRadius: RADIUS.card,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.separator,
-    backgroundColor: colors.surface,
-  },
+  card: { borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  popup: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.separator },
   bar: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.lg },
   message: { flex: 1, paddingVertical: SPACING.sm, fontWeight: '500' },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.sm },

@@ -3,27 +3,32 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster } from 'sonner-native';
-import { useTheme } from './use-theme';
+import { COLORS } from './theme';
+import { ColorSchemeContext, useTheme } from './use-theme';
 
 /** Keeps toasts above the tab bar and the Add button. */
 const BOTTOM_OFFSET = 140;
 const DEFAULT_DURATION_MS = 6000;
 
+/** Toasts have the opposite color scheme, so that they stand out from the cards under them. */
 export function ToastHost(): ReactElement {
-  const { colors, colorScheme } = useTheme();
+  const colorScheme = useTheme().colorScheme === 'dark' ? 'light' : 'dark';
+  const colors = COLORS[colorScheme];
   const durationMs = useToastDuration();
   const bottomInset = useSafeAreaInsets().bottom;
   return (
-    <Toaster
-      position="bottom-center"
-      offset={BOTTOM_OFFSET + bottomInset}
-      duration={durationMs}
-      closeButton={durationMs === Infinity}
-      visibleToasts={1}
-      theme={colorScheme}
-      ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
-      toastOptions={{ style: { backgroundColor: colors.surface }, titleStyle: { color: colors.text } }}
-    />
+    <ColorSchemeContext value={colorScheme}>
+      <Toaster
+        position="bottom-center"
+        offset={BOTTOM_OFFSET + bottomInset}
+        duration={durationMs}
+        closeButton={durationMs === Infinity}
+        visibleToasts={1}
+        theme={colorScheme}
+        ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
+        toastOptions={{ style: { backgroundColor: colors.surface }, titleStyle: { color: colors.text } }}
+      />
+    </ColorSchemeContext>
   );
 }
 
@@ -35,6 +40,7 @@ function NonModalOverlay({ children }: { children: ReactNode }): ReactElement {
 function useToastDuration(): number {
   const [durationMs, setDurationMs] = useState(DEFAULT_DURATION_MS);
   useEffect(() => {
+    // When the system cannot report its accessibility settings, the default stays.
     const updateDuration = (): void => void readToastDuration().then(setDurationMs, () => undefined);
     updateDuration();
     const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', updateDuration);

@@ -2,7 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getHistoryDetails } from '../../core/history/get-history-details';
-import type { HistoryDetails, HistoryValue } from '../../core/history/history-details';
+import type { FieldChange, HistoryValue } from '../../core/history/history-details';
 import type { HistoryEntry } from '../../core/history/list-history-entries';
 import type { Amount } from '../../core/money/amount';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
@@ -27,21 +27,36 @@ export function HistoryRow({ entry, failureReason, onUndo }: HistoryRowProps): R
   const isLargeText = useIsLargeText();
   const { formatAmount, describeAmount } = useMoneyFormatter();
   const { id, description, timeMs, isUndone } = entry;
-  const details = useBudgetQuery(getHistoryDetails, id);
+  const { summary, fieldChanges } = useBudgetQuery(getHistoryDetails, id);
   const time = lightFormat(timeMs, 'h:mm a');
+  const spokenParts = [
+    description,
+    ...formatValues(summary, describeAmount),
+    ...formatFieldChanges(fieldChanges, describeAmount, 'to'),
+    time,
+  ];
   return (
     <View style={styles.entry}>
       <View style={isLargeText ? styles.stackedRow : styles.row}>
         <View
           accessible
-          aria-label={[description, ...formatDetails(details, describeAmount, 'to'), time].join(', ')}
+          aria-label={spokenParts.join(', ')}
           style={[styles.texts, !isLargeText && styles.flexibleTexts]}
         >
           <Text color={isUndone ? 'textSecondary' : 'text'} style={[styles.title, isUndone && styles.undoneTitle]}>
             {description}
           </Text>
-          {formatDetails(details, formatAmount, '→').map((line, index) => (
-            <Text key={index} variant="secondary" color="textSecondary" numberOfLines={3}>
+          {summary.length > 0 && (
+            <View style={styles.summary}>
+              {formatValues(summary, formatAmount).map((text, index) => (
+                <Text key={index} variant="secondary" color="textSecondary" numberOfLines={1}>
+                  {index < summary.length - 1 ? `${text} ·` : text}
+                </Text>
+              ))}
+            </View>
+          )}
+          {formatFieldChanges(fieldChanges, formatAmount, '→').map((line, index) => (
+            <Text key={index} variant="secondary" color={isUndone ? 'textSecondary' : 'text'} numberOfLines={3}>
               {line}
             </Text>
           ))}
@@ -68,22 +83,19 @@ export function HistoryRow({ entry, failureReason, onUndo }: HistoryRowProps): R
   );
 }
 
-function formatDetails(
-  { summary, fieldChanges }: HistoryDetails,
-  formatAmount: (amount: Amount) => string,
-  arrowText: string,
-): string[] {
-  const formatValue = (value: HistoryValue): string => (typeof value === 'number' ? formatAmount(value) : value);
-  const changeLines = fieldChanges.slice(0, MAX_FIELD_CHANGE_COUNT).map(({ label, previousValue, value }) => {
+type FormatAmount = (amount: Amount) => string;
+
+function formatValues(values: HistoryValue[], formatAmount: FormatAmount): string[] {
+  return values.map((value) => (typeof value === 'number' ? formatAmount(value) : value));
+}
+
+function formatFieldChanges(fieldChanges: FieldChange[], formatAmount: FormatAmount, arrowText: string): string[] {
+  const lines = fieldChanges.slice(0, MAX_FIELD_CHANGE_COUNT).map(({ label, previousValue, value }) => {
     const values = previousValue === undefined ? [value] : [previousValue, value];
-    return `${label}: ${values.map(formatValue).join(` ${arrowText} `)}`;
+    return `${label}: ${formatValues(values, formatAmount).join(` ${arrowText} `)}`;
   });
-  const omittedCount = fieldChanges.length - changeLines.length;
-  return [
-    summary.map(formatValue).join(' · '),
-    ...changeLines,
-    omittedCount > 0 ? `and ${omittedCount} more` : '',
-  ].filter((line) => line !== '');
+  const omittedCount = fieldChanges.length - lines.length;
+  return omittedCount > 0 ? [...lines, `and ${omittedCount} more`] : lines;
 }
 
 const useStyles = createStyles((colors) => ({
@@ -96,6 +108,7 @@ const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stackedRow: { alignItems: 'flex-start' },
   texts: { gap: 2 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
   flexibleTexts: { flex: 1 },
   title: { fontWeight: '500' },
   undoneTitle: { textDecorationLine: 'line-through' },

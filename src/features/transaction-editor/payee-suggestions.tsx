@@ -6,6 +6,7 @@ import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { Chip } from '../../ui/chip';
 import { createStyles } from '../../ui/create-styles';
 import type { IconSource } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
 import { SPACING } from '../../ui/theme';
 
 const NEARBY_ICON: IconSource = { ios: 'location.fill', material: 'near_me' };
@@ -14,7 +15,7 @@ interface PayeeSuggestionsProps {
   coordinates: Coordinates | null;
   selectedId: string | null;
   onSelect: (payeeId: string) => void;
-  /** Adds a chip that asks for location access. */
+  /** Adds a button that asks for location access. */
   onRequestLocation?: () => void;
 }
 
@@ -37,6 +38,7 @@ export function PayeeSuggestions({
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
+      {onRequestLocation && <IconButton label="Suggest nearby payees" icon={NEARBY_ICON} onPress={onRequestLocation} />}
       {suggestions.map(({ id, name, isNearby }) => (
         <Chip
           key={id}
@@ -46,7 +48,6 @@ export function PayeeSuggestions({
           onPress={() => onSelect(id)}
         />
       ))}
-      {onRequestLocation && <Chip label="Suggest Nearby" icon={NEARBY_ICON} onPress={onRequestLocation} />}
     </ScrollView>
   );
 }

@@ -224,7 +224,7 @@ describe('the payee location', () => {
   it('is recorded after the user allows location access', async () => {
     const { budget } = createHousehold();
     await renderApp(budget, '/add-transaction?amount=5', { locationProvider: createLocationProvider('undetermined') });
-    await pressButton('Suggest Nearby');
+    await pressButton('Suggest nearby payees');
     await pressButton('Corner Market');
     await screen.findByLabelText('Remember This Location');
 
