@@ -10,6 +10,11 @@ async function openAllAccounts(page) {
   await getButton(page, /^All Accounts/).click();
 }
 
+async function clickAndSync(page, server, buttonName) {
+  await getButton(page, buttonName).click();
+  await page.waitForResponse(`${server.url}/sync/sync`);
+}
+
 test('a saved purchase shows its category impact, and Undo removes it', async ({ page, server }) => {
   await openHousehold(page, server);
   await openAllAccounts(page);
@@ -22,10 +27,9 @@ test('a saved purchase shows its category impact, and Undo removes it', async ({
   await expect(page.getByLabel(/^Coffee, from −?[\d,.]+ to −?[\d,.]+$/)).toBeVisible();
   await expect(purchaseRows).toHaveCount(1);
 
-  await getButton(page, 'Undo').click();
+  await clickAndSync(page, server, 'Undo');
   await expect(purchaseRows).toHaveCount(0);
 
-  await page.waitForResponse(`${server.url}/sync/sync`);
   await page.goto('/history');
   await expect(getVisibleText(page, 'Undone')).toBeVisible();
 });
@@ -38,14 +42,17 @@ test('deleting one side of a transfer deletes both', async ({ page, server }) =>
   await pressKeys(page, '43.21');
   await getButton(page, /^Payee/).click();
   await getButton(page, 'Savings').click();
-  await getButton(page, 'Save').click();
+  await clickAndSync(page, server, 'Save');
   await openAllAccounts(page);
   await expect(transferRows).toHaveCount(2);
 
   await transferRows.first().click();
+  // The reload unmounts the register. In a browser, FlashList throws from onLayout when a hidden list loses rows.
+  await page.reload();
   await getButton(page, 'Delete Transfer').click();
 
-  await expect(getButton(page, 'Add Transaction')).toBeVisible();
+  await openAllAccounts(page);
+  await expect(getRegisterRows(page, /^Grand Cinema/).first()).toBeVisible();
   await expect(transferRows).toHaveCount(0);
 });
 
