@@ -1,7 +1,7 @@
 import { revokeToken } from '../server/account-requests';
 import type { SecureStore } from '../server/secure-store';
 import { closeBudgetSession } from './budget-session';
-import { ACTIVE_BUDGET_DIRECTORY, LOCAL_BUDGETS } from './local-budgets';
+import { ACTIVE_BUDGET_DIRECTORY, DOWNLOAD_DIRECTORIES, LOCAL_BUDGETS } from './local-budgets';
 import type { Runtime } from './runtime';
 import { getAccountConnection, SERVER_PROFILE } from './server-profile';
 import { deleteAllBudgetKeys } from './stored-budget-keys';
@@ -17,6 +17,7 @@ export async function signOut(runtime: Runtime): Promise<{ isTokenRevoked: boole
   state.setState({ startupError: null });
   settings.setValue(ACTIVE_BUDGET_DIRECTORY, null);
   settings.setValue(LOCAL_BUDGETS, []);
+  settings.setValue(DOWNLOAD_DIRECTORIES, {});
   await Promise.all([deleteSecrets(services.secureStore), services.fileSystem.deleteDirectory('budgets')]);
 
   if (connection === null) {
