@@ -32,6 +32,7 @@ export const FAULTS = {
   answerWithHtml: ({ response }) => response.end('<!doctype html><title>Sign in</title>'),
   answerWithEmptyBody: ({ response }) => response.end(),
   answerWithBadGateway: ({ response }) => response.writeHead(502).end(),
+  denyAccess: ({ response }) => response.writeHead(403).end('file-access-not-allowed'),
   removeDateHeader: createResponseFault(({ headers: { date, ...headers }, ...rest }) => ({ ...rest, headers })),
 };
 

@@ -23,6 +23,7 @@ describe.each([
   ['answerWithHtml', 'unexpectedResponse'],
   ['answerWithEmptyBody', 'unexpectedResponse'],
   ['answerWithBadGateway', 'serverError'],
+  ['denyAccess', 'accessDenied'],
 ])('a sync with the fault %s', (faultName, expectedCode) => {
   async function failSync() {
     const client = await openBehindProxy();

@@ -83,6 +83,19 @@ describe('openRemoteBudget', () => {
 });
 
 describe('startRuntime', () => {
+  it('uploads an edit without a screen', async () => {
+    const { runtime } = await openOnPhone(server, await uploadBudget(server));
+    await closeBudgetSession(runtime);
+    const restartedRuntime = createTestRuntime(runtime.services);
+    await startRuntime(restartedRuntime);
+    const { budget, syncScheduler } = restartedRuntime.state.getState().session;
+    insertPayee(budget);
+
+    await syncScheduler.syncNow();
+
+    expect(countUnsentChanges(budget.database)).toBe(0);
+  });
+
   it('reopens the last budget while the server is unreachable', async () => {
     const { runtime } = await openOnPhone(server, await uploadBudget(server, { name: 'Household' }));
     await closeBudgetSession(runtime);

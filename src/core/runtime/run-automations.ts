@@ -1,7 +1,9 @@
 import { type } from 'arktype';
 import type { Budget } from '../changes/budget';
+import { getSyncState } from '../changes/sync-state';
 import { runDueFunding } from '../funding/run-funding';
 import type { Setting } from '../settings/settings-store';
+import { isClockWrong } from '../sync/server-clock';
 import { applyPendingTagEdits } from '../tags/apply-pending-tag-edits';
 import type { Runtime } from './runtime';
 
@@ -22,6 +24,10 @@ export const HAS_AUTOMATION_FAILED: Setting<boolean> = {
  * neither the other automations nor sync, and the automation runs again after the next sync.
  */
 export function runAutomations(runtime: Runtime, budget: Budget, automations: Automation[] = AUTOMATIONS): void {
+  // A wrong date would fund the wrong month, and a new tag could not be sent at once.
+  if (isClockWrong(getSyncState(budget.database).clockOffsetMs)) {
+    return;
+  }
   let hasEdited = false;
   let hasFailed = false;
   const unsubscribe = budget.lastCommit.subscribe(({ origin }) => {

@@ -1,7 +1,7 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { MAX_CLOCK_DRIFT_MS } from '../crdt/timestamp';
 import type { AppError, ErrorCode } from '../errors/app-error';
 import { describeError } from '../errors/describe-error';
+import { isClockWrong } from './server-clock';
 
 export interface SyncProblem {
   severity: 'offline' | 'warning' | 'error';
@@ -59,13 +59,12 @@ export function getSyncProblem({ error, isConnected, clockOffsetMs }: SyncCondit
   if (!isConnected) {
     return { severity: 'offline', cause: 'This phone has no connection.', ...retry };
   }
-  const isClockWrong = Math.abs(clockOffsetMs) >= MAX_CLOCK_DRIFT_MS;
   const direction = clockOffsetMs > 0 ? 'ahead of' : 'behind';
   const offsetText = `${formatDistanceStrict(0, clockOffsetMs)} ${direction} the server’s`;
   if (error === null) {
     const cause = `This phone’s clock is ${offsetText}.`;
-    const advice = 'Set the date and time automatically on both, or an older edit can overwrite a newer one.';
-    return isClockWrong ? { severity: 'warning', cause, advice, remedy: 'external' } : null;
+    const advice = 'Set the date and time automatically on both. Until then, funding automations and tag edits wait.';
+    return isClockWrong(clockOffsetMs) ? { severity: 'warning', cause, advice, remedy: 'external' } : null;
   }
 
   const cause = describeError(error);
@@ -74,7 +73,7 @@ export function getSyncProblem({ error, isConnected, clockOffsetMs }: SyncCondit
     case 'requestTimeout':
       return { severity: 'offline', cause, ...retry };
     case 'clockDrift': {
-      const advice = isClockWrong
+      const advice = isClockWrong(clockOffsetMs)
         ? `It is ${offsetText}. If the phone is right, correct the server’s clock.`
         : 'If the phone is right, check the server’s clock, then choose Settings › Reset sync in Actual.';
       return { severity: 'error', cause, advice: `${advice} ${KEEP_EDITING}`, remedy: 'external' };

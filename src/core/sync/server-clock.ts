@@ -1,6 +1,6 @@
 import type { Budget } from '../changes/budget';
 import { getSyncState, type SyncState } from '../changes/sync-state';
-import { getFutureBoundary, type Timestamp } from '../crdt/timestamp';
+import { getFutureBoundary, MAX_CLOCK_DRIFT_MS, type Timestamp } from '../crdt/timestamp';
 
 type ServerClock = Pick<SyncState, 'serverTime' | 'clockOffsetMs'>;
 
@@ -17,6 +17,10 @@ export function readServerClock(
   // The server answered between the two device times, so a slow response is not an offset.
   const nearestDeviceTime = Math.min(Math.max(serverTime, requestTime), responseTime);
   return { serverTime, clockOffsetMs: nearestDeviceTime - serverTime };
+}
+
+export function isClockWrong(clockOffsetMs: number): boolean {
+  return Math.abs(clockOffsetMs) >= MAX_CLOCK_DRIFT_MS;
 }
 
 /**

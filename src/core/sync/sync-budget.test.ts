@@ -64,6 +64,18 @@ describe('syncBudget', () => {
     expect(listPayees(receiver.budget.database)).toHaveLength(1201);
   });
 
+  it('does not send a tag that another device has created meanwhile', async () => {
+    const [offlinePhone, otherPhone] = await openOnTwoPhones();
+    runCommand(otherPhone.budget, (change) => change.insertRow('tags', { tag: 'trip' }));
+    await otherPhone.syncNow();
+    runCommand(offlinePhone.budget, (change) => change.insertRow('tags', { tag: 'trip' }));
+
+    await offlinePhone.syncNow();
+    await otherPhone.syncNow();
+
+    expect(listMessages(otherPhone.budget)).toHaveLength(1);
+  });
+
   it('uploads logged messages that the server lacks', async () => {
     const [sender, receiver] = await openOnTwoPhones();
     insertPayee(sender.budget);

@@ -8,6 +8,7 @@ import { findDivergenceTime, hashTimestamps, insertMinuteHash, type TrieNode } f
 import { EPOCH_TIMESTAMP, getLowerBoundTimestamp, type Timestamp } from '../crdt/timestamp';
 import { AppError, toAppError } from '../errors/app-error';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
+import { discardDuplicateTags, hasUnsentTagNames } from './discard-duplicate-tags';
 import { exchangeMessages, type SyncContext } from './exchange-messages';
 import { estimateByteCount, readUploadBatch, type ListMessages } from './read-upload-batch';
 import { getUploadBoundary } from './server-clock';
@@ -28,6 +29,11 @@ interface SyncRun extends SyncContext {
 export async function syncBudget(context: SyncContext): Promise<void> {
   const { budget } = context;
   const { database } = budget;
+  if (hasUnsentTagNames(database)) {
+    await exchangeMessages(context, getSyncState(database).cursor, []);
+    discardDuplicateTags(database);
+  }
+
   const run = { ...context, maxBatchByteCount: MAX_BATCH_BYTE_COUNT };
   const divergences: Timestamp[] = [];
   let result = await exchangeOutbox(run, getSyncState(database).cursor);
