@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Linking, View } from 'react-native';
+import { Button } from '../ui/button';
+import { createStyles } from '../ui/create-styles';
+import { Icon } from '../ui/icon';
+import { ICONS } from '../ui/icons';
+import { Text } from '../ui/text';
+import { SPACING } from '../ui/theme';
+
+/** A row for a `Section`. `message` says what is unavailable without the permission. */
+export function PermissionDeniedNotice({ message }: { message: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.notice}>
+      <Icon source={ICONS.warning} color="warning" size={20} />
+      <View style={styles.content}>
+        <Text variant="secondary" color="warning" aria-live="polite">
+          {message}
+        </Text>
+        <Button variant="plain" label="Open Settings" onPress={() => Linking.openSettings()} style={styles.button} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  notice: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    backgroundColor: colors.warningFill,
+  },
+  content: { flex: 1, alignItems: 'flex-start' },
+  button: { paddingHorizontal: 0 },
+}));
