@@ -4,9 +4,7 @@ import type { RuleLookups } from '../rules/rule-lookups';
 import type { RuleTransaction } from '../rules/rule-transaction';
 import type { TransactionFields } from './transaction';
 import type { SplitLineDraft, TransactionDraft } from './transaction-draft';
-
-/** Actual rejects earlier dates. */
-const MIN_TRANSACTION_DATE = '1995-01-01';
+import { MIN_TRANSACTION_DATE } from './validate-transaction-patch';
 
 interface NewPayee {
   /** A payee that may not exist yet. It is used when there is no `payeeId`, and created only if it outlasts the rules. */

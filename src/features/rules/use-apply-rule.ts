@@ -2,14 +2,16 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { toast } from 'sonner-native';
-import type { Budget } from '../../core/changes/budget';
 import { formatCount } from '../../core/encoding/format-count';
 import { describeError } from '../../core/errors/describe-error';
-import { undoHistoryEntry } from '../../core/history/undo-history-entry';
 import type { RuleAction } from '../../core/rules/rule';
 import { yieldToEventLoop } from '../../core/scheduling/yield-to-event-loop';
 import { applyRuleToExisting, type ApplyProgress } from '../../core/transactions/apply-rule-to-existing';
 import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useUndo } from '../../hooks/use-undo';
+import { showActionToast } from '../../ui/action-toast';
+
+type UndoEntry = ReturnType<typeof useUndo>;
 
 interface RuleApplication {
   /** From 0 to 1 while the actions are being applied, and otherwise null. */
@@ -21,6 +23,7 @@ interface RuleApplication {
 /** Runs Apply to Existing, and reports the outcome in a toast whose Undo reverts every chunk. */
 export function useApplyRule(): RuleApplication {
   const { budget } = useBudgetSession();
+  const undoEntry = useUndo();
   const [progress, setProgress] = useState(0);
   const abortController = useRef<AbortController>(null);
   const mutation = useMutation({
@@ -34,7 +37,7 @@ export function useApplyRule(): RuleApplication {
       });
     },
     networkMode: 'always',
-    onSuccess: (outcome) => showOutcome(budget, outcome),
+    onSuccess: (outcome) => showOutcome(outcome, undoEntry),
     onError: (error) => toast.error(`Stopped before the end. ${describeError(error)}`),
   });
   return {
@@ -44,26 +47,25 @@ export function useApplyRule(): RuleApplication {
   };
 }
 
-function showOutcome(budget: Budget, { changedCount, skippedCount, historyEntryIds }: ApplyProgress): void {
-  const message = changedCount === 0 ? 'Nothing was changed' : `Changed ${formatCount(changedCount, 'transaction')}`;
-  const description =
-    skippedCount === 0 ? undefined : `Skipped ${skippedCount} to keep reconciled balances and splits intact.`;
-  const undoChanges = (): void => {
-    toast.dismiss(toastId);
-    undoEntries(budget, historyEntryIds).catch((error: unknown) => toast.error(describeError(error)));
-  };
-  const action = changedCount === 0 ? undefined : { label: 'Undo', onClick: undoChanges };
-  const toastId = toast(message, { description, action });
-  AccessibilityInfo.announceForAccessibility([message, description].join('. '));
+function showOutcome({ changedCount, skippedCount, historyEntryIds }: ApplyProgress, undoEntry: UndoEntry): void {
+  const summary = changedCount === 0 ? 'Nothing was changed' : `Changed ${formatCount(changedCount, 'transaction')}`;
+  const message =
+    skippedCount === 0 ? summary : `${summary}. Skipped ${skippedCount} to keep reconciled balances and splits intact.`;
+  if (changedCount === 0) {
+    toast(message);
+  } else {
+    showActionToast({ message, action: { label: 'Undo', onPress: () => undoEntries(historyEntryIds, undoEntry) } });
+  }
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
-async function undoEntries(budget: Budget, entryIds: readonly number[]): Promise<void> {
-  let refusalCount = 0;
+async function undoEntries(entryIds: readonly number[], undoEntry: UndoEntry): Promise<void> {
+  let failureReason: string | null = null;
   for (const entryId of [...entryIds].reverse()) {
-    refusalCount += undoHistoryEntry(budget, entryId).status === 'refused' ? 1 : 0;
+    failureReason = undoEntry(entryId) ?? failureReason;
     await yieldToEventLoop();
   }
-  if (refusalCount > 0) {
-    toast.error('Some transactions weren’t restored: they have been changed since.');
+  if (failureReason !== null) {
+    toast.error(`Some transactions weren’t restored. ${failureReason}`);
   }
 }
