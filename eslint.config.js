@@ -58,7 +58,11 @@ module.exports = defineConfig([
     },
   },
   { files: ['src/platform/fetch-http-client.ts'], rules: { 'no-restricted-globals': 'off' } },
-  { files: ['dev/**', ...TEST_FILES], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Handlebars is loaded only when a rule has a template.
+  {
+    files: ['src/core/rules/compile-template.ts', 'dev/**', ...TEST_FILES],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   // Playwright requires the first parameter of a fixture to be an object pattern.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.test.{ts,tsx}'], ...jestPlugin.configs['flat/recommended'] },

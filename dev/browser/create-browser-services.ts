@@ -11,6 +11,9 @@ import { JsTabNavigator } from '../fakes/js-tab-navigator';
 import { browserCryptoProvider } from './browser-crypto-provider';
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserFileSystem } from './browser-file-system';
+import { createBrowserBackupServices } from './create-browser-backup-services';
+import { createFakeIntegrationServices } from '../fakes/create-fake-integration-services';
+import { createBrowserSupportServices } from './create-browser-support-services';
 import { openBrowserSqliteConnection } from './open-browser-sqlite-connection';
 
 const browserNetworkMonitor: NetworkMonitor = {
@@ -25,6 +28,9 @@ const browserNetworkMonitor: NetworkMonitor = {
 
 export function createBrowserServices(): Services {
   return {
+    ...createBrowserBackupServices(),
+    ...createFakeIntegrationServices(),
+    ...createBrowserSupportServices(),
     clock: { getCurrentTime: () => Date.now() },
     cryptoProvider: browserCryptoProvider,
     openSqliteConnection: openBrowserSqliteConnection,

@@ -9,6 +9,9 @@ import { FakeNotificationScheduler } from '../fakes/fake-notification-scheduler'
 import { MemoryStore } from '../fakes/memory-store';
 import { createNodeFileSystem } from './create-node-file-system';
 import { nodeHttpClient } from './node-http-client';
+import { createNodeBackupServices } from './create-node-backup-services';
+import { createFakeIntegrationServices } from '../fakes/create-fake-integration-services';
+import { createNodeSupportServices } from './create-node-support-services';
 import { openNodeSqliteConnection } from './open-node-sqlite-connection';
 
 export interface NodeServices extends CoreServices {
@@ -23,6 +26,9 @@ export interface NodeServices extends CoreServices {
 /** One simulated phone: real files under `rootDirectory`, real HTTP, and settings and secrets in memory. */
 export function createNodeServices(rootDirectory: string): NodeServices {
   return {
+    ...createNodeBackupServices(rootDirectory),
+    ...createFakeIntegrationServices(),
+    ...createNodeSupportServices(),
     clock: { getCurrentTime: () => Date.now() },
     cryptoProvider: createCryptoProvider(crypto),
     openSqliteConnection: async (relativePath) => openNodeSqliteConnection(path.join(rootDirectory, relativePath)),

@@ -17,10 +17,16 @@ import { deviceSecureStore } from './device-secure-store';
 import { NativeDatePicker } from './native-date-picker';
 import { NativeMenu } from './native-menu';
 import { NativeTabNavigator } from './native-tab-navigator';
+import { createDeviceBackupServices } from './create-device-backup-services';
+import { createDeviceIntegrationServices } from './create-device-integration-services';
+import { createDeviceSupportServices } from './create-device-support-services';
 import { openDeviceSqliteConnection } from './open-device-sqlite-connection';
 
 export function createDeviceServices(): Services {
   return {
+    ...createDeviceBackupServices(),
+    ...createDeviceIntegrationServices(),
+    ...createDeviceSupportServices(),
     clock: { getCurrentTime: () => Date.now() },
     cryptoProvider: createCryptoProvider(QuickCrypto),
     openSqliteConnection: openDeviceSqliteConnection,

@@ -4,6 +4,9 @@ import type { HttpClient } from '../server/http-client';
 import type { AuthBrowser } from '../server/log-in-with-openid';
 import type { SecureStore } from '../server/secure-store';
 import type { KeyValueStore } from '../settings/settings-store';
+import type { BackupServices } from './backup-services';
+import type { IntegrationServices } from './integration-services';
+import type { SupportServices } from './support-services';
 import type { DownloadServices } from '../sync/download-budget';
 
 export interface NetworkMonitor {
@@ -17,7 +20,7 @@ export interface AppLifecycle {
 }
 
 /** The device capabilities that the core uses. An entry point passes in their implementations. */
-export interface CoreServices extends DownloadServices {
+export interface CoreServices extends BackupServices, IntegrationServices, SupportServices, DownloadServices {
   httpClient: HttpClient;
   authBrowser: AuthBrowser;
   secureStore: SecureStore;

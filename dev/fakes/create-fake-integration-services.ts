@@ -1,0 +1,5 @@
+import type { IntegrationServices } from '../../src/core/runtime/integration-services';
+
+export function createFakeIntegrationServices(): IntegrationServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BackupServices } from '../../src/core/runtime/backup-services';
+
+export function createNodeBackupServices(rootDirectory: string): BackupServices {
+  return {};
+}

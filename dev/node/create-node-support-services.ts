@@ -1,0 +1,5 @@
+import type { SupportServices } from '../../src/core/runtime/support-services';
+
+export function createNodeSupportServices(): SupportServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BackupServices } from '../core/runtime/backup-services';
+
+export function createDeviceBackupServices(): BackupServices {
+  return {};
+}

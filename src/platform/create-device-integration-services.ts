@@ -1,0 +1,5 @@
+import type { IntegrationServices } from '../core/runtime/integration-services';
+
+export function createDeviceIntegrationServices(): IntegrationServices {
+  return {};
+}

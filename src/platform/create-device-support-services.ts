@@ -1,0 +1,5 @@
+import type { SupportServices } from '../core/runtime/support-services';
+
+export function createDeviceSupportServices(): SupportServices {
+  return {};
+}
