@@ -43,6 +43,7 @@ const config: ExpoConfig = {
     'expo-secure-store',
     'react-native-quick-crypto',
     './plugins/with-network-security.ts',
+    './plugins/with-financekit.ts',
     [
       'expo-splash-screen',
       {

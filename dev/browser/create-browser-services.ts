@@ -5,7 +5,9 @@ import { deviceAppLifecycle } from '../../src/platform/device-app-lifecycle';
 import { deviceAuthBrowser } from '../../src/platform/device-auth-browser';
 import { deviceLocationProvider } from '../../src/platform/device-location-provider';
 import { fetchHttpClient } from '../../src/platform/fetch-http-client';
+import { FakeBankSyncClient } from '../fakes/fake-bank-sync-client';
 import { FakeNotificationScheduler } from '../fakes/fake-notification-scheduler';
+import { FakeWalletSource } from '../fakes/fake-wallet-source';
 import { JsMenu } from '../fakes/js-menu';
 import { JsTabNavigator } from '../fakes/js-tab-navigator';
 import { browserCryptoProvider } from './browser-crypto-provider';
@@ -48,6 +50,8 @@ export function createBrowserServices(): Services {
     appLifecycle: deviceAppLifecycle,
     locationProvider: deviceLocationProvider,
     notificationScheduler: new FakeNotificationScheduler(),
+    bankSyncClient: new FakeBankSyncClient(),
+    walletSource: new FakeWalletSource(() => window.confirm('Allow “Budget” to read your Wallet accounts?')),
     clipboard: { readText: () => navigator.clipboard.readText() },
     haptics: { playFeedback: () => undefined },
     controls: {

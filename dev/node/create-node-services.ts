@@ -3,9 +3,11 @@ import path from 'node:path';
 import type { CoreServices } from '../../src/core/runtime/services';
 import { APP_RETURN_ORIGIN } from '../../src/core/server/log-in-with-openid';
 import { createCryptoProvider } from '../../src/platform/create-crypto-provider';
+import { FakeBankSyncClient } from '../fakes/fake-bank-sync-client';
 import { FakeEventSource } from '../fakes/fake-event-source';
 import { FakeLocationProvider } from '../fakes/fake-location-provider';
 import { FakeNotificationScheduler } from '../fakes/fake-notification-scheduler';
+import { FakeWalletSource } from '../fakes/fake-wallet-source';
 import { MemoryStore } from '../fakes/memory-store';
 import { createNodeFileSystem } from './create-node-file-system';
 import { nodeHttpClient } from './node-http-client';
@@ -21,6 +23,8 @@ export interface NodeServices extends CoreServices {
   appLifecycle: FakeEventSource<boolean>;
   locationProvider: FakeLocationProvider;
   notificationScheduler: FakeNotificationScheduler;
+  bankSyncClient: FakeBankSyncClient;
+  walletSource: FakeWalletSource;
 }
 
 /** One simulated phone: real files under `rootDirectory`, real HTTP, and settings and secrets in memory. */
@@ -41,5 +45,7 @@ export function createNodeServices(rootDirectory: string): NodeServices {
     appLifecycle: new FakeEventSource(),
     locationProvider: new FakeLocationProvider(),
     notificationScheduler: new FakeNotificationScheduler(),
+    bankSyncClient: new FakeBankSyncClient(),
+    walletSource: new FakeWalletSource(),
   };
 }

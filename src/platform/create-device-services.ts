@@ -2,11 +2,13 @@ import { requireOptionalNativeModule } from 'expo';
 import { getStringAsync } from 'expo-clipboard';
 import { Storage } from 'expo-sqlite/kv-store';
 import QuickCrypto from 'react-native-quick-crypto';
+import { httpBankSyncClient } from '../core/imports/http-bank-sync-client';
 import type { Services } from '../hooks/use-services';
 import { confirmWithAlert } from './confirm-with-alert';
 import { createCryptoProvider } from './create-crypto-provider';
 import { createDeviceHttpClient } from './create-device-http-client';
 import { createDeviceNetworkMonitor } from './create-device-network-monitor';
+import { createDeviceWalletSource } from './create-device-wallet-source';
 import { deviceAppLifecycle } from './device-app-lifecycle';
 import { deviceAuthBrowser } from './device-auth-browser';
 import { deviceFileSystem } from './device-file-system';
@@ -42,6 +44,8 @@ export function createDeviceServices(): Services {
     appLifecycle: deviceAppLifecycle,
     locationProvider: deviceLocationProvider,
     notificationScheduler: deviceNotificationScheduler,
+    bankSyncClient: httpBankSyncClient,
+    walletSource: createDeviceWalletSource(requireOptionalNativeModule('WalletReader')),
     clipboard: { readText: () => getStringAsync() },
     haptics: deviceHaptics,
     controls: {

@@ -1,3 +1,5 @@
+import type { BankSyncClient } from '../imports/bank-sync-client';
+import type { WalletSource } from '../imports/wallet-source';
 import type { NotificationScheduler } from '../notifications/notification-scheduler';
 import type { LocationProvider } from '../payees/location-provider';
 import type { HttpClient } from '../server/http-client';
@@ -29,4 +31,6 @@ export interface CoreServices extends BackupServices, IntegrationServices, Suppo
   appLifecycle: AppLifecycle;
   locationProvider: LocationProvider;
   notificationScheduler: NotificationScheduler;
+  bankSyncClient: BankSyncClient;
+  walletSource: WalletSource;
 }
