@@ -65,5 +65,17 @@ module.exports = defineConfig([
   },
   // Playwright requires the first parameter of a fixture to be an object pattern.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
+  {
+    files: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExpressionStatement > CallExpression[callee.object.name="fc"][callee.property.name="assert"]',
+          message: 'Await fc.assert, or a failure is not reported by its test.',
+        },
+      ],
+    },
+  },
   { files: ['**/*.test.{ts,tsx}'], ...jestPlugin.configs['flat/recommended'] },
 ]);

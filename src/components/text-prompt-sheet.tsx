@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../hooks/use-services';
+import { DISCARD_CONFIRMATION } from '../ui/discard-confirmation';
 import { ScrollScreen } from '../ui/scroll-screen';
 import { Sheet } from '../ui/sheet';
 import { TextField } from '../ui/text-field';
@@ -41,10 +42,7 @@ export function TextPromptSheet({
   }
 
   async function cancelEditing(): Promise<void> {
-    if (
-      text === initialText ||
-      (await confirmAction({ title: 'Discard changes?', confirmLabel: 'Discard', isDestructive: true }))
-    ) {
+    if (text === initialText || (await confirmAction(DISCARD_CONFIRMATION))) {
       onClose();
     }
   }

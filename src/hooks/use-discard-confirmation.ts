@@ -1,5 +1,6 @@
 import { usePreventRemove, useRouter } from 'expo-router';
 import { useState } from 'react';
+import { DISCARD_CONFIRMATION } from '../ui/discard-confirmation';
 import { useServices } from './use-services';
 
 /**
@@ -11,7 +12,7 @@ export function useDiscardConfirmation(hasUnsavedInput: boolean): () => void {
   const router = useRouter();
   const [isClosing, setIsClosing] = useState(false);
   const disablePrevention = usePreventRemove(hasUnsavedInput && !isClosing, async ({ repeat }) => {
-    if (await confirmAction({ title: 'Discard changes?', confirmLabel: 'Discard', isDestructive: true })) {
+    if (await confirmAction(DISCARD_CONFIRMATION)) {
       setIsClosing(true);
       repeat();
     }

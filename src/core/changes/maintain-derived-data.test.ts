@@ -58,8 +58,8 @@ function createBudgetWithCategories() {
 const readFigures = (budget) => ({ month: readMonth(budget), accounts: listAccounts(budget.database) });
 
 describe('maintainDerivedData', () => {
-  it('keeps every figure equal to a full recalculation after any sequence of writes', () => {
-    fc.assert(
+  it('keeps every figure equal to a full recalculation after any sequence of writes', async () => {
+    await fc.assert(
       fc.property(fc.array(rowWrite, { minLength: 5, maxLength: 25 }), (writes) => {
         const budget = createBudgetWithCategories();
         const incrementalFigures = writes.map(({ table, row }) => {

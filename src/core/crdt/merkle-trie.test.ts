@@ -14,10 +14,10 @@ describe('insertMinuteHash', () => {
     expect(buildTrie(['2027-01-07T12:34:56.789Z-000A-0123456789abcdef']).hash).toBe(-884490129);
   });
 
-  it('builds the official pruned trie from timestamps in any order', () => {
+  it('builds the official pruned trie from timestamps in any order', async () => {
     const offsets = fc.uniqueArray(fc.nat(5000), { minLength: 1, maxLength: 200, size: 'max' });
 
-    fc.assert(
+    await fc.assert(
       fc.property(offsets, (values) => {
         const timestamps = values.map((offset) => getLowerBoundTimestamp(Date.UTC(2027, 0) + offset * 20_000));
         const officialTrie = timestamps.reduce(

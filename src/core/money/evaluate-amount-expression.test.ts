@@ -41,10 +41,10 @@ describe('evaluateAmountExpression', () => {
     expect(evaluateAmountExpression(text)).toEqual({ status: 'invalid' });
   });
 
-  it('returns a safe integer or "invalid" for any keypad text', () => {
+  it('returns a safe integer or "invalid" for any keypad text', async () => {
     const keypadText = fc.string({ unit: fc.constantFrom(...'0123456789.,+−×÷ '), maxLength: 30 });
 
-    fc.assert(
+    await fc.assert(
       fc.property(keypadText, (text) =>
         expect(Number.isSafeInteger(evaluateAmountExpression(text).amount ?? 0)).toBe(true),
       ),

@@ -179,13 +179,13 @@ describe('applyPendingTagEdits', () => {
     expect(budget.settings.getValue(PENDING_TAG_EDITS)).toEqual([]);
   });
 
-  it('produces the tags that were displayed, for any sequence of requests', () => {
+  it('produces the tags that were displayed, for any sequence of requests', async () => {
     const name = fc.constantFrom('a', 'b', 'c', 'd');
     const color = fc.constantFrom(undefined, null, RED, BLUE);
     const step = fc.record({ tagIndex: fc.nat(3), name, color, isDeletion: fc.constantFrom(false, false, true) });
     const getColorsByName = (tags) => Object.fromEntries(tags.map((tag) => [tag.name, tag.color]));
 
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(step, { maxLength: 8 }), (steps) => {
         const editedBudget = createTestBudget();
         insertTag(editedBudget, { name: 'a', color: RED });

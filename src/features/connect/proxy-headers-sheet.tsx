@@ -4,6 +4,7 @@ import { MAX_PROXY_HEADER_COUNT, parseProxyHeaders, type ProxyHeader } from '../
 import { useServices } from '../../hooks/use-services';
 import { Button } from '../../ui/button';
 import { createStyles } from '../../ui/create-styles';
+import { DISCARD_CONFIRMATION } from '../../ui/discard-confirmation';
 import { IconButton } from '../../ui/icon-button';
 import { ICONS } from '../../ui/icons';
 import { ScrollScreen } from '../../ui/scroll-screen';
@@ -42,10 +43,7 @@ export function ProxyHeadersSheet({ headers, onSave, onClose }: ProxyHeadersShee
   }
 
   async function cancelEditing(): Promise<void> {
-    if (
-      editedRows === null ||
-      (await confirmAction({ title: 'Discard changes?', confirmLabel: 'Discard', isDestructive: true }))
-    ) {
+    if (editedRows === null || (await confirmAction(DISCARD_CONFIRMATION))) {
       onClose();
     }
   }

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../hooks/use-services';
 import { createStyles } from '../../ui/create-styles';
+import { DISCARD_CONFIRMATION } from '../../ui/discard-confirmation';
 import { ErrorText } from '../../ui/error-text';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Sheet } from '../../ui/sheet';
@@ -34,10 +35,7 @@ export function PartSheet({ title, hasChanges, error, hint, onDone, onClose, chi
   }
 
   async function cancelEditing(): Promise<void> {
-    if (
-      !hasChanges ||
-      (await confirmAction({ title: 'Discard changes?', confirmLabel: 'Discard', isDestructive: true }))
-    ) {
+    if (!hasChanges || (await confirmAction(DISCARD_CONFIRMATION))) {
       onClose();
     }
   }
