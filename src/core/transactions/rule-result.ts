@@ -5,7 +5,6 @@ import type { RuleTransaction } from '../rules/rule-transaction';
 import type { TransactionFields } from './transaction';
 import type { SplitLineDraft, TransactionDraft } from './transaction-draft';
 import { MIN_TRANSACTION_DATE } from './validate-transaction-patch';
-import { MIN_TRANSACTION_DATE } from './validate-transaction-patch';
 
 interface NewPayee {
   /** A payee that may not exist yet. It is used when there is no `payeeId`, and created only if it outlasts the rules. */
