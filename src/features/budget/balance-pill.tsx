@@ -19,7 +19,7 @@ export const STATUS_APPEARANCES: Record<CategoryStatus, { color: ColorRole; icon
   neutral: { color: 'text' },
 };
 
-/** A compact pill has no status icon, so that it fits its column. */
+/** Only a status that needs attention has a colored fill. A compact pill has no status icon, so that it fits its column. */
 export function BalancePill({
   category,
   isCompact = false,
@@ -32,7 +32,7 @@ export function BalancePill({
   const { color, icon } = STATUS_APPEARANCES[status];
   return (
     <View style={styles.pill}>
-      {!category.isIncome && <View style={[styles.fill, styles[status]]} />}
+      {!category.isIncome && <View style={[styles.fill, status === 'funded' ? styles.neutral : styles[status]]} />}
       {icon && !isCompact && <Icon source={icon} color={color} size={14} />}
       <AmountText
         amount={getMainFigure(category).amount}
@@ -55,7 +55,6 @@ const useStyles = createStyles((colors) => ({
   fill: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill },
   overspent: { backgroundColor: colors.negativeFill },
   underfunded: { backgroundColor: colors.warningFill },
-  funded: { backgroundColor: colors.positiveFill },
   neutral: { backgroundColor: colors.separator, opacity: 0.5 },
   amount: { fontWeight: '600' },
 }));

@@ -29,7 +29,7 @@ export function NoteRow({ label, note, lineCount, onPress }: NoteRowProps): Reac
     <Touchable aria-label={`${label}, ${isEmpty ? 'empty' : text}`} onPress={onPress} style={styles.row}>
       <Icon source={isEmpty ? ICONS.add : BUDGET_ICONS.note} color={color} size={18} />
       <Text variant="secondary" color={color} numberOfLines={lineCount} style={styles.text}>
-        {isEmpty ? label : text}
+        {isEmpty ? label : text.split('\n', lineCount).join('\n')}
       </Text>
     </Touchable>
   );
