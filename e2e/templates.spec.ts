@@ -1,6 +1,11 @@
 import { expect } from '@playwright/test';
 import { getButton, getVisibleText, openHousehold, pressKeys, test } from './support/fixtures';
 
+async function selectBudgetAction(page, name) {
+  await getButton(page, 'Budget actions').click();
+  await page.getByRole('menuitem', { name }).click();
+}
+
 async function enterAmount(page, rowName, keys) {
   await getButton(page, rowName).click();
   await pressKeys(page, keys);
@@ -9,7 +14,7 @@ async function enterAmount(page, rowName, keys) {
 
 test('an edited template is applied to the month', async ({ page, server }) => {
   await openHousehold(page, server);
-  await page.goto('/apply-templates');
+  await selectBudgetAction(page, 'Apply Templates');
   await page.getByRole('radio', { name: 'Overwrite' }).click();
   await getButton(page, /^Groceries, 680\.00/).click();
   await enterAmount(page, /^Each month/, '712.50');
@@ -22,7 +27,7 @@ test('an edited template is applied to the month', async ({ page, server }) => {
 
 test('a new funding automation moves money', async ({ page, server }) => {
   await openHousehold(page, server);
-  await page.goto('/funding');
+  await selectBudgetAction(page, 'Funding Automation');
   await getButton(page, 'New Automation').click();
   await getButton(page, /^From/).click();
   await page.getByLabel('Search', { exact: true }).last().fill('Emergency');

@@ -37,8 +37,9 @@ describe('templates in the app and in the official engine', () => {
     const offlineCopy = createTestBudget({ today: getToday(phone.budget.clock) });
     receiveMessages(offlineCopy, listMessages(phone.budget));
     await engine.api.downloadBudget((await fetchFileInfo(server.connection, remoteBudget.fileId)).groupId);
-    // This call makes the engine extend its month range to the transactions that it has just synced.
+    // The engine built its cells from the empty snapshot, so it must add the synced months and reload their amounts.
     await engine.api.getBudgetMonths();
+    await engine.callHandler('reset-budget-cache');
 
     runCommand(offlineCopy, (change) => applyTemplates(change, { month: TEST_MONTH, mode }));
     await engine.callHandler(HANDLERS[mode], { month: TEST_MONTH });

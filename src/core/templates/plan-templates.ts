@@ -1,8 +1,9 @@
 import type { BudgetMonth, CategoryMonth } from '../budget/get-budget-month';
+import { calculateUnassignedAmount } from '../budget/unassigned-amount';
 import type { Database } from '../database/database';
 import type { CalendarDate } from '../dates/calendar-date';
 import { getMonth, type Month } from '../dates/month';
-import { isValidAmount, sumAmounts, type Amount } from '../money/amount';
+import { isValidAmount, type Amount } from '../money/amount';
 import { allocateFunds, type CategoryTemplates, type TemplateAssignment } from './allocate-funds';
 import { findTemplateError, type TemplateError } from './find-template-error';
 import { getTemplatesByCategoryId } from './stored-templates';
@@ -63,7 +64,7 @@ export function planCategoryTemplates(
       .filter(({ templates }) => removeExpiredTargets(templates, context.month).length === 0)
       .map(({ category }) => category.id),
     availableFundsBefore: context.availableFunds,
-    availableFundsAfter: context.availableFunds + calculateFundsChange(context.budgetMonth, assignments),
+    availableFundsAfter: calculateUnassignedAmount(context.budgetMonth, assignments),
   };
 }
 
@@ -119,17 +120,4 @@ function listIgnoredTemplates(
     categoryName: category.name,
     template,
   }));
-}
-
-/** A tracking budget counts budgeted income, but only visible categories and only its first income group. */
-function calculateFundsChange({ budgetType, groups }: BudgetMonth, assignments: TemplateAssignment[]): Amount {
-  const differences = new Map(assignments.map((item) => [item.categoryId, item.amount - item.previousAmount]));
-  const isCounted = ({ isHidden }: { isHidden: boolean }): boolean => budgetType === 'envelope' || !isHidden;
-  const sumDifferences = (categories: CategoryMonth[]): Amount =>
-    sumAmounts(categories.filter(isCounted), ({ id }) => differences.get(id) ?? 0);
-  const expenseGroups = groups.filter((group) => !group.isIncome && isCounted(group));
-  return (
-    sumDifferences(groups.find((group) => group.isIncome)?.categories ?? []) -
-    sumDifferences(expenseGroups.flatMap((group) => group.categories))
-  );
 }

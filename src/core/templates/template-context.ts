@@ -1,4 +1,5 @@
 import { getBudgetMonth, type BudgetMonth, type CategoryMonth } from '../budget/get-budget-month';
+import { calculateUnassignedAmount } from '../budget/unassigned-amount';
 import type { Database } from '../database/database';
 import type { CalendarDate } from '../dates/calendar-date';
 import { getMonth, type Month } from '../dates/month';
@@ -31,7 +32,6 @@ export interface CategoryContext extends TemplateContext {
 
 export function createTemplateContext(database: Database, month: Month, today: CalendarDate): TemplateContext {
   const budgetMonth = getBudgetMonth(database, month, getMonth(today));
-  const { envelope, incomeTotals, expenseTotals } = budgetMonth;
   const otherMonths: Record<Month, BudgetMonth> = {};
   let schedules: Schedule[] | undefined;
   return {
@@ -39,7 +39,7 @@ export function createTemplateContext(database: Database, month: Month, today: C
     today,
     month,
     budgetMonth,
-    availableFunds: envelope?.toBudget ?? incomeTotals.budgeted - expenseTotals.budgeted,
+    availableFunds: calculateUnassignedAmount(budgetMonth),
     roundsToWholeUnits: getPreference(database, 'hideFraction') === 'true',
     getOtherMonth: (otherMonth) => (otherMonths[otherMonth] ??= getBudgetMonth(database, otherMonth, getMonth(today))),
     getSchedules: () => (schedules ??= listSchedules(database)),

@@ -36,9 +36,9 @@ export function PlanIssues({ plan, onSelectCategory }: PlanIssuesProps): ReactEl
       <IssueSection
         title="Not enough money"
         tone="warning"
-        issues={shortfalls.map(({ amount, shortfall, ...issue }) => ({
+        issues={shortfalls.map(({ shortfall, ...issue }) => ({
           ...issue,
-          message: `${formatter.formatAmount(shortfall)} short of ${formatter.formatAmount(amount + shortfall)}`,
+          message: `${formatter.formatAmount(shortfall, { showSymbol: true })} short`,
         }))}
         onSelectCategory={onSelectCategory}
       />

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { formatMonth } from '../../core/dates/format-date';
+import type { Month } from '../../core/dates/month';
+import type { TemplateAssignment } from '../../core/templates/allocate-funds';
 import { previewTemplateForm } from '../../core/templates/preview-template-form';
 import { saveTemplateForm } from '../../core/templates/save-template-form';
 import { getStoredTemplates } from '../../core/templates/stored-templates';
@@ -8,7 +10,7 @@ import { partitionTemplates, type TemplateForm } from '../../core/templates/temp
 import { useBudgetMonth } from '../../hooks/use-budget-month';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useMoneyFormatter, type MoneyFormatter } from '../../hooks/use-money-formatter';
 import { useServices } from '../../hooks/use-services';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
@@ -21,7 +23,7 @@ import { TemplateFields } from './template-fields';
 
 export function TemplateEditorScreen({ categoryId }: { categoryId: string }): ReactElement {
   const { haptics } = useServices();
-  const { formatAmount } = useMoneyFormatter();
+  const formatter = useMoneyFormatter();
   const runCommand = useUndoableCommand();
   const budgetMonth = useBudgetMonth();
   const category = findCategoryMonth(budgetMonth, categoryId);
@@ -55,9 +57,7 @@ export function TemplateEditorScreen({ categoryId }: { categoryId: string }): Re
   const [error] = preview.errors;
   // An error that the saved templates already have may be outside the form, so it does not prevent a save.
   const hasNewError = error !== undefined && savedPreview.errors.length === 0;
-  const { amount = 0, shortfall = 0 } = preview.assignments[0] ?? {};
-  const requestText = `Asks for ${formatAmount(amount + shortfall, { showSymbol: true })} in ${formatMonth(budgetMonth.month, 'MMMM')}`;
-  const hint = needsAmount ? 'Enter an amount' : requestText;
+  const [assignment] = preview.assignments;
   return (
     <>
       <ScrollScreen>
@@ -69,11 +69,17 @@ export function TemplateEditorScreen({ categoryId }: { categoryId: string }): Re
         {otherTemplates.length > 0 && <OtherTemplates templates={otherTemplates} source={stored.source} />}
       </ScrollScreen>
       <SavePanel
-        hint={form.kind === 'none' ? undefined : hint}
+        hint={needsAmount ? 'Enter an amount' : assignment && describeRequest(assignment, budgetMonth.month, formatter)}
         errorMessage={error && describeTemplateError(error.error)}
         isDisabled={editedForm === null || needsAmount || hasNewError}
         onSave={saveForm}
       />
     </>
   );
+}
+
+function describeRequest({ amount, shortfall }: TemplateAssignment, month: Month, formatter: MoneyFormatter): string {
+  const requestedAmount = amount + shortfall;
+  const verb = requestedAmount < 0 && !formatter.isHidden ? 'Takes back' : 'Asks for';
+  return `${verb} ${formatter.formatAmount(Math.abs(requestedAmount), { showSymbol: true })} in ${formatMonth(month, 'MMMM')}`;
 }

@@ -52,7 +52,7 @@ describe('Apply Templates', () => {
   it('names a shortfall', async () => {
     await renderPreview({ note: '#template-1 1200' });
 
-    expect(screen.getByRole('button', { name: 'Fuel, 200.00 short of 1,200.00' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Fuel, 200.00 short' })).toBeOnTheScreen();
   });
 
   it('names the category and line of an unreadable template', async () => {
@@ -93,6 +93,14 @@ describe('the template editor', () => {
     await renderEditor({ note: '#template 50\n#template average 3 months [increase 5%]' });
 
     expect(screen.getByText('The average of 3 months, plus 5%')).toBeOnTheScreen();
+  });
+
+  it('warns that a refill takes back a larger balance', async () => {
+    await renderEditor({ note: '#template 50', budgeted: { '2026-12': 8000 } });
+
+    await selectSegment('Refill');
+
+    expect(screen.getByText('Takes back 30.00 in January')).toBeOnTheScreen();
   });
 
   it('disables Save without an amount', async () => {

@@ -1,7 +1,7 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { getMonthRange } from '../../../core/budget/month-range';
-import { getMonth, listMonths } from '../../../core/dates/month';
+import { getMonthRange, isMonthInRange } from '../../../core/budget/month-range';
+import { getMonth } from '../../../core/dates/month';
 import { ApplyTemplatesScreen } from '../../../features/templates/apply-templates-screen';
 import { useBudgetQuery } from '../../../hooks/use-budget-query';
 import { useToday } from '../../../hooks/use-today';
@@ -10,8 +10,9 @@ export default function ApplyTemplatesRoute(): ReactElement {
   const parameters = useLocalSearchParams();
   const categoryId = parameters.categoryId?.toString();
   const currentMonth = getMonth(useToday());
-  const { firstMonth, lastMonth } = useBudgetQuery(getMonthRange, currentMonth);
-  const month = listMonths(firstMonth, lastMonth).find((candidate) => candidate === parameters.month) ?? currentMonth;
+  const monthRange = useBudgetQuery(getMonthRange, currentMonth);
+  const requestedMonth = parameters.month?.toString() ?? '';
+  const month = isMonthInRange(requestedMonth, monthRange) ? requestedMonth : currentMonth;
   return (
     <>
       <Stack.Screen options={{ title: categoryId === undefined ? 'Apply Templates' : 'Apply Template' }} />
