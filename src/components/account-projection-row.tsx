@@ -1,0 +1,66 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { formatMonth } from '../core/dates/format-date';
+import { getMonth, type Month } from '../core/dates/month';
+import { negateAmount, type Amount } from '../core/money/amount';
+import { calculateLoanPayoff } from '../core/reports/calculate-loan-payoff';
+import { calculateSavingsGrowth } from '../core/reports/calculate-savings-growth';
+import { hasProjection, listAccountsWithTerms, type AccountWithTerms } from '../core/reports/saved-terms';
+import { useBudgetQuery } from '../hooks/use-budget-query';
+import { useMoneyFormatter } from '../hooks/use-money-formatter';
+import { useToday } from '../hooks/use-today';
+import { ListRow } from '../ui/list-row';
+import { CALCULATORS, PROJECTION_STATUS_TITLES } from './projection-displays';
+
+interface AccountProjectionRowProps {
+  accountId: string;
+  showsAccountName?: boolean;
+}
+
+/** An account's estimate, or an invitation to add terms to a loan. It opens the calculator. Other accounts have no row. */
+export function AccountProjectionRow({ accountId, showsAccountName }: AccountProjectionRowProps): ReactElement | null {
+  const router = useRouter();
+  const currentMonth = getMonth(useToday());
+  const { formatAmount, describeAmount } = useMoneyFormatter();
+  const account = useBudgetQuery(listAccountsWithTerms).find(({ id }) => id === accountId);
+  if (account === undefined || !hasProjection(account)) {
+    return null;
+  }
+  const { icon, pathname } = CALCULATORS[account.terms?.kind ?? 'loan'];
+  const [summary, detail] = describeProjection(account, currentMonth, (amount) =>
+    formatAmount(amount, { showSymbol: true }),
+  );
+  const label = describeProjection(account, currentMonth, describeAmount).join(', ');
+  return (
+    <ListRow
+      icon={icon}
+      title={showsAccountName ? account.name : summary}
+      subtitle={showsAccountName ? summary : detail}
+      aria-label={showsAccountName ? `${account.name}, ${label}` : label}
+      onPress={() => router.push({ pathname, params: { accountId } })}
+    />
+  );
+}
+
+function describeProjection(
+  { terms, balance }: AccountWithTerms,
+  currentMonth: Month,
+  formatAmount: (amount: Amount) => string,
+): [summary: string, detail: string] {
+  if (terms === null) {
+    return ['Estimate the payoff date', 'Add the interest rate and monthly payment'];
+  }
+  const projection =
+    terms.kind === 'loan'
+      ? calculateLoanPayoff(negateAmount(balance), terms, currentMonth)
+      : calculateSavingsGrowth(balance, terms, currentMonth);
+  if (projection.status !== 'scheduled') {
+    return [PROJECTION_STATUS_TITLES[projection.status], 'Review the terms'];
+  }
+  return 'payoffMonth' in projection
+    ? [`Paid off in ${formatMonth(projection.payoffMonth)}`, `${formatAmount(projection.totalInterest)} interest to go`]
+    : [
+        `${formatAmount(projection.finalBalance)} by ${formatMonth(projection.endMonth)}`,
+        `Includes ${formatAmount(projection.totalInterest)} interest`,
+      ];
+}
