@@ -1,11 +1,11 @@
 import type { Database } from '../database/database';
 import type { Month } from '../dates/month';
 import { sumAmounts, type Amount } from '../money/amount';
-import { getBudgetType, isBudgetable, type BudgetType } from './budget-type';
+import { isBudgetable, type BudgetType } from './budget-type';
 import type { EnvelopeSummary } from './calculate-month-state';
+import { getBudgetStructure } from './get-budget-structure';
 import { getMonthState } from './get-month-state';
-import { listCategoryGroups, type Category, type CategoryGroup } from './list-category-groups';
-import { getFirstMonth } from './month-range';
+import type { Category, CategoryGroup } from './list-category-groups';
 
 export interface BudgetAmounts {
   budgeted: Amount;
@@ -34,23 +34,25 @@ export interface BudgetMonth {
 
 /** Every figure of one month, as the official app calculates it. `currentMonth` bounds the budget's first month. */
 export function getBudgetMonth(database: Database, month: Month, currentMonth: Month): BudgetMonth {
-  const budgetType = getBudgetType(database);
-  const structure = {
-    budgetType,
-    firstMonth: getFirstMonth(database, currentMonth),
-    groups: listCategoryGroups(database),
-  };
+  const structure = getBudgetStructure(database, currentMonth);
+  const { budgetType } = structure;
   const { inputs, previous, state } = getMonthState(database, structure, month);
 
   let categoryOffset = 0;
   const groups = structure.groups.map((group): GroupMonth => {
-    const categories = group.categories.map((category, index) => ({
+    // Naming each field is faster than spreading `category`.
+    const categories = group.categories.map((category, index): CategoryMonth => ({
+      id: category.id,
+      groupId: category.groupId,
+      name: category.name,
+      isIncome: category.isIncome,
+      isHidden: category.isHidden,
+      sortOrder: category.sortOrder,
       budgeted: isBudgetable(budgetType, category) ? (inputs.budgeted[category.id] ?? 0) : 0,
       spent: inputs.spent[category.id] ?? 0,
       balance: state.balances[categoryOffset + index] ?? 0,
       carried: previous?.carriedOut[categoryOffset + index] ?? 0,
       hasCarryover: inputs.carryover[category.id] === 1,
-      ...category,
     }));
     categoryOffset += categories.length;
     return { ...group, ...sumBudgetAmounts(filterCountedItems(budgetType, categories)), categories };

@@ -1,15 +1,9 @@
 import { getMonthInputs, type MonthInputs } from '../changes/month-inputs';
 import type { Database } from '../database/database';
 import { addMonths, countMonthsBetween, type Month } from '../dates/month';
-import { getBudgetTable, type BudgetType } from './budget-type';
+import { getBudgetTable } from './budget-type';
 import { calculateMonthState, type MonthState } from './calculate-month-state';
-import type { CategoryGroup } from './list-category-groups';
-
-export interface BudgetStructure {
-  budgetType: BudgetType;
-  firstMonth: Month;
-  groups: CategoryGroup[];
-}
+import type { BudgetStructure } from './get-budget-structure';
 
 interface CalculatedMonth {
   month: Month;
