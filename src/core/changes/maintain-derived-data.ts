@@ -4,6 +4,19 @@ import { invalidateAllMonthInputs, invalidateMonthInputs } from './month-inputs'
 import { addToStoredSums, type TransactionFilter } from './stored-sums';
 import type { CellsByRow } from './write-cells';
 
+/** The columns of `transactions` that the sums depend on. */
+const SUMMED_COLUMNS = [
+  'acct',
+  'amount',
+  'category',
+  'cleared',
+  'date',
+  'isChild',
+  'isParent',
+  'parent_id',
+  'tombstone',
+];
+
 const ID_LIST_SQL = 'SELECT value FROM json_each(?)';
 
 /** Runs `writeRows`, and keeps the stored sums and the cached month inputs equal to a full recalculation. */
@@ -16,7 +29,7 @@ export function maintainDerivedData(
   const rowIds = [...cellsByRow.keys()];
   switch (table) {
     case 'transactions':
-      return replaceSums(database, filterByTransactions(rowIds), writeRows);
+      return replaceSums(database, filterByTransactions(database, cellsByRow), writeRows);
     case 'accounts':
       return replaceSums(database, filterByReclassifiedAccounts(database, cellsByRow), writeRows);
     case 'zero_budgets':
@@ -43,8 +56,19 @@ function replaceSums(database: Database, filter: TransactionFilter, writeRows: (
 }
 
 /** Includes split children, because a child is live only while its parent is. */
-function filterByTransactions(transactionIds: string[]): TransactionFilter {
-  const idsJson = JSON.stringify(transactionIds);
+function filterByTransactions(database: Database, cellsByRow: CellsByRow): TransactionFilter {
+  const transactionIds: string[] = [];
+  const otherIds: string[] = [];
+  cellsByRow.forEach((cells, id) => {
+    const affectsSums = SUMMED_COLUMNS.some((column) => cells.has(column));
+    (affectsSums ? transactionIds : otherIds).push(id);
+  });
+  // A message for any column can create the parent of children that have already arrived.
+  const absentRows = database.selectRows<{ value: string }>(
+    `${ID_LIST_SQL} WHERE NOT EXISTS (SELECT 1 FROM transactions t WHERE t.id = value)`,
+    [JSON.stringify(otherIds)],
+  );
+  const idsJson = JSON.stringify(transactionIds.concat(absentRows.map((row) => row.value)));
   return {
     sql: `id IN (${ID_LIST_SQL} UNION ALL SELECT id FROM transactions WHERE parent_id IN (${ID_LIST_SQL}))`,
     parameters: [idsJson, idsJson],

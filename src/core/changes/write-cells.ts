@@ -37,12 +37,12 @@ function buildInsertSql(tableName: string, columns: string[]): string {
 }
 
 function updateCells(database: Database, tableName: string, rowId: string, cells: Map<string, Cell>): void {
-  // The row is still absent when a constraint rejected its insert.
-  database.runStatement(`INSERT OR IGNORE INTO ${tableName} (id) VALUES (?)`, [rowId]);
   cells.forEach(({ value }, column) => {
-    database.runStatement(`UPDATE OR IGNORE ${tableName} SET ${quoteIdentifier(column)} = ? WHERE id = ?`, [
-      value,
-      rowId,
-    ]);
+    const updateSql = `UPDATE OR IGNORE ${tableName} SET ${quoteIdentifier(column)} = ? WHERE id = ?`;
+    if (database.runStatement(updateSql, [value, rowId]) === 0) {
+      // The row is still absent when a constraint rejected its insert.
+      database.runStatement(`INSERT OR IGNORE INTO ${tableName} (id) VALUES (?)`, [rowId]);
+      database.runStatement(updateSql, [value, rowId]);
+    }
   });
 }

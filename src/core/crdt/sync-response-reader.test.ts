@@ -1,4 +1,4 @@
-import { create, SyncResponseSchema, toBinary } from '@actual-app/crdt';
+import { create, MessageSchema, SyncResponseSchema, toBinary } from '@actual-app/crdt';
 import { SyncResponseReader } from './sync-response-reader';
 
 const TIMESTAMP = '2027-01-07T12:34:56.789Z-000A-0123456789abcdef';
@@ -26,6 +26,13 @@ describe('SyncResponseReader', () => {
 
   it('drops a message whose timestamp does not parse', () => {
     expect(readResponse(encodeResponse([{ ...ENVELOPE, timestamp: 'tomorrow' }])).messages).toEqual([]);
+  });
+
+  it.each([5, 193, 20_000])('decodes an ASCII value of %i characters', (length) => {
+    const message = { dataset: 'notes', row: 'a', column: 'note', value: `S:${'x'.repeat(length)}` };
+    const content = toBinary(MessageSchema, create(MessageSchema, message));
+
+    expect(readResponse(encodeResponse([{ timestamp: TIMESTAMP, content }])).messages).toMatchObject([message]);
   });
 
   it('stops at the requested message count', () => {

@@ -9,6 +9,7 @@ import type { Message } from './message';
 import { normalizeTimestamp, type Timestamp } from './timestamp';
 
 const NO_BYTES: Uint8Array = new Uint8Array();
+const textDecoder = new TextDecoder();
 const trieSchema = type({ 'hash?': 'number' });
 
 /** Decodes a `SyncResponse` in chunks. The server does not page, so one response can hold the whole log. */
@@ -123,14 +124,29 @@ function decodeEncryptedData(bytes: Uint8Array): EncryptedData {
 
 function decodeMessage(timestamp: string, bytes: Uint8Array): Message {
   const reader = new BinaryReader(bytes);
+  // In an ASCII message, string offsets are byte offsets, so one decoder call replaces one for each field.
+  const text = textDecoder.decode(bytes);
+  const asciiText = text.length === bytes.length ? text : null;
   const message = { timestamp, dataset: '', row: '', column: '', value: '' };
   while (reader.pos < reader.len) {
     const tag = reader.uint32();
-    if (tag === FIELD_1) message.dataset = reader.string();
-    else if (tag === FIELD_2) message.row = reader.string();
-    else if (tag === FIELD_3) message.column = reader.string();
-    else if (tag === FIELD_4) message.value = reader.string();
+    if (tag === FIELD_1) message.dataset = readString(reader, asciiText);
+    else if (tag === FIELD_2) message.row = readString(reader, asciiText);
+    else if (tag === FIELD_3) message.column = readString(reader, asciiText);
+    else if (tag === FIELD_4) message.value = readString(reader, asciiText);
     else skipField(reader, tag);
   }
   return message;
+}
+
+function readString(reader: BinaryReader, asciiText: string | null): string {
+  if (asciiText === null) {
+    return reader.string();
+  }
+  const byteCount = reader.uint32();
+  reader.pos += byteCount;
+  if (reader.pos > reader.len) {
+    throw new RangeError(`A string of ${byteCount} bytes ends after its message`);
+  }
+  return asciiText.slice(reader.pos - byteCount, reader.pos);
 }

@@ -57,14 +57,22 @@ export class Database {
     }
   }
 
-  /** Like `runTransaction`, but does not wait for the disk. A power loss can undo it, so it is not for edits. */
+  /**
+   * Like `runTransaction`, but neither waits for the disk nor starts a checkpoint. A power loss can undo it, so it is
+   * not for edits. Call `runCheckpoint` during a long series.
+   */
   runUnflushedTransaction<Result>(callback: () => Result): Result {
-    this.connection.runScript('PRAGMA synchronous = NORMAL');
+    this.connection.runScript('PRAGMA synchronous = NORMAL; PRAGMA wal_autocheckpoint = 0');
     try {
       return this.runTransaction(callback);
     } finally {
-      this.connection.runScript('PRAGMA synchronous = FULL');
+      this.connection.runScript('PRAGMA synchronous = FULL; PRAGMA wal_autocheckpoint = 1000');
     }
+  }
+
+  /** Moves the write-ahead log into the file, so that the log stops growing. */
+  runCheckpoint(): void {
+    this.connection.runScript('PRAGMA wal_checkpoint');
   }
 
   /** Returns this database's instance of an in-memory cache. A rollback or a schema change discards it. */

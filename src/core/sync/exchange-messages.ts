@@ -25,6 +25,7 @@ export interface SyncContext {
 }
 
 const APPLY_CHUNK_SIZE = 500;
+const CHUNKS_PER_CHECKPOINT = 5;
 
 /** About 1.4 million encrypted messages. The server does not page, so the whole response is in memory. */
 const MAX_RESPONSE_BYTE_COUNT = 250_000_000;
@@ -80,7 +81,7 @@ async function applyResponse(
   reader: SyncResponseReader,
   futureBoundary: Timestamp,
 ): Promise<void> {
-  while (!reader.isFinished) {
+  for (let chunkNumber = 1; !reader.isFinished; chunkNumber += 1) {
     const messages = reader.readMessages(APPLY_CHUNK_SIZE);
     const lastMessage = messages.at(-1);
     if (lastMessage === undefined) {
@@ -99,5 +100,9 @@ async function applyResponse(
     });
     onProgress?.(reader.progress);
     await yieldToEventLoop(signal);
+    if (chunkNumber % CHUNKS_PER_CHECKPOINT === 0) {
+      database.runCheckpoint();
+      await yieldToEventLoop(signal);
+    }
   }
 }
