@@ -10,16 +10,30 @@ async function readFile(path: string): Promise<Uint8Array> {
   return (await get<Uint8Array>(path)) ?? new Uint8Array();
 }
 
+async function moveFile(path: string, newPath: string): Promise<void> {
+  await set(newPath, await readFile(path));
+  await del(path);
+}
+
 /** Each file is one IndexedDB value, keyed by its path. */
 export const browserFileSystem: FileSystem = {
   hasFile: async (path) => (await keys<string>()).includes(path),
+  async listFiles(directory) {
+    const names = (await listFilePaths(directory)).map((path) => path.slice(directory.length + 1));
+    return Promise.all(
+      names
+        .filter((name) => !name.includes('/'))
+        .map(async (name) => ({ name, byteCount: (await readFile(`${directory}/${name}`)).length })),
+    );
+  },
+  readFile,
   writeFile: (path, bytes) => set(path, bytes),
+  moveFile,
   deleteFile: (path) => del(path),
   deleteDirectory: async (path) => delMany(await listFilePaths(path)),
   async moveDirectory(path, newPath) {
     for (const filePath of await listFilePaths(path)) {
-      await set(newPath + filePath.slice(path.length), await readFile(filePath));
-      await del(filePath);
+      await moveFile(filePath, newPath + filePath.slice(path.length));
     }
   },
   async getUnpackedByteCount(zipPath) {

@@ -1,5 +1,76 @@
+import { del, get, set } from 'idb-keyval';
+import type { BackupDirectory, DirectoryAccess } from '../../src/core/backups/directory-access';
+import type { FileExchange } from '../../src/core/backups/file-exchange';
 import type { BackupServices } from '../../src/core/runtime/backup-services';
+import { createJsZipArchiver } from '../fakes/create-js-zip-archiver';
+import { browserFileSystem } from './browser-file-system';
+
+/** Part of the File System Access API, which only Chromium has. */
+declare function showDirectoryPicker(options: { mode: 'readwrite' }): Promise<FileSystemDirectoryHandle>;
+
+async function readZipBlob(path: string): Promise<Blob> {
+  return new Blob([new Uint8Array(await browserFileSystem.readFile(path))], { type: 'application/zip' });
+}
+
+async function loadDirectoryHandle({ uri }: BackupDirectory): Promise<FileSystemDirectoryHandle> {
+  const handle = await get<FileSystemDirectoryHandle>(uri);
+  if (handle === undefined) {
+    throw new Error(`No directory handle is stored for ${uri}`);
+  }
+  return handle;
+}
+
+/** A directory's `uri` is the IndexedDB key of its handle. */
+const browserDirectoryAccess: DirectoryAccess = {
+  async pickDirectory() {
+    const handle = await showDirectoryPicker({ mode: 'readwrite' }).catch(() => null);
+    if (handle === null) {
+      return null;
+    }
+    const uri = `directory:${crypto.randomUUID()}`;
+    await set(uri, handle);
+    return { name: handle.name, uri, bookmark: '' };
+  },
+  resolveDirectory: async (directory) => directory,
+  async copyFile(directory, path, fileName) {
+    const file = await (await loadDirectoryHandle(directory)).getFileHandle(fileName, { create: true });
+    await (await readZipBlob(path)).stream().pipeTo(await file.createWritable());
+    return fileName;
+  },
+  async deleteFile(directory, fileName) {
+    // removeEntry rejects when the file does not exist.
+    await (await loadDirectoryHandle(directory)).removeEntry(fileName).catch(() => undefined);
+  },
+  releaseDirectory: ({ uri }) => del(uri),
+};
+
+/** Sharing downloads the file. */
+const browserFileExchange: FileExchange = {
+  async shareZip(path) {
+    const href = URL.createObjectURL(await readZipBlob(path));
+    Object.assign(document.createElement('a'), { href, download: path.split('/').at(-1) }).click();
+    URL.revokeObjectURL(href);
+  },
+  async pickZip(outputPath) {
+    const input = Object.assign(document.createElement('input'), { type: 'file', accept: '.zip' });
+    await new Promise((resolve) => Object.assign(input, { onchange: resolve, oncancel: resolve }).click());
+    const file = input.files?.[0];
+    if (file === undefined) {
+      return null;
+    }
+    await browserFileSystem.writeFile(outputPath, new Uint8Array(await file.arrayBuffer()));
+    return file.name;
+  },
+};
 
 export function createBrowserBackupServices(): BackupServices {
-  return {};
+  return {
+    zipArchiver: createJsZipArchiver(browserFileSystem),
+    directoryAccess: browserDirectoryAccess,
+    fileExchange: browserFileExchange,
+    deviceAuthenticator: {
+      authenticateUser: async (promptMessage) => (window.confirm(promptMessage) ? 'authenticated' : 'refused'),
+    },
+    appSwitcherProtection: { setEnabled: async () => undefined },
+  };
 }

@@ -26,6 +26,11 @@ export async function openBrowserSqliteConnection(path: string): Promise<SqliteC
     }
   }
 
+  function runScript(sql: string): void {
+    scheduleSave();
+    database.exec(sql);
+  }
+
   return {
     // export() frees every prepared statement, so each execution prepares its own.
     prepareStatement: (sql) => ({
@@ -39,10 +44,9 @@ export async function openBrowserSqliteConnection(path: string): Promise<SqliteC
       },
       finalize: () => undefined,
     }),
-    runScript(sql) {
-      scheduleSave();
-      database.exec(sql);
-    },
+    runScript,
+    runScriptAsync: async (sql) => runScript(sql),
+    vacuumInto: (copyPath) => set(copyPath, database.run('VACUUM').export()),
     close() {
       savePendingWrites();
       database.close();

@@ -1,5 +1,58 @@
+import { copyFile, readFile, rm } from 'node:fs/promises';
+import path from 'node:path';
+import type { DirectoryAccess } from '../../src/core/backups/directory-access';
+import type { FileExchange } from '../../src/core/backups/file-exchange';
+import type { FileSystem } from '../../src/core/database/file-system';
 import type { BackupServices } from '../../src/core/runtime/backup-services';
+import { createJsZipArchiver } from '../fakes/create-js-zip-archiver';
+import { createNodeFileSystem } from './create-node-file-system';
+
+/** `pickedPath` is what the user picks in the system's picker. While it is null, they cancel. */
+interface Picker {
+  pickedPath: string | null;
+}
 
 export function createNodeBackupServices(rootDirectory: string): BackupServices {
-  return {};
+  const fileSystem = createNodeFileSystem(rootDirectory);
+  return {
+    zipArchiver: createJsZipArchiver(fileSystem),
+    directoryAccess: createDirectoryAccess(rootDirectory),
+    fileExchange: createFileExchange(fileSystem),
+    deviceAuthenticator: { authenticateUser: async () => 'authenticated' },
+    appSwitcherProtection: { setEnabled: async () => undefined },
+  };
+}
+
+function createDirectoryAccess(rootDirectory: string): DirectoryAccess & Picker {
+  return {
+    pickedPath: null,
+    async pickDirectory() {
+      const uri = this.pickedPath;
+      return uri === null ? null : { name: path.basename(uri), uri, bookmark: '' };
+    },
+    resolveDirectory: async (directory) => directory,
+    async copyFile({ uri }, filePath, fileName) {
+      await copyFile(path.join(rootDirectory, filePath), path.join(uri, fileName));
+      return fileName;
+    },
+    deleteFile: ({ uri }, fileName) => rm(path.join(uri, fileName), { force: true }),
+    releaseDirectory: async () => undefined,
+  };
+}
+
+function createFileExchange(fileSystem: FileSystem): FileExchange & Picker & { sharedPaths: string[] } {
+  return {
+    pickedPath: null,
+    sharedPaths: [],
+    async shareZip(zipPath) {
+      this.sharedPaths.push(zipPath);
+    },
+    async pickZip(outputPath) {
+      if (this.pickedPath === null) {
+        return null;
+      }
+      await fileSystem.writeFile(outputPath, await readFile(this.pickedPath));
+      return path.basename(this.pickedPath);
+    },
+  };
 }

@@ -35,7 +35,8 @@ export function createNodeServices(rootDirectory: string): NodeServices {
     ...createNodeSupportServices(),
     clock: { getCurrentTime: () => Date.now() },
     cryptoProvider: createCryptoProvider(crypto),
-    openSqliteConnection: async (relativePath) => openNodeSqliteConnection(path.join(rootDirectory, relativePath)),
+    openSqliteConnection: async (relativePath) =>
+      openNodeSqliteConnection(path.join(rootDirectory, relativePath), rootDirectory),
     fileSystem: createNodeFileSystem(rootDirectory),
     httpClient: nodeHttpClient,
     authBrowser: { returnOrigin: APP_RETURN_ORIGIN, openAuthSession: async () => null },

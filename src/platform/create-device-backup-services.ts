@@ -1,5 +1,24 @@
+import { requireOptionalNativeModule } from 'expo';
+import { Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { BackupServices } from '../core/runtime/backup-services';
+import { androidDirectoryAccess } from './android-directory-access';
+import { createIosDirectoryAccess, type BackupStorageModule } from './create-ios-directory-access';
+import { deviceAppSwitcherProtection } from './device-app-switcher-protection';
+import { deviceAuthenticator } from './device-authenticator';
+import { deviceFileExchange } from './device-file-exchange';
+import { deviceZipArchiver } from './device-zip-archiver';
 
 export function createDeviceBackupServices(): BackupServices {
-  return {};
+  const backupStorage = requireOptionalNativeModule<BackupStorageModule>('BackupStorage');
+  // Keeps the budgets and the settings out of iCloud backups. Android has `allowBackup: false` instead. A failure is
+  // left to the next launch.
+  backupStorage?.excludeFromBackup(Paths.document.uri).catch(() => undefined);
+  return {
+    zipArchiver: deviceZipArchiver,
+    directoryAccess: Platform.OS === 'ios' ? createIosDirectoryAccess(backupStorage) : androidDirectoryAccess,
+    fileExchange: deviceFileExchange,
+    deviceAuthenticator,
+    appSwitcherProtection: deviceAppSwitcherProtection,
+  };
 }

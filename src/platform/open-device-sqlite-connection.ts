@@ -26,6 +26,10 @@ export async function openDeviceSqliteConnection(path: string): Promise<SqliteCo
       };
     },
     runScript: (sql) => database.execSync(sql),
+    runScriptAsync: (sql) => database.execAsync(sql),
+    async vacuumInto(copyPath) {
+      await database.runAsync('VACUUM INTO ?', toNativePath(copyPath));
+    },
     close: () => database.closeSync(),
   };
 }

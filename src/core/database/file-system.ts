@@ -1,8 +1,18 @@
+export interface FileEntry {
+  name: string;
+  byteCount: number;
+}
+
 /** The app's private storage. Every path is relative to its root and uses "/". */
 export interface FileSystem {
   hasFile(path: string): Promise<boolean>;
+  /** The files directly in `directory`. Empty when it does not exist. */
+  listFiles(directory: string): Promise<FileEntry[]>;
+  readFile(path: string): Promise<Uint8Array>;
   /** Creates missing parent directories. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** `newPath` must not exist, and its parent directory must. */
+  moveFile(path: string, newPath: string): Promise<void>;
   deleteFile(path: string): Promise<void>;
   /** Does nothing when the directory does not exist. */
   deleteDirectory(path: string): Promise<void>;

@@ -11,6 +11,10 @@ export interface SqliteStatement {
 export interface SqliteConnection {
   prepareStatement(sql: string): SqliteStatement;
   runScript(sql: string): void;
+  /** Runs off the JavaScript thread. Nothing else may use the connection until the promise settles. */
+  runScriptAsync(sql: string): Promise<void>;
+  /** Writes a consistent copy without free pages to the new file `path`, in the manner of `runScriptAsync`. */
+  vacuumInto(path: string): Promise<void>;
   close(): void;
 }
 

@@ -1,1 +1,23 @@
-export type BackupServices = object;
+import type { DirectoryAccess } from '../backups/directory-access';
+import type { FileExchange } from '../backups/file-exchange';
+import type { ZipArchiver } from '../backups/zip-archiver';
+
+/** `unavailable`: the phone has no passcode, so nobody can be authenticated. */
+export type AuthenticationResult = 'authenticated' | 'refused' | 'unavailable';
+
+export interface DeviceAuthenticator {
+  /** Asks for biometrics, and falls back to the phone's passcode. */
+  authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
+}
+
+export interface AppSwitcherProtection {
+  setEnabled(isEnabled: boolean): Promise<void>;
+}
+
+export interface BackupServices {
+  zipArchiver: ZipArchiver;
+  directoryAccess: DirectoryAccess;
+  fileExchange: FileExchange;
+  deviceAuthenticator: DeviceAuthenticator;
+  appSwitcherProtection: AppSwitcherProtection;
+}

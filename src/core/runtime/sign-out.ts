@@ -1,5 +1,7 @@
+import { deleteBackupPassword } from '../backups/backup-password';
 import { revokeToken } from '../server/account-requests';
 import type { SecureStore } from '../server/secure-store';
+import { resetBackups } from './backup-actions';
 import { closeBudgetSession } from './budget-session';
 import { ACTIVE_BUDGET_DIRECTORY, DOWNLOAD_DIRECTORIES, LOCAL_BUDGETS } from './local-budgets';
 import type { Runtime } from './runtime';
@@ -18,6 +20,7 @@ export async function signOut(runtime: Runtime): Promise<{ isTokenRevoked: boole
   settings.setValue(ACTIVE_BUDGET_DIRECTORY, null);
   settings.setValue(LOCAL_BUDGETS, []);
   settings.setValue(DOWNLOAD_DIRECTORIES, {});
+  await resetBackups(runtime);
   await Promise.all([deleteSecrets(services.secureStore), services.fileSystem.deleteDirectory('budgets')]);
 
   if (connection === null) {
@@ -37,5 +40,9 @@ export async function deleteStaleSecrets({ services, settings }: Runtime): Promi
 }
 
 async function deleteSecrets(secureStore: SecureStore): Promise<void> {
-  await Promise.all([deleteCredentials(secureStore), deleteAllBudgetKeys(secureStore)]);
+  await Promise.all([
+    deleteCredentials(secureStore),
+    deleteAllBudgetKeys(secureStore),
+    deleteBackupPassword(secureStore),
+  ]);
 }

@@ -1,0 +1,21 @@
+/** At 3 bytes a character, the whole name stays below the 255 bytes that file systems allow. */
+const MAX_BUDGET_NAME_LENGTH = 60;
+
+const TIME_PATTERN = /_(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d)-(\d{3})Z\.zip$/;
+
+/** Such as `Household_2027-01-15T09-41-00-000Z.zip`. The time is in UTC. */
+export function formatBackupFileName(budgetName: string, createdAt: number): string {
+  const words = budgetName.slice(0, MAX_BUDGET_NAME_LENGTH).match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Budget'];
+  return `${words.join('-')}_${new Date(createdAt).toISOString().replace(/[:.]/g, '-')}.zip`;
+}
+
+/** Returns null unless `fileName` is in the format of `formatBackupFileName`. */
+export function parseBackupTime(fileName: string): number | null {
+  const match = TIME_PATTERN.exec(fileName);
+  return match && Date.parse(`${match[1]}:${match[2]}:${match[3]}.${match[4]}Z`);
+}
+
+/** The name of the copy that has a password. */
+export function getProtectedFileName(fileName: string): string {
+  return fileName.replace(/\.zip$/, '_protected.zip');
+}

@@ -1,0 +1,7 @@
+/** Passes zip files to and from other apps. Paths are those of the `FileSystem`. */
+export interface FileExchange {
+  /** Opens the share sheet. On Android the receiving app may read the file after the promise has resolved. */
+  shareZip(path: string): Promise<void>;
+  /** Copies the file that the user picks to `outputPath` and returns its name. Returns null when the user cancels. */
+  pickZip(outputPath: string): Promise<string | null>;
+}

@@ -1,0 +1,94 @@
+import type { FileSystem } from '../database/file-system';
+import { DATABASE_FILE_NAME } from '../sync/open-budget-directory';
+import { formatBackupFileName, getProtectedFileName, parseBackupTime } from './backup-file-name';
+import { BUDGET_FILE_NAMES, exportBudgetZip, type ExportServices } from './export-budget-zip';
+import { withTemporaryDirectory } from './with-temporary-directory';
+
+/** A zip in the app's private storage. Like the database beside it, it has no password. */
+export interface Backup {
+  fileName: string;
+  path: string;
+  createdAt: number;
+  byteCount: number;
+}
+
+/** What a backup needs to know about a budget. It holds no connection, so the budget may close meanwhile. */
+export interface BackupSource {
+  directory: string;
+  fileId: string;
+  budgetName: string;
+  keyId: string | null;
+}
+
+const MS_PER_HOUR = 3_600_000;
+
+/** Inside the budget's directory, so that removing the budget or signing out also erases its backups. */
+function getBackupsDirectory(budgetDirectory: string): string {
+  return `${budgetDirectory}/backups`;
+}
+
+function getTemporaryDirectory(budgetDirectory: string): string {
+  return `${getBackupsDirectory(budgetDirectory)}/temporary`;
+}
+
+/** Newest first. */
+export async function listBackups(fileSystem: FileSystem, budgetDirectory: string): Promise<Backup[]> {
+  const directory = getBackupsDirectory(budgetDirectory);
+  return (await fileSystem.listFiles(directory))
+    .flatMap(({ name, byteCount }) => {
+      const createdAt = parseBackupTime(name);
+      return createdAt === null ? [] : [{ fileName: name, path: `${directory}/${name}`, createdAt, byteCount }];
+    })
+    .sort((first, second) => second.createdAt - first.createdAt);
+}
+
+/** A backup that a wrong clock dated far ahead counts as old. Otherwise it would stop or displace every later one. */
+function getAgeMs({ createdAt }: Pick<Backup, 'createdAt'>, currentTime: number): number {
+  return Math.abs(currentTime - createdAt);
+}
+
+export function sortByAge<File extends Pick<Backup, 'createdAt'>>(files: File[], currentTime: number): File[] {
+  return [...files].sort((first, second) => getAgeMs(first, currentTime) - getAgeMs(second, currentTime));
+}
+
+export function isBackupDue(backups: Backup[], intervalHours: number, currentTime: number): boolean {
+  return intervalHours > 0 && backups.every((backup) => getAgeMs(backup, currentTime) >= intervalHours * MS_PER_HOUR);
+}
+
+/** Adds a backup, and only then deletes those beyond `keepCount`. */
+export async function createBackup(services: ExportServices, source: BackupSource, keepCount: number): Promise<void> {
+  const { fileSystem, clock } = services;
+  const { directory, budgetName, keyId } = source;
+  const createdAt = clock.getCurrentTime();
+  const backupPath = `${getBackupsDirectory(directory)}/${formatBackupFileName(budgetName, createdAt)}`;
+  await withTemporaryDirectory(fileSystem, getTemporaryDirectory(directory), async (temporaryDirectory) => {
+    const databasePath = `${directory}/${DATABASE_FILE_NAME}`;
+    const zipPath = await exportBudgetZip(services, { databasePath, budgetName, keyId, temporaryDirectory });
+    // The move is atomic, so an interrupted backup is never listed.
+    await fileSystem.moveFile(zipPath, backupPath);
+  });
+  for (const { path } of sortByAge(await listBackups(fileSystem, directory), createdAt).slice(keepCount)) {
+    await fileSystem.deleteFile(path);
+  }
+}
+
+/**
+ * Writes an AES-256 copy of `backup` and returns its path. The copy stays until the next backup or protected copy,
+ * because an app that it was shared with may read it late. The unpacked files are deleted at once.
+ */
+export async function createProtectedCopy(
+  { fileSystem, zipArchiver }: ExportServices,
+  { directory }: BackupSource,
+  backup: Backup,
+  password: string,
+): Promise<string> {
+  const outputDirectory = getTemporaryDirectory(directory);
+  const zipPath = `${outputDirectory}/${getProtectedFileName(backup.fileName)}`;
+  await fileSystem.deleteDirectory(outputDirectory);
+  await withTemporaryDirectory(fileSystem, `${outputDirectory}/unpacked`, async (unpackedDirectory) => {
+    await zipArchiver.extractEntries(backup.path, BUDGET_FILE_NAMES, unpackedDirectory);
+    const filePaths = BUDGET_FILE_NAMES.map((fileName) => `${unpackedDirectory}/${fileName}`);
+    await zipArchiver.createZip(filePaths, zipPath, password);
+  });
+  return zipPath;
+}

@@ -1,0 +1,111 @@
+import { type } from 'arktype';
+import { Database } from '../database/database';
+import { parseJson } from '../encoding/parse-json';
+import { MIN_MIGRATION_ID } from '../sync/actual-migrations';
+import { DATABASE_FILE_NAME } from '../sync/open-budget-directory';
+import { BUDGET_FILE_NAMES, METADATA_FILE_NAME, type ExportServices } from './export-budget-zip';
+import { withTemporaryDirectory } from './with-temporary-directory';
+import type { ZipEntry } from './zip-archiver';
+
+/** A zip that is known to hold a budget, with what it takes to unpack it. */
+export interface BackupFile {
+  zipPath: string;
+  /** The directory of the two entries, with its trailing slash. Empty for the root of the zip. */
+  entryPrefix: string;
+  password: string | undefined;
+  budgetName: string;
+  wasEncrypted: boolean;
+}
+
+export type BackupFileRefusal = 'notABackup' | 'tooLarge' | 'tooOld' | 'passwordRequired';
+
+export type OpenBackupResult = { status: 'opened'; file: BackupFile } | { status: BackupFileRefusal };
+
+/** Inside the directory that sign-out erases. */
+export const RESTORE_DIRECTORY = 'budgets/restore';
+
+const MAX_DATABASE_BYTE_COUNT = 1_000_000_000;
+const MAX_METADATA_BYTE_COUNT = 1_000_000;
+
+const metadataSchema = type({ 'budgetName?': 'string', 'encryptKeyId?': 'string | null' });
+
+/** Checks a zip of this app or of the official export. A wrong `password` gives `passwordRequired`. */
+export async function openBackupFile(
+  services: ExportServices,
+  zipPath: string,
+  password?: string,
+): Promise<OpenBackupResult> {
+  const entries = findBudgetEntries(await services.zipArchiver.listEntries(zipPath).catch(() => []));
+  if (entries === null) {
+    return { status: 'notABackup' };
+  }
+  const { entryPrefix, databaseEntry, metadataEntry } = entries;
+  if (databaseEntry.byteCount > MAX_DATABASE_BYTE_COUNT || metadataEntry.byteCount > MAX_METADATA_BYTE_COUNT) {
+    return { status: 'tooLarge' };
+  }
+  const archive = { zipPath, entryPrefix, password: databaseEntry.isEncrypted ? password : undefined };
+  try {
+    return await withUnpackedBackup(services, archive, (directory) => readUnpackedBackup(services, archive, directory));
+  } catch {
+    // The zip libraries do not reliably tell a wrong password from damage.
+    return { status: databaseEntry.isEncrypted ? 'passwordRequired' : 'notABackup' };
+  }
+}
+
+type Archive = Pick<BackupFile, 'zipPath' | 'entryPrefix' | 'password'>;
+
+/** Runs `task` with a temporary directory that holds the backup's database and metadata. */
+export function withUnpackedBackup<Result>(
+  { fileSystem, zipArchiver }: ExportServices,
+  { zipPath, entryPrefix, password }: Archive,
+  task: (directory: string) => Promise<Result>,
+): Promise<Result> {
+  return withTemporaryDirectory(fileSystem, `${RESTORE_DIRECTORY}/unpacked`, async (directory) => {
+    const entryNames = BUDGET_FILE_NAMES.map((fileName) => entryPrefix + fileName);
+    await zipArchiver.extractEntries(zipPath, entryNames, directory, password);
+    return task(`${directory}/${entryPrefix}`.slice(0, -1));
+  });
+}
+
+/** A zip that was unpacked and packed again on a computer has both files in one directory. */
+function findBudgetEntries(
+  entries: ZipEntry[],
+): { entryPrefix: string; databaseEntry: ZipEntry; metadataEntry: ZipEntry } | null {
+  const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
+  const directoryPrefixes = entries.flatMap(({ name }) => /^[^./\\][^/\\]*\//.exec(name)?.[0] ?? []);
+  for (const entryPrefix of ['', ...directoryPrefixes]) {
+    const databaseEntry = entriesByName.get(entryPrefix + DATABASE_FILE_NAME);
+    const metadataEntry = entriesByName.get(entryPrefix + METADATA_FILE_NAME);
+    if (databaseEntry !== undefined && metadataEntry !== undefined) {
+      return { entryPrefix, databaseEntry, metadataEntry };
+    }
+  }
+  return null;
+}
+
+async function readUnpackedBackup(
+  services: ExportServices,
+  archive: Archive,
+  directory: string,
+): Promise<OpenBackupResult> {
+  const metadataBytes = await services.fileSystem.readFile(`${directory}/${METADATA_FILE_NAME}`);
+  const metadata = parseJson(new TextDecoder().decode(metadataBytes), metadataSchema);
+  const migrationIds = await listMigrationIds(services, `${directory}/${DATABASE_FILE_NAME}`).catch(() => null);
+  if (metadata === null || migrationIds === null) {
+    return { status: 'notABackup' };
+  }
+  if (!migrationIds.includes(MIN_MIGRATION_ID)) {
+    return { status: 'tooOld' };
+  }
+  const { budgetName = 'Budget', encryptKeyId } = metadata;
+  return { status: 'opened', file: { ...archive, budgetName, wasEncrypted: Boolean(encryptKeyId) } };
+}
+
+async function listMigrationIds({ openSqliteConnection }: ExportServices, databasePath: string): Promise<number[]> {
+  const database = new Database(await openSqliteConnection(databasePath));
+  try {
+    return database.selectRows<{ id: number }>('SELECT id FROM __migrations__').map(({ id }) => id);
+  } finally {
+    database.close();
+  }
+}

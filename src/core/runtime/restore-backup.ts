@@ -1,0 +1,54 @@
+import { exportBudgetZip } from '../backups/export-budget-zip';
+import { withUnpackedBackup, type BackupFile } from '../backups/open-backup-file';
+import { createRandomId } from '../changes/row-id';
+import { AppError } from '../errors/app-error';
+import { createRemoteBudget } from '../server/create-remote-budget';
+import { createServerKey, getIterationCount, type ServerKey } from '../server/create-server-key';
+import type { RemoteBudget } from '../server/file-requests';
+import { DATABASE_FILE_NAME } from '../sync/open-budget-directory';
+import type { Runtime } from './runtime';
+import { getAccountConnection, SERVER_PROFILE } from './server-profile';
+import { saveBudgetKey } from './stored-budget-keys';
+
+export interface RestoreOptions {
+  name: string;
+  /** The password of the new budget's key. Required when the original was encrypted. */
+  keyPassword?: string;
+  signal?: AbortSignal;
+}
+
+/** Uploads `file` as a new budget. No existing budget is changed, on the server or on the phone. */
+export async function restoreBackup(
+  runtime: Runtime,
+  file: BackupFile,
+  { name, keyPassword, signal }: RestoreOptions,
+): Promise<RemoteBudget> {
+  const { services } = runtime;
+  const { cryptoProvider, fileSystem, secureStore } = services;
+  const connection = await getAccountConnection(runtime);
+  const key = file.wasEncrypted ? await createKey(runtime, keyPassword) : null;
+  // The zip is written again, because an official export holds a login token and the log of its old sync group.
+  const zipBytes = await withUnpackedBackup(services, file, async (directory) => {
+    const zipPath = await exportBudgetZip(services, {
+      databasePath: `${directory}/${DATABASE_FILE_NAME}`,
+      budgetName: name,
+      keyId: key?.id ?? null,
+      temporaryDirectory: `${directory}/export`,
+    });
+    return fileSystem.readFile(zipPath);
+  });
+  const fileId = createRandomId(cryptoProvider);
+  const remoteBudget = await createRemoteBudget(cryptoProvider, connection, { fileId, name, zipBytes, key, signal });
+  if (key !== null) {
+    await saveBudgetKey(secureStore, key);
+  }
+  return remoteBudget;
+}
+
+function createKey({ services: { cryptoProvider }, settings }: Runtime, password?: string): Promise<ServerKey> {
+  if (!password) {
+    throw new AppError('keyRequired', 'keyPassword is required to restore an encrypted budget');
+  }
+  const iterationCount = getIterationCount(settings.getValue(SERVER_PROFILE)?.serverVersion);
+  return createServerKey(cryptoProvider, { keyId: createRandomId(cryptoProvider), password, iterationCount });
+}

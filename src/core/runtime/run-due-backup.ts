@@ -1,0 +1,59 @@
+import {
+  BACKUP_INTERVAL_HOURS,
+  BACKUP_KEEP_COUNT,
+  LAST_BACKUP_RESULT,
+  type BackupProblem,
+} from '../backups/backup-settings';
+import { createBackup, isBackupDue, listBackups, type Backup, type BackupSource } from '../backups/internal-backups';
+import { mirrorBackups } from '../backups/mirror-backups';
+import { getSyncState } from '../changes/sync-state';
+import { enqueueBackupTask } from './enqueue-backup-task';
+import type { BudgetSession, Runtime } from './runtime';
+
+/**
+ * Backs up the open budget if its interval has passed, and copies whatever the backup directory lacks. It is cheap
+ * when there is nothing to do, and calls may overlap. A failure is stored in `LAST_BACKUP_RESULT`, not thrown.
+ */
+export async function runDueBackup(runtime: Runtime): Promise<void> {
+  const { services, settings } = runtime;
+  await enqueueBackupTask(runtime, () =>
+    runBackup(runtime, (backups) =>
+      isBackupDue(backups, settings.getValue(BACKUP_INTERVAL_HOURS), services.clock.getCurrentTime()),
+    ),
+  );
+}
+
+export function backUpNow(runtime: Runtime): Promise<BackupProblem | null> {
+  return enqueueBackupTask(runtime, () => runBackup(runtime, () => true));
+}
+
+export function getBackupSource({ localBudget, budget }: BudgetSession): BackupSource {
+  const { fileId, budgetName, keyId } = getSyncState(budget.database);
+  return { directory: localBudget.directory, fileId, budgetName, keyId };
+}
+
+async function runBackup(
+  { services, settings, state }: Runtime,
+  shouldCreateBackup: (backups: Backup[]) => boolean,
+): Promise<BackupProblem | null> {
+  const { session } = state.getState();
+  if (session === null) {
+    return null;
+  }
+  const source = getBackupSource(session);
+  let backups: Backup[] = [];
+  let problem: BackupProblem | null;
+  try {
+    backups = await listBackups(services.fileSystem, source.directory);
+    if (shouldCreateBackup(backups)) {
+      await createBackup(services, source, settings.getValue(BACKUP_KEEP_COUNT));
+      backups = await listBackups(services.fileSystem, source.directory);
+    }
+    problem = await mirrorBackups({ services, settings, source }, backups);
+  } catch {
+    problem = 'backupFailed';
+  }
+  const latestBackupTime = backups[0]?.createdAt ?? null;
+  settings.setValue(LAST_BACKUP_RESULT, { fileId: source.fileId, latestBackupTime, problem });
+  return problem;
+}

@@ -1,0 +1,50 @@
+import type { CryptoProvider } from '../crdt/crypto-provider';
+import { encryptForServer, type ServerKey } from './create-server-key';
+import type { RemoteBudget } from './file-requests';
+import { sendServerRequest, type ServerConnection } from './send-server-request';
+
+interface NewRemoteBudget {
+  /** A new random id. After a failure, the file with this id is deleted. */
+  fileId: string;
+  name: string;
+  zipBytes: Uint8Array;
+  key: ServerKey | null;
+  signal?: AbortSignal;
+}
+
+/** Nothing is received while the body is sent. This allows the server's limit of 50 MB at 0.7 Mbit/s. */
+const UPLOAD_TIMEOUT_MS = 600_000;
+
+/** Uploads a budget as a new file. With a `key`, the server never receives its plaintext. */
+export async function createRemoteBudget(
+  cryptoProvider: CryptoProvider,
+  connection: ServerConnection,
+  { fileId, name, zipBytes, key, signal }: NewRemoteBudget,
+): Promise<RemoteBudget> {
+  const encryptedZip = key && encryptForServer(cryptoProvider, key, zipBytes);
+  try {
+    await sendServerRequest(connection, {
+      path: '/sync/upload-user-file',
+      headers: {
+        'Content-Type': 'application/encrypted-file',
+        'X-ACTUAL-FILE-ID': fileId,
+        'X-ACTUAL-NAME': encodeURIComponent(name),
+        'X-ACTUAL-FORMAT': '2',
+        ...(encryptedZip && { 'X-ACTUAL-ENCRYPT-META': JSON.stringify(encryptedZip.meta) }),
+      },
+      body: encryptedZip?.ciphertext ?? zipBytes,
+      idleTimeoutMs: UPLOAD_TIMEOUT_MS,
+      signal,
+    });
+    // The server accepts a key only for a file that exists.
+    if (key !== null) {
+      const json = { fileId, keyId: key.id, keySalt: key.salt, testContent: key.testContent };
+      await sendServerRequest(connection, { path: '/sync/user-create-key', json, signal });
+    }
+  } catch (error) {
+    // The upload may have arrived. Without its key nobody could open it, and a retry would add a duplicate.
+    await sendServerRequest(connection, { path: '/sync/delete-user-file', json: { fileId } }).catch(() => undefined);
+    throw error;
+  }
+  return { fileId, name, keyId: key?.id ?? null };
+}

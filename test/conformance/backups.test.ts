@@ -1,0 +1,194 @@
+import BetterSqlite3 from 'better-sqlite3';
+import { zipSync } from 'fflate';
+import { globSync, readFileSync } from 'node:fs';
+import { nodeHttpClient } from '../../dev/node/node-http-client';
+import { saveBackupPassword } from '../../src/core/backups/backup-password';
+import { openBackupFile } from '../../src/core/backups/open-backup-file';
+import { openRemoteBudget } from '../../src/core/runtime/open-budget';
+import { restoreBackup } from '../../src/core/runtime/restore-backup';
+import { backUpNow } from '../../src/core/runtime/run-due-backup';
+import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
+import { downloadFile, fetchKeyInfo, listRemoteBudgets } from '../../src/core/server/file-requests';
+import { BACKUP_PASSWORD, chooseBackupDirectory, unpackZip } from '../support/backup-fixtures';
+import { insertCategory, insertTransaction, insertTransfer, readAccount, setBudgetRow } from '../support/builders';
+import { insertTag } from '../support/insert-tag';
+import { readFigures } from '../support/read-figures';
+import { EMPTY_SNAPSHOT_PATH } from '../support/test-paths';
+import {
+  createSignedInRuntime,
+  createTestRuntime,
+  openInOfficialEngine,
+  openOnPhone,
+  setUpTestServer,
+  startTestEngine,
+  uploadBudget,
+} from '../support/test-server';
+
+const server = setUpTestServer();
+
+/** Its first account has a balance of 2,400.00. `zipBytes` is the backup in the phone's backup directory. */
+async function createBackedUpPhone({ keyPassword } = {}) {
+  const phone = await openOnPhone(server, await uploadBudget(server, { keyPassword }), { keyPassword });
+  const { budget, runtime } = phone;
+  const categoryId = insertCategory(budget);
+  const { fromAccountId: accountId } = insertTransfer(budget, { amount: 5000, date: '2026-11-03' });
+  const incomeId = insertCategory(budget, { name: 'Salary', isIncome: true });
+  insertTransaction(budget, { amount: 250_000, categoryId: incomeId, date: '2026-11-01' });
+  setBudgetRow(budget, { categoryId, month: '2026-11', amount: 3000 });
+  insertTag(budget);
+  await phone.syncNow();
+  insertTransaction(budget, { amount: -5000, categoryId, date: '2026-12-05', notes: '#work' });
+  await backUpNow(runtime);
+  await saveBackupPassword(runtime.services.secureStore, BACKUP_PASSWORD);
+  const directory = await chooseBackupDirectory(runtime);
+  return { ...phone, accountId, zipBytes: readFileSync(globSync(`${directory}/*.zip`).sort().at(-1)) };
+}
+
+function createZip({ databaseBytes = readFileSync(EMPTY_SNAPSHOT_PATH), metadataJson = '{}', entryPrefix = '' } = {}) {
+  return zipSync({
+    [`${entryPrefix}db.sqlite`]: new Uint8Array(databaseBytes),
+    [`${entryPrefix}metadata.json`]: new Uint8Array(Buffer.from(metadataJson)),
+  });
+}
+
+async function openZip({ services }, zipBytes, password) {
+  await services.fileSystem.writeFile('picked.zip', zipBytes);
+  return openBackupFile(services, 'picked.zip', password);
+}
+
+async function restoreZip(runtime, zipBytes, options = {}) {
+  const { file } = await openZip(runtime, zipBytes, BACKUP_PASSWORD);
+  return restoreBackup(runtime, file, { name: 'Restored', ...options });
+}
+
+describe('the official engine', () => {
+  it('imports the zip from the backup directory with equal numbers', async () => {
+    const { budget, zipBytes } = await createBackedUpPhone();
+    const engine = await startTestEngine();
+
+    await engine.api.importBudget(zipBytes);
+
+    const { client, official } = await readFigures(budget, engine);
+    expect(official).toEqual(client);
+    expect(official.accounts.map(({ balance }) => balance)).toEqual([240_000, 5000]);
+  });
+
+  it.each([
+    ['a plain', undefined],
+    ['an encrypted', 'secret'],
+  ])('exchanges edits with the phone in %s budget that was restored on a fresh install', async (_kind, keyPassword) => {
+    const { accountId, zipBytes } = await createBackedUpPhone({ keyPassword });
+    const freshInstall = await createSignedInRuntime(server);
+    // The engine is older than the server, and reads only the key format of its own release.
+    freshInstall.settings.setValue(SERVER_PROFILE, { serverUrl: server.url, serverVersion: '26.10.0' });
+    const restoredBudget = await restoreZip(freshInstall, zipBytes, { keyPassword });
+    const { budget, syncNow } = await openOnPhone(server, restoredBudget, { keyPassword });
+    const engine = await openInOfficialEngine(server, restoredBudget, keyPassword);
+
+    insertTransaction(budget, { accountId, amount: -100, date: '2026-12-06' });
+    await engine.api.addTransactions(accountId, [{ amount: -20, date: '2026-12-07' }]);
+    await engine.api.sync();
+    await syncNow();
+    await engine.api.sync();
+
+    const { client, official } = await readFigures(budget, engine);
+    expect(client).toEqual(official);
+    expect(readAccount(budget, accountId).balance).toBe(239_880);
+  });
+});
+
+describe('restoreBackup', () => {
+  const createEncryptedBudgetZip = () => createZip({ metadataJson: '{"encryptKeyId":"old-key"}' });
+
+  it('leaves the original budget syncing, with its later edits', async () => {
+    const { runtime, budget, syncNow, accountId, zipBytes } = await createBackedUpPhone();
+    insertTransaction(budget, { accountId, amount: -40_000 });
+
+    await restoreZip(runtime, zipBytes);
+
+    await syncNow();
+    const otherPhone = await openOnPhone(server, { ...runtime.state.getState().session.localBudget, keyId: null });
+    expect(readAccount(otherPhone.budget, accountId).balance).toBe(200_000);
+  });
+
+  it('does not upload the token of an official export', async () => {
+    const runtime = await createSignedInRuntime(server);
+
+    const { fileId } = await restoreZip(runtime, createZip({ metadataJson: '{"userId":"login-token"}' }));
+
+    expect(unpackZip(await downloadFile(server.connection, fileId, {})).metadata).not.toHaveProperty('userId');
+  });
+
+  it('refuses to restore an encrypted budget without a key password', async () => {
+    const runtime = await createSignedInRuntime(server);
+
+    await expect(restoreZip(runtime, createEncryptedBudgetZip())).rejects.toMatchObject({ code: 'keyRequired' });
+  });
+
+  it('never sends the plain zip of an encrypted budget', async () => {
+    const httpClient = { sendRequest: jest.fn(nodeHttpClient.sendRequest) };
+    const runtime = await createSignedInRuntime(server, { httpClient });
+
+    await restoreZip(runtime, createEncryptedBudgetZip(), { keyPassword: 'secret' });
+
+    const bodies = httpClient.sendRequest.mock.calls.map(([{ body = '' }]) => Buffer.from(body));
+    expect(Buffer.concat(bodies).includes('db.sqlite')).toBe(false);
+  });
+
+  it('creates a key with 220,000 iterations on a 27.1 server', async () => {
+    const runtime = await createSignedInRuntime(server);
+
+    const { fileId } = await restoreZip(runtime, createEncryptedBudgetZip(), { keyPassword: 'secret' });
+
+    expect(JSON.parse((await fetchKeyInfo(server.connection, fileId)).test).kdf.iterations).toBe(220_000);
+  });
+
+  it('lets this phone open the encrypted budget without asking for the key password again', async () => {
+    const runtime = await createSignedInRuntime(server);
+    const restoredBudget = await restoreZip(runtime, createEncryptedBudgetZip(), { keyPassword: 'secret' });
+
+    const { localBudget } = await openRemoteBudget(runtime, restoredBudget);
+
+    expect(localBudget.name).toBe('Restored');
+  });
+
+  it('leaves no budget on the server when its key cannot be registered', async () => {
+    const sendRequest = (request) =>
+      request.url.endsWith('/user-create-key')
+        ? Promise.reject(new Error('Offline'))
+        : nodeHttpClient.sendRequest(request);
+    const runtime = await createSignedInRuntime(server, { httpClient: { sendRequest } });
+
+    const restoration = restoreZip(runtime, createEncryptedBudgetZip(), { name: 'Keyless', keyPassword: 'secret' });
+
+    await expect(restoration).rejects.toMatchObject({ code: 'serverUnreachable' });
+    expect((await listRemoteBudgets(server.connection)).map(({ name }) => name)).not.toContain('Keyless');
+  });
+});
+
+describe('openBackupFile', () => {
+  const createOldDatabase = () =>
+    new BetterSqlite3(readFileSync(EMPTY_SNAPSHOT_PATH))
+      .exec('DELETE FROM __migrations__ WHERE id > 1700000000000')
+      .serialize();
+
+  it.each([
+    ['opened', 'a zip with both files in one directory', () => createZip({ entryPrefix: 'My Budget/' })],
+    ['notABackup', 'a zip whose files are outside its root', () => createZip({ entryPrefix: '../' })],
+    ['notABackup', 'a text file', () => Buffer.from('Date,Payee,Amount')],
+    ['notABackup', 'a truncated zip', () => createZip().subarray(0, 2000)],
+    ['notABackup', 'a zip of other files', () => zipSync({ 'photo.jpg': new Uint8Array(10) })],
+    ['notABackup', 'a db.sqlite that is no database', () => createZip({ databaseBytes: Buffer.alloc(5000, 1) })],
+    ['notABackup', 'metadata that is not JSON', () => createZip({ metadataJson: '<html>' })],
+    ['tooLarge', 'metadata of 2 MB', () => createZip({ metadataJson: ' '.repeat(2_000_000) })],
+    ['tooOld', 'a budget of 2023', () => createZip({ databaseBytes: createOldDatabase() })],
+  ])('returns %s for %s', async (expectedStatus, _description, createBytes) => {
+    expect((await openZip(createTestRuntime(), createBytes())).status).toBe(expectedStatus);
+  });
+
+  it('returns passwordRequired for a wrong password', async () => {
+    const { runtime, zipBytes } = await createBackedUpPhone({ keyPassword: 'secret' });
+
+    expect((await openZip(runtime, zipBytes, 'wrong')).status).toBe('passwordRequired');
+  });
+});

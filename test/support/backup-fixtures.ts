@@ -1,0 +1,58 @@
+import BetterSqlite3 from 'better-sqlite3';
+import { unzipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
+import { createNodeServices } from '../../dev/node/create-node-services';
+import { listBackups } from '../../src/core/backups/internal-backups';
+import { setBackupDirectory } from '../../src/core/runtime/backup-actions';
+import { openBudgetDirectory } from '../../src/core/sync/open-budget-directory';
+import { prepareSnapshot } from '../../src/core/sync/prepare-snapshot';
+import { registerCleanup } from './register-cleanup';
+import { createTestClock } from './test-budget';
+import { createTestDirectory, EMPTY_SNAPSHOT_PATH } from './test-paths';
+import { createTestRuntime } from './test-server';
+
+export const BACKUP_PASSWORD = 'correct horse battery';
+
+/** The directory that `renderApp` assumes. */
+const BUDGET_DIRECTORY = 'budgets/test';
+
+/** Like `createTestBudget`, but in a file of the returned `services`, which a backup needs. */
+export async function createStoredBudget({ keyId = null } = {}) {
+  const rootDirectory = createTestDirectory();
+  const services = { ...createNodeServices(rootDirectory), clock: createTestClock() };
+  const identity = { fileId: 'test-file', groupId: 'test-group', keyId, budgetName: 'Test Budget' };
+  await services.fileSystem.writeFile(`${BUDGET_DIRECTORY}/db.sqlite`, readFileSync(EMPTY_SNAPSHOT_PATH));
+  const budget = await openBudgetDirectory(services, BUDGET_DIRECTORY, (database) =>
+    prepareSnapshot(database, identity, services.cryptoProvider),
+  );
+  registerCleanup(() => budget.database.close());
+  return { budget, services, rootDirectory };
+}
+
+/** A phone that has `budget` open and never syncs. A second call with the same `services` is a restart. */
+export function createOfflineRuntime({ budget, services }) {
+  const runtime = createTestRuntime(services);
+  runtime.state.setState({ session: { localBudget: { directory: BUDGET_DIRECTORY }, budget, close: async () => {} } });
+  return runtime;
+}
+
+export function listOpenBudgetBackups({ services, state }) {
+  return listBackups(services.fileSystem, state.getState().session.localBudget.directory);
+}
+
+/** Makes a real directory the backup directory, and returns its path. */
+export async function chooseBackupDirectory(runtime, directoryPath = createTestDirectory()) {
+  await setBackupDirectory(runtime, { name: 'Backups', uri: directoryPath, bookmark: '' });
+  return directoryPath;
+}
+
+export function unpackZip(zipBytes) {
+  const entries = unzipSync(new Uint8Array(zipBytes));
+  const databaseBytes = Buffer.from(entries['db.sqlite']);
+  return {
+    entryNames: Object.keys(entries),
+    metadata: JSON.parse(Buffer.from(entries['metadata.json']).toString()),
+    databaseBytes,
+    selectRows: (sql) => new BetterSqlite3(databaseBytes).prepare(sql).all(),
+  };
+}
