@@ -47,5 +47,20 @@ export interface ClientTables {
   client_history: { id: number; created_at: number; description: string; row_changes: string; is_undone: Flag };
   client_category_sums: { month: number; category_id: string; amount: number };
   client_account_sums: { account_id: string; balance: number; cleared_balance: number; leaf_balance: number };
+  client_imports: {
+    id: string;
+    source: string;
+    account_id: string | null;
+    imported_id: string | null;
+    date: string;
+    amount: number | null;
+    details: string;
+    status: 'queued' | 'saved' | 'merged' | 'discarded';
+    review: 'missing' | 'locked' | 'dismissed' | null;
+    transaction_id: string | null;
+    sort_order: number;
+    history_id: number | null;
+    is_restored: Flag;
+  };
   client_values: { key: string; value: string };
 }

@@ -55,33 +55,32 @@ const CLIENT_MIGRATIONS = [
     leaf_balance INTEGER NOT NULL
   ) WITHOUT ROWID;
 
-  -- Every record that this phone has received from a bank, the wallet, a tap or a message. See ImportRow.
+  -- Every record that this phone has received from a bank, the wallet, a tap or a message. See ImportEntry.
   CREATE TABLE client_imports (
     id TEXT PRIMARY KEY,
     source TEXT NOT NULL,
     account_id TEXT,
     imported_id TEXT,
     date TEXT NOT NULL,
-    record TEXT NOT NULL,
-    choices TEXT NOT NULL,
+    amount INTEGER,
+    details TEXT NOT NULL,
     status TEXT NOT NULL,
     review TEXT,
     transaction_id TEXT,
-    duplicate_of_id TEXT,
+    sort_order INTEGER NOT NULL,
     history_id INTEGER,
     is_restored INTEGER NOT NULL
   );
-  CREATE INDEX client_imports_by_status ON client_imports (status, date);
+  CREATE INDEX client_queued_imports ON client_imports (date) WHERE status = 'queued';
   CREATE INDEX client_imports_by_account ON client_imports (account_id, date);
   CREATE INDEX client_imports_by_review ON client_imports (review) WHERE review IS NOT NULL;
   CREATE INDEX client_imports_by_transaction ON client_imports (transaction_id);
-  CREATE INDEX client_imports_by_duplicate ON client_imports (duplicate_of_id) WHERE duplicate_of_id IS NOT NULL;
 
-  -- Undoing an approval returns its records to Pending Imports.
+  -- Undoing an approval or a discard returns its records to Pending Imports.
   CREATE TRIGGER client_restore_undone_imports AFTER UPDATE OF is_undone ON client_history WHEN NEW.is_undone = 1
   BEGIN
-    UPDATE client_imports SET status = 'queued', is_restored = 1, transaction_id = NULL, history_id = NULL
-    WHERE history_id = NEW.id;
+    UPDATE client_imports SET status = 'queued', is_restored = 1, history_id = NULL
+    WHERE history_id = NEW.id AND status != 'queued';
   END;
 
   CREATE INDEX client_transactions_by_account ON transactions (acct, date DESC);

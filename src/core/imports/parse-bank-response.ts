@@ -9,7 +9,8 @@ const STATUSES_BY_ERROR = new Map<unknown, BankFailure['status']>([
   ['TIMED_OUT', 'timed-out'],
   ['SERVER_DOWN', 'server-down'],
   ['ACCOUNT_MISSING', 'account-missing'],
-  ['CONFIG_ERROR', 'not-configured'],
+  ['NOT_CONFIGURED', 'not-configured'],
+  ['GOCARDLESS_NOT_CONFIGURED', 'not-configured'],
 ]);
 
 const errorSchema = type({ 'error_code?': 'unknown', 'error_type?': 'unknown' });

@@ -1,0 +1,28 @@
+import { foldText } from '../encoding/fold-text';
+
+const GENERIC_WORDS = new Set(
+  'the and inc llc ltd gmbh com www pos card debit credit purchase payment pending paypal store shop'.split(' '),
+);
+
+/** Sources spell one merchant differently, such as "Blue Bottle Coffee" and "SQ *BLUEBOTTLE 0231". */
+export function areMerchantsSimilar(first: string | null, second: string | null): boolean {
+  const firstWords = listWords(first);
+  const secondWords = listWords(second);
+  return (
+    (first !== null && first === second) ||
+    hasLeadingWord(firstWords, secondWords) ||
+    hasLeadingWord(secondWords, firstWords)
+  );
+}
+
+function hasLeadingWord(words: string[], [leadingWord]: string[]): boolean {
+  return leadingWord !== undefined && words.some((word) => word.startsWith(leadingWord));
+}
+
+function listWords(merchant: string | null): string[] {
+  return (
+    foldText(merchant ?? '')
+      .replaceAll("'", '')
+      .match(/\p{L}{3,}/gu) ?? []
+  ).filter((word) => !GENERIC_WORDS.has(word));
+}

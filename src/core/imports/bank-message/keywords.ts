@@ -1,0 +1,127 @@
+import { createKeywordPattern } from './keyword-pattern';
+
+// Each table lists phrases between commas, roughly one language a line. A trailing * matches any ending.
+
+/** Phrases that contain a keyword of another table without having its meaning. */
+export const NEUTRAL_PHRASES = createKeywordPattern(`
+  credit card, debit card, credit union, credit limit, cr. limit, visa debit, visa credit, debit mastercard,
+  auth code, approval code, authorization code, authorisation code, due to, please, thank you for,
+  de credito, de debito, no credito, di credito, di debito, de credit, de debit, codigo de autoriza*`);
+
+/** Advice that follows the report. Nothing after it describes the payment. */
+export const FOOTERS = createKeywordPattern(`
+  if not, if you, if this, if it, if unauthori*, not you, wasn't you, never share, do not share, don't share,
+  to dispute, for dispute*, to report, to block, for help, for queries, questions, reply, txt stop, text stop,
+  you earned, you've earned, view details, download, t&c,
+  si no, dudas, caso nao, se nao, nao reconhece, si vous, falls sie, se non, neu khong, jika, bukan anda`);
+
+export const ONE_TIME_CODES = createKeywordPattern(`
+  otp, one time pass*, one-time pass*, one time pin, one-time pin, one time code, one-time code, passcode, password,
+  verification, security code, your code, code is, use code, enter code, the code, this code, to confirm, to verify,
+  to authori*, to approve, to complete, tac,
+  ihre tan, die tan, mtan, smstan, sicherheitscode, bestatigungscode, freigeben, votre code, le code, code de, codigo,
+  clave, senha, codice, verificatiecode, kod, kode, haslo, sifre*, ma xac*, код, пароль,
+  رمز, 验证码, 驗證碼, 動態密碼, 認証コード, ワンタイム, 인증번호`);
+
+export const DECLINES = createKeywordPattern(`
+  declin*, denied, rejected, failed, unsuccessful, not successful, not approved, not authori*, not processed,
+  not completed, could not, couldn't, unable to, insufficient, blocked, didn't go through, did not go through,
+  abgelehnt, fehlgeschlagen, nicht ausgefuhrt, refus*, echou*, rejet*, rechaz*, denegad*, no aprobad*, no autorizad*,
+  recusad*, negad*, nao aprovad*, nao autorizad*, nao foi, rifiutat*, negata, negato, non autorizzat*, geweigerd, mislukt,
+  zamitnut*, odrzuc*, odmow*, nekad*, nekat, avvist, afvist, reddedil*, yetersiz, ditolak, gagal, khong thanh cong,
+  tu choi, that bai, отказ*, отклон*, недостаточно, відхил*, رفض, مرفوض, 失败, 失敗, できません, 거절, ไม่สำเร็จ`);
+
+/** Reminders, requests, offers and settings. */
+export const NOTICES = createKeywordPattern(`
+  is due, are due, due on, due by, due date, due in, payment due, overdue, reminder, upcoming, scheduled for,
+  will be debited, will be paid, will be charged, will be deducted, will be taken, will be sent, will be withdrawn,
+  will be made, will renew, tomorrow, requested, requests, requesting, statement is, statement for, is below,
+  fell below, dropped below, low balance, was changed, has been changed, increased, convert, pre-approved, eligible,
+  apply now, offer, up to, upto, when you, chance to, voucher, % off, so far, this week, last week, this month, last month,
+  fallig, wird am, sera preleve*, sera debit*, echeance, vence*, vencimiento, vencimento, agendad*, scadenza,
+  den han, uu dai, jatuh tempo, son odeme, будет списан*, مستحق, 予定, 예정, 应还`);
+
+/** They outrank the other direction keywords, because a reversal names the purchase that it reverses. */
+export const REVERSALS = createKeywordPattern(`
+  refund*, reversed, reversal, credited back, voided, erstatt*, ruckerstatt*, storn*, rembours*, reembols*,
+  devolucion, estorn*, rimbors*, terugbetal*, zwrot, iade*, hoan tien, возврат*, отмена, повернення, استرداد, 退款, 返金, 取消, 취소`);
+
+export const INFLOWS = createKeywordPattern(`
+  credited, credit, cr, deposit*, received, incoming, landed, sent you, paid you, paid in, paid into, been paid by,
+  you've been paid, you were paid, got paid, added to, money in, salary,
+  gutschrift, gutgeschrieben, geldeingang, zahlungseingang, erhalten, recu, credite*, abono, ingreso, recibi*,
+  receb*, accredit*, ricevuto, bijgeschreven, bijschrijving, ontvangen, prichozi, pripsan*, wplyw, uznanie,
+  insattning, gelen, yatiril*, masuk, diterima, menerima, ghi co, nhan, tang,
+  зачислен*, пополнение, поступлен*, зарахування, إيداع, واردة, 收入, 存入, 入账, 入金, 입금, เงินเข้า`);
+
+export const OUTFLOWS = createKeywordPattern(`
+  debited, debit, dr, spent, paid, purchase*, charged, withdraw*, withdrew, sent, deducted, money out,
+  abbuchung, abgebucht, belast*, lastschrift, bezahlt, abhebung, achat, paye, retrait, prelevement, debite*,
+  compra*, cargo, retiro, pagaste, pagado, enviad*, enviaste, enviou, saque, addebit*, acquisto, prelievo, speso,
+  afgeschreven, afschrijving, betaald, vyber, zakup*, wyplata, obciazenie, kop, kortkop, kjop, harcama*, pembelian,
+  ghi no, giam, покупка, списан*, снятие, شراء, خصم, سحب, 消费, 消費, 支出, 出金, 출금, ใช้จ่าย`);
+
+/** A payment without another sign of its direction is an outflow. */
+export const PAYMENTS = createKeywordPattern(`
+  payment, transaction, txn, trx, transfer*, charge, used, using, approved, authori*, pos, atm,
+  zahlung, kartenzahlung, umsatz, uberweisung, paiement, virement, pago, consumo, pagamento, pix, bonifico, betaling,
+  platba, platnosc, transakc*, plata, odeme*, islem*, transaksi, pembayaran, giao dich, thanh toan,
+  оплата, платеж, перевод, عملية, 交易, 支付, 利用, 支払, 승인, 결제, 일시불, ชำระ`);
+
+/** An amount after one of these is not the payment's. */
+export const OTHER_AMOUNT_LABELS = createKeywordPattern(`
+  balance, bal, avl, avail*, avbl, limit, lmt, outstanding, remaining, cost, more than, over your, exceed*, above,
+  saldo, kontostand, verfugbar*, solde, disponi*, limite, zustatek, dostepne, bakiye*, baki, so du, sd, sdc,
+  баланс, доступно, остаток, залишок, رصيد, 余额, 餘額, 残高, 잔액, 누적, คงเหลือ`);
+
+export const CARD_WORDS = createKeywordPattern(`
+  card, visa, mastercard, amex, maestro, karte, kreditkarte, debitkarte, carte, cb, tarjeta, cartao, carta, pas, kaart,
+  kart*, kort*, cardul, карт*, بطاق, 卡, カード, 카드, บัตร`);
+
+export const ACCOUNT_WORDS = createKeywordPattern(`
+  account, acct, acc, a/c, ac, checking, savings, iban, konto, konta, girokonto, compte, cuenta, cta, conta, conto,
+  rekening, rek, ucet, uctu, rachun*, hesa*, akaun, tk, tai khoan, счет*, рахун*, حساب, 账户, 帳戶, 口座, 계좌, บัญชี`);
+
+/** They introduce the last digits of a number. */
+export const SUFFIX_WORDS = createKeywordPattern(`
+  ending, ends, last 4, endziffer*, endung, endet, terminad*, terminant, finissant, final, eindigend, 尾号, 尾號, 末尾, 末四碼, المنتهية`);
+
+/** They introduce the other party in either direction. */
+export const MERCHANT_LABELS = createKeywordPattern(`
+  merchant:, merchant name:, payee:, where:, location:, desc:, description:, info:, narration:, credit:, pos.,
+  handler:, comercio:, estabelecimento:, misto:, miejsce:, 利用先:, 利用店:, 店舗:, 加盟店:, 商户:, 가맹점:`);
+
+/** The first table that yields a name wins. */
+export const PAYEE_PREPOSITIONS = [
+  'at, @, bei, chez, presso, bij, hos, v obchode, tai, لدى, 在',
+  'to, towards, an, vers, para, aan, voor, naar, ke, kepada, en, em, w, di, в',
+  'with, on, for, from, by, a, na, no, su, la, pa, u, من, في',
+].map(createKeywordPattern);
+
+export const PAYER_PREPOSITIONS = [
+  'from, von, van, od, fran, fra, dari, от, من',
+  'by, de, da, tu, at, em, en, bei, chez, for',
+].map(createKeywordPattern);
+
+/** They end a name even in a message that is written in capitals. */
+export const NAME_TERMINATORS = createKeywordPattern(`
+  your, you, was, has, is, via, using, with, ref, refno, reference, upi, date, avl, avail*, avbl, bal, new balance is,
+  current bal*, saldo, баланс, доступно, остаток, بالبطاق, بتاريخ, 消费, 消費`);
+
+/** A title or field with one of these names the sender or the kind of message, and not a merchant. */
+export const GENERIC_WORDS = createKeywordPattern(
+  'bank*, banco, banque, banca, alert*, notification, notice, wallet, pay, message*, fee',
+);
+
+/** Words for currencies that `findCurrencyCodes` does not know. The most common currency of a word is first. */
+export const CURRENCY_CODES_BY_WORD = new Map([
+  ['dollars', ['USD', 'AUD', 'CAD', 'NZD', 'SGD']],
+  ['dhs', ['AED', 'MAD']],
+  ['n', ['NGN']],
+  ['р', ['RUB', 'BYN']],
+  ['درهم', ['AED', 'MAD']],
+  ['ريال', ['SAR', 'QAR', 'OMR']],
+  ['دينار', ['KWD', 'BHD', 'JOD']],
+  ['جنيه', ['EGP']],
+  ['บาท', ['THB']],
+]);

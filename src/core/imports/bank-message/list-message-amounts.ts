@@ -1,0 +1,82 @@
+import type { Amount } from '../../money/amount';
+import { findCurrencyCodes } from '../../money/find-currency-codes';
+import { parseNumberText } from '../../money/parse-number-text';
+import { hasKeyword, listRanges, type TextRange } from './keyword-pattern';
+import { ACCOUNT_WORDS, CURRENCY_CODES_BY_WORD } from './keywords';
+
+/** The range includes the currency marker and the sign. */
+export interface MessageAmount extends TextRange {
+  magnitude: Amount;
+  /** Null when the number has decimals but no currency marker. */
+  currencyCode: string | null;
+  sign: 1 | -1 | null;
+}
+
+const NUMBER_PATTERN = /\d{1,3}(?: \d{3}(?!\d))+(?:[.,]\d+)?|\d+(?:[.,'’]\d+)*/g;
+const LEADING_MARKER_PATTERN =
+  /[+-]?((?<![A-Za-z])[A-Z]{0,3}\p{Sc}|\p{Sc}|(?<![A-Za-z])(?:S\/|[A-Za-z]{1,3}))\.?:? ?[+-]?$/u;
+const TRAILING_MARKER_PATTERN = /^(?:[.,/]-)? ?(\p{Sc}|[円元원]|บาท|\p{L}{1,7}(?!\p{L}))/u;
+const SIGN_PATTERN = /(?<![\p{L}\d])[+-](?=\S)|(?<=\p{Sc})[+-]/u;
+const MAX_MARKER_LENGTH = 12;
+
+/** Finds the numbers that have a currency marker or decimals. A symbol of several currencies means the budget's. */
+export function listMessageAmounts(text: string, budgetCurrencyCode: string): MessageAmount[] {
+  const amounts: MessageAmount[] = [];
+  for (const { startIndex, endIndex } of listRanges(text, NUMBER_PATTERN)) {
+    const numberText = text.slice(startIndex, endIndex);
+    const before = text.slice(Math.max(amounts.at(-1)?.endIndex ?? 0, startIndex - MAX_MARKER_LENGTH), startIndex);
+    const after = text.slice(endIndex, endIndex + MAX_MARKER_LENGTH);
+    const leading = findMarker(before, LEADING_MARKER_PATTERN, budgetCurrencyCode);
+    const trailing =
+      leading || precedesAmount(numberText, after)
+        ? null
+        : findMarker(after, TRAILING_MARKER_PATTERN, budgetCurrencyCode);
+    const currencyCode = (leading ?? trailing)?.currencyCode ?? null;
+    const isAmount = currencyCode !== null || /[.,]\d\d?$/.test(numberText);
+    const magnitude = isAmount ? parseMagnitude(numberText, currencyCode ?? budgetCurrencyCode) : null;
+    if (magnitude !== null) {
+      const prefixLength = leading?.length ?? Number(/[+-]$/.test(before));
+      const signText = SIGN_PATTERN.exec(text.slice(Math.max(0, startIndex - prefixLength - 1), startIndex + 1))?.[0];
+      const sign = signText === undefined ? null : signText === '+' ? 1 : -1;
+      amounts.push({
+        startIndex: startIndex - prefixLength,
+        endIndex: endIndex + (trailing?.length ?? 0),
+        magnitude,
+        currencyCode,
+        sign,
+      });
+    }
+  }
+  return amounts;
+}
+
+/** In "STORE 22 $38.05" the marker belongs to the second number. */
+function precedesAmount(numberText: string, after: string): boolean {
+  return /^\d+$/.test(numberText) && /^ (?:\p{Sc}\d|\S{1,3} ?\d+[.,]\d)/u.test(after);
+}
+
+function findMarker(
+  text: string,
+  pattern: RegExp,
+  budgetCurrencyCode: string,
+): { currencyCode: string; length: number } | null {
+  const [match = '', marker = ''] = pattern.exec(text) ?? [];
+  const codes = CURRENCY_CODES_BY_WORD.get(marker.toLowerCase()) ?? findCurrencyCodes(marker);
+  // One letter is too weak a sign of a foreign currency, and so is a word for an account, such as "TK".
+  const isWeak =
+    (/^[a-z]$/i.test(marker) && budgetCurrencyCode !== '') || hasKeyword(marker.toLowerCase(), ACCOUNT_WORDS);
+  const foreignCode = isWeak ? undefined : codes[0];
+  const currencyCode = codes.includes(budgetCurrencyCode) ? budgetCurrencyCode : foreignCode;
+  return currencyCode === undefined ? null : { currencyCode, length: match.length };
+}
+
+/** A bank does not follow the budget's number format, so the format that makes the text valid is used. */
+function parseMagnitude(numberText: string, currencyCode: string): Amount | null {
+  for (const numberFormat of ['comma-dot', 'dot-comma'] as const) {
+    const result = parseNumberText(numberText.replaceAll('’', "'"), { currencyCode, numberFormat });
+    if (result.status === 'valid') {
+      return result.amount;
+    }
+  }
+  return null;
+}

@@ -1,0 +1,61 @@
+import { listAccounts } from '../accounts/list-accounts';
+import type { Database } from '../database/database';
+import type { CalendarDate } from '../dates/calendar-date';
+import { createRuleLookups, type RuleLookups } from '../rules/rule-lookups';
+import type { RuleResult } from '../transactions/rule-result';
+import { createRuleRunner } from '../transactions/run-rules-on-draft';
+import type { ImportChoices, ImportEntry } from './import-entry';
+
+/** Returns the transaction that approving the entry would save, or null while it lacks an open account or an amount. */
+export type DraftImport = (entry: ImportEntry) => RuleResult | null;
+
+/** Reads the rules and the accounts once, so create one for each batch of work. */
+export function createImportDrafter(database: Database, today: CalendarDate): DraftImport {
+  const runRules = createRuleRunner(database, today);
+  const lookups = createRuleLookups(database);
+  const openAccountIds = new Set(listAccounts(database).flatMap(({ id, isClosed }) => (isClosed ? [] : id)));
+
+  return ({ record, choices, sortOrder }) => {
+    const { accountId } = record;
+    const amount = record.amount ?? choices.amount ?? null;
+    if (accountId === null || !openAccountIds.has(accountId) || amount === null) {
+      return null;
+    }
+    const usableChoices = getUsableChoices(choices, accountId, lookups);
+    const draft = runRules({
+      accountId,
+      amount,
+      sortOrder,
+      date: record.date,
+      notes: record.notes,
+      isCleared: record.isSettled,
+      importedId: record.importedId,
+      importedPayee: record.merchant,
+      rawSyncedData: record.rawSyncedData,
+      newPayeeName: record.merchant,
+      ...usableChoices.payee,
+    });
+    return applyChoices(draft, usableChoices, accountId);
+  };
+}
+
+/** Leaves out a payee or category that was deleted after the user chose it, and a transfer to the same account. */
+function getUsableChoices(
+  { payee, categoryId, notes }: ImportChoices,
+  accountId: string,
+  lookups: RuleLookups,
+): ImportChoices {
+  const chosenPayee = lookups.findPayee(payee?.payeeId ?? null);
+  const isPayeeUsable = !payee?.payeeId || (chosenPayee !== null && chosenPayee.transferAccountId !== accountId);
+  const isCategoryUsable = !categoryId || lookups.findCategory(categoryId) !== null;
+  return { payee: isPayeeUsable ? payee : undefined, categoryId: isCategoryUsable ? categoryId : undefined, notes };
+}
+
+function applyChoices(draft: RuleResult, { payee, categoryId, notes }: ImportChoices, accountId: string): RuleResult {
+  return Object.assign(
+    draft,
+    payee && { ...payee, accountId, children: draft.children?.map((line) => ({ ...line, ...payee })) },
+    categoryId !== undefined && { categoryId, children: undefined },
+    notes !== undefined && { notes: notes || null },
+  );
+}

@@ -1,0 +1,81 @@
+import type { Change } from '../changes/change';
+import { deriveId } from '../changes/row-id';
+import type { Database } from '../database/database';
+import { addCalendarDays, toStoredDate } from '../dates/calendar-date';
+import { negateAmount } from '../money/amount';
+import { createPayee } from '../payees/create-payee';
+import { findPayee, listOrdinaryPayees } from '../payees/payee-queries';
+import { createRuleLookups } from '../rules/rule-lookups';
+import { createTransaction } from '../transactions/create-transaction';
+import { createNewPayees, runRulesOnCounterparts } from '../transactions/create-transaction-from-rules';
+import { linkTransfer } from '../transactions/link-transfer';
+import type { RuleResult } from '../transactions/rule-result';
+import type { RunRules } from '../transactions/run-rules-on-draft';
+import { toTransactionColumns } from '../transactions/transaction-draft';
+import type { DraftedImport } from './drafted-import';
+import { MAX_MATCH_DAY_COUNT } from './list-match-candidates';
+
+/** Saves drafts that are neither splits nor transfers in one write, which is several times faster than one for each. */
+export function createPlainTransactions(change: Change, items: DraftedImport[]): void {
+  const lookups = createRuleLookups(change.database);
+  const getPayeeId = createPayeeResolver(change);
+  const rows = items.map(({ draft, newTransactionId }) =>
+    Object.assign(toTransactionColumns(draft), {
+      id: newTransactionId,
+      description: draft.newPayeeName ? getPayeeId(draft.newPayeeName) : draft.payeeId,
+      category: lookups.findAccount(draft.accountId)?.isOffBudget ? null : draft.categoryId,
+      // Sending the default would unlock the row when another phone has already approved and reconciled it.
+      reconciled: draft.isReconciled ? (1 as const) : undefined,
+    }),
+  );
+  change.writeRows('transactions', rows);
+}
+
+/** Saves a split or a transfer. When the other side of a transfer was imported first, the two are linked. */
+export function createCompoundTransaction(
+  change: Change,
+  { draft, newTransactionId: id }: DraftedImport,
+  runRules: RunRules,
+): void {
+  const counterpartId = findImportedCounterpartId(change.database, draft);
+  if (counterpartId === null) {
+    createTransaction(change, { ...createNewPayees(change, draft), id });
+    runRulesOnCounterparts(change, id, runRules);
+  } else {
+    createTransaction(change, { ...draft, id, payeeId: null });
+    linkTransfer(change, id, counterpartId);
+  }
+}
+
+function findImportedCounterpartId(database: Database, { payeeId, amount, date, children }: RuleResult): string | null {
+  const accountId = children?.length ? null : (findPayee(database, payeeId)?.transferAccountId ?? null);
+  const dates = [-MAX_MATCH_DAY_COUNT, MAX_MATCH_DAY_COUNT, 0].map((dayCount) =>
+    toStoredDate(addCalendarDays(date, dayCount)),
+  );
+  const row = database.selectRow<{ id: string }>(
+    `SELECT id FROM client_live_transactions
+     WHERE accountId = ? AND amount = ? AND date BETWEEN ? AND ? AND COALESCE(importedId, importedPayee) IS NOT NULL
+       AND transferId IS NULL AND categoryId IS NULL AND isParent = 0 AND isChild = 0
+     ORDER BY abs(date - ?), id LIMIT 1`,
+    [accountId, negateAmount(amount), ...dates],
+  );
+  return row?.id ?? null;
+}
+
+/** A new payee's id derives from its name, so that two phones that approve the same record create one payee. */
+function createPayeeResolver(change: Change): (name: string) => string {
+  const { database } = change;
+  let idsByName: Map<string, string> | undefined;
+  return (name) => {
+    idsByName ??= new Map(listOrdinaryPayees(database).map((payee) => [payee.name.toLowerCase(), payee.id]));
+    const lowerCaseName = name.trim().toLowerCase();
+    let id = idsByName.get(lowerCaseName);
+    if (id === undefined) {
+      const derivedId = deriveId('payee', lowerCaseName);
+      const isUsed = database.selectRow('SELECT 1 FROM payees WHERE id = ?', [derivedId]) !== null;
+      id = createPayee(change, { id: isUsed ? undefined : derivedId, name });
+      idsByName.set(lowerCaseName, id);
+    }
+    return id;
+  };
+}

@@ -1,0 +1,66 @@
+import type { Budget } from '../changes/budget';
+import { commitChange } from '../changes/commit-change';
+import type { Database } from '../database/database';
+import { isLiveRow } from '../database/is-live-row';
+import type { Amount } from '../money/amount';
+import { createImportEntry, type ImportChoices, type ImportEntry, type ImportRecord } from './import-entry';
+import { runImportPipeline } from './import-pipeline';
+import { findEntry, storeEntries } from './stored-entries';
+
+/** `amountMissing`: the amount was unreadable, zero or in a foreign currency. */
+export type ImportProblem = 'accountMissing' | 'amountMissing' | 'categoryDeleted';
+
+interface CapturedPayment {
+  amount: Amount | null;
+  merchant: string | null;
+}
+
+export type CaptureResult =
+  /** `added`: a new transaction. `matched`: the payment already had one. */
+  | (CapturedPayment & { status: 'added' | 'matched'; transactionId: string })
+  /** It is in Pending Imports. Without a `problem` it only needs approval. */
+  | (CapturedPayment & { status: 'queued'; problem: ImportProblem | null })
+  /** `repeated`: the invocation id was processed before. `discarded`: one of the user's rules deleted the payment. */
+  | { status: 'repeated' | 'discarded' };
+
+export function findImportProblem(database: Database, { record, choices }: ImportEntry): ImportProblem | null {
+  if (
+    database.selectRow('SELECT 1 FROM accounts WHERE id = ? AND tombstone = 0 AND closed IS NOT 1', [
+      record.accountId,
+    ]) === null
+  ) {
+    return 'accountMissing';
+  }
+  if (record.amount === null && choices.amount === undefined) {
+    return 'amountMissing';
+  }
+  return choices.categoryId && !isLiveRow(database, 'categories', choices.categoryId) ? 'categoryDeleted' : null;
+}
+
+/** Imports a tap or a message once. A tap without a problem is saved at once, and a message waits for approval. */
+export function importCapturedRecord(
+  budget: Budget,
+  fields: Omit<ImportRecord, 'importedId' | 'notes' | 'isSettled' | 'rawSyncedData'>,
+  choices: ImportChoices = {},
+): CaptureResult {
+  const { database } = budget;
+  const record: ImportRecord = { ...fields, importedId: null, notes: null, isSettled: false, rawSyncedData: null };
+  const { amount, merchant } = record;
+  return commitChange(budget, `Logged ${merchant ?? 'a payment'}`, (change): CaptureResult => {
+    if (findEntry(database, record.id) !== null) {
+      return { status: 'repeated' };
+    }
+    const newEntry = createImportEntry(record, change.time, choices);
+    const isApproved = record.source === 'tap' && findImportProblem(database, newEntry) === null;
+    const [outcome] = runImportPipeline(change, [newEntry], { shouldApprove: () => isApproved });
+    if (outcome === undefined || outcome.status === 'discarded') {
+      return { status: 'discarded' };
+    }
+    const { status, entry } = outcome;
+    // Stored without its history entry, so that Undo deletes the transaction instead of queueing the payment.
+    storeEntries(database, [entry]);
+    return status === 'queued' || entry.transactionId === null
+      ? { status: 'queued', problem: findImportProblem(database, entry), amount, merchant }
+      : { status, transactionId: entry.transactionId, amount, merchant };
+  }).result;
+}

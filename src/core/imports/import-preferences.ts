@@ -1,0 +1,31 @@
+import { type } from 'arktype';
+import type { Change } from '../changes/change';
+import type { Database } from '../database/database';
+import { getPreference, setPreference } from '../preferences/preferences';
+import type { Setting } from '../settings/settings-store';
+
+export const SHOULD_APPROVE_AUTOMATICALLY: Setting<boolean> = {
+  key: 'shouldApproveImportsAutomatically',
+  schema: type('boolean'),
+  defaultValue: false,
+};
+
+/** Actual's synced options of an account. Its own default for `reimport-deleted` is true. */
+const DEFAULT_VALUES = {
+  'import-pending': true,
+  'import-notes': true,
+  'import-transactions': true,
+  'update-dates': false,
+  'reimport-deleted': false,
+};
+
+type SyncOption = keyof typeof DEFAULT_VALUES;
+
+export function getSyncOption(database: Database, accountId: string | null, option: SyncOption): boolean {
+  const value = getPreference(database, `sync-${option}-${accountId}`);
+  return value === null ? DEFAULT_VALUES[option] : value === 'true';
+}
+
+export function setSyncOption(change: Change, accountId: string, option: SyncOption, value: boolean): void {
+  setPreference(change, `sync-${option}-${accountId}`, String(value));
+}

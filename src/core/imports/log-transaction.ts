@@ -1,0 +1,64 @@
+import type { Budget } from '../changes/budget';
+import type { Database } from '../database/database';
+import { getToday, isCalendarDate, type CalendarDate } from '../dates/calendar-date';
+import type { Amount } from '../money/amount';
+import { parseAmountText } from '../money/parse-amount-text';
+import { getDisplayPreferences } from '../preferences/get-display-preferences';
+import { MIN_TRANSACTION_DATE } from '../transactions/validate-transaction-patch';
+import { findMappedAccountId } from './card-mappings';
+import { importCapturedRecord, type CaptureResult } from './import-captured-record';
+import { isBudgetCurrency } from './is-budget-currency';
+import { maskCardNumbers } from './mask-card-numbers';
+
+const MAX_TEXT_LENGTH = 1000;
+
+export interface LogTransactionRequest {
+  invocationId: string;
+  /** An outflow, unless it starts with +. */
+  amountText: string;
+  merchant?: string | null;
+  /** The card's name or number, which a card mapping turns into an account. */
+  card?: string | null;
+  /** Takes precedence over `card`. */
+  accountId?: string | null;
+  /** Takes precedence over the rules. */
+  categoryId?: string | null;
+  notes?: string | null;
+  /** The day of the payment. Today when it is absent or invalid. */
+  date?: CalendarDate | null;
+}
+
+/** The Log Transaction action. It commits once for each `invocationId`, and queues what it cannot save as it is. */
+export function logTransaction(budget: Budget, request: LogTransactionRequest): CaptureResult {
+  const { database, clock } = budget;
+  const { invocationId, amountText, accountId, categoryId, date } = request;
+  const card = cleanText(request.card);
+  const notes = cleanText(request.notes);
+  return importCapturedRecord(
+    budget,
+    {
+      id: `tap:${invocationId}`,
+      source: 'tap',
+      accountId: accountId || (card === undefined ? null : findMappedAccountId(database, { source: 'tap', card })),
+      date: date && isCalendarDate(date) && date >= MIN_TRANSACTION_DATE ? date : getToday(clock),
+      amount: readAmount(database, amountText),
+      amountText: cleanText(amountText),
+      card,
+      merchant: cleanText(request.merchant) ?? null,
+    },
+    { ...(categoryId && { categoryId }), ...(notes && { notes }) },
+  );
+}
+
+function readAmount(database: Database, amountText: string): Amount | null {
+  const { currencyCode, moneyFormat } = getDisplayPreferences(database, false);
+  const result = parseAmountText(amountText, { currencyCode, numberFormat: moneyFormat.numberFormat });
+  if (result.status !== 'valid' || result.amount === 0 || !isBudgetCurrency(result.currencyCode, currencyCode)) {
+    return null;
+  }
+  return Math.abs(result.amount) * (amountText.trimStart().startsWith('+') ? 1 : -1);
+}
+
+function cleanText(text: string | null | undefined): string | undefined {
+  return maskCardNumbers((text ?? '').trim().slice(0, MAX_TEXT_LENGTH)) || undefined;
+}

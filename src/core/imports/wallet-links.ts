@@ -1,0 +1,36 @@
+import { type } from 'arktype';
+import { notifyCommit, type Budget } from '../changes/budget';
+import type { Setting } from '../settings/settings-store';
+import type { WalletAccount } from './wallet-source';
+
+const walletLinkSchema = type({ walletAccountId: 'string', name: 'string', accountId: 'string' });
+
+export type WalletLink = typeof walletLinkSchema.infer;
+
+/** Not synced, because a wallet account exists only on this phone. */
+export const WALLET_LINKS: Setting<WalletLink[]> = {
+  key: 'walletLinks',
+  schema: walletLinkSchema.array(),
+  defaultValue: [],
+};
+
+export function getWalletRecordIdPrefix(walletAccountId: string): string {
+  return `wallet:${walletAccountId}:`;
+}
+
+/** A null `accountId` unlinks the wallet account and removes its pending imports. */
+export function setWalletLink(
+  budget: Budget,
+  { id, name }: Pick<WalletAccount, 'id' | 'name'>,
+  accountId: string | null,
+): void {
+  const otherLinks = budget.settings.getValue(WALLET_LINKS).filter((link) => link.walletAccountId !== id);
+  if (accountId !== null) {
+    return budget.settings.setValue(WALLET_LINKS, [...otherLinks, { walletAccountId: id, name, accountId }]);
+  }
+  budget.settings.setValue(WALLET_LINKS, otherLinks);
+  budget.database.runStatement("DELETE FROM client_imports WHERE status = 'queued' AND instr(id, ?) = 1", [
+    getWalletRecordIdPrefix(id),
+  ]);
+  notifyCommit(budget, 'device');
+}
