@@ -39,10 +39,9 @@ function buildInsertSql(tableName: string, columns: string[]): string {
 function updateCells(database: Database, tableName: string, rowId: string, cells: Map<string, Cell>): void {
   cells.forEach(({ value }, column) => {
     const updateSql = `UPDATE OR IGNORE ${tableName} SET ${quoteIdentifier(column)} = ? WHERE id = ?`;
+    // The row is still absent when a constraint rejected its insert.
     if (database.runStatement(updateSql, [value, rowId]) === 0) {
-      // The row is still absent when a constraint rejected its insert.
-      database.runStatement(`INSERT OR IGNORE INTO ${tableName} (id) VALUES (?)`, [rowId]);
-      database.runStatement(updateSql, [value, rowId]);
+      database.runStatement(buildInsertSql(tableName, ['id', column]), [rowId, value]);
     }
   });
 }

@@ -36,7 +36,7 @@ const fileInfoSchema = type({
 
 export type FileInfo = (typeof fileInfoSchema.infer)['data'];
 
-type DownloadOptions = Pick<ServerRequest, 'signal' | 'onDownloadProgress'>;
+type DownloadOptions = Pick<ServerRequest, 'signal' | 'onDownloadProgress' | 'maxResponseByteCount'>;
 
 export async function fetchFileInfo(
   connection: ServerConnection,

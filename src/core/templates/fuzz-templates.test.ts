@@ -85,11 +85,11 @@ function createTemplateRunner() {
 }
 
 describe('applyTemplates with generated input', () => {
-  it('finishes quickly with valid amounts for any note', () => {
+  it('finishes quickly with valid amounts for any note', async () => {
     const runTemplates = createTemplateRunner();
     const lines = fc.array(fc.oneof(lineWithOtherNumber, lineWithInsertedText), { minLength: 1, maxLength: 3 });
 
-    fc.assert(
+    await fc.assert(
       fc.property(lines, (noteLines) => {
         const result = runTemplates((change, categoryId) => setNote(change, categoryId, noteLines.join('\n')));
 
@@ -99,13 +99,13 @@ describe('applyTemplates with generated input', () => {
     );
   });
 
-  it('finishes quickly with valid amounts for any goal_def', () => {
+  it('finishes quickly with valid amounts for any goal_def', async () => {
     const runTemplates = createTemplateRunner();
     const definitions = fc
       .array(mutatedDefinition, { minLength: 1, maxLength: 3 })
       .map((items) => JSON.stringify(items));
 
-    fc.assert(
+    await fc.assert(
       fc.property(fc.oneof({ arbitrary: definitions, weight: 8 }, fc.json(), fc.string()), (goalDef) => {
         const result = runTemplates((change, categoryId) =>
           change.updateRow('categories', categoryId, { goal_def: goalDef, template_settings: '{"source":"ui"}' }),
