@@ -1,5 +1,11 @@
 import type { SupportServices } from '../../src/core/runtime/support-services';
+import { inlineBackgroundReader } from '../fakes/inline-background-reader';
 
 export function createNodeSupportServices(): SupportServices {
-  return {};
+  return {
+    deviceInfo: { appVersion: 'Development', systemVersion: 'Node.js', getCurrencyCode: () => null },
+    backgroundReader: inlineBackgroundReader,
+    shareText: async () => undefined,
+    setNativeAppearance: () => undefined,
+  };
 }

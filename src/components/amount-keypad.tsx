@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { AmountKey } from '../core/money/amount-input';
+import { isZeroDecimalCurrency } from '../core/money/currencies';
 import { NUMBER_FORMAT_SEPARATORS } from '../core/money/number-format';
 import { useDisplayPreferences } from '../hooks/use-display-preferences';
 import { useServices } from '../hooks/use-services';
@@ -27,6 +28,7 @@ const KEY_LABELS: Partial<Record<AmountKey, string>> = {
   ...OPERATOR_LABELS,
   '.': 'Decimal point',
   '00': 'Double zero',
+  '000': 'Triple zero',
   backspace: 'Backspace',
 };
 
@@ -34,13 +36,22 @@ interface AmountKeypadProps {
   onKeyPress: (key: AmountKey) => void;
   /** Replaces the decimal point, for cents-first entry. */
   hasDoubleZeroKey?: boolean;
+  /** A currency without decimals has 000 instead of the decimal point, except in a quantity such as × 1.5. */
+  isQuantity?: boolean;
   /** Fills the last row beside the sign key, usually with Save. */
   children: ReactNode;
 }
 
-export function AmountKeypad({ onKeyPress, hasDoubleZeroKey = false, children }: AmountKeypadProps): ReactElement {
+export function AmountKeypad({
+  onKeyPress,
+  hasDoubleZeroKey = false,
+  isQuantity = false,
+  children,
+}: AmountKeypadProps): ReactElement {
   const styles = useStyles();
-  const keyRows: AmountKey[][] = [...UPPER_KEY_ROWS, [hasDoubleZeroKey ? '00' : '.', '0', 'backspace', '+']];
+  const { currencyCode } = useDisplayPreferences();
+  const scaleKey = isZeroDecimalCurrency(currencyCode) && !isQuantity ? '000' : '.';
+  const keyRows: AmountKey[][] = [...UPPER_KEY_ROWS, [hasDoubleZeroKey ? '00' : scaleKey, '0', 'backspace', '+']];
   return (
     <View>
       {keyRows.map((keys) => (

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Amount } from '../core/money/amount';
-import { applyAmountKey, createAmountInput, evaluateAmountInput } from '../core/money/amount-input';
+import { applyAmountKey, createAmountInput, evaluateAmountInput, isEnteringQuantity } from '../core/money/amount-input';
 import { BottomPanel } from '../ui/bottom-panel';
 import { Button } from '../ui/button';
 import { createStyles } from '../ui/create-styles';
@@ -46,7 +46,10 @@ export function AmountSheet({
         {isRefusedNegative && <ErrorText message="This amount can’t be negative." />}
       </View>
       <BottomPanel>
-        <AmountKeypad onKeyPress={(key) => setInput((current) => applyAmountKey(current, key))}>
+        <AmountKeypad
+          isQuantity={isEnteringQuantity(input)}
+          onKeyPress={(key) => setInput((current) => applyAmountKey(current, key))}
+        >
           <Button
             label="Done"
             isDisabled={evaluation.status === 'invalid' || isRefusedNegative}

@@ -1,12 +1,12 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { recordRuntimeErrors } from '../core/runtime/diagnostics/record-runtime-errors';
 import type { Runtime } from '../core/runtime/runtime';
 import { RuntimeContext } from '../hooks/use-runtime';
 import { ServicesContext, type Services } from '../hooks/use-services';
-import { ColorSchemeContext } from '../ui/use-theme';
+import { AppearanceProvider } from './appearance-provider';
 
 interface AppProvidersProps {
   services: Services;
@@ -22,16 +22,16 @@ export function AppProviders({ services, runtime, children }: AppProvidersProps)
   const [queryClient] = useState(
     () => new QueryClient({ defaultOptions: { queries: REQUEST_DEFAULTS, mutations: REQUEST_DEFAULTS } }),
   );
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useEffect(() => recordRuntimeErrors(runtime), [runtime]);
   return (
     <ServicesContext value={services}>
       <RuntimeContext value={runtime}>
         <QueryClientProvider client={queryClient}>
-          <ColorSchemeContext value={colorScheme}>
+          <AppearanceProvider>
             <GestureHandlerRootView>
               <KeyboardProvider>{children}</KeyboardProvider>
             </GestureHandlerRootView>
-          </ColorSchemeContext>
+          </AppearanceProvider>
         </QueryClientProvider>
       </RuntimeContext>
     </ServicesContext>

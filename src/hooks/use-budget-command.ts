@@ -3,7 +3,9 @@ import { toast } from 'sonner-native';
 import type { Change } from '../core/changes/change';
 import { commitChange, type CommittedChange } from '../core/changes/commit-change';
 import { describeError } from '../core/errors/describe-error';
+import { recordError } from '../core/runtime/diagnostics/error-log';
 import { useBudgetSession } from './use-budget-session';
+import { useRuntime } from './use-runtime';
 
 export type RunCommand = <Result>(
   description: string,
@@ -12,11 +14,13 @@ export type RunCommand = <Result>(
 
 /** Returns a function that commits a change. When the command fails, it shows the reason and returns null. */
 export function useBudgetCommand(): RunCommand {
+  const runtime = useRuntime();
   const { budget } = useBudgetSession();
   return (description, command) => {
     try {
       return commitChange(budget, description, command);
     } catch (error) {
+      recordError(runtime, 'Edit', error);
       const message = `Not saved. ${describeError(error)}`;
       toast.error(message);
       AccessibilityInfo.announceForAccessibility(message);

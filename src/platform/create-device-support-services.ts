@@ -1,5 +1,31 @@
-import type { SupportServices } from '../core/runtime/support-services';
+import Constants from 'expo-constants';
+import { getLocales } from 'expo-localization';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { Appearance, Platform, Share } from 'react-native';
+import type { DatabaseFile, SupportServices } from '../core/runtime/support-services';
+import { toNativePath } from './device-file-system';
 
 export function createDeviceSupportServices(): SupportServices {
-  return {};
+  return {
+    deviceInfo: {
+      appVersion: Constants.expoConfig?.version ?? 'Unknown',
+      systemVersion: Platform.OS === 'android' ? `Android ${Platform.constants.Release}` : `iOS ${Platform.Version}`,
+      getCurrencyCode: () => getLocales()[0].currencyCode,
+    },
+    backgroundReader: { selectRows: selectRowsOnNewConnection },
+    async shareText(text) {
+      await Share.share({ message: text });
+    },
+    setNativeAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
+  };
+}
+
+/** The file is in WAL mode, so a reader on its own connection blocks neither edits nor sync. */
+async function selectRowsOnNewConnection<Row>({ path }: DatabaseFile, sql: string): Promise<Row[]> {
+  const connection = await openDatabaseAsync(path, { useNewConnection: true }, toNativePath(''));
+  try {
+    return await connection.getAllAsync<Row>(sql);
+  } finally {
+    await connection.closeAsync();
+  }
 }

@@ -10,7 +10,7 @@ import { useIsLargeText } from './use-is-large-text';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'aria-label' | 'aria-selected' | 'accessibilityActions' | 'onAccessibilityAction'
+  'aria-label' | 'aria-selected' | 'aria-valuetext' | 'accessibilityActions' | 'onAccessibilityAction'
 > {
   title: string;
   titleColor?: ColorRole;
@@ -20,6 +20,8 @@ export interface ListRowProps extends Pick<
   value?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. */
   accessory?: ReactNode;
+  /** Highlights the row whose detail is open beside the list. */
+  isSelected?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
 }
@@ -31,6 +33,7 @@ export function ListRow({
   icon,
   value,
   accessory,
+  isSelected = false,
   onPress,
   onLongPress,
   ...accessibilityProps
@@ -67,7 +70,13 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable {...accessibilityProps} onPress={() => onPress()} onLongPress={onLongPress} style={styles.row}>
+    <Touchable
+      aria-selected={isSelected || undefined}
+      {...accessibilityProps}
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      style={[styles.row, isSelected && styles.selectedRow]}
+    >
       {content}
     </Touchable>
   ) : (
@@ -87,6 +96,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: SPACING.sm,
     backgroundColor: colors.surface,
   },
+  selectedRow: { backgroundColor: colors.accentFill },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
   stackedContent: { flex: 1, alignItems: 'flex-start' },
   titles: { flexShrink: 1 },

@@ -6,7 +6,7 @@ import { createStyles } from './create-styles';
 import { IconButton } from './icon-button';
 import { ICONS } from './icons';
 import { Text } from './text';
-import { SPACING } from './theme';
+import { SHEET_WIDTH, SPACING } from './theme';
 
 const FADE_DURATION_MS = 150;
 
@@ -60,7 +60,7 @@ const useStyles = createStyles((colors) => ({
   overlay: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   sheet: {
     width: '100%',
-    maxWidth: 540,
+    maxWidth: SHEET_WIDTH,
     maxHeight: '90%',
     borderTopStartRadius: SPACING.xl,
     borderTopEndRadius: SPACING.xl,

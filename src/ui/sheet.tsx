@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, View } from 'react-native';
+import { Modal, Platform, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from './button';
-import { createStyles } from './create-styles';
-import { Text } from './text';
-import { SPACING } from './theme';
+import { SheetFrame } from './sheet-frame';
 import { ToastHost } from './toast-host';
+import { useFitsSheetCard } from './use-fits-sheet-card';
+
+const SYSTEM_PRESENTATION: ModalProps = { animationType: 'slide', presentationStyle: 'formSheet' };
+const CARD_PRESENTATION: ModalProps = { animationType: 'fade', transparent: true };
 
 interface SheetProps {
   title: string;
@@ -21,35 +22,22 @@ interface SheetProps {
  * second sheet inside the first.
  */
 export function Sheet({ title, onClose, action, children }: SheetProps): ReactElement {
-  const styles = useStyles();
+  // iOS centers a form sheet itself, and Android has no such presentation.
+  const isCard = useFitsSheetCard() && Platform.OS !== 'ios';
   return (
-    <Modal animationType="slide" presentationStyle="formSheet" onRequestClose={onClose}>
+    <Modal {...(isCard ? CARD_PRESENTATION : SYSTEM_PRESENTATION)} onRequestClose={onClose}>
       <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <SafeAreaView edges={['top', 'left', 'right']} style={styles.sheet}>
-            <View style={styles.header}>
-              <View style={styles.leadingSlot}>
-                <Button variant="plain" label="Cancel" onPress={onClose} />
-              </View>
-              <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
-                {title}
-              </Text>
-              <View style={styles.trailingSlot}>{action && <Button variant="plain" {...action} />}</View>
-            </View>
-            {children}
-          </SafeAreaView>
-          {/* Only iOS can draw the root's toasts above a modal window. */}
-          {Platform.OS !== 'ios' && <ToastHost />}
-        </SafeAreaProvider>
+        <SheetFrame
+          title={title}
+          leadingButton={<Button variant="plain" label="Cancel" onPress={onClose} />}
+          trailingButton={action && <Button variant="plain" {...action} />}
+          isCard={isCard}
+        >
+          {children}
+        </SheetFrame>
+        {/* Only iOS can draw the root's toasts above a modal window. */}
+        {Platform.OS !== 'ios' && <ToastHost />}
       </GestureHandlerRootView>
     </Modal>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  sheet: { flex: 1, backgroundColor: colors.background },
-  header: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xs },
-  leadingSlot: { minWidth: 88, alignItems: 'flex-start' },
-  title: { flex: 1, textAlign: 'center' },
-  trailingSlot: { minWidth: 88, alignItems: 'flex-end' },
-}));

@@ -3,6 +3,9 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { TYPOGRAPHY, type ColorRole } from './theme';
 import { useTheme } from './use-theme';
 
+/** The largest font size × character count at which an amount fits between two buttons on a 360 pt phone. */
+const FITTED_TEXT_EXTENT = 440;
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ColorRole;
@@ -10,7 +13,16 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactElement {
   const { colors } = useTheme();
+  // A long text, such as a dong amount, starts smaller. The system shrinks it further where it still does not fit.
+  const fittedStyle = props.adjustsFontSizeToFit &&
+    typeof props.children === 'string' && {
+      fontSize: Math.min(TYPOGRAPHY[variant].fontSize, FITTED_TEXT_EXTENT / props.children.length),
+    };
   return (
-    <NativeText maxFontSizeMultiplier={2} {...props} style={[TYPOGRAPHY[variant], { color: colors[color] }, style]} />
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[TYPOGRAPHY[variant], fittedStyle, { color: colors[color] }, style]}
+    />
   );
 }

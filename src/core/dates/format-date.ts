@@ -18,6 +18,11 @@ export function formatDate(date: CalendarDate, pattern: string): string {
   return isCalendarDate(date) ? format(toLocalDate(date), pattern) : date;
 }
 
+/** The pattern for a date without its year, such as "Jan 5" or "5 Jan", in the order of `dateFormat`. */
+export function getMonthDayPattern(dateFormat: DateFormat, monthToken: 'MMM' | 'MMMM' = 'MMM'): string {
+  return dateFormat.startsWith('dd') ? `d ${monthToken}` : `${monthToken} d`;
+}
+
 export function formatRelativeDate(date: CalendarDate, today: CalendarDate, pattern: string): string {
   switch (date) {
     case today:

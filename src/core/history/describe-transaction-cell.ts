@@ -2,6 +2,7 @@ import type { Database } from '../database/database';
 import type { SqlValue } from '../database/sqlite-connection';
 import { fromStoredDate } from '../dates/calendar-date';
 import { formatDate } from '../dates/format-date';
+import { getDateFormat } from '../preferences/get-display-preferences';
 import type { HistoryValue } from './history-details';
 import { readStoredRow } from './read-stored-row';
 
@@ -29,7 +30,7 @@ export function describeTransactionCell(database: Database, column: string, valu
     case 'acct':
       return describeAccount(database, value);
     case 'date':
-      return formatDate(fromStoredDate(Number(value)), 'MMM d, yyyy');
+      return formatDate(fromStoredDate(Number(value)), getDateFormat(database));
     case 'notes':
       return value ? `“${value}”` : 'None';
     default:

@@ -27,7 +27,7 @@ describe('getHistoryDetails', () => {
     editTransaction(budget, id, { amount: -5 });
 
     expect(getHistoryDetails(budget.database, entryId)).toEqual({
-      summary: ['Corner Market', -1000, 'Groceries', 'Checking', 'Jan 15, 2027'],
+      summary: ['Corner Market', -1000, 'Groceries', 'Checking', '01/15/2027'],
       fieldChanges: [],
     });
   });
@@ -36,7 +36,7 @@ describe('getHistoryDetails', () => {
     ['Amount', () => ({ amount: -1250 }), -1000, -1250],
     ['Payee', (budget) => ({ payeeId: insertPayee(budget) }), 'No payee', 'Corner Market'],
     ['Category', (budget) => ({ categoryId: insertCategory(budget) }), 'Uncategorized', 'Groceries'],
-    ['Date', () => ({ date: '2026-12-31' }), 'Jan 15, 2027', 'Dec 31, 2026'],
+    ['Date', () => ({ date: '2026-12-31' }), '01/15/2027', '12/31/2026'],
     ['Notes', () => ({ notes: 'Party' }), 'None', '“Party”'],
     ['Cleared', () => ({ isCleared: true }), 'No', 'Yes'],
   ])('describes a change of %s', (label, createPatch, previousValue, value) => {
@@ -74,7 +74,7 @@ describe('getHistoryDetails', () => {
 
     removeTransaction(budget, insertTransfer(budget).sourceId);
 
-    expect(getLatestDetails(budget).summary).toEqual(['Transfer: Savings', -5000, 'Checking', 'Jan 15, 2027']);
+    expect(getLatestDetails(budget).summary).toEqual(['Transfer: Savings', -5000, 'Checking', '01/15/2027']);
   });
 
   it('names the first payees of a bulk change', () => {

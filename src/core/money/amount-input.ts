@@ -2,7 +2,7 @@ import { AMOUNT_SCALE, type Amount } from './amount';
 import { evaluateAmountExpression, MAX_EXPRESSION_LENGTH, type AmountEvaluation } from './evaluate-amount-expression';
 
 type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
-export type AmountKey = Digit | '00' | '.' | '+' | '−' | '×' | '÷' | 'backspace' | 'sign';
+export type AmountKey = Digit | '00' | '000' | '.' | '+' | '−' | '×' | '÷' | 'backspace' | 'sign';
 
 /** The state of a field that is edited with the amount keypad. */
 export interface AmountInput {

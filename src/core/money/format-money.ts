@@ -21,6 +21,8 @@ export interface FormatMoneyOptions {
 export const HIDDEN_AMOUNT_TEXT = '•••';
 
 const NARROW_NO_BREAK_SPACE = '\u202f';
+const LEFT_TO_RIGHT_MARK = '\u200e';
+const ARABIC_SCRIPT_PATTERN = /[\u0600-\u06ff\ufb50-\ufdff]/;
 
 /** The one place where an amount becomes text. */
 export function formatMoney(amount: Amount, format: MoneyFormat, options: FormatMoneyOptions = {}): string {
@@ -50,5 +52,8 @@ function formatMagnitude(magnitude: Amount, { numberFormat, isFractionHidden }: 
 
 function addCurrencySymbol(digits: string, { currencySymbol, symbolPosition, hasSymbolSpace }: MoneyFormat): string {
   const space = hasSymbolSpace && currencySymbol !== '' ? NARROW_NO_BREAK_SPACE : '';
-  return symbolPosition === 'before' ? currencySymbol + space + digits : digits + space + currencySymbol;
+  // Without the marks, a right-to-left symbol would reorder the sign and the digits around it.
+  const mark = ARABIC_SCRIPT_PATTERN.test(currencySymbol) ? LEFT_TO_RIGHT_MARK : '';
+  const symbol = mark + currencySymbol + mark;
+  return symbolPosition === 'before' ? symbol + space + digits : digits + space + symbol;
 }

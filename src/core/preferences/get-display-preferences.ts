@@ -12,12 +12,16 @@ export interface DisplayPreferences {
   dateFormat: DateFormat;
 }
 
+export function getDateFormat(database: Database): DateFormat {
+  return getPreferenceChoice(database, 'dateFormat', DATE_FORMATS);
+}
+
 /** Combines the budget's synced formats with this phone's Hide Balances setting. */
 export function getDisplayPreferences(database: Database, areBalancesHidden: boolean): DisplayPreferences {
   const currencyCode = getPreference(database, 'defaultCurrencyCode') ?? '';
   return {
     currencyCode,
-    dateFormat: getPreferenceChoice(database, 'dateFormat', DATE_FORMATS),
+    dateFormat: getDateFormat(database),
     moneyFormat: {
       numberFormat: getPreferenceChoice(database, 'numberFormat', NUMBER_FORMATS),
       currencySymbol: getCurrencySymbol(currencyCode),

@@ -1,1 +1,30 @@
-export type SupportServices = object;
+import type { Database } from '../database/database';
+import type { Appearance } from '../settings/appearance';
+
+interface DeviceInfo {
+  appVersion: string;
+  /** Such as "iOS 18.2". */
+  systemVersion: string;
+  /** The ISO 4217 code of the device's region. Null when the region has none. */
+  getCurrencyCode(): string | null;
+}
+
+/** An open database, and its path relative to the root of the `FileSystem`. */
+export interface DatabaseFile {
+  database: Database;
+  path: string;
+}
+
+/** Runs a query that is slow and cannot be split into chunks, without blocking the JavaScript thread. */
+export interface BackgroundReader {
+  selectRows<Row>(file: DatabaseFile, sql: string): Promise<Row[]>;
+}
+
+export interface SupportServices {
+  deviceInfo: DeviceInfo;
+  backgroundReader: BackgroundReader;
+  /** Opens the system's share sheet. */
+  shareText(text: string): Promise<void>;
+  /** Applies `appearance` to what the system draws: the tab bar, menus, dialogs, pickers and the keyboard. */
+  setNativeAppearance(appearance: Appearance): void;
+}

@@ -23,7 +23,7 @@ export function AmountChange({ before, after }: { before: Amount; after: Amount 
   return (
     <View
       aria-label={`from ${describeAmount(before)} to ${describeAmount(after)}`}
-      style={{ flexDirection: 'row', alignItems: 'center', gap: SPACING.xs }}
+      style={{ flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', columnGap: SPACING.xs }}
     >
       <AmountText amount={before} variant="secondary" color="textSecondary" />
       <Icon source={{ ios: 'arrow.forward', material: 'arrow_forward' }} size={14} />

@@ -9,6 +9,7 @@ import {
   applyAmountKey,
   createAmountInput,
   evaluateAmountInput,
+  isEnteringQuantity,
   type AmountInput,
 } from '../../core/money/amount-input';
 import { useBackButton } from '../../hooks/use-back-button';
@@ -123,7 +124,10 @@ export function AssignPanel({ ref, view, category, nextCategoryId, actions, onCl
           actions={actions}
           onSelectAmount={(amount) => setTypedInput(createAmountInput(amount))}
         />
-        <AmountKeypad onKeyPress={(key) => setTypedInput((current) => applyAmountKey(current ?? input, key))}>
+        <AmountKeypad
+          isQuantity={isEnteringQuantity(input)}
+          onKeyPress={(key) => setTypedInput((current) => applyAmountKey(current ?? input, key))}
+        >
           <View style={styles.buttons}>
             {nextCategoryId !== null && (
               <Button

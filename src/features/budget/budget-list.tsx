@@ -93,7 +93,7 @@ export function BudgetList({ view, rows, selectedCategoryId, actions }: BudgetLi
         bottomClearance={ADD_BUTTON_CLEARANCE}
         ListHeaderComponent={
           <>
-            <BudgetOverview view={view} onPrompt={actions.openPrompt} />
+            <BudgetOverview view={view} actions={actions} />
             {view.groups.every(({ isIncome }) => isIncome) && (
               <EmptyState
                 title="No categories yet"

@@ -13,17 +13,19 @@ import { useSetting } from '../../hooks/use-setting';
 import { Section } from '../../ui/section';
 import { SPACING } from '../../ui/theme';
 import { AlertRow } from './alert-row';
-import { createMonthNotePrompt, type BudgetPrompt } from './budget-prompt';
+import { createMonthNotePrompt } from './budget-prompt';
+import type { BudgetRowActions } from './budget-rows';
 import { BudgetSummary } from './budget-summary';
+import { CurrencyMismatchBanner } from './currency-mismatch-banner';
 import { NoteRow } from './note-row';
 
 interface BudgetOverviewProps {
   view: BudgetView;
-  onPrompt: (prompt: BudgetPrompt) => void;
+  actions: BudgetRowActions;
 }
 
 /** The card above the categories. The alerts remain when the Overview option is off. */
-export function BudgetOverview({ view, onPrompt }: BudgetOverviewProps): ReactElement {
+export function BudgetOverview({ view, actions }: BudgetOverviewProps): ReactElement {
   const router = useRouter();
   const [{ showsOverview }] = useSetting(VIEW_OPTIONS);
   const { formatAmount, isHidden } = useMoneyFormatter();
@@ -34,9 +36,10 @@ export function BudgetOverview({ view, onPrompt }: BudgetOverviewProps): ReactEl
   const toBudget = view.envelope?.toBudget ?? 0;
 
   return (
-    <View style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs }}>
+    <View style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs, gap: SPACING.md }}>
+      <CurrencyMismatchBanner />
       <Section>
-        {showsOverview && <BudgetSummary view={view} />}
+        {showsOverview && <BudgetSummary view={view} onPress={actions.openSummary} />}
         {!isHidden && toBudget < 0 && (
           <AlertRow
             tone="negative"
@@ -66,7 +69,7 @@ export function BudgetOverview({ view, onPrompt }: BudgetOverviewProps): ReactEl
             label="Month note"
             note={note}
             lineCount={1}
-            onPress={() => onPrompt(createMonthNotePrompt(month))}
+            onPress={() => actions.openPrompt(createMonthNotePrompt(month))}
           />
         )}
       </Section>

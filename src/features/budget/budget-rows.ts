@@ -10,6 +10,7 @@ export type BudgetRow =
 export interface BudgetRowActions {
   openKeypad: (categoryId: string) => void;
   openDetails: (categoryId: string) => void;
+  openSummary: () => void;
   openMoveMoney: (categoryId: string) => void;
   /** `rowId` is the id of a category or a group. */
   openMenu: (rowId: string) => void;

@@ -12,8 +12,11 @@ import { useBudgetSetting, useSetting } from '../../hooks/use-setting';
 import { useToday } from '../../hooks/use-today';
 import { IconButton } from '../../ui/icon-button';
 import { ICONS } from '../../ui/icons';
+import { SplitView } from '../../ui/split-view';
+import { useWindowClass } from '../../ui/use-window-class';
 import { AssignPanel } from './assign-panel';
 import { BudgetActionsMenu } from './budget-actions-menu';
+import { BudgetDetailPane } from './budget-detail-pane';
 import { BudgetList } from './budget-list';
 import type { BudgetPrompt } from './budget-prompt';
 import { BudgetPromptSheet } from './budget-prompt-sheet';
@@ -27,6 +30,8 @@ export function BudgetScreen(): ReactElement {
   const router = useRouter();
   const { panelRef, selectedCategoryId, selectCategory, runAfterSave, runAfterClose } = useAssignPanel();
   const [selectedMonth, setSelectedMonth] = useState<Month>();
+  const isWide = useWindowClass() === 'wide';
+  const [detailCategoryId, setDetailCategoryId] = useState<string | null>(null);
   const [menuRowId, setMenuRowId] = useState<string | null>(null);
   const [prompt, setPrompt] = useState<BudgetPrompt | null>(null);
   const [viewOptions] = useSetting(VIEW_OPTIONS);
@@ -43,15 +48,25 @@ export function BudgetScreen(): ReactElement {
   // Rows are memoized, so this object must keep its identity when an amount changes.
   const rowActions = useMemo(
     (): BudgetRowActions => ({
-      openKeypad: (categoryId) => runAfterSave(() => selectCategory(categoryId)),
+      openKeypad: (categoryId) =>
+        runAfterSave(() => {
+          selectCategory(categoryId);
+          setDetailCategoryId(categoryId);
+        }),
       openDetails: (categoryId) =>
-        runAfterSave(() => router.push({ pathname: '/category', params: { categoryId, month } })),
+        runAfterSave(() =>
+          isWide
+            ? setDetailCategoryId(categoryId)
+            : router.push({ pathname: '/category', params: { categoryId, month } }),
+        ),
+      openSummary: () =>
+        isWide ? setDetailCategoryId(null) : router.push({ pathname: '/month-summary', params: { month } }),
       openMoveMoney: (categoryId) =>
         runAfterClose(() => router.push({ pathname: '/move-money', params: { categoryId, month } })),
       openMenu: (rowId) => runAfterClose(() => setMenuRowId(rowId)),
       openPrompt: setPrompt,
     }),
-    [month, router, selectCategory, runAfterSave, runAfterClose],
+    [month, isWide, router, selectCategory, runAfterSave, runAfterClose],
   );
 
   return (
@@ -73,20 +88,22 @@ export function BudgetScreen(): ReactElement {
         }}
       />
       <SyncBanner />
-      <BudgetList view={view} rows={rows} selectedCategoryId={selectedCategoryId} actions={rowActions} />
-      {selectedCategory?.isBudgetable ? (
-        <AssignPanel
-          key={month + selectedCategory.id}
-          ref={panelRef}
-          view={view}
-          category={selectedCategory}
-          nextCategoryId={findNextCategoryId(rows, selectedCategory.id)}
-          actions={rowActions}
-          onClose={() => selectCategory(null)}
-        />
-      ) : (
-        <AddTransactionButton />
-      )}
+      <SplitView detail={<BudgetDetailPane view={view} categoryId={detailCategoryId} actions={rowActions} />}>
+        <BudgetList view={view} rows={rows} selectedCategoryId={selectedCategoryId} actions={rowActions} />
+        {selectedCategory?.isBudgetable ? (
+          <AssignPanel
+            key={month + selectedCategory.id}
+            ref={panelRef}
+            view={view}
+            category={selectedCategory}
+            nextCategoryId={findNextCategoryId(rows, selectedCategory.id)}
+            actions={rowActions}
+            onClose={() => selectCategory(null)}
+          />
+        ) : (
+          <AddTransactionButton />
+        )}
+      </SplitView>
       {menuCategory && (
         <CategoryMenuSheet
           view={view}

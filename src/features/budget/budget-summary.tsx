@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amount-text';
@@ -18,9 +17,8 @@ import { Touchable } from '../../ui/touchable';
 import { getUnassignedFigure, listOptionalFigures, type Figure } from './budget-figures';
 
 /** To Budget in an envelope budget. In a tracking budget, budgeted against spent, and the savings. */
-export function BudgetSummary({ view }: { view: BudgetView }): ReactElement {
+export function BudgetSummary({ view, onPress }: { view: BudgetView; onPress: () => void }): ReactElement {
   const styles = useStyles();
-  const router = useRouter();
   const [viewOptions] = useSetting(VIEW_OPTIONS);
   const { describeAmount, isHidden } = useMoneyFormatter();
   const isTracking = view.budgetType === 'tracking';
@@ -37,7 +35,7 @@ export function BudgetSummary({ view }: { view: BudgetView }): ReactElement {
   return (
     <Touchable
       aria-label={[headline.label, describeAmount(headline.amount), ...details].join(', ')}
-      onPress={() => router.push({ pathname: '/month-summary', params: { month: view.month } })}
+      onPress={onPress}
       style={styles.summary}
     >
       <View style={styles.line}>

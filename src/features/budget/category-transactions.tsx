@@ -6,9 +6,10 @@ import { getDisplayNames } from '../../core/accounts/get-display-names';
 import type { Category } from '../../core/budget/list-category-groups';
 import { listCategoryTransactions } from '../../core/budget/list-category-transactions';
 import { addCalendarDays } from '../../core/dates/calendar-date';
-import { formatDate, formatMonth } from '../../core/dates/format-date';
+import { formatDate, formatMonth, getMonthDayPattern } from '../../core/dates/format-date';
 import { addMonths, type Month } from '../../core/dates/month';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { createStyles } from '../../ui/create-styles';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
@@ -21,6 +22,7 @@ const MAX_ROW_COUNT = 8;
 export function CategoryTransactions({ month, category }: { month: Month; category: Category }): ReactElement {
   const styles = useStyles();
   const router = useRouter();
+  const { dateFormat } = useDisplayPreferences();
   const names = useBudgetQuery(getDisplayNames);
   const transactions = useBudgetQuery(listCategoryTransactions, {
     categoryId: category.id,
@@ -40,7 +42,11 @@ export function CategoryTransactions({ month, category }: { month: Month; catego
       )}
       {transactions.slice(0, MAX_ROW_COUNT).map((transaction) => (
         <View key={transaction.id} style={styles.row}>
-          <View accessible aria-label={formatDate(transaction.date, 'MMMM d')} style={styles.date}>
+          <View
+            accessible
+            aria-label={formatDate(transaction.date, getMonthDayPattern(dateFormat, 'MMMM'))}
+            style={styles.date}
+          >
             <Text variant="headline">{formatDate(transaction.date, 'd')}</Text>
             <Text variant="caption" color="textSecondary">
               {formatMonth(month, 'MMM')}

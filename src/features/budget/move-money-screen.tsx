@@ -7,7 +7,12 @@ import { findMoveRefusal, listMoveEndpoints, type MoveRefusal } from '../../core
 import { moveMoney } from '../../core/budget/move-money';
 import { suggestMove, type MoveRoute } from '../../core/budget/suggest-move';
 import { formatMonth } from '../../core/dates/format-date';
-import { applyAmountKey, createAmountInput, evaluateAmountInput } from '../../core/money/amount-input';
+import {
+  applyAmountKey,
+  createAmountInput,
+  evaluateAmountInput,
+  isEnteringQuantity,
+} from '../../core/money/amount-input';
 import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
 import { useServices } from '../../hooks/use-services';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
@@ -101,7 +106,10 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
         </View>
       </ScrollView>
       <BottomPanel>
-        <AmountKeypad onKeyPress={(key) => setInput((current) => applyAmountKey(current, key))}>
+        <AmountKeypad
+          isQuantity={isEnteringQuantity(input)}
+          onKeyPress={(key) => setInput((current) => applyAmountKey(current, key))}
+        >
           <Button label="Move" isDisabled={refusal !== null} onPress={saveMove} />
         </AmountKeypad>
       </BottomPanel>

@@ -1,18 +1,26 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { getSyncState } from '../../core/changes/sync-state';
+import { APPEARANCE, APPEARANCE_TITLES } from '../../core/settings/appearance';
 import { HIDE_BALANCES } from '../../core/settings/display-settings';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useSetting } from '../../hooks/use-setting';
+import { useSyncProblem } from '../../hooks/use-sync-problem';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
 import { PageRow } from './page-row';
 
+const SYNC_PROBLEM_TEXTS = { offline: 'Offline', warning: 'Warning', error: 'Not Syncing' };
+
 export function MoreScreen(): ReactElement {
   const router = useRouter();
   const { budgetName } = useBudgetQuery(getSyncState);
+  const { currencyCode } = useDisplayPreferences();
+  const syncProblem = useSyncProblem();
+  const [appearance] = useSetting(APPEARANCE);
   const [areBalancesHidden, setAreBalancesHidden] = useSetting(HIDE_BALANCES);
   return (
     <ScrollScreen>
@@ -34,8 +42,8 @@ export function MoreScreen(): ReactElement {
         <PageRow page="transaction-settings" />
       </Section>
       <Section title="Preferences">
-        <PageRow page="currency" />
-        <PageRow page="appearance" />
+        <PageRow page="currency" value={currencyCode || 'None'} />
+        <PageRow page="appearance" value={APPEARANCE_TITLES[appearance]} />
         <PageRow page="notification-settings" />
         <PageRow page="widgets" />
       </Section>
@@ -49,7 +57,7 @@ export function MoreScreen(): ReactElement {
         <PageRow page="privacy" />
       </Section>
       <Section title="Your Data">
-        <PageRow page="server-and-sync" />
+        <PageRow page="server-and-sync" value={syncProblem ? SYNC_PROBLEM_TEXTS[syncProblem.severity] : undefined} />
         <PageRow page="backups" />
         <ListRow
           title="Switch Budget"

@@ -1,9 +1,12 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../ui/list-row';
+import { useDetailLink } from '../../ui/use-detail-link';
+import { useWindowClass } from '../../ui/use-window-class';
 import { MORE_PAGES, type MorePage } from './more-pages';
 
-export function PageRow({ page }: { page: MorePage }): ReactElement {
-  const router = useRouter();
-  return <ListRow {...MORE_PAGES[page]} onPress={() => router.push(`/${page}`)} />;
+/** A phone opens the page above the tabs. A tablet opens it inside the tab, where a rotation can add the sidebar. */
+export function PageRow({ page, value }: { page: MorePage; value?: string }): ReactElement {
+  const { title, icon } = MORE_PAGES[page];
+  const link = useDetailLink(useWindowClass() === 'compact' ? `/${page}` : `/more/${page}`);
+  return <ListRow title={title} icon={icon} value={value} aria-label={title} aria-valuetext={value} {...link} />;
 }

@@ -1,3 +1,25 @@
-export { TabStack as default } from '../../../../ui/tab-stack';
+import type { ReactElement } from 'react';
+import { AccountListActions } from '../../../../features/accounts/account-list-actions';
+import { AccountListScreen } from '../../../../features/accounts/account-list-screen';
+import { CrashScreen } from '../../../../features/support/crash-screen';
+import { PaneHeader } from '../../../../ui/pane-header';
+import { SidebarStack } from '../../../../ui/sidebar-stack';
 
-export const unstable_settings = { anchor: 'index' };
+export const ErrorBoundary = CrashScreen;
+export const unstable_settings = { anchor: 'index', screenErrorBoundary: CrashScreen };
+
+export default function AccountsLayout(): ReactElement {
+  return (
+    <SidebarStack
+      indexPath="/accounts"
+      sidebar={
+        <>
+          <PaneHeader title="Accounts">
+            <AccountListActions />
+          </PaneHeader>
+          <AccountListScreen />
+        </>
+      }
+    />
+  );
+}

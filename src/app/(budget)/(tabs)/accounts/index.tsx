@@ -1,13 +1,17 @@
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccountListActions } from '../../../../features/accounts/account-list-actions';
 import { AccountListScreen } from '../../../../features/accounts/account-list-screen';
+import { SidebarIndex } from '../../../../ui/sidebar-index';
 
 export default function AccountsRoute(): ReactElement {
   return (
-    <>
-      <Stack.Screen options={{ title: 'Accounts', headerRight: () => <AccountListActions /> }} />
+    <SidebarIndex
+      title="Accounts"
+      headerRight={() => <AccountListActions />}
+      initialDetailPath="/accounts/all"
+      emptyDetailText="No Account Selected"
+    >
       <AccountListScreen />
-    </>
+    </SidebarIndex>
   );
 }

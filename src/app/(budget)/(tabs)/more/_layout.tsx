@@ -1,3 +1,22 @@
-export { TabStack as default } from '../../../../ui/tab-stack';
+import type { ReactElement } from 'react';
+import { MoreScreen } from '../../../../features/more/more-screen';
+import { CrashScreen } from '../../../../features/support/crash-screen';
+import { PaneHeader } from '../../../../ui/pane-header';
+import { SidebarStack } from '../../../../ui/sidebar-stack';
 
-export const unstable_settings = { anchor: 'index' };
+export const ErrorBoundary = CrashScreen;
+export const unstable_settings = { anchor: 'index', screenErrorBoundary: CrashScreen };
+
+export default function MoreLayout(): ReactElement {
+  return (
+    <SidebarStack
+      indexPath="/more"
+      sidebar={
+        <>
+          <PaneHeader title="More" />
+          <MoreScreen />
+        </>
+      }
+    />
+  );
+}

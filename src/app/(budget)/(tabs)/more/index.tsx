@@ -1,12 +1,11 @@
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MoreScreen } from '../../../../features/more/more-screen';
+import { SidebarIndex } from '../../../../ui/sidebar-index';
 
 export default function MoreRoute(): ReactElement {
   return (
-    <>
-      <Stack.Screen options={{ title: 'More' }} />
+    <SidebarIndex title="More" initialDetailPath="/more/history" emptyDetailText="Nothing Selected">
       <MoreScreen />
-    </>
+    </SidebarIndex>
   );
 }

@@ -1,0 +1,6 @@
+import type { BackgroundReader } from '../../src/core/runtime/support-services';
+
+/** Stands in for the phone's second connection by querying the open one. */
+export const inlineBackgroundReader: BackgroundReader = {
+  selectRows: async ({ database }, sql) => database.selectRows(sql),
+};

@@ -1,0 +1,41 @@
+import type { Change } from '../changes/change';
+import type { DateFormat } from '../dates/format-date';
+import { findCurrency, isZeroDecimalCurrency } from '../money/currencies';
+import type { MoneyFormat } from '../money/format-money';
+import { getPreference, setPreference } from './preferences';
+
+export interface FormatPreferences extends Omit<MoneyFormat, 'currencySymbol' | 'isHidden'> {
+  dateFormat: DateFormat;
+  /** 0 is Sunday. */
+  firstWeekdayIndex: number;
+}
+
+const PREFERENCE_KEYS: [name: keyof FormatPreferences, key: string][] = [
+  ['numberFormat', 'numberFormat'],
+  ['symbolPosition', 'currencySymbolPosition'],
+  ['hasSymbolSpace', 'currencySpaceBetweenAmountAndSymbol'],
+  ['isFractionHidden', 'hideFraction'],
+  ['dateFormat', 'dateFormat'],
+  ['firstWeekdayIndex', 'firstDayOfWeekIdx'],
+];
+
+export function setFormatPreferences(change: Change, preferences: Partial<FormatPreferences>): void {
+  for (const [name, key] of PREFERENCE_KEYS) {
+    if (preferences[name] !== undefined) {
+      setPreference(change, key, String(preferences[name]));
+    }
+  }
+}
+
+/** Like the official app, this applies a new currency's default formats. An empty code removes the currency. */
+export function setCurrency(change: Change, currencyCode: string): void {
+  const currency = findCurrency(currencyCode);
+  if (currency !== null) {
+    // Without this flag, the official app erases the currency when its Settings page opens.
+    setPreference(change, 'flags.currency', 'true');
+    if (currencyCode !== getPreference(change.database, 'defaultCurrencyCode')) {
+      setFormatPreferences(change, { ...currency, isFractionHidden: isZeroDecimalCurrency(currencyCode) });
+    }
+  }
+  setPreference(change, 'defaultCurrencyCode', currencyCode);
+}

@@ -1,0 +1,9 @@
+import { type } from 'arktype';
+import type { Setting } from './settings-store';
+
+const appearanceSchema = type('"system" | "light" | "dark"');
+export type Appearance = typeof appearanceSchema.infer;
+
+export const APPEARANCE: Setting<Appearance> = { key: 'appearance', schema: appearanceSchema, defaultValue: 'system' };
+
+export const APPEARANCE_TITLES: Record<Appearance, string> = { system: 'System', light: 'Light', dark: 'Dark' };

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { APPEARANCE, APPEARANCE_TITLES, type Appearance } from '../../core/settings/appearance';
+import { useSetting } from '../../hooks/use-setting';
+import { createStyles } from '../../ui/create-styles';
+import { Icon, type IconSource } from '../../ui/icon';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { AppearancePreview } from './appearance-preview';
+
+const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];
+const CHECKED_ICON: IconSource = { ios: 'checkmark.circle.fill', material: 'radio_button_checked' };
+const UNCHECKED_ICON: IconSource = { ios: 'circle', material: 'radio_button_unchecked' };
+
+export function AppearanceScreen(): ReactElement {
+  const styles = useStyles();
+  const [selectedAppearance, setAppearance] = useSetting(APPEARANCE);
+  return (
+    <ScrollScreen>
+      <Section footer="System follows this device’s setting.">
+        <View role="radiogroup" aria-label="Appearance" style={styles.options}>
+          {APPEARANCES.map((appearance) => {
+            const isSelected = appearance === selectedAppearance;
+            return (
+              <Touchable
+                key={appearance}
+                role="radio"
+                aria-checked={isSelected}
+                onPress={() => setAppearance(appearance)}
+                style={styles.option}
+              >
+                <AppearancePreview appearance={appearance} isSelected={isSelected} />
+                <Text>{APPEARANCE_TITLES[appearance]}</Text>
+                <Icon source={isSelected ? CHECKED_ICON : UNCHECKED_ICON} color={isSelected ? 'accent' : undefined} />
+              </Touchable>
+            );
+          })}
+        </View>
+      </Section>
+    </ScrollScreen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', paddingVertical: SPACING.md },
+  option: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.sm },
+}));

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { MenuButton } from '../../components/menu-button';
+import type { BudgetView, CategoryView } from '../../core/budget/get-budget-view';
+import { findCategory } from '../../core/budget/list-category-groups';
+import { formatMonth } from '../../core/dates/format-date';
+import { IconButton } from '../../ui/icon-button';
+import { ICONS } from '../../ui/icons';
+import { PaneHeader } from '../../ui/pane-header';
+import type { BudgetRowActions } from './budget-rows';
+import { CategoryDetails } from './category-details';
+import { MonthSummary } from './month-summary';
+import { useCategoryMenu } from './use-category-menu';
+
+interface PaneProps {
+  view: BudgetView;
+  actions: BudgetRowActions;
+}
+
+/** The pane beside the categories in a wide window: the last selected category, or else the month's summary. */
+export function BudgetDetailPane({
+  view,
+  categoryId,
+  actions,
+}: PaneProps & { categoryId: string | null }): ReactElement {
+  const category = findCategory(view.groups, categoryId);
+  if (category !== null) {
+    return <CategoryPane key={category.id} view={view} category={category} actions={actions} />;
+  }
+  return (
+    <>
+      <PaneHeader title={`${formatMonth(view.month, 'MMMM')} Summary`} />
+      <MonthSummary view={view} />
+    </>
+  );
+}
+
+function CategoryPane({ view, category, actions }: PaneProps & { category: CategoryView }): ReactElement {
+  const menuSections = useCategoryMenu(view, category, actions.openPrompt);
+  return (
+    <>
+      <PaneHeader title={category.name}>
+        <MenuButton label="Category actions" sections={menuSections} />
+        <IconButton label="Close category" icon={ICONS.close} color="textSecondary" onPress={actions.openSummary} />
+      </PaneHeader>
+      <CategoryDetails month={view.month} category={category} onPrompt={actions.openPrompt} />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { type } from 'arktype';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Setting } from '../../core/settings/settings-store';
+import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useServices } from '../../hooks/use-services';
+import { useSetting } from '../../hooks/use-setting';
+import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
+import { IconButton } from '../../ui/icon-button';
+import { ICONS } from '../../ui/icons';
+import { Text } from '../../ui/text';
+import { RADIUS, SPACING } from '../../ui/theme';
+
+/** A setting of the phone, so that it survives a new download of the budget. */
+const DISMISSED_FILE_IDS: Setting<string[]> = {
+  key: 'currencyMismatchDismissedFileIds',
+  schema: type('string[]'),
+  defaultValue: [],
+};
+
+/** Appears while the budget has another currency than the device's region, until the user dismisses it. */
+export function CurrencyMismatchBanner(): ReactElement | null {
+  const styles = useStyles();
+  const router = useRouter();
+  const { fileId } = useBudgetSession().localBudget;
+  const { currencyCode } = useDisplayPreferences();
+  const deviceCurrencyCode = useServices().deviceInfo.getCurrencyCode();
+  const [dismissedFileIds, setDismissedFileIds] = useSetting(DISMISSED_FILE_IDS);
+
+  const isMismatch = currencyCode !== '' && deviceCurrencyCode !== null && currencyCode !== deviceCurrencyCode;
+  if (!isMismatch || dismissedFileIds.includes(fileId)) {
+    return null;
+  }
+  return (
+    <View style={styles.banner}>
+      <View style={styles.content}>
+        <Text variant="secondary" style={styles.message}>
+          This budget is in {currencyCode}, but this device uses {deviceCurrencyCode}.
+        </Text>
+        <Button variant="plain" label="Currency Settings" onPress={() => router.push('/currency')} />
+      </View>
+      <IconButton
+        label="Dismiss currency notice"
+        icon={ICONS.close}
+        color="textSecondary"
+        onPress={() => setDismissedFileIds([...dismissedFileIds, fileId])}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  banner: { flexDirection: 'row', borderRadius: RADIUS.card, backgroundColor: colors.accentFill },
+  content: { flex: 1, alignItems: 'flex-start' },
+  message: { paddingStart: SPACING.lg, paddingTop: SPACING.md },
+}));

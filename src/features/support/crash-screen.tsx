@@ -1,0 +1,64 @@
+import { useCanGoBack, useRouter, useSegments, type ErrorBoundaryProps } from 'expo-router';
+import { useEffectEvent, useLayoutEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { recordError } from '../../core/runtime/diagnostics/error-log';
+import { useRuntime } from '../../hooks/use-runtime';
+import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
+import { Icon } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { DiagnosticReportScreen } from './diagnostic-report-screen';
+
+/** The error boundary of screens and layouts. It does not show the error's message, which can quote the user's data. */
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const styles = useStyles();
+  const runtime = useRuntime();
+  const router = useRouter();
+  const canGoBack = useCanGoBack();
+  const routePattern = useSegments()
+    .filter((segment) => !segment.startsWith('('))
+    .join('/');
+  const recordCrash = useEffectEvent((cause: Error) => recordError(runtime, `Screen ${routePattern}`, cause));
+  // A layout effect runs before the report reads the log.
+  useLayoutEffect(() => recordCrash(error), [error]);
+
+  return (
+    // A crashed layout has no header above it. The provider measures whether the status bar overlaps this screen.
+    <SafeAreaProvider style={styles.screen}>
+      <SafeAreaView edges={['top']} style={styles.screen}>
+        <DiagnosticReportScreen>
+          <Section>
+            <View style={styles.card}>
+              <View role="alert" style={styles.message}>
+                <Icon source={ICONS.warning} color="warning" size={40} />
+                <Text variant="title" style={styles.text}>
+                  This screen ran into a problem
+                </Text>
+                <Text variant="secondary" color="textSecondary" style={styles.text}>
+                  If it happens again, share the report below with the app’s developers.
+                </Text>
+              </View>
+              <Button label="Try Again" onPress={retry} />
+              {canGoBack ? (
+                <Button variant="secondary" label="Go Back" onPress={router.back} />
+              ) : (
+                <Button variant="secondary" label="Go to Budgets" onPress={() => router.push('/budgets')} />
+              )}
+            </View>
+          </Section>
+        </DiagnosticReportScreen>
+      </SafeAreaView>
+    </SafeAreaProvider>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  card: { gap: SPACING.sm, padding: SPACING.lg },
+  message: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
+  text: { textAlign: 'center' },
+}));
