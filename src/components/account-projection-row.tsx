@@ -2,9 +2,8 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { formatMonth } from '../core/dates/format-date';
 import { getMonth, type Month } from '../core/dates/month';
-import { negateAmount, type Amount } from '../core/money/amount';
-import { calculateLoanPayoff } from '../core/reports/calculate-loan-payoff';
-import { calculateSavingsGrowth } from '../core/reports/calculate-savings-growth';
+import type { Amount } from '../core/money/amount';
+import { calculateProjection, toPrincipal } from '../core/reports/calculate-projection';
 import { hasProjection, listAccountsWithTerms, type AccountWithTerms } from '../core/reports/saved-terms';
 import { useBudgetQuery } from '../hooks/use-budget-query';
 import { useMoneyFormatter } from '../hooks/use-money-formatter';
@@ -50,10 +49,7 @@ function describeProjection(
   if (terms === null) {
     return ['Estimate the payoff date', 'Add the interest rate and monthly payment'];
   }
-  const projection =
-    terms.kind === 'loan'
-      ? calculateLoanPayoff(negateAmount(balance), terms, currentMonth)
-      : calculateSavingsGrowth(balance, terms, currentMonth);
+  const projection = calculateProjection(toPrincipal(balance, terms.kind), terms, currentMonth);
   if (projection.status !== 'scheduled') {
     return [PROJECTION_STATUS_TITLES[projection.status], 'Review the terms'];
   }

@@ -2,6 +2,8 @@ import { type } from 'arktype';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { isCalendarDate } from '../../core/dates/calendar-date';
+import { FLOWS } from '../../core/transactions/flow-conditions';
+import { OPTIONAL_FIELDS } from '../../core/transactions/list-filtered-transactions';
 import { FilteredTransactionsScreen } from '../../features/register/filtered-transactions-screen';
 import { EmptyState } from '../../ui/empty-state';
 
@@ -12,6 +14,8 @@ const paramsSchema = type({
   'groupId?': 'string | undefined',
   'payeeId?': 'string | undefined',
   'tag?': 'string | undefined',
+  'missingField?': type.enumerated(...OPTIONAL_FIELDS, undefined),
+  'flow?': type.enumerated(...FLOWS, undefined),
   'startDate?': dateSchema.or('undefined'),
   'endDate?': dateSchema.or('undefined'),
 });

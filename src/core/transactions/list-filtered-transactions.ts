@@ -3,8 +3,12 @@ import { scanTransactions, type DateRange } from '../database/scan-transactions'
 import { joinConditions } from '../database/sql-condition';
 import { parseTags } from '../encoding/parse-tags';
 import { sumAmounts, type Amount } from '../money/amount';
+import { FLOW_SQL, IS_ON_BUDGET_SQL, type Flow } from './flow-conditions';
 import { ENTRY_COLUMNS_SQL, type RegisterEntry } from './list-register-transactions';
 import { REGISTER_ORDER_SQL } from './transaction-queries';
+
+export const OPTIONAL_FIELDS = ['category', 'group', 'payee', 'tag'] as const;
+export type OptionalField = (typeof OPTIONAL_FIELDS)[number];
 
 /** A row must match every field that is set. */
 export interface TransactionListFilter extends DateRange {
@@ -13,17 +17,20 @@ export interface TransactionListFilter extends DateRange {
   payeeId?: string;
   /** Case-sensitive, and without the `#`. */
   tag?: string;
+  /** Matches the rows that have no value for this field. */
+  missingField?: OptionalField;
+  flow?: Flow;
 }
 
-/** A tag in a split's notes applies to each of its lines. */
-const NOTES_WITH_PARENT_SQL = `IFNULL(notes, '') || ' ' || IFNULL(
+/** A tag in a split's notes applies to each of its lines. The query must name its transaction `entry`. */
+export const NOTES_WITH_PARENT_SQL = `IFNULL(notes, '') || ' ' || IFNULL(
   (SELECT parent.notes FROM transactions AS parent WHERE entry.isChild = 1 AND parent.id = entry.parentId), '')`;
 
 /** Lists and sums split lines instead of their parents, so that a category's total equals the budget's. */
 export async function listFilteredTransactions(
   database: Database,
   signal: AbortSignal | undefined,
-  { categoryId, groupId, payeeId, tag, startDate, endDate }: TransactionListFilter,
+  { categoryId, groupId, payeeId, tag, missingField, flow, startDate, endDate }: TransactionListFilter,
 ): Promise<{ entries: RegisterEntry[]; total: Amount }> {
   const condition = joinConditions([
     { sql: 'isParent = 0', parameters: [] },
@@ -32,12 +39,16 @@ export async function listFilteredTransactions(
       sql: 'categoryId IN (SELECT id FROM categories WHERE cat_group = ?)',
       parameters: [groupId],
     },
-    (categoryId ?? groupId) !== undefined && {
-      sql: '+accountId IN (SELECT id FROM accounts WHERE offbudget = 0)',
-      parameters: [],
-    },
+    (categoryId ?? groupId) !== undefined && { sql: IS_ON_BUDGET_SQL, parameters: [] },
     payeeId !== undefined && { sql: 'payeeId = ?', parameters: [payeeId] },
     tag !== undefined && { sql: `instr(${NOTES_WITH_PARENT_SQL}, ?) > 0`, parameters: [`#${tag}`] },
+    missingField === 'category' && { sql: 'categoryId IS NULL', parameters: [] },
+    missingField === 'group' && {
+      sql: '(SELECT cat_group FROM categories WHERE id = entry.categoryId) IS NULL',
+      parameters: [],
+    },
+    missingField === 'payee' && { sql: 'payeeId IS NULL', parameters: [] },
+    flow !== undefined && { sql: FLOW_SQL[flow], parameters: [] },
   ]);
   const entries = await scanTransactions(database, { signal, startDate, endDate }, (bounds) => {
     const rows = database.selectRows<RegisterEntry & { allNotes: string }>(
@@ -45,8 +56,10 @@ export async function listFilteredTransactions(
        WHERE date BETWEEN ? AND ? AND ${condition.sql} ORDER BY ${REGISTER_ORDER_SQL}`,
       [...bounds, ...condition.parameters],
     );
-    // The SQL condition also matches longer tags and escaped ones.
-    return tag === undefined ? rows : rows.filter((row) => parseTags(row.allNotes).includes(tag));
+    // SQL cannot tell a tag from a longer tag or an escaped one.
+    return rows
+      .filter((row) => tag === undefined || parseTags(row.allNotes).includes(tag))
+      .filter((row) => missingField !== 'tag' || parseTags(row.allNotes).length === 0);
   });
   return { entries, total: sumAmounts(entries, (entry) => entry.amount) };
 }

@@ -1,19 +1,79 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccountProjectionRow } from '../../components/account-projection-row';
+import { CALCULATORS } from '../../components/projection-displays';
+import { SyncBanner } from '../../components/sync-banner';
+import { getMonth } from '../../core/dates/month';
+import { calculateIncomeReport } from '../../core/reports/calculate-income-report';
+import { calculateNetWorthReport } from '../../core/reports/calculate-net-worth-report';
+import { calculateSpendingReport } from '../../core/reports/calculate-spending-report';
+import { createMonthPeriod } from '../../core/reports/period';
 import { hasProjection, listAccountsWithTerms } from '../../core/reports/saved-terms';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useBudgetScan } from '../../hooks/use-budget-scan';
+import { useSyncRefresh } from '../../hooks/use-sync-refresh';
+import { useToday } from '../../hooks/use-today';
+import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
+import { ChartPreview } from './chart-preview';
+import { getIncomeFigures, getNetWorthFigures, getSpendingFigures } from './headline-figures';
+import { DEFAULT_INCOME_MONTH_COUNT, DEFAULT_NET_WORTH_MONTH_COUNT } from './month-count-control';
+import { ReportCard } from './report-card';
+import { listSpendingSlices, toIncomeChart, toNetWorthChart } from './report-charts';
+import { SpendingPreview } from './spending-preview';
 
 export function ReportsScreen(): ReactElement {
+  const router = useRouter();
+  const refresh = useSyncRefresh();
+  const today = useToday();
+  const currentMonth = getMonth(today);
+  const period = createMonthPeriod(currentMonth);
+  const spending = useBudgetScan(calculateSpendingReport, { field: 'category', period, today });
+  const netWorth = useBudgetScan(calculateNetWorthReport, currentMonth, DEFAULT_NET_WORTH_MONTH_COUNT);
+  const income = useBudgetScan(calculateIncomeReport, today, DEFAULT_INCOME_MONTH_COUNT);
   const projectedAccounts = useBudgetQuery(listAccountsWithTerms).filter(hasProjection);
   return (
-    <ScrollScreen>
-      <Section title="Estimates">
-        {projectedAccounts.map(({ id }) => (
-          <AccountProjectionRow key={id} accountId={id} showsAccountName />
-        ))}
-      </Section>
-    </ScrollScreen>
+    <>
+      <SyncBanner />
+      <ScrollScreen refresh={refresh}>
+        <ReportCard
+          title="Spending This Month"
+          pathname="/reports/spending"
+          figures={spending.data && getSpendingFigures(spending.data, 'vs. this time last month')}
+          error={spending.error}
+        >
+          {spending.data && <SpendingPreview slices={listSpendingSlices(spending.data)} />}
+        </ReportCard>
+        <ReportCard
+          title="Net Worth"
+          pathname="/reports/net-worth"
+          figures={netWorth.data && getNetWorthFigures(netWorth.data)}
+          error={netWorth.error}
+        >
+          {netWorth.data && <ChartPreview data={toNetWorthChart(netWorth.data)} />}
+        </ReportCard>
+        <ReportCard
+          title="Income & Spending"
+          pathname="/reports/income"
+          figures={income.data && getIncomeFigures(income.data)}
+          error={income.error}
+        >
+          {income.data && <ChartPreview data={toIncomeChart(income.data)} />}
+        </ReportCard>
+        {projectedAccounts.length > 0 && (
+          <Section title="Estimates">
+            {projectedAccounts.map(({ id }) => (
+              <AccountProjectionRow key={id} accountId={id} showsAccountName />
+            ))}
+          </Section>
+        )}
+        <Section title="Calculators">
+          {Object.values(CALCULATORS).map(({ title, icon, pathname }) => (
+            <ListRow key={title} title={title} icon={icon} onPress={() => router.push(pathname)} />
+          ))}
+        </Section>
+      </ScrollScreen>
+    </>
   );
 }

@@ -1,0 +1,111 @@
+// Calculates reports from the official engine's query results, in the way that the official report screens do.
+import type { CalendarDate } from '../../src/core/dates/calendar-date';
+import { getMonth, type Month } from '../../src/core/dates/month';
+import { sumAmounts, type Amount } from '../../src/core/money/amount';
+import { createMonthPeriod, type Period } from '../../src/core/reports/period';
+import type { OfficialEngine } from './start-official-engine';
+
+type CallHandler = OfficialEngine['callHandler'];
+
+export interface OfficialSum {
+  categoryId: string | null;
+  groupId: string | null;
+  payeeId: string | null;
+  transferAccountId: string | null;
+  isIncome: boolean;
+  isOffBudget: boolean;
+  amount: Amount;
+}
+
+interface TransferSide {
+  id: string;
+  transfer_id: string;
+  date: CalendarDate;
+  amount: Amount;
+}
+
+interface TransactionQuery {
+  filters: object[];
+  groups?: unknown[];
+  columns: unknown[];
+}
+
+const SUM_COLUMN = { amount: { $sum: '$amount' } };
+const MONTH_EXPRESSION = { $month: '$date' };
+
+async function queryTransactions<Row>(
+  callHandler: CallHandler,
+  { filters, groups = [], columns }: TransactionQuery,
+): Promise<Row[]> {
+  const { data } = await callHandler<{ data: Row[] }>('query', {
+    table: 'transactions',
+    tableOptions: {},
+    filterExpressions: filters,
+    groupExpressions: groups,
+    selectExpressions: columns,
+    orderExpressions: [],
+    validateRefs: true,
+  });
+  return data;
+}
+
+/** The on-budget sums of a monthly report, which queries deposits and payments separately. */
+export async function queryOfficialSums(callHandler: CallHandler, period: Period): Promise<OfficialSum[]> {
+  const results = await Promise.all(
+    [{ $gt: 0 }, { $lt: 0 }].map((amount) =>
+      queryTransactions<OfficialSum>(callHandler, {
+        filters: [{ date: { $gte: period.startDate } }, { date: { $lte: period.endDate } }, { amount }],
+        groups: [MONTH_EXPRESSION, { $id: '$account' }, { $id: '$payee' }, { $id: '$category' }],
+        columns: [
+          { categoryId: { $id: '$category.id' } },
+          { groupId: { $id: '$category.group.id' } },
+          { payeeId: { $id: '$payee.id' } },
+          { transferAccountId: { $id: '$payee.transfer_acct.id' } },
+          { isIncome: { $id: '$category.is_income' } },
+          { isOffBudget: { $id: '$account.offbudget' } },
+          SUM_COLUMN,
+        ],
+      }),
+    ),
+  );
+  return results.flat().filter((sum) => !sum.isOffBudget);
+}
+
+/** The net worth at the end of each of the consecutive `months`. */
+export async function queryOfficialNetWorth(callHandler: CallHandler, months: Month[]): Promise<Amount[]> {
+  const { startDate, endDate } = createMonthPeriod(months[0] ?? '', months.at(-1));
+  const sums: { month?: Month; amount: Amount | null }[] = [];
+  for (const { id: account } of await callHandler<{ id: string }[]>('accounts-get')) {
+    const startingSums = await queryTransactions<{ amount: Amount | null }>(callHandler, {
+      filters: [{ account }, { date: { $lt: startDate } }],
+      columns: [SUM_COLUMN],
+    });
+    const monthlySums = await queryTransactions<{ month: Month; amount: Amount }>(callHandler, {
+      filters: [{ account }, { date: { $gte: startDate } }, { date: { $lte: endDate } }],
+      groups: [MONTH_EXPRESSION],
+      columns: [{ month: MONTH_EXPRESSION }, SUM_COLUMN],
+    });
+    sums.push(...startingSums, ...monthlySums);
+  }
+  sums.push(...(await queryTransferCorrections(callHandler)));
+  return months.map((month) => sumAmounts(sums, (sum) => ((sum.month ?? '') <= month ? (sum.amount ?? 0) : 0)));
+}
+
+/** The amounts that move the earlier side of each transfer to the date of the later side. */
+async function queryTransferCorrections(callHandler: CallHandler): Promise<{ month: Month; amount: Amount }[]> {
+  const sides = await queryTransactions<TransferSide>(callHandler, {
+    filters: [{ transfer_id: { $ne: null } }],
+    columns: ['id', 'transfer_id', 'date', 'amount'],
+  });
+  const sidesById = new Map(sides.map((side) => [side.id, side]));
+  return sides.flatMap(({ transfer_id, date, amount }) => {
+    const counterpart = sidesById.get(transfer_id);
+    if (counterpart?.amount !== -amount || counterpart.date <= date) {
+      return [];
+    }
+    return [
+      { month: getMonth(date), amount: -amount },
+      { month: getMonth(counterpart.date), amount },
+    ];
+  });
+}

@@ -1,0 +1,50 @@
+import { expect } from '@playwright/test';
+import { getButton, getVisibleText, openHousehold, openTab, pressKeys, test } from './support/fixtures';
+
+const AMOUNT_PATTERN = /[\d,]+\.\d\d/;
+
+test.beforeEach(async ({ page, server }) => {
+  await openHousehold(page, server);
+  await openTab(page, 'Reports');
+});
+
+test("opens the transactions that add up to a payee's spending", async ({ page }) => {
+  await getButton(page, /^Spending This Month/).click();
+  await getButton(page, /choose period$/).click();
+  await page.getByText('Last 3 Months').click();
+  await page.getByRole('radio', { name: 'Payee' }).click();
+  const payeeRow = getButton(page, /^Maple Court Apartments, /);
+  const [amountText] = (await payeeRow.getAttribute('aria-label')).match(AMOUNT_PATTERN);
+
+  await payeeRow.click();
+
+  await expect(page.getByText(new RegExp(`^−\\$?${amountText}$`))).toBeVisible();
+});
+
+test('shows the net worth of the touched month', async ({ page }) => {
+  await getButton(page, /^Net Worth/).click();
+  const chart = page.getByRole('slider', { name: 'Net worth chart' });
+  const latestValue = await chart.getAttribute('aria-valuetext');
+
+  await chart.click({ position: { x: 200, y: 60 } });
+
+  await expect(chart).not.toHaveAttribute('aria-valuetext', latestValue);
+  const [, month, amountText] = (await chart.getAttribute('aria-valuetext')).match(/^(.+?), Net worth (\S+),/);
+  await expect(page.getByLabel(`${month}, ${amountText}, changed by`)).toBeAttached();
+});
+
+test('brings the payoff date forward with a saved extra payment', async ({ page }) => {
+  const loanRow = getButton(page, /^Car Loan, Paid off in/);
+  const readPayoffTime = async () => Date.parse((await loanRow.getAttribute('aria-label')).match(/\w+ \d{4}/)[0]);
+  const previousPayoffTime = await readPayoffTime();
+  await loanRow.click();
+  await getButton(page, /^Extra each month/).click();
+  await pressKeys(page, '200');
+  await getButton(page, 'Done').click();
+  await expect(getVisibleText(page, 'Interest saved')).toBeVisible();
+
+  await getButton(page, 'Save').click();
+  await page.goBack();
+
+  await expect.poll(readPayoffTime).toBeLessThan(previousPayoffTime);
+});

@@ -1,0 +1,68 @@
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { formatMonth } from '../../core/dates/format-date';
+import type { Month } from '../../core/dates/month';
+import { AMOUNT_SCALE, type Amount } from '../../core/money/amount';
+import type { ColorRole } from '../../ui/theme';
+
+export interface ChartSeries {
+  name: string;
+  /** One amount for each month. A series that ends early is 0 afterwards. */
+  amounts: Amount[];
+  color: ColorRole;
+  isDashed?: boolean;
+}
+
+export interface ChartData {
+  type: 'line' | 'bar';
+  months: Month[];
+  series: ChartSeries[];
+}
+
+export interface ChartLayout {
+  width: number;
+  height: number;
+  /** From a month's index to the x coordinate of its center. */
+  xScale: ScaleLinear<number, number>;
+  yScale: ScaleLinear<number, number>;
+  yTicks: Amount[];
+}
+
+/** Keeps a marker at the edge inside the chart. */
+const INSET = 6;
+const Y_TICK_COUNT = 3;
+/** On a shorter axis, different ticks would have the same compact label. */
+const MIN_AXIS_SPAN = 4 * AMOUNT_SCALE;
+const MIN_RELATIVE_AXIS_SPAN = 0.02;
+
+/** Bars start at 0. A line fills the height. */
+export function createChartLayout({ type, months, series }: ChartData, width: number, height: number): ChartLayout {
+  const amounts = [...series.flatMap((item) => item.amounts), ...(type === 'bar' ? [0] : [])];
+  const minAmount = Math.min(...amounts);
+  const minSpan = Math.max(MIN_AXIS_SPAN, Math.abs(minAmount) * MIN_RELATIVE_AXIS_SPAN);
+  const maxAmount = Math.max(...amounts, minAmount + minSpan);
+  const yScale = scaleLinear([minAmount, maxAmount], [height - INSET, INSET]).nice(Y_TICK_COUNT);
+  const xScale =
+    type === 'bar'
+      ? scaleLinear([-0.5, months.length - 0.5], [0, width])
+      : scaleLinear([0, months.length - 1], [INSET, width - INSET]);
+  return { width, height, xScale, yScale, yTicks: yScale.ticks(Y_TICK_COUNT) };
+}
+
+/** As many labels as fit on a small phone. */
+export function listMonthLabels(months: Month[]): { index: number; text: string }[] {
+  const { pattern, maxCount } = getLabelFormat(months.length);
+  const candidates = months
+    .map((month, index) => ({ month, index }))
+    .filter(({ month }) => pattern !== 'yyyy' || month.endsWith('-01'));
+  const step = Math.ceil(candidates.length / maxCount);
+  return candidates
+    .filter((_, position) => position % step === Math.floor(step / 2))
+    .map(({ month, index }) => ({ index, text: formatMonth(month, pattern) }));
+}
+
+function getLabelFormat(monthCount: number): { pattern: string; maxCount: number } {
+  if (monthCount <= 13) {
+    return { pattern: 'MMM', maxCount: 6 };
+  }
+  return monthCount <= 30 ? { pattern: 'MMM yyyy', maxCount: 3 } : { pattern: 'yyyy', maxCount: 5 };
+}

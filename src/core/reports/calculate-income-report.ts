@@ -1,0 +1,52 @@
+import type { Database } from '../database/database';
+import type { CalendarDate } from '../dates/calendar-date';
+import { getMonth, type Month } from '../dates/month';
+import type { Amount } from '../money/amount';
+import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
+import { getTotalIncome, getTotalSpending, type Figure } from './figure';
+import { listReportMonths } from './list-report-months';
+import { createMonthPeriod, type Period } from './period';
+import { sumCategories, type CategorySum } from './sum-categories';
+
+export interface IncomeAndSpending {
+  income: Figure;
+  spending: Figure;
+  /** Income minus spending. */
+  net: Amount;
+}
+
+export interface IncomeReport extends IncomeAndSpending {
+  /** Oldest first. The last month ends today. */
+  months: (IncomeAndSpending & { month: Month })[];
+}
+
+const CHUNK_MONTH_COUNT = 6;
+
+/** Income against spending for the last `monthCount` months. Null means all months. */
+export async function calculateIncomeReport(
+  database: Database,
+  signal: AbortSignal | undefined,
+  today: CalendarDate,
+  monthCount: number | null,
+): Promise<IncomeReport> {
+  const currentMonth = getMonth(today);
+  const months: IncomeReport['months'] = [];
+  const allSums: CategorySum[] = [];
+  for (const month of listReportMonths(database, currentMonth, monthCount)) {
+    if (months.length > 0 && months.length % CHUNK_MONTH_COUNT === 0) {
+      await yieldToEventLoop(signal);
+    }
+    const period = { ...createMonthPeriod(month), ...(month === currentMonth && { endDate: today }) };
+    const sums = await sumCategories(database, signal, period);
+    months.push({ month, ...getIncomeAndSpending(sums, period) });
+    allSums.push(...sums);
+  }
+  const startDate = `${months[0]?.month ?? currentMonth}-01`;
+  return { months, ...getIncomeAndSpending(allSums, { startDate, endDate: today }) };
+}
+
+function getIncomeAndSpending(sums: CategorySum[], period: Period): IncomeAndSpending {
+  const income = getTotalIncome(sums, period);
+  const spending = getTotalSpending(sums, period);
+  return { income, spending, net: income.amount - spending.amount };
+}

@@ -1,0 +1,92 @@
+import { listAccounts } from '../accounts/list-accounts';
+import type { Database } from '../database/database';
+import { scanTransactions, type ChunkBounds } from '../database/scan-transactions';
+import { toStoredMonth, type Month } from '../dates/month';
+import { sumAmounts, type Amount } from '../money/amount';
+import { listReportMonths } from './list-report-months';
+
+/** The figures at the end of `month`. An account is a debt while its balance is negative. */
+export interface NetWorthMonth {
+  month: Month;
+  assets: Amount;
+  /** Zero or negative. */
+  debts: Amount;
+  netWorth: Amount;
+  /** Since the end of the previous month. */
+  change: Amount;
+}
+
+export interface NetWorthReport {
+  /** Oldest first. */
+  months: NetWorthMonth[];
+  netWorth: Amount;
+  /** Over all of `months`. */
+  change: Amount;
+}
+
+interface BalanceChange {
+  accountId: string;
+  storedMonth: number;
+  amount: Amount;
+}
+
+const BALANCE_CHANGES_SQL = `
+  SELECT accountId, date / 100 AS storedMonth, CAST(total(amount) AS INTEGER) AS amount
+  FROM client_live_transactions WHERE date BETWEEN ? AND ? AND isParent = 0
+  GROUP BY storedMonth, +accountId`;
+
+/** The earlier side of each transfer that is completed within the bounds and was started in an earlier month. */
+const EARLY_TRANSFER_SIDES_SQL = `
+  SELECT early.accountId, early.date / 100 AS storedMonth, early.amount, late.date / 100 AS completionMonth
+  FROM client_live_transactions late CROSS JOIN client_live_transactions early ON early.id = late.transferId
+  WHERE late.date BETWEEN ? AND ? AND late.transferId IS NOT NULL AND early.date / 100 < late.date / 100
+    AND early.transferId = late.id AND early.amount = -late.amount AND early.isParent = 0 AND late.isParent = 0
+    AND (SELECT count(*) FROM accounts WHERE id IN (early.accountId, late.accountId) AND tombstone = 0) = 2`;
+
+/**
+ * Net worth for the last `monthCount` months, or for all months when it is null. It counts off-budget and closed
+ * accounts. It subtracts from the stored balances, so it reads no transaction before its first month.
+ */
+export async function calculateNetWorthReport(
+  database: Database,
+  signal: AbortSignal | undefined,
+  currentMonth: Month,
+  monthCount: number | null,
+): Promise<NetWorthReport> {
+  const reportMonths = listReportMonths(database, currentMonth, monthCount);
+  const changes = await scanTransactions(database, { signal, startDate: `${reportMonths[0]}-01` }, (bounds) =>
+    listBalanceChanges(database, bounds),
+  );
+  const changesByAccountId = Object.groupBy(changes, (change) => change.accountId);
+  const changesByMonth = Object.groupBy(changes, (change) => change.storedMonth);
+  const balances = new Map(
+    listAccounts(database).map(({ id, leafBalance }) => [
+      id,
+      leafBalance - sumAmounts(changesByAccountId[id] ?? [], (change) => change.amount),
+    ]),
+  );
+
+  const months: NetWorthMonth[] = [];
+  for (const month of reportMonths) {
+    const monthChanges = (changesByMonth[toStoredMonth(month)] ?? []).filter(({ accountId }) =>
+      balances.has(accountId),
+    );
+    monthChanges.forEach(({ accountId, amount }) => balances.set(accountId, (balances.get(accountId) ?? 0) + amount));
+    const assets = sumAmounts([...balances.values()], (balance) => Math.max(0, balance));
+    const debts = sumAmounts([...balances.values()], (balance) => Math.min(0, balance));
+    const change = sumAmounts(monthChanges, ({ amount }) => amount);
+    months.push({ month, assets, debts, netWorth: assets + debts, change });
+  }
+  return { months, netWorth: months.at(-1)?.netWorth ?? 0, change: sumAmounts(months, ({ change }) => change) };
+}
+
+/** As in Actual, both sides of a transfer count in the month of the later side, so that it never changes net worth. */
+function listBalanceChanges(database: Database, bounds: ChunkBounds): BalanceChange[] {
+  const corrections = database
+    .selectRows<BalanceChange & { completionMonth: number }>(EARLY_TRANSFER_SIDES_SQL, bounds)
+    .flatMap(({ accountId, storedMonth, amount, completionMonth }) => [
+      { accountId, storedMonth, amount: -amount },
+      { accountId, storedMonth: completionMonth, amount },
+    ]);
+  return [...database.selectRows<BalanceChange>(BALANCE_CHANGES_SQL, bounds), ...corrections];
+}

@@ -1,0 +1,31 @@
+import { negateAmount, sumAmounts, type Amount } from '../money/amount';
+import type { TransactionListFilter } from '../transactions/list-filtered-transactions';
+import type { Period } from './period';
+import type { CategorySum } from './sum-categories';
+
+/** An amount of a report. Spending is positive, so the transactions of its `filter` add up to the opposite amount. */
+export interface Figure {
+  amount: Amount;
+  filter: TransactionListFilter & Period;
+}
+
+/** Actual counts transfers within the budget too. They add up to 0 unless one side is dated outside `period`. */
+export function getTotalSpending(sums: CategorySum[], period: Period): Figure {
+  const transferAmount = sumFlow(sums, 'transfer');
+  return {
+    amount: negateAmount(sumFlow(sums, 'spending') + transferAmount),
+    filter: { ...period, flow: transferAmount === 0 ? 'spending' : 'nonIncome' },
+  };
+}
+
+export function getTotalIncome(sums: CategorySum[], period: Period): Figure {
+  return { amount: sumFlow(sums, 'income'), filter: { ...period, flow: 'income' } };
+}
+
+export function getTransfersInTransit(sums: CategorySum[], period: Period): Figure {
+  return { amount: negateAmount(sumFlow(sums, 'transfer')), filter: { ...period, flow: 'transfer' } };
+}
+
+function sumFlow(sums: CategorySum[], flow: CategorySum['flow']): Amount {
+  return sumAmounts(sums, (sum) => (sum.flow === flow ? sum.amount : 0));
+}

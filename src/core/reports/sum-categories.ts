@@ -1,0 +1,63 @@
+import type { Database } from '../database/database';
+import { scanTransactions } from '../database/scan-transactions';
+import { addCalendarDays } from '../dates/calendar-date';
+import { addMonths, getMonth, toStoredMonth } from '../dates/month';
+import type { Amount } from '../money/amount';
+import { IS_BUDGET_TRANSFER_SQL, IS_ON_BUDGET_SQL } from '../transactions/flow-conditions';
+import { createMonthPeriod, type Period } from './period';
+
+/** A partial sum of on-budget transactions. Several sums can have the same category. */
+export interface CategorySum {
+  flow: 'income' | 'spending' | 'transfer';
+  categoryId: string | null;
+  groupId: string | null;
+  amount: Amount;
+}
+
+/** `sourceSql` selects `unmappedId`, `isTransfer` and `amount`. A deleted category becomes null. */
+function resolveCategories(sourceSql: string): string {
+  return `
+    SELECT CASE WHEN s.isTransfer THEN 'transfer' WHEN c.is_income = 1 THEN 'income' ELSE 'spending' END AS flow,
+      c.id AS categoryId, c.cat_group AS groupId, CAST(s.amount AS INTEGER) AS amount
+    FROM (${sourceSql}) s
+    LEFT JOIN category_mapping m ON m.id = s.unmappedId
+    LEFT JOIN categories c ON c.id = m.transferId AND c.tombstone = 0`;
+}
+
+function buildTransactionSumsSql(conditionSql: string): string {
+  return resolveCategories(`
+    SELECT unmappedCategoryId AS unmappedId, ${IS_BUDGET_TRANSFER_SQL} AS isTransfer, total(amount) AS amount
+    FROM client_live_transactions
+    WHERE date BETWEEN ? AND ? AND isParent = 0 AND ${IS_ON_BUDGET_SQL} AND ${conditionSql}
+    GROUP BY +unmappedCategoryId, isTransfer`);
+}
+
+const TRANSACTION_SUMS_SQL = buildTransactionSumsSql('true');
+const UNCATEGORIZED_SUMS_SQL = buildTransactionSumsSql('unmappedCategoryId IS NULL');
+const STORED_SUMS_SQL = resolveCategories(`
+  SELECT category_id AS unmappedId, false AS isTransfer, total(amount) AS amount
+  FROM client_category_sums WHERE month BETWEEN ? AND ? GROUP BY category_id`);
+
+/** Uses the stored sums, and scans only what they lack: partial months and transactions without a category. */
+export async function sumCategories(
+  database: Database,
+  signal: AbortSignal | undefined,
+  period: Period,
+): Promise<CategorySum[]> {
+  function scanSums(sql: string, range: Period): Promise<CategorySum[]> {
+    return scanTransactions(database, { signal, ...range }, (bounds) => database.selectRows<CategorySum>(sql, bounds));
+  }
+
+  const firstWholeMonth = addMonths(getMonth(addCalendarDays(period.startDate, -1)), 1);
+  const lastWholeMonth = addMonths(getMonth(addCalendarDays(period.endDate, 1)), -1);
+  if (firstWholeMonth > lastWholeMonth) {
+    return scanSums(TRANSACTION_SUMS_SQL, period);
+  }
+  const wholeMonths = createMonthPeriod(firstWholeMonth, lastWholeMonth);
+  return [
+    ...database.selectRows<CategorySum>(STORED_SUMS_SQL, [firstWholeMonth, lastWholeMonth].map(toStoredMonth)),
+    ...(await scanSums(UNCATEGORIZED_SUMS_SQL, wholeMonths)),
+    ...(await scanSums(TRANSACTION_SUMS_SQL, { ...period, endDate: addCalendarDays(wholeMonths.startDate, -1) })),
+    ...(await scanSums(TRANSACTION_SUMS_SQL, { ...period, startDate: addCalendarDays(wholeMonths.endDate, 1) })),
+  ];
+}

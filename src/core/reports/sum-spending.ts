@@ -1,0 +1,71 @@
+import type { Database } from '../database/database';
+import { scanTransactions } from '../database/scan-transactions';
+import { parseTags } from '../encoding/parse-tags';
+import type { Amount } from '../money/amount';
+import { FLOW_SQL } from '../transactions/flow-conditions';
+import { NOTES_WITH_PARENT_SQL, type OptionalField } from '../transactions/list-filtered-transactions';
+import { getTotalSpending, getTransfersInTransit, type Figure } from './figure';
+import type { Period } from './period';
+import { sumCategories, type CategorySum } from './sum-categories';
+
+/** An id or a tag name. Null stands for the transactions that have none. */
+export type SpendingKey = string | null;
+
+export interface PeriodSpending {
+  total: Figure;
+  transfersInTransit: Figure;
+  /** Spending is positive. */
+  amountsByKey: Map<SpendingKey, Amount>;
+}
+
+interface KeyedSum {
+  key: SpendingKey;
+  amount: Amount;
+}
+
+function buildSpendingSumsSql(keySql: string): string {
+  return `
+    SELECT ${keySql} AS key, CAST(total(amount) AS INTEGER) AS amount FROM client_live_transactions AS entry
+    WHERE date BETWEEN ? AND ? AND isParent = 0 AND ${FLOW_SQL.spending} GROUP BY key`;
+}
+
+const PAYEE_SUMS_SQL = buildSpendingSumsSql('payeeId');
+const TAGGED_NOTES_SUMS_SQL = buildSpendingSumsSql(
+  `iif(instr(${NOTES_WITH_PARENT_SQL}, '#') > 0, ${NOTES_WITH_PARENT_SQL}, NULL)`,
+);
+
+export async function sumSpending(
+  database: Database,
+  signal: AbortSignal | undefined,
+  field: OptionalField,
+  period: Period,
+): Promise<PeriodSpending> {
+  const categorySums = await sumCategories(database, signal, period);
+  const sums =
+    field === 'category' || field === 'group'
+      ? toKeyedSums(categorySums, field)
+      : await scanTransactions(database, { signal, ...period }, (bounds) =>
+          field === 'payee'
+            ? database.selectRows<KeyedSum>(PAYEE_SUMS_SQL, bounds)
+            : database.selectRows<KeyedSum>(TAGGED_NOTES_SUMS_SQL, bounds).flatMap(toTagSums),
+        );
+  const amountsByKey = new Map<SpendingKey, Amount>();
+  sums.forEach(({ key, amount }) => amountsByKey.set(key, (amountsByKey.get(key) ?? 0) - amount));
+  return {
+    total: getTotalSpending(categorySums, period),
+    transfersInTransit: getTransfersInTransit(categorySums, period),
+    amountsByKey,
+  };
+}
+
+function toKeyedSums(categorySums: CategorySum[], field: 'category' | 'group'): KeyedSum[] {
+  return categorySums
+    .filter(({ flow }) => flow === 'spending')
+    .map(({ categoryId, groupId, amount }) => ({ key: field === 'category' ? categoryId : groupId, amount }));
+}
+
+/** The whole amount counts for each tag in the notes. */
+function toTagSums({ key: notes, amount }: KeyedSum): KeyedSum[] {
+  const tags = parseTags(notes);
+  return tags.length === 0 ? [{ key: null, amount }] : tags.map((tag) => ({ key: tag, amount }));
+}

@@ -1,0 +1,25 @@
+/**
+ * `income`, `spending` and `transfer` divide the on-budget transactions. A refund and an uncategorized deposit are
+ * spending with a positive amount, as in Actual's Spending report. `nonIncome` is `spending` or `transfer`.
+ */
+export const FLOWS = ['income', 'spending', 'transfer', 'nonIncome'] as const;
+export type Flow = (typeof FLOWS)[number];
+
+// These are conditions on `client_live_transactions`. None of them evaluates to NULL, so each can be negated.
+
+export const IS_ON_BUDGET_SQL = '+accountId IN (SELECT id FROM accounts WHERE offbudget = 0)';
+
+/** An uncategorized transfer to or from an on-budget account. */
+export const IS_BUDGET_TRANSFER_SQL = `(unmappedCategoryId IS NULL AND IFNULL(payeeId, '') IN (
+  SELECT p.id FROM payees p JOIN accounts a ON a.id = p.transfer_acct WHERE a.offbudget = 0))`;
+
+const IS_INCOME_SQL = `(IFNULL(unmappedCategoryId, '') IN (
+  SELECT m.id FROM category_mapping m JOIN categories c ON c.id = m.transferId
+  WHERE c.is_income = 1 AND c.tombstone = 0))`;
+
+export const FLOW_SQL: Record<Flow, string> = {
+  income: `${IS_ON_BUDGET_SQL} AND ${IS_INCOME_SQL}`,
+  spending: `${IS_ON_BUDGET_SQL} AND NOT ${IS_INCOME_SQL} AND NOT ${IS_BUDGET_TRANSFER_SQL}`,
+  transfer: `${IS_ON_BUDGET_SQL} AND ${IS_BUDGET_TRANSFER_SQL}`,
+  nonIncome: `${IS_ON_BUDGET_SQL} AND NOT ${IS_INCOME_SQL}`,
+};

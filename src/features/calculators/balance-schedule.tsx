@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { AmountText } from '../../components/amount-text';
+import { ChartCard } from '../../components/charts/chart-card';
+import type { ChartSeries } from '../../components/charts/chart-layout';
+import { MonthChart } from '../../components/charts/month-chart';
+import { formatMonth } from '../../core/dates/format-date';
+import { addMonths, listMonths, type Month } from '../../core/dates/month';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+
+const MAX_MONTHLY_ROW_COUNT = 24;
+
+type Balances = Pick<ChartSeries, 'name' | 'amounts'>;
+
+interface BalanceScheduleProps {
+  /** The month of the first amount. */
+  currentMonth: Month;
+  balances: Balances;
+  /** Drawn as a dashed line. It is at least as long as `balances`. */
+  baseline: Balances | null;
+}
+
+/** A chart of future balances, and the same balances as a list by month or, for a long schedule, by year. */
+export function BalanceSchedule({ currentMonth, balances, baseline }: BalanceScheduleProps): ReactElement {
+  const lastIndex = balances.amounts.length - 1;
+  const months = listMonths(currentMonth, addMonths(currentMonth, (baseline ?? balances).amounts.length - 1));
+  const baselineSeries: ChartSeries[] = baseline ? [{ ...baseline, color: 'textSecondary', isDashed: true }] : [];
+  const rowStep = lastIndex > MAX_MONTHLY_ROW_COUNT ? 12 : 1;
+  const rows = balances.amounts
+    .map((amount, index) => ({ amount, month: addMonths(currentMonth, index) }))
+    .filter((_, index) => index % rowStep === 0 || index === lastIndex);
+  return (
+    <>
+      <ChartCard>
+        <MonthChart
+          label={`${balances.name} chart`}
+          data={{ type: 'line', months, series: [{ ...balances, color: 'accent' }, ...baselineSeries] }}
+          initialIndex={Math.min(12, lastIndex)}
+        />
+      </ChartCard>
+      <Section title={balances.name} footer="An estimate at a constant rate, without fees or taxes.">
+        {rows.map(({ month, amount }) => (
+          <ListRow key={month} title={formatMonth(month)} value={<AmountText amount={amount} />} />
+        ))}
+      </Section>
+    </>
+  );
+}

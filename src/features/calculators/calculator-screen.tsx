@@ -1,0 +1,120 @@
+import { Stack } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { AmountRow } from '../../components/amount-row';
+import { AmountText } from '../../components/amount-text';
+import { ChoiceRow } from '../../components/choice-row';
+import { CALCULATORS } from '../../components/projection-displays';
+import type { Change } from '../../core/changes/change';
+import { getMonth } from '../../core/dates/month';
+import type { AccountTerms } from '../../core/reports/account-terms';
+import { calculateProjection, toPrincipal } from '../../core/reports/calculate-projection';
+import { listAccountsWithTerms, removeAccountTerms, saveAccountTerms } from '../../core/reports/saved-terms';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useServices } from '../../hooks/use-services';
+import { useToday } from '../../hooks/use-today';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { Button } from '../../ui/button';
+import { ListRow } from '../../ui/list-row';
+import { SavePanel } from '../../ui/save-panel';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { ProjectionDetails } from './projection-details';
+import { ProjectionHeadline } from './projection-headline';
+import { TermsFields } from './terms-fields';
+import { createTermsForm, parseTermsForm, type TermsForm } from './terms-form';
+
+const TEXTS = {
+  loan: { principalTitle: 'Amount owed', missingInputText: 'Enter the interest rate and the monthly payment.' },
+  savings: { principalTitle: 'Starting balance', missingInputText: 'Enter the interest rate and the length.' },
+};
+
+interface CalculatorScreenProps {
+  kind: AccountTerms['kind'];
+  initialAccountId: string | null;
+}
+
+/** Estimates from an account's balance, whose terms can then be saved, or from an amount that the user enters. */
+export function CalculatorScreen({ kind, initialAccountId }: CalculatorScreenProps): ReactElement {
+  const { haptics } = useServices();
+  const runCommand = useUndoableCommand();
+  const currentMonth = getMonth(useToday());
+  const { numberFormat } = useDisplayPreferences().moneyFormat;
+  const accounts = useBudgetQuery(listAccountsWithTerms);
+  const [accountId, setAccountId] = useState(initialAccountId);
+  const [enteredPrincipal, setEnteredPrincipal] = useState(0);
+  const [editedForm, setEditedForm] = useState<TermsForm | null>(null);
+
+  const { principalTitle, missingInputText } = TEXTS[kind];
+  const account = accounts.find(({ id }) => id === accountId);
+  const principal = account ? toPrincipal(account.balance, kind) : enteredPrincipal;
+  const savedTerms = account?.terms?.kind === kind ? account.terms : null;
+  const form = editedForm ?? createTermsForm(savedTerms, currentMonth, numberFormat);
+  const terms = editedForm ? parseTermsForm(editedForm, kind, currentMonth) : savedTerms;
+  const hasUnsavedTerms = account !== undefined && editedForm !== null;
+  useDiscardConfirmation(hasUnsavedTerms);
+
+  function commitTerms(description: string, command: (change: Change) => void): void {
+    if (runCommand(description, command)) {
+      haptics.playFeedback('success');
+      setEditedForm(null);
+    }
+  }
+
+  function saveTerms(): void {
+    if (account && terms) {
+      commitTerms(`Saved terms for ${account.name}`, (change) => saveAccountTerms(change, account.id, terms));
+    }
+  }
+
+  return (
+    <>
+      <Stack.Screen options={{ title: CALCULATORS[kind].title }} />
+      <ScrollScreen>
+        <ProjectionHeadline
+          projection={terms && calculateProjection(principal, terms, currentMonth)}
+          missingInputText={missingInputText}
+        />
+        <Section>
+          <ChoiceRow<string | null>
+            title="Account"
+            options={[{ id: null, title: 'None' }, ...accounts.map(({ id, name }) => ({ id, title: name }))]}
+            selectedId={account?.id ?? null}
+            onSelect={setAccountId}
+          />
+          {account ? (
+            <ListRow
+              title={principalTitle}
+              value={<AmountText amount={principal} color="textSecondary" showSymbol />}
+            />
+          ) : (
+            <AmountRow title={principalTitle} amount={principal} onChange={setEnteredPrincipal} />
+          )}
+        </Section>
+        <TermsFields kind={kind} form={form} onChange={(patch) => setEditedForm({ ...form, ...patch })} />
+        {terms && <ProjectionDetails principal={principal} terms={terms} currentMonth={currentMonth} />}
+        {account && savedTerms && (
+          <Button
+            variant="destructive"
+            label="Remove Saved Terms"
+            onPress={() =>
+              commitTerms(`Removed terms from ${account.name}`, (change) => removeAccountTerms(change, account.id))
+            }
+          />
+        )}
+      </ScrollScreen>
+      {hasUnsavedTerms && (
+        <SavePanel
+          hint={
+            terms
+              ? `${account.terms ? 'Replaces the terms of' : 'Shows this estimate in'} ${account.name}`
+              : missingInputText
+          }
+          isDisabled={terms === null}
+          onSave={saveTerms}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { AmountText } from '../../components/amount-text';
+import { PROJECTION_STATUS_TITLES } from '../../components/projection-displays';
+import { formatMonthCount } from '../../core/dates/format-month-count';
+import type { Month } from '../../core/dates/month';
+import type { Amount } from '../../core/money/amount';
+import type { AccountTerms, LoanTerms, SavingsTerms } from '../../core/reports/account-terms';
+import { calculateLoanPayoff, type LoanPayoff, type LoanSchedule } from '../../core/reports/calculate-loan-payoff';
+import { calculateSavingsGrowth } from '../../core/reports/calculate-savings-growth';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { BalanceSchedule } from './balance-schedule';
+
+interface DetailsProps<Terms> {
+  principal: Amount;
+  terms: Terms;
+  currentMonth: Month;
+}
+
+/** Renders nothing for a projection without a schedule. */
+export function ProjectionDetails({ terms, ...props }: DetailsProps<AccountTerms>): ReactElement {
+  return terms.kind === 'loan' ? <LoanDetails terms={terms} {...props} /> : <SavingsDetails terms={terms} {...props} />;
+}
+
+function LoanDetails({ principal, terms, currentMonth }: DetailsProps<LoanTerms>): ReactElement | null {
+  const payoff = calculateLoanPayoff(principal, terms, currentMonth);
+  if (payoff.status !== 'scheduled') {
+    return null;
+  }
+  const baseline =
+    terms.extraPayment > 0 ? calculateLoanPayoff(principal, { ...terms, extraPayment: 0 }, currentMonth) : null;
+  return (
+    <>
+      {baseline && <ExtraPaymentEffect payoff={payoff} baseline={baseline} />}
+      <BalanceSchedule
+        currentMonth={currentMonth}
+        balances={{ name: 'Still owed', amounts: payoff.balances }}
+        baseline={baseline?.status === 'scheduled' ? { name: 'Without extra', amounts: baseline.balances } : null}
+      />
+    </>
+  );
+}
+
+function ExtraPaymentEffect({ payoff, baseline }: { payoff: LoanSchedule; baseline: LoanPayoff }): ReactElement {
+  return baseline.status === 'scheduled' ? (
+    <Section title="With the extra payment">
+      <ListRow title="Time saved" value={formatMonthCount(baseline.monthCount - payoff.monthCount)} />
+      <ListRow
+        title="Interest saved"
+        value={<AmountText amount={baseline.totalInterest - payoff.totalInterest} color="positive" showSymbol />}
+      />
+    </Section>
+  ) : (
+    <Section title="Without the extra payment">
+      <ListRow title={PROJECTION_STATUS_TITLES[baseline.status]} />
+    </Section>
+  );
+}
+
+function SavingsDetails({ principal, terms, currentMonth }: DetailsProps<SavingsTerms>): ReactElement | null {
+  const growth = calculateSavingsGrowth(principal, terms, currentMonth);
+  return growth.status === 'scheduled' ? (
+    <BalanceSchedule
+      currentMonth={currentMonth}
+      balances={{ name: 'Balance', amounts: growth.balances }}
+      baseline={{ name: 'Without interest', amounts: growth.balancesWithoutInterest }}
+    />
+  ) : null;
+}

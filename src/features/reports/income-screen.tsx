@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { ChartCard } from '../../components/charts/chart-card';
+import { MonthChart } from '../../components/charts/month-chart';
+import { calculateIncomeReport } from '../../core/reports/calculate-income-report';
+import { useBudgetScan } from '../../hooks/use-budget-scan';
+import { useToday } from '../../hooks/use-today';
+import { Section } from '../../ui/section';
+import { FigureRow } from './figure-row';
+import { getIncomeFigures } from './headline-figures';
+import { IncomeMonthRow } from './income-month-row';
+import { DEFAULT_INCOME_MONTH_COUNT, MonthCountControl } from './month-count-control';
+import { toIncomeChart } from './report-charts';
+import { ReportHeadline } from './report-headline';
+import { ReportList } from './report-list';
+
+const MONTH_COUNTS = [6, 12, 24, null];
+
+export function IncomeScreen(): ReactElement {
+  const [monthCount, setMonthCount] = useState<number | null>(DEFAULT_INCOME_MONTH_COUNT);
+  const { data: report, error } = useBudgetScan(calculateIncomeReport, useToday(), monthCount);
+  return (
+    <ReportList
+      rows={report && [...report.months].reverse()}
+      error={error}
+      getRowKey={({ month }) => month}
+      renderRow={(row) => <IncomeMonthRow {...row} />}
+      headings={['Month', 'Net']}
+      footer="On-budget accounts, up to today. Income is what’s in an income category. Refunds reduce spending."
+    >
+      <MonthCountControl monthCounts={MONTH_COUNTS} selectedCount={monthCount} onSelect={setMonthCount} />
+      {report && (
+        <>
+          <ChartCard>
+            <ReportHeadline title="Net" figures={getIncomeFigures(report)} />
+            <MonthChart label="Income and spending chart" data={toIncomeChart(report)} />
+          </ChartCard>
+          <Section>
+            <FigureRow title="Total income" figure={report.income} />
+            <FigureRow title="Total spending" figure={report.spending} />
+          </Section>
+        </>
+      )}
+    </ReportList>
+  );
+}

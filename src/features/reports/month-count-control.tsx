@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { formatMonthCount } from '../../core/dates/format-month-count';
+import { SegmentedControl } from '../../ui/segmented-control';
+
+/** A report opens on the months that its card on the overview shows. */
+export const DEFAULT_NET_WORTH_MONTH_COUNT = 12;
+export const DEFAULT_INCOME_MONTH_COUNT = 6;
+
+/** Null means all months. */
+type MonthCount = number | null;
+
+interface MonthCountControlProps {
+  monthCounts: MonthCount[];
+  selectedCount: MonthCount;
+  onSelect: (monthCount: MonthCount) => void;
+}
+
+export function MonthCountControl({ monthCounts, selectedCount, onSelect }: MonthCountControlProps): ReactElement {
+  return (
+    <SegmentedControl
+      label="Period"
+      options={monthCounts.map((count) => ({
+        id: String(count),
+        title: count === null ? 'All' : formatMonthCount(count),
+      }))}
+      selectedId={String(selectedCount)}
+      onSelect={(id) => onSelect(monthCounts.find((count) => String(count) === id) ?? null)}
+    />
+  );
+}

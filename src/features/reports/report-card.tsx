@@ -1,0 +1,36 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { CHART_CARD_STYLE } from '../../components/charts/chart-card';
+import { HiddenChart } from '../../components/charts/hidden-chart';
+import { describeError } from '../../core/errors/describe-error';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { ErrorText } from '../../ui/error-text';
+import { Section } from '../../ui/section';
+import { Touchable } from '../../ui/touchable';
+import { ReportHeadline, type HeadlineFigures } from './report-headline';
+
+/** Reserves the usual height, so that the cards do not jump when their reports arrive. */
+const CARD_STYLE = { ...CHART_CARD_STYLE, minHeight: 188 };
+
+interface ReportCardProps {
+  title: string;
+  pathname: string;
+  figures: HeadlineFigures | undefined;
+  error: Error | null;
+  /** The chart. */
+  children: ReactNode;
+}
+
+export function ReportCard({ title, pathname, figures, error, children }: ReportCardProps): ReactElement {
+  const router = useRouter();
+  const { isHidden } = useMoneyFormatter();
+  return (
+    <Section>
+      <Touchable onPress={() => router.push(pathname)} style={CARD_STYLE}>
+        <ReportHeadline title={title} figures={figures} hasChevron />
+        {error && <ErrorText message={describeError(error)} />}
+        {isHidden ? <HiddenChart /> : children}
+      </Touchable>
+    </Section>
+  );
+}

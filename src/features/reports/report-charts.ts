@@ -1,0 +1,41 @@
+import type { ChartData } from '../../components/charts/chart-layout';
+import { sumAmounts, type Amount } from '../../core/money/amount';
+import type { IncomeReport } from '../../core/reports/calculate-income-report';
+import type { NetWorthReport } from '../../core/reports/calculate-net-worth-report';
+import type { SpendingReport } from '../../core/reports/calculate-spending-report';
+import { PALETTE_SIZE } from '../../ui/chart-palette';
+
+export interface SpendingSlice {
+  name: string;
+  amount: Amount;
+}
+
+/** Slice n has the color of row n. The last slice combines the rows without a color. A net refund has no slice. */
+export function listSpendingSlices({ rows }: SpendingReport): SpendingSlice[] {
+  const slices = rows.map(({ name, current }) => ({ name, amount: current.amount })).filter(({ amount }) => amount > 0);
+  const smallSlices = slices.slice(PALETTE_SIZE);
+  if (smallSlices.length <= 1) {
+    return slices;
+  }
+  const remainder = { name: `${smallSlices.length} others`, amount: sumAmounts(smallSlices, ({ amount }) => amount) };
+  return [...slices.slice(0, PALETTE_SIZE), remainder];
+}
+
+export function toNetWorthChart({ months }: NetWorthReport): ChartData {
+  return {
+    type: 'line',
+    months: months.map(({ month }) => month),
+    series: [{ name: 'Net worth', color: 'accent', amounts: months.map(({ netWorth }) => netWorth) }],
+  };
+}
+
+export function toIncomeChart({ months }: IncomeReport): ChartData {
+  return {
+    type: 'bar',
+    months: months.map(({ month }) => month),
+    series: [
+      { name: 'Income', color: 'positive', amounts: months.map(({ income }) => income.amount) },
+      { name: 'Spending', color: 'accent', amounts: months.map(({ spending }) => spending.amount) },
+    ],
+  };
+}

@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { SyncBanner } from '../../components/sync-banner';
+import { describeError } from '../../core/errors/describe-error';
+import { createStyles } from '../../ui/create-styles';
+import { EmptyState } from '../../ui/empty-state';
+import { Separator } from '../../ui/separator';
+import { Text } from '../../ui/text';
+import { RADIUS, SPACING } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
+
+interface ReportListProps<Row> {
+  /** Undefined until the report is calculated. */
+  rows: Row[] | undefined;
+  error: Error | null;
+  getRowKey: (row: Row) => string;
+  renderRow: (row: Row, index: number) => ReactElement;
+  /** The titles of the first and the last column. */
+  headings: [start: string, end: string];
+  footer: string;
+  /** The controls and cards above the rows. */
+  children: ReactNode;
+}
+
+/** The layout of a report. Its rows look like a `Section` but are virtualized, since a budget can have thousands of payees. */
+export function ReportList<Row>({
+  rows = [],
+  error,
+  getRowKey,
+  renderRow,
+  headings,
+  footer,
+  children,
+}: ReportListProps<Row>): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <SyncBanner />
+      <VirtualList
+        data={rows}
+        keyExtractor={getRowKey}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {children}
+            {rows.length > 0 && (
+              <View style={styles.headings}>
+                {headings.map((heading) => (
+                  <Text key={heading} role="heading" variant="secondary" color="textSecondary" style={styles.heading}>
+                    {heading}
+                  </Text>
+                ))}
+              </View>
+            )}
+          </View>
+        }
+        ListEmptyComponent={error && <EmptyState title="Can’t show this report" message={describeError(error)} />}
+        ListFooterComponent={
+          rows.length > 0 ? (
+            <Text variant="caption" color="textSecondary" style={styles.footer}>
+              {footer}
+            </Text>
+          ) : null
+        }
+        renderItem={({ item, index }) => (
+          <View style={[styles.row, index === 0 && styles.firstRow, index === rows.length - 1 && styles.lastRow]}>
+            {index > 0 && <Separator />}
+            {renderRow(item, index)}
+          </View>
+        )}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  headings: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
+  heading: { fontWeight: '600' },
+  row: { marginHorizontal: SPACING.lg, backgroundColor: colors.surface, overflow: 'hidden' },
+  firstRow: { borderTopStartRadius: RADIUS.card, borderTopEndRadius: RADIUS.card },
+  lastRow: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
+  footer: { paddingHorizontal: SPACING.xxl, paddingTop: SPACING.sm },
+}));

@@ -1,0 +1,89 @@
+import { arc, pie, type PieArcDatum } from 'd3-shape';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { AmountText } from '../../components/amount-text';
+import { useChartSelection } from '../../components/charts/use-chart-selection';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useChartPalette } from '../../ui/chart-palette';
+import { createStyles } from '../../ui/create-styles';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
+import type { SpendingSlice } from './report-charts';
+
+const RADIUS = 66;
+const INNER_RADIUS = 42;
+const UNSELECTED_RADIUS = 60;
+const FULL_TURN = 2 * Math.PI;
+
+const layOutArcs = pie<SpendingSlice>()
+  .sort(null)
+  .value((slice) => slice.amount);
+
+function buildArcPath(datum: PieArcDatum<SpendingSlice>, outerRadius: number): string {
+  return arc().cornerRadius(3)({ ...datum, innerRadius: INNER_RADIUS, outerRadius, padAngle: 0.03 }) ?? '';
+}
+
+/** A ring with the name, amount and share of the touched slice. Without slices it renders nothing. */
+export function SpendingDonut({ slices }: { slices: SpendingSlice[] }): ReactElement | null {
+  const styles = useStyles();
+  const getColor = useChartPalette();
+  const isLargeText = useIsLargeText();
+  const { describeAmount } = useMoneyFormatter();
+  const arcs = layOutArcs(slices);
+  const { selectedIndex, chartProps } = useChartSelection({
+    itemCount: arcs.length,
+    initialIndex: 0,
+    getIndexAt(x, y) {
+      // d3 measures angles clockwise from the top.
+      const angle = (Math.atan2(x - RADIUS, RADIUS - y) + FULL_TURN) % FULL_TURN;
+      return arcs.findLastIndex(({ startAngle }) => startAngle <= angle);
+    },
+  });
+  const selectedArc = arcs[selectedIndex];
+  if (selectedArc === undefined) {
+    return null;
+  }
+  const { name, amount } = selectedArc.data;
+  const shareText = `${Math.round(((selectedArc.endAngle - selectedArc.startAngle) / FULL_TURN) * 100)}%`;
+  return (
+    <View style={[styles.chart, !isLargeText && styles.inlineChart]}>
+      <View
+        {...chartProps}
+        aria-label="Spending chart"
+        aria-valuetext={`${name}, ${describeAmount(amount)}, ${shareText}`}
+      >
+        <Svg width={2 * RADIUS} height={2 * RADIUS} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
+          {arcs.map((datum, index) => (
+            <Path
+              key={index}
+              d={buildArcPath(datum, index === selectedIndex ? RADIUS : UNSELECTED_RADIUS)}
+              fill={getColor(index)}
+            />
+          ))}
+        </Svg>
+        <View style={styles.center}>
+          <Text variant="title" maxFontSizeMultiplier={1.3}>
+            {shareText}
+          </Text>
+        </View>
+      </View>
+      <View aria-hidden style={styles.selection}>
+        <View style={[styles.swatch, { backgroundColor: getColor(selectedIndex) }]} />
+        <Text variant="headline" numberOfLines={2}>
+          {name}
+        </Text>
+        <AmountText amount={amount} color="textSecondary" />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  chart: { alignItems: 'center', gap: SPACING.lg },
+  inlineChart: { flexDirection: 'row' },
+  center: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  selection: { flexShrink: 1, gap: SPACING.xs },
+  swatch: { width: 24, height: 4, borderRadius: 2 },
+}));

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { LegendRow } from '../../components/charts/legend-row';
+import { useChartPalette } from '../../ui/chart-palette';
+import { createStyles } from '../../ui/create-styles';
+import { Text } from '../../ui/text';
+import { RADIUS, SPACING } from '../../ui/theme';
+import type { SpendingSlice } from './report-charts';
+
+const LEGEND_ROW_COUNT = 3;
+
+/** A stacked bar, and the names of its largest parts. */
+export function SpendingPreview({ slices }: { slices: SpendingSlice[] }): ReactElement {
+  const styles = useStyles();
+  const getColor = useChartPalette();
+  return (
+    <View style={styles.preview}>
+      <View style={styles.bar}>
+        {slices.map(({ amount }, index) => (
+          <View key={index} style={{ flexGrow: amount, backgroundColor: getColor(index) }} />
+        ))}
+      </View>
+      {slices.slice(0, LEGEND_ROW_COUNT).map((slice, index) => (
+        <LegendRow key={index} {...slice} color={getColor(index)} />
+      ))}
+      {slices.length === 0 && (
+        <Text variant="secondary" color="textSecondary">
+          Nothing spent yet this month
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  preview: { gap: SPACING.xs },
+  bar: {
+    height: 12,
+    flexDirection: 'row',
+    gap: 2,
+    marginBottom: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { getMonth } from '../../core/dates/month';
+import { calculateSpendingReport, type SpendingRow } from '../../core/reports/calculate-spending-report';
+import { createMonthPeriod } from '../../core/reports/period';
+import { OPTIONAL_FIELDS, type OptionalField } from '../../core/transactions/list-filtered-transactions';
+import { useBudgetScan } from '../../hooks/use-budget-scan';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useToday } from '../../hooks/use-today';
+import { useChartPalette } from '../../ui/chart-palette';
+import { EmptyState } from '../../ui/empty-state';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { PeriodSwitcher } from './period-switcher';
+import { ReportList } from './report-list';
+import { SpendingRowView } from './spending-row-view';
+import { SpendingSummary } from './spending-summary';
+import { useSpendingColumns } from './use-spending-columns';
+
+const FIELD_TITLES: Record<OptionalField, string> = {
+  category: 'Category',
+  group: 'Group',
+  payee: 'Payee',
+  tag: 'Tag',
+};
+const FIELD_OPTIONS = OPTIONAL_FIELDS.map((id) => ({ id, title: FIELD_TITLES[id] }));
+
+const FOOTER = 'On-budget accounts only. Refunds and uncategorized deposits reduce spending.';
+const TAG_FOOTER = `${FOOTER} A transaction with several tags counts under each of them.`;
+
+export function SpendingScreen(): ReactElement {
+  const today = useToday();
+  const getColor = useChartPalette();
+  const { isHidden } = useMoneyFormatter();
+  const [period, setPeriod] = useState(() => createMonthPeriod(getMonth(today)));
+  const [field, setField] = useState<OptionalField>('category');
+  const { data: report, error } = useBudgetScan(calculateSpendingReport, { field, period, today });
+  const rows = report?.rows ?? [];
+  const columns = useSpendingColumns(rows);
+  return (
+    <ReportList
+      rows={isHidden ? sortByName(rows) : rows}
+      error={error}
+      getRowKey={({ id }) => id}
+      renderRow={(row, index) => <SpendingRowView row={row} barColor={getColor(index)} {...columns} />}
+      headings={[FIELD_TITLES[report?.field ?? field], 'Previous']}
+      footer={report?.field === 'tag' ? TAG_FOOTER : FOOTER}
+    >
+      <PeriodSwitcher period={period} onChange={setPeriod} />
+      <SegmentedControl label="Spending by" options={FIELD_OPTIONS} selectedId={field} onSelect={setField} />
+      {report &&
+        (rows.length > 0 ? (
+          <SpendingSummary report={report} />
+        ) : (
+          <EmptyState title="No spending" message="Choose another period, or add a transaction." />
+        ))}
+    </ReportList>
+  );
+}
+
+/** With Hide Balances on, an order by amount would reveal where most money goes. */
+function sortByName(rows: SpendingRow[]): SpendingRow[] {
+  const collator = new Intl.Collator();
+  return [...rows].sort((first, second) => collator.compare(first.name, second.name));
+}
