@@ -1,0 +1,43 @@
+import { findPeriodError, formatPeriod, getComparedPeriods } from './period';
+
+function parsePeriod(text) {
+  const [startDate, endDate] = text.split('/');
+  return { startDate, endDate };
+}
+
+describe('getComparedPeriods', () => {
+  it.each([
+    ['2024-03-01/2024-03-31', '2027-01-15', '2024-02-01/2024-02-29'],
+    ['2027-03-01/2027-03-31', '2027-03-30', '2027-02-01/2027-02-28'],
+    ['2027-02-01/2027-02-28', '2027-02-28', '2027-01-01/2027-01-31'],
+    ['2027-01-01/2027-12-31', '2027-01-15', '2026-01-01/2026-01-15'],
+    ['2026-11-01/2027-01-31', '2027-01-15', '2026-08-01/2026-10-15'],
+    ['2027-01-03/2027-01-09', '2027-01-15', '2026-12-27/2027-01-02'],
+    ['2027-01-11/2027-01-20', '2027-01-15', '2027-01-01/2027-01-05'],
+  ])('compares %s on %s with %s', (periodText, today, expectedText) => {
+    expect(getComparedPeriods(parsePeriod(periodText), today).previous).toEqual(parsePeriod(expectedText));
+  });
+});
+
+describe('formatPeriod', () => {
+  it.each([
+    ['2027-01-01/2027-01-31', 'January 2027'],
+    ['2026-01-01/2026-12-31', '2026'],
+    ['2026-02-01/2027-01-31', 'Feb 2026 – Jan 2027'],
+    ['2027-01-01/2027-01-15', '01.01.2027 – 15.01.2027'],
+    ['2027-01-15/2027-01-15', '15.01.2027'],
+  ])('formats %s as "%s"', (periodText, expectedText) => {
+    expect(formatPeriod(parsePeriod(periodText), 'dd.MM.yyyy')).toBe(expectedText);
+  });
+});
+
+describe('findPeriodError', () => {
+  it.each([
+    ['2027-01-15/2027-01-15', null],
+    ['2027-01-15/2027-01-14', 'The end date can’t be before the start date.'],
+    ['0027-01-15/2027-01-15', 'Choose a shorter or more recent period.'],
+    ['2027-01-15/9999-12-31', 'Choose a shorter or more recent period.'],
+  ])('returns for %s: %s', (periodText, expectedError) => {
+    expect(findPeriodError(parsePeriod(periodText))).toBe(expectedError);
+  });
+});

@@ -1,0 +1,182 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { saveAccountTerms } from '../../src/core/reports/saved-terms';
+import { HIDE_BALANCES } from '../../src/core/settings/display-settings';
+import { insertAccount, insertCategory, insertTransaction } from '../support/builders';
+import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../support/render-app';
+import { createTestBudget, runCommand } from '../support/test-budget';
+import { writeRow } from '../support/transaction-builders';
+
+const LOAN_TERMS = { kind: 'loan', annualRatePercent: 12, monthlyPayment: 40000, extraPayment: 0 };
+
+let budget;
+
+beforeEach(() => {
+  budget = createTestBudget();
+});
+
+async function enterAmount(rowName, keys) {
+  await pressButton(rowName);
+  await pressKeys(keys);
+  await pressButton('Done');
+}
+
+describe('reports', () => {
+  beforeEach(() => {
+    const categoryId = insertCategory(budget);
+    insertTransaction(budget, {
+      date: '2026-12-01',
+      amount: 90000,
+      categoryId: insertCategory(budget, { name: 'Salary', isIncome: true }),
+    });
+    insertTransaction(budget, { date: '2026-12-05', amount: -4000, categoryId });
+    insertTransaction(budget, { date: '2026-12-20', amount: -300, categoryId });
+    insertTransaction(budget, { amount: -5000, categoryId });
+    insertTransaction(budget, { amount: -7000 });
+  });
+
+  it.each([
+    ['/reports/spending', 'Groceries, 50.00, up 25%', '1 transaction · 01/01/2027 – 01/15/2027'],
+    ['/reports/spending', 'Groceries in the previous period, 40.00', '1 transaction · 12/01/2026 – 12/15/2026'],
+    ['/reports/spending', 'Uncategorized, 70.00', '1 transaction · 01/01/2027 – 01/15/2027'],
+    ['/reports/income', 'Spending in December 2026, 43.00', '2 transactions · 12/01/2026 – 12/31/2026'],
+  ])('opens from %s the transactions of "%s"', async (url, buttonName, expectedText) => {
+    await renderApp(budget, url);
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('steps back to the whole previous month', async () => {
+    await renderApp(budget, '/reports/spending');
+
+    await pressButton('Earlier period');
+
+    expect(await screen.findByLabelText('Groceries, 43.00')).toBeOnTheScreen();
+  });
+
+  it('says when custom dates have no spending', async () => {
+    await renderApp(budget, '/reports/spending');
+    await selectMenuItem(/choose period$/, 'Custom Dates…');
+    await pressButton(/^To ?01\/31/);
+    await fillField('Choose a date', '2027-01-03');
+
+    await pressButton('Done');
+
+    expect(await screen.findByText('No spending')).toBeOnTheScreen();
+  });
+
+  it("reads the previous month of a chart after a screen reader's gesture", async () => {
+    await renderApp(budget, '/reports/net-worth');
+    const chart = await screen.findByLabelText('Net worth chart');
+
+    await fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+    expect(chart).toHaveAccessibilityValue({ text: 'December 2026, Net worth 857.00, Assets 857.00, Debts 0.00' });
+  });
+
+  describe('with Hide Balances on', () => {
+    const AMOUNT_OR_PERCENT = /\d\.\d\d|%/;
+
+    async function renderHidden(url) {
+      const { runtime } = await renderApp(budget, url);
+      await screen.findAllByText(AMOUNT_OR_PERCENT);
+      await act(() => runtime.settings.setValue(HIDE_BALANCES, true));
+    }
+
+    it.each(['/reports', '/reports/spending', '/reports/net-worth', '/reports/income'])(
+      'shows no amount, percentage or chart on %s',
+      async (url) => {
+        await renderHidden(url);
+
+        expect(screen.queryByText(AMOUNT_OR_PERCENT, { includeHiddenElements: true })).toBeNull();
+        expect(screen.queryByLabelText(AMOUNT_OR_PERCENT)).toBeNull();
+        expect(screen.container.queryAll(({ type }) => type.startsWith('RNSVG'))).toHaveLength(0);
+      },
+    );
+
+    it('orders spending by name', async () => {
+      await renderHidden('/reports/spending');
+
+      expect(screen.getAllByText(/^(Groceries|Uncategorized)$/)[0]).toHaveTextContent('Groceries');
+    });
+  });
+});
+
+describe('Loan Payoff', () => {
+  async function openLoan(terms) {
+    const accountId = insertAccount(budget, { name: 'Car Loan', isOffBudget: true });
+    writeRow(budget, 'accounts', accountId, { type: 'debt' });
+    insertTransaction(budget, { accountId, amount: -100000 });
+    if (terms) {
+      runCommand(budget, (change) => saveAccountTerms(change, accountId, terms));
+    }
+    const app = await renderApp(budget, '/reports');
+    await pressButton(/^Car Loan/);
+    return app;
+  }
+
+  it("shows the estimate on the account's row after terms with a decimal comma are saved", async () => {
+    await openLoan(null);
+    await fillField('Interest rate', '12,0');
+    await enterAmount(/^Monthly payment/, '400');
+
+    await pressButton('Save');
+    await act(() => router.back());
+
+    expect(await screen.findByLabelText('Car Loan, Paid off in April 2027, 18.26 interest to go')).toBeOnTheScreen();
+  });
+
+  it('says "Never paid off" when the payment equals the interest', async () => {
+    await openLoan({ ...LOAN_TERMS, monthlyPayment: 1000 });
+
+    expect(screen.getByText('Never paid off')).toBeOnTheScreen();
+  });
+
+  it('shows the interest that an extra payment saves', async () => {
+    await openLoan(LOAN_TERMS);
+
+    await enterAmount(/^Extra each month/, '200');
+
+    expect(screen.getByText('4.16')).toBeOnTheScreen();
+  });
+
+  it('refuses to save an invalid rate', async () => {
+    await openLoan(LOAN_TERMS);
+
+    await fillField('Interest rate', '1.2.3');
+
+    expect(screen.getByText('Enter a rate from 0 to 500.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('asks before it discards unsaved terms', async () => {
+    const { services } = await openLoan(LOAN_TERMS);
+    await fillField('Interest rate', '3');
+
+    await act(() => router.back());
+
+    expect(services.controls.confirmAction).toHaveBeenCalledTimes(1);
+  });
+
+  it('has no estimate after the terms are removed', async () => {
+    await openLoan(LOAN_TERMS);
+
+    await pressButton('Remove Saved Terms');
+
+    expect(screen.getByText('No estimate yet')).toBeOnTheScreen();
+  });
+});
+
+describe('Savings Growth', () => {
+  it('estimates from an entered balance when the link has an unknown account', async () => {
+    await renderApp(budget, '/savings-growth?accountId=unknown');
+    await enterAmount(/^Starting balance/, '1000');
+    await fillField('Length', '2');
+
+    await fillField('Interest rate', '12');
+
+    expect(screen.getByText('20.10')).toBeOnTheScreen();
+  });
+});
