@@ -64,8 +64,9 @@ export class Change {
 
   /** Creates or updates rows with distinct ids in one batch. Only cells whose value differs become messages. */
   writeRows<Table extends SyncedTableName>(table: Table, rows: readonly (RowValues<Table> & { id: string })[]): void {
+    const columns = [...new Set(['id', ...rows.flatMap((row) => Object.keys(row))])];
     const storedRows = this.database.selectRows<StoredRow>(
-      `SELECT * FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`,
+      `SELECT ${columns.join()} FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`,
       [JSON.stringify(rows.map((row) => row.id))],
     );
     const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));

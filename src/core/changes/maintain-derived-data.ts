@@ -1,6 +1,6 @@
 import type { Database } from '../database/database';
 import { toStoredMonth } from '../dates/month';
-import { invalidateAllMonthInputs, invalidateMonthInputs } from './month-inputs';
+import { invalidateAllMonthInputs, invalidateMonthInputs, updateCachedSums } from './month-inputs';
 import { addToStoredSums, type TransactionFilter } from './stored-sums';
 import type { CellsByRow } from './write-cells';
 
@@ -50,9 +50,9 @@ export function maintainDerivedData(
 }
 
 function replaceSums(database: Database, filter: TransactionFilter, writeRows: () => void): void {
-  invalidateMonthInputs(database, addToStoredSums(database, filter, -1));
+  updateCachedSums(database, addToStoredSums(database, filter, -1));
   writeRows();
-  invalidateMonthInputs(database, addToStoredSums(database, filter, 1));
+  updateCachedSums(database, addToStoredSums(database, filter, 1));
 }
 
 /** Includes split children, because a child is live only while its parent is. */

@@ -1,6 +1,8 @@
 import type { Database } from '../database/database';
+import type { SyncedTables } from '../database/synced-tables';
 import { fromStoredMonth, toStoredMonth, type Month } from '../dates/month';
 import type { Amount } from '../money/amount';
+import type { CategorySum } from './stored-sums';
 
 export type BudgetTableName = 'zero_budgets' | 'reflect_budgets';
 
@@ -14,38 +16,73 @@ export interface MonthInputs {
   buffered: Amount;
 }
 
-const createMonthInputsCache = (): Map<Month, MonthInputs> => new Map();
+interface CachedMonth {
+  budgetRows: Omit<MonthInputs, 'spent'>;
+  /** A copy of the month's `client_category_sums`, by unmapped category id. */
+  sums: Record<string, Amount>;
+  /** Built from the other two fields on the first read after they change. */
+  inputs: MonthInputs | null;
+}
+
+const createMonthCache = (): Map<Month, CachedMonth> => new Map();
+const createMappingCache = (): Map<string, string | null> => new Map();
 
 /** Returns the same object until a write affects `month`, so callers can compare by identity. */
 export function getMonthInputs(database: Database, budgetTable: BudgetTableName, month: Month): MonthInputs {
-  const cache = database.getCache(createMonthInputsCache);
-  let inputs = cache.get(month);
-  if (inputs?.budgetTable !== budgetTable) {
-    inputs = loadMonthInputs(database, budgetTable, month);
-    cache.set(month, inputs);
+  const cache = database.getCache(createMonthCache);
+  let cachedMonth = cache.get(month);
+  if (cachedMonth?.budgetRows.budgetTable !== budgetTable) {
+    cachedMonth = loadMonth(database, budgetTable, month);
+    cache.set(month, cachedMonth);
   }
-  return inputs;
+  cachedMonth.inputs ??= { ...cachedMonth.budgetRows, spent: mapCategorySums(database, cachedMonth.sums) };
+  return cachedMonth.inputs;
+}
+
+/** Copies changed rows of `client_category_sums` into the cache, which is cheaper than loading their months again. */
+export function updateCachedSums(database: Database, rows: readonly CategorySum[]): void {
+  const cache = database.getCache(createMonthCache);
+  for (const { month, categoryId, amount } of rows) {
+    const cachedMonth = cache.get(month);
+    if (cachedMonth !== undefined) {
+      cachedMonth.sums[categoryId] = amount;
+      cachedMonth.inputs = null;
+    }
+  }
 }
 
 export function invalidateMonthInputs(database: Database, storedMonths: readonly number[]): void {
-  const cache = database.getCache(createMonthInputsCache);
-  new Set(storedMonths).forEach((storedMonth) => cache.delete(fromStoredMonth(storedMonth)));
+  const cache = database.getCache(createMonthCache);
+  storedMonths.forEach((storedMonth) => cache.delete(fromStoredMonth(storedMonth)));
 }
 
 export function invalidateAllMonthInputs(database: Database): void {
-  database.getCache(createMonthInputsCache).clear();
+  database.getCache(createMonthCache).clear();
+  database.getCache(createMappingCache).clear();
+}
+
+/** The sum of a deleted category counts towards the category that took over its transactions. */
+function mapCategorySums(database: Database, sums: Record<string, Amount>): Record<string, Amount> {
+  const targetIds = database.getCache(createMappingCache);
+  if (targetIds.size === 0) {
+    const rows = database.selectRows<SyncedTables['category_mapping']>('SELECT id, transferId FROM category_mapping');
+    rows.forEach(({ id, transferId }) => targetIds.set(id, transferId));
+  }
+  const spent: Record<string, Amount> = {};
+  for (const categoryId in sums) {
+    const targetId = targetIds.get(categoryId);
+    if (targetId) {
+      spent[targetId] = (spent[targetId] ?? 0) + (sums[categoryId] ?? 0);
+    }
+  }
+  return spent;
 }
 
 /** SQLite builds one JSON value, which is much cheaper to transfer than one row for each category. */
-function loadMonthInputs(database: Database, budgetTable: BudgetTableName, month: Month): MonthInputs {
+function loadMonth(database: Database, budgetTable: BudgetTableName, month: Month): CachedMonth {
   const row = database.selectRow<{ json: string }>(
     `SELECT json_object(
-       'spent', json((
-         SELECT json_group_object(categoryId, amount) FROM (
-           SELECT m.transferId AS categoryId, sum(s.amount) AS amount
-           FROM client_category_sums s CROSS JOIN category_mapping m ON m.id = s.category_id
-           WHERE s.month = ? AND m.transferId IS NOT NULL
-           GROUP BY m.transferId))),
+       'sums', json((SELECT json_group_object(category_id, amount) FROM client_category_sums WHERE month = ?)),
        'budgeted', json_group_object(category, IFNULL(amount, 0) + 0),
        'carryover', json_group_object(category, 1) FILTER (WHERE carryover = 1),
        'buffered', IFNULL((SELECT buffered + 0 FROM zero_budget_months WHERE id = ?), 0)
@@ -54,5 +91,6 @@ function loadMonthInputs(database: Database, budgetTable: BudgetTableName, month
      WHERE month = ? AND category IS NOT NULL`,
     [toStoredMonth(month), month, toStoredMonth(month)],
   );
-  return { budgetTable, ...JSON.parse(row?.json ?? '{}') };
+  const { sums, ...budgetRows } = JSON.parse(row?.json ?? '{}');
+  return { budgetRows: { ...budgetRows, budgetTable }, sums, inputs: null };
 }

@@ -1,5 +1,7 @@
 import type { Database } from '../database/database';
 import type { SqlValue } from '../database/sqlite-connection';
+import type { Month } from '../dates/month';
+import type { Amount } from '../money/amount';
 
 /** A condition on `client_live_transactions`. */
 export interface TransactionFilter {
@@ -7,8 +9,15 @@ export interface TransactionFilter {
   parameters: SqlValue[];
 }
 
-/** Adds (`sign` 1) or subtracts (`sign` -1) the matching transactions. Returns the affected months as `YYYYMM`. */
-export function addToStoredSums(database: Database, filter: TransactionFilter, sign: 1 | -1): number[] {
+export interface CategorySum {
+  month: Month;
+  /** Not resolved through `category_mapping`. */
+  categoryId: string;
+  amount: Amount;
+}
+
+/** Adds (`sign` 1) or subtracts (`sign` -1) the matching transactions. Returns the category sums that changed. */
+export function addToStoredSums(database: Database, filter: TransactionFilter, sign: 1 | -1): CategorySum[] {
   // The unary plus makes SQLite group after filtering, instead of walking an index of the whole table.
   database.runStatement(
     `INSERT INTO client_account_sums (account_id, balance, cleared_balance, leaf_balance)
@@ -25,7 +34,7 @@ export function addToStoredSums(database: Database, filter: TransactionFilter, s
        leaf_balance = leaf_balance + excluded.leaf_balance`,
     filter.parameters,
   );
-  const rows = database.selectRows<{ month: number }>(
+  return database.selectRows<CategorySum>(
     `INSERT INTO client_category_sums (month, category_id, amount)
      SELECT date / 100, unmappedCategoryId, ${sign} * total(amount)
      FROM client_live_transactions
@@ -33,10 +42,9 @@ export function addToStoredSums(database: Database, filter: TransactionFilter, s
        AND +accountId IN (SELECT id FROM accounts WHERE offbudget = 0)
      GROUP BY date / 100, +unmappedCategoryId
      ON CONFLICT DO UPDATE SET amount = amount + excluded.amount
-     RETURNING month`,
+     RETURNING format('%04d-%02d', month / 100, month % 100) AS month, category_id AS categoryId, amount`,
     filter.parameters,
   );
-  return rows.map((row) => row.month);
 }
 
 export function rebuildStoredSums(database: Database): void {

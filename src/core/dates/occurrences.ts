@@ -5,7 +5,7 @@ import type { Recurrence } from './recurrence';
 
 const SUNDAY_INDEX = 0;
 const SATURDAY_INDEX = 6;
-const MAX_SHIFT_DAYS = 2;
+export const MAX_SHIFT_DAYS = 2;
 
 /** The distinct dates from `startDate` to `endDate` inclusive, after the weekend shift. Schedules fall on these. */
 export function listOccurrences(
@@ -41,7 +41,7 @@ export function findNextOccurrence(recurrence: Recurrence, startDate: CalendarDa
   return nextDay === undefined ? null : fromDayNumber(nextDay);
 }
 
-function shiftWeekendDay({ skipWeekend, weekendSolveMode }: Recurrence, day: DayNumber): DayNumber {
+export function shiftWeekendDay({ skipWeekend, weekendSolveMode }: Recurrence, day: DayNumber): DayNumber {
   const weekdayIndex = getWeekdayIndex(day);
   if (!skipWeekend || (weekdayIndex !== SATURDAY_INDEX && weekdayIndex !== SUNDAY_INDEX)) {
     return day;

@@ -2,7 +2,7 @@ import { addCalendarDays, type CalendarDate } from '../dates/calendar-date';
 import { fromDayNumber, toDayNumber } from '../dates/day-number';
 import { expandRecurrence } from '../dates/expand-recurrence';
 import { addMonths, getMonth, type Month } from '../dates/month';
-import { findNextOccurrence, listUnshiftedOccurrences } from '../dates/occurrences';
+import { findNextOccurrence, listUnshiftedOccurrences, MAX_SHIFT_DAYS, shiftWeekendDay } from '../dates/occurrences';
 import type { Recurrence } from '../dates/recurrence';
 import { sumAmounts, type Amount } from '../money/amount';
 import { compileActions } from '../rules/compile-actions';
@@ -14,7 +14,6 @@ import { applyAdjustment, type TemplateOfType } from './template';
 import type { CategoryContext } from './template-context';
 
 const DAYS_PER_YEAR = 365.25;
-const MAX_SHIFT_DAYS = 2;
 const MAX_SAMPLED_MONTH_COUNT = 12_000;
 
 /** A schedule as one category's template sees it in the budgeted month. */
@@ -86,11 +85,8 @@ function findFirstDate({ dateCondition: { value } }: Schedule, month: Month): Ca
   return day === undefined ? findNextOccurrence(value, `${month}-01`) : shiftOccurrence(value, fromDayNumber(day));
 }
 
-function shiftOccurrence({ skipWeekend, weekendSolveMode }: Recurrence, date: CalendarDate): CalendarDate {
-  const recurrence: Recurrence = { start: date, frequency: 'weekly', skipWeekend, weekendSolveMode };
-  return skipWeekend
-    ? (findNextOccurrence(recurrence, fromDayNumber(toDayNumber(date) - MAX_SHIFT_DAYS)) ?? date)
-    : date;
+function shiftOccurrence(recurrence: Recurrence, date: CalendarDate): CalendarDate {
+  return fromDayNumber(shiftWeekendDay(recurrence, toDayNumber(date)));
 }
 
 /** Unlike `listOccurrences`, this repeats a date on which the weekend shift puts several occurrences. */
