@@ -80,7 +80,7 @@ const CLIENT_MIGRATIONS = [
   CREATE TRIGGER client_restore_undone_imports AFTER UPDATE OF is_undone ON client_history WHEN NEW.is_undone = 1
   BEGIN
     UPDATE client_imports SET status = 'queued', is_restored = 1, history_id = NULL
-    WHERE history_id = NEW.id AND status != 'queued';
+    WHERE history_id = NEW.id;
   END;
 
   CREATE INDEX client_transactions_by_account ON transactions (acct, date DESC);

@@ -4,6 +4,7 @@ import type { Database } from '../database/database';
 import { foldText } from '../encoding/fold-text';
 import { getPreference } from '../preferences/preferences';
 import { findSharedEntity, listSharedEntities, setSharedEntity } from '../preferences/shared-entities';
+import { isCaptured } from './import-entry';
 import { runImportPipeline } from './import-pipeline';
 import { maskCardNumbers } from './mask-card-numbers';
 import { IS_PENDING_SQL, selectEntries } from './stored-entries';
@@ -21,12 +22,14 @@ type Card = Pick<CardMapping, 'source' | 'card'>;
 
 const CARD_MAPPING = { name: 'card_mapping', schema: cardMappingSchema };
 
+const MAX_CARD_NAME_LENGTH = 100;
+
 /** A name that ends in a suffix is reduced to it, so that "Visa •••• 3308" and "3308" are one card. */
 function getCardKey(card: string): string {
   return /(\d{3,4})\W*$/.exec(card)?.[1] ?? foldText(card.trim());
 }
 
-export function getCardMappingId({ source, card }: Card): string {
+function getCardMappingId({ source, card }: Card): string {
   return `${source}:${getCardKey(maskCardNumbers(card))}`;
 }
 
@@ -40,10 +43,36 @@ export function findMappedAccountId(database: Database, card: Card): string | nu
   return mapping?.accountId ?? getPreference(database, `actuali:card_mapping:${getCardKey(card.card)}`);
 }
 
+/** The cards of pending imports that have no mapping yet. */
+export function listUnmappedCards(database: Database): Card[] {
+  const cards = selectEntries(database, `account_id IS NULL AND ${IS_PENDING_SQL}`)
+    .flatMap(({ record: { source, card } }) => (isCaptured(source) && card !== undefined ? { source, card } : []))
+    .filter((card) => findMappedAccountId(database, card) === null);
+  return [...new Map(cards.map((card) => [getCardMappingId(card), card])).values()];
+}
+
+/** The reason why `card` cannot replace `previousCard`, in the user's words, or null. */
+export function findCardError(database: Database, card: Card, previousCard: Card): string | null {
+  const text = card.card.trim();
+  if (card.source === 'message' && !/^\d{3,4}$/.test(text)) {
+    return 'Enter only the last 3 or 4 digits.';
+  }
+  if (text === '' || text.length > MAX_CARD_NAME_LENGTH) {
+    return `Enter a name of up to ${MAX_CARD_NAME_LENGTH} characters.`;
+  }
+  const mappingId = getCardMappingId(card);
+  const isTaken =
+    mappingId !== getCardMappingId(previousCard) && findSharedEntity(database, CARD_MAPPING, mappingId) !== null;
+  return isTaken ? 'This card is already mapped.' : null;
+}
+
 /** Also moves the card's pending imports to the account, where they may match a transaction. */
-export function saveCardMapping(change: Change, mapping: CardMapping): void {
+export function saveCardMapping(change: Change, mapping: CardMapping, previousCard: Card = mapping): void {
   const { source, card, accountId } = mapping;
   const mappingId = getCardMappingId(mapping);
+  if (getCardMappingId(previousCard) !== mappingId) {
+    deleteCardMapping(change, previousCard);
+  }
   setSharedEntity(change, CARD_MAPPING, mappingId, { source, card: maskCardNumbers(card.trim()), accountId });
   const entries = selectEntries(change.database, `source = ? AND ${IS_PENDING_SQL}`, [source])
     .filter(({ record }) => record.card !== undefined && getCardMappingId({ source, card: record.card }) === mappingId)

@@ -1,3 +1,5 @@
+import type { Database } from '../database/database';
+import { queryBuilder, toSqlList } from '../database/query-builder';
 import type { CalendarDate } from '../dates/calendar-date';
 import type { ImportRecord } from './import-entry';
 
@@ -12,15 +14,22 @@ export interface ImportDownload {
 /** What a download says about the records that it does not contain. */
 export interface DownloadCoverage {
   recordIds: Set<string>;
+  /** The records that an earlier download also had. None of them replaces a withdrawn record. */
+  knownRecordIds: Set<string>;
   importedIds: Set<string | null>;
   /** Whether the download would contain such a record if the source still had it. */
   coversRecord(record: Pick<ImportRecord, 'date' | 'isSettled'>): boolean;
 }
 
-export function getDownloadCoverage({ startDate, records }: ImportDownload): DownloadCoverage {
+export function getDownloadCoverage(database: Database, { startDate, records }: ImportDownload): DownloadCoverage {
   const [oldestDate] = records.map((record) => record.date).sort();
+  const recordIds = records.map((record) => record.id);
+  const knownRows = database.selectRows(
+    queryBuilder.selectFrom('client_imports').select('id').where('id', 'in', toSqlList(recordIds)),
+  );
   return {
-    recordIds: new Set(records.map((record) => record.id)),
+    recordIds: new Set(recordIds),
+    knownRecordIds: new Set(knownRows.map((row) => row.id)),
     importedIds: new Set(records.map((record) => record.importedId)),
     // Some banks return less history than was requested.
     coversRecord: ({ date, isSettled }) => date >= (isSettled ? (oldestDate ?? startDate) : startDate),

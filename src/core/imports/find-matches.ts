@@ -46,12 +46,13 @@ export function findMatches(
 /** A source reports each payment once, so its second record is a second payment, unless it has withdrawn the first. */
 function hasOtherRecord(
   candidate: MatchCandidate,
-  { source, importedId }: ImportRecord,
+  { id, source, importedId }: ImportRecord,
   coverage?: DownloadCoverage,
 ): boolean {
+  const canReplace = coverage !== undefined && !coverage.knownRecordIds.has(id);
   const hasEntry = candidate.entries.some(
     ({ record, mergedSources }) =>
-      mergedSources.includes(source) || (record.source === source && !isWithdrawn(record, coverage)),
+      mergedSources.includes(source) || (record.source === source && !(canReplace && isWithdrawn(record, coverage))),
   );
   if (hasEntry) {
     return true;
@@ -63,7 +64,10 @@ function hasOtherRecord(
   if (source !== (candidate.importedId.startsWith(WALLET_ID_PREFIX) ? 'wallet' : 'bank')) {
     return false;
   }
-  return coverage?.importedIds.has(candidate.importedId) || (importedId !== null && !coverage?.coversRecord(candidate));
+  return (
+    coverage?.importedIds.has(candidate.importedId) ||
+    (importedId !== null && !(canReplace && coverage.coversRecord(candidate)))
+  );
 }
 
 function createPair(item: DraftedImport, candidate: MatchCandidate): Pair {

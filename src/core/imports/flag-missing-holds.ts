@@ -2,7 +2,13 @@ import type { LiveTransactionRow } from '../database/client-tables';
 import type { Database } from '../database/database';
 import { fromStoredDate, toStoredDate } from '../dates/calendar-date';
 import { isWithdrawn, type DownloadCoverage, type ImportDownload } from './download-coverage';
-import { createImportEntry, WALLET_ID_PREFIX, type ImportEntry, type ImportRecord } from './import-entry';
+import {
+  createImportEntry,
+  isImportableDate,
+  WALLET_ID_PREFIX,
+  type ImportEntry,
+  type ImportRecord,
+} from './import-entry';
 import { findStoredRecord } from './raw-synced-data';
 import { selectEntries, storeEntries } from './stored-entries';
 import { getBankRecordId } from './to-import-records';
@@ -33,7 +39,9 @@ function listHoldsOfOtherDevices(database: Database, { accountId, startDate }: I
     [accountId, toStoredDate(startDate), WALLET_ID_PREFIX],
   );
   return rows
-    .filter((row) => findStoredRecord(database, row.id)?.isSettled === false)
+    .filter(
+      (row) => isImportableDate(fromStoredDate(row.date)) && findStoredRecord(database, row.id)?.isSettled === false,
+    )
     .map(({ id, importedId, date, amount, importedPayee }) => {
       const record: ImportRecord = {
         id: getBankRecordId(accountId, importedId),

@@ -32,13 +32,16 @@ export const httpBankSyncClient: BankSyncClient = {
     return (await postJson(server, '/simplefin/status', {})).configured === true;
   },
 
-  async saveSimpleFinToken({ connection, fileId }, setupToken) {
+  async saveSimpleFinToken(server, setupToken) {
+    // A server that reports no `source` has only one token for all budgets.
+    const isPerBudget = 'source' in (await postJson(server, '/simplefin/status', {}));
+    const headers = isPerBudget ? { 'X-Actual-File-Id': server.fileId } : undefined;
     // The server claims a token only while it has no access key.
     for (const json of [
       { name: 'simplefin_token', value: setupToken },
       { name: 'simplefin_accessKey', value: null },
     ]) {
-      await sendServerRequest(connection, { path: '/secret', json, headers: { 'X-Actual-File-Id': fileId } });
+      await sendServerRequest(server.connection, { path: '/secret', json, headers });
     }
   },
 

@@ -1,5 +1,5 @@
 import type { Budget } from '../changes/budget';
-import { getToday, type CalendarDate } from '../dates/calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
 import { AMOUNT_SCALE } from '../money/amount';
 import { isZeroDecimalCurrency } from '../money/currencies';
 import { getDisplayPreferences } from '../preferences/get-display-preferences';
@@ -19,7 +19,7 @@ export type BankMessageResult = CaptureResult | { status: 'ignored' };
 
 /** Imports the payment that a message reports, once for each `invocationId`. The message's text is never stored. */
 export function importBankMessage(budget: Budget, request: BankMessageRequest): BankMessageResult {
-  const { database, clock } = budget;
+  const { database } = budget;
   const { currencyCode } = getDisplayPreferences(database, false);
   const payment = parseBankMessage(request, { currencyCode });
   if (payment === null) {
@@ -31,7 +31,7 @@ export function importBankMessage(budget: Budget, request: BankMessageRequest): 
     id: `message:${request.invocationId}`,
     source: 'message',
     accountId,
-    date: request.date ?? getToday(clock),
+    date: request.date,
     amount: isBudgetCurrency(payment.currencyCode, currencyCode) ? payment.amount : null,
     amountText: formatAmountText(payment),
     card: cards[0],

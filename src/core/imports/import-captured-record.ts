@@ -1,14 +1,19 @@
 import type { Budget } from '../changes/budget';
 import { commitChange } from '../changes/commit-change';
-import type { Database } from '../database/database';
-import { isLiveRow } from '../database/is-live-row';
+import { getToday, type CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
-import { createImportEntry, type ImportChoices, type ImportEntry, type ImportRecord } from './import-entry';
+import { findImportProblem, type ImportProblem } from './find-import-problem';
+import { createImportEntry, isImportableDate, type ImportChoices, type ImportRecord } from './import-entry';
 import { runImportPipeline } from './import-pipeline';
 import { findEntry, storeEntries } from './stored-entries';
 
-/** `amountMissing`: the amount was unreadable, zero or in a foreign currency. */
-export type ImportProblem = 'accountMissing' | 'amountMissing' | 'categoryDeleted';
+interface CapturedFields extends Pick<
+  ImportRecord,
+  'id' | 'source' | 'accountId' | 'amount' | 'amountText' | 'card' | 'merchant'
+> {
+  /** Today when it is absent or invalid. */
+  date?: CalendarDate | null;
+}
 
 interface CapturedPayment {
   amount: Amount | null;
@@ -23,28 +28,22 @@ export type CaptureResult =
   /** `repeated`: the invocation id was processed before. `discarded`: one of the user's rules deleted the payment. */
   | { status: 'repeated' | 'discarded' };
 
-export function findImportProblem(database: Database, { record, choices }: ImportEntry): ImportProblem | null {
-  if (
-    database.selectRow('SELECT 1 FROM accounts WHERE id = ? AND tombstone = 0 AND closed IS NOT 1', [
-      record.accountId,
-    ]) === null
-  ) {
-    return 'accountMissing';
-  }
-  if (record.amount === null && choices.amount === undefined) {
-    return 'amountMissing';
-  }
-  return choices.categoryId && !isLiveRow(database, 'categories', choices.categoryId) ? 'categoryDeleted' : null;
-}
-
 /** Imports a tap or a message once. A tap without a problem is saved at once, and a message waits for approval. */
 export function importCapturedRecord(
   budget: Budget,
-  fields: Omit<ImportRecord, 'importedId' | 'notes' | 'isSettled' | 'rawSyncedData'>,
+  fields: CapturedFields,
   choices: ImportChoices = {},
 ): CaptureResult {
   const { database } = budget;
-  const record: ImportRecord = { ...fields, importedId: null, notes: null, isSettled: false, rawSyncedData: null };
+  const date = fields.date && isImportableDate(fields.date) ? fields.date : getToday(budget.clock);
+  const record: ImportRecord = {
+    ...fields,
+    date,
+    importedId: null,
+    notes: null,
+    isSettled: false,
+    rawSyncedData: null,
+  };
   const { amount, merchant } = record;
   return commitChange(budget, `Logged ${merchant ?? 'a payment'}`, (change): CaptureResult => {
     if (findEntry(database, record.id) !== null) {

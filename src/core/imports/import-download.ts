@@ -12,7 +12,7 @@ import { getDownloadCoverage, type ImportDownload } from './download-coverage';
 import { flagMissingHolds } from './flag-missing-holds';
 import { createImportEntry, type ImportEntry, type ImportRecord } from './import-entry';
 import { runImportPipeline } from './import-pipeline';
-import { getSyncOption, SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
+import { getSyncOption, removeQueuedHolds, SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
 import { listEntriesById, storeEntries } from './stored-entries';
 import { applyRecord } from './update-matched-transaction';
 
@@ -53,14 +53,14 @@ export async function importDownload(
 ): Promise<ImportCounts> {
   const { database, settings, clock } = budget;
   const { accountId } = download;
-  const coverage = getDownloadCoverage(download);
+  const coverage = getDownloadCoverage(database, download);
   const shouldImportPending = getSyncOption(database, accountId, 'import-pending');
   const shouldReimport = getSyncOption(database, accountId, 'reimport-deleted');
   const isAutomatic = settings.getValue(SHOULD_APPROVE_AUTOMATICALLY);
   // An approval that the user undid is not repeated.
   const shouldApprove = (entry: ImportEntry): boolean => isAutomatic && (shouldReimport || !entry.isRestored);
   const time = clock.getCurrentTime();
-  const entries = removeRepeatedRecords(download.records)
+  const entries = download.records
     .filter((record) => record.isSettled || shouldImportPending)
     .map((record, index) => createImportEntry(record, time - index));
 
@@ -100,17 +100,6 @@ export async function importDownload(
   return sumImportCounts(commits.map((commit) => commit.result));
 }
 
-/** A download can list a record both as pending and as settled. */
-function removeRepeatedRecords(records: ImportRecord[]): ImportRecord[] {
-  const recordsById = new Map<string, ImportRecord>();
-  for (const record of records) {
-    if (!recordsById.get(record.id)?.isSettled) {
-      recordsById.set(record.id, record);
-    }
-  }
-  return [...recordsById.values()];
-}
-
 /** Applies a record that was received before. Returns its entry when the pipeline has to match it again. */
 function refreshEntry(
   change: Change,
@@ -125,7 +114,7 @@ function refreshEntry(
   }
   const entry: ImportEntry = { ...storedEntry, record, review: null };
   if (status === 'queued') {
-    return [entry];
+    return [{ ...entry, transactionId: null }];
   }
   const hasChanged =
     review === 'missing' ||
@@ -157,14 +146,4 @@ function hasLiveTransaction(database: Database, { importedId, accountId }: Impor
 function countChangedTransactions({ rowChanges }: Change, entries: ImportEntry[]): number {
   const transactionIds = new Set(entries.map((entry) => entry.transactionId));
   return new Set(rowChanges.map(({ rowId }) => rowId).filter((rowId) => transactionIds.has(rowId))).size;
-}
-
-/** Holds that the user has not edited. They are queued again when they settle. */
-export function removeQueuedHolds(database: Database, accountId: string): void {
-  database.runStatement(
-    `DELETE FROM client_imports
-     WHERE status = 'queued' AND account_id = ? AND source IN ('bank', 'wallet')
-       AND NOT details ->> '$.record.isSettled' AND details ->> '$.choices' = '{}'`,
-    [accountId],
-  );
 }

@@ -1,5 +1,6 @@
-import type { CalendarDate } from '../dates/calendar-date';
+import { isCalendarDate, type CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
+import { MIN_TRANSACTION_DATE } from '../transactions/validate-transaction-patch';
 
 /** From the least to the most authoritative. `tap` is the Log Transaction action, and `wallet` the wallet's own ledger. */
 export const IMPORT_SOURCES = ['message', 'tap', 'wallet', 'bank'] as const;
@@ -71,6 +72,10 @@ export function createImportEntry(record: ImportRecord, sortOrder: number, choic
 }
 
 /** A tap or a message reports a payment once, when it happens. A bank and the wallet report it in every download. */
-export function isCaptured(source: ImportSource): boolean {
+export function isCaptured(source: ImportSource): source is 'tap' | 'message' {
   return source === 'tap' || source === 'message';
+}
+
+export function isImportableDate(text: string): boolean {
+  return isCalendarDate(text) && text >= MIN_TRANSACTION_DATE;
 }

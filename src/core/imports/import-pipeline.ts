@@ -49,11 +49,10 @@ export function runImportPipeline(change: Change, entries: ImportEntry[], option
     }
   }
   addTransactions(run, approvedItems);
-  storeEntries(
-    change.database,
-    run.outcomes.map(({ entry }) => entry),
-    getNextHistoryId(change),
-  );
+  const historyId = getNextHistoryId(change);
+  for (const { status, entry } of run.outcomes) {
+    storeEntries(change.database, [entry], status === 'added' || status === 'matched' ? historyId : null);
+  }
   return run.outcomes;
 }
 

@@ -26,6 +26,19 @@ export function getSyncOption(database: Database, accountId: string | null, opti
   return value === null ? DEFAULT_VALUES[option] : value === 'true';
 }
 
-export function setSyncOption(change: Change, accountId: string, option: SyncOption, value: boolean): void {
-  setPreference(change, `sync-${option}-${accountId}`, String(value));
+export function setShouldImportPending(change: Change, accountId: string, shouldImport: boolean): void {
+  setPreference(change, `sync-import-pending-${accountId}`, String(shouldImport));
+  if (!shouldImport) {
+    removeQueuedHolds(change.database, accountId);
+  }
+}
+
+/** Removes the holds that the user has not edited. They are queued again when they settle. */
+export function removeQueuedHolds(database: Database, accountId: string): void {
+  database.runStatement(
+    `DELETE FROM client_imports
+     WHERE status = 'queued' AND account_id = ? AND source IN ('bank', 'wallet')
+       AND NOT details ->> '$.record.isSettled' AND details ->> '$.choices' = '{}'`,
+    [accountId],
+  );
 }

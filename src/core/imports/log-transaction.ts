@@ -1,10 +1,9 @@
 import type { Budget } from '../changes/budget';
 import type { Database } from '../database/database';
-import { getToday, isCalendarDate, type CalendarDate } from '../dates/calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
 import { parseAmountText } from '../money/parse-amount-text';
 import { getDisplayPreferences } from '../preferences/get-display-preferences';
-import { MIN_TRANSACTION_DATE } from '../transactions/validate-transaction-patch';
 import { findMappedAccountId } from './card-mappings';
 import { importCapturedRecord, type CaptureResult } from './import-captured-record';
 import { isBudgetCurrency } from './is-budget-currency';
@@ -30,7 +29,7 @@ export interface LogTransactionRequest {
 
 /** The Log Transaction action. It commits once for each `invocationId`, and queues what it cannot save as it is. */
 export function logTransaction(budget: Budget, request: LogTransactionRequest): CaptureResult {
-  const { database, clock } = budget;
+  const { database } = budget;
   const { invocationId, amountText, accountId, categoryId, date } = request;
   const card = cleanText(request.card);
   const notes = cleanText(request.notes);
@@ -40,7 +39,7 @@ export function logTransaction(budget: Budget, request: LogTransactionRequest): 
       id: `tap:${invocationId}`,
       source: 'tap',
       accountId: accountId || (card === undefined ? null : findMappedAccountId(database, { source: 'tap', card })),
-      date: date && isCalendarDate(date) && date >= MIN_TRANSACTION_DATE ? date : getToday(clock),
+      date,
       amount: readAmount(database, amountText),
       amountText: cleanText(amountText),
       card,

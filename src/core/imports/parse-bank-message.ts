@@ -65,7 +65,11 @@ export function parseBankMessage(
   const getSuffix = (kind: NumberSuffix['kind']): string | null =>
     suffixes.find((suffix) => suffix.kind === kind)?.digits ?? null;
   const startsWithAmount = !/\p{L}/u.test(report.slice(titleText.length, amount.startIndex));
-  const isPurchaseLayout = getSuffix('card') !== null || (startsWithAmount && payee !== null);
+  const isCardReceipt =
+    report[amount.startIndex - 1] === '\n' &&
+    amount.endIndex === report.length &&
+    hasKeyword(prose, keywords.CARD_WORDS);
+  const isPurchaseLayout = getSuffix('card') !== null || isCardReceipt || (startsWithAmount && payee !== null);
   const sign = findSign(prose, amount) ?? (isPurchaseLayout ? -1 : null);
   if (sign === null || hasKeyword(prose, keywords.NOTICES) || (amount.currencyCode === null && suffixes.length === 0)) {
     return null;

@@ -8,14 +8,15 @@ import type { ImportEntry } from './import-entry';
 /** A queued entry that no device has approved or discarded yet. */
 export const IS_PENDING_SQL = `entry.status = 'queued' AND NOT EXISTS (
   SELECT 1 FROM transactions t
-  WHERE ((t.financial_id = entry.imported_id AND +t.acct = entry.account_id) OR t.id = entry.transaction_id)
+  WHERE ((t.financial_id = entry.imported_id AND +t.acct = entry.account_id)
+      OR (t.id = entry.transaction_id AND entry.imported_id IS NULL))
     AND (t.tombstone = 0 OR entry.is_restored = 0))`;
 
 /** `conditionSql` refers to the table as `entry`. The newest entry is first. */
 export function selectEntries(database: Database, conditionSql: string, parameters: SqlValue[] = []): ImportEntry[] {
   const rows = database.selectRows<ClientTables['client_imports']>(
     `SELECT details, status, review, transaction_id, sort_order, is_restored FROM client_imports entry
-     WHERE ${conditionSql} ORDER BY +date DESC, sort_order DESC`,
+     WHERE ${conditionSql} ORDER BY +date DESC, sort_order DESC, id`,
     parameters,
   );
   return rows.map((row) => {

@@ -1,11 +1,9 @@
 import { type } from 'arktype';
 import type { Database } from '../database/database';
-import { isCalendarDate } from '../dates/calendar-date';
 import { parseJson } from '../encoding/parse-json';
 import { getPreference } from '../preferences/preferences';
-import { MIN_TRANSACTION_DATE } from '../transactions/validate-transaction-patch';
 import type { BankRecord } from './bank-sync-client';
-import type { ImportRecord } from './import-entry';
+import { isImportableDate, type ImportRecord } from './import-entry';
 import { getSyncOption } from './import-preferences';
 import { getBankRecordAmount } from './raw-synced-data';
 
@@ -22,27 +20,18 @@ export function getBankRecordId(accountId: string, key: string): string {
 export function toImportRecords(database: Database, accountId: string, bankRecords: BankRecord[]): ImportRecord[] {
   const mapping = parseJson(getPreference(database, `custom-sync-mappings-${accountId}`), fieldMappingSchema);
   const shouldImportNotes = getSyncOption(database, accountId, 'import-notes');
-  const countsByContent = new Map<string, number>();
-
-  /** Identifies a record without an id by its content, and by its position among equal records. */
-  function createContentKey(content: string): string {
-    const count = (countsByContent.get(content) ?? 0) + 1;
-    countsByContent.set(content, count);
-    return `${content}:${count}`;
-  }
-
-  return bankRecords.flatMap((bankRecord) => {
+  const records = bankRecords.flatMap((bankRecord): ImportRecord | [] => {
     const amount = getBankRecordAmount(bankRecord);
     const fieldNames = mapping?.[amount !== null && amount > 0 ? 'deposit' : 'payment'] ?? DEFAULT_FIELD_NAMES;
     const date = (readText(bankRecord, fieldNames.date) ?? bankRecord.date).slice(0, 10);
-    if (amount === null || !isCalendarDate(date) || date < MIN_TRANSACTION_DATE) {
+    if (amount === null || !isImportableDate(date)) {
       return [];
     }
     const notes = readText(bankRecord, fieldNames.notes);
     const merchant = readText(bankRecord, fieldNames.payee) ?? readText(bankRecord, 'payeeName') ?? notes;
     const importedId = getImportedId(accountId, bankRecord);
     return {
-      id: getBankRecordId(accountId, importedId ?? createContentKey(`${date}:${amount}:${merchant}`)),
+      id: getBankRecordId(accountId, importedId ?? `${date}:${amount}:${merchant}`),
       source: 'bank',
       importedId,
       accountId,
@@ -55,6 +44,26 @@ export function toImportRecords(database: Database, accountId: string, bankRecor
       rawSyncedData: JSON.stringify(bankRecord),
     };
   });
+  return Object.values(Object.groupBy(records, (record) => record.id)).flatMap((group = []) => separateRecords(group));
+}
+
+/**
+ * Gives distinct ids to the records that share one. Those without an imported id are equal purchases. Under one
+ * imported id, a settled record replaces a pending one, and only another amount is another payment, such as a fee.
+ */
+function separateRecords(group: ImportRecord[]): ImportRecord[] {
+  if (group.length === 1) {
+    return group;
+  }
+  const getSortKey = ({ isSettled, rawSyncedData }: ImportRecord): string => `${Number(!isSettled)}${rawSyncedData}`;
+  const records = group.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+  const isRepeated = (record: ImportRecord, index: number): boolean =>
+    record.importedId !== null &&
+    records.slice(0, index).some(({ amount }) => !record.isSettled || amount === record.amount);
+  return records
+    .filter((record, index) => !isRepeated(record, index))
+    .sort((first, second) => Math.abs(second.amount ?? 0) - Math.abs(first.amount ?? 0))
+    .map((record, index) => (index === 0 ? record : { ...record, id: `${record.id}:${index}`, importedId: null }));
 }
 
 function getImportedId(accountId: string, { transactionId, internalTransactionId, booked }: BankRecord): string | null {

@@ -55,8 +55,18 @@ export function applyRecord(
       ...(takesDate && { date: draft.date }),
       ...(draft.isCleared && !storedRecord?.isSettled && { isCleared: true }),
     });
+  } else if (isSettling) {
+    clearSettledSplit(change, transaction.parentId);
   }
   return null;
+}
+
+/** A bank can charge the lines of one order separately. */
+function clearSettledSplit(change: Change, parentId: string): void {
+  const { children } = getTransaction(change.database, parentId);
+  if (children.every((line) => findStoredRecord(change.database, line.id)?.isSettled)) {
+    updateTransaction(change, parentId, { isCleared: true });
+  }
 }
 
 /** Fills the transaction's empty fields. The user's choices also replace values that an import wrote by itself. */

@@ -1,9 +1,8 @@
 import { type } from 'arktype';
 import { notifyCommit, type Budget } from '../changes/budget';
 import type { Setting } from '../settings/settings-store';
-import type { WalletAccount } from './wallet-source';
 
-const walletLinkSchema = type({ walletAccountId: 'string', name: 'string', accountId: 'string' });
+const walletLinkSchema = type({ walletAccountId: 'string', accountId: 'string' });
 
 export type WalletLink = typeof walletLinkSchema.infer;
 
@@ -19,18 +18,14 @@ export function getWalletRecordIdPrefix(walletAccountId: string): string {
 }
 
 /** A null `accountId` unlinks the wallet account and removes its pending imports. */
-export function setWalletLink(
-  budget: Budget,
-  { id, name }: Pick<WalletAccount, 'id' | 'name'>,
-  accountId: string | null,
-): void {
-  const otherLinks = budget.settings.getValue(WALLET_LINKS).filter((link) => link.walletAccountId !== id);
+export function setWalletLink(budget: Budget, walletAccountId: string, accountId: string | null): void {
+  const otherLinks = budget.settings.getValue(WALLET_LINKS).filter((link) => link.walletAccountId !== walletAccountId);
   if (accountId !== null) {
-    return budget.settings.setValue(WALLET_LINKS, [...otherLinks, { walletAccountId: id, name, accountId }]);
+    return budget.settings.setValue(WALLET_LINKS, [...otherLinks, { walletAccountId, accountId }]);
   }
   budget.settings.setValue(WALLET_LINKS, otherLinks);
   budget.database.runStatement("DELETE FROM client_imports WHERE status = 'queued' AND instr(id, ?) = 1", [
-    getWalletRecordIdPrefix(id),
+    getWalletRecordIdPrefix(walletAccountId),
   ]);
   notifyCommit(budget, 'device');
 }

@@ -1,5 +1,10 @@
 import { countUnsentChanges } from '../changes/outbox';
+import type { Database } from '../database/database';
 import { formatCount } from '../encoding/format-count';
+import { formatList } from '../encoding/format-list';
+import { countPendingImports } from '../imports/pending-import-queries';
+import { createBudgetSettings } from '../settings/create-budget-settings';
+import { PENDING_TAG_EDITS } from '../tags/pending-tag-edits';
 import type { LocalBudget } from './local-budgets';
 import { readLocalBudget } from './read-local-budget';
 import type { Runtime } from './runtime';
@@ -8,12 +13,21 @@ import type { Runtime } from './runtime';
 export async function describeUnsentChangeLoss(runtime: Runtime, localBudgets: LocalBudget[]): Promise<string | null> {
   const warnings: string[] = [];
   for (const localBudget of localBudgets) {
-    const unsentCount = await readLocalBudget(runtime, localBudget, countUnsentChanges);
-    if (unsentCount === null) {
+    const losses = await readLocalBudget(runtime, localBudget, listLosses);
+    if (losses === null) {
       warnings.push(`“${localBudget.name}” can’t be read. Any unsent changes in it will be lost.`);
-    } else if (unsentCount > 0) {
-      warnings.push(`${formatCount(unsentCount, 'unsent change')} in “${localBudget.name}” will be lost.`);
+    } else if (losses.length > 0) {
+      warnings.push(`${formatList(losses)} in “${localBudget.name}” will be lost.`);
     }
   }
   return warnings.length === 0 ? null : warnings.join(' ');
+}
+
+function listLosses(database: Database): string[] {
+  const changeCount = countUnsentChanges(database) + createBudgetSettings(database).getValue(PENDING_TAG_EDITS).length;
+  const importCount = countPendingImports(database);
+  return [
+    ...(changeCount > 0 ? [formatCount(changeCount, 'unsent change')] : []),
+    ...(importCount > 0 ? [formatCount(importCount, 'pending import')] : []),
+  ];
 }

@@ -33,6 +33,18 @@ export function AccountListActions(): ReactElement {
       onSelect: () => router.push('/account-groups'),
     });
   }
+  const importActions: MenuAction[] = [
+    {
+      title: 'Bank Sync',
+      icon: { ios: 'building.columns', material: 'account_balance' },
+      onSelect: () => router.push('/bank-sync'),
+    },
+    {
+      title: 'Pending Imports',
+      icon: { ios: 'tray.and.arrow.down', material: 'move_to_inbox' },
+      onSelect: () => router.push('/pending-imports'),
+    },
+  ];
   return (
     <View style={{ flexDirection: 'row' }}>
       <IconButton
@@ -40,7 +52,7 @@ export function AccountListActions(): ReactElement {
         icon={areBalancesHidden ? HIDDEN_ICON : VISIBLE_ICON}
         onPress={() => setAreBalancesHidden(!areBalancesHidden)}
       />
-      <MenuButton label="Manage accounts" sections={[actions]} />
+      <MenuButton label="Manage accounts" sections={[actions, importActions]} />
     </View>
   );
 }

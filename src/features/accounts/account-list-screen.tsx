@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ADD_BUTTON_CLEARANCE, AddTransactionButton } from '../../components/add-transaction-button';
+import { PendingImportsCard } from '../../components/pending-imports-card';
 import { SyncBanner } from '../../components/sync-banner';
 import { groupAccounts } from '../../core/accounts/group-accounts';
 import { calculateAccountsTotal, listAccounts } from '../../core/accounts/list-accounts';
@@ -33,6 +34,7 @@ export function AccountListScreen(): ReactElement {
         ) : (
           <AllAccountsCard total={calculateAccountsTotal(accounts)} />
         )}
+        <PendingImportsCard />
         {sections.map((section) => (
           <AccountSectionView key={section.title} section={section} />
         ))}

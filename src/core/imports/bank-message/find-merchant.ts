@@ -17,7 +17,14 @@ const PROSE_PATTERN = / (?!(?:(?:at|of|the|and|de|del|la|le|du|da|do|des|y|e) ){
 /** What remains of "on 5 Jan" or "ON CARD" once the name has been cut. */
 const TRAILING_WORDS_PATTERN = /(?:\s+(?:on|at|for|from|to|of|in|by|el|le|am|em|no|new))*[\s*#/-]*$/i;
 
-const FIELD_START_PATTERN = new RegExp(`(?:^|[${BLANK}\\n|])[ ,.;:)-]*(?=[\\p{Lu}\\p{Lo}])`, 'gu');
+const FIELD_START_PATTERN = new RegExp(
+  `(?:^|[${BLANK}\\n|]|: (?=[^:]+ (?:sent|paid) you))[ ,.;:)-]*(?=[\\p{Lu}\\p{Lo}])`,
+  'gu',
+);
+
+const CAPITALS_START_PATTERN = /\p{Ll} (?=\p{Lu}{5}|\p{Lu}{2,4} \p{Lu}{4})/gu;
+
+const OWN_ACCOUNT_KEYWORDS = [keywords.CARD_WORDS, keywords.ACCOUNT_WORDS];
 
 const REPORT_KEYWORDS = [
   keywords.INFLOWS,
@@ -25,8 +32,7 @@ const REPORT_KEYWORDS = [
   keywords.PAYMENTS,
   keywords.REVERSALS,
   keywords.OTHER_AMOUNT_LABELS,
-  keywords.CARD_WORDS,
-  keywords.ACCOUNT_WORDS,
+  ...OWN_ACCOUNT_KEYWORDS,
   keywords.GENERIC_WORDS,
 ];
 
@@ -41,7 +47,7 @@ export function findNamedMerchant(text: string, isInflow: boolean): TextRange | 
       // A terminal number can precede the name.
       const gapLength = /^[ :]*(?:\d+\.)?/.exec(text.slice(endIndex))?.[0].length ?? 0;
       const name = readName(text, endIndex + gapLength);
-      if (name !== null) {
+      if (name !== null && !isOwnAccountName(foldedText, name)) {
         return name;
       }
     }
@@ -49,37 +55,42 @@ export function findNamedMerchant(text: string, isInflow: boolean): TextRange | 
   return null;
 }
 
-/** Finds a name that stands by itself: in a field after the amount, or else in the title or before "sent you". */
+/** Finds a name that stands by itself: before "sent you", in the title, after the amount, on a line, or in capitals. */
 export function findUnlabelledMerchant(text: string, titleLength: number, amount: TextRange): TextRange | null {
-  const names = listRanges(text, FIELD_START_PATTERN)
-    .flatMap(({ endIndex }) => readName(text, endIndex) ?? [])
-    .filter(
-      ({ startIndex, endIndex }) =>
-        text[endIndex] !== ':' && !hasKeyword(foldCharacters(text.slice(startIndex, endIndex)), ...REPORT_KEYWORDS),
-    );
+  const listNames = (startPattern: RegExp): TextRange[] =>
+    listRanges(text, startPattern)
+      .flatMap(({ endIndex }) => readName(text, endIndex) ?? [])
+      .filter(
+        ({ startIndex, endIndex }) =>
+          text[endIndex] !== ':' && !hasKeyword(foldCharacters(text.slice(startIndex, endIndex)), ...REPORT_KEYWORDS),
+      );
+  const names = listNames(FIELD_START_PATTERN);
   return (
     names.find(({ endIndex }) => /^ (?:has |just )?(?:sent|paid) you/.test(text.slice(endIndex))) ??
     names.find(({ startIndex }) => startIndex === 0 && titleLength > 0) ??
     names.find(({ startIndex }) => startIndex >= amount.endIndex) ??
+    names.find(({ startIndex }) => startIndex > titleLength + 1 && text[startIndex - 1] === '\n') ??
+    listNames(CAPITALS_START_PATTERN)[0] ??
     null
   );
+}
+
+/** Such as "Lotus Bank" in "from Lotus Bank account 914". */
+function isOwnAccountName(foldedText: string, { endIndex }: TextRange): boolean {
+  const remainder = foldedText.slice(endIndex);
+  return remainder.startsWith(' ') && OWN_ACCOUNT_KEYWORDS.some((pattern) => remainder.search(pattern) === 1);
 }
 
 function readName(text: string, startIndex: number): TextRange | null {
   const remainder = text.slice(startIndex, startIndex + MAX_NAME_LENGTH);
   const foldedRemainder = foldCharacters(remainder);
-  const ownNumberIndex = findFirstIndex(foldedRemainder, [keywords.CARD_WORDS, keywords.ACCOUNT_WORDS]);
   const length = Math.min(
-    ownNumberIndex,
-    findFirstIndex(foldedRemainder, [keywords.NAME_TERMINATORS]),
+    findFirstIndex(foldedRemainder, [keywords.NAME_TERMINATORS, ...OWN_ACCOUNT_KEYWORDS]),
     findFirstIndex(remainder, [NAME_END_PATTERN, PROSE_PATTERN]),
   );
   const name = remainder.slice(0, length).replace(TRAILING_WORDS_PATTERN, '');
-  // Such as "Lotus Bank" in "from Lotus Bank account 914".
-  const isOwnAccount =
-    length === ownNumberIndex && length < remainder.length && name === remainder.slice(0, length).trimEnd();
   const isProse = /^\p{Ll}+(?: |$)/u.test(name);
-  const isName = /^[\p{L}\d]/u.test(name) && /\p{L}[\p{L}&]/u.test(name) && !isProse && !isOwnAccount;
+  const isName = /^[\p{L}\d]/u.test(name) && /\p{L}[\p{L}&]/u.test(name) && !isProse;
   return isName ? { startIndex, endIndex: startIndex + name.length } : null;
 }
 

@@ -25,7 +25,7 @@ export const ONE_TIME_CODES = createKeywordPattern(`
 
 export const DECLINES = createKeywordPattern(`
   declin*, denied, rejected, failed, unsuccessful, not successful, not approved, not authori*, not processed,
-  not completed, could not, couldn't, unable to, insufficient, blocked, didn't go through, did not go through,
+  not completed, could not, couldn't, unable to, insufficient, blocked, stopped, is frozen, is locked, didn't go through, did not go through,
   abgelehnt, fehlgeschlagen, nicht ausgefuhrt, refus*, echou*, rejet*, rechaz*, denegad*, no aprobad*, no autorizad*,
   recusad*, negad*, nao aprovad*, nao autorizad*, nao foi, rifiutat*, negata, negato, non autorizzat*, geweigerd, mislukt,
   zamitnut*, odrzuc*, odmow*, nekad*, nekat, avvist, afvist, reddedil*, yetersiz, ditolak, gagal, khong thanh cong,
@@ -35,7 +35,7 @@ export const DECLINES = createKeywordPattern(`
 export const NOTICES = createKeywordPattern(`
   is due, are due, due on, due by, due date, due in, payment due, overdue, reminder, upcoming, scheduled for,
   will be debited, will be paid, will be charged, will be deducted, will be taken, will be sent, will be withdrawn,
-  will be made, will renew, tomorrow, requested, requests, requesting, statement is, statement for, is below,
+  will be made, will renew, we'll, we will, did you, was this you, earn, tomorrow, requested, requests, requesting, statement is, statement for, is below,
   fell below, dropped below, low balance, was changed, has been changed, increased, convert, pre-approved, eligible,
   apply now, offer, up to, upto, when you, chance to, voucher, % off, so far, this week, last week, this month, last month,
   fallig, wird am, sera preleve*, sera debit*, echeance, vence*, vencimiento, vencimento, agendad*, scadenza,
@@ -75,7 +75,7 @@ export const OTHER_AMOUNT_LABELS = createKeywordPattern(`
   баланс, доступно, остаток, залишок, رصيد, 余额, 餘額, 残高, 잔액, 누적, คงเหลือ`);
 
 export const CARD_WORDS = createKeywordPattern(`
-  card, visa, mastercard, amex, maestro, karte, kreditkarte, debitkarte, carte, cb, tarjeta, cartao, carta, pas, kaart,
+  card, visa, mastercard, amex, maestro, mir, karte, kreditkarte, debitkarte, carte, cb, tarjeta, cartao, carta, pas, kaart,
   kart*, kort*, cardul, карт*, بطاق, 卡, カード, 카드, บัตร`);
 
 export const ACCOUNT_WORDS = createKeywordPattern(`
@@ -86,6 +86,8 @@ export const ACCOUNT_WORDS = createKeywordPattern(`
 export const SUFFIX_WORDS = createKeywordPattern(`
   ending, ends, last 4, endziffer*, endung, endet, terminad*, terminant, finissant, final, eindigend, 尾号, 尾號, 末尾, 末四碼, المنتهية`);
 
+export const TRAILING_SUFFIX_WORDS = createKeywordPattern('ile biten, nolu, vegu');
+
 /** They introduce the other party in either direction. */
 export const MERCHANT_LABELS = createKeywordPattern(`
   merchant:, merchant name:, payee:, where:, location:, desc:, description:, info:, narration:, credit:, pos.,
@@ -93,9 +95,9 @@ export const MERCHANT_LABELS = createKeywordPattern(`
 
 /** The first table that yields a name wins. */
 export const PAYEE_PREPOSITIONS = [
-  'at, @, bei, chez, presso, bij, hos, v obchode, tai, لدى, 在',
+  'at, @, bei, chez, presso, bij, hos, v obchode, tai, ที่, لدى, 在',
   'to, towards, an, vers, para, aan, voor, naar, ke, kepada, en, em, w, di, в',
-  'with, on, for, from, by, a, na, no, su, la, pa, u, من, في',
+  'with, on, for, from, by, a, na, no, su, la, pa, من, في',
 ].map(createKeywordPattern);
 
 export const PAYER_PREPOSITIONS = [
@@ -110,7 +112,7 @@ export const NAME_TERMINATORS = createKeywordPattern(`
 
 /** A title or field with one of these names the sender or the kind of message, and not a merchant. */
 export const GENERIC_WORDS = createKeywordPattern(
-  'bank*, banco, banque, banca, alert*, notification, notice, wallet, pay, message*, fee',
+  'bank*, banco, banque, banca, alert*, notification, notice, wallet, pay, message*, fee, thank*, call, auth, auto, sms',
 );
 
 /** Words for currencies that `findCurrencyCodes` does not know. The most common currency of a word is first. */
@@ -118,6 +120,7 @@ export const CURRENCY_CODES_BY_WORD = new Map([
   ['dollars', ['USD', 'AUD', 'CAD', 'NZD', 'SGD']],
   ['dhs', ['AED', 'MAD']],
   ['n', ['NGN']],
+  ['p', ['PHP', 'BWP']],
   ['р', ['RUB', 'BYN']],
   ['درهم', ['AED', 'MAD']],
   ['ريال', ['SAR', 'QAR', 'OMR']],

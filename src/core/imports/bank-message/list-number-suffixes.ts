@@ -1,5 +1,5 @@
 import { hasKeyword, listRanges, type TextRange } from './keyword-pattern';
-import { ACCOUNT_WORDS, CARD_WORDS, SUFFIX_WORDS } from './keywords';
+import { ACCOUNT_WORDS, CARD_WORDS, SUFFIX_WORDS, TRAILING_SUFFIX_WORDS } from './keywords';
 
 export interface NumberSuffix extends TextRange {
   kind: 'card' | 'account';
@@ -38,7 +38,10 @@ export function listNumberSuffixes(foldedText: string): NumberSuffix[] {
     const gap = foldedText.slice(word?.endIndex ?? Math.max(0, startIndex - 12), startIndex);
     // In "SHOP*1234" the asterisk belongs to the merchant's name.
     const isMasked = MASK_PATTERN.test(number) && !/[a-z]$/.test(gap);
-    const isExplicit = isMasked || hasKeyword(gap.replace(/^.*\d{3}/s, ''), SUFFIX_WORDS);
+    const isExplicit =
+      isMasked ||
+      hasKeyword(gap.replace(/^.*\d{3}/s, ''), SUFFIX_WORDS) ||
+      foldedText.slice(endIndex).trimStart().search(TRAILING_SUFFIX_WORDS) === 0;
     const followsWord = word !== undefined && SHORT_GAP_PATTERN.test(gap);
     if (!followsWord && !isExplicit) {
       return [];

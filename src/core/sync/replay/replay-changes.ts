@@ -1,6 +1,8 @@
 import type { Budget } from '../../changes/budget';
 import { queryBuilder } from '../../database/query-builder';
+import { getToday } from '../../dates/calendar-date';
 import { getHistoryDetails } from '../../history/get-history-details';
+import { copyImportEntries } from '../../imports/copy-import-entries';
 import { yieldToEventLoop } from '../../scheduling/yield-to-event-loop';
 import { KnownValues } from './known-values';
 import { getLastChangeId, listPastChanges, listReplayCandidates } from './list-replay-candidates';
@@ -52,6 +54,7 @@ export async function replayChanges(
   } while (pastChanges.length > 0);
 
   copySettings(oldBudget, newBudget);
+  copyImportEntries(oldDatabase, newBudget.database, getToday(oldBudget.clock));
   newBudget.settings.setValue(REPLAY_REPORT, report);
   onReplayed();
 }

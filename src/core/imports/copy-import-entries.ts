@@ -1,0 +1,42 @@
+import type { Database } from '../database/database';
+import { addCalendarDays, type CalendarDate } from '../dates/calendar-date';
+import type { ImportEntry } from './import-entry';
+import { IS_PENDING_SQL, selectEntries, storeEntries } from './stored-entries';
+
+/** Older records are outside every download and every match window. */
+const MAX_AGE_DAY_COUNT = 100;
+
+/**
+ * Carries this phone's imports over to a new download of the budget. An import whose transaction did not reach
+ * `target` is queued again.
+ */
+export function copyImportEntries(source: Database, target: Database, today: CalendarDate): void {
+  const entries = selectEntries(source, "status = 'queued' OR review IS NOT NULL OR date >= ?", [
+    addCalendarDays(today, -MAX_AGE_DAY_COUNT),
+  ]);
+  const pendingIds = new Set(selectEntries(source, IS_PENDING_SQL).map(({ record }) => record.id));
+  const idsJson = JSON.stringify(entries.map((entry) => entry.transactionId));
+  const selectIds = (database: Database, table: string): Set<string | null> =>
+    new Set(
+      database
+        .selectRows<{ id: string }>(`SELECT id FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [idsJson])
+        .map((row) => row.id),
+    );
+  const sourceIds = selectIds(source, 'client_live_transactions');
+  const targetIds = selectIds(target, 'transactions');
+
+  function getStatus({ record, status, transactionId }: ImportEntry): ImportEntry['status'] {
+    if (status === 'queued') {
+      // A reset removes the tombstone with which another device discarded the record.
+      return pendingIds.has(record.id) ? 'queued' : 'saved';
+    }
+    return status === 'saved' && sourceIds.has(transactionId) && !targetIds.has(transactionId) ? 'queued' : status;
+  }
+
+  target.runTransaction(() =>
+    storeEntries(
+      target,
+      entries.map((entry) => ({ ...entry, status: getStatus(entry) })),
+    ),
+  );
+}

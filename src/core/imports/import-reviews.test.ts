@@ -1,0 +1,151 @@
+import { insertCategory } from '../../../test/support/builders';
+import {
+  createImportBudget,
+  importBankRecords,
+  readPayments,
+  readPendingImports,
+  runOnPendingImport,
+} from '../../../test/support/import-builders';
+import { createTestBudget, mergeBudgets, runCommand } from '../../../test/support/test-budget';
+import { editTransaction, getLatestEntryId } from '../../../test/support/transaction-builders';
+import { undoHistoryEntry } from '../history/undo-history-entry';
+import { SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
+import { dismissImportReview, listImportReviews } from './import-reviews';
+import { mergeHold } from './merge-hold';
+import { approvePendingImport, editPendingImport } from './pending-import-commands';
+import { countPendingImports } from './pending-import-queries';
+
+const HOLD = { transactionId: 'P1', booked: false, amount: '-40.00', date: '2027-01-12' };
+const SETTLEMENT = { transactionId: 'B7', amount: '-48.00', date: '2027-01-14', payeeName: 'FUEL STOP 22' };
+
+const listReviews = ({ budget }) => listImportReviews(budget.database);
+const runOnReview = (phone, command) =>
+  runCommand(phone.budget, (change) => command(change, listReviews(phone)[0].record.id));
+
+async function createPhoneWithHold(command = approvePendingImport) {
+  const phone = createImportBudget();
+  const categoryId = insertCategory(phone.budget);
+  await importBankRecords(phone, HOLD);
+  runOnPendingImport(phone, command, { categoryId });
+  return { ...phone, categoryId };
+}
+
+describe('a hold that settles under a new id', () => {
+  it('gets a merge offer', async () => {
+    const phone = await createPhoneWithHold();
+
+    await importBankRecords(phone, SETTLEMENT);
+
+    expect(listReviews(phone)).toMatchObject([{ record: { importedId: 'P1' }, settlement: { importedId: 'B7' } }]);
+  });
+
+  it('gets no offer for another merchant', async () => {
+    const phone = await createPhoneWithHold();
+
+    await importBankRecords(phone, { ...SETTLEMENT, payeeName: 'Corner Market' });
+
+    expect(listReviews(phone)).toMatchObject([{ settlement: null }]);
+  });
+
+  it.each([
+    ['queued', false],
+    ['approved', true],
+  ])('merges with its %s settlement into one row', async (_name, isAutomatic) => {
+    const phone = await createPhoneWithHold();
+    phone.budget.settings.setValue(SHOULD_APPROVE_AUTOMATICALLY, isAutomatic);
+    await importBankRecords(phone, SETTLEMENT);
+
+    runOnReview(phone, mergeHold);
+    await importBankRecords(phone, SETTLEMENT);
+
+    expect(readPayments(phone)).toMatchObject([
+      { amount: -4800, importedId: 'B7', categoryId: phone.categoryId, isCleared: true },
+    ]);
+    expect(countPendingImports(phone.budget.database)).toBe(0);
+  });
+
+  it('passes its category on while both are queued', async () => {
+    const phone = await createPhoneWithHold(editPendingImport);
+    await importBankRecords(phone, SETTLEMENT);
+
+    runOnReview(phone, mergeHold);
+
+    expect(readPendingImports(phone)).toMatchObject([{ amount: -4800, categoryId: phone.categoryId }]);
+  });
+
+  it('gets the offer again when the merge is undone', async () => {
+    const phone = await createPhoneWithHold();
+    await importBankRecords(phone, SETTLEMENT);
+    runOnReview(phone, mergeHold);
+
+    undoHistoryEntry(phone.budget, getLatestEntryId(phone.budget));
+
+    expect(listReviews(phone)).toMatchObject([{ transaction: { amount: -4000 }, settlement: { amount: -4800 } }]);
+  });
+
+  it('needs no review when the amount is the same', async () => {
+    const phone = await createPhoneWithHold();
+
+    await importBankRecords(phone, { ...SETTLEMENT, amount: '-40.00' });
+
+    expect(readPayments(phone)).toMatchObject([{ importedId: 'B7', isCleared: true }]);
+    expect(countPendingImports(phone.budget.database)).toBe(0);
+  });
+
+  it('replaces its pending import when the amount is the same', async () => {
+    const phone = await createPhoneWithHold(editPendingImport);
+
+    await importBankRecords(phone, { ...SETTLEMENT, amount: '-40.00' });
+
+    expect(readPendingImports(phone)).toMatchObject([{ record: { importedId: 'B7' }, categoryId: phone.categoryId }]);
+    expect(listReviews(phone)).toEqual([]);
+  });
+});
+
+describe('a hold that vanishes', () => {
+  it('is flagged and not deleted', async () => {
+    const phone = await createPhoneWithHold();
+
+    await importBankRecords(phone);
+
+    expect(listReviews(phone)).toMatchObject([{ transaction: { amount: -4000 }, settlement: null }]);
+  });
+
+  it('is flagged when another device imported it', async () => {
+    const { budget, accountId } = await createPhoneWithHold();
+    const otherPhone = { budget: createTestBudget(), accountId };
+    mergeBudgets(budget, otherPhone.budget);
+
+    await importBankRecords(otherPhone);
+
+    expect(listReviews(otherPhone)).toMatchObject([{ record: { importedId: 'P1' } }]);
+  });
+
+  it('is no longer flagged when it returns', async () => {
+    const phone = await createPhoneWithHold();
+    await importBankRecords(phone);
+
+    await importBankRecords(phone, HOLD);
+
+    expect(listReviews(phone)).toEqual([]);
+  });
+
+  it('is no longer flagged when the user clears it', async () => {
+    const phone = await createPhoneWithHold();
+    await importBankRecords(phone);
+
+    editTransaction(phone.budget, readPayments(phone)[0].id, { isCleared: true });
+
+    expect(listReviews(phone)).toEqual([]);
+  });
+
+  it('is not flagged again after the user keeps it', async () => {
+    const phone = await createPhoneWithHold();
+    await importBankRecords(phone);
+    runOnReview(phone, dismissImportReview);
+
+    await importBankRecords(phone);
+
+    expect(listReviews(phone)).toEqual([]);
+  });
+});

@@ -1,0 +1,79 @@
+import { createAccount } from '../accounts/create-account';
+import { findAccountNameError } from '../accounts/update-account';
+import type { Change } from '../changes/change';
+import type { Database } from '../database/database';
+import { queryBuilder } from '../database/query-builder';
+import type { Amount } from '../money/amount';
+import { BANK_PROVIDERS, type BankAccount, type BankProvider } from './bank-sync-client';
+import { getSyncOption } from './import-preferences';
+
+export interface LinkedAccount extends Pick<BankAccount, 'externalId' | 'bankId' | 'bankName'> {
+  accountId: string;
+  name: string;
+  /** The account's name at the bank. */
+  officialName: string | null;
+  /** Null for a provider that this app does not know. */
+  provider: BankProvider | null;
+  bankBalance: Amount | null;
+  lastSyncTime: number | null;
+  /** The `accounts.bank_sync_status` that any client last wrote. */
+  status: string | null;
+  shouldImportPending: boolean;
+}
+
+/** The open accounts that are linked to a bank. */
+export function listLinkedAccounts(database: Database): LinkedAccount[] {
+  const rows = database.selectRows(
+    queryBuilder
+      .selectFrom('accounts')
+      .leftJoin('banks', 'banks.id', 'accounts.bank')
+      .selectAll('accounts')
+      .select(['banks.bank_id as bankId', 'banks.name as bankName'])
+      .where('accounts.tombstone', '=', 0)
+      .where('closed', '=', 0)
+      .where('account_id', 'is not', null)
+      .orderBy('offbudget')
+      .orderBy('sort_order'),
+  );
+  return rows.map((row) => ({
+    accountId: row.id,
+    name: row.name ?? '',
+    officialName: row.official_name,
+    provider: BANK_PROVIDERS.find((provider) => provider === row.account_sync_source) ?? null,
+    externalId: row.account_id ?? '',
+    bankId: row.bankId,
+    bankName: row.bankName,
+    bankBalance: Number.isSafeInteger(row.balance_current) ? row.balance_current : null,
+    lastSyncTime: new Date(Number(row.last_sync)).getTime() || null,
+    status: row.bank_sync_status,
+    shouldImportPending: getSyncOption(database, row.id, 'import-pending'),
+  }));
+}
+
+/** A null `accountId` creates an on-budget account. Returns the id of the linked account. */
+export function linkSimpleFinAccount(change: Change, bankAccount: BankAccount, accountId: string | null): string {
+  const { externalId, name, bankId, bankName } = bankAccount;
+  const bank = change.database.selectRow<{ id: string }>(
+    'SELECT id FROM banks WHERE bank_id IS ? AND name IS ? AND tombstone = 0',
+    [bankId, bankName],
+  );
+  const linkedId = accountId ?? createAccount(change, { name: getUnusedAccountName(change.database, name) });
+  change.updateRow('accounts', linkedId, {
+    account_id: externalId,
+    account_sync_source: 'simpleFin',
+    official_name: name,
+    bank: bank?.id ?? change.insertRow('banks', { bank_id: bankId, name: bankName }),
+    bank_sync_status: null,
+  });
+  return linkedId;
+}
+
+/** Banks often call an account "Checking", which the budget may already have. */
+export function getUnusedAccountName(database: Database, preferredName: string): string {
+  const baseName = preferredName.trim() || 'Account';
+  let name = baseName;
+  for (let number = 2; findAccountNameError(database, name)?.code === 'duplicateName'; number += 1) {
+    name = `${baseName} ${number}`;
+  }
+  return name;
+}

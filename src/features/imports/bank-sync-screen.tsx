@@ -1,0 +1,85 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { PendingImportsCard } from '../../components/pending-imports-card';
+import { describeError } from '../../core/errors/describe-error';
+import { listLinkedAccounts } from '../../core/imports/linked-accounts';
+import { WALLET_LINKS } from '../../core/imports/wallet-links';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useServices } from '../../hooks/use-services';
+import { useBudgetSetting } from '../../hooks/use-setting';
+import { BottomPanel } from '../../ui/bottom-panel';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { ErrorText } from '../../ui/error-text';
+import { ListRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { describeSyncResult } from './describe-imports';
+import { IMPORT_ICONS } from './import-icons';
+import { LinkedAccountCard } from './linked-account-card';
+import { SimpleFinSection } from './simplefin-section';
+import { useImportSync } from './use-import-sync';
+import { WalletAlternativeSection } from './wallet-alternative-section';
+import { WalletSection } from './wallet-section';
+
+const MESSAGE_STYLE: ViewStyle = { alignItems: 'center', padding: SPACING.xs };
+
+export function BankSyncScreen(): ReactElement {
+  const router = useRouter();
+  const { walletSource } = useServices();
+  const accounts = useBudgetQuery(listLinkedAccounts);
+  const [walletLinks] = useBudgetSetting(WALLET_LINKS);
+  const sync = useImportSync();
+  const hasLinks = accounts.length + walletLinks.length > 0;
+  const syncAccount = (accountId: string): void => sync.mutate({ includesBanks: true, accountId });
+
+  return (
+    <>
+      <ScrollScreen>
+        <PendingImportsCard />
+        {!hasLinks && <EmptyState title="No linked accounts" message="Link an account to import its transactions." />}
+        {accounts.map((account) => (
+          <LinkedAccountCard key={account.accountId} account={account} onSync={() => syncAccount(account.accountId)} />
+        ))}
+        <SimpleFinSection onLinked={syncAccount} />
+        {walletSource.isAvailable() ? (
+          <WalletSection
+            failedWalletAccountIds={sync.data?.failedWalletAccountIds}
+            onLinked={() => sync.mutate({ includesWallet: true })}
+          />
+        ) : (
+          <WalletAlternativeSection />
+        )}
+        <Section>
+          <ListRow
+            title="Card & Account Mapping"
+            icon={IMPORT_ICONS.card}
+            onPress={() => router.push('/card-mapping')}
+          />
+        </Section>
+      </ScrollScreen>
+      {hasLinks && (
+        <BottomPanel>
+          {(sync.error ?? sync.data) && (
+            <View style={MESSAGE_STYLE}>
+              {sync.error && <ErrorText message={describeError(sync.error)} />}
+              {sync.data && (
+                <Text variant="secondary" color="textSecondary" aria-live="polite">
+                  {describeSyncResult(sync.data)}
+                </Text>
+              )}
+            </View>
+          )}
+          <Button
+            label="Sync All"
+            isLoading={sync.isPending}
+            onPress={() => sync.mutate({ includesWallet: true, includesBanks: accounts.length > 0 })}
+          />
+        </BottomPanel>
+      )}
+    </>
+  );
+}

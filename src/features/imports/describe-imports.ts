@@ -1,0 +1,60 @@
+import type { DisplayNames } from '../../core/accounts/get-display-names';
+import { getTransactionLabels, type TransactionLabels } from '../../core/accounts/get-transaction-labels';
+import { formatCount } from '../../core/encoding/format-count';
+import type { ImportRecord, ImportSource } from '../../core/imports/import-entry';
+import type { PendingImport } from '../../core/imports/pending-import-queries';
+import type { BankSyncResult } from '../../core/imports/sync-bank-accounts';
+
+const SOURCE_NAMES: Record<ImportSource, string> = {
+  bank: 'Bank',
+  wallet: 'Wallet',
+  tap: 'Wallet tap',
+  message: 'Message',
+};
+
+export function describeSource({ source, isSettled, rawSyncedData }: ImportRecord): string {
+  return rawSyncedData !== null && !isSettled ? `${SOURCE_NAMES[source]} · Pending charge` : SOURCE_NAMES[source];
+}
+
+export function describeCard(card: string): string {
+  return /^\d+$/.test(card) ? `Card ending ${card}` : card;
+}
+
+export function getImportLabels(item: PendingImport, names: DisplayNames): TransactionLabels {
+  const labels = getTransactionLabels(
+    { ...item, accountId: item.record.accountId ?? '', amount: item.amount ?? -1 },
+    names,
+  );
+  return {
+    ...labels,
+    payee: item.newPayeeName ?? labels.payee,
+    account: item.problem === 'accountMissing' ? 'No account' : labels.account,
+  };
+}
+
+export function describeProblem({ problem, record }: PendingImport, areAmountsHidden: boolean): string | null {
+  switch (problem) {
+    case 'accountMissing':
+      return record.card === undefined
+        ? 'This needs an account.'
+        : `${describeCard(record.card)} isn’t mapped to an account.`;
+    case 'amountMissing':
+      return record.amountText && !areAmountsHidden
+        ? `The amount arrived as “${record.amountText}”.`
+        : 'This needs an amount.';
+    case 'categoryDeleted':
+      return 'Its category was deleted.';
+    case null:
+      return null;
+  }
+}
+
+export function describeSyncResult({ addedCount, updatedCount, queuedCount, failedCount }: BankSyncResult): string {
+  const parts = [
+    addedCount > 0 && `${addedCount} added`,
+    updatedCount > 0 && `${updatedCount} updated`,
+    queuedCount > 0 && `${queuedCount} new to review`,
+    failedCount > 0 && `${formatCount(failedCount, 'account')} failed`,
+  ];
+  return parts.filter(Boolean).join(' · ') || 'No new transactions';
+}

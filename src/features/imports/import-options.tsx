@@ -1,0 +1,25 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SHOULD_APPROVE_AUTOMATICALLY } from '../../core/imports/import-preferences';
+import { useBudgetSetting } from '../../hooks/use-setting';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { SwitchRow } from '../../ui/switch-row';
+import { IMPORT_ICONS } from './import-icons';
+
+export function ImportOptions(): ReactElement {
+  const router = useRouter();
+  const [shouldApprove, setShouldApprove] = useBudgetSetting(SHOULD_APPROVE_AUTOMATICALLY);
+  return (
+    <>
+      <Section footer="From the next sync, bank and Wallet transactions go straight to their accounts. Messages still wait here.">
+        <SwitchRow title="Approve Automatically" value={shouldApprove} onValueChange={setShouldApprove} />
+      </Section>
+      <Section>
+        <ListRow title="Paste Bank Message" icon={IMPORT_ICONS.paste} onPress={() => router.push('/paste-message')} />
+        <ListRow title="Bank Sync" icon={IMPORT_ICONS.bank} onPress={() => router.navigate('/bank-sync')} />
+        <ListRow title="Card & Account Mapping" icon={IMPORT_ICONS.card} onPress={() => router.push('/card-mapping')} />
+      </Section>
+    </>
+  );
+}

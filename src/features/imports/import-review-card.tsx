@@ -1,0 +1,98 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatDate } from '../../core/dates/format-date';
+import { dismissImportReview, type ImportReview } from '../../core/imports/import-reviews';
+import { mergeHold } from '../../core/imports/merge-hold';
+import type { Amount } from '../../core/money/amount';
+import { deleteTransaction } from '../../core/transactions/delete-transaction';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
+import { Icon } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { useDiscardImport } from './use-discard-import';
+
+export function ImportReviewCard({ review }: { review: ImportReview }): ReactElement {
+  const styles = useStyles();
+  const router = useRouter();
+  const runCommand = useUndoableCommand();
+  const discardImport = useDiscardImport();
+  const { formatAmount } = useMoneyFormatter();
+  const { record, transaction, settlement, isLocked } = review;
+  const merchant = record.merchant ?? 'Pending charge';
+
+  function getAction(): { label: string; onPress: () => void } {
+    if (settlement !== null) {
+      return {
+        label: 'Merge',
+        onPress: () => runCommand(`Merged ${merchant}`, (change) => mergeHold(change, record.id)),
+      };
+    }
+    if (transaction === null) {
+      return { label: 'Discard', onPress: () => discardImport(record) };
+    }
+    if (isLocked || transaction.parentId !== null) {
+      const transactionId = transaction.parentId ?? transaction.id;
+      return {
+        label: 'Edit',
+        onPress: () => router.push({ pathname: '/edit-transaction', params: { transactionId } }),
+      };
+    }
+    return {
+      label: 'Delete',
+      onPress: () => runCommand(`Deleted ${merchant}`, (change) => deleteTransaction(change, transaction.id)),
+    };
+  }
+
+  return (
+    <Section>
+      <View style={styles.card}>
+        <View style={styles.heading}>
+          <Icon source={ICONS.warning} color="warning" size={18} />
+          <Text role="heading" variant="headline" numberOfLines={2} style={styles.title}>
+            {merchant}
+          </Text>
+        </View>
+        <Text variant="secondary" color="textSecondary">
+          {describeReview(review, (amount) => formatAmount(Math.abs(amount ?? 0), { showSymbol: true }))}
+        </Text>
+        <View style={styles.actions}>
+          <Button
+            variant="plain"
+            label={settlement === null ? 'Keep' : 'Keep Both'}
+            onPress={() => runCommand(`Kept ${merchant}`, (change) => dismissImportReview(change, record.id))}
+            style={styles.action}
+          />
+          <Button variant="secondary" {...getAction()} style={styles.action} />
+        </View>
+      </View>
+    </Section>
+  );
+}
+
+function describeReview(
+  { record, transaction, settlement, isLocked }: ImportReview,
+  formatMagnitude: (amount?: Amount | null) => string,
+): string {
+  const amount = formatMagnitude(record.amount);
+  if (isLocked) {
+    return `It settled at ${amount}. The transaction stays at ${formatMagnitude(transaction?.amount)}, because a change would affect a reconciled balance or a split.`;
+  }
+  const hold = `The pending charge of ${amount} from ${formatDate(record.date, 'MMM d')}`;
+  return settlement === null
+    ? `${hold} is no longer listed. It may have been released.`
+    : `${hold} seems to have settled at ${formatMagnitude(settlement.amount)} on ${formatDate(settlement.date, 'MMM d')}.`;
+}
+
+const useStyles = createStyles(() => ({
+  card: { gap: SPACING.sm, padding: SPACING.lg },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+  actions: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.xs },
+  action: { flex: 1 },
+}));

@@ -1,0 +1,334 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { FakeBankSyncClient } from '../../../dev/fakes/fake-bank-sync-client';
+import { FakeWalletSource } from '../../../dev/fakes/fake-wallet-source';
+import { insertAccount, insertCategory } from '../../../test/support/builders';
+import {
+  createBankRecord,
+  createImportBudget,
+  createSignedInStores,
+  importBankRecords,
+  insertLinkedAccount,
+  mapCard,
+  readPayments,
+  readPendingImports,
+} from '../../../test/support/import-builders';
+import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
+import { removeTransaction } from '../../../test/support/transaction-builders';
+import { SHOULD_APPROVE_AUTOMATICALLY } from '../../core/imports/import-preferences';
+import { logTransaction } from '../../core/imports/log-transaction';
+import { getPreference } from '../../core/preferences/preferences';
+import { HIDE_BALANCES } from '../../core/settings/display-settings';
+
+const findButton = (name) => screen.findByRole('button', { name });
+const setSwitch = (label, value) => fireEvent(screen.getByLabelText(label), 'valueChange', value);
+
+async function renderBankSync({ budget }, { bank = {}, wallet = {} } = {}) {
+  return renderApp(budget, '/bank-sync', {
+    ...(await createSignedInStores()),
+    bankSyncClient: Object.assign(new FakeBankSyncClient(), bank),
+    walletSource: Object.assign(new FakeWalletSource(), wallet),
+  });
+}
+
+describe('Bank Sync', () => {
+  it('updates a pending charge of 40.00 that settles at 48.00', async () => {
+    const phone = createImportBudget({ isAutomatic: true });
+    await importBankRecords(phone, { booked: false, amount: '-40.00' });
+    await renderBankSync(phone, { bank: { responses: { 'ACT-1': [[createBankRecord({ amount: '-48.00' })]] } } });
+
+    await pressButton('Sync All');
+
+    expect(await screen.findByText('1 updated')).toBeOnTheScreen();
+    expect(readPayments(phone)).toMatchObject([{ amount: -4800 }]);
+  });
+
+  it('does not bring back a deleted transaction', async () => {
+    const phone = createImportBudget({ isAutomatic: true });
+    await importBankRecords(phone, {});
+    removeTransaction(phone.budget, readPayments(phone)[0].id);
+    await renderBankSync(phone, { bank: { responses: { 'ACT-1': [[createBankRecord()]] } } });
+
+    await selectMenuItem('Checking actions', 'Sync Now');
+
+    expect(await screen.findByText('No new transactions')).toBeOnTheScreen();
+    expect(readPayments(phone)).toEqual([]);
+  });
+
+  it('shows one account’s error and imports the other', async () => {
+    const phone = createImportBudget();
+    insertLinkedAccount(phone.budget, { name: 'Savings', externalId: 'ACT-2' });
+    await renderBankSync(phone, {
+      bank: { responses: { 'ACT-1': [{ status: 'timed-out' }], 'ACT-2': [[createBankRecord()]] } },
+    });
+
+    await pressButton('Sync All');
+
+    expect(await screen.findByText('1 new to review · 1 account failed')).toBeOnTheScreen();
+    expect(screen.getByText('The bank took too long to answer. Try again.')).toBeOnTheScreen();
+  });
+
+  it('writes the account’s pending preference', async () => {
+    const phone = createImportBudget();
+    await renderBankSync(phone);
+    await findButton('Link Account');
+
+    await setSwitch('Import Pending Transactions', false);
+
+    expect(getPreference(phone.budget.database, `sync-import-pending-${phone.accountId}`)).toBe('false');
+  });
+
+  it('unlinks an account', async () => {
+    await renderBankSync(createImportBudget());
+
+    await selectMenuItem('Checking actions', 'Unlink');
+
+    expect(screen.getByText('No linked accounts')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['not a token', /isn’t a setup token/],
+    [btoa('https://bridge.example/claim/1'), 'Link Account'],
+  ])('answers the setup token %s with %s', async (token, expectedText) => {
+    await renderBankSync(createImportBudget(), { bank: { isConfigured: false } });
+    await pressButton('Enter Setup Token');
+    await fillField('Setup token', token);
+
+    await pressButton('Connect');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('links a bank account to a new account and syncs it', async () => {
+    await renderBankSync(createImportBudget(), { bank: { responses: { 'ACT-2': [[createBankRecord()]] } } });
+    await pressButton('Link Account');
+    await pressButton(/^High Yield Savings/);
+
+    await pressButton('New Account');
+    await pressButton('Done');
+
+    expect(await screen.findByText('1 new to review')).toBeOnTheScreen();
+  });
+});
+
+describe('the wallet', () => {
+  it('shows a message and a button that opens Settings when access is denied', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    await renderBankSync(createImportBudget(), { wallet: { permissionStatus: 'denied' } });
+
+    await pressButton('Open Settings');
+
+    expect(screen.getByText(/Wallet access is off/)).toBeOnTheScreen();
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('lists its accounts after access is granted in Settings', async () => {
+    const { services } = await renderBankSync(createImportBudget(), { wallet: { permissionStatus: 'denied' } });
+    await findButton('Open Settings');
+    services.walletSource.permissionStatus = 'granted';
+
+    await act(() => services.appLifecycle.emitEvent(true));
+
+    expect(await findButton(/^Apple Card/)).toBeOnTheScreen();
+  });
+
+  it('imports an account once it is linked', async () => {
+    const phone = createImportBudget();
+    const record = { ...new FakeWalletSource().accounts[0].records[0], time: phone.budget.clock.getCurrentTime() };
+    await renderBankSync(phone, { wallet: { listRecords: async () => [record] } });
+    await pressButton('Connect Wallet');
+    await pressButton(/^Apple Card/);
+
+    await pressButton('Checking');
+
+    expect(await screen.findByText('1 new to review')).toBeOnTheScreen();
+  });
+
+  it('explains the alternative when it cannot be read', async () => {
+    await renderBankSync(createImportBudget(), { wallet: { hasEntitlement: false } });
+    await findButton('Link Account');
+
+    expect(
+      screen.getByText(Platform.select({ ios: /automation in Shortcuts/, android: /import the notification/ })),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Pending Imports', () => {
+  async function renderImport(fields = {}, path = '/pending-imports') {
+    const phone = createImportBudget();
+    insertCategory(phone.budget);
+    insertAccount(phone.budget, { name: 'Cash' });
+    await importBankRecords(phone, fields);
+    return { ...phone, ...(await renderApp(phone.budget, path)) };
+  }
+
+  async function renderTap(fields) {
+    const phone = createImportBudget();
+    mapCard(phone, 'tap', 'Visa');
+    logTransaction(phone.budget, { invocationId: '1', amountText: '4.50', merchant: 'Kiosk', card: 'Visa', ...fields });
+    return { ...phone, ...(await renderApp(phone.budget, '/pending-imports')) };
+  }
+
+  it('opens from its count on the Accounts tab', async () => {
+    await renderImport({ booked: false }, '/accounts');
+
+    await pressButton('Pending Imports, 1 to review');
+
+    expect(await findButton(/^Fuel Stop, .40.00, Uncategorized, Checking, Bank · Pending charge$/)).toBeOnTheScreen();
+  });
+
+  it.each(['Approve Fuel Stop', 'Approve All'])('saves the transaction with %s', async (label) => {
+    const phone = await renderImport();
+
+    await pressButton(label);
+
+    expect(await findButton('Undo')).toBeOnTheScreen();
+    expect(readPayments(phone)).toHaveLength(1);
+  });
+
+  it('keeps a category that is saved for later', async () => {
+    await renderImport();
+    await pressButton(/^Fuel Stop/);
+    await pressButton(/^Category/);
+    await pressButton(/^Groceries/);
+
+    await pressButton('Save for Later');
+
+    expect(await findButton(/^Fuel Stop, .40.00, Groceries/)).toBeOnTheScreen();
+  });
+
+  it('approves without the notes that were cleared', async () => {
+    const phone = await renderImport({ notes: 'FUEL STOP 22' });
+    await pressButton(/^Fuel Stop/);
+    await pressButton('Clear notes');
+
+    await pressButton('Approve');
+
+    expect(readPayments(phone)).toMatchObject([{ notes: null }]);
+  });
+
+  it('saves an import as a transfer', async () => {
+    const phone = await renderImport();
+    await pressButton(/^Fuel Stop/);
+    await pressButton(/^Transfer To/);
+    await pressButton(/^Cash/);
+
+    await pressButton('Approve');
+
+    expect(readPayments(phone).map(({ amount }) => amount)).toEqual([-4000, 4000]);
+  });
+
+  it('discards an import', async () => {
+    await renderImport();
+    await pressButton(/^Fuel Stop/);
+
+    await pressButton('Discard Import');
+
+    expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+  });
+
+  it('asks before it discards a tap', async () => {
+    const phone = await renderTap({ card: 'Travel Card' });
+    phone.services.controls.confirmAction.mockResolvedValue(false);
+    await pressButton(/^Kiosk/);
+
+    await pressButton('Discard Import');
+
+    expect(readPendingImports(phone)).toHaveLength(1);
+  });
+
+  it('maps an unmapped card in place', async () => {
+    await renderTap({ card: 'Travel Card' });
+    await pressButton('Map Card');
+
+    await pressButton(/^Checking/);
+
+    expect(await findButton('Approve Kiosk')).toBeEnabled();
+  });
+
+  it('takes the amount of an unreadable tap', async () => {
+    const phone = await renderTap({ amountText: '' });
+    await pressButton('Fix');
+    await pressButton(/^Amount Paid/);
+    await pressKeys('6');
+    await pressButton('Done');
+
+    await pressButton('Approve');
+
+    expect(readPayments(phone)).toMatchObject([{ amount: -600 }]);
+  });
+
+  it('hides an amount’s text with Hide Balances', async () => {
+    const { runtime } = await renderTap({ amountText: '4.50 or 6.50' });
+
+    await act(() => runtime.settings.setValue(HIDE_BALANCES, true));
+
+    expect(screen.getByText('This needs an amount.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Merge', [{ transactionId: 'B7', amount: '-48.00' }], [-4800]],
+    ['Keep Both', [{ transactionId: 'B7', amount: '-48.00' }], [-4000, -4800]],
+    ['Delete', [], []],
+  ])('resolves a missing hold with %s', async (label, records, expectedAmounts) => {
+    const phone = createImportBudget({ isAutomatic: true });
+    await importBankRecords(phone, { booked: false });
+    await importBankRecords(phone, ...records);
+    await renderApp(phone.budget, '/pending-imports');
+
+    await pressButton(label);
+
+    expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
+    expect(readPayments(phone).map(({ amount }) => amount)).toEqual(expectedAmounts);
+  });
+
+  it('turns automatic approval on', async () => {
+    const { budget } = await renderImport();
+
+    await setSwitch('Approve Automatically', true);
+
+    expect(budget.settings.getValue(SHOULD_APPROVE_AUTOMATICALLY)).toBe(true);
+  });
+
+  it.each([
+    ['You spent $12.00 at TACO HARBOR with card ending 4410.', 'Card ending 4410 isn’t mapped to an account.'],
+    ['Your code is 120934', /No payment found/],
+  ])('answers the pasted message "%s" with %s', async (text, expectedText) => {
+    await renderImport();
+    await pressButton('Paste Bank Message');
+    await fillField('Message', text);
+
+    await pressButton('Import');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('Card & Account Mapping', () => {
+  it.each([
+    ['4410', 'Card ending 4410'],
+    ['4000123456789010', 'Enter only the last 3 or 4 digits.'],
+  ])('answers the digits %s with %s', async (digits, expectedText) => {
+    await renderApp(createImportBudget().budget, '/card-mapping');
+    await pressButton('Add Last Digits');
+    await fillField('Last digits', digits);
+    await pressButton(/^Account/);
+    await pressButton(/^Checking/);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('removes a mapping', async () => {
+    const phone = createImportBudget();
+    mapCard(phone, 'tap', 'Rewards Visa');
+    await renderApp(phone.budget, '/card-mapping');
+    await pressButton(/^Rewards Visa/);
+
+    await pressButton('Remove Mapping');
+
+    expect(screen.queryByText('Rewards Visa')).not.toBeOnTheScreen();
+  });
+});

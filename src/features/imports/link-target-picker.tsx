@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { OptionPicker, type PickerOption } from '../../components/option-picker';
+import { listAccounts } from '../../core/accounts/list-accounts';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+
+interface LinkTargetPickerProps {
+  selectedId?: string;
+  /** The accounts that are linked to another account of the same source. */
+  excludedIds: string[];
+  /** Null asks for a new account. */
+  onSelect: (accountId: string | null) => void;
+  /** Adds a Don’t Import option. */
+  onUnlink?: () => void;
+  onClose: () => void;
+}
+
+const NEW_ACCOUNT_ID = 'newAccount';
+const UNLINK_ID = 'unlink';
+
+/** Chooses the budget account that a bank or wallet account imports into. */
+export function LinkTargetPicker({
+  excludedIds,
+  onSelect,
+  onUnlink,
+  ...pickerProps
+}: LinkTargetPickerProps): ReactElement {
+  const accounts = useBudgetQuery(listAccounts).filter(({ id, isClosed }) => !isClosed && !excludedIds.includes(id));
+  const options: PickerOption<string>[] = [
+    ...(onUnlink ? [{ id: UNLINK_ID, title: 'Don’t Import' }] : []),
+    { id: NEW_ACCOUNT_ID, title: 'New Account' },
+    ...accounts
+      .sort((first, second) => Number(first.isOffBudget) - Number(second.isOffBudget))
+      .map(({ id, name, isOffBudget }) => ({ id, title: name, section: isOffBudget ? 'Off Budget' : 'On Budget' })),
+  ];
+  const selectOption = (id: string): void =>
+    id === UNLINK_ID ? onUnlink?.() : onSelect(id === NEW_ACCOUNT_ID ? null : id);
+  return <OptionPicker title="Import Into" options={options} onSelect={selectOption} {...pickerProps} />;
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { AmountText } from '../../components/amount-text';
+import { MenuButton } from '../../components/menu-button';
+import { unlinkAccount } from '../../core/accounts/unlink-account';
+import { toCalendarDate } from '../../core/dates/calendar-date';
+import { formatRelativeDate } from '../../core/dates/format-date';
+import type { BankProvider } from '../../core/imports/bank-sync-client';
+import { describeBankStatus } from '../../core/imports/describe-bank-status';
+import { setShouldImportPending } from '../../core/imports/import-preferences';
+import type { LinkedAccount } from '../../core/imports/linked-accounts';
+import { useBudgetCommand } from '../../hooks/use-budget-command';
+import { useToday } from '../../hooks/use-today';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { Banner } from '../../ui/banner';
+import type { MenuAction } from '../../ui/controls';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { SwitchRow } from '../../ui/switch-row';
+import { IMPORT_ICONS } from './import-icons';
+
+const PROVIDER_NAMES: Record<BankProvider, string> = {
+  simpleFin: 'SimpleFIN',
+  goCardless: 'GoCardless',
+  enableBanking: 'Enable Banking',
+  pluggyai: 'Pluggy.ai',
+  akahu: 'Akahu',
+};
+
+export function LinkedAccountCard({ account, onSync }: { account: LinkedAccount; onSync: () => void }): ReactElement {
+  const runCommand = useBudgetCommand();
+  const runUndoableCommand = useUndoableCommand();
+  const today = useToday();
+  const { accountId, name, provider, bankName, bankBalance, lastSyncTime, status } = account;
+  const syncText =
+    lastSyncTime === null
+      ? 'Not synced yet'
+      : `Last sync: ${formatRelativeDate(toCalendarDate(lastSyncTime), today, 'MMM d')}`;
+  const syncAction: MenuAction = { title: 'Sync Now', icon: IMPORT_ICONS.sync, onSelect: onSync };
+  const unlinkAction: MenuAction = {
+    title: 'Unlink',
+    icon: { ios: 'minus.circle', material: 'link_off' },
+    isDestructive: true,
+    onSelect: () => runUndoableCommand(`Unlinked ${name}`, (change) => unlinkAccount(change, accountId)),
+  };
+
+  return (
+    <Section title={[bankName, provider && PROVIDER_NAMES[provider]].filter(Boolean).join(' · ')}>
+      <ListRow
+        title={name}
+        subtitle={syncText}
+        icon={IMPORT_ICONS.bank}
+        value={bankBalance !== null && <AmountText amount={bankBalance} color="textSecondary" showSymbol />}
+        accessory={
+          <MenuButton label={`${name} actions`} sections={[provider === null ? [] : [syncAction], [unlinkAction]]} />
+        }
+      />
+      {provider === null && (
+        <Banner tone="warning" icon={ICONS.warning} message="This provider syncs only in Actual." />
+      )}
+      {status !== null && status !== 'ok' && (
+        <Banner tone="negative" icon={ICONS.error} message={describeBankStatus(status)} />
+      )}
+      <SwitchRow
+        title="Import Pending Transactions"
+        value={account.shouldImportPending}
+        onValueChange={(value) =>
+          runCommand(`Changed bank sync for ${name}`, (change) => setShouldImportPending(change, accountId, value))
+        }
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { toast } from 'sonner-native';
+import { DateRow } from '../../components/date-row';
+import { deriveId } from '../../core/changes/row-id';
+import { describeError } from '../../core/errors/describe-error';
+import { importBankMessage } from '../../core/imports/import-bank-message';
+import { maskCardNumbers } from '../../core/imports/mask-card-numbers';
+import { MAX_MESSAGE_LENGTH } from '../../core/imports/parse-bank-message';
+import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useServices } from '../../hooks/use-services';
+import { useToday } from '../../hooks/use-today';
+import { Button } from '../../ui/button';
+import { ListRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { TextField } from '../../ui/text-field';
+import { IMPORT_ICONS } from './import-icons';
+
+const FIELD_STYLE = { minHeight: 140, textAlignVertical: 'top' } as const;
+
+const RESULT_TEXTS = {
+  ignored: 'No payment found. One-time codes, declines and reminders aren’t imported.',
+  repeated: 'This message was already imported.',
+  discarded: 'One of your rules deletes this payment.',
+  matched: 'This payment already has a transaction.',
+  queued: 'Added to Pending Imports.',
+  added: 'Added a transaction.',
+};
+
+export function PasteMessageScreen({ initialText }: { initialText: string }): ReactElement {
+  const { budget } = useBudgetSession();
+  const { clipboard } = useServices();
+  const [text, setText] = useState(initialText);
+  const [date, setDate] = useState(useToday());
+  const [error, setError] = useState<string | null>(null);
+  const closeForm = useDiscardConfirmation(text !== initialText);
+
+  function changeText(newText: string): void {
+    setText(newText);
+    setError(newText.length > MAX_MESSAGE_LENGTH ? 'That’s too long. Paste one message at a time.' : null);
+  }
+
+  function importMessage(): void {
+    try {
+      const invocationId = deriveId('pasted-message', date, maskCardNumbers(text.trim()));
+      const { status } = importBankMessage(budget, { invocationId, text, date });
+      if (status === 'ignored' || status === 'repeated') {
+        return setError(RESULT_TEXTS[status]);
+      }
+      toast(RESULT_TEXTS[status]);
+      closeForm();
+    } catch (cause) {
+      setError(`Not imported. ${describeError(cause)}`);
+    }
+  }
+
+  return (
+    <ScrollScreen>
+      <TextField
+        label="Message"
+        placeholder="A text or notification from your bank"
+        value={text}
+        onChangeText={changeText}
+        error={error}
+        multiline
+        autoCorrect={false}
+        style={FIELD_STYLE}
+      />
+      <Section footer="Only the amount, the merchant and the card’s last digits are kept.">
+        <ListRow
+          title="Paste from Clipboard"
+          titleColor="accent"
+          icon={IMPORT_ICONS.paste}
+          accessory={null}
+          onPress={() => clipboard.readText().then(changeText, () => setError('The clipboard couldn’t be read.'))}
+        />
+        <DateRow title="Received" date={date} onChange={setDate} />
+      </Section>
+      <Button
+        label="Import"
+        isDisabled={text.trim() === '' || text.length > MAX_MESSAGE_LENGTH}
+        onPress={importMessage}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,120 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountText } from '../../components/amount-text';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import { formatRelativeDate } from '../../core/dates/format-date';
+import { approvePendingImport, editPendingImport } from '../../core/imports/pending-import-commands';
+import { previewPendingImport, type ImportEdits } from '../../core/imports/pending-import-queries';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useServices } from '../../hooks/use-services';
+import { useToday } from '../../hooks/use-today';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { Banner } from '../../ui/banner';
+import { BottomPanel } from '../../ui/bottom-panel';
+import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
+import { EmptyState } from '../../ui/empty-state';
+import { ICONS } from '../../ui/icons';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { describeProblem, describeSource, getImportLabels } from './describe-imports';
+import { PendingImportFields } from './pending-import-fields';
+import { useDiscardImport } from './use-discard-import';
+
+export function PendingImportEditorScreen({ importId }: { importId: string }): ReactElement {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const { isHidden } = useMoneyFormatter();
+  const runCommand = useUndoableCommand();
+  const discardImport = useDiscardImport();
+  const today = useToday();
+  const names = useBudgetQuery(getDisplayNames);
+  const [edits, setEdits] = useState<ImportEdits>({});
+  const closeEditor = useDiscardConfirmation(Object.keys(edits).length > 0);
+  // The rules do not depend on the typed notes, so they do not run for each keystroke.
+  const { notes, ...previewEdits } = edits;
+  const item = useBudgetQuery(previewPendingImport, importId, previewEdits, today);
+  const [isClosing, setIsClosing] = useState(false);
+
+  if (item === null) {
+    return isClosing ? (
+      <View />
+    ) : (
+      <EmptyState title="Already handled" message="This import was approved or discarded." />
+    );
+  }
+  const { record, amount, problem } = item;
+  const { payee } = getImportLabels(item, names);
+  const problemText = describeProblem(item, isHidden);
+
+  function finishEditing(isSaved: boolean): void {
+    if (isSaved) {
+      haptics.playFeedback('success');
+      setIsClosing(true);
+      closeEditor();
+    }
+  }
+
+  function commitEdits(description: string, command: typeof editPendingImport): void {
+    finishEditing(runCommand(description, (change) => command(change, importId, edits)) !== null);
+  }
+
+  return (
+    <>
+      {problemText !== null && <Banner tone="warning" icon={ICONS.warning} message={problemText} />}
+      <ScrollScreen>
+        <View style={styles.summary}>
+          {amount !== null && (
+            <AmountText
+              amount={amount}
+              variant="display"
+              color={amount > 0 ? 'positive' : 'text'}
+              showSymbol
+              showPlusSign
+            />
+          )}
+          {record.merchant !== null && <Text style={styles.centeredText}>{record.merchant}</Text>}
+          <Text variant="secondary" color="textSecondary" style={styles.centeredText}>
+            {formatRelativeDate(record.date, today, 'MMMM d')} · {describeSource(record)}
+          </Text>
+        </View>
+        <PendingImportFields
+          item={{ ...item, notes: notes ?? item.notes }}
+          names={names}
+          onEdit={(newEdits) => setEdits({ ...edits, ...newEdits })}
+        />
+        <Button
+          variant="destructive"
+          label="Discard Import"
+          onPress={() => discardImport(record).then(finishEditing)}
+        />
+      </ScrollScreen>
+      <BottomPanel>
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            label="Save for Later"
+            onPress={() => commitEdits(`Matched ${payee}`, editPendingImport)}
+            style={styles.action}
+          />
+          <Button
+            label="Approve"
+            isDisabled={problem !== null}
+            onPress={() => commitEdits(`Approved ${payee}`, approvePendingImport)}
+            style={styles.action}
+          />
+        </View>
+      </BottomPanel>
+    </>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  summary: { alignItems: 'center', gap: SPACING.xs },
+  centeredText: { textAlign: 'center' },
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+  action: { flex: 1 },
+}));

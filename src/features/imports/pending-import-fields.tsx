@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { AccountPicker } from '../../components/account-picker';
+import { AmountRow } from '../../components/amount-row';
+import { CategoryPicker } from '../../components/category-picker';
+import { NotesField } from '../../components/notes-field';
+import { PayeePicker } from '../../components/payee-picker';
+import type { DisplayNames } from '../../core/accounts/get-display-names';
+import { isCaptured } from '../../core/imports/import-entry';
+import type { ImportEdits, PendingImport } from '../../core/imports/pending-import-queries';
+import { getCategorySide } from '../../core/transactions/category-side';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { getImportLabels } from './describe-imports';
+
+interface PendingImportFieldsProps {
+  item: PendingImport;
+  names: DisplayNames;
+  onEdit: (edits: ImportEdits) => void;
+}
+
+export function PendingImportFields({ item, names, onEdit }: PendingImportFieldsProps): ReactElement {
+  const [openPicker, setOpenPicker] = useState<'account' | 'payee' | 'transfer' | 'category' | null>(null);
+  const { record, amount, payeeId, categoryId, problem } = item;
+  const labels = getImportLabels(item, names);
+  const categorySide = useBudgetQuery(getCategorySide, record.accountId ?? '', payeeId);
+  const isInflow = amount === null ? record.amountText?.startsWith('+') === true : amount > 0;
+  const transferTitle = isInflow ? 'Transfer From' : 'Transfer To';
+  const transferAccountId = names.payees[payeeId ?? '']?.transferAccountId;
+  const canChooseAccount = isCaptured(record.source) || problem === 'accountMissing';
+  const closePicker = (): void => setOpenPicker(null);
+  const selectPayee = (id: string | null): void => onEdit({ payee: { payeeId: id, newPayeeName: null } });
+
+  return (
+    <>
+      <Section>
+        {record.amount === null && (
+          <AmountRow
+            title={isInflow ? 'Amount Received' : 'Amount Paid'}
+            amount={Math.abs(amount ?? 0)}
+            onChange={(magnitude) => onEdit({ amount: (isInflow ? magnitude : -magnitude) || undefined })}
+          />
+        )}
+        <ListRow title="Payee" value={labels.payee} onPress={() => setOpenPicker('payee')} />
+        {(categorySide !== 'none' || problem !== null) && (
+          <ListRow
+            title="Category"
+            value={names.categories[categoryId ?? '']?.name ?? labels.category}
+            onPress={() => setOpenPicker('category')}
+          />
+        )}
+        <ListRow
+          title="Account"
+          value={labels.account}
+          onPress={canChooseAccount ? () => setOpenPicker('account') : undefined}
+        />
+        <ListRow
+          title={transferTitle}
+          value={names.accounts[transferAccountId ?? '']?.name ?? 'None'}
+          onPress={() => setOpenPicker('transfer')}
+        />
+        <NotesField value={item.notes ?? ''} onChangeText={(notes) => onEdit({ notes })} />
+      </Section>
+      {openPicker === 'payee' && (
+        <PayeePicker
+          selectedId={payeeId}
+          allowsTransfers={false}
+          onSelect={selectPayee}
+          onCreate={(newPayeeName) => onEdit({ payee: { payeeId: null, newPayeeName } })}
+          onClear={() => selectPayee(null)}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'category' && (
+        <CategoryPicker
+          selectedId={categoryId}
+          noCategoryTitle="Uncategorized"
+          onSelect={(id) => onEdit({ categoryId: id })}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'account' && (
+        <AccountPicker
+          selectedId={record.accountId}
+          onSelect={(accountId) => onEdit({ accountId })}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'transfer' && (
+        <AccountPicker
+          title={transferTitle}
+          selectedId={transferAccountId}
+          excludedId={record.accountId}
+          onSelect={(id) =>
+            selectPayee(Object.values(names.payees).find((payee) => payee.transferAccountId === id)?.id ?? null)
+          }
+          onClose={closePicker}
+        />
+      )}
+    </>
+  );
+}

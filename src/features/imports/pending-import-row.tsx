@@ -1,0 +1,98 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountText } from '../../components/amount-text';
+import { TransactionDetails } from '../../components/transaction-details';
+import type { DisplayNames } from '../../core/accounts/get-display-names';
+import { approvePendingImport } from '../../core/imports/pending-import-commands';
+import type { PendingImport } from '../../core/imports/pending-import-queries';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useServices } from '../../hooks/use-services';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { Banner } from '../../ui/banner';
+import { createStyles } from '../../ui/create-styles';
+import { Icon, type IconSource } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
+import { ICONS } from '../../ui/icons';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
+import { describeProblem, describeSource, getImportLabels } from './describe-imports';
+import { IMPORT_ICONS } from './import-icons';
+
+interface PendingImportRowProps {
+  item: PendingImport;
+  names: DisplayNames;
+  onMapCard: () => void;
+}
+
+const APPROVE_ICON: IconSource = { ios: 'checkmark.circle', material: 'check_circle' };
+
+export function PendingImportRow({ item, names, onMapCard }: PendingImportRowProps): ReactElement {
+  const styles = useStyles();
+  const router = useRouter();
+  const { haptics } = useServices();
+  const runCommand = useUndoableCommand();
+  const isLargeText = useIsLargeText();
+  const { describeAmount, isHidden } = useMoneyFormatter();
+  const { record, amount, notes, problem } = item;
+  const { payee, category, account, isUncategorized } = getImportLabels(item, names);
+  const problemText = describeProblem(item, isHidden);
+  const canMapCard = problem === 'accountMissing' && record.card !== undefined;
+  const label = [payee, amount !== null && describeAmount(amount), category, account, describeSource(record), notes];
+
+  function openEditor(): void {
+    router.push({ pathname: '/edit-pending-import', params: { importId: record.id } });
+  }
+
+  function approveImport(): void {
+    if (runCommand(`Approved ${payee}`, (change) => approvePendingImport(change, record.id))) {
+      haptics.playFeedback('success');
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={openEditor} style={styles.content}>
+          <View style={!isLargeText && styles.line}>
+            <Text numberOfLines={1} style={styles.title}>
+              {payee}
+            </Text>
+            {amount !== null && <AmountText amount={amount} color={amount > 0 ? 'positive' : 'text'} showPlusSign />}
+          </View>
+          <TransactionDetails title={category} isUncategorized={isUncategorized} notes={notes} />
+          <View style={styles.source}>
+            <Icon source={IMPORT_ICONS[record.source]} size={13} />
+            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.title}>
+              {describeSource(record)} · {account}
+            </Text>
+          </View>
+        </Touchable>
+        <IconButton
+          label={`Approve ${payee}`}
+          icon={APPROVE_ICON}
+          isDisabled={problem !== null}
+          onPress={approveImport}
+        />
+      </View>
+      {problemText !== null && (
+        <Banner
+          tone="warning"
+          icon={ICONS.warning}
+          message={problemText}
+          action={canMapCard ? { label: 'Map Card', onPress: onMapCard } : { label: 'Fix', onPress: openEditor }}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.xs, backgroundColor: colors.surface },
+  content: { flex: 1, gap: 2, paddingStart: SPACING.lg, paddingVertical: SPACING.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  source: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+}));

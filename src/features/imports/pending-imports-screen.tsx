@@ -1,0 +1,97 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { AccountPicker } from '../../components/account-picker';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import { formatRelativeDate } from '../../core/dates/format-date';
+import { saveCardMapping } from '../../core/imports/card-mappings';
+import { isCaptured, type ImportRecord } from '../../core/imports/import-entry';
+import { listImportReviews } from '../../core/imports/import-reviews';
+import { listPendingImports } from '../../core/imports/pending-import-queries';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useToday } from '../../hooks/use-today';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { EmptyState } from '../../ui/empty-state';
+import { ListHeading } from '../../ui/list-heading';
+import { Separator } from '../../ui/separator';
+import { SPACING } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
+import { ApproveAllPanel } from './approve-all-panel';
+import { ImportOptions } from './import-options';
+import { ImportReviewCard } from './import-review-card';
+import { PendingImportRow } from './pending-import-row';
+
+const PAGE_SIZE = 100;
+const CARDS_STYLE: ViewStyle = { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg };
+
+export function PendingImportsScreen(): ReactElement {
+  const { syncScheduler } = useBudgetSession();
+  const runCommand = useUndoableCommand();
+  const today = useToday();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [unmappedRecord, setUnmappedRecord] = useState<ImportRecord | null>(null);
+  const items = useBudgetQuery(listPendingImports, today, limit);
+  const reviews = useBudgetQuery(listImportReviews);
+  const names = useBudgetQuery(getDisplayNames);
+
+  // Another device may already have approved or discarded some of these.
+  useEffect(() => syncScheduler.scheduleSync(0), [syncScheduler]);
+
+  function mapCard({ source, card }: ImportRecord, accountId: string): void {
+    if (isCaptured(source) && card !== undefined) {
+      runCommand('Mapped a card', (change) => saveCardMapping(change, { source, card, accountId }));
+    }
+  }
+
+  return (
+    <>
+      <VirtualList
+        data={items}
+        extraData={names}
+        keyExtractor={({ record }) => record.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={() => setLimit(items.length + PAGE_SIZE)}
+        ListHeaderComponent={
+          reviews.length === 0 ? null : (
+            <View style={CARDS_STYLE}>
+              {reviews.map((review) => (
+                <ImportReviewCard key={review.record.id} review={review} />
+              ))}
+            </View>
+          )
+        }
+        ListEmptyComponent={
+          reviews.length > 0 ? null : (
+            <EmptyState
+              title="Nothing to review"
+              message="New transactions from your bank, Wallet and messages wait here."
+            />
+          )
+        }
+        ListFooterComponent={
+          <View style={CARDS_STYLE}>
+            <ImportOptions />
+          </View>
+        }
+        renderItem={({ item, index }) => (
+          <>
+            {item.record.date === items[index - 1]?.record.date ? (
+              <Separator />
+            ) : (
+              <ListHeading title={formatRelativeDate(item.record.date, today, 'EEEE, MMMM d')} />
+            )}
+            <PendingImportRow item={item} names={names} onMapCard={() => setUnmappedRecord(item.record)} />
+          </>
+        )}
+      />
+      {items.length > 0 && <ApproveAllPanel isDisabled={items.every(({ problem }) => problem !== null)} />}
+      {unmappedRecord !== null && (
+        <AccountPicker
+          title="Map Card To"
+          onSelect={(accountId) => mapCard(unmappedRecord, accountId)}
+          onClose={() => setUnmappedRecord(null)}
+        />
+      )}
+    </>
+  );
+}

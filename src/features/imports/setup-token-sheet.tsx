@@ -1,0 +1,68 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { describeError } from '../../core/errors/describe-error';
+import { setUpSimpleFin } from '../../core/imports/set-up-simplefin';
+import { getBankSyncServer } from '../../core/runtime/sync-banks';
+import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useRuntime } from '../../hooks/use-runtime';
+import { useServices } from '../../hooks/use-services';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { DISCARD_CONFIRMATION } from '../../ui/discard-confirmation';
+import { ICONS } from '../../ui/icons';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+
+interface SetupTokenSheetProps {
+  isReplacing: boolean;
+  onConnected: () => void;
+  onClose: () => void;
+}
+
+export function SetupTokenSheet({ isReplacing, onConnected, onClose }: SetupTokenSheetProps): ReactElement {
+  const runtime = useRuntime();
+  const session = useBudgetSession();
+  const { bankSyncClient, controls } = useServices();
+  const [token, setToken] = useState('');
+  const setup = useMutation({
+    mutationFn: async () => setUpSimpleFin(bankSyncClient, await getBankSyncServer(runtime, session), token),
+    onSuccess(refusal) {
+      if (refusal === null) {
+        onClose();
+        onConnected();
+      }
+    },
+  });
+
+  async function cancelSetup(): Promise<void> {
+    if (token === '' || (await controls.confirmAction(DISCARD_CONFIRMATION))) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet title="SimpleFIN" onClose={cancelSetup}>
+      {isReplacing && (
+        <Banner tone="warning" icon={ICONS.warning} message="A new token replaces this budget’s current connection." />
+      )}
+      <ScrollScreen>
+        <Text variant="secondary" color="textSecondary">
+          Create a setup token on the SimpleFIN Bridge website and paste it here. Your server keeps the connection, not
+          this phone.
+        </Text>
+        <TextField
+          label="Setup token"
+          value={token}
+          onChangeText={setToken}
+          error={setup.error ? describeError(setup.error) : setup.data}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+        />
+        <Button label="Connect" isDisabled={token.trim() === ''} isLoading={setup.isPending} onPress={setup.mutate} />
+      </ScrollScreen>
+    </Sheet>
+  );
+}

@@ -1,0 +1,21 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { IMPORT_ICONS } from './import-icons';
+
+const EXPLANATION = Platform.select({
+  ios: 'Apple Wallet’s accounts can’t be read by this build or in this region. Instead, a Wallet automation in Shortcuts can run Log Transaction each time you pay.',
+  default:
+    'Google Wallet doesn’t share its transactions with other apps. Instead, import the notification or text that you get when you pay.',
+});
+
+export function WalletAlternativeSection(): ReactElement {
+  const router = useRouter();
+  return (
+    <Section title="Wallet" footer={EXPLANATION}>
+      <ListRow title="Paste Bank Message" icon={IMPORT_ICONS.paste} onPress={() => router.push('/paste-message')} />
+    </Section>
+  );
+}
