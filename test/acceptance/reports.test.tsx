@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { saveAccountTerms } from '../../src/core/reports/saved-terms';
 import { HIDE_BALANCES } from '../../src/core/settings/display-settings';
@@ -97,9 +97,11 @@ describe('reports', () => {
     );
 
     it('orders spending by name', async () => {
-      await renderHidden('/reports/spending');
+      await renderHidden('/reports');
 
-      expect(screen.getAllByText(/^(Groceries|Uncategorized)$/)[0]).toHaveTextContent('Groceries');
+      await pressButton(/^Spending This Month/);
+
+      expect((await screen.findAllByText(/^(Groceries|Uncategorized)$/))[0]).toHaveTextContent('Groceries');
     });
   });
 });

@@ -54,8 +54,11 @@ export async function calculateNetWorthReport(
   monthCount: number | null,
 ): Promise<NetWorthReport> {
   const reportMonths = listReportMonths(database, currentMonth, monthCount);
-  const changes = await scanTransactions(database, { signal, startDate: `${reportMonths[0]}-01` }, (bounds) =>
-    listBalanceChanges(database, bounds),
+  const [firstMonth = currentMonth] = reportMonths;
+  const firstStoredMonth = toStoredMonth(firstMonth);
+  const changes = await scanTransactions(database, { signal, startDate: `${firstMonth}-01` }, (bounds) =>
+    // The correction of a transfer can be in an earlier month, which is part of the opening balance.
+    listBalanceChanges(database, bounds).filter(({ storedMonth }) => storedMonth >= firstStoredMonth),
   );
   const changesByAccountId = Object.groupBy(changes, (change) => change.accountId);
   const changesByMonth = Object.groupBy(changes, (change) => change.storedMonth);

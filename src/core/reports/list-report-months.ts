@@ -1,6 +1,6 @@
 import type { Database } from '../database/database';
 import { fromStoredDate, toStoredDate } from '../dates/calendar-date';
-import { getMonth, listMonths, type Month } from '../dates/month';
+import { addMonths, getMonth, listMonths, type Month } from '../dates/month';
 import { MIN_REPORT_DATE } from './period';
 
 /** The month of the earliest transaction, or `currentMonth` when that is earlier. */
@@ -14,6 +14,7 @@ export function getFirstReportMonth(database: Database, currentMonth: Month): Mo
 
 /** The last `monthCount` months of the budget's history, oldest first. Null means all of them. */
 export function listReportMonths(database: Database, currentMonth: Month, monthCount: number | null): Month[] {
-  const months = listMonths(getFirstReportMonth(database, currentMonth), currentMonth);
-  return monthCount === null ? months : months.slice(-monthCount);
+  const firstMonth = getFirstReportMonth(database, currentMonth);
+  const requestedMonth = monthCount === null ? firstMonth : addMonths(currentMonth, 1 - monthCount);
+  return listMonths(requestedMonth > firstMonth ? requestedMonth : firstMonth, currentMonth);
 }

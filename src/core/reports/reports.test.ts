@@ -124,8 +124,10 @@ describe('calculateNetWorthReport', () => {
     ]);
   });
 
-  it('shows no change for a transfer that was started before the first month', async () => {
-    expect(await calculateNetWorthReport(database, undefined, TEST_MONTH, 1)).toMatchObject({ change: -2530 });
+  it('is not changed by a transfer that was started before the first month', async () => {
+    const report = await calculateNetWorthReport(database, undefined, TEST_MONTH, 1);
+
+    expect(report).toMatchObject({ netWorth: -424285, change: -2530 });
   });
 
   it('lists the current month when every transaction is in the future', async () => {

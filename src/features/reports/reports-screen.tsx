@@ -59,7 +59,7 @@ export function ReportsScreen(): ReactElement {
           figures={income.data && getIncomeFigures(income.data)}
           error={income.error}
         >
-          {income.data && <ChartPreview data={toIncomeChart(income.data)} />}
+          {income.data && <ChartPreview data={toIncomeChart(income.data)} showsTotals />}
         </ReportCard>
         {projectedAccounts.length > 0 && (
           <Section title="Estimates">
