@@ -84,6 +84,17 @@ describe('Currency', () => {
     expect(screen.getByText('15.01.2027')).toBeOnTheScreen();
   });
 
+  it('shows no symbol after a switch from a GBP budget to one without a currency', async () => {
+    const { runtime } = await renderApp(createBudget('GBP').budget, '/budget');
+    const { session } = runtime.state.getState();
+    const localBudget = { ...session.localBudget, directory: 'budgets/other' };
+    expect(screen.getAllByText('£0.00')).not.toHaveLength(0);
+
+    await act(() => runtime.state.setState({ session: { ...session, localBudget, budget: createBudget('').budget } }));
+
+    expect(screen.getByRole('button', { name: /^To Budget/ })).not.toHaveTextContent(/£/);
+  });
+
   it('warns about yen on a server that stores them at another scale', async () => {
     const { runtime } = await renderApp(createBudget('JPY').budget, '/currency');
 
