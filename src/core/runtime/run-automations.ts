@@ -2,6 +2,7 @@ import { type } from 'arktype';
 import type { Budget } from '../changes/budget';
 import { getSyncState } from '../changes/sync-state';
 import { runDueFunding } from '../funding/run-funding';
+import { advanceSchedules } from '../schedules/advance-schedules';
 import type { Setting } from '../settings/settings-store';
 import { isClockWrong } from '../sync/server-clock';
 import { applyPendingTagEdits } from '../tags/apply-pending-tag-edits';
@@ -10,7 +11,7 @@ import type { Runtime } from './runtime';
 /** A write that the app makes by itself. Once its work is done it must write nothing, or sync would never stop. */
 type Automation = (budget: Budget) => void;
 
-const AUTOMATIONS: Automation[] = [applyPendingTagEdits, runDueFunding];
+const AUTOMATIONS: Automation[] = [applyPendingTagEdits, advanceSchedules, runDueFunding];
 
 /** Whether an automation threw in the latest run. */
 export const HAS_AUTOMATION_FAILED: Setting<boolean> = {

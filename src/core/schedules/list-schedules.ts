@@ -2,11 +2,14 @@ import type { Database } from '../database/database';
 import type { Flag } from '../database/synced-tables';
 import { fromStoredDate, isCalendarDate } from '../dates/calendar-date';
 import { isRecurrence } from '../dates/recurrence';
+import { AppError } from '../errors/app-error';
 import { isValidAmount, type Amount } from '../money/amount';
-import { isFiniteNumber, isValueRange, type Rule, type RuleCondition } from '../rules/rule';
+import { listPayees, type Payee } from '../payees/payee-queries';
+import { isFiniteNumber, isValueRange, type Rule } from '../rules/rule';
 import { createRuleLookups, type RuleLookups } from '../rules/rule-lookups';
 import { listRulesByIds } from '../rules/rule-queries';
 import type { Schedule, ScheduleAmountCondition, ScheduleDateCondition } from './schedule';
+import { findScheduleCondition } from './schedule-rule';
 
 interface ScheduleRow {
   id: string;
@@ -18,11 +21,16 @@ interface ScheduleRow {
   customUpcomingLength: string | null;
 }
 
+interface ScheduleLookups extends Pick<RuleLookups, 'findAccount'> {
+  payeesById: ReadonlyMap<string | null, Payee>;
+}
+
+/** `schedule_id` has no index, so CROSS JOIN fixes the order in which the tables are read. */
 const SCHEDULES_SQL = `
   SELECT s.id, s.name, s.rule AS ruleId, s.completed AS isCompleted, s.posts_transaction AS postsTransaction,
     s.custom_upcoming_length AS customUpcomingLength,
     IIF(n.local_next_date_ts = n.base_next_date_ts, n.local_next_date, n.base_next_date) AS nextDate
-  FROM schedules_next_date n JOIN schedules s ON s.id = n.schedule_id
+  FROM schedules_next_date n CROSS JOIN schedules s ON s.id = n.schedule_id
   WHERE s.tombstone = 0 AND s.rule IS NOT NULL
   GROUP BY s.id
   ORDER BY nextDate, s.id`;
@@ -30,30 +38,47 @@ const SCHEDULES_SQL = `
 /** Live schedules, completed ones included, by next date. One without a readable rule, date or amount is left out. */
 export function listSchedules(database: Database): Schedule[] {
   const rows = database.selectRows<ScheduleRow>(SCHEDULES_SQL);
+  if (rows.length === 0) {
+    return [];
+  }
   const ruleIds = rows.map((row) => row.ruleId);
   const rulesById = new Map(listRulesByIds(database, ruleIds).map((rule) => [rule.id, rule]));
-  const lookups = createRuleLookups(database);
+  const lookups: ScheduleLookups = {
+    payeesById: new Map(listPayees(database).map((payee) => [payee.id, payee])),
+    findAccount: createRuleLookups(database).findAccount,
+  };
   return rows.flatMap((row) => {
     const rule = rulesById.get(row.ruleId);
     return (rule && parseSchedule(row, rule, lookups)) ?? [];
   });
 }
 
-function parseSchedule(row: ScheduleRow, rule: Rule, lookups: RuleLookups): Schedule | null {
+export function getSchedule(database: Database, scheduleId: string): Schedule {
+  const schedule = listSchedules(database).find(({ id }) => id === scheduleId);
+  if (schedule === undefined) {
+    throw new AppError('rowDeleted', `scheduleId ${scheduleId} is not a live schedule`);
+  }
+  return schedule;
+}
+
+function parseSchedule(row: ScheduleRow, rule: Rule, lookups: ScheduleLookups): Schedule | null {
   const amountCondition = parseAmountCondition(rule);
   const dateCondition = parseDateCondition(rule);
   const nextDate = fromStoredDate(row.nextDate ?? 0);
   if (amountCondition === null || dateCondition === null || !isCalendarDate(nextDate)) {
     return null;
   }
+  const payee = lookups.payeesById.get(findConditionId(rule, 'payee'));
+  const amount = getEffectiveAmount(amountCondition);
   return {
     id: row.id,
     name: row.name || null,
+    title: row.name || describePayee(payee, amount),
     ruleId: rule.id,
-    payeeId: lookups.findPayee(findConditionId(rule, 'payee'))?.id ?? null,
+    payeeId: payee?.id ?? null,
     accountId: lookups.findAccount(findConditionId(rule, 'account'))?.id ?? null,
     amountCondition,
-    amount: getEffectiveAmount(amountCondition),
+    amount,
     dateCondition,
     nextDate,
     isCompleted: row.isCompleted === 1,
@@ -63,12 +88,15 @@ function parseSchedule(row: ScheduleRow, rule: Rule, lookups: RuleLookups): Sche
   };
 }
 
-function findCondition(rule: Rule, field: string, operators: readonly string[]): RuleCondition | undefined {
-  return rule.conditions.find((condition) => condition.field === field && operators.includes(condition.op));
+function describePayee(payee: Payee | undefined, amount: Amount): string {
+  if (payee?.transferAccountId) {
+    return `Transfer ${amount < 0 ? 'to' : 'from'} ${payee.name}`;
+  }
+  return payee?.name || 'Unnamed schedule';
 }
 
 function findConditionId(rule: Rule, field: 'payee' | 'account'): string | null {
-  const value = findCondition(rule, field, ['is'])?.value;
+  const value = findScheduleCondition(rule.conditions, field)?.value;
   return typeof value === 'string' ? value : null;
 }
 
@@ -78,7 +106,7 @@ function isAmount(value: unknown): value is Amount {
 
 function parseAmountCondition(rule: Rule): ScheduleAmountCondition | null {
   // Actual's rule editor can remove the condition. Actual then posts an amount of 0.
-  const { op, value } = findCondition(rule, 'amount', ['is', 'isapprox', 'isbetween']) ?? { op: 'is', value: 0 };
+  const { op, value } = findScheduleCondition(rule.conditions, 'amount') ?? { op: 'is', value: 0 };
   if (op === 'is' || op === 'isapprox') {
     return isAmount(value) ? { op, value } : null;
   }
@@ -86,13 +114,13 @@ function parseAmountCondition(rule: Rule): ScheduleAmountCondition | null {
 }
 
 function parseDateCondition(rule: Rule): ScheduleDateCondition | null {
-  const condition = findCondition(rule, 'date', ['is', 'isapprox']);
+  const condition = findScheduleCondition(rule.conditions, 'date');
   const value = condition?.value;
   const isValid = (typeof value === 'string' && isCalendarDate(value)) || isRecurrence(value);
   return isValid ? { op: condition?.op === 'is' ? 'is' : 'isapprox', value } : null;
 }
 
-function getEffectiveAmount({ op, value }: ScheduleAmountCondition): Amount {
+export function getEffectiveAmount({ op, value }: ScheduleAmountCondition): Amount {
   // Adding 0 turns the -0 that Math.round(-0.5) returns into 0.
   return op === 'isbetween' ? Math.round((value.num1 + value.num2) / 2) + 0 : value;
 }

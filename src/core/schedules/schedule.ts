@@ -6,15 +6,19 @@ import type { RuleAction, ValueRange } from '../rules/rule';
 export type ScheduleAmountCondition =
   { op: 'is' | 'isapprox'; value: Amount } | { op: 'isbetween'; value: ValueRange<Amount> };
 
+/** A date for a one-time schedule. */
+export type ScheduleDates = CalendarDate | Recurrence;
+
 export interface ScheduleDateCondition {
   op: 'is' | 'isapprox';
-  /** A date for a one-time schedule. */
-  value: CalendarDate | Recurrence;
+  value: ScheduleDates;
 }
 
 export interface Schedule {
   id: string;
   name: string | null;
+  /** The name, or else the payee, in the user's words. */
+  title: string;
   ruleId: string;
   /** Resolved through `payee_mapping`. Null when the schedule has no payee or the payee was deleted. */
   payeeId: string | null;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LabelledAmount } from '../../components/labelled-amount';
 import { AmountDisplay } from '../../components/amount-display';
 import { AMOUNT_SCALE, type Amount } from '../../core/money/amount';
 import { evaluateAmountInput, type AmountInput } from '../../core/money/amount-input';
@@ -8,7 +9,6 @@ import { createStyles } from '../../ui/create-styles';
 import { Text } from '../../ui/text';
 import { RADIUS, READABLE_WIDTH, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { LabelledAmount } from './labelled-amount';
 
 interface ReconcileSummaryProps {
   statementInput: AmountInput;

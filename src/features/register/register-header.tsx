@@ -1,13 +1,17 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { AccountProjectionRow } from '../../components/account-projection-row';
 import { AmountText } from '../../components/amount-text';
+import { LabelledAmount } from '../../components/labelled-amount';
 import { calculateAccountsTotal, listAccounts, type Account } from '../../core/accounts/list-accounts';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { Chip } from '../../ui/chip';
 import { createStyles } from '../../ui/create-styles';
+import { Section } from '../../ui/section';
 import { SPACING } from '../../ui/theme';
-import { LabelledAmount } from './labelled-amount';
+import { CardStatementLink } from './card-statement-link';
+import { UpcomingSection } from './upcoming-section';
 
 /** `account` is undefined for All Accounts. */
 export function RegisterHeader({ account }: { account: Account | undefined }): ReactElement {
@@ -15,21 +19,30 @@ export function RegisterHeader({ account }: { account: Account | undefined }): R
   const router = useRouter();
   const accounts = useBudgetQuery(listAccounts);
   return (
-    <View style={styles.header}>
-      <AmountText amount={account?.balance ?? calculateAccountsTotal(accounts)} variant="display" showSymbol />
-      {account && (
-        <View style={styles.details}>
-          <LabelledAmount label="Cleared" amount={account.clearedBalance} />
-          <LabelledAmount label="Uncleared" amount={account.balance - account.clearedBalance} />
-          <View style={styles.action}>
-            <Chip
-              label="Reconcile"
-              onPress={() => router.push({ pathname: '/reconcile', params: { accountId: account.id } })}
-            />
+    <>
+      <View style={styles.header}>
+        <AmountText amount={account?.balance ?? calculateAccountsTotal(accounts)} variant="display" showSymbol />
+        {account && (
+          <View style={styles.details}>
+            <LabelledAmount label="Cleared" amount={account.clearedBalance} />
+            <LabelledAmount label="Uncleared" amount={account.balance - account.clearedBalance} />
+            <View style={styles.action}>
+              <Chip
+                label="Reconcile"
+                onPress={() => router.push({ pathname: '/reconcile', params: { accountId: account.id } })}
+              />
+            </View>
           </View>
-        </View>
-      )}
-    </View>
+        )}
+        {account?.kind === 'credit' && !account.isClosed && <CardStatementLink accountId={account.id} />}
+        {account && (
+          <Section>
+            <AccountProjectionRow accountId={account.id} />
+          </Section>
+        )}
+      </View>
+      <UpcomingSection accountId={account?.id ?? null} />
+    </>
   );
 }
 

@@ -1,6 +1,7 @@
 import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { MenuButton } from '../../components/menu-button';
+import { isLiveRow } from '../../core/database/is-live-row';
 import { deleteTransaction } from '../../core/transactions/delete-transaction';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useServices } from '../../hooks/use-services';
@@ -36,6 +37,8 @@ function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): Rea
   const runClosingCommand = useClosingCommand(hasUnsavedInput);
   const storedDates = [transaction, ...counterparts].map(({ date }) => date);
   const isTransfer = transaction.transferId !== null;
+  const scheduleId = transaction.scheduleId ?? '';
+  const hasSchedule = useBudgetQuery(isLiveRow, 'schedules', scheduleId);
   const noun = isTransfer ? 'transfer' : 'transaction';
 
   async function confirmIfReconciled(confirmLabel: 'Save' | 'Delete'): Promise<boolean> {
@@ -69,12 +72,23 @@ function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): Rea
     icon: { ios: 'wand.and.stars', material: 'auto_fix_high' },
     onSelect: () => router.push({ pathname: '/edit-rule', params: { transactionId } }),
   };
+  const scheduleAction: MenuAction = {
+    title: hasSchedule ? 'View Schedule' : 'Create Schedule',
+    icon: { ios: 'calendar', material: 'calendar_month' },
+    // A schedule is a full screen, so it replaces this sheet instead of opening above it.
+    onSelect: () =>
+      hasSchedule
+        ? router.replace({ pathname: '/schedule', params: { scheduleId } })
+        : router.push({ pathname: '/edit-schedule', params: { transactionId } }),
+  };
   const deleteAction = { title: 'Delete', icon: ICONS.delete, isDestructive: true, onSelect: deleteAndClose };
   return (
     <>
       <Stack.Screen
         options={{
-          headerRight: () => <MenuButton label="Transaction actions" sections={[[createRuleAction], [deleteAction]]} />,
+          headerRight: () => (
+            <MenuButton label="Transaction actions" sections={[[createRuleAction, scheduleAction], [deleteAction]]} />
+          ),
         }}
       />
       <TransactionEditor

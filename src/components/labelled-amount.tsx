@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import type { Amount } from '../../core/money/amount';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { Text, type TextProps } from '../../ui/text';
+import type { Amount } from '../core/money/amount';
+import { useMoneyFormatter } from '../hooks/use-money-formatter';
+import { Text, type TextProps } from '../ui/text';
+import { AmountText } from './amount-text';
 
 interface LabelledAmountProps extends Pick<TextProps, 'variant' | 'color'> {
   label: string;

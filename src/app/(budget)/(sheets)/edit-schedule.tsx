@@ -1,0 +1,22 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { parseLinkDate } from '../../../features/schedules/parse-link-date';
+import { ScheduleEditorScreen } from '../../../features/schedules/schedule-editor-screen';
+import { useToday } from '../../../hooks/use-today';
+
+export default function EditScheduleRoute(): ReactElement {
+  const { scheduleId, transactionId, date } = useLocalSearchParams();
+  const today = useToday();
+  const source = {
+    scheduleId: scheduleId ? String(scheduleId) : null,
+    transactionId: transactionId ? String(transactionId) : null,
+    startDate: parseLinkDate(date) ?? today,
+  };
+  return (
+    <>
+      <Stack.Screen options={{ title: scheduleId ? 'Edit Schedule' : 'New Schedule' }} />
+      {/* A link can change the parameters of this route while it is open. */}
+      <ScheduleEditorScreen key={source.scheduleId ?? source.transactionId} source={source} />
+    </>
+  );
+}

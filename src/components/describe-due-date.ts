@@ -1,0 +1,45 @@
+import type { CalendarDate } from '../core/dates/calendar-date';
+import { toDayNumber } from '../core/dates/day-number';
+import { formatDate, formatRelativeDate } from '../core/dates/format-date';
+import { formatCount } from '../core/encoding/format-count';
+import type { ScheduleStatus } from '../core/schedules/list-schedule-states';
+import type { StatusBadgeProps } from '../ui/status-badge';
+
+/** Such as "Jan 20". */
+export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
+  return formatDate(date, addYearIfOther('MMM d', date, today));
+}
+
+/** Such as "Wednesday, January 20". */
+export function formatLongDate(date: CalendarDate, today: CalendarDate): string {
+  return formatDate(date, addYearIfOther('EEEE, MMMM d', date, today));
+}
+
+/** Such as "In 5 days". `date` is after `today`. */
+export function describeDaysUntil(date: CalendarDate, today: CalendarDate): string {
+  return `In ${formatCount(toDayNumber(date) - toDayNumber(today), 'day')}`;
+}
+
+export function describeScheduleStatus(
+  status: ScheduleStatus,
+  date: CalendarDate,
+  today: CalendarDate,
+): StatusBadgeProps {
+  switch (status) {
+    case 'missed':
+      return { label: `Missed ${formatShortDate(date, today)}`, tone: 'negative' };
+    case 'due':
+      return { label: 'Due today', tone: 'warning' };
+    case 'upcoming':
+    case 'scheduled':
+      return { label: formatRelativeDate(date, today, addYearIfOther('EEE, MMM d', date, today)), tone: 'neutral' };
+    case 'paid':
+      return { label: 'Paid', tone: 'positive' };
+    case 'completed':
+      return { label: 'Completed', tone: 'neutral' };
+  }
+}
+
+function addYearIfOther(pattern: string, date: CalendarDate, today: CalendarDate): string {
+  return date.slice(0, 4) === today.slice(0, 4) ? pattern : `${pattern}, yyyy`;
+}

@@ -1,0 +1,42 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { DisplayNames } from '../core/accounts/get-display-names';
+import { getTransactionLabels } from '../core/accounts/get-transaction-labels';
+import type { CalendarDate } from '../core/dates/calendar-date';
+import type { ScheduledTransaction } from '../core/schedules/scheduled-transaction';
+import { describeScheduleStatus } from './describe-due-date';
+import { PaymentRow } from './payment-row';
+
+interface ScheduledTransactionRowProps {
+  transaction: ScheduledTransaction;
+  names: DisplayNames;
+  today: CalendarDate;
+  showsAccount: boolean;
+}
+
+/** Opens the schedule at this occurrence, or the saved transaction once it is paid. */
+export function ScheduledTransactionRow({
+  transaction,
+  names,
+  today,
+  showsAccount,
+}: ScheduledTransactionRowProps): ReactElement {
+  const router = useRouter();
+  const { id, scheduleId, accountId, name, amount, isEstimate, status, date, occurrenceDate } = transaction;
+  const labels = getTransactionLabels(transaction, names);
+  const accountLabel = accountId === '' ? 'No account' : labels.account;
+  const route =
+    status === 'paid'
+      ? { pathname: '/edit-transaction', params: { transactionId: id } }
+      : { pathname: '/schedule', params: { scheduleId, date: occurrenceDate } };
+  return (
+    <PaymentRow
+      title={name ?? labels.payee}
+      subtitle={showsAccount ? `${labels.category} · ${accountLabel}` : labels.category}
+      amount={amount}
+      isEstimate={isEstimate}
+      status={describeScheduleStatus(status, date, today)}
+      onPress={() => router.push(route)}
+    />
+  );
+}

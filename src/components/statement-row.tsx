@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import type { Statement } from '../core/credit-cards/list-statements';
+import type { CalendarDate } from '../core/dates/calendar-date';
+import { negateAmount, type Amount } from '../core/money/amount';
+import type { StatusBadgeProps } from '../ui/status-badge';
+import { describeScheduleStatus } from './describe-due-date';
+import { PaymentRow } from './payment-row';
+
+interface StatementRowProps {
+  statement: Statement;
+  title: string;
+  subtitle: string;
+  owedAmount: Amount;
+  today: CalendarDate;
+  onPress: () => void;
+}
+
+export function StatementRow({ statement, owedAmount, today, ...rowProps }: StatementRowProps): ReactElement {
+  return (
+    <PaymentRow
+      {...rowProps}
+      amount={statement.status === 'open' ? null : negateAmount(owedAmount)}
+      status={describeStatementStatus(statement, today)}
+    />
+  );
+}
+
+export function describeStatementStatus({ status, dueDate }: Statement, today: CalendarDate): StatusBadgeProps {
+  switch (status) {
+    case 'open':
+    case 'unpaid':
+      return describeScheduleStatus('upcoming', dueDate, today);
+    case 'due':
+    case 'paid':
+      return describeScheduleStatus(status, dueDate, today);
+    case 'overdue':
+      return { label: 'Past due', tone: 'negative' };
+    case 'carriedOver':
+      return { label: 'Carried over', tone: 'neutral' };
+    case 'nothingDue':
+      return { label: 'Nothing due', tone: 'neutral' };
+  }
+}

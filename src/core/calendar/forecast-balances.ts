@@ -1,0 +1,108 @@
+import { isDebtKind } from '../accounts/account-kind';
+import { listAccounts, type Account } from '../accounts/list-accounts';
+import type { LiveTransactionRow } from '../database/client-tables';
+import type { Database } from '../database/database';
+import {
+  addCalendarDays,
+  fromStoredDate,
+  isCalendarDate,
+  toStoredDate,
+  type CalendarDate,
+} from '../dates/calendar-date';
+import { isValidAmount, sumAmounts, type Amount } from '../money/amount';
+import { listScheduleStates } from '../schedules/list-schedule-states';
+import { listPendingDates } from '../schedules/pending-dates';
+import { compareByDate, previewOccurrences } from '../schedules/preview-occurrences';
+import { createSideLister, type ScheduledTransaction } from '../schedules/scheduled-transaction';
+
+/** An older missed date was most likely paid without being linked to its schedule. */
+const MISSED_DAY_COUNT = 30;
+
+type BalanceChange = Pick<ScheduledTransaction, 'id' | 'accountId' | 'date' | 'amount' | 'name' | 'payeeId'>;
+
+export interface ForecastStep extends BalanceChange {
+  /** After this change. */
+  balance: Amount;
+}
+
+export interface AccountForecast {
+  account: Account;
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+  /** The balance without transactions dated after today. */
+  startBalance: Amount;
+  endBalance: Amount;
+  steps: ForecastStep[];
+  /** The first day on which the balance falls below zero. Always null for a debt, which is normally negative. */
+  shortfallDate: CalendarDate | null;
+}
+
+/** Projects each open on-budget account `dayCount` days ahead, from its schedules and its future-dated transactions. */
+export function forecastBalances(database: Database, today: CalendarDate, dayCount: number): AccountForecast[] {
+  const endDate = addCalendarDays(today, dayCount);
+  const enteredChanges = listFutureTransactions(database, today);
+  // Within a day inflows come first, so only a day that ends below zero is a shortfall.
+  const changes = [...enteredChanges, ...listScheduledChanges(database, today, endDate)]
+    .filter(({ date }) => date <= endDate)
+    .sort((first, second) => compareByDate(first, second) || second.amount - first.amount);
+
+  return listAccounts(database)
+    .filter(({ isOffBudget, isClosed }) => !isOffBudget && !isClosed)
+    .map((account) => {
+      const isInAccount = ({ accountId }: BalanceChange): boolean => accountId === account.id;
+      const startBalance = account.balance - sumAmounts(enteredChanges.filter(isInAccount), ({ amount }) => amount);
+      const steps = addRunningBalances(changes.filter(isInAccount), startBalance);
+      const shortfall = steps.find(({ balance, amount }) => balance < 0 && balance - amount >= 0);
+      return {
+        account,
+        startDate: today,
+        endDate,
+        startBalance,
+        endBalance: steps.at(-1)?.balance ?? startBalance,
+        steps,
+        shortfallDate: isDebtKind(account.kind) ? null : (shortfall?.date ?? null),
+      };
+    });
+}
+
+function listFutureTransactions(database: Database, today: CalendarDate): BalanceChange[] {
+  return database
+    .selectRows<LiveTransactionRow>('SELECT * FROM client_live_transactions WHERE date > ? AND isChild = 0', [
+      toStoredDate(today),
+    ])
+    .map(({ id, accountId, date, amount, payeeId }) => ({
+      id,
+      accountId,
+      date: fromStoredDate(date),
+      amount,
+      payeeId,
+      name: null,
+    }))
+    .filter(({ date, amount }) => isCalendarDate(date) && isValidAmount(amount));
+}
+
+/** A recently missed date is still expected, and counts today. */
+function listScheduledChanges(database: Database, today: CalendarDate, endDate: CalendarDate): BalanceChange[] {
+  const startDate = addCalendarDays(today, -MISSED_DAY_COUNT);
+  const previews = previewOccurrences(database, {
+    schedules: listScheduleStates(database, today),
+    today,
+    listDates: (schedule) => listPendingDates(schedule, { startDate, endDate }),
+  });
+  return previews.flatMap(createSideLister(database)).map(({ id, accountId, date, amount, payeeId, name }) => ({
+    id,
+    accountId,
+    date: date < today ? today : date,
+    amount,
+    payeeId,
+    name,
+  }));
+}
+
+function addRunningBalances(changes: readonly BalanceChange[], startBalance: Amount): ForecastStep[] {
+  let balance = startBalance;
+  return changes.map((change) => {
+    balance += change.amount;
+    return { ...change, balance };
+  });
+}

@@ -1,0 +1,66 @@
+import { getOpenCycleMonth } from '../credit-cards/billing-cycle';
+import { listCreditCards } from '../credit-cards/card-details';
+import { listStatements } from '../credit-cards/list-statements';
+import type { Database } from '../database/database';
+import { addCalendarDays, type CalendarDate } from '../dates/calendar-date';
+import { addMonths } from '../dates/month';
+import { listScheduleStates } from '../schedules/list-schedule-states';
+import { listPendingDates } from '../schedules/pending-dates';
+import { previewOccurrences } from '../schedules/preview-occurrences';
+import type { DueItem } from './plan-reminders';
+import type { ReminderDays } from './reminder-settings';
+
+/** Reminders for bills keep arriving for this long when the app is not opened. */
+const BILL_DAY_COUNT = 90;
+
+export function listDueItems(database: Database, reminderDays: ReminderDays, today: CalendarDate): DueItem[] {
+  if (Object.keys(reminderDays).length === 0) {
+    return [];
+  }
+  return [...listCardItems(database, reminderDays, today), ...listBillItems(database, reminderDays, today)];
+}
+
+/** Includes the open cycle, because the app may not run between its close and its due date. */
+function listCardItems(database: Database, reminderDays: ReminderDays, today: CalendarDate): DueItem[] {
+  return listCreditCards(database).flatMap((card) => {
+    const { id, name } = card.account;
+    const daysBefore = reminderDays[id];
+    if (daysBefore === undefined) {
+      return [];
+    }
+    const openMonth = getOpenCycleMonth(card.details, today);
+    return listStatements(database, card, { firstMonth: addMonths(openMonth, -2), lastMonth: openMonth, today })
+      .filter(({ remainingAmount }) => remainingAmount > 0)
+      .map(({ closeDate, dueDate, status, remainingAmount }) => ({
+        id: `${id}:${closeDate}`,
+        title: `${name} payment`,
+        dueDate,
+        daysBefore,
+        amount: status === 'open' ? null : remainingAmount,
+        isEstimate: false,
+        path: `/credit-card?accountId=${encodeURIComponent(id)}`,
+      }));
+  });
+}
+
+function listBillItems(database: Database, reminderDays: ReminderDays, today: CalendarDate): DueItem[] {
+  const schedules = listScheduleStates(database, today).filter(({ id }) => reminderDays[id] !== undefined);
+  const range = { startDate: today, endDate: addCalendarDays(today, BILL_DAY_COUNT) };
+  const previews = previewOccurrences(database, {
+    schedules,
+    today,
+    listDates: (schedule) => listPendingDates(schedule, range),
+  });
+  const previewsByScheduleId = Object.groupBy(previews, ({ scheduleId }) => scheduleId);
+  return schedules.flatMap(({ id, title }) =>
+    (previewsByScheduleId[id] ?? []).map(({ occurrenceDate, amount, isEstimate }) => ({
+      id: `${id}:${occurrenceDate}`,
+      title,
+      dueDate: occurrenceDate,
+      daysBefore: reminderDays[id] ?? 0,
+      amount,
+      isEstimate,
+      path: `/schedule?scheduleId=${encodeURIComponent(id)}&date=${occurrenceDate}`,
+    })),
+  );
+}

@@ -1,0 +1,113 @@
+import { insertTransaction, insertTransfer } from '../../../test/support/builders';
+import { registerCleanup } from '../../../test/support/register-cleanup';
+import { insertCreditCard, insertSchedule } from '../../../test/support/schedule-builders';
+import { createTestBudget } from '../../../test/support/test-budget';
+import { createTestRuntime } from '../../../test/support/test-server';
+import { REMINDER_DAYS } from '../notifications/reminder-settings';
+import { HIDE_BALANCES } from '../settings/display-settings';
+import { refreshReminders, watchReminders } from './watch-reminders';
+
+describe('watchReminders with a statement of 300.00 that is due on 25 January', () => {
+  let budget, cardId, runtime, scheduler, stopWatching;
+
+  async function listBodies() {
+    await jest.runAllTimersAsync();
+    return [...scheduler.notifications.values()].map(({ body }) => body);
+  }
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    budget = createTestBudget();
+    cardId = insertCreditCard(budget, { amountsByDate: { '2026-12-10': -30000 } });
+    budget.settings.setValue(REMINDER_DAYS, { [cardId]: 0 });
+    runtime = createTestRuntime();
+    scheduler = runtime.services.notificationScheduler;
+    scheduler.permissionStatus = 'granted';
+    stopWatching = watchReminders(runtime);
+    registerCleanup(stopWatching);
+    runtime.state.setState({ isStarted: true, session: { budget, close: jest.fn() } });
+    await jest.runAllTimersAsync();
+  });
+
+  it('schedules the statement with its amount and the open cycle without one', async () => {
+    expect(await listBodies()).toEqual(['300.00 is due today.', 'Due today.']);
+  });
+
+  it.each([
+    [10000, ['200.00 is due today.', 'Due today.']],
+    [30000, []],
+  ])('after a payment of %i leaves %j', async (amount, expectedBodies) => {
+    insertTransfer(budget, { toAccountId: cardId, amount });
+
+    expect(await listBodies()).toEqual(expectedBodies);
+  });
+
+  it('removes the amounts when Hide Balances is turned on', async () => {
+    runtime.settings.setValue(HIDE_BALANCES, true);
+
+    expect(await listBodies()).toEqual(['Due today.', 'Due today.']);
+  });
+
+  it('follows a change of the reminder settings', async () => {
+    budget.settings.setValue(REMINDER_DAYS, { [insertSchedule(budget, { date: '2027-01-20' })]: 1 });
+
+    expect(await listBodies()).toEqual(['50.00 is due tomorrow.', '50.00 is due today.']);
+  });
+
+  it('schedules nothing for a paid bill', async () => {
+    const scheduleId = insertSchedule(budget, { date: '2027-01-17' });
+    budget.settings.setValue(REMINDER_DAYS, { [scheduleId]: 1 });
+
+    insertTransaction(budget, { scheduleId });
+
+    expect(await listBodies()).toEqual([]);
+  });
+
+  it('cancels only the reminders when there is no budget', async () => {
+    await scheduler.scheduleNotification({ id: 'other', body: 'Other', deliveryTime: 1 });
+
+    runtime.state.setState({ session: null });
+
+    expect(await listBodies()).toEqual(['Other']);
+  });
+
+  it('keeps the reminders while the app is starting', async () => {
+    await refreshReminders(createTestRuntime(runtime.services));
+
+    expect(await listBodies()).toHaveLength(2);
+  });
+
+  it('plans again on a return to the foreground', async () => {
+    budget.clock.setToday('2027-01-26');
+
+    runtime.services.appLifecycle.emitEvent(true);
+
+    expect(await listBodies()).toEqual(['Due today.']);
+  });
+
+  it('does not schedule an unchanged reminder again', async () => {
+    const scheduleNotification = jest.spyOn(scheduler, 'scheduleNotification');
+
+    await refreshReminders(runtime);
+
+    expect(scheduleNotification).not.toHaveBeenCalled();
+  });
+
+  it('recovers from a failure of the device', async () => {
+    jest.spyOn(scheduler, 'cancelNotification').mockRejectedValueOnce(new Error('Unavailable'));
+    budget.settings.setValue(REMINDER_DAYS, {});
+    await jest.runAllTimersAsync();
+
+    runtime.services.appLifecycle.emitEvent(true);
+
+    expect(await listBodies()).toEqual([]);
+  });
+
+  it('ignores changes after it is stopped', async () => {
+    stopWatching();
+
+    budget.settings.setValue(REMINDER_DAYS, {});
+
+    expect(await listBodies()).toHaveLength(2);
+  });
+});

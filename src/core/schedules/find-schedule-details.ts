@@ -1,0 +1,35 @@
+import type { Database } from '../database/database';
+import type { CalendarDate } from '../dates/calendar-date';
+import { listScheduleStates, type ScheduleState } from './list-schedule-states';
+import { findFirstPendingDate, listPendingDates } from './pending-dates';
+import { previewOccurrences } from './preview-occurrences';
+import type { ScheduledTransaction } from './scheduled-transaction';
+
+export interface ScheduleDetails {
+  schedule: ScheduleState;
+  /** Null when no date is pending. */
+  occurrence: ScheduledTransaction | null;
+  /** The first pending date, when it precedes `occurrence`. */
+  earlierPendingDate: CalendarDate | null;
+}
+
+/** Describes the occurrence of `requestedDate` while that is pending, and otherwise the first pending one. */
+export function findScheduleDetails(
+  database: Database,
+  scheduleId: string,
+  { today, requestedDate }: { today: CalendarDate; requestedDate: CalendarDate | null },
+): ScheduleDetails | null {
+  const schedule = listScheduleStates(database, today).find(({ id }) => id === scheduleId);
+  if (schedule === undefined) {
+    return null;
+  }
+  const firstDate = findFirstPendingDate(schedule);
+  const [date = firstDate] =
+    requestedDate === null ? [] : listPendingDates(schedule, { startDate: requestedDate, endDate: requestedDate });
+  const [occurrence = null] = previewOccurrences(database, {
+    schedules: [schedule],
+    today,
+    listDates: () => (date === null ? [] : [date]),
+  });
+  return { schedule, occurrence, earlierPendingDate: date === firstDate ? null : firstDate };
+}

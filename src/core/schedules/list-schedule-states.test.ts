@@ -1,0 +1,72 @@
+import { insertTransaction, setPreferences } from '../../../test/support/builders';
+import { insertSchedule, readSchedule } from '../../../test/support/schedule-builders';
+import { createTestBudget, runCommand } from '../../../test/support/test-budget';
+import { deleteTransaction } from '../transactions/delete-transaction';
+import { getUpcomingEndDate } from './upcoming-length';
+
+let budget;
+beforeEach(() => {
+  budget = createTestBudget({ today: '2027-01-15' });
+});
+
+describe('listScheduleStates on 15 January', () => {
+  it.each([
+    ['2027-01-14', 'missed'],
+    ['2027-01-15', 'due'],
+    ['2027-01-22', 'upcoming'],
+    ['2027-01-23', 'scheduled'],
+  ])('gives the next date %s the status %s', (date, expectedStatus) => {
+    expect(readSchedule(budget, insertSchedule(budget, { date })).status).toBe(expectedStatus);
+  });
+
+  it.each([
+    [null, 'upcoming'],
+    ['1', 'scheduled'],
+  ])('with a budget length of 14 days and the custom length %s is %s', (customUpcomingLength, expectedStatus) => {
+    setPreferences(budget, { upcomingScheduledTransactionLength: '14' });
+
+    const scheduleId = insertSchedule(budget, { date: '2027-01-29', customUpcomingLength });
+
+    expect(readSchedule(budget, scheduleId).status).toBe(expectedStatus);
+  });
+
+  it.each([
+    ['on the date', 'paid', '2027-01-15', {}],
+    ['2 days early', 'paid', '2027-01-13', {}],
+    ['3 days early', 'due', '2027-01-12', {}],
+    ['before an exact date', 'due', '2027-01-14', { dateCondition: { op: 'is', value: '2027-01-15' } }],
+    ['before an automatic date', 'due', '2027-01-14', { postsTransaction: true }],
+    ['on the previous occurrence', 'due', '2027-01-14', { recurrence: { start: '2027-01-01', frequency: 'daily' } }],
+  ])('with a transaction %s is %s', (_title, expectedStatus, date, fields) => {
+    const scheduleId = insertSchedule(budget, fields);
+
+    insertTransaction(budget, { scheduleId, date });
+
+    expect(readSchedule(budget, scheduleId).status).toBe(expectedStatus);
+  });
+
+  it('ignores a deleted transaction', () => {
+    const scheduleId = insertSchedule(budget);
+    const transactionId = insertTransaction(budget, { scheduleId });
+
+    runCommand(budget, (change) => deleteTransaction(change, transactionId));
+
+    expect(readSchedule(budget, scheduleId).status).toBe('due');
+  });
+});
+
+describe('getUpcomingEndDate on 10 February', () => {
+  it.each([
+    ['1', '2027-02-11'],
+    ['currentMonth', '2027-02-28'],
+    ['oneMonth', '2027-03-10'],
+    ['0-day', '2027-02-11'],
+    ['3-week', '2027-03-03'],
+    ['2-month', '2027-04-11'],
+    ['1-year', '2028-02-11'],
+    ['500-year', '2029-02-11'],
+    ['soon', '2027-02-17'],
+  ])('ends the length %s on %s', (upcomingLength, expectedDate) => {
+    expect(getUpcomingEndDate(upcomingLength, '2027-02-10')).toBe(expectedDate);
+  });
+});

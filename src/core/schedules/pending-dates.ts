@@ -1,0 +1,32 @@
+import { isCalendarDate, type CalendarDate } from '../dates/calendar-date';
+import { isActiveSchedule, type ScheduleState } from './list-schedule-states';
+import { findDateAfter, listDatesBetween } from './schedule-dates';
+
+/** The first date that still needs a transaction. Actual counts every date up to the latest transaction as paid. */
+export function findFirstPendingDate(schedule: ScheduleState): CalendarDate | null {
+  const { status, nextDate, lastPostedDate, dateCondition } = schedule;
+  if (!isActiveSchedule(schedule)) {
+    return null;
+  }
+  if (status !== 'paid') {
+    return nextDate;
+  }
+  const isPaidAhead = lastPostedDate !== null && lastPostedDate > nextDate && isCalendarDate(lastPostedDate);
+  return findDateAfter(dateCondition.value, isPaidAhead ? lastPostedDate : nextDate);
+}
+
+/** The dates that still need a transaction. Both ends are inclusive, and without `startDate` no missed date is left out. */
+export function listPendingDates(
+  schedule: ScheduleState,
+  { startDate, endDate }: { startDate?: CalendarDate; endDate: CalendarDate },
+): CalendarDate[] {
+  const firstDate = findFirstPendingDate(schedule);
+  if (firstDate === null || firstDate > endDate) {
+    return [];
+  }
+  if (startDate !== undefined && startDate > firstDate) {
+    return listDatesBetween(schedule.dateCondition.value, startDate, endDate);
+  }
+  // After concurrent edits the stored next date may not be an occurrence. Actual posts it all the same.
+  return [...new Set([firstDate, ...listDatesBetween(schedule.dateCondition.value, firstDate, endDate)])];
+}

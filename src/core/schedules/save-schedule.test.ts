@@ -1,0 +1,201 @@
+import {
+  getTransferPayeeId,
+  insertAccount,
+  insertCategory,
+  insertPayee,
+  insertTransaction,
+} from '../../../test/support/builders';
+import { createSetAction, insertScheduleRows, runRules } from '../../../test/support/rule-builders';
+import { insertSchedule, listPostedTransactions, readSchedule } from '../../../test/support/schedule-builders';
+import { createTestBudget, mergeBudgets, runCommand, TEST_TODAY } from '../../../test/support/test-budget';
+import { findRule, listRules } from '../rules/rule-queries';
+import { getTransaction } from '../transactions/transaction-queries';
+import { findScheduleProblem } from './find-schedule-problem';
+import { postOccurrence, skipOccurrence } from './post-occurrence';
+import {
+  completeSchedule,
+  createScheduleFromTransaction,
+  deleteSchedule,
+  restartSchedule,
+  updateSchedule,
+} from './save-schedule';
+import { createEmptyDraft, createRecurrence, suggestScheduleDraft } from './schedule-draft';
+
+let budget;
+beforeEach(() => {
+  budget = createTestBudget();
+});
+
+const commitUpdate = (scheduleId, patch) => runCommand(budget, (change) => updateSchedule(change, scheduleId, patch));
+
+describe('createSchedule', () => {
+  // 16 and 17 January 2027 are a weekend.
+  it.each([
+    ['a past start', '2027-01-15', { start: '2026-06-10' }, '2027-02-10'],
+    [
+      'an ended recurrence',
+      '2027-01-15',
+      { start: '2026-06-10', endMode: 'on_date', endDate: '2026-09-01' },
+      '2026-08-10',
+    ],
+    ['a date moved to today', '2027-01-18', { start: '2027-01-16', skipWeekend: true }, '2027-01-18'],
+    [
+      'a date moved to yesterday',
+      '2027-01-16',
+      { start: '2027-01-17', skipWeekend: true, weekendSolveMode: 'before' },
+      '2027-01-15',
+    ],
+  ])('chooses the next date of %s', (_title, today, recurrence, expectedDate) => {
+    budget.clock.setToday(today);
+
+    expect(readSchedule(budget, insertSchedule(budget, { recurrence })).nextDate).toBe(expectedDate);
+  });
+
+  it('links and categorizes a matching transaction', () => {
+    const categoryId = insertCategory(budget);
+
+    const scheduleId = insertSchedule(budget, { categoryId, amountCondition: { op: 'isapprox', value: -5000 } });
+
+    expect(runRules(budget, { amount: -5200 })).toMatchObject({ scheduleId, categoryId });
+  });
+
+  it('refuses the name of another schedule', () => {
+    insertSchedule(budget, { name: 'Rent' });
+
+    expect(() => insertSchedule(budget, { name: ' Rent ' })).toThrow(
+      expect.objectContaining({ code: 'duplicateName' }),
+    );
+  });
+
+  it('refuses a deleted category', () => {
+    expect(() => insertSchedule(budget, { categoryId: 'deleted' })).toThrow(
+      expect.objectContaining({ code: 'categoryDeleted' }),
+    );
+  });
+});
+
+describe('createScheduleFromTransaction', () => {
+  function repeatTransaction(fields) {
+    const transaction = getTransaction(budget.database, insertTransaction(budget, fields));
+    return runCommand(budget, (change) =>
+      createScheduleFromTransaction(change, transaction.id, suggestScheduleDraft(transaction)),
+    );
+  }
+
+  it('counts the transaction as the first payment', () => {
+    expect(readSchedule(budget, repeatTransaction({ date: TEST_TODAY })).status).toBe('paid');
+  });
+
+  it('repeats a split', () => {
+    const children = [
+      { amount: -6000, categoryId: insertCategory(budget) },
+      { amount: -3000, categoryId: insertCategory(budget, { name: 'Gifts' }) },
+    ];
+    const scheduleId = repeatTransaction({ amount: -9000, children });
+
+    runCommand(budget, (change) => postOccurrence(change, scheduleId, { occurrenceDate: '2027-02-15' }));
+
+    expect(listPostedTransactions(budget, scheduleId)[1].children).toMatchObject(children);
+  });
+});
+
+describe('updateSchedule', () => {
+  it('keeps the conditions and actions that the editor does not show', () => {
+    const condition = { field: 'notes', op: 'contains', value: 'lease' };
+    const action = { op: 'append-notes', value: ' #home' };
+    const { scheduleId, ruleId } = insertScheduleRows(budget, { conditions: [condition], actions: [action] });
+
+    commitUpdate(scheduleId, { payeeId: insertPayee(budget), categoryId: insertCategory(budget) });
+
+    expect(findRule(budget.database, ruleId)).toMatchObject({
+      conditions: [{ field: 'date' }, condition, { field: 'payee' }],
+      actions: [{ op: 'link-schedule' }, action, { field: 'category' }],
+    });
+  });
+
+  it('removes the payee and the category', () => {
+    const scheduleId = insertSchedule(budget, { payeeId: insertPayee(budget), categoryId: insertCategory(budget) });
+
+    commitUpdate(scheduleId, { payeeId: null, categoryId: null });
+
+    expect(readSchedule(budget, scheduleId)).toMatchObject({ payeeId: null, actions: [{ op: 'link-schedule' }] });
+  });
+
+  it('updates an action that sets the amount', () => {
+    const scheduleId = insertSchedule(budget, { actions: [createSetAction('amount', -5000)] });
+
+    commitUpdate(scheduleId, { amountCondition: { op: 'is', value: -7000 } });
+
+    expect(runRules(budget, { scheduleId }).amount).toBe(-7000);
+  });
+
+  it('keeps a skip when the amount changes', () => {
+    const scheduleId = insertSchedule(budget);
+    runCommand(budget, (change) => skipOccurrence(change, scheduleId, TEST_TODAY));
+
+    commitUpdate(scheduleId, { amountCondition: { op: 'is', value: -7000 } });
+
+    expect(readSchedule(budget, scheduleId).nextDate).toBe('2027-02-15');
+  });
+
+  it('gives a new date precedence over a later skip on another phone', () => {
+    const scheduleId = insertSchedule(budget);
+    const otherBudget = createTestBudget({ today: '2027-01-16' });
+    mergeBudgets(budget, otherBudget);
+    commitUpdate(scheduleId, { dateCondition: { op: 'is', value: createRecurrence('2027-01-20') } });
+    runCommand(otherBudget, (change) => skipOccurrence(change, scheduleId, TEST_TODAY));
+
+    mergeBudgets(budget, otherBudget);
+
+    expect(readSchedule(otherBudget, scheduleId).nextDate).toBe('2027-01-20');
+  });
+});
+
+describe('restartSchedule', () => {
+  it('continues from today', () => {
+    const scheduleId = insertSchedule(budget);
+    runCommand(budget, (change) => completeSchedule(change, scheduleId));
+    budget.clock.setToday('2027-06-01');
+
+    runCommand(budget, (change) => restartSchedule(change, scheduleId));
+
+    expect(readSchedule(budget, scheduleId)).toMatchObject({ status: 'scheduled', nextDate: '2027-06-15' });
+  });
+});
+
+describe('deleteSchedule', () => {
+  it('deletes the rule', () => {
+    const scheduleId = insertSchedule(budget);
+
+    runCommand(budget, (change) => deleteSchedule(change, scheduleId));
+
+    expect(listRules(budget.database)).toEqual([]);
+  });
+});
+
+describe('findScheduleProblem', () => {
+  const findProblem = (fields) =>
+    findScheduleProblem(budget.database, { ...createEmptyDraft(null, TEST_TODAY), ...fields }, TEST_TODAY);
+
+  it.each([
+    ['needsAccount', { postsTransaction: true }],
+    ['startsTooEarly', { dateCondition: { op: 'is', value: '1994-12-31' } }],
+    [
+      'neverOccurs',
+      {
+        dateCondition: {
+          op: 'is',
+          value: { ...createRecurrence(TEST_TODAY), endMode: 'on_date', endDate: '2027-01-01' },
+        },
+      },
+    ],
+  ])('finds %s', (expectedProblem, fields) => {
+    expect(findProblem(fields)).toBe(expectedProblem);
+  });
+
+  it('finds a transfer to the same account', () => {
+    const accountId = insertAccount(budget);
+
+    expect(findProblem({ accountId, payeeId: getTransferPayeeId(budget, accountId) })).toBe('transferToSameAccount');
+  });
+});

@@ -1,0 +1,120 @@
+import type { Change, RowValues } from '../changes/change';
+import { toFlag } from '../database/synced-tables';
+import type { CalendarDate } from '../dates/calendar-date';
+import { AppError } from '../errors/app-error';
+import { throwIfError } from '../errors/find-name-error';
+import type { RuleAction } from '../rules/rule';
+import { findRule } from '../rules/rule-queries';
+import { saveRule, updateRule } from '../rules/save-rule';
+import { getTransaction } from '../transactions/transaction-queries';
+import { updateTransaction } from '../transactions/update-transaction';
+import { validateTransactionPatch } from '../transactions/validate-transaction-patch';
+import { findScheduleNameError } from './find-schedule-problem';
+import { getEffectiveAmount, getSchedule } from './list-schedules';
+import type { ScheduleDateCondition } from './schedule';
+import { findInitialNextDate } from './schedule-dates';
+import { suggestSplitActions, type ScheduleDraft } from './schedule-draft';
+import { patchConditions, replaceCategoryAction, updateAmountActions, type ConditionPatch } from './schedule-rule';
+import { insertNextDate, resetNextDate } from './write-next-date';
+
+/** Writes the schedule, its next date and its rule, and returns its id. */
+export function createSchedule(change: Change, draft: ScheduleDraft, extraActions: RuleAction[] = []): string {
+  validatePatch(change, null, draft);
+  const id = change.createId();
+  const ruleId = saveRule(change, {
+    stage: 'default',
+    conditionsOp: 'and',
+    conditions: patchConditions([], toConditionPatch(draft)),
+    actions: patchActions([{ op: 'link-schedule', value: id }, ...extraActions], draft),
+  });
+  insertNextDate(change, id, getInitialNextDate(change, draft.dateCondition));
+  return change.insertRow('schedules', { ...toScheduleColumns(draft), id, rule: ruleId });
+}
+
+/** Also repeats the transaction's split, and links the transaction, so that its own date is not posted again. */
+export function createScheduleFromTransaction(change: Change, transactionId: string, draft: ScheduleDraft): string {
+  const scheduleId = createSchedule(change, draft, suggestSplitActions(getTransaction(change.database, transactionId)));
+  updateTransaction(change, transactionId, { scheduleId });
+  return scheduleId;
+}
+
+/** Changes only the fields in `patch`. The rule keeps its other conditions and actions. */
+export function updateSchedule(change: Change, scheduleId: string, patch: Partial<ScheduleDraft>): void {
+  validatePatch(change, scheduleId, patch);
+  const { ruleId, actions, dateCondition } = getSchedule(change.database, scheduleId);
+  const conditions = findRule(change.database, ruleId)?.conditions ?? [];
+  updateRule(change, ruleId, {
+    conditions: omitIfEqual(patchConditions(conditions, toConditionPatch(patch)), conditions),
+    actions: omitIfEqual(patchActions(actions, patch), actions),
+  });
+  change.updateRow('schedules', scheduleId, toScheduleColumns(patch));
+  // The schedule of a closed account stops advancing, so another account also needs a current next date.
+  if (patch.dateCondition !== undefined || patch.accountId !== undefined) {
+    resetNextDate(change, scheduleId, getInitialNextDate(change, patch.dateCondition ?? dateCondition));
+  }
+}
+
+export function completeSchedule(change: Change, scheduleId: string): void {
+  change.updateRow('schedules', getSchedule(change.database, scheduleId).id, { completed: 1 });
+}
+
+/** The dates that passed while the schedule was completed are not missed. */
+export function restartSchedule(change: Change, scheduleId: string): void {
+  const { dateCondition } = getSchedule(change.database, scheduleId);
+  change.updateRow('schedules', scheduleId, { completed: 0 });
+  resetNextDate(change, scheduleId, getInitialNextDate(change, dateCondition));
+}
+
+/** Deletes the schedule and its rule. Its transactions stay. */
+export function deleteSchedule(change: Change, scheduleId: string): void {
+  change.deleteRow('rules', getSchedule(change.database, scheduleId).ruleId);
+  change.deleteRow('schedules', scheduleId);
+}
+
+function validatePatch({ database }: Change, scheduleId: string | null, patch: Partial<ScheduleDraft>): void {
+  const { name = '', accountId, payeeId, categoryId, amountCondition } = patch;
+  throwIfError(findScheduleNameError(database, name, scheduleId));
+  const amount = amountCondition && getEffectiveAmount(amountCondition);
+  validateTransactionPatch(database, { accountId: accountId ?? undefined, payeeId, categoryId, amount });
+}
+
+function getInitialNextDate({ today }: Change, { value }: ScheduleDateCondition): CalendarDate {
+  const nextDate = findInitialNextDate(value, today);
+  if (nextDate === null) {
+    throw new AppError('invalidDate', `The recurrence ${JSON.stringify(value)} has no occurrence`);
+  }
+  return nextDate;
+}
+
+function toConditionPatch({
+  payeeId,
+  accountId,
+  dateCondition,
+  amountCondition,
+}: Partial<ScheduleDraft>): ConditionPatch {
+  const matchId = (id: string | null | undefined): ConditionPatch['payee'] =>
+    typeof id === 'string' ? { op: 'is', value: id } : id;
+  return { payee: matchId(payeeId), account: matchId(accountId), date: dateCondition, amount: amountCondition };
+}
+
+function patchActions(actions: RuleAction[], { categoryId, amountCondition }: Partial<ScheduleDraft>): RuleAction[] {
+  const result = categoryId === undefined ? actions : replaceCategoryAction(actions, categoryId);
+  return amountCondition === undefined ? result : updateAmountActions(result, getEffectiveAmount(amountCondition));
+}
+
+function toScheduleColumns({
+  name,
+  postsTransaction,
+  customUpcomingLength,
+}: Partial<ScheduleDraft>): RowValues<'schedules'> {
+  return {
+    name: name === undefined ? undefined : name.trim() || null,
+    posts_transaction: postsTransaction === undefined ? undefined : toFlag(postsTransaction),
+    custom_upcoming_length: customUpcomingLength,
+  };
+}
+
+/** Equal parts can serialize to other text than the stored one, and that write would override a concurrent edit. */
+function omitIfEqual<Part>(parts: Part[], previousParts: Part[]): Part[] | undefined {
+  return JSON.stringify(parts) === JSON.stringify(previousParts) ? undefined : parts;
+}

@@ -1,0 +1,54 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { AccountForecast } from '../../core/calendar/forecast-balances';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+import { formatCount } from '../../core/encoding/format-count';
+import { isActiveSchedule, listScheduleStates } from '../../core/schedules/list-schedule-states';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { describeShortfall } from './describe-shortfall';
+
+interface CalendarAlertsProps {
+  forecasts: AccountForecast[];
+  today: CalendarDate;
+}
+
+export function CalendarAlerts({ forecasts, today }: CalendarAlertsProps): ReactElement | null {
+  const router = useRouter();
+  const { isHidden } = useMoneyFormatter();
+  const missedSchedules = useBudgetQuery(listScheduleStates, today).filter(
+    (schedule) => schedule.status === 'missed' && isActiveSchedule(schedule),
+  );
+  const shortfalls = forecasts.flatMap(({ account, shortfallDate }) =>
+    shortfallDate === null || isHidden
+      ? []
+      : { accountId: account.id, message: describeShortfall(account.name, shortfallDate, today) },
+  );
+  if (shortfalls.length === 0 && missedSchedules.length === 0) {
+    return null;
+  }
+  return (
+    <Section>
+      {shortfalls.map(({ accountId, message }) => (
+        <ListRow
+          key={accountId}
+          title={message}
+          titleColor="negative"
+          icon={ICONS.error}
+          onPress={() => router.push({ pathname: '/forecast', params: { accountId } })}
+        />
+      ))}
+      {missedSchedules.length > 0 && (
+        <ListRow
+          title={formatCount(missedSchedules.length, 'missed schedule')}
+          titleColor="warning"
+          icon={ICONS.warning}
+          onPress={() => router.push('/schedules')}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,78 @@
+import { Stack, useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { MonthSwitcher } from '../../components/month-switcher';
+import { SyncBanner } from '../../components/sync-banner';
+import { getMonthRange } from '../../core/budget/month-range';
+import { forecastBalances } from '../../core/calendar/forecast-balances';
+import { getCalendarMonth } from '../../core/calendar/get-calendar-month';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+import { getDateInMonth } from '../../core/dates/get-date-in-month';
+import { getMonth, type Month } from '../../core/dates/month';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useSetting } from '../../hooks/use-setting';
+import { useSyncRefresh } from '../../hooks/use-sync-refresh';
+import { useToday } from '../../hooks/use-today';
+import { IconButton } from '../../ui/icon-button';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { Agenda } from './agenda';
+import { CalendarAlerts } from './calendar-alerts';
+import { FORECAST_DAY_COUNT } from './forecast-day-count';
+import { ForecastSection } from './forecast-section';
+import { MonthGrid } from './month-grid';
+import { MonthTotals } from './month-totals';
+
+export function CalendarScreen(): ReactElement {
+  const router = useRouter();
+  const today = useToday();
+  const refresh = useSyncRefresh();
+  const [forecastDayCount] = useSetting(FORECAST_DAY_COUNT);
+  // Null follows today, also across midnight.
+  const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
+  const selectedDate = chosenDate ?? today;
+  const month = getMonth(selectedDate);
+  const range = useBudgetQuery(getMonthRange, getMonth(today));
+  const { entries, totals } = useBudgetQuery(getCalendarMonth, month, today);
+  const forecasts = useBudgetQuery(forecastBalances, today, forecastDayCount);
+
+  function selectMonth(selectedMonth: Month): void {
+    setChosenDate(selectedMonth === getMonth(today) ? null : getDateInMonth(selectedMonth, 1));
+  }
+
+  return (
+    <>
+      <Stack.Screen
+        options={{
+          title: 'Calendar',
+          headerTitleAlign: 'center',
+          headerTitle: () => <MonthSwitcher month={month} range={range} onChange={selectMonth} />,
+          headerLeft: () => (
+            <IconButton
+              label="Go to today"
+              icon={{ ios: 'calendar.circle', material: 'today' }}
+              isDisabled={selectedDate === today}
+              onPress={() => setChosenDate(null)}
+            />
+          ),
+          headerRight: () => (
+            <IconButton
+              label="Schedules"
+              icon={{ ios: 'list.bullet', material: 'list' }}
+              onPress={() => router.push('/schedules')}
+            />
+          ),
+        }}
+      />
+      <SyncBanner />
+      <ScrollScreen refresh={refresh}>
+        <CalendarAlerts forecasts={forecasts} today={today} />
+        <Section>
+          <MonthGrid selectedDate={selectedDate} today={today} entries={entries} onSelect={setChosenDate} />
+          <MonthTotals totals={totals} />
+        </Section>
+        <Agenda selectedDate={selectedDate} today={today} entries={entries} />
+        <ForecastSection forecasts={forecasts} dayCount={forecastDayCount} />
+      </ScrollScreen>
+    </>
+  );
+}

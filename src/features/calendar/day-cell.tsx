@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { CalendarEntry } from '../../core/calendar/get-calendar-month';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+import { formatDate } from '../../core/dates/format-date';
+import { formatCount } from '../../core/encoding/format-count';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { createStyles } from '../../ui/create-styles';
+import { Text } from '../../ui/text';
+import { MIN_TOUCH_SIZE, RADIUS, type ColorRole } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useTheme } from '../../ui/use-theme';
+
+/** Seven columns cannot grow with the text. The agenda has the same content at any size. */
+export const MAX_GRID_FONT_SCALE = 1.3;
+
+const MAX_MARK_COUNT = 3;
+const MARK_SIZE = 7;
+const NUMBER_SIZE = 34;
+
+interface DayCellProps {
+  date: CalendarDate;
+  entries?: CalendarEntry[];
+  isToday: boolean;
+  isSelected: boolean;
+  onSelect: (date: CalendarDate) => void;
+}
+
+export function DayCell({ date, entries = [], isToday, isSelected, onSelect }: DayCellProps): ReactElement {
+  const styles = useStyles();
+  const overdueCount = entries.filter(isOverdue).length;
+  const label = [
+    formatDate(date, 'EEEE, MMMM d'),
+    isToday && 'today',
+    entries.length > 0 && formatCount(entries.length, 'item'),
+    overdueCount > 0 && `${overdueCount} missed`,
+  ];
+  const unselectedColor = isToday ? 'accent' : 'text';
+  return (
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      aria-selected={isSelected}
+      onPress={() => onSelect(date)}
+      style={styles.cell}
+    >
+      <View style={[styles.number, isToday && styles.today, isSelected && styles.selected]}>
+        <Text
+          variant={isToday || isSelected ? 'headline' : 'body'}
+          color={isSelected ? 'onAccent' : unselectedColor}
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        >
+          {Number(date.slice(8))}
+        </Text>
+      </View>
+      <View style={styles.marks}>
+        {entries.slice(0, MAX_MARK_COUNT).map((entry) => (
+          <EntryMark key={entry.id} entry={entry} />
+        ))}
+      </View>
+    </Touchable>
+  );
+}
+
+/** A dot for a schedule and a rectangle for a card. It is hollow once paid. */
+function EntryMark({ entry }: { entry: CalendarEntry }): ReactElement {
+  const styles = useStyles();
+  const { isHidden } = useMoneyFormatter();
+  const color = useTheme().colors[getMarkColor(entry, isHidden)];
+  const fill = entry.status === 'paid' ? { borderWidth: 1, borderColor: color } : { backgroundColor: color };
+  return <View style={[styles[entry.kind], fill]} />;
+}
+
+function getMarkColor(entry: CalendarEntry, areBalancesHidden: boolean): ColorRole {
+  if (entry.status === 'paid' || entry.status === 'carriedOver') {
+    return 'textSecondary';
+  }
+  if (isOverdue(entry)) {
+    return 'negative';
+  }
+  return entry.kind === 'schedule' && entry.amount > 0 && !areBalancesHidden ? 'positive' : 'accent';
+}
+
+function isOverdue({ status }: CalendarEntry): boolean {
+  return status === 'missed' || status === 'overdue';
+}
+
+const useStyles = createStyles((colors) => ({
+  cell: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  number: {
+    width: NUMBER_SIZE,
+    height: NUMBER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  today: { backgroundColor: colors.accentFill },
+  selected: { backgroundColor: colors.accent },
+  marks: { height: MARK_SIZE, flexDirection: 'row', gap: 3 },
+  schedule: { width: MARK_SIZE, borderRadius: RADIUS.pill },
+  card: { width: MARK_SIZE * 1.6, borderRadius: 2 },
+}));

@@ -1,0 +1,6 @@
+import { formatShortDate } from '../../components/describe-due-date';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+
+export function describeShortfall(accountName: string, date: CalendarDate, today: CalendarDate): string {
+  return `${accountName} would go below zero ${date === today ? 'today' : `on ${formatShortDate(date, today)}`}`;
+}

@@ -1,0 +1,88 @@
+import { Stack, useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountText } from '../../components/amount-text';
+import { formatShortDate } from '../../components/describe-due-date';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import { getTransactionLabels } from '../../core/accounts/get-transaction-labels';
+import { forecastBalances, type ForecastStep } from '../../core/calendar/forecast-balances';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useSetting } from '../../hooks/use-setting';
+import { useToday } from '../../hooks/use-today';
+import { EmptyState } from '../../ui/empty-state';
+import { ListRow } from '../../ui/list-row';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Separator } from '../../ui/separator';
+import { SPACING } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
+import { FORECAST_DAY_COUNT, FORECAST_DAY_COUNTS } from './forecast-day-count';
+import { ForecastSummary } from './forecast-summary';
+
+const DAY_COUNT_OPTIONS = FORECAST_DAY_COUNTS.map((dayCount) => ({ id: String(dayCount), title: `${dayCount} Days` }));
+
+export function ForecastScreen({ accountId }: { accountId: string }): ReactElement {
+  const router = useRouter();
+  const today = useToday();
+  const { describeAmount } = useMoneyFormatter();
+  const names = useBudgetQuery(getDisplayNames);
+  const [dayCount, setDayCount] = useSetting(FORECAST_DAY_COUNT);
+  const forecast = useBudgetQuery(forecastBalances, today, dayCount).find(({ account }) => account.id === accountId);
+  if (forecast === undefined) {
+    return <EmptyState title="No forecast" message="Only open on-budget accounts have one." />;
+  }
+  const hasShortfall = forecast.shortfallDate !== null;
+
+  function renderStep(step: ForecastStep): ReactElement {
+    const { amount, balance } = step;
+    const title = step.name ?? getTransactionLabels({ ...step, categoryId: null }, names).payee;
+    const dateText = step.date === today ? 'Today' : formatShortDate(step.date, today);
+    return (
+      <ListRow
+        aria-label={`${title}, ${dateText}, ${describeAmount(amount)}, balance ${describeAmount(balance)}`}
+        title={title}
+        subtitle={dateText}
+        value={
+          <View style={{ alignItems: 'flex-end' }}>
+            <AmountText amount={amount} color={amount > 0 ? 'positive' : 'text'} showPlusSign />
+            <AmountText
+              amount={balance}
+              variant="caption"
+              color={hasShortfall && balance < 0 ? 'negative' : 'textSecondary'}
+            />
+          </View>
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <Stack.Screen options={{ title: forecast.account.name }} />
+      <VirtualList
+        data={forecast.steps}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={{ gap: SPACING.md, padding: SPACING.lg }}>
+            <SegmentedControl
+              label="Forecast length"
+              options={DAY_COUNT_OPTIONS}
+              selectedId={String(dayCount)}
+              onSelect={(id) => setDayCount(Number(id))}
+            />
+            <ForecastSummary forecast={forecast} />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            title="Nothing scheduled"
+            action={{ label: 'Add Schedule', onPress: () => router.push('/edit-schedule') }}
+          />
+        }
+        ItemSeparatorComponent={Separator}
+        renderItem={({ item }) => renderStep(item)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AmountText } from '../../components/amount-text';
+import { isDebtKind } from '../../core/accounts/account-kind';
+import type { AccountForecast } from '../../core/calendar/forecast-balances';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+
+interface ForecastSectionProps {
+  forecasts: AccountForecast[];
+  dayCount: number;
+}
+
+export function ForecastSection({ forecasts, dayCount }: ForecastSectionProps): ReactElement | null {
+  const router = useRouter();
+  const { formatAmount, describeAmount } = useMoneyFormatter();
+  return forecasts.length === 0 ? null : (
+    <Section
+      title={`Balances in ${dayCount} Days`}
+      footer="From schedules and future transactions. Everyday spending isn’t included."
+    >
+      {forecasts.map(({ account, startBalance, endBalance }) => (
+        <ListRow
+          key={account.id}
+          aria-label={`${account.name}, ${describeAmount(endBalance)} in ${dayCount} days, ${describeAmount(startBalance)} today`}
+          title={account.name}
+          subtitle={`${formatAmount(startBalance)} today`}
+          value={
+            <AmountText amount={endBalance} color={endBalance < 0 && !isDebtKind(account.kind) ? 'negative' : 'text'} />
+          }
+          onPress={() => router.push({ pathname: '/forecast', params: { accountId: account.id } })}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatShortDate } from '../../components/describe-due-date';
+import { LabelledAmount } from '../../components/labelled-amount';
+import type { AccountForecast } from '../../core/calendar/forecast-balances';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { Banner } from '../../ui/banner';
+import { createStyles } from '../../ui/create-styles';
+import { ICONS } from '../../ui/icons';
+import { RADIUS, SPACING } from '../../ui/theme';
+import { describeShortfall } from './describe-shortfall';
+import { ForecastChart } from './forecast-chart';
+
+export function ForecastSummary({ forecast }: { forecast: AccountForecast }): ReactElement {
+  const styles = useStyles();
+  const { isHidden } = useMoneyFormatter();
+  const { account, startDate, endDate, startBalance, endBalance, shortfallDate } = forecast;
+  return (
+    <View style={styles.card}>
+      <View style={styles.content}>
+        <View style={styles.balances}>
+          <LabelledAmount label="Today" amount={startBalance} variant="title" />
+          <LabelledAmount
+            label={formatShortDate(endDate, startDate)}
+            amount={endBalance}
+            variant="title"
+            style={styles.endBalance}
+          />
+        </View>
+        {!isHidden && forecast.steps.length > 0 && <ForecastChart forecast={forecast} />}
+      </View>
+      {!isHidden && shortfallDate !== null && (
+        <Banner
+          tone="negative"
+          icon={ICONS.error}
+          message={describeShortfall(account.name, shortfallDate, startDate)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { borderRadius: RADIUS.card, backgroundColor: colors.surface, overflow: 'hidden' },
+  content: { gap: SPACING.lg, padding: SPACING.lg },
+  balances: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.md },
+  endBalance: { alignItems: 'flex-end' },
+}));

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getFirstWeekdayIndex, listCalendarWeeks } from '../../core/calendar/calendar-weeks';
+import type { CalendarEntry } from '../../core/calendar/get-calendar-month';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+import { formatDate } from '../../core/dates/format-date';
+import { getMonth } from '../../core/dates/month';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { createStyles } from '../../ui/create-styles';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { DayCell, MAX_GRID_FONT_SCALE } from './day-cell';
+
+interface MonthGridProps {
+  /** The grid shows this date's month. */
+  selectedDate: CalendarDate;
+  today: CalendarDate;
+  entries: CalendarEntry[];
+  onSelect: (date: CalendarDate) => void;
+}
+
+export function MonthGrid({ selectedDate, today, entries, onSelect }: MonthGridProps): ReactElement {
+  const styles = useStyles();
+  const month = getMonth(selectedDate);
+  const weeks = listCalendarWeeks(month, useBudgetQuery(getFirstWeekdayIndex));
+  const entriesByDate = Object.groupBy(entries, ({ date }) => date);
+  return (
+    <View style={styles.grid}>
+      <View aria-hidden style={styles.week}>
+        {weeks[0]?.map((date) => (
+          <Text
+            key={date}
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={styles.weekday}
+          >
+            {formatDate(date, 'EEE')}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]} style={styles.week}>
+          {week.map((date) => (
+            <View key={date} style={styles.column}>
+              {getMonth(date) === month && (
+                <DayCell
+                  date={date}
+                  entries={entriesByDate[date]}
+                  isToday={date === today}
+                  isSelected={date === selectedDate}
+                  onSelect={onSelect}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  grid: { paddingVertical: SPACING.sm },
+  week: { flexDirection: 'row' },
+  column: { flex: 1 },
+  weekday: { flex: 1, paddingVertical: SPACING.xs, textAlign: 'center' },
+}));

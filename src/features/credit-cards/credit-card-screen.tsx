@@ -1,0 +1,65 @@
+import { Stack, useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AmountText } from '../../components/amount-text';
+import { formatShortDate } from '../../components/describe-due-date';
+import { ReminderSection } from '../../components/reminder-section';
+import { listAccounts } from '../../core/accounts/list-accounts';
+import { findCardSummary } from '../../core/credit-cards/find-card-summary';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useToday } from '../../hooks/use-today';
+import { EmptyState } from '../../ui/empty-state';
+import { ListRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { BillingCycleSection } from './billing-cycle-section';
+import { LatestStatementCard } from './latest-statement-card';
+import { StatementHistory } from './statement-history';
+
+export function CreditCardScreen({ accountId }: { accountId: string }): ReactElement {
+  const router = useRouter();
+  const today = useToday();
+  const account = useBudgetQuery(listAccounts).find(({ id, isClosed }) => id === accountId && !isClosed);
+  const summary = useBudgetQuery(findCardSummary, accountId, today);
+  const latestStatement = summary?.statements[0];
+
+  if (account === undefined) {
+    return <EmptyState title="Card not found" message="It was closed, or belongs to another budget." />;
+  }
+  if (account.kind !== 'credit') {
+    return (
+      <EmptyState
+        title="Not a credit card"
+        message={`To see statements, change the type of ${account.name}.`}
+        action={{
+          label: 'Edit Account',
+          onPress: () => router.push({ pathname: '/edit-account', params: { accountId } }),
+        }}
+      />
+    );
+  }
+  return (
+    <ScrollScreen>
+      <Stack.Screen options={{ title: account.name }} />
+      {latestStatement ? (
+        <LatestStatementCard account={account} statement={latestStatement} today={today} />
+      ) : (
+        <EmptyState
+          title="Set up statements"
+          message="Choose both days from a recent statement to see what’s left to pay, and by when."
+        />
+      )}
+      {summary && (
+        <Section>
+          <ListRow
+            title="Current Balance"
+            value={<AmountText amount={account.balance} color="textSecondary" showSymbol />}
+          />
+          <ListRow title="Next Statement" value={formatShortDate(summary.openCycle.closeDate, today)} />
+        </Section>
+      )}
+      <BillingCycleSection accountId={accountId} summary={summary} />
+      {summary && <ReminderSection itemId={accountId} />}
+      {summary && <StatementHistory accountId={accountId} statements={summary.statements} today={today} />}
+    </ScrollScreen>
+  );
+}

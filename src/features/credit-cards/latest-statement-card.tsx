@@ -1,0 +1,55 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { describeDaysUntil, formatLongDate, formatShortDate } from '../../components/describe-due-date';
+import { PaymentCard } from '../../components/payment-card';
+import { describeStatementStatus } from '../../components/statement-row';
+import type { Account } from '../../core/accounts/list-accounts';
+import type { Statement } from '../../core/credit-cards/list-statements';
+import { suggestPaymentTransfer } from '../../core/credit-cards/suggest-payment-transfer';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+import { AMOUNT_SCALE } from '../../core/money/amount';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { Button } from '../../ui/button';
+import { ProgressBar } from '../../ui/progress-bar';
+
+interface LatestStatementCardProps {
+  account: Account;
+  statement: Statement;
+  today: CalendarDate;
+}
+
+export function LatestStatementCard({ account, statement, today }: LatestStatementCardProps): ReactElement {
+  const router = useRouter();
+  const { isHidden } = useMoneyFormatter();
+  const transfer = useBudgetQuery(suggestPaymentTransfer, account.id);
+  const { closeDate, dueDate, owedAmount, remainingAmount, status } = statement;
+  const isSettled = remainingAmount === 0;
+
+  function recordPayment(): void {
+    const amount = ((isSettled ? Math.max(0, -account.balance) : remainingAmount) / AMOUNT_SCALE).toFixed(2);
+    // Without an account to pay from, the payment is a plain inflow.
+    const params = transfer === null ? { accountId: account.id, amount: `+${amount}` } : { ...transfer, amount };
+    router.push({ pathname: '/add-transaction', params });
+  }
+
+  return (
+    <PaymentCard
+      title="Left to pay"
+      amount={remainingAmount}
+      caption={
+        isSettled ? `Statement of ${formatShortDate(closeDate, today)}` : `Due ${formatLongDate(dueDate, today)}`
+      }
+      status={
+        status === 'unpaid'
+          ? { label: describeDaysUntil(dueDate, today), tone: 'neutral' }
+          : describeStatementStatus(statement, today)
+      }
+    >
+      {!isHidden && !isSettled && remainingAmount < owedAmount && (
+        <ProgressBar label="Statement paid" color="positive" fraction={1 - remainingAmount / owedAmount} />
+      )}
+      <Button variant={isSettled ? 'secondary' : 'primary'} label="Record Payment" onPress={recordPayment} />
+    </PaymentCard>
+  );
+}

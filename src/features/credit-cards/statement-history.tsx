@@ -1,0 +1,42 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StatementRow } from '../../components/statement-row';
+import type { Statement } from '../../core/credit-cards/list-statements';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+import { formatDate } from '../../core/dates/format-date';
+import { getMonth } from '../../core/dates/month';
+import { Section } from '../../ui/section';
+
+interface StatementHistoryProps {
+  accountId: string;
+  /** Newest first. */
+  statements: Statement[];
+  today: CalendarDate;
+}
+
+/** Leaves out the empty statements from before the card's first use. */
+export function StatementHistory({ accountId, statements, today }: StatementHistoryProps): ReactElement | null {
+  const router = useRouter();
+  const shownStatements = statements.slice(0, statements.findLastIndex(({ owedAmount }) => owedAmount !== 0) + 1);
+  return shownStatements.length === 0 ? null : (
+    <Section
+      title="Statements"
+      footer="Each is the account’s balance on its statement day. Your bank’s figure can differ."
+    >
+      {shownStatements.map((statement) => {
+        const { startDate, closeDate, owedAmount } = statement;
+        return (
+          <StatementRow
+            key={closeDate}
+            statement={statement}
+            title={formatDate(closeDate, 'MMMM yyyy')}
+            subtitle={`${formatDate(startDate, 'MMM d')} to ${formatDate(closeDate, 'MMM d')}`}
+            owedAmount={owedAmount}
+            today={today}
+            onPress={() => router.push({ pathname: '/statement', params: { accountId, month: getMonth(closeDate) } })}
+          />
+        );
+      })}
+    </Section>
+  );
+}

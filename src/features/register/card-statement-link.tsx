@@ -1,0 +1,47 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AmountText } from '../../components/amount-text';
+import { formatShortDate } from '../../components/describe-due-date';
+import { findCardSummary, type CardSummary } from '../../core/credit-cards/find-card-summary';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useToday } from '../../hooks/use-today';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+
+export function CardStatementLink({ accountId }: { accountId: string }): ReactElement {
+  const router = useRouter();
+  const today = useToday();
+  const summary = useBudgetQuery(findCardSummary, accountId, today, 1);
+  const statement = summary?.statements[0];
+  return (
+    <Section>
+      <ListRow
+        title="Statement"
+        subtitle={describeCard(summary, today)}
+        icon={{ ios: 'creditcard', material: 'credit_card' }}
+        value={
+          statement?.remainingAmount ? (
+            <AmountText
+              amount={statement.remainingAmount}
+              color={statement.status === 'overdue' ? 'negative' : 'text'}
+              showSymbol
+            />
+          ) : null
+        }
+        onPress={() => router.push({ pathname: '/credit-card', params: { accountId } })}
+      />
+    </Section>
+  );
+}
+
+function describeCard(summary: CardSummary | null, today: CalendarDate): string {
+  const statement = summary?.statements[0];
+  if (statement === undefined) {
+    return 'Set up due dates and reminders';
+  }
+  if (statement.remainingAmount === 0) {
+    return 'Nothing left to pay';
+  }
+  return `${statement.status === 'overdue' ? 'Was due' : 'Due'} ${formatShortDate(statement.dueDate, today)}`;
+}

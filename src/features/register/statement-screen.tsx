@@ -1,0 +1,52 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { LabelledAmount } from '../../components/labelled-amount';
+import { findStatementActivity } from '../../core/credit-cards/find-statement-activity';
+import { formatDate } from '../../core/dates/format-date';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { createStyles } from '../../ui/create-styles';
+import { EmptyState } from '../../ui/empty-state';
+import { SPACING } from '../../ui/theme';
+import { TransactionList } from './transaction-list';
+
+/** The transactions of one credit card statement. */
+export function StatementScreen({ accountId, month }: { accountId: string; month: string }): ReactElement {
+  const styles = useStyles();
+  const activity = useBudgetQuery(findStatementActivity, accountId, month);
+  if (activity === null) {
+    return <EmptyState title="Statement not found" message="Go back and open it from the card." />;
+  }
+  return (
+    <>
+      <Stack.Screen options={{ title: `Statement of ${formatDate(activity.closeDate, 'MMM d, yyyy')}` }} />
+      <TransactionList
+        entries={activity.entries}
+        error={null}
+        header={
+          <View style={styles.header}>
+            <LabelledAmount label="Charges" amount={activity.chargeTotal} variant="title" />
+            <LabelledAmount
+              label="Payments and refunds"
+              amount={activity.creditTotal}
+              variant="title"
+              color="positive"
+            />
+          </View>
+        }
+        emptyState={<EmptyState title="No transactions in this cycle" />}
+        showsAccount={false}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xxl,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+}));

@@ -1,0 +1,77 @@
+import { type } from 'arktype';
+import { Fragment, useState, type ReactElement } from 'react';
+import { ScheduledTransactionRow } from '../../components/scheduled-transaction-row';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import { listUpcomingTransactions } from '../../core/schedules/list-upcoming-transactions';
+import type { Setting } from '../../core/settings/settings-store';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useSetting } from '../../hooks/use-setting';
+import { useToday } from '../../hooks/use-today';
+import { createStyles } from '../../ui/create-styles';
+import { Icon } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Separator } from '../../ui/separator';
+import { Text } from '../../ui/text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+const SHOW_UPCOMING: Setting<boolean> = { key: 'showUpcoming', schema: type('boolean'), defaultValue: true };
+
+/** The section is part of the list's header and is not virtualized, so it grows one page at a time. */
+const INITIAL_ROW_COUNT = 3;
+const PAGE_SIZE = 20;
+
+/** `accountId` is null for All Accounts. */
+export function UpcomingSection({ accountId }: { accountId: string | null }): ReactElement | null {
+  const styles = useStyles();
+  const today = useToday();
+  const names = useBudgetQuery(getDisplayNames);
+  const transactions = useBudgetQuery(listUpcomingTransactions, today, accountId);
+  const [isExpanded, setIsExpanded] = useSetting(SHOW_UPCOMING);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  if (transactions.length === 0) {
+    return null;
+  }
+  const title = `Upcoming (${transactions.length})`;
+  return (
+    <>
+      <Touchable
+        aria-label={title}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.heading}
+      >
+        <Text variant="secondary" color="textSecondary" style={styles.title}>
+          {title}
+        </Text>
+        <Icon source={isExpanded ? ICONS.chevronDown : ICONS.chevronForward} size={16} />
+      </Touchable>
+      {isExpanded &&
+        transactions.slice(0, rowCount).map((transaction, index) => (
+          <Fragment key={transaction.id}>
+            <ScheduledTransactionRow
+              transaction={transaction}
+              names={names}
+              today={today}
+              showsAccount={accountId === null}
+            />
+            {index < transactions.length - 1 && <Separator />}
+          </Fragment>
+        ))}
+      {isExpanded && transactions.length > rowCount && (
+        <ListRow
+          title={`Show ${Math.min(PAGE_SIZE, transactions.length - rowCount)} More`}
+          titleColor="accent"
+          accessory={null}
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  heading: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.lg },
+  title: { flex: 1, fontWeight: '600' },
+}));

@@ -1,0 +1,38 @@
+import { describeScheduleStatus } from '../../components/describe-due-date';
+import type { PickerOption } from '../../components/option-picker';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+import { describeRecurrence } from '../../core/dates/describe-recurrence';
+import { formatCount } from '../../core/encoding/format-count';
+import type { ScheduleState } from '../../core/schedules/list-schedule-states';
+import type { ScheduleDates } from '../../core/schedules/schedule';
+import type { StatusBadgeProps } from '../../ui/status-badge';
+
+const UPCOMING_LENGTH_PRESETS = [
+  { id: '1', title: '1 day' },
+  { id: '7', title: '1 week' },
+  { id: '14', title: '2 weeks' },
+  { id: 'oneMonth', title: '1 month' },
+  { id: 'currentMonth', title: 'End of the month' },
+];
+
+export function describeDates(dates: ScheduleDates): string {
+  return typeof dates === 'string' ? 'Once' : describeRecurrence(dates);
+}
+
+export function describeScheduleState(schedule: ScheduleState, today: CalendarDate): StatusBadgeProps {
+  return schedule.isAccountClosed && !schedule.isCompleted
+    ? { label: 'Account closed', tone: 'neutral' }
+    : describeScheduleStatus(schedule.status, schedule.nextDate, today);
+}
+
+/** Actual's presets, and `currentLength` when it is a custom one such as `3-month`. */
+export function listUpcomingLengthOptions(currentLength: string | null): PickerOption<string>[] {
+  if (currentLength === null || UPCOMING_LENGTH_PRESETS.some(({ id }) => id === currentLength)) {
+    return UPCOMING_LENGTH_PRESETS;
+  }
+  const [, count, unit = 'day'] = /^(\d+)(?:-(day|week|month|year))?$/.exec(currentLength) ?? [];
+  return [
+    ...UPCOMING_LENGTH_PRESETS,
+    { id: currentLength, title: count ? formatCount(Number(count), unit) : 'Custom' },
+  ];
+}

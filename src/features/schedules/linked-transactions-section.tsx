@@ -1,0 +1,27 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AmountText } from '../../components/amount-text';
+import { formatDate } from '../../core/dates/format-date';
+import { listLinkedTransactions } from '../../core/schedules/linked-transactions';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+
+const TRANSACTION_COUNT = 12;
+
+export function LinkedTransactionsSection({ scheduleId }: { scheduleId: string }): ReactElement | null {
+  const router = useRouter();
+  const transactions = useBudgetQuery(listLinkedTransactions, scheduleId, TRANSACTION_COUNT);
+  return transactions.length === 0 ? null : (
+    <Section title="Recent Transactions">
+      {transactions.map(({ id, date, amount }) => (
+        <ListRow
+          key={id}
+          title={formatDate(date, 'MMM d, yyyy')}
+          value={<AmountText amount={amount} color={amount > 0 ? 'positive' : 'text'} showPlusSign />}
+          onPress={() => router.push({ pathname: '/edit-transaction', params: { transactionId: id } })}
+        />
+      ))}
+    </Section>
+  );
+}

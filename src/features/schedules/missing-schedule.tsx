@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from '../../ui/empty-state';
+
+export function MissingSchedule(): ReactElement {
+  return <EmptyState title="Not found" message="It was deleted, or belongs to another budget." />;
+}

@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  describeDaysUntil,
+  describeScheduleStatus,
+  formatLongDate,
+  formatShortDate,
+} from '../../components/describe-due-date';
+import { PaymentCard } from '../../components/payment-card';
+import type { Change } from '../../core/changes/change';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+import type { ScheduleDetails } from '../../core/schedules/find-schedule-details';
+import { postOccurrence, skipOccurrence } from '../../core/schedules/post-occurrence';
+import { restartSchedule } from '../../core/schedules/save-schedule';
+import { useServices } from '../../hooks/use-services';
+import { useToday } from '../../hooks/use-today';
+import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
+import type { StatusBadgeProps } from '../../ui/status-badge';
+import { SPACING } from '../../ui/theme';
+import { describeScheduleState } from './describe-schedule';
+
+interface OccurrenceCardProps {
+  details: ScheduleDetails;
+  /** `verb` precedes the schedule's title in History. */
+  onCommand: (verb: string, command: (change: Change, scheduleId: string) => void) => void;
+  onEdit: () => void;
+}
+
+/** One pending date of a schedule, with the buttons that post or skip it. */
+export function OccurrenceCard({
+  details: { schedule, occurrence, earlierPendingDate },
+  onCommand,
+  onEdit,
+}: OccurrenceCardProps): ReactElement {
+  const styles = useStyles();
+  const { confirmAction } = useServices().controls;
+  const today = useToday();
+  const title = schedule.amountCondition.op === 'is' ? 'Amount' : 'Estimated amount';
+  const accountButton = <Button variant="secondary" label="Choose an Account" onPress={onEdit} />;
+
+  if (occurrence === null) {
+    return (
+      <PaymentCard
+        title={title}
+        amount={schedule.amount}
+        caption="No more dates"
+        status={describeScheduleState(schedule, today)}
+      >
+        {schedule.isCompleted ? (
+          <Button
+            variant="secondary"
+            label="Restart Schedule"
+            onPress={() => onCommand('Restarted schedule', restartSchedule)}
+          />
+        ) : (
+          schedule.isAccountClosed && accountButton
+        )}
+      </PaymentCard>
+    );
+  }
+  const { occurrenceDate } = occurrence;
+
+  async function postTransaction(transactionDate: CalendarDate): Promise<void> {
+    const isConfirmed =
+      earlierPendingDate === null ||
+      (await confirmAction({
+        title: 'Skip the earlier dates?',
+        message: `${formatShortDate(earlierPendingDate, today)} hasn’t been posted. The schedule will continue after ${formatShortDate(occurrenceDate, today)}.`,
+        confirmLabel: 'Skip and Post',
+      }));
+    if (isConfirmed) {
+      onCommand('Posted', (change, scheduleId) =>
+        postOccurrence(change, scheduleId, { occurrenceDate, transactionDate }),
+      );
+    }
+  }
+
+  function skipDate(): void {
+    onCommand('Skipped', (change, scheduleId) => skipOccurrence(change, scheduleId, occurrenceDate));
+  }
+
+  const status: StatusBadgeProps =
+    occurrence.status === 'upcoming'
+      ? { label: describeDaysUntil(occurrenceDate, today), tone: 'neutral' }
+      : describeScheduleStatus(occurrence.status, occurrenceDate, today);
+  const hasAccount = schedule.accountId !== null;
+  const postLabel = occurrenceDate === today ? 'Post Transaction' : `Post on ${formatShortDate(occurrenceDate, today)}`;
+  return (
+    <PaymentCard
+      title={title}
+      amount={occurrence.amount}
+      caption={formatLongDate(occurrenceDate, today)}
+      status={status}
+    >
+      <View style={styles.actions}>
+        {hasAccount ? <Button label={postLabel} onPress={() => postTransaction(occurrenceDate)} /> : accountButton}
+        {earlierPendingDate === null && (
+          <View style={styles.secondaryActions}>
+            {hasAccount && occurrenceDate !== today && (
+              <Button
+                variant="secondary"
+                label="Post Today"
+                onPress={() => postTransaction(today)}
+                style={styles.button}
+              />
+            )}
+            <Button variant="secondary" label="Skip" onPress={skipDate} style={styles.button} />
+          </View>
+        )}
+      </View>
+    </PaymentCard>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  actions: { gap: SPACING.sm },
+  secondaryActions: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flex: 1 },
+}));

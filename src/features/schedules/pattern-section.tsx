@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { OptionPicker } from '../../components/option-picker';
+import { describeRecurrencePattern } from '../../core/dates/describe-recurrence';
+import { WEEKDAY_CODES, type Recurrence, type RecurrencePattern } from '../../core/dates/recurrence';
+import { IconButton } from '../../ui/icon-button';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+
+const LAST_IN_MONTH = -1;
+const DAY_VALUES = [...Array.from({ length: 31 }, (_, index) => index + 1), LAST_IN_MONTH];
+const WEEKDAY_VALUES = [1, 2, 3, 4, 5, LAST_IN_MONTH];
+
+const PATTERNS: RecurrencePattern[] = [
+  ...DAY_VALUES.map((value) => ({ type: 'day' as const, value })),
+  ...WEEKDAY_VALUES.flatMap((value) => WEEKDAY_CODES.map((type) => ({ type, value }))),
+];
+
+interface PatternSectionProps {
+  recurrence: Recurrence;
+  onChange: (patterns: RecurrencePattern[]) => void;
+}
+
+/** The days of a monthly recurrence. Without any, it repeats on the day of its start. */
+export function PatternSection({ recurrence, onChange }: PatternSectionProps): ReactElement {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const patterns = recurrence.patterns ?? [];
+  const titles = patterns.map(describePattern);
+  const options = PATTERNS.map((pattern, index) => ({
+    id: index,
+    title: describePattern(pattern),
+    section: pattern.type === 'day' ? 'Day of the Month' : 'Weekday',
+  })).filter(({ title }) => !titles.includes(title));
+
+  return (
+    <>
+      <Section footer="Specific days, such as the 15th and the last Friday, replace the start date’s day.">
+        {titles.map((title, index) => (
+          <ListRow
+            key={index}
+            title={title}
+            accessory={
+              <IconButton
+                label={`Remove ${title}`}
+                icon={ICONS.clear}
+                color="textSecondary"
+                onPress={() => onChange(patterns.filter((_, otherIndex) => otherIndex !== index))}
+              />
+            }
+          />
+        ))}
+        <ListRow
+          title="Add a Specific Day"
+          titleColor="accent"
+          icon={ICONS.add}
+          accessory={null}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </Section>
+      {isPickerOpen && (
+        <OptionPicker
+          title="Specific Day"
+          options={options}
+          onSelect={(index) => onChange([...patterns, ...PATTERNS.slice(index, index + 1)])}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function describePattern(pattern: RecurrencePattern): string {
+  return `The ${describeRecurrencePattern(pattern)}`;
+}

@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import { ChoiceRow } from '../../components/choice-row';
+import { describeError } from '../../core/errors/describe-error';
+import {
+  findScheduleNameError,
+  findScheduleProblem,
+  type ScheduleProblem,
+} from '../../core/schedules/find-schedule-problem';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useServices } from '../../hooks/use-services';
+import { useToday } from '../../hooks/use-today';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { SavePanel } from '../../ui/save-panel';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { SwitchRow } from '../../ui/switch-row';
+import { TextField } from '../../ui/text-field';
+import { AmountSection } from './amount-section';
+import { listUpcomingLengthOptions } from './describe-schedule';
+import { MissingSchedule } from './missing-schedule';
+import { RecurrenceSections } from './recurrence-sections';
+import { loadScheduleForm, saveScheduleForm, toDraft, type ScheduleForm, type ScheduleSource } from './schedule-form';
+import { TransactionSection } from './transaction-section';
+
+const PROBLEM_MESSAGES: Record<ScheduleProblem, string> = {
+  startsTooEarly: 'Choose a date in 1995 or later.',
+  neverOccurs: 'No date fits. Check the start, the days and the end.',
+  needsAccount: 'Automatic posting needs an account.',
+  transferToSameAccount: 'A transfer needs two different accounts.',
+};
+
+export function ScheduleEditorScreen({ source }: { source: ScheduleSource }): ReactElement {
+  // A sync must not change the fields while the user edits them.
+  const [initialForm] = useState(useBudgetQuery(loadScheduleForm, source));
+  return initialForm === null ? <MissingSchedule /> : <ScheduleEditor source={source} initialForm={initialForm} />;
+}
+
+function ScheduleEditor({ source, initialForm }: { source: ScheduleSource; initialForm: ScheduleForm }): ReactElement {
+  const { haptics } = useServices();
+  const runCommand = useUndoableCommand();
+  const [form, setForm] = useState(initialForm);
+  const [isSaved, setIsSaved] = useState(false);
+  const closeEditor = useDiscardConfirmation(JSON.stringify(form) !== JSON.stringify(initialForm));
+  const nameError = useBudgetQuery(findScheduleNameError, form.name, source.scheduleId);
+  const problem = useBudgetQuery(findScheduleProblem, toDraft(form), useToday());
+  const hint = nameError === null ? describeMissingInput(form) : 'Change the name';
+  const updateForm = (fields: Partial<ScheduleForm>): void => setForm({ ...form, ...fields });
+
+  function saveAndClose(): void {
+    const description = source.scheduleId === null ? 'Added schedule' : 'Edited schedule';
+    if (runCommand(description, (change) => saveScheduleForm(change, source, { initialForm, form }))) {
+      haptics.playFeedback('success');
+      setIsSaved(true);
+      closeEditor();
+    }
+  }
+
+  return (
+    <>
+      <ScrollScreen>
+        <TextField
+          label="Name"
+          placeholder="Optional"
+          value={form.name}
+          error={nameError && !isSaved ? describeError(nameError) : null}
+          returnKeyType="done"
+          onChangeText={(name) => updateForm({ name })}
+        />
+        <TransactionSection form={form} onChange={updateForm} />
+        <AmountSection amount={form.amount} onChange={(amount) => updateForm({ amount })} />
+        <RecurrenceSections
+          dates={form.dateCondition.value}
+          onChange={(value) => updateForm({ dateCondition: { ...form.dateCondition, value } })}
+        />
+        <Section>
+          <SwitchRow
+            title="Post Automatically"
+            subtitle="Adds the transaction at the first sync on or after each date."
+            value={form.postsTransaction}
+            onValueChange={(postsTransaction) => updateForm({ postsTransaction })}
+          />
+          <ChoiceRow
+            title="Upcoming Length"
+            options={[{ id: null, title: 'Default' }, ...listUpcomingLengthOptions(initialForm.customUpcomingLength)]}
+            selectedId={form.customUpcomingLength}
+            onSelect={(customUpcomingLength) => updateForm({ customUpcomingLength })}
+          />
+        </Section>
+      </ScrollScreen>
+      <SavePanel
+        hint={isSaved ? undefined : hint}
+        errorMessage={problem === null ? undefined : PROBLEM_MESSAGES[problem]}
+        isDisabled={isSaved || problem !== null || hint !== undefined}
+        onSave={saveAndClose}
+      />
+    </>
+  );
+}
+
+function describeMissingInput({ name, payeeId, newPayeeName }: ScheduleForm): string | undefined {
+  return name.trim() === '' && payeeId === null && newPayeeName === null ? 'Enter a name or choose a payee' : undefined;
+}

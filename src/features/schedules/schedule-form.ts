@@ -1,0 +1,82 @@
+import { listAccounts } from '../../core/accounts/list-accounts';
+import type { Change } from '../../core/changes/change';
+import type { Database } from '../../core/database/database';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+import { findOrCreatePayee } from '../../core/payees/create-payee';
+import { listSplitIndexes } from '../../core/rules/edit-actions';
+import { listSchedules } from '../../core/schedules/list-schedules';
+import { createSchedule, createScheduleFromTransaction, updateSchedule } from '../../core/schedules/save-schedule';
+import {
+  createEmptyDraft,
+  suggestScheduleDraft,
+  toScheduleDraft,
+  type ScheduleDraft,
+} from '../../core/schedules/schedule-draft';
+import { findTransaction } from '../../core/transactions/transaction-queries';
+import { toAmountCondition, toAmountForm, type AmountForm } from './amount-form';
+
+/** With neither id, the editor creates a schedule that starts on `startDate`. */
+export interface ScheduleSource {
+  scheduleId: string | null;
+  transactionId: string | null;
+  startDate: CalendarDate;
+}
+
+export interface ScheduleForm extends Omit<ScheduleDraft, 'amountCondition'> {
+  amount: AmountForm;
+  /** A payee that is created on Save. `payeeId` is then null. */
+  newPayeeName: string | null;
+  /** The lines of a split have their own categories, which the rule editor sets. */
+  isSplit: boolean;
+}
+
+/** Null when the source's schedule or transaction does not exist. */
+export function loadScheduleForm(
+  database: Database,
+  { scheduleId, transactionId, startDate }: ScheduleSource,
+): ScheduleForm | null {
+  if (scheduleId !== null) {
+    const schedule = listSchedules(database).find(({ id }) => id === scheduleId);
+    return schedule ? toForm(toScheduleDraft(schedule), listSplitIndexes(schedule.actions).length > 0) : null;
+  }
+  if (transactionId !== null) {
+    const transaction = findTransaction(database, transactionId);
+    return transaction && toForm(suggestScheduleDraft(transaction), transaction.children.length > 0);
+  }
+  const account = listAccounts(database).find(({ isClosed, isOffBudget }) => !isClosed && !isOffBudget);
+  return toForm(createEmptyDraft(account?.id ?? null, startDate), false);
+}
+
+export function saveScheduleForm(
+  change: Change,
+  { scheduleId, transactionId }: ScheduleSource,
+  { initialForm, form }: { initialForm: ScheduleForm; form: ScheduleForm },
+): void {
+  const payeeId = form.newPayeeName === null ? form.payeeId : findOrCreatePayee(change, form.newPayeeName);
+  const draft = toDraft({ ...form, payeeId });
+  if (scheduleId !== null) {
+    updateSchedule(change, scheduleId, getChangedFields(toDraft(initialForm), draft));
+  } else if (transactionId !== null) {
+    createScheduleFromTransaction(change, transactionId, draft);
+  } else {
+    createSchedule(change, draft);
+  }
+}
+
+export function toDraft({ amount, newPayeeName, isSplit, ...fields }: ScheduleForm): ScheduleDraft {
+  return { ...fields, amountCondition: toAmountCondition(amount) };
+}
+
+function toForm({ amountCondition, ...fields }: ScheduleDraft, isSplit: boolean): ScheduleForm {
+  return { ...fields, amount: toAmountForm(amountCondition), newPayeeName: null, isSplit };
+}
+
+/** Saving only these keeps an edit that a sync made to another field while the editor was open. */
+function getChangedFields(initialDraft: ScheduleDraft, draft: ScheduleDraft): Partial<ScheduleDraft> {
+  const initialValues = new Map(Object.entries(initialDraft));
+  return Object.fromEntries(
+    Object.entries(draft).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialValues.get(field)),
+    ),
+  );
+}

@@ -1,0 +1,86 @@
+import { Stack, useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { MenuButton } from '../../components/menu-button';
+import { ReminderSection } from '../../components/reminder-section';
+import type { Change } from '../../core/changes/change';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+import { findScheduleDetails, type ScheduleDetails } from '../../core/schedules/find-schedule-details';
+import { completeSchedule, deleteSchedule } from '../../core/schedules/save-schedule';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useServices } from '../../hooks/use-services';
+import { useToday } from '../../hooks/use-today';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import type { MenuAction } from '../../ui/controls';
+import { IconButton } from '../../ui/icon-button';
+import { ICONS } from '../../ui/icons';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { LinkedTransactionsSection } from './linked-transactions-section';
+import { MissingSchedule } from './missing-schedule';
+import { OccurrenceCard } from './occurrence-card';
+import { ScheduleTermsSection } from './schedule-terms-section';
+
+interface ScheduleScreenProps {
+  scheduleId: string;
+  requestedDate: CalendarDate | null;
+}
+
+export function ScheduleScreen({ scheduleId, requestedDate }: ScheduleScreenProps): ReactElement {
+  const router = useRouter();
+  const { haptics } = useServices();
+  const runCommand = useUndoableCommand();
+  const currentDetails = useBudgetQuery(findScheduleDetails, scheduleId, { today: useToday(), requestedDate });
+  // While the screen closes it keeps its content and ignores taps, so a double tap cannot post the following date too.
+  const [closingDetails, setClosingDetails] = useState<ScheduleDetails | null>(null);
+  const details = closingDetails ?? currentDetails;
+
+  if (details === null) {
+    return <MissingSchedule />;
+  }
+  const { schedule, occurrence } = details;
+  const openEditor = (): void => router.push({ pathname: '/edit-schedule', params: { scheduleId } });
+
+  function commitAndClose(verb: string, command: (change: Change, scheduleId: string) => void): void {
+    if (closingDetails === null && runCommand(`${verb} ${schedule.title}`, (change) => command(change, scheduleId))) {
+      haptics.playFeedback('success');
+      setClosingDetails(details);
+      router.back();
+    }
+  }
+
+  const ruleAction: MenuAction = {
+    title: 'Edit as Rule',
+    icon: { ios: 'wand.and.stars', material: 'auto_fix_high' },
+    onSelect: () => router.push({ pathname: '/edit-rule', params: { ruleId: schedule.ruleId } }),
+  };
+  const completeAction: MenuAction = {
+    title: 'Complete Schedule',
+    icon: ICONS.check,
+    onSelect: () => commitAndClose('Completed schedule', completeSchedule),
+  };
+  const deleteAction: MenuAction = {
+    title: 'Delete Schedule',
+    icon: ICONS.delete,
+    isDestructive: true,
+    onSelect: () => commitAndClose('Deleted schedule', deleteSchedule),
+  };
+  const renderHeaderButtons = (): ReactElement => (
+    <View style={{ flexDirection: 'row' }}>
+      <IconButton label="Edit Schedule" icon={ICONS.edit} onPress={openEditor} />
+      <MenuButton
+        label="Schedule actions"
+        sections={[schedule.isCompleted ? [ruleAction] : [ruleAction, completeAction], [deleteAction]]}
+      />
+    </View>
+  );
+
+  return (
+    <ScrollScreen>
+      <Stack.Screen options={{ title: schedule.title, headerRight: renderHeaderButtons }} />
+      <OccurrenceCard details={details} onCommand={commitAndClose} onEdit={openEditor} />
+      <ScheduleTermsSection schedule={schedule} occurrence={occurrence} />
+      {occurrence !== null && <ReminderSection itemId={scheduleId} />}
+      <LinkedTransactionsSection scheduleId={scheduleId} />
+    </ScrollScreen>
+  );
+}

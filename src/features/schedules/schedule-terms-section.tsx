@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import { getTransactionLabels } from '../../core/accounts/get-transaction-labels';
+import type { ScheduleDetails } from '../../core/schedules/find-schedule-details';
+import { findActionCategoryId } from '../../core/schedules/schedule-rule';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { toAmountForm } from './amount-form';
+import { describeDates } from './describe-schedule';
+
+/** Shows the result of the rules when there is an occurrence. */
+export function ScheduleTermsSection({
+  schedule,
+  occurrence,
+}: Pick<ScheduleDetails, 'schedule' | 'occurrence'>): ReactElement {
+  const { formatAmount, isHidden } = useMoneyFormatter();
+  const transaction = occurrence ?? {
+    ...schedule,
+    accountId: schedule.accountId ?? '',
+    categoryId: findActionCategoryId(schedule.actions),
+  };
+  const labels = getTransactionLabels(transaction, useBudgetQuery(getDisplayNames));
+  const { operator, magnitude, maxMagnitude } = toAmountForm(schedule.amountCondition);
+  return (
+    <Section
+      title={describeDates(schedule.dateCondition.value)}
+      footer={schedule.postsTransaction ? 'Posts automatically, at the first sync on or after each date.' : undefined}
+    >
+      <ListRow title="Payee" value={labels.payee} />
+      <ListRow title="Category" value={labels.category} />
+      <ListRow title="Account" value={transaction.accountId === '' ? 'None' : labels.account} />
+      {operator === 'isbetween' && !isHidden && (
+        <ListRow title="Range" value={`${formatAmount(magnitude)} to ${formatAmount(maxMagnitude)}`} />
+      )}
+      {occurrence?.notes ? <ListRow title="Notes" value={occurrence.notes} /> : null}
+    </Section>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { AccountPicker } from '../../components/account-picker';
+import { CategoryPicker } from '../../components/category-picker';
+import { PayeePicker } from '../../components/payee-picker';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import { getTransactionLabels } from '../../core/accounts/get-transaction-labels';
+import { getCategorySide } from '../../core/transactions/category-side';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import type { ScheduleForm } from './schedule-form';
+
+interface TransactionSectionProps {
+  form: ScheduleForm;
+  onChange: (fields: Partial<ScheduleForm>) => void;
+}
+
+/** The payee, category and account of the transactions that a schedule posts. */
+export function TransactionSection({ form, onChange }: TransactionSectionProps): ReactElement {
+  const { accountId, payeeId, newPayeeName, categoryId, isSplit } = form;
+  const names = useBudgetQuery(getDisplayNames);
+  const categorySide = useBudgetQuery(getCategorySide, accountId ?? '', payeeId);
+  const [openPicker, setOpenPicker] = useState<'payee' | 'category' | 'account' | null>(null);
+  const closePicker = (): void => setOpenPicker(null);
+  const amount = form.amount.direction === 'outflow' ? -1 : 1;
+  const labels = getTransactionLabels({ accountId: accountId ?? '', payeeId, categoryId, amount }, names);
+
+  return (
+    <>
+      <Section footer={isSplit ? 'To change the split, choose Edit as Rule in the schedule’s menu.' : undefined}>
+        <ListRow
+          title="Payee"
+          value={payeeId === null ? (newPayeeName ?? 'None') : labels.payee}
+          onPress={() => setOpenPicker('payee')}
+        />
+        {isSplit && <ListRow title="Category" value="Split" />}
+        {!isSplit && (accountId === null || categorySide !== 'none') && (
+          <ListRow
+            title="Category"
+            value={names.categories[categoryId ?? '']?.name ?? 'None'}
+            onPress={() => setOpenPicker('category')}
+          />
+        )}
+        <ListRow
+          title="Account"
+          value={accountId === null ? 'None' : labels.account}
+          onPress={() => setOpenPicker('account')}
+        />
+      </Section>
+      {openPicker === 'payee' && (
+        <PayeePicker
+          accountId={accountId}
+          selectedId={payeeId ?? undefined}
+          onSelect={(id) => onChange({ payeeId: id, newPayeeName: null })}
+          onCreate={(name) => onChange({ payeeId: null, newPayeeName: name })}
+          onClear={() => onChange({ payeeId: null, newPayeeName: null })}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'category' && (
+        <CategoryPicker
+          selectedId={categoryId}
+          noCategoryTitle="None"
+          onSelect={(id) => onChange({ categoryId: id })}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'account' && (
+        <AccountPicker selectedId={accountId} onSelect={(id) => onChange({ accountId: id })} onClose={closePicker} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,326 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { FakeNotificationScheduler } from '../../dev/fakes/fake-notification-scheduler';
+import { listDueItems } from '../../src/core/notifications/list-due-items';
+import { REMINDER_DAYS } from '../../src/core/notifications/reminder-settings';
+import { listSchedules } from '../../src/core/schedules/list-schedules';
+import { completeSchedule, updateSchedule } from '../../src/core/schedules/save-schedule';
+import { HIDE_BALANCES } from '../../src/core/settings/display-settings';
+import {
+  getTransferPayeeId,
+  insertAccount,
+  insertPayee,
+  insertTransaction,
+  readAccount,
+  setPreferences,
+} from '../support/builders';
+import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../support/render-app';
+import { insertCreditCard, insertSchedule, listPostedDates, readSchedule } from '../support/schedule-builders';
+import { createTestBudget, runCommand, TEST_TODAY } from '../support/test-budget';
+
+let budget, checkingId;
+beforeEach(() => {
+  budget = createTestBudget();
+  checkingId = insertAccount(budget);
+});
+
+const insertRent = (fields) => insertSchedule(budget, { name: 'Rent', ...fields });
+const turnOnSwitch = (label) => fireEvent(screen.getByLabelText(label), 'valueChange', true);
+
+async function chooseOption(rowTitle, optionTitle) {
+  await pressButton(new RegExp(`^${rowTitle}`));
+  await pressButton(optionTitle);
+}
+
+async function enterAmount(rowTitle, keys) {
+  await pressButton(new RegExp(`^${rowTitle}`));
+  await pressKeys(keys);
+  await pressButton('Done');
+}
+
+describe('the schedule list', () => {
+  it('shows the amount, status and recurrence', async () => {
+    insertRent();
+
+    await renderApp(budget, '/schedules');
+
+    expect(screen.getByLabelText('Rent, −50.00, Due today, Every month on the 15th')).toBeOnTheScreen();
+  });
+
+  it('finds a schedule by its payee', async () => {
+    insertRent({ payeeId: insertPayee(budget, { name: 'Maple Court' }) });
+    insertSchedule(budget, { name: 'Gym' });
+    await renderApp(budget, '/schedules');
+
+    await fillField('Search schedules', 'maple');
+
+    expect(screen.getByLabelText(/Due today/)).toHaveTextContent(/^Rent/);
+  });
+
+  it.each([
+    ['Complete Schedule', 'Ended'],
+    ['Delete Schedule', 'No schedules yet'],
+  ])('after %s shows "%s"', async (menuTitle, expectedText) => {
+    insertRent();
+    await renderApp(budget, '/schedules');
+    await pressButton(/^Rent/);
+
+    await selectMenuItem('Schedule actions', menuTitle);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('a schedule', () => {
+  it.each([
+    ['Post on Jan 20', ['2027-01-20']],
+    ['Post Today', [TEST_TODAY]],
+  ])('after %s has the transactions %j', async (label, expectedDates) => {
+    const scheduleId = insertRent({ recurrence: { start: '2027-01-20' } });
+    await renderApp(budget, `/schedule?scheduleId=${scheduleId}`);
+
+    await pressButton(label);
+
+    expect(listPostedDates(budget, scheduleId)).toEqual(expectedDates);
+  });
+
+  it.each([
+    [true, ['2027-02-15']],
+    [false, []],
+  ])('with the answer %s to skipping an earlier date has the transactions %j', async (answer, expectedDates) => {
+    const scheduleId = insertRent();
+    const { services } = await renderApp(budget, `/schedule?scheduleId=${scheduleId}&date=2027-02-15`);
+    services.controls.confirmAction.mockResolvedValue(answer);
+
+    await pressButton('Post on Feb 15');
+
+    expect(listPostedDates(budget, scheduleId)).toEqual(expectedDates);
+  });
+
+  it('ignores a linked date that is not an occurrence', async () => {
+    await renderApp(budget, `/schedule?scheduleId=${insertRent()}&date=2027-02-16`);
+
+    expect(screen.getByText('Friday, January 15')).toBeOnTheScreen();
+  });
+
+  it('restarts after it was completed', async () => {
+    const scheduleId = insertRent();
+    runCommand(budget, (change) => completeSchedule(change, scheduleId));
+    await renderApp(budget, `/schedule?scheduleId=${scheduleId}`);
+
+    await pressButton('Restart Schedule');
+
+    expect(readSchedule(budget, scheduleId).status).toBe('due');
+  });
+});
+
+describe('the schedule editor', () => {
+  async function saveSchedule() {
+    await pressButton('Save');
+    return listSchedules(budget.database)[0];
+  }
+
+  it('saves a full recurrence', async () => {
+    await renderApp(budget, '/edit-schedule?date=2027-02-01');
+    await fillField('Name', 'Tuition');
+    await chooseOption('Every', '2 months');
+    await chooseOption('Add a Specific Day', 'The 3rd');
+    await chooseOption('On Weekends', 'Move to Friday');
+    await chooseOption('Ends', 'After a number of times');
+    await chooseOption('In Total', '4 times');
+
+    expect((await saveSchedule()).dateCondition.value).toMatchObject({
+      start: '2027-02-01',
+      interval: 2,
+      patterns: [{ type: 'day', value: 3 }],
+      skipWeekend: true,
+      weekendSolveMode: 'before',
+      endMode: 'after_n_occurrences',
+      endOccurrences: 4,
+    });
+  });
+
+  it('saves a deposit range', async () => {
+    await renderApp(budget, `/edit-schedule?scheduleId=${insertRent()}`);
+    await userEvent.press(screen.getByRole('radio', { name: 'Deposit' }));
+    await chooseOption('Match', 'Range');
+    await enterAmount('At Most', '80');
+
+    expect((await saveSchedule()).amountCondition).toEqual({ op: 'isbetween', value: { num1: 5000, num2: 8000 } });
+  });
+
+  it('keeps an edit that arrives while it is open', async () => {
+    const scheduleId = insertRent();
+    await renderApp(budget, `/edit-schedule?scheduleId=${scheduleId}`);
+    await turnOnSwitch('Post Automatically');
+
+    await act(() => runCommand(budget, (change) => updateSchedule(change, scheduleId, { name: 'Lease' })));
+
+    expect(await saveSchedule()).toMatchObject({ name: 'Lease', postsTransaction: true });
+  });
+
+  it('refuses the name of another schedule', async () => {
+    insertRent();
+    await renderApp(budget, '/edit-schedule');
+
+    await fillField('Name', 'Rent');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('That name is already in use.');
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it("opens prefilled from a transaction's menu", async () => {
+    const transactionId = insertTransaction(budget, {
+      amount: -1799,
+      date: '2027-01-05',
+      payeeId: insertPayee(budget),
+    });
+    await renderApp(budget, `/edit-transaction?transactionId=${transactionId}`);
+
+    await selectMenuItem('Transaction actions', 'Create Schedule');
+
+    expect(await saveSchedule()).toMatchObject({ title: 'Corner Market', amount: -1799, nextDate: '2027-02-05' });
+  });
+});
+
+describe('a register', () => {
+  it('shows an upcoming transfer in its destination', async () => {
+    const savingsId = insertAccount(budget, { name: 'Savings' });
+    insertSchedule(budget, { date: '2027-01-16', payeeId: getTransferPayeeId(budget, savingsId) });
+
+    await renderApp(budget, `/accounts/${savingsId}`);
+
+    expect(screen.getByLabelText('Transfer from Checking, 50.00, Tomorrow, Transfer')).toBeOnTheScreen();
+  });
+
+  it('collapses its upcoming transactions', async () => {
+    insertRent();
+    await renderApp(budget, '/accounts/all');
+
+    await pressButton('Upcoming (1)');
+
+    expect(screen.queryByText('Rent')).not.toBeOnTheScreen();
+  });
+});
+
+describe('the Calendar tab', () => {
+  it('posts a due bill in two taps', async () => {
+    insertRent();
+    await renderApp(budget, '/calendar');
+
+    await pressButton(/^Rent/);
+    await pressButton('Post Transaction');
+
+    expect(await screen.findByLabelText(/^Rent, −50.00, Paid/)).toBeOnTheScreen();
+  });
+
+  it('shows the agenda of the selected day', async () => {
+    insertRent({ date: '2027-01-04' });
+    await renderApp(budget, '/calendar');
+
+    await userEvent.press(screen.getByLabelText('Monday, January 4, 1 item, 1 missed'));
+
+    expect(screen.getByLabelText(/^Rent, −50.00, Missed Jan 4/)).toBeOnTheScreen();
+  });
+
+  it("starts the week on the budget's first day", async () => {
+    setPreferences(budget, { firstDayOfWeekIdx: '1' });
+
+    await renderApp(budget, '/calendar');
+
+    expect(screen.getAllByText(/^(Sun|Mon)$/, { includeHiddenElements: true })[0]).toHaveTextContent('Mon');
+  });
+
+  it.each([
+    [false, 1],
+    [true, 0],
+  ])('with Hide Balances %s shows %i shortfall warning', async (areBalancesHidden, expectedCount) => {
+    insertRent({ date: '2027-02-01' });
+    const { runtime } = await renderApp(budget, '/calendar');
+
+    await act(() => runtime.settings.setValue(HIDE_BALANCES, areBalancesHidden));
+
+    expect(screen.queryAllByText('Checking would go below zero on Feb 1')).toHaveLength(expectedCount);
+  });
+
+  it("lists the steps of an account's forecast", async () => {
+    insertRent({ date: '2027-03-01' });
+    await renderApp(budget, `/forecast?accountId=${checkingId}`);
+
+    await userEvent.press(screen.getByRole('radio', { name: '60 Days' }));
+
+    expect(screen.getByLabelText('Rent, Mar 1, −50.00, balance −50.00')).toBeOnTheScreen();
+  });
+});
+
+describe('a credit card', () => {
+  const insertCard = (options) =>
+    insertCreditCard(budget, {
+      amountsByDate: { '2027-01-01': -30050 },
+      days: { statementDay: 2, dueDay: 1 },
+      ...options,
+    });
+
+  it('is set up from its register', async () => {
+    await renderApp(budget, `/accounts/${insertCard({ days: null })}`);
+    await pressButton(/^Statement/);
+
+    await chooseOption('Statement Day', '2nd');
+    await chooseOption('Due Day', '1st');
+
+    expect(screen.getByLabelText('Left to pay, 300.50, In 17 days, Due Monday, February 1')).toBeOnTheScreen();
+  });
+
+  it('records the payment as a transfer', async () => {
+    await renderApp(budget, `/credit-card?accountId=${insertCard()}`);
+
+    await pressButton('Record Payment');
+    await pressButton('Save');
+
+    expect(await screen.findByLabelText(/^Left to pay, 0.00, Paid/)).toBeOnTheScreen();
+    expect(readAccount(budget, checkingId).balance).toBe(-30050);
+  });
+
+  it("opens a statement's own transactions", async () => {
+    const accountId = insertCard({ amountsByDate: { '2026-12-02': -100, '2026-12-03': -2000, '2027-01-03': -400 } });
+    await renderApp(budget, `/credit-card?accountId=${accountId}`);
+
+    await pressButton(/^January 2027, −21.00/);
+
+    expect(screen.getByLabelText('Charges, 20.00')).toBeOnTheScreen();
+  });
+
+  it('stores the number of days before a reminder', async () => {
+    const accountId = insertCard();
+    await renderApp(budget, `/credit-card?accountId=${accountId}`);
+
+    await turnOnSwitch('Remind Me');
+    await chooseOption('When', '5 days before');
+
+    expect(budget.settings.getValue(REMINDER_DAYS)).toEqual({ [accountId]: 5 });
+  });
+
+  it('offers the system Settings when notifications are denied', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    const notificationScheduler = Object.assign(new FakeNotificationScheduler(), { permissionStatus: 'denied' });
+    await renderApp(budget, `/credit-card?accountId=${insertCard()}`, { notificationScheduler });
+    await turnOnSwitch('Remind Me');
+
+    await pressButton('Open Settings');
+
+    expect(openSettings).toHaveBeenCalled();
+  });
+});
+
+describe("a reminder's path", () => {
+  it.each([
+    ['a bill', () => insertRent(), 'Post Transaction'],
+    ['a card', () => insertCreditCard(budget, { amountsByDate: { '2026-12-01': -100 } }), 'Record Payment'],
+  ])('opens %s', async (_title, insertItem, expectedButton) => {
+    const [{ path }] = listDueItems(budget.database, { [insertItem()]: 1 }, TEST_TODAY);
+
+    await renderApp(budget, path);
+
+    expect(screen.getByRole('button', { name: expectedButton })).toBeOnTheScreen();
+  });
+});
