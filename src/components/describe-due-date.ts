@@ -1,7 +1,6 @@
 import type { CalendarDate } from '../core/dates/calendar-date';
 import { toDayNumber } from '../core/dates/day-number';
 import { formatDate, formatRelativeDate } from '../core/dates/format-date';
-import { formatCount } from '../core/encoding/format-count';
 import type { ScheduleStatus } from '../core/schedules/list-schedule-states';
 import type { StatusBadgeProps } from '../ui/status-badge';
 
@@ -17,7 +16,8 @@ export function formatLongDate(date: CalendarDate, today: CalendarDate): string 
 
 /** Such as "In 5 days". `date` is after `today`. */
 export function describeDaysUntil(date: CalendarDate, today: CalendarDate): string {
-  return `In ${formatCount(toDayNumber(date) - toDayNumber(today), 'day')}`;
+  const dayCount = toDayNumber(date) - toDayNumber(today);
+  return dayCount === 1 ? 'Tomorrow' : `In ${dayCount} days`;
 }
 
 export function describeScheduleStatus(

@@ -3,7 +3,7 @@ import type { Statement } from '../core/credit-cards/list-statements';
 import type { CalendarDate } from '../core/dates/calendar-date';
 import { negateAmount, type Amount } from '../core/money/amount';
 import type { StatusBadgeProps } from '../ui/status-badge';
-import { describeScheduleStatus } from './describe-due-date';
+import { describeScheduleStatus, formatShortDate } from './describe-due-date';
 import { PaymentRow } from './payment-row';
 
 interface StatementRowProps {
@@ -29,7 +29,7 @@ export function describeStatementStatus({ status, dueDate }: Statement, today: C
   switch (status) {
     case 'open':
     case 'unpaid':
-      return describeScheduleStatus('upcoming', dueDate, today);
+      return { label: `Due ${formatShortDate(dueDate, today)}`, tone: 'neutral' };
     case 'due':
     case 'paid':
       return describeScheduleStatus(status, dueDate, today);

@@ -1,11 +1,14 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { FakeNotificationScheduler } from '../../dev/fakes/fake-notification-scheduler';
+import { NotificationTapHandler } from '../../src/components/notification-tap-handler';
 import { listDueItems } from '../../src/core/notifications/list-due-items';
 import { REMINDER_DAYS } from '../../src/core/notifications/reminder-settings';
 import { listSchedules } from '../../src/core/schedules/list-schedules';
 import { completeSchedule, updateSchedule } from '../../src/core/schedules/save-schedule';
 import { HIDE_BALANCES } from '../../src/core/settings/display-settings';
+import { ServicesContext } from '../../src/hooks/use-services';
 import {
   getTransferPayeeId,
   insertAccount,
@@ -322,5 +325,17 @@ describe("a reminder's path", () => {
     await renderApp(budget, path);
 
     expect(screen.getByRole('button', { name: expectedButton })).toBeOnTheScreen();
+  });
+});
+
+describe('NotificationTapHandler', () => {
+  it('opens the path of a tapped notification', async () => {
+    const notificationScheduler = new FakeNotificationScheduler();
+    const wrapper = ({ children }) => <ServicesContext value={{ notificationScheduler }}>{children}</ServicesContext>;
+    const router = await renderRouter({ index: NotificationTapHandler, schedules: () => null }, { wrapper });
+
+    await act(() => notificationScheduler.taps.emitEvent('/schedules'));
+
+    expect(router.getPathname()).toBe('/schedules');
   });
 });

@@ -25,6 +25,8 @@ export interface ForecastStep extends BalanceChange {
   balance: Amount;
 }
 
+export type DailyBalance = Pick<ForecastStep, 'date' | 'balance'>;
+
 export interface AccountForecast {
   account: Account;
   startDate: CalendarDate;
@@ -33,6 +35,8 @@ export interface AccountForecast {
   startBalance: Amount;
   endBalance: Amount;
   steps: ForecastStep[];
+  /** The closing balance of each day that has a step. */
+  dailyBalances: DailyBalance[];
   /** The first day on which the balance falls below zero. Always null for a debt, which is normally negative. */
   shortfallDate: CalendarDate | null;
 }
@@ -41,7 +45,7 @@ export interface AccountForecast {
 export function forecastBalances(database: Database, today: CalendarDate, dayCount: number): AccountForecast[] {
   const endDate = addCalendarDays(today, dayCount);
   const enteredChanges = listFutureTransactions(database, today);
-  // Within a day inflows come first, so only a day that ends below zero is a shortfall.
+  // Inflows come first within a day, so no step is below zero on a day that ends above it.
   const changes = [...enteredChanges, ...listScheduledChanges(database, today, endDate)]
     .filter(({ date }) => date <= endDate)
     .sort((first, second) => compareByDate(first, second) || second.amount - first.amount);
@@ -52,7 +56,10 @@ export function forecastBalances(database: Database, today: CalendarDate, dayCou
       const isInAccount = ({ accountId }: BalanceChange): boolean => accountId === account.id;
       const startBalance = account.balance - sumAmounts(enteredChanges.filter(isInAccount), ({ amount }) => amount);
       const steps = addRunningBalances(changes.filter(isInAccount), startBalance);
-      const shortfall = steps.find(({ balance, amount }) => balance < 0 && balance - amount >= 0);
+      const dailyBalances = steps.filter(({ date }, index) => date !== steps[index + 1]?.date);
+      const shortfall = dailyBalances.find(
+        ({ balance }, index) => balance < 0 && (dailyBalances[index - 1]?.balance ?? startBalance) >= 0,
+      );
       return {
         account,
         startDate: today,
@@ -60,6 +67,7 @@ export function forecastBalances(database: Database, today: CalendarDate, dayCou
         startBalance,
         endBalance: steps.at(-1)?.balance ?? startBalance,
         steps,
+        dailyBalances,
         shortfallDate: isDebtKind(account.kind) ? null : (shortfall?.date ?? null),
       };
     });

@@ -16,11 +16,12 @@ export function findScheduleProblem(
   { accountId, payeeId, postsTransaction, dateCondition: { value: dates } }: ScheduleDraft,
   today: CalendarDate,
 ): ScheduleProblem | null {
-  if ((typeof dates === 'string' ? dates : dates.start) < MIN_TRANSACTION_DATE) {
-    return 'startsTooEarly';
-  }
-  if (findInitialNextDate(dates, today) === null) {
+  const nextDate = findInitialNextDate(dates, today);
+  if (nextDate === null) {
     return 'neverOccurs';
+  }
+  if (nextDate < MIN_TRANSACTION_DATE) {
+    return 'startsTooEarly';
   }
   if (accountId === null) {
     return postsTransaction ? 'needsAccount' : null;

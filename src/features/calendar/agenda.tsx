@@ -35,7 +35,7 @@ export function Agenda({ selectedDate, today, entries }: AgendaProps): ReactElem
       <StatementRow
         key={entry.id}
         statement={entry}
-        title={`${entry.accountName} due`}
+        title={entry.accountName}
         subtitle={`Statement ${entry.status === 'open' ? 'closes' : 'of'} ${formatShortDate(entry.closeDate, today)}`}
         owedAmount={entry.status === 'paid' ? entry.owedAmount : entry.remainingAmount}
         today={today}

@@ -15,8 +15,8 @@ import { useTheme } from '../../ui/use-theme';
 export const MAX_GRID_FONT_SCALE = 1.3;
 
 const MAX_MARK_COUNT = 3;
-const MARK_SIZE = 7;
-const NUMBER_SIZE = 34;
+const MARK_SIZE = 6;
+const CONTENT_WIDTH = 40;
 
 interface DayCellProps {
   date: CalendarDate;
@@ -43,7 +43,7 @@ export function DayCell({ date, entries = [], isToday, isSelected, onSelect }: D
       onPress={() => onSelect(date)}
       style={styles.cell}
     >
-      <View style={[styles.number, isToday && styles.today, isSelected && styles.selected]}>
+      <View style={[styles.content, isToday && styles.today, isSelected && styles.selected]}>
         <Text
           variant={isToday || isSelected ? 'headline' : 'body'}
           color={isSelected ? 'onAccent' : unselectedColor}
@@ -51,21 +51,21 @@ export function DayCell({ date, entries = [], isToday, isSelected, onSelect }: D
         >
           {Number(date.slice(8))}
         </Text>
-      </View>
-      <View style={styles.marks}>
-        {entries.slice(0, MAX_MARK_COUNT).map((entry) => (
-          <EntryMark key={entry.id} entry={entry} />
-        ))}
+        <View style={styles.marks}>
+          {entries.slice(0, MAX_MARK_COUNT).map((entry) => (
+            <EntryMark key={entry.id} entry={entry} isSelected={isSelected} />
+          ))}
+        </View>
       </View>
     </Touchable>
   );
 }
 
 /** A dot for a schedule and a rectangle for a card. It is hollow once paid. */
-function EntryMark({ entry }: { entry: CalendarEntry }): ReactElement {
+function EntryMark({ entry, isSelected }: { entry: CalendarEntry; isSelected: boolean }): ReactElement {
   const styles = useStyles();
   const { isHidden } = useMoneyFormatter();
-  const color = useTheme().colors[getMarkColor(entry, isHidden)];
+  const color = useTheme().colors[isSelected ? 'onAccent' : getMarkColor(entry, isHidden)];
   const fill = entry.status === 'paid' ? { borderWidth: 1, borderColor: color } : { backgroundColor: color };
   return <View style={[styles[entry.kind], fill]} />;
 }
@@ -85,17 +85,18 @@ function isOverdue({ status }: CalendarEntry): boolean {
 }
 
 const useStyles = createStyles((colors) => ({
-  cell: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  number: {
-    width: NUMBER_SIZE,
-    height: NUMBER_SIZE,
+  cell: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  content: {
+    width: CONTENT_WIDTH,
     alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
+    gap: 1,
+    paddingTop: 6,
+    paddingBottom: 5,
+    borderRadius: RADIUS.control,
   },
   today: { backgroundColor: colors.accentFill },
   selected: { backgroundColor: colors.accent },
   marks: { height: MARK_SIZE, flexDirection: 'row', gap: 3 },
   schedule: { width: MARK_SIZE, borderRadius: RADIUS.pill },
-  card: { width: MARK_SIZE * 1.6, borderRadius: 2 },
+  card: { width: MARK_SIZE * 1.75, borderRadius: 1 },
 }));

@@ -3,30 +3,28 @@ import { area, curveStepAfter } from 'd3-shape';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
-import type { AccountForecast, ForecastStep } from '../../core/calendar/forecast-balances';
+import type { AccountForecast, DailyBalance } from '../../core/calendar/forecast-balances';
 import { toDayNumber } from '../../core/dates/day-number';
 import { useTheme } from '../../ui/use-theme';
 
 const HEIGHT = 140;
 const LINE_WIDTH = 2;
 
-type Point = Pick<ForecastStep, 'date' | 'balance'>;
-
 /** A step chart of the balance against zero. It is decorative: the list under it has the same figures. */
 export function ForecastChart({ forecast }: { forecast: AccountForecast }): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const { startDate, endDate, startBalance, endBalance, steps, shortfallDate } = forecast;
-  const points: Point[] = [
+  const { startDate, endDate, startBalance, endBalance, dailyBalances, shortfallDate } = forecast;
+  const points: DailyBalance[] = [
     { date: startDate, balance: startBalance },
-    ...steps,
+    ...dailyBalances,
     { date: endDate, balance: endBalance },
   ];
   const negativePoints = points.map(({ date, balance }) => ({ date, balance: Math.min(balance, 0) }));
   const balances = points.map(({ balance }) => balance);
   const toX = scaleLinear([toDayNumber(startDate), toDayNumber(endDate)], [LINE_WIDTH, width - LINE_WIDTH]);
   const toY = scaleLinear([Math.min(0, ...balances), Math.max(0, ...balances)], [HEIGHT - LINE_WIDTH, LINE_WIDTH]);
-  const createAreaPath = area<Point>()
+  const createAreaPath = area<DailyBalance>()
     .curve(curveStepAfter)
     .x(({ date }) => toX(toDayNumber(date)))
     .y0(toY(0))

@@ -2,7 +2,8 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AmountText } from '../../components/amount-text';
 import { formatShortDate } from '../../components/describe-due-date';
-import { findCardSummary, type CardSummary } from '../../core/credit-cards/find-card-summary';
+import { findCardSummary } from '../../core/credit-cards/find-card-summary';
+import type { Statement } from '../../core/credit-cards/list-statements';
 import type { CalendarDate } from '../../core/dates/calendar-date';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useToday } from '../../hooks/use-today';
@@ -12,13 +13,12 @@ import { Section } from '../../ui/section';
 export function CardStatementLink({ accountId }: { accountId: string }): ReactElement {
   const router = useRouter();
   const today = useToday();
-  const summary = useBudgetQuery(findCardSummary, accountId, today, 1);
-  const statement = summary?.statements[0];
+  const statement = useBudgetQuery(findCardSummary, accountId, today, 1)?.statements[0];
   return (
     <Section>
       <ListRow
         title="Statement"
-        subtitle={describeCard(summary, today)}
+        subtitle={describeStatement(statement, today)}
         icon={{ ios: 'creditcard', material: 'credit_card' }}
         value={
           statement?.remainingAmount ? (
@@ -35,8 +35,7 @@ export function CardStatementLink({ accountId }: { accountId: string }): ReactEl
   );
 }
 
-function describeCard(summary: CardSummary | null, today: CalendarDate): string {
-  const statement = summary?.statements[0];
+function describeStatement(statement: Statement | undefined, today: CalendarDate): string {
   if (statement === undefined) {
     return 'Set up due dates and reminders';
   }
