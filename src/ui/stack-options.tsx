@@ -2,6 +2,8 @@ import { router, type NativeStackNavigationOptions } from 'expo-router';
 import { Button } from './button';
 
 export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  // A screen that crashes before it sets its title would show its route name.
+  title: '',
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
 };

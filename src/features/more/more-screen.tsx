@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { getSyncState } from '../../core/changes/sync-state';
+import { countPendingImports } from '../../core/imports/pending-import-queries';
 import { APPEARANCE, APPEARANCE_TITLES } from '../../core/settings/appearance';
 import { HIDE_BALANCES } from '../../core/settings/display-settings';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
@@ -18,6 +19,7 @@ const SYNC_PROBLEM_TEXTS = { offline: 'Offline', warning: 'Warning', error: 'Not
 export function MoreScreen(): ReactElement {
   const router = useRouter();
   const { budgetName } = useBudgetQuery(getSyncState);
+  const pendingImportCount = useBudgetQuery(countPendingImports);
   const { currencyCode } = useDisplayPreferences();
   const syncProblem = useSyncProblem();
   const [appearance] = useSetting(APPEARANCE);
@@ -26,7 +28,7 @@ export function MoreScreen(): ReactElement {
     <ScrollScreen>
       <Section title="Activity">
         <PageRow page="history" />
-        <PageRow page="pending-imports" />
+        <PageRow page="pending-imports" value={pendingImportCount > 0 ? String(pendingImportCount) : undefined} />
         <PageRow page="bank-sync" />
       </Section>
       <Section title="Manage">
