@@ -56,10 +56,10 @@ const browserFileExchange: FileExchange = {
     await new Promise((resolve) => Object.assign(input, { onchange: resolve, oncancel: resolve }).click());
     const file = input.files?.[0];
     if (file === undefined) {
-      return null;
+      return false;
     }
     await browserFileSystem.writeFile(outputPath, new Uint8Array(await file.arrayBuffer()));
-    return file.name;
+    return true;
   },
 };
 

@@ -49,10 +49,10 @@ function createFileExchange(fileSystem: FileSystem): FileExchange & Picker & { s
     },
     async pickZip(outputPath) {
       if (this.pickedPath === null) {
-        return null;
+        return false;
       }
       await fileSystem.writeFile(outputPath, await readFile(this.pickedPath));
-      return path.basename(this.pickedPath);
+      return true;
     },
   };
 }

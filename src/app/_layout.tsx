@@ -1,9 +1,10 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { BackupProblemNotifier } from '../features/backups/backup-problem-notifier';
+import { AppLockGate } from '../features/privacy/app-lock-gate';
 import { useRuntimeState } from '../hooks/use-runtime';
 import { NavigationThemeProvider } from '../ui/navigation-theme-provider';
 import { STACK_OPTIONS } from '../ui/stack-options';
-import { ToastHost } from '../ui/toast-host';
 
 export default function RootLayout(): ReactElement | null {
   const isStarted = useRuntimeState((state) => state.isStarted);
@@ -19,13 +20,15 @@ export default function RootLayout(): ReactElement | null {
   }
   return (
     <NavigationThemeProvider>
-      <Stack screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="index" options={{ headerShown: false }} />
-        <Stack.Protected guard={hasOpenBudget}>
-          <Stack.Screen name="(budget)" options={{ headerShown: false, animation: 'none' }} />
-        </Stack.Protected>
-      </Stack>
-      <ToastHost />
+      <AppLockGate>
+        <Stack screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="index" options={{ headerShown: false }} />
+          <Stack.Protected guard={hasOpenBudget}>
+            <Stack.Screen name="(budget)" options={{ headerShown: false, animation: 'none' }} />
+          </Stack.Protected>
+        </Stack>
+        <BackupProblemNotifier />
+      </AppLockGate>
     </NavigationThemeProvider>
   );
 }

@@ -6,13 +6,13 @@ import { pickZipFile } from './device-pickers';
 export const deviceFileExchange: FileExchange = {
   shareZip: (path) => shareAsync(Paths.join(Paths.document, path), { mimeType: 'application/zip' }),
   async pickZip(outputPath) {
-    const pickedFile = await pickZipFile();
-    if (pickedFile === null) {
-      return null;
+    const pickedUri = await pickZipFile();
+    if (pickedUri === null) {
+      return false;
     }
     const outputFile = new File(Paths.document, outputPath);
     outputFile.parentDirectory.create({ intermediates: true, idempotent: true });
-    await new File(pickedFile.localUri).move(outputFile, { overwrite: true });
-    return pickedFile.name;
+    await new File(pickedUri).move(outputFile, { overwrite: true });
+    return true;
   },
 };

@@ -25,16 +25,16 @@ export async function pickBackupDirectory(): Promise<BackupDirectory | null> {
   return result && { name: getDirectoryName(result.uri), uri: result.uri, bookmark: result.bookmark };
 }
 
-/** `localUri` is a copy of the picked file in the cache directory. */
-export async function pickZipFile(): Promise<{ name: string; localUri: string } | null> {
+/** Returns the URI of a copy of the picked file in the cache directory. */
+export async function pickZipFile(): Promise<string | null> {
   const files = await pick({ type: Platform.OS === 'ios' ? types.zip : ANDROID_ZIP_TYPES }).catch(ignoreCancellation);
   if (files === null) {
     return null;
   }
-  const [{ uri, name }] = files;
+  const [{ uri }] = files;
   const [copy] = await keepLocalCopy({ files: [{ uri, fileName: 'picked.zip' }], destination: 'cachesDirectory' });
   if (copy.status === 'error') {
     throw new Error(`Could not copy the picked file: ${copy.copyError}`);
   }
-  return { name: name ?? 'Backup', localUri: copy.localUri };
+  return copy.localUri;
 }

@@ -48,7 +48,7 @@ export const UNPROTECTED_FILE_IDS: Setting<string[]> = {
 
 const backupResultSchema = type({
   fileId: 'string',
-  latestBackupTime: 'number | null',
+  finishedAt: 'number',
   problem: '"backupFailed" | "directoryUnwritable" | "passwordRequired" | null',
 });
 

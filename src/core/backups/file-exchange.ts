@@ -2,6 +2,6 @@
 export interface FileExchange {
   /** Opens the share sheet. On Android the receiving app may read the file after the promise has resolved. */
   shareZip(path: string): Promise<void>;
-  /** Copies the file that the user picks to `outputPath` and returns its name. Returns null when the user cancels. */
-  pickZip(outputPath: string): Promise<string | null>;
+  /** Copies the file that the user picks to `outputPath`. Returns false when the user cancels. */
+  pickZip(outputPath: string): Promise<boolean>;
 }

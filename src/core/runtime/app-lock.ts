@@ -79,11 +79,11 @@ export class AppLock {
   }
 
   private unlock(): void {
-    const isDeferred = !this.isForeground && this.runtime.settings.getValue(IS_APP_LOCK_ENABLED);
-    if (isDeferred) {
+    if (this.isForeground || !this.runtime.settings.getValue(IS_APP_LOCK_ENABLED)) {
+      this.state.setState({ isLocked: false });
+    } else {
       this.startGracePeriod(PROMPT_RETURN_TIMEOUT_MS);
     }
-    this.state.setState({ isLocked: isDeferred });
   }
 
   private startGracePeriod(durationMs: number): void {

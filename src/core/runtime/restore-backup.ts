@@ -2,9 +2,10 @@ import { exportBudgetZip } from '../backups/export-budget-zip';
 import { withUnpackedBackup, type BackupFile } from '../backups/open-backup-file';
 import { createRandomId } from '../changes/row-id';
 import { AppError } from '../errors/app-error';
+import { findNameError, throwIfError } from '../errors/find-name-error';
 import { createRemoteBudget } from '../server/create-remote-budget';
 import { createServerKey, getIterationCount, type ServerKey } from '../server/create-server-key';
-import type { RemoteBudget } from '../server/file-requests';
+import { listRemoteBudgets, type RemoteBudget } from '../server/file-requests';
 import { DATABASE_FILE_NAME } from '../sync/open-budget-directory';
 import type { Runtime } from './runtime';
 import { getAccountConnection, SERVER_PROFILE } from './server-profile';
@@ -21,11 +22,15 @@ export interface RestoreOptions {
 export async function restoreBackup(
   runtime: Runtime,
   file: BackupFile,
-  { name, keyPassword, signal }: RestoreOptions,
+  options: RestoreOptions,
 ): Promise<RemoteBudget> {
   const { services } = runtime;
   const { cryptoProvider, fileSystem, secureStore } = services;
+  const { keyPassword, signal } = options;
+  const name = options.name.trim();
   const connection = await getAccountConnection(runtime);
+  // Two budgets with the same name could not be told apart in the list.
+  throwIfError(findNameError(name, await listRemoteBudgets(connection)));
   const key = file.wasEncrypted ? await createKey(runtime, keyPassword) : null;
   // The zip is written again, because an official export holds a login token and the log of its old sync group.
   const zipBytes = await withUnpackedBackup(services, file, async (directory) => {

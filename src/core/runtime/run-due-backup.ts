@@ -41,19 +41,17 @@ async function runBackup(
     return null;
   }
   const source = getBackupSource(session);
-  let backups: Backup[] = [];
   let problem: BackupProblem | null;
   try {
-    backups = await listBackups(services.fileSystem, source.directory);
-    if (shouldCreateBackup(backups)) {
+    if (shouldCreateBackup(await listBackups(services.fileSystem, source.directory))) {
       await createBackup(services, source, settings.getValue(BACKUP_KEEP_COUNT));
-      backups = await listBackups(services.fileSystem, source.directory);
     }
+    const backups = await listBackups(services.fileSystem, source.directory);
     problem = await mirrorBackups({ services, settings, source }, backups);
   } catch {
     problem = 'backupFailed';
   }
-  const latestBackupTime = backups[0]?.createdAt ?? null;
-  settings.setValue(LAST_BACKUP_RESULT, { fileId: source.fileId, latestBackupTime, problem });
+  const finishedAt = services.clock.getCurrentTime();
+  settings.setValue(LAST_BACKUP_RESULT, { fileId: source.fileId, finishedAt, problem });
   return problem;
 }

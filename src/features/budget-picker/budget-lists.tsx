@@ -73,6 +73,11 @@ export function BudgetLists({ openError, onChoose, onChooseMoved }: BudgetListsP
       />
       <Section>
         <ListRow
+          title="Restore from a Backup"
+          icon={{ ios: 'clock.arrow.circlepath', material: 'settings_backup_restore' }}
+          onPress={() => router.push('/restore-backup')}
+        />
+        <ListRow
           title="Change Server"
           subtitle={formatServerAddress(serverUrl)}
           icon={{ ios: 'server.rack', material: 'dns' }}

@@ -31,7 +31,7 @@ export function LocalBudgetRow({ localBudget, isFromOtherServer, onPress }: Loca
       const warning = await describeUnsentChangeLoss(runtime, [localBudget]);
       const isConfirmed = await confirmAction({
         title: `Remove “${name}” from this phone?`,
-        message: warning ?? 'Nothing is deleted from your server.',
+        message: `${warning ?? 'Nothing is deleted from your server.'} Its backups in the app are removed too.`,
         confirmLabel: 'Remove',
         isDestructive: true,
       });

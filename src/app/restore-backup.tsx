@@ -1,0 +1,19 @@
+import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SERVER_PROFILE } from '../core/runtime/server-profile';
+import { RestoreBackupScreen } from '../features/budget-picker/restore-backup-screen';
+import { useSetting } from '../hooks/use-setting';
+
+export default function RestoreBackupRoute(): ReactElement {
+  const { fileName } = useLocalSearchParams();
+  const [serverProfile] = useSetting(SERVER_PROFILE);
+  if (serverProfile === null) {
+    return <Redirect href="/connect" />;
+  }
+  return (
+    <>
+      <Stack.Screen options={{ title: 'Restore Backup' }} />
+      <RestoreBackupScreen fileName={typeof fileName === 'string' ? fileName : undefined} />
+    </>
+  );
+}

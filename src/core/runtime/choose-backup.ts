@@ -1,0 +1,35 @@
+import { loadBackupPassword } from '../backups/backup-password';
+import { listBackups } from '../backups/internal-backups';
+import { openBackupFile, RESTORE_DIRECTORY, type OpenBackupResult } from '../backups/open-backup-file';
+import { AppError } from '../errors/app-error';
+import type { Runtime } from './runtime';
+
+const PICKED_ZIP_PATH = `${RESTORE_DIRECTORY}/picked.zip`;
+
+/** `fileName` can come from a link, so it is looked up and never used as a path. Returns null when there is no match. */
+export async function openInternalBackup(
+  { services, state }: Runtime,
+  fileName: string,
+): Promise<OpenBackupResult | null> {
+  const { session } = state.getState();
+  const backups = session === null ? [] : await listBackups(services.fileSystem, session.localBudget.directory);
+  const backup = backups.find((candidate) => candidate.fileName === fileName);
+  return backup === undefined ? null : openBackupFile(services, backup.path);
+}
+
+/** Tries this phone's backup password on a protected zip. Returns null when the user cancels. */
+export async function pickBackup({ services }: Runtime): Promise<OpenBackupResult | null> {
+  if (!(await services.fileExchange.pickZip(PICKED_ZIP_PATH))) {
+    return null;
+  }
+  return openBackupFile(services, PICKED_ZIP_PATH, (await loadBackupPassword(services.secureStore)) ?? undefined);
+}
+
+/** Opens the zip for which `pickBackup` returned `passwordRequired`. Throws `invalidPassword` for a wrong `password`. */
+export async function unlockPickedBackup({ services }: Runtime, password: string): Promise<OpenBackupResult> {
+  const result = await openBackupFile(services, PICKED_ZIP_PATH, password);
+  if (result.status === 'passwordRequired') {
+    throw new AppError('invalidPassword', `password does not decrypt ${PICKED_ZIP_PATH}`);
+  }
+  return result;
+}

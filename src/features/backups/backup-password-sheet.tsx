@@ -1,0 +1,65 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { NewPasswordFields } from '../../components/new-password-fields';
+import { MIN_BACKUP_PASSWORD_LENGTH, saveBackupPassword } from '../../core/backups/backup-password';
+import { describeError } from '../../core/errors/describe-error';
+import { useNewPassword } from '../../hooks/use-new-password';
+import { useServices } from '../../hooks/use-services';
+import { DISCARD_CONFIRMATION } from '../../ui/discard-confirmation';
+import { ErrorText } from '../../ui/error-text';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { HAS_PASSWORD_QUERY_KEY } from './use-backup-status';
+
+interface BackupPasswordSheetProps {
+  /** Runs before the sheet closes, because iOS cannot present the share sheet while another one is closing. */
+  onSaved?: (password: string) => Promise<void>;
+  onClose: () => void;
+}
+
+export function BackupPasswordSheet({ onSaved, onClose }: BackupPasswordSheetProps): ReactElement {
+  const { controls, secureStore } = useServices();
+  const queryClient = useQueryClient();
+  const newPassword = useNewPassword(MIN_BACKUP_PASSWORD_LENGTH);
+  const { mutate, isPending, error } = useMutation({
+    async mutationFn(password: string) {
+      await saveBackupPassword(secureStore, password);
+      await queryClient.invalidateQueries({ queryKey: HAS_PASSWORD_QUERY_KEY });
+      await onSaved?.(password);
+    },
+    onSuccess: onClose,
+  });
+
+  function savePassword(): void {
+    if (newPassword.validateInput() && !isPending) {
+      mutate(newPassword.password);
+    }
+  }
+
+  async function cancelEditing(): Promise<void> {
+    if (!newPassword.hasInput || (await controls.confirmAction(DISCARD_CONFIRMATION))) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      title="Backup Password"
+      onClose={cancelEditing}
+      action={{ label: 'Save', onPress: savePassword, isDisabled: isPending }}
+    >
+      <ScrollScreen>
+        <Text color="textSecondary">
+          Use at least {MIN_BACKUP_PASSWORD_LENGTH} characters, and keep the password somewhere other than this phone.
+          Nobody can open the backups without it.
+        </Text>
+        <NewPasswordFields label="New backup password" newPassword={newPassword} onSubmit={savePassword} />
+        {error && <ErrorText message={describeError(error)} />}
+        <Text variant="caption" color="textSecondary">
+          Backups that have already left the app keep the password that they were made with.
+        </Text>
+      </ScrollScreen>
+    </Sheet>
+  );
+}

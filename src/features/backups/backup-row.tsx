@@ -1,0 +1,43 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { MenuButton } from '../../components/menu-button';
+import type { Backup } from '../../core/backups/internal-backups';
+import { useToday } from '../../hooks/use-today';
+import type { MenuAction } from '../../ui/controls';
+import { ListRow } from '../../ui/list-row';
+import { describeBackup } from './describe-backup';
+import type { BackupActions } from './use-backup-actions';
+
+interface BackupRowProps {
+  backup: Backup;
+  isEncrypted: boolean;
+  actions: BackupActions;
+}
+
+export function BackupRow({ backup, isEncrypted, actions }: BackupRowProps): ReactElement {
+  const router = useRouter();
+  const { date, time, size } = describeBackup(backup, useToday());
+  const shareAction: MenuAction = {
+    title: 'Share',
+    icon: { ios: 'square.and.arrow.up', material: 'share' },
+    onSelect: () => (isEncrypted ? actions.shareWithPassword(backup) : actions.shareWithoutPassword(backup)),
+  };
+  const plaintextAction: MenuAction = {
+    title: 'Share Without Password',
+    icon: { ios: 'lock.open', material: 'lock_open' },
+    onSelect: () => actions.shareWithoutPassword(backup),
+  };
+  const restoreAction: MenuAction = {
+    title: 'Restore as New Budget',
+    icon: { ios: 'clock.arrow.circlepath', material: 'settings_backup_restore' },
+    onSelect: () => router.push({ pathname: '/restore-backup', params: { fileName: backup.fileName } }),
+  };
+  const sections = [isEncrypted ? [shareAction, plaintextAction] : [shareAction], [restoreAction]];
+  return (
+    <ListRow
+      title={date}
+      subtitle={`${time} · ${size}`}
+      accessory={<MenuButton label={`Actions for the backup of ${date} at ${time}`} sections={sections} />}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import type { BackupProblem } from '../../core/backups/backup-settings';
+import type { Backup } from '../../core/backups/internal-backups';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+import { useToday } from '../../hooks/use-today';
+import { Button } from '../../ui/button';
+import { ICONS } from '../../ui/icons';
+import { StatusSummary, type StatusSummaryProps } from '../../ui/status-summary';
+import { describeBackup } from './describe-backup';
+import type { BackupActions } from './use-backup-actions';
+
+interface BackupStatusCardProps {
+  latestBackup: Backup | undefined;
+  problem: BackupProblem | null;
+  actions: BackupActions;
+}
+
+export const PROBLEM_SUMMARIES: Record<BackupProblem, StatusSummaryProps> = {
+  backupFailed: {
+    tone: 'negative',
+    icon: ICONS.error,
+    title: 'The last backup failed',
+    message: 'Check that this phone has free storage, then try again. Earlier backups are untouched.',
+  },
+  directoryUnwritable: {
+    tone: 'warning',
+    icon: ICONS.warning,
+    title: 'Can’t write to your backup folder',
+    message: 'The backup is kept on this phone, and is copied once the folder is available again.',
+  },
+  passwordRequired: {
+    tone: 'warning',
+    icon: ICONS.lock,
+    title: 'Backups need a password',
+    message: 'This budget is encrypted, so its backups stay on this phone until you set one.',
+  },
+};
+
+function summarizeBackup(backup: Backup | undefined, today: CalendarDate): StatusSummaryProps {
+  if (backup === undefined) {
+    return {
+      tone: 'accent',
+      icon: { ios: 'externaldrive', material: 'backup' },
+      title: 'No backups yet',
+      message: 'A backup is a zip of this budget that Actual can import.',
+    };
+  }
+  const { date, time } = describeBackup(backup, today);
+  return { tone: 'positive', icon: ICONS.check, title: 'Last backup', message: `${date} at ${time}` };
+}
+
+export function BackupStatusCard({ latestBackup, problem, actions }: BackupStatusCardProps): ReactElement {
+  const today = useToday();
+  const summary = problem === null ? summarizeBackup(latestBackup, today) : PROBLEM_SUMMARIES[problem];
+  return (
+    <StatusSummary {...summary}>
+      {problem === 'directoryUnwritable' && <Button label="Choose Folder Again" onPress={actions.chooseDirectory} />}
+      {problem === 'passwordRequired' && <Button label="Set Password" onPress={actions.openPasswordPrompt} />}
+      <Button variant="secondary" label="Back Up Now" isLoading={actions.isBusy} onPress={actions.startBackup} />
+    </StatusSummary>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { ChoiceRow } from '../../components/choice-row';
+import { BACKUP_INTERVAL_HOURS, BACKUP_KEEP_COUNT } from '../../core/backups/backup-settings';
+import { formatCount } from '../../core/encoding/format-count';
+import { useSetting } from '../../hooks/use-setting';
+import { Section } from '../../ui/section';
+
+const INTERVAL_OPTIONS = [
+  { id: 6, title: 'Every 6 hours' },
+  { id: 12, title: 'Every 12 hours' },
+  { id: 24, title: 'Every day' },
+  { id: 72, title: 'Every 3 days' },
+  { id: 168, title: 'Every week' },
+  { id: 0, title: 'Never' },
+];
+
+const KEEP_OPTIONS = [3, 5, 10, 20, 30, 60].map((id) => ({ id, title: formatCount(id, 'backup') }));
+
+export function ScheduleSection(): ReactElement {
+  const [intervalHours, setIntervalHours] = useSetting(BACKUP_INTERVAL_HOURS);
+  const [keepCount, setKeepCount] = useSetting(BACKUP_KEEP_COUNT);
+  return (
+    <Section title="Automatic Backups" footer="The oldest backups are deleted after a new one is saved.">
+      <ChoiceRow title="Frequency" options={INTERVAL_OPTIONS} selectedId={intervalHours} onSelect={setIntervalHours} />
+      <ChoiceRow title="Keep" options={KEEP_OPTIONS} selectedId={keepCount} onSelect={setKeepCount} />
+    </Section>
+  );
+}

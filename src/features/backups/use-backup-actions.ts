@@ -1,0 +1,103 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { toast } from 'sonner-native';
+import { loadBackupPassword } from '../../core/backups/backup-password';
+import { LAST_BACKUP_RESULT } from '../../core/backups/backup-settings';
+import type { Backup } from '../../core/backups/internal-backups';
+import { describeError } from '../../core/errors/describe-error';
+import { setBackupDirectory, setCopyProtection, shareProtectedBackup } from '../../core/runtime/backup-actions';
+import { backUpNow, runDueBackup } from '../../core/runtime/run-due-backup';
+import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useRuntime } from '../../hooks/use-runtime';
+import { useServices } from '../../hooks/use-services';
+
+export interface BackupActions {
+  isBusy: boolean;
+  /** Set while the password sheet is open. `onSaved` continues the action that needed the password. */
+  passwordPrompt: { onSaved?: (password: string) => Promise<void> } | null;
+  openPasswordPrompt: () => void;
+  closePasswordPrompt: () => void;
+  startBackup: () => void;
+  chooseDirectory: () => void;
+  removeDirectory: () => void;
+  setProtection: (isProtected: boolean) => void;
+  shareWithPassword: (backup: Backup) => void;
+  /** Warns first when the budget is encrypted. */
+  shareWithoutPassword: (backup: Backup) => void;
+}
+
+const PLAINTEXT_WARNING =
+  'This budget is end-to-end encrypted. Without a password, anyone who gets a backup can read all of it.';
+
+export function useBackupActions(isEncrypted: boolean): BackupActions {
+  const runtime = useRuntime();
+  const session = useBudgetSession();
+  const { controls, directoryAccess, fileExchange, haptics, secureStore } = useServices();
+  const [passwordPrompt, setPasswordPrompt] = useState<BackupActions['passwordPrompt']>(null);
+  const { mutate: runAction, isPending } = useMutation({
+    mutationFn: (action: () => Promise<void>) => action(),
+    onError: (error) => toast.error(describeError(error)),
+  });
+
+  function confirmPlaintext(title: string, confirmLabel: string): Promise<boolean> {
+    return controls.confirmAction({ title, message: PLAINTEXT_WARNING, confirmLabel, isDestructive: true });
+  }
+
+  async function startBackup(): Promise<void> {
+    const problem = await backUpNow(runtime);
+    haptics.playFeedback(problem === null ? 'success' : 'error');
+    if (problem === null) {
+      toast.success('Backed up');
+    }
+  }
+
+  async function chooseDirectory(): Promise<void> {
+    const directory = await directoryAccess.pickDirectory();
+    if (directory === null) {
+      return;
+    }
+    await setBackupDirectory(runtime, directory);
+    if (runtime.settings.getValue(LAST_BACKUP_RESULT)?.problem === 'passwordRequired') {
+      setPasswordPrompt({});
+    }
+  }
+
+  async function setProtection(isProtected: boolean): Promise<void> {
+    if (isProtected || (await confirmPlaintext('Copy backups without a password?', 'Turn Off'))) {
+      await setCopyProtection(runtime, session.localBudget.fileId, isProtected);
+    }
+  }
+
+  async function shareWithPassword(backup: Backup): Promise<void> {
+    const shareBackup = (password: string): Promise<void> => shareProtectedBackup(runtime, session, backup, password);
+    const storedPassword = await loadBackupPassword(secureStore);
+    if (storedPassword === null) {
+      setPasswordPrompt({ onSaved: shareBackup });
+    } else {
+      await shareBackup(storedPassword);
+    }
+  }
+
+  async function shareWithoutPassword(backup: Backup): Promise<void> {
+    if (!isEncrypted || (await confirmPlaintext('Share without a password?', 'Share'))) {
+      await fileExchange.shareZip(backup.path);
+    }
+  }
+
+  return {
+    isBusy: isPending,
+    passwordPrompt,
+    openPasswordPrompt: () => setPasswordPrompt({}),
+    closePasswordPrompt() {
+      setPasswordPrompt(null);
+      // Writes the copies that were waiting for a password.
+      runAction(() => runDueBackup(runtime));
+    },
+    startBackup: () => runAction(startBackup),
+    chooseDirectory: () => runAction(chooseDirectory),
+    removeDirectory: () => runAction(() => setBackupDirectory(runtime, null)),
+    setProtection: (isProtected) => runAction(() => setProtection(isProtected)),
+    shareWithPassword: (backup) => runAction(() => shareWithPassword(backup)),
+    shareWithoutPassword: (backup) => runAction(() => shareWithoutPassword(backup)),
+  };
+}

@@ -1,0 +1,36 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { loadBackupPassword } from '../../core/backups/backup-password';
+import { LAST_BACKUP_RESULT, type BackupProblem } from '../../core/backups/backup-settings';
+import { listBackups, type Backup } from '../../core/backups/internal-backups';
+import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useServices } from '../../hooks/use-services';
+import { useSetting } from '../../hooks/use-setting';
+
+export interface BackupStatus {
+  /** Undefined until they have been listed. */
+  backups: Backup[] | undefined;
+  problem: BackupProblem | null;
+  hasPassword: boolean;
+}
+
+export const HAS_PASSWORD_QUERY_KEY = ['hasBackupPassword'];
+
+export function useBackupStatus(): BackupStatus {
+  const { fileSystem, secureStore } = useServices();
+  const { directory, fileId } = useBudgetSession().localBudget;
+  const [lastResult] = useSetting(LAST_BACKUP_RESULT);
+  const backupsQuery = useQuery({
+    queryKey: ['backups', directory, lastResult?.finishedAt],
+    queryFn: () => listBackups(fileSystem, directory),
+    placeholderData: keepPreviousData,
+  });
+  const passwordQuery = useQuery({
+    queryKey: HAS_PASSWORD_QUERY_KEY,
+    queryFn: async () => (await loadBackupPassword(secureStore)) !== null,
+  });
+  return {
+    backups: backupsQuery.isError ? [] : backupsQuery.data,
+    problem: lastResult?.fileId === fileId ? lastResult.problem : null,
+    hasPassword: passwordQuery.data ?? false,
+  };
+}

@@ -1,0 +1,77 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { NewPasswordFields } from '../../components/new-password-fields';
+import type { BackupFile } from '../../core/backups/open-backup-file';
+import { toAppError, type ErrorCode } from '../../core/errors/app-error';
+import { describeError } from '../../core/errors/describe-error';
+import { restoreBackup } from '../../core/runtime/restore-backup';
+import type { RemoteBudget } from '../../core/server/file-requests';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useNewPassword } from '../../hooks/use-new-password';
+import { useRuntime } from '../../hooks/use-runtime';
+import { Button } from '../../ui/button';
+import { ErrorText } from '../../ui/error-text';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+
+interface RestoreFormProps {
+  file: BackupFile;
+  onRestored: (budget: RemoteBudget) => void;
+}
+
+const NAME_ERROR_CODES: ErrorCode[] = ['emptyName', 'duplicateName', 'textTooLong'];
+
+export function RestoreForm({ file, onRestored }: RestoreFormProps): ReactElement {
+  const runtime = useRuntime();
+  const queryClient = useQueryClient();
+  const suggestedName = `${file.budgetName} (Restored)`;
+  const [name, setName] = useState(suggestedName);
+  const keyPassword = useNewPassword();
+  const abortController = useRef<AbortController>(null);
+  const { mutate, error, isPending } = useMutation({
+    mutationFn() {
+      abortController.current = new AbortController();
+      const { signal } = abortController.current;
+      return restoreBackup(runtime, file, { name, keyPassword: keyPassword.password, signal });
+    },
+    onSuccess(budget) {
+      void queryClient.invalidateQueries({ queryKey: ['remoteBudgets'] });
+      onRestored(budget);
+    },
+  });
+  useEffect(() => () => abortController.current?.abort(), []);
+  useDiscardConfirmation(name !== suggestedName || keyPassword.hasInput || isPending);
+  const isNameError = error !== null && NAME_ERROR_CODES.includes(toAppError(error).code);
+
+  function submitForm(): void {
+    if (!isPending && (!file.wasEncrypted || keyPassword.validateInput())) {
+      mutate();
+    }
+  }
+
+  return (
+    <ScrollScreen>
+      <Text color="textSecondary">
+        This backup of “{file.budgetName}” becomes a new budget on your server. Your existing budgets stay as they are.
+      </Text>
+      <TextField
+        label="New budget name"
+        value={name}
+        onChangeText={setName}
+        error={isNameError ? describeError(error) : null}
+      />
+      {file.wasEncrypted && (
+        <>
+          <NewPasswordFields label="New key password" newPassword={keyPassword} onSubmit={submitForm} />
+          <Text variant="caption" color="textSecondary">
+            The new budget is end-to-end encrypted, like the original. Every device needs this password to open it. You
+            can reuse the original’s.
+          </Text>
+        </>
+      )}
+      {error && !isNameError && <ErrorText message={describeError(error)} />}
+      <Button label="Restore as New Budget" isLoading={isPending} onPress={submitForm} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { AppLock } from '../../core/runtime/app-lock';
+import { useRequiredContext } from '../../hooks/use-required-context';
+
+export const AppLockContext = createContext<AppLock | null>(null);
+
+export function useAppLock(): AppLock {
+  return useRequiredContext(AppLockContext, 'AppLockContext');
+}

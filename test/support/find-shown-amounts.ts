@@ -1,0 +1,28 @@
+/** Cents, a currency symbol before a digit, a compact figure such as "1.2K", or a percentage. */
+const AMOUNT_PATTERN = /\d\.\d\d(?![.\d])|\$\d|\d[KM]\b|\d%/;
+
+/** An empty amount field shows zero, which reveals nothing. */
+const ZERO_PATTERN = /\$?(?<![\d,.])0(\.00)?(?![\d.])/g;
+
+/** The props that a person sees or hears. `content` is the text of an SVG element. */
+const SHOWN_PROP_PATTERN = /^(aria-(label|valuetext)|accessibility(Label|Hint|Value|Actions)|value|title|content)$/;
+
+function getTextContent(node) {
+  return typeof node === 'string' ? node : (node.children ?? []).map(getTextContent).join('');
+}
+
+function listShownTexts(node) {
+  if (typeof node === 'string') {
+    return [];
+  }
+  const propTexts = Object.entries(node.props)
+    .filter(([name]) => SHOWN_PROP_PATTERN.test(name))
+    .map(([, value]) => JSON.stringify(value) ?? '');
+  const ownText = node.type === 'Text' ? getTextContent(node) : '';
+  return [ownText, ...propTexts, ...(node.children ?? []).flatMap(listShownTexts)];
+}
+
+/** The texts and accessibility labels of a rendered tree that hold an amount. Hidden elements count too. */
+export function findShownAmounts(tree) {
+  return [...new Set(listShownTexts(tree))].filter((text) => AMOUNT_PATTERN.test(text.replace(ZERO_PATTERN, '')));
+}
