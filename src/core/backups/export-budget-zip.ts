@@ -31,7 +31,7 @@ export async function exportBudgetZip(
   { databasePath, budgetName, keyId, temporaryDirectory }: ExportRequest,
 ): Promise<string> {
   const getPath = (fileName: string): string => `${temporaryDirectory}/${fileName}`;
-  // Before 27.1, an import replaces the local budget that has the same id.
+  // Actual 26.10 imports into the directory that has this id, and would replace a budget that is already there.
   const metadata = { id: createRandomId(services.cryptoProvider), budgetName, encryptKeyId: keyId, resetClock: true };
   await services.fileSystem.writeFile(getPath(METADATA_FILE_NAME), new TextEncoder().encode(JSON.stringify(metadata)));
   await copyDatabase(services, databasePath, getPath('copy.sqlite'));

@@ -31,15 +31,20 @@ function getTemporaryDirectory(budgetDirectory: string): string {
   return `${getBackupsDirectory(budgetDirectory)}/temporary`;
 }
 
-/** Newest first. */
+/** Newest first. A recovery after a sync reset moves the earlier backups to `replaced`, with the copy that it replaces. */
 export async function listBackups(fileSystem: FileSystem, budgetDirectory: string): Promise<Backup[]> {
-  const directory = getBackupsDirectory(budgetDirectory);
-  return (await fileSystem.listFiles(directory))
-    .flatMap(({ name, byteCount }) => {
-      const createdAt = parseBackupTime(name);
-      return createdAt === null ? [] : [{ fileName: name, path: `${directory}/${name}`, createdAt, byteCount }];
-    })
-    .sort((first, second) => second.createdAt - first.createdAt);
+  const backups = [
+    ...(await readBackupsDirectory(fileSystem, getBackupsDirectory(budgetDirectory))),
+    ...(await readBackupsDirectory(fileSystem, getBackupsDirectory(`${budgetDirectory}/replaced`))),
+  ];
+  return backups.sort((first, second) => second.createdAt - first.createdAt);
+}
+
+async function readBackupsDirectory(fileSystem: FileSystem, directory: string): Promise<Backup[]> {
+  return (await fileSystem.listFiles(directory)).flatMap(({ name, byteCount }) => {
+    const createdAt = parseBackupTime(name);
+    return createdAt === null ? [] : [{ fileName: name, path: `${directory}/${name}`, createdAt, byteCount }];
+  });
 }
 
 /** A backup that a wrong clock dated far ahead counts as old. Otherwise it would stop or displace every later one. */

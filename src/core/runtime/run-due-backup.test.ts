@@ -21,8 +21,10 @@ import {
   BACKUP_KEEP_COUNT,
   LAST_BACKUP_RESULT,
 } from '../backups/backup-settings';
+import { listBackups } from '../backups/internal-backups';
 import { toCalendarDate } from '../dates/calendar-date';
 import { setCopyProtection } from './backup-actions';
+import { keepReplacedCopy } from './replaced-copy';
 import { backUpNow, runDueBackup } from './run-due-backup';
 import { signOut } from './sign-out';
 
@@ -321,6 +323,19 @@ describe('the copy of an encrypted budget', () => {
     await setCopyProtection(runtime, 'test-file', true);
 
     expect(readdirSync(directory)).toEqual([expect.stringMatching(/_protected\.zip$/)]);
+  });
+});
+
+describe('a recovery after a sync reset', () => {
+  it('leaves the earlier backups listed', async () => {
+    const { runtime, budget, services } = await createPhone();
+    await backUpNow(runtime);
+    const oldCopy = runtime.state.getState().session.localBudget;
+    await services.fileSystem.writeFile('budgets/new/db.sqlite', new Uint8Array());
+
+    await keepReplacedCopy(services.fileSystem, oldCopy, { localBudget: { directory: 'budgets/new' }, budget });
+
+    expect(await listBackups(services.fileSystem, 'budgets/new')).toHaveLength(1);
   });
 });
 

@@ -42,7 +42,7 @@ function summarizeBackup(backup: Backup | undefined, today: CalendarDate): Statu
       tone: 'accent',
       icon: { ios: 'externaldrive', material: 'backup' },
       title: 'No backups yet',
-      message: 'A backup is a zip of this budget that Actual can import.',
+      message: 'A backup is a zip that Actual can import.',
     };
   }
   const { date, time } = describeBackup(backup, today);

@@ -11,7 +11,7 @@ export function DirectorySection({ actions }: { actions: BackupActions }): React
     return (
       <Section
         title="Copy to a Folder"
-        footer="Backups in the app are erased when you sign out. A cloud folder also protects them from a lost phone."
+        footer="Backups in the app are erased when you sign out. Copies in a cloud folder survive even a lost phone."
       >
         <ListRow title="Choose Folder" titleColor="accent" accessory={null} onPress={actions.chooseDirectory} />
       </Section>

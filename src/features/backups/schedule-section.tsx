@@ -20,7 +20,7 @@ export function ScheduleSection(): ReactElement {
   const [intervalHours, setIntervalHours] = useSetting(BACKUP_INTERVAL_HOURS);
   const [keepCount, setKeepCount] = useSetting(BACKUP_KEEP_COUNT);
   return (
-    <Section title="Automatic Backups" footer="The oldest backups are deleted after a new one is saved.">
+    <Section title="Automatic Backups" footer="Beyond this number, the oldest are deleted.">
       <ChoiceRow title="Frequency" options={INTERVAL_OPTIONS} selectedId={intervalHours} onSelect={setIntervalHours} />
       <ChoiceRow title="Keep" options={KEEP_OPTIONS} selectedId={keepCount} onSelect={setKeepCount} />
     </Section>

@@ -64,7 +64,7 @@ export function PrivacyScreen(): ReactElement {
       <Section title="Always On">
         <ListRow
           title="Only Your Server"
-          subtitle="The app contacts nobody else, and has no analytics."
+          subtitle="No analytics, and no other connections."
           icon={{ ios: 'server.rack', material: 'dns' }}
         />
         <ListRow
