@@ -1,38 +1,34 @@
-import { pickDirectory } from '@react-native-documents/picker';
-import { requireOptionalNativeModule } from 'expo';
-import { Directory } from 'expo-file-system';
-import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
-import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
-import { Platform } from 'react-native';
-import { zipWithPassword } from 'react-native-zip-archive';
-import { createDeviceBackupServices } from './create-device-backup-services';
+const Platform = {};
+const Directory = jest.fn();
+const requireOptionalNativeModule = jest.fn();
+const pickDirectory = jest.fn();
+const zipWithPassword = jest.fn();
+const authenticateAsync = jest.fn();
+const getEnrolledLevelAsync = jest.fn();
+const enableAppSwitcherProtectionAsync = jest.fn();
+const preventScreenCaptureAsync = jest.fn();
 
-jest.mock('react-native', () => ({ Platform: {} }));
-jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
-jest.mock('expo-sharing', () => ({}));
-jest.mock('expo-file-system', () => ({
+jest.doMock('react-native', () => ({ Platform }));
+jest.doMock('expo', () => ({ requireOptionalNativeModule }));
+jest.doMock('expo-sharing', () => ({}));
+jest.doMock('expo-screen-capture', () => ({ enableAppSwitcherProtectionAsync, preventScreenCaptureAsync }));
+jest.doMock('expo-file-system', () => ({
   Paths: { document: { uri: 'file:///My%20Documents/' }, join: ({ uri }, path) => uri + path },
-  Directory: jest.fn(),
+  Directory,
   File: jest.fn(() => ({ bytes: async () => new Uint8Array(1) })),
 }));
-jest.mock('expo-screen-capture', () => ({
-  enableAppSwitcherProtectionAsync: jest.fn(),
-  preventScreenCaptureAsync: jest.fn(),
-}));
-jest.mock('expo-local-authentication', () => ({
+jest.doMock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
-  authenticateAsync: jest.fn(),
-  getEnrolledLevelAsync: jest.fn(),
+  authenticateAsync,
+  getEnrolledLevelAsync,
 }));
-jest.mock('react-native-zip-archive', () => ({
-  ...jest.requireActual('react-native-zip-archive'),
-  zipWithPassword: jest.fn(),
-}));
-jest.mock('@react-native-documents/picker', () => ({
+jest.doMock('react-native-zip-archive', () => ({ ...jest.requireActual('react-native-zip-archive'), zipWithPassword }));
+jest.doMock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: (error) => 'code' in error,
-  pickDirectory: jest.fn(),
+  pickDirectory,
 }));
+const { createDeviceBackupServices } = require('./create-device-backup-services');
 
 const DIRECTORY = { name: 'Budget', uri: 'content://documents/tree/primary%3ABudget', bookmark: 'AA==' };
 

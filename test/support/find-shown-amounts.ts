@@ -1,8 +1,8 @@
 /** Cents, a currency symbol before a digit, a compact figure such as "1.2K", or a percentage. */
 const AMOUNT_PATTERN = /\d\.\d\d(?![.\d])|\$\d|\d[KM]\b|\d%/;
 
-/** An empty amount field shows zero, which reveals nothing. */
-const ZERO_PATTERN = /\$?(?<![\d,.])0(\.00)?(?![\d.])/g;
+/** Figures that do not come from the budget: the zero of an empty field, and the sample on the Currency screen. */
+const PLACEHOLDER_PATTERN = /\$?(?<![\d,.])(0|0\.00|1,234,567\.25)(?![\d.])/g;
 
 /** The props that a person sees or hears. `content` is the text of an SVG element. */
 const SHOWN_PROP_PATTERN = /^(aria-(label|valuetext)|accessibility(Label|Hint|Value|Actions)|value|title|content)$/;
@@ -24,5 +24,7 @@ function listShownTexts(node) {
 
 /** The texts and accessibility labels of a rendered tree that hold an amount. Hidden elements count too. */
 export function findShownAmounts(tree) {
-  return [...new Set(listShownTexts(tree))].filter((text) => AMOUNT_PATTERN.test(text.replace(ZERO_PATTERN, '')));
+  return [...new Set(listShownTexts(tree))].filter((text) =>
+    AMOUNT_PATTERN.test(text.replace(PLACEHOLDER_PATTERN, '')),
+  );
 }
