@@ -39,7 +39,7 @@ export async function startOfficialEngine(serverUrl?: string): Promise<OfficialE
 
   function callWorker<Result>(method: string, ...args: unknown[]): Promise<Result> {
     return new Promise((resolve, reject) => {
-      child.send({ id: replyHandlers.length, method, args });
+      child.send({ id: replyHandlers.length, method, args }, (error) => error && reject(error));
       replyHandlers.push(({ result, error }) =>
         error === undefined ? resolve(result as Result) : reject(new Error(error)),
       );
