@@ -6,13 +6,12 @@ const GENERIC_WORDS = new Set(
 
 /** Sources spell one merchant differently, such as "Blue Bottle Coffee" and "SQ *BLUEBOTTLE 0231". */
 export function areMerchantsSimilar(first: string | null, second: string | null): boolean {
+  if (first === second) {
+    return first !== null;
+  }
   const firstWords = listWords(first);
   const secondWords = listWords(second);
-  return (
-    (first !== null && first === second) ||
-    hasLeadingWord(firstWords, secondWords) ||
-    hasLeadingWord(secondWords, firstWords)
-  );
+  return hasLeadingWord(firstWords, secondWords) || hasLeadingWord(secondWords, firstWords);
 }
 
 function hasLeadingWord(words: string[], [leadingWord]: string[]): boolean {

@@ -7,7 +7,7 @@ import { createImportDrafter, type DraftImport } from './create-import-drafter';
 import type { ImportEntry } from './import-entry';
 
 /** Keeps one synchronous step under 100 ms without a JIT, also when every record creates a payee. */
-const CHUNK_SIZE = 50;
+const CHUNK_SIZE = 40;
 
 interface ChunkedCommand<Result> {
   description: string;
@@ -36,7 +36,7 @@ export async function commitInChunks<Result>(
   return commits;
 }
 
-/** Records of one amount compete for the same transactions, so they stay in one chunk. */
+/** Records of one amount compete for the same transactions, so they stay in one chunk when they fit. */
 function splitIntoChunks(entries: ImportEntry[]): ImportEntry[][] {
   const chunks: ImportEntry[][] = [];
   for (const [, group = []] of Object.entries(Object.groupBy(entries, ({ record }) => `amount ${record.amount}`))) {
@@ -44,7 +44,9 @@ function splitIntoChunks(entries: ImportEntry[]): ImportEntry[][] {
     if (lastChunk !== undefined && lastChunk.length + group.length <= CHUNK_SIZE) {
       lastChunk.push(...group);
     } else {
-      chunks.push(group);
+      for (let index = 0; index < group.length; index += CHUNK_SIZE) {
+        chunks.push(group.slice(index, index + CHUNK_SIZE));
+      }
     }
   }
   return chunks;

@@ -29,7 +29,7 @@ export function findMatches(
         (candidate) =>
           candidate.accountId === item.draft.accountId && !hasOtherRecord(candidate, item.entry.record, coverage),
       )
-      .map((candidate) => createPair(item, candidate))
+      .flatMap((candidate) => createPair(item, candidate) ?? [])
       .filter(isPlausible),
   );
   const matches = new Map<DraftedImport, MatchCandidate>();
@@ -70,12 +70,16 @@ function hasOtherRecord(
   );
 }
 
-function createPair(item: DraftedImport, candidate: MatchCandidate): Pair {
+function createPair(item: DraftedImport, candidate: MatchCandidate): Pair | null {
   const { date, payeeId, importedPayee } = item.draft;
+  const dayOffset = toDayNumber(candidate.date) - toDayNumber(date);
+  if (Math.abs(dayOffset) > MAX_MATCH_DAY_COUNT) {
+    return null;
+  }
   const hasSamePayee =
     (payeeId !== null && payeeId === candidate.payeeId) ||
-    [candidate.merchant, candidate.payeeName].some((name) => areMerchantsSimilar(name, importedPayee));
-  return { item, candidate, dayOffset: toDayNumber(candidate.date) - toDayNumber(date), hasSamePayee };
+    [candidate.merchant, candidate.payeeName].some((name) => name !== null && areMerchantsSimilar(name, importedPayee));
+  return { item, candidate, dayOffset, hasSamePayee };
 }
 
 function isPlausible({ item, candidate, dayOffset, hasSamePayee }: Pair): boolean {
@@ -86,7 +90,7 @@ function isPlausible({ item, candidate, dayOffset, hasSamePayee }: Pair): boolea
   }
   // A bank's date precedes the day of the tap only because of time zones.
   const isTap = candidate.entries.some(({ record }) => record.source === 'tap');
-  return dayOffset >= -MAX_MATCH_DAY_COUNT && dayOffset <= (isTap ? 1 : MAX_MATCH_DAY_COUNT);
+  return dayOffset <= (isTap ? 1 : MAX_MATCH_DAY_COUNT);
 }
 
 function comparePairs(first: Pair, second: Pair): number {

@@ -38,7 +38,7 @@ describe('parseBankMessage', () => {
     },
   );
 
-  it('returns null or a valid payment without a card number for any mix of fragments', () => {
+  it('returns null or a valid payment without a card number for any mix of fragments', async () => {
     const fragmentArbitrary = fc.oneof(
       { weight: 8, arbitrary: fc.constantFrom(...CASES.flatMap(({ text }) => text.split(' '))) },
       {
@@ -63,6 +63,6 @@ describe('parseBankMessage', () => {
       expect(payment === null || isValid(payment)).toBe(true);
     });
 
-    fc.assert(property, { seed: 7, numRuns: 1000 });
+    await fc.assert(property, { seed: 7, numRuns: 1000 });
   });
 });

@@ -93,8 +93,8 @@ export function fillTransaction(
   applyPatch(change, transactionId, {
     ...(takesPayee && { payeeId: createNewPayees(change, { ...draft, children: undefined }).payeeId }),
     ...(canFill('categoryId', categoryId) && draft.categoryId !== null && { categoryId: draft.categoryId }),
-    ...(canFill('notes', notes) && { notes: draft.notes }),
-    ...(canFill('scheduleId') && { scheduleId: draft.scheduleId }),
+    ...(canFill('notes', notes) && draft.notes !== transaction.notes && { notes: draft.notes }),
+    ...(canFill('scheduleId') && draft.scheduleId !== null && { scheduleId: draft.scheduleId }),
   });
 }
 

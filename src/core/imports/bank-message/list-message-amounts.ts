@@ -17,12 +17,17 @@ const LEADING_MARKER_PATTERN =
   /[+-]?((?<![A-Za-z])[A-Z]{0,3}\p{Sc}|\p{Sc}|(?<![A-Za-z])(?:S\/|[A-Za-z]{1,3}))\.?:? ?[+-]?$/u;
 const TRAILING_MARKER_PATTERN = /^(?:[.,/]-)? ?(\p{Sc}|[円元원]|บาท|\p{L}{1,7}(?!\p{L}))/u;
 const SIGN_PATTERN = /(?<![\p{L}\d])[+-](?=\S)|(?<=\p{Sc})[+-]/u;
+const SIGNS = new Map<string | undefined, 1 | -1>([
+  ['+', 1],
+  ['-', -1],
+]);
 const MAX_MARKER_LENGTH = 12;
+const MAX_NUMBER_COUNT = 50;
 
 /** Finds the numbers that have a currency marker or decimals. A symbol of several currencies means the budget's. */
 export function listMessageAmounts(text: string, budgetCurrencyCode: string): MessageAmount[] {
   const amounts: MessageAmount[] = [];
-  for (const { startIndex, endIndex } of listRanges(text, NUMBER_PATTERN)) {
+  for (const { startIndex, endIndex } of listRanges(text, NUMBER_PATTERN).slice(0, MAX_NUMBER_COUNT)) {
     const numberText = text.slice(startIndex, endIndex);
     const before = text.slice(Math.max(amounts.at(-1)?.endIndex ?? 0, startIndex - MAX_MARKER_LENGTH), startIndex);
     const after = text.slice(endIndex, endIndex + MAX_MARKER_LENGTH);
@@ -37,7 +42,7 @@ export function listMessageAmounts(text: string, budgetCurrencyCode: string): Me
     if (magnitude !== null) {
       const prefixLength = leading?.length ?? Number(/[+-]$/.test(before));
       const signText = SIGN_PATTERN.exec(text.slice(Math.max(0, startIndex - prefixLength - 1), startIndex + 1))?.[0];
-      const sign = signText === undefined ? null : signText === '+' ? 1 : -1;
+      const sign = SIGNS.get(signText) ?? null;
       amounts.push({
         startIndex: startIndex - prefixLength,
         endIndex: endIndex + (trailing?.length ?? 0),
