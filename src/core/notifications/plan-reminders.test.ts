@@ -5,10 +5,10 @@ const MONEY_FORMAT = { numberFormat: 'comma-dot', currencySymbol: '$', symbolPos
 
 const toLocalTime = (text) => new Date(text).getTime();
 
-function planItems(items, { time = '2027-01-15T12:00', isHidden = false } = {}) {
+function planItems(items, { today = '2027-01-15', isHidden = false } = {}) {
   return planReminders(
     items.map((item) => ({ ...ITEM, ...item })),
-    { currentTime: toLocalTime(time), moneyFormat: { ...MONEY_FORMAT, isHidden } },
+    { today, moneyFormat: { ...MONEY_FORMAT, isHidden } },
   );
 }
 
@@ -24,8 +24,8 @@ describe('planReminders', () => {
     expect(planItems([{ daysBefore: 0 }])).toHaveLength(1);
   });
 
-  it('leaves out a time that has passed', () => {
-    expect(planItems([{}], { time: '2027-01-17T09:00' })).toMatchObject([{ id: 'reminder:rent:0' }]);
+  it('leaves out a day that has passed', () => {
+    expect(planItems([{}], { today: '2027-01-18' })).toMatchObject([{ id: 'reminder:rent:0' }]);
   });
 
   // Auckland and Santiago change their clocks on these dates.

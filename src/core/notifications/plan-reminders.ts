@@ -25,11 +25,15 @@ export interface DueItem {
   path: string;
 }
 
-/** The next reminders, earliest first: one `daysBefore` each due date and one on it, at 9:00 device time. */
+/**
+ * The next reminders, earliest first: one `daysBefore` each due date and one on it, at 9:00 device time. Today's stay in
+ * the plan all day, because Android can deliver an alarm late.
+ */
 export function planReminders(
   items: readonly DueItem[],
-  { currentTime, moneyFormat }: { currentTime: number; moneyFormat: MoneyFormat },
+  { today, moneyFormat }: { today: CalendarDate; moneyFormat: MoneyFormat },
 ): LocalNotification[] {
+  const startTime = toLocalDate(today).getTime();
   return items
     .flatMap((item) =>
       [...new Set([item.daysBefore, 0])].map((daysBefore) => {
@@ -37,7 +41,7 @@ export function planReminders(
         return { ...item, daysBefore, deliveryTime: setHours(deliveryDay, DELIVERY_HOUR).getTime() };
       }),
     )
-    .filter(({ deliveryTime }) => deliveryTime > currentTime)
+    .filter(({ deliveryTime }) => deliveryTime >= startTime)
     .sort((first, second) => first.deliveryTime - second.deliveryTime)
     .slice(0, MAX_REMINDER_COUNT)
     .map((reminder) => ({

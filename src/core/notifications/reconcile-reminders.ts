@@ -3,20 +3,28 @@ import { REMINDER_ID_PREFIX } from './plan-reminders';
 
 const COMPARED_FIELDS = ['id', 'title', 'body', 'path', 'deliveryTime'] as const;
 
-/** Makes the device's pending reminders equal to `plannedReminders`. Other notifications stay. */
+/**
+ * Cancels the pending reminders that are not planned, and schedules the missing ones. A planned reminder whose time has
+ * passed stays while it is pending, and is never scheduled again. Other notifications stay.
+ */
 export async function reconcileReminders(
   scheduler: NotificationScheduler,
   plannedReminders: readonly LocalNotification[],
+  currentTime: number,
 ): Promise<void> {
   const pendingNotifications = await scheduler.listScheduledNotifications();
-  for (const { id } of pendingNotifications) {
-    if (id.startsWith(REMINDER_ID_PREFIX) && !plannedReminders.some((reminder) => reminder.id === id)) {
-      await scheduler.cancelNotification(id);
+  for (const notification of pendingNotifications) {
+    if (notification.id.startsWith(REMINDER_ID_PREFIX) && !includesNotification(plannedReminders, notification)) {
+      await scheduler.cancelNotification(notification.id);
     }
   }
   for (const reminder of plannedReminders) {
-    if (!pendingNotifications.some((pending) => COMPARED_FIELDS.every((field) => pending[field] === reminder[field]))) {
+    if ((reminder.deliveryTime ?? 0) > currentTime && !includesNotification(pendingNotifications, reminder)) {
       await scheduler.scheduleNotification(reminder);
     }
   }
+}
+
+function includesNotification(notifications: readonly LocalNotification[], notification: LocalNotification): boolean {
+  return notifications.some((other) => COMPARED_FIELDS.every((field) => other[field] === notification[field]));
 }

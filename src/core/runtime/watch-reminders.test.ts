@@ -12,7 +12,9 @@ describe('watchReminders with a statement of 300.00 that is due on 25 January', 
 
   async function listBodies() {
     await jest.runAllTimersAsync();
-    return [...scheduler.notifications.values()].map(({ body }) => body);
+    return [...scheduler.notifications.values()]
+      .sort((first, second) => first.deliveryTime - second.deliveryTime)
+      .map(({ body }) => body);
   }
 
   beforeEach(async () => {
@@ -20,7 +22,7 @@ describe('watchReminders with a statement of 300.00 that is due on 25 January', 
     budget = createTestBudget();
     cardId = insertCreditCard(budget, { amountsByDate: { '2026-12-10': -30000 } });
     budget.settings.setValue(REMINDER_DAYS, { [cardId]: 0 });
-    runtime = createTestRuntime();
+    runtime = createTestRuntime({ clock: budget.clock });
     scheduler = runtime.services.notificationScheduler;
     scheduler.permissionStatus = 'granted';
     stopWatching = watchReminders(runtime);
@@ -81,6 +83,23 @@ describe('watchReminders with a statement of 300.00 that is due on 25 January', 
     budget.clock.setToday('2027-01-26');
 
     runtime.services.appLifecycle.emitEvent(true);
+
+    expect(await listBodies()).toEqual(['Due today.']);
+  });
+
+  it("keeps this morning's reminder while its delivery is late", async () => {
+    budget.clock.setToday('2027-01-25');
+
+    await refreshReminders(runtime);
+
+    expect(await listBodies()).toContain('300.00 is due today.');
+  });
+
+  it("does not repeat this morning's reminder after its delivery", async () => {
+    budget.clock.setToday('2027-01-25');
+    scheduler.notifications.clear();
+
+    await refreshReminders(runtime);
 
     expect(await listBodies()).toEqual(['Due today.']);
   });

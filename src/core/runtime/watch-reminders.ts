@@ -1,4 +1,4 @@
-import { toCalendarDate } from '../dates/calendar-date';
+import { getToday } from '../dates/calendar-date';
 import { listDueItems } from '../notifications/list-due-items';
 import type { LocalNotification } from '../notifications/notification-scheduler';
 import { planReminders } from '../notifications/plan-reminders';
@@ -55,11 +55,11 @@ export function watchReminders(runtime: Runtime): () => void {
 
 /** Schedules the open budget's reminders and cancels every other reminder. */
 export async function refreshReminders(runtime: Runtime): Promise<void> {
-  const scheduler = runtime.services.notificationScheduler;
+  const { notificationScheduler: scheduler, clock } = runtime.services;
   const isPermitted = (await scheduler.getPermissionStatus()) === 'granted';
   // Before the start has ended, a missing session does not mean that there is no budget.
   if (runtime.state.getState().isStarted) {
-    await reconcileReminders(scheduler, isPermitted ? planBudgetReminders(runtime) : []);
+    await reconcileReminders(scheduler, isPermitted ? planBudgetReminders(runtime) : [], clock.getCurrentTime());
   }
 }
 
@@ -68,8 +68,8 @@ function planBudgetReminders({ state, settings }: Runtime): LocalNotification[] 
   if (budget === undefined) {
     return [];
   }
-  const currentTime = budget.clock.getCurrentTime();
-  const items = listDueItems(budget.database, budget.settings.getValue(REMINDER_DAYS), toCalendarDate(currentTime));
+  const today = getToday(budget.clock);
+  const items = listDueItems(budget.database, budget.settings.getValue(REMINDER_DAYS), today);
   const { moneyFormat } = getDisplayPreferences(budget.database, settings.getValue(HIDE_BALANCES));
-  return planReminders(items, { currentTime, moneyFormat });
+  return planReminders(items, { today, moneyFormat });
 }
