@@ -2,6 +2,28 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'org.budgetclient.app';
 
+/** The iOS widgets. modules/home-widgets declares the same three for Android. */
+const WIDGETS = [
+  {
+    name: 'MonthOverview',
+    displayName: 'Month Overview',
+    description: 'This month’s budget at a glance.',
+    ios: { supportedFamilies: ['systemSmall', 'systemMedium', 'accessoryRectangular'] },
+  },
+  {
+    name: 'CategoryBalances',
+    displayName: 'Category Balances',
+    description: 'What is left in the categories that you choose.',
+    ios: { supportedFamilies: ['systemSmall', 'systemMedium', 'systemLarge', 'accessoryRectangular'] },
+  },
+  {
+    name: 'AccountBalances',
+    displayName: 'Account Balances',
+    description: 'The balances of the accounts that you choose.',
+    ios: { supportedFamilies: ['systemSmall', 'systemMedium', 'systemLarge'] },
+  },
+];
+
 const config: ExpoConfig = {
   name: 'Budget',
   slug: 'budget-client',
@@ -12,6 +34,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     deploymentTarget: '18.0',
     supportsTablet: true,
     infoPlist: { NSLocalNetworkUsageDescription: 'Budget connects to your Actual server on your local network.' },
@@ -36,6 +59,7 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
     ],
   },
   plugins: [
@@ -44,6 +68,17 @@ const config: ExpoConfig = {
     'react-native-quick-crypto',
     './plugins/with-network-security.ts',
     './plugins/with-financekit.ts',
+    './plugins/with-wallet-delivery.ts',
+    './plugins/with-quick-action.ts',
+    './plugins/with-app-delegate-calls.ts',
+    'expo-app-intents',
+    'expo-background-task',
+    [
+      'expo-widgets',
+      { bundleIdentifier: `${APPLICATION_ID}.widgets`, groupIdentifier: `group.${APPLICATION_ID}`, widgets: WIDGETS },
+    ],
+    ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: ['text/plain'] } }],
+    ['expo-local-authentication', { faceIDPermission: 'Budget uses Face ID to unlock your budget.' }],
     [
       'expo-splash-screen',
       {
@@ -64,7 +99,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  experiments: { reactCompiler: true },
+  experiments: { reactCompiler: true, inlineModules: { watchedDirectories: ['app-intents'] } },
 };
 
 export default config;

@@ -1,5 +1,65 @@
-import type { IntegrationServices } from '../../src/core/runtime/integration-services';
+import type {
+  BackgroundScheduler,
+  BackgroundTask,
+  IntegrationServices,
+  SharedTextSource,
+} from '../../src/core/runtime/integration-services';
+import type { ShortcutCatalog, ShortcutEntities } from '../../src/core/shortcuts/shortcut-entities';
+import type { WidgetContent, WidgetHost, WidgetName } from '../../src/core/widgets/widget-content';
+import { FakeInvocationQueue } from './fake-invocation-queue';
+import { FakeNotificationCapture } from './fake-notification-capture';
 
+class FakeWidgetHost implements WidgetHost {
+  readonly contents: Partial<Record<WidgetName, WidgetContent>> = {};
+
+  async updateWidget(name: WidgetName, content: WidgetContent): Promise<void> {
+    this.contents[name] = content;
+    // A browser test reads the content from here.
+    globalThis.window?.localStorage?.setItem(`widget:${name}`, JSON.stringify(content));
+  }
+}
+
+class FakeShortcutCatalog implements ShortcutCatalog {
+  entities: ShortcutEntities = { accounts: [], categories: [] };
+
+  async setEntities(entities: ShortcutEntities): Promise<void> {
+    this.entities = entities;
+  }
+}
+
+class FakeBackgroundScheduler implements BackgroundScheduler {
+  task: BackgroundTask | null = null;
+  isWalletDeliveryEnabled = false;
+
+  async registerTask(task: BackgroundTask): Promise<void> {
+    this.task = task;
+  }
+
+  enableWalletDelivery(): void {
+    this.isWalletDeliveryEnabled = true;
+  }
+}
+
+class FakeSharedTextSource implements SharedTextSource {
+  text: string | null = 'You spent $18.40 at Harbour Deli with your card ending in 4821.';
+
+  getSharedText(): string | null {
+    return this.text;
+  }
+
+  clearSharedText(): void {
+    this.text = null;
+  }
+}
+
+/** Offers the integrations of both platforms, so that the preview shows every screen. */
 export function createFakeIntegrationServices(): IntegrationServices {
-  return {};
+  return {
+    widgetHost: new FakeWidgetHost(),
+    invocationQueue: new FakeInvocationQueue(),
+    backgroundScheduler: new FakeBackgroundScheduler(),
+    shortcutCatalog: new FakeShortcutCatalog(),
+    notificationCapture: new FakeNotificationCapture(),
+    sharedTextSource: new FakeSharedTextSource(),
+  };
 }

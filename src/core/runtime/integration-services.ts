@@ -1,1 +1,32 @@
-export type IntegrationServices = object;
+import type { InvocationQueue } from '../shortcuts/invocation';
+import type { NotificationCapture } from '../shortcuts/notification-capture';
+import type { ShortcutCatalog } from '../shortcuts/shortcut-entities';
+import type { WidgetHost } from '../widgets/widget-content';
+
+/** Resolves with whether it succeeded. `signal` aborts when the system ends the run. */
+export type BackgroundTask = (signal: AbortSignal) => Promise<boolean>;
+
+export interface BackgroundScheduler {
+  /** Call it while the entry module loads, because the system may have launched the app only to run `task`. */
+  registerTask(task: BackgroundTask): Promise<void>;
+  /** Also runs the task when wallet data changes, where the system supports that. Requires wallet access. */
+  enableWalletDelivery(): void;
+}
+
+/** Text that another app has sent through Android's share sheet. */
+export interface SharedTextSource {
+  getSharedText(): string | null;
+  clearSharedText(): void;
+}
+
+export interface IntegrationServices {
+  widgetHost: WidgetHost;
+  invocationQueue: InvocationQueue;
+  backgroundScheduler: BackgroundScheduler;
+  /** Null on Android. */
+  shortcutCatalog: ShortcutCatalog | null;
+  /** Null on iOS. */
+  notificationCapture: NotificationCapture | null;
+  /** Null on iOS. */
+  sharedTextSource: SharedTextSource | null;
+}
