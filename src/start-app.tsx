@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot, SplashScreen } from 'expo-router';
 import { AppProviders } from './components/app-providers';
 import { createRuntime } from './core/runtime/runtime';
+import { startIntegrations } from './core/runtime/start-integrations';
 import { startRuntime } from './core/runtime/start-runtime';
 import type { Services } from './hooks/use-services';
 
@@ -12,6 +13,7 @@ const routes = require.context('./app');
 export function startApp(services: Services): void {
   void SplashScreen.preventAutoHideAsync();
   const runtime = createRuntime(services);
+  startIntegrations(runtime);
   void startRuntime(runtime);
   registerRootComponent(() => (
     <AppProviders services={services} runtime={runtime}>

@@ -20,13 +20,21 @@ export const invocationSchema = type({
         'dateTime?': 'string',
       },
     },
-    { name: '"importBankMessage" | "importNotification"', params: { text: 'string' } },
+    { name: '"importBankMessage"', params: { text: 'string' } },
+    { name: '"importNotification"', params: { title: 'string', text: 'string' } },
     { name: '"getCategoryBalance" | "getAccountBalance"', params: { entityId: 'string' } },
     { name: '"openAddTransaction"' },
   ),
 );
 
 export type Invocation = typeof invocationSchema.infer;
+
+export type NamedInvocation<Name extends Invocation['name']> = Extract<Invocation, { name: Name }>;
+
+/** An invocation that reports a payment. It stays in the queue until a budget has stored it. */
+export type Capture = NamedInvocation<'logTransaction' | 'importBankMessage' | 'importNotification'>;
+
+export type BalanceRequest = NamedInvocation<'getCategoryBalance' | 'getAccountBalance'>;
 
 /** It survives the end of the process, and lists an invocation until that invocation is removed. */
 export interface InvocationQueue {
@@ -44,4 +52,12 @@ const MAX_WAIT_TIME_MS = 60_000;
 /** Whether the user can still be waiting for a response. */
 export function isRecentInvocation({ createdAt }: Invocation, currentTime: number): boolean {
   return currentTime - createdAt < MAX_WAIT_TIME_MS;
+}
+
+export function isCapture(invocation: Invocation): invocation is Capture {
+  return ['logTransaction', 'importBankMessage', 'importNotification'].includes(invocation.name);
+}
+
+export function isBalanceRequest(invocation: Invocation): invocation is BalanceRequest {
+  return ['getCategoryBalance', 'getAccountBalance'].includes(invocation.name);
 }

@@ -1,0 +1,12 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ShortcutsScreen } from '../../features/integrations/shortcuts-screen';
+
+export default function ShortcutsRoute(): ReactElement {
+  return (
+    <>
+      <Stack.Screen options={{ title: 'Shortcuts' }} />
+      <ShortcutsScreen />
+    </>
+  );
+}

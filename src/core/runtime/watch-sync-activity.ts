@@ -1,0 +1,35 @@
+import type { Budget } from '../changes/budget';
+import { describeReceivedTransactions, getLatestTransactionRowid } from '../notifications/describe-new-transactions';
+import { describeNewOverspending, listCurrentOverspending } from '../notifications/describe-overspending';
+import { waitForState } from '../scheduling/wait-for-state';
+import type { SyncScheduler } from '../sync/sync-scheduler';
+import { getMoneyFormat } from './get-money-format';
+import { postActivityNotice } from './post-activity-notice';
+import type { Runtime } from './runtime';
+import { subscribeToEachSession } from './watch-open-budget';
+
+/** Notifies of what each sync brings. Returns a function that stops watching. */
+export function watchSyncActivity(runtime: Runtime): () => void {
+  return subscribeToEachSession(runtime, ({ budget, syncScheduler }) => [
+    syncScheduler.status.subscribe(({ isSyncing }) => {
+      if (isSyncing) {
+        // A notification that fails must not affect the sync.
+        notifyAfterSync(runtime, budget, syncScheduler).catch(() => undefined);
+      }
+    }),
+  ]);
+}
+
+async function notifyAfterSync(runtime: Runtime, budget: Budget, syncScheduler: SyncScheduler): Promise<void> {
+  const previousRowid = getLatestTransactionRowid(budget.database);
+  const previousOverspending = listCurrentOverspending(budget);
+  await waitForState(syncScheduler.status, ({ isSyncing }) => !isSyncing);
+  if (runtime.state.getState().session?.budget !== budget) {
+    return;
+  }
+  const moneyFormat = getMoneyFormat(runtime, budget);
+  await Promise.all([
+    postActivityNotice(runtime, describeReceivedTransactions(budget.database, previousRowid, moneyFormat)),
+    postActivityNotice(runtime, describeNewOverspending(budget, previousOverspending, moneyFormat)),
+  ]);
+}

@@ -1,0 +1,78 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { foldText } from '../../core/encoding/fold-text';
+import type { InstalledApp } from '../../core/shortcuts/notification-capture';
+import { EmptyState } from '../../ui/empty-state';
+import { SearchField } from '../../ui/search-field';
+import { Separator } from '../../ui/separator';
+import { Sheet } from '../../ui/sheet';
+import { SwitchRow } from '../../ui/switch-row';
+import { VirtualList } from '../../ui/virtual-list';
+
+interface AppPickerSheetProps {
+  listApps: () => Promise<InstalledApp[]>;
+  initialPackageNames: string[];
+  onSave: (packageNames: string[]) => void;
+  onClose: () => void;
+}
+
+export function AppPickerSheet({ listApps, initialPackageNames, onSave, onClose }: AppPickerSheetProps): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const [packageNames, setPackageNames] = useState(initialPackageNames);
+  const { data: apps = [], status, refetch } = useQuery({ queryKey: ['installedApps'], queryFn: listApps });
+  const matchingApps = sortApps(apps, initialPackageNames).filter(({ name }) =>
+    foldText(name).includes(foldText(searchText.trim())),
+  );
+
+  function setIsAllowed(packageName: string, isAllowed: boolean): void {
+    setPackageNames(isAllowed ? [...packageNames, packageName] : packageNames.filter((name) => name !== packageName));
+  }
+
+  function saveSelection(): void {
+    // An uninstalled app has no row, so the user could not remove it.
+    onSave(packageNames.filter((name) => apps.some((app) => app.packageName === name)));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title="Apps to Read"
+      onClose={onClose}
+      action={{ label: 'Save', onPress: saveSelection, isDisabled: status !== 'success' }}
+    >
+      <SearchField label="Search apps" value={searchText} onChangeText={setSearchText} />
+      {status === 'pending' && <ActivityIndicator aria-label="Loading apps" />}
+      {status === 'error' && (
+        <EmptyState title="Couldn’t list your apps" action={{ label: 'Try Again', onPress: refetch }} />
+      )}
+      {status === 'success' && (
+        <VirtualList
+          data={matchingApps}
+          extraData={packageNames}
+          keyExtractor={({ packageName }) => packageName}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ItemSeparatorComponent={Separator}
+          ListEmptyComponent={<EmptyState title={`No apps match “${searchText}”`} />}
+          renderItem={({ item: { name, packageName } }) => (
+            <SwitchRow
+              title={name}
+              subtitle={packageName}
+              value={packageNames.includes(packageName)}
+              onValueChange={(isAllowed) => setIsAllowed(packageName, isAllowed)}
+            />
+          )}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+/** The allowed apps come first. Each part is ordered by name. */
+function sortApps(apps: InstalledApp[], allowedPackageNames: string[]): InstalledApp[] {
+  const getRank = ({ packageName }: InstalledApp): number => (allowedPackageNames.includes(packageName) ? 0 : 1);
+  const collator = new Intl.Collator();
+  return [...apps].sort(
+    (first, second) => getRank(first) - getRank(second) || collator.compare(first.name, second.name),
+  );
+}

@@ -1,0 +1,64 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { toast } from 'sonner-native';
+import { describeError } from '../../core/errors/describe-error';
+import type { NotificationCapture } from '../../core/shortcuts/notification-capture';
+import { useServices } from '../../hooks/use-services';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { AppPickerSheet } from './app-picker-sheet';
+
+export function NotificationCaptureSection({
+  notificationCapture,
+}: {
+  notificationCapture: NotificationCapture;
+}): ReactElement | null {
+  const { appLifecycle } = useServices();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { data: status, refetch } = useQuery({
+    queryKey: ['notificationCapture'],
+    queryFn: async () => ({
+      hasAccess: await notificationCapture.hasAccess(),
+      packageNames: await notificationCapture.listAllowedPackageNames(),
+    }),
+  });
+  const { mutate: runAction } = useMutation({
+    mutationFn: (action: () => Promise<void>) => action(),
+    onError: (error) => toast.error(describeError(error)),
+    onSettled: () => refetch(),
+  });
+  // The user grants access in the system Settings.
+  useEffect(() => appLifecycle.subscribe(() => void refetch()), [appLifecycle, refetch]);
+
+  if (status === undefined) {
+    return null;
+  }
+  return (
+    <>
+      <Section
+        title="Capture Payment Notifications"
+        footer="Payments go to Pending Imports. Budget ignores every app that you haven’t chosen, and Android hides the text of some alerts. If Android won’t let you give access, open Budget’s App info and choose Allow restricted settings."
+      >
+        <ListRow
+          title="Apps to Read"
+          subtitle="Your wallet, bank or messaging app"
+          value={status.packageNames.length === 0 ? 'None' : String(status.packageNames.length)}
+          onPress={() => setIsPickerOpen(true)}
+        />
+        <ListRow
+          title="Notification Access"
+          value={status.hasAccess ? 'On' : 'Off'}
+          onPress={() => runAction(() => notificationCapture.openAccessSettings())}
+        />
+      </Section>
+      {isPickerOpen && (
+        <AppPickerSheet
+          listApps={() => notificationCapture.listApps()}
+          initialPackageNames={status.packageNames}
+          onSave={(packageNames) => runAction(() => notificationCapture.setAllowedPackageNames(packageNames))}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { PermissionDeniedNotice } from '../../components/permission-denied-notice';
+import { useNotificationPermission } from '../../hooks/use-notification-permission';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+
+/** Renders nothing once notifications are allowed. */
+export function NotificationPermissionSection({ reason }: { reason: string }): ReactElement | null {
+  const { isGranted, requestPermission } = useNotificationPermission();
+  const [hasRequested, setHasRequested] = useState(false);
+  if (isGranted !== false) {
+    return null;
+  }
+  return (
+    <Section>
+      {hasRequested ? (
+        <PermissionDeniedNotice message="Notifications are off for Budget. You can allow them in Settings." />
+      ) : (
+        <ListRow
+          title="Allow Notifications"
+          titleColor="accent"
+          subtitle={reason}
+          icon={{ ios: 'bell.badge', material: 'notifications_active' }}
+          accessory={null}
+          onPress={() => requestPermission().finally(() => setHasRequested(true))}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useServices } from '../../hooks/use-services';
+import { ListRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { AppleShortcutsSections } from './apple-shortcuts-sections';
+import { NotificationCaptureSection } from './notification-capture-section';
+import { NotificationPermissionSection } from './notification-permission-section';
+
+export function ShortcutsScreen(): ReactElement {
+  const router = useRouter();
+  const { shortcutCatalog, notificationCapture, sharedTextSource } = useServices();
+  return (
+    <ScrollScreen>
+      <NotificationPermissionSection reason="A notification confirms each payment that Budget logs for you." />
+      {shortcutCatalog && <AppleShortcutsSections />}
+      {notificationCapture && <NotificationCaptureSection notificationCapture={notificationCapture} />}
+      <Section title="More Ways to Add">
+        <ListRow
+          title="App Icon"
+          subtitle="Touch and hold it, then tap Add Transaction."
+          icon={{ ios: 'hand.tap', material: 'touch_app' }}
+        />
+        {sharedTextSource && (
+          <ListRow
+            title="Share a Bank Message"
+            subtitle="Select its text, tap Share and choose Budget."
+            icon={{ ios: 'square.and.arrow.up', material: 'share' }}
+          />
+        )}
+        <ListRow
+          title="Link to a Filled-In Form"
+          subtitle="budgetclient://add-transaction?amount=4.50&payee=Bakery"
+          icon={{ ios: 'link', material: 'link' }}
+        />
+      </Section>
+      <Section footer="Tells Budget which account each of your cards belongs to.">
+        <ListRow title="Card & Account Mapping" onPress={() => router.push('/card-mapping')} />
+      </Section>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountText } from '../../components/amount-text';
+import { MenuButton } from '../../components/menu-button';
+import { MAX_WIDGET_ITEM_COUNT, type WidgetItem } from '../../core/widgets/widget-items';
+import type { MenuAction } from '../../ui/controls';
+import type { IconSource } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { SPACING } from '../../ui/theme';
+
+const MOVE_TO_TOP_ICON: IconSource = { ios: 'arrow.up.to.line', material: 'vertical_align_top' };
+
+interface WidgetItemsSectionProps {
+  title: string;
+  addLabel: string;
+  items: WidgetItem[];
+  onChange: (itemIds: string[]) => void;
+  renderPicker: (pickerProps: { onSelect: (itemId: string | null) => void; onClose: () => void }) => ReactElement;
+}
+
+/** Edits the rows of one widget. */
+export function WidgetItemsSection({
+  title,
+  addLabel,
+  items,
+  onChange,
+  renderPicker,
+}: WidgetItemsSectionProps): ReactElement {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isFull = items.length >= MAX_WIDGET_ITEM_COUNT;
+  const listOtherIds = (itemId: string): string[] => items.map(({ id }) => id).filter((id) => id !== itemId);
+
+  function addItem(itemId: string | null): void {
+    if (itemId !== null) {
+      onChange([...listOtherIds(itemId), itemId]);
+    }
+  }
+
+  function listActions(itemId: string, index: number): MenuAction[] {
+    const otherIds = listOtherIds(itemId);
+    const moveToTop = { title: 'Move to Top', icon: MOVE_TO_TOP_ICON, onSelect: () => onChange([itemId, ...otherIds]) };
+    const remove = { title: 'Remove from Widget', icon: ICONS.close, onSelect: () => onChange(otherIds) };
+    return index === 0 ? [remove] : [moveToTop, remove];
+  }
+
+  return (
+    <>
+      <Section title={title} footer={isFull ? `A widget holds up to ${MAX_WIDGET_ITEM_COUNT} rows.` : undefined}>
+        {items.map(({ id, name, balance }, index) => (
+          <ListRow
+            key={id}
+            title={name}
+            value={<AmountText amount={balance} color="textSecondary" />}
+            accessory={
+              <View style={{ marginVertical: -SPACING.sm, marginHorizontal: -SPACING.md }}>
+                <MenuButton label={`Options for ${name}`} sections={[listActions(id, index)]} />
+              </View>
+            }
+          />
+        ))}
+        {!isFull && (
+          <ListRow
+            title={addLabel}
+            titleColor="accent"
+            icon={ICONS.add}
+            accessory={null}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
+      </Section>
+      {isPickerOpen && renderPicker({ onSelect: addItem, onClose: () => setIsPickerOpen(false) })}
+    </>
+  );
+}

@@ -1,0 +1,219 @@
+import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
+import { execFile } from 'node:child_process';
+import { cpSync, globSync, readFileSync, symlinkSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { EXPO_OFFLINE_ENV } from '../../dev/node/child-processes';
+import { dependencies } from '../../package.json';
+import { WIDGET_NAMES } from '../../src/core/widgets/widget-content';
+import { createTestDirectory } from '../support/test-paths';
+
+/** The property list parser that Expo's config plugins use. */
+const plist = createRequire(require.resolve('expo/config-plugins'))('@expo/plist').default;
+
+const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'app-intents', 'assets', 'modules', 'plugins'];
+const APP_GROUP_ENTITLEMENT = { 'com.apple.security.application-groups': ['group.org.budgetclient.app'] };
+const FINANCEKIT_ENTITLEMENT = { 'com.apple.developer.financekit': ['financial-data'] };
+const USAGE_KEYS = [
+  'NSFaceIDUsageDescription',
+  'NSLocalNetworkUsageDescription',
+  'NSLocationTemporaryUsageDescriptionDictionary',
+  'NSLocationWhenInUseUsageDescription',
+];
+
+const projectRoot = createTestDirectory();
+const builds = {};
+
+const unquote = (text) => text.replaceAll('"', '');
+const readProjectFile = (filePath) => readFileSync(path.join(projectRoot, filePath), 'utf8');
+const readIosPlist = (filePath) => plist.parse(readProjectFile(`ios/${unquote(filePath)}`));
+const getAndroidName = (element) => element.$['android:name'];
+const listUsageKeys = ({ targets }) =>
+  Object.keys(targets.Budget.infoPlist)
+    .filter((key) => key.includes('UsageDescription'))
+    .sort();
+
+function readXcodeTargets() {
+  const { objects: sections } = IOSConfig.XcodeUtils.getPbxproj(projectRoot).hash.project;
+  const objectsById = Object.assign({}, ...Object.values(sections));
+  const resolveReferences = (references = []) => references.map(({ value }) => objectsById[value]);
+  const listFilePaths = (phase) =>
+    resolveReferences(phase.files).map(({ fileRef }) => unquote(objectsById[fileRef].path));
+  const targets = Object.values(sections.PBXNativeTarget).filter(({ isa }) => isa === 'PBXNativeTarget');
+  const entries = targets.map((target) => {
+    const [{ buildSettings }] = resolveReferences(objectsById[target.buildConfigurationList].buildConfigurations);
+    const listPhases = (phaseType) => resolveReferences(target.buildPhases).filter(({ isa }) => isa === phaseType);
+    const details = {
+      productType: unquote(target.productType),
+      infoPlist: readIosPlist(buildSettings.INFOPLIST_FILE),
+      entitlements: readIosPlist(buildSettings.CODE_SIGN_ENTITLEMENTS),
+      sourcePaths: listPhases('PBXSourcesBuildPhase').flatMap(listFilePaths),
+      sourceDirectories: resolveReferences(target.fileSystemSynchronizedGroups).map((group) => group.path),
+      dependencyNames: resolveReferences(target.dependencies).map((entry) => unquote(objectsById[entry.target].name)),
+      embeddedProducts: listPhases('PBXCopyFilesBuildPhase').map((phase) => ({
+        destination: unquote(phase.dstPath),
+        paths: listFilePaths(phase),
+      })),
+    };
+    return [unquote(target.name), details];
+  });
+  return Object.fromEntries(entries);
+}
+
+async function runPrebuild(financeKitFlag) {
+  const args = [require.resolve('expo/bin/cli'), 'prebuild', '--no-install', '--clean'];
+  const env = { ...process.env, ...EXPO_OFFLINE_ENV, CI: '1', APPLICATION_ID: undefined, FINANCEKIT: financeKitFlag };
+  await promisify(execFile)(process.execPath, args, { cwd: projectRoot, env });
+  const manifestPath = path.join(projectRoot, 'android/app/src/main/AndroidManifest.xml');
+  return {
+    targets: readXcodeTargets(),
+    appDelegate: readProjectFile('ios/Budget/AppDelegate.swift'),
+    manifest: (await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)).manifest,
+    shortcutsXml: readProjectFile('android/app/src/main/res/xml/shortcuts.xml'),
+  };
+}
+
+/** Merges the permissions of the app, of its modules and of its npm dependencies, as Gradle does. */
+async function listMergedPermissions(appManifest) {
+  const packageDirectories = ['modules/*', ...Object.keys(dependencies).map((name) => `node_modules/${name}`)];
+  const manifestPaths = globSync(
+    packageDirectories.map((directory) => `${directory}/android/src/main/AndroidManifest.xml`),
+  );
+  const libraries = await Promise.all(manifestPaths.map(AndroidConfig.Manifest.readAndroidManifestAsync));
+  const elements = [appManifest, ...libraries.map(({ manifest }) => manifest)].flatMap(
+    (manifest) => manifest['uses-permission'] ?? [],
+  );
+  const removedNames = elements.filter(({ $ }) => $['tools:node'] === 'remove').map(getAndroidName);
+  const names = elements.map(getAndroidName).filter((name) => !removedNames.includes(name));
+  return [...new Set(names)].map((name) => name.replace('android.permission.', '')).sort();
+}
+
+// Prebuild writes into its project root, so it runs in a copy.
+beforeAll(async () => {
+  PREBUILD_INPUTS.forEach((input) => cpSync(input, path.join(projectRoot, input), { recursive: true }));
+  symlinkSync(path.resolve('node_modules'), path.join(projectRoot, 'node_modules'), 'junction');
+  builds.default = await runPrebuild('');
+  builds.financeKit = await runPrebuild('1');
+});
+
+describe.each(['default', 'financeKit'])('the %s build', (buildName) => {
+  it('compiles the App Intents into the app', () => {
+    expect(builds[buildName].targets.Budget.sourceDirectories).toEqual(['../app-intents']);
+  });
+
+  it.each(WIDGET_NAMES)('compiles the iOS widget %s', (widgetName) => {
+    expect(builds[buildName].targets.ExpoWidgetsTarget.sourcePaths).toContain(`${widgetName}.swift`);
+  });
+
+  it('gives the iOS widgets only the app group', () => {
+    expect(builds[buildName].targets.ExpoWidgetsTarget.entitlements).toEqual(APP_GROUP_ENTITLEMENT);
+  });
+
+  it('permits the iOS background task', () => {
+    expect(builds[buildName].targets.Budget.infoPlist).toMatchObject({
+      UIBackgroundModes: expect.arrayContaining(['processing']),
+      BGTaskSchedulerPermittedIdentifiers: ['com.expo.modules.backgroundtask.processing'],
+    });
+  });
+
+  it.each(['startJavaScriptUnlessSceneConnects()', 'openAddTransaction()'])('calls %s in the app delegate', (call) => {
+    expect(builds[buildName].appDelegate).toContain(call);
+  });
+
+  it('declares the iOS quick action', () => {
+    expect(builds[buildName].targets.Budget.infoPlist.UIApplicationShortcutItems).toMatchObject([
+      { UIApplicationShortcutItemTitle: 'Add Transaction' },
+    ]);
+  });
+
+  it('declares the Android quick action', () => {
+    const [activity] = builds[buildName].manifest.application[0].activity;
+
+    expect(activity['meta-data'].map(getAndroidName)).toEqual(['android.app.shortcuts']);
+  });
+
+  it('links the Android quick action to Add Transaction', () => {
+    expect(builds[buildName].shortcutsXml).toContain('android:data="budgetclient://add-transaction"');
+  });
+
+  it('accepts only plain text from the Android share sheet', () => {
+    const [activity] = builds[buildName].manifest.application[0].activity;
+
+    const dataElements = activity['intent-filter'].flatMap(({ data = [] }) => data);
+    expect(dataElements.map(({ $ }) => $['android:mimeType']).filter(Boolean)).toEqual(['text/plain']);
+  });
+
+  it('keeps the Android app out of cloud backups', () => {
+    expect(builds[buildName].manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+
+  it('requests exactly these Android permissions', async () => {
+    expect(await listMergedPermissions(builds[buildName].manifest)).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_WIFI_STATE',
+      'DETECT_SCREEN_CAPTURE',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'VIBRATE',
+      'WAKE_LOCK',
+    ]);
+  });
+});
+
+describe('an iOS build without the FinanceKit flag', () => {
+  it('has the app and the widget targets', () => {
+    expect(Object.keys(builds.default.targets)).toEqual(['Budget', 'ExpoWidgetsTarget']);
+  });
+
+  it('has only the app group entitlement', () => {
+    expect(builds.default.targets.Budget.entitlements).toEqual(APP_GROUP_ENTITLEMENT);
+  });
+
+  it('requests exactly these permissions', () => {
+    expect(listUsageKeys(builds.default)).toEqual(USAGE_KEYS);
+  });
+});
+
+describe('an iOS build with the FinanceKit flag', () => {
+  it('builds both extensions with the app', () => {
+    expect(builds.financeKit.targets.Budget.dependencyNames).toEqual(['ExpoWidgetsTarget', 'WalletDeliveryExtension']);
+  });
+
+  it('adds the FinanceKit entitlement', () => {
+    expect(builds.financeKit.targets.Budget.entitlements).toEqual({
+      ...APP_GROUP_ENTITLEMENT,
+      ...FINANCEKIT_ENTITLEMENT,
+    });
+  });
+
+  it('adds only the financial data permission', () => {
+    expect(listUsageKeys(builds.financeKit)).toEqual([...USAGE_KEYS, 'NSFinancialDataUsageDescription'].sort());
+  });
+
+  it('has a background delivery extension that may submit the background task', () => {
+    const { Budget, WalletDeliveryExtension } = builds.financeKit.targets;
+
+    expect(WalletDeliveryExtension).toMatchObject({
+      productType: 'com.apple.product-type.extensionkit-extension',
+      sourcePaths: ['../modules/wallet-delivery/extension/DeliveryExtension.swift'],
+      entitlements: FINANCEKIT_ENTITLEMENT,
+      infoPlist: {
+        EXAppExtensionAttributes: { EXExtensionPointIdentifier: 'com.apple.financekit.background-delivery' },
+        BGTaskSchedulerPermittedIdentifiers: Budget.infoPlist.BGTaskSchedulerPermittedIdentifiers,
+      },
+    });
+  });
+
+  it('embeds the background delivery extension in the Extensions directory', () => {
+    expect(builds.financeKit.targets.Budget.embeddedProducts).toContainEqual({
+      destination: '$(EXTENSIONS_FOLDER_PATH)',
+      paths: ['WalletDeliveryExtension.appex'],
+    });
+  });
+});

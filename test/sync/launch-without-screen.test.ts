@@ -1,0 +1,99 @@
+import { listBackups } from '../../src/core/backups/internal-backups';
+import { countUnsentChanges } from '../../src/core/changes/outbox';
+import { closeBudgetSession } from '../../src/core/runtime/budget-session';
+import { processInvocations } from '../../src/core/runtime/process-invocations';
+import { startIntegrations } from '../../src/core/runtime/start-integrations';
+import { startRuntime } from '../../src/core/runtime/start-runtime';
+import { insertAccount, insertCategory, readAccount } from '../support/builders';
+import { registerCleanup } from '../support/register-cleanup';
+import { insertSchedule, listPostedDates } from '../support/schedule-builders';
+import { createPaymentInvocation } from '../support/start-test-phone';
+import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+
+const server = setUpTestServer();
+
+/** A phone whose app has been terminated, and a second phone that shows what reaches the server. */
+async function createHousehold() {
+  const remoteBudget = await uploadBudget(server);
+  const otherPhone = await openOnPhone(server, remoteBudget);
+  const { budget } = otherPhone;
+  const accountId = insertAccount(budget);
+  const categoryId = insertCategory(budget);
+  await otherPhone.syncNow();
+  const { runtime } = await openOnPhone(server, remoteBudget);
+  await closeBudgetSession(runtime);
+  return {
+    services: runtime.services,
+    payment: createPaymentInvocation({ budget, accountId, categoryId, fileId: remoteBudget.fileId }),
+    async readServerBalance() {
+      await otherPhone.syncNow();
+      return readAccount(budget, accountId).balance;
+    },
+  };
+}
+
+function launchWithoutScreen(services) {
+  const runtime = createTestRuntime(services);
+  const stopIntegrations = startIntegrations(runtime);
+  registerCleanup(stopIntegrations);
+  void startRuntime(runtime);
+  return {
+    runtime,
+    runBackgroundTask: () => services.backgroundScheduler.task(new AbortController().signal),
+    async terminateApp() {
+      stopIntegrations();
+      await closeBudgetSession(runtime);
+    },
+  };
+}
+
+describe('a launch without a screen', () => {
+  it('uploads the wallet payment that caused it', async () => {
+    const { services, payment, readServerBalance } = await createHousehold();
+    await services.invocationQueue.dispatchInvocation(payment);
+    const intentEnd = new Promise((resolve) => {
+      jest.spyOn(services.invocationQueue, 'finishInvocation').mockImplementation(resolve);
+    });
+
+    launchWithoutScreen(services);
+    await intentEnd;
+
+    expect(await readServerBalance()).toBe(-640);
+  });
+
+  it('uploads an offline payment once, in the next background run', async () => {
+    const { services, payment, readServerBalance } = await createHousehold();
+    await services.invocationQueue.dispatchInvocation(payment);
+    const httpClient = { sendRequest: () => Promise.reject(new Error('The network is unreachable')) };
+    const offlineLaunch = launchWithoutScreen({ ...services, httpClient });
+    await processInvocations(offlineLaunch.runtime);
+    await offlineLaunch.terminateApp();
+
+    await launchWithoutScreen(services).runBackgroundTask();
+
+    expect(await readServerBalance()).toBe(-640);
+  });
+
+  it('posts a due schedule and leaves nothing unsent after a background run', async () => {
+    const { services } = await createHousehold();
+    const { runtime, runBackgroundTask } = launchWithoutScreen(services);
+    await runBackgroundTask();
+    const { budget } = runtime.state.getState().session;
+    const scheduleId = insertSchedule(budget, { postsTransaction: true });
+
+    await runBackgroundTask();
+
+    expect(listPostedDates(budget, scheduleId)).toHaveLength(1);
+    expect(countUnsentChanges(budget.database)).toBe(0);
+  });
+
+  it('writes a due backup in a background run', async () => {
+    const { services } = await createHousehold();
+    const { runtime, runBackgroundTask } = launchWithoutScreen(services);
+
+    await runBackgroundTask();
+
+    const { directory } = runtime.state.getState().session.localBudget;
+    expect(await listBackups(services.fileSystem, directory)).toHaveLength(1);
+  });
+});
