@@ -1,5 +1,6 @@
 import { countUnsentChanges } from '../changes/outbox';
 import { syncWallet } from '../imports/sync-wallet';
+import { WALLET_LINKS } from '../imports/wallet-links';
 import { describeWalletImport } from '../notifications/describe-new-transactions';
 import { describeNewOverspending, listCurrentOverspending } from '../notifications/describe-overspending';
 import { waitForState } from '../scheduling/wait-for-state';
@@ -52,18 +53,18 @@ async function runSteps(runtime: Runtime, steps: Step[], signal?: AbortSignal): 
 }
 
 async function importWallet(runtime: Runtime, signal?: AbortSignal): Promise<void> {
-  const budget = runtime.state.getState().session?.budget;
-  if (budget === undefined || !runtime.services.walletSource.isAvailable()) {
+  const { session } = runtime.state.getState();
+  if (session === null || session.budget.settings.getValue(WALLET_LINKS).length === 0) {
     return;
   }
+  const { budget, syncScheduler } = session;
+  // A record can then match a transaction from another device. After a failed sync the import still runs.
+  await syncScheduler.syncNow();
   const previousOverspending = listCurrentOverspending(budget);
   const counts = await syncWallet(budget, runtime.services.walletSource, signal);
+  const moneyFormat = getMoneyFormat(runtime, budget);
   await postActivityNotice(runtime, describeWalletImport(counts));
-  // Otherwise the overspending came from a sync that ran meanwhile, and that sync reports it.
-  if (counts.addedCount + counts.updatedCount > 0) {
-    const notice = describeNewOverspending(budget, previousOverspending, getMoneyFormat(runtime, budget));
-    await postActivityNotice(runtime, notice);
-  }
+  await postActivityNotice(runtime, describeNewOverspending(budget, previousOverspending, moneyFormat));
 }
 
 async function enableWalletDelivery({ services: { walletSource, backgroundScheduler } }: Runtime): Promise<void> {
