@@ -10,6 +10,10 @@ jest.mock('react-native-quick-crypto', () => ({ __esModule: true, default: requi
 jest.mock('react-native-zip-archive', () => ({ unzip: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@expo/metro-runtime', () => ({}));
+jest.mock('expo-location/next', () => ({}));
+
+// In development mode expo-sqlite connects to the development server.
+Object.assign(globalThis, { __DEV__: false, WebSocket: jest.fn(), fetch: jest.fn(async () => ({ status: 204 })) });
 
 const rootDirectory = createTestDirectory();
 const device = installNativeModules(rootDirectory);
@@ -40,7 +44,6 @@ function loadEntryModule() {
 
 // The phone has a budget and one queued payment, and no credentials, so a sync fails before any request.
 beforeAll(async () => {
-  globalThis.fetch = jest.fn(async () => ({ status: 204 }));
   globalThis.expo.modules.ExpoTaskManager = {
     EVENT_NAME: 'TaskManager.executeTask',
     isTaskRegisteredAsync: async () => false,
