@@ -58,12 +58,7 @@ export function installNativeModules(rootDirectory) {
       registerTaskAsync: async (name, options) => Object.assign(device.backgroundTasks, { [name]: options }),
     },
   });
-  NativeModules.RNCNetInfo = {
-    configure: jest.fn(),
-    addListener: jest.fn(),
-    removeListeners: jest.fn(),
-    // As on iOS, the state has no isInternetReachable, so the library would test the connection itself.
-    getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
-  };
+  // As on iOS, the state has no isInternetReachable, so by default the library would test the connection itself.
+  NativeModules.RNCNetInfo.getCurrentState = async () => ({ type: 'wifi', isConnected: true });
   return device;
 }

@@ -5,12 +5,18 @@ import { createDiningBudget, createPaymentInvocation, TEST_LOCAL_BUDGET } from '
 import { createTestDirectory } from '../support/test-paths';
 import { installNativeModules } from './install-native-modules';
 
-// These libraries have no JavaScript half that runs without its native half.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+// These libraries are replaced whole, and the others only in their native half.
 jest.mock('react-native-quick-crypto', () => ({ __esModule: true, default: require('node:crypto') }));
 jest.mock('react-native-zip-archive', () => ({ unzip: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@expo/metro-runtime', () => ({}));
 jest.mock('expo-location/next', () => ({}));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  getPermissionsAsync: async () => ({ status: 'denied' }),
+  getAllScheduledNotificationsAsync: async () => [],
+}));
 
 // In development mode expo-sqlite connects to the development server.
 Object.assign(globalThis, { __DEV__: false, WebSocket: jest.fn(), fetch: jest.fn(async () => ({ status: 204 })) });
