@@ -16,7 +16,7 @@ import { SwitchRow } from '../../ui/switch-row';
 import { NotificationPermissionSection } from './notification-permission-section';
 
 const ACTIVITY_ROWS: { kind: ActivityKind; title: string; subtitle: string }[] = [
-  { kind: 'newTransactions', title: 'New Transactions', subtitle: 'One summary of what a sync or an import brings.' },
+  { kind: 'newTransactions', title: 'New Transactions', subtitle: 'One summary per sync or import.' },
   { kind: 'overspending', title: 'Overspending', subtitle: 'When a category’s balance goes below zero.' },
   {
     kind: 'confirmations',
@@ -39,7 +39,7 @@ export function NotificationSettingsScreen(): ReactElement {
   return (
     <ScrollScreen>
       <NotificationPermissionSection reason="Budget can’t show any of these until you do." />
-      <Section title="Activity" footer="You aren’t notified of the edits that you make on this phone.">
+      <Section title="Activity" footer="Your own edits on this phone never notify you.">
         {ACTIVITY_ROWS.map(({ kind, ...rowProps }) => (
           <SwitchRow
             key={kind}

@@ -35,7 +35,7 @@ export function ShortcutsScreen(): ReactElement {
           icon={{ ios: 'link', material: 'link' }}
         />
       </Section>
-      <Section footer="Tells Budget which account each of your cards belongs to.">
+      <Section footer="Links each of your cards to an account.">
         <ListRow title="Card & Account Mapping" onPress={() => router.push('/card-mapping')} />
       </Section>
     </ScrollScreen>
