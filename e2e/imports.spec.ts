@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import { getButton, getVisibleText, openHousehold, openTab, test } from './support/fixtures';
 
+const LONG_PRESS = { delay: 700 };
+
 async function openBankSync(page) {
   await openTab(page, 'Accounts');
   await getButton(page, 'Manage accounts').click();
@@ -40,8 +42,8 @@ test('a pending import of 40.00 that settles at 48.00 is one transaction of 48.0
 test('a deleted import stays deleted after another bank sync', async ({ page, server }) => {
   await approveFuelCharge(page, server);
   await openRegister(page);
-  await getFuelRows(page).click();
-  await getButton(page, 'Delete Transaction').click();
+  await getFuelRows(page).click(LONG_PRESS);
+  await getButton(page, 'Delete').click();
   await getButton(page, 'Dismiss message').click();
   await page.goBack();
 

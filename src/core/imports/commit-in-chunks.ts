@@ -7,7 +7,7 @@ import { createImportDrafter, type DraftImport } from './create-import-drafter';
 import type { ImportEntry } from './import-entry';
 
 /** Keeps one synchronous step under 100 ms without a JIT, also when every record creates a payee. */
-const CHUNK_SIZE = 40;
+const CHUNK_SIZE = 25;
 
 interface ChunkedCommand<Result> {
   description: string;
