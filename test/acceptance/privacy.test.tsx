@@ -4,10 +4,12 @@ import { globSync } from 'node:fs';
 import { toast } from 'sonner-native';
 import { MemoryStore } from '../../dev/fakes/memory-store';
 import { APP_LOCK_TIMEOUT_MS, IS_APP_LOCK_ENABLED } from '../../src/core/runtime/app-lock';
+import { startIntegrations } from '../../src/core/runtime/start-integrations';
 import { HIDE_BALANCES } from '../../src/core/settings/display-settings';
 import { insertAccount } from '../support/builders';
 import { createFullBudget } from '../support/create-full-budget';
 import { findShownAmounts } from '../support/find-shown-amounts';
+import { registerCleanup } from '../support/register-cleanup';
 import { pressButton, pressKeys, renderApp } from '../support/render-app';
 import { createTestBudget } from '../support/test-budget';
 
@@ -48,6 +50,32 @@ describe('Hide Balances', () => {
     await renderRoute(routePath, { areBalancesHidden: false });
 
     expect(findShownAmounts(screen.toJSON())).toContainEqual(expect.stringContaining('735.19'));
+  });
+});
+
+describe('turning Hide Balances on', () => {
+  it.each(['Budget', 'Accounts'])('replaces the amounts that the %s tab was showing', async (tabTitle) => {
+    await renderApp(createFullBudget().budget, `/${tabTitle.toLowerCase()}`);
+    await act(() => router.push('/privacy'));
+
+    await turnOnSwitch('Hide Balances');
+    await act(() => router.back());
+
+    expect(screen.getAllByText(/•••/).length).toBeGreaterThan(3);
+    expect(screen.queryAllByText(/\d\.\d\d/)).toEqual([]);
+  });
+
+  it('replaces the amounts that the widgets are given', async () => {
+    const { runtime, services } = await renderApp(createFullBudget().budget, '/privacy');
+    registerCleanup(startIntegrations(runtime));
+
+    await turnOnSwitch('Hide Balances');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    const rows = Object.values(services.widgetHost.contents).flatMap(({ headline = [], rows }) =>
+      rows.concat(headline),
+    );
+    expect(new Set(rows.map(({ amountText }) => amountText))).toEqual(new Set(['•••']));
   });
 });
 
