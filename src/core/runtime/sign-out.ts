@@ -20,8 +20,10 @@ export async function signOut(runtime: Runtime): Promise<{ isTokenRevoked: boole
   settings.setValue(ACTIVE_BUDGET_DIRECTORY, null);
   settings.setValue(LOCAL_BUDGETS, []);
   settings.setValue(DOWNLOAD_DIRECTORIES, {});
-  await resetBackups(runtime);
-  await Promise.all([deleteSecrets(services.secureStore), services.fileSystem.deleteDirectory('budgets')]);
+  await Promise.all([
+    deleteSecrets(services.secureStore),
+    resetBackups(runtime).then(() => services.fileSystem.deleteDirectory('budgets')),
+  ]);
 
   if (connection === null) {
     return { isTokenRevoked: false };
