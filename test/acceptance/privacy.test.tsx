@@ -35,7 +35,9 @@ describe('Hide Balances', () => {
     const pathname = routePath.replace(/\[(\w+)]/g, (_segment, name) => routeParameters[name]);
     const queryEntries = Object.entries(routeParameters).filter(([name]) => !routePath.includes(`[${name}]`));
     const keyValueStore = createKeyValueStore([HIDE_BALANCES, areBalancesHidden]);
-    await renderApp(budget, `${pathname}?${new URLSearchParams(queryEntries)}`, { keyValueStore });
+    // Like any text that the user is editing, a shared message is shown as it is.
+    const sharedTextSource = { getSharedText: () => 'Shared message', clearSharedText: jest.fn() };
+    await renderApp(budget, `${pathname}?${new URLSearchParams(queryEntries)}`, { keyValueStore, sharedTextSource });
     // Lets the queries that scan transactions finish.
     await act(() => jest.advanceTimersByTimeAsync(500));
   }

@@ -1,8 +1,8 @@
 /** Cents, a currency symbol before a digit, a compact figure such as "1.2K", or a percentage. */
 const AMOUNT_PATTERN = /\d\.\d\d(?![.\d])|\$\d|\d[KM]\b|\d%/;
 
-/** Figures that do not come from the budget: the zero of an empty field, and the sample on the Currency screen. */
-const PLACEHOLDER_PATTERN = /\$?(?<![\d,.])(0|0\.00|1,234,567\.25)(?![\d.])/g;
+/** Figures that do not come from the budget: an empty field's zero, and the samples on Currency and Shortcuts. */
+const PLACEHOLDER_PATTERN = /\$?(?<![\d,.])(0|0\.00|1,234,567\.25|amount=4\.50)(?![\d.])/g;
 
 /** The props that a person sees or hears. `content` is the text of an SVG element. */
 const SHOWN_PROP_PATTERN = /^(aria-(label|valuetext)|accessibility(Label|Hint|Value|Actions)|value|title|content)$/;
