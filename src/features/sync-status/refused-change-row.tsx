@@ -16,6 +16,7 @@ const REASON_TEXTS: Record<ReplayRefusal, string> = {
   inconsistent: 'Doesn’t fit a transfer, split or other item as another device left it.',
   duplicate: 'Already added on another device.',
   declined: 'You chose not to keep this phone’s changes.',
+  possiblyDeleted: 'The device that reset the budget had either deleted this or not received it yet.',
 };
 
 /** Shows enough of a change to enter it again. */

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { formatCount } from '../../core/encoding/format-count';
 import { REPLAY_REPORT } from '../../core/sync/replay/replay-report';
 import { useServices } from '../../hooks/use-services';
@@ -8,6 +8,7 @@ import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { RefusedChangeRow } from './refused-change-row';
+import { RestoreChangeRow } from './restore-change-row';
 
 const PAGE_SIZE = 30;
 
@@ -53,7 +54,12 @@ export function ReplayReportSection(): ReactElement | null {
         />
       )}
       {refusedChanges.slice(0, visibleCount).map((refusedChange, index) => (
-        <RefusedChangeRow key={index} refusedChange={refusedChange} />
+        <Fragment key={`${index}/${refusedChange.deletionEntryId}`}>
+          <RefusedChangeRow refusedChange={refusedChange} />
+          {refusedChange.deletionEntryId !== undefined && (
+            <RestoreChangeRow deletionEntryId={refusedChange.deletionEntryId} />
+          )}
+        </Fragment>
       ))}
       {refusedCount > visibleCount && (
         <ListRow

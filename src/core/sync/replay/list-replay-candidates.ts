@@ -1,6 +1,7 @@
 import { validate as isUuid, version as getUuidVersion } from 'uuid';
 import type { RowChange } from '../../changes/change';
 import type { Database } from '../../database/database';
+import type { Flag } from '../../database/synced-tables';
 import { mergeRowChanges } from '../../history/merge-row-changes';
 import { readStoredRow } from '../../history/read-stored-row';
 import { yieldToEventLoop } from '../../scheduling/yield-to-event-loop';
@@ -10,6 +11,8 @@ export interface PastChange {
   id: number;
   timeMs: number;
   description: string;
+  /** The server had acknowledged the change before the reset. */
+  isSynced: boolean;
   rowChanges: RowChange[];
 }
 
@@ -25,22 +28,20 @@ export async function listReplayCandidates(
   newDatabase: Database,
   { lastId, signal }: { lastId: number; signal?: AbortSignal },
 ): Promise<PastChange[]> {
-  const unsentRows = oldDatabase.selectRows<{ id: number }>(
-    'SELECT DISTINCT history_id AS id FROM client_outbox ORDER BY id',
-  );
-  const unsentIds = new Set(unsentRows.map(({ id }) => id));
+  const firstUnsentId = oldDatabase.selectRow<{ id: number | null }>(
+    'SELECT min(history_id) AS id FROM client_outbox',
+  )?.id;
   const candidates: PastChange[] = [];
   let isReceived = false;
   let firstId = 1;
   for (let pageEndId = lastId; pageEndId >= firstId; pageEndId -= PAGE_SIZE) {
     for (const pastChange of listPastChanges(oldDatabase, pageEndId - PAGE_SIZE, pageEndId).reverse()) {
-      const isUnsent = unsentIds.has(pastChange.id);
       // Changes reach other devices in order, so a device that has this change has also received the earlier ones.
-      if (!isReceived && !isUnsent && hasCreatedRow(newDatabase, pastChange)) {
+      if (!isReceived && pastChange.isSynced && hasCreatedRow(newDatabase, pastChange)) {
         isReceived = true;
-        firstId = unsentRows[0]?.id ?? pastChange.id;
+        firstId = firstUnsentId ?? pastChange.id;
       }
-      if (isUnsent || !isReceived) {
+      if (!pastChange.isSynced || !isReceived) {
         candidates.push(pastChange);
       }
     }
@@ -68,10 +69,15 @@ export function getLastChangeId(database: Database): number {
 
 export function listPastChanges(database: Database, afterId: number, lastId: number): PastChange[] {
   return database
-    .selectRows<Omit<PastChange, 'rowChanges'> & { rowChangesJson: string }>(
-      `SELECT id, created_at AS timeMs, description, row_changes AS rowChangesJson
+    .selectRows<Pick<PastChange, 'id' | 'timeMs' | 'description'> & { isSynced: Flag; rowChangesJson: string }>(
+      `SELECT id, created_at AS timeMs, description, row_changes AS rowChangesJson,
+         id NOT IN (SELECT history_id FROM client_outbox) AS isSynced
        FROM client_history WHERE id > ? AND id <= ? ORDER BY id`,
       [afterId, lastId],
     )
-    .map(({ rowChangesJson, ...entry }) => ({ ...entry, rowChanges: mergeRowChanges(JSON.parse(rowChangesJson)) }));
+    .map(({ isSynced, rowChangesJson, ...entry }) => ({
+      ...entry,
+      isSynced: isSynced === 1,
+      rowChanges: mergeRowChanges(JSON.parse(rowChangesJson)),
+    }));
 }

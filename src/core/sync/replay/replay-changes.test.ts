@@ -10,16 +10,14 @@ import {
   setBudgetRow,
 } from '../../../../test/support/builders';
 import { createTestBudget, getStoredRow, mergeBudgets, runCommand } from '../../../../test/support/test-budget';
+import { editTransaction, removeTransaction } from '../../../../test/support/transaction-builders';
+import { undoHistoryEntry } from '../../history/undo-history-entry';
 import { HIDE_BALANCES } from '../../settings/display-settings';
-import { deleteTransaction } from '../../transactions/delete-transaction';
 import { findTransaction } from '../../transactions/transaction-queries';
-import { updateTransaction } from '../../transactions/update-transaction';
 import { replayChanges } from './replay-changes';
 import { REPLAY_REPORT } from './replay-report';
 
 const markAsSent = (budget) => budget.database.runStatement('DELETE FROM client_outbox');
-const editTransaction = (budget, id, patch) => runCommand(budget, (change) => updateTransaction(change, id, patch));
-const removeTransaction = (budget, id) => runCommand(budget, (change) => deleteTransaction(change, id));
 const listReasons = (report) => report.refusedChanges.map(({ reason }) => reason);
 
 function syncDevices(phone, desktop) {
@@ -48,6 +46,10 @@ async function resetAndReplay(phone, desktop, options = {}) {
     DELETE FROM categories WHERE tombstone = 1`);
   await replayChanges(phone, desktop, { shouldApplyChanges: true, onReplayed: () => undefined, ...options });
   return desktop.settings.getValue(REPLAY_REPORT);
+}
+
+function restoreListedChange(budget, { refusedChanges }) {
+  undoHistoryEntry(budget, refusedChanges[0].deletionEntryId);
 }
 
 describe('an unsent change', () => {
@@ -195,9 +197,9 @@ describe('an unsent change', () => {
 });
 
 describe('a synced change', () => {
-  it('is applied when the resetting device had not fetched it', async () => {
+  it('is applied when its missing payee proves that the resetting device had not fetched it', async () => {
     const { phone, desktop } = createDevices();
-    const id = insertTransaction(phone);
+    const id = insertTransaction(phone, { payeeId: insertPayee(phone, { name: 'Harbor Deli' }) });
     markAsSent(phone);
 
     await resetAndReplay(phone, desktop);
@@ -205,16 +207,14 @@ describe('a synced change', () => {
     expect(findTransaction(desktop.database, id)).not.toBeNull();
   });
 
-  it('is applied although the other device made the same later edit', async () => {
+  it('is offered although the other device made the same later edit', async () => {
     const { phone, desktop, transactionId } = createDevices();
-    const id = insertTransaction(phone);
+    insertTransaction(phone);
     editTransaction(phone, transactionId, { isCleared: true });
     markAsSent(phone);
     editTransaction(desktop, transactionId, { isCleared: true });
 
-    await resetAndReplay(phone, desktop);
-
-    expect(findTransaction(desktop.database, id)).not.toBeNull();
+    expect(listReasons(await resetAndReplay(phone, desktop))).toEqual(['possiblyDeleted']);
   });
 
   it('stays deleted when the resetting device had received a later change too', async () => {
@@ -226,13 +226,48 @@ describe('a synced change', () => {
     expect(await resetAndReplay(phone, desktop)).toEqual({ appliedCount: 0, refusedChanges: [] });
   });
 
-  it('is applied again when it was the last one and the reset purged its row', async () => {
-    const { phone, desktop } = createDevices();
-    const id = insertTransaction(phone);
+  it('changes no balance when the resetting device may have deleted its transaction', async () => {
+    const { phone, desktop, accountId } = createDevices();
+    const id = insertTransaction(phone, { amount: -250 });
     syncDevices(phone, desktop);
     removeTransaction(desktop, id);
 
-    expect((await resetAndReplay(phone, desktop)).appliedCount).toBe(1);
+    const report = await resetAndReplay(phone, desktop);
+
+    expect(readAccount(desktop, accountId).balance).toBe(-1000);
+    expect(report).toMatchObject({ appliedCount: 0, refusedChanges: [{ reason: 'possiblyDeleted' }] });
+  });
+
+  it('can be restored with its later unsent edit and both sides of its transfer', async () => {
+    const { phone, desktop, accountId, savingsId } = createDevices();
+    const { sourceId } = insertTransfer(phone, { amount: 200, fromAccountId: accountId, toAccountId: savingsId });
+    markAsSent(phone);
+    editTransaction(phone, sourceId, { amount: -300 });
+
+    restoreListedChange(desktop, await resetAndReplay(phone, desktop));
+
+    expect([readAccount(desktop, accountId).balance, readAccount(desktop, savingsId).balance]).toEqual([-1300, 300]);
+  });
+
+  it('is applied when it made a transfer of a transaction that the download has', async () => {
+    const { phone, desktop, transactionId, accountId, savingsId } = createDevices();
+    editTransaction(phone, transactionId, { payeeId: getTransferPayeeId(phone, savingsId) });
+    markAsSent(phone);
+
+    await resetAndReplay(phone, desktop);
+
+    expect([readAccount(desktop, accountId).balance, readAccount(desktop, savingsId).balance]).toEqual([-1000, 1000]);
+  });
+
+  it('is still listed after a second reset, without the id of a history entry of the replaced copy', async () => {
+    const { phone, desktop } = createDevices();
+    insertTransaction(phone);
+    markAsSent(phone);
+    await resetAndReplay(phone, desktop);
+
+    const [listedChange] = (await resetAndReplay(desktop, createTestBudget())).refusedChanges;
+
+    expect([listedChange.reason, listedChange.deletionEntryId]).toEqual(['possiblyDeleted', undefined]);
   });
 
   it('is not applied when this phone had seen it reverted', async () => {

@@ -8,6 +8,7 @@ import { KnownValues } from './known-values';
 import { getLastChangeId, listPastChanges, listReplayCandidates } from './list-replay-candidates';
 import { replayChange } from './replay-change';
 import { REPLAY_REPORT, type ReplayReport } from './replay-report';
+import { UncertainTransactions } from './uncertain-transactions';
 
 interface ReplayOptions {
   shouldApplyChanges: boolean;
@@ -28,7 +29,17 @@ export async function replayChanges(
   const oldDatabase = oldBudget.database;
   const context = { oldDatabase, newBudget, shouldApplyChanges, knownValues: new KnownValues() };
   const unreviewedChanges = oldBudget.settings.getValue(REPLAY_REPORT)?.refusedChanges ?? [];
-  const report: ReplayReport = { appliedCount: 0, refusedChanges: [...unreviewedChanges] };
+  // A deletionEntryId is valid only in the history of the old copy.
+  const report: ReplayReport = {
+    appliedCount: 0,
+    refusedChanges: unreviewedChanges.map(({ description, timeMs, reason, details }) => ({
+      description,
+      timeMs,
+      reason,
+      details,
+    })),
+  };
+  const uncertainTransactions = new UncertainTransactions(newBudget);
 
   let lastId = getLastChangeId(oldDatabase);
   let pastChanges = await listReplayCandidates(oldDatabase, newBudget.database, { lastId, signal });
@@ -36,6 +47,7 @@ export async function replayChanges(
     pastChanges.forEach((pastChange) => context.knownValues.addChange(pastChange));
     for (const pastChange of pastChanges) {
       const { id, description, timeMs } = pastChange;
+      uncertainTransactions.inspectChange(pastChange);
       const outcome = replayChange(context, pastChange);
       if (outcome === 'applied') {
         report.appliedCount += 1;
@@ -52,6 +64,10 @@ export async function replayChanges(
     pastChanges = listPastChanges(oldDatabase, lastId, Number.MAX_SAFE_INTEGER);
     lastId = getLastChangeId(oldDatabase);
   } while (pastChanges.length > 0);
+
+  const uncertainChanges = uncertainTransactions.deleteTransactions();
+  report.appliedCount = Math.max(0, report.appliedCount - uncertainChanges.length);
+  report.refusedChanges.unshift(...uncertainChanges);
 
   copySettings(oldBudget, newBudget);
   copyImportEntries(oldDatabase, newBudget.database, getToday(oldBudget.clock));

@@ -4,7 +4,9 @@ import type { Setting } from '../../settings/settings-store';
 const refusedChangeSchema = type({
   description: 'string',
   timeMs: 'number',
-  reason: "'changed' | 'deleted' | 'dependencyDeleted' | 'inconsistent' | 'duplicate' | 'declined'",
+  reason: "'changed' | 'deleted' | 'dependencyDeleted' | 'inconsistent' | 'duplicate' | 'declined' | 'possiblyDeleted'",
+  /** For `possiblyDeleted`: the history entry whose undo restores the change's transactions. */
+  'deletionEntryId?': 'number',
   /** The change's `HistoryDetails` in the replaced copy, which has the names of rows that were deleted since. */
   details: {
     summary: '(string | number)[]',
