@@ -2,12 +2,14 @@ import { startOfficialEngine } from '../../../dev/server/start-official-engine';
 import { insertPayee } from '../../../test/support/builders';
 import { DOWNLOAD_PATH, FAULTS, startFaultProxy } from '../../../test/support/start-fault-proxy';
 import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../../../test/support/test-server';
+import { listBackups } from '../backups/internal-backups';
 import { countUnsentChanges } from '../changes/outbox';
 import { fetchFileInfo } from '../server/file-requests';
 import { sendServerRequest } from '../server/send-server-request';
 import { openBudgetDirectory } from '../sync/open-budget-directory';
 import { closeBudgetSession } from './budget-session';
 import { recoverBudget } from './recover-budget';
+import { backUpNow } from './run-due-backup';
 import { startRuntime } from './start-runtime';
 import { deleteAllBudgetKeys } from './stored-budget-keys';
 import { unlockBudget } from './unlock-budget';
@@ -79,6 +81,17 @@ describe('after a sync reset', () => {
 
     const oldCopy = await openBudgetDirectory(runtime.services, `${localBudget.directory}/replaced`);
     expect(countUnsentChanges(oldCopy.database)).toBe(1);
+  });
+
+  it('a recovery keeps the earlier backups listed', async () => {
+    const { runtime, session, runRecovery } = await resetWithUnsentChange();
+    await backUpNow(runtime);
+    const [{ fileName }] = await listBackups(runtime.services.fileSystem, session.localBudget.directory);
+
+    const { localBudget } = await runRecovery();
+
+    const backups = await listBackups(runtime.services.fileSystem, localBudget.directory);
+    expect(backups).toContainEqual(expect.objectContaining({ fileName }));
   });
 
   it('the old copy refuses an edit as soon as it is replaced', async () => {

@@ -4,6 +4,7 @@ import { fetchFileInfo } from '../server/file-requests';
 import { replayChanges } from '../sync/replay/replay-changes';
 import { startBudgetSession } from './budget-session';
 import { downloadLocalCopy, type DownloadOptions } from './download-local-copy';
+import { enqueueBackupTask } from './enqueue-backup-task';
 import { LOCAL_BUDGETS, type LocalBudget } from './local-budgets';
 import { keepReplacedCopy } from './replaced-copy';
 import type { BudgetSession, Runtime } from './runtime';
@@ -43,7 +44,8 @@ export async function recoverBudget(
   }
 
   const session = await startBudgetSession(runtime, localBudget, budget);
-  await keepReplacedCopy(fileSystem, oldSession.localBudget, session);
+  // A running backup still uses the old directory.
+  await enqueueBackupTask(runtime, () => keepReplacedCopy(fileSystem, oldSession.localBudget, session));
   if (oldKeyId !== null && oldKeyId !== keyId) {
     await deleteBudgetKey(secureStore, oldKeyId);
   }

@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { listBackups } from '../backups/internal-backups';
 import type { FileSystem } from '../database/file-system';
 import type { Setting } from '../settings/settings-store';
 import type { LocalBudget } from './local-budgets';
@@ -23,8 +24,18 @@ export async function keepReplacedCopy(
   { localBudget, budget }: BudgetSession,
 ): Promise<void> {
   budget.settings.setValue(REPLACED_COPY_TIME, budget.clock.getCurrentTime());
+  await moveBackups(fileSystem, oldCopy.directory, localBudget.directory);
   await fileSystem.deleteDirectory(getReplacedCopyDirectory(oldCopy));
   await fileSystem.moveDirectory(oldCopy.directory, getReplacedCopyDirectory(localBudget));
+}
+
+/** The backups from before a reset must stay listed, and must outlast the replaced copy. */
+async function moveBackups(fileSystem: FileSystem, oldDirectory: string, newDirectory: string): Promise<void> {
+  for (const { path } of await listBackups(fileSystem, oldDirectory)) {
+    // Unlike moveFile, writeFile creates the parent directory.
+    await fileSystem.writeFile(path.replace(oldDirectory, newDirectory), await fileSystem.readFile(path));
+    await fileSystem.deleteFile(path);
+  }
 }
 
 export async function deleteReplacedCopy(
