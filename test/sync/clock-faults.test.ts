@@ -97,6 +97,18 @@ describe('a device clock that is ahead', () => {
     expect(await client.runSync()).toBe('clockDrift');
   });
 
+  it('still receives when the server refuses its edit and the Date header is unreadable', async () => {
+    const { client, proxy, uploadNote } = await openTwoClients(currentServer, 10 * MINUTE_MS);
+    proxy.injectFault(SYNC_PATH, FAULTS.removeDateHeader);
+    await client.runSync();
+    writeNote(client, 'a', 'Early');
+    await uploadNote(getLowerBoundTimestamp(Date.now()), 'b', 'Other device');
+
+    await client.runSync();
+
+    expect(readNote(client, 'b')).toBe('Other device');
+  });
+
   it('recovers once the clock is corrected, when the stored server time was ahead too', async () => {
     const { client } = await openTwoClients(currentServer, 10 * MINUTE_MS);
     client.budget.database.runStatement('UPDATE client_sync_state SET server_time = server_time + ?', [YEAR_MS]);

@@ -123,8 +123,8 @@ async function exchangeBatch(
   } catch (error) {
     const { code } = toAppError(error);
     if (code === 'clockDrift') {
-      // The stored server time was too late. While it stays, every request would hold the refused message.
-      updateSyncState(run.budget.database, { server_time: null });
+      // A refused request receives nothing. One without messages does, and it corrects the stored server time.
+      await exchangeMessages(run, since, []);
     }
     if (code !== 'requestTooLarge' || batch.length <= 1) {
       throw error;
