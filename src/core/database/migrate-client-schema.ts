@@ -1,6 +1,17 @@
 import { AppError } from '../errors/app-error';
 import type { Database } from './database';
 
+/** Part of the first migration. A download builds these ahead of it, one at a time. */
+export const TRANSACTION_INDEX_STATEMENTS = [
+  'client_transactions_by_account ON transactions (acct, date DESC)',
+  'client_transactions_by_payee ON transactions (description, date DESC)',
+  'client_transactions_by_imported_id ON transactions (financial_id) WHERE financial_id IS NOT NULL',
+  // Covers a count of client_live_transactions WHERE unmappedCategoryId IS NULL AND isParent = 0.
+  `client_transactions_without_category
+    ON transactions (category, isParent, acct, date, description, isChild, parent_id, tombstone)
+    WHERE category IS NULL`,
+].map((definition) => `CREATE INDEX IF NOT EXISTS ${definition}`);
+
 /** Entry n upgrades storage format n to n + 1. Append only: released entries have already run on phones. */
 const CLIENT_MIGRATIONS = [
   `
@@ -83,13 +94,7 @@ const CLIENT_MIGRATIONS = [
     WHERE history_id = NEW.id;
   END;
 
-  CREATE INDEX client_transactions_by_account ON transactions (acct, date DESC);
-  CREATE INDEX client_transactions_by_payee ON transactions (description, date DESC);
-  CREATE INDEX client_transactions_by_imported_id ON transactions (financial_id) WHERE financial_id IS NOT NULL;
-  -- Covers a count of client_live_transactions WHERE unmappedCategoryId IS NULL AND isParent = 0.
-  CREATE INDEX client_transactions_without_category
-    ON transactions (category, isParent, acct, date, description, isChild, parent_id, tombstone)
-    WHERE category IS NULL;
+  ${TRANSACTION_INDEX_STATEMENTS.join(';')};
   CREATE INDEX client_zero_budgets_by_month ON zero_budgets (month, category);
   CREATE INDEX client_reflect_budgets_by_month ON reflect_budgets (month, category);
 

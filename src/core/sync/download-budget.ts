@@ -79,5 +79,5 @@ async function openNewSnapshot(services: DownloadServices, request: DownloadRequ
     onProgress?.({ step: 'download', fraction }),
   );
   onProgress?.({ step: 'unpack', fraction: 0 });
-  return storeSnapshot(services, directory, { fileId, ...snapshot });
+  return storeSnapshot(services, directory, { fileId, ...snapshot }, request.signal);
 }

@@ -10,13 +10,14 @@ import { listOutboxMessages } from '../changes/outbox';
 import { getSyncState } from '../changes/sync-state';
 import { openDatabase } from '../database/open-database';
 import { releaseWithheldColumns } from './migrate-actual-schema';
-import { prepareSnapshot } from './prepare-snapshot';
+import { prepareSnapshot, prepareSnapshotAsync } from './prepare-snapshot';
+
+const IDENTITY = { fileId: 'file', groupId: 'group', keyId: null, budgetName: 'Snapshot' };
 
 function openSnapshot(bytes) {
   const services = createTestBudget();
-  const identity = { fileId: 'file', groupId: 'group', keyId: null, budgetName: 'Snapshot' };
   const database = openDatabase(openNodeSqliteConnection(bytes), (snapshot) =>
-    prepareSnapshot(snapshot, identity, services.cryptoProvider),
+    prepareSnapshot(snapshot, IDENTITY, services.cryptoProvider),
   );
   return createBudget(database, services);
 }
@@ -132,5 +133,23 @@ describe('prepareSnapshot', () => {
     mergeBudgets(budget, otherBudget);
 
     expect(budget.database.selectRows('SELECT tag FROM tags')).toEqual([{ tag: 'trip' }, { tag: 'trip' }]);
+  });
+});
+
+describe('prepareSnapshotAsync', () => {
+  it('counts every transaction once, across chunks and with corrupt dates', async () => {
+    const connection = openNodeSqliteConnection(
+      createCurrentSnapshot(`
+        WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers WHERE n < 4500)
+        INSERT INTO transactions (id, acct, amount, date) SELECT n, 'checking', 1, 20270101 + n % 28 FROM numbers;
+        INSERT INTO transactions (id, acct, amount, date)
+        VALUES ('zero', 'checking', 10000, 0), ('text', 'checking', 20000, 'today')`),
+    );
+
+    await prepareSnapshotAsync({ ...connection, close: () => undefined }, IDENTITY, createTestBudget().cryptoProvider);
+
+    expect(connection.prepareStatement('SELECT balance FROM client_account_sums').selectRows([])).toEqual([
+      { balance: 34500 },
+    ]);
   });
 });

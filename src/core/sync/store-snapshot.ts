@@ -3,7 +3,7 @@ import type { FileSystem } from '../database/file-system';
 import { AppError } from '../errors/app-error';
 import type { SnapshotInfo } from './download-snapshot';
 import { DATABASE_FILE_NAME, openBudgetDirectory, type StorageServices } from './open-budget-directory';
-import { prepareSnapshot } from './prepare-snapshot';
+import { prepareSnapshotAsync } from './prepare-snapshot';
 
 const ZIP_FILE_NAME = 'snapshot.zip';
 const MAX_UNPACKED_BYTE_COUNT = 1_000_000_000;
@@ -16,6 +16,7 @@ export async function storeSnapshot(
   services: StorageServices & { fileSystem: FileSystem },
   directory: string,
   { fileId, info, zipBytes }: { fileId: string; info: SnapshotInfo; zipBytes: Uint8Array },
+  signal?: AbortSignal,
 ): Promise<Budget> {
   const { fileSystem, cryptoProvider } = services;
   const zipPath = `${directory}/${ZIP_FILE_NAME}`;
@@ -26,9 +27,10 @@ export async function storeSnapshot(
   const identity = { fileId, groupId: info.groupId, keyId: info.encryptMeta?.keyId ?? null, budgetName: info.name };
   let budget: Budget | undefined;
   try {
-    budget = await openBudgetDirectory(services, directory, (database) =>
-      prepareSnapshot(database, identity, cryptoProvider),
-    );
+    const connection = await services.openSqliteConnection(`${directory}/${DATABASE_FILE_NAME}`);
+    await prepareSnapshotAsync(connection, identity, cryptoProvider, signal);
+    // Opening sets the journal mode, which flushes the file before the archive's deletion marks it as complete.
+    budget = await openBudgetDirectory(services, directory);
     await fileSystem.deleteFile(zipPath);
     return budget;
   } catch (cause) {
