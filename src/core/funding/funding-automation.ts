@@ -13,6 +13,8 @@ const fundingTermsSchema = type({
   mode: "'fixed' | 'upTo'",
   amount: type('number > 0').narrow((amount) => isValidAmount(amount)),
   runDay: '1 <= number.integer <= 31',
+  /** The day of the latest save. A run day before it was not missed. */
+  'savedDate?': 'string',
 }).narrow((terms) => terms.sourceCategoryId !== terms.targetCategoryId);
 
 export type FundingTerms = typeof fundingTermsSchema.infer;
@@ -42,7 +44,12 @@ export function saveFundingAutomation(change: Change, automationId: string | nul
     }
   }
   const id = automationId ?? change.createId();
-  setSharedEntity<FundingTerms>(change, FUNDING_ENTITY, id, fundingTermsSchema.assert(terms));
+  setSharedEntity<FundingTerms>(
+    change,
+    FUNDING_ENTITY,
+    id,
+    fundingTermsSchema.assert({ ...terms, savedDate: change.today }),
+  );
   return id;
 }
 

@@ -24,10 +24,22 @@ export function listFundingStatuses(database: Database, today: CalendarDate): Fu
     const runs = getMonthlyFundingRuns(database, automation.id, month);
     const sourceName = findName(automation.sourceCategoryId);
     const targetName = findName(automation.targetCategoryId);
-    const runDate = getRunDate(runs.hasRun ? addMonths(month, 1) : month, automation.runDay);
+    const runDate =
+      findMissedRunDate(database, automation, addMonths(month, -1)) ??
+      getRunDate(runs.hasRun ? addMonths(month, 1) : month, automation.runDay);
     const nextRunDate = sourceName === null || targetName === null ? null : runDate;
     return { ...automation, ...runs, sourceName, targetName, nextRunDate };
   });
+}
+
+function findMissedRunDate(
+  database: Database,
+  { id, runDay, savedDate }: FundingAutomation,
+  month: Month,
+): CalendarDate | null {
+  const runDate = getRunDate(month, runDay);
+  const wasDue = savedDate !== undefined && savedDate <= runDate;
+  return wasDue && !getMonthlyFundingRuns(database, id, month).hasRun ? runDate : null;
 }
 
 /** A `runDay` that the month does not have means its last day. */

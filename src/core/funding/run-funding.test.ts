@@ -64,6 +64,37 @@ describe('runDueFunding', () => {
     expect(readBalances('2027-02')).toEqual(expectedBalances);
   });
 
+  it('catches up once on a missed last day of the previous month', () => {
+    const { budget, readBalances } = createFundedBudget({ runDay: 31 });
+    budget.clock.setToday('2027-02-01');
+
+    runDueFunding(budget);
+    runDueFunding(budget);
+
+    expect(readBalances('2027-02')).toEqual([40000, 10000]);
+  });
+
+  it('still runs on its day in a month in which it caught up', () => {
+    const { budget, readBalances } = createFundedBudget({ runDay: 31 });
+    budget.clock.setToday('2027-02-01');
+    runDueFunding(budget);
+    budget.clock.setToday('2027-02-28');
+
+    runDueFunding(budget);
+
+    expect(readBalances('2027-02')).toEqual([30000, 20000]);
+  });
+
+  it('catches up with no more than the source holds now', () => {
+    const { budget, terms, readBalances } = createFundedBudget({ runDay: 31 });
+    insertTransaction(budget, { categoryId: terms.sourceCategoryId, date: '2027-02-01', amount: -47000 });
+    budget.clock.setToday('2027-02-02');
+
+    runDueFunding(budget);
+
+    expect(readBalances('2027-02')).toEqual([0, 3000]);
+  });
+
   it('leaves To Budget unchanged', () => {
     const { budget } = createFundedBudget();
 
