@@ -7,6 +7,7 @@ import { findRowConflict } from './find-row-conflict';
 import { listBrokenTransactions, listRelatedTransactionIds } from './list-broken-transactions';
 import { listDanglingReferences } from './list-dangling-references';
 import { mergeRowChanges } from './merge-row-changes';
+import { rebaseNoteAppend } from './rebase-note-append';
 import { revertRowChanges } from './revert-row-changes';
 import type { IntegrityViolation, UndoRefusal } from './undo-refusal';
 
@@ -30,10 +31,11 @@ export function undoHistoryEntry(budget: Budget, entryId: number): UndoResult {
     return { status: 'refused', reason: 'alreadyUndone' };
   }
   const rowChanges: RowChange[] = JSON.parse(entry.row_changes);
+  const mergedChanges = mergeRowChanges(rowChanges).map((rowChange) => rebaseNoteAppend(database, rowChange));
   const listLaterColumns = createLaterColumnLister(database, rowChanges, entry.created_at);
   try {
     commitChange(budget, describeUndo(entry.description), (change) => {
-      revertOrRefuse(change, mergeRowChanges(rowChanges), listLaterColumns);
+      revertOrRefuse(change, mergedChanges, listLaterColumns);
       database.runStatement(queryBuilder.updateTable('client_history').set({ is_undone: 1 }).where('id', '=', entryId));
     });
     return { status: 'undone' };
