@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AmountKeypad } from '../../components/amount-keypad';
+import { isDebtKind } from '../../core/accounts/account-kind';
 import { listAccounts, type Account } from '../../core/accounts/list-accounts';
 import {
   createReconcileAdjustment,
@@ -43,7 +44,8 @@ export function ReconcileScreen({ accountId }: { accountId: string | undefined }
   return account === undefined ? <MissingAccount /> : <ReconcileForm key={account.id} account={account} />;
 }
 
-function ReconcileForm({ account: { id: accountId, name, clearedBalance } }: { account: Account }): ReactElement {
+function ReconcileForm({ account }: { account: Account }): ReactElement {
+  const { id: accountId, name, clearedBalance } = account;
   const { budget } = useBudgetSession();
   const { haptics } = useServices();
   const { dateFormat } = useDisplayPreferences();
@@ -125,7 +127,7 @@ function ReconcileForm({ account: { id: accountId, name, clearedBalance } }: { a
       <BottomPanel>
         {preparation.isError && <ErrorText message={describeError(preparation.error)} />}
         {isKeypadOpen ? (
-          <AmountKeypad onKeyPress={(key) => setInput((current) => applyStatementKey(current, key))}>
+          <AmountKeypad onKeyPress={(key) => setInput((current) => applyStatementKey(current, key, account))}>
             {renderMainButton()}
           </AmountKeypad>
         ) : (
@@ -136,8 +138,14 @@ function ReconcileForm({ account: { id: accountId, name, clearedBalance } }: { a
   );
 }
 
-/** Typing over a negative balance keeps its sign, because a card statement prints the debt without one. */
-function applyStatementKey(input: AmountInput, key: AmountKey): AmountInput {
-  const replacesDebt = input.isPrefilled && input.expression.startsWith('−') && /^[\d.]$/.test(key);
+/** Typing over a debt keeps its sign, because a card statement prints the debt without one. */
+function applyStatementKey(
+  input: AmountInput,
+  key: AmountKey,
+  { kind, balance, clearedBalance }: Account,
+): AmountInput {
+  const isDebt = clearedBalance === 0 ? balance < 0 || isDebtKind(kind) : clearedBalance < 0;
+  const isFirstKey = input.isPrefilled || input.expression === '';
+  const replacesDebt = isFirstKey && isDebt && /^[\d.]$/.test(key);
   return applyAmountKey(replacesDebt ? { expression: '−', isPrefilled: false } : input, key);
 }

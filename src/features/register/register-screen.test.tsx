@@ -335,6 +335,15 @@ describe('reconciling', () => {
     expect(screen.getByLabelText('Difference, −10.00')).toBeOnTheScreen();
   });
 
+  it('takes the statement for a debt when every charge is still uncleared', async () => {
+    insertPurchase('Deli', { amount: -650 });
+    await renderReconcile(0);
+
+    await pressKeys('6.5');
+
+    expect(screen.getByLabelText('Difference, −6.50')).toBeOnTheScreen();
+  });
+
   it('clears the two transactions that explain the difference', async () => {
     insertPurchase('Deli', { amount: -650 });
     insertPurchase('Florist', { amount: -1200 });
