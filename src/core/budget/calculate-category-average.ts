@@ -28,33 +28,44 @@ export function createAverageCalculator(
   const lastMonth = addMonths(month < currentMonth ? month : currentMonth, -1);
   const windowMonths = listMonths(addMonths(lastMonth, 1 - monthCount), lastMonth).map((windowMonth) => ({
     storedMonth: toStoredMonth(windowMonth),
-    spent: getMonthInputs(database, budgetTable, windowMonth).spent,
+    ...getMonthInputs(database, budgetTable, windowMonth),
   }));
+  let firstMonthsByCategoryId: Map<string, number> | undefined;
+
+  function countActiveMonths(categoryId: string): number {
+    const [oldestMonth] = windowMonths;
+    if (oldestMonth?.budgeted[categoryId] !== undefined || oldestMonth?.spent[categoryId]) {
+      return monthCount;
+    }
+    firstMonthsByCategoryId ??= getFirstActivityMonths(database, budgetTable);
+    const firstStoredMonth = firstMonthsByCategoryId.get(categoryId) ?? 0;
+    return windowMonths.filter(({ storedMonth }) => storedMonth >= firstStoredMonth).length;
+  }
+
   return (categoryId) => {
     const total = sumAmounts(windowMonths, ({ spent }) => spent[categoryId] ?? 0);
     if (total === 0) {
       return 0;
     }
-    const firstStoredMonth = findFirstActivityMonth(database, budgetTable, categoryId) ?? 0;
-    const activeMonthCount = windowMonths.filter(({ storedMonth }) => storedMonth >= firstStoredMonth).length;
     // Actual rounds a half towards positive infinity. Adding 0 turns -0 into 0.
-    return Math.round(total / activeMonthCount) + 0;
+    return Math.round(total / countActiveMonths(categoryId)) + 0;
   };
 }
 
-/** Returns `YYYYMM`. A stored sum of 0 is activity only when live transactions cancel out, not when all were deleted. */
-function findFirstActivityMonth(database: Database, budgetTable: BudgetTableName, categoryId: string): number | null {
-  const row = database.selectRow<{ month: number | null }>(
-    `SELECT min(month) AS month FROM (
-       SELECT min(month) AS month FROM ${budgetTable} WHERE category = ?
-       UNION ALL
-       SELECT min(s.month) FROM client_category_sums s
-       WHERE s.category_id IN (SELECT id FROM category_mapping WHERE transferId = ?)
-         AND (s.amount != 0 OR EXISTS (
-           SELECT 1 FROM client_live_transactions t
-           WHERE t.unmappedCategoryId = s.category_id AND t.date BETWEEN s.month * 100 AND s.month * 100 + 99
-             AND t.isParent = 0 AND +t.accountId IN (SELECT id FROM accounts WHERE offbudget = 0))))`,
-    [categoryId, categoryId],
-  );
-  return row?.month ?? null;
+/** Maps to `YYYYMM`. A stored sum of 0 is activity only when live transactions cancel out, not when all were deleted. */
+function getFirstActivityMonths(database: Database, budgetTable: BudgetTableName): Map<string, number> {
+  const rows = database.selectRows<{ category: string; month: number }>(`
+    WITH first_sums AS (
+      SELECT s.category_id, min(s.month) AS month FROM client_category_sums s
+      WHERE s.amount != 0 OR EXISTS (
+        SELECT 1 FROM client_live_transactions t
+        WHERE t.unmappedCategoryId = s.category_id AND t.date BETWEEN s.month * 100 AND s.month * 100 + 99
+          AND t.isParent = 0 AND +t.accountId IN (SELECT id FROM accounts WHERE offbudget = 0))
+      GROUP BY s.category_id)
+    SELECT category, min(month) AS month FROM (
+      SELECT category, month FROM ${budgetTable}
+      UNION ALL
+      SELECT m.transferId, s.month FROM first_sums s JOIN category_mapping m ON m.id = s.category_id)
+    GROUP BY category`);
+  return new Map(rows.map(({ category, month }) => [category, month]));
 }

@@ -2,12 +2,13 @@ import type { Database } from '../database/database';
 import type { Month } from '../dates/month';
 import { getBudgetType, type BudgetType } from './budget-type';
 import { listCategoryGroups, type CategoryGroup } from './list-category-groups';
-import { getFirstMonth } from './month-range';
+import { getFirstMonth, getMaxMonth } from './month-range';
 
 /** What all months have in common. */
 export interface BudgetStructure {
   budgetType: BudgetType;
   firstMonth: Month;
+  maxMonth: Month;
   groups: CategoryGroup[];
 }
 
@@ -22,6 +23,7 @@ export function getBudgetStructure(database: Database, currentMonth: Month): Bud
     cache.structure = {
       budgetType: getBudgetType(database),
       firstMonth: getFirstMonth(database, currentMonth),
+      maxMonth: getMaxMonth(currentMonth),
       groups: listCategoryGroups(database),
     };
     cache.key = key;

@@ -19,7 +19,10 @@ const createMonthStateCache = (): { structureKey: string; months: CalculatedMont
 
 /** Folds the months up to `targetMonth`. A month is recalculated only when its inputs or the previous month changed. */
 export function getMonthState(database: Database, structure: BudgetStructure, targetMonth: Month): CalculatedMonth {
-  const { budgetType, firstMonth, groups } = structure;
+  const { budgetType, firstMonth, maxMonth, groups } = structure;
+  if (targetMonth > maxMonth) {
+    return createEmptyMonth(structure, targetMonth);
+  }
   const budgetTable = getBudgetTable(budgetType);
   const months = getCachedMonths(database, structure);
   const targetIndex = countMonthsBetween(firstMonth, targetMonth);
@@ -50,7 +53,7 @@ function getCachedMonths(database: Database, { budgetType, firstMonth, groups }:
   return cache.months;
 }
 
-/** Every amount is zero before the budget's first month. */
+/** Every amount is zero before `firstMonth` and after `maxMonth`. */
 function createEmptyMonth({ budgetType, groups }: BudgetStructure, month: Month): CalculatedMonth {
   const inputs = { budgetTable: getBudgetTable(budgetType), spent: {}, budgeted: {}, carryover: {}, buffered: 0 };
   return { month, inputs, previous: undefined, state: calculateMonthState(budgetType, groups, inputs, undefined) };

@@ -24,6 +24,11 @@ export function getFirstMonth(database: Database, currentMonth: Month): Month {
   return addMonths(earliestMonth < currentMonth ? earliestMonth : currentMonth, -MARGIN_MONTH_COUNT);
 }
 
+/** Actual calculates no later month. A rule template that gives no date stores the year 9999. */
+export function getMaxMonth(currentMonth: Month): Month {
+  return addMonths(currentMonth, MAX_MONTHS_AHEAD);
+}
+
 export function getMonthRange(database: Database, currentMonth: Month): MonthRange {
   return { firstMonth: getFirstMonth(database, currentMonth), lastMonth: getLastMonth(database, currentMonth) };
 }
@@ -39,7 +44,7 @@ function getLastMonth(database: Database, currentMonth: Month): Month {
     WHERE c.tombstone = 0 AND b.amount != 0 AND b.month <= 999900
     ORDER BY b.month DESC LIMIT 1`);
   const lowerBound = addMonths(currentMonth, MIN_MONTHS_AHEAD);
-  const upperBound = addMonths(currentMonth, MAX_MONTHS_AHEAD);
+  const upperBound = getMaxMonth(currentMonth);
   const plannedMonth =
     latestRow === null ? lowerBound : addMonths(fromStoredMonth(latestRow.month), MARGIN_MONTH_COUNT);
   if (plannedMonth < lowerBound) {

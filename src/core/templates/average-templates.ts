@@ -1,4 +1,3 @@
-import { calculateCategoryAverage } from '../budget/calculate-category-average';
 import { addCalendarDays } from '../dates/calendar-date';
 import { getWeekdayIndex, toDayNumber } from '../dates/day-number';
 import { getMonth } from '../dates/month';
@@ -9,12 +8,7 @@ import { applyAdjustment, WEEKDAYS, type TemplateOfType } from './template';
 import type { CategoryContext } from './template-context';
 
 export function calculateAverageAmount(context: CategoryContext, template: TemplateOfType<'average'>): Amount {
-  const average = calculateCategoryAverage(context.database, {
-    categoryId: context.category.id,
-    month: context.month,
-    currentMonth: getMonth(context.today),
-    monthCount: template.numMonths,
-  });
+  const average = context.calculateAverage(context.category.id, template.numMonths);
   return Math.round(applyAdjustment(Math.abs(average), template));
 }
 

@@ -1,6 +1,6 @@
-import { addCalendarDays, type CalendarDate } from '../dates/calendar-date';
-import { toDayNumber } from '../dates/day-number';
-import { addMonths, getMonth, listMonths, type Month } from '../dates/month';
+import type { CalendarDate } from '../dates/calendar-date';
+import { fromDayNumber, getMonthStartDay, toDayNumber, type DayNumber } from '../dates/day-number';
+import { addMonths, getMonth } from '../dates/month';
 import { sumAmounts, type Amount } from '../money/amount';
 import {
   listCategoryActivity,
@@ -8,7 +8,7 @@ import {
   type BudgetTransaction,
   type DateInterval,
 } from './budget-transactions';
-import { getMonthInterval, listBillDates, type ScheduledBill } from './scheduled-bill';
+import { getMonthInterval, listBillDays, type ScheduledBill } from './scheduled-bill';
 import type { CategoryContext } from './template-context';
 
 const FORECAST_MONTH_COUNT = 60;
@@ -23,7 +23,7 @@ export interface CategoryBills {
 }
 
 interface Outflow {
-  month: Month;
+  day: DayNumber;
   amount: Amount;
 }
 
@@ -32,10 +32,17 @@ export function forecastOutflows(context: CategoryContext, bills: CategoryBills)
   const { month, today } = context;
   const outflows =
     month > getMonth(today) ? listFutureMonthOutflows(context, bills) : listStartedMonthOutflows(context, bills);
-  const outflowsByMonth = Object.groupBy(outflows, (outflow) => outflow.month);
-  return listMonths(month, addMonths(month, FORECAST_MONTH_COUNT - 1)).map((forecastMonth) =>
-    sumAmounts(outflowsByMonth[forecastMonth] ?? [], (outflow) => outflow.amount),
-  );
+  const totals = new Array<Amount>(FORECAST_MONTH_COUNT).fill(0);
+  let monthIndex = 0;
+  let monthEndDay = getMonthStartDay(month, 1);
+  for (const { day, amount } of outflows.sort((first, second) => first.day - second.day)) {
+    while (day >= monthEndDay) {
+      monthIndex += 1;
+      monthEndDay = getMonthStartDay(month, monthIndex + 1);
+    }
+    totals[monthIndex] = (totals[monthIndex] ?? 0) + amount;
+  }
+  return totals;
 }
 
 function listFutureMonthOutflows(context: CategoryContext, { savedBills, fullBills }: CategoryBills): Outflow[] {
@@ -43,11 +50,11 @@ function listFutureMonthOutflows(context: CategoryContext, { savedBills, fullBil
   // The carried balance still holds the money for the bills that are due before the month.
   const reservedAmount = sumAmounts(
     [...savedBills, ...fullBills],
-    (bill) => countUnpaidDates(context, bill) * bill.amount,
+    (bill) => countUnpaidDays(context, bill) * bill.amount,
   );
   return [
-    { month, amount: reservedAmount },
-    ...savedBills.flatMap((bill) => toBillOutflows(bill, listForecastDates(context, bill))),
+    { day: getMonthStartDay(month, 0), amount: reservedAmount },
+    ...savedBills.flatMap((bill) => toBillOutflows(bill, listForecastDays(context, bill))),
     ...listUnscheduledOutflows(context, `${month}-01`),
   ];
 }
@@ -57,33 +64,35 @@ function listStartedMonthOutflows(context: CategoryContext, { savedBills, fullBi
   const { database, category, month, today } = context;
   const monthInterval = getMonthInterval(month, 1);
   const transactions = listCategoryActivity(database, category.id, monthInterval).filter(({ date }) => date <= today);
+  const tomorrow = toDayNumber(today) + 1;
+  const elapsedEndDay = Math.min(tomorrow, toDayNumber(monthInterval.endDate));
   const upcomingOutflows: Outflow[] = [];
   let elapsedBillAmount = 0;
   for (const bill of savedBills) {
-    const dates = listForecastDates(context, bill);
-    const paidCount = listPaidDates(bill, transactions, monthInterval).filter((date) => dates.includes(date)).length;
-    const dueCount = dates.filter((date) => getMonth(date) === month && date <= today).length;
+    const days = listForecastDays(context, bill);
+    const paidCount = listPaidDays(bill, transactions, monthInterval).filter((day) => days.includes(day)).length;
+    const dueCount = days.filter((day) => day < elapsedEndDay).length;
     const elapsedCount = Math.max(paidCount, dueCount);
     elapsedBillAmount += elapsedCount * bill.amount;
-    upcomingOutflows.push(...toBillOutflows(bill, dates.slice(elapsedCount)));
+    upcomingOutflows.push(...toBillOutflows(bill, days.slice(elapsedCount)));
   }
   const spentAmount = sumAmounts(
     transactions.filter(({ scheduleId }) => !fullBills.some(({ schedule }) => schedule.id === scheduleId)),
     (transaction) => toTransactionOutflow(context, transaction).amount,
   );
   return [
-    { month, amount: Math.max(elapsedBillAmount, spentAmount) },
+    { day: getMonthStartDay(month, 0), amount: Math.max(elapsedBillAmount, spentAmount) },
     ...upcomingOutflows,
-    ...listUnscheduledOutflows(context, addCalendarDays(today, 1)),
+    ...listUnscheduledOutflows(context, fromDayNumber(tomorrow)),
   ];
 }
 
-function toBillOutflows({ amount }: ScheduledBill, dates: CalendarDate[]): Outflow[] {
-  return dates.map((date) => ({ month: getMonth(date), amount }));
+function toBillOutflows({ amount }: ScheduledBill, days: DayNumber[]): Outflow[] {
+  return days.map((day) => ({ day, amount }));
 }
 
 function toTransactionOutflow({ category }: CategoryContext, { date, amount }: BudgetTransaction): Outflow {
-  return { month: getMonth(date), amount: category.isIncome ? amount : -amount };
+  return { day: getMonthStartDay(date, 0), amount: category.isIncome ? amount : -amount };
 }
 
 /** The transactions from `startDate` on that belong to no schedule. */
@@ -94,40 +103,42 @@ function listUnscheduledOutflows(context: CategoryContext, startDate: CalendarDa
     .map((transaction) => toTransactionOutflow(context, transaction));
 }
 
-/** The bill's dates in the forecast, except those that the category paid before the budgeted month. */
-function listForecastDates(context: CategoryContext, bill: ScheduledBill): CalendarDate[] {
+/** The bill's days in the forecast, except those that the category paid before the budgeted month. */
+function listForecastDays(context: CategoryContext, bill: ScheduledBill): DayNumber[] {
   const { month, category } = context;
   const payments = listEarlierPayments(context, bill).filter(({ categoryId }) => categoryId === category.id);
-  const paidDates = listPaidDates(bill, payments, getMonthInterval(month, 1));
-  return listEffectiveDates(context, bill, getMonthInterval(month, FORECAST_MONTH_COUNT)).filter(
-    (date) => !paidDates.includes(date),
+  const paidDays = listPaidDays(bill, payments, getMonthInterval(month, 1));
+  return listEffectiveDays(context, bill, getMonthInterval(month, FORECAST_MONTH_COUNT)).filter(
+    (day) => !paidDays.includes(day),
   );
 }
 
-/** Counts the dates from the current month to the budgeted month that have not left the category's balance. */
-function countUnpaidDates(context: CategoryContext, bill: ScheduledBill): number {
+/** Counts the days from the current month to the budgeted month that have not left the category's balance. */
+function countUnpaidDays(context: CategoryContext, bill: ScheduledBill): number {
   const interval = { startDate: `${getMonth(context.today)}-01`, endDate: `${context.month}-01` };
   const payments = listEarlierPayments(context, bill);
   const categoryPayments = payments.filter(({ categoryId }) => categoryId === context.category.id);
-  const paidDates = listPaidDates(bill, payments, interval);
-  const datesPaidByCategory = listPaidDates(bill, categoryPayments, interval);
-  // A date before nextDate that has no payment in any category was skipped.
-  return listEffectiveDates(context, bill, interval).filter(
-    (date) => !datesPaidByCategory.includes(date) && (date >= bill.schedule.nextDate || paidDates.includes(date)),
+  const paidDays = listPaidDays(bill, payments, interval);
+  const daysPaidByCategory = listPaidDays(bill, categoryPayments, interval);
+  const nextDay = toDayNumber(bill.schedule.nextDate);
+  // A day before nextDay that has no payment in any category was skipped.
+  return listEffectiveDays(context, bill, interval).filter(
+    (day) => !daysPaidByCategory.includes(day) && (day >= nextDay || paidDays.includes(day)),
   ).length;
 }
 
 /** A completed schedule ends at its last next date, or at its last payment from the category when that is later. */
-function listEffectiveDates(context: CategoryContext, bill: ScheduledBill, interval: DateInterval): CalendarDate[] {
+function listEffectiveDays(context: CategoryContext, bill: ScheduledBill, interval: DateInterval): DayNumber[] {
   const { id, nextDate, isCompleted } = bill.schedule;
-  const dates = listBillDates(bill, interval);
+  const days = listBillDays(bill, interval);
   if (!isCompleted) {
-    return dates;
+    return days;
   }
   const lastDate = listSchedulePayments(context.database, id, { startDate: nextDate, endDate: '9999-12-31' })
     .filter(({ categoryId }) => categoryId === context.category.id)
     .reduce((latestDate, { date }) => (date > latestDate ? date : latestDate), nextDate);
-  return dates.filter((date) => date <= lastDate);
+  const lastDay = toDayNumber(lastDate);
+  return days.filter((day) => day <= lastDay);
 }
 
 function listEarlierPayments({ database, month }: CategoryContext, { schedule }: ScheduledBill): BudgetTransaction[] {
@@ -135,28 +146,28 @@ function listEarlierPayments({ database, month }: CategoryContext, { schedule }:
   return listSchedulePayments(database, schedule.id, interval);
 }
 
-/** The bill's dates in `interval` that are the nearest date to one of its payments. A tie goes to the later date. */
-function listPaidDates(
+/** The bill's days in `interval` that are the nearest day to one of its payments. A tie goes to the later day. */
+function listPaidDays(
   bill: ScheduledBill,
   transactions: BudgetTransaction[],
   { startDate, endDate }: DateInterval,
-): CalendarDate[] {
+): DayNumber[] {
   const paymentDays = transactions
     .filter(({ scheduleId }) => scheduleId === bill.schedule.id)
     .map(({ date }) => toDayNumber(date));
   if (paymentDays.length === 0) {
     return [];
   }
-  const dates = listBillDates(bill, {
+  const days = listBillDays(bill, {
     startDate: `${addMonths(getMonth(startDate), -PAYMENT_SEARCH_MONTH_COUNT)}-01`,
     endDate: `${addMonths(getMonth(endDate), PAYMENT_SEARCH_MONTH_COUNT)}-01`,
   });
-  const days = dates.map(toDayNumber);
-  return dates.filter((date, index) => {
-    if (date < startDate || date >= endDate) {
+  const startDay = toDayNumber(startDate);
+  const endDay = toDayNumber(endDate);
+  return days.filter((day, index) => {
+    if (day < startDay || day >= endDay) {
       return false;
     }
-    const day = toDayNumber(date);
     const nextDay = days[index + 1] ?? Infinity;
     // The first occurrence takes payments from as far before it as after it.
     const previousDay = days[index - 1] ?? day - (nextDay - day);

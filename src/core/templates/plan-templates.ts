@@ -1,3 +1,4 @@
+import { isBudgetable } from '../budget/budget-type';
 import type { BudgetMonth, CategoryMonth } from '../budget/get-budget-month';
 import { calculateUnassignedAmount } from '../budget/unassigned-amount';
 import type { Database } from '../database/database';
@@ -9,7 +10,7 @@ import { findTemplateError, type TemplateError } from './find-template-error';
 import { getTemplatesByCategoryId } from './stored-templates';
 import { listExpiredTargets, type TargetTemplate } from './target-templates';
 import { filterTemplates, type Template, type TemplateOfType } from './template';
-import { acceptsTemplates, createTemplateContext, type TemplateContext } from './template-context';
+import { createTemplateContext, type TemplateContext } from './template-context';
 
 export type TemplateMode = 'fillEmpty' | 'overwrite';
 
@@ -75,7 +76,7 @@ function listRunCategories(budgetMonth: BudgetMonth, run: TemplateRun): Category
         'categoryId' in run ? id === run.categoryId : !isHidden && !group.isHidden,
       ),
     )
-    .filter((category) => acceptsTemplates(budgetMonth, category));
+    .filter((category) => isBudgetable(budgetMonth.budgetType, category));
 }
 
 function calculateAssignments(

@@ -1,9 +1,10 @@
+import { findCategory } from '../budget/list-category-groups';
 import type { Database } from '../database/database';
 import type { CalendarDate } from '../dates/calendar-date';
 import { getMonth } from '../dates/month';
 import { planCategoryTemplates, type TemplatePlan } from './plan-templates';
 import { getStoredTemplates } from './stored-templates';
-import { createTemplateContext, findCategoryMonth } from './template-context';
+import { createTemplateContext } from './template-context';
 import type { TemplateForm } from './template-form';
 import { updateStoredTemplates } from './update-stored-templates';
 
@@ -15,8 +16,8 @@ export function previewTemplateForm(
   today: CalendarDate,
 ): TemplatePlan {
   const context = createTemplateContext(database, getMonth(today), today);
-  const category = findCategoryMonth(context.budgetMonth, categoryId);
+  const category = findCategory(context.budgetMonth.groups, categoryId);
   const { entries } = updateStoredTemplates(getStoredTemplates(database, categoryId), form, context.month);
   const templates = entries.map((entry) => entry.template);
-  return planCategoryTemplates(context, category === undefined ? [] : [{ category, templates }], 'overwrite');
+  return planCategoryTemplates(context, category === null ? [] : [{ category, templates }], 'overwrite');
 }

@@ -48,10 +48,10 @@ export function calculateScheduleAmount(
  */
 function calculateContribution(balance: Amount, outflows: Amount[], monthlyRate: Amount): Amount {
   // requiredBalances[index] is the balance at the start of that month from which monthlyRate is enough.
-  const requiredBalances = outflows.reduceRight(
-    (laterBalances, outflow) => [Math.max(0, outflow - monthlyRate + (laterBalances[0] ?? 0)), ...laterBalances],
-    [0],
-  );
+  const requiredBalances = [0];
+  for (const outflow of [...outflows].reverse()) {
+    requiredBalances.unshift(Math.max(0, outflow - monthlyRate + (requiredBalances[0] ?? 0)));
+  }
   const surplus = balance - (requiredBalances[0] ?? 0);
   const preferredAmounts = surplus > 0 ? [Math.max(0, monthlyRate - surplus)] : [];
   const fallbackAmounts: Amount[] = [];

@@ -1,14 +1,15 @@
-import { addCalendarDays, type CalendarDate } from '../dates/calendar-date';
-import { fromDayNumber, toDayNumber } from '../dates/day-number';
+import type { CalendarDate } from '../dates/calendar-date';
+import { fromDayNumber, toDayNumber, type DayNumber } from '../dates/day-number';
 import { expandRecurrence } from '../dates/expand-recurrence';
 import { addMonths, getMonth, type Month } from '../dates/month';
-import { findNextOccurrence, listUnshiftedOccurrences, MAX_SHIFT_DAYS, shiftWeekendDay } from '../dates/occurrences';
+import { findNextOccurrence, MAX_SHIFT_DAYS, shiftWeekendDay } from '../dates/occurrences';
 import type { Recurrence } from '../dates/recurrence';
 import { sumAmounts, type Amount } from '../money/amount';
 import { compileActions } from '../rules/compile-actions';
 import { createRuleLookups } from '../rules/rule-lookups';
 import type { RuleTransaction } from '../rules/rule-transaction';
 import type { Schedule } from '../schedules/schedule';
+import { toRuleTransaction } from '../transactions/rule-result';
 import type { DateInterval } from './budget-transactions';
 import { applyAdjustment, type TemplateOfType } from './template';
 import type { CategoryContext } from './template-context';
@@ -53,27 +54,10 @@ function runScheduleActions(
   schedule: Schedule,
   fields: Pick<RuleTransaction, 'amount' | 'date'>,
 ): RuleTransaction {
-  const original: RuleTransaction = {
-    ...fields,
-    id: null,
-    accountId: '',
-    payeeId: null,
-    newPayeeName: null,
-    payeeName: null,
-    categoryId: null,
-    notes: null,
-    isCleared: false,
-    isReconciled: false,
-    importedId: null,
-    importedPayee: null,
-    scheduleId: null,
-    sortOrder: null,
-    canSplit: true,
-    lines: [],
-    isDeleted: false,
-  };
+  const lookups = createRuleLookups(database);
+  const original = toRuleTransaction({ ...fields, accountId: '' }, lookups);
   const runActions = compileActions(schedule.actions);
-  return runActions?.(original, { database, lookups: createRuleLookups(database), today, original }) ?? original;
+  return runActions?.(original, { database, lookups, today, original }) ?? original;
 }
 
 /** As in Actual, the occurrence is selected before the weekend shift, which can move it to a neighboring month. */
@@ -82,26 +66,24 @@ function findFirstDate({ dateCondition: { value } }: Schedule, month: Month): Ca
     return value;
   }
   const [day] = expandRecurrence(value, { firstDay: toDayNumber(`${month}-01`), limit: 1 });
-  return day === undefined ? findNextOccurrence(value, `${month}-01`) : shiftOccurrence(value, fromDayNumber(day));
+  return day === undefined ? findNextOccurrence(value, `${month}-01`) : fromDayNumber(shiftWeekendDay(value, day));
 }
 
-function shiftOccurrence(recurrence: Recurrence, date: CalendarDate): CalendarDate {
-  return fromDayNumber(shiftWeekendDay(recurrence, toDayNumber(date)));
-}
-
-/** Unlike `listOccurrences`, this repeats a date on which the weekend shift puts several occurrences. */
-export function listBillDates({ schedule }: ScheduledBill, { startDate, endDate }: DateInterval): CalendarDate[] {
+/** Unlike `listOccurrences`, this repeats a day on which the weekend shift puts several occurrences. */
+export function listBillDays({ schedule }: ScheduledBill, { startDate, endDate }: DateInterval): DayNumber[] {
   const { value } = schedule.dateCondition;
-  const dates =
-    typeof value === 'string' ? [value] : listShiftedDates(value, addCalendarDays(startDate, -MAX_SHIFT_DAYS), endDate);
-  return dates.filter((date) => date >= startDate && date < endDate);
+  const startDay = toDayNumber(startDate);
+  const endDay = toDayNumber(endDate);
+  const days =
+    typeof value === 'string' ? [toDayNumber(value)] : listShiftedDays(value, startDay - MAX_SHIFT_DAYS, endDay);
+  return days.filter((day) => day >= startDay && day < endDay);
 }
 
-/** Shifts the occurrences from `startDate` on, and keeps those that then precede `endDate`. */
-function listShiftedDates(recurrence: Recurrence, startDate: CalendarDate, endDate: CalendarDate): CalendarDate[] {
-  return listUnshiftedOccurrences(recurrence, startDate, addCalendarDays(endDate, MAX_SHIFT_DAYS))
-    .map((date) => shiftOccurrence(recurrence, date))
-    .filter((date) => date < endDate);
+/** Shifts the occurrences from `firstDay` on, and keeps those that then precede `endDay`. */
+function listShiftedDays(recurrence: Recurrence, firstDay: DayNumber, endDay: DayNumber): DayNumber[] {
+  return expandRecurrence(recurrence, { firstDay, lastDay: endDay + MAX_SHIFT_DAYS })
+    .map((day) => shiftWeekendDay(recurrence, day))
+    .filter((day) => day < endDay);
 }
 
 /** The total of the bill's occurrences in `month`, which must be the budgeted month. */
@@ -115,7 +97,7 @@ export function calculateDueAmount({ schedule, amount, dueDate }: ScheduledBill,
   }
   const { startDate, endDate } = getMonthInterval(month, 1);
   // The list is empty when the last occurrence was shifted in from the previous month.
-  return amount * Math.max(1, listShiftedDates(value, startDate, endDate).length);
+  return amount * Math.max(1, listShiftedDays(value, toDayNumber(startDate), toDayNumber(endDate)).length);
 }
 
 /** What the bill costs a month in the long run. The result is not rounded. */
@@ -132,8 +114,8 @@ export function calculateMonthlyRate(bill: ScheduledBill, month: Month): number 
   // A month can have several occurrences, so count them over whole cycles that follow the first date.
   const monthCount = Math.min(12 * interval, MAX_SAMPLED_MONTH_COUNT);
   const startMonth = addMonths(getMonth(findFirstDate(schedule, month) ?? month), 1);
-  const dates = listBillDates(bill, getMonthInterval(startMonth, monthCount));
-  return (amount * dates.length) / monthCount;
+  const days = listBillDays(bill, getMonthInterval(startMonth, monthCount));
+  return (amount * days.length) / monthCount;
 }
 
 export function getMonthInterval(startMonth: Month, monthCount: number): DateInterval {

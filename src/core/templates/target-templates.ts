@@ -1,8 +1,9 @@
 import { getBudgetTable } from '../budget/budget-type';
+import { findCategory } from '../budget/list-category-groups';
 import { addMonths, countMonthsBetween, toStoredMonth, type Month } from '../dates/month';
 import { sumAmounts, type Amount } from '../money/amount';
 import { filterTemplates, fromMajorUnits, type Template, type TemplateOfType } from './template';
-import { findCategoryMonth, type CategoryContext } from './template-context';
+import type { CategoryContext } from './template-context';
 
 /** A template that saves an amount by a month. */
 export type TargetTemplate = TemplateOfType<'by' | 'spend'>;
@@ -65,7 +66,7 @@ export function calculateSpendAmount(context: CategoryContext, target: TemplateO
 /** What the category held in `firstMonth` before spending, plus what was budgeted up to the context's month. */
 function sumFundsSince(context: CategoryContext, firstMonth: Month): Amount {
   const { database, budgetMonth, category, month } = context;
-  const { balance = 0, spent = 0 } = findCategoryMonth(context.getOtherMonth(firstMonth), category.id) ?? {};
+  const { balance = 0, spent = 0 } = findCategory(context.getOtherMonth(firstMonth).groups, category.id) ?? {};
   const laterMonths = database.selectRow<{ amount: number }>(
     `SELECT total(amount) AS amount FROM ${getBudgetTable(budgetMonth.budgetType)}
      WHERE month > ? AND month < ? AND category = ?`,

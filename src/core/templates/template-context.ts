@@ -1,3 +1,4 @@
+import { createAverageCalculator } from '../budget/calculate-category-average';
 import { getBudgetMonth, type BudgetMonth, type CategoryMonth } from '../budget/get-budget-month';
 import { calculateUnassignedAmount } from '../budget/unassigned-amount';
 import type { Database } from '../database/database';
@@ -20,6 +21,8 @@ export interface TemplateContext {
   roundsToWholeUnits: boolean;
   getOtherMonth(month: Month): BudgetMonth;
   getSchedules(): Schedule[];
+  /** See `calculateCategoryAverage`. */
+  calculateAverage(categoryId: string, monthCount: number): Amount;
 }
 
 export interface CategoryContext extends TemplateContext {
@@ -33,6 +36,7 @@ export interface CategoryContext extends TemplateContext {
 export function createTemplateContext(database: Database, month: Month, today: CalendarDate): TemplateContext {
   const budgetMonth = getBudgetMonth(database, month, getMonth(today));
   const otherMonths: Record<Month, BudgetMonth> = {};
+  const averageCalculators: Record<number, (categoryId: string) => Amount> = {};
   let schedules: Schedule[] | undefined;
   return {
     database,
@@ -43,14 +47,13 @@ export function createTemplateContext(database: Database, month: Month, today: C
     roundsToWholeUnits: getPreference(database, 'hideFraction') === 'true',
     getOtherMonth: (otherMonth) => (otherMonths[otherMonth] ??= getBudgetMonth(database, otherMonth, getMonth(today))),
     getSchedules: () => (schedules ??= listSchedules(database)),
+    calculateAverage(categoryId, monthCount) {
+      averageCalculators[monthCount] ??= createAverageCalculator(database, {
+        month,
+        currentMonth: getMonth(today),
+        monthCount,
+      });
+      return averageCalculators[monthCount](categoryId);
+    },
   };
-}
-
-export function findCategoryMonth({ groups }: BudgetMonth, categoryId: string): CategoryMonth | undefined {
-  return groups.flatMap((group) => group.categories).find(({ id }) => id === categoryId);
-}
-
-/** Income is budgeted only in a tracking budget. */
-export function acceptsTemplates({ budgetType }: BudgetMonth, category: CategoryMonth): boolean {
-  return budgetType === 'tracking' || !category.isIncome;
 }

@@ -4,7 +4,7 @@ import type { Database } from '../database/database';
 import { parseTags } from '../encoding/parse-tags';
 import { getCategorySide } from './category-side';
 import { listCounterparts, listOwnRows, listTransactionsById, listWholeTransactions } from './list-transactions-by-id';
-import { deleteTransferCounterpart } from './transfer-counterpart';
+import { deleteTransferCounterparts } from './transfer-counterpart';
 import { validateTransactionPatch } from './validate-transaction-patch';
 
 /** The largest number of transactions that one change can write without a noticeable pause. */
@@ -50,7 +50,8 @@ export function tagTransactions(change: Change, transactionIds: string[], tagNam
 /** Deletes split lines and transfer counterparts too. The id of a split line deletes its whole split. */
 export function deleteTransactions(change: Change, transactionIds: string[]): void {
   const rows = listWholeTransactions(change.database, transactionIds).flatMap(listOwnRows);
-  rows.forEach((row) => deleteTransferCounterpart(change, row));
+  deleteTransferCounterparts(change, rows);
+  // A tombstoned row keeps its importedId, which prevents bank sync from importing it again.
   const updates = rows.map(({ id }) => ({ id, tombstone: 1 as const }));
   change.writeRows('transactions', updates);
 }

@@ -38,9 +38,16 @@ function diffSplit({ initial, edited, current }: TransactionVersions): Transacti
     return initialLine && editedLine ? pickChangedFields(initialLine, editedLine, LINE_FIELDS) : {};
   };
 
-  if (hasSameAmounts(initialLines, editedLines)) {
-    const hasEditedLine = current.children.some(({ id }) => Object.keys(diffLine(id)).length > 0);
-    return hasEditedLine
+  const isEdited = (line: SplitLineDraft): boolean => Object.keys(diffLine(line.id)).length > 0;
+  const isStored = (line: SplitLineDraft): boolean => current.children.some(({ id }) => id === line.id);
+  // A sync can remove an edited line, or split a transaction whose amount or category was edited. The form then wins.
+  const hasConflict =
+    editedLines.length === 0
+      ? current.children.length > 0 && (edited.amount !== initial.amount || edited.categoryId !== initial.categoryId)
+      : editedLines.some((line) => isEdited(line) && !isStored(line));
+
+  if (hasSameAmounts(initialLines, editedLines) && !hasConflict) {
+    return current.children.some(isEdited)
       ? { children: current.children.map(({ id, amount }) => ({ id, amount, ...diffLine(id) })) }
       : {};
   }
@@ -48,7 +55,6 @@ function diffSplit({ initial, edited, current }: TransactionVersions): Transacti
     return { children: [], payeeId: edited.payeeId, categoryId: edited.categoryId };
   }
   // The amounts balance only as a set, so all of them are written.
-  const isStored = (line: SplitLineDraft): boolean => current.children.some(({ id }) => id === line.id);
   return {
     amount: edited.amount,
     children: editedLines.map((line) =>

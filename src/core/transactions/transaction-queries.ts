@@ -9,6 +9,9 @@ export const REGISTER_ORDER_SQL = 'date DESC, isStartingBalance, sortOrder DESC,
 /** Converts rows of `client_live_transactions`, and loads the lines of the splits among them. */
 export function loadTransactions(database: Database, rows: readonly LiveTransactionRow[]): Transaction[] {
   const parentIds = rows.filter((row) => row.isParent === 1).map((row) => row.id);
+  if (parentIds.length === 0) {
+    return rows.map((row) => toTransaction(row));
+  }
   const childRows = database.selectRows<LiveTransactionRow>(
     `SELECT * FROM client_live_transactions
      WHERE parentId IN (SELECT value FROM json_each(?)) AND isChild = 1

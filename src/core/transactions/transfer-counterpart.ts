@@ -23,7 +23,7 @@ export function updateTransferCounterpart(
   const transaction = getTransaction(database, transactionId);
   const transferAccountId = findPayee(database, transaction.payeeId)?.transferAccountId ?? null;
   if (transferAccountId === null || transaction.children.length > 0) {
-    return deleteTransferCounterpart(change, transaction);
+    return deleteTransferCounterparts(change, [transaction]);
   }
   if (transferAccountId === transaction.accountId) {
     throw new AppError('transferToSameAccount', `Transaction ${transactionId} transfers to its own account`);
@@ -72,17 +72,17 @@ export function mirrorTransferDate(change: Change, transactionId: string): void 
 }
 
 /** A counterpart that is a split line is only unlinked, because deleting it would unbalance its split. */
-export function deleteTransferCounterpart(change: Change, transaction: Pick<Transaction, 'id' | 'transferId'>): void {
-  if (transaction.transferId === null) {
+export function deleteTransferCounterparts(change: Change, transactions: Transaction[]): void {
+  const transfers = transactions.filter(({ transferId }) => transferId !== null);
+  if (transfers.length === 0) {
     return;
   }
-  const counterpart = findTransaction(change.database, transaction.transferId);
-  change.updateRow('transactions', transaction.id, { transferred_id: null });
-  if (counterpart?.parentId) {
-    change.updateRow('transactions', counterpart.id, { transferred_id: null, description: null });
-  } else if (counterpart) {
-    change.deleteRow('transactions', counterpart.id);
-  }
+  const counterpartUpdates = listCounterparts(change.database, transfers).map(({ id, parentId }) =>
+    parentId === null ? { id, tombstone: 1 as const } : { id, transferred_id: null, description: null },
+  );
+  const linkUpdates = transfers.map(({ id }) => ({ id, transferred_id: null }));
+  change.writeRows('transactions', linkUpdates);
+  change.writeRows('transactions', counterpartUpdates);
 }
 
 /** Derived, so that two phones that create the same transaction also create the same lines and counterpart. */

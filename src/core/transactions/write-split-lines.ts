@@ -5,7 +5,7 @@ import { sumAmounts } from '../money/amount';
 import { getCategorySide } from './category-side';
 import type { Transaction } from './transaction';
 import { toTransactionColumns, type SplitLineDraft } from './transaction-draft';
-import { createRelatedId, deleteTransferCounterpart, updateTransferCounterpart } from './transfer-counterpart';
+import { createRelatedId, deleteTransferCounterparts, updateTransferCounterpart } from './transfer-counterpart';
 
 /** Replaces the lines of `parent`. They must add up to its amount; an empty array removes the split. */
 export function replaceSplitLines(change: Change, parent: Transaction, lines: readonly SplitLineDraft[]): void {
@@ -14,12 +14,9 @@ export function replaceSplitLines(change: Change, parent: Transaction, lines: re
   if (isSplit && difference !== 0) {
     throw new AppError('unbalancedSplit', `The lines of transaction ${parent.id} do not add up to its amount`);
   }
-  for (const child of parent.children) {
-    if (!lines.some((line) => line.id === child.id)) {
-      deleteTransferCounterpart(change, child);
-      change.deleteRow('transactions', child.id);
-    }
-  }
+  const removedLines = parent.children.filter((child) => !lines.some((line) => line.id === child.id));
+  deleteTransferCounterparts(change, removedLines);
+  removedLines.forEach((line) => change.deleteRow('transactions', line.id));
   change.updateRow('transactions', parent.id, {
     isParent: toFlag(isSplit),
     error: null,

@@ -13,8 +13,7 @@ import {
 } from '../../core/funding/funding-automation';
 import { getRunDate } from '../../core/funding/list-funding-statuses';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
-import { useServices } from '../../hooks/use-services';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Button } from '../../ui/button';
@@ -45,19 +44,15 @@ const RUN_DAY_OPTIONS = Array.from({ length: 31 }, (_, index) => ({
 
 /** Creates an automation when `automationId` is null. */
 export function FundingEditorScreen({ automationId }: { automationId: string | null }): ReactElement {
-  const { haptics } = useServices();
   const runCommand = useUndoableCommand();
   const today = useToday();
   const groups = useBudgetQuery(listCategoryGroups);
   const [initialTerms] = useState(useBudgetQuery(findFundingTerms, automationId) ?? NEW_TERMS);
   const [terms, setTerms] = useState(initialTerms);
-  const closeEditor = useDiscardConfirmation(terms !== initialTerms);
+  const submitForm = useFormSubmission(terms !== initialTerms);
 
   function commitAndClose(description: string, command: (change: Change) => unknown): void {
-    if (runCommand(description, command)) {
-      haptics.playFeedback('success');
-      closeEditor();
-    }
+    submitForm(() => runCommand(description, command));
   }
 
   if (automationId !== null && initialTerms === NEW_TERMS) {

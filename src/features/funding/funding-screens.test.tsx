@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { insertCategory, setBudgetRow } from '../../../test/support/builders';
+import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { pressButton, pressKeys, renderApp } from '../../../test/support/render-app';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
 import { saveFundingAutomation } from '../../core/funding/funding-automation';
@@ -17,7 +18,7 @@ function createFundingBudget({ sourceBalance = 50000, hasAutomation = true } = {
 }
 
 describe('Funding Automation', () => {
-  it('lists a new automation', async () => {
+  it('lists a new automation once, also after a double tap on Save', async () => {
     await renderApp(createFundingBudget({ hasAutomation: false }).budget, '/funding');
     await pressButton('Add Automation');
     await pressButton(/^From/);
@@ -28,7 +29,7 @@ describe('Funding Automation', () => {
     await pressKeys('25');
     await pressButton('Done');
 
-    await pressButton('Save');
+    await pressButtonTwice('Save');
 
     expect(
       await screen.findByLabelText('Gifts, 25.00, From Buffer on the 1st, Runs after the next sync'),

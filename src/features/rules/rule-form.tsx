@@ -4,8 +4,7 @@ import type { RuleDraft } from '../../core/rules/rule';
 import { isScheduleRule } from '../../core/rules/rule-queries';
 import { saveRule, updateRule } from '../../core/rules/save-rule';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
-import { useServices } from '../../hooks/use-services';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -25,14 +24,13 @@ const STAGE_OPTIONS = [
 ] as const;
 
 export function RuleForm({ initialRule }: { initialRule: RuleDraft }): ReactElement {
-  const { haptics } = useServices();
   const runCommand = useUndoableCommand();
   const [edits, setEdits] = useState<Partial<RuleDraft>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
   const rule = { ...initialRule, ...edits };
   const ruleId = rule.id;
   const belongsToSchedule = useBudgetQuery(isScheduleRule, ruleId ?? '');
-  const closeEditor = useDiscardConfirmation(JSON.stringify(rule) !== JSON.stringify(initialRule));
+  const submitForm = useFormSubmission(JSON.stringify(rule) !== JSON.stringify(initialRule));
   const error = findRuleError(rule);
   const editRule = (fields: Partial<RuleDraft>): void => setEdits({ ...edits, ...fields });
 
@@ -41,14 +39,11 @@ export function RuleForm({ initialRule }: { initialRule: RuleDraft }): ReactElem
     if (error !== null) {
       return;
     }
-    const committedChange =
+    submitForm<unknown>(() =>
       ruleId === undefined
         ? runCommand('Added rule', (change) => saveRule(change, rule))
-        : runCommand('Edited rule', (change) => updateRule(change, ruleId, edits));
-    if (committedChange !== null) {
-      haptics.playFeedback('success');
-      closeEditor();
-    }
+        : runCommand('Edited rule', (change) => updateRule(change, ruleId, edits)),
+    );
   }
 
   return (
@@ -79,7 +74,7 @@ export function RuleForm({ initialRule }: { initialRule: RuleDraft }): ReactElem
           />
         </Section>
         {rule.conditions.length > 0 && <MatchSection rule={rule} />}
-        {ruleId !== undefined && <DeleteRuleButton ruleId={ruleId} onDeleted={closeEditor} />}
+        {ruleId !== undefined && <DeleteRuleButton ruleId={ruleId} onDeleted={() => submitForm(() => 'deleted')} />}
       </ScrollScreen>
     </>
   );

@@ -11,7 +11,7 @@ import {
   type TagEditRefusal,
 } from '../../core/tags/request-tag-edit';
 import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useTags } from '../../hooks/use-tags';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Button } from '../../ui/button';
@@ -36,7 +36,7 @@ export function TagEditorScreen({ tagName }: { tagName: string | null }): ReactE
   const [name, setName] = useState(tagName ?? '');
   const [chosenColor, setChosenColor] = useState<string | null>();
   const [errorText, setErrorText] = useState<string | null>(null);
-  const closeForm = useDiscardConfirmation(name !== (tagName ?? '') || chosenColor !== undefined);
+  const submitForm = useFormSubmission(name !== (tagName ?? '') || chosenColor !== undefined);
   const color = chosenColor === undefined ? (tag?.color ?? null) : chosenColor;
 
   function changeName(text: string): void {
@@ -44,29 +44,31 @@ export function TagEditorScreen({ tagName }: { tagName: string | null }): ReactE
     setErrorText(null);
   }
 
-  function saveTag(): void {
+  function saveTag(): 'saved' | null {
     try {
       const refusal = requestTagEdit(budget, { previousName: tagName, name, color: chosenColor });
       if (refusal === null) {
         void syncScheduler.syncNow();
-        closeForm();
-      } else {
-        setErrorText(REFUSAL_TEXTS[refusal]);
+        return 'saved';
       }
+      setErrorText(REFUSAL_TEXTS[refusal]);
     } catch (error) {
       setErrorText(`Not saved. ${describeError(error)}`);
     }
+    return null;
   }
 
   function removeTag(deletedName: string): void {
-    if (runCommand(`Deleted #${deletedName}`, (change) => deleteTag(change, budget.settings, deletedName))) {
-      closeForm();
-    }
+    submitForm(() =>
+      runCommand(`Deleted #${deletedName}`, (change) => deleteTag(change, budget.settings, deletedName)),
+    );
   }
 
   return (
     <ScrollScreen>
-      <Stack.Screen options={{ headerRight: () => <Button variant="plain" label="Save" onPress={saveTag} /> }} />
+      <Stack.Screen
+        options={{ headerRight: () => <Button variant="plain" label="Save" onPress={() => submitForm(saveTag)} /> }}
+      />
       <View aria-hidden style={{ alignItems: 'center' }}>
         <TagChip name={normalizeTagName(name) || 'tag'} color={color} size="large" />
       </View>

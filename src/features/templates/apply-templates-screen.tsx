@@ -6,7 +6,7 @@ import type { Month } from '../../core/dates/month';
 import { applyTemplates } from '../../core/templates/apply-templates';
 import { planTemplates, type TemplateMode, type TemplateRun } from '../../core/templates/plan-templates';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useServices } from '../../hooks/use-services';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { BottomPanel } from '../../ui/bottom-panel';
@@ -37,8 +37,8 @@ interface ApplyTemplatesScreenProps {
 export function ApplyTemplatesScreen({ month, categoryId }: ApplyTemplatesScreenProps): ReactElement {
   const styles = useStyles();
   const router = useRouter();
-  const { haptics } = useServices();
   const runCommand = useUndoableCommand();
+  const submitForm = useFormSubmission(false);
   const [mode, setMode] = useState<TemplateMode>('fillEmpty');
   const run: TemplateRun = categoryId === undefined ? { month, mode } : { month, categoryId };
   const plan = useBudgetQuery(planTemplates, run, useToday());
@@ -50,11 +50,10 @@ export function ApplyTemplatesScreen({ month, categoryId }: ApplyTemplatesScreen
 
   function applyPlan(): void {
     const subject = categoryId === undefined ? formatMonth(month) : assignments[0]?.categoryName;
-    const committed = runCommand(`Applied templates to ${subject}`, (change) => applyTemplates(change, run));
-    if (committed?.result.errors.length === 0) {
-      haptics.playFeedback('success');
-      router.back();
-    }
+    submitForm(() => {
+      const committed = runCommand(`Applied templates to ${subject}`, (change) => applyTemplates(change, run));
+      return committed?.result.errors.length === 0 ? committed : null;
+    });
   }
 
   if (assignments.length + errors.length + ignoredTemplates.length + skippedCategoryCount === 0) {

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { acceptsTemplates } from '../../core/templates/template-context';
+import { isBudgetable } from '../../core/budget/budget-type';
 import { useBudgetMonth } from '../../hooks/use-budget-month';
 import { EmptyState } from '../../ui/empty-state';
 import { ListHeading } from '../../ui/list-heading';
@@ -21,7 +21,7 @@ export function NoTemplatesState({ categoryId, onAddTemplate }: NoTemplatesState
   if (isChoosingCategory) {
     const categories = budgetMonth.groups
       .flatMap((group) => (group.isHidden ? [] : group.categories))
-      .filter((category) => !category.isHidden && acceptsTemplates(budgetMonth, category));
+      .filter((category) => !category.isHidden && isBudgetable(budgetMonth.budgetType, category));
     return (
       <VirtualList
         data={categories}

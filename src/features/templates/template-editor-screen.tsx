@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
+import { isBudgetable } from '../../core/budget/budget-type';
+import { findCategory } from '../../core/budget/list-category-groups';
 import { formatMonth } from '../../core/dates/format-date';
 import type { Month } from '../../core/dates/month';
 import type { TemplateAssignment } from '../../core/templates/allocate-funds';
 import { previewTemplateForm } from '../../core/templates/preview-template-form';
 import { saveTemplateForm } from '../../core/templates/save-template-form';
 import { getStoredTemplates } from '../../core/templates/stored-templates';
-import { acceptsTemplates, findCategoryMonth } from '../../core/templates/template-context';
 import { partitionTemplates, type TemplateForm } from '../../core/templates/template-form';
 import { useBudgetMonth } from '../../hooks/use-budget-month';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useMoneyFormatter, type MoneyFormatter } from '../../hooks/use-money-formatter';
-import { useServices } from '../../hooks/use-services';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { EmptyState } from '../../ui/empty-state';
@@ -22,11 +22,10 @@ import { OtherTemplates } from './other-templates';
 import { TemplateFields } from './template-fields';
 
 export function TemplateEditorScreen({ categoryId }: { categoryId: string }): ReactElement {
-  const { haptics } = useServices();
   const formatter = useMoneyFormatter();
   const runCommand = useUndoableCommand();
   const budgetMonth = useBudgetMonth();
-  const category = findCategoryMonth(budgetMonth, categoryId);
+  const category = findCategory(budgetMonth.groups, categoryId);
   const stored = useBudgetQuery(getStoredTemplates, categoryId);
   const { form: savedForm, otherTemplates } = partitionTemplates(
     stored.entries.map((entry) => entry.template),
@@ -34,23 +33,22 @@ export function TemplateEditorScreen({ categoryId }: { categoryId: string }): Re
   );
   const [editedForm, setEditedForm] = useState<TemplateForm | null>(null);
   const form = editedForm ?? savedForm;
-  const closeEditor = useDiscardConfirmation(editedForm !== null);
+  const submitForm = useFormSubmission(editedForm !== null);
   const today = useToday();
   const savedPreview = useBudgetQuery(previewTemplateForm, categoryId, savedForm, today);
   const preview = useBudgetQuery(previewTemplateForm, categoryId, form, today);
 
-  if (category === undefined) {
+  if (category === null) {
     return <EmptyState title="Category not found" message="It may have been deleted on another device." />;
   }
-  if (!acceptsTemplates(budgetMonth, category)) {
+  if (!isBudgetable(budgetMonth.budgetType, category)) {
     return <EmptyState title="No template for income" message="Only a tracking budget plans its income." />;
   }
 
   const saveForm = (): void => {
-    if (runCommand(`Edited the template of ${category.name}`, (change) => saveTemplateForm(change, categoryId, form))) {
-      haptics.playFeedback('success');
-      closeEditor();
-    }
+    submitForm(() =>
+      runCommand(`Edited the template of ${category.name}`, (change) => saveTemplateForm(change, categoryId, form)),
+    );
   };
 
   const needsAmount = form.kind !== 'none' && form.amount === 0;

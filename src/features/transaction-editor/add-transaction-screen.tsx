@@ -101,7 +101,11 @@ function useCompletedForm(entries: FormEntries, lastAccountId: string | null): T
   const accounts = useBudgetQuery(listAccounts).filter((account) => !account.isClosed);
   const defaultAccount =
     accounts.find(({ id }) => id === lastAccountId) ?? accounts.find(({ isOffBudget }) => !isOffBudget) ?? accounts[0];
-  const [defaults] = useState(() => createTransactionForm(defaultAccount?.id ?? '', today));
+  const [defaults, setDefaults] = useState(() => createTransactionForm(defaultAccount?.id ?? '', today));
+  // A form can stay open overnight. Its default date is the day on which the amount is entered.
+  if (entries.amount === undefined && defaults.date !== today) {
+    setDefaults({ ...defaults, date: today });
+  }
   const form = applyRulesToForm(defaults, entries, useBudgetQuery(createRuleRunner, today));
   const lastCategoryId = useBudgetQuery(findLastCategoryId, usesPayeeHistory ? form.payee.payeeId : null);
   return entries.categoryId === undefined && form.categoryId === null ? { ...form, categoryId: lastCategoryId } : form;

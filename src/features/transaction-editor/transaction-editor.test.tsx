@@ -11,6 +11,7 @@ import {
   readAccount,
   setPreferences,
 } from '../../../test/support/builders';
+import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget } from '../../../test/support/test-budget';
 import {
@@ -174,6 +175,30 @@ describe('a new transaction', () => {
     await pressButton('Add Transaction');
 
     expect(getButton(/^Account /)).toHaveTextContent(/Cash/);
+  });
+
+  it.each([
+    ['2027-01-16', ''],
+    ['2027-01-15', '1'],
+  ])('is dated %s when the keys before midnight were "%s"', async (expectedDate, earlierKeys) => {
+    const { budget } = createHousehold();
+    await renderNew(budget);
+    await pressKeys(earlierKeys);
+    budget.clock.setToday('2027-01-16');
+    await act(() => jest.advanceTimersByTime(60_000));
+
+    await pressKeys('5');
+
+    expect((await saveAndRead(budget)).date).toBe(expectedDate);
+  });
+
+  it('is saved once after a double tap', async () => {
+    const { budget } = createHousehold();
+    await renderApp(budget, '/add-transaction?amount=5');
+
+    await pressButtonTwice('Save');
+
+    expect(readTransactions(budget).map(({ amount }) => amount)).toEqual([-1000, -500]);
   });
 
   it('is filled in by a link', async () => {

@@ -1,12 +1,12 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { findCategoryMonth } from '../../../core/templates/template-context';
+import { findCategory } from '../../../core/budget/list-category-groups';
 import { TemplateEditorScreen } from '../../../features/templates/template-editor-screen';
 import { useBudgetMonth } from '../../../hooks/use-budget-month';
 
 export default function EditTemplateRoute(): ReactElement {
   const categoryId = useLocalSearchParams().categoryId?.toString() ?? '';
-  const category = findCategoryMonth(useBudgetMonth(), categoryId);
+  const category = findCategory(useBudgetMonth().groups, categoryId);
   return (
     <>
       <Stack.Screen options={{ title: category?.name ?? 'Template' }} />
