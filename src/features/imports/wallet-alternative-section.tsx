@@ -15,6 +15,7 @@ export function WalletAlternativeSection(): ReactElement {
   const router = useRouter();
   return (
     <Section title="Wallet" footer={EXPLANATION}>
+      <ListRow title="Log Payments Automatically" icon={IMPORT_ICONS.tap} onPress={() => router.push('/shortcuts')} />
       <ListRow title="Paste Bank Message" icon={IMPORT_ICONS.paste} onPress={() => router.push('/paste-message')} />
     </Section>
   );
