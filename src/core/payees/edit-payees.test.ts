@@ -30,6 +30,15 @@ describe('mergePayees', () => {
     expect(getTransaction(budget.database, transactionId).payeeId).toBe(marketId);
   });
 
+  it('carries over the transactions of a payee that was merged into the source', () => {
+    const targetId = insertPayee(budget, { name: 'Supermarket' });
+    runCommand(budget, (change) => mergePayees(change, marketId, [deliId]));
+
+    runCommand(budget, (change) => mergePayees(change, targetId, [marketId]));
+
+    expect(getTransaction(budget.database, transactionId).payeeId).toBe(targetId);
+  });
+
   it('refuses a deleted target', () => {
     runCommand(budget, (change) => deletePayees(change, [marketId]));
 

@@ -1,12 +1,11 @@
-import type { LiveTransactionRow } from '../database/client-tables';
 import type { Database } from '../database/database';
 import { scanTransactions } from '../database/scan-transactions';
 import { joinConditions, type SqlCondition } from '../database/sql-condition';
 import { fromStoredDate, toStoredDate, type CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
 import { createSearchCondition, parseSearchTerms } from './search-condition';
-import { toTransaction, type Transaction } from './transaction';
-import { loadTransactions, REGISTER_ORDER_SQL } from './transaction-queries';
+import type { Transaction } from './transaction';
+import { findTransaction, REGISTER_ORDER_SQL } from './transaction-queries';
 
 export const MAX_SEARCH_LENGTH = 100;
 
@@ -97,12 +96,8 @@ export function findPageStartDate(
   return row === null ? undefined : fromStoredDate(row.date);
 }
 
-/** Like `findTransaction`, with one statement instead of two unless the row is a split. Each row on screen calls it. */
 export function findEntryTransaction(database: Database, entryId: string): Transaction | undefined {
-  const rows = database.selectRows<LiveTransactionRow>('SELECT * FROM client_live_transactions WHERE id = ?', [
-    entryId,
-  ]);
-  return rows[0]?.isParent === 0 ? toTransaction(rows[0]) : loadTransactions(database, rows)[0];
+  return findTransaction(database, entryId) ?? undefined;
 }
 
 function filterByAccount(accountId: string | null): SqlCondition | false {
