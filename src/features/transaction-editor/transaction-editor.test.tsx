@@ -5,8 +5,6 @@ import {
   getTransferPayeeId,
   insertAccount,
   insertCategory,
-  insertPayee,
-  insertTransaction,
   insertTransfer,
   readAccount,
   setPreferences,
