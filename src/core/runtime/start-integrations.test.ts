@@ -46,7 +46,7 @@ function linkWallet() {
   const [account] = phone.walletSource.accounts;
   account.records = [{ ...account.records[0], time: phone.clock.getCurrentTime(), status: 'settled' }];
   phone.walletSource.permissionStatus = 'granted';
-  setWalletLink(phone.budget, account, phone.accountId);
+  setWalletLink(phone.budget, account.id, phone.accountId);
 }
 
 describe('widgets', () => {
