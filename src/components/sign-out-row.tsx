@@ -17,7 +17,7 @@ export function SignOutRow(): ReactElement {
       const warning = await describeUnsentChangeLoss(runtime, runtime.settings.getValue(LOCAL_BUDGETS));
       const isConfirmed = await confirmAction({
         title: 'Sign out?',
-        message: `This removes every budget from this phone. ${warning ?? 'Nothing is deleted from your server.'}`,
+        message: `This removes every budget from this phone, and erases the backups in the app too. ${warning ?? 'Nothing is deleted from your server.'}`,
         confirmLabel: 'Sign Out',
         isDestructive: true,
       });

@@ -1,10 +1,9 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { toast } from 'sonner-native';
 import { MenuButton } from '../../components/menu-button';
 import { setBudgetType } from '../../core/budget/budget-type';
 import type { BudgetView } from '../../core/budget/get-budget-view';
-import { runFundingNow } from '../../core/funding/run-funding';
+import { useRunFunding } from '../../hooks/use-run-funding';
 import { useServices } from '../../hooks/use-services';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import type { MenuAction, Submenu } from '../../ui/controls';
@@ -38,18 +37,13 @@ export function BudgetActionsMenu({ view, onPrompt, onAction }: BudgetActionsMen
   const router = useRouter();
   const { confirmAction } = useServices().controls;
   const runCommand = useUndoableCommand();
+  const runFunding = useRunFunding();
   const viewOptionsMenu = useViewOptionsMenu(view.groups.map(({ id }) => id));
   const otherType = OTHER_BUDGET_TYPES[view.budgetType];
   const params = { month: view.month };
 
   function createAction(title: string, icon: IconSource | undefined, runAction: () => void): MenuAction {
     return { title, icon, onSelect: () => onAction(runAction) };
-  }
-
-  function runFunding(): void {
-    if (runCommand('Ran funding automation', runFundingNow)?.result.length === 0) {
-      toast('No funding automation has money to move right now.');
-    }
   }
 
   async function switchBudgetType(): Promise<void> {

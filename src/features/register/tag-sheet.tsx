@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 import { TagChip } from '../../components/tag-chip';
-import { parseTags } from '../../core/encoding/parse-tags';
+import { isTagName } from '../../core/encoding/parse-tags';
 import { listRecentTagNames, suggestTags } from '../../core/tags/suggest-tags';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useTags } from '../../hooks/use-tags';
@@ -35,7 +35,7 @@ export function TagSheet({ onSelect, onClose }: TagSheetProps): ReactElement {
   const suggestedNames = suggestTags(visibleNames, typedName);
 
   function selectTag(name: string): void {
-    if (parseTags(`#${name}`).includes(name)) {
+    if (isTagName(name)) {
       onClose();
       onSelect(name);
     } else {

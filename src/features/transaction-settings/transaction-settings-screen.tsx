@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { PermissionDeniedNotice } from '../../components/permission-denied-notice';
 import { listPayeeLocations } from '../../core/payees/payee-locations';
 import { getPreference, setPreference } from '../../core/preferences/preferences';
 import { CATEGORY_FROM_PAYEE_HISTORY, CENTS_FIRST_ENTRY } from '../../core/transactions/transaction-settings';
@@ -8,8 +8,6 @@ import { useBudgetCommand } from '../../hooks/use-budget-command';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useNearbyPayees } from '../../hooks/use-nearby-payees';
 import { useSetting } from '../../hooks/use-setting';
-import { Banner } from '../../ui/banner';
-import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
@@ -86,12 +84,7 @@ function LocationSection(): ReactElement {
         onValueChange={setIsEnabled}
       />
       {status === 'denied' && (
-        <Banner
-          tone="warning"
-          icon={ICONS.warning}
-          message="Location access is off, so payees are suggested by how often you use them."
-          action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
-        />
+        <PermissionDeniedNotice message="Location access is off, so payees are suggested by how often you use them." />
       )}
       <ListRow title="Payee Locations" value={String(locationCount)} onPress={() => router.push('/payee-locations')} />
     </Section>
