@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { toast } from 'sonner-native';
 import { describeError } from '../core/errors/describe-error';
 import { describeUnsentChangeLoss } from '../core/runtime/describe-unsent-change-loss';
 import { LOCAL_BUDGETS } from '../core/runtime/local-budgets';
@@ -8,6 +7,7 @@ import { signOut } from '../core/runtime/sign-out';
 import { useRuntime } from '../hooks/use-runtime';
 import { useServices } from '../hooks/use-services';
 import { ListRow } from '../ui/list-row';
+import { showErrorToast, showToast } from '../ui/show-toast';
 
 export function SignOutRow(): ReactElement {
   const runtime = useRuntime();
@@ -26,10 +26,10 @@ export function SignOutRow(): ReactElement {
       }
       const { isTokenRevoked } = await signOut(runtime);
       if (!isTokenRevoked) {
-        toast('Signed out on this phone. The server didn’t confirm that it ended the session.');
+        showToast('Signed out on this phone. The server didn’t confirm that it ended the session.');
       }
     },
-    onError: (error) => toast.error(describeError(error)),
+    onError: (error) => showErrorToast(describeError(error)),
   });
   return (
     <ListRow

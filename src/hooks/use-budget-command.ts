@@ -1,9 +1,8 @@
-import { AccessibilityInfo } from 'react-native';
-import { toast } from 'sonner-native';
 import type { Change } from '../core/changes/change';
 import { commitChange, type CommittedChange } from '../core/changes/commit-change';
 import { describeError } from '../core/errors/describe-error';
 import { recordError } from '../core/runtime/diagnostics/error-log';
+import { showErrorToast } from '../ui/show-toast';
 import { useBudgetSession } from './use-budget-session';
 import { useRuntime } from './use-runtime';
 
@@ -22,8 +21,7 @@ export function useBudgetCommand(): RunCommand {
     } catch (error) {
       recordError(runtime, 'Edit', error);
       const message = `Not saved. ${describeError(error)}`;
-      toast.error(message);
-      AccessibilityInfo.announceForAccessibility(message);
+      showErrorToast(message);
       return null;
     }
   };

@@ -1,6 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
-import { toast } from 'sonner-native';
 import { runFundingNow } from '../core/funding/run-funding';
+import { showToast } from '../ui/show-toast';
 import { useServices } from './use-services';
 import { useUndoableCommand } from './use-undoable-command';
 
@@ -13,8 +12,7 @@ export function useRunFunding(): () => void {
   return () => {
     const moves = runCommand('Ran funding automation', runFundingNow)?.result;
     if (moves?.length === 0) {
-      toast(NOTHING_MOVED_MESSAGE);
-      AccessibilityInfo.announceForAccessibility(NOTHING_MOVED_MESSAGE);
+      showToast(NOTHING_MOVED_MESSAGE);
     } else if (moves) {
       haptics.playFeedback('success');
     }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { toast } from 'sonner-native';
 import { showActionToast } from '../ui/action-toast';
+import { showErrorToast } from '../ui/show-toast';
 import { useUndo } from './use-undo';
 
 /** Returns a function that shows a history entry's description in a toast with Undo, under an optional popup. */
@@ -11,8 +10,7 @@ export function useUndoToast(): (description: string, entryId: number, popup?: R
   function undoOrShowReason(entryId: number): void {
     const failureReason = undoEntry(entryId);
     if (failureReason !== null) {
-      toast.error(failureReason);
-      AccessibilityInfo.announceForAccessibility(failureReason);
+      showErrorToast(failureReason);
     }
   }
 
@@ -22,6 +20,5 @@ export function useUndoToast(): (description: string, entryId: number, popup?: R
       action: { label: 'Undo', onPress: () => undoOrShowReason(entryId) },
       popup,
     });
-    AccessibilityInfo.announceForAccessibility(description);
   };
 }

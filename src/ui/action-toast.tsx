@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 import { createStyles } from './create-styles';
 import { IconButton } from './icon-button';
@@ -19,6 +19,7 @@ interface ActionToastProps {
 /** The toast is rendered above the navigator, so `popup` cannot use the open budget's hooks. */
 export function showActionToast(props: Omit<ActionToastProps, 'onDismiss'>): void {
   const toastId = toast.custom(<ActionToast {...props} onDismiss={() => toast.dismiss(toastId)} />);
+  AccessibilityInfo.announceForAccessibility(props.message);
 }
 
 function ActionToast({ message, action, popup, onDismiss }: ActionToastProps): ReactElement {

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { Button } from './button';
 import { createStyles } from './create-styles';
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
 import { SPACING } from './theme';
+import { useIsLargeText } from './use-is-large-text';
 
 interface BannerProps {
   tone: 'neutral' | 'warning' | 'negative';
@@ -16,19 +17,31 @@ interface BannerProps {
 export function Banner({ tone, icon, message, action }: BannerProps): ReactElement {
   const styles = useStyles();
   const color = tone === 'neutral' ? 'text' : tone;
+  const isLargeText = useIsLargeText();
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (tone === 'negative') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [tone, message]);
+
   return (
-    <View style={[styles.banner, styles[tone]]}>
-      <Icon source={icon} color={color} size={18} />
-      <Text variant="secondary" color={color} aria-live="polite" style={styles.message}>
-        {message}
-      </Text>
+    <View style={[!isLargeText && styles.inlineBanner, styles[tone]]}>
+      <View style={styles.content}>
+        <Icon source={icon} color={color} size={18} />
+        <Text variant="secondary" color={color} aria-live="polite" style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && <Button variant="plain" {...action} />}
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  banner: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.lg },
+  inlineBanner: { flexDirection: 'row', alignItems: 'center' },
+  content: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.lg },
   message: { flex: 1, padding: SPACING.sm },
   neutral: { backgroundColor: colors.separator },
   warning: { backgroundColor: colors.warningFill },

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { toast } from 'sonner-native';
 import { ReorderList, type ReorderItem, type ReorderMove } from '../../components/reorder-list';
 import { moveAccountGroup, type AccountGroup } from '../../core/accounts/account-groups';
 import { groupAccounts, type AccountSection } from '../../core/accounts/group-accounts';
@@ -10,6 +9,7 @@ import { useAccountGroups } from '../../hooks/use-account-groups';
 import { useBudgetCommand } from '../../hooks/use-budget-command';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { showErrorToast } from '../../ui/show-toast';
 import { READABLE_WIDTH, SPACING } from '../../ui/theme';
 
 const LIST_OPTIONS = [
@@ -60,7 +60,7 @@ function AccountOrderList({ groups }: { groups: AccountGroup[] }): ReactElement 
 
   function saveMove({ item, heading, beforeId }: ReorderMove<AccountItem>): void {
     if (heading?.isOffBudget !== item.isOffBudget) {
-      toast.error('An account can’t move between On Budget and Off Budget.');
+      showErrorToast('An account can’t move between On Budget and Off Budget.');
       return;
     }
     runCommand(`Moved ${item.title}`, (change) => {

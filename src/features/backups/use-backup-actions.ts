@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { toast } from 'sonner-native';
 import { loadBackupPassword } from '../../core/backups/backup-password';
 import { LAST_BACKUP_RESULT } from '../../core/backups/backup-settings';
 import type { Backup } from '../../core/backups/internal-backups';
@@ -10,6 +9,7 @@ import { backUpNow, runDueBackup } from '../../core/runtime/run-due-backup';
 import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useServices } from '../../hooks/use-services';
+import { showErrorToast, showToast } from '../../ui/show-toast';
 
 export interface BackupActions {
   isBusy: boolean;
@@ -36,7 +36,7 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
   const [passwordPrompt, setPasswordPrompt] = useState<BackupActions['passwordPrompt']>(null);
   const { mutate: runAction, isPending } = useMutation({
     mutationFn: (action: () => Promise<void>) => action(),
-    onError: (error) => toast.error(describeError(error)),
+    onError: (error) => showErrorToast(describeError(error)),
   });
 
   function confirmPlaintext(title: string, confirmLabel: string): Promise<boolean> {
@@ -47,7 +47,7 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
     const problem = await backUpNow(runtime);
     haptics.playFeedback(problem === null ? 'success' : 'error');
     if (problem === null) {
-      toast.success('Backed up');
+      showToast('Backed up');
     }
   }
 

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { toast } from 'sonner-native';
 import { describeError } from '../../core/errors/describe-error';
 import { describeUnsentChangeLoss } from '../../core/runtime/describe-unsent-change-loss';
 import type { LocalBudget } from '../../core/runtime/local-budgets';
@@ -13,6 +12,7 @@ import { createStyles } from '../../ui/create-styles';
 import { IconButton } from '../../ui/icon-button';
 import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
+import { showErrorToast } from '../../ui/show-toast';
 
 interface LocalBudgetRowProps {
   localBudget: LocalBudget;
@@ -39,7 +39,7 @@ export function LocalBudgetRow({ localBudget, isFromOtherServer, onPress }: Loca
         await removeLocalBudget(runtime, localBudget);
       }
     },
-    onError: (error) => toast.error(describeError(error)),
+    onError: (error) => showErrorToast(describeError(error)),
   });
   const availability = isOpen ? 'Open now' : 'Available offline';
 

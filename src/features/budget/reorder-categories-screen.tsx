@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { toast } from 'sonner-native';
 import { ReorderList, type ReorderItem, type ReorderMove } from '../../components/reorder-list';
 import { listCategoryGroups } from '../../core/budget/list-category-groups';
 import { moveCategory, type CategoryMoveRefusal } from '../../core/categories/category-commands';
@@ -8,6 +7,7 @@ import { moveCategoryGroup } from '../../core/categories/category-group-commands
 import { useBudgetCommand } from '../../hooks/use-budget-command';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { showErrorToast } from '../../ui/show-toast';
 import { READABLE_WIDTH, SPACING } from '../../ui/theme';
 
 const LIST_OPTIONS = [
@@ -33,7 +33,7 @@ export function ReorderCategoriesScreen(): ReactElement {
       moveCategory(change, { id, groupId: heading.id, beforeId }),
     )?.result;
     if (refusal) {
-      toast.error(REFUSAL_TEXTS[refusal]);
+      showErrorToast(REFUSAL_TEXTS[refusal]);
     }
   }
 

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { toast } from 'sonner-native';
 import { formatCount } from '../../core/encoding/format-count';
 import { describeError } from '../../core/errors/describe-error';
 import { approveAllPendingImports } from '../../core/imports/pending-import-commands';
@@ -10,6 +9,7 @@ import { useUndoToast } from '../../hooks/use-undo-toast';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { Button } from '../../ui/button';
 import { ErrorText } from '../../ui/error-text';
+import { showToast } from '../../ui/show-toast';
 
 export function ApproveAllPanel({ isDisabled }: { isDisabled: boolean }): ReactElement {
   const { budget } = useBudgetSession();
@@ -26,7 +26,7 @@ export function ApproveAllPanel({ isDisabled }: { isDisabled: boolean }): ReactE
       if (historyEntryId) {
         showUndoToast(message, historyEntryId);
       } else {
-        toast.success(message);
+        showToast(message);
       }
     },
   });

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { toast } from 'sonner-native';
 import { DateRow } from '../../components/date-row';
 import { deriveId } from '../../core/changes/row-id';
 import { describeError } from '../../core/errors/describe-error';
@@ -14,6 +13,7 @@ import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
+import { showToast } from '../../ui/show-toast';
 import { TextField } from '../../ui/text-field';
 import { IMPORT_ICONS } from './import-icons';
 
@@ -48,7 +48,7 @@ export function PasteMessageScreen({ initialText }: { initialText: string }): Re
       if (status === 'ignored' || status === 'repeated') {
         return setError(RESULT_TEXTS[status]);
       }
-      toast(RESULT_TEXTS[status]);
+      showToast(RESULT_TEXTS[status]);
       closeForm();
     } catch (cause) {
       setError(`Not imported. ${describeError(cause)}`);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { toast } from 'sonner-native';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import { showErrorToast } from '../../ui/show-toast';
 import { StepList } from './step-list';
 
 const WALLET_STEPS = [
@@ -42,7 +42,7 @@ const ACTIONS: ListRowProps[] = [
 ];
 
 function openShortcutsApp(): void {
-  Linking.openURL('shortcuts://').catch(() => toast.error('Install Apple’s Shortcuts app first.'));
+  Linking.openURL('shortcuts://').catch(() => showErrorToast('Install Apple’s Shortcuts app first.'));
 }
 
 export function AppleShortcutsSections(): ReactElement {

@@ -1,11 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { toast } from 'sonner-native';
 import { describeError } from '../../core/errors/describe-error';
 import type { NotificationCapture } from '../../core/shortcuts/notification-capture';
 import { useServices } from '../../hooks/use-services';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import { showErrorToast } from '../../ui/show-toast';
 import { AppPickerSheet } from './app-picker-sheet';
 
 export function NotificationCaptureSection({
@@ -24,7 +24,7 @@ export function NotificationCaptureSection({
   });
   const { mutate: runAction } = useMutation({
     mutationFn: (action: () => Promise<void>) => action(),
-    onError: (error) => toast.error(describeError(error)),
+    onError: (error) => showErrorToast(describeError(error)),
     onSettled: () => refetch(),
   });
   // The user grants access in the system Settings.

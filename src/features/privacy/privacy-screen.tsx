@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { toast } from 'sonner-native';
 import { ChoiceRow } from '../../components/choice-row';
 import { describeError } from '../../core/errors/describe-error';
 import { APP_LOCK_TIMEOUT_MS, IS_APP_LOCK_ENABLED } from '../../core/runtime/app-lock';
@@ -12,6 +11,7 @@ import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
+import { showErrorToast } from '../../ui/show-toast';
 import { SwitchRow } from '../../ui/switch-row';
 import { useAppLock } from './use-app-lock';
 
@@ -34,7 +34,7 @@ export function PrivacyScreen(): ReactElement {
   const [timeoutMs, setTimeoutMs] = useSetting(APP_LOCK_TIMEOUT_MS);
   const lockChange = useMutation({
     mutationFn: (isEnabled: boolean) => appLock.setEnabled(isEnabled),
-    onError: (error) => toast.error(describeError(error)),
+    onError: (error) => showErrorToast(describeError(error)),
   });
   return (
     <ScrollScreen>

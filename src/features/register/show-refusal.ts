@@ -1,7 +1,6 @@
-import { AccessibilityInfo } from 'react-native';
-import { toast } from 'sonner-native';
 import type { LinkRefusal } from '../../core/transactions/link-transfer';
 import type { MergeRefusal } from '../../core/transactions/merge-transactions';
+import { showErrorToast } from '../../ui/show-toast';
 
 export type Refusal =
   MergeRefusal | LinkRefusal | 'notTwoTransactions' | 'nothingToCategorize' | 'balanceDiffers' | 'deletedByRule';
@@ -24,7 +23,6 @@ const REFUSAL_TEXTS: Record<Refusal, string> = {
 
 /** Returns false, which is the result of a refused action. */
 export function showRefusal(refusal: Refusal): false {
-  toast.error(REFUSAL_TEXTS[refusal]);
-  AccessibilityInfo.announceForAccessibility(REFUSAL_TEXTS[refusal]);
+  showErrorToast(REFUSAL_TEXTS[refusal]);
   return false;
 }

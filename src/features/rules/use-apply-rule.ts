@@ -1,7 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { toast } from 'sonner-native';
 import { formatCount } from '../../core/encoding/format-count';
 import { describeError } from '../../core/errors/describe-error';
 import type { RuleAction } from '../../core/rules/rule';
@@ -10,6 +8,7 @@ import { applyRuleToExisting, type ApplyProgress } from '../../core/transactions
 import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useUndo } from '../../hooks/use-undo';
 import { showActionToast } from '../../ui/action-toast';
+import { showErrorToast, showToast } from '../../ui/show-toast';
 
 type UndoEntry = ReturnType<typeof useUndo>;
 
@@ -38,7 +37,7 @@ export function useApplyRule(): RuleApplication {
     },
     networkMode: 'always',
     onSuccess: (outcome) => showOutcome(outcome, undoEntry),
-    onError: (error) => toast.error(`Stopped before the end. ${describeError(error)}`),
+    onError: (error) => showErrorToast(`Stopped before the end. ${describeError(error)}`),
   });
   return {
     progress: mutation.isPending ? progress : null,
@@ -52,11 +51,10 @@ function showOutcome({ changedCount, skippedCount, historyEntryIds }: ApplyProgr
   const message =
     skippedCount === 0 ? summary : `${summary}. Skipped ${skippedCount} to keep reconciled balances and splits intact.`;
   if (changedCount === 0) {
-    toast(message);
+    showToast(message);
   } else {
     showActionToast({ message, action: { label: 'Undo', onPress: () => undoEntries(historyEntryIds, undoEntry) } });
   }
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 async function undoEntries(entryIds: readonly number[], undoEntry: UndoEntry): Promise<void> {
@@ -66,6 +64,6 @@ async function undoEntries(entryIds: readonly number[], undoEntry: UndoEntry): P
     await yieldToEventLoop();
   }
   if (failureReason !== null) {
-    toast.error(`Some transactions weren’t restored. ${failureReason}`);
+    showErrorToast(`Some transactions weren’t restored. ${failureReason}`);
   }
 }
