@@ -3,6 +3,7 @@ import type { Amount } from '../core/money/amount';
 import type { FormatMoneyOptions } from '../core/money/format-money';
 import { useMoneyFormatter } from '../hooks/use-money-formatter';
 import { Text, type TextProps } from '../ui/text';
+import { useIsLargeText } from '../ui/use-is-large-text';
 
 interface AmountTextProps extends FormatMoneyOptions, Pick<TextProps, 'variant' | 'color' | 'style'> {
   amount: Amount;
@@ -10,14 +11,15 @@ interface AmountTextProps extends FormatMoneyOptions, Pick<TextProps, 'variant' 
 
 export function AmountText({ amount, showSymbol, showPlusSign, variant, color, style }: AmountTextProps): ReactElement {
   const { formatAmount, describeAmount, isHidden } = useMoneyFormatter();
+  const isLargeText = useIsLargeText();
   return (
     <Text
       variant={variant}
       color={isHidden || amount === 0 ? 'textSecondary' : color}
       aria-label={isHidden ? describeAmount(amount) : undefined}
       numberOfLines={1}
-      adjustsFontSizeToFit={variant === 'display'}
-      style={[{ fontVariant: ['tabular-nums'], flexShrink: 0 }, style]}
+      adjustsFontSizeToFit={isLargeText || variant === 'display'}
+      style={[{ fontVariant: ['tabular-nums'], flexShrink: 0, maxWidth: '100%' }, style]}
     >
       {formatAmount(amount, { showSymbol, showPlusSign })}
     </Text>

@@ -9,7 +9,7 @@ import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { ICONS } from '../ui/icons';
 import { Text } from '../ui/text';
-import { MIN_TOUCH_SIZE, SPACING } from '../ui/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 import { MonthPicker } from './month-picker';
 
@@ -51,7 +51,7 @@ export function MonthSwitcher({ month, range, onChange }: MonthSwitcherProps): R
         onPress={() => setIsPickerOpen(true)}
         style={[styles.title, { minWidth }]}
       >
-        <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {formatMonth(month, pattern)}
         </Text>
         <Icon source={ICONS.chevronDown} color="accent" size={14} />

@@ -13,12 +13,13 @@ const LABEL_COLORS = {
   destructive: 'negative',
 } satisfies Record<string, ColorRole>;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof LABEL_COLORS;
   isDisabled?: boolean;
   isLoading?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +29,7 @@ export function Button({
   variant = 'primary',
   isDisabled = false,
   isLoading = false,
+  maxFontScale = 2,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
@@ -41,7 +43,12 @@ export function Button({
       style={[styles.button, styles[variant], style]}
     >
       {isLoading && <ActivityIndicator color={colors[LABEL_COLORS[variant]]} />}
-      <Text variant={variant === 'plain' ? 'body' : 'headline'} color={LABEL_COLORS[variant]} style={styles.label}>
+      <Text
+        variant={variant === 'plain' ? 'body' : 'headline'}
+        color={LABEL_COLORS[variant]}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -56,6 +63,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -4,6 +4,7 @@ import { createStyles } from './create-styles';
 import { Text } from './text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 interface SegmentedControlProps<Id> {
   label: string;
@@ -12,7 +13,7 @@ interface SegmentedControlProps<Id> {
   onSelect: (id: Id) => void;
 }
 
-/** A choice between two to four short options. */
+/** A choice between two to four short options. With large text they wrap onto further lines. */
 export function SegmentedControl<Id extends string>({
   label,
   options,
@@ -20,6 +21,7 @@ export function SegmentedControl<Id extends string>({
   onSelect,
 }: SegmentedControlProps<Id>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map(({ id, title }) => (
@@ -28,7 +30,7 @@ export function SegmentedControl<Id extends string>({
           role="radio"
           aria-checked={id === selectedId}
           onPress={() => onSelect(id)}
-          style={styles.target}
+          style={[styles.target, !isLargeText && styles.equalTarget]}
         >
           <View style={[styles.segment, id === selectedId && styles.selectedSegment]}>
             <Text
@@ -46,8 +48,9 @@ export function SegmentedControl<Id extends string>({
 }
 
 const useStyles = createStyles((colors) => ({
-  control: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.surface },
-  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: SPACING.xs },
+  control: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.control, backgroundColor: colors.surface },
+  target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: SPACING.xs },
+  equalTarget: { flexBasis: 0 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: RADIUS.control - SPACING.xs },
   selectedSegment: { backgroundColor: colors.accentFill },
   title: { textAlign: 'center' },

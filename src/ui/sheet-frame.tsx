@@ -4,7 +4,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { createStyles } from './create-styles';
 import { BACKDROP_STYLE } from './overlay-sheet';
 import { Text } from './text';
-import { SHEET_WIDTH, SPACING } from './theme';
+import { MAX_BAR_FONT_SCALE, SHEET_WIDTH, SPACING } from './theme';
 
 interface SheetFrameProps {
   title: string;
@@ -24,7 +24,13 @@ export function SheetFrame({ title, leadingButton, trailingButton, isCard, child
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
           <View style={styles.header}>
             <View style={styles.leadingSlot}>{leadingButton}</View>
-            <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
+            <Text
+              role="heading"
+              variant="headline"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <View style={styles.trailingSlot}>{trailingButton}</View>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Button } from './button';
+import { HeaderButton } from './header-button';
 import { SheetFrame } from './sheet-frame';
 import { ToastHost } from './toast-host';
 import { useFitsSheetCard } from './use-fits-sheet-card';
@@ -29,8 +29,8 @@ export function Sheet({ title, onClose, action, children }: SheetProps): ReactEl
       <GestureHandlerRootView>
         <SheetFrame
           title={title}
-          leadingButton={<Button variant="plain" label="Cancel" onPress={onClose} />}
-          trailingButton={action && <Button variant="plain" {...action} />}
+          leadingButton={<HeaderButton label="Cancel" onPress={onClose} />}
+          trailingButton={action && <HeaderButton {...action} />}
           isCard={isCard}
         >
           {children}

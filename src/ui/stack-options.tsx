@@ -1,5 +1,5 @@
 import { router, type NativeStackNavigationOptions } from 'expo-router';
-import { Button } from './button';
+import { HeaderButton } from './header-button';
 
 export const STACK_OPTIONS: NativeStackNavigationOptions = {
   // A screen that crashes before it sets its title would show its route name.
@@ -12,5 +12,5 @@ export const SHEET_OPTIONS: NativeStackNavigationOptions = {
   ...STACK_OPTIONS,
   presentation: 'modal',
   headerTitleAlign: 'center',
-  headerLeft: () => <Button variant="plain" label="Cancel" onPress={() => router.back()} />,
+  headerLeft: () => <HeaderButton label="Cancel" onPress={() => router.back()} />,
 };

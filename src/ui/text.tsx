@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TYPOGRAPHY, type ColorRole } from './theme';
+import { useIsLargeText } from './use-is-large-text';
 import { useTheme } from './use-theme';
 
 /** The largest font size × character count at which an amount fits between two buttons on a 360 pt phone. */
@@ -11,8 +12,10 @@ export interface TextProps extends NativeTextProps {
   color?: ColorRole;
 }
 
-export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactElement {
+export function Text({ variant = 'body', color = 'text', numberOfLines, style, ...props }: TextProps): ReactElement {
   const { colors } = useTheme();
+  // A text that grows fully with large text needs twice the lines to show the same words.
+  const needsMoreLines = useIsLargeText() && !props.adjustsFontSizeToFit && props.maxFontSizeMultiplier === undefined;
   // A long text, such as a dong amount, starts smaller. The system shrinks it further where it still does not fit.
   const fittedStyle = props.adjustsFontSizeToFit &&
     typeof props.children === 'string' && {
@@ -21,6 +24,7 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      numberOfLines={numberOfLines && needsMoreLines ? 2 * numberOfLines : numberOfLines}
       {...props}
       style={[TYPOGRAPHY[variant], fittedStyle, { color: colors[color] }, style]}
     />

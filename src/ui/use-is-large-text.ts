@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { useFontScale } from './use-font-scale';
 
 /** With large text a row has no room for a name and a value side by side. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale > 1.3;
+  return useFontScale() > 1.3;
 }

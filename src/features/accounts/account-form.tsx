@@ -4,7 +4,7 @@ import { ChoiceRow } from '../../components/choice-row';
 import { OptionPicker } from '../../components/option-picker';
 import type { AccountGroup } from '../../core/accounts/account-groups';
 import { useAccountGroups } from '../../hooks/use-account-groups';
-import { Button } from '../../ui/button';
+import { HeaderButton } from '../../ui/header-button';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
@@ -28,7 +28,7 @@ export function AccountForm({ form, onSave, balanceSection, footer }: AccountFor
   const groups = useAccountGroups();
   return (
     <ScrollScreen>
-      <Stack.Screen options={{ headerRight: () => <Button variant="plain" label="Save" onPress={onSave} /> }} />
+      <Stack.Screen options={{ headerRight: () => <HeaderButton label="Save" onPress={onSave} /> }} />
       <TextField
         label="Name"
         value={values.name}

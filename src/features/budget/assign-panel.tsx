@@ -23,7 +23,7 @@ import { createStyles } from '../../ui/create-styles';
 import { IconButton } from '../../ui/icon-button';
 import { ICONS } from '../../ui/icons';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme';
 import { AssignShortcuts } from './assign-shortcuts';
 import { getUnassignedFigure } from './budget-figures';
 import type { BudgetRowActions } from './budget-rows';
@@ -106,13 +106,13 @@ export function AssignPanel({ ref, view, category, nextCategoryId, actions, onCl
             onPress={() => closeAfter(discardInput())}
           />
           <View style={styles.fill}>
-            <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {category.name}
             </Text>
             <Text
               variant="caption"
               color={unassigned.amount < 0 && !isHidden ? 'negative' : 'textSecondary'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {unassigned.label} {formatAmount(unassigned.amount)}
             </Text>
@@ -136,6 +136,7 @@ export function AssignPanel({ ref, view, category, nextCategoryId, actions, onCl
               <Button
                 variant="secondary"
                 label="Next"
+                maxFontScale={MAX_BAR_FONT_SCALE}
                 isDisabled={isInvalid}
                 onPress={() => actions.openKeypad(nextCategoryId)}
                 style={styles.fill}
@@ -143,6 +144,7 @@ export function AssignPanel({ ref, view, category, nextCategoryId, actions, onCl
             )}
             <Button
               label="Done"
+              maxFontScale={MAX_BAR_FONT_SCALE}
               isDisabled={isInvalid}
               onPress={() => closeAfter(saveInput(runUndoableCommand))}
               style={styles.fill}

@@ -61,13 +61,13 @@ export function DayCell({ date, entries = [], isToday, isSelected, onSelect }: D
   );
 }
 
-/** A dot for a schedule and a rectangle for a card. It is hollow once paid. */
+/** A dot for a schedule, a rectangle for a card, and a diamond for either when it is overdue. It is hollow once paid. */
 function EntryMark({ entry, isSelected }: { entry: CalendarEntry; isSelected: boolean }): ReactElement {
   const styles = useStyles();
   const { isHidden } = useMoneyFormatter();
   const color = useTheme().colors[isSelected ? 'onAccent' : getMarkColor(entry, isHidden)];
   const fill = entry.status === 'paid' ? { borderWidth: 1, borderColor: color } : { backgroundColor: color };
-  return <View style={[styles[entry.kind], fill]} />;
+  return <View style={[styles[isOverdue(entry) ? 'overdue' : entry.kind], fill]} />;
 }
 
 function getMarkColor(entry: CalendarEntry, areBalancesHidden: boolean): ColorRole {
@@ -99,4 +99,5 @@ const useStyles = createStyles((colors) => ({
   marks: { height: MARK_SIZE, flexDirection: 'row', gap: 3 },
   schedule: { width: MARK_SIZE, borderRadius: RADIUS.pill },
   card: { width: MARK_SIZE * 1.75, borderRadius: 1 },
+  overdue: { width: MARK_SIZE, transform: [{ rotate: '45deg' }] },
 }));

@@ -7,9 +7,9 @@ import { listOrdinaryPayees, type Payee } from '../../core/payees/payee-queries'
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetScan } from '../../hooks/use-budget-scan';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { Button } from '../../ui/button';
 import type { MenuAction } from '../../ui/controls';
 import { EmptyState } from '../../ui/empty-state';
+import { HeaderButton } from '../../ui/header-button';
 import type { IconSource } from '../../ui/icon';
 import { ICONS } from '../../ui/icons';
 import { SearchField } from '../../ui/search-field';
@@ -63,9 +63,9 @@ export function PayeeListScreen(): ReactElement {
 
   function renderHeaderButton(): ReactElement {
     return selectedIds === null ? (
-      <Button variant="plain" label="Select" isDisabled={payees.length === 0} onPress={() => setSelectedIds([])} />
+      <HeaderButton label="Select" isDisabled={payees.length === 0} onPress={() => setSelectedIds([])} />
     ) : (
-      <Button variant="plain" label="Done" onPress={endSelection} />
+      <HeaderButton label="Done" onPress={endSelection} />
     );
   }
 

@@ -7,7 +7,7 @@ import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
+import { HeaderButton } from '../../ui/header-button';
 import { ICONS } from '../../ui/icons';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
@@ -48,7 +48,7 @@ export function RuleForm({ initialRule }: { initialRule: RuleDraft }): ReactElem
 
   return (
     <>
-      <Stack.Screen options={{ headerRight: () => <Button variant="plain" label="Save" onPress={submitRule} /> }} />
+      <Stack.Screen options={{ headerRight: () => <HeaderButton label="Save" onPress={submitRule} /> }} />
       {isSubmitted && error !== null && <Banner tone="negative" icon={ICONS.error} message={error} />}
       <ScrollScreen>
         <ConditionSection

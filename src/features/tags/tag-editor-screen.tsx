@@ -15,6 +15,7 @@ import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useTags } from '../../hooks/use-tags';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Button } from '../../ui/button';
+import { HeaderButton } from '../../ui/header-button';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
 import { TextField } from '../../ui/text-field';
@@ -67,7 +68,7 @@ export function TagEditorScreen({ tagName }: { tagName: string | null }): ReactE
   return (
     <ScrollScreen>
       <Stack.Screen
-        options={{ headerRight: () => <Button variant="plain" label="Save" onPress={() => submitForm(saveTag)} /> }}
+        options={{ headerRight: () => <HeaderButton label="Save" onPress={() => submitForm(saveTag)} /> }}
       />
       <View aria-hidden style={{ alignItems: 'center' }}>
         <TagChip name={normalizeTagName(name) || 'tag'} color={color} size="large" />

@@ -6,14 +6,11 @@ import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { Button } from '../../ui/button';
 import { createStyles } from '../../ui/create-styles';
 import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { getFieldAmount } from './amount-field';
 import { calculateRemainder } from './split-lines';
 import type { TransactionForm } from './transaction-form';
-
-/** The bar shares a row with the keypad, which cannot scroll. */
-const MAX_FONT_SCALE = 1.3;
 
 interface SaveBarProps {
   form: TransactionForm;
@@ -33,22 +30,33 @@ export function SaveBar({ form, blocker, onAssignRemainder, onSave }: SaveBarPro
     <View style={styles.bar}>
       {blocker !== null && (
         <View style={styles.reason}>
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.text}>
             {blocker}
           </Text>
         </View>
       )}
       {blocker === null && remainder !== 0 && (
         <Touchable aria-live="polite" onPress={onAssignRemainder} style={[styles.reason, styles.remainder]}>
-          <Text variant="secondary" color="warning" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.remainderText}>
+          <Text
+            variant="secondary"
+            color="warning"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.remainderText}
+          >
             {`${remainderText} ${isOverTotal ? 'over' : 'left'}`}
           </Text>
-          <Text variant="caption" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="caption" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {isOverTotal ? 'Balance Lines' : 'Use Remainder'}
           </Text>
         </Touchable>
       )}
-      <Button label="Save" isDisabled={blocker !== null || remainder !== 0} onPress={onSave} style={styles.button} />
+      <Button
+        label="Save"
+        maxFontScale={MAX_BAR_FONT_SCALE}
+        isDisabled={blocker !== null || remainder !== 0}
+        onPress={onSave}
+        style={styles.button}
+      />
     </View>
   );
 }

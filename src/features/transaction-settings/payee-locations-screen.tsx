@@ -6,8 +6,8 @@ import { deletePayeeLocations, listPayeeLocations, type PayeeLocation } from '..
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { HeaderButton } from '../../ui/header-button';
 import { IconButton } from '../../ui/icon-button';
 import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
@@ -26,7 +26,7 @@ export function PayeeLocationsScreen(): ReactElement {
   }
 
   const clearButton = locations.length > 0 && (
-    <Button variant="plain" label="Clear All" onPress={() => deleteLocations('Cleared payee locations', locations)} />
+    <HeaderButton label="Clear All" onPress={() => deleteLocations('Cleared payee locations', locations)} />
   );
   return (
     <>
