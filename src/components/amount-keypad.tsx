@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type DimensionValue } from 'react-native';
 import type { AmountKey } from '../core/money/amount-input';
 import { isZeroDecimalCurrency } from '../core/money/currencies';
 import { NUMBER_FORMAT_SEPARATORS } from '../core/money/number-format';
@@ -11,11 +11,8 @@ import { Text } from '../ui/text';
 import { RADIUS, SPACING } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 
-const UPPER_KEY_ROWS: AmountKey[][] = [
-  ['7', '8', '9', '÷'],
-  ['4', '5', '6', '×'],
-  ['1', '2', '3', '−'],
-];
+/** In a shorter window, such as a phone's in landscape, five rows of keys would leave no room for the form. */
+const MIN_TALL_WINDOW_HEIGHT = 500;
 
 const OPERATOR_LABELS: Partial<Record<AmountKey, string>> = {
   '÷': 'Divide',
@@ -51,31 +48,48 @@ export function AmountKeypad({
   const styles = useStyles();
   const { currencyCode } = useDisplayPreferences();
   const scaleKey = isZeroDecimalCurrency(currencyCode) && !isQuantity ? '000' : '.';
-  const keyRows: AmountKey[][] = [...UPPER_KEY_ROWS, [hasDoubleZeroKey ? '00' : scaleKey, '0', 'backspace', '+']];
+  const { width, height } = useWindowDimensions();
+  const isLandscapePhone = height < MIN_TALL_WINDOW_HEIGHT && width > height;
+  const keyRows = listKeyRows(hasDoubleZeroKey ? '00' : scaleKey, isLandscapePhone);
+  const keyWidth = isLandscapePhone ? '10%' : '25%';
+
   return (
     <View>
-      {keyRows.map((keys) => (
-        <View key={keys[0]} style={styles.row}>
+      {keyRows.map((keys, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
           {keys.map((key) => (
-            <KeypadKey key={key} amountKey={key} onKeyPress={onKeyPress} />
+            <KeypadKey key={key} amountKey={key} width={keyWidth} onKeyPress={onKeyPress} />
           ))}
+          {rowIndex === keyRows.length - 1 && <View style={styles.actions}>{children}</View>}
         </View>
       ))}
-      <View style={styles.row}>
-        <KeypadKey amountKey="sign" onKeyPress={onKeyPress} />
-        <View style={styles.actions}>{children}</View>
-      </View>
     </View>
   );
 }
 
-function KeypadKey({
-  amountKey,
-  onKeyPress,
-}: {
+function listKeyRows(scaleKey: AmountKey, isLandscapePhone: boolean): AmountKey[][] {
+  if (isLandscapePhone) {
+    return [
+      ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0'],
+      ['sign', '÷', '×', '−', '+', scaleKey, 'backspace'],
+    ];
+  }
+  return [
+    ['7', '8', '9', '÷'],
+    ['4', '5', '6', '×'],
+    ['1', '2', '3', '−'],
+    [scaleKey, '0', 'backspace', '+'],
+    ['sign'],
+  ];
+}
+
+interface KeypadKeyProps {
   amountKey: AmountKey;
+  width: DimensionValue;
   onKeyPress: (key: AmountKey) => void;
-}): ReactElement {
+}
+
+function KeypadKey({ amountKey, width, onKeyPress }: KeypadKeyProps): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices();
   const { decimalSeparator } = NUMBER_FORMAT_SEPARATORS[useDisplayPreferences().moneyFormat.numberFormat];
@@ -90,7 +104,11 @@ function KeypadKey({
   }
 
   return (
-    <Touchable aria-label={KEY_LABELS[amountKey] ?? amountKey} onPress={handlePress} style={styles.keyTarget}>
+    <Touchable
+      aria-label={KEY_LABELS[amountKey] ?? amountKey}
+      onPress={handlePress}
+      style={[styles.keyTarget, { width }]}
+    >
       <View style={[styles.key, isOperator && styles.operatorKey]}>
         {amountKey === 'backspace' ? (
           <Icon source={{ ios: 'delete.backward', material: 'backspace' }} color="text" />
@@ -108,7 +126,7 @@ const KEY_PADDING = SPACING.xs / 2;
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row' },
-  keyTarget: { width: '25%', minHeight: 52, padding: KEY_PADDING },
+  keyTarget: { minHeight: 52, padding: KEY_PADDING },
   key: {
     flex: 1,
     alignItems: 'center',

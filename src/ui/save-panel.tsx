@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { BottomPanel } from './bottom-panel';
 import { Button } from './button';
 import { createStyles } from './create-styles';
 import { ErrorText } from './error-text';
+import { FormPanel } from './form-panel';
 import { Text } from './text';
 import { SPACING } from './theme';
 
@@ -20,7 +20,7 @@ interface SavePanelProps {
 export function SavePanel({ hint, errorMessage, isDisabled, onSave }: SavePanelProps): ReactElement {
   const styles = useStyles();
   return (
-    <BottomPanel>
+    <FormPanel>
       {(errorMessage ?? hint) !== undefined && (
         <View style={styles.message}>
           {errorMessage === undefined ? (
@@ -33,7 +33,7 @@ export function SavePanel({ hint, errorMessage, isDisabled, onSave }: SavePanelP
         </View>
       )}
       <Button label="Save" isDisabled={isDisabled} onPress={onSave} />
-    </BottomPanel>
+    </FormPanel>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardClearance } from './form-panel';
 import { READABLE_WIDTH, SPACING } from './theme';
 
 interface ScrollScreenProps {
@@ -14,12 +15,14 @@ interface ScrollScreenProps {
 
 /** A scrolling page of sections. It keeps the focused field above the keyboard. */
 export function ScrollScreen({ children, bottomClearance = 0, refresh }: ScrollScreenProps): ReactElement {
+  const keyboardClearance = useKeyboardClearance();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg + bottomClearance;
   return (
     <KeyboardAwareScrollView
-      bottomOffset={SPACING.xxl * 3}
+      bottomOffset={keyboardClearance}
       refreshControl={refresh && <RefreshControl {...refresh} />}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       contentContainerStyle={[READABLE_WIDTH, { padding: SPACING.lg, paddingBottom, gap: SPACING.xl }]}
     >
       {children}

@@ -6,7 +6,12 @@ import { SheetFrame } from './sheet-frame';
 import { ToastHost } from './toast-host';
 import { useFitsSheetCard } from './use-fits-sheet-card';
 
-const SYSTEM_PRESENTATION: ModalProps = { animationType: 'slide', presentationStyle: 'formSheet' };
+const SYSTEM_PRESENTATION: ModalProps = {
+  animationType: 'slide',
+  presentationStyle: 'formSheet',
+  // The default on an iPhone is portrait only.
+  supportedOrientations: ['portrait', 'portrait-upside-down', 'landscape'],
+};
 const CARD_PRESENTATION: ModalProps = { animationType: 'fade', transparent: true };
 
 interface SheetProps {

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READABLE_WIDTH, SPACING } from './theme';
 
@@ -10,9 +11,10 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
   bottomClearance?: number;
 }
 
-/** A virtualized list that fills its screen, at a readable width and clear of the home bar. */
+/** A virtualized list that fills its screen, at a readable width and clear of the home bar and the keyboard. */
 export function VirtualList<Item>({ bottomClearance = 0, ...props }: VirtualListProps<Item>): ReactElement {
-  const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg + bottomClearance;
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight) + SPACING.lg + bottomClearance;
   return (
     <View style={[READABLE_WIDTH, { flex: 1 }]}>
       <FlashList

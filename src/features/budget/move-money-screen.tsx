@@ -68,7 +68,7 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
 
   return (
     <>
-      <ScrollView contentContainerStyle={[READABLE_WIDTH, styles.content]}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[READABLE_WIDTH, styles.content]}>
         <View style={styles.amount}>
           <AmountDisplay input={input} evaluation={evaluation} />
           {refusal === 'exceedsToBudget' ? (

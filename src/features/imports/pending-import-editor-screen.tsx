@@ -12,10 +12,10 @@ import { useServices } from '../../hooks/use-services';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Banner } from '../../ui/banner';
-import { BottomPanel } from '../../ui/bottom-panel';
 import { Button } from '../../ui/button';
 import { createStyles } from '../../ui/create-styles';
 import { EmptyState } from '../../ui/empty-state';
+import { FormPanel } from '../../ui/form-panel';
 import { ICONS } from '../../ui/icons';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Text } from '../../ui/text';
@@ -92,7 +92,7 @@ export function PendingImportEditorScreen({ importId }: { importId: string }): R
           onPress={() => discardImport(record).then(finishEditing)}
         />
       </ScrollScreen>
-      <BottomPanel>
+      <FormPanel>
         <View style={styles.actions}>
           <Button
             variant="secondary"
@@ -107,7 +107,7 @@ export function PendingImportEditorScreen({ importId }: { importId: string }): R
             style={styles.action}
           />
         </View>
-      </BottomPanel>
+      </FormPanel>
     </>
   );
 }

@@ -1,17 +1,12 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { toast } from 'sonner-native';
 import { NotesField } from '../../components/notes-field';
 import { getDisplayNames } from '../../core/accounts/get-display-names';
 import { getCategorySide } from '../../core/transactions/category-side';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { BottomPanel } from '../../ui/bottom-panel';
+import { FormPanel, useKeyboardClearance } from '../../ui/form-panel';
 import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
@@ -35,9 +30,6 @@ import {
 } from './split-lines';
 import { TransactionFields } from './transaction-fields';
 import type { FormEntries, SplitLineForm, TransactionForm } from './transaction-form';
-
-/** Keeps the Save bar and the tag suggestions under a focused field clear of the system keyboard. */
-const KEYBOARD_CLEARANCE = 3 * MIN_TOUCH_SIZE;
 
 /** On the smallest phones, a row at this offset in the card is the last one above the keypad. */
 const LAST_VISIBLE_ROW_OFFSET = 2 * MIN_TOUCH_SIZE + SPACING.sm;
@@ -70,7 +62,7 @@ export function TransactionEditor({
   const names = useBudgetQuery(getDisplayNames);
   const hasCategory = useBudgetQuery(getCategorySide, form.accountId, form.payee.payeeId) !== 'none';
   const formToSave = hasCategory && form.lines.length === 0 ? form : { ...form, categoryId: null };
-  const bottomInset = useSafeAreaInsets().bottom;
+  const keyboardClearance = useKeyboardClearance();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   // The amount that the keypad edits. Null hides the keypad.
   const [activeFieldId, setActiveFieldId] = useState<string | null>(
@@ -141,7 +133,7 @@ export function TransactionEditor({
     <>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={keyboardClearance}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={hideKeypad}
         contentContainerStyle={CONTENT_STYLE}
@@ -174,20 +166,18 @@ export function TransactionEditor({
         </Section>
         {footer}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: bottomInset }}>
-        <BottomPanel>
-          {activeFieldId === null ? (
-            saveBar
-          ) : (
-            <EntryKeypad
-              field={getAmountField(form, activeFieldId)}
-              onEdit={(editField) => editAmount(activeFieldId, editField)}
-            >
-              {saveBar}
-            </EntryKeypad>
-          )}
-        </BottomPanel>
-      </KeyboardStickyView>
+      <FormPanel>
+        {activeFieldId === null ? (
+          saveBar
+        ) : (
+          <EntryKeypad
+            field={getAmountField(form, activeFieldId)}
+            onEdit={(editField) => editAmount(activeFieldId, editField)}
+          >
+            {saveBar}
+          </EntryKeypad>
+        )}
+      </FormPanel>
     </>
   );
 }
