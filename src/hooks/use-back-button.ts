@@ -3,16 +3,16 @@ import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Replaces Android's back action while the calling component is mounted on the focused screen. */
-export function useBackButton(onPress: () => void): void {
+export function useBackButton(onPress: () => void, isEnabled = true): void {
   const isFocused = useIsFocused();
   const handlePress = useEffectEvent(() => {
     onPress();
     return true;
   });
   useEffect(() => {
-    if (isFocused && Platform.OS === 'android') {
+    if (isEnabled && isFocused && Platform.OS === 'android') {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
       return () => subscription.remove();
     }
-  }, [isFocused]);
+  }, [isEnabled, isFocused]);
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { PasswordForm } from '../../components/password-form';
 import type { MovedBudget } from '../../core/runtime/find-moved-budget';
+import { useBackButton } from '../../hooks/use-back-button';
 import { Button } from '../../ui/button';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Text } from '../../ui/text';
@@ -13,6 +14,8 @@ export function BudgetPickerScreen(): ReactElement {
   const { choice, needsKeyPassword, isOpening, progress, error, openBudget, submitKeyPassword, cancelOpening } =
     useOpenBudget();
   const [movedBudget, setMovedBudget] = useState<MovedBudget | null>(null);
+  const canCancel = choice?.source === 'remote' && (isOpening || needsKeyPassword);
+  useBackButton(cancelOpening, canCancel);
 
   if (choice !== undefined && (isOpening || needsKeyPassword)) {
     return (
@@ -35,7 +38,7 @@ export function BudgetPickerScreen(): ReactElement {
           </>
         )}
         {progress && <DownloadSteps progress={progress} />}
-        {choice.source === 'remote' && <Button variant="plain" label="Cancel" onPress={cancelOpening} />}
+        {canCancel && <Button variant="plain" label="Cancel" onPress={cancelOpening} />}
       </ScrollScreen>
     );
   }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { MovedBudget } from '../../core/runtime/find-moved-budget';
 import type { BudgetChoice } from '../../core/runtime/switch-budget';
 import { formatServerAddress } from '../../core/server/format-server-address';
+import { useBackButton } from '../../hooks/use-back-button';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
@@ -19,6 +20,8 @@ export function MovedServerPrompt({
   onChoose,
   onClose,
 }: MovedServerPromptProps): ReactElement {
+  useBackButton(onClose);
+
   function chooseBudget(choice: BudgetChoice): void {
     onClose();
     onChoose(choice);

@@ -4,6 +4,7 @@ import { foldText } from '../../core/encoding/fold-text';
 import { countPayeeTransactions } from '../../core/payees/count-payee-transactions';
 import { deletePayees } from '../../core/payees/edit-payees';
 import { listOrdinaryPayees, type Payee } from '../../core/payees/payee-queries';
+import { useBackButton } from '../../hooks/use-back-button';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetScan } from '../../hooks/use-budget-scan';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
@@ -35,6 +36,7 @@ export function PayeeListScreen(): ReactElement {
   const searchTerm = foldText(searchText.trim());
   const selectedPayees = payees.filter((payee) => selectedIds?.includes(payee.id));
   const endSelection = (): void => setSelectedIds(null);
+  useBackButton(endSelection, selectedIds !== null);
 
   function removePayees(removedPayees: Payee[]): void {
     const payeeIds = removedPayees.map((payee) => payee.id);

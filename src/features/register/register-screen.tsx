@@ -8,6 +8,7 @@ import { SyncBanner } from '../../components/sync-banner';
 import { listAccounts } from '../../core/accounts/list-accounts';
 import type { Setting } from '../../core/settings/settings-store';
 import type { StatusFilter } from '../../core/transactions/list-register-transactions';
+import { useBackButton } from '../../hooks/use-back-button';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useSetting } from '../../hooks/use-setting';
 import type { MenuAction } from '../../ui/controls';
@@ -39,13 +40,15 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
   const title = account?.name ?? 'All Accounts';
   const isSearching = searchText !== null;
 
-  if (accountId !== null && account === undefined) {
-    return <MissingAccount />;
-  }
-
   function closeSearch(): void {
     setSearchText(null);
     setStatus('all');
+  }
+
+  useBackButton(closeSearch, isSearching && selection.selectedIds === null);
+
+  if (accountId !== null && account === undefined) {
+    return <MissingAccount />;
   }
 
   const menuSections: MenuAction[][] = [
