@@ -5,7 +5,7 @@ import { listAccounts, type Account } from '../../core/accounts/list-accounts';
 import { getAccountNotes, updateAccount } from '../../core/accounts/update-account';
 import type { Change } from '../../core/changes/change';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -32,20 +32,19 @@ function AccountEditor({ account }: { account: Account }): ReactElement {
   const form = useAccountForm({ name, kind, groupId, notes: useBudgetQuery(getAccountNotes, id) }, id);
   const isUnused = !useBudgetQuery(hasTransactions, id);
   const [isCloseSheetOpen, setIsCloseSheetOpen] = useState(false);
-  const closeForm = useDiscardConfirmation(form.hasChanges);
+  const submitForm = useFormSubmission(form.hasChanges);
 
   /** Saves the form's edits, and runs `command` in the same change. Returns whether it was committed. */
   function saveAccount(description: string, command?: (change: Change) => void): boolean {
     if (!form.validateName()) {
       return false;
     }
-    const committedChange = runCommand(description, (change) => {
-      updateAccount(change, id, form.patch);
-      command?.(change);
-    });
-    if (committedChange !== null) {
-      closeForm();
-    }
+    const committedChange = submitForm(() =>
+      runCommand(description, (change) => {
+        updateAccount(change, id, form.patch);
+        command?.(change);
+      }),
+    );
     return committedChange !== null;
   }
 

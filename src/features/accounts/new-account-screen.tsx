@@ -3,7 +3,7 @@ import { AmountRow } from '../../components/amount-row';
 import { isDebtKind } from '../../core/accounts/account-kind';
 import { createAccount } from '../../core/accounts/create-account';
 import { negateAmount } from '../../core/money/amount';
-import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
@@ -15,14 +15,14 @@ export function NewAccountScreen(): ReactElement {
   const form = useAccountForm({ name: '', kind: 'checking', groupId: null, notes: '' });
   const [enteredAmount, setEnteredAmount] = useState(0);
   const [isOffBudget, setIsOffBudget] = useState(false);
-  const closeForm = useDiscardConfirmation(form.hasChanges || enteredAmount !== 0);
+  const submitForm = useFormSubmission(form.hasChanges || enteredAmount !== 0);
   const isDebt = isDebtKind(form.values.kind);
 
   function saveAccount(): void {
     const startingBalance = isDebt ? negateAmount(enteredAmount) : enteredAmount;
     const draft = { ...form.values, isOffBudget, startingBalance };
-    if (form.validateName() && runCommand(`Added ${draft.name.trim()}`, (change) => createAccount(change, draft))) {
-      closeForm();
+    if (form.validateName()) {
+      submitForm(() => runCommand(`Added ${draft.name.trim()}`, (change) => createAccount(change, draft)));
     }
   }
 

@@ -13,8 +13,7 @@ import {
   evaluateAmountInput,
   isEnteringQuantity,
 } from '../../core/money/amount-input';
-import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
-import { useServices } from '../../hooks/use-services';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { Button } from '../../ui/button';
@@ -37,14 +36,13 @@ const REFUSAL_TEXTS: Record<MoveRefusal, string> = {
 
 export function MoveMoneyScreen({ month, categoryId }: { month?: string; categoryId?: string }): ReactElement {
   const styles = useStyles();
-  const { haptics } = useServices();
   const runCommand = useUndoableCommand();
   const view = useBudgetView(month);
   const endpoints = listMoveEndpoints(view);
   const suggestion = suggestMove(endpoints, categoryId);
   const [{ sourceId, targetId }, setRoute] = useState<MoveRoute>(suggestion);
   const [input, setInput] = useState(createAmountInput(suggestion.amount));
-  const closeScreen = useDiscardConfirmation(input.expression !== '' && !input.isPrefilled);
+  const submitForm = useFormSubmission(input.expression !== '' && !input.isPrefilled);
 
   const source = endpoints.find(({ id }) => id === sourceId);
   const target = endpoints.find(({ id }) => id === targetId);
@@ -60,10 +58,9 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
       return;
     }
     const move = { month: view.month, sourceCategoryId: source.id, targetCategoryId: target.id, amount };
-    if (runCommand(`Moved money from ${source.name} to ${target.name}`, (change) => moveMoney(change, move))) {
-      haptics.playFeedback('success');
-      closeScreen();
-    }
+    submitForm(() =>
+      runCommand(`Moved money from ${source.name} to ${target.name}`, (change) => moveMoney(change, move)),
+    );
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { applyBudgetPreset, planBudgetPreset, type BudgetPreset } from '../../core/budget/budget-presets';
@@ -6,7 +5,7 @@ import { formatMonth } from '../../core/dates/format-date';
 import { getMonth } from '../../core/dates/month';
 import { formatCount } from '../../core/encoding/format-count';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useServices } from '../../hooks/use-services';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { BottomPanel } from '../../ui/bottom-panel';
@@ -36,8 +35,7 @@ const PRESET_OPTIONS = [
 /** Sets every category of a month at once, after a preview of each change and of the resulting To Budget. */
 export function SetAmountsScreen({ month: requestedMonth }: { month?: string }): ReactElement {
   const styles = useStyles();
-  const router = useRouter();
-  const { haptics } = useServices();
+  const submitForm = useFormSubmission(false);
   const runCommand = useUndoableCommand();
   const view = useBudgetView(requestedMonth);
   const { month } = view;
@@ -52,12 +50,9 @@ export function SetAmountsScreen({ month: requestedMonth }: { month?: string }):
   const unassigned = getUnassignedFigure(view);
 
   function applyPreset(): void {
-    if (
-      runCommand(`Set ${formatMonth(month)} to ${outcome}`, (change) => applyBudgetPreset(change, { preset, month }))
-    ) {
-      haptics.playFeedback('success');
-      router.back();
-    }
+    submitForm(() =>
+      runCommand(`Set ${formatMonth(month)} to ${outcome}`, (change) => applyBudgetPreset(change, { preset, month })),
+    );
   }
 
   return (
