@@ -31,6 +31,7 @@ export function BudgetList({ view, rows, selectedCategoryId, actions }: BudgetLi
   const refresh = useSyncRefresh();
   const columnWidth = useColumnWidth(view);
   const [viewportHeight, setViewportHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const selectedIndex = rows.findIndex(({ id }) => id === selectedCategoryId);
 
   // The viewport shrinks after the selection, when the keypad has been laid out.
@@ -40,7 +41,11 @@ export function BudgetList({ view, rows, selectedCategoryId, actions }: BudgetLi
     }
   }, [selectedIndex, viewportHeight]);
 
-  function renderRow({ item: row, index, target }: ListRenderItemInfo<BudgetRow>): ReactElement {
+  function renderRow({ item: row, index, target }: ListRenderItemInfo<BudgetRow>): ReactElement | null {
+    // A list that mounts under another screen measures no header, and pins its first group until the next scroll event.
+    if (target === 'StickyHeader' && !isScrolled) {
+      return null;
+    }
     switch (row.type) {
       case 'group':
         return (
@@ -89,6 +94,7 @@ export function BudgetList({ view, rows, selectedCategoryId, actions }: BudgetLi
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
         renderItem={renderRow}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         stickyHeaderIndices={rows.flatMap(({ type }, index) => (type === 'group' ? [index] : []))}
         bottomClearance={ADD_BUTTON_CLEARANCE}
         ListHeaderComponent={
