@@ -10,7 +10,7 @@ import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { AccountForm } from './account-form';
-import { CloseAccountSheet } from './close-account-sheet';
+import { CloseAccountForm } from './close-account-form';
 import { useAccountForm } from './use-account-form';
 
 export function EditAccountScreen({ accountId }: { accountId: string }): ReactElement {
@@ -31,7 +31,7 @@ function AccountEditor({ account }: { account: Account }): ReactElement {
   const runCommand = useUndoableCommand();
   const form = useAccountForm({ name, kind, groupId, notes: useBudgetQuery(getAccountNotes, id) }, id);
   const isUnused = !useBudgetQuery(hasTransactions, id);
-  const [isCloseSheetOpen, setIsCloseSheetOpen] = useState(false);
+  const [isCloseFormOpen, setIsCloseFormOpen] = useState(false);
   const submitForm = useFormSubmission(form.hasChanges);
 
   /** Saves the form's edits, and runs `command` in the same change. Returns whether it was committed. */
@@ -60,7 +60,7 @@ function AccountEditor({ account }: { account: Account }): ReactElement {
     if (account.leafBalance === 0) {
       saveAndCloseAccount();
     } else if (form.validateName()) {
-      setIsCloseSheetOpen(true);
+      setIsCloseFormOpen(true);
     }
   }
 
@@ -73,16 +73,9 @@ function AccountEditor({ account }: { account: Account }): ReactElement {
   ) : (
     <Button variant="destructive" label={isUnused ? 'Delete Account' : 'Close Account'} onPress={requestClose} />
   );
-  return (
-    <>
-      <AccountForm form={form} onSave={() => saveAccount(`Edited ${name}`)} footer={footer} />
-      {isCloseSheetOpen && !account.isClosed && (
-        <CloseAccountSheet
-          account={account}
-          onConfirm={saveAndCloseAccount}
-          onClose={() => setIsCloseSheetOpen(false)}
-        />
-      )}
-    </>
+  return isCloseFormOpen && !account.isClosed ? (
+    <CloseAccountForm account={account} onConfirm={saveAndCloseAccount} onCancel={() => setIsCloseFormOpen(false)} />
+  ) : (
+    <AccountForm form={form} onSave={() => saveAccount(`Edited ${name}`)} footer={footer} />
   );
 }

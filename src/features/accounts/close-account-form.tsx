@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AccountPicker } from '../../components/account-picker';
@@ -6,24 +7,27 @@ import { CategoryPicker } from '../../components/category-picker';
 import type { BalanceTransfer } from '../../core/accounts/close-account';
 import { getDisplayNames } from '../../core/accounts/get-display-names';
 import type { Account } from '../../core/accounts/list-accounts';
+import { useBackButton } from '../../hooks/use-back-button';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { Button } from '../../ui/button';
 import { createStyles } from '../../ui/create-styles';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
-import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 
-interface CloseAccountSheetProps {
+interface CloseAccountFormProps {
   account: Account;
   onConfirm: (transfer: BalanceTransfer) => void;
-  onClose: () => void;
+  onCancel: () => void;
 }
 
-/** Asks where the balance of an account goes before it is closed. */
-export function CloseAccountSheet({ account, onConfirm, onClose }: CloseAccountSheetProps): ReactElement {
+/**
+ * Asks where the balance of an account goes before it is closed. It replaces the editor instead of opening above it,
+ * because iOS cannot dismiss a modal route while a sheet of that route closes.
+ */
+export function CloseAccountForm({ account, onConfirm, onCancel }: CloseAccountFormProps): ReactElement {
   const styles = useStyles();
   const names = useBudgetQuery(getDisplayNames);
   const [destinationId, setDestinationId] = useState('');
@@ -33,8 +37,10 @@ export function CloseAccountSheet({ account, onConfirm, onClose }: CloseAccountS
   const category = names.categories[categoryId ?? ''];
   const needsCategory = destination !== undefined && destination.isOffBudget !== account.isOffBudget;
   const closePicker = (): void => setOpenPicker(null);
+  useBackButton(onCancel);
   return (
-    <Sheet title="Close Account" onClose={onClose}>
+    <>
+      <Stack.Screen options={{ headerRight: undefined }} />
       <ScrollScreen>
         <View style={styles.summary}>
           <AmountText amount={account.leafBalance} variant="display" showSymbol />
@@ -55,6 +61,7 @@ export function CloseAccountSheet({ account, onConfirm, onClose }: CloseAccountS
           isDisabled={destination === undefined || (needsCategory && category === undefined)}
           onPress={() => onConfirm({ accountId: destinationId, categoryId: needsCategory ? categoryId : null })}
         />
+        <Button variant="plain" label="Keep Account Open" onPress={onCancel} />
       </ScrollScreen>
       {openPicker === 'account' && (
         <AccountPicker
@@ -68,7 +75,7 @@ export function CloseAccountSheet({ account, onConfirm, onClose }: CloseAccountS
       {openPicker === 'category' && (
         <CategoryPicker selectedId={categoryId} onSelect={setCategoryId} onClose={closePicker} />
       )}
-    </Sheet>
+    </>
   );
 }
 
