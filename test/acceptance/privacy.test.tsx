@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { globSync } from 'node:fs';
+import { Pressable, Switch, View } from 'react-native';
 import { toast } from 'sonner-native';
 import { MemoryStore } from '../../dev/fakes/memory-store';
 import { APP_LOCK_TIMEOUT_MS, IS_APP_LOCK_ENABLED } from '../../src/core/runtime/app-lock';
@@ -8,6 +9,7 @@ import { startIntegrations } from '../../src/core/runtime/start-integrations';
 import { HIDE_BALANCES } from '../../src/core/settings/display-settings';
 import { insertAccount } from '../support/builders';
 import { createFullBudget } from '../support/create-full-budget';
+import { findInaccessibleControls } from '../support/find-inaccessible-controls';
 import { findShownAmounts } from '../support/find-shown-amounts';
 import { registerCleanup } from '../support/register-cleanup';
 import { pressButton, pressKeys, renderApp } from '../support/render-app';
@@ -42,16 +44,35 @@ describe('Hide Balances', () => {
     await act(() => jest.advanceTimersByTimeAsync(500));
   }
 
-  it.each(ROUTE_PATHS)('leaves no amount on %s', async (routePath) => {
+  // Rendering every route is slow, so the accessibility check shares each render.
+  it.each(ROUTE_PATHS)('leaves no amount and no inaccessible control on %s', async (routePath) => {
     await renderRoute(routePath, { areBalancesHidden: true });
 
     expect(findShownAmounts(screen.toJSON())).toEqual([]);
+    expect(findInaccessibleControls(screen.toJSON())).toEqual([]);
   });
 
   it.each(['/accounts/[accountId]', '/tags'])('is what hides the amounts on %s', async (routePath) => {
     await renderRoute(routePath, { areBalancesHidden: false });
 
     expect(findShownAmounts(screen.toJSON())).toContainEqual(expect.stringContaining('735.19'));
+  });
+});
+
+describe('findInaccessibleControls', () => {
+  it.each([
+    ['no label', <Pressable key="label" role="button" />],
+    ['no role', <Pressable key="role" aria-label="Save" />],
+    [
+      'accessible ancestor',
+      <View key="ancestor" accessible>
+        <Switch aria-label="Cleared" />
+      </View>,
+    ],
+  ])('reports %s', async (problem, element) => {
+    await render(element);
+
+    expect(findInaccessibleControls(screen.toJSON())).toEqual([expect.stringContaining(problem)]);
   });
 });
 
