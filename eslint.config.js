@@ -37,19 +37,39 @@ module.exports = defineConfig([
       'no-restricted-globals': [
         'error',
         ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({ name, message: 'Use sendServerRequest.' })),
-        ...['Buffer', 'Temporal', 'WebAssembly', 'crypto', 'document', 'localStorage', 'window'].map((name) =>
-          createHermesBan({ name }),
-        ),
+        ...[
+          'Buffer',
+          'CompressionStream',
+          'DecompressionStream',
+          'SharedArrayBuffer',
+          'Temporal',
+          'WebAssembly',
+          'crypto',
+          'document',
+          'indexedDB',
+          'localStorage',
+          'location',
+          'navigator',
+          'window',
+        ].map((name) => createHermesBan({ name })),
       ],
       'no-restricted-properties': [
         'error',
-        createHermesBan({ property: 'toSorted' }),
-        createHermesBan({ property: 'formatToParts' }),
-        createHermesBan({ object: 'Array', property: 'fromAsync' }),
-        createHermesBan({ object: 'Uint8Array', property: 'fromBase64' }),
-        ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) =>
-          createHermesBan({ object: 'Intl', property }),
+        ...['formatRange', 'formatToParts', 'toBase64', 'toHex', 'toSorted'].map((property) =>
+          createHermesBan({ property }),
         ),
+        createHermesBan({ object: 'Array', property: 'fromAsync' }),
+        ...['fromBase64', 'fromHex'].map((property) => createHermesBan({ object: 'Uint8Array', property })),
+        ...[
+          'DisplayNames',
+          'DurationFormat',
+          'ListFormat',
+          'Locale',
+          'PluralRules',
+          'RelativeTimeFormat',
+          'Segmenter',
+          'supportedValuesOf',
+        ].map((property) => createHermesBan({ object: 'Intl', property })),
         ...['getExpoPushTokenAsync', 'getDevicePushTokenAsync'].map((property) => ({
           property,
           message: 'A push token contacts a third party.',
