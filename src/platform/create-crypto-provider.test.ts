@@ -10,7 +10,20 @@ describe('createCryptoProvider', () => {
   ])("derives Actual's key with %i iterations", async (iterationCount, expectedKey) => {
     const key = await cryptoProvider.deriveKey('password', 'c2FsdA==', iterationCount);
 
-    expect(key.toString('base64')).toBe(expectedKey);
+    expect(Buffer.from(key).toString('base64')).toBe(expectedKey);
+  });
+
+  it('returns the ciphertext as a plain Uint8Array, which a native module accepts', () => {
+    const { ciphertext } = cryptoProvider.encryptBytes(crypto.randomBytes(32), Uint8Array.of(1, 2, 3));
+
+    expect(ciphertext.constructor.name).toBe('Uint8Array');
+  });
+
+  it('returns the plaintext as a plain Uint8Array, which a native module accepts', () => {
+    const key = crypto.randomBytes(32);
+    const data = cryptoProvider.encryptBytes(key, Uint8Array.of(1, 2, 3));
+
+    expect(cryptoProvider.decryptBytes(key, data).constructor.name).toBe('Uint8Array');
   });
 
   it('rejects data that was encrypted with another key', () => {
