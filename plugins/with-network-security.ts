@@ -1,6 +1,8 @@
 import {
   AndroidConfig,
+  CodeGenerator,
   withAndroidManifest,
+  withAppDelegate,
   withDangerousMod,
   withInfoPlist,
   withPlugins,
@@ -50,6 +52,20 @@ const withTransportSecurityExceptions: ConfigPlugin = (config) =>
     return mod;
   });
 
+/** On iOS, the shared cache writes responses to disk with their request headers, which include the session token. */
+const withDisabledUrlCache: ConfigPlugin = (config) =>
+  withAppDelegate(config, (mod) => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'url-cache',
+      src: mod.modResults.contents,
+      newSrc: '    URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0, directory: nil)',
+      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return mod;
+  });
+
 const withNetworkSecurityFile: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     'android',
@@ -70,6 +86,11 @@ const withNetworkSecurityAttribute: ConfigPlugin = (config) =>
 
 /** Lets release builds reach self-hosted servers: plain HTTP on private networks, and CAs that the user installed. */
 const withNetworkSecurity: ConfigPlugin = (config) =>
-  withPlugins(config, [withTransportSecurityExceptions, withNetworkSecurityFile, withNetworkSecurityAttribute]);
+  withPlugins(config, [
+    withTransportSecurityExceptions,
+    withDisabledUrlCache,
+    withNetworkSecurityFile,
+    withNetworkSecurityAttribute,
+  ]);
 
 export default withNetworkSecurity;

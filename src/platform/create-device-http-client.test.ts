@@ -67,6 +67,17 @@ describe('a request with a trusted fingerprint', () => {
   });
 });
 
+describe('a request without a trusted fingerprint', () => {
+  it('forbids the caching of its response', async () => {
+    fetch.mockResolvedValue(new Response('ok'));
+
+    await createClient().httpClient.sendRequest(createRequest());
+
+    const [, { headers }] = fetch.mock.lastCall;
+    expect(headers).toEqual({ 'X-Key': 'secret', 'Cache-Control': 'no-store' });
+  });
+});
+
 describe('a request without a trusted fingerprint that fetch fails', () => {
   it('reports the fingerprint of an untrusted certificate', async () => {
     const { httpClient } = createClient({ untrustedFingerprint: 'EF:01' });

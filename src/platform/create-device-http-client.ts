@@ -31,12 +31,12 @@ interface PinnedHttpModule {
  */
 export function createDeviceHttpClient(nativeModule: PinnedHttpModule | null): HttpClient {
   if (nativeModule === null) {
-    return fetchHttpClient;
+    return { sendRequest: sendUncachedRequest };
   }
   return {
     async sendRequest(request) {
       if (request.trustedFingerprint === undefined) {
-        return fetchHttpClient.sendRequest(request).catch(async (error: unknown) => {
+        return sendUncachedRequest(request).catch(async (error: unknown) => {
           throw (await findCertificateError(nativeModule, request)) ?? error;
         });
       }
@@ -47,6 +47,11 @@ export function createDeviceHttpClient(nativeModule: PinnedHttpModule | null): H
       return result;
     },
   };
+}
+
+/** Android's `fetch` stores responses in a disk cache, which sign-out does not erase. */
+function sendUncachedRequest(request: HttpRequest): Promise<HttpResponse> {
+  return fetchHttpClient.sendRequest({ ...request, headers: { ...request.headers, 'Cache-Control': 'no-store' } });
 }
 
 /** Connects to the origin of a failed request, without its headers or body, to see whether the certificate failed it. */
