@@ -6,12 +6,17 @@ const zipWithPassword = jest.fn();
 const authenticateAsync = jest.fn();
 const getEnrolledLevelAsync = jest.fn();
 const enableAppSwitcherProtectionAsync = jest.fn();
+const allowScreenCaptureAsync = jest.fn();
 const preventScreenCaptureAsync = jest.fn();
 
 jest.doMock('react-native', () => ({ Platform }));
 jest.doMock('expo', () => ({ requireOptionalNativeModule }));
 jest.doMock('expo-sharing', () => ({}));
-jest.doMock('expo-screen-capture', () => ({ enableAppSwitcherProtectionAsync, preventScreenCaptureAsync }));
+jest.doMock('expo-screen-capture', () => ({
+  enableAppSwitcherProtectionAsync,
+  allowScreenCaptureAsync,
+  preventScreenCaptureAsync,
+}));
 jest.doMock('expo-file-system', () => ({
   Paths: { document: { uri: 'file:///My%20Documents/' }, join: ({ uri }, path) => uri + path },
   Directory,
@@ -61,6 +66,16 @@ describe('createDeviceBackupServices', () => {
     await createServices(platform).appSwitcherProtection.setEnabled(true);
 
     expect(expectedFunction).toHaveBeenCalledTimes(1);
+  });
+
+  it('clears the protection on Android first, so that a recreated activity also gets it', async () => {
+    const calls = [];
+    allowScreenCaptureAsync.mockImplementationOnce(() => calls.push('allow'));
+    preventScreenCaptureAsync.mockImplementationOnce(() => calls.push('prevent'));
+
+    await createServices('android').appSwitcherProtection.setEnabled(true);
+
+    expect(calls).toEqual(['allow', 'prevent']);
   });
 
   it.each([
