@@ -7,6 +7,7 @@ import { NUMBER_FORMAT_SEPARATORS } from '../core/money/number-format';
 import { useDisplayPreferences } from '../hooks/use-display-preferences';
 import { createStyles } from '../ui/create-styles';
 import { Text, type TextProps } from '../ui/text';
+import { MAX_BAR_FONT_SCALE } from '../ui/theme';
 
 interface AmountDisplayProps extends Pick<TextProps, 'variant' | 'color'> {
   input: AmountInput;
@@ -30,7 +31,7 @@ export function AmountDisplay({
     variant,
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
-    maxFontSizeMultiplier: 1.3,
+    maxFontSizeMultiplier: variant === 'headline' ? 2 : MAX_BAR_FONT_SCALE,
     style: styles.figures,
   };
 

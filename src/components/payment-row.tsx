@@ -47,7 +47,7 @@ export function PaymentRow({ title, subtitle, amount, isEstimate, status, onPres
         )}
       </View>
       <View style={lineStyle}>
-        <Text variant="caption" color="textSecondary" numberOfLines={isLargeText ? 2 : 1} style={styles.text}>
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.text}>
           {subtitle}
         </Text>
         <StatusBadge {...status} />

@@ -4,6 +4,7 @@ import { parseTags } from '../core/encoding/parse-tags';
 import { createStyles } from '../ui/create-styles';
 import { Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
+import { useIsLargeText } from '../ui/use-is-large-text';
 import { TagChip } from './tag-chip';
 
 interface TransactionDetailsProps {
@@ -25,12 +26,13 @@ export function TransactionDetails({
   notes,
 }: TransactionDetailsProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const words: string[] = notes?.match(/\S+/g) ?? [];
   const tagNames = parseTags(words.filter((word) => word.lastIndexOf('#') === 0).join(' ')).slice(0, MAX_CHIP_COUNT);
   const otherWords = words.filter((word) => !tagNames.some((name) => word === `#${name}`));
   const details = [...context, otherWords.join(' ')].filter(Boolean);
   return (
-    <View style={styles.details}>
+    <View style={isLargeText ? styles.stackedDetails : styles.details}>
       <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.text}>
         <Text variant="caption" color={isUncategorized ? 'warning' : 'textSecondary'}>
           {title}
@@ -38,7 +40,7 @@ export function TransactionDetails({
         {details.map((detail) => ` · ${detail}`).join('')}
       </Text>
       {tagNames.length > 0 && (
-        <View style={styles.chips}>
+        <View style={[styles.chips, !isLargeText && styles.inlineChips]}>
           {tagNames.map((name) => (
             <TagChip key={name} name={name} />
           ))}
@@ -50,6 +52,8 @@ export function TransactionDetails({
 
 const useStyles = createStyles(() => ({
   details: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stackedDetails: { gap: SPACING.xs },
   text: { flexShrink: 1 },
-  chips: { maxWidth: '65%', flexDirection: 'row', gap: SPACING.xs },
+  chips: { flexDirection: 'row', gap: SPACING.xs },
+  inlineChips: { maxWidth: '65%' },
 }));

@@ -24,7 +24,7 @@ export function SavePanel({ hint, errorMessage, isDisabled, onSave }: SavePanelP
       {(errorMessage ?? hint) !== undefined && (
         <View style={styles.message}>
           {errorMessage === undefined ? (
-            <Text variant="secondary" color="textSecondary" aria-live="polite">
+            <Text variant="secondary" color="textSecondary" aria-live="polite" style={styles.hint}>
               {hint}
             </Text>
           ) : (
@@ -37,4 +37,7 @@ export function SavePanel({ hint, errorMessage, isDisabled, onSave }: SavePanelP
   );
 }
 
-const useStyles = createStyles(() => ({ message: { alignItems: 'center', padding: SPACING.xs } }));
+const useStyles = createStyles(() => ({
+  message: { alignItems: 'center', padding: SPACING.xs },
+  hint: { textAlign: 'center' },
+}));

@@ -21,7 +21,7 @@ export function LegendRow({ name, amount, color }: LegendRowProps): ReactElement
     <View style={!isLargeText && styles.inlineRow}>
       <View style={styles.label}>
         <View style={[styles.swatch, { backgroundColor: color }]} />
-        <Text variant="secondary" color="textSecondary" numberOfLines={isLargeText ? 2 : 1} style={styles.name}>
+        <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.name}>
           {name}
         </Text>
       </View>

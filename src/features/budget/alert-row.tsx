@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { createStyles } from '../../ui/create-styles';
 import { Icon } from '../../ui/icon';
 import { ICONS } from '../../ui/icons';
@@ -18,12 +19,14 @@ export function AlertRow({ tone, message, actionLabel, onPress }: AlertRowProps)
   return (
     <Touchable aria-label={`${message}, ${actionLabel}`} onPress={onPress} style={styles.row}>
       <Icon source={tone === 'negative' ? ICONS.error : ICONS.warning} color={tone} size={18} />
-      <Text variant="secondary" color={tone} style={styles.message}>
-        {message}
-      </Text>
-      <Text variant="secondary" color="accent">
-        {actionLabel}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="secondary" color={tone} style={styles.message}>
+          {message}
+        </Text>
+        <Text variant="secondary" color="accent">
+          {actionLabel}
+        </Text>
+      </View>
       <Icon source={ICONS.chevronForward} size={16} />
     </Touchable>
   );
@@ -37,5 +40,14 @@ const useStyles = createStyles(() => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
   },
-  message: { flex: 1, padding: SPACING.xs, fontWeight: '600' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingStart: SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
+  message: { maxWidth: '100%', fontWeight: '600' },
 }));

@@ -40,36 +40,34 @@ export function CoverSourceList({ view, target, onCovered }: CoverSourceListProp
   }
 
   return (
-    <>
-      <View style={{ paddingVertical: SPACING.lg }}>
-        <HeadlineFigure label={target.name} amount={target.balance}>
-          Choose where to take the money from.
-        </HeadlineFigure>
-      </View>
-      <VirtualList
-        data={sources}
-        keyExtractor={({ id }) => String(id)}
-        ListEmptyComponent={
-          <EmptyState title="No money to move" message="You can cover this when new income arrives." />
-        }
-        renderItem={({ item: source, index }) => (
-          <>
-            {source.groupName !== undefined &&
-              (source.groupName === sources[index - 1]?.groupName ? (
-                <Separator />
-              ) : (
-                <ListHeading title={source.groupName} />
-              ))}
-            <ListRow
-              title={source.name}
-              subtitle={source.balance < deficit ? 'Covers part of it' : undefined}
-              value={<AmountChange before={source.balance} after={Math.max(0, source.balance - deficit)} />}
-              accessory={null}
-              onPress={() => coverFromSource(source)}
-            />
-          </>
-        )}
-      />
-    </>
+    <VirtualList
+      data={sources}
+      keyExtractor={({ id }) => String(id)}
+      ListHeaderComponent={
+        <View style={{ paddingVertical: SPACING.lg }}>
+          <HeadlineFigure label={target.name} amount={target.balance}>
+            Choose where to take the money from.
+          </HeadlineFigure>
+        </View>
+      }
+      ListEmptyComponent={<EmptyState title="No money to move" message="You can cover this when new income arrives." />}
+      renderItem={({ item: source, index }) => (
+        <>
+          {source.groupName !== undefined &&
+            (source.groupName === sources[index - 1]?.groupName ? (
+              <Separator />
+            ) : (
+              <ListHeading title={source.groupName} />
+            ))}
+          <ListRow
+            title={source.name}
+            subtitle={source.balance < deficit ? 'Covers part of it' : undefined}
+            value={<AmountChange before={source.balance} after={Math.max(0, source.balance - deficit)} />}
+            accessory={null}
+            onPress={() => coverFromSource(source)}
+          />
+        </>
+      )}
+    />
   );
 }

@@ -71,7 +71,7 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
           {refusal === 'exceedsToBudget' ? (
             <ErrorText message={REFUSAL_TEXTS[refusal]} />
           ) : (
-            <Text variant="secondary" color="textSecondary">
+            <Text variant="secondary" color="textSecondary" style={styles.hint}>
               {refusal === null ? `in ${formatMonth(view.month)}` : REFUSAL_TEXTS[refusal]}
             </Text>
           )}
@@ -117,6 +117,7 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
 const useStyles = createStyles((colors) => ({
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
   amount: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  hint: { textAlign: 'center' },
   card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.card, backgroundColor: colors.surface },
   endpoints: { flex: 1 },
 }));

@@ -15,6 +15,7 @@ import { ListRow } from '../../ui/list-row';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Separator } from '../../ui/separator';
 import { SPACING } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { VirtualList } from '../../ui/virtual-list';
 import { FORECAST_DAY_COUNT, FORECAST_DAY_COUNTS } from './forecast-day-count';
 import { ForecastSummary } from './forecast-summary';
@@ -25,6 +26,7 @@ export function ForecastScreen({ accountId }: { accountId: string }): ReactEleme
   const router = useRouter();
   const today = useToday();
   const { describeAmount } = useMoneyFormatter();
+  const isLargeText = useIsLargeText();
   const names = useBudgetQuery(getDisplayNames);
   const [dayCount, setDayCount] = useSetting(FORECAST_DAY_COUNT);
   const forecast = useBudgetQuery(forecastBalances, today, dayCount).find(({ account }) => account.id === accountId);
@@ -43,7 +45,7 @@ export function ForecastScreen({ accountId }: { accountId: string }): ReactEleme
         title={title}
         subtitle={dateText}
         value={
-          <View style={{ alignItems: 'flex-end' }}>
+          <View style={{ alignItems: isLargeText ? 'flex-start' : 'flex-end' }}>
             <AmountText amount={amount} color={amount > 0 ? 'positive' : 'text'} showPlusSign />
             <AmountText
               amount={balance}

@@ -8,11 +8,13 @@ import { Banner } from '../../ui/banner';
 import { createStyles } from '../../ui/create-styles';
 import { ICONS } from '../../ui/icons';
 import { RADIUS, SPACING } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { describeShortfall } from './describe-shortfall';
 import { ForecastChart } from './forecast-chart';
 
 export function ForecastSummary({ forecast }: { forecast: AccountForecast }): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { isHidden } = useMoneyFormatter();
   const { account, startDate, endDate, startBalance, endBalance, shortfallDate } = forecast;
   return (
@@ -24,7 +26,7 @@ export function ForecastSummary({ forecast }: { forecast: AccountForecast }): Re
             label={formatShortDate(endDate, startDate)}
             amount={endBalance}
             variant="title"
-            style={styles.endBalance}
+            style={isLargeText ? undefined : styles.endBalance}
           />
         </View>
         {!isHidden && forecast.steps.length > 0 && <ForecastChart forecast={forecast} />}

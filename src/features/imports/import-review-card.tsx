@@ -93,6 +93,6 @@ const useStyles = createStyles(() => ({
   card: { gap: SPACING.sm, padding: SPACING.lg },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
-  actions: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.xs },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingTop: SPACING.xs },
+  action: { flexGrow: 1, minWidth: '48%' },
 }));

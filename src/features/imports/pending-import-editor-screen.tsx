@@ -115,6 +115,6 @@ export function PendingImportEditorScreen({ importId }: { importId: string }): R
 const useStyles = createStyles(() => ({
   summary: { alignItems: 'center', gap: SPACING.xs },
   centeredText: { textAlign: 'center' },
-  actions: { flexDirection: 'row', gap: SPACING.sm },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1, minWidth: '48%' },
 }));

@@ -33,6 +33,7 @@ import { BottomPanel } from '../../ui/bottom-panel';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorText } from '../../ui/error-text';
+import { MAX_BAR_FONT_SCALE } from '../../ui/theme';
 import { MissingAccount } from './missing-account';
 import { ReconcileHint } from './reconcile-hint';
 import { ReconcileSummary } from './reconcile-summary';
@@ -97,7 +98,14 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
 
   function renderMainButton(): ReactElement {
     if (difference === 0) {
-      return <Button label="Lock Transactions" isLoading={preparation.isPending} onPress={lockTransactions} />;
+      return (
+        <Button
+          label="Lock Transactions"
+          maxFontScale={MAX_BAR_FONT_SCALE}
+          isLoading={preparation.isPending}
+          onPress={lockTransactions}
+        />
+      );
     }
     return isKeypadOpen || difference === null ? (
       <Button label="Done" isDisabled={difference === null} onPress={() => setIsKeypadOpen(false)} />

@@ -10,6 +10,7 @@ import { useBudgetScan } from '../../hooks/use-budget-scan';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useToday } from '../../hooks/use-today';
 import { ListRow } from '../../ui/list-row';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { getNetWorthFigures } from './headline-figures';
 import { DEFAULT_NET_WORTH_MONTH_COUNT, MonthCountControl } from './month-count-control';
 import { toNetWorthChart } from './report-charts';
@@ -50,13 +51,14 @@ export function NetWorthScreen(): ReactElement {
 
 function NetWorthRow({ month, netWorth, change }: NetWorthMonth): ReactElement {
   const { describeAmount } = useMoneyFormatter();
+  const isLargeText = useIsLargeText();
   const title = formatMonth(month);
   return (
     <ListRow
       title={title}
       aria-label={`${title}, ${describeAmount(netWorth)}, changed by ${describeAmount(change)}`}
       value={
-        <View style={{ alignItems: 'flex-end' }}>
+        <View style={{ alignItems: isLargeText ? 'flex-start' : 'flex-end' }}>
           <AmountText amount={netWorth} />
           <AmountText
             amount={change}

@@ -38,7 +38,7 @@ export function SpendingRowView({
         style={[styles.current, isLargeText ? styles.stackedCurrent : styles.flexible]}
       >
         <View style={!isLargeText && !hasLongAmounts && styles.line}>
-          <Text numberOfLines={isLargeText ? 2 : 1} style={styles.name}>
+          <Text numberOfLines={1} style={styles.name}>
             {name}
           </Text>
           <AmountText amount={current.amount} />

@@ -115,6 +115,6 @@ export function OccurrenceCard({
 
 const useStyles = createStyles(() => ({
   actions: { gap: SPACING.sm },
-  secondaryActions: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
+  secondaryActions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, minWidth: '48%' },
 }));

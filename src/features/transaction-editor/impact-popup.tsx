@@ -13,6 +13,7 @@ import { useIsLargeText } from '../../ui/use-is-large-text';
 
 /** More rows would not fit above the toast on a small phone. */
 const MAX_ROW_COUNT = 8;
+const MAX_LARGE_TEXT_ROW_COUNT = 2;
 
 /** The old and new balance of each category that a save affected. */
 export function ImpactPopup({
@@ -23,13 +24,14 @@ export function ImpactPopup({
   currentMonth: Month;
 }): ReactElement {
   const styles = useStyles();
+  const maxRowCount = useIsLargeText() ? MAX_LARGE_TEXT_ROW_COUNT : MAX_ROW_COUNT;
   return (
     <View style={styles.popup}>
-      {impacts.slice(0, MAX_ROW_COUNT).map((impact) => (
+      {impacts.slice(0, maxRowCount).map((impact) => (
         <ImpactRow key={impact.month + impact.categoryId} impact={impact} showsMonth={impact.month !== currentMonth} />
       ))}
-      {impacts.length > MAX_ROW_COUNT && (
-        <Text variant="caption" color="textSecondary">{`and ${impacts.length - MAX_ROW_COUNT} more`}</Text>
+      {impacts.length > maxRowCount && (
+        <Text variant="caption" color="textSecondary">{`and ${impacts.length - maxRowCount} more`}</Text>
       )}
     </View>
   );
@@ -50,7 +52,7 @@ function ImpactRow({ impact, showsMonth }: { impact: CategoryImpact; showsMonth:
       <Text variant="headline" numberOfLines={1} style={!isLargeText && styles.title}>
         {title}
       </Text>
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText && styles.wrappingRow]}>
         <AmountText amount={oldAmount} variant="secondary" color="textSecondary" />
         <Icon source={{ ios: 'arrow.forward', material: 'arrow_forward' }} size={14} />
         <AmountText amount={newAmount} variant="headline" color={newAmount < 0 ? 'negative' : 'positive'} />
@@ -62,5 +64,6 @@ function ImpactRow({ impact, showsMonth }: { impact: CategoryImpact; showsMonth:
 const useStyles = createStyles(() => ({
   popup: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  wrappingRow: { flexWrap: 'wrap' },
   title: { flex: 1 },
 }));
