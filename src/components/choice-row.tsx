@@ -20,7 +20,7 @@ export function ChoiceRow<Id extends string | number | null>({
     <>
       <ListRow
         {...rowProps}
-        value={options.find(({ id }) => id === selectedId)?.title}
+        value={options.find(({ id }) => id === selectedId)?.title ?? 'Choose'}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

@@ -5,7 +5,7 @@ import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { ICONS } from './icons';
 import { TextInput } from './text-input';
-import { RADIUS, SPACING } from './theme';
+import { RADIUS, READABLE_WIDTH, SPACING } from './theme';
 
 interface SearchFieldProps {
   label: string;
@@ -17,17 +17,25 @@ interface SearchFieldProps {
 export function SearchField(props: SearchFieldProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.field}>
-      <Icon source={ICONS.search} size={20} />
-      <TextInput {...props} placeholder={props.label} autoCorrect={false} returnKeyType="search" style={styles.input} />
-      {props.value !== '' && (
-        <IconButton
-          label="Clear search"
-          icon={ICONS.clear}
-          color="textSecondary"
-          onPress={() => props.onChangeText('')}
+    <View style={READABLE_WIDTH}>
+      <View style={styles.field}>
+        <Icon source={ICONS.search} size={20} />
+        <TextInput
+          {...props}
+          placeholder={props.label}
+          autoCorrect={false}
+          returnKeyType="search"
+          style={styles.input}
         />
-      )}
+        {props.value !== '' && (
+          <IconButton
+            label="Clear search"
+            icon={ICONS.clear}
+            color="textSecondary"
+            onPress={() => props.onChangeText('')}
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Platform, Switch } from 'react-native';
 import { ListRow, type ListRowProps } from './list-row';
 import { useTheme } from './use-theme';
 
@@ -18,6 +18,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
           aria-label={rowProps.title}
           value={value}
           onValueChange={onValueChange}
+          thumbColor={Platform.select({ android: value ? colors.accent : colors.textSecondary })}
           trackColor={{ true: colors.accent, false: colors.separator }}
         />
       }

@@ -1,13 +1,11 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { foldText } from '../../core/encoding/fold-text';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { EmptyState } from '../../ui/empty-state';
 import { ListHeading } from '../../ui/list-heading';
 import { SearchField } from '../../ui/search-field';
 import { Separator } from '../../ui/separator';
-import { READABLE_WIDTH } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
 import { describeRule } from './describe-rule';
 import { listRuleEntries, type RuleEntry } from './list-rule-entries';
@@ -45,9 +43,7 @@ export function RuleListScreen(): ReactElement {
   }
   return (
     <>
-      <View style={READABLE_WIDTH}>
-        <SearchField label="Search rules" value={searchText} onChangeText={setSearchText} />
-      </View>
+      <SearchField label="Search rules" value={searchText} onChangeText={setSearchText} />
       <VirtualList
         data={matches}
         keyExtractor={(entry) => entry.rule.id}

@@ -22,7 +22,6 @@ import { ICONS } from '../../ui/icons';
 import { ListHeading } from '../../ui/list-heading';
 import { SearchField } from '../../ui/search-field';
 import { Separator } from '../../ui/separator';
-import { READABLE_WIDTH } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
 import { describeDates, describeScheduleState, listUpcomingLengthOptions } from './describe-schedule';
 
@@ -62,11 +61,7 @@ export function ScheduleListScreen(): ReactElement {
   return (
     <>
       <Stack.Screen options={{ title: 'Schedules', headerRight: () => <HeaderButtons onAdd={addSchedule} /> }} />
-      {schedules.length > 0 && (
-        <View style={READABLE_WIDTH}>
-          <SearchField label="Search schedules" value={searchText} onChangeText={setSearchText} />
-        </View>
-      )}
+      {schedules.length > 0 && <SearchField label="Search schedules" value={searchText} onChangeText={setSearchText} />}
       <VirtualList
         {...refreshProps}
         data={rows}
