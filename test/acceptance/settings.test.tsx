@@ -1,9 +1,12 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setCurrency } from '../../src/core/preferences/format-preferences';
+import { getPreference } from '../../src/core/preferences/preferences';
 import { ERROR_LOG } from '../../src/core/runtime/diagnostics/error-log';
 import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
+import { MORE_PAGES } from '../../src/features/more/more-pages';
 import { COLORS } from '../../src/ui/theme';
 import { insertAccount, insertCategory, insertTransaction, readCategoryMonth } from '../support/builders';
+import { createImportBudget, importBankRecords } from '../support/import-builders';
 import { fillField, pressButton, pressKeys, renderApp } from '../support/render-app';
 import { setWindowSize } from '../support/set-window-size';
 import { createTestBudget, runCommand } from '../support/test-budget';
@@ -34,6 +37,24 @@ async function selectCurrency(searchText, optionName) {
 beforeEach(() => setWindowSize(390, 844));
 
 describe('More', () => {
+  it.each(Object.entries(MORE_PAGES))('has a row that opens the existing route /%s', async (page, { title }) => {
+    const { getPathname } = await renderApp(createBudget().budget, '/more');
+
+    await pressButton(title);
+
+    expect(getPathname()).toBe(`/${page}`);
+    expect(screen.queryByText(/This link doesn’t open anything|This screen ran into a problem/)).toBeNull();
+  });
+
+  it('shows the number of pending imports', async () => {
+    const phone = createImportBudget();
+    await importBankRecords(phone, {});
+
+    await renderApp(phone.budget, '/more');
+
+    expect(screen.getByRole('button', { name: 'Pending Imports' })).toHaveAccessibilityValue({ text: '1' });
+  });
+
   it('masks balances on other tabs with Hide Balances', async () => {
     const { budget, accountId } = createBudget();
     insertTransaction(budget, { accountId, amount: 123_400 });
@@ -93,6 +114,16 @@ describe('Currency', () => {
     await act(() => runtime.state.setState({ session: { ...session, localBudget, budget: createBudget('').budget } }));
 
     expect(screen.getByRole('button', { name: /^To Budget/ })).not.toHaveTextContent(/£/);
+  });
+
+  it('changes the first day of the week', async () => {
+    const { budget } = createBudget();
+    await renderApp(budget, '/currency');
+
+    await pressButton(/^First Day of Week/);
+    await pressButton('Monday');
+
+    expect(getPreference(budget.database, 'firstDayOfWeekIdx')).toBe('1');
   });
 
   it('warns about yen on a server that stores them at another scale', async () => {

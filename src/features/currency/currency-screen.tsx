@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { ChoiceRow } from '../../components/choice-row';
+import { getFirstWeekdayIndex } from '../../core/calendar/calendar-weeks';
 import { DATE_FORMATS, formatDate } from '../../core/dates/format-date';
 import { isZeroDecimalCurrency } from '../../core/money/currencies';
 import { formatMoney } from '../../core/money/format-money';
 import { NUMBER_FORMATS } from '../../core/money/number-format';
 import { setFormatPreferences, type FormatPreferences } from '../../core/preferences/format-preferences';
 import { useBudgetCommand } from '../../hooks/use-budget-command';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useToday } from '../../hooks/use-today';
 import { ScrollScreen } from '../../ui/scroll-screen';
@@ -15,11 +17,13 @@ import { CurrencySection } from './currency-section';
 import { FormatPreview } from './format-preview';
 
 const EXAMPLE_AMOUNT = 123_456_725;
+const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
 export function CurrencyScreen(): ReactElement {
   const runCommand = useBudgetCommand();
   const today = useToday();
   const { currencyCode, moneyFormat, dateFormat } = useDisplayPreferences();
+  const firstWeekdayIndex = useBudgetQuery(getFirstWeekdayIndex);
   const hasSymbol = moneyFormat.currencySymbol !== '';
   // The example is no amount of the budget, so Hide Balances does not mask it.
   const exampleFormat = { ...moneyFormat, isHidden: false };
@@ -79,6 +83,12 @@ export function CurrencyScreen(): ReactElement {
           options={DATE_FORMATS.map((id) => ({ id, title: id.toUpperCase(), value: formatDate(today, id) }))}
           selectedId={dateFormat}
           onSelect={(id) => savePreferences('Changed the date format', { dateFormat: id })}
+        />
+        <ChoiceRow
+          title="First Day of Week"
+          options={WEEKDAY_NAMES.map((title, id) => ({ id, title }))}
+          selectedId={firstWeekdayIndex}
+          onSelect={(id) => savePreferences('Changed the first day of the week', { firstWeekdayIndex: id })}
         />
       </Section>
     </ScrollScreen>
