@@ -308,6 +308,15 @@ describe('a tablet', () => {
     expect(screen.getByLabelText('Search Checking')).toHaveDisplayValue('coffee');
   });
 
+  it('keeps the calendar’s selected day through a rotation', async () => {
+    await renderApp(createBudget().budget, '/calendar');
+    await pressButton(/^Wednesday, January 20/);
+
+    await rotateToPortrait();
+
+    expect(screen.getByRole('heading', { name: 'Wednesday, January 20' })).toBeOnTheScreen();
+  });
+
   it('adds the More list beside a page that was opened in portrait', async () => {
     setWindowSize(820, 1180);
     await renderApp(createBudget().budget, '/more');

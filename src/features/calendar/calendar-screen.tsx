@@ -13,8 +13,12 @@ import { useSetting } from '../../hooks/use-setting';
 import { useSyncRefresh } from '../../hooks/use-sync-refresh';
 import { useToday } from '../../hooks/use-today';
 import { IconButton } from '../../ui/icon-button';
+import { RetainedView } from '../../ui/retained-view';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
+import { SplitView } from '../../ui/split-view';
+import { SPACING } from '../../ui/theme';
+import { useWindowClass } from '../../ui/use-window-class';
 import { Agenda } from './agenda';
 import { CalendarAlerts } from './calendar-alerts';
 import { FORECAST_DAY_COUNT } from './forecast-day-count';
@@ -26,6 +30,7 @@ export function CalendarScreen(): ReactElement {
   const router = useRouter();
   const today = useToday();
   const refresh = useSyncRefresh();
+  const isWide = useWindowClass() === 'wide';
   const [forecastDayCount] = useSetting(FORECAST_DAY_COUNT);
   // Null follows today, also across midnight.
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
@@ -39,6 +44,12 @@ export function CalendarScreen(): ReactElement {
     setChosenDate(selectedMonth === getMonth(today) ? null : getDateInMonth(selectedMonth, 1));
   }
 
+  const details = (
+    <>
+      <Agenda selectedDate={selectedDate} today={today} entries={entries} />
+      <ForecastSection forecasts={forecasts} dayCount={forecastDayCount} />
+    </>
+  );
   return (
     <>
       <Stack.Screen
@@ -64,15 +75,18 @@ export function CalendarScreen(): ReactElement {
         }}
       />
       <SyncBanner />
-      <ScrollScreen refresh={refresh}>
-        <CalendarAlerts forecasts={forecasts} today={today} />
-        <Section>
-          <MonthGrid selectedDate={selectedDate} today={today} entries={entries} onSelect={setChosenDate} />
-          <MonthTotals totals={totals} />
-        </Section>
-        <Agenda selectedDate={selectedDate} today={today} entries={entries} />
-        <ForecastSection forecasts={forecasts} dayCount={forecastDayCount} />
-      </ScrollScreen>
+      <SplitView detail={<ScrollScreen>{details}</ScrollScreen>}>
+        <ScrollScreen refresh={refresh}>
+          <CalendarAlerts forecasts={forecasts} today={today} />
+          <Section>
+            <MonthGrid selectedDate={selectedDate} today={today} entries={entries} onSelect={setChosenDate} />
+            <MonthTotals totals={totals} />
+          </Section>
+          <RetainedView isVisible={!isWide} style={{ gap: SPACING.xl }}>
+            {details}
+          </RetainedView>
+        </ScrollScreen>
+      </SplitView>
     </>
   );
 }
