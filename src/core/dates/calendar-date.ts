@@ -7,6 +7,8 @@ import type { DeviceClock } from './device-clock';
 /** A Gregorian day without a time zone, as `YYYY-MM-DD`. String order is date order. */
 export type CalendarDate = string;
 
+export const MAX_CALENDAR_DATE = '9999-12-31';
+
 /** The day on which `time` falls in the device's time zone. */
 export function toCalendarDate(time: Date | number): CalendarDate {
   return lightFormat(time, 'yyyy-MM-dd');

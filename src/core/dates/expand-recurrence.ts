@@ -1,8 +1,9 @@
+import { MAX_CALENDAR_DATE } from './calendar-date';
 import { fromDayNumber, getMonthStartDay, getWeekdayIndex, toDayNumber, type DayNumber } from './day-number';
 import { countMonthsBetween, getMonth } from './month';
 import { WEEKDAY_CODES, type Recurrence, type RecurrencePattern } from './recurrence';
 
-const MAX_DAY = toDayNumber('9999-12-31');
+const MAX_DAY = toDayNumber(MAX_CALENDAR_DATE);
 
 /** Ends the search for a pattern that never occurs, such as a sixth Friday. */
 const MAX_CONSECUTIVE_EMPTY_PERIODS = 50;

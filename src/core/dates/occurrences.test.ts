@@ -8,6 +8,12 @@ const SECOND_FRIDAY = { type: 'FR', value: 2 };
 const BEFORE_WEEKEND = { skipWeekend: true, weekendSolveMode: 'before' };
 
 describe('listOccurrences', () => {
+  it('returns `limit` dates when weekends merge into one date', () => {
+    const recurrence = { start: '2020-01-01', frequency: 'daily', ...BEFORE_WEEKEND };
+
+    expect(listOccurrences(recurrence, '2027-01-02', '9999-12-31', 100)).toHaveLength(100);
+  });
+
   it.each([
     [
       'moves day 31 to the end of a short month',

@@ -1,4 +1,4 @@
-import type { CalendarDate } from './calendar-date';
+import { MAX_CALENDAR_DATE, type CalendarDate } from './calendar-date';
 import { fromDayNumber, getWeekdayIndex, toDayNumber, type DayNumber } from './day-number';
 import { expandRecurrence } from './expand-recurrence';
 import type { Recurrence } from './recurrence';
@@ -12,12 +12,18 @@ export function listOccurrences(
   recurrence: Recurrence,
   startDate: CalendarDate,
   endDate: CalendarDate,
+  limit = Infinity,
 ): CalendarDate[] {
   const firstDay = toDayNumber(startDate);
   const lastDay = toDayNumber(endDate);
-  return expandRecurrence(recurrence, { firstDay: firstDay - MAX_SHIFT_DAYS, lastDay: lastDay + MAX_SHIFT_DAYS })
+  return expandRecurrence(recurrence, {
+    firstDay: firstDay - MAX_SHIFT_DAYS,
+    lastDay: lastDay + MAX_SHIFT_DAYS,
+    limit: getUnshiftedLimit(limit),
+  })
     .map((day) => shiftWeekendDay(recurrence, day))
     .filter((day, index, days) => day >= firstDay && day <= lastDay && day !== days[index - 1])
+    .slice(0, limit)
     .map(fromDayNumber);
 }
 
@@ -33,12 +39,12 @@ export function listUnshiftedOccurrences(
 
 /** The first date of `listOccurrences` on or after `startDate`. Null when the recurrence has ended. */
 export function findNextOccurrence(recurrence: Recurrence, startDate: CalendarDate): CalendarDate | null {
-  const firstDay = toDayNumber(startDate);
-  // Only an occurrence within MAX_SHIFT_DAYS of firstDay can be shifted to a day before it.
-  const nextDay = expandRecurrence(recurrence, { firstDay: firstDay - MAX_SHIFT_DAYS, limit: 2 * MAX_SHIFT_DAYS + 1 })
-    .map((day) => shiftWeekendDay(recurrence, day))
-    .find((day) => day >= firstDay);
-  return nextDay === undefined ? null : fromDayNumber(nextDay);
+  return listOccurrences(recurrence, startDate, MAX_CALENDAR_DATE, 1)[0] ?? null;
+}
+
+/** The shift can move the occurrences near the start out of the range, and a weekend's onto one weekday. */
+function getUnshiftedLimit(limit: number): number {
+  return 2 * MAX_SHIFT_DAYS + (MAX_SHIFT_DAYS + 1) * limit;
 }
 
 export function shiftWeekendDay({ skipWeekend, weekendSolveMode }: Recurrence, day: DayNumber): DayNumber {

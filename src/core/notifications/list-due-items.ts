@@ -4,6 +4,7 @@ import { listStatements } from '../credit-cards/list-statements';
 import type { Database } from '../database/database';
 import { addCalendarDays, type CalendarDate } from '../dates/calendar-date';
 import { addMonths } from '../dates/month';
+import { formatPath } from '../encoding/format-path';
 import { listScheduleStates } from '../schedules/list-schedule-states';
 import { listPendingDates } from '../schedules/pending-dates';
 import { previewOccurrences } from '../schedules/preview-occurrences';
@@ -38,7 +39,7 @@ function listCardItems(database: Database, reminderDays: ReminderDays, today: Ca
         daysBefore,
         amount: status === 'open' ? null : remainingAmount,
         isEstimate: false,
-        path: `/credit-card?accountId=${encodeURIComponent(id)}`,
+        path: formatPath('/credit-card', { accountId: id }),
       }));
   });
 }
@@ -60,7 +61,7 @@ function listBillItems(database: Database, reminderDays: ReminderDays, today: Ca
       daysBefore: reminderDays[id] ?? 0,
       amount,
       isEstimate,
-      path: `/schedule?scheduleId=${encodeURIComponent(id)}&date=${occurrenceDate}`,
+      path: formatPath('/schedule', { scheduleId: id, date: occurrenceDate }),
     })),
   );
 }

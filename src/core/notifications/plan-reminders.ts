@@ -1,5 +1,6 @@
 import { setHours } from 'date-fns/setHours';
-import { addCalendarDays, toLocalDate, type CalendarDate } from '../dates/calendar-date';
+import { toLocalDate, type CalendarDate } from '../dates/calendar-date';
+import { fromDayNumber, toDayNumber } from '../dates/day-number';
 import { formatDate } from '../dates/format-date';
 import type { Amount } from '../money/amount';
 import { formatMoney, type MoneyFormat } from '../money/format-money';
@@ -33,23 +34,24 @@ export function planReminders(
   items: readonly DueItem[],
   { today, moneyFormat }: { today: CalendarDate; moneyFormat: MoneyFormat },
 ): LocalNotification[] {
-  const startTime = toLocalDate(today).getTime();
+  const firstDay = toDayNumber(today);
   return items
     .flatMap((item) =>
-      [...new Set([item.daysBefore, 0])].map((daysBefore) => {
-        const deliveryDay = toLocalDate(addCalendarDays(item.dueDate, -daysBefore));
-        return { ...item, daysBefore, deliveryTime: setHours(deliveryDay, DELIVERY_HOUR).getTime() };
-      }),
+      [...new Set([item.daysBefore, 0])].map((daysBefore) => ({
+        ...item,
+        daysBefore,
+        deliveryDay: toDayNumber(item.dueDate) - daysBefore,
+      })),
     )
-    .filter(({ deliveryTime }) => deliveryTime >= startTime)
-    .sort((first, second) => first.deliveryTime - second.deliveryTime)
+    .filter(({ deliveryDay }) => deliveryDay >= firstDay)
+    .sort((first, second) => first.deliveryDay - second.deliveryDay)
     .slice(0, MAX_REMINDER_COUNT)
     .map((reminder) => ({
       id: `${REMINDER_ID_PREFIX}${reminder.id}:${reminder.daysBefore}`,
       title: reminder.title,
       body: describeDueItem(reminder, moneyFormat),
       path: reminder.path,
-      deliveryTime: reminder.deliveryTime,
+      deliveryTime: setHours(toLocalDate(fromDayNumber(reminder.deliveryDay)), DELIVERY_HOUR).getTime(),
     }));
 }
 

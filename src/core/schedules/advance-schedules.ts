@@ -33,7 +33,7 @@ export function advanceSchedules(budget: Budget): void {
   for (const schedule of listScheduleStates(budget.database, today).filter(isActiveSchedule)) {
     try {
       const isAutomatic = schedule.postsTransaction && schedule.accountId !== null;
-      const dueDates = isAutomatic ? listPendingDates(schedule, { endDate: today }).slice(0, remainingDateCount) : [];
+      const dueDates = isAutomatic ? listPendingDates(schedule, { endDate: today, limit: remainingDateCount }) : [];
       const plan = planPosting(schedule, dueDates, today) ?? planPaidSchedule(schedule, today);
       if (plan !== null && commitPlan(budget, schedule, plan, runRules)) {
         remainingDateCount -= Math.max(1, dueDates.length);

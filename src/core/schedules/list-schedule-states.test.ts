@@ -20,6 +20,26 @@ describe('listScheduleStates on 15 January', () => {
   });
 
   it.each([
+    ['2026-12-01', '2026-11-29'],
+    ['2020-03-10', '2020-03-08'],
+  ])('counts the date %s as paid by a transaction of %s', (date, transactionDate) => {
+    const scheduleId = insertSchedule(budget, { date });
+
+    insertTransaction(budget, { scheduleId, date: transactionDate });
+
+    expect(readSchedule(budget, scheduleId).status).toBe('paid');
+  });
+
+  it('does not count a transaction with a corrupt date as a payment', () => {
+    const scheduleId = insertSchedule(budget);
+    const transactionId = insertTransaction(budget, { scheduleId });
+
+    runCommand(budget, (change) => change.updateRow('transactions', transactionId, { date: 'unknown' }));
+
+    expect(readSchedule(budget, scheduleId).status).toBe('due');
+  });
+
+  it.each([
     [null, 'upcoming'],
     ['1', 'scheduled'],
   ])('with a budget length of 14 days and the custom length %s is %s', (customUpcomingLength, expectedStatus) => {

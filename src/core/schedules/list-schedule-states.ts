@@ -1,6 +1,6 @@
 import { listAccounts } from '../accounts/list-accounts';
 import type { Database } from '../database/database';
-import { fromStoredDate, type CalendarDate } from '../dates/calendar-date';
+import { addCalendarDays, fromStoredDate, toStoredDate, type CalendarDate } from '../dates/calendar-date';
 import { toDayNumber } from '../dates/day-number';
 import { listSchedules } from './list-schedules';
 import type { Schedule } from './schedule';
@@ -15,7 +15,7 @@ export type ScheduleStatus = PendingStatus | 'scheduled' | 'paid' | 'completed';
 /** A schedule with the facts that depend on today's date and on other rows. */
 export interface ScheduleState extends Schedule {
   status: ScheduleStatus;
-  /** The date of the latest linked transaction. */
+  /** The date of the latest linked transaction. It can be null when that is too early to pay a pending date. */
   lastPostedDate: CalendarDate | null;
   upcomingEndDate: CalendarDate;
   /** The schedule of a closed account is neither posted nor shown as upcoming. */
@@ -24,18 +24,20 @@ export interface ScheduleState extends Schedule {
 
 const MAX_EARLY_PAYMENT_DAYS = 2;
 
+const RECENT_DAY_COUNT = 45;
+
+/** The upper bound leaves out a corrupt date, which would mark every occurrence as paid. */
 const LAST_POSTED_DATES_SQL = `
-  SELECT scheduleId, max(date) AS date FROM client_live_transactions
-  WHERE scheduleId IN (SELECT value FROM json_each(?))
-  GROUP BY scheduleId`;
+  SELECT scheduleId, max(date) AS date FROM (
+    SELECT scheduleId, date FROM client_live_transactions WHERE date >= ? AND +scheduleId IS NOT NULL
+    UNION ALL
+    SELECT scheduleId, date FROM client_live_transactions WHERE scheduleId IN (SELECT value FROM json_each(?)))
+  WHERE +date <= 99991231 GROUP BY scheduleId`;
 
 /** By next date. */
 export function listScheduleStates(database: Database, today: CalendarDate): ScheduleState[] {
   const schedules = listSchedules(database);
-  const rows = database.selectRows<{ scheduleId: string; date: number }>(LAST_POSTED_DATES_SQL, [
-    JSON.stringify(schedules.map(({ id }) => id)),
-  ]);
-  const lastPostedDates = new Map(rows.map(({ scheduleId, date }) => [scheduleId, fromStoredDate(date)]));
+  const lastPostedDates = getLastPostedDates(database, schedules, today);
   const closedAccounts = listAccounts(database).filter(({ isClosed }) => isClosed);
   const defaultEndDate = getUpcomingEndDate(getUpcomingLength(database), today);
 
@@ -53,6 +55,17 @@ export function listScheduleStates(database: Database, today: CalendarDate): Sch
       isAccountClosed: closedAccounts.some(({ id }) => id === schedule.accountId),
     };
   });
+}
+
+/** Reads a schedule's whole history only when its next date is not recent. */
+function getLastPostedDates(database: Database, schedules: Schedule[], today: CalendarDate): Map<string, CalendarDate> {
+  const recentStartDate = addCalendarDays(today, -RECENT_DAY_COUNT);
+  const outdatedSchedules = schedules.filter(({ isCompleted, nextDate }) => !isCompleted && nextDate < recentStartDate);
+  const rows = database.selectRows<{ scheduleId: string; date: number }>(LAST_POSTED_DATES_SQL, [
+    toStoredDate(addCalendarDays(recentStartDate, -MAX_EARLY_PAYMENT_DAYS)),
+    JSON.stringify(outdatedSchedules.map(({ id }) => id)),
+  ]);
+  return new Map(rows.map(({ scheduleId, date }) => [scheduleId, fromStoredDate(date)]));
 }
 
 export function isActiveSchedule({ isCompleted, isAccountClosed }: ScheduleState): boolean {

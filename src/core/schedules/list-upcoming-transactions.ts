@@ -20,7 +20,7 @@ export function listUpcomingTransactions(
     schedules: listScheduleStates(database, today),
     today,
     listDates: (schedule) =>
-      listPendingDates(schedule, { endDate: schedule.upcomingEndDate }).slice(0, MAX_DATES_PER_SCHEDULE),
+      listPendingDates(schedule, { endDate: schedule.upcomingEndDate, limit: MAX_DATES_PER_SCHEDULE }),
   });
   if (accountId === null) {
     return previews;

@@ -18,15 +18,16 @@ export function findFirstPendingDate(schedule: ScheduleState): CalendarDate | nu
 /** The dates that still need a transaction. Both ends are inclusive, and without `startDate` no missed date is left out. */
 export function listPendingDates(
   schedule: ScheduleState,
-  { startDate, endDate }: { startDate?: CalendarDate; endDate: CalendarDate },
+  { startDate, endDate, limit }: { startDate?: CalendarDate; endDate: CalendarDate; limit?: number },
 ): CalendarDate[] {
   const firstDate = findFirstPendingDate(schedule);
   if (firstDate === null || firstDate > endDate) {
     return [];
   }
   if (startDate !== undefined && startDate > firstDate) {
-    return listDatesBetween(schedule.dateCondition.value, startDate, endDate);
+    return listDatesBetween(schedule.dateCondition.value, startDate, endDate, limit);
   }
+  const dates = listDatesBetween(schedule.dateCondition.value, firstDate, endDate, limit);
   // After concurrent edits the stored next date may not be an occurrence. Actual posts it all the same.
-  return [...new Set([firstDate, ...listDatesBetween(schedule.dateCondition.value, firstDate, endDate)])];
+  return [...new Set([firstDate, ...dates])].slice(0, limit);
 }

@@ -1,15 +1,18 @@
 import { addCalendarDays, type CalendarDate } from '../dates/calendar-date';
-import { findNextOccurrence, listOccurrences } from '../dates/occurrences';
+import { findNextOccurrence, listOccurrences, MAX_SHIFT_DAYS } from '../dates/occurrences';
 import type { ScheduleDates } from './schedule';
 
-const MAX_WEEKEND_SHIFT_DAYS = 2;
-
 /** Includes both ends. */
-export function listDatesBetween(dates: ScheduleDates, startDate: CalendarDate, endDate: CalendarDate): CalendarDate[] {
+export function listDatesBetween(
+  dates: ScheduleDates,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+  limit?: number,
+): CalendarDate[] {
   if (typeof dates === 'string') {
     return dates >= startDate && dates <= endDate ? [dates] : [];
   }
-  return listOccurrences(dates, startDate, endDate);
+  return listOccurrences(dates, startDate, endDate, limit);
 }
 
 /** Null when the schedule has no later date. */
@@ -37,7 +40,7 @@ export function findInitialNextDate(dates: ScheduleDates, today: CalendarDate): 
     return dates;
   }
   const findLastDate = (unshiftedStartDate: CalendarDate, endDate: CalendarDate): CalendarDate | null =>
-    listOccurrences(dates, addCalendarDays(unshiftedStartDate, -MAX_WEEKEND_SHIFT_DAYS), endDate).at(-1) ?? null;
+    listOccurrences(dates, addCalendarDays(unshiftedStartDate, -MAX_SHIFT_DAYS), endDate).at(-1) ?? null;
 
   // An occurrence of the current weekend still counts when it has moved to the Friday before today.
   const unshiftedDate = findNextOccurrence({ ...dates, skipWeekend: false }, today);
