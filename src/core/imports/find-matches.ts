@@ -85,8 +85,10 @@ function createPair(item: DraftedImport, candidate: MatchCandidate): Pair | null
 function isPlausible({ item, candidate, dayOffset, hasSamePayee }: Pair): boolean {
   const { source, merchant } = item.entry.record;
   if (isCaptured(source)) {
-    const hasOtherMerchant = !hasSamePayee && merchant !== null && candidate.merchant !== null;
-    return dayOffset >= 0 && dayOffset <= MAX_POSTING_DAY_COUNT && !hasOtherMerchant;
+    // A transfer's payee has no name. A message can report a transfer under any name, but a tap is a purchase.
+    const hasPayee = source === 'tap' ? candidate.payeeId !== null : Boolean(candidate.payeeName);
+    const hasOtherPayee = !hasSamePayee && merchant !== null && (hasPayee || candidate.merchant !== null);
+    return dayOffset >= 0 && dayOffset <= MAX_POSTING_DAY_COUNT && !hasOtherPayee;
   }
   // A bank's date precedes the day of the tap only because of time zones.
   const isTap = candidate.entries.some(({ record }) => record.source === 'tap');

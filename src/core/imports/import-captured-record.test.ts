@@ -1,4 +1,10 @@
-import { insertAccount, insertCategory, insertTransaction } from '../../../test/support/builders';
+import {
+  insertAccount,
+  insertCategory,
+  insertPayee,
+  insertTransaction,
+  insertTransfer,
+} from '../../../test/support/builders';
 import {
   createImportBudget,
   importBankRecords,
@@ -120,6 +126,38 @@ describe('logTransaction', () => {
     expect(logTap(otherPhone, { invocationId: '2' }).status).toBe('added');
   });
 
+  it.each([
+    ['Fuel Stop 22', 'matched'],
+    ['Corner Market', 'added'],
+  ])('after a manual entry of the same amount for %s returns %s', (name, expectedStatus) => {
+    const phone = createPhone();
+    insertTransaction(phone.budget, { amount: -4000, payeeId: insertPayee(phone.budget, { name }) });
+
+    expect(logTap(phone).status).toBe(expectedStatus);
+  });
+
+  it('matches a manual entry without a payee', () => {
+    const phone = createPhone();
+    insertTransaction(phone.budget, { amount: -4000 });
+
+    expect(logTap(phone).status).toBe('matched');
+  });
+
+  it('does not match a split whose lines have another payee', () => {
+    const phone = createPhone();
+    const line = { amount: -2000, payeeId: insertPayee(phone.budget) };
+    insertTransaction(phone.budget, { amount: -4000, children: [line, line] });
+
+    expect(logTap(phone).status).toBe('added');
+  });
+
+  it('does not match a transfer', () => {
+    const phone = createPhone();
+    insertTransfer(phone.budget, { amount: 4000, fromAccountId: phone.accountId });
+
+    expect(logTap(phone).status).toBe('added');
+  });
+
   it('does not match yesterday’s purchase', () => {
     const phone = createPhone();
     insertTransaction(phone.budget, { amount: -4000, date: '2027-01-14' });
@@ -170,6 +208,15 @@ describe('importBankMessage', () => {
     logTap(phone, { merchant: 'Corner Market' });
 
     expect(importMessage(phone).status).toBe('queued');
+  });
+
+  it('matches a transfer that the user entered', () => {
+    const phone = createPhone();
+    insertTransfer(phone.budget, { amount: 4000, fromAccountId: phone.accountId });
+
+    expect(importMessage(phone, { text: 'You sent $40.00 to LOTUS SAVER from account ending 4410.' }).status).toBe(
+      'matched',
+    );
   });
 
   it('matches its transaction once the card is mapped', () => {

@@ -22,14 +22,19 @@ export interface MatchCandidate extends Pick<
 
 type TransactionRow = Omit<MatchCandidate, 'date' | 'isSettled' | 'entries'> & { date: number; isCleared: Flag };
 
+/** Actual's editor moves a split's payee to its lines. */
+const LINE_PAYEE_ID_SQL = `
+  SELECT payeeId FROM client_live_transactions WHERE parentId = t.id AND payeeId IS NOT NULL ORDER BY sortOrder DESC`;
+
 const CANDIDATE_TRANSACTIONS_SQL = `
-  SELECT id AS transactionId, accountId, amount, date, importedId, importedPayee AS merchant, isCleared, payeeId,
-    (SELECT name FROM payees WHERE id = payeeId) AS payeeName
-  FROM client_live_transactions
-  WHERE accountId IN (SELECT value FROM json_each(?)) AND amount IN (SELECT value FROM json_each(?))
-    AND date BETWEEN ? AND ? AND isStartingBalance IS NOT 1
-    AND (isChild = 0 OR (SELECT financial_id FROM transactions WHERE id = parentId) IS NULL)
-  ORDER BY +id`;
+  SELECT *, (SELECT name FROM payees WHERE id = payeeId) AS payeeName FROM (
+    SELECT id AS transactionId, accountId, amount, date, importedId, importedPayee AS merchant, isCleared,
+      IFNULL(payeeId, (${LINE_PAYEE_ID_SQL})) AS payeeId
+    FROM client_live_transactions t
+    WHERE accountId IN (SELECT value FROM json_each(?)) AND amount IN (SELECT value FROM json_each(?))
+      AND date BETWEEN ? AND ? AND isStartingBalance IS NOT 1
+      AND (isChild = 0 OR (SELECT financial_id FROM transactions WHERE id = parentId) IS NULL))
+  ORDER BY +transactionId`;
 
 /** Narrows by the accounts, amounts and dates of all `drafts` together. `findMatches` checks each pair. */
 export function listMatchCandidates(database: Database, drafts: RuleResult[]): MatchCandidate[] {
