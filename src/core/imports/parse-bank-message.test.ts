@@ -22,6 +22,47 @@ describe('parseBankMessage', () => {
     expect(parseText('A $9.00 transaction at REFUND REMINDER LLC on card ending 4410').amount).toBe(-900);
   });
 
+  it.each([
+    '$17.40 spent at Maple Hardware. So far this month that makes $240.10 on Home.',
+    '$17.40 spent using Card XX3007 on WEB SHOP. Avl Limit: $1,450.00. To convert this txn to EMI, call us.',
+    'You spent $17.40 at OFFER UP with card ending 31005. Earn 5x points when you book travel.',
+  ])('reads the payment before the offer or total in %j', (text) => {
+    expect(parseText(text).amount).toBe(-1740);
+  });
+
+  it.each([
+    'Your Direct Debit of $39.00 to PHONE CO was returned unpaid. Account ending 2210.',
+    'Your $35.00 purchase at GYM CO on card ending in 2210 was cancelled.',
+    'Your transfer of $200.00 to account ending 5512 has not been sent.',
+    'Your a/c XX1234 is not debited for $500.00.',
+    'Get a $10.00 credit on card ending 2210. Offer ends soon.',
+    'Txn of $50.00 at SHOP. OTP 120934 is valid up to 5 minutes.',
+  ])('finds no payment in %j', (text) => {
+    expect(parseText(text)).toBeNull();
+  });
+
+  it.each([
+    'Your order was cancelled and $35.00 was refunded to card ending 2210.',
+    '$35.00 reversed to a/c XX1234 for failed transaction.',
+  ])('reads the refund in %j', (text) => {
+    expect(parseText(text).amount).toBe(3500);
+  });
+
+  it.each(['Paid €25.00 at Blue Note. A fee of $0.23 applied.', '€25.00 at Blue Note. You’ve spent $52.10 today'])(
+    'does not take the second amount of %j for a conversion',
+    (text) => {
+      expect(parseText(text)).toMatchObject({ amount: -2500, currencyCode: 'EUR' });
+    },
+  );
+
+  it('reads an amount with group separators and no currency', () => {
+    expect(parseText('TK 19034xxx5018 So tien GD:-185,000 So du:12,450,300', 'VND').amount).toBe(-18_500_000);
+  });
+
+  it('spells a merchant the same with either apostrophe', () => {
+    expect(parseText('You spent $5.00 at Baker’s Corner.').merchant).toBe("Baker's Corner");
+  });
+
   it('refuses a text above the length limit', () => {
     expect(parseText('You spent $5.00 at SHOP.'.padEnd(MAX_MESSAGE_LENGTH + 1))).toBeNull();
   });

@@ -35,6 +35,7 @@ const DATE_OR_TIME_PATTERN = new RegExp(
   'g',
 );
 
+const SENTENCE_END_PATTERN = /(?:[.!] |\n)\p{Lu}/gu;
 const MOVEMENT_KEYWORDS = [keywords.INFLOWS, keywords.OUTFLOWS, keywords.PAYMENTS, keywords.REVERSALS];
 
 /**
@@ -71,7 +72,7 @@ export function parseBankMessage(
     hasKeyword(prose, keywords.CARD_WORDS);
   const isPurchaseLayout = getSuffix('card') !== null || isCardReceipt || (startsWithAmount && payee !== null);
   const sign = findSign(prose, amount) ?? (isPurchaseLayout ? -1 : null);
-  if (sign === null || hasKeyword(prose, keywords.NOTICES) || (amount.currencyCode === null && suffixes.length === 0)) {
+  if (sign === null || isNotice(prose) || (amount.currencyCode === null && suffixes.length === 0)) {
     return null;
   }
 
@@ -90,6 +91,7 @@ function normalizeText(text: string): string {
   return normalizeDigits(text.normalize('NFKC'))
     .replace(/\p{Cf}/gu, '')
     .replace(/[\p{Pd}\u2212]/gu, '-')
+    .replace(/[‘’]/g, "'")
     .replace(/[^\S\n]+/g, ' ')
     .trim();
 }
@@ -112,12 +114,27 @@ function extractNumbers(
   const suffixes = numbers.filter(
     (number) => !amounts.some((amount) => amount.startIndex < number.endIndex && number.startIndex < amount.endIndex),
   );
-  const firstAmountIndex = amounts[0]?.startIndex ?? 0;
-  const footerIndex = listRanges(foldedText, keywords.FOOTERS).find(
-    ({ startIndex }) => startIndex > firstAmountIndex,
-  )?.startIndex;
+  const footerIndex = findFooterIndex(text, amounts[0]?.startIndex ?? 0);
   const report = blankRanges(text, [...amounts, ...suffixes]).slice(0, footerIndex);
   return { report, amounts: amounts.filter(({ startIndex }) => startIndex < report.length), suffixes };
+}
+
+/** The start of the advice, or of a sentence with an offer or a total, that follows the amount at `amountIndex`. */
+function findFooterIndex(text: string, amountIndex: number): number {
+  const foldedText = foldCharacters(text);
+  const listLaterIndexes = (searchedText: string, pattern: RegExp): number[] =>
+    listRanges(searchedText, pattern)
+      .map(({ startIndex }) => startIndex)
+      .filter((index) => index > amountIndex);
+  const [adviceIndex = text.length] = listLaterIndexes(foldedText, keywords.FOOTERS);
+  const offerIndex = listLaterIndexes(text, SENTENCE_END_PATTERN).find((startIndex, index, startIndexes) => {
+    const sentence = foldedText.slice(startIndex, startIndexes[index + 1]);
+    return (
+      hasKeyword(sentence, keywords.OFFERS_AND_TOTALS) &&
+      !hasKeyword(sentence, keywords.ONE_TIME_CODES, keywords.DECLINES)
+    );
+  });
+  return Math.min(adviceIndex, offerIndex ?? text.length);
 }
 
 /** The first amount that is not a balance, or its conversion to the budget's currency. */
@@ -131,13 +148,19 @@ function choosePaymentAmount(
     const label = listRanges(before, keywords.OTHER_AMOUNT_LABELS).at(-1);
     const isLabelled = label !== undefined && !hasKeyword(before.slice(label.endIndex), ...MOVEMENT_KEYWORDS);
     const isBalanceChange = sign !== null && index === 0 && amounts.length > 1;
-    return magnitude !== 0 && (!isLabelled || isBalanceChange);
+    const isFee = index > 0 && hasKeyword(before, keywords.FEE_LABELS);
+    return magnitude !== 0 && !isFee && (!isLabelled || isBalanceChange);
   });
   return (
     candidates.find((amount) => amount.currencyCode === currencyCode) ??
     candidates.find((amount) => amount.currencyCode !== null) ??
     candidates[0]
   );
+}
+
+function isNotice(prose: string): boolean {
+  const isCancelled = hasKeyword(prose, keywords.CANCELLATIONS) && !hasKeyword(prose, keywords.REVERSALS);
+  return isCancelled || hasKeyword(prose, keywords.NOTICES, keywords.OFFERS_AND_TOTALS);
 }
 
 /** The first direction keyword describes the user's account, as in "debited from … and credited to …". */

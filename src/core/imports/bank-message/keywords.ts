@@ -6,13 +6,14 @@ import { createKeywordPattern } from './keyword-pattern';
 export const NEUTRAL_PHRASES = createKeywordPattern(`
   credit card, debit card, credit union, credit limit, cr. limit, visa debit, visa credit, debit mastercard,
   auth code, approval code, authorization code, authorisation code, due to, please, thank you for,
+  for failed, for a failed, of failed,
   de credito, de debito, no credito, di credito, di debito, de credit, de debit, codigo de autoriza*`);
 
 /** Advice that follows the report. Nothing after it describes the payment. */
 export const FOOTERS = createKeywordPattern(`
   if not, if you, if this, if it, if unauthori*, not you, wasn't you, never share, do not share, don't share,
   to dispute, for dispute*, to report, to block, for help, for queries, questions, reply, txt stop, text stop,
-  you earned, you've earned, view details, download, t&c,
+  you earned, you've earned, you've spent, view details, download, t&c,
   si no, dudas, caso nao, se nao, nao reconhece, si vous, falls sie, se non, neu khong, jika, bukan anda`);
 
 export const ONE_TIME_CODES = createKeywordPattern(`
@@ -25,21 +26,33 @@ export const ONE_TIME_CODES = createKeywordPattern(`
 
 export const DECLINES = createKeywordPattern(`
   declin*, denied, rejected, failed, unsuccessful, not successful, not approved, not authori*, not processed,
-  not completed, could not, couldn't, unable to, insufficient, blocked, stopped, is frozen, is locked, didn't go through, did not go through,
+  not completed, could not, couldn't, unable to, insufficient, blocked, stopped, is frozen, is locked,
+  didn't go through, did not go through, not been, not debited, not credited, not charged, not paid, not sent, unpaid,
+  bounced, dishono*, timed out,
   abgelehnt, fehlgeschlagen, nicht ausgefuhrt, refus*, echou*, rejet*, rechaz*, denegad*, no aprobad*, no autorizad*,
   recusad*, negad*, nao aprovad*, nao autorizad*, nao foi, rifiutat*, negata, negato, non autorizzat*, geweigerd, mislukt,
   zamitnut*, odrzuc*, odmow*, nekad*, nekat, avvist, afvist, reddedil*, yetersiz, ditolak, gagal, khong thanh cong,
   tu choi, that bai, отказ*, отклон*, недостаточно, відхил*, رفض, مرفوض, 失败, 失敗, できません, 거절, ไม่สำเร็จ`);
 
-/** Reminders, requests, offers and settings. */
+/** A cancelled payment moves no money, unless the message also reports its reversal. */
+export const CANCELLATIONS = createKeywordPattern(
+  'cancelled, canceled, annul*, compra cancelada, foi cancelad*, anulad*, geannuleerd, anulowan*, iptal, dibatalkan',
+);
+
+/** Offers and running totals. They make a message a notice, unless they follow the sentence of its amount. */
+export const OFFERS_AND_TOTALS = createKeywordPattern(`
+  earn, get a, convert, pre-approved, eligible, apply now, offer, up to, upto, when you, chance to, voucher, % off,
+  your next, next payment, so far, this week, last week, this month, last month, uu dai`);
+
+/** Reminders, requests and settings. */
 export const NOTICES = createKeywordPattern(`
   is due, are due, due on, due by, due date, due in, payment due, overdue, reminder, upcoming, scheduled for,
   will be debited, will be paid, will be charged, will be deducted, will be taken, will be sent, will be withdrawn,
-  will be made, will renew, we'll, we will, did you, was this you, earn, tomorrow, requested, requests, requesting, statement is, statement for, is below,
-  fell below, dropped below, low balance, was changed, has been changed, increased, convert, pre-approved, eligible,
-  apply now, offer, up to, upto, when you, chance to, voucher, % off, so far, this week, last week, this month, last month,
+  will be made, will be reversed, will renew, we'll, we will, did you, was this you, tomorrow, requested,
+  requests, requesting, statement is, statement for, is below, fell below, dropped below, low balance,
+  was changed, has been changed, increased,
   fallig, wird am, sera preleve*, sera debit*, echeance, vence*, vencimiento, vencimento, agendad*, scadenza,
-  den han, uu dai, jatuh tempo, son odeme, будет списан*, مستحق, 予定, 예정, 应还`);
+  den han, jatuh tempo, son odeme, будет списан*, مستحق, 予定, 예정, 应还`);
 
 /** They outrank the other direction keywords, because a reversal names the purchase that it reverses. */
 export const REVERSALS = createKeywordPattern(`
@@ -74,12 +87,17 @@ export const OTHER_AMOUNT_LABELS = createKeywordPattern(`
   saldo, kontostand, verfugbar*, solde, disponi*, limite, zustatek, dostepne, bakiye*, baki, so du, sd, sdc,
   баланс, доступно, остаток, залишок, رصيد, 余额, 餘額, 残高, 잔액, 누적, คงเหลือ`);
 
+/** A second amount after one of these is not the payment's conversion. */
+export const FEE_LABELS = createKeywordPattern(
+  'fee*, commission*, markup, tax, vat, cashback, gebuhr*, entgelt, frais, comision, tarifa, iof, phi, комисси*, 手数料, 手续费',
+);
+
 export const CARD_WORDS = createKeywordPattern(`
   card, visa, mastercard, amex, maestro, mir, karte, kreditkarte, debitkarte, carte, cb, tarjeta, cartao, carta, pas, kaart,
   kart*, kort*, cardul, карт*, بطاق, 卡, カード, 카드, บัตร`);
 
 export const ACCOUNT_WORDS = createKeywordPattern(`
-  account, acct, acc, a/c, ac, checking, savings, iban, konto, konta, girokonto, compte, cuenta, cta, conta, conto,
+  account, acct, acc, a/c, ac, checking, chequing, savings, iban, konto, konta, girokonto, compte, cuenta, cta, conta, conto,
   rekening, rek, ucet, uctu, rachun*, hesa*, akaun, tk, tai khoan, счет*, рахун*, حساب, 账户, 帳戶, 口座, 계좌, บัญชี`);
 
 /** They introduce the last digits of a number. */

@@ -7,12 +7,12 @@ import { ACCOUNT_WORDS, CURRENCY_CODES_BY_WORD } from './keywords';
 /** The range includes the currency marker and the sign. */
 export interface MessageAmount extends TextRange {
   magnitude: Amount;
-  /** Null when the number has decimals but no currency marker. */
+  /** Null when the number has separators but no currency marker. */
   currencyCode: string | null;
   sign: 1 | -1 | null;
 }
 
-const NUMBER_PATTERN = /\d{1,3}(?: \d{3}(?!\d))+(?:[.,]\d+)?|\d+(?:[.,'’]\d+)*/g;
+const NUMBER_PATTERN = /\d{1,3}(?: \d{3}(?!\d))+(?:[.,]\d+)?|\d+(?:[.,']\d+)*/g;
 const LEADING_MARKER_PATTERN =
   /[+-]?((?<![A-Za-z])[A-Z]{0,3}\p{Sc}|\p{Sc}|(?<![A-Za-z])(?:S\/|[A-Za-z]{1,3}))\.?:? ?[+-]?$/u;
 const TRAILING_MARKER_PATTERN = /^(?:[.,/]-)? ?(\p{Sc}|[円元원]|บาท|\p{L}{1,7}(?!\p{L}))/u;
@@ -24,7 +24,7 @@ const SIGNS = new Map<string | undefined, 1 | -1>([
 const MAX_MARKER_LENGTH = 12;
 const MAX_NUMBER_COUNT = 50;
 
-/** Finds the numbers that have a currency marker or decimals. A symbol of several currencies means the budget's. */
+/** Finds the numbers that have a currency marker or separators. A symbol of several currencies means the budget's. */
 export function listMessageAmounts(text: string, budgetCurrencyCode: string): MessageAmount[] {
   const amounts: MessageAmount[] = [];
   for (const { startIndex, endIndex } of listRanges(text, NUMBER_PATTERN).slice(0, MAX_NUMBER_COUNT)) {
@@ -37,7 +37,7 @@ export function listMessageAmounts(text: string, budgetCurrencyCode: string): Me
         ? null
         : findMarker(after, TRAILING_MARKER_PATTERN, budgetCurrencyCode);
     const currencyCode = (leading ?? trailing)?.currencyCode ?? null;
-    const isAmount = currencyCode !== null || /[.,]\d\d?$/.test(numberText);
+    const isAmount = currencyCode !== null || /[.,]\d{1,3}$/.test(numberText);
     const magnitude = isAmount ? parseMagnitude(numberText, currencyCode ?? budgetCurrencyCode) : null;
     if (magnitude !== null) {
       const prefixLength = leading?.length ?? Number(/[+-]$/.test(before));
@@ -78,7 +78,7 @@ function findMarker(
 /** A bank does not follow the budget's number format, so the format that makes the text valid is used. */
 function parseMagnitude(numberText: string, currencyCode: string): Amount | null {
   for (const numberFormat of ['comma-dot', 'dot-comma'] as const) {
-    const result = parseNumberText(numberText.replaceAll('’', "'"), { currencyCode, numberFormat });
+    const result = parseNumberText(numberText, { currencyCode, numberFormat });
     if (result.status === 'valid') {
       return result.amount;
     }

@@ -15,7 +15,7 @@ const NUMBER_PATTERN =
 const MASK_PATTERN = /[x*•·]|\.\./;
 
 /** What can stand between a word such as "card" and its number. */
-const SHORT_GAP_PATTERN = /^[\s:(#.-]*(?:(?:no|nr|number|so)[\s:.]*|[a-z]{1,2})?$/;
+const SHORT_GAP_PATTERN = /^[\s:(#.-]*(?:(?:no|nr|num|number|so)[\s:.]*|[a-z]{1,2})?$/;
 
 /** The Vietnamese word for card, which would match the English article anywhere else. */
 const VIETNAMESE_CARD_PATTERN = /(?<![a-z])the(?= [\dx*])/g;
