@@ -6,7 +6,7 @@ import type { Database } from '../database/database';
 import type { CalendarDate } from '../dates/calendar-date';
 import { getDateInMonth } from '../dates/get-date-in-month';
 import { addMonths, getMonth, type Month } from '../dates/month';
-import { sumAmounts, type Amount } from '../money/amount';
+import { isValidAmount, sumAmounts, type Amount } from '../money/amount';
 import { listLinkedTransactionsBetween } from '../schedules/linked-transactions';
 import { listScheduleStates } from '../schedules/list-schedule-states';
 import { listPendingDates } from '../schedules/pending-dates';
@@ -93,7 +93,7 @@ function calculateTotals(database: Database, transactions: readonly ScheduledTra
   const offBudgetAccountIds = new Set(listAccounts(database).flatMap(({ id, isOffBudget }) => (isOffBudget ? id : [])));
   const listSides = createSideLister(database);
   const totals = { income: 0, bills: 0, unpaidBills: 0 };
-  for (const transaction of transactions) {
+  for (const transaction of transactions.filter(({ amount }) => isValidAmount(amount))) {
     const onBudgetSides = listSides(transaction).filter(({ accountId }) => !offBudgetAccountIds.has(accountId));
     const amount = sumAmounts(onBudgetSides, (side) => side.amount);
     if (amount > 0) {

@@ -22,8 +22,9 @@ interface StatementRange {
   today: CalendarDate;
 }
 
+/** Unlike `sum`, `total` does not fail when corrupt amounts overflow. */
 const DAILY_TOTALS_SQL = `
-  SELECT date, sum(amount) AS netAmount, sum(max(amount, 0)) AS inflowAmount
+  SELECT date, total(amount) AS netAmount, total(max(amount, 0)) AS inflowAmount
   FROM client_live_transactions
   WHERE accountId = ? AND date > ? AND isChild = 0
   GROUP BY date`;

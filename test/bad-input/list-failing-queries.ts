@@ -1,0 +1,167 @@
+import { listAccountGroups } from '../../src/core/accounts/account-groups';
+import { getDisplayNames } from '../../src/core/accounts/get-display-names';
+import { getTransactionLabels } from '../../src/core/accounts/get-transaction-labels';
+import { findLastReconciledDate } from '../../src/core/accounts/reconcile-account';
+import { planBudgetPreset } from '../../src/core/budget/budget-presets';
+import { getBudgetView } from '../../src/core/budget/get-budget-view';
+import { getHoldableAmount } from '../../src/core/budget/hold-money';
+import { listAmountSuggestions } from '../../src/core/budget/list-amount-suggestions';
+import { listCategoryTransactions } from '../../src/core/budget/list-category-transactions';
+import { listRecentCategoryMonths } from '../../src/core/budget/list-recent-category-months';
+import { getMonthRange } from '../../src/core/budget/month-range';
+import { forecastBalances } from '../../src/core/calendar/forecast-balances';
+import { getCalendarMonth } from '../../src/core/calendar/get-calendar-month';
+import { findCardSummary } from '../../src/core/credit-cards/find-card-summary';
+import { findStatementActivity } from '../../src/core/credit-cards/find-statement-activity';
+import { suggestPaymentTransfer } from '../../src/core/credit-cards/suggest-payment-transfer';
+import { findFundingTerms } from '../../src/core/funding/funding-automation';
+import { listFundingStatuses } from '../../src/core/funding/list-funding-statuses';
+import { getHistoryDetails } from '../../src/core/history/get-history-details';
+import { listHistoryEntries } from '../../src/core/history/list-history-entries';
+import { listCardMappings } from '../../src/core/imports/card-mappings';
+import { listImportReviews } from '../../src/core/imports/import-reviews';
+import { listLinkedAccounts } from '../../src/core/imports/linked-accounts';
+import { listPendingImports, previewPendingImport } from '../../src/core/imports/pending-import-queries';
+import { describeReceivedTransactions } from '../../src/core/notifications/describe-new-transactions';
+import { listDueItems } from '../../src/core/notifications/list-due-items';
+import { countPayeeTransactions } from '../../src/core/payees/count-payee-transactions';
+import { listPayeeLocations } from '../../src/core/payees/payee-locations';
+import { suggestPayees } from '../../src/core/payees/suggest-payees';
+import { getDisplayPreferences } from '../../src/core/preferences/get-display-preferences';
+import { calculateIncomeReport } from '../../src/core/reports/calculate-income-report';
+import { calculateNetWorthReport } from '../../src/core/reports/calculate-net-worth-report';
+import { calculateSpendingReport } from '../../src/core/reports/calculate-spending-report';
+import { listAccountsWithTerms } from '../../src/core/reports/saved-terms';
+import { findScheduleDetails } from '../../src/core/schedules/find-schedule-details';
+import { listLinkedTransactions } from '../../src/core/schedules/linked-transactions';
+import { listUpcomingTransactions } from '../../src/core/schedules/list-upcoming-transactions';
+import { listShortcutEntities } from '../../src/core/shortcuts/shortcut-entities';
+import { listTags } from '../../src/core/tags/list-tags';
+import { listRecentTagNames } from '../../src/core/tags/suggest-tags';
+import { scanTags } from '../../src/core/tags/summarize-tags';
+import { planTemplates } from '../../src/core/templates/plan-templates';
+import { getStoredTemplates } from '../../src/core/templates/stored-templates';
+import { listFilteredTransactions, OPTIONAL_FIELDS } from '../../src/core/transactions/list-filtered-transactions';
+import {
+  findEntryTransaction,
+  findPageStartDate,
+  listRegisterTransactions,
+} from '../../src/core/transactions/list-register-transactions';
+import { scanRuleMatches } from '../../src/core/transactions/scan-rule-matches';
+import { suggestCategories } from '../../src/core/transactions/suggest-categories';
+import {
+  countUncategorizedTransactions,
+  findNextUncategorizedTransaction,
+} from '../../src/core/transactions/uncategorized-transactions';
+import { listWidgetAccounts, listWidgetCategories } from '../../src/core/widgets/widget-items';
+import { listRuleEntries } from '../../src/features/rules/list-rule-entries';
+import { listRuleNames } from '../../src/features/rules/list-rule-options';
+import { loadScheduleForm } from '../../src/features/schedules/schedule-form';
+import { loadSavedTransaction } from '../../src/features/transaction-editor/load-saved-transaction';
+import { ANY_TRANSACTION } from '../support/rule-builders';
+import { TEST_MONTH, TEST_TODAY } from '../support/test-budget';
+
+const COORDINATES = { latitude: 52.37, longitude: 4.9 };
+const MONTHS = { month: TEST_MONTH, currentMonth: TEST_MONTH };
+
+/** What the screens, widgets and notifications read. Each entry is a query and its arguments. */
+function listQueries({ accountId, categoryId, transactionId, scheduleId, automationId, importId }) {
+  const period = { startDate: '2026-01-10', endDate: '2027-12-20' };
+  return [
+    [getDisplayPreferences, false],
+    [getDisplayNames],
+    [getMonthRange, TEST_MONTH],
+    [getBudgetView, TEST_MONTH, TEST_MONTH],
+    [getHoldableAmount, TEST_MONTH, TEST_MONTH],
+    [listRecentCategoryMonths, { categoryId, ...MONTHS }],
+    [listCategoryTransactions, { categoryId, month: TEST_MONTH, limit: 50 }],
+    [readAmountSuggestions],
+    [planBudgetPreset, { preset: 'threeMonthAverage', ...MONTHS }],
+    [planTemplates, { month: TEST_MONTH, mode: 'overwrite' }, TEST_TODAY],
+    [getStoredTemplates, categoryId],
+    [listFundingStatuses, TEST_TODAY],
+    [findFundingTerms, automationId],
+    [listAccountGroups],
+    [listAccountsWithTerms],
+    [findLastReconciledDate, accountId],
+    [findPageStartDate, null, 50],
+    [listRegisterTransactions, undefined, { accountId }],
+    [listRegisterTransactions, undefined, { accountId: null, searchText: 'café 12' }],
+    [listFilteredTransactions, undefined, { tag: 'work' }],
+    [readRegisterRows],
+    [loadSavedTransaction, transactionId],
+    [countUncategorizedTransactions],
+    [readCategorySuggestions],
+    [readHistory],
+    [countPayeeTransactions],
+    [suggestPayees, COORDINATES],
+    [listPayeeLocations],
+    [listTags],
+    [scanTags],
+    [listRecentTagNames],
+    [listRuleEntries],
+    [listRuleNames],
+    [scanRuleMatches, undefined, { conditions: [ANY_TRANSACTION], conditionsOp: 'and', includesSplitLines: true }],
+    [listUpcomingTransactions, TEST_TODAY, accountId],
+    [findScheduleDetails, scheduleId, { today: TEST_TODAY, requestedDate: null }],
+    [listLinkedTransactions, scheduleId, 10],
+    [loadScheduleForm, { scheduleId, transactionId: null, startDate: TEST_TODAY }],
+    [loadScheduleForm, { scheduleId: null, transactionId, startDate: TEST_TODAY }],
+    [getCalendarMonth, TEST_MONTH, TEST_TODAY],
+    [forecastBalances, TEST_TODAY, 90],
+    [findCardSummary, accountId, TEST_TODAY],
+    [findStatementActivity, accountId, TEST_MONTH],
+    [suggestPaymentTransfer, accountId],
+    [listDueItems, { [accountId]: 3, [scheduleId]: 3 }, TEST_TODAY],
+    [listLinkedAccounts],
+    [listCardMappings],
+    [listPendingImports, TEST_TODAY, 50],
+    [previewPendingImport, importId, {}, TEST_TODAY],
+    [listImportReviews],
+    ...OPTIONAL_FIELDS.map((field) => [calculateSpendingReport, undefined, { field, period, today: TEST_TODAY }]),
+    [calculateIncomeReport, undefined, TEST_TODAY, null],
+    [calculateNetWorthReport, undefined, TEST_MONTH, null],
+    [listWidgetCategories, null, TEST_MONTH],
+    [listWidgetAccounts, null],
+    [listShortcutEntities],
+    [readSyncNotice],
+  ];
+}
+
+function readRegisterRows(database) {
+  const names = getDisplayNames(database);
+  return database
+    .selectRows('SELECT id FROM client_live_transactions')
+    .map(({ id }) => getTransactionLabels(findEntryTransaction(database, id), names));
+}
+
+function readAmountSuggestions(database) {
+  const [category] = getBudgetView(database, TEST_MONTH, TEST_MONTH).groups.flatMap((group) => group.categories);
+  return category && listAmountSuggestions(database, { category, ...MONTHS });
+}
+
+function readCategorySuggestions(database) {
+  const transaction = findNextUncategorizedTransaction(database, null, []);
+  return transaction && suggestCategories(database, transaction, TEST_TODAY);
+}
+
+function readHistory(database) {
+  return listHistoryEntries(database, 50).map(({ id }) => getHistoryDetails(database, id));
+}
+
+function readSyncNotice(database) {
+  return describeReceivedTransactions(database, 0, getDisplayPreferences(database, false).moneyFormat);
+}
+
+/** The name and the error of each query that throws. */
+export async function listFailingQueries({ budget, routeParameters }) {
+  const failures = [];
+  for (const [query, ...args] of listQueries(routeParameters)) {
+    try {
+      await query(budget.database, ...args);
+    } catch (error) {
+      failures.push(`${query.name}: ${error}`);
+    }
+  }
+  return failures;
+}
