@@ -26,7 +26,8 @@ describe('parseBankMessage', () => {
     '$17.40 spent at Maple Hardware. So far this month that makes $240.10 on Home.',
     '$17.40 spent using Card XX3007 on WEB SHOP. Avl Limit: $1,450.00. To convert this txn to EMI, call us.',
     'You spent $17.40 at OFFER UP with card ending 31005. Earn 5x points when you book travel.',
-  ])('reads the payment before the offer or total in %j', (text) => {
+    '$17.40 debited from A/c XX4521 for STREAMCO. Next debit is due on 07-02-27.',
+  ])('reads the payment before the offer, total or reminder in %j', (text) => {
     expect(parseText(text).amount).toBe(-1740);
   });
 
@@ -36,6 +37,8 @@ describe('parseBankMessage', () => {
     'Your transfer of $200.00 to account ending 5512 has not been sent.',
     'Your a/c XX1234 is not debited for $500.00.',
     'Get a $10.00 credit on card ending 2210. Offer ends soon.',
+    'Your credit card 2210 bill is $500.00. Payment is due on 5 Feb.',
+    'Purchase of $842.10 at SHOP with card 2210. Was this you?',
     'Txn of $50.00 at SHOP. OTP 120934 is valid up to 5 minutes.',
   ])('finds no payment in %j', (text) => {
     expect(parseText(text)).toBeNull();
@@ -57,6 +60,13 @@ describe('parseBankMessage', () => {
 
   it('reads an amount with group separators and no currency', () => {
     expect(parseText('TK 19034xxx5018 So tien GD:-185,000 So du:12,450,300', 'VND').amount).toBe(-18_500_000);
+  });
+
+  it.each([
+    ['You paid Corner Laundry $18.00', 'Corner Laundry'],
+    ['Your card has been charged for a Transaction of $23.50.', null],
+  ])('finds in %j the merchant %j', (text, expectedMerchant) => {
+    expect(parseText(text).merchant).toBe(expectedMerchant);
   });
 
   it('spells a merchant the same with either apostrophe', () => {

@@ -1,5 +1,6 @@
 import type { Amount } from '../money/amount';
 import { normalizeDigits } from '../money/normalize-digits';
+import { findFooterIndex } from './bank-message/find-footer-index';
 import { findNamedMerchant, findUnlabelledMerchant } from './bank-message/find-merchant';
 import { blankRanges, foldCharacters, hasKeyword, listRanges } from './bank-message/keyword-pattern';
 import * as keywords from './bank-message/keywords';
@@ -35,7 +36,6 @@ const DATE_OR_TIME_PATTERN = new RegExp(
   'g',
 );
 
-const SENTENCE_END_PATTERN = /(?:[.!] |\n)\p{Lu}/gu;
 const MOVEMENT_KEYWORDS = [keywords.INFLOWS, keywords.OUTFLOWS, keywords.PAYMENTS, keywords.REVERSALS];
 
 /**
@@ -117,24 +117,6 @@ function extractNumbers(
   const footerIndex = findFooterIndex(text, amounts[0]?.startIndex ?? 0);
   const report = blankRanges(text, [...amounts, ...suffixes]).slice(0, footerIndex);
   return { report, amounts: amounts.filter(({ startIndex }) => startIndex < report.length), suffixes };
-}
-
-/** The start of the advice, or of a sentence with an offer or a total, that follows the amount at `amountIndex`. */
-function findFooterIndex(text: string, amountIndex: number): number {
-  const foldedText = foldCharacters(text);
-  const listLaterIndexes = (searchedText: string, pattern: RegExp): number[] =>
-    listRanges(searchedText, pattern)
-      .map(({ startIndex }) => startIndex)
-      .filter((index) => index > amountIndex);
-  const [adviceIndex = text.length] = listLaterIndexes(foldedText, keywords.FOOTERS);
-  const offerIndex = listLaterIndexes(text, SENTENCE_END_PATTERN).find((startIndex, index, startIndexes) => {
-    const sentence = foldedText.slice(startIndex, startIndexes[index + 1]);
-    return (
-      hasKeyword(sentence, keywords.OFFERS_AND_TOTALS) &&
-      !hasKeyword(sentence, keywords.ONE_TIME_CODES, keywords.DECLINES)
-    );
-  });
-  return Math.min(adviceIndex, offerIndex ?? text.length);
 }
 
 /** The first amount that is not a balance, or its conversion to the budget's currency. */

@@ -47,7 +47,7 @@ export function findNamedMerchant(text: string, isInflow: boolean): TextRange | 
       // A terminal number can precede the name.
       const gapLength = /^[ :]*(?:\d+\.)?/.exec(text.slice(endIndex))?.[0].length ?? 0;
       const name = readName(text, endIndex + gapLength);
-      if (name !== null && !isOwnAccountName(foldedText, name)) {
+      if (name !== null && !isOwnAccountName(foldedText, name) && !isPaymentWord(foldedText, name)) {
         return name;
       }
     }
@@ -79,6 +79,11 @@ export function findUnlabelledMerchant(text: string, titleLength: number, amount
 function isOwnAccountName(foldedText: string, { endIndex }: TextRange): boolean {
   const remainder = foldedText.slice(endIndex);
   return remainder.startsWith(' ') && OWN_ACCOUNT_KEYWORDS.some((pattern) => remainder.search(pattern) === 1);
+}
+
+/** Such as "Transaction" in "charged for a Transaction of". */
+function isPaymentWord(foldedText: string, { startIndex, endIndex }: TextRange): boolean {
+  return /^(?:transaction|payment|purchase|transfer)$/.test(foldedText.slice(startIndex, endIndex));
 }
 
 function readName(text: string, startIndex: number): TextRange | null {

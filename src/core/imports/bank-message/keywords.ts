@@ -24,11 +24,12 @@ export const ONE_TIME_CODES = createKeywordPattern(`
   clave, senha, codice, verificatiecode, kod, kode, haslo, sifre*, ma xac*, код, пароль,
   رمز, 验证码, 驗證碼, 動態密碼, 認証コード, ワンタイム, 인증번호`);
 
+/** The payment was refused, or is held for a fraud check. */
 export const DECLINES = createKeywordPattern(`
   declin*, denied, rejected, failed, unsuccessful, not successful, not approved, not authori*, not processed,
   not completed, could not, couldn't, unable to, insufficient, blocked, stopped, is frozen, is locked,
   didn't go through, did not go through, not been, not debited, not credited, not charged, not paid, not sent, unpaid,
-  bounced, dishono*, timed out,
+  bounced, dishono*, timed out, did you, was this you,
   abgelehnt, fehlgeschlagen, nicht ausgefuhrt, refus*, echou*, rejet*, rechaz*, denegad*, no aprobad*, no autorizad*,
   recusad*, negad*, nao aprovad*, nao autorizad*, nao foi, rifiutat*, negata, negato, non autorizzat*, geweigerd, mislukt,
   zamitnut*, odrzuc*, odmow*, nekad*, nekat, avvist, afvist, reddedil*, yetersiz, ditolak, gagal, khong thanh cong,
@@ -48,7 +49,7 @@ export const OFFERS_AND_TOTALS = createKeywordPattern(`
 export const NOTICES = createKeywordPattern(`
   is due, are due, due on, due by, due date, due in, payment due, overdue, reminder, upcoming, scheduled for,
   will be debited, will be paid, will be charged, will be deducted, will be taken, will be sent, will be withdrawn,
-  will be made, will be reversed, will renew, we'll, we will, did you, was this you, tomorrow, requested,
+  will be made, will be reversed, will renew, we'll, we will, tomorrow, requested,
   requests, requesting, statement is, statement for, is below, fell below, dropped below, low balance,
   was changed, has been changed, increased,
   fallig, wird am, sera preleve*, sera debit*, echeance, vence*, vencimiento, vencimento, agendad*, scadenza,
@@ -64,7 +65,8 @@ export const INFLOWS = createKeywordPattern(`
   you've been paid, you were paid, got paid, added to, money in, salary,
   gutschrift, gutgeschrieben, geldeingang, zahlungseingang, erhalten, recu, credite*, abono, ingreso, recibi*,
   receb*, accredit*, ricevuto, bijgeschreven, bijschrijving, ontvangen, prichozi, pripsan*, wplyw, uznanie,
-  insattning, gelen, yatiril*, masuk, diterima, menerima, ghi co, nhan, tang,
+  insattning,
+  har fatt, mottatt, modtaget, gelen, yatiril*, masuk, diterima, menerima, ghi co, nhan, tang,
   зачислен*, пополнение, поступлен*, зарахування, إيداع, واردة, 收入, 存入, 入账, 入金, 입금, เงินเข้า`);
 
 export const OUTFLOWS = createKeywordPattern(`
@@ -114,7 +116,7 @@ export const MERCHANT_LABELS = createKeywordPattern(`
 /** The first table that yields a name wins. */
 export const PAYEE_PREPOSITIONS = [
   'at, @, bei, chez, presso, bij, hos, v obchode, tai, ที่, لدى, 在',
-  'to, towards, an, vers, para, aan, voor, naar, ke, kepada, en, em, w, di, в',
+  'to, towards, you paid, an, vers, para, aan, voor, naar, ke, kepada, en, em, w, di, в',
   'with, on, for, from, by, a, na, no, su, la, pa, من, في',
 ].map(createKeywordPattern);
 
