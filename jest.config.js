@@ -12,7 +12,13 @@ const sharedOptions = {
   ],
 };
 
-// A .test.ts file runs under Node. A .test.tsx file runs under both phone presets.
+/** A screen test takes about half a second, so only the acceptance checks and platform code run under both presets. */
+const SCREEN_TESTS_BY_PLATFORM = {
+  ios: ['**/*.test.tsx'],
+  android: ['**/{acceptance,platform,integrations}/*.test.tsx'],
+};
+
+// A .test.ts file runs under Node, and a .test.tsx file under a phone preset.
 module.exports = {
   // The first screen test of a worker loads React Native, which takes most of a minute with a cold cache.
   testTimeout: 180_000,
@@ -27,11 +33,11 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       transform: { '\\.m?[jt]s$': ESBUILD_TRANSFORMER },
     },
-    ...['ios', 'android'].map((platform) => ({
+    ...Object.entries(SCREEN_TESTS_BY_PLATFORM).map(([platform, testMatch]) => ({
       ...sharedOptions,
       displayName: platform,
       preset: `jest-expo/${platform}`,
-      testMatch: ['**/*.test.tsx'],
+      testMatch,
       transform: { [`\\.mjs$|/node_modules/(${ES_MODULE_PACKAGES}).*\\.js$`]: ESBUILD_TRANSFORMER },
       resolver: 'react-native-reanimated/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/test/support/screen-setup.ts'],

@@ -1,4 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { globSync, readFileSync, rmSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { createNodeServices } from '../../dev/node/create-node-services';
 import { startOfficialEngine } from '../../dev/server/start-official-engine';
 import { SERVER_PASSWORD, startSyncServer } from '../../dev/server/start-sync-server';
@@ -54,10 +55,22 @@ export async function openOnPhone(server, remoteBudget, { keyPassword = undefine
   return { runtime, budget, syncNow };
 }
 
-/** An official engine that is stopped after the test. */
+const idleEngines = [];
+
+afterAll(() => Promise.all(idleEngines.map(({ engine }) => engine.stop())));
+
+/** An official engine without budgets, for one test. Later tests of the file reuse it, because a start takes a second. */
 export async function startTestEngine(server) {
-  const engine = await startOfficialEngine(server?.url);
-  registerCleanup(() => engine.stop());
+  const serverUrl = server?.url;
+  const index = idleEngines.findIndex((entry) => entry.serverUrl === serverUrl);
+  const engine = index === -1 ? await startOfficialEngine(serverUrl) : idleEngines.splice(index, 1)[0].engine;
+  registerCleanup(async () => {
+    idleEngines.push({ serverUrl, engine });
+    await engine.callHandler('close-budget');
+    globSync(`${engine.dataDirectory}/*/db.sqlite`).forEach((databasePath) =>
+      rmSync(dirname(databasePath), { recursive: true }),
+    );
+  });
   return engine;
 }
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
+import { Dimensions } from 'react-native';
 import {
   insertCategory,
   insertCategoryGroup,
@@ -72,14 +72,6 @@ describe('the view', () => {
     });
 
     expect(screen.getByText('−100.00')).toHaveStyle({ color: COLORS.light.negative });
-  });
-
-  it('drops the Spent total by 50 when a category with 50 spent is excluded', async () => {
-    await renderBudget();
-
-    await selectRowAction(/^Dining/, 'Exclude from Spent');
-
-    expect(getButton('To Budget, 250.00, Budgeted 638.00, Spent 87.50')).toBeOnTheScreen();
   });
 
   it('replaces To Budget with the savings after a switch to a tracking budget', async () => {
@@ -232,18 +224,6 @@ describe('the keypad', () => {
 
     expect(readCategoryMonth(budget, groceriesId, '2027-02').budgeted).toBe(60000);
   });
-
-  if (Platform.OS === 'android') {
-    it('saves and closes after a press on the back button', async () => {
-      const { budget, groceriesId } = await renderBudget();
-      await typeGroceriesAmount('7');
-
-      await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-
-      expect(readCategoryMonth(budget, groceriesId).budgeted).toBe(700);
-      expect(queryButton('Done')).toBeNull();
-    });
-  }
 });
 
 describe('money actions', () => {

@@ -1,12 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
-import { FakeBankSyncClient } from '../../../dev/fakes/fake-bank-sync-client';
+import { Platform } from 'react-native';
 import { FakeWalletSource } from '../../../dev/fakes/fake-wallet-source';
 import { insertAccount, insertCategory } from '../../../test/support/builders';
 import {
   createBankRecord,
   createImportBudget,
-  createSignedInStores,
   importBankRecords,
   insertLinkedAccount,
   mapCard,
@@ -14,7 +12,7 @@ import {
   readPendingImports,
 } from '../../../test/support/import-builders';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
-import { removeTransaction } from '../../../test/support/transaction-builders';
+import { renderBankSync } from '../../../test/support/render-bank-sync';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../core/imports/import-preferences';
 import { logTransaction } from '../../core/imports/log-transaction';
 import { getPreference } from '../../core/preferences/preferences';
@@ -23,38 +21,7 @@ import { HIDE_BALANCES } from '../../core/settings/display-settings';
 const findButton = (name) => screen.findByRole('button', { name });
 const setSwitch = (label, value) => fireEvent(screen.getByLabelText(label), 'valueChange', value);
 
-async function renderBankSync({ budget }, { bank = {}, wallet = {} } = {}) {
-  return renderApp(budget, '/bank-sync', {
-    ...(await createSignedInStores()),
-    bankSyncClient: Object.assign(new FakeBankSyncClient(), bank),
-    walletSource: Object.assign(new FakeWalletSource(), wallet),
-  });
-}
-
 describe('Bank Sync', () => {
-  it('updates a pending charge of 40.00 that settles at 48.00', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
-    await importBankRecords(phone, { booked: false, amount: '-40.00' });
-    await renderBankSync(phone, { bank: { responses: { 'ACT-1': [[createBankRecord({ amount: '-48.00' })]] } } });
-
-    await pressButton('Sync All');
-
-    expect(await screen.findByText('1 updated')).toBeOnTheScreen();
-    expect(readPayments(phone)).toMatchObject([{ amount: -4800 }]);
-  });
-
-  it('does not bring back a deleted transaction', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
-    await importBankRecords(phone, {});
-    removeTransaction(phone.budget, readPayments(phone)[0].id);
-    await renderBankSync(phone, { bank: { responses: { 'ACT-1': [[createBankRecord()]] } } });
-
-    await selectMenuItem('Checking actions', 'Sync Now');
-
-    expect(await screen.findByText('No new transactions')).toBeOnTheScreen();
-    expect(readPayments(phone)).toEqual([]);
-  });
-
   it('shows one account’s error and imports the other', async () => {
     const phone = createImportBudget();
     insertLinkedAccount(phone.budget, { name: 'Savings', externalId: 'ACT-2' });
@@ -112,16 +79,6 @@ describe('Bank Sync', () => {
 });
 
 describe('the wallet', () => {
-  it('shows a message and a button that opens Settings when access is denied', async () => {
-    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-    await renderBankSync(createImportBudget(), { wallet: { permissionStatus: 'denied' } });
-
-    await pressButton('Open Settings');
-
-    expect(screen.getByText(/Wallet access is off/)).toBeOnTheScreen();
-    expect(openSettings).toHaveBeenCalledTimes(1);
-  });
-
   it('lists its accounts after access is granted in Settings', async () => {
     const { services } = await renderBankSync(createImportBudget(), { wallet: { permissionStatus: 'denied' } });
     await findButton('Open Settings');

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
-import { FakeNotificationScheduler } from '../../dev/fakes/fake-notification-scheduler';
-import { NotificationTapHandler } from '../../src/components/notification-tap-handler';
-import { listDueItems } from '../../src/core/notifications/list-due-items';
-import { REMINDER_DAYS } from '../../src/core/notifications/reminder-settings';
-import { listSchedules } from '../../src/core/schedules/list-schedules';
-import { completeSchedule, updateSchedule } from '../../src/core/schedules/save-schedule';
-import { HIDE_BALANCES } from '../../src/core/settings/display-settings';
-import { ServicesContext } from '../../src/hooks/use-services';
+import { FakeNotificationScheduler } from '../../../dev/fakes/fake-notification-scheduler';
+import { NotificationTapHandler } from '../../components/notification-tap-handler';
+import { listDueItems } from '../../core/notifications/list-due-items';
+import { REMINDER_DAYS } from '../../core/notifications/reminder-settings';
+import { listSchedules } from '../../core/schedules/list-schedules';
+import { completeSchedule, updateSchedule } from '../../core/schedules/save-schedule';
+import { HIDE_BALANCES } from '../../core/settings/display-settings';
+import { ServicesContext } from '../../hooks/use-services';
 import {
   getTransferPayeeId,
   insertAccount,
@@ -16,10 +16,15 @@ import {
   insertTransaction,
   readAccount,
   setPreferences,
-} from '../support/builders';
-import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../support/render-app';
-import { insertCreditCard, insertSchedule, listPostedDates, readSchedule } from '../support/schedule-builders';
-import { createTestBudget, runCommand, TEST_TODAY } from '../support/test-budget';
+} from '../../../test/support/builders';
+import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
+import {
+  insertCreditCard,
+  insertSchedule,
+  listPostedDates,
+  readSchedule,
+} from '../../../test/support/schedule-builders';
+import { createTestBudget, runCommand, TEST_TODAY } from '../../../test/support/test-budget';
 
 let budget, checkingId;
 beforeEach(() => {

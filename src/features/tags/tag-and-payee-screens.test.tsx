@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { listOrdinaryPayees } from '../../src/core/payees/payee-queries';
-import { insertAccount, insertPayee, insertTransaction } from '../support/builders';
-import { insertTag } from '../support/insert-tag';
-import { fillField, pressButton, renderApp, selectMenuItem } from '../support/render-app';
-import { createTestBudget } from '../support/test-budget';
+import { listOrdinaryPayees } from '../../core/payees/payee-queries';
+import { insertAccount, insertPayee, insertTransaction } from '../../../test/support/builders';
+import { insertTag } from '../../../test/support/insert-tag';
+import { fillField, pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';
+import { createTestBudget } from '../../../test/support/test-budget';
 
 let budget;
 beforeEach(() => {

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { saveAccountTerms } from '../../src/core/reports/saved-terms';
-import { HIDE_BALANCES } from '../../src/core/settings/display-settings';
-import { insertAccount, insertCategory, insertTransaction } from '../support/builders';
-import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../support/render-app';
-import { createTestBudget, runCommand } from '../support/test-budget';
-import { writeRow } from '../support/transaction-builders';
+import { saveAccountTerms } from '../../core/reports/saved-terms';
+import { HIDE_BALANCES } from '../../core/settings/display-settings';
+import { insertAccount, insertCategory, insertTransaction } from '../../../test/support/builders';
+import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
+import { createTestBudget, runCommand } from '../../../test/support/test-budget';
+import { writeRow } from '../../../test/support/transaction-builders';
 
 const LOAN_TERMS = { kind: 'loan', annualRatePercent: 12, monthlyPayment: 40000, extraPayment: 0 };
 
