@@ -290,6 +290,17 @@ describe('a tablet', () => {
     expect(readCategoryMonth(budget, categoryId).budgeted).toBe(4200);
   });
 
+  it('keeps a form’s input when the window becomes too narrow for a card', async () => {
+    const { budget } = createBudget();
+    await renderApp(budget, '/add-transaction');
+    await pressKeys('42');
+
+    await act(() => setWindowSize(400, 820));
+    await pressButton('Save');
+
+    expect(readTransactions(budget)).toMatchObject([{ amount: -4200 }]);
+  });
+
   it('opens All Accounts beside the account list', async () => {
     const { getPathname } = await renderApp(createBudget().budget, '/accounts');
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { BudgetProviders } from '../../components/budget-providers';
 import { NotificationTapHandler } from '../../components/notification-tap-handler';
 import { QuickActionHandler } from '../../components/quick-action-handler';
-import { SHEET_OPTIONS, STACK_OPTIONS } from '../../ui/stack-options';
+import { SheetStack } from '../../ui/sheet-stack';
 
 /** Keeps the tabs under a screen that a link opens. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -11,9 +11,9 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function BudgetLayout(): ReactElement {
   return (
     <BudgetProviders>
-      <Stack screenOptions={({ route }) => (route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : STACK_OPTIONS)}>
+      <SheetStack>
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-      </Stack>
+      </SheetStack>
       <NotificationTapHandler />
       <QuickActionHandler />
     </BudgetProviders>
