@@ -2,9 +2,14 @@ import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { BackupProblemNotifier } from '../features/backups/backup-problem-notifier';
 import { AppLockGate } from '../features/privacy/app-lock-gate';
+import { CrashScreen } from '../features/support/crash-screen';
 import { useRuntimeState } from '../hooks/use-runtime';
 import { NavigationThemeProvider } from '../ui/navigation-theme-provider';
 import { STACK_OPTIONS } from '../ui/stack-options';
+
+export const ErrorBoundary = CrashScreen;
+/** Nested layouts inherit it, so a crashed screen leaves its header and the other screens working. */
+export const unstable_settings = { screenErrorBoundary: CrashScreen };
 
 export default function RootLayout(): ReactElement | null {
   const isStarted = useRuntimeState((state) => state.isStarted);

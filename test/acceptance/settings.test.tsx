@@ -228,13 +228,17 @@ describe('a screen that crashes', () => {
   beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
   afterEach(() => jest.mocked(console.error).mockRestore());
 
+  function failReads(budget) {
+    return jest.spyOn(budget.database, 'selectRows').mockImplementation(() => {
+      throw new Error('disk I/O error');
+    });
+  }
+
   async function openCrashingRegister() {
     const { budget, accountId } = createBudget();
     insertTransaction(budget, { accountId });
     const app = await renderApp(budget, '/accounts');
-    const failingRead = jest.spyOn(budget.database, 'selectRows').mockImplementation(() => {
-      throw new Error('disk I/O error');
-    });
+    const failingRead = failReads(budget);
     await pressButton(/^Checking/);
     await screen.findByText('This screen ran into a problem');
     return { ...app, failingRead };
@@ -252,6 +256,17 @@ describe('a screen that crashes', () => {
     await pressButton('Go Back');
 
     expect(getPathname()).toBe('/accounts');
+  });
+
+  it('shows a way back from a screen above the tabs', async () => {
+    const { budget } = createBudget();
+    const { getPathname } = await renderApp(budget, '/more');
+    failReads(budget);
+    await pressButton('History');
+
+    await pressButton('Go Back');
+
+    expect(getPathname()).toBe('/more');
   });
 
   it('recovers with Try Again once the cause is gone', async () => {

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { BudgetProviders } from '../../components/budget-providers';
 import { NotificationTapHandler } from '../../components/notification-tap-handler';
 import { QuickActionHandler } from '../../components/quick-action-handler';
+import { CrashScreen } from '../../features/support/crash-screen';
 import { SheetStack } from '../../ui/sheet-stack';
+
+export const ErrorBoundary = CrashScreen;
 
 /** Keeps the tabs under a screen that a link opens. */
 export const unstable_settings = { anchor: '(tabs)' };

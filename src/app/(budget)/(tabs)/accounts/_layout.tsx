@@ -6,7 +6,7 @@ import { PaneHeader } from '../../../../ui/pane-header';
 import { SidebarStack } from '../../../../ui/sidebar-stack';
 
 export const ErrorBoundary = CrashScreen;
-export const unstable_settings = { anchor: 'index', screenErrorBoundary: CrashScreen };
+export const unstable_settings = { anchor: 'index' };
 
 export default function AccountsLayout(): ReactElement {
   return (

@@ -3,4 +3,4 @@ import { CrashScreen } from '../../../../features/support/crash-screen';
 export { TabStack as default } from '../../../../ui/tab-stack';
 
 export const ErrorBoundary = CrashScreen;
-export const unstable_settings = { anchor: 'index', screenErrorBoundary: CrashScreen };
+export const unstable_settings = { anchor: 'index' };
