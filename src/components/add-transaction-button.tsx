@@ -1,21 +1,26 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../ui/create-styles';
 import { Icon } from '../ui/icon';
 import { ICONS } from '../ui/icons';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
+import { SidebarContext } from '../ui/use-detail-link';
 
 const BUTTON_SIZE = 56;
 
 /** The space that scrolling content leaves under its last row. */
 export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + SPACING.lg;
 
-export function AddTransactionButton({ accountId }: { accountId?: string }): ReactElement {
+export function AddTransactionButton({ accountId }: { accountId?: string }): ReactElement | null {
   const styles = useStyles();
   const router = useRouter();
   const insets = useSafeAreaInsets();
+  // The screen beside a sidebar has its own button.
+  if (use(SidebarContext) !== null) {
+    return null;
+  }
   return (
     <Touchable
       aria-label="Add Transaction"

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { AmountText } from '../../components/amount-text';
 import type { Account } from '../../core/accounts/list-accounts';
 import { ListRow } from '../../ui/list-row';
+import { useDetailLink } from '../../ui/use-detail-link';
 import { ACCOUNT_KIND_ICONS } from './account-kinds';
 
 export function AccountRow({ account }: { account: Account }): ReactElement {
   const router = useRouter();
+  const link = useDetailLink(`/accounts/${encodeURIComponent(account.id)}`);
   const params = { accountId: account.id };
   const openEditor = (): void => router.push({ pathname: '/edit-account', params });
   return (
@@ -15,7 +17,7 @@ export function AccountRow({ account }: { account: Account }): ReactElement {
       titleColor={account.isClosed ? 'textSecondary' : undefined}
       icon={ACCOUNT_KIND_ICONS[account.kind]}
       value={<AmountText amount={account.balance} />}
-      onPress={() => router.push({ pathname: '/accounts/[accountId]', params })}
+      {...link}
       onLongPress={openEditor}
       accessibilityActions={[{ name: 'edit', label: 'Edit Account' }]}
       onAccessibilityAction={openEditor}

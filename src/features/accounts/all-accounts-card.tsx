@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amount-text';
@@ -10,13 +9,14 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useDetailLink } from '../../ui/use-detail-link';
 
 export function AllAccountsCard({ total }: { total: Amount }): ReactElement {
   const styles = useStyles();
-  const router = useRouter();
+  const { isSelected, onPress } = useDetailLink('/accounts/all');
   return (
     <Section>
-      <Touchable onPress={() => router.push('/accounts/all')} style={styles.row}>
+      <Touchable aria-selected={isSelected} onPress={onPress} style={[styles.row, isSelected && styles.selectedRow]}>
         <View style={styles.content}>
           <Text variant="secondary" color="textSecondary">
             All Accounts
@@ -29,7 +29,8 @@ export function AllAccountsCard({ total }: { total: Amount }): ReactElement {
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
+  selectedRow: { backgroundColor: colors.accentFill },
   content: { flex: 1 },
 }));
