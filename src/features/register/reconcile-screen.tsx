@@ -18,6 +18,7 @@ import {
   applyAmountKey,
   createAmountInput,
   evaluateAmountInput,
+  isEnteringQuantity,
   type AmountInput,
   type AmountKey,
 } from '../../core/money/amount-input';
@@ -135,7 +136,10 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
       <BottomPanel>
         {preparation.isError && <ErrorText message={describeError(preparation.error)} />}
         {isKeypadOpen ? (
-          <AmountKeypad onKeyPress={(key) => setInput((current) => applyStatementKey(current, key, account))}>
+          <AmountKeypad
+            isQuantity={isEnteringQuantity(input)}
+            onKeyPress={(key) => setInput((current) => applyStatementKey(current, key, account))}
+          >
             {renderMainButton()}
           </AmountKeypad>
         ) : (

@@ -19,6 +19,7 @@ export function EntryKeypad({ field, onEdit, children }: EntryKeypadProps): Reac
   const { currencyCode } = useDisplayPreferences();
   const [prefersCentsFirst] = useSetting(CENTS_FIRST_ENTRY);
   const isCentsFirst = prefersCentsFirst && !isZeroDecimalCurrency(currencyCode);
+  const isQuantity = isEnteringQuantity(field.input);
   const applyKey = isCentsFirst ? applyCentsFirstKey : applyAmountKey;
 
   function handleKeyPress(key: AmountKey): void {
@@ -26,7 +27,7 @@ export function EntryKeypad({ field, onEdit, children }: EntryKeypadProps): Reac
   }
 
   return (
-    <AmountKeypad hasDoubleZeroKey={isCentsFirst && !isEnteringQuantity(field.input)} onKeyPress={handleKeyPress}>
+    <AmountKeypad hasDoubleZeroKey={isCentsFirst && !isQuantity} isQuantity={isQuantity} onKeyPress={handleKeyPress}>
       {children}
     </AmountKeypad>
   );
