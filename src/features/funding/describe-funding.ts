@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../../core/dates/calendar-date';
 import { describeRecurrencePattern } from '../../core/dates/describe-recurrence';
-import { formatDate } from '../../core/dates/format-date';
+import { formatDate, getMonthDayPattern, type DateFormat } from '../../core/dates/format-date';
 import type { FundingStatus } from '../../core/funding/list-funding-statuses';
 import type { Amount } from '../../core/money/amount';
 
@@ -16,6 +16,7 @@ export function describeFundingTerms({ mode, sourceName, runDay }: FundingStatus
 export function describeFundingRuns(
   { hasRun, movedAmount, nextRunDate }: FundingStatus,
   today: CalendarDate,
+  dateFormat: DateFormat,
   formatAmount: (amount: Amount) => string,
 ): string {
   if (nextRunDate === null) {
@@ -24,6 +25,6 @@ export function describeFundingRuns(
   if (nextRunDate <= today) {
     return 'Runs after the next sync';
   }
-  const nextRunText = `Next run ${formatDate(nextRunDate, 'MMM d')}`;
+  const nextRunText = `Next run ${formatDate(nextRunDate, getMonthDayPattern(dateFormat))}`;
   return hasRun ? `Moved ${formatAmount(movedAmount)} this month · ${nextRunText}` : nextRunText;
 }

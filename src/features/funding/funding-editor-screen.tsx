@@ -3,7 +3,7 @@ import { AmountRow } from '../../components/amount-row';
 import { ChoiceRow } from '../../components/choice-row';
 import { listCategoryGroups, type CategoryGroup } from '../../core/budget/list-category-groups';
 import type { Change } from '../../core/changes/change';
-import { formatDate } from '../../core/dates/format-date';
+import { formatDate, getMonthDayPattern } from '../../core/dates/format-date';
 import { getMonth } from '../../core/dates/month';
 import {
   deleteFundingAutomation,
@@ -13,6 +13,7 @@ import {
 } from '../../core/funding/funding-automation';
 import { getRunDate } from '../../core/funding/list-funding-statuses';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
@@ -45,6 +46,7 @@ const RUN_DAY_OPTIONS = Array.from({ length: 31 }, (_, index) => ({
 /** Creates an automation when `automationId` is null. */
 export function FundingEditorScreen({ automationId }: { automationId: string | null }): ReactElement {
   const runCommand = useUndoableCommand();
+  const { dateFormat } = useDisplayPreferences();
   const today = useToday();
   const groups = useBudgetQuery(listCategoryGroups);
   const [initialTerms] = useState(useBudgetQuery(findFundingTerms, automationId) ?? NEW_TERMS);
@@ -60,7 +62,7 @@ export function FundingEditorScreen({ automationId }: { automationId: string | n
   }
   const missingInputText = describeMissingInput(terms, groups);
   const firstRunDate = getRunDate(getMonth(today), terms.runDay);
-  const firstRunText = `First run: ${firstRunDate <= today ? 'after the next sync' : formatDate(firstRunDate, 'MMMM d')}`;
+  const firstRunText = `First run: ${firstRunDate <= today ? 'after the next sync' : formatDate(firstRunDate, getMonthDayPattern(dateFormat, 'MMMM'))}`;
   return (
     <>
       <ScrollScreen>

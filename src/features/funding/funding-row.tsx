@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amount-text';
 import type { FundingStatus } from '../../core/funding/list-funding-statuses';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useToday } from '../../hooks/use-today';
 import { createStyles } from '../../ui/create-styles';
@@ -22,6 +23,7 @@ interface FundingRowProps {
 
 export function FundingRow({ automation, onPress }: FundingRowProps): ReactElement {
   const styles = useStyles();
+  const { dateFormat } = useDisplayPreferences();
   const today = useToday();
   const isLargeText = useIsLargeText();
   const { formatAmount, describeAmount } = useMoneyFormatter();
@@ -32,7 +34,7 @@ export function FundingRow({ automation, onPress }: FundingRowProps): ReactEleme
   const runIcon = automation.hasRun ? ICONS.check : PENDING_ICON;
   return (
     <Touchable
-      aria-label={`${title}, ${describeAmount(automation.amount)}, ${termsText}, ${describeFundingRuns(automation, today, describeAmount)}`}
+      aria-label={`${title}, ${describeAmount(automation.amount)}, ${termsText}, ${describeFundingRuns(automation, today, dateFormat, describeAmount)}`}
       onPress={onPress}
       style={styles.row}
     >
@@ -49,7 +51,7 @@ export function FundingRow({ automation, onPress }: FundingRowProps): ReactEleme
         <View style={styles.line}>
           <Icon source={isPaused ? ICONS.warning : runIcon} color={statusColor} size={14} />
           <Text variant="caption" color={statusColor} style={styles.lineText}>
-            {describeFundingRuns(automation, today, formatAmount)}
+            {describeFundingRuns(automation, today, dateFormat, formatAmount)}
           </Text>
         </View>
       </View>

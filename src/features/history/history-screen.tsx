@@ -3,6 +3,7 @@ import { toCalendarDate } from '../../core/dates/calendar-date';
 import { formatRelativeDate } from '../../core/dates/format-date';
 import { listHistoryEntries } from '../../core/history/list-history-entries';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useServices } from '../../hooks/use-services';
 import { useToday } from '../../hooks/use-today';
 import { useUndo } from '../../hooks/use-undo';
@@ -16,6 +17,7 @@ const PAGE_SIZE = 100;
 
 export function HistoryScreen(): ReactElement {
   const { haptics } = useServices();
+  const { dateFormat } = useDisplayPreferences();
   const today = useToday();
   const undoEntry = useUndo();
   const [limit, setLimit] = useState(PAGE_SIZE);
@@ -45,7 +47,7 @@ export function HistoryScreen(): ReactElement {
             {newerEntry !== undefined && toCalendarDate(newerEntry.timeMs) === date ? (
               <Separator />
             ) : (
-              <ListHeading title={formatRelativeDate(date, today, 'EEEE, MMMM d, yyyy')} />
+              <ListHeading title={formatRelativeDate(date, today, `EEEE ${dateFormat}`)} />
             )}
             <HistoryRow
               entry={entry}

@@ -1,8 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { toCalendarDate, type CalendarDate } from '../../core/dates/calendar-date';
-import { formatRelativeDate } from '../../core/dates/format-date';
+import { formatRelativeDate, type DateFormat } from '../../core/dates/format-date';
 
 /** Such as "Today, 9:41 AM". */
-export function formatDateAndTime(timeMs: number, today: CalendarDate): string {
-  return `${formatRelativeDate(toCalendarDate(timeMs), today, 'MMM d, yyyy')}, ${lightFormat(timeMs, 'h:mm a')}`;
+export function formatDateAndTime(timeMs: number, today: CalendarDate, dateFormat: DateFormat): string {
+  return `${formatRelativeDate(toCalendarDate(timeMs), today, dateFormat)}, ${lightFormat(timeMs, 'h:mm a')}`;
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { HistoryValue } from '../../core/history/history-details';
 import type { Amount } from '../../core/money/amount';
 import type { RefusedChange, ReplayRefusal } from '../../core/sync/replay/replay-report';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useToday } from '../../hooks/use-today';
 import { Text } from '../../ui/text';
@@ -23,7 +24,8 @@ const REASON_TEXTS: Record<ReplayRefusal, string> = {
 export function RefusedChangeRow({ refusedChange }: { refusedChange: RefusedChange }): ReactElement {
   const { formatAmount, describeAmount } = useMoneyFormatter();
   const { description, details, reason, timeMs } = refusedChange;
-  const time = formatDateAndTime(timeMs, useToday());
+  const { dateFormat } = useDisplayPreferences();
+  const time = formatDateAndTime(timeMs, useToday(), dateFormat);
   return (
     <View
       accessible

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { describeError } from '../../core/errors/describe-error';
 import { deleteReplacedCopy, REPLACED_COPY_TIME } from '../../core/runtime/replaced-copy';
 import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useServices } from '../../hooks/use-services';
 import { useBudgetSetting } from '../../hooks/use-setting';
 import { useToday } from '../../hooks/use-today';
@@ -13,6 +14,7 @@ import { formatDateAndTime } from './format-date-and-time';
 export function ReplacedCopySection(): ReactElement | null {
   const { controls, fileSystem } = useServices();
   const session = useBudgetSession();
+  const { dateFormat } = useDisplayPreferences();
   const today = useToday();
   const [replacedTime] = useBudgetSetting(REPLACED_COPY_TIME);
   const deletion = useMutation({
@@ -36,7 +38,7 @@ export function ReplacedCopySection(): ReactElement | null {
       title="Previous Copy"
       footer={deletion.error ? describeError(deletion.error) : 'The budget as this phone had it before the download.'}
     >
-      <ListRow title="Saved" value={formatDateAndTime(replacedTime, today)} />
+      <ListRow title="Saved" value={formatDateAndTime(replacedTime, today, dateFormat)} />
       <ListRow title="Delete Previous Copy" titleColor="negative" accessory={null} onPress={deletion.mutate} />
     </Section>
   );

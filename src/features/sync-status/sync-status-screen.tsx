@@ -5,6 +5,7 @@ import { countUnsentChanges, hasWithheldMessages } from '../../core/changes/outb
 import { getSyncState } from '../../core/changes/sync-state';
 import { HAS_AUTOMATION_FAILED } from '../../core/runtime/run-automations';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useBudgetSetting } from '../../hooks/use-setting';
 import { useSyncRefresh } from '../../hooks/use-sync-refresh';
 import { useToday } from '../../hooks/use-today';
@@ -21,6 +22,7 @@ const WITHHELD_FOOTER = 'Some details need Actual 26.9 or later. They sync after
 
 export function SyncStatusScreen(): ReactElement {
   const router = useRouter();
+  const { dateFormat } = useDisplayPreferences();
   const today = useToday();
   const { budgetName, keyId, lastSyncedAt } = useBudgetQuery(getSyncState);
   const unsentCount = useBudgetQuery(countUnsentChanges);
@@ -31,7 +33,10 @@ export function SyncStatusScreen(): ReactElement {
       <StatusCard unsentCount={unsentCount} />
       <ReplayReportSection />
       <Section title={budgetName} footer={isWithholding ? WITHHELD_FOOTER : undefined}>
-        <ListRow title="Last Sync" value={lastSyncedAt === null ? 'Never' : formatDateAndTime(lastSyncedAt, today)} />
+        <ListRow
+          title="Last Sync"
+          value={lastSyncedAt === null ? 'Never' : formatDateAndTime(lastSyncedAt, today, dateFormat)}
+        />
         <ListRow
           title="Unsent Changes"
           value={unsentCount === 0 ? 'None' : String(unsentCount)}

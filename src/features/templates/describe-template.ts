@@ -1,5 +1,5 @@
 import type { Category } from '../../core/budget/list-category-groups';
-import { formatDate, formatMonth } from '../../core/dates/format-date';
+import { formatDate, formatMonth, type DateFormat } from '../../core/dates/format-date';
 import { formatCount } from '../../core/encoding/format-count';
 import { HIDDEN_AMOUNT_TEXT } from '../../core/money/format-money';
 import { getRepeatMonthCount, type TargetTemplate } from '../../core/templates/target-templates';
@@ -16,7 +16,12 @@ type FormatMajorUnits = (value: number) => string;
 const LIMIT_PERIOD_TEXTS = { daily: ' a day', weekly: ' a week', monthly: '' };
 
 /** One line in the user's words. `categories` supplies the name of a percentage template's income category. */
-export function describeTemplate(template: Template, formatter: MoneyFormatter, categories: Category[] = []): string {
+export function describeTemplate(
+  template: Template,
+  formatter: MoneyFormatter,
+  dateFormat: DateFormat,
+  categories: Category[] = [],
+): string {
   const format: FormatMajorUnits = (value) => formatter.formatAmount(fromMajorUnits(value), { showSymbol: true });
   const describeOwnLimit = (limit?: TemplateLimit | null): string => (limit ? `, ${describeLimit(limit, format)}` : '');
   switch (template.type) {
@@ -26,7 +31,7 @@ export function describeTemplate(template: Template, formatter: MoneyFormatter, 
         : `Refill${describeOwnLimit(template.limit)}`;
     case 'periodic': {
       const { amount, period, starting, limit } = template;
-      const startText = starting ? ` from ${formatDate(starting, 'MMM d, yyyy')}` : '';
+      const startText = starting ? ` from ${formatDate(starting, dateFormat)}` : '';
       return `${format(amount)} ${describeInterval(period.amount, period.period)}${startText}${describeOwnLimit(limit)}`;
     }
     case 'by':

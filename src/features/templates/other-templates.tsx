@@ -3,6 +3,7 @@ import { MAX_TEMPLATE_COUNT } from '../../core/templates/find-template-error';
 import type { StoredTemplates } from '../../core/templates/stored-templates';
 import type { Template } from '../../core/templates/template';
 import { useBudgetMonth } from '../../hooks/use-budget-month';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { createStyles } from '../../ui/create-styles';
 import { Section } from '../../ui/section';
@@ -23,13 +24,14 @@ interface OtherTemplatesProps {
 /** The templates that the editor cannot change. */
 export function OtherTemplates({ templates, source }: OtherTemplatesProps): ReactElement {
   const styles = useStyles();
+  const { dateFormat } = useDisplayPreferences();
   const formatter = useMoneyFormatter();
   const categories = useBudgetMonth().groups.flatMap((group) => group.categories);
   return (
     <Section title="Other templates" footer={FOOTERS[source]}>
       {templates.slice(0, MAX_TEMPLATE_COUNT).map((template, index) => (
         <Text key={index} color={template.type === 'error' ? 'warning' : 'text'} style={styles.row}>
-          {describeTemplate(template, formatter, categories)}
+          {describeTemplate(template, formatter, dateFormat, categories)}
         </Text>
       ))}
     </Section>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { TemplatePlan } from '../../core/templates/plan-templates';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
@@ -22,6 +23,7 @@ interface IssueSectionProps extends Pick<PlanIssuesProps, 'onSelectCategory'> {
 }
 
 export function PlanIssues({ plan, onSelectCategory }: PlanIssuesProps): ReactElement {
+  const { dateFormat } = useDisplayPreferences();
   const formatter = useMoneyFormatter();
   // With Hide Balances on, even the existence of a shortfall stays hidden.
   const shortfalls = formatter.isHidden ? [] : plan.assignments.filter(({ shortfall }) => shortfall > 0);
@@ -47,7 +49,9 @@ export function PlanIssues({ plan, onSelectCategory }: PlanIssuesProps): ReactEl
         tone="warning"
         issues={plan.ignoredTemplates.map(({ template, ...issue }) => ({
           ...issue,
-          message: (template.type === 'error' ? '' : 'The date has passed: ') + describeTemplate(template, formatter),
+          message:
+            (template.type === 'error' ? '' : 'The date has passed: ') +
+            describeTemplate(template, formatter, dateFormat),
         }))}
         onSelectCategory={onSelectCategory}
       />
