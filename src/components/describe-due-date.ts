@@ -1,17 +1,17 @@
 import type { CalendarDate } from '../core/dates/calendar-date';
 import { toDayNumber } from '../core/dates/day-number';
-import { formatDate, formatRelativeDate } from '../core/dates/format-date';
+import { formatDate, formatRelativeDate, getMonthDayPattern, type DateFormat } from '../core/dates/format-date';
 import type { ScheduleStatus } from '../core/schedules/list-schedule-states';
 import type { StatusBadgeProps } from '../ui/status-badge';
 
 /** Such as "Jan 20". */
-export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
-  return formatDate(date, addYearIfOther('MMM d', date, today));
+export function formatShortDate(date: CalendarDate, today: CalendarDate, dateFormat: DateFormat): string {
+  return formatDate(date, addYearIfOther(getMonthDayPattern(dateFormat), date, today));
 }
 
 /** Such as "Wednesday, January 20". */
-export function formatLongDate(date: CalendarDate, today: CalendarDate): string {
-  return formatDate(date, addYearIfOther('EEEE, MMMM d', date, today));
+export function formatLongDate(date: CalendarDate, today: CalendarDate, dateFormat: DateFormat): string {
+  return formatDate(date, addYearIfOther(`EEEE, ${getMonthDayPattern(dateFormat, 'MMMM')}`, date, today));
 }
 
 /** Such as "In 5 days". `date` is after `today`. */
@@ -24,15 +24,19 @@ export function describeScheduleStatus(
   status: ScheduleStatus,
   date: CalendarDate,
   today: CalendarDate,
+  dateFormat: DateFormat,
 ): StatusBadgeProps {
   switch (status) {
     case 'missed':
-      return { label: `Missed ${formatShortDate(date, today)}`, tone: 'negative' };
+      return { label: `Missed ${formatShortDate(date, today, dateFormat)}`, tone: 'negative' };
     case 'due':
       return { label: 'Due today', tone: 'warning' };
     case 'upcoming':
     case 'scheduled':
-      return { label: formatRelativeDate(date, today, addYearIfOther('EEE, MMM d', date, today)), tone: 'neutral' };
+      return {
+        label: formatRelativeDate(date, today, addYearIfOther(`EEE, ${getMonthDayPattern(dateFormat)}`, date, today)),
+        tone: 'neutral',
+      };
     case 'paid':
       return { label: 'Paid', tone: 'positive' };
     case 'completed':

@@ -4,6 +4,7 @@ import type { DisplayNames } from '../core/accounts/get-display-names';
 import { getTransactionLabels } from '../core/accounts/get-transaction-labels';
 import type { CalendarDate } from '../core/dates/calendar-date';
 import type { ScheduledTransaction } from '../core/schedules/scheduled-transaction';
+import { useDisplayPreferences } from '../hooks/use-display-preferences';
 import { describeScheduleStatus } from './describe-due-date';
 import { PaymentRow } from './payment-row';
 
@@ -22,6 +23,7 @@ export function ScheduledTransactionRow({
   showsAccount,
 }: ScheduledTransactionRowProps): ReactElement {
   const router = useRouter();
+  const { dateFormat } = useDisplayPreferences();
   const { id, scheduleId, accountId, name, amount, isEstimate, status, date, occurrenceDate } = transaction;
   const labels = getTransactionLabels(transaction, names);
   const accountLabel = accountId === '' ? 'No account' : labels.account;
@@ -35,7 +37,7 @@ export function ScheduledTransactionRow({
       subtitle={showsAccount ? `${labels.category} · ${accountLabel}` : labels.category}
       amount={amount}
       isEstimate={isEstimate}
-      status={describeScheduleStatus(status, date, today)}
+      status={describeScheduleStatus(status, date, today, dateFormat)}
       onPress={() => router.push(route)}
     />
   );

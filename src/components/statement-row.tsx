@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Statement } from '../core/credit-cards/list-statements';
 import type { CalendarDate } from '../core/dates/calendar-date';
+import type { DateFormat } from '../core/dates/format-date';
 import { negateAmount, type Amount } from '../core/money/amount';
+import { useDisplayPreferences } from '../hooks/use-display-preferences';
 import type { StatusBadgeProps } from '../ui/status-badge';
 import { describeScheduleStatus, formatShortDate } from './describe-due-date';
 import { PaymentRow } from './payment-row';
@@ -16,23 +18,28 @@ interface StatementRowProps {
 }
 
 export function StatementRow({ statement, owedAmount, today, ...rowProps }: StatementRowProps): ReactElement {
+  const { dateFormat } = useDisplayPreferences();
   return (
     <PaymentRow
       {...rowProps}
       amount={statement.status === 'open' ? null : negateAmount(owedAmount)}
-      status={describeStatementStatus(statement, today)}
+      status={describeStatementStatus(statement, today, dateFormat)}
     />
   );
 }
 
-export function describeStatementStatus({ status, dueDate }: Statement, today: CalendarDate): StatusBadgeProps {
+export function describeStatementStatus(
+  { status, dueDate }: Statement,
+  today: CalendarDate,
+  dateFormat: DateFormat,
+): StatusBadgeProps {
   switch (status) {
     case 'open':
     case 'unpaid':
-      return { label: `Due ${formatShortDate(dueDate, today)}`, tone: 'neutral' };
+      return { label: `Due ${formatShortDate(dueDate, today, dateFormat)}`, tone: 'neutral' };
     case 'due':
     case 'paid':
-      return describeScheduleStatus(status, dueDate, today);
+      return describeScheduleStatus(status, dueDate, today, dateFormat);
     case 'overdue':
       return { label: 'Past due', tone: 'negative' };
     case 'carriedOver':

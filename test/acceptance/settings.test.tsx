@@ -5,7 +5,13 @@ import { ERROR_LOG } from '../../src/core/runtime/diagnostics/error-log';
 import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
 import { MORE_PAGES } from '../../src/features/more/more-pages';
 import { COLORS } from '../../src/ui/theme';
-import { insertAccount, insertCategory, insertTransaction, readCategoryMonth } from '../support/builders';
+import {
+  insertAccount,
+  insertCategory,
+  insertTransaction,
+  readCategoryMonth,
+  setPreferences,
+} from '../support/builders';
 import { createImportBudget, importBankRecords } from '../support/import-builders';
 import { fillField, pressButton, pressKeys, renderApp } from '../support/render-app';
 import { setWindowSize } from '../support/set-window-size';
@@ -114,6 +120,15 @@ describe('Currency', () => {
     await act(() => runtime.state.setState({ session: { ...session, localBudget, budget: createBudget('').budget } }));
 
     expect(screen.getByRole('button', { name: /^To Budget/ })).not.toHaveTextContent(/£/);
+  });
+
+  it('puts the day before a month’s name in a day-first date format', async () => {
+    const { budget } = createBudget();
+    setPreferences(budget, { dateFormat: 'dd/MM/yyyy' });
+
+    await renderApp(budget, '/calendar');
+
+    expect(screen.getByRole('button', { name: /^Wednesday, 20 January/ })).toBeOnTheScreen();
   });
 
   it('changes the first day of the week', async () => {

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MenuButton } from '../../components/menu-button';
 import type { Backup } from '../../core/backups/internal-backups';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useToday } from '../../hooks/use-today';
 import type { MenuAction } from '../../ui/controls';
 import { ListRow } from '../../ui/list-row';
@@ -16,7 +17,8 @@ interface BackupRowProps {
 
 export function BackupRow({ backup, isEncrypted, actions }: BackupRowProps): ReactElement {
   const router = useRouter();
-  const { date, time, size } = describeBackup(backup, useToday());
+  const { dateFormat } = useDisplayPreferences();
+  const { date, time, size } = describeBackup(backup, useToday(), dateFormat);
   const shareAction: MenuAction = {
     title: 'Share',
     icon: { ios: 'square.and.arrow.up', material: 'share' },

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import type { BackupProblem } from '../../core/backups/backup-settings';
 import type { Backup } from '../../core/backups/internal-backups';
 import type { CalendarDate } from '../../core/dates/calendar-date';
+import type { DateFormat } from '../../core/dates/format-date';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useToday } from '../../hooks/use-today';
 import { Button } from '../../ui/button';
 import { ICONS } from '../../ui/icons';
@@ -36,7 +38,7 @@ export const PROBLEM_SUMMARIES: Record<BackupProblem, StatusSummaryProps> = {
   },
 };
 
-function summarizeBackup(backup: Backup | undefined, today: CalendarDate): StatusSummaryProps {
+function summarizeBackup(backup: Backup | undefined, today: CalendarDate, dateFormat: DateFormat): StatusSummaryProps {
   if (backup === undefined) {
     return {
       tone: 'accent',
@@ -45,13 +47,14 @@ function summarizeBackup(backup: Backup | undefined, today: CalendarDate): Statu
       message: 'A backup is a zip that Actual can import.',
     };
   }
-  const { date, time } = describeBackup(backup, today);
+  const { date, time } = describeBackup(backup, today, dateFormat);
   return { tone: 'positive', icon: ICONS.check, title: 'Last backup', message: `${date} at ${time}` };
 }
 
 export function BackupStatusCard({ latestBackup, problem, actions }: BackupStatusCardProps): ReactElement {
   const today = useToday();
-  const summary = problem === null ? summarizeBackup(latestBackup, today) : PROBLEM_SUMMARIES[problem];
+  const { dateFormat } = useDisplayPreferences();
+  const summary = problem === null ? summarizeBackup(latestBackup, today, dateFormat) : PROBLEM_SUMMARIES[problem];
   return (
     <StatusSummary {...summary}>
       {problem === 'directoryUnwritable' && <Button label="Choose Folder Again" onPress={actions.chooseDirectory} />}

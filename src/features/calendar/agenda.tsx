@@ -7,6 +7,7 @@ import { getDisplayNames } from '../../core/accounts/get-display-names';
 import type { CalendarEntry } from '../../core/calendar/get-calendar-month';
 import type { CalendarDate } from '../../core/dates/calendar-date';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
@@ -23,6 +24,7 @@ interface AgendaProps {
 /** The entries of the selected day, and the first few that follow it. */
 export function Agenda({ selectedDate, today, entries }: AgendaProps): ReactElement {
   const router = useRouter();
+  const { dateFormat } = useDisplayPreferences();
   const names = useBudgetQuery(getDisplayNames);
   const dayEntries = entries.filter(({ date }) => date === selectedDate);
   const laterEntries = entries.filter(({ date, status }) => date > selectedDate && date >= today && status !== 'paid');
@@ -36,7 +38,7 @@ export function Agenda({ selectedDate, today, entries }: AgendaProps): ReactElem
         key={entry.id}
         statement={entry}
         title={entry.accountName}
-        subtitle={`Statement ${entry.status === 'open' ? 'closes' : 'of'} ${formatShortDate(entry.closeDate, today)}`}
+        subtitle={`Statement ${entry.status === 'open' ? 'closes' : 'of'} ${formatShortDate(entry.closeDate, today, dateFormat)}`}
         owedAmount={entry.status === 'paid' ? entry.owedAmount : entry.remainingAmount}
         today={today}
         onPress={() => router.push({ pathname: '/credit-card', params: { accountId: entry.accountId } })}
@@ -46,7 +48,7 @@ export function Agenda({ selectedDate, today, entries }: AgendaProps): ReactElem
 
   return (
     <>
-      <Section title={selectedDate === today ? 'Today' : formatLongDate(selectedDate, today)}>
+      <Section title={selectedDate === today ? 'Today' : formatLongDate(selectedDate, today, dateFormat)}>
         {dayEntries.map(renderEntry)}
         {dayEntries.length === 0 && (
           <ListRow

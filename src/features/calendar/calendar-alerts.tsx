@@ -5,6 +5,7 @@ import type { CalendarDate } from '../../core/dates/calendar-date';
 import { formatCount } from '../../core/encoding/format-count';
 import { isActiveSchedule, listScheduleStates } from '../../core/schedules/list-schedule-states';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
@@ -19,13 +20,14 @@ interface CalendarAlertsProps {
 export function CalendarAlerts({ forecasts, today }: CalendarAlertsProps): ReactElement | null {
   const router = useRouter();
   const { isHidden } = useMoneyFormatter();
+  const { dateFormat } = useDisplayPreferences();
   const missedSchedules = useBudgetQuery(listScheduleStates, today).filter(
     (schedule) => schedule.status === 'missed' && isActiveSchedule(schedule),
   );
   const shortfalls = forecasts.flatMap(({ account, shortfallDate }) =>
     shortfallDate === null || isHidden
       ? []
-      : { accountId: account.id, message: describeShortfall(account.name, shortfallDate, today) },
+      : { accountId: account.id, message: describeShortfall(account.name, shortfallDate, today, dateFormat) },
   );
   if (shortfalls.length === 0 && missedSchedules.length === 0) {
     return null;

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CalendarEntry } from '../../core/calendar/get-calendar-month';
 import type { CalendarDate } from '../../core/dates/calendar-date';
-import { formatDate } from '../../core/dates/format-date';
+import { formatDate, getMonthDayPattern } from '../../core/dates/format-date';
 import { formatCount } from '../../core/encoding/format-count';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { createStyles } from '../../ui/create-styles';
 import { Text } from '../../ui/text';
@@ -28,9 +29,10 @@ interface DayCellProps {
 
 export function DayCell({ date, entries = [], isToday, isSelected, onSelect }: DayCellProps): ReactElement {
   const styles = useStyles();
+  const { dateFormat } = useDisplayPreferences();
   const overdueCount = entries.filter(isOverdue).length;
   const label = [
-    formatDate(date, 'EEEE, MMMM d'),
+    formatDate(date, `EEEE, ${getMonthDayPattern(dateFormat, 'MMMM')}`),
     isToday && 'today',
     entries.length > 0 && formatCount(entries.length, 'item'),
     overdueCount > 0 && `${overdueCount} missed`,

@@ -7,6 +7,7 @@ import { getDisplayNames } from '../../core/accounts/get-display-names';
 import { getTransactionLabels } from '../../core/accounts/get-transaction-labels';
 import { forecastBalances, type ForecastStep } from '../../core/calendar/forecast-balances';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useSetting } from '../../hooks/use-setting';
 import { useToday } from '../../hooks/use-today';
@@ -27,6 +28,7 @@ export function ForecastScreen({ accountId }: { accountId: string }): ReactEleme
   const today = useToday();
   const { describeAmount } = useMoneyFormatter();
   const isLargeText = useIsLargeText();
+  const { dateFormat } = useDisplayPreferences();
   const names = useBudgetQuery(getDisplayNames);
   const [dayCount, setDayCount] = useSetting(FORECAST_DAY_COUNT);
   const forecast = useBudgetQuery(forecastBalances, today, dayCount).find(({ account }) => account.id === accountId);
@@ -38,7 +40,7 @@ export function ForecastScreen({ accountId }: { accountId: string }): ReactEleme
   function renderStep(step: ForecastStep): ReactElement {
     const { amount, balance } = step;
     const title = step.name ?? getTransactionLabels({ ...step, categoryId: null }, names).payee;
-    const dateText = step.date === today ? 'Today' : formatShortDate(step.date, today);
+    const dateText = step.date === today ? 'Today' : formatShortDate(step.date, today, dateFormat);
     return (
       <ListRow
         aria-label={`${title}, ${dateText}, ${describeAmount(amount)}, balance ${describeAmount(balance)}`}

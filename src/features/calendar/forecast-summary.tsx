@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatShortDate } from '../../components/describe-due-date';
 import { LabelledAmount } from '../../components/labelled-amount';
 import type { AccountForecast } from '../../core/calendar/forecast-balances';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { Banner } from '../../ui/banner';
 import { createStyles } from '../../ui/create-styles';
@@ -16,6 +17,7 @@ export function ForecastSummary({ forecast }: { forecast: AccountForecast }): Re
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { isHidden } = useMoneyFormatter();
+  const { dateFormat } = useDisplayPreferences();
   const { account, startDate, endDate, startBalance, endBalance, shortfallDate } = forecast;
   return (
     <View style={styles.card}>
@@ -23,7 +25,7 @@ export function ForecastSummary({ forecast }: { forecast: AccountForecast }): Re
         <View style={styles.balances}>
           <LabelledAmount label="Today" amount={startBalance} variant="title" />
           <LabelledAmount
-            label={formatShortDate(endDate, startDate)}
+            label={formatShortDate(endDate, startDate, dateFormat)}
             amount={endBalance}
             variant="title"
             style={isLargeText ? undefined : styles.endBalance}
@@ -35,7 +37,7 @@ export function ForecastSummary({ forecast }: { forecast: AccountForecast }): Re
         <Banner
           tone="negative"
           icon={ICONS.error}
-          message={describeShortfall(account.name, shortfallDate, startDate)}
+          message={describeShortfall(account.name, shortfallDate, startDate, dateFormat)}
         />
       )}
     </View>

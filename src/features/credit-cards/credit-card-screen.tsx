@@ -6,6 +6,7 @@ import { ReminderSection } from '../../components/reminder-section';
 import { listAccounts } from '../../core/accounts/list-accounts';
 import { findCardSummary } from '../../core/credit-cards/find-card-summary';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useToday } from '../../hooks/use-today';
 import { EmptyState } from '../../ui/empty-state';
 import { ListRow } from '../../ui/list-row';
@@ -18,6 +19,7 @@ import { StatementHistory } from './statement-history';
 export function CreditCardScreen({ accountId }: { accountId: string }): ReactElement {
   const router = useRouter();
   const today = useToday();
+  const { dateFormat } = useDisplayPreferences();
   const account = useBudgetQuery(listAccounts).find(({ id, isClosed }) => id === accountId && !isClosed);
   const summary = useBudgetQuery(findCardSummary, accountId, today);
   const latestStatement = summary?.statements[0];
@@ -54,7 +56,7 @@ export function CreditCardScreen({ accountId }: { accountId: string }): ReactEle
             title="Current Balance"
             value={<AmountText amount={account.balance} color="textSecondary" showSymbol />}
           />
-          <ListRow title="Next Statement" value={formatShortDate(summary.openCycle.closeDate, today)} />
+          <ListRow title="Next Statement" value={formatShortDate(summary.openCycle.closeDate, today, dateFormat)} />
         </Section>
       )}
       <BillingCycleSection accountId={accountId} summary={summary} />

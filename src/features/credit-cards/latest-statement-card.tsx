@@ -9,6 +9,7 @@ import { suggestPaymentTransfer } from '../../core/credit-cards/suggest-payment-
 import type { CalendarDate } from '../../core/dates/calendar-date';
 import { AMOUNT_SCALE } from '../../core/money/amount';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { Button } from '../../ui/button';
 import { ProgressBar } from '../../ui/progress-bar';
@@ -22,6 +23,7 @@ interface LatestStatementCardProps {
 export function LatestStatementCard({ account, statement, today }: LatestStatementCardProps): ReactElement {
   const router = useRouter();
   const { isHidden } = useMoneyFormatter();
+  const { dateFormat } = useDisplayPreferences();
   const transfer = useBudgetQuery(suggestPaymentTransfer, account.id);
   const { closeDate, dueDate, owedAmount, remainingAmount, status } = statement;
   const isSettled = remainingAmount === 0;
@@ -38,12 +40,14 @@ export function LatestStatementCard({ account, statement, today }: LatestStateme
       title="Left to pay"
       amount={remainingAmount}
       caption={
-        isSettled ? `Statement of ${formatShortDate(closeDate, today)}` : `Due ${formatLongDate(dueDate, today)}`
+        isSettled
+          ? `Statement of ${formatShortDate(closeDate, today, dateFormat)}`
+          : `Due ${formatLongDate(dueDate, today, dateFormat)}`
       }
       status={
         status === 'unpaid'
           ? { label: describeDaysUntil(dueDate, today), tone: 'neutral' }
-          : describeStatementStatus(statement, today)
+          : describeStatementStatus(statement, today, dateFormat)
       }
     >
       {!isHidden && !isSettled && remainingAmount < owedAmount && (

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { StatementRow } from '../../components/statement-row';
 import type { Statement } from '../../core/credit-cards/list-statements';
 import type { CalendarDate } from '../../core/dates/calendar-date';
-import { formatDate } from '../../core/dates/format-date';
+import { formatDate, getMonthDayPattern } from '../../core/dates/format-date';
 import { getMonth } from '../../core/dates/month';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { Section } from '../../ui/section';
 
 interface StatementHistoryProps {
@@ -17,6 +18,7 @@ interface StatementHistoryProps {
 /** Leaves out the empty statements from before the card's first use. */
 export function StatementHistory({ accountId, statements, today }: StatementHistoryProps): ReactElement | null {
   const router = useRouter();
+  const { dateFormat } = useDisplayPreferences();
   const shownStatements = statements.slice(0, statements.findLastIndex(({ owedAmount }) => owedAmount !== 0) + 1);
   return shownStatements.length === 0 ? null : (
     <Section
@@ -30,7 +32,7 @@ export function StatementHistory({ accountId, statements, today }: StatementHist
             key={closeDate}
             statement={statement}
             title={formatDate(closeDate, 'MMMM yyyy')}
-            subtitle={`${formatDate(startDate, 'MMM d')} to ${formatDate(closeDate, 'MMM d')}`}
+            subtitle={`${formatDate(startDate, getMonthDayPattern(dateFormat))} to ${formatDate(closeDate, getMonthDayPattern(dateFormat))}`}
             owedAmount={owedAmount}
             today={today}
             onPress={() => router.push({ pathname: '/statement', params: { accountId, month: getMonth(closeDate) } })}

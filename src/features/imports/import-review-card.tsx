@@ -1,11 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatDate } from '../../core/dates/format-date';
+import { formatDate, getMonthDayPattern, type DateFormat } from '../../core/dates/format-date';
 import { dismissImportReview, type ImportReview } from '../../core/imports/import-reviews';
 import { mergeHold } from '../../core/imports/merge-hold';
 import type { Amount } from '../../core/money/amount';
 import { deleteTransaction } from '../../core/transactions/delete-transaction';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Button } from '../../ui/button';
@@ -23,6 +24,7 @@ export function ImportReviewCard({ review }: { review: ImportReview }): ReactEle
   const runCommand = useUndoableCommand();
   const discardImport = useDiscardImport();
   const { formatAmount } = useMoneyFormatter();
+  const { dateFormat } = useDisplayPreferences();
   const { record, transaction, settlement, isLocked } = review;
   const merchant = record.merchant ?? 'Pending charge';
 
@@ -59,7 +61,7 @@ export function ImportReviewCard({ review }: { review: ImportReview }): ReactEle
           </Text>
         </View>
         <Text variant="secondary" color="textSecondary">
-          {describeReview(review, (amount) => formatAmount(Math.abs(amount ?? 0), { showSymbol: true }))}
+          {describeReview(review, (amount) => formatAmount(Math.abs(amount ?? 0), { showSymbol: true }), dateFormat)}
         </Text>
         <View style={styles.actions}>
           <Button
@@ -78,15 +80,16 @@ export function ImportReviewCard({ review }: { review: ImportReview }): ReactEle
 function describeReview(
   { record, transaction, settlement, isLocked }: ImportReview,
   formatMagnitude: (amount?: Amount | null) => string,
+  dateFormat: DateFormat,
 ): string {
   const amount = formatMagnitude(record.amount);
   if (isLocked) {
     return `It settled at ${amount}. The transaction stays at ${formatMagnitude(transaction?.amount)}, because a change would affect a reconciled balance or a split.`;
   }
-  const hold = `The pending charge of ${amount} from ${formatDate(record.date, 'MMM d')}`;
+  const hold = `The pending charge of ${amount} from ${formatDate(record.date, getMonthDayPattern(dateFormat))}`;
   return settlement === null
     ? `${hold} is no longer listed. It may have been released.`
-    : `${hold} seems to have settled at ${formatMagnitude(settlement.amount)} on ${formatDate(settlement.date, 'MMM d')}.`;
+    : `${hold} seems to have settled at ${formatMagnitude(settlement.amount)} on ${formatDate(settlement.date, getMonthDayPattern(dateFormat))}.`;
 }
 
 const useStyles = createStyles(() => ({

@@ -3,12 +3,13 @@ import { AmountText } from '../../components/amount-text';
 import { MenuButton } from '../../components/menu-button';
 import { unlinkAccount } from '../../core/accounts/unlink-account';
 import { toCalendarDate } from '../../core/dates/calendar-date';
-import { formatRelativeDate } from '../../core/dates/format-date';
+import { formatRelativeDate, getMonthDayPattern } from '../../core/dates/format-date';
 import type { BankProvider } from '../../core/imports/bank-sync-client';
 import { describeBankStatus } from '../../core/imports/describe-bank-status';
 import { setShouldImportPending } from '../../core/imports/import-preferences';
 import type { LinkedAccount } from '../../core/imports/linked-accounts';
 import { useBudgetCommand } from '../../hooks/use-budget-command';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Banner } from '../../ui/banner';
@@ -31,11 +32,12 @@ export function LinkedAccountCard({ account, onSync }: { account: LinkedAccount;
   const runCommand = useBudgetCommand();
   const runUndoableCommand = useUndoableCommand();
   const today = useToday();
+  const { dateFormat } = useDisplayPreferences();
   const { accountId, name, provider, bankName, bankBalance, lastSyncTime, status } = account;
   const syncText =
     lastSyncTime === null
       ? 'Not synced yet'
-      : `Last sync: ${formatRelativeDate(toCalendarDate(lastSyncTime), today, 'MMM d')}`;
+      : `Last sync: ${formatRelativeDate(toCalendarDate(lastSyncTime), today, getMonthDayPattern(dateFormat))}`;
   const syncAction: MenuAction = { title: 'Sync Now', icon: IMPORT_ICONS.sync, onSelect: onSync };
   const unlinkAction: MenuAction = {
     title: 'Unlink',

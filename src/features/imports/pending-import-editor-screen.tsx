@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amount-text';
 import { getDisplayNames } from '../../core/accounts/get-display-names';
-import { formatRelativeDate } from '../../core/dates/format-date';
+import { formatRelativeDate, getMonthDayPattern } from '../../core/dates/format-date';
 import { approvePendingImport, editPendingImport } from '../../core/imports/pending-import-commands';
 import { previewPendingImport, type ImportEdits } from '../../core/imports/pending-import-queries';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useServices } from '../../hooks/use-services';
 import { useToday } from '../../hooks/use-today';
@@ -31,6 +32,7 @@ export function PendingImportEditorScreen({ importId }: { importId: string }): R
   const runCommand = useUndoableCommand();
   const discardImport = useDiscardImport();
   const today = useToday();
+  const { dateFormat } = useDisplayPreferences();
   const names = useBudgetQuery(getDisplayNames);
   const [edits, setEdits] = useState<ImportEdits>({});
   const closeEditor = useDiscardConfirmation(Object.keys(edits).length > 0);
@@ -78,7 +80,7 @@ export function PendingImportEditorScreen({ importId }: { importId: string }): R
           )}
           {record.merchant !== null && <Text style={styles.centeredText}>{record.merchant}</Text>}
           <Text variant="secondary" color="textSecondary" style={styles.centeredText}>
-            {formatRelativeDate(record.date, today, 'MMMM d')} · {describeSource(record)}
+            {formatRelativeDate(record.date, today, getMonthDayPattern(dateFormat, 'MMMM'))} · {describeSource(record)}
           </Text>
         </View>
         <PendingImportFields

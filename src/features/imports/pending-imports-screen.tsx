@@ -2,13 +2,14 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { AccountPicker } from '../../components/account-picker';
 import { getDisplayNames } from '../../core/accounts/get-display-names';
-import { formatRelativeDate } from '../../core/dates/format-date';
+import { formatRelativeDate, getMonthDayPattern } from '../../core/dates/format-date';
 import { saveCardMapping } from '../../core/imports/card-mappings';
 import { isCaptured, type ImportRecord } from '../../core/imports/import-entry';
 import { listImportReviews } from '../../core/imports/import-reviews';
 import { listPendingImports } from '../../core/imports/pending-import-queries';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { EmptyState } from '../../ui/empty-state';
@@ -28,6 +29,7 @@ export function PendingImportsScreen(): ReactElement {
   const { syncScheduler } = useBudgetSession();
   const runCommand = useUndoableCommand();
   const today = useToday();
+  const { dateFormat } = useDisplayPreferences();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const [unmappedRecord, setUnmappedRecord] = useState<ImportRecord | null>(null);
   const items = useBudgetQuery(listPendingImports, today, limit);
@@ -78,7 +80,9 @@ export function PendingImportsScreen(): ReactElement {
             {item.record.date === items[index - 1]?.record.date ? (
               <Separator />
             ) : (
-              <ListHeading title={formatRelativeDate(item.record.date, today, 'EEEE, MMMM d')} />
+              <ListHeading
+                title={formatRelativeDate(item.record.date, today, `EEEE, ${getMonthDayPattern(dateFormat, 'MMMM')}`)}
+              />
             )}
             <PendingImportRow item={item} names={names} onMapCard={() => setUnmappedRecord(item.record)} />
           </>

@@ -5,7 +5,9 @@ import { formatShortDate } from '../../components/describe-due-date';
 import { findCardSummary } from '../../core/credit-cards/find-card-summary';
 import type { Statement } from '../../core/credit-cards/list-statements';
 import type { CalendarDate } from '../../core/dates/calendar-date';
+import type { DateFormat } from '../../core/dates/format-date';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useToday } from '../../hooks/use-today';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
@@ -13,12 +15,13 @@ import { Section } from '../../ui/section';
 export function CardStatementLink({ accountId }: { accountId: string }): ReactElement {
   const router = useRouter();
   const today = useToday();
+  const { dateFormat } = useDisplayPreferences();
   const statement = useBudgetQuery(findCardSummary, accountId, today, 1)?.statements[0];
   return (
     <Section>
       <ListRow
         title="Statement"
-        subtitle={describeStatement(statement, today)}
+        subtitle={describeStatement(statement, today, dateFormat)}
         icon={{ ios: 'creditcard', material: 'credit_card' }}
         value={
           statement?.remainingAmount ? (
@@ -35,12 +38,12 @@ export function CardStatementLink({ accountId }: { accountId: string }): ReactEl
   );
 }
 
-function describeStatement(statement: Statement | undefined, today: CalendarDate): string {
+function describeStatement(statement: Statement | undefined, today: CalendarDate, dateFormat: DateFormat): string {
   if (statement === undefined) {
     return 'Set up due dates and reminders';
   }
   if (statement.remainingAmount === 0) {
     return 'Nothing left to pay';
   }
-  return `${statement.status === 'overdue' ? 'Was due' : 'Due'} ${formatShortDate(statement.dueDate, today)}`;
+  return `${statement.status === 'overdue' ? 'Was due' : 'Due'} ${formatShortDate(statement.dueDate, today, dateFormat)}`;
 }

@@ -5,6 +5,7 @@ import { LabelledAmount } from '../../components/labelled-amount';
 import { findStatementActivity } from '../../core/credit-cards/find-statement-activity';
 import { formatDate } from '../../core/dates/format-date';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { createStyles } from '../../ui/create-styles';
 import { EmptyState } from '../../ui/empty-state';
 import { SPACING } from '../../ui/theme';
@@ -13,13 +14,14 @@ import { TransactionList } from './transaction-list';
 /** The transactions of one credit card statement. */
 export function StatementScreen({ accountId, month }: { accountId: string; month: string }): ReactElement {
   const styles = useStyles();
+  const { dateFormat } = useDisplayPreferences();
   const activity = useBudgetQuery(findStatementActivity, accountId, month);
   if (activity === null) {
     return <EmptyState title="Statement not found" message="Go back and open it from the card." />;
   }
   return (
     <>
-      <Stack.Screen options={{ title: `Statement of ${formatDate(activity.closeDate, 'MMM d, yyyy')}` }} />
+      <Stack.Screen options={{ title: `Statement of ${formatDate(activity.closeDate, dateFormat)}` }} />
       <TransactionList
         entries={activity.entries}
         error={null}

@@ -8,6 +8,7 @@ import { formatMonth } from '../../core/dates/format-date';
 import { getMonth, listMonths } from '../../core/dates/month';
 import { isRecurrence, type Recurrence } from '../../core/dates/recurrence';
 import { isDateValue } from '../../core/rules/compile-condition';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useToday } from '../../hooks/use-today';
 import { Section } from '../../ui/section';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -43,6 +44,7 @@ interface DateMatchEditorProps {
 /** Edits the value of "date is" and "date is around". */
 export function DateMatchEditor({ value, isApproximate, onChange }: DateMatchEditorProps): ReactElement {
   const today = useToday();
+  const { dateFormat } = useDisplayPreferences();
   const { unit, date } = parseDateMatch(value, today);
   const year = date.slice(0, 4);
   const valuesByUnit = { day: date, month: getMonth(date), year, recurrence: { start: date, frequency: 'monthly' } };
@@ -55,7 +57,7 @@ export function DateMatchEditor({ value, isApproximate, onChange }: DateMatchEdi
         onSelect={(selectedUnit) => onChange(selectedUnit === unit ? value : valuesByUnit[selectedUnit])}
       />
       {isRecurrence(value) ? (
-        <Section footer={describeRecurrence({ ...value, skipWeekend: false })}>
+        <Section footer={describeRecurrence({ ...value, skipWeekend: false }, dateFormat)}>
           <DateRow title="Starts" date={date} onChange={(start) => onChange({ ...value, start })} />
           <ChoiceRow
             title="Frequency"

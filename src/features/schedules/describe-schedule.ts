@@ -2,6 +2,7 @@ import { describeScheduleStatus } from '../../components/describe-due-date';
 import type { PickerOption } from '../../components/option-picker';
 import type { CalendarDate } from '../../core/dates/calendar-date';
 import { describeRecurrence } from '../../core/dates/describe-recurrence';
+import type { DateFormat } from '../../core/dates/format-date';
 import { formatCount } from '../../core/encoding/format-count';
 import type { ScheduleState } from '../../core/schedules/list-schedule-states';
 import type { ScheduleDates } from '../../core/schedules/schedule';
@@ -15,14 +16,18 @@ const UPCOMING_LENGTH_PRESETS = [
   { id: 'currentMonth', title: 'End of the month' },
 ];
 
-export function describeDates(dates: ScheduleDates): string {
-  return typeof dates === 'string' ? 'Once' : describeRecurrence(dates);
+export function describeDates(dates: ScheduleDates, dateFormat: DateFormat): string {
+  return typeof dates === 'string' ? 'Once' : describeRecurrence(dates, dateFormat);
 }
 
-export function describeScheduleState(schedule: ScheduleState, today: CalendarDate): StatusBadgeProps {
+export function describeScheduleState(
+  schedule: ScheduleState,
+  today: CalendarDate,
+  dateFormat: DateFormat,
+): StatusBadgeProps {
   return schedule.isAccountClosed && !schedule.isCompleted
     ? { label: 'Account closed', tone: 'neutral' }
-    : describeScheduleStatus(schedule.status, schedule.nextDate, today);
+    : describeScheduleStatus(schedule.status, schedule.nextDate, today, dateFormat);
 }
 
 /** Actual's presets, and `currentLength` when it is a custom one such as `3-month`. */

@@ -4,6 +4,7 @@ import { AmountText } from '../../components/amount-text';
 import { formatDate } from '../../core/dates/format-date';
 import { listLinkedTransactions } from '../../core/schedules/linked-transactions';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 
@@ -11,13 +12,14 @@ const TRANSACTION_COUNT = 12;
 
 export function LinkedTransactionsSection({ scheduleId }: { scheduleId: string }): ReactElement | null {
   const router = useRouter();
+  const { dateFormat } = useDisplayPreferences();
   const transactions = useBudgetQuery(listLinkedTransactions, scheduleId, TRANSACTION_COUNT);
   return transactions.length === 0 ? null : (
     <Section title="Recent Transactions">
       {transactions.map(({ id, date, amount }) => (
         <ListRow
           key={id}
-          title={formatDate(date, 'MMM d, yyyy')}
+          title={formatDate(date, dateFormat)}
           value={<AmountText amount={amount} color={amount > 0 ? 'positive' : 'text'} showPlusSign />}
           onPress={() => router.push({ pathname: '/edit-transaction', params: { transactionId: id } })}
         />

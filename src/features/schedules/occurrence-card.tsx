@@ -12,6 +12,7 @@ import type { CalendarDate } from '../../core/dates/calendar-date';
 import type { ScheduleDetails } from '../../core/schedules/find-schedule-details';
 import { postOccurrence, skipOccurrence } from '../../core/schedules/post-occurrence';
 import { restartSchedule } from '../../core/schedules/save-schedule';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useServices } from '../../hooks/use-services';
 import { useToday } from '../../hooks/use-today';
 import { Button } from '../../ui/button';
@@ -34,6 +35,7 @@ export function OccurrenceCard({
   onEdit,
 }: OccurrenceCardProps): ReactElement {
   const styles = useStyles();
+  const { dateFormat } = useDisplayPreferences();
   const { confirmAction } = useServices().controls;
   const today = useToday();
   const title = schedule.amountCondition.op === 'is' ? 'Amount' : 'Estimated amount';
@@ -45,7 +47,7 @@ export function OccurrenceCard({
         title={title}
         amount={schedule.amount}
         caption="No more dates"
-        status={describeScheduleState(schedule, today)}
+        status={describeScheduleState(schedule, today, dateFormat)}
       >
         {schedule.isCompleted ? (
           <Button
@@ -66,7 +68,7 @@ export function OccurrenceCard({
       earlierPendingDate === null ||
       (await confirmAction({
         title: 'Skip the earlier dates?',
-        message: `${formatShortDate(earlierPendingDate, today)} hasn’t been posted. The schedule will continue after ${formatShortDate(occurrenceDate, today)}.`,
+        message: `${formatShortDate(earlierPendingDate, today, dateFormat)} hasn’t been posted. The schedule will continue after ${formatShortDate(occurrenceDate, today, dateFormat)}.`,
         confirmLabel: 'Skip and Post',
       }));
     if (isConfirmed) {
@@ -83,14 +85,15 @@ export function OccurrenceCard({
   const status: StatusBadgeProps =
     occurrence.status === 'upcoming'
       ? { label: describeDaysUntil(occurrenceDate, today), tone: 'neutral' }
-      : describeScheduleStatus(occurrence.status, occurrenceDate, today);
+      : describeScheduleStatus(occurrence.status, occurrenceDate, today, dateFormat);
   const hasAccount = schedule.accountId !== null;
-  const postLabel = occurrenceDate === today ? 'Post Transaction' : `Post on ${formatShortDate(occurrenceDate, today)}`;
+  const postLabel =
+    occurrenceDate === today ? 'Post Transaction' : `Post on ${formatShortDate(occurrenceDate, today, dateFormat)}`;
   return (
     <PaymentCard
       title={title}
       amount={occurrence.amount}
-      caption={formatLongDate(occurrenceDate, today)}
+      caption={formatLongDate(occurrenceDate, today, dateFormat)}
       status={status}
     >
       <View style={styles.actions}>

@@ -9,6 +9,7 @@ import { formatCount } from '../../core/encoding/format-count';
 import type { ScheduleDates } from '../../core/schedules/schedule';
 import { listDatesFrom } from '../../core/schedules/schedule-dates';
 import { createRecurrence } from '../../core/schedules/schedule-draft';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useToday } from '../../hooks/use-today';
 import { Section } from '../../ui/section';
 import { PatternSection } from './pattern-section';
@@ -53,12 +54,13 @@ interface RecurrenceSectionsProps {
 
 export function RecurrenceSections({ dates, onChange }: RecurrenceSectionsProps): ReactElement {
   const today = useToday();
+  const { dateFormat } = useDisplayPreferences();
   const isRecurring = typeof dates !== 'string';
   const recurrence = isRecurring ? dates : createRecurrence(dates);
   const { start, frequency, endMode } = recurrence;
   const updateRecurrence = (fields: Partial<Recurrence>): void => onChange({ ...recurrence, ...fields });
   const nextDates = listDatesFrom(recurrence, findNextOccurrence(recurrence, today), PREVIEW_DATE_COUNT);
-  const nextDatesText = nextDates.map((date) => formatShortDate(date, today)).join(' · ') || 'none';
+  const nextDatesText = nextDates.map((date) => formatShortDate(date, today, dateFormat)).join(' · ') || 'none';
 
   return (
     <>

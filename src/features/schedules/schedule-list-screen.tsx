@@ -13,6 +13,7 @@ import {
 } from '../../core/schedules/list-schedule-states';
 import { getUpcomingLength, setUpcomingLength } from '../../core/schedules/upcoming-length';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useSyncRefresh } from '../../hooks/use-sync-refresh';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
@@ -39,6 +40,7 @@ export function ScheduleListScreen(): ReactElement {
   const router = useRouter();
   const today = useToday();
   const refreshProps = useSyncRefresh();
+  const { dateFormat } = useDisplayPreferences();
   const schedules = useBudgetQuery(listScheduleStates, today);
   const names = useBudgetQuery(getDisplayNames);
   const [searchText, setSearchText] = useState('');
@@ -73,10 +75,10 @@ export function ScheduleListScreen(): ReactElement {
             {heading === rows[index - 1]?.heading ? <Separator /> : <ListHeading title={heading} />}
             <PaymentRow
               title={schedule.title}
-              subtitle={`${describeDates(schedule.dateCondition.value)}${schedule.postsTransaction ? ' · Automatic' : ''}`}
+              subtitle={`${describeDates(schedule.dateCondition.value, dateFormat)}${schedule.postsTransaction ? ' · Automatic' : ''}`}
               amount={schedule.amount}
               isEstimate={schedule.amountCondition.op !== 'is'}
-              status={describeScheduleState(schedule, today)}
+              status={describeScheduleState(schedule, today, dateFormat)}
               onPress={() => router.push({ pathname: '/schedule', params: { scheduleId: schedule.id } })}
             />
           </>

@@ -4,6 +4,7 @@ import { getTransactionLabels } from '../../core/accounts/get-transaction-labels
 import type { ScheduleDetails } from '../../core/schedules/find-schedule-details';
 import { findActionCategoryId } from '../../core/schedules/schedule-rule';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
@@ -16,6 +17,7 @@ export function ScheduleTermsSection({
   occurrence,
 }: Pick<ScheduleDetails, 'schedule' | 'occurrence'>): ReactElement {
   const { formatAmount, isHidden } = useMoneyFormatter();
+  const { dateFormat } = useDisplayPreferences();
   const transaction = occurrence ?? {
     ...schedule,
     accountId: schedule.accountId ?? '',
@@ -25,7 +27,7 @@ export function ScheduleTermsSection({
   const { operator, magnitude, maxMagnitude } = toAmountForm(schedule.amountCondition);
   return (
     <Section
-      title={describeDates(schedule.dateCondition.value)}
+      title={describeDates(schedule.dateCondition.value, dateFormat)}
       footer={schedule.postsTransaction ? 'Posts automatically, at the first sync on or after each date.' : undefined}
     >
       <ListRow title="Payee" value={labels.payee} />
