@@ -17,6 +17,7 @@ export function getDisplayNames(database: Database): DisplayNames {
       listAccounts(database).map(({ id, name, isOffBudget }) => [id, { name, isOffBudget }]),
     ),
     categories: Object.fromEntries(categories.map(({ id, name }) => [id, { name }])),
-    payees: Object.fromEntries(listPayees(database).map((payee) => [payee.id, payee])),
+    // A driver's row is not always a plain object, and only plain objects keep their identity between reads.
+    payees: Object.fromEntries(listPayees(database).map((payee) => [payee.id, { ...payee }])),
   };
 }
