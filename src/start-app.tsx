@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot, SplashScreen } from 'expo-router';
 import { AppProviders } from './components/app-providers';
+import { recordRuntimeErrors } from './core/runtime/diagnostics/record-runtime-errors';
 import { createRuntime } from './core/runtime/runtime';
 import { startIntegrations } from './core/runtime/start-integrations';
 import { startRuntime } from './core/runtime/start-runtime';
@@ -13,6 +14,7 @@ const routes = require.context('./app');
 export function startApp(services: Services): void {
   void SplashScreen.preventAutoHideAsync();
   const runtime = createRuntime(services);
+  recordRuntimeErrors(runtime);
   startIntegrations(runtime);
   void startRuntime(runtime);
   registerRootComponent(() => (

@@ -1,8 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { recordRuntimeErrors } from '../core/runtime/diagnostics/record-runtime-errors';
 import type { Runtime } from '../core/runtime/runtime';
 import { RuntimeContext } from '../hooks/use-runtime';
 import { ServicesContext, type Services } from '../hooks/use-services';
@@ -22,7 +21,6 @@ export function AppProviders({ services, runtime, children }: AppProvidersProps)
   const [queryClient] = useState(
     () => new QueryClient({ defaultOptions: { queries: REQUEST_DEFAULTS, mutations: REQUEST_DEFAULTS } }),
   );
-  useEffect(() => recordRuntimeErrors(runtime), [runtime]);
   return (
     <ServicesContext value={services}>
       <RuntimeContext value={runtime}>

@@ -32,7 +32,13 @@ export class UncertainTransactions {
     const missingRows = pastChange.rowChanges.filter(
       ({ table, rowId }) => !('id' in readStoredRow(this.newBudget.database, table, rowId)),
     );
-    const transactionIds = missingRows.filter(({ table }) => table === 'transactions').map(({ rowId }) => rowId);
+    // A row that this change itself deleted is expected to be missing.
+    const transactionIds = missingRows
+      .filter(
+        ({ table, cells }) =>
+          table === 'transactions' && !cells.some(({ column, value }) => column === 'tombstone' && value === 1),
+      )
+      .map(({ rowId }) => rowId);
     transactionIds.forEach((id) => this.missingIds.add(id));
     // Changes reach other devices in order, so no change after an unreceived one was received.
     this.hasUnreceivedChange ||=
