@@ -8,7 +8,8 @@ import { Icon } from '../ui/icon';
 import { ICON_BUTTON_STYLE } from '../ui/icon-button';
 import { ListHeading } from '../ui/list-heading';
 import { Text } from '../ui/text';
-import { READABLE_WIDTH, SPACING } from '../ui/theme';
+import { SPACING } from '../ui/theme';
+import { useReadableWidth } from '../ui/use-readable-width';
 
 export interface ReorderItem {
   id: string;
@@ -35,6 +36,7 @@ interface ReorderListProps<Item> {
 
 /** A list that fills its screen. A row moves by its handle, or by the Move Up and Move Down accessibility actions. */
 export function ReorderList<Item extends ReorderItem>({ items, onMove }: ReorderListProps<Item>): ReactElement {
+  const readableWidth = useReadableWidth();
   const { haptics } = useServices();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
   // The library resets the offsets of displaced rows only when they render again, which a refused move does not cause.
@@ -73,7 +75,7 @@ export function ReorderList<Item extends ReorderItem>({ items, onMove }: Reorder
           />
         )
       }
-      contentContainerStyle={[READABLE_WIDTH, { paddingBottom }]}
+      contentContainerStyle={[readableWidth, { paddingBottom }]}
     />
   );
 }

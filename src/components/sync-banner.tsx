@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { countUnsentChanges } from '../core/changes/outbox';
 import { formatCount } from '../core/encoding/format-count';
 import { useBudgetQuery } from '../hooks/use-budget-query';
@@ -9,7 +10,15 @@ import { Banner } from '../ui/banner';
 import { ICONS } from '../ui/icons';
 
 /** Appears while something hinders sync. */
-export function SyncBanner(): ReactElement | null {
+export function SyncBanner(): ReactElement {
+  return (
+    <SafeAreaView edges={['left', 'right']}>
+      <SyncProblemBanner />
+    </SafeAreaView>
+  );
+}
+
+function SyncProblemBanner(): ReactElement | null {
   const router = useRouter();
   const { syncScheduler } = useBudgetSession();
   const problem = useSyncProblem();

@@ -5,8 +5,9 @@ import { createStyles } from './create-styles';
 import { IconButton } from './icon-button';
 import { ICONS } from './icons';
 import { Text } from './text';
-import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, READABLE_WIDTH, SPACING } from './theme';
+import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme';
 import { Touchable } from './touchable';
+import { useReadableWidth } from './use-readable-width';
 
 interface ActionToastProps {
   message: string;
@@ -23,6 +24,7 @@ export function showActionToast(props: Omit<ActionToastProps, 'onDismiss'>): voi
 }
 
 function ActionToast({ message, action, popup, onDismiss }: ActionToastProps): ReactElement {
+  const readableWidth = useReadableWidth();
   const styles = useStyles();
 
   function runAction(): void {
@@ -31,7 +33,7 @@ function ActionToast({ message, action, popup, onDismiss }: ActionToastProps): R
   }
 
   return (
-    <View style={[READABLE_WIDTH, styles.container]}>
+    <View style={[readableWidth, styles.container]}>
       <View style={[styles.card, FLOATING_SHADOW]}>
         {popup ? <View style={styles.popup}>{popup}</View> : null}
         <View style={styles.bar}>

@@ -2,14 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from './create-styles';
-import { READABLE_WIDTH, SPACING } from './theme';
+import { SPACING } from './theme';
+import { useReadableWidth } from './use-readable-width';
 
 /** A panel docked under a screen's content, for the keypad or the main actions. */
 export function BottomPanel({ children }: { children: ReactNode }): ReactElement {
+  const readableWidth = useReadableWidth();
   const styles = useStyles();
   return (
     <View style={[styles.panel, { paddingBottom: useSafeAreaInsets().bottom }]}>
-      <View style={[READABLE_WIDTH, styles.content]}>{children}</View>
+      <View style={[readableWidth, styles.content]}>{children}</View>
     </View>
   );
 }

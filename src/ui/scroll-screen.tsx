@@ -3,7 +3,8 @@ import { RefreshControl } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardClearance } from './form-panel';
-import { READABLE_WIDTH, SPACING } from './theme';
+import { SPACING } from './theme';
+import { useReadableWidth } from './use-readable-width';
 
 interface ScrollScreenProps {
   children: ReactNode;
@@ -15,6 +16,7 @@ interface ScrollScreenProps {
 
 /** A scrolling page of sections. It keeps the focused field above the keyboard. */
 export function ScrollScreen({ children, bottomClearance = 0, refresh }: ScrollScreenProps): ReactElement {
+  const readableWidth = useReadableWidth();
   const keyboardClearance = useKeyboardClearance();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg + bottomClearance;
   return (
@@ -23,7 +25,7 @@ export function ScrollScreen({ children, bottomClearance = 0, refresh }: ScrollS
       refreshControl={refresh && <RefreshControl {...refresh} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
-      contentContainerStyle={[READABLE_WIDTH, { padding: SPACING.lg, paddingBottom, gap: SPACING.xl }]}
+      contentContainerStyle={[readableWidth, { padding: SPACING.lg, paddingBottom, gap: SPACING.xl }]}
     >
       {children}
     </KeyboardAwareScrollView>

@@ -5,7 +5,8 @@ import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { ICONS } from './icons';
 import { TextInput } from './text-input';
-import { RADIUS, READABLE_WIDTH, SPACING } from './theme';
+import { RADIUS, SPACING } from './theme';
+import { useReadableWidth } from './use-readable-width';
 
 interface SearchFieldProps {
   label: string;
@@ -15,9 +16,10 @@ interface SearchFieldProps {
 }
 
 export function SearchField(props: SearchFieldProps): ReactElement {
+  const readableWidth = useReadableWidth();
   const styles = useStyles();
   return (
-    <View style={READABLE_WIDTH}>
+    <View style={readableWidth}>
       <View style={styles.field}>
         <Icon source={ICONS.search} size={20} />
         <TextInput

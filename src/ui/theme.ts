@@ -63,6 +63,3 @@ export const MIN_TOUCH_SIZE = 48;
 export const FLOATING_SHADOW: ViewStyle = { boxShadow: '0 4px 16px rgba(0, 0, 0, 0.22)' };
 
 export const SHEET_WIDTH = 540;
-
-/** Centers content on a wide window. */
-export const READABLE_WIDTH: ViewStyle = { width: '100%', maxWidth: 680, alignSelf: 'center' };

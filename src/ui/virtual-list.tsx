@@ -3,7 +3,8 @@ import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { READABLE_WIDTH, SPACING } from './theme';
+import { SPACING } from './theme';
+import { useReadableWidth } from './use-readable-width';
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
@@ -13,10 +14,11 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
 
 /** A virtualized list that fills its screen, at a readable width and clear of the home bar and the keyboard. */
 export function VirtualList<Item>({ bottomClearance = 0, ...props }: VirtualListProps<Item>): ReactElement {
+  const readableWidth = useReadableWidth();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight) + SPACING.lg + bottomClearance;
   return (
-    <View style={[READABLE_WIDTH, { flex: 1 }]}>
+    <View style={[readableWidth, { flex: 1 }]}>
       <FlashList
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -10,7 +10,8 @@ import { useBudgetCommand } from '../../hooks/use-budget-command';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { showErrorToast } from '../../ui/show-toast';
-import { READABLE_WIDTH, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
+import { useReadableWidth } from '../../ui/use-readable-width';
 
 const LIST_OPTIONS = [
   { id: 'accounts', title: 'Accounts' },
@@ -18,13 +19,14 @@ const LIST_OPTIONS = [
 ];
 
 export function ReorderAccountsScreen(): ReactElement {
+  const readableWidth = useReadableWidth();
   const groups = useAccountGroups() ?? [];
   const [listId, setListId] = useState('accounts');
   const canReorderGroups = groups.length > 1;
   return (
     <>
       {canReorderGroups && (
-        <View style={[READABLE_WIDTH, { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }]}>
+        <View style={[readableWidth, { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }]}>
           <SegmentedControl label="List to reorder" options={LIST_OPTIONS} selectedId={listId} onSelect={setListId} />
         </View>
       )}

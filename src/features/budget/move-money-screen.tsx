@@ -22,7 +22,8 @@ import { ErrorText } from '../../ui/error-text';
 import { IconButton } from '../../ui/icon-button';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { RADIUS, READABLE_WIDTH, SPACING } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/theme';
+import { useReadableWidth } from '../../ui/use-readable-width';
 import { BUDGET_ICONS } from './budget-icons';
 import { MoveEndpointRow } from './move-endpoint-row';
 import { useBudgetView } from './use-budget-view';
@@ -35,6 +36,7 @@ const REFUSAL_TEXTS: Record<MoveRefusal, string> = {
 };
 
 export function MoveMoneyScreen({ month, categoryId }: { month?: string; categoryId?: string }): ReactElement {
+  const readableWidth = useReadableWidth();
   const styles = useStyles();
   const runCommand = useUndoableCommand();
   const view = useBudgetView(month);
@@ -65,7 +67,7 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
 
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[READABLE_WIDTH, styles.content]}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[readableWidth, styles.content]}>
         <View style={styles.amount}>
           <AmountDisplay input={input} evaluation={evaluation} />
           {refusal === 'exceedsToBudget' ? (

@@ -8,7 +8,8 @@ import { useBudgetCommand } from '../../hooks/use-budget-command';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { showErrorToast } from '../../ui/show-toast';
-import { READABLE_WIDTH, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
+import { useReadableWidth } from '../../ui/use-readable-width';
 
 const LIST_OPTIONS = [
   { id: 'categories', title: 'Categories' },
@@ -21,6 +22,7 @@ const REFUSAL_TEXTS: Record<CategoryMoveRefusal, string> = {
 };
 
 export function ReorderCategoriesScreen(): ReactElement {
+  const readableWidth = useReadableWidth();
   const runCommand = useBudgetCommand();
   const groups = useBudgetQuery(listCategoryGroups);
   const [listId, setListId] = useState('categories');
@@ -43,7 +45,7 @@ export function ReorderCategoriesScreen(): ReactElement {
 
   return (
     <>
-      <View style={[READABLE_WIDTH, { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }]}>
+      <View style={[readableWidth, { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }]}>
         <SegmentedControl label="List to reorder" options={LIST_OPTIONS} selectedId={listId} onSelect={setListId} />
       </View>
       {listId === 'groups' ? (

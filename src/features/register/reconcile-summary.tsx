@@ -7,8 +7,9 @@ import { evaluateAmountInput, type AmountInput } from '../../core/money/amount-i
 import { DisplayPreferencesContext, useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { createStyles } from '../../ui/create-styles';
 import { Text } from '../../ui/text';
-import { RADIUS, READABLE_WIDTH, SPACING } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useReadableWidth } from '../../ui/use-readable-width';
 
 interface ReconcileSummaryProps {
   statementInput: AmountInput;
@@ -26,13 +27,14 @@ export function ReconcileSummary({
   difference,
   onEdit,
 }: ReconcileSummaryProps): ReactElement {
+  const readableWidth = useReadableWidth();
   const styles = useStyles();
   const preferences = useDisplayPreferences();
   // A difference of a few cents must not be rounded to 0 when the budget hides decimals.
   const isFractionHidden = preferences.moneyFormat.isFractionHidden && (difference ?? 0) % AMOUNT_SCALE === 0;
   const moneyFormat = { ...preferences.moneyFormat, isFractionHidden };
   return (
-    <View style={READABLE_WIDTH}>
+    <View style={readableWidth}>
       <View style={styles.card}>
         <Touchable onPress={onEdit} style={styles.statement}>
           <Text variant="caption" color="textSecondary">

@@ -15,7 +15,7 @@ import type { MenuAction } from '../../ui/controls';
 import { IconButton } from '../../ui/icon-button';
 import { ICONS } from '../../ui/icons';
 import { SearchField } from '../../ui/search-field';
-import { READABLE_WIDTH } from '../../ui/theme';
+import { useReadableWidth } from '../../ui/use-readable-width';
 import { MissingAccount } from './missing-account';
 import { RegisterHeader } from './register-header';
 import { RegisterList } from './register-list';
@@ -30,6 +30,7 @@ const SHOW_RUNNING_BALANCE: Setting<boolean> = {
 
 /** `accountId` is null for All Accounts. */
 export function RegisterScreen({ accountId }: { accountId: string | null }): ReactElement {
+  const readableWidth = useReadableWidth();
   const router = useRouter();
   const selection = useSelection();
   const [showsRunningBalance, setShowsRunningBalance] = useSetting(SHOW_RUNNING_BALANCE);
@@ -95,7 +96,7 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
     <>
       <Stack.Screen options={{ title, headerRight: renderHeaderButtons }} />
       <SyncBanner />
-      <View style={READABLE_WIDTH}>
+      <View style={readableWidth}>
         {isSearching && (
           <SearchField label={`Search ${title}`} value={searchText} onChangeText={setSearchText} autoFocus />
         )}

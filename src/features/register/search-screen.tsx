@@ -2,19 +2,20 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StatusFilter } from '../../core/transactions/list-register-transactions';
 import { SearchField } from '../../ui/search-field';
-import { READABLE_WIDTH } from '../../ui/theme';
+import { useReadableWidth } from '../../ui/use-readable-width';
 import { RegisterList } from './register-list';
 import { StatusFilters } from './status-filters';
 import { useSelection } from './use-selection';
 
 /** Searches all accounts. Until the user types, it lists the latest transactions. */
 export function SearchScreen(): ReactElement {
+  const readableWidth = useReadableWidth();
   const selection = useSelection();
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<StatusFilter>('all');
   return (
     <>
-      <View style={READABLE_WIDTH}>
+      <View style={readableWidth}>
         <SearchField label="Search all accounts" value={searchText} onChangeText={setSearchText} autoFocus />
         <StatusFilters selectedStatus={status} onSelect={setStatus} />
       </View>

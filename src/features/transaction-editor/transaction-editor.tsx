@@ -11,7 +11,8 @@ import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
-import { MIN_TOUCH_SIZE, READABLE_WIDTH, SPACING } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
+import { useReadableWidth } from '../../ui/use-readable-width';
 import { isAmountFieldEmpty, type AmountField } from './amount-field';
 import { AmountHeader } from './amount-header';
 import { EntryKeypad } from './entry-keypad';
@@ -34,7 +35,7 @@ import type { FormEntries, SplitLineForm, TransactionForm } from './transaction-
 /** On the smallest phones, a row at this offset in the card is the last one above the keypad. */
 const LAST_VISIBLE_ROW_OFFSET = 2 * MIN_TOUCH_SIZE + SPACING.sm;
 
-const CONTENT_STYLE = [READABLE_WIDTH, { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.md }];
+const CONTENT_STYLE = { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.md };
 
 interface TransactionEditorProps {
   form: TransactionForm;
@@ -59,6 +60,7 @@ export function TransactionEditor({
   onChange,
   onSave,
 }: TransactionEditorProps): ReactElement {
+  const readableWidth = useReadableWidth();
   const names = useBudgetQuery(getDisplayNames);
   const hasCategory = useBudgetQuery(getCategorySide, form.accountId, form.payee.payeeId) !== 'none';
   const formToSave = hasCategory && form.lines.length === 0 ? form : { ...form, categoryId: null };
@@ -136,7 +138,7 @@ export function TransactionEditor({
         bottomOffset={keyboardClearance}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={hideKeypad}
-        contentContainerStyle={CONTENT_STYLE}
+        contentContainerStyle={[readableWidth, CONTENT_STYLE]}
       >
         <AmountHeader
           field={form.amount}
