@@ -36,7 +36,7 @@ export function AccountProjectionRow({ accountId, showsAccountName }: AccountPro
       title={showsAccountName ? account.name : summary}
       subtitle={showsAccountName ? summary : detail}
       aria-label={showsAccountName ? `${account.name}, ${label}` : label}
-      onPress={() => router.push({ pathname, params: { accountId } })}
+      onPress={() => router.navigate({ pathname, params: { accountId } })}
     />
   );
 }

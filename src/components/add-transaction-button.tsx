@@ -24,7 +24,7 @@ export function AddTransactionButton({ accountId }: { accountId?: string }): Rea
   return (
     <Touchable
       aria-label="Add Transaction"
-      onPress={() => router.push({ pathname: '/add-transaction', params: { accountId } })}
+      onPress={() => router.navigate({ pathname: '/add-transaction', params: { accountId } })}
       style={[styles.button, FLOATING_SHADOW, { bottom: insets.bottom + SPACING.lg, end: insets.right + SPACING.lg }]}
     >
       <Icon source={ICONS.add} color="onAccent" size={26} />

@@ -6,6 +6,10 @@ import { useServices } from '../hooks/use-services';
 export function NotificationTapHandler(): null {
   const router = useRouter();
   const { notificationScheduler } = useServices();
-  useEffect(() => notificationScheduler.subscribeToTaps((path) => router.push(path)), [notificationScheduler, router]);
+  // `navigate` would give new parameters to a form that is already open, and lose its input.
+  useEffect(
+    () => notificationScheduler.subscribeToTaps((path) => router.push(path, { withAnchor: true })),
+    [notificationScheduler, router],
+  );
   return null;
 }

@@ -38,7 +38,7 @@ export function ScheduledTransactionRow({
       amount={amount}
       isEstimate={isEstimate}
       status={describeScheduleStatus(status, date, today, dateFormat)}
-      onPress={() => router.push(route)}
+      onPress={() => router.navigate(route)}
     />
   );
 }

@@ -20,13 +20,13 @@ export function ServerAccountSection(): ReactElement {
         title="Address"
         subtitle={formatServerAddress(serverUrl)}
         icon={{ ios: 'server.rack', material: 'dns' }}
-        onPress={() => router.push('/connect')}
+        onPress={() => router.navigate('/connect')}
       />
       <ListRow title="Version" icon={{ ios: 'info.circle', material: 'info' }} value={serverVersion ?? 'Unknown'} />
       <ListRow
         title="Switch Budget"
         icon={{ ios: 'folder', material: 'folder' }}
-        onPress={() => router.push('/budgets')}
+        onPress={() => router.navigate('/budgets')}
       />
       <SignOutRow />
     </Section>

@@ -38,10 +38,10 @@ function SyncProblemBanner(): ReactElement | null {
     );
   }
 
-  const openStatus = (): void => router.push('/server-and-sync');
+  const openStatus = (): void => router.navigate('/server-and-sync');
   const actionsByRemedy = {
     retry: { label: 'Retry', onPress: () => void syncScheduler.syncNow() },
-    signIn: { label: 'Sign In', onPress: () => router.push('/connect') },
+    signIn: { label: 'Sign In', onPress: () => router.navigate('/connect') },
     enterKey: { label: 'Unlock', onPress: openStatus },
     downloadAgain: { label: 'Review', onPress: openStatus },
     external: { label: 'Details', onPress: openStatus },

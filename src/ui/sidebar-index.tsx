@@ -34,7 +34,7 @@ export function SidebarIndex({
     if (isFocused && !wasVisitedRef.current) {
       wasVisitedRef.current = true;
       if (isWide) {
-        router.push(initialDetailPath);
+        router.navigate(initialDetailPath);
       }
     }
   }, [isFocused, isWide, router, initialDetailPath]);

@@ -17,7 +17,7 @@ export function useDetailLink(path: string): { isSelected: boolean; onPress: () 
     isSelected: path === detailPath,
     onPress() {
       if (detailPath === null) {
-        router.push(path);
+        router.navigate(path);
       } else if (path !== detailPath) {
         router.replace(path);
       }

@@ -11,7 +11,9 @@ export default function RulesRoute(): ReactElement {
       <Stack.Screen
         options={{
           title: 'Rules',
-          headerRight: () => <IconButton label="Add Rule" icon={ICONS.add} onPress={() => router.push('/edit-rule')} />,
+          headerRight: () => (
+            <IconButton label="Add Rule" icon={ICONS.add} onPress={() => router.navigate('/edit-rule')} />
+          ),
         }}
       />
       <RuleListScreen />

@@ -19,30 +19,30 @@ export function AccountListActions(): ReactElement {
   const [areBalancesHidden, setAreBalancesHidden] = useSetting(HIDE_BALANCES);
   const areGroupsSupported = useAccountGroups() !== null;
   const actions: MenuAction[] = [
-    { title: 'Add Account', icon: ICONS.add, onSelect: () => router.push('/edit-account') },
+    { title: 'Add Account', icon: ICONS.add, onSelect: () => router.navigate('/edit-account') },
     {
       title: 'Reorder',
       icon: { ios: 'arrow.up.arrow.down', material: 'swap_vert' },
-      onSelect: () => router.push('/reorder-accounts'),
+      onSelect: () => router.navigate('/reorder-accounts'),
     },
   ];
   if (areGroupsSupported) {
     actions.push({
       title: 'Account Groups',
       icon: { ios: 'folder', material: 'folder' },
-      onSelect: () => router.push('/account-groups'),
+      onSelect: () => router.navigate('/account-groups'),
     });
   }
   const importActions: MenuAction[] = [
     {
       title: 'Bank Sync',
       icon: { ios: 'building.columns', material: 'account_balance' },
-      onSelect: () => router.push('/bank-sync'),
+      onSelect: () => router.navigate('/bank-sync'),
     },
     {
       title: 'Pending Imports',
       icon: { ios: 'tray.and.arrow.down', material: 'move_to_inbox' },
-      onSelect: () => router.push('/pending-imports'),
+      onSelect: () => router.navigate('/pending-imports'),
     },
   ];
   return (

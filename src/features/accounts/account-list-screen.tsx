@@ -29,7 +29,7 @@ export function AccountListScreen(): ReactElement {
           <EmptyState
             title="No accounts yet"
             message="Add the account that you spend from, with today’s balance."
-            action={{ label: 'Add Account', onPress: () => router.push('/edit-account') }}
+            action={{ label: 'Add Account', onPress: () => router.navigate('/edit-account') }}
           />
         ) : (
           <AllAccountsCard total={calculateAccountsTotal(accounts)} />

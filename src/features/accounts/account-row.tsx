@@ -10,7 +10,7 @@ export function AccountRow({ account }: { account: Account }): ReactElement {
   const router = useRouter();
   const link = useDetailLink(`/accounts/${encodeURIComponent(account.id)}`);
   const params = { accountId: account.id };
-  const openEditor = (): void => router.push({ pathname: '/edit-account', params });
+  const openEditor = (): void => router.navigate({ pathname: '/edit-account', params });
   return (
     <ListRow
       title={account.name}

@@ -15,7 +15,7 @@ export function BackupProblemNotifier(): null {
   const problem = lastResult !== null && lastResult.fileId === openFileId ? lastResult.problem : null;
   const showProblem = useEffectEvent((newProblem: BackupProblem) => {
     if (pathname !== '/backups') {
-      const action = { label: 'Review', onPress: () => router.push('/backups') };
+      const action = { label: 'Review', onPress: () => router.navigate('/backups') };
       showActionToast({ message: PROBLEM_SUMMARIES[newProblem].title, action });
     }
   });

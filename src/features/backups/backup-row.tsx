@@ -32,7 +32,7 @@ export function BackupRow({ backup, isEncrypted, actions }: BackupRowProps): Rea
   const restoreAction: MenuAction = {
     title: 'Restore as New Budget',
     icon: { ios: 'clock.arrow.circlepath', material: 'settings_backup_restore' },
-    onSelect: () => router.push({ pathname: '/restore-backup', params: { fileName: backup.fileName } }),
+    onSelect: () => router.navigate({ pathname: '/restore-backup', params: { fileName: backup.fileName } }),
   };
   const sections = [isEncrypted ? [shareAction, plaintextAction] : [shareAction], [restoreAction]];
   return (

@@ -38,7 +38,7 @@ export function BackupsScreen(): ReactElement | null {
           </Section>
         )}
         <Section footer="Restoring adds a new budget to your server. It never overwrites one.">
-          <ListRow title="Restore from a File" onPress={() => router.push('/restore-backup')} />
+          <ListRow title="Restore from a File" onPress={() => router.navigate('/restore-backup')} />
         </Section>
       </ScrollScreen>
       {actions.passwordPrompt && (

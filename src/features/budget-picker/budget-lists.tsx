@@ -75,13 +75,13 @@ export function BudgetLists({ openError, onChoose, onChooseMoved }: BudgetListsP
         <ListRow
           title="Restore from a Backup"
           icon={{ ios: 'clock.arrow.circlepath', material: 'settings_backup_restore' }}
-          onPress={() => router.push('/restore-backup')}
+          onPress={() => router.navigate('/restore-backup')}
         />
         <ListRow
           title="Change Server"
           subtitle={formatServerAddress(serverUrl)}
           icon={{ ios: 'server.rack', material: 'dns' }}
-          onPress={() => router.push('/connect')}
+          onPress={() => router.navigate('/connect')}
         />
         <SignOutRow />
       </Section>

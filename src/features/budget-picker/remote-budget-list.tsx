@@ -21,7 +21,7 @@ interface RemoteBudgetListProps {
 export function RemoteBudgetList({ query, budgets, onSelect }: RemoteBudgetListProps): ReactElement | null {
   const router = useRouter();
   const retryAction = { label: 'Try Again', onPress: () => void query.refetch() };
-  const signInAction = { label: 'Sign In', onPress: () => router.push('/connect') };
+  const signInAction = { label: 'Sign In', onPress: () => router.navigate('/connect') };
 
   if (query.isPending) {
     return <ActivityIndicator aria-label="Loading budgets" />;

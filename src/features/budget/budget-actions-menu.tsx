@@ -71,21 +71,23 @@ export function BudgetActionsMenu({ view, onPrompt, onAction }: BudgetActionsMen
       label="Budget actions"
       sections={[
         [
-          createAction('Move Money', ICONS.transfer, () => router.push({ pathname: '/move-money', params })),
-          createAction('Set All Amounts', MENU_ICONS.presets, () => router.push({ pathname: '/set-amounts', params })),
+          createAction('Move Money', ICONS.transfer, () => router.navigate({ pathname: '/move-money', params })),
+          createAction('Set All Amounts', MENU_ICONS.presets, () =>
+            router.navigate({ pathname: '/set-amounts', params }),
+          ),
           createAction('Apply Templates', BUDGET_ICONS.template, () =>
-            router.push({ pathname: '/apply-templates', params }),
+            router.navigate({ pathname: '/apply-templates', params }),
           ),
           createAction('Month Note', BUDGET_ICONS.note, () => onPrompt(createMonthNotePrompt(view.month))),
         ],
         [
           createAction('Run Funding Now', MENU_ICONS.run, runFunding),
-          createAction('Funding Automation', MENU_ICONS.funding, () => router.push('/funding')),
+          createAction('Funding Automation', MENU_ICONS.funding, () => router.navigate('/funding')),
         ],
         [
           newCategoryMenu,
           createAction('New Group', MENU_ICONS.group, () => onPrompt({ type: 'createGroup' })),
-          createAction('Reorder', BUDGET_ICONS.reorder, () => router.push('/reorder-categories')),
+          createAction('Reorder', BUDGET_ICONS.reorder, () => router.navigate('/reorder-categories')),
         ],
         [viewOptionsMenu, createAction(`Switch to ${otherType.name}`, MENU_ICONS.budgetType, switchBudgetType)],
       ]}

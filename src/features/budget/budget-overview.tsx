@@ -45,7 +45,7 @@ export function BudgetOverview({ view, actions }: BudgetOverviewProps): ReactEle
             tone="negative"
             message={`Overbudgeted by ${formatAmount(-toBudget)}`}
             actionLabel="Cover"
-            onPress={() => router.push({ pathname: '/cover-overbudgeted', params: { month } })}
+            onPress={() => router.navigate({ pathname: '/cover-overbudgeted', params: { month } })}
           />
         )}
         {!isHidden && overspentCount > 0 && (
@@ -53,7 +53,7 @@ export function BudgetOverview({ view, actions }: BudgetOverviewProps): ReactEle
             tone="negative"
             message={`${overspentCount} overspent`}
             actionLabel="Cover"
-            onPress={() => router.push({ pathname: '/cover-overspending', params: { month } })}
+            onPress={() => router.navigate({ pathname: '/cover-overspending', params: { month } })}
           />
         )}
         {uncategorizedCount > 0 && (
@@ -61,7 +61,7 @@ export function BudgetOverview({ view, actions }: BudgetOverviewProps): ReactEle
             tone="warning"
             message={`${uncategorizedCount} uncategorized`}
             actionLabel="Review"
-            onPress={() => router.push('/review-uncategorized')}
+            onPress={() => router.navigate('/review-uncategorized')}
           />
         )}
         {showsOverview && note.trim() !== '' && (

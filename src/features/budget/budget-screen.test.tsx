@@ -9,6 +9,7 @@ import {
   readMonth,
   setBudgetRow,
 } from '../../../test/support/builders';
+import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
 import { getNote, setNote } from '../../core/preferences/notes';
@@ -259,6 +260,24 @@ describe('money actions', () => {
     await pressButton(/^Groceries/);
 
     expect(getButton(/^To Budget, 0.00,/)).toBeOnTheScreen();
+  });
+
+  it('move money once after a double tap', async () => {
+    const { budget, diningId } = await renderBudget();
+    await userEvent.press(screen.getByText('−12.00'));
+
+    await pressButtonTwice('Move');
+
+    expect(readCategoryMonth(budget, diningId).balance).toBe(0);
+  });
+
+  it('open one form after a double tap', async () => {
+    await renderBudget();
+    await pressButtonTwice('1 overspent, Cover');
+
+    await pressButton('Cancel');
+
+    expect(queryButton('Cancel')).toBeNull();
   });
 
   it('move money from the pill', async () => {

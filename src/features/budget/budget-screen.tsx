@@ -57,12 +57,12 @@ export function BudgetScreen(): ReactElement {
         runAfterSave(() =>
           isWide
             ? setDetailCategoryId(categoryId)
-            : router.push({ pathname: '/category', params: { categoryId, month } }),
+            : router.navigate({ pathname: '/category', params: { categoryId, month } }),
         ),
       openSummary: () =>
-        isWide ? setDetailCategoryId(null) : router.push({ pathname: '/month-summary', params: { month } }),
+        isWide ? setDetailCategoryId(null) : router.navigate({ pathname: '/month-summary', params: { month } }),
       openMoveMoney: (categoryId) =>
-        runAfterClose(() => router.push({ pathname: '/move-money', params: { categoryId, month } })),
+        runAfterClose(() => router.navigate({ pathname: '/move-money', params: { categoryId, month } })),
       openMenu: (rowId) => runAfterClose(() => setMenuRowId(rowId)),
       openPrompt: setPrompt,
     }),
@@ -75,7 +75,7 @@ export function BudgetScreen(): ReactElement {
         options={{
           headerTitleAlign: 'center',
           headerLeft: () => (
-            <IconButton label="Search transactions" icon={ICONS.search} onPress={() => router.push('/search')} />
+            <IconButton label="Search transactions" icon={ICONS.search} onPress={() => router.navigate('/search')} />
           ),
           headerTitle: () => (
             <MonthSwitcher

@@ -67,13 +67,13 @@ export function CategoryBalance({ month, category }: { month: Month; category: C
           <Chip
             label="Move Money"
             icon={ICONS.transfer}
-            onPress={() => router.push({ pathname: '/move-money', params: { month, categoryId } })}
+            onPress={() => router.navigate({ pathname: '/move-money', params: { month, categoryId } })}
           />
         )}
         <Chip
           label="Add Transaction"
           icon={ICONS.add}
-          onPress={() => router.push({ pathname: '/add-transaction', params: { categoryId } })}
+          onPress={() => router.navigate({ pathname: '/add-transaction', params: { categoryId } })}
         />
       </View>
     </Section>

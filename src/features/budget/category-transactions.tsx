@@ -32,7 +32,7 @@ export function CategoryTransactions({ month, category }: { month: Month; catego
 
   function openRegister(): void {
     const dates = { startDate: `${month}-01`, endDate: addCalendarDays(`${addMonths(month, 1)}-01`, -1) };
-    router.push({ pathname: '/transactions', params: { title: category.name, categoryId: category.id, ...dates } });
+    router.navigate({ pathname: '/transactions', params: { title: category.name, categoryId: category.id, ...dates } });
   }
 
   return (
@@ -58,7 +58,7 @@ export function CategoryTransactions({ month, category }: { month: Month; catego
               names={names}
               showsAccount
               onPress={() =>
-                router.push({
+                router.navigate({
                   pathname: '/edit-transaction',
                   params: { transactionId: transaction.parentId ?? transaction.id },
                 })

@@ -40,7 +40,7 @@ export function CurrencyMismatchBanner(): ReactElement | null {
         <Text variant="secondary" style={styles.message}>
           This budget is in {currencyCode}, but this device uses {deviceCurrencyCode}.
         </Text>
-        <Button variant="plain" label="Currency Settings" onPress={() => router.push('/currency')} />
+        <Button variant="plain" label="Currency Settings" onPress={() => router.navigate('/currency')} />
       </View>
       <IconButton
         label="Dismiss currency notice"

@@ -39,13 +39,13 @@ export function EnvelopeBreakdown({ month, envelope }: { month: Month; envelope:
         <ListRow
           title="Move Money"
           icon={ICONS.transfer}
-          onPress={() => router.push({ pathname: '/move-money', params: { month } })}
+          onPress={() => router.navigate({ pathname: '/move-money', params: { month } })}
         />
         {envelope.toBudget < 0 && (
           <ListRow
             title="Cover from a Category"
             icon={ICONS.error}
-            onPress={() => router.push({ pathname: '/cover-overbudgeted', params: { month } })}
+            onPress={() => router.navigate({ pathname: '/cover-overbudgeted', params: { month } })}
           />
         )}
         {holdableAmount > 0 && (

@@ -21,7 +21,7 @@ export function GroupMenuSheet({ group, onPrompt, onClose }: GroupMenuSheetProps
   const editActions: MenuAction[] = [
     { title: 'New Category', icon: ICONS.add, onSelect: () => onPrompt({ type: 'createCategory', groupId: group.id }) },
     { title: 'Rename', icon: ICONS.edit, onSelect: () => onPrompt({ type: 'renameGroup', group }) },
-    { title: 'Reorder', icon: BUDGET_ICONS.reorder, onSelect: () => router.push('/reorder-categories') },
+    { title: 'Reorder', icon: BUDGET_ICONS.reorder, onSelect: () => router.navigate('/reorder-categories') },
   ];
   return (
     <OverlaySheet title={group.name} onClose={onClose}>

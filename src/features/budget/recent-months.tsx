@@ -36,6 +36,14 @@ export function RecentMonths({ month, category }: { month: Month; category: Cate
     return isBudgetable ? `${summary} of ${toText(budgeted)}` : summary;
   }
 
+  // `navigate` would change the month of the open screen, so that Back skipped it.
+  function openMonth(earlierMonth: Month): void {
+    router.push(
+      { pathname: '/category', params: { categoryId, month: earlierMonth } },
+      { dangerouslySingular: (_routeName, params) => `${params.categoryId}/${params.month}` },
+    );
+  }
+
   if (rows.length === 0) {
     return null;
   }
@@ -45,7 +53,7 @@ export function RecentMonths({ month, category }: { month: Month; category: Cate
         <Touchable
           key={row.month}
           aria-label={`${formatMonth(row.month)}, ${formatSummary(row, describeAmount)}`}
-          onPress={() => router.push({ pathname: '/category', params: { categoryId, month: row.month } })}
+          onPress={() => openMonth(row.month)}
           style={styles.row}
         >
           <View style={styles.labels}>

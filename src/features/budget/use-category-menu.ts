@@ -38,12 +38,12 @@ export function useCategoryMenu(
     {
       title: 'Apply Template',
       icon: BUDGET_ICONS.template,
-      onSelect: () => router.push({ pathname: '/apply-templates', params: { month: view.month, categoryId } }),
+      onSelect: () => router.navigate({ pathname: '/apply-templates', params: { month: view.month, categoryId } }),
     },
     {
       title: 'Edit Template',
       icon: { ios: 'target', material: 'track_changes' },
-      onSelect: () => router.push({ pathname: '/edit-template', params: { categoryId } }),
+      onSelect: () => router.navigate({ pathname: '/edit-template', params: { categoryId } }),
     },
   ];
   const exclusionAction: MenuAction = {

@@ -41,7 +41,7 @@ export function Agenda({ selectedDate, today, entries }: AgendaProps): ReactElem
         subtitle={`Statement ${entry.status === 'open' ? 'closes' : 'of'} ${formatShortDate(entry.closeDate, today, dateFormat)}`}
         owedAmount={entry.status === 'paid' ? entry.owedAmount : entry.remainingAmount}
         today={today}
-        onPress={() => router.push({ pathname: '/credit-card', params: { accountId: entry.accountId } })}
+        onPress={() => router.navigate({ pathname: '/credit-card', params: { accountId: entry.accountId } })}
       />
     );
   }
@@ -57,7 +57,7 @@ export function Agenda({ selectedDate, today, entries }: AgendaProps): ReactElem
             titleColor="accent"
             icon={ICONS.add}
             accessory={null}
-            onPress={() => router.push({ pathname: '/edit-schedule', params: { date: selectedDate } })}
+            onPress={() => router.navigate({ pathname: '/edit-schedule', params: { date: selectedDate } })}
           />
         )}
       </Section>

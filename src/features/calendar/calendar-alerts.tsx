@@ -40,7 +40,7 @@ export function CalendarAlerts({ forecasts, today }: CalendarAlertsProps): React
           title={message}
           titleColor="negative"
           icon={ICONS.error}
-          onPress={() => router.push({ pathname: '/forecast', params: { accountId } })}
+          onPress={() => router.navigate({ pathname: '/forecast', params: { accountId } })}
         />
       ))}
       {missedSchedules.length > 0 && (
@@ -48,7 +48,7 @@ export function CalendarAlerts({ forecasts, today }: CalendarAlertsProps): React
           title={formatCount(missedSchedules.length, 'missed schedule')}
           titleColor="warning"
           icon={ICONS.warning}
-          onPress={() => router.push('/schedules')}
+          onPress={() => router.navigate('/schedules')}
         />
       )}
     </Section>

@@ -69,7 +69,7 @@ export function CalendarScreen(): ReactElement {
             <IconButton
               label="Schedules"
               icon={{ ios: 'list.bullet', material: 'list' }}
-              onPress={() => router.push('/schedules')}
+              onPress={() => router.navigate('/schedules')}
             />
           ),
         }}

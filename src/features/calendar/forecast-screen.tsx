@@ -81,7 +81,7 @@ export function ForecastScreen({ accountId }: { accountId: string }): ReactEleme
         ListEmptyComponent={
           <EmptyState
             title="Nothing scheduled"
-            action={{ label: 'Add Schedule', onPress: () => router.push('/edit-schedule') }}
+            action={{ label: 'Add Schedule', onPress: () => router.navigate('/edit-schedule') }}
           />
         }
         ItemSeparatorComponent={Separator}

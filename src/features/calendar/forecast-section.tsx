@@ -29,7 +29,7 @@ export function ForecastSection({ forecasts, dayCount }: ForecastSectionProps): 
           value={
             <AmountText amount={endBalance} color={endBalance < 0 && !isDebtKind(account.kind) ? 'negative' : 'text'} />
           }
-          onPress={() => router.push({ pathname: '/forecast', params: { accountId: account.id } })}
+          onPress={() => router.navigate({ pathname: '/forecast', params: { accountId: account.id } })}
         />
       ))}
     </Section>

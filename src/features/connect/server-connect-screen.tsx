@@ -52,7 +52,7 @@ export function ServerConnectScreen(): ReactElement {
         <ListRow
           title="Self-Signed Certificates"
           icon={{ ios: 'questionmark.circle', material: 'help' }}
-          onPress={() => router.push('/certificate-help')}
+          onPress={() => router.navigate('/certificate-help')}
         />
       </Section>
       {localBudgets.length > 0 && (

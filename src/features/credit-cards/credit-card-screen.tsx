@@ -34,7 +34,7 @@ export function CreditCardScreen({ accountId }: { accountId: string }): ReactEle
         message={`To see statements, change the type of ${account.name}.`}
         action={{
           label: 'Edit Account',
-          onPress: () => router.push({ pathname: '/edit-account', params: { accountId } }),
+          onPress: () => router.navigate({ pathname: '/edit-account', params: { accountId } }),
         }}
       />
     );

@@ -32,7 +32,7 @@ export function LatestStatementCard({ account, statement, today }: LatestStateme
     const amount = ((isSettled ? Math.max(0, -account.balance) : remainingAmount) / AMOUNT_SCALE).toFixed(2);
     // Without an account to pay from, the payment is a plain inflow.
     const params = transfer === null ? { accountId: account.id, amount: `+${amount}` } : { ...transfer, amount };
-    router.push({ pathname: '/add-transaction', params });
+    router.navigate({ pathname: '/add-transaction', params });
   }
 
   return (

@@ -35,7 +35,9 @@ export function StatementHistory({ accountId, statements, today }: StatementHist
             subtitle={`${formatDate(startDate, getMonthDayPattern(dateFormat))} to ${formatDate(closeDate, getMonthDayPattern(dateFormat))}`}
             owedAmount={owedAmount}
             today={today}
-            onPress={() => router.push({ pathname: '/statement', params: { accountId, month: getMonth(closeDate) } })}
+            onPress={() =>
+              router.navigate({ pathname: '/statement', params: { accountId, month: getMonth(closeDate) } })
+            }
           />
         );
       })}

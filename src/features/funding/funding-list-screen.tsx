@@ -19,7 +19,7 @@ export function FundingListScreen(): ReactElement {
   const router = useRouter();
   const runFunding = useRunFunding();
   const automations = useBudgetQuery(listFundingStatuses, useToday());
-  const addAutomation = (): void => router.push('/edit-funding');
+  const addAutomation = (): void => router.navigate('/edit-funding');
 
   return (
     <ScrollScreen>
@@ -39,7 +39,7 @@ export function FundingListScreen(): ReactElement {
               <FundingRow
                 key={automation.id}
                 automation={automation}
-                onPress={() => router.push({ pathname: '/edit-funding', params: { automationId: automation.id } })}
+                onPress={() => router.navigate({ pathname: '/edit-funding', params: { automationId: automation.id } })}
               />
             ))}
           </Section>

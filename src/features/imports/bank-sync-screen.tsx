@@ -57,7 +57,7 @@ export function BankSyncScreen(): ReactElement {
           <ListRow
             title="Card & Account Mapping"
             icon={IMPORT_ICONS.card}
-            onPress={() => router.push('/card-mapping')}
+            onPress={() => router.navigate('/card-mapping')}
           />
         </Section>
       </ScrollScreen>

@@ -16,9 +16,17 @@ export function ImportOptions(): ReactElement {
         <SwitchRow title="Approve Automatically" value={shouldApprove} onValueChange={setShouldApprove} />
       </Section>
       <Section>
-        <ListRow title="Paste Bank Message" icon={IMPORT_ICONS.paste} onPress={() => router.push('/paste-message')} />
+        <ListRow
+          title="Paste Bank Message"
+          icon={IMPORT_ICONS.paste}
+          onPress={() => router.navigate('/paste-message')}
+        />
         <ListRow title="Bank Sync" icon={IMPORT_ICONS.bank} onPress={() => router.navigate('/bank-sync')} />
-        <ListRow title="Card & Account Mapping" icon={IMPORT_ICONS.card} onPress={() => router.push('/card-mapping')} />
+        <ListRow
+          title="Card & Account Mapping"
+          icon={IMPORT_ICONS.card}
+          onPress={() => router.navigate('/card-mapping')}
+        />
       </Section>
     </>
   );

@@ -42,7 +42,7 @@ export function ImportReviewCard({ review }: { review: ImportReview }): ReactEle
       const transactionId = transaction.parentId ?? transaction.id;
       return {
         label: 'Edit',
-        onPress: () => router.push({ pathname: '/edit-transaction', params: { transactionId } }),
+        onPress: () => router.navigate({ pathname: '/edit-transaction', params: { transactionId } }),
       };
     }
     return {

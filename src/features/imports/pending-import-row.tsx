@@ -43,7 +43,7 @@ export function PendingImportRow({ item, names, onMapCard }: PendingImportRowPro
   const label = [payee, amount !== null && describeAmount(amount), category, account, describeSource(record), notes];
 
   function openEditor(): void {
-    router.push({ pathname: '/edit-pending-import', params: { importId: record.id } });
+    router.navigate({ pathname: '/edit-pending-import', params: { importId: record.id } });
   }
 
   function approveImport(): void {

@@ -15,8 +15,12 @@ export function WalletAlternativeSection(): ReactElement {
   const router = useRouter();
   return (
     <Section title="Wallet" footer={EXPLANATION}>
-      <ListRow title="Log Payments Automatically" icon={IMPORT_ICONS.tap} onPress={() => router.push('/shortcuts')} />
-      <ListRow title="Paste Bank Message" icon={IMPORT_ICONS.paste} onPress={() => router.push('/paste-message')} />
+      <ListRow
+        title="Log Payments Automatically"
+        icon={IMPORT_ICONS.tap}
+        onPress={() => router.navigate('/shortcuts')}
+      />
+      <ListRow title="Paste Bank Message" icon={IMPORT_ICONS.paste} onPress={() => router.navigate('/paste-message')} />
     </Section>
   );
 }

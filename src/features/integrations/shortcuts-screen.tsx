@@ -36,7 +36,7 @@ export function ShortcutsScreen(): ReactElement {
         />
       </Section>
       <Section footer="Links each of your cards to an account.">
-        <ListRow title="Card & Account Mapping" onPress={() => router.push('/card-mapping')} />
+        <ListRow title="Card & Account Mapping" onPress={() => router.navigate('/card-mapping')} />
       </Section>
     </ScrollScreen>
   );

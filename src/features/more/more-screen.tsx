@@ -65,7 +65,7 @@ export function MoreScreen(): ReactElement {
           title="Switch Budget"
           icon={{ ios: 'folder', material: 'folder' }}
           value={budgetName}
-          onPress={() => router.push('/budgets')}
+          onPress={() => router.navigate('/budgets')}
         />
       </Section>
       <Section>

@@ -30,7 +30,9 @@ export function PayeeRow({
           title={payee.name}
           subtitle={describeUsage(transactionCount)}
           accessory={null}
-          onPress={() => router.push({ pathname: '/transactions', params: { payeeId: payee.id, title: payee.name } })}
+          onPress={() =>
+            router.navigate({ pathname: '/transactions', params: { payeeId: payee.id, title: payee.name } })
+          }
         />
       </View>
       <MenuButton label={`Actions for ${payee.name}`} sections={[actions]} />

@@ -32,7 +32,7 @@ export function CardStatementLink({ accountId }: { accountId: string }): ReactEl
             />
           ) : null
         }
-        onPress={() => router.push({ pathname: '/credit-card', params: { accountId } })}
+        onPress={() => router.navigate({ pathname: '/credit-card', params: { accountId } })}
       />
     </Section>
   );

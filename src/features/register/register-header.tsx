@@ -29,7 +29,7 @@ export function RegisterHeader({ account }: { account: Account | undefined }): R
             <View style={styles.action}>
               <Chip
                 label="Reconcile"
-                onPress={() => router.push({ pathname: '/reconcile', params: { accountId: account.id } })}
+                onPress={() => router.navigate({ pathname: '/reconcile', params: { accountId: account.id } })}
               />
             </View>
           </View>

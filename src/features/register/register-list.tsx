@@ -74,6 +74,6 @@ function RegisterEmptyState({ accountId, searchText = '', status = 'all' }: Regi
     return <EmptyState title={`No ${status} transactions`} />;
   }
   const openEditor = (): void =>
-    router.push({ pathname: '/add-transaction', params: { accountId: accountId ?? undefined } });
+    router.navigate({ pathname: '/add-transaction', params: { accountId: accountId ?? undefined } });
   return <EmptyState title="No transactions yet" action={{ label: 'Add the First One', onPress: openEditor }} />;
 }

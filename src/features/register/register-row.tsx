@@ -47,7 +47,10 @@ const InteractiveRow = memo(function InteractiveRow({
     if (isSwiping) {
       return;
     }
-    router.push({ pathname: '/edit-transaction', params: { transactionId: transaction.parentId ?? transaction.id } });
+    router.navigate({
+      pathname: '/edit-transaction',
+      params: { transactionId: transaction.parentId ?? transaction.id },
+    });
   }
 
   function toggleStatus(): void {

@@ -76,7 +76,7 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
       {
         title: 'Edit Account',
         icon: ICONS.edit,
-        onSelect: () => router.push({ pathname: '/edit-account', params: { accountId: account.id } }),
+        onSelect: () => router.navigate({ pathname: '/edit-account', params: { accountId: account.id } }),
       },
     ]);
   }

@@ -16,7 +16,7 @@ export function FigureLink({ figure, title, ...touchableProps }: FigureLinkProps
     <Touchable
       {...touchableProps}
       accessibilityHint="Shows the transactions"
-      onPress={() => router.push({ pathname: '/transactions', params: { title, ...figure.filter } })}
+      onPress={() => router.navigate({ pathname: '/transactions', params: { title, ...figure.filter } })}
     />
   );
 }

@@ -26,7 +26,7 @@ export function ReportCard({ title, pathname, figures, error, children }: Report
   const { isHidden } = useMoneyFormatter();
   return (
     <Section>
-      <Touchable onPress={() => router.push(pathname)} style={CARD_STYLE}>
+      <Touchable onPress={() => router.navigate(pathname)} style={CARD_STYLE}>
         <ReportHeadline title={title} figures={figures} hasChevron />
         {error && <ErrorText message={describeError(error)} />}
         {isHidden ? <HiddenChart /> : children}

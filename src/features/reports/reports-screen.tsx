@@ -70,7 +70,7 @@ export function ReportsScreen(): ReactElement {
         )}
         <Section title="Calculators">
           {Object.values(CALCULATORS).map(({ title, icon, pathname }) => (
-            <ListRow key={title} title={title} icon={icon} onPress={() => router.push(pathname)} />
+            <ListRow key={title} title={title} icon={icon} onPress={() => router.navigate(pathname)} />
           ))}
         </Section>
       </ScrollScreen>

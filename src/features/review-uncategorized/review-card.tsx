@@ -73,7 +73,7 @@ export function ReviewCard({ transaction, onCategorize, onSkip }: ReviewCardProp
         <ListRow
           title="Split, Transfer or Edit"
           icon={ICONS.edit}
-          onPress={() => router.push({ pathname: '/edit-transaction', params: { transactionId: id } })}
+          onPress={() => router.navigate({ pathname: '/edit-transaction', params: { transactionId: id } })}
         />
       </Section>
       <Button variant="plain" label="Skip" onPress={onSkip} />

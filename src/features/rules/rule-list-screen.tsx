@@ -37,7 +37,7 @@ export function RuleListScreen(): ReactElement {
       <EmptyState
         title="No rules yet"
         message="Rules tidy up payee names and choose categories as transactions come in."
-        action={{ label: 'Create a Rule', onPress: () => router.push('/edit-rule') }}
+        action={{ label: 'Create a Rule', onPress: () => router.navigate('/edit-rule') }}
       />
     );
   }
@@ -56,7 +56,7 @@ export function RuleListScreen(): ReactElement {
               sentences={item.sentences}
               variant="secondary"
               warning={item.warning}
-              onPress={() => router.push({ pathname: '/edit-rule', params: { ruleId: item.rule.id } })}
+              onPress={() => router.navigate({ pathname: '/edit-rule', params: { ruleId: item.rule.id } })}
             />
           </>
         )}

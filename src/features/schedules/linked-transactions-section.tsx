@@ -21,7 +21,7 @@ export function LinkedTransactionsSection({ scheduleId }: { scheduleId: string }
           key={id}
           title={formatDate(date, dateFormat)}
           value={<AmountText amount={amount} color={amount > 0 ? 'positive' : 'text'} showPlusSign />}
-          onPress={() => router.push({ pathname: '/edit-transaction', params: { transactionId: id } })}
+          onPress={() => router.navigate({ pathname: '/edit-transaction', params: { transactionId: id } })}
         />
       ))}
     </Section>

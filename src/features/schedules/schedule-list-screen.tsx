@@ -48,7 +48,7 @@ export function ScheduleListScreen(): ReactElement {
   const rows = [...new Set(Object.values(HEADINGS_BY_STATUS))].flatMap((heading) =>
     matches.filter((schedule) => getHeading(schedule) === heading).map((schedule) => ({ heading, schedule })),
   );
-  const addSchedule = (): void => router.push('/edit-schedule');
+  const addSchedule = (): void => router.navigate('/edit-schedule');
   const emptyState =
     schedules.length === 0 ? (
       <EmptyState
@@ -79,7 +79,7 @@ export function ScheduleListScreen(): ReactElement {
               amount={schedule.amount}
               isEstimate={schedule.amountCondition.op !== 'is'}
               status={describeScheduleState(schedule, today, dateFormat)}
-              onPress={() => router.push({ pathname: '/schedule', params: { scheduleId: schedule.id } })}
+              onPress={() => router.navigate({ pathname: '/schedule', params: { scheduleId: schedule.id } })}
             />
           </>
         )}

@@ -38,7 +38,7 @@ export function ScheduleScreen({ scheduleId, requestedDate }: ScheduleScreenProp
     return <MissingSchedule />;
   }
   const { schedule, occurrence } = details;
-  const openEditor = (): void => router.push({ pathname: '/edit-schedule', params: { scheduleId } });
+  const openEditor = (): void => router.navigate({ pathname: '/edit-schedule', params: { scheduleId } });
 
   function commitAndClose(verb: string, command: (change: Change, scheduleId: string) => void): void {
     if (closingDetails === null && runCommand(`${verb} ${schedule.title}`, (change) => command(change, scheduleId))) {
@@ -51,7 +51,7 @@ export function ScheduleScreen({ scheduleId, requestedDate }: ScheduleScreenProp
   const ruleAction: MenuAction = {
     title: 'Edit as Rule',
     icon: { ios: 'wand.and.stars', material: 'auto_fix_high' },
-    onSelect: () => router.push({ pathname: '/edit-rule', params: { ruleId: schedule.ruleId } }),
+    onSelect: () => router.navigate({ pathname: '/edit-rule', params: { ruleId: schedule.ruleId } }),
   };
   const completeAction: MenuAction = {
     title: 'Complete Schedule',

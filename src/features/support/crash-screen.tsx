@@ -46,7 +46,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
               {canGoBack ? (
                 <Button variant="secondary" label="Go Back" onPress={router.back} />
               ) : (
-                <Button variant="secondary" label="Go to Budgets" onPress={() => router.push('/budgets')} />
+                <Button variant="secondary" label="Go to Budgets" onPress={() => router.navigate('/budgets')} />
               )}
             </View>
           </Section>

@@ -24,7 +24,7 @@ export function SupportScreen(): ReactElement {
         <ListRow
           title="Self-Signed Certificates"
           icon={{ ios: 'checkmark.seal', material: 'verified' }}
-          onPress={() => router.push('/certificate-help')}
+          onPress={() => router.navigate('/certificate-help')}
         />
       </Section>
     </DiagnosticReportScreen>

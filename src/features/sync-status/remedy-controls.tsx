@@ -26,7 +26,7 @@ export function RemedyControls({ remedy }: Pick<SyncProblem, 'remedy'>): ReactEl
   }
   return (
     <>
-      {remedy === 'signIn' && <Button label="Sign In" onPress={() => router.push('/connect')} />}
+      {remedy === 'signIn' && <Button label="Sign In" onPress={() => router.navigate('/connect')} />}
       <Button variant="secondary" label="Sync Now" isLoading={isSyncing} onPress={() => void syncScheduler.syncNow()} />
     </>
   );

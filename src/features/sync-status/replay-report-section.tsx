@@ -43,7 +43,7 @@ export function ReplayReportSection(): ReactElement | null {
         <ListRow
           title={`${formatCount(appliedCount, 'change')} applied again`}
           icon={ICONS.check}
-          onPress={() => router.push('/history')}
+          onPress={() => router.navigate('/history')}
         />
       )}
       {refusedCount > 0 && (

@@ -40,7 +40,7 @@ export function SyncStatusScreen(): ReactElement {
         <ListRow
           title="Unsent Changes"
           value={unsentCount === 0 ? 'None' : String(unsentCount)}
-          onPress={unsentCount === 0 ? undefined : () => router.push('/history')}
+          onPress={unsentCount === 0 ? undefined : () => router.navigate('/history')}
         />
         <ListRow title="End-to-End Encryption" value={keyId === null ? 'Off' : 'On'} />
         {hasAutomationFailed && (

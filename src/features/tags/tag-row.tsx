@@ -25,7 +25,7 @@ export function TagRow({ tag }: { tag: TagSummary }): ReactElement {
     <View style={styles.row}>
       <Touchable
         aria-label={[title, describeAmount(tag.total), ...details].join(', ')}
-        onPress={() => router.push({ pathname: '/transactions', params: { tag: tag.nameInNotes, title } })}
+        onPress={() => router.navigate({ pathname: '/transactions', params: { tag: tag.nameInNotes, title } })}
         style={[styles.summary, !isLargeText && styles.inlineSummary]}
       >
         <View style={styles.titles}>
@@ -39,7 +39,7 @@ export function TagRow({ tag }: { tag: TagSummary }): ReactElement {
       <IconButton
         label={`Edit ${title}`}
         icon={ICONS.edit}
-        onPress={() => router.push({ pathname: '/edit-tag', params: { tag: tag.name } })}
+        onPress={() => router.navigate({ pathname: '/edit-tag', params: { tag: tag.name } })}
       />
     </View>
   );

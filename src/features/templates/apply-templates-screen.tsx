@@ -45,7 +45,7 @@ export function ApplyTemplatesScreen({ month, categoryId }: ApplyTemplatesScreen
   const { assignments, errors, ignoredTemplates, skippedCategoryCount } = plan;
 
   function editTemplate(editedCategoryId: string): void {
-    router.push({ pathname: '/edit-template', params: { categoryId: editedCategoryId } });
+    router.navigate({ pathname: '/edit-template', params: { categoryId: editedCategoryId } });
   }
 
   function applyPlan(): void {

@@ -70,7 +70,7 @@ function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): Rea
   const createRuleAction: MenuAction = {
     title: 'Create Rule',
     icon: { ios: 'wand.and.stars', material: 'auto_fix_high' },
-    onSelect: () => router.push({ pathname: '/edit-rule', params: { transactionId } }),
+    onSelect: () => router.navigate({ pathname: '/edit-rule', params: { transactionId } }),
   };
   const scheduleAction: MenuAction = {
     title: hasSchedule ? 'View Schedule' : 'Create Schedule',
@@ -79,7 +79,7 @@ function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): Rea
     onSelect: () =>
       hasSchedule
         ? router.replace({ pathname: '/schedule', params: { scheduleId } })
-        : router.push({ pathname: '/edit-schedule', params: { transactionId } }),
+        : router.navigate({ pathname: '/edit-schedule', params: { transactionId } }),
   };
   const deleteAction = { title: 'Delete', icon: ICONS.delete, isDestructive: true, onSelect: deleteAndClose };
   return (

@@ -54,7 +54,7 @@ export function TransactionSettingsScreen(): ReactElement {
           value={learnsCategories}
           onValueChange={setLearnsCategories}
         />
-        <ListRow title="Rules" onPress={() => router.push('/rules')} />
+        <ListRow title="Rules" onPress={() => router.navigate('/rules')} />
       </Section>
       <LocationSection />
     </ScrollScreen>
@@ -86,7 +86,11 @@ function LocationSection(): ReactElement {
       {status === 'denied' && (
         <PermissionDeniedNotice message="Location access is off, so payees are suggested by how often you use them." />
       )}
-      <ListRow title="Payee Locations" value={String(locationCount)} onPress={() => router.push('/payee-locations')} />
+      <ListRow
+        title="Payee Locations"
+        value={String(locationCount)}
+        onPress={() => router.navigate('/payee-locations')}
+      />
     </Section>
   );
 }
