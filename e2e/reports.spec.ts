@@ -38,10 +38,10 @@ test('brings the payoff date forward with a saved extra payment', async ({ page 
   const readPayoffTime = async () => Date.parse((await loanRow.getAttribute('aria-label')).match(/\w+ \d{4}/)[0]);
   const previousPayoffTime = await readPayoffTime();
   await loanRow.click();
-  await getButton(page, /^Extra each month/).click();
+  await getButton(page, /^Extra Each Month/).click();
   await pressKeys(page, '200');
   await getButton(page, 'Done').click();
-  await expect(getVisibleText(page, 'Interest saved')).toBeVisible();
+  await expect(getVisibleText(page, 'Interest Saved')).toBeVisible();
 
   await getButton(page, 'Save').click();
   await page.goBack();

@@ -17,7 +17,7 @@ test('an edited template is applied to the month', async ({ page, server }) => {
   await selectBudgetAction(page, 'Apply Templates');
   await page.getByRole('radio', { name: 'Overwrite' }).click();
   await getButton(page, /^Groceries, 680\.00/).click();
-  await enterAmount(page, /^Each month/, '712.50');
+  await enterAmount(page, /^Each Month/, '712.50');
   await getButton(page, 'Save').click();
 
   await getButton(page, /^Apply to \d+ Categories/).click();

@@ -87,7 +87,7 @@ describe('a fresh install and a server with OpenID', () => {
 
     await pressButton('Self-Signed Certificates');
 
-    expect(await screen.findByText('Install it on this phone')).toBeOnTheScreen();
+    expect(await screen.findByText('Install It on This Phone')).toBeOnTheScreen();
   });
 });
 
@@ -181,7 +181,7 @@ describe('the budget picker', () => {
     const runtime = await createRuntimeWithUnsentChange();
     await signInThroughProxy(runtime, await startReverseProxy(server));
     const { services } = await launchApp(runtime, '/budgets');
-    await screen.findByText('On the server');
+    await screen.findByText('On the Server');
     return { runtime, confirmAction: services.controls.confirmAction };
   }
 
@@ -225,7 +225,7 @@ describe('the budget picker', () => {
 
     await pressButton('Remove Household from this phone');
 
-    await waitFor(() => expect(screen.queryByText('On this phone')).not.toBeOnTheScreen());
+    await waitFor(() => expect(screen.queryByText('On This Phone')).not.toBeOnTheScreen());
   });
 
   it('shows an empty Server Connect after signing out offline', async () => {

@@ -55,7 +55,7 @@ export function BudgetLists({ openError, onChoose, onChooseMoved }: BudgetListsP
         <ErrorText message={`Your last budget didn’t open. ${describeError(startupError)}`} />
       )}
       {localBudgets.length > 0 && (
-        <Section title="On this phone">
+        <Section title="On This Phone">
           {localBudgets.map((budget) => (
             <LocalBudgetRow
               key={budget.directory}

@@ -48,7 +48,7 @@ export function RemoteBudgetList({ query, budgets, onSelect }: RemoteBudgetListP
     return null;
   }
   return (
-    <Section title="On the server">
+    <Section title="On the Server">
       {budgets.map((remoteBudget) => (
         <ListRow
           key={remoteBudget.fileId}

@@ -26,8 +26,8 @@ import { TermsFields } from './terms-fields';
 import { createTermsForm, parseTermsForm, type TermsForm } from './terms-form';
 
 const TEXTS = {
-  loan: { principalTitle: 'Amount owed', missingInputText: 'Enter the interest rate and the monthly payment.' },
-  savings: { principalTitle: 'Starting balance', missingInputText: 'Enter the interest rate and the length.' },
+  loan: { principalTitle: 'Amount Owed', missingInputText: 'Enter the interest rate and the monthly payment.' },
+  savings: { principalTitle: 'Starting Balance', missingInputText: 'Enter the interest rate and the length.' },
 };
 
 interface CalculatorScreenProps {

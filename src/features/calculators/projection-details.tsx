@@ -43,15 +43,15 @@ function LoanDetails({ principal, terms, currentMonth }: DetailsProps<LoanTerms>
 
 function ExtraPaymentEffect({ payoff, baseline }: { payoff: LoanSchedule; baseline: LoanPayoff }): ReactElement {
   return baseline.status === 'scheduled' ? (
-    <Section title="With the extra payment">
-      <ListRow title="Time saved" value={formatMonthCount(baseline.monthCount - payoff.monthCount)} />
+    <Section title="With the Extra Payment">
+      <ListRow title="Time Saved" value={formatMonthCount(baseline.monthCount - payoff.monthCount)} />
       <ListRow
-        title="Interest saved"
+        title="Interest Saved"
         value={<AmountText amount={baseline.totalInterest - payoff.totalInterest} color="positive" showSymbol />}
       />
     </Section>
   ) : (
-    <Section title="Without the extra payment">
+    <Section title="Without the Extra Payment">
       <ListRow title={PROJECTION_STATUS_TITLES[baseline.status]} />
     </Section>
   );

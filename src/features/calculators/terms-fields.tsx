@@ -29,7 +29,7 @@ export function TermsFields({ kind, form, onChange }: TermsFieldsProps): ReactEl
   const isLengthInvalid = form.monthCountText !== '' && parseMonthCount(form.monthCountText) === null;
   const rateRow = (
     <NumberRow
-      label="Interest rate"
+      label="Interest Rate"
       unit="% a year"
       inputMode="decimal"
       value={form.rateText}
@@ -41,12 +41,12 @@ export function TermsFields({ kind, form, onChange }: TermsFieldsProps): ReactEl
     <Section>
       {rateRow}
       <AmountRow
-        title="Monthly payment"
+        title="Monthly Payment"
         amount={form.monthlyPayment}
         onChange={(monthlyPayment) => onChange({ monthlyPayment })}
       />
       <AmountRow
-        title="Extra each month"
+        title="Extra Each Month"
         amount={form.extraPayment}
         onChange={(extraPayment) => onChange({ extraPayment })}
       />
@@ -55,13 +55,13 @@ export function TermsFields({ kind, form, onChange }: TermsFieldsProps): ReactEl
     <Section>
       {rateRow}
       <ChoiceRow
-        title="Interest is added"
+        title="Interest Is Added"
         options={COMPOUNDING_OPTIONS}
         selectedId={form.compoundingsPerYear}
         onSelect={(compoundingsPerYear) => onChange({ compoundingsPerYear })}
       />
       <AmountRow
-        title="Monthly deposit"
+        title="Monthly Deposit"
         amount={form.monthlyDeposit}
         onChange={(monthlyDeposit) => onChange({ monthlyDeposit })}
       />

@@ -11,7 +11,7 @@ const OPENID_LIMIT =
 
 const HELP_TOPICS = [
   {
-    title: 'Trust it in this app',
+    title: 'Trust It in This App',
     paragraphs: [
       '1. Enter your server’s address and tap Continue. The app shows the fingerprint of a certificate that it can’t verify.',
       '2. Print the real fingerprint on your server:\nopenssl x509 -noout -fingerprint -sha256 -in server.crt',
@@ -19,7 +19,7 @@ const HELP_TOPICS = [
     ],
   },
   {
-    title: 'When the phone must trust it too',
+    title: 'When the Phone Must Trust It Too',
     paragraphs: Platform.select({
       ios: [
         OPENID_LIMIT,
@@ -29,7 +29,7 @@ const HELP_TOPICS = [
     }),
   },
   {
-    title: 'Install it on this phone',
+    title: 'Install It on This Phone',
     paragraphs: Platform.select({
       ios: [
         '1. Send the certificate of your certificate authority to this phone, for example by AirDrop, and open it.',
@@ -43,7 +43,7 @@ const HELP_TOPICS = [
     }),
   },
   {
-    title: 'Still can’t connect?',
+    title: 'Still Can’t Connect?',
     paragraphs: [
       'An installed certificate must list your server’s name or IP address as a Subject Alternative Name, and must not have expired.',
       Platform.select({

@@ -47,7 +47,7 @@ export function ServerConnectScreen(): ReactElement {
       {!search.server && !search.certificate && (
         <Button label="Continue" isLoading={search.isSearching} onPress={search.submitAddress} />
       )}
-      <Section title="Connection options">
+      <Section title="Connection Options">
         <ProxyHeadersRow headers={search.proxyHeaders} onChange={search.changeProxyHeaders} />
         <ListRow
           title="Self-Signed Certificates"

@@ -35,7 +35,7 @@ const MODE_OPTIONS: { id: FundingTerms['mode']; title: string }[] = [
 
 const MODE_TEXTS = {
   fixed: { amountTitle: 'Amount', footer: 'Moves this amount each month, or what the source has if that’s less.' },
-  upTo: { amountTitle: 'Up to', footer: 'Moves what brings the balance up to this amount, if the source has it.' },
+  upTo: { amountTitle: 'Up To', footer: 'Moves what brings the balance up to this amount, if the source has it.' },
 };
 
 const RUN_DAY_OPTIONS = Array.from({ length: 31 }, (_, index) => ({
@@ -89,7 +89,7 @@ export function FundingEditorScreen({ automationId }: { automationId: string | n
             onChange={(amount) => setTerms({ ...terms, amount })}
           />
           <ChoiceRow
-            title="Every month"
+            title="Every Month"
             options={RUN_DAY_OPTIONS}
             selectedId={terms.runDay}
             onSelect={(runDay) => setTerms({ ...terms, runDay })}

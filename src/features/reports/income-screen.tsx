@@ -35,8 +35,8 @@ export function IncomeScreen(): ReactElement {
             <MonthChart label="Income and spending chart" data={toIncomeChart(report)} />
           </ChartCard>
           <Section>
-            <FigureRow title="Total income" figure={report.income} />
-            <FigureRow title="Total spending" figure={report.spending} />
+            <FigureRow title="Total Income" figure={report.income} />
+            <FigureRow title="Total Spending" figure={report.spending} />
           </Section>
         </>
       )}

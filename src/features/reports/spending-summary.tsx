@@ -28,7 +28,7 @@ export function SpendingSummary({ report }: { report: SpendingReport }): ReactEl
         )}
       </View>
       <FigureRow
-        title="Previous period"
+        title="Previous Period"
         subtitle={formatPeriod(report.previous.filter, dateFormat)}
         figure={report.previous}
       />

@@ -28,7 +28,7 @@ export function OtherTemplates({ templates, source }: OtherTemplatesProps): Reac
   const formatter = useMoneyFormatter();
   const categories = useBudgetMonth().groups.flatMap((group) => group.categories);
   return (
-    <Section title="Other templates" footer={FOOTERS[source]}>
+    <Section title="Other Templates" footer={FOOTERS[source]}>
       {templates.slice(0, MAX_TEMPLATE_COUNT).map((template, index) => (
         <Text key={index} color={template.type === 'error' ? 'warning' : 'text'} style={styles.row}>
           {describeTemplate(template, formatter, dateFormat, categories)}

@@ -30,13 +30,13 @@ export function PlanIssues({ plan, onSelectCategory }: PlanIssuesProps): ReactEl
   return (
     <>
       <IssueSection
-        title="Fix before applying"
+        title="Fix Before Applying"
         tone="negative"
         issues={plan.errors.map((issue) => ({ ...issue, message: describeTemplateError(issue.error) }))}
         onSelectCategory={onSelectCategory}
       />
       <IssueSection
-        title="Not enough money"
+        title="Not Enough Money"
         tone="warning"
         issues={shortfalls.map(({ shortfall, ...issue }) => ({
           ...issue,
@@ -45,7 +45,7 @@ export function PlanIssues({ plan, onSelectCategory }: PlanIssuesProps): ReactEl
         onSelectCategory={onSelectCategory}
       />
       <IssueSection
-        title="Skipped templates"
+        title="Skipped Templates"
         tone="warning"
         issues={plan.ignoredTemplates.map(({ template, ...issue }) => ({
           ...issue,

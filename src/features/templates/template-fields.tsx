@@ -20,9 +20,9 @@ const KIND_OPTIONS: { id: TemplateForm['kind']; title: string }[] = [
 ];
 
 const KIND_TEXTS = {
-  monthly: { amountTitle: 'Each month', footer: 'Budgets the same amount every month, whatever is left over.' },
-  refill: { amountTitle: 'Refill up to', footer: 'Budgets what it takes to start the month with this balance.' },
-  by: { amountTitle: 'Amount to save', footer: 'Spreads what’s still missing evenly over the months that are left.' },
+  monthly: { amountTitle: 'Each Month', footer: 'Budgets the same amount every month, whatever is left over.' },
+  refill: { amountTitle: 'Refill Up To', footer: 'Budgets what it takes to start the month with this balance.' },
+  by: { amountTitle: 'Amount to Save', footer: 'Spreads what’s still missing evenly over the months that are left.' },
 };
 
 interface TemplateFieldsProps {
@@ -49,7 +49,7 @@ export function TemplateFields({ form, currentMonth, onChange }: TemplateFieldsP
           />
           {form.kind === 'refill' && (
             <SwitchRow
-              title="Keep extra money"
+              title="Keep Extra Money"
               subtitle="When off, a balance above the amount is taken back"
               value={form.holdsExcess}
               onValueChange={(holdsExcess) => onChange({ holdsExcess })}
@@ -57,7 +57,7 @@ export function TemplateFields({ form, currentMonth, onChange }: TemplateFieldsP
           )}
           {form.kind === 'by' && (
             <ChoiceRow
-              title="Due in"
+              title="Due In"
               subtitle={form.dueMonth < currentMonth && !form.repeatsYearly ? 'This month has passed' : undefined}
               options={listDueMonthOptions(currentMonth, form.dueMonth)}
               selectedId={form.dueMonth}
@@ -66,7 +66,7 @@ export function TemplateFields({ form, currentMonth, onChange }: TemplateFieldsP
           )}
           {form.kind === 'by' && (
             <SwitchRow
-              title="Repeat every year"
+              title="Repeat Every Year"
               value={form.repeatsYearly}
               onValueChange={(repeatsYearly) => onChange({ repeatsYearly })}
             />

@@ -82,7 +82,7 @@ describe('the template editor', () => {
     await renderWithCategory((id) => `/apply-templates?categoryId=${id}`, {});
     await pressButton('Add Template');
     await selectSegment('By Date');
-    await enterAmount(/^Amount to save/, '600');
+    await enterAmount(/^Amount to Save/, '600');
 
     await pressButton('Save');
 
