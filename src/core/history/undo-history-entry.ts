@@ -2,6 +2,7 @@ import type { Budget } from '../changes/budget';
 import type { Change, RowChange } from '../changes/change';
 import { commitChange } from '../changes/commit-change';
 import { queryBuilder } from '../database/query-builder';
+import { isReimportPreference } from '../preferences/prevent-reimport';
 import { createLaterColumnLister, type ListLaterColumns } from './create-later-column-lister';
 import { findRowConflict } from './find-row-conflict';
 import { listBrokenTransactions, listRelatedTransactionIds } from './list-broken-transactions';
@@ -31,7 +32,10 @@ export function undoHistoryEntry(budget: Budget, entryId: number): UndoResult {
     return { status: 'refused', reason: 'alreadyUndone' };
   }
   const rowChanges: RowChange[] = JSON.parse(entry.row_changes);
-  const mergedChanges = mergeRowChanges(rowChanges).map((rowChange) => rebaseNoteAppend(database, rowChange));
+  // The first deletion of an import writes a preference on which every later deletion relies.
+  const mergedChanges = mergeRowChanges(rowChanges)
+    .filter((rowChange) => !isReimportPreference(rowChange))
+    .map((rowChange) => rebaseNoteAppend(database, rowChange));
   const listLaterColumns = createLaterColumnLister(database, rowChanges, entry.created_at);
   try {
     commitChange(budget, describeUndo(entry.description), (change) => {

@@ -2,6 +2,7 @@
 import type { Change } from '../changes/change';
 import type { Database } from '../database/database';
 import { parseTags } from '../encoding/parse-tags';
+import { preventReimport } from '../preferences/prevent-reimport';
 import { getCategorySide } from './category-side';
 import { listCounterparts, listOwnRows, listTransactionsById, listWholeTransactions } from './list-transactions-by-id';
 import { deleteTransferCounterparts } from './transfer-counterpart';
@@ -50,6 +51,8 @@ export function tagTransactions(change: Change, transactionIds: string[], tagNam
 /** Deletes split lines and transfer counterparts too. The id of a split line deletes its whole split. */
 export function deleteTransactions(change: Change, transactionIds: string[]): void {
   const rows = listWholeTransactions(change.database, transactionIds).flatMap(listOwnRows);
+  const importedRows = [...rows, ...listCounterparts(change.database, rows)].filter((row) => row.importedId !== null);
+  new Set(importedRows.map((row) => row.accountId)).forEach((accountId) => preventReimport(change, accountId));
   deleteTransferCounterparts(change, rows);
   // A tombstoned row keeps its importedId, which prevents bank sync from importing it again.
   const updates = rows.map(({ id }) => ({ id, tombstone: 1 as const }));
