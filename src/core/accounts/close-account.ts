@@ -5,6 +5,7 @@ import { negateAmount } from '../money/amount';
 import { findTransferPayee } from '../payees/payee-queries';
 import { createTransaction } from '../transactions/create-transaction';
 import { getAccount, type Account } from './list-accounts';
+import { unlinkAccount } from './unlink-account';
 
 export interface BalanceTransfer {
   accountId: string;
@@ -12,20 +13,10 @@ export interface BalanceTransfer {
   categoryId?: string | null;
 }
 
-const UNLINKED_BANK_COLUMNS = {
-  account_id: null,
-  account_sync_source: null,
-  bank: null,
-  bank_sync_status: null,
-  balance_current: null,
-  balance_available: null,
-  balance_limit: null,
-};
-
 /** Closes the account, or deletes it when it has no transactions. A balance other than zero requires `transfer`. */
 export function closeAccount(change: Change, accountId: string, transfer?: BalanceTransfer): void {
   const account = getAccount(change.database, accountId);
-  change.updateRow('accounts', accountId, UNLINKED_BANK_COLUMNS);
+  unlinkAccount(change, accountId);
   if (!hasTransactions(change.database, accountId)) {
     return change.deleteRow('accounts', accountId);
   }

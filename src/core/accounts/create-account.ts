@@ -1,11 +1,9 @@
-import { listCategoryGroups } from '../budget/list-category-groups';
 import type { Change } from '../changes/change';
 import { getAppendSortOrder } from '../changes/sort-order';
-import type { Database } from '../database/database';
 import { toFlag } from '../database/synced-tables';
 import type { Amount } from '../money/amount';
-import { createPayee, findOrCreatePayee } from '../payees/create-payee';
-import { createTransaction } from '../transactions/create-transaction';
+import { createPayee } from '../payees/create-payee';
+import { addStartingBalance } from './add-starting-balance';
 import { listAccounts } from './list-accounts';
 import { updateAccount, type AccountPatch } from './update-account';
 
@@ -26,23 +24,7 @@ export function createAccount(change: Change, draft: AccountDraft): string {
   updateAccount(change, accountId, fields);
   createPayee(change, { name: '', transferAccountId: accountId });
   if (startingBalance !== 0) {
-    createTransaction(change, {
-      accountId,
-      date: change.today,
-      amount: startingBalance,
-      payeeId: findOrCreatePayee(change, 'Starting Balance'),
-      categoryId: isOffBudget ? null : findStartingBalanceCategoryId(change.database),
-      isCleared: true,
-      isStartingBalance: true,
-    });
+    addStartingBalance(change, { accountId, date: change.today, amount: startingBalance });
   }
   return accountId;
-}
-
-function findStartingBalanceCategoryId(database: Database): string | null {
-  const incomeCategories = listCategoryGroups(database)
-    .flatMap((group) => group.categories)
-    .filter((category) => category.isIncome);
-  const category = incomeCategories.find(({ name }) => name.toLowerCase() === 'starting balances');
-  return (category ?? incomeCategories[0])?.id ?? null;
 }

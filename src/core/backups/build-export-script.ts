@@ -1,5 +1,5 @@
 import type { Database } from '../database/database';
-import { quoteIdentifier } from '../database/query-builder';
+import { buildDropClientObjectStatements, buildTagConstraintStatements } from '../database/schema-statements';
 
 // A value for a column that this file lacks exists only in the log. Actual 26.10 and later apply the rows of
 // messages_pending after their migrations.
@@ -29,36 +29,11 @@ const RESET_SYNC_SQL = `
 export function buildExportScript(database: Database): string {
   return [
     'BEGIN',
-    ...buildDropStatements(database),
-    ...buildUniqueTagStatements(database),
+    // A trigger in a picked file would run during this script.
+    ...buildDropClientObjectStatements(database),
+    ...buildTagConstraintStatements(database, { isUnique: true }),
     KEEP_UNAPPLIED_MESSAGES_SQL,
     RESET_SYNC_SQL,
     'COMMIT',
   ].join(';\n');
-}
-
-/** Actual has no triggers. One in a picked file would run during this script. */
-function buildDropStatements(database: Database): string[] {
-  const objects = database.selectRows<{ type: string; name: string }>(`
-    SELECT type, name FROM sqlite_master
-    WHERE type = 'trigger' OR (type IN ('table', 'view', 'index') AND name GLOB 'client_*')`);
-  return objects.map(({ type, name }) => `DROP ${type} IF EXISTS ${quoteIdentifier(name)}`);
-}
-
-/** Restores the constraint that `sanitizeSnapshot` drops. Among rows with the same name, a live one is kept. */
-function buildUniqueTagStatements(database: Database): string[] {
-  const table = database.selectRow<{ sql: string }>(
-    "SELECT sql FROM sqlite_master WHERE type = 'table' AND name = 'tags' AND sql NOT LIKE '%UNIQUE%'",
-  );
-  if (table === null) {
-    return [];
-  }
-  // SQLite ignores whatever follows the first statement of a stored definition, and a script would run it.
-  const [definition = ''] = table.sql.split(';');
-  return [
-    'CREATE TEMP TABLE copied_tags AS SELECT * FROM tags',
-    'DROP TABLE tags',
-    definition.replace(/\btag TEXT\b/i, 'tag TEXT UNIQUE'),
-    'INSERT OR IGNORE INTO tags SELECT * FROM copied_tags ORDER BY tombstone IS NOT 0, id',
-  ];
 }

@@ -1,7 +1,7 @@
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { listCategoryGroups } from '../budget/list-category-groups';
 import type { Database } from '../database/database';
-import { addCalendarDays, toLocalDate, type CalendarDate } from '../dates/calendar-date';
+import type { CalendarDate } from '../dates/calendar-date';
+import { getDateInMonth } from '../dates/get-date-in-month';
 import { addMonths, getMonth, type Month } from '../dates/month';
 import { listFundingAutomations, type FundingAutomation } from './funding-automation';
 import { getMonthlyFundingRuns, type MonthlyFundingRuns } from './funding-runs';
@@ -26,7 +26,7 @@ export function listFundingStatuses(database: Database, today: CalendarDate): Fu
     const targetName = findName(automation.targetCategoryId);
     const runDate =
       findMissedRunDate(database, automation, addMonths(month, -1)) ??
-      getRunDate(runs.hasRun ? addMonths(month, 1) : month, automation.runDay);
+      getDateInMonth(runs.hasRun ? addMonths(month, 1) : month, automation.runDay);
     const nextRunDate = sourceName === null || targetName === null ? null : runDate;
     return { ...automation, ...runs, sourceName, targetName, nextRunDate };
   });
@@ -37,13 +37,7 @@ function findMissedRunDate(
   { id, runDay, savedDate }: FundingAutomation,
   month: Month,
 ): CalendarDate | null {
-  const runDate = getRunDate(month, runDay);
+  const runDate = getDateInMonth(month, runDay);
   const wasDue = savedDate !== undefined && savedDate <= runDate;
   return wasDue && !getMonthlyFundingRuns(database, id, month).hasRun ? runDate : null;
-}
-
-/** A `runDay` that the month does not have means its last day. */
-export function getRunDate(month: Month, runDay: number): CalendarDate {
-  const firstDay = `${month}-01`;
-  return addCalendarDays(firstDay, Math.min(runDay, getDaysInMonth(toLocalDate(firstDay))) - 1);
 }

@@ -4,53 +4,18 @@ import type { LocalNotification } from '../notifications/notification-scheduler'
 import { planReminders } from '../notifications/plan-reminders';
 import { reconcileReminders } from '../notifications/reconcile-reminders';
 import { REMINDER_DAYS } from '../notifications/reminder-settings';
-import { getDisplayPreferences } from '../preferences/get-display-preferences';
-import { HIDE_BALANCES } from '../settings/display-settings';
+import { getMoneyFormat } from './get-money-format';
 import type { Runtime } from './runtime';
-
-const DEBOUNCE_MS = 500;
+import { watchOpenBudget } from './watch-open-budget';
 
 /** Keeps the device's reminders in step with the open budget. Returns a function that stops watching. */
 export function watchReminders(runtime: Runtime): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
   let lastRefresh = Promise.resolve();
-  let budgetUnsubscribeFunctions: (() => void)[] = [];
-
-  function refreshNow(): void {
-    clearTimeout(timer);
-    // Refreshes run one at a time. After a failure, the next change or return to the foreground tries again.
-    lastRefresh = lastRefresh.then(() => refreshReminders(runtime)).catch(() => undefined);
-  }
-
-  function scheduleRefresh(): void {
-    clearTimeout(timer);
-    timer = setTimeout(refreshNow, DEBOUNCE_MS);
-  }
-
-  function subscribeToBudget(): void {
-    budgetUnsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-    const budget = runtime.state.getState().session?.budget;
-    budgetUnsubscribeFunctions = budget
-      ? [budget.lastCommit.subscribe(scheduleRefresh), budget.settings.subscribe(scheduleRefresh)]
-      : [];
-    scheduleRefresh();
-  }
-
-  subscribeToBudget();
-  const unsubscribeFunctions = [
-    runtime.state.subscribe(({ session, isStarted }, previousState) => {
-      if (session !== previousState.session || isStarted !== previousState.isStarted) {
-        subscribeToBudget();
-      }
-    }),
-    runtime.settings.subscribe(scheduleRefresh),
-    // Timers stop in the background, so leaving the app does not wait for the debounce either.
-    runtime.services.appLifecycle.subscribe(refreshNow),
-  ];
-  return () => {
-    clearTimeout(timer);
-    [...unsubscribeFunctions, ...budgetUnsubscribeFunctions].forEach((unsubscribe) => unsubscribe());
-  };
+  return watchOpenBudget(runtime, () => {
+    // Refreshes run one at a time, because each reads the pending notifications before it changes them.
+    lastRefresh = lastRefresh.catch(() => undefined).then(() => refreshReminders(runtime));
+    return lastRefresh;
+  });
 }
 
 /** Schedules the open budget's reminders and cancels every other reminder. */
@@ -63,13 +28,12 @@ export async function refreshReminders(runtime: Runtime): Promise<void> {
   }
 }
 
-function planBudgetReminders({ state, settings }: Runtime): LocalNotification[] {
-  const budget = state.getState().session?.budget;
+function planBudgetReminders(runtime: Runtime): LocalNotification[] {
+  const budget = runtime.state.getState().session?.budget;
   if (budget === undefined) {
     return [];
   }
   const today = getToday(budget.clock);
   const items = listDueItems(budget.database, budget.settings.getValue(REMINDER_DAYS), today);
-  const { moneyFormat } = getDisplayPreferences(budget.database, settings.getValue(HIDE_BALANCES));
-  return planReminders(items, { today, moneyFormat });
+  return planReminders(items, { today, moneyFormat: getMoneyFormat(runtime, budget) });
 }

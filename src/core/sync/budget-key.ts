@@ -4,15 +4,13 @@ import { toEncryptedData } from '../crdt/cipher';
 import type { CryptoProvider } from '../crdt/crypto-provider';
 import { parseJson } from '../encoding/parse-json';
 import { AppError } from '../errors/app-error';
+import { LEGACY_ITERATION_COUNT } from '../server/create-server-key';
 import type { KeyInfo } from '../server/file-requests';
 
 export interface BudgetKey {
   id: string;
   bytes: Uint8Array;
 }
-
-/** Keys created before Actual 27.1 have no `kdf` field. */
-const LEGACY_ITERATION_COUNT = 10_000;
 
 const keyTestSchema = type({
   value: 'string',

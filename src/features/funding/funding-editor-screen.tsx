@@ -4,6 +4,7 @@ import { ChoiceRow } from '../../components/choice-row';
 import { listCategoryGroups, type CategoryGroup } from '../../core/budget/list-category-groups';
 import type { Change } from '../../core/changes/change';
 import { formatDate, getMonthDayPattern } from '../../core/dates/format-date';
+import { getDateInMonth } from '../../core/dates/get-date-in-month';
 import { getMonth } from '../../core/dates/month';
 import {
   deleteFundingAutomation,
@@ -11,7 +12,6 @@ import {
   saveFundingAutomation,
   type FundingTerms,
 } from '../../core/funding/funding-automation';
-import { getRunDate } from '../../core/funding/list-funding-statuses';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useFormSubmission } from '../../hooks/use-form-submission';
@@ -61,7 +61,7 @@ export function FundingEditorScreen({ automationId }: { automationId: string | n
     return <EmptyState title="Automation not found" message="It may have been deleted on another device." />;
   }
   const missingInputText = describeMissingInput(terms, groups);
-  const firstRunDate = getRunDate(getMonth(today), terms.runDay);
+  const firstRunDate = getDateInMonth(getMonth(today), terms.runDay);
   const firstRunText = `First run: ${firstRunDate <= today ? 'after the next sync' : formatDate(firstRunDate, getMonthDayPattern(dateFormat, 'MMMM'))}`;
   return (
     <>
