@@ -63,7 +63,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-secure-store',
     'react-native-quick-crypto',
     './plugins/with-network-security.ts',

@@ -117,9 +117,12 @@ describe.each(['default', 'financeKit'])('the %s build', (buildName) => {
     });
   });
 
-  it.each(['startJavaScriptUnlessSceneConnects()', 'openAddTransaction()'])('calls %s in the app delegate', (call) => {
-    expect(builds[buildName].appDelegate).toContain(call);
-  });
+  it.each(['startJavaScriptUnlessSceneConnects()', 'openAddTransaction()', 'URLCache.shared ='])(
+    'calls %s in the app delegate',
+    (call) => {
+      expect(builds[buildName].appDelegate).toContain(call);
+    },
+  );
 
   it('declares the iOS quick action', () => {
     expect(builds[buildName].targets.Budget.infoPlist.UIApplicationShortcutItems).toMatchObject([
