@@ -51,7 +51,7 @@ export const TYPOGRAPHY = {
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
 } satisfies Record<string, TextStyle>;
 
-/** The limit for text in a header or a keypad, which can neither grow nor scroll. */
+/** The limit for text in a header, a toolbar or a keypad, which can neither grow nor scroll. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };

@@ -65,6 +65,12 @@ export function AccountSectionView({ section }: { section: AccountSection }): Re
 
 const useStyles = createStyles(() => ({
   section: { gap: SPACING.sm },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingHorizontal: SPACING.lg },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
   headingText: { fontWeight: '600' },
 }));

@@ -71,6 +71,12 @@ export function RecentMonths({ month, category }: { month: Month; category: Cate
 
 const useStyles = createStyles(() => ({
   row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
   figures: { fontVariant: ['tabular-nums'] },
 }));

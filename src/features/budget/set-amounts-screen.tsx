@@ -101,5 +101,11 @@ export function SetAmountsScreen({ month: requestedMonth }: { month?: string }):
 
 const useStyles = createStyles(() => ({
   presets: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  result: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', padding: SPACING.sm },
+  result: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    padding: SPACING.sm,
+  },
 }));

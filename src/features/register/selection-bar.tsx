@@ -13,7 +13,7 @@ import { createStyles } from '../../ui/create-styles';
 import { Icon, type IconSource } from '../../ui/icon';
 import { ICONS } from '../../ui/icons';
 import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { TagSheet } from './tag-sheet';
 import type { Selection } from './use-selection';
@@ -96,7 +96,11 @@ export function SelectionBar({ selection, selectableEntries }: SelectionBarProps
             style={styles.action}
           >
             <Icon source={icon} color={isDestructive ? 'negative' : 'accent'} />
-            <Text variant="caption" color={isDestructive ? 'negative' : 'accent'}>
+            <Text
+              variant="caption"
+              color={isDestructive ? 'negative' : 'accent'}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {label}
             </Text>
           </Touchable>

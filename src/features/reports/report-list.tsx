@@ -79,6 +79,7 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    columnGap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
   },
