@@ -43,5 +43,6 @@ function indexRulesByPayee(rules: readonly CompiledRule[]): (payee: FieldValue) 
 }
 
 function insertRule(rules: readonly CompiledRule[], rule: CompiledRule): CompiledRule[] {
-  return [...rules, rule].sort((first, second) => first.rank - second.rank);
+  const index = rules.findLastIndex(({ rank }) => rank < rule.rank) + 1;
+  return rules.slice(0, index).concat(rule, rules.slice(index));
 }
