@@ -121,8 +121,8 @@ describe('Loan Payoff', () => {
 
   it("shows the estimate on the account's row after terms with a decimal comma are saved", async () => {
     await openLoan(null);
-    await fillField('Interest rate', '12,0');
-    await enterAmount(/^Monthly payment/, '400');
+    await fillField('Interest Rate', '12,0');
+    await enterAmount(/^Monthly Payment/, '400');
 
     await pressButton('Save');
     await act(() => router.back());
@@ -139,7 +139,7 @@ describe('Loan Payoff', () => {
   it('shows the interest that an extra payment saves', async () => {
     await openLoan(LOAN_TERMS);
 
-    await enterAmount(/^Extra each month/, '200');
+    await enterAmount(/^Extra Each Month/, '200');
 
     expect(screen.getByText('4.16')).toBeOnTheScreen();
   });
@@ -147,7 +147,7 @@ describe('Loan Payoff', () => {
   it('refuses to save an invalid rate', async () => {
     await openLoan(LOAN_TERMS);
 
-    await fillField('Interest rate', '1.2.3');
+    await fillField('Interest Rate', '1.2.3');
 
     expect(screen.getByText('Enter a rate from 0 to 500.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
@@ -155,7 +155,7 @@ describe('Loan Payoff', () => {
 
   it('asks before it discards unsaved terms', async () => {
     const { services } = await openLoan(LOAN_TERMS);
-    await fillField('Interest rate', '3');
+    await fillField('Interest Rate', '3');
 
     await act(() => router.back());
 
@@ -174,10 +174,10 @@ describe('Loan Payoff', () => {
 describe('Savings Growth', () => {
   it('estimates from an entered balance when the link has an unknown account', async () => {
     await renderApp(budget, '/savings-growth?accountId=unknown');
-    await enterAmount(/^Starting balance/, '1000');
+    await enterAmount(/^Starting Balance/, '1000');
     await fillField('Length', '2');
 
-    await fillField('Interest rate', '12');
+    await fillField('Interest Rate', '12');
 
     expect(screen.getByText('20.10')).toBeOnTheScreen();
   });
