@@ -1,4 +1,3 @@
-import { unzipSync } from 'fflate';
 import { del, delMany, get, keys, set } from 'idb-keyval';
 import type { FileSystem } from '../../src/core/database/file-system';
 
@@ -35,23 +34,5 @@ export const browserFileSystem: FileSystem = {
     for (const filePath of await listFilePaths(path)) {
       await moveFile(filePath, newPath + filePath.slice(path.length));
     }
-  },
-  async getUnpackedByteCount(zipPath) {
-    let byteCount = 0;
-    // The filter sees each entry's header, and an entry that it rejects is not inflated.
-    unzipSync(await readFile(zipPath), {
-      filter({ originalSize }) {
-        byteCount += originalSize;
-        return false;
-      },
-    });
-    return byteCount;
-  },
-  async extractZipEntry(zipPath, entryName, outputDirectory) {
-    const bytes = unzipSync(await readFile(zipPath), { filter: ({ name }) => name === entryName })[entryName];
-    if (bytes === undefined) {
-      throw new Error(`${zipPath} has no entry named ${entryName}`);
-    }
-    await set(`${outputDirectory}/${entryName}`, bytes);
   },
 };

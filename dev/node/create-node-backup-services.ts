@@ -4,8 +4,8 @@ import type { DirectoryAccess } from '../../src/core/backups/directory-access';
 import type { FileExchange } from '../../src/core/backups/file-exchange';
 import type { FileSystem } from '../../src/core/database/file-system';
 import type { BackupServices } from '../../src/core/runtime/backup-services';
-import { createJsZipArchiver } from '../fakes/create-js-zip-archiver';
 import { createNodeFileSystem } from './create-node-file-system';
+import { createNodeZipArchiver } from './create-node-zip-archiver';
 
 /** `pickedPath` is what the user picks in the system's picker. While it is null, they cancel. */
 interface Picker {
@@ -15,7 +15,7 @@ interface Picker {
 export function createNodeBackupServices(rootDirectory: string): BackupServices {
   const fileSystem = createNodeFileSystem(rootDirectory);
   return {
-    zipArchiver: createJsZipArchiver(fileSystem),
+    zipArchiver: createNodeZipArchiver(rootDirectory),
     directoryAccess: createDirectoryAccess(rootDirectory),
     fileExchange: createFileExchange(fileSystem),
     deviceAuthenticator: { authenticateUser: async () => 'authenticated' },

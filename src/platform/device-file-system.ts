@@ -1,5 +1,4 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { getUncompressedSize, unzip } from 'react-native-zip-archive';
 import type { FileSystem } from '../core/database/file-system';
 
 /** Native libraries take plain paths, and expo-file-system returns percent-encoded URIs. */
@@ -31,11 +30,4 @@ export const deviceFileSystem: FileSystem = {
     }
   },
   moveDirectory: (path, newPath) => new Directory(Paths.document, path).move(new Directory(Paths.document, newPath)),
-  getUnpackedByteCount: (zipPath) => getUncompressedSize(toNativePath(zipPath)),
-  async extractZipEntry(zipPath, entryName, outputDirectory) {
-    await unzip(toNativePath(zipPath), toNativePath(outputDirectory), { entries: [entryName] });
-    if (!new File(Paths.document, outputDirectory, entryName).exists) {
-      throw new Error(`${zipPath} has no entry named ${entryName}`);
-    }
-  },
 };

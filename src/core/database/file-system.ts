@@ -18,8 +18,4 @@ export interface FileSystem {
   deleteDirectory(path: string): Promise<void>;
   /** `newPath` must not exist, and its parent directory must. */
   moveDirectory(path: string, newPath: string): Promise<void>;
-  /** The total size that the archive declares for its entries. */
-  getUnpackedByteCount(zipPath: string): Promise<number>;
-  /** Writes the entry to `<outputDirectory>/<entryName>`. Rejects when the archive is damaged or lacks the entry. */
-  extractZipEntry(zipPath: string, entryName: string, outputDirectory: string): Promise<void>;
 }

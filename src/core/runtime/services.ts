@@ -9,7 +9,7 @@ import type { KeyValueStore } from '../settings/settings-store';
 import type { BackupServices } from './backup-services';
 import type { IntegrationServices } from './integration-services';
 import type { SupportServices } from './support-services';
-import type { DownloadServices } from '../sync/download-budget';
+import type { DownloadServices } from '../sync/store-snapshot';
 
 export interface NetworkMonitor {
   /** Reports the current state and each change. Returns a function that unsubscribes. */

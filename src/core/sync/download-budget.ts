@@ -1,20 +1,15 @@
 import type { Budget } from '../changes/budget';
 import { getSyncState } from '../changes/sync-state';
-import type { FileSystem } from '../database/file-system';
 import { toAppError, type ErrorCode } from '../errors/app-error';
 import { downloadSnapshot, fetchSnapshotInfo, type SnapshotRequest } from './download-snapshot';
-import { openBudgetDirectory, type StorageServices } from './open-budget-directory';
-import { hasStoredSnapshot, storeSnapshot } from './store-snapshot';
+import { openBudgetDirectory } from './open-budget-directory';
+import { hasStoredSnapshot, storeSnapshot, type DownloadServices } from './store-snapshot';
 import { syncBudget } from './sync-budget';
 
 export interface DownloadProgress {
   step: 'download' | 'unpack' | 'sync';
   /** From 0 to 1 within the step. */
   fraction: number;
-}
-
-export interface DownloadServices extends StorageServices {
-  fileSystem: FileSystem;
 }
 
 export interface DownloadRequest extends SnapshotRequest {

@@ -1,9 +1,15 @@
+import type { ZipArchiver } from '../backups/zip-archiver';
 import type { Budget } from '../changes/budget';
 import type { FileSystem } from '../database/file-system';
 import { AppError } from '../errors/app-error';
 import type { SnapshotInfo } from './download-snapshot';
 import { DATABASE_FILE_NAME, openBudgetDirectory, type StorageServices } from './open-budget-directory';
 import { prepareSnapshotAsync } from './prepare-snapshot';
+
+export interface DownloadServices extends StorageServices {
+  fileSystem: FileSystem;
+  zipArchiver: ZipArchiver;
+}
 
 const ZIP_FILE_NAME = 'snapshot.zip';
 const MAX_UNPACKED_BYTE_COUNT = 1_000_000_000;
@@ -13,7 +19,7 @@ const INVALID_DATABASE_PATTERN = /not a database|malformed|no such (table|column
 
 /** Unpacks the archive into `directory` and opens it as this phone's copy. */
 export async function storeSnapshot(
-  services: StorageServices & { fileSystem: FileSystem },
+  services: DownloadServices,
   directory: string,
   { fileId, info, zipBytes }: { fileId: string; info: SnapshotInfo; zipBytes: Uint8Array },
   signal?: AbortSignal,
@@ -22,7 +28,7 @@ export async function storeSnapshot(
   const zipPath = `${directory}/${ZIP_FILE_NAME}`;
   await fileSystem.deleteDirectory(directory);
   await fileSystem.writeFile(zipPath, zipBytes);
-  await extractDatabase(fileSystem, zipPath, directory);
+  await extractDatabase(services, zipPath, directory);
 
   const identity = { fileId, groupId: info.groupId, keyId: info.encryptMeta?.keyId ?? null, budgetName: info.name };
   let budget: Budget | undefined;
@@ -49,14 +55,22 @@ export async function hasStoredSnapshot(fileSystem: FileSystem, directory: strin
   );
 }
 
-async function extractDatabase(fileSystem: FileSystem, zipPath: string, directory: string): Promise<void> {
+async function extractDatabase(
+  { fileSystem, zipArchiver }: DownloadServices,
+  zipPath: string,
+  directory: string,
+): Promise<void> {
   function throwCorruptDownload(cause: unknown): never {
     throw new AppError('corruptDownload', `Could not extract ${DATABASE_FILE_NAME} from ${zipPath}`, { cause });
   }
-  const byteCount = await fileSystem.getUnpackedByteCount(zipPath).catch(throwCorruptDownload);
+  const entries = await zipArchiver.listEntries(zipPath).catch(throwCorruptDownload);
+  const byteCount = entries.reduce((sum, entry) => sum + entry.byteCount, 0);
   if (byteCount > MAX_UNPACKED_BYTE_COUNT) {
     throw new AppError('downloadTooLarge', `The archive holds ${byteCount} bytes, above ${MAX_UNPACKED_BYTE_COUNT}`);
   }
   // The archive's metadata.json is not extracted, because it holds the uploader's login token.
-  await fileSystem.extractZipEntry(zipPath, DATABASE_FILE_NAME, directory).catch(throwCorruptDownload);
+  await zipArchiver.extractEntries(zipPath, [DATABASE_FILE_NAME], directory).catch(throwCorruptDownload);
+  if (!(await fileSystem.hasFile(`${directory}/${DATABASE_FILE_NAME}`))) {
+    throw new AppError('corruptDownload', `${zipPath} has no entry named ${DATABASE_FILE_NAME}`);
+  }
 }
