@@ -19,6 +19,14 @@ export class FakeNotificationScheduler extends FakePermission implements Notific
     this.notifications.delete(id);
   }
 
+  async dismissDeliveredNotifications(): Promise<void> {
+    for (const { id, deliveryTime } of this.notifications.values()) {
+      if (deliveryTime === null) {
+        this.notifications.delete(id);
+      }
+    }
+  }
+
   subscribeToTaps(listener: (path: string) => void): () => void {
     return this.taps.subscribe(listener);
   }

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { formatCount } from '../core/encoding/format-count';
-import { MAX_REMINDER_DAYS_BEFORE, REMINDER_DAYS } from '../core/notifications/reminder-settings';
+import { DEFAULT_DAYS_BEFORE, MAX_REMINDER_DAYS_BEFORE, REMINDER_DAYS } from '../core/notifications/reminder-settings';
 import { useNotificationPermission } from '../hooks/use-notification-permission';
 import { useBudgetSetting } from '../hooks/use-setting';
 import { Section } from '../ui/section';
 import { SwitchRow } from '../ui/switch-row';
 import { ChoiceRow } from './choice-row';
 import { PermissionDeniedNotice } from './permission-denied-notice';
-
-const DEFAULT_DAYS_BEFORE = 3;
 
 const DAYS_BEFORE_OPTIONS = Array.from({ length: MAX_REMINDER_DAYS_BEFORE + 1 }, (_, dayCount) => ({
   id: dayCount,

@@ -74,6 +74,7 @@ export const deviceNotificationScheduler: NotificationScheduler = {
     });
   },
   cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  dismissDeliveredNotifications: () => Notifications.dismissAllNotificationsAsync(),
   subscribeToTaps(listener) {
     const handleResponse = (response: Notifications.NotificationResponse | null): void => {
       const data = response?.notification.request.content.data;

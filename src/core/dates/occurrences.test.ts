@@ -1,5 +1,5 @@
 import { describeRecurrence } from './describe-recurrence';
-import { findNextOccurrence, listOccurrences, listUnshiftedOccurrences } from './occurrences';
+import { findNextOccurrence, listOccurrences } from './occurrences';
 import { isRecurrence } from './recurrence';
 
 const createMonthly = (start, fields = {}) => ({ start, frequency: 'monthly', ...fields });
@@ -73,14 +73,6 @@ describe('listOccurrences', () => {
     expect(listOccurrences(createMonthly('2027-05-01', BEFORE_WEEKEND), '2027-04-01', '2027-04-30')).toEqual([
       '2027-04-30',
     ]);
-  });
-});
-
-describe('listUnshiftedOccurrences', () => {
-  it('keeps an occurrence on its weekend day', () => {
-    const recurrence = createMonthly('2027-05-01', BEFORE_WEEKEND);
-
-    expect(listUnshiftedOccurrences(recurrence, '2027-04-01', '2027-05-31')).toEqual(['2027-05-01']);
   });
 });
 

@@ -27,16 +27,6 @@ export function listOccurrences(
     .map(fromDayNumber);
 }
 
-/** The dates from `startDate` to `endDate` inclusive, without the weekend shift. */
-export function listUnshiftedOccurrences(
-  recurrence: Recurrence,
-  startDate: CalendarDate,
-  endDate: CalendarDate,
-): CalendarDate[] {
-  const range = { firstDay: toDayNumber(startDate), lastDay: toDayNumber(endDate) };
-  return expandRecurrence(recurrence, range).map(fromDayNumber);
-}
-
 /** The first date of `listOccurrences` on or after `startDate`. Null when the recurrence has ended. */
 export function findNextOccurrence(recurrence: Recurrence, startDate: CalendarDate): CalendarDate | null {
   return listOccurrences(recurrence, startDate, MAX_CALENDAR_DATE, 1)[0] ?? null;

@@ -124,15 +124,15 @@ function matchBySimilarity(run: PipelineRun, items: DraftedImport[], isQueueIncl
 
 /** Keeps the more authoritative record, with what the user chose for either. */
 function mergeEntries({ change }: PipelineRun, newEntry: ImportEntry, oldEntry: ImportEntry): ImportEntry {
-  const isNewEntryKept =
+  const isNewEntryRetained =
     IMPORT_SOURCES.indexOf(newEntry.record.source) >= IMPORT_SOURCES.indexOf(oldEntry.record.source);
-  const [kept, merged] = isNewEntryKept ? [newEntry, oldEntry] : [oldEntry, newEntry];
+  const [retained, merged] = isNewEntryRetained ? [newEntry, oldEntry] : [oldEntry, newEntry];
   storeEntries(change.database, [{ ...merged, status: 'merged', review: null }]);
-  const sources = [...kept.mergedSources, ...merged.mergedSources, merged.record.source];
+  const sources = [...retained.mergedSources, ...merged.mergedSources, merged.record.source];
   return {
-    ...kept,
-    choices: { ...merged.choices, ...kept.choices },
-    mergedSources: sources.filter((source) => source !== kept.record.source),
+    ...retained,
+    choices: { ...merged.choices, ...retained.choices },
+    mergedSources: sources.filter((source) => source !== retained.record.source),
   };
 }
 

@@ -16,6 +16,7 @@ export interface NotificationScheduler {
   listScheduledNotifications(): Promise<LocalNotification[]>;
   scheduleNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
+  dismissDeliveredNotifications(): Promise<void>;
   /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
   subscribeToTaps(listener: (path: string) => void): () => void;
 }

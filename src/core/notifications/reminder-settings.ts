@@ -12,3 +12,5 @@ export const REMINDER_DAYS: Setting<ReminderDays> = {
   schema: type({ '[string]': `0 <= number.integer <= ${MAX_REMINDER_DAYS_BEFORE}` }),
   defaultValue: {},
 };
+
+export const DEFAULT_DAYS_BEFORE = 3;

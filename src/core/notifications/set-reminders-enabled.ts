@@ -1,7 +1,5 @@
 import type { Setting, SettingsStore } from '../settings/settings-store';
-import { REMINDER_DAYS, type ReminderDays } from './reminder-settings';
-
-const DEFAULT_DAYS_BEFORE = 3;
+import { DEFAULT_DAYS_BEFORE, REMINDER_DAYS, type ReminderDays } from './reminder-settings';
 
 /** The reminders of a kind that is turned off. */
 const PAUSED_REMINDER_DAYS: Setting<ReminderDays> = { ...REMINDER_DAYS, key: 'pausedReminderDays' };

@@ -115,6 +115,15 @@ describe('sign-out', () => {
     expect(await phone.notificationCapture.listAllowedPackageNames()).toEqual([]);
   });
 
+  it('dismisses the delivered notifications', async () => {
+    spendOnOtherDevice(1850);
+    await syncPhone();
+
+    await signOut(phone.runtime);
+
+    expect(phone.listNotifications()).toEqual([]);
+  });
+
   it('erases the deferred payments', async () => {
     phone.runtime.state.setState({ session: null });
     await phone.invocationQueue.dispatchInvocation(createPaymentInvocation(phone));

@@ -42,7 +42,10 @@ function watchSignOut(runtime: Runtime): () => void {
   return settings.subscribe(() => {
     const isSignedIn = settings.getValue(SERVER_PROFILE) !== null;
     if (wasSignedIn && !isSignedIn) {
-      eraseCaptures(runtime).catch(() => undefined);
+      void Promise.allSettled([
+        eraseCaptures(runtime),
+        runtime.services.notificationScheduler.dismissDeliveredNotifications(),
+      ]);
     }
     wasSignedIn = isSignedIn;
   });

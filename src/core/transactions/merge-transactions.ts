@@ -21,13 +21,13 @@ export function mergeTransactions(change: Change, firstId: string, secondId: str
 
   const firstCounterpart = findTransaction(database, first.transferId);
   const secondCounterpart = findTransaction(database, second.transferId);
-  const kept = mergeRows(change, first, second);
+  const retained = mergeRows(change, first, second);
   const counterpart =
     firstCounterpart && secondCounterpart
       ? mergeRows(change, firstCounterpart, secondCounterpart)
       : (firstCounterpart ?? secondCounterpart);
   if (counterpart !== null) {
-    writeTransferLink(change, kept, counterpart);
+    writeTransferLink(change, retained, counterpart);
   }
   return null;
 }
@@ -56,35 +56,35 @@ function getMergeRefusal(database: Database, first: Transaction, second: Transac
   return counterparts.some(({ parentId }) => parentId !== null) ? 'splitLine' : null;
 }
 
-/** Fills the kept row's empty fields from the other row, and deletes that one. Returns the kept row as it was. */
+/** Fills the retained row's empty fields from the other row, and deletes that one. Returns the retained row as it was. */
 function mergeRows(change: Change, first: Transaction, second: Transaction): Transaction {
-  const [kept, removed] = isFirstKept(first, second) ? [first, second] : [second, first];
-  const lines = kept.children.length > 0 ? kept.children : removed.children;
+  const [retained, removed] = isFirstRetained(first, second) ? [first, second] : [second, first];
+  const lines = retained.children.length > 0 ? retained.children : removed.children;
   const sharedColumns = toTransactionColumns({
-    date: kept.date,
-    isCleared: kept.isCleared || removed.isCleared,
-    isReconciled: kept.isReconciled || removed.isReconciled,
+    date: retained.date,
+    isCleared: retained.isCleared || removed.isCleared,
+    isReconciled: retained.isReconciled || removed.isReconciled,
   });
   change.writeRows('transactions', [
     {
       ...sharedColumns,
-      id: kept.id,
+      id: retained.id,
       isParent: toFlag(lines.length > 0),
-      description: kept.payeeId ?? removed.payeeId,
-      category: lines.length > 0 ? null : (kept.categoryId ?? removed.categoryId),
-      notes: kept.notes || removed.notes,
-      schedule: kept.scheduleId ?? removed.scheduleId,
+      description: retained.payeeId ?? removed.payeeId,
+      category: lines.length > 0 ? null : (retained.categoryId ?? removed.categoryId),
+      notes: retained.notes || removed.notes,
+      schedule: retained.scheduleId ?? removed.scheduleId,
     },
-    ...lines.map(({ id }) => ({ ...sharedColumns, id, parent_id: kept.id })),
+    ...lines.map(({ id }) => ({ ...sharedColumns, id, parent_id: retained.id })),
     // Without its link, the removed row is deleted without its transfer counterpart.
     { id: removed.id, transferred_id: null },
   ]);
   deleteTransaction(change, removed.id);
-  return kept;
+  return retained;
 }
 
 /** Actual keeps the row from bank sync, then the row from a file import, then the earlier one. */
-function isFirstKept(first: Transaction, second: Transaction): boolean {
+function isFirstRetained(first: Transaction, second: Transaction): boolean {
   for (const field of ['importedId', 'importedPayee'] as const) {
     if (Boolean(first[field]) !== Boolean(second[field])) {
       return Boolean(first[field]);
