@@ -6,7 +6,13 @@ import {
   insertTransfer,
 } from '../../../test/support/builders';
 import { createTestBudget, getStoredRow, runCommand } from '../../../test/support/test-budget';
-import { categorizeTransactions, deleteTransactions, tagTransactions } from './bulk-commands';
+import {
+  categorizeTransactions,
+  deleteTransactions,
+  limitBulkSelection,
+  MAX_BULK_TRANSACTION_COUNT,
+  tagTransactions,
+} from './bulk-commands';
 import { countReconciledTransactions } from './list-transactions-by-id';
 import { findTransaction } from './transaction-queries';
 import { setTransactionStatus } from './transaction-status';
@@ -22,6 +28,24 @@ const readTransaction = (id) => findTransaction(budget.database, id);
 function insertSplit(fields = {}) {
   return readTransaction(insertTransaction(budget, { children: [{ amount: -600 }, { amount: -400 }], ...fields }));
 }
+
+describe('limitBulkSelection', () => {
+  const otherIds = Array.from({ length: MAX_BULK_TRANSACTION_COUNT }, (_, index) => `transaction-${index}`);
+
+  it('counts a transfer as two transactions', () => {
+    const ids = [insertTransfer(budget).sourceId, ...otherIds];
+
+    expect(limitBulkSelection(budget.database, ids)).toHaveLength(MAX_BULK_TRANSACTION_COUNT - 1);
+  });
+
+  it('counts each side once when both are selected', () => {
+    const { sourceId, counterpartId } = insertTransfer(budget);
+
+    expect(limitBulkSelection(budget.database, [sourceId, counterpartId, ...otherIds])).toHaveLength(
+      MAX_BULK_TRANSACTION_COUNT,
+    );
+  });
+});
 
 describe('categorizeTransactions', () => {
   function categorizeRows(ids, categoryId = insertCategory(budget)) {

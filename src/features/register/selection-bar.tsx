@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AmountText } from '../../components/amount-text';
 import { CategoryPicker } from '../../components/category-picker';
 import { sumAmounts } from '../../core/money/amount';
-import { MAX_BULK_TRANSACTION_COUNT } from '../../core/transactions/bulk-commands';
+import { limitBulkSelection, MAX_BULK_TRANSACTION_COUNT } from '../../core/transactions/bulk-commands';
 import type { RegisterEntry } from '../../core/transactions/list-register-transactions';
 import { listTransactionsById } from '../../core/transactions/list-transactions-by-id';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
@@ -48,10 +48,6 @@ export function SelectionBar({ selection, selectableEntries }: SelectionBarProps
     }
   }
 
-  function selectAll(entries: RegisterEntry[]): void {
-    selection.setSelectedIds(entries.slice(0, MAX_BULK_TRANSACTION_COUNT).map((entry) => entry.id));
-  }
-
   const barActions: BarAction[] = [
     { label: 'Categorize', icon: { ios: 'envelope', material: 'mail' }, onPress: () => setOpenSheet('category') },
     { label: 'Tag', icon: { ios: 'number', material: 'tag' }, onPress: () => setOpenSheet('tag') },
@@ -77,13 +73,7 @@ export function SelectionBar({ selection, selectableEntries }: SelectionBarProps
           <Text variant="caption" color="textSecondary">{`${transactions.length} selected`}</Text>
           <AmountText amount={sumAmounts(transactions, ({ amount }) => amount)} variant="headline" showSymbol />
         </View>
-        {selectableEntries && (
-          <Button
-            variant="plain"
-            label={`Select ${selectableEntries.length > MAX_BULK_TRANSACTION_COUNT ? MAX_BULK_TRANSACTION_COUNT : 'All'}`}
-            onPress={() => selectAll(selectableEntries)}
-          />
-        )}
+        {selectableEntries && <SelectAllButton entries={selectableEntries} onSelect={selection.setSelectedIds} />}
         <Button variant="secondary" label="Done" onPress={() => selection.setSelectedIds(null)} />
       </View>
       <View style={styles.row}>
@@ -116,6 +106,23 @@ export function SelectionBar({ selection, selectableEntries }: SelectionBarProps
         <TagSheet onSelect={(name) => endSelectionAfter(actions.addTag(name))} onClose={() => setOpenSheet(null)} />
       )}
     </BottomPanel>
+  );
+}
+
+interface SelectAllButtonProps {
+  entries: RegisterEntry[];
+  onSelect: (transactionIds: string[]) => void;
+}
+
+function SelectAllButton({ entries, onSelect }: SelectAllButtonProps): ReactElement {
+  const newestIds = entries.slice(0, MAX_BULK_TRANSACTION_COUNT).map(({ id }) => id);
+  const ids = useBudgetQuery(limitBulkSelection, newestIds);
+  return (
+    <Button
+      variant="plain"
+      label={`Select ${ids.length < entries.length ? ids.length : 'All'}`}
+      onPress={() => onSelect(ids)}
+    />
   );
 }
 
