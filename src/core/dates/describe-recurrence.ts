@@ -1,5 +1,5 @@
 import { formatList } from '../encoding/format-list';
-import { formatDate } from './format-date';
+import { formatDate, isDayFirst } from './format-date';
 import type { Recurrence, RecurrencePattern } from './recurrence';
 
 const UNIT_NAMES = { daily: 'day', weekly: 'week', monthly: 'month', yearly: 'year' };
@@ -15,12 +15,12 @@ const PATTERN_TYPE_NAMES: Record<RecurrencePattern['type'], string> = {
   SA: 'Saturday',
 };
 
-/** Such as "Every month on the 1st". `datePattern` formats the end date. */
+/** Such as "Every month on the 1st". `datePattern` formats the end date and sets the order of day and month. */
 export function describeRecurrence(recurrence: Recurrence, datePattern = 'MMM d, yyyy'): string {
   const { frequency, interval, endMode, endDate, endOccurrences, skipWeekend, weekendSolveMode } = recurrence;
   const unitName = UNIT_NAMES[frequency];
   const period = interval && interval > 1 ? `${interval} ${unitName}s` : unitName;
-  const clauses = [`Every ${period}${describeDays(recurrence)}`];
+  const clauses = [`Every ${period}${describeDays(recurrence, datePattern)}`];
   if (endMode === 'on_date' && endDate) {
     clauses.push(`until ${formatDate(endDate, datePattern)}`);
   }
@@ -33,7 +33,7 @@ export function describeRecurrence(recurrence: Recurrence, datePattern = 'MMM d,
   return clauses.join(', ');
 }
 
-function describeDays({ frequency, start, patterns }: Recurrence): string {
+function describeDays({ frequency, start, patterns }: Recurrence, datePattern: string): string {
   switch (frequency) {
     case 'daily':
       return '';
@@ -42,7 +42,7 @@ function describeDays({ frequency, start, patterns }: Recurrence): string {
     case 'monthly':
       return ` on the ${patterns?.length ? describePatterns(patterns) : formatDate(start, 'do')}`;
     case 'yearly':
-      return ` on ${formatDate(start, 'MMMM do')}`;
+      return ` on ${formatDate(start, isDayFirst(datePattern) ? 'do MMMM' : 'MMMM do')}`;
   }
 }
 

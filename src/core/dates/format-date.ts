@@ -18,9 +18,13 @@ export function formatDate(date: CalendarDate, pattern: string): string {
   return isCalendarDate(date) ? format(toLocalDate(date), pattern) : date;
 }
 
+export function isDayFirst(datePattern: string): boolean {
+  return datePattern.startsWith('d');
+}
+
 /** The pattern for a date without its year, such as "Jan 5" or "5 Jan", in the order of `dateFormat`. */
 export function getMonthDayPattern(dateFormat: DateFormat, monthToken: 'MMM' | 'MMMM' = 'MMM'): string {
-  return dateFormat.startsWith('dd') ? `d ${monthToken}` : `${monthToken} d`;
+  return isDayFirst(dateFormat) ? `d ${monthToken}` : `${monthToken} d`;
 }
 
 export function formatRelativeDate(date: CalendarDate, today: CalendarDate, pattern: string): string {

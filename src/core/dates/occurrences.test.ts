@@ -135,4 +135,10 @@ describe('describeRecurrence', () => {
   ])('returns "%s"', (expectedText, recurrence) => {
     expect(describeRecurrence(recurrence)).toBe(expectedText);
   });
+
+  it('puts the day first when the date pattern does', () => {
+    expect(describeRecurrence({ start: '2027-03-23', frequency: 'yearly' }, 'dd/MM/yyyy')).toBe(
+      'Every year on 23rd March',
+    );
+  });
 });

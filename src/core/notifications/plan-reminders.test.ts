@@ -5,10 +5,10 @@ const MONEY_FORMAT = { numberFormat: 'comma-dot', currencySymbol: '$', symbolPos
 
 const toLocalTime = (text) => new Date(text).getTime();
 
-function planItems(items, { today = '2027-01-15', isHidden = false } = {}) {
+function planItems(items, { today = '2027-01-15', isHidden = false, dateFormat = 'MM/dd/yyyy' } = {}) {
   return planReminders(
     items.map((item) => ({ ...ITEM, ...item })),
-    { today, moneyFormat: { ...MONEY_FORMAT, isHidden } },
+    { today, dateFormat, moneyFormat: { ...MONEY_FORMAT, isHidden } },
   );
 }
 
@@ -31,6 +31,10 @@ describe('planReminders', () => {
   // Auckland and Santiago change their clocks on these dates.
   it.each(['2027-04-04', '2027-09-05', '2027-09-26'])('delivers at 9:00 local time on %s', (dueDate) => {
     expect(planItems([{ dueDate }])[1].deliveryTime).toBe(toLocalTime(`${dueDate}T09:00`));
+  });
+
+  it('puts the day first when the date format does', () => {
+    expect(planItems([{}], { dateFormat: 'dd/MM/yyyy' })[0].body).toBe('$1,850.00 is due on Wednesday, 20 January.');
   });
 
   it('marks an estimate', () => {

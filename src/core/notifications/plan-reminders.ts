@@ -1,7 +1,7 @@
 import { setHours } from 'date-fns/setHours';
 import { toLocalDate, type CalendarDate } from '../dates/calendar-date';
 import { fromDayNumber, toDayNumber } from '../dates/day-number';
-import { formatDate } from '../dates/format-date';
+import { formatDate, getMonthDayPattern, type DateFormat } from '../dates/format-date';
 import type { Amount } from '../money/amount';
 import { formatMoney, type MoneyFormat } from '../money/format-money';
 import type { LocalNotification } from './notification-scheduler';
@@ -32,7 +32,7 @@ export interface DueItem {
  */
 export function planReminders(
   items: readonly DueItem[],
-  { today, moneyFormat }: { today: CalendarDate; moneyFormat: MoneyFormat },
+  { today, moneyFormat, dateFormat }: { today: CalendarDate; moneyFormat: MoneyFormat; dateFormat: DateFormat },
 ): LocalNotification[] {
   const firstDay = toDayNumber(today);
   return items
@@ -49,14 +49,19 @@ export function planReminders(
     .map((reminder) => ({
       id: `${REMINDER_ID_PREFIX}${reminder.id}:${reminder.daysBefore}`,
       title: reminder.title,
-      body: describeDueItem(reminder, moneyFormat),
+      body: describeDueItem(reminder, moneyFormat, dateFormat),
       path: reminder.path,
       deliveryTime: setHours(toLocalDate(fromDayNumber(reminder.deliveryDay)), DELIVERY_HOUR).getTime(),
     }));
 }
 
-function describeDueItem({ dueDate, daysBefore, amount, isEstimate }: DueItem, moneyFormat: MoneyFormat): string {
-  const dayText = ['today', 'tomorrow'][daysBefore] ?? `on ${formatDate(dueDate, 'EEEE, MMMM d')}`;
+function describeDueItem(
+  { dueDate, daysBefore, amount, isEstimate }: DueItem,
+  moneyFormat: MoneyFormat,
+  dateFormat: DateFormat,
+): string {
+  const datePattern = `EEEE, ${getMonthDayPattern(dateFormat, 'MMMM')}`;
+  const dayText = ['today', 'tomorrow'][daysBefore] ?? `on ${formatDate(dueDate, datePattern)}`;
   if (!amount || moneyFormat.isHidden) {
     return `Due ${dayText}.`;
   }

@@ -4,6 +4,7 @@ import type { LocalNotification } from '../notifications/notification-scheduler'
 import { planReminders } from '../notifications/plan-reminders';
 import { reconcileReminders } from '../notifications/reconcile-reminders';
 import { REMINDER_DAYS } from '../notifications/reminder-settings';
+import { getDateFormat } from '../preferences/get-display-preferences';
 import { getMoneyFormat } from './get-money-format';
 import type { Runtime } from './runtime';
 import { watchOpenBudget } from './watch-open-budget';
@@ -35,5 +36,9 @@ function planBudgetReminders(runtime: Runtime): LocalNotification[] {
   }
   const today = getToday(budget.clock);
   const items = listDueItems(budget.database, budget.settings.getValue(REMINDER_DAYS), today);
-  return planReminders(items, { today, moneyFormat: getMoneyFormat(runtime, budget) });
+  return planReminders(items, {
+    today,
+    moneyFormat: getMoneyFormat(runtime, budget),
+    dateFormat: getDateFormat(budget.database),
+  });
 }
