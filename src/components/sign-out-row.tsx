@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { describeError } from '../core/errors/describe-error';
-import { describeUnsentChangeLoss } from '../core/runtime/describe-unsent-change-loss';
-import { LOCAL_BUDGETS } from '../core/runtime/local-budgets';
+import { describeSignOutLoss } from '../core/runtime/describe-unsent-change-loss';
 import { signOut } from '../core/runtime/sign-out';
 import { useRuntime } from '../hooks/use-runtime';
 import { useServices } from '../hooks/use-services';
@@ -14,7 +13,7 @@ export function SignOutRow(): ReactElement {
   const { confirmAction } = useServices().controls;
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      const warning = await describeUnsentChangeLoss(runtime, runtime.settings.getValue(LOCAL_BUDGETS));
+      const warning = await describeSignOutLoss(runtime);
       const isConfirmed = await confirmAction({
         title: 'Sign out?',
         message: `This removes every budget from this phone, and erases the backups in the app too. ${warning ?? 'Nothing is deleted from your server.'}`,

@@ -4,8 +4,9 @@ import { formatCount } from '../encoding/format-count';
 import { formatList } from '../encoding/format-list';
 import { countPendingImports } from '../imports/pending-import-queries';
 import { createBudgetSettings } from '../settings/create-budget-settings';
+import { isCapture } from '../shortcuts/invocation';
 import { PENDING_TAG_EDITS } from '../tags/pending-tag-edits';
-import type { LocalBudget } from './local-budgets';
+import { LOCAL_BUDGETS, type LocalBudget } from './local-budgets';
 import { readLocalBudget } from './read-local-budget';
 import type { Runtime } from './runtime';
 
@@ -21,6 +22,17 @@ export async function describeUnsentChangeLoss(runtime: Runtime, localBudgets: L
     }
   }
   return warnings.length === 0 ? null : warnings.join(' ');
+}
+
+/** The warning to show before sign-out, which erases every local budget and the captures in the invocation queue. */
+export async function describeSignOutLoss(runtime: Runtime): Promise<string | null> {
+  const budgetWarning = await describeUnsentChangeLoss(runtime, runtime.settings.getValue(LOCAL_BUDGETS));
+  const captures = (await runtime.services.invocationQueue.listInvocations()).filter(isCapture);
+  if (captures.length === 0) {
+    return budgetWarning;
+  }
+  const captureWarning = `${formatCount(captures.length, 'payment')} waiting to be imported will be lost.`;
+  return budgetWarning === null ? captureWarning : `${budgetWarning} ${captureWarning}`;
 }
 
 function listLosses(database: Database): string[] {

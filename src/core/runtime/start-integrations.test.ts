@@ -11,6 +11,7 @@ import { setWalletLink } from '../imports/wallet-links';
 import { MUTED_ACTIVITY_KINDS } from '../notifications/activity-notice';
 import { HIDE_BALANCES } from '../settings/display-settings';
 import { NO_BUDGET_CONTENTS } from '../widgets/build-widget-contents';
+import { describeSignOutLoss } from './describe-unsent-change-loss';
 import { signOut } from './sign-out';
 
 let phone;
@@ -122,6 +123,13 @@ describe('sign-out', () => {
     await signOut(phone.runtime);
 
     expect(phone.listNotifications()).toEqual([]);
+  });
+
+  it('warns about the deferred payments', async () => {
+    phone.runtime.state.setState({ session: null });
+    await phone.invocationQueue.dispatchInvocation(createPaymentInvocation(phone));
+
+    expect(await describeSignOutLoss(phone.runtime)).toContain('1 payment waiting to be imported will be lost.');
   });
 
   it('erases the deferred payments', async () => {
