@@ -5,18 +5,17 @@ import type { CalendarDate } from '../../core/dates/calendar-date';
 import { formatDate, getMonthDayPattern } from '../../core/dates/format-date';
 import { formatCount } from '../../core/encoding/format-count';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { createStyles } from '../../ui/create-styles';
 import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, RADIUS, type ColorRole } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useTheme } from '../../ui/use-theme';
+import { EntryMark, MARK_SIZE } from './entry-mark';
+import { isOverdue } from './mark-appearance';
 
 /** Seven columns cannot grow with the text. The agenda has the same content at any size. */
 export const MAX_GRID_FONT_SCALE = 1.3;
 
 const MAX_MARK_COUNT = 3;
-const MARK_SIZE = 6;
 const CONTENT_WIDTH = 40;
 
 interface DayCellProps {
@@ -63,29 +62,6 @@ export function DayCell({ date, entries = [], isToday, isSelected, onSelect }: D
   );
 }
 
-/** A dot for a schedule, a rectangle for a card, and a diamond for either when it is overdue. It is hollow once paid. */
-function EntryMark({ entry, isSelected }: { entry: CalendarEntry; isSelected: boolean }): ReactElement {
-  const styles = useStyles();
-  const { isHidden } = useMoneyFormatter();
-  const color = useTheme().colors[isSelected ? 'onAccent' : getMarkColor(entry, isHidden)];
-  const fill = entry.status === 'paid' ? { borderWidth: 1, borderColor: color } : { backgroundColor: color };
-  return <View style={[styles[isOverdue(entry) ? 'overdue' : entry.kind], fill]} />;
-}
-
-function getMarkColor(entry: CalendarEntry, areBalancesHidden: boolean): ColorRole {
-  if (entry.status === 'paid' || entry.status === 'carriedOver') {
-    return 'textSecondary';
-  }
-  if (isOverdue(entry)) {
-    return 'negative';
-  }
-  return entry.kind === 'schedule' && entry.amount > 0 && !areBalancesHidden ? 'positive' : 'accent';
-}
-
-function isOverdue({ status }: CalendarEntry): boolean {
-  return status === 'missed' || status === 'overdue';
-}
-
 const useStyles = createStyles((colors) => ({
   cell: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   content: {
@@ -99,7 +75,4 @@ const useStyles = createStyles((colors) => ({
   today: { backgroundColor: colors.accentFill },
   selected: { backgroundColor: colors.accent },
   marks: { height: MARK_SIZE, flexDirection: 'row', gap: 3 },
-  schedule: { width: MARK_SIZE, borderRadius: RADIUS.pill },
-  card: { width: MARK_SIZE * 1.75, borderRadius: 1 },
-  overdue: { width: MARK_SIZE, transform: [{ rotate: '45deg' }] },
 }));
