@@ -108,7 +108,7 @@ function listQueries({ accountId, categoryId, transactionId, scheduleId, automat
     [loadScheduleForm, { scheduleId, transactionId: null, startDate: TEST_TODAY }],
     [loadScheduleForm, { scheduleId: null, transactionId, startDate: TEST_TODAY }],
     [getCalendarMonth, TEST_MONTH, TEST_TODAY],
-    [forecastBalances, TEST_TODAY, 90],
+    [forecastBalances, undefined, TEST_TODAY, 90],
     [findCardSummary, accountId, TEST_TODAY],
     [findStatementActivity, accountId, TEST_MONTH],
     [suggestPaymentTransfer, accountId],

@@ -10,63 +10,65 @@ describe('forecastBalances for 30 days from 100.00', () => {
     insertTransaction(budget, { amount: 10000 });
   });
 
-  const listForecasts = () => forecastBalances(budget.database, TEST_TODAY, 30);
+  const listForecasts = () => forecastBalances(budget.database, undefined, TEST_TODAY, 30);
 
-  it('names the first day below zero', () => {
+  it('names the first day below zero', async () => {
     insertSchedule(budget, { recurrence: { frequency: 'weekly' } });
 
-    expect(listForecasts()).toMatchObject([{ shortfallDate: '2027-01-29', endBalance: -15000 }]);
+    expect(await listForecasts()).toMatchObject([{ shortfallDate: '2027-01-29', endBalance: -15000 }]);
   });
 
-  it('finds no shortfall when income arrives on the day of the bill', () => {
+  it('finds no shortfall when income arrives on the day of the bill', async () => {
     insertSchedule(budget, { date: '2027-02-01', amount: -80000 });
     insertSchedule(budget, { date: '2027-02-01', amount: 90000 });
 
-    expect(listForecasts()).toMatchObject([{ shortfallDate: null }]);
+    expect(await listForecasts()).toMatchObject([{ shortfallDate: null }]);
   });
 
-  it('applies a future transaction on its date', () => {
+  it('applies a future transaction on its date', async () => {
     insertTransaction(budget, { date: '2027-01-25', amount: 90000 });
     insertSchedule(budget, { date: '2027-01-20', amount: -20000 });
 
-    expect(listForecasts()).toMatchObject([{ startBalance: 10000, shortfallDate: '2027-01-20', endBalance: 80000 }]);
+    expect(await listForecasts()).toMatchObject([
+      { startBalance: 10000, shortfallDate: '2027-01-20', endBalance: 80000 },
+    ]);
   });
 
-  it('counts an occurrence that is entered ahead once', () => {
+  it('counts an occurrence that is entered ahead once', async () => {
     const date = '2027-01-20';
     insertTransaction(budget, { date, amount: -5000, scheduleId: insertSchedule(budget, { date }) });
 
-    expect(listForecasts()).toMatchObject([{ endBalance: 5000 }]);
+    expect(await listForecasts()).toMatchObject([{ endBalance: 5000 }]);
   });
 
   it.each([
     ['2026-12-16', [{ date: TEST_TODAY }]],
     ['2026-12-15', []],
-  ])('turns a date missed on %s into the steps %j', (date, steps) => {
+  ])('turns a date missed on %s into the steps %j', async (date, steps) => {
     insertSchedule(budget, { date });
 
-    expect(listForecasts()).toMatchObject([{ steps }]);
+    expect(await listForecasts()).toMatchObject([{ steps }]);
   });
 
-  it('moves a transfer between both accounts', () => {
+  it('moves a transfer between both accounts', async () => {
     insertSchedule(budget, {
       amount: -3000,
       payeeId: getTransferPayeeId(budget, insertAccount(budget, { name: 'Savings' })),
     });
 
-    expect(listForecasts()).toMatchObject([{ endBalance: 7000 }, { endBalance: 3000 }]);
+    expect(await listForecasts()).toMatchObject([{ endBalance: 7000 }, { endBalance: 3000 }]);
   });
 
-  it('finds no shortfall on a credit card', () => {
+  it('finds no shortfall on a credit card', async () => {
     insertSchedule(budget, { accountId: insertCreditCard(budget) });
 
-    expect(listForecasts()[1]).toMatchObject({ endBalance: -5000, shortfallDate: null });
+    expect((await listForecasts())[1]).toMatchObject({ endBalance: -5000, shortfallDate: null });
   });
 
-  it('leaves out closed and off-budget accounts', () => {
+  it('leaves out closed and off-budget accounts', async () => {
     insertAccount(budget, { isClosed: true });
     insertAccount(budget, { isOffBudget: true });
 
-    expect(listForecasts()).toHaveLength(1);
+    expect(await listForecasts()).toHaveLength(1);
   });
 });

@@ -14,9 +14,12 @@ import { listScheduleStates } from '../schedules/list-schedule-states';
 import { listPendingDates } from '../schedules/pending-dates';
 import { compareByDate, previewOccurrences } from '../schedules/preview-occurrences';
 import { createSideLister, type ScheduledTransaction } from '../schedules/scheduled-transaction';
+import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 
 /** An older missed date was most likely paid without being linked to its schedule. */
 const MISSED_DAY_COUNT = 30;
+
+const CHUNK_SCHEDULE_COUNT = 25;
 
 type BalanceChange = Pick<ScheduledTransaction, 'id' | 'accountId' | 'date' | 'amount' | 'name' | 'payeeId'>;
 
@@ -41,12 +44,21 @@ export interface AccountForecast {
   shortfallDate: CalendarDate | null;
 }
 
-/** Projects each open on-budget account `dayCount` days ahead, from its schedules and its future-dated transactions. */
-export function forecastBalances(database: Database, today: CalendarDate, dayCount: number): AccountForecast[] {
+/**
+ * Projects each open on-budget account `dayCount` days ahead, from its schedules and its future-dated transactions.
+ * Yields between chunks of schedules, and rejects with `cancelled` after `signal` aborts.
+ */
+export async function forecastBalances(
+  database: Database,
+  signal: AbortSignal | undefined,
+  today: CalendarDate,
+  dayCount: number,
+): Promise<AccountForecast[]> {
   const endDate = addCalendarDays(today, dayCount);
+  const scheduledChanges = await listScheduledChanges(database, signal, today, endDate);
   const enteredChanges = listFutureTransactions(database, today);
   // Inflows come first within a day, so no step is below zero on a day that ends above it.
-  const changes = [...enteredChanges, ...listScheduledChanges(database, today, endDate)]
+  const changes = [...enteredChanges, ...scheduledChanges]
     .filter(({ date }) => date <= endDate)
     .sort((first, second) => compareByDate(first, second) || second.amount - first.amount);
 
@@ -90,13 +102,24 @@ function listFutureTransactions(database: Database, today: CalendarDate): Balanc
 }
 
 /** A recently missed date is still expected, and counts today. */
-function listScheduledChanges(database: Database, today: CalendarDate, endDate: CalendarDate): BalanceChange[] {
+async function listScheduledChanges(
+  database: Database,
+  signal: AbortSignal | undefined,
+  today: CalendarDate,
+  endDate: CalendarDate,
+): Promise<BalanceChange[]> {
   const startDate = addCalendarDays(today, -MISSED_DAY_COUNT);
-  const previews = previewOccurrences(database, {
-    schedules: listScheduleStates(database, today),
-    today,
-    listDates: (schedule) => listPendingDates(schedule, { startDate, endDate }),
-  });
+  const schedules = listScheduleStates(database, today);
+  const previews: ScheduledTransaction[] = [];
+  for (let index = 0; index < schedules.length; index += CHUNK_SCHEDULE_COUNT) {
+    await yieldToEventLoop(signal);
+    const chunkPreviews = previewOccurrences(database, {
+      schedules: schedules.slice(index, index + CHUNK_SCHEDULE_COUNT),
+      today,
+      listDates: (schedule) => listPendingDates(schedule, { startDate, endDate }),
+    });
+    previews.push(...chunkPreviews);
+  }
   return previews.flatMap(createSideLister(database)).map(({ id, accountId, date, amount, payeeId, name }) => ({
     id,
     accountId,

@@ -8,10 +8,13 @@ import { getCalendarMonth } from '../../core/calendar/get-calendar-month';
 import type { CalendarDate } from '../../core/dates/calendar-date';
 import { getDateInMonth } from '../../core/dates/get-date-in-month';
 import { getMonth, type Month } from '../../core/dates/month';
+import { describeError } from '../../core/errors/describe-error';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useBudgetScan } from '../../hooks/use-budget-scan';
 import { useSetting } from '../../hooks/use-setting';
 import { useSyncRefresh } from '../../hooks/use-sync-refresh';
 import { useToday } from '../../hooks/use-today';
+import { ErrorText } from '../../ui/error-text';
 import { IconButton } from '../../ui/icon-button';
 import { RetainedView } from '../../ui/retained-view';
 import { ScrollScreen } from '../../ui/scroll-screen';
@@ -38,7 +41,7 @@ export function CalendarScreen(): ReactElement {
   const month = getMonth(selectedDate);
   const range = useBudgetQuery(getMonthRange, getMonth(today));
   const { entries, totals } = useBudgetQuery(getCalendarMonth, month, today);
-  const forecasts = useBudgetQuery(forecastBalances, today, forecastDayCount);
+  const { data: forecasts = [], error: forecastError } = useBudgetScan(forecastBalances, today, forecastDayCount);
 
   function selectMonth(selectedMonth: Month): void {
     setChosenDate(selectedMonth === getMonth(today) ? null : getDateInMonth(selectedMonth, 1));
@@ -47,7 +50,8 @@ export function CalendarScreen(): ReactElement {
   const details = (
     <>
       <Agenda selectedDate={selectedDate} today={today} entries={entries} />
-      <ForecastSection forecasts={forecasts} dayCount={forecastDayCount} />
+      <ForecastSection forecasts={forecasts} />
+      {forecastError && <ErrorText message={`Can’t show the forecast. ${describeError(forecastError)}`} />}
     </>
   );
   return (

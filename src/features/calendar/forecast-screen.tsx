@@ -6,7 +6,9 @@ import { formatShortDate } from '../../components/describe-due-date';
 import { getDisplayNames } from '../../core/accounts/get-display-names';
 import { getTransactionLabels } from '../../core/accounts/get-transaction-labels';
 import { forecastBalances, type ForecastStep } from '../../core/calendar/forecast-balances';
+import { describeError } from '../../core/errors/describe-error';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useBudgetScan } from '../../hooks/use-budget-scan';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useSetting } from '../../hooks/use-setting';
@@ -23,7 +25,7 @@ import { ForecastSummary } from './forecast-summary';
 
 const DAY_COUNT_OPTIONS = FORECAST_DAY_COUNTS.map((dayCount) => ({ id: String(dayCount), title: `${dayCount} Days` }));
 
-export function ForecastScreen({ accountId }: { accountId: string }): ReactElement {
+export function ForecastScreen({ accountId }: { accountId: string }): ReactElement | null {
   const router = useRouter();
   const today = useToday();
   const { describeAmount } = useMoneyFormatter();
@@ -31,7 +33,11 @@ export function ForecastScreen({ accountId }: { accountId: string }): ReactEleme
   const { dateFormat } = useDisplayPreferences();
   const names = useBudgetQuery(getDisplayNames);
   const [dayCount, setDayCount] = useSetting(FORECAST_DAY_COUNT);
-  const forecast = useBudgetQuery(forecastBalances, today, dayCount).find(({ account }) => account.id === accountId);
+  const { data: forecasts, error } = useBudgetScan(forecastBalances, today, dayCount);
+  if (forecasts === undefined) {
+    return error && <EmptyState title="Can’t show the forecast" message={describeError(error)} />;
+  }
+  const forecast = forecasts.find(({ account }) => account.id === accountId);
   if (forecast === undefined) {
     return <EmptyState title="No forecast" message="Only open on-budget accounts have one." />;
   }

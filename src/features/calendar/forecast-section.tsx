@@ -3,19 +3,20 @@ import type { ReactElement } from 'react';
 import { AmountText } from '../../components/amount-text';
 import { isDebtKind } from '../../core/accounts/account-kind';
 import type { AccountForecast } from '../../core/calendar/forecast-balances';
+import { toDayNumber } from '../../core/dates/day-number';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 
-interface ForecastSectionProps {
-  forecasts: AccountForecast[];
-  dayCount: number;
-}
-
-export function ForecastSection({ forecasts, dayCount }: ForecastSectionProps): ReactElement | null {
+export function ForecastSection({ forecasts }: { forecasts: AccountForecast[] }): ReactElement | null {
   const router = useRouter();
   const { formatAmount, describeAmount } = useMoneyFormatter();
-  return forecasts.length === 0 ? null : (
+  const [firstForecast] = forecasts;
+  if (firstForecast === undefined) {
+    return null;
+  }
+  const dayCount = toDayNumber(firstForecast.endDate) - toDayNumber(firstForecast.startDate);
+  return (
     <Section
       title={`Balances in ${dayCount} Days`}
       footer="From schedules and future transactions. Everyday spending isn’t included."
