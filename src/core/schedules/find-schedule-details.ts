@@ -11,6 +11,8 @@ export interface ScheduleDetails {
   occurrence: ScheduledTransaction | null;
   /** The first pending date, when it precedes `occurrence`. */
   earlierPendingDate: CalendarDate | null;
+  /** The second pending date, unless it is after today. A transaction dated today counts as its payment too. */
+  laterDueDate: CalendarDate | null;
 }
 
 /** Describes the occurrence of `requestedDate` while that is pending, and otherwise the first pending one. */
@@ -31,5 +33,6 @@ export function findScheduleDetails(
     today,
     listDates: () => (date === null ? [] : [date]),
   });
-  return { schedule, occurrence, earlierPendingDate: date === firstDate ? null : firstDate };
+  const [, laterDueDate = null] = listPendingDates(schedule, { endDate: today, limit: 2 });
+  return { schedule, occurrence, earlierPendingDate: date === firstDate ? null : firstDate, laterDueDate };
 }

@@ -30,7 +30,7 @@ interface OccurrenceCardProps {
 
 /** One pending date of a schedule, with the buttons that post or skip it. */
 export function OccurrenceCard({
-  details: { schedule, occurrence, earlierPendingDate },
+  details: { schedule, occurrence, earlierPendingDate, laterDueDate },
   onCommand,
   onEdit,
 }: OccurrenceCardProps): ReactElement {
@@ -78,6 +78,19 @@ export function OccurrenceCard({
     }
   }
 
+  async function postToday(): Promise<void> {
+    const isConfirmed =
+      laterDueDate === null ||
+      (await confirmAction({
+        title: 'Mark the later dates as paid?',
+        message: `A transaction dated today also marks ${formatShortDate(laterDueDate, today, dateFormat)} and any other date up to today as paid. To pay only this date, post it on ${formatShortDate(occurrenceDate, today, dateFormat)}.`,
+        confirmLabel: 'Post Today',
+      }));
+    if (isConfirmed) {
+      await postTransaction(today);
+    }
+  }
+
   function skipDate(): void {
     onCommand('Skipped', (change, scheduleId) => skipOccurrence(change, scheduleId, occurrenceDate));
   }
@@ -101,12 +114,7 @@ export function OccurrenceCard({
         {earlierPendingDate === null && (
           <View style={styles.secondaryActions}>
             {hasAccount && occurrenceDate !== today && (
-              <Button
-                variant="secondary"
-                label="Post Today"
-                onPress={() => postTransaction(today)}
-                style={styles.button}
-              />
+              <Button variant="secondary" label="Post Today" onPress={postToday} style={styles.button} />
             )}
             <Button variant="secondary" label="Skip" onPress={skipDate} style={styles.button} />
           </View>
