@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../hooks/use-services';
+import { useSingleSave } from '../hooks/use-single-save';
 import { DISCARD_CONFIRMATION } from '../ui/discard-confirmation';
 import { ScrollScreen } from '../ui/scroll-screen';
 import { Sheet } from '../ui/sheet';
@@ -30,14 +31,15 @@ export function TextPromptSheet({
   onClose,
 }: TextPromptSheetProps): ReactElement {
   const { confirmAction } = useServices().controls;
+  const saveAndClose = useSingleSave(onClose);
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
 
   function saveText(): void {
     const validationError = validateText?.(text) ?? null;
     setError(validationError);
-    if (validationError === null && onSave(text)) {
-      onClose();
+    if (validationError === null) {
+      saveAndClose(() => onSave(text));
     }
   }
 

@@ -6,6 +6,7 @@ import { deleteCardMapping, findCardError, saveCardMapping, type CardMapping } f
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useServices } from '../../hooks/use-services';
+import { useSingleSave } from '../../hooks/use-single-save';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Button } from '../../ui/button';
 import { DISCARD_CONFIRMATION } from '../../ui/discard-confirmation';
@@ -30,15 +31,14 @@ export function CardMappingSheet({ initialMapping, onClose }: CardMappingSheetPr
   const { budget } = useBudgetSession();
   const { confirmAction } = useServices().controls;
   const runCommand = useUndoableCommand();
+  const saveAndClose = useSingleSave(onClose);
   const [mapping, setMapping] = useState(initialMapping);
   const [error, setError] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const account = useBudgetQuery(listAccounts).find(({ id, isClosed }) => id === mapping.accountId && !isClosed);
 
   function commitAndClose(description: string, command: (change: Change) => void): void {
-    if (runCommand(description, command)) {
-      onClose();
-    }
+    saveAndClose(() => runCommand(description, command) !== null);
   }
 
   function saveMapping(): void {

@@ -22,7 +22,7 @@ export function ImportReviewCard({ review }: { review: ImportReview }): ReactEle
   const styles = useStyles();
   const router = useRouter();
   const runCommand = useUndoableCommand();
-  const discardImport = useDiscardImport();
+  const discardImport = useDiscardImport(runCommand);
   const { formatAmount } = useMoneyFormatter();
   const { dateFormat } = useDisplayPreferences();
   const { record, transaction, settlement, isLocked } = review;

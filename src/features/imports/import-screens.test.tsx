@@ -11,6 +11,7 @@ import {
   readPayments,
   readPendingImports,
 } from '../../../test/support/import-builders';
+import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { renderBankSync } from '../../../test/support/render-bank-sync';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../core/imports/import-preferences';
@@ -155,6 +156,30 @@ describe('Pending Imports', () => {
     expect(await findButton(/^Fuel Stop, .40.00, Groceries/)).toBeOnTheScreen();
   });
 
+  it.each(['Save for Later', 'Approve', 'Discard Import'])(
+    'closes only the editor after a double tap on %s',
+    async (label) => {
+      const { getPathname } = await renderImport();
+      await pressButton(/^Fuel Stop/);
+
+      await pressButtonTwice(label);
+
+      expect(getPathname()).toBe('/pending-imports');
+    },
+  );
+
+  it('submits a pasted message once after a double tap on Import', async () => {
+    const { budget } = await renderImport();
+    await pressButton('Paste Bank Message');
+    await fillField('Message', 'You spent $12.00 at TACO HARBOR with card ending 4410.');
+    const commitListener = jest.fn();
+    budget.lastCommit.subscribe(commitListener);
+
+    await pressButtonTwice('Import');
+
+    expect(commitListener).toHaveBeenCalledTimes(1);
+  });
+
   it('approves without the notes that were cleared', async () => {
     const phone = await renderImport({ notes: 'FUEL STOP 22' });
     await pressButton(/^Fuel Stop/);
@@ -276,6 +301,21 @@ describe('Card & Account Mapping', () => {
     await pressButton('Save');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('saves a mapping once after a double tap', async () => {
+    const { budget } = createImportBudget();
+    await renderApp(budget, '/card-mapping');
+    await pressButton('Add Last Digits');
+    await fillField('Last digits', '4410');
+    await pressButton(/^Account/);
+    await pressButton(/^Checking/);
+    const commitListener = jest.fn();
+    budget.lastCommit.subscribe(commitListener);
+
+    await pressButtonTwice('Save');
+
+    expect(commitListener).toHaveBeenCalledTimes(1);
   });
 
   it('removes a mapping', async () => {

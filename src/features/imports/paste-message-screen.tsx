@@ -6,7 +6,7 @@ import { importBankMessage } from '../../core/imports/import-bank-message';
 import { maskCardNumbers } from '../../core/imports/mask-card-numbers';
 import { MAX_MESSAGE_LENGTH } from '../../core/imports/parse-bank-message';
 import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useServices } from '../../hooks/use-services';
 import { useToday } from '../../hooks/use-today';
 import { Button } from '../../ui/button';
@@ -34,24 +34,27 @@ export function PasteMessageScreen({ initialText }: { initialText: string }): Re
   const [text, setText] = useState(initialText);
   const [date, setDate] = useState(useToday());
   const [error, setError] = useState<string | null>(null);
-  const closeForm = useDiscardConfirmation(text !== initialText);
+  const submitForm = useFormSubmission(text !== initialText);
 
   function changeText(newText: string): void {
     setText(newText);
     setError(newText.length > MAX_MESSAGE_LENGTH ? 'That’s too long. Paste one message at a time.' : null);
   }
 
-  function importMessage(): void {
+  /** Returns null when the form stays open to show an error. */
+  function importMessage(): keyof typeof RESULT_TEXTS | null {
     try {
       const invocationId = deriveId('pasted-message', date, maskCardNumbers(text.trim()));
       const { status } = importBankMessage(budget, { invocationId, text, date });
       if (status === 'ignored' || status === 'repeated') {
-        return setError(RESULT_TEXTS[status]);
+        setError(RESULT_TEXTS[status]);
+        return null;
       }
       showToast(RESULT_TEXTS[status]);
-      closeForm();
+      return status;
     } catch (cause) {
       setError(`Not imported. ${describeError(cause)}`);
+      return null;
     }
   }
 
@@ -80,7 +83,7 @@ export function PasteMessageScreen({ initialText }: { initialText: string }): Re
       <Button
         label="Import"
         isDisabled={text.trim() === '' || text.length > MAX_MESSAGE_LENGTH}
-        onPress={importMessage}
+        onPress={() => submitForm(importMessage)}
       />
     </ScrollScreen>
   );

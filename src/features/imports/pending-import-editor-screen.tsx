@@ -5,11 +5,11 @@ import { getDisplayNames } from '../../core/accounts/get-display-names';
 import { formatRelativeDate, getMonthDayPattern } from '../../core/dates/format-date';
 import { approvePendingImport, editPendingImport } from '../../core/imports/pending-import-commands';
 import { previewPendingImport, type ImportEdits } from '../../core/imports/pending-import-queries';
+import type { RunCommand } from '../../hooks/use-budget-command';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { useServices } from '../../hooks/use-services';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Banner } from '../../ui/banner';
@@ -27,19 +27,26 @@ import { useDiscardImport } from './use-discard-import';
 
 export function PendingImportEditorScreen({ importId }: { importId: string }): ReactElement {
   const styles = useStyles();
-  const { haptics } = useServices();
   const { isHidden } = useMoneyFormatter();
   const runCommand = useUndoableCommand();
-  const discardImport = useDiscardImport();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
   const names = useBudgetQuery(getDisplayNames);
   const [edits, setEdits] = useState<ImportEdits>({});
-  const closeEditor = useDiscardConfirmation(Object.keys(edits).length > 0);
+  const submitForm = useFormSubmission(Object.keys(edits).length > 0);
   // The rules do not depend on the typed notes, so they do not run for each keystroke.
   const { notes, ...previewEdits } = edits;
   const item = useBudgetQuery(previewPendingImport, importId, previewEdits, today);
   const [isClosing, setIsClosing] = useState(false);
+
+  const commitAndClose: RunCommand = (description, command) => {
+    const committedChange = submitForm(() => runCommand(description, command));
+    if (committedChange !== null) {
+      setIsClosing(true);
+    }
+    return committedChange;
+  };
+  const discardImport = useDiscardImport(commitAndClose);
 
   if (item === null) {
     return isClosing ? (
@@ -52,16 +59,8 @@ export function PendingImportEditorScreen({ importId }: { importId: string }): R
   const { payee } = getImportLabels(item, names);
   const problemText = describeProblem(item, isHidden);
 
-  function finishEditing(isSaved: boolean): void {
-    if (isSaved) {
-      haptics.playFeedback('success');
-      setIsClosing(true);
-      closeEditor();
-    }
-  }
-
   function commitEdits(description: string, command: typeof editPendingImport): void {
-    finishEditing(runCommand(description, (change) => command(change, importId, edits)) !== null);
+    commitAndClose(description, (change) => command(change, importId, edits));
   }
 
   return (
@@ -88,11 +87,7 @@ export function PendingImportEditorScreen({ importId }: { importId: string }): R
           names={names}
           onEdit={(newEdits) => setEdits({ ...edits, ...newEdits })}
         />
-        <Button
-          variant="destructive"
-          label="Discard Import"
-          onPress={() => discardImport(record).then(finishEditing)}
-        />
+        <Button variant="destructive" label="Discard Import" onPress={() => discardImport(record)} />
       </ScrollScreen>
       <FormPanel>
         <View style={styles.actions}>

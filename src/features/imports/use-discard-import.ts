@@ -1,7 +1,7 @@
 import type { ImportRecord } from '../../core/imports/import-entry';
 import { discardPendingImport } from '../../core/imports/pending-import-commands';
+import type { RunCommand } from '../../hooks/use-budget-command';
 import { useServices } from '../../hooks/use-services';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
 
 const CONFIRMATION = {
   title: 'Discard this import?',
@@ -10,16 +10,14 @@ const CONFIRMATION = {
   isDestructive: true,
 };
 
-/** Returns a function that resolves with whether the import was discarded. */
-export function useDiscardImport(): (record: ImportRecord) => Promise<boolean> {
+/** Returns a function that discards an import through `runCommand`, and asks first when that cannot be undone. */
+export function useDiscardImport(runCommand: RunCommand): (record: ImportRecord) => Promise<void> {
   const { confirmAction } = useServices().controls;
-  const runCommand = useUndoableCommand();
   return async ({ id, importedId, merchant }) => {
     // Without an imported id no synced row changes, so there is no history entry to undo.
     const isConfirmed = importedId !== null || (await confirmAction(CONFIRMATION));
-    return (
-      isConfirmed &&
-      runCommand(`Discarded ${merchant ?? 'an import'}`, (change) => discardPendingImport(change, id)) !== null
-    );
+    if (isConfirmed) {
+      runCommand(`Discarded ${merchant ?? 'an import'}`, (change) => discardPendingImport(change, id));
+    }
   };
 }

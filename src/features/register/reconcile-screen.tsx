@@ -26,9 +26,8 @@ import { listRegisterTransactions } from '../../core/transactions/list-register-
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetScan } from '../../hooks/use-budget-scan';
 import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useServices } from '../../hooks/use-services';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { Button } from '../../ui/button';
@@ -49,13 +48,12 @@ export function ReconcileScreen({ accountId }: { accountId: string | undefined }
 function ReconcileForm({ account }: { account: Account }): ReactElement {
   const { id: accountId, name, clearedBalance } = account;
   const { budget } = useBudgetSession();
-  const { haptics } = useServices();
   const { dateFormat } = useDisplayPreferences();
   const runCommand = useUndoableCommand();
   const [input, setInput] = useState(() => createAmountInput(clearedBalance));
   const [isKeypadOpen, setIsKeypadOpen] = useState(true);
   const hasTypedBalance = !input.isPrefilled && input.expression !== '';
-  const closeScreen = useDiscardConfirmation(hasTypedBalance);
+  const submitForm = useFormSubmission(hasTypedBalance);
   const lastReconciledDate = useBudgetQuery(findLastReconciledDate, accountId);
   const scan = useBudgetScan(listRegisterTransactions, { accountId, status: 'unreconciled' });
   const preparation = useMutation({ mutationFn: (statement: Statement) => prepareReconciliation(budget, statement) });
@@ -64,20 +62,25 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
 
   function lockTransactions(): void {
     const statement = { accountId, balance: clearedBalance };
-    preparation.mutate(statement, {
-      onSuccess(ids) {
-        const outcome = runCommand(`Reconciled ${name}`, (change) => finishReconciliation(change, statement, ids));
-        if (outcome?.result === 'reconciled') {
-          haptics.playFeedback('success');
-          closeScreen();
-        } else if (outcome !== null) {
-          showRefusal(outcome.result);
-        }
-      },
-    });
+    preparation.mutate(statement, { onSuccess: (ids) => submitForm(() => commitReconciliation(statement, ids)) });
+  }
+
+  function commitReconciliation(statement: Statement, ids: string[]): 'reconciled' | null {
+    const outcome = runCommand(`Reconciled ${name}`, (change) => finishReconciliation(change, statement, ids));
+    if (outcome?.result === 'reconciled') {
+      return outcome.result;
+    }
+    if (outcome !== null) {
+      showRefusal(outcome.result);
+    }
+    return null;
   }
 
   function addAdjustment(amount: Amount): void {
+    // The second tap of a double tap can arrive before the next render, when `amount` is out of date.
+    if (listAccounts(budget.database).find(({ id }) => id === accountId)?.clearedBalance !== clearedBalance) {
+      return;
+    }
     const outcome = runCommand('Added a balance adjustment', (change) =>
       createReconcileAdjustment(change, accountId, amount),
     );

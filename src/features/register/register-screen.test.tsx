@@ -8,6 +8,7 @@ import {
   setPreferences,
 } from '../../../test/support/builders';
 import { insertDailyRows } from '../../../test/support/insert-daily-rows';
+import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget, listMessages, receiveMessages, runCommand } from '../../../test/support/test-budget';
 import { HIDE_BALANCES } from '../../core/settings/display-settings';
@@ -362,6 +363,16 @@ describe('reconciling', () => {
     await pressButton('Done');
 
     await pressButton('Add Adjustment');
+
+    expect(readAccount(budget, accountId).clearedBalance).toBe(9900);
+  });
+
+  it('adds one adjustment after a double tap', async () => {
+    await renderReconcile(10000);
+    await pressKeys('99');
+    await pressButton('Done');
+
+    await pressButtonTwice('Add Adjustment');
 
     expect(readAccount(budget, accountId).clearedBalance).toBe(9900);
   });

@@ -7,8 +7,7 @@ import {
   type ScheduleProblem,
 } from '../../core/schedules/find-schedule-problem';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
-import { useServices } from '../../hooks/use-services';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { SavePanel } from '../../ui/save-panel';
@@ -37,11 +36,10 @@ export function ScheduleEditorScreen({ source }: { source: ScheduleSource }): Re
 }
 
 function ScheduleEditor({ source, initialForm }: { source: ScheduleSource; initialForm: ScheduleForm }): ReactElement {
-  const { haptics } = useServices();
   const runCommand = useUndoableCommand();
   const [form, setForm] = useState(initialForm);
   const [isSaved, setIsSaved] = useState(false);
-  const closeEditor = useDiscardConfirmation(JSON.stringify(form) !== JSON.stringify(initialForm));
+  const submitForm = useFormSubmission(JSON.stringify(form) !== JSON.stringify(initialForm));
   const nameError = useBudgetQuery(findScheduleNameError, form.name, source.scheduleId);
   const problem = useBudgetQuery(findScheduleProblem, toDraft(form), useToday());
   const hint = nameError === null ? describeMissingInput(form) : 'Change the name';
@@ -49,10 +47,10 @@ function ScheduleEditor({ source, initialForm }: { source: ScheduleSource; initi
 
   function saveAndClose(): void {
     const description = source.scheduleId === null ? 'Added schedule' : 'Edited schedule';
-    if (runCommand(description, (change) => saveScheduleForm(change, source, { initialForm, form }))) {
-      haptics.playFeedback('success');
+    if (
+      submitForm(() => runCommand(description, (change) => saveScheduleForm(change, source, { initialForm, form })))
+    ) {
       setIsSaved(true);
-      closeEditor();
     }
   }
 

@@ -8,7 +8,7 @@ import type { CalendarDate } from '../../core/dates/calendar-date';
 import { findScheduleDetails, type ScheduleDetails } from '../../core/schedules/find-schedule-details';
 import { completeSchedule, deleteSchedule } from '../../core/schedules/save-schedule';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useServices } from '../../hooks/use-services';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import type { MenuAction } from '../../ui/controls';
@@ -27,10 +27,10 @@ interface ScheduleScreenProps {
 
 export function ScheduleScreen({ scheduleId, requestedDate }: ScheduleScreenProps): ReactElement {
   const router = useRouter();
-  const { haptics } = useServices();
+  const submitForm = useFormSubmission(false);
   const runCommand = useUndoableCommand();
   const currentDetails = useBudgetQuery(findScheduleDetails, scheduleId, { today: useToday(), requestedDate });
-  // While the screen closes it keeps its content and ignores taps, so a double tap cannot post the following date too.
+  // While the screen closes it keeps its content, instead of showing the following date.
   const [closingDetails, setClosingDetails] = useState<ScheduleDetails | null>(null);
   const details = closingDetails ?? currentDetails;
 
@@ -41,10 +41,8 @@ export function ScheduleScreen({ scheduleId, requestedDate }: ScheduleScreenProp
   const openEditor = (): void => router.navigate({ pathname: '/edit-schedule', params: { scheduleId } });
 
   function commitAndClose(verb: string, command: (change: Change, scheduleId: string) => void): void {
-    if (closingDetails === null && runCommand(`${verb} ${schedule.title}`, (change) => command(change, scheduleId))) {
-      haptics.playFeedback('success');
+    if (submitForm(() => runCommand(`${verb} ${schedule.title}`, (change) => command(change, scheduleId)))) {
       setClosingDetails(details);
-      router.back();
     }
   }
 

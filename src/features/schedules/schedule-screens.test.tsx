@@ -17,6 +17,7 @@ import {
   readAccount,
   setPreferences,
 } from '../../../test/support/builders';
+import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import {
   insertCreditCard,
@@ -105,6 +106,32 @@ describe('a schedule', () => {
     expect(listPostedDates(budget, scheduleId)).toEqual(expectedDates);
   });
 
+  it.each([
+    [true, [TEST_TODAY]],
+    [false, []],
+  ])('with the answer %s to paying later missed dates has the transactions %j', async (answer, expectedDates) => {
+    budget.clock.setToday('2026-12-01');
+    const scheduleId = insertRent();
+    budget.clock.setToday(TEST_TODAY);
+    const { services } = await renderApp(budget, `/schedule?scheduleId=${scheduleId}`);
+    services.controls.confirmAction.mockResolvedValue(answer);
+
+    await pressButton('Post Today');
+
+    expect(listPostedDates(budget, scheduleId)).toEqual(expectedDates);
+  });
+
+  it.each(['Post on Jan 20', 'Skip'])('advances one date and closes once after a double tap on %s', async (label) => {
+    const scheduleId = insertRent({ recurrence: { start: '2027-01-20' } });
+    const { getPathname } = await renderApp(budget, '/schedules');
+    await pressButton(/^Rent/);
+
+    await pressButtonTwice(label);
+
+    expect(readSchedule(budget, scheduleId).nextDate).toBe('2027-02-20');
+    expect(getPathname()).toBe('/schedules');
+  });
+
   it('ignores a linked date that is not an occurrence', async () => {
     await renderApp(budget, `/schedule?scheduleId=${insertRent()}&date=2027-02-16`);
 
@@ -146,6 +173,15 @@ describe('the schedule editor', () => {
       endMode: 'after_n_occurrences',
       endOccurrences: 4,
     });
+  });
+
+  it('creates one schedule after a double tap on Save', async () => {
+    const transactionId = insertTransaction(budget, { payeeId: insertPayee(budget) });
+    await renderApp(budget, `/edit-schedule?transactionId=${transactionId}`);
+
+    await pressButtonTwice('Save');
+
+    expect(listSchedules(budget.database)).toHaveLength(1);
   });
 
   it('saves a deposit range', async () => {
@@ -245,6 +281,7 @@ describe('the Calendar tab', () => {
   ])('with Hide Balances %s shows %i shortfall warning', async (areBalancesHidden, expectedCount) => {
     insertRent({ date: '2027-02-01' });
     const { runtime } = await renderApp(budget, '/calendar');
+    await screen.findByText('Balances in 30 Days');
 
     await act(() => runtime.settings.setValue(HIDE_BALANCES, areBalancesHidden));
 
@@ -255,9 +292,9 @@ describe('the Calendar tab', () => {
     insertRent({ date: '2027-03-01' });
     await renderApp(budget, `/forecast?accountId=${checkingId}`);
 
-    await userEvent.press(screen.getByRole('radio', { name: '60 Days' }));
+    await userEvent.press(await screen.findByRole('radio', { name: '60 Days' }));
 
-    expect(screen.getByLabelText('Rent, Mar 1, −50.00, balance −50.00')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Rent, Mar 1, −50.00, balance −50.00')).toBeOnTheScreen();
   });
 });
 
