@@ -1,5 +1,6 @@
 import type { AccountKind } from '../../core/accounts/account-kind';
 import type { IconSource } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
 
 export const ACCOUNT_KIND_OPTIONS: { id: AccountKind; title: string }[] = [
   { id: 'checking', title: 'Checking' },
@@ -10,9 +11,9 @@ export const ACCOUNT_KIND_OPTIONS: { id: AccountKind; title: string }[] = [
 ];
 
 export const ACCOUNT_KIND_ICONS: Record<AccountKind, IconSource> = {
-  checking: { ios: 'building.columns', material: 'account_balance' },
+  checking: ICONS.bank,
   savings: { ios: 'chart.line.uptrend.xyaxis', material: 'savings' },
-  credit: { ios: 'creditcard', material: 'credit_card' },
+  credit: ICONS.creditCard,
   cash: { ios: 'banknote', material: 'payments' },
   loan: { ios: 'percent', material: 'percent' },
 };

@@ -6,12 +6,8 @@ import { HIDE_BALANCES } from '../../core/settings/display-settings';
 import { useAccountGroups } from '../../hooks/use-account-groups';
 import { useSetting } from '../../hooks/use-setting';
 import type { MenuAction } from '../../ui/controls';
-import type { IconSource } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { ICONS } from '../../ui/icons';
-
-const VISIBLE_ICON: IconSource = { ios: 'eye', material: 'visibility' };
-const HIDDEN_ICON: IconSource = { ios: 'eye.slash', material: 'visibility_off' };
 
 /** The header buttons of the Accounts tab. */
 export function AccountListActions(): ReactElement {
@@ -22,7 +18,7 @@ export function AccountListActions(): ReactElement {
     { title: 'Add Account', icon: ICONS.add, onSelect: () => router.navigate('/edit-account') },
     {
       title: 'Reorder',
-      icon: { ios: 'arrow.up.arrow.down', material: 'swap_vert' },
+      icon: ICONS.reorder,
       onSelect: () => router.navigate('/reorder-accounts'),
     },
   ];
@@ -36,12 +32,12 @@ export function AccountListActions(): ReactElement {
   const importActions: MenuAction[] = [
     {
       title: 'Bank Sync',
-      icon: { ios: 'building.columns', material: 'account_balance' },
+      icon: ICONS.bank,
       onSelect: () => router.navigate('/bank-sync'),
     },
     {
       title: 'Pending Imports',
-      icon: { ios: 'tray.and.arrow.down', material: 'move_to_inbox' },
+      icon: ICONS.inbox,
       onSelect: () => router.navigate('/pending-imports'),
     },
   ];
@@ -49,7 +45,7 @@ export function AccountListActions(): ReactElement {
     <View style={{ flexDirection: 'row' }}>
       <IconButton
         label={areBalancesHidden ? 'Show Balances' : 'Hide Balances'}
-        icon={areBalancesHidden ? HIDDEN_ICON : VISIBLE_ICON}
+        icon={areBalancesHidden ? ICONS.hidden : ICONS.visible}
         onPress={() => setAreBalancesHidden(!areBalancesHidden)}
       />
       <MenuButton label="Manage accounts" sections={[actions, importActions]} />

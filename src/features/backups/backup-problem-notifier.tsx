@@ -6,7 +6,7 @@ import { useSetting } from '../../hooks/use-setting';
 import { showActionToast } from '../../ui/action-toast';
 import { PROBLEM_SUMMARIES } from './backup-status-card';
 
-/** Automatic backups run unseen, so a problem gets a toast when it starts, and at each launch while it lasts. */
+/** Automatic backups have no screen, so a toast reports a problem when it starts and at each later launch. */
 export function BackupProblemNotifier(): null {
   const router = useRouter();
   const pathname = usePathname();

@@ -5,6 +5,7 @@ import type { Backup } from '../../core/backups/internal-backups';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useToday } from '../../hooks/use-today';
 import type { MenuAction } from '../../ui/controls';
+import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { describeBackup } from './describe-backup';
 import type { BackupActions } from './use-backup-actions';
@@ -21,17 +22,17 @@ export function BackupRow({ backup, isEncrypted, actions }: BackupRowProps): Rea
   const { date, time, size } = describeBackup(backup, useToday(), dateFormat);
   const shareAction: MenuAction = {
     title: 'Share',
-    icon: { ios: 'square.and.arrow.up', material: 'share' },
+    icon: ICONS.share,
     onSelect: () => (isEncrypted ? actions.shareWithPassword(backup) : actions.shareWithoutPassword(backup)),
   };
   const plaintextAction: MenuAction = {
     title: 'Share Without Password',
-    icon: { ios: 'lock.open', material: 'lock_open' },
+    icon: ICONS.unlocked,
     onSelect: () => actions.shareWithoutPassword(backup),
   };
   const restoreAction: MenuAction = {
     title: 'Restore as New Budget',
-    icon: { ios: 'clock.arrow.circlepath', material: 'settings_backup_restore' },
+    icon: ICONS.restore,
     onSelect: () => router.navigate({ pathname: '/restore-backup', params: { fileName: backup.fileName } }),
   };
   const sections = [isEncrypted ? [shareAction, plaintextAction] : [shareAction], [restoreAction]];

@@ -12,6 +12,7 @@ import { formatServerAddress } from '../../core/server/format-server-address';
 import { useRuntime, useRuntimeState } from '../../hooks/use-runtime';
 import { useSetting } from '../../hooks/use-setting';
 import { ErrorText } from '../../ui/error-text';
+import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
@@ -74,13 +75,13 @@ export function BudgetLists({ openError, onChoose, onChooseMoved }: BudgetListsP
       <Section>
         <ListRow
           title="Restore from a Backup"
-          icon={{ ios: 'clock.arrow.circlepath', material: 'settings_backup_restore' }}
+          icon={ICONS.restore}
           onPress={() => router.navigate('/restore-backup')}
         />
         <ListRow
           title="Change Server"
           subtitle={formatServerAddress(serverUrl)}
-          icon={{ ios: 'server.rack', material: 'dns' }}
+          icon={ICONS.server}
           onPress={() => router.navigate('/connect')}
         />
         <SignOutRow />

@@ -4,6 +4,7 @@ import { AmountText } from '../../components/amount-text';
 import type { Amount } from '../../core/money/amount';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { Icon } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
 import { SPACING } from '../../ui/theme';
 
 /** An amount before and after an action, or the amount alone when it stays the same. */
@@ -26,7 +27,7 @@ export function AmountChange({ before, after }: { before: Amount; after: Amount 
       style={{ flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', columnGap: SPACING.xs }}
     >
       <AmountText amount={before} variant="secondary" color="textSecondary" />
-      <Icon source={{ ios: 'arrow.forward', material: 'arrow_forward' }} size={14} />
+      <Icon source={ICONS.arrowForward} size={14} />
       {result}
     </View>
   );

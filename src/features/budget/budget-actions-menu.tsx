@@ -75,7 +75,7 @@ export function BudgetActionsMenu({ view, onPrompt, onAction }: BudgetActionsMen
           createAction('Set All Amounts', MENU_ICONS.presets, () =>
             router.navigate({ pathname: '/set-amounts', params }),
           ),
-          createAction('Apply Templates', BUDGET_ICONS.template, () =>
+          createAction('Apply Templates', ICONS.automation, () =>
             router.navigate({ pathname: '/apply-templates', params }),
           ),
           createAction('Month Note', BUDGET_ICONS.note, () => onPrompt(createMonthNotePrompt(view.month))),
@@ -87,7 +87,7 @@ export function BudgetActionsMenu({ view, onPrompt, onAction }: BudgetActionsMen
         [
           newCategoryMenu,
           createAction('New Group', MENU_ICONS.group, () => onPrompt({ type: 'createGroup' })),
-          createAction('Reorder', BUDGET_ICONS.reorder, () => router.navigate('/reorder-categories')),
+          createAction('Reorder', ICONS.reorder, () => router.navigate('/reorder-categories')),
         ],
         [viewOptionsMenu, createAction(`Switch to ${otherType.name}`, MENU_ICONS.budgetType, switchBudgetType)],
       ]}

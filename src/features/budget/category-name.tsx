@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { CategoryView } from '../../core/budget/get-budget-view';
 import { createStyles } from '../../ui/create-styles';
 import { Icon, type IconSource } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
 import { Text, type TextProps } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { BUDGET_ICONS } from './budget-icons';
@@ -11,7 +12,7 @@ export function listCategoryMarks(category: CategoryView): { label: string; icon
   return [
     category.hasCarryover && { label: 'Rolls over', icon: BUDGET_ICONS.rollover },
     category.isExcludedFromSpent && { label: 'Excluded from Spent', icon: BUDGET_ICONS.excluded },
-    category.isHidden && { label: 'Hidden', icon: BUDGET_ICONS.hidden },
+    category.isHidden && { label: 'Hidden', icon: ICONS.hidden },
   ].filter((mark) => mark !== false);
 }
 

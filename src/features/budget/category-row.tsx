@@ -44,7 +44,7 @@ export const CategoryRow = memo(function CategoryRow({
   const selectRow = (): void => (isBudgetable ? actions.openKeypad(id) : actions.openDetails(id));
   const openMenu = (): void => actions.openMenu(id);
   const openMoveMoney = (): void => actions.openMoveMoney(id);
-  // The row is one accessibility element, so a screen reader reaches the pill through the Move Money action.
+  // The row is one accessibility element, so a screen reader reaches `BalancePill` through the Move Money action.
   const pillProps: TouchableProps = {
     role: 'none',
     accessible: false,

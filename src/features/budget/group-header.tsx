@@ -14,7 +14,6 @@ import { Touchable } from '../../ui/touchable';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { PILL_PADDING } from './balance-pill';
 import { getMainFigure, listOptionalFigures, type Figure } from './budget-figures';
-import { BUDGET_ICONS } from './budget-icons';
 import { useIdFlag } from './use-id-flag';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Group Actions' }];
@@ -69,7 +68,7 @@ export const GroupHeader = memo(function GroupHeader({
           >
             {group.name}
           </Text>
-          {group.isHidden && <Icon source={BUDGET_ICONS.hidden} size={14} />}
+          {group.isHidden && <Icon source={ICONS.hidden} size={14} />}
         </View>
         {columnWidth === null ? (
           <AmountText

@@ -5,7 +5,6 @@ import type { MenuAction } from '../../ui/controls';
 import { ICONS } from '../../ui/icons';
 import { MenuSections } from '../../ui/menu-sections';
 import { OverlaySheet } from '../../ui/overlay-sheet';
-import { BUDGET_ICONS } from './budget-icons';
 import type { BudgetPrompt } from './budget-prompt';
 import { useRemovalActions } from './use-removal-actions';
 
@@ -21,7 +20,7 @@ export function GroupMenuSheet({ group, onPrompt, onClose }: GroupMenuSheetProps
   const editActions: MenuAction[] = [
     { title: 'New Category', icon: ICONS.add, onSelect: () => onPrompt({ type: 'createCategory', groupId: group.id }) },
     { title: 'Rename', icon: ICONS.edit, onSelect: () => onPrompt({ type: 'renameGroup', group }) },
-    { title: 'Reorder', icon: BUDGET_ICONS.reorder, onSelect: () => router.navigate('/reorder-categories') },
+    { title: 'Reorder', icon: ICONS.reorder, onSelect: () => router.navigate('/reorder-categories') },
   ];
   return (
     <OverlaySheet title={group.name} onClose={onClose}>

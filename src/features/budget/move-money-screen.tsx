@@ -20,11 +20,11 @@ import { Button } from '../../ui/button';
 import { createStyles } from '../../ui/create-styles';
 import { ErrorText } from '../../ui/error-text';
 import { IconButton } from '../../ui/icon-button';
+import { ICONS } from '../../ui/icons';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { useReadableWidth } from '../../ui/use-readable-width';
-import { BUDGET_ICONS } from './budget-icons';
 import { MoveEndpointRow } from './move-endpoint-row';
 import { useBudgetView } from './use-budget-view';
 
@@ -99,7 +99,7 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
           </View>
           <IconButton
             label="Swap From and To"
-            icon={BUDGET_ICONS.reorder}
+            icon={ICONS.reorder}
             onPress={() => setRoute({ sourceId: targetId, targetId: sourceId })}
           />
         </View>

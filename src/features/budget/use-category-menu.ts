@@ -37,7 +37,7 @@ export function useCategoryMenu(
   const templateActions: MenuAction[] = [
     {
       title: 'Apply Template',
-      icon: BUDGET_ICONS.template,
+      icon: ICONS.automation,
       onSelect: () => router.navigate({ pathname: '/apply-templates', params: { month: view.month, categoryId } }),
     },
     {
@@ -58,7 +58,7 @@ export function useCategoryMenu(
   const progressActions: MenuAction[] = [
     {
       title: 'Show Progress Bar',
-      icon: { ios: 'chart.bar', material: 'bar_chart' },
+      icon: ICONS.chart,
       isChecked: !isBarHidden,
       onSelect: toggleBarHidden,
     },

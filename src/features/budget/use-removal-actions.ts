@@ -4,7 +4,6 @@ import { setCategoryGroupHidden } from '../../core/categories/category-group-com
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import type { MenuAction } from '../../ui/controls';
 import { ICONS } from '../../ui/icons';
-import { BUDGET_ICONS } from './budget-icons';
 import type { BudgetPrompt } from './budget-prompt';
 import { useDeletion } from './use-deletion';
 
@@ -27,7 +26,7 @@ export function useRemovalActions(
   return [
     {
       title: isHidden ? 'Unhide' : 'Hide',
-      icon: isHidden ? BUDGET_ICONS.visible : BUDGET_ICONS.hidden,
+      icon: isHidden ? ICONS.visible : ICONS.hidden,
       onSelect: () => runCommand(`${isHidden ? 'Unhid' : 'Hid'} ${name}`, (change) => setHidden(change, id, !isHidden)),
     },
     { title: 'Delete', icon: ICONS.delete, isDestructive: true, onSelect: requestDeletion },

@@ -1,6 +1,7 @@
 import { COLLAPSED_GROUP_IDS, VIEW_OPTIONS, type ViewOptions } from '../../core/budget/view-settings';
 import { useBudgetSetting, useSetting } from '../../hooks/use-setting';
 import type { MenuAction, Submenu } from '../../ui/controls';
+import { ICONS } from '../../ui/icons';
 
 export function useViewOptionsMenu(groupIds: string[]): Submenu {
   const [options, setOptions] = useSetting(VIEW_OPTIONS);
@@ -16,7 +17,7 @@ export function useViewOptionsMenu(groupIds: string[]): Submenu {
 
   return {
     title: 'View Options',
-    icon: { ios: 'slider.horizontal.3', material: 'tune' },
+    icon: ICONS.options,
     sections: [
       [createLayoutAction('Clean', 'clean'), createLayoutAction('Compact', 'compact')],
       [

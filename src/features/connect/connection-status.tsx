@@ -14,7 +14,7 @@ export function ConnectionStatus({ endpoint: { serverUrl } }: { endpoint: Server
   const color = isEncrypted ? 'positive' : 'warning';
   return (
     <View style={styles.status}>
-      <Icon source={isEncrypted ? ICONS.lock : { ios: 'lock.open', material: 'lock_open' }} color={color} size={16} />
+      <Icon source={isEncrypted ? ICONS.lock : ICONS.unlocked} color={color} size={16} />
       <Text variant="caption" color={color} aria-live="polite" style={styles.text}>
         {isEncrypted ? 'Encrypted' : 'Unencrypted'} connection to {serverUrl}
       </Text>

@@ -5,6 +5,7 @@ import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets';
 import { useRuntimeState } from '../../hooks/use-runtime';
 import { useSetting } from '../../hooks/use-setting';
 import { Button } from '../../ui/button';
+import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
@@ -51,7 +52,7 @@ export function ServerConnectScreen(): ReactElement {
         <ProxyHeadersRow headers={search.proxyHeaders} onChange={search.changeProxyHeaders} />
         <ListRow
           title="Self-Signed Certificates"
-          icon={{ ios: 'questionmark.circle', material: 'help' }}
+          icon={ICONS.help}
           onPress={() => router.navigate('/certificate-help')}
         />
       </Section>

@@ -25,7 +25,7 @@ export function CurrencyScreen(): ReactElement {
   const { currencyCode, moneyFormat, dateFormat } = useDisplayPreferences();
   const firstWeekdayIndex = useBudgetQuery(getFirstWeekdayIndex);
   const hasSymbol = moneyFormat.currencySymbol !== '';
-  // The example is no amount of the budget, so Hide Balances does not mask it.
+  // The example is not budget data, so Hide Balances does not mask it.
   const exampleFormat = { ...moneyFormat, isHidden: false };
 
   function savePreferences(description: string, preferences: Partial<FormatPreferences>): void {

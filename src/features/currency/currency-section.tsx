@@ -22,7 +22,7 @@ export function CurrencySection(): ReactElement {
   const { deviceInfo } = useServices();
   const [serverProfile] = useSetting(SERVER_PROFILE);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const hasScaleRisk =
+  const needsScaleWarning =
     SCALE_FIX.currencyCodes.includes(currencyCode) &&
     serverProfile?.serverVersion !== undefined &&
     !isServerAtLeast(serverProfile.serverVersion, SCALE_FIX.version);
@@ -43,7 +43,7 @@ export function CurrencySection(): ReactElement {
           value={currencyCode || 'None'}
           onPress={() => setIsPickerOpen(true)}
         />
-        {hasScaleRisk && (
+        {needsScaleWarning && (
           <Banner
             tone="warning"
             icon={ICONS.warning}

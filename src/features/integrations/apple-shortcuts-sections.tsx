@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
+import { ICONS } from '../../ui/icons';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { showErrorToast } from '../../ui/show-toast';
@@ -17,7 +18,7 @@ const ACTIONS: ListRowProps[] = [
   {
     title: 'Log Transaction',
     subtitle: '“Log a transaction in Budget”',
-    icon: { ios: 'creditcard', material: 'credit_card' },
+    icon: ICONS.creditCard,
   },
   {
     title: 'Add Transaction',
@@ -32,7 +33,7 @@ const ACTIONS: ListRowProps[] = [
   {
     title: 'Get Account Balance',
     subtitle: '“How much is in Checking in Budget?”',
-    icon: { ios: 'building.columns', material: 'account_balance' },
+    icon: ICONS.bank,
   },
   {
     title: 'Import Bank Message',

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useServices } from '../../hooks/use-services';
+import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
@@ -26,7 +27,7 @@ export function ShortcutsScreen(): ReactElement {
           <ListRow
             title="Share a Bank Message"
             subtitle="Select its text, tap Share and choose Budget."
-            icon={{ ios: 'square.and.arrow.up', material: 'share' }}
+            icon={ICONS.share}
           />
         )}
         <ListRow

@@ -8,6 +8,7 @@ import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useSetting } from '../../hooks/use-setting';
 import { useSyncProblem } from '../../hooks/use-sync-problem';
+import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
@@ -52,7 +53,7 @@ export function MoreScreen(): ReactElement {
       <Section title="Privacy">
         <SwitchRow
           title="Hide Balances"
-          icon={{ ios: 'eye.slash', material: 'visibility_off' }}
+          icon={ICONS.hidden}
           value={areBalancesHidden}
           onValueChange={setAreBalancesHidden}
         />

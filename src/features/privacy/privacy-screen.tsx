@@ -41,7 +41,7 @@ export function PrivacyScreen(): ReactElement {
       <Section footer="Shows ••• instead of amounts in the app, widgets, notifications and shortcuts.">
         <SwitchRow
           title="Hide Balances"
-          icon={{ ios: 'eye.slash', material: 'visibility_off' }}
+          icon={ICONS.hidden}
           value={areBalancesHidden}
           onValueChange={setAreBalancesHidden}
         />
@@ -62,11 +62,7 @@ export function PrivacyScreen(): ReactElement {
         <ErrorText message="App Lock needs a passcode or screen lock. Set one in your phone’s settings first." />
       )}
       <Section title="Always On">
-        <ListRow
-          title="Only Your Server"
-          subtitle="No analytics, and no other connections."
-          icon={{ ios: 'server.rack', material: 'dns' }}
-        />
+        <ListRow title="Only Your Server" subtitle="No analytics, and no other connections." icon={ICONS.server} />
         <ListRow
           title="Not in Phone Backups"
           subtitle="Your budgets and sign-in are left out of this phone’s cloud backup."

@@ -37,7 +37,7 @@ export function ReviewCard({ transaction, onCategorize, onSkip }: ReviewCardProp
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { id, amount, date, notes, importedPayee, parentId } = transaction;
   const origin = [formatRelativeDate(date, today, dateFormat), labels.account, parentId !== null && 'Part of a split'];
-  const remarks = [notes, importedPayee !== labels.payee && importedPayee];
+  const detailTexts = [notes, importedPayee !== labels.payee && importedPayee];
 
   return (
     <View style={styles.card}>
@@ -56,9 +56,9 @@ export function ReviewCard({ transaction, onCategorize, onSkip }: ReviewCardProp
           <Text variant="secondary" color="textSecondary" style={styles.centeredText}>
             {origin.filter(Boolean).join(' · ')}
           </Text>
-          {remarks.some(Boolean) && (
+          {detailTexts.some(Boolean) && (
             <Text variant="secondary" color="textSecondary" numberOfLines={3} style={styles.centeredText}>
-              {remarks.filter(Boolean).join(' · ')}
+              {detailTexts.filter(Boolean).join(' · ')}
             </Text>
           )}
         </View>

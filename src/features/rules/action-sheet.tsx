@@ -26,7 +26,7 @@ export function ActionSheet({ initialAction, onDone, onClose }: ActionSheetProps
       title="Action"
       hasChanges={action !== initialAction}
       error={findActionError(action)}
-      hint={getHint(action)}
+      hint={getActionHint(action)}
       onDone={() => onDone(action)}
       onClose={onClose}
     >
@@ -82,7 +82,7 @@ function replaceTemplate(action: RuleAction, template: string | undefined): Rule
   return { ...action, options: { ...action.options, template } };
 }
 
-function getHint({ op, field, options }: RuleAction): string | undefined {
+function getActionHint({ op, field, options }: RuleAction): string | undefined {
   if (typeof options?.template === 'string') {
     return 'Insert the transaction’s own values, such as {{imported_payee}}, {{notes}} or {{addDays date 2}}. Amounts are in hundredths.';
   }

@@ -53,7 +53,7 @@ export function ConditionSheet({ initialCondition, onDone, onClose }: ConditionS
       title="Condition"
       hasChanges={condition !== initialCondition}
       error={findConditionError(normalizeCondition(condition))}
-      hint={getHint(condition)}
+      hint={getConditionHint(condition)}
       onDone={() => onDone(normalizeCondition(condition))}
       onClose={onClose}
     >
@@ -95,7 +95,7 @@ export function ConditionSheet({ initialCondition, onDone, onClose }: ConditionS
   );
 }
 
-function getHint({ field, op, options }: EditableCondition): string | undefined {
+function getConditionHint({ field, op, options }: EditableCondition): string | undefined {
   if (field === 'amount' && !options?.outflow && !options?.inflow) {
     return 'Enter an outflow as a negative amount.';
   }

@@ -14,12 +14,11 @@ import { useBudgetScan } from '../../hooks/use-budget-scan';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useServices } from '../../hooks/use-services';
 import { Button } from '../../ui/button';
-import type { IconSource } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { useApplyRule } from './use-apply-rule';
 
-const APPLY_ICON: IconSource = { ios: 'wand.and.stars', material: 'auto_fix_high' };
 const INITIAL_ROW_COUNT = 5;
 const PAGE_ROW_COUNT = 20;
 
@@ -84,7 +83,7 @@ function MatchPreview({ rule: { conditions, conditionsOp, actions }, onApply }: 
         <ListRow
           title="Apply to Existing"
           titleColor="accent"
-          icon={APPLY_ICON}
+          icon={ICONS.automation}
           accessory={null}
           onPress={() => onApply(matchIds)}
         />

@@ -12,7 +12,7 @@ import { RestoreChangeRow } from './restore-change-row';
 
 const PAGE_SIZE = 30;
 
-/** What became of this phone's changes in the latest recovery. */
+/** The outcome of this phone's changes in the latest recovery. */
 export function ReplayReportSection(): ReactElement | null {
   const router = useRouter();
   const { controls } = useServices();

@@ -7,7 +7,7 @@ import { RemedyControls } from './remedy-controls';
 
 const APPEARANCES = {
   synced: { icon: ICONS.check, tone: 'positive' },
-  unsent: { icon: { ios: 'arrow.triangle.2.circlepath', material: 'sync' }, tone: 'accent' },
+  unsent: { icon: ICONS.sync, tone: 'accent' },
   offline: { icon: { ios: 'wifi.slash', material: 'cloud_off' }, tone: 'accent' },
   warning: { icon: ICONS.warning, tone: 'warning' },
   error: { icon: ICONS.error, tone: 'negative' },

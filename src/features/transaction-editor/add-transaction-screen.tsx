@@ -19,7 +19,7 @@ import { PayeeSuggestions } from './payee-suggestions';
 import { saveNewTransaction } from './save-transaction-form';
 import { TransactionEditor } from './transaction-editor';
 import {
-  choosePayee,
+  toPayeeEntries,
   createTransactionForm,
   hasPayee,
   toPayeeChoice,
@@ -71,7 +71,7 @@ export function AddTransactionScreen({ parameters }: { parameters: LinkParameter
         <PayeeSuggestions
           coordinates={coordinates}
           selectedId={form.payee.payeeId}
-          onSelect={(payeeId) => setEntries((current) => ({ ...current, ...choosePayee(toPayeeChoice(payeeId)) }))}
+          onSelect={(payeeId) => setEntries((current) => ({ ...current, ...toPayeeEntries(toPayeeChoice(payeeId)) }))}
           onRequestLocation={
             nearbyPayees.status === 'needsPermission' ? () => nearbyPayees.setIsEnabled(true) : undefined
           }

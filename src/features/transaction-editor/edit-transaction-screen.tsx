@@ -69,12 +69,12 @@ function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): Rea
 
   const createRuleAction: MenuAction = {
     title: 'Create Rule',
-    icon: { ios: 'wand.and.stars', material: 'auto_fix_high' },
+    icon: ICONS.automation,
     onSelect: () => router.navigate({ pathname: '/edit-rule', params: { transactionId } }),
   };
   const scheduleAction: MenuAction = {
     title: hasSchedule ? 'View Schedule' : 'Create Schedule',
-    icon: { ios: 'calendar', material: 'calendar_month' },
+    icon: ICONS.calendar,
     // A schedule is a full screen, so it replaces this sheet instead of opening above it.
     onSelect: () =>
       hasSchedule
@@ -93,7 +93,7 @@ function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): Rea
       />
       <TransactionEditor
         form={form}
-        blocker={current === null ? `This ${noun} was deleted` : undefined}
+        formError={current === null ? `This ${noun} was deleted` : undefined}
         extraRow={
           initial.form.isReconciled && (
             <SwitchRow

@@ -7,6 +7,7 @@ import type { Month } from '../../core/dates/month';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { createStyles } from '../../ui/create-styles';
 import { Icon } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
@@ -54,7 +55,7 @@ function ImpactRow({ impact, showsMonth }: { impact: CategoryImpact; showsMonth:
       </Text>
       <View style={[styles.row, isLargeText && styles.wrappingRow]}>
         <AmountText amount={oldAmount} variant="secondary" color="textSecondary" />
-        <Icon source={{ ios: 'arrow.forward', material: 'arrow_forward' }} size={14} />
+        <Icon source={ICONS.arrowForward} size={14} />
         <AmountText amount={newAmount} variant="headline" color={newAmount < 0 ? 'negative' : 'positive'} />
       </View>
     </View>

@@ -20,7 +20,7 @@ export interface ParsedLink {
 /** Returns null when `text` is not a valid value. */
 type ParseParameter = (text: string, database: Database) => FormEntries | null;
 
-/** A later date in a link is taken for an error. */
+/** A later date in a link is rejected. */
 const MAX_LINK_DATE = '2099-12-31';
 
 const PARAMETERS: [name: string, fieldName: string, parse: ParseParameter][] = [

@@ -14,13 +14,13 @@ import type { TransactionForm } from './transaction-form';
 
 interface SaveBarProps {
   form: TransactionForm;
-  blocker: string | null;
+  formError: string | null;
   onAssignRemainder: () => void;
   onSave: () => void;
 }
 
 /** Save, and beside it the reason why it is disabled. A split's remainder is also the button that assigns it. */
-export function SaveBar({ form, blocker, onAssignRemainder, onSave }: SaveBarProps): ReactElement {
+export function SaveBar({ form, formError, onAssignRemainder, onSave }: SaveBarProps): ReactElement {
   const styles = useStyles();
   const { moneyFormat } = useDisplayPreferences();
   const remainder = calculateRemainder(form);
@@ -28,14 +28,14 @@ export function SaveBar({ form, blocker, onAssignRemainder, onSave }: SaveBarPro
   const isOverTotal = Math.sign(remainder) !== Math.sign(getFieldAmount(form.amount));
   return (
     <View style={styles.bar}>
-      {blocker !== null && (
+      {formError !== null && (
         <View style={styles.reason}>
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.text}>
-            {blocker}
+            {formError}
           </Text>
         </View>
       )}
-      {blocker === null && remainder !== 0 && (
+      {formError === null && remainder !== 0 && (
         <Touchable aria-live="polite" onPress={onAssignRemainder} style={[styles.reason, styles.remainder]}>
           <Text
             variant="secondary"
@@ -53,7 +53,7 @@ export function SaveBar({ form, blocker, onAssignRemainder, onSave }: SaveBarPro
       <Button
         label="Save"
         maxFontScale={MAX_BAR_FONT_SCALE}
-        isDisabled={blocker !== null || remainder !== 0}
+        isDisabled={formError !== null || remainder !== 0}
         onPress={onSave}
         style={styles.button}
       />

@@ -16,7 +16,7 @@ import { useReadableWidth } from '../../ui/use-readable-width';
 import { isAmountFieldEmpty, type AmountField } from './amount-field';
 import { AmountHeader } from './amount-header';
 import { EntryKeypad } from './entry-keypad';
-import { findSaveBlocker } from './find-save-blocker';
+import { findFormError } from './find-form-error';
 import { SaveBar } from './save-bar';
 import { SplitLineRow } from './split-line-row';
 import {
@@ -40,7 +40,7 @@ const CONTENT_STYLE = { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg
 interface TransactionEditorProps {
   form: TransactionForm;
   /** Disables Save whatever the form holds. */
-  blocker?: string;
+  formError?: string;
   /** Shown between the amount and the cards. */
   header?: ReactNode;
   /** The last row of the notes card. */
@@ -53,7 +53,7 @@ interface TransactionEditorProps {
 /** The page that Add Transaction and Edit Transaction share. */
 export function TransactionEditor({
   form,
-  blocker,
+  formError,
   header,
   extraRow,
   footer,
@@ -126,7 +126,7 @@ export function TransactionEditor({
   const saveBar = (
     <SaveBar
       form={form}
-      blocker={blocker ?? findSaveBlocker(formToSave, names)}
+      formError={formError ?? findFormError(formToSave, names)}
       onAssignRemainder={() => setFields(assignRemainder(form))}
       onSave={() => onSave(formToSave)}
     />

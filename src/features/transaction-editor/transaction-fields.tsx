@@ -13,7 +13,7 @@ import { Section } from '../../ui/section';
 import { SPACING } from '../../ui/theme';
 import { getFieldLabels } from './get-field-labels';
 import { PayeeChoicePicker } from './payee-choice-picker';
-import { choosePayee, type FormEntries, type TransactionForm } from './transaction-form';
+import { toPayeeEntries, type FormEntries, type TransactionForm } from './transaction-form';
 
 type PickerName = 'payee' | 'category' | 'account';
 
@@ -77,7 +77,7 @@ export function TransactionFields({
           payee={form.payee}
           accountId={form.accountId}
           allowsTransfers={!isSplit}
-          onSelect={(payee) => onChange(choosePayee(payee))}
+          onSelect={(payee) => onChange(toPayeeEntries(payee))}
           onClose={closePicker}
         />
       )}

@@ -48,7 +48,7 @@ export function hasPayee({ payeeId, newPayeeName }: PayeeChoice): boolean {
   return payeeId !== null || newPayeeName !== null;
 }
 
-export function choosePayee(payee: PayeeChoice): FormEntries {
+export function toPayeeEntries(payee: PayeeChoice): FormEntries {
   return { payee, areNotesFinal: false };
 }
 

@@ -5,9 +5,9 @@ import { ICONS } from '../../../ui/icons';
 
 const TABS: TabNavigatorProps['tabs'] = [
   { name: 'budget', title: 'Budget', icon: { ios: 'envelope', material: 'mail' } },
-  { name: 'accounts', title: 'Accounts', icon: { ios: 'building.columns', material: 'account_balance' } },
-  { name: 'calendar', title: 'Calendar', icon: { ios: 'calendar', material: 'calendar_month' } },
-  { name: 'reports', title: 'Reports', icon: { ios: 'chart.bar', material: 'bar_chart' } },
+  { name: 'accounts', title: 'Accounts', icon: ICONS.bank },
+  { name: 'calendar', title: 'Calendar', icon: ICONS.calendar },
+  { name: 'reports', title: 'Reports', icon: ICONS.chart },
   { name: 'more', title: 'More', icon: ICONS.more },
 ];
 

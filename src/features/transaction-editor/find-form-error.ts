@@ -5,7 +5,7 @@ import { evaluateAmountField, isAmountFieldEmpty } from './amount-field';
 import { MAX_NOTES_LENGTH, type TransactionForm } from './transaction-form';
 
 /** Why the form cannot be saved, in few enough words to fit beside Save. A split's remainder is reported separately. */
-export function findSaveBlocker(form: TransactionForm, names: DisplayNames): string | null {
+export function findFormError(form: TransactionForm, names: DisplayNames): string | null {
   const rows = [form, ...form.lines];
   const payees = rows.flatMap((row) => row.payee ?? []);
   const payeeIds = payees.flatMap(({ payeeId }) => payeeId ?? []);
