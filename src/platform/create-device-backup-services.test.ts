@@ -104,7 +104,7 @@ describe('directoryAccess', () => {
     expect(await createServices('ios').directoryAccess.pickDirectory()).toBeNull();
   });
 
-  it('rejects a directory without lasting access', async () => {
+  it('rejects a directory without persistent access', async () => {
     pickDirectory.mockResolvedValue({ uri: DIRECTORY.uri, bookmarkStatus: 'error', bookmarkError: 'denied' });
 
     await expect(createServices('android').directoryAccess.pickDirectory()).rejects.toThrow('denied');

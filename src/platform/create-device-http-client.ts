@@ -54,7 +54,7 @@ function sendUncachedRequest(request: HttpRequest): Promise<HttpResponse> {
   return fetchHttpClient.sendRequest({ ...request, headers: { ...request.headers, 'Cache-Control': 'no-store' } });
 }
 
-/** Connects to the origin of a failed request, without its headers or body, to see whether the certificate failed it. */
+/** Connects to the origin of a failed request, without its headers or body, to detect an untrusted certificate. */
 async function findCertificateError(
   nativeModule: PinnedHttpModule,
   { url, signal }: HttpRequest,

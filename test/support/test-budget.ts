@@ -4,8 +4,6 @@ import { openNodeSqliteConnection } from '../../dev/node/open-node-sqlite-connec
 import { applyMessages } from '../../src/core/changes/apply-messages';
 import { createBudget, notifyCommit } from '../../src/core/changes/budget';
 import { commitChange } from '../../src/core/changes/commit-change';
-import { listLoggedMessages } from '../../src/core/changes/message-log';
-import { EPOCH_TIMESTAMP } from '../../src/core/crdt/timestamp';
 import { openDatabase } from '../../src/core/database/open-database';
 import { prepareSnapshot } from '../../src/core/sync/prepare-snapshot';
 import { createCryptoProvider } from '../../src/platform/create-crypto-provider';
@@ -40,7 +38,9 @@ export function runCommand(budget, command) {
 }
 
 export function listMessages(budget) {
-  return listLoggedMessages(budget.database, EPOCH_TIMESTAMP, Number.MAX_SAFE_INTEGER);
+  return budget.database.selectRows(
+    'SELECT timestamp, dataset, "row", "column", value FROM messages_crdt ORDER BY timestamp',
+  );
 }
 
 /** Applies `messages` as a sync does. */

@@ -2,6 +2,7 @@ import type { Budget } from '../changes/budget';
 import type { Change } from '../changes/change';
 import { commitChange } from '../changes/commit-change';
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { toCalendarDate, type CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
@@ -72,7 +73,7 @@ function isBalanced(database: Database, { accountId, balance }: Statement): bool
 function lockTransactions(change: Change, { accountId }: Statement, transactionIds: string[]): void {
   const clearedRows = change.database.selectRows<{ id: string }>(
     `SELECT id FROM client_live_transactions
-     WHERE id IN (SELECT value FROM json_each(?)) AND +accountId = ? AND isCleared = 1`,
+     WHERE id IN (${VALUE_LIST_SQL}) AND +accountId = ? AND isCleared = 1`,
     [JSON.stringify(transactionIds), accountId],
   );
   const clearedIds = clearedRows.map((row) => row.id);

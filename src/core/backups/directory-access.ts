@@ -14,6 +14,6 @@ export interface DirectoryAccess {
   copyFile(directory: BackupDirectory, path: string, fileName: string): Promise<string>;
   /** Does nothing when the file does not exist. */
   deleteFile(directory: BackupDirectory, fileReference: string): Promise<void>;
-  /** Gives up the lasting permission for `directory`. */
+  /** Releases the persistent permission for `directory`. */
   releaseDirectory(directory: BackupDirectory): Promise<void>;
 }

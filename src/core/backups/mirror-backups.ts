@@ -20,7 +20,7 @@ interface MirrorContext {
   source: BackupSource;
 }
 
-/** Copies the `backups` that the backup directory lacks, and after that prunes it. Returns what prevented it. */
+/** Copies the `backups` that the backup directory lacks, and then prunes it. Returns the problem, if any. */
 export async function mirrorBackups(context: MirrorContext, backups: Backup[]): Promise<BackupProblem | null> {
   const { services, settings, source } = context;
   const storedDirectory = settings.getValue(BACKUP_DIRECTORY);

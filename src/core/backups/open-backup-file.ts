@@ -7,7 +7,7 @@ import { BUDGET_FILE_NAMES, METADATA_FILE_NAME, type ExportServices } from './ex
 import { withTemporaryDirectory } from './with-temporary-directory';
 import type { ZipEntry } from './zip-archiver';
 
-/** A zip that is known to hold a budget, with what it takes to unpack it. */
+/** A zip that is known to hold a budget, with the parameters for unpacking it. */
 export interface BackupFile {
   zipPath: string;
   /** The directory of the two entries, with its trailing slash. Empty for the root of the zip. */
@@ -47,7 +47,7 @@ export async function openBackupFile(
   try {
     return await withUnpackedBackup(services, archive, (directory) => readUnpackedBackup(services, archive, directory));
   } catch {
-    // The zip libraries do not reliably tell a wrong password from damage.
+    // The zip libraries do not reliably distinguish a wrong password from a corrupt file.
     return { status: databaseEntry.isEncrypted ? 'passwordRequired' : 'notABackup' };
   }
 }

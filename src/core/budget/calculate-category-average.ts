@@ -1,7 +1,7 @@
 import { getMonthInputs, type BudgetTableName } from '../changes/month-inputs';
 import type { Database } from '../database/database';
 import { addMonths, listMonths, toStoredMonth, type Month } from '../dates/month';
-import { sumAmounts, type Amount } from '../money/amount';
+import { roundAmount, sumAmounts, type Amount } from '../money/amount';
 import { getBudgetTable, getBudgetType } from './budget-type';
 
 interface AverageWindow {
@@ -47,8 +47,8 @@ export function createAverageCalculator(
     if (total === 0) {
       return 0;
     }
-    // Actual rounds a half towards positive infinity. Adding 0 turns -0 into 0.
-    return Math.round(total / countActiveMonths(categoryId)) + 0;
+    // Actual rounds a half towards positive infinity.
+    return roundAmount(total / countActiveMonths(categoryId));
   };
 }
 

@@ -1,6 +1,7 @@
 import { deserializeValue, type Message } from '../crdt/message';
 import type { Timestamp } from '../crdt/timestamp';
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { maintainDerivedData } from './maintain-derived-data';
 import { getLatestTimestamp, logMessages } from './message-log';
 import { updateSyncState } from './sync-state';
@@ -77,7 +78,7 @@ function removeSupersededCells(
 ): void {
   const loggedCells = database.selectRows<{ row: string; column: string; timestamp: Timestamp }>(
     `SELECT "row", "column", max(timestamp) AS timestamp FROM messages_crdt
-     WHERE dataset = ? AND "row" IN (SELECT value FROM json_each(?)) AND +timestamp >= ?
+     WHERE dataset = ? AND "row" IN (${VALUE_LIST_SQL}) AND +timestamp >= ?
      GROUP BY "row", "column"
      HAVING count(*) > 1`,
     [dataset, JSON.stringify([...cellsByRow.keys()]), earliestTimestamp],

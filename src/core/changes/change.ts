@@ -1,6 +1,7 @@
 import { serializeValue } from '../crdt/message';
 import type { Timestamp } from '../crdt/timestamp';
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import type { SqlValue } from '../database/sqlite-connection';
 import type { DeletableTableName, SyncedTableName, SyncedTables } from '../database/synced-tables';
 import { toCalendarDate, type CalendarDate } from '../dates/calendar-date';
@@ -66,7 +67,7 @@ export class Change {
   writeRows<Table extends SyncedTableName>(table: Table, rows: readonly (RowValues<Table> & { id: string })[]): void {
     const columns = [...new Set(['id', ...rows.flatMap((row) => Object.keys(row))])];
     const storedRows = this.database.selectRows<StoredRow>(
-      `SELECT ${columns.join()} FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`,
+      `SELECT ${columns.join()} FROM ${table} WHERE id IN (${VALUE_LIST_SQL})`,
       [JSON.stringify(rows.map((row) => row.id))],
     );
     const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));

@@ -8,7 +8,7 @@ import { getSyncState } from './sync-state';
 // The clock's state is the latest logged timestamp that is not future-dated. If the clock followed a future-dated
 // message, every later edit would be future-dated too, and none could be sent.
 
-/** A timestamp is future-dated only when both the device and the server say so, because the device may be behind. */
+/** A timestamp is future-dated only when it is ahead of both clocks, because the device clock may be behind. */
 function readClock(database: Database, deviceTime: number): { nodeId: string; futureBoundary: Timestamp } {
   const { nodeId, serverTime } = getSyncState(database);
   return { nodeId, futureBoundary: getFutureBoundary(Math.max(deviceTime, serverTime ?? 0)) };

@@ -1,7 +1,8 @@
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL, type SqlCondition } from '../database/sql-condition';
 import { toStoredMonth } from '../dates/month';
 import { invalidateAllMonthInputs, invalidateMonthInputs, updateCachedSums } from './month-inputs';
-import { addToStoredSums, type TransactionFilter } from './stored-sums';
+import { addToStoredSums } from './stored-sums';
 import type { CellsByRow } from './write-cells';
 
 /** The columns of `transactions` that the sums depend on. */
@@ -16,8 +17,6 @@ const SUMMED_COLUMNS = [
   'parent_id',
   'tombstone',
 ];
-
-const ID_LIST_SQL = 'SELECT value FROM json_each(?)';
 
 /** Runs `writeRows`, and keeps the stored sums and the cached month inputs equal to a full recalculation. */
 export function maintainDerivedData(
@@ -49,14 +48,14 @@ export function maintainDerivedData(
   }
 }
 
-function replaceSums(database: Database, filter: TransactionFilter, writeRows: () => void): void {
+function replaceSums(database: Database, filter: SqlCondition, writeRows: () => void): void {
   updateCachedSums(database, addToStoredSums(database, filter, -1));
   writeRows();
   updateCachedSums(database, addToStoredSums(database, filter, 1));
 }
 
 /** Includes split children, because a child is live only while its parent is. */
-function filterByTransactions(database: Database, cellsByRow: CellsByRow): TransactionFilter {
+function filterByTransactions(database: Database, cellsByRow: CellsByRow): SqlCondition {
   const transactionIds: string[] = [];
   const otherIds: string[] = [];
   cellsByRow.forEach((cells, id) => {
@@ -65,23 +64,23 @@ function filterByTransactions(database: Database, cellsByRow: CellsByRow): Trans
   });
   // A message for any column can create the parent of children that have already arrived.
   const absentRows = database.selectRows<{ value: string }>(
-    `${ID_LIST_SQL} WHERE NOT EXISTS (SELECT 1 FROM transactions t WHERE t.id = value)`,
+    `${VALUE_LIST_SQL} WHERE NOT EXISTS (SELECT 1 FROM transactions t WHERE t.id = value)`,
     [JSON.stringify(otherIds)],
   );
   const idsJson = JSON.stringify(transactionIds.concat(absentRows.map((row) => row.value)));
   return {
-    sql: `id IN (${ID_LIST_SQL} UNION ALL SELECT id FROM transactions WHERE parent_id IN (${ID_LIST_SQL}))`,
+    sql: `id IN (${VALUE_LIST_SQL} UNION ALL SELECT id FROM transactions WHERE parent_id IN (${VALUE_LIST_SQL}))`,
     parameters: [idsJson, idsJson],
   };
 }
 
 /** An account affects the category sums only when its row is created or its `offbudget` value changes. */
-function filterByReclassifiedAccounts(database: Database, cellsByRow: CellsByRow): TransactionFilter {
+function filterByReclassifiedAccounts(database: Database, cellsByRow: CellsByRow): SqlCondition {
   const existingIds = new Set(database.selectRows<{ id: string }>('SELECT id FROM accounts').map((row) => row.id));
   const accountIds = [...cellsByRow]
     .filter(([accountId, cells]) => cells.has('offbudget') || !existingIds.has(accountId))
     .map(([accountId]) => accountId);
-  return { sql: `accountId IN (${ID_LIST_SQL})`, parameters: [JSON.stringify(accountIds)] };
+  return { sql: `accountId IN (${VALUE_LIST_SQL})`, parameters: [JSON.stringify(accountIds)] };
 }
 
 function listBudgetRowMonths(
@@ -90,7 +89,7 @@ function listBudgetRowMonths(
   rowIds: string[],
 ): number[] {
   return database
-    .selectRows<{ month: number }>(`SELECT DISTINCT month FROM ${table} WHERE id IN (${ID_LIST_SQL})`, [
+    .selectRows<{ month: number }>(`SELECT DISTINCT month FROM ${table} WHERE id IN (${VALUE_LIST_SQL})`, [
       JSON.stringify(rowIds),
     ])
     .map((row) => row.month);

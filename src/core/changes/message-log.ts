@@ -46,10 +46,3 @@ function removeLoggedMessages(database: Database, messages: readonly Message[]):
   const loggedTimestamps = new Set(loggedRows.map((row) => row.timestamp));
   return loggedRows.length === 0 ? messages : messages.filter((message) => !loggedTimestamps.has(message.timestamp));
 }
-
-export function listLoggedMessages(database: Database, after: Timestamp, maxMessageCount: number): Message[] {
-  return database.selectRows<Message>(
-    'SELECT timestamp, dataset, "row", "column", value FROM messages_crdt WHERE timestamp > ? ORDER BY timestamp LIMIT ?',
-    [after, maxMessageCount],
-  );
-}

@@ -1,6 +1,7 @@
 import type { Message } from '../crdt/message';
 import { EPOCH_TIMESTAMP, type Timestamp } from '../crdt/timestamp';
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 
 export interface OutboxMessage extends Message {
   historyEntryId: number;
@@ -48,7 +49,7 @@ export function listOutboxTimestamps(database: Database): Timestamp[] {
 }
 
 export function removeFromOutbox(database: Database, messages: readonly Message[]): void {
-  database.runStatement('DELETE FROM client_outbox WHERE timestamp IN (SELECT value FROM json_each(?))', [
+  database.runStatement(`DELETE FROM client_outbox WHERE timestamp IN (${VALUE_LIST_SQL})`, [
     JSON.stringify(messages.map((message) => message.timestamp)),
   ]);
 }

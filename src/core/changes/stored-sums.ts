@@ -1,13 +1,7 @@
 import type { Database } from '../database/database';
-import type { SqlValue } from '../database/sqlite-connection';
+import type { SqlCondition } from '../database/sql-condition';
 import type { Month } from '../dates/month';
 import type { Amount } from '../money/amount';
-
-/** A condition on `client_live_transactions`. */
-export interface TransactionFilter {
-  sql: string;
-  parameters: SqlValue[];
-}
 
 export interface CategorySum {
   month: Month;
@@ -16,8 +10,11 @@ export interface CategorySum {
   amount: Amount;
 }
 
-/** Adds (`sign` 1) or subtracts (`sign` -1) the matching transactions. Returns the category sums that changed. */
-export function addToStoredSums(database: Database, filter: TransactionFilter, sign: 1 | -1): CategorySum[] {
+/**
+ * Adds (`sign` 1) or subtracts (`sign` -1) the rows of `client_live_transactions` that match `filter`. Returns the
+ * category sums that changed.
+ */
+export function addToStoredSums(database: Database, filter: SqlCondition, sign: 1 | -1): CategorySum[] {
   // The unary plus makes SQLite group after filtering, instead of walking an index of the whole table.
   database.runStatement(
     `INSERT INTO client_account_sums (account_id, balance, cleared_balance, leaf_balance)

@@ -1,4 +1,4 @@
-import { getLowerBoundTimestamp, getNextTimestamp, getTimestampTime } from './timestamp';
+import { getNextTimestamp } from './timestamp';
 
 const NODE_ID = '0123456789abcdef';
 const TIME = Date.parse('2027-01-07T12:34:56.789Z');
@@ -20,12 +20,12 @@ describe('getNextTimestamp', () => {
   ])('%s', (_title, latestPrefix, expectedPrefix) => {
     expect(getNextTimestamp(`${latestPrefix}-ffffffffffffffff`, TIME, NODE_ID)).toBe(`${expectedPrefix}-${NODE_ID}`);
   });
-});
 
-describe('getTimestampTime', () => {
-  it('parses every millisecond of a second exactly', () => {
-    const times = Array.from({ length: 1000 }, (_, index) => TIME + index);
+  it('keeps the exact millisecond of a later timestamp', () => {
+    const isoTimes = Array.from({ length: 1000 }, (_, index) => new Date(TIME + index).toISOString());
 
-    expect(times.map((time) => getTimestampTime(getLowerBoundTimestamp(time)))).toEqual(times);
+    const timestamps = isoTimes.map((isoTime) => getNextTimestamp(`${isoTime}-0000-${NODE_ID}`, TIME, NODE_ID));
+
+    expect(timestamps).toEqual(isoTimes.map((isoTime) => `${isoTime}-0001-${NODE_ID}`));
   });
 });

@@ -1,5 +1,8 @@
 import type { SqlValue } from './sqlite-connection';
 
+/** A subquery for `IN (…)`. Its parameter is a JSON array, so lists of any length share a prepared statement. */
+export const VALUE_LIST_SQL = 'SELECT value FROM json_each(?)';
+
 /** A boolean SQL expression and the values of its placeholders. */
 export interface SqlCondition {
   sql: string;

@@ -1,8 +1,7 @@
 import type { RowChange } from '../changes/change';
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import type { IntegrityViolation } from './undo-refusal';
-
-const ID_LIST_SQL = 'SELECT value FROM json_each(?)';
 
 /** A transfer has a live counterpart that links back and mirrors it, and no category unless it crosses the budget. */
 const BROKEN_TRANSFERS_SQL = `
@@ -10,7 +9,7 @@ const BROKEN_TRANSFERS_SQL = `
   FROM transactions t
     LEFT JOIN payees payee ON payee.id = t.description
     LEFT JOIN transactions other ON other.id = t.transferred_id
-  WHERE t.id IN (${ID_LIST_SQL}) AND +t.tombstone = 0
+  WHERE t.id IN (${VALUE_LIST_SQL}) AND +t.tombstone = 0
     AND (t.transferred_id IS NOT NULL OR (payee.transfer_acct IS NOT NULL AND t.isParent = 0))
     AND (
       t.isParent = 0 AND other.tombstone = 0 AND other.transferred_id = t.id
@@ -24,7 +23,7 @@ const BROKEN_SPLITS_SQL = `
     (SELECT json_group_array(id) FROM transactions WHERE id = t.id OR parent_id = t.id) AS rowIdsJson
   FROM transactions t
     LEFT JOIN transactions line ON line.parent_id = t.id AND +line.isChild = 1 AND +line.tombstone = 0
-  WHERE t.id IN (${ID_LIST_SQL})
+  WHERE t.id IN (${VALUE_LIST_SQL})
   GROUP BY t.id
   HAVING CASE WHEN t.isParent = 1 AND t.tombstone = 0
     THEN sum(line.amount) IS NOT t.amount
@@ -41,7 +40,7 @@ export function listRelatedTransactionIds(database: Database, rowChanges: readon
     .map(({ previousValue }) => previousValue);
   const currentLinkIds = database
     .selectRows<{ parent_id: string | null; transferred_id: string | null }>(
-      `SELECT parent_id, transferred_id FROM transactions WHERE id IN (${ID_LIST_SQL})`,
+      `SELECT parent_id, transferred_id FROM transactions WHERE id IN (${VALUE_LIST_SQL})`,
       [JSON.stringify(changedIds)],
     )
     .flatMap((row) => [row.parent_id, row.transferred_id]);

@@ -1,6 +1,7 @@
 import type { RowChange } from '../changes/change';
 import { getWritableColumns } from '../changes/writable-columns';
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import type { DeletableTableName, SyncedTableName } from '../database/synced-tables';
 import type { IntegrityViolation } from './undo-refusal';
 
@@ -61,7 +62,7 @@ function selectViolations(
   const rows = database.selectRows<{ sourceId: string; targetId: string }>(
     `SELECT source.id AS sourceId, target.id AS targetId
      FROM ${sourceTable} source JOIN ${targetTable} target ON ${conditionSql}
-     WHERE ${changedSide}.id IN (SELECT value FROM json_each(?)) AND +target.tombstone = 1
+     WHERE ${changedSide}.id IN (${VALUE_LIST_SQL}) AND +target.tombstone = 1
        ${mergedTargetSql === undefined ? '' : `AND NOT EXISTS (${mergedTargetSql})`}`,
     [JSON.stringify(changedIds)],
   );

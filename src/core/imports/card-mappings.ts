@@ -61,9 +61,9 @@ export function findCardError(database: Database, card: Card, previousCard: Card
     return `Enter a name of up to ${MAX_CARD_NAME_LENGTH} characters.`;
   }
   const mappingId = getCardMappingId(card);
-  const isTaken =
+  const isDuplicate =
     mappingId !== getCardMappingId(previousCard) && findSharedEntity(database, CARD_MAPPING, mappingId) !== null;
-  return isTaken ? 'This card is already mapped.' : null;
+  return isDuplicate ? 'This card is already mapped.' : null;
 }
 
 /** Also moves the card's pending imports to the account, where they may match a transaction. */

@@ -1,4 +1,5 @@
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { addCalendarDays, type CalendarDate } from '../dates/calendar-date';
 import type { ImportEntry } from './import-entry';
 import { IS_PENDING_SQL, selectEntries, storeEntries } from './stored-entries';
@@ -19,7 +20,7 @@ export function copyImportEntries(source: Database, target: Database, today: Cal
   const selectIds = (database: Database, table: string): Set<string | null> =>
     new Set(
       database
-        .selectRows<{ id: string }>(`SELECT id FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [idsJson])
+        .selectRows<{ id: string }>(`SELECT id FROM ${table} WHERE id IN (${VALUE_LIST_SQL})`, [idsJson])
         .map((row) => row.id),
     );
   const sourceIds = selectIds(source, 'client_live_transactions');

@@ -11,7 +11,7 @@ export interface ImportDownload {
   records: ImportRecord[];
 }
 
-/** What a download says about the records that it does not contain. */
+/** What a download implies about the records that it does not contain. */
 export interface DownloadCoverage {
   recordIds: Set<string>;
   /** The records that an earlier download also had. None of them replaces a withdrawn record. */

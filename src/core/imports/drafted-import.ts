@@ -2,7 +2,7 @@ import { deriveId } from '../changes/row-id';
 import type { RuleResult } from '../transactions/rule-result';
 import type { ImportEntry, ImportRecord } from './import-entry';
 
-/** An entry on its way through the pipeline, with the transaction that it would save. */
+/** An entry that the pipeline is processing, with the transaction that it would save. */
 export interface DraftedImport {
   entry: ImportEntry;
   draft: RuleResult;

@@ -228,7 +228,7 @@ describe('matching', () => {
     expect(readPayments(phone).map(({ importedId }) => importedId)).toEqual(['A1', 'A2']);
   });
 
-  it('follows a bank that changes an id', async () => {
+  it('matches a record whose id the bank has changed', async () => {
     const phone = createImportBudget({ isAutomatic: true });
     await importBankRecords(phone, { transactionId: 'OLD' });
 

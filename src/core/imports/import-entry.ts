@@ -7,7 +7,7 @@ export const IMPORT_SOURCES = ['message', 'tap', 'wallet', 'bank'] as const;
 
 export type ImportSource = (typeof IMPORT_SOURCES)[number];
 
-/** Tells the wallet's ids from a bank's in `transactions.financial_id`. */
+/** Distinguishes the wallet's ids from a bank's in `transactions.financial_id`. */
 export const WALLET_ID_PREFIX = 'wallet:';
 
 /** One payment as one source reports it. */
@@ -42,7 +42,7 @@ export interface ImportChoices {
   amount?: Amount;
 }
 
-/** A record and what became of it on this phone. */
+/** A record and its processing state on this phone. */
 export interface ImportEntry {
   record: ImportRecord;
   choices: ImportChoices;

@@ -1,4 +1,5 @@
 import type { Change } from '../changes/change';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import type { Flag } from '../database/synced-tables';
 import { createRuleRunner, type RunRules } from '../transactions/run-rules-on-draft';
 import { createImportDrafter, type DraftImport } from './create-import-drafter';
@@ -71,7 +72,7 @@ function matchById(run: PipelineRun, items: DraftedImport[]): DraftedImport[] {
   const rows = change.database.selectRows<{ id: string; acct: string; financial_id: string | null; isLive: Flag }>(
     `SELECT id, acct, financial_id, EXISTS (SELECT 1 FROM client_live_transactions WHERE id = t.id) AS isLive
      FROM transactions t
-     WHERE id IN (SELECT value FROM json_each(?)) OR financial_id IN (SELECT value FROM json_each(?))
+     WHERE id IN (${VALUE_LIST_SQL}) OR financial_id IN (${VALUE_LIST_SQL})
      ORDER BY isLive DESC`,
     [
       JSON.stringify(items.map((item) => item.newTransactionId)),
@@ -145,7 +146,7 @@ function linkToTransaction(
   fillTransaction(change, item.entry, transactionId, draftImport);
   const review = applyRecord(change, record, item.draft, transactionId);
   const entry: ImportEntry = { ...item.entry, status: 'saved', transactionId, review };
-  // A record with a new id takes over from the hold that it settles.
+  // A record with a new id replaces the hold that it settles.
   change.database.runStatement(
     "UPDATE client_imports SET status = 'merged', review = NULL WHERE transaction_id = ? AND source = ?",
     [transactionId, record.source],

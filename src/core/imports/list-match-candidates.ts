@@ -1,4 +1,5 @@
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import type { Flag } from '../database/synced-tables';
 import { addCalendarDays, fromStoredDate, toStoredDate, type CalendarDate } from '../dates/calendar-date';
 import type { RuleResult } from '../transactions/rule-result';
@@ -31,7 +32,7 @@ const CANDIDATE_TRANSACTIONS_SQL = `
     SELECT id AS transactionId, accountId, amount, date, importedId, importedPayee AS merchant, isCleared,
       IFNULL(payeeId, (${LINE_PAYEE_ID_SQL})) AS payeeId
     FROM client_live_transactions t
-    WHERE accountId IN (SELECT value FROM json_each(?)) AND amount IN (SELECT value FROM json_each(?))
+    WHERE accountId IN (${VALUE_LIST_SQL}) AND amount IN (${VALUE_LIST_SQL})
       AND date BETWEEN ? AND ? AND isStartingBalance IS NOT 1
       AND (isChild = 0 OR (SELECT financial_id FROM transactions WHERE id = parentId) IS NULL))
   ORDER BY +transactionId`;
@@ -46,14 +47,12 @@ export function listMatchCandidates(database: Database, drafts: RuleResult[]): M
     JSON.stringify(list),
   );
   const rows = database.selectRows<TransactionRow>(CANDIDATE_TRANSACTIONS_SQL, [...lists, ...range.map(toStoredDate)]);
-  const savedEntries = selectEntries(
-    database,
-    "+status = 'saved' AND transaction_id IN (SELECT value FROM json_each(?))",
-    [JSON.stringify(rows.map((row) => row.transactionId))],
-  );
+  const savedEntries = selectEntries(database, `+status = 'saved' AND transaction_id IN (${VALUE_LIST_SQL})`, [
+    JSON.stringify(rows.map((row) => row.transactionId)),
+  ]);
   const pendingEntries = selectEntries(
     database,
-    `+account_id IN (SELECT value FROM json_each(?)) AND amount IN (SELECT value FROM json_each(?))
+    `+account_id IN (${VALUE_LIST_SQL}) AND amount IN (${VALUE_LIST_SQL})
      AND date BETWEEN ? AND ? AND ${IS_PENDING_SQL}`,
     [...lists, ...range],
   );

@@ -12,7 +12,7 @@ describe('parseBankMessage', () => {
     expect(parseBankMessage({ title, text }, { currencyCode })).toEqual(expected);
   });
 
-  it('tells the merchant from a wallet’s name and the amount from the balance', () => {
+  it('distinguishes the merchant from a wallet’s name and the amount from the balance', () => {
     const payment = parseText('Rs 310 spent from Meal wallet, card xx5521 at Tiffin Box. Bal Rs 2750', 'INR');
 
     expect(payment).toMatchObject({ amount: -31000, cardSuffix: '5521', merchant: 'Tiffin Box' });
@@ -78,7 +78,7 @@ describe('parseBankMessage', () => {
   });
 
   it.each(['1', '1 ', '$1 ', 'x', '*', 'at ', 'card 123 ', '1,', 'A\n'])(
-    'answers quickly for %j repeated',
+    'returns quickly for %j repeated',
     (fragment) => {
       const text = 'Spent $5 '.padEnd(MAX_MESSAGE_LENGTH, fragment);
       const startUsage = process.cpuUsage();

@@ -62,17 +62,17 @@ export function parseBankMessage(
 
   // A merchant's name can contain any keyword.
   const payee = findNamedMerchant(report, false);
-  const prose = blankRanges(foldedReport, payee === null ? [] : [payee]);
+  const reportWithoutPayee = blankRanges(foldedReport, payee === null ? [] : [payee]);
   const getSuffix = (kind: NumberSuffix['kind']): string | null =>
     suffixes.find((suffix) => suffix.kind === kind)?.digits ?? null;
   const startsWithAmount = !/\p{L}/u.test(report.slice(titleText.length, amount.startIndex));
   const isCardReceipt =
     report[amount.startIndex - 1] === '\n' &&
     amount.endIndex === report.length &&
-    hasKeyword(prose, keywords.CARD_WORDS);
+    hasKeyword(reportWithoutPayee, keywords.CARD_WORDS);
   const isPurchaseLayout = getSuffix('card') !== null || isCardReceipt || (startsWithAmount && payee !== null);
-  const sign = findSign(prose, amount) ?? (isPurchaseLayout ? -1 : null);
-  if (sign === null || isNotice(prose) || (amount.currencyCode === null && suffixes.length === 0)) {
+  const sign = findSign(reportWithoutPayee, amount) ?? (isPurchaseLayout ? -1 : null);
+  if (sign === null || isNotice(reportWithoutPayee) || (amount.currencyCode === null && suffixes.length === 0)) {
     return null;
   }
 
@@ -140,23 +140,24 @@ function choosePaymentAmount(
   );
 }
 
-function isNotice(prose: string): boolean {
-  const isCancelled = hasKeyword(prose, keywords.CANCELLATIONS) && !hasKeyword(prose, keywords.REVERSALS);
-  return isCancelled || hasKeyword(prose, keywords.NOTICES, keywords.OFFERS_AND_TOTALS);
+function isNotice(reportWithoutPayee: string): boolean {
+  const isCancelled =
+    hasKeyword(reportWithoutPayee, keywords.CANCELLATIONS) && !hasKeyword(reportWithoutPayee, keywords.REVERSALS);
+  return isCancelled || hasKeyword(reportWithoutPayee, keywords.NOTICES, keywords.OFFERS_AND_TOTALS);
 }
 
 /** The first direction keyword describes the user's account, as in "debited from … and credited to …". */
-function findSign(prose: string, amount: MessageAmount): 1 | -1 | null {
-  if (hasKeyword(prose, keywords.REVERSALS)) {
+function findSign(reportWithoutPayee: string, amount: MessageAmount): 1 | -1 | null {
+  if (hasKeyword(reportWithoutPayee, keywords.REVERSALS)) {
     return 1;
   }
   if (amount.sign !== null) {
     return amount.sign;
   }
-  const inflowIndex = prose.search(keywords.INFLOWS);
-  const outflowIndex = prose.search(keywords.OUTFLOWS);
+  const inflowIndex = reportWithoutPayee.search(keywords.INFLOWS);
+  const outflowIndex = reportWithoutPayee.search(keywords.OUTFLOWS);
   if (inflowIndex !== -1 && (outflowIndex === -1 || inflowIndex <= outflowIndex)) {
     return 1;
   }
-  return outflowIndex !== -1 || hasKeyword(prose, keywords.PAYMENTS) ? -1 : null;
+  return outflowIndex !== -1 || hasKeyword(reportWithoutPayee, keywords.PAYMENTS) ? -1 : null;
 }

@@ -125,7 +125,7 @@ describe('approving', () => {
 });
 
 describe('discarding', () => {
-  it('lasts across a later sync', async () => {
+  it('persists across a later sync', async () => {
     const phone = await createPhoneWithImport();
     runOnPendingImport(phone, discardPendingImport);
 

@@ -2,6 +2,7 @@ import type { Budget } from '../changes/budget';
 import type { Change } from '../changes/change';
 import type { CommittedChange } from '../changes/commit-change';
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { AppError } from '../errors/app-error';
 import { preventReimport } from '../preferences/prevent-reimport';
 import { learnCategories } from '../rules/learn-categories';
@@ -38,9 +39,7 @@ export function approveAllPendingImports(budget: Budget): Promise<CommittedChang
     description: 'Approved imports',
     runChunk(change, chunk, draftImport) {
       const importIds = JSON.stringify(chunk.map(({ record }) => record.id));
-      const entries = selectEntries(database, `id IN (SELECT value FROM json_each(?)) AND ${AWAITS_APPROVAL_SQL}`, [
-        importIds,
-      ]);
+      const entries = selectEntries(database, `id IN (${VALUE_LIST_SQL}) AND ${AWAITS_APPROVAL_SQL}`, [importIds]);
       return approveEntries(change, entries, draftImport);
     },
   });

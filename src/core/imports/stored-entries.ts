@@ -1,6 +1,7 @@
 import type { Change } from '../changes/change';
 import type { ClientTables } from '../database/client-tables';
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import type { SqlValue } from '../database/sqlite-connection';
 import { toFlag } from '../database/synced-tables';
 import type { ImportEntry } from './import-entry';
@@ -35,7 +36,7 @@ export function selectEntries(database: Database, conditionSql: string, paramete
 }
 
 export function listEntriesById(database: Database, importIds: readonly string[]): ImportEntry[] {
-  return selectEntries(database, 'id IN (SELECT value FROM json_each(?))', [JSON.stringify(importIds)]);
+  return selectEntries(database, `id IN (${VALUE_LIST_SQL})`, [JSON.stringify(importIds)]);
 }
 
 export function findEntry(database: Database, importId: string): ImportEntry | null {

@@ -108,7 +108,7 @@ describe('an account of another provider', () => {
     expect((await syncProvider('goCardless', data, httpStatus)).account.status).toBe(status);
   });
 
-  it('is left alone when this app does not know the provider', async () => {
+  it('is skipped when this app does not know the provider', async () => {
     expect(await syncProvider('futureBank', {})).toMatchObject({ request: undefined, account: { status: null } });
   });
 });

@@ -23,6 +23,11 @@ export function negateAmount(amount: Amount): Amount {
   return 0 - amount;
 }
 
+/** Adding 0 turns the -0 that `Math.round` returns for a small negative number into 0. */
+export function roundAmount(amount: number): number {
+  return Math.round(amount) + 0;
+}
+
 export function sumAmounts<Item>(items: readonly Item[], getAmount: (item: Item) => Amount): Amount {
   let total = 0;
   for (const item of items) {

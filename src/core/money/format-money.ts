@@ -24,7 +24,7 @@ const NARROW_NO_BREAK_SPACE = '\u202f';
 const LEFT_TO_RIGHT_MARK = '\u200e';
 const ARABIC_SCRIPT_PATTERN = /[\u0600-\u06ff\ufb50-\ufdff]/;
 
-/** The one place where an amount becomes text. */
+/** Formats an amount for display. Screens, labels, widgets and notifications all use it. */
 export function formatMoney(amount: Amount, format: MoneyFormat, options: FormatMoneyOptions = {}): string {
   if (format.isHidden) {
     return HIDDEN_AMOUNT_TEXT;

@@ -90,7 +90,7 @@ function extractMarker(text: string, pattern: RegExp): { codes: string[]; remain
   return { codes, remainder: codes.length > 0 ? text.replace(pattern, '') : text };
 }
 
-/** Among words, only a currency marker or cents tell an amount from the number in "Route 9 Diner". */
+/** Among words, only a currency marker or cents distinguish an amount from the number in "Route 9 Diner". */
 function isPartOfName({ numberText, markerCodes, prefix, suffix }: AmountCandidate): boolean {
   return markerCodes.length === 0 && /\p{L}/u.test(prefix + suffix) && !/[.,]\d\d$/.test(numberText);
 }

@@ -16,7 +16,7 @@ const WHOLE_UNIT_CURRENCY_CODES = ['CLP', 'COP', 'HUF', 'IDR', 'ISK', 'PYG', 'TZ
 /** No grouping, groups of three, or Indian lakh grouping. All separators of one number are the same. */
 const INTEGER_PART_PATTERN = /^(\d*|[1-9]\d{0,2}([.,' ])\d{3}(\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})$/;
 
-/** Parses digits with group and decimal separators of any locale. `options` decides only what the text leaves open. */
+/** Parses digits with group and decimal separators of any locale. `options` only resolves ambiguous text. */
 export function parseNumberText(text: string, options: AmountTextOptions): AmountEvaluation | { status: 'ambiguous' } {
   const role = getLastSeparatorRole(text, options);
   if (role === 'ambiguous') {

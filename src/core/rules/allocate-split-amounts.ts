@@ -1,5 +1,4 @@
-import { sumAmounts, type Amount } from '../money/amount';
-import { roundAmount } from './get-field-changes';
+import { roundAmount, sumAmounts, type Amount } from '../money/amount';
 import { getSplitIndex, isFiniteNumber, type RuleAction } from './rule';
 
 const PERCENT_TOLERANCE = 1e-9;

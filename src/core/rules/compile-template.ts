@@ -6,7 +6,7 @@ export type TemplateVariables = Record<string, unknown>;
 /** Returns null when a helper rejects its arguments. */
 export type RenderTemplate = (variables: TemplateVariables) => string | null;
 
-/** Returns null when `source` is invalid. Like Actual, this finds out by rendering it without variables. */
+/** Returns null when `source` is invalid. Like Actual, this validates it by rendering it without variables. */
 export function compileTemplate(source: string): RenderTemplate | null {
   // Few budgets have a template, so the compiler is loaded on first use and not at launch. Rules run synchronously,
   // which excludes `import()`.

@@ -1,14 +1,9 @@
-import { isValidAmount } from '../money/amount';
+import { isValidAmount, roundAmount } from '../money/amount';
 import { isDateValue } from './compile-condition';
 import { isFiniteNumber } from './rule';
 import type { RuleField } from './rule-fields';
 import type { RuleLookups } from './rule-lookups';
 import type { RuleTransaction } from './rule-transaction';
-
-/** Adding 0 turns the -0 that `Math.round` returns for a small negative number into 0. */
-export function roundAmount(amount: number): number {
-  return Math.round(amount) + 0;
-}
 
 /** The changes that set `field` to `value`. A value that no transaction can hold changes nothing. */
 export function getFieldChanges(field: RuleField, value: unknown, lookups: RuleLookups): Partial<RuleTransaction> {

@@ -90,14 +90,14 @@ describe('learnCategories', () => {
     expect(saveAndLearn(budget, { payeeId, categoryId })).toMatchObject([{ id }]);
   });
 
-  it('obeys the budget preference', () => {
+  it('creates no rule when learning is off for the budget', () => {
     const { budget, payeeId, categoryId } = createHistory();
     setPreferences(budget, { 'learn-categories': 'false' });
 
     expect(saveAndLearn(budget, { payeeId, categoryId })).toEqual([]);
   });
 
-  it('obeys the setting of the payee', () => {
+  it('creates no rule when learning is off for the payee', () => {
     const { budget, payeeId, categoryId } = createHistory();
     runCommand(budget, (change) => change.updateRow('payees', payeeId, { learn_categories: 0 }));
 

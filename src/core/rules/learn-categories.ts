@@ -1,4 +1,5 @@
 import type { Change } from '../changes/change';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { addCalendarDays, fromStoredDate, isCalendarDate, toStoredDate } from '../dates/calendar-date';
 import { getPreference } from '../preferences/preferences';
 import type { Rule } from './rule';
@@ -16,11 +17,9 @@ interface SampleRow {
   categoryId: string | null;
 }
 
-const ID_LIST_SQL = 'SELECT value FROM json_each(?)';
-
 const EDITED_ROWS_SQL = `
   SELECT id, date, payeeId, categoryId FROM client_live_transactions
-  WHERE id IN (${ID_LIST_SQL} UNION SELECT id FROM transactions WHERE parent_id IN (${ID_LIST_SQL}))
+  WHERE id IN (${VALUE_LIST_SQL} UNION SELECT id FROM transactions WHERE parent_id IN (${VALUE_LIST_SQL}))
     AND categoryId IS NOT NULL AND (SELECT learn_categories FROM payees WHERE id = payeeId) = 1
   ORDER BY date`;
 
@@ -30,7 +29,7 @@ const LATEST_ROWS_SQL = `
       ROW_NUMBER() OVER (PARTITION BY payeeId ORDER BY date DESC, sortOrder DESC, id) AS position
     FROM client_live_transactions
     WHERE date BETWEEN ? AND ? AND isParent = 0
-      AND unmappedPayeeId IN (SELECT id FROM payee_mapping WHERE targetId IN (${ID_LIST_SQL}))
+      AND unmappedPayeeId IN (SELECT id FROM payee_mapping WHERE targetId IN (${VALUE_LIST_SQL}))
       AND (SELECT closed FROM accounts WHERE id = accountId) = 0
   ) WHERE position <= ${SAMPLE_SIZE}`;
 
@@ -42,14 +41,14 @@ export function learnCategories(change: Change, transactionIds: readonly string[
   if (getPreference(change.database, 'learn-categories') === 'false') {
     return;
   }
-  const categoryIdsByPayeeId = findUsualCategories(change, transactionIds);
+  const categoryIdsByPayeeId = findMajorityCategories(change, transactionIds);
   if (categoryIdsByPayeeId.size > 0) {
     const rules = listRules(change.database).filter(isPayeeCategoryRule);
     categoryIdsByPayeeId.forEach((categoryId, payeeId) => saveCategoryRule(change, rules, payeeId, categoryId));
   }
 }
 
-function findUsualCategories({ database, today }: Change, transactionIds: readonly string[]): Map<string, string> {
+function findMajorityCategories({ database, today }: Change, transactionIds: readonly string[]): Map<string, string> {
   const idsJson = JSON.stringify(transactionIds);
   const editedRows = database.selectRows<SampleRow>(EDITED_ROWS_SQL, [idsJson, idsJson]);
   const editedIds = new Set(editedRows.map((row) => row.id));

@@ -1,4 +1,5 @@
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import type { Flag } from '../database/synced-tables';
 import type { Rule } from './rule';
 import { parseRuleRow, type RuleRow } from './rule-row';
@@ -18,7 +19,7 @@ export function listRules(database: Database): Rule[] {
 
 /** The live rules among `ruleIds`. */
 export function listRulesByIds(database: Database, ruleIds: readonly string[]): Rule[] {
-  const rows = database.selectRows<RuleRow>(`${LIVE_RULES_SQL} AND id IN (SELECT value FROM json_each(?))`, [
+  const rows = database.selectRows<RuleRow>(`${LIVE_RULES_SQL} AND id IN (${VALUE_LIST_SQL})`, [
     JSON.stringify(ruleIds),
   ]);
   return parseRuleRows(database, rows);

@@ -5,7 +5,7 @@ import { followSameOriginRedirects } from './follow-same-origin-redirects';
 import type { HttpClient, HttpRequest, HttpResponse } from './http-client';
 import type { ProxyHeader } from './proxy-headers';
 
-/** What it takes to reach a server, before any login. */
+/** The connection parameters of a server, without a token. */
 export interface ServerEndpoint extends Pick<HttpRequest, 'trustedFingerprint'> {
   /** Without a trailing slash. It may have a path. */
   serverUrl: string;

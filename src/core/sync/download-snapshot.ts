@@ -74,7 +74,7 @@ function decryptSnapshot(
   try {
     return cryptoProvider.decryptBytes(key.bytes, toEncryptedData(bytes, encryptMeta));
   } catch (cause) {
-    // The key has passed the server's test, so the bytes are at fault.
+    // The key has passed the server's test, so the download is corrupt.
     throw new AppError('corruptDownload', `Could not decrypt the ${bytes.length} bytes of the snapshot`, { cause });
   }
 }

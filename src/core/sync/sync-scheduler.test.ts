@@ -23,7 +23,7 @@ describe('SyncScheduler', () => {
     expect(attemptTimes).toEqual([0, 5, 15, 35, 75, 155, 315, 615, 915]);
   });
 
-  it('waits as long as a rate limit asks', async () => {
+  it('waits for the delay that a rate limit specifies', async () => {
     const { scheduler, attemptTimes } = createFailingScheduler('tooManyRequests', { retryAfterSeconds: 40 });
 
     await scheduler.syncNow();

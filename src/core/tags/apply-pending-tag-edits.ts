@@ -34,8 +34,8 @@ function writeTagRow(change: Change, { previousName, name, color }: TagEdit): vo
 
   if (namedRow !== undefined) {
     // A deleted row has the name, or another device has used it since the request. That row becomes the tag.
-    const revivedValues = { tombstone: 0, description: null, color: color ?? renamedRow?.color ?? null } as const;
-    change.updateRow('tags', namedRow.id, namedRow.tombstone === 0 ? { color } : revivedValues);
+    const restoredValues = { tombstone: 0, description: null, color: color ?? renamedRow?.color ?? null } as const;
+    change.updateRow('tags', namedRow.id, namedRow.tombstone === 0 ? { color } : restoredValues);
     if (renamedRow !== undefined) {
       change.deleteRow('tags', renamedRow.id);
     }

@@ -132,7 +132,7 @@ describe('applyPendingTagEdits', () => {
     expect(listTags(budget.database)).toMatchObject([{ id, color: BLUE }]);
   });
 
-  it('revives a deleted row', () => {
+  it('restores a deleted row', () => {
     const id = insertTag(budget, { name: 'trip', color: BLUE, isDeleted: true });
     requestCreation(budget, 'trip');
 

@@ -9,7 +9,7 @@ import type { Transaction } from './transaction';
 import { findTransaction } from './transaction-queries';
 import { updateTransaction } from './update-transaction';
 
-/** The fields that a reconciliation or a split's parent fixes. */
+/** The fields that are read-only on a reconciled transaction or a split line. */
 const BALANCE_FIELDS = ['accountId', 'date', 'amount', 'isCleared', 'isReconciled'] as const;
 
 export interface AppliedActions {
@@ -57,13 +57,13 @@ function createActionRunner(
 }
 
 function isProtected({ database }: Change, transaction: Transaction, result: RuleResult): boolean {
-  const isFixed = (row: Transaction | null): boolean => row !== null && (row.isReconciled || row.parentId !== null);
+  const isReadOnly = (row: Transaction | null): boolean => row !== null && (row.isReconciled || row.parentId !== null);
   const changesBalance = result.isDeleted || BALANCE_FIELDS.some((field) => result[field] !== transaction[field]);
   const changesCounterpart =
     transaction.transferId !== null && (changesBalance || result.payeeId !== transaction.payeeId);
   return (
-    (changesBalance && isFixed(transaction)) ||
-    (changesCounterpart && isFixed(findTransaction(database, transaction.transferId)))
+    (changesBalance && isReadOnly(transaction)) ||
+    (changesCounterpart && isReadOnly(findTransaction(database, transaction.transferId)))
   );
 }
 

@@ -56,7 +56,7 @@ export async function listFilteredTransactions(
        WHERE date BETWEEN ? AND ? AND ${condition.sql} ORDER BY ${REGISTER_ORDER_SQL}`,
       [...bounds, ...condition.parameters],
     );
-    // SQL cannot tell a tag from a longer tag or an escaped one.
+    // SQL cannot distinguish a tag from a longer tag or an escaped one.
     return rows
       .filter((row) => tag === undefined || parseTags(row.allNotes).includes(tag))
       .filter((row) => missingField !== 'tag' || parseTags(row.allNotes).length === 0);

@@ -45,13 +45,13 @@ describe('mergeTransactions', () => {
     expect(readTransaction(importedRowId)).toMatchObject({ importedId: 'K9', scheduleId: 'rent' });
   });
 
-  it("gives moved split lines the kept row's date and status", () => {
-    const keptFields = { date: '2027-01-12', isCleared: true };
-    const keptId = insertRow({ ...keptFields, importedId: 'K9' });
+  it("gives moved split lines the retained row's date and status", () => {
+    const retainedFields = { date: '2027-01-12', isCleared: true };
+    const retainedId = insertRow({ ...retainedFields, importedId: 'K9' });
 
-    mergeRows([keptId, insertRow({ date: '2026-12-30', children })]);
+    mergeRows([retainedId, insertRow({ date: '2026-12-30', children })]);
 
-    expect(readTransaction(keptId).children).toMatchObject([keptFields, keptFields]);
+    expect(readTransaction(retainedId).children).toMatchObject([retainedFields, retainedFields]);
   });
 
   it.each([

@@ -7,7 +7,7 @@ import type { SplitLineDraft, TransactionDraft } from './transaction-draft';
 import { MIN_TRANSACTION_DATE } from './validate-transaction-patch';
 
 interface NewPayee {
-  /** A payee that may not exist yet. It is used when there is no `payeeId`, and created only if it outlasts the rules. */
+  /** A payee that may not exist yet. It is used when there is no `payeeId`, and created only if no rule replaces it. */
   newPayeeName?: string | null;
 }
 

@@ -1,6 +1,6 @@
 import { listCategoryGroups } from '../budget/list-category-groups';
 import type { Database } from '../database/database';
-import { joinConditions, type SqlCondition } from '../database/sql-condition';
+import { joinConditions, VALUE_LIST_SQL, type SqlCondition } from '../database/sql-condition';
 import { foldText } from '../encoding/fold-text';
 import { AMOUNT_SCALE } from '../money/amount';
 import { normalizeDigits } from '../money/normalize-digits';
@@ -16,12 +16,10 @@ interface SearchTerm {
   fieldConditions: (SqlCondition | false)[];
 }
 
-const VALUE_LIST_SQL = '(SELECT value FROM json_each(?))';
-
 // The unary plus keeps SQLite on the date index.
-const PAYEE_MATCH_SQL = `+unmappedPayeeId IN (SELECT id FROM payee_mapping WHERE targetId IN ${VALUE_LIST_SQL})`;
+const PAYEE_MATCH_SQL = `+unmappedPayeeId IN (SELECT id FROM payee_mapping WHERE targetId IN (${VALUE_LIST_SQL}))`;
 const CATEGORY_MATCH_SQL = `isParent = 0
-  AND +unmappedCategoryId IN (SELECT id FROM category_mapping WHERE transferId IN ${VALUE_LIST_SQL})`;
+  AND +unmappedCategoryId IN (SELECT id FROM category_mapping WHERE transferId IN (${VALUE_LIST_SQL}))`;
 
 export function parseSearchTerms(database: Database, searchText: string): SearchTerm[] {
   const words = foldText(searchText).match(/\S+/g);
@@ -57,7 +55,7 @@ export function createSearchCondition(database: Database, terms: SearchTerm[], s
   );
   return joinConditions(
     terms.map(({ foldedText, fieldConditions }) => {
-      const notesCondition = matchValues(`notes IN ${VALUE_LIST_SQL}`, findNotes(foldedText));
+      const notesCondition = matchValues(`notes IN (${VALUE_LIST_SQL})`, findNotes(foldedText));
       const { sql, parameters } = joinConditions([...fieldConditions, notesCondition], 'OR');
       return {
         sql: `${sql} OR (isParent = 1 AND EXISTS (

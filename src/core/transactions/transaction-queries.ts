@@ -1,5 +1,6 @@
 import type { LiveTransactionRow } from '../database/client-tables';
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { AppError } from '../errors/app-error';
 import { toTransaction, type Transaction } from './transaction';
 
@@ -14,7 +15,7 @@ export function loadTransactions(database: Database, rows: readonly LiveTransact
   }
   const childRows = database.selectRows<LiveTransactionRow>(
     `SELECT * FROM client_live_transactions
-     WHERE parentId IN (SELECT value FROM json_each(?)) AND isChild = 1
+     WHERE parentId IN (${VALUE_LIST_SQL}) AND isChild = 1
      ORDER BY parentId, ${REGISTER_ORDER_SQL}`,
     [JSON.stringify(parentIds)],
   );

@@ -1,4 +1,5 @@
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import type { Transaction } from './transaction';
 import { findTransaction } from './transaction-queries';
 
@@ -31,7 +32,7 @@ export function findNextUncategorizedTransaction(
   skippedIds: string[],
 ): Transaction | null {
   const row = database.selectRow<{ id: string }>(
-    `SELECT id FROM (${UNCATEGORIZED_ROWS_SQL}) WHERE id NOT IN (SELECT value FROM json_each(?))
+    `SELECT id FROM (${UNCATEGORIZED_ROWS_SQL}) WHERE id NOT IN (${VALUE_LIST_SQL})
      ORDER BY id IS NOT ?, date DESC, id LIMIT 1`,
     [JSON.stringify(skippedIds), currentId],
   );

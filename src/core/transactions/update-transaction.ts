@@ -44,7 +44,7 @@ export function updateTransaction(change: Change, transactionId: string, patch: 
   }
 }
 
-/** A new payee reaches the lines that had the old one. */
+/** A new payee is copied to the lines that had the old one. */
 function inheritsNewPayee(line: SplitLineDraft, original: Transaction, updated: Transaction): boolean {
   const hadParentPayee = original.children.some(({ id, payeeId }) => id === line.id && payeeId === original.payeeId);
   return updated.payeeId !== original.payeeId && line.payeeId === undefined && hadParentPayee;

@@ -12,7 +12,7 @@ const NAME_END_PATTERN = new RegExp(
 );
 
 /** A word in lower case, unless it joins two capitalized words, as in "Bank of the West". */
-const PROSE_PATTERN = / (?!(?:(?:at|of|the|and|de|del|la|le|du|da|do|des|y|e) ){1,2}\p{Lu})\p{Ll}/u;
+const LOWER_CASE_WORD_PATTERN = / (?!(?:(?:at|of|the|and|de|del|la|le|du|da|do|des|y|e) ){1,2}\p{Lu})\p{Ll}/u;
 
 /** What remains of "on 5 Jan" or "ON CARD" once the name has been cut. */
 const TRAILING_WORDS_PATTERN = /(?:\s+(?:on|at|for|from|to|of|in|by|el|le|am|em|no|new))*[\s*#/-]*$/i;
@@ -91,11 +91,11 @@ function readName(text: string, startIndex: number): TextRange | null {
   const foldedRemainder = foldCharacters(remainder);
   const length = Math.min(
     findFirstIndex(foldedRemainder, [keywords.NAME_TERMINATORS, ...OWN_ACCOUNT_KEYWORDS]),
-    findFirstIndex(remainder, [NAME_END_PATTERN, PROSE_PATTERN]),
+    findFirstIndex(remainder, [NAME_END_PATTERN, LOWER_CASE_WORD_PATTERN]),
   );
   const name = remainder.slice(0, length).replace(TRAILING_WORDS_PATTERN, '');
-  const isProse = /^\p{Ll}+(?: |$)/u.test(name);
-  const isName = /^[\p{L}\d]/u.test(name) && /\p{L}[\p{L}&]/u.test(name) && !isProse;
+  const startsWithLowerCaseWord = /^\p{Ll}+(?: |$)/u.test(name);
+  const isName = /^[\p{L}\d]/u.test(name) && /\p{L}[\p{L}&]/u.test(name) && !startsWithLowerCaseWord;
   return isName ? { startIndex, endIndex: startIndex + name.length } : null;
 }
 

@@ -67,10 +67,10 @@ function findMarker(
 ): { currencyCode: string; length: number } | null {
   const [match = '', marker = ''] = pattern.exec(text) ?? [];
   const codes = CURRENCY_CODES_BY_WORD.get(marker.toLowerCase()) ?? findCurrencyCodes(marker);
-  // One letter is too weak a sign of a foreign currency, and so is a word for an account, such as "TK".
-  const isWeak =
+  // Neither a single letter nor a word for an account, such as "TK", identifies a foreign currency.
+  const isAmbiguous =
     (/^[a-z]$/i.test(marker) && budgetCurrencyCode !== '') || hasKeyword(marker.toLowerCase(), ACCOUNT_WORDS);
-  const foreignCode = isWeak ? undefined : codes[0];
+  const foreignCode = isAmbiguous ? undefined : codes[0];
   const currencyCode = codes.includes(budgetCurrencyCode) ? budgetCurrencyCode : foreignCode;
   return currencyCode === undefined ? null : { currencyCode, length: match.length };
 }

@@ -13,7 +13,7 @@ import { UncertainTransactions } from './uncertain-transactions';
 interface ReplayOptions {
   shouldApplyChanges: boolean;
   signal?: AbortSignal;
-  /** Runs in the same synchronous step as the last read of `oldBudget`, so that no edit can fall between the two. */
+  /** Runs in the same synchronous step as the last read of `oldBudget`, so that no edit can occur between the two. */
   onReplayed: () => void;
 }
 

@@ -50,7 +50,7 @@ export function writeWithIntegrityCheck(
   if (listViolationKeys().some((key) => !existingKeys.has(key))) {
     throw new ReplayRefusedError('inconsistent');
   }
-  if (rowChanges.some((rowChange) => isImportedTwice(database, rowChange))) {
+  if (rowChanges.some((rowChange) => isDuplicateImport(database, rowChange))) {
     throw new ReplayRefusedError('duplicate');
   }
 }
@@ -67,7 +67,7 @@ function hasDeletedTarget(database: Database, { table, rowId, cells }: RowChange
   });
 }
 
-function isImportedTwice(database: Database, { table, rowId, isInsert }: RowChange): boolean {
+function isDuplicateImport(database: Database, { table, rowId, isInsert }: RowChange): boolean {
   return (
     table === 'transactions' &&
     isInsert &&

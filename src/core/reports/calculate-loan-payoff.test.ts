@@ -1,16 +1,9 @@
 import * as fc from 'fast-check';
 import { TEST_MONTH } from '../../../test/support/test-budget';
 import { calculateLoanPayoff } from './calculate-loan-payoff';
-import { calculateSavingsGrowth } from './calculate-savings-growth';
-import { parseMonthCount, parseRatePercent } from './parse-term-texts';
 
 function calculatePayoff(principal, annualRatePercent, monthlyPayment, extraPayment = 0) {
   return calculateLoanPayoff(principal, { kind: 'loan', annualRatePercent, monthlyPayment, extraPayment }, TEST_MONTH);
-}
-
-function calculateGrowth(terms) {
-  const defaults = { annualRatePercent: 6, compoundingsPerYear: 12, monthlyDeposit: 10000, endMonth: '2037-01' };
-  return calculateSavingsGrowth(100000, { kind: 'savings', ...defaults, ...terms }, TEST_MONTH);
 }
 
 function simulatePayments(principal, annualRatePercent, payment) {
@@ -73,53 +66,5 @@ describe('calculateLoanPayoff', () => {
       }),
       { seed: 1, numRuns: 300 },
     );
-  });
-});
-
-describe('calculateSavingsGrowth', () => {
-  it('grows 1,000.00 and 100.00 a month to 18,207.33 in 10 years at 6%', () => {
-    expect(calculateGrowth({})).toMatchObject({ finalBalance: 1820733, totalInterest: 520733 });
-  });
-
-  it('adds only the deposits at a zero rate', () => {
-    expect(calculateGrowth({ annualRatePercent: 0 })).toMatchObject({ finalBalance: 1300000, totalInterest: 0 });
-  });
-
-  it('earns the nominal rate in one year of yearly compounding', () => {
-    expect(calculateGrowth({ compoundingsPerYear: 1, monthlyDeposit: 0, endMonth: '2028-01' }).totalInterest).toBe(
-      6000,
-    );
-  });
-
-  it.each([
-    ['ended', { endMonth: TEST_MONTH }],
-    ['outOfRange', { annualRatePercent: 500 }],
-    ['outOfRange', { annualRatePercent: 0, endMonth: '9999-01' }],
-  ])('returns %s for %j', (status, terms) => {
-    expect(calculateGrowth(terms)).toEqual({ status });
-  });
-});
-
-describe('parseRatePercent', () => {
-  it.each([
-    ['5.25', 5.25],
-    ['5,125', 5.125],
-    [',5', 0.5],
-    ['5.', 5],
-    [' 7 % ', 7],
-    ['٥٫٥', 5.5],
-    ['0', 0],
-  ])('returns for "%s": %d', (text, expectedRate) => {
-    expect(parseRatePercent(text)).toBe(expectedRate);
-  });
-
-  it.each(['', '.', '-1', '1e2', '1.2,3', '501'])('rejects "%s"', (text) => {
-    expect(parseRatePercent(text)).toBeNull();
-  });
-});
-
-describe('parseMonthCount', () => {
-  it.each(['', '0', '1.5', '1201'])('rejects "%s"', (text) => {
-    expect(parseMonthCount(text)).toBeNull();
   });
 });

@@ -1,0 +1,58 @@
+import { insertAccount, insertTransaction } from '../../../test/support/builders';
+import { createTestBudget, runCommand } from '../../../test/support/test-budget';
+import { createAccountGroup, listAccountGroups, listSupportedAccountGroups } from './account-groups';
+import { createAccount } from './create-account';
+import { groupAccounts } from './group-accounts';
+import { listAccounts } from './list-accounts';
+
+let budget;
+
+beforeEach(() => {
+  budget = createTestBudget();
+});
+
+const addAccount = (draft) => runCommand(budget, (change) => createAccount(change, { name: 'Wallet', ...draft }));
+const addGroup = (name = 'Bank') => runCommand(budget, (change) => createAccountGroup(change, name));
+
+describe('account groups', () => {
+  const readSections = () => groupAccounts(listAccounts(budget.database), listAccountGroups(budget.database));
+
+  it('refuses a name that differs only in letter case', () => {
+    addGroup('Épargne');
+
+    expect(() => addGroup('épargne')).toThrow(expect.objectContaining({ code: 'duplicateName' }));
+  });
+
+  it('has separate subtotals for the on-budget and off-budget accounts of a group', () => {
+    const groupId = addGroup();
+    addAccount({ name: 'Checking', groupId, startingBalance: 1000 });
+    addAccount({ name: 'Savings', groupId, startingBalance: 200 });
+    addAccount({ name: 'Mortgage', groupId, startingBalance: -9000, isOffBudget: true });
+
+    expect(readSections().map((section) => section.subsections[1].subtotal)).toEqual([1200, -9000]);
+  });
+
+  it('treats an account of a deleted group as ungrouped', () => {
+    const groupId = addGroup();
+    addAccount({ name: 'Checking', groupId });
+
+    runCommand(budget, (change) => change.deleteRow('account_groups', groupId));
+
+    expect(readSections()[0].subsections).toMatchObject([{ group: null, accounts: [{ name: 'Checking' }] }]);
+  });
+
+  it('omits closed accounts', () => {
+    insertTransaction(budget, { accountId: insertAccount(budget, { isClosed: true }) });
+
+    expect(readSections()[0]).toMatchObject({ total: 0, subsections: [{ accounts: [] }] });
+  });
+
+  it.each([
+    ['26.8.1', null],
+    [null, null],
+    ['26.9.0', []],
+    ['26.10.0', []],
+  ])('with server version %s lists %j', (serverVersion, expectedGroups) => {
+    expect(listSupportedAccountGroups(budget.database, serverVersion)).toEqual(expectedGroups);
+  });
+});
