@@ -63,7 +63,8 @@ export function getSyncProblem({ error, isConnected, clockOffsetMs }: SyncCondit
   const offsetText = `${formatDistanceStrict(0, clockOffsetMs)} ${direction} the server’s`;
   if (error === null) {
     const cause = `This phone’s clock is ${offsetText}.`;
-    const advice = 'Set the date and time automatically on both. Until then, funding automations and tag edits wait.';
+    const advice =
+      'Set the date and time automatically on both. Until then, automatic schedules, funding and tag edits wait.';
     return isClockWrong(clockOffsetMs) ? { severity: 'warning', cause, advice, remedy: 'external' } : null;
   }
 
