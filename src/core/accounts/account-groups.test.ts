@@ -1,7 +1,7 @@
+import { addAccount, addAccountGroup } from '../../../test/support/account-builders';
 import { insertAccount, insertTransaction } from '../../../test/support/builders';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
-import { createAccountGroup, listAccountGroups, listSupportedAccountGroups } from './account-groups';
-import { createAccount } from './create-account';
+import { listAccountGroups, listSupportedAccountGroups } from './account-groups';
 import { groupAccounts } from './group-accounts';
 import { listAccounts } from './list-accounts';
 
@@ -11,30 +11,27 @@ beforeEach(() => {
   budget = createTestBudget();
 });
 
-const addAccount = (draft) => runCommand(budget, (change) => createAccount(change, { name: 'Wallet', ...draft }));
-const addGroup = (name = 'Bank') => runCommand(budget, (change) => createAccountGroup(change, name));
-
 describe('account groups', () => {
   const readSections = () => groupAccounts(listAccounts(budget.database), listAccountGroups(budget.database));
 
   it('refuses a name that differs only in letter case', () => {
-    addGroup('Épargne');
+    addAccountGroup(budget, 'Épargne');
 
-    expect(() => addGroup('épargne')).toThrow(expect.objectContaining({ code: 'duplicateName' }));
+    expect(() => addAccountGroup(budget, 'épargne')).toThrow(expect.objectContaining({ code: 'duplicateName' }));
   });
 
   it('has separate subtotals for the on-budget and off-budget accounts of a group', () => {
-    const groupId = addGroup();
-    addAccount({ name: 'Checking', groupId, startingBalance: 1000 });
-    addAccount({ name: 'Savings', groupId, startingBalance: 200 });
-    addAccount({ name: 'Mortgage', groupId, startingBalance: -9000, isOffBudget: true });
+    const groupId = addAccountGroup(budget);
+    addAccount(budget, { name: 'Checking', groupId, startingBalance: 1000 });
+    addAccount(budget, { name: 'Savings', groupId, startingBalance: 200 });
+    addAccount(budget, { name: 'Mortgage', groupId, startingBalance: -9000, isOffBudget: true });
 
     expect(readSections().map((section) => section.subsections[1].subtotal)).toEqual([1200, -9000]);
   });
 
   it('treats an account of a deleted group as ungrouped', () => {
-    const groupId = addGroup();
-    addAccount({ name: 'Checking', groupId });
+    const groupId = addAccountGroup(budget);
+    addAccount(budget, { name: 'Checking', groupId });
 
     runCommand(budget, (change) => change.deleteRow('account_groups', groupId));
 

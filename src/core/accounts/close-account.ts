@@ -1,8 +1,7 @@
 import type { Change } from '../changes/change';
 import type { Database } from '../database/database';
-import { AppError } from '../errors/app-error';
 import { negateAmount } from '../money/amount';
-import { findTransferPayee } from '../payees/payee-queries';
+import { getTransferPayee } from '../payees/payee-queries';
 import { createTransaction } from '../transactions/create-transaction';
 import { getAccount, type Account } from './list-accounts';
 import { unlinkAccount } from './unlink-account';
@@ -40,10 +39,7 @@ function transferBalance(change: Change, account: Account, transfer: BalanceTran
   if (transfer === undefined) {
     throw new Error(`transfer is required, because the balance of account ${account.id} is not zero`);
   }
-  const transferPayee = findTransferPayee(change.database, transfer.accountId);
-  if (transferPayee === null) {
-    throw new AppError('accountDeleted', `transfer.accountId ${transfer.accountId} has no live transfer payee`);
-  }
+  const transferPayee = getTransferPayee(change.database, transfer.accountId);
   createTransaction(change, {
     accountId: account.id,
     date: change.today,

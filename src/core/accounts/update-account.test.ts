@@ -1,6 +1,7 @@
+import { addAccountGroup } from '../../../test/support/account-builders';
 import { insertAccount, readAccount } from '../../../test/support/builders';
 import { createTestBudget, getStoredRow, runCommand } from '../../../test/support/test-budget';
-import { createAccountGroup, deleteAccountGroup, listAccountGroups } from './account-groups';
+import { deleteAccountGroup, listAccountGroups } from './account-groups';
 import { updateAccount } from './update-account';
 
 let budget;
@@ -9,7 +10,6 @@ beforeEach(() => {
   budget = createTestBudget();
 });
 
-const addGroup = (name = 'Bank') => runCommand(budget, (change) => createAccountGroup(change, name));
 const editAccount = (accountId, patch) => runCommand(budget, (change) => updateAccount(change, accountId, patch));
 
 describe('updateAccount', () => {
@@ -35,7 +35,7 @@ describe('updateAccount', () => {
   });
 
   it('refuses a deleted group', () => {
-    const groupId = addGroup();
+    const groupId = addAccountGroup(budget);
     runCommand(budget, (change) => deleteAccountGroup(change, groupId));
 
     expect(() => editAccount(insertAccount(budget), { groupId })).toThrow(

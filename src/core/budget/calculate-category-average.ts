@@ -1,5 +1,6 @@
 import { getMonthInputs, type BudgetTableName } from '../changes/month-inputs';
 import type { Database } from '../database/database';
+import { IS_ON_BUDGET_SQL } from '../database/sql-condition';
 import { addMonths, listMonths, toStoredMonth, type Month } from '../dates/month';
 import { roundAmount, sumAmounts, type Amount } from '../money/amount';
 import { getBudgetTable, getBudgetType } from './budget-type';
@@ -60,7 +61,7 @@ function getFirstActivityMonths(database: Database, budgetTable: BudgetTableName
       WHERE s.amount != 0 OR EXISTS (
         SELECT 1 FROM client_live_transactions t
         WHERE t.unmappedCategoryId = s.category_id AND t.date BETWEEN s.month * 100 AND s.month * 100 + 99
-          AND t.isParent = 0 AND +t.accountId IN (SELECT id FROM accounts WHERE offbudget = 0))
+          AND t.isParent = 0 AND ${IS_ON_BUDGET_SQL})
       GROUP BY s.category_id)
     SELECT category, min(month) AS month FROM (
       SELECT category, month FROM ${budgetTable}

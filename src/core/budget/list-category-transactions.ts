@@ -1,5 +1,6 @@
 import type { LiveTransactionRow } from '../database/client-tables';
 import type { Database } from '../database/database';
+import { IS_ON_BUDGET_SQL } from '../database/sql-condition';
 import { toStoredMonth, type Month } from '../dates/month';
 import type { Transaction } from '../transactions/transaction';
 import { loadTransactions, REGISTER_ORDER_SQL } from '../transactions/transaction-queries';
@@ -13,7 +14,7 @@ export function listCategoryTransactions(
   const rows = database.selectRows<LiveTransactionRow>(
     `SELECT * FROM client_live_transactions
      WHERE unmappedCategoryId IN (SELECT id FROM category_mapping WHERE transferId = ?) AND date BETWEEN ? AND ?
-       AND isParent = 0 AND +accountId IN (SELECT id FROM accounts WHERE offbudget = 0)
+       AND isParent = 0 AND ${IS_ON_BUDGET_SQL}
      ORDER BY +${REGISTER_ORDER_SQL} LIMIT ?`,
     [categoryId, storedMonthStart, storedMonthStart + 99, limit],
   );

@@ -1,5 +1,5 @@
 import type { Database } from '../database/database';
-import type { SqlCondition } from '../database/sql-condition';
+import { IS_ON_BUDGET_SQL, type SqlCondition } from '../database/sql-condition';
 import type { Month } from '../dates/month';
 import type { Amount } from '../money/amount';
 
@@ -36,7 +36,7 @@ export function addToStoredSums(database: Database, filter: SqlCondition, sign: 
      SELECT date / 100, unmappedCategoryId, ${sign} * total(amount)
      FROM client_live_transactions
      WHERE ${filter.sql} AND isParent = 0 AND +unmappedCategoryId IS NOT NULL
-       AND +accountId IN (SELECT id FROM accounts WHERE offbudget = 0)
+       AND ${IS_ON_BUDGET_SQL}
      GROUP BY date / 100, +unmappedCategoryId
      ON CONFLICT DO UPDATE SET amount = amount + excluded.amount
      RETURNING format('%04d-%02d', month / 100, month % 100) AS month, category_id AS categoryId, amount`,

@@ -3,6 +3,9 @@ import type { SqlValue } from './sqlite-connection';
 /** A subquery for `IN (…)`. Its parameter is a JSON array, so lists of any length share a prepared statement. */
 export const VALUE_LIST_SQL = 'SELECT value FROM json_each(?)';
 
+/** A condition on `client_live_transactions`. The unary plus stops SQLite from choosing the account index. */
+export const IS_ON_BUDGET_SQL = '+accountId IN (SELECT id FROM accounts WHERE offbudget = 0)';
+
 /** A boolean SQL expression and the values of its placeholders. */
 export interface SqlCondition {
   sql: string;

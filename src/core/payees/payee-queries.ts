@@ -1,4 +1,5 @@
 import type { Database } from '../database/database';
+import { AppError } from '../errors/app-error';
 
 export interface Payee {
   id: string;
@@ -28,6 +29,14 @@ export function findPayee(database: Database, payeeId: string | null): Payee | n
 /** The payee that stands for a transfer to or from `accountId`. */
 export function findTransferPayee(database: Database, accountId: string): Payee | null {
   return database.selectRow<Payee>(`${LIVE_PAYEES_SQL} AND p.transfer_acct = ?`, [accountId]);
+}
+
+export function getTransferPayee(database: Database, accountId: string): Payee {
+  const payee = findTransferPayee(database, accountId);
+  if (payee === null) {
+    throw new AppError('accountDeleted', `accountId ${accountId} has no live transfer payee`);
+  }
+  return payee;
 }
 
 /** Ignores letter case, in every script. */

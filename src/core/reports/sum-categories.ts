@@ -1,9 +1,10 @@
 import type { Database } from '../database/database';
 import { scanTransactions } from '../database/scan-transactions';
+import { IS_ON_BUDGET_SQL } from '../database/sql-condition';
 import { addCalendarDays } from '../dates/calendar-date';
 import { addMonths, getMonth, toStoredMonth } from '../dates/month';
 import type { Amount } from '../money/amount';
-import { IS_BUDGET_TRANSFER_SQL, IS_ON_BUDGET_SQL } from '../transactions/flow-conditions';
+import { IS_BUDGET_TRANSFER_SQL } from '../transactions/flow-conditions';
 import { createMonthPeriod, type Period } from './period';
 
 /** A partial sum of on-budget transactions. Several sums can have the same category. */

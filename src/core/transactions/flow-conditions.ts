@@ -1,3 +1,5 @@
+import { IS_ON_BUDGET_SQL } from '../database/sql-condition';
+
 /**
  * `income`, `spending` and `transfer` divide the on-budget transactions. A refund and an uncategorized deposit are
  * spending with a positive amount, as in Actual's Spending report. `nonIncome` is `spending` or `transfer`.
@@ -6,8 +8,6 @@ export const FLOWS = ['income', 'spending', 'transfer', 'nonIncome'] as const;
 export type Flow = (typeof FLOWS)[number];
 
 // These are conditions on `client_live_transactions`. None of them evaluates to NULL, so each can be negated.
-
-export const IS_ON_BUDGET_SQL = '+accountId IN (SELECT id FROM accounts WHERE offbudget = 0)';
 
 /** An uncategorized transfer to or from an on-budget account. */
 export const IS_BUDGET_TRANSFER_SQL = `(unmappedCategoryId IS NULL AND IFNULL(payeeId, '') IN (

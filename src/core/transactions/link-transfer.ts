@@ -1,6 +1,5 @@
 import type { Change } from '../changes/change';
-import { AppError } from '../errors/app-error';
-import { findTransferPayee } from '../payees/payee-queries';
+import { getTransferPayee } from '../payees/payee-queries';
 import { getCategorySide } from './category-side';
 import type { Transaction } from './transaction';
 import { getTransaction } from './transaction-queries';
@@ -38,10 +37,7 @@ function getLinkRefusal(first: Transaction, second: Transaction): LinkRefusal | 
 }
 
 function linkToCounterpart(change: Change, transaction: Transaction, counterpart: Transaction): void {
-  const payee = findTransferPayee(change.database, counterpart.accountId);
-  if (payee === null) {
-    throw new AppError('accountDeleted', `accountId ${counterpart.accountId} has no live transfer payee`);
-  }
+  const payee = getTransferPayee(change.database, counterpart.accountId);
   change.updateRow('transactions', transaction.id, {
     description: payee.id,
     transferred_id: counterpart.id,

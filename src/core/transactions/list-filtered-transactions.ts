@@ -1,9 +1,9 @@
 import type { Database } from '../database/database';
 import { scanTransactions, type DateRange } from '../database/scan-transactions';
-import { joinConditions } from '../database/sql-condition';
+import { IS_ON_BUDGET_SQL, joinConditions } from '../database/sql-condition';
 import { parseTags } from '../encoding/parse-tags';
 import { sumAmounts, type Amount } from '../money/amount';
-import { FLOW_SQL, IS_ON_BUDGET_SQL, type Flow } from './flow-conditions';
+import { FLOW_SQL, type Flow } from './flow-conditions';
 import { ENTRY_COLUMNS_SQL, type RegisterEntry } from './list-register-transactions';
 import { REGISTER_ORDER_SQL } from './transaction-queries';
 

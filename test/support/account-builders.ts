@@ -1,0 +1,12 @@
+import { createAccountGroup } from '../../src/core/accounts/account-groups';
+import { createAccount } from '../../src/core/accounts/create-account';
+import { runCommand } from './test-budget';
+
+/** Unlike `insertAccount`, this runs `createAccount`, which validates `draft` and adds its starting balance. */
+export function addAccount(budget, draft) {
+  return runCommand(budget, (change) => createAccount(change, { name: 'Wallet', ...draft }));
+}
+
+export function addAccountGroup(budget, name = 'Bank') {
+  return runCommand(budget, (change) => createAccountGroup(change, name));
+}
