@@ -5,6 +5,7 @@ import type { Database } from '../database/database';
 import type { CalendarDate } from '../dates/calendar-date';
 import { getMonth, type Month } from '../dates/month';
 import { isValidAmount, type Amount } from '../money/amount';
+import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { allocateFunds, type CategoryTemplates, type TemplateAssignment } from './allocate-funds';
 import { findTemplateError, type TemplateError } from './find-template-error';
 import { getTemplatesByCategoryId } from './stored-templates';
@@ -39,8 +40,30 @@ export interface TemplatePlan {
 
 /** Calculates what `applyTemplates` would write. */
 export function planTemplates(database: Database, run: TemplateRun, today: CalendarDate): TemplatePlan {
-  const context = createTemplateContext(database, run.month, today);
+  return planRun(createTemplateContext(database, run.month, today), getTemplatesByCategoryId(database), run);
+}
+
+/** Like `planTemplates`, but yields after it reads the templates and after it reads the month and the schedules. */
+export async function previewTemplates(
+  database: Database,
+  signal: AbortSignal | undefined,
+  run: TemplateRun,
+  today: CalendarDate,
+): Promise<TemplatePlan> {
   const templatesByCategoryId = getTemplatesByCategoryId(database);
+  await yieldToEventLoop(signal);
+  const context = createTemplateContext(database, run.month, today);
+  // The context caches the schedules for the calculation.
+  context.getSchedules();
+  await yieldToEventLoop(signal);
+  return planRun(context, templatesByCategoryId, run);
+}
+
+function planRun(
+  context: TemplateContext,
+  templatesByCategoryId: Map<string, Template[]>,
+  run: TemplateRun,
+): TemplatePlan {
   const categories = listRunCategories(context.budgetMonth, run).map((category) => ({
     category,
     templates: templatesByCategoryId.get(category.id) ?? [],

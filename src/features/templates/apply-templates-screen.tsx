@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatMonth } from '../../core/dates/format-date';
 import type { Month } from '../../core/dates/month';
+import { describeError } from '../../core/errors/describe-error';
 import { applyTemplates } from '../../core/templates/apply-templates';
-import { planTemplates, type TemplateMode, type TemplateRun } from '../../core/templates/plan-templates';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { previewTemplates, type TemplateMode, type TemplateRun } from '../../core/templates/plan-templates';
+import { useBudgetScan } from '../../hooks/use-budget-scan';
 import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
@@ -34,14 +35,17 @@ interface ApplyTemplatesScreenProps {
   categoryId?: string;
 }
 
-export function ApplyTemplatesScreen({ month, categoryId }: ApplyTemplatesScreenProps): ReactElement {
+export function ApplyTemplatesScreen({ month, categoryId }: ApplyTemplatesScreenProps): ReactElement | null {
   const styles = useStyles();
   const router = useRouter();
   const runCommand = useUndoableCommand();
   const submitForm = useFormSubmission(false);
   const [mode, setMode] = useState<TemplateMode>('fillEmpty');
   const run: TemplateRun = categoryId === undefined ? { month, mode } : { month, categoryId };
-  const plan = useBudgetQuery(planTemplates, run, useToday());
+  const { data: plan, error, isPlaceholderData: isPlanOutdated } = useBudgetScan(previewTemplates, run, useToday());
+  if (plan === undefined) {
+    return error && <EmptyState title="Can’t show the preview" message={describeError(error)} />;
+  }
   const { assignments, errors, ignoredTemplates, skippedCategoryCount } = plan;
 
   function editTemplate(editedCategoryId: string): void {
@@ -101,7 +105,7 @@ export function ApplyTemplatesScreen({ month, categoryId }: ApplyTemplatesScreen
       <BottomPanel>
         <Button
           label={assignments.length > 1 ? `Apply to ${assignments.length} Categories` : 'Apply'}
-          isDisabled={assignments.length === 0}
+          isDisabled={assignments.length === 0 || isPlanOutdated}
           onPress={applyPlan}
         />
       </BottomPanel>

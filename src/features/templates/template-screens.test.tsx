@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { pressButton, pressKeys, renderApp } from '../../../test/support/render-app';
 import { insertIncome, insertTemplateCategory, readBudgetRow } from '../../../test/support/template-builders';
 import { createTestBudget, TEST_MONTH } from '../../../test/support/test-budget';
@@ -26,7 +26,7 @@ describe('Apply Templates', () => {
   it('previews To Budget without writing', async () => {
     const { budget, categoryId } = await renderPreview({ note: '#template 150' });
 
-    expect(screen.getByLabelText('To Budget after applying, 850.00, now 1,000.00')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('To Budget after applying, 850.00, now 1,000.00')).toBeOnTheScreen();
     expect(readBudgetRow(budget, categoryId)).toBeNull();
   });
 
@@ -46,30 +46,39 @@ describe('Apply Templates', () => {
 
     await pressButton('Preview Overwrite');
 
-    expect(screen.getByRole('button', { name: 'Fuel, 150.00, Was 20.00' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Fuel, 150.00, Was 20.00' })).toBeOnTheScreen();
+  });
+
+  it('disables Apply until the preview of the selected mode is ready', async () => {
+    await renderPreview({ note: '#template 150' });
+
+    await fireEvent.press(await screen.findByRole('radio', { name: 'Overwrite' }));
+
+    expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
   });
 
   it('names a shortfall', async () => {
     await renderPreview({ note: '#template-1 1200' });
 
-    expect(screen.getByRole('button', { name: 'Fuel, 200.00 short' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Fuel, 200.00 short' })).toBeOnTheScreen();
   });
 
   it('names the category and line of an unreadable template', async () => {
     await renderPreview({ note: '#template 15 weekly' });
 
-    expect(screen.getByRole('button', { name: 'Fuel, Can’t read “#template 15 weekly”' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Fuel, Can’t read “#template 15 weekly”' })).toBeOnTheScreen();
   });
 
   it('disables Apply and gives the reason for a validation error', async () => {
     await renderPreview({ note: '#template schedule Lease' });
 
-    expect(screen.getByText('There’s no schedule named “Lease”.')).toBeOnTheScreen();
+    expect(await screen.findByText('There’s no schedule named “Lease”.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
   });
 
   it('reveals no amount or shortfall with Hide Balances on', async () => {
     const { runtime } = await renderPreview({ note: '#template-1 1200\n#template 345 weekly' });
+    await screen.findByRole('button', { name: 'Apply' });
 
     await act(() => runtime.settings.setValue(HIDE_BALANCES, true));
 
