@@ -5,7 +5,7 @@ import { PrivacyScreen } from '../../features/privacy/privacy-screen';
 export default function PrivacyRoute(): ReactElement {
   return (
     <>
-      <Stack.Screen options={{ title: 'Privacy' }} />
+      <Stack.Screen options={{ title: 'Privacy & App Lock' }} />
       <PrivacyScreen />
     </>
   );

@@ -23,7 +23,7 @@ export const MORE_PAGES = {
   appearance: { title: 'Appearance', icon: { ios: 'circle.lefthalf.filled', material: 'contrast' } },
   widgets: { title: 'Widgets', icon: { ios: 'square.grid.2x2', material: 'widgets' } },
   'notification-settings': { title: 'Notifications', icon: { ios: 'bell', material: 'notifications' } },
-  privacy: { title: 'App Lock', icon: { ios: 'lock', material: 'lock' } },
+  privacy: { title: 'Privacy & App Lock', icon: { ios: 'lock', material: 'lock' } },
   backups: { title: 'Backups', icon: { ios: 'externaldrive', material: 'hard_drive' } },
   support: { title: 'Support & Diagnostics', icon: ICONS.help },
 } satisfies Record<string, { title: string; icon: IconSource }>;
