@@ -140,7 +140,7 @@ describe('a first sync', () => {
     expect(listMessages(budget)).toHaveLength(2000);
   });
 
-  it('reports progress after each 500 messages', async () => {
+  it('reports progress after each 750 messages', async () => {
     const { runtime } = await createPhoneBehindProxy();
     const fractions = [];
 
@@ -148,7 +148,7 @@ describe('a first sync', () => {
       onProgress: ({ step, fraction }) => step === 'sync' && fractions.push(fraction),
     });
 
-    expect(fractions.map((fraction) => Math.round(fraction * 4) * 25)).toEqual([0, 25, 50, 75, 100]);
+    expect(fractions.map((fraction) => Math.round(fraction * 8) * 250)).toEqual([0, 750, 1500, 2000]);
   });
 
   it('does not offer the stale snapshot after an interruption', async () => {
@@ -186,7 +186,7 @@ describe('a first sync', () => {
       runtime.services.keyValueStore.values.forEach((value, key) => killedServices.keyValueStore.setItem(key, value));
     };
     const { budget, syncScheduler } = await openRemoteBudget(runtime, budgetWithLog, {
-      onProgress: ({ step, fraction }) => step === 'sync' && Math.round(fraction * 4) === 2 && copyStorage(),
+      onProgress: ({ step, fraction }) => step === 'sync' && Math.round(fraction * 4) === 3 && copyStorage(),
     });
     await syncScheduler.stop();
     const recordRequest = jest.fn(FAULTS.cutBeforeServer);
@@ -194,7 +194,7 @@ describe('a first sync', () => {
 
     const resumedSession = await openRemoteBudget(createTestRuntime(killedServices), budgetWithLog);
 
-    expect(recordRequest.mock.calls[0][0].body.toString()).toContain(listMessages(budget)[999].timestamp);
+    expect(recordRequest.mock.calls[0][0].body.toString()).toContain(listMessages(budget)[1499].timestamp);
     expect(listMessages(resumedSession.budget)).toHaveLength(2000);
   });
 });

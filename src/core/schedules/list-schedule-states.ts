@@ -1,5 +1,6 @@
 import { listAccounts } from '../accounts/list-accounts';
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { addCalendarDays, fromStoredDate, toStoredDate, type CalendarDate } from '../dates/calendar-date';
 import { toDayNumber } from '../dates/day-number';
 import { listSchedules } from './list-schedules';
@@ -31,7 +32,7 @@ const LAST_POSTED_DATES_SQL = `
   SELECT scheduleId, max(date) AS date FROM (
     SELECT scheduleId, date FROM client_live_transactions WHERE date >= ? AND +scheduleId IS NOT NULL
     UNION ALL
-    SELECT scheduleId, date FROM client_live_transactions WHERE scheduleId IN (SELECT value FROM json_each(?)))
+    SELECT scheduleId, date FROM client_live_transactions WHERE scheduleId IN (${VALUE_LIST_SQL}))
   WHERE +date <= 99991231 GROUP BY scheduleId`;
 
 /** By next date. */

@@ -24,7 +24,7 @@ export interface SyncContext {
   onProgress?: (fraction: number) => void;
 }
 
-const APPLY_CHUNK_SIZE = 500;
+const APPLY_CHUNK_SIZE = 750;
 const CHUNKS_PER_CHECKPOINT = 5;
 
 /** About 1.4 million encrypted messages. The server does not page, so the whole response is in memory. */

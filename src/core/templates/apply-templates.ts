@@ -1,6 +1,7 @@
 import { getBudgetTable, getBudgetType } from '../budget/budget-type';
 import { writeBudgetRows } from '../budget/write-budget-rows';
 import type { Change } from '../changes/change';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { toStoredMonth, type Month } from '../dates/month';
 import { planTemplates, type TemplatePlan, type TemplateRun } from './plan-templates';
 
@@ -22,7 +23,7 @@ export function applyTemplates(change: Change, run: TemplateRun): TemplatePlan {
 export function clearGoals(change: Change, month: Month, categoryIds: string[]): void {
   const rows = change.database.selectRows<{ categoryId: string }>(
     `SELECT DISTINCT category AS categoryId FROM ${getBudgetTable(getBudgetType(change.database))}
-     WHERE month = ? AND category IN (SELECT value FROM json_each(?)) AND goal IS NOT NULL`,
+     WHERE month = ? AND category IN (${VALUE_LIST_SQL}) AND goal IS NOT NULL`,
     [toStoredMonth(month), JSON.stringify(categoryIds)],
   );
   writeBudgetRows(

@@ -1,6 +1,7 @@
 // Each command writes its rows in one batch, and skips ids that are no longer live.
 import type { Change } from '../changes/change';
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { parseTags } from '../encoding/parse-tags';
 import { preventReimport } from '../preferences/prevent-reimport';
 import { getCategorySide } from './category-side';
@@ -15,7 +16,7 @@ export const MAX_BULK_TRANSACTION_COUNT = 500;
 export function limitBulkSelection(database: Database, transactionIds: string[]): string[] {
   const candidateIds = transactionIds.slice(0, MAX_BULK_TRANSACTION_COUNT);
   const rows = database.selectRows<{ id: string; transferId: string | null }>(
-    'SELECT id, transferId FROM client_live_transactions WHERE id IN (SELECT value FROM json_each(?))',
+    `SELECT id, transferId FROM client_live_transactions WHERE id IN (${VALUE_LIST_SQL})`,
     [JSON.stringify(candidateIds)],
   );
   const transferIdsById = new Map(rows.map(({ id, transferId }) => [id, transferId]));
@@ -37,7 +38,7 @@ export function listCategoryRowIds(database: Database, transactionIds: string[])
     `SELECT t.accountId, payees.id AS transferPayeeId, json_group_array(t.id) AS idsJson
      FROM client_live_transactions AS t
      LEFT JOIN payees ON payees.id = t.payeeId AND payees.transfer_acct IS NOT NULL
-     WHERE t.id IN (SELECT value FROM json_each(?)) AND t.isParent = 0
+     WHERE t.id IN (${VALUE_LIST_SQL}) AND t.isParent = 0
      GROUP BY +t.accountId, payees.id`,
     [JSON.stringify(transactionIds)],
   );
