@@ -42,13 +42,10 @@ import { scanTags } from '../../src/core/tags/summarize-tags';
 import { planTemplates } from '../../src/core/templates/plan-templates';
 import { getStoredTemplates } from '../../src/core/templates/stored-templates';
 import { listFilteredTransactions, OPTIONAL_FIELDS } from '../../src/core/transactions/list-filtered-transactions';
-import {
-  findEntryTransaction,
-  findPageStartDate,
-  listRegisterTransactions,
-} from '../../src/core/transactions/list-register-transactions';
+import { findPageStartDate, listRegisterTransactions } from '../../src/core/transactions/list-register-transactions';
 import { scanRuleMatches } from '../../src/core/transactions/scan-rule-matches';
 import { suggestCategories } from '../../src/core/transactions/suggest-categories';
+import { findTransaction } from '../../src/core/transactions/transaction-queries';
 import {
   countUncategorizedTransactions,
   findNextUncategorizedTransaction,
@@ -132,7 +129,7 @@ function readRegisterRows(database) {
   const names = getDisplayNames(database);
   return database
     .selectRows('SELECT id FROM client_live_transactions')
-    .map(({ id }) => getTransactionLabels(findEntryTransaction(database, id), names));
+    .map(({ id }) => getTransactionLabels(findTransaction(database, id), names));
 }
 
 function readAmountSuggestions(database) {

@@ -4,8 +4,7 @@ import { joinConditions, type SqlCondition } from '../database/sql-condition';
 import { fromStoredDate, toStoredDate, type CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
 import { createSearchCondition, parseSearchTerms } from './search-condition';
-import type { Transaction } from './transaction';
-import { findTransaction, REGISTER_ORDER_SQL } from './transaction-queries';
+import { REGISTER_ORDER_SQL } from './transaction-queries';
 
 export const MAX_SEARCH_LENGTH = 100;
 
@@ -94,10 +93,6 @@ export function findPageStartDate(
     [...condition.parameters, rowCount - 1],
   );
   return row === null ? undefined : fromStoredDate(row.date);
-}
-
-export function findEntryTransaction(database: Database, entryId: string): Transaction | undefined {
-  return findTransaction(database, entryId) ?? undefined;
 }
 
 function filterByAccount(accountId: string | null): SqlCondition | false {

@@ -3,8 +3,8 @@ import { memo, useState, type ReactElement } from 'react';
 import { TransactionRow } from '../../components/transaction-row';
 import type { DisplayNames } from '../../core/accounts/get-display-names';
 import type { Amount } from '../../core/money/amount';
-import { findEntryTransaction } from '../../core/transactions/list-register-transactions';
 import type { Transaction } from '../../core/transactions/transaction';
+import { findTransaction } from '../../core/transactions/transaction-queries';
 import { getTransactionStatus } from '../../core/transactions/transaction-status';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useServices } from '../../hooks/use-services';
@@ -24,8 +24,8 @@ interface RowProps {
 
 /** Reads its own transaction, so that a commit re-renders only the rows that it changed. */
 export function RegisterRow({ transactionId, ...rowProps }: RowProps & { transactionId: string }): ReactElement | null {
-  const transaction = useBudgetQuery(findEntryTransaction, transactionId);
-  return transaction === undefined ? null : <InteractiveRow transaction={transaction} {...rowProps} />;
+  const transaction = useBudgetQuery(findTransaction, transactionId);
+  return transaction === null ? null : <InteractiveRow transaction={transaction} {...rowProps} />;
 }
 
 const InteractiveRow = memo(function InteractiveRow({
