@@ -83,6 +83,7 @@ export async function importBankDownload(
   const { database, clock } = budget;
   const { accountId, name, startDate } = request;
   const records = toImportRecords(database, accountId, bankRecords);
+  await yieldToEventLoop(signal);
   const { isFirstSync } = getDownloadWindow(database, accountId, getToday(clock));
   if (balance !== null) {
     commitChange(budget, `Updated the bank balance of ${name}`, (change) =>

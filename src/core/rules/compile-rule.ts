@@ -1,5 +1,6 @@
 import { compileActions, type RunActions } from './compile-actions';
 import { compileCondition, type ConditionTest } from './compile-condition';
+import { compileTextTest } from './compile-text-test';
 import type { Rule, RuleCondition, RuleDraft } from './rule';
 
 const INDEXED_OPERATORS = ['is', 'isNot', 'oneOf', 'notOneOf'];
@@ -14,6 +15,8 @@ export interface CompiledRule {
   isCandidate: ConditionTest | null;
   /** The only payee that the conditions can match, if there is one. */
   requiredPayeeId: string | null;
+  /** The conditions cannot match a transaction without an imported payee. */
+  requiresImportedPayee: boolean;
   isMatch: ConditionTest;
   runActions: RunActions;
 }
@@ -25,8 +28,21 @@ export function compileRule(rule: Rule, rank: number): CompiledRule | null {
   if (isMatch === null || runActions === null) {
     return null;
   }
-  const isCandidate = compileCandidateTest(rule.conditions);
-  return { id: rule.id, rank, isCandidate, requiredPayeeId: findRequiredPayeeId(rule), isMatch, runActions };
+  return {
+    id: rule.id,
+    rank,
+    isCandidate: compileCandidateTest(rule.conditions),
+    requiredPayeeId: findRequiredPayeeId(rule),
+    requiresImportedPayee: requiresImportedPayee(rule),
+    isMatch,
+    runActions,
+  };
+}
+
+function requiresImportedPayee({ conditions, conditionsOp }: RuleConditions): boolean {
+  const failsWhenEmpty = (condition: RuleCondition): boolean =>
+    condition.field === 'imported_payee' && compileTextTest(condition)?.('') === false;
+  return conditionsOp === 'and' ? conditions.some(failsWhenEmpty) : conditions.every(failsWhenEmpty);
 }
 
 export function findRequiredPayeeId({ conditions, conditionsOp }: RuleConditions): string | null {

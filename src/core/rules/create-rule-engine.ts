@@ -2,20 +2,26 @@ import type { Database } from '../database/database';
 import type { CalendarDate } from '../dates/calendar-date';
 import { compileRule } from './compile-rule';
 import { toConditionInput } from './condition-input';
-import { createRuleSelector } from './create-rule-selector';
+import { createRuleSelector, type SelectRules } from './create-rule-selector';
 import { rankRules } from './rank-rules';
+import type { Rule } from './rule';
 import type { RuleLookups } from './rule-lookups';
 import { listRules, listScheduleLinks } from './rule-queries';
 import type { RuleTransaction } from './rule-transaction';
 
-/** Compiles the budget's valid rules, and returns a function that runs them on one transaction. It writes nothing. */
+interface SelectorCache {
+  entry?: { rules: readonly Rule[]; linksJson: string; selectRules: SelectRules };
+}
+
+const createSelectorCache = (): SelectorCache => ({});
+
+/** Returns a function that runs the budget's valid rules on one transaction. It writes nothing. */
 export function createRuleEngine(
   database: Database,
   lookups: RuleLookups,
   today: CalendarDate,
 ): (transaction: RuleTransaction) => RuleTransaction {
-  const compiledRules = rankRules(listRules(database)).flatMap((rule, rank) => compileRule(rule, rank) ?? []);
-  const selectRules = createRuleSelector(compiledRules, listScheduleLinks(database));
+  const selectRules = getRuleSelector(database);
 
   return (original) => {
     const context = { database, lookups, today, original };
@@ -24,19 +30,33 @@ export function createRuleEngine(
     let input = originalInput;
 
     function runRulesFrom(firstRank: number): RuleTransaction {
-      const { payee } = input;
-      for (const rule of selectRules(original.scheduleId, payee)) {
+      const { payee, imported_payee: importedPayee } = input;
+      for (const rule of selectRules(original.scheduleId, input)) {
         if (rule.rank >= firstRank && rule.isMatch(input) && (rule.isCandidate?.(originalInput) ?? true)) {
           transaction = rule.runActions(transaction, context);
           input = toConditionInput(transaction, lookups, original.accountId);
-          // The selection depends on the payee, so the remaining rules are selected again.
-          if (input.payee !== payee) {
+          // The selection depends on these two fields, so the remaining rules are selected again.
+          if (input.payee !== payee || input.imported_payee !== importedPayee) {
             return runRulesFrom(rule.rank + 1);
           }
         }
       }
       return transaction;
     }
+
     return runRulesFrom(0);
   };
+}
+
+/** Compiles the rules again only after a rule or a schedule has changed. */
+function getRuleSelector(database: Database): SelectRules {
+  const rules = listRules(database);
+  const links = listScheduleLinks(database);
+  const linksJson = JSON.stringify(links);
+  const cache = database.getCache(createSelectorCache);
+  if (cache.entry?.rules !== rules || cache.entry.linksJson !== linksJson) {
+    const compiledRules = rankRules(rules).flatMap((rule, rank) => compileRule(rule, rank) ?? []);
+    cache.entry = { rules, linksJson, selectRules: createRuleSelector(compiledRules, links) };
+  }
+  return cache.entry.selectRules;
 }

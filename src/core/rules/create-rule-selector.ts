@@ -1,9 +1,9 @@
 import type { CompiledRule } from './compile-rule';
-import type { FieldValue } from './condition-input';
+import type { ConditionInput, FieldValue } from './condition-input';
 import type { ScheduleLink } from './rule-queries';
 
-/** The rules to try on a transaction with this schedule and payee, in order of execution. */
-type SelectRules = (scheduleId: string | null, payee: FieldValue) => readonly CompiledRule[];
+/** The rules to try on a transaction with this schedule and these values, in order of execution. */
+export type SelectRules = (scheduleId: string | null, input: ConditionInput) => readonly CompiledRule[];
 
 /**
  * A schedule's transaction gets that schedule's rule whatever its conditions say, and no other schedule's rule. Any
@@ -13,18 +13,25 @@ export function createRuleSelector(rules: readonly CompiledRule[], links: readon
   const linksByRuleId = new Map(links.map((link) => [link.ruleId, link]));
   const ruleIdsByScheduleId = new Map<string | null, string>(links.map((link) => [link.scheduleId, link.ruleId]));
   const rulesById = new Map(rules.map((rule) => [rule.id, rule]));
-  const selectActiveRules = indexRulesByPayee(rules.filter((rule) => !linksByRuleId.get(rule.id)?.isCompleted));
-  const selectOrdinaryRules = indexRulesByPayee(rules.filter((rule) => !linksByRuleId.has(rule.id)));
+  const selectActiveRules = indexRules(rules.filter((rule) => !linksByRuleId.get(rule.id)?.isCompleted));
+  const selectOrdinaryRules = indexRules(rules.filter((rule) => !linksByRuleId.has(rule.id)));
 
-  return (scheduleId, payee) => {
+  return (scheduleId, input) => {
     const ownRuleId = ruleIdsByScheduleId.get(scheduleId);
     if (ownRuleId === undefined) {
-      return selectActiveRules(payee);
+      return selectActiveRules(input);
     }
-    const ordinaryRules = selectOrdinaryRules(payee);
+    const ordinaryRules = selectOrdinaryRules(input);
     const ownRule = rulesById.get(ownRuleId);
     return ownRule === undefined ? ordinaryRules : insertRule(ordinaryRules, { ...ownRule, isMatch: () => true });
   };
+}
+
+/** The rules that clean up a bank's text are left out for a transaction that has none. */
+function indexRules(rules: readonly CompiledRule[]): (input: ConditionInput) => readonly CompiledRule[] {
+  const selectForImported = indexRulesByPayee(rules);
+  const selectForEntered = indexRulesByPayee(rules.filter((rule) => !rule.requiresImportedPayee));
+  return (input) => (input.imported_payee === '' ? selectForEntered(input.payee) : selectForImported(input.payee));
 }
 
 /** Most rules are about one payee, so leaving out those of other payees avoids most of the work. */

@@ -1,38 +1,46 @@
 import type { Database } from '../database/database';
-import { VALUE_LIST_SQL } from '../database/sql-condition';
 import type { Flag } from '../database/synced-tables';
 import type { Rule } from './rule';
 import { parseRuleRow, type RuleRow } from './rule-row';
 
-const LIVE_RULES_SQL = `
-  SELECT id, stage, conditions_op, conditions, actions FROM rules
-  WHERE tombstone = 0 AND conditions IS NOT NULL AND actions IS NOT NULL`;
+/** Each table is read as one string, so that a comparison shows whether it has changed. */
+const STORED_RULES_SQL = `
+  SELECT
+    (SELECT json_group_array(json_object(
+        'id', id, 'stage', stage, 'conditions_op', conditions_op, 'conditions', conditions, 'actions', actions))
+      FROM rules WHERE tombstone = 0 AND conditions IS NOT NULL AND actions IS NOT NULL) AS rowsJson,
+    (SELECT json_group_array(json_array(id, targetId)) FROM (
+      SELECT id, targetId FROM payee_mapping WHERE targetId != id
+      UNION ALL
+      SELECT id, transferId FROM category_mapping WHERE transferId != id)) AS mergedIdsJson`;
 
-const MERGED_IDS_SQL = `
-  SELECT id, targetId FROM payee_mapping WHERE targetId != id
-  UNION ALL SELECT id, transferId FROM category_mapping WHERE transferId != id`;
-
-/** Every live rule, those of schedules included. Ids of merged payees and categories are already replaced. */
-export function listRules(database: Database): Rule[] {
-  return parseRuleRows(database, database.selectRows<RuleRow>(LIVE_RULES_SQL));
+interface StoredRules {
+  rowsJson: string;
+  mergedIdsJson: string;
 }
 
-/** The live rules among `ruleIds`. */
-export function listRulesByIds(database: Database, ruleIds: readonly string[]): Rule[] {
-  const rows = database.selectRows<RuleRow>(`${LIVE_RULES_SQL} AND id IN (${VALUE_LIST_SQL})`, [
-    JSON.stringify(ruleIds),
-  ]);
-  return parseRuleRows(database, rows);
+const NO_RULES: StoredRules = { rowsJson: '[]', mergedIdsJson: '[]' };
+
+const createRuleCache = (): { stored: StoredRules; rules: readonly Rule[] } => ({ stored: NO_RULES, rules: [] });
+
+/**
+ * Every live rule, those of schedules included. Ids of merged payees and categories are already replaced. The result
+ * keeps its identity until a rule changes.
+ */
+export function listRules(database: Database): readonly Rule[] {
+  const cache = database.getCache(createRuleCache);
+  const stored = database.selectRow<StoredRules>(STORED_RULES_SQL) ?? NO_RULES;
+  if (stored.rowsJson !== cache.stored.rowsJson || stored.mergedIdsJson !== cache.stored.mergedIdsJson) {
+    const rows: RuleRow[] = JSON.parse(stored.rowsJson);
+    const targetIds = new Map<string, string>(JSON.parse(stored.mergedIdsJson));
+    cache.rules = rows.map((row) => parseRuleRow(row, targetIds));
+    cache.stored = stored;
+  }
+  return cache.rules;
 }
 
 export function findRule(database: Database, ruleId: string): Rule | null {
-  return listRulesByIds(database, [ruleId])[0] ?? null;
-}
-
-function parseRuleRows(database: Database, rows: readonly RuleRow[]): Rule[] {
-  const mappings = database.selectRows<{ id: string; targetId: string }>(MERGED_IDS_SQL);
-  const targetIds = new Map(mappings.map(({ id, targetId }) => [id, targetId]));
-  return rows.map((row) => parseRuleRow(row, targetIds));
+  return listRules(database).find(({ id }) => id === ruleId) ?? null;
 }
 
 /** A schedule keeps its payee, account, amount and date in the conditions of its rule. */

@@ -3,11 +3,11 @@ import type { Flag } from '../database/synced-tables';
 import { fromStoredDate, isCalendarDate } from '../dates/calendar-date';
 import { isRecurrence } from '../dates/recurrence';
 import { AppError } from '../errors/app-error';
-import { isValidAmount, type Amount } from '../money/amount';
+import { isValidAmount, roundAmount, type Amount } from '../money/amount';
 import { listPayees, type Payee } from '../payees/payee-queries';
 import { isFiniteNumber, isValueRange, type Rule } from '../rules/rule';
 import { createRuleLookups, type RuleLookups } from '../rules/rule-lookups';
-import { listRulesByIds } from '../rules/rule-queries';
+import { listRules } from '../rules/rule-queries';
 import type { Schedule, ScheduleAmountCondition, ScheduleDateCondition } from './schedule';
 import { findScheduleCondition } from './schedule-rule';
 
@@ -41,8 +41,7 @@ export function listSchedules(database: Database): Schedule[] {
   if (rows.length === 0) {
     return [];
   }
-  const ruleIds = rows.map((row) => row.ruleId);
-  const rulesById = new Map(listRulesByIds(database, ruleIds).map((rule) => [rule.id, rule]));
+  const rulesById = new Map(listRules(database).map((rule) => [rule.id, rule]));
   const lookups: ScheduleLookups = {
     payeesById: new Map(listPayees(database).map((payee) => [payee.id, payee])),
     findAccount: createRuleLookups(database).findAccount,
@@ -121,6 +120,5 @@ function parseDateCondition(rule: Rule): ScheduleDateCondition | null {
 }
 
 export function getEffectiveAmount({ op, value }: ScheduleAmountCondition): Amount {
-  // Adding 0 turns the -0 that Math.round(-0.5) returns into 0.
-  return op === 'isbetween' ? Math.round((value.num1 + value.num2) / 2) + 0 : value;
+  return op === 'isbetween' ? roundAmount((value.num1 + value.num2) / 2) : value;
 }

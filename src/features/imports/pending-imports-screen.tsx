@@ -22,7 +22,7 @@ import { ImportOptions } from './import-options';
 import { ImportReviewCard } from './import-review-card';
 import { PendingImportRow } from './pending-import-row';
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 50;
 const CARDS_STYLE: ViewStyle = { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg };
 
 export function PendingImportsScreen(): ReactElement {
