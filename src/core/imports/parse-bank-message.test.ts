@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
+import thirdSet from './bank-messages-third-set.cases.json';
 import firstSet from './bank-messages.cases.json';
 import secondSet from './bank-messages-second-set.cases.json';
 import { MAX_MESSAGE_LENGTH, parseBankMessage } from './parse-bank-message';
 
-const CASES = [...firstSet.cases, ...secondSet.cases];
+const CASES = [...firstSet.cases, ...secondSet.cases, ...thirdSet.cases];
 
 const parseText = (text, currencyCode = 'USD') => parseBankMessage({ title: null, text }, { currencyCode });
 

@@ -1,7 +1,9 @@
 import type { Amount } from '../money/amount';
 import { normalizeDigits } from '../money/normalize-digits';
+import { choosePaymentAmount } from './bank-message/choose-payment-amount';
 import { findFooterIndex } from './bank-message/find-footer-index';
-import { findNamedMerchant, findUnlabelledMerchant } from './bank-message/find-merchant';
+import { findNamedMerchant, findUnlabelledMerchant, namesOnlySender } from './bank-message/find-merchant';
+import { findSign } from './bank-message/find-sign';
 import { blankRanges, foldCharacters, hasKeyword, listRanges } from './bank-message/keyword-pattern';
 import * as keywords from './bank-message/keywords';
 import { listMessageAmounts, type MessageAmount } from './bank-message/list-message-amounts';
@@ -36,8 +38,6 @@ const DATE_OR_TIME_PATTERN = new RegExp(
   'g',
 );
 
-const MOVEMENT_KEYWORDS = [keywords.INFLOWS, keywords.OUTFLOWS, keywords.PAYMENTS, keywords.REVERSALS];
-
 /**
  * Reads the payment in a bank's text message or notification. Returns null for one-time codes, declines, notices and
  * any text above `MAX_MESSAGE_LENGTH`. `currencyCode` is the budget's.
@@ -71,7 +71,7 @@ export function parseBankMessage(
     amount.endIndex === report.length &&
     hasKeyword(reportWithoutPayee, keywords.CARD_WORDS);
   const isPurchaseLayout = getSuffix('card') !== null || isCardReceipt || (startsWithAmount && payee !== null);
-  const sign = findSign(reportWithoutPayee, amount) ?? (isPurchaseLayout ? -1 : null);
+  const sign = findSign(reportWithoutPayee, amount, namesOnlySender(report, payee)) ?? (isPurchaseLayout ? -1 : null);
   if (sign === null || isNotice(reportWithoutPayee) || (amount.currencyCode === null && suffixes.length === 0)) {
     return null;
   }
@@ -119,45 +119,8 @@ function extractNumbers(
   return { report, amounts: amounts.filter(({ startIndex }) => startIndex < report.length), suffixes };
 }
 
-/** The first amount that is not a balance, or its conversion to the budget's currency. */
-function choosePaymentAmount(
-  foldedReport: string,
-  amounts: MessageAmount[],
-  currencyCode: string,
-): MessageAmount | undefined {
-  const candidates = amounts.filter(({ startIndex, sign, magnitude }, index) => {
-    const before = foldedReport.slice(amounts[index - 1]?.endIndex ?? 0, startIndex);
-    const label = listRanges(before, keywords.OTHER_AMOUNT_LABELS).at(-1);
-    const isLabelled = label !== undefined && !hasKeyword(before.slice(label.endIndex), ...MOVEMENT_KEYWORDS);
-    const isBalanceChange = sign !== null && index === 0 && amounts.length > 1;
-    const isFee = index > 0 && hasKeyword(before, keywords.FEE_LABELS);
-    return magnitude !== 0 && !isFee && (!isLabelled || isBalanceChange);
-  });
-  return (
-    candidates.find((amount) => amount.currencyCode === currencyCode) ??
-    candidates.find((amount) => amount.currencyCode !== null) ??
-    candidates[0]
-  );
-}
-
 function isNotice(reportWithoutPayee: string): boolean {
   const isCancelled =
     hasKeyword(reportWithoutPayee, keywords.CANCELLATIONS) && !hasKeyword(reportWithoutPayee, keywords.REVERSALS);
   return isCancelled || hasKeyword(reportWithoutPayee, keywords.NOTICES, keywords.OFFERS_AND_TOTALS);
-}
-
-/** The first direction keyword describes the user's account, as in "debited from … and credited to …". */
-function findSign(reportWithoutPayee: string, amount: MessageAmount): 1 | -1 | null {
-  if (hasKeyword(reportWithoutPayee, keywords.REVERSALS)) {
-    return 1;
-  }
-  if (amount.sign !== null) {
-    return amount.sign;
-  }
-  const inflowIndex = reportWithoutPayee.search(keywords.INFLOWS);
-  const outflowIndex = reportWithoutPayee.search(keywords.OUTFLOWS);
-  if (inflowIndex !== -1 && (outflowIndex === -1 || inflowIndex <= outflowIndex)) {
-    return 1;
-  }
-  return outflowIndex !== -1 || hasKeyword(reportWithoutPayee, keywords.PAYMENTS) ? -1 : null;
 }

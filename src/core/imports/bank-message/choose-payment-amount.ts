@@ -2,7 +2,13 @@ import { BLANK, hasKeyword, listRanges } from './keyword-pattern';
 import * as keywords from './keywords';
 import type { MessageAmount } from './list-message-amounts';
 
-const MOVEMENT_KEYWORDS = [keywords.INFLOWS, keywords.OUTFLOWS, keywords.PAYMENTS, keywords.REVERSALS];
+const MOVEMENT_KEYWORDS = [
+  keywords.INFLOWS,
+  keywords.OUTFLOWS,
+  keywords.PAYMENTS,
+  keywords.TRANSFERS,
+  keywords.REVERSALS,
+];
 
 /** A label after its amount, as in "$50 limit". In "$5 Available balance: $90" it belongs to the next amount. */
 const TRAILING_LABEL_PATTERN = new RegExp(

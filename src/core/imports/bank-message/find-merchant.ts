@@ -30,6 +30,7 @@ const REPORT_KEYWORDS = [
   keywords.INFLOWS,
   keywords.OUTFLOWS,
   keywords.PAYMENTS,
+  keywords.TRANSFERS,
   keywords.REVERSALS,
   keywords.OTHER_AMOUNT_LABELS,
   ...OWN_ACCOUNT_KEYWORDS,
@@ -38,11 +39,19 @@ const REPORT_KEYWORDS = [
 
 /** Finds the name after a label or a preposition. In `text`, the amounts, dates and card numbers are blanked. */
 export function findNamedMerchant(text: string, isInflow: boolean): TextRange | null {
+  const prepositions = isInflow ? keywords.PAYER_PREPOSITIONS : keywords.PAYEE_PREPOSITIONS;
+  return findNameAfter(text, [keywords.MERCHANT_LABELS, ...prepositions]);
+}
+
+/** True for "transfer from SHOP", and false for "transfer from Everyday to SHOP". */
+export function namesOnlySender(text: string, payee: TextRange | null): boolean {
+  const sender = findNameAfter(text, [keywords.SENDER_PREPOSITIONS]);
+  return sender !== null && (payee === null || payee.startIndex === sender.startIndex);
+}
+
+function findNameAfter(text: string, patterns: RegExp[]): TextRange | null {
   const foldedText = foldCharacters(text);
-  for (const pattern of [
-    keywords.MERCHANT_LABELS,
-    ...(isInflow ? keywords.PAYER_PREPOSITIONS : keywords.PAYEE_PREPOSITIONS),
-  ]) {
+  for (const pattern of patterns) {
     for (const { endIndex } of listRanges(foldedText, pattern)) {
       // A terminal number can precede the name.
       const gapLength = /^[ :]*(?:\d+\.)?/.exec(text.slice(endIndex))?.[0].length ?? 0;

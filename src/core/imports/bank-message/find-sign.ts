@@ -29,8 +29,8 @@ const CREDIT_REPORT_PATTERN = new RegExp(
 /** "Bal $90 CR" gives the sign of the balance. */
 const BALANCE_SIGN_PATTERN = new RegExp(`\\bbal[a-z:. ]{0,12}${BLANK}+ ?[cd]r\\b`, 'g');
 
-/** 1 for an inflow. `report` is folded, and its amounts and its payee's name are blanked. */
-export function findSign(report: string, amount: MessageAmount): 1 | -1 | null {
+/** 1 for an inflow. `report` is folded, with its amounts and its payee blanked. See `namesOnlySender` for `hasSender`. */
+export function findSign(report: string, amount: MessageAmount, hasSender: boolean): 1 | -1 | null {
   if (REVERSED_INFLOW_PATTERN.test(report)) {
     return -1;
   }
@@ -47,15 +47,18 @@ export function findSign(report: string, amount: MessageAmount): 1 | -1 | null {
     return 1;
   }
   const text = report.replace(BALANCE_SIGN_PATTERN, '');
-  return findKeywordSign(CREDIT_REPORT_PATTERN.test(text) ? text : text.replace(/\bcredit\b/g, ''));
+  return findKeywordSign(CREDIT_REPORT_PATTERN.test(text) ? text : text.replace(/\bcredit\b/g, ''), hasSender);
 }
 
 /** The first direction keyword describes the user's account, as in "debited from … and credited to …". */
-function findKeywordSign(text: string): 1 | -1 | null {
+function findKeywordSign(text: string, hasSender: boolean): 1 | -1 | null {
   const inflowIndex = text.search(keywords.INFLOWS);
   const outflowIndex = text.search(keywords.OUTFLOWS);
   if (inflowIndex !== -1 && (outflowIndex === -1 || inflowIndex <= outflowIndex)) {
     return 1;
+  }
+  if (outflowIndex === -1 && hasKeyword(text, keywords.TRANSFERS)) {
+    return hasSender ? 1 : -1;
   }
   return outflowIndex !== -1 || hasKeyword(text, keywords.PAYMENTS) ? -1 : null;
 }

@@ -6,14 +6,14 @@ import { createKeywordPattern } from './keyword-pattern';
 export const NEUTRAL_PHRASES = createKeywordPattern(`
   credit card, debit card, credit union, credit limit, cr. limit, visa debit, visa credit, debit mastercard,
   auth code, approval code, authorization code, authorisation code, due to, please, thank you for,
-  for failed, for a failed, of failed,
+  for failed, for a failed, of failed, refundable,
   de credito, de debito, no credito, di credito, di debito, de credit, de debit, codigo de autoriza*`);
 
 /** Advice that follows the report. Nothing after it describes the payment. */
 export const FOOTERS = createKeywordPattern(`
   if not, if you, if this, if it, if unauthori*, not you, wasn't you, never share, do not share, don't share,
   to dispute, for dispute*, to report, to block, for help, for queries, questions, reply, txt stop, text stop,
-  you earned, you've earned, you've spent, view details, download, t&c,
+  you earned, you've earned, you've spent, view details, download, t&c, for refunds,
   si no, dudas, caso nao, se nao, nao reconhece, si vous, falls sie, se non, neu khong, jika, bukan anda`);
 
 export const ONE_TIME_CODES = createKeywordPattern(`
@@ -52,40 +52,47 @@ export const NOTICES = createKeywordPattern(`
   will be made, will be reversed, will renew, we'll, we will, tomorrow, requested,
   requests, requesting, statement is, statement for, is below, fell below, dropped below, low balance,
   was changed, has been changed, increased,
-  fallig, wird am, sera preleve*, sera debit*, echeance, vence*, vencimiento, vencimento, agendad*, scadenza,
+  been scheduled, is scheduled, must be, will be credited, will be deposited, will be refunded,
+  under review, approve your, confirm your,
+  fallig, wird am, sera preleve*, sera debit*, echeance, vence*, vencimiento, vencimento, agendad*, fechou, scadenza,
   den han, jatuh tempo, son odeme, будет списан*, مستحق, 予定, 예정, 应还`);
 
 /** They outrank the other direction keywords, because a reversal names the purchase that it reverses. */
 export const REVERSALS = createKeywordPattern(`
-  refund*, reversed, reversal, credited back, voided, erstatt*, ruckerstatt*, storn*, rembours*, reembols*,
+  refund*, reversed, reversal, credited back, voided, returned to, a return of, was released, been released, erstatt*, ruckerstatt*, storn*, rembours*, reembols*,
   devolucion, estorn*, rimbors*, terugbetal*, zwrot, iade*, hoan tien, возврат*, отмена, повернення, استرداد, 退款, 返金, 取消, 취소`);
 
 export const INFLOWS = createKeywordPattern(`
-  credited, credit, cr, deposit*, received, incoming, landed, sent you, paid you, paid in, paid into, been paid by,
-  you've been paid, you were paid, got paid, added to, money in, salary,
-  gutschrift, gutgeschrieben, geldeingang, zahlungseingang, erhalten, recu, credite*, abono, ingreso, recibi*,
-  receb*, accredit*, ricevuto, bijgeschreven, bijschrijving, ontvangen, prichozi, pripsan*, wplyw, uznanie,
-  insattning,
-  har fatt, mottatt, modtaget, gelen, yatiril*, masuk, diterima, menerima, ghi co, nhan, tang,
+  credited, credit, cr, deposit*, received, incoming, landed, arrived in your, sent you, paid you, paid in, paid into,
+  been paid by, you've been paid, you were paid, got paid, you got, added to, money in, salary,
+  gutschrift, gutgeschrieben, geldeingang, zahlungseingang, eingegangen, erhalten, recu, credite*, en votre faveur,
+  abono, ingreso, recibi*, te ha enviado, te envio, te transfiri*, receb*, accredit*, ricevuto, in entrata,
+  bijgeschreven, bijschrijving, ontvangen, prichozi, pripsan*, wplyw, uznanie, przychodzac*,
+  insattning, har fatt, mottatt, modtaget, gelen, yatiril*, masuk, diterima, menerima, ghi co, nhan, tang,
   зачислен*, пополнение, поступлен*, зарахування, إيداع, واردة, 收入, 存入, 入账, 入金, 입금, เงินเข้า`);
 
 export const OUTFLOWS = createKeywordPattern(`
   debited, debit, dr, spent, paid, purchase*, charged, withdraw*, withdrew, sent, deducted, money out,
+  cleared from, assessed,
   abbuchung, abgebucht, belast*, lastschrift, bezahlt, abhebung, achat, paye, retrait, prelevement, debite*,
   compra*, cargo, retiro, pagaste, pagado, enviad*, enviaste, enviou, saque, addebit*, acquisto, prelievo, speso,
-  afgeschreven, afschrijving, betaald, vyber, zakup*, wyplata, obciazenie, kop, kortkop, kjop, harcama*, pembelian,
+  afgeschreven, afschrijving, betaald, vyber, zakup*, wyplata, obciazenie, kop, kortkop, kjop, betalt, harcama*, pembelian,
   ghi no, giam, покупка, списан*, снятие, شراء, خصم, سحب, 消费, 消費, 支出, 出金, 출금, ใช้จ่าย`);
 
 /** A payment without another sign of its direction is an outflow. */
 export const PAYMENTS = createKeywordPattern(`
-  payment, transaction, txn, trx, transfer*, charge, used, using, approved, authori*, pos, atm,
-  zahlung, kartenzahlung, umsatz, uberweisung, paiement, virement, pago, consumo, pagamento, pix, bonifico, betaling,
+  payment, transaction, txn, trx, charge, used, using, approved, authori*, pos, atm,
+  zahlung, kartenzahlung, umsatz, paiement, pago, consumo, pagamento, pix, betaling,
   platba, platnosc, transakc*, plata, odeme*, islem*, transaksi, pembayaran, giao dich, thanh toan,
-  оплата, платеж, перевод, عملية, 交易, 支付, 利用, 支払, 승인, 결제, 일시불, ชำระ`);
+  оплата, платеж, عملية, 交易, 支付, 利用, 支払, 승인, 결제, 일시불, ชำระ`);
+
+/** So is a transfer, unless the message names the party that it is from. */
+export const TRANSFERS = createKeywordPattern('transfer*, uberweisung, virement, bonifico, przelew, перевод');
 
 /** An amount after one of these is not the payment's. */
 export const OTHER_AMOUNT_LABELS = createKeywordPattern(`
-  balance, bal, avl, avail*, avbl, limit, lmt, outstanding, remaining, cost, more than, over your, exceed*, above,
+  balance, bal, avl, avail*, avbl, limit, lmt, outstanding, remaining, cost, saved, threshold,
+  more than, greater than, larger than, higher than, at least, over, exceed*, above,
   saldo, kontostand, verfugbar*, solde, disponi*, limite, zustatek, dostepne, bakiye*, baki, so du, sd, sdc,
   баланс, доступно, остаток, залишок, رصيد, 余额, 餘額, 残高, 잔액, 누적, คงเหลือ`);
 
@@ -96,7 +103,8 @@ export const FEE_LABELS = createKeywordPattern(
 
 export const CARD_WORDS = createKeywordPattern(`
   card, visa, mastercard, amex, maestro, mir, karte, kreditkarte, debitkarte, carte, cb, tarjeta, cartao, carta, pas, kaart,
-  kart*, kort*, cardul, карт*, بطاق, 卡, カード, 카드, บัตร`);
+  kart*, kort*, cardul,
+  kartu kredit, kartu debit, карт*, بطاق, 卡, カード, 카드, บัตร`);
 
 export const ACCOUNT_WORDS = createKeywordPattern(`
   account, acct, acc, a/c, ac, checking, chequing, savings, iban, konto, konta, girokonto, compte, cuenta, cta, conta, conto,
@@ -120,10 +128,12 @@ export const PAYEE_PREPOSITIONS = [
   'with, on, for, from, by, a, na, no, su, la, pa, من, في',
 ].map(createKeywordPattern);
 
+export const SENDER_PREPOSITIONS = createKeywordPattern('from, von, van, od, fran, fra, dari, от, من');
+
 export const PAYER_PREPOSITIONS = [
-  'from, von, van, od, fran, fra, dari, от, من',
-  'by, de, da, tu, at, em, en, bei, chez, for',
-].map(createKeywordPattern);
+  SENDER_PREPOSITIONS,
+  createKeywordPattern('by, de, da, tu, at, em, en, bei, chez, for'),
+];
 
 /** They end a name even in a message that is written in capitals. */
 export const NAME_TERMINATORS = createKeywordPattern(`
