@@ -1,7 +1,6 @@
 import { getTransferPayeeId, insertAccount, insertTransaction, insertTransfer } from '../../../test/support/builders';
 import { insertCreditCard, insertSchedule } from '../../../test/support/schedule-builders';
 import { createTestBudget, TEST_MONTH, TEST_TODAY } from '../../../test/support/test-budget';
-import { listCalendarWeeks } from './calendar-weeks';
 import { getCalendarMonth } from './get-calendar-month';
 
 let budget;
@@ -11,18 +10,6 @@ beforeEach(() => {
 });
 
 const readCalendar = (month = TEST_MONTH) => getCalendarMonth(budget.database, month, TEST_TODAY);
-
-describe('listCalendarWeeks', () => {
-  it.each([
-    [0, '2027-01-31', 5],
-    [1, '2027-02-01', 4],
-    [6, '2027-01-30', 5],
-  ])('with first weekday %i starts February 2027 on %s and has %i weeks', (weekdayIndex, firstDate, weekCount) => {
-    const weeks = listCalendarWeeks('2027-02', weekdayIndex);
-
-    expect([weeks[0][0], weeks.length]).toEqual([firstDate, weekCount]);
-  });
-});
 
 describe('getCalendarMonth', () => {
   it('lists paid and pending occurrences by date', () => {

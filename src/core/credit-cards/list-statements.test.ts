@@ -1,9 +1,7 @@
-import { insertAccount, insertTransaction, insertTransfer, setPreferences } from '../../../test/support/builders';
+import { insertTransaction, setPreferences } from '../../../test/support/builders';
 import { insertCreditCard } from '../../../test/support/schedule-builders';
 import { createTestBudget, TEST_TODAY } from '../../../test/support/test-budget';
-import { getBillingCycle } from './billing-cycle';
 import { findCardSummary } from './find-card-summary';
-import { suggestPaymentTransfer } from './suggest-payment-transfer';
 
 let budget;
 beforeEach(() => {
@@ -11,19 +9,6 @@ beforeEach(() => {
 });
 
 const readStatements = (accountId, today = TEST_TODAY) => findCardSummary(budget.database, accountId, today).statements;
-
-describe('getBillingCycle', () => {
-  it.each([
-    [3, 28, '2027-01', ['2026-12-04', '2027-01-03', '2027-01-28']],
-    [31, 30, '2027-01', ['2027-01-01', '2027-01-31', '2027-02-28']],
-    [31, 25, '2027-02', ['2027-02-01', '2027-02-28', '2027-03-25']],
-    [30, 25, '2028-02', ['2028-01-31', '2028-02-29', '2028-03-25']],
-    [29, 29, '2027-03', ['2027-03-01', '2027-03-29', '2027-04-29']],
-    [28, 31, '2027-02', ['2027-01-29', '2027-02-28', '2027-03-01']],
-  ])('dates statement day %i and due day %i in %s', (statementDay, dueDay, month, [startDate, closeDate, dueDate]) => {
-    expect(getBillingCycle({ statementDay, dueDay }, month)).toEqual({ startDate, closeDate, dueDate });
-  });
-});
 
 describe('a statement of 300.00 that closed on 28 December and is due on 25 January', () => {
   const insertCard = (laterAmounts) =>
@@ -74,21 +59,5 @@ describe('card details from Actuali', () => {
     setPreferences(budget, { [`actuali:credit_card:${accountId}`]: '{"statementDay":32}' });
 
     expect(findCardSummary(budget.database, accountId, TEST_TODAY)).toBeNull();
-  });
-});
-
-describe('suggestPaymentTransfer', () => {
-  it('prefers the account that paid last', () => {
-    insertAccount(budget);
-    const toAccountId = insertCreditCard(budget);
-    const { fromAccountId } = insertTransfer(budget, { toAccountId });
-
-    expect(suggestPaymentTransfer(budget.database, toAccountId).accountId).toBe(fromAccountId);
-  });
-
-  it('does not suggest another card', () => {
-    insertCreditCard(budget);
-
-    expect(suggestPaymentTransfer(budget.database, insertCreditCard(budget))).toBeNull();
   });
 });

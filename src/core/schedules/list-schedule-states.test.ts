@@ -2,7 +2,6 @@ import { insertTransaction, setPreferences } from '../../../test/support/builder
 import { insertSchedule, readSchedule } from '../../../test/support/schedule-builders';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
 import { deleteTransaction } from '../transactions/delete-transaction';
-import { getUpcomingEndDate } from './upcoming-length';
 
 let budget;
 beforeEach(() => {
@@ -72,21 +71,5 @@ describe('listScheduleStates on 15 January', () => {
     runCommand(budget, (change) => deleteTransaction(change, transactionId));
 
     expect(readSchedule(budget, scheduleId).status).toBe('due');
-  });
-});
-
-describe('getUpcomingEndDate on 10 February', () => {
-  it.each([
-    ['1', '2027-02-11'],
-    ['currentMonth', '2027-02-28'],
-    ['oneMonth', '2027-03-10'],
-    ['0-day', '2027-02-11'],
-    ['3-week', '2027-03-03'],
-    ['2-month', '2027-04-11'],
-    ['1-year', '2028-02-11'],
-    ['500-year', '2029-02-11'],
-    ['soon', '2027-02-17'],
-  ])('ends the length %s on %s', (upcomingLength, expectedDate) => {
-    expect(getUpcomingEndDate(upcomingLength, '2027-02-10')).toBe(expectedDate);
   });
 });

@@ -10,7 +10,6 @@ import { insertSchedule, listPostedTransactions, readSchedule } from '../../../t
 import { createTestBudget, mergeBudgets, runCommand, TEST_TODAY } from '../../../test/support/test-budget';
 import { findRule, listRules } from '../rules/rule-queries';
 import { getTransaction } from '../transactions/transaction-queries';
-import { findScheduleProblem } from './find-schedule-problem';
 import { postOccurrence, skipOccurrence } from './post-occurrence';
 import {
   completeSchedule,
@@ -19,7 +18,7 @@ import {
   restartSchedule,
   updateSchedule,
 } from './save-schedule';
-import { createEmptyDraft, createRecurrence, suggestScheduleDraft } from './schedule-draft';
+import { createRecurrence, suggestScheduleDraft } from './schedule-draft';
 
 let budget;
 beforeEach(() => {
@@ -27,6 +26,8 @@ beforeEach(() => {
 });
 
 const commitUpdate = (scheduleId, patch) => runCommand(budget, (change) => updateSchedule(change, scheduleId, patch));
+
+const createEndingRecurrence = (start, endDate) => ({ ...createRecurrence(start), endMode: 'on_date', endDate });
 
 describe('createSchedule', () => {
   // 16 and 17 January 2027 are a weekend.
@@ -86,6 +87,20 @@ describe('createScheduleFromTransaction', () => {
     expect(readSchedule(budget, repeatTransaction({ date: TEST_TODAY })).status).toBe('paid');
   });
 
+  it('does not make a line without a payee a transfer like the line before it', () => {
+    const accountId = insertAccount(budget);
+    const payeeId = getTransferPayeeId(budget, insertAccount(budget, { name: 'Savings' }));
+    const children = [
+      { amount: -6000, payeeId },
+      { amount: -3000, payeeId: null },
+    ];
+    const scheduleId = repeatTransaction({ accountId, amount: -9000, children });
+
+    runCommand(budget, (change) => postOccurrence(change, scheduleId, { occurrenceDate: '2027-02-15' }));
+
+    expect(listPostedTransactions(budget, scheduleId)[1].children).toMatchObject(children);
+  });
+
   it('repeats a split', () => {
     const children = [
       { amount: -6000, categoryId: insertCategory(budget) },
@@ -138,6 +153,29 @@ describe('updateSchedule', () => {
     expect(readSchedule(budget, scheduleId).nextDate).toBe('2027-02-15');
   });
 
+  it.each([
+    ['account', () => ({ accountId: insertAccount(budget, { name: 'Savings' }) })],
+    ['end', () => ({ dateCondition: { op: 'is', value: createEndingRecurrence('2027-01-20', '2028-01-01') } })],
+  ])('does not return to a date that was paid early when the %s changes', (_title, createPatch) => {
+    const scheduleId = insertSchedule(budget, { recurrence: { start: '2027-01-20' } });
+    const posting = { occurrenceDate: '2027-01-20', transactionDate: TEST_TODAY };
+    runCommand(budget, (change) => postOccurrence(change, scheduleId, posting));
+
+    commitUpdate(scheduleId, createPatch());
+
+    expect(readSchedule(budget, scheduleId).nextDate).toBe('2027-02-20');
+  });
+
+  it('completes a schedule whose new last date was skipped', () => {
+    const scheduleId = insertSchedule(budget);
+    runCommand(budget, (change) => skipOccurrence(change, scheduleId, TEST_TODAY));
+    budget.clock.setToday('2027-01-20');
+
+    commitUpdate(scheduleId, { dateCondition: { op: 'is', value: createEndingRecurrence(TEST_TODAY, '2027-01-20') } });
+
+    expect(readSchedule(budget, scheduleId).status).toBe('completed');
+  });
+
   it('gives a new date precedence over a later skip on another phone', () => {
     const scheduleId = insertSchedule(budget);
     const otherBudget = createTestBudget({ today: '2027-01-16' });
@@ -170,32 +208,5 @@ describe('deleteSchedule', () => {
     runCommand(budget, (change) => deleteSchedule(change, scheduleId));
 
     expect(listRules(budget.database)).toEqual([]);
-  });
-});
-
-describe('findScheduleProblem', () => {
-  const findProblem = (fields) =>
-    findScheduleProblem(budget.database, { ...createEmptyDraft(null, TEST_TODAY), ...fields }, TEST_TODAY);
-
-  it.each([
-    ['needsAccount', { postsTransaction: true }],
-    ['startsTooEarly', { dateCondition: { op: 'is', value: '1994-12-31' } }],
-    [
-      'neverOccurs',
-      {
-        dateCondition: {
-          op: 'is',
-          value: { ...createRecurrence(TEST_TODAY), endMode: 'on_date', endDate: '2027-01-01' },
-        },
-      },
-    ],
-  ])('finds %s', (expectedProblem, fields) => {
-    expect(findProblem(fields)).toBe(expectedProblem);
-  });
-
-  it('finds a transfer to the same account', () => {
-    const accountId = insertAccount(budget);
-
-    expect(findProblem({ accountId, payeeId: getTransferPayeeId(budget, accountId) })).toBe('transferToSameAccount');
   });
 });

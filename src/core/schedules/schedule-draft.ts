@@ -1,8 +1,6 @@
 import { getDisplayedPayeeId } from '../accounts/get-transaction-labels';
 import type { CalendarDate } from '../dates/calendar-date';
 import type { Recurrence } from '../dates/recurrence';
-import { createSplitAmountAction } from '../rules/edit-actions';
-import type { RuleAction } from '../rules/rule';
 import type { Transaction } from '../transactions/transaction';
 import type { Schedule } from './schedule';
 import { findActionCategoryId } from './schedule-rule';
@@ -67,19 +65,4 @@ export function suggestScheduleDraft(transaction: Transaction): ScheduleDraft {
     categoryId: transaction.categoryId,
     amountCondition: { op: 'is', value: transaction.amount },
   };
-}
-
-/** The rule actions that repeat the transaction's split. The last line takes the remainder, so any amount balances. */
-export function suggestSplitActions({ children }: Transaction): RuleAction[] {
-  return children.flatMap(({ amount, payeeId, categoryId }, index) => {
-    const splitIndex = index + 1;
-    const amountAction =
-      splitIndex === children.length
-        ? createSplitAmountAction(splitIndex, 'remainder', null)
-        : createSplitAmountAction(splitIndex, 'fixed-amount', amount);
-    const setActions = Object.entries({ payee: payeeId, category: categoryId })
-      .filter(([, value]) => value !== null)
-      .map(([field, value]) => ({ op: 'set', field, value, options: { splitIndex } }));
-    return [amountAction, ...setActions];
-  });
 }
