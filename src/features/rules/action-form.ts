@@ -100,7 +100,19 @@ export function changeActionType(action: RuleAction, title: string, today: Calen
   }
   const keepsText = type.valueKind === 'text' && previousType?.valueKind === 'text';
   const value = keepsText ? action.value : getDefaultValue(type.valueKind, today);
-  return { op: type.op, field: type.field, value, options: { splitIndex: getSplitIndex(action) } };
+  const template = type.allowsTemplate ? action.options?.template : undefined;
+  return { op: type.op, field: type.field, value, options: { splitIndex: getSplitIndex(action), template } };
+}
+
+export function replaceTemplate(action: RuleAction, template: string | undefined): RuleAction {
+  return { ...action, options: { ...action.options, template } };
+}
+
+/** A template action from Actual can have an empty value, which is not a valid date or amount. */
+export function removeTemplate(action: RuleAction, today: CalendarDate): RuleAction {
+  const isEmpty = (action.value ?? '') === '';
+  const value = isEmpty ? getDefaultValue(findActionType(action)?.valueKind ?? 'none', today) : action.value;
+  return replaceTemplate({ ...action, value }, undefined);
 }
 
 /** The message to show beside the value, or null when the action can be saved. */

@@ -5,7 +5,14 @@ import { useToday } from '../../hooks/use-today';
 import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
 import { TextField } from '../../ui/text-field';
-import { changeActionType, findActionError, findActionType, listActionOptions } from './action-form';
+import {
+  changeActionType,
+  findActionError,
+  findActionType,
+  listActionOptions,
+  removeTemplate,
+  replaceTemplate,
+} from './action-form';
 import { PartSheet } from './part-sheet';
 import { SignedAmountEditor } from './signed-amount-editor';
 import { LITERAL_INPUT_PROPS, MULTILINE_STYLE, ValueEditor } from './value-editor';
@@ -41,7 +48,7 @@ export function ActionSheet({ initialAction, onDone, onClose }: ActionSheetProps
           <SwitchRow
             title="Use a Template"
             value={hasTemplate}
-            onValueChange={(isOn) => setAction(replaceTemplate(action, isOn ? '' : undefined))}
+            onValueChange={(isOn) => setAction(isOn ? replaceTemplate(action, '') : removeTemplate(action, today))}
           />
         )}
       </Section>
@@ -76,10 +83,6 @@ function ActionValueEditor({
     return <SignedAmountEditor value={action.value} onChange={changeValue} />;
   }
   return <ValueEditor kind={valueKind} label={valueLabel} field={field} value={action.value} onChange={changeValue} />;
-}
-
-function replaceTemplate(action: RuleAction, template: string | undefined): RuleAction {
-  return { ...action, options: { ...action.options, template } };
 }
 
 function getActionHint({ op, field, options }: RuleAction): string | undefined {

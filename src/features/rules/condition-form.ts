@@ -1,7 +1,8 @@
 import type { PickerOption } from '../../components/option-picker';
 import type { CalendarDate } from '../../core/dates/calendar-date';
+import { negateAmount, type Amount } from '../../core/money/amount';
 import { compileCondition } from '../../core/rules/compile-condition';
-import type { RuleCondition } from '../../core/rules/rule';
+import { isFiniteNumber, isValueRange, type RuleCondition } from '../../core/rules/rule';
 import {
   isFieldOperator,
   isRuleField,
@@ -19,6 +20,8 @@ export interface EditableCondition extends RuleCondition {
   field: RuleField;
   op: ConditionOperator;
 }
+
+type Direction = 'outflow' | 'inflow' | 'either';
 
 export const NEW_CONDITION: EditableCondition = { field: 'payee', op: 'is' };
 
@@ -46,7 +49,7 @@ function isSupported(field: RuleField, operator: ConditionOperator, serverVersio
   return !isNew || isServerAtLeast(serverVersion, '27.1');
 }
 
-function isTextOperator(operator: ConditionOperator): boolean {
+export function isTextOperator(operator: ConditionOperator): boolean {
   return TEXT_OPERATORS.some((textOperator) => textOperator === operator);
 }
 
@@ -114,15 +117,39 @@ export function changeConditionOperator(
   op: ConditionOperator,
   today: CalendarDate,
 ): EditableCondition {
+  if (op === condition.op) {
+    return condition;
+  }
   const kind = getConditionValueKind({ ...condition, op });
   const items: unknown[] = [condition.value].flat().filter(Boolean);
   if (kind === 'textList' || kind === 'idList') {
     return { ...condition, op, value: items };
   }
   const isRange = kind === 'amountRange' || kind === 'dateRange';
-  const value = isRange && condition.op !== op ? { num1: condition.value, num2: condition.value } : items[0];
+  const value = isRange ? { num1: condition.value, num2: condition.value } : items[0];
   const canKeepValue = kind !== 'none' && compileCondition({ ...condition, op, value }) !== null;
   return { ...condition, op, value: canKeepValue ? value : getDefaultValue(kind, today) };
+}
+
+export function getConditionDirection({ options }: Pick<RuleCondition, 'options'>): Direction {
+  return (options?.outflow && 'outflow') || (options?.inflow && 'inflow') || 'either';
+}
+
+/** An outflow or an inflow is compared by its magnitude, so a negative value would never match. */
+export function changeConditionDirection(condition: EditableCondition, direction: Direction): EditableCondition {
+  function convertAmount(amount: Amount): Amount {
+    const signedAmount = getConditionDirection(condition) === 'outflow' ? negateAmount(amount) : amount;
+    return direction === 'either' ? signedAmount : Math.abs(amount);
+  }
+
+  const { value } = condition;
+  return {
+    ...condition,
+    value: isValueRange(value, isFiniteNumber)
+      ? { num1: convertAmount(value.num1), num2: convertAmount(value.num2) }
+      : convertAmount(isFiniteNumber(value) ? value : 0),
+    options: direction === 'either' ? undefined : { [direction]: true },
+  };
 }
 
 /** Removes the blank lines that typing a list leaves. */

@@ -7,9 +7,11 @@ import { useToday } from '../../hooks/use-today';
 import { Section } from '../../ui/section';
 import { SegmentedControl } from '../../ui/segmented-control';
 import {
+  changeConditionDirection,
   changeConditionField,
   changeConditionOperator,
   findConditionError,
+  getConditionDirection,
   getConditionValueKind,
   listFieldOptions,
   listOperatorOptions,
@@ -45,8 +47,8 @@ export function ConditionSheet({ initialCondition, onDone, onClose }: ConditionS
   const today = useToday();
   const [serverProfile] = useSetting(SERVER_PROFILE);
   const [condition, setCondition] = useState(initialCondition);
-  const { field, op, value, options } = condition;
-  const direction = (options?.outflow && 'outflow') || (options?.inflow && 'inflow') || 'either';
+  const { field, op, value } = condition;
+  const direction = getConditionDirection(condition);
   const changeValue = (newValue: unknown): void => setCondition({ ...condition, value: newValue });
   return (
     <PartSheet
@@ -76,7 +78,7 @@ export function ConditionSheet({ initialCondition, onDone, onClose }: ConditionS
           label="Direction"
           options={DIRECTION_OPTIONS}
           selectedId={direction}
-          onSelect={(id) => setCondition({ ...condition, options: id === 'either' ? undefined : { [id]: true } })}
+          onSelect={(id) => setCondition(changeConditionDirection(condition, id))}
         />
       )}
       {field === 'date' && (op === 'is' || op === 'isapprox') ? (
@@ -96,7 +98,7 @@ export function ConditionSheet({ initialCondition, onDone, onClose }: ConditionS
 }
 
 function getConditionHint({ field, op, options }: EditableCondition): string | undefined {
-  if (field === 'amount' && !options?.outflow && !options?.inflow) {
+  if (field === 'amount' && getConditionDirection({ options }) === 'either') {
     return 'Enter an outflow as a negative amount.';
   }
   if (op === 'isapprox') {

@@ -7,7 +7,8 @@ import {
   type RuleCondition,
   type RuleDraft,
 } from '../../core/rules/rule';
-import { isFieldOperator, isRuleField, TEXT_OPERATORS } from '../../core/rules/rule-fields';
+import { isFieldOperator, isRuleField } from '../../core/rules/rule-fields';
+import { getConditionDirection, isTextOperator } from './condition-form';
 import { FIELD_LABELS, getOperatorLabel } from './rule-labels';
 import { describeRow, describeValue, joinSentences, quoteValue, type Sentence, type SentenceFormat } from './sentence';
 
@@ -29,13 +30,13 @@ export function describeCondition({ field, op, value, options }: RuleCondition, 
   if (!isRuleField(field) || !isFieldOperator(field, op)) {
     return [`${field} ${op} `, quoteValue(value)];
   }
-  const direction = field === 'amount' && ((options?.outflow && 'outflow') || (options?.inflow && 'inflow'));
-  const prefix = `${direction || FIELD_LABELS[field]} ${getOperatorLabel(field, op)}`;
+  const direction = field === 'amount' ? getConditionDirection({ options }) : 'either';
+  const prefix = `${direction === 'either' ? FIELD_LABELS[field] : direction} ${getOperatorLabel(field, op)}`;
   const describeItems = (items: unknown[]): Sentence[] => items.map((item) => [describeValue(field, item, format)]);
   if (op === 'onBudget' || op === 'offBudget') {
     return [prefix];
   }
-  if (TEXT_OPERATORS.some((operator) => operator === op)) {
+  if (isTextOperator(op)) {
     return [`${prefix} `, quoteValue(value)];
   }
   if (Array.isArray(value)) {

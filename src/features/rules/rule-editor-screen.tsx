@@ -1,6 +1,6 @@
-import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useFormSubmission } from '../../hooks/use-form-submission';
 import { EmptyState } from '../../ui/empty-state';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { DeleteRuleButton } from './delete-rule-button';
@@ -9,7 +9,6 @@ import { RuleForm } from './rule-form';
 import { CORRUPT_RULE_TEXT } from './rule-labels';
 
 export function RuleEditorScreen(source: RuleSource): ReactElement {
-  const router = useRouter();
   const { database } = useBudgetSession().budget;
   // Read once, so that a sync does not replace the form while it is open.
   const [initialRule] = useState(() => loadRuleDraft(database, source));
@@ -19,12 +18,17 @@ export function RuleEditorScreen(source: RuleSource): ReactElement {
     return <EmptyState title={title} message="It may have been deleted on another device." />;
   }
   if (initialRule.isCorrupt && initialRule.id !== undefined) {
-    return (
-      <ScrollScreen>
-        <EmptyState title="Unreadable rule" message={CORRUPT_RULE_TEXT} />
-        <DeleteRuleButton ruleId={initialRule.id} onDeleted={() => router.back()} />
-      </ScrollScreen>
-    );
+    return <CorruptRuleNotice ruleId={initialRule.id} />;
   }
   return <RuleForm initialRule={initialRule} />;
+}
+
+function CorruptRuleNotice({ ruleId }: { ruleId: string }): ReactElement {
+  const submitForm = useFormSubmission(false);
+  return (
+    <ScrollScreen>
+      <EmptyState title="Unreadable rule" message={CORRUPT_RULE_TEXT} />
+      <DeleteRuleButton ruleId={ruleId} onDeleted={() => submitForm(() => 'deleted')} />
+    </ScrollScreen>
+  );
 }

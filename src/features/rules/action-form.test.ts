@@ -1,0 +1,39 @@
+import { createSetAction } from '../../../test/support/rule-builders';
+import { TEST_TODAY } from '../../../test/support/test-budget';
+import { createSplitAmountAction } from '../../core/rules/edit-actions';
+import { changeActionType, findActionError, removeTemplate } from './action-form';
+
+describe('removeTemplate', () => {
+  it.each([
+    ['date', null, TEST_TODAY],
+    ['amount', '', 0],
+    ['date', '2026-03-01', '2026-03-01'],
+    ['cleared', false, false],
+  ])('turns the %s %j into %j', (field, value, expectedValue) => {
+    const action = createSetAction(field, value, { template: '{{notes}}' });
+
+    expect(removeTemplate(action, TEST_TODAY)).toEqual(createSetAction(field, expectedValue, {}));
+  });
+});
+
+describe('changeActionType', () => {
+  it.each([
+    ['Set payee by name', '{{notes}}'],
+    ['Set category', undefined],
+  ])('leaves "%s" the template %j', (title, expectedTemplate) => {
+    const action = createSetAction('notes', '', { template: '{{notes}}' });
+
+    expect(changeActionType(action, title, TEST_TODAY).options.template).toBe(expectedTemplate);
+  });
+});
+
+describe('findActionError', () => {
+  it.each([
+    [/^This template has an error/, createSetAction('notes', '', { template: '{{notes' })],
+    [/^Choose the account/, createSetAction('account', null)],
+    [/^Enter a percentage/, createSplitAmountAction(1, 'fixed-percent', NaN)],
+    [/^Enter a value/, { op: 'append-notes', value: ' ' }],
+  ])('matches %s for %j', (expectedError, action) => {
+    expect(findActionError(action)).toMatch(expectedError);
+  });
+});

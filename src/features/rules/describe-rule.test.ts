@@ -1,0 +1,36 @@
+import * as fc from 'fast-check';
+import { createSetAction } from '../../../test/support/rule-builders';
+import { RULE_FIELDS } from '../../core/rules/rule-fields';
+import { describeAction, describeRule } from './describe-rule';
+import { getSentenceText } from './sentence';
+
+const FORMAT = { names: new Map(), formatAmount: String, datePattern: 'MM/dd/yyyy' };
+
+describe('describeAction', () => {
+  it('marks a deleted row as missing', () => {
+    expect(describeAction(createSetAction('category', 'deleted-id'), FORMAT)).toEqual([
+      'set category to ',
+      { text: 'a deleted category', isMissing: true },
+    ]);
+  });
+});
+
+describe('describeRule', () => {
+  it('describes a rule with any stored value', async () => {
+    const partArbitrary = fc.record({
+      field: fc.constantFrom(...Object.keys(RULE_FIELDS), 'constructor'),
+      op: fc.constantFrom('is', 'oneOf', 'isbetween', 'matches', 'set', 'set-split-amount', 'link-schedule'),
+      value: fc.oneof(fc.jsonValue(), fc.constantFrom('2027-13', { num1: null, num2: [] }, { frequency: 'daily' })),
+    });
+    const property = fc.property(partArbitrary, (part) => {
+      const sentences = describeRule({ conditions: [part], conditionsOp: 'and', actions: [part] }, FORMAT);
+
+      expect(sentences.map(getSentenceText)).toEqual([
+        expect.stringMatching(/^If ./),
+        expect.stringMatching(/^Then ./),
+      ]);
+    });
+
+    await fc.assert(property, { seed: 7, numRuns: 300 });
+  });
+});
