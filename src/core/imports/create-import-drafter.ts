@@ -4,7 +4,7 @@ import type { CalendarDate } from '../dates/calendar-date';
 import { createRuleLookups, type RuleLookups } from '../rules/rule-lookups';
 import type { RuleResult } from '../transactions/rule-result';
 import { createRuleRunner } from '../transactions/run-rules-on-draft';
-import type { ImportChoices, ImportEntry } from './import-entry';
+import { findImportAmount, type ImportChoices, type ImportEntry } from './import-entry';
 
 /** Returns the transaction that approving the entry would save, or null while it lacks an open account or an amount. */
 export type DraftImport = (entry: ImportEntry) => RuleResult | null;
@@ -17,7 +17,7 @@ export function createImportDrafter(database: Database, today: CalendarDate): Dr
 
   return ({ record, choices, sortOrder }) => {
     const { accountId } = record;
-    const amount = record.amount ?? choices.amount ?? null;
+    const amount = findImportAmount({ record, choices });
     if (accountId === null || !openAccountIds.has(accountId) || amount === null) {
       return null;
     }

@@ -1,6 +1,6 @@
 import type { Database } from '../database/database';
 import { isLiveRow } from '../database/is-live-row';
-import type { ImportEntry } from './import-entry';
+import { findImportAmount, type ImportEntry } from './import-entry';
 
 /** `amountMissing`: the amount was unreadable, zero or in a foreign currency. */
 export type ImportProblem = 'accountMissing' | 'amountMissing' | 'categoryDeleted';
@@ -12,7 +12,7 @@ export function findImportProblem(database: Database, { record, choices }: Impor
   if (database.selectRow(OPEN_ACCOUNT_SQL, [record.accountId]) === null) {
     return 'accountMissing';
   }
-  if (record.amount === null && choices.amount === undefined) {
+  if (findImportAmount({ record, choices }) === null) {
     return 'amountMissing';
   }
   return choices.categoryId && !isLiveRow(database, 'categories', choices.categoryId) ? 'categoryDeleted' : null;

@@ -71,6 +71,11 @@ export function createImportEntry(record: ImportRecord, sortOrder: number, choic
   };
 }
 
+/** Null while the record has no amount and the user has entered none, or 0. */
+export function findImportAmount({ record, choices }: Pick<ImportEntry, 'record' | 'choices'>): Amount | null {
+  return record.amount ?? (choices.amount || null);
+}
+
 /** A tap or a message reports a payment once, when it happens. A bank and the wallet report it in every download. */
 export function isCaptured(source: ImportSource): source is 'tap' | 'message' {
   return source === 'tap' || source === 'message';

@@ -114,6 +114,15 @@ describe('approving', () => {
     expect(readPayments(phone)).toMatchObject([{ importedId: 'T1', payeeId: expect.any(String) }]);
   });
 
+  it('leaves an import whose entered amount is 0', () => {
+    const phone = createImportBudget();
+    logTransaction(phone.budget, { invocationId: '1', amountText: '', accountId: phone.accountId });
+
+    runOnPendingImport(phone, approvePendingImport, { amount: 0 });
+
+    expect(readPendingImports(phone)).toMatchObject([{ problem: 'amountMissing' }]);
+  });
+
   it('all leaves an import without an account', async () => {
     const phone = await createPhoneWithImport();
     logTransaction(phone.budget, { invocationId: '1', amountText: '5.00' });

@@ -3,7 +3,7 @@ import type { CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
 import { createImportDrafter, type DraftImport } from './create-import-drafter';
 import { findImportProblem, type ImportProblem } from './find-import-problem';
-import type { ImportChoices, ImportEntry, ImportRecord } from './import-entry';
+import { findImportAmount, type ImportChoices, type ImportEntry, type ImportRecord } from './import-entry';
 import { NEEDS_REVIEW_SQL } from './import-reviews';
 import { IS_PENDING_SQL, selectEntries } from './stored-entries';
 
@@ -70,7 +70,7 @@ export function applyImportEdits(entry: ImportEntry, { accountId, ...choices }: 
 function toPendingImport(database: Database, entry: ImportEntry, draftImport: DraftImport): PendingImport {
   const { record, choices } = entry;
   const { amount, payeeId, newPayeeName, categoryId, notes, children } = draftImport(entry) ?? {
-    amount: record.amount ?? choices.amount ?? null,
+    amount: findImportAmount(entry),
     ...(choices.payee ?? { payeeId: null, newPayeeName: record.merchant }),
     categoryId: choices.categoryId ?? null,
     notes: choices.notes ?? record.notes,

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../core/encoding/format-count';
 import { describeError } from '../../core/errors/describe-error';
@@ -10,12 +9,13 @@ import { BottomPanel } from '../../ui/bottom-panel';
 import { Button } from '../../ui/button';
 import { ErrorText } from '../../ui/error-text';
 import { showToast } from '../../ui/show-toast';
+import { useSingleMutation } from './use-single-mutation';
 
 export function ApproveAllPanel({ isDisabled }: { isDisabled: boolean }): ReactElement {
   const { budget } = useBudgetSession();
   const { haptics } = useServices();
   const showUndoToast = useUndoToast();
-  const approval = useMutation({
+  const approval = useSingleMutation({
     mutationFn: () => approveAllPendingImports(budget),
     onSuccess(commits) {
       const approvedCount = commits.reduce((total, commit) => total + commit.result, 0);

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Change } from '../../core/changes/change';
 import { formatDate, getMonthDayPattern, type DateFormat } from '../../core/dates/format-date';
 import { dismissImportReview, type ImportReview } from '../../core/imports/import-reviews';
 import { mergeHold } from '../../core/imports/merge-hold';
@@ -8,6 +9,8 @@ import type { Amount } from '../../core/money/amount';
 import { deleteTransaction } from '../../core/transactions/delete-transaction';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useServices } from '../../hooks/use-services';
+import { useSingleSave } from '../../hooks/use-single-save';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Button } from '../../ui/button';
 import { createStyles } from '../../ui/create-styles';
@@ -21,8 +24,12 @@ import { useDiscardImport } from './use-discard-import';
 export function ImportReviewCard({ review }: { review: ImportReview }): ReactElement {
   const styles = useStyles();
   const router = useRouter();
+  const { haptics } = useServices();
   const runCommand = useUndoableCommand();
-  const discardImport = useDiscardImport(runCommand);
+  const saveOnce = useSingleSave(() => haptics.playFeedback('success'));
+  const resolveReview = (description: string, command: (change: Change) => void): void =>
+    saveOnce(() => runCommand(description, command) !== null);
+  const discardImport = useDiscardImport(resolveReview);
   const { formatAmount } = useMoneyFormatter();
   const { dateFormat } = useDisplayPreferences();
   const { record, transaction, settlement, isLocked } = review;
@@ -32,7 +39,7 @@ export function ImportReviewCard({ review }: { review: ImportReview }): ReactEle
     if (settlement !== null) {
       return {
         label: 'Merge',
-        onPress: () => runCommand(`Merged ${merchant}`, (change) => mergeHold(change, record.id)),
+        onPress: () => resolveReview(`Merged ${merchant}`, (change) => mergeHold(change, record.id)),
       };
     }
     if (transaction === null) {
@@ -47,7 +54,7 @@ export function ImportReviewCard({ review }: { review: ImportReview }): ReactEle
     }
     return {
       label: 'Delete',
-      onPress: () => runCommand(`Deleted ${merchant}`, (change) => deleteTransaction(change, transaction.id)),
+      onPress: () => resolveReview(`Deleted ${merchant}`, (change) => deleteTransaction(change, transaction.id)),
     };
   }
 
@@ -67,7 +74,7 @@ export function ImportReviewCard({ review }: { review: ImportReview }): ReactEle
           <Button
             variant="plain"
             label={settlement === null ? 'Keep' : 'Keep Both'}
-            onPress={() => runCommand(`Kept ${merchant}`, (change) => dismissImportReview(change, record.id))}
+            onPress={() => resolveReview(`Kept ${merchant}`, (change) => dismissImportReview(change, record.id))}
             style={styles.action}
           />
           <Button variant="secondary" {...getAction()} style={styles.action} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { OptionPicker, type PickerOption } from '../../components/option-picker';
 import { listAccounts } from '../../core/accounts/list-accounts';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useSingleSave } from '../../hooks/use-single-save';
 
 interface LinkTargetPickerProps {
   selectedId?: string;
@@ -24,6 +25,7 @@ export function LinkTargetPicker({
   onUnlink,
   ...pickerProps
 }: LinkTargetPickerProps): ReactElement {
+  const saveOnce = useSingleSave(pickerProps.onClose);
   const accounts = useBudgetQuery(listAccounts).filter(({ id, isClosed }) => !isClosed && !excludedIds.includes(id));
   const options: PickerOption<string>[] = [
     ...(onUnlink ? [{ id: UNLINK_ID, title: 'Don’t Import' }] : []),
@@ -32,7 +34,16 @@ export function LinkTargetPicker({
       .sort((first, second) => Number(first.isOffBudget) - Number(second.isOffBudget))
       .map(({ id, name, isOffBudget }) => ({ id, title: name, section: isOffBudget ? 'Off Budget' : 'On Budget' })),
   ];
-  const selectOption = (id: string): void =>
-    id === UNLINK_ID ? onUnlink?.() : onSelect(id === NEW_ACCOUNT_ID ? null : id);
+  function selectOption(id: string): void {
+    // A double tap on New Account would create two accounts.
+    saveOnce(() => {
+      if (id === UNLINK_ID) {
+        onUnlink?.();
+      } else {
+        onSelect(id === NEW_ACCOUNT_ID ? null : id);
+      }
+      return true;
+    });
+  }
   return <OptionPicker title="Import Into" options={options} onSelect={selectOption} {...pickerProps} />;
 }

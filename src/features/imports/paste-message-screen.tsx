@@ -35,10 +35,20 @@ export function PasteMessageScreen({ initialText }: { initialText: string }): Re
   const [date, setDate] = useState(useToday());
   const [error, setError] = useState<string | null>(null);
   const submitForm = useFormSubmission(text !== initialText);
+  const isTooLong = text.length > MAX_MESSAGE_LENGTH;
 
   function changeText(newText: string): void {
     setText(newText);
-    setError(newText.length > MAX_MESSAGE_LENGTH ? 'That’s too long. Paste one message at a time.' : null);
+    setError(null);
+  }
+
+  async function pasteText(): Promise<void> {
+    const clipboardText = await clipboard.readText().catch(() => '');
+    if (clipboardText.trim() === '') {
+      setError('There’s nothing to paste. Copy the message first.');
+    } else {
+      changeText(clipboardText);
+    }
   }
 
   /** Returns null when the form stays open to show an error. */
@@ -65,7 +75,7 @@ export function PasteMessageScreen({ initialText }: { initialText: string }): Re
         placeholder="A text or notification from your bank"
         value={text}
         onChangeText={changeText}
-        error={error}
+        error={isTooLong ? 'That’s too long. Paste one message at a time.' : error}
         multiline
         autoCorrect={false}
         style={FIELD_STYLE}
@@ -76,15 +86,11 @@ export function PasteMessageScreen({ initialText }: { initialText: string }): Re
           titleColor="accent"
           icon={IMPORT_ICONS.paste}
           accessory={null}
-          onPress={() => clipboard.readText().then(changeText, () => setError('The clipboard couldn’t be read.'))}
+          onPress={pasteText}
         />
         <DateRow title="Received" date={date} onChange={setDate} />
       </Section>
-      <Button
-        label="Import"
-        isDisabled={text.trim() === '' || text.length > MAX_MESSAGE_LENGTH}
-        onPress={() => submitForm(importMessage)}
-      />
+      <Button label="Import" isDisabled={text.trim() === '' || isTooLong} onPress={() => submitForm(importMessage)} />
     </ScrollScreen>
   );
 }

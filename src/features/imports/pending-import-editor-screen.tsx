@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amount-text';
 import { getDisplayNames } from '../../core/accounts/get-display-names';
+import type { Change } from '../../core/changes/change';
 import { formatRelativeDate, getMonthDayPattern } from '../../core/dates/format-date';
 import { approvePendingImport, editPendingImport } from '../../core/imports/pending-import-commands';
 import { previewPendingImport, type ImportEdits } from '../../core/imports/pending-import-queries';
-import type { RunCommand } from '../../hooks/use-budget-command';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useFormSubmission } from '../../hooks/use-form-submission';
@@ -39,13 +39,12 @@ export function PendingImportEditorScreen({ importId }: { importId: string }): R
   const item = useBudgetQuery(previewPendingImport, importId, previewEdits, today);
   const [isClosing, setIsClosing] = useState(false);
 
-  const commitAndClose: RunCommand = (description, command) => {
-    const committedChange = submitForm(() => runCommand(description, command));
-    if (committedChange !== null) {
+  function commitAndClose(description: string, command: (change: Change) => void): void {
+    if (submitForm(() => runCommand(description, command))) {
       setIsClosing(true);
     }
-    return committedChange;
-  };
+  }
+
   const discardImport = useDiscardImport(commitAndClose);
 
   if (item === null) {

@@ -7,6 +7,7 @@ import { PayeePicker } from '../../components/payee-picker';
 import type { DisplayNames } from '../../core/accounts/get-display-names';
 import { isCaptured } from '../../core/imports/import-entry';
 import type { ImportEdits, PendingImport } from '../../core/imports/pending-import-queries';
+import { negateAmount } from '../../core/money/amount';
 import { getCategorySide } from '../../core/transactions/category-side';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { ListRow } from '../../ui/list-row';
@@ -38,7 +39,7 @@ export function PendingImportFields({ item, names, onEdit }: PendingImportFields
           <AmountRow
             title={isInflow ? 'Amount Received' : 'Amount Paid'}
             amount={Math.abs(amount ?? 0)}
-            onChange={(magnitude) => onEdit({ amount: (isInflow ? magnitude : -magnitude) || undefined })}
+            onChange={(magnitude) => onEdit({ amount: isInflow ? magnitude : negateAmount(magnitude) })}
           />
         )}
         <ListRow title="Payee" value={labels.payee} onPress={() => setOpenPicker('payee')} />

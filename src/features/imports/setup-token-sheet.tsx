@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { describeError } from '../../core/errors/describe-error';
 import { setUpSimpleFin } from '../../core/imports/set-up-simplefin';
@@ -14,6 +13,7 @@ import { ScrollScreen } from '../../ui/scroll-screen';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import { useSingleMutation } from './use-single-mutation';
 
 interface SetupTokenSheetProps {
   isReplacing: boolean;
@@ -26,7 +26,7 @@ export function SetupTokenSheet({ isReplacing, onConnected, onClose }: SetupToke
   const session = useBudgetSession();
   const { bankSyncClient, controls } = useServices();
   const [token, setToken] = useState('');
-  const setup = useMutation({
+  const setup = useSingleMutation({
     mutationFn: async () => setUpSimpleFin(bankSyncClient, await getBankSyncServer(runtime, session), token),
     onSuccess(refusal) {
       if (refusal === null) {

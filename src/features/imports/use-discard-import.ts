@@ -1,6 +1,6 @@
+import type { Change } from '../../core/changes/change';
 import type { ImportRecord } from '../../core/imports/import-entry';
 import { discardPendingImport } from '../../core/imports/pending-import-commands';
-import type { RunCommand } from '../../hooks/use-budget-command';
 import { useServices } from '../../hooks/use-services';
 
 const CONFIRMATION = {
@@ -11,7 +11,9 @@ const CONFIRMATION = {
 };
 
 /** Returns a function that discards an import through `runCommand`, and asks first when that cannot be undone. */
-export function useDiscardImport(runCommand: RunCommand): (record: ImportRecord) => Promise<void> {
+export function useDiscardImport(
+  runCommand: (description: string, command: (change: Change) => void) => void,
+): (record: ImportRecord) => Promise<void> {
   const { confirmAction } = useServices().controls;
   return async ({ id, importedId, merchant }) => {
     // Without an imported id no synced row changes, so there is no history entry to undo.
