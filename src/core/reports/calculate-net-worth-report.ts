@@ -3,7 +3,7 @@ import type { Database } from '../database/database';
 import { scanTransactions, type ChunkBounds } from '../database/scan-transactions';
 import { toStoredMonth, type Month } from '../dates/month';
 import { sumAmounts, type Amount } from '../money/amount';
-import { listReportMonths } from './list-report-months';
+import { getFirstReportMonth, listReportMonths } from './list-report-months';
 
 /** The figures at the end of `month`. An account is a debt while its balance is negative. */
 export interface NetWorthMonth {
@@ -20,8 +20,9 @@ export interface NetWorthReport {
   /** Oldest first. */
   months: NetWorthMonth[];
   netWorth: Amount;
-  /** Over all of `months`. */
+  /** Over the last `changeMonthCount` of `months`. */
   change: Amount;
+  changeMonthCount: number;
 }
 
 interface BalanceChange {
@@ -80,7 +81,15 @@ export async function calculateNetWorthReport(
     const change = sumAmounts(monthChanges, ({ amount }) => amount);
     months.push({ month, assets, debts, netWorth: assets + debts, change });
   }
-  return { months, netWorth: months.at(-1)?.netWorth ?? 0, change: sumAmounts(months, ({ change }) => change) };
+
+  // As in Actual, the change leaves out the budget's first month, whose starting balances are not growth.
+  const changeMonths = firstMonth === getFirstReportMonth(database, currentMonth) ? months.slice(1) : months;
+  return {
+    months,
+    netWorth: months.at(-1)?.netWorth ?? 0,
+    change: sumAmounts(changeMonths, ({ change }) => change),
+    changeMonthCount: changeMonths.length,
+  };
 }
 
 /** As in Actual, both sides of a transfer count in the month of the later side, so that it never changes net worth. */

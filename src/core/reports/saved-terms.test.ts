@@ -1,5 +1,6 @@
 import { insertAccount, setPreferences } from '../../../test/support/builders';
 import { createTestBudget, mergeBudgets, runCommand } from '../../../test/support/test-budget';
+import { commitChange } from '../changes/commit-change';
 import { listAccountsWithTerms, removeAccountTerms, saveAccountTerms } from './saved-terms';
 
 const LOAN_TERMS = { kind: 'loan', annualRatePercent: 5.9, monthlyPayment: 34500, extraPayment: 1000 };
@@ -33,6 +34,16 @@ describe('account terms', () => {
     mergeBudgets(budget, otherBudget);
 
     expect(readTerms(otherBudget)).toEqual(LOAN_TERMS);
+  });
+
+  it('makes no history entry when a double tap saves the same terms again', () => {
+    saveTerms(LOAN_TERMS);
+
+    const { historyEntryId } = commitChange(budget, 'Saved', (change) =>
+      saveAccountTerms(change, accountId, LOAN_TERMS),
+    );
+
+    expect(historyEntryId).toBeNull();
   });
 
   it("reads Actuali's loan without its escrow", () => {

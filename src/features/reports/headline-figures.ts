@@ -8,8 +8,10 @@ export function getSpendingFigures({ current, previous }: Comparison, caption: s
   return { amount: current.amount, change: current.amount - previous.amount, caption };
 }
 
-export function getNetWorthFigures({ netWorth, change, months }: NetWorthReport): HeadlineFigures {
-  return { amount: netWorth, change, caption: `in ${formatCount(months.length, 'month')}` };
+export function getNetWorthFigures({ netWorth, change, changeMonthCount }: NetWorthReport): HeadlineFigures {
+  return changeMonthCount === 0
+    ? { amount: netWorth, caption: 'Assets minus debts' }
+    : { amount: netWorth, change, caption: `in ${formatCount(changeMonthCount, 'month')}` };
 }
 
 export function getIncomeFigures({ net, months }: IncomeReport): HeadlineFigures {
