@@ -1,4 +1,5 @@
 import type { Database } from '../database/database';
+import { AppError } from '../errors/app-error';
 
 interface CategoryFields {
   id: string;
@@ -39,6 +40,18 @@ export function listCategoryGroups(database: Database): CategoryGroup[] {
   const categories: Category[] = JSON.parse(row?.categoriesJson ?? '[]');
   const categoriesByGroupId = Object.groupBy(categories, (category) => category.groupId);
   return groups.map((group) => ({ categories: categoriesByGroupId[group.id] ?? [], ...group }));
+}
+
+/** A sync can delete a category while a form has it selected, so commands read it with this function. */
+export function getCategory(database: Database, categoryId: string): Category {
+  const row = database.selectRow<{ json: string }>(
+    `SELECT json_object(${FIELDS_SQL}, 'groupId', cat_group) AS json FROM categories WHERE id = ? AND tombstone = 0`,
+    [categoryId],
+  );
+  if (row === null) {
+    throw new AppError('categoryDeleted', `categoryId ${categoryId} is not a live category`);
+  }
+  return JSON.parse(row.json);
 }
 
 export function findCategory<Item extends Category>(

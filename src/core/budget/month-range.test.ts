@@ -1,7 +1,7 @@
 import { insertCategory, insertTransaction, readCategoryMonth, setBudgetRow } from '../../../test/support/builders';
 import { createTestBudget, TEST_MONTH } from '../../../test/support/test-budget';
 import { removeTransaction } from '../../../test/support/transaction-builders';
-import { getMonthRange } from './month-range';
+import { getMonthRange, isMonthInRange } from './month-range';
 
 describe('getMonthRange', () => {
   it('starts three months before the earliest transaction', () => {
@@ -20,6 +20,19 @@ describe('getMonthRange', () => {
     setBudgetRow(budget, { categoryId: insertCategory(budget), month, amount: 100 });
 
     expect(getMonthRange(budget.database, TEST_MONTH).lastMonth).toBe(expectedLastMonth);
+  });
+});
+
+describe('isMonthInRange', () => {
+  it.each([
+    ['2026-10', true],
+    ['2028-01', true],
+    ['2026-09', false],
+    ['2028-02', false],
+    ['2027-13', false],
+    ['2027-01-15', false],
+  ])('returns for "%s": %s', (month, isExpected) => {
+    expect(isMonthInRange(month, { firstMonth: '2026-10', lastMonth: '2028-01' })).toBe(isExpected);
   });
 });
 

@@ -10,6 +10,7 @@ import { getDisplayPreferences } from '../preferences/get-display-preferences';
 import { getNote, setNote } from '../preferences/notes';
 import { getMonthNoteId } from './budget-notes';
 import { getBudgetTable, getBudgetType } from './budget-type';
+import { getCategory } from './list-category-groups';
 import { writeBudgetRows } from './write-budget-rows';
 
 /** A null category id stands for To Budget. */
@@ -54,17 +55,7 @@ export function moveMoney(
 }
 
 function getCategoryName(database: Database, categoryId: string | null): string {
-  if (categoryId === null) {
-    return 'To Budget';
-  }
-  const category = database.selectRow<{ name: string | null }>(
-    'SELECT name FROM categories WHERE id = ? AND tombstone = 0',
-    [categoryId],
-  );
-  if (category === null) {
-    throw new AppError('categoryDeleted', `categoryId ${categoryId} is not a live category`);
-  }
-  return category.name ?? '';
+  return categoryId === null ? 'To Budget' : getCategory(database, categoryId).name;
 }
 
 /** The note is shared with the household, so neither Hide Balances nor hidden decimals may alter the amount. */

@@ -1,9 +1,10 @@
+import { getCategory } from '../budget/list-category-groups';
 import type { Change } from '../changes/change';
 import { moveSortedRow } from '../changes/sort-order';
 import { toFlag } from '../database/synced-tables';
 import { throwIfError } from '../errors/find-name-error';
 import { findCategoryNameError } from './category-names';
-import { getCategory, getCategoryGroup } from './category-queries';
+import { getCategoryGroup } from './get-category-group';
 
 export type CategoryMoveRefusal = 'incomeMismatch' | 'duplicateName';
 

@@ -4,6 +4,7 @@ import { getAppendSortOrder, moveSortedRow } from '../changes/sort-order';
 import { toFlag } from '../database/synced-tables';
 import { throwIfError } from '../errors/find-name-error';
 import { findGroupNameError } from './category-names';
+import { getCategoryGroup } from './get-category-group';
 
 /** Creates an expense group after the existing ones, and returns its id. */
 export function createCategoryGroup(change: Change, name: string): string {
@@ -13,8 +14,9 @@ export function createCategoryGroup(change: Change, name: string): string {
 }
 
 export function renameCategoryGroup(change: Change, id: string, name: string): void {
+  const group = getCategoryGroup(change.database, id);
   throwIfError(findGroupNameError(change.database, { id, name }));
-  change.updateRow('category_groups', id, { name: name.trim() });
+  change.updateRow('category_groups', group.id, { name: name.trim() });
 }
 
 export function setCategoryGroupHidden(change: Change, id: string, isHidden: boolean): void {

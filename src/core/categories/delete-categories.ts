@@ -1,5 +1,5 @@
 import { getBudgetTable, getBudgetType } from '../budget/budget-type';
-import type { Category } from '../budget/list-category-groups';
+import { getCategory, type Category } from '../budget/list-category-groups';
 import { getMonthRange } from '../budget/month-range';
 import { writeBudgetRows } from '../budget/write-budget-rows';
 import type { Change } from '../changes/change';
@@ -8,7 +8,7 @@ import type { Database } from '../database/database';
 import { queryBuilder, toSqlList } from '../database/query-builder';
 import { getMonth, listMonths, type Month } from '../dates/month';
 import { sumAmounts, type Amount } from '../money/amount';
-import { getCategory, getCategoryGroup } from './category-queries';
+import { getCategoryGroup } from './get-category-group';
 
 /** After `transferRequired` nothing is written: the caller must name a remaining category of the same kind. */
 export type DeletionResult = 'deleted' | 'transferRequired';

@@ -1,8 +1,7 @@
 import { type } from 'arktype';
+import { getCategory } from '../budget/list-category-groups';
 import type { Change } from '../changes/change';
 import type { Database } from '../database/database';
-import { isLiveRow } from '../database/is-live-row';
-import { AppError } from '../errors/app-error';
 import { isValidAmount } from '../money/amount';
 import { findSharedEntity, listSharedEntities, setSharedEntity } from '../preferences/shared-entities';
 
@@ -38,18 +37,14 @@ export function findFundingTerms(database: Database, automationId: string | null
 
 /** Creates an automation when `automationId` is null. Returns the id. */
 export function saveFundingAutomation(change: Change, automationId: string | null, terms: FundingTerms): string {
-  for (const categoryId of [terms.sourceCategoryId, terms.targetCategoryId]) {
-    if (!isLiveRow(change.database, 'categories', categoryId)) {
-      throw new AppError('categoryDeleted', `categoryId ${categoryId} is not a live category`);
-    }
-  }
   const id = automationId ?? change.createId();
-  setSharedEntity<FundingTerms>(
-    change,
-    FUNDING_ENTITY,
-    id,
-    fundingTermsSchema.assert({ ...terms, savedDate: change.today }),
-  );
+  const savedTerms = fundingTermsSchema.assert({
+    ...terms,
+    sourceCategoryId: getCategory(change.database, terms.sourceCategoryId).id,
+    targetCategoryId: getCategory(change.database, terms.targetCategoryId).id,
+    savedDate: change.today,
+  });
+  setSharedEntity<FundingTerms>(change, FUNDING_ENTITY, id, savedTerms);
   return id;
 }
 

@@ -4,9 +4,10 @@ import { moveMoney } from '../budget/move-money';
 import type { Budget } from '../changes/budget';
 import type { Change } from '../changes/change';
 import { commitChange } from '../changes/commit-change';
+import type { Database } from '../database/database';
 import { getToday } from '../dates/calendar-date';
 import { getMonth, type Month } from '../dates/month';
-import type { Amount } from '../money/amount';
+import { sumAmounts, type Amount } from '../money/amount';
 import type { FundingAutomation } from './funding-automation';
 import { getFundingRunKey, getMonthlyFundingRuns, recordFundingRun, type FundingTrigger } from './funding-runs';
 import { listFundingStatuses } from './list-funding-statuses';
@@ -47,12 +48,21 @@ export function runFundingNow(change: Change): FundingMove[] {
 }
 
 function executeRuns(change: Change, runs: FundingRun[], trigger: FundingTrigger): FundingMove[] {
+  const currentMonth = getMonth(change.today);
+  const { groups } = getBudgetMonth(change.database, currentMonth, currentMonth);
   const moves: FundingMove[] = [];
+
+  // Adding up the earlier moves is much cheaper than calculating the month again after each one.
+  const getBalance = (categoryId: string): Amount =>
+    (findCategory(groups, categoryId)?.balance ?? 0) +
+    sumAmounts(moves, (move) => (move.targetCategoryId === categoryId ? move.amount : 0)) -
+    sumAmounts(moves, (move) => (move.sourceCategoryId === categoryId ? move.amount : 0));
+
   for (const run of runs) {
     const { id, sourceCategoryId, targetCategoryId } = run.automation;
-    const amount = calculateFundingAmount(change, run);
+    const amount = calculateFundingAmount(change.database, run, getBalance);
     if (amount > 0) {
-      moveMoney(change, { month: getMonth(change.today), sourceCategoryId, targetCategoryId, amount });
+      moveMoney(change, { month: currentMonth, sourceCategoryId, targetCategoryId, amount });
       moves.push({ sourceCategoryId, targetCategoryId, amount });
     }
     // A run by the user that moves nothing does not replace the scheduled run.
@@ -63,11 +73,13 @@ function executeRuns(change: Change, runs: FundingRun[], trigger: FundingTrigger
   return moves;
 }
 
-function calculateFundingAmount({ database, today }: Change, { automation, month }: FundingRun): Amount {
+function calculateFundingAmount(
+  database: Database,
+  { automation, month }: FundingRun,
+  getBalance: (categoryId: string) => Amount,
+): Amount {
   const { id, mode, amount, sourceCategoryId, targetCategoryId } = automation;
   const { movedAmount } = getMonthlyFundingRuns(database, id, month);
-  const { groups } = getBudgetMonth(database, getMonth(today), getMonth(today));
-  const getBalance = (categoryId: string): Amount => findCategory(groups, categoryId)?.balance ?? 0;
   const neededAmount = amount - (mode === 'fixed' ? movedAmount : getBalance(targetCategoryId));
   return Math.max(0, Math.min(amount, neededAmount, getBalance(sourceCategoryId)));
 }
