@@ -1,4 +1,5 @@
 import { AMOUNT_SCALE, sumAmounts, type Amount } from '../money/amount';
+import type { SteppedTask } from '../scheduling/stepped-task';
 import { calculateRequestedAmount, listPrioritizedTemplates } from './calculate-requested-amount';
 import { filterTemplates, fromMajorUnits, type Template } from './template';
 import type { CategoryContext, TemplateContext } from './template-context';
@@ -31,9 +32,12 @@ interface Allocation {
 
 /**
  * Divides the month's available funds: priorities in ascending order, categories in the given order, remainders last.
- * The templates must be valid and hold no expired target.
+ * The templates must be valid and hold no expired target. One step is the request of one category at one priority.
  */
-export function allocateFunds(context: TemplateContext, categories: CategoryTemplates[]): TemplateAssignment[] {
+export function* allocateFunds(
+  context: TemplateContext,
+  categories: CategoryTemplates[],
+): SteppedTask<TemplateAssignment[]> {
   const allocations = categories.map((category) => createAllocation(context, category));
   // The amounts that are replaced, and the excess that limits release, can be budgeted again.
   let availableFunds =
@@ -50,6 +54,7 @@ export function allocateFunds(context: TemplateContext, categories: CategoryTemp
       // Priority 0 may overbudget. Budgeted income adds to the funds of a tracking budget.
       const amount = grantRequest(allocation, requestedAmount, priority === 0 || isIncome ? Infinity : availableFunds);
       availableFunds += isIncome ? amount : -amount;
+      yield;
     }
   }
   distributeRemainder(allocations, availableFunds);
@@ -82,7 +87,7 @@ function groupByPriority(allocations: Allocation[]): [priority: number, members:
 /** Returns the granted amount. */
 function grantRequest(allocation: Allocation, requestedAmount: Amount, availableFunds: number): Amount {
   const limitedAmount = applyLimit(allocation, requestedAmount);
-  const roundedAmount = roundAmount(allocation.context, limitedAmount);
+  const roundedAmount = roundToDisplayedUnit(allocation.context, limitedAmount);
   const missingFunds = limitedAmount - availableFunds;
   const grantedAmount = missingFunds > 0 ? Math.max(0, roundedAmount - missingFunds) : roundedAmount;
   allocation.requestedAmount = (allocation.requestedAmount ?? 0) + roundedAmount;
@@ -99,7 +104,7 @@ function distributeRemainder(allocations: Allocation[], availableFunds: Amount):
     const recipients = allocations.filter((allocation) => !allocation.isLimitMet && sumWeights(allocation) > 0);
     const amountPerWeight = fundsAtStart / sumAmounts(recipients, sumWeights);
     for (const allocation of recipients) {
-      const share = roundAmount(allocation.context, Math.round(sumWeights(allocation) * amountPerWeight));
+      const share = roundToDisplayedUnit(allocation.context, Math.round(sumWeights(allocation) * amountPerWeight));
       const roundingUnit = allocation.context.roundsToWholeUnits ? AMOUNT_SCALE : 1;
       const amount = applyLimit(allocation, remainingFunds - share <= roundingUnit ? remainingFunds : share);
       allocation.amount += amount;
@@ -119,7 +124,7 @@ function applyLimit(allocation: Allocation, amount: Amount): Amount {
   return Math.min(amount, allowedAmount);
 }
 
-function roundAmount({ roundsToWholeUnits }: TemplateContext, amount: Amount): Amount {
+function roundToDisplayedUnit({ roundsToWholeUnits }: TemplateContext, amount: Amount): Amount {
   return roundsToWholeUnits ? fromMajorUnits(Math.round(amount / AMOUNT_SCALE)) : amount;
 }
 

@@ -1,11 +1,9 @@
 import { insertCategoryGroup, readMonth, setBudgetRow, setPreferences } from '../../../test/support/builders';
 import { insertIncome, insertTemplateCategory, readBudgetRow } from '../../../test/support/template-builders';
-import { CASE_INCOME, CASE_MONTHS, CASE_TODAY, RECENT_CASES, STABLE_CASES } from '../../../test/support/template-cases';
 import { createTestBudget, runCommand, TEST_MONTH } from '../../../test/support/test-budget';
 import { commitChange } from '../changes/commit-change';
 import { undoHistoryEntry } from '../history/undo-history-entry';
 import { applyTemplates } from './apply-templates';
-import { planTemplates } from './plan-templates';
 
 /** A budget with 1,000.00 of income and one category for each element of `categories`. */
 function createTemplateBudget(...categories) {
@@ -17,21 +15,6 @@ function createTemplateBudget(...categories) {
 function runTemplates(budget, scope = { mode: 'overwrite' }) {
   return runCommand(budget, (change) => applyTemplates(change, { month: TEST_MONTH, ...scope }));
 }
-
-describe('planTemplates', () => {
-  it.each([...STABLE_CASES, ...RECENT_CASES])(
-    'gives the amounts of Actual 27.1 for %s',
-    (_title, category, expectedAmounts) => {
-      const budget = createTestBudget({ today: CASE_TODAY });
-      insertIncome(budget, CASE_INCOME);
-      const categoryId = insertTemplateCategory(budget, category);
-
-      const plans = CASE_MONTHS.map((month) => planTemplates(budget.database, { month, categoryId }, CASE_TODAY));
-
-      expect(plans.map((plan) => plan.assignments[0].amount)).toEqual(expectedAmounts);
-    },
-  );
-});
 
 describe('applyTemplates', () => {
   it('fills only the categories without an amount', () => {

@@ -5,10 +5,16 @@ import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { toStoredMonth, type Month } from '../dates/month';
 import { planTemplates, type TemplatePlan, type TemplateRun } from './plan-templates';
 
-/** Writes each category's amount and goal, and returns the plan. It writes nothing when the plan has an error. */
-export function applyTemplates(change: Change, run: TemplateRun): TemplatePlan {
+/**
+ * Writes each category's amount and goal, and returns the plan. It writes nothing when the plan has an error. A caller
+ * that has previewed `run` since the last commit passes that `plan`, which saves calculating it again.
+ */
+export function applyTemplates(
+  change: Change,
+  run: TemplateRun,
+  plan: TemplatePlan = planTemplates(change.database, run, change.today),
+): TemplatePlan {
   const { month } = run;
-  const plan = planTemplates(change.database, run, change.today);
   if (plan.errors.length === 0) {
     writeBudgetRows(
       change,

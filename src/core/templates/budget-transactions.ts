@@ -1,4 +1,5 @@
 import type { Database } from '../database/database';
+import { IS_ON_BUDGET_SQL } from '../database/sql-condition';
 import { fromStoredDate, toStoredDate, type CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
 
@@ -18,9 +19,7 @@ export interface DateInterval {
 
 type BudgetTransactionRow = Omit<BudgetTransaction, 'date'> & { date: number };
 
-const FROM_BUDGET_TRANSACTIONS_SQL = `
-  FROM client_live_transactions t CROSS JOIN accounts a ON a.id = t.accountId
-  WHERE a.offbudget = 0 AND t.isParent = 0`;
+const FROM_BUDGET_TRANSACTIONS_SQL = `FROM client_live_transactions t WHERE t.isParent = 0 AND ${IS_ON_BUDGET_SQL}`;
 
 function listTransactions(
   database: Database,

@@ -5,6 +5,7 @@ import type { Database } from '../database/database';
 import type { CalendarDate } from '../dates/calendar-date';
 import { getMonth, type Month } from '../dates/month';
 import { isValidAmount, type Amount } from '../money/amount';
+import { runAllSteps, runStepsInChunks, type SteppedTask } from '../scheduling/stepped-task';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { allocateFunds, type CategoryTemplates, type TemplateAssignment } from './allocate-funds';
 import { findTemplateError, type TemplateError } from './find-template-error';
@@ -12,6 +13,9 @@ import { getTemplatesByCategoryId } from './stored-templates';
 import { listExpiredTargets, type TargetTemplate } from './target-templates';
 import { filterTemplates, type Template, type TemplateOfType } from './template';
 import { createTemplateContext, type TemplateContext } from './template-context';
+
+/** The forecast of a schedule template takes about 2 ms without a JIT. */
+const CHUNK_REQUEST_COUNT = 10;
 
 export type TemplateMode = 'fillEmpty' | 'overwrite';
 
@@ -40,10 +44,11 @@ export interface TemplatePlan {
 
 /** Calculates what `applyTemplates` would write. */
 export function planTemplates(database: Database, run: TemplateRun, today: CalendarDate): TemplatePlan {
-  return planRun(createTemplateContext(database, run.month, today), getTemplatesByCategoryId(database), run);
+  const context = createTemplateContext(database, run.month, today);
+  return runAllSteps(planRun(context, getTemplatesByCategoryId(database), run));
 }
 
-/** Like `planTemplates`, but yields after it reads the templates and after it reads the month and the schedules. */
+/** Like `planTemplates`, but in chunks. */
 export async function previewTemplates(
   database: Database,
   signal: AbortSignal | undefined,
@@ -56,14 +61,14 @@ export async function previewTemplates(
   // The context caches the schedules for the calculation.
   context.getSchedules();
   await yieldToEventLoop(signal);
-  return planRun(context, templatesByCategoryId, run);
+  return runStepsInChunks(planRun(context, templatesByCategoryId, run), CHUNK_REQUEST_COUNT, signal);
 }
 
 function planRun(
   context: TemplateContext,
   templatesByCategoryId: Map<string, Template[]>,
   run: TemplateRun,
-): TemplatePlan {
+): SteppedTask<TemplatePlan> {
   const categories = listRunCategories(context.budgetMonth, run).map((category) => ({
     category,
     templates: templatesByCategoryId.get(category.id) ?? [],
@@ -71,14 +76,14 @@ function planRun(
   return planCategoryTemplates(context, categories, 'mode' in run ? run.mode : 'overwrite');
 }
 
-export function planCategoryTemplates(
+export function* planCategoryTemplates(
   context: TemplateContext,
   categories: CategoryTemplates[],
   mode: TemplateMode,
-): TemplatePlan {
+): SteppedTask<TemplatePlan> {
   const candidates = categories.filter(({ templates }) => templates.length > 0);
   const participants = candidates.filter(({ category }) => mode === 'overwrite' || category.budgeted === 0);
-  const { assignments, errors } = calculateAssignments(context, participants);
+  const { assignments, errors } = yield* calculateAssignments(context, participants);
   return {
     assignments,
     errors,
@@ -102,10 +107,10 @@ function listRunCategories(budgetMonth: BudgetMonth, run: TemplateRun): Category
     .filter((category) => isBudgetable(budgetMonth.budgetType, category));
 }
 
-function calculateAssignments(
+function* calculateAssignments(
   context: TemplateContext,
   participants: CategoryTemplates[],
-): Pick<TemplatePlan, 'assignments' | 'errors'> {
+): SteppedTask<Pick<TemplatePlan, 'assignments' | 'errors'>> {
   const errors = participants.flatMap(({ category, templates }) => {
     const error = findTemplateError(context, templates);
     return error === null ? [] : [{ categoryId: category.id, categoryName: category.name, error }];
@@ -116,7 +121,7 @@ function calculateAssignments(
   const activeParticipants = participants
     .map(({ category, templates }) => ({ category, templates: removeExpiredTargets(templates, context.month) }))
     .filter(({ templates }) => templates.length > 0);
-  const assignments = allocateFunds(context, activeParticipants);
+  const assignments = yield* allocateFunds(context, activeParticipants);
   const overflow = assignments.find(({ amount, goal }) => !isValidAmount(amount) || !isValidAmount(goal.amount ?? 0));
   if (overflow !== undefined) {
     const { categoryId, categoryName } = overflow;

@@ -2,6 +2,7 @@ import { findCategory } from '../budget/list-category-groups';
 import type { Database } from '../database/database';
 import type { CalendarDate } from '../dates/calendar-date';
 import { getMonth } from '../dates/month';
+import { runAllSteps } from '../scheduling/stepped-task';
 import { planCategoryTemplates, type TemplatePlan } from './plan-templates';
 import { getStoredTemplates } from './stored-templates';
 import { createTemplateContext } from './template-context';
@@ -19,5 +20,5 @@ export function previewTemplateForm(
   const category = findCategory(context.budgetMonth.groups, categoryId);
   const { entries } = updateStoredTemplates(getStoredTemplates(database, categoryId), form, context.month);
   const templates = entries.map((entry) => entry.template);
-  return planCategoryTemplates(context, category === null ? [] : [{ category, templates }], 'overwrite');
+  return runAllSteps(planCategoryTemplates(context, category === null ? [] : [{ category, templates }], 'overwrite'));
 }

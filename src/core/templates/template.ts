@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { isCalendarDate } from '../dates/calendar-date';
-import { AMOUNT_SCALE, isValidAmount, type Amount } from '../money/amount';
+import { AMOUNT_SCALE, isValidAmount, roundAmount, type Amount } from '../money/amount';
 
 /** Bounds the months and weeks that one template makes the app read. */
 const MAX_COUNT = 1200;
@@ -88,8 +88,7 @@ export function filterTemplates<Type extends Template['type']>(
 }
 
 export function fromMajorUnits(value: number): Amount {
-  // Adding 0 converts -0 to 0.
-  return Math.round(value * AMOUNT_SCALE) + 0;
+  return roundAmount(value * AMOUNT_SCALE);
 }
 
 /** Changes the magnitude of `amount`. The result is not rounded. */

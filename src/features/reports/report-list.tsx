@@ -4,9 +4,9 @@ import { SyncBanner } from '../../components/sync-banner';
 import { describeError } from '../../core/errors/describe-error';
 import { createStyles } from '../../ui/create-styles';
 import { EmptyState } from '../../ui/empty-state';
-import { Separator } from '../../ui/separator';
+import { SectionRow } from '../../ui/section-row';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
 
 interface ReportListProps<Row> {
@@ -22,7 +22,7 @@ interface ReportListProps<Row> {
   children: ReactNode;
 }
 
-/** The layout of a report. Its rows look like a `Section` but are virtualized, since a budget can have thousands of payees. */
+/** The layout of a report. Its rows are virtualized, since a budget can have thousands of payees. */
 export function ReportList<Row>({
   rows = [],
   error,
@@ -63,17 +63,16 @@ export function ReportList<Row>({
           ) : null
         }
         renderItem={({ item, index }) => (
-          <View style={[styles.row, index === 0 && styles.firstRow, index === rows.length - 1 && styles.lastRow]}>
-            {index > 0 && <Separator />}
+          <SectionRow index={index} rowCount={rows.length}>
             {renderRow(item, index)}
-          </View>
+          </SectionRow>
         )}
       />
     </>
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const useStyles = createStyles(() => ({
   header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   headings: {
     flexDirection: 'row',
@@ -84,8 +83,5 @@ const useStyles = createStyles((colors) => ({
     paddingTop: SPACING.md,
   },
   heading: { fontWeight: '600' },
-  row: { marginHorizontal: SPACING.lg, backgroundColor: colors.surface, overflow: 'hidden' },
-  firstRow: { borderTopStartRadius: RADIUS.card, borderTopEndRadius: RADIUS.card },
-  lastRow: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
   footer: { paddingHorizontal: SPACING.xxl, paddingTop: SPACING.sm },
 }));

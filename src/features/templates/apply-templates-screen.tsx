@@ -2,12 +2,12 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatMonth } from '../../core/dates/format-date';
-import type { Month } from '../../core/dates/month';
 import { describeError } from '../../core/errors/describe-error';
 import { applyTemplates } from '../../core/templates/apply-templates';
 import { previewTemplates, type TemplateMode, type TemplateRun } from '../../core/templates/plan-templates';
 import { useBudgetScan } from '../../hooks/use-budget-scan';
 import { useFormSubmission } from '../../hooks/use-form-submission';
+import { useRequestedMonth } from '../../hooks/use-requested-month';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { BottomPanel } from '../../ui/bottom-panel';
@@ -15,9 +15,9 @@ import { Button } from '../../ui/button';
 import { createStyles } from '../../ui/create-styles';
 import { EmptyState } from '../../ui/empty-state';
 import { ListHeading } from '../../ui/list-heading';
+import { SectionRow } from '../../ui/section-row';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { Separator } from '../../ui/separator';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
 import { AssignmentRow } from './assignment-row';
 import { NoTemplatesState } from './no-templates-state';
@@ -30,16 +30,20 @@ const MODE_OPTIONS: { id: TemplateMode; title: string }[] = [
 ];
 
 interface ApplyTemplatesScreenProps {
-  month: Month;
+  month?: string;
   /** Without it, the templates of all visible categories apply. */
   categoryId?: string;
 }
 
-export function ApplyTemplatesScreen({ month, categoryId }: ApplyTemplatesScreenProps): ReactElement | null {
+export function ApplyTemplatesScreen({
+  month: requestedMonth,
+  categoryId,
+}: ApplyTemplatesScreenProps): ReactElement | null {
   const styles = useStyles();
   const router = useRouter();
   const runCommand = useUndoableCommand();
   const submitForm = useFormSubmission(false);
+  const month = useRequestedMonth(requestedMonth);
   const [mode, setMode] = useState<TemplateMode>('fillEmpty');
   const run: TemplateRun = categoryId === undefined ? { month, mode } : { month, categoryId };
   const { data: plan, error, isPlaceholderData: isPlanOutdated } = useBudgetScan(previewTemplates, run, useToday());
@@ -54,10 +58,7 @@ export function ApplyTemplatesScreen({ month, categoryId }: ApplyTemplatesScreen
 
   function applyPlan(): void {
     const subject = categoryId === undefined ? formatMonth(month) : assignments[0]?.categoryName;
-    submitForm(() => {
-      const committed = runCommand(`Applied templates to ${subject}`, (change) => applyTemplates(change, run));
-      return committed?.result.errors.length === 0 ? committed : null;
-    });
+    submitForm(() => runCommand(`Applied templates to ${subject}`, (change) => applyTemplates(change, run, plan)));
   }
 
   if (assignments.length + errors.length + ignoredTemplates.length + skippedCategoryCount === 0) {
@@ -94,12 +95,9 @@ export function ApplyTemplatesScreen({ month, categoryId }: ApplyTemplatesScreen
           ) : null
         }
         renderItem={({ item, index }) => (
-          <View
-            style={[styles.row, index === 0 && styles.firstRow, index === assignments.length - 1 && styles.lastRow]}
-          >
-            {index > 0 && <Separator />}
+          <SectionRow index={index} rowCount={assignments.length}>
             <AssignmentRow assignment={item} onPress={() => editTemplate(item.categoryId)} />
-          </View>
+          </SectionRow>
         )}
       />
       <BottomPanel>
@@ -113,9 +111,6 @@ export function ApplyTemplatesScreen({ month, categoryId }: ApplyTemplatesScreen
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const useStyles = createStyles(() => ({
   header: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
-  row: { marginHorizontal: SPACING.lg, backgroundColor: colors.surface, overflow: 'hidden' },
-  firstRow: { borderTopStartRadius: RADIUS.card, borderTopEndRadius: RADIUS.card },
-  lastRow: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
 }));

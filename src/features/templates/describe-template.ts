@@ -1,7 +1,7 @@
 import type { Category } from '../../core/budget/list-category-groups';
 import { formatDate, formatMonth, type DateFormat } from '../../core/dates/format-date';
 import { formatCount } from '../../core/encoding/format-count';
-import { HIDDEN_AMOUNT_TEXT } from '../../core/money/format-money';
+import { maskNumbers } from '../../core/money/mask-numbers';
 import { getRepeatMonthCount, type TargetTemplate } from '../../core/templates/target-templates';
 import {
   fromMajorUnits,
@@ -63,7 +63,7 @@ export function describeTemplate(
     case 'goal':
       return `A goal of ${format(template.amount)}`;
     case 'error':
-      return `Can’t read “${formatter.isHidden ? template.line.replace(/\d[\d.,]*/g, HIDDEN_AMOUNT_TEXT) : template.line}”`;
+      return `Can’t read “${formatter.isHidden ? maskNumbers(template.line) : template.line}”`;
   }
 }
 
