@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { MenuButton } from '../../components/menu-button';
 import { setBudgetType } from '../../core/budget/budget-type';
 import type { BudgetView } from '../../core/budget/get-budget-view';
+import { listFundingAutomations } from '../../core/funding/funding-automation';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useRunFunding } from '../../hooks/use-run-funding';
 import { useServices } from '../../hooks/use-services';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
@@ -38,6 +40,7 @@ export function BudgetActionsMenu({ view, onPrompt, onAction }: BudgetActionsMen
   const { confirmAction } = useServices().controls;
   const runCommand = useUndoableCommand();
   const runFunding = useRunFunding();
+  const hasAutomations = useBudgetQuery(listFundingAutomations).length > 0;
   const viewOptionsMenu = useViewOptionsMenu(view.groups.map(({ id }) => id));
   const otherType = OTHER_BUDGET_TYPES[view.budgetType];
   const params = { month: view.month };
@@ -81,7 +84,7 @@ export function BudgetActionsMenu({ view, onPrompt, onAction }: BudgetActionsMen
           createAction('Month Note', BUDGET_ICONS.note, () => onPrompt(createMonthNotePrompt(view.month))),
         ],
         [
-          createAction('Run Funding Now', MENU_ICONS.run, runFunding),
+          ...(hasAutomations ? [createAction('Run Funding Now', MENU_ICONS.run, runFunding)] : []),
           createAction('Funding Automation', MENU_ICONS.funding, () => router.navigate('/funding')),
         ],
         [

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amount-text';
 import { calculateProgress } from '../../core/budget/category-progress';
+import { listCountedCategories } from '../../core/budget/get-budget-month';
 import type { BudgetView } from '../../core/budget/get-budget-view';
 import { calculateActualSavings } from '../../core/budget/unassigned-amount';
 import { VIEW_OPTIONS } from '../../core/budget/view-settings';
+import { sumAmounts } from '../../core/money/amount';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useSetting } from '../../hooks/use-setting';
 import { createStyles } from '../../ui/create-styles';
@@ -23,7 +25,8 @@ export function BudgetSummary({ view, onPress }: { view: BudgetView; onPress: ()
   const { describeAmount, isHidden } = useMoneyFormatter();
   const isTracking = view.budgetType === 'tracking';
   const { budgeted, balance } = view.expenseTotals;
-  const expenses = { budgeted, spent: view.displayedSpent, carried: 0, isIncome: false, isBudgetable: true };
+  const carried = sumAmounts(listCountedCategories(view).expenseCategories, (category) => category.carried);
+  const expenses = { budgeted, spent: view.displayedSpent, carried, isIncome: false, isBudgetable: true };
 
   const headline = isTracking ? { label: 'Left to Spend', amount: balance } : getUnassignedFigure(view);
   const totals = listOptionalFigures(expenses, viewOptions);

@@ -1,16 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CategoryView } from '../../core/budget/get-budget-view';
-import { useMoneyFormatter, type MoneyFormatter } from '../../hooks/use-money-formatter';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { createStyles } from '../../ui/create-styles';
 import { Separator } from '../../ui/separator';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable, type TouchableProps } from '../../ui/touchable';
-import { getActivityFigure, getMainFigure, type Figure } from './budget-figures';
 import type { BudgetRowActions } from './budget-rows';
 import { listCategoryMarks } from './category-name';
 import { CleanRowContent } from './clean-row-content';
 import { CompactRowContent } from './compact-row-content';
+import { describeCarriedAmount, describeCategory } from './describe-category';
 import { useGoalStatus } from './use-goal-status';
 
 const MENU_ACTION = { name: 'longpress', label: 'Category Actions' };
@@ -39,7 +39,8 @@ export const CategoryRow = memo(function CategoryRow({
   const goalStatus = useGoalStatus(category);
   const { id, isIncome, isBudgetable } = category;
   const isClean = columnWidth === null;
-  const states = [goalStatus?.text, ...listCategoryMarks(category).map(({ label }) => label)].filter(Boolean);
+  const markLabels = listCategoryMarks(category).map(({ label }) => label);
+  const states = [describeCarriedAmount(category, formatter), goalStatus?.text, ...markLabels].filter(Boolean);
 
   const selectRow = (): void => (isBudgetable ? actions.openKeypad(id) : actions.openDetails(id));
   const openMenu = (): void => actions.openMenu(id);
@@ -77,14 +78,6 @@ export const CategoryRow = memo(function CategoryRow({
     </View>
   );
 });
-
-function describeCategory(category: CategoryView, { describeAmount }: MoneyFormatter): string {
-  const describeFigure = ({ amount, label }: Figure): string => `${describeAmount(amount)} ${label.toLowerCase()}`;
-  const summary = `${category.name}, ${describeFigure(getMainFigure(category))}`;
-  return category.isBudgetable
-    ? `${summary}, ${describeFigure(getActivityFigure(category))} of ${describeAmount(category.budgeted)}`
-    : summary;
-}
 
 const useStyles = createStyles((colors) => ({
   row: { backgroundColor: colors.surface },

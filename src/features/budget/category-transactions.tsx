@@ -5,9 +5,9 @@ import { TransactionRow } from '../../components/transaction-row';
 import { getDisplayNames } from '../../core/accounts/get-display-names';
 import type { Category } from '../../core/budget/list-category-groups';
 import { listCategoryTransactions } from '../../core/budget/list-category-transactions';
-import { addCalendarDays } from '../../core/dates/calendar-date';
 import { formatDate, formatMonth, getMonthDayPattern } from '../../core/dates/format-date';
-import { addMonths, type Month } from '../../core/dates/month';
+import type { Month } from '../../core/dates/month';
+import { createMonthPeriod } from '../../core/reports/period';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { createStyles } from '../../ui/create-styles';
@@ -31,7 +31,7 @@ export function CategoryTransactions({ month, category }: { month: Month; catego
   });
 
   function openRegister(): void {
-    const dates = { startDate: `${month}-01`, endDate: addCalendarDays(`${addMonths(month, 1)}-01`, -1) };
+    const dates = createMonthPeriod(month);
     router.navigate({ pathname: '/transactions', params: { title: category.name, categoryId: category.id, ...dates } });
   }
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CategoryView } from '../../core/budget/get-budget-view';
-import { VIEW_OPTIONS, type ViewOptions } from '../../core/budget/view-settings';
-import { useMoneyFormatter, type MoneyFormatter } from '../../hooks/use-money-formatter';
+import { VIEW_OPTIONS } from '../../core/budget/view-settings';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useSetting } from '../../hooks/use-setting';
 import { createStyles } from '../../ui/create-styles';
 import { Text } from '../../ui/text';
@@ -10,9 +10,9 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable, type TouchableProps } from '../../ui/touchable';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { BalancePill } from './balance-pill';
-import { getActivityFigure } from './budget-figures';
 import { CategoryName } from './category-name';
 import { CategoryProgressBar } from './category-progress-bar';
+import { formatCategoryCaption } from './describe-category';
 import { useGoalStatus } from './use-goal-status';
 
 interface CleanRowContentProps {
@@ -24,7 +24,7 @@ export function CleanRowContent({ category, pillProps }: CleanRowContentProps): 
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const [viewOptions] = useSetting(VIEW_OPTIONS);
-  const caption = formatCaption(category, viewOptions, useMoneyFormatter());
+  const caption = formatCategoryCaption(category, viewOptions, useMoneyFormatter());
   const goalStatus = useGoalStatus(category);
   return (
     <View style={styles.content}>
@@ -49,23 +49,6 @@ export function CleanRowContent({ category, pillProps }: CleanRowContentProps): 
       )}
     </View>
   );
-}
-
-function formatCaption(
-  category: CategoryView,
-  { showsSpent, hidesBudgeted }: ViewOptions,
-  { formatAmount }: MoneyFormatter,
-): string | null {
-  if (!category.isBudgetable) {
-    return null;
-  }
-  const budgeted = formatAmount(category.budgeted);
-  if (!showsSpent) {
-    return hidesBudgeted ? null : `Budgeted ${budgeted}`;
-  }
-  const { label, amount } = getActivityFigure(category);
-  const activity = `${label} ${formatAmount(amount)}`;
-  return hidesBudgeted ? activity : `${activity} of ${budgeted}`;
 }
 
 const useStyles = createStyles(() => ({

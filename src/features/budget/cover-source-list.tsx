@@ -4,6 +4,7 @@ import { coverDeficit } from '../../core/budget/cover-deficit';
 import type { BudgetView } from '../../core/budget/get-budget-view';
 import { listCoverSources, type MoveEndpoint } from '../../core/budget/move-endpoints';
 import { useServices } from '../../hooks/use-services';
+import { useSingleSave } from '../../hooks/use-single-save';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { EmptyState } from '../../ui/empty-state';
 import { ListHeading } from '../../ui/list-heading';
@@ -26,17 +27,20 @@ interface CoverSourceListProps {
 export function CoverSourceList({ view, target, onCovered }: CoverSourceListProps): ReactElement {
   const { haptics } = useServices();
   const runCommand = useUndoableCommand();
+  const saveCover = useSingleSave(() => {
+    haptics.playFeedback('success');
+    onCovered();
+  });
   const sources = listCoverSources(view);
   const deficit = -target.balance;
 
   function coverFromSource(source: MoveEndpoint): void {
     const cover = { month: view.month, sourceCategoryId: source.id, targetCategoryId: target.id };
-    const isSaved =
-      runCommand(`Covered ${target.name} from ${source.name}`, (change) => coverDeficit(change, cover)) !== null;
-    if (isSaved && source.balance >= deficit) {
-      haptics.playFeedback('success');
-      onCovered();
-    }
+    const description = `Covered ${target.name} from ${source.name}`;
+    saveCover(() => {
+      const remainingDeficit = runCommand(description, (change) => coverDeficit(change, cover))?.result;
+      return remainingDeficit === 0;
+    });
   }
 
   return (

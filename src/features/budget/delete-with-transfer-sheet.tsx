@@ -8,6 +8,7 @@ import {
 } from '../../core/budget/list-category-groups';
 import { isTransferTarget } from '../../core/categories/delete-categories';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useSingleSave } from '../../hooks/use-single-save';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
@@ -23,17 +24,12 @@ interface DeleteWithTransferSheetProps {
 
 export function DeleteWithTransferSheet({ item, onClose }: DeleteWithTransferSheetProps): ReactElement {
   const deleteItem = useDeletion(item);
+  const saveAndClose = useSingleSave(onClose);
   const [transferId, setTransferId] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const target = findCategory(useBudgetQuery(listCategoryGroups), transferId);
   const deletedCategories = 'categories' in item ? item.categories : [item];
   const contents = item.isIncome ? 'transactions' : 'transactions and budgeted amounts';
-
-  function confirmDeletion(): void {
-    if (deleteItem(transferId) === 'deleted') {
-      onClose();
-    }
-  }
 
   return (
     <Sheet title={'categories' in item ? 'Delete Group' : 'Delete Category'} onClose={onClose}>
@@ -48,7 +44,7 @@ export function DeleteWithTransferSheet({ item, onClose }: DeleteWithTransferShe
           variant="destructive"
           label={`Delete ${item.name}`}
           isDisabled={target === null}
-          onPress={confirmDeletion}
+          onPress={() => saveAndClose(() => deleteItem(transferId) === 'deleted')}
         />
       </ScrollScreen>
       {isPickerOpen && (

@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { AmountSheet } from '../../components/amount-sheet';
 import type { EnvelopeSummary } from '../../core/budget/calculate-month-state';
-import { getHoldableAmount, holdForNextMonth, releaseHold } from '../../core/budget/hold-money';
+import { getHoldableAmount, releaseHold } from '../../core/budget/hold-money';
 import { formatMonth } from '../../core/dates/format-date';
 import { addMonths, getMonth, type Month } from '../../core/dates/month';
 import { negateAmount } from '../../core/money/amount';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { ICONS } from '../../ui/icons';
@@ -15,15 +15,16 @@ import { Section } from '../../ui/section';
 import { BUDGET_ICONS } from './budget-icons';
 import { FigureRow } from './figure-row';
 import { HeadlineFigure } from './headline-figure';
+import { HoldMoneySheet } from './hold-money-sheet';
 
 /** The terms of To Budget, and the actions that change it. */
 export function EnvelopeBreakdown({ month, envelope }: { month: Month; envelope: EnvelopeSummary }): ReactElement {
   const router = useRouter();
   const runCommand = useUndoableCommand();
+  const { isHidden } = useMoneyFormatter();
   const holdableAmount = useBudgetQuery(getHoldableAmount, month, getMonth(useToday()));
   const [isHoldSheetOpen, setIsHoldSheetOpen] = useState(false);
   const getMonthName = (offset: number): string => formatMonth(addMonths(month, offset), 'MMMM');
-  const holdTitle = `Hold for ${getMonthName(1)}`;
 
   return (
     <>
@@ -41,7 +42,7 @@ export function EnvelopeBreakdown({ month, envelope }: { month: Month; envelope:
           icon={ICONS.transfer}
           onPress={() => router.navigate({ pathname: '/move-money', params: { month } })}
         />
-        {envelope.toBudget < 0 && (
+        {!isHidden && envelope.toBudget < 0 && (
           <ListRow
             title="Cover from a Category"
             icon={ICONS.error}
@@ -49,7 +50,11 @@ export function EnvelopeBreakdown({ month, envelope }: { month: Month; envelope:
           />
         )}
         {holdableAmount > 0 && (
-          <ListRow title={holdTitle} icon={BUDGET_ICONS.rollover} onPress={() => setIsHoldSheetOpen(true)} />
+          <ListRow
+            title={`Hold for ${getMonthName(1)}`}
+            icon={BUDGET_ICONS.rollover}
+            onPress={() => setIsHoldSheetOpen(true)}
+          />
         )}
         {envelope.heldForNextMonth !== 0 && (
           <ListRow
@@ -61,17 +66,7 @@ export function EnvelopeBreakdown({ month, envelope }: { month: Month; envelope:
         )}
       </Section>
       {isHoldSheetOpen && (
-        <AmountSheet
-          title={holdTitle}
-          amount={holdableAmount}
-          onChange={(amount) =>
-            runCommand(
-              `Held ${amount < holdableAmount ? 'money' : 'all of To Budget'} for ${getMonthName(1)}`,
-              (change) => holdForNextMonth(change, { month, amount }),
-            )
-          }
-          onClose={() => setIsHoldSheetOpen(false)}
-        />
+        <HoldMoneySheet month={month} holdableAmount={holdableAmount} onClose={() => setIsHoldSheetOpen(false)} />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { HIDDEN_AMOUNT_TEXT } from '../../core/money/format-money';
+import { maskNumbers } from '../../core/money/mask-numbers';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { createStyles } from '../../ui/create-styles';
 import { Icon } from '../../ui/icon';
@@ -8,9 +8,6 @@ import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { BUDGET_ICONS } from './budget-icons';
-
-/** Digits, with the group and decimal separators of every number format between them. */
-const NUMBER_PATTERN = /\d+(?:[.,'’\u00a0\u202f]\d+)*/g;
 
 interface NoteRowProps {
   label: string;
@@ -22,7 +19,7 @@ interface NoteRowProps {
 /** Hide Balances masks the numbers of a note, because money moves and templates put amounts there. */
 export function NoteRow({ label, note, lineCount, onPress }: NoteRowProps): ReactElement {
   const styles = useStyles();
-  const text = (useMoneyFormatter().isHidden ? note.replace(NUMBER_PATTERN, HIDDEN_AMOUNT_TEXT) : note).trim();
+  const text = (useMoneyFormatter().isHidden ? maskNumbers(note) : note).trim();
   const isEmpty = text === '';
   const color = isEmpty ? 'accent' : 'textSecondary';
   return (

@@ -33,7 +33,7 @@ export function RecentMonths({ month, category }: { month: Month; category: Cate
 
   function formatSummary({ activity, budgeted }: (typeof rows)[number], toText: (amount: Amount) => string): string {
     const summary = `${activity.label} ${toText(activity.amount)}`;
-    return isBudgetable ? `${summary} of ${toText(budgeted)}` : summary;
+    return isBudgetable ? `${summary}, budgeted ${toText(budgeted)}` : summary;
   }
 
   // `navigate` would change the month of the open screen, so that Back skipped it.

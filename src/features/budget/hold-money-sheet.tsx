@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { AmountSheet } from '../../components/amount-sheet';
+import { holdForNextMonth } from '../../core/budget/hold-money';
+import { formatMonth } from '../../core/dates/format-date';
+import { addMonths, type Month } from '../../core/dates/month';
+import type { Amount } from '../../core/money/amount';
+import { useServices } from '../../hooks/use-services';
+import { useSingleSave } from '../../hooks/use-single-save';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+
+interface HoldMoneySheetProps {
+  month: Month;
+  holdableAmount: Amount;
+  onClose: () => void;
+}
+
+export function HoldMoneySheet({ month, holdableAmount, onClose }: HoldMoneySheetProps): ReactElement {
+  const { haptics } = useServices();
+  const runCommand = useUndoableCommand();
+  const saveHold = useSingleSave(() => haptics.playFeedback('success'));
+  const nextMonthName = formatMonth(addMonths(month, 1), 'MMMM');
+
+  function holdAmount(amount: Amount): void {
+    const description = `Held ${amount < holdableAmount ? 'money' : 'all of To Budget'} for ${nextMonthName}`;
+    saveHold(() => runCommand(description, (change) => holdForNextMonth(change, { month, amount })) !== null);
+  }
+
+  return (
+    <AmountSheet title={`Hold for ${nextMonthName}`} amount={holdableAmount} onChange={holdAmount} onClose={onClose} />
+  );
+}
