@@ -6,8 +6,8 @@ import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { toCalendarDate, type CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
-import { MAX_BULK_TRANSACTION_COUNT } from '../transactions/bulk-commands';
 import { createTransactionFromRules } from '../transactions/create-transaction-from-rules';
+import { limitBulkSelection } from '../transactions/limit-bulk-selection';
 import { listRegisterTransactions } from '../transactions/list-register-transactions';
 import { runRulesOnDraft } from '../transactions/run-rules-on-draft';
 import { setTransactionStatus } from '../transactions/transaction-status';
@@ -35,14 +35,18 @@ export function createReconcileAdjustment(change: Change, accountId: string, dif
  * write, so this locks the older ones in batches, each a change of its own.
  */
 export async function prepareReconciliation(budget: Budget, statement: Statement): Promise<string[]> {
+  const { database } = budget;
   const filter = { accountId: statement.accountId, status: 'cleared' } as const;
-  const ids = (await listRegisterTransactions(budget.database, undefined, filter)).map((entry) => entry.id);
-  while (ids.length > MAX_BULK_TRANSACTION_COUNT && isBalanced(budget.database, statement)) {
-    const oldestIds = ids.splice(-MAX_BULK_TRANSACTION_COUNT);
-    commitChange(budget, 'Locked older transactions', (change) => lockTransactions(change, statement, oldestIds));
+  const entries = await listRegisterTransactions(database, undefined, filter);
+  const idsOldestFirst = entries.map((entry) => entry.id).reverse();
+  let batchIds = limitBulkSelection(database, idsOldestFirst);
+  while (batchIds.length < idsOldestFirst.length && isBalanced(database, statement)) {
+    commitChange(budget, 'Locked older transactions', (change) => lockTransactions(change, statement, batchIds));
+    idsOldestFirst.splice(0, batchIds.length);
     await yieldToEventLoop();
+    batchIds = limitBulkSelection(database, idsOldestFirst);
   }
-  return ids;
+  return idsOldestFirst;
 }
 
 /** Locks the transactions and records the time, unless the cleared balance differs from the statement's. */

@@ -14,14 +14,14 @@ interface TransactionChange extends RowChange {
 
 /** One transaction with its lines and counterparts is described field by field, and several by their payees. */
 export function describeTransactionChanges(database: Database, rowChanges: readonly RowChange[]): HistoryDetails {
-  const changes = rowChanges
-    .filter(({ table }) => table === 'transactions')
-    .map((rowChange) => toTransactionChange(database, rowChange))
-    .filter((change, index, allChanges) => !allChanges.slice(0, index).some((other) => isCounterpart(other, change)));
-  const transactionIds = new Set(changes.map(({ row, rowId }) => (row.isChild === 1 ? row.parent_id : rowId)));
-  const rows = [...transactionIds].map(
-    (id) => changes.find(({ rowId }) => rowId === id)?.row ?? readStoredRow(database, 'transactions', id),
+  const changes = removeCounterparts(
+    rowChanges
+      .filter(({ table }) => table === 'transactions')
+      .map((rowChange) => toTransactionChange(database, rowChange)),
   );
+  const transactionIds = new Set(changes.map(({ row, rowId }) => (row.isChild === 1 ? row.parent_id : rowId)));
+  const changedRowsById = new Map<unknown, StoredRow>(changes.map(({ rowId, row }) => [rowId, row]));
+  const rows = [...transactionIds].map((id) => changedRowsById.get(id) ?? readStoredRow(database, 'transactions', id));
   const [row, ...otherRows] = rows;
   if (row === undefined || otherRows.length > 0) {
     return { summary: listPayeeNames(database, rows), fieldChanges: [] };
@@ -46,9 +46,15 @@ function toTransactionChange(database: Database, rowChange: RowChange): Transact
   return { ...rowChange, row: { ...storedRow, ...writtenValues } };
 }
 
-/** A deleted transfer keeps the link on one side only. */
-function isCounterpart(first: TransactionChange, second: TransactionChange): boolean {
-  return first.row.transferred_id === second.rowId || second.row.transferred_id === first.rowId;
+/** Keeps the first side of each transfer. A deleted transfer has the link on one side only. */
+function removeCounterparts(changes: readonly TransactionChange[]): TransactionChange[] {
+  const seenIds = new Set<unknown>();
+  return changes.filter(({ rowId, row }) => {
+    const sideIds = [rowId, row.transferred_id ?? rowId];
+    const isCounterpart = sideIds.some((id) => seenIds.has(id));
+    sideIds.forEach((id) => seenIds.add(id));
+    return !isCounterpart;
+  });
 }
 
 function isAddedOrRemoved({ isInsert, cells }: RowChange): boolean {

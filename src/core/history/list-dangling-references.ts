@@ -37,13 +37,18 @@ const MERGED_TARGET_SQL: Partial<Record<DeletableTableName, string>> = {
   payees: 'SELECT 1 FROM payee_mapping m JOIN payees p ON p.id = m.targetId WHERE m.id = target.id AND p.tombstone = 0',
 };
 
-/** The references to deleted rows that start or end at a row of `rowChanges`. */
+/** The references to deleted rows that start at a row of `rowChanges`, or end at a row that their undo deletes. */
 export function listDanglingReferences(database: Database, rowChanges: readonly RowChange[]): IntegrityViolation[] {
   const existingTables = getWritableColumns(database);
+  const addedRows = rowChanges.filter(isInsertOrRestore);
   return REFERENCES.filter(([, targetTable]) => existingTables.has(targetTable)).flatMap((reference) => [
     ...selectViolations(database, reference, 'source', rowChanges),
-    ...selectViolations(database, reference, 'target', rowChanges),
+    ...selectViolations(database, reference, 'target', addedRows),
   ]);
+}
+
+function isInsertOrRestore({ isInsert, cells }: RowChange): boolean {
+  return isInsert || cells.some(({ column, previousValue }) => column === 'tombstone' && previousValue === 1);
 }
 
 function selectViolations(

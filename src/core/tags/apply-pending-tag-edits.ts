@@ -2,12 +2,18 @@ import type { Budget } from '../changes/budget';
 import type { Change } from '../changes/change';
 import { commitChange } from '../changes/commit-change';
 import { deriveId } from '../changes/row-id';
+import type { Database } from '../database/database';
 import { queryBuilder } from '../database/query-builder';
 import { replaceTag } from '../encoding/parse-tags';
 import { PENDING_TAG_EDITS, type TagEdit } from './pending-tag-edits';
 
 /** Bounds the synchronous work of one call. The rename of a tag with more notes continues after the next sync. */
 const NOTE_BATCH_SIZE = 500;
+
+interface NotesRow {
+  id: string;
+  notes: string;
+}
 
 /** Turns the pending tag edits into messages. Call it only directly after a successful sync, and then sync again. */
 export function applyPendingTagEdits(budget: Budget): void {
@@ -57,12 +63,8 @@ function deriveTagId(name: string, usedIds: ReadonlySet<string>): string {
 
 /** Rewrites at most one batch of notes, and returns how many it rewrote. */
 function renameTagInNotes(change: Change, { previousName, name }: TagEdit): number {
-  const candidateRows = change.database.selectRows<{ id: string; notes: string }>(
-    'SELECT id, notes FROM transactions WHERE instr(notes, ?) > 0 AND +tombstone = 0',
-    [`#${previousName}`],
-  );
-  const renamedRows: typeof candidateRows = [];
-  for (const row of candidateRows) {
+  const renamedRows: NotesRow[] = [];
+  for (const row of iterateNotesContaining(change.database, `#${previousName}`)) {
     const notes = replaceTag(row.notes, previousName, name);
     if (notes !== row.notes) {
       renamedRows.push({ id: row.id, notes });
@@ -73,4 +75,17 @@ function renameTagInNotes(change: Change, { previousName, name }: TagEdit): numb
   }
   change.writeRows('transactions', renamedRows);
   return renamedRows.length;
+}
+
+/** Reads one page at a time, so that a caller that stops early does not load every match. */
+function* iterateNotesContaining(database: Database, text: string): Generator<NotesRow> {
+  let page: (NotesRow & { rowid: number })[] = [];
+  do {
+    page = database.selectRows(
+      `SELECT rowid, id, notes FROM transactions
+       WHERE rowid > ? AND instr(notes, ?) > 0 AND +tombstone = 0 ORDER BY rowid LIMIT ${NOTE_BATCH_SIZE}`,
+      [page.at(-1)?.rowid ?? 0, text],
+    );
+    yield* page;
+  } while (page.length === NOTE_BATCH_SIZE);
 }

@@ -1,10 +1,8 @@
 import type { Budget } from '../changes/budget';
 import { commitChange } from '../changes/commit-change';
-import { isTagName } from '../encoding/parse-tags';
 import { listDeletedTagNames, listTags } from './list-tags';
 import { PENDING_TAG_EDITS, previewTagEdits, resolveTagName, type TagEdit } from './pending-tag-edits';
-
-export const MAX_TAG_NAME_LENGTH = 100;
+import { findTagSyntaxRefusal, type TagEditRefusal } from './tag-edit-refusal';
 
 export interface TagEditRequest {
   /** The tag's displayed name, or null for a new tag. */
@@ -14,8 +12,6 @@ export interface TagEditRequest {
   /** Undefined keeps the color, and null selects the default color. */
   color?: string | null;
 }
-
-export type TagEditRefusal = 'emptyName' | 'invalidName' | 'nameTooLong' | 'duplicateName' | 'deletedName';
 
 export function normalizeTagName(typedName: string): string {
   return typedName.trim().replace(/^#/, '');
@@ -34,7 +30,7 @@ export function requestTagEdit(budget: Budget, request: TagEditRequest): TagEdit
     }
     return null;
   }
-  const refusal = findSyntaxRefusal(name) ?? findConflictRefusal(budget, name, previousName);
+  const refusal = findTagSyntaxRefusal(name) ?? findConflictRefusal(budget, name, previousName);
   if (refusal === null) {
     queueTagEdit(budget, { previousName: previousName ?? name, name, ...(color !== undefined && { color }) });
   }
@@ -53,16 +49,6 @@ function recolorTag(budget: Budget, name: string, color: string | null): void {
 
 function queueTagEdit({ settings }: Budget, edit: TagEdit): void {
   settings.setValue(PENDING_TAG_EDITS, [...settings.getValue(PENDING_TAG_EDITS), edit]);
-}
-
-function findSyntaxRefusal(name: string): TagEditRefusal | null {
-  if (name === '') {
-    return 'emptyName';
-  }
-  if (name.length > MAX_TAG_NAME_LENGTH) {
-    return 'nameTooLong';
-  }
-  return isTagName(name) ? null : 'invalidName';
 }
 
 function findConflictRefusal(budget: Budget, name: string, previousName: string | null): TagEditRefusal | null {

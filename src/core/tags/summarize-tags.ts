@@ -2,6 +2,7 @@ import type { Database } from '../database/database';
 import { scanTransactions } from '../database/scan-transactions';
 import { parseTags } from '../encoding/parse-tags';
 import type { Amount } from '../money/amount';
+import { NOTES_WITH_PARENT_SQL } from '../transactions/list-filtered-transactions';
 import { listDeletedTagNames } from './list-tags';
 import { resolveTagName, type DisplayedTag, type TagEdit } from './pending-tag-edits';
 
@@ -29,13 +30,10 @@ export interface TagSummary extends DisplayedTag, Totals {
   isOnlyInNotes: boolean;
 }
 
-// As in Actual's filters, the notes of a split parent apply to each of its lines.
 const TAGGED_NOTES_SQL = `
-  SELECT IFNULL(t.notes, '') || ' ' || IFNULL(parent.notes, '') AS combinedNotes,
-    count(*) AS transactionCount, total(t.amount) AS total
-  FROM client_live_transactions t
-  LEFT JOIN transactions parent ON t.isChild = 1 AND parent.id = t.parentId
-  WHERE t.date BETWEEN ? AND ? AND t.isParent = 0 AND instr(combinedNotes, '#') > 0
+  SELECT ${NOTES_WITH_PARENT_SQL} AS combinedNotes, count(*) AS transactionCount, total(amount) AS total
+  FROM client_live_transactions AS entry
+  WHERE date BETWEEN ? AND ? AND isParent = 0 AND instr(combinedNotes, '#') > 0
   GROUP BY combinedNotes`;
 
 /** Reads every transaction. */

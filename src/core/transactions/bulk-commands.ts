@@ -9,35 +9,14 @@ import { listCounterparts, listOwnRows, listTransactionsById, listWholeTransacti
 import { deleteTransferCounterparts } from './transfer-counterpart';
 import { validateTransactionPatch } from './validate-transaction-patch';
 
-/** The largest number of transactions that one change can write without a noticeable pause. */
-export const MAX_BULK_TRANSACTION_COUNT = 500;
-
-/** The longest prefix of `transactionIds` within `MAX_BULK_TRANSACTION_COUNT`, counting both sides of each transfer. */
-export function limitBulkSelection(database: Database, transactionIds: string[]): string[] {
-  const candidateIds = transactionIds.slice(0, MAX_BULK_TRANSACTION_COUNT);
-  const rows = database.selectRows<{ id: string; transferId: string | null }>(
-    `SELECT id, transferId FROM client_live_transactions WHERE id IN (${VALUE_LIST_SQL})`,
-    [JSON.stringify(candidateIds)],
-  );
-  const transferIdsById = new Map(rows.map(({ id, transferId }) => [id, transferId]));
-  const affectedIds = new Set<string>();
-  for (const [index, id] of candidateIds.entries()) {
-    affectedIds.add(id);
-    affectedIds.add(transferIdsById.get(id) ?? id);
-    if (affectedIds.size > MAX_BULK_TRANSACTION_COUNT) {
-      return candidateIds.slice(0, index);
-    }
-  }
-  return candidateIds;
-}
-
 /** The ids of the rows that hold the transactions' categories. Splits and transfers within the budget have none. */
 export function listCategoryRowIds(database: Database, transactionIds: string[]): string[] {
   // The category side depends only on the account and the transfer payee, so it is looked up once for each pair.
+  // A transfer payee is never part of a merge, so it needs no mapping.
   const groups = database.selectRows<{ accountId: string; transferPayeeId: string | null; idsJson: string }>(
     `SELECT t.accountId, payees.id AS transferPayeeId, json_group_array(t.id) AS idsJson
      FROM client_live_transactions AS t
-     LEFT JOIN payees ON payees.id = t.payeeId AND payees.transfer_acct IS NOT NULL
+     LEFT JOIN payees ON payees.id = t.unmappedPayeeId AND payees.transfer_acct IS NOT NULL
      WHERE t.id IN (${VALUE_LIST_SQL}) AND t.isParent = 0
      GROUP BY +t.accountId, payees.id`,
     [JSON.stringify(transactionIds)],

@@ -26,8 +26,12 @@ export function createTransactionFromRules(
 
 /** Replaces each `newPayeeName` with the id of a payee of that name. */
 export function createNewPayees(change: Change, draft: RuleInput): TransactionDraft {
+  const rows = [draft, ...(draft.children ?? [])];
+  // A lookup reads every payee, and the lines of a split usually share one name.
+  const newNames = new Set(rows.flatMap(({ payeeId, newPayeeName }) => (!payeeId && newPayeeName ? newPayeeName : [])));
+  const idsByName = new Map([...newNames].map((name) => [name, findOrCreatePayee(change, name)]));
   const resolvePayeeId = ({ payeeId, newPayeeName }: RuleSplitLine): string | null | undefined =>
-    !payeeId && newPayeeName ? findOrCreatePayee(change, newPayeeName) : payeeId;
+    !payeeId && newPayeeName ? idsByName.get(newPayeeName) : payeeId;
   return {
     ...draft,
     payeeId: resolvePayeeId(draft),

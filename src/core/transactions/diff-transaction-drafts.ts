@@ -25,6 +25,8 @@ export function diffTransactionDrafts(database: Database, versions: TransactionV
     ...(getSide(initial) !== getSide(edited) && { categoryId: edited.categoryId }),
     // A transaction is reconciled against the statement of one account.
     ...(initial.accountId !== edited.accountId && { isReconciled: false }),
+    // A sync can lock the transaction while the form is open, and a reconciled transaction must be cleared.
+    ...(initial.isCleared && !edited.isCleared && { isReconciled: false }),
     ...diffSplit(versions),
   };
 }

@@ -1,7 +1,7 @@
 import type { Database } from '../database/database';
 import { scanTransactions } from '../database/scan-transactions';
 import { joinConditions, type SqlCondition } from '../database/sql-condition';
-import { fromStoredDate, toStoredDate, type CalendarDate } from '../dates/calendar-date';
+import { fromStoredDate, MAX_CALENDAR_DATE, toStoredDate, type CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
 import { createSearchCondition, parseSearchTerms } from './search-condition';
 import { REGISTER_ORDER_SQL } from './transaction-queries';
@@ -81,7 +81,7 @@ export function findPageStartDate(
   database: Database,
   accountId: string | null,
   rowCount: number,
-  currentStartDate: CalendarDate = '9999-12-31',
+  currentStartDate: CalendarDate = MAX_CALENDAR_DATE,
 ): CalendarDate | undefined {
   const condition = joinConditions([
     { sql: 'date > 0 AND date < ?', parameters: [toStoredDate(currentStartDate)] },

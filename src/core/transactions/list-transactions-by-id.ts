@@ -1,13 +1,12 @@
-import type { LiveTransactionRow } from '../database/client-tables';
 import type { Database } from '../database/database';
 import { VALUE_LIST_SQL } from '../database/sql-condition';
-import type { Transaction } from './transaction';
+import { SELECT_TRANSACTIONS_SQL, type Transaction, type TransactionRow } from './transaction';
 import { loadTransactions, REGISTER_ORDER_SQL } from './transaction-queries';
 
 /** The live transactions and split lines among `transactionIds`, each once and in register order. */
 export function listTransactionsById(database: Database, transactionIds: string[]): Transaction[] {
-  const rows = database.selectRows<LiveTransactionRow>(
-    `SELECT * FROM client_live_transactions WHERE id IN (${VALUE_LIST_SQL})
+  const rows = database.selectRows<TransactionRow>(
+    `${SELECT_TRANSACTIONS_SQL} WHERE id IN (${VALUE_LIST_SQL})
      ORDER BY +${REGISTER_ORDER_SQL}`,
     [JSON.stringify(transactionIds)],
   );

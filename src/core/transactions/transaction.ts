@@ -29,7 +29,15 @@ export interface Transaction extends TransactionFields {
   children: Transaction[];
 }
 
-export function toTransaction(row: LiveTransactionRow, children: Transaction[] = []): Transaction {
+export type TransactionRow = Omit<LiveTransactionRow, 'unmappedPayeeId' | 'unmappedCategoryId' | 'sortOrder'>;
+
+/** Selects the columns of `TransactionRow`. */
+export const SELECT_TRANSACTIONS_SQL = `
+  SELECT id, accountId, date, amount, payeeId, categoryId, notes, isParent, isChild, parentId, transferId, isCleared,
+    isReconciled, isStartingBalance, importedId, importedPayee, scheduleId
+  FROM client_live_transactions`;
+
+export function toTransaction(row: TransactionRow, children: Transaction[] = []): Transaction {
   return {
     id: row.id,
     accountId: row.accountId,

@@ -4,9 +4,9 @@ import { foldText } from '../../core/encoding/fold-text';
 import { countPayeeTransactions } from '../../core/payees/count-payee-transactions';
 import { deletePayees } from '../../core/payees/edit-payees';
 import { listOrdinaryPayees, type Payee } from '../../core/payees/payee-queries';
-import { useBackButton } from '../../hooks/use-back-button';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetScan } from '../../hooks/use-budget-scan';
+import { useSelection } from '../../hooks/use-selection';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import type { MenuAction } from '../../ui/controls';
 import { EmptyState } from '../../ui/empty-state';
@@ -29,14 +29,12 @@ export function PayeeListScreen(): ReactElement {
   const payees = useBudgetQuery(listOrdinaryPayees);
   const transactionCounts = useBudgetScan(countPayeeTransactions).data;
   const [searchText, setSearchText] = useState('');
-  // Null outside selection mode.
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const { selectedIds, setSelectedIds, toggleId } = useSelection();
   const [payeeToRename, setPayeeToRename] = useState<Payee | null>(null);
   const [payeesToMerge, setPayeesToMerge] = useState<Payee[] | null>(null);
   const searchTerm = foldText(searchText.trim());
   const selectedPayees = payees.filter((payee) => selectedIds?.includes(payee.id));
   const endSelection = (): void => setSelectedIds(null);
-  useBackButton(endSelection, selectedIds !== null);
 
   function removePayees(removedPayees: Payee[]): void {
     const payeeIds = removedPayees.map((payee) => payee.id);
@@ -59,8 +57,7 @@ export function PayeeListScreen(): ReactElement {
       return <PayeeRow {...rowProps} actions={listActions(payee)} />;
     }
     const isSelected = selectedIds.includes(payee.id);
-    const toggledIds = isSelected ? selectedIds.filter((id) => id !== payee.id) : [...selectedIds, payee.id];
-    return <SelectablePayeeRow {...rowProps} isSelected={isSelected} onToggle={() => setSelectedIds(toggledIds)} />;
+    return <SelectablePayeeRow {...rowProps} isSelected={isSelected} onToggle={() => toggleId(payee.id)} />;
   }
 
   function renderHeaderButton(): ReactElement {

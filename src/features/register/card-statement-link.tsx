@@ -9,6 +9,7 @@ import type { DateFormat } from '../../core/dates/format-date';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useToday } from '../../hooks/use-today';
+import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 
@@ -22,7 +23,7 @@ export function CardStatementLink({ accountId }: { accountId: string }): ReactEl
       <ListRow
         title="Statement"
         subtitle={describeStatement(statement, today, dateFormat)}
-        icon={{ ios: 'creditcard', material: 'credit_card' }}
+        icon={ICONS.creditCard}
         value={
           statement?.remainingAmount ? (
             <AmountText

@@ -11,13 +11,13 @@ import {
 } from '../../core/transactions/list-filtered-transactions';
 import { useBudgetScan } from '../../hooks/use-budget-scan';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useSelection } from '../../hooks/use-selection';
 import { createStyles } from '../../ui/create-styles';
 import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { SelectionBar } from './selection-bar';
 import { TransactionList } from './transaction-list';
-import { useSelection } from './use-selection';
 
 /** The transactions behind a figure on another screen, with their total. */
 export function FilteredTransactionsScreen({ filter }: { filter: TransactionListFilter }): ReactElement {

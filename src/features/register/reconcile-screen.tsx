@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AmountKeypad } from '../../components/amount-keypad';
-import { isDebtKind } from '../../core/accounts/account-kind';
 import { listAccounts, type Account } from '../../core/accounts/list-accounts';
 import {
   createReconcileAdjustment,
@@ -14,14 +13,7 @@ import {
 import { formatDate } from '../../core/dates/format-date';
 import { describeError } from '../../core/errors/describe-error';
 import type { Amount } from '../../core/money/amount';
-import {
-  applyAmountKey,
-  createAmountInput,
-  evaluateAmountInput,
-  isEnteringQuantity,
-  type AmountInput,
-  type AmountKey,
-} from '../../core/money/amount-input';
+import { createAmountInput, evaluateAmountInput, isEnteringQuantity } from '../../core/money/amount-input';
 import { listRegisterTransactions } from '../../core/transactions/list-register-transactions';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetScan } from '../../hooks/use-budget-scan';
@@ -34,6 +26,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorText } from '../../ui/error-text';
 import { MAX_BAR_FONT_SCALE } from '../../ui/theme';
+import { applyStatementKey } from './apply-statement-key';
 import { MissingAccount } from './missing-account';
 import { ReconcileHint } from './reconcile-hint';
 import { ReconcileSummary } from './reconcile-summary';
@@ -151,16 +144,4 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
       </BottomPanel>
     </>
   );
-}
-
-/** Typing over a debt keeps its sign, because a card statement prints the debt without one. */
-function applyStatementKey(
-  input: AmountInput,
-  key: AmountKey,
-  { kind, balance, clearedBalance }: Account,
-): AmountInput {
-  const isDebt = clearedBalance === 0 ? balance < 0 || isDebtKind(kind) : clearedBalance < 0;
-  const isFirstKey = input.isPrefilled || input.expression === '';
-  const replacesDebt = isFirstKey && isDebt && /^[\d.]$/.test(key);
-  return applyAmountKey(replacesDebt ? { expression: '−', isPrefilled: false } : input, key);
 }

@@ -7,13 +7,13 @@ import {
   MAX_SEARCH_LENGTH,
   type RegisterFilter,
 } from '../../core/transactions/list-register-transactions';
+import type { Selection } from '../../hooks/use-selection';
 import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { SelectionBar } from './selection-bar';
 import { TransactionList } from './transaction-list';
 import { useRegister } from './use-register';
-import type { Selection } from './use-selection';
 
 interface RegisterListProps {
   filter: RegisterFilter;

@@ -10,6 +10,7 @@ import type { Setting } from '../../core/settings/settings-store';
 import type { StatusFilter } from '../../core/transactions/list-register-transactions';
 import { useBackButton } from '../../hooks/use-back-button';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useSelection } from '../../hooks/use-selection';
 import { useSetting } from '../../hooks/use-setting';
 import type { MenuAction } from '../../ui/controls';
 import { IconButton } from '../../ui/icon-button';
@@ -20,7 +21,6 @@ import { MissingAccount } from './missing-account';
 import { RegisterHeader } from './register-header';
 import { RegisterList } from './register-list';
 import { STATUS_FILTER_OPTIONS, StatusFilters } from './status-filters';
-import { useSelection } from './use-selection';
 
 const SHOW_RUNNING_BALANCE: Setting<boolean> = {
   key: 'showRunningBalance',

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StatusFilter } from '../../core/transactions/list-register-transactions';
+import { useSelection } from '../../hooks/use-selection';
 import { SearchField } from '../../ui/search-field';
 import { useReadableWidth } from '../../ui/use-readable-width';
 import { RegisterList } from './register-list';
 import { StatusFilters } from './status-filters';
-import { useSelection } from './use-selection';
 
 /** Searches all accounts. Until the user types, it lists the latest transactions. */
 export function SearchScreen(): ReactElement {

@@ -3,20 +3,21 @@ import { View } from 'react-native';
 import { AmountText } from '../../components/amount-text';
 import { CategoryPicker } from '../../components/category-picker';
 import { sumAmounts } from '../../core/money/amount';
-import { limitBulkSelection, MAX_BULK_TRANSACTION_COUNT } from '../../core/transactions/bulk-commands';
+import { limitBulkSelection, MAX_BULK_ROW_COUNT } from '../../core/transactions/limit-bulk-selection';
 import type { RegisterEntry } from '../../core/transactions/list-register-transactions';
 import { listTransactionsById } from '../../core/transactions/list-transactions-by-id';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import type { Selection } from '../../hooks/use-selection';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { Button } from '../../ui/button';
 import { createStyles } from '../../ui/create-styles';
+import { ErrorText } from '../../ui/error-text';
 import { Icon, type IconSource } from '../../ui/icon';
 import { ICONS } from '../../ui/icons';
 import { Text } from '../../ui/text';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { TagSheet } from './tag-sheet';
-import type { Selection } from './use-selection';
 import { useTransactionActions } from './use-transaction-actions';
 
 interface SelectionBarProps {
@@ -32,11 +33,15 @@ interface BarAction {
   onPress: () => void;
 }
 
+const OVER_LIMIT_MESSAGE = `Select at most ${MAX_BULK_ROW_COUNT}, counting split lines and both sides of transfers.`;
+
 /** The count and total of the selected transactions, and the commands for them. */
 export function SelectionBar({ selection, selectableEntries }: SelectionBarProps): ReactElement {
   const styles = useStyles();
   const [openSheet, setOpenSheet] = useState<'category' | 'tag' | null>(null);
-  const transactions = useBudgetQuery(listTransactionsById, selection.selectedIds ?? []);
+  const selectedIds = selection.selectedIds ?? [];
+  const transactions = useBudgetQuery(listTransactionsById, selectedIds);
+  const isOverLimit = useBudgetQuery(limitBulkSelection, selectedIds).length < selectedIds.length;
   const actions = useTransactionActions(transactions);
   const [first, second] = transactions;
   const isTransferCandidate = transactions.length === 2 && first?.accountId !== second?.accountId;
@@ -73,15 +78,22 @@ export function SelectionBar({ selection, selectableEntries }: SelectionBarProps
           <Text variant="caption" color="textSecondary">{`${transactions.length} selected`}</Text>
           <AmountText amount={sumAmounts(transactions, ({ amount }) => amount)} variant="headline" showSymbol />
         </View>
-        {selectableEntries && <SelectAllButton entries={selectableEntries} onSelect={selection.setSelectedIds} />}
+        {selectableEntries && (
+          <SelectAllButton entries={selectableEntries} selectedIds={selectedIds} onSelect={selection.setSelectedIds} />
+        )}
         <Button variant="secondary" label="Done" onPress={() => selection.setSelectedIds(null)} />
       </View>
+      {isOverLimit && (
+        <View style={styles.error}>
+          <ErrorText message={OVER_LIMIT_MESSAGE} />
+        </View>
+      )}
       <View style={styles.row}>
         {barActions.map(({ label, icon, isDestructive, onPress }) => (
           <Touchable
             key={label}
             aria-label={label}
-            disabled={transactions.length === 0}
+            disabled={transactions.length === 0 || isOverLimit}
             onPress={onPress}
             style={styles.action}
           >
@@ -111,23 +123,22 @@ export function SelectionBar({ selection, selectableEntries }: SelectionBarProps
 
 interface SelectAllButtonProps {
   entries: RegisterEntry[];
+  selectedIds: string[];
   onSelect: (transactionIds: string[]) => void;
 }
 
-function SelectAllButton({ entries, onSelect }: SelectAllButtonProps): ReactElement {
-  const newestIds = entries.slice(0, MAX_BULK_TRANSACTION_COUNT).map(({ id }) => id);
-  const ids = useBudgetQuery(limitBulkSelection, newestIds);
-  return (
-    <Button
-      variant="plain"
-      label={`Select ${ids.length < entries.length ? ids.length : 'All'}`}
-      onPress={() => onSelect(ids)}
-    />
-  );
+/** Adds the newest `entries` to `selectedIds`, which can hold the matches of an earlier search. */
+function SelectAllButton({ entries, selectedIds, onSelect }: SelectAllButtonProps): ReactElement {
+  const newestIds = entries.slice(0, MAX_BULK_ROW_COUNT).map(({ id }) => id);
+  const requestedIds = [...new Set([...selectedIds, ...newestIds])];
+  const ids = useBudgetQuery(limitBulkSelection, requestedIds);
+  const selectsAll = newestIds.length === entries.length && ids.length === requestedIds.length;
+  return <Button variant="plain" label={`Select ${selectsAll ? 'All' : ids.length}`} onPress={() => onSelect(ids)} />;
 }
 
 const useStyles = createStyles(() => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   summary: { flexGrow: 1, paddingStart: SPACING.sm },
+  error: { paddingHorizontal: SPACING.sm },
   action: { flexGrow: 1, minWidth: 64, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', paddingVertical: SPACING.xs },
 }));

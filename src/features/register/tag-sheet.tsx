@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 import { TagChip } from '../../components/tag-chip';
-import { isTagName } from '../../core/encoding/parse-tags';
+import { normalizeTagName } from '../../core/tags/request-tag-edit';
 import { listRecentTagNames, suggestTags } from '../../core/tags/suggest-tags';
+import { describeTagEditRefusal, findTagSyntaxRefusal } from '../../core/tags/tag-edit-refusal';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useTags } from '../../hooks/use-tags';
 import { ScrollScreen } from '../../ui/scroll-screen';
@@ -31,15 +32,21 @@ export function TagSheet({ onSelect, onClose }: TagSheetProps): ReactElement {
   const tags = useTags();
   const knownNames = [...useBudgetQuery(listRecentTagNames), ...tags.map((tag) => tag.name)];
   const visibleNames = knownNames.filter((name) => !tags.some((tag) => tag.isHidden && tag.name === name));
-  const typedName = text.trim().replace(/^#/, '');
+  const typedName = normalizeTagName(text);
   const suggestedNames = suggestTags(visibleNames, typedName);
 
+  function changeText(newText: string): void {
+    setText(newText);
+    setError(null);
+  }
+
   function selectTag(name: string): void {
-    if (isTagName(name)) {
+    const refusal = findTagSyntaxRefusal(name);
+    if (refusal === null) {
       onClose();
       onSelect(name);
     } else {
-      setError('Enter one word, without spaces or #.');
+      setError(describeTagEditRefusal(refusal));
     }
   }
 
@@ -50,7 +57,7 @@ export function TagSheet({ onSelect, onClose }: TagSheetProps): ReactElement {
           label="Tag name"
           value={text}
           error={error}
-          onChangeText={setText}
+          onChangeText={changeText}
           onSubmitEditing={() => selectTag(typedName)}
           autoCapitalize="none"
           autoCorrect={false}

@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { getDisplayNames } from '../../core/accounts/get-display-names';
 import { fromStoredDate } from '../../core/dates/calendar-date';
@@ -8,6 +8,7 @@ import { describeError } from '../../core/errors/describe-error';
 import type { RegisterEntry } from '../../core/transactions/list-register-transactions';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import type { Selection } from '../../hooks/use-selection';
 import { useSyncRefresh } from '../../hooks/use-sync-refresh';
 import { useToday } from '../../hooks/use-today';
 import { EmptyState } from '../../ui/empty-state';
@@ -15,7 +16,6 @@ import { ListHeading } from '../../ui/list-heading';
 import { Separator } from '../../ui/separator';
 import { VirtualList } from '../../ui/virtual-list';
 import { RegisterRow } from './register-row';
-import type { Selection } from './use-selection';
 
 interface TransactionListProps extends Pick<FlashListProps<RegisterEntry>, 'onEndReached' | 'onScrollBeginDrag'> {
   /** Undefined until the first scan ends. */
@@ -34,6 +34,9 @@ interface TransactionListProps extends Pick<FlashListProps<RegisterEntry>, 'onEn
 /** FlashList keeps the visible rows in place when rows are inserted above them, except at the very top. */
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: 1 };
 
+/** FlashList lays out every item of `data` at once, which takes over 100 ms for 100,000 matches. */
+const LAYOUT_BATCH_SIZE = 5000;
+
 /** Transactions under date headings, with pull to refresh. */
 export function TransactionList({
   entries,
@@ -44,6 +47,7 @@ export function TransactionList({
   showsAccount,
   showsRunningBalance,
   selection,
+  onEndReached,
   ...listProps
 }: TransactionListProps): ReactElement {
   const today = useToday();
@@ -51,11 +55,19 @@ export function TransactionList({
   const names = useBudgetQuery(getDisplayNames);
   const refreshProps = useSyncRefresh();
   const listRef = useRef<FlashListRef<RegisterEntry>>(null);
+  const [maxEntryCount, setMaxEntryCount] = useState(LAYOUT_BATCH_SIZE);
+  // FlashList reports its end again for each new array, so a short list keeps its identity.
+  const listedEntries = entries && entries.length > maxEntryCount ? entries.slice(0, maxEntryCount) : entries;
   const errorState = error && <EmptyState title="Can’t show transactions" message={describeError(error)} />;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey]);
+
+  function extendList(): void {
+    setMaxEntryCount((listedEntries?.length ?? 0) + LAYOUT_BATCH_SIZE);
+    onEndReached?.();
+  }
 
   return (
     <VirtualList
@@ -65,9 +77,10 @@ export function TransactionList({
       {...refreshProps}
       ref={listRef}
       testID="transaction-list"
-      data={entries}
+      data={listedEntries}
       keyExtractor={(entry) => entry.id}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onEndReached={extendList}
       onEndReachedThreshold={2}
       ListHeaderComponent={header}
       ListEmptyComponent={entries === undefined ? errorState : emptyState}

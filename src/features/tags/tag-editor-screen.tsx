@@ -4,12 +4,8 @@ import { View } from 'react-native';
 import { TagChip } from '../../components/tag-chip';
 import { describeError } from '../../core/errors/describe-error';
 import { deleteTag } from '../../core/tags/delete-tag';
-import {
-  MAX_TAG_NAME_LENGTH,
-  normalizeTagName,
-  requestTagEdit,
-  type TagEditRefusal,
-} from '../../core/tags/request-tag-edit';
+import { normalizeTagName, requestTagEdit } from '../../core/tags/request-tag-edit';
+import { describeTagEditRefusal } from '../../core/tags/tag-edit-refusal';
 import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useTags } from '../../hooks/use-tags';
@@ -20,14 +16,6 @@ import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
 import { TextField } from '../../ui/text-field';
 import { ColorPicker } from './color-picker';
-
-const REFUSAL_TEXTS: Record<TagEditRefusal, string> = {
-  emptyName: 'Enter a name.',
-  invalidName: 'A tag can’t contain spaces or another #.',
-  nameTooLong: `Use at most ${MAX_TAG_NAME_LENGTH} characters.`,
-  duplicateName: 'Another tag has this name.',
-  deletedName: 'A deleted tag had this name, and Actual keeps it reserved. Choose another.',
-};
 
 /** `tagName` is null for a new tag. */
 export function TagEditorScreen({ tagName }: { tagName: string | null }): ReactElement {
@@ -52,7 +40,7 @@ export function TagEditorScreen({ tagName }: { tagName: string | null }): ReactE
         void syncScheduler.syncNow();
         return 'saved';
       }
-      setErrorText(REFUSAL_TEXTS[refusal]);
+      setErrorText(describeTagEditRefusal(refusal));
     } catch (error) {
       setErrorText(`Not saved. ${describeError(error)}`);
     }

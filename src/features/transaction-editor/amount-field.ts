@@ -1,5 +1,12 @@
 import { negateAmount, type Amount } from '../../core/money/amount';
-import { createAmountInput, evaluateAmountInput, type AmountInput } from '../../core/money/amount-input';
+import {
+  applyAmountKey,
+  applyCentsFirstKey,
+  createAmountInput,
+  evaluateAmountInput,
+  type AmountInput,
+  type AmountKey,
+} from '../../core/money/amount-input';
 import type { AmountEvaluation } from '../../core/money/evaluate-amount-expression';
 
 /** The direction applies to the whole expression, so "12.50+3" is an outflow of 15.50. */
@@ -35,6 +42,24 @@ export function getFieldAmount(field: AmountField): Amount {
   return evaluation.status === 'valid' ? evaluation.amount : 0;
 }
 
+/** It differs from `field.isOutflow` when the expression is negative: an outflow of "5−8" is an inflow of 3. */
+export function isOutflowResult(field: AmountField): boolean {
+  const amount = getFieldAmount(field);
+  return amount === 0 ? field.isOutflow : amount < 0;
+}
+
 export function reverseAmountField(field: AmountField): AmountField {
   return { ...field, isOutflow: !field.isOutflow };
+}
+
+/** A leading + or − chooses the direction. In the expression, the minus would turn an outflow into an inflow. */
+export function applyFieldKey(field: AmountField, key: AmountKey, options: { isCentsFirst: boolean }): AmountField {
+  if (key === 'sign') {
+    return reverseAmountField(field);
+  }
+  if (isAmountFieldEmpty(field) && (key === '+' || key === '−')) {
+    return { ...field, isOutflow: key === '−' };
+  }
+  const applyKey = options.isCentsFirst ? applyCentsFirstKey : applyAmountKey;
+  return { ...field, input: applyKey(field.input, key) };
 }

@@ -9,7 +9,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { createTypedAmountField, evaluateAmountField, type AmountField } from './amount-field';
+import { createTypedAmountField, evaluateAmountField, isOutflowResult, type AmountField } from './amount-field';
 import { readPastedAmount } from './read-pasted-amount';
 
 interface AmountHeaderProps {
@@ -26,7 +26,8 @@ export function AmountHeader({ field, isActive, onPress, onPaste }: AmountHeader
   // The error stays until the expression changes.
   const [pasteError, setPasteError] = useState<{ message: string; expression: string } | null>(null);
   const isMasked = moneyFormat.isHidden && field.input.isPrefilled && !isActive;
-  const direction = field.isOutflow ? 'Outflow' : 'Inflow';
+  const isOutflow = isOutflowResult(field);
+  const direction = isOutflow ? 'Outflow' : 'Inflow';
 
   async function pasteAmount(): Promise<void> {
     // The system asks before an app may read the clipboard, and the user can refuse.
@@ -55,7 +56,7 @@ export function AmountHeader({ field, isActive, onPress, onPaste }: AmountHeader
           <AmountDisplay
             input={field.input}
             evaluation={evaluateAmountField(field)}
-            color={field.isOutflow ? 'text' : 'positive'}
+            color={isOutflow ? 'text' : 'positive'}
           />
         </Touchable>
         <IconButton

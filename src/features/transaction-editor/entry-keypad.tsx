@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { AmountKeypad } from '../../components/amount-keypad';
-import { applyAmountKey, applyCentsFirstKey, isEnteringQuantity, type AmountKey } from '../../core/money/amount-input';
+import { isEnteringQuantity, type AmountKey } from '../../core/money/amount-input';
 import { isZeroDecimalCurrency } from '../../core/money/currencies';
 import { CENTS_FIRST_ENTRY } from '../../core/transactions/transaction-settings';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useSetting } from '../../hooks/use-setting';
-import { reverseAmountField, type AmountField } from './amount-field';
+import { applyFieldKey, type AmountField } from './amount-field';
 
 interface EntryKeypadProps {
   field: AmountField;
@@ -20,10 +20,9 @@ export function EntryKeypad({ field, onEdit, children }: EntryKeypadProps): Reac
   const [prefersCentsFirst] = useSetting(CENTS_FIRST_ENTRY);
   const isCentsFirst = prefersCentsFirst && !isZeroDecimalCurrency(currencyCode);
   const isQuantity = isEnteringQuantity(field.input);
-  const applyKey = isCentsFirst ? applyCentsFirstKey : applyAmountKey;
 
   function handleKeyPress(key: AmountKey): void {
-    onEdit(key === 'sign' ? reverseAmountField : (current) => ({ ...current, input: applyKey(current.input, key) }));
+    onEdit((currentField) => applyFieldKey(currentField, key, { isCentsFirst }));
   }
 
   return (

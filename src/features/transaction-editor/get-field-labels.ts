@@ -1,5 +1,6 @@
 import type { DisplayNames } from '../../core/accounts/get-display-names';
 import { getTransactionLabels, type TransactionLabels } from '../../core/accounts/get-transaction-labels';
+import { isOutflowResult } from './amount-field';
 import type { TransactionForm } from './transaction-form';
 
 /** The labels of a form or of one of its lines. A row that a sync has deleted is named as such. */
@@ -8,7 +9,10 @@ export function getFieldLabels(
   names: DisplayNames,
 ): TransactionLabels {
   const { payeeId, newPayeeName } = payee;
-  const labels = getTransactionLabels({ accountId, amount: amount.isOutflow ? -1 : 1, payeeId, categoryId }, names);
+  const labels = getTransactionLabels(
+    { accountId, amount: isOutflowResult(amount) ? -1 : 1, payeeId, categoryId },
+    names,
+  );
   return {
     ...labels,
     payee: newPayeeName ?? (payeeId !== null && !names.payees[payeeId] ? 'Deleted payee' : labels.payee),

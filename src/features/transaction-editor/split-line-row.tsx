@@ -18,7 +18,7 @@ import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useIsLargeText } from '../../ui/use-is-large-text';
-import { evaluateAmountField, getFieldAmount } from './amount-field';
+import { evaluateAmountField, getFieldAmount, isOutflowResult } from './amount-field';
 import { getFieldLabels } from './get-field-labels';
 import { PayeeChoicePicker } from './payee-choice-picker';
 import type { SplitLineForm, TransactionForm } from './transaction-form';
@@ -107,7 +107,7 @@ export function SplitLineRow({
                 input={line.amount.input}
                 evaluation={evaluateAmountField(line.amount)}
                 variant="headline"
-                color={line.amount.isOutflow ? 'text' : 'positive'}
+                color={isOutflowResult(line.amount) ? 'text' : 'positive'}
               />
             </View>
           </Touchable>

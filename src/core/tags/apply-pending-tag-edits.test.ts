@@ -1,113 +1,30 @@
 import * as fc from 'fast-check';
 import { insertAccount, insertTransaction } from '../../../test/support/builders';
 import { insertTag } from '../../../test/support/insert-tag';
-import {
-  createTestBudget,
-  getStoredRow,
-  listMessages,
-  mergeBudgets,
-  runCommand,
-} from '../../../test/support/test-budget';
-import { createBudgetSettings } from '../settings/create-budget-settings';
+import { listDisplayedTags, removeTag, requestCreation, requestRename } from '../../../test/support/tag-builders';
+import { createTestBudget, getStoredRow, mergeBudgets, runCommand } from '../../../test/support/test-budget';
 import { applyPendingTagEdits } from './apply-pending-tag-edits';
-import { deleteTag } from './delete-tag';
 import { listTags } from './list-tags';
-import { PENDING_TAG_EDITS, previewTagEdits } from './pending-tag-edits';
+import { PENDING_TAG_EDITS } from './pending-tag-edits';
 import { requestTagEdit } from './request-tag-edit';
 
 const RED = '#D32F2F';
 const BLUE = '#1565C0';
-
-const requestCreation = (budget, name, color) => requestTagEdit(budget, { previousName: null, name, color });
-const requestRename = (budget, previousName, name) => requestTagEdit(budget, { previousName, name });
-const removeTag = (budget, name) => runCommand(budget, (change) => deleteTag(change, budget.settings, name));
-const listDisplayedTags = ({ database, settings }) =>
-  previewTagEdits(listTags(database), settings.getValue(PENDING_TAG_EDITS));
 
 let budget;
 beforeEach(() => {
   budget = createTestBudget();
 });
 
-describe('listTags', () => {
-  it('reads a malformed color as the default color', () => {
-    insertTag(budget, { color: 'url(x)' });
-
-    expect(listTags(budget.database)).toMatchObject([{ color: null }]);
-  });
-
-  it('omits a row whose name has not arrived', () => {
-    insertTag(budget, { name: null, color: RED });
-
-    expect(listTags(budget.database)).toEqual([]);
-  });
-});
-
-describe('requestTagEdit', () => {
-  it('creates no message for a new tag', () => {
-    requestCreation(budget, 'trip', RED);
-
-    expect(listMessages(budget).filter(({ dataset }) => dataset === 'tags')).toEqual([]);
-  });
-
-  it('displays a new tag at once', () => {
-    requestCreation(budget, ' #trip ', RED);
-
-    expect(listDisplayedTags(budget)).toMatchObject([{ name: 'trip', color: RED, isPending: true }]);
-  });
-
-  it('keeps the request across a restart', () => {
-    requestCreation(budget, 'trip');
-
-    const restartedBudget = { ...budget, settings: createBudgetSettings(budget.database) };
-
-    expect(listDisplayedTags(restartedBudget)).toMatchObject([{ name: 'trip' }]);
-  });
-
-  it('leaves the row unchanged for a rename', () => {
-    insertTag(budget, { name: 'work' });
-
-    requestRename(budget, 'work', 'job');
-
-    expect(listTags(budget.database)).toMatchObject([{ name: 'work' }]);
-  });
-
-  it('commits the color of an existing row at once', () => {
-    insertTag(budget, { name: 'work' });
-
-    requestTagEdit(budget, { previousName: 'work', name: 'work', color: BLUE });
-
-    expect(listTags(budget.database)).toMatchObject([{ color: BLUE }]);
-  });
-
-  it.each([
-    ['emptyName', ' # '],
-    ['invalidName', 'two words'],
-    ['invalidName', 'a#b'],
-    ['nameTooLong', 'x'.repeat(101)],
-    ['duplicateName', 'home'],
-    ['deletedName', 'old'],
-  ])('refuses a rename with %s (case %#)', (expectedRefusal, name) => {
-    insertTag(budget, { name: 'work' });
-    insertTag(budget, { name: 'home' });
-    insertTag(budget, { name: 'old', isDeleted: true });
-
-    expect(requestRename(budget, 'work', name)).toBe(expectedRefusal);
-  });
-
-  it('accepts a name that differs only in letter case', () => {
-    insertTag(budget, { name: 'work' });
-
-    expect(requestCreation(budget, 'Work')).toBeNull();
-  });
-
-  it('refuses the old name of a tag whose rename is pending', () => {
-    insertTag(budget, { name: 'work' });
-    requestRename(budget, 'work', 'job');
-
-    expect(requestCreation(budget, 'work')).toBe('duplicateName');
-  });
-});
+/** Edits or deletes the displayed tag at `tagIndex`, or creates a tag when there is none. */
+function runStep(editedBudget, { tagIndex, name, color, isDeletion }) {
+  const previousName = listDisplayedTags(editedBudget)[tagIndex]?.name ?? null;
+  if (isDeletion && previousName !== null) {
+    removeTag(editedBudget, previousName);
+  } else {
+    requestTagEdit(editedBudget, { previousName, name, color });
+  }
+}
 
 describe('applyPendingTagEdits', () => {
   it('gives a tag the same id on two phones', () => {
@@ -203,7 +120,7 @@ describe('applyPendingTagEdits', () => {
 
   describe('with 501 notes to rename', () => {
     const countRenamedNotes = () =>
-      budget.database.selectRows(`SELECT 1 FROM transactions WHERE notes = '#job'`).length;
+      budget.database.selectRows(`SELECT 1 FROM transactions WHERE notes = '#workshop'`).length;
 
     beforeEach(() => {
       const acct = insertAccount(budget);
@@ -214,7 +131,8 @@ describe('applyPendingTagEdits', () => {
         notes: '#work',
       }));
       runCommand(budget, (change) => change.writeRows('transactions', rows));
-      requestRename(budget, 'work', 'job');
+      // The renamed notes still contain the old name, so the second call must read past them.
+      requestRename(budget, 'work', 'workshop');
     });
 
     it('rewrites 500 in one call', () => {
@@ -232,32 +150,3 @@ describe('applyPendingTagEdits', () => {
     });
   });
 });
-
-describe('deleteTag', () => {
-  it('cancels a pending creation', () => {
-    requestCreation(budget, 'trip');
-
-    removeTag(budget, 'trip');
-
-    expect(listDisplayedTags(budget)).toEqual([]);
-  });
-
-  it('deletes the row of a tag whose rename is pending', () => {
-    insertTag(budget, { name: 'work' });
-    requestRename(budget, 'work', 'job');
-
-    removeTag(budget, 'job');
-
-    expect(listDisplayedTags(budget)).toEqual([]);
-  });
-});
-
-/** Edits or deletes the displayed tag at `tagIndex`, or creates a tag when there is none. */
-function runStep(editedBudget, { tagIndex, name, color, isDeletion }) {
-  const previousName = listDisplayedTags(editedBudget)[tagIndex]?.name ?? null;
-  if (isDeletion && previousName !== null) {
-    removeTag(editedBudget, previousName);
-  } else {
-    requestTagEdit(editedBudget, { previousName, name, color });
-  }
-}

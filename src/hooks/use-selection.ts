@@ -1,30 +1,28 @@
-import { usePreventRemove } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
-import { useServices } from '../../hooks/use-services';
+import { Keyboard } from 'react-native';
+import { useBackButton } from './use-back-button';
+import { useServices } from './use-services';
 
 export interface Selection {
   /** Null outside selection mode. */
   selectedIds: string[] | null;
   setSelectedIds: (selectedIds: string[] | null) => void;
   /** Starts selection mode if necessary. Its identity is stable, so that rows do not re-render. */
-  toggleId: (transactionId: string) => void;
+  toggleId: (rowId: string) => void;
 }
 
+/** The selected rows of a list. On Android, Back ends selection mode before it leaves the screen. */
 export function useSelection(): Selection {
   const { haptics } = useServices();
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-  // On Android, Back ends selection mode before it leaves the screen.
-  usePreventRemove(Platform.OS === 'android' && selectedIds !== null, () => setSelectedIds(null));
+  useBackButton(() => setSelectedIds(null), selectedIds !== null);
 
   const toggleId = useCallback(
-    (transactionId: string) => {
+    (rowId: string) => {
       haptics.playFeedback('selection');
       // The keyboard would cover the selection bar.
       Keyboard.dismiss();
-      setSelectedIds((ids) =>
-        ids?.includes(transactionId) ? ids.filter((id) => id !== transactionId) : [...(ids ?? []), transactionId],
-      );
+      setSelectedIds((ids) => (ids?.includes(rowId) ? ids.filter((id) => id !== rowId) : [...(ids ?? []), rowId]));
     },
     [haptics],
   );
