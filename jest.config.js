@@ -4,6 +4,17 @@ const REACT_NATIVE_PACKAGES = '@?expo|@?react-native|@shopify/flash-list|sonner-
 
 const ESBUILD_TRANSFORMER = '<rootDir>/test/support/esbuild-transformer.js';
 
+/**
+ * The presets' Babel is ten times slower than esbuild, so it keeps only the files that need its plugins: Flow types,
+ * native component specs, worklets, widget layouts, and the hoisting of `jest.mock` in tests.
+ */
+const ESBUILD_PATTERNS = [
+  '\\.mjs$',
+  `/node_modules/(${ES_MODULE_PACKAGES}|@shopify/flash-list|expo-router).*\\.js$`,
+  '/node_modules/react-native-reanimated/(?!.*/hook/).*\\.js$',
+  '^(?!.*(/node_modules/|/src/platform/|\\.test\\.)).*\\.tsx?$',
+];
+
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   transformIgnorePatterns: [
@@ -20,8 +31,9 @@ const SCREEN_TESTS_BY_PLATFORM = {
 
 // A .test.ts file runs under Node, and a .test.tsx file under a phone preset.
 module.exports = {
-  // The first screen test of a worker loads React Native, which takes most of a minute with a cold cache.
+  // The first screen test of a worker transforms React Native when the cache is empty.
   testTimeout: 180_000,
+  testSequencer: '<rootDir>/test/support/test-sequencer.js',
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   globalSetup: '<rootDir>/test/support/global-setup.js',
@@ -38,7 +50,9 @@ module.exports = {
       displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch,
-      transform: { [`\\.mjs$|/node_modules/(${ES_MODULE_PACKAGES}).*\\.js$`]: ESBUILD_TRANSFORMER },
+      transform: {
+        [ESBUILD_PATTERNS.join('|')]: [ESBUILD_TRANSFORMER, { define: { 'process.env.EXPO_OS': `"${platform}"` } }],
+      },
       resolver: 'react-native-reanimated/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/test/support/screen-setup.ts'],
     })),

@@ -29,7 +29,7 @@ interface WorkerReply {
 export async function startOfficialEngine(serverUrl?: string): Promise<OfficialEngine> {
   const dataDirectory = mkdtempSync(path.join(tmpdir(), 'official-engine-'));
   const child = fork(path.resolve('dev/server/official-engine-worker.cjs'), {
-    env: { ...process.env, NODE_ENV: 'production', NODE_COMPILE_CACHE: path.resolve('.cache/node') },
+    env: { ...process.env, NODE_ENV: 'production' },
     execArgv: [],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

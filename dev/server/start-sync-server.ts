@@ -30,13 +30,13 @@ export async function startSyncServer({ dataDirectory, port, env }: SyncServerOp
   const url = `http://${LOOPBACK_ADDRESS}:${serverPort}`;
   const child = spawn(
     process.execPath,
-    [path.resolve('node_modules/@actual-app/sync-server/build/bin/actual-server.js')],
+    // Node resolves the ES module build of the server's date-fns in 2 s, and the CommonJS build almost at once.
+    ['--conditions=require', path.resolve('node_modules/@actual-app/sync-server/build/bin/actual-server.js')],
     {
       stdio: ['ignore', 'ignore', 'inherit'],
       env: {
         NODE_ENV: 'production',
         NODE_NO_WARNINGS: '1',
-        NODE_COMPILE_CACHE: path.resolve('.cache/node'),
         ACTUAL_HOSTNAME: LOOPBACK_ADDRESS,
         ACTUAL_PORT: String(serverPort),
         ACTUAL_DATA_DIR: path.resolve(dataDirectory),
