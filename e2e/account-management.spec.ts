@@ -1,11 +1,15 @@
 import { expect } from '@playwright/test';
-import { dumpHousehold } from './support/dump-household';
-import { getButton, getVisibleText, openHousehold, openTab, pressKeys, test } from './support/fixtures';
-
-async function selectMenuItem(page, menuLabel, itemTitle) {
-  await getButton(page, menuLabel).click();
-  await page.getByRole('menuitem', { name: itemTitle }).click();
-}
+import {
+  enterAmount,
+  getButton,
+  getVisibleText,
+  LONG_PRESS,
+  openHousehold,
+  openTab,
+  selectMenuItem,
+  selectSyncedRows,
+  test,
+} from './support/fixtures';
 
 async function dragRow(page, title, destinationTitle) {
   const destination = await getButton(page, `Reorder ${destinationTitle}`).boundingBox();
@@ -23,13 +27,11 @@ test('an account is created, closed with a balance transfer and reopened', async
 
   await selectMenuItem(page, 'Manage accounts', 'Add Account');
   await page.getByLabel('Name', { exact: true }).fill('Holiday Jar');
-  await getButton(page, /^Starting Balance/).click();
-  await pressKeys(page, '137.25');
-  await getButton(page, 'Done').click();
+  await enterAmount(page, /^Starting Balance/, '137.25');
   await getButton(page, 'Save').click();
   await expect(getButton(page, /^Holiday Jar/)).toContainText('137.25');
 
-  await getButton(page, /^Holiday Jar/).click({ delay: 800 });
+  await getButton(page, /^Holiday Jar/).click(LONG_PRESS);
   await getButton(page, 'Close Account').click();
   await getButton(page, /^Transfer To/).click();
   await getButton(page, /^Checking/).click();
@@ -37,7 +39,7 @@ test('an account is created, closed with a balance transfer and reopened', async
   await getButton(page, /^Closed \(/).click();
   await expect(getButton(page, /^Holiday Jar/)).toContainText('0.00');
 
-  await getButton(page, /^Holiday Jar/).click({ delay: 800 });
+  await getButton(page, /^Holiday Jar/).click(LONG_PRESS);
   await getButton(page, 'Reopen Account').click();
   await expect(getVisibleText(page, 'Reopened Holiday Jar')).toBeVisible();
 });
@@ -59,6 +61,7 @@ test('a tag renamed offline is shown at once and renamed in the notes after the 
   page,
   context,
   server,
+  engine,
 }) => {
   await openHousehold(page, server);
   await page.goto('/tags');
@@ -72,8 +75,8 @@ test('a tag renamed offline is shown at once and renamed in the notes after the 
   await context.setOffline(false);
   await expect(getButton(page, /^#office,/)).not.toContainText('Waiting to sync');
   await expect
-    .poll(async () => (await dumpHousehold(server)).transactions.map(({ notes }) => notes))
-    .toContain('Team lunch #office');
+    .poll(() => selectSyncedRows(engine, 'SELECT notes FROM v_transactions'))
+    .toContainEqual({ notes: 'Team lunch #office' });
 });
 
 test('a merged payee passes its transactions to the target', async ({ page, server }) => {

@@ -1,11 +1,18 @@
 import { expect } from '@playwright/test';
-import { dumpHousehold } from './support/dump-household';
-import { getButton, getVisibleText, openHousehold, openTab, pressKeys, test } from './support/fixtures';
+import {
+  getButton,
+  getVisibleText,
+  LONG_PRESS,
+  openHousehold,
+  openTab,
+  pressKeys,
+  selectSyncedRows,
+  test,
+} from './support/fixtures';
 
 // Uncategorized and uncleared transactions of the sample credit card.
 const MARKET_ROW = /^Corner Market, −23\.18,/;
 const LUNCH_ROW = /^Noodle House, −31\.50,/;
-const LONG_PRESS = { delay: 700 };
 
 async function openCreditCard(page) {
   await openTab(page, 'Accounts');
@@ -44,7 +51,7 @@ test('finding a transaction takes 2 taps', async ({ page, server }) => {
   await expect(page.getByLabel('Notes', { exact: true })).toHaveValue('Team lunch #work');
 });
 
-test('a bulk tag reaches the server', async ({ page, server }) => {
+test('a bulk tag reaches the server', async ({ page, server, engine }) => {
   await openHousehold(page, server);
   await openCreditCard(page);
 
@@ -57,9 +64,9 @@ test('a bulk tag reaches the server', async ({ page, server }) => {
   await getButton(page, 'Add').click();
   await syncResponse;
 
-  const { transactions } = await dumpHousehold(server);
-  const taggedNotes = transactions.map(({ notes }) => notes).filter((notes) => notes?.includes('#claim'));
-  expect(taggedNotes.sort()).toEqual(['#claim', 'Team lunch #work #claim']);
+  expect(
+    await selectSyncedRows(engine, "SELECT notes FROM v_transactions WHERE notes LIKE '%#claim%' ORDER BY notes"),
+  ).toEqual([{ notes: '#claim' }, { notes: 'Team lunch #work #claim' }]);
 });
 
 test('a swipe clears a transaction, and the opposite swipe deletes one', async ({ page, server }) => {

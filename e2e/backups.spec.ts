@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { ENCRYPTED_BUDGET_NAME, KEY_PASSWORD } from '../dev/seed/seed-server';
 import { listRemoteBudgets } from '../src/core/server/file-requests';
-import { getButton, getVisibleText, openHousehold, openTab, signIn, test } from './support/fixtures';
+import { getButton, getVisibleText, openHousehold, openTab, selectMenuItem, signIn, test } from './support/fixtures';
 
 const BACKUP_PASSWORD = 'correct horse battery';
 
@@ -62,8 +62,7 @@ test('a shared backup of an encrypted budget is restored as a new encrypted budg
   await getButton(page, 'Unlock').click();
   await openBackups(page);
   await backUpNow(page);
-  await getButton(page, /^Actions for the backup/).click();
-  await page.getByRole('menuitem', { name: 'Share', exact: true }).click();
+  await selectMenuItem(page, /^Actions for the backup/, 'Share');
   await enterNewPassword(page, 'New backup password', BACKUP_PASSWORD);
   const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Save').click()]);
 

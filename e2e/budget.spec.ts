@@ -1,20 +1,19 @@
 import { expect } from '@playwright/test';
-import { dumpHousehold } from './support/dump-household';
-import { getButton, openHousehold, pressKeys, test } from './support/fixtures';
-
-const LONG_PRESS = { delay: 700 };
-
-const selectMenuItem = (page, name) => page.getByRole('menuitem', { name, exact: true }).click();
-
-async function selectBudgetAction(page, title) {
-  await getButton(page, 'Budget actions').click();
-  await selectMenuItem(page, title);
-}
+import {
+  getButton,
+  getMenuItem,
+  LONG_PRESS,
+  openHousehold,
+  pressKeys,
+  selectMenuItem,
+  selectSyncedRows,
+  test,
+} from './support/fixtures';
 
 /** Creates the category Pets in the first group, with 50.00 spent today. */
 async function createOverspentCategory(page) {
-  await selectBudgetAction(page, 'New Category');
-  await selectMenuItem(page, 'In Everyday');
+  await selectMenuItem(page, 'Budget actions', 'New Category');
+  await getMenuItem(page, 'In Everyday').click();
   await page.getByLabel('Name', { exact: true }).fill('Pets');
   await getButton(page, 'Save').click();
   await getButton(page, /^Pets,/).click();
@@ -41,7 +40,7 @@ test('excluding a category with 50 spent drops the Spent total by 50, and it can
   const initialTotal = await readSpentTotal(page);
 
   await getButton(page, /^Pets,/).click(LONG_PRESS);
-  await selectMenuItem(page, 'Exclude from Spent');
+  await getMenuItem(page, 'Exclude from Spent').click();
   await expect.poll(() => readSpentTotal(page)).toBe(initialTotal - 5000);
 
   await getButton(page, /overspent, Cover$/).click();
@@ -51,7 +50,7 @@ test('excluding a category with 50 spent drops the Spent total by 50, and it can
   await expect(getButton(page, 'Pets, 0.00 available, 50.00 spent of 50.00')).toBeVisible();
 });
 
-test('the keypad keeps its row visible, and the amount reaches the server', async ({ page, server }) => {
+test('the keypad keeps its row visible, and the amount reaches the server', async ({ page, server, engine }) => {
   await openHousehold(page, server);
 
   await getButton(page, /^Household,/).click();
@@ -63,13 +62,12 @@ test('the keypad keeps its row visible, and the amount reaches the server', asyn
   await getButton(page, 'Done').click();
   await syncResponse;
 
-  const { months } = await dumpHousehold(server);
-  expect(months.flatMap(({ categories }) => categories).filter(({ budgeted }) => budgeted === 123456)).toHaveLength(1);
+  expect(await selectSyncedRows(engine, 'SELECT id FROM zero_budgets WHERE amount = 123456')).toHaveLength(1);
 });
 
 test('dragging a category under another heading moves it to that group', async ({ page, server }) => {
   await openHousehold(page, server);
-  await selectBudgetAction(page, 'Reorder');
+  await selectMenuItem(page, 'Budget actions', 'Reorder');
 
   await getButton(page, 'Reorder Fuel').hover();
   const { x, y } = await getButton(page, 'Reorder Electricity').boundingBox();

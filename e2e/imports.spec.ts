@@ -1,12 +1,17 @@
 import { expect } from '@playwright/test';
-import { getButton, getVisibleText, openHousehold, openTab, test } from './support/fixtures';
-
-const LONG_PRESS = { delay: 700 };
+import {
+  getButton,
+  getVisibleText,
+  LONG_PRESS,
+  openHousehold,
+  openTab,
+  selectMenuItem,
+  test,
+} from './support/fixtures';
 
 async function openBankSync(page) {
   await openTab(page, 'Accounts');
-  await getButton(page, 'Manage accounts').click();
-  await page.getByRole('menuitem', { name: 'Bank Sync' }).click();
+  await selectMenuItem(page, 'Manage accounts', 'Bank Sync');
 }
 
 /** The fake bank reports the charge as pending at 40.00 in its first download, and as settled at 48.00 afterwards. */

@@ -1,12 +1,20 @@
 import { expect } from '@playwright/test';
 import { ENCRYPTED_BUDGET_NAME, KEY_PASSWORD } from '../dev/seed/seed-server';
-import { getButton, getVisibleText, openHousehold, pressKeys, signIn, test } from './support/fixtures';
-import { dumpHousehold } from './support/dump-household';
+import {
+  getButton,
+  getVisibleText,
+  openHousehold,
+  pressKeys,
+  selectSyncedRows,
+  signIn,
+  test,
+} from './support/fixtures';
 
 test('a transaction added offline reaches the server when the connection returns', async ({
   page,
   context,
   server,
+  engine,
 }) => {
   await openHousehold(page, server);
   await context.setOffline(true);
@@ -22,8 +30,9 @@ test('a transaction added offline reaches the server when the connection returns
   await context.setOffline(false);
   await syncResponse;
 
-  const { transactions } = await dumpHousehold(server);
-  expect(transactions.filter(({ notes }) => notes === 'Added offline')).toMatchObject([{ amount: -1850 }]);
+  expect(await selectSyncedRows(engine, "SELECT amount FROM v_transactions WHERE notes = 'Added offline'")).toEqual([
+    { amount: -1850 },
+  ]);
 });
 
 test('an encrypted budget opens only with the correct key password', async ({ page, server }) => {

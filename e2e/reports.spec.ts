@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getButton, getVisibleText, openHousehold, openTab, pressKeys, test } from './support/fixtures';
+import { enterAmount, getButton, getVisibleText, openHousehold, openTab, test } from './support/fixtures';
 
 const AMOUNT_PATTERN = /[\d,]+\.\d\d/;
 
@@ -38,9 +38,7 @@ test('brings the payoff date forward with a saved extra payment', async ({ page 
   const readPayoffTime = async () => Date.parse((await loanRow.getAttribute('aria-label')).match(/\w+ \d{4}/)[0]);
   const previousPayoffTime = await readPayoffTime();
   await loanRow.click();
-  await getButton(page, /^Extra Each Month/).click();
-  await pressKeys(page, '200');
-  await getButton(page, 'Done').click();
+  await enterAmount(page, /^Extra Each Month/, '200');
   await expect(getVisibleText(page, 'Interest Saved')).toBeVisible();
 
   await getButton(page, 'Save').click();

@@ -1,6 +1,4 @@
 import { expect } from '@playwright/test';
-import { ENVELOPE_BUDGET_NAME } from '../dev/seed/seed-server';
-import { startOfficialEngine } from '../dev/server/start-official-engine';
 import { getButton, getVisibleText, openHousehold, test } from './support/fixtures';
 
 async function openRules(page, server) {
@@ -13,20 +11,7 @@ async function chooseOption(page, rowTitle, optionTitle) {
   await getButton(page, optionTitle).click();
 }
 
-/** The notes that the official engine gives a transaction with this imported payee. */
-async function readOfficialNotes(server, importedPayee) {
-  const engine = await startOfficialEngine(server.url);
-  try {
-    const budgets = await engine.api.getBudgets();
-    await engine.api.downloadBudget(budgets.find(({ name }) => name === ENVELOPE_BUDGET_NAME).groupId);
-    const result = await engine.callHandler('rules-run', { transaction: { imported_payee: importedPayee } });
-    return result.notes;
-  } finally {
-    await engine.stop();
-  }
-}
-
-test('a rule made on the phone runs in the official engine', async ({ page, server }) => {
+test('a rule made on the phone runs in the official engine', async ({ page, server, engine }) => {
   await openRules(page, server);
 
   await getButton(page, 'Add Rule').click();
@@ -42,7 +27,9 @@ test('a rule made on the phone runs in the official engine', async ({ page, serv
   await getButton(page, 'Save').click();
   await syncResponse;
 
-  expect(await readOfficialNotes(server, 'Metro Transit 0317')).toBe('#commute');
+  await engine.api.sync();
+  const transaction = { imported_payee: 'Metro Transit 0317' };
+  expect(await engine.callHandler('rules-run', { transaction })).toMatchObject({ notes: '#commute' });
 });
 
 test('Apply to Existing changes the previewed transactions, and Undo restores them', async ({ page, server }) => {

@@ -1,27 +1,9 @@
 import { expect } from '@playwright/test';
-import { ENVELOPE_BUDGET_NAME } from '../dev/seed/seed-server';
-import { startOfficialEngine } from '../dev/server/start-official-engine';
-import { test as baseTest, getButton, getVisibleText, openHousehold, pressKeys } from './support/fixtures';
-
-const test = baseTest.extend({
-  /** The official engine, with the sample envelope budget open. */
-  engine: async ({ server }, provideFixture) => {
-    const engine = await startOfficialEngine(server.url);
-    const budgets = await engine.api.getBudgets();
-    await engine.api.downloadBudget(budgets.find(({ name }) => name === ENVELOPE_BUDGET_NAME).groupId);
-    await provideFixture(engine);
-    await engine.stop();
-  },
-});
+import { getButton, getVisibleText, openHousehold, pressKeys, selectSyncedRows, test } from './support/fixtures';
 
 async function addTransaction(page, keys) {
   await pressKeys(page, keys);
   await getButton(page, 'Save').click();
-}
-
-async function countOfficialTransactions(engine, amount) {
-  await engine.api.sync();
-  return (await engine.selectRows('SELECT id FROM v_transactions WHERE amount = ?', [amount])).length;
 }
 
 test('after a sync reset, one unsent transaction is delivered and one for a deleted account is listed', async ({
@@ -47,7 +29,7 @@ test('after a sync reset, one unsent transaction is delivered and one for a dele
   await expect(getVisibleText(page, '1 change applied again')).toBeVisible();
   await expect(page.getByLabel(/12\.34.*Gift Card.*was deleted/)).toBeVisible();
   await expect(getVisibleText(page, 'Up to date')).toBeVisible();
-  expect(await countOfficialTransactions(engine, -765432)).toBe(1);
+  expect(await selectSyncedRows(engine, 'SELECT id FROM v_transactions WHERE amount = -765432')).toHaveLength(1);
 });
 
 test('after a key change, the new password recovers the budget with its unsent transaction', async ({
@@ -70,5 +52,5 @@ test('after a key change, the new password recovers the budget with its unsent t
   await getButton(page, 'Unlock and Download').click();
 
   await expect(getVisibleText(page, 'Up to date')).toBeVisible();
-  expect(await countOfficialTransactions(engine, -765432)).toBe(1);
+  expect(await selectSyncedRows(engine, 'SELECT id FROM v_transactions WHERE amount = -765432')).toHaveLength(1);
 });

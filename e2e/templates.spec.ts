@@ -1,20 +1,9 @@
 import { expect } from '@playwright/test';
-import { getButton, getVisibleText, openHousehold, pressKeys, test } from './support/fixtures';
-
-async function selectBudgetAction(page, name) {
-  await getButton(page, 'Budget actions').click();
-  await page.getByRole('menuitem', { name }).click();
-}
-
-async function enterAmount(page, rowName, keys) {
-  await getButton(page, rowName).click();
-  await pressKeys(page, keys);
-  await getButton(page, 'Done').click();
-}
+import { enterAmount, getButton, getVisibleText, openHousehold, selectMenuItem, test } from './support/fixtures';
 
 test('an edited template is applied to the month', async ({ page, server }) => {
   await openHousehold(page, server);
-  await selectBudgetAction(page, 'Apply Templates');
+  await selectMenuItem(page, 'Budget actions', 'Apply Templates');
   await page.getByRole('radio', { name: 'Overwrite' }).click();
   await getButton(page, /^Groceries, 680\.00/).click();
   await enterAmount(page, /^Each Month/, '712.50');
@@ -27,7 +16,7 @@ test('an edited template is applied to the month', async ({ page, server }) => {
 
 test('a new funding automation moves money', async ({ page, server }) => {
   await openHousehold(page, server);
-  await selectBudgetAction(page, 'Funding Automation');
+  await selectMenuItem(page, 'Budget actions', 'Funding Automation');
   await getButton(page, 'New Automation').click();
   await getButton(page, /^From/).click();
   await page.getByLabel('Search', { exact: true }).last().fill('Emergency');

@@ -1,8 +1,11 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { cpSync, rmSync } from 'node:fs';
 import { ENVELOPE_BUDGET_NAME } from '../../dev/seed/seed-server';
+import { startOfficialEngine } from '../../dev/server/start-official-engine';
 import { SERVER_PASSWORD, startSyncServer } from '../../dev/server/start-sync-server';
 import { getKeyLabels } from '../../test/support/keypad-labels';
+
+export const LONG_PRESS = { delay: 700 };
 
 export const test = baseTest.extend({
   baseURL: ({}, provideFixture) => provideFixture(process.env.PREVIEW_URL),
@@ -15,6 +18,15 @@ export const test = baseTest.extend({
     await provideFixture(server);
     await server.stop();
     rmSync(dataDirectory, { recursive: true });
+  },
+
+  /** The official engine, with the sample envelope budget open. */
+  engine: async ({ server }, provideFixture) => {
+    const engine = await startOfficialEngine(server.url);
+    const budgets = await engine.api.getBudgets();
+    await engine.api.downloadBudget(budgets.find(({ name }) => name === ENVELOPE_BUDGET_NAME).groupId);
+    await provideFixture(engine);
+    await engine.stop();
   },
 
   /** The origins that the app may contact. A test adds those of any further server that it starts. */
@@ -51,6 +63,21 @@ export async function pressKeys(page, keys) {
   }
 }
 
+export async function enterAmount(page, rowName, keys) {
+  await getButton(page, rowName).click();
+  await pressKeys(page, keys);
+  await getButton(page, 'Done').click();
+}
+
+export function getMenuItem(page, title) {
+  return page.getByRole('menuitem', { name: title, exact: true });
+}
+
+export async function selectMenuItem(page, menuLabel, itemTitle) {
+  await getButton(page, menuLabel).click();
+  await getMenuItem(page, itemTitle).click();
+}
+
 export function openTab(page, title) {
   return page.getByLabel(`${title} tab`).click();
 }
@@ -68,4 +95,10 @@ export async function openHousehold(page, server) {
   await signIn(page, server);
   await getButton(page, new RegExp(`^${ENVELOPE_BUDGET_NAME}`)).click();
   await expect(getButton(page, 'Add Transaction')).toBeVisible();
+}
+
+/** Queries the official engine after it has received the server's changes. */
+export async function selectSyncedRows(engine, sql) {
+  await engine.api.sync();
+  return engine.selectRows(sql);
 }

@@ -27,6 +27,8 @@ function exportPreview() {
     '--platform',
     'web',
     '--no-minify',
+    '--max-workers',
+    '2',
     '--output-dir',
     PREVIEW_DIRECTORY,
   ];
