@@ -1,5 +1,6 @@
 import { getSyncState } from '../changes/sync-state';
 import { closeBudgetSession } from './budget-session';
+import { enqueueBackupTask } from './enqueue-backup-task';
 import { ACTIVE_BUDGET_DIRECTORY, LOCAL_BUDGETS, type LocalBudget } from './local-budgets';
 import { readLocalBudget } from './read-local-budget';
 import type { Runtime } from './runtime';
@@ -18,7 +19,8 @@ export async function removeLocalBudget(runtime: Runtime, localBudget: LocalBudg
 
   const otherBudgets = settings.getValue(LOCAL_BUDGETS).filter((other) => other.directory !== directory);
   settings.setValue(LOCAL_BUDGETS, otherBudgets);
-  await services.fileSystem.deleteDirectory(directory);
+  // A running backup would create the directory again, with a copy of the budget in it.
+  await enqueueBackupTask(runtime, () => services.fileSystem.deleteDirectory(directory));
   // A copy of the same file from another address uses the same key.
   if (syncState?.keyId && !otherBudgets.some((other) => other.fileId === fileId)) {
     await deleteBudgetKey(services.secureStore, syncState.keyId);

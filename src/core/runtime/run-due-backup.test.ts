@@ -21,10 +21,10 @@ import {
   BACKUP_KEEP_COUNT,
   LAST_BACKUP_RESULT,
 } from '../backups/backup-settings';
-import { listBackups } from '../backups/internal-backups';
 import { toCalendarDate } from '../dates/calendar-date';
+import { waitWithTimeout } from '../scheduling/wait-with-timeout';
 import { setCopyProtection } from './backup-actions';
-import { keepReplacedCopy } from './replaced-copy';
+import { removeLocalBudget } from './remove-local-budget';
 import { backUpNow, runDueBackup } from './run-due-backup';
 import { signOut } from './sign-out';
 
@@ -326,16 +326,22 @@ describe('the copy of an encrypted budget', () => {
   });
 });
 
-describe('a recovery after a sync reset', () => {
-  it('leaves the earlier backups listed', async () => {
-    const { runtime, budget, services } = await createPhone();
+describe('removing a budget from the phone', () => {
+  it('erases a backup that is still being written', async () => {
+    const { runtime, services, rootDirectory } = await createPhone();
+    const { localBudget } = runtime.state.getState().session;
+    const { writeFile } = services.fileSystem;
+    let removal;
+    jest.spyOn(services.zipArchiver, 'createZip').mockImplementation(async (_filePaths, zipPath) => {
+      removal = removeLocalBudget(runtime, localBudget);
+      await waitWithTimeout(removal, 50);
+      await writeFile(zipPath, Uint8Array.of(1));
+    });
+
     await backUpNow(runtime);
-    const oldCopy = runtime.state.getState().session.localBudget;
-    await services.fileSystem.writeFile('budgets/new/db.sqlite', new Uint8Array());
+    await removal;
 
-    await keepReplacedCopy(services.fileSystem, oldCopy, { localBudget: { directory: 'budgets/new' }, budget });
-
-    expect(await listBackups(services.fileSystem, 'budgets/new')).toHaveLength(1);
+    expect(globSync('budgets/*', { cwd: rootDirectory })).toEqual([]);
   });
 });
 
