@@ -10,6 +10,8 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 const TITLE = 'Add Transaction';
+/** In modules/quick-action. */
+const TARGET_ACTIVITY = 'org.budgetclient.quickaction.QuickActionActivity';
 const XML_NAMESPACE = 'xmlns:android="http://schemas.android.com/apk/res/android"';
 
 /** By path under res/. Android requires a string resource for the label and a literal for the package. */
@@ -29,7 +31,7 @@ const createAndroidResources = (packageName: string): Record<string, string> => 
       android:action="android.intent.action.VIEW"
       android:data="budgetclient://add-transaction"
       android:targetPackage="${packageName}"
-      android:targetClass="${packageName}.MainActivity" />
+      android:targetClass="${TARGET_ACTIVITY}" />
   </shortcut>
 </shortcuts>`,
 });

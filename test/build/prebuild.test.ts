@@ -6,6 +6,8 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { EXPO_OFFLINE_ENV } from '../../dev/node/child-processes';
 import { dependencies } from '../../package.json';
+import { PRIVATE_DOMAINS } from '../../src/core/server/is-private-host';
+import { APP_RETURN_ORIGIN, RETURN_PATH_PREFIX } from '../../src/core/server/log-in-with-openid';
 import { WIDGET_NAMES } from '../../src/core/widgets/widget-content';
 import { createTestDirectory } from '../support/test-paths';
 
@@ -71,6 +73,7 @@ async function runPrebuild(financeKitFlag) {
     appDelegate: readProjectFile('ios/Budget/AppDelegate.swift'),
     manifest: (await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)).manifest,
     shortcutsXml: readProjectFile('android/app/src/main/res/xml/shortcuts.xml'),
+    networkSecurityXml: readProjectFile('android/app/src/main/res/xml/network_security_config.xml'),
   };
 }
 
@@ -97,7 +100,7 @@ beforeAll(async () => {
   builds.financeKit = await runPrebuild('1');
 });
 
-describe.each(['default', 'financeKit'])('the %s build', (buildName) => {
+describe.each(['default', 'financeKit'])('the %s iOS build', (buildName) => {
   it('compiles the App Intents into the app', () => {
     expect(builds[buildName].targets.Budget.sourceDirectories).toEqual(['../app-intents']);
   });
@@ -130,29 +133,71 @@ describe.each(['default', 'financeKit'])('the %s build', (buildName) => {
     ]);
   });
 
-  it('declares the Android quick action', () => {
-    const [activity] = builds[buildName].manifest.application[0].activity;
+  it('keeps transport security on for public hosts', () => {
+    expect(builds[buildName].targets.Budget.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+  });
+});
+
+describe('the Android build', () => {
+  it('declares the quick action', () => {
+    const [activity] = builds.default.manifest.application[0].activity;
 
     expect(activity['meta-data'].map(getAndroidName)).toEqual(['android.app.shortcuts']);
   });
 
-  it('links the Android quick action to Add Transaction', () => {
-    expect(builds[buildName].shortcutsXml).toContain('android:data="budgetclient://add-transaction"');
+  it('links the quick action to Add Transaction', () => {
+    expect(builds.default.shortcutsXml).toContain('android:data="budgetclient://add-transaction"');
   });
 
-  it('accepts only plain text from the Android share sheet', () => {
-    const [activity] = builds[buildName].manifest.application[0].activity;
+  it('sends the quick action to an activity with its own task, so that an open form stays open', async () => {
+    const manifestPath = 'modules/quick-action/android/src/main/AndroidManifest.xml';
+    const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
+    const [, targetClass] = builds.default.shortcutsXml.match(/android:targetClass="(.*)"/);
+
+    expect(manifest.application[0].activity).toMatchObject([
+      { $: { 'android:name': targetClass, 'android:taskAffinity': '' } },
+    ]);
+  });
+
+  it('delivers a link to the running main activity', () => {
+    expect(builds.default.manifest.application[0].activity[0].$['android:launchMode']).toBe('singleTask');
+  });
+
+  it('receives the OpenID callback', () => {
+    const urlPrefixes = builds.default.manifest.application[0].activity[0]['intent-filter']
+      .flatMap(({ data = [] }) => data)
+      .map(({ $ }) => `${$['android:scheme']}://${$['android:host']}${$['android:pathPrefix']}`);
+
+    expect(urlPrefixes).toContain(APP_RETURN_ORIGIN + RETURN_PATH_PREFIX);
+  });
+
+  it('uses the network security configuration', () => {
+    expect(builds.default.manifest.application[0].$['android:networkSecurityConfig']).toBe(
+      '@xml/network_security_config',
+    );
+  });
+
+  it('trusts CAs that the user installed', () => {
+    expect(builds.default.networkSecurityXml).toContain('<certificates src="user" />');
+  });
+
+  it('allows plain HTTP', () => {
+    expect(builds.default.networkSecurityXml).toContain('cleartextTrafficPermitted="true"');
+  });
+
+  it('accepts only plain text from the share sheet', () => {
+    const [activity] = builds.default.manifest.application[0].activity;
 
     const dataElements = activity['intent-filter'].flatMap(({ data = [] }) => data);
     expect(dataElements.map(({ $ }) => $['android:mimeType']).filter(Boolean)).toEqual(['text/plain']);
   });
 
-  it('keeps the Android app out of cloud backups', () => {
-    expect(builds[buildName].manifest.application[0].$['android:allowBackup']).toBe('false');
+  it('stays out of cloud backups', () => {
+    expect(builds.default.manifest.application[0].$['android:allowBackup']).toBe('false');
   });
 
-  it('requests exactly these Android permissions', async () => {
-    expect(await listMergedPermissions(builds[buildName].manifest)).toEqual([
+  it('requests exactly these permissions', async () => {
+    expect(await listMergedPermissions(builds.default.manifest)).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
       'ACCESS_NETWORK_STATE',
@@ -180,6 +225,12 @@ describe('an iOS build without the FinanceKit flag', () => {
 
   it('requests exactly these permissions', () => {
     expect(listUsageKeys(builds.default)).toEqual(USAGE_KEYS);
+  });
+
+  it.each([...PRIVATE_DOMAINS, '192.168.0.0/16', '100.64.0.0/10'])('allows plain HTTP to %s', (host) => {
+    const { NSExceptionDomains } = builds.default.targets.Budget.infoPlist.NSAppTransportSecurity;
+
+    expect(NSExceptionDomains[host].NSExceptionAllowsInsecureHTTPLoads).toBe(true);
   });
 });
 
