@@ -1,3 +1,4 @@
+import { BACKUP_INTERVAL_HOURS } from '../../src/core/backups/backup-settings';
 import { startIntegrations } from '../../src/core/runtime/start-integrations';
 import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets';
 import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
@@ -51,10 +52,12 @@ export async function startTestPhone() {
   notificationScheduler.permissionStatus = 'granted';
   runtime.settings.setValue(SERVER_PROFILE, { serverUrl: TEST_LOCAL_BUDGET.serverUrl });
   runtime.settings.setValue(LOCAL_BUDGETS, [TEST_LOCAL_BUDGET]);
+  // A backup uses real files, so fake timers would not determine when it ends.
+  runtime.settings.setValue(BACKUP_INTERVAL_HOURS, 0);
 
   registerCleanup(startIntegrations(runtime));
   runtime.state.setState({ isStarted: true, session });
-  await jest.advanceTimersByTimeAsync(1000);
+  await jest.runAllTimersAsync();
   const listNotifications = () => [...notificationScheduler.notifications.values()];
   return { ...household, ...runtime.services, runtime, session, runSync, listNotifications };
 }

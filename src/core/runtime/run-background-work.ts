@@ -1,11 +1,6 @@
 import { countUnsentChanges } from '../changes/outbox';
-import { syncWallet } from '../imports/sync-wallet';
-import { WALLET_LINKS } from '../imports/wallet-links';
-import { describeWalletImport } from '../notifications/describe-new-transactions';
-import { describeNewOverspending, listCurrentOverspending } from '../notifications/describe-overspending';
 import { waitForState } from '../scheduling/wait-for-state';
-import { getMoneyFormat } from './get-money-format';
-import { postActivityNotice } from './post-activity-notice';
+import { importWallet } from './import-wallet';
 import { processInvocations } from './process-invocations';
 import { updateShortcutCatalog, updateWidgets } from './publish-budget';
 import { runDueBackup } from './run-due-backup';
@@ -27,7 +22,7 @@ const BACKGROUND_STEPS: Step[] = [
 ];
 
 /** The steps that have no trigger of their own while the app is open. */
-const FOREGROUND_STEPS: Step[] = [processInvocations, importWallet, enableWalletDelivery, runDueBackup];
+const FOREGROUND_STEPS: Step[] = [importWallet, enableWalletDelivery, runDueBackup];
 
 /** Resolves with whether every step succeeded. */
 export function runBackgroundWork(runtime: Runtime, signal: AbortSignal): Promise<boolean> {
@@ -50,21 +45,6 @@ async function runSteps(runtime: Runtime, steps: Step[], signal?: AbortSignal): 
     }
   }
   return hasSucceeded;
-}
-
-async function importWallet(runtime: Runtime, signal?: AbortSignal): Promise<void> {
-  const { session } = runtime.state.getState();
-  if (session === null || session.budget.settings.getValue(WALLET_LINKS).length === 0) {
-    return;
-  }
-  const { budget, syncScheduler } = session;
-  // A record can then match a transaction from another device. After a failed sync the import still runs.
-  await syncScheduler.syncNow();
-  const previousOverspending = listCurrentOverspending(budget);
-  const counts = await syncWallet(budget, runtime.services.walletSource, signal);
-  const moneyFormat = getMoneyFormat(runtime, budget);
-  await postActivityNotice(runtime, describeWalletImport(counts));
-  await postActivityNotice(runtime, describeNewOverspending(budget, previousOverspending, moneyFormat));
 }
 
 async function enableWalletDelivery({ services: { walletSource, backgroundScheduler } }: Runtime): Promise<void> {

@@ -6,7 +6,7 @@ import {
   insertTransfer,
 } from '../../../test/support/builders';
 import { createPaymentInvocation, startTestPhone } from '../../../test/support/start-test-phone';
-import { createTestBudget, mergeBudgets } from '../../../test/support/test-budget';
+import { createTestBudget, mergeBudgets, receiveMessages } from '../../../test/support/test-budget';
 import { setWalletLink } from '../imports/wallet-links';
 import { MUTED_ACTIVITY_KINDS } from '../notifications/activity-notice';
 import { HIDE_BALANCES } from '../settings/display-settings';
@@ -17,13 +17,19 @@ import { signOut } from './sign-out';
 let phone;
 
 beforeEach(async () => {
-  jest.useFakeTimers({ advanceTimers: true });
+  jest.useFakeTimers();
   phone = await startTestPhone();
 });
 
-const waitForDebounce = () => jest.advanceTimersByTimeAsync(1000);
+const waitForDebounce = () => jest.advanceTimersByTimeAsync(2000);
 const readDiningText = () => phone.widgetHost.contents.CategoryBalances.rows[0].amountText;
-const runBackgroundTask = (signal = new AbortController().signal) => phone.backgroundScheduler.task(signal);
+
+/** Advances the timers by less than any debounce, so that only the task itself has an effect. */
+async function runBackgroundTask(signal = new AbortController().signal) {
+  const result = phone.backgroundScheduler.task(signal);
+  await jest.advanceTimersByTimeAsync(100);
+  return result;
+}
 
 /** The next sync delivers what `editBudget` writes on another device. */
 function editOnOtherDevice(editBudget) {
@@ -196,6 +202,40 @@ describe('the notification after a sync', () => {
     expect(phone.listNotifications()).toMatchObject([{ title: '1 new transaction' }]);
   });
 
+  it('does not report the overspending of an edit that the user makes while the sync runs', async () => {
+    phone.runSync.mockImplementation(async () =>
+      insertTransaction(phone.budget, { amount: -9600, categoryId: phone.categoryId }),
+    );
+
+    await syncPhone();
+
+    expect(phone.listNotifications()).toEqual([]);
+  });
+
+  it('reports the overspending of a schedule that is posted after the response', async () => {
+    phone.runSync.mockImplementation(async () => {
+      receiveMessages(phone.budget, []);
+      insertTransaction(phone.budget, { amount: -9600, categoryId: phone.categoryId });
+    });
+
+    await syncPhone();
+
+    expect(phone.listNotifications()).toMatchObject([{ title: 'Dining is overspent' }]);
+  });
+
+  it('does not repeat the overspending of a payment that is logged while the sync runs', async () => {
+    phone.runSync.mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 100)));
+    void phone.session.syncScheduler.syncNow();
+
+    void phone.invocationQueue.dispatchInvocation(createPaymentInvocation(phone, { amount: '96' }));
+    await waitForDebounce();
+
+    expect(phone.listNotifications()).toMatchObject([
+      { title: 'Harbour Deli −96.00' },
+      { title: 'Dining is overspent' },
+    ]);
+  });
+
   it('reveals no amount when balances are hidden', async () => {
     phone.runtime.settings.setValue(HIDE_BALANCES, true);
     spendOnOtherDevice(9600);
@@ -236,6 +276,25 @@ describe('the background task', () => {
     expect(phone.listNotifications()).toMatchObject([{ title: '1 new transaction from Wallet' }]);
   });
 
+  it('reports an unreadable wallet account to the system', async () => {
+    linkWallet();
+    jest.spyOn(phone.walletSource, 'listRecords').mockRejectedValue(new Error('FinanceKit is unavailable'));
+
+    expect(await runBackgroundTask()).toBe(false);
+  });
+
+  it('does not report the overspending of an edit that the user makes while the wallet is read', async () => {
+    linkWallet();
+    jest.spyOn(phone.walletSource, 'listRecords').mockImplementation(async () => {
+      insertTransaction(phone.budget, { amount: -9600, categoryId: phone.categoryId });
+      return [];
+    });
+
+    await runBackgroundTask();
+
+    expect(phone.listNotifications()).toEqual([]);
+  });
+
   it('continues with the later steps after a failed sync', async () => {
     phone.runSync.mockRejectedValue(new Error('The network is unreachable'));
     phone.clock.setToday('2027-02-01');
@@ -259,6 +318,17 @@ describe('the background task', () => {
 });
 
 describe('a return to the foreground', () => {
+  it('reads neither the wallet nor the backups while the first screen renders', async () => {
+    linkWallet();
+    const listRecords = jest.spyOn(phone.walletSource, 'listRecords');
+    const listFiles = jest.spyOn(phone.fileSystem, 'listFiles');
+
+    phone.appLifecycle.emitEvent(true);
+    await jest.advanceTimersByTimeAsync(900);
+
+    expect([...listRecords.mock.calls, ...listFiles.mock.calls]).toEqual([]);
+  });
+
   it('reads the wallet', async () => {
     linkWallet();
 

@@ -7,12 +7,17 @@ import { watchOpenBudget } from './watch-open-budget';
 import { watchReminders } from './watch-reminders';
 import { watchSyncActivity } from './watch-sync-activity';
 
+/** The first screen renders before the wallet import and the backup load their code. */
+const FOREGROUND_WORK_DELAY_MS = 1000;
+
 /**
  * Connects the runtime to widgets, shortcuts, notifications and background work. None of them needs a screen. Call it
  * before `startRuntime`. Returns a function that disconnects them.
  */
 export function startIntegrations(runtime: Runtime): () => void {
-  const { backgroundScheduler, invocationQueue, appLifecycle } = runtime.services;
+  const { backgroundScheduler, invocationQueue } = runtime.services;
+  // After a failure the invocations stay in the queue for the next foreground or background run.
+  const processQueue = (): Promise<void> => processInvocations(runtime).catch(() => undefined);
   // Registration is repeated at every launch, and the app works without it.
   backgroundScheduler.registerTask((signal) => runBackgroundWork(runtime, signal)).catch(() => undefined);
   const unsubscribeFunctions = [
@@ -20,20 +25,41 @@ export function startIntegrations(runtime: Runtime): () => void {
     watchReminders(runtime),
     watchSyncActivity(runtime),
     watchSignOut(runtime),
-    // After a failure the invocations stay in the queue for the next foreground or background run.
-    invocationQueue.subscribe(() => processInvocations(runtime).catch(() => undefined)),
-    appLifecycle.subscribe((isForeground) => {
+    invocationQueue.subscribe(processQueue),
+    // The system may have launched the app for a queued invocation, and is waiting for its result.
+    subscribeToActivation(runtime, processQueue),
+    scheduleForegroundWork(runtime),
+  ];
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}
+
+/** Calls `listener` when the runtime has started, when the open budget changes, and on a return to the foreground. */
+function subscribeToActivation({ services, state }: Runtime, listener: () => unknown): () => void {
+  const unsubscribeFunctions = [
+    services.appLifecycle.subscribe((isForeground) => {
       if (isForeground) {
-        void runForegroundWork(runtime);
+        listener();
       }
     }),
-    runtime.state.subscribe(({ isStarted, session }, previousState) => {
+    state.subscribe(({ isStarted, session }, previousState) => {
       if (isStarted && (!previousState.isStarted || session !== previousState.session)) {
-        void runForegroundWork(runtime);
+        listener();
       }
     }),
   ];
   return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}
+
+function scheduleForegroundWork(runtime: Runtime): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = subscribeToActivation(runtime, () => {
+    clearTimeout(timer);
+    timer = setTimeout(() => void runForegroundWork(runtime), FOREGROUND_WORK_DELAY_MS);
+  });
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
 }
 
 function watchSignOut(runtime: Runtime): () => void {

@@ -55,7 +55,7 @@ export function watchOpenBudget(runtime: Runtime, refresh: () => Promise<unknown
     runtime.state.subscribe(({ session }) => (session === null ? refreshNow() : scheduleRefresh())),
     runtime.settings.subscribe(scheduleRefresh),
     // Timers stop in the background, so leaving the app does not wait for the debounce.
-    runtime.services.appLifecycle.subscribe(refreshNow),
+    runtime.services.appLifecycle.subscribe((isForeground) => (isForeground ? scheduleRefresh() : refreshNow())),
   ];
   return () => {
     clearTimeout(timer);

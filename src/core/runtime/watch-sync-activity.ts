@@ -22,8 +22,21 @@ export function watchSyncActivity(runtime: Runtime): () => void {
 
 async function notifyAfterSync(runtime: Runtime, budget: Budget, syncScheduler: SyncScheduler): Promise<void> {
   const previousRowid = getLatestTransactionRowid(budget.database);
-  const previousOverspending = listCurrentOverspending(budget);
+  let previousOverspending = listCurrentOverspending(budget);
+  // A commit before the server's response is an edit or an import on this phone, so the sync did not cause its
+  // overspending.
+  const unsubscribe = budget.lastCommit.subscribe(({ origin }) => {
+    if (origin === 'sync') {
+      return unsubscribe();
+    }
+    try {
+      previousOverspending = listCurrentOverspending(budget);
+    } catch {
+      // An error from a subscriber would report a saved edit as failed.
+    }
+  });
   await waitForState(syncScheduler.status, ({ isSyncing }) => !isSyncing);
+  unsubscribe();
   if (runtime.state.getState().session?.budget !== budget) {
     return;
   }
