@@ -8,7 +8,7 @@ import { formatPath } from '../encoding/format-path';
 import { listScheduleStates } from '../schedules/list-schedule-states';
 import { listPendingDates } from '../schedules/pending-dates';
 import { previewOccurrences } from '../schedules/preview-occurrences';
-import type { DueItem } from './plan-reminders';
+import { MAX_REMINDER_COUNT, type DueItem } from './plan-reminders';
 import type { ReminderDays } from './reminder-settings';
 
 /** Reminders for bills keep arriving for this long when the app is not opened. */
@@ -47,10 +47,16 @@ function listCardItems(database: Database, reminderDays: ReminderDays, today: Ca
 function listBillItems(database: Database, reminderDays: ReminderDays, today: CalendarDate): DueItem[] {
   const schedules = listScheduleStates(database, today).filter(({ id }) => reminderDays[id] !== undefined);
   const range = { startDate: today, endDate: addCalendarDays(today, BILL_DAY_COUNT) };
+  const datesByScheduleId = new Map(schedules.map((schedule) => [schedule.id, listPendingDates(schedule, range)]));
+  // Each date has a reminder on that day, so the plan is full by this one. The rules need not run for later reminders.
+  const lastReminderDate = [...datesByScheduleId.values()].flat().sort()[MAX_REMINDER_COUNT - 1] ?? range.endDate;
   const previews = previewOccurrences(database, {
     schedules,
     today,
-    listDates: (schedule) => listPendingDates(schedule, range),
+    listDates({ id }) {
+      const lastDueDate = addCalendarDays(lastReminderDate, reminderDays[id] ?? 0);
+      return datesByScheduleId.get(id)?.filter((date) => date <= lastDueDate) ?? [];
+    },
   });
   const previewsByScheduleId = Object.groupBy(previews, ({ scheduleId }) => scheduleId);
   return schedules.flatMap(({ id, title }) =>

@@ -11,7 +11,7 @@ export const REMINDER_ID_PREFIX = 'reminder:';
 const DELIVERY_HOUR = 9;
 
 /** iOS keeps 64 pending notifications. */
-const MAX_REMINDER_COUNT = 50;
+export const MAX_REMINDER_COUNT = 50;
 
 /** An unpaid statement or occurrence that has a reminder. */
 export interface DueItem {

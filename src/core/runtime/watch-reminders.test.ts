@@ -56,6 +56,15 @@ describe('watchReminders with a statement of 300.00 that is due on 25 January', 
     expect(await listBodies()).toEqual(['50.00 is due tomorrow.', '50.00 is due today.']);
   });
 
+  it('keeps the early reminder of a bill that is due after the last planned day', async () => {
+    const dailyBillId = insertSchedule(budget, { recurrence: { frequency: 'daily' } });
+    const laterBillId = insertSchedule(budget, { date: '2027-03-12' });
+
+    budget.settings.setValue(REMINDER_DAYS, { [dailyBillId]: 0, [laterBillId]: 14 });
+
+    expect(await listBodies()).toContain('50.00 is due on Friday, March 12.');
+  });
+
   it('schedules nothing for a paid bill', async () => {
     const scheduleId = insertSchedule(budget, { date: '2027-01-17' });
     budget.settings.setValue(REMINDER_DAYS, { [scheduleId]: 1 });
