@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
+import { isPrivateHost } from '../src/core/server/is-private-host';
 import {
   EXPO_OFFLINE_ENV,
   findFreePort,
@@ -70,12 +71,13 @@ function requireFreePort(port: string, optionName: string): Promise<number> {
   });
 }
 
+/** The app refuses plain HTTP to a public address. */
 function getLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
     .flat()
-    .find((entry) => entry?.family === 'IPv4' && !entry.internal);
+    .find((entry) => entry?.family === 'IPv4' && !entry.internal && isPrivateHost(entry.address));
   if (lanInterface === undefined) {
-    throw new Error('--lan needs a network interface with an IPv4 address.');
+    throw new Error('--lan needs a network interface with a private IPv4 address.');
   }
   return lanInterface.address;
 }
