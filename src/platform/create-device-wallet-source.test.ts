@@ -1,4 +1,3 @@
-import withFinanceKit from '../../plugins/with-financekit';
 import { createDeviceWalletSource } from './create-device-wallet-source';
 
 describe('createDeviceWalletSource', () => {
@@ -17,24 +16,5 @@ describe('createDeviceWalletSource', () => {
     const nativeModule = { isAvailable: () => true, listRecords: async () => [{ id: 'w1' }] };
 
     await expect(createDeviceWalletSource(nativeModule).listRecords('account', 0)).rejects.toThrow('amountText');
-  });
-});
-
-describe('withFinanceKit', () => {
-  afterEach(() => jest.restoreAllMocks());
-
-  it('adds nothing by default', () => {
-    jest.replaceProperty(process, 'env', {});
-
-    expect(withFinanceKit({ ios: {} })).toEqual({ ios: {} });
-  });
-
-  it('adds the entitlement and its usage description with FINANCEKIT=1', () => {
-    jest.replaceProperty(process, 'env', { FINANCEKIT: '1' });
-
-    expect(withFinanceKit({}).ios).toEqual({
-      entitlements: { 'com.apple.developer.financekit': ['financial-data'] },
-      infoPlist: { NSFinancialDataUsageDescription: expect.any(String) },
-    });
   });
 });

@@ -1,20 +1,17 @@
-import { getCurrentPositionAsync } from 'expo-location';
-import { Location } from 'expo-location/next';
-import { deviceLocationProvider } from './device-location-provider';
-import { getDevicePosition as getAndroidPosition } from './get-device-position.android';
+const getCurrentPositionAsync = jest.fn();
+const Location = { getPosition: jest.fn(), setLocationProvider: jest.fn() };
 
-jest.mock('expo-location', () => ({ Accuracy: { Balanced: 3 }, getCurrentPositionAsync: jest.fn() }));
-jest.mock('expo-location/next', () => ({
-  Location: { getPosition: jest.fn(), setLocationProvider: jest.fn() },
-  LocationProvider: { Android: () => 'LocationManager' },
-}));
+jest.doMock('expo-location', () => ({ Accuracy: { Balanced: 3 }, getCurrentPositionAsync }));
+jest.doMock('expo-location/next', () => ({ Location, LocationProvider: { Android: () => 'LocationManager' } }));
+
+const { deviceLocationProvider } = require('./device-location-provider');
+const { getDevicePosition: getAndroidPosition } = require('./get-device-position.android');
 
 const COORDINATES = { latitude: 45, longitude: 7 };
 
 function setPosition({ accuracy = 30, ageMs = 0 }) {
   const timestamp = Date.now() - ageMs;
   getCurrentPositionAsync.mockResolvedValue({ coords: { ...COORDINATES, accuracy }, timestamp });
-  Location.getPosition.mockResolvedValue({ coordinates: COORDINATES, horizontalAccuracy: accuracy, timestamp });
 }
 
 describe('deviceLocationProvider', () => {

@@ -1,8 +1,5 @@
-import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
-import { deviceNotificationScheduler } from './device-notification-scheduler';
-
-jest.mock('expo-notifications', () => ({
+const Platform = { OS: 'ios' };
+const Notifications = {
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
@@ -14,7 +11,12 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
-}));
+};
+
+jest.doMock('react-native', () => ({ Platform }));
+jest.doMock('expo-notifications', () => Notifications);
+
+const { deviceNotificationScheduler } = require('./device-notification-scheduler');
 
 const NOTIFICATION = { id: 'reminder:1', title: 'Rent', body: 'Due today.', path: '/schedules', deliveryTime: 5000 };
 
@@ -30,13 +32,17 @@ describe('deviceNotificationScheduler', () => {
     await expect(deviceNotificationScheduler.getPermissionStatus()).resolves.toBe(expectedStatus);
   });
 
-  it('creates the channels for the permission prompt only on Android', async () => {
+  it.each([
+    ['android', ['reminders', 'activity']],
+    ['ios', []],
+  ])('on %s creates the channels %j before the permission prompt', async (platform, expectedChannelIds) => {
+    Platform.OS = platform;
     Notifications.setNotificationChannelAsync.mockClear();
 
     await deviceNotificationScheduler.requestPermission();
 
     const channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
-    expect(channelIds).toEqual(Platform.select({ android: ['reminders', 'activity'], ios: [] }));
+    expect(channelIds).toEqual(expectedChannelIds);
   });
 
   it.each([

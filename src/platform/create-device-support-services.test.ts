@@ -1,13 +1,16 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-import { Appearance, Share } from 'react-native';
-import { createDeviceSupportServices } from './create-device-support-services';
+const openDatabaseAsync = jest.fn();
+const setColorScheme = jest.fn();
+const share = jest.fn();
 
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ currencyCode: 'VND' }, { currencyCode: 'USD' }] }));
-jest.mock('expo-file-system', () => ({
+jest.doMock('react-native', () => ({ Platform: { OS: 'ios' }, Appearance: { setColorScheme }, Share: { share } }));
+jest.doMock('expo-constants', () => ({}));
+jest.doMock('expo-sqlite', () => ({ openDatabaseAsync }));
+jest.doMock('expo-localization', () => ({ getLocales: () => [{ currencyCode: 'VND' }, { currencyCode: 'USD' }] }));
+jest.doMock('expo-file-system', () => ({
   Paths: { document: 'file:///documents', join: (...parts) => parts.join('/') },
 }));
-jest.mock('react-native-zip-archive', () => ({}));
+
+const { createDeviceSupportServices } = require('./create-device-support-services');
 
 const services = createDeviceSupportServices();
 
@@ -19,16 +22,12 @@ it.each([
   ['dark', 'dark'],
   ['system', 'auto'],
 ])('passes the appearance %s to the system as %s', (appearance, expectedScheme) => {
-  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
-
   services.setNativeAppearance(appearance);
 
   expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });
 
 it('shares text as a message', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-
   await services.shareText('Report');
 
   expect(share).toHaveBeenCalledWith({ message: 'Report' });
