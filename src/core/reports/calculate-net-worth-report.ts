@@ -3,6 +3,7 @@ import type { Database } from '../database/database';
 import { scanTransactions, type ChunkBounds } from '../database/scan-transactions';
 import { toStoredMonth, type Month } from '../dates/month';
 import { sumAmounts, type Amount } from '../money/amount';
+import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { getFirstReportMonth, listReportMonths } from './list-report-months';
 
 /** The figures at the end of `month`. An account is a debt while its balance is negative. */
@@ -54,6 +55,9 @@ export async function calculateNetWorthReport(
   currentMonth: Month,
   monthCount: number | null,
 ): Promise<NetWorthReport> {
+  // The Reports tab starts three reports in one step, and this one has the largest first chunk.
+  await yieldToEventLoop(signal);
+
   const reportMonths = listReportMonths(database, currentMonth, monthCount);
   const [firstMonth = currentMonth] = reportMonths;
   const firstStoredMonth = toStoredMonth(firstMonth);
