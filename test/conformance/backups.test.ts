@@ -1,23 +1,24 @@
-import BetterSqlite3 from 'better-sqlite3';
-import { zipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
 import { globSync, readFileSync } from 'node:fs';
 import { nodeHttpClient } from '../../dev/node/node-http-client';
 import { saveBackupPassword } from '../../src/core/backups/backup-password';
-import { openBackupFile } from '../../src/core/backups/open-backup-file';
 import { openRemoteBudget } from '../../src/core/runtime/open-budget';
 import { restoreBackup } from '../../src/core/runtime/restore-backup';
 import { backUpNow } from '../../src/core/runtime/run-due-backup';
 import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
 import { downloadFile, fetchKeyInfo, listRemoteBudgets } from '../../src/core/server/file-requests';
-import { BACKUP_PASSWORD, chooseBackupDirectory, unpackZip } from '../support/backup-fixtures';
+import {
+  BACKUP_PASSWORD,
+  chooseBackupDirectory,
+  createBudgetZip,
+  openZip,
+  unpackZip,
+} from '../support/backup-fixtures';
 import { insertCategory, insertTransaction, insertTransfer, readAccount, setBudgetRow } from '../support/builders';
 import { insertTag } from '../support/insert-tag';
 import { readFigures } from '../support/read-figures';
-import { EMPTY_SNAPSHOT_PATH } from '../support/test-paths';
 import {
   createSignedInRuntime,
-  createTestRuntime,
   openInOfficialEngine,
   openOnPhone,
   setUpTestServer,
@@ -43,18 +44,6 @@ async function createBackedUpPhone({ keyPassword } = {}) {
   await saveBackupPassword(runtime.services.secureStore, BACKUP_PASSWORD);
   const directory = await chooseBackupDirectory(runtime);
   return { ...phone, accountId, zipBytes: readFileSync(globSync(`${directory}/*.zip`).sort().at(-1)) };
-}
-
-function createZip({ databaseBytes = readFileSync(EMPTY_SNAPSHOT_PATH), metadataJson = '{}', entryPrefix = '' } = {}) {
-  return zipSync({
-    [`${entryPrefix}db.sqlite`]: new Uint8Array(databaseBytes),
-    [`${entryPrefix}metadata.json`]: new Uint8Array(Buffer.from(metadataJson)),
-  });
-}
-
-async function openZip({ services }, zipBytes, password) {
-  await services.fileSystem.writeFile('picked.zip', zipBytes);
-  return openBackupFile(services, 'picked.zip', password);
 }
 
 async function restoreZip(runtime, zipBytes, options = {}) {
@@ -99,7 +88,7 @@ describe('the official engine', () => {
 });
 
 describe('restoreBackup', () => {
-  const createEncryptedBudgetZip = () => createZip({ metadataJson: '{"encryptKeyId":"old-key"}' });
+  const createEncryptedBudgetZip = () => createBudgetZip({ metadataJson: '{"encryptKeyId":"old-key"}' });
 
   it('leaves the original budget syncing, with its later edits', async () => {
     const { runtime, budget, syncNow, accountId, zipBytes } = await createBackedUpPhone();
@@ -115,7 +104,7 @@ describe('restoreBackup', () => {
   it('does not upload the token of an official export', async () => {
     const runtime = await createSignedInRuntime(server);
 
-    const { fileId } = await restoreZip(runtime, createZip({ metadataJson: '{"userId":"login-token"}' }));
+    const { fileId } = await restoreZip(runtime, createBudgetZip({ metadataJson: '{"userId":"login-token"}' }));
 
     expect(unpackZip(await downloadFile(server.connection, fileId, {})).metadata).not.toHaveProperty('userId');
   });
@@ -164,32 +153,5 @@ describe('restoreBackup', () => {
 
     await expect(restoration).rejects.toMatchObject({ code: 'serverUnreachable' });
     expect((await listRemoteBudgets(server.connection)).map(({ name }) => name)).not.toContain('Keyless');
-  });
-});
-
-describe('openBackupFile', () => {
-  const createOldDatabase = () =>
-    new BetterSqlite3(readFileSync(EMPTY_SNAPSHOT_PATH))
-      .exec('DELETE FROM __migrations__ WHERE id > 1700000000000')
-      .serialize();
-
-  it.each([
-    ['opened', 'a zip with both files in one directory', () => createZip({ entryPrefix: 'My Budget/' })],
-    ['notABackup', 'a zip whose files are outside its root', () => createZip({ entryPrefix: '../' })],
-    ['notABackup', 'a text file', () => Buffer.from('Date,Payee,Amount')],
-    ['notABackup', 'a truncated zip', () => createZip().subarray(0, 2000)],
-    ['notABackup', 'a zip of other files', () => zipSync({ 'photo.jpg': new Uint8Array(10) })],
-    ['notABackup', 'a db.sqlite that is no database', () => createZip({ databaseBytes: Buffer.alloc(5000, 1) })],
-    ['notABackup', 'metadata that is not JSON', () => createZip({ metadataJson: '<html>' })],
-    ['tooLarge', 'metadata of 2 MB', () => createZip({ metadataJson: ' '.repeat(2_000_000) })],
-    ['tooOld', 'a budget of 2023', () => createZip({ databaseBytes: createOldDatabase() })],
-  ])('returns %s for %s', async (expectedStatus, _description, createBytes) => {
-    expect((await openZip(createTestRuntime(), createBytes())).status).toBe(expectedStatus);
-  });
-
-  it('returns passwordRequired for a wrong password', async () => {
-    const { runtime, zipBytes } = await createBackedUpPhone({ keyPassword: 'secret' });
-
-    expect((await openZip(runtime, zipBytes, 'wrong')).status).toBe('passwordRequired');
   });
 });

@@ -1,11 +1,13 @@
 import BetterSqlite3 from 'better-sqlite3';
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import { createNodeServices } from '../../dev/node/create-node-services';
 import { listBackups } from '../../src/core/backups/internal-backups';
+import { openBackupFile } from '../../src/core/backups/open-backup-file';
 import { setBackupDirectory } from '../../src/core/runtime/backup-actions';
 import { openBudgetDirectory } from '../../src/core/sync/open-budget-directory';
 import { prepareSnapshot } from '../../src/core/sync/prepare-snapshot';
+import { SyncScheduler } from '../../src/core/sync/sync-scheduler';
 import { registerCleanup } from './register-cleanup';
 import { createTestClock } from './test-budget';
 import { createTestDirectory, EMPTY_SNAPSHOT_PATH } from './test-paths';
@@ -32,7 +34,9 @@ export async function createStoredBudget({ keyId = null } = {}) {
 /** A phone that has `budget` open and never syncs. A second call with the same `services` is a restart. */
 export function createOfflineRuntime({ budget, services }) {
   const runtime = createTestRuntime(services);
-  runtime.state.setState({ session: { localBudget: { directory: BUDGET_DIRECTORY }, budget, close: async () => {} } });
+  const localBudget = { directory: BUDGET_DIRECTORY, fileId: 'test-file' };
+  const syncScheduler = new SyncScheduler(async () => undefined);
+  runtime.state.setState({ session: { localBudget, budget, syncScheduler, close: () => syncScheduler.stop() } });
   return runtime;
 }
 
@@ -55,4 +59,20 @@ export function unpackZip(zipBytes) {
     databaseBytes,
     selectRows: (sql) => new BetterSqlite3(databaseBytes).prepare(sql).all(),
   };
+}
+
+export function createBudgetZip({
+  databaseBytes = readFileSync(EMPTY_SNAPSHOT_PATH),
+  metadataJson = '{}',
+  entryPrefix = '',
+} = {}) {
+  return zipSync({
+    [`${entryPrefix}db.sqlite`]: new Uint8Array(databaseBytes),
+    [`${entryPrefix}metadata.json`]: new Uint8Array(Buffer.from(metadataJson)),
+  });
+}
+
+export async function openZip({ services }, zipBytes, password) {
+  await services.fileSystem.writeFile('picked.zip', zipBytes);
+  return openBackupFile(services, 'picked.zip', password);
 }

@@ -31,20 +31,14 @@ function getTemporaryDirectory(budgetDirectory: string): string {
   return `${getBackupsDirectory(budgetDirectory)}/temporary`;
 }
 
-/** Newest first. A recovery after a sync reset moves the earlier backups to `replaced`, with the copy that it replaces. */
+/** Newest first. */
 export async function listBackups(fileSystem: FileSystem, budgetDirectory: string): Promise<Backup[]> {
-  const backups = [
-    ...(await readBackupsDirectory(fileSystem, getBackupsDirectory(budgetDirectory))),
-    ...(await readBackupsDirectory(fileSystem, getBackupsDirectory(`${budgetDirectory}/replaced`))),
-  ];
-  return backups.sort((first, second) => second.createdAt - first.createdAt);
-}
-
-async function readBackupsDirectory(fileSystem: FileSystem, directory: string): Promise<Backup[]> {
-  return (await fileSystem.listFiles(directory)).flatMap(({ name, byteCount }) => {
+  const directory = getBackupsDirectory(budgetDirectory);
+  const backups = (await fileSystem.listFiles(directory)).flatMap(({ name, byteCount }) => {
     const createdAt = parseBackupTime(name);
     return createdAt === null ? [] : [{ fileName: name, path: `${directory}/${name}`, createdAt, byteCount }];
   });
+  return backups.sort((first, second) => second.createdAt - first.createdAt);
 }
 
 /** A backup that a wrong clock dated far ahead counts as old. Otherwise it would stop or displace every later one. */
