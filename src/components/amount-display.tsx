@@ -5,6 +5,7 @@ import { formatMoney } from '../core/money/format-money';
 import { getEntryFormat } from '../core/money/get-entry-format';
 import { NUMBER_FORMAT_SEPARATORS } from '../core/money/number-format';
 import { useDisplayPreferences } from '../hooks/use-display-preferences';
+import { useMoneyFormatter } from '../hooks/use-money-formatter';
 import { createStyles } from '../ui/create-styles';
 import { Text, type TextProps } from '../ui/text';
 import { MAX_BAR_FONT_SCALE } from '../ui/theme';
@@ -23,6 +24,7 @@ export function AmountDisplay({
 }: AmountDisplayProps): ReactElement {
   const styles = useStyles();
   const { moneyFormat } = useDisplayPreferences();
+  const { describeAmount } = useMoneyFormatter();
   const expression = input.expression.replaceAll(
     '.',
     NUMBER_FORMAT_SEPARATORS[moneyFormat.numberFormat].decimalSeparator,
@@ -42,12 +44,17 @@ export function AmountDisplay({
       </Text>
     );
   }
-  const isNeutral = input.expression === '' || (moneyFormat.isHidden && input.isPrefilled);
+  const entryFormat = getEntryFormat(moneyFormat, input, evaluation.amount);
+  const isNeutral = input.expression === '' || entryFormat.isHidden;
   const isRounded = /\.\d{3}/.test(input.expression);
   return (
     <>
-      <Text {...textProps} color={isNeutral ? 'textSecondary' : color}>
-        {formatMoney(evaluation.amount, getEntryFormat(moneyFormat, input, evaluation.amount), { showSymbol: true })}
+      <Text
+        {...textProps}
+        color={isNeutral ? 'textSecondary' : color}
+        aria-label={entryFormat.isHidden ? describeAmount(evaluation.amount) : undefined}
+      >
+        {formatMoney(evaluation.amount, entryFormat, { showSymbol: true })}
       </Text>
       {(hasOperator(input) || isRounded) && (
         <Text variant="secondary" color="textSecondary" numberOfLines={1} ellipsizeMode="head" style={styles.figures}>

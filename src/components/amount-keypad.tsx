@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View, type DimensionValue } from 'react-native';
+import { toast } from 'sonner-native';
 import type { AmountKey } from '../core/money/amount-input';
 import { isZeroDecimalCurrency } from '../core/money/currencies';
 import { NUMBER_FORMAT_SEPARATORS } from '../core/money/number-format';
@@ -52,6 +53,9 @@ export function AmountKeypad({
   const isLandscapePhone = height < MIN_TALL_WINDOW_HEIGHT && width > height;
   const keyRows = listKeyRows(hasDoubleZeroKey ? '00' : scaleKey, isLandscapePhone);
   const keyWidth = isLandscapePhone ? '10%' : '25%';
+
+  // The toast of an earlier action would cover the keys.
+  useEffect(() => void toast.dismiss(), []);
 
   return (
     <View>

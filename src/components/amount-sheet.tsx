@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Amount } from '../core/money/amount';
 import { applyAmountKey, createAmountInput, evaluateAmountInput, isEnteringQuantity } from '../core/money/amount-input';
+import { useSheetCancellation } from '../hooks/use-sheet-cancellation';
+import { useSingleSave } from '../hooks/use-single-save';
 import { BottomPanel } from '../ui/bottom-panel';
 import { Button } from '../ui/button';
 import { createStyles } from '../ui/create-styles';
@@ -28,19 +30,23 @@ export function AmountSheet({
   onClose,
 }: AmountSheetProps): ReactElement {
   const styles = useStyles();
+  const saveAndClose = useSingleSave(onClose);
   const [input, setInput] = useState(() => createAmountInput(amount));
+  const cancelEditing = useSheetCancellation(!input.isPrefilled && input.expression !== '', onClose);
   const evaluation = evaluateAmountInput(input);
   const isRefusedNegative = evaluation.status === 'valid' && evaluation.amount < 0 && !allowsNegative;
 
   function submitAmount(): void {
     if (evaluation.status === 'valid') {
-      onClose();
-      onChange(evaluation.amount);
+      saveAndClose(() => {
+        onChange(evaluation.amount);
+        return true;
+      });
     }
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={cancelEditing}>
       <View style={styles.display}>
         <AmountDisplay input={input} evaluation={evaluation} />
         {isRefusedNegative && <ErrorText message="This amount can’t be negative." />}

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { toast } from 'sonner-native';
 import { getDisplayPreferences } from '../core/preferences/get-display-preferences';
 import { HIDE_BALANCES } from '../core/settings/display-settings';
 import { useBudgetQuery } from '../hooks/use-budget-query';
@@ -22,5 +23,7 @@ export function BudgetProviders({ children }: { children: ReactNode }): ReactEle
 function DisplayPreferencesProvider({ children }: { children: ReactNode }): ReactElement {
   const [areBalancesHidden] = useSetting(HIDE_BALANCES);
   const preferences = useBudgetQuery(getDisplayPreferences, areBalancesHidden);
+  // A toast keeps the amounts and the Undo action of the budget and format that it was created with.
+  useEffect(() => () => void toast.dismiss(), [areBalancesHidden]);
   return <DisplayPreferencesContext value={preferences}>{children}</DisplayPreferencesContext>;
 }

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import type { CalendarDate } from '../core/dates/calendar-date';
 import { formatRelativeDate } from '../core/dates/format-date';
 import { useDisplayPreferences } from '../hooks/use-display-preferences';
@@ -22,8 +21,6 @@ export function DateRow({ title, date, onChange, onPress }: DateRowProps): React
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function togglePicker(): void {
-    // The keyboard would cover the inline calendar of iOS.
-    Keyboard.dismiss();
     setIsPickerOpen(!isPickerOpen);
     onPress?.();
   }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { foldText } from '../core/encoding/fold-text';
+import { useSingleSave } from '../hooks/use-single-save';
 import { EmptyState } from '../ui/empty-state';
 import { Icon } from '../ui/icon';
 import { ICONS } from '../ui/icons';
@@ -39,23 +40,28 @@ export function OptionPicker<Id extends string | number | null>({
   onClose,
   onCreate,
 }: OptionPickerProps<Id>): ReactElement {
+  const saveAndClose = useSingleSave(onClose);
   const [searchText, setSearchText] = useState('');
   const newTitle = searchText.trim();
   const searchTerm = foldText(newTitle);
-  const matches = options.filter((option) => foldText(option.title).includes(searchTerm));
+  const matches = searchTerm === '' ? options : options.filter((option) => foldText(option.title).includes(searchTerm));
   const canCreate =
     onCreate !== undefined &&
     newTitle !== '' &&
     !matches.some((option) => option.title.toLowerCase() === newTitle.toLowerCase());
 
   function selectOption(id: Id): void {
-    onClose();
-    onSelect(id);
+    saveAndClose(() => {
+      onSelect(id);
+      return true;
+    });
   }
 
   function createOption(): void {
-    onClose();
-    onCreate?.(newTitle);
+    saveAndClose(() => {
+      onCreate?.(newTitle);
+      return true;
+    });
   }
 
   return (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { countPendingImports } from '../core/imports/pending-import-queries';
 import { useBudgetQuery } from '../hooks/use-budget-query';
 import { createStyles } from '../ui/create-styles';
+import { ICONS } from '../ui/icons';
 import { ListRow } from '../ui/list-row';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
@@ -19,7 +20,7 @@ export function PendingImportsCard(): ReactElement | null {
       <ListRow
         title="Pending Imports"
         aria-label={`Pending Imports, ${count} to review`}
-        icon={{ ios: 'tray.and.arrow.down', material: 'move_to_inbox' }}
+        icon={ICONS.inbox}
         value={
           <View style={styles.badge}>
             <Text variant="secondary" color="warning" style={styles.count}>

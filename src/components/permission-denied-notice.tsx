@@ -4,8 +4,17 @@ import { Button } from '../ui/button';
 import { createStyles } from '../ui/create-styles';
 import { Icon } from '../ui/icon';
 import { ICONS } from '../ui/icons';
+import { showErrorToast } from '../ui/show-toast';
 import { Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
+
+async function openSystemSettings(): Promise<void> {
+  try {
+    await Linking.openSettings();
+  } catch {
+    showErrorToast('Settings didn’t open. Open it from your home screen and choose Budget.');
+  }
+}
 
 /** A row for a `Section`. `message` says what is unavailable without the permission. */
 export function PermissionDeniedNotice({ message }: { message: string }): ReactElement {
@@ -17,7 +26,7 @@ export function PermissionDeniedNotice({ message }: { message: string }): ReactE
         <Text variant="secondary" color="warning" aria-live="polite">
           {message}
         </Text>
-        <Button variant="plain" label="Open Settings" onPress={() => Linking.openSettings()} style={styles.button} />
+        <Button variant="plain" label="Open Settings" onPress={openSystemSettings} style={styles.button} />
       </View>
     </View>
   );

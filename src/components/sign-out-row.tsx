@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { describeError } from '../core/errors/describe-error';
 import { describeSignOutLoss } from '../core/runtime/describe-unsent-change-loss';
 import { signOut } from '../core/runtime/sign-out';
+import { useExclusiveMutation } from '../hooks/use-exclusive-mutation';
 import { useRuntime } from '../hooks/use-runtime';
 import { useServices } from '../hooks/use-services';
 import { ListRow } from '../ui/list-row';
@@ -11,7 +11,7 @@ import { showErrorToast, showToast } from '../ui/show-toast';
 export function SignOutRow(): ReactElement {
   const runtime = useRuntime();
   const { confirmAction } = useServices().controls;
-  const { mutate, isPending } = useMutation({
+  const { mutate } = useExclusiveMutation({
     async mutationFn() {
       const warning = await describeSignOutLoss(runtime);
       const isConfirmed = await confirmAction({
@@ -36,7 +36,7 @@ export function SignOutRow(): ReactElement {
       titleColor="negative"
       icon={{ ios: 'rectangle.portrait.and.arrow.right', material: 'logout' }}
       accessory={null}
-      onPress={isPending ? undefined : mutate}
+      onPress={mutate}
     />
   );
 }

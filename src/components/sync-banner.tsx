@@ -29,13 +29,7 @@ function SyncProblemBanner(): ReactElement | null {
   }
   if (problem.severity === 'offline') {
     const changes = unsentCount === 0 ? 'Changes' : formatCount(unsentCount, 'change');
-    return (
-      <Banner
-        tone="neutral"
-        icon={{ ios: 'wifi.slash', material: 'cloud_off' }}
-        message={`Offline. ${changes} will sync later.`}
-      />
-    );
+    return <Banner tone="neutral" icon={ICONS.offline} message={`Offline. ${changes} will sync later.`} />;
   }
 
   const openStatus = (): void => router.navigate('/server-and-sync');

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useServices } from '../hooks/use-services';
+import { useSheetCancellation } from '../hooks/use-sheet-cancellation';
 import { useSingleSave } from '../hooks/use-single-save';
-import { DISCARD_CONFIRMATION } from '../ui/discard-confirmation';
 import { ScrollScreen } from '../ui/scroll-screen';
 import { Sheet } from '../ui/sheet';
 import { TextField } from '../ui/text-field';
@@ -30,22 +29,16 @@ export function TextPromptSheet({
   onSave,
   onClose,
 }: TextPromptSheetProps): ReactElement {
-  const { confirmAction } = useServices().controls;
   const saveAndClose = useSingleSave(onClose);
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
+  const cancelEditing = useSheetCancellation(text !== initialText, onClose);
 
   function saveText(): void {
     const validationError = validateText?.(text) ?? null;
     setError(validationError);
     if (validationError === null) {
       saveAndClose(() => onSave(text));
-    }
-  }
-
-  async function cancelEditing(): Promise<void> {
-    if (text === initialText || (await confirmAction(DISCARD_CONFIRMATION))) {
-      onClose();
     }
   }
 

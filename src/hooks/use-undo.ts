@@ -2,10 +2,13 @@ import { AccessibilityInfo } from 'react-native';
 import { describeError } from '../core/errors/describe-error';
 import { undoHistoryEntry } from '../core/history/undo-history-entry';
 import { describeUndoRefusal } from '../core/history/undo-refusal';
+import { recordError } from '../core/runtime/diagnostics/error-log';
 import { useBudgetSession } from './use-budget-session';
+import { useRuntime } from './use-runtime';
 
 /** Returns a function that undoes a history entry. Its result is null, or the reason for a refusal or a failure. */
 export function useUndo(): (entryId: number) => string | null {
+  const runtime = useRuntime();
   const { budget } = useBudgetSession();
   return (entryId) => {
     try {
@@ -14,6 +17,7 @@ export function useUndo(): (entryId: number) => string | null {
         return describeUndoRefusal(result.reason);
       }
     } catch (error) {
+      recordError(runtime, 'Edit', error);
       return `Not undone. ${describeError(error)}`;
     }
     AccessibilityInfo.announceForAccessibility('Undone');

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { createStyles } from './create-styles';
 import { Icon, type IconSource } from './icon';
 import { ICONS } from './icons';
@@ -40,6 +40,13 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+
+  function handlePress(): void {
+    // The keyboard would cover what the row opens, or return when that closes.
+    Keyboard.dismiss();
+    onPress?.();
+  }
+
   const content = (
     <>
       {icon && <Icon source={icon} color={titleColor ?? 'accent'} />}
@@ -73,7 +80,7 @@ export function ListRow({
     <Touchable
       aria-selected={isSelected || undefined}
       {...accessibilityProps}
-      onPress={() => onPress()}
+      onPress={handlePress}
       onLongPress={onLongPress}
       style={[styles.row, isSelected && styles.selectedRow]}
     >

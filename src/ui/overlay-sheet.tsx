@@ -7,6 +7,7 @@ import { IconButton } from './icon-button';
 import { ICONS } from './icons';
 import { Text } from './text';
 import { SHEET_WIDTH, SPACING } from './theme';
+import { useModalKey } from './use-modal-key';
 
 const FADE_DURATION_MS = 150;
 
@@ -24,6 +25,7 @@ interface OverlaySheetProps {
  */
 export function OverlaySheet({ title, onClose, children }: OverlaySheetProps): ReactElement {
   const styles = useStyles();
+  const modalKey = useModalKey();
   const [opacity] = useState(() => new Animated.Value(0));
   useEffect(() => {
     Animated.timing(opacity, { toValue: 1, duration: FADE_DURATION_MS, useNativeDriver: true }).start();
@@ -50,7 +52,7 @@ export function OverlaySheet({ title, onClose, children }: OverlaySheetProps): R
   return Platform.OS === 'ios' ? (
     <FullWindowOverlay>{content}</FullWindowOverlay>
   ) : (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal key={modalKey} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       {content}
     </Modal>
   );

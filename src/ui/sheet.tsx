@@ -5,6 +5,7 @@ import { HeaderButton } from './header-button';
 import { SheetFrame } from './sheet-frame';
 import { ToastHost } from './toast-host';
 import { useFitsSheetCard } from './use-fits-sheet-card';
+import { useModalKey } from './use-modal-key';
 
 const SYSTEM_PRESENTATION: ModalProps = {
   animationType: 'slide',
@@ -29,8 +30,9 @@ interface SheetProps {
 export function Sheet({ title, onClose, action, children }: SheetProps): ReactElement {
   // iOS centers a form sheet itself, and Android has no such presentation.
   const isCard = useFitsSheetCard() && Platform.OS !== 'ios';
+  const modalKey = useModalKey();
   return (
-    <Modal {...(isCard ? CARD_PRESENTATION : SYSTEM_PRESENTATION)} onRequestClose={onClose}>
+    <Modal key={modalKey} {...(isCard ? CARD_PRESENTATION : SYSTEM_PRESENTATION)} onRequestClose={onClose}>
       <GestureHandlerRootView>
         <SheetFrame
           title={title}

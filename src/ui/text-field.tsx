@@ -15,14 +15,19 @@ export function TextField({ error, style, ...inputProps }: TextInputProps & { er
         {inputProps.label}
       </Text>
       <TextInput {...inputProps} style={[styles.input, error ? styles.invalidInput : null, style]} />
-      {error ? <ErrorText message={error} /> : null}
+      {error ? (
+        <View style={styles.error}>
+          <ErrorText message={error} />
+        </View>
+      ) : null}
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   field: { gap: SPACING.sm },
-  label: { fontWeight: '600' },
+  label: { paddingHorizontal: SPACING.lg, fontWeight: '600' },
+  error: { paddingHorizontal: SPACING.lg },
   input: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,

@@ -4,10 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster } from 'sonner-native';
 import { COLORS } from './theme';
+import { useKeyboardHeight } from './use-keyboard-height';
 import { ColorSchemeContext, useTheme } from './use-theme';
 
 /** Keeps toasts above the tab bar and the Add button. */
 const BOTTOM_OFFSET = 140;
+/** Keeps toasts above a `FormPanel` that is docked to the keyboard. */
+const KEYBOARD_OFFSET = 72;
 const DEFAULT_DURATION_MS = 6000;
 
 /** Toasts have the opposite color scheme, so that they stand out from the cards under them. */
@@ -16,11 +19,12 @@ export function ToastHost(): ReactElement {
   const colors = COLORS[colorScheme];
   const durationMs = useToastDuration();
   const bottomInset = useSafeAreaInsets().bottom;
+  const keyboardHeight = useKeyboardHeight();
   return (
     <ColorSchemeContext value={colorScheme}>
       <Toaster
         position="bottom-center"
-        offset={BOTTOM_OFFSET + bottomInset}
+        offset={Math.max(bottomInset + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
         duration={durationMs}
         closeButton={durationMs === Infinity}
         visibleToasts={1}

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from './theme';
+import { useKeyboardHeight } from './use-keyboard-height';
 import { useReadableWidth } from './use-readable-width';
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
@@ -15,7 +15,7 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
 /** A virtualized list that fills its screen, at a readable width and clear of the home bar and the keyboard. */
 export function VirtualList<Item>({ bottomClearance = 0, ...props }: VirtualListProps<Item>): ReactElement {
   const readableWidth = useReadableWidth();
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight) + SPACING.lg + bottomClearance;
   return (
     <View style={[readableWidth, { flex: 1 }]}>

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { saveBackupPassword } from '../../src/core/backups/backup-password';
 import { BACKUP_KEEP_COUNT, UNPROTECTED_FILE_IDS } from '../../src/core/backups/backup-settings';
 import { RESTORE_DIRECTORY } from '../../src/core/backups/open-backup-file';
-import { backUpNow } from '../../src/core/runtime/run-due-backup';
+import { backUpNow, runDueBackup } from '../../src/core/runtime/run-due-backup';
 import { listRemoteBudgets } from '../../src/core/server/file-requests';
 import {
   BACKUP_PASSWORD,
@@ -15,15 +15,16 @@ import {
   listOpenBudgetBackups,
 } from '../support/backup-fixtures';
 import { insertCategory } from '../support/builders';
+import { pressButtonTwice } from '../support/press-button-twice';
 import { fillField, launchApp, pressButton, selectMenuItem } from '../support/render-app';
 import { createTestDirectory } from '../support/test-paths';
 import { createSignedInRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
 
 const server = setUpTestServer();
 
-/** Shows Backups on a phone that has one backup. The directory picker returns `directory`. */
-async function openBackups({ name = 'Household', keyPassword = undefined } = {}) {
-  const { runtime } = await openOnPhone(server, await uploadBudget(server, { name, keyPassword }), { keyPassword });
+/** Shows Backups on a phone that has one backup and no server. The directory picker returns `directory`. */
+async function openBackups({ keyId = null } = {}) {
+  const runtime = createOfflineRuntime(await createStoredBudget({ keyId }));
   await backUpNow(runtime);
   const directory = createTestDirectory();
   runtime.services.directoryAccess.pickedPath = directory;
@@ -46,6 +47,7 @@ describe('Backups', () => {
     await pressButton('Choose Folder');
     await screen.findByText(path.basename(directory));
     await screen.findByRole('button', { name: 'Back Up Now', disabled: false });
+    runtime.services.clock.setToday('2027-01-16');
     await pressButton('Back Up Now');
 
     await screen.findByText('Backed up');
@@ -85,13 +87,13 @@ describe('Backups', () => {
 
     await selectBackupAction('Share');
 
-    await waitFor(() => expect(sharedPaths).toEqual([expect.stringMatching(/Household_.*Z\.zip$/)]));
+    await waitFor(() => expect(sharedPaths).toEqual([expect.stringMatching(/Test-Budget_.*Z\.zip$/)]));
   });
 });
 
 describe('Backups of an encrypted budget', () => {
   it('asks for a password when a directory is chosen, and then writes a protected zip', async () => {
-    const { directory } = await openBackups({ keyPassword: 'secret' });
+    const { directory } = await openBackups({ keyId: 'key' });
 
     await pressButton('Choose Folder');
     await enterNewPassword('New backup password', BACKUP_PASSWORD);
@@ -101,21 +103,24 @@ describe('Backups of an encrypted budget', () => {
     expect(readdirSync(directory)).toEqual([expect.stringMatching(/_protected\.zip$/)]);
   });
 
-  it('shares a protected zip by default', async () => {
-    const { sharedPaths } = await openBackups({ keyPassword: 'secret' });
-
+  it('shares one protected zip by default, also after a double tap on Save', async () => {
+    const { runtime, sharedPaths } = await openBackups({ keyId: 'key' });
     await selectBackupAction('Share');
     await enterNewPassword('New backup password', BACKUP_PASSWORD);
-    await pressButton('Save');
 
-    await waitFor(() => expect(sharedPaths).toEqual([expect.stringMatching(/_protected\.zip$/)]));
+    await pressButtonTwice('Save');
+    await waitFor(() => expect(screen.queryByLabelText('New backup password')).not.toBeOnTheScreen());
+    // Backup tasks run in order, so this waits for a second copy.
+    await act(() => runDueBackup(runtime));
+
+    expect(sharedPaths).toEqual([expect.stringMatching(/_protected\.zip$/)]);
   });
 
   it.each([
     ['Use at least 12 characters.', 'short', 'short'],
     ['The passwords don’t match.', BACKUP_PASSWORD, 'mistyped'],
   ])('refuses a password with "%s"', async (expectedError, password, confirmation) => {
-    await openBackups({ keyPassword: 'secret' });
+    await openBackups({ keyId: 'key' });
 
     await pressButton(/^Backup Password/);
     await enterNewPassword('New backup password', password, confirmation);
@@ -125,7 +130,7 @@ describe('Backups of an encrypted budget', () => {
   });
 
   it('shares nothing when the warning about a plain zip is declined', async () => {
-    const { sharedPaths, confirmAction } = await openBackups({ keyPassword: 'secret' });
+    const { sharedPaths, confirmAction } = await openBackups({ keyId: 'key' });
     confirmAction.mockResolvedValue(false);
 
     await selectBackupAction('Share Without Password');
@@ -135,7 +140,7 @@ describe('Backups of an encrypted budget', () => {
   });
 
   it('keeps copies protected when the warning about plain copies is declined', async () => {
-    const { runtime, confirmAction } = await openBackups({ keyPassword: 'secret' });
+    const { runtime, confirmAction } = await openBackups({ keyId: 'key' });
     await act(() => chooseBackupDirectory(runtime));
     confirmAction.mockResolvedValue(false);
 
@@ -147,6 +152,13 @@ describe('Backups of an encrypted budget', () => {
 });
 
 describe('Restore', () => {
+  async function openInternalBackup(name) {
+    const { runtime } = await openOnPhone(server, await uploadBudget(server, { name }));
+    await backUpNow(runtime);
+    await launchApp(runtime, '/backups');
+    await selectBackupAction('Restore as New Budget');
+  }
+
   async function pickOnFreshInstall(filePath) {
     const runtime = await createSignedInRuntime(server);
     runtime.services.fileExchange.pickedPath = filePath;
@@ -164,20 +176,18 @@ describe('Restore', () => {
   }
 
   it('uploads a backup from the phone as a new budget', async () => {
-    await openBackups({ name: 'Cabin' });
+    await openInternalBackup('Cabin');
 
-    await selectBackupAction('Restore as New Budget');
     await pressButton('Restore as New Budget');
-
     await screen.findByText('Backup restored');
+
     const names = (await listRemoteBudgets(server.connection)).map(({ name }) => name);
     expect(names).toEqual(expect.arrayContaining(['Cabin', 'Cabin (Restored)']));
   });
 
   it('refuses the name of an existing budget', async () => {
-    await openBackups({ name: 'Boat' });
+    await openInternalBackup('Boat');
 
-    await selectBackupAction('Restore as New Budget');
     await fillField('New budget name', 'Boat');
     await pressButton('Restore as New Budget');
 

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { nodeHttpClient } from '../../dev/node/node-http-client';
 import { startOpenIdProvider } from '../../dev/server/start-openid-provider';
 import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
 import { countUnsentChanges } from '../../src/core/changes/outbox';
@@ -7,6 +8,7 @@ import { getServerConnection, signIn } from '../../src/core/runtime/server-profi
 import { logInWithPassword, revokeToken } from '../../src/core/server/account-requests';
 import { insertPayee } from '../support/builders';
 import { createTestAuthBrowser } from '../support/create-test-auth-browser';
+import { pressButtonTwice } from '../support/press-button-twice';
 import { fillField, launchApp, pressButton } from '../support/render-app';
 import { startReverseProxy } from '../support/start-reverse-proxy';
 import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
@@ -71,15 +73,30 @@ describe('a fresh install and a server with OpenID', () => {
     expect(await screen.findByRole('button', { name: 'Household' })).toBeOnTheScreen();
   });
 
-  it('explains a rejected API key beside its field', async () => {
-    await launchApp();
+  async function fillApiKey(runtime) {
+    await launchApp(runtime);
     await submitAddress(server.url);
-
     await pressButton('Use API Key');
     await fillField('API key', 'actual_unknown');
+  }
+
+  it('explains a rejected API key beside its field', async () => {
+    await fillApiKey(createTestRuntime());
+
     await pressButton('Sign In');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/doesn’t accept this API key/);
+  });
+
+  it('makes one attempt for a double tap on Sign In', async () => {
+    const sendRequest = jest.fn(nodeHttpClient.sendRequest);
+    await fillApiKey(createTestRuntime({ httpClient: { sendRequest } }));
+    sendRequest.mockClear();
+
+    await pressButtonTwice('Sign In');
+    await screen.findByRole('alert');
+
+    expect(sendRequest).toHaveBeenCalledTimes(1);
   });
 
   it('links to help for self-signed certificates', async () => {
@@ -146,12 +163,6 @@ describe('a revoked token', () => {
     return runtime.state.getState().session.budget;
   }
 
-  it('leads to Server Connect with the address filled in', async () => {
-    await openServerConnect();
-
-    expect(await screen.findByLabelText('Server address')).toHaveDisplayValue(server.url);
-  });
-
   it('lets the user continue offline', async () => {
     await openServerConnect();
 
@@ -160,7 +171,7 @@ describe('a revoked token', () => {
     expect(await screen.findByRole('button', { name: 'Add Transaction' })).toBeOnTheScreen();
   });
 
-  it('sends the unsent change after a new sign-in', async () => {
+  it('sends the unsent change after a new sign-in at the prefilled address', async () => {
     const { database } = await openServerConnect();
 
     await pressButton('Continue');

@@ -1,11 +1,12 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { NewPasswordFields } from '../../components/new-password-fields';
 import { MIN_BACKUP_PASSWORD_LENGTH, saveBackupPassword } from '../../core/backups/backup-password';
 import { describeError } from '../../core/errors/describe-error';
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useNewPassword } from '../../hooks/use-new-password';
 import { useServices } from '../../hooks/use-services';
-import { DISCARD_CONFIRMATION } from '../../ui/discard-confirmation';
+import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
 import { ErrorText } from '../../ui/error-text';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Sheet } from '../../ui/sheet';
@@ -19,10 +20,11 @@ interface BackupPasswordSheetProps {
 }
 
 export function BackupPasswordSheet({ onSaved, onClose }: BackupPasswordSheetProps): ReactElement {
-  const { controls, secureStore } = useServices();
+  const { secureStore } = useServices();
   const queryClient = useQueryClient();
   const newPassword = useNewPassword(MIN_BACKUP_PASSWORD_LENGTH);
-  const { mutate, isPending, error } = useMutation({
+  const cancelEditing = useSheetCancellation(newPassword.hasInput, onClose);
+  const { mutate, isPending, error } = useExclusiveMutation({
     async mutationFn(password: string) {
       await saveBackupPassword(secureStore, password);
       await queryClient.invalidateQueries({ queryKey: HAS_PASSWORD_QUERY_KEY });
@@ -32,14 +34,8 @@ export function BackupPasswordSheet({ onSaved, onClose }: BackupPasswordSheetPro
   });
 
   function savePassword(): void {
-    if (newPassword.validateInput() && !isPending) {
+    if (newPassword.validateInput()) {
       mutate(newPassword.password);
-    }
-  }
-
-  async function cancelEditing(): Promise<void> {
-    if (!newPassword.hasInput || (await controls.confirmAction(DISCARD_CONFIRMATION))) {
-      onClose();
     }
   }
 

@@ -1,8 +1,7 @@
 import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { LAST_BACKUP_RESULT, type BackupProblem } from '../../core/backups/backup-settings';
-import { useRuntimeState } from '../../hooks/use-runtime';
-import { useSetting } from '../../hooks/use-setting';
+import type { BackupProblem } from '../../core/backups/backup-settings';
+import { useBackupProblem } from '../../hooks/use-backup-problem';
 import { showActionToast } from '../../ui/action-toast';
 import { PROBLEM_SUMMARIES } from './backup-status-card';
 
@@ -10,11 +9,10 @@ import { PROBLEM_SUMMARIES } from './backup-status-card';
 export function BackupProblemNotifier(): null {
   const router = useRouter();
   const pathname = usePathname();
-  const openFileId = useRuntimeState((state) => state.session?.localBudget.fileId);
-  const [lastResult] = useSetting(LAST_BACKUP_RESULT);
-  const problem = lastResult !== null && lastResult.fileId === openFileId ? lastResult.problem : null;
+  const problem = useBackupProblem();
   const showProblem = useEffectEvent((newProblem: BackupProblem) => {
-    if (pathname !== '/backups') {
+    // A tablet shows Backups at /more/backups.
+    if (!pathname.endsWith('/backups')) {
       const action = { label: 'Review', onPress: () => router.navigate('/backups') };
       showActionToast({ message: PROBLEM_SUMMARIES[newProblem].title, action });
     }

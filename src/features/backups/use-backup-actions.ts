@@ -7,6 +7,7 @@ import { describeError } from '../../core/errors/describe-error';
 import { setBackupDirectory, setCopyProtection, shareProtectedBackup } from '../../core/runtime/backup-actions';
 import { backUpNow, runDueBackup } from '../../core/runtime/run-due-backup';
 import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useServices } from '../../hooks/use-services';
 import { showErrorToast, showToast } from '../../ui/show-toast';
@@ -29,6 +30,8 @@ export interface BackupActions {
 const PLAINTEXT_WARNING =
   'This budget is end-to-end encrypted. Without a password, anyone who gets a backup can read all of it.';
 
+const showError = (error: Error): void => showErrorToast(describeError(error));
+
 export function useBackupActions(isEncrypted: boolean): BackupActions {
   const runtime = useRuntime();
   const session = useBudgetSession();
@@ -36,19 +39,21 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
   const [passwordPrompt, setPasswordPrompt] = useState<BackupActions['passwordPrompt']>(null);
   const { mutate: runAction, isPending } = useMutation({
     mutationFn: (action: () => Promise<void>) => action(),
-    onError: (error) => showErrorToast(describeError(error)),
+    onError: showError,
+  });
+  const manualBackup = useExclusiveMutation({
+    mutationFn: () => backUpNow(runtime),
+    onSuccess(problem) {
+      haptics.playFeedback(problem === null ? 'success' : 'error');
+      if (problem === null) {
+        showToast('Backed up');
+      }
+    },
+    onError: showError,
   });
 
   function confirmPlaintext(title: string, confirmLabel: string): Promise<boolean> {
     return controls.confirmAction({ title, message: PLAINTEXT_WARNING, confirmLabel, isDestructive: true });
-  }
-
-  async function startBackup(): Promise<void> {
-    const problem = await backUpNow(runtime);
-    haptics.playFeedback(problem === null ? 'success' : 'error');
-    if (problem === null) {
-      showToast('Backed up');
-    }
   }
 
   async function chooseDirectory(): Promise<void> {
@@ -85,7 +90,7 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
   }
 
   return {
-    isBusy: isPending,
+    isBusy: isPending || manualBackup.isPending,
     passwordPrompt,
     openPasswordPrompt: () => setPasswordPrompt({}),
     closePasswordPrompt() {
@@ -93,7 +98,7 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
       // Writes the copies that were waiting for a password.
       runAction(() => runDueBackup(runtime));
     },
-    startBackup: () => runAction(startBackup),
+    startBackup: manualBackup.mutate,
     chooseDirectory: () => runAction(chooseDirectory),
     removeDirectory: () => runAction(() => setBackupDirectory(runtime, null)),
     setProtection: (isProtected) => runAction(() => setProtection(isProtected)),

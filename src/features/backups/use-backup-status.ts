@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { loadBackupPassword } from '../../core/backups/backup-password';
 import { LAST_BACKUP_RESULT, type BackupProblem } from '../../core/backups/backup-settings';
 import { listBackups, type Backup } from '../../core/backups/internal-backups';
+import { useBackupProblem } from '../../hooks/use-backup-problem';
 import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useServices } from '../../hooks/use-services';
 import { useSetting } from '../../hooks/use-setting';
@@ -17,7 +18,8 @@ export const HAS_PASSWORD_QUERY_KEY = ['hasBackupPassword'];
 
 export function useBackupStatus(): BackupStatus {
   const { fileSystem, secureStore } = useServices();
-  const { directory, fileId } = useBudgetSession().localBudget;
+  const { directory } = useBudgetSession().localBudget;
+  const problem = useBackupProblem();
   const [lastResult] = useSetting(LAST_BACKUP_RESULT);
   const backupsQuery = useQuery({
     queryKey: ['backups', directory, lastResult?.finishedAt],
@@ -30,7 +32,7 @@ export function useBackupStatus(): BackupStatus {
   });
   return {
     backups: backupsQuery.isError ? [] : backupsQuery.data,
-    problem: lastResult?.fileId === fileId ? lastResult.problem : null,
+    problem,
     hasPassword: passwordQuery.data ?? false,
   };
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { describeError } from '../../core/errors/describe-error';
@@ -6,6 +5,7 @@ import { describeUnsentChangeLoss } from '../../core/runtime/describe-unsent-cha
 import type { LocalBudget } from '../../core/runtime/local-budgets';
 import { removeLocalBudget } from '../../core/runtime/remove-local-budget';
 import { formatServerAddress } from '../../core/server/format-server-address';
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useRuntime, useRuntimeState } from '../../hooks/use-runtime';
 import { useServices } from '../../hooks/use-services';
 import { createStyles } from '../../ui/create-styles';
@@ -26,7 +26,7 @@ export function LocalBudgetRow({ localBudget, isFromOtherServer, onPress }: Loca
   const { confirmAction } = useServices().controls;
   const { name, directory, serverUrl } = localBudget;
   const isOpen = useRuntimeState((state) => state.session?.localBudget.directory === directory);
-  const removal = useMutation({
+  const removal = useExclusiveMutation({
     async mutationFn() {
       const warning = await describeUnsentChangeLoss(runtime, [localBudget]);
       const isConfirmed = await confirmAction({

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { NewPasswordFields } from '../../components/new-password-fields';
 import type { BackupFile } from '../../core/backups/open-backup-file';
@@ -7,6 +7,7 @@ import { describeError } from '../../core/errors/describe-error';
 import { restoreBackup } from '../../core/runtime/restore-backup';
 import type { RemoteBudget } from '../../core/server/file-requests';
 import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useNewPassword } from '../../hooks/use-new-password';
 import { useRuntime } from '../../hooks/use-runtime';
 import { Button } from '../../ui/button';
@@ -29,7 +30,7 @@ export function RestoreForm({ file, onRestored }: RestoreFormProps): ReactElemen
   const [name, setName] = useState(suggestedName);
   const keyPassword = useNewPassword();
   const abortController = useRef<AbortController>(null);
-  const { mutate, error, isPending } = useMutation({
+  const { mutate, error, isPending } = useExclusiveMutation({
     mutationFn() {
       abortController.current = new AbortController();
       const { signal } = abortController.current;
@@ -45,7 +46,7 @@ export function RestoreForm({ file, onRestored }: RestoreFormProps): ReactElemen
   const isNameError = error !== null && NAME_ERROR_CODES.includes(toAppError(error).code);
 
   function submitForm(): void {
-    if (!isPending && (!file.wasEncrypted || keyPassword.validateInput())) {
+    if (!file.wasEncrypted || keyPassword.validateInput()) {
       mutate();
     }
   }

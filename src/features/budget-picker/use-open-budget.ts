@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { countUnsentChanges } from '../../core/changes/outbox';
@@ -7,6 +6,7 @@ import { toAppError } from '../../core/errors/app-error';
 import type { BudgetSession } from '../../core/runtime/runtime';
 import { switchBudget, type BudgetChoice } from '../../core/runtime/switch-budget';
 import type { DownloadProgress } from '../../core/sync/download-budget';
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useServices } from '../../hooks/use-services';
 import type { Confirmation } from '../../ui/controls';
@@ -36,9 +36,8 @@ export function useOpenBudget(): BudgetOpener {
   const { confirmAction } = useServices().controls;
   const abortController = useRef<AbortController>(null);
   const [progress, setProgress] = useState<DownloadProgress | null>(null);
-  const mutation = useMutation({
+  const mutation = useExclusiveMutation({
     mutationFn: ({ choice, keyPassword }: OpenRequest) => {
-      abortController.current?.abort();
       abortController.current = new AbortController();
       setProgress(null);
       return switchBudget(runtime, choice, {
@@ -52,7 +51,7 @@ export function useOpenBudget(): BudgetOpener {
   // After Back, a download that continued would replace the budget that the user has returned to.
   useEffect(() => () => abortController.current?.abort(), []);
   const request = mutation.variables;
-  const isKeyRequired = mutation.isError && toAppError(mutation.error).code === 'keyRequired';
+  const isKeyRequired = mutation.error !== null && toAppError(mutation.error).code === 'keyRequired';
 
   return {
     choice: request?.choice,

@@ -23,6 +23,12 @@ export function ConnectionStatus({ endpoint: { serverUrl } }: { endpoint: Server
 }
 
 const useStyles = createStyles(() => ({
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: -SPACING.lg },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: -SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+  },
   text: { flex: 1 },
 }));

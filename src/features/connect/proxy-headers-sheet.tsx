@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MAX_PROXY_HEADER_COUNT, parseProxyHeaders, type ProxyHeader } from '../../core/server/proxy-headers';
-import { useServices } from '../../hooks/use-services';
+import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
 import { Button } from '../../ui/button';
 import { createStyles } from '../../ui/create-styles';
-import { DISCARD_CONFIRMATION } from '../../ui/discard-confirmation';
 import { IconButton } from '../../ui/icon-button';
 import { ICONS } from '../../ui/icons';
 import { ScrollScreen } from '../../ui/scroll-screen';
@@ -23,9 +22,9 @@ const BLANK_HEADER: ProxyHeader = { name: '', value: '' };
 
 export function ProxyHeadersSheet({ headers, onSave, onClose }: ProxyHeadersSheetProps): ReactElement {
   const styles = useStyles();
-  const { confirmAction } = useServices().controls;
   const [editedRows, setEditedRows] = useState<ProxyHeader[] | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const cancelEditing = useSheetCancellation(editedRows !== null, onClose);
   const rows = editedRows ?? (headers.length > 0 ? headers : [BLANK_HEADER]);
   const result = parseProxyHeaders(rows);
   const rowErrors = isSubmitted && result.status === 'invalid' ? result.rowErrors : [];
@@ -38,12 +37,6 @@ export function ProxyHeadersSheet({ headers, onSave, onClose }: ProxyHeadersShee
     setIsSubmitted(true);
     if (result.status === 'valid') {
       onSave(result.headers);
-      onClose();
-    }
-  }
-
-  async function cancelEditing(): Promise<void> {
-    if (editedRows === null || (await confirmAction(DISCARD_CONFIRMATION))) {
       onClose();
     }
   }

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { toAppError } from '../../core/errors/app-error';
 import { describeError } from '../../core/errors/describe-error';
 import { signIn, type Login } from '../../core/runtime/server-profile';
 import type { FoundServer } from '../../core/server/find-server';
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useRuntime } from '../../hooks/use-runtime';
 import { Button } from '../../ui/button';
 import { createStyles } from '../../ui/create-styles';
@@ -22,7 +23,7 @@ export function SignInOptions({ server }: { server: FoundServer }): ReactElement
   const router = useRouter();
   const queryClient = useQueryClient();
   const [form, setForm] = useState<SignInForm>(server.offersOpenId ? 'openId' : 'password');
-  const { mutate, reset, error, isPending } = useMutation({
+  const { mutate, reset, error, isPending } = useExclusiveMutation({
     mutationFn: (login: Login) => signIn(runtime, server.endpoint, login),
     onSuccess() {
       void queryClient.invalidateQueries();
@@ -48,7 +49,7 @@ export function SignInOptions({ server }: { server: FoundServer }): ReactElement
     if (server.openIdNeedsPassword) {
       showForm('firstOpenId');
     } else {
-      showForm('openId');
+      setForm('openId');
       mutate({ method: 'openId' });
     }
   }

@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { foldText } from '../../core/encoding/fold-text';
 import type { InstalledApp } from '../../core/shortcuts/notification-capture';
+import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
+import { useSingleSave } from '../../hooks/use-single-save';
 import { EmptyState } from '../../ui/empty-state';
 import { SearchField } from '../../ui/search-field';
 import { Separator } from '../../ui/separator';
@@ -18,27 +20,34 @@ interface AppPickerSheetProps {
 }
 
 export function AppPickerSheet({ listApps, initialPackageNames, onSave, onClose }: AppPickerSheetProps): ReactElement {
+  const saveAndClose = useSingleSave(onClose);
   const [searchText, setSearchText] = useState('');
   const [packageNames, setPackageNames] = useState(initialPackageNames);
-  const { data: apps = [], status, refetch } = useQuery({ queryKey: ['installedApps'], queryFn: listApps });
-  const matchingApps = sortApps(apps, initialPackageNames).filter(({ name }) =>
-    foldText(name).includes(foldText(searchText.trim())),
-  );
+  const cancelEditing = useSheetCancellation(packageNames !== initialPackageNames, onClose);
+  const {
+    data: apps = [],
+    status,
+    refetch,
+  } = useQuery({ queryKey: ['installedApps'], queryFn: async () => sortApps(await listApps(), initialPackageNames) });
+  const searchTerm = foldText(searchText.trim());
+  const matchingApps = apps.filter(({ name }) => foldText(name).includes(searchTerm));
 
   function setIsAllowed(packageName: string, isAllowed: boolean): void {
     setPackageNames(isAllowed ? [...packageNames, packageName] : packageNames.filter((name) => name !== packageName));
   }
 
   function saveSelection(): void {
-    // An uninstalled app has no row, so the user could not remove it.
-    onSave(packageNames.filter((name) => apps.some((app) => app.packageName === name)));
-    onClose();
+    saveAndClose(() => {
+      // An uninstalled app has no row, so the user could not remove it.
+      onSave(packageNames.filter((name) => apps.some((app) => app.packageName === name)));
+      return true;
+    });
   }
 
   return (
     <Sheet
       title="Apps to Read"
-      onClose={onClose}
+      onClose={cancelEditing}
       action={{ label: 'Save', onPress: saveSelection, isDisabled: status !== 'success' }}
     >
       <SearchField label="Search apps" value={searchText} onChangeText={setSearchText} />

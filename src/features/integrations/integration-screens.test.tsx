@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { FakeInvocationQueue } from '../../../dev/fakes/fake-invocation-queue';
 import { insertCategory } from '../../../test/support/builders';
 import { fillField, pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';
@@ -56,13 +57,15 @@ describe('Notifications', () => {
     expect(runtime.settings.getValue(MUTED_ACTIVITY_KINDS)).toEqual(['overspending']);
   });
 
-  it('offers the system Settings when the permission is denied', async () => {
+  it('offers the system Settings after a refusal, and says so when they do not open', async () => {
+    jest.spyOn(Linking, 'openSettings').mockRejectedValueOnce(new Error('Unable to open app settings'));
     const { services } = await renderApp(budget, '/notification-settings');
     services.notificationScheduler.permissionStatus = 'denied';
-
     await pressButton(/^Allow Notifications/);
 
-    expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+    await pressButton('Open Settings');
+
+    expect(await screen.findByText(/^Settings didn’t open/)).toBeOnTheScreen();
   });
 
   it('turns on the card reminders without the bill reminders', async () => {
@@ -106,6 +109,17 @@ describe('Shortcuts', () => {
     await pressButton('Save');
 
     expect(await services.notificationCapture.listAllowedPackageNames()).toEqual(['com.example.bank']);
+  });
+
+  it('keeps the chosen apps when the user declines to discard them', async () => {
+    const { services } = await renderApp(budget, '/shortcuts');
+    services.controls.confirmAction.mockResolvedValue(false);
+    await pressButton(/^Apps to Read/);
+    await setSwitch('Example Bank', true);
+
+    await pressButton('Cancel');
+
+    expect(screen.getByLabelText('Example Bank')).toBeOnTheScreen();
   });
 
   it('filters the apps by name', async () => {

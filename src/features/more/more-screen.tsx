@@ -4,6 +4,7 @@ import { getSyncState } from '../../core/changes/sync-state';
 import { countPendingImports } from '../../core/imports/pending-import-queries';
 import { APPEARANCE, APPEARANCE_TITLES } from '../../core/settings/appearance';
 import { HIDE_BALANCES } from '../../core/settings/display-settings';
+import { useBackupProblem } from '../../hooks/use-backup-problem';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useSetting } from '../../hooks/use-setting';
@@ -23,6 +24,7 @@ export function MoreScreen(): ReactElement {
   const pendingImportCount = useBudgetQuery(countPendingImports);
   const { currencyCode } = useDisplayPreferences();
   const syncProblem = useSyncProblem();
+  const backupProblem = useBackupProblem();
   const [appearance] = useSetting(APPEARANCE);
   const [areBalancesHidden, setAreBalancesHidden] = useSetting(HIDE_BALANCES);
   return (
@@ -61,10 +63,10 @@ export function MoreScreen(): ReactElement {
       </Section>
       <Section title="Your Data">
         <PageRow page="server-and-sync" value={syncProblem ? SYNC_PROBLEM_TEXTS[syncProblem.severity] : undefined} />
-        <PageRow page="backups" />
+        <PageRow page="backups" value={backupProblem ? 'Needs Attention' : undefined} />
         <ListRow
           title="Switch Budget"
-          icon={{ ios: 'folder', material: 'folder' }}
+          icon={ICONS.folder}
           value={budgetName}
           onPress={() => router.navigate('/budgets')}
         />

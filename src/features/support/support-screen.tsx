@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { DiagnosticReportScreen } from './diagnostic-report-screen';
@@ -17,7 +18,7 @@ export function SupportScreen(): ReactElement {
         <ListRow
           title="Independent of Actual"
           subtitle="The Actual Budget project doesn’t make, endorse or support this app."
-          icon={{ ios: 'info.circle', material: 'info' }}
+          icon={ICONS.info}
         />
       </Section>
       <Section title="Help">

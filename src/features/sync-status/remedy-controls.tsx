@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -6,6 +5,7 @@ import { PasswordForm } from '../../components/password-form';
 import { unlockBudget } from '../../core/runtime/unlock-budget';
 import type { SyncProblem } from '../../core/sync/get-sync-problem';
 import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useRuntime } from '../../hooks/use-runtime';
 import { Button } from '../../ui/button';
 import { RecoveryControls } from './recovery-controls';
@@ -35,7 +35,7 @@ export function RemedyControls({ remedy }: Pick<SyncProblem, 'remedy'>): ReactEl
 function UnlockForm(): ReactElement {
   const runtime = useRuntime();
   const session = useBudgetSession();
-  const { error, isPending, mutate } = useMutation({
+  const { error, isPending, mutate } = useExclusiveMutation({
     mutationFn: (keyPassword: string) => unlockBudget(runtime, session, keyPassword),
   });
   return (

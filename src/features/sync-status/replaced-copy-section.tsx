@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { describeError } from '../../core/errors/describe-error';
 import { deleteReplacedCopy, REPLACED_COPY_TIME } from '../../core/runtime/replaced-copy';
 import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useServices } from '../../hooks/use-services';
 import { useBudgetSetting } from '../../hooks/use-setting';
 import { useToday } from '../../hooks/use-today';
@@ -17,7 +17,7 @@ export function ReplacedCopySection(): ReactElement | null {
   const { dateFormat } = useDisplayPreferences();
   const today = useToday();
   const [replacedTime] = useBudgetSetting(REPLACED_COPY_TIME);
-  const deletion = useMutation({
+  const deletion = useExclusiveMutation({
     async mutationFn() {
       const isConfirmed = await controls.confirmAction({
         title: 'Delete the previous copy?',

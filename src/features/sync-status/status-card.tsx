@@ -8,7 +8,7 @@ import { RemedyControls } from './remedy-controls';
 const APPEARANCES = {
   synced: { icon: ICONS.check, tone: 'positive' },
   unsent: { icon: ICONS.sync, tone: 'accent' },
-  offline: { icon: { ios: 'wifi.slash', material: 'cloud_off' }, tone: 'accent' },
+  offline: { icon: ICONS.offline, tone: 'accent' },
   warning: { icon: ICONS.warning, tone: 'warning' },
   error: { icon: ICONS.error, tone: 'negative' },
 } satisfies Record<string, Pick<StatusSummaryProps, 'icon' | 'tone'>>;

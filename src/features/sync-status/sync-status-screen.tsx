@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ServerAccountSection } from '../../components/server-account-section';
 import { countUnsentChanges, hasWithheldMessages } from '../../core/changes/outbox';
 import { getSyncState } from '../../core/changes/sync-state';
 import { HAS_AUTOMATION_FAILED } from '../../core/runtime/run-automations';
@@ -16,6 +15,7 @@ import { Section } from '../../ui/section';
 import { formatDateAndTime } from './format-date-and-time';
 import { ReplacedCopySection } from './replaced-copy-section';
 import { ReplayReportSection } from './replay-report-section';
+import { ServerAccountSection } from './server-account-section';
 import { StatusCard } from './status-card';
 
 const WITHHELD_FOOTER = 'Some details need Actual 26.9 or later. They sync after you update your server.';

@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { toAppError } from '../../core/errors/app-error';
 import { recoverBudget, type RecoveryOptions } from '../../core/runtime/recover-budget';
 import type { DownloadProgress } from '../../core/sync/download-budget';
 import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useRuntime } from '../../hooks/use-runtime';
 
 type RecoveryRequest = Pick<RecoveryOptions, 'shouldApplyChanges' | 'keyPassword'>;
@@ -25,7 +25,7 @@ export function useBudgetRecovery(): BudgetRecovery {
   const session = useBudgetSession();
   const abortController = useRef<AbortController>(null);
   const [progress, setProgress] = useState<DownloadProgress | null>(null);
-  const { isPending, error, variables, mutate, reset } = useMutation({
+  const { isPending, error, variables, mutate, reset } = useExclusiveMutation({
     mutationFn: (request: RecoveryRequest) => {
       abortController.current = new AbortController();
       setProgress(null);

@@ -1,0 +1,31 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SignOutRow } from '../../components/sign-out-row';
+import { SERVER_PROFILE } from '../../core/runtime/server-profile';
+import { formatServerAddress } from '../../core/server/format-server-address';
+import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useSetting } from '../../hooks/use-setting';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+
+/** The open budget's server, and the ways to leave it. */
+export function ServerAccountSection(): ReactElement {
+  const router = useRouter();
+  const { serverUrl } = useBudgetSession().localBudget;
+  const [serverProfile] = useSetting(SERVER_PROFILE);
+  const serverVersion = serverProfile?.serverUrl === serverUrl ? serverProfile.serverVersion : undefined;
+  return (
+    <Section title="Server">
+      <ListRow
+        title="Address"
+        subtitle={formatServerAddress(serverUrl)}
+        icon={ICONS.server}
+        onPress={() => router.navigate('/connect')}
+      />
+      <ListRow title="Version" icon={ICONS.info} value={serverVersion ?? 'Unknown'} />
+      <ListRow title="Switch Budget" icon={ICONS.folder} onPress={() => router.navigate('/budgets')} />
+      <SignOutRow />
+    </Section>
+  );
+}

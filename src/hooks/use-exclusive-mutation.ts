@@ -1,0 +1,41 @@
+import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
+import { useCallback, useRef } from 'react';
+
+interface ExclusiveMutation<Variables> {
+  mutate: (variables: Variables) => void;
+  /** Clears the state. The next `mutate` runs even if the previous one has not settled. */
+  reset: () => void;
+  isPending: boolean;
+  error: Error | null;
+  variables: Variables | undefined;
+}
+
+/**
+ * A mutation that ignores `mutate` while it runs. A button that is disabled by `isPending` is not enough, because the
+ * second tap of a double tap can arrive before the next render.
+ */
+export function useExclusiveMutation<Result, Variables = void>(
+  options: Omit<UseMutationOptions<Result, Error, Variables>, 'onSettled'>,
+): ExclusiveMutation<Variables> {
+  const isRunningRef = useRef(false);
+  const { mutate, reset, isPending, error, variables } = useMutation({
+    ...options,
+    onSettled() {
+      isRunningRef.current = false;
+    },
+  });
+
+  function startMutation(newVariables: Variables): void {
+    if (!isRunningRef.current) {
+      isRunningRef.current = true;
+      mutate(newVariables);
+    }
+  }
+
+  const resetMutation = useCallback(() => {
+    isRunningRef.current = false;
+    reset();
+  }, [reset]);
+
+  return { mutate: startMutation, reset: resetMutation, isPending, error, variables };
+}
