@@ -50,9 +50,13 @@ export function tagTransactions(change: Change, transactionIds: string[], tagNam
 /** Deletes split lines and transfer counterparts too. The id of a split line deletes its whole split. */
 export function deleteTransactions(change: Change, transactionIds: string[]): void {
   const rows = listWholeTransactions(change.database, transactionIds).flatMap(listOwnRows);
-  const importedRows = [...rows, ...listCounterparts(change.database, rows)].filter((row) => row.importedId !== null);
+  const rowIds = new Set(rows.map((row) => row.id));
+  // A transfer with both sides among `rows` needs only their tombstones.
+  const oneSidedRows = rows.filter(({ transferId }) => transferId !== null && !rowIds.has(transferId));
+  const counterparts = listCounterparts(change.database, oneSidedRows);
+  const importedRows = [...rows, ...counterparts].filter((row) => row.importedId !== null);
   new Set(importedRows.map((row) => row.accountId)).forEach((accountId) => preventReimport(change, accountId));
-  deleteTransferCounterparts(change, rows);
+  deleteTransferCounterparts(change, oneSidedRows);
   // A tombstoned row keeps its importedId, which prevents bank sync from importing it again.
   const updates = rows.map(({ id }) => ({ id, tombstone: 1 as const }));
   change.writeRows('transactions', updates);
