@@ -1,5 +1,9 @@
 const { imul } = Math;
 
+// As signed integers, these need no conversion from floating point at each use.
+const BLOCK_FACTOR_1 = 0xcc9e2d51 | 0;
+const BLOCK_FACTOR_2 = 0x1b873593 | 0;
+
 /**
  * MurmurHash3 (x86, 32 bits, seed 0) of `byteCount` bytes at `startOffset`, as a signed integer. The `murmurhash`
  * package emulates 32-bit multiplication, which is slow without a JIT compiler.
@@ -24,6 +28,6 @@ export function calculateMurmurHash(view: DataView, startOffset: number, byteCou
 }
 
 function scrambleBlock(block: number): number {
-  const product = imul(block, 0xcc9e2d51);
-  return imul((product << 15) | (product >>> 17), 0x1b873593);
+  const product = imul(block, BLOCK_FACTOR_1);
+  return imul((product << 15) | (product >>> 17), BLOCK_FACTOR_2);
 }

@@ -1,4 +1,5 @@
 import { create, MessageSchema, SyncResponseSchema, toBinary } from '@actual-app/crdt';
+import * as fc from 'fast-check';
 import { SyncResponseReader } from './sync-response-reader';
 
 const TIMESTAMP = '2027-01-07T12:34:56.789Z-000A-0123456789abcdef';
@@ -35,6 +36,20 @@ describe('SyncResponseReader', () => {
     expect(readResponse(encodeResponse([{ timestamp: TIMESTAMP, content }])).messages).toMatchObject([message]);
   });
 
+  it('decodes any text in any field', async () => {
+    const text = fc.oneof(fc.string({ maxLength: 300, size: 'max' }), fc.string({ unit: 'grapheme' }));
+    const property = fc.property(fc.record({ dataset: text, row: text, column: text, value: text }), (message) => {
+      const envelope = { timestamp: TIMESTAMP, content: toBinary(MessageSchema, create(MessageSchema, message)) };
+
+      expect(readResponse(encodeResponse([ENVELOPE, envelope])).messages[1]).toEqual({
+        timestamp: TIMESTAMP,
+        ...message,
+      });
+    });
+
+    await fc.assert(property, { seed: 1, numRuns: 300 });
+  });
+
   it('stops at the requested message count', () => {
     expect(new SyncResponseReader(encodeResponse([ENVELOPE, ENVELOPE, ENVELOPE]), null).readMessages(2)).toHaveLength(
       2,
@@ -44,6 +59,7 @@ describe('SyncResponseReader', () => {
   it.each([
     ['an HTML page', new TextEncoder().encode('<!doctype html><title>Sign in</title>')],
     ['an empty body', new Uint8Array()],
+    ['a string that ends after its message', encodeResponse([{ ...ENVELOPE, content: Uint8Array.of(10, 5, 97) }])],
     ['a truncated body', encodeResponse([ENVELOPE]).slice(0, 60)],
   ])('rejects %s', (_title, bytes) => {
     expect(() => readResponse(bytes)).toThrow(expect.objectContaining({ code: 'unexpectedResponse' }));

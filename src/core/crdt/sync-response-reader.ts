@@ -14,13 +14,15 @@ const trieSchema = type({ 'hash?': 'number' });
 
 /** Decodes a `SyncResponse` in chunks. The server does not page, so one response can hold the whole log. */
 export class SyncResponseReader {
+  private readonly bytes: Uint8Array;
   private readonly reader: BinaryReader;
   private readonly cipher: Cipher | null;
   private trieJson: string | null = null;
 
   constructor(bytes: Uint8Array, cipher: Cipher | null) {
     // A plain view, because subarray() of a subclass such as Buffer is several times slower.
-    this.reader = new BinaryReader(new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength));
+    this.bytes = new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+    this.reader = new BinaryReader(this.bytes);
     this.cipher = cipher;
   }
 
@@ -40,7 +42,7 @@ export class SyncResponseReader {
     try {
       while (reader.pos < reader.len && messages.length < maxMessageCount) {
         const tag = reader.uint32();
-        if (tag === FIELD_1) messages.push(readEnvelope(reader, this.cipher));
+        if (tag === FIELD_1) messages.push(readEnvelope(reader, this.bytes, this.cipher));
         else if (tag === FIELD_2) this.trieJson = reader.string();
         else skipField(reader, tag);
       }
@@ -87,26 +89,45 @@ function skipField(reader: BinaryReader, tag: number): void {
   reader.skip(tag % 8, Math.floor(tag / 8));
 }
 
-function readEnvelope(reader: BinaryReader, cipher: Cipher | null): Message {
+/** `reader` reads `bytes`. */
+function readEnvelope(reader: BinaryReader, bytes: Uint8Array, cipher: Cipher | null): Message {
   const byteCount = reader.uint32();
   const endPosition = reader.pos + byteCount;
+  const asciiRange = cipher === null ? decodeAsciiRange(bytes, reader.pos, endPosition) : null;
   let timestamp = '';
   let isEncrypted = false;
-  let content = NO_BYTES;
+  let contentPosition = endPosition;
+  let contentByteCount = 0;
   while (reader.pos < endPosition) {
     const tag = reader.uint32();
-    if (tag === FIELD_1) timestamp = reader.string();
-    else if (tag === BOOLEAN_FIELD_2) isEncrypted = reader.bool();
-    else if (tag === FIELD_3) content = reader.bytes();
-    else skipField(reader, tag);
+    if (tag === FIELD_1) {
+      timestamp = readString(reader, asciiRange);
+    } else if (tag === FIELD_3) {
+      contentByteCount = reader.uint32();
+      contentPosition = reader.pos;
+      reader.pos += contentByteCount;
+    } else if (tag === BOOLEAN_FIELD_2) {
+      isEncrypted = reader.bool();
+    } else {
+      skipField(reader, tag);
+    }
   }
-  if (!isEncrypted) {
-    return decodeMessage(timestamp, content);
+  assertEndPosition(reader, endPosition);
+  if (isEncrypted) {
+    return decryptMessage(timestamp, bytes.subarray(contentPosition, contentPosition + contentByteCount), cipher);
   }
+  reader.pos = contentPosition;
+  const message = readMessage(reader, contentPosition + contentByteCount, timestamp, asciiRange);
+  reader.pos = endPosition;
+  return message;
+}
+
+function decryptMessage(timestamp: string, content: Uint8Array, cipher: Cipher | null): Message {
   if (cipher === null) {
     throw new AppError('decryptionFailed', `Message ${timestamp} is encrypted but the budget has no key`);
   }
-  return decodeMessage(timestamp, cipher.decryptBytes(decodeEncryptedData(content)));
+  const bytes = cipher.decryptBytes(decodeEncryptedData(content));
+  return readMessage(new BinaryReader(bytes), bytes.length, timestamp, decodeAsciiRange(bytes, 0, bytes.length));
 }
 
 function decodeEncryptedData(bytes: Uint8Array): EncryptedData {
@@ -122,31 +143,48 @@ function decodeEncryptedData(bytes: Uint8Array): EncryptedData {
   return data;
 }
 
-function decodeMessage(timestamp: string, bytes: Uint8Array): Message {
-  const reader = new BinaryReader(bytes);
-  // In an ASCII message, string offsets are byte offsets, so one decoder call replaces one for each field.
-  const text = textDecoder.decode(bytes);
-  const asciiText = text.length === bytes.length ? text : null;
+function readMessage(
+  reader: BinaryReader,
+  endPosition: number,
+  timestamp: string,
+  asciiRange: AsciiRange | null,
+): Message {
   const message = { timestamp, dataset: '', row: '', column: '', value: '' };
-  while (reader.pos < reader.len) {
+  while (reader.pos < endPosition) {
     const tag = reader.uint32();
-    if (tag === FIELD_1) message.dataset = readString(reader, asciiText);
-    else if (tag === FIELD_2) message.row = readString(reader, asciiText);
-    else if (tag === FIELD_3) message.column = readString(reader, asciiText);
-    else if (tag === FIELD_4) message.value = readString(reader, asciiText);
+    if (tag === FIELD_1) message.dataset = readString(reader, asciiRange);
+    else if (tag === FIELD_2) message.row = readString(reader, asciiRange);
+    else if (tag === FIELD_3) message.column = readString(reader, asciiRange);
+    else if (tag === FIELD_4) message.value = readString(reader, asciiRange);
     else skipField(reader, tag);
   }
+  assertEndPosition(reader, endPosition);
   return message;
 }
 
-function readString(reader: BinaryReader, asciiText: string | null): string {
-  if (asciiText === null) {
+function assertEndPosition({ pos, len }: BinaryReader, endPosition: number): void {
+  if (pos !== endPosition || pos > len) {
+    throw new RangeError(`The last field ends at byte ${pos}, its message at ${endPosition} and the input at ${len}`);
+  }
+}
+
+/** Bytes that decode to one character each, so that one decoder call replaces one for each field. */
+interface AsciiRange {
+  text: string;
+  startPosition: number;
+}
+
+function decodeAsciiRange(bytes: Uint8Array, startPosition: number, endPosition: number): AsciiRange | null {
+  const text = textDecoder.decode(bytes.subarray(startPosition, endPosition));
+  return text.length === endPosition - startPosition ? { text, startPosition } : null;
+}
+
+function readString(reader: BinaryReader, asciiRange: AsciiRange | null): string {
+  if (asciiRange === null) {
     return reader.string();
   }
   const byteCount = reader.uint32();
+  const startIndex = reader.pos - asciiRange.startPosition;
   reader.pos += byteCount;
-  if (reader.pos > reader.len) {
-    throw new RangeError(`A string of ${byteCount} bytes ends after its message`);
-  }
-  return asciiText.slice(reader.pos - byteCount, reader.pos);
+  return asciiRange.text.slice(startIndex, startIndex + byteCount);
 }
