@@ -12,7 +12,8 @@ interface BatchLimits {
   maxByteCount: number;
 }
 
-const PAGE_SIZE = 200;
+const FIRST_PAGE_SIZE = 2;
+const MAX_PAGE_SIZE = 200;
 const MAX_MESSAGE_COUNT = 2000;
 
 /** The timestamp, the IV and tag of an encrypted message, and the protobuf framing. */
@@ -28,9 +29,9 @@ export function readUploadBatch(listMessages: ListMessages, { after, before, max
   const batch: UploadMessage[] = [];
   let byteCount = 0;
   while (true) {
-    const page = listMessages(batch.at(-1)?.timestamp ?? after, PAGE_SIZE).filter(
-      ({ timestamp }) => timestamp < before,
-    );
+    // Pages double in size, so that little is read beyond a batch of a few large messages.
+    const pageSize = Math.min(batch.length + FIRST_PAGE_SIZE, MAX_PAGE_SIZE);
+    const page = listMessages(batch.at(-1)?.timestamp ?? after, pageSize).filter(({ timestamp }) => timestamp < before);
     for (const message of page) {
       byteCount += estimateByteCount(message);
       if (batch.length === MAX_MESSAGE_COUNT || (batch.length > 0 && byteCount > maxByteCount)) {
@@ -38,7 +39,7 @@ export function readUploadBatch(listMessages: ListMessages, { after, before, max
       }
       batch.push(message);
     }
-    if (page.length < PAGE_SIZE) {
+    if (page.length < pageSize) {
       return batch;
     }
   }
