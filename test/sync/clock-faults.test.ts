@@ -26,10 +26,14 @@ afterAll(() => oldServer.stop());
 const writeNote = ({ budget }, id, note) => runCommand(budget, (change) => change.updateRow('notes', id, { note }));
 const readNote = ({ budget }, id) => getStoredRow(budget, 'notes', id)?.note;
 
-async function openTwoClients(server, clockOffsetMs = 0) {
+async function openClient(server, clockOffsetMs = 0) {
   const remoteBudget = await uploadBudget(server);
   const proxy = await startFaultProxy(server);
-  const client = Object.assign(await openSyncClient(proxy, remoteBudget), { clockOffsetMs });
+  return { client: Object.assign(await openSyncClient(proxy, remoteBudget), { clockOffsetMs }), proxy, remoteBudget };
+}
+
+async function openTwoClients(server, clockOffsetMs = 0) {
+  const { client, proxy, remoteBudget } = await openClient(server, clockOffsetMs);
   const otherClient = await openSyncClient(server, remoteBudget);
   const uploadNote = (timestamp, row, note) =>
     exchangeMessages({ budget: otherClient.budget, connection: server.connection, key: null }, EPOCH_TIMESTAMP, [
@@ -43,7 +47,7 @@ describe.each([
   ['a year', YEAR_MS],
 ])('a device clock that is %s ahead', (_title, clockOffsetMs) => {
   it('keeps the edit queued and fails with clockDrift', async () => {
-    const { client } = await openTwoClients(currentServer, clockOffsetMs);
+    const { client } = await openClient(currentServer, clockOffsetMs);
     writeNote(client, 'a', 'Early');
 
     expect([await client.runSync(), countUnsentChanges(client.budget.database)]).toEqual(['clockDrift', 1]);
@@ -89,7 +93,7 @@ describe('a device clock that is ahead', () => {
   });
 
   it('is reported by the server when the Date header is unreadable', async () => {
-    const { client, proxy } = await openTwoClients(currentServer, 10 * MINUTE_MS);
+    const { client, proxy } = await openClient(currentServer, 10 * MINUTE_MS);
     proxy.injectFault(SYNC_PATH, FAULTS.removeDateHeader);
     await client.runSync();
     writeNote(client, 'a', 'Early');
@@ -110,7 +114,7 @@ describe('a device clock that is ahead', () => {
   });
 
   it('recovers once the clock is corrected, when the stored server time was ahead too', async () => {
-    const { client } = await openTwoClients(currentServer, 10 * MINUTE_MS);
+    const { client } = await openClient(currentServer, 10 * MINUTE_MS);
     client.budget.database.runStatement('UPDATE client_sync_state SET server_time = server_time + ?', [YEAR_MS]);
     writeNote(client, 'a', 'Early');
     await client.runSync();
@@ -120,7 +124,7 @@ describe('a device clock that is ahead', () => {
   });
 
   it('recovers without the Date header once the clock is corrected', async () => {
-    const { client, proxy } = await openTwoClients(currentServer, 10 * MINUTE_MS);
+    const { client, proxy } = await openClient(currentServer, 10 * MINUTE_MS);
     proxy.injectFault(SYNC_PATH, FAULTS.removeDateHeader);
     writeNote(client, 'a', 'Early');
     await client.runSync();
@@ -145,7 +149,7 @@ describe('a device clock that is 10 minutes behind', () => {
   });
 
   it('measures its offset', async () => {
-    const { client } = await openTwoClients(currentServer, -10 * MINUTE_MS);
+    const { client } = await openClient(currentServer, -10 * MINUTE_MS);
 
     await client.runSync();
 
@@ -155,7 +159,7 @@ describe('a device clock that is 10 minutes behind', () => {
 
 describe('a correct device clock', () => {
   it('sends an edit made long after the previous sync', async () => {
-    const { client } = await openTwoClients(currentServer);
+    const { client } = await openClient(currentServer);
     client.budget.database.runStatement('UPDATE client_sync_state SET server_time = server_time - ?', [YEAR_MS]);
     writeNote(client, 'a', 'Back online');
 

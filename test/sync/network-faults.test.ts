@@ -25,26 +25,24 @@ describe.each([
   ['answerWithBadGateway', 'serverError'],
   ['denyAccess', 'accessDenied'],
 ])('a sync with the fault %s', (faultName, expectedCode) => {
-  async function failSync() {
-    const client = await openBehindProxy();
+  let client;
+  let failure;
+
+  beforeAll(async () => {
+    client = await openBehindProxy();
     insertPayee(client.budget);
     client.proxy.injectFault(SYNC_PATH, FAULTS[faultName]);
-    return { ...client, errorCode: await client.runSync() };
-  }
+    failure = { code: await client.runSync(), unsentChangeCount: countUnsentChanges(client.budget.database) };
+    client.proxy.clearFault();
+    await client.runSync();
+  });
 
-  it(`fails with ${expectedCode} and keeps the change queued`, async () => {
-    const { budget, errorCode } = await failSync();
-
-    expect([errorCode, countUnsentChanges(budget.database)]).toEqual([expectedCode, 1]);
+  it(`fails with ${expectedCode} and keeps the change queued`, () => {
+    expect(failure).toEqual({ code: expectedCode, unsentChangeCount: 1 });
   });
 
   it('is followed by a sync that delivers the change once', async () => {
-    const { budget, proxy, runSync, listServerMessages } = await failSync();
-    proxy.clearFault();
-
-    await runSync();
-
-    expect(await listServerMessages()).toEqual(listMessages(budget));
+    expect(await client.listServerMessages()).toEqual(listMessages(client.budget));
   });
 });
 

@@ -105,27 +105,51 @@ function readTables(source) {
   return Promise.all(TABLES.map((table) => source.selectRows(`SELECT * FROM ${table} ORDER BY id`)));
 }
 
+/** Reads every result at once, because the proxy and the engine are released after the first test. */
+async function runSimulation(server, seed) {
+  const simulation = await startSimulation(server, seed);
+  const { clients, engine, createdIds, expectedNotes } = simulation;
+  const [{ budget }] = clients;
+  await runSteps(simulation);
+  const errorCodes = await syncAllDevices(simulation);
+  const notes = await engine.selectRows('SELECT id, note FROM notes');
+  return {
+    errorCodes,
+    officialTables: await readTables(engine),
+    clientTables: await Promise.all(clients.map((client) => readTables(client.budget.database))),
+    figures: await readFigures(budget, engine),
+    missingIds: createdIds.filter((id) => getStoredRow(budget, 'transactions', id) === null),
+    actualNotes: Object.fromEntries(notes.map(({ id, note }) => [id, note])),
+    expectedNotes,
+  };
+}
+
 describe.each([1, 2])('three clients and the official engine, with seed %i', (seed) => {
   // Each seed has its own server, which allows 500 requests a minute.
   const server = setUpTestServer();
+  let result;
 
-  it('converge to identical tables and lose no edit', async () => {
-    const simulation = await startSimulation(server, seed);
-    const { clients, engine, createdIds, expectedNotes } = simulation;
-    await runSteps(simulation);
+  beforeAll(async () => {
+    result = await runSimulation(server, seed);
+  });
 
-    const errorCodes = await syncAllDevices(simulation);
+  it('sync without an error once the faults end', () => {
+    expect(result.errorCodes).toEqual(Array(6).fill(null));
+  });
 
-    const [{ budget }] = clients;
-    const officialTables = await readTables(engine);
-    const notes = await engine.selectRows('SELECT id, note FROM notes');
-    const { official, client } = await readFigures(budget, engine);
-    expect(errorCodes).toEqual(Array(6).fill(null));
-    expect(await Promise.all(clients.map((each) => readTables(each.budget.database)))).toEqual(
-      Array(3).fill(officialTables),
-    );
-    expect(client.accounts).toEqual(official.accounts);
-    expect(createdIds.filter((id) => getStoredRow(budget, 'transactions', id) === null)).toEqual([]);
-    expect(Object.fromEntries(notes.map(({ id, note }) => [id, note]))).toEqual(expectedNotes);
+  it('converge to identical tables', () => {
+    expect(result.clientTables).toEqual(Array(3).fill(result.officialTables));
+  });
+
+  it('agree on the account balances', () => {
+    expect(result.figures.client.accounts).toEqual(result.figures.official.accounts);
+  });
+
+  it('lose no created transaction', () => {
+    expect(result.missingIds).toEqual([]);
+  });
+
+  it('keep the last value of each cell that only one client writes', () => {
+    expect(result.actualNotes).toEqual(result.expectedNotes);
   });
 });
