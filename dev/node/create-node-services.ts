@@ -3,17 +3,17 @@ import path from 'node:path';
 import type { CoreServices } from '../../src/core/runtime/services';
 import { APP_RETURN_ORIGIN } from '../../src/core/server/log-in-with-openid';
 import { createCryptoProvider } from '../../src/platform/create-crypto-provider';
+import { createFakeIntegrationServices } from '../fakes/create-fake-integration-services';
 import { FakeBankSyncClient } from '../fakes/fake-bank-sync-client';
 import { FakeEventSource } from '../fakes/fake-event-source';
 import { FakeLocationProvider } from '../fakes/fake-location-provider';
 import { FakeNotificationScheduler } from '../fakes/fake-notification-scheduler';
 import { FakeWalletSource } from '../fakes/fake-wallet-source';
 import { MemoryStore } from '../fakes/memory-store';
-import { createNodeFileSystem } from './create-node-file-system';
-import { nodeHttpClient } from './node-http-client';
 import { createNodeBackupServices } from './create-node-backup-services';
-import { createFakeIntegrationServices } from '../fakes/create-fake-integration-services';
+import { createNodeFileSystem } from './create-node-file-system';
 import { createNodeSupportServices } from './create-node-support-services';
+import { nodeHttpClient } from './node-http-client';
 import { openNodeSqliteConnection } from './open-node-sqlite-connection';
 
 export interface NodeServices extends CoreServices {

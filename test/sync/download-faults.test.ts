@@ -1,5 +1,5 @@
 import BetterSqlite3 from 'better-sqlite3';
-import { cpSync, globSync } from 'node:fs';
+import { cpSync, globSync, writeFileSync } from 'node:fs';
 import { createNodeServices } from '../../dev/node/create-node-services';
 import { getSyncState } from '../../src/core/changes/sync-state';
 import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets';
@@ -140,6 +140,16 @@ describe('a first sync', () => {
     expect(listMessages(budget)).toHaveLength(2000);
   });
 
+  it('leaves no message in the unflushed write-ahead log', async () => {
+    const { runtime, directory } = await createPhoneBehindProxy();
+    const copyPath = `${createTestDirectory()}/db.sqlite`;
+
+    const { localBudget } = await openRemoteBudget(runtime, budgetWithLog);
+
+    cpSync(`${directory}/${localBudget.directory}/db.sqlite`, copyPath);
+    expect(new BetterSqlite3(copyPath).prepare('SELECT count(*) FROM messages_crdt').pluck().get()).toBe(2000);
+  });
+
   it('reports progress after each 750 messages', async () => {
     const { runtime } = await createPhoneBehindProxy();
     const fractions = [];
@@ -163,6 +173,15 @@ describe('a first sync', () => {
     const { budget } = await openRemoteBudget(runtime, budgetWithLog);
 
     expect([listMessages(budget).length, proxy.listRequests(DOWNLOAD_PATH).length]).toEqual([2000, 1]);
+  });
+
+  it('starts again when the interrupted copy is unreadable', async () => {
+    const { runtime, directory, listFiles } = await interruptFirstSync(budgetWithLog);
+    writeFileSync(`${directory}/${listFiles()[0]}`, 'Not SQLite. '.repeat(100));
+
+    const { budget } = await openRemoteBudget(runtime, budgetWithLog);
+
+    expect(listMessages(budget)).toHaveLength(2000);
   });
 
   it('starts from the new snapshot when the budget was reset after the interruption', async () => {

@@ -1,8 +1,8 @@
 import type { Database } from '../database/database';
 import { VALUE_LIST_SQL, type SqlCondition } from '../database/sql-condition';
 import { toStoredMonth } from '../dates/month';
-import { invalidateAllMonthInputs, invalidateMonthInputs, updateCachedSums } from './month-inputs';
-import { addToStoredSums } from './stored-sums';
+import { invalidateAllMonthInputs, invalidateMonthInputs } from './month-inputs';
+import { maintainStoredSums } from './stored-sums';
 import type { CellsByRow } from './write-cells';
 
 /** The columns of `transactions` that the sums depend on. */
@@ -28,9 +28,9 @@ export function maintainDerivedData(
   const rowIds = [...cellsByRow.keys()];
   switch (table) {
     case 'transactions':
-      return replaceSums(database, filterByTransactions(database, cellsByRow), writeRows);
+      return maintainStoredSums(database, filterByTransactions(database, cellsByRow), writeRows);
     case 'accounts':
-      return replaceSums(database, filterByReclassifiedAccounts(database, cellsByRow), writeRows);
+      return maintainStoredSums(database, filterByReclassifiedAccounts(database, cellsByRow), writeRows);
     case 'zero_budgets':
     case 'reflect_budgets':
       // A message can move a row to another month.
@@ -46,12 +46,6 @@ export function maintainDerivedData(
     default:
       return writeRows();
   }
-}
-
-function replaceSums(database: Database, filter: SqlCondition, writeRows: () => void): void {
-  updateCachedSums(database, addToStoredSums(database, filter, -1));
-  writeRows();
-  updateCachedSums(database, addToStoredSums(database, filter, 1));
 }
 
 /** Includes split children, because a child is live only while its parent is. */

@@ -2,7 +2,6 @@ import type { Database } from '../database/database';
 import type { SyncedTables } from '../database/synced-tables';
 import { fromStoredMonth, toStoredMonth, type Month } from '../dates/month';
 import type { Amount } from '../money/amount';
-import type { CategorySum } from './stored-sums';
 
 export type BudgetTableName = 'zero_budgets' | 'reflect_budgets';
 
@@ -16,10 +15,17 @@ export interface MonthInputs {
   buffered: Amount;
 }
 
+interface CategorySum {
+  month: Month;
+  /** Not resolved through `category_mapping`. */
+  categoryId: string;
+  amount: Amount;
+}
+
 interface CachedMonth {
   budgetRows: Omit<MonthInputs, 'spent'>;
   /** A copy of the month's `client_category_sums`, by unmapped category id. */
-  sums: Record<string, Amount>;
+  sums: Map<string, Amount>;
   /** Built from the other two fields on the first read after they change. */
   inputs: MonthInputs | null;
 }
@@ -39,13 +45,17 @@ export function getMonthInputs(database: Database, budgetTable: BudgetTableName,
   return cachedMonth.inputs;
 }
 
+export function hasCachedMonths(database: Database): boolean {
+  return database.getCache(createMonthCache).size > 0;
+}
+
 /** Copies changed rows of `client_category_sums` into the cache, which is cheaper than loading their months again. */
 export function updateCachedSums(database: Database, rows: readonly CategorySum[]): void {
   const cache = database.getCache(createMonthCache);
   for (const { month, categoryId, amount } of rows) {
     const cachedMonth = cache.get(month);
     if (cachedMonth !== undefined) {
-      cachedMonth.sums[categoryId] = amount;
+      cachedMonth.sums.set(categoryId, amount);
       cachedMonth.inputs = null;
     }
   }
@@ -62,19 +72,20 @@ export function invalidateAllMonthInputs(database: Database): void {
 }
 
 /** The sum of a deleted category counts towards the category that took over its transactions. */
-function mapCategorySums(database: Database, sums: Record<string, Amount>): Record<string, Amount> {
+function mapCategorySums(database: Database, sums: Map<string, Amount>): Record<string, Amount> {
   const targetIds = database.getCache(createMappingCache);
   if (targetIds.size === 0) {
     const rows = database.selectRows<SyncedTables['category_mapping']>('SELECT id, transferId FROM category_mapping');
     rows.forEach(({ id, transferId }) => targetIds.set(id, transferId));
   }
-  const spent: Record<string, Amount> = {};
-  for (const categoryId in sums) {
+  // Without a prototype the object is a hash table, so the engine creates no hidden class for each month's set of keys.
+  const spent: Record<string, Amount> = Object.create(null);
+  sums.forEach((amount, categoryId) => {
     const targetId = targetIds.get(categoryId);
     if (targetId) {
-      spent[targetId] = (spent[targetId] ?? 0) + (sums[categoryId] ?? 0);
+      spent[targetId] = (spent[targetId] ?? 0) + amount;
     }
-  }
+  });
   return spent;
 }
 
@@ -82,7 +93,8 @@ function mapCategorySums(database: Database, sums: Record<string, Amount>): Reco
 function loadMonth(database: Database, budgetTable: BudgetTableName, month: Month): CachedMonth {
   const row = database.selectRow<{ json: string }>(
     `SELECT json_object(
-       'sums', json((SELECT json_group_object(category_id, amount) FROM client_category_sums WHERE month = ?)),
+       'sums', json((
+         SELECT json_group_array(json_array(category_id, amount)) FROM client_category_sums WHERE month = ?)),
        'budgeted', json_group_object(category, IFNULL(amount, 0) + 0),
        'carryover', json_group_object(category, 1) FILTER (WHERE carryover = 1),
        'buffered', IFNULL((SELECT buffered + 0 FROM zero_budget_months WHERE id = ?), 0)
@@ -92,5 +104,5 @@ function loadMonth(database: Database, budgetTable: BudgetTableName, month: Mont
     [toStoredMonth(month), month, toStoredMonth(month)],
   );
   const { sums, ...budgetRows } = JSON.parse(row?.json ?? '{}');
-  return { budgetRows: { ...budgetRows, budgetTable }, sums, inputs: null };
+  return { budgetRows: { ...budgetRows, budgetTable }, sums: new Map(sums), inputs: null };
 }

@@ -25,7 +25,7 @@ export function toggleTrieTimestamps(database: Database, timestamps: readonly Ti
 
 /** Merges one chunk of pending hashes. Returns the trie once it covers the whole log, and null until then. */
 export function mergePendingHashes(database: Database): TrieNode | null {
-  return database.runTransaction(() => {
+  return database.runUnflushedTransaction(() => {
     const row = database.selectRow<{ clock: string | null }>('SELECT clock FROM messages_clock WHERE id = 1');
     const clock = parseJson(row?.clock ?? null, storedClockSchema) ?? { timestamp: EPOCH_TIMESTAMP, merkle: {} };
     const minuteHashes = database.selectRows<MinuteHash>(
@@ -58,10 +58,8 @@ export async function rebuildTrie(database: Database, signal?: AbortSignal): Pro
       `SELECT id, timestamp FROM messages_crdt WHERE id > ? AND id <= ? ORDER BY id LIMIT ${CHUNK_SIZE}`,
       [previousId, lastId],
     );
-    toggleTrieTimestamps(
-      database,
-      rows.map((row) => row.timestamp),
-    );
+    const timestamps = rows.map((row) => row.timestamp);
+    database.runUnflushedTransaction(() => toggleTrieTimestamps(database, timestamps));
     previousId = rows.at(-1)?.id ?? lastId;
     await yieldToEventLoop(signal);
   }

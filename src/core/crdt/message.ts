@@ -33,8 +33,11 @@ export function deserializeValue(serializedValue: string): SqlValue | undefined 
       return null;
     case 'S':
       return serializedValue.slice(2);
-    case 'N':
-      return parseFloat(serializedValue.slice(2));
+    case 'N': {
+      // Infinite amounts can add up to NaN, which a stored sum cannot hold.
+      const value = parseFloat(serializedValue.slice(2));
+      return Number.isFinite(value) ? value : null;
+    }
     default:
       return undefined;
   }

@@ -3,18 +3,24 @@ import type { SqliteConnection, SqliteStatement, SqlValue } from './sqlite-conne
 
 const MAX_CACHED_STATEMENTS = 200;
 
+/** A passive checkpoint blocks neither readers nor writers. */
+export const CHECKPOINT_SQL = 'PRAGMA wal_checkpoint(PASSIVE)';
+
 /** A Kysely query, or SQL text whose parameters are passed separately. */
 type Query<Row> = Compilable<Row> | string;
 
 /** Synchronous access to one budget file. A synchronous transaction cannot interleave with another write. */
 export class Database {
   private readonly connection: SqliteConnection;
+  private readonly openSecondConnection?: () => Promise<SqliteConnection>;
   private readonly statements = new Map<string, SqliteStatement>();
   private readonly caches = new Map<(database: Database) => unknown, unknown>();
   private isInTransaction = false;
 
-  constructor(connection: SqliteConnection) {
+  /** `openSecondConnection` opens the same file. Without it, `runCheckpoint` does nothing. */
+  constructor(connection: SqliteConnection, openSecondConnection?: () => Promise<SqliteConnection>) {
     this.connection = connection;
+    this.openSecondConnection = openSecondConnection;
   }
 
   selectRows<Row>(query: Query<Row>, parameters: readonly SqlValue[] = []): Row[] {
@@ -59,7 +65,7 @@ export class Database {
 
   /**
    * Like `runTransaction`, but neither waits for the disk nor starts a checkpoint. A power loss can undo it, so it is
-   * not for edits. Call `runCheckpoint` during a long series.
+   * not for edits. Call `runCheckpoint` afterwards, so that the write-ahead log stops growing.
    */
   runUnflushedTransaction<Result>(callback: () => Result): Result {
     this.connection.runScript('PRAGMA synchronous = NORMAL; PRAGMA wal_autocheckpoint = 0');
@@ -70,9 +76,22 @@ export class Database {
     }
   }
 
-  /** Moves the write-ahead log into the file, so that the log stops growing. */
-  runCheckpoint(): void {
-    this.connection.runScript('PRAGMA wal_checkpoint');
+  /**
+   * Moves the write-ahead log into the file and flushes both, unless fewer than `minPageCount` pages are pending. It
+   * runs off the JavaScript thread on a second connection, so reads and edits continue meanwhile.
+   */
+  async runCheckpoint(minPageCount = 1): Promise<void> {
+    const pageCounts = this.selectRow<{ log: number; checkpointed: number }>('PRAGMA wal_checkpoint(NOOP)');
+    const pendingPageCount = pageCounts === null ? 0 : pageCounts.log - pageCounts.checkpointed;
+    if (pendingPageCount < minPageCount || this.openSecondConnection === undefined) {
+      return;
+    }
+    const connection = await this.openSecondConnection();
+    try {
+      await connection.runScriptAsync(CHECKPOINT_SQL);
+    } finally {
+      connection.close();
+    }
   }
 
   /** Returns this database's instance of an in-memory cache. A rollback or a schema change discards it. */

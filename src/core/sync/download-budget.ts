@@ -1,7 +1,9 @@
 import type { Budget } from '../changes/budget';
 import { getSyncState } from '../changes/sync-state';
 import { toAppError, type ErrorCode } from '../errors/app-error';
+import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { downloadSnapshot, fetchSnapshotInfo, type SnapshotRequest } from './download-snapshot';
+import type { SyncContext } from './exchange-messages';
 import { openBudgetDirectory } from './open-budget-directory';
 import { hasStoredSnapshot, storeSnapshot, type DownloadServices } from './store-snapshot';
 import { syncBudget } from './sync-budget';
@@ -38,14 +40,10 @@ export async function downloadBudget(services: DownloadServices, request: Downlo
     onProgress?.({ step: 'download', fraction: 0 });
     budget = (await openInterruptedDownload(services, request)) ?? (await openNewSnapshot(services, request));
     onProgress?.({ step: 'sync', fraction: 0 });
-    await syncBudget({ ...request, budget, onProgress: (fraction) => onProgress?.({ step: 'sync', fraction }) });
+    await runFirstSync({ ...request, budget, onProgress: (fraction) => onProgress?.({ step: 'sync', fraction }) });
     return budget;
   } catch (error) {
     const { code } = toAppError(error);
-    // This copy has every message that the server returns, and another download would end the same way.
-    if (budget !== null && code === 'outOfSync') {
-      return budget;
-    }
     budget?.database.close();
     if (!RESUMABLE_ERROR_CODES.includes(code) || !(await hasStoredSnapshot(fileSystem, directory))) {
       await fileSystem.deleteDirectory(directory);
@@ -54,17 +52,36 @@ export async function downloadBudget(services: DownloadServices, request: Downlo
   }
 }
 
-/** Returns null when there is nothing to resume, or when the budget has been reset since. */
+async function runFirstSync(context: SyncContext): Promise<void> {
+  try {
+    await syncBudget(context);
+  } catch (error) {
+    // This copy has every message that the server returns, and another download would end the same way.
+    if (toAppError(error).code !== 'outOfSync') {
+      throw error;
+    }
+  }
+  // A sync does not flush its commits. Once the caller registers the copy, a power loss must not undo any of them.
+  await context.budget.database.runCheckpoint();
+  await yieldToEventLoop(context.signal);
+}
+
+/** Returns null when there is no readable copy to resume, or when the budget has been reset since. */
 async function openInterruptedDownload(services: DownloadServices, request: DownloadRequest): Promise<Budget | null> {
   if (!(await hasStoredSnapshot(services.fileSystem, request.directory))) {
     return null;
   }
   const { groupId } = await fetchSnapshotInfo(request);
-  const budget = await openBudgetDirectory(services, request.directory);
-  if (getSyncState(budget.database).groupId === groupId) {
-    return budget;
+  let budget: Budget | undefined;
+  try {
+    budget = await openBudgetDirectory(services, request.directory);
+    if (getSyncState(budget.database).groupId === groupId) {
+      return budget;
+    }
+  } catch {
+    // The copy has no edits, so a new snapshot replaces it without loss.
   }
-  budget.database.close();
+  budget?.database.close();
   return null;
 }
 

@@ -25,7 +25,9 @@ export interface SyncContext {
 }
 
 const APPLY_CHUNK_SIZE = 750;
-const CHUNKS_PER_CHECKPOINT = 5;
+
+/** 16 MB. Most chunks rewrite the same index pages, which one checkpoint copies only once. */
+const CHECKPOINT_PAGE_COUNT = 4000;
 
 /** About 1.4 million encrypted messages. The server does not page, so the whole response is in memory. */
 const MAX_RESPONSE_BYTE_COUNT = 250_000_000;
@@ -55,7 +57,8 @@ export async function exchangeMessages(
     await applyResponse(context, reader, getFutureBoundary(serverTime ?? requestTime));
     // Only a response that decodes completely is an acknowledgement. A proxy can answer 200 with its own page.
     const serverTrie = reader.getServerTrie();
-    database.runTransaction(() => {
+    // If a power loss undoes this, the messages are sent again and the server ignores them.
+    database.runUnflushedTransaction(() => {
       removeFromOutbox(database, messages);
       updateSyncState(database, { server_time: serverTime, clock_offset_ms: clockOffsetMs });
     });
@@ -81,7 +84,7 @@ async function applyResponse(
   reader: SyncResponseReader,
   futureBoundary: Timestamp,
 ): Promise<void> {
-  for (let chunkNumber = 1; !reader.isFinished; chunkNumber += 1) {
+  while (!reader.isFinished) {
     const messages = reader.readMessages(APPLY_CHUNK_SIZE);
     const lastMessage = messages.at(-1);
     if (lastMessage === undefined) {
@@ -100,9 +103,6 @@ async function applyResponse(
     });
     onProgress?.(reader.progress);
     await yieldToEventLoop(signal);
-    if (chunkNumber % CHUNKS_PER_CHECKPOINT === 0) {
-      database.runCheckpoint();
-      await yieldToEventLoop(signal);
-    }
+    await database.runCheckpoint(CHECKPOINT_PAGE_COUNT);
   }
 }

@@ -2,7 +2,7 @@ import { createBudget, type Budget, type BudgetServices } from '../changes/budge
 import type { Database } from '../database/database';
 import { migrateClientSchema } from '../database/migrate-client-schema';
 import { openDatabase } from '../database/open-database';
-import type { OpenSqliteConnection } from '../database/sqlite-connection';
+import type { OpenSqliteConnection, SqliteConnection } from '../database/sqlite-connection';
 import { migrateActualSchema } from './migrate-actual-schema';
 
 export const DATABASE_FILE_NAME = 'db.sqlite';
@@ -11,7 +11,7 @@ export interface StorageServices extends BudgetServices {
   openSqliteConnection: OpenSqliteConnection;
 }
 
-function migrateSchemas(database: Database): void {
+export function migrateSchemas(database: Database): void {
   migrateClientSchema(database);
   migrateActualSchema(database);
 }
@@ -21,6 +21,7 @@ export async function openBudgetDirectory(
   directory: string,
   prepareDatabase: (database: Database) => void = migrateSchemas,
 ): Promise<Budget> {
-  const connection = await services.openSqliteConnection(`${directory}/${DATABASE_FILE_NAME}`);
-  return createBudget(openDatabase(connection, prepareDatabase), services);
+  const openConnection = (): Promise<SqliteConnection> =>
+    services.openSqliteConnection(`${directory}/${DATABASE_FILE_NAME}`);
+  return createBudget(openDatabase(await openConnection(), prepareDatabase, openConnection), services);
 }

@@ -35,7 +35,6 @@ export async function storeSnapshot(
   try {
     const connection = await services.openSqliteConnection(`${directory}/${DATABASE_FILE_NAME}`);
     await prepareSnapshotAsync(connection, identity, cryptoProvider, signal);
-    // Opening sets the journal mode, which flushes the file before the archive's deletion marks it as complete.
     budget = await openBudgetDirectory(services, directory);
     await fileSystem.deleteFile(zipPath);
     return budget;

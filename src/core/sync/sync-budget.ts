@@ -17,6 +17,9 @@ import { getUploadBoundary } from './server-clock';
 const MAX_BATCH_BYTE_COUNT = 500_000;
 const MAX_REPAIR_COUNT = 100;
 
+/** Half of the size at which the commit of an edit would run the checkpoint on the JavaScript thread. */
+const FINAL_CHECKPOINT_PAGE_COUNT = 500;
+
 interface SyncRun extends SyncContext {
   /** Lowered each time the server or a proxy refuses a request as too large. */
   maxBatchByteCount: number;
@@ -57,11 +60,14 @@ export async function syncBudget(context: SyncContext): Promise<void> {
   if (result.hasFutureMessages) {
     throw new AppError('clockDrift', `Unsent messages are dated after ${getUploadBoundary(budget)}`);
   }
-  updateSyncState(database, {
-    cursor: getLatestTimestamp(database, getUploadBoundary(budget)),
-    last_synced_at: budget.clock.getCurrentTime(),
-  });
+  database.runUnflushedTransaction(() =>
+    updateSyncState(database, {
+      cursor: getLatestTimestamp(database, getUploadBoundary(budget)),
+      last_synced_at: budget.clock.getCurrentTime(),
+    }),
+  );
   notifyCommit(budget, 'sync');
+  await database.runCheckpoint(FINAL_CHECKPOINT_PAGE_COUNT);
 }
 
 /** Exchanges messages until none can be sent. `divergence` is the timestamp from which the tries then differ. */
