@@ -6,9 +6,10 @@ import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets';
 import { openRemoteBudget } from '../../src/core/runtime/open-budget';
 import { downloadFile, fetchFileInfo } from '../../src/core/server/file-requests';
 import { sendServerRequest } from '../../src/core/server/send-server-request';
+import { insertAccount, insertTransaction, readAccount } from '../support/builders';
 import { insertNotes, openSyncClient } from '../support/open-sync-client';
 import { createResponseFault, DOWNLOAD_PATH, FAULTS, startFaultProxy, SYNC_PATH } from '../support/start-fault-proxy';
-import { listMessages } from '../support/test-budget';
+import { createTestBudget, listMessages } from '../support/test-budget';
 import { createTestDirectory } from '../support/test-paths';
 import { createSignedInRuntime, createTestRuntime, setUpTestServer, uploadBudget } from '../support/test-server';
 
@@ -107,6 +108,15 @@ describe('a download', () => {
     expect(listFiles().filter((filePath) => !filePath.includes('db.sqlite'))).toEqual([]);
   });
 
+  it('has every index of the storage format', async () => {
+    const listIndexes = ({ database }) =>
+      database.selectRows("SELECT sql FROM sqlite_master WHERE type = 'index' ORDER BY name");
+
+    const { budget } = await openSyncClient(server, await uploadBudget(server));
+
+    expect(listIndexes(budget)).toEqual(listIndexes(createTestBudget()));
+  });
+
   it('starts again when the budget is reset meanwhile', async () => {
     const { proxy, runtime } = await createPhoneBehindProxy();
     const remoteBudget = await uploadBudget(server);
@@ -195,7 +205,8 @@ describe('a first sync', () => {
     expect(getSyncState(budget.database).groupId).toBe(groupId);
   });
 
-  it('requests only the remaining messages after the app was killed', async () => {
+  /** Returns a phone whose app was killed after the last chunk for which `isKillPoint(fraction)` is true. */
+  async function killFirstSync(remoteBudget, isKillPoint) {
     const { runtime, directory, proxy } = await createPhoneBehindProxy();
     const killedDirectory = createTestDirectory();
     const killedServices = { ...createNodeServices(killedDirectory), secureStore: runtime.services.secureStore };
@@ -204,16 +215,34 @@ describe('a first sync', () => {
       cpSync(directory, killedDirectory, { recursive: true });
       runtime.services.keyValueStore.values.forEach((value, key) => killedServices.keyValueStore.setItem(key, value));
     };
-    const { budget, syncScheduler } = await openRemoteBudget(runtime, budgetWithLog, {
-      onProgress: ({ step, fraction }) => step === 'sync' && Math.round(fraction * 4) === 3 && copyStorage(),
+    const { syncScheduler } = await openRemoteBudget(runtime, remoteBudget, {
+      onProgress: ({ step, fraction }) => step === 'sync' && isKillPoint(fraction) && copyStorage(),
     });
     await syncScheduler.stop();
+    return { runtime: createTestRuntime(killedServices), proxy };
+  }
+
+  it('requests only the remaining messages after the app was killed', async () => {
+    const { runtime, proxy } = await killFirstSync(budgetWithLog, (fraction) => fraction < 0.8);
     const recordRequest = jest.fn(FAULTS.cutBeforeServer);
     proxy.injectFault(SYNC_PATH, recordRequest, 1);
 
-    const resumedSession = await openRemoteBudget(createTestRuntime(killedServices), budgetWithLog);
+    const { budget } = await openRemoteBudget(runtime, budgetWithLog);
 
     expect(recordRequest.mock.calls[0][0].body.toString()).toContain(listMessages(budget)[1499].timestamp);
-    expect(listMessages(resumedSession.budget)).toHaveLength(2000);
+    expect(listMessages(budget)).toHaveLength(2000);
+  });
+
+  it('counts the transactions that it had applied before the app was killed', async () => {
+    const remoteBudget = await uploadBudget(server);
+    const client = await openSyncClient(server, remoteBudget);
+    const accountId = insertAccount(client.budget);
+    insertTransaction(client.budget, { amount: -1850 });
+    await client.runSync();
+    const { runtime } = await killFirstSync(remoteBudget, (fraction) => fraction > 0);
+
+    const { budget } = await openRemoteBudget(runtime, remoteBudget);
+
+    expect(readAccount(budget, accountId).balance).toBe(-1850);
   });
 });

@@ -89,20 +89,23 @@ function mapCategorySums(database: Database, sums: Map<string, Amount>): Record<
   return spent;
 }
 
-/** SQLite builds one JSON value, which is much cheaper to transfer than one row for each category. */
+/** SQLite builds JSON values, which are much cheaper to transfer than one row for each category. */
 function loadMonth(database: Database, budgetTable: BudgetTableName, month: Month): CachedMonth {
-  const row = database.selectRow<{ json: string }>(
-    `SELECT json_object(
-       'sums', json((
-         SELECT json_group_array(json_array(category_id, amount)) FROM client_category_sums WHERE month = ?)),
-       'budgeted', json_group_object(category, IFNULL(amount, 0) + 0),
-       'carryover', json_group_object(category, 1) FILTER (WHERE carryover = 1),
-       'buffered', IFNULL((SELECT buffered + 0 FROM zero_budget_months WHERE id = ?), 0)
-     ) AS json
+  const row = database.selectRow<{ sumsJson: string; budgetRowsJson: string }>(
+    `SELECT
+       (SELECT json_group_array(json_array(category_id, amount)) FROM client_category_sums WHERE month = ?) AS sumsJson,
+       json_object(
+         'budgeted', json_group_object(category, IFNULL(amount, 0) + 0),
+         'carryover', json_group_object(category, 1) FILTER (WHERE carryover = 1),
+         'buffered', IFNULL((SELECT buffered + 0 FROM zero_budget_months WHERE id = ?), 0)
+       ) AS budgetRowsJson
      FROM ${budgetTable}
      WHERE month = ? AND category IS NOT NULL`,
     [toStoredMonth(month), month, toStoredMonth(month)],
   );
-  const { sums, ...budgetRows } = JSON.parse(row?.json ?? '{}');
-  return { budgetRows: { ...budgetRows, budgetTable }, sums: new Map(sums), inputs: null };
+  return {
+    budgetRows: { ...JSON.parse(row?.budgetRowsJson ?? '{}'), budgetTable },
+    sums: new Map(JSON.parse(row?.sumsJson ?? '[]')),
+    inputs: null,
+  };
 }

@@ -26,7 +26,7 @@ function buildAccountSumsSql(sign: Sign, clausesSql: string): string {
 }
 
 /** Neither insert sorts the transactions: the first reads them in index order, and the second adds them one by one. */
-export const REBUILD_STORED_SUMS_SQL = `
+const REBUILD_STORED_SUMS_SQL = `
   DELETE FROM client_account_sums;
   DELETE FROM client_category_sums;
   ${buildAccountSumsSql(1, 'GROUP BY accountId')};
@@ -38,8 +38,24 @@ export function rebuildStoredSums(database: Database): void {
   database.runScript(REBUILD_STORED_SUMS_SQL);
 }
 
+const createDeferralState = (): { isDeferred: boolean } => ({ isDeferred: false });
+
+/**
+ * Runs `writeRows` without maintaining the sums, and then rebuilds them off the JavaScript thread. Nothing else may use
+ * `database` meanwhile, and after a failure its sums are invalid.
+ */
+export async function deferStoredSums(database: Database, writeRows: () => Promise<void>): Promise<void> {
+  const state = database.getCache(createDeferralState);
+  state.isDeferred = true;
+  await writeRows().finally(() => (state.isDeferred = false));
+  await database.runUnflushedScriptAsync(REBUILD_STORED_SUMS_SQL);
+}
+
 /** Runs `writeRows` and updates the sums. `filter` selects the rows of `client_live_transactions` that it affects. */
 export function maintainStoredSums(database: Database, filter: SqlCondition, writeRows: () => void): void {
+  if (database.getCache(createDeferralState).isDeferred) {
+    return writeRows();
+  }
   const previousRows = database.selectRow<{ hasInexactAmount: Flag }>(
     `SELECT max(typeof(amount) = 'real' OR abs(amount + 0.0) > ${MAX_EXACT_AMOUNT}) AS hasInexactAmount
      FROM client_live_transactions WHERE ${filter.sql} HAVING count(*) > 0`,

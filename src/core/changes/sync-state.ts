@@ -1,7 +1,6 @@
 import type { Timestamp } from '../crdt/timestamp';
 import type { ClientTables } from '../database/client-tables';
 import type { Database } from '../database/database';
-import { queryBuilder } from '../database/query-builder';
 
 export interface SyncState {
   /** Identifies the budget permanently. */
@@ -34,5 +33,6 @@ export function getSyncState(database: Database): SyncState {
 }
 
 export function updateSyncState(database: Database, values: Partial<ClientTables['client_sync_state']>): void {
-  database.runStatement(queryBuilder.updateTable('client_sync_state').set(values));
+  const assignments = Object.keys(values).map((column) => `${column} = ?`);
+  database.runStatement(`UPDATE client_sync_state SET ${assignments.join()}`, Object.values(values));
 }

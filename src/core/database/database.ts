@@ -2,6 +2,8 @@ import type { Compilable } from 'kysely';
 import type { SqliteConnection, SqliteStatement, SqlValue } from './sqlite-connection';
 
 const MAX_CACHED_STATEMENTS = 200;
+const UNFLUSHED_COMMITS_SQL = 'PRAGMA synchronous = NORMAL; PRAGMA wal_autocheckpoint = 0';
+const FLUSHED_COMMITS_SQL = 'PRAGMA synchronous = FULL; PRAGMA wal_autocheckpoint = 1000';
 
 /** A passive checkpoint blocks neither readers nor writers. */
 export const CHECKPOINT_SQL = 'PRAGMA wal_checkpoint(PASSIVE)';
@@ -68,11 +70,21 @@ export class Database {
    * not for edits. Call `runCheckpoint` afterwards, so that the write-ahead log stops growing.
    */
   runUnflushedTransaction<Result>(callback: () => Result): Result {
-    this.connection.runScript('PRAGMA synchronous = NORMAL; PRAGMA wal_autocheckpoint = 0');
+    this.connection.runScript(UNFLUSHED_COMMITS_SQL);
     try {
       return this.runTransaction(callback);
     } finally {
-      this.connection.runScript('PRAGMA synchronous = FULL; PRAGMA wal_autocheckpoint = 1000');
+      this.connection.runScript(FLUSHED_COMMITS_SQL);
+    }
+  }
+
+  /** An unflushed `runScript` off the JavaScript thread. Nothing else may use the database until the promise settles. */
+  async runUnflushedScriptAsync(sql: string): Promise<void> {
+    this.runScript(UNFLUSHED_COMMITS_SQL);
+    try {
+      await this.connection.runScriptAsync(sql);
+    } finally {
+      this.runScript(FLUSHED_COMMITS_SQL);
     }
   }
 

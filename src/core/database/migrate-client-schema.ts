@@ -1,7 +1,7 @@
 import { AppError } from '../errors/app-error';
 import type { Database } from './database';
 
-/** Part of the first migration. A download builds these ahead of it, one at a time. */
+/** Part of the first migration. A download builds these after its first sync instead. */
 export const TRANSACTION_INDEX_STATEMENTS = [
   'client_transactions_by_account ON transactions (acct, date DESC)',
   'client_transactions_by_payee ON transactions (description, date DESC)',
@@ -133,7 +133,7 @@ const CLIENT_MIGRATIONS = [
 ];
 
 /** Creates or upgrades the `client_` tables. Their version is independent of Actual's migrations. */
-export function migrateClientSchema(database: Database): void {
+export function migrateClientSchema(database: Database, { omitsTransactionIndexes = false } = {}): void {
   database.runScript('CREATE TABLE IF NOT EXISTS client_migrations (version INTEGER PRIMARY KEY)');
   const storedVersion = database.selectRows('SELECT version FROM client_migrations').length;
   if (storedVersion > CLIENT_MIGRATIONS.length) {
@@ -141,7 +141,7 @@ export function migrateClientSchema(database: Database): void {
   }
   CLIENT_MIGRATIONS.slice(storedVersion).forEach((script, index) => {
     database.runTransaction(() => {
-      database.runScript(script);
+      database.runScript(omitsTransactionIndexes ? script.replace(TRANSACTION_INDEX_STATEMENTS.join(';'), '') : script);
       database.runStatement('INSERT INTO client_migrations (version) VALUES (?)', [storedVersion + index + 1]);
     });
   });

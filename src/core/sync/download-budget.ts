@@ -1,12 +1,10 @@
 import type { Budget } from '../changes/budget';
 import { getSyncState } from '../changes/sync-state';
-import { toAppError, type ErrorCode } from '../errors/app-error';
-import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
+import { AppError, toAppError, type ErrorCode } from '../errors/app-error';
 import { downloadSnapshot, fetchSnapshotInfo, type SnapshotRequest } from './download-snapshot';
-import type { SyncContext } from './exchange-messages';
 import { openBudgetDirectory } from './open-budget-directory';
+import { runFirstSync } from './run-first-sync';
 import { hasStoredSnapshot, storeSnapshot, type DownloadServices } from './store-snapshot';
-import { syncBudget } from './sync-budget';
 
 export interface DownloadProgress {
   step: 'download' | 'unpack' | 'sync';
@@ -28,6 +26,9 @@ const RESUMABLE_ERROR_CODES: ErrorCode[] = [
   'unexpectedResponse',
 ];
 
+/** How SQLite reports a file that is damaged, or is not a budget. The drivers have no error codes in common. */
+const INVALID_DATABASE_PATTERN = /not a database|malformed|no such (table|column)/;
+
 /**
  * Downloads the snapshot and syncs it. The snapshot alone can be weeks old, so it is never returned unsynced. When the
  * connection fails during that sync, the directory stays for the next attempt. Any other failure deletes it.
@@ -48,22 +49,10 @@ export async function downloadBudget(services: DownloadServices, request: Downlo
     if (!RESUMABLE_ERROR_CODES.includes(code) || !(await hasStoredSnapshot(fileSystem, directory))) {
       await fileSystem.deleteDirectory(directory);
     }
-    throw error;
+    throw INVALID_DATABASE_PATTERN.test(String(error))
+      ? new AppError('corruptDownload', `The snapshot of file ${request.fileId} is not a budget`, { cause: error })
+      : error;
   }
-}
-
-async function runFirstSync(context: SyncContext): Promise<void> {
-  try {
-    await syncBudget(context);
-  } catch (error) {
-    // This copy has every message that the server returns, and another download would end the same way.
-    if (toAppError(error).code !== 'outOfSync') {
-      throw error;
-    }
-  }
-  // A sync does not flush its commits. Once the caller registers the copy, a power loss must not undo any of them.
-  await context.budget.database.runCheckpoint();
-  await yieldToEventLoop(context.signal);
 }
 
 /** Returns null when there is no readable copy to resume, or when the budget has been reset since. */

@@ -11,7 +11,7 @@ export interface StorageServices extends BudgetServices {
   openSqliteConnection: OpenSqliteConnection;
 }
 
-export function migrateSchemas(database: Database): void {
+function migrateSchemas(database: Database): void {
   migrateClientSchema(database);
   migrateActualSchema(database);
 }

@@ -1,15 +1,14 @@
 import { getLatestTimestamp } from '../changes/message-log';
-import { REBUILD_STORED_SUMS_SQL, rebuildStoredSums } from '../changes/stored-sums';
+import { rebuildStoredSums } from '../changes/stored-sums';
 import type { SyncState } from '../changes/sync-state';
 import type { CryptoProvider } from '../crdt/crypto-provider';
 import { Database } from '../database/database';
-import { TRANSACTION_INDEX_STATEMENTS } from '../database/migrate-client-schema';
-import { queryBuilder } from '../database/query-builder';
+import { migrateClientSchema } from '../database/migrate-client-schema';
 import type { SqliteConnection } from '../database/sqlite-connection';
 import { AppError } from '../errors/app-error';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { MIN_MIGRATION_ID } from './actual-migrations';
-import { migrateSchemas } from './open-budget-directory';
+import { migrateActualSchema } from './migrate-actual-schema';
 import { sanitizeSnapshot } from './sanitize-snapshot';
 
 type BudgetIdentity = Pick<SyncState, 'fileId' | 'groupId' | 'keyId' | 'budgetName'>;
@@ -20,7 +19,6 @@ const PREPARATION_PRAGMAS_SQL = `
   PRAGMA foreign_keys = OFF;
   PRAGMA synchronous = OFF;
   PRAGMA journal_mode = MEMORY;
-  PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -64000`;
 
 /** Changing the journal mode is a commit, and so flushes the whole file. */
@@ -29,14 +27,15 @@ const FLUSH_SQL = 'PRAGMA synchronous = FULL; PRAGMA journal_mode = WAL';
 /** Turns a `db.sqlite` from the server into this phone's copy in one synchronous step, which suits a small file. */
 export function prepareSnapshot(database: Database, identity: BudgetIdentity, cryptoProvider: CryptoProvider): void {
   validateAndSanitize(database);
-  database.runTransaction(() => migrateSchemas(database));
-  rebuildStoredSums(database);
+  migrateClientSchema(database);
+  migrateActualSchema(database);
   insertSyncState(database, identity, cryptoProvider);
+  rebuildStoredSums(database);
 }
 
 /**
- * `prepareSnapshot` for a file of any size. It builds the indexes and the sums and flushes the file off the JavaScript
- * thread, and closes `connection`.
+ * `prepareSnapshot` without the transaction indexes and the sums, which `downloadBudget` builds after the first sync.
+ * It flushes the file off the JavaScript thread, and closes `connection`.
  */
 export async function prepareSnapshotAsync(
   connection: SqliteConnection,
@@ -48,12 +47,8 @@ export async function prepareSnapshotAsync(
   try {
     database.runScript(PREPARATION_PRAGMAS_SQL);
     validateAndSanitize(database);
-    for (const statement of TRANSACTION_INDEX_STATEMENTS) {
-      await connection.runScriptAsync(statement);
-      await yieldToEventLoop(signal);
-    }
-    database.runTransaction(() => migrateSchemas(database));
-    await connection.runScriptAsync(REBUILD_STORED_SUMS_SQL);
+    migrateClientSchema(database, { omitsTransactionIndexes: true });
+    migrateActualSchema(database);
     await yieldToEventLoop(signal);
     insertSyncState(database, identity, cryptoProvider);
     await connection.runScriptAsync(FLUSH_SQL);
@@ -73,20 +68,15 @@ function validateAndSanitize(database: Database): void {
 
 /** This is the last write, so a file that is not completely prepared cannot be synced. */
 function insertSyncState(database: Database, identity: BudgetIdentity, cryptoProvider: CryptoProvider): void {
+  const { fileId, groupId, keyId, budgetName } = identity;
   database.runStatement(
-    queryBuilder.insertInto('client_sync_state').values({
-      file_id: identity.fileId,
-      group_id: identity.groupId,
-      key_id: identity.keyId,
-      budget_name: identity.budgetName,
-      // The server silently drops a message whose timestamp it already has, so every copy needs its own node id.
-      node_id: createNodeId(cryptoProvider),
-      cursor: getLatestTimestamp(database),
-      clock_offset_ms: 0,
-    }),
+    `INSERT INTO client_sync_state (file_id, group_id, key_id, budget_name, node_id, cursor, clock_offset_ms)
+     VALUES (?, ?, ?, ?, ?, ?, 0)`,
+    [fileId, groupId, keyId, budgetName, createNodeId(cryptoProvider), getLatestTimestamp(database)],
   );
 }
 
+/** The server silently drops a message whose timestamp it already has, so every copy needs its own node id. */
 function createNodeId(cryptoProvider: CryptoProvider): string {
   return Array.from(cryptoProvider.getRandomBytes(8), (byte) => byte.toString(16).padStart(2, '0')).join('');
 }

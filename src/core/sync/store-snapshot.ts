@@ -14,10 +14,7 @@ export interface DownloadServices extends StorageServices {
 const ZIP_FILE_NAME = 'snapshot.zip';
 const MAX_UNPACKED_BYTE_COUNT = 1_000_000_000;
 
-/** How SQLite reports a file that is damaged, or is not a budget. The drivers have no error codes in common. */
-const INVALID_DATABASE_PATTERN = /not a database|malformed|no such (table|column)/;
-
-/** Unpacks the archive into `directory` and opens it as this phone's copy. */
+/** Unpacks the archive into `directory` and opens it for `runFirstSync`. */
 export async function storeSnapshot(
   services: DownloadServices,
   directory: string,
@@ -31,22 +28,13 @@ export async function storeSnapshot(
   await extractDatabase(services, zipPath, directory);
 
   const identity = { fileId, groupId: info.groupId, keyId: info.encryptMeta?.keyId ?? null, budgetName: info.name };
-  let budget: Budget | undefined;
-  try {
-    const connection = await services.openSqliteConnection(`${directory}/${DATABASE_FILE_NAME}`);
-    await prepareSnapshotAsync(connection, identity, cryptoProvider, signal);
-    budget = await openBudgetDirectory(services, directory);
-    await fileSystem.deleteFile(zipPath);
-    return budget;
-  } catch (cause) {
-    budget?.database.close();
-    throw INVALID_DATABASE_PATTERN.test(String(cause))
-      ? new AppError('corruptDownload', `${DATABASE_FILE_NAME} of file ${fileId} is not a budget`, { cause })
-      : cause;
-  }
+  const connection = await services.openSqliteConnection(`${directory}/${DATABASE_FILE_NAME}`);
+  await prepareSnapshotAsync(connection, identity, cryptoProvider, signal);
+  await fileSystem.deleteFile(zipPath);
+  return openBudgetDirectory(services, directory);
 }
 
-/** Whether `storeSnapshot` has completed in `directory`. Its last step deletes the archive. */
+/** Whether `storeSnapshot` has completed in `directory`. Its last write deletes the archive. */
 export async function hasStoredSnapshot(fileSystem: FileSystem, directory: string): Promise<boolean> {
   return (
     (await fileSystem.hasFile(`${directory}/${DATABASE_FILE_NAME}`)) &&

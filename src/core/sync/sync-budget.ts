@@ -30,6 +30,11 @@ interface SyncRun extends SyncContext {
  * after receiving everything, when future-dated messages remain unsent.
  */
 export async function syncBudget(context: SyncContext): Promise<void> {
+  await syncWithoutFinalCheckpoint(context);
+  await context.budget.database.runCheckpoint(FINAL_CHECKPOINT_PAGE_COUNT);
+}
+
+export async function syncWithoutFinalCheckpoint(context: SyncContext): Promise<void> {
   const { budget } = context;
   const { database } = budget;
   if (hasUnsentTagNames(database)) {
@@ -67,7 +72,6 @@ export async function syncBudget(context: SyncContext): Promise<void> {
     }),
   );
   notifyCommit(budget, 'sync');
-  await database.runCheckpoint(FINAL_CHECKPOINT_PAGE_COUNT);
 }
 
 /** Exchanges messages until none can be sent. `divergence` is the timestamp from which the tries then differ. */
