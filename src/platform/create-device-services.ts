@@ -1,16 +1,18 @@
 import { requireOptionalNativeModule } from 'expo';
 import { getStringAsync } from 'expo-clipboard';
 import { Storage } from 'expo-sqlite/kv-store';
-import QuickCrypto from 'react-native-quick-crypto';
 import { httpBankSyncClient } from '../core/imports/http-bank-sync-client';
 import type { Services } from '../hooks/use-services';
 import { confirmWithAlert } from './confirm-with-alert';
-import { createCryptoProvider } from './create-crypto-provider';
+import { createDeviceBackupServices } from './create-device-backup-services';
 import { createDeviceHttpClient } from './create-device-http-client';
+import { createDeviceIntegrationServices } from './create-device-integration-services';
 import { createDeviceNetworkMonitor } from './create-device-network-monitor';
+import { createDeviceSupportServices } from './create-device-support-services';
 import { createDeviceWalletSource } from './create-device-wallet-source';
 import { deviceAppLifecycle } from './device-app-lifecycle';
 import { deviceAuthBrowser } from './device-auth-browser';
+import { deviceCryptoProvider } from './device-crypto-provider';
 import { deviceFileSystem } from './device-file-system';
 import { deviceHaptics } from './device-haptics';
 import { deviceLocationProvider } from './device-location-provider';
@@ -19,9 +21,6 @@ import { deviceSecureStore } from './device-secure-store';
 import { NativeDatePicker } from './native-date-picker';
 import { NativeMenu } from './native-menu';
 import { NativeTabNavigator } from './native-tab-navigator';
-import { createDeviceBackupServices } from './create-device-backup-services';
-import { createDeviceIntegrationServices } from './create-device-integration-services';
-import { createDeviceSupportServices } from './create-device-support-services';
 import { openDeviceSqliteConnection } from './open-device-sqlite-connection';
 
 export function createDeviceServices(): Services {
@@ -30,7 +29,7 @@ export function createDeviceServices(): Services {
     ...createDeviceIntegrationServices(),
     ...createDeviceSupportServices(),
     clock: { getCurrentTime: () => Date.now() },
-    cryptoProvider: createCryptoProvider(QuickCrypto),
+    cryptoProvider: deviceCryptoProvider,
     openSqliteConnection: openDeviceSqliteConnection,
     fileSystem: deviceFileSystem,
     httpClient: createDeviceHttpClient(requireOptionalNativeModule('PinnedHttp')),
@@ -44,7 +43,10 @@ export function createDeviceServices(): Services {
     appLifecycle: deviceAppLifecycle,
     locationProvider: deviceLocationProvider,
     notificationScheduler: deviceNotificationScheduler,
-    bankSyncClient: httpBankSyncClient,
+    // The getter keeps the client and its schemas from being evaluated at start-up.
+    get bankSyncClient() {
+      return httpBankSyncClient;
+    },
     walletSource: createDeviceWalletSource(requireOptionalNativeModule('WalletReader')),
     clipboard: { readText: () => getStringAsync() },
     haptics: deviceHaptics,

@@ -7,11 +7,12 @@ import { installNativeModules } from './install-native-modules';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 // These libraries are replaced whole, and the others only in their native half.
-jest.mock('react-native-quick-crypto', () => ({ __esModule: true, default: require('node:crypto') }));
-jest.mock('react-native-zip-archive', () => ({ unzip: jest.fn() }));
-jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-quick-crypto', () => mockDeferredLibrary(require('node:crypto')));
+jest.mock('react-native-zip-archive', () => mockDeferredLibrary({}));
+jest.mock('@react-native-documents/picker', () => mockDeferredLibrary({}));
+jest.mock('handlebars', () => mockDeferredLibrary({}));
 jest.mock('@expo/metro-runtime', () => ({}));
-jest.mock('expo-location/next', () => ({}));
+jest.mock('expo-location/next', () => mockDeferredLibrary({}));
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: async () => ({ status: 'denied' }),
@@ -25,6 +26,18 @@ const rootDirectory = createTestDirectory();
 const device = installNativeModules(rootDirectory);
 const finishTask = jest.fn();
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+const usedExportNames = [];
+let startupExportNames;
+
+/** A library that the Budget tab does not need. In Metro's bundle, the first read of an export evaluates it. */
+function mockDeferredLibrary(libraryExports) {
+  return new Proxy(libraryExports, {
+    get(target, exportName) {
+      usedExportNames.push(exportName);
+      return target[exportName];
+    },
+  });
+}
 
 const findWidgetContent = (widgetName) => device.widgetUpdates.findLast(({ name }) => name === widgetName)?.content;
 
@@ -62,12 +75,17 @@ beforeAll(async () => {
   device.invocations.push({ name: 'unknownIntent' }, createPaymentInvocation(household));
 
   loadEntryModule();
+  startupExportNames = [...usedExportNames];
   await waitFor(() => findWidgetContent('AccountBalances').rows[0].label, { timeout: 10_000 });
 });
 
 describe('the production entry', () => {
   it('registers the root component', () => {
     expect(AppRegistry.getAppKeys()).toContain('main');
+  });
+
+  it('uses no library that the Budget tab does not need', () => {
+    expect(startupExportNames).toEqual([]);
   });
 
   it('writes the queued payment and shows it in the widgets, without a screen', () => {
