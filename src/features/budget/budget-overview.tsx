@@ -5,6 +5,8 @@ import { getMonthNoteId } from '../../core/budget/budget-notes';
 import type { BudgetView } from '../../core/budget/get-budget-view';
 import { listOverspentCategories } from '../../core/budget/move-endpoints';
 import { VIEW_OPTIONS } from '../../core/budget/view-settings';
+import { formatCount } from '../../core/encoding/format-count';
+import { countPendingImports } from '../../core/imports/pending-import-queries';
 import { getNote } from '../../core/preferences/notes';
 import { countUncategorizedTransactions } from '../../core/transactions/uncategorized-transactions';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
@@ -32,6 +34,7 @@ export function BudgetOverview({ view, actions }: BudgetOverviewProps): ReactEle
   const { month } = view;
   const note = useBudgetQuery(getNote, getMonthNoteId(month));
   const uncategorizedCount = useBudgetQuery(countUncategorizedTransactions);
+  const pendingImportCount = useBudgetQuery(countPendingImports);
   const overspentCount = listOverspentCategories(view).length;
   const toBudget = view.envelope?.toBudget ?? 0;
 
@@ -54,6 +57,14 @@ export function BudgetOverview({ view, actions }: BudgetOverviewProps): ReactEle
             message={`${overspentCount} overspent`}
             actionLabel="Cover"
             onPress={() => router.navigate({ pathname: '/cover-overspending', params: { month } })}
+          />
+        )}
+        {pendingImportCount > 0 && (
+          <AlertRow
+            tone="warning"
+            message={formatCount(pendingImportCount, 'pending import')}
+            actionLabel="Review"
+            onPress={() => router.navigate('/pending-imports')}
           />
         )}
         {uncategorizedCount > 0 && (

@@ -9,6 +9,7 @@ import {
   readMonth,
   setBudgetRow,
 } from '../../../test/support/builders';
+import { createImportBudget, importBankRecords } from '../../../test/support/import-builders';
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
@@ -64,6 +65,16 @@ async function typeGroceriesAmount(keys) {
 beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 describe('the view', () => {
+  it('links to the imports that its figures do not include yet', async () => {
+    const phone = createImportBudget();
+    await importBankRecords(phone, {});
+    const { getPathname } = await renderApp(phone.budget, '/budget');
+
+    await pressButton('1 pending import, Review');
+
+    expect(getPathname()).toBe('/pending-imports');
+  });
+
   it('shows a negative To Budget in red', async () => {
     await renderBudget({ arrange: overbudgetMonth });
 

@@ -7,6 +7,7 @@ import { getDisplayNames } from '../../core/accounts/get-display-names';
 import { getTransactionLabels } from '../../core/accounts/get-transaction-labels';
 import { formatRelativeDate } from '../../core/dates/format-date';
 import { getMonth } from '../../core/dates/month';
+import { unescapeNotes } from '../../core/tags/unescape-notes';
 import { suggestCategories } from '../../core/transactions/suggest-categories';
 import type { Transaction } from '../../core/transactions/transaction';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
@@ -37,7 +38,7 @@ export function ReviewCard({ transaction, onCategorize, onSkip }: ReviewCardProp
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { id, amount, date, notes, importedPayee, parentId } = transaction;
   const origin = [formatRelativeDate(date, today, dateFormat), labels.account, parentId !== null && 'Part of a split'];
-  const detailTexts = [notes, importedPayee !== labels.payee && importedPayee];
+  const detailTexts = [unescapeNotes(notes), importedPayee !== labels.payee && importedPayee];
 
   return (
     <View style={styles.card}>

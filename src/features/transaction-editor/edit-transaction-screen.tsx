@@ -10,6 +10,7 @@ import type { MenuAction } from '../../ui/controls';
 import { EmptyState } from '../../ui/empty-state';
 import { ICONS } from '../../ui/icons';
 import { SwitchRow } from '../../ui/switch-row';
+import { Text } from '../../ui/text';
 import { loadSavedTransaction, type SavedTransaction } from './load-saved-transaction';
 import { saveEditedTransaction } from './save-transaction-form';
 import { TransactionEditor } from './transaction-editor';
@@ -94,6 +95,13 @@ function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): Rea
       <TransactionEditor
         form={form}
         formError={current === null ? `This ${noun} was deleted` : undefined}
+        header={
+          transaction.importedPayee ? (
+            <Text variant="secondary" color="textSecondary" numberOfLines={2} style={{ textAlign: 'center' }}>
+              Imported as “{transaction.importedPayee}”
+            </Text>
+          ) : null
+        }
         extraRow={
           initial.form.isReconciled && (
             <SwitchRow

@@ -264,6 +264,15 @@ describe('a split', () => {
 });
 
 describe('an edit', () => {
+  it('shows the name under which the bank reported the payment', async () => {
+    const { budget, transactionId } = createHousehold();
+    editTransaction(budget, transactionId, { importedPayee: 'SQ *PAPER TRAIL' });
+
+    await renderEdit(budget, transactionId);
+
+    expect(screen.getByText('Imported as “SQ *PAPER TRAIL”')).toBeOnTheScreen();
+  });
+
   it('keeps a change that a sync made while the form was open', async () => {
     const { budget, transactionId } = createHousehold();
     await renderEdit(budget, transactionId);
