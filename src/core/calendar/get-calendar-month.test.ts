@@ -28,6 +28,13 @@ describe('getCalendarMonth', () => {
     expect(readCalendar('2027-04').entries).toMatchObject([{ date: '2027-04-30' }]);
   });
 
+  it('counts a schedule that was missed in an earlier month', () => {
+    insertSchedule(budget, { date: '2026-12-20' });
+    insertSchedule(budget);
+
+    expect(readCalendar().missedScheduleCount).toBe(1);
+  });
+
   it('lists a paid transfer once', () => {
     insertTransfer(budget, { scheduleId: insertSchedule(budget) });
 

@@ -8,7 +8,7 @@ import { getDateInMonth } from '../dates/get-date-in-month';
 import { addMonths, getMonth, type Month } from '../dates/month';
 import { isValidAmount, sumAmounts, type Amount } from '../money/amount';
 import { listLinkedTransactionsBetween } from '../schedules/linked-transactions';
-import { listScheduleStates } from '../schedules/list-schedule-states';
+import { isActiveSchedule, listScheduleStates, type ScheduleState } from '../schedules/list-schedule-states';
 import { listPendingDates } from '../schedules/pending-dates';
 import { compareByDate, previewOccurrences } from '../schedules/preview-occurrences';
 import { createSideLister, type ScheduledTransaction } from '../schedules/scheduled-transaction';
@@ -31,24 +31,36 @@ export interface CalendarTotals {
   unpaidBills: Amount;
 }
 
+interface CalendarMonth {
+  entries: CalendarEntry[];
+  totals: CalendarTotals;
+  /** The schedules that have a missed date, in any month. */
+  missedScheduleCount: number;
+}
+
 /** The month's paid and pending occurrences and its card due dates, earliest first, with their totals. */
-export function getCalendarMonth(
-  database: Database,
-  month: Month,
-  today: CalendarDate,
-): { entries: CalendarEntry[]; totals: CalendarTotals } {
-  const transactions = listScheduledTransactions(database, month, today);
+export function getCalendarMonth(database: Database, month: Month, today: CalendarDate): CalendarMonth {
+  const schedules = listScheduleStates(database, today);
+  const transactions = listScheduledTransactions(database, schedules, month, today);
   const entries: CalendarEntry[] = [
     ...listCardEntries(database, month, today),
     ...transactions.map((transaction) => ({ ...transaction, kind: 'schedule' as const })),
   ];
-  return { entries: entries.sort(compareByDate), totals: calculateTotals(database, transactions) };
+  return {
+    entries: entries.sort(compareByDate),
+    totals: calculateTotals(database, transactions),
+    missedScheduleCount: schedules.filter(isActiveSchedule).filter(({ status }) => status === 'missed').length,
+  };
 }
 
-function listScheduledTransactions(database: Database, month: Month, today: CalendarDate): ScheduledTransaction[] {
+function listScheduledTransactions(
+  database: Database,
+  schedules: ScheduleState[],
+  month: Month,
+  today: CalendarDate,
+): ScheduledTransaction[] {
   const startDate = getDateInMonth(month, 1);
   const endDate = getDateInMonth(month, 31);
-  const schedules = listScheduleStates(database, today);
   const namesByScheduleId = new Map(schedules.map(({ id, name }) => [id, name]));
   const paidTransactions = listLinkedTransactionsBetween(database, startDate, endDate).map(
     (transaction): ScheduledTransaction => {

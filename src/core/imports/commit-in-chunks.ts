@@ -15,7 +15,7 @@ interface ChunkedCommand<Result> {
   signal?: AbortSignal;
 }
 
-/** Commits each chunk as its own change. The first chunk runs synchronously. */
+/** Commits each chunk as its own change, and yields before each. A single chunk runs synchronously. */
 export async function commitInChunks<Result>(
   budget: Budget,
   entries: ImportEntry[],
@@ -23,13 +23,15 @@ export async function commitInChunks<Result>(
 ): Promise<CommittedChange<Result>[]> {
   const commits: CommittedChange<Result>[] = [];
   let draftImport = createImportDrafter(budget.database, getToday(budget.clock));
-  for (const chunk of splitIntoChunks(entries)) {
-    if (commits.length > 0) {
-      const { revision } = budget.lastCommit.getState();
+  const chunks = splitIntoChunks(entries);
+  for (const chunk of chunks) {
+    const { revision } = budget.lastCommit.getState();
+    if (chunks.length > 1) {
       await yieldToEventLoop(signal);
-      if (budget.lastCommit.getState().revision !== revision) {
-        draftImport = createImportDrafter(budget.database, getToday(budget.clock));
-      }
+    }
+    // Another commit may have changed the rules, the accounts or the payees.
+    if (budget.lastCommit.getState().revision !== revision) {
+      draftImport = createImportDrafter(budget.database, getToday(budget.clock));
     }
     commits.push(commitChange(budget, description, (change) => runChunk(change, chunk, draftImport)));
   }

@@ -53,11 +53,10 @@ export function findSettlement(database: Database, hold: ImportEntry): ImportEnt
     `account_id = ? AND source = ? AND date BETWEEN ? AND ? AND sign(amount) = sign(?)
      AND (status = 'saved' OR (${IS_PENDING_SQL}))`,
     [accountId, source, date, addCalendarDays(date, MAX_SETTLEMENT_DAY_COUNT), amount],
-  ).filter(
-    (entry) =>
-      entry.record.isSettled && areMerchantsSimilar(entry.record.merchant, merchant) && canMerge(database, entry),
   );
-  return candidates.sort((first, second) => getDistance(first) - getDistance(second))[0] ?? null;
+  const isSettlement = (entry: ImportEntry): boolean =>
+    entry.record.isSettled && areMerchantsSimilar(entry.record.merchant, merchant) && canMerge(database, entry);
+  return candidates.sort((first, second) => getDistance(first) - getDistance(second)).find(isSettlement) ?? null;
 }
 
 function canMerge(database: Database, entry: ImportEntry): boolean {

@@ -39,9 +39,9 @@ export function countPendingImports(database: Database): number {
 /** The newest `limit` pending imports. */
 export function listPendingImports(database: Database, today: CalendarDate, limit: number): PendingImport[] {
   const draftImport = createImportDrafter(database, today);
-  return selectEntries(database, AWAITS_APPROVAL_SQL)
-    .slice(0, limit)
-    .map((entry) => toPendingImport(database, entry, draftImport));
+  return selectEntries(database, AWAITS_APPROVAL_SQL, [], limit).map((entry) =>
+    toPendingImport(database, entry, draftImport),
+  );
 }
 
 /** The pending import as it would be with `edits`, or null when it is no longer pending. */

@@ -13,12 +13,20 @@ export const IS_PENDING_SQL = `entry.status = 'queued' AND NOT EXISTS (
       OR (t.id = entry.transaction_id AND entry.imported_id IS NULL))
     AND (t.tombstone = 0 OR entry.is_restored = 0))`;
 
+/** SQLite reads a negative limit as none. */
+const NO_LIMIT = -1;
+
 /** `conditionSql` refers to the table as `entry`. The newest entry is first. */
-export function selectEntries(database: Database, conditionSql: string, parameters: SqlValue[] = []): ImportEntry[] {
+export function selectEntries(
+  database: Database,
+  conditionSql: string,
+  parameters: SqlValue[] = [],
+  limit = NO_LIMIT,
+): ImportEntry[] {
   const rows = database.selectRows<ClientTables['client_imports']>(
     `SELECT details, status, review, transaction_id, sort_order, is_restored FROM client_imports entry
-     WHERE ${conditionSql} ORDER BY +date DESC, sort_order DESC, id`,
-    parameters,
+     WHERE ${conditionSql} ORDER BY +date DESC, sort_order DESC, id LIMIT ?`,
+    [...parameters, limit],
   );
   return rows.map((row) => {
     const { record, choices, mergedSources }: ImportEntry = JSON.parse(row.details);

@@ -11,7 +11,7 @@ import { findDateAfter, findInitialNextDate } from './schedule-dates';
 import { advanceNextDate } from './write-next-date';
 
 /** Keeps one run short. A write starts another sync, and the run after it continues. */
-const MAX_DATES_PER_RUN = 12;
+const MAX_DATES_PER_RUN = 10;
 
 interface AdvancePlan {
   dueDates: CalendarDate[];

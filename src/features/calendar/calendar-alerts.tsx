@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import type { AccountForecast } from '../../core/calendar/forecast-balances';
 import type { CalendarDate } from '../../core/dates/calendar-date';
 import { formatCount } from '../../core/encoding/format-count';
-import { isActiveSchedule, listScheduleStates } from '../../core/schedules/list-schedule-states';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { ICONS } from '../../ui/icons';
@@ -14,22 +12,20 @@ import { describeShortfall } from './describe-shortfall';
 
 interface CalendarAlertsProps {
   forecasts: AccountForecast[];
+  missedScheduleCount: number;
   today: CalendarDate;
 }
 
-export function CalendarAlerts({ forecasts, today }: CalendarAlertsProps): ReactElement | null {
+export function CalendarAlerts({ forecasts, missedScheduleCount, today }: CalendarAlertsProps): ReactElement | null {
   const router = useRouter();
   const { isHidden } = useMoneyFormatter();
   const { dateFormat } = useDisplayPreferences();
-  const missedSchedules = useBudgetQuery(listScheduleStates, today).filter(
-    (schedule) => schedule.status === 'missed' && isActiveSchedule(schedule),
-  );
   const shortfalls = forecasts.flatMap(({ account, shortfallDate }) =>
     shortfallDate === null || isHidden
       ? []
       : { accountId: account.id, message: describeShortfall(account.name, shortfallDate, today, dateFormat) },
   );
-  if (shortfalls.length === 0 && missedSchedules.length === 0) {
+  if (shortfalls.length === 0 && missedScheduleCount === 0) {
     return null;
   }
   return (
@@ -43,9 +39,9 @@ export function CalendarAlerts({ forecasts, today }: CalendarAlertsProps): React
           onPress={() => router.navigate({ pathname: '/forecast', params: { accountId } })}
         />
       ))}
-      {missedSchedules.length > 0 && (
+      {missedScheduleCount > 0 && (
         <ListRow
-          title={formatCount(missedSchedules.length, 'missed schedule')}
+          title={formatCount(missedScheduleCount, 'missed schedule')}
           titleColor="warning"
           icon={ICONS.warning}
           onPress={() => router.navigate('/schedules')}

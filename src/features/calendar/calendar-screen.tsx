@@ -40,7 +40,7 @@ export function CalendarScreen(): ReactElement {
   const selectedDate = chosenDate ?? today;
   const month = getMonth(selectedDate);
   const range = useBudgetQuery(getMonthRange, getMonth(today));
-  const { entries, totals } = useBudgetQuery(getCalendarMonth, month, today);
+  const { entries, totals, missedScheduleCount } = useBudgetQuery(getCalendarMonth, month, today);
   const { data: forecasts = [], error: forecastError } = useBudgetScan(forecastBalances, today, forecastDayCount);
 
   function selectMonth(selectedMonth: Month): void {
@@ -81,7 +81,7 @@ export function CalendarScreen(): ReactElement {
       <SyncBanner />
       <SplitView detail={<ScrollScreen>{details}</ScrollScreen>}>
         <ScrollScreen refresh={refresh}>
-          <CalendarAlerts forecasts={forecasts} today={today} />
+          <CalendarAlerts forecasts={forecasts} missedScheduleCount={missedScheduleCount} today={today} />
           <Section>
             <MonthGrid selectedDate={selectedDate} today={today} entries={entries} onSelect={setChosenDate} />
             <MonthTotals totals={totals} />
