@@ -10,12 +10,14 @@ export function openDatabase(
   const database = new Database(connection, openSecondConnection);
   try {
     // synchronous = FULL makes a saved edit survive a power loss. A message may refer to a row that arrives later.
+    // temp_store keeps the statement journal of a large insert off the disk, whatever the driver's default.
     // The cache can grow to 64 MB, which holds 100,000 transactions while their indexes are built.
     database.runScript(`
       PRAGMA busy_timeout = 5000;
       PRAGMA synchronous = FULL;
       PRAGMA foreign_keys = OFF;
       PRAGMA trusted_schema = OFF;
+      PRAGMA temp_store = MEMORY;
       PRAGMA cache_size = -64000;
     `);
     prepareDatabase(database);
