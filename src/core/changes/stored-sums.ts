@@ -1,6 +1,7 @@
 import type { Database } from '../database/database';
 import { IS_ON_BUDGET_SQL, type SqlCondition } from '../database/sql-condition';
 import type { Flag } from '../database/synced-tables';
+import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { hasCachedMonths, updateCachedSums } from './month-inputs';
 
 type Sign = 1 | -1;
@@ -26,16 +27,16 @@ function buildAccountSumsSql(sign: Sign, clausesSql: string): string {
 }
 
 /** Neither insert sorts the transactions: the first reads them in index order, and the second adds them one by one. */
-const REBUILD_STORED_SUMS_SQL = `
-  DELETE FROM client_account_sums;
-  DELETE FROM client_category_sums;
-  ${buildAccountSumsSql(1, 'GROUP BY accountId')};
-  INSERT INTO client_category_sums (month, category_id, amount)
-  SELECT date / 100, unmappedCategoryId, amount + 0 FROM client_live_transactions WHERE ${HAS_BUDGET_CATEGORY_SQL}
-  ON CONFLICT DO UPDATE SET amount = amount + excluded.amount`;
+const REBUILD_SCRIPTS = [
+  `DELETE FROM client_account_sums; ${buildAccountSumsSql(1, 'GROUP BY accountId')}`,
+  `DELETE FROM client_category_sums;
+   INSERT INTO client_category_sums (month, category_id, amount)
+   SELECT date / 100, unmappedCategoryId, amount + 0 FROM client_live_transactions WHERE ${HAS_BUDGET_CATEGORY_SQL}
+   ON CONFLICT DO UPDATE SET amount = amount + excluded.amount`,
+];
 
 export function rebuildStoredSums(database: Database): void {
-  database.runScript(REBUILD_STORED_SUMS_SQL);
+  REBUILD_SCRIPTS.forEach((script) => database.runScript(script));
 }
 
 const createDeferralState = (): { isDeferred: boolean } => ({ isDeferred: false });
@@ -48,7 +49,10 @@ export async function deferStoredSums(database: Database, writeRows: () => Promi
   const state = database.getCache(createDeferralState);
   state.isDeferred = true;
   await writeRows().finally(() => (state.isDeferred = false));
-  await database.runUnflushedScriptAsync(REBUILD_STORED_SUMS_SQL);
+  for (const script of REBUILD_SCRIPTS) {
+    await database.runUnflushedScriptAsync(script);
+    await yieldToEventLoop();
+  }
 }
 
 /** Runs `writeRows` and updates the sums. `filter` selects the rows of `client_live_transactions` that it affects. */

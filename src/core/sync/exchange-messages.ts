@@ -32,6 +32,9 @@ const CHECKPOINT_PAGE_COUNT = 4000;
 /** About 1.4 million encrypted messages. The server does not page, so the whole response is in memory. */
 const MAX_RESPONSE_BYTE_COUNT = 250_000_000;
 
+/** Assembling a body above this size takes long enough to be a step of its own. */
+const LARGE_RESPONSE_BYTE_COUNT = 1_000_000;
+
 /** One round trip: sends `messages`, applies the server's messages after `since`, and returns the server's trie. */
 export async function exchangeMessages(
   context: SyncContext,
@@ -52,6 +55,9 @@ export async function exchangeMessages(
   const requestTime = clock.getCurrentTime();
   const response = await retryOnNetworkError(() => sendServerRequest(connection, request));
   const { serverTime, clockOffsetMs } = readServerClock(response.headers.date, requestTime, clock.getCurrentTime());
+  if (response.body.length > LARGE_RESPONSE_BYTE_COUNT) {
+    await yieldToEventLoop(signal);
+  }
   try {
     const reader = new SyncResponseReader(response.body, cipher);
     await applyResponse(context, reader, getFutureBoundary(serverTime ?? requestTime));
