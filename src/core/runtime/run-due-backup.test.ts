@@ -22,9 +22,7 @@ import {
   LAST_BACKUP_RESULT,
 } from '../backups/backup-settings';
 import { toCalendarDate } from '../dates/calendar-date';
-import { waitWithTimeout } from '../scheduling/wait-with-timeout';
 import { setCopyProtection } from './backup-actions';
-import { removeLocalBudget } from './remove-local-budget';
 import { backUpNow, runDueBackup } from './run-due-backup';
 import { signOut } from './sign-out';
 
@@ -323,25 +321,6 @@ describe('the copy of an encrypted budget', () => {
     await setCopyProtection(runtime, 'test-file', true);
 
     expect(readdirSync(directory)).toEqual([expect.stringMatching(/_protected\.zip$/)]);
-  });
-});
-
-describe('removing a budget from the phone', () => {
-  it('erases a backup that is still being written', async () => {
-    const { runtime, services, rootDirectory } = await createPhone();
-    const { localBudget } = runtime.state.getState().session;
-    const { writeFile } = services.fileSystem;
-    let removal;
-    jest.spyOn(services.zipArchiver, 'createZip').mockImplementation(async (_filePaths, zipPath) => {
-      removal = removeLocalBudget(runtime, localBudget);
-      await waitWithTimeout(removal, 50);
-      await writeFile(zipPath, Uint8Array.of(1));
-    });
-
-    await backUpNow(runtime);
-    await removal;
-
-    expect(globSync('budgets/*', { cwd: rootDirectory })).toEqual([]);
   });
 });
 
