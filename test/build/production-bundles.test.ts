@@ -29,7 +29,9 @@ beforeAll(async () => {
 
 function listBundledModules(platform) {
   const [sourceMapPath] = globSync(`${outputDirectory}/_expo/static/js/${platform}/*.map`);
-  return JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources;
+  const { sources, sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  // Without bytecode, the source map has a section for each module.
+  return sources ?? sections.flatMap(({ map }) => map.sources);
 }
 
 describe.each(['ios', 'android'])('the %s production bundle', (platform) => {
