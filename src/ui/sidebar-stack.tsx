@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { createStyles } from './create-styles';
+import { LazyTab } from './lazy-tab';
 import { RetainedView } from './retained-view';
 import { STACK_OPTIONS } from './stack-options';
 import { SidebarContext } from './use-detail-link';
@@ -31,16 +32,18 @@ export function SidebarStack({ indexPath, sidebar }: SidebarStackProps): ReactEl
   const isWide = useWindowClass() === 'wide';
   return (
     <SafeAreaProvider>
-      <View style={styles.panes}>
-        <RetainedView isVisible={isWide} style={styles.sidebar}>
-          <SafeAreaView edges={['top']} style={styles.fill}>
-            <SidebarProvider indexPath={indexPath}>{sidebar}</SidebarProvider>
-          </SafeAreaView>
-        </RetainedView>
-        <View style={styles.fill}>
-          <Stack screenOptions={isWide ? DETAIL_OPTIONS : STACK_OPTIONS} />
+      <LazyTab>
+        <View style={styles.panes}>
+          <RetainedView isVisible={isWide} style={styles.sidebar}>
+            <SafeAreaView edges={['top']} style={styles.fill}>
+              <SidebarProvider indexPath={indexPath}>{sidebar}</SidebarProvider>
+            </SafeAreaView>
+          </RetainedView>
+          <View style={styles.fill}>
+            <Stack screenOptions={isWide ? DETAIL_OPTIONS : STACK_OPTIONS} />
+          </View>
         </View>
-      </View>
+      </LazyTab>
     </SafeAreaProvider>
   );
 }
