@@ -36,12 +36,10 @@ function createResultReader<Args extends unknown[], Result>(): (
       if (!results.has(argsKey)) {
         results.set(argsKey, query(budget.database, ...args));
       }
-      lastRead = {
-        query,
-        argsKey,
-        revision,
-        result: replaceEqualDeep(lastRead?.result, results.get(argsKey) as Result),
-      };
+      const result = replaceEqualDeep(lastRead?.result, results.get(argsKey) as Result);
+      // The other components then recognize an unchanged result by its identity, without a deep comparison each.
+      results.set(argsKey, result);
+      lastRead = { query, argsKey, revision, result };
     }
     return lastRead.result;
   };

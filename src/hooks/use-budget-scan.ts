@@ -1,7 +1,6 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useId } from 'react';
-import { useStore } from 'zustand';
+import { useId, useSyncExternalStore } from 'react';
 import type { Database } from '../core/database/database';
 import { useBudgetSession } from './use-budget-session';
 
@@ -10,6 +9,8 @@ type BudgetScan<Args extends unknown[], Result> = (
   signal: AbortSignal,
   ...args: Args
 ) => Promise<Result>;
+
+const ignoreCommits = () => (): void => undefined;
 
 /**
  * Runs `scan(database, signal, ...args)`, and again after each commit while the screen is focused. A commit, new `args`
@@ -21,12 +22,16 @@ export function useBudgetScan<Args extends unknown[], Result>(
   ...args: Args
 ): UseQueryResult<Result> {
   const { database, lastCommit } = useBudgetSession().budget;
-  const revision = useStore(lastCommit, (commit) => commit.revision);
+  const isFocused = useIsFocused();
+  const revision = useSyncExternalStore(
+    isFocused ? lastCommit.subscribe : ignoreCommits,
+    () => lastCommit.getState().revision,
+  );
   const scanId = useId();
   return useQuery({
     queryKey: ['budgetScan', scanId, revision, args],
     queryFn: ({ signal }) => scan(database, signal, ...args),
-    enabled: useIsFocused(),
+    enabled: isFocused,
     staleTime: Infinity,
     placeholderData: keepPreviousData,
   });
