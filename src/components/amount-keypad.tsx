@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View, type DimensionValue } from 'react-native';
 import { toast } from 'sonner-native';
 import type { AmountKey } from '../core/money/amount-input';
@@ -54,6 +54,13 @@ export function AmountKeypad({
   const keyRows = listKeyRows(hasDoubleZeroKey ? '00' : scaleKey, isLandscapePhone);
   const keyWidth = isLandscapePhone ? '10%' : '25%';
 
+  // `onKeyPress` changes with each typed digit. The keys get a stable function, so that they do not render again.
+  const onKeyPressRef = useRef(onKeyPress);
+  const handleKeyPress = (key: AmountKey): void => onKeyPressRef.current(key);
+  useLayoutEffect(() => {
+    onKeyPressRef.current = onKeyPress;
+  }, [onKeyPress]);
+
   // The toast of an earlier action would cover the keys.
   useEffect(() => void toast.dismiss(), []);
 
@@ -62,7 +69,7 @@ export function AmountKeypad({
       {keyRows.map((keys, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {keys.map((key) => (
-            <KeypadKey key={key} amountKey={key} width={keyWidth} onKeyPress={onKeyPress} />
+            <KeypadKey key={key} amountKey={key} width={keyWidth} onKeyPress={handleKeyPress} />
           ))}
           {rowIndex === keyRows.length - 1 && <View style={styles.actions}>{children}</View>}
         </View>

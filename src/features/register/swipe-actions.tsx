@@ -56,6 +56,23 @@ export function SwipeActions({
     onDelete();
   }
 
+  // React Compiler does not memoize elements that a render prop creates.
+  const statusAction = (
+    <View aria-hidden style={[styles.action, styles.statusAction]}>
+      <Text variant="headline" color="onAccent">
+        {statusActionLabel}
+      </Text>
+    </View>
+  );
+  const deleteAction = (
+    <Touchable aria-hidden onPress={handleDelete} style={[styles.action, styles.deleteAction]}>
+      <Icon source={ICONS.delete} color="surface" size={20} />
+      <Text variant="caption" color="surface">
+        Delete
+      </Text>
+    </Touchable>
+  );
+
   return (
     <Swipeable
       ref={swipeableRef}
@@ -67,21 +84,8 @@ export function SwipeActions({
       onSwipeableOpenStartDrag={() => onSwipingChange(true)}
       onSwipeableWillOpen={handleOpen}
       onSwipeableClose={() => onSwipingChange(false)}
-      renderLeftActions={() => (
-        <View aria-hidden style={[styles.action, styles.statusAction]}>
-          <Text variant="headline" color="onAccent">
-            {statusActionLabel}
-          </Text>
-        </View>
-      )}
-      renderRightActions={() => (
-        <Touchable aria-hidden onPress={handleDelete} style={[styles.action, styles.deleteAction]}>
-          <Icon source={ICONS.delete} color="surface" size={20} />
-          <Text variant="caption" color="surface">
-            Delete
-          </Text>
-        </Touchable>
-      )}
+      renderLeftActions={() => statusAction}
+      renderRightActions={() => deleteAction}
     >
       {children}
     </Swipeable>

@@ -2,7 +2,7 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { getDisplayNames } from '../../core/accounts/get-display-names';
-import { fromStoredDate } from '../../core/dates/calendar-date';
+import { fromStoredDate, type CalendarDate } from '../../core/dates/calendar-date';
 import { formatRelativeDate } from '../../core/dates/format-date';
 import { describeError } from '../../core/errors/describe-error';
 import type { RegisterEntry } from '../../core/transactions/list-register-transactions';
@@ -51,7 +51,6 @@ export function TransactionList({
   ...listProps
 }: TransactionListProps): ReactElement {
   const today = useToday();
-  const { dateFormat } = useDisplayPreferences();
   const names = useBudgetQuery(getDisplayNames);
   const refreshProps = useSyncRefresh();
   const listRef = useRef<FlashListRef<RegisterEntry>>(null);
@@ -89,7 +88,7 @@ export function TransactionList({
           {storedDate === entries?.[index - 1]?.storedDate ? (
             <Separator />
           ) : (
-            <ListHeading title={formatRelativeDate(fromStoredDate(storedDate), today, `EEE ${dateFormat}`)} />
+            <DateHeading storedDate={storedDate} today={today} />
           )}
           <RegisterRow
             transactionId={id}
@@ -103,4 +102,10 @@ export function TransactionList({
       )}
     />
   );
+}
+
+/** A component, so that the date is not formatted again in each call of `renderItem`. */
+function DateHeading({ storedDate, today }: { storedDate: number; today: CalendarDate }): ReactElement {
+  const { dateFormat } = useDisplayPreferences();
+  return <ListHeading title={formatRelativeDate(fromStoredDate(storedDate), today, `EEE ${dateFormat}`)} />;
 }
