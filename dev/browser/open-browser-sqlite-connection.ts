@@ -1,5 +1,6 @@
 import { get, set } from 'idb-keyval';
 import type { InitSqlJsStatic } from 'sql.js';
+import { CHECKPOINT_SQL } from '../../src/core/database/database';
 import type { SqliteConnection } from '../../src/core/database/sqlite-connection';
 
 // The package's default build imports node:fs, which breaks the dev bundle for phones.
@@ -45,7 +46,8 @@ export async function openBrowserSqliteConnection(path: string): Promise<SqliteC
       finalize: () => undefined,
     }),
     runScript,
-    runScriptAsync: async (sql) => runScript(sql),
+    // A checkpoint has its own connection, whose copy must not be saved over a later edit.
+    runScriptAsync: async (sql) => (sql === CHECKPOINT_SQL ? undefined : runScript(sql)),
     vacuumInto: (copyPath) => set(copyPath, database.run('VACUUM').export()),
     close() {
       savePendingWrites();

@@ -7,7 +7,7 @@ import { describeError } from '../../src/core/errors/describe-error';
 import { closeBudgetSession } from '../../src/core/runtime/budget-session';
 import { openRemoteBudget } from '../../src/core/runtime/open-budget';
 import { createRuntime, type Runtime } from '../../src/core/runtime/runtime';
-import { getServerConnection, signInWithPassword } from '../../src/core/runtime/server-profile';
+import { getServerConnection, signIn } from '../../src/core/runtime/server-profile';
 import { listRemoteBudgets, type RemoteBudget } from '../../src/core/server/file-requests';
 import { findServer } from '../../src/core/server/find-server';
 import { createNodeServices } from '../node/create-node-services';
@@ -28,7 +28,7 @@ async function main(): Promise<void> {
   const runtime = createRuntime(createNodeServices(rootDirectory));
   try {
     const { endpoint } = await findServer(runtime.services.httpClient, serverUrl);
-    await signInWithPassword(runtime, endpoint.serverUrl, serverPassword);
+    await signIn(runtime, endpoint, { method: 'password', password: serverPassword });
     const { budget } = await openRemoteBudget(runtime, await findRemoteBudget(runtime, budgetName), { keyPassword });
     console.log(JSON.stringify(createBudgetDump(budget)));
   } finally {

@@ -14,11 +14,10 @@ import { createCategory } from '../../src/core/categories/category-commands';
 import { createCategoryGroup } from '../../src/core/categories/category-group-commands';
 import { deleteCategory } from '../../src/core/categories/delete-categories';
 import { createBudget } from '../../src/core/changes/budget';
-import { openDatabase } from '../../src/core/database/open-database';
 import { addMonths } from '../../src/core/dates/month';
 import { listRemoteBudgets } from '../../src/core/server/file-requests';
-import { prepareSnapshot } from '../../src/core/sync/prepare-snapshot';
 import { createCryptoProvider } from '../../src/platform/create-crypto-provider';
+import { openSnapshot } from '../support/open-snapshot';
 import { registerCleanup } from '../support/register-cleanup';
 import { runCommand } from '../support/test-budget';
 import { createTestDirectory } from '../support/test-paths';
@@ -100,9 +99,7 @@ async function copyOfficialBudget(setupCalls) {
   new BetterSqlite3(file, { readonly: true }).exec(`VACUUM INTO '${copyPath}'`).close();
   const cryptoProvider = createCryptoProvider(crypto);
   const identity = { fileId: 'copy', groupId: 'copy', keyId: null, budgetName: 'Copy' };
-  const database = openDatabase(openNodeSqliteConnection(copyPath), (snapshot) =>
-    prepareSnapshot(snapshot, identity, cryptoProvider),
-  );
+  const database = openSnapshot(openNodeSqliteConnection(copyPath), identity, cryptoProvider);
   registerCleanup(() => database.close());
   return createBudget(database, { clock: { getCurrentTime: Date.now }, cryptoProvider });
 }

@@ -1,7 +1,7 @@
 import { startOpenIdProvider } from '../../dev/server/start-openid-provider';
 import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
 import { describeError } from '../../src/core/errors/describe-error';
-import { getServerConnection, signIn, signInWithPassword } from '../../src/core/runtime/server-profile';
+import { getServerConnection, signIn } from '../../src/core/runtime/server-profile';
 import { listRemoteBudgets } from '../../src/core/server/file-requests';
 import { probeServer } from '../../src/core/server/probe-server';
 import { createTestAuthBrowser } from '../support/create-test-auth-browser';
@@ -83,7 +83,10 @@ describe('a later OpenID login', () => {
 // This comes last, because it blocks every later login to the server.
 describe('the login rate limit', () => {
   it('allows five attempts and then states the time to wait', async () => {
-    const attemptLogin = () => signInWithPassword(createTestRuntime(), server.url, 'wrong').catch(describeError);
+    const attemptLogin = () =>
+      signIn(createTestRuntime(), { serverUrl: server.url }, { method: 'password', password: 'wrong' }).catch(
+        describeError,
+      );
 
     const messages = [...(await Promise.all(Array.from({ length: 5 }, attemptLogin))), await attemptLogin()];
 

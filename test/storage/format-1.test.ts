@@ -12,7 +12,9 @@ import { loadBudgetKey } from '../../src/core/runtime/stored-budget-keys';
 import { readMonth } from '../support/builders';
 import { readPendingImports } from '../support/import-builders';
 import { createTestBudget } from '../support/test-budget';
-import { createTestRuntime } from '../support/test-server';
+import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+
+const server = setUpTestServer();
 
 /**
  * Starts an offline phone from format-1.zip: an encrypted budget with 600.00 budgeted, a synced outflow of 87.50, an
@@ -83,8 +85,9 @@ describe('a phone with storage format 1', () => {
 
   it('has the same schema as a new download', async () => {
     const { budget } = await startSamplePhone();
+    const download = await openOnPhone(server, await uploadBudget(server));
 
-    expect(listClientSchema(budget)).toEqual(listClientSchema(createTestBudget()));
+    expect(listClientSchema(budget)).toEqual(listClientSchema(download.budget));
   });
 });
 

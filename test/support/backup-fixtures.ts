@@ -6,8 +6,8 @@ import { listBackups } from '../../src/core/backups/internal-backups';
 import { openBackupFile } from '../../src/core/backups/open-backup-file';
 import { setBackupDirectory } from '../../src/core/runtime/backup-actions';
 import { openBudgetDirectory } from '../../src/core/sync/open-budget-directory';
-import { prepareSnapshot } from '../../src/core/sync/prepare-snapshot';
 import { SyncScheduler } from '../../src/core/sync/sync-scheduler';
+import { openSnapshot } from './open-snapshot';
 import { registerCleanup } from './register-cleanup';
 import { createTestClock } from './test-budget';
 import { createTestDirectory, EMPTY_SNAPSHOT_PATH } from './test-paths';
@@ -23,10 +23,10 @@ export async function createStoredBudget({ keyId = null } = {}) {
   const rootDirectory = createTestDirectory();
   const services = { ...createNodeServices(rootDirectory), clock: createTestClock() };
   const identity = { fileId: 'test-file', groupId: 'test-group', keyId, budgetName: 'Test Budget' };
-  await services.fileSystem.writeFile(`${BUDGET_DIRECTORY}/db.sqlite`, readFileSync(EMPTY_SNAPSHOT_PATH));
-  const budget = await openBudgetDirectory(services, BUDGET_DIRECTORY, (database) =>
-    prepareSnapshot(database, identity, services.cryptoProvider),
-  );
+  const databasePath = `${BUDGET_DIRECTORY}/db.sqlite`;
+  await services.fileSystem.writeFile(databasePath, readFileSync(EMPTY_SNAPSHOT_PATH));
+  openSnapshot(await services.openSqliteConnection(databasePath), identity, services.cryptoProvider).close();
+  const budget = await openBudgetDirectory(services, BUDGET_DIRECTORY);
   registerCleanup(() => budget.database.close());
   return { budget, services, rootDirectory };
 }

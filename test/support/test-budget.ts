@@ -4,9 +4,8 @@ import { openNodeSqliteConnection } from '../../dev/node/open-node-sqlite-connec
 import { applyMessages } from '../../src/core/changes/apply-messages';
 import { createBudget, notifyCommit } from '../../src/core/changes/budget';
 import { commitChange } from '../../src/core/changes/commit-change';
-import { openDatabase } from '../../src/core/database/open-database';
-import { prepareSnapshot } from '../../src/core/sync/prepare-snapshot';
 import { createCryptoProvider } from '../../src/platform/create-crypto-provider';
+import { openSnapshot } from './open-snapshot';
 import { EMPTY_SNAPSHOT_PATH } from './test-paths';
 
 export const TEST_TODAY = '2027-01-15';
@@ -28,7 +27,7 @@ export function createTestBudget({ today = TEST_TODAY } = {}) {
   const cryptoProvider = createCryptoProvider(crypto);
   const identity = { fileId: 'test-file', groupId: 'test-group', keyId: null, budgetName: 'Test Budget' };
   const connection = openNodeSqliteConnection(readFileSync(EMPTY_SNAPSHOT_PATH));
-  const database = openDatabase(connection, (snapshot) => prepareSnapshot(snapshot, identity, cryptoProvider));
+  const database = openSnapshot(connection, identity, cryptoProvider);
   return createBudget(database, { clock: createTestClock(today), cryptoProvider });
 }
 

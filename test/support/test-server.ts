@@ -7,7 +7,7 @@ import { uploadSnapshot } from '../../dev/server/upload-snapshot';
 import { closeBudgetSession } from '../../src/core/runtime/budget-session';
 import { openRemoteBudget } from '../../src/core/runtime/open-budget';
 import { createRuntime } from '../../src/core/runtime/runtime';
-import { signInWithPassword } from '../../src/core/runtime/server-profile';
+import { signIn } from '../../src/core/runtime/server-profile';
 import { fetchFileInfo } from '../../src/core/server/file-requests';
 import { registerCleanup } from './register-cleanup';
 import { createTestDirectory, EMPTY_SNAPSHOT_PATH } from './test-paths';
@@ -38,7 +38,7 @@ export function createTestRuntime(serviceOverrides = {}) {
 
 export async function createSignedInRuntime(server, serviceOverrides = {}) {
   const runtime = createTestRuntime(serviceOverrides);
-  await signInWithPassword(runtime, server.url, SERVER_PASSWORD);
+  await signIn(runtime, { serverUrl: server.url }, { method: 'password', password: SERVER_PASSWORD });
   return runtime;
 }
 

@@ -1,17 +1,6 @@
 import { AppError } from '../errors/app-error';
 import type { Database } from './database';
 
-/** Part of the first migration. A download builds these after its first sync instead. */
-export const TRANSACTION_INDEX_STATEMENTS = [
-  'client_transactions_by_account ON transactions (acct, date DESC)',
-  'client_transactions_by_payee ON transactions (description, date DESC)',
-  'client_transactions_by_imported_id ON transactions (financial_id) WHERE financial_id IS NOT NULL',
-  // Covers a count of client_live_transactions WHERE unmappedCategoryId IS NULL AND isParent = 0.
-  `client_transactions_without_category
-    ON transactions (category, isParent, acct, date, description, isChild, parent_id, tombstone)
-    WHERE category IS NULL`,
-].map((definition) => `CREATE INDEX IF NOT EXISTS ${definition}`);
-
 /** Entry n upgrades storage format n to n + 1. Append only: released entries have already run on phones. */
 const CLIENT_MIGRATIONS = [
   `
@@ -94,7 +83,6 @@ const CLIENT_MIGRATIONS = [
     WHERE history_id = NEW.id;
   END;
 
-  ${TRANSACTION_INDEX_STATEMENTS.join(';')};
   CREATE INDEX client_zero_budgets_by_month ON zero_budgets (month, category);
   CREATE INDEX client_reflect_budgets_by_month ON reflect_budgets (month, category);
 
@@ -133,7 +121,7 @@ const CLIENT_MIGRATIONS = [
 ];
 
 /** Creates or upgrades the `client_` tables. Their version is independent of Actual's migrations. */
-export function migrateClientSchema(database: Database, { omitsTransactionIndexes = false } = {}): void {
+export function migrateClientSchema(database: Database): void {
   database.runScript('CREATE TABLE IF NOT EXISTS client_migrations (version INTEGER PRIMARY KEY)');
   const storedVersion = database.selectRows('SELECT version FROM client_migrations').length;
   if (storedVersion > CLIENT_MIGRATIONS.length) {
@@ -141,7 +129,7 @@ export function migrateClientSchema(database: Database, { omitsTransactionIndexe
   }
   CLIENT_MIGRATIONS.slice(storedVersion).forEach((script, index) => {
     database.runTransaction(() => {
-      database.runScript(omitsTransactionIndexes ? script.replace(TRANSACTION_INDEX_STATEMENTS.join(';'), '') : script);
+      database.runScript(script);
       database.runStatement('INSERT INTO client_migrations (version) VALUES (?)', [storedVersion + index + 1]);
     });
   });

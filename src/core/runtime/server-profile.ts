@@ -55,10 +55,6 @@ export async function signIn(runtime: Runtime, endpoint: ServerEndpoint, login: 
   await refreshServerVersion(runtime);
 }
 
-export function signInWithPassword(runtime: Runtime, serverUrl: string, password: string): Promise<void> {
-  return signIn(runtime, { serverUrl }, { method: 'password', password });
-}
-
 function requestToken(services: CoreServices, endpoint: ServerEndpoint, login: Login): Promise<string> {
   const connection = { ...endpoint, httpClient: services.httpClient, token: null };
   switch (login.method) {

@@ -16,12 +16,8 @@ function migrateSchemas(database: Database): void {
   migrateActualSchema(database);
 }
 
-export async function openBudgetDirectory(
-  services: StorageServices,
-  directory: string,
-  prepareDatabase: (database: Database) => void = migrateSchemas,
-): Promise<Budget> {
+export async function openBudgetDirectory(services: StorageServices, directory: string): Promise<Budget> {
   const openConnection = (): Promise<SqliteConnection> =>
     services.openSqliteConnection(`${directory}/${DATABASE_FILE_NAME}`);
-  return createBudget(openDatabase(await openConnection(), prepareDatabase, openConnection), services);
+  return createBudget(openDatabase(await openConnection(), migrateSchemas, openConnection), services);
 }

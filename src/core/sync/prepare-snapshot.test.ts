@@ -3,22 +3,19 @@ import { readFileSync } from 'node:fs';
 import { openNodeSqliteConnection } from '../../../dev/node/open-node-sqlite-connection';
 import { insertPayee } from '../../../test/support/builders';
 import { createOldSnapshot } from '../../../test/support/create-old-snapshot';
+import { openSnapshot } from '../../../test/support/open-snapshot';
 import { createTestBudget, getStoredRow, mergeBudgets, runCommand } from '../../../test/support/test-budget';
 import { EMPTY_SNAPSHOT_PATH } from '../../../test/support/test-paths';
 import { createBudget } from '../changes/budget';
 import { listOutboxMessages } from '../changes/outbox';
 import { getSyncState } from '../changes/sync-state';
-import { openDatabase } from '../database/open-database';
 import { releaseWithheldColumns } from './migrate-actual-schema';
-import { prepareSnapshot } from './prepare-snapshot';
 
 const IDENTITY = { fileId: 'file', groupId: 'group', keyId: null, budgetName: 'Snapshot' };
 
-function openSnapshot(bytes) {
+function openSnapshotBytes(bytes) {
   const services = createTestBudget();
-  const database = openDatabase(openNodeSqliteConnection(bytes), (snapshot) =>
-    prepareSnapshot(snapshot, IDENTITY, services.cryptoProvider),
-  );
+  const database = openSnapshot(openNodeSqliteConnection(bytes), IDENTITY, services.cryptoProvider);
   return createBudget(database, services);
 }
 
@@ -37,13 +34,13 @@ describe('a snapshot of August 2024', () => {
     ['indexes', "SELECT name FROM sqlite_master WHERE type = 'index' AND sql IS NOT NULL ORDER BY name"],
     ['migration ids', 'SELECT id FROM __migrations__ WHERE id <= 1787013118115 ORDER BY id'],
   ])('gets the same %s as a file of the official engine', (_title, sql) => {
-    const { database } = openSnapshot(createOldSnapshot());
+    const { database } = openSnapshotBytes(createOldSnapshot());
 
     expect(database.selectRows(sql)).toEqual(createTestBudget().database.selectRows(sql));
   });
 
   it('has its budget type renamed from report to tracking', () => {
-    const budget = openSnapshot(createOldSnapshot("REPLACE INTO preferences VALUES ('budgetType', 'report')"));
+    const budget = openSnapshotBytes(createOldSnapshot("REPLACE INTO preferences VALUES ('budgetType', 'report')"));
 
     expect(getStoredRow(budget, 'preferences', 'budgetType').value).toBe('tracking');
   });
@@ -52,7 +49,7 @@ describe('a snapshot of August 2024', () => {
     ['table', 'account_groups', 'name'],
     ['column', 'accounts', 'account_group_id'],
   ])('has a new %s filled from the latest logged message', (_title, table, column) => {
-    const budget = openSnapshot(
+    const budget = openSnapshotBytes(
       createOldSnapshot(`
         INSERT INTO messages_crdt (timestamp, dataset, "row", "column", value) VALUES
           ('2026-10-02T00:00:00.000Z-0000-0123456789abcdef', '${table}', 'a', '${column}', 'S:latest'),
@@ -67,7 +64,7 @@ describe('a snapshot of August 2024', () => {
     [undefined, ['name']],
     ['26.9.0', ['name', 'last_reconciled']],
   ])('with server version %s sends the columns %j', (serverVersion, expectedColumns) => {
-    const budget = openSnapshot(createOldSnapshot());
+    const budget = openSnapshotBytes(createOldSnapshot());
     runCommand(budget, (change) => change.insertRow('accounts', { name: 'Checking', last_reconciled: '1' }));
 
     releaseWithheldColumns(budget.database, serverVersion);
@@ -80,11 +77,11 @@ describe('prepareSnapshot', () => {
   it('refuses a snapshot from before August 2024', () => {
     const bytes = createOldSnapshot('DELETE FROM __migrations__ WHERE id = 1723665565000');
 
-    expect(() => openSnapshot(bytes)).toThrow(expect.objectContaining({ code: 'budgetTooOld' }));
+    expect(() => openSnapshotBytes(bytes)).toThrow(expect.objectContaining({ code: 'budgetTooOld' }));
   });
 
   it('keeps the columns and rows of a newer snapshot', () => {
-    const budget = openSnapshot(
+    const budget = openSnapshotBytes(
       createCurrentSnapshot(`
         INSERT INTO __migrations__ VALUES (1900000000000);
         ALTER TABLE tags ADD COLUMN icon TEXT;
@@ -95,7 +92,7 @@ describe('prepareSnapshot', () => {
   });
 
   it('drops triggers', () => {
-    const budget = openSnapshot(
+    const budget = openSnapshotBytes(
       createCurrentSnapshot('CREATE TRIGGER erase AFTER INSERT ON payees BEGIN DELETE FROM payees; END'),
     );
 
@@ -103,7 +100,7 @@ describe('prepareSnapshot', () => {
   });
 
   it('replaces client_ objects that the snapshot carries', () => {
-    const budget = openSnapshot(
+    const budget = openSnapshotBytes(
       createCurrentSnapshot(`
         CREATE TABLE client_migrations AS SELECT 1 AS version;
         CREATE TABLE CLIENT_SYNC_STATE AS SELECT 'other' AS file_id;
@@ -117,7 +114,7 @@ describe('prepareSnapshot', () => {
   it.each(['not a timestamp', '2027-01-15 is not a time'])(
     'allows edits when the log has the entry "%s"',
     (timestamp) => {
-      const budget = openSnapshot(
+      const budget = openSnapshotBytes(
         createCurrentSnapshot(`INSERT INTO messages_crdt VALUES (1, '${timestamp}', 'notes', 'a', 'note', '0:')`),
       );
 
@@ -136,7 +133,7 @@ describe('prepareSnapshot', () => {
   });
 
   it('counts a transaction with a corrupt date towards its account', () => {
-    const { database } = openSnapshot(
+    const { database } = openSnapshotBytes(
       createCurrentSnapshot(`
         INSERT INTO transactions (id, acct, amount, date)
         VALUES ('valid', 'checking', 1, 20270101), ('zero', 'checking', 20, 0), ('text', 'checking', 300, 'today')`),

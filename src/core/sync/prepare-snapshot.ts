@@ -1,12 +1,10 @@
 import { getLatestTimestamp } from '../changes/message-log';
-import { rebuildStoredSums } from '../changes/stored-sums';
 import type { SyncState } from '../changes/sync-state';
 import type { CryptoProvider } from '../crdt/crypto-provider';
 import { Database } from '../database/database';
 import { migrateClientSchema } from '../database/migrate-client-schema';
 import type { SqliteConnection } from '../database/sqlite-connection';
 import { AppError } from '../errors/app-error';
-import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { MIN_MIGRATION_ID } from './actual-migrations';
 import { migrateActualSchema } from './migrate-actual-schema';
 import { sanitizeSnapshot } from './sanitize-snapshot';
@@ -24,37 +22,28 @@ const PREPARATION_PRAGMAS_SQL = `
 /** Changing the journal mode is a commit, and so flushes the whole file. */
 const FLUSH_SQL = 'PRAGMA synchronous = FULL; PRAGMA journal_mode = WAL';
 
-/** Turns a `db.sqlite` from the server into this phone's copy in one synchronous step, which suits a small file. */
+/** Runs `prepareSnapshot`, flushes the file off the JavaScript thread, and closes `connection`. */
+export async function prepareSnapshotFile(
+  connection: SqliteConnection,
+  identity: BudgetIdentity,
+  cryptoProvider: CryptoProvider,
+): Promise<void> {
+  const database = new Database(connection);
+  try {
+    database.runScript(PREPARATION_PRAGMAS_SQL);
+    prepareSnapshot(database, identity, cryptoProvider);
+    await connection.runScriptAsync(FLUSH_SQL);
+  } finally {
+    database.close();
+  }
+}
+
+/** Turns a `db.sqlite` from the server into this phone's copy. `runFirstSync` adds its transaction indexes and sums. */
 export function prepareSnapshot(database: Database, identity: BudgetIdentity, cryptoProvider: CryptoProvider): void {
   validateAndSanitize(database);
   migrateClientSchema(database);
   migrateActualSchema(database);
   insertSyncState(database, identity, cryptoProvider);
-  rebuildStoredSums(database);
-}
-
-/**
- * `prepareSnapshot` without the transaction indexes and the sums, which `downloadBudget` builds after the first sync.
- * It flushes the file off the JavaScript thread, and closes `connection`.
- */
-export async function prepareSnapshotAsync(
-  connection: SqliteConnection,
-  identity: BudgetIdentity,
-  cryptoProvider: CryptoProvider,
-  signal?: AbortSignal,
-): Promise<void> {
-  const database = new Database(connection);
-  try {
-    database.runScript(PREPARATION_PRAGMAS_SQL);
-    validateAndSanitize(database);
-    migrateClientSchema(database, { omitsTransactionIndexes: true });
-    migrateActualSchema(database);
-    await yieldToEventLoop(signal);
-    insertSyncState(database, identity, cryptoProvider);
-    await connection.runScriptAsync(FLUSH_SQL);
-  } finally {
-    database.close();
-  }
 }
 
 function validateAndSanitize(database: Database): void {

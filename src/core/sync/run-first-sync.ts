@@ -1,5 +1,5 @@
 import { deferStoredSums } from '../changes/stored-sums';
-import { TRANSACTION_INDEX_STATEMENTS } from '../database/migrate-client-schema';
+import { TRANSACTION_INDEX_STATEMENTS } from '../database/transaction-indexes';
 import { toAppError } from '../errors/app-error';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import type { SyncContext } from './exchange-messages';

@@ -2,9 +2,10 @@ import type { ZipArchiver } from '../backups/zip-archiver';
 import type { Budget } from '../changes/budget';
 import type { FileSystem } from '../database/file-system';
 import { AppError } from '../errors/app-error';
+import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import type { SnapshotInfo } from './download-snapshot';
 import { DATABASE_FILE_NAME, openBudgetDirectory, type StorageServices } from './open-budget-directory';
-import { prepareSnapshotAsync } from './prepare-snapshot';
+import { prepareSnapshotFile } from './prepare-snapshot';
 
 export interface DownloadServices extends StorageServices {
   fileSystem: FileSystem;
@@ -29,7 +30,8 @@ export async function storeSnapshot(
 
   const identity = { fileId, groupId: info.groupId, keyId: info.encryptMeta?.keyId ?? null, budgetName: info.name };
   const connection = await services.openSqliteConnection(`${directory}/${DATABASE_FILE_NAME}`);
-  await prepareSnapshotAsync(connection, identity, cryptoProvider, signal);
+  await prepareSnapshotFile(connection, identity, cryptoProvider);
+  await yieldToEventLoop(signal);
   await fileSystem.deleteFile(zipPath);
   return openBudgetDirectory(services, directory);
 }
