@@ -13,6 +13,8 @@ import { flagMissingHolds } from './flag-missing-holds';
 import { createImportEntry, type ImportEntry, type ImportRecord } from './import-entry';
 import { runImportPipeline } from './import-pipeline';
 import { getSyncOption, removeQueuedHolds, SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
+import { findStoredRecord } from './raw-synced-data';
+import { restoreTransferPayees } from './restore-transfer-payees';
 import { listEntriesById, storeEntries } from './stored-entries';
 import { applyRecord } from './update-matched-transaction';
 
@@ -91,6 +93,7 @@ export async function importDownload(
   });
   commitChange(budget, description, (change) => {
     preventReimport(change, accountId);
+    restoreTransferPayees(change, download);
     if (shouldImportPending) {
       flagMissingHolds(database, download, coverage);
     } else {
@@ -118,7 +121,8 @@ function refreshEntry(
   }
   const hasChanged =
     review === 'missing' ||
-    (['amount', 'date', 'isSettled'] as const).some((field) => record[field] !== storedRecord[field]);
+    (['amount', 'date', 'isSettled'] as const).some((field) => record[field] !== storedRecord[field]) ||
+    isOverwrittenByHold(change.database, storedEntry);
   if (!hasChanged && !shouldReimport) {
     return [];
   }
@@ -132,6 +136,16 @@ function refreshEntry(
     storeEntries(change.database, [{ ...entry, review: applyRecord(change, record, draft, transaction.id) }]);
   }
   return [];
+}
+
+/** An offline phone that approves the hold after this one saved the settlement writes the same row, and its cells win. */
+function isOverwrittenByHold(database: Database, { record, review, transactionId }: ImportEntry): boolean {
+  return (
+    record.isSettled &&
+    review === null &&
+    transactionId !== null &&
+    findStoredRecord(database, transactionId)?.isSettled === false
+  );
 }
 
 function hasLiveTransaction(database: Database, { importedId, accountId }: ImportRecord): boolean {

@@ -5,6 +5,7 @@ import type { Transaction } from '../transactions/transaction';
 import { findTransaction } from '../transactions/transaction-queries';
 import { areMerchantsSimilar } from './are-merchants-similar';
 import type { ImportEntry, ImportRecord } from './import-entry';
+import { listDuplicateImports } from './list-duplicate-imports';
 import { isAmountLocked } from './settle-amount';
 import { IS_PENDING_SQL, selectEntries } from './stored-entries';
 
@@ -18,7 +19,7 @@ export const NEEDS_REVIEW_SQL = `entry.review IN ('missing', 'locked') AND ((${I
     AND iif(entry.review = 'missing', t.isCleared = 0, t.amount != entry.amount)))`;
 
 export interface ImportReview {
-  /** A hold that its source no longer reports, unless `isLocked`. */
+  /** A hold that its source no longer reports, unless `isLocked` or `duplicate` is set. */
   record: ImportRecord;
   /** The record settled at an amount that its transaction cannot take. */
   isLocked: boolean;
@@ -26,15 +27,26 @@ export interface ImportReview {
   transaction: Transaction | null;
   /** The record under a new id that the hold probably became. */
   settlement: ImportRecord | null;
+  /** A second transaction that was imported for the same record. */
+  duplicate: Transaction | null;
 }
 
 export function listImportReviews(database: Database): ImportReview[] {
-  return selectEntries(database, NEEDS_REVIEW_SQL).map((entry) => ({
+  const holdReviews = selectEntries(database, NEEDS_REVIEW_SQL).map((entry) => ({
     record: entry.record,
     isLocked: entry.review === 'locked',
     transaction: findSavedTransaction(database, entry),
     settlement: findSettlement(database, entry)?.record ?? null,
+    duplicate: null,
   }));
+  const duplicateReviews = listDuplicateImports(database).map(({ entry, original, copy }) => ({
+    record: entry.record,
+    isLocked: false,
+    transaction: original,
+    settlement: null,
+    duplicate: copy,
+  }));
+  return [...holdReviews, ...duplicateReviews];
 }
 
 export function findSavedTransaction(database: Database, { status, transactionId }: ImportEntry): Transaction | null {

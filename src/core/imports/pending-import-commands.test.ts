@@ -154,6 +154,12 @@ describe('discarding', () => {
 });
 
 describe('two phones', () => {
+  /** Approves on the next day, so that this phone's cells win the merge. */
+  function approveLater(phone) {
+    phone.budget.clock.setToday('2027-01-16');
+    runOnPendingImport(phone, approvePendingImport);
+  }
+
   it('create one transaction and one payee when both approve a record', async () => {
     const phone = await createPhoneWithImport();
     const otherPhone = createOtherPhone(phone);
@@ -178,6 +184,44 @@ describe('two phones', () => {
     mergeBudgets(phone.budget, otherPhone.budget);
 
     expect(readPendingImports(phone)).toEqual([]);
+  });
+
+  it('restore the settled amount after the other approves the outdated hold', async () => {
+    const phone = await createPhoneWithImport({ amount: '-48.00' });
+    const otherPhone = createOtherPhone(phone);
+    await importBankRecords(otherPhone, { amount: '-40.00', booked: false });
+    runOnPendingImport(phone, approvePendingImport);
+    approveLater(otherPhone);
+    mergeBudgets(phone.budget, otherPhone.budget);
+
+    await importBankRecords(phone, { amount: '-48.00' });
+
+    expect(readPayments(phone)).toMatchObject([{ amount: -4800, isCleared: true }]);
+  });
+
+  it('keep a transfer that the other approves as a purchase', async () => {
+    const phone = await createPhoneWithImport();
+    const payeeId = getTransferPayeeId(phone.budget, insertAccount(phone.budget, { name: 'Cash' }));
+    const otherPhone = createOtherPhone(phone);
+    await importBankRecords(otherPhone, {});
+    runOnPendingImport(phone, approvePendingImport, { payee: { payeeId, newPayeeName: null } });
+    approveLater(otherPhone);
+    mergeBudgets(phone.budget, otherPhone.budget);
+
+    await importBankRecords(otherPhone, {});
+
+    expect(readPayments(otherPhone)).toContainEqual(
+      expect.objectContaining({ amount: -4000, payeeId, transferId: expect.any(String) }),
+    );
+  });
+
+  it('do not count a hold that the other stored with further fields as updated', async () => {
+    const phone = await createPhoneWithImport({ booked: false, cleared: false });
+    runOnPendingImport(phone, approvePendingImport);
+
+    const { updatedCount } = await importBankRecords(createOtherPhone(phone), { booked: false });
+
+    expect(updatedCount).toBe(0);
   });
 
   it('do not import what the other discarded', async () => {

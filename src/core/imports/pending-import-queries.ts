@@ -5,6 +5,7 @@ import { createImportDrafter, type DraftImport } from './create-import-drafter';
 import { findImportProblem, type ImportProblem } from './find-import-problem';
 import { findImportAmount, type ImportChoices, type ImportEntry, type ImportRecord } from './import-entry';
 import { NEEDS_REVIEW_SQL } from './import-reviews';
+import { listDuplicateImports } from './list-duplicate-imports';
 import { IS_PENDING_SQL, selectEntries } from './stored-entries';
 
 /** A missing hold is listed among the reviews instead. */
@@ -33,7 +34,7 @@ export function countPendingImports(database: Database): number {
     `SELECT (SELECT count(*) FROM client_imports entry WHERE ${AWAITS_APPROVAL_SQL})
        + (SELECT count(*) FROM client_imports entry WHERE ${NEEDS_REVIEW_SQL}) AS count`,
   );
-  return row?.count ?? 0;
+  return (row?.count ?? 0) + listDuplicateImports(database).length;
 }
 
 /** The newest `limit` pending imports. */

@@ -39,11 +39,17 @@ export function applyRecord(
     return null;
   }
 
+  // The official app serializes a record differently, so comparing the JSON would report an unchanged hold as updated.
+  const isSameHold =
+    !record.isSettled &&
+    record.importedId === transaction.importedId &&
+    record.amount === storedRecord?.amount &&
+    record.date === storedRecord.date;
   const [preferred, fallback] = record.source === 'bank' ? [draft, transaction] : [transaction, draft];
   const importColumns = toTransactionColumns({
     importedId: preferred.importedId ?? fallback.importedId,
     importedPayee: preferred.importedPayee ?? fallback.importedPayee,
-    rawSyncedData: storedRecord?.isSettled ? undefined : (record.rawSyncedData ?? undefined),
+    rawSyncedData: storedRecord?.isSettled || isSameHold ? undefined : (record.rawSyncedData ?? undefined),
   });
   change.updateRow('transactions', transactionId, importColumns);
   const takesDate =

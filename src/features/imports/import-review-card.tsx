@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Change } from '../../core/changes/change';
 import { formatDate, getMonthDayPattern, type DateFormat } from '../../core/dates/format-date';
 import { dismissImportReview, type ImportReview } from '../../core/imports/import-reviews';
+import { mergeDuplicateImport } from '../../core/imports/merge-duplicate-import';
 import { mergeHold } from '../../core/imports/merge-hold';
 import type { Amount } from '../../core/money/amount';
 import { deleteTransaction } from '../../core/transactions/delete-transaction';
@@ -32,14 +33,16 @@ export function ImportReviewCard({ review }: { review: ImportReview }): ReactEle
   const discardImport = useDiscardImport(resolveReview);
   const { formatAmount } = useMoneyFormatter();
   const { dateFormat } = useDisplayPreferences();
-  const { record, transaction, settlement, isLocked } = review;
-  const merchant = record.merchant ?? 'Pending charge';
+  const { record, transaction, settlement, duplicate, isLocked } = review;
+  const canMerge = settlement !== null || duplicate !== null;
+  const merchant = record.merchant ?? (duplicate === null ? 'Pending charge' : 'Imported transaction');
 
   function getAction(): { label: string; onPress: () => void } {
-    if (settlement !== null) {
+    if (canMerge) {
+      const mergeRecord = duplicate === null ? mergeHold : mergeDuplicateImport;
       return {
         label: 'Merge',
-        onPress: () => resolveReview(`Merged ${merchant}`, (change) => mergeHold(change, record.id)),
+        onPress: () => resolveReview(`Merged ${merchant}`, (change) => mergeRecord(change, record.id)),
       };
     }
     if (transaction === null) {
@@ -73,7 +76,7 @@ export function ImportReviewCard({ review }: { review: ImportReview }): ReactEle
         <View style={styles.actions}>
           <Button
             variant="plain"
-            label={settlement === null ? 'Keep' : 'Keep Both'}
+            label={canMerge ? 'Keep Both' : 'Keep'}
             onPress={() => resolveReview(`Kept ${merchant}`, (change) => dismissImportReview(change, record.id))}
             style={styles.action}
           />
@@ -85,15 +88,19 @@ export function ImportReviewCard({ review }: { review: ImportReview }): ReactEle
 }
 
 function describeReview(
-  { record, transaction, settlement, isLocked }: ImportReview,
+  { record, transaction, settlement, duplicate, isLocked }: ImportReview,
   formatMagnitude: (amount?: Amount | null) => string,
   dateFormat: DateFormat,
 ): string {
   const amount = formatMagnitude(record.amount);
+  const date = formatDate(record.date, getMonthDayPattern(dateFormat));
+  if (duplicate !== null) {
+    return `The transaction of ${formatMagnitude(transaction?.amount)} from ${date} is in the account twice. Two devices may have imported it.`;
+  }
   if (isLocked) {
     return `It settled at ${amount}. The transaction stays at ${formatMagnitude(transaction?.amount)}, because a change would affect a reconciled balance or a split.`;
   }
-  const hold = `The pending charge of ${amount} from ${formatDate(record.date, getMonthDayPattern(dateFormat))}`;
+  const hold = `The pending charge of ${amount} from ${date}`;
   return settlement === null
     ? `${hold} is no longer listed. It may have been released.`
     : `${hold} seems to have settled at ${formatMagnitude(settlement.amount)} on ${formatDate(settlement.date, getMonthDayPattern(dateFormat))}.`;

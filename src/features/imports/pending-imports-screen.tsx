@@ -57,7 +57,10 @@ export function PendingImportsScreen(): ReactElement {
           reviews.length === 0 ? null : (
             <View style={CARDS_STYLE}>
               {reviews.map((review) => (
-                <ImportReviewCard key={review.record.id} review={review} />
+                <ImportReviewCard
+                  key={[review.record.id, review.transaction?.id, review.duplicate?.id].join()}
+                  review={review}
+                />
               ))}
             </View>
           )

@@ -1,0 +1,29 @@
+import type { Change } from '../changes/change';
+import { toStoredDate } from '../dates/calendar-date';
+import { writeTransferLink } from '../transactions/link-transfer';
+import { getTransaction } from '../transactions/transaction-queries';
+import type { ImportDownload } from './download-coverage';
+
+const BROKEN_TRANSFERS_SQL = `
+  SELECT t.id, counterpart.id AS counterpartId
+  FROM client_live_transactions t
+  CROSS JOIN client_live_transactions counterpart ON counterpart.id = t.transferId AND +counterpart.transferId = t.id
+  WHERE t.accountId = ? AND t.date >= ? AND +t.importedId IS NOT NULL AND t.isParent = 0
+    AND (SELECT transfer_acct FROM payees WHERE id = t.payeeId) IS NULL
+    AND (SELECT transfer_acct FROM payees WHERE id = counterpart.payeeId) = t.accountId
+    AND EXISTS (SELECT 1 FROM payees WHERE transfer_acct = counterpart.accountId AND tombstone = 0)`;
+
+/**
+ * When one phone approves a record as a transfer and an offline phone later approves it as a purchase, the merged row
+ * has the link of the first and the payee of the second. This makes it a complete transfer again.
+ */
+export function restoreTransferPayees(change: Change, { accountId, startDate }: ImportDownload): void {
+  const { database } = change;
+  const rows = database.selectRows<{ id: string; counterpartId: string }>(BROKEN_TRANSFERS_SQL, [
+    accountId,
+    toStoredDate(startDate),
+  ]);
+  for (const { id, counterpartId } of rows) {
+    writeTransferLink(change, getTransaction(database, id), getTransaction(database, counterpartId));
+  }
+}
