@@ -86,9 +86,8 @@ export async function importBankDownload(
   await yieldToEventLoop(signal);
   const { isFirstSync } = getDownloadWindow(database, accountId, getToday(clock));
   if (balance !== null) {
-    commitChange(budget, `Updated the bank balance of ${name}`, (change) =>
-      saveBalance(change, request, { balance, records, isFirstSync }),
-    );
+    const description = isFirstSync ? `Added the starting balance of ${name}` : `Updated the bank balance of ${name}`;
+    commitChange(budget, description, (change) => saveBalance(change, request, { balance, records, isFirstSync }));
   }
   const shouldImport = isFirstSync || getSyncOption(database, accountId, 'import-transactions');
   return shouldImport

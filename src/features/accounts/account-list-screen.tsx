@@ -13,6 +13,7 @@ import { ScrollScreen } from '../../ui/scroll-screen';
 import { AccountCard } from './account-card';
 import { AccountSectionView } from './account-section-view';
 import { AllAccountsCard } from './all-accounts-card';
+import { BankSyncCard } from './bank-sync-card';
 
 export function AccountListScreen(): ReactElement {
   const router = useRouter();
@@ -34,6 +35,7 @@ export function AccountListScreen(): ReactElement {
         ) : (
           <AllAccountsCard total={calculateAccountsTotal(accounts)} />
         )}
+        <BankSyncCard />
         <PendingImportsCard />
         {sections.map((section) => (
           <AccountSectionView key={section.title} section={section} />

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { insertAccount, insertCategory, insertTransaction, readAccount } from '../../../test/support/builders';
+import { createImportBudget, createSignedInStores } from '../../../test/support/import-builders';
+import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
 import { createAccountGroup, listAccountGroups } from '../../core/accounts/account-groups';
@@ -44,6 +46,25 @@ function moveRow(title, actionName) {
 }
 
 describe('the Accounts tab', () => {
+  it('asks the bank once after a double tap on Sync', async () => {
+    const { services } = await renderApp(createImportBudget().budget, '/accounts', await createSignedInStores());
+    const downloadTransactions = jest.spyOn(services.bankSyncClient, 'downloadTransactions');
+
+    await pressButtonTwice('Sync');
+    await screen.findByText(/new to review/);
+
+    expect(downloadTransactions).toHaveBeenCalledTimes(1);
+  });
+
+  it('names the account whose bank sync failed', async () => {
+    const phone = createImportBudget();
+    runCommand(phone.budget, (change) => change.updateRow('accounts', phone.accountId, { bank_sync_status: 'failed' }));
+
+    await renderApp(phone.budget, '/accounts');
+
+    expect(screen.getByText('Couldn’t sync Checking.')).toBeOnTheScreen();
+  });
+
   it('shows the subtotal of a group', async () => {
     insertBankGroup();
 

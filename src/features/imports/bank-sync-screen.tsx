@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { PendingImportsCard } from '../../components/pending-imports-card';
 import { describeError } from '../../core/errors/describe-error';
+import { describeSyncResult } from '../../core/imports/describe-sync-result';
 import { listLinkedAccounts } from '../../core/imports/linked-accounts';
 import { WALLET_LINKS } from '../../core/imports/wallet-links';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useImportSync } from '../../hooks/use-import-sync';
 import { useServices } from '../../hooks/use-services';
 import { useBudgetSetting } from '../../hooks/use-setting';
 import { BottomPanel } from '../../ui/bottom-panel';
@@ -17,11 +19,9 @@ import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { describeSyncResult } from './describe-imports';
 import { IMPORT_ICONS } from './import-icons';
 import { LinkedAccountCard } from './linked-account-card';
 import { SimpleFinSection } from './simplefin-section';
-import { useImportSync } from './use-import-sync';
 import { WalletAlternativeSection } from './wallet-alternative-section';
 import { WalletSection } from './wallet-section';
 
@@ -34,7 +34,14 @@ export function BankSyncScreen(): ReactElement {
   const [walletLinks] = useBudgetSetting(WALLET_LINKS);
   const sync = useImportSync();
   const hasLinks = accounts.length + walletLinks.length > 0;
-  const syncAccount = (accountId: string): void => sync.mutate({ includesBanks: true, accountId });
+  const syncAccount = (accountId: string): void => sync.startSync({ includesBanks: true, accountId });
+
+  // Without a sync, the accounts would keep showing the failure that the new token has fixed.
+  function resyncAccounts(): void {
+    if (accounts.some(({ provider }) => provider === 'simpleFin')) {
+      sync.startSync({ includesBanks: true });
+    }
+  }
 
   return (
     <>
@@ -44,11 +51,11 @@ export function BankSyncScreen(): ReactElement {
         {accounts.map((account) => (
           <LinkedAccountCard key={account.accountId} account={account} onSync={() => syncAccount(account.accountId)} />
         ))}
-        <SimpleFinSection onLinked={syncAccount} />
+        <SimpleFinSection onConnected={resyncAccounts} onLinked={syncAccount} />
         {walletSource.isAvailable() ? (
           <WalletSection
             failedWalletAccountIds={sync.data?.failedWalletAccountIds}
-            onLinked={() => sync.mutate({ includesWallet: true })}
+            onLinked={() => sync.startSync({ includesWallet: true })}
           />
         ) : (
           <WalletAlternativeSection />
@@ -76,7 +83,7 @@ export function BankSyncScreen(): ReactElement {
           <Button
             label="Sync All"
             isLoading={sync.isPending}
-            onPress={() => sync.mutate({ includesWallet: true, includesBanks: accounts.length > 0 })}
+            onPress={() => sync.startSync({ includesWallet: true, includesBanks: accounts.length > 0 })}
           />
         </BottomPanel>
       )}

@@ -1,9 +1,7 @@
 import type { DisplayNames } from '../../core/accounts/get-display-names';
 import { getTransactionLabels, type TransactionLabels } from '../../core/accounts/get-transaction-labels';
-import { formatCount } from '../../core/encoding/format-count';
 import type { ImportRecord, ImportSource } from '../../core/imports/import-entry';
 import type { PendingImport } from '../../core/imports/pending-import-queries';
-import type { BankSyncResult } from '../../core/imports/sync-bank-accounts';
 
 const SOURCE_NAMES: Record<ImportSource, string> = {
   bank: 'Bank',
@@ -47,14 +45,4 @@ export function describeProblem({ problem, record }: PendingImport, areAmountsHi
     case null:
       return null;
   }
-}
-
-export function describeSyncResult({ addedCount, updatedCount, queuedCount, failedCount }: BankSyncResult): string {
-  const parts = [
-    addedCount > 0 && `${addedCount} added`,
-    updatedCount > 0 && `${updatedCount} updated`,
-    queuedCount > 0 && `${queuedCount} new to review`,
-    failedCount > 0 && `${formatCount(failedCount, 'account')} failed`,
-  ];
-  return parts.filter(Boolean).join(' · ') || 'No new transactions';
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FakeWalletSource } from '../../../dev/fakes/fake-wallet-source';
-import { insertAccount, insertCategory } from '../../../test/support/builders';
+import { insertAccount, insertCategory, insertTransaction } from '../../../test/support/builders';
 import {
   createBankRecord,
   createImportBudget,
@@ -73,6 +73,17 @@ describe('Bank Sync', () => {
     await findButton('Link Account');
 
     expect(saveToken).toHaveBeenCalledTimes(1);
+  });
+
+  it('syncs the linked accounts with a new setup token', async () => {
+    const bank = { isConfigured: false, responses: { 'ACT-1': [[createBankRecord()]] } };
+    await renderBankSync(createImportBudget(), { bank });
+    await pressButton('Enter Setup Token');
+    await fillField('Setup token', btoa('https://bridge.example/claim/1'));
+
+    await pressButton('Connect');
+
+    expect(await screen.findByText('1 new to review')).toBeOnTheScreen();
   });
 
   it('links and syncs one new account after a double tap', async () => {
@@ -250,6 +261,17 @@ describe('Pending Imports', () => {
 
     expect(screen.getByText(/^Nothing to review|^Not saved/)).toHaveTextContent('Nothing to review');
     expect(readPayments(phone).map(({ amount }) => amount)).toEqual(expectedAmounts);
+  });
+
+  it('merges a record that was imported twice', async () => {
+    const phone = createImportBudget({ isAutomatic: true });
+    await importBankRecords(phone, {});
+    insertTransaction(phone.budget, { accountId: phone.accountId, amount: -4000, importedId: 'T1' });
+    await renderApp(phone.budget, '/pending-imports');
+
+    await pressButton('Merge');
+
+    expect(readPayments(phone)).toHaveLength(1);
   });
 
   it('turns automatic approval on', async () => {

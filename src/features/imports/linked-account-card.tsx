@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { AmountText } from '../../components/amount-text';
 import { MenuButton } from '../../components/menu-button';
 import { unlinkAccount } from '../../core/accounts/unlink-account';
-import { toCalendarDate } from '../../core/dates/calendar-date';
-import { formatRelativeDate, getMonthDayPattern } from '../../core/dates/format-date';
 import type { BankProvider } from '../../core/imports/bank-sync-client';
 import { describeBankStatus } from '../../core/imports/describe-bank-status';
+import { describeLastSync } from '../../core/imports/describe-last-sync';
 import { setShouldImportPending } from '../../core/imports/import-preferences';
 import type { LinkedAccount } from '../../core/imports/linked-accounts';
 import { useBudgetCommand } from '../../hooks/use-budget-command';
@@ -33,11 +32,7 @@ export function LinkedAccountCard({ account, onSync }: { account: LinkedAccount;
   const runUndoableCommand = useUndoableCommand();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
-  const { accountId, name, provider, bankName, bankBalance, lastSyncTime, status } = account;
-  const syncText =
-    lastSyncTime === null
-      ? 'Not synced yet'
-      : `Last sync: ${formatRelativeDate(toCalendarDate(lastSyncTime), today, getMonthDayPattern(dateFormat))}`;
+  const { accountId, name, provider, bankName, bankBalance, status } = account;
   const syncAction: MenuAction = { title: 'Sync Now', icon: IMPORT_ICONS.sync, onSelect: onSync };
   const unlinkAction: MenuAction = {
     title: 'Unlink',
@@ -50,7 +45,7 @@ export function LinkedAccountCard({ account, onSync }: { account: LinkedAccount;
     <Section title={[bankName, provider && PROVIDER_NAMES[provider]].filter(Boolean).join(' · ')}>
       <ListRow
         title={name}
-        subtitle={syncText}
+        subtitle={describeLastSync([account], today, dateFormat)}
         icon={IMPORT_ICONS.bank}
         value={bankBalance !== null && <AmountText amount={bankBalance} color="textSecondary" showSymbol />}
         accessory={

@@ -6,6 +6,7 @@ import { TransactionDetails } from '../../components/transaction-details';
 import type { DisplayNames } from '../../core/accounts/get-display-names';
 import { approvePendingImport } from '../../core/imports/pending-import-commands';
 import { findPendingEntry, type PendingImport } from '../../core/imports/pending-import-queries';
+import { unescapeNotes } from '../../core/tags/unescape-notes';
 import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useServices } from '../../hooks/use-services';
@@ -42,7 +43,14 @@ export function PendingImportRow({ item, names, onMapCard }: PendingImportRowPro
   const { payee, category, account, isUncategorized } = getImportLabels(item, names);
   const problemText = describeProblem(item, isHidden);
   const canMapCard = problem === 'accountMissing' && record.card !== undefined;
-  const label = [payee, amount !== null && describeAmount(amount), category, account, describeSource(record), notes];
+  const label = [
+    payee,
+    amount !== null && describeAmount(amount),
+    category,
+    account,
+    describeSource(record),
+    unescapeNotes(notes),
+  ];
 
   function openEditor(): void {
     router.navigate({ pathname: '/edit-pending-import', params: { importId: record.id } });

@@ -11,7 +11,12 @@ import { Section } from '../../ui/section';
 import { LinkBankAccountSheet } from './link-bank-account-sheet';
 import { SetupTokenSheet } from './setup-token-sheet';
 
-export function SimpleFinSection({ onLinked }: { onLinked: (accountId: string) => void }): ReactElement {
+interface SimpleFinSectionProps {
+  onConnected: () => void;
+  onLinked: (accountId: string) => void;
+}
+
+export function SimpleFinSection({ onConnected, onLinked }: SimpleFinSectionProps): ReactElement {
   const runtime = useRuntime();
   const session = useBudgetSession();
   const [openSheet, setOpenSheet] = useState<'token' | 'link' | null>(null);
@@ -26,6 +31,11 @@ export function SimpleFinSection({ onLinked }: { onLinked: (accountId: string) =
       runtime.services.bankSyncClient.isSimpleFinConfigured(await getBankSyncServer(runtime, session)),
   });
   const closeSheet = (): void => setOpenSheet(null);
+
+  function handleConnection(): void {
+    void refetch();
+    onConnected();
+  }
 
   return (
     <>
@@ -49,7 +59,7 @@ export function SimpleFinSection({ onLinked }: { onLinked: (accountId: string) =
         )}
       </Section>
       {openSheet === 'token' && (
-        <SetupTokenSheet isReplacing={isConfigured === true} onConnected={refetch} onClose={closeSheet} />
+        <SetupTokenSheet isReplacing={isConfigured === true} onConnected={handleConnection} onClose={closeSheet} />
       )}
       {openSheet === 'link' && <LinkBankAccountSheet onLinked={onLinked} onClose={closeSheet} />}
     </>

@@ -6,6 +6,7 @@ import { formatDate } from '../../core/dates/format-date';
 import { formatCount } from '../../core/encoding/format-count';
 import { listSplitIndexes } from '../../core/rules/edit-actions';
 import type { RuleDraft } from '../../core/rules/rule';
+import { unescapeNotes } from '../../core/tags/unescape-notes';
 import { listTransactionsById } from '../../core/transactions/list-transactions-by-id';
 import { scanRuleMatches } from '../../core/transactions/scan-rule-matches';
 import type { Transaction } from '../../core/transactions/transaction';
@@ -110,7 +111,7 @@ function MatchRow({ transaction }: { transaction: Transaction }): ReactElement {
   return (
     <ListRow
       title={labels.payee}
-      subtitle={[formatDate(date, dateFormat), labels.category, notes].filter(Boolean).join(' · ')}
+      subtitle={[formatDate(date, dateFormat), labels.category, unescapeNotes(notes)].filter(Boolean).join(' · ')}
       value={<AmountText amount={amount} color={amount > 0 ? 'positive' : 'text'} showPlusSign />}
     />
   );

@@ -1,0 +1,62 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { sumImportCounts } from '../core/imports/import-download';
+import type { BankSyncResult } from '../core/imports/sync-bank-accounts';
+import { syncWallet, type WalletSyncResult } from '../core/imports/sync-wallet';
+import { syncBanks } from '../core/runtime/sync-banks';
+import { useBudgetSession } from './use-budget-session';
+import { useRuntime } from './use-runtime';
+
+interface SyncScope {
+  includesWallet?: boolean;
+  includesBanks?: boolean;
+  /** Limits bank sync to one account. */
+  accountId?: string;
+}
+
+type SyncResult = BankSyncResult & WalletSyncResult;
+
+interface SyncCallbacks {
+  onSuccess?: (result: SyncResult) => void;
+  onError?: (error: Error) => void;
+}
+
+interface ImportSync extends Pick<UseMutationResult<SyncResult>, 'data' | 'error' | 'isPending'> {
+  /** Does nothing while a sync of the same scope runs, because providers allow few requests a day. */
+  startSync: (scope: SyncScope) => void;
+}
+
+const MUTATION_KEY = ['importSync'];
+
+/** Syncs run one after another. The wallet is first, because it needs no network. */
+export function useImportSync(callbacks: SyncCallbacks = {}): ImportSync {
+  const queryClient = useQueryClient();
+  const runtime = useRuntime();
+  const session = useBudgetSession();
+  const { data, error, isPending, mutate } = useMutation<SyncResult, Error, SyncScope>({
+    ...callbacks,
+    mutationKey: MUTATION_KEY,
+    scope: { id: 'importSync' },
+    async mutationFn({ includesWallet, includesBanks, accountId }) {
+      const walletResult = includesWallet ? await syncWallet(session.budget, runtime.services.walletSource) : null;
+      const bankResult = includesBanks ? await syncBanks(runtime, session, accountId) : null;
+      const failedWalletAccountIds = walletResult?.failedWalletAccountIds ?? [];
+      return {
+        ...sumImportCounts([walletResult, bankResult].filter((result) => result !== null)),
+        failedWalletAccountIds,
+        failedCount: failedWalletAccountIds.length + (bankResult?.failedCount ?? 0),
+      };
+    },
+  });
+
+  function startSync(scope: SyncScope): void {
+    const runningCount = queryClient.isMutating({
+      mutationKey: MUTATION_KEY,
+      predicate: ({ state }) => JSON.stringify(state.variables) === JSON.stringify(scope),
+    });
+    if (runningCount === 0) {
+      mutate(scope);
+    }
+  }
+
+  return { data, error, isPending, startSync };
+}
