@@ -34,6 +34,13 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
+      // React Compiler skips a component or hook for these reasons too, and the build does not report it.
+      'react-hooks/capitalized-calls': 'error',
+      'react-hooks/hooks': 'error',
+      'react-hooks/invariant': 'error',
+      'react-hooks/rule-suppression': 'error',
+      'react-hooks/syntax': 'error',
+      'react-hooks/todo': 'error',
       'no-restricted-syntax': [
         'error',
         {

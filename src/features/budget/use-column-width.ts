@@ -23,6 +23,6 @@ export function useColumnWidth({ groups }: BudgetView): number | null {
     .flatMap((group) => [group, ...group.categories])
     .flatMap(({ budgeted, spent, balance, isIncome }) => [budgeted, toActivity(spent, isIncome), balance]);
   const extremes = [Math.min(0, ...amounts), Math.max(0, ...amounts)];
-  const characterCount = Math.max(...extremes.map((amount) => formatAmount(amount).length));
-  return Math.max(HEADING_WIDTH, characterCount * CHARACTER_WIDTH) * fontScale;
+  const amountWidths = extremes.map((amount) => formatAmount(amount).length * CHARACTER_WIDTH);
+  return Math.max(HEADING_WIDTH, ...amountWidths) * fontScale;
 }

@@ -28,6 +28,8 @@ const RESULT_TEXTS = {
   added: 'Added a transaction.',
 };
 
+const ERROR_STATUSES: (keyof typeof RESULT_TEXTS)[] = ['ignored', 'repeated'];
+
 export function PasteMessageScreen({ initialText }: { initialText: string }): ReactElement {
   const { budget } = useBudgetSession();
   const { clipboard } = useServices();
@@ -56,7 +58,7 @@ export function PasteMessageScreen({ initialText }: { initialText: string }): Re
     try {
       const invocationId = deriveId('pasted-message', date, maskCardNumbers(text.trim()));
       const { status } = importBankMessage(budget, { invocationId, text, date });
-      if (status === 'ignored' || status === 'repeated') {
+      if (ERROR_STATUSES.includes(status)) {
         setError(RESULT_TEXTS[status]);
         return null;
       }

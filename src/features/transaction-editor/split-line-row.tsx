@@ -51,7 +51,7 @@ export function SplitLineRow({
   const isLargeText = useIsLargeText();
   const { moneyFormat } = useDisplayPreferences();
   const { accountId } = form;
-  const { payee = form.payee } = line;
+  const payee = line.payee ?? form.payee;
   const labels = getFieldLabels({ ...line, accountId, payee }, useBudgetQuery(getDisplayNames));
   const hasCategory = useBudgetQuery(getCategorySide, accountId, payee.payeeId) === 'own';
   const [openPicker, setOpenPicker] = useState<'payee' | 'category' | null>(null);
