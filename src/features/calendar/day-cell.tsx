@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CalendarEntry } from '../../core/calendar/get-calendar-month';
 import type { CalendarDate } from '../../core/dates/calendar-date';
@@ -26,7 +26,13 @@ interface DayCellProps {
   onSelect: (date: CalendarDate) => void;
 }
 
-export function DayCell({ date, entries = [], isToday, isSelected, onSelect }: DayCellProps): ReactElement {
+export const DayCell = memo(function DayCell({
+  date,
+  entries = [],
+  isToday,
+  isSelected,
+  onSelect,
+}: DayCellProps): ReactElement {
   const styles = useStyles();
   const { dateFormat } = useDisplayPreferences();
   const overdueCount = entries.filter(isOverdue).length;
@@ -60,7 +66,7 @@ export function DayCell({ date, entries = [], isToday, isSelected, onSelect }: D
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   cell: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getFirstWeekdayIndex, listCalendarWeeks } from '../../core/calendar/calendar-weeks';
 import type { CalendarEntry } from '../../core/calendar/get-calendar-month';
@@ -23,7 +23,8 @@ export function MonthGrid({ selectedDate, today, entries, onSelect }: MonthGridP
   const styles = useStyles();
   const month = getMonth(selectedDate);
   const weeks = listCalendarWeeks(month, useBudgetQuery(getFirstWeekdayIndex));
-  const entriesByDate = Object.groupBy(entries, ({ date }) => date);
+  // The arrays keep their identity, so that selecting a day renders only two cells.
+  const entriesByDate = useMemo(() => Object.groupBy(entries, ({ date }) => date), [entries]);
   return (
     <View style={styles.grid}>
       <View aria-hidden style={styles.week}>

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { foldText } from '../../core/encoding/fold-text';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { EmptyState } from '../../ui/empty-state';
@@ -9,28 +9,16 @@ import { Separator } from '../../ui/separator';
 import { VirtualList } from '../../ui/virtual-list';
 import { describeRule } from './describe-rule';
 import { listRuleEntries, type RuleEntry } from './list-rule-entries';
-import { getSentenceText, type Sentence } from './sentence';
+import { getSentenceText, type Sentence, type SentenceFormat } from './sentence';
 import { SentenceRow } from './sentence-row';
 import { useSentenceFormat } from './use-sentence-format';
 
-function useDescribedEntries(): (RuleEntry & { sentences: Sentence[]; searchableText: string })[] {
-  const format = useSentenceFormat();
-  return useBudgetQuery(listRuleEntries).map((entry) => {
-    const sentences = entry.rule.isCorrupt ? [['Unreadable rule']] : describeRule(entry.rule, format);
-    return {
-      ...entry,
-      sentences,
-      searchableText: foldText([...sentences.map(getSentenceText), entry.warning].join(' ')),
-    };
-  });
-}
-
 export function RuleListScreen(): ReactElement {
   const router = useRouter();
-  const entries = useDescribedEntries();
+  const format = useSentenceFormat();
+  const entries = useBudgetQuery(listRuleEntries);
   const [searchText, setSearchText] = useState('');
-  const searchTerms = foldText(searchText).split(/\s+/);
-  const matches = entries.filter((entry) => searchTerms.every((term) => entry.searchableText.includes(term)));
+  const matches = useMatchingEntries(entries, format, searchText);
 
   if (entries.length === 0) {
     return (
@@ -52,15 +40,43 @@ export function RuleListScreen(): ReactElement {
         renderItem={({ item, index }) => (
           <>
             {item.heading === matches[index - 1]?.heading ? <Separator /> : <ListHeading title={item.heading} />}
-            <SentenceRow
-              sentences={item.sentences}
-              variant="secondary"
-              warning={item.warning}
-              onPress={() => router.navigate({ pathname: '/edit-rule', params: { ruleId: item.rule.id } })}
-            />
+            <RuleRow entry={item} format={format} />
           </>
         )}
       />
     </>
   );
+}
+
+function RuleRow({ entry, format }: { entry: RuleEntry; format: SentenceFormat }): ReactElement {
+  const router = useRouter();
+  return (
+    <SentenceRow
+      sentences={describeEntry(entry, format)}
+      variant="secondary"
+      warning={entry.warning}
+      onPress={() => router.navigate({ pathname: '/edit-rule', params: { ruleId: entry.rule.id } })}
+    />
+  );
+}
+
+/** Describes every rule when a search starts, rather than when the screen opens or for each key. */
+function useMatchingEntries(entries: RuleEntry[], format: SentenceFormat, searchText: string): RuleEntry[] {
+  const isSearching = searchText !== '';
+  const searchableTexts = useMemo(
+    () => (isSearching ? entries.map((entry) => getSearchableText(entry, format)) : []),
+    [entries, format, isSearching],
+  );
+  const searchTerms = foldText(searchText).split(/\s+/);
+  return isSearching
+    ? entries.filter((_, index) => searchTerms.every((term) => searchableTexts[index]?.includes(term)))
+    : entries;
+}
+
+function getSearchableText(entry: RuleEntry, format: SentenceFormat): string {
+  return foldText([...describeEntry(entry, format).map(getSentenceText), entry.warning].join(' '));
+}
+
+function describeEntry({ rule }: RuleEntry, format: SentenceFormat): Sentence[] {
+  return rule.isCorrupt ? [['Unreadable rule']] : describeRule(rule, format);
 }
