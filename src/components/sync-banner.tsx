@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { countUnsentChanges } from '../core/changes/outbox';
 import { formatCount } from '../core/encoding/format-count';
-import { useBudgetQuery } from '../hooks/use-budget-query';
 import { useBudgetSession } from '../hooks/use-budget-session';
 import { useSyncProblem } from '../hooks/use-sync-problem';
+import { useSyncStateQuery } from '../hooks/use-sync-state-query';
 import { Banner } from '../ui/banner';
 import { ICONS } from '../ui/icons';
 
@@ -22,7 +22,7 @@ function SyncProblemBanner(): ReactElement | null {
   const router = useRouter();
   const { syncScheduler } = useBudgetSession();
   const problem = useSyncProblem();
-  const unsentCount = useBudgetQuery(countUnsentChanges);
+  const unsentCount = useSyncStateQuery(countUnsentChanges);
 
   if (problem === null) {
     return null;

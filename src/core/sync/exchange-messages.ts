@@ -1,5 +1,5 @@
 import { applyMessages } from '../changes/apply-messages';
-import { notifyCommit, type Budget } from '../changes/budget';
+import { notifyCommit, notifySyncStateCommit, type Budget } from '../changes/budget';
 import { removeFromOutbox } from '../changes/outbox';
 import { getSyncState, updateSyncState } from '../changes/sync-state';
 import { createCipher, type Cipher } from '../crdt/cipher';
@@ -58,9 +58,10 @@ export async function exchangeMessages(
   if (response.body.length > LARGE_RESPONSE_BYTE_COUNT) {
     await yieldToEventLoop(signal);
   }
+  let receivedCount: number | undefined;
   try {
     const reader = new SyncResponseReader(response.body, cipher);
-    await applyResponse(context, reader, getFutureBoundary(serverTime ?? requestTime));
+    receivedCount = await applyResponse(context, reader, getFutureBoundary(serverTime ?? requestTime));
     // Only a response that decodes completely is an acknowledgement. A proxy can answer 200 with its own page.
     const serverTrie = reader.getServerTrie();
     // If a power loss undoes this, the messages are sent again and the server ignores them.
@@ -70,7 +71,12 @@ export async function exchangeMessages(
     });
     return serverTrie;
   } finally {
-    notifyCommit(budget, 'sync');
+    // `receivedCount` is undefined after an interrupted response, which can have applied some of its messages.
+    if (receivedCount === 0) {
+      notifySyncStateCommit(budget);
+    } else {
+      notifyCommit(budget, 'sync');
+    }
   }
 }
 
@@ -84,12 +90,16 @@ function getCipher({ budget, key }: SyncContext, keyId: string | null): Cipher |
   return createCipher(budget.cryptoProvider, key.bytes);
 }
 
-/** Each chunk is committed with the cursor, so an interrupted sync continues after the last chunk. */
+/**
+ * Returns the number of messages. Each chunk is committed with the cursor, so an interrupted sync continues after the
+ * last chunk.
+ */
 async function applyResponse(
   { budget: { database }, signal, onProgress }: SyncContext,
   reader: SyncResponseReader,
   futureBoundary: Timestamp,
-): Promise<void> {
+): Promise<number> {
+  let messageCount = 0;
   while (!reader.isFinished) {
     const messages = reader.readMessages(APPLY_CHUNK_SIZE);
     const lastMessage = messages.at(-1);
@@ -107,8 +117,10 @@ async function applyResponse(
         removeFromOutbox(database, messages);
       }
     });
+    messageCount += messages.length;
     onProgress?.(reader.progress);
     await yieldToEventLoop(signal);
     await database.runCheckpoint(CHECKPOINT_PAGE_COUNT);
   }
+  return messageCount;
 }

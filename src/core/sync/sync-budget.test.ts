@@ -23,6 +23,27 @@ describe('syncBudget', () => {
     expect(countUnsentChanges(budget.database)).toBe(0);
   });
 
+  it('keeps the revision when it receives nothing', async () => {
+    const { budget, syncNow } = await openOnPhone(server, await uploadBudget(server));
+    insertPayee(budget);
+    const { revision } = budget.lastCommit.getState();
+
+    await syncNow();
+
+    expect(budget.lastCommit.getState()).toMatchObject({ revision, origin: 'sync' });
+  });
+
+  it('advances the revision once when it receives messages', async () => {
+    const [sender, receiver] = await openOnTwoPhones();
+    insertPayee(sender.budget);
+    await sender.syncNow();
+    const { revision } = receiver.budget.lastCommit.getState();
+
+    await receiver.syncNow();
+
+    expect(receiver.budget.lastCommit.getState().revision).toBe(revision + 1);
+  });
+
   it('leaves edits durable after it has applied messages', async () => {
     const [sender, receiver] = await openOnTwoPhones();
     insertPayee(sender.budget);

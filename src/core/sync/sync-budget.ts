@@ -1,4 +1,4 @@
-import { notifyCommit } from '../changes/budget';
+import { notifyCommit, notifySyncStateCommit } from '../changes/budget';
 import { reassignFutureTimestamps } from '../changes/logical-clock';
 import { getLatestTimestamp } from '../changes/message-log';
 import { listAcknowledgedMessages, listOutboxMessages, listOutboxTimestamps } from '../changes/outbox';
@@ -40,6 +40,7 @@ export async function syncWithoutFinalCheckpoint(context: SyncContext): Promise<
   if (hasUnsentTagNames(database)) {
     await exchangeMessages(context, getSyncState(database).cursor, []);
     discardDuplicateTags(database);
+    notifyCommit(budget, 'sync');
   }
 
   const run = { ...context, maxBatchByteCount: MAX_BATCH_BYTE_COUNT };
@@ -71,7 +72,7 @@ export async function syncWithoutFinalCheckpoint(context: SyncContext): Promise<
       last_synced_at: budget.clock.getCurrentTime(),
     }),
   );
-  notifyCommit(budget, 'sync');
+  notifySyncStateCommit(budget);
 }
 
 /** Exchanges messages until none can be sent. `divergence` is the timestamp from which the tries then differ. */

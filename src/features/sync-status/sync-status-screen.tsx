@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { countUnsentChanges, hasWithheldMessages } from '../../core/changes/outbox';
 import { getSyncState } from '../../core/changes/sync-state';
 import { HAS_AUTOMATION_FAILED } from '../../core/runtime/run-automations';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useBudgetSetting } from '../../hooks/use-setting';
 import { useSyncRefresh } from '../../hooks/use-sync-refresh';
+import { useSyncStateQuery } from '../../hooks/use-sync-state-query';
 import { useToday } from '../../hooks/use-today';
 import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
@@ -24,9 +24,9 @@ export function SyncStatusScreen(): ReactElement {
   const router = useRouter();
   const { dateFormat } = useDisplayPreferences();
   const today = useToday();
-  const { budgetName, keyId, lastSyncedAt } = useBudgetQuery(getSyncState);
-  const unsentCount = useBudgetQuery(countUnsentChanges);
-  const isWithholding = useBudgetQuery(hasWithheldMessages);
+  const { budgetName, keyId, lastSyncedAt } = useSyncStateQuery(getSyncState);
+  const unsentCount = useSyncStateQuery(countUnsentChanges);
+  const isWithholding = useSyncStateQuery(hasWithheldMessages);
   const [hasAutomationFailed] = useBudgetSetting(HAS_AUTOMATION_FAILED);
   return (
     <ScrollScreen refresh={useSyncRefresh()}>
