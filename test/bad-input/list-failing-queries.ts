@@ -53,6 +53,7 @@ import {
 import { listWidgetAccounts, listWidgetCategories } from '../../src/core/widgets/widget-items';
 import { listRuleEntries } from '../../src/features/rules/list-rule-entries';
 import { listRuleNames } from '../../src/features/rules/list-rule-options';
+import { scanRuleWarnings } from '../../src/features/rules/scan-rule-warnings';
 import { loadScheduleForm } from '../../src/features/schedules/schedule-form';
 import { loadSavedTransaction } from '../../src/features/transaction-editor/load-saved-transaction';
 import { ANY_TRANSACTION } from '../support/rule-builders';
@@ -98,6 +99,7 @@ function listQueries({ accountId, categoryId, transactionId, scheduleId, automat
     [listRecentTagNames],
     [listRuleEntries],
     [listRuleNames],
+    [scanRuleWarnings],
     [scanRuleMatches, undefined, { conditions: [ANY_TRANSACTION], conditionsOp: 'and', includesSplitLines: true }],
     [listUpcomingTransactions, TEST_TODAY, accountId],
     [findScheduleDetails, scheduleId, { today: TEST_TODAY, requestedDate: null }],

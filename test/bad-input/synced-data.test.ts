@@ -10,6 +10,7 @@ import { listCardMappings } from '../../src/core/imports/card-mappings';
 import { listLinkedAccounts } from '../../src/core/imports/linked-accounts';
 import { calculateProjection } from '../../src/core/reports/calculate-projection';
 import { listAccountsWithTerms } from '../../src/core/reports/saved-terms';
+import { findRuleProblem } from '../../src/core/rules/rule-problems';
 import { listScheduleLinks } from '../../src/core/rules/rule-queries';
 import { listSchedules } from '../../src/core/schedules/list-schedules';
 import { listUpcomingTransactions } from '../../src/core/schedules/list-upcoming-transactions';
@@ -97,7 +98,7 @@ describe('corrupt synced JSON', () => {
   });
 
   function readSchedules() {
-    listRuleEntries(database);
+    listRuleEntries(database).forEach(({ rule }) => findRuleProblem(rule));
     listUpcomingTransactions(database, TEST_TODAY, null);
     getCalendarMonth(database, TEST_MONTH, TEST_TODAY);
     listSchedules(database).forEach(({ dateCondition }) => describeDates(dateCondition.value));

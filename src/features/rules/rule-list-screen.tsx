@@ -1,14 +1,17 @@
 import { useRouter } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { foldText } from '../../core/encoding/fold-text';
+import type { Rule } from '../../core/rules/rule';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useBudgetScan } from '../../hooks/use-budget-scan';
 import { EmptyState } from '../../ui/empty-state';
 import { ListHeading } from '../../ui/list-heading';
 import { SearchField } from '../../ui/search-field';
 import { Separator } from '../../ui/separator';
 import { VirtualList } from '../../ui/virtual-list';
 import { describeRule } from './describe-rule';
-import { listRuleEntries, type RuleEntry } from './list-rule-entries';
+import { listRuleEntries } from './list-rule-entries';
+import { scanRuleWarnings } from './scan-rule-warnings';
 import { getSentenceText, type Sentence, type SentenceFormat } from './sentence';
 import { SentenceRow } from './sentence-row';
 import { useSentenceFormat } from './use-sentence-format';
@@ -17,8 +20,21 @@ export function RuleListScreen(): ReactElement {
   const router = useRouter();
   const format = useSentenceFormat();
   const entries = useBudgetQuery(listRuleEntries);
+  const { data: warnings } = useBudgetScan(scanRuleWarnings);
   const [searchText, setSearchText] = useState('');
-  const matches = useMatchingEntries(entries, format, searchText);
+  const isSearching = searchText !== '';
+  // Every rule is described when a search starts, rather than when the screen opens or for each key.
+  const searchableTexts = useMemo(
+    () =>
+      isSearching
+        ? entries.map(({ rule }) => getSearchableText({ rule, warning: warnings?.get(rule.id), format }))
+        : [],
+    [entries, warnings, format, isSearching],
+  );
+  const searchTerms = foldText(searchText).split(/\s+/);
+  const matches = isSearching
+    ? entries.filter((_, index) => searchTerms.every((term) => searchableTexts[index]?.includes(term)))
+    : entries;
 
   if (entries.length === 0) {
     return (
@@ -40,7 +56,7 @@ export function RuleListScreen(): ReactElement {
         renderItem={({ item, index }) => (
           <>
             {item.heading === matches[index - 1]?.heading ? <Separator /> : <ListHeading title={item.heading} />}
-            <RuleRow entry={item} format={format} />
+            <RuleRow rule={item.rule} warning={warnings?.get(item.rule.id)} format={format} />
           </>
         )}
       />
@@ -48,35 +64,28 @@ export function RuleListScreen(): ReactElement {
   );
 }
 
-function RuleRow({ entry, format }: { entry: RuleEntry; format: SentenceFormat }): ReactElement {
+interface RuleRowProps {
+  rule: Rule;
+  warning: string | undefined;
+  format: SentenceFormat;
+}
+
+function RuleRow({ rule, warning, format }: RuleRowProps): ReactElement {
   const router = useRouter();
   return (
     <SentenceRow
-      sentences={describeEntry(entry, format)}
+      sentences={listSentences(rule, format)}
       variant="secondary"
-      warning={entry.warning}
-      onPress={() => router.navigate({ pathname: '/edit-rule', params: { ruleId: entry.rule.id } })}
+      warning={warning}
+      onPress={() => router.navigate({ pathname: '/edit-rule', params: { ruleId: rule.id } })}
     />
   );
 }
 
-/** Describes every rule when a search starts, rather than when the screen opens or for each key. */
-function useMatchingEntries(entries: RuleEntry[], format: SentenceFormat, searchText: string): RuleEntry[] {
-  const isSearching = searchText !== '';
-  const searchableTexts = useMemo(
-    () => (isSearching ? entries.map((entry) => getSearchableText(entry, format)) : []),
-    [entries, format, isSearching],
-  );
-  const searchTerms = foldText(searchText).split(/\s+/);
-  return isSearching
-    ? entries.filter((_, index) => searchTerms.every((term) => searchableTexts[index]?.includes(term)))
-    : entries;
+function getSearchableText({ rule, warning, format }: RuleRowProps): string {
+  return foldText([...listSentences(rule, format).map(getSentenceText), warning].join(' '));
 }
 
-function getSearchableText(entry: RuleEntry, format: SentenceFormat): string {
-  return foldText([...describeEntry(entry, format).map(getSentenceText), entry.warning].join(' '));
-}
-
-function describeEntry({ rule }: RuleEntry, format: SentenceFormat): Sentence[] {
+function listSentences(rule: Rule, format: SentenceFormat): Sentence[] {
   return rule.isCorrupt ? [['Unreadable rule']] : describeRule(rule, format);
 }
