@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { DisplayNames } from '../core/accounts/get-display-names';
 import { getDisplayedPayeeId, getTransactionLabels } from '../core/accounts/get-transaction-labels';
 import type { Amount } from '../core/money/amount';
+import { unescapeNotes } from '../core/tags/unescape-notes';
 import type { Transaction } from '../core/transactions/transaction';
 import { useMoneyFormatter } from '../hooks/use-money-formatter';
 import { createStyles } from '../ui/create-styles';
@@ -56,8 +57,8 @@ export function TransactionRow({
     describeAmount(amount),
     labels.category,
     ...context,
-    notes,
-    ...splitLines.flatMap((line) => [`${line.title} ${describeAmount(line.amount)}`, line.notes]),
+    unescapeNotes(notes),
+    ...splitLines.flatMap((line) => [`${line.title} ${describeAmount(line.amount)}`, unescapeNotes(line.notes)]),
     runningBalance !== undefined && `balance ${describeAmount(runningBalance)}`,
   ]
     .filter(Boolean)
