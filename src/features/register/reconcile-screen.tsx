@@ -12,6 +12,7 @@ import {
 } from '../../core/accounts/reconcile-account';
 import { formatDate } from '../../core/dates/format-date';
 import { describeError } from '../../core/errors/describe-error';
+import { listLinkedAccounts } from '../../core/imports/linked-accounts';
 import type { Amount } from '../../core/money/amount';
 import { createAmountInput, evaluateAmountInput, isEnteringQuantity } from '../../core/money/amount-input';
 import { listRegisterTransactions } from '../../core/transactions/list-register-transactions';
@@ -48,10 +49,16 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
   const hasTypedBalance = !input.isPrefilled && input.expression !== '';
   const submitForm = useFormSubmission(hasTypedBalance);
   const lastReconciledDate = useBudgetQuery(findLastReconciledDate, accountId);
+  const bankBalance = useBudgetQuery(listLinkedAccounts).find((link) => link.accountId === accountId)?.bankBalance;
   const scan = useBudgetScan(listRegisterTransactions, { accountId, status: 'unreconciled' });
   const preparation = useMutation({ mutationFn: (statement: Statement) => prepareReconciliation(budget, statement) });
   const evaluation = evaluateAmountInput(input);
   const difference = evaluation.status === 'valid' ? evaluation.amount - clearedBalance : null;
+
+  function selectBalance(balance: Amount): void {
+    setInput(createAmountInput(balance));
+    setIsKeypadOpen(false);
+  }
 
   function lockTransactions(): void {
     const statement = { accountId, balance: clearedBalance };
@@ -89,6 +96,9 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
     if (hasTypedBalance) {
       return 'The cleared balance matches your statement.';
     }
+    if (clearedBalance === bankBalance) {
+      return 'The cleared balance matches the last bank sync.';
+    }
     const lastTime = lastReconciledDate && ` Last reconciled ${formatDate(lastReconciledDate, dateFormat)}.`;
     return `Enter the balance that your bank shows.${lastTime ?? ''}`;
   }
@@ -119,7 +129,9 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
         isEditing={isKeypadOpen}
         clearedBalance={clearedBalance}
         difference={difference}
+        bankBalance={bankBalance ?? null}
         onEdit={() => setIsKeypadOpen(true)}
+        onSelectBalance={selectBalance}
       />
       <TransactionList
         entries={scan.data}

@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LabelledAmount } from '../../components/labelled-amount';
 import { AmountDisplay } from '../../components/amount-display';
+import { AmountText } from '../../components/amount-text';
 import { AMOUNT_SCALE, type Amount } from '../../core/money/amount';
 import { evaluateAmountInput, type AmountInput } from '../../core/money/amount-input';
 import { DisplayPreferencesContext, useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { createStyles } from '../../ui/create-styles';
+import { ListRow } from '../../ui/list-row';
+import { Separator } from '../../ui/separator';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -17,7 +20,10 @@ interface ReconcileSummaryProps {
   clearedBalance: Amount;
   /** Null while the statement balance is invalid. */
   difference: Amount | null;
+  /** The balance of the last bank sync. Null for an account that is not linked. */
+  bankBalance: Amount | null;
   onEdit: () => void;
+  onSelectBalance: (balance: Amount) => void;
 }
 
 export function ReconcileSummary({
@@ -25,7 +31,9 @@ export function ReconcileSummary({
   isEditing,
   clearedBalance,
   difference,
+  bankBalance,
   onEdit,
+  onSelectBalance,
 }: ReconcileSummaryProps): ReactElement {
   const readableWidth = useReadableWidth();
   const styles = useStyles();
@@ -61,6 +69,18 @@ export function ReconcileSummary({
             )}
           </View>
         </DisplayPreferencesContext>
+        {bankBalance !== null && bankBalance - clearedBalance !== difference && (
+          <>
+            <Separator />
+            <ListRow
+              title="Use Last Bank Balance"
+              titleColor="accent"
+              value={<AmountText amount={bankBalance} color="textSecondary" showSymbol />}
+              accessory={null}
+              onPress={() => onSelectBalance(bankBalance)}
+            />
+          </>
+        )}
       </View>
     </View>
   );
@@ -71,6 +91,7 @@ const useStyles = createStyles((colors) => ({
     marginHorizontal: SPACING.lg,
     marginBottom: SPACING.sm,
     borderRadius: RADIUS.card,
+    overflow: 'hidden',
     backgroundColor: colors.surface,
   },
   statement: { alignItems: 'center', padding: SPACING.sm },

@@ -370,6 +370,17 @@ describe('reconciling', () => {
     expect(screen.getByLabelText('Difference, −10.00')).toBeOnTheScreen();
   });
 
+  it('takes the balance of the last bank sync', async () => {
+    runCommand(budget, (change) =>
+      change.updateRow('accounts', accountId, { account_id: 'ACT-1', balance_current: 9000 }),
+    );
+    await renderReconcile(10000);
+
+    await pressButton(/^Use Last Bank Balance/);
+
+    expect(screen.getByLabelText('Difference, −10.00')).toBeOnTheScreen();
+  });
+
   it('clears the two transactions that explain the difference', async () => {
     insertPurchase('Deli', { amount: -650 });
     insertPurchase('Florist', { amount: -1200 });
