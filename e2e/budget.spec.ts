@@ -46,7 +46,7 @@ test('excluding a category with 50 spent drops the Spent total by 50, and it can
   await getButton(page, /overspent, Cover$/).click();
   await getButton(page, /^Pets /).click();
   await getButton(page, /^To Budget /).click();
-  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Done').click();
   await expect(getButton(page, 'Pets, 0.00 available, 50.00 spent of 50.00')).toBeVisible();
 });
 

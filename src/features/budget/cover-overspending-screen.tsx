@@ -1,10 +1,11 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AmountText } from '../../components/amount-text';
 import { listOverspentCategories } from '../../core/budget/move-endpoints';
 import { formatMonth } from '../../core/dates/format-date';
 import { sumAmounts } from '../../core/money/amount';
 import { EmptyState } from '../../ui/empty-state';
+import { HeaderButton } from '../../ui/header-button';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
@@ -15,11 +16,18 @@ import { useBudgetView } from './use-budget-view';
 /** Asks for a category, unless only one is overspent, and then for a source. It closes when all are covered. */
 export function CoverOverspendingScreen({ month }: { month?: string }): ReactElement {
   const router = useRouter();
+  const navigation = useNavigation();
   const view = useBudgetView(month);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const categories = listOverspentCategories(view);
   const isLastCategory = categories.length === 1;
   const target = isLastCategory ? categories[0] : categories.find(({ id }) => id === selectedId);
+
+  function showRemainingCategories(): void {
+    setSelectedId(null);
+    // The cover is saved, so "Cancel" would promise to reverse it.
+    navigation.setOptions({ headerLeft: () => <HeaderButton label="Done" onPress={() => router.back()} /> });
+  }
 
   if (categories.length === 0) {
     return <EmptyState title="Nothing is overspent" />;
@@ -30,7 +38,7 @@ export function CoverOverspendingScreen({ month }: { month?: string }): ReactEle
         key={target.id}
         view={view}
         target={target}
-        onCovered={() => (isLastCategory ? router.back() : setSelectedId(null))}
+        onCovered={() => (isLastCategory ? router.back() : showRemainingCategories())}
       />
     );
   }
