@@ -47,11 +47,8 @@ test('deleting one side of a transfer deletes both', async ({ page, server }) =>
   await expect(transferRows).toHaveCount(2);
 
   await transferRows.first().click();
-  // The reload unmounts the register. In a browser, FlashList throws from onLayout when a hidden list loses rows.
-  await page.reload();
   await getButton(page, 'Delete Transfer').click();
 
-  await openAllAccounts(page);
   await expect(getRegisterRows(page, /^Grand Cinema/).first()).toBeVisible();
   await expect(transferRows).toHaveCount(0);
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from './theme';
 import { useKeyboardHeight } from './use-keyboard-height';
 import { useReadableWidth } from './use-readable-width';
+import { VirtualListCell } from './virtual-list-cell';
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
@@ -20,6 +21,7 @@ export function VirtualList<Item>({ bottomClearance = 0, ...props }: VirtualList
   return (
     <View style={[readableWidth, { flex: 1 }]}>
       <FlashList
+        CellRendererComponent={VirtualListCell}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom }}
