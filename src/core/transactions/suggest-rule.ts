@@ -1,5 +1,5 @@
-import { createSplitAmountAction } from '../rules/edit-actions';
 import type { RuleAction, RuleCondition, RuleDraft } from '../rules/rule';
+import { suggestSplitActions } from '../rules/suggest-split-actions';
 import type { Transaction } from './transaction';
 
 /** A rule that gives later transactions like this one its payee, and its category or split. */
@@ -18,24 +18,12 @@ export function suggestRule(transaction: Transaction): RuleDraft {
     conditions.push({ field: 'amount', op: 'isapprox', value: Math.abs(amount), options });
   }
 
-  const actions = [
-    ...listSetActions(0, { payee: importedPayee ? payeeId : null, category: transaction.categoryId }),
-    ...children.flatMap((line, index) => [
-      index === children.length - 1
-        ? createSplitAmountAction(index + 1, 'remainder', null)
-        : createSplitAmountAction(index + 1, 'fixed-amount', line.amount),
-      // A line inherits the previous line's payee, so only a different payee needs an action.
-      ...listSetActions(index + 1, {
-        payee: line.payeeId === (children[index - 1]?.payeeId ?? payeeId) ? null : line.payeeId,
-        category: line.categoryId,
-      }),
-    ]),
-  ];
-  return { stage: 'default', conditionsOp: 'and', conditions, actions };
-}
-
-function listSetActions(splitIndex: number, values: Record<'payee' | 'category', string | null>): RuleAction[] {
-  return Object.entries(values)
+  const setActions: RuleAction[] = Object.entries({
+    payee: importedPayee ? payeeId : null,
+    category: transaction.categoryId,
+  })
     .filter(([, value]) => value !== null)
-    .map(([field, value]) => ({ op: 'set', field, value, options: { splitIndex } }));
+    .map(([field, value]) => ({ op: 'set', field, value, options: { splitIndex: 0 } }));
+  const actions = [...setActions, ...suggestSplitActions(children, payeeId)];
+  return { stage: 'default', conditionsOp: 'and', conditions, actions };
 }
