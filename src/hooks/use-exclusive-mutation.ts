@@ -1,11 +1,12 @@
 import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
 
-interface ExclusiveMutation<Variables> {
+interface ExclusiveMutation<Result, Variables> {
   mutate: (variables: Variables) => void;
   /** Clears the state. The next `mutate` runs even if the previous one has not settled. */
   reset: () => void;
   isPending: boolean;
+  data: Result | undefined;
   error: Error | null;
   variables: Variables | undefined;
 }
@@ -16,9 +17,9 @@ interface ExclusiveMutation<Variables> {
  */
 export function useExclusiveMutation<Result, Variables = void>(
   options: Omit<UseMutationOptions<Result, Error, Variables>, 'onSettled'>,
-): ExclusiveMutation<Variables> {
+): ExclusiveMutation<Result, Variables> {
   const isRunningRef = useRef(false);
-  const { mutate, reset, isPending, error, variables } = useMutation({
+  const { mutate, reset, isPending, data, error, variables } = useMutation({
     ...options,
     onSettled() {
       isRunningRef.current = false;
@@ -37,5 +38,5 @@ export function useExclusiveMutation<Result, Variables = void>(
     reset();
   }, [reset]);
 
-  return { mutate: startMutation, reset: resetMutation, isPending, error, variables };
+  return { mutate: startMutation, reset: resetMutation, isPending, data, error, variables };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { MenuAction } from './controls';
 import { createStyles } from './create-styles';
@@ -18,14 +18,26 @@ interface MenuSectionsProps {
 /** The items of a menu that the app draws itself. An empty section is not shown. */
 export function MenuSections({ sections, onClose }: MenuSectionsProps): ReactElement {
   const styles = useStyles();
+  const hasSelectedRef = useRef(false);
 
-  function renderAction({ title, icon, isChecked, isDestructive, onSelect }: MenuAction, index: number): ReactElement {
-    const selectAction = (): void => {
+  // The second tap of a double tap can arrive before the menu is removed.
+  function selectAction(onSelect: () => void): void {
+    if (!hasSelectedRef.current) {
+      hasSelectedRef.current = true;
       onClose();
       onSelect();
-    };
+    }
+  }
+
+  function renderAction({ title, icon, isChecked, isDestructive, onSelect }: MenuAction, index: number): ReactElement {
     return (
-      <Touchable key={index} role="menuitem" aria-checked={isChecked} onPress={selectAction} style={styles.item}>
+      <Touchable
+        key={index}
+        role="menuitem"
+        aria-checked={isChecked}
+        onPress={() => selectAction(onSelect)}
+        style={styles.item}
+      >
         {icon && <Icon source={icon} color={isDestructive ? 'negative' : 'accent'} size={20} />}
         <Text color={isDestructive ? 'negative' : 'text'} style={styles.title}>
           {title}

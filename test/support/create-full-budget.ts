@@ -48,7 +48,8 @@ export function createFullBudget() {
     actions: [createSetAction('amount', -8_293)],
   });
   const scheduleId = insertSchedule(budget, { amount: -14_659 });
-  importBankRecords({ budget, accountId: insertLinkedAccount(budget) }, { amount: '-57.93' });
+  // A single record is stored before the returned promise settles.
+  void importBankRecords({ budget, accountId: insertLinkedAccount(budget) }, { amount: '-57.93' });
   const importId = readPendingImports({ budget })[0].record.id;
 
   const rowIds = { accountId, categoryId, transactionId, automationId, ruleId, scheduleId, importId };

@@ -6,6 +6,9 @@ import type { Rule } from './rule';
 import { listRules } from './rule-queries';
 import { saveRule } from './save-rule';
 
+/** The synced preference that turns learning off with the value `false`. */
+export const LEARN_CATEGORIES_KEY = 'learn-categories';
+
 const WINDOW_DAY_COUNT = 180;
 const SAMPLE_SIZE = 5;
 const MIN_CATEGORY_COUNT = 3;
@@ -38,7 +41,7 @@ const LATEST_ROWS_SQL = `
  * latest 5 transactions share a category, this writes the rule "payee is … → set category", as Actual does.
  */
 export function learnCategories(change: Change, transactionIds: readonly string[]): void {
-  if (getPreference(change.database, 'learn-categories') === 'false') {
+  if (getPreference(change.database, LEARN_CATEGORIES_KEY) === 'false') {
     return;
   }
   const categoryIdsByPayeeId = findMajorityCategories(change, transactionIds);

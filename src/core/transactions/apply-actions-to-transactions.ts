@@ -7,10 +7,7 @@ import { deleteTransaction } from './delete-transaction';
 import { toRuleResult, toRuleTransaction, type RuleResult } from './rule-result';
 import type { Transaction } from './transaction';
 import { findTransaction } from './transaction-queries';
-import { updateTransaction } from './update-transaction';
-
-/** The fields that are read-only on a reconciled transaction or a split line. */
-const BALANCE_FIELDS = ['accountId', 'date', 'amount', 'isCleared', 'isReconciled'] as const;
+import { BALANCE_FIELDS, updateTransaction } from './update-transaction';
 
 export interface AppliedActions {
   changedCount: number;

@@ -8,7 +8,8 @@ import { mirrorTransferDate, updateTransferCounterpart } from './transfer-counte
 import { validateTransactionPatch } from './validate-transaction-patch';
 import { replaceSplitLines, writeSplitLine } from './write-split-lines';
 
-const PARENT_CONTROLLED_FIELDS = ['accountId', 'date', 'amount', 'isCleared', 'isReconciled'] as const;
+/** The fields that decide an account's balances. Those of a split line change only through its parent. */
+export const BALANCE_FIELDS = ['accountId', 'date', 'amount', 'isCleared', 'isReconciled'] as const;
 
 /** Updates the transaction, and keeps its split lines and transfer counterparts consistent with it. */
 export function updateTransaction(change: Change, transactionId: string, patch: TransactionPatch): void {
@@ -51,7 +52,7 @@ function inheritsNewPayee(line: SplitLineDraft, original: Transaction, updated: 
 }
 
 function validateSplitLinePatch(original: Transaction, patch: TransactionPatch): void {
-  const changesParentField = PARENT_CONTROLLED_FIELDS.some(
+  const changesParentField = BALANCE_FIELDS.some(
     (field) => patch[field] !== undefined && patch[field] !== original[field],
   );
   if (original.parentId !== null && (changesParentField || patch.children?.length)) {

@@ -14,6 +14,6 @@ export const ACCOUNT_KIND_ICONS: Record<AccountKind, IconSource> = {
   checking: ICONS.bank,
   savings: { ios: 'chart.line.uptrend.xyaxis', material: 'savings' },
   credit: ICONS.creditCard,
-  cash: { ios: 'banknote', material: 'payments' },
+  cash: ICONS.cash,
   loan: { ios: 'percent', material: 'percent' },
 };

@@ -25,7 +25,7 @@ export function AccountListActions(): ReactElement {
   if (areGroupsSupported) {
     actions.push({
       title: 'Account Groups',
-      icon: { ios: 'folder', material: 'folder' },
+      icon: ICONS.folder,
       onSelect: () => router.navigate('/account-groups'),
     });
   }

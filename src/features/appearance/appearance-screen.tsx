@@ -4,6 +4,7 @@ import { APPEARANCE, APPEARANCE_TITLES, type Appearance } from '../../core/setti
 import { useSetting } from '../../hooks/use-setting';
 import { createStyles } from '../../ui/create-styles';
 import { Icon, type IconSource } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -13,7 +14,6 @@ import { AppearancePreview } from './appearance-preview';
 
 const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];
 const CHECKED_ICON: IconSource = { ios: 'checkmark.circle.fill', material: 'radio_button_checked' };
-const UNCHECKED_ICON: IconSource = { ios: 'circle', material: 'radio_button_unchecked' };
 
 export function AppearanceScreen(): ReactElement {
   const styles = useStyles();
@@ -34,7 +34,7 @@ export function AppearanceScreen(): ReactElement {
               >
                 <AppearancePreview appearance={appearance} isSelected={isSelected} />
                 <Text>{APPEARANCE_TITLES[appearance]}</Text>
-                <Icon source={isSelected ? CHECKED_ICON : UNCHECKED_ICON} color={isSelected ? 'accent' : undefined} />
+                <Icon source={isSelected ? CHECKED_ICON : ICONS.circle} color={isSelected ? 'accent' : undefined} />
               </Touchable>
             );
           })}

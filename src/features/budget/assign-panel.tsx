@@ -1,6 +1,5 @@
 import { useEffect, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { toast } from 'sonner-native';
 import { AmountDisplay } from '../../components/amount-display';
 import { AmountKeypad } from '../../components/amount-keypad';
 import type { BudgetView, CategoryView } from '../../core/budget/get-budget-view';
@@ -87,8 +86,6 @@ export function AssignPanel({ ref, view, category, nextCategoryId, actions, onCl
     }
   }
 
-  // A toast would cover the keys, so Undo is offered only when the keypad closes.
-  useEffect(() => void toast.dismiss(), []);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`Keypad for ${category.name}, at the bottom of the screen`);
   }, [category.name]);

@@ -17,7 +17,7 @@ import { useViewOptionsMenu } from './use-view-options-menu';
 
 const MENU_ICONS = {
   budgetType: { ios: 'arrow.triangle.2.circlepath', material: 'sync_alt' },
-  funding: { ios: 'calendar.badge.clock', material: 'event_repeat' },
+  funding: ICONS.schedule,
   group: { ios: 'folder.badge.plus', material: 'create_new_folder' },
   presets: { ios: 'doc.on.doc', material: 'content_copy' },
   run: { ios: 'play', material: 'play_arrow' },

@@ -1,8 +1,9 @@
 import type { IconSource } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
 
 export const BUDGET_ICONS = {
-  details: { ios: 'list.bullet', material: 'list' },
-  excluded: { ios: 'minus.circle', material: 'do_not_disturb_on' },
+  details: ICONS.list,
+  excluded: ICONS.remove,
   note: { ios: 'note.text', material: 'notes' },
   rollover: { ios: 'arrow.turn.down.right', material: 'subdirectory_arrow_right' },
 } satisfies Record<string, IconSource>;

@@ -398,6 +398,16 @@ describe('categories', () => {
     expect(queryButton(/^Dining/)).toBeNull();
   });
 
+  it('are deleted once after a double tap on the menu item', async () => {
+    await renderBudget({ arrange: ({ budget }) => insertCategory(budget, { name: 'Unused' }) });
+    await userEvent.longPress(getButton(/^Unused/));
+
+    await pressButtonTwice('Delete', 'menuitem');
+
+    expect(queryButton(/^Unused/)).toBeNull();
+    expect(screen.queryByText(/^Not saved/)).toBeNull();
+  });
+
   it('are deleted with a transfer once after a double tap', async () => {
     await renderBudget();
     await selectRowAction(/^Dining/, 'Delete');

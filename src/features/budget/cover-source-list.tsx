@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { coverDeficit } from '../../core/budget/cover-deficit';
 import type { BudgetView } from '../../core/budget/get-budget-view';
 import { listCoverSources, type MoveEndpoint } from '../../core/budget/move-endpoints';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useServices } from '../../hooks/use-services';
 import { useSingleSave } from '../../hooks/use-single-save';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
@@ -26,6 +27,7 @@ interface CoverSourceListProps {
 /** The sources that have money. One tap on a source covers as much of the target's deficit as it can. */
 export function CoverSourceList({ view, target, onCovered }: CoverSourceListProps): ReactElement {
   const { haptics } = useServices();
+  const { isHidden } = useMoneyFormatter();
   const runCommand = useUndoableCommand();
   const saveCover = useSingleSave(() => {
     haptics.playFeedback('success');
@@ -65,7 +67,7 @@ export function CoverSourceList({ view, target, onCovered }: CoverSourceListProp
             ))}
           <ListRow
             title={source.name}
-            subtitle={source.balance < deficit ? 'Covers part of it' : undefined}
+            subtitle={!isHidden && source.balance < deficit ? 'Covers part of it' : undefined}
             value={<AmountChange before={source.balance} after={Math.max(0, source.balance - deficit)} />}
             accessory={null}
             onPress={() => coverFromSource(source)}

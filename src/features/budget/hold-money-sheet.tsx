@@ -5,7 +5,6 @@ import { formatMonth } from '../../core/dates/format-date';
 import { addMonths, type Month } from '../../core/dates/month';
 import type { Amount } from '../../core/money/amount';
 import { useServices } from '../../hooks/use-services';
-import { useSingleSave } from '../../hooks/use-single-save';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 
 interface HoldMoneySheetProps {
@@ -17,12 +16,13 @@ interface HoldMoneySheetProps {
 export function HoldMoneySheet({ month, holdableAmount, onClose }: HoldMoneySheetProps): ReactElement {
   const { haptics } = useServices();
   const runCommand = useUndoableCommand();
-  const saveHold = useSingleSave(() => haptics.playFeedback('success'));
   const nextMonthName = formatMonth(addMonths(month, 1), 'MMMM');
 
   function holdAmount(amount: Amount): void {
     const description = `Held ${amount < holdableAmount ? 'money' : 'all of To Budget'} for ${nextMonthName}`;
-    saveHold(() => runCommand(description, (change) => holdForNextMonth(change, { month, amount })) !== null);
+    if (runCommand(description, (change) => holdForNextMonth(change, { month, amount })) !== null) {
+      haptics.playFeedback('success');
+    }
   }
 
   return (

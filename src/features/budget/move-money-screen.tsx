@@ -1,6 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { toast } from 'sonner-native';
 import { AmountDisplay } from '../../components/amount-display';
 import { AmountKeypad } from '../../components/amount-keypad';
 import { findMoveRefusal, listMoveEndpoints, type MoveRefusal } from '../../core/budget/move-endpoints';
@@ -51,9 +50,6 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
   const evaluation = evaluateAmountInput(input);
   const amount = evaluation.status === 'valid' ? Math.max(0, evaluation.amount) : 0;
   const refusal = findMoveRefusal(source, target, amount);
-
-  // The toast of an earlier action would cover the keypad.
-  useEffect(() => void toast.dismiss(), []);
 
   function saveMove(): void {
     if (source === undefined || target === undefined) {

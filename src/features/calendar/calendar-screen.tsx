@@ -16,6 +16,7 @@ import { useSyncRefresh } from '../../hooks/use-sync-refresh';
 import { useToday } from '../../hooks/use-today';
 import { ErrorText } from '../../ui/error-text';
 import { IconButton } from '../../ui/icon-button';
+import { ICONS } from '../../ui/icons';
 import { RetainedView } from '../../ui/retained-view';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
@@ -70,11 +71,7 @@ export function CalendarScreen(): ReactElement {
             />
           ),
           headerRight: () => (
-            <IconButton
-              label="Schedules"
-              icon={{ ios: 'list.bullet', material: 'list' }}
-              onPress={() => router.navigate('/schedules')}
-            />
+            <IconButton label="Schedules" icon={ICONS.list} onPress={() => router.navigate('/schedules')} />
           ),
         }}
       />

@@ -3,19 +3,19 @@ import { formatCount } from '../../core/encoding/format-count';
 import { describeError } from '../../core/errors/describe-error';
 import { approveAllPendingImports } from '../../core/imports/pending-import-commands';
 import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useServices } from '../../hooks/use-services';
 import { useUndoToast } from '../../hooks/use-undo-toast';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { Button } from '../../ui/button';
 import { ErrorText } from '../../ui/error-text';
 import { showToast } from '../../ui/show-toast';
-import { useSingleMutation } from './use-single-mutation';
 
 export function ApproveAllPanel({ isDisabled }: { isDisabled: boolean }): ReactElement {
   const { budget } = useBudgetSession();
   const { haptics } = useServices();
   const showUndoToast = useUndoToast();
-  const approval = useSingleMutation({
+  const approval = useExclusiveMutation({
     mutationFn: () => approveAllPendingImports(budget),
     onSuccess(commits) {
       const approvedCount = commits.reduce((total, commit) => total + commit.result, 0);

@@ -14,12 +14,12 @@ import { BottomPanel } from '../../ui/bottom-panel';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorText } from '../../ui/error-text';
+import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { IMPORT_ICONS } from './import-icons';
 import { LinkedAccountCard } from './linked-account-card';
 import { SimpleFinSection } from './simplefin-section';
 import { WalletAlternativeSection } from './wallet-alternative-section';
@@ -63,7 +63,7 @@ export function BankSyncScreen(): ReactElement {
         <Section>
           <ListRow
             title="Card & Account Mapping"
-            icon={IMPORT_ICONS.card}
+            icon={ICONS.creditCard}
             onPress={() => router.navigate('/card-mapping')}
           />
         </Section>

@@ -5,11 +5,10 @@ import type { Change } from '../../core/changes/change';
 import { deleteCardMapping, findCardError, saveCardMapping, type CardMapping } from '../../core/imports/card-mappings';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useServices } from '../../hooks/use-services';
+import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
 import { useSingleSave } from '../../hooks/use-single-save';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Button } from '../../ui/button';
-import { DISCARD_CONFIRMATION } from '../../ui/discard-confirmation';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
@@ -29,12 +28,12 @@ const FIELD_PROPS = {
 
 export function CardMappingSheet({ initialMapping, onClose }: CardMappingSheetProps): ReactElement {
   const { budget } = useBudgetSession();
-  const { confirmAction } = useServices().controls;
   const runCommand = useUndoableCommand();
   const saveAndClose = useSingleSave(onClose);
   const [mapping, setMapping] = useState(initialMapping);
   const [error, setError] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const cancelEditing = useSheetCancellation(mapping !== initialMapping, onClose);
   const account = useBudgetQuery(listAccounts).find(({ id, isClosed }) => id === mapping.accountId && !isClosed);
 
   function commitAndClose(description: string, command: (change: Change) => void): void {
@@ -46,12 +45,6 @@ export function CardMappingSheet({ initialMapping, onClose }: CardMappingSheetPr
     setError(cardError);
     if (cardError === null) {
       commitAndClose('Mapped a card', (change) => saveCardMapping(change, mapping, initialMapping));
-    }
-  }
-
-  async function cancelEditing(): Promise<void> {
-    if (mapping === initialMapping || (await confirmAction(DISCARD_CONFIRMATION))) {
-      onClose();
     }
   }
 

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../core/imports/import-preferences';
 import { useBudgetSetting } from '../../hooks/use-setting';
+import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
@@ -16,15 +17,11 @@ export function ImportOptions(): ReactElement {
         <SwitchRow title="Approve Automatically" value={shouldApprove} onValueChange={setShouldApprove} />
       </Section>
       <Section>
-        <ListRow
-          title="Paste Bank Message"
-          icon={IMPORT_ICONS.paste}
-          onPress={() => router.navigate('/paste-message')}
-        />
+        <ListRow title="Paste Bank Message" icon={ICONS.paste} onPress={() => router.navigate('/paste-message')} />
         <ListRow title="Bank Sync" icon={IMPORT_ICONS.bank} onPress={() => router.navigate('/bank-sync')} />
         <ListRow
           title="Card & Account Mapping"
-          icon={IMPORT_ICONS.card}
+          icon={ICONS.creditCard}
           onPress={() => router.navigate('/card-mapping')}
         />
       </Section>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { OptionPicker, type PickerOption } from '../../components/option-picker';
 import { listAccounts } from '../../core/accounts/list-accounts';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useSingleSave } from '../../hooks/use-single-save';
 
 interface LinkTargetPickerProps {
   selectedId?: string;
@@ -25,7 +24,6 @@ export function LinkTargetPicker({
   onUnlink,
   ...pickerProps
 }: LinkTargetPickerProps): ReactElement {
-  const saveOnce = useSingleSave(pickerProps.onClose);
   const accounts = useBudgetQuery(listAccounts).filter(({ id, isClosed }) => !isClosed && !excludedIds.includes(id));
   const options: PickerOption<string>[] = [
     ...(onUnlink ? [{ id: UNLINK_ID, title: 'Don’t Import' }] : []),
@@ -35,15 +33,11 @@ export function LinkTargetPicker({
       .map(({ id, name, isOffBudget }) => ({ id, title: name, section: isOffBudget ? 'Off Budget' : 'On Budget' })),
   ];
   function selectOption(id: string): void {
-    // A double tap on New Account would create two accounts.
-    saveOnce(() => {
-      if (id === UNLINK_ID) {
-        onUnlink?.();
-      } else {
-        onSelect(id === NEW_ACCOUNT_ID ? null : id);
-      }
-      return true;
-    });
+    if (id === UNLINK_ID) {
+      onUnlink?.();
+    } else {
+      onSelect(id === NEW_ACCOUNT_ID ? null : id);
+    }
   }
   return <OptionPicker title="Import Into" options={options} onSelect={selectOption} {...pickerProps} />;
 }

@@ -33,7 +33,7 @@ export function LinkedAccountCard({ account, onSync }: { account: LinkedAccount;
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
   const { accountId, name, provider, bankName, bankBalance, status } = account;
-  const syncAction: MenuAction = { title: 'Sync Now', icon: IMPORT_ICONS.sync, onSelect: onSync };
+  const syncAction: MenuAction = { title: 'Sync Now', icon: ICONS.sync, onSelect: onSync };
   const unlinkAction: MenuAction = {
     title: 'Unlink',
     icon: { ios: 'minus.circle', material: 'link_off' },

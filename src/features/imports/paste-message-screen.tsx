@@ -10,12 +10,12 @@ import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useServices } from '../../hooks/use-services';
 import { useToday } from '../../hooks/use-today';
 import { Button } from '../../ui/button';
+import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
 import { showToast } from '../../ui/show-toast';
 import { TextField } from '../../ui/text-field';
-import { IMPORT_ICONS } from './import-icons';
 
 const FIELD_STYLE = { minHeight: 140, textAlignVertical: 'top' } as const;
 
@@ -86,7 +86,7 @@ export function PasteMessageScreen({ initialText }: { initialText: string }): Re
         <ListRow
           title="Paste from Clipboard"
           titleColor="accent"
-          icon={IMPORT_ICONS.paste}
+          icon={ICONS.paste}
           accessory={null}
           onPress={pasteText}
         />

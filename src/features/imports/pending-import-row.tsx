@@ -13,7 +13,7 @@ import { useServices } from '../../hooks/use-services';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Banner } from '../../ui/banner';
 import { createStyles } from '../../ui/create-styles';
-import { Icon, type IconSource } from '../../ui/icon';
+import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { ICONS } from '../../ui/icons';
 import { Text } from '../../ui/text';
@@ -28,8 +28,6 @@ interface PendingImportRowProps {
   names: DisplayNames;
   onMapCard: () => void;
 }
-
-const APPROVE_ICON: IconSource = { ios: 'checkmark.circle', material: 'check_circle' };
 
 export function PendingImportRow({ item, names, onMapCard }: PendingImportRowProps): ReactElement {
   const styles = useStyles();
@@ -84,7 +82,7 @@ export function PendingImportRow({ item, names, onMapCard }: PendingImportRowPro
         </Touchable>
         <IconButton
           label={`Approve ${payee}`}
-          icon={APPROVE_ICON}
+          icon={ICONS.checkCircle}
           isDisabled={problem !== null}
           onPress={approveImport}
         />

@@ -3,17 +3,17 @@ import { describeError } from '../../core/errors/describe-error';
 import { setUpSimpleFin } from '../../core/imports/set-up-simplefin';
 import { getBankSyncServer } from '../../core/runtime/sync-banks';
 import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useServices } from '../../hooks/use-services';
+import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { DISCARD_CONFIRMATION } from '../../ui/discard-confirmation';
 import { ICONS } from '../../ui/icons';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { useSingleMutation } from './use-single-mutation';
 
 interface SetupTokenSheetProps {
   isReplacing: boolean;
@@ -24,9 +24,10 @@ interface SetupTokenSheetProps {
 export function SetupTokenSheet({ isReplacing, onConnected, onClose }: SetupTokenSheetProps): ReactElement {
   const runtime = useRuntime();
   const session = useBudgetSession();
-  const { bankSyncClient, controls } = useServices();
+  const { bankSyncClient } = useServices();
   const [token, setToken] = useState('');
-  const setup = useSingleMutation({
+  const cancelSetup = useSheetCancellation(token !== '', onClose);
+  const setup = useExclusiveMutation({
     mutationFn: async () => setUpSimpleFin(bankSyncClient, await getBankSyncServer(runtime, session), token),
     onSuccess(refusal) {
       if (refusal === null) {
@@ -35,12 +36,6 @@ export function SetupTokenSheet({ isReplacing, onConnected, onClose }: SetupToke
       }
     },
   });
-
-  async function cancelSetup(): Promise<void> {
-    if (token === '' || (await controls.confirmAction(DISCARD_CONFIRMATION))) {
-      onClose();
-    }
-  }
 
   return (
     <Sheet title="SimpleFIN" onClose={cancelSetup}>

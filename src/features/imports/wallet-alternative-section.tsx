@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { IMPORT_ICONS } from './import-icons';
@@ -20,7 +21,7 @@ export function WalletAlternativeSection(): ReactElement {
         icon={IMPORT_ICONS.tap}
         onPress={() => router.navigate('/shortcuts')}
       />
-      <ListRow title="Paste Bank Message" icon={IMPORT_ICONS.paste} onPress={() => router.navigate('/paste-message')} />
+      <ListRow title="Paste Bank Message" icon={ICONS.paste} onPress={() => router.navigate('/paste-message')} />
     </Section>
   );
 }

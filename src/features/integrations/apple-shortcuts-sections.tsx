@@ -38,7 +38,7 @@ const ACTIONS: ListRowProps[] = [
   {
     title: 'Import Bank Message',
     subtitle: 'Add it to a Message automation for your bank’s texts.',
-    icon: { ios: 'message', material: 'sms' },
+    icon: ICONS.message,
   },
 ];
 

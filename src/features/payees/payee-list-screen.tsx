@@ -11,7 +11,6 @@ import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import type { MenuAction } from '../../ui/controls';
 import { EmptyState } from '../../ui/empty-state';
 import { HeaderButton } from '../../ui/header-button';
-import type { IconSource } from '../../ui/icon';
 import { ICONS } from '../../ui/icons';
 import { SearchField } from '../../ui/search-field';
 import { Separator } from '../../ui/separator';
@@ -21,8 +20,6 @@ import { MergePayeesSheet } from './merge-payees-sheet';
 import { PayeeRow, SelectablePayeeRow } from './payee-row';
 import { PayeeSelectionBar } from './payee-selection-bar';
 import { RenamePayeeSheet } from './rename-payee-sheet';
-
-const MERGE_ICON: IconSource = { ios: 'arrow.triangle.merge', material: 'merge' };
 
 export function PayeeListScreen(): ReactElement {
   const runCommand = useUndoableCommand();
@@ -46,7 +43,7 @@ export function PayeeListScreen(): ReactElement {
   function listActions(payee: Payee): MenuAction[] {
     return [
       { title: 'Rename', icon: ICONS.edit, onSelect: () => setPayeeToRename(payee) },
-      { title: 'Merge Into…', icon: MERGE_ICON, onSelect: () => setPayeesToMerge([payee]) },
+      { title: 'Merge Into…', icon: ICONS.merge, onSelect: () => setPayeesToMerge([payee]) },
       { title: 'Delete', icon: ICONS.delete, isDestructive: true, onSelect: () => removePayees([payee]) },
     ];
   }

@@ -6,7 +6,8 @@ import { formatCount } from '../../core/encoding/format-count';
 import type { Payee } from '../../core/payees/payee-queries';
 import type { MenuAction } from '../../ui/controls';
 import { createStyles } from '../../ui/create-styles';
-import { Icon, type IconSource } from '../../ui/icon';
+import { Icon } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { SPACING } from '../../ui/theme';
 
@@ -40,9 +41,6 @@ export function PayeeRow({
   );
 }
 
-const SELECTED_ICON: IconSource = { ios: 'checkmark.circle.fill', material: 'check_circle' };
-const UNSELECTED_ICON: IconSource = { ios: 'circle', material: 'radio_button_unchecked' };
-
 export function SelectablePayeeRow({
   payee,
   transactionCount,
@@ -54,7 +52,7 @@ export function SelectablePayeeRow({
       title={payee.name}
       subtitle={describeUsage(transactionCount)}
       aria-selected={isSelected}
-      accessory={isSelected ? <Icon source={SELECTED_ICON} color="accent" /> : <Icon source={UNSELECTED_ICON} />}
+      accessory={isSelected ? <Icon source={ICONS.checkCircleFilled} color="accent" /> : <Icon source={ICONS.circle} />}
       onPress={onToggle}
     />
   );

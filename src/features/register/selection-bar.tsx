@@ -54,18 +54,18 @@ export function SelectionBar({ selection, selectableEntries }: SelectionBarProps
   }
 
   const barActions: BarAction[] = [
-    { label: 'Categorize', icon: { ios: 'envelope', material: 'mail' }, onPress: () => setOpenSheet('category') },
-    { label: 'Tag', icon: { ios: 'number', material: 'tag' }, onPress: () => setOpenSheet('tag') },
+    { label: 'Categorize', icon: ICONS.envelope, onPress: () => setOpenSheet('category') },
+    { label: 'Tag', icon: ICONS.tag, onPress: () => setOpenSheet('tag') },
     isTransferCandidate
       ? { label: 'Link', icon: ICONS.transfer, onPress: () => endSelectionAfter(actions.linkPair()) }
       : {
           label: 'Merge',
-          icon: { ios: 'arrow.triangle.merge', material: 'merge' },
+          icon: ICONS.merge,
           onPress: () => endSelectionAfter(actions.mergePair()),
         },
     {
       label: areAllCleared ? 'Unclear' : 'Clear',
-      icon: { ios: 'checkmark.circle', material: 'check_circle' },
+      icon: ICONS.checkCircle,
       onPress: () => endSelectionAfter(actions.toggleCleared()),
     },
     { label: 'Delete', icon: ICONS.delete, isDestructive: true, onPress: () => endSelectionAfter(actions.deleteAll()) },

@@ -12,12 +12,12 @@ interface StatusDisplay {
 
 export const STATUS_DISPLAYS: Record<TransactionStatus, StatusDisplay> = {
   uncleared: {
-    icon: { ios: 'circle', material: 'radio_button_unchecked' },
+    icon: ICONS.circle,
     color: 'textSecondary',
     actionLabel: 'Clear',
   },
   cleared: {
-    icon: { ios: 'checkmark.circle.fill', material: 'check_circle' },
+    icon: ICONS.checkCircleFilled,
     color: 'positive',
     actionLabel: 'Unclear',
   },

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useServices } from '../../hooks/use-services';
+import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
+import { useSingleSave } from '../../hooks/use-single-save';
 import { createStyles } from '../../ui/create-styles';
-import { DISCARD_CONFIRMATION } from '../../ui/discard-confirmation';
 import { ErrorText } from '../../ui/error-text';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Sheet } from '../../ui/sheet';
@@ -23,20 +23,17 @@ interface PartSheetProps {
 /** The frame of the form for one condition or action. The value's control is the last child. */
 export function PartSheet({ title, hasChanges, error, hint, onDone, onClose, children }: PartSheetProps): ReactElement {
   const styles = useStyles();
-  const { confirmAction } = useServices().controls;
+  const saveAndClose = useSingleSave(onClose);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const cancelEditing = useSheetCancellation(hasChanges, onClose);
 
   function submitPart(): void {
     setIsSubmitted(true);
     if (error === null) {
-      onDone();
-      onClose();
-    }
-  }
-
-  async function cancelEditing(): Promise<void> {
-    if (!hasChanges || (await confirmAction(DISCARD_CONFIRMATION))) {
-      onClose();
+      saveAndClose(() => {
+        onDone();
+        return true;
+      });
     }
   }
 

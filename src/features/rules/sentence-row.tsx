@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HIDDEN_AMOUNT_TEXT } from '../../core/money/format-money';
 import { createStyles } from '../../ui/create-styles';
-import { Icon, type IconSource } from '../../ui/icon';
+import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { ICONS } from '../../ui/icons';
 import { Text } from '../../ui/text';
@@ -10,7 +10,6 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { getSentenceText, type Sentence } from './sentence';
 
-const REMOVE_ICON: IconSource = { ios: 'minus.circle', material: 'do_not_disturb_on' };
 const MAX_TEXT_LINE_COUNT = 4;
 
 interface SentenceRowProps {
@@ -61,7 +60,7 @@ export function SentenceRow({
           {content}
         </View>
       )}
-      {onRemove && <IconButton label={`Remove ${text}`} icon={REMOVE_ICON} color="textSecondary" onPress={onRemove} />}
+      {onRemove && <IconButton label={`Remove ${text}`} icon={ICONS.remove} color="textSecondary" onPress={onRemove} />}
     </View>
   );
 }

@@ -48,7 +48,7 @@ export function ScheduleScreen({ scheduleId, requestedDate }: ScheduleScreenProp
 
   const ruleAction: MenuAction = {
     title: 'Edit as Rule',
-    icon: { ios: 'wand.and.stars', material: 'auto_fix_high' },
+    icon: ICONS.automation,
     onSelect: () => router.navigate({ pathname: '/edit-rule', params: { ruleId: schedule.ruleId } }),
   };
   const completeAction: MenuAction = {

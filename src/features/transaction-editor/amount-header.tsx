@@ -6,6 +6,7 @@ import { useServices } from '../../hooks/use-services';
 import { createStyles } from '../../ui/create-styles';
 import { ErrorText } from '../../ui/error-text';
 import { IconButton } from '../../ui/icon-button';
+import { ICONS } from '../../ui/icons';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -59,11 +60,7 @@ export function AmountHeader({ field, isActive, onPress, onPaste }: AmountHeader
             color={isOutflow ? 'text' : 'positive'}
           />
         </Touchable>
-        <IconButton
-          label="Paste amount"
-          icon={{ ios: 'doc.on.clipboard', material: 'content_paste' }}
-          onPress={pasteAmount}
-        />
+        <IconButton label="Paste amount" icon={ICONS.paste} onPress={pasteAmount} />
       </View>
       {pasteError?.expression === field.input.expression && <ErrorText message={pasteError.message} />}
     </View>

@@ -11,6 +11,7 @@ import { getEntryFormat } from '../../core/money/get-entry-format';
 import { getCategorySide } from '../../core/transactions/category-side';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import type { MenuAction } from '../../ui/controls';
 import { createStyles } from '../../ui/create-styles';
 import { ICONS } from '../../ui/icons';
@@ -50,6 +51,7 @@ export function SplitLineRow({
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { moneyFormat } = useDisplayPreferences();
+  const { describeAmount } = useMoneyFormatter();
   const { accountId } = form;
   const payee = line.payee ?? form.payee;
   const labels = getFieldLabels({ ...line, accountId, payee }, useBudgetQuery(getDisplayNames));
@@ -58,7 +60,8 @@ export function SplitLineRow({
   const [offsetY, setOffsetY] = useState<number | null>(null);
   const lineName = `Line ${form.lines.indexOf(line) + 1}`;
   const amount = getFieldAmount(line.amount);
-  const amountText = formatMoney(amount, getEntryFormat(moneyFormat, line.amount.input, amount));
+  const entryFormat = getEntryFormat(moneyFormat, line.amount.input, amount);
+  const amountText = entryFormat.isHidden ? describeAmount(amount) : formatMoney(amount, entryFormat);
   const needsCategory = hasCategory && line.categoryId === null;
 
   useEffect(() => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { PermissionDeniedNotice } from '../../components/permission-denied-notice';
 import { listPayeeLocations } from '../../core/payees/payee-locations';
 import { getPreference, setPreference } from '../../core/preferences/preferences';
+import { LEARN_CATEGORIES_KEY } from '../../core/rules/learn-categories';
 import { CATEGORY_FROM_PAYEE_HISTORY, CENTS_FIRST_ENTRY } from '../../core/transactions/transaction-settings';
 import { useBudgetCommand } from '../../hooks/use-budget-command';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
@@ -12,8 +13,6 @@ import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
-
-const LEARN_CATEGORIES_KEY = 'learn-categories';
 
 export function TransactionSettingsScreen(): ReactElement {
   const router = useRouter();

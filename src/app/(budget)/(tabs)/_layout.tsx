@@ -4,7 +4,7 @@ import type { TabNavigatorProps } from '../../../ui/controls';
 import { ICONS } from '../../../ui/icons';
 
 const TABS: TabNavigatorProps['tabs'] = [
-  { name: 'budget', title: 'Budget', icon: { ios: 'envelope', material: 'mail' } },
+  { name: 'budget', title: 'Budget', icon: ICONS.envelope },
   { name: 'accounts', title: 'Accounts', icon: ICONS.bank },
   { name: 'calendar', title: 'Calendar', icon: ICONS.calendar },
   { name: 'reports', title: 'Reports', icon: ICONS.chart },
