@@ -15,10 +15,17 @@ const DELETED_CATEGORY_IDS_SQL = `
   SELECT category_id FROM client_category_sums
   EXCEPT SELECT m.id FROM category_mapping m JOIN categories c ON c.id = m.transferId WHERE c.tombstone = 0`;
 
-/** Each line of a split counts as one. */
+/** The Budget tab counts after each commit, and counting 100,000 rows takes about 100 ms. */
+const MAX_UNCATEGORIZED_COUNT = 10_000;
+
+/** Each line of a split counts as one. Counting stops at `MAX_UNCATEGORIZED_COUNT`. */
 export function countUncategorizedTransactions(database: Database): number {
-  const rows = database.selectRows<{ count: number }>(buildUncategorizedSql('count(*) AS count'));
-  return rows.reduce((total, { count }) => total + count, 0);
+  const sql = `SELECT count(*) AS count FROM (${buildUncategorizedSql('1')} LIMIT ${MAX_UNCATEGORIZED_COUNT})`;
+  return database.selectRow<{ count: number }>(sql)?.count ?? 0;
+}
+
+export function formatUncategorizedCount(count: number): string {
+  return count < MAX_UNCATEGORIZED_COUNT ? String(count) : `${MAX_UNCATEGORIZED_COUNT}+`;
 }
 
 /** Transaction `currentId` while it is uncategorized, or else the newest one that is not in `skippedIds`. */

@@ -8,7 +8,10 @@ import { VIEW_OPTIONS } from '../../core/budget/view-settings';
 import { formatCount } from '../../core/encoding/format-count';
 import { countPendingImports } from '../../core/imports/pending-import-queries';
 import { getNote } from '../../core/preferences/notes';
-import { countUncategorizedTransactions } from '../../core/transactions/uncategorized-transactions';
+import {
+  countUncategorizedTransactions,
+  formatUncategorizedCount,
+} from '../../core/transactions/uncategorized-transactions';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useSetting } from '../../hooks/use-setting';
@@ -70,7 +73,7 @@ export function BudgetOverview({ view, actions }: BudgetOverviewProps): ReactEle
         {uncategorizedCount > 0 && (
           <AlertRow
             tone="warning"
-            message={`${uncategorizedCount} uncategorized`}
+            message={`${formatUncategorizedCount(uncategorizedCount)} uncategorized`}
             actionLabel="Review"
             onPress={() => router.navigate('/review-uncategorized')}
           />

@@ -2,11 +2,11 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { getDisplayNames } from '../../core/accounts/get-display-names';
-import { formatCount } from '../../core/encoding/format-count';
 import { learnCategories } from '../../core/rules/learn-categories';
 import {
   countUncategorizedTransactions,
   findNextUncategorizedTransaction,
+  formatUncategorizedCount,
 } from '../../core/transactions/uncategorized-transactions';
 import { updateTransaction } from '../../core/transactions/update-transaction';
 import { useBudgetCommand } from '../../hooks/use-budget-command';
@@ -79,7 +79,7 @@ export function ReviewUncategorizedScreen(): ReactElement {
             <Text
               variant="secondary"
               color="textSecondary"
-            >{`${formatCount(remainingCount, 'transaction')} left`}</Text>
+            >{`${formatUncategorizedCount(remainingCount)} left to categorize`}</Text>
             <ProgressBar fraction={decisions.length / (decisions.length + remainingCount)} />
           </View>
         )}

@@ -5,6 +5,7 @@ import { getWritableColumns } from '../../changes/writable-columns';
 import type { Database } from '../../database/database';
 import { toAppError } from '../../errors/app-error';
 import { readStoredRow, type StoredRow } from '../../history/read-stored-row';
+import { yieldToEventLoop } from '../../scheduling/yield-to-event-loop';
 import type { KnownValues } from './known-values';
 import type { PastChange } from './list-replay-candidates';
 import { ReplayRefusedError, type ReplayRefusal } from './replay-report';
@@ -26,7 +27,10 @@ interface RowComparison extends RowChange {
 }
 
 /** Applies all of a past change to the new copy, or none of it. `present` means that the new copy already has it. */
-export function replayChange(context: ReplayContext, pastChange: PastChange): 'present' | 'applied' | ReplayRefusal {
+export async function replayChange(
+  context: ReplayContext,
+  pastChange: PastChange,
+): Promise<'present' | 'applied' | ReplayRefusal> {
   const rows = pastChange.rowChanges.map((rowChange) => compareRow(context, pastChange.id, rowChange));
   if (rows.every((row) => row.missingCells.length === 0 || (isDeleted(row.oldRow) && isDeleted(row.newRow)))) {
     return 'present';
@@ -34,6 +38,8 @@ export function replayChange(context: ReplayContext, pastChange: PastChange): 'p
   if (!context.shouldApplyChanges) {
     return 'declined';
   }
+  // Nothing else writes to the new copy, so the comparison stays valid.
+  await yieldToEventLoop();
   try {
     commitChange(context.newBudget, pastChange.description, (change) =>
       writeWithIntegrityCheck(change.database, rows, () => writeRows(change, rows)),

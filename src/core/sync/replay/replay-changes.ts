@@ -48,7 +48,7 @@ export async function replayChanges(
     for (const pastChange of pastChanges) {
       const { id, description, timeMs } = pastChange;
       uncertainTransactions.inspectChange(pastChange);
-      const outcome = replayChange(context, pastChange);
+      const outcome = await replayChange(context, pastChange);
       if (outcome === 'applied') {
         report.appliedCount += 1;
       } else if (outcome !== 'present') {
