@@ -6,32 +6,31 @@ import { createTestDirectory } from '../support/test-paths';
 
 const EXPORT_TIMEOUT_MS = 600_000;
 
+/** React Native ships no Hermes compiler for Linux on Arm. */
+const HERMES_COMPILER_PATH = {
+  'darwin-arm64': 'node_modules/hermes-compiler/hermesc/osx-bin/hermesc',
+  'darwin-x64': 'node_modules/hermes-compiler/hermesc/osx-bin/hermesc',
+  'linux-x64': 'node_modules/hermes-compiler/hermesc/linux64-bin/hermesc',
+}[`${process.platform}-${process.arch}`];
+
+const describeWithHermes = HERMES_COMPILER_PATH ? describe : describe.skip;
+const runProgram = promisify(execFile);
 const outputDirectory = createTestDirectory();
 
 beforeAll(async () => {
-  // React Native ships no Hermes compiler for Linux on Arm.
-  const bytecodeArgs = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  const args = [
-    'export',
-    '--platform',
-    'ios',
-    '--platform',
-    'android',
-    '--source-maps',
-    ...bytecodeArgs,
-    '--output-dir',
-    outputDirectory,
-  ];
-  await promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    env: { ...process.env, ...EXPO_OFFLINE_ENV, NODE_ENV: 'production' },
-  });
+  // Expo optimizes the bytecode, which takes seven times as long as the compilation below.
+  const options = '--platform ios --platform android --source-maps --no-bytecode --no-minify'.split(' ');
+  const args = [require.resolve('expo/bin/cli'), 'export', ...options, '--output-dir', outputDirectory];
+  await runProgram(process.execPath, args, { env: { ...process.env, ...EXPO_OFFLINE_ENV, NODE_ENV: 'production' } });
 }, EXPORT_TIMEOUT_MS);
 
+function getBundlePath(platform) {
+  return globSync(`${outputDirectory}/_expo/static/js/${platform}/*.js`)[0];
+}
+
 function listBundledModules(platform) {
-  const [sourceMapPath] = globSync(`${outputDirectory}/_expo/static/js/${platform}/*.map`);
-  const { sources, sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  // Without bytecode, the source map has a section for each module.
-  return sources ?? sections.flatMap(({ map }) => map.sources);
+  const { sections } = JSON.parse(readFileSync(`${getBundlePath(platform)}.map`, 'utf8'));
+  return sections.flatMap(({ map }) => map.sources);
 }
 
 describe.each(['ios', 'android'])('the %s production bundle', (platform) => {
@@ -43,5 +42,13 @@ describe.each(['ios', 'android'])('the %s production bundle', (platform) => {
     const developmentPattern = /^\/(dev|test|e2e)\/|^\/src\/.*\.test\.|node_modules\/(sql\.js|react-native-web)\//;
 
     expect(listBundledModules(platform).filter((modulePath) => developmentPattern.test(modulePath))).toEqual([]);
+  });
+
+  describeWithHermes('given to Hermes', () => {
+    it('compiles to bytecode', async () => {
+      const args = ['-O0', '-w', '-emit-binary', '-out', `${outputDirectory}/${platform}.hbc`, getBundlePath(platform)];
+
+      await expect(runProgram(HERMES_COMPILER_PATH, args)).resolves.toMatchObject({ stderr: '' });
+    });
   });
 });
