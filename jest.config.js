@@ -12,6 +12,7 @@ const ESBUILD_PATTERNS = [
   '\\.mjs$',
   `/node_modules/(${ES_MODULE_PACKAGES}|@shopify/flash-list|expo-router).*\\.js$`,
   '/node_modules/react-native-reanimated/(?!.*/hook/).*\\.js$',
+  '/node_modules/react-native-svg/(?!.*/fabric/).*\\.js$',
   '^(?!.*(/node_modules/|/src/platform/|\\.test\\.)).*\\.tsx?$',
 ];
 
@@ -23,10 +24,12 @@ const sharedOptions = {
   ],
 };
 
-/** A screen test takes about half a second, so only the acceptance checks and platform code run under both presets. */
+const TESTS_FOR_BOTH_PLATFORMS = '**/{acceptance,platform,integrations}/*.test.tsx';
+
+/** A screen test takes about a third of a second, so the other tests are divided between the presets. */
 const SCREEN_TESTS_BY_PLATFORM = {
-  ios: ['**/*.test.tsx'],
-  android: ['**/{acceptance,platform,integrations}/*.test.tsx'],
+  ios: [TESTS_FOR_BOTH_PLATFORMS, '<rootDir>/src/**/*.test.tsx'],
+  android: [TESTS_FOR_BOTH_PLATFORMS, '<rootDir>/test/**/*.test.tsx'],
 };
 
 // A .test.ts file runs under Node, and a .test.tsx file under a phone preset.

@@ -1,0 +1,259 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { nodeHttpClient } from '../../dev/node/node-http-client';
+import { startOpenIdProvider } from '../../dev/server/start-openid-provider';
+import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
+import { countUnsentChanges } from '../../src/core/changes/outbox';
+import { closeBudgetSession } from '../../src/core/runtime/budget-session';
+import { getServerConnection, signIn } from '../../src/core/runtime/server-profile';
+import { logInWithPassword, revokeToken } from '../../src/core/server/account-requests';
+import { insertPayee } from '../support/builders';
+import { createTestAuthBrowser } from '../support/create-test-auth-browser';
+import { pressButtonTwice } from '../support/press-button-twice';
+import { fillField, launchApp, pressButton } from '../support/render-app';
+import { startReverseProxy } from '../support/start-reverse-proxy';
+import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+
+const ACCESS_HEADER = { name: 'X-Access-Key', value: 'proxy-secret' };
+const OFFLINE_SERVICES = { httpClient: { sendRequest: () => Promise.reject(new Error('Offline')) } };
+
+const server = setUpTestServer();
+let provider;
+let household;
+
+beforeAll(async () => {
+  provider = await startOpenIdProvider(server.connection);
+  server.connection.token = await logInWithPassword(server.connection, SERVER_PASSWORD);
+  household = await uploadBudget(server, { name: 'Household' });
+  await uploadBudget(server, { name: 'Business' });
+});
+afterAll(() => provider.stop());
+
+async function submitAddress(address) {
+  await fillField('Server address', address);
+  await pressButton('Continue');
+}
+
+async function submitPassword(password) {
+  await pressButton('Use Password');
+  await fillField('Password', password);
+  await pressButton('Sign In');
+}
+
+function signInThroughProxy(runtime, proxy) {
+  const endpoint = { serverUrl: proxy.url, trustedFingerprint: proxy.fingerprint, proxyHeaders: [ACCESS_HEADER] };
+  return signIn(runtime, endpoint, { method: 'password', password: SERVER_PASSWORD });
+}
+
+/** A phone that is about to launch, and whose last budget has one unsent change. */
+async function createRuntimeWithUnsentChange(serviceOverrides = {}) {
+  const { runtime, budget } = await openOnPhone(server, household);
+  insertPayee(budget);
+  await closeBudgetSession(runtime);
+  return createTestRuntime({ ...runtime.services, ...serviceOverrides });
+}
+
+describe('a fresh install and a server with OpenID', () => {
+  it('lists the budgets after the first OpenID login', async () => {
+    await launchApp(createTestRuntime({ authBrowser: createTestAuthBrowser() }));
+    await submitAddress(server.url);
+
+    await pressButton('Sign In with OpenID');
+    await fillField('Server password', SERVER_PASSWORD);
+    await pressButton('Continue with OpenID');
+
+    expect(await screen.findByRole('button', { name: 'Household' })).toBeOnTheScreen();
+  });
+
+  async function fillApiKey(runtime) {
+    await launchApp(runtime);
+    await submitAddress(server.url);
+    await pressButton('Use API Key');
+    await fillField('API key', 'actual_unknown');
+  }
+
+  it('explains a rejected API key beside its field', async () => {
+    await fillApiKey(createTestRuntime());
+
+    await pressButton('Sign In');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/doesn’t accept this API key/);
+  });
+
+  it('makes one attempt for a double tap on Sign In', async () => {
+    const sendRequest = jest.fn(nodeHttpClient.sendRequest);
+    await fillApiKey(createTestRuntime({ httpClient: { sendRequest } }));
+    sendRequest.mockClear();
+
+    await pressButtonTwice('Sign In');
+    await screen.findByRole('alert');
+
+    expect(sendRequest).toHaveBeenCalledTimes(1);
+  });
+
+  it('links to help for self-signed certificates', async () => {
+    await launchApp();
+
+    await pressButton('Self-Signed Certificates');
+
+    expect(await screen.findByText('Install It on This Phone')).toBeOnTheScreen();
+  });
+});
+
+describe('an access proxy with a self-signed certificate', () => {
+  async function launchSignedIn() {
+    const proxy = await startReverseProxy(server, { requiredHeader: ACCESS_HEADER });
+    const runtime = createTestRuntime();
+    await signInThroughProxy(runtime, proxy);
+    await launchApp(runtime);
+    await pressButton(/^Change Server/);
+    await screen.findByRole('button', { name: /^Proxy Headers\s*1$/ });
+    return proxy;
+  }
+
+  it('admits a user who adds its header and trusts its certificate', async () => {
+    const proxy = await startReverseProxy(server, { requiredHeader: ACCESS_HEADER });
+    await launchApp();
+
+    await pressButton(/^Proxy Headers/);
+    await fillField('Header 1 name', ACCESS_HEADER.name);
+    await fillField('Header 1 value', ACCESS_HEADER.value);
+    await pressButton('Save');
+    await submitAddress(proxy.url);
+    await pressButton('Trust Certificate');
+    await submitPassword(SERVER_PASSWORD);
+
+    expect(await screen.findByRole('button', { name: 'Household' })).toBeOnTheScreen();
+  });
+
+  it('asks again after its certificate changes', async () => {
+    const proxy = await launchSignedIn();
+    await act(() => proxy.replaceCertificate());
+
+    await pressButton('Continue');
+
+    expect(await screen.findByText('The certificate has changed')).toBeOnTheScreen();
+  });
+
+  it('does not share its stored header with another address', async () => {
+    await launchSignedIn();
+    const otherProxy = await act(() => startReverseProxy(server, { requiredHeader: ACCESS_HEADER }));
+
+    await submitAddress(otherProxy.url);
+    await pressButton('Trust Certificate');
+
+    expect(await screen.findByText(/proxy or login page/)).toBeOnTheScreen();
+  });
+});
+
+describe('a revoked token', () => {
+  async function openServerConnect() {
+    const runtime = await createRuntimeWithUnsentChange();
+    await revokeToken(await getServerConnection(runtime));
+    await launchApp(runtime);
+    await pressButton('Sign In');
+    return runtime.state.getState().session.budget;
+  }
+
+  it('lets the user continue offline', async () => {
+    await openServerConnect();
+
+    await pressButton('Continue Offline');
+
+    expect(await screen.findByRole('button', { name: 'Add Transaction' })).toBeOnTheScreen();
+  });
+
+  it('sends the unsent change after a new sign-in at the prefilled address', async () => {
+    const { database } = await openServerConnect();
+
+    await pressButton('Continue');
+    await submitPassword(SERVER_PASSWORD);
+
+    await waitFor(() => expect(countUnsentChanges(database)).toBe(0));
+  });
+});
+
+describe('the budget picker', () => {
+  async function openPicker(serviceOverrides = OFFLINE_SERVICES) {
+    const runtime = await createRuntimeWithUnsentChange(serviceOverrides);
+    const { services } = await launchApp(runtime, '/budgets');
+    return { runtime, confirmAction: services.controls.confirmAction };
+  }
+
+  async function openPickerAtNewAddress() {
+    const runtime = await createRuntimeWithUnsentChange();
+    await signInThroughProxy(runtime, await startReverseProxy(server));
+    const { services } = await launchApp(runtime, '/budgets');
+    await screen.findByText('On the Server');
+    return { runtime, confirmAction: services.controls.confirmAction };
+  }
+
+  it('opens a budget on the phone while offline', async () => {
+    await openPicker();
+
+    await pressButton(/^Household/);
+
+    expect(await screen.findByRole('button', { name: 'Add Transaction' })).toBeOnTheScreen();
+  });
+
+  it('says that the last budget did not open', async () => {
+    await openPicker({ ...OFFLINE_SERVICES, openSqliteConnection: () => Promise.reject(new Error('Disk I/O error')) });
+
+    expect(await screen.findByText(/^Your last budget didn’t open\./)).toBeOnTheScreen();
+  });
+
+  describe.each(['Remove Household from this phone', 'Sign Out'])('"%s"', (buttonName) => {
+    async function declineAction() {
+      const { runtime, confirmAction } = await openPicker();
+      confirmAction.mockResolvedValue(false);
+      await pressButton(buttonName);
+      return { runtime, confirmAction };
+    }
+
+    it('warns about unsent changes', async () => {
+      const { confirmAction } = await declineAction();
+
+      expect(confirmAction.mock.lastCall[0].message).toContain('1 unsent change in “Household” will be lost.');
+    });
+
+    it('keeps unsent changes when the user declines', async () => {
+      const { runtime } = await declineAction();
+
+      expect(countUnsentChanges(runtime.state.getState().session.budget.database)).toBe(1);
+    });
+  });
+
+  it('no longer lists a removed budget', async () => {
+    await openPicker();
+
+    await pressButton('Remove Household from this phone');
+
+    await waitFor(() => expect(screen.queryByText('On This Phone')).not.toBeOnTheScreen());
+  });
+
+  it('shows an empty Server Connect after signing out offline', async () => {
+    await openPicker();
+
+    await pressButton('Sign Out');
+    await screen.findByText(/^Signed out on this phone/);
+
+    expect(await screen.findByLabelText('Server address')).toHaveDisplayValue('');
+  });
+
+  it('warns about unsent changes before a switch', async () => {
+    const { confirmAction } = await openPickerAtNewAddress();
+    confirmAction.mockResolvedValue(false);
+
+    await pressButton('Business');
+
+    expect(confirmAction.mock.lastCall[0].title).toBe('“Household” has 1 unsent change');
+  });
+
+  it('sends unsent changes to a server that moved', async () => {
+    const { runtime } = await openPickerAtNewAddress();
+
+    await pressButton(/^Household\s*Not syncing/);
+    await pressButton(/^Yes, Sync with the New Address/);
+
+    await waitFor(() => expect(countUnsentChanges(runtime.state.getState().session.budget.database)).toBe(0));
+  });
+});
