@@ -37,13 +37,20 @@ const MERGED_TARGET_SQL: Partial<Record<DeletableTableName, string>> = {
   payees: 'SELECT 1 FROM payee_mapping m JOIN payees p ON p.id = m.targetId WHERE m.id = target.id AND p.tombstone = 0',
 };
 
-/** The references to deleted rows that start at a row of `rowChanges`, or end at a row that their undo deletes. */
-export function listDanglingReferences(database: Database, rowChanges: readonly RowChange[]): IntegrityViolation[] {
+/**
+ * The references to deleted rows that start at a row of `rowChanges`, or end at a row that their undo deletes. The
+ * second kind can number thousands, so `afterMessageId` limits it to rows that a later message wrote.
+ */
+export function listDanglingReferences(
+  database: Database,
+  rowChanges: readonly RowChange[],
+  afterMessageId?: number,
+): IntegrityViolation[] {
   const existingTables = getWritableColumns(database);
   const addedRows = rowChanges.filter(isInsertOrRestore);
   return REFERENCES.filter(([, targetTable]) => existingTables.has(targetTable)).flatMap((reference) => [
     ...selectViolations(database, reference, 'source', rowChanges),
-    ...selectViolations(database, reference, 'target', addedRows),
+    ...selectViolations(database, reference, 'target', addedRows, afterMessageId),
   ]);
 }
 
@@ -56,6 +63,7 @@ function selectViolations(
   [sourceTable, targetTable, conditionSql]: Reference,
   changedSide: 'source' | 'target',
   rowChanges: readonly RowChange[],
+  afterMessageId?: number,
 ): IntegrityViolation[] {
   const changedTable = changedSide === 'source' ? sourceTable : targetTable;
   const changedIds = rowChanges.filter(({ table }) => table === changedTable).map(({ rowId }) => rowId);
@@ -68,8 +76,9 @@ function selectViolations(
     `SELECT source.id AS sourceId, target.id AS targetId
      FROM ${sourceTable} source JOIN ${targetTable} target ON ${conditionSql}
      WHERE ${changedSide}.id IN (${VALUE_LIST_SQL}) AND +target.tombstone = 1
-       ${mergedTargetSql === undefined ? '' : `AND NOT EXISTS (${mergedTargetSql})`}`,
-    [JSON.stringify(changedIds)],
+       ${mergedTargetSql === undefined ? '' : `AND NOT EXISTS (${mergedTargetSql})`}
+       ${afterMessageId === undefined ? '' : 'AND +source.id IN (SELECT "row" FROM messages_crdt WHERE id > ?)'}`,
+    [JSON.stringify(changedIds), ...(afterMessageId === undefined ? [] : [afterMessageId])],
   );
   return rows.map(({ sourceId, targetId }) => {
     const key = `${sourceTable}/${sourceId}/${targetId}`;

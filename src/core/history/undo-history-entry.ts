@@ -3,7 +3,8 @@ import type { Change, RowChange } from '../changes/change';
 import { commitChange } from '../changes/commit-change';
 import { queryBuilder } from '../database/query-builder';
 import { isReimportPreference } from '../preferences/prevent-reimport';
-import { createLaterColumnLister, type ListLaterColumns } from './create-later-column-lister';
+import { createLaterColumnLister } from './create-later-column-lister';
+import { findLastMessageId } from './find-last-message-id';
 import { findRowConflict } from './find-row-conflict';
 import { listBrokenTransactions, listRelatedTransactionIds } from './list-broken-transactions';
 import { listDanglingReferences } from './list-dangling-references';
@@ -36,10 +37,10 @@ export function undoHistoryEntry(budget: Budget, entryId: number): UndoResult {
   const mergedChanges = mergeRowChanges(rowChanges)
     .filter((rowChange) => !isReimportPreference(rowChange))
     .map((rowChange) => rebaseNoteAppend(database, rowChange));
-  const listLaterColumns = createLaterColumnLister(database, rowChanges, entry.created_at);
+  const entryMessageId = findLastMessageId(database, rowChanges, entry.created_at) ?? 0;
   try {
     commitChange(budget, describeUndo(entry.description), (change) => {
-      revertOrRefuse(change, mergedChanges, listLaterColumns);
+      revertOrRefuse(change, mergedChanges, entryMessageId);
       database.runStatement(queryBuilder.updateTable('client_history').set({ is_undone: 1 }).where('id', '=', entryId));
     });
     return { status: 'undone' };
@@ -51,8 +52,9 @@ export function undoHistoryEntry(budget: Budget, entryId: number): UndoResult {
   }
 }
 
-function revertOrRefuse(change: Change, rowChanges: RowChange[], listLaterColumns: ListLaterColumns): void {
+function revertOrRefuse(change: Change, rowChanges: RowChange[], entryMessageId: number): void {
   const { database } = change;
+  const listLaterColumns = createLaterColumnLister(database, entryMessageId);
   for (const rowChange of rowChanges) {
     const conflict = findRowConflict(database, rowChange, listLaterColumns);
     if (conflict !== null) {
@@ -62,7 +64,7 @@ function revertOrRefuse(change: Change, rowChanges: RowChange[], listLaterColumn
 
   const transactionIds = listRelatedTransactionIds(database, rowChanges);
   const listViolations = (): IntegrityViolation[] => [
-    ...listDanglingReferences(database, rowChanges),
+    ...listDanglingReferences(database, rowChanges, entryMessageId),
     ...listBrokenTransactions(database, transactionIds),
   ];
   const existingKeys = new Set(listViolations().map(({ key }) => key));
