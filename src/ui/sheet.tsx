@@ -18,6 +18,8 @@ const CARD_PRESENTATION: ModalProps = { animationType: 'fade', transparent: true
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** `Done` suits a sheet whose actions are saved at once. */
+  closeLabel?: 'Cancel' | 'Done';
   /** The trailing header button. */
   action?: { label: string; onPress: () => void; isDisabled?: boolean };
   children: ReactNode;
@@ -27,7 +29,7 @@ interface SheetProps {
  * A native sheet that is open while it is mounted. iOS cannot present a sheet while a sibling closes, so render a
  * second sheet inside the first.
  */
-export function Sheet({ title, onClose, action, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children }: SheetProps): ReactElement {
   // iOS centers a form sheet itself, and Android has no such presentation.
   const isCard = useFitsSheetCard() && Platform.OS !== 'ios';
   const modalKey = useModalKey();
@@ -36,7 +38,7 @@ export function Sheet({ title, onClose, action, children }: SheetProps): ReactEl
       <GestureHandlerRootView>
         <SheetFrame
           title={title}
-          leadingButton={<HeaderButton label="Cancel" onPress={onClose} />}
+          leadingButton={<HeaderButton label={closeLabel} onPress={onClose} />}
           trailingButton={action && <HeaderButton {...action} />}
           isCard={isCard}
         >

@@ -52,6 +52,13 @@ describe('parseBankMessage', () => {
     expect(parseText(text).amount).toBe(3500);
   });
 
+  it.each([
+    ['Thank you for your payment of $250.00 on your credit card ending 2210.', 25000],
+    ['Thank you for your payment of $250.00 to PHONE CO with card ending 2210.', -25000],
+  ])('reads %j as %i', (text, expectedAmount) => {
+    expect(parseText(text).amount).toBe(expectedAmount);
+  });
+
   it.each(['Paid €25.00 at Blue Note. A fee of $0.23 applied.', '€25.00 at Blue Note. You’ve spent $52.10 today'])(
     'does not take the second amount of %j for a conversion',
     (text) => {

@@ -50,7 +50,7 @@ export function LinkBankAccountSheet({ onLinked, onClose }: LinkBankAccountSheet
   }
 
   return (
-    <Sheet title="Link Account" onClose={onClose} action={{ label: 'Done', onPress: onClose }}>
+    <Sheet title="Link Account" onClose={onClose} closeLabel="Done">
       <ScrollScreen>
         {isFetching && <ActivityIndicator aria-label="Loading accounts" size="large" />}
         {!isFetching && bankAccounts.length === 0 && (

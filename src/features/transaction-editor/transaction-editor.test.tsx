@@ -5,12 +5,14 @@ import {
   getTransferPayeeId,
   insertAccount,
   insertCategory,
+  insertPayee,
   insertTransfer,
   setPreferences,
 } from '../../../test/support/builders';
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget } from '../../../test/support/test-budget';
+import { runCommand } from '../../../test/support/test-budget';
 import {
   createHousehold,
   editTransaction,
@@ -20,7 +22,7 @@ import {
   removeTransaction,
   writeRow,
 } from '../../../test/support/transaction-builders';
-import { listPayeeLocations } from '../../core/payees/payee-locations';
+import { listPayeeLocations, recordPayeeLocation } from '../../core/payees/payee-locations';
 import { HIDE_BALANCES } from '../../core/settings/display-settings';
 import { CATEGORY_FROM_PAYEE_HISTORY, CENTS_FIRST_ENTRY } from '../../core/transactions/transaction-settings';
 import { COLORS } from '../../ui/theme';
@@ -200,6 +202,16 @@ describe('the payee location', () => {
     await pressButton('Save');
 
     expect(listPayeeLocations(budget.database)).toMatchObject([{ payeeName: 'Corner Market', latitude: 45 }]);
+  });
+
+  it('suggests a nearby payee that has no transactions', async () => {
+    const { budget } = createHousehold();
+    const payeeId = insertPayee(budget, { name: 'Harbour Deli' });
+    runCommand(budget, (change) => recordPayeeLocation(change, payeeId, { latitude: 45, longitude: 7 }));
+
+    await renderNew(budget, { locationProvider: createLocationProvider('granted') });
+
+    expect(await screen.findByRole('button', { name: 'Harbour Deli' })).toBeOnTheScreen();
   });
 
   it('is not recorded for a purchase of an earlier day', async () => {

@@ -18,6 +18,8 @@ const OWN_DESTINATION_PATTERN = new RegExp(
   `\\b(?:paid|sent|payment|transfer|transferred)(?: (?:of|was|has|been|made|${BLANK}+))* (?:to|into|towards) ` +
     `(?:you\\b|card\\b|your [^.]{0,30}?\\b${ACCOUNT})`,
 );
+/** A card's issuer thanks the user for paying the card off. */
+const CARD_PAYMENT_PATTERN = new RegExp(`thank(?:s| you) for your payment(?: of)? ${BLANK}+ on your`);
 const OWN_SOURCE_PATTERN = new RegExp(`debited|\\b(?:from|with|using) [^.]{0,30}?\\b${ACCOUNT}`);
 
 /** "Credit" reports an inflow in these forms. Elsewhere it is part of the name of a bank, a product or a balance. */
@@ -43,7 +45,7 @@ export function findSign(report: string, amount: MessageAmount, hasSender: boole
   if (RECIPIENT_INFLOW_PATTERN.test(report)) {
     return -1;
   }
-  if (OWN_DESTINATION_PATTERN.test(report) && !OWN_SOURCE_PATTERN.test(report)) {
+  if ((OWN_DESTINATION_PATTERN.test(report) || CARD_PAYMENT_PATTERN.test(report)) && !OWN_SOURCE_PATTERN.test(report)) {
     return 1;
   }
   const text = report.replace(BALANCE_SIGN_PATTERN, '');

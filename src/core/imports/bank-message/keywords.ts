@@ -5,7 +5,7 @@ import { createKeywordPattern } from './keyword-pattern';
 /** Phrases that contain a keyword of another table without having its meaning. */
 export const NEUTRAL_PHRASES = createKeywordPattern(`
   credit card, debit card, credit union, credit limit, cr. limit, visa debit, visa credit, debit mastercard,
-  auth code, approval code, authorization code, authorisation code, due to, please, thank you for,
+  auth code, approval code, authorization code, authorisation code, due to, please,
   for failed, for a failed, of failed, refundable,
   de credito, de debito, no credito, di credito, di debito, de credit, de debit, codigo de autoriza*`);
 
