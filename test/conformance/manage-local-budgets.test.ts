@@ -16,11 +16,19 @@ import { listRemoteBudgets } from '../../src/core/server/file-requests';
 import { insertPayee } from '../support/builders';
 import { startReverseProxy } from '../support/start-reverse-proxy';
 import { createTestDirectory } from '../support/test-paths';
-import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import {
+  createTestRuntime,
+  openOnPhone,
+  renewServerToken,
+  setUpTestServer,
+  uploadBudget,
+} from '../support/test-server';
 
 const keyPassword = 'secret';
 
 const server = setUpTestServer();
+
+beforeEach(() => renewServerToken(server));
 
 /** A phone on which an encrypted budget is open and synced. */
 async function createPhone() {

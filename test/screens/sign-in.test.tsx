@@ -5,13 +5,19 @@ import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
 import { countUnsentChanges } from '../../src/core/changes/outbox';
 import { closeBudgetSession } from '../../src/core/runtime/budget-session';
 import { getServerConnection, signIn } from '../../src/core/runtime/server-profile';
-import { logInWithPassword, revokeToken } from '../../src/core/server/account-requests';
+import { revokeToken } from '../../src/core/server/account-requests';
 import { insertPayee } from '../support/builders';
 import { createTestAuthBrowser } from '../support/create-test-auth-browser';
 import { pressButtonTwice } from '../support/press-button-twice';
 import { fillField, launchApp, pressButton } from '../support/render-app';
 import { startReverseProxy } from '../support/start-reverse-proxy';
-import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import {
+  createTestRuntime,
+  openOnPhone,
+  renewServerToken,
+  setUpTestServer,
+  uploadBudget,
+} from '../support/test-server';
 
 const ACCESS_HEADER = { name: 'X-Access-Key', value: 'proxy-secret' };
 const OFFLINE_SERVICES = { httpClient: { sendRequest: () => Promise.reject(new Error('Offline')) } };
@@ -22,10 +28,11 @@ let household;
 
 beforeAll(async () => {
   provider = await startOpenIdProvider(server.connection);
-  server.connection.token = await logInWithPassword(server.connection, SERVER_PASSWORD);
+  await renewServerToken(server);
   household = await uploadBudget(server, { name: 'Household' });
   await uploadBudget(server, { name: 'Business' });
 });
+beforeEach(() => renewServerToken(server));
 afterAll(() => provider.stop());
 
 async function submitAddress(address) {

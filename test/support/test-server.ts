@@ -7,7 +7,9 @@ import { uploadSnapshot } from '../../dev/server/upload-snapshot';
 import { closeBudgetSession } from '../../src/core/runtime/budget-session';
 import { openRemoteBudget } from '../../src/core/runtime/open-budget';
 import { createRuntime } from '../../src/core/runtime/runtime';
-import { signIn } from '../../src/core/runtime/server-profile';
+import { refreshServerVersion, SERVER_PROFILE } from '../../src/core/runtime/server-profile';
+import { saveCredentials } from '../../src/core/runtime/stored-credentials';
+import { logInWithPassword } from '../../src/core/server/account-requests';
 import { fetchFileInfo } from '../../src/core/server/file-requests';
 import { registerCleanup } from './register-cleanup';
 import { createTestDirectory, EMPTY_SNAPSHOT_PATH } from './test-paths';
@@ -36,9 +38,17 @@ export function createTestRuntime(serviceOverrides = {}) {
   return runtime;
 }
 
+/** All phones share `server.connection.token`, so a file that revokes it runs this before each test. */
+export async function renewServerToken({ connection }) {
+  connection.token = await logInWithPassword(connection, SERVER_PASSWORD);
+}
+
+/** Stores the server's existing token, because each login costs the server a password hash. */
 export async function createSignedInRuntime(server, serviceOverrides = {}) {
   const runtime = createTestRuntime(serviceOverrides);
-  await signIn(runtime, { serverUrl: server.url }, { method: 'password', password: SERVER_PASSWORD });
+  await saveCredentials(runtime.services.secureStore, { serverUrl: server.url, token: server.connection.token });
+  runtime.settings.setValue(SERVER_PROFILE, { serverUrl: server.url });
+  await refreshServerVersion(runtime);
   return runtime;
 }
 
