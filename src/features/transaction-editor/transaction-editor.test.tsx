@@ -11,8 +11,7 @@ import {
 } from '../../../test/support/builders';
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
-import { createTestBudget } from '../../../test/support/test-budget';
-import { runCommand } from '../../../test/support/test-budget';
+import { createTestBudget, runCommand } from '../../../test/support/test-budget';
 import {
   createHousehold,
   editTransaction,
