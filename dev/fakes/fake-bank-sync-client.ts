@@ -8,7 +8,7 @@ import type {
   BankRecord,
   BankSyncClient,
   BankSyncServer,
-} from '../../src/core/imports/bank-sync-client';
+} from '../../src/core/imports/sources/bank/bank-sync-client';
 
 const BANK = { bankId: 'bank.example', bankName: 'Example Bank', currencyCode: 'USD' };
 

@@ -4,7 +4,7 @@ import {
   type WalletAccount,
   type WalletRecord,
   type WalletSource,
-} from '../../src/core/imports/wallet-source';
+} from '../../src/core/imports/sources/wallet/wallet-source';
 import { FakePermission } from './fake-permission';
 import bundledAccounts from './wallet-records.json';
 

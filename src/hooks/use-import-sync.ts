@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { sumImportCounts } from '../core/imports/import-download';
-import type { BankSyncResult } from '../core/imports/sync-bank-accounts';
-import { syncWallet, type WalletSyncResult } from '../core/imports/sync-wallet';
+import type { BankSyncResult } from '../core/imports/sources/bank/sync-bank-accounts';
+import { syncWallet, type WalletSyncResult } from '../core/imports/sources/wallet/sync-wallet';
 import { syncBanks } from '../core/runtime/sync-banks';
 import { useBudgetSession } from './use-budget-session';
 import { useRuntime } from './use-runtime';

@@ -1,7 +1,7 @@
 import { requireOptionalNativeModule } from 'expo';
 import { getStringAsync } from 'expo-clipboard';
 import { Storage } from 'expo-sqlite/kv-store';
-import { httpBankSyncClient } from '../core/imports/http-bank-sync-client';
+import { httpBankSyncClient } from '../core/imports/sources/bank/http-bank-sync-client';
 import type { Services } from '../hooks/use-services';
 import { confirmWithAlert } from './confirm-with-alert';
 import { createDeviceBackupServices } from './create-device-backup-services';

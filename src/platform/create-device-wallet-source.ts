@@ -1,4 +1,8 @@
-import { walletAccountSchema, walletRecordSchema, type WalletSource } from '../core/imports/wallet-source';
+import {
+  walletAccountSchema,
+  walletRecordSchema,
+  type WalletSource,
+} from '../core/imports/sources/wallet/wallet-source';
 
 /** The native module in modules/wallet-reader. */
 interface WalletReaderModule extends Pick<WalletSource, 'isAvailable' | 'getPermissionStatus' | 'requestPermission'> {

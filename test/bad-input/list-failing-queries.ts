@@ -20,7 +20,7 @@ import { getHistoryDetails } from '../../src/core/history/get-history-details';
 import { listHistoryEntries } from '../../src/core/history/list-history-entries';
 import { listCardMappings } from '../../src/core/imports/card-mappings';
 import { listImportReviews } from '../../src/core/imports/import-reviews';
-import { listLinkedAccounts } from '../../src/core/imports/linked-accounts';
+import { listLinkedAccounts } from '../../src/core/imports/sources/bank/linked-accounts';
 import { listPendingImports, previewPendingImport } from '../../src/core/imports/pending-import-queries';
 import { describeReceivedTransactions } from '../../src/core/notifications/describe-new-transactions';
 import { listDueItems } from '../../src/core/notifications/list-due-items';

@@ -7,7 +7,7 @@ import { serializeValue } from '../../src/core/crdt/message';
 import { findCardSummary } from '../../src/core/credit-cards/find-card-summary';
 import { listFundingStatuses } from '../../src/core/funding/list-funding-statuses';
 import { listCardMappings } from '../../src/core/imports/card-mappings';
-import { listLinkedAccounts } from '../../src/core/imports/linked-accounts';
+import { listLinkedAccounts } from '../../src/core/imports/sources/bank/linked-accounts';
 import { calculateProjection } from '../../src/core/reports/calculate-projection';
 import { listAccountsWithTerms } from '../../src/core/reports/saved-terms';
 import { findRuleProblem } from '../../src/core/rules/rule-problems';

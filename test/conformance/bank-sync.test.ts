@@ -1,9 +1,9 @@
 import { LOOPBACK_ADDRESS } from '../../dev/node/child-processes';
 import { startSyncServer } from '../../dev/server/start-sync-server';
-import { httpBankSyncClient } from '../../src/core/imports/http-bank-sync-client';
-import { linkSimpleFinAccount, listLinkedAccounts } from '../../src/core/imports/linked-accounts';
+import { httpBankSyncClient } from '../../src/core/imports/sources/bank/http-bank-sync-client';
+import { linkSimpleFinAccount, listLinkedAccounts } from '../../src/core/imports/sources/bank/linked-accounts';
 import { approvePendingImport, discardPendingImport } from '../../src/core/imports/pending-import-commands';
-import { setUpSimpleFin } from '../../src/core/imports/set-up-simplefin';
+import { setUpSimpleFin } from '../../src/core/imports/sources/bank/set-up-simplefin';
 import { describeUnsentChangeLoss } from '../../src/core/runtime/describe-unsent-change-loss';
 import { openRemoteBudget } from '../../src/core/runtime/open-budget';
 import { getBankSyncServer, syncBanks } from '../../src/core/runtime/sync-banks';

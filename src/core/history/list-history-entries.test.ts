@@ -2,7 +2,7 @@ import { FakeBankSyncClient } from '../../../dev/fakes/fake-bank-sync-client';
 import { createBankRecord, createImportBudget } from '../../../test/support/import-builders';
 import { unlinkAccount } from '../accounts/unlink-account';
 import { commitChange } from '../changes/commit-change';
-import { syncBankAccounts } from '../imports/sync-bank-accounts';
+import { syncBankAccounts } from '../imports/sources/bank/sync-bank-accounts';
 import { listHistoryEntries } from './list-history-entries';
 
 async function createSyncedBudget(records) {

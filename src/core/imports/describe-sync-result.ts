@@ -1,5 +1,5 @@
 import { formatCount } from '../encoding/format-count';
-import type { BankSyncResult } from './sync-bank-accounts';
+import type { BankSyncResult } from './sources/bank/sync-bank-accounts';
 
 export function describeSyncResult({ addedCount, updatedCount, queuedCount, failedCount }: BankSyncResult): string {
   const parts = [

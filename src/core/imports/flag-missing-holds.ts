@@ -11,7 +11,7 @@ import {
 } from './import-entry';
 import { findStoredRecord } from './raw-synced-data';
 import { selectEntries, storeEntries } from './stored-entries';
-import { getBankRecordId } from './to-import-records';
+import { getBankRecordId } from './sources/bank/to-import-records';
 
 /** Marks the holds that `download` covers but no longer contains. Nothing is deleted without the user's review. */
 export function flagMissingHolds(database: Database, download: ImportDownload, coverage: DownloadCoverage): void {

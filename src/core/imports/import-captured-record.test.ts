@@ -15,8 +15,8 @@ import {
 import { createSetAction, insertRule } from '../../../test/support/rule-builders';
 import { createTestBudget, listMessages, mergeBudgets, runCommand } from '../../../test/support/test-budget';
 import { setPreference } from '../preferences/preferences';
-import { importBankMessage } from './import-bank-message';
-import { logTransaction } from './log-transaction';
+import { importBankMessage } from './sources/message/import-bank-message';
+import { logTransaction } from './sources/tap/log-transaction';
 
 function createPhone({ currencyCode = 'USD', ...options } = {}) {
   const phone = createImportBudget(options);

@@ -12,7 +12,7 @@ import { dismissImportReview } from './import-reviews';
 import { mergeDuplicateImport } from './merge-duplicate-import';
 import { approvePendingImport } from './pending-import-commands';
 import { countPendingImports } from './pending-import-queries';
-import { getBankRecordId } from './to-import-records';
+import { getBankRecordId } from './sources/bank/to-import-records';
 
 /** The phone approves the record, and then receives the `other` transaction that a second client imported for it. */
 async function createPhoneWithDuplicate({ phone = createImportBudget(), record = {}, choices, other } = {}) {

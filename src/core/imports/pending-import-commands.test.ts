@@ -23,7 +23,7 @@ import {
 import { undoHistoryEntry } from '../history/undo-history-entry';
 import { listOrdinaryPayees } from '../payees/payee-queries';
 import { replayChanges } from '../sync/replay/replay-changes';
-import { logTransaction } from './log-transaction';
+import { logTransaction } from './sources/tap/log-transaction';
 import {
   approveAllPendingImports,
   approvePendingImport,

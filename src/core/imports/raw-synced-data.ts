@@ -1,7 +1,7 @@
 import type { Database } from '../database/database';
 import { parseJson } from '../encoding/parse-json';
 import type { Amount } from '../money/amount';
-import { bankRecordSchema, type BankRecord } from './bank-sync-client';
+import { bankRecordSchema, type BankRecord } from './sources/bank/bank-sync-client';
 import type { ImportRecord } from './import-entry';
 import { parseDecimalAmount } from './parse-decimal-amount';
 

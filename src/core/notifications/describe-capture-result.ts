@@ -6,7 +6,7 @@ import type { Budget } from '../changes/budget';
 import { getToday } from '../dates/calendar-date';
 import { getMonth } from '../dates/month';
 import { formatPath } from '../encoding/format-path';
-import type { BankMessageResult } from '../imports/import-bank-message';
+import type { BankMessageResult } from '../imports/sources/message/import-bank-message';
 import type { ImportProblem } from '../imports/find-import-problem';
 import { formatMoney, type MoneyFormat } from '../money/format-money';
 import { getTransaction } from '../transactions/transaction-queries';

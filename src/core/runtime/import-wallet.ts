@@ -1,5 +1,5 @@
-import { syncWallet } from '../imports/sync-wallet';
-import { WALLET_LINKS } from '../imports/wallet-links';
+import { syncWallet } from '../imports/sources/wallet/sync-wallet';
+import { WALLET_LINKS } from '../imports/sources/wallet/wallet-links';
 import { describeWalletImport } from '../notifications/describe-new-transactions';
 import { describeNewOverspending, listCurrentOverspending } from '../notifications/describe-overspending';
 import { getMoneyFormat } from './get-money-format';

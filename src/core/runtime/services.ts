@@ -1,5 +1,5 @@
-import type { BankSyncClient } from '../imports/bank-sync-client';
-import type { WalletSource } from '../imports/wallet-source';
+import type { BankSyncClient } from '../imports/sources/bank/bank-sync-client';
+import type { WalletSource } from '../imports/sources/wallet/wallet-source';
 import type { NotificationScheduler } from '../notifications/notification-scheduler';
 import type { LocationProvider } from '../payees/location-provider';
 import type { HttpClient } from '../server/http-client';

@@ -7,7 +7,7 @@ import {
 } from '../../../test/support/builders';
 import { createPaymentInvocation, startTestPhone } from '../../../test/support/start-test-phone';
 import { createTestBudget, mergeBudgets, receiveMessages } from '../../../test/support/test-budget';
-import { setWalletLink } from '../imports/wallet-links';
+import { setWalletLink } from '../imports/sources/wallet/wallet-links';
 import { MUTED_ACTIVITY_KINDS } from '../notifications/activity-notice';
 import { HIDE_BALANCES } from '../settings/display-settings';
 import { NO_BUDGET_CONTENTS } from '../widgets/build-widget-contents';

@@ -1,6 +1,6 @@
 import { getSyncState } from '../changes/sync-state';
-import type { BankSyncServer } from '../imports/bank-sync-client';
-import { syncBankAccounts, type BankSyncResult } from '../imports/sync-bank-accounts';
+import type { BankSyncServer } from '../imports/sources/bank/bank-sync-client';
+import { syncBankAccounts, type BankSyncResult } from '../imports/sources/bank/sync-bank-accounts';
 import type { BudgetSession, Runtime } from './runtime';
 import { getServerConnection } from './server-profile';
 

@@ -1,7 +1,7 @@
 import type { Budget } from '../changes/budget';
 import { toCalendarDate } from '../dates/calendar-date';
-import { importBankMessage, type BankMessageResult } from '../imports/import-bank-message';
-import { logTransaction } from '../imports/log-transaction';
+import { importBankMessage, type BankMessageResult } from '../imports/sources/message/import-bank-message';
+import { logTransaction } from '../imports/sources/tap/log-transaction';
 import type { Capture } from './invocation';
 import { findEntityRowId, parseEntityId } from './shortcut-entities';
 

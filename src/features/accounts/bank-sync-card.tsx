@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { describeError } from '../../core/errors/describe-error';
-import { describeLastSync } from '../../core/imports/describe-last-sync';
+import { describeLastSync } from '../../core/imports/sources/bank/describe-last-sync';
 import { describeSyncResult } from '../../core/imports/describe-sync-result';
-import { listLinkedAccounts } from '../../core/imports/linked-accounts';
+import { listLinkedAccounts } from '../../core/imports/sources/bank/linked-accounts';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useImportSync } from '../../hooks/use-import-sync';

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { listAccounts } from '../../core/accounts/list-accounts';
 import { listCardMappings, listUnmappedCards, type CardMapping } from '../../core/imports/card-mappings';
-import { listLinkedAccounts } from '../../core/imports/linked-accounts';
+import { listLinkedAccounts } from '../../core/imports/sources/bank/linked-accounts';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useServices } from '../../hooks/use-services';
 import { ICONS } from '../../ui/icons';

@@ -14,7 +14,7 @@ import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { renderBankSync } from '../../../test/support/render-bank-sync';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../core/imports/import-preferences';
-import { logTransaction } from '../../core/imports/log-transaction';
+import { logTransaction } from '../../core/imports/sources/tap/log-transaction';
 import { getPreference } from '../../core/preferences/preferences';
 import { HIDE_BALANCES } from '../../core/settings/display-settings';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { describeError } from '../../core/errors/describe-error';
-import { setUpSimpleFin } from '../../core/imports/set-up-simplefin';
+import { setUpSimpleFin } from '../../core/imports/sources/bank/set-up-simplefin';
 import { getBankSyncServer } from '../../core/runtime/sync-banks';
 import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';

@@ -12,7 +12,7 @@ import {
 } from '../../core/accounts/reconcile-account';
 import { formatDate } from '../../core/dates/format-date';
 import { describeError } from '../../core/errors/describe-error';
-import { listLinkedAccounts } from '../../core/imports/linked-accounts';
+import { listLinkedAccounts } from '../../core/imports/sources/bank/linked-accounts';
 import type { Amount } from '../../core/money/amount';
 import { createAmountInput, evaluateAmountInput, isEnteringQuantity } from '../../core/money/amount-input';
 import { listRegisterTransactions } from '../../core/transactions/list-register-transactions';

@@ -1,11 +1,11 @@
 import { type } from 'arktype';
-import type { Database } from '../database/database';
-import { parseJson } from '../encoding/parse-json';
-import { getPreference } from '../preferences/preferences';
+import type { Database } from '../../../database/database';
+import { parseJson } from '../../../encoding/parse-json';
+import { getPreference } from '../../../preferences/preferences';
 import type { BankRecord } from './bank-sync-client';
-import { isImportableDate, type ImportRecord } from './import-entry';
-import { getSyncOption } from './import-preferences';
-import { getBankRecordAmount } from './raw-synced-data';
+import { isImportableDate, type ImportRecord } from '../../import-entry';
+import { getSyncOption } from '../../import-preferences';
+import { getBankRecordAmount } from '../../raw-synced-data';
 
 const fieldNamesSchema = type({ date: 'string', payee: 'string', notes: 'string' });
 const fieldMappingSchema = type({ payment: fieldNamesSchema, deposit: fieldNamesSchema });

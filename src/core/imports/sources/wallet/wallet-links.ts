@@ -1,6 +1,6 @@
 import { type } from 'arktype';
-import { notifyCommit, type Budget } from '../changes/budget';
-import type { Setting } from '../settings/settings-store';
+import { notifyCommit, type Budget } from '../../../changes/budget';
+import type { Setting } from '../../../settings/settings-store';
 
 const walletLinkSchema = type({ walletAccountId: 'string', accountId: 'string' });
 

@@ -1,15 +1,15 @@
-import { addStartingBalance } from '../accounts/add-starting-balance';
-import type { Budget } from '../changes/budget';
-import type { Change } from '../changes/change';
-import { commitChange } from '../changes/commit-change';
-import { getToday, type CalendarDate } from '../dates/calendar-date';
-import { sumAmounts, type Amount } from '../money/amount';
-import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
-import { createRelatedId } from '../transactions/transfer-counterpart';
+import { addStartingBalance } from '../../../accounts/add-starting-balance';
+import type { Budget } from '../../../changes/budget';
+import type { Change } from '../../../changes/change';
+import { commitChange } from '../../../changes/commit-change';
+import { getToday, type CalendarDate } from '../../../dates/calendar-date';
+import { sumAmounts, type Amount } from '../../../money/amount';
+import { yieldToEventLoop } from '../../../scheduling/yield-to-event-loop';
+import { createRelatedId } from '../../../transactions/transfer-counterpart';
 import type { BankDownload, BankFailure, BankSyncClient, BankSyncServer } from './bank-sync-client';
-import { getDownloadWindow, importDownload, sumImportCounts, type ImportCounts } from './import-download';
-import type { ImportRecord } from './import-entry';
-import { getSyncOption } from './import-preferences';
+import { getDownloadWindow, importDownload, sumImportCounts, type ImportCounts } from '../../import-download';
+import type { ImportRecord } from '../../import-entry';
+import { getSyncOption } from '../../import-preferences';
 import { listLinkedAccounts, type LinkedAccount } from './linked-accounts';
 import { toImportRecords } from './to-import-records';
 

@@ -1,12 +1,12 @@
-import type { Budget } from '../changes/budget';
-import type { CalendarDate } from '../dates/calendar-date';
-import { AMOUNT_SCALE } from '../money/amount';
-import { isZeroDecimalCurrency } from '../money/currencies';
-import { getDisplayPreferences } from '../preferences/get-display-preferences';
-import { findMappedAccountId } from './card-mappings';
-import { importCapturedRecord, type CaptureResult } from './import-captured-record';
-import { isBudgetCurrency } from './is-budget-currency';
-import { parseBankMessage, type BankMessage, type ParsedBankMessage } from './parse-bank-message';
+import type { Budget } from '../../../changes/budget';
+import type { CalendarDate } from '../../../dates/calendar-date';
+import { AMOUNT_SCALE } from '../../../money/amount';
+import { isZeroDecimalCurrency } from '../../../money/currencies';
+import { getDisplayPreferences } from '../../../preferences/get-display-preferences';
+import { findMappedAccountId } from '../../card-mappings';
+import { importCapturedRecord, type CaptureResult } from '../../import-captured-record';
+import { isBudgetCurrency } from '../../is-budget-currency';
+import { parseBankMessage, type BankMessage, type ParsedBankMessage } from './parser/parse-bank-message';
 
 export interface BankMessageRequest extends BankMessage {
   invocationId: string;

@@ -1,11 +1,11 @@
-import { createAccount } from '../accounts/create-account';
-import { findAccountNameError } from '../accounts/update-account';
-import type { Change } from '../changes/change';
-import type { Database } from '../database/database';
-import { queryBuilder } from '../database/query-builder';
-import type { Amount } from '../money/amount';
+import { createAccount } from '../../../accounts/create-account';
+import { findAccountNameError } from '../../../accounts/update-account';
+import type { Change } from '../../../changes/change';
+import type { Database } from '../../../database/database';
+import { queryBuilder } from '../../../database/query-builder';
+import type { Amount } from '../../../money/amount';
 import { BANK_PROVIDERS, type BankAccount, type BankProvider } from './bank-sync-client';
-import { getSyncOption } from './import-preferences';
+import { getSyncOption } from '../../import-preferences';
 
 export interface LinkedAccount extends Pick<BankAccount, 'externalId' | 'bankId' | 'bankName'> {
   accountId: string;

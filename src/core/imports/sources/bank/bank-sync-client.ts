@@ -1,7 +1,7 @@
 import { type } from 'arktype';
-import type { CalendarDate } from '../dates/calendar-date';
-import type { Amount } from '../money/amount';
-import type { ServerConnection } from '../server/send-server-request';
+import type { CalendarDate } from '../../../dates/calendar-date';
+import type { Amount } from '../../../money/amount';
+import type { ServerConnection } from '../../../server/send-server-request';
 
 /** The values of `accounts.account_sync_source`. */
 export const BANK_PROVIDERS = ['simpleFin', 'goCardless', 'enableBanking', 'pluggyai', 'akahu'] as const;

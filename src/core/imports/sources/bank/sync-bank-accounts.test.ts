@@ -1,17 +1,17 @@
-import { FAKE_BANK_CHECKING, FakeBankSyncClient } from '../../../dev/fakes/fake-bank-sync-client';
-import { readAccount } from '../../../test/support/builders';
+import { FAKE_BANK_CHECKING, FakeBankSyncClient } from '../../../../../dev/fakes/fake-bank-sync-client';
+import { readAccount } from '../../../../../test/support/builders';
 import {
   createBankRecord,
   createImportBudget,
   insertLinkedAccount,
   readPayments,
-} from '../../../test/support/import-builders';
-import { createTestBudget, runCommand } from '../../../test/support/test-budget';
-import { readTransactions, removeTransaction, writeRow } from '../../../test/support/transaction-builders';
-import { setPreference } from '../preferences/preferences';
+} from '../../../../../test/support/import-builders';
+import { createTestBudget, runCommand } from '../../../../../test/support/test-budget';
+import { readTransactions, removeTransaction, writeRow } from '../../../../../test/support/transaction-builders';
+import { setPreference } from '../../../preferences/preferences';
 import { httpBankSyncClient } from './http-bank-sync-client';
 import { linkSimpleFinAccount, listLinkedAccounts } from './linked-accounts';
-import { approveAllPendingImports } from './pending-import-commands';
+import { approveAllPendingImports } from '../../pending-import-commands';
 import { syncBankAccounts } from './sync-bank-accounts';
 
 function syncResponses(budget, responses, options) {

@@ -1,14 +1,14 @@
-import type { Amount } from '../money/amount';
-import { normalizeDigits } from '../money/normalize-digits';
-import { choosePaymentAmount } from './bank-message/choose-payment-amount';
-import { findFooterIndex } from './bank-message/find-footer-index';
-import { findNamedMerchant, findUnlabelledMerchant, namesOnlySender } from './bank-message/find-merchant';
-import { findSign } from './bank-message/find-sign';
-import { blankRanges, foldCharacters, hasKeyword, listRanges } from './bank-message/keyword-pattern';
-import * as keywords from './bank-message/keywords';
-import { listMessageAmounts, type MessageAmount } from './bank-message/list-message-amounts';
-import { listNumberSuffixes, type NumberSuffix } from './bank-message/list-number-suffixes';
-import { maskCardNumbers } from './mask-card-numbers';
+import type { Amount } from '../../../../money/amount';
+import { normalizeDigits } from '../../../../money/normalize-digits';
+import { choosePaymentAmount } from './choose-payment-amount';
+import { findFooterIndex } from './find-footer-index';
+import { findNamedMerchant, findUnlabelledMerchant, namesOnlySender } from './find-merchant';
+import { findSign } from './find-sign';
+import { blankRanges, foldCharacters, hasKeyword, listRanges } from './keyword-pattern';
+import * as keywords from './keywords';
+import { listMessageAmounts, type MessageAmount } from './list-message-amounts';
+import { listNumberSuffixes, type NumberSuffix } from './list-number-suffixes';
+import { maskCardNumbers } from '../../../mask-card-numbers';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 

@@ -1,13 +1,13 @@
-import type { Budget } from '../changes/budget';
-import type { Database } from '../database/database';
-import type { CalendarDate } from '../dates/calendar-date';
-import type { Amount } from '../money/amount';
-import { parseAmountText } from '../money/parse-amount-text';
-import { getDisplayPreferences } from '../preferences/get-display-preferences';
-import { findMappedAccountId } from './card-mappings';
-import { importCapturedRecord, type CaptureResult } from './import-captured-record';
-import { isBudgetCurrency } from './is-budget-currency';
-import { maskCardNumbers } from './mask-card-numbers';
+import type { Budget } from '../../../changes/budget';
+import type { Database } from '../../../database/database';
+import type { CalendarDate } from '../../../dates/calendar-date';
+import type { Amount } from '../../../money/amount';
+import { parseAmountText } from '../../../money/parse-amount-text';
+import { getDisplayPreferences } from '../../../preferences/get-display-preferences';
+import { findMappedAccountId } from '../../card-mappings';
+import { importCapturedRecord, type CaptureResult } from '../../import-captured-record';
+import { isBudgetCurrency } from '../../is-budget-currency';
+import { maskCardNumbers } from '../../mask-card-numbers';
 
 const MAX_TEXT_LENGTH = 1000;
 

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
-import { toAppError } from '../errors/app-error';
-import { fetchJson, sendServerRequest } from '../server/send-server-request';
+import { toAppError } from '../../../errors/app-error';
+import { fetchJson, sendServerRequest } from '../../../server/send-server-request';
 import type {
   BankDownload,
   BankDownloadRequest,
@@ -9,7 +9,7 @@ import type {
   BankSyncServer,
 } from './bank-sync-client';
 import { parseBankDownload, parseBankFailure } from './parse-bank-response';
-import { parseDecimalAmount } from './parse-decimal-amount';
+import { parseDecimalAmount } from '../../parse-decimal-amount';
 
 /** The server sends nothing until the provider has answered. Actual waits as long for a SimpleFIN batch. */
 const PROVIDER_TIMEOUT_MS = 300_000;

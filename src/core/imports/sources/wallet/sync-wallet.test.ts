@@ -1,15 +1,15 @@
-import { FakeWalletSource } from '../../../dev/fakes/fake-wallet-source';
-import { insertTransaction } from '../../../test/support/builders';
+import { FakeWalletSource } from '../../../../../dev/fakes/fake-wallet-source';
+import { insertTransaction } from '../../../../../test/support/builders';
 import {
   createImportBudget,
   importBankRecords,
   readPayments,
   readPendingImports,
-} from '../../../test/support/import-builders';
-import { listMessages, runCommand } from '../../../test/support/test-budget';
-import { setPreference } from '../preferences/preferences';
-import { listImportReviews } from './import-reviews';
-import { countPendingImports } from './pending-import-queries';
+} from '../../../../../test/support/import-builders';
+import { listMessages, runCommand } from '../../../../../test/support/test-budget';
+import { setPreference } from '../../../preferences/preferences';
+import { listImportReviews } from '../../import-reviews';
+import { countPendingImports } from '../../pending-import-queries';
 import { syncWallet } from './sync-wallet';
 import { setWalletLink } from './wallet-links';
 
