@@ -6,6 +6,7 @@ export function createBrowserSupportServices(): SupportServices {
     // A browser reports no currency, so the preview has that of the sample budgets.
     deviceInfo: { appVersion: 'Development', systemVersion: 'Browser preview', getCurrencyCode: () => 'USD' },
     backgroundReader: inlineBackgroundReader,
+    keepScreenOn: () => () => undefined,
     async shareText(text) {
       const href = `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`;
       Object.assign(document.createElement('a'), { href, download: 'shared.txt' }).click();

@@ -5,6 +5,7 @@ export function createNodeSupportServices(): SupportServices {
   return {
     deviceInfo: { appVersion: 'Development', systemVersion: 'Node.js', getCurrencyCode: () => null },
     backgroundReader: inlineBackgroundReader,
+    keepScreenOn: () => () => undefined,
     shareText: async () => undefined,
     setNativeAppearance: () => undefined,
   };

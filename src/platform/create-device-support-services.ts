@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Appearance, Platform, Share } from 'react-native';
@@ -6,6 +7,7 @@ import type { DatabaseFile, SupportServices } from '../core/runtime/support-serv
 import { toNativePath } from './device-file-system';
 
 export function createDeviceSupportServices(): SupportServices {
+  let keepAwakeTagCount = 0;
   return {
     deviceInfo: {
       appVersion: Constants.expoConfig?.version ?? 'Unknown',
@@ -15,6 +17,12 @@ export function createDeviceSupportServices(): SupportServices {
     backgroundReader: { selectRows: selectRowsOnNewConnection },
     async shareText(text) {
       await Share.share({ message: text });
+    },
+    keepScreenOn() {
+      // The screen stays on until every tag is deactivated.
+      const tag = `screen-${++keepAwakeTagCount}`;
+      void activateKeepAwakeAsync(tag);
+      return () => void deactivateKeepAwake(tag);
     },
     setNativeAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
   };

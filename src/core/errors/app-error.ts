@@ -32,6 +32,10 @@ export type ErrorCode =
   | 'keyIncorrect'
   | 'unsupportedKey'
   | 'decryptionFailed'
+  // Local storage
+  | 'diskFull'
+  | 'corruptDatabase'
+  | 'storageFailed'
   // Sync
   | 'clockDrift'
   | 'outOfSync'
@@ -73,6 +77,18 @@ export class AppError extends Error {
   }
 }
 
+/** SQLite and the file systems report these failures through the native modules as text, without a code. */
+const STORAGE_ERROR_PATTERNS: [ErrorCode, RegExp][] = [
+  ['diskFull', /database or disk is full|ENOSPC|no space left on device|out of space|isn.t enough space/i],
+  ['corruptDatabase', /database disk image is malformed|file is not a database|malformed database schema/],
+  ['storageFailed', /disk I\/O error|unable to open database file|readonly database|\b(EIO|EROFS)\b/],
+];
+
 export function toAppError(error: unknown): AppError {
-  return error instanceof AppError ? error : new AppError('unknown', String(error), { cause: error });
+  if (error instanceof AppError) {
+    return error;
+  }
+  const message = String(error);
+  const code = STORAGE_ERROR_PATTERNS.find(([, pattern]) => pattern.test(message))?.[0] ?? 'unknown';
+  return new AppError(code, message, { cause: error });
 }

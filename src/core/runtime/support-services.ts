@@ -25,6 +25,8 @@ export interface SupportServices {
   backgroundReader: BackgroundReader;
   /** Opens the system's share sheet. */
   shareText(text: string): Promise<void>;
+  /** Prevents the screen lock. Returns a function that allows it again. */
+  keepScreenOn(): () => void;
   /** Applies `appearance` to what the system draws: the tab bar, menus, dialogs, pickers and the keyboard. */
   setNativeAppearance(appearance: Appearance): void;
 }

@@ -10,7 +10,7 @@ describe('getDiagnosticCode', () => {
   it.each([
     [new AppError('requestTimeout', 'No answer from budget.example.com'), 'requestTimeout'],
     [new TypeError('Cannot read "Corner Market"'), 'TypeError'],
-    [new Error('Error code 13: database or disk is full'), 'SQLITE_FULL'],
+    [new Error('Error code 13: database or disk is full'), 'diskFull'],
     [Object.assign(new Error(), { name: 'Corner Market', code: 'Corner Market' }), 'unknown'],
     ['Corner Market', 'unknown'],
   ])('reduces %s to %s', (error, expectedCode) => {

@@ -7,13 +7,6 @@ const MAX_ENTRY_COUNT = 20;
 
 const BUILT_IN_ERROR_NAMES = ['TypeError', 'RangeError', 'ReferenceError', 'SyntaxError'];
 
-const SQLITE_ERROR_MESSAGES = {
-  SQLITE_BUSY: 'database is locked',
-  SQLITE_CORRUPT: 'database disk image is malformed',
-  SQLITE_FULL: 'database or disk is full',
-  SQLITE_IOERR: 'disk I/O error',
-};
-
 const entrySchema = type({ source: 'string', code: 'string', count: 'number', lastTimeMs: 'number' });
 
 /** The latest failures on this phone, newest first. It has no messages, because they can quote the user's data. */
@@ -24,7 +17,24 @@ export const ERROR_LOG: Setting<(typeof entrySchema.infer)[]> = {
 };
 
 /** A screen is named by its route pattern, such as `accounts/[accountId]`, and never by its URL. */
-type ErrorSource = 'Launch' | 'Sync' | 'Edit' | `Screen ${string}`;
+export type ErrorSource =
+  | 'Launch'
+  | 'Sign-in'
+  | 'Sign-out'
+  | 'Download'
+  | 'Sync'
+  | 'Recovery'
+  | 'Edit'
+  | 'Automation'
+  | 'Backup'
+  | 'Bank sync'
+  | 'Wallet'
+  | 'Shortcuts'
+  | 'Widgets'
+  | 'Notifications'
+  | 'Background'
+  | 'Uncaught'
+  | `Screen ${string}`;
 
 /** Counts a repeated failure in one entry, so that retries do not evict the other entries. It never throws. */
 export function recordError({ settings, services }: Runtime, source: ErrorSource, error: unknown): void {
@@ -51,6 +61,8 @@ export function getDiagnosticCode(error: unknown): string {
   if (code !== 'unknown') {
     return code;
   }
-  const sqliteCode = Object.entries(SQLITE_ERROR_MESSAGES).find(([, text]) => message.includes(text))?.[0];
-  return sqliteCode ?? BUILT_IN_ERROR_NAMES.find((name) => message.startsWith(name)) ?? code;
+  if (message.includes('database is locked')) {
+    return 'SQLITE_BUSY';
+  }
+  return BUILT_IN_ERROR_NAMES.find((name) => message.startsWith(name)) ?? code;
 }
