@@ -28,12 +28,12 @@ export function serializeValue(value: SqlValue): string {
 
 /** Returns undefined for a value type that this version does not know. */
 export function deserializeValue(serializedValue: string): SqlValue | undefined {
-  switch (serializedValue[0]) {
-    case '0':
+  switch (serializedValue.slice(0, 2)) {
+    case '0:':
       return null;
-    case 'S':
+    case 'S:':
       return serializedValue.slice(2);
-    case 'N': {
+    case 'N:': {
       // Infinite amounts can add up to NaN, which a stored sum cannot hold.
       const value = parseFloat(serializedValue.slice(2));
       return Number.isFinite(value) ? value : null;
