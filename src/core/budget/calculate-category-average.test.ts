@@ -1,4 +1,4 @@
-import { insertCategory, insertTransaction, setBudgetRow } from '../../../test/support/builders';
+import { insertCategory, insertTransaction, setBudgetRow, setPreferences } from '../../../test/support/builders';
 import { createTestBudget, runCommand, TEST_MONTH } from '../../../test/support/test-budget';
 import { calculateCategoryAverage } from './calculate-category-average';
 
@@ -24,6 +24,13 @@ describe('calculateCategoryAverage', () => {
     ['returns 0 instead of -0', { '2026-10-05': -1 }, 0],
   ])('%s', (_title, amountsByDate, expectedAverage) => {
     expect(createHistory(amountsByDate).readAverage()).toBe(expectedAverage);
+  });
+
+  it('rounds to a whole unit in a currency without decimals', () => {
+    const { budget, readAverage } = createHistory({ '2026-10-05': -100_000_00 });
+    setPreferences(budget, { defaultCurrencyCode: 'VND' });
+
+    expect(readAverage()).toBe(-33_333_00);
   });
 
   it('uses only complete months for a future month', () => {

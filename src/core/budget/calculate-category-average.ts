@@ -3,6 +3,7 @@ import type { Database } from '../database/database';
 import { IS_ON_BUDGET_SQL } from '../database/sql-condition';
 import { addMonths, listMonths, toStoredMonth, type Month } from '../dates/month';
 import { roundAmount, sumAmounts, type Amount } from '../money/amount';
+import { getBudgetMinorUnit } from '../preferences/format-preferences';
 import { getBudgetTable, getBudgetType } from './budget-type';
 
 interface AverageWindow {
@@ -26,6 +27,7 @@ export function createAverageCalculator(
   { month, currentMonth, monthCount }: AverageWindow,
 ): (categoryId: string) => Amount {
   const budgetTable = getBudgetTable(getBudgetType(database));
+  const minorUnit = getBudgetMinorUnit(database);
   const lastMonth = addMonths(month < currentMonth ? month : currentMonth, -1);
   const windowMonths = listMonths(addMonths(lastMonth, 1 - monthCount), lastMonth).map((windowMonth) => ({
     storedMonth: toStoredMonth(windowMonth),
@@ -48,8 +50,7 @@ export function createAverageCalculator(
     if (total === 0) {
       return 0;
     }
-    // Actual rounds a half towards positive infinity.
-    return roundAmount(total / countActiveMonths(categoryId));
+    return roundAmount(total / countActiveMonths(categoryId), minorUnit);
   };
 }
 

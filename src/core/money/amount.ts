@@ -23,9 +23,12 @@ export function negateAmount(amount: Amount): Amount {
   return 0 - amount;
 }
 
-/** Adding 0 turns the -0 that `Math.round` returns for a small negative number into 0. */
-export function roundAmount(amount: number): number {
-  return Math.round(amount) + 0;
+/**
+ * Rounds the calculated `amount` to a multiple of `minorUnit`, the currency's smallest amount. As in Actual, a half
+ * rounds towards positive infinity. Adding 0 turns the -0 of a small negative number into 0.
+ */
+export function roundAmount(amount: number, minorUnit: Amount = 1): number {
+  return Math.round(amount / minorUnit) * minorUnit + 0;
 }
 
 export function sumAmounts<Item>(items: readonly Item[], getAmount: (item: Item) => Amount): Amount {

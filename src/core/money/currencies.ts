@@ -1,3 +1,4 @@
+import { AMOUNT_SCALE, type Amount } from './amount';
 import type { MoneyFormat } from './format-money';
 import type { NumberFormat } from './number-format';
 
@@ -91,7 +92,12 @@ export function getCurrencySymbol(currencyCode: string): string {
   return findCurrency(currencyCode)?.symbol ?? '';
 }
 
-/** This affects display and entry only. Stored amounts are major units × 100 in every currency. */
+/** This affects display, entry and rounding. Stored amounts are major units × 100 in every currency. */
 export function isZeroDecimalCurrency(currencyCode: string): boolean {
   return ZERO_DECIMAL_CURRENCY_CODES.includes(currencyCode);
+}
+
+/** Returns the smallest amount that can be paid in `currencyCode`: 100 for one yen, and 1 for one cent. */
+export function getMinorUnit(currencyCode: string): Amount {
+  return isZeroDecimalCurrency(currencyCode) ? AMOUNT_SCALE : 1;
 }

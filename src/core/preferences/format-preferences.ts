@@ -1,6 +1,8 @@
 import type { Change } from '../changes/change';
+import type { Database } from '../database/database';
 import type { DateFormat } from '../dates/format-date';
-import { findCurrency, isZeroDecimalCurrency } from '../money/currencies';
+import type { Amount } from '../money/amount';
+import { findCurrency, getMinorUnit, isZeroDecimalCurrency } from '../money/currencies';
 import type { MoneyFormat } from '../money/format-money';
 import { getPreference, setPreference } from './preferences';
 
@@ -25,6 +27,11 @@ export function setFormatPreferences(change: Change, preferences: Partial<Format
       setPreference(change, key, String(preferences[name]));
     }
   }
+}
+
+/** Returns the smallest amount of the budget's currency, which is the `minorUnit` of `roundAmount`. */
+export function getBudgetMinorUnit(database: Database): Amount {
+  return getMinorUnit(getPreference(database, 'defaultCurrencyCode') ?? '');
 }
 
 /** Like the official app, this applies a new currency's default formats. An empty code removes the currency. */
