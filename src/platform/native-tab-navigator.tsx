@@ -13,6 +13,8 @@ export function NativeTabNavigator({ tabs }: TabNavigatorProps): ReactElement {
       backgroundColor={colors.surface}
       indicatorColor={colors.accentFill}
       labelVisibilityMode="labeled"
+      // iOS 18 uses the scroll edge appearance, transparent by default, whenever it does not find a screen's scroll view.
+      disableTransparentOnScrollEdge
     >
       {tabs.map(({ name, title, icon }) => (
         // Screens apply the safe area themselves, so automatic insets would double it on iOS.

@@ -6,6 +6,10 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
   title: '',
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
+  // With Liquid Glass the default is a translucent header, under which a screen's content starts.
+  headerTransparent: false,
+  // From iOS 26 a drag to the right anywhere goes back, which cancels chart drags and row swipes. The edge swipe remains.
+  fullScreenGestureEnabled: false,
 };
 
 export const SHEET_OPTIONS: NativeStackNavigationOptions = {
