@@ -60,6 +60,21 @@ export function getSchedule(database: Database, scheduleId: string): Schedule {
   return schedule;
 }
 
+/**
+ * Returns the uncompleted schedules that refer to one of the accounts or payees `rowIds`: as their own, in an action
+ * such as a split line's, or as the other side of a transfer.
+ */
+export function listReferringSchedules(database: Database, rowIds: readonly string[]): Schedule[] {
+  const ids = new Set<unknown>(rowIds);
+  listPayees(database)
+    .filter(({ transferAccountId }) => ids.has(transferAccountId))
+    .forEach(({ id }) => ids.add(id));
+  return listSchedules(database).filter(
+    ({ isCompleted, accountId, payeeId, actions }) =>
+      !isCompleted && [accountId, payeeId, ...actions.map(({ value }) => value)].some((id) => ids.has(id)),
+  );
+}
+
 function parseSchedule(row: ScheduleRow, rule: Rule, lookups: ScheduleLookups): Schedule | null {
   const amountCondition = parseAmountCondition(rule);
   const dateCondition = parseDateCondition(rule);
