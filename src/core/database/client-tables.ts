@@ -44,7 +44,14 @@ export interface ClientTables {
   };
   client_outbox: { timestamp: string; history_id: number };
   client_withheld_columns: { table_name: string; column_name: string };
-  client_history: { id: number; created_at: number; description: string; row_changes: string; is_undone: Flag };
+  client_history: {
+    id: number;
+    created_at: number;
+    description: string;
+    row_changes: string;
+    is_undone: Flag;
+    batch_id: number | null;
+  };
   client_category_sums: { month: number; category_id: string; amount: number };
   client_account_sums: { account_id: string; balance: number; cleared_balance: number; leaf_balance: number };
   client_imports: {

@@ -118,6 +118,11 @@ const CLIENT_MIGRATIONS = [
     AND +t.acct IS NOT NULL
     AND (t.isChild = 0 OR (SELECT parent.tombstone FROM transactions parent WHERE parent.id = t.parent_id) = 0);
   `,
+  `
+  -- Work that is committed in chunks has one row for each. batch_id is the id of its first row, and null in that row.
+  ALTER TABLE client_history ADD COLUMN batch_id INTEGER;
+  CREATE INDEX client_history_by_batch ON client_history (batch_id) WHERE batch_id IS NOT NULL;
+  `,
 ];
 
 /** Creates or upgrades the `client_` tables. Their version is independent of Actual's migrations. */
