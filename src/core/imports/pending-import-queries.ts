@@ -88,3 +88,8 @@ function toPendingImport(database: Database, entry: ImportEntry, draftImport: Dr
     children,
   };
 }
+
+/** The records that wait in Pending Imports, without the holds that their source has withdrawn. */
+export function listPendingRecords(database: Database): ImportRecord[] {
+  return selectEntries(database, AWAITS_APPROVAL_SQL).map((entry) => entry.record);
+}
