@@ -25,7 +25,6 @@ export function JsMenu({ label, sections, children }: MenuProps): ReactElement {
           <Pressable aria-label="Close menu" onPress={closeMenu} style={BACKDROP_STYLE} />
           <ScrollView style={styles.menu}>
             <MenuSections
-              key={openLevel === 'root' ? 'root' : openLevel.title}
               sections={(openLevel === 'root' ? sections : openLevel.sections).map((items) => items.map(toAction))}
               onClose={closeMenu}
             />

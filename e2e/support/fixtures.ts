@@ -6,6 +6,21 @@ import { SERVER_PASSWORD, startSyncServer } from '../../dev/server/start-sync-se
 import { getKeyLabels } from '../../test/support/keypad-labels';
 
 export const LONG_PRESS = { delay: 700 };
+/** Options of `click`. The second tap hits whatever is then at the position of the first. */
+export const DOUBLE_TAP = { clickCount: 2, delay: 100 };
+
+/**
+ * Runs in the page, and dates each click one second after the previous one, or 200 ms in a double tap. The speed of the
+ * machine then has no effect on which clicks the app takes for a double tap.
+ */
+function installClickClock() {
+  let timeStamp = 0;
+  const setTimeStamp = (event) => {
+    timeStamp += event.detail === 2 ? 200 : 1000;
+    Object.defineProperty(event, 'timeStamp', { value: timeStamp });
+  };
+  window.addEventListener('click', setTimeStamp, { capture: true });
+}
 
 export const test = baseTest.extend({
   baseURL: ({}, provideFixture) => provideFixture(process.env.PREVIEW_URL),
@@ -43,6 +58,7 @@ export const test = baseTest.extend({
         return route.abort();
       },
     );
+    await page.context().addInitScript(installClickClock);
     await provideFixture(page);
     expect(violations).toEqual([]);
   },

@@ -40,6 +40,7 @@ export function MonthPicker({ selectedMonth, range, onSelect, onClose }: MonthPi
           <IconButton
             label="Previous year"
             icon={ICONS.chevronBack}
+            isRepeatable
             isDisabled={january <= range.firstMonth}
             onPress={() => setJanuary(addMonths(january, -12))}
           />
@@ -49,6 +50,7 @@ export function MonthPicker({ selectedMonth, range, onSelect, onClose }: MonthPi
           <IconButton
             label="Next year"
             icon={ICONS.chevronForward}
+            isRepeatable
             isDisabled={december >= range.lastMonth}
             onPress={() => setJanuary(addMonths(january, 12))}
           />

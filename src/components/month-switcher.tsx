@@ -43,6 +43,7 @@ export function MonthSwitcher({ month, range, onChange }: MonthSwitcherProps): R
       <IconButton
         label="Previous month"
         icon={ICONS.chevronBack}
+        isRepeatable
         isDisabled={month <= range.firstMonth}
         onPress={() => selectMonth(addMonths(month, -1))}
       />
@@ -59,6 +60,7 @@ export function MonthSwitcher({ month, range, onChange }: MonthSwitcherProps): R
       <IconButton
         label="Next month"
         icon={ICONS.chevronForward}
+        isRepeatable
         isDisabled={month >= range.lastMonth}
         onPress={() => selectMonth(addMonths(month, 1))}
       />

@@ -1,16 +1,22 @@
 import { Alert } from 'react-native';
 import type { Confirmation } from '../ui/controls';
+import { recordSystemTap } from '../ui/use-tap-filter';
 
 export function confirmWithAlert({ title, message, confirmLabel, isDestructive }: Confirmation): Promise<boolean> {
   return new Promise((resolve) => {
+    function closeDialog(isConfirmed: boolean): void {
+      recordSystemTap();
+      resolve(isConfirmed);
+    }
+
     Alert.alert(
       title,
       message,
       [
-        { text: 'Cancel', style: 'cancel', onPress: () => resolve(false) },
-        { text: confirmLabel, style: isDestructive ? 'destructive' : 'default', onPress: () => resolve(true) },
+        { text: 'Cancel', style: 'cancel', onPress: () => closeDialog(false) },
+        { text: confirmLabel, style: isDestructive ? 'destructive' : 'default', onPress: () => closeDialog(true) },
       ],
-      { cancelable: true, onDismiss: () => resolve(false) },
+      { cancelable: true, onDismiss: () => closeDialog(false) },
     );
   });
 }

@@ -2,6 +2,7 @@ import { MenuView, type MenuAction as NativeMenuAction } from '@expo/ui/communit
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { MenuAction, MenuItem, MenuProps } from '../ui/controls';
+import { recordSystemTap } from '../ui/use-tap-filter';
 import { useTheme } from '../ui/use-theme';
 
 interface MenuNode extends NativeMenuAction {
@@ -12,15 +13,19 @@ interface MenuNode extends NativeMenuAction {
 export function NativeMenu({ label, sections, children }: MenuProps): ReactElement {
   const { colorScheme } = useTheme();
   const nodes = toSectionNodes(sections, 'menu');
+
+  function selectAction(actionId: string): void {
+    recordSystemTap();
+    listLeafNodes(nodes)
+      .find(({ id }) => id === actionId)
+      ?.onSelect?.();
+  }
+
   return (
     <MenuView
       actions={nodes}
       colorScheme={colorScheme}
-      onPressAction={({ nativeEvent }) =>
-        listLeafNodes(nodes)
-          .find(({ id }) => id === nativeEvent.event)
-          ?.onSelect?.()
-      }
+      onPressAction={({ nativeEvent }) => selectAction(nativeEvent.event)}
     >
       <View accessible role="button" aria-label={label}>
         {children}

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 import { createStyles } from './create-styles';
@@ -26,15 +26,10 @@ export function showActionToast(props: Omit<ActionToastProps, 'onDismiss'>): voi
 function ActionToast({ message, action, popup, onDismiss }: ActionToastProps): ReactElement {
   const readableWidth = useReadableWidth();
   const styles = useStyles();
-  const hasRunRef = useRef(false);
 
-  // The second tap of a double tap can arrive before the toast is removed.
   function runAction(): void {
-    if (!hasRunRef.current) {
-      hasRunRef.current = true;
-      onDismiss();
-      action.onPress();
-    }
+    onDismiss();
+    action.onPress();
   }
 
   return (

@@ -19,6 +19,7 @@ export interface ButtonProps {
   variant?: keyof typeof LABEL_COLORS;
   isDisabled?: boolean;
   isLoading?: boolean;
+  isRepeatable?: boolean;
   maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -29,6 +30,7 @@ export function Button({
   variant = 'primary',
   isDisabled = false,
   isLoading = false,
+  isRepeatable,
   maxFontScale = 2,
   style,
 }: ButtonProps): ReactElement {
@@ -39,7 +41,8 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={[styles.button, styles[variant], style]}
     >
       {isLoading && <ActivityIndicator color={colors[LABEL_COLORS[variant]]} />}

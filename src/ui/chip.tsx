@@ -17,7 +17,7 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactElem
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'accent';
   return (
-    <Touchable aria-label={label} aria-selected={isSelected} onPress={() => onPress()} style={styles.target}>
+    <Touchable aria-label={label} aria-selected={isSelected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon source={icon} color={color} size={16} />}
         <Text variant="secondary" color={color} numberOfLines={1} style={styles.label}>

@@ -17,11 +17,12 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorRole;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
-export function IconButton({ label, icon, onPress, color = 'accent', isDisabled }: IconButtonProps): ReactElement {
+export function IconButton({ label, icon, color = 'accent', isDisabled, ...props }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={ICON_BUTTON_STYLE}>
+    <Touchable {...props} aria-label={label} disabled={isDisabled} style={ICON_BUTTON_STYLE}>
       <Icon source={icon} color={color} />
     </Touchable>
   );

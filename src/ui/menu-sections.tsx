@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { MenuAction } from './controls';
 import { createStyles } from './create-styles';
@@ -18,15 +18,10 @@ interface MenuSectionsProps {
 /** The items of a menu that the app draws itself. An empty section is not shown. */
 export function MenuSections({ sections, onClose }: MenuSectionsProps): ReactElement {
   const styles = useStyles();
-  const hasSelectedRef = useRef(false);
 
-  // The second tap of a double tap can arrive before the menu is removed.
   function selectAction(onSelect: () => void): void {
-    if (!hasSelectedRef.current) {
-      hasSelectedRef.current = true;
-      onClose();
-      onSelect();
-    }
+    onClose();
+    onSelect();
   }
 
   function renderAction({ title, icon, isChecked, isDestructive, onSelect }: MenuAction, index: number): ReactElement {

@@ -8,6 +8,7 @@ import { ICONS } from './icons';
 import { Text } from './text';
 import { SHEET_WIDTH, SPACING } from './theme';
 import { useModalKey } from './use-modal-key';
+import { useTapFilter } from './use-tap-filter';
 
 const FADE_DURATION_MS = 150;
 
@@ -26,6 +27,7 @@ interface OverlaySheetProps {
 export function OverlaySheet({ title, onClose, children }: OverlaySheetProps): ReactElement {
   const styles = useStyles();
   const modalKey = useModalKey();
+  const acceptTap = useTapFilter();
   const [opacity] = useState(() => new Animated.Value(0));
   useEffect(() => {
     Animated.timing(opacity, { toValue: 1, duration: FADE_DURATION_MS, useNativeDriver: true }).start();
@@ -34,7 +36,7 @@ export function OverlaySheet({ title, onClose, children }: OverlaySheetProps): R
   const content = (
     <SafeAreaProvider>
       <Animated.View onAccessibilityEscape={onClose} style={[styles.overlay, { opacity }]}>
-        <Pressable aria-hidden onPress={onClose} style={BACKDROP_STYLE} />
+        <Pressable aria-hidden onPress={(event) => acceptTap(event) && onClose()} style={BACKDROP_STYLE} />
         <SafeAreaView edges={['bottom']} style={styles.sheet}>
           <View style={styles.header}>
             <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
