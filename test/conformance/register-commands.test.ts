@@ -72,7 +72,7 @@ const CASES = [
   ],
   ['merge', 'a file import and an earlier row', () => [{ importedPayee: 'SHOP' }, { date: '2027-01-02', payeeId }]],
   ['merge', 'rows on different dates', () => [{ date: '2027-01-02' }, { isCleared: true, isReconciled: true }]],
-  ['merge', 'rows on one date', () => [{ notes: 'first' }, { notes: 'second' }]],
+  ['merge', 'rows on one date', () => [{ notes: 'first' }, { payeeId }]],
   ['merge', 'an imported row and a split', () => [{ importedId: 'K9', categoryId }, createSplit()]],
   ['merge', 'two splits', () => [createSplit(), createSplit()]],
   [

@@ -20,6 +20,6 @@ export function createTransaction(change: Change, draft: TransactionDraft): stri
   if (children.length > 0) {
     replaceSplitLines(change, getTransaction(database, id), children);
   }
-  updateTransferCounterpart(change, id, draft.categoryId);
+  updateTransferCounterpart(change, id, { categoryId: draft.categoryId });
   return id;
 }

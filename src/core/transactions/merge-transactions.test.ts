@@ -45,6 +45,28 @@ describe('mergeTransactions', () => {
     expect(readTransaction(importedRowId)).toMatchObject({ importedId: 'K9', scheduleId: 'rent' });
   });
 
+  it.each([
+    ['SHOP 12', 'Lunch #work', 'SHOP 12 Lunch #work'],
+    ['Lunch', 'Lunch', 'Lunch'],
+    ['Lunch', 'Lunch #work', 'Lunch #work'],
+    ['#trips', '#trip', '#trips #trip'],
+    [null, 'Lunch', 'Lunch'],
+  ])('joins the notes %p and %p into %p', (retainedNotes, removedNotes, expectedNotes) => {
+    const retainedId = insertRow({ importedId: 'K9', notes: retainedNotes });
+
+    mergeRows([retainedId, insertRow({ notes: removedNotes })]);
+
+    expect(readTransaction(retainedId).notes).toBe(expectedNotes);
+  });
+
+  it('moves the notes of a removed split line to the retained line with its amount', () => {
+    const retainedId = insertRow({ importedId: 'K9', children });
+
+    mergeRows([retainedId, insertRow({ children: [{ amount: -400, notes: '#tax' }, { amount: -600 }] })]);
+
+    expect(readTransaction(retainedId).children).toMatchObject([{ notes: null }, { amount: -400, notes: '#tax' }]);
+  });
+
   it("gives moved split lines the retained row's date and status", () => {
     const retainedFields = { date: '2027-01-12', isCleared: true };
     const retainedId = insertRow({ ...retainedFields, importedId: 'K9' });

@@ -56,7 +56,10 @@ function getMergeRefusal(database: Database, first: Transaction, second: Transac
   return counterparts.some(({ parentId }) => parentId !== null) ? 'splitLine' : null;
 }
 
-/** Fills the retained row's empty fields from the other row, and deletes that one. Returns the retained row as it was. */
+/**
+ * Fills the retained row's empty fields from the other row, joins their notes, and deletes the other row. Returns the
+ * retained row as it was.
+ */
 function mergeRows(change: Change, first: Transaction, second: Transaction): Transaction {
   const [retained, removed] = isFirstRetained(first, second) ? [first, second] : [second, first];
   const lines = retained.children.length > 0 ? retained.children : removed.children;
@@ -72,15 +75,34 @@ function mergeRows(change: Change, first: Transaction, second: Transaction): Tra
       isParent: toFlag(lines.length > 0),
       description: retained.payeeId ?? removed.payeeId,
       category: lines.length > 0 ? null : (retained.categoryId ?? removed.categoryId),
-      notes: retained.notes || removed.notes,
       schedule: retained.scheduleId ?? removed.scheduleId,
     },
     ...lines.map(({ id }) => ({ ...sharedColumns, id, parent_id: retained.id })),
     // Without its link, the removed row is deleted without its transfer counterpart.
     { id: removed.id, transferred_id: null },
   ]);
+  appendNotes(change, retained.id, removed.notes);
+  for (const removedLine of removed.children.filter((line) => !lines.includes(line))) {
+    const target = lines.find(({ amount }) => amount === removedLine.amount) ?? retained;
+    appendNotes(change, target.id, removedLine.notes);
+  }
   deleteTransaction(change, removed.id);
   return retained;
+}
+
+/** Adds `addedNotes` to the notes of row `transactionId`. When one text contains the other, the longer one is kept. */
+function appendNotes(change: Change, transactionId: string, addedNotes: string | null): void {
+  const { notes } = getTransaction(change.database, transactionId);
+  if (!addedNotes || (notes && containsWords(notes, addedNotes))) {
+    return;
+  }
+  const joinedNotes = !notes || containsWords(addedNotes, notes) ? addedNotes : `${notes} ${addedNotes}`;
+  change.updateRow('transactions', transactionId, { notes: joinedNotes });
+}
+
+/** Compares whole words, so "#trips" does not contain the tag "#trip". */
+function containsWords(text: string, words: string): boolean {
+  return ` ${text} `.includes(` ${words} `);
 }
 
 /** Actual keeps the row from bank sync, then the row from a file import, then the earlier one. */

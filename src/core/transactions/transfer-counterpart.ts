@@ -10,14 +10,20 @@ import type { Transaction } from './transaction';
 import { toTransactionColumns } from './transaction-draft';
 import { findTransaction, getTransaction } from './transaction-queries';
 
+interface TransferSides {
+  original?: Transaction;
+  transaction: Transaction;
+  counterpart: Transaction | null;
+}
+
 /**
  * Creates, updates or deletes the other side of a transfer to match row `transactionId`, which was just written.
- * `categoryId` is the category that the write asked for, if any.
+ * `categoryId` is the category that the write asked for, if any. `original` is the row before the write, unless it is new.
  */
 export function updateTransferCounterpart(
   change: Change,
   transactionId: string,
-  categoryId: string | null | undefined,
+  { categoryId, original }: { categoryId?: string | null; original?: Transaction },
 ): void {
   const { database } = change;
   const transaction = getTransaction(database, transactionId);
@@ -30,15 +36,16 @@ export function updateTransferCounterpart(
   }
 
   const hasCategory = getCategorySide(database, transaction.accountId, transaction.payeeId) === 'counterpart';
+  const counterpart = findTransaction(database, transaction.transferId);
+  const sides = { original, transaction, counterpart };
   const mirroredFields = {
     accountId: transferAccountId,
     amount: negateAmount(transaction.amount),
     payeeId: findTransferPayee(database, transaction.accountId)?.id ?? null,
     categoryId: hasCategory ? categoryId : null,
-    notes: transaction.notes,
-    scheduleId: transaction.scheduleId,
+    notes: getSharedValue('notes', sides),
+    scheduleId: getSharedValue('scheduleId', sides),
   };
-  const counterpart = findTransaction(database, transaction.transferId);
   if (counterpart === null) {
     const counterpartId = change.insertRow('transactions', {
       ...toTransactionColumns({ ...mirroredFields, date: transaction.date, isCleared: false, sortOrder: change.time }),
@@ -55,6 +62,22 @@ export function updateTransferCounterpart(
     );
   }
   change.updateRow('transactions', counterpart.id, toTransactionColumns(mirroredFields));
+}
+
+/**
+ * Returns the value of `field` to copy to `counterpart`, or undefined to keep its own. Rows that were linked into a
+ * transfer can differ, so only a changed value is copied, and only over the same old value or an empty one.
+ */
+function getSharedValue(
+  field: 'notes' | 'scheduleId',
+  { original, transaction, counterpart }: TransferSides,
+): string | null | undefined {
+  if (counterpart === null) {
+    return transaction[field];
+  }
+  const oldValue = original?.[field];
+  const hasOwnValue = Boolean(counterpart[field]) && counterpart[field] !== oldValue;
+  return transaction[field] === oldValue || hasOwnValue ? undefined : transaction[field];
 }
 
 /** The two sides keep their own dates unless the budget asks otherwise. A split line always has its parent's date. */

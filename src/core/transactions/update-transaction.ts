@@ -39,7 +39,7 @@ export function updateTransaction(change: Change, transactionId: string, patch: 
     // Actual saves unbalanced splits. An edit that changes no amount must work on them, so this skips the balance check.
     lines.forEach((line) => writeSplitLine(change, updated, line));
   }
-  updateTransferCounterpart(change, transactionId, patch.categoryId);
+  updateTransferCounterpart(change, transactionId, { categoryId: patch.categoryId, original });
   if (updated.date !== original.date) {
     mirrorTransferDate(change, transactionId);
   }

@@ -49,5 +49,5 @@ export function writeSplitLine(
     sortOrder,
   });
   change.writeRows('transactions', [{ isChild: 1, parent_id: parent.id, ...columns, id }]);
-  updateTransferCounterpart(change, id, line.categoryId);
+  updateTransferCounterpart(change, id, { categoryId: line.categoryId, original: existingLine });
 }
