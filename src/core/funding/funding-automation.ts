@@ -8,11 +8,11 @@ import { findSharedEntity, listSharedEntities, setSharedEntity } from '../prefer
 const fundingTermsSchema = type({
   sourceCategoryId: 'string',
   targetCategoryId: 'string',
-  /** `fixed` moves `amount` each month. `upTo` raises the target's balance to `amount`. */
+  /** `fixed` moves `amount` each month. `upTo` raises the target's balance toward `amount`, by at most `amount`. */
   mode: "'fixed' | 'upTo'",
   amount: type('number > 0').narrow((amount) => isValidAmount(amount)),
   runDay: '1 <= number.integer <= 31',
-  /** The day of the latest save. A run day before it was not missed. */
+  /** The day of the latest save. Only a later run day becomes due, so saving never moves money. */
   'savedDate?': 'string',
 }).narrow((terms) => terms.sourceCategoryId !== terms.targetCategoryId);
 

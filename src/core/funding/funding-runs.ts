@@ -1,8 +1,7 @@
-import type { Change } from '../changes/change';
 import type { Database } from '../database/database';
 import type { Month } from '../dates/month';
 import { isValidAmount, type Amount } from '../money/amount';
-import { getPreference, setPreference } from '../preferences/preferences';
+import { getPreference } from '../preferences/preferences';
 
 export type FundingTrigger = 'schedule' | 'user';
 
@@ -11,9 +10,18 @@ export interface MonthlyFundingRuns {
   movedAmount: Amount;
 }
 
-/** The key of the synced preference that holds the amount moved, so that no other phone repeats the run. */
+/** Returns the key of the synced preference that holds the amount moved, so that no other phone repeats the run. */
 export function getFundingRunKey(automationId: string, month: Month, trigger: FundingTrigger): string {
   return `budgetclient:funding_run:${automationId}:${month}:${trigger}`;
+}
+
+/** Returns the key of the synced preference that holds the amount moved in `month` for the previous month's run. */
+export function getCatchUpKey(automationId: string, month: Month): string {
+  return `budgetclient:funding_catch_up:${automationId}:${month}`;
+}
+
+export function getCatchUpAmount(database: Database, automationId: string, month: Month): Amount {
+  return parseMovedAmount(getPreference(database, getCatchUpKey(automationId, month)));
 }
 
 export function getMonthlyFundingRuns(database: Database, automationId: string, month: Month): MonthlyFundingRuns {
@@ -26,10 +34,6 @@ export function getMonthlyFundingRuns(database: Database, automationId: string, 
     hasRun: scheduledRun !== null || userRunValue !== null,
     movedAmount: parseMovedAmount(scheduledRun?.value ?? null) + parseMovedAmount(userRunValue),
   };
-}
-
-export function recordFundingRun(change: Change, runKey: string, amount: Amount): void {
-  setPreference(change, runKey, String(parseMovedAmount(getPreference(change.database, runKey)) + amount));
 }
 
 function parseMovedAmount(value: string | null): Amount {

@@ -3,13 +3,16 @@ import type { Database } from '../database/database';
 import type { CalendarDate } from '../dates/calendar-date';
 import { getDateInMonth } from '../dates/get-date-in-month';
 import { addMonths, getMonth, type Month } from '../dates/month';
+import type { Amount } from '../money/amount';
 import { listFundingAutomations, type FundingAutomation } from './funding-automation';
-import { getMonthlyFundingRuns, type MonthlyFundingRuns } from './funding-runs';
+import { getCatchUpAmount, getMonthlyFundingRuns, type MonthlyFundingRuns } from './funding-runs';
 
 /** An automation with its runs of the current month. The name of a deleted category is null. */
 export interface FundingStatus extends FundingAutomation, MonthlyFundingRuns {
   sourceName: string | null;
   targetName: string | null;
+  /** The amount moved this month for last month's missed run. It is not part of `movedAmount`. */
+  catchUpAmount: Amount;
   /** Today or earlier when the automation is due. Null when a deleted category stops it. */
   nextRunDate: CalendarDate | null;
 }
@@ -21,23 +24,29 @@ export function listFundingStatuses(database: Database, today: CalendarDate): Fu
     categories.find(({ id, isIncome }) => id === categoryId && !isIncome)?.name ?? null;
 
   return listFundingAutomations(database).map((automation) => {
-    const runs = getMonthlyFundingRuns(database, automation.id, month);
     const sourceName = findName(automation.sourceCategoryId);
     const targetName = findName(automation.targetCategoryId);
-    const runDate =
-      findMissedRunDate(database, automation, addMonths(month, -1)) ??
-      getDateInMonth(runs.hasRun ? addMonths(month, 1) : month, automation.runDay);
-    const nextRunDate = sourceName === null || targetName === null ? null : runDate;
-    return { ...automation, ...runs, sourceName, targetName, nextRunDate };
+    return {
+      ...automation,
+      ...getMonthlyFundingRuns(database, automation.id, month),
+      sourceName,
+      targetName,
+      catchUpAmount: getCatchUpAmount(database, automation.id, month),
+      nextRunDate: sourceName === null || targetName === null ? null : getNextRunDate(database, automation, today),
+    };
   });
 }
 
-function findMissedRunDate(
+/** Returns the first run day, from last month on, that follows `savedDate` and has had no run. */
+export function getNextRunDate(
   database: Database,
-  { id, runDay, savedDate }: FundingAutomation,
-  month: Month,
-): CalendarDate | null {
-  const runDate = getDateInMonth(month, runDay);
-  const wasDue = savedDate !== undefined && savedDate <= runDate;
-  return wasDue && !getMonthlyFundingRuns(database, id, month).hasRun ? runDate : null;
+  { id, runDay, savedDate }: Pick<FundingAutomation, 'id' | 'runDay' | 'savedDate'>,
+  today: CalendarDate,
+): CalendarDate {
+  const currentMonth = getMonth(today);
+  const isPending = (month: Month): boolean =>
+    (savedDate === undefined ? month === currentMonth : savedDate < getDateInMonth(month, runDay)) &&
+    !getMonthlyFundingRuns(database, id, month).hasRun;
+  const runMonth = [addMonths(currentMonth, -1), currentMonth].find(isPending) ?? addMonths(currentMonth, 1);
+  return getDateInMonth(runMonth, runDay);
 }

@@ -7,10 +7,21 @@ import {
   setPreferences,
 } from '../../../test/support/builders';
 import { createTestBudget, mergeBudgets, runCommand } from '../../../test/support/test-budget';
+import { addCalendarDays, getToday } from '../dates/calendar-date';
+import { getMonth } from '../dates/month';
 import { undoHistoryEntry } from '../history/undo-history-entry';
 import { deleteFundingAutomation, saveFundingAutomation } from './funding-automation';
 import { listFundingStatuses } from './list-funding-statuses';
 import { runDueFunding, runFundingNow } from './run-funding';
+
+/** Saves the automation on the last day of the previous month, so that every run day of this month is after it. */
+function insertAutomation(budget, terms) {
+  const today = getToday(budget.clock);
+  budget.clock.setToday(addCalendarDays(`${getMonth(today)}-01`, -1));
+  const automationId = runCommand(budget, (change) => saveFundingAutomation(change, null, terms));
+  budget.clock.setToday(today);
+  return automationId;
+}
 
 function createFundedBudget({ today = '2027-01-15', sourceBalance = 50000, targetBalance = 0, ...termOverrides } = {}) {
   const budget = createTestBudget({ today });
@@ -19,7 +30,7 @@ function createFundedBudget({ today = '2027-01-15', sourceBalance = 50000, targe
   setBudgetRow(budget, { categoryId: sourceCategoryId, amount: sourceBalance });
   setBudgetRow(budget, { categoryId: targetCategoryId, amount: targetBalance });
   const terms = { sourceCategoryId, targetCategoryId, mode: 'fixed', amount: 10000, runDay: 15, ...termOverrides };
-  const automationId = runCommand(budget, (change) => saveFundingAutomation(change, null, terms));
+  const automationId = insertAutomation(budget, terms);
   const readBalances = (month = '2027-01', phone = budget) =>
     [sourceCategoryId, targetCategoryId].map((id) => readCategoryMonth(phone, id, month).balance);
   return { budget, terms, automationId, readBalances };
@@ -95,6 +106,24 @@ describe('runDueFunding', () => {
     expect(readBalances('2027-02')).toEqual([0, 3000]);
   });
 
+  it.each([1, 15])('moves nothing in the month in which an automation is saved on or after its day %i', (runDay) => {
+    const { budget, terms, automationId, readBalances } = createFundedBudget();
+    runCommand(budget, (change) => saveFundingAutomation(change, automationId, { ...terms, runDay }));
+
+    runDueFunding(budget);
+
+    expect(readBalances()).toEqual([50000, 0]);
+  });
+
+  it('records a missed run in the month in which the money moved', () => {
+    const { budget } = createFundedBudget({ runDay: 31 });
+    budget.clock.setToday('2027-02-01');
+
+    runDueFunding(budget);
+
+    expect(listFundingStatuses(budget.database, '2027-02-01')).toMatchObject([{ catchUpAmount: 10000, hasRun: false }]);
+  });
+
   it('leaves To Budget unchanged', () => {
     const { budget } = createFundedBudget();
 
@@ -135,7 +164,7 @@ describe('runDueFunding', () => {
 
   it('never overdraws a source that two automations share', () => {
     const { budget, terms, readBalances } = createFundedBudget({ sourceBalance: 15000 });
-    runCommand(budget, (change) => saveFundingAutomation(change, null, terms));
+    insertAutomation(budget, terms);
 
     runDueFunding(budget);
 
@@ -146,7 +175,7 @@ describe('runDueFunding', () => {
     const { budget, terms } = createFundedBudget({ runDay: 1 });
     const targetCategoryId = insertCategory(budget, { name: 'Travel' });
     const laterTerms = { ...terms, sourceCategoryId: terms.targetCategoryId, targetCategoryId, runDay: 2 };
-    runCommand(budget, (change) => saveFundingAutomation(change, null, laterTerms));
+    insertAutomation(budget, laterTerms);
 
     runDueFunding(budget);
 
@@ -216,8 +245,8 @@ describe('runFundingNow', () => {
   it('returns what it moved before the run day', () => {
     const { budget, terms } = createFundedBudget({ runDay: 28 });
 
-    expect(runCommand(budget, runFundingNow)).toEqual([
-      { sourceCategoryId: terms.sourceCategoryId, targetCategoryId: terms.targetCategoryId, amount: 10000 },
+    expect(runCommand(budget, runFundingNow)).toMatchObject([
+      { targetCategoryId: terms.targetCategoryId, amount: 10000, month: '2027-01' },
     ]);
   });
 
@@ -246,26 +275,62 @@ describe('runFundingNow', () => {
     expect(listFundingStatuses(budget.database, '2027-01-15')).toMatchObject([{ nextRunDate: '2027-01-28' }]);
   });
 
-  it('does not move a fixed amount twice in a month', () => {
-    const { budget } = createFundedBudget();
+  it.each([
+    ['a fixed amount', {}],
+    ['a top-up of an overspent target', { mode: 'upTo', targetBalance: -4000 }],
+  ])('moves nothing after the scheduled run of %s', (_title, options) => {
+    const { budget } = createFundedBudget(options);
     runDueFunding(budget);
 
     expect(runCommand(budget, runFundingNow)).toEqual([]);
   });
 
-  it('moves the rest of a fixed amount that the source could not cover', () => {
-    const { budget, terms } = createFundedBudget({ sourceBalance: 2500 });
-    runDueFunding(budget);
-    setBudgetRow(budget, { categoryId: terms.sourceCategoryId, amount: 50000 });
-
-    expect(runCommand(budget, runFundingNow)).toMatchObject([{ amount: 7500 }]);
-  });
-
-  it('tops an up-to target up again after spending', () => {
+  it('does not top a target up again after spending', () => {
     const { budget, terms } = createFundedBudget({ mode: 'upTo' });
     runDueFunding(budget);
     insertTransaction(budget, { categoryId: terms.targetCategoryId, amount: -3000 });
 
-    expect(runCommand(budget, runFundingNow)).toMatchObject([{ amount: 3000 }]);
+    expect(runCommand(budget, runFundingNow)).toEqual([]);
+  });
+
+  it('moves the amount after a scheduled run that found the source empty', () => {
+    const { budget, terms } = createFundedBudget({ sourceBalance: 0 });
+    runDueFunding(budget);
+    setBudgetRow(budget, { categoryId: terms.sourceCategoryId, amount: 50000 });
+
+    expect(runCommand(budget, runFundingNow)).toMatchObject([{ amount: 10000 }]);
+  });
+
+  it("also makes last month's missed run", () => {
+    const { budget } = createFundedBudget({ runDay: 31 });
+    budget.clock.setToday('2027-02-01');
+
+    expect(runCommand(budget, runFundingNow)).toMatchObject([{ runMonth: '2027-01' }, { runMonth: '2027-02' }]);
+  });
+
+  describe.each([
+    ["fills an earlier one's source", { runDay: 2 }, { runDay: 1 }],
+    ["drains an earlier top-up's target", { runDay: 1, mode: 'upTo', targetBalance: 10000 }, { runDay: 2 }],
+  ])('when a later automation %s', (_title, options, travelTerms) => {
+    function createChainedBudget() {
+      const { budget, terms } = createFundedBudget(options);
+      const categoryIds = {
+        sourceCategoryId: terms.targetCategoryId,
+        targetCategoryId: insertCategory(budget, { name: 'Travel' }),
+      };
+      insertAutomation(budget, { ...terms, ...categoryIds, mode: 'fixed', ...travelTerms });
+      return budget;
+    }
+
+    it('makes both moves in the first run', () => {
+      expect(runCommand(createChainedBudget(), runFundingNow)).toMatchObject([{ amount: 10000 }, { amount: 10000 }]);
+    });
+
+    it('moves nothing in the second run', () => {
+      const budget = createChainedBudget();
+      runCommand(budget, runFundingNow);
+
+      expect(runCommand(budget, runFundingNow)).toEqual([]);
+    });
   });
 });

@@ -1,85 +1,139 @@
+import { type } from 'arktype';
 import { getBudgetMonth } from '../budget/get-budget-month';
-import { findCategory } from '../budget/list-category-groups';
 import { moveMoney } from '../budget/move-money';
 import type { Budget } from '../changes/budget';
 import type { Change } from '../changes/change';
 import { commitChange } from '../changes/commit-change';
 import type { Database } from '../database/database';
-import { getToday } from '../dates/calendar-date';
+import { getToday, type CalendarDate } from '../dates/calendar-date';
+import { formatMonth } from '../dates/format-date';
+import { getDateInMonth } from '../dates/get-date-in-month';
 import { getMonth, type Month } from '../dates/month';
-import { sumAmounts, type Amount } from '../money/amount';
-import type { FundingAutomation } from './funding-automation';
-import { getFundingRunKey, getMonthlyFundingRuns, recordFundingRun, type FundingTrigger } from './funding-runs';
-import { listFundingStatuses } from './list-funding-statuses';
+import type { Amount } from '../money/amount';
+import { setPreference } from '../preferences/preferences';
+import type { Setting } from '../settings/settings-store';
+import { getCatchUpKey, getFundingRunKey, type FundingTrigger } from './funding-runs';
+import { listFundingStatuses, type FundingStatus } from './list-funding-statuses';
 
-export interface FundingMove {
-  sourceCategoryId: string;
-  targetCategoryId: string;
-  /** Greater than zero. */
-  amount: Amount;
-}
+const fundingMoveSchema = type({
+  sourceCategoryId: 'string',
+  targetCategoryId: 'string',
+  amount: 'number > 0',
+  /** The month whose budget changed. */
+  month: 'string',
+  /** The month that the run counts for, which precedes `month` when the run was missed. */
+  runMonth: 'string',
+});
+
+export type FundingMove = typeof fundingMoveSchema.infer;
+
+/** The moves of this phone's latest scheduled run, until the user dismisses them. */
+export const UNREAD_FUNDING_MOVES: Setting<FundingMove[]> = {
+  key: 'unreadFundingMoves',
+  schema: fundingMoveSchema.array(),
+  defaultValue: [],
+};
 
 interface FundingRun {
-  automation: FundingAutomation;
+  automation: FundingStatus;
   /** The month that the run counts for. The money always moves in the current month, where the source's balance is. */
-  month: Month;
+  runMonth: Month;
+  trigger: FundingTrigger;
+}
+
+/** Returns the title in History of a run on `today`. */
+export function getFundingRunTitle(today: CalendarDate): string {
+  return `Ran funding automation in ${formatMonth(getMonth(today))}`;
 }
 
 /**
- * Makes each automation's oldest run that is due and that no phone has made. Call it only after a successful sync.
+ * Makes the runs that are due and that no phone has made. Call it only after a successful sync.
  * Two phones that run at the same moment write the same absolute amounts, so the money still moves once.
  */
 export function runDueFunding(budget: Budget): void {
   const today = getToday(budget.clock);
-  const dueRuns = listFundingStatuses(budget.database, today).flatMap(({ nextRunDate, ...automation }) =>
-    nextRunDate !== null && nextRunDate <= today ? [{ automation, month: getMonth(nextRunDate) }] : [],
-  );
-  if (dueRuns.length > 0) {
-    commitChange(budget, 'Ran funding automation', (change) => executeRuns(change, dueRuns, 'schedule'));
+  const runs = listRuns(budget.database, today, 'schedule');
+  if (runs.length === 0) {
+    return;
+  }
+  const moves = commitChange(budget, getFundingRunTitle(today), (change) => executeRuns(change, runs)).result;
+  if (moves.length > 0) {
+    budget.settings.setValue(UNREAD_FUNDING_MOVES, moves);
   }
 }
 
-/** Runs every automation without waiting for its day, and returns the moves. A fixed amount moves only once a month. */
+/** Runs every automation that has moved nothing this month, without waiting for its day, and returns the moves. */
 export function runFundingNow(change: Change): FundingMove[] {
-  const runs = listFundingStatuses(change.database, change.today)
-    .filter(({ nextRunDate }) => nextRunDate !== null)
-    .map((automation) => ({ automation, month: getMonth(change.today) }));
-  return executeRuns(change, runs, 'user');
+  return executeRuns(change, listRuns(change.database, change.today, 'user'));
 }
 
-function executeRuns(change: Change, runs: FundingRun[], trigger: FundingTrigger): FundingMove[] {
-  const currentMonth = getMonth(change.today);
-  const { groups } = getBudgetMonth(change.database, currentMonth, currentMonth);
-  const moves: FundingMove[] = [];
-
-  // Adding up the earlier moves is much cheaper than calculating the month again after each one.
-  const getBalance = (categoryId: string): Amount =>
-    (findCategory(groups, categoryId)?.balance ?? 0) +
-    sumAmounts(moves, (move) => (move.targetCategoryId === categoryId ? move.amount : 0)) -
-    sumAmounts(moves, (move) => (move.sourceCategoryId === categoryId ? move.amount : 0));
-
-  for (const run of runs) {
-    const { id, sourceCategoryId, targetCategoryId } = run.automation;
-    const amount = calculateFundingAmount(change.database, run, getBalance);
-    if (amount > 0) {
-      moveMoney(change, { month: currentMonth, sourceCategoryId, targetCategoryId, amount });
-      moves.push({ sourceCategoryId, targetCategoryId, amount });
+/** Returns the missed runs of last month, followed by the runs of this month that `trigger` starts. */
+function listRuns(database: Database, today: CalendarDate, trigger: FundingTrigger): FundingRun[] {
+  const currentMonth = getMonth(today);
+  const missedRuns: FundingRun[] = [];
+  const currentRuns: FundingRun[] = [];
+  for (const automation of listFundingStatuses(database, today)) {
+    const { nextRunDate, runDay, hasRun, movedAmount } = automation;
+    if (nextRunDate === null) {
+      continue;
     }
+    if (getMonth(nextRunDate) < currentMonth) {
+      missedRuns.push({ automation, runMonth: getMonth(nextRunDate), trigger: 'schedule' });
+    }
+    const isDue = !hasRun && nextRunDate <= today && getDateInMonth(currentMonth, runDay) <= today;
+    if (trigger === 'schedule' ? isDue : movedAmount === 0) {
+      currentRuns.push({ automation, runMonth: currentMonth, trigger });
+    }
+  }
+  return [...missedRuns, ...currentRuns];
+}
+
+function executeRuns(change: Change, runs: FundingRun[]): FundingMove[] {
+  const month = getMonth(change.today);
+  const amountsByRun = planAmounts(change.database, runs, month);
+  return runs.flatMap((run) => {
+    const { automation, runMonth, trigger } = run;
+    const { id, sourceCategoryId, targetCategoryId } = automation;
+    const amount = amountsByRun.get(run) ?? 0;
     // A run by the user that moves nothing does not replace the scheduled run.
     if (amount > 0 || trigger === 'schedule') {
-      recordFundingRun(change, getFundingRunKey(id, run.month, trigger), amount);
+      setPreference(change, getFundingRunKey(id, runMonth, trigger), String(amount));
     }
-  }
-  return moves;
+    if (amount === 0) {
+      return [];
+    }
+    if (runMonth !== month) {
+      setPreference(change, getCatchUpKey(id, month), String(amount));
+    }
+    const move = { sourceCategoryId, targetCategoryId, amount, month, runMonth };
+    moveMoney(change, move);
+    return move;
+  });
 }
 
-function calculateFundingAmount(
-  database: Database,
-  { automation, month }: FundingRun,
-  getBalance: (categoryId: string) => Amount,
-): Amount {
-  const { id, mode, amount, sourceCategoryId, targetCategoryId } = automation;
-  const { movedAmount } = getMonthlyFundingRuns(database, id, month);
-  const neededAmount = amount - (mode === 'fixed' ? movedAmount : getBalance(targetCategoryId));
-  return Math.max(0, Math.min(amount, neededAmount, getBalance(sourceCategoryId)));
+/**
+ * Returns the amount of each run that moves money. After each move the search starts again at the first run, because
+ * the move may have filled its source or drained its target. A second call therefore finds nothing to move.
+ */
+function planAmounts(database: Database, runs: FundingRun[], month: Month): Map<FundingRun, Amount> {
+  const categories = getBudgetMonth(database, month, month).groups.flatMap((group) => group.categories);
+  const balances = new Map(categories.map(({ id, balance }) => [id, balance]));
+  const getBalance = (categoryId: string): Amount => balances.get(categoryId) ?? 0;
+  const amountsByRun = new Map<FundingRun, Amount>();
+
+  function calculateAmount({ automation: { mode, amount, sourceCategoryId, targetCategoryId } }: FundingRun): Amount {
+    const neededAmount = mode === 'fixed' ? amount : amount - getBalance(targetCategoryId);
+    return Math.min(amount, neededAmount, getBalance(sourceCategoryId));
+  }
+
+  const findNextRun = (): FundingRun | undefined =>
+    runs.find((run) => !amountsByRun.has(run) && calculateAmount(run) > 0);
+  for (let run = findNextRun(); run !== undefined; run = findNextRun()) {
+    const { sourceCategoryId, targetCategoryId } = run.automation;
+    const amount = calculateAmount(run);
+    amountsByRun.set(run, amount);
+    balances.set(sourceCategoryId, getBalance(sourceCategoryId) - amount);
+    balances.set(targetCategoryId, getBalance(targetCategoryId) + amount);
+  }
+  return amountsByRun;
 }

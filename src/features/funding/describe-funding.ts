@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../../core/dates/calendar-date';
 import { describeRecurrencePattern } from '../../core/dates/describe-recurrence';
-import { formatDate, getMonthDayPattern, type DateFormat } from '../../core/dates/format-date';
+import { formatDate, formatMonth, getMonthDayPattern, type DateFormat } from '../../core/dates/format-date';
+import { addMonths, getMonth } from '../../core/dates/month';
 import type { FundingStatus } from '../../core/funding/list-funding-statuses';
 import type { Amount } from '../../core/money/amount';
 
@@ -14,7 +15,7 @@ export function describeFundingTerms({ mode, sourceName, runDay }: FundingStatus
 }
 
 export function describeFundingRuns(
-  { hasRun, movedAmount, nextRunDate }: FundingStatus,
+  { hasRun, movedAmount, catchUpAmount, nextRunDate }: FundingStatus,
   today: CalendarDate,
   dateFormat: DateFormat,
   formatAmount: (amount: Amount) => string,
@@ -25,6 +26,13 @@ export function describeFundingRuns(
   if (nextRunDate <= today) {
     return 'Runs after the next sync';
   }
-  const nextRunText = `Next run ${formatDate(nextRunDate, getMonthDayPattern(dateFormat))}`;
-  return hasRun ? `Moved ${formatAmount(movedAmount)} this month · ${nextRunText}` : nextRunText;
+  const monthName = formatMonth(getMonth(today), 'MMMM');
+  const previousMonthName = formatMonth(addMonths(getMonth(today), -1), 'MMMM');
+  return [
+    catchUpAmount > 0 && `Moved ${formatAmount(catchUpAmount)} in ${monthName} for ${previousMonthName}`,
+    hasRun && `Moved ${formatAmount(movedAmount)} in ${monthName}`,
+    `Next run ${formatDate(nextRunDate, getMonthDayPattern(dateFormat))}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -4,14 +4,13 @@ import { ChoiceRow } from '../../components/choice-row';
 import { listCategoryGroups, type CategoryGroup } from '../../core/budget/list-category-groups';
 import type { Change } from '../../core/changes/change';
 import { formatDate, getMonthDayPattern } from '../../core/dates/format-date';
-import { getDateInMonth } from '../../core/dates/get-date-in-month';
-import { getMonth } from '../../core/dates/month';
 import {
   deleteFundingAutomation,
   findFundingTerms,
   saveFundingAutomation,
   type FundingTerms,
 } from '../../core/funding/funding-automation';
+import { getNextRunDate } from '../../core/funding/list-funding-statuses';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useFormSubmission } from '../../hooks/use-form-submission';
@@ -35,7 +34,10 @@ const MODE_OPTIONS: { id: FundingTerms['mode']; title: string }[] = [
 
 const MODE_TEXTS = {
   fixed: { amountTitle: 'Amount', footer: 'Moves this amount each month, or what the source has if that’s less.' },
-  upTo: { amountTitle: 'Up To', footer: 'Moves what brings the balance up to this amount, if the source has it.' },
+  upTo: {
+    amountTitle: 'Up To',
+    footer: 'Moves what brings the balance up to this amount, but never more than this amount or than the source has.',
+  },
 };
 
 const RUN_DAY_OPTIONS = Array.from({ length: 31 }, (_, index) => ({
@@ -51,6 +53,11 @@ export function FundingEditorScreen({ automationId }: { automationId: string | n
   const groups = useBudgetQuery(listCategoryGroups);
   const [initialTerms] = useState(useBudgetQuery(findFundingTerms, automationId) ?? NEW_TERMS);
   const [terms, setTerms] = useState(initialTerms);
+  const nextRunDate = useBudgetQuery(
+    getNextRunDate,
+    { id: automationId ?? '', runDay: terms.runDay, savedDate: today },
+    today,
+  );
   const submitForm = useFormSubmission(terms !== initialTerms);
 
   function commitAndClose(description: string, command: (change: Change) => unknown): void {
@@ -61,8 +68,7 @@ export function FundingEditorScreen({ automationId }: { automationId: string | n
     return <EmptyState title="Automation not found" message="It may have been deleted on another device." />;
   }
   const missingInputText = describeMissingInput(terms, groups);
-  const firstRunDate = getDateInMonth(getMonth(today), terms.runDay);
-  const firstRunText = `First run: ${firstRunDate <= today ? 'after the next sync' : formatDate(firstRunDate, getMonthDayPattern(dateFormat, 'MMMM'))}`;
+  const nextRunText = `Next run: ${formatDate(nextRunDate, getMonthDayPattern(dateFormat, 'MMMM'))}`;
   return (
     <>
       <ScrollScreen>
@@ -106,7 +112,7 @@ export function FundingEditorScreen({ automationId }: { automationId: string | n
         )}
       </ScrollScreen>
       <SavePanel
-        hint={missingInputText ?? (automationId === null ? firstRunText : undefined)}
+        hint={missingInputText ?? nextRunText}
         isDisabled={missingInputText !== null}
         onSave={() =>
           commitAndClose('Saved funding automation', (change) => saveFundingAutomation(change, automationId, terms))

@@ -43,7 +43,7 @@ export function FundingListScreen(): ReactElement {
               />
             ))}
           </Section>
-          <Section footer="Runs them all without waiting for their day. A fixed amount still moves only once a month.">
+          <Section footer="Runs them all without waiting for their day. Each still moves money only once a month.">
             <ListRow title="Run Now" titleColor="accent" icon={RUN_ICON} accessory={null} onPress={runFunding} />
           </Section>
         </>

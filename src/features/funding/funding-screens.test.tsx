@@ -31,9 +31,7 @@ describe('Funding Automation', () => {
 
     await pressButtonTwice('Save');
 
-    expect(
-      await screen.findByLabelText('Gifts, 25.00, From Buffer on the 1st, Runs after the next sync'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Gifts, 25.00, From Buffer on the 1st, Next run Feb 1')).toBeOnTheScreen();
   });
 
   it('refuses the same source and target', async () => {
@@ -52,10 +50,11 @@ describe('Funding Automation', () => {
 
     await pressButton('Run Now');
 
-    expect(screen.getByText('Moved 40.00 this month · Next run Feb 28')).toBeOnTheScreen();
+    expect(await screen.findByText('Funding moved 40.00 in January, from Buffer to Gifts.')).toBeOnTheScreen();
+    expect(screen.getByText('Moved 40.00 in January · Next run Feb 28')).toBeOnTheScreen();
   });
 
-  it('says so when a run from the Budget tab moves nothing', async () => {
+  it('shows a toast when a run from the Budget tab moves 0', async () => {
     await renderApp(createFundingBudget({ sourceBalance: 0 }), '/budget');
 
     await selectMenuItem('Budget actions', 'Run Funding Now');

@@ -60,7 +60,7 @@ function showOutcome({ changedCount, skippedCount, historyEntryIds }: ApplyProgr
 async function undoEntries(entryIds: readonly number[], undoEntry: UndoEntry): Promise<void> {
   let failureReason: string | null = null;
   for (const entryId of [...entryIds].reverse()) {
-    failureReason = undoEntry(entryId) ?? failureReason;
+    failureReason = (await undoEntry(entryId)) ?? failureReason;
     await yieldToEventLoop();
   }
   if (failureReason !== null) {
