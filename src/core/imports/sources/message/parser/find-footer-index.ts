@@ -1,4 +1,4 @@
-import { foldCharacters, hasKeyword, listRanges } from './keyword-pattern';
+import { blankMatches, foldCharacters, hasKeyword, listRanges } from './keyword-pattern';
 import * as keywords from './keywords';
 
 const SENTENCE_END_PATTERN = /(?:[.!] |\n)\p{Lu}/gu;
@@ -8,7 +8,7 @@ export function findFooterIndex(text: string, amountIndex: number): number {
   const foldedText = foldCharacters(text);
   const [adviceIndex = text.length] = listIndexesAfter(foldedText, keywords.FOOTERS, amountIndex);
   const sentenceIndexes = listIndexesAfter(text, SENTENCE_END_PATTERN, amountIndex);
-  const paymentText = foldedText.slice(0, sentenceIndexes[0]).replace(keywords.NEUTRAL_PHRASES, '');
+  const paymentText = blankMatches(foldedText.slice(0, sentenceIndexes[0]), ...keywords.NEUTRAL_PHRASES);
   const hasDirection = hasKeyword(paymentText, keywords.INFLOWS, keywords.OUTFLOWS, keywords.REVERSALS);
   const sentenceIndex = sentenceIndexes.find((startIndex, index) =>
     isFooterSentence(foldedText.slice(startIndex, sentenceIndexes[index + 1]), hasDirection),

@@ -1,3 +1,4 @@
+import type { Direction } from './find-direction';
 import { BLANK, foldCharacters, hasKeyword, listRanges, type TextRange } from './keyword-pattern';
 import * as keywords from './keywords';
 
@@ -24,29 +25,33 @@ const FIELD_START_PATTERN = new RegExp(
 
 const CAPITALS_START_PATTERN = /\p{Ll} (?=\p{Lu}{5}|\p{Lu}{2,4} \p{Lu}{4})/gu;
 
+/** A capital that starts a sentence, as in "Tap here", and not a name, as in "Sam sent you". */
+const SENTENCE_START_PATTERN = /^\p{Lu}\p{Ll}* (?!(?:has |just )?(?:sent|paid) you)\p{Ll}+(?![\p{Ll} ]{0,8}\p{Lu})/u;
+
 const OWN_ACCOUNT_KEYWORDS = [keywords.CARD_WORDS, keywords.ACCOUNT_WORDS];
 
 const REPORT_KEYWORDS = [
-  keywords.INFLOWS,
-  keywords.OUTFLOWS,
-  keywords.PAYMENTS,
-  keywords.TRANSFERS,
-  keywords.REVERSALS,
+  ...keywords.MOVEMENTS,
+  keywords.AMOUNT_LABELS,
   keywords.OTHER_AMOUNT_LABELS,
   ...OWN_ACCOUNT_KEYWORDS,
   keywords.GENERIC_WORDS,
 ];
 
 /** Finds the name after a label or a preposition. In `text`, the amounts, dates and card numbers are blanked. */
-export function findNamedMerchant(text: string, isInflow: boolean): TextRange | null {
-  const prepositions = isInflow ? keywords.PAYER_PREPOSITIONS : keywords.PAYEE_PREPOSITIONS;
+export function findNamedMerchant(text: string, direction: Direction | null): TextRange | null {
+  const prepositions = direction === 'inflow' ? keywords.PAYER_PREPOSITIONS : keywords.PAYEE_PREPOSITIONS;
   return findNameAfter(text, [keywords.MERCHANT_LABELS, ...prepositions]);
 }
 
-/** True for "transfer from SHOP", and false for "transfer from Everyday to SHOP". */
-export function namesOnlySender(text: string, payee: TextRange | null): boolean {
-  const sender = findNameAfter(text, [keywords.SENDER_PREPOSITIONS]);
-  return sender !== null && (payee === null || payee.startIndex === sender.startIndex);
+/** Returns outflow for "at SHOP" and "from Everyday to SHOP", inflow for "from SHOP", and null without such a name. */
+export function findPartyDirection(text: string): Direction | null {
+  if (findNameAfter(text, keywords.RECIPIENT_PREPOSITIONS) !== null) {
+    return 'outflow';
+  }
+  const hasSender = findNameAfter(text, [keywords.SENDER_PREPOSITIONS]) !== null;
+  // A charge can also be "from SHOP".
+  return hasSender && hasKeyword(foldCharacters(text), keywords.TRANSFERS) ? 'inflow' : null;
 }
 
 function findNameAfter(text: string, patterns: RegExp[]): TextRange | null {
@@ -71,7 +76,9 @@ export function findUnlabelledMerchant(text: string, titleLength: number, amount
       .flatMap(({ endIndex }) => readName(text, endIndex) ?? [])
       .filter(
         ({ startIndex, endIndex }) =>
-          text[endIndex] !== ':' && !hasKeyword(foldCharacters(text.slice(startIndex, endIndex)), ...REPORT_KEYWORDS),
+          text[endIndex] !== ':' &&
+          !SENTENCE_START_PATTERN.test(text.slice(startIndex)) &&
+          !hasKeyword(foldCharacters(text.slice(startIndex, endIndex)), ...REPORT_KEYWORDS),
       );
   const names = listNames(FIELD_START_PATTERN);
   return (
@@ -92,7 +99,7 @@ function isOwnAccountName(foldedText: string, { endIndex }: TextRange): boolean 
 
 /** Such as "Transaction" in "charged for a Transaction of". */
 function isPaymentWord(foldedText: string, { startIndex, endIndex }: TextRange): boolean {
-  return /^(?:transaction|payment|purchase|transfer)$/.test(foldedText.slice(startIndex, endIndex));
+  return /^(?:transaction|payment|purchase|transfer|atm)$/.test(foldedText.slice(startIndex, endIndex));
 }
 
 function readName(text: string, startIndex: number): TextRange | null {

@@ -53,3 +53,8 @@ export function blankRanges(text: string, ranges: TextRange[]): string {
     text,
   );
 }
+
+/** Blanks the parts of `text` that `patterns` match in its folded form. */
+export function blankMatches(text: string, ...patterns: RegExp[]): string {
+  return patterns.reduce((result, pattern) => blankRanges(result, listRanges(foldCharacters(result), pattern)), text);
+}

@@ -3,18 +3,22 @@ import { createKeywordPattern } from './keyword-pattern';
 // Each table lists phrases between commas, roughly one language a line. A trailing * matches any ending.
 
 /** Phrases that contain a keyword of another table without having its meaning. */
-export const NEUTRAL_PHRASES = createKeywordPattern(`
-  credit card, debit card, credit union, credit limit, cr. limit, visa debit, visa credit, debit mastercard,
-  auth code, approval code, authorization code, authorisation code, due to, please,
-  for failed, for a failed, of failed, refundable,
-  de credito, de debito, no credito, di credito, di debito, de credit, de debit, codigo de autoriza*`);
+export const NEUTRAL_PHRASES = [
+  /\b(?:credit|debit|cr\.?|dr\.?)(?= ?(?:card|crd|mastercard))|(?<=visa |mastercard )(?:credit|debit)\b/g,
+  createKeywordPattern(`
+    credit union, credit limit, cr. limit, auth code, approval code, authorization code, authorisation code, due to,
+    please, sent by, for failed, for a failed, of failed, refundable,
+    de credito, de debito, no credito, di credito, di debito, de credit, de debit, codigo de autoriza*,
+    kod avtor*, kod oper*, код автор*, код опер*`),
+];
 
 /** Advice that follows the report. Nothing after it describes the payment. */
 export const FOOTERS = createKeywordPattern(`
   if not, if you, if this, if it, if unauthori*, not you, wasn't you, never share, do not share, don't share,
   to dispute, for dispute*, to report, to block, for help, for queries, questions, reply, txt stop, text stop,
   you earned, you've earned, you've spent, view details, download, t&c, for refunds,
-  si no, dudas, caso nao, se nao, nao reconhece, si vous, falls sie, se non, neu khong, jika, bukan anda`);
+  si no, dudas, caso nao, se nao, nao reconhece, si vous, falls sie, se non, neu khong, jika, bukan anda,
+  if your, if fraud*, bei fragen, em caso de, يرجى ملاحظة`);
 
 export const ONE_TIME_CODES = createKeywordPattern(`
   otp, one time pass*, one-time pass*, one time pin, one-time pin, one time code, one-time code, passcode, password,
@@ -22,7 +26,8 @@ export const ONE_TIME_CODES = createKeywordPattern(`
   to authori*, to approve, to complete, tac,
   ihre tan, die tan, mtan, smstan, sicherheitscode, bestatigungscode, freigeben, votre code, le code, code de, codigo,
   clave, senha, codice, verificatiecode, kod, kode, haslo, sifre*, ma xac*, код, пароль,
-  رمز, 验证码, 驗證碼, 動態密碼, 認証コード, ワンタイム, 인증번호`);
+  رمز, 验证码, 驗證碼, 動態密碼, 認証コード, ワンタイム, 인증번호,
+  parol*, kodi, haslosms`);
 
 /** The payment was refused, or is held for a fraud check. */
 export const DECLINES = createKeywordPattern(`
@@ -33,7 +38,8 @@ export const DECLINES = createKeywordPattern(`
   abgelehnt, fehlgeschlagen, nicht ausgefuhrt, refus*, echou*, rejet*, rechaz*, denegad*, no aprobad*, no autorizad*,
   recusad*, negad*, nao aprovad*, nao autorizad*, nao foi, rifiutat*, negata, negato, non autorizzat*, geweigerd, mislukt,
   zamitnut*, odrzuc*, odmow*, nekad*, nekat, avvist, afvist, reddedil*, yetersiz, ditolak, gagal, khong thanh cong,
-  tu choi, that bai, отказ*, отклон*, недостаточно, відхил*, رفض, مرفوض, 失败, 失敗, できません, 거절, ไม่สำเร็จ`);
+  tu choi, that bai, отказ*, отклон*, недостаточно, відхил*, رفض, مرفوض, 失败, 失敗, できません, 거절, ไม่สำเร็จ,
+  otkaz*, otklon*, neuspe*, nedostato*, vidmov*, неуспеш*, не выполнен*, не прош*`);
 
 /** A cancelled payment moves no money, unless the message also reports its reversal. */
 export const CANCELLATIONS = createKeywordPattern(
@@ -55,12 +61,15 @@ export const NOTICES = createKeywordPattern(`
   been scheduled, is scheduled, must be, will be credited, will be deposited, will be refunded,
   under review, approve your, confirm your,
   fallig, wird am, sera preleve*, sera debit*, echeance, vence*, vencimiento, vencimento, agendad*, fechou, scadenza,
-  den han, jatuh tempo, son odeme, будет списан*, مستحق, 予定, 예정, 应还`);
+  den han, jatuh tempo, son odeme, будет списан*, مستحق, 予定, 예정, 应还,
+  will be processed, waiting for, confirma tu, napomin*, спишем, внесите, к оплате`);
 
 /** They outrank the other direction keywords, because a reversal names the purchase that it reverses. */
 export const REVERSALS = createKeywordPattern(`
   refund*, reversed, reversal, credited back, voided, returned to, a return of, was released, been released, erstatt*, ruckerstatt*, storn*, rembours*, reembols*,
-  devolucion, estorn*, rimbors*, terugbetal*, zwrot, iade*, hoan tien, возврат*, отмена, повернення, استرداد, 退款, 返金, 取消, 취소`);
+  devolucion, estorn*, rimbors*, terugbetal*, zwrot, iade*, hoan tien, возврат*, отмена, повернення, استرداد, 退款, 返金, 取消, 취소,
+  revers, reverse, vozvrat*, otmen*, povern*, vidmina, отмен*, вернул*, відміна, veradardz, დაბრუნება, تم رد,
+  возвращ*, vozvrash*, скасов*, zruseni, anulata, razblok*, разблок*`);
 
 export const INFLOWS = createKeywordPattern(`
   credited, credit, cr, deposit*, received, incoming, landed, arrived in your, sent you, paid you, paid in, paid into,
@@ -69,7 +78,13 @@ export const INFLOWS = createKeywordPattern(`
   abono, ingreso, recibi*, te ha enviado, te envio, te transfiri*, receb*, accredit*, ricevuto, in entrata,
   bijgeschreven, bijschrijving, ontvangen, prichozi, pripsan*, wplyw, uznanie, przychodzac*,
   insattning, har fatt, mottatt, modtaget, gelen, yatiril*, masuk, diterima, menerima, ghi co, nhan, tang,
-  зачислен*, пополнение, поступлен*, зарахування, إيداع, واردة, 收入, 存入, 入账, 入金, 입금, เงินเข้า`);
+  зачислен*, пополнение, поступлен*, зарахування, إيداع, واردة, 收入, 存入, 入账, 入金, 입금, เงินเข้า,
+  cash in, cash-in, cashin, top-up, topped up, loaded, transfer in, inward, dep., um credito, creditare, alimentare, incasare,
+  uplat*, priliv, jovairas, medaxil, mutq, charicxva, umepokea, popoln*, zachisl*, postupl*, postupil*, nachisl*, vnesen*,
+  vznos, prihod, poluchen, uvelichen*, zarplat*, popovn*, zarah*, nadhod*, пополн*, зачисл*, поступил*, начисл*, внесен*, взнос,
+  приход, получен, пришел, увеличен*, зарплат*, поповн*, надходж*, ჩარიცხვა, راتب, รับเงิน,
+  receive, crediting, top up, income, a cr, credito por, wplata, prijali, uplac*, para geldi, stacum, vhod*, vkhod*, вход*,
+  получили, отриман*, اضافة, لحسابك, إلى حسابك, واریز, התקבל`);
 
 export const OUTFLOWS = createKeywordPattern(`
   debited, debit, dr, spent, paid, purchase*, charged, withdraw*, withdrew, sent, deducted, money out,
@@ -77,38 +92,61 @@ export const OUTFLOWS = createKeywordPattern(`
   abbuchung, abgebucht, belast*, lastschrift, bezahlt, abhebung, achat, paye, retrait, prelevement, debite*,
   compra*, cargo, retiro, pagaste, pagado, enviad*, enviaste, enviou, saque, addebit*, acquisto, prelievo, speso,
   afgeschreven, afschrijving, betaald, vyber, zakup*, wyplata, obciazenie, kop, kortkop, kjop, betalt, harcama*, pembelian,
-  ghi no, giam, покупка, списан*, снятие, شراء, خصم, سحب, 消费, 消費, 支出, 出金, 출금, ใช้จ่าย`);
+  ghi no, giam, покупка, списан*, снятие, شراء, خصم, سحب, 消费, 消費, 支出, 出金, 출금, ใช้จ่าย,
+  billed, cash out, w/d, outgoing, outward, transferiste, nakup, wydatek, vasarlas, isplata, kupovina, retragere, keluar,
+  su dung, umetuma, mexaric, pokupk*, spisan*, snyat*, snjat*, vydach*, vidach*, rashod, umenshen*, znyat*, kupivl*,
+  выдача, расход, уменьшен*, купівля, зняття, გადახდა, صادرة,
+  purchasing, transfer out, a dr, gezahlt, cargado, adeudo, retirada, un debito, utilizzo, platit, korttiosto,
+  odliv, zaduz*, potrosnja, koriscenje, cekim, gadaxda, ganagdeba, gnum, elq*, kwenda, nalichnye, spysan*, отправлен*, перевели,
+  заплатили, купили, выдано, Αγορά, من حسابك, برداشت, خرید, חויב, חייב, เงินออก, ถอน, 사용`);
 
-/** A payment without another sign of its direction is an outflow. */
+/** These mean an outflow unless the message has an inflow keyword, as in "card payment received". */
 export const PAYMENTS = createKeywordPattern(`
-  payment, transaction, txn, trx, charge, used, using, approved, authori*, pos, atm,
-  zahlung, kartenzahlung, umsatz, paiement, pago, consumo, pagamento, pix, betaling,
-  platba, platnosc, transakc*, plata, odeme*, islem*, transaksi, pembayaran, giao dich, thanh toan,
-  оплата, платеж, عملية, 交易, 支付, 利用, 支払, 승인, 결제, 일시불, ชำระ`);
+  card payment, bill payment, charge, fee, used, using, pos, autopay,
+  zahlung, kartenzahlung, paiement, pago, consumo, pagamento, betaling, platba, platnosc, plata, odeme*, odenis,
+  pembayaran, thanh toan, oplat*, platezh*, оплат*, платеж, 支付, 利用, 支払, 승인, 결제, 일시불, ชำระ,
+  placanje, placeno, malipo, plateg, platez, автоплатеж, плата`);
 
-/** So is a transfer, unless the message names the party that it is from. */
-export const TRANSFERS = createKeywordPattern('transfer*, uberweisung, virement, bonifico, przelew, перевод');
+/** These report a payment without its direction. */
+export const TRANSACTIONS = createKeywordPattern(`
+  payment, txn, trx, approved, authori*, pre-auth, umsatz, odobreno, transa*, tranz*, opera*, islem*, giao dich,
+  транзакци*, операци*, عملية, עסק, 交易`);
+
+export const TRANSFERS = createKeywordPattern(
+  'transfer*, pix, تحويل, uberweisung, virement, bonifico, przelew, perevod, perekaz, перевод, переказ, حوالة',
+);
+
+/** Every table whose keywords report that money moved. */
+export const MOVEMENTS = [INFLOWS, OUTFLOWS, PAYMENTS, TRANSACTIONS, TRANSFERS, REVERSALS];
+
+export const AMOUNT_LABELS = createKeywordPattern(`
+  amount, amt, sum, betrag, montant, importe, monto, valor, kwota, suma, summa, summu, iznos, so tien, gd, сумм*, сума, مبلغ`);
 
 /** An amount after one of these is not the payment's. */
 export const OTHER_AMOUNT_LABELS = createKeywordPattern(`
   balance, bal, avl, avail*, avbl, limit, lmt, outstanding, remaining, cost, saved, threshold,
   more than, greater than, larger than, higher than, at least, over, exceed*, above,
-  saldo, kontostand, verfugbar*, solde, disponi*, limite, zustatek, dostepne, bakiye*, baki, so du, sd, sdc,
-  баланс, доступно, остаток, залишок, رصيد, 余额, 餘額, 残高, 잔액, 누적, คงเหลือ`);
+  saldo, saldo po operacji, kontostand, verfugbar*, solde, disponi*, limite, zustatek, dostepne, bakiye*, baki, so du, sd, sdc,
+  баланс, доступно, остаток, залишок, رصيد, 余额, 餘額, 残高, 잔액, 누적, คงเหลือ,
+  avlb*, aval, balans*, dostup*, ostat*, ost, zalishok, zalyshok, доступн*, лимит, ост, rasp*, stanje, egyenleg, atlikums,
+  mnacord, nashti, ნაშთი, sold, disp,
+  krlim, qoldiq, likutis, beskikbare, осталось, مانده, موجودی, יתרה, เหลือ`);
 
 /** A second amount after one of these is not the payment's conversion. */
-export const FEE_LABELS = createKeywordPattern(
-  'fee*, commission*, markup, tax, vat, cashback, gebuhr*, entgelt, frais, comision, tarifa, iof, phi, комисси*, 手数料, 手续费',
-);
+export const FEE_LABELS = createKeywordPattern(`
+  fee*, commission*, markup, tax, vat, cashback, gebuhr*, entgelt, frais, comision, tarifa, iof, phi, комисси*, 手数料, 手续费,
+  komis*, коміс*, кешб*, кэшб*`);
 
 export const CARD_WORDS = createKeywordPattern(`
   card, visa, mastercard, amex, maestro, mir, karte, kreditkarte, debitkarte, carte, cb, tarjeta, cartao, carta, pas, kaart,
   kart*, kort*, cardul,
-  kartu kredit, kartu debit, карт*, بطاق, 卡, カード, 카드, บัตร`);
+  kartu kredit, kartu debit, карт*, بطاق, 卡, カード, 카드, บัตร,
+  cc, crd, debitcard, creditcard, barat*, ბარათ, כרטיס, کارت`);
 
 export const ACCOUNT_WORDS = createKeywordPattern(`
   account, acct, acc, a/c, ac, checking, chequing, savings, iban, konto, konta, girokonto, compte, cuenta, cta, conta, conto,
-  rekening, rek, ucet, uctu, rachun*, hesa*, akaun, tk, tai khoan, счет*, рахун*, حساب, 账户, 帳戶, 口座, 계좌, บัญชี`);
+  rekening, rek, ucet, uctu, rachun*, hesa*, akaun, tk, tai khoan, счет*, рахун*, حساب, 账户, 帳戶, 口座, 계좌, บัญชี,
+  schet*, rahun*, rakhun*, racun*, cont, บช`);
 
 /** They introduce the last digits of a number. */
 export const SUFFIX_WORDS = createKeywordPattern(`
@@ -119,14 +157,20 @@ export const TRAILING_SUFFIX_WORDS = createKeywordPattern('ile biten, nolu, vegu
 /** They introduce the other party in either direction. */
 export const MERCHANT_LABELS = createKeywordPattern(`
   merchant:, merchant name:, payee:, where:, location:, desc:, description:, info:, narration:, credit:, pos.,
-  handler:, comercio:, estabelecimento:, misto:, miejsce:, 利用先:, 利用店:, 店舗:, 加盟店:, 商户:, 가맹점:`);
+  handler:, comercio:, estabelecimento:, misto:, miejsce:, 利用先:, 利用店:, 店舗:, 加盟店:, 商户:, 가맹점:,
+  comerciant:, trgovac:, mesto:, место:, التاجر:`);
 
-/** The first table that yields a name wins. */
-export const PAYEE_PREPOSITIONS = [
+/** They introduce the party that receives the money. Of several tables, the first that yields a name wins. */
+export const RECIPIENT_PREPOSITIONS = [
   'at, @, bei, chez, presso, bij, hos, v obchode, tai, ที่, لدى, 在',
-  'to, towards, you paid, an, vers, para, aan, voor, naar, ke, kepada, en, em, w, di, в',
-  'with, on, for, from, by, a, na, no, su, la, pa, من, في',
+  'to, towards, you paid, transaction with, vers, para, aan, naar, kepada, إلى',
 ].map(createKeywordPattern);
+
+export const PAYEE_PREPOSITIONS = [
+  ...RECIPIENT_PREPOSITIONS,
+  createKeywordPattern('an, voor, ke, en, em, w, di, в'),
+  createKeywordPattern('with, on, for, from, by, a, na, no, su, la, pa, من, في'),
+];
 
 export const SENDER_PREPOSITIONS = createKeywordPattern('from, von, van, od, fran, fra, dari, от, من');
 
@@ -138,11 +182,12 @@ export const PAYER_PREPOSITIONS = [
 /** They end a name even in a message that is written in capitals. */
 export const NAME_TERMINATORS = createKeywordPattern(`
   your, you, was, has, is, via, using, with, ref, refno, reference, upi, date, avl, avail*, avbl, bal, new balance is,
-  current bal*, saldo, баланс, доступно, остаток, بالبطاق, بتاريخ, 消费, 消費`);
+  current bal*, saldo, баланс, доступно, остаток, بالبطاق, بتاريخ, 消费, 消費,
+  trxid, txnid, rrn, mcc, balans, dostupno, ostatok, data, so tien`);
 
 /** A title or field with one of these names the sender or the kind of message, and not a merchant. */
 export const GENERIC_WORDS = createKeywordPattern(
-  'bank*, banco, banque, banca, alert*, notification, notice, wallet, pay, message*, fee, thank*, call, auth, auto, sms',
+  'atm, bank*, banco, banque, banca, alert*, notification, notice, wallet, pay, message*, fee, thank*, call, auth, auto, sms',
 );
 
 /** Words for currencies that `findCurrencyCodes` does not know. The most common currency of a word is first. */
@@ -150,7 +195,24 @@ export const CURRENCY_CODES_BY_WORD = new Map([
   ['dollars', ['USD', 'AUD', 'CAD', 'NZD', 'SGD']],
   ['dhs', ['AED', 'MAD']],
   ['n', ['NGN']],
-  ['p', ['PHP', 'BWP']],
+  ['p', ['PHP', 'BWP', 'RUB']],
+  ['r', ['ZAR', 'RUB']],
+  ['rur', ['RUB']],
+  ['byr', ['BYR']],
+  ['тенге', ['KZT']],
+  ['lari', ['GEL']],
+  ['ლარი', ['GEL']],
+  ['baht', ['THB']],
+  ['บ', ['THB']],
+  ['tshs', ['TZS']],
+  ['т', ['KZT']],
+  ['тг', ['KZT']],
+  ['сум', ['UZS']],
+  ['sr', ['SAR']],
+  ['tsh', ['TZS']],
+  ['bt', ['THB']],
+  ['won', ['KRW']],
+  ['جم', ['EGP']],
   ['р', ['RUB', 'BYN']],
   ['درهم', ['AED', 'MAD']],
   ['ريال', ['SAR', 'QAR', 'OMR']],

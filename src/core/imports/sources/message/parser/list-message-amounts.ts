@@ -1,6 +1,7 @@
 import type { Amount } from '../../../../money/amount';
 import { findCurrencyCodes } from '../../../../money/find-currency-codes';
 import { parseNumberText } from '../../../../money/parse-number-text';
+import type { Direction } from './find-direction';
 import { hasKeyword, listRanges, type TextRange } from './keyword-pattern';
 import { ACCOUNT_WORDS, CURRENCY_CODES_BY_WORD } from './keywords';
 
@@ -9,17 +10,19 @@ export interface MessageAmount extends TextRange {
   magnitude: Amount;
   /** Null when the number has separators but no currency marker. */
   currencyCode: string | null;
-  sign: 1 | -1 | null;
+  signDirection: Direction | null;
 }
 
-const NUMBER_PATTERN = /\d{1,3}(?: \d{3}(?!\d))+(?:[.,]\d+)?|\d+(?:[.,']\d+)*/g;
+const NUMBER_PATTERN = /(?<![\d*])\d{1,3}(?: \d{3}(?!\d))+(?:[.,]\d+)?|(?<= )\.\d\d(?!\d)|\d+(?:[.,']\d+)*/g;
+/** Tests a number with the next character, to find references such as "004417" and "GE09BG1234567890". */
+const REFERENCE_PATTERN = /^(?:0\d\d|\d{9}|\d+[_*])/;
 const LEADING_MARKER_PATTERN =
-  /[+-]?((?<![A-Za-z])[A-Z]{0,3}\p{Sc}|\p{Sc}|(?<![A-Za-z])(?:S\/|[A-Za-z]{1,3}))\.?:? ?[+-]?$/u;
-const TRAILING_MARKER_PATTERN = /^(?:[.,/]-)? ?(\p{Sc}|[円元원]|บาท|\p{L}{1,7}(?!\p{L}))/u;
+  /[+-]?((?<![A-Za-z])[A-Z]{0,3}\p{Sc}|\p{Sc}|(?<![A-Za-z])(?:S\/|[A-Za-z]{1,4}))\.?:? ?[+-]?$/u;
+const TRAILING_MARKER_PATTERN = /^(?:[.,/]-|,(?= [A-Z]{3},))? ?(\p{Sc}|[円元원]|บาท|\p{L}{1,7}(?!\p{L}))/u;
 const SIGN_PATTERN = /(?<![\p{L}\d])[+-](?=\S)|(?<=\p{Sc})[+-]/u;
-const SIGNS = new Map<string | undefined, 1 | -1>([
-  ['+', 1],
-  ['-', -1],
+const DIRECTIONS_BY_SIGN = new Map<string | undefined, Direction>([
+  ['+', 'inflow'],
+  ['-', 'outflow'],
 ]);
 const MAX_MARKER_LENGTH = 12;
 const MAX_NUMBER_COUNT = 50;
@@ -37,18 +40,18 @@ export function listMessageAmounts(text: string, budgetCurrencyCode: string): Me
         ? null
         : findMarker(after, TRAILING_MARKER_PATTERN, budgetCurrencyCode);
     const currencyCode = (leading ?? trailing)?.currencyCode ?? null;
-    const isAmount = currencyCode !== null || /[.,]\d{1,3}$/.test(numberText);
+    const isReference = REFERENCE_PATTERN.test(text.slice(startIndex, endIndex + 1));
+    const isAmount = !isReference && (currencyCode !== null || /[.,]\d{1,3}$/.test(numberText));
     const magnitude = isAmount ? parseMagnitude(numberText, currencyCode ?? budgetCurrencyCode) : null;
     if (magnitude !== null) {
       const prefixLength = leading?.length ?? Number(/[+-]$/.test(before));
       const signText = SIGN_PATTERN.exec(text.slice(Math.max(0, startIndex - prefixLength - 1), startIndex + 1))?.[0];
-      const sign = SIGNS.get(signText) ?? null;
       amounts.push({
         startIndex: startIndex - prefixLength,
         endIndex: endIndex + (trailing?.length ?? 0),
         magnitude,
         currencyCode,
-        sign,
+        signDirection: DIRECTIONS_BY_SIGN.get(signText) ?? null,
       });
     }
   }

@@ -11,11 +11,11 @@ export interface NumberSuffix extends TextRange {
 
 /** A whole or partly masked number that ends in three or more digits and has no decimals. */
 const NUMBER_PATTERN =
-  /(?<!\d[.,]?)(?:(?:[\dx*•]{4,6}[ -]){2,4}|[\dx*•]{0,30}?(?:[x*•·]{1,12}[ -]?|\.{2,4})|)\d{3,30}(?![.,]?\d)/g;
+  /(?<!\d[.,]?)(?:(?:[\dx*•]{4,6}[ -]){2,4}|[\dx*•]{0,30}?(?:[x*•·]{1,12}[ -]?|\.{2,4})|)\d{3,30}(?![.,]?\d|#)/g;
 const MASK_PATTERN = /[x*•·]|\.\./;
 
 /** What can stand between a word such as "card" and its number. */
-const SHORT_GAP_PATTERN = /^[\s:(#.-]*(?:(?:no|nr|num|number|so)[\s:.]*|[a-z]{1,2})?$/;
+const SHORT_GAP_PATTERN = /^[\s:(#.,-]*(?:(?:no|nr|num|number|so)[\s:.]*|[a-z]{1,2})?$/;
 
 /** The Vietnamese word for card, which would match the English article anywhere else. */
 const VIETNAMESE_CARD_PATTERN = /(?<![a-z])the(?= [\dx*])/g;

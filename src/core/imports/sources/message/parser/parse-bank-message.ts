@@ -1,10 +1,12 @@
+import type { CalendarDate } from '../../../../dates/calendar-date';
 import type { Amount } from '../../../../money/amount';
 import { normalizeDigits } from '../../../../money/normalize-digits';
 import { choosePaymentAmount } from './choose-payment-amount';
+import { findDirection, type Direction } from './find-direction';
 import { findFooterIndex } from './find-footer-index';
-import { findNamedMerchant, findUnlabelledMerchant, namesOnlySender } from './find-merchant';
-import { findSign } from './find-sign';
-import { blankRanges, foldCharacters, hasKeyword, listRanges } from './keyword-pattern';
+import { findNamedMerchant, findPartyDirection, findUnlabelledMerchant } from './find-merchant';
+import { DATE_PATTERN, findMessageDate, TIME_PATTERN } from './find-message-date';
+import { blankMatches, blankRanges, foldCharacters, hasKeyword } from './keyword-pattern';
 import * as keywords from './keywords';
 import { listMessageAmounts, type MessageAmount } from './list-message-amounts';
 import { listNumberSuffixes, type NumberSuffix } from './list-number-suffixes';
@@ -18,71 +20,73 @@ export interface BankMessage {
   text: string;
 }
 
+/** A field is null when the message does not give it, or leaves it in doubt. */
 export interface ParsedBankMessage {
-  /** Negative for an outflow. */
   amount: Amount;
+  magnitude: Amount | null;
+  direction: Direction | null;
+  date: CalendarDate | null;
   currencyCode: string;
   cardSuffix: string | null;
   accountSuffix: string | null;
   merchant: string | null;
 }
 
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
-const DATE_OR_TIME_PATTERN = new RegExp(
-  [
-    '(?<![\\d.,])(?:\\d{4}|\\d\\d?)([-/.])\\d\\d?\\1(?:\\d{4}|\\d\\d?)(?!\\d)',
-    '(?<![\\d.,])\\d\\d?[/:]\\d\\d?(?::\\d\\d)?(?![.,]?\\d)(?: ?[ap]m\\b)?',
-    `(?<![\\d.,])\\d\\d?[- ]?${MONTH}(?![a-z])(?:-?\\d{2,4}| \\d{4})?`,
-    `\\b${MONTH} \\d\\d?(?![.,]?\\d)(?:, \\d{4})?`,
-  ].join('|'),
-  'g',
-);
+interface ParseOptions {
+  /** The budget's currency. */
+  currencyCode: string;
+  receivedDate?: CalendarDate;
+}
 
 /**
  * Reads the payment in a bank's text message or notification. Returns null for one-time codes, declines, notices and
- * any text above `MAX_MESSAGE_LENGTH`. `currencyCode` is the budget's.
+ * any text above `MAX_MESSAGE_LENGTH`.
  */
 export function parseBankMessage(
   { title, text }: BankMessage,
-  { currencyCode }: { currencyCode: string },
+  { currencyCode, receivedDate }: ParseOptions,
 ): ParsedBankMessage | null {
   if (text.length + (title?.length ?? 0) > MAX_MESSAGE_LENGTH) {
     return null;
   }
   const titleText = normalizeText(title ?? '');
-  const { report, amounts, suffixes } = extractNumbers(`${titleText}\n${normalizeText(text)}`, currencyCode);
-  const foldedReport = blankRanges(
-    foldCharacters(report),
-    listRanges(foldCharacters(report), keywords.NEUTRAL_PHRASES),
-  );
+  const message = `${titleText}\n${normalizeText(text)}`;
+  const { report, amounts, suffixes } = extractNumbers(message, currencyCode);
+  const foldedReport = blankMatches(foldCharacters(report), ...keywords.NEUTRAL_PHRASES);
   const amount = choosePaymentAmount(foldedReport, amounts, currencyCode);
-  if (amount === undefined || hasKeyword(foldedReport, keywords.ONE_TIME_CODES, keywords.DECLINES)) {
+  if (amount === null || hasKeyword(foldedReport, keywords.ONE_TIME_CODES, keywords.DECLINES)) {
     return null;
   }
 
   // A merchant's name can contain any keyword.
-  const payee = findNamedMerchant(report, false);
+  const payee = findNamedMerchant(report, 'outflow');
   const reportWithoutPayee = blankRanges(foldedReport, payee === null ? [] : [payee]);
-  const getSuffix = (kind: NumberSuffix['kind']): string | null =>
-    suffixes.find((suffix) => suffix.kind === kind)?.digits ?? null;
-  const startsWithAmount = !/\p{L}/u.test(report.slice(titleText.length, amount.startIndex));
-  const isCardReceipt =
-    report[amount.startIndex - 1] === '\n' &&
-    amount.endIndex === report.length &&
-    hasKeyword(reportWithoutPayee, keywords.CARD_WORDS);
-  const isPurchaseLayout = getSuffix('card') !== null || isCardReceipt || (startsWithAmount && payee !== null);
-  const sign = findSign(reportWithoutPayee, amount, namesOnlySender(report, payee)) ?? (isPurchaseLayout ? -1 : null);
-  if (sign === null || isNotice(reportWithoutPayee) || (amount.currencyCode === null && suffixes.length === 0)) {
+  const direction = findDirection(reportWithoutPayee, {
+    signDirection: amount.signDirection,
+    partyDirection: findPartyDirection(report),
+    isAmountAlone:
+      amounts.length === 1 && (amount.startIndex === titleText.length + 1 || amount.endIndex === report.length),
+  });
+  const evidence = [
+    amount.currencyCode !== null,
+    suffixes.length > 0 || amounts.length > 1,
+    direction !== null || hasKeyword(reportWithoutPayee, ...keywords.MOVEMENTS, keywords.CARD_WORDS),
+  ];
+  if (evidence.filter(Boolean).length < 2 || isNotice(reportWithoutPayee)) {
     return null;
   }
 
-  const merchant =
-    (sign === 1 ? findNamedMerchant(report, true) : payee) ?? findUnlabelledMerchant(report, titleText.length, amount);
+  const merchant = findNamedMerchant(report, direction) ?? findUnlabelledMerchant(report, titleText.length, amount);
+  const findSuffix = (kind: NumberSuffix['kind']): string | null =>
+    suffixes.find((suffix) => suffix.kind === kind)?.digits ?? null;
   return {
-    amount: sign * amount.magnitude,
+    amount: direction === 'inflow' ? amount.magnitude : -amount.magnitude,
+    magnitude: amount.isCertain ? amount.magnitude : null,
+    direction,
+    date: receivedDate ? findMessageDate(foldCharacters(message.slice(0, report.length)), receivedDate) : null,
     currencyCode: amount.currencyCode ?? currencyCode,
-    cardSuffix: getSuffix('card'),
-    accountSuffix: getSuffix('account'),
+    cardSuffix: findSuffix('card'),
+    accountSuffix: findSuffix('account'),
     merchant: merchant && maskCardNumbers(report.slice(merchant.startIndex, merchant.endIndex)),
   };
 }
@@ -90,7 +94,8 @@ export function parseBankMessage(
 function normalizeText(text: string): string {
   return normalizeDigits(text.normalize('NFKC'))
     .replace(/\p{Cf}/gu, '')
-    .replace(/[\p{Pd}\u2212]/gu, '-')
+    .replace(/[\u2212➖] ?|(?<=: ?)- |\p{Pd}/gu, '-')
+    .replace(/[+➕] ?/gu, '+')
     .replace(/[‘’]/g, "'")
     .replace(/[^\S\n]+/g, ' ')
     .trim();
@@ -101,7 +106,7 @@ function extractNumbers(
   message: string,
   currencyCode: string,
 ): { report: string; amounts: MessageAmount[]; suffixes: NumberSuffix[] } {
-  const text = blankRanges(message, listRanges(foldCharacters(message), DATE_OR_TIME_PATTERN));
+  const text = blankMatches(message, DATE_PATTERN, TIME_PATTERN);
   const foldedText = foldCharacters(text);
   const numbers = listNumberSuffixes(foldedText);
   const amounts = listMessageAmounts(
