@@ -22,7 +22,7 @@ export function closeAccount(change: Change, accountId: string, transfer?: Balan
   if (account.leafBalance !== 0) {
     transferBalance(change, account, transfer);
   }
-  change.updateRow('accounts', accountId, { closed: 1 });
+  change.writeRows('accounts', [{ id: accountId, closed: 1 }], { isIdempotent: true });
 }
 
 export function reopenAccount(change: Change, accountId: string): void {

@@ -18,6 +18,7 @@ export function coverDeficit(
 
   const deficit = Math.max(0, -getBalance(cover.targetCategoryId));
   const amount = Math.min(deficit, Math.max(0, getBalance(cover.sourceCategoryId)));
-  moveMoney(change, { ...cover, amount, targetName: cover.targetCategoryId === null ? 'Overbudgeted' : undefined });
+  const targetName = cover.targetCategoryId === null ? 'Overbudgeted' : undefined;
+  moveMoney(change, { ...cover, amount, targetName, isCover: true });
   return deficit - amount;
 }

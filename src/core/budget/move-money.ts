@@ -1,5 +1,4 @@
 import type { Change } from '../changes/change';
-import { getMonthInputs } from '../changes/month-inputs';
 import type { Database } from '../database/database';
 import { formatDate } from '../dates/format-date';
 import type { Month } from '../dates/month';
@@ -9,9 +8,8 @@ import { formatMoney } from '../money/format-money';
 import { getDisplayPreferences } from '../preferences/get-display-preferences';
 import { getNote, setNote } from '../preferences/notes';
 import { getMonthNoteId } from './budget-notes';
-import { getBudgetTable, getBudgetType } from './budget-type';
 import { getCategory } from './list-category-groups';
-import { writeBudgetRows } from './write-budget-rows';
+import { adjustAmount } from './write-budget-rows';
 
 /** A null category id stands for To Budget. */
 export interface MoneyMove {
@@ -21,6 +19,8 @@ export interface MoneyMove {
   amount: Amount;
   /** Replaces the target's name in the month note. */
   targetName?: string;
+  /** The move covers the target's deficit, so it applies once when two devices cover the same deficit. */
+  isCover?: boolean;
 }
 
 /**
@@ -29,7 +29,7 @@ export interface MoneyMove {
  */
 export function moveMoney(
   change: Change,
-  { month, sourceCategoryId, targetCategoryId, amount, targetName }: MoneyMove,
+  { month, sourceCategoryId, targetCategoryId, amount, targetName, isCover }: MoneyMove,
 ): void {
   if (amount < 0) {
     throw new AppError('invalidAmount', `amount must not be negative, received ${amount}`);
@@ -39,17 +39,16 @@ export function moveMoney(
   }
   const { database } = change;
   const route = `${getCategoryName(database, sourceCategoryId)} → ${targetName ?? getCategoryName(database, targetCategoryId)}`;
-  const { budgeted } = getMonthInputs(database, getBudgetTable(getBudgetType(database)), month);
-  const adjustments = [
-    { categoryId: sourceCategoryId, difference: -amount },
-    { categoryId: targetCategoryId, difference: amount },
-  ];
-  writeBudgetRows(
-    change,
-    adjustments.flatMap(({ categoryId, difference }) =>
-      categoryId === null ? [] : [{ month, categoryId, amount: (budgeted[categoryId] ?? 0) + difference }],
-    ),
-  );
+  if (sourceCategoryId !== null) {
+    adjustAmount(
+      change,
+      { month, categoryId: sourceCategoryId, difference: -amount },
+      { isIdempotent: isCover && targetCategoryId === null },
+    );
+  }
+  if (targetCategoryId !== null) {
+    adjustAmount(change, { month, categoryId: targetCategoryId, difference: amount }, { isIdempotent: isCover });
+  }
   const day = formatDate(change.today, 'MMMM dd');
   appendMonthNote(change, month, `- Reassigned ${formatNoteAmount(database, amount)} from ${route} on ${day}`);
 }

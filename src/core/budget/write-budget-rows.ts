@@ -1,8 +1,9 @@
-import type { Change } from '../changes/change';
+import type { Change, MergeOptions } from '../changes/change';
+import { getMonthInputs } from '../changes/month-inputs';
 import { toFlag } from '../database/synced-tables';
 import { toStoredMonth, type Month } from '../dates/month';
 import { assertValidAmount, type Amount } from '../money/amount';
-import { getBudgetTable, getBudgetType } from './budget-type';
+import { getBudgetTable, getBudgetType, type BudgetType } from './budget-type';
 
 /** Fields that are absent keep their value. */
 export interface BudgetRowUpdate {
@@ -13,9 +14,13 @@ export interface BudgetRowUpdate {
   goal?: { amount: Amount | null; isLongTerm: boolean };
 }
 
-/** Writes to the table of the current budget type. Each month and category may occur once in `updates`. */
-export function writeBudgetRows(change: Change, updates: readonly BudgetRowUpdate[]): void {
-  const table = getBudgetTable(getBudgetType(change.database));
+/** Writes to the table of `budgetType`. Each month and category may occur once in `updates`. */
+export function writeBudgetRows(
+  change: Change,
+  updates: readonly BudgetRowUpdate[],
+  { budgetType = getBudgetType(change.database), ...mergeOptions }: { budgetType?: BudgetType } & MergeOptions = {},
+): void {
+  const table = getBudgetTable(budgetType);
   const rows = updates.map(({ month, categoryId, amount, hasCarryover, goal }) => {
     assertValidAmount(amount ?? 0);
     const storedMonth = toStoredMonth(month);
@@ -33,9 +38,20 @@ export function writeBudgetRows(change: Change, updates: readonly BudgetRowUpdat
       ...(goal !== undefined && { goal: goal.amount, long_goal: goal.isLongTerm ? toFlag(true) : null }),
     };
   });
-  change.writeRows(table, rows);
+  change.writeRows(table, rows, mergeOptions);
 }
 
 export function assignAmount(change: Change, assignment: { month: Month; categoryId: string; amount: Amount }): void {
   writeBudgetRows(change, [assignment]);
+}
+
+/** Adds `difference` to the budgeted amount. Unlike an assignment, it combines with another device's concurrent edit. */
+export function adjustAmount(
+  change: Change,
+  { month, categoryId, difference }: { month: Month; categoryId: string; difference: Amount },
+  mergeOptions?: MergeOptions,
+): void {
+  const { budgeted } = getMonthInputs(change.database, getBudgetTable(getBudgetType(change.database)), month);
+  const amount = (budgeted[categoryId] ?? 0) + difference;
+  writeBudgetRows(change, [{ month, categoryId, amount }], { ...mergeOptions, isRelative: true });
 }

@@ -14,8 +14,16 @@ import { validateRowChanges } from './validate-row-changes';
 /** Columns that are absent or undefined are not written. */
 export type RowValues<Table extends SyncedTableName> = Partial<SyncedTables[Table]>;
 
+/** How a write merges with another device's write to the same row. By default the later value of a cell applies. */
+export interface MergeOptions {
+  /** The write adds to the row's `amount`, so the difference is added to the other device's amount. */
+  isRelative?: boolean;
+  /** A device that has written the same values has made the same change, so this whole change is discarded. */
+  isIdempotent?: boolean;
+}
+
 /** One write to one row. A change can write the same row several times. */
-export interface RowChange {
+export interface RowChange extends MergeOptions {
   table: SyncedTableName;
   rowId: string;
   isInsert: boolean;
@@ -64,14 +72,18 @@ export class Change {
   }
 
   /** Creates or updates rows with distinct ids in one batch. Only cells whose value differs become messages. */
-  writeRows<Table extends SyncedTableName>(table: Table, rows: readonly (RowValues<Table> & { id: string })[]): void {
+  writeRows<Table extends SyncedTableName>(
+    table: Table,
+    rows: readonly (RowValues<Table> & { id: string })[],
+    mergeOptions?: MergeOptions,
+  ): void {
     const columns = [...new Set(['id', ...rows.flatMap((row) => Object.keys(row))])];
     const storedRows = this.database.selectRows<StoredRow>(
       `SELECT ${columns.join()} FROM ${table} WHERE id IN (${VALUE_LIST_SQL})`,
       [JSON.stringify(rows.map((row) => row.id))],
     );
     const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
-    const rowChanges = rows.map((row) => diffRow(table, storedRowsById.get(row.id), row));
+    const rowChanges = rows.map((row) => Object.assign(diffRow(table, storedRowsById.get(row.id), row), mergeOptions));
     this.applyRowChanges(rowChanges.filter((rowChange) => rowChange.cells.length > 0));
   }
 
