@@ -40,6 +40,8 @@ export class Change {
   readonly rowChanges: RowChange[] = [];
   /** The timestamps of the messages that this change has logged. */
   readonly timestamps: Timestamp[] = [];
+  /** Each is called inside the change's SQLite transaction with its id in client_history, unless it wrote no synced row. */
+  readonly historyListeners: ((chunkId: number) => void)[] = [];
   private readonly budget: Budget;
 
   constructor(budget: Budget) {
