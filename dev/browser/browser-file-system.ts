@@ -9,11 +9,6 @@ async function readFile(path: string): Promise<Uint8Array> {
   return (await get<Uint8Array>(path)) ?? new Uint8Array();
 }
 
-async function moveFile(path: string, newPath: string): Promise<void> {
-  await set(newPath, await readFile(path));
-  await del(path);
-}
-
 /** Each file is one IndexedDB value, keyed by its path. */
 export const browserFileSystem: FileSystem = {
   hasFile: async (path) => (await keys<string>()).includes(path),
@@ -25,14 +20,16 @@ export const browserFileSystem: FileSystem = {
         .map(async (name) => ({ name, byteCount: (await readFile(`${directory}/${name}`)).length })),
     );
   },
+  async listDirectories(directory) {
+    const paths = (await listFilePaths(directory)).map((path) => path.slice(directory.length + 1));
+    return [...new Set(paths.filter((path) => path.includes('/')).map((path) => path.slice(0, path.indexOf('/'))))];
+  },
   readFile,
   writeFile: (path, bytes) => set(path, bytes),
-  moveFile,
+  async moveFile(path, newPath) {
+    await set(newPath, await readFile(path));
+    await del(path);
+  },
   deleteFile: (path) => del(path),
   deleteDirectory: async (path) => delMany(await listFilePaths(path)),
-  async moveDirectory(path, newPath) {
-    for (const filePath of await listFilePaths(path)) {
-      await moveFile(filePath, newPath + filePath.slice(path.length));
-    }
-  },
 };

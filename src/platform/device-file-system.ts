@@ -6,20 +6,32 @@ export function toNativePath(path: string): string {
   return decodeURIComponent(Paths.join(Paths.document, path).replace('file://', ''));
 }
 
+function listEntries(path: string): (Directory | File)[] {
+  const directory = new Directory(Paths.document, path);
+  return directory.exists ? directory.list() : [];
+}
+
 export const deviceFileSystem: FileSystem = {
   hasFile: async (path) => new File(Paths.document, path).exists,
-  async listFiles(path) {
-    const directory = new Directory(Paths.document, path);
-    const entries = directory.exists ? directory.list() : [];
-    return entries.filter((entry) => entry instanceof File).map(({ name, size }) => ({ name, byteCount: size }));
-  },
+  listFiles: async (path) =>
+    listEntries(path)
+      .filter((entry) => entry instanceof File)
+      .map(({ name, size }) => ({ name, byteCount: size })),
+  listDirectories: async (path) =>
+    listEntries(path)
+      .filter((entry) => entry instanceof Directory)
+      .map(({ name }) => name),
   readFile: (path) => new File(Paths.document, path).bytes(),
   async writeFile(path, bytes) {
     const file = new File(Paths.document, path);
     file.create({ intermediates: true, overwrite: true });
     await file.write(bytes);
   },
-  moveFile: (path, newPath) => new File(Paths.document, path).move(new File(Paths.document, newPath)),
+  async moveFile(path, newPath) {
+    const newFile = new File(Paths.document, newPath);
+    newFile.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(Paths.document, path).move(newFile);
+  },
   async deleteFile(path) {
     new File(Paths.document, path).delete();
   },
@@ -29,5 +41,4 @@ export const deviceFileSystem: FileSystem = {
       directory.delete();
     }
   },
-  moveDirectory: (path, newPath) => new Directory(Paths.document, path).move(new Directory(Paths.document, newPath)),
 };

@@ -57,6 +57,14 @@ describe('Backups', () => {
     expect(runtime.settings.getValue(BACKUP_KEEP_COUNT)).toBe(3);
   });
 
+  it('deletes a backup', async () => {
+    await openBackups();
+
+    await selectBackupAction('Delete');
+
+    expect(await screen.findByText('No backups yet')).toBeOnTheScreen();
+  });
+
   it('shares a backup', async () => {
     const { sharedPaths } = await openBackups();
 

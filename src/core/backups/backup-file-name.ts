@@ -3,10 +3,17 @@ const MAX_BUDGET_NAME_LENGTH = 60;
 
 const TIME_PATTERN = /_(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d)-(\d{3})Z\.zip$/;
 
+const PREVIOUS_COPY_SEPARATOR = '_previous_';
+
 /** Such as `Household_2027-01-15T09-41-00-000Z.zip`. The time is in UTC. */
-export function formatBackupFileName(budgetName: string, createdAt: number): string {
+export function formatBackupFileName(budgetName: string, createdAt: number, { isPreviousCopy = false } = {}): string {
   const words = budgetName.slice(0, MAX_BUDGET_NAME_LENGTH).match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Budget'];
-  return `${words.join('-')}_${new Date(createdAt).toISOString().replace(/[:.]/g, '-')}.zip`;
+  const separator = isPreviousCopy ? PREVIOUS_COPY_SEPARATOR : '_';
+  return `${words.join('-')}${separator}${new Date(createdAt).toISOString().replace(/[:.]/g, '-')}.zip`;
+}
+
+export function isPreviousCopyFileName(fileName: string): boolean {
+  return fileName.includes(PREVIOUS_COPY_SEPARATOR);
 }
 
 /** Returns null unless `fileName` is in the format of `formatBackupFileName`. */

@@ -1,6 +1,11 @@
 import type { FileSystem } from '../database/file-system';
 import { DATABASE_FILE_NAME } from '../sync/open-budget-directory';
-import { formatBackupFileName, getProtectedFileName, parseBackupTime } from './backup-file-name';
+import {
+  formatBackupFileName,
+  getProtectedFileName,
+  isPreviousCopyFileName,
+  parseBackupTime,
+} from './backup-file-name';
 import { BUDGET_FILE_NAMES, exportBudgetZip, type ExportServices } from './export-budget-zip';
 import { withTemporaryDirectory } from './with-temporary-directory';
 
@@ -10,6 +15,8 @@ export interface Backup {
   path: string;
   createdAt: number;
   byteCount: number;
+  /** The budget as it was before a recovery. It is outside the schedule, and stays until the user deletes it. */
+  isPreviousCopy: boolean;
 }
 
 /** What a backup needs to know about a budget. It holds no connection, so the budget may close meanwhile. */
@@ -36,7 +43,8 @@ export async function listBackups(fileSystem: FileSystem, budgetDirectory: strin
   const directory = getBackupsDirectory(budgetDirectory);
   const backups = (await fileSystem.listFiles(directory)).flatMap(({ name, byteCount }) => {
     const createdAt = parseBackupTime(name);
-    return createdAt === null ? [] : [{ fileName: name, path: `${directory}/${name}`, createdAt, byteCount }];
+    const file = { fileName: name, path: `${directory}/${name}`, byteCount };
+    return createdAt === null ? [] : [{ ...file, createdAt, isPreviousCopy: isPreviousCopyFileName(name) }];
   });
   return backups.sort((first, second) => second.createdAt - first.createdAt);
 }
@@ -51,23 +59,65 @@ export function sortByAge<File extends Pick<Backup, 'createdAt'>>(files: File[],
 }
 
 export function isBackupDue(backups: Backup[], intervalHours: number, currentTime: number): boolean {
-  return intervalHours > 0 && backups.every((backup) => getAgeMs(backup, currentTime) >= intervalHours * MS_PER_HOUR);
+  const isRecent = (backup: Backup): boolean => getAgeMs(backup, currentTime) < intervalHours * MS_PER_HOUR;
+  return intervalHours > 0 && !omitPreviousCopies(backups).some(isRecent);
+}
+
+function omitPreviousCopies(backups: Backup[]): Backup[] {
+  return backups.filter(({ isPreviousCopy }) => !isPreviousCopy);
 }
 
 /** Adds a backup, and only then deletes those beyond `keepCount`. */
 export async function createBackup(services: ExportServices, source: BackupSource, keepCount: number): Promise<void> {
   const { fileSystem, clock } = services;
-  const { directory, budgetName, keyId } = source;
   const createdAt = clock.getCurrentTime();
-  const backupPath = `${getBackupsDirectory(directory)}/${formatBackupFileName(budgetName, createdAt)}`;
-  await withTemporaryDirectory(fileSystem, getTemporaryDirectory(directory), async (temporaryDirectory) => {
-    const databasePath = `${directory}/${DATABASE_FILE_NAME}`;
-    const zipPath = await exportBudgetZip(services, { databasePath, budgetName, keyId, temporaryDirectory });
-    // The move is atomic, so an interrupted backup is never listed.
-    await fileSystem.moveFile(zipPath, backupPath);
-  });
-  for (const { path } of sortByAge(await listBackups(fileSystem, directory), createdAt).slice(keepCount)) {
+  await writeBackup(services, source, source.directory, formatBackupFileName(source.budgetName, createdAt));
+  const backups = omitPreviousCopies(await listBackups(fileSystem, source.directory));
+  for (const { path } of sortByAge(backups, createdAt).slice(keepCount)) {
     await fileSystem.deleteFile(path);
+  }
+}
+
+/** Adds the replaced copy `source`, dated `modifiedAt`, to the backups of the budget in `directory`. */
+export function createPreviousCopy(
+  services: ExportServices,
+  source: BackupSource,
+  { directory, modifiedAt }: { directory: string; modifiedAt: number },
+): Promise<void> {
+  const fileName = formatBackupFileName(source.budgetName, modifiedAt, { isPreviousCopy: true });
+  return writeBackup(services, source, directory, fileName);
+}
+
+function writeBackup(
+  services: ExportServices,
+  { directory, budgetName, keyId }: BackupSource,
+  targetDirectory: string,
+  fileName: string,
+): Promise<void> {
+  const { fileSystem } = services;
+  return withTemporaryDirectory(fileSystem, getTemporaryDirectory(directory), async (temporaryDirectory) => {
+    const databasePath = `${directory}/${DATABASE_FILE_NAME}`;
+    const path = await exportBudgetZip(services, { databasePath, budgetName, keyId, temporaryDirectory });
+    await moveToBackups(fileSystem, { path, fileName }, targetDirectory);
+  });
+}
+
+/** Moves the backups of the budget in `oldDirectory` to the budget in `directory`. */
+export async function moveBackups(fileSystem: FileSystem, oldDirectory: string, directory: string): Promise<void> {
+  for (const backup of await listBackups(fileSystem, oldDirectory)) {
+    await moveToBackups(fileSystem, backup, directory);
+  }
+}
+
+/** The move is atomic, so an interrupted backup is never listed, and a file of the same name is complete. */
+async function moveToBackups(
+  fileSystem: FileSystem,
+  { path, fileName }: Pick<Backup, 'path' | 'fileName'>,
+  budgetDirectory: string,
+): Promise<void> {
+  const backupPath = `${getBackupsDirectory(budgetDirectory)}/${fileName}`;
+  if (!(await fileSystem.hasFile(backupPath))) {
+    await fileSystem.moveFile(path, backupPath);
   }
 }
 

@@ -8,14 +8,14 @@ export interface FileSystem {
   hasFile(path: string): Promise<boolean>;
   /** The files directly in `directory`. Empty when it does not exist. */
   listFiles(directory: string): Promise<FileEntry[]>;
+  /** The names of the directories directly in `directory`. Empty when it does not exist. */
+  listDirectories(directory: string): Promise<string[]>;
   readFile(path: string): Promise<Uint8Array>;
   /** Creates missing parent directories. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
-  /** `newPath` must not exist, and its parent directory must. */
+  /** `newPath` must not exist. Creates missing parent directories. */
   moveFile(path: string, newPath: string): Promise<void>;
   deleteFile(path: string): Promise<void>;
   /** Does nothing when the directory does not exist. */
   deleteDirectory(path: string): Promise<void>;
-  /** `newPath` must not exist, and its parent directory must. */
-  moveDirectory(path: string, newPath: string): Promise<void>;
 }

@@ -43,6 +43,10 @@ export async function shareProtectedBackup(
   await services.fileExchange.shareZip(zipPath);
 }
 
+export function deleteBackup(runtime: Runtime, { path }: Backup): Promise<void> {
+  return enqueueBackupTask(runtime, () => runtime.services.fileSystem.deleteFile(path));
+}
+
 /** Waits for a running backup, and forgets the directory, so that the next user's budgets are not copied there. */
 export function resetBackups(runtime: Runtime): Promise<void> {
   return enqueueBackupTask(runtime, async () => {

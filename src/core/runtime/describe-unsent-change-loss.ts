@@ -5,6 +5,7 @@ import { formatList } from '../encoding/format-list';
 import { countPendingImports } from '../imports/pending-import-queries';
 import { createBudgetSettings } from '../settings/create-budget-settings';
 import { isCapture } from '../shortcuts/invocation';
+import { REPLAY_REPORT } from '../sync/replay/replay-report';
 import { PENDING_TAG_EDITS } from '../tags/pending-tag-edits';
 import { LOCAL_BUDGETS, type LocalBudget } from './local-budgets';
 import { readLocalBudget } from './read-local-budget';
@@ -36,10 +37,13 @@ export async function describeSignOutLoss(runtime: Runtime): Promise<string | nu
 }
 
 function listLosses(database: Database): string[] {
-  const changeCount = countUnsentChanges(database) + createBudgetSettings(database).getValue(PENDING_TAG_EDITS).length;
+  const settings = createBudgetSettings(database);
+  const changeCount = countUnsentChanges(database) + settings.getValue(PENDING_TAG_EDITS).length;
+  const listedCount = settings.getValue(REPLAY_REPORT)?.refusedChanges.length ?? 0;
   const importCount = countPendingImports(database);
   return [
     ...(changeCount > 0 ? [formatCount(changeCount, 'unsent change')] : []),
+    ...(listedCount > 0 ? [`${formatCount(listedCount, 'change')} waiting for review`] : []),
     ...(importCount > 0 ? [formatCount(importCount, 'pending import')] : []),
   ];
 }

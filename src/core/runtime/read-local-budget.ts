@@ -1,5 +1,6 @@
 import type { Database } from '../database/database';
-import { openBudgetDirectory } from '../sync/open-budget-directory';
+import { readBudgetDirectory } from '../sync/open-budget-directory';
+import { recordError } from './diagnostics/error-log';
 import type { LocalBudget } from './local-budgets';
 import type { Runtime } from './runtime';
 
@@ -10,16 +11,12 @@ export async function readLocalBudget<Value>(
   query: (database: Database) => Value,
 ): Promise<Value | null> {
   const { session } = runtime.state.getState();
-  if (session?.localBudget.directory === directory) {
-    return query(session.budget.database);
-  }
-  let database: Database | undefined;
   try {
-    database = (await openBudgetDirectory(runtime.services, directory)).database;
-    return query(database);
-  } catch {
+    return session?.localBudget.directory === directory
+      ? query(session.budget.database)
+      : await readBudgetDirectory(runtime.services, directory, query);
+  } catch (error) {
+    recordError(runtime, 'Recovery', error);
     return null;
-  } finally {
-    database?.close();
   }
 }

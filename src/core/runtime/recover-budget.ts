@@ -4,9 +4,8 @@ import { fetchFileInfo } from '../server/file-requests';
 import { replayChanges } from '../sync/replay/replay-changes';
 import { startBudgetSession } from './budget-session';
 import { downloadLocalCopy, type DownloadOptions } from './download-local-copy';
-import { enqueueBackupTask } from './enqueue-backup-task';
 import { LOCAL_BUDGETS, type LocalBudget } from './local-budgets';
-import { keepReplacedCopy } from './replaced-copy';
+import { archiveReplacedCopy } from './replaced-copy';
 import type { BudgetSession, Runtime } from './runtime';
 import { getServerConnection } from './server-profile';
 import { deleteBudgetKey } from './stored-budget-keys';
@@ -44,8 +43,7 @@ export async function recoverBudget(
   }
 
   const session = await startBudgetSession(runtime, localBudget, budget);
-  // A running backup still uses the old directory.
-  await enqueueBackupTask(runtime, () => keepReplacedCopy(fileSystem, oldSession.localBudget, session));
+  await archiveReplacedCopy(runtime, oldSession.localBudget.directory, localBudget.directory);
   if (oldKeyId !== null && oldKeyId !== keyId) {
     await deleteBudgetKey(secureStore, oldKeyId);
   }

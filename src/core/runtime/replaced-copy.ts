@@ -1,47 +1,61 @@
-import { type } from 'arktype';
-import { listBackups } from '../backups/internal-backups';
-import type { FileSystem } from '../database/file-system';
-import type { Setting } from '../settings/settings-store';
-import type { LocalBudget } from './local-budgets';
-import type { BudgetSession } from './runtime';
+import { createPreviousCopy, moveBackups } from '../backups/internal-backups';
+import { getSyncState } from '../changes/sync-state';
+import type { Database } from '../database/database';
+import { toAppError } from '../errors/app-error';
+import { DATABASE_FILE_NAME, readBudgetDirectory } from '../sync/open-budget-directory';
+import { recordError } from './diagnostics/error-log';
+import { enqueueBackupTask } from './enqueue-backup-task';
+import type { Runtime } from './runtime';
 
-/** When a recovery replaced the copy that is kept as a backup. Null when none is kept. */
-export const REPLACED_COPY_TIME: Setting<number | null> = {
-  key: 'replacedCopyTime',
-  schema: type('number | null'),
-  defaultValue: null,
-};
-
-/** Inside the budget's directory, so that removing the budget from the phone also removes this copy. */
-function getReplacedCopyDirectory({ directory }: LocalBudget): string {
+/** Storage format 1 kept a replaced copy here, where it could not be restored. */
+export function getNestedCopyDirectory(directory: string): string {
   return `${directory}/replaced`;
 }
 
-/** Keeps the closed `oldCopy` as the backup of `session`, instead of any earlier one. */
-export async function keepReplacedCopy(
-  fileSystem: FileSystem,
-  oldCopy: LocalBudget,
-  { localBudget, budget }: BudgetSession,
-): Promise<void> {
-  budget.settings.setValue(REPLACED_COPY_TIME, budget.clock.getCurrentTime());
-  await moveBackups(fileSystem, oldCopy.directory, localBudget.directory);
-  await fileSystem.deleteDirectory(getReplacedCopyDirectory(oldCopy));
-  await fileSystem.moveDirectory(oldCopy.directory, getReplacedCopyDirectory(localBudget));
+/**
+ * Turns the closed copy in `oldDirectory` into a backup of the budget in `directory`, which also takes over its other
+ * backups. It never rejects: after a failure `oldDirectory` stays, and the next launch repeats the call.
+ */
+export function archiveReplacedCopy(runtime: Runtime, oldDirectory: string, directory: string): Promise<void> {
+  // A running backup still uses the old directory.
+  return enqueueBackupTask(runtime, () => moveCopyToBackups(runtime, oldDirectory, directory)).catch((error) =>
+    recordError(runtime, 'Recovery', error),
+  );
 }
 
-/** The backups from before a reset must stay listed, and must outlast the replaced copy. */
-async function moveBackups(fileSystem: FileSystem, oldDirectory: string, newDirectory: string): Promise<void> {
-  for (const { path } of await listBackups(fileSystem, oldDirectory)) {
-    // Unlike moveFile, writeFile creates the parent directory.
-    await fileSystem.writeFile(path.replace(oldDirectory, newDirectory), await fileSystem.readFile(path));
-    await fileSystem.deleteFile(path);
+async function moveCopyToBackups(runtime: Runtime, oldDirectory: string, directory: string): Promise<void> {
+  const { fileSystem } = runtime.services;
+  const hasDatabase = (path: string): Promise<boolean> => fileSystem.hasFile(`${path}/${DATABASE_FILE_NAME}`);
+  // This step needs no free space, so the backups are listed even when the next one fails.
+  await moveBackups(fileSystem, oldDirectory, directory);
+  if (await hasDatabase(getNestedCopyDirectory(oldDirectory))) {
+    await moveCopyToBackups(runtime, getNestedCopyDirectory(oldDirectory), directory);
+  }
+  if (await hasDatabase(oldDirectory)) {
+    await exportCopy(runtime, oldDirectory, directory);
+  }
+  await fileSystem.deleteDirectory(oldDirectory);
+}
+
+/** Skips a corrupt copy, because no later attempt could export it. */
+async function exportCopy(runtime: Runtime, oldDirectory: string, directory: string): Promise<void> {
+  const { services } = runtime;
+  try {
+    const { modifiedAt, ...syncState } = await readBudgetDirectory(services, oldDirectory, (database) => ({
+      ...getSyncState(database),
+      modifiedAt: getModificationTime(database),
+    }));
+    await createPreviousCopy(services, { ...syncState, directory: oldDirectory }, { directory, modifiedAt });
+  } catch (error) {
+    if (toAppError(error).code !== 'corruptDatabase') {
+      throw error;
+    }
+    recordError(runtime, 'Recovery', error);
   }
 }
 
-export async function deleteReplacedCopy(
-  fileSystem: FileSystem,
-  { localBudget, budget }: BudgetSession,
-): Promise<void> {
-  await fileSystem.deleteDirectory(getReplacedCopyDirectory(localBudget));
-  budget.settings.setValue(REPLACED_COPY_TIME, null);
+/** The time of the latest sync or edit. */
+function getModificationTime(database: Database): number {
+  const lastEdit = database.selectRow<{ time: number | null }>('SELECT max(created_at) AS time FROM client_history');
+  return Math.max(getSyncState(database).lastSyncedAt ?? 0, lastEdit?.time ?? 0);
 }

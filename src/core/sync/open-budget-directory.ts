@@ -21,3 +21,17 @@ export async function openBudgetDirectory(services: StorageServices, directory: 
     services.openSqliteConnection(`${directory}/${DATABASE_FILE_NAME}`);
   return createBudget(openDatabase(await openConnection(), migrateSchemas, openConnection), services);
 }
+
+/** Opens the budget in `directory`, runs `query` and closes it again. */
+export async function readBudgetDirectory<Value>(
+  services: StorageServices,
+  directory: string,
+  query: (database: Database) => Value,
+): Promise<Value> {
+  const { database } = await openBudgetDirectory(services, directory);
+  try {
+    return query(database);
+  } finally {
+    database.close();
+  }
+}

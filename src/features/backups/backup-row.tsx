@@ -35,12 +35,19 @@ export function BackupRow({ backup, isEncrypted, actions }: BackupRowProps): Rea
     icon: ICONS.restore,
     onSelect: () => router.navigate({ pathname: '/restore-backup', params: { fileName: backup.fileName } }),
   };
-  const sections = [isEncrypted ? [shareAction, plaintextAction] : [shareAction], [restoreAction]];
+  const deleteAction: MenuAction = {
+    title: 'Delete',
+    icon: ICONS.delete,
+    isDestructive: true,
+    onSelect: () => actions.deleteBackup(backup),
+  };
+  const sections = [isEncrypted ? [shareAction, plaintextAction] : [shareAction], [restoreAction], [deleteAction]];
+  const kind = backup.isPreviousCopy ? 'previous copy' : 'backup';
   return (
     <ListRow
-      title={date}
-      subtitle={`${time} · ${size}`}
-      accessory={<MenuButton label={`Actions for the backup of ${date} at ${time}`} sections={sections} />}
+      title={backup.isPreviousCopy ? 'Previous Copy' : date}
+      subtitle={backup.isPreviousCopy ? `${date} · ${time} · ${size}` : `${time} · ${size}`}
+      accessory={<MenuButton label={`Actions for the ${kind} of ${date} at ${time}`} sections={sections} />}
     />
   );
 }

@@ -14,6 +14,9 @@ import { ScheduleSection } from './schedule-section';
 import { useBackupActions } from './use-backup-actions';
 import { useBackupStatus } from './use-backup-status';
 
+const PREVIOUS_COPY_FOOTER =
+  'A Previous Copy is the budget as this phone had it before Download Again. It stays until you delete it.';
+
 export function BackupsScreen(): ReactElement | null {
   const router = useRouter();
   const isEncrypted = useBudgetQuery(getSyncState).keyId !== null;
@@ -31,7 +34,10 @@ export function BackupsScreen(): ReactElement | null {
         <DirectorySection actions={actions} />
         {isEncrypted && <PasswordSection hasPassword={hasPassword} actions={actions} />}
         {backups.length > 0 && (
-          <Section title="On This Phone">
+          <Section
+            title="On This Phone"
+            footer={backups.some(({ isPreviousCopy }) => isPreviousCopy) ? PREVIOUS_COPY_FOOTER : undefined}
+          >
             {backups.map((backup) => (
               <BackupRow key={backup.fileName} backup={backup} isEncrypted={isEncrypted} actions={actions} />
             ))}

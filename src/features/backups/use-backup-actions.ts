@@ -1,16 +1,22 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { loadBackupPassword } from '../../core/backups/backup-password';
 import { LAST_BACKUP_RESULT } from '../../core/backups/backup-settings';
 import type { Backup } from '../../core/backups/internal-backups';
 import { describeError } from '../../core/errors/describe-error';
-import { setBackupDirectory, setCopyProtection, shareProtectedBackup } from '../../core/runtime/backup-actions';
+import {
+  deleteBackup,
+  setBackupDirectory,
+  setCopyProtection,
+  shareProtectedBackup,
+} from '../../core/runtime/backup-actions';
 import { backUpNow, runDueBackup } from '../../core/runtime/run-due-backup';
 import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useServices } from '../../hooks/use-services';
 import { showErrorToast, showToast } from '../../ui/show-toast';
+import { BACKUPS_QUERY_KEY } from './use-backup-status';
 
 export interface BackupActions {
   isBusy: boolean;
@@ -25,6 +31,8 @@ export interface BackupActions {
   shareWithPassword: (backup: Backup) => void;
   /** Warns first when the budget is encrypted. */
   shareWithoutPassword: (backup: Backup) => void;
+  /** Asks first. */
+  deleteBackup: (backup: Backup) => void;
 }
 
 const PLAINTEXT_WARNING =
@@ -34,6 +42,7 @@ const showError = (error: Error): void => showErrorToast(describeError(error));
 
 export function useBackupActions(isEncrypted: boolean): BackupActions {
   const runtime = useRuntime();
+  const queryClient = useQueryClient();
   const session = useBudgetSession();
   const { controls, directoryAccess, fileExchange, haptics, secureStore } = useServices();
   const [passwordPrompt, setPasswordPrompt] = useState<BackupActions['passwordPrompt']>(null);
@@ -89,6 +98,19 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
     }
   }
 
+  async function confirmDeletion(backup: Backup): Promise<void> {
+    const isConfirmed = await controls.confirmAction({
+      title: 'Delete this backup?',
+      message: 'The budget that you use now stays as it is, and so does a copy in your backup folder.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteBackup(runtime, backup);
+      await queryClient.invalidateQueries({ queryKey: BACKUPS_QUERY_KEY });
+    }
+  }
+
   return {
     isBusy: isPending || manualBackup.isPending,
     passwordPrompt,
@@ -104,5 +126,6 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
     setProtection: (isProtected) => runAction(() => setProtection(isProtected)),
     shareWithPassword: (backup) => runAction(() => shareWithPassword(backup)),
     shareWithoutPassword: (backup) => runAction(() => shareWithoutPassword(backup)),
+    deleteBackup: (backup) => runAction(() => confirmDeletion(backup)),
   };
 }

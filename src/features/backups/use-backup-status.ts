@@ -14,6 +14,7 @@ export interface BackupStatus {
   hasPassword: boolean;
 }
 
+export const BACKUPS_QUERY_KEY = ['backups'];
 export const HAS_PASSWORD_QUERY_KEY = ['hasBackupPassword'];
 
 export function useBackupStatus(): BackupStatus {
@@ -22,7 +23,7 @@ export function useBackupStatus(): BackupStatus {
   const problem = useBackupProblem();
   const [lastResult] = useSetting(LAST_BACKUP_RESULT);
   const backupsQuery = useQuery({
-    queryKey: ['backups', directory, lastResult?.finishedAt],
+    queryKey: [...BACKUPS_QUERY_KEY, directory, lastResult?.finishedAt],
     queryFn: () => listBackups(fileSystem, directory),
     placeholderData: keepPreviousData,
   });

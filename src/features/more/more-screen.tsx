@@ -4,10 +4,11 @@ import { getSyncState } from '../../core/changes/sync-state';
 import { countPendingImports } from '../../core/imports/pending-import-queries';
 import { APPEARANCE, APPEARANCE_TITLES } from '../../core/settings/appearance';
 import { HIDE_BALANCES } from '../../core/settings/display-settings';
+import { REPLAY_REPORT } from '../../core/sync/replay/replay-report';
 import { useBackupProblem } from '../../hooks/use-backup-problem';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useSetting } from '../../hooks/use-setting';
+import { useBudgetSetting, useSetting } from '../../hooks/use-setting';
 import { useSyncProblem } from '../../hooks/use-sync-problem';
 import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
@@ -25,6 +26,9 @@ export function MoreScreen(): ReactElement {
   const { currencyCode } = useDisplayPreferences();
   const syncProblem = useSyncProblem();
   const backupProblem = useBackupProblem();
+  const [replayReport] = useBudgetSetting(REPLAY_REPORT);
+  const listedCount = replayReport?.refusedChanges.length ?? 0;
+  const reviewText = listedCount > 0 ? `${listedCount} to Review` : undefined;
   const [appearance] = useSetting(APPEARANCE);
   const [areBalancesHidden, setAreBalancesHidden] = useSetting(HIDE_BALANCES);
   return (
@@ -62,7 +66,7 @@ export function MoreScreen(): ReactElement {
         <PageRow page="privacy" />
       </Section>
       <Section title="Your Data">
-        <PageRow page="server-and-sync" value={syncProblem ? SYNC_PROBLEM_TEXTS[syncProblem.severity] : undefined} />
+        <PageRow page="server-and-sync" value={syncProblem ? SYNC_PROBLEM_TEXTS[syncProblem.severity] : reviewText} />
         <PageRow page="backups" value={backupProblem ? 'Needs Attention' : undefined} />
         <ListRow
           title="Switch Budget"

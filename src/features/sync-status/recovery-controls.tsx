@@ -26,7 +26,7 @@ export function RecoveryControls({ recovery }: { recovery: BudgetRecovery }): Re
 
   async function confirmRecovery(): Promise<void> {
     const changesText = shouldApplyChanges
-      ? 'Your changes are applied again, and any that no longer fit are listed.'
+      ? 'Your unsent changes are applied again. Any that may clash with another device’s are listed for you to decide.'
       : 'Changes that only this phone has are listed, but not applied.';
     const isConfirmed = await controls.confirmAction({
       title: 'Download this budget again?',

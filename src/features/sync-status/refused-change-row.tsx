@@ -10,14 +10,16 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { formatDateAndTime } from './format-date-and-time';
 
-const REASON_TEXTS: Record<ReplayRefusal, string> = {
+export const REASON_TEXTS: Record<ReplayRefusal, string> = {
   changed: 'Also changed on another device.',
   deleted: 'Deleted on another device.',
   dependencyDeleted: 'An account, category, payee or group that this needs was deleted.',
+  dependencyListed: 'Builds on a change above, and is applied together with it.',
   inconsistent: 'Doesn’t fit a transfer, split or other item as another device left it.',
   duplicate: 'Already added on another device.',
   declined: 'You chose not to keep this phone’s changes.',
   possiblyDeleted: 'The device that reset the budget had either deleted this or not received it yet.',
+  possiblyReverted: 'The device that reset the budget had either changed this back or not received it yet.',
 };
 
 /** Shows enough of a change to enter it again. */

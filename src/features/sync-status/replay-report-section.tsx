@@ -1,14 +1,15 @@
 import { useRouter } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
 import { formatCount } from '../../core/encoding/format-count';
+import { canApplyListedChange } from '../../core/sync/replay/listed-changes';
 import { REPLAY_REPORT } from '../../core/sync/replay/replay-report';
 import { useServices } from '../../hooks/use-services';
 import { useBudgetSetting } from '../../hooks/use-setting';
 import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import { ApplyAgainRow } from './apply-again-row';
 import { RefusedChangeRow } from './refused-change-row';
-import { RestoreChangeRow } from './restore-change-row';
 
 const PAGE_SIZE = 30;
 
@@ -27,7 +28,7 @@ export function ReplayReportSection(): ReactElement | null {
   async function dismissReport(): Promise<void> {
     const confirmation = {
       title: 'Dismiss this list?',
-      message: 'First enter again any change that you still want.',
+      message: 'First apply or enter again any change that you still want.',
       confirmLabel: 'Dismiss',
       isDestructive: true,
     };
@@ -54,11 +55,9 @@ export function ReplayReportSection(): ReactElement | null {
         />
       )}
       {refusedChanges.slice(0, visibleCount).map((refusedChange, index) => (
-        <Fragment key={`${index}/${refusedChange.deletionEntryId}`}>
+        <Fragment key={`${index}/${refusedChange.timeMs}`}>
           <RefusedChangeRow refusedChange={refusedChange} />
-          {refusedChange.deletionEntryId !== undefined && (
-            <RestoreChangeRow deletionEntryId={refusedChange.deletionEntryId} />
-          )}
+          {canApplyListedChange(refusedChange) && <ApplyAgainRow refusedChange={refusedChange} />}
         </Fragment>
       ))}
       {refusedCount > visibleCount && (

@@ -13,7 +13,6 @@ import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
 import { formatDateAndTime } from './format-date-and-time';
-import { ReplacedCopySection } from './replaced-copy-section';
 import { ReplayReportSection } from './replay-report-section';
 import { ServerAccountSection } from './server-account-section';
 import { StatusCard } from './status-card';
@@ -52,7 +51,6 @@ export function SyncStatusScreen(): ReactElement {
           />
         )}
       </Section>
-      <ReplacedCopySection />
       <ServerAccountSection />
     </ScrollScreen>
   );

@@ -1,5 +1,7 @@
 import { validate as isUuid, version as getUuidVersion } from 'uuid';
 import type { RowChange } from '../../changes/change';
+import { serializeValue } from '../../crdt/message';
+import { getLowerBoundTimestamp } from '../../crdt/timestamp';
 import type { Database } from '../../database/database';
 import type { Flag } from '../../database/synced-tables';
 import { mergeRowChanges } from '../../history/merge-row-changes';
@@ -19,6 +21,9 @@ export interface PastChange {
 const PAGE_SIZE = 50;
 const RANDOM_UUID_VERSION = 4;
 
+/** The tables from which a sync reset removes the rows that have a tombstone. */
+const PURGED_TABLES = ['accounts', 'categories', 'category_groups', 'payees', 'rules', 'schedules', 'transactions'];
+
 /**
  * The changes of `oldDatabase` up to id `lastId` that `newDatabase` may lack, oldest first: the unsent ones, and the
  * synced ones after the last that the resetting device is known to have received.
@@ -37,7 +42,7 @@ export async function listReplayCandidates(
   for (let pageEndId = lastId; pageEndId >= firstId; pageEndId -= PAGE_SIZE) {
     for (const pastChange of listPastChanges(oldDatabase, pageEndId - PAGE_SIZE, pageEndId).reverse()) {
       // Changes reach other devices in order, so a device that has this change has also received the earlier ones.
-      if (!isReceived && pastChange.isSynced && hasCreatedRow(newDatabase, pastChange)) {
+      if (!isReceived && pastChange.isSynced && isCertainlyReceived(newDatabase, pastChange)) {
         isReceived = true;
         firstId = firstUnsentId ?? pastChange.id;
       }
@@ -48,6 +53,36 @@ export async function listReplayCandidates(
     await yieldToEventLoop(signal);
   }
   return candidates.reverse();
+}
+
+/**
+ * Whether `database` lacks a row that `pastChange` would have created and that no device can remove. An old value
+ * proves nothing, because another device may have written it back.
+ */
+export function isCertainlyUnreceived(database: Database, { rowChanges }: PastChange): boolean {
+  return rowChanges.some(
+    ({ table, rowId }) => !PURGED_TABLES.includes(table) && !('id' in readStoredRow(database, table, rowId)),
+  );
+}
+
+function isCertainlyReceived(database: Database, pastChange: PastChange): boolean {
+  return hasCreatedRow(database, pastChange) || hasLoggedChange(database, pastChange);
+}
+
+/** A download that does not follow a reset still has the messages of the acknowledged changes. */
+function hasLoggedChange(database: Database, { rowChanges, timeMs }: PastChange): boolean {
+  return (
+    rowChanges.length > 0 &&
+    rowChanges.every(({ table, rowId, cells }) =>
+      cells.every(({ column, value }) =>
+        database.selectRow(
+          `SELECT 1 FROM messages_crdt
+         WHERE dataset = ? AND "row" = ? AND "column" = ? AND value = ? AND +timestamp >= ?`,
+          [table, rowId, column, serializeValue(value), getLowerBoundTimestamp(timeMs)],
+        ),
+      ),
+    )
+  );
 }
 
 /** A row with a random id can only have come from this change. An equal value could be a coincidence. */

@@ -9,11 +9,17 @@ import {
   readCategoryMonth,
   setBudgetRow,
 } from '../../../../test/support/builders';
-import { createTestBudget, getStoredRow, mergeBudgets, runCommand } from '../../../../test/support/test-budget';
-import { editTransaction, removeTransaction } from '../../../../test/support/transaction-builders';
-import { undoHistoryEntry } from '../../history/undo-history-entry';
+import {
+  createTestBudget,
+  getStoredRow,
+  listMessages,
+  mergeBudgets,
+  runCommand,
+} from '../../../../test/support/test-budget';
+import { editTransaction, getLatestEntryId, removeTransaction } from '../../../../test/support/transaction-builders';
 import { HIDE_BALANCES } from '../../settings/display-settings';
 import { findTransaction } from '../../transactions/transaction-queries';
+import { applyListedChange, canApplyListedChange } from './listed-changes';
 import { replayChanges } from './replay-changes';
 import { REPLAY_REPORT } from './replay-report';
 
@@ -43,13 +49,30 @@ async function resetAndReplay(phone, desktop, options = {}) {
     DELETE FROM client_outbox;
     DELETE FROM transactions WHERE tombstone = 1;
     DELETE FROM accounts WHERE tombstone = 1;
+    DELETE FROM rules WHERE tombstone = 1;
     DELETE FROM categories WHERE tombstone = 1`);
+  return runReplay(phone, desktop, options);
+}
+
+async function runReplay(phone, desktop, options = {}) {
   await replayChanges(phone, desktop, { shouldApplyChanges: true, onReplayed: () => undefined, ...options });
   return desktop.settings.getValue(REPLAY_REPORT);
 }
 
-function restoreListedChange(budget, { refusedChanges }) {
-  undoHistoryEntry(budget, refusedChanges[0].deletionEntryId);
+function applyFirstListedChange(budget, options) {
+  return applyListedChange(budget, budget.settings.getValue(REPLAY_REPORT).refusedChanges[0], options);
+}
+
+/** Both devices have 680 budgeted. The phone syncs 900, and the desktop then sets `desktopAmount` and resets. */
+async function resetAfterBudgeting(desktopAmount) {
+  const { phone, desktop, categoryId } = createDevices();
+  setBudgetRow(desktop, { categoryId, amount: 680 });
+  syncDevices(phone, desktop);
+  setBudgetRow(phone, { categoryId, amount: 900 });
+  syncDevices(phone, desktop);
+  setBudgetRow(desktop, { categoryId, amount: desktopAmount });
+  const report = await resetAndReplay(phone, desktop);
+  return { desktop, report, getBudgeted: () => readCategoryMonth(desktop, categoryId).budgeted };
 }
 
 describe('an unsent change', () => {
@@ -243,31 +266,69 @@ describe('a synced change', () => {
     const { sourceId } = insertTransfer(phone, { amount: 200, fromAccountId: accountId, toAccountId: savingsId });
     markAsSent(phone);
     editTransaction(phone, sourceId, { amount: -300 });
+    await resetAndReplay(phone, desktop);
 
-    restoreListedChange(desktop, await resetAndReplay(phone, desktop));
+    applyFirstListedChange(desktop);
 
     expect([readAccount(desktop, accountId).balance, readAccount(desktop, savingsId).balance]).toEqual([-1300, 300]);
   });
 
-  it('is applied when it made a transfer of a transaction that the download has', async () => {
+  it('can be applied again when it made a transfer of a transaction that the download has', async () => {
     const { phone, desktop, transactionId, accountId, savingsId } = createDevices();
     editTransaction(phone, transactionId, { payeeId: getTransferPayeeId(phone, savingsId) });
     markAsSent(phone);
-
     await resetAndReplay(phone, desktop);
+
+    applyFirstListedChange(desktop);
 
     expect([readAccount(desktop, accountId).balance, readAccount(desktop, savingsId).balance]).toEqual([-1000, 1000]);
   });
 
-  it('is still listed after a second reset, without the id of a history entry of the replaced copy', async () => {
+  it('does not overwrite the earlier value that the resetting device wrote back', async () => {
+    const { report, getBudgeted } = await resetAfterBudgeting(680);
+
+    expect([getBudgeted(), listReasons(report)]).toEqual([680, ['possiblyReverted']]);
+  });
+
+  it('does not recreate a rule that the resetting device deleted', async () => {
     const { phone, desktop } = createDevices();
-    insertTransaction(phone);
+    const id = runCommand(phone, (change) => change.insertRow('rules', { conditions: '[]', actions: '[]' }));
+    syncDevices(phone, desktop);
+    runCommand(desktop, (change) => change.deleteRow('rules', id));
+
+    const report = await resetAndReplay(phone, desktop);
+
+    expect([getStoredRow(desktop, 'rules', id), listReasons(report)]).toEqual([null, ['possiblyDeleted']]);
+  });
+
+  it('is applied when the download lacks its budget row, which no device can remove', async () => {
+    const { phone, desktop, categoryId } = createDevices();
+    setBudgetRow(phone, { categoryId, amount: 900 });
     markAsSent(phone);
+
     await resetAndReplay(phone, desktop);
 
-    const [listedChange] = (await resetAndReplay(desktop, createTestBudget())).refusedChanges;
+    expect(readCategoryMonth(desktop, categoryId).budgeted).toBe(900);
+  });
 
-    expect([listedChange.reason, listedChange.deletionEntryId]).toEqual(['possiblyDeleted', undefined]);
+  it('is applied when the download certainly lacks an earlier one', async () => {
+    const { phone, desktop, transactionId } = createDevices();
+    insertPayee(phone, { name: 'Harbor Deli' });
+    editTransaction(phone, transactionId, { amount: -3000 });
+    markAsSent(phone);
+
+    await resetAndReplay(phone, desktop);
+
+    expect(findTransaction(desktop.database, transactionId).amount).toBe(-3000);
+  });
+
+  it('is not listed when the log of the download has it', async () => {
+    const { phone, desktop, transactionId } = createDevices();
+    editTransaction(phone, transactionId, { amount: -3000 });
+    syncDevices(phone, desktop);
+    editTransaction(desktop, transactionId, { amount: -1000 });
+
+    expect(await runReplay(phone, desktop)).toEqual({ appliedCount: 0, refusedChanges: [] });
   });
 
   it('is not applied when this phone had seen it reverted', async () => {
@@ -288,6 +349,100 @@ describe('a synced change', () => {
     editTransaction(phone, transactionId, { amount: -4000 });
 
     expect(await resetAndReplay(phone, desktop)).toEqual({ appliedCount: 1, refusedChanges: [] });
+  });
+});
+
+describe('an unsent edit of a row that was left out', () => {
+  async function resetWithEditedTransaction() {
+    const { phone, desktop } = createDevices();
+    const id = insertTransaction(phone, { amount: -200 });
+    markAsSent(phone);
+    editTransaction(phone, id, { amount: -300 });
+    return { desktop, report: await resetAndReplay(phone, desktop) };
+  }
+
+  it('is listed, and not counted as applied', async () => {
+    const { report } = await resetWithEditedTransaction();
+
+    expect([report.appliedCount, listReasons(report)]).toEqual([0, ['possiblyDeleted', 'dependencyListed']]);
+  });
+
+  it('sends nothing to the server', async () => {
+    const { desktop } = await resetWithEditedTransaction();
+
+    expect(listMessages(desktop)).toEqual([]);
+  });
+
+  it('cannot be applied on its own', async () => {
+    const { report } = await resetWithEditedTransaction();
+
+    expect(report.refusedChanges.map(canApplyListedChange)).toEqual([true, false]);
+  });
+
+  it('leaves the list together with the change that creates the row', async () => {
+    const { desktop } = await resetWithEditedTransaction();
+
+    applyFirstListedChange(desktop);
+
+    expect(desktop.settings.getValue(REPLAY_REPORT)).toEqual({ appliedCount: 2, refusedChanges: [] });
+  });
+});
+
+describe('applyListedChange', () => {
+  it('writes a change that may have been reverted', async () => {
+    const { desktop, getBudgeted } = await resetAfterBudgeting(680);
+
+    applyFirstListedChange(desktop);
+
+    expect(getBudgeted()).toBe(900);
+  });
+
+  it('refuses to replace another value', async () => {
+    const { desktop, getBudgeted } = await resetAfterBudgeting(700);
+
+    expect([applyFirstListedChange(desktop), getBudgeted()]).toEqual(['changed', 700]);
+  });
+
+  it('replaces another value with shouldOverwrite', async () => {
+    const { desktop, getBudgeted } = await resetAfterBudgeting(700);
+
+    applyFirstListedChange(desktop, { shouldOverwrite: true });
+
+    expect(getBudgeted()).toBe(900);
+  });
+
+  it('counts a change once when it is called twice', async () => {
+    const { desktop, report } = await resetAfterBudgeting(680);
+    applyListedChange(desktop, report.refusedChanges[0]);
+
+    applyListedChange(desktop, report.refusedChanges[0]);
+
+    expect(desktop.settings.getValue(REPLAY_REPORT).appliedCount).toBe(1);
+  });
+
+  it('writes a change that has stayed listed through a second reset', async () => {
+    const { phone, desktop } = createDevices();
+    const secondDownload = createTestBudget();
+    mergeBudgets(desktop, secondDownload);
+    const id = insertTransaction(phone);
+    markAsSent(phone);
+    await resetAndReplay(phone, desktop);
+    await resetAndReplay(desktop, secondDownload);
+
+    applyFirstListedChange(secondDownload);
+
+    expect(findTransaction(secondDownload.database, id)).not.toBeNull();
+  });
+
+  it('restores a transaction that storage format 1 listed', () => {
+    const { phone, transactionId } = createDevices();
+    removeTransaction(phone, transactionId);
+    const listedChange = { reason: 'possiblyDeleted', deletionEntryId: getLatestEntryId(phone) };
+    phone.settings.setValue(REPLAY_REPORT, { appliedCount: 0, refusedChanges: [listedChange] });
+
+    applyFirstListedChange(phone);
+
+    expect(findTransaction(phone.database, transactionId)).not.toBeNull();
   });
 });
 

@@ -4,11 +4,17 @@ import { getToday } from '../../dates/calendar-date';
 import { getHistoryDetails } from '../../history/get-history-details';
 import { copyImportEntries } from '../../imports/copy-import-entries';
 import { yieldToEventLoop } from '../../scheduling/yield-to-event-loop';
-import { KnownValues } from './known-values';
-import { getLastChangeId, listPastChanges, listReplayCandidates } from './list-replay-candidates';
-import { replayChange } from './replay-change';
+import { applyWrites } from './apply-writes';
+import { KnownValues, listMissingWrites } from './list-missing-writes';
+import {
+  getLastChangeId,
+  isCertainlyUnreceived,
+  listPastChanges,
+  listReplayCandidates,
+  type PastChange,
+} from './list-replay-candidates';
+import { getListedReason } from './listed-changes';
 import { REPLAY_REPORT, type ReplayReport } from './replay-report';
-import { UncertainTransactions } from './uncertain-transactions';
 
 interface ReplayOptions {
   shouldApplyChanges: boolean;
@@ -19,7 +25,8 @@ interface ReplayOptions {
 
 /**
  * Carries this phone's changes and settings over to a new download of the budget, and stores `REPLAY_REPORT` there.
- * `oldBudget` may be edited meanwhile.
+ * An acknowledged change is applied only when the download certainly never had it, because another device may have
+ * reverted it. `oldBudget` may be edited meanwhile.
  */
 export async function replayChanges(
   oldBudget: Budget,
@@ -27,50 +34,51 @@ export async function replayChanges(
   { shouldApplyChanges, signal, onReplayed }: ReplayOptions,
 ): Promise<void> {
   const oldDatabase = oldBudget.database;
-  const context = { oldDatabase, newBudget, shouldApplyChanges, knownValues: new KnownValues() };
+  const newDatabase = newBudget.database;
+  const context = { oldDatabase, newDatabase, knownValues: new KnownValues() };
   const unreviewedChanges = oldBudget.settings.getValue(REPLAY_REPORT)?.refusedChanges ?? [];
-  // A deletionEntryId is valid only in the history of the old copy.
   const report: ReplayReport = {
     appliedCount: 0,
-    refusedChanges: unreviewedChanges.map(({ description, timeMs, reason, details }) => ({
-      description,
-      timeMs,
-      reason,
-      details,
-    })),
+    // A deletionEntryId is valid only in the history of the old copy.
+    refusedChanges: unreviewedChanges.map(({ deletionEntryId: _deletionEntryId, ...listedChange }) => listedChange),
   };
-  const uncertainTransactions = new UncertainTransactions(newBudget);
+  let hasUnreceivedChange = false;
+
+  function replayChange(pastChange: PastChange): void {
+    const { id, description, timeMs, isSynced } = pastChange;
+    const rowChanges = listMissingWrites(context, pastChange);
+    if (rowChanges.length === 0) {
+      return;
+    }
+    // Changes reach other devices in order, so no change after an unreceived one was received.
+    hasUnreceivedChange ||= isSynced && isCertainlyUnreceived(newDatabase, pastChange);
+    const isDryRun = !shouldApplyChanges || (isSynced && !hasUnreceivedChange);
+    const refusal = applyWrites(newBudget, { description, rowChanges }, { isDryRun });
+    if (refusal === null && !isDryRun) {
+      report.appliedCount += 1;
+      return;
+    }
+    const uncertainty = rowChanges.some(({ isInsert }) => isInsert) ? 'possiblyDeleted' : 'possiblyReverted';
+    const dryRunReason = shouldApplyChanges ? uncertainty : 'declined';
+    const reason = refusal === null ? dryRunReason : getListedReason(report.refusedChanges, rowChanges, refusal);
+    const details = getHistoryDetails(oldDatabase, id);
+    report.refusedChanges.push({ description, timeMs, reason, rowChanges, details });
+  }
 
   let lastId = getLastChangeId(oldDatabase);
-  let pastChanges = await listReplayCandidates(oldDatabase, newBudget.database, { lastId, signal });
+  let pastChanges = await listReplayCandidates(oldDatabase, newDatabase, { lastId, signal });
   do {
     pastChanges.forEach((pastChange) => context.knownValues.addChange(pastChange));
     for (const pastChange of pastChanges) {
-      const { id, description, timeMs } = pastChange;
-      uncertainTransactions.inspectChange(pastChange);
-      const outcome = await replayChange(context, pastChange);
-      if (outcome === 'applied') {
-        report.appliedCount += 1;
-      } else if (outcome !== 'present') {
-        report.refusedChanges.push({
-          description,
-          timeMs,
-          reason: outcome,
-          details: getHistoryDetails(oldDatabase, id),
-        });
-      }
+      replayChange(pastChange);
       await yieldToEventLoop(signal);
     }
     pastChanges = listPastChanges(oldDatabase, lastId, Number.MAX_SAFE_INTEGER);
     lastId = getLastChangeId(oldDatabase);
   } while (pastChanges.length > 0);
 
-  const uncertainChanges = uncertainTransactions.deleteTransactions();
-  report.appliedCount = Math.max(0, report.appliedCount - uncertainChanges.length);
-  report.refusedChanges.unshift(...uncertainChanges);
-
   copySettings(oldBudget, newBudget);
-  copyImportEntries(oldDatabase, newBudget.database, getToday(oldBudget.clock));
+  copyImportEntries(oldDatabase, newDatabase, getToday(oldBudget.clock));
   newBudget.settings.setValue(REPLAY_REPORT, report);
   onReplayed();
 }

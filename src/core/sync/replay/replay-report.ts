@@ -1,11 +1,33 @@
 import { type } from 'arktype';
+import type { SyncedTableName } from '../../database/synced-tables';
 import type { Setting } from '../../settings/settings-store';
+
+const sqlValueSchema = type('string | number | null');
+
+const rowChangeSchema = type({
+  table: type.string.as<SyncedTableName>(),
+  rowId: 'string',
+  isInsert: 'boolean',
+  cells: type({ column: 'string', previousValue: sqlValueSchema, value: sqlValueSchema }).array(),
+});
 
 const refusedChangeSchema = type({
   description: 'string',
   timeMs: 'number',
-  reason: "'changed' | 'deleted' | 'dependencyDeleted' | 'inconsistent' | 'duplicate' | 'declined' | 'possiblyDeleted'",
-  /** For `possiblyDeleted`: the history entry whose undo restores the change's transactions. */
+  reason: type.enumerated(
+    'changed',
+    'deleted',
+    'dependencyDeleted',
+    'dependencyListed',
+    'inconsistent',
+    'duplicate',
+    'declined',
+    'possiblyDeleted',
+    'possiblyReverted',
+  ),
+  /** The writes that the download lacks. */
+  'rowChanges?': rowChangeSchema.array(),
+  /** Storage format 1 has this instead of `rowChanges`: the history entry whose undo restores the transactions. */
   'deletionEntryId?': 'number',
   /** The change's `HistoryDetails` in the replaced copy, which has the names of rows that were deleted since. */
   details: {
