@@ -11,6 +11,7 @@ export function allocateSplitAmounts(
   total: Amount,
   fixedAmounts: readonly Amount[],
   actions: readonly RuleAction[],
+  minorUnit: Amount,
 ): Amount[] {
   const amounts = [...fixedAmounts];
   const getUnallocatedAmount = (): Amount => total - sumAmounts(amounts, (amount) => amount);
@@ -26,7 +27,7 @@ export function allocateSplitAmounts(
     percentShares.forEach(({ lineIndex, percent }, shareIndex) => {
       cumulativePercent += percent;
       const isLast = shareIndex === percentShares.length - 1;
-      const cumulativeAmount = isLast ? base : roundAmount((base * cumulativePercent) / 100);
+      const cumulativeAmount = isLast ? base : roundAmount((base * cumulativePercent) / 100, minorUnit);
       amounts[lineIndex] = cumulativeAmount - allocatedAmount;
       allocatedAmount = cumulativeAmount;
     });
@@ -34,10 +35,10 @@ export function allocateSplitAmounts(
   }
 
   for (const { lineIndex, percent } of percentShares) {
-    amounts[lineIndex] = roundAmount(base * (percent / 100));
+    amounts[lineIndex] = roundAmount(base * (percent / 100), minorUnit);
   }
   if (remainderIndexes.length > 0) {
-    const equalShare = roundAmount(getUnallocatedAmount() / remainderIndexes.length);
+    const equalShare = roundAmount(getUnallocatedAmount() / remainderIndexes.length, minorUnit);
     for (const lineIndex of remainderIndexes) {
       amounts[lineIndex] = equalShare;
     }

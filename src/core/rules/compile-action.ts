@@ -1,5 +1,6 @@
 import { isValid } from 'date-fns/isValid';
 import { toCalendarDate } from '../dates/calendar-date';
+import { roundAmount, type Amount } from '../money/amount';
 import { compileTemplate, type RenderTemplate } from './compile-template';
 import { getFieldChanges } from './get-field-changes';
 import { getSplitIndex, type RuleAction } from './rule';
@@ -75,14 +76,18 @@ function compileTemplateAction(field: RuleField, source: string): RunAction {
     if (text === null || text.length > MAX_ACTION_TEXT_LENGTH) {
       return null;
     }
-    return getFieldChanges(field, parseOutput(text, RULE_FIELDS[field].type), context.lookups);
+    return getFieldChanges(
+      field,
+      parseOutput(text, RULE_FIELDS[field].type, context.lookups.minorUnit),
+      context.lookups,
+    );
   };
 }
 
-function parseOutput(text: string, type: FieldType): unknown {
+function parseOutput(text: string, type: FieldType, minorUnit: Amount): unknown {
   switch (type) {
     case 'number':
-      return parseFloat(text) || 0;
+      return roundAmount(parseFloat(text) || 0, minorUnit);
     case 'date': {
       const date = parseTemplateDate(text);
       return isValid(date) ? toCalendarDate(date) : INVALID_TEMPLATE_DATE;

@@ -4,7 +4,7 @@ import { getSplitIndex, type RuleAction } from './rule';
 import type { RuleTransaction } from './rule-transaction';
 import type { ActionContext } from './template-variables';
 
-/** Returns a changed copy. When a template fails, the whole rule is skipped and `transaction` itself is returned. */
+/** Returns a changed copy. When a template fails, the whole rule is skipped and only `hasSkippedAction` changes. */
 export type RunActions = (transaction: RuleTransaction, context: ActionContext) => RuleTransaction;
 
 interface CompiledAction {
@@ -28,18 +28,25 @@ export function compileActions(actions: readonly RuleAction[]): RunActions | nul
     ({ action }) => action.op === 'set-split-amount' && isFormulaAction(action),
   );
   const hasSplit = lineActions.length > 0 && !hasFormulaAmount;
+  const hasFormula = actions.some(isFormulaAction);
 
   return (transaction, context) => {
-    const result = { ...transaction };
+    const result = hasFormula ? markActionSkipped(transaction) : { ...transaction };
     for (const { run } of rowActions) {
       const changes = run(result, context);
       if (changes === null) {
-        return transaction;
+        return markActionSkipped(transaction);
       }
       Object.assign(result, changes);
     }
-    return hasSplit && result.canSplit ? (splitTransaction(result, lineActions, context) ?? transaction) : result;
+    return hasSplit && result.canSplit
+      ? (splitTransaction(result, lineActions, context) ?? markActionSkipped(transaction))
+      : result;
   };
+}
+
+export function markActionSkipped(transaction: RuleTransaction): RuleTransaction {
+  return { ...transaction, hasSkippedAction: true };
 }
 
 /** Replaces the lines of an earlier rule. Returns null when a template fails. */
@@ -61,6 +68,7 @@ function splitTransaction(
     parent.amount,
     lines.map((line) => line.amount),
     lineActions.map(({ action }) => action),
+    context.lookups.minorUnit,
   );
   return {
     ...parent,

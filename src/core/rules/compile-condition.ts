@@ -48,10 +48,15 @@ function compileValueTest(type: FieldType, condition: RuleCondition): ValueTest<
   }
 }
 
+/** Returns the largest difference from `amount` that `isapprox` accepts. */
+export function getAmountTolerance(amount: number): number {
+  return Math.round(Math.abs(amount) * APPROXIMATE_AMOUNT_RATIO);
+}
+
 function compileAmountTest({ op, value, options }: RuleCondition): ValueTest<number> | null {
   const testAmount =
     op === 'isapprox' && isFiniteNumber(value)
-      ? (amount: number) => Math.abs(amount - value) <= Math.round(Math.abs(value) * APPROXIMATE_AMOUNT_RATIO)
+      ? (amount: number) => Math.abs(amount - value) <= getAmountTolerance(value)
       : compileComparison(op, value, isFiniteNumber);
   if (testAmount !== null && options?.outflow) {
     return (amount) => amount <= 0 && testAmount(-amount);

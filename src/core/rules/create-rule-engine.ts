@@ -15,11 +15,12 @@ interface SelectorCache {
 
 const createSelectorCache = (): SelectorCache => ({});
 
-/** Returns a function that runs the budget's valid rules on one transaction. It writes nothing. */
+/** Returns a function that runs the budget's valid rules, except `excludedRuleIds`, on one transaction. It writes nothing. */
 export function createRuleEngine(
   database: Database,
   lookups: RuleLookups,
   today: CalendarDate,
+  excludedRuleIds: ReadonlySet<string>,
 ): (transaction: RuleTransaction) => RuleTransaction {
   const selectRules = getRuleSelector(database);
 
@@ -32,7 +33,8 @@ export function createRuleEngine(
     function runRulesFrom(firstRank: number): RuleTransaction {
       const { payee, imported_payee: importedPayee } = input;
       for (const rule of selectRules(original.scheduleId, input)) {
-        if (rule.rank >= firstRank && rule.isMatch(input) && (rule.isCandidate?.(originalInput) ?? true)) {
+        const isMatch = rule.rank >= firstRank && rule.isMatch(input) && (rule.isCandidate?.(originalInput) ?? true);
+        if (isMatch && !excludedRuleIds.has(rule.id)) {
           transaction = rule.runActions(transaction, context);
           input = toConditionInput(transaction, lookups, original.accountId);
           // The selection depends on these two fields, so the remaining rules are selected again.

@@ -1,9 +1,21 @@
+import { markActionSkipped } from './compile-actions';
 import type { CompiledRule } from './compile-rule';
 import type { ConditionInput, FieldValue } from './condition-input';
 import type { ScheduleLink } from './rule-queries';
 
 /** The rules to try on a transaction with this schedule and these values, in order of execution. */
 export type SelectRules = (scheduleId: string | null, input: ConditionInput) => readonly CompiledRule[];
+
+/** Runs instead of a schedule's own rule when that has a condition or an action that this app cannot compile. */
+const INVALID_RULE_SUBSTITUTE: CompiledRule = {
+  id: '',
+  rank: 0,
+  isCandidate: null,
+  requiredPayeeId: null,
+  requiresImportedPayee: false,
+  isMatch: () => true,
+  runActions: markActionSkipped,
+};
 
 /**
  * A schedule's transaction gets that schedule's rule whatever its conditions say, and no other schedule's rule. Any
@@ -22,8 +34,8 @@ export function createRuleSelector(rules: readonly CompiledRule[], links: readon
       return selectActiveRules(input);
     }
     const ordinaryRules = selectOrdinaryRules(input);
-    const ownRule = rulesById.get(ownRuleId);
-    return ownRule === undefined ? ordinaryRules : insertRule(ordinaryRules, { ...ownRule, isMatch: () => true });
+    const ownRule = rulesById.get(ownRuleId) ?? INVALID_RULE_SUBSTITUTE;
+    return insertRule(ordinaryRules, { ...ownRule, isMatch: () => true });
   };
 }
 

@@ -22,7 +22,7 @@ export function getFieldChanges(field: RuleField, value: unknown, lookups: RuleL
     case 'account':
       return text ? { accountId: text } : {};
     case 'amount':
-      return isFiniteNumber(value) && isValidAmount(roundAmount(value)) ? { amount: roundAmount(value) } : {};
+      return isFiniteNumber(value) && isValidAmount(roundAmount(value, 1)) ? { amount: roundAmount(value, 1) } : {};
     case 'date':
       return isDateValue(value) ? { date: value } : {};
     case 'cleared':

@@ -1,6 +1,8 @@
 import type { Database } from '../database/database';
 import type { Flag } from '../database/synced-tables';
+import type { Amount } from '../money/amount';
 import { findPayee, findPayeeByName, listPayees, type Payee } from '../payees/payee-queries';
+import { getBudgetMinorUnit } from '../preferences/format-preferences';
 
 type Lookup<Row> = (key: string | null) => Row | null;
 
@@ -10,6 +12,8 @@ export interface RuleLookups {
   findCategory: Lookup<{ id: string; groupId: string | null }>;
   findPayee: Lookup<Payee>;
   findPayeeByName: Lookup<Payee>;
+  /** A calculated amount is rounded to a multiple of this. */
+  minorUnit: Amount;
 }
 
 const ACCOUNT_SQL =
@@ -38,6 +42,7 @@ export function createRuleLookups(database: Database): RuleLookups {
     findCategory: memoizeLookup((id) => database.selectRow(CATEGORY_SQL, [id])),
     findPayee: memoizeLookup(readPayee),
     findPayeeByName: memoizeLookup((name) => findPayeeByName(getPayees(), name)),
+    minorUnit: getBudgetMinorUnit(database),
   };
 }
 

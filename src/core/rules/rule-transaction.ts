@@ -25,4 +25,6 @@ export interface RuleTransaction {
   /** The lines that a rule created. They may not add up to `amount`. */
   lines: RuleTransaction[];
   isDeleted: boolean;
+  /** A matching rule has an action that this app could not run, so Actual's result may differ. */
+  hasSkippedAction: boolean;
 }

@@ -21,7 +21,7 @@ interface ScheduleRow {
   customUpcomingLength: string | null;
 }
 
-interface ScheduleLookups extends Pick<RuleLookups, 'findAccount'> {
+interface ScheduleLookups extends Pick<RuleLookups, 'findAccount' | 'minorUnit'> {
   payeesById: ReadonlyMap<string | null, Payee>;
 }
 
@@ -43,8 +43,8 @@ export function listSchedules(database: Database): Schedule[] {
   }
   const rulesById = new Map(listRules(database).map((rule) => [rule.id, rule]));
   const lookups: ScheduleLookups = {
+    ...createRuleLookups(database),
     payeesById: new Map(listPayees(database).map((payee) => [payee.id, payee])),
-    findAccount: createRuleLookups(database).findAccount,
   };
   return rows.flatMap((row) => {
     const rule = rulesById.get(row.ruleId);
@@ -83,7 +83,7 @@ function parseSchedule(row: ScheduleRow, rule: Rule, lookups: ScheduleLookups): 
     return null;
   }
   const payee = lookups.payeesById.get(findConditionId(rule, 'payee'));
-  const amount = getEffectiveAmount(amountCondition);
+  const amount = getEffectiveAmount(amountCondition, lookups.minorUnit);
   return {
     id: row.id,
     name: row.name || null,
@@ -134,6 +134,6 @@ function parseDateCondition(rule: Rule): ScheduleDateCondition | null {
   return isValid ? { op: condition?.op === 'is' ? 'is' : 'isapprox', value } : null;
 }
 
-export function getEffectiveAmount({ op, value }: ScheduleAmountCondition): Amount {
-  return op === 'isbetween' ? roundAmount((value.num1 + value.num2) / 2) : value;
+export function getEffectiveAmount({ op, value }: ScheduleAmountCondition, minorUnit: Amount): Amount {
+  return op === 'isbetween' ? roundAmount((value.num1 + value.num2) / 2, minorUnit) : value;
 }

@@ -5,6 +5,7 @@ import type { CalendarDate } from '../dates/calendar-date';
 import { addCalendarDays } from '../dates/calendar-date';
 import { AppError } from '../errors/app-error';
 import { throwIfError } from '../errors/find-name-error';
+import { getBudgetMinorUnit } from '../preferences/format-preferences';
 import type { RuleAction } from '../rules/rule';
 import { findRule } from '../rules/rule-queries';
 import { saveRule, updateRule } from '../rules/save-rule';
@@ -31,7 +32,7 @@ export function createSchedule(change: Change, draft: ScheduleDraft, extraAction
     stage: 'default',
     conditionsOp: 'and',
     conditions: patchConditions([], toConditionPatch(draft)),
-    actions: patchActions([{ op: 'link-schedule', value: id }, ...extraActions], draft),
+    actions: patchActions(change, [{ op: 'link-schedule', value: id }, ...extraActions], draft),
   });
   insertNextDate(change, id, getInitialNextDate(change, draft.dateCondition));
   return change.insertRow('schedules', { ...toScheduleColumns(draft), id, rule: ruleId });
@@ -54,7 +55,7 @@ export function updateSchedule(change: Change, scheduleId: string, patch: Partia
   const conditions = findRule(change.database, ruleId)?.conditions ?? [];
   updateRule(change, ruleId, {
     conditions: omitIfEqual(patchConditions(conditions, toConditionPatch(patch)), conditions),
-    actions: omitIfEqual(patchActions(actions, patch), actions),
+    actions: omitIfEqual(patchActions(change, actions, patch), actions),
   });
   change.updateRow('schedules', scheduleId, toScheduleColumns(patch));
   // The schedule of a closed account stops advancing, so another account also needs a current next date.
@@ -97,7 +98,7 @@ export function deleteSchedule(change: Change, scheduleId: string): void {
 function validatePatch({ database }: Change, scheduleId: string | null, patch: Partial<ScheduleDraft>): void {
   const { name = '', accountId, payeeId, categoryId, amountCondition } = patch;
   throwIfError(findScheduleNameError(database, name, scheduleId));
-  const amount = amountCondition && getEffectiveAmount(amountCondition);
+  const amount = amountCondition && getEffectiveAmount(amountCondition, getBudgetMinorUnit(database));
   validateTransactionPatch(database, { accountId: accountId ?? undefined, payeeId, categoryId, amount });
 }
 
@@ -120,9 +121,15 @@ function toConditionPatch({
   return { payee: matchId(payeeId), account: matchId(accountId), date: dateCondition, amount: amountCondition };
 }
 
-function patchActions(actions: RuleAction[], { categoryId, amountCondition }: Partial<ScheduleDraft>): RuleAction[] {
+function patchActions(
+  { database }: Change,
+  actions: RuleAction[],
+  { categoryId, amountCondition }: Partial<ScheduleDraft>,
+): RuleAction[] {
   const result = categoryId === undefined ? actions : replaceCategoryAction(actions, categoryId);
-  return amountCondition === undefined ? result : updateAmountActions(result, getEffectiveAmount(amountCondition));
+  return amountCondition === undefined
+    ? result
+    : updateAmountActions(result, getEffectiveAmount(amountCondition, getBudgetMinorUnit(database)));
 }
 
 function toScheduleColumns({

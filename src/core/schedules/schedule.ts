@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../dates/calendar-date';
 import type { Recurrence } from '../dates/recurrence';
 import type { Amount } from '../money/amount';
+import { getAmountTolerance } from '../rules/compile-condition';
 import type { RuleAction, ValueRange } from '../rules/rule';
 
 export type ScheduleAmountCondition =
@@ -35,4 +36,13 @@ export interface Schedule {
   customUpcomingLength: string | null;
   /** The actions of the schedule's rule, `link-schedule` included. */
   actions: RuleAction[];
+}
+
+/** Returns the inclusive range of the signed amounts that the condition accepts. */
+export function getScheduleAmountRange({ op, value }: ScheduleAmountCondition): { min: Amount; max: Amount } {
+  if (op === 'isbetween') {
+    return { min: Math.min(value.num1, value.num2), max: Math.max(value.num1, value.num2) };
+  }
+  const tolerance = op === 'isapprox' ? getAmountTolerance(value) : 0;
+  return { min: value - tolerance, max: value + tolerance };
 }

@@ -1,4 +1,4 @@
-import { AMOUNT_SCALE, sumAmounts, type Amount } from '../money/amount';
+import { roundAmount, sumAmounts, type Amount } from '../money/amount';
 import type { SteppedTask } from '../scheduling/stepped-task';
 import { calculateRequestedAmount, listPrioritizedTemplates } from './calculate-requested-amount';
 import { filterTemplates, fromMajorUnits, type Template } from './template';
@@ -87,7 +87,7 @@ function groupByPriority(allocations: Allocation[]): [priority: number, members:
 /** Returns the granted amount. */
 function grantRequest(allocation: Allocation, requestedAmount: Amount, availableFunds: number): Amount {
   const limitedAmount = applyLimit(allocation, requestedAmount);
-  const roundedAmount = roundToDisplayedUnit(allocation.context, limitedAmount);
+  const roundedAmount = roundAmount(limitedAmount, allocation.context.roundingUnit);
   const missingFunds = limitedAmount - availableFunds;
   const grantedAmount = missingFunds > 0 ? Math.max(0, roundedAmount - missingFunds) : roundedAmount;
   allocation.requestedAmount = (allocation.requestedAmount ?? 0) + roundedAmount;
@@ -104,8 +104,8 @@ function distributeRemainder(allocations: Allocation[], availableFunds: Amount):
     const recipients = allocations.filter((allocation) => !allocation.isLimitMet && sumWeights(allocation) > 0);
     const amountPerWeight = fundsAtStart / sumAmounts(recipients, sumWeights);
     for (const allocation of recipients) {
-      const share = roundToDisplayedUnit(allocation.context, Math.round(sumWeights(allocation) * amountPerWeight));
-      const roundingUnit = allocation.context.roundsToWholeUnits ? AMOUNT_SCALE : 1;
+      const { roundingUnit } = allocation.context;
+      const share = roundAmount(Math.round(sumWeights(allocation) * amountPerWeight), roundingUnit);
       const amount = applyLimit(allocation, remainingFunds - share <= roundingUnit ? remainingFunds : share);
       allocation.amount += amount;
       remainingFunds -= amount;
@@ -122,10 +122,6 @@ function applyLimit(allocation: Allocation, amount: Amount): Amount {
   const allowedAmount = allocation.context.maxAmount - allocation.amount;
   allocation.isLimitMet = amount >= allowedAmount;
   return Math.min(amount, allowedAmount);
-}
-
-function roundToDisplayedUnit({ roundsToWholeUnits }: TemplateContext, amount: Amount): Amount {
-  return roundsToWholeUnits ? fromMajorUnits(Math.round(amount / AMOUNT_SCALE)) : amount;
 }
 
 /** A category that has a goal and requests nothing keeps its budgeted amount. */

@@ -77,12 +77,15 @@ describe('applyTemplates', () => {
     expect(runTemplates(budget).assignments).toMatchObject([{ amount: 10000 }, { amount: 60000 }, { amount: 30000 }]);
   });
 
-  it('rounds to whole units when decimals are hidden', () => {
-    const { budget } = createTemplateBudget({ note: '#template 100 by 2027-03' });
-    setPreferences(budget, { hideFraction: 'true' });
+  it.each([{ hideFraction: 'true' }, { defaultCurrencyCode: 'VND' }])(
+    'rounds to whole units with %j',
+    (preferences) => {
+      const { budget } = createTemplateBudget({ note: '#template 100 by 2027-03' });
+      setPreferences(budget, preferences);
 
-    expect(runTemplates(budget).assignments).toMatchObject([{ amount: 3300 }]);
-  });
+      expect(runTemplates(budget).assignments).toMatchObject([{ amount: 3300 }]);
+    },
+  );
 
   it('uses the scale of 100 in a zero-decimal currency', () => {
     const { budget } = createTemplateBudget({ note: '#template 80' });

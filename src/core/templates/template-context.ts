@@ -4,7 +4,8 @@ import { calculateUnassignedAmount } from '../budget/unassigned-amount';
 import type { Database } from '../database/database';
 import type { CalendarDate } from '../dates/calendar-date';
 import { getMonth, type Month } from '../dates/month';
-import type { Amount } from '../money/amount';
+import { AMOUNT_SCALE, type Amount } from '../money/amount';
+import { getBudgetMinorUnit } from '../preferences/format-preferences';
 import { getPreference } from '../preferences/preferences';
 import { listSchedules } from '../schedules/list-schedules';
 import type { Schedule } from '../schedules/schedule';
@@ -18,7 +19,8 @@ export interface TemplateContext {
   budgetMonth: BudgetMonth;
   /** To Budget, or the projected savings of a tracking budget. */
   availableFunds: Amount;
-  roundsToWholeUnits: boolean;
+  /** Budgeted amounts are multiples of this. As in Actual, it is a whole unit while decimals are hidden. */
+  roundingUnit: Amount;
   getOtherMonth(month: Month): BudgetMonth;
   getSchedules(): Schedule[];
   /** See `calculateCategoryAverage`. */
@@ -44,7 +46,7 @@ export function createTemplateContext(database: Database, month: Month, today: C
     month,
     budgetMonth,
     availableFunds: calculateUnassignedAmount(budgetMonth),
-    roundsToWholeUnits: getPreference(database, 'hideFraction') === 'true',
+    roundingUnit: getPreference(database, 'hideFraction') === 'true' ? AMOUNT_SCALE : getBudgetMinorUnit(database),
     getOtherMonth: (otherMonth) => (otherMonths[otherMonth] ??= getBudgetMonth(database, otherMonth, getMonth(today))),
     getSchedules: () => (schedules ??= listSchedules(database)),
     calculateAverage(categoryId, monthCount) {

@@ -88,7 +88,7 @@ export function filterTemplates<Type extends Template['type']>(
 }
 
 export function fromMajorUnits(value: number): Amount {
-  return roundAmount(value * AMOUNT_SCALE);
+  return roundAmount(value * AMOUNT_SCALE, 1);
 }
 
 /** Changes the magnitude of `amount`. The result is not rounded. */

@@ -24,6 +24,8 @@ export type RuleResult = RuleInput &
     newPayeeName: string | null;
     /** A rule deleted the transaction, so it is not to be saved. */
     isDeleted: boolean;
+    /** See `RuleTransaction`. */
+    hasSkippedAction: boolean;
   };
 
 type PayeeFields = Pick<RuleTransaction, 'payeeId' | 'newPayeeName'>;
@@ -53,6 +55,7 @@ export function toRuleTransaction(draft: RuleInput, lookups: RuleLookups): RuleT
     canSplit: !draft.children?.length,
     lines: [],
     isDeleted: false,
+    hasSkippedAction: false,
   };
 }
 
@@ -73,6 +76,7 @@ export function toRuleResult(input: RuleTransaction, output: RuleTransaction, lo
     importedPayee: output.importedPayee,
     scheduleId: output.scheduleId,
     isDeleted: output.isDeleted,
+    hasSkippedAction: output.hasSkippedAction,
   };
   if (output.lines.length === 0) {
     return result;

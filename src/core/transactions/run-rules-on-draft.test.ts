@@ -4,6 +4,7 @@ import {
   insertPayee,
   insertTransaction,
   readAccount,
+  setPreferences,
 } from '../../../test/support/builders';
 import {
   ANY_TRANSACTION,
@@ -236,6 +237,26 @@ describe('templates', () => {
     insertTransaction(budget, { amount: -500, date: '2027-01-16' });
 
     expect(runRules(budget).notes).toBe('7000');
+  });
+});
+
+describe('a currency without decimals', () => {
+  function createDongBudget(actions) {
+    const budget = createBudgetWithRule({ actions });
+    setPreferences(budget, { defaultCurrencyCode: 'VND' });
+    return budget;
+  }
+
+  it('splits into whole units', () => {
+    const budget = createDongBudget(createSplitActions([['remainder'], ['remainder'], ['remainder']]));
+
+    expect(runRules(budget, { amount: -1000 }).children.map((line) => line.amount)).toEqual([-300, -300, -400]);
+  });
+
+  it("rounds a template's amount to whole units", () => {
+    const budget = createDongBudget([createTemplateAction('amount', '{{div amount 3}}')]);
+
+    expect(runRules(budget, { amount: -1000 }).amount).toBe(-300);
   });
 });
 

@@ -15,9 +15,13 @@ export function runRulesOnDraft(database: Database, draft: RuleInput, today: Cal
 }
 
 /** `runRulesOnDraft` for a batch, such as an import or schedule previews. The rules are read and compiled once. */
-export function createRuleRunner(database: Database, today: CalendarDate): RunRules {
+export function createRuleRunner(
+  database: Database,
+  today: CalendarDate,
+  excludedRuleIds: ReadonlySet<string> = new Set(),
+): RunRules {
   const lookups = createRuleLookups(database);
-  const runRules = createRuleEngine(database, lookups, today);
+  const runRules = createRuleEngine(database, lookups, today, excludedRuleIds);
   return (draft) => {
     const input = toRuleTransaction(draft, lookups);
     return Object.assign({}, draft, toRuleResult(input, runRules(input), lookups));

@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
-import { useSingleSave } from '../../hooks/use-single-save';
 import { createStyles } from '../../ui/create-styles';
 import { ErrorText } from '../../ui/error-text';
 import { ScrollScreen } from '../../ui/scroll-screen';
@@ -23,17 +22,14 @@ interface PartSheetProps {
 /** The frame of the form for one condition or action. The value's control is the last child. */
 export function PartSheet({ title, hasChanges, error, hint, onDone, onClose, children }: PartSheetProps): ReactElement {
   const styles = useStyles();
-  const saveAndClose = useSingleSave(onClose);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const cancelEditing = useSheetCancellation(hasChanges, onClose);
 
   function submitPart(): void {
     setIsSubmitted(true);
     if (error === null) {
-      saveAndClose(() => {
-        onDone();
-        return true;
-      });
+      onDone();
+      onClose();
     }
   }
 

@@ -1,6 +1,5 @@
 import { negateAmount, type Amount } from '../../core/money/amount';
-import { getEffectiveAmount } from '../../core/schedules/list-schedules';
-import type { ScheduleAmountCondition } from '../../core/schedules/schedule';
+import { getScheduleAmountRange, type ScheduleAmountCondition } from '../../core/schedules/schedule';
 
 /** An amount condition as the editor shows it, with the direction apart from the figures. */
 export interface AmountForm {
@@ -12,7 +11,8 @@ export interface AmountForm {
 }
 
 export function toAmountForm(condition: ScheduleAmountCondition): AmountForm {
-  const direction = getEffectiveAmount(condition) > 0 ? 'inflow' : 'outflow';
+  const { min, max } = getScheduleAmountRange(condition);
+  const direction = min + max > 0 ? 'inflow' : 'outflow';
   const amounts = condition.op === 'isbetween' ? [condition.value.num1, condition.value.num2] : [condition.value];
   const magnitudes = amounts.map((amount) => applyDirection(amount, direction));
   return {
