@@ -2,12 +2,11 @@ import { type } from 'arktype';
 import type { Change } from '../changes/change';
 import type { Database } from '../database/database';
 import { foldText } from '../encoding/fold-text';
-import { getPreference } from '../preferences/preferences';
 import { findSharedEntity, listSharedEntities, setSharedEntity } from '../preferences/shared-entities';
-import { isCaptured } from './import-entry';
-import { runImportPipeline } from './import-pipeline';
+import { isCaptured, type ImportRecord } from './import-entry';
 import { maskCardNumbers } from './mask-card-numbers';
-import { IS_PENDING_SQL, selectEntries } from './stored-entries';
+import { editPendingImport } from './pending-import-commands';
+import { listPendingRecords } from './pending-import-queries';
 
 const cardMappingSchema = type({
   source: '"tap" | "message"',
@@ -21,6 +20,8 @@ export type CardMapping = typeof cardMappingSchema.infer;
 type Card = Pick<CardMapping, 'source' | 'card'>;
 
 const CARD_MAPPING = { name: 'card_mapping', schema: cardMappingSchema };
+
+const ACTUALI_KEY_PREFIX = 'actuali:card_mapping:';
 
 const MAX_CARD_NAME_LENGTH = 100;
 
@@ -40,13 +41,26 @@ export function listCardMappings(database: Database): CardMapping[] {
 /** Falls back to the mapping that the Actuali app syncs. */
 export function findMappedAccountId(database: Database, card: Card): string | null {
   const mapping = findSharedEntity(database, CARD_MAPPING, getCardMappingId(card));
-  return mapping?.accountId ?? getPreference(database, `actuali:card_mapping:${getCardKey(card.card)}`);
+  return mapping?.accountId ?? findActualiAccountId(database, card.card);
+}
+
+/** Returns the open account of the longest keyword that `card` contains, ignoring case, as Actuali does. */
+function findActualiAccountId(database: Database, card: string): string | null {
+  const rows = database.selectRows<{ keyword: string; accountId: string }>(
+    `SELECT trim(substr(preferences.id, ?)) AS keyword, accounts.id AS accountId
+     FROM preferences JOIN accounts ON accounts.id = preferences.value
+     WHERE instr(preferences.id, ?) = 1 AND keyword <> '' AND accounts.closed = 0 AND accounts.tombstone = 0
+     ORDER BY length(keyword) DESC, lower(keyword)`,
+    [ACTUALI_KEY_PREFIX.length + 1, ACTUALI_KEY_PREFIX],
+  );
+  return rows.find(({ keyword }) => card.toLowerCase().includes(keyword.toLowerCase()))?.accountId ?? null;
 }
 
 /** The cards of pending imports that have no mapping yet. */
 export function listUnmappedCards(database: Database): Card[] {
-  const cards = selectEntries(database, `account_id IS NULL AND ${IS_PENDING_SQL}`)
-    .flatMap(({ record: { source, card } }) => (isCaptured(source) && card !== undefined ? { source, card } : []))
+  const cards = listPendingRecords(database)
+    .filter(({ accountId }) => accountId === null)
+    .flatMap(({ source, card }) => (isCaptured(source) && card !== undefined ? { source, card } : []))
     .filter((card) => findMappedAccountId(database, card) === null);
   return [...new Map(cards.map((card) => [getCardMappingId(card), card])).values()];
 }
@@ -74,10 +88,13 @@ export function saveCardMapping(change: Change, mapping: CardMapping, previousCa
     deleteCardMapping(change, previousCard);
   }
   setSharedEntity(change, CARD_MAPPING, mappingId, { source, card: maskCardNumbers(card.trim()), accountId });
-  const entries = selectEntries(change.database, `source = ? AND ${IS_PENDING_SQL}`, [source])
-    .filter(({ record }) => record.card !== undefined && getCardMappingId({ source, card: record.card }) === mappingId)
-    .map((entry) => ({ ...entry, record: { ...entry.record, accountId } }));
-  runImportPipeline(change, entries, { shouldApprove: () => false });
+  const isOfCard = (record: ImportRecord): boolean =>
+    record.source === source &&
+    record.card !== undefined &&
+    getCardMappingId({ source, card: record.card }) === mappingId;
+  for (const { id } of listPendingRecords(change.database).filter(isOfCard)) {
+    editPendingImport(change, id, { accountId });
+  }
 }
 
 export function deleteCardMapping(change: Change, card: Card): void {

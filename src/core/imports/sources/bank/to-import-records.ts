@@ -1,11 +1,13 @@
 import { type } from 'arktype';
 import type { Database } from '../../../database/database';
 import { parseJson } from '../../../encoding/parse-json';
+import type { Amount } from '../../../money/amount';
 import { getPreference } from '../../../preferences/preferences';
 import type { BankRecord } from './bank-sync-client';
 import { isImportableDate, type ImportRecord } from '../../import-entry';
 import { getSyncOption } from '../../import-preferences';
-import { getBankRecordAmount } from '../../raw-synced-data';
+import { parseDecimalAmount } from '../../parse-decimal-amount';
+import { identifyRecords } from '../identify-records';
 
 const fieldNamesSchema = type({ date: 'string', payee: 'string', notes: 'string' });
 const fieldMappingSchema = type({ payment: fieldNamesSchema, deposit: fieldNamesSchema });
@@ -16,11 +18,15 @@ export function getBankRecordId(accountId: string, key: string): string {
   return `bank:${accountId}:${key}`;
 }
 
+export function getBankRecordAmount({ amount, transactionAmount }: BankRecord): Amount | null {
+  return parseDecimalAmount(amount || transactionAmount.amount);
+}
+
 /** Applies the account's field mapping as Actual does. A record without a valid date and amount is left out. */
 export function toImportRecords(database: Database, accountId: string, bankRecords: BankRecord[]): ImportRecord[] {
   const mapping = parseJson(getPreference(database, `custom-sync-mappings-${accountId}`), fieldMappingSchema);
   const shouldImportNotes = getSyncOption(database, accountId, 'import-notes');
-  const records = bankRecords.flatMap((bankRecord): ImportRecord | [] => {
+  const records = bankRecords.flatMap((bankRecord): Omit<ImportRecord, 'id'> | [] => {
     const amount = getBankRecordAmount(bankRecord);
     const fieldNames = mapping?.[amount !== null && amount > 0 ? 'deposit' : 'payment'] ?? DEFAULT_FIELD_NAMES;
     const date = (readText(bankRecord, fieldNames.date) ?? bankRecord.date).slice(0, 10);
@@ -29,11 +35,9 @@ export function toImportRecords(database: Database, accountId: string, bankRecor
     }
     const notes = readText(bankRecord, fieldNames.notes);
     const merchant = readText(bankRecord, fieldNames.payee) ?? readText(bankRecord, 'payeeName') ?? notes;
-    const importedId = getImportedId(accountId, bankRecord);
     return {
-      id: getBankRecordId(accountId, importedId ?? `${date}:${amount}:${merchant}`),
       source: 'bank',
-      importedId,
+      importedId: getImportedId(accountId, bankRecord),
       accountId,
       date,
       amount,
@@ -44,30 +48,15 @@ export function toImportRecords(database: Database, accountId: string, bankRecor
       rawSyncedData: JSON.stringify(bankRecord),
     };
   });
-  return Object.values(Object.groupBy(records, (record) => record.id)).flatMap((group = []) => separateRecords(group));
-}
-
-/**
- * Gives distinct ids to the records that share one. Those without an imported id are equal purchases. Under one
- * imported id, a settled record replaces a pending one, and only another amount is another payment, such as a fee.
- */
-function separateRecords(group: ImportRecord[]): ImportRecord[] {
-  if (group.length === 1) {
-    return group;
-  }
-  const getSortKey = ({ isSettled, rawSyncedData }: ImportRecord): string => `${Number(!isSettled)}${rawSyncedData}`;
-  const records = group.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
-  const isRepeated = (record: ImportRecord, index: number): boolean =>
-    record.importedId !== null &&
-    records.slice(0, index).some(({ amount }) => !record.isSettled || amount === record.amount);
-  return records
-    .filter((record, index) => !isRepeated(record, index))
-    .sort((first, second) => Math.abs(second.amount ?? 0) - Math.abs(first.amount ?? 0))
-    .map((record, index) => (index === 0 ? record : { ...record, id: `${record.id}:${index}`, importedId: null }));
+  return identifyRecords(records);
 }
 
 function getImportedId(accountId: string, { transactionId, internalTransactionId, booked }: BankRecord): string | null {
-  return transactionId || (booked && internalTransactionId ? `${accountId}-${internalTransactionId}` : null);
+  // An id keeps its spaces, because Actual stores and compares it with them.
+  if (transactionId?.trim()) {
+    return transactionId;
+  }
+  return booked && internalTransactionId?.trim() ? `${accountId}-${internalTransactionId}` : null;
 }
 
 function readText(bankRecord: BankRecord, fieldName: string): string | null {

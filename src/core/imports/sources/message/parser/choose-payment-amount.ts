@@ -29,7 +29,7 @@ export function choosePaymentAmount(
   currencyCode: string,
 ): (MessageAmount & { isCertain: boolean }) | null {
   const candidates = listCandidates(foldedReport, amounts);
-  const plausibleAmounts = candidates.filter((amount) => amount.currencyCode !== null || isIntroduced(amount));
+  const plausibleAmounts = candidates.filter((amount) => getRank(amount) > 0);
   const [first = candidates[0], ...others] = plausibleAmounts;
   if (first === undefined) {
     return null;
@@ -41,15 +41,12 @@ export function choosePaymentAmount(
   const hasRival = others.some(
     (amount) => amount !== conversion && amount.magnitude !== first.magnitude && getRank(amount) > getRank(first),
   );
-  // After a balance or a fee, an amount without a keyword can be another one, as in "Available: 9.00 EUR 250.00 USD".
-  const isUnexplained =
-    amounts.some(({ startIndex }) => startIndex < first.startIndex) &&
-    first.signDirection === null &&
-    !hasKeyword(foldedReport.slice(first.startIndex - first.precedingText.length), ...keywords.MOVEMENTS);
+  // Such as the second balance in "Available: 9.00 EUR 250.00 USD".
+  const continuesList = first.startIndex !== amounts[0]?.startIndex && first.precedingText === ' ';
   return {
     ...(first.currencyCode !== currencyCode && conversion?.currencyCode === currencyCode ? conversion : first),
     signDirection: first.signDirection,
-    isCertain: plausibleAmounts.length > 0 && !hasRival && !isUnexplained,
+    isCertain: plausibleAmounts.length > 0 && !hasRival && !continuesList,
   };
 }
 
@@ -61,26 +58,21 @@ function listCandidates(foldedReport: string, amounts: MessageAmount[]): Candida
     // A word such as "spent" after the label starts another statement.
     const isLabelled =
       (label !== undefined && !hasKeyword(precedingText.slice(label.endIndex), ...keywords.MOVEMENTS)) ||
-      (TRAILING_LABEL_PATTERN.test(foldedReport.slice(amount.endIndex)) && !isIntroduced({ ...amount, precedingText }));
+      (TRAILING_LABEL_PATTERN.test(foldedReport.slice(amount.endIndex)) && !endsWithKeyword(precedingText));
     const isBalanceChange = amount.signDirection !== null && index === 0 && amounts.length > 1;
     const isFee = index > 0 && hasKeyword(precedingText, keywords.FEE_LABELS);
     return amount.magnitude === 0 || isFee || (isLabelled && !isBalanceChange) ? [] : { ...amount, precedingText };
   });
 }
 
-/** Whether a sign, or a keyword such as "paid" or "amount", directly precedes the number. */
-function isIntroduced({ precedingText, signDirection }: Candidate): boolean {
-  return (
-    signDirection !== null ||
-    [keywords.AMOUNT_LABELS, ...keywords.MOVEMENTS]
-      .flatMap((pattern) => listRanges(precedingText, pattern))
-      .some(({ endIndex }) => SHORT_GAP_PATTERN.test(precedingText.slice(endIndex)))
-  );
+/** Whether `precedingText` introduces an amount with a keyword such as "paid" or "amount". */
+function endsWithKeyword(precedingText: string): boolean {
+  return [keywords.AMOUNT_LABELS, ...keywords.MOVEMENTS]
+    .flatMap((pattern) => listRanges(precedingText, pattern))
+    .some(({ endIndex }) => SHORT_GAP_PATTERN.test(precedingText.slice(endIndex)));
 }
 
-/** Weighs the features that mark `amount` as the payment's. */
-function getRank(amount: Candidate): number {
-  return (
-    2 * Number(amount.currencyCode !== null) + Number(amount.signDirection !== null) + Number(isIntroduced(amount))
-  );
+/** Weighs the features that mark a number as the payment's amount: a currency, a sign and a keyword. */
+function getRank({ currencyCode, signDirection, precedingText }: Candidate): number {
+  return 2 * Number(currencyCode !== null) + Number(signDirection !== null) + Number(endsWithKeyword(precedingText));
 }

@@ -69,17 +69,17 @@ export function findDirection(report: string, evidence: DirectionEvidence): Dire
     BALANCE_SIGN_PATTERN,
     '',
   );
-  return findKeywordDirection(text) ?? partyDirection ?? (isCardPurchase(report, isAmountAlone) ? 'outflow' : null);
+  const isFromOwnAccount = OWN_SOURCE_PATTERN.test(report) || isCardPurchase(report, isAmountAlone);
+  return findKeywordDirection(text) ?? partyDirection ?? (isFromOwnAccount ? 'outflow' : null);
 }
 
 /** Recognizes a purchase that has no direction keyword, such as "Card transaction: $5" or "$5 with Visa 1234". */
 function isCardPurchase(report: string, isAmountAlone: boolean): boolean {
-  const hasPurchaseLayout =
-    OWN_SOURCE_PATTERN.test(report) ||
-    (hasKeyword(report, keywords.CARD_WORDS) &&
-      (isAmountAlone || hasKeyword(report, keywords.TRANSACTIONS)) &&
-      !hasKeyword(report, keywords.TRANSFERS));
-  return hasPurchaseLayout && !INFLOW_HINT_PATTERN.test(report);
+  return (
+    hasKeyword(report, keywords.CARD_WORDS) &&
+    (isAmountAlone || hasKeyword(report, keywords.TRANSACTIONS)) &&
+    !hasKeyword(report, keywords.TRANSFERS, INFLOW_HINT_PATTERN)
+  );
 }
 
 /** The first direction keyword describes the user's account, as in "debited from … and credited to …". */
