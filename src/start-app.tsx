@@ -9,9 +9,7 @@ import { startIntegrations } from './core/runtime/start-integrations';
 import { startRuntime } from './core/runtime/start-runtime';
 import type { Services } from './hooks/use-services';
 
-const routes = require.context('./app');
-
-export function startApp(services: Services): void {
+export function startApp(services: Services, routes = require.context('./app')): void {
   void SplashScreen.preventAutoHideAsync();
   const runtime = createRuntime(services);
   recordRuntimeErrors(runtime);

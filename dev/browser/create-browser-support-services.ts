@@ -6,6 +6,11 @@ export function createBrowserSupportServices(): SupportServices {
     // A browser reports no currency, so the preview has that of the sample budgets.
     deviceInfo: { appVersion: 'Development', systemVersion: 'Browser preview', getCurrencyCode: () => 'USD' },
     backgroundReader: inlineBackgroundReader,
+    localNetworkPrompt: null,
+    reportUncaughtErrors(listener) {
+      window.addEventListener('error', ({ error }) => listener(error));
+      window.addEventListener('unhandledrejection', ({ reason }) => listener(reason));
+    },
     keepScreenOn: () => () => undefined,
     async shareText(text) {
       const href = `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`;

@@ -30,9 +30,17 @@ class FakeShortcutCatalog implements ShortcutCatalog {
 class FakeBackgroundScheduler implements BackgroundScheduler {
   task: BackgroundTask | null = null;
   isWalletDeliveryEnabled = false;
+  backgroundTimeRequestCount = 0;
 
   async registerTask(task: BackgroundTask): Promise<void> {
     this.task = task;
+  }
+
+  requestBackgroundTime(): () => void {
+    this.backgroundTimeRequestCount += 1;
+    return () => {
+      this.backgroundTimeRequestCount -= 1;
+    };
   }
 
   enableWalletDelivery(): void {

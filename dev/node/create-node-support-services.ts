@@ -5,6 +5,8 @@ export function createNodeSupportServices(): SupportServices {
   return {
     deviceInfo: { appVersion: 'Development', systemVersion: 'Node.js', getCurrencyCode: () => null },
     backgroundReader: inlineBackgroundReader,
+    localNetworkPrompt: null,
+    reportUncaughtErrors: () => undefined,
     keepScreenOn: () => () => undefined,
     shareText: async () => undefined,
     setNativeAppearance: () => undefined,

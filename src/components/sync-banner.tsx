@@ -27,14 +27,22 @@ function SyncProblemBanner(): ReactElement | null {
   if (problem === null) {
     return null;
   }
+  const retryAction = { label: 'Retry', onPress: () => void syncScheduler.syncNow() };
   if (problem.severity === 'offline') {
     const changes = unsentCount === 0 ? 'Changes' : formatCount(unsentCount, 'change');
-    return <Banner tone="neutral" icon={ICONS.offline} message={`Offline. ${changes} will sync later.`} />;
+    return (
+      <Banner
+        tone="neutral"
+        icon={ICONS.offline}
+        message={`Offline. ${changes} will sync later.`}
+        action={retryAction}
+      />
+    );
   }
 
   const openStatus = (): void => router.navigate('/server-and-sync');
   const actionsByRemedy = {
-    retry: { label: 'Retry', onPress: () => void syncScheduler.syncNow() },
+    retry: retryAction,
     signIn: { label: 'Sign In', onPress: () => router.navigate('/connect') },
     enterKey: { label: 'Unlock', onPress: openStatus },
     downloadAgain: { label: 'Review', onPress: openStatus },

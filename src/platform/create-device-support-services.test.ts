@@ -2,6 +2,7 @@ const openDatabaseAsync = jest.fn();
 const setColorScheme = jest.fn();
 const share = jest.fn();
 
+jest.doMock('expo-keep-awake', () => ({}));
 jest.doMock('react-native', () => ({ Platform: { OS: 'ios' }, Appearance: { setColorScheme }, Share: { share } }));
 jest.doMock('expo-constants', () => ({}));
 jest.doMock('expo-sqlite', () => ({ openDatabaseAsync }));

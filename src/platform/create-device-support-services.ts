@@ -4,7 +4,9 @@ import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Appearance, Platform, Share } from 'react-native';
 import type { DatabaseFile, SupportServices } from '../core/runtime/support-services';
+import { iosLocalNetworkPrompt } from './device-app-lifecycle';
 import { toNativePath } from './device-file-system';
+import { reportUncaughtErrors } from './report-uncaught-errors';
 
 export function createDeviceSupportServices(): SupportServices {
   let keepAwakeTagCount = 0;
@@ -15,6 +17,8 @@ export function createDeviceSupportServices(): SupportServices {
       getCurrencyCode: () => getLocales()[0].currencyCode,
     },
     backgroundReader: { selectRows: selectRowsOnNewConnection },
+    localNetworkPrompt: Platform.OS === 'ios' ? iosLocalNetworkPrompt : null,
+    reportUncaughtErrors,
     async shareText(text) {
       await Share.share({ message: text });
     },

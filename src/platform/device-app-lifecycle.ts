@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import type { AppLifecycle } from '../core/runtime/services';
+import type { LocalNetworkPrompt } from '../core/server/local-network-prompt';
 
 export const deviceAppLifecycle: AppLifecycle = {
   subscribe(listener) {
@@ -9,6 +10,13 @@ export const deviceAppLifecycle: AppLifecycle = {
         listener(state === 'active');
       }
     });
+    return () => subscription.remove();
+  },
+};
+
+export const iosLocalNetworkPrompt: LocalNetworkPrompt = {
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (state) => listener(state !== 'active'));
     return () => subscription.remove();
   },
 };

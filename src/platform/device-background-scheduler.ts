@@ -1,5 +1,5 @@
 import { requireOptionalNativeModule } from 'expo';
-import { addExpirationListener, BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import type { BackgroundScheduler } from '../core/runtime/integration-services';
 
@@ -13,18 +13,21 @@ interface WalletDeliveryModule {
   enableDelivery(): void;
 }
 
+/** The native module in modules/background-time. Android does not suspend an app at once, and has none. */
+interface BackgroundTimeModule {
+  beginTask(): Promise<number>;
+  endTask(taskId: number): Promise<void>;
+}
+
 export const deviceBackgroundScheduler: BackgroundScheduler = {
   async registerTask(runTask) {
-    defineTask(TASK_NAME, async () => {
-      const controller = new AbortController();
-      const subscription = addExpirationListener(() => controller.abort());
-      try {
-        return (await runTask(controller.signal)) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
-      } finally {
-        subscription.remove();
-      }
-    });
+    defineTask(TASK_NAME, async () => ((await runTask()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed));
     await registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES });
+  },
+  requestBackgroundTime() {
+    const nativeModule = requireOptionalNativeModule<BackgroundTimeModule>('BackgroundTime');
+    const task = nativeModule?.beginTask();
+    return () => void task?.then((taskId) => nativeModule?.endTask(taskId));
   },
   enableWalletDelivery: () => requireOptionalNativeModule<WalletDeliveryModule>('WalletDelivery')?.enableDelivery(),
 };

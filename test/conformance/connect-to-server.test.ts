@@ -36,11 +36,14 @@ describe('a server on plain HTTP', () => {
     expect(endpoint.serverUrl).toBe(server.url);
   });
 
-  it('is found from the address of a page of its web app', async () => {
-    const { endpoint } = await findServer(nodeHttpClient, `${server.url}/budget`);
+  it.each(['/budget', '/settings/payees', '/tags', '/bootstrap'])(
+    'is found from its web app’s page %s',
+    async (path) => {
+      const { endpoint } = await findServer(nodeHttpClient, server.url + path);
 
-    expect(endpoint.serverUrl).toBe(server.url);
-  });
+      expect(endpoint.serverUrl).toBe(server.url);
+    },
+  );
 });
 
 describe('the server version', () => {

@@ -241,7 +241,7 @@ describe('Support & Diagnostics', () => {
 
     await selectCurrency('euro', /Euro/);
 
-    expect(runtime.settings.getValue(ERROR_LOG)).toMatchObject([{ source: 'Edit', code: 'diskFull' }]);
+    expect(runtime.diagnostics.getValue(ERROR_LOG)).toMatchObject([{ source: 'Edit', code: 'diskFull' }]);
   });
 
   it('leads from an unknown link to the budget', async () => {

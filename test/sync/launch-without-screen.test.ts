@@ -39,7 +39,7 @@ function launchWithoutScreen(services) {
   void startRuntime(runtime);
   return {
     runtime,
-    runBackgroundTask: () => services.backgroundScheduler.task(new AbortController().signal),
+    runBackgroundTask: () => services.backgroundScheduler.task(),
     async terminateApp() {
       stopIntegrations();
       await closeBudgetSession(runtime);

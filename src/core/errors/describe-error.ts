@@ -5,6 +5,8 @@ const ERROR_TEXTS: Record<ErrorCode, string> = {
   invalidServerUrl: 'Enter your server’s address, such as https://budget.example.com.',
   insecureServerUrl: 'Use https:// for this address. Plain http:// works only on a home network or Tailscale.',
   serverUnreachable: 'Can’t reach the server. Check the address and your connection.',
+  localNetworkUnreachable:
+    'Can’t reach the server. Check the address and your connection. For a server at home, also allow Budget in Settings › Privacy & Security › Local Network.',
   untrustedCertificate: 'The server showed a certificate that you haven’t trusted. Sign in again to review it.',
   crossOriginRedirect:
     'If your server has moved there, sign in with that address. If that is a proxy’s login page, add proxy headers.',
@@ -16,6 +18,12 @@ const ERROR_TEXTS: Record<ErrorCode, string> = {
   serverNotBootstrapped: 'This server isn’t set up yet. Open it in a browser and choose a password first.',
   invalidPassword: 'Wrong password.',
   invalidApiKey: 'The server doesn’t accept this API key. Check that you pasted all of it and that it wasn’t revoked.',
+  passwordHeaderMissing:
+    'This server signs in only through its proxy, which didn’t add the login header. Use the proxy’s address, with any headers that it needs.',
+  proxyNotTrusted:
+    'The server doesn’t trust this proxy to sign you in. Add it to ACTUAL_TRUSTED_AUTH_PROXIES on the server.',
+  headerLoginUnavailable:
+    'The server didn’t accept a header login. It may be turned off, or the proxy may send the wrong password.',
   openIdRequired: 'This server doesn’t accept a password. Sign in with OpenID.',
   openIdUnavailable: 'The server couldn’t start an OpenID sign-in. Check its OpenID settings and its provider.',
   openIdIncomplete:

@@ -22,7 +22,10 @@ export async function startBudgetSession(
   budget: Budget,
 ): Promise<BudgetSession> {
   const previousSession = runtime.state.getState().session;
-  const syncScheduler = new SyncScheduler((signal) => syncWithStoredCredentials(runtime, budget, signal));
+  const syncScheduler = new SyncScheduler((signal) => {
+    const releaseBackgroundTime = runtime.services.backgroundScheduler.requestBackgroundTime();
+    return syncWithStoredCredentials(runtime, budget, signal).finally(releaseBackgroundTime);
+  });
   const unsubscribeFunctions = subscribeToSyncTriggers(runtime, budget, syncScheduler);
   const session: BudgetSession = {
     localBudget,
@@ -65,16 +68,19 @@ function subscribeToSyncTriggers(
   budget: Budget,
   syncScheduler: SyncScheduler,
 ): (() => void)[] {
+  let wasConnected = state.getState().isConnected;
   return [
     budget.lastCommit.subscribe(({ origin }) => {
       if (origin === 'edit') {
         syncScheduler.scheduleSync(SYNC_DEBOUNCE_MS);
       }
     }),
-    state.subscribe(({ isConnected }, previousState) => {
-      if (isConnected && !previousState.isConnected) {
+    services.networkMonitor.subscribe((isConnected) => {
+      // A server that one network could not reach may be reachable from the next, such as the home Wi-Fi.
+      if (isConnected && (!wasConnected || syncScheduler.status.getState().error !== null)) {
         void syncScheduler.syncNow();
       }
+      wasConnected = isConnected;
     }),
     services.appLifecycle.subscribe((isForeground) => {
       // Timers stop in the background, so an edit made just before leaving the app is sent at once.

@@ -3,12 +3,14 @@ import type { NotificationCapture } from '../shortcuts/notification-capture';
 import type { ShortcutCatalog } from '../shortcuts/shortcut-entities';
 import type { WidgetHost } from '../widgets/widget-content';
 
-/** Resolves with whether it succeeded. `signal` aborts when the system ends the run. */
-export type BackgroundTask = (signal: AbortSignal) => Promise<boolean>;
+/** Resolves with whether it succeeded. */
+export type BackgroundTask = () => Promise<boolean>;
 
 export interface BackgroundScheduler {
   /** Call it while the entry module loads, because the system may have launched the app only to run `task`. */
   registerTask(task: BackgroundTask): Promise<void>;
+  /** Delays the app's suspension by up to about 30 seconds. Returns a function that ends the delay. */
+  requestBackgroundTime(): () => void;
   /** Also runs the task when wallet data changes, where the system supports that. Requires wallet access. */
   enableWalletDelivery(): void;
 }

@@ -1,5 +1,8 @@
 import { countUnsentChanges } from '../changes/outbox';
 import { waitForState } from '../scheduling/wait-for-state';
+import { waitWithTimeout } from '../scheduling/wait-with-timeout';
+import { recordError, type ErrorSource } from './diagnostics/error-log';
+import { LAST_BACKGROUND_RUN, recordRun } from './diagnostics/last-runs';
 import { importWallet } from './import-wallet';
 import { processInvocations } from './process-invocations';
 import { updateShortcutCatalog, updateWidgets } from './publish-budget';
@@ -7,26 +10,45 @@ import { runDueBackup } from './run-due-backup';
 import type { Runtime } from './runtime';
 import { refreshReminders } from './watch-reminders';
 
-/** A step must be idempotent, and must accept a runtime without an open budget. */
-type Step = (runtime: Runtime, signal?: AbortSignal) => Promise<void>;
+interface Step {
+  source: ErrorSource;
+  /** It must be idempotent, and must accept a runtime without an open budget. */
+  runStep: (runtime: Runtime, signal?: AbortSignal) => Promise<void>;
+}
 
 /** In order of importance, because the system can end a run at any time. */
 const BACKGROUND_STEPS: Step[] = [
-  processInvocations,
-  importWallet,
-  syncOpenBudget,
-  updateWidgets,
-  updateShortcutCatalog,
-  refreshReminders,
-  runDueBackup,
+  { source: 'Shortcuts', runStep: processInvocations },
+  { source: 'Wallet', runStep: importWallet },
+  { source: 'Background', runStep: syncOpenBudget },
+  { source: 'Widgets', runStep: updateWidgets },
+  { source: 'Shortcuts', runStep: updateShortcutCatalog },
+  { source: 'Notifications', runStep: refreshReminders },
+  { source: 'Backup', runStep: runDueBackup },
 ];
 
 /** The steps that have no trigger of their own while the app is open. */
-const FOREGROUND_STEPS: Step[] = [importWallet, enableWalletDelivery, runDueBackup];
+const FOREGROUND_STEPS: Step[] = [
+  { source: 'Wallet', runStep: importWallet },
+  { source: 'Wallet', runStep: enableWalletDelivery },
+  { source: 'Backup', runStep: runDueBackup },
+];
 
-/** Resolves with whether every step succeeded. */
-export function runBackgroundWork(runtime: Runtime, signal: AbortSignal): Promise<boolean> {
-  return runSteps(runtime, BACKGROUND_STEPS, signal);
+/** Both systems allow several minutes. expo-background-task never delivers iOS's expiration event to JavaScript. */
+const BACKGROUND_TIMEOUT_MS = 120_000;
+
+/** Resolves with whether every step succeeded, after `BACKGROUND_TIMEOUT_MS` at the latest. */
+export async function runBackgroundWork(runtime: Runtime): Promise<boolean> {
+  const controller = new AbortController();
+  let hasSucceeded = false;
+  recordRun(runtime, LAST_BACKGROUND_RUN, 'started');
+  const run = runSteps(runtime, BACKGROUND_STEPS, controller.signal).then((result) => {
+    hasSucceeded = result;
+  });
+  await waitWithTimeout(run, BACKGROUND_TIMEOUT_MS);
+  controller.abort();
+  recordRun(runtime, LAST_BACKGROUND_RUN, hasSucceeded ? 'succeeded' : 'failed');
+  return hasSucceeded;
 }
 
 export function runForegroundWork(runtime: Runtime): Promise<boolean> {
@@ -36,11 +58,14 @@ export function runForegroundWork(runtime: Runtime): Promise<boolean> {
 async function runSteps(runtime: Runtime, steps: Step[], signal?: AbortSignal): Promise<boolean> {
   await waitForState(runtime.state, ({ isStarted }) => isStarted);
   let hasSucceeded = true;
-  for (const runStep of steps) {
+  for (const { source, runStep } of steps) {
+    if (signal?.aborted) {
+      return false;
+    }
     try {
-      signal?.throwIfAborted();
       await runStep(runtime, signal);
-    } catch {
+    } catch (error) {
+      recordError(runtime, source, error);
       hasSucceeded = false;
     }
   }

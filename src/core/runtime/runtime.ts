@@ -28,6 +28,8 @@ export interface Runtime {
   services: CoreServices;
   /** The settings of this phone. */
   settings: SettingsStore;
+  /** The error log and the last runs. Widgets refresh when `settings` changes, and each refresh is recorded here. */
+  diagnostics: SettingsStore;
   state: StoreApi<RuntimeState>;
 }
 
@@ -39,5 +41,11 @@ export function createRuntime(services: CoreServices): Runtime {
     session: null,
   }));
   services.networkMonitor.subscribe((isConnected) => state.setState({ isConnected }));
-  return { services, settings: createSettingsStore(services.keyValueStore), state };
+  const { keyValueStore } = services;
+  return {
+    services,
+    settings: createSettingsStore(keyValueStore),
+    diagnostics: createSettingsStore(keyValueStore),
+    state,
+  };
 }

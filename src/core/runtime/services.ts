@@ -12,7 +12,7 @@ import type { SupportServices } from './support-services';
 import type { DownloadServices } from '../sync/store-snapshot';
 
 export interface NetworkMonitor {
-  /** Reports the current state and each change. Returns a function that unsubscribes. */
+  /** Reports the current state and each change of network. Returns a function that unsubscribes. */
   subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 

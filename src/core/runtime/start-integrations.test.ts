@@ -12,6 +12,8 @@ import { MUTED_ACTIVITY_KINDS } from '../notifications/activity-notice';
 import { HIDE_BALANCES } from '../settings/display-settings';
 import { NO_BUDGET_CONTENTS } from '../widgets/build-widget-contents';
 import { describeSignOutLoss } from './describe-unsent-change-loss';
+import { ERROR_LOG } from './diagnostics/error-log';
+import { LAST_BACKGROUND_RUN, LAST_WIDGET_UPDATE } from './diagnostics/last-runs';
 import { signOut } from './sign-out';
 
 let phone;
@@ -25,8 +27,8 @@ const waitForDebounce = () => jest.advanceTimersByTimeAsync(2000);
 const readDiningText = () => phone.widgetHost.contents.CategoryBalances.rows[0].amountText;
 
 /** Advances the timers by less than any debounce, so that only the task itself has an effect. */
-async function runBackgroundTask(signal = new AbortController().signal) {
-  const result = phone.backgroundScheduler.task(signal);
+async function runBackgroundTask() {
+  const result = phone.backgroundScheduler.task();
   await jest.advanceTimersByTimeAsync(100);
   return result;
 }
@@ -310,10 +312,49 @@ describe('the background task', () => {
     expect(await runBackgroundTask()).toBe(false);
   });
 
-  it('starts no step after the system has ended the run', async () => {
-    await runBackgroundTask(AbortSignal.abort());
+  it('fails after two minutes when a step never settles', async () => {
+    jest.spyOn(phone.widgetHost, 'updateWidget').mockReturnValue(new Promise(() => undefined));
 
-    expect(phone.runSync).not.toHaveBeenCalled();
+    const result = phone.backgroundScheduler.task();
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(await result).toBe(false);
+  });
+});
+
+describe('diagnostics', () => {
+  const readDiagnostics = (setting) => phone.runtime.diagnostics.getValue(setting);
+  const failWidgets = () => jest.spyOn(phone.widgetHost, 'updateWidget').mockRejectedValue(new TypeError('Failed'));
+
+  it('record the step that failed in a background run', async () => {
+    failWidgets();
+
+    await runBackgroundTask();
+
+    expect(readDiagnostics(ERROR_LOG)).toContainEqual(
+      expect.objectContaining({ source: 'Widgets', code: 'TypeError' }),
+    );
+  });
+
+  it('record the result of the last background run', async () => {
+    failWidgets();
+
+    await runBackgroundTask();
+
+    expect(readDiagnostics(LAST_BACKGROUND_RUN).status).toBe('failed');
+  });
+
+  it('record the last widget update', () => {
+    expect(readDiagnostics(LAST_WIDGET_UPDATE).status).toBe('succeeded');
+  });
+
+  it('record a failed widget update without starting another', async () => {
+    failWidgets();
+
+    insertPayee(phone.budget);
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(readDiagnostics(ERROR_LOG)).toContainEqual(expect.objectContaining({ source: 'Widgets', count: 1 }));
   });
 });
 

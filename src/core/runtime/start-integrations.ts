@@ -1,3 +1,4 @@
+import { recordError } from './diagnostics/error-log';
 import { processInvocations } from './process-invocations';
 import { updateShortcutCatalog, updateWidgets } from './publish-budget';
 import { runBackgroundWork, runForegroundWork } from './run-background-work';
@@ -17,11 +18,15 @@ const FOREGROUND_WORK_DELAY_MS = 1000;
 export function startIntegrations(runtime: Runtime): () => void {
   const { backgroundScheduler, invocationQueue } = runtime.services;
   // After a failure the invocations stay in the queue for the next foreground or background run.
-  const processQueue = (): Promise<void> => processInvocations(runtime).catch(() => undefined);
+  const processQueue = (): Promise<void> =>
+    processInvocations(runtime).catch((error: unknown) => recordError(runtime, 'Shortcuts', error));
   // Registration is repeated at every launch, and the app works without it.
-  backgroundScheduler.registerTask((signal) => runBackgroundWork(runtime, signal)).catch(() => undefined);
+  backgroundScheduler
+    .registerTask(() => runBackgroundWork(runtime))
+    .catch((error: unknown) => recordError(runtime, 'Background', error));
   const unsubscribeFunctions = [
-    watchOpenBudget(runtime, () => Promise.all([updateWidgets(runtime), updateShortcutCatalog(runtime)])),
+    watchOpenBudget(runtime, 'Widgets', () => updateWidgets(runtime)),
+    watchOpenBudget(runtime, 'Shortcuts', () => updateShortcutCatalog(runtime)),
     watchReminders(runtime),
     watchSyncActivity(runtime),
     watchSignOut(runtime),
@@ -68,10 +73,10 @@ function watchSignOut(runtime: Runtime): () => void {
   return settings.subscribe(() => {
     const isSignedIn = settings.getValue(SERVER_PROFILE) !== null;
     if (wasSignedIn && !isSignedIn) {
-      void Promise.allSettled([
+      Promise.all([
         eraseCaptures(runtime),
         runtime.services.notificationScheduler.dismissDeliveredNotifications(),
-      ]);
+      ]).catch((error: unknown) => recordError(runtime, 'Sign-out', error));
     }
     wasSignedIn = isSignedIn;
   });

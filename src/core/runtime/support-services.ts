@@ -1,4 +1,5 @@
 import type { Database } from '../database/database';
+import type { LocalNetworkPrompt } from '../server/local-network-prompt';
 import type { Appearance } from '../settings/appearance';
 
 interface DeviceInfo {
@@ -23,6 +24,10 @@ export interface BackgroundReader {
 export interface SupportServices {
   deviceInfo: DeviceInfo;
   backgroundReader: BackgroundReader;
+  /** Null on Android. */
+  localNetworkPrompt: LocalNetworkPrompt | null;
+  /** Calls `listener` for each uncaught exception and unhandled rejection until the process ends. */
+  reportUncaughtErrors(listener: (error: unknown) => void): void;
   /** Opens the system's share sheet. */
   shareText(text: string): Promise<void>;
   /** Prevents the screen lock. Returns a function that allows it again. */

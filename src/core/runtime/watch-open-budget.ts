@@ -1,3 +1,4 @@
+import { recordError, type ErrorSource } from './diagnostics/error-log';
 import type { BudgetSession, Runtime } from './runtime';
 
 type Unsubscribe = () => void;
@@ -28,17 +29,17 @@ export function subscribeToEachSession(
 }
 
 /**
- * Calls `refresh` when a budget opens or closes, and after a commit or a change of a setting. A failure is ignored,
- * because the next call repeats the work.
+ * Calls `refresh` when a budget opens or closes, and after a commit or a change of a setting. A failure is only
+ * recorded under `source`, because the next call repeats the work.
  */
-export function watchOpenBudget(runtime: Runtime, refresh: () => Promise<unknown>): Unsubscribe {
+export function watchOpenBudget(runtime: Runtime, source: ErrorSource, refresh: () => Promise<unknown>): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function refreshNow(): void {
     clearTimeout(timer);
     // Until the runtime has started, a missing session does not mean that there is no budget.
     if (runtime.state.getState().isStarted) {
-      refresh().catch(() => undefined);
+      refresh().catch((error: unknown) => recordError(runtime, source, error));
     }
   }
 

@@ -12,7 +12,7 @@ import { watchOpenBudget } from './watch-open-budget';
 /** Keeps the device's reminders in step with the open budget. Returns a function that stops watching. */
 export function watchReminders(runtime: Runtime): () => void {
   let lastRefresh = Promise.resolve();
-  return watchOpenBudget(runtime, () => {
+  return watchOpenBudget(runtime, 'Notifications', () => {
     // Refreshes run one at a time, because each reads the pending notifications before it changes them.
     lastRefresh = lastRefresh.catch(() => undefined).then(() => refreshReminders(runtime));
     return lastRefresh;

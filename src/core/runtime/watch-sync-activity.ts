@@ -3,6 +3,7 @@ import { describeReceivedTransactions, getLatestTransactionRowid } from '../noti
 import { describeNewOverspending, listCurrentOverspending } from '../notifications/describe-overspending';
 import { waitForState } from '../scheduling/wait-for-state';
 import type { SyncScheduler } from '../sync/sync-scheduler';
+import { recordError } from './diagnostics/error-log';
 import { getMoneyFormat } from './get-money-format';
 import { postActivityNotice } from './post-activity-notice';
 import type { Runtime } from './runtime';
@@ -14,7 +15,9 @@ export function watchSyncActivity(runtime: Runtime): () => void {
     syncScheduler.status.subscribe(({ isSyncing }) => {
       if (isSyncing) {
         // A notification that fails must not affect the sync.
-        notifyAfterSync(runtime, budget, syncScheduler).catch(() => undefined);
+        notifyAfterSync(runtime, budget, syncScheduler).catch((error: unknown) =>
+          recordError(runtime, 'Notifications', error),
+        );
       }
     }),
   ]);
@@ -31,8 +34,9 @@ async function notifyAfterSync(runtime: Runtime, budget: Budget, syncScheduler: 
     }
     try {
       previousOverspending = listCurrentOverspending(budget);
-    } catch {
+    } catch (error) {
       // An error from a subscriber would report a saved edit as failed.
+      recordError(runtime, 'Notifications', error);
     }
   });
   await waitForState(syncScheduler.status, ({ isSyncing }) => !isSyncing);

@@ -7,6 +7,10 @@ import { isApiKey } from './is-api-key';
 const ERROR_CODES_BY_REASON = new Map<string, ErrorCode>([
   ['invalid-password', 'invalidPassword'],
   ['openid-enforced', 'openIdRequired'],
+  // A server that disallows the requested login method uses its configured one instead.
+  ['return-url-missing', 'openIdRequired'],
+  ['invalid-header', 'passwordHeaderMissing'],
+  ['proxy-not-trusted', 'proxyNotTrusted'],
   ['openid-not-configured', 'openIdUnavailable'],
   ['openid-setup-failed', 'openIdUnavailable'],
   ['openid-provider-unreachable', 'openIdUnavailable'],

@@ -17,7 +17,12 @@ export async function findServer(
   options: Omit<ServerEndpoint, 'serverUrl'> = {},
 ): Promise<FoundServer> {
   const errors: AppError[] = [];
+  const unreachableOrigins = new Set<string>();
   for (const serverUrl of listCandidateUrls(address)) {
+    const { origin } = new URL(serverUrl);
+    if (unreachableOrigins.has(origin)) {
+      continue;
+    }
     const endpoint = { ...options, serverUrl };
     try {
       return { ...(await probeServer({ ...endpoint, httpClient, token: null })), endpoint };
@@ -26,6 +31,9 @@ export async function findServer(
       // The user decides about a certificate. Trying the next URL would fall back to plain HTTP instead.
       if (error.code === 'untrustedCertificate') {
         throw error;
+      }
+      if (NO_RESPONSE_CODES.includes(error.code)) {
+        unreachableOrigins.add(origin);
       }
       errors.push(error);
     }

@@ -4,8 +4,8 @@ import { isPrivateHost } from './is-private-host';
 /** Keyboards insert spaces after a dot, and copied text can carry zero-width and direction marks. */
 const INVISIBLE_CHARACTERS = /[\s\u200b-\u200f\u202a-\u202e]/g;
 
-/** An address copied from a browser ends in a page of Actual's web app. Group 1 is the path before that page. */
-const WEB_APP_PATH = /^(.*)\/(?:budget|accounts|reports|schedules|payees|rules|settings|login)(?:\/.*)?$/;
+/** The deepest path at which the app looks for a server above the typed path. */
+const MAX_BASE_PATH_DEPTH = 3;
 
 /** The base URLs that a typed address can mean, in the order to try them. None has a trailing slash. */
 export function listCandidateUrls(typedAddress: string): string[] {
@@ -19,8 +19,18 @@ export function listCandidateUrls(typedAddress: string): string[] {
 
   const protocols = !hasScheme && allowsHttp ? ['https:', 'http:'] : [url.protocol];
   const typedPath = url.pathname.replace(/\/+$/, '');
-  const paths = [...new Set([typedPath, typedPath.replace(WEB_APP_PATH, '$1')])];
+  // An address that was copied from a browser ends in a page of Actual's web app.
+  const paths = [typedPath, ...listParentPaths(typedPath)];
   return protocols.flatMap((protocol) => paths.map((path) => new URL(`${protocol}//${url.host}`).origin + path));
+}
+
+/** Returns the paths above `path`, longest first. The root is the empty string. */
+function listParentPaths(path: string): string[] {
+  const segments = path
+    .split('/')
+    .slice(0, -1)
+    .slice(0, MAX_BASE_PATH_DEPTH + 1);
+  return segments.map((_, index) => segments.slice(0, index + 1).join('/')).reverse();
 }
 
 function parseHttpUrl(text: string): URL {

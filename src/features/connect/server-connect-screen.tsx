@@ -55,6 +55,7 @@ export function ServerConnectScreen(): ReactElement {
           icon={ICONS.help}
           onPress={() => router.navigate('/certificate-help')}
         />
+        <ListRow title="Support & Diagnostics" icon={ICONS.info} onPress={() => router.navigate('/support')} />
       </Section>
       {localBudgets.length > 0 && (
         <Button

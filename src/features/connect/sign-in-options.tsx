@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { PasswordForm } from '../../components/password-form';
 import { toAppError } from '../../core/errors/app-error';
 import { describeError } from '../../core/errors/describe-error';
+import { recordError } from '../../core/runtime/diagnostics/error-log';
 import { signIn, type Login } from '../../core/runtime/server-profile';
 import type { FoundServer } from '../../core/server/find-server';
 import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
@@ -32,6 +33,7 @@ export function SignInOptions({ server }: { server: FoundServer }): ReactElement
       router.dismissTo(session?.localBudget.serverUrl === server.endpoint.serverUrl ? '/budget' : '/budgets');
     },
     onError(signInError) {
+      recordError(runtime, 'Sign-in', signInError);
       // A server before 27.1 that enforces OpenID does not reveal that it has a password.
       if (form === 'openId' && toAppError(signInError).code === 'invalidPassword') {
         setForm('firstOpenId');

@@ -1,9 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { toAppError } from '../../core/errors/app-error';
+import { recordError } from '../../core/runtime/diagnostics/error-log';
 import { SERVER_PROFILE } from '../../core/runtime/server-profile';
 import { loadCredentials } from '../../core/runtime/stored-credentials';
 import { findServer, type FoundServer } from '../../core/server/find-server';
+import { retryAfterLocalNetworkPrompt } from '../../core/server/local-network-prompt';
 import type { ProxyHeader } from '../../core/server/proxy-headers';
 import { useRuntime, useRuntimeState } from '../../hooks/use-runtime';
 import { useSetting } from '../../hooks/use-setting';
@@ -24,7 +26,8 @@ interface ServerSearch {
 }
 
 export function useServerSearch(): ServerSearch {
-  const { httpClient, secureStore } = useRuntime().services;
+  const runtime = useRuntime();
+  const { httpClient, secureStore, localNetworkPrompt } = runtime.services;
   const openBudgetUrl = useRuntimeState((state) => state.session?.localBudget.serverUrl);
   const [serverProfile] = useSetting(SERVER_PROFILE);
   const [address, setAddress] = useState(openBudgetUrl ?? serverProfile?.serverUrl ?? '');
@@ -38,7 +41,10 @@ export function useServerSearch(): ServerSearch {
 
   const search = useMutation({
     mutationFn: (trustedFingerprint: string | undefined) =>
-      findServer(httpClient, address, { proxyHeaders, trustedFingerprint }),
+      retryAfterLocalNetworkPrompt(localNetworkPrompt, () =>
+        findServer(httpClient, address, { proxyHeaders, trustedFingerprint }),
+      ),
+    onError: (error) => recordError(runtime, 'Sign-in', error),
   });
   const fingerprint = search.isError ? toAppError(search.error).details.certificateFingerprint : undefined;
 

@@ -16,7 +16,7 @@ export function ReportSectionView({ title, entries }: ReportSectionViewProps): R
   return (
     <Section title={title}>
       {entries === undefined && (
-        <ListRow title="Checking…" titleColor="textSecondary" accessory={<ActivityIndicator aria-hidden />} />
+        <ListRow title="Checking…" titleColor="textSecondary" accessory={<ActivityIndicator />} />
       )}
       {entries?.length === 0 && <ListRow title={EMPTY_SECTION_TEXT} titleColor="textSecondary" />}
       {entries?.map(({ label, value, detail, isProblem }, index) => (

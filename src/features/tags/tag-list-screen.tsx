@@ -25,7 +25,9 @@ export function TagListScreen(): ReactElement {
     <>
       <Stack.Screen options={{ headerRight: () => <IconButton label="New Tag" icon={ICONS.add} onPress={addTag} /> }} />
       <SyncBanner />
-      {scan.isPending && <ActivityIndicator aria-label="Adding up tags" style={{ padding: SPACING.xxl }} />}
+      {scan.isPending && (
+        <ActivityIndicator accessible accessibilityLabel="Adding up tags" style={{ padding: SPACING.xxl }} />
+      )}
       {scan.isError && (
         <EmptyState title={describeError(scan.error)} action={{ label: 'Retry', onPress: scan.refetch }} />
       )}

@@ -2,6 +2,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { formatCount } from '../../encoding/format-count';
 import type { Runtime } from '../runtime';
 import { ERROR_LOG, getDiagnosticCode } from './error-log';
+import { LAST_BACKGROUND_RUN, LAST_WIDGET_UPDATE, type LastRun } from './last-runs';
 import { listDatabaseEntries } from './list-database-entries';
 import { listServerEntries } from './list-server-entries';
 import { listSyncEntries } from './list-sync-entries';
@@ -22,12 +23,14 @@ export const DIAGNOSTIC_CHECKS: DiagnosticCheck[] = [
   { title: 'Server', listEntries: listServerEntries },
   { title: 'Sync', listEntries: listSyncEntries },
   { title: 'Database', listEntries: listDatabaseEntries },
+  { title: 'Background Work', listEntries: listRunEntries },
   { title: 'Permissions', listEntries: listPermissionEntries },
   { title: 'Recent Errors', listEntries: listErrorEntries },
 ];
 
 export const EMPTY_SECTION_TEXT = 'Nothing to report';
 
+const RUN_STATUS_TEXTS = { started: 'Not finished', succeeded: 'Succeeded', failed: 'Failed' };
 const PERMISSION_TEXTS = { granted: 'Allowed', denied: 'Denied', undetermined: 'Not asked' };
 
 /** Never rejects: a report is most needed when a part of the app is broken. */
@@ -60,6 +63,22 @@ function listAppEntries({ services: { deviceInfo } }: Runtime): ReportEntry[] {
   ];
 }
 
+function listRunEntries({ diagnostics, services }: Runtime): ReportEntry[] {
+  const toEntry = (label: string, run: LastRun | null): ReportEntry =>
+    run === null
+      ? { label, value: 'Never' }
+      : {
+          label,
+          value: formatDistanceStrict(run.timeMs, services.clock.getCurrentTime(), { addSuffix: true }),
+          detail: RUN_STATUS_TEXTS[run.status],
+          isProblem: run.status === 'failed',
+        };
+  return [
+    toEntry('Last background run', diagnostics.getValue(LAST_BACKGROUND_RUN)),
+    toEntry('Last widget update', diagnostics.getValue(LAST_WIDGET_UPDATE)),
+  ];
+}
+
 async function listPermissionEntries({ services }: Runtime): Promise<ReportEntry[]> {
   const { notificationScheduler, locationProvider, walletSource } = services;
   return [
@@ -72,9 +91,9 @@ async function listPermissionEntries({ services }: Runtime): Promise<ReportEntry
   ];
 }
 
-function listErrorEntries({ settings, services }: Runtime): ReportEntry[] {
+function listErrorEntries({ diagnostics, services }: Runtime): ReportEntry[] {
   const currentTime = services.clock.getCurrentTime();
-  return settings.getValue(ERROR_LOG).map(({ source, code, count, lastTimeMs }) => ({
+  return diagnostics.getValue(ERROR_LOG).map(({ source, code, count, lastTimeMs }) => ({
     label: code,
     value: formatCount(count, 'time'),
     detail: `${source}, ${formatDistanceStrict(lastTimeMs, currentTime, { addSuffix: true })}`,

@@ -4,7 +4,7 @@ import { SyncScheduler } from '../../sync/sync-scheduler';
 import { ERROR_LOG, getDiagnosticCode, recordError } from './error-log';
 import { recordRuntimeErrors } from './record-runtime-errors';
 
-const readLog = (runtime) => runtime.settings.getValue(ERROR_LOG);
+const readLog = (runtime) => runtime.diagnostics.getValue(ERROR_LOG);
 
 describe('getDiagnosticCode', () => {
   it.each([

@@ -37,10 +37,10 @@ export type ErrorSource =
   | `Screen ${string}`;
 
 /** Counts a repeated failure in one entry, so that retries do not evict the other entries. It never throws. */
-export function recordError({ settings, services }: Runtime, source: ErrorSource, error: unknown): void {
+export function recordError({ diagnostics, services }: Runtime, source: ErrorSource, error: unknown): void {
   const code = getDiagnosticCode(error);
   try {
-    const entries = settings.getValue(ERROR_LOG);
+    const entries = diagnostics.getValue(ERROR_LOG);
     const previousEntry = entries.find((entry) => entry.source === source && entry.code === code);
     const newEntry = {
       source,
@@ -49,7 +49,7 @@ export function recordError({ settings, services }: Runtime, source: ErrorSource
       lastTimeMs: services.clock.getCurrentTime(),
     };
     const otherEntries = entries.filter((entry) => entry !== previousEntry);
-    settings.setValue(ERROR_LOG, [newEntry, ...otherEntries].slice(0, MAX_ENTRY_COUNT));
+    diagnostics.setValue(ERROR_LOG, [newEntry, ...otherEntries].slice(0, MAX_ENTRY_COUNT));
   } catch {
     // The log is unwritable when the disk is full. The caller must still show the original error.
   }

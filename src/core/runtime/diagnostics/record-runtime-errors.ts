@@ -1,7 +1,7 @@
 import type { BudgetSession, Runtime } from '../runtime';
 import { recordError } from './error-log';
 
-/** Adds failed launches and syncs to the error log. Returns a function that unsubscribes. */
+/** Adds uncaught errors and failed launches and syncs to the error log. Returns a function that unsubscribes. */
 export function recordRuntimeErrors(runtime: Runtime): () => void {
   function recordStartupError(): void {
     const { startupError } = runtime.state.getState();
@@ -10,6 +10,7 @@ export function recordRuntimeErrors(runtime: Runtime): () => void {
     }
   }
 
+  runtime.services.reportUncaughtErrors((error) => recordError(runtime, 'Uncaught', error));
   recordStartupError();
   let unsubscribeFromSync = recordSyncErrors(runtime, runtime.state.getState().session);
   const unsubscribeFromState = runtime.state.subscribe(({ startupError, session }, previousState) => {

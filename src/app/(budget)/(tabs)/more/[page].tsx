@@ -17,7 +17,7 @@ import RulesRoute from '../../rules';
 import SchedulesRoute from '../../schedules';
 import ServerAndSyncRoute from '../../server-and-sync';
 import ShortcutsRoute from '../../shortcuts';
-import SupportRoute from '../../support';
+import SupportRoute from '../../../support';
 import TagsRoute from '../../tags';
 import TransactionSettingsRoute from '../../transaction-settings';
 import WidgetsRoute from '../../widgets';

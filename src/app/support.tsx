@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SupportScreen } from '../../features/support/support-screen';
+import { SupportScreen } from '../features/support/support-screen';
 
 export default function SupportRoute(): ReactElement {
   return (
