@@ -1,6 +1,27 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'org.budgetclient.app';
+const APP_VERSION = process.env.APP_VERSION ?? '1.1.0';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '2';
+/** Apple issues it after reviewing the publisher's encryption documents. See docs/building.md. */
+const ENCRYPTION_COMPLIANCE_CODE = process.env.ENCRYPTION_COMPLIANCE_CODE;
+
+if (!/^\d+\.\d+\.\d+$/.test(APP_VERSION)) {
+  throw new Error(`APP_VERSION must have the form 1.2.3, received "${APP_VERSION}"`);
+}
+if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER)) {
+  throw new Error(`BUILD_NUMBER must be a positive integer of at most 9 digits, received "${BUILD_NUMBER}"`);
+}
+
+const ACCENT_COLORS = { light: '#7A14CF', dark: '#C49BFA' };
+
+/** The reasons that the libraries' own manifests give, and 1C8F.1 for the app group that the widgets read. */
+const PRIVACY_REASONS_BY_API = {
+  UserDefaults: ['CA92.1', '1C8F.1'],
+  FileTimestamp: ['C617.1', '3B52.1'],
+  DiskSpace: ['E174.1'],
+  SystemBootTime: ['35F9.1'],
+};
 
 /** The iOS widgets. modules/home-widgets declares the same three for Android. */
 const WIDGETS = [
@@ -27,25 +48,39 @@ const WIDGETS = [
 const config: ExpoConfig = {
   name: 'Budget',
   slug: 'budget-client',
-  version: '1.0.0',
+  version: APP_VERSION,
   scheme: 'budgetclient',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: BUILD_NUMBER,
     appleTeamId: process.env.APPLE_TEAM_ID,
     deploymentTarget: '18.0',
     supportsTablet: true,
-    infoPlist: { NSLocalNetworkUsageDescription: 'Budget connects to your Actual server on your local network.' },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Budget connects to your Actual server on your local network.',
+      ITSEncryptionExportComplianceCode: ENCRYPTION_COMPLIANCE_CODE,
+    },
+    config: { usesNonExemptEncryption: ENCRYPTION_COMPLIANCE_CODE !== undefined },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(PRIVACY_REASONS_BY_API).map(([api, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${api}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: '#7A14CF',
+      backgroundColor: ACCENT_COLORS.light,
     },
     // The OpenID callback. The server refuses a return URL with the app's own scheme.
     intentFilters: [
@@ -63,6 +98,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    './plugins/without-unused-plist-keys.ts',
     ['expo-router', { sitemap: false }],
     'expo-secure-store',
     'react-native-quick-crypto',
@@ -71,6 +107,9 @@ const config: ExpoConfig = {
     './plugins/with-wallet-delivery.ts',
     './plugins/with-quick-action.ts',
     './plugins/with-app-delegate-calls.ts',
+    './plugins/with-launch-intent.ts',
+    './plugins/with-android-release.ts',
+    ['./plugins/with-android-accent-color.ts', ACCENT_COLORS],
     'expo-app-intents',
     'expo-background-task',
     [
@@ -88,13 +127,17 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#0C0C11' },
       },
     ],
-    ['expo-notifications', { enableRemoteNotifications: false }],
+    [
+      'expo-notifications',
+      { enableRemoteNotifications: false, icon: './assets/notification-icon.png', color: ACCENT_COLORS.light },
+    ],
     [
       'expo-location',
       {
         locationWhenInUsePermission: 'Budget suggests the payees that you have used near here.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],

@@ -20,7 +20,6 @@ const FINANCEKIT_ENTITLEMENT = { 'com.apple.developer.financekit': ['financial-d
 const USAGE_KEYS = [
   'NSFaceIDUsageDescription',
   'NSLocalNetworkUsageDescription',
-  'NSLocationTemporaryUsageDescriptionDictionary',
   'NSLocationWhenInUseUsageDescription',
 ];
 
@@ -63,18 +62,34 @@ function readXcodeTargets() {
   return Object.fromEntries(entries);
 }
 
-async function runPrebuild(financeKitFlag) {
+async function runPrebuild(variables) {
   const args = [require.resolve('expo/bin/cli'), 'prebuild', '--no-install', '--clean'];
-  const env = { ...process.env, ...EXPO_OFFLINE_ENV, CI: '1', APPLICATION_ID: undefined, FINANCEKIT: financeKitFlag };
+  const env = { ...process.env, ...EXPO_OFFLINE_ENV, CI: '1', APPLICATION_ID: undefined, FINANCEKIT: '', ...variables };
   await promisify(execFile)(process.execPath, args, { cwd: projectRoot, env });
   const manifestPath = path.join(projectRoot, 'android/app/src/main/AndroidManifest.xml');
   return {
     targets: readXcodeTargets(),
     appDelegate: readProjectFile('ios/Budget/AppDelegate.swift'),
     manifest: (await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)).manifest,
+    podfile: readProjectFile('ios/Podfile'),
+    privacyManifest: readIosPlist('Budget/PrivacyInfo.xcprivacy'),
+    mainActivity: readProjectFile('android/app/src/main/java/org/budgetclient/app/MainActivity.kt'),
+    buildGradle: readProjectFile('android/app/build.gradle'),
+    gradleProperties: readProjectFile('android/gradle.properties'),
+    proguardRules: readProjectFile('android/app/proguard-rules.pro'),
+    stylesXml: readProjectFile('android/app/src/main/res/values/styles.xml'),
     shortcutsXml: readProjectFile('android/app/src/main/res/xml/shortcuts.xml'),
     networkSecurityXml: readProjectFile('android/app/src/main/res/xml/network_security_config.xml'),
   };
+}
+
+/** The pods that autolinking resolves with the exclusions of `podfile`. */
+async function listLinkedPods(podfile) {
+  const [call] = podfile.match(/use_expo_modules!.*/);
+  const excludeArgs = [...call.matchAll(/'(.+?)'/g)].flatMap(([, name]) => ['--exclude', name]);
+  const args = [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', 'apple', '--json', ...excludeArgs];
+  const { stdout } = await promisify(execFile)(process.execPath, args);
+  return JSON.parse(stdout).modules.flatMap(({ pods }) => pods.map(({ podName }) => podName));
 }
 
 /** Merges the permissions of the app, of its modules and of its npm dependencies, as Gradle does. */
@@ -96,8 +111,8 @@ async function listMergedPermissions(appManifest) {
 beforeAll(async () => {
   PREBUILD_INPUTS.forEach((input) => cpSync(input, path.join(projectRoot, input), { recursive: true }));
   symlinkSync(path.resolve('node_modules'), path.join(projectRoot, 'node_modules'), 'junction');
-  builds.default = await runPrebuild('');
-  builds.financeKit = await runPrebuild('1');
+  builds.default = await runPrebuild({});
+  builds.financeKit = await runPrebuild({ FINANCEKIT: '1', APP_VERSION: '2.3.4', BUILD_NUMBER: '56' });
 });
 
 describe.each(['default', 'financeKit'])('the %s iOS build', (buildName) => {
@@ -115,7 +130,7 @@ describe.each(['default', 'financeKit'])('the %s iOS build', (buildName) => {
 
   it('permits the iOS background task', () => {
     expect(builds[buildName].targets.Budget.infoPlist).toMatchObject({
-      UIBackgroundModes: expect.arrayContaining(['processing']),
+      UIBackgroundModes: ['processing'],
       BGTaskSchedulerPermittedIdentifiers: ['com.expo.modules.backgroundtask.processing'],
     });
   });
@@ -131,6 +146,21 @@ describe.each(['default', 'financeKit'])('the %s iOS build', (buildName) => {
     expect(builds[buildName].targets.Budget.infoPlist.UIApplicationShortcutItems).toMatchObject([
       { UIApplicationShortcutItemTitle: 'Add Transaction' },
     ]);
+  });
+
+  it.each(['NSSupportsLiveActivities', 'NSUserActivityTypes'])('omits the unused key %s', (key) => {
+    expect(builds[buildName].targets.Budget.infoPlist).not.toHaveProperty(key);
+  });
+
+  it('declares its encryption', () => {
+    expect(builds[buildName].targets.Budget.infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
+  });
+
+  it('declares no tracking and no collected data', () => {
+    expect(builds[buildName].privacyManifest).toMatchObject({
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [],
+    });
   });
 
   it('keeps transport security on for public hosts', () => {
@@ -192,6 +222,38 @@ describe('the Android build', () => {
     expect(dataElements.map(({ $ }) => $['android:mimeType']).filter(Boolean)).toEqual(['text/plain']);
   });
 
+  it('ignores the link of a launch from Recents', () => {
+    expect(builds.default.mainActivity).toMatch(
+      /FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY.*makeMainActivity.*super\.onCreate/s,
+    );
+  });
+
+  it('keeps a link that arrives while JavaScript starts', () => {
+    expect(builds.default.mainActivity).toMatch(/onNewIntent.*setIntent\(intent\)/s);
+  });
+
+  it('replaces the debug key of the release build type', () => {
+    expect(builds.default.buildGradle.match(/signingConfig[ =]+signingConfigs\.\w+/g).at(-1)).toMatch(/release$/);
+  });
+
+  it('keeps the constructor of WorkManager’s database', () => {
+    expect(builds.default.proguardRules).toContain('extends androidx.room.RoomDatabase { <init>(); }');
+  });
+
+  it('raises Gradle’s Metaspace', () => {
+    expect(builds.default.gradleProperties).toMatch(/^org\.gradle\.jvmargs=.*MaxMetaspaceSize=2048m$/m);
+  });
+
+  it('gives dialogs the accent color', () => {
+    expect(builds.default.stylesXml).toContain('<item name="colorAccent">@color/colorAccent</item>');
+  });
+
+  it('gives notifications an icon', () => {
+    expect(builds.default.manifest.application[0]['meta-data'].map(getAndroidName)).toContain(
+      'expo.modules.notifications.default_notification_icon',
+    );
+  });
+
   it('stays out of cloud backups', () => {
     expect(builds.default.manifest.application[0].$['android:allowBackup']).toBe('false');
   });
@@ -219,6 +281,10 @@ describe('an iOS build without the FinanceKit flag', () => {
     expect(Object.keys(builds.default.targets)).toEqual(['Budget', 'ExpoWidgetsTarget']);
   });
 
+  it('links no wallet module', async () => {
+    expect((await listLinkedPods(builds.default.podfile)).join()).not.toContain('Wallet');
+  });
+
   it('has only the app group entitlement', () => {
     expect(builds.default.targets.Budget.entitlements).toEqual(APP_GROUP_ENTITLEMENT);
   });
@@ -234,7 +300,24 @@ describe('an iOS build without the FinanceKit flag', () => {
   });
 });
 
+describe('APP_VERSION and BUILD_NUMBER', () => {
+  it.each(['Budget', 'ExpoWidgetsTarget'])('reach the iOS target %s', (targetName) => {
+    expect(builds.financeKit.targets[targetName].infoPlist).toMatchObject({
+      CFBundleShortVersionString: '2.3.4',
+      CFBundleVersion: '56',
+    });
+  });
+
+  it('reach the Android build', () => {
+    expect(builds.financeKit.buildGradle).toMatch(/versionCode 56\s+versionName "2\.3\.4"/);
+  });
+});
+
 describe('an iOS build with the FinanceKit flag', () => {
+  it('links the wallet reader', async () => {
+    expect(await listLinkedPods(builds.financeKit.podfile)).toContain('WalletReader');
+  });
+
   it('builds both extensions with the app', () => {
     expect(builds.financeKit.targets.Budget.dependencyNames).toEqual(['ExpoWidgetsTarget', 'WalletDeliveryExtension']);
   });
