@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { hasOperator, type AmountInput } from '../core/money/amount-input';
-import type { AmountEvaluation } from '../core/money/evaluate-amount-expression';
-import { formatMoney } from '../core/money/format-money';
+import { getTypedText, hasOperator, type AmountInput } from '../core/money/amount-input';
+import type { AmountEvaluation, ExpressionError } from '../core/money/evaluate-amount-expression';
+import { formatMoney, HIDDEN_AMOUNT_TEXT, type MoneyFormat } from '../core/money/format-money';
 import { getEntryFormat } from '../core/money/get-entry-format';
 import { NUMBER_FORMAT_SEPARATORS } from '../core/money/number-format';
 import { useDisplayPreferences } from '../hooks/use-display-preferences';
@@ -10,12 +10,18 @@ import { createStyles } from '../ui/create-styles';
 import { Text, type TextProps } from '../ui/text';
 import { MAX_BAR_FONT_SCALE } from '../ui/theme';
 
+const ERROR_MESSAGES: Record<ExpressionError, string> = {
+  malformed: 'Enter a number.',
+  divisionByZero: 'Can’t divide by zero.',
+  tooLarge: 'That’s too large.',
+};
+
 interface AmountDisplayProps extends Pick<TextProps, 'variant' | 'color'> {
   input: AmountInput;
   evaluation: AmountEvaluation;
 }
 
-/** The content of a keypad field: the result and the expression behind it, or an invalid expression in red. */
+/** The content of a keypad field: the result and the expression behind it, or an invalid expression and its error. */
 export function AmountDisplay({
   input,
   evaluation,
@@ -25,10 +31,7 @@ export function AmountDisplay({
   const styles = useStyles();
   const { moneyFormat } = useDisplayPreferences();
   const { describeAmount } = useMoneyFormatter();
-  const expression = input.expression.replaceAll(
-    '.',
-    NUMBER_FORMAT_SEPARATORS[moneyFormat.numberFormat].decimalSeparator,
-  );
+  const expression = formatExpression(input, moneyFormat);
   const textProps = {
     variant,
     numberOfLines: 1,
@@ -39,9 +42,14 @@ export function AmountDisplay({
 
   if (evaluation.status === 'invalid') {
     return (
-      <Text {...textProps} color="negative" aria-label={`${expression}, not a valid amount`}>
-        {expression}
-      </Text>
+      <>
+        <Text {...textProps} color="negative">
+          {expression}
+        </Text>
+        <Text variant="secondary" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+          {ERROR_MESSAGES[evaluation.error]}
+        </Text>
+      </>
     );
   }
   const entryFormat = getEntryFormat(moneyFormat, input, evaluation.amount);
@@ -63,6 +71,12 @@ export function AmountDisplay({
       )}
     </>
   );
+}
+
+function formatExpression(input: AmountInput, { isHidden, numberFormat }: MoneyFormat): string {
+  const isMasked = isHidden && input.prefilledAmount !== null;
+  const expression = isMasked ? HIDDEN_AMOUNT_TEXT + getTypedText(input) : input.expression;
+  return expression.replaceAll('.', NUMBER_FORMAT_SEPARATORS[numberFormat].decimalSeparator);
 }
 
 const useStyles = createStyles(() => ({ figures: { fontVariant: ['tabular-nums'] } }));

@@ -1,11 +1,14 @@
 import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View, type DimensionValue } from 'react-native';
 import { toast } from 'sonner-native';
-import type { AmountKey } from '../core/money/amount-input';
-import { isZeroDecimalCurrency } from '../core/money/currencies';
+import { AMOUNT_SCALE } from '../core/money/amount';
+import { isEnteringQuantity, type AmountInput, type AmountKey, type EntryMode } from '../core/money/amount-input';
+import { getMinorUnit, isZeroDecimalCurrency } from '../core/money/currencies';
 import { NUMBER_FORMAT_SEPARATORS } from '../core/money/number-format';
+import { CENTS_FIRST_ENTRY } from '../core/transactions/transaction-settings';
 import { useDisplayPreferences } from '../hooks/use-display-preferences';
 import { useServices } from '../hooks/use-services';
+import { useSetting } from '../hooks/use-setting';
 import { createStyles } from '../ui/create-styles';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -31,35 +34,27 @@ const KEY_LABELS: Partial<Record<AmountKey, string>> = {
 };
 
 interface AmountKeypadProps {
-  onKeyPress: (key: AmountKey) => void;
-  /** Replaces the decimal point, for cents-first entry. */
-  hasDoubleZeroKey?: boolean;
-  /** A currency without decimals has 000 instead of the decimal point, except in a quantity such as × 1.5. */
-  isQuantity?: boolean;
+  input: AmountInput;
+  /** Receives the arguments for `applyAmountKey`. */
+  onKeyPress: (key: AmountKey, mode: EntryMode) => void;
   /** Fills the last row beside the sign key, usually with Save. */
   children: ReactNode;
 }
 
-export function AmountKeypad({
-  onKeyPress,
-  hasDoubleZeroKey = false,
-  isQuantity = false,
-  children,
-}: AmountKeypadProps): ReactElement {
+export function AmountKeypad({ input, onKeyPress, children }: AmountKeypadProps): ReactElement {
   const styles = useStyles();
-  const { currencyCode } = useDisplayPreferences();
-  const scaleKey = isZeroDecimalCurrency(currencyCode) && !isQuantity ? '000' : '.';
+  const mode = useEntryMode();
   const { width, height } = useWindowDimensions();
   const isLandscapePhone = height < MIN_TALL_WINDOW_HEIGHT && width > height;
-  const keyRows = listKeyRows(hasDoubleZeroKey ? '00' : scaleKey, isLandscapePhone);
+  const keyRows = listKeyRows(getScaleKey(input, mode), isLandscapePhone);
   const keyWidth = isLandscapePhone ? '10%' : '25%';
 
   // `onKeyPress` changes with each typed digit. The keys get a stable function, so that they do not render again.
-  const onKeyPressRef = useRef(onKeyPress);
+  const onKeyPressRef = useRef((key: AmountKey) => onKeyPress(key, mode));
   const handleKeyPress = (key: AmountKey): void => onKeyPressRef.current(key);
   useLayoutEffect(() => {
-    onKeyPressRef.current = onKeyPress;
-  }, [onKeyPress]);
+    onKeyPressRef.current = (key) => onKeyPress(key, mode);
+  }, [onKeyPress, mode]);
 
   // The toast of an earlier action would cover the keys.
   useEffect(() => void toast.dismiss(), []);
@@ -76,6 +71,27 @@ export function AmountKeypad({
       ))}
     </View>
   );
+}
+
+function useEntryMode(): EntryMode {
+  const { currencyCode, moneyFormat } = useDisplayPreferences();
+  const [prefersCentsFirst] = useSetting(CENTS_FIRST_ENTRY);
+  return {
+    isCentsFirst: prefersCentsFirst && !isZeroDecimalCurrency(currencyCode),
+    minorUnit: getMinorUnit(currencyCode),
+    isHidden: moneyFormat.isHidden,
+  };
+}
+
+/** Returns the key beside 0. A quantity, such as the one in × 1.5, has the decimal point in every `mode`. */
+function getScaleKey(input: AmountInput, mode: EntryMode): AmountKey {
+  if (isEnteringQuantity(input)) {
+    return '.';
+  }
+  if (mode.minorUnit === AMOUNT_SCALE) {
+    return '000';
+  }
+  return mode.isCentsFirst ? '00' : '.';
 }
 
 function listKeyRows(scaleKey: AmountKey, isLandscapePhone: boolean): AmountKey[][] {
@@ -117,6 +133,7 @@ function KeypadKey({ amountKey, width, onKeyPress }: KeypadKeyProps): ReactEleme
   return (
     <Touchable
       aria-label={KEY_LABELS[amountKey] ?? amountKey}
+      isRepeatable
       onPress={handlePress}
       style={[styles.keyTarget, { width }]}
     >

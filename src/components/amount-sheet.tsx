@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Amount } from '../core/money/amount';
-import { applyAmountKey, createAmountInput, evaluateAmountInput, isEnteringQuantity } from '../core/money/amount-input';
+import { applyAmountKey, createAmountInput, evaluateAmountInput, hasUserInput } from '../core/money/amount-input';
 import { useSheetCancellation } from '../hooks/use-sheet-cancellation';
-import { useSingleSave } from '../hooks/use-single-save';
 import { BottomPanel } from '../ui/bottom-panel';
 import { Button } from '../ui/button';
 import { createStyles } from '../ui/create-styles';
@@ -30,18 +29,15 @@ export function AmountSheet({
   onClose,
 }: AmountSheetProps): ReactElement {
   const styles = useStyles();
-  const saveAndClose = useSingleSave(onClose);
   const [input, setInput] = useState(() => createAmountInput(amount));
-  const cancelEditing = useSheetCancellation(!input.isPrefilled && input.expression !== '', onClose);
+  const cancelEditing = useSheetCancellation(hasUserInput(input), onClose);
   const evaluation = evaluateAmountInput(input);
   const isRefusedNegative = evaluation.status === 'valid' && evaluation.amount < 0 && !allowsNegative;
 
   function submitAmount(): void {
     if (evaluation.status === 'valid') {
-      saveAndClose(() => {
-        onChange(evaluation.amount);
-        return true;
-      });
+      onChange(evaluation.amount);
+      onClose();
     }
   }
 
@@ -53,8 +49,8 @@ export function AmountSheet({
       </View>
       <BottomPanel>
         <AmountKeypad
-          isQuantity={isEnteringQuantity(input)}
-          onKeyPress={(key) => setInput((current) => applyAmountKey(current, key))}
+          input={input}
+          onKeyPress={(key, mode) => setInput((current) => applyAmountKey(current, key, mode))}
         >
           <Button
             label="Done"

@@ -1,4 +1,12 @@
-import { applyAmountKey, applyCentsFirstKey, createAmountInput, evaluateAmountInput } from './amount-input';
+import { applyAmountKey, createAmountInput, evaluateAmountInput, setPrefilledAmount } from './amount-input';
+
+const DEFAULT_MODE = { isCentsFirst: false, minorUnit: 1, isHidden: false };
+
+const applyKeys = (initialAmount, keys, mode) =>
+  keys.reduce(
+    (input, key) => applyAmountKey(input, key, { ...DEFAULT_MODE, ...mode }),
+    createAmountInput(initialAmount),
+  );
 
 describe('applyAmountKey', () => {
   it.each([
@@ -11,8 +19,27 @@ describe('applyAmountKey', () => {
     ['a leading × is ignored', 0, ['×', '2'], '2'],
     ['the sign key adds a minus', 0, ['4', 'sign'], '−4'],
     ['the sign key removes a minus', -4000, ['sign'], '40'],
+    ['a number replaces a prefilled amount and keeps the chosen minus', 22369, ['sign', '2', '5'], '−25'],
+    ['a number replaces the minus of a prefilled amount', -22369, ['2', '5'], '25'],
   ])('%s', (_title, initialAmount, keys, expectedExpression) => {
-    expect(keys.reduce(applyAmountKey, createAmountInput(initialAmount)).expression).toBe(expectedExpression);
+    expect(applyKeys(initialAmount, keys).expression).toBe(expectedExpression);
+  });
+
+  it.each([
+    [['2', '5'], '−25'],
+    [['sign', '2', '5'], '25'],
+  ])('with isNegativeByDefault, turns the keys %j into "%s"', (keys, expectedExpression) => {
+    expect(applyKeys(-22369, keys, { isNegativeByDefault: true }).expression).toBe(expectedExpression);
+  });
+
+  it('clears a hidden prefilled amount on backspace', () => {
+    expect(applyKeys(22369, ['backspace'], { isHidden: true }).expression).toBe('');
+  });
+});
+
+describe('setPrefilledAmount', () => {
+  it('keeps the text that was typed after the old amount', () => {
+    expect(setPrefilledAmount(applyKeys(60050, ['+', '5']), -700).expression).toBe('−7+5');
   });
 });
 
@@ -20,9 +47,19 @@ describe('evaluateAmountInput', () => {
   it('reads an empty field as zero', () => {
     expect(evaluateAmountInput(createAmountInput())).toEqual({ status: 'valid', amount: 0 });
   });
+
+  it('rounds a calculation to the minor unit', () => {
+    const input = applyKeys(0, ['1', '00', '000', '÷', '3'], { minorUnit: 100 });
+
+    expect(evaluateAmountInput(input).amount).toBe(33_333_00);
+  });
+
+  it('does not round a prefilled amount', () => {
+    expect(evaluateAmountInput(applyKeys(33, ['sign'], { minorUnit: 100 })).amount).toBe(-33);
+  });
 });
 
-describe('applyCentsFirstKey', () => {
+describe('applyAmountKey with cents-first entry', () => {
   it.each([
     ['the first digit is a cent', 0, ['5'], '0.05'],
     ['digits shift in from the right', 0, ['1', '2', '5', '0'], '12.50'],
@@ -36,6 +73,6 @@ describe('applyCentsFirstKey', () => {
     ['an added amount is entered cents first', 0, ['5', '+', '2', '5'], '0.05+0.25'],
     ['a multiplier is a plain number', 0, ['3', '5', '0', '×', '2'], '3.50×2'],
   ])('%s', (_title, initialAmount, keys, expectedExpression) => {
-    expect(keys.reduce(applyCentsFirstKey, createAmountInput(initialAmount)).expression).toBe(expectedExpression);
+    expect(applyKeys(initialAmount, keys, { isCentsFirst: true }).expression).toBe(expectedExpression);
   });
 });

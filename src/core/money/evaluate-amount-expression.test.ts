@@ -37,6 +37,14 @@ describe('evaluateAmountExpression', () => {
     '99999999999999999',
     '1+'.repeat(200) + '1',
   ])('rejects "%s"', (text) => {
-    expect(evaluateAmountExpression(text)).toEqual({ status: 'invalid' });
+    expect(evaluateAmountExpression(text).status).toBe('invalid');
+  });
+
+  it.each([
+    ['5+', 'malformed'],
+    ['5÷0', 'divisionByZero'],
+    ['9'.repeat(20), 'tooLarge'],
+  ])('rejects "%s" with the error %s', (text, expectedError) => {
+    expect(evaluateAmountExpression(text).error).toBe(expectedError);
   });
 });

@@ -2,23 +2,28 @@ import Fraction from 'fraction.js';
 import { AMOUNT_SCALE, isValidAmount, negateAmount, type Amount } from './amount';
 import { normalizeDigits } from './normalize-digits';
 
-export type AmountEvaluation = { status: 'valid'; amount: Amount } | { status: 'invalid' };
+export type ExpressionError = 'malformed' | 'divisionByZero' | 'tooLarge';
+
+export type AmountEvaluation = { status: 'valid'; amount: Amount } | { status: 'invalid'; error: ExpressionError };
 
 export const MAX_EXPRESSION_LENGTH = 200;
 
-const INVALID: AmountEvaluation = { status: 'invalid' };
+const MALFORMED: AmountEvaluation = { status: 'invalid', error: 'malformed' };
 
 /** An operator, an optional minus sign, and a decimal number. */
 const OPERATION_PATTERN = /([-+*/])\s*(-?)\s*(\d+\.?\d*|\.\d+)\s*/g;
 
-/** Evaluates keypad text with exact arithmetic. × and ÷ bind tighter than + and −; a half rounds away from zero. */
-export function evaluateAmountExpression(text: string): AmountEvaluation {
+/**
+ * Evaluates the keypad's `text` with exact arithmetic, in which × and ÷ bind tighter than + and −. The result is rounded
+ * to a multiple of `minorUnit`, a half away from zero.
+ */
+export function evaluateAmountExpression(text: string, minorUnit: Amount = 1): AmountEvaluation {
   if (text.length > MAX_EXPRESSION_LENGTH) {
-    return INVALID;
+    return MALFORMED;
   }
   const expression = normalizeExpression(text);
   if (expression.replace(OPERATION_PATTERN, '') !== '') {
-    return INVALID;
+    return MALFORMED;
   }
 
   let total = new Fraction(0);
@@ -29,7 +34,7 @@ export function evaluateAmountExpression(text: string): AmountEvaluation {
       term = term.mul(operand);
     } else if (operator === '/') {
       if (operand.equals(0)) {
-        return INVALID;
+        return { status: 'invalid', error: 'divisionByZero' };
       }
       term = term.div(operand);
     } else {
@@ -37,7 +42,7 @@ export function evaluateAmountExpression(text: string): AmountEvaluation {
       term = operator === '-' ? operand.neg() : operand;
     }
   }
-  return roundToAmount(total.add(term));
+  return roundToAmount(total.add(term), minorUnit);
 }
 
 /** Returns ASCII text that starts with "+", so that every number follows an operator. */
@@ -50,10 +55,10 @@ function normalizeExpression(text: string): string {
   return expression.startsWith('+') ? expression : `+${expression}`;
 }
 
-function roundToAmount(majorUnits: Fraction): AmountEvaluation {
-  const magnitude = majorUnits.abs().mul(AMOUNT_SCALE).round().valueOf();
+function roundToAmount(majorUnits: Fraction, minorUnit: Amount): AmountEvaluation {
+  const magnitude = majorUnits.abs().mul(AMOUNT_SCALE).div(minorUnit).round().valueOf() * minorUnit;
   if (!isValidAmount(magnitude)) {
-    return INVALID;
+    return { status: 'invalid', error: 'tooLarge' };
   }
   return { status: 'valid', amount: majorUnits.lt(0) ? negateAmount(magnitude) : magnitude };
 }

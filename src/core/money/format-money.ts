@@ -24,14 +24,19 @@ const NARROW_NO_BREAK_SPACE = '\u202f';
 const LEFT_TO_RIGHT_MARK = '\u200e';
 const ARABIC_SCRIPT_PATTERN = /[\u0600-\u06ff\ufb50-\ufdff]/;
 
-/** Formats an amount for display. Screens, labels, widgets and notifications all use it. */
+/**
+ * Formats `amount` for screens, labels, widgets and notifications. An amount that would round to 0 keeps its decimals,
+ * so that a warning never appears beside a displayed zero.
+ */
 export function formatMoney(amount: Amount, format: MoneyFormat, options: FormatMoneyOptions = {}): string {
   if (format.isHidden) {
     return HIDDEN_AMOUNT_TEXT;
   }
-  const roundingUnit = format.isFractionHidden ? AMOUNT_SCALE : 1;
+  const roundsToZero = amount !== 0 && Math.abs(amount) < AMOUNT_SCALE / 2;
+  const isFractionHidden = format.isFractionHidden && !roundsToZero;
+  const roundingUnit = isFractionHidden ? AMOUNT_SCALE : 1;
   const magnitude = Math.round(Math.abs(amount) / roundingUnit) * roundingUnit;
-  const digits = formatMagnitude(magnitude, format);
+  const digits = formatMagnitude(magnitude, { ...format, isFractionHidden });
   const text = options.showSymbol ? addCurrencySymbol(digits, format) : digits;
   if (magnitude === 0) {
     return text;

@@ -25,7 +25,7 @@ export function parseNumberText(text: string, options: AmountTextOptions): Amoun
   const decimalIndex = role === 'decimal' ? text.search(/[.,]\d+$/) : text.length;
   const integerPart = text.slice(0, decimalIndex);
   if (!INTEGER_PART_PATTERN.test(integerPart)) {
-    return { status: 'invalid' };
+    return { status: 'invalid', error: 'malformed' };
   }
   return evaluateAmountExpression(`0${integerPart.replace(/\D/g, '')}.${text.slice(decimalIndex + 1)}`);
 }

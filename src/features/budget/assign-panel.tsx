@@ -1,14 +1,14 @@
-import { useEffect, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { AmountDisplay } from '../../components/amount-display';
 import { AmountKeypad } from '../../components/amount-keypad';
 import type { BudgetView, CategoryView } from '../../core/budget/get-budget-view';
-import { assignAmount } from '../../core/budget/write-budget-rows';
+import { adjustAmount, assignAmount } from '../../core/budget/write-budget-rows';
 import {
   applyAmountKey,
   createAmountInput,
   evaluateAmountInput,
-  isEnteringQuantity,
   type AmountInput,
 } from '../../core/money/amount-input';
 import { useBackButton } from '../../hooks/use-back-button';
@@ -24,6 +24,7 @@ import { ICONS } from '../../ui/icons';
 import { Text } from '../../ui/text';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme';
 import { AssignShortcuts } from './assign-shortcuts';
+import { isAdjustment, rebaseDraft, type AssignmentDraft } from './assignment-draft';
 import { getUnassignedFigure } from './budget-figures';
 import type { BudgetRowActions } from './budget-rows';
 
@@ -48,20 +49,29 @@ export function AssignPanel({ ref, view, category, nextCategoryId, actions, onCl
   const { formatAmount, isHidden } = useMoneyFormatter();
   const runCommand = useBudgetCommand();
   const runUndoableCommand = useUndoableCommand();
-  const [typedInput, setTypedInput] = useState<AmountInput | null>(null);
+  const navigation = useNavigation();
+  const [typedDraft, setTypedDraft] = useState<AssignmentDraft | null>(null);
 
-  const input = typedInput ?? createAmountInput(category.budgeted);
+  const draft = rebaseDraft(typedDraft, category.budgeted);
+  const { input } = draft;
   const evaluation = evaluateAmountInput(input);
   const isInvalid = evaluation.status === 'invalid';
   const assignment = { categoryId: category.id, amount: isInvalid ? category.budgeted : evaluation.amount };
   const unassigned = getUnassignedFigure(view, [assignment]);
 
+  function editInput(getNewInput: (input: AmountInput) => AmountInput): void {
+    setTypedDraft((current) => {
+      const currentDraft = rebaseDraft(current, category.budgeted);
+      return { ...currentDraft, input: getNewInput(currentDraft.input) };
+    });
+  }
+
   async function discardInput(): Promise<boolean> {
     const isDiscarded =
-      typedInput === null ||
+      typedDraft === null ||
       (await confirmAction({ title: 'Discard this amount?', confirmLabel: 'Discard', isDestructive: true }));
     if (isDiscarded) {
-      setTypedInput(null);
+      setTypedDraft(null);
     }
     return isDiscarded;
   }
@@ -70,14 +80,30 @@ export function AssignPanel({ ref, view, category, nextCategoryId, actions, onCl
     if (isInvalid) {
       return discardInput();
     }
+    const difference = assignment.amount - category.budgeted;
+    if (difference !== 0 && draft.initialAmount !== category.budgeted && !(await confirmReplacement())) {
+      return false;
+    }
+    const { month } = view;
     const isSaved =
-      assignment.amount === category.budgeted ||
-      commit(`Budgeted ${category.name}`, (change) => assignAmount(change, { ...assignment, month: view.month })) !==
-        null;
+      difference === 0 ||
+      commit(`Budgeted ${category.name}`, (change) =>
+        isAdjustment(draft)
+          ? adjustAmount(change, { month, categoryId: category.id, difference })
+          : assignAmount(change, { ...assignment, month }),
+      ) !== null;
     if (isSaved) {
-      setTypedInput(null);
+      setTypedDraft(null);
     }
     return isSaved;
+  }
+
+  function confirmReplacement(): Promise<boolean> {
+    return confirmAction({
+      title: `${category.name} changed while you were typing`,
+      message: `It now has ${formatAmount(category.budgeted)} budgeted. Replace that with your amount?`,
+      confirmLabel: 'Replace',
+    });
   }
 
   async function closeAfter(isFinished: Promise<boolean>): Promise<void> {
@@ -89,6 +115,13 @@ export function AssignPanel({ ref, view, category, nextCategoryId, actions, onCl
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`Keypad for ${category.name}, at the bottom of the screen`);
   }, [category.name]);
+  // An amount that needs a question stays on the keypad, because the question would appear above another screen.
+  const saveOnBlur = useEffectEvent(() => {
+    if (!isInvalid && draft.initialAmount === category.budgeted) {
+      void saveInput(runUndoableCommand);
+    }
+  });
+  useEffect(() => navigation.addListener('blur', () => saveOnBlur()), [navigation]);
   useImperativeHandle(ref, () => ({ finishInput: () => saveInput(runCommand) }));
   useBackButton(() => closeAfter(saveInput(runUndoableCommand)));
 
@@ -122,11 +155,11 @@ export function AssignPanel({ ref, view, category, nextCategoryId, actions, onCl
           month={view.month}
           category={category}
           actions={actions}
-          onSelectAmount={(amount) => setTypedInput(createAmountInput(amount))}
+          onSelectAmount={(amount) => editInput(() => createAmountInput(amount))}
         />
         <AmountKeypad
-          isQuantity={isEnteringQuantity(input)}
-          onKeyPress={(key) => setTypedInput((current) => applyAmountKey(current ?? input, key))}
+          input={input}
+          onKeyPress={(key, mode) => editInput((current) => applyAmountKey(current, key, mode))}
         >
           <View style={styles.buttons}>
             {nextCategoryId !== null && (

@@ -1,6 +1,7 @@
 import { Stack, useRouter } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { AddTransactionButton } from '../../components/add-transaction-button';
+import { FundingRunBanner } from '../../components/funding-run-banner';
 import { MonthSwitcher } from '../../components/month-switcher';
 import { SyncBanner } from '../../components/sync-banner';
 import { findCategory } from '../../core/budget/list-category-groups';
@@ -28,7 +29,7 @@ import { useBudgetView } from './use-budget-view';
 
 export function BudgetScreen(): ReactElement {
   const router = useRouter();
-  const { panelRef, selectedCategoryId, selectCategory, runAfterSave, runAfterClose } = useAssignPanel();
+  const { panelRef, keypadTarget, setKeypadTarget, runAfterSave, runAfterClose } = useAssignPanel();
   const [selectedMonth, setSelectedMonth] = useState<Month>();
   const isWide = useWindowClass() === 'wide';
   const [detailCategoryId, setDetailCategoryId] = useState<string | null>(null);
@@ -37,10 +38,12 @@ export function BudgetScreen(): ReactElement {
   const [viewOptions] = useSetting(VIEW_OPTIONS);
   const [collapsedGroupIds] = useBudgetSetting(COLLAPSED_GROUP_IDS);
   const range = useBudgetQuery(getMonthRange, getMonth(useToday()));
-  const view = useBudgetView(selectedMonth);
+  // An open keypad keeps its month on screen when the current month ends.
+  const view = useBudgetView(selectedMonth ?? keypadTarget?.month);
 
   const { month, groups } = view;
   const rows = listBudgetRows(groups, viewOptions, collapsedGroupIds);
+  const selectedCategoryId = keypadTarget?.categoryId ?? null;
   const selectedCategory = findCategory(groups, selectedCategoryId);
   const menuCategory = findCategory(groups, menuRowId);
   const menuGroup = groups.find(({ id }) => id === menuRowId);
@@ -50,7 +53,7 @@ export function BudgetScreen(): ReactElement {
     (): BudgetRowActions => ({
       openKeypad: (categoryId) =>
         runAfterSave(() => {
-          selectCategory(categoryId);
+          setKeypadTarget({ categoryId, month });
           setDetailCategoryId(categoryId);
         }),
       openDetails: (categoryId) =>
@@ -66,7 +69,7 @@ export function BudgetScreen(): ReactElement {
       openMenu: (rowId) => runAfterClose(() => setMenuRowId(rowId)),
       openPrompt: setPrompt,
     }),
-    [month, isWide, router, selectCategory, runAfterSave, runAfterClose],
+    [month, isWide, router, setKeypadTarget, runAfterSave, runAfterClose],
   );
 
   return (
@@ -88,6 +91,7 @@ export function BudgetScreen(): ReactElement {
         }}
       />
       <SyncBanner />
+      <FundingRunBanner />
       <SplitView detail={<BudgetDetailPane view={view} categoryId={detailCategoryId} actions={rowActions} />}>
         <BudgetList view={view} rows={rows} selectedCategoryId={selectedCategoryId} actions={rowActions} />
         {selectedCategory?.isBudgetable ? (
@@ -98,7 +102,7 @@ export function BudgetScreen(): ReactElement {
             category={selectedCategory}
             nextCategoryId={findNextCategoryId(rows, selectedCategory.id)}
             actions={rowActions}
-            onClose={() => selectCategory(null)}
+            onClose={() => setKeypadTarget(null)}
           />
         ) : (
           <AddTransactionButton />

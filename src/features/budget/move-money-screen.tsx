@@ -6,12 +6,7 @@ import { findMoveRefusal, listMoveEndpoints, type MoveRefusal } from '../../core
 import { moveMoney } from '../../core/budget/move-money';
 import { suggestMove, type MoveRoute } from '../../core/budget/suggest-move';
 import { formatMonth } from '../../core/dates/format-date';
-import {
-  applyAmountKey,
-  createAmountInput,
-  evaluateAmountInput,
-  isEnteringQuantity,
-} from '../../core/money/amount-input';
+import { applyAmountKey, createAmountInput, evaluateAmountInput, hasUserInput } from '../../core/money/amount-input';
 import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { BottomPanel } from '../../ui/bottom-panel';
@@ -43,7 +38,7 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
   const suggestion = suggestMove(endpoints, categoryId);
   const [{ sourceId, targetId }, setRoute] = useState<MoveRoute>(suggestion);
   const [input, setInput] = useState(createAmountInput(suggestion.amount));
-  const submitForm = useFormSubmission(input.expression !== '' && !input.isPrefilled);
+  const submitForm = useFormSubmission(hasUserInput(input));
 
   const source = endpoints.find(({ id }) => id === sourceId);
   const target = endpoints.find(({ id }) => id === targetId);
@@ -70,7 +65,9 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
             <ErrorText message={REFUSAL_TEXTS[refusal]} />
           ) : (
             <Text variant="secondary" color="textSecondary" style={styles.hint}>
-              {refusal === null ? `in ${formatMonth(view.month)}` : REFUSAL_TEXTS[refusal]}
+              {refusal === null || evaluation.status === 'invalid'
+                ? `in ${formatMonth(view.month)}`
+                : REFUSAL_TEXTS[refusal]}
             </Text>
           )}
         </View>
@@ -102,8 +99,8 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
       </ScrollView>
       <BottomPanel>
         <AmountKeypad
-          isQuantity={isEnteringQuantity(input)}
-          onKeyPress={(key) => setInput((current) => applyAmountKey(current, key))}
+          input={input}
+          onKeyPress={(key, mode) => setInput((current) => applyAmountKey(current, key, mode))}
         >
           <Button label="Move" isDisabled={refusal !== null} onPress={saveMove} />
         </AmountKeypad>

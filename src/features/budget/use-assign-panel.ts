@@ -1,11 +1,17 @@
 import { useCallback, useRef, useState, type RefObject } from 'react';
+import type { Month } from '../../core/dates/month';
 import type { AssignPanelHandle } from './assign-panel';
+
+interface KeypadTarget {
+  categoryId: string;
+  month: Month;
+}
 
 interface AssignPanelState {
   panelRef: RefObject<AssignPanelHandle | null>;
   /** Null while the keypad is closed. */
-  selectedCategoryId: string | null;
-  selectCategory: (categoryId: string | null) => void;
+  keypadTarget: KeypadTarget | null;
+  setKeypadTarget: (target: KeypadTarget | null) => void;
   /** Saves the typed amount first. The action does not run when that would lose the input. */
   runAfterSave: (runAction: () => void) => Promise<void>;
   /** Like `runAfterSave`, and also closes the keypad. */
@@ -14,7 +20,7 @@ interface AssignPanelState {
 
 export function useAssignPanel(): AssignPanelState {
   const panelRef = useRef<AssignPanelHandle>(null);
-  const [selectedCategoryId, selectCategory] = useState<string | null>(null);
+  const [keypadTarget, setKeypadTarget] = useState<KeypadTarget | null>(null);
 
   const runAfterSave = useCallback(async (runAction: () => void) => {
     if (panelRef.current === null || (await panelRef.current.finishInput())) {
@@ -25,11 +31,11 @@ export function useAssignPanel(): AssignPanelState {
   const runAfterClose = useCallback(
     (runAction: () => void) =>
       runAfterSave(() => {
-        selectCategory(null);
+        setKeypadTarget(null);
         runAction();
       }),
     [runAfterSave],
   );
 
-  return { panelRef, selectedCategoryId, selectCategory, runAfterSave, runAfterClose };
+  return { panelRef, keypadTarget, setKeypadTarget, runAfterSave, runAfterClose };
 }

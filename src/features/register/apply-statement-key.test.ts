@@ -1,6 +1,8 @@
 import { createAmountInput } from '../../core/money/amount-input';
 import { applyStatementKey } from './apply-statement-key';
 
+const MODE = { isCentsFirst: false, minorUnit: 1, isHidden: false };
+
 describe('applyStatementKey', () => {
   it.each([
     ['a positive cleared balance', '7', { kind: 'checking', balance: 100, clearedBalance: 100 }],
@@ -11,6 +13,6 @@ describe('applyStatementKey', () => {
   ])('for %s, turns the first key 7 into "%s"', (_title, expectedExpression, account) => {
     const input = createAmountInput(account.clearedBalance);
 
-    expect(applyStatementKey(input, '7', account).expression).toBe(expectedExpression);
+    expect(applyStatementKey(input, '7', MODE, account).expression).toBe(expectedExpression);
   });
 });

@@ -14,7 +14,7 @@ import { formatDate } from '../../core/dates/format-date';
 import { describeError } from '../../core/errors/describe-error';
 import { listLinkedAccounts } from '../../core/imports/sources/bank/linked-accounts';
 import type { Amount } from '../../core/money/amount';
-import { createAmountInput, evaluateAmountInput, isEnteringQuantity } from '../../core/money/amount-input';
+import { createAmountInput, evaluateAmountInput, hasUserInput } from '../../core/money/amount-input';
 import { listRegisterTransactions } from '../../core/transactions/list-register-transactions';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetScan } from '../../hooks/use-budget-scan';
@@ -46,7 +46,7 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
   const runCommand = useUndoableCommand();
   const [input, setInput] = useState(() => createAmountInput(clearedBalance));
   const [isKeypadOpen, setIsKeypadOpen] = useState(true);
-  const hasTypedBalance = !input.isPrefilled && input.expression !== '';
+  const hasTypedBalance = hasUserInput(input);
   const submitForm = useFormSubmission(hasTypedBalance);
   const lastReconciledDate = useBudgetQuery(findLastReconciledDate, accountId);
   const bankBalance = useBudgetQuery(listLinkedAccounts).find((link) => link.accountId === accountId)?.bankBalance;
@@ -77,10 +77,6 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
   }
 
   function addAdjustment(amount: Amount): void {
-    // The second tap of a double tap can arrive before the next render, when `amount` is out of date.
-    if (listAccounts(budget.database).find(({ id }) => id === accountId)?.clearedBalance !== clearedBalance) {
-      return;
-    }
     const outcome = runCommand('Added a balance adjustment', (change) =>
       createReconcileAdjustment(change, accountId, amount),
     );
@@ -145,8 +141,8 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
         {preparation.isError && <ErrorText message={describeError(preparation.error)} />}
         {isKeypadOpen ? (
           <AmountKeypad
-            isQuantity={isEnteringQuantity(input)}
-            onKeyPress={(key) => setInput((current) => applyStatementKey(current, key, account))}
+            input={input}
+            onKeyPress={(key, mode) => setInput((current) => applyStatementKey(current, key, mode, account))}
           >
             {renderMainButton()}
           </AmountKeypad>

@@ -1,7 +1,9 @@
 import { applyFieldKey, createAmountField, getFieldAmount, isOutflowResult } from './amount-field';
 
+const MODE = { isCentsFirst: false, minorUnit: 1, isHidden: false };
+
 const applyKeys = (keys, field = createAmountField()) =>
-  keys.reduce((currentField, key) => applyFieldKey(currentField, key, { isCentsFirst: false }), field);
+  keys.reduce((currentField, key) => applyFieldKey(currentField, key, MODE), field);
 
 describe('applyFieldKey', () => {
   it.each([

@@ -1,11 +1,12 @@
 import { negateAmount, type Amount } from '../../core/money/amount';
 import {
   applyAmountKey,
-  applyCentsFirstKey,
   createAmountInput,
+  createTypedInput,
   evaluateAmountInput,
   type AmountInput,
   type AmountKey,
+  type EntryMode,
 } from '../../core/money/amount-input';
 import type { AmountEvaluation } from '../../core/money/evaluate-amount-expression';
 
@@ -22,7 +23,7 @@ export function createAmountField(amount: Amount = 0): AmountField {
 /** The field as if the user had typed `amount`, so Hide Balances does not mask it. */
 export function createTypedAmountField(amount: Amount): AmountField {
   const { input, isOutflow } = createAmountField(amount);
-  return { input: { expression: input.expression || '0', isPrefilled: false }, isOutflow };
+  return { input: createTypedInput(input.expression || '0'), isOutflow };
 }
 
 export function isAmountFieldEmpty({ input }: AmountField): boolean {
@@ -53,13 +54,12 @@ export function reverseAmountField(field: AmountField): AmountField {
 }
 
 /** A leading + or − chooses the direction. In the expression, the minus would turn an outflow into an inflow. */
-export function applyFieldKey(field: AmountField, key: AmountKey, options: { isCentsFirst: boolean }): AmountField {
+export function applyFieldKey(field: AmountField, key: AmountKey, mode: EntryMode): AmountField {
   if (key === 'sign') {
     return reverseAmountField(field);
   }
   if (isAmountFieldEmpty(field) && (key === '+' || key === '−')) {
     return { ...field, isOutflow: key === '−' };
   }
-  const applyKey = options.isCentsFirst ? applyCentsFirstKey : applyAmountKey;
-  return { ...field, input: applyKey(field.input, key) };
+  return { ...field, input: applyAmountKey(field.input, key, mode) };
 }

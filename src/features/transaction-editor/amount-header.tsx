@@ -26,7 +26,7 @@ export function AmountHeader({ field, isActive, onPress, onPaste }: AmountHeader
   const { currencyCode, moneyFormat } = useDisplayPreferences();
   // The error stays until the expression changes.
   const [pasteError, setPasteError] = useState<{ message: string; expression: string } | null>(null);
-  const isMasked = moneyFormat.isHidden && field.input.isPrefilled && !isActive;
+  const isMasked = moneyFormat.isHidden && field.input.prefilledAmount !== null && !isActive;
   const isOutflow = isOutflowResult(field);
   const direction = isOutflow ? 'Outflow' : 'Inflow';
 

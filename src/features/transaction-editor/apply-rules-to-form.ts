@@ -1,38 +1,58 @@
 import type { RuleResult } from '../../core/transactions/rule-result';
 import type { RunRules } from '../../core/transactions/run-rules-on-draft';
 import { createAmountField } from './amount-field';
-import { toTransactionDraft, type FormEntries, type SplitLineForm, type TransactionForm } from './transaction-form';
+import {
+  hasPayee,
+  toTransactionDraft,
+  type FormEntries,
+  type PayeeChoice,
+  type SplitLineForm,
+  type TransactionForm,
+} from './transaction-form';
 
 /** The form of a new transaction: the user's `entries`, and in every other field the rules' result or the default. */
 export function applyRulesToForm(defaults: TransactionForm, entries: FormEntries, runRules: RunRules): TransactionForm {
   const enteredForm = { ...defaults, ...entries };
   const draft = toTransactionDraft(enteredForm);
   const result = runRules(draft);
-  const { accountId, date, payeeId, newPayeeName, categoryId, isCleared, scheduleId } = result;
+  const { accountId, date, categoryId, isCleared, scheduleId } = result;
   const hasRuleAmount = entries.amount === undefined || result.amount === draft.amount;
   const canSplit = entries.categoryId === undefined && hasRuleAmount && result.amount !== 0;
+  const payee = entries.payee ?? getRulePayee(result);
   return {
     ...defaults,
     amount: createAmountField(result.amount),
     accountId,
     date,
-    payee: { payeeId, newPayeeName },
+    payee,
     categoryId,
     isCleared,
     scheduleId,
-    lines: canSplit ? toSplitLines(result) : [],
+    lines: canSplit ? toSplitLines(result, payee) : [],
     ...entries,
     notes: entries.notes === undefined ? (result.notes ?? '') : extendNotes(enteredForm, result.notes ?? ''),
   };
 }
 
-function toSplitLines(result: RuleResult): SplitLineForm[] {
+/** Returns the payee of `result`. A split rule moves the payee to the lines, so one that they all share counts too. */
+function getRulePayee({ payeeId, newPayeeName, children = [] }: RuleResult): PayeeChoice {
+  const payee = { payeeId, newPayeeName };
+  const linePayee = { payeeId: children[0]?.payeeId ?? null, newPayeeName: children[0]?.newPayeeName ?? null };
+  return !hasPayee(payee) && children.every((line) => isSamePayee(line, linePayee)) ? linePayee : payee;
+}
+
+function isSamePayee(first: Partial<PayeeChoice>, second: PayeeChoice): boolean {
+  return first.payeeId === second.payeeId && first.newPayeeName === second.newPayeeName;
+}
+
+/** Converts the lines of `result`. A line that has the form's `payee` gets none of its own, so it follows a change. */
+function toSplitLines(result: RuleResult, payee: PayeeChoice): SplitLineForm[] {
   return (result.children ?? []).map(
     ({ amount, categoryId = null, payeeId = null, newPayeeName = null, notes = null }, index) => ({
       id: `rule-${index}`,
       amount: createAmountField(amount),
       categoryId,
-      payee: payeeId === result.payeeId && newPayeeName === result.newPayeeName ? undefined : { payeeId, newPayeeName },
+      payee: isSamePayee({ payeeId, newPayeeName }, payee) ? undefined : { payeeId, newPayeeName },
       notes,
     }),
   );

@@ -1,3 +1,4 @@
+import { createTypedInput } from '../../core/money/amount-input';
 import { createAmountField } from './amount-field';
 import { findFormError } from './find-form-error';
 import { createTransactionForm, toPayeeChoice } from './transaction-form';
@@ -13,7 +14,8 @@ describe('findFormError', () => {
   it.each([
     [null, {}],
     ['Enter an amount', { amount: createAmountField() }],
-    ['Not a valid amount', { amount: { input: { expression: '7+', isPrefilled: false }, isOutflow: true } }],
+    ['Not a valid amount', { amount: { input: createTypedInput('7+'), isOutflow: true } }],
+    ['A line has no amount', { lines: [{ amount: createAmountField(-500) }, { amount: createAmountField() }] }],
     ['Add an account first', { accountId: '' }],
     ['The account was deleted', { accountId: 'deleted' }],
     ['The category was deleted', { lines: [{ amount: createAmountField(-500), categoryId: 'deleted' }] }],

@@ -2,6 +2,7 @@ import type { DisplayNames } from '../../core/accounts/get-display-names';
 import { findNameError } from '../../core/errors/find-name-error';
 import { MIN_TRANSACTION_DATE } from '../../core/transactions/validate-transaction-patch';
 import { evaluateAmountField, isAmountFieldEmpty } from './amount-field';
+import { calculateRemainder } from './split-lines';
 import { MAX_NOTES_LENGTH, type TransactionForm } from './transaction-form';
 
 /** Why the form cannot be saved, in few enough words to fit beside Save. A split's remainder is reported separately. */
@@ -12,6 +13,10 @@ export function findFormError(form: TransactionForm, names: DisplayNames): strin
   const checks: [isBlocked: boolean, reason: string][] = [
     [isAmountFieldEmpty(form.amount), 'Enter an amount'],
     [rows.some(({ amount }) => evaluateAmountField(amount).status === 'invalid'), 'Not a valid amount'],
+    [
+      form.lines.some(({ amount }) => isAmountFieldEmpty(amount)) && calculateRemainder(form) === 0,
+      'A line has no amount',
+    ],
     [form.accountId === '', 'Add an account first'],
     [names.accounts[form.accountId] === undefined, 'The account was deleted'],
     [rows.some(({ categoryId }) => categoryId !== null && !names.categories[categoryId]), 'The category was deleted'],

@@ -13,10 +13,16 @@ export function getFieldLabels(
     { accountId, amount: isOutflowResult(amount) ? -1 : 1, payeeId, categoryId },
     names,
   );
+  // The form of an off-budget account edits the category of the transfer's other side.
+  const transferAccountId = names.payees[payeeId ?? '']?.transferAccountId;
+  const { category, isUncategorized } =
+    transferAccountId && names.accounts[accountId]?.isOffBudget
+      ? getTransactionLabels({ accountId: transferAccountId, amount: 0, payeeId: null, categoryId }, names)
+      : labels;
   return {
-    ...labels,
+    isUncategorized,
     payee: newPayeeName ?? (payeeId !== null && !names.payees[payeeId] ? 'Deleted payee' : labels.payee),
-    category: labels.isUncategorized && categoryId !== null ? 'Deleted category' : labels.category,
+    category: isUncategorized && categoryId !== null ? 'Deleted category' : category,
     account: accountId === '' ? 'None' : labels.account,
   };
 }

@@ -1,10 +1,11 @@
 import { getDisplayedPayeeId } from '../../core/accounts/get-transaction-labels';
 import type { Database } from '../../core/database/database';
+import type { Amount } from '../../core/money/amount';
 import { getCategorySide } from '../../core/transactions/category-side';
 import { listCounterparts, listOwnRows } from '../../core/transactions/list-transactions-by-id';
 import type { Transaction } from '../../core/transactions/transaction';
 import { findTransaction } from '../../core/transactions/transaction-queries';
-import { createAmountField, createTypedAmountField } from './amount-field';
+import { createAmountField, createTypedAmountField, type AmountField } from './amount-field';
 import { toPayeeChoice, type TransactionForm } from './transaction-form';
 
 export interface SavedTransaction {
@@ -21,17 +22,31 @@ export function loadSavedTransaction(database: Database, transactionId: string):
     return null;
   }
   const counterparts = listCounterparts(database, listOwnRows(transaction));
-  const isCategoryOnCounterpart =
-    getCategorySide(database, transaction.accountId, transaction.payeeId) === 'counterpart';
-  const categoryId = (isCategoryOnCounterpart ? counterparts[0] : transaction)?.categoryId ?? null;
-  return { transaction, counterparts, form: toTransactionForm({ ...transaction, categoryId }) };
+  const children = transaction.children.map((line) => resolveCategory(database, line));
+  return {
+    transaction,
+    counterparts,
+    form: toTransactionForm({ ...resolveCategory(database, transaction), children }),
+  };
+}
+
+/** Returns `row` with the category of its transfer counterpart, when that side holds the category. */
+function resolveCategory(database: Database, row: Transaction): Transaction {
+  return getCategorySide(database, row.accountId, row.payeeId) === 'counterpart'
+    ? { ...row, categoryId: findTransaction(database, row.transferId)?.categoryId ?? null }
+    : row;
+}
+
+/** Returns the field of a stored `amount`. A stored 0 is not an empty field, which could not be saved. */
+function toAmountField(amount: Amount): AmountField {
+  return amount === 0 ? createTypedAmountField(0) : createAmountField(amount);
 }
 
 function toTransactionForm(transaction: Transaction): TransactionForm {
   const { amount, accountId, date, categoryId, isCleared, isReconciled, scheduleId, children } = transaction;
   const payeeId = getDisplayedPayeeId(transaction);
   return {
-    amount: amount === 0 ? createTypedAmountField(0) : createAmountField(amount),
+    amount: toAmountField(amount),
     accountId,
     date,
     payee: toPayeeChoice(payeeId),
@@ -43,7 +58,7 @@ function toTransactionForm(transaction: Transaction): TransactionForm {
     scheduleId,
     lines: children.map((line) => ({
       id: line.id,
-      amount: createAmountField(line.amount),
+      amount: toAmountField(line.amount),
       categoryId: line.categoryId,
       payee: line.payeeId === payeeId ? undefined : toPayeeChoice(line.payeeId),
       notes: line.notes || null,

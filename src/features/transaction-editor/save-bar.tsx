@@ -24,7 +24,9 @@ export function SaveBar({ form, formError, onAssignRemainder, onSave }: SaveBarP
   const styles = useStyles();
   const { moneyFormat } = useDisplayPreferences();
   const remainder = calculateRemainder(form);
-  const remainderText = formatMoney(Math.abs(remainder), getEntryFormat(moneyFormat, form.amount.input, remainder));
+  // The remainder would reveal any hidden amount that it is calculated from.
+  const { amount } = [form, ...form.lines].find((row) => row.amount.input.prefilledAmount !== null) ?? form;
+  const remainderText = formatMoney(Math.abs(remainder), getEntryFormat(moneyFormat, amount.input, remainder));
   const isOverTotal = Math.sign(remainder) !== Math.sign(getFieldAmount(form.amount));
   return (
     <View style={styles.bar}>

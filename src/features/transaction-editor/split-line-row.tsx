@@ -55,7 +55,7 @@ export function SplitLineRow({
   const { accountId } = form;
   const payee = line.payee ?? form.payee;
   const labels = getFieldLabels({ ...line, accountId, payee }, useBudgetQuery(getDisplayNames));
-  const hasCategory = useBudgetQuery(getCategorySide, accountId, payee.payeeId) === 'own';
+  const hasCategory = useBudgetQuery(getCategorySide, accountId, payee.payeeId) !== 'none';
   const [openPicker, setOpenPicker] = useState<'payee' | 'category' | null>(null);
   const [offsetY, setOffsetY] = useState<number | null>(null);
   const lineName = `Line ${form.lines.indexOf(line) + 1}`;

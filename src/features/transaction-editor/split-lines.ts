@@ -31,9 +31,21 @@ export function updateSplitLine(form: TransactionForm, lineId: string, fields: P
   return { lines: form.lines.map((line) => (line.id === lineId ? { ...line, ...fields } : line)) };
 }
 
-/** Removing one of two lines removes the split, and the transaction takes the details of the other. */
 export function removeSplitLine(form: TransactionForm, lineId: string): FormEntries {
-  const lines = form.lines.filter(({ id }) => id !== lineId);
+  return retainLines(
+    form,
+    form.lines.filter(({ id }) => id !== lineId),
+  );
+}
+
+/** Returns `form` without the lines that have neither an amount nor notes. */
+export function removeEmptyLines(form: TransactionForm): TransactionForm {
+  const lines = form.lines.filter(({ amount, notes }) => !isAmountFieldEmpty(amount) || notes?.trim());
+  return lines.length === form.lines.length ? form : { ...form, ...retainLines(form, lines) };
+}
+
+/** Reduces the split to `lines`. Fewer than two remove the split, and the transaction takes the last one's details. */
+function retainLines(form: TransactionForm, lines: SplitLineForm[]): FormEntries {
   if (lines.length > 1) {
     return { lines };
   }

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState, type ReactElement, type React
 import { Keyboard } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { toast } from 'sonner-native';
+import { AmountKeypad } from '../../components/amount-keypad';
 import { NotesField } from '../../components/notes-field';
 import { getDisplayNames } from '../../core/accounts/get-display-names';
 import { getCategorySide } from '../../core/transactions/category-side';
@@ -13,9 +14,8 @@ import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { useReadableWidth } from '../../ui/use-readable-width';
-import { isAmountFieldEmpty, type AmountField } from './amount-field';
+import { applyFieldKey, isAmountFieldEmpty, type AmountField } from './amount-field';
 import { AmountHeader } from './amount-header';
-import { EntryKeypad } from './entry-keypad';
 import { findFormError } from './find-form-error';
 import { SaveBar } from './save-bar';
 import { SplitLineRow } from './split-line-row';
@@ -23,6 +23,7 @@ import {
   assignRemainder,
   createSplitLine,
   getAmountField,
+  removeEmptyLines,
   removeSplitLine,
   setAmountField,
   startSplit,
@@ -63,7 +64,7 @@ export function TransactionEditor({
   const readableWidth = useReadableWidth();
   const names = useBudgetQuery(getDisplayNames);
   const hasCategory = useBudgetQuery(getCategorySide, form.accountId, form.payee.payeeId) !== 'none';
-  const formToSave = hasCategory && form.lines.length === 0 ? form : { ...form, categoryId: null };
+  const formToSave = removeEmptyLines(hasCategory && form.lines.length === 0 ? form : { ...form, categoryId: null });
   const keyboardClearance = useKeyboardClearance();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   // The amount that the keypad edits. Null hides the keypad.
@@ -172,12 +173,12 @@ export function TransactionEditor({
         {activeFieldId === null ? (
           saveBar
         ) : (
-          <EntryKeypad
-            field={getAmountField(form, activeFieldId)}
-            onEdit={(editField) => editAmount(activeFieldId, editField)}
+          <AmountKeypad
+            input={getAmountField(form, activeFieldId).input}
+            onKeyPress={(key, mode) => editAmount(activeFieldId, (field) => applyFieldKey(field, key, mode))}
           >
             {saveBar}
-          </EntryKeypad>
+          </AmountKeypad>
         )}
       </FormPanel>
     </>
