@@ -7,8 +7,8 @@ import { useUndo } from './use-undo';
 export function useUndoToast(): (description: string, entryId: number, popup?: ReactNode) => void {
   const undoEntry = useUndo();
 
-  function undoOrShowReason(entryId: number): void {
-    const failureReason = undoEntry(entryId);
+  async function undoOrShowReason(entryId: number): Promise<void> {
+    const failureReason = await undoEntry(entryId);
     if (failureReason !== null) {
       showErrorToast(failureReason);
     }

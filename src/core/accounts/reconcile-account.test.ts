@@ -1,14 +1,11 @@
 import { insertAccount, insertCategory, insertTransaction } from '../../../test/support/builders';
 import { insertDailyRows } from '../../../test/support/insert-daily-rows';
 import { createTestBudget, getStoredRow, runCommand, TEST_TODAY } from '../../../test/support/test-budget';
+import { listHistoryEntries } from '../history/list-history-entries';
+import { undoHistoryEntry } from '../history/undo-history-entry';
 import { getTransaction } from '../transactions/transaction-queries';
 import { setTransactionStatus } from '../transactions/transaction-status';
-import {
-  createReconcileAdjustment,
-  findLastReconciledDate,
-  finishReconciliation,
-  prepareReconciliation,
-} from './reconcile-account';
+import { createReconcileAdjustment, findLastReconciledDate, reconcileAccount } from './reconcile-account';
 
 let budget;
 let accountId;
@@ -21,16 +18,13 @@ beforeEach(() => {
 const readTransaction = (id) => getTransaction(budget.database, id);
 const countLockedRows = () => budget.database.selectRows('SELECT 1 FROM transactions WHERE reconciled = 1').length;
 
-async function reconcileAccount(balance) {
-  const ids = await prepareReconciliation(budget, { accountId, balance });
-  return runCommand(budget, (change) => finishReconciliation(change, { accountId, balance }, ids));
-}
+const reconcileTo = (balance) => reconcileAccount(budget, 'Reconciled', { accountId, balance });
 
 describe('reconciling', () => {
   it('locks a cleared split and its lines', async () => {
     insertTransaction(budget, { isCleared: true, children: [{ amount: -600 }, { amount: -400 }] });
 
-    await reconcileAccount(-1000);
+    await reconcileTo(-1000);
 
     expect(countLockedRows()).toBe(3);
   });
@@ -39,13 +33,13 @@ describe('reconciling', () => {
     insertTransaction(budget);
     insertTransaction(budget, { isCleared: true, accountId: insertAccount(budget, { name: 'Cash' }) });
 
-    await reconcileAccount(0);
+    await reconcileTo(0);
 
     expect(countLockedRows()).toBe(0);
   });
 
   it('stores the time as milliseconds in text', async () => {
-    await reconcileAccount(0);
+    await reconcileTo(0);
 
     expect(getStoredRow(budget, 'accounts', accountId).last_reconciled).toMatch(/^\d{13}$/);
   });
@@ -53,7 +47,7 @@ describe('reconciling', () => {
   it('locks more transactions than fit in one change', async () => {
     insertDailyRows(budget, accountId, 1100);
 
-    await reconcileAccount(-110000);
+    await reconcileTo(-110000);
 
     expect(countLockedRows()).toBe(1100);
   });
@@ -61,16 +55,39 @@ describe('reconciling', () => {
   it('locks nothing when the statement differs by one cent', async () => {
     insertDailyRows(budget, accountId, 1100);
 
-    await reconcileAccount(-110001);
+    await reconcileTo(-110001);
 
     expect(countLockedRows()).toBe(0);
   });
 
-  it('does not lock a transaction that was uncleared after its id was read', () => {
-    const id = insertTransaction(budget, { isCleared: true });
-    runCommand(budget, (change) => setTransactionStatus(change, [id], 'uncleared'));
+  it('lists the locking of 700 transactions as one history entry', async () => {
+    insertDailyRows(budget, accountId, 700);
 
-    runCommand(budget, (change) => finishReconciliation(change, { accountId, balance: 0 }, [id]));
+    await reconcileTo(-70000);
+
+    expect(
+      listHistoryEntries(budget.database, 10).filter(({ description }) => description === 'Reconciled'),
+    ).toHaveLength(1);
+  });
+
+  it('unlocks 700 transactions with one undo', async () => {
+    insertDailyRows(budget, accountId, 700);
+    const { historyEntryId } = await reconcileTo(-70000);
+
+    undoHistoryEntry(budget, historyEntryId);
+
+    expect(countLockedRows()).toBe(0);
+  });
+
+  it('does not lock a transaction that was uncleared between two chunks', async () => {
+    insertDailyRows(budget, accountId, 700);
+    const id = insertTransaction(budget, { amount: 0, date: '2030-01-01', isCleared: true });
+    const unsubscribe = budget.lastCommit.subscribe(() => {
+      unsubscribe();
+      runCommand(budget, (change) => setTransactionStatus(change, [id], 'uncleared'));
+    });
+
+    await reconcileTo(-70000);
 
     expect(readTransaction(id)).toMatchObject({ isCleared: false, isReconciled: false });
   });

@@ -1,6 +1,6 @@
 import type { Budget } from '../changes/budget';
 import type { Change } from '../changes/change';
-import { commitChange } from '../changes/commit-change';
+import { commitChange, createBatchCommitter, type CommittedChange } from '../changes/commit-change';
 import type { Database } from '../database/database';
 import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { toCalendarDate, type CalendarDate } from '../dates/calendar-date';
@@ -28,6 +28,30 @@ export function createReconcileAdjustment(change: Change, accountId: string, dif
     isCleared: true,
   };
   return createTransactionFromRules(change, runRulesOnDraft(change.database, draft, change.today));
+}
+
+/**
+ * Locks the account's cleared transactions and records the time, unless its cleared balance differs from the
+ * statement's. A first reconciliation can cover more transactions than one change may write, so it commits chunks.
+ */
+export async function reconcileAccount(
+  budget: Budget,
+  description: string,
+  statement: Statement,
+): Promise<CommittedChange<'reconciled' | 'balanceDiffers'>> {
+  const { database } = budget;
+  const commitChunk = createBatchCommitter(budget, description);
+  const filter = { accountId: statement.accountId, status: 'cleared' } as const;
+  const entries = await listRegisterTransactions(database, undefined, filter);
+  const idsOldestFirst = entries.map((entry) => entry.id).reverse();
+  let chunkIds = limitBulkSelection(database, idsOldestFirst);
+  while (chunkIds.length < idsOldestFirst.length && isBalanced(database, statement)) {
+    commitChunk((change) => lockTransactions(change, statement, chunkIds));
+    idsOldestFirst.splice(0, chunkIds.length);
+    await yieldToEventLoop();
+    chunkIds = limitBulkSelection(database, idsOldestFirst);
+  }
+  return commitChunk((change) => finishReconciliation(change, statement, idsOldestFirst));
 }
 
 /**

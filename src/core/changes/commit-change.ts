@@ -17,24 +17,42 @@ export function commitChange<Result>(
   description: string,
   runCommand: (change: Change) => Result,
 ): CommittedChange<Result> {
-  const committedChange = budget.database.runTransaction(() => {
-    const change = new Change(budget);
-    const result = runCommand(change);
-    return { result, historyEntryId: change.rowChanges.length === 0 ? null : recordChange(change, description) };
-  });
-  notifyCommit(budget, committedChange.historyEntryId === null ? 'device' : 'edit');
-  return committedChange;
+  return createBatchCommitter(budget, description)(runCommand);
 }
 
-function recordChange({ database, time, rowChanges, timestamps }: Change, description: string): number {
-  const latestEntry = database.selectRow<{ id: number | null }>('SELECT max(id) AS id FROM client_history');
-  const historyEntryId = (latestEntry?.id ?? 0) + 1;
-  database.runStatement('INSERT INTO client_history (id, created_at, description, row_changes) VALUES (?, ?, ?, ?)', [
-    historyEntryId,
-    time,
-    description,
-    JSON.stringify(rowChanges),
-  ]);
-  addToOutbox(database, historyEntryId, timestamps);
-  return historyEntryId;
+/** Like `commitChange`. `historyEntryId` is that of the whole batch, and null until a chunk has changed a synced row. */
+export type CommitChunk = <Result>(runCommand: (change: Change) => Result) => CommittedChange<Result>;
+
+/** Returns a function that commits the chunks of long work. Together they are one history entry with one undo. */
+export function createBatchCommitter(budget: Budget, description: string): CommitChunk {
+  let historyEntryId: number | null = null;
+  return (runCommand) => {
+    const { result, chunkId } = budget.database.runTransaction(() => {
+      const change = new Change(budget);
+      return { result: runCommand(change), chunkId: recordChange(change, description, historyEntryId) };
+    });
+    historyEntryId ??= chunkId;
+    notifyCommit(budget, chunkId === null ? 'device' : 'edit');
+    return { result, historyEntryId };
+  };
+}
+
+/** Returns the id of the new row of `client_history`, or null when the change wrote no synced row. */
+function recordChange(
+  { database, time, rowChanges, timestamps, historyListeners }: Change,
+  description: string,
+  batchId: number | null,
+): number | null {
+  if (rowChanges.length === 0) {
+    return null;
+  }
+  const latestRow = database.selectRow<{ id: number | null }>('SELECT max(id) AS id FROM client_history');
+  const id = (latestRow?.id ?? 0) + 1;
+  database.runStatement(
+    'INSERT INTO client_history (id, batch_id, created_at, description, row_changes) VALUES (?, ?, ?, ?, ?)',
+    [id, batchId, time, description, JSON.stringify(rowChanges)],
+  );
+  addToOutbox(database, id, timestamps);
+  historyListeners.forEach((listener) => listener(id));
+  return id;
 }

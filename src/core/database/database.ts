@@ -65,6 +65,16 @@ export class Database {
     }
   }
 
+  /** Returns the result of `callback` and discards its writes. `callback` must not update an in-memory cache. */
+  runAndRollBack<Result>(callback: () => Result): Result {
+    this.runStatement('SAVEPOINT discarded_writes');
+    try {
+      return callback();
+    } finally {
+      this.connection.runScript('ROLLBACK TO discarded_writes; RELEASE discarded_writes');
+    }
+  }
+
   /**
    * Like `runTransaction`, but neither waits for the disk nor starts a checkpoint. A power loss can undo it, so it is
    * not for edits. Call `runCheckpoint` afterwards, so that the write-ahead log stops growing.

@@ -7,16 +7,21 @@ import type { FieldChange, HistoryDetails } from './history-details';
 import { mergeRowChanges } from './merge-row-changes';
 import { readStoredRow } from './read-stored-row';
 
-/** A larger entry, such as an import, is too slow to parse while a list scrolls, and has only its description. */
+/** A larger entry, or one of several chunks, is too slow to parse while a list scrolls, and has only its description. */
 const MAX_DESCRIBED_JSON_LENGTH = 20_000;
 
 /** What an entry changed, in the user's words. */
 export function getHistoryDetails(database: Database, entryId: number): HistoryDetails {
   const entry = database.selectRow<{ row_changes: string }>(
-    'SELECT row_changes FROM client_history WHERE id = ? AND length(row_changes) <= ?',
+    `SELECT row_changes FROM client_history entry WHERE id = ? AND length(row_changes) <= ?
+       AND NOT EXISTS (SELECT 1 FROM client_history WHERE batch_id = entry.id)`,
     [entryId, MAX_DESCRIBED_JSON_LENGTH],
   );
-  const rowChanges = mergeRowChanges(JSON.parse(entry?.row_changes ?? '[]'));
+  return describeRowChanges(database, JSON.parse(entry?.row_changes ?? '[]'));
+}
+
+export function describeRowChanges(database: Database, unmergedRowChanges: readonly RowChange[]): HistoryDetails {
+  const rowChanges = mergeRowChanges(unmergedRowChanges);
   const { summary, fieldChanges } = describeTransactionChanges(database, rowChanges);
   return {
     summary,

@@ -15,3 +15,21 @@ export interface HistoryDetails {
   summary: HistoryValue[];
   fieldChanges: FieldChange[];
 }
+
+const MAX_FIELD_CHANGE_COUNT = 8;
+
+type FormatAmount = (amount: Amount) => string;
+
+export function formatValues(values: HistoryValue[], formatAmount: FormatAmount): string[] {
+  return values.map((value) => (typeof value === 'number' ? formatAmount(value) : value));
+}
+
+export function formatFieldChanges(fieldChanges: FieldChange[], formatAmount: FormatAmount, arrowText: string): string[] {
+  const lines = fieldChanges.slice(0, MAX_FIELD_CHANGE_COUNT).map(({ label, previousValue, value }) => {
+    const values = previousValue === undefined ? [value] : [previousValue, value];
+    return `${label}: ${formatValues(values, formatAmount).join(` ${arrowText} `)}`;
+  });
+  const omittedCount = fieldChanges.length - lines.length;
+  return omittedCount > 0 ? [...lines, `and ${omittedCount} more`] : lines;
+}
+

@@ -54,7 +54,7 @@ export function listDanglingReferences(
   ]);
 }
 
-function isInsertOrRestore({ isInsert, cells }: RowChange): boolean {
+export function isInsertOrRestore({ isInsert, cells }: RowChange): boolean {
   return isInsert || cells.some(({ column, previousValue }) => column === 'tombstone' && previousValue === 1);
 }
 
@@ -84,6 +84,6 @@ function selectViolations(
     const key = `${sourceTable}/${sourceId}/${targetId}`;
     return changedSide === 'source'
       ? { key, refusal: 'refersToDeletedRow', table: targetTable, rowIds: [targetId] }
-      : { key, refusal: 'stillInUse', table: sourceTable, rowIds: [sourceId] };
+      : { key, refusal: 'stillInUse', table: sourceTable, rowIds: [sourceId], deletedRowId: targetId };
   });
 }

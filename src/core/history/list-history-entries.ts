@@ -20,9 +20,11 @@ const IS_BANK_STATUS_SQL = `octet_length(row_changes) <= ${MAX_STATUS_BYTE_COUNT
 
 /** The newest `limit` changes that were made on this phone. */
 export function listHistoryEntries(database: Database, limit: number): HistoryEntry[] {
-  const rows = database.selectRows<Omit<ClientTables['client_history'], 'row_changes'>>(
-    `SELECT id, created_at, description, is_undone FROM client_history
-     WHERE NOT (${IS_BANK_STATUS_SQL}) ORDER BY id DESC LIMIT ?`,
+  const rows = database.selectRows<Omit<ClientTables['client_history'], 'row_changes' | 'batch_id'>>(
+    `SELECT id, created_at, description, is_undone FROM client_history entry
+     WHERE batch_id IS NULL
+       AND (EXISTS (SELECT 1 FROM client_history WHERE batch_id = entry.id) OR NOT (${IS_BANK_STATUS_SQL}))
+     ORDER BY id DESC LIMIT ?`,
     [limit],
   );
   return rows.map((row) => ({

@@ -1,4 +1,5 @@
 import type { Change, RowChange } from '../changes/change';
+import type { Database } from '../database/database';
 import type { SqlValue } from '../database/sqlite-connection';
 import type { SyncedTableName } from '../database/synced-tables';
 
@@ -18,11 +19,28 @@ const EMPTY_VALUES_BY_TABLE: Partial<Record<SyncedTableName, Record<string, SqlV
 /** Writes the previous values of `rowChanges`, which has one element for each row. */
 export function revertRowChanges(change: Change, rowChanges: readonly RowChange[]): void {
   for (const table of new Set(rowChanges.map((rowChange) => rowChange.table))) {
-    const rows = rowChanges
-      .filter((rowChange) => rowChange.table === table)
-      .map((rowChange) => ({ ...getRevertedValues(rowChange), id: rowChange.rowId }));
-    change.writeRows(table, rows);
+    const tableChanges = rowChanges.filter((rowChange) => rowChange.table === table);
+    const rows = tableChanges.map((rowChange) => ({ ...getRevertedValues(rowChange), id: rowChange.rowId }));
+    change.writeRows(table, rows, { isRelative: tableChanges.every(({ isRelative }) => isRelative) || undefined });
   }
+}
+
+/** Returns the result of `readResult` while the rows of `rowChanges` have their previous values. It stores nothing. */
+export function readWithRevertedRows<Result>(
+  database: Database,
+  rowChanges: readonly RowChange[],
+  readResult: () => Result,
+): Result {
+  return database.runAndRollBack(() => {
+    for (const rowChange of rowChanges) {
+      for (const [column, value] of Object.entries(getRevertedValues(rowChange))) {
+        if (value !== undefined) {
+          database.runStatement(`UPDATE ${rowChange.table} SET ${column} = ? WHERE id = ?`, [value, rowChange.rowId]);
+        }
+      }
+    }
+    return readResult();
+  });
 }
 
 /** An inserted row is never set back to nulls, because a null in a required column blocks the official clients. */

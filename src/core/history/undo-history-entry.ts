@@ -1,84 +1,77 @@
 import type { Budget } from '../changes/budget';
-import type { Change, RowChange } from '../changes/change';
-import { commitChange } from '../changes/commit-change';
-import { queryBuilder } from '../database/query-builder';
-import { isReimportPreference } from '../preferences/prevent-reimport';
-import { createLaterColumnLister } from './create-later-column-lister';
-import { findLastMessageId } from './find-last-message-id';
-import { findRowConflict } from './find-row-conflict';
-import { listBrokenTransactions, listRelatedTransactionIds } from './list-broken-transactions';
-import { listDanglingReferences } from './list-dangling-references';
-import { mergeRowChanges } from './merge-row-changes';
-import { rebaseNoteAppend } from './rebase-note-append';
+import { createBatchCommitter, type CommitChunk } from '../changes/commit-change';
+import type { Database } from '../database/database';
+import { runAllSteps, runStepsInChunks, type SteppedTask } from '../scheduling/stepped-task';
+import { getHistoryChunk, listUndoableChunkIds } from './history-chunks';
+import { planUndo } from './plan-undo';
 import { revertRowChanges } from './revert-row-changes';
-import type { IntegrityViolation, UndoRefusal } from './undo-refusal';
+import type { UndoRefusal } from './undo-refusal';
 
 export type UndoResult = { status: 'undone' } | { status: 'refused'; reason: UndoRefusal };
 
-/** Rolls back the SQLite transaction of a refused undo. It never leaves this module. */
-class UndoRefusedError extends Error {
-  readonly reason: UndoRefusal;
-
-  constructor(reason: UndoRefusal) {
-    super(`The undo was refused with reason ${reason}`);
-    this.reason = reason;
-  }
-}
-
 /** Writes the entry's previous values as a new change, which has its own history entry and can be undone too. */
 export function undoHistoryEntry(budget: Budget, entryId: number): UndoResult {
-  const { database } = budget;
-  const entry = database.selectRow(queryBuilder.selectFrom('client_history').selectAll().where('id', '=', entryId));
-  if (entry === null || entry.is_undone === 1) {
-    return { status: 'refused', reason: 'alreadyUndone' };
-  }
-  const rowChanges: RowChange[] = JSON.parse(entry.row_changes);
-  // The first deletion of an import writes a preference on which every later deletion relies.
-  const mergedChanges = mergeRowChanges(rowChanges)
-    .filter((rowChange) => !isReimportPreference(rowChange))
-    .map((rowChange) => rebaseNoteAppend(database, rowChange));
-  const entryMessageId = findLastMessageId(database, rowChanges, entry.created_at) ?? 0;
-  try {
-    commitChange(budget, describeUndo(entry.description), (change) => {
-      revertOrRefuse(change, mergedChanges, entryMessageId);
-      database.runStatement(queryBuilder.updateTable('client_history').set({ is_undone: 1 }).where('id', '=', entryId));
-    });
-    return { status: 'undone' };
-  } catch (error) {
-    if (error instanceof UndoRefusedError) {
-      return { status: 'refused', reason: error.reason };
-    }
-    throw error;
-  }
+  return runAllSteps(createUndoTask(budget, entryId));
 }
 
-function revertOrRefuse(change: Change, rowChanges: RowChange[], entryMessageId: number): void {
-  const { database } = change;
-  const listLaterColumns = createLaterColumnLister(database, entryMessageId);
-  for (const rowChange of rowChanges) {
-    const conflict = findRowConflict(database, rowChange, listLaterColumns);
-    if (conflict !== null) {
-      throw new UndoRefusedError(conflict);
+/** Like `undoHistoryEntry`, and yields between the entry's chunks. An entry of one chunk is undone synchronously. */
+export function undoHistoryEntryInChunks(budget: Budget, entryId: number): Promise<UndoResult> {
+  return runStepsInChunks(createUndoTask(budget, entryId), 1, undefined);
+}
+
+/** Resolves with the reason why an undo of the entry would be refused now, or with null. */
+export function findUndoRefusal(
+  database: Database,
+  signal: AbortSignal | undefined,
+  entryId: number,
+): Promise<UndoRefusal | null> {
+  return runStepsInChunks(checkChunks(database, listUndoableChunkIds(database, entryId)), 1, signal);
+}
+
+function* createUndoTask(budget: Budget, entryId: number): SteppedTask<UndoResult> {
+  const { database } = budget;
+  const chunkIds = listUndoableChunkIds(database, entryId);
+  const refusal = chunkIds.length === 1 ? null : yield* checkChunks(database, chunkIds);
+  if (refusal !== null) {
+    return { status: 'refused', reason: refusal };
+  }
+  let commitChunk: CommitChunk | undefined;
+  for (const [index, chunkId] of chunkIds.entries()) {
+    if (chunkIds.length > 1) {
+      yield;
     }
+    const chunk = getHistoryChunk(database, chunkId);
+    const plan = planUndo(database, chunk);
+    if (plan.status === 'refused') {
+      return index === 0 ? plan : { status: 'refused', reason: 'partlyUndone' };
+    }
+    commitChunk ??= createBatchCommitter(budget, describeUndo(chunk.description));
+    commitChunk((change) => {
+      revertRowChanges(change, plan.rowChanges);
+      database.runStatement('UPDATE client_history SET is_undone = 1 WHERE id = ?', [chunkId]);
+    });
   }
+  return { status: 'undone' };
+}
 
-  const transactionIds = listRelatedTransactionIds(database, rowChanges);
-  const listViolations = (): IntegrityViolation[] => [
-    ...listDanglingReferences(database, rowChanges, entryMessageId),
-    ...listBrokenTransactions(database, transactionIds),
-  ];
-  const existingKeys = new Set(listViolations().map(({ key }) => key));
-  revertRowChanges(change, rowChanges);
-
-  // Actual itself stores unbalanced splits and ids of deleted rows. When no row of a violation was written after the
-  // entry, the undo has only restored such a state.
-  const newViolation = listViolations().find(
-    ({ key, table, rowIds }) =>
-      !existingKeys.has(key) && rowIds.some((rowId) => listLaterColumns(table, rowId).length > 0),
-  );
-  if (newViolation !== undefined) {
-    throw new UndoRefusedError(newViolation.refusal);
+/**
+ * Returns the first refusal among `chunkIds`, which are ordered newest first. It skips a chunk that shares a row with a
+ * newer one, because that row has its expected values only after the newer chunk is undone.
+ */
+function* checkChunks(database: Database, chunkIds: readonly number[]): SteppedTask<UndoRefusal | null> {
+  const newerRowIds = new Set<string>();
+  for (const [index, chunkId] of chunkIds.entries()) {
+    if (index > 0) {
+      yield;
+    }
+    const chunk = getHistoryChunk(database, chunkId);
+    const plan = chunk.rowChanges.some(({ rowId }) => newerRowIds.has(rowId)) ? null : planUndo(database, chunk);
+    if (plan?.status === 'refused') {
+      return plan.reason;
+    }
+    chunk.rowChanges.forEach(({ rowId }) => newerRowIds.add(rowId));
   }
+  return chunkIds.length === 0 ? 'alreadyUndone' : null;
 }
 
 function describeUndo(description: string): string {

@@ -2,6 +2,7 @@ import type { SyncedTableName } from '../database/synced-tables';
 
 const REFUSAL_TEXTS = {
   alreadyUndone: 'This was already undone.',
+  partlyUndone: 'Only part of this was undone. The rest has been changed since.',
   changedSince: 'Can’t undo: this has been changed since.',
   deletedSince: 'Can’t undo: this has been deleted since.',
   reconciledSince: 'Can’t undo: this transaction has been reconciled since.',
@@ -21,6 +22,8 @@ export interface IntegrityViolation {
   refusal: UndoRefusal;
   table: SyncedTableName;
   rowIds: string[];
+  /** Of `stillInUse`: the deleted row to which `rowIds` refer. */
+  deletedRowId?: string;
 }
 
 export function describeUndoRefusal(refusal: UndoRefusal): string {

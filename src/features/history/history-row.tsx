@@ -2,11 +2,16 @@ import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getHistoryDetails } from '../../core/history/get-history-details';
-import type { FieldChange, HistoryValue } from '../../core/history/history-details';
+import { formatFieldChanges, formatValues } from '../../core/history/history-details';
 import type { HistoryEntry } from '../../core/history/list-history-entries';
-import type { Amount } from '../../core/money/amount';
+import { findUndoRefusal } from '../../core/history/undo-history-entry';
+import { describeUndoRefusal } from '../../core/history/undo-refusal';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useBudgetScan } from '../../hooks/use-budget-scan';
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useServices } from '../../hooks/use-services';
+import { useUndo } from '../../hooks/use-undo';
 import { createStyles } from '../../ui/create-styles';
 import { ErrorText } from '../../ui/error-text';
 import { Text } from '../../ui/text';
@@ -14,20 +19,19 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 
-const MAX_FIELD_CHANGE_COUNT = 8;
-
-interface HistoryRowProps {
-  entry: HistoryEntry;
-  failureReason: string | null;
-  onUndo: () => void;
-}
-
-export function HistoryRow({ entry, failureReason, onUndo }: HistoryRowProps): ReactElement {
+export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { formatAmount, describeAmount } = useMoneyFormatter();
   const { id, description, timeMs, isUndone } = entry;
   const { summary, fieldChanges } = useBudgetQuery(getHistoryDetails, id);
+  const { haptics } = useServices();
+  const undoEntry = useUndo();
+  const undo = useExclusiveMutation({
+    mutationFn: () => undoEntry(id),
+    onSuccess: (failureReason) => haptics.playFeedback(failureReason === null ? 'success' : 'error'),
+  });
+  const refusal = useBudgetScan(findUndoRefusal, id).data ?? null;
   const time = lightFormat(timeMs, 'h:mm a');
   const spokenParts = [
     description,
@@ -61,15 +65,21 @@ export function HistoryRow({ entry, failureReason, onUndo }: HistoryRowProps): R
             </Text>
           ))}
           <Text variant="caption" color="textSecondary">
-            {time}
+            {refusal === null || isUndone ? time : `${time} · ${describeUndoRefusal(refusal)}`}
           </Text>
         </View>
-        {isUndone ? (
+        {isUndone && (
           <Text variant="secondary" color="textSecondary">
             Undone
           </Text>
-        ) : (
-          <Touchable aria-label={`Undo ${description}`} onPress={onUndo} style={styles.undoTarget}>
+        )}
+        {!isUndone && refusal === null && (
+          <Touchable
+            aria-label={`Undo ${description}`}
+            disabled={undo.isPending}
+            onPress={() => undo.mutate()}
+            style={styles.undoTarget}
+          >
             <View style={styles.undoButton}>
               <Text variant="secondary" color="accent" style={styles.title}>
                 Undo
@@ -78,24 +88,9 @@ export function HistoryRow({ entry, failureReason, onUndo }: HistoryRowProps): R
           </Touchable>
         )}
       </View>
-      {failureReason !== null && <ErrorText message={failureReason} />}
+      {undo.data && <ErrorText message={undo.data} />}
     </View>
   );
-}
-
-type FormatAmount = (amount: Amount) => string;
-
-function formatValues(values: HistoryValue[], formatAmount: FormatAmount): string[] {
-  return values.map((value) => (typeof value === 'number' ? formatAmount(value) : value));
-}
-
-function formatFieldChanges(fieldChanges: FieldChange[], formatAmount: FormatAmount, arrowText: string): string[] {
-  const lines = fieldChanges.slice(0, MAX_FIELD_CHANGE_COUNT).map(({ label, previousValue, value }) => {
-    const values = previousValue === undefined ? [value] : [previousValue, value];
-    return `${label}: ${formatValues(values, formatAmount).join(` ${arrowText} `)}`;
-  });
-  const omittedCount = fieldChanges.length - lines.length;
-  return omittedCount > 0 ? [...lines, `and ${omittedCount} more`] : lines;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -4,9 +4,7 @@ import { formatRelativeDate } from '../../core/dates/format-date';
 import { listHistoryEntries } from '../../core/history/list-history-entries';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useServices } from '../../hooks/use-services';
 import { useToday } from '../../hooks/use-today';
-import { useUndo } from '../../hooks/use-undo';
 import { EmptyState } from '../../ui/empty-state';
 import { ListHeading } from '../../ui/list-heading';
 import { Separator } from '../../ui/separator';
@@ -16,24 +14,14 @@ import { HistoryRow } from './history-row';
 const PAGE_SIZE = 100;
 
 export function HistoryScreen(): ReactElement {
-  const { haptics } = useServices();
   const { dateFormat } = useDisplayPreferences();
   const today = useToday();
-  const undoEntry = useUndo();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const [failure, setFailure] = useState<{ entryId: number; reason: string } | null>(null);
   const entries = useBudgetQuery(listHistoryEntries, limit);
-
-  function undoOrShowReason(entryId: number): void {
-    const reason = undoEntry(entryId);
-    setFailure(reason === null ? null : { entryId, reason });
-    haptics.playFeedback(reason === null ? 'success' : 'error');
-  }
 
   return (
     <VirtualList
       data={entries}
-      extraData={failure}
       keyExtractor={({ id }) => String(id)}
       onEndReached={() => setLimit(entries.length + PAGE_SIZE)}
       ListEmptyComponent={
@@ -49,11 +37,7 @@ export function HistoryScreen(): ReactElement {
             ) : (
               <ListHeading title={formatRelativeDate(date, today, `EEEE ${dateFormat}`)} />
             )}
-            <HistoryRow
-              entry={entry}
-              failureReason={failure?.entryId === entry.id ? failure.reason : null}
-              onUndo={() => undoOrShowReason(entry.id)}
-            />
+            <HistoryRow key={entry.id} entry={entry} />
           </>
         );
       }}
