@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { countUnsentChanges } from '../core/changes/outbox';
 import { formatCount } from '../core/encoding/format-count';
+import { findDuplicateTagName } from '../core/tags/list-tags';
+import { useBudgetQuery } from '../hooks/use-budget-query';
 import { useBudgetSession } from '../hooks/use-budget-session';
 import { useSyncProblem } from '../hooks/use-sync-problem';
 import { useSyncStateQuery } from '../hooks/use-sync-state-query';
@@ -23,9 +25,11 @@ function SyncProblemBanner(): ReactElement | null {
   const { syncScheduler } = useBudgetSession();
   const problem = useSyncProblem();
   const unsentCount = useSyncStateQuery(countUnsentChanges);
+  const duplicateTagName = useBudgetQuery(findDuplicateTagName);
 
   if (problem === null) {
-    return null;
+    const message = `Two devices created #${duplicateTagName}, which stops Actual’s own apps from syncing. Choose Settings › Reset sync in Actual.`;
+    return duplicateTagName === null ? null : <Banner tone="warning" icon={ICONS.warning} message={message} />;
   }
   const retryAction = { label: 'Retry', onPress: () => void syncScheduler.syncNow() };
   if (problem.severity === 'offline') {

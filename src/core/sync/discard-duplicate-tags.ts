@@ -3,27 +3,38 @@ import { toggleTrieTimestamps } from '../changes/stored-trie';
 import type { Timestamp } from '../crdt/timestamp';
 import type { Database } from '../database/database';
 import { queryBuilder } from '../database/query-builder';
+import type { TagEdit } from '../tags/pending-tag-edits';
 
 const UNSENT_NAMES_SQL = `
-  SELECT "row" AS id, substr(value, 3) AS tag FROM messages_crdt CROSS JOIN client_outbox USING (timestamp)
+  SELECT "row" AS id, substr(value, 3) AS tag, timestamp FROM messages_crdt CROSS JOIN client_outbox USING (timestamp)
   WHERE dataset = 'tags' AND "column" = 'tag'`;
 
 export function hasUnsentTagNames(database: Database): boolean {
   return database.selectRow(UNSENT_NAMES_SQL) !== null;
 }
 
+/** A new official client replays the log in timestamp order, so a name also conflicts if its row was renamed later. */
+const DUPLICATE_ROWS_SQL = `
+  WITH unsent AS (${UNSENT_NAMES_SQL}),
+    names AS (
+      SELECT "row" AS id, substr(value, 3) AS tag, lead(timestamp) OVER (PARTITION BY "row" ORDER BY timestamp) AS renamedAt
+      FROM messages_crdt WHERE dataset = 'tags' AND "column" = 'tag'
+      UNION SELECT id, tag, NULL FROM tags)
+  SELECT DISTINCT tags.id, tags.tag AS name, tags.color
+  FROM unsent JOIN names USING (tag) JOIN tags ON tags.id = unsent.id
+  WHERE names.id NOT IN (SELECT id FROM unsent) AND (renamedAt IS NULL OR renamedAt > unsent.timestamp)`;
+
 /**
- * Reverts the unsent writes of each tag row whose new name another device has used meanwhile. Sending them would stop
- * sync for the official clients until a reset. Notes refer to a tag by name, so they use the other device's row.
+ * Reverts the unsent writes of each tag row whose new name another device has used meanwhile, and returns the edits
+ * that repeat them. Sending those writes would stop sync for the official clients until a reset.
  */
-export function discardDuplicateTags(database: Database): void {
-  const duplicateRows = database.selectRows<{ id: string }>(`
-    WITH unsent AS (${UNSENT_NAMES_SQL})
-    SELECT DISTINCT unsent.id FROM unsent JOIN tags USING (tag)
-    WHERE tags.id NOT IN (SELECT id FROM unsent)`);
-  for (const { id } of duplicateRows) {
+export function discardDuplicateTags(database: Database): TagEdit[] {
+  const duplicateRows = database.selectRows<{ id: string; name: string; color: string | null }>(DUPLICATE_ROWS_SQL);
+  return duplicateRows.map(({ id, name, color }) => {
     database.runTransaction(() => discardUnsentWrites(database, id));
-  }
+    const previousName = database.selectRow<{ tag: string }>('SELECT tag FROM tags WHERE id = ?', [id])?.tag ?? name;
+    return { previousName, name, ...(color !== null && { color }) };
+  });
 }
 
 function discardUnsentWrites(database: Database, tagId: string): void {

@@ -1,5 +1,6 @@
 import type { Database } from '../database/database';
 import { queryBuilder } from '../database/query-builder';
+import { parseTags } from '../encoding/parse-tags';
 
 export interface Tag {
   id: string;
@@ -32,4 +33,31 @@ export function listDeletedTagNames(database: Database): string[] {
   return database
     .selectRows(queryBuilder.selectFrom('tags').select('tag').where('tombstone', 'is not', 0))
     .flatMap((row) => row.tag ?? []);
+}
+
+/** Returns a name that two rows share, which stops sync in the official clients, or null. */
+export function findDuplicateTagName(database: Database): string | null {
+  const sql = 'SELECT tag FROM tags WHERE tag IS NOT NULL GROUP BY tag HAVING count(*) > 1';
+  return database.selectRow<{ tag: string }>(sql)?.tag ?? null;
+}
+
+/** The timestamp of the last write to the notes of transaction `entry` or of its parent. It is empty after a reset. */
+export const NOTES_TIMESTAMP_SQL = `(
+  SELECT IFNULL(max(timestamp), '') FROM messages_crdt
+  WHERE dataset = 'transactions' AND "row" IN (entry.id, entry.parentId) AND "column" = 'notes')`;
+
+/** Returns a function that lists the tags of `notes`, without those that were deleted after `notesTimestamp`. */
+export function createUsedTagParser(database: Database): (notes: string, notesTimestamp: string) => string[] {
+  const deletions = database.selectRows<{ tag: string; timestamp: string }>(
+    `SELECT tag, (
+       SELECT IFNULL(max(timestamp), '') FROM messages_crdt
+       WHERE dataset = 'tags' AND "row" = tags.id AND "column" = 'tombstone') AS timestamp
+     FROM tags WHERE tombstone IS NOT 0`,
+  );
+  const deletionTimestamps = new Map(deletions.map(({ tag, timestamp }) => [tag, timestamp]));
+  return (notes, notesTimestamp) =>
+    parseTags(notes).filter((name) => {
+      const deletionTimestamp = deletionTimestamps.get(name);
+      return deletionTimestamp === undefined || deletionTimestamp < notesTimestamp;
+    });
 }

@@ -47,7 +47,7 @@ function recolorTag(budget: Budget, name: string, color: string | null): void {
   }
 }
 
-function queueTagEdit({ settings }: Budget, edit: TagEdit): void {
+export function queueTagEdit({ settings }: Budget, edit: TagEdit): void {
   settings.setValue(PENDING_TAG_EDITS, [...settings.getValue(PENDING_TAG_EDITS), edit]);
 }
 

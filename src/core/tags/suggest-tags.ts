@@ -1,20 +1,21 @@
 import type { Database } from '../database/database';
 import { foldText } from '../encoding/fold-text';
-import { parseTags, type TagAtCursor } from '../encoding/parse-tags';
-import { listDeletedTagNames } from './list-tags';
+import type { TagAtCursor } from '../encoding/parse-tags';
+import { createUsedTagParser, NOTES_TIMESTAMP_SQL } from './list-tags';
 
 const RECENT_TRANSACTION_COUNT = 2000;
 const MAX_SUGGESTION_COUNT = 12;
 
 /** The tags in the notes of the latest transactions, most recent first. Many of them have no `tags` row. */
 export function listRecentTagNames(database: Database): string[] {
-  const rows = database.selectRows<{ notes: string }>(
-    `SELECT DISTINCT notes FROM (SELECT notes FROM client_live_transactions ORDER BY date DESC LIMIT ?)
+  const rows = database.selectRows<{ notes: string; timestamp: string }>(
+    `SELECT notes, ${NOTES_TIMESTAMP_SQL} AS timestamp
+     FROM (SELECT id, parentId, notes FROM client_live_transactions ORDER BY date DESC LIMIT ?) AS entry
      WHERE instr(notes, '#') > 0`,
     [RECENT_TRANSACTION_COUNT],
   );
-  const deletedNames = listDeletedTagNames(database);
-  return parseTags(rows.map((row) => row.notes).join(' ')).filter((name) => !deletedNames.includes(name));
+  const parseUsedTags = createUsedTagParser(database);
+  return [...new Set(rows.flatMap(({ notes, timestamp }) => parseUsedTags(notes, timestamp)))];
 }
 
 /** The names that start with `prefix`, then those that contain it. Letter case and accents are ignored. */

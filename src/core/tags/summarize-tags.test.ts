@@ -51,10 +51,18 @@ describe('summarizeTags', () => {
   });
 
   it('omits a deleted tag that notes still contain', async () => {
-    insertTag(budget, { name: 'trip', isDeleted: true });
     insertTransaction(budget, { notes: '#trip' });
+    insertTag(budget, { name: 'trip', isDeleted: true });
 
     expect(await readSummaries()).toEqual([]);
+  });
+
+  it('lists a deleted tag that is used again, with its earlier transactions', async () => {
+    insertTransaction(budget, { amount: -100, notes: '#trip' });
+    insertTag(budget, { name: 'trip', isDeleted: true });
+    insertTransaction(budget, { amount: -200, notes: 'Hotel #trip' });
+
+    expect(await readSummaries()).toMatchObject([{ name: 'trip', total: -300 }]);
   });
 
   it('has the total of a deleted tag whose new creation is pending', async () => {

@@ -3,7 +3,7 @@ import { scanTransactions } from '../database/scan-transactions';
 import { parseTags } from '../encoding/parse-tags';
 import type { Amount } from '../money/amount';
 import { NOTES_WITH_PARENT_SQL } from '../transactions/list-filtered-transactions';
-import { listDeletedTagNames } from './list-tags';
+import { createUsedTagParser, listDeletedTagNames, NOTES_TIMESTAMP_SQL } from './list-tags';
 import { resolveTagName, type DisplayedTag, type TagEdit } from './pending-tag-edits';
 
 interface Totals {
@@ -19,7 +19,7 @@ interface TagUsage extends Totals {
 
 export interface TagScan {
   usages: TagUsage[];
-  /** Notes can still contain these tags. */
+  /** The deleted tags that no note has used since. Older notes can still contain them. */
   deletedNames: string[];
 }
 
@@ -31,23 +31,27 @@ export interface TagSummary extends DisplayedTag, Totals {
 }
 
 const TAGGED_NOTES_SQL = `
-  SELECT ${NOTES_WITH_PARENT_SQL} AS combinedNotes, count(*) AS transactionCount, total(amount) AS total
+  SELECT ${NOTES_WITH_PARENT_SQL} AS combinedNotes, count(*) AS transactionCount, total(amount) AS total,
+    max(${NOTES_TIMESTAMP_SQL}) AS timestamp
   FROM client_live_transactions AS entry
   WHERE date BETWEEN ? AND ? AND isParent = 0 AND instr(combinedNotes, '#') > 0
   GROUP BY combinedNotes`;
 
 /** Reads every transaction. */
 export async function scanTags(database: Database, signal?: AbortSignal): Promise<TagScan> {
+  const parseUsedTags = createUsedTagParser(database);
+  const deletedNames = new Set(listDeletedTagNames(database));
   const usages = await scanTransactions(database, { signal }, (bounds) => {
     const usagesByKey = new Map<string, TagUsage>();
-    for (const row of database.selectRows<Totals & { combinedNotes: string }>(TAGGED_NOTES_SQL, bounds)) {
+    for (const row of database.selectRows<Totals & { combinedNotes: string; timestamp: string }>(TAGGED_NOTES_SQL, bounds)) {
+      parseUsedTags(row.combinedNotes, row.timestamp).forEach((name) => deletedNames.delete(name));
       const names = parseTags(row.combinedNotes);
       const key = names.join(' ');
       usagesByKey.set(key, { names, ...addTotals(row, usagesByKey.get(key)) });
     }
     return [...usagesByKey.values()];
   });
-  return { usages, deletedNames: listDeletedTagNames(database) };
+  return { usages, deletedNames: [...deletedNames] };
 }
 
 /** Lists `tags` and the tags that exist only in notes, by name, each with its totals. */

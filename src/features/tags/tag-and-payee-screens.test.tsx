@@ -3,7 +3,7 @@ import { listOrdinaryPayees } from '../../core/payees/payee-queries';
 import { insertAccount, insertPayee, insertTransaction } from '../../../test/support/builders';
 import { insertTag } from '../../../test/support/insert-tag';
 import { fillField, pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';
-import { createTestBudget } from '../../../test/support/test-budget';
+import { createTestBudget, mergeBudgets } from '../../../test/support/test-budget';
 
 let budget;
 beforeEach(() => {
@@ -23,6 +23,17 @@ describe('the Tags screen', () => {
     await renderApp(budget, '/tags');
 
     expect(await screen.findByRole('button', { name: '#work, −18.50, 1 transaction' })).toBeOnTheScreen();
+  });
+
+  it('warns when two rows have one name', async () => {
+    const otherBudget = createTestBudget();
+    insertTag(otherBudget, { name: 'trip' });
+    insertTag(budget, { name: 'trip' });
+    mergeBudgets(budget, otherBudget);
+
+    await renderApp(budget, '/tags');
+
+    expect(await screen.findByText(/Two devices created #trip/)).toBeOnTheScreen();
   });
 
   it('shows a new tag before it is synced', async () => {
