@@ -24,7 +24,11 @@ export function formatValues(values: HistoryValue[], formatAmount: FormatAmount)
   return values.map((value) => (typeof value === 'number' ? formatAmount(value) : value));
 }
 
-export function formatFieldChanges(fieldChanges: FieldChange[], formatAmount: FormatAmount, arrowText: string): string[] {
+export function formatFieldChanges(
+  fieldChanges: FieldChange[],
+  formatAmount: FormatAmount,
+  arrowText: string,
+): string[] {
   const lines = fieldChanges.slice(0, MAX_FIELD_CHANGE_COUNT).map(({ label, previousValue, value }) => {
     const values = previousValue === undefined ? [value] : [previousValue, value];
     return `${label}: ${formatValues(values, formatAmount).join(` ${arrowText} `)}`;
@@ -32,4 +36,3 @@ export function formatFieldChanges(fieldChanges: FieldChange[], formatAmount: Fo
   const omittedCount = fieldChanges.length - lines.length;
   return omittedCount > 0 ? [...lines, `and ${omittedCount} more`] : lines;
 }
-

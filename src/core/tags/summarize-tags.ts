@@ -43,7 +43,10 @@ export async function scanTags(database: Database, signal?: AbortSignal): Promis
   const deletedNames = new Set(listDeletedTagNames(database));
   const usages = await scanTransactions(database, { signal }, (bounds) => {
     const usagesByKey = new Map<string, TagUsage>();
-    for (const row of database.selectRows<Totals & { combinedNotes: string; timestamp: string }>(TAGGED_NOTES_SQL, bounds)) {
+    for (const row of database.selectRows<Totals & { combinedNotes: string; timestamp: string }>(
+      TAGGED_NOTES_SQL,
+      bounds,
+    )) {
       parseUsedTags(row.combinedNotes, row.timestamp).forEach((name) => deletedNames.delete(name));
       const names = parseTags(row.combinedNotes);
       const key = names.join(' ');
