@@ -68,7 +68,7 @@ export function ReviewUncategorizedScreen(): ReactElement {
   function undoLastDecision({ transactionId, historyEntryId }: Decision): void {
     setCurrentId(transactionId);
     setDecisions(decisions.slice(0, -1));
-    setUndoFailure(undoEntry(historyEntryId));
+    void undoEntry(historyEntryId).then(setUndoFailure);
   }
 
   return (
