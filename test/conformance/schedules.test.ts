@@ -103,8 +103,8 @@ describe('automatic posting on the phone', () => {
     await first.runSync();
     const second = await openSyncClient(server, remoteBudget);
 
-    advanceSchedules(first.budget);
-    advanceSchedules(second.budget);
+    await advanceSchedules(first.budget);
+    await advanceSchedules(second.budget);
     await Promise.all([first.runSync(), second.runSync()]);
 
     expect(await listOfficialTransactions(await openInOfficialEngine(server, remoteBudget))).toMatchObject([

@@ -15,6 +15,12 @@ export function getFundingRunKey(automationId: string, month: Month, trigger: Fu
   return `budgetclient:funding_run:${automationId}:${month}:${trigger}`;
 }
 
+/** Returns the keys of both triggers for the automation and month of `key`, or none when `key` is not a run key. */
+export function listEquivalentRunKeys(key: string): string[] {
+  const prefix = /^budgetclient:funding_run:.+:/.exec(key)?.[0];
+  return prefix === undefined ? [] : [`${prefix}schedule`, `${prefix}user`];
+}
+
 /** Returns the key of the synced preference that holds the amount moved in `month` for the previous month's run. */
 export function getCatchUpKey(automationId: string, month: Month): string {
   return `budgetclient:funding_catch_up:${automationId}:${month}`;

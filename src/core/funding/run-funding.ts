@@ -48,7 +48,7 @@ export function getFundingRunTitle(today: CalendarDate): string {
 
 /**
  * Makes the runs that are due and that no phone has made. Call it only after a successful sync.
- * Two phones that run at the same moment write the same absolute amounts, so the money still moves once.
+ * When two phones run at the same moment, sync finds the equal run keys and drops the later run.
  */
 export function runDueFunding(budget: Budget): void {
   const today = getToday(budget.clock);

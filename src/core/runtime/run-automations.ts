@@ -6,10 +6,11 @@ import { advanceSchedules } from '../schedules/advance-schedules';
 import type { Setting } from '../settings/settings-store';
 import { isClockWrong } from '../sync/server-clock';
 import { applyPendingTagEdits } from '../tags/apply-pending-tag-edits';
+import { recordError } from './diagnostics/error-log';
 import type { Runtime } from './runtime';
 
 /** A write that the app makes by itself. Once its work is done it must write nothing, or sync would never stop. */
-type Automation = (budget: Budget) => void;
+type Automation = (budget: Budget, signal?: AbortSignal) => void | Promise<void>;
 
 const AUTOMATIONS: Automation[] = [applyPendingTagEdits, advanceSchedules, runDueFunding];
 
@@ -24,7 +25,12 @@ export const HAS_AUTOMATION_FAILED: Setting<boolean> = {
  * Call it after a successful sync, so that each automation sees what other devices have already done. A failure stops
  * neither the other automations nor sync, and the automation runs again after the next sync.
  */
-export function runAutomations(runtime: Runtime, budget: Budget, automations: Automation[] = AUTOMATIONS): void {
+export async function runAutomations(
+  runtime: Runtime,
+  budget: Budget,
+  signal?: AbortSignal,
+  automations: Automation[] = AUTOMATIONS,
+): Promise<void> {
   // A wrong date would fund the wrong month, and a new tag could not be sent at once.
   if (isClockWrong(getSyncState(budget.database).clockOffsetMs)) {
     return;
@@ -36,8 +42,12 @@ export function runAutomations(runtime: Runtime, budget: Budget, automations: Au
   });
   for (const runAutomation of automations) {
     try {
-      runAutomation(budget);
-    } catch {
+      await runAutomation(budget, signal);
+    } catch (error) {
+      if (signal?.aborted) {
+        break;
+      }
+      recordError(runtime, 'Automation', error);
       hasFailed = true;
     }
   }

@@ -29,9 +29,11 @@ beforeEach(() => {
 
 const insertAutomaticSchedule = (fields) => insertSchedule(budget, { postsTransaction: true, ...fields });
 
-function advanceOn(date) {
+const moveToEarlierDate = (change, id) => updateTransaction(change, id, { date: '2027-01-10' });
+
+async function advanceOn(date) {
   budget.clock.setToday(date);
-  advanceSchedules(budget);
+  await advanceSchedules(budget);
 }
 
 describe('advanceSchedules with automatic posting', () => {
@@ -39,10 +41,10 @@ describe('advanceSchedules with automatic posting', () => {
     ['nothing before the date', '2027-01-14', []],
     ['a due date', '2027-01-15', ['2027-01-15']],
     ['each missed date', '2027-02-01', ['2027-01-15', '2027-01-22', '2027-01-29']],
-  ])('posts %s', (_title, today, expectedDates) => {
+  ])('posts %s', async (_title, today, expectedDates) => {
     const scheduleId = insertAutomaticSchedule({ recurrence: { frequency: 'weekly' } });
 
-    advanceOn(today);
+    await advanceOn(today);
 
     expect(listPostedDates(budget, scheduleId)).toEqual(expectedDates);
   });
@@ -50,30 +52,29 @@ describe('advanceSchedules with automatic posting', () => {
   it.each([
     ['2027-01-22', '2027-01-22'],
     ['2027-01-23', '2027-01-29'],
-  ])('on %s leaves the next date %s', (today, expectedDate) => {
+  ])('on %s leaves the next date %s', async (today, expectedDate) => {
     const scheduleId = insertAutomaticSchedule({ recurrence: { frequency: 'weekly' } });
 
-    advanceOn(today);
+    await advanceOn(today);
 
     expect(readSchedule(budget, scheduleId).nextDate).toBe(expectedDate);
   });
 
-  it('posts only the dates after a payment from another client', () => {
+  it('posts only the dates after a payment from another client', async () => {
     const scheduleId = insertAutomaticSchedule({ recurrence: { frequency: 'weekly' } });
     insertTransaction(budget, { scheduleId, date: '2027-01-16' });
 
-    advanceOn('2027-01-23');
+    await advanceOn('2027-01-23');
 
     expect(listPostedDates(budget, scheduleId)).toEqual(['2027-01-16', '2027-01-22']);
   });
 
-  it('continues a long catch-up in the following run', () => {
-    const scheduleId = insertAutomaticSchedule({ recurrence: { frequency: 'daily' } });
-    advanceOn('2027-02-03');
+  it('posts a long backlog in one run', async () => {
+    const scheduleId = insertAutomaticSchedule({ recurrence: { start: '2027-02-01', frequency: 'daily' } });
 
-    advanceSchedules(budget);
+    await advanceOn('2027-02-25');
 
-    expect(listPostedDates(budget, scheduleId)).toHaveLength(20);
+    expect(listPostedDates(budget, scheduleId)).toHaveLength(25);
   });
 
   it.each([
@@ -81,37 +82,39 @@ describe('advanceSchedules with automatic posting', () => {
     ['an ended recurrence', '2027-06-01', { recurrence: { endMode: 'after_n_occurrences', endOccurrences: 2 } }],
     ['a rule that deletes the transaction', TEST_TODAY, { actions: [{ op: 'delete-transaction' }] }],
     ['a rule that sets an earlier date', TEST_TODAY, { actions: [createSetAction('date', '2027-01-01')] }],
-  ])('writes nothing in a second run after %s', (_title, today, fields) => {
+  ])('writes nothing in a second run after %s', async (_title, today, fields) => {
     insertAutomaticSchedule(fields);
-    advanceOn(today);
+    await advanceOn(today);
     const messageCount = listMessages(budget).length;
 
-    advanceSchedules(budget);
+    await advanceSchedules(budget);
 
     expect(listMessages(budget)).toHaveLength(messageCount);
   });
 
   it.each([
-    ['deleted', deleteTransaction, []],
-    ['moved to an earlier date', (change, id) => updateTransaction(change, id, { date: '2027-01-10' }), ['2027-01-10']],
-  ])('does not repeat a transaction that was %s', (_title, command, expectedDates) => {
+    ['deleted', [deleteTransaction], []],
+    ['moved to an earlier date', [moveToEarlierDate], ['2027-01-10']],
+    ['moved to an earlier date and then deleted', [moveToEarlierDate, deleteTransaction], []],
+  ])('does not repeat a transaction that was %s', async (_title, commands, expectedDates) => {
     const scheduleId = insertAutomaticSchedule();
-    advanceSchedules(budget);
-    runCommand(budget, (change) => command(change, listPostedTransactions(budget, scheduleId)[0].id));
+    await advanceSchedules(budget);
+    const [{ id }] = listPostedTransactions(budget, scheduleId);
+    commands.forEach((command) => runCommand(budget, (change) => command(change, id)));
 
-    advanceSchedules(budget);
+    await advanceSchedules(budget);
 
     expect(listPostedDates(budget, scheduleId)).toEqual(expectedDates);
   });
 
-  it('posts a date whose early posting was undone', () => {
+  it('posts a date whose early posting was undone', async () => {
     const scheduleId = insertAutomaticSchedule({ recurrence: { start: '2027-01-20' } });
     const posting = commitChange(budget, 'Posted', (change) =>
       postOccurrence(change, scheduleId, { occurrenceDate: '2027-01-20' }),
     );
     undoHistoryEntry(budget, posting.historyEntryId);
 
-    advanceOn('2027-01-20');
+    await advanceOn('2027-01-20');
 
     expect(listPostedDates(budget, scheduleId)).toEqual(['2027-01-20']);
   });
@@ -119,34 +122,52 @@ describe('advanceSchedules with automatic posting', () => {
   it.each([
     ['is completed', (change, { id }) => completeSchedule(change, id)],
     ['has a closed account', (change, { accountId }) => change.updateRow('accounts', accountId, { closed: 1 })],
-  ])('skips a schedule that %s', (_title, command) => {
+  ])('skips a schedule that %s', async (_title, command) => {
     const scheduleId = insertAutomaticSchedule();
     runCommand(budget, (change) => command(change, readSchedule(budget, scheduleId)));
 
-    advanceSchedules(budget);
+    await advanceSchedules(budget);
 
     expect(listPostedDates(budget, scheduleId)).toEqual([]);
   });
 
-  it('posts the other schedules before it throws for an invalid one', () => {
+  it.each([
+    ['no amount', () => ({ amount: 0 })],
+    ['a formula', () => ({ actions: [createSetAction('amount', null, { formula: '=-73.5' })] })],
+    [
+      'a transfer to a closed account',
+      () => ({
+        accountId: insertAccount(budget),
+        payeeId: getTransferPayeeId(budget, insertAccount(budget, { name: 'Savings', isClosed: true })),
+      }),
+    ],
+  ])('leaves a schedule with %s as missed', async (_title, createFields) => {
+    const scheduleId = insertAutomaticSchedule(createFields());
+
+    await advanceOn('2027-01-16');
+
+    expect(readSchedule(budget, scheduleId)).toMatchObject({ status: 'missed', lastPostedDate: null });
+  });
+
+  it('posts the other schedules before it throws for an invalid one', async () => {
     const accountId = insertAccount(budget);
     insertAutomaticSchedule({ date: '2027-01-01', payeeId: getTransferPayeeId(budget, accountId) });
     const scheduleId = insertAutomaticSchedule();
 
-    expect(() => advanceSchedules(budget)).toThrow('transfers to its own account');
+    await expect(advanceSchedules(budget)).rejects.toThrow('transfers to its own account');
 
     expect(listPostedDates(budget, scheduleId)).toEqual([TEST_TODAY]);
   });
 
-  it('gives one split with one transfer when two phones post at once', () => {
+  it('gives one split with one transfer when two phones post at once', async () => {
     const accountId = insertAccount(budget);
     const savingsId = insertAccount(budget, { name: 'Savings' });
     const transferAction = createSetAction('payee', getTransferPayeeId(budget, savingsId), { splitIndex: 2 });
     insertAutomaticSchedule({ actions: [...addSplitLine([]), transferAction] });
     const otherBudget = createTestBudget();
     mergeBudgets(budget, otherBudget);
-    advanceSchedules(budget);
-    advanceSchedules(otherBudget);
+    await advanceSchedules(budget);
+    await advanceSchedules(otherBudget);
 
     mergeBudgets(budget, otherBudget);
 
@@ -155,10 +176,10 @@ describe('advanceSchedules with automatic posting', () => {
 });
 
 describe('advanceSchedules without automatic posting', () => {
-  it('leaves an unpaid date as missed', () => {
+  it('leaves an unpaid date as missed', async () => {
     const scheduleId = insertSchedule(budget);
 
-    advanceOn('2027-01-20');
+    await advanceOn('2027-01-20');
 
     expect(readSchedule(budget, scheduleId).status).toBe('missed');
   });
@@ -166,11 +187,11 @@ describe('advanceSchedules without automatic posting', () => {
   it.each([
     ['moves a paid recurring schedule on', {}, { nextDate: '2027-02-15' }],
     ['completes a paid one-time schedule', { date: TEST_TODAY }, { status: 'completed' }],
-  ])('%s on the following day', (_title, fields, expectedState) => {
+  ])('%s on the following day', async (_title, fields, expectedState) => {
     const scheduleId = insertSchedule(budget, fields);
     insertTransaction(budget, { scheduleId });
 
-    advanceOn('2027-01-16');
+    await advanceOn('2027-01-16');
 
     expect(readSchedule(budget, scheduleId)).toMatchObject(expectedState);
   });

@@ -1,17 +1,19 @@
 import type { Budget } from '../changes/budget';
 import { commitChange } from '../changes/commit-change';
 import type { Database } from '../database/database';
+import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { getToday, toLocalDate, toStoredDate, type CalendarDate } from '../dates/calendar-date';
+import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { createRuleRunner, type RunRules } from '../transactions/run-rules-on-draft';
+import { findPostingProblem } from './find-posting-problem';
 import { isActiveSchedule, listScheduleStates, type ScheduleState } from './list-schedule-states';
 import { findFirstPendingDate, listPendingDates } from './pending-dates';
-import { createOccurrenceTransaction } from './post-occurrence';
+import { createOccurrenceTransaction, listPostingIds } from './post-occurrence';
 import { completeSchedule } from './save-schedule';
 import { findDateAfter, findInitialNextDate } from './schedule-dates';
 import { advanceNextDate } from './write-next-date';
 
-/** Keeps one run short. A write starts another sync, and the run after it continues. */
-const MAX_DATES_PER_RUN = 10;
+const MAX_DATES_PER_CHUNK = 10;
 
 interface AdvancePlan {
   dueDates: CalendarDate[];
@@ -21,33 +23,53 @@ interface AdvancePlan {
 
 /**
  * Posts the due and missed dates of automatic schedules, and moves paid schedules on. Call it only after a successful
- * sync. Each schedule is its own change, and a failure is thrown after the other schedules have run.
+ * sync. The event loop runs between chunks of dates. A schedule's failure is thrown after the other schedules have run.
  */
-export function advanceSchedules(budget: Budget): void {
-  const today = getToday(budget.clock);
-  let ruleRunner: RunRules | undefined;
-  const runRules: RunRules = (draft) => (ruleRunner ??= createRuleRunner(budget.database, today))(draft);
+export async function advanceSchedules(budget: Budget, signal?: AbortSignal): Promise<void> {
   const errors: unknown[] = [];
-  let remainingDateCount = MAX_DATES_PER_RUN;
-
-  for (const schedule of listScheduleStates(budget.database, today).filter(isActiveSchedule)) {
-    try {
-      const isAutomatic = schedule.postsTransaction && schedule.accountId !== null;
-      const dueDates = isAutomatic ? listPendingDates(schedule, { endDate: today, limit: remainingDateCount }) : [];
-      const plan = planPosting(schedule, dueDates, today) ?? planPaidSchedule(schedule, today);
-      if (plan !== null && commitPlan(budget, schedule, plan, runRules)) {
-        remainingDateCount -= Math.max(1, dueDates.length);
-      }
-    } catch (error) {
-      errors.push(error);
-    }
-    if (remainingDateCount === 0) {
-      break;
-    }
+  while (advanceChunk(budget, errors) === MAX_DATES_PER_CHUNK) {
+    await yieldToEventLoop(signal);
   }
   if (errors.length > 0) {
     throw errors[0];
   }
+}
+
+/** Handles up to `MAX_DATES_PER_CHUNK` dates and returns their count. It adds each failure to `errors`. */
+function advanceChunk(budget: Budget, errors: unknown[]): number {
+  const today = getToday(budget.clock);
+  let ruleRunner: RunRules | undefined;
+  const runRules: RunRules = (draft) => (ruleRunner ??= createRuleRunner(budget.database, today))(draft);
+  let dateCount = 0;
+
+  for (const schedule of listScheduleStates(budget.database, today).filter(isActiveSchedule)) {
+    try {
+      const range = { endDate: today, limit: MAX_DATES_PER_CHUNK - dateCount };
+      const dueDates = listPostableDates(budget.database, schedule, range, runRules);
+      const plan = planPosting(schedule, dueDates, today) ?? planPaidSchedule(schedule, today);
+      if (plan !== null && commitPlan(budget, schedule, plan, runRules)) {
+        dateCount += Math.max(1, dueDates.length);
+      }
+    } catch (error) {
+      errors.push(error);
+    }
+    if (dateCount === MAX_DATES_PER_CHUNK) {
+      break;
+    }
+  }
+  return dateCount;
+}
+
+/** Returns the pending dates of an automatic `schedule` in `range`, up to the first that has a posting problem. */
+function listPostableDates(
+  database: Database,
+  schedule: ScheduleState,
+  range: { endDate: CalendarDate; limit: number },
+  runRules: RunRules,
+): CalendarDate[] {
+  const dates = schedule.postsTransaction && schedule.accountId !== null ? listPendingDates(schedule, range) : [];
+  const blockedIndex = dates.findIndex((date) => findPostingProblem(database, schedule, date, runRules) !== null);
+  return blockedIndex === -1 ? dates : dates.slice(0, blockedIndex);
 }
 
 function planPosting(schedule: ScheduleState, dueDates: CalendarDate[], today: CalendarDate): AdvancePlan | null {
@@ -91,13 +113,19 @@ function commitPlan(budget: Budget, schedule: ScheduleState, plan: AdvancePlan, 
 }
 
 /**
- * A transaction that was posted when due and then deleted is not posted again. One that was posted early and undone
- * does not count. `sort_order` is a transaction's creation time.
+ * Returns whether the occurrence `date` was posted when due and then deleted. A posting that was made early does not
+ * count; `sort_order` is a transaction's creation time. Only the date identifies a posting of the official app.
  */
 function isPostingDeleted(database: Database, scheduleId: string, date: CalendarDate): boolean {
   const row = database.selectRow(
-    'SELECT 1 FROM transactions WHERE schedule = ? AND date = ? AND tombstone = 1 AND sort_order >= ?',
-    [scheduleId, toStoredDate(date), toLocalDate(date).getTime()],
+    `SELECT 1 FROM transactions
+     WHERE (id IN (${VALUE_LIST_SQL}) OR (schedule = ? AND date = ?)) AND +tombstone = 1 AND +sort_order >= ?`,
+    [
+      JSON.stringify(listPostingIds(database, scheduleId, date)),
+      scheduleId,
+      toStoredDate(date),
+      toLocalDate(date).getTime(),
+    ],
   );
   return row !== null;
 }

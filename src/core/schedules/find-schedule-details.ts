@@ -1,6 +1,8 @@
 import type { Database } from '../database/database';
 import type { CalendarDate } from '../dates/calendar-date';
-import { listScheduleStates, type ScheduleState } from './list-schedule-states';
+import { createRuleRunner } from '../transactions/run-rules-on-draft';
+import { findPostingProblem, type PostingProblem } from './find-posting-problem';
+import { findScheduleState, type ScheduleState } from './list-schedule-states';
 import { findFirstPendingDate, listPendingDates } from './pending-dates';
 import { previewOccurrences } from './preview-occurrences';
 import type { ScheduledTransaction } from './scheduled-transaction';
@@ -13,6 +15,7 @@ export interface ScheduleDetails {
   earlierPendingDate: CalendarDate | null;
   /** The second pending date, unless it is after today. A transaction dated today counts as its payment too. */
   laterDueDate: CalendarDate | null;
+  postingProblem: PostingProblem | null;
 }
 
 /** Describes the occurrence of `requestedDate` while that is pending, and otherwise the first pending one. */
@@ -21,8 +24,8 @@ export function findScheduleDetails(
   scheduleId: string,
   { today, requestedDate }: { today: CalendarDate; requestedDate: CalendarDate | null },
 ): ScheduleDetails | null {
-  const schedule = listScheduleStates(database, today).find(({ id }) => id === scheduleId);
-  if (schedule === undefined) {
+  const schedule = findScheduleState(database, scheduleId, today);
+  if (schedule === null) {
     return null;
   }
   const firstDate = findFirstPendingDate(schedule);
@@ -34,5 +37,13 @@ export function findScheduleDetails(
     listDates: () => (date === null ? [] : [date]),
   });
   const [, laterDueDate = null] = listPendingDates(schedule, { endDate: today, limit: 2 });
-  return { schedule, occurrence, earlierPendingDate: date === firstDate ? null : firstDate, laterDueDate };
+  const postingProblem =
+    date === null ? null : findPostingProblem(database, schedule, date, createRuleRunner(database, today));
+  return {
+    schedule,
+    occurrence,
+    earlierPendingDate: date === firstDate ? null : firstDate,
+    laterDueDate,
+    postingProblem,
+  };
 }

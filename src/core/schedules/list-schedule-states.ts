@@ -58,6 +58,10 @@ export function listScheduleStates(database: Database, today: CalendarDate): Sch
   });
 }
 
+export function findScheduleState(database: Database, scheduleId: string, today: CalendarDate): ScheduleState | null {
+  return listScheduleStates(database, today).find(({ id }) => id === scheduleId) ?? null;
+}
+
 /** Reads a schedule's whole history only when its next date is not recent. */
 function getLastPostedDates(database: Database, schedules: Schedule[], today: CalendarDate): Map<string, CalendarDate> {
   const recentStartDate = addCalendarDays(today, -RECENT_DAY_COUNT);

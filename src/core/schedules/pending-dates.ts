@@ -1,18 +1,23 @@
-import { isCalendarDate, type CalendarDate } from '../dates/calendar-date';
+import { addCalendarDays, isCalendarDate, type CalendarDate } from '../dates/calendar-date';
 import { isActiveSchedule, type ScheduleState } from './list-schedule-states';
 import { findDateAfter, listDatesBetween } from './schedule-dates';
 
 /** The first date that still needs a transaction. Actual counts every date up to the latest transaction as paid. */
 export function findFirstPendingDate(schedule: ScheduleState): CalendarDate | null {
-  const { status, nextDate, lastPostedDate, dateCondition } = schedule;
+  const { status, nextDate, dateCondition } = schedule;
   if (!isActiveSchedule(schedule)) {
     return null;
   }
+  return status === 'paid' ? findDateAfter(dateCondition.value, getLastHandledDate(schedule)) : nextDate;
+}
+
+/** Returns the date up to which every occurrence is paid or skipped. */
+export function getLastHandledDate({ status, nextDate, lastPostedDate }: ScheduleState): CalendarDate {
   if (status !== 'paid') {
-    return nextDate;
+    return addCalendarDays(nextDate, -1);
   }
   const isPaidAhead = lastPostedDate !== null && lastPostedDate > nextDate && isCalendarDate(lastPostedDate);
-  return findDateAfter(dateCondition.value, isPaidAhead ? lastPostedDate : nextDate);
+  return isPaidAhead ? lastPostedDate : nextDate;
 }
 
 /** The dates that still need a transaction. Both ends are inclusive, and without `startDate` no missed date is left out. */

@@ -49,7 +49,7 @@ export function createOccurrenceTransaction(
   if (accountId === null) {
     throw new AppError('accountDeleted', `Schedule ${scheduleId} has no live account`);
   }
-  const id = deriveTransactionId(change.database, scheduleId, occurrenceDate);
+  const [id] = listPostingIds(change.database, scheduleId, occurrenceDate);
   if (isLiveRow(change.database, 'transactions', id)) {
     return null;
   }
@@ -57,11 +57,19 @@ export function createOccurrenceTransaction(
   return createTransactionFromRules(change, result, runRules);
 }
 
-/** Equal on every phone, so that two of them post one transaction. The id of a deleted row is not used again. */
-function deriveTransactionId(database: Database, scheduleId: string, date: CalendarDate, attemptIndex = 0): string {
+/**
+ * Returns the ids that postings of the occurrence `date` have had, newest first. Every id but the first is that of a
+ * deleted row, which is not used again. The ids are equal on every phone, so that two of them post one transaction.
+ */
+export function listPostingIds(
+  database: Database,
+  scheduleId: string,
+  date: CalendarDate,
+  attemptIndex = 0,
+): [string, ...string[]] {
   const id = deriveId('schedule', scheduleId, date, String(attemptIndex));
   const isDeleted = database.selectRow('SELECT 1 FROM transactions WHERE id = ? AND tombstone = 1', [id]) !== null;
-  return isDeleted ? deriveTransactionId(database, scheduleId, date, attemptIndex + 1) : id;
+  return isDeleted ? [...listPostingIds(database, scheduleId, date, attemptIndex + 1), id] : [id];
 }
 
 function moveSchedulePast(change: Change, schedule: Schedule, date: CalendarDate): void {

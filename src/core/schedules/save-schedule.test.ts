@@ -166,6 +166,51 @@ describe('updateSchedule', () => {
     expect(readSchedule(budget, scheduleId).nextDate).toBe('2027-02-20');
   });
 
+  // 1 May 2027 is a Saturday.
+  it.each([
+    ['on the day of payment', { start: '2027-01-15' }, '2027-01-15', '2027-01-20', '2027-02-20'],
+    ['after the day of payment', { start: '2027-01-15' }, '2027-01-18', '2027-01-31', '2027-02-28'],
+    ['after an early payment', { start: '2027-01-20' }, '2027-01-15', '2027-01-25', '2027-02-25'],
+    ['into the next month', { start: '2027-01-15' }, '2027-01-18', '2027-02-02', '2027-02-02'],
+    ['within its week', { start: '2027-01-18', frequency: 'weekly' }, '2027-01-19', '2027-01-22', '2027-01-29'],
+    [
+      'after a shift out of its month',
+      { start: '2027-05-01', skipWeekend: true, weekendSolveMode: 'before' },
+      '2027-05-02',
+      '2027-05-04',
+      '2027-06-04',
+    ],
+  ])('does not repeat a paid date that is moved %s', (_title, recurrence, today, start, expectedDate) => {
+    const scheduleId = insertSchedule(budget, { recurrence, postsTransaction: true });
+    const { nextDate, dateCondition } = readSchedule(budget, scheduleId);
+    runCommand(budget, (change) => postOccurrence(change, scheduleId, { occurrenceDate: nextDate }));
+    budget.clock.setToday(today);
+
+    commitUpdate(scheduleId, { dateCondition: { op: 'is', value: { ...dateCondition.value, start } } });
+
+    expect(readSchedule(budget, scheduleId).nextDate).toBe(expectedDate);
+  });
+
+  it("keeps the unpaid one of a month's two dates when it is moved", () => {
+    const createPatterns = (...days) => days.map((value) => ({ type: 'day', value }));
+    const scheduleId = insertSchedule(budget, { recurrence: { patterns: createPatterns(15, 25) } });
+    runCommand(budget, (change) => postOccurrence(change, scheduleId, { occurrenceDate: TEST_TODAY }));
+
+    commitUpdate(scheduleId, {
+      dateCondition: { op: 'is', value: { ...createRecurrence(TEST_TODAY), patterns: createPatterns(15, 28) } },
+    });
+
+    expect(readSchedule(budget, scheduleId).nextDate).toBe('2027-01-28');
+  });
+
+  it('accepts a later day of this month for a schedule that was never paid', () => {
+    const scheduleId = insertSchedule(budget, { recurrence: { start: '2027-01-10' } });
+
+    commitUpdate(scheduleId, { dateCondition: { op: 'is', value: createRecurrence('2027-01-20') } });
+
+    expect(readSchedule(budget, scheduleId).nextDate).toBe('2027-01-20');
+  });
+
   it('completes a schedule whose new last date was skipped', () => {
     const scheduleId = insertSchedule(budget);
     runCommand(budget, (change) => skipOccurrence(change, scheduleId, TEST_TODAY));

@@ -1,8 +1,8 @@
 import { getDisplayedPayeeId } from '../accounts/get-transaction-labels';
 import type { Change, RowValues } from '../changes/change';
+import type { Database } from '../database/database';
 import { toFlag } from '../database/synced-tables';
 import type { CalendarDate } from '../dates/calendar-date';
-import { addCalendarDays } from '../dates/calendar-date';
 import { AppError } from '../errors/app-error';
 import { throwIfError } from '../errors/find-name-error';
 import { getBudgetMinorUnit } from '../preferences/format-preferences';
@@ -13,16 +13,16 @@ import { suggestSplitActions } from '../rules/suggest-split-actions';
 import { getTransaction } from '../transactions/transaction-queries';
 import { updateTransaction } from '../transactions/update-transaction';
 import { validateTransactionPatch } from '../transactions/validate-transaction-patch';
+import { findEditedNextDate } from './find-edited-next-date';
 import { findScheduleNameError } from './find-schedule-problem';
+import { findScheduleState } from './list-schedule-states';
 import { getEffectiveAmount, getSchedule } from './list-schedules';
-import type { Schedule, ScheduleDateCondition } from './schedule';
-import { findInitialNextDate, listDatesBetween, listDatesFrom } from './schedule-dates';
+import { findFirstPendingDate } from './pending-dates';
+import type { ScheduleDateCondition } from './schedule';
+import { findInitialNextDate } from './schedule-dates';
 import type { ScheduleDraft } from './schedule-draft';
 import { patchConditions, replaceCategoryAction, updateAmountActions, type ConditionPatch } from './schedule-rule';
 import { insertNextDate, resetNextDate } from './write-next-date';
-
-/** Bounds the work when a corrupt next date is centuries ahead. */
-const MAX_HANDLED_DATES = 400;
 
 /** Writes the schedule, its next date and its rule, and returns its id. */
 export function createSchedule(change: Change, draft: ScheduleDraft, extraActions: RuleAction[] = []): string {
@@ -50,31 +50,45 @@ export function createScheduleFromTransaction(change: Change, transactionId: str
 /** Changes only the fields in `patch`. The rule keeps its other conditions and actions. */
 export function updateSchedule(change: Change, scheduleId: string, patch: Partial<ScheduleDraft>): void {
   validatePatch(change, scheduleId, patch);
-  const schedule = getSchedule(change.database, scheduleId);
-  const { ruleId, actions } = schedule;
+  const { ruleId, actions, dateCondition } = getSchedule(change.database, scheduleId);
+  if (changesNextDate(patch)) {
+    recalculateNextDate(change, scheduleId, patch.dateCondition ?? dateCondition);
+  }
   const conditions = findRule(change.database, ruleId)?.conditions ?? [];
   updateRule(change, ruleId, {
     conditions: omitIfEqual(patchConditions(conditions, toConditionPatch(patch)), conditions),
     actions: omitIfEqual(patchActions(change, actions, patch), actions),
   });
   change.updateRow('schedules', scheduleId, toScheduleColumns(patch));
-  // The schedule of a closed account stops advancing, so another account also needs a current next date.
-  if (patch.dateCondition !== undefined || patch.accountId !== undefined) {
-    recalculateNextDate(change, schedule, patch.dateCondition ?? schedule.dateCondition);
-  }
 }
 
-/** Starts again from today, but without the dates that `schedule` has already posted or skipped. */
-function recalculateNextDate(change: Change, schedule: Schedule, dateCondition: ScheduleDateCondition): void {
-  const initialDate = getInitialNextDate(change, dateCondition);
-  const lastHandledDate = addCalendarDays(schedule.nextDate, -1);
-  const handledDates = listDatesBetween(schedule.dateCondition.value, initialDate, lastHandledDate, MAX_HANDLED_DATES);
-  const dates = listDatesFrom(dateCondition.value, initialDate, handledDates.length + 1);
-  const nextDate = dates.find((date) => !handledDates.includes(date));
-  if (nextDate === undefined) {
-    completeSchedule(change, schedule.id);
+/** Returns the first pending date that the schedule `scheduleId` would have after `updateSchedule` with `patch`. */
+export function previewNextDate(
+  database: Database,
+  scheduleId: string,
+  patch: Partial<ScheduleDraft>,
+  today: CalendarDate,
+): CalendarDate | null {
+  const schedule = findScheduleState(database, scheduleId, today);
+  if (schedule === null) {
+    return null;
+  }
+  const dates = (patch.dateCondition ?? schedule.dateCondition).value;
+  return changesNextDate(patch) ? findEditedNextDate(database, schedule, dates, today) : findFirstPendingDate(schedule);
+}
+
+/** The schedule of a closed account stops advancing, so another account also needs a current next date. */
+function changesNextDate({ dateCondition, accountId }: Partial<ScheduleDraft>): boolean {
+  return dateCondition !== undefined || accountId !== undefined;
+}
+
+/** Call it before the rule changes, because it compares `dateCondition` with the stored dates. */
+function recalculateNextDate(change: Change, scheduleId: string, dateCondition: ScheduleDateCondition): void {
+  const nextDate = previewNextDate(change.database, scheduleId, { dateCondition }, change.today);
+  if (nextDate === null) {
+    completeSchedule(change, scheduleId);
   } else {
-    resetNextDate(change, schedule.id, nextDate);
+    resetNextDate(change, scheduleId, nextDate);
   }
 }
 
@@ -95,8 +109,13 @@ export function deleteSchedule(change: Change, scheduleId: string): void {
   change.deleteRow('schedules', scheduleId);
 }
 
-function validatePatch({ database }: Change, scheduleId: string | null, patch: Partial<ScheduleDraft>): void {
-  const { name = '', accountId, payeeId, categoryId, amountCondition } = patch;
+function validatePatch(change: Change, scheduleId: string | null, patch: Partial<ScheduleDraft>): void {
+  const { database } = change;
+  const { name = '', accountId, payeeId, categoryId, amountCondition, dateCondition } = patch;
+  if (dateCondition !== undefined) {
+    // This throws for a recurrence without an occurrence.
+    getInitialNextDate(change, dateCondition);
+  }
   throwIfError(findScheduleNameError(database, name, scheduleId));
   const amount = amountCondition && getEffectiveAmount(amountCondition, getBudgetMinorUnit(database));
   validateTransactionPatch(database, { accountId: accountId ?? undefined, payeeId, categoryId, amount });

@@ -48,6 +48,15 @@ export function replaceCategoryAction(actions: readonly RuleAction[], categoryId
     : addAction(otherActions, { op: 'set', field: 'category', value: categoryId });
 }
 
+/** Returns whether one of `actions` calculates an amount, or sets one other than 0, for the transaction or a split line. */
+export function hasAmountAction(actions: readonly RuleAction[]): boolean {
+  return actions.some(
+    ({ field, value, options }) =>
+      (field === 'amount' || options?.method === 'fixed-amount') &&
+      Boolean(value || options?.template || options?.formula),
+  );
+}
+
 /** Posting runs the rule, so an action that still set the previous amount would override the schedule's. */
 export function updateAmountActions(actions: readonly RuleAction[], amount: Amount): RuleAction[] {
   return actions.map((action) => (isPlainSetAction(action, 'amount') ? { ...action, value: amount } : action));

@@ -14,14 +14,14 @@ export function insertNextDate(change: Change, scheduleId: string, date: Calenda
   });
 }
 
-/** For posting and skipping. */
+/** Stores `date` as the schedule's local next date, which a concurrent edit of its dates overrides. */
 export function advanceNextDate(change: Change, scheduleId: string, date: CalendarDate): void {
   for (const { id, baseTime } of listNextDateRows(change, scheduleId)) {
     change.updateRow('schedules_next_date', id, { local_next_date: toStoredDate(date), local_next_date_ts: baseTime });
   }
 }
 
-/** For edits and restarts. */
+/** Stores `date` as the schedule's base next date, which overrides a concurrent `advanceNextDate`. */
 export function resetNextDate(change: Change, scheduleId: string, date: CalendarDate): void {
   for (const { id } of listNextDateRows(change, scheduleId)) {
     change.updateRow('schedules_next_date', id, { base_next_date: toStoredDate(date), base_next_date_ts: change.time });

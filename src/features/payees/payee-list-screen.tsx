@@ -1,12 +1,17 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { foldText } from '../../core/encoding/fold-text';
+import { formatCount } from '../../core/encoding/format-count';
+import { formatList } from '../../core/encoding/format-list';
 import { countPayeeTransactions } from '../../core/payees/count-payee-transactions';
 import { deletePayees } from '../../core/payees/edit-payees';
 import { listOrdinaryPayees, type Payee } from '../../core/payees/payee-queries';
+import { listReferringSchedules } from '../../core/schedules/list-schedules';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetScan } from '../../hooks/use-budget-scan';
+import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useSelection } from '../../hooks/use-selection';
+import { useServices } from '../../hooks/use-services';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import type { MenuAction } from '../../ui/controls';
 import { EmptyState } from '../../ui/empty-state';
@@ -23,6 +28,8 @@ import { RenamePayeeSheet } from './rename-payee-sheet';
 
 export function PayeeListScreen(): ReactElement {
   const runCommand = useUndoableCommand();
+  const { database } = useBudgetSession().budget;
+  const { confirmAction } = useServices().controls;
   const payees = useBudgetQuery(listOrdinaryPayees);
   const transactionCounts = useBudgetScan(countPayeeTransactions).data;
   const [searchText, setSearchText] = useState('');
@@ -33,9 +40,21 @@ export function PayeeListScreen(): ReactElement {
   const selectedPayees = payees.filter((payee) => selectedIds?.includes(payee.id));
   const endSelection = (): void => setSelectedIds(null);
 
-  function removePayees(removedPayees: Payee[]): void {
+  async function removePayees(removedPayees: Payee[]): Promise<void> {
     const payeeIds = removedPayees.map((payee) => payee.id);
-    if (runCommand(`Deleted ${describePayees(removedPayees)}`, (change) => deletePayees(change, payeeIds))) {
+    const scheduleTitles = listReferringSchedules(database, payeeIds).map(({ title }) => title);
+    const isConfirmed =
+      scheduleTitles.length === 0 ||
+      (await confirmAction({
+        title: `Delete ${describePayees(removedPayees)}?`,
+        message: `${formatCount(scheduleTitles.length, 'schedule')} will continue without a payee: ${formatList(scheduleTitles)}.`,
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      }));
+    if (
+      isConfirmed &&
+      runCommand(`Deleted ${describePayees(removedPayees)}`, (change) => deletePayees(change, payeeIds))
+    ) {
       endSelection();
     }
   }

@@ -4,6 +4,7 @@ import type { CalendarDate } from '../../core/dates/calendar-date';
 import { describeRecurrence } from '../../core/dates/describe-recurrence';
 import type { DateFormat } from '../../core/dates/format-date';
 import { formatCount } from '../../core/encoding/format-count';
+import type { PostingProblem } from '../../core/schedules/find-posting-problem';
 import type { ScheduleState } from '../../core/schedules/list-schedule-states';
 import type { ScheduleDates } from '../../core/schedules/schedule';
 import type { StatusBadgeProps } from '../../ui/status-badge';
@@ -28,6 +29,17 @@ export function describeScheduleState(
   return schedule.isAccountClosed && !schedule.isCompleted
     ? { label: 'Account closed', tone: 'neutral' }
     : describeScheduleStatus(schedule.status, schedule.nextDate, today, dateFormat);
+}
+
+export function describePostingProblem(problem: PostingProblem): string {
+  switch (problem.type) {
+    case 'closedAccount':
+      return `${problem.accountName} is closed, and no total counts the money in a closed account.`;
+    case 'skippedAction':
+      return 'One of its rules has a formula or another action that only Actual can run, so the result here may differ.';
+    case 'noAmount':
+      return 'It has no amount.';
+  }
 }
 
 /** Actual's presets, and `currentLength` when it is a custom one such as `3-month`. */

@@ -19,7 +19,7 @@ import { Button } from '../../ui/button';
 import { createStyles } from '../../ui/create-styles';
 import type { StatusBadgeProps } from '../../ui/status-badge';
 import { SPACING } from '../../ui/theme';
-import { describeScheduleState } from './describe-schedule';
+import { describePostingProblem, describeScheduleState } from './describe-schedule';
 
 interface OccurrenceCardProps {
   details: ScheduleDetails;
@@ -30,7 +30,7 @@ interface OccurrenceCardProps {
 
 /** One pending date of a schedule, with the buttons that post or skip it. */
 export function OccurrenceCard({
-  details: { schedule, occurrence, earlierPendingDate, laterDueDate },
+  details: { schedule, occurrence, earlierPendingDate, laterDueDate, postingProblem },
   onCommand,
   onEdit,
 }: OccurrenceCardProps): ReactElement {
@@ -63,6 +63,17 @@ export function OccurrenceCard({
   }
   const { occurrenceDate } = occurrence;
 
+  async function confirmPostingProblem(): Promise<boolean> {
+    return (
+      postingProblem === null ||
+      confirmAction({
+        title: 'Post this schedule anyway?',
+        message: describePostingProblem(postingProblem),
+        confirmLabel: 'Post Anyway',
+      })
+    );
+  }
+
   async function postTransaction(transactionDate: CalendarDate): Promise<void> {
     const isConfirmed =
       earlierPendingDate === null ||
@@ -71,7 +82,7 @@ export function OccurrenceCard({
         message: `${formatShortDate(earlierPendingDate, today, dateFormat)} hasn’t been posted. The schedule will continue after ${formatShortDate(occurrenceDate, today, dateFormat)}.`,
         confirmLabel: 'Skip and Post',
       }));
-    if (isConfirmed) {
+    if (isConfirmed && (await confirmPostingProblem())) {
       onCommand('Posted', (change, scheduleId) =>
         postOccurrence(change, scheduleId, { occurrenceDate, transactionDate }),
       );

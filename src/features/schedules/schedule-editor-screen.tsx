@@ -1,12 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { ChoiceRow } from '../../components/choice-row';
+import { formatShortDate } from '../../components/describe-due-date';
+import type { CalendarDate } from '../../core/dates/calendar-date';
+import type { DateFormat } from '../../core/dates/format-date';
 import { describeError } from '../../core/errors/describe-error';
 import {
   findScheduleNameError,
   findScheduleProblem,
   type ScheduleProblem,
 } from '../../core/schedules/find-schedule-problem';
+import { previewNextDate } from '../../core/schedules/save-schedule';
+import { getScheduleAmountRange } from '../../core/schedules/schedule';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
@@ -15,11 +21,19 @@ import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
 import { TextField } from '../../ui/text-field';
+import { toAmountCondition } from './amount-form';
 import { AmountSection } from './amount-section';
 import { listUpcomingLengthOptions } from './describe-schedule';
 import { MissingSchedule } from './missing-schedule';
 import { RecurrenceSections } from './recurrence-sections';
-import { loadScheduleForm, saveScheduleForm, toDraft, type ScheduleForm, type ScheduleSource } from './schedule-form';
+import {
+  getChangedFields,
+  loadScheduleForm,
+  saveScheduleForm,
+  toDraft,
+  type ScheduleForm,
+  type ScheduleSource,
+} from './schedule-form';
 import { TransactionSection } from './transaction-section';
 
 const PROBLEM_MESSAGES: Record<ScheduleProblem, string> = {
@@ -37,11 +51,17 @@ export function ScheduleEditorScreen({ source }: { source: ScheduleSource }): Re
 
 function ScheduleEditor({ source, initialForm }: { source: ScheduleSource; initialForm: ScheduleForm }): ReactElement {
   const runCommand = useUndoableCommand();
+  const today = useToday();
+  const { dateFormat } = useDisplayPreferences();
   const [form, setForm] = useState(initialForm);
   const [isSaved, setIsSaved] = useState(false);
   const submitForm = useFormSubmission(JSON.stringify(form) !== JSON.stringify(initialForm));
   const nameError = useBudgetQuery(findScheduleNameError, form.name, source.scheduleId);
-  const problem = useBudgetQuery(findScheduleProblem, toDraft(form), useToday());
+  const problem = useBudgetQuery(findScheduleProblem, toDraft(form), today);
+  const { accountId, dateCondition } = getChangedFields(toDraft(initialForm), toDraft(form));
+  const nextDate = useBudgetQuery(previewNextDate, source.scheduleId ?? '', { accountId, dateCondition }, today);
+  const nextDateText =
+    nextDate === null ? undefined : describeNextDate(nextDate, form.postsTransaction, today, dateFormat);
   const hint = nameError === null ? describeMissingInput(form) : 'Change the name';
   const updateForm = (fields: Partial<ScheduleForm>): void => setForm({ ...form, ...fields });
 
@@ -87,7 +107,7 @@ function ScheduleEditor({ source, initialForm }: { source: ScheduleSource; initi
         </Section>
       </ScrollScreen>
       <SavePanel
-        hint={isSaved ? undefined : hint}
+        hint={isSaved ? undefined : (hint ?? nextDateText)}
         errorMessage={problem === null ? undefined : PROBLEM_MESSAGES[problem]}
         isDisabled={isSaved || problem !== null || hint !== undefined}
         onSave={saveAndClose}
@@ -96,6 +116,23 @@ function ScheduleEditor({ source, initialForm }: { source: ScheduleSource; initi
   );
 }
 
-function describeMissingInput({ name, payeeId, newPayeeName }: ScheduleForm): string | undefined {
-  return name.trim() === '' && payeeId === null && newPayeeName === null ? 'Enter a name or choose a payee' : undefined;
+function describeMissingInput(form: ScheduleForm): string | undefined {
+  if (form.name.trim() === '' && form.payeeId === null && form.newPayeeName === null) {
+    return 'Enter a name or choose a payee';
+  }
+  const { min, max } = getScheduleAmountRange(toAmountCondition(form.amount));
+  const hasAmount = min + max !== 0 || form.hasRuleAmount;
+  return form.postsTransaction && !hasAmount ? 'Enter an amount to post automatically' : undefined;
+}
+
+function describeNextDate(
+  nextDate: CalendarDate,
+  isAutomatic: boolean,
+  today: CalendarDate,
+  dateFormat: DateFormat,
+): string {
+  const dateText = formatShortDate(nextDate, today, dateFormat);
+  return isAutomatic && nextDate < today
+    ? `Every date since ${dateText} is due for automatic posting`
+    : `Next date: ${dateText}`;
 }

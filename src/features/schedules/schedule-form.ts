@@ -12,6 +12,7 @@ import {
   toScheduleDraft,
   type ScheduleDraft,
 } from '../../core/schedules/schedule-draft';
+import { hasAmountAction } from '../../core/schedules/schedule-rule';
 import { findTransaction } from '../../core/transactions/transaction-queries';
 import { toAmountCondition, toAmountForm, type AmountForm } from './amount-form';
 
@@ -28,6 +29,8 @@ export interface ScheduleForm extends Omit<ScheduleDraft, 'amountCondition'> {
   newPayeeName: string | null;
   /** The lines of a split have their own categories, which the rule editor sets. */
   isSplit: boolean;
+  /** The schedule's rule sets the amount, so the form needs none. */
+  hasRuleAmount: boolean;
 }
 
 /** Null when the source's schedule or transaction does not exist. */
@@ -37,7 +40,13 @@ export function loadScheduleForm(
 ): ScheduleForm | null {
   if (scheduleId !== null) {
     const schedule = listSchedules(database).find(({ id }) => id === scheduleId);
-    return schedule ? toForm(toScheduleDraft(schedule), listSplitIndexes(schedule.actions).length > 0) : null;
+    return schedule
+      ? toForm(
+          toScheduleDraft(schedule),
+          listSplitIndexes(schedule.actions).length > 0,
+          hasAmountAction(schedule.actions),
+        )
+      : null;
   }
   if (transactionId !== null) {
     const transaction = findTransaction(database, transactionId);
@@ -63,16 +72,16 @@ export function saveScheduleForm(
   }
 }
 
-export function toDraft({ amount, newPayeeName, isSplit, ...fields }: ScheduleForm): ScheduleDraft {
+export function toDraft({ amount, newPayeeName, isSplit, hasRuleAmount, ...fields }: ScheduleForm): ScheduleDraft {
   return { ...fields, amountCondition: toAmountCondition(amount) };
 }
 
-function toForm({ amountCondition, ...fields }: ScheduleDraft, isSplit: boolean): ScheduleForm {
-  return { ...fields, amount: toAmountForm(amountCondition), newPayeeName: null, isSplit };
+function toForm({ amountCondition, ...fields }: ScheduleDraft, isSplit: boolean, hasRuleAmount = false): ScheduleForm {
+  return { ...fields, amount: toAmountForm(amountCondition), newPayeeName: null, isSplit, hasRuleAmount };
 }
 
 /** Saving only these keeps an edit that a sync made to another field while the editor was open. */
-function getChangedFields(initialDraft: ScheduleDraft, draft: ScheduleDraft): Partial<ScheduleDraft> {
+export function getChangedFields(initialDraft: ScheduleDraft, draft: ScheduleDraft): Partial<ScheduleDraft> {
   const initialValues = new Map(Object.entries(initialDraft));
   return Object.fromEntries(
     Object.entries(draft).filter(

@@ -5,6 +5,7 @@ import { MenuButton } from '../../components/menu-button';
 import { PaymentRow } from '../../components/payment-row';
 import { getDisplayNames, type DisplayNames } from '../../core/accounts/get-display-names';
 import { foldText } from '../../core/encoding/fold-text';
+import { listBlockedScheduleIds } from '../../core/schedules/find-posting-problem';
 import {
   isActiveSchedule,
   listScheduleStates,
@@ -42,6 +43,7 @@ export function ScheduleListScreen(): ReactElement {
   const refreshProps = useSyncRefresh();
   const { dateFormat } = useDisplayPreferences();
   const schedules = useBudgetQuery(listScheduleStates, today);
+  const blockedIds = useBudgetQuery(listBlockedScheduleIds, today);
   const names = useBudgetQuery(getDisplayNames);
   const [searchText, setSearchText] = useState('');
   const matches = schedules.filter((schedule) => matchesSearch(schedule, searchText, names));
@@ -60,6 +62,14 @@ export function ScheduleListScreen(): ReactElement {
       <EmptyState title={`No schedule matches “${searchText.trim()}”`} />
     );
 
+  function describeTerms({ id, dateCondition, postsTransaction }: ScheduleState): string {
+    if (blockedIds.includes(id)) {
+      return 'Can’t post automatically';
+    }
+    const datesText = describeDates(dateCondition.value, dateFormat);
+    return postsTransaction ? `${datesText} · Automatic` : datesText;
+  }
+
   return (
     <>
       <Stack.Screen options={{ title: 'Schedules', headerRight: () => <HeaderButtons onAdd={addSchedule} /> }} />
@@ -75,7 +85,7 @@ export function ScheduleListScreen(): ReactElement {
             {heading === rows[index - 1]?.heading ? <Separator /> : <ListHeading title={heading} />}
             <PaymentRow
               title={schedule.title}
-              subtitle={`${describeDates(schedule.dateCondition.value, dateFormat)}${schedule.postsTransaction ? ' · Automatic' : ''}`}
+              subtitle={describeTerms(schedule)}
               amount={schedule.amount}
               isEstimate={schedule.amountCondition.op !== 'is'}
               status={describeScheduleState(schedule, today, dateFormat)}

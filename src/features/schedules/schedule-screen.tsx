@@ -11,10 +11,12 @@ import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { Banner } from '../../ui/banner';
 import type { MenuAction } from '../../ui/controls';
 import { IconButton } from '../../ui/icon-button';
 import { ICONS } from '../../ui/icons';
 import { ScrollScreen } from '../../ui/scroll-screen';
+import { describePostingProblem } from './describe-schedule';
 import { LinkedTransactionsSection } from './linked-transactions-section';
 import { MissingSchedule } from './missing-schedule';
 import { OccurrenceCard } from './occurrence-card';
@@ -37,7 +39,7 @@ export function ScheduleScreen({ scheduleId, requestedDate }: ScheduleScreenProp
   if (details === null) {
     return <MissingSchedule />;
   }
-  const { schedule, occurrence } = details;
+  const { schedule, occurrence, postingProblem } = details;
   const openEditor = (): void => router.navigate({ pathname: '/edit-schedule', params: { scheduleId } });
 
   function commitAndClose(verb: string, command: (change: Change, scheduleId: string) => void): void {
@@ -73,12 +75,21 @@ export function ScheduleScreen({ scheduleId, requestedDate }: ScheduleScreenProp
   );
 
   return (
-    <ScrollScreen>
-      <Stack.Screen options={{ title: schedule.title, headerRight: renderHeaderButtons }} />
-      <OccurrenceCard details={details} onCommand={commitAndClose} onEdit={openEditor} />
-      <ScheduleTermsSection schedule={schedule} occurrence={occurrence} />
-      {occurrence !== null && <ReminderSection itemId={scheduleId} />}
-      <LinkedTransactionsSection scheduleId={scheduleId} />
-    </ScrollScreen>
+    <>
+      {schedule.postsTransaction && postingProblem !== null && (
+        <Banner
+          tone="warning"
+          icon={ICONS.warning}
+          message={`This phone doesn’t post this schedule automatically. ${describePostingProblem(postingProblem)}`}
+        />
+      )}
+      <ScrollScreen>
+        <Stack.Screen options={{ title: schedule.title, headerRight: renderHeaderButtons }} />
+        <OccurrenceCard details={details} onCommand={commitAndClose} onEdit={openEditor} />
+        <ScheduleTermsSection details={details} />
+        {occurrence !== null && <ReminderSection itemId={scheduleId} />}
+        <LinkedTransactionsSection scheduleId={scheduleId} />
+      </ScrollScreen>
+    </>
   );
 }

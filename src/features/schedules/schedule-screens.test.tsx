@@ -10,6 +10,7 @@ import { completeSchedule, updateSchedule } from '../../core/schedules/save-sche
 import { HIDE_BALANCES } from '../../core/settings/display-settings';
 import { ServicesContext } from '../../hooks/use-services';
 import {
+  getTransferPayeeId,
   insertAccount,
   insertPayee,
   insertTransaction,
@@ -98,6 +99,40 @@ describe('a schedule', () => {
     await pressButton('Post Today');
 
     expect(listPostedDates(budget, scheduleId)).toEqual(expectedDates);
+  });
+
+  it.each([
+    [true, [TEST_TODAY]],
+    [false, []],
+  ])('with the answer %s to posting into a closed account has the transactions %j', async (answer, expectedDates) => {
+    const scheduleId = insertRent({
+      payeeId: getTransferPayeeId(budget, insertAccount(budget, { name: 'Savings', isClosed: true })),
+    });
+    const { services } = await renderApp(budget, `/schedule?scheduleId=${scheduleId}`);
+    services.controls.confirmAction.mockResolvedValue(answer);
+
+    await pressButton('Post Transaction');
+
+    expect(listPostedDates(budget, scheduleId)).toEqual(expectedDates);
+  });
+
+  it('shows why it is not posted automatically', async () => {
+    await renderApp(budget, `/schedule?scheduleId=${insertRent({ amount: 0, postsTransaction: true })}`);
+
+    expect(
+      screen.getByText('This phone doesn’t post this schedule automatically. It has no amount.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('is named before its payee is deleted', async () => {
+    insertRent({ payeeId: insertPayee(budget, { name: 'Maple Court' }) });
+    const { services } = await renderApp(budget, '/payees');
+
+    await selectMenuItem(/Maple Court/, 'Delete');
+
+    expect(services.controls.confirmAction).toHaveBeenCalledWith(
+      expect.objectContaining({ message: '1 schedule will continue without a payee: Rent.' }),
+    );
   });
 
   it('skips one date after a double tap', async () => {

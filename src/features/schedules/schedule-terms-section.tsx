@@ -12,10 +12,8 @@ import { toAmountForm } from './amount-form';
 import { describeDates } from './describe-schedule';
 
 /** Shows the result of the rules when there is an occurrence. */
-export function ScheduleTermsSection({
-  schedule,
-  occurrence,
-}: Pick<ScheduleDetails, 'schedule' | 'occurrence'>): ReactElement {
+export function ScheduleTermsSection({ details }: { details: ScheduleDetails }): ReactElement {
+  const { schedule, occurrence, postingProblem } = details;
   const { formatAmount, isHidden } = useMoneyFormatter();
   const { dateFormat } = useDisplayPreferences();
   const transaction = occurrence ?? {
@@ -28,7 +26,11 @@ export function ScheduleTermsSection({
   return (
     <Section
       title={describeDates(schedule.dateCondition.value, dateFormat)}
-      footer={schedule.postsTransaction ? 'Posts automatically, at the first sync on or after each date.' : undefined}
+      footer={
+        schedule.postsTransaction && postingProblem === null
+          ? 'Posts automatically, at the first sync on or after each date.'
+          : undefined
+      }
     >
       <ListRow title="Payee" value={labels.payee} />
       <ListRow title="Category" value={labels.category} />

@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { formatShortDate } from '../../components/describe-due-date';
+import { reopenAccount } from '../../core/accounts/close-account';
+import type { Change } from '../../core/changes/change';
+import { formatCount } from '../../core/encoding/format-count';
+import { listMissedPostings, skipMissedPostings } from '../../core/schedules/missed-postings';
+import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { useToday } from '../../hooks/use-today';
+import { Button } from '../../ui/button';
+import { FormPanel } from '../../ui/form-panel';
+import { ListRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+
+interface ReopenAccountButtonProps {
+  accountId: string;
+  /** Commits `command`, which reopens the account. */
+  onReopen: (command: (change: Change) => void) => void;
+}
+
+/** Reopens the account. When its automatic schedules have missed dates, it first asks whether to post them. */
+export function ReopenAccountButton({ accountId, onReopen }: ReopenAccountButtonProps): ReactElement {
+  const today = useToday();
+  const { dateFormat } = useDisplayPreferences();
+  const { formatAmount } = useMoneyFormatter();
+  const missedPostings = useBudgetQuery(listMissedPostings, accountId, today);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function submitReopening(missedDateAction: 'skip' | 'post'): void {
+    setIsSheetOpen(false);
+    onReopen((change) => {
+      if (missedDateAction === 'skip') {
+        skipMissedPostings(change, accountId);
+      }
+      reopenAccount(change, accountId);
+    });
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label="Reopen Account"
+        onPress={() => (missedPostings.length > 0 ? setIsSheetOpen(true) : submitReopening('skip'))}
+      />
+      {isSheetOpen && (
+        <Sheet title="Missed Dates" onClose={() => setIsSheetOpen(false)}>
+          <ScrollScreen>
+            <Text>
+              These automatic schedules weren’t posted while the account was closed. Should their missed dates be posted
+              now?
+            </Text>
+            <Section footer="Either way, they continue from today.">
+              {missedPostings.map(({ schedule, dateCount, firstDate }) => (
+                <ListRow
+                  key={schedule.id}
+                  title={schedule.title}
+                  subtitle={`${formatCount(dateCount, 'date')} since ${formatShortDate(firstDate, today, dateFormat)}`}
+                  value={formatAmount(schedule.amount * dateCount)}
+                />
+              ))}
+            </Section>
+          </ScrollScreen>
+          <FormPanel>
+            <Button label="Reopen and Skip Them" onPress={() => submitReopening('skip')} />
+            <Button variant="plain" label="Reopen and Post Them" onPress={() => submitReopening('post')} />
+          </FormPanel>
+        </Sheet>
+      )}
+    </>
+  );
+}
