@@ -18,6 +18,12 @@ describe('forecastBalances for 30 days from 100.00', () => {
     expect(await listForecasts()).toMatchObject([{ shortfallDate: '2027-01-29', endBalance: -15000 }]);
   });
 
+  it('names today for an account that is already below zero', async () => {
+    insertTransaction(budget, { amount: -12000 });
+
+    expect(await listForecasts()).toMatchObject([{ startBalance: -2000, shortfallDate: TEST_TODAY }]);
+  });
+
   it('finds no shortfall when income arrives on the day of the bill', async () => {
     insertSchedule(budget, { date: '2027-02-01', amount: -80000 });
     insertSchedule(budget, { date: '2027-02-01', amount: 90000 });

@@ -40,7 +40,7 @@ export interface AccountForecast {
   steps: ForecastStep[];
   /** The closing balance of each day that has a step. */
   dailyBalances: DailyBalance[];
-  /** The first day on which the balance falls below zero. Always null for a debt, which is normally negative. */
+  /** The first day on which the balance is below zero. Always null for a debt, which is normally negative. */
   shortfallDate: CalendarDate | null;
 }
 
@@ -69,9 +69,7 @@ export async function forecastBalances(
       const startBalance = account.balance - sumAmounts(enteredChanges.filter(isInAccount), ({ amount }) => amount);
       const steps = addRunningBalances(changes.filter(isInAccount), startBalance);
       const dailyBalances = steps.filter(({ date }, index) => date !== steps[index + 1]?.date);
-      const shortfall = dailyBalances.find(
-        ({ balance }, index) => balance < 0 && (dailyBalances[index - 1]?.balance ?? startBalance) >= 0,
-      );
+      const shortfall = [{ date: today, balance: startBalance }, ...dailyBalances].find(({ balance }) => balance < 0);
       return {
         account,
         startDate: today,

@@ -20,11 +20,10 @@ export function CalendarAlerts({ forecasts, missedScheduleCount, today }: Calend
   const router = useRouter();
   const { isHidden } = useMoneyFormatter();
   const { dateFormat } = useDisplayPreferences();
-  const shortfalls = forecasts.flatMap(({ account, shortfallDate }) =>
-    shortfallDate === null || isHidden
-      ? []
-      : { accountId: account.id, message: describeShortfall(account.name, shortfallDate, today, dateFormat) },
-  );
+  const shortfalls = forecasts.flatMap((forecast) => {
+    const message = describeShortfall(forecast, today, dateFormat);
+    return message === null || isHidden ? [] : { accountId: forecast.account.id, message };
+  });
   if (shortfalls.length === 0 && missedScheduleCount === 0) {
     return null;
   }

@@ -1,12 +1,21 @@
 import { formatShortDate } from '../../components/describe-due-date';
+import type { AccountForecast } from '../../core/calendar/forecast-balances';
 import type { CalendarDate } from '../../core/dates/calendar-date';
 import type { DateFormat } from '../../core/dates/format-date';
 
+/** Returns the forecast's warning, or null when it has no shortfall. */
 export function describeShortfall(
-  accountName: string,
-  date: CalendarDate,
+  { account, startBalance, shortfallDate }: AccountForecast,
   today: CalendarDate,
   dateFormat: DateFormat,
-): string {
-  return `${accountName} would go below zero ${date === today ? 'today' : `on ${formatShortDate(date, today, dateFormat)}`}`;
+): string | null {
+  if (shortfallDate === null) {
+    return null;
+  }
+  if (startBalance < 0) {
+    return `${account.name} is already below zero`;
+  }
+  return shortfallDate === today
+    ? `${account.name} would go below zero today`
+    : `${account.name} would go below zero on ${formatShortDate(shortfallDate, today, dateFormat)}`;
 }

@@ -18,7 +18,8 @@ export function ForecastSummary({ forecast }: { forecast: AccountForecast }): Re
   const isLargeText = useIsLargeText();
   const { isHidden } = useMoneyFormatter();
   const { dateFormat } = useDisplayPreferences();
-  const { account, startDate, endDate, startBalance, endBalance, shortfallDate } = forecast;
+  const { startDate, endDate, startBalance, endBalance } = forecast;
+  const warning = describeShortfall(forecast, startDate, dateFormat);
   return (
     <View style={styles.card}>
       <View style={styles.content}>
@@ -33,13 +34,7 @@ export function ForecastSummary({ forecast }: { forecast: AccountForecast }): Re
         </View>
         {!isHidden && forecast.steps.length > 0 && <ForecastChart forecast={forecast} />}
       </View>
-      {!isHidden && shortfallDate !== null && (
-        <Banner
-          tone="negative"
-          icon={ICONS.error}
-          message={describeShortfall(account.name, shortfallDate, startDate, dateFormat)}
-        />
-      )}
+      {!isHidden && warning !== null && <Banner tone="negative" icon={ICONS.error} message={warning} />}
     </View>
   );
 }

@@ -128,7 +128,7 @@ describe('a schedule', () => {
     insertRent({ payeeId: insertPayee(budget, { name: 'Maple Court' }) });
     const { services } = await renderApp(budget, '/payees');
 
-    await selectMenuItem(/Maple Court/, 'Delete');
+    await selectMenuItem('Actions for Maple Court', 'Delete');
 
     expect(services.controls.confirmAction).toHaveBeenCalledWith(
       expect.objectContaining({ message: '1 schedule will continue without a payee: Rent.' }),
