@@ -6,13 +6,19 @@ import type { Runtime } from './runtime';
 export async function postActivityNotice(
   { services, settings }: Runtime,
   notice: ActivityNotice | null,
-  id = createRandomId(services.cryptoProvider),
+  id?: string,
 ): Promise<void> {
   if (notice === null || settings.getValue(MUTED_ACTIVITY_KINDS).includes(notice.kind)) {
     return;
   }
   const { title, body, path } = notice;
   if ((await services.notificationScheduler.getPermissionStatus()) === 'granted') {
-    await services.notificationScheduler.scheduleNotification({ id, title, body, path, deliveryTime: null });
+    await services.notificationScheduler.scheduleNotification({
+      id: id ?? createRandomId(services.cryptoProvider),
+      title,
+      body,
+      path,
+      deliveryTime: null,
+    });
   }
 }
