@@ -39,11 +39,15 @@ export function getDownloadWindow(
   accountId: string,
   today: CalendarDate,
 ): { startDate: CalendarDate; isFirstSync: boolean } {
-  const oldestRow = database.selectRow<{ date: number }>(
-    'SELECT date FROM client_live_transactions WHERE accountId = ? AND date <= ? ORDER BY date LIMIT 1',
-    [accountId, toStoredDate(today)],
-  );
   const earliestDate = toStoredDate(addCalendarDays(today, -MAX_HISTORY_DAY_COUNT));
+  // A recent transfer that another account's import created does not end the first sync.
+  const oldestRow = database.selectRow<{ date: number }>(
+    `SELECT date FROM client_live_transactions t WHERE accountId = ? AND date <= ?
+       AND NOT (date >= ? AND importedId IS NULL
+         AND EXISTS (SELECT 1 FROM transactions WHERE id = t.transferId AND raw_synced_data IS NOT NULL))
+     ORDER BY date LIMIT 1`,
+    [accountId, toStoredDate(today), earliestDate],
+  );
   return { startDate: fromStoredDate(Math.max(earliestDate, oldestRow?.date ?? 0)), isFirstSync: oldestRow === null };
 }
 

@@ -77,7 +77,7 @@ describe('mergeDuplicateImport', () => {
     expect(readPayments(phone)).toMatchObject([{ amount: -4000, categoryId, importedId: 'T1' }]);
   });
 
-  it('prefers the typed notes to the bank’s', async () => {
+  it('keeps the typed notes beside the bank’s', async () => {
     const phone = await createPhoneWithDuplicate({
       record: { notes: 'FUEL' },
       choices: { notes: 'Road trip' },
@@ -86,7 +86,7 @@ describe('mergeDuplicateImport', () => {
 
     runOnRecord(phone, mergeDuplicateImport);
 
-    expect(readPayments(phone)).toMatchObject([{ notes: 'Road trip' }]);
+    expect(readPayments(phone)).toMatchObject([{ notes: 'FUEL Road trip' }]);
   });
 
   it('keeps the settled amount when the phone approved the hold', async () => {
