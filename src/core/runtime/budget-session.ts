@@ -60,7 +60,7 @@ async function syncWithStoredCredentials(runtime: Runtime, budget: Budget, signa
   }
   releaseWithheldColumns(budget.database, runtime.settings.getValue(SERVER_PROFILE)?.serverVersion);
   await syncBudget({ budget, connection, key, signal });
-  runAutomations(runtime, budget);
+  await runAutomations(runtime, budget, signal);
 }
 
 function subscribeToSyncTriggers(

@@ -4,6 +4,7 @@ import type { LocalNotification } from '../notifications/notification-scheduler'
 import { planReminders } from '../notifications/plan-reminders';
 import { reconcileReminders } from '../notifications/reconcile-reminders';
 import { REMINDER_DAYS } from '../notifications/reminder-settings';
+import { addDefaultReminders } from '../notifications/set-reminders-enabled';
 import { getDateFormat } from '../preferences/get-display-preferences';
 import { getMoneyFormat } from './get-money-format';
 import type { Runtime } from './runtime';
@@ -22,6 +23,10 @@ export function watchReminders(runtime: Runtime): () => void {
 /** Schedules the open budget's reminders and cancels every other reminder. */
 export async function refreshReminders(runtime: Runtime): Promise<void> {
   const { notificationScheduler: scheduler, clock } = runtime.services;
+  const budget = runtime.state.getState().session?.budget;
+  if (budget !== undefined) {
+    addDefaultReminders(budget);
+  }
   const isPermitted = (await scheduler.getPermissionStatus()) === 'granted';
   // Before the start has ended, a missing session does not mean that there is no budget.
   if (runtime.state.getState().isStarted) {
