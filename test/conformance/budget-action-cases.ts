@@ -99,12 +99,6 @@ export const SHARED_ACTIONS = [
     client: (change) => deleteCategory(change, ids.Coffee, ids.Groceries),
   },
   {
-    title: 'deleting an income category',
-    setup: () => [createAssignCall('Starting Balances', 700)],
-    official: () => ['category-delete', { id: ids['Starting Balances'], transferId: ids.Income }],
-    client: (change) => deleteCategory(change, ids['Starting Balances'], ids.Income),
-  },
-  {
     title: 'deleting a group',
     official: () => ['category-group-delete', { id: ids.Everyday, transferId: ids.Rent }],
     client: (change) => deleteCategoryGroup(change, ids.Everyday, ids.Rent),
@@ -112,6 +106,13 @@ export const SHARED_ACTIONS = [
 ];
 
 export const ENVELOPE_ACTIONS = [
+  // In a tracking budget, Actual drops the expected income that the app transfers.
+  {
+    title: 'deleting an income category',
+    setup: () => [createAssignCall('Starting Balances', 700)],
+    official: () => ['category-delete', { id: ids['Starting Balances'], transferId: ids.Income }],
+    client: (change) => deleteCategory(change, ids['Starting Balances'], ids.Income),
+  },
   {
     title: 'a move to To Budget',
     official: () => ['budget/transfer-category', { from: ids.Vacation, to: 'to-budget', amount: 2500 }],

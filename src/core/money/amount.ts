@@ -27,7 +27,7 @@ export function negateAmount(amount: Amount): Amount {
  * Rounds the calculated `amount` to a multiple of `minorUnit`, the currency's smallest amount. As in Actual, a half
  * rounds towards positive infinity. Adding 0 turns the -0 of a small negative number into 0.
  */
-export function roundAmount(amount: number, minorUnit: Amount = 1): number {
+export function roundAmount(amount: number, minorUnit: Amount): number {
   return Math.round(amount / minorUnit) * minorUnit + 0;
 }
 

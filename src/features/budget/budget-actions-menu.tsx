@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MenuButton } from '../../components/menu-button';
-import { setBudgetType } from '../../core/budget/budget-type';
 import type { BudgetView } from '../../core/budget/get-budget-view';
+import { switchBudgetType } from '../../core/categories/transfer-budgeted-amounts';
 import { listFundingAutomations } from '../../core/funding/funding-automation';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useRunFunding } from '../../hooks/use-run-funding';
@@ -49,11 +49,11 @@ export function BudgetActionsMenu({ view, onPrompt, onAction }: BudgetActionsMen
     return { title, icon, onSelect: () => onAction(runAction) };
   }
 
-  async function switchBudgetType(): Promise<void> {
+  async function confirmAndSwitchType(): Promise<void> {
     const message =
       'This changes the budget on every device. Each type keeps its own budgeted amounts, so yours are still there if you switch back.';
     if (await confirmAction({ title: `Switch to ${otherType.name}?`, message, confirmLabel: 'Switch' })) {
-      runCommand(`Switched to ${otherType.name}`, (change) => setBudgetType(change, otherType.budgetType));
+      runCommand(`Switched to ${otherType.name}`, (change) => switchBudgetType(change, otherType.budgetType));
     }
   }
 
@@ -92,7 +92,7 @@ export function BudgetActionsMenu({ view, onPrompt, onAction }: BudgetActionsMen
           createAction('New Group', MENU_ICONS.group, () => onPrompt({ type: 'createGroup' })),
           createAction('Reorder', ICONS.reorder, () => router.navigate('/reorder-categories')),
         ],
-        [viewOptionsMenu, createAction(`Switch to ${otherType.name}`, MENU_ICONS.budgetType, switchBudgetType)],
+        [viewOptionsMenu, createAction(`Switch to ${otherType.name}`, MENU_ICONS.budgetType, confirmAndSwitchType)],
       ]}
     />
   );
