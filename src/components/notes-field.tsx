@@ -3,7 +3,9 @@ import { ScrollView, View } from 'react-native';
 import { findTagAtCursor, parseTags, type TagAtCursor } from '../core/encoding/parse-tags';
 import { completeTag, listRecentTagNames, suggestTags } from '../core/tags/suggest-tags';
 import { useBudgetQuery } from '../hooks/use-budget-query';
+import { useMaskedInput } from '../hooks/use-masked-input';
 import { useTags } from '../hooks/use-tags';
+import { Chip } from '../ui/chip';
 import { createStyles } from '../ui/create-styles';
 import { IconButton } from '../ui/icon-button';
 import { ICONS } from '../ui/icons';
@@ -30,20 +32,21 @@ export function NotesField({ value, onChangeText, onFocus }: NotesFieldProps): R
     onChangeText(notes);
   }
 
+  const { inputProps, isMasked, showNumbers } = useMaskedInput(value, changeNotes);
   return (
     <View style={styles.field}>
-      <View style={styles.inputRow}>
+      <View style={[styles.inputRow, isMasked && styles.maskedRow]}>
         <TextInput
           label="Notes"
           placeholder="Notes, #tags"
-          value={value}
-          onChangeText={changeNotes}
+          {...inputProps}
           onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
           onFocus={() => onFocus?.()}
           returnKeyType="done"
           style={styles.input}
         />
-        {value !== '' && (
+        {isMasked && <Chip label="Show" icon={ICONS.visible} onPress={showNumbers} />}
+        {!isMasked && value !== '' && (
           <IconButton label="Clear notes" icon={ICONS.clear} color="textSecondary" onPress={() => changeNotes('')} />
         )}
       </View>
@@ -110,6 +113,7 @@ function TagSuggestions({ notes, tagAtCursor, onChangeNotes }: TagSuggestionsPro
 const useStyles = createStyles((colors) => ({
   field: { backgroundColor: colors.surface },
   inputRow: { flexDirection: 'row', alignItems: 'center' },
+  maskedRow: { gap: SPACING.sm, paddingEnd: SPACING.sm },
   input: { flex: 1, paddingStart: SPACING.lg },
   chips: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   noteTags: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 10 },

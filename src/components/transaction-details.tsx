@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { parseTags } from '../core/encoding/parse-tags';
 import { unescapeNotes } from '../core/tags/unescape-notes';
+import { useMoneyFormatter } from '../hooks/use-money-formatter';
 import { createStyles } from '../ui/create-styles';
 import { Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
@@ -28,10 +29,11 @@ export function TransactionDetails({
 }: TransactionDetailsProps): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const { maskText } = useMoneyFormatter();
   const words: string[] = notes?.match(/\S+/g) ?? [];
   const tagNames = parseTags(words.filter((word) => word.lastIndexOf('#') === 0).join(' ')).slice(0, MAX_CHIP_COUNT);
   const otherWords = words.filter((word) => !tagNames.some((name) => word === `#${name}`));
-  const details = [...context, unescapeNotes(otherWords.join(' '))].filter(Boolean);
+  const details = [...context, maskText(unescapeNotes(otherWords.join(' ')))].filter(Boolean);
   return (
     <View style={isLargeText ? styles.stackedDetails : styles.details}>
       <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.text}>

@@ -40,7 +40,7 @@ export function TransactionRow({
   ...touchableProps
 }: TransactionRowProps): ReactElement {
   const styles = useStyles();
-  const { describeAmount } = useMoneyFormatter();
+  const { describeAmount, maskText } = useMoneyFormatter();
   const lineStyle = useIsLargeText() ? styles.stackedLine : styles.line;
   const { amount, notes } = transaction;
   const labels = getTransactionLabels({ ...transaction, payeeId: getDisplayedPayeeId(transaction) }, names);
@@ -57,8 +57,11 @@ export function TransactionRow({
     describeAmount(amount),
     labels.category,
     ...context,
-    unescapeNotes(notes),
-    ...splitLines.flatMap((line) => [`${line.title} ${describeAmount(line.amount)}`, unescapeNotes(line.notes)]),
+    maskText(unescapeNotes(notes)),
+    ...splitLines.flatMap((line) => [
+      `${line.title} ${describeAmount(line.amount)}`,
+      maskText(unescapeNotes(line.notes)),
+    ]),
     runningBalance !== undefined && `balance ${describeAmount(runningBalance)}`,
   ]
     .filter(Boolean)

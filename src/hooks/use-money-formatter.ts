@@ -1,11 +1,14 @@
 import type { Amount } from '../core/money/amount';
 import { formatMoney, type FormatMoneyOptions } from '../core/money/format-money';
+import { maskNumbers } from '../core/money/mask-numbers';
 import { useDisplayPreferences } from './use-display-preferences';
 
 export interface MoneyFormatter {
   formatAmount: (amount: Amount, options?: FormatMoneyOptions) => string;
   /** For accessibility labels. */
   describeAmount: (amount: Amount) => string;
+  /** Applies Hide Balances to free text, such as a note, a rule's value or a bank's description. */
+  maskText: (text: string) => string;
   /** With Hide Balances on, colors and progress bars must not reveal an amount either. */
   isHidden: boolean;
 }
@@ -15,6 +18,7 @@ export function useMoneyFormatter(): MoneyFormatter {
   return {
     formatAmount: (amount, options) => formatMoney(amount, moneyFormat, options),
     describeAmount: (amount) => (moneyFormat.isHidden ? 'amount hidden' : formatMoney(amount, moneyFormat)),
+    maskText: (text) => (moneyFormat.isHidden ? maskNumbers(text) : text),
     isHidden: moneyFormat.isHidden,
   };
 }

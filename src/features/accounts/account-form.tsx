@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ChoiceRow } from '../../components/choice-row';
+import { MaskedTextField } from '../../components/masked-text-field';
 import { OptionPicker } from '../../components/option-picker';
 import type { AccountGroup } from '../../core/accounts/account-groups';
 import { useAccountGroups } from '../../hooks/use-account-groups';
@@ -48,7 +49,7 @@ export function AccountForm({ form, onSave, balanceSection, footer }: AccountFor
         {groups && <GroupRow form={form} groups={groups} />}
       </Section>
       {balanceSection}
-      <TextField
+      <MaskedTextField
         label="Notes"
         value={values.notes}
         onChangeText={(notes) => updateValues({ notes })}

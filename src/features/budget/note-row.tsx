@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { maskNumbers } from '../../core/money/mask-numbers';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { createStyles } from '../../ui/create-styles';
 import { Icon } from '../../ui/icon';
@@ -16,10 +15,10 @@ interface NoteRowProps {
   onPress: () => void;
 }
 
-/** Hide Balances masks the numbers of a note, because money moves and templates put amounts there. */
+/** The first `lineCount` lines of `note`, or an invitation to add one. */
 export function NoteRow({ label, note, lineCount, onPress }: NoteRowProps): ReactElement {
   const styles = useStyles();
-  const text = (useMoneyFormatter().isHidden ? maskNumbers(note) : note).trim();
+  const text = useMoneyFormatter().maskText(note).trim();
   const isEmpty = text === '';
   const color = isEmpty ? 'accent' : 'textSecondary';
   return (

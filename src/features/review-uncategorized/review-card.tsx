@@ -12,6 +12,7 @@ import { suggestCategories } from '../../core/transactions/suggest-categories';
 import type { Transaction } from '../../core/transactions/transaction';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useToday } from '../../hooks/use-today';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
@@ -33,12 +34,13 @@ export function ReviewCard({ transaction, onCategorize, onSkip }: ReviewCardProp
   const router = useRouter();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
+  const { maskText } = useMoneyFormatter();
   const labels = getTransactionLabels(transaction, useBudgetQuery(getDisplayNames));
   const suggestions = useBudgetQuery(suggestCategories, transaction, today);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { id, amount, date, notes, importedPayee, parentId } = transaction;
   const origin = [formatRelativeDate(date, today, dateFormat), labels.account, parentId !== null && 'Part of a split'];
-  const detailTexts = [unescapeNotes(notes), importedPayee !== labels.payee && importedPayee];
+  const detailTexts = [unescapeNotes(notes), importedPayee === labels.payee ? '' : (importedPayee ?? '')].map(maskText);
 
   return (
     <View style={styles.card}>

@@ -4,6 +4,7 @@ import { MenuButton } from '../../components/menu-button';
 import { isLiveRow } from '../../core/database/is-live-row';
 import { deleteTransaction } from '../../core/transactions/delete-transaction';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useServices } from '../../hooks/use-services';
 import { Button } from '../../ui/button';
 import type { MenuAction } from '../../ui/controls';
@@ -29,6 +30,7 @@ export function EditTransactionScreen({ transactionId }: { transactionId: string
 function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): ReactElement {
   const router = useRouter();
   const { confirmAction } = useServices().controls;
+  const { maskText } = useMoneyFormatter();
   const transactionId = initial.transaction.id;
   const current = useBudgetQuery(loadSavedTransaction, transactionId);
   const { transaction, counterparts } = current ?? initial;
@@ -98,7 +100,7 @@ function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): Rea
         header={
           transaction.importedPayee ? (
             <Text variant="secondary" color="textSecondary" numberOfLines={2} style={{ textAlign: 'center' }}>
-              Imported as “{transaction.importedPayee}”
+              Imported as “{maskText(transaction.importedPayee)}”
             </Text>
           ) : null
         }
