@@ -1,6 +1,7 @@
 import type { Budget } from '../changes/budget';
 import { createBatchCommitter, type CommitChunk } from '../changes/commit-change';
 import type { Database } from '../database/database';
+import { requeueUndoneEntries } from '../imports/queue/transitions';
 import { runAllSteps, runStepsInChunks, type SteppedTask } from '../scheduling/stepped-task';
 import { getHistoryChunk, listUndoableChunkIds } from './history-chunks';
 import { planUndo } from './plan-undo';
@@ -49,6 +50,7 @@ function* createUndoTask(budget: Budget, entryId: number): SteppedTask<UndoResul
     commitChunk((change) => {
       revertRowChanges(change, plan.rowChanges);
       database.runStatement('UPDATE client_history SET is_undone = 1 WHERE id = ?', [chunkId]);
+      requeueUndoneEntries(database, chunkId);
     });
   }
   return { status: 'undone' };
