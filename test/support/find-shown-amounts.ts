@@ -7,6 +7,10 @@ const PLACEHOLDER_PATTERN = /\$?(?<![\d,.])(0|0\.00|1,234,567\.25|amount=4\.50)(
 /** The props that a person sees or hears. `content` is the text of an SVG element. */
 const SHOWN_PROP_PATTERN = /^(aria-(label|valuetext)|accessibility(Label|Hint|Value|Actions)|value|title|content)$/;
 
+export function containsAmount(text) {
+  return AMOUNT_PATTERN.test(text.replace(PLACEHOLDER_PATTERN, ''));
+}
+
 function getTextContent(node) {
   return typeof node === 'string' ? node : (node.children ?? []).map(getTextContent).join('');
 }
@@ -24,7 +28,5 @@ function listShownTexts(node) {
 
 /** The texts and accessibility labels of a rendered tree that hold an amount. Hidden elements count too. */
 export function findShownAmounts(tree) {
-  return [...new Set(listShownTexts(tree))].filter((text) =>
-    AMOUNT_PATTERN.test(text.replace(PLACEHOLDER_PATTERN, '')),
-  );
+  return [...new Set(listShownTexts(tree))].filter(containsAmount);
 }

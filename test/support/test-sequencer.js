@@ -1,11 +1,18 @@
 const Sequencer = require('@jest/test-sequencer').default;
 
-const isBuildTest = (test) => /test[\\/]build[\\/]/.test(test.path);
+/**
+ * Without cached timings Jest starts the largest files first, but the small build tests take the longest. The bundle
+ * tests come last, so that no worker waits for the export that a build test has started.
+ */
+function getRank({ path }) {
+  if (/test[\\/]build[\\/]/.test(path)) {
+    return 0;
+  }
+  return /test[\\/]bundle[\\/]/.test(path) ? 2 : 1;
+}
 
-/** Without cached timings Jest starts the largest files first, but the small build tests take the longest. */
 module.exports = class BuildFirstSequencer extends Sequencer {
   sort(tests) {
-    const sortedTests = super.sort(tests);
-    return [...sortedTests.filter(isBuildTest), ...sortedTests.filter((test) => !isBuildTest(test))];
+    return super.sort(tests).sort((first, second) => getRank(first) - getRank(second));
   }
 };
