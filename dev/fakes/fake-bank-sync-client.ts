@@ -5,6 +5,7 @@ import type {
   BankDownload,
   BankDownloadRequest,
   BankFailure,
+  BankProvider,
   BankRecord,
   BankSyncClient,
   BankSyncServer,
@@ -52,21 +53,31 @@ export class FakeBankSyncClient implements BankSyncClient {
     [FAKE_BANK_CHECKING.externalId]: createCheckingResponses(),
     [FAKE_BANK_SAVINGS.externalId]: [[createRecord('TRN-9120', 3, '41.07', 'Interest Payment')]],
   };
+  removedRequisitionIds: string[] = [];
 
-  async isSimpleFinConfigured(): Promise<boolean> {
-    return this.isConfigured;
+  async getSimpleFinConnection(): ReturnType<BankSyncClient['getSimpleFinConnection']> {
+    return this.isConfigured ? 'own' : 'none';
   }
 
-  async saveSimpleFinToken(): Promise<void> {
-    this.isConfigured = true;
+  async saveSimpleFinToken(_server: BankSyncServer, setupToken: string | null): Promise<void> {
+    this.isConfigured = setupToken !== null;
+  }
+
+  async isSimpleFinTokenClaimed(): Promise<boolean> {
+    return this.isConfigured;
   }
 
   async listSimpleFinAccounts(): ReturnType<BankSyncClient['listSimpleFinAccounts']> {
     return this.isConfigured ? { status: 'ok', accounts: this.accounts } : { status: 'reauth-required' };
   }
 
+  async removeRequisition(_server: BankSyncServer, requisitionId: string): Promise<void> {
+    this.removedRequisitionIds.push(requisitionId);
+  }
+
   async downloadTransactions(
     _server: BankSyncServer,
+    _provider: BankProvider,
     requests: BankDownloadRequest[],
   ): Promise<(BankDownload | BankFailure)[]> {
     return requests.map(({ externalId, startDate }) => {

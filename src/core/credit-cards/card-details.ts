@@ -28,10 +28,17 @@ export interface CreditCard {
 
 const CARD_ENTITY: SharedEntityType<CardDays> = { name: 'credit_card', schema: cardDaysSchema };
 
+/** Whether `account` is an open card. Actuali keeps statement days on accounts of any kind, because Actual sets none. */
+export function isCreditCard(database: Database, account: Account | undefined): boolean {
+  return (
+    account?.isClosed === false && (account.kind === 'credit' || findActualiDetails(database, account.id) !== null)
+  );
+}
+
 /** The open credit card accounts that have a statement day. */
 export function listCreditCards(database: Database): CreditCard[] {
   return listAccounts(database)
-    .filter(({ kind, isClosed }) => kind === 'credit' && !isClosed)
+    .filter((account) => isCreditCard(database, account))
     .flatMap((account) => {
       const details = findSharedEntity(database, CARD_ENTITY, account.id) ?? findActualiDetails(database, account.id);
       return details === null ? [] : { account, details };

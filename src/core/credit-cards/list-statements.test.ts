@@ -1,4 +1,4 @@
-import { insertTransaction, setPreferences } from '../../../test/support/builders';
+import { insertAccount, insertTransaction, setPreferences } from '../../../test/support/builders';
 import { insertCreditCard } from '../../../test/support/schedule-builders';
 import { createTestBudget, TEST_TODAY } from '../../../test/support/test-budget';
 import { findCardSummary } from './find-card-summary';
@@ -52,6 +52,13 @@ describe('card details from Actuali', () => {
     setPreferences(budget, { [`actuali:credit_card:${accountId}`]: '{"statementDay":10,"dueOffsetDays":15}' });
 
     expect(readStatements(accountId)[0].dueDate).toBe(expectedDueDate);
+  });
+
+  it('apply to an account of any kind', () => {
+    const accountId = insertAccount(budget);
+    setPreferences(budget, { [`actuali:credit_card:${accountId}`]: '{"statementDay":10,"dueDay":28}' });
+
+    expect(findCardSummary(budget.database, accountId, TEST_TODAY).days).toEqual({ statementDay: 10, dueDay: 28 });
   });
 
   it('are ignored when invalid', () => {

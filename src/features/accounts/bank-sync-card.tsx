@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { BalanceDifferenceBanner } from '../../components/balance-difference-banner';
 import { describeError } from '../../core/errors/describe-error';
 import { describeLastSync } from '../../core/imports/sources/bank/describe-last-sync';
 import { describeSyncResult } from '../../core/imports/describe-sync-result';
-import { listLinkedAccounts } from '../../core/imports/sources/bank/linked-accounts';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useBankSyncStates } from '../../hooks/use-bank-sync-states';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useImportSync } from '../../hooks/use-import-sync';
 import { useToday } from '../../hooks/use-today';
@@ -15,7 +15,7 @@ import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { showErrorToast, showToast } from '../../ui/show-toast';
 
-/** Syncs the linked accounts, and names those whose last sync failed on any device. Hidden when there are none. */
+/** Syncs the linked accounts, and names those whose last sync needs attention. Hidden when there are none. */
 export function BankSyncCard(): ReactElement | null {
   const router = useRouter();
   const today = useToday();
@@ -24,8 +24,12 @@ export function BankSyncCard(): ReactElement | null {
     onSuccess: (result) => showToast(describeSyncResult(result)),
     onError: (error) => showErrorToast(describeError(error)),
   });
-  const accounts = useBudgetQuery(listLinkedAccounts).filter(({ provider }) => provider !== null);
-  const failedNames = accounts.filter(({ status }) => status !== null && status !== 'ok').map(({ name }) => name);
+  const accounts = useBankSyncStates().filter(({ provider }) => provider !== null);
+  const failedNames = accounts.filter(({ failure }) => failure !== null).map(({ name }) => name);
+  const incompleteNames = accounts
+    .filter((account) => account.unreadableRecordNames.length > 0)
+    .map(({ name }) => name);
+  const detailsAction = { label: 'Details', onPress: () => router.navigate('/bank-sync') };
 
   return accounts.length === 0 ? null : (
     <Section>
@@ -47,8 +51,27 @@ export function BankSyncCard(): ReactElement | null {
           tone="negative"
           icon={ICONS.error}
           message={`Couldn’t sync ${failedNames.join(', ')}.`}
-          action={{ label: 'Details', onPress: () => router.navigate('/bank-sync') }}
+          action={detailsAction}
         />
+      )}
+      {incompleteNames.length > 0 && (
+        <Banner
+          tone="warning"
+          icon={ICONS.warning}
+          message={`Some transactions of ${incompleteNames.join(', ')} couldn’t be imported.`}
+          action={detailsAction}
+        />
+      )}
+      {accounts.map(
+        ({ accountId, name, balanceDifference }) =>
+          balanceDifference !== null && (
+            <BalanceDifferenceBanner
+              key={accountId}
+              accountId={accountId}
+              accountName={name}
+              difference={balanceDifference}
+            />
+          ),
       )}
     </Section>
   );

@@ -4,6 +4,7 @@ import { AmountText } from '../../components/amount-text';
 import { formatShortDate } from '../../components/describe-due-date';
 import { ReminderSection } from '../../components/reminder-section';
 import { listAccounts } from '../../core/accounts/list-accounts';
+import { isCreditCard } from '../../core/credit-cards/card-details';
 import { findCardSummary } from '../../core/credit-cards/find-card-summary';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
@@ -21,13 +22,14 @@ export function CreditCardScreen({ accountId }: { accountId: string }): ReactEle
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
   const account = useBudgetQuery(listAccounts).find(({ id, isClosed }) => id === accountId && !isClosed);
+  const isCard = useBudgetQuery(isCreditCard, account);
   const summary = useBudgetQuery(findCardSummary, accountId, today);
   const latestStatement = summary?.statements[0];
 
   if (account === undefined) {
     return <EmptyState title="Card not found" message="It was closed, or belongs to another budget." />;
   }
-  if (account.kind !== 'credit') {
+  if (!isCard) {
     return (
       <EmptyState
         title="Not a credit card"

@@ -4,9 +4,8 @@ import { View, type ViewStyle } from 'react-native';
 import { PendingImportsCard } from '../../components/pending-imports-card';
 import { describeError } from '../../core/errors/describe-error';
 import { describeSyncResult } from '../../core/imports/describe-sync-result';
-import { listLinkedAccounts } from '../../core/imports/sources/bank/linked-accounts';
 import { WALLET_LINKS } from '../../core/imports/sources/wallet/wallet-links';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useBankSyncStates } from '../../hooks/use-bank-sync-states';
 import { useImportSync } from '../../hooks/use-import-sync';
 import { useServices } from '../../hooks/use-services';
 import { useBudgetSetting } from '../../hooks/use-setting';
@@ -20,6 +19,7 @@ import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { AutomaticSyncSection } from './automatic-sync-section';
 import { LinkedAccountCard } from './linked-account-card';
 import { SimpleFinSection } from './simplefin-section';
 import { WalletAlternativeSection } from './wallet-alternative-section';
@@ -30,7 +30,7 @@ const MESSAGE_STYLE: ViewStyle = { alignItems: 'center', padding: SPACING.xs };
 export function BankSyncScreen(): ReactElement {
   const router = useRouter();
   const { walletSource } = useServices();
-  const accounts = useBudgetQuery(listLinkedAccounts);
+  const accounts = useBankSyncStates();
   const [walletLinks] = useBudgetSetting(WALLET_LINKS);
   const sync = useImportSync();
   const hasLinks = accounts.length + walletLinks.length > 0;
@@ -51,6 +51,7 @@ export function BankSyncScreen(): ReactElement {
         {accounts.map((account) => (
           <LinkedAccountCard key={account.accountId} account={account} onSync={() => syncAccount(account.accountId)} />
         ))}
+        {accounts.length > 0 && <AutomaticSyncSection />}
         <SimpleFinSection onConnected={resyncAccounts} onLinked={syncAccount} />
         {walletSource.isAvailable() ? (
           <WalletSection

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { AmountText } from '../../components/amount-text';
 import { describeError } from '../../core/errors/describe-error';
 import type { BankAccount } from '../../core/imports/sources/bank/bank-sync-client';
-import { describeBankStatus } from '../../core/imports/sources/bank/describe-bank-status';
+import { describeBankFailure } from '../../core/imports/sources/bank/describe-bank-failure';
 import { isBudgetCurrency } from '../../core/imports/is-budget-currency';
 import { linkSimpleFinAccount, listLinkedAccounts } from '../../core/imports/sources/bank/linked-accounts';
 import { getBankSyncServer } from '../../core/runtime/sync-banks';
@@ -38,7 +38,9 @@ export function LinkBankAccountSheet({ onLinked, onClose }: LinkBankAccountSheet
       runtime.services.bankSyncClient.listSimpleFinAccounts(await getBankSyncServer(runtime, session)),
   });
   const bankAccounts = data?.status === 'ok' ? data.accounts : [];
-  const failureText = error ? describeError(error) : data && data.status !== 'ok' && describeBankStatus(data.status);
+  const failureText = error
+    ? describeError(error)
+    : data && data.status !== 'ok' && describeBankFailure(data, 'simpleFin');
 
   function linkAccount(bankAccount: BankAccount, accountId: string | null): void {
     const commit = runCommand(`Linked ${bankAccount.name}`, (change) =>
@@ -52,7 +54,7 @@ export function LinkBankAccountSheet({ onLinked, onClose }: LinkBankAccountSheet
   return (
     <Sheet title="Link Account" onClose={onClose} closeLabel="Done">
       <ScrollScreen>
-        {isFetching && <ActivityIndicator aria-label="Loading accounts" size="large" />}
+        {isFetching && <ActivityIndicator accessible accessibilityLabel="Loading accounts" size="large" />}
         {!isFetching && bankAccounts.length === 0 && (
           <EmptyState
             title={failureText ? 'Accounts couldn’t be loaded' : 'No accounts yet'}

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { AmountText } from '../../components/amount-text';
+import { BalanceDifferenceBanner } from '../../components/balance-difference-banner';
 import { MenuButton } from '../../components/menu-button';
 import { unlinkAccount } from '../../core/accounts/unlink-account';
 import type { BankProvider } from '../../core/imports/sources/bank/bank-sync-client';
-import { describeBankStatus } from '../../core/imports/sources/bank/describe-bank-status';
+import type { BankSyncState } from '../../core/imports/sources/bank/bank-sync-reports';
+import { describeBankFailure } from '../../core/imports/sources/bank/describe-bank-failure';
 import { describeLastSync } from '../../core/imports/sources/bank/describe-last-sync';
 import { setShouldImportPending } from '../../core/imports/import-preferences';
-import type { LinkedAccount } from '../../core/imports/sources/bank/linked-accounts';
 import { useBudgetCommand } from '../../hooks/use-budget-command';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useToday } from '../../hooks/use-today';
@@ -27,12 +28,13 @@ const PROVIDER_NAMES: Record<BankProvider, string> = {
   akahu: 'Akahu',
 };
 
-export function LinkedAccountCard({ account, onSync }: { account: LinkedAccount; onSync: () => void }): ReactElement {
+export function LinkedAccountCard({ account, onSync }: { account: BankSyncState; onSync: () => void }): ReactElement {
   const runCommand = useBudgetCommand();
   const runUndoableCommand = useUndoableCommand();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
-  const { accountId, name, provider, bankName, bankBalance, status } = account;
+  const { accountId, name, provider, bankName, bankBalance, failure, balanceDifference, unreadableRecordNames } =
+    account;
   const syncAction: MenuAction = { title: 'Sync Now', icon: ICONS.sync, onSelect: onSync };
   const unlinkAction: MenuAction = {
     title: 'Unlink',
@@ -55,8 +57,16 @@ export function LinkedAccountCard({ account, onSync }: { account: LinkedAccount;
       {provider === null && (
         <Banner tone="warning" icon={ICONS.warning} message="This provider syncs only in Actual." />
       )}
-      {status !== null && status !== 'ok' && (
-        <Banner tone="negative" icon={ICONS.error} message={describeBankStatus(status)} />
+      {failure && <Banner tone="negative" icon={ICONS.error} message={describeBankFailure(failure, provider)} />}
+      {unreadableRecordNames.length > 0 && (
+        <Banner
+          tone="warning"
+          icon={ICONS.warning}
+          message={`Not imported, because the bank sent no valid amount or date: ${unreadableRecordNames.join(', ')}.`}
+        />
+      )}
+      {balanceDifference !== null && (
+        <BalanceDifferenceBanner accountId={accountId} accountName={name} difference={balanceDifference} />
       )}
       <SwitchRow
         title="Import Pending Transactions"

@@ -7,21 +7,18 @@ import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useServices } from '../../hooks/use-services';
 import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { ICONS } from '../../ui/icons';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 
 interface SetupTokenSheetProps {
-  isReplacing: boolean;
   onConnected: () => void;
   onClose: () => void;
 }
 
-export function SetupTokenSheet({ isReplacing, onConnected, onClose }: SetupTokenSheetProps): ReactElement {
+export function SetupTokenSheet({ onConnected, onClose }: SetupTokenSheetProps): ReactElement {
   const runtime = useRuntime();
   const session = useBudgetSession();
   const { bankSyncClient } = useServices();
@@ -29,8 +26,8 @@ export function SetupTokenSheet({ isReplacing, onConnected, onClose }: SetupToke
   const cancelSetup = useSheetCancellation(token !== '', onClose);
   const setup = useExclusiveMutation({
     mutationFn: async () => setUpSimpleFin(bankSyncClient, await getBankSyncServer(runtime, session), token),
-    onSuccess(refusal) {
-      if (refusal === null) {
+    onSuccess(rejectionText) {
+      if (rejectionText === null) {
         onClose();
         onConnected();
       }
@@ -39,9 +36,6 @@ export function SetupTokenSheet({ isReplacing, onConnected, onClose }: SetupToke
 
   return (
     <Sheet title="SimpleFIN" onClose={cancelSetup}>
-      {isReplacing && (
-        <Banner tone="warning" icon={ICONS.warning} message="A new token replaces this budget’s current connection." />
-      )}
       <ScrollScreen>
         <Text variant="secondary" color="textSecondary">
           Create a setup token on the SimpleFIN Bridge website and paste it here. Your server keeps the connection, not

@@ -3,7 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { describeError } from '../../core/errors/describe-error';
 import { getBankSyncServer } from '../../core/runtime/sync-banks';
 import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
 import { useRuntime } from '../../hooks/use-runtime';
+import { useServices } from '../../hooks/use-services';
 import { Banner } from '../../ui/banner';
 import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
@@ -19,18 +21,33 @@ interface SimpleFinSectionProps {
 export function SimpleFinSection({ onConnected, onLinked }: SimpleFinSectionProps): ReactElement {
   const runtime = useRuntime();
   const session = useBudgetSession();
+  const { bankSyncClient, controls } = useServices();
   const [openSheet, setOpenSheet] = useState<'token' | 'link' | null>(null);
   const {
-    data: isConfigured,
+    data: connection,
     error,
     isPending,
     refetch,
   } = useQuery({
-    queryKey: ['isSimpleFinConfigured', session.localBudget.directory],
-    queryFn: async () =>
-      runtime.services.bankSyncClient.isSimpleFinConfigured(await getBankSyncServer(runtime, session)),
+    queryKey: ['simpleFinConnection', session.localBudget.directory],
+    queryFn: async () => bankSyncClient.getSimpleFinConnection(await getBankSyncServer(runtime, session)),
   });
+  const disconnection = useExclusiveMutation({ mutationFn: disconnectAfterConfirmation });
   const closeSheet = (): void => setOpenSheet(null);
+
+  async function disconnectAfterConfirmation(): Promise<void> {
+    const isConfirmed = await controls.confirmAction({
+      title: 'Disconnect SimpleFIN?',
+      message:
+        'This ends the connection for every device and can’t be undone. Your accounts stay linked, and sync again with a new setup token.',
+      confirmLabel: 'Disconnect',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await bankSyncClient.saveSimpleFinToken(await getBankSyncServer(runtime, session), null);
+      await refetch();
+    }
+  }
 
   function handleConnection(): void {
     void refetch();
@@ -49,18 +66,31 @@ export function SimpleFinSection({ onConnected, onLinked }: SimpleFinSectionProp
             action={{ label: 'Retry', onPress: refetch }}
           />
         )}
-        {isConfigured && <ListRow title="Link Account" icon={ICONS.add} onPress={() => setOpenSheet('link')} />}
-        {isConfigured !== undefined && (
+        {disconnection.error && (
+          <Banner tone="negative" icon={ICONS.error} message={describeError(disconnection.error)} />
+        )}
+        {(connection === 'own' || connection === 'shared') && (
+          <ListRow title="Link Account" icon={ICONS.add} onPress={() => setOpenSheet('link')} />
+        )}
+        {(connection === 'none' || connection === 'shared') && (
           <ListRow
-            title={isConfigured ? 'Replace Setup Token' : 'Enter Setup Token'}
+            title="Enter Setup Token"
+            subtitle={connection === 'shared' ? 'This budget uses your server’s shared connection.' : undefined}
             icon={{ ios: 'key', material: 'key' }}
             onPress={() => setOpenSheet('token')}
           />
         )}
+        {connection === 'own' && (
+          <ListRow
+            title="Disconnect"
+            titleColor="negative"
+            icon={{ ios: 'minus.circle', material: 'link_off' }}
+            accessory={null}
+            onPress={disconnection.mutate}
+          />
+        )}
       </Section>
-      {openSheet === 'token' && (
-        <SetupTokenSheet isReplacing={isConfigured === true} onConnected={handleConnection} onClose={closeSheet} />
-      )}
+      {openSheet === 'token' && <SetupTokenSheet onConnected={handleConnection} onClose={closeSheet} />}
       {openSheet === 'link' && <LinkBankAccountSheet onLinked={onLinked} onClose={closeSheet} />}
     </>
   );

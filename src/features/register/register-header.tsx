@@ -5,6 +5,7 @@ import { AccountProjectionRow } from '../../components/account-projection-row';
 import { AmountText } from '../../components/amount-text';
 import { LabelledAmount } from '../../components/labelled-amount';
 import { calculateAccountsTotal, listAccounts, type Account } from '../../core/accounts/list-accounts';
+import { isCreditCard } from '../../core/credit-cards/card-details';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { Chip } from '../../ui/chip';
 import { createStyles } from '../../ui/create-styles';
@@ -18,6 +19,7 @@ export function RegisterHeader({ account }: { account: Account | undefined }): R
   const styles = useStyles();
   const router = useRouter();
   const accounts = useBudgetQuery(listAccounts);
+  const isCard = useBudgetQuery(isCreditCard, account);
   return (
     <>
       <View style={styles.header}>
@@ -34,7 +36,7 @@ export function RegisterHeader({ account }: { account: Account | undefined }): R
             </View>
           </View>
         )}
-        {account?.kind === 'credit' && !account.isClosed && <CardStatementLink accountId={account.id} />}
+        {account && isCard && <CardStatementLink accountId={account.id} />}
         {account && (
           <Section>
             <AccountProjectionRow accountId={account.id} />

@@ -8,23 +8,29 @@ export const BANK_PROVIDERS = ['simpleFin', 'goCardless', 'enableBanking', 'plug
 
 export type BankProvider = (typeof BANK_PROVIDERS)[number];
 
-export interface BankFailure {
-  /** A value of `accounts.bank_sync_status`. */
-  status:
-    | 'reauth-required'
-    | 'attention-required'
-    | 'rate-limit-exceeded'
-    | 'timed-out'
-    | 'server-down'
-    | 'account-missing'
-    | 'not-configured'
-    | 'failed';
-}
+export const bankFailureSchema = type({
+  /** A value of `accounts.bank_sync_status`, except `access-denied`, which concerns only this phone's sign-in. */
+  status: type.enumerated(
+    'reauth-required',
+    'attention-required',
+    'rate-limit-exceeded',
+    'timed-out',
+    'server-down',
+    'account-missing',
+    'not-configured',
+    'failed',
+    'access-denied',
+  ),
+  'providerMessage?': 'string',
+});
+
+export type BankFailure = typeof bankFailureSchema.infer;
 
 /** `fileId` selects the budget's own provider credentials, when the server has any. */
 export interface BankSyncServer {
   connection: ServerConnection;
   fileId: string;
+  signal?: AbortSignal;
 }
 
 export interface BankAccount {
@@ -50,7 +56,6 @@ export const bankRecordSchema = type({
 export type BankRecord = typeof bankRecordSchema.infer;
 
 export interface BankDownloadRequest extends Pick<BankAccount, 'externalId' | 'bankId' | 'bankName'> {
-  provider: BankProvider;
   startDate: CalendarDate;
   shouldImportPending: boolean;
   isFirstSync: boolean;
@@ -58,20 +63,26 @@ export interface BankDownloadRequest extends Pick<BankAccount, 'externalId' | 'b
 
 export interface BankDownload {
   status: 'ok';
-  records: BankRecord[];
-  /** The server's `startingBalance`: the balance before `records` for GoCardless, and the current one otherwise. */
+  /** Each is meant to be a `BankRecord`, and is validated by itself so that one bad record does not fail the others. */
+  records: Record<string, unknown>[];
+  /** The account's current balance. */
   balance: Amount | null;
 }
 
-/** A provider's refusal is a `BankFailure`. A failure to reach or use the user's server rejects with an `AppError`. */
+/** A provider's rejection is a `BankFailure`. A failure to reach or use the user's server rejects with an `AppError`. */
 export interface BankSyncClient {
-  isSimpleFinConfigured(server: BankSyncServer): Promise<boolean>;
-  /** The next `listSimpleFinAccounts` claims the token. */
-  saveSimpleFinToken(server: BankSyncServer, setupToken: string): Promise<void>;
+  /** `shared`: the budget uses the server-wide token, until it gets its own. */
+  getSimpleFinConnection(server: BankSyncServer): Promise<'none' | 'shared' | 'own'>;
+  /** Ends the budget's own connection. The next `listSimpleFinAccounts` claims `setupToken`, unless it is null. */
+  saveSimpleFinToken(server: BankSyncServer, setupToken: string | null): Promise<void>;
+  isSimpleFinTokenClaimed(server: BankSyncServer): Promise<boolean>;
   listSimpleFinAccounts(server: BankSyncServer): Promise<{ status: 'ok'; accounts: BankAccount[] } | BankFailure>;
   /** Returns one result for each request, in the same order. */
   downloadTransactions(
     server: BankSyncServer,
+    provider: BankProvider,
     requests: BankDownloadRequest[],
   ): Promise<(BankDownload | BankFailure)[]>;
+  /** Ends a GoCardless consent. It also resolves when `requisitionId` no longer exists. */
+  removeRequisition(server: BankSyncServer, requisitionId: string): Promise<void>;
 }

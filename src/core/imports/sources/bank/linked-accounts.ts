@@ -16,6 +16,7 @@ export interface LinkedAccount extends Pick<BankAccount, 'externalId' | 'bankId'
   provider: BankProvider | null;
   bankBalance: Amount | null;
   lastSyncTime: number | null;
+  lastReconciledTime: number | null;
   /** The `accounts.bank_sync_status` that any client last wrote. */
   status: string | null;
   shouldImportPending: boolean;
@@ -45,6 +46,7 @@ export function listLinkedAccounts(database: Database): LinkedAccount[] {
     bankName: row.bankName,
     bankBalance: Number.isSafeInteger(row.balance_current) ? row.balance_current : null,
     lastSyncTime: new Date(Number(row.last_sync)).getTime() || null,
+    lastReconciledTime: Number(row.last_reconciled) || null,
     status: row.bank_sync_status,
     shouldImportPending: getSyncOption(database, row.id, 'import-pending'),
   }));
@@ -68,7 +70,7 @@ export function linkSimpleFinAccount(change: Change, bankAccount: BankAccount, a
   return linkedId;
 }
 
-/** Banks often call an account "Checking", which the budget may already have. */
+/** Returns `preferredName`, with a numeric suffix if an account has that name. */
 export function getUnusedAccountName(database: Database, preferredName: string): string {
   const baseName = preferredName.trim() || 'Account';
   let name = baseName;

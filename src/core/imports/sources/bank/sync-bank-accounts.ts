@@ -6,10 +6,18 @@ import { getToday, type CalendarDate } from '../../../dates/calendar-date';
 import { sumAmounts, type Amount } from '../../../money/amount';
 import { yieldToEventLoop } from '../../../scheduling/yield-to-event-loop';
 import { createRelatedId } from '../../../transactions/transfer-counterpart';
-import type { BankDownload, BankFailure, BankSyncClient, BankSyncServer } from './bank-sync-client';
 import { getDownloadWindow, importDownload, sumImportCounts, type ImportCounts } from '../../import-download';
 import type { ImportRecord } from '../../import-entry';
 import { getSyncOption } from '../../import-preferences';
+import {
+  BANK_PROVIDERS,
+  type BankDownload,
+  type BankFailure,
+  type BankProvider,
+  type BankSyncClient,
+  type BankSyncServer,
+} from './bank-sync-client';
+import { calculateBalanceDifference, listWaitingBankRecords, saveBankSyncReport } from './bank-sync-reports';
 import { listLinkedAccounts, type LinkedAccount } from './linked-accounts';
 import { toImportRecords } from './to-import-records';
 
@@ -18,99 +26,160 @@ interface BankSyncOptions {
   server: BankSyncServer;
   /** The default is every linked account. */
   accountId?: string;
-  signal?: AbortSignal;
 }
 
 export interface BankSyncResult extends ImportCounts {
   failedCount: number;
 }
 
+interface ImportedDownload extends ImportCounts {
+  pendingChargeTotal: Amount;
+  unreadableRecordNames: string[];
+}
+
 type AccountRequest = Pick<LinkedAccount, 'accountId' | 'name' | 'provider'> & { startDate: CalendarDate };
 
-/** A failure of one account is stored as its status, and the other accounts continue. */
+/**
+ * Downloads and imports the linked accounts. A provider's failure becomes the account's synced status. A failure of this
+ * phone leaves the status as it was, and rejects after the other accounts have been imported.
+ */
 export async function syncBankAccounts(
   budget: Budget,
-  { client, server, accountId, signal }: BankSyncOptions,
+  { client, server, accountId }: BankSyncOptions,
 ): Promise<BankSyncResult> {
   const { database, clock } = budget;
-  const requests = listLinkedAccounts(database)
-    .filter((account) => accountId === undefined || account.accountId === accountId)
-    .flatMap(({ provider, ...account }) =>
-      provider === null
-        ? []
-        : { ...account, provider, ...getDownloadWindow(database, account.accountId, getToday(clock)) },
-    );
-  const downloads = await client.downloadTransactions(server, requests);
-
+  const accounts = listLinkedAccounts(database).filter(
+    (account) => accountId === undefined || account.accountId === accountId,
+  );
   const counts: ImportCounts[] = [];
-  const statuses = new Map<string, 'ok' | BankFailure['status']>();
-  for (const [index, request] of requests.entries()) {
-    await yieldToEventLoop(signal);
-    const download = downloads[index];
-    const isStillLinked = listLinkedAccounts(database).some(
-      (account) => account.accountId === request.accountId && account.externalId === request.externalId,
-    );
-    if (download === undefined || !isStillLinked) {
-      continue;
-    }
-    statuses.set(request.accountId, download.status);
-    if (download.status === 'ok') {
+  const importErrors: unknown[] = [];
+  let failedCount = 0;
+  for (const batch of groupIntoBatches(accounts)) {
+    const requests = batch.accounts.map((account) => ({
+      ...account,
+      ...getDownloadWindow(database, account.accountId, getToday(clock)),
+    }));
+    const results = await client.downloadTransactions(server, batch.provider, requests);
+    for (const [index, request] of requests.entries()) {
+      await yieldToEventLoop(server.signal);
+      const result = results[index];
+      if (result === undefined || !isStillLinked(budget, request)) {
+        continue;
+      }
+      if (result.status !== 'ok') {
+        saveFailure(budget, request, result);
+        failedCount += 1;
+        continue;
+      }
       try {
-        counts.push(await importBankDownload(budget, request, download, signal));
-      } catch {
-        statuses.set(request.accountId, 'failed');
+        const importedDownload = await importBankDownload(budget, request, result, server.signal);
+        saveSuccess(budget, request, importedDownload, result.balance);
+        counts.push(importedDownload);
+      } catch (error) {
+        importErrors.push(error);
       }
     }
   }
-  await yieldToEventLoop(signal);
-  commitChange(budget, 'Synced with the bank', (change) =>
-    statuses.forEach((status, id) =>
-      change.updateRow('accounts', id, {
-        bank_sync_status: status,
-        last_sync: status === 'ok' ? String(change.time) : undefined,
-      }),
-    ),
-  );
-  return { ...sumImportCounts(counts), failedCount: statuses.size - counts.length };
+  if (importErrors.length > 0) {
+    throw importErrors[0];
+  }
+  return { ...sumImportCounts(counts), failedCount };
 }
 
+/** Returns the accounts of each request. SimpleFIN allows few requests a day, so its accounts share one. */
+function groupIntoBatches(linkedAccounts: LinkedAccount[]): { provider: BankProvider; accounts: LinkedAccount[] }[] {
+  return BANK_PROVIDERS.flatMap((provider) => {
+    const providerAccounts = linkedAccounts.filter((account) => account.provider === provider);
+    const batches = provider === 'simpleFin' ? [providerAccounts] : providerAccounts.map((account) => [account]);
+    return batches.filter((accounts) => accounts.length > 0).map((accounts) => ({ provider, accounts }));
+  });
+}
+
+function isStillLinked({ database }: Budget, { accountId, externalId }: LinkedAccount): boolean {
+  return listLinkedAccounts(database).some(
+    (account) => account.accountId === accountId && account.externalId === externalId,
+  );
+}
+
+/** Stores the balance of `download`, and imports its records. An empty account also gets a starting balance. */
 export async function importBankDownload(
   budget: Budget,
   request: AccountRequest,
-  { records: bankRecords, balance }: BankDownload,
+  download: BankDownload,
   signal?: AbortSignal,
-): Promise<ImportCounts> {
+): Promise<ImportedDownload> {
   const { database, clock } = budget;
   const { accountId, name, startDate } = request;
-  const records = toImportRecords(database, accountId, bankRecords);
+  const unreadableRecordNames: string[] = [];
+  const records = toImportRecords(database, accountId, download.records, (recordName) =>
+    unreadableRecordNames.push(recordName),
+  );
   await yieldToEventLoop(signal);
   const { isFirstSync } = getDownloadWindow(database, accountId, getToday(clock));
+  const { balance } = download;
   if (balance !== null) {
     const description = isFirstSync ? `Added the starting balance of ${name}` : `Updated the bank balance of ${name}`;
-    commitChange(budget, description, (change) => saveBalance(change, request, { balance, records, isFirstSync }));
-  }
-  const shouldImport = isFirstSync || getSyncOption(database, accountId, 'import-transactions');
-  return shouldImport
-    ? importDownload(budget, { source: 'bank', accountId, startDate, records }, signal)
-    : sumImportCounts([]);
-}
-
-/** An empty account gets the starting balance that makes it agree with the bank once every record is approved. */
-function saveBalance(
-  change: Change,
-  { accountId, provider }: AccountRequest,
-  { balance, records, isFirstSync }: { balance: Amount; records: ImportRecord[]; isFirstSync: boolean },
-): void {
-  const isCurrentBalance = provider !== 'goCardless';
-  if (isCurrentBalance) {
-    change.updateRow('accounts', accountId, { balance_current: balance });
-  }
-  if (isFirstSync) {
-    addStartingBalance(change, {
-      id: createRelatedId(change, 'starting-balance', accountId),
-      accountId,
-      date: records.reduce((oldestDate, { date }) => (date < oldestDate ? date : oldestDate), change.today),
-      amount: balance - (isCurrentBalance ? sumAmounts(records, (record) => record.amount ?? 0) : 0),
+    commitChange(budget, description, (change) => {
+      change.updateRow('accounts', accountId, { balance_current: balance });
+      if (isFirstSync) {
+        addBankStartingBalance(change, request, balance, records);
+      }
     });
   }
+  const shouldImport = isFirstSync || getSyncOption(database, accountId, 'import-transactions');
+  const counts = shouldImport
+    ? await importDownload(budget, { source: 'bank', accountId, startDate, records }, signal)
+    : sumImportCounts([]);
+  const pendingChargeTotal = sumAmounts(records, ({ isSettled, amount }) => (isSettled ? 0 : (amount ?? 0)));
+  return { ...counts, pendingChargeTotal, unreadableRecordNames };
+}
+
+/** Adds the amount that makes the account agree with `bankBalance` once every record is approved. */
+function addBankStartingBalance(
+  change: Change,
+  { accountId, provider }: AccountRequest,
+  bankBalance: Amount,
+  records: ImportRecord[],
+): void {
+  // Actual takes the balance of every provider but GoCardless to include the pending charges.
+  const includesPending = provider !== 'goCardless' && getSyncOption(change.database, accountId, 'import-pending');
+  const includedRecords = records.filter((record) => record.isSettled || includesPending);
+  addStartingBalance(change, {
+    id: createRelatedId(change, 'starting-balance', accountId),
+    accountId,
+    date: records.reduce((oldestDate, { date }) => (date < oldestDate ? date : oldestDate), change.today),
+    amount: bankBalance - sumAmounts(includedRecords, (record) => record.amount ?? 0),
+  });
+}
+
+function saveSuccess(
+  budget: Budget,
+  { accountId, externalId }: LinkedAccount,
+  { pendingChargeTotal, unreadableRecordNames }: ImportedDownload,
+  bankBalance: Amount | null,
+): void {
+  const { database, settings, clock } = budget;
+  const time = clock.getCurrentTime();
+  // `last_sync` postpones the automatic sync of other devices, which cannot see the records that wait on this phone.
+  const lastSync = listWaitingBankRecords(database, accountId).length === 0 ? String(time) : undefined;
+  commitChange(budget, 'Synced with the bank', (change) =>
+    change.updateRow('accounts', accountId, { bank_sync_status: 'ok', last_sync: lastSync }),
+  );
+  const hasBalanceDifference =
+    bankBalance !== null && calculateBalanceDifference(database, { accountId, bankBalance, pendingChargeTotal }) !== 0;
+  saveBankSyncReport(settings, accountId, {
+    externalId,
+    attempt: { time, failure: null },
+    download: { time, pendingChargeTotal, hasBalanceDifference, unreadableRecordNames },
+  });
+}
+
+function saveFailure(budget: Budget, { accountId, externalId }: LinkedAccount, failure: BankFailure): void {
+  if (failure.status !== 'access-denied') {
+    commitChange(budget, 'Synced with the bank', (change) =>
+      change.updateRow('accounts', accountId, { bank_sync_status: failure.status }),
+    );
+  }
+  const attempt = { time: budget.clock.getCurrentTime(), failure };
+  saveBankSyncReport(budget.settings, accountId, { externalId, attempt });
 }

@@ -1,0 +1,182 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FAKE_BANK_CHECKING } from '../../../dev/fakes/fake-bank-sync-client';
+import { setPreferences } from '../../../test/support/builders';
+import {
+  createBankRecord,
+  createImportBudget,
+  insertLinkedAccount,
+  mapCard,
+} from '../../../test/support/import-builders';
+import { pressButtonTwice } from '../../../test/support/press-button-twice';
+import { fillField, pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';
+import { renderBankSync } from '../../../test/support/render-bank-sync';
+import { getPreference } from '../../core/preferences/preferences';
+
+const findButton = (name) => screen.findByRole('button', { name });
+const setSwitch = (label, value) => fireEvent(screen.getByLabelText(label), 'valueChange', value);
+
+describe('Bank Sync', () => {
+  it('shows one account’s error and imports the other', async () => {
+    const client = createImportBudget();
+    insertLinkedAccount(client.budget, { name: 'Savings', externalId: 'ACT-2' });
+    await renderBankSync(client, {
+      bank: { responses: { 'ACT-1': [{ status: 'timed-out' }], 'ACT-2': [[createBankRecord()]] } },
+    });
+
+    await pressButton('Sync All');
+
+    expect(await screen.findByText('1 new to review · 1 account failed')).toBeOnTheScreen();
+    expect(screen.getByText('The bank took too long to answer. Try again.')).toBeOnTheScreen();
+  });
+
+  it('writes the account’s pending preference', async () => {
+    const client = createImportBudget();
+    await renderBankSync(client);
+    await findButton('Link Account');
+
+    await setSwitch('Import Pending Transactions', false);
+
+    expect(getPreference(client.budget.database, `sync-import-pending-${client.accountId}`)).toBe('false');
+  });
+
+  it('unlinks an account', async () => {
+    await renderBankSync(createImportBudget());
+
+    await selectMenuItem('Checking actions', 'Unlink');
+
+    expect(screen.getByText('No linked accounts')).toBeOnTheScreen();
+  });
+
+  it('refuses text that is not a setup token', async () => {
+    await renderBankSync(createImportBudget(), { bank: { isConfigured: false } });
+    await pressButton('Enter Setup Token');
+    await fillField('Setup token', 'not a token');
+
+    await pressButton('Connect');
+
+    expect(await screen.findByText(/isn’t a setup token/)).toBeOnTheScreen();
+  });
+
+  it('sends a setup token once after a double tap', async () => {
+    const { services } = await renderBankSync(createImportBudget(), { bank: { isConfigured: false } });
+    const saveToken = jest.spyOn(services.bankSyncClient, 'saveSimpleFinToken');
+    await pressButton('Enter Setup Token');
+    await fillField('Setup token', btoa('https://bridge.example/claim/1'));
+
+    await pressButtonTwice('Connect');
+    await findButton('Link Account');
+
+    expect(saveToken).toHaveBeenCalledTimes(1);
+  });
+
+  it('syncs the linked accounts with a new setup token', async () => {
+    const bank = { isConfigured: false, responses: { 'ACT-1': [[createBankRecord()]] } };
+    await renderBankSync(createImportBudget(), { bank });
+    await pressButton('Enter Setup Token');
+    await fillField('Setup token', btoa('https://bridge.example/claim/1'));
+
+    await pressButton('Connect');
+
+    expect(await screen.findByText('1 new to review')).toBeOnTheScreen();
+  });
+
+  it('links and syncs one new account after a double tap', async () => {
+    await renderBankSync(createImportBudget(), { bank: { responses: { 'ACT-2': [[createBankRecord()]] } } });
+    await pressButton('Link Account');
+    await pressButton(/^High Yield Savings/);
+
+    await pressButtonTwice('New Account');
+    await pressButton('Done');
+    await screen.findByText('1 new to review');
+
+    expect(screen.getAllByText(/^High Yield Savings/)).toHaveLength(1);
+  });
+
+  it('offers a new setup token after a confirmed disconnection', async () => {
+    const { services } = await renderBankSync(createImportBudget());
+    services.controls.confirmAction.mockResolvedValue(true);
+
+    await pressButton('Disconnect');
+
+    expect(await findButton('Enter Setup Token')).toBeOnTheScreen();
+  });
+
+  it('leads from a balance difference to Reconcile', async () => {
+    const bank = { accounts: [{ ...FAKE_BANK_CHECKING, balance: 700 }], responses: { 'ACT-1': [[]] } };
+    await renderBankSync(createImportBudget(), { bank });
+    await pressButton('Sync All');
+    await screen.findByText('The bank’s balance of Checking is 7.00 higher than yours.');
+
+    await pressButton('Reconcile');
+
+    expect(await findButton(/^Use Last Bank Balance/)).toBeOnTheScreen();
+  });
+
+  it('names a record that could not be imported', async () => {
+    const records = [createBankRecord({ amount: null, payeeName: 'Kiosk', date: '2027-01-03' })];
+    await renderBankSync(createImportBudget(), { bank: { responses: { 'ACT-1': [records] } } });
+
+    await pressButton('Sync All');
+
+    expect(await screen.findByText(/^Not imported.*Kiosk \(2027-01-03\)/)).toBeOnTheScreen();
+  });
+
+  it('writes the interval of automatic sync in minutes', async () => {
+    const { budget } = createImportBudget();
+    await renderBankSync({ budget });
+    await pressButton(/^Automatic Sync/);
+
+    await pressButton('Every day');
+
+    expect(getPreference(budget.database, 'bank-sync-interval')).toBe('1440');
+  });
+
+  it('shows a custom interval from Actual', async () => {
+    const { budget } = createImportBudget();
+    setPreferences(budget, { 'bank-sync-interval': '360' });
+
+    await renderBankSync({ budget });
+
+    expect(await findButton(/^Automatic Sync.*Every 6 hours/)).toBeOnTheScreen();
+  });
+});
+
+describe('Card & Account Mapping', () => {
+  it('shows why the digits are refused', async () => {
+    const client = createImportBudget();
+    mapCard(client, 'message', '4410');
+    await renderApp(client.budget, '/card-mapping');
+    await pressButton(/^Card ending 4410/);
+    await fillField('Last digits', '4000123456789010');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Enter only the last 3 or 4 digits.')).toBeOnTheScreen();
+  });
+
+  it('saves a mapping once after a double tap', async () => {
+    const { budget } = createImportBudget();
+    await renderApp(budget, '/card-mapping');
+    await pressButton('Add Last Digits');
+    await fillField('Last digits', '4410');
+    await pressButton(/^Account/);
+    await pressButton(/^Checking/);
+    const commitListener = jest.fn();
+    budget.lastCommit.subscribe(commitListener);
+
+    await pressButtonTwice('Save');
+
+    expect(commitListener).toHaveBeenCalledTimes(1);
+  });
+
+  it('removes a mapping', async () => {
+    const client = createImportBudget();
+    mapCard(client, 'tap', 'Rewards Visa');
+    await renderApp(client.budget, '/card-mapping');
+    await pressButton(/^Rewards Visa/);
+
+    await pressButton('Remove Mapping');
+
+    expect(screen.queryByText('Rewards Visa')).not.toBeOnTheScreen();
+  });
+});
