@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { foldText } from '../core/encoding/fold-text';
-import { useSingleSave } from '../hooks/use-single-save';
 import { EmptyState } from '../ui/empty-state';
 import { Icon } from '../ui/icon';
 import { ICONS } from '../ui/icons';
@@ -40,7 +39,6 @@ export function OptionPicker<Id extends string | number | null>({
   onClose,
   onCreate,
 }: OptionPickerProps<Id>): ReactElement {
-  const saveAndClose = useSingleSave(onClose);
   const [searchText, setSearchText] = useState('');
   const newTitle = searchText.trim();
   const searchTerm = foldText(newTitle);
@@ -51,17 +49,13 @@ export function OptionPicker<Id extends string | number | null>({
     !matches.some((option) => option.title.toLowerCase() === newTitle.toLowerCase());
 
   function selectOption(id: Id): void {
-    saveAndClose(() => {
-      onSelect(id);
-      return true;
-    });
+    onSelect(id);
+    onClose();
   }
 
   function createOption(): void {
-    saveAndClose(() => {
-      onCreate?.(newTitle);
-      return true;
-    });
+    onCreate?.(newTitle);
+    onClose();
   }
 
   return (

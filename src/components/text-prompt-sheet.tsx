@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useSheetCancellation } from '../hooks/use-sheet-cancellation';
-import { useSingleSave } from '../hooks/use-single-save';
 import { ScrollScreen } from '../ui/scroll-screen';
 import { Sheet } from '../ui/sheet';
 import { TextField } from '../ui/text-field';
@@ -29,7 +28,6 @@ export function TextPromptSheet({
   onSave,
   onClose,
 }: TextPromptSheetProps): ReactElement {
-  const saveAndClose = useSingleSave(onClose);
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
   const cancelEditing = useSheetCancellation(text !== initialText, onClose);
@@ -37,8 +35,8 @@ export function TextPromptSheet({
   function saveText(): void {
     const validationError = validateText?.(text) ?? null;
     setError(validationError);
-    if (validationError === null) {
-      saveAndClose(() => onSave(text));
+    if (validationError === null && onSave(text)) {
+      onClose();
     }
   }
 

@@ -5,7 +5,6 @@ import type { BudgetView } from '../../core/budget/get-budget-view';
 import { listCoverSources, type MoveEndpoint } from '../../core/budget/move-endpoints';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useServices } from '../../hooks/use-services';
-import { useSingleSave } from '../../hooks/use-single-save';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { EmptyState } from '../../ui/empty-state';
 import { ListHeading } from '../../ui/list-heading';
@@ -29,20 +28,17 @@ export function CoverSourceList({ view, target, onCovered }: CoverSourceListProp
   const { haptics } = useServices();
   const { isHidden } = useMoneyFormatter();
   const runCommand = useUndoableCommand();
-  const saveCover = useSingleSave(() => {
-    haptics.playFeedback('success');
-    onCovered();
-  });
   const sources = listCoverSources(view);
   const deficit = -target.balance;
 
   function coverFromSource(source: MoveEndpoint): void {
     const cover = { month: view.month, sourceCategoryId: source.id, targetCategoryId: target.id };
     const description = `Covered ${target.name} from ${source.name}`;
-    saveCover(() => {
-      const remainingDeficit = runCommand(description, (change) => coverDeficit(change, cover))?.result;
-      return remainingDeficit === 0;
-    });
+    const remainingDeficit = runCommand(description, (change) => coverDeficit(change, cover))?.result;
+    if (remainingDeficit === 0) {
+      haptics.playFeedback('success');
+      onCovered();
+    }
   }
 
   return (

@@ -8,7 +8,6 @@ import {
 } from '../../core/budget/list-category-groups';
 import { isTransferTarget } from '../../core/categories/delete-categories';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useSingleSave } from '../../hooks/use-single-save';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
@@ -24,7 +23,6 @@ interface DeleteWithTransferSheetProps {
 
 export function DeleteWithTransferSheet({ item, onClose }: DeleteWithTransferSheetProps): ReactElement {
   const deleteItem = useDeletion(item);
-  const saveAndClose = useSingleSave(onClose);
   const [transferId, setTransferId] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const target = findCategory(useBudgetQuery(listCategoryGroups), transferId);
@@ -44,7 +42,7 @@ export function DeleteWithTransferSheet({ item, onClose }: DeleteWithTransferShe
           variant="destructive"
           label={`Delete ${item.name}`}
           isDisabled={target === null}
-          onPress={() => saveAndClose(() => deleteItem(transferId) === 'deleted')}
+          onPress={() => deleteItem(transferId) === 'deleted' && onClose()}
         />
       </ScrollScreen>
       {isPickerOpen && (

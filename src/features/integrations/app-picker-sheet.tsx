@@ -4,7 +4,6 @@ import { ActivityIndicator } from 'react-native';
 import { foldText } from '../../core/encoding/fold-text';
 import type { InstalledApp } from '../../core/shortcuts/notification-capture';
 import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
-import { useSingleSave } from '../../hooks/use-single-save';
 import { EmptyState } from '../../ui/empty-state';
 import { SearchField } from '../../ui/search-field';
 import { Separator } from '../../ui/separator';
@@ -20,7 +19,6 @@ interface AppPickerSheetProps {
 }
 
 export function AppPickerSheet({ listApps, initialPackageNames, onSave, onClose }: AppPickerSheetProps): ReactElement {
-  const saveAndClose = useSingleSave(onClose);
   const [searchText, setSearchText] = useState('');
   const [packageNames, setPackageNames] = useState(initialPackageNames);
   const cancelEditing = useSheetCancellation(packageNames !== initialPackageNames, onClose);
@@ -37,11 +35,9 @@ export function AppPickerSheet({ listApps, initialPackageNames, onSave, onClose 
   }
 
   function saveSelection(): void {
-    saveAndClose(() => {
-      // An uninstalled app has no row, so the user could not remove it.
-      onSave(packageNames.filter((name) => apps.some((app) => app.packageName === name)));
-      return true;
-    });
+    // An uninstalled app has no row, so the user could not remove it.
+    onSave(packageNames.filter((name) => apps.some((app) => app.packageName === name)));
+    onClose();
   }
 
   return (
@@ -51,7 +47,7 @@ export function AppPickerSheet({ listApps, initialPackageNames, onSave, onClose 
       action={{ label: 'Save', onPress: saveSelection, isDisabled: status !== 'success' }}
     >
       <SearchField label="Search apps" value={searchText} onChangeText={setSearchText} />
-      {status === 'pending' && <ActivityIndicator aria-label="Loading apps" />}
+      {status === 'pending' && <ActivityIndicator accessible accessibilityLabel="Loading apps" />}
       {status === 'error' && (
         <EmptyState title="Couldn’t list your apps" action={{ label: 'Try Again', onPress: refetch }} />
       )}
