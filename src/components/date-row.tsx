@@ -25,15 +25,10 @@ export function DateRow({ title, date, onChange, onPress }: DateRowProps): React
     onPress?.();
   }
 
-  function selectDate(selectedDate: CalendarDate): void {
-    setIsPickerOpen(false);
-    onChange(selectedDate);
-  }
-
   return (
     <>
       <ListRow title={title} value={formatRelativeDate(date, today, dateFormat)} onPress={togglePicker} />
-      {isPickerOpen && <DatePicker date={date} onSelect={selectDate} onDismiss={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && <DatePicker date={date} onSelect={onChange} onDismiss={() => setIsPickerOpen(false)} />}
     </>
   );
 }

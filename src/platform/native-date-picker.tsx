@@ -1,12 +1,27 @@
 import { DateTimePicker } from '@expo/ui/community/datetime-picker';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { toCalendarDate, toLocalDate } from '../core/dates/calendar-date';
 import type { DatePickerProps } from '../ui/controls';
+import { recordSystemTap } from '../ui/use-tap-filter';
 import { useTheme } from '../ui/use-theme';
 
-/** An inline calendar on iOS and a dialog on Android. */
+/** A dialog on Android. On iOS an inline calendar, which stays open because each turn of its month wheel selects a date. */
 export function NativeDatePicker({ date, onSelect, onDismiss }: DatePickerProps): ReactElement {
   const { colors, colorScheme } = useTheme();
+
+  function closeDialog(): void {
+    recordSystemTap();
+    onDismiss();
+  }
+
+  function selectDate(selectedDate: Date): void {
+    onSelect(toCalendarDate(selectedDate));
+    if (Platform.OS === 'android') {
+      closeDialog();
+    }
+  }
+
   return (
     <DateTimePicker
       mode="date"
@@ -15,8 +30,8 @@ export function NativeDatePicker({ date, onSelect, onDismiss }: DatePickerProps)
       value={toLocalDate(date)}
       accentColor={colors.accent}
       themeVariant={colorScheme}
-      onValueChange={(_event, selectedDate) => onSelect(toCalendarDate(selectedDate))}
-      onDismiss={onDismiss}
+      onValueChange={(_event, selectedDate) => selectDate(selectedDate)}
+      onDismiss={closeDialog}
     />
   );
 }

@@ -32,10 +32,11 @@ export interface MenuProps {
   children: ReactNode;
 }
 
-/** Mounting the picker opens it. Dates are `YYYY-MM-DD`. */
+/** The picker is open while it is mounted. Dates are `YYYY-MM-DD`. */
 export interface DatePickerProps {
   date: string;
   onSelect: (date: string) => void;
+  /** Not called by a picker that stays open after a choice. */
   onDismiss: () => void;
 }
 

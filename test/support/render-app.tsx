@@ -11,8 +11,13 @@ import { getKeyLabels } from './keypad-labels';
 import { registerCleanup } from './register-cleanup';
 import { createTestRuntime } from './test-server';
 
-function TestDatePicker({ onSelect }) {
-  return <TextInput aria-label="Choose a date" onChangeText={onSelect} />;
+function TestDatePicker({ onSelect, onDismiss }) {
+  function selectDate(date) {
+    onSelect(date);
+    onDismiss();
+  }
+
+  return <TextInput aria-label="Choose a date" onChangeText={selectDate} />;
 }
 
 async function renderRoutes(runtime, initialUrl) {
