@@ -4,6 +4,7 @@ import { BackupProblemNotifier } from '../features/backups/backup-problem-notifi
 import { AppLockGate } from '../features/privacy/app-lock-gate';
 import { CrashScreen } from '../features/support/crash-screen';
 import { useRuntimeState } from '../hooks/use-runtime';
+import { useIconFont } from '../ui/icon';
 import { NavigationThemeProvider } from '../ui/navigation-theme-provider';
 import { STACK_OPTIONS } from '../ui/stack-options';
 
@@ -12,15 +13,16 @@ export const ErrorBoundary = CrashScreen;
 export const unstable_settings = { screenErrorBoundary: CrashScreen };
 
 export default function RootLayout(): ReactElement | null {
-  const isStarted = useRuntimeState((state) => state.isStarted);
+  const isIconFontReady = useIconFont();
+  const isReady = useRuntimeState((state) => state.isStarted) && isIconFontReady;
   const hasOpenBudget = useRuntimeState((state) => state.session !== null);
   useEffect(() => {
-    if (isStarted) {
+    if (isReady) {
       SplashScreen.hide();
     }
-  }, [isStarted]);
+  }, [isReady]);
 
-  if (!isStarted) {
+  if (!isReady) {
     return null;
   }
   return (

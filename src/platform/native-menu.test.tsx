@@ -1,11 +1,15 @@
 import { MenuView } from '@expo/ui/community/menu';
-import { render } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { NativeMenu } from './native-menu';
 
 jest.mock('@expo/ui/community/menu', () => ({ MenuView: jest.fn(() => null) }));
 
 async function renderMenuProps(sections) {
   await render(<NativeMenu label="Actions" sections={sections} />);
+  if (Platform.OS === 'android') {
+    await userEvent.press(screen.getByLabelText('Actions'));
+  }
   return MenuView.mock.lastCall[0];
 }
 

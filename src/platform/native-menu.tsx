@@ -1,7 +1,14 @@
-import { MenuView, type MenuAction as NativeMenuAction } from '@expo/ui/community/menu';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import {
+  MenuView,
+  type MenuAction as NativeMenuAction,
+  type MenuComponentProps,
+  type MenuComponentRef,
+} from '@expo/ui/community/menu';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { MenuAction, MenuItem, MenuProps } from '../ui/controls';
+import { ICON_BUTTON_STYLE } from '../ui/icon-button';
+import { Touchable } from '../ui/touchable';
 import { recordSystemTap } from '../ui/use-tap-filter';
 import { useTheme } from '../ui/use-theme';
 
@@ -21,16 +28,43 @@ export function NativeMenu({ label, sections, children }: MenuProps): ReactEleme
       ?.onSelect?.();
   }
 
-  return (
-    <MenuView
-      actions={nodes}
-      colorScheme={colorScheme}
-      onPressAction={({ nativeEvent }) => selectAction(nativeEvent.event)}
-    >
+  const menuProps: MenuComponentProps = {
+    actions: nodes,
+    colorScheme,
+    onPressAction: ({ nativeEvent }) => selectAction(nativeEvent.event),
+  };
+  return Platform.OS === 'android' ? (
+    <LazyMenu label={label} {...menuProps}>
+      {children}
+    </LazyMenu>
+  ) : (
+    <MenuView {...menuProps}>
       <View accessible role="button" aria-label={label}>
         {children}
       </View>
     </MenuView>
+  );
+}
+
+/**
+ * Mounts the menu over its button only while it is open. A closed Android menu would mount a Compose host and several
+ * views for each item, in every row of a list. iOS cannot open a menu from code.
+ */
+function LazyMenu({ label, children, ...menuProps }: MenuComponentProps & { label: string }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const menuRef = useRef<MenuComponentRef>(null);
+  useEffect(() => menuRef.current?.show(), [isOpen]);
+  return (
+    <View>
+      {isOpen && (
+        <MenuView {...menuProps} ref={menuRef} onCloseMenu={() => setIsOpen(false)} style={StyleSheet.absoluteFill}>
+          <View style={ICON_BUTTON_STYLE} />
+        </MenuView>
+      )}
+      <Touchable aria-label={label} onPress={() => setIsOpen(true)}>
+        {children}
+      </Touchable>
+    </View>
   );
 }
 

@@ -1,8 +1,6 @@
 import { SymbolView, type AndroidSymbol, type SFSymbol } from 'expo-symbols';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 import type { ColorRole } from './theme';
-import { useFontScale } from './use-font-scale';
 import { useTheme } from './use-theme';
 
 /** An SF Symbol and its Material Symbols equivalent. */
@@ -11,23 +9,25 @@ export interface IconSource {
   material: AndroidSymbol;
 }
 
-interface IconProps {
+export interface IconProps {
   source: IconSource;
   color?: ColorRole;
   size?: number;
 }
 
+/** Returns whether icons can be drawn. Only Android waits for a font. */
+export function useIconFont(): boolean {
+  return true;
+}
+
 /** Decorative: the enclosing control has the accessibility label. */
 export function Icon({ source: { ios, material }, color = 'textSecondary', size = 22 }: IconProps): ReactElement {
   const { colors } = useTheme();
-  const fontScale = useFontScale();
-  // On Android a symbol is a glyph that the system scales like text, inside a view that would clip it.
-  const glyphSize = Platform.OS === 'android' ? size / fontScale : size;
   return (
     <SymbolView
       name={{ ios, android: material, web: material }}
       tintColor={colors[color]}
-      size={glyphSize}
+      size={size}
       style={{ width: size, height: size }}
       aria-hidden
     />

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from './theme';
 import { useKeyboardHeight } from './use-keyboard-height';
 import { useReadableWidth } from './use-readable-width';
+import { useRefreshControl } from './use-refresh-control';
 import { VirtualListCell } from './virtual-list-cell';
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
@@ -17,6 +18,7 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
 export function VirtualList<Item>({ bottomClearance = 0, ...props }: VirtualListProps<Item>): ReactElement {
   const readableWidth = useReadableWidth();
   const keyboardHeight = useKeyboardHeight();
+  const refreshControl = useRefreshControl(props);
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight) + SPACING.lg + bottomClearance;
   return (
     <View style={[readableWidth, { flex: 1 }]}>
@@ -25,6 +27,7 @@ export function VirtualList<Item>({ bottomClearance = 0, ...props }: VirtualList
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom }}
+        refreshControl={refreshControl}
         {...props}
       />
     </View>

@@ -5,6 +5,8 @@ performance.now = () => 0;
 // Mocks of third-party native modules. The app's own modules are never mocked.
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 // On Android a symbol is a text glyph, which Testing Library would add to the name of the enclosing button.
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => false }));
+jest.mock('expo-symbols/androidWeights/regular', () => ({ name: 'MaterialSymbols' }));
 jest.mock('expo-symbols', () => ({ SymbolView: require('react-native').View }));
 require('@shopify/flash-list/jestSetup');
 require('expo-router/testing-library');
