@@ -12,7 +12,14 @@ export interface TextProps extends NativeTextProps {
   color?: ColorRole;
 }
 
-export function Text({ variant = 'body', color = 'text', numberOfLines, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  numberOfLines,
+  style,
+  'aria-live': liveRegion,
+  ...props
+}: TextProps): ReactElement {
   const { colors } = useTheme();
   // A text that grows fully with large text needs twice the lines to show the same words.
   const needsMoreLines = useIsLargeText() && !props.adjustsFontSizeToFit && props.maxFontSizeMultiplier === undefined;
@@ -25,6 +32,8 @@ export function Text({ variant = 'body', color = 'text', numberOfLines, style, .
     <NativeText
       maxFontSizeMultiplier={2}
       numberOfLines={numberOfLines && needsMoreLines ? 2 * numberOfLines : numberOfLines}
+      // React Native translates `aria-live` for a view, but not for a text.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       {...props}
       style={[TYPOGRAPHY[variant], fittedStyle, { color: colors[color] }, style]}
     />
