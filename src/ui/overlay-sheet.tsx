@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Modal, Platform, Pressable, ScrollView, View, type ViewStyle } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
@@ -7,7 +8,6 @@ import { IconButton } from './icon-button';
 import { ICONS } from './icons';
 import { Text } from './text';
 import { SHEET_WIDTH, SPACING } from './theme';
-import { useModalKey } from './use-modal-key';
 import { useTapFilter } from './use-tap-filter';
 
 const FADE_DURATION_MS = 150;
@@ -26,12 +26,14 @@ interface OverlaySheetProps {
  */
 export function OverlaySheet({ title, onClose, children }: OverlaySheetProps): ReactElement {
   const styles = useStyles();
-  const modalKey = useModalKey();
+  const navigation = useNavigation();
   const acceptTap = useTapFilter();
   const [opacity] = useState(() => new Animated.Value(0));
   useEffect(() => {
     Animated.timing(opacity, { toValue: 1, duration: FADE_DURATION_MS, useNativeDriver: true }).start();
   }, [opacity]);
+  // The sheet would stay above a route that a link opens.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   const content = (
     <SafeAreaProvider>
@@ -54,7 +56,7 @@ export function OverlaySheet({ title, onClose, children }: OverlaySheetProps): R
   return Platform.OS === 'ios' ? (
     <FullWindowOverlay>{content}</FullWindowOverlay>
   ) : (
-    <Modal key={modalKey} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       {content}
     </Modal>
   );

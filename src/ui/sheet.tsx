@@ -1,11 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { HeaderButton } from './header-button';
 import { SheetFrame } from './sheet-frame';
+import { CanShowKeyboardContext } from './text-input';
 import { ToastHost } from './toast-host';
 import { useFitsSheetCard } from './use-fits-sheet-card';
-import { useModalKey } from './use-modal-key';
+import { useModalPresentation } from './use-modal-presentation';
 
 const SYSTEM_PRESENTATION: ModalProps = {
   animationType: 'slide',
@@ -32,9 +33,17 @@ interface SheetProps {
 export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children }: SheetProps): ReactElement {
   // iOS centers a form sheet itself, and Android has no such presentation.
   const isCard = useFitsSheetCard() && Platform.OS !== 'ios';
-  const modalKey = useModalKey();
+  const { key, isVisible } = useModalPresentation();
+  // Android mounts the content in a window that is not focusable until it is shown.
+  const [canShowKeyboard, setCanShowKeyboard] = useState(Platform.OS !== 'android');
   return (
-    <Modal key={modalKey} {...(isCard ? CARD_PRESENTATION : SYSTEM_PRESENTATION)} onRequestClose={onClose}>
+    <Modal
+      key={key}
+      visible={isVisible}
+      {...(isCard ? CARD_PRESENTATION : SYSTEM_PRESENTATION)}
+      onShow={() => setCanShowKeyboard(true)}
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView>
         <SheetFrame
           title={title}
@@ -42,7 +51,7 @@ export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children 
           trailingButton={action && <HeaderButton {...action} />}
           isCard={isCard}
         >
-          {children}
+          <CanShowKeyboardContext value={canShowKeyboard}>{children}</CanShowKeyboardContext>
         </SheetFrame>
         {/* Only iOS can draw the root's toasts above a modal window. */}
         {Platform.OS !== 'ios' && <ToastHost />}

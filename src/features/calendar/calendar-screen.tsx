@@ -1,6 +1,6 @@
 import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { MonthSwitcher } from '../../components/month-switcher';
+import { MonthHeader } from '../../components/month-header';
 import { SyncBanner } from '../../components/sync-banner';
 import { getMonthRange } from '../../core/budget/month-range';
 import { forecastBalances } from '../../core/calendar/forecast-balances';
@@ -60,8 +60,6 @@ export function CalendarScreen(): ReactElement {
       <Stack.Screen
         options={{
           title: 'Calendar',
-          headerTitleAlign: 'center',
-          headerTitle: () => <MonthSwitcher month={month} range={range} onChange={selectMonth} />,
           headerLeft: () => (
             <IconButton
               label="Go to today"
@@ -75,6 +73,7 @@ export function CalendarScreen(): ReactElement {
           ),
         }}
       />
+      <MonthHeader month={month} range={range} onChange={selectMonth} />
       <SyncBanner />
       <SplitView detail={<ScrollScreen>{details}</ScrollScreen>}>
         <ScrollScreen refresh={refresh}>

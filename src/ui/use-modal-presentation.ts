@@ -1,15 +1,17 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 /** iOS cannot present a modal until the route above has finished its closing animation. */
 const REMOUNT_DELAY_MS = 700;
 
 /**
- * A `key` for a `Modal`, which changes after its screen regains the focus. When a link opens a route above an open modal,
- * both platforms dismiss the modal without an event, and only a remount presents it again.
+ * Returns the `key` and `visible` props that make a `Modal` give way to a route that a link opens above its screen, and
+ * return afterwards. Android would keep it on top. iOS dismisses it without an event, and needs a remount.
  */
-export function useModalKey(): number {
+export function useModalPresentation(): { key: number; isVisible: boolean } {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const [focusCount, setFocusCount] = useState(0);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -22,5 +24,5 @@ export function useModalKey(): number {
       clearTimeout(timer);
     };
   }, [navigation]);
-  return focusCount;
+  return Platform.OS === 'ios' ? { key: focusCount, isVisible: true } : { key: 0, isVisible: isFocused };
 }
