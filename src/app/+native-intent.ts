@@ -1,12 +1,10 @@
-import { APP_RETURN_ORIGIN } from '../core/server/log-in-with-openid';
+import { getLinkPath } from '../core/encoding/get-link-path';
 
 /**
- * Android delivers the OpenID callback as a link. It belongs to the sign-in that is waiting for it, and is no route.
- * When the link launches the app, that sign-in and its nonce are gone, so the app starts as usual.
+ * Returns the route for the link `path`. It has no scheme, because the router would decode the query of a whole URL
+ * before it splits it at "&" and "#". A link without a route, such as Android's OpenID callback, starts the app as usual
+ * or leaves the running app where it is.
  */
 export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string | null {
-  if (!path.startsWith(APP_RETURN_ORIGIN)) {
-    return path;
-  }
-  return initial ? '/' : null;
+  return getLinkPath(path) ?? (initial ? '/' : null);
 }

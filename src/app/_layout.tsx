@@ -1,5 +1,6 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { DeferredLinkHandler } from '../components/deferred-link-handler';
 import { BackupProblemNotifier } from '../features/backups/backup-problem-notifier';
 import { AppLockGate } from '../features/privacy/app-lock-gate';
 import { CrashScreen } from '../features/support/crash-screen';
@@ -35,6 +36,7 @@ export default function RootLayout(): ReactElement | null {
           </Stack.Protected>
         </Stack>
         <BackupProblemNotifier />
+        <DeferredLinkHandler />
       </AppLockGate>
     </NavigationThemeProvider>
   );

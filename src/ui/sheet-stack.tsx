@@ -13,7 +13,22 @@ const FRAMED_SHEET_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
 };
 
-const isSheet = (route: { name: string }): boolean => route.name.startsWith('(sheets)/');
+interface Route {
+  key: string;
+  name: string;
+}
+
+/**
+ * Returns whether `route` is in the `(sheets)` group or above such a route. iOS presents every screen above a modal as
+ * a modal, which has no back button and so needs Cancel.
+ */
+function isSheet(route: Route, { routes }: { routes: Route[] }): boolean {
+  const lowerRoutes = routes.slice(
+    0,
+    routes.findIndex(({ key }) => key === route.key),
+  );
+  return [...lowerRoutes, route].some(({ name }) => name.startsWith('(sheets)/'));
+}
 
 /** A stack that presents the routes of its `(sheets)` group modally, and on a tablet as centered cards. */
 export function SheetStack({ children }: { children: ReactNode }): ReactElement {
@@ -23,9 +38,9 @@ export function SheetStack({ children }: { children: ReactNode }): ReactElement 
   const sheetOptions = isFramed ? FRAMED_SHEET_OPTIONS : SHEET_OPTIONS;
   return (
     <Stack
-      screenOptions={({ route }) => (isSheet(route) ? sheetOptions : STACK_OPTIONS)}
-      screenLayout={({ route, options, children: screen }) =>
-        isFramed && isSheet(route) ? (
+      screenOptions={({ route, navigation }) => (isSheet(route, navigation.getState()) ? sheetOptions : STACK_OPTIONS)}
+      screenLayout={({ route, navigation, options, children: screen }) =>
+        isFramed && isSheet(route, navigation.getState()) ? (
           <SheetFrame
             title={options.title ?? ''}
             leadingButton={options.headerLeft?.({})}

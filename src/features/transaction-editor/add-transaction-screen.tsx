@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { listAccounts } from '../../core/accounts/list-accounts';
 import { listNearbyPayeeIds } from '../../core/payees/payee-locations';
 import { findPayee } from '../../core/payees/payee-queries';
@@ -7,9 +7,11 @@ import { findLastCategoryId } from '../../core/transactions/suggest-categories';
 import { CATEGORY_FROM_PAYEE_HISTORY, LAST_ACCOUNT_ID } from '../../core/transactions/transaction-settings';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useNearbyPayees } from '../../hooks/use-nearby-payees';
+import { useServices } from '../../hooks/use-services';
 import { useBudgetSetting, useSetting } from '../../hooks/use-setting';
 import { useToday } from '../../hooks/use-today';
 import { Banner } from '../../ui/banner';
+import type { Confirmation } from '../../ui/controls';
 import { ICONS } from '../../ui/icons';
 import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
@@ -29,7 +31,37 @@ import {
 import { useClosingCommand } from './use-closing-command';
 import { useCurrentLocation } from './use-current-location';
 
-export function AddTransactionScreen({ parameters }: { parameters: LinkParameters }): ReactElement {
+const REPLACE_CONFIRMATION: Confirmation = {
+  title: 'Replace what you entered?',
+  message: 'A link wants to fill in a different transaction.',
+  confirmLabel: 'Replace',
+  isDestructive: true,
+};
+
+/** `parameters` is a new object for each link that arrives while the form is open. Accepting it starts a new form. */
+export function AddTransactionScreen({ parameters = {} }: { parameters?: LinkParameters }): ReactElement {
+  const [accepted, setAccepted] = useState({ parameters, formKey: 0 });
+  // The quick action has no parameters, and only shows the open form.
+  const isNewLink = parameters !== accepted.parameters && Object.values(parameters).some(Boolean);
+  return (
+    <NewTransactionForm
+      key={accepted.formKey}
+      parameters={accepted.parameters}
+      newParameters={isNewLink ? parameters : null}
+      onAcceptLink={() => setAccepted({ parameters, formKey: accepted.formKey + 1 })}
+    />
+  );
+}
+
+interface NewTransactionFormProps {
+  parameters: LinkParameters;
+  /** Those of a link that has arrived since the form opened. */
+  newParameters: LinkParameters | null;
+  onAcceptLink: () => void;
+}
+
+function NewTransactionForm({ parameters, newParameters, onAcceptLink }: NewTransactionFormProps): ReactElement {
+  const { confirmAction } = useServices().controls;
   const today = useToday();
   const [link] = useState(useBudgetQuery(parseTransactionLink, parameters));
   const [entries, setEntries] = useState(link.entries);
@@ -45,6 +77,17 @@ export function AddTransactionScreen({ parameters }: { parameters: LinkParameter
   const isAtPayee = hasPayee(form.payee) && !isTransfer && form.date === today && link.entries.payee === undefined;
   const canSaveLocation = coordinates !== null && isAtPayee && !isLocationKnown;
   const [shouldSaveLocation, setShouldSaveLocation] = useState(true);
+
+  const handleNewLink = useEffectEvent(async () => {
+    if (entries === link.entries || (await confirmAction(REPLACE_CONFIRMATION))) {
+      onAcceptLink();
+    }
+  });
+  useEffect(() => {
+    if (newParameters !== null) {
+      void handleNewLink();
+    }
+  }, [newParameters]);
 
   function saveTransaction(savedForm: TransactionForm): void {
     const payeeLocation = canSaveLocation && shouldSaveLocation ? coordinates : null;

@@ -13,7 +13,7 @@ export type LinkParameters = Record<string, string | string[] | undefined>;
 
 export interface ParsedLink {
   entries: FormEntries;
-  /** In the user's words, such as "amount". */
+  /** In the user's words, such as "amount". An unknown parameter has its own name, in quotes. */
   rejectedFieldNames: string[];
 }
 
@@ -22,6 +22,9 @@ type ParseParameter = (text: string, database: Database) => FormEntries | null;
 
 /** A later date in a link is rejected. */
 const MAX_LINK_DATE = '2099-12-31';
+
+const MAX_UNKNOWN_NAME_COUNT = 5;
+const MAX_UNKNOWN_NAME_LENGTH = 20;
 
 const PARAMETERS: [name: string, fieldName: string, parse: ParseParameter][] = [
   ['amount', 'amount', parseAmount],
@@ -47,7 +50,14 @@ export function parseTransactionLink(database: Database, parameters: LinkParamet
       }
     }
   }
-  return { entries, rejectedFieldNames: [...rejectedFieldNames] };
+  return { entries, rejectedFieldNames: [...rejectedFieldNames, ...listUnknownNames(parameters)] };
+}
+
+function listUnknownNames(parameters: LinkParameters): string[] {
+  return Object.keys(parameters)
+    .filter((key) => !PARAMETERS.some(([name]) => name === key))
+    .slice(0, MAX_UNKNOWN_NAME_COUNT)
+    .map((key) => `“${key.slice(0, MAX_UNKNOWN_NAME_LENGTH)}”`);
 }
 
 /** An outflow unless the text starts with "+", which a URL that does not escape it delivers as a space. */
