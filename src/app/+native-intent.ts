@@ -6,5 +6,6 @@ import { getLinkPath } from '../core/encoding/get-link-path';
  * or leaves the running app where it is.
  */
 export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string | null {
-  return getLinkPath(path) ?? (initial ? '/' : null);
+  const routePath = path.startsWith('/') ? path : getLinkPath(path);
+  return routePath ?? (initial ? '/' : null);
 }
