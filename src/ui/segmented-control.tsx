@@ -9,7 +9,8 @@ import { useIsLargeText } from './use-is-large-text';
 interface SegmentedControlProps<Id> {
   label: string;
   options: readonly { id: Id; title: string }[];
-  selectedId: Id;
+  /** Null when nothing is chosen yet. */
+  selectedId: Id | null;
   onSelect: (id: Id) => void;
 }
 
