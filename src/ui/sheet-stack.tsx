@@ -1,4 +1,5 @@
-import { Stack, type NativeStackNavigationOptions } from 'expo-router';
+import { Stack, useRoute, type NativeStackNavigationOptions } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { SheetFrame } from './sheet-frame';
@@ -14,15 +15,15 @@ const FRAMED_SHEET_OPTIONS: NativeStackNavigationOptions = {
 };
 
 interface Route {
-  key: string;
+  key?: string;
   name: string;
 }
 
 /**
- * Returns whether `route` is in the `(sheets)` group or above such a route. iOS presents every screen above a modal as
- * a modal, which has no back button and so needs Cancel.
+ * Returns whether `route` is in the `(sheets)` group or above such a route in `routes`. iOS presents every screen
+ * above a modal as a modal, which has no back button and so needs Cancel.
  */
-function isSheet(route: Route, { routes }: { routes: Route[] }): boolean {
+function isSheet(route: Route, routes: Route[] = []): boolean {
   const lowerRoutes = routes.slice(
     0,
     routes.findIndex(({ key }) => key === route.key),
@@ -32,15 +33,17 @@ function isSheet(route: Route, { routes }: { routes: Route[] }): boolean {
 
 /** A stack that presents the routes of its `(sheets)` group modally, and on a tablet as centered cards. */
 export function SheetStack({ children }: { children: ReactNode }): ReactElement {
+  const layoutKey = useRoute().key;
+  const routes = useNavigationState((state) => state.routes.find(({ key }) => key === layoutKey)?.state?.routes);
   const isCard = useFitsSheetCard();
   // Decided once, because a change of presentation would remount an open form.
   const [isFramed] = useState(Platform.OS === 'ios' ? Platform.isPad : isCard);
   const sheetOptions = isFramed ? FRAMED_SHEET_OPTIONS : SHEET_OPTIONS;
   return (
     <Stack
-      screenOptions={({ route, navigation }) => (isSheet(route, navigation.getState()) ? sheetOptions : STACK_OPTIONS)}
-      screenLayout={({ route, navigation, options, children: screen }) =>
-        isFramed && isSheet(route, navigation.getState()) ? (
+      screenOptions={({ route }) => (isSheet(route, routes) ? sheetOptions : STACK_OPTIONS)}
+      screenLayout={({ route, options, children: screen }) =>
+        isFramed && isSheet(route, routes) ? (
           <SheetFrame
             title={options.title ?? ''}
             leadingButton={options.headerLeft?.({})}
