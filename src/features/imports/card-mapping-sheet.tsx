@@ -6,7 +6,6 @@ import { deleteCardMapping, findCardError, saveCardMapping, type CardMapping } f
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
-import { useSingleSave } from '../../hooks/use-single-save';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
@@ -29,7 +28,6 @@ const FIELD_PROPS = {
 export function CardMappingSheet({ initialMapping, onClose }: CardMappingSheetProps): ReactElement {
   const { budget } = useBudgetSession();
   const runCommand = useUndoableCommand();
-  const saveAndClose = useSingleSave(onClose);
   const [mapping, setMapping] = useState(initialMapping);
   const [error, setError] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -37,7 +35,9 @@ export function CardMappingSheet({ initialMapping, onClose }: CardMappingSheetPr
   const account = useBudgetQuery(listAccounts).find(({ id, isClosed }) => id === mapping.accountId && !isClosed);
 
   function commitAndClose(description: string, command: (change: Change) => void): void {
-    saveAndClose(() => runCommand(description, command) !== null);
+    if (runCommand(description, command) !== null) {
+      onClose();
+    }
   }
 
   function saveMapping(): void {
