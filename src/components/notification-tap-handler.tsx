@@ -7,7 +7,7 @@ const TAB_PATH_PATTERN = /^\/(budget|accounts|calendar|reports|more)(\/|\?|$)/;
 /** Opens the route of a tapped notification, also of the one that launched the app. Mount it once a budget is open. */
 export function NotificationTapHandler(): null {
   const router = useRouter();
-  const areTabsShown = useSegments<string[]>().includes('(tabs)');
+  const areTabsShown = useSegments().includes('(tabs)');
   const { notificationScheduler } = useServices();
   const openPath = useEffectEvent((path: string) => {
     if (!TAB_PATH_PATTERN.test(path)) {
