@@ -67,6 +67,9 @@ export async function launchApp(runtime = createTestRuntime(), initialUrl = '/')
   configure({ asyncUtilTimeout: 20_000 });
   const result = await renderRoutes(runtime, initialUrl);
   jest.useRealTimers();
+  // Real requests and file operations update the screen at times that no `act` call can enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  registerCleanup(() => (globalThis.IS_REACT_ACT_ENVIRONMENT = true));
   await act(() => startRuntime(runtime));
   return result;
 }
