@@ -6,9 +6,7 @@ import { listAccounts, type Account } from '../../core/accounts/list-accounts';
 import {
   createReconcileAdjustment,
   findLastReconciledDate,
-  finishReconciliation,
-  prepareReconciliation,
-  type Statement,
+  reconcileAccount,
 } from '../../core/accounts/reconcile-account';
 import { formatDate } from '../../core/dates/format-date';
 import { describeError } from '../../core/errors/describe-error';
@@ -21,6 +19,7 @@ import { useBudgetScan } from '../../hooks/use-budget-scan';
 import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useFormSubmission } from '../../hooks/use-form-submission';
+import { useUndoToast } from '../../hooks/use-undo-toast';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { Button } from '../../ui/button';
@@ -44,6 +43,7 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
   const { budget } = useBudgetSession();
   const { dateFormat } = useDisplayPreferences();
   const runCommand = useUndoableCommand();
+  const showUndoToast = useUndoToast();
   const [input, setInput] = useState(() => createAmountInput(clearedBalance));
   const [isKeypadOpen, setIsKeypadOpen] = useState(true);
   const hasTypedBalance = hasUserInput(input);
@@ -51,7 +51,10 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
   const lastReconciledDate = useBudgetQuery(findLastReconciledDate, accountId);
   const bankBalance = useBudgetQuery(listLinkedAccounts).find((link) => link.accountId === accountId)?.bankBalance;
   const scan = useBudgetScan(listRegisterTransactions, { accountId, status: 'unreconciled' });
-  const preparation = useMutation({ mutationFn: (statement: Statement) => prepareReconciliation(budget, statement) });
+  const description = `Reconciled ${name}`;
+  const reconciliation = useMutation({
+    mutationFn: () => reconcileAccount(budget, description, { accountId, balance: clearedBalance }),
+  });
   const evaluation = evaluateAmountInput(input);
   const difference = evaluation.status === 'valid' ? evaluation.amount - clearedBalance : null;
 
@@ -61,19 +64,17 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
   }
 
   function lockTransactions(): void {
-    const statement = { accountId, balance: clearedBalance };
-    preparation.mutate(statement, { onSuccess: (ids) => submitForm(() => commitReconciliation(statement, ids)) });
-  }
-
-  function commitReconciliation(statement: Statement, ids: string[]): 'reconciled' | null {
-    const outcome = runCommand(`Reconciled ${name}`, (change) => finishReconciliation(change, statement, ids));
-    if (outcome?.result === 'reconciled') {
-      return outcome.result;
-    }
-    if (outcome !== null) {
-      showRefusal(outcome.result);
-    }
-    return null;
+    reconciliation.mutate(undefined, {
+      onSuccess({ result, historyEntryId }) {
+        if (result !== 'reconciled') {
+          return showRefusal(result);
+        }
+        submitForm(() => result);
+        if (historyEntryId !== null) {
+          showUndoToast(description, historyEntryId);
+        }
+      },
+    });
   }
 
   function addAdjustment(amount: Amount): void {
@@ -105,7 +106,7 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
         <Button
           label="Lock Transactions"
           maxFontScale={MAX_BAR_FONT_SCALE}
-          isLoading={preparation.isPending}
+          isLoading={reconciliation.isPending}
           onPress={lockTransactions}
         />
       );
@@ -138,7 +139,7 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
         onScrollBeginDrag={() => setIsKeypadOpen(false)}
       />
       <BottomPanel>
-        {preparation.isError && <ErrorText message={describeError(preparation.error)} />}
+        {reconciliation.isError && <ErrorText message={describeError(reconciliation.error)} />}
         {isKeypadOpen ? (
           <AmountKeypad
             input={input}
