@@ -12,8 +12,7 @@ import {
 
 /** The form of a new transaction: the user's `entries`, and in every other field the rules' result or the default. */
 export function applyRulesToForm(defaults: TransactionForm, entries: FormEntries, runRules: RunRules): TransactionForm {
-  const enteredForm = { ...defaults, ...entries };
-  const draft = toTransactionDraft(enteredForm);
+  const draft = toTransactionDraft({ ...defaults, ...entries });
   const result = runRules(draft);
   const { accountId, date, categoryId, isCleared, scheduleId } = result;
   const hasRuleAmount = entries.amount === undefined || result.amount === draft.amount;
@@ -30,7 +29,8 @@ export function applyRulesToForm(defaults: TransactionForm, entries: FormEntries
     scheduleId,
     lines: canSplit ? toSplitLines(result, payee) : [],
     ...entries,
-    notes: entries.notes === undefined ? (result.notes ?? '') : extendNotes(enteredForm, result.notes ?? ''),
+    notes: entries.notes ?? result.notes ?? '',
+    ruleNotes: findExtendedNotes(entries.notes ?? '', result.notes ?? ''),
   };
 }
 
@@ -58,12 +58,12 @@ function toSplitLines(result: RuleResult, payee: PayeeChoice): SplitLineForm[] {
   );
 }
 
-/** A rule may put text before or after the user's notes, once. It may not replace them or fill cleared notes. */
-function extendNotes({ notes, areNotesFinal }: TransactionForm, ruleNotes: string): string {
+/** Returns `ruleNotes` if it puts new text around the typed `notes`. A rule may not replace them or fill cleared ones. */
+function findExtendedNotes(notes: string, ruleNotes: string): string | null {
   const typedNotes = notes.trim();
-  if (areNotesFinal || typedNotes === '' || !ruleNotes.includes(typedNotes)) {
-    return notes;
+  if (typedNotes === '' || !ruleNotes.includes(typedNotes)) {
+    return null;
   }
   const hasNewAddition = ruleNotes.split(typedNotes).some((addition) => !notes.includes(addition.trim()));
-  return hasNewAddition ? ruleNotes : notes;
+  return hasNewAddition ? ruleNotes : null;
 }

@@ -2,6 +2,7 @@ import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { MenuButton } from '../../components/menu-button';
 import { isLiveRow } from '../../core/database/is-live-row';
+import { restorePrepaidDates } from '../../core/schedules/restore-prepaid-dates';
 import { deleteTransaction } from '../../core/transactions/delete-transaction';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
@@ -66,7 +67,10 @@ function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): Rea
 
   async function deleteAndClose(): Promise<void> {
     if (await confirmIfReconciled('Delete')) {
-      runClosingCommand(`Deleted ${noun}`, storedDates, (change) => deleteTransaction(change, transactionId));
+      runClosingCommand(`Deleted ${noun}`, storedDates, (change) => {
+        deleteTransaction(change, transactionId);
+        restorePrepaidDates(change);
+      });
     }
   }
 

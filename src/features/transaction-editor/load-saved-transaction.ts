@@ -52,7 +52,7 @@ function toTransactionForm(transaction: Transaction): TransactionForm {
     payee: toPayeeChoice(payeeId),
     categoryId,
     notes: transaction.notes ?? '',
-    areNotesFinal: true,
+    ruleNotes: null,
     isCleared,
     isReconciled,
     scheduleId,

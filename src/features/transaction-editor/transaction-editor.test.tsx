@@ -127,6 +127,16 @@ describe('a new transaction', () => {
     expect(getButton(/^Category/)).toHaveTextContent(/Gifts/);
   });
 
+  it('saves the text that a rule appends to notes that were typed after the payee', async () => {
+    const { budget, payeeId } = createHousehold();
+    insertPayeeRule(budget, payeeId, { op: 'append-notes', field: 'notes', value: ' #work' });
+    await renderApp(budget, '/add-transaction?amount=5&payee=Corner%20Market');
+
+    await fillField('Notes', 'Lunch');
+
+    expect(await saveAndRead(budget)).toMatchObject({ notes: 'Lunch #work' });
+  });
+
   it('keeps the keypad closed after a picker', async () => {
     await renderNew(createHousehold().budget);
 

@@ -7,6 +7,7 @@ import { NotesField } from '../../components/notes-field';
 import { getDisplayNames } from '../../core/accounts/get-display-names';
 import { getCategorySide } from '../../core/transactions/category-side';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { FormPanel, useKeyboardClearance } from '../../ui/form-panel';
 import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
@@ -62,9 +63,14 @@ export function TransactionEditor({
   onSave,
 }: TransactionEditorProps): ReactElement {
   const readableWidth = useReadableWidth();
+  const { maskText } = useMoneyFormatter();
   const names = useBudgetQuery(getDisplayNames);
   const hasCategory = useBudgetQuery(getCategorySide, form.accountId, form.payee.payeeId) !== 'none';
-  const formToSave = removeEmptyLines(hasCategory && form.lines.length === 0 ? form : { ...form, categoryId: null });
+  const formToSave = removeEmptyLines({
+    ...form,
+    categoryId: hasCategory && form.lines.length === 0 ? form.categoryId : null,
+    notes: form.ruleNotes ?? form.notes,
+  });
   const keyboardClearance = useKeyboardClearance();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   // The amount that the keypad edits. Null hides the keypad.
@@ -156,12 +162,10 @@ export function TransactionEditor({
           onSplit={() => addLines(startSplit(form))}
           onFocus={hideKeypad}
         />
-        <Section>
-          <NotesField
-            value={form.notes}
-            onChangeText={(notes) => setFields({ notes, areNotesFinal: true })}
-            onFocus={hideKeypad}
-          />
+        <Section
+          footer={form.ruleNotes === null ? undefined : `A rule saves the notes as “${maskText(form.ruleNotes)}”.`}
+        >
+          <NotesField value={form.notes} onChangeText={(notes) => setFields({ notes })} onFocus={hideKeypad} />
           {!form.isReconciled && (
             <SwitchRow title="Cleared" value={form.isCleared} onValueChange={(isCleared) => setFields({ isCleared })} />
           )}

@@ -13,7 +13,7 @@ import { Section } from '../../ui/section';
 import { SPACING } from '../../ui/theme';
 import { getFieldLabels } from './get-field-labels';
 import { PayeeChoicePicker } from './payee-choice-picker';
-import { toPayeeEntries, type FormEntries, type TransactionForm } from './transaction-form';
+import type { FormEntries, TransactionForm } from './transaction-form';
 
 type PickerName = 'payee' | 'category' | 'account';
 
@@ -77,7 +77,7 @@ export function TransactionFields({
           payee={form.payee}
           accountId={form.accountId}
           allowsTransfers={!isSplit}
-          onSelect={(payee) => onChange(toPayeeEntries(payee))}
+          onSelect={(payee) => onChange({ payee })}
           onClose={closePicker}
         />
       )}

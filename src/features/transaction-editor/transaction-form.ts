@@ -27,8 +27,8 @@ export interface TransactionForm {
   payee: PayeeChoice;
   categoryId: string | null;
   notes: string;
-  /** True from an edit of the notes until the next choice of a payee. Rules add nothing to final notes. */
-  areNotesFinal: boolean;
+  /** The typed `notes` with the text that a rule adds on saving. Null when no rule adds any. */
+  ruleNotes: string | null;
   isCleared: boolean;
   isReconciled: boolean;
   scheduleId: string | null;
@@ -49,7 +49,7 @@ export function hasPayee({ payeeId, newPayeeName }: PayeeChoice): boolean {
 }
 
 export function toPayeeEntries(payee: PayeeChoice): FormEntries {
-  return { payee, areNotesFinal: false };
+  return { payee };
 }
 
 export function createTransactionForm(accountId: string, date: CalendarDate): TransactionForm {
@@ -60,7 +60,7 @@ export function createTransactionForm(accountId: string, date: CalendarDate): Tr
     payee: toPayeeChoice(null),
     categoryId: null,
     notes: '',
-    areNotesFinal: false,
+    ruleNotes: null,
     isCleared: false,
     isReconciled: false,
     scheduleId: null,
