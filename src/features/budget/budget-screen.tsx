@@ -2,7 +2,7 @@ import { Stack, useRouter } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { AddTransactionButton } from '../../components/add-transaction-button';
 import { FundingRunBanner } from '../../components/funding-run-banner';
-import { MonthSwitcher } from '../../components/month-switcher';
+import { MonthHeader } from '../../components/month-header';
 import { SyncBanner } from '../../components/sync-banner';
 import { findCategory } from '../../core/budget/list-category-groups';
 import { getMonthRange } from '../../core/budget/month-range';
@@ -76,19 +76,16 @@ export function BudgetScreen(): ReactElement {
     <>
       <Stack.Screen
         options={{
-          headerTitleAlign: 'center',
           headerLeft: () => (
             <IconButton label="Search transactions" icon={ICONS.search} onPress={() => router.navigate('/search')} />
           ),
-          headerTitle: () => (
-            <MonthSwitcher
-              month={month}
-              range={range}
-              onChange={(newMonth) => runAfterSave(() => setSelectedMonth(newMonth))}
-            />
-          ),
           headerRight: () => <BudgetActionsMenu view={view} onPrompt={setPrompt} onAction={runAfterClose} />,
         }}
+      />
+      <MonthHeader
+        month={month}
+        range={range}
+        onChange={(newMonth) => runAfterSave(() => setSelectedMonth(newMonth))}
       />
       <SyncBanner />
       <FundingRunBanner />
