@@ -41,19 +41,29 @@ export function choosePaymentAmount(
   const hasRival = others.some(
     (amount) => amount !== conversion && amount.magnitude !== first.magnitude && getRank(amount) > getRank(first),
   );
-  // Such as the second balance in "Available: 9.00 EUR 250.00 USD".
-  const continuesList = first.startIndex !== amounts[0]?.startIndex && first.precedingText === ' ';
+  // After a balance, an amount can be another balance, unless it has a sign or a keyword, or is "at SHOP".
+  const mayBeBalance =
+    amounts.some(({ startIndex, magnitude }) => startIndex < first.startIndex && magnitude !== 0) &&
+    first.signDirection === null &&
+    !hasKeyword(first.precedingText, keywords.AMOUNT_LABELS, ...keywords.MOVEMENTS) &&
+    !/^ (?:at|was|has) /.test(foldedReport.slice(first.endIndex));
   return {
     ...(first.currencyCode !== currencyCode && conversion?.currencyCode === currencyCode ? conversion : first),
     signDirection: first.signDirection,
-    isCertain: plausibleAmounts.length > 0 && !hasRival && !continuesList,
+    isCertain: plausibleAmounts.length > 0 && !hasRival && !mayBeBalance,
   };
 }
 
 /** Leaves out zero, and each amount that is labelled as something else. */
 function listCandidates(foldedReport: string, amounts: MessageAmount[]): Candidate[] {
+  const titleLength = foldedReport.indexOf('\n');
   return amounts.flatMap((amount, index) => {
-    const precedingText = foldedReport.slice(amounts[index - 1]?.endIndex ?? 0, amount.startIndex);
+    // A word in the title does not label an amount in the text.
+    const sectionIndex = amount.startIndex > titleLength ? titleLength : 0;
+    const precedingText = foldedReport.slice(
+      Math.max(sectionIndex, amounts[index - 1]?.endIndex ?? 0),
+      amount.startIndex,
+    );
     const label = listRanges(precedingText.replace(TRAILING_LABEL_PATTERN, ''), keywords.OTHER_AMOUNT_LABELS).at(-1);
     // A word such as "spent" after the label starts another statement.
     const isLabelled =

@@ -1,4 +1,4 @@
-import { BLANK, hasKeyword } from './keyword-pattern';
+import { BLANK, blankMatches, hasKeyword } from './keyword-pattern';
 import * as keywords from './keywords';
 
 export type Direction = 'inflow' | 'outflow';
@@ -41,6 +41,9 @@ const CREDIT_REPORT_PATTERN = new RegExp(
 /** With these words, a transaction on a card can also be an inflow. */
 const INFLOW_HINT_PATTERN = /\b(?:(?<!available )credit|cashback|posted|applied|thank|to your)/;
 
+/** A message with one of these verbs can describe both accounts. In any other, opposite keywords leave a doubt. */
+const TWO_SIDED_PATTERN = /\b(?:debited|credited|sent|paid|spent)\b/;
+
 /** "Bal $90 CR" gives the sign of the balance. */
 const BALANCE_SIGN_PATTERN = new RegExp(`bal[a-z:. ]{0,12}${BLANK}+ ?[cd]r\\b`, 'g');
 
@@ -69,8 +72,11 @@ export function findDirection(report: string, evidence: DirectionEvidence): Dire
     BALANCE_SIGN_PATTERN,
     '',
   );
+  if (hasKeyword(text, keywords.INFLOWS, keywords.OUTFLOWS, keywords.PAYMENTS)) {
+    return findKeywordDirection(text);
+  }
   const isFromOwnAccount = OWN_SOURCE_PATTERN.test(report) || isCardPurchase(report, isAmountAlone);
-  return findKeywordDirection(text) ?? partyDirection ?? (isFromOwnAccount ? 'outflow' : null);
+  return partyDirection ?? (isFromOwnAccount ? 'outflow' : null);
 }
 
 /** Recognizes a purchase that has no direction keyword, such as "Card transaction: $5" or "$5 with Visa 1234". */
@@ -82,12 +88,15 @@ function isCardPurchase(report: string, isAmountAlone: boolean): boolean {
   );
 }
 
-/** The first direction keyword describes the user's account, as in "debited from … and credited to …". */
+/** Returns the direction of the first keyword, which describes the user's account in "debited from … and credited to …". */
 function findKeywordDirection(text: string): Direction | null {
   const inflowIndex = text.search(keywords.INFLOWS);
-  const outflowIndex = text.search(keywords.OUTFLOWS);
-  if (inflowIndex !== -1 && (outflowIndex === -1 || inflowIndex <= outflowIndex)) {
-    return 'inflow';
+  const outflowIndex = blankMatches(text, keywords.INFLOWS).search(keywords.OUTFLOWS);
+  if (inflowIndex === -1 || outflowIndex === -1) {
+    return inflowIndex === -1 ? 'outflow' : 'inflow';
   }
-  return outflowIndex !== -1 || hasKeyword(text, keywords.PAYMENTS) ? 'outflow' : null;
+  if (!TWO_SIDED_PATTERN.test(text)) {
+    return null;
+  }
+  return inflowIndex < outflowIndex ? 'inflow' : 'outflow';
 }

@@ -27,7 +27,8 @@ export const ONE_TIME_CODES = createKeywordPattern(`
   ihre tan, die tan, mtan, smstan, sicherheitscode, bestatigungscode, freigeben, votre code, le code, code de, codigo,
   clave, senha, codice, verificatiecode, kod, kode, haslo, sifre*, ma xac*, код, пароль,
   رمز, 验证码, 驗證碼, 動態密碼, 認証コード, ワンタイム, 인증번호,
-  parol*, kodi, haslosms`);
+  parol*, kodi, haslosms,
+  odnorazov*, confirms`);
 
 /** The payment was refused, or is held for a fraud check. */
 export const DECLINES = createKeywordPattern(`
@@ -39,7 +40,8 @@ export const DECLINES = createKeywordPattern(`
   recusad*, negad*, nao aprovad*, nao autorizad*, nao foi, rifiutat*, negata, negato, non autorizzat*, geweigerd, mislukt,
   zamitnut*, odrzuc*, odmow*, nekad*, nekat, avvist, afvist, reddedil*, yetersiz, ditolak, gagal, khong thanh cong,
   tu choi, that bai, отказ*, отклон*, недостаточно, відхил*, رفض, مرفوض, 失败, 失敗, できません, 거절, ไม่สำเร็จ,
-  otkaz*, otklon*, neuspe*, nedostato*, vidmov*, неуспеш*, не выполнен*, не прош*`);
+  otkaz*, otklon*, neuspe*, nedostato*, vidmov*, неуспеш*, не выполнен*, не прош*,
+  respins*, odbijen*, не исполн*`);
 
 /** A cancelled payment moves no money, unless the message also reports its reversal. */
 export const CANCELLATIONS = createKeywordPattern(
@@ -62,7 +64,9 @@ export const NOTICES = createKeywordPattern(`
   under review, approve your, confirm your,
   fallig, wird am, sera preleve*, sera debit*, echeance, vence*, vencimiento, vencimento, agendad*, fechou, scadenza,
   den han, jatuh tempo, son odeme, будет списан*, مستحق, 予定, 예정, 应还,
-  will be processed, waiting for, confirma tu, napomin*, спишем, внесите, к оплате`);
+  will be processed, waiting for, confirma tu, napomin*, спишем, внесите, к оплате,
+  bestatigen, se cobrara*, min platezh, минимальный платеж, мин. платеж, обязательный платеж, предстоящ*, спишется, завтра,
+  оплатите, выписка, vypiska, подтверд*`);
 
 /** They outrank the other direction keywords, because a reversal names the purchase that it reverses. */
 export const REVERSALS = createKeywordPattern(`
@@ -84,7 +88,8 @@ export const INFLOWS = createKeywordPattern(`
   vznos, prihod, poluchen, uvelichen*, zarplat*, popovn*, zarah*, nadhod*, пополн*, зачисл*, поступил*, начисл*, внесен*, взнос,
   приход, получен, пришел, увеличен*, зарплат*, поповн*, надходж*, ჩარიცხვა, راتب, รับเงิน,
   receive, crediting, top up, income, a cr, credito por, wplata, prijali, uplac*, para geldi, stacum, vhod*, vkhod*, вход*,
-  получили, отриман*, اضافة, لحسابك, إلى حسابك, واریز, התקבל`);
+  получили, отримано, اضافة, لحسابك, إلى حسابك, واریز, התקבל,
+  вам перевели, вам отправлен, uvelichil*, увеличил*, prinyat, narahov*, нарахов*`);
 
 export const OUTFLOWS = createKeywordPattern(`
   debited, debit, dr, spent, paid, purchase*, charged, withdraw*, withdrew, sent, deducted, money out,
@@ -128,7 +133,7 @@ export const OTHER_AMOUNT_LABELS = createKeywordPattern(`
   more than, greater than, larger than, higher than, at least, over, exceed*, above,
   saldo, saldo po operacji, kontostand, verfugbar*, solde, disponi*, limite, zustatek, dostepne, bakiye*, baki, so du, sd, sdc,
   баланс, доступно, остаток, залишок, رصيد, 余额, 餘額, 残高, 잔액, 누적, คงเหลือ,
-  avlb*, aval, balans*, dostup*, ostat*, ost, zalishok, zalyshok, доступн*, лимит, ост, rasp*, stanje, egyenleg, atlikums,
+  avlb*, aval, balans*, dostup*, ostat*, ost, zalishok, zalyshok, доступн*, лимит, ост, rasp, raspolo*, stanje, egyenleg, atlikums,
   mnacord, nashti, ნაშთი, sold, disp,
   krlim, qoldiq, likutis, beskikbare, осталось, مانده, موجودی, יתרה, เหลือ`);
 

@@ -36,7 +36,7 @@ export function listMessageAmounts(text: string, budgetCurrencyCode: string): Me
     const after = text.slice(endIndex, endIndex + MAX_MARKER_LENGTH);
     const leading = findMarker(before, LEADING_MARKER_PATTERN, budgetCurrencyCode);
     const trailing =
-      leading || precedesAmount(numberText, after)
+      leading || belongsToName(before, numberText, after)
         ? null
         : findMarker(after, TRAILING_MARKER_PATTERN, budgetCurrencyCode);
     const currencyCode = (leading ?? trailing)?.currencyCode ?? null;
@@ -58,9 +58,9 @@ export function listMessageAmounts(text: string, budgetCurrencyCode: string): Me
   return amounts;
 }
 
-/** In "STORE 22 $38.05" the marker belongs to the second number. */
-function precedesAmount(numberText: string, after: string): boolean {
-  return /^\d+$/.test(numberText) && /^ (?:\p{Sc}\d|\S{1,3} ?\d+[.,]\d)/u.test(after);
+/** True for the integer in "STORE 22 $38.05" and in "CARD4011 EUR", where the marker is not its currency. */
+function belongsToName(before: string, numberText: string, after: string): boolean {
+  return /^\d+$/.test(numberText) && (/[A-Z]$/.test(before) || /^ (?:\p{Sc}\d|\S{1,3} ?\d+[.,]\d)/u.test(after));
 }
 
 function findMarker(
