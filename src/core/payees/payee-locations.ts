@@ -1,5 +1,6 @@
-import type { Change } from '../changes/change';
+import type { Change, RowChange } from '../changes/change';
 import { getWritableColumns } from '../changes/writable-columns';
+import { serializeValue } from '../crdt/message';
 import type { Database } from '../database/database';
 import type { Coordinates } from './location-provider';
 import { findPayee } from './payee-queries';
@@ -15,6 +16,18 @@ export const NEARBY_RADIUS_METERS = 200;
 
 const EARTH_RADIUS_METERS = 6_371_000;
 const MAX_DATE_MS = 253_402_214_400_000;
+
+/** No screen lists these, because they or their payee were deleted. */
+const REMOVED_LOCATION_IDS_SQL = `
+  SELECT id FROM payee_locations WHERE tombstone = 1 OR payee_id NOT IN (
+    SELECT m.id FROM payee_mapping m JOIN payees p ON p.id = m.targetId WHERE p.tombstone = 0)`;
+
+/** Sync compares only timestamps, so a logged value can be replaced. An unsent one then never leaves the phone. */
+export const ERASE_REMOVED_COORDINATES_STATEMENTS = [
+  `UPDATE payee_locations SET latitude = NULL, longitude = NULL WHERE id IN (${REMOVED_LOCATION_IDS_SQL})`,
+  `UPDATE messages_crdt SET value = '${serializeValue(null)}'
+   WHERE dataset = 'payee_locations' AND "column" IN ('latitude', 'longitude') AND "row" IN (${REMOVED_LOCATION_IDS_SQL})`,
+];
 
 /** Budget files have the table from Actual 26.4. */
 export function canStorePayeeLocations(database: Database): boolean {
@@ -61,11 +74,37 @@ export function recordPayeeLocation(change: Change, payeeId: string | null, coor
   }
 }
 
+/**
+ * Deletes `locationIds`. The coordinates of every removed location are cleared on all devices, and erased from this
+ * phone's log and history, so the change cannot be undone.
+ */
 export function deletePayeeLocations(change: Change, locationIds: readonly string[]): void {
+  const { database } = change;
+  const earlierIds = database.selectRows<{ id: string }>(REMOVED_LOCATION_IDS_SQL).map(({ id }) => id);
+  const removedIds = new Set([...locationIds, ...earlierIds]);
   change.writeRows(
     'payee_locations',
-    locationIds.map((id) => ({ id, tombstone: 1 })),
+    [...removedIds].map((id) => ({ id, tombstone: 1, latitude: null, longitude: null })),
   );
+  ERASE_REMOVED_COORDINATES_STATEMENTS.forEach((statement) => database.runStatement(statement));
+  change.historyListeners.push(() => eraseLocationHistory(database, removedIds));
+}
+
+/** Of the recorded writes to `locationIds`, keeps only the deletions, which a recovery may have to repeat. */
+function eraseLocationHistory(database: Database, locationIds: Set<string>): void {
+  const entries = database.selectRows<{ id: number; rowChangesJson: string }>(
+    `SELECT id, row_changes AS rowChangesJson FROM client_history WHERE instr(row_changes, '"payee_locations"')`,
+  );
+  for (const { id, rowChangesJson } of entries) {
+    const rowChanges = (JSON.parse(rowChangesJson) as RowChange[]).flatMap((rowChange) => {
+      if (!locationIds.has(rowChange.rowId)) {
+        return rowChange;
+      }
+      const cells = rowChange.cells.filter(({ column, value }) => column === 'tombstone' && value === 1);
+      return cells.length === 0 ? [] : { ...rowChange, cells };
+    });
+    database.runStatement('UPDATE client_history SET row_changes = ? WHERE id = ?', [JSON.stringify(rowChanges), id]);
+  }
 }
 
 /** The haversine formula. */

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { toCalendarDate } from '../../core/dates/calendar-date';
 import { formatDate } from '../../core/dates/format-date';
 import { deletePayeeLocations, listPayeeLocations, type PayeeLocation } from '../../core/payees/payee-locations';
+import { useBudgetCommand } from '../../hooks/use-budget-command';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { useServices } from '../../hooks/use-services';
 import { EmptyState } from '../../ui/empty-state';
 import { HeaderButton } from '../../ui/header-button';
 import { IconButton } from '../../ui/icon-button';
@@ -16,17 +17,26 @@ import { VirtualList } from '../../ui/virtual-list';
 
 /** Shows coordinates instead of a map or an address, which a third party would have to provide. */
 export function PayeeLocationsScreen(): ReactElement {
-  const runCommand = useUndoableCommand();
+  const runCommand = useBudgetCommand();
+  const { controls } = useServices();
   const { dateFormat } = useDisplayPreferences();
   const locations = useBudgetQuery(listPayeeLocations);
 
-  function deleteLocations(description: string, deletedLocations: PayeeLocation[]): void {
+  async function deleteLocations(description: string, deletedLocations: PayeeLocation[]): Promise<void> {
     const locationIds = deletedLocations.map(({ id }) => id);
-    runCommand(description, (change) => deletePayeeLocations(change, locationIds));
+    const isConfirmed = await controls.confirmAction({
+      title: locationIds.length === 1 ? 'Remove this location?' : 'Remove all locations?',
+      message: 'The coordinates are erased from the budget and from new backups. This can’t be undone.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      runCommand(description, (change) => deletePayeeLocations(change, locationIds));
+    }
   }
 
   const clearButton = locations.length > 0 && (
-    <HeaderButton label="Clear All" onPress={() => deleteLocations('Cleared payee locations', locations)} />
+    <HeaderButton label="Clear All" onPress={() => void deleteLocations('Cleared payee locations', locations)} />
   );
   return (
     <>
@@ -51,7 +61,7 @@ export function PayeeLocationsScreen(): ReactElement {
                 label={`Remove location of ${location.payeeName}`}
                 icon={ICONS.delete}
                 color="textSecondary"
-                onPress={() => deleteLocations(`Removed a location of ${location.payeeName}`, [location])}
+                onPress={() => void deleteLocations(`Removed a location of ${location.payeeName}`, [location])}
               />
             }
           />
