@@ -11,12 +11,15 @@ import {
   BACKUP_PASSWORD,
   chooseBackupDirectory,
   createBudgetZip,
+  listOpenBudgetBackups,
   openZip,
   unpackZip,
 } from '../support/backup-fixtures';
 import { insertCategory, insertTransaction, insertTransfer, readAccount, setBudgetRow } from '../support/builders';
+import { createOldSnapshot } from '../support/create-old-snapshot';
 import { insertTag } from '../support/insert-tag';
 import { readFigures } from '../support/read-figures';
+import { getStoredRow } from '../support/test-budget';
 import {
   createSignedInRuntime,
   openInOfficialEngine,
@@ -25,6 +28,7 @@ import {
   startTestEngine,
   uploadBudget,
 } from '../support/test-server';
+import { writeRow } from '../support/transaction-builders';
 
 const server = setUpTestServer();
 
@@ -84,6 +88,74 @@ describe('the official engine', () => {
     const { client, official } = await readFigures(budget, engine);
     expect(client).toEqual(official);
     expect(readAccount(budget, accountId).balance).toBe(239_880);
+  });
+});
+
+describe('the backup of a budget whose snapshot this app migrated', () => {
+  const TRACKING_PREFERENCE_SQL = "REPLACE INTO preferences (id, value) VALUES ('budgetType', 'report')";
+  const SCHEMA_SQL = `
+    SELECT m.name, c.name AS column FROM sqlite_master m LEFT JOIN pragma_table_info(m.name) c
+    WHERE m.tbl_name != 'messages_pending' AND m.name NOT GLOB 'sqlite_stat*'
+    UNION SELECT id, NULL FROM __migrations__`;
+
+  async function openOldBudget() {
+    const databaseBytes = createOldSnapshot(TRACKING_PREFERENCE_SQL);
+    return openOnPhone(server, await uploadBudget(server, { databaseBytes }));
+  }
+
+  async function createBackupZip({ runtime }) {
+    await backUpNow(runtime);
+    return runtime.services.fileSystem.readFile((await listOpenBudgetBackups(runtime))[0].path);
+  }
+
+  async function getLastMigrationId(client) {
+    return unpackZip(await createBackupZip(client)).selectRows('SELECT max(id) AS id FROM __migrations__')[0].id;
+  }
+
+  it('is restored with the migrations and the schema of that snapshot', async () => {
+    const client = await openOldBudget();
+
+    const { fileId } = await restoreZip(client.runtime, await createBackupZip(client));
+
+    const expectedSchema = unpackZip(createBudgetZip({ databaseBytes: createOldSnapshot() })).selectRows(SCHEMA_SQL);
+    expect(unpackZip(await downloadFile(server.connection, fileId, {})).selectRows(SCHEMA_SQL)).toEqual(expectedSchema);
+  });
+
+  it('keeps its budget type when the official engine migrates it', async () => {
+    const engine = await startTestEngine();
+
+    await engine.api.importBudget(await createBackupZip(await openOldBudget()));
+
+    expect(await engine.callHandler('preferences/get')).toMatchObject({ budgetType: 'tracking' });
+  });
+
+  it('gives a phone the unsent values of a table that it lacks', async () => {
+    const client = await openOldBudget();
+    await client.runtime.state.getState().session.syncScheduler.stop();
+    writeRow(client.budget, 'account_groups', 'group-id', { name: 'Cards' });
+
+    const { budget } = await openOnPhone(server, await restoreZip(client.runtime, await createBackupZip(client)));
+
+    expect(getStoredRow(budget, 'account_groups', 'group-id').name).toBe('Cards');
+  });
+
+  it('keeps the migrations up to that of a synced value', async () => {
+    const client = await openOldBudget();
+    writeRow(client.budget, 'tags', 'tag-id', { tag: 'work', hidden: 1 });
+    await client.syncNow();
+
+    expect(await getLastMigrationId(client)).toBe(1780327681000);
+  });
+
+  it('lacks the migrations of Actual 26.9 when storage format 1 withholds their columns', async () => {
+    const client = await openOldBudget();
+    await client.runtime.state.getState().session.syncScheduler.stop();
+    client.budget.database.runScript(`
+      DELETE FROM client_values;
+      DELETE FROM client_withheld_columns;
+      INSERT INTO client_withheld_columns VALUES ('schedules', 'sort_order'), ('account_groups', 'name')`);
+
+    expect(await getLastMigrationId(client)).toBe(1780606215001);
   });
 });
 

@@ -1,5 +1,8 @@
 import type { Database } from '../database/database';
+import { quoteIdentifier } from '../database/query-builder';
 import { buildDropClientObjectStatements, buildTagConstraintStatements } from '../database/schema-statements';
+import { canStorePayeeLocations, ERASE_REMOVED_COORDINATES_STATEMENTS } from '../payees/payee-locations';
+import { listUnsharedMigrations } from '../sync/migrate-actual-schema';
 
 // A value for a column that this file lacks exists only in the log. Actual 26.10 and later apply the rows of
 // messages_pending after their migrations.
@@ -25,15 +28,35 @@ const RESET_SYNC_SQL = `
   DELETE FROM kvcache;
   DELETE FROM kvcache_key`;
 
-/** The SQL that turns a copy of this phone's database into a file of the official app. It reads only the schema. */
+/** The SQL that turns a copy of this phone's database into a file of the official app. */
 export function buildExportScript(database: Database): string {
   return [
     'BEGIN',
     // A trigger in a picked file would run during this script.
     ...buildDropClientObjectStatements(database),
     ...buildTagConstraintStatements(database, { isUnique: true }),
+    ...(canStorePayeeLocations(database) ? ERASE_REMOVED_COORDINATES_STATEMENTS : []),
+    ...buildRevertMigrationStatements(database),
     KEEP_UNAPPLIED_MESSAGES_SQL,
     RESET_SYNC_SQL,
     'COMMIT',
   ].join(';\n');
+}
+
+/** Actual 26.8 and earlier refuse a file with a migration that they do not know. */
+function buildRevertMigrationStatements(database: Database): string[] {
+  const statements = listUnsharedMigrations(database).flatMap(({ id, steps }) => [
+    ...steps.flatMap(({ revertSql }) => revertSql ?? []),
+    `DELETE FROM __migrations__ WHERE id = ${id}`,
+  ]);
+  if (statements.length === 0) {
+    return [];
+  }
+  // Any invalid view makes DROP COLUMN fail. Actual creates its views again when their hash is missing.
+  const views = database.selectRows<{ name: string }>("SELECT name FROM sqlite_master WHERE type = 'view'");
+  return [
+    ...views.map(({ name }) => `DROP VIEW IF EXISTS ${quoteIdentifier(name)}`),
+    "DELETE FROM __meta__ WHERE key = 'view-hash'",
+    ...statements.reverse(),
+  ];
 }

@@ -1,6 +1,10 @@
 import type { Database } from './database';
 import { quoteIdentifier } from './query-builder';
 
+export function hasTable(database: Database, table: string): boolean {
+  return database.selectRow("SELECT 1 FROM sqlite_master WHERE type = 'table' AND name = ?", [table]) !== null;
+}
+
 /** Drops what a file of the official app never has: triggers, and this app's tables, views and indexes. */
 export function buildDropClientObjectStatements(database: Database): string[] {
   const objects = database.selectRows<{ type: string; name: string }>(`
