@@ -65,6 +65,7 @@ const browserFileExchange: FileExchange = {
 
 export function createBrowserBackupServices(): BackupServices {
   return {
+    excludeFromCloudBackup: async () => undefined,
     zipArchiver: createJsZipArchiver(browserFileSystem),
     directoryAccess: browserDirectoryAccess,
     fileExchange: browserFileExchange,

@@ -15,6 +15,7 @@ interface Picker {
 export function createNodeBackupServices(rootDirectory: string): BackupServices {
   const fileSystem = createNodeFileSystem(rootDirectory);
   return {
+    excludeFromCloudBackup: async () => undefined,
     zipArchiver: createNodeZipArchiver(rootDirectory),
     directoryAccess: createDirectoryAccess(rootDirectory),
     fileExchange: createFileExchange(fileSystem),

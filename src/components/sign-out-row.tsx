@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { describeError } from '../core/errors/describe-error';
 import { describeSignOutLoss } from '../core/runtime/describe-unsent-change-loss';
+import { recordError } from '../core/runtime/diagnostics/error-log';
 import { signOut } from '../core/runtime/sign-out';
 import { useExclusiveMutation } from '../hooks/use-exclusive-mutation';
 import { useRuntime } from '../hooks/use-runtime';
@@ -16,7 +17,7 @@ export function SignOutRow(): ReactElement {
       const warning = await describeSignOutLoss(runtime);
       const isConfirmed = await confirmAction({
         title: 'Sign out?',
-        message: `This removes every budget from this phone, and erases the backups in the app too. ${warning ?? 'Nothing is deleted from your server.'}`,
+        message: `This removes every budget from this phone, and erases the backups in the app too. ${warning}`,
         confirmLabel: 'Sign Out',
         isDestructive: true,
       });
@@ -28,7 +29,10 @@ export function SignOutRow(): ReactElement {
         showToast('Signed out on this phone. The server didn’t confirm that it ended the session.');
       }
     },
-    onError: (error) => showErrorToast(describeError(error)),
+    onError(error) {
+      recordError(runtime, 'Sign-out', error);
+      showErrorToast(describeError(error));
+    },
   });
   return (
     <ListRow

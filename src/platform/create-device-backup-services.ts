@@ -11,10 +11,9 @@ import { deviceZipArchiver } from './device-zip-archiver';
 
 export function createDeviceBackupServices(): BackupServices {
   const backupStorage = requireOptionalNativeModule<BackupStorageModule>('BackupStorage');
-  // Keeps the budgets and the settings out of iCloud backups. Android has `allowBackup: false` instead. A failure is
-  // left to the next launch.
-  backupStorage?.excludeFromBackup(Paths.document.uri).catch(() => undefined);
   return {
+    // Android has `allowBackup: false` instead.
+    excludeFromCloudBackup: async () => backupStorage?.excludeFromBackup(Paths.document.uri),
     zipArchiver: deviceZipArchiver,
     directoryAccess: Platform.OS === 'ios' ? createIosDirectoryAccess(backupStorage) : androidDirectoryAccess,
     fileExchange: deviceFileExchange,

@@ -4,15 +4,22 @@ import { nodeHttpClient } from '../../dev/node/node-http-client';
 import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
 import { countUnsentChanges } from '../../src/core/changes/outbox';
 import { closeBudgetSession } from '../../src/core/runtime/budget-session';
-import { describeUnsentChangeLoss } from '../../src/core/runtime/describe-unsent-change-loss';
+import {
+  describeRemovalLoss,
+  describeSignOutLoss,
+  describeUnsentChangeLoss,
+} from '../../src/core/runtime/describe-unsent-change-loss';
+import { ERROR_LOG, recordError } from '../../src/core/runtime/diagnostics/error-log';
 import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets';
+import { refreshRemoteBudgets } from '../../src/core/runtime/open-budget';
 import { removeLocalBudget } from '../../src/core/runtime/remove-local-budget';
-import { getServerConnection, signIn } from '../../src/core/runtime/server-profile';
+import { getServerConnection, SERVER_PROFILE, signIn } from '../../src/core/runtime/server-profile';
 import { signOut } from '../../src/core/runtime/sign-out';
 import { startRuntime } from '../../src/core/runtime/start-runtime';
 import { loadBudgetKey } from '../../src/core/runtime/stored-budget-keys';
 import { switchBudget } from '../../src/core/runtime/switch-budget';
 import { listRemoteBudgets } from '../../src/core/server/file-requests';
+import { sendServerRequest } from '../../src/core/server/send-server-request';
 import { insertPayee } from '../support/builders';
 import { startReverseProxy } from '../support/start-reverse-proxy';
 import { createTestDirectory } from '../support/test-paths';
@@ -133,6 +140,55 @@ describe('describeUnsentChangeLoss', () => {
   });
 });
 
+describe.each([
+  ['describeRemovalLoss', describeRemovalLoss],
+  ['describeSignOutLoss', describeSignOutLoss],
+])('%s', (_name, describeLoss) => {
+  it('reassures when the server has the whole budget', async () => {
+    const { runtime, localBudget } = await createPhone();
+
+    expect(await describeLoss(runtime, localBudget)).toBe('Nothing is deleted from your server.');
+  });
+
+  it('warns about the last copy of a budget that was deleted on the server', async () => {
+    const { runtime, localBudget, remoteBudget } = await createPhone();
+    await sendServerRequest(server.connection, { path: '/sync/delete-user-file', json: remoteBudget });
+
+    expect(await describeLoss(runtime, localBudget)).toMatch(/^“Household” is no longer on your server.*last copy/);
+  });
+
+  it('promises nothing while offline', async () => {
+    const { runtime, localBudget, httpClient } = await createPhone();
+    httpClient.sendRequest.mockRejectedValue(new Error('Offline'));
+
+    expect(await describeLoss(runtime, localBudget)).toBe(
+      'The app couldn’t check that “Household” is still on its server.',
+    );
+  });
+});
+
+describe('refreshRemoteBudgets', () => {
+  it('stores the new name of a renamed budget', async () => {
+    const { runtime, remoteBudget } = await createPhone();
+    const json = { fileId: remoteBudget.fileId, name: 'Family' };
+    await sendServerRequest(server.connection, { path: '/sync/update-user-filename', json });
+
+    await refreshRemoteBudgets(runtime);
+
+    expect(runtime.settings.getValue(LOCAL_BUDGETS)).toMatchObject([{ name: 'Family' }]);
+  });
+});
+
+describe('signIn', () => {
+  it('stores who is signed in', async () => {
+    const runtime = createTestRuntime();
+
+    await signIn(runtime, { serverUrl: server.url }, { method: 'password', password: SERVER_PASSWORD });
+
+    expect(createTestRuntime(runtime.services).settings.getValue(SERVER_PROFILE).user.loginMethod).toBe('password');
+  });
+});
+
 describe('removeLocalBudget', () => {
   it('deletes the files', async () => {
     const { runtime, localBudget, listFiles } = await createPhone();
@@ -168,6 +224,15 @@ describe('signOut', () => {
     await signOut(runtime);
 
     await expect(listRemoteBudgets(connection)).rejects.toMatchObject({ code: 'unauthorized' });
+  });
+
+  it('clears the error log', async () => {
+    const { runtime } = await createPhone();
+    recordError(runtime, 'Edit', new TypeError());
+
+    await signOut(runtime);
+
+    expect(runtime.diagnostics.getValue(ERROR_LOG)).toEqual([]);
   });
 
   it('erases every file, secret and budget name while offline', async () => {

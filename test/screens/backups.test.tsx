@@ -6,6 +6,7 @@ import { saveBackupPassword } from '../../src/core/backups/backup-password';
 import { BACKUP_KEEP_COUNT, UNPROTECTED_FILE_IDS } from '../../src/core/backups/backup-settings';
 import { RESTORE_DIRECTORY } from '../../src/core/backups/open-backup-file';
 import { backUpNow, runDueBackup } from '../../src/core/runtime/run-due-backup';
+import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
 import { listRemoteBudgets } from '../../src/core/server/file-requests';
 import {
   BACKUP_PASSWORD,
@@ -166,6 +167,24 @@ describe('Restore', () => {
 
     const names = (await listRemoteBudgets(server.connection)).map(({ name }) => name);
     expect(names).toEqual(expect.arrayContaining(['Cabin', 'Cabin (Restored)']));
+  });
+
+  it('names the date of the backup', async () => {
+    await pickOnFreshInstall(await createProtectedZip());
+
+    await fillField('Backup password', BACKUP_PASSWORD);
+    await pressButton('Open');
+
+    expect(await screen.findByText('As of January 15, 2027, 12:00 PM')).toBeOnTheScreen();
+  });
+
+  it('asks a user with an API key to sign in with a password', async () => {
+    const runtime = await createSignedInRuntime(server);
+    runtime.settings.setValue(SERVER_PROFILE, { serverUrl: server.url, user: { loginMethod: 'api-key' } });
+
+    await launchApp(runtime, '/restore-backup');
+
+    expect(await screen.findByText('Sign in with a password to restore')).toBeOnTheScreen();
   });
 
   it('refuses the name of an existing budget', async () => {

@@ -49,7 +49,7 @@ export const UNPROTECTED_FILE_IDS: Setting<string[]> = {
 const backupResultSchema = type({
   fileId: 'string',
   finishedAt: 'number',
-  problem: '"backupFailed" | "directoryUnwritable" | "passwordRequired" | null',
+  problem: '"backupFailed" | "diskFull" | "corruptDatabase" | "directoryUnwritable" | "passwordRequired" | null',
 });
 
 export type BackupResult = typeof backupResultSchema.infer;

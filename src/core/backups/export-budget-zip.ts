@@ -21,6 +21,8 @@ interface ExportRequest {
   budgetName: string;
   /** Records that the budget was encrypted, as the official export does. The id reveals nothing of the key. */
   keyId: string | null;
+  /** The time that Restore shows. An upload has none, because Actual would copy it into its later exports. */
+  backupCreatedAt?: number;
   /** The caller deletes it. */
   temporaryDirectory: string;
 }
@@ -28,11 +30,17 @@ interface ExportRequest {
 /** Writes a zip in the format of Actual's export to `temporaryDirectory`, and returns its path. */
 export async function exportBudgetZip(
   services: ExportServices,
-  { databasePath, budgetName, keyId, temporaryDirectory }: ExportRequest,
+  { databasePath, budgetName, keyId, backupCreatedAt, temporaryDirectory }: ExportRequest,
 ): Promise<string> {
   const getPath = (fileName: string): string => `${temporaryDirectory}/${fileName}`;
   // Actual 26.10 imports into the directory that has this id, and would replace a budget that is already there.
-  const metadata = { id: createRandomId(services.cryptoProvider), budgetName, encryptKeyId: keyId, resetClock: true };
+  const metadata = {
+    id: createRandomId(services.cryptoProvider),
+    budgetName,
+    encryptKeyId: keyId,
+    resetClock: true,
+    backupCreatedAt,
+  };
   await services.fileSystem.writeFile(getPath(METADATA_FILE_NAME), new TextEncoder().encode(JSON.stringify(metadata)));
   await copyDatabase(services, databasePath, getPath('copy.sqlite'));
   await convertDatabase(services, getPath('copy.sqlite'), getPath(DATABASE_FILE_NAME));

@@ -71,7 +71,7 @@ function omitPreviousCopies(backups: Backup[]): Backup[] {
 export async function createBackup(services: ExportServices, source: BackupSource, keepCount: number): Promise<void> {
   const { fileSystem, clock } = services;
   const createdAt = clock.getCurrentTime();
-  await writeBackup(services, source, source.directory, formatBackupFileName(source.budgetName, createdAt));
+  await writeBackup(services, source, source.directory, { createdAt, isPreviousCopy: false });
   const backups = omitPreviousCopies(await listBackups(fileSystem, source.directory));
   for (const { path } of sortByAge(backups, createdAt).slice(keepCount)) {
     await fileSystem.deleteFile(path);
@@ -84,20 +84,26 @@ export function createPreviousCopy(
   source: BackupSource,
   { directory, modifiedAt }: { directory: string; modifiedAt: number },
 ): Promise<void> {
-  const fileName = formatBackupFileName(source.budgetName, modifiedAt, { isPreviousCopy: true });
-  return writeBackup(services, source, directory, fileName);
+  return writeBackup(services, source, directory, { createdAt: modifiedAt, isPreviousCopy: true });
 }
 
 function writeBackup(
   services: ExportServices,
   { directory, budgetName, keyId }: BackupSource,
   targetDirectory: string,
-  fileName: string,
+  { createdAt, isPreviousCopy }: Pick<Backup, 'createdAt' | 'isPreviousCopy'>,
 ): Promise<void> {
   const { fileSystem } = services;
+  const fileName = formatBackupFileName(budgetName, createdAt, { isPreviousCopy });
   return withTemporaryDirectory(fileSystem, getTemporaryDirectory(directory), async (temporaryDirectory) => {
     const databasePath = `${directory}/${DATABASE_FILE_NAME}`;
-    const path = await exportBudgetZip(services, { databasePath, budgetName, keyId, temporaryDirectory });
+    const path = await exportBudgetZip(services, {
+      databasePath,
+      budgetName,
+      keyId,
+      backupCreatedAt: createdAt,
+      temporaryDirectory,
+    });
     await moveToBackups(fileSystem, { path, fileName }, targetDirectory);
   });
 }

@@ -18,6 +18,8 @@ interface MirrorContext {
   services: ExportServices & { directoryAccess: DirectoryAccess; secureStore: SecureStore };
   settings: SettingsStore;
   source: BackupSource;
+  /** Receives the cause of `directoryUnwritable`. */
+  onError: (error: unknown) => void;
 }
 
 /** Copies the `backups` that the backup directory lacks, and then prunes it. Returns the problem, if any. */
@@ -42,7 +44,8 @@ export async function mirrorBackups(context: MirrorContext, backups: Backup[]): 
     const copies = sortByAge(listCopies(context), services.clock.getCurrentTime());
     await deleteCopies(context, directory, copies.slice(settings.getValue(BACKUP_KEEP_COUNT)));
     return null;
-  } catch {
+  } catch (error) {
+    context.onError(error);
     return 'directoryUnwritable';
   }
 }

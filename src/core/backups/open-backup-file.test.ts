@@ -32,6 +32,34 @@ describe('openBackupFile', () => {
     expect((await openZip({ services }, createBytes())).status).toBe(expectedStatus);
   });
 
+  it('reports a full disk instead of notABackup', async () => {
+    jest.spyOn(services.zipArchiver, 'extractEntries').mockRejectedValue(new Error('ENOSPC: no space left on device'));
+
+    await expect(openZip({ services }, createBudgetZip())).rejects.toMatchObject({ code: 'diskFull' });
+  });
+
+  it('reads the time of a backup from its metadata', async () => {
+    const { file } = await openZip(
+      { services },
+      createBudgetZip({ metadataJson: '{"backupCreatedAt":1800000000000}' }),
+    );
+
+    expect(file.createdAt).toBe(1_800_000_000_000);
+  });
+
+  it('dates an export of Actual by its last message', async () => {
+    const databaseBytes = new BetterSqlite3(readFileSync(EMPTY_SNAPSHOT_PATH))
+      .exec(
+        `DELETE FROM messages_crdt;
+        INSERT INTO messages_crdt VALUES (1, '2026-11-05T08:30:00.000Z-0000-0123456789abcdef', 'notes', 'a', 'note', 'S:')`,
+      )
+      .serialize();
+
+    const { file } = await openZip({ services }, createBudgetZip({ databaseBytes }));
+
+    expect(file.createdAt).toBe(Date.parse('2026-11-05T08:30Z'));
+  });
+
   it.each([
     ['opened', BACKUP_PASSWORD],
     ['passwordRequired', 'wrong'],

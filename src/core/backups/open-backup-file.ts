@@ -1,8 +1,10 @@
 import { type } from 'arktype';
 import { Database } from '../database/database';
+import { rethrowStorageError } from '../database/file-system';
 import { parseJson } from '../encoding/parse-json';
 import { MIN_MIGRATION_ID } from '../sync/actual-migrations';
 import { DATABASE_FILE_NAME } from '../sync/open-budget-directory';
+import { parseBackupTime } from './backup-file-name';
 import { BUDGET_FILE_NAMES, METADATA_FILE_NAME, type ExportServices } from './export-budget-zip';
 import { withTemporaryDirectory } from './with-temporary-directory';
 import type { ZipEntry } from './zip-archiver';
@@ -14,6 +16,8 @@ export interface BackupFile {
   entryPrefix: string;
   password: string | undefined;
   budgetName: string;
+  /** For an export of Actual, the time of its last change. Null when the zip does not say. */
+  createdAt: number | null;
   wasEncrypted: boolean;
 }
 
@@ -27,7 +31,11 @@ export const RESTORE_DIRECTORY = 'budgets/restore';
 const MAX_DATABASE_BYTE_COUNT = 1_000_000_000;
 const MAX_METADATA_BYTE_COUNT = 1_000_000;
 
-const metadataSchema = type({ 'budgetName?': 'string', 'encryptKeyId?': 'string | null' });
+const metadataSchema = type({
+  'budgetName?': 'string',
+  'encryptKeyId?': 'string | null',
+  'backupCreatedAt?': 'number.epoch',
+});
 
 /** Checks a zip of this app or of the official export. A wrong `password` gives `passwordRequired`. */
 export async function openBackupFile(
@@ -35,7 +43,7 @@ export async function openBackupFile(
   zipPath: string,
   password?: string,
 ): Promise<OpenBackupResult> {
-  const entries = findBudgetEntries(await services.zipArchiver.listEntries(zipPath).catch(() => []));
+  const entries = findBudgetEntries((await services.zipArchiver.listEntries(zipPath).catch(rethrowStorageError)) ?? []);
   if (entries === null) {
     return { status: 'notABackup' };
   }
@@ -46,7 +54,8 @@ export async function openBackupFile(
   const archive = { zipPath, entryPrefix, password: databaseEntry.isEncrypted ? password : undefined };
   try {
     return await withUnpackedBackup(services, archive, (directory) => readUnpackedBackup(services, archive, directory));
-  } catch {
+  } catch (error) {
+    rethrowStorageError(error);
     // The zip libraries do not reliably distinguish a wrong password from a corrupt file.
     return { status: databaseEntry.isEncrypted ? 'passwordRequired' : 'notABackup' };
   }
@@ -90,21 +99,29 @@ async function readUnpackedBackup(
 ): Promise<OpenBackupResult> {
   const metadataBytes = await services.fileSystem.readFile(`${directory}/${METADATA_FILE_NAME}`);
   const metadata = parseJson(new TextDecoder().decode(metadataBytes), metadataSchema);
-  const migrationIds = await listMigrationIds(services, `${directory}/${DATABASE_FILE_NAME}`).catch(() => null);
-  if (metadata === null || migrationIds === null) {
+  const contents = await inspectDatabase(services, `${directory}/${DATABASE_FILE_NAME}`).catch(rethrowStorageError);
+  if (metadata === null || contents === undefined) {
     return { status: 'notABackup' };
   }
-  if (!migrationIds.includes(MIN_MIGRATION_ID)) {
+  if (!contents.migrationIds.includes(MIN_MIGRATION_ID)) {
     return { status: 'tooOld' };
   }
   const { budgetName = 'Budget', encryptKeyId } = metadata;
-  return { status: 'opened', file: { ...archive, budgetName, wasEncrypted: Boolean(encryptKeyId) } };
+  const createdAt = metadata.backupCreatedAt ?? parseBackupTime(archive.zipPath) ?? contents.lastChangedAt;
+  return { status: 'opened', file: { ...archive, budgetName, createdAt, wasEncrypted: Boolean(encryptKeyId) } };
 }
 
-async function listMigrationIds({ openSqliteConnection }: ExportServices, databasePath: string): Promise<number[]> {
+async function inspectDatabase(
+  { openSqliteConnection }: ExportServices,
+  databasePath: string,
+): Promise<{ migrationIds: number[]; lastChangedAt: number | null }> {
   const database = new Database(await openSqliteConnection(databasePath));
   try {
-    return database.selectRows<{ id: number }>('SELECT id FROM __migrations__').map(({ id }) => id);
+    const migrations = database.selectRows<{ id: number }>('SELECT id FROM __migrations__');
+    const lastMessage = database.selectRow<{ time: number | null }>(
+      'SELECT unixepoch(substr(max(timestamp), 1, 24)) * 1000 AS time FROM messages_crdt',
+    );
+    return { migrationIds: migrations.map(({ id }) => id), lastChangedAt: lastMessage?.time ?? null };
   } finally {
     database.close();
   }

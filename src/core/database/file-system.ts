@@ -1,3 +1,5 @@
+import { toAppError } from '../errors/app-error';
+
 export interface FileEntry {
   name: string;
   byteCount: number;
@@ -18,4 +20,12 @@ export interface FileSystem {
   deleteFile(path: string): Promise<void>;
   /** Does nothing when the directory does not exist. */
   deleteDirectory(path: string): Promise<void>;
+}
+
+/** Rethrows `error` when the phone's storage caused it, so that the caller does not blame the file's content. */
+export function rethrowStorageError(error: unknown): void {
+  const appError = toAppError(error);
+  if (appError.code === 'diskFull' || appError.code === 'storageFailed') {
+    throw appError;
+  }
 }

@@ -1,6 +1,7 @@
 import { BACKUP_DIRECTORY, LAST_BACKUP_RESULT, MIRRORED_FILES, UNPROTECTED_FILE_IDS } from '../backups/backup-settings';
 import type { BackupDirectory } from '../backups/directory-access';
 import { createProtectedCopy, type Backup } from '../backups/internal-backups';
+import { recordError } from './diagnostics/error-log';
 import { enqueueBackupTask } from './enqueue-backup-task';
 import { getBackupSource, runDueBackup } from './run-due-backup';
 import type { BudgetSession, Runtime } from './runtime';
@@ -11,16 +12,16 @@ export async function setBackupDirectory(runtime: Runtime, directory: BackupDire
   await runDueBackup(runtime);
 }
 
-async function replaceBackupDirectory(
-  { services, settings }: Runtime,
-  directory: BackupDirectory | null,
-): Promise<void> {
+async function replaceBackupDirectory(runtime: Runtime, directory: BackupDirectory | null): Promise<void> {
+  const { services, settings } = runtime;
   const previousDirectory = settings.getValue(BACKUP_DIRECTORY);
   settings.setValue(BACKUP_DIRECTORY, directory);
   if (previousDirectory !== null && previousDirectory.uri !== directory?.uri) {
     settings.setValue(MIRRORED_FILES, []);
     // A permission that is already gone cannot be released, and that must not stop a sign-out.
-    await services.directoryAccess.releaseDirectory(previousDirectory).catch(() => undefined);
+    await services.directoryAccess
+      .releaseDirectory(previousDirectory)
+      .catch((error) => recordError(runtime, 'Backup', error));
   }
 }
 

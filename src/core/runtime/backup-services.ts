@@ -15,6 +15,8 @@ export interface AppSwitcherProtection {
 }
 
 export interface BackupServices {
+  /** Keeps the budgets and the settings out of the system's backups. */
+  excludeFromCloudBackup(): Promise<void>;
   zipArchiver: ZipArchiver;
   directoryAccess: DirectoryAccess;
   fileExchange: FileExchange;

@@ -3,19 +3,75 @@ import type { Database } from '../database/database';
 import { formatCount } from '../encoding/format-count';
 import { formatList } from '../encoding/format-list';
 import { countPendingImports } from '../imports/pending-import-queries';
+import { waitWithTimeout } from '../scheduling/wait-with-timeout';
+import { listRemoteBudgets } from '../server/file-requests';
 import { createBudgetSettings } from '../settings/create-budget-settings';
-import { isCapture } from '../shortcuts/invocation';
 import { REPLAY_REPORT } from '../sync/replay/replay-report';
 import { PENDING_TAG_EDITS } from '../tags/pending-tag-edits';
 import { LOCAL_BUDGETS, type LocalBudget } from './local-budgets';
+import { listQueuedCaptures, type QueuedCapture } from './queued-captures';
 import { readLocalBudget } from './read-local-budget';
+import { listCapturesErasedWith } from './remove-local-budget';
 import type { Runtime } from './runtime';
+import { getAccountConnection } from './server-profile';
 
-/** The warning to show before `localBudgets` are deleted, or null when the server has all of their changes. */
+interface ServerListing {
+  serverUrl: string;
+  fileIds: string[];
+}
+
+/** The user is waiting for the confirmation. */
+const SERVER_CHECK_TIMEOUT_MS = 3000;
+
+/** Says what removing `localBudget` from the phone would lose. */
+export async function describeRemovalLoss(runtime: Runtime, localBudget: LocalBudget): Promise<string> {
+  return describeLoss(runtime, [localBudget], await listCapturesErasedWith(runtime, localBudget));
+}
+
+/** Says what a sign-out, which erases every local budget and queued payment, would lose. */
+export async function describeSignOutLoss(runtime: Runtime): Promise<string> {
+  return describeLoss(runtime, runtime.settings.getValue(LOCAL_BUDGETS), await listQueuedCaptures(runtime));
+}
+
+async function describeLoss(runtime: Runtime, localBudgets: LocalBudget[], captures: QueuedCapture[]): Promise<string> {
+  const listing = await waitWithTimeout(fetchServerListing(runtime), SERVER_CHECK_TIMEOUT_MS);
+  const warnings = [
+    ...localBudgets.map((localBudget) => describeLastCopy(localBudget, listing)),
+    await describeUnsentChangeLoss(runtime, localBudgets),
+  ];
+  if (captures.length > 0) {
+    warnings.push(`${formatCount(captures.length, 'payment')} waiting to be imported will be lost.`);
+  }
+  return warnings.filter((warning) => warning !== null).join(' ') || 'Nothing is deleted from your server.';
+}
+
+/** Returns undefined when the request fails, which the warning then says. */
+async function fetchServerListing(runtime: Runtime): Promise<ServerListing | undefined> {
+  try {
+    const connection = await getAccountConnection(runtime);
+    return {
+      serverUrl: connection.serverUrl,
+      fileIds: (await listRemoteBudgets(connection)).map(({ fileId }) => fileId),
+    };
+  } catch {
+    return undefined;
+  }
+}
+
+function describeLastCopy({ name, serverUrl, fileId }: LocalBudget, listing: ServerListing | undefined): string | null {
+  if (listing?.serverUrl !== serverUrl) {
+    return `The app couldn’t check that “${name}” is still on its server.`;
+  }
+  return listing.fileIds.includes(fileId)
+    ? null
+    : `“${name}” is no longer on your server, so this may be its last copy. To keep it, first open it and share a backup.`;
+}
+
+/** Returns null when the server has every change of `localBudgets`. */
 export async function describeUnsentChangeLoss(runtime: Runtime, localBudgets: LocalBudget[]): Promise<string | null> {
   const warnings: string[] = [];
   for (const localBudget of localBudgets) {
-    const losses = await readLocalBudget(runtime, localBudget, listLosses);
+    const losses = await readLocalBudget(runtime, localBudget, describeUnsyncedData);
     if (losses === null) {
       warnings.push(`“${localBudget.name}” can’t be read. Any unsent changes in it will be lost.`);
     } else if (losses.length > 0) {
@@ -25,18 +81,7 @@ export async function describeUnsentChangeLoss(runtime: Runtime, localBudgets: L
   return warnings.length === 0 ? null : warnings.join(' ');
 }
 
-/** The warning to show before sign-out, which erases every local budget and the captures in the invocation queue. */
-export async function describeSignOutLoss(runtime: Runtime): Promise<string | null> {
-  const budgetWarning = await describeUnsentChangeLoss(runtime, runtime.settings.getValue(LOCAL_BUDGETS));
-  const captures = (await runtime.services.invocationQueue.listInvocations()).filter(isCapture);
-  if (captures.length === 0) {
-    return budgetWarning;
-  }
-  const captureWarning = `${formatCount(captures.length, 'payment')} waiting to be imported will be lost.`;
-  return budgetWarning === null ? captureWarning : `${budgetWarning} ${captureWarning}`;
-}
-
-function listLosses(database: Database): string[] {
+function describeUnsyncedData(database: Database): string[] {
   const settings = createBudgetSettings(database);
   const changeCount = countUnsentChanges(database) + settings.getValue(PENDING_TAG_EDITS).length;
   const listedCount = settings.getValue(REPLAY_REPORT)?.refusedChanges.length ?? 0;

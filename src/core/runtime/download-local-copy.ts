@@ -1,11 +1,11 @@
 import type { Budget } from '../changes/budget';
-import { createRandomId, deriveId } from '../changes/row-id';
+import { deriveId } from '../changes/row-id';
 import { AppError } from '../errors/app-error';
 import { fetchKeyInfo, type RemoteBudget } from '../server/file-requests';
 import type { ServerConnection } from '../server/send-server-request';
 import { deriveBudgetKey, type BudgetKey } from '../sync/budget-key';
 import { downloadBudget, type DownloadRequest } from '../sync/download-budget';
-import { DOWNLOAD_DIRECTORIES, type LocalBudget } from './local-budgets';
+import { BUDGET_SERVER_URL, createDirectoryPath, DOWNLOAD_DIRECTORIES, type LocalBudget } from './local-budgets';
 import type { Runtime } from './runtime';
 import { loadBudgetKey, saveBudgetKey } from './stored-budget-keys';
 
@@ -27,7 +27,8 @@ export async function downloadLocalCopy(
   const { serverUrl } = connection;
   const { fileId, name } = remoteBudget;
   const key = await getBudgetKey(runtime, connection, remoteBudget, keyPassword);
-  const { directory, releaseDirectory } = reserveDirectory(runtime, deriveId(serverUrl, fileId));
+  const directory = reserveDirectory(runtime, deriveId(serverUrl, fileId));
+  const releaseDirectory = (): void => cancelReservation(runtime, directory);
   // A cancelled download deletes its directory, perhaps after the next attempt has started.
   signal?.addEventListener('abort', releaseDirectory);
   const budget = await downloadBudget(services, { connection, fileId, key, directory, signal, onProgress }).finally(
@@ -37,6 +38,7 @@ export async function downloadLocalCopy(
     if (key !== null) {
       await saveBudgetKey(services.secureStore, key);
     }
+    budget.settings.setValue(BUDGET_SERVER_URL, serverUrl);
     releaseDirectory();
   } catch (error) {
     budget.database.close();
@@ -45,21 +47,26 @@ export async function downloadLocalCopy(
   return { localBudget: { serverUrl, fileId, name, directory }, budget };
 }
 
-/** Returns the same directory for `downloadId`, also after a restart, until it is released. */
-function reserveDirectory(
-  { services, settings }: Runtime,
-  downloadId: string,
-): { directory: string; releaseDirectory: () => void } {
+/** Deletes what an interrupted recovery of `localBudget` has downloaded. */
+export async function deleteInterruptedDownload(runtime: Runtime, { serverUrl, fileId }: LocalBudget): Promise<void> {
+  const directory = runtime.settings.getValue(DOWNLOAD_DIRECTORIES)[deriveId(serverUrl, fileId)];
+  if (directory !== undefined) {
+    cancelReservation(runtime, directory);
+    await runtime.services.fileSystem.deleteDirectory(directory);
+  }
+}
+
+/** Returns the same directory for `downloadId`, also after a restart, until the reservation is cancelled. */
+function reserveDirectory({ services, settings }: Runtime, downloadId: string): string {
   const directories = settings.getValue(DOWNLOAD_DIRECTORIES);
-  const directory = directories[downloadId] ?? `budgets/${createRandomId(services.cryptoProvider)}`;
+  const directory = directories[downloadId] ?? createDirectoryPath(services.cryptoProvider);
   settings.setValue(DOWNLOAD_DIRECTORIES, { ...directories, [downloadId]: directory });
-  return {
-    directory,
-    releaseDirectory() {
-      const entries = Object.entries(settings.getValue(DOWNLOAD_DIRECTORIES));
-      settings.setValue(DOWNLOAD_DIRECTORIES, Object.fromEntries(entries.filter(([, value]) => value !== directory)));
-    },
-  };
+  return directory;
+}
+
+function cancelReservation({ settings }: Runtime, directory: string): void {
+  const entries = Object.entries(settings.getValue(DOWNLOAD_DIRECTORIES));
+  settings.setValue(DOWNLOAD_DIRECTORIES, Object.fromEntries(entries.filter(([, value]) => value !== directory)));
 }
 
 async function getBudgetKey(

@@ -1,12 +1,23 @@
-import type { RemoteBudget } from '../server/file-requests';
+import { listRemoteBudgets, type RemoteBudget } from '../server/file-requests';
 import { openBudgetDirectory } from '../sync/open-budget-directory';
 import { startBudgetSession } from './budget-session';
+import { recordError } from './diagnostics/error-log';
 import { downloadLocalCopy, type DownloadOptions } from './download-local-copy';
-import { LOCAL_BUDGETS, type LocalBudget } from './local-budgets';
+import { BUDGET_SERVER_URL, LOCAL_BUDGETS, renameLocalBudget, type LocalBudget } from './local-budgets';
 import type { BudgetSession, Runtime } from './runtime';
-import { getServerConnection } from './server-profile';
+import { getAccountConnection, getServerConnection } from './server-profile';
 
 export type OpenBudgetOptions = DownloadOptions;
+
+/** Returns the server's budgets, and gives this phone's copies their current names. */
+export async function refreshRemoteBudgets(runtime: Runtime): Promise<RemoteBudget[]> {
+  const connection = await getAccountConnection(runtime);
+  const remoteBudgets = await listRemoteBudgets(connection);
+  for (const { fileId, name } of remoteBudgets) {
+    renameLocalBudget(runtime.settings, { serverUrl: connection.serverUrl, fileId, name });
+  }
+  return remoteBudgets;
+}
 
 /** Opens without the network. */
 export async function openLocalBudget(runtime: Runtime, localBudget: LocalBudget): Promise<BudgetSession> {
@@ -14,7 +25,16 @@ export async function openLocalBudget(runtime: Runtime, localBudget: LocalBudget
   if (session?.localBudget.directory === localBudget.directory) {
     return session;
   }
-  return startBudgetSession(runtime, localBudget, await openBudgetDirectory(runtime.services, localBudget.directory));
+  const budget = await openBudgetDirectory(runtime.services, localBudget.directory);
+  try {
+    if (budget.settings.getValue(BUDGET_SERVER_URL) !== localBudget.serverUrl) {
+      budget.settings.setValue(BUDGET_SERVER_URL, localBudget.serverUrl);
+    }
+  } catch (error) {
+    // A budget stays readable on a full disk.
+    recordError(runtime, 'Launch', error);
+  }
+  return startBudgetSession(runtime, localBudget, budget);
 }
 
 /** Opens this phone's copy, or downloads one. Throws `keyRequired` when the download needs a `keyPassword`. */

@@ -2,28 +2,30 @@ import { describeError } from '../errors/describe-error';
 import type { ActivityNotice } from '../notifications/activity-notice';
 import { describeCaptureResult } from '../notifications/describe-capture-result';
 import { describeNewOverspending, listCurrentOverspending } from '../notifications/describe-overspending';
-import { findCaptureFileId, getImportId, importCapture } from '../shortcuts/import-capture';
+import { getImportId, importCapture } from '../shortcuts/import-capture';
 import { isRecentInvocation, type Capture } from '../shortcuts/invocation';
+import { recordError } from './diagnostics/error-log';
 import { getMoneyFormat } from './get-money-format';
 import { LOCAL_BUDGETS } from './local-budgets';
 import { postActivityNotice } from './post-activity-notice';
+import { deferCapture, removeCapture, type QueuedCapture } from './queued-captures';
 import type { BudgetSession, Runtime } from './runtime';
 
-/** Writes `capture` to the open budget and confirms it. A capture that cannot be written stays in the queue. */
-export async function processCapture(runtime: Runtime, capture: Capture): Promise<void> {
+/** Writes the capture to its budget and confirms it. It is deferred when that budget is closed or the write fails. */
+export async function processCapture(runtime: Runtime, queuedCapture: QueuedCapture): Promise<void> {
   const { session } = runtime.state.getState();
-  const targetFileId = findCaptureFileId(capture);
-  const targetBudget = runtime.settings.getValue(LOCAL_BUDGETS).find(({ fileId }) => fileId === targetFileId);
-  if (targetBudget !== undefined && targetBudget.fileId !== session?.localBudget.fileId) {
-    return notifyOfDeferral(runtime, capture, `It will be added when you open “${targetBudget.name}”.`);
-  }
-  if (session === null) {
-    return notifyOfDeferral(runtime, capture, 'It will be added when you open a budget.');
+  const { capture, fileId } = queuedCapture;
+  if (session === null || (fileId !== null && fileId !== session.localBudget.fileId)) {
+    const name = runtime.settings.getValue(LOCAL_BUDGETS).find((localBudget) => localBudget.fileId === fileId)?.name;
+    const body =
+      name === undefined ? 'It will be added when you open a budget.' : `It will be added when you open “${name}”.`;
+    return deferAndNotify(runtime, queuedCapture, body);
   }
   try {
     await writeCapture(runtime, session, capture);
   } catch (error) {
-    await notifyOfDeferral(runtime, capture, describeError(error));
+    recordError(runtime, 'Shortcuts', error);
+    await deferAndNotify(runtime, queuedCapture, describeError(error));
   }
 }
 
@@ -35,15 +37,19 @@ async function writeCapture(runtime: Runtime, { budget }: BudgetSession, capture
   const isUnrelated = result.status === 'ignored' && capture.name === 'importNotification';
   const confirmation = describeCaptureResult(budget, { result, importId: getImportId(capture) }, moneyFormat);
   // The payment is stored, so none of these failures may report it as deferred. A repeated capture writes nothing.
-  await Promise.allSettled([
-    runtime.services.invocationQueue.removeInvocation(capture.id),
+  const followUps = [
+    removeCapture(runtime, capture),
     postActivityNotice(runtime, isUnrelated ? null : confirmation, capture.id),
     postActivityNotice(runtime, describeNewOverspending(budget, previousOverspending, moneyFormat)),
-  ]);
+  ];
+  await Promise.all(followUps.map((followUp) => followUp.catch((error) => recordError(runtime, 'Shortcuts', error))));
 }
 
 /** Every later run tries the capture again, and only the runs right after the payment notify. */
-async function notifyOfDeferral(runtime: Runtime, capture: Capture, body: string): Promise<void> {
+async function deferAndNotify(runtime: Runtime, queuedCapture: QueuedCapture, body: string): Promise<void> {
+  const { capture } = queuedCapture;
+  // After a failure the capture stays in the invocation queue.
+  await deferCapture(runtime, queuedCapture).catch((error) => recordError(runtime, 'Shortcuts', error));
   if (capture.name !== 'importNotification' && isRecentInvocation(capture, runtime.services.clock.getCurrentTime())) {
     const notice: ActivityNotice = { kind: 'confirmations', title: 'Payment not added yet', body, path: '/budgets' };
     await postActivityNotice(runtime, notice, capture.id);

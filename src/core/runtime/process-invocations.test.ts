@@ -1,8 +1,13 @@
 import { readAccount, readCategoryMonth } from '../../../test/support/builders';
 import { createPaymentInvocation, startTestPhone, TEST_LOCAL_BUDGET } from '../../../test/support/start-test-phone';
 import { HIDE_BALANCES } from '../settings/display-settings';
-import { LOCAL_BUDGETS } from './local-budgets';
+import { describeRemovalLoss } from './describe-unsent-change-loss';
+import { ERROR_LOG } from './diagnostics/error-log';
+import { ACTIVE_BUDGET_DIRECTORY, LOCAL_BUDGETS } from './local-budgets';
 import { processInvocations } from './process-invocations';
+import { listQueuedCaptures } from './queued-captures';
+import { removeLocalBudget } from './remove-local-budget';
+import { createRuntime } from './runtime';
 
 const PAYMENT_NOTIFICATION = { title: 'Corner Bakehouse', text: '$5.75 with Visa •••• 3308' };
 
@@ -72,6 +77,14 @@ describe('Log Transaction', () => {
     await processInvocations(phone.runtime);
 
     expect(readBalance()).toBe(-640);
+  });
+
+  it('records the failure to remove an invocation', async () => {
+    jest.spyOn(phone.invocationQueue, 'removeInvocation').mockRejectedValueOnce(new Error('The queue is unavailable'));
+
+    await dispatchPayment();
+
+    expect(phone.runtime.diagnostics.getValue(ERROR_LOG)).toMatchObject([{ source: 'Shortcuts' }]);
   });
 
   it('writes once when two runs overlap', async () => {
@@ -167,6 +180,63 @@ describe('Log Transaction', () => {
     await dispatchPayment({ accountEntityId: `removed-file/${phone.accountId}` });
 
     expect(phone.listNotifications()).toMatchObject([{ body: 'Choose an account to add it.' }]);
+  });
+});
+
+describe('a payment for a closed budget', () => {
+  const BUSINESS_BUDGET = { ...TEST_LOCAL_BUDGET, fileId: 'other-file', name: 'Business', directory: 'budgets/other' };
+
+  const dispatchBusinessPayment = (id = 'first') => dispatchPayment({ accountEntityId: 'other-file/checking' }, { id });
+  const countImports = () => phone.budget.database.selectRows('SELECT id FROM client_imports').length;
+
+  beforeEach(() => phone.runtime.settings.setValue(LOCAL_BUDGETS, [TEST_LOCAL_BUDGET, BUSINESS_BUDGET]));
+
+  it('leaves the invocation queue, which drops its oldest entry on iOS', async () => {
+    await dispatchBusinessPayment();
+
+    expect(await phone.invocationQueue.listInvocations()).toEqual([]);
+  });
+
+  it('is kept among 101 such payments, across a restart', async () => {
+    await Promise.all(Array.from({ length: 101 }, (_, index) => dispatchBusinessPayment(`payment-${index}`)));
+
+    expect(await listQueuedCaptures(createRuntime(phone.runtime.services))).toHaveLength(101);
+  });
+
+  it('stays in the invocation queue when the disk is full', async () => {
+    jest.spyOn(phone.keyValueStore, 'setItem').mockImplementation(() => {
+      throw new Error('database or disk is full');
+    });
+
+    await dispatchBusinessPayment();
+
+    expect(await phone.invocationQueue.listInvocations()).toHaveLength(1);
+  });
+
+  it('is named before that budget is removed', async () => {
+    await dispatchBusinessPayment();
+
+    expect(await describeRemovalLoss(phone.runtime, BUSINESS_BUDGET)).toContain('1 payment waiting to be imported');
+  });
+
+  it('does not reach the open budget after that budget is removed', async () => {
+    await dispatchBusinessPayment();
+    await removeLocalBudget(phone.runtime, BUSINESS_BUDGET);
+
+    await processInvocations(phone.runtime);
+
+    expect([countImports(), await listQueuedCaptures(phone.runtime)]).toEqual([0, []]);
+  });
+
+  it('waits for the last used budget when it names none', async () => {
+    phone.runtime.settings.setValue(ACTIVE_BUDGET_DIRECTORY, BUSINESS_BUDGET.directory);
+    phone.runtime.state.setState({ session: null });
+    await dispatchInvocation('importNotification', PAYMENT_NOTIFICATION);
+
+    phone.runtime.state.setState({ session: phone.session });
+    await processInvocations(phone.runtime);
+
+    expect(countImports()).toBe(0);
   });
 });
 

@@ -2,16 +2,12 @@ import { countUnsentChanges } from '../changes/outbox';
 import { waitForState } from '../scheduling/wait-for-state';
 import { waitWithTimeout } from '../scheduling/wait-with-timeout';
 import { getBalanceText } from '../shortcuts/get-balance-text';
-import {
-  isBalanceRequest,
-  isCapture,
-  isRecentInvocation,
-  type BalanceRequest,
-  type Capture,
-} from '../shortcuts/invocation';
+import { isBalanceRequest, isRecentInvocation, type BalanceRequest } from '../shortcuts/invocation';
+import { recordError } from './diagnostics/error-log';
 import { getMoneyFormat } from './get-money-format';
 import { processCapture } from './process-capture';
 import { updateWidgets } from './publish-budget';
+import { listQueuedCaptures, type QueuedCapture } from './queued-captures';
 import type { Runtime } from './runtime';
 
 /** An intent waits 20 s for its result, which includes the start of JavaScript. */
@@ -23,24 +19,27 @@ const BALANCE_SYNC_TIMEOUT_MS = 3000;
 /** Handles everything in the queue except `openAddTransaction`, which needs a screen. Calls may overlap. */
 export async function processInvocations(runtime: Runtime): Promise<void> {
   await waitForState(runtime.state, ({ isStarted }) => isStarted);
-  const invocations = await runtime.services.invocationQueue.listInvocations();
-  const captures = invocations.filter(isCapture);
+  const captures = await listQueuedCaptures(runtime);
   if (captures.length > 0) {
     await processCaptures(runtime, captures);
   }
+  const invocations = await runtime.services.invocationQueue.listInvocations();
   for (const request of invocations.filter(isBalanceRequest)) {
     await answerBalanceRequest(runtime, request);
   }
 }
 
-async function processCaptures(runtime: Runtime, captures: Capture[]): Promise<void> {
+async function processCaptures(runtime: Runtime, captures: QueuedCapture[]): Promise<void> {
   for (const capture of captures) {
     // It rejects only when a notification fails, which must not block the later captures.
-    await processCapture(runtime, capture).catch(() => undefined);
+    await processCapture(runtime, capture).catch((error) => recordError(runtime, 'Notifications', error));
   }
-  await Promise.allSettled([updateWidgets(runtime), uploadChanges(runtime)]);
-  for (const { id } of captures) {
-    await runtime.services.invocationQueue.finishInvocation(id, '');
+  await Promise.all([
+    updateWidgets(runtime).catch((error) => recordError(runtime, 'Widgets', error)),
+    uploadChanges(runtime),
+  ]);
+  for (const { capture } of captures) {
+    await runtime.services.invocationQueue.finishInvocation(capture.id, '');
   }
 }
 

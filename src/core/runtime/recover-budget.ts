@@ -1,10 +1,11 @@
+import type { Budget } from '../changes/budget';
 import { getSyncState } from '../changes/sync-state';
 import { AppError } from '../errors/app-error';
 import { fetchFileInfo } from '../server/file-requests';
 import { replayChanges } from '../sync/replay/replay-changes';
 import { startBudgetSession } from './budget-session';
 import { downloadLocalCopy, type DownloadOptions } from './download-local-copy';
-import { LOCAL_BUDGETS, type LocalBudget } from './local-budgets';
+import { DISPOSABLE_DIRECTORIES, markAsDisposable, updateLocalBudget, type LocalBudget } from './local-budgets';
 import { archiveReplacedCopy } from './replaced-copy';
 import type { BudgetSession, Runtime } from './runtime';
 import { getServerConnection } from './server-profile';
@@ -13,6 +14,12 @@ import { deleteBudgetKey } from './stored-budget-keys';
 export interface RecoveryOptions extends DownloadOptions {
   /** When false, the changes that the server's budget lacks are only listed. */
   shouldApplyChanges: boolean;
+}
+
+/** An open copy that is not in `LOCAL_BUDGETS` yet. */
+interface NewCopy {
+  localBudget: LocalBudget;
+  budget: Budget;
 }
 
 /**
@@ -24,29 +31,67 @@ export async function recoverBudget(
   oldSession: BudgetSession,
   options: RecoveryOptions,
 ): Promise<BudgetSession> {
-  const { fileSystem, secureStore } = runtime.services;
-  const { fileId, keyId: oldKeyId } = getSyncState(oldSession.budget.database);
-  const connection = await getServerConnection(runtime);
-  const { name, encryptMeta } = await fetchFileInfo(connection, fileId, options.signal);
-  const keyId = encryptMeta?.keyId ?? null;
-  const { localBudget, budget } = await downloadLocalCopy(runtime, connection, { fileId, name, keyId }, options);
-  try {
+  const { keyId: oldKeyId } = getSyncState(oldSession.budget.database);
+  const newCopy = await downloadReplacement(runtime, oldSession.localBudget, options);
+  const { keyId } = getSyncState(newCopy.budget.database);
+  const session = await replaceLocalCopy(runtime, oldSession.localBudget, newCopy, (commitReplacement) => {
     assertSessionIsOpen(runtime, oldSession);
-    await replayChanges(oldSession.budget, budget, {
+    return replayChanges(oldSession.budget, newCopy.budget, {
       ...options,
-      onReplayed: () => replaceLocalBudget(runtime, oldSession, localBudget),
+      onReplayed() {
+        assertSessionIsOpen(runtime, oldSession);
+        commitReplacement();
+        // A caller that still holds the old copy gets an error, instead of saving an edit that would never sync.
+        oldSession.budget.database.runScript('PRAGMA query_only = ON');
+      },
     });
+  });
+  if (oldKeyId !== null && oldKeyId !== keyId) {
+    await deleteBudgetKey(runtime.services.secureStore, oldKeyId);
+  }
+  return session;
+}
+
+/** Downloads the file of `oldCopy` with its current name and key. */
+export async function downloadReplacement(
+  runtime: Runtime,
+  oldCopy: LocalBudget,
+  options: DownloadOptions,
+): Promise<NewCopy> {
+  const { fileId } = oldCopy;
+  const connection = await getServerConnection(runtime, oldCopy);
+  const { name, encryptMeta } = await fetchFileInfo(connection, fileId, options.signal);
+  return downloadLocalCopy(runtime, connection, { fileId, name, keyId: encryptMeta?.keyId ?? null }, options);
+}
+
+/**
+ * Opens the new copy instead of `oldCopy`, which becomes a backup. `prepareCopy` must end by calling
+ * `commitReplacement`, a single write. Until that write, a failure or a killed process discards the new copy.
+ */
+export async function replaceLocalCopy(
+  runtime: Runtime,
+  oldCopy: LocalBudget,
+  { localBudget, budget }: NewCopy,
+  prepareCopy: (commitReplacement: () => void) => Promise<void> | void,
+): Promise<BudgetSession> {
+  const { services, settings } = runtime;
+  const { directory } = localBudget;
+  try {
+    markAsDisposable(settings, [directory]);
+    await prepareCopy(() =>
+      updateLocalBudget(settings, oldCopy.directory, { ...localBudget, replacedDirectory: oldCopy.directory }),
+    );
   } catch (error) {
     budget.database.close();
-    await fileSystem.deleteDirectory(localBudget.directory);
+    await services.fileSystem.deleteDirectory(directory);
     throw error;
   }
-
   const session = await startBudgetSession(runtime, localBudget, budget);
-  await archiveReplacedCopy(runtime, oldSession.localBudget.directory, localBudget.directory);
-  if (oldKeyId !== null && oldKeyId !== keyId) {
-    await deleteBudgetKey(secureStore, oldKeyId);
-  }
+  await archiveReplacedCopy(runtime, oldCopy.directory, directory);
+  settings.setValue(
+    DISPOSABLE_DIRECTORIES,
+    settings.getValue(DISPOSABLE_DIRECTORIES).filter((other) => other !== directory),
+  );
   return session;
 }
 
@@ -54,16 +99,4 @@ function assertSessionIsOpen({ state }: Runtime, session: BudgetSession): void {
   if (state.getState().session !== session) {
     throw new AppError('cancelled', `File ${session.localBudget.fileId} was closed during its recovery`);
   }
-}
-
-function replaceLocalBudget(runtime: Runtime, oldSession: BudgetSession, newCopy: LocalBudget): void {
-  const { settings } = runtime;
-  assertSessionIsOpen(runtime, oldSession);
-  const oldDirectory = oldSession.localBudget.directory;
-  settings.setValue(
-    LOCAL_BUDGETS,
-    settings.getValue(LOCAL_BUDGETS).map((copy) => (copy.directory === oldDirectory ? newCopy : copy)),
-  );
-  // A caller that still holds the old copy gets an error, instead of saving an edit that would never sync.
-  oldSession.budget.database.runScript('PRAGMA query_only = ON');
 }

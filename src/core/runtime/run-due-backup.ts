@@ -7,6 +7,8 @@ import {
 import { createBackup, isBackupDue, listBackups, type Backup, type BackupSource } from '../backups/internal-backups';
 import { mirrorBackups } from '../backups/mirror-backups';
 import { getSyncState } from '../changes/sync-state';
+import { toAppError } from '../errors/app-error';
+import { recordError } from './diagnostics/error-log';
 import { enqueueBackupTask } from './enqueue-backup-task';
 import type { BudgetSession, Runtime } from './runtime';
 
@@ -33,25 +35,29 @@ export function getBackupSource({ localBudget, budget }: BudgetSession): BackupS
 }
 
 async function runBackup(
-  { services, settings, state }: Runtime,
+  runtime: Runtime,
   shouldCreateBackup: (backups: Backup[]) => boolean,
 ): Promise<BackupProblem | null> {
+  const { services, settings, state } = runtime;
   const { session } = state.getState();
   if (session === null) {
     return null;
   }
-  const source = getBackupSource(session);
+  const onError = (error: unknown): void => recordError(runtime, 'Backup', error);
   let problem: BackupProblem | null;
   try {
+    const source = getBackupSource(session);
     if (shouldCreateBackup(await listBackups(services.fileSystem, source.directory))) {
       await createBackup(services, source, settings.getValue(BACKUP_KEEP_COUNT));
     }
     const backups = await listBackups(services.fileSystem, source.directory);
-    problem = await mirrorBackups({ services, settings, source }, backups);
-  } catch {
-    problem = 'backupFailed';
+    problem = await mirrorBackups({ services, settings, source, onError }, backups);
+  } catch (error) {
+    onError(error);
+    const { code } = toAppError(error);
+    problem = code === 'diskFull' || code === 'corruptDatabase' ? code : 'backupFailed';
   }
   const finishedAt = services.clock.getCurrentTime();
-  settings.setValue(LAST_BACKUP_RESULT, { fileId: source.fileId, finishedAt, problem });
+  settings.setValue(LAST_BACKUP_RESULT, { fileId: session.localBudget.fileId, finishedAt, problem });
   return problem;
 }

@@ -1,14 +1,22 @@
 import { type } from 'arktype';
 import { AppError } from '../errors/app-error';
-import { fetchServerVersion, logInWithApiKey, logInWithPassword } from '../server/account-requests';
+import {
+  fetchServerVersion,
+  fetchSignedInUser,
+  logInWithApiKey,
+  logInWithHeader,
+  logInWithPassword,
+  signedInUserSchema,
+} from '../server/account-requests';
 import { logInWithOpenId } from '../server/log-in-with-openid';
 import type { ServerConnection, ServerEndpoint } from '../server/send-server-request';
 import type { Setting } from '../settings/settings-store';
+import { recordError } from './diagnostics/error-log';
 import type { Runtime } from './runtime';
 import type { CoreServices } from './services';
 import { loadCredentials, saveCredentials } from './stored-credentials';
 
-const serverProfileSchema = type({ serverUrl: 'string', 'serverVersion?': 'string' });
+const serverProfileSchema = type({ serverUrl: 'string', 'serverVersion?': 'string', 'user?': signedInUserSchema });
 
 /** The server that the user signed in to. */
 export const SERVER_PROFILE: Setting<typeof serverProfileSchema.infer | null> = {
@@ -20,17 +28,20 @@ export const SERVER_PROFILE: Setting<typeof serverProfileSchema.infer | null> = 
 export type Login =
   | { method: 'password'; password: string }
   | { method: 'openId'; password?: string }
+  | { method: 'header' }
   | { method: 'apiKey'; apiKey: string };
 
 /**
- * The connection for the open budget's requests. Throws `unauthorized` when that budget came from another server than
- * the one that the user is signed in to, so that its data never reaches the wrong server.
+ * The connection for the requests of `localBudget`, by default the open budget. Throws `unauthorized` when it came from
+ * another server than the one that the user is signed in to, so that its data never reaches the wrong server.
  */
-export async function getServerConnection(runtime: Runtime): Promise<ServerConnection> {
-  const { session } = runtime.state.getState();
+export async function getServerConnection(
+  runtime: Runtime,
+  localBudget = runtime.state.getState().session?.localBudget,
+): Promise<ServerConnection> {
   const connection = await getAccountConnection(runtime);
-  if (session !== null && session.localBudget.serverUrl !== connection.serverUrl) {
-    throw new AppError('unauthorized', 'The stored token belongs to another server than the open budget');
+  if (localBudget !== undefined && localBudget.serverUrl !== connection.serverUrl) {
+    throw new AppError('unauthorized', 'The stored token belongs to another server than localBudget');
   }
   return connection;
 }
@@ -53,6 +64,7 @@ export async function signIn(runtime: Runtime, endpoint: ServerEndpoint, login: 
   await saveCredentials(runtime.services.secureStore, { ...endpoint, token });
   runtime.settings.setValue(SERVER_PROFILE, { serverUrl: endpoint.serverUrl });
   await refreshServerVersion(runtime);
+  await identifyUser(runtime);
 }
 
 function requestToken(services: CoreServices, endpoint: ServerEndpoint, login: Login): Promise<string> {
@@ -62,6 +74,8 @@ function requestToken(services: CoreServices, endpoint: ServerEndpoint, login: L
       return logInWithPassword(connection, login.password);
     case 'openId':
       return logInWithOpenId(services, connection, login.password);
+    case 'header':
+      return logInWithHeader(connection);
     case 'apiKey':
       return logInWithApiKey(connection, login.apiKey);
   }
@@ -79,5 +93,21 @@ export async function refreshServerVersion(runtime: Runtime): Promise<void> {
   const isSameSignIn = runtime.settings.getValue(SERVER_PROFILE) === profile;
   if (isSameSignIn && serverVersion !== profile.serverVersion) {
     runtime.settings.setValue(SERVER_PROFILE, { ...profile, serverVersion });
+  }
+}
+
+/** Stores who is signed in, unless that is known. Never rejects: the next launch tries again. */
+export async function identifyUser(runtime: Runtime): Promise<void> {
+  const profile = runtime.settings.getValue(SERVER_PROFILE);
+  if (profile === null || profile.user !== undefined) {
+    return;
+  }
+  try {
+    const user = await fetchSignedInUser(await getAccountConnection(runtime));
+    if (runtime.settings.getValue(SERVER_PROFILE) === profile) {
+      runtime.settings.setValue(SERVER_PROFILE, { ...profile, user });
+    }
+  } catch (error) {
+    recordError(runtime, 'Sign-in', error);
   }
 }

@@ -1,16 +1,18 @@
 import { toAppError } from '../errors/app-error';
-import { ACTIVE_BUDGET_DIRECTORY, LOCAL_BUDGETS } from './local-budgets';
+import { recordError } from './diagnostics/error-log';
+import { findActiveBudget } from './local-budgets';
 import { openLocalBudget } from './open-budget';
+import { reconcileBudgetDirectories } from './reconcile-budget-directories';
 import type { Runtime } from './runtime';
-import { refreshServerVersion } from './server-profile';
-import { deleteStaleSecrets } from './sign-out';
+import { identifyUser, refreshServerVersion } from './server-profile';
+import { completeInterruptedSignOut, deleteStaleSecrets } from './sign-out';
 
 /** Opens the last used budget from local storage. It never waits for the network and never rejects. */
 export async function startRuntime(runtime: Runtime): Promise<void> {
+  runtime.services.excludeFromCloudBackup().catch((error) => recordError(runtime, 'Backup', error));
+  await reconcileStorage(runtime).catch((error) => recordError(runtime, 'Launch', error));
   try {
-    await deleteStaleSecrets(runtime);
-    const activeDirectory = runtime.settings.getValue(ACTIVE_BUDGET_DIRECTORY);
-    const localBudget = runtime.settings.getValue(LOCAL_BUDGETS).find(({ directory }) => directory === activeDirectory);
+    const localBudget = findActiveBudget(runtime.settings);
     if (localBudget !== undefined) {
       await openLocalBudget(runtime, localBudget);
     }
@@ -18,5 +20,12 @@ export async function startRuntime(runtime: Runtime): Promise<void> {
     runtime.state.setState({ startupError: toAppError(error) });
   }
   runtime.state.setState({ isStarted: true });
-  void refreshServerVersion(runtime);
+  void refreshServerVersion(runtime).then(() => identifyUser(runtime));
+}
+
+/** Each step needs the previous one to have succeeded, or it would keep erased budgets or delete needed keys. */
+async function reconcileStorage(runtime: Runtime): Promise<void> {
+  await completeInterruptedSignOut(runtime);
+  await reconcileBudgetDirectories(runtime);
+  await deleteStaleSecrets(runtime);
 }

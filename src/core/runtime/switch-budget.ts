@@ -1,6 +1,6 @@
 import type { RemoteBudget } from '../server/file-requests';
 import { closeBudgetSession } from './budget-session';
-import { LOCAL_BUDGETS, type LocalBudget } from './local-budgets';
+import { updateLocalBudget, type LocalBudget } from './local-budgets';
 import { openLocalBudget, openRemoteBudget, type OpenBudgetOptions } from './open-budget';
 import type { BudgetSession, Runtime } from './runtime';
 import { getAccountConnection } from './server-profile';
@@ -27,11 +27,6 @@ export async function switchBudget(
   if (choice.source === 'remote') {
     return openRemoteBudget(runtime, choice.budget, options);
   }
-  const movedBudget = { ...choice.budget, serverUrl };
-  const localBudgets = runtime.settings.getValue(LOCAL_BUDGETS);
-  runtime.settings.setValue(
-    LOCAL_BUDGETS,
-    localBudgets.map((localBudget) => (localBudget.directory === movedBudget.directory ? movedBudget : localBudget)),
-  );
-  return openLocalBudget(runtime, movedBudget);
+  updateLocalBudget(runtime.settings, choice.budget.directory, { serverUrl });
+  return openLocalBudget(runtime, { ...choice.budget, serverUrl });
 }

@@ -11,6 +11,20 @@ export async function logInWithPassword(connection: ServerConnection, password: 
   return (await fetchJson(connection, request, loginSchema)).data.token;
 }
 
+/** Returns the token of a login for which the user's proxy supplies the password in a header. */
+export async function logInWithHeader(connection: ServerConnection): Promise<string> {
+  const request = { path: '/account/login', json: { loginMethod: 'header' } };
+  try {
+    return (await fetchJson(connection, request, loginSchema)).data.token;
+  } catch (cause) {
+    // A server without header login uses its active method instead.
+    const isOtherMethod = ['invalidPassword', 'openIdRequired'].includes(toAppError(cause).code);
+    throw isOtherMethod
+      ? new AppError('headerLoginUnavailable', 'The server ignored loginMethod "header"', { cause })
+      : cause;
+  }
+}
+
 const validationSchema = type({ data: { validated: 'true' } });
 
 /** Returns the key, which serves as the token, once the server has accepted it. */
@@ -26,6 +40,23 @@ export async function logInWithApiKey(connection: ServerConnection, pastedText: 
     const isRejected = ['unauthorized', 'accessDenied'].includes(toAppError(cause).code);
     throw isRejected ? new AppError('invalidApiKey', 'The server rejected the API key', { cause }) : cause;
   }
+}
+
+export const signedInUserSchema = type({
+  'loginMethod?': 'string | null',
+  'userName?': 'string | null',
+  'displayName?': 'string | null',
+});
+
+/** Whose token it is. `loginMethod` is `password`, `openid` or `api-key`. */
+export type SignedInUser = typeof signedInUserSchema.infer;
+
+const userResponseSchema = type({ data: signedInUserSchema });
+
+export async function fetchSignedInUser(connection: ServerConnection): Promise<SignedInUser> {
+  const request = { path: '/account/validate', idleTimeoutMs: 10_000 };
+  const { loginMethod, userName, displayName } = (await fetchJson(connection, request, userResponseSchema)).data;
+  return { loginMethod, userName, displayName };
 }
 
 /** Fails on servers before 26.11, which lack the route. It has no effect on an API key. */

@@ -30,6 +30,8 @@ const GUIDANCE_BY_CODE: Partial<Record<ErrorCode, Guidance>> = {
     remedy: 'external',
     advice: 'It may have been deleted there. The copy on this phone is complete, and stays until you remove it.',
   },
+  corruptDatabase: { remedy: 'external', advice: 'Your backups and the budget on your server are not affected.' },
+  diskFull: { remedy: 'retry', advice: 'Until then, new changes can’t be saved.' },
   fileNeedsUpload: ACT_OUTSIDE,
   budgetTooOld: ACT_OUTSIDE,
   decryptionFailed: ACT_OUTSIDE,

@@ -2,7 +2,9 @@ import { createBudget, type Budget, type BudgetServices } from '../changes/budge
 import type { Database } from '../database/database';
 import { migrateClientSchema } from '../database/migrate-client-schema';
 import { openDatabase } from '../database/open-database';
+import { hasTable } from '../database/schema-statements';
 import type { OpenSqliteConnection, SqliteConnection } from '../database/sqlite-connection';
+import { AppError } from '../errors/app-error';
 import { migrateActualSchema } from './migrate-actual-schema';
 
 export const DATABASE_FILE_NAME = 'db.sqlite';
@@ -12,6 +14,10 @@ export interface StorageServices extends BudgetServices {
 }
 
 function migrateSchemas(database: Database): void {
+  // SQLite opens a missing or truncated file as an empty database.
+  if (!hasTable(database, '__migrations__')) {
+    throw new AppError('corruptDatabase', 'The file lacks the table __migrations__');
+  }
   migrateClientSchema(database);
   migrateActualSchema(database);
 }

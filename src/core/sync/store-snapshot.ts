@@ -1,6 +1,6 @@
 import type { ZipArchiver } from '../backups/zip-archiver';
 import type { Budget } from '../changes/budget';
-import type { FileSystem } from '../database/file-system';
+import { rethrowStorageError, type FileSystem } from '../database/file-system';
 import { AppError } from '../errors/app-error';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import type { SnapshotInfo } from './download-snapshot';
@@ -50,6 +50,7 @@ async function extractDatabase(
   directory: string,
 ): Promise<void> {
   function throwCorruptDownload(cause: unknown): never {
+    rethrowStorageError(cause);
     throw new AppError('corruptDownload', `Could not extract ${DATABASE_FILE_NAME} from ${zipPath}`, { cause });
   }
   const entries = await zipArchiver.listEntries(zipPath).catch(throwCorruptDownload);

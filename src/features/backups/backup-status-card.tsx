@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { BackupProblem } from '../../core/backups/backup-settings';
 import type { Backup } from '../../core/backups/internal-backups';
@@ -23,6 +24,18 @@ export const PROBLEM_SUMMARIES: Record<BackupProblem, StatusSummaryProps> = {
     icon: ICONS.error,
     title: 'The last backup failed',
     message: 'Check that this phone has free storage, then try again. Earlier backups are untouched.',
+  },
+  diskFull: {
+    tone: 'negative',
+    icon: ICONS.error,
+    title: 'No room for a backup',
+    message: 'This phone’s storage is full. Free up some space, then try again. Earlier backups are untouched.',
+  },
+  corruptDatabase: {
+    tone: 'negative',
+    icon: ICONS.error,
+    title: 'The budget’s file on this phone is damaged',
+    message: 'It can’t be backed up until it is repaired. Earlier backups are untouched.',
   },
   directoryUnwritable: {
     tone: 'warning',
@@ -52,12 +65,16 @@ function summarizeBackup(backup: Backup | undefined, today: CalendarDate, dateFo
 }
 
 export function BackupStatusCard({ latestBackup, problem, actions }: BackupStatusCardProps): ReactElement {
+  const router = useRouter();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
   const summary = problem === null ? summarizeBackup(latestBackup, today, dateFormat) : PROBLEM_SUMMARIES[problem];
   return (
     <StatusSummary {...summary}>
       {problem === 'directoryUnwritable' && <Button label="Choose Folder Again" onPress={actions.chooseDirectory} />}
+      {problem === 'corruptDatabase' && (
+        <Button label="Check & Repair" onPress={() => router.navigate('/repair-budget')} />
+      )}
       {problem === 'passwordRequired' && <Button label="Set Password" onPress={actions.openPasswordPrompt} />}
       <Button variant="secondary" label="Back Up Now" isLoading={actions.isBusy} onPress={actions.startBackup} />
     </StatusSummary>

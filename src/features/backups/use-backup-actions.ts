@@ -10,6 +10,7 @@ import {
   setCopyProtection,
   shareProtectedBackup,
 } from '../../core/runtime/backup-actions';
+import { recordError } from '../../core/runtime/diagnostics/error-log';
 import { backUpNow, runDueBackup } from '../../core/runtime/run-due-backup';
 import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
@@ -38,14 +39,18 @@ export interface BackupActions {
 const PLAINTEXT_WARNING =
   'This budget is end-to-end encrypted. Without a password, anyone who gets a backup can read all of it.';
 
-const showError = (error: Error): void => showErrorToast(describeError(error));
-
 export function useBackupActions(isEncrypted: boolean): BackupActions {
   const runtime = useRuntime();
   const queryClient = useQueryClient();
   const session = useBudgetSession();
   const { controls, directoryAccess, fileExchange, haptics, secureStore } = useServices();
   const [passwordPrompt, setPasswordPrompt] = useState<BackupActions['passwordPrompt']>(null);
+
+  function showError(error: Error): void {
+    recordError(runtime, 'Backup', error);
+    showErrorToast(describeError(error));
+  }
+
   const { mutate: runAction, isPending } = useMutation({
     mutationFn: (action: () => Promise<void>) => action(),
     onError: showError,

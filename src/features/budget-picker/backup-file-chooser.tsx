@@ -4,6 +4,7 @@ import { PasswordForm } from '../../components/password-form';
 import type { BackupFile, BackupFileRefusal, OpenBackupResult } from '../../core/backups/open-backup-file';
 import { describeError } from '../../core/errors/describe-error';
 import { openInternalBackup, pickBackup, unlockPickedBackup } from '../../core/runtime/choose-backup';
+import { recordError } from '../../core/runtime/diagnostics/error-log';
 import { useRuntime } from '../../hooks/use-runtime';
 import { Button } from '../../ui/button';
 import { ErrorText } from '../../ui/error-text';
@@ -44,6 +45,7 @@ export function BackupFileChooser({ internalFileName, onOpened }: BackupFileChoo
     mutationFn: (fileName: string | null) =>
       fileName === null ? pickBackup(runtime) : openInternalBackup(runtime, fileName),
     onSuccess: handleResult,
+    onError: (error) => recordError(runtime, 'Backup', error),
   });
   const openBackup = opening.mutate;
   useEffect(() => {

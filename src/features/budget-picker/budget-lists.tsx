@@ -2,15 +2,18 @@ import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SignOutRow } from '../../components/sign-out-row';
+import { SignedInRow } from '../../components/signed-in-row';
+import { toAppError } from '../../core/errors/app-error';
 import { describeError } from '../../core/errors/describe-error';
 import { findMovedBudget, listDownloadableBudgets, type MovedBudget } from '../../core/runtime/find-moved-budget';
 import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets';
-import { getAccountConnection, SERVER_PROFILE } from '../../core/runtime/server-profile';
+import { refreshRemoteBudgets } from '../../core/runtime/open-budget';
+import { SERVER_PROFILE } from '../../core/runtime/server-profile';
 import type { BudgetChoice } from '../../core/runtime/switch-budget';
-import { listRemoteBudgets } from '../../core/server/file-requests';
 import { formatServerAddress } from '../../core/server/format-server-address';
 import { useRuntime, useRuntimeState } from '../../hooks/use-runtime';
 import { useSetting } from '../../hooks/use-setting';
+import { Button } from '../../ui/button';
 import { ErrorText } from '../../ui/error-text';
 import { ICONS } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
@@ -20,6 +23,7 @@ import { LocalBudgetRow } from './local-budget-row';
 import { RemoteBudgetList } from './remote-budget-list';
 
 interface BudgetListsProps {
+  previousChoice: BudgetChoice | undefined;
   /** Why the previous choice did not open. */
   openError: Error | null;
   onChoose: (choice: BudgetChoice) => void;
@@ -27,7 +31,7 @@ interface BudgetListsProps {
 }
 
 /** The budgets on the phone, which open without a network, and those that are only on the server. */
-export function BudgetLists({ openError, onChoose, onChooseMoved }: BudgetListsProps): ReactElement {
+export function BudgetLists({ previousChoice, openError, onChoose, onChooseMoved }: BudgetListsProps): ReactElement {
   const runtime = useRuntime();
   const router = useRouter();
   const startupError = useRuntimeState((state) => state.startupError);
@@ -36,9 +40,11 @@ export function BudgetLists({ openError, onChoose, onChooseMoved }: BudgetListsP
   const serverUrl = serverProfile?.serverUrl ?? '';
   const query = useQuery({
     queryKey: ['remoteBudgets', serverUrl],
-    queryFn: async () => listRemoteBudgets(await getAccountConnection(runtime)),
+    queryFn: () => refreshRemoteBudgets(runtime),
   });
   const listing = { serverUrl, remoteBudgets: query.data ?? [], localBudgets };
+  const isDamaged = toAppError(openError ?? startupError).code === 'corruptDatabase';
+  const directory = previousChoice?.source === 'remote' ? undefined : previousChoice?.budget.directory;
 
   function chooseBudget(choice: BudgetChoice): void {
     const movedBudget = findMovedBudget(listing, choice.budget.fileId);
@@ -55,6 +61,12 @@ export function BudgetLists({ openError, onChoose, onChooseMoved }: BudgetListsP
       {!openError && startupError && (
         <ErrorText message={`Your last budget didn’t open. ${describeError(startupError)}`} />
       )}
+      {isDamaged && (
+        <Button
+          label="Check & Repair"
+          onPress={() => router.navigate({ pathname: '/repair-budget', params: { directory } })}
+        />
+      )}
       {localBudgets.length > 0 && (
         <Section title="On This Phone">
           {localBudgets.map((budget) => (
@@ -62,6 +74,7 @@ export function BudgetLists({ openError, onChoose, onChooseMoved }: BudgetListsP
               key={budget.directory}
               localBudget={budget}
               isFromOtherServer={budget.serverUrl !== serverUrl}
+              isMissingOnServer={query.isSuccess && !query.data.some(({ fileId }) => fileId === budget.fileId)}
               onPress={() => chooseBudget({ source: 'local', budget })}
             />
           ))}
@@ -84,6 +97,7 @@ export function BudgetLists({ openError, onChoose, onChooseMoved }: BudgetListsP
           icon={ICONS.server}
           onPress={() => router.navigate('/connect')}
         />
+        <SignedInRow />
         <SignOutRow />
       </Section>
     </ScrollScreen>

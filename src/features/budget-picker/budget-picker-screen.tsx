@@ -45,5 +45,5 @@ export function BudgetPickerScreen(): ReactElement {
   if (movedBudget !== null) {
     return <MovedServerPrompt {...movedBudget} onChoose={openBudget} onClose={() => setMovedBudget(null)} />;
   }
-  return <BudgetLists openError={error} onChoose={openBudget} onChooseMoved={setMovedBudget} />;
+  return <BudgetLists previousChoice={choice} openError={error} onChoose={openBudget} onChooseMoved={setMovedBudget} />;
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { describeError } from '../../core/errors/describe-error';
-import { describeUnsentChangeLoss } from '../../core/runtime/describe-unsent-change-loss';
-import type { LocalBudget } from '../../core/runtime/local-budgets';
+import { describeRemovalLoss } from '../../core/runtime/describe-unsent-change-loss';
+import { recordError } from '../../core/runtime/diagnostics/error-log';
+import { UNKNOWN_SERVER_URL, type LocalBudget } from '../../core/runtime/local-budgets';
 import { removeLocalBudget } from '../../core/runtime/remove-local-budget';
 import { formatServerAddress } from '../../core/server/format-server-address';
 import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
@@ -17,10 +18,17 @@ import { showErrorToast } from '../../ui/show-toast';
 interface LocalBudgetRowProps {
   localBudget: LocalBudget;
   isFromOtherServer: boolean;
+  /** Its server has answered and does not list it. */
+  isMissingOnServer: boolean;
   onPress: () => void;
 }
 
-export function LocalBudgetRow({ localBudget, isFromOtherServer, onPress }: LocalBudgetRowProps): ReactElement {
+export function LocalBudgetRow({
+  localBudget,
+  isFromOtherServer,
+  isMissingOnServer,
+  onPress,
+}: LocalBudgetRowProps): ReactElement {
   const styles = useStyles();
   const runtime = useRuntime();
   const { confirmAction } = useServices().controls;
@@ -28,10 +36,10 @@ export function LocalBudgetRow({ localBudget, isFromOtherServer, onPress }: Loca
   const isOpen = useRuntimeState((state) => state.session?.localBudget.directory === directory);
   const removal = useExclusiveMutation({
     async mutationFn() {
-      const warning = await describeUnsentChangeLoss(runtime, [localBudget]);
+      const warning = await describeRemovalLoss(runtime, localBudget);
       const isConfirmed = await confirmAction({
         title: `Remove “${name}” from this phone?`,
-        message: `${warning ?? 'Nothing is deleted from your server.'} Its backups in the app are removed too.`,
+        message: `${warning} Its backups in the app are removed too.`,
         confirmLabel: 'Remove',
         isDestructive: true,
       });
@@ -39,16 +47,28 @@ export function LocalBudgetRow({ localBudget, isFromOtherServer, onPress }: Loca
         await removeLocalBudget(runtime, localBudget);
       }
     },
-    onError: (error) => showErrorToast(describeError(error)),
+    onError(error) {
+      recordError(runtime, 'Recovery', error);
+      showErrorToast(describeError(error));
+    },
   });
-  const availability = isOpen ? 'Open now' : 'Available offline';
+
+  function describeAvailability(): string {
+    if (isFromOtherServer) {
+      return serverUrl === UNKNOWN_SERVER_URL ? 'Not syncing' : `Not syncing · From ${formatServerAddress(serverUrl)}`;
+    }
+    if (isMissingOnServer) {
+      return 'No longer on your server';
+    }
+    return isOpen ? 'Open now' : 'Available offline';
+  }
 
   return (
     <View style={styles.row}>
       <View style={styles.budget}>
         <ListRow
           title={name}
-          subtitle={isFromOtherServer ? `Not syncing · From ${formatServerAddress(serverUrl)}` : availability}
+          subtitle={describeAvailability()}
           icon={isOpen ? ICONS.check : { ios: 'doc.text', material: 'description' }}
           accessory={null}
           onPress={onPress}

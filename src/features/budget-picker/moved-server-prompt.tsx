@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { MovedBudget } from '../../core/runtime/find-moved-budget';
+import { UNKNOWN_SERVER_URL } from '../../core/runtime/local-budgets';
 import type { BudgetChoice } from '../../core/runtime/switch-budget';
 import { formatServerAddress } from '../../core/server/format-server-address';
 import { useBackButton } from '../../hooks/use-back-button';
@@ -20,6 +21,10 @@ export function MovedServerPrompt({
   onChoose,
   onClose,
 }: MovedServerPromptProps): ReactElement {
+  const origin =
+    localBudget.serverUrl === UNKNOWN_SERVER_URL
+      ? `This phone has lost the address that “${localBudget.name}” came from.`
+      : `“${localBudget.name}” came to this phone from ${formatServerAddress(localBudget.serverUrl)}.`;
   useBackButton(onClose);
 
   function chooseBudget(choice: BudgetChoice): void {
@@ -32,10 +37,7 @@ export function MovedServerPrompt({
       <Text role="heading" variant="display">
         Did your server move?
       </Text>
-      <Text color="textSecondary">
-        “{localBudget.name}” came to this phone from {formatServerAddress(localBudget.serverUrl)}. The server that
-        you’re signed in to has the same budget.
-      </Text>
+      <Text color="textSecondary">{origin} The server that you’re signed in to has the same budget.</Text>
       <Section>
         <ListRow
           title="Yes, Sync with the New Address"

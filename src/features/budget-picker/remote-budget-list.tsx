@@ -24,7 +24,7 @@ export function RemoteBudgetList({ query, budgets, onSelect }: RemoteBudgetListP
   const signInAction = { label: 'Sign In', onPress: () => router.navigate('/connect') };
 
   if (query.isPending) {
-    return <ActivityIndicator aria-label="Loading budgets" />;
+    return <ActivityIndicator accessible accessibilityLabel="Loading budgets" />;
   }
   if (query.isError) {
     return (

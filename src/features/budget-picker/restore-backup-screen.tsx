@@ -1,7 +1,12 @@
+import { useRouter } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { RESTORE_DIRECTORY, type BackupFile } from '../../core/backups/open-backup-file';
+import { SERVER_PROFILE } from '../../core/runtime/server-profile';
 import type { RemoteBudget } from '../../core/server/file-requests';
 import { useServices } from '../../hooks/use-services';
+import { useSetting } from '../../hooks/use-setting';
+import { EmptyState } from '../../ui/empty-state';
+import { ScrollScreen } from '../../ui/scroll-screen';
 import { BackupFileChooser } from './backup-file-chooser';
 import { RestoreForm } from './restore-form';
 import { RestoredBudget } from './restored-budget';
@@ -9,10 +14,23 @@ import { RestoredBudget } from './restored-budget';
 /** `fileName` names a backup of the open budget. Without it, the user picks a file. */
 export function RestoreBackupScreen({ fileName }: { fileName: string | undefined }): ReactElement {
   const { fileSystem } = useServices();
+  const router = useRouter();
+  const [serverProfile] = useSetting(SERVER_PROFILE);
   const [file, setFile] = useState<BackupFile | null>(null);
   const [restoredBudget, setRestoredBudget] = useState<RemoteBudget | null>(null);
   useEffect(() => () => void fileSystem.deleteDirectory(RESTORE_DIRECTORY), [fileSystem]);
 
+  if (serverProfile?.user?.loginMethod === 'api-key') {
+    return (
+      <ScrollScreen>
+        <EmptyState
+          title="Sign in with a password to restore"
+          message="Restoring adds a new budget to your server, which an API key can’t do. Sign in with the server’s password or OpenID. The budgets on this phone stay."
+          action={{ label: 'Sign In', onPress: () => router.navigate('/connect') }}
+        />
+      </ScrollScreen>
+    );
+  }
   if (restoredBudget !== null) {
     return <RestoredBudget budget={restoredBudget} />;
   }

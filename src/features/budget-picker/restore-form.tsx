@@ -1,18 +1,24 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { format } from 'date-fns/format';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { NewPasswordFields } from '../../components/new-password-fields';
 import type { BackupFile } from '../../core/backups/open-backup-file';
 import { toAppError, type ErrorCode } from '../../core/errors/app-error';
 import { describeError } from '../../core/errors/describe-error';
+import { recordError } from '../../core/runtime/diagnostics/error-log';
 import { restoreBackup } from '../../core/runtime/restore-backup';
 import type { RemoteBudget } from '../../core/server/file-requests';
 import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
 import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
+import { useKeepScreenOn } from '../../hooks/use-keep-screen-on';
 import { useNewPassword } from '../../hooks/use-new-password';
 import { useRuntime } from '../../hooks/use-runtime';
 import { Button } from '../../ui/button';
 import { ErrorText } from '../../ui/error-text';
+import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 
@@ -40,7 +46,9 @@ export function RestoreForm({ file, onRestored }: RestoreFormProps): ReactElemen
       void queryClient.invalidateQueries({ queryKey: ['remoteBudgets'] });
       onRestored(budget);
     },
+    onError: (cause) => recordError(runtime, 'Backup', cause),
   });
+  useKeepScreenOn(isPending);
   useEffect(() => () => abortController.current?.abort(), []);
   useDiscardConfirmation(name !== suggestedName || keyPassword.hasInput || isPending);
   const isNameError = error !== null && NAME_ERROR_CODES.includes(toAppError(error).code);
@@ -53,9 +61,17 @@ export function RestoreForm({ file, onRestored }: RestoreFormProps): ReactElemen
 
   return (
     <ScrollScreen>
-      <Text color="textSecondary">
-        This backup of “{file.budgetName}” becomes a new budget on your server. Your existing budgets stay as they are.
-      </Text>
+      <Section footer="This backup becomes a new budget on your server. Your existing budgets stay as they are.">
+        <ListRow
+          title={file.budgetName}
+          subtitle={
+            file.createdAt === null
+              ? 'This backup has no date'
+              : `As of ${format(file.createdAt, 'MMMM d, yyyy, h:mm a')}`
+          }
+          icon={ICONS.restore}
+        />
+      </Section>
       <TextField
         label="New budget name"
         value={name}

@@ -1,12 +1,15 @@
 import { useRouter } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { countUnsentChanges } from '../../core/changes/outbox';
+import { getSyncState } from '../../core/changes/sync-state';
 import { formatCount } from '../../core/encoding/format-count';
 import { toAppError } from '../../core/errors/app-error';
+import { recordError } from '../../core/runtime/diagnostics/error-log';
 import type { BudgetSession } from '../../core/runtime/runtime';
 import { switchBudget, type BudgetChoice } from '../../core/runtime/switch-budget';
 import type { DownloadProgress } from '../../core/sync/download-budget';
 import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
+import { useKeepScreenOn } from '../../hooks/use-keep-screen-on';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useServices } from '../../hooks/use-services';
 import type { Confirmation } from '../../ui/controls';
@@ -47,7 +50,13 @@ export function useOpenBudget(): BudgetOpener {
       });
     },
     onSuccess: () => router.dismissTo('/budget'),
+    onError(error) {
+      if (!abortController.current?.signal.aborted && toAppError(error).code !== 'keyRequired') {
+        recordError(runtime, 'Download', error);
+      }
+    },
   });
+  useKeepScreenOn(mutation.isPending);
   // After Back, a download that continued would replace the budget that the user has returned to.
   useEffect(() => () => abortController.current?.abort(), []);
   const request = mutation.variables;
@@ -82,7 +91,7 @@ function getSwitchConfirmation(session: BudgetSession | null, choice: BudgetChoi
     return null;
   }
   return {
-    title: `“${session.localBudget.name}” has ${formatCount(unsentCount, 'unsent change')}`,
+    title: `“${getSyncState(session.budget.database).budgetName}” has ${formatCount(unsentCount, 'unsent change')}`,
     message: 'Unsent changes stay on this phone, but won’t sync until you open that budget again.',
     confirmLabel: 'Switch',
   };

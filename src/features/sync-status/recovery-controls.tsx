@@ -19,7 +19,13 @@ const STEP_LABELS: Record<DownloadProgress['step'], string> = {
   sync: 'Step 3 of 3: Applying changes',
 };
 
-export function RecoveryControls({ recovery }: { recovery: BudgetRecovery }): ReactElement {
+interface RecoveryControlsProps {
+  recovery: BudgetRecovery;
+  /** Says in the confirmation what becomes of the copy on the phone. */
+  oldCopyText: string;
+}
+
+export function RecoveryControls({ recovery, oldCopyText }: RecoveryControlsProps): ReactElement {
   const { controls } = useServices();
   const [shouldApplyChanges, setShouldApplyChanges] = useState(true);
   const { isRunning, progress, needsKeyPassword, error, startRecovery, cancelRecovery } = recovery;
@@ -30,7 +36,7 @@ export function RecoveryControls({ recovery }: { recovery: BudgetRecovery }): Re
       : 'Changes that only this phone has are listed, but not applied.';
     const isConfirmed = await controls.confirmAction({
       title: 'Download this budget again?',
-      message: `${changesText} The current copy stays on this phone as a backup.`,
+      message: `${changesText} ${oldCopyText}`,
       confirmLabel: 'Download',
     });
     if (isConfirmed) {

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { PasswordForm } from '../../components/password-form';
+import { recoverBudget } from '../../core/runtime/recover-budget';
 import { unlockBudget } from '../../core/runtime/unlock-budget';
 import type { SyncProblem } from '../../core/sync/get-sync-problem';
 import { useBudgetSession } from '../../hooks/use-budget-session';
@@ -13,13 +14,18 @@ import { useBudgetRecovery } from './use-budget-recovery';
 
 export function RemedyControls({ remedy }: Pick<SyncProblem, 'remedy'>): ReactElement {
   const router = useRouter();
-  const { syncScheduler } = useBudgetSession();
+  const runtime = useRuntime();
+  const session = useBudgetSession();
+  const { syncScheduler } = session;
   const isSyncing = useStore(syncScheduler.status, (status) => status.isSyncing);
-  const recovery = useBudgetRecovery();
+  const recovery = useBudgetRecovery({
+    runRecovery: (options) => recoverBudget(runtime, session, options),
+    onRecovered: () => router.navigate('/server-and-sync'),
+  });
 
   // A brief loss of the network changes the remedy, which must not hide a running download.
   if (remedy === 'downloadAgain' || recovery.isRunning) {
-    return <RecoveryControls recovery={recovery} />;
+    return <RecoveryControls recovery={recovery} oldCopyText="The current copy stays on this phone as a backup." />;
   }
   if (remedy === 'enterKey') {
     return <UnlockForm />;

@@ -22,7 +22,7 @@ export function ReplayReportSection(): ReactElement | null {
   if (report === null) {
     return null;
   }
-  const { appliedCount, refusedChanges } = report;
+  const { appliedCount, refusedChanges, hasUnreadableChanges = false } = report;
   const refusedCount = refusedChanges.length;
 
   async function dismissReport(): Promise<void> {
@@ -39,7 +39,17 @@ export function ReplayReportSection(): ReactElement | null {
 
   return (
     <Section title="Downloaded Again">
-      {appliedCount + refusedCount === 0 && <ListRow title="None of your changes were missing" icon={ICONS.check} />}
+      {hasUnreadableChanges && (
+        <ListRow
+          title="Unsent changes may be lost"
+          titleColor="warning"
+          icon={ICONS.warning}
+          subtitle="The old file couldn’t be read. Check your latest entries."
+        />
+      )}
+      {!hasUnreadableChanges && appliedCount + refusedCount === 0 && (
+        <ListRow title="None of your changes were missing" icon={ICONS.check} />
+      )}
       {appliedCount > 0 && (
         <ListRow
           title={`${formatCount(appliedCount, 'change')} applied again`}

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SignOutRow } from '../../components/sign-out-row';
+import { SignedInRow } from '../../components/signed-in-row';
 import { SERVER_PROFILE } from '../../core/runtime/server-profile';
 import { formatServerAddress } from '../../core/server/format-server-address';
 import { useBudgetSession } from '../../hooks/use-budget-session';
@@ -24,6 +25,7 @@ export function ServerAccountSection(): ReactElement {
         onPress={() => router.navigate('/connect')}
       />
       <ListRow title="Version" icon={ICONS.info} value={serverVersion ?? 'Unknown'} />
+      <SignedInRow />
       <ListRow title="Switch Budget" icon={ICONS.folder} onPress={() => router.navigate('/budgets')} />
       <SignOutRow />
     </Section>

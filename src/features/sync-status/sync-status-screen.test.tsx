@@ -7,6 +7,7 @@ import { notifySyncStateCommit } from '../../core/changes/budget';
 import { updateSyncState } from '../../core/changes/sync-state';
 import { AppError } from '../../core/errors/app-error';
 import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets';
+import { SERVER_PROFILE } from '../../core/runtime/server-profile';
 import { HIDE_BALANCES } from '../../core/settings/display-settings';
 import { REPLAY_REPORT } from '../../core/sync/replay/replay-report';
 
@@ -42,6 +43,17 @@ describe('SyncStatusScreen', () => {
     await renderApp(createBudgetWithSyncState({ last_synced_at: new Date('2027-01-14T21:41').getTime() }), STATUS_URL);
 
     expect(screen.getByText('Yesterday, 9:41 PM')).toBeVisible();
+  });
+
+  it.each([
+    [{ loginMethod: 'openid', userName: 'owner', displayName: 'Budget Owner' }, 'As Budget Owner (owner)'],
+    [{ loginMethod: 'password', userName: '' }, 'With the server’s password'],
+  ])('shows the user %j as "%s"', async (user, expectedText) => {
+    const { runtime } = await renderApp(createTestBudget(), STATUS_URL);
+
+    await act(() => runtime.settings.setValue(SERVER_PROFILE, { serverUrl: 'https://budget.example.com', user }));
+
+    expect(screen.getByText(expectedText)).toBeVisible();
   });
 
   it('counts the unsent changes', async () => {

@@ -42,6 +42,7 @@ export function SyncStatusScreen(): ReactElement {
           onPress={unsentCount === 0 ? undefined : () => router.navigate('/history')}
         />
         <ListRow title="End-to-End Encryption" value={keyId === null ? 'Off' : 'On'} />
+        <ListRow title="Check & Repair" onPress={() => router.navigate('/repair-budget')} />
         {hasAutomationFailed && (
           <ListRow
             title="An automatic change failed"

@@ -1,10 +1,11 @@
-import { useFocusEffect, useRouter } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { toAppError } from '../../core/errors/app-error';
-import { recoverBudget, type RecoveryOptions } from '../../core/runtime/recover-budget';
+import { recordError } from '../../core/runtime/diagnostics/error-log';
+import type { RecoveryOptions } from '../../core/runtime/recover-budget';
 import type { DownloadProgress } from '../../core/sync/download-budget';
-import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
+import { useKeepScreenOn } from '../../hooks/use-keep-screen-on';
 import { useRuntime } from '../../hooks/use-runtime';
 
 type RecoveryRequest = Pick<RecoveryOptions, 'shouldApplyChanges' | 'keyPassword'>;
@@ -19,10 +20,14 @@ export interface BudgetRecovery {
   cancelRecovery: () => void;
 }
 
-export function useBudgetRecovery(): BudgetRecovery {
-  const router = useRouter();
+interface RecoveryCallbacks {
+  runRecovery: (options: RecoveryOptions) => Promise<unknown>;
+  /** The new copy remounts every screen, so this must open the list of changes that were not applied. */
+  onRecovered: () => void;
+}
+
+export function useBudgetRecovery({ runRecovery, onRecovered }: RecoveryCallbacks): BudgetRecovery {
   const runtime = useRuntime();
-  const session = useBudgetSession();
   const abortController = useRef<AbortController>(null);
   const [progress, setProgress] = useState<DownloadProgress | null>(null);
   const { isPending, error, variables, mutate, reset } = useExclusiveMutation({
@@ -30,16 +35,21 @@ export function useBudgetRecovery(): BudgetRecovery {
       abortController.current = new AbortController();
       setProgress(null);
       const { signal } = abortController.current;
-      return recoverBudget(runtime, session, { ...request, signal, onProgress: setProgress });
+      return runRecovery({ ...request, signal, onProgress: setProgress });
     },
-    // The new copy remounts every screen, and the user must see which changes were not applied.
-    onSuccess: () => router.navigate('/server-and-sync'),
+    onSuccess: onRecovered,
+    onError(cause) {
+      if (!abortController.current?.signal.aborted) {
+        recordError(runtime, 'Recovery', cause);
+      }
+    },
   });
+  useKeepScreenOn(isPending);
   const cancelRecovery = useCallback(() => {
     abortController.current?.abort();
     reset();
   }, [reset]);
-  // That remount would discard a form that the user had opened meanwhile, so leaving this screen cancels the recovery.
+  // The remount would discard a form that the user had opened meanwhile, so leaving this screen cancels the recovery.
   useFocusEffect(useCallback(() => cancelRecovery, [cancelRecovery]));
 
   const isKeyRequired = error !== null && toAppError(error).code === 'keyRequired';

@@ -55,7 +55,7 @@ async function resetAndReplay(phone, desktop, options = {}) {
 }
 
 async function runReplay(phone, desktop, options = {}) {
-  await replayChanges(phone, desktop, { shouldApplyChanges: true, onReplayed: () => undefined, ...options });
+  await replayChanges(phone, desktop, { shouldApplyChanges: true, ...options });
   return desktop.settings.getValue(REPLAY_REPORT);
 }
 

@@ -1,9 +1,13 @@
 import type { Budget } from '../../changes/budget';
+import { writeCells } from '../../changes/write-cells';
+import { EPOCH_TIMESTAMP } from '../../crdt/timestamp';
+import type { Database } from '../../database/database';
 import { queryBuilder } from '../../database/query-builder';
 import { getToday } from '../../dates/calendar-date';
 import { getHistoryDetails } from '../../history/get-history-details';
 import { copyImportEntries } from '../../imports/copy-import-entries';
 import { yieldToEventLoop } from '../../scheduling/yield-to-event-loop';
+import { ADDED_MIGRATION_IDS } from '../migrate-actual-schema';
 import { applyWrites } from './apply-writes';
 import { KnownValues, listMissingWrites } from './list-missing-writes';
 import {
@@ -20,7 +24,7 @@ interface ReplayOptions {
   shouldApplyChanges: boolean;
   signal?: AbortSignal;
   /** Runs in the same synchronous step as the last read of `oldBudget`, so that no edit can occur between the two. */
-  onReplayed: () => void;
+  onReplayed?: () => void;
 }
 
 /**
@@ -80,12 +84,26 @@ export async function replayChanges(
   copySettings(oldBudget, newBudget);
   copyImportEntries(oldDatabase, newDatabase, getToday(oldBudget.clock));
   newBudget.settings.setValue(REPLAY_REPORT, report);
-  onReplayed();
+  onReplayed?.();
 }
 
+/** Writes the cells of the unsent changes to `tables` again, in a copy that has lost rows of those tables. */
+export function restoreUnsentCells(database: Database, tables: string[]): void {
+  const unsentChanges = listPastChanges(database, 0, getLastChangeId(database)).filter(({ isSynced }) => !isSynced);
+  for (const { table, rowId, cells } of unsentChanges.flatMap(({ rowChanges }) => rowChanges)) {
+    if (tables.includes(table)) {
+      const cellsByColumn = new Map(cells.map(({ column, value }) => [column, { timestamp: EPOCH_TIMESTAMP, value }]));
+      writeCells(database, table, new Map([[rowId, cellsByColumn]]));
+    }
+  }
+}
+
+/** The added migrations describe one file, so they are not copied. */
 function copySettings({ database: source }: Budget, { database: target }: Budget): void {
   target.runTransaction(() => {
-    for (const row of source.selectRows(queryBuilder.selectFrom('client_values').selectAll())) {
+    for (const row of source.selectRows(
+      queryBuilder.selectFrom('client_values').selectAll().where('key', '!=', ADDED_MIGRATION_IDS.key),
+    )) {
       target.runStatement(queryBuilder.replaceInto('client_values').values(row));
     }
   });

@@ -40,7 +40,12 @@ const refusedChangeSchema = type({
 export type RefusedChange = typeof refusedChangeSchema.infer;
 export type ReplayRefusal = RefusedChange['reason'];
 
-const replayReportSchema = type({ appliedCount: 'number', refusedChanges: refusedChangeSchema.array() });
+const replayReportSchema = type({
+  appliedCount: 'number',
+  refusedChanges: refusedChangeSchema.array(),
+  /** The replaced copy was so damaged that unsent changes may be neither applied nor listed. */
+  'hasUnreadableChanges?': 'boolean',
+});
 
 export type ReplayReport = typeof replayReportSchema.infer;
 
