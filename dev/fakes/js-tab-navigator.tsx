@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabNavigatorProps } from '../../src/ui/controls';
 import { Icon } from '../../src/ui/icon';
 import { useTheme } from '../../src/ui/use-theme';
@@ -7,13 +8,14 @@ import { useTheme } from '../../src/ui/use-theme';
 /** Stands in for the native tab bar in the browser and in screen tests. */
 export function JsTabNavigator({ tabs }: TabNavigatorProps): ReactElement {
   const { colors } = useTheme();
+  const height = 56 + useSafeAreaInsets().bottom;
   return (
     <Tabs
       backBehavior="initialRoute"
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarStyle: { height: 56, backgroundColor: colors.surface },
+        tabBarStyle: { height, backgroundColor: colors.surface },
       }}
     >
       {tabs.map(({ name, title, icon }) => (

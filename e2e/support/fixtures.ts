@@ -22,6 +22,24 @@ function installClickClock() {
   window.addEventListener('click', setTimeStamp, { capture: true });
 }
 
+/**
+ * Runs in the page. Playwright takes a sliding sheet for stationary when a frame is late. The button then moves between
+ * the mouse's down and up events, and the browser reports no click on it.
+ */
+function skipCssAnimations() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync('* { animation-duration: 0s !important }');
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
+/** Those of the iPhone whose window is the tests' viewport. */
+const PORTRAIT_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+
+export async function setSafeAreaInsets(page, insets) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
 export const test = baseTest.extend({
   baseURL: ({}, provideFixture) => provideFixture(process.env.PREVIEW_URL),
 
@@ -47,7 +65,7 @@ export const test = baseTest.extend({
   /** The origins that the app may contact. A test adds those of any further server that it starts. */
   allowedOrigins: ({ baseURL, server }, provideFixture) => provideFixture([baseURL, server.url]),
 
-  /** Fails the test on an uncaught error, or on a request to any other origin. */
+  /** Has a notch and a home indicator. Fails the test on an uncaught error, or on a request to any other origin. */
   page: async ({ page, allowedOrigins }, provideFixture) => {
     const violations = [];
     page.on('pageerror', (error) => violations.push(`Uncaught error: ${error.message}`));
@@ -59,6 +77,8 @@ export const test = baseTest.extend({
       },
     );
     await page.context().addInitScript(installClickClock);
+    await page.context().addInitScript(skipCssAnimations);
+    await setSafeAreaInsets(page, PORTRAIT_INSETS);
     await provideFixture(page);
     expect(violations).toEqual([]);
   },
