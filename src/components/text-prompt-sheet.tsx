@@ -3,6 +3,7 @@ import { useSheetCancellation } from '../hooks/use-sheet-cancellation';
 import { ScrollScreen } from '../ui/scroll-screen';
 import { Sheet } from '../ui/sheet';
 import { TextField } from '../ui/text-field';
+import { MaskedTextField } from './masked-text-field';
 
 interface TextPromptSheetProps {
   title: string;
@@ -31,6 +32,8 @@ export function TextPromptSheet({
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
   const cancelEditing = useSheetCancellation(text !== initialText, onClose);
+  // Only a note, not a name, can hold amounts.
+  const Field = isMultiline ? MaskedTextField : TextField;
 
   function saveText(): void {
     const validationError = validateText?.(text) ?? null;
@@ -43,7 +46,7 @@ export function TextPromptSheet({
   return (
     <Sheet title={title} onClose={cancelEditing} action={{ label: 'Save', onPress: saveText }}>
       <ScrollScreen>
-        <TextField
+        <Field
           label={label}
           value={text}
           onChangeText={setText}

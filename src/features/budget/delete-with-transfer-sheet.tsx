@@ -27,14 +27,11 @@ export function DeleteWithTransferSheet({ item, onClose }: DeleteWithTransferShe
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const target = findCategory(useBudgetQuery(listCategoryGroups), transferId);
   const deletedCategories = 'categories' in item ? item.categories : [item];
-  const contents = item.isIncome ? 'transactions' : 'transactions and budgeted amounts';
 
   return (
     <Sheet title={'categories' in item ? 'Delete Group' : 'Delete Category'} onClose={onClose}>
       <ScrollScreen>
-        <Text>
-          {item.name} is in use. Choose the category that takes over its {contents}.
-        </Text>
+        <Text>{item.name} is in use. Choose the category that takes over its transactions and budgeted amounts.</Text>
         <Section footer="This also changes past months. To keep them as they are, hide it instead.">
           <ListRow title="Transfer To" value={target?.name ?? 'Choose'} onPress={() => setIsPickerOpen(true)} />
         </Section>

@@ -21,7 +21,6 @@ import { PayeeSuggestions } from './payee-suggestions';
 import { saveNewTransaction } from './save-transaction-form';
 import { TransactionEditor } from './transaction-editor';
 import {
-  toPayeeEntries,
   createTransactionForm,
   hasPayee,
   toPayeeChoice,
@@ -114,7 +113,7 @@ function NewTransactionForm({ parameters, newParameters, onAcceptLink }: NewTran
         <PayeeSuggestions
           coordinates={coordinates}
           selectedId={form.payee.payeeId}
-          onSelect={(payeeId) => setEntries((current) => ({ ...current, ...toPayeeEntries(toPayeeChoice(payeeId)) }))}
+          onSelect={(payeeId) => setEntries((current) => ({ ...current, payee: toPayeeChoice(payeeId) }))}
           onRequestLocation={
             nearbyPayees.status === 'needsPermission' ? () => nearbyPayees.setIsEnabled(true) : undefined
           }
