@@ -12,8 +12,8 @@ interface ExclusiveMutation<Result, Variables> {
 }
 
 /**
- * A mutation that ignores `mutate` while it runs. A button that is disabled by `isPending` is not enough, because the
- * second tap of a double tap can arrive before the next render.
+ * A mutation that ignores `mutate` while it runs. Disabling a button by `isPending` is not enough when a row, a menu
+ * item or the keyboard's return key starts the same work.
  */
 export function useExclusiveMutation<Result, Variables = void>(
   options: Omit<UseMutationOptions<Result, Error, Variables>, 'onSettled'>,

@@ -38,10 +38,7 @@ export function RecentMonths({ month, category }: { month: Month; category: Cate
 
   // `navigate` would change the month of the open screen, so that Back skipped it.
   function openMonth(earlierMonth: Month): void {
-    router.push(
-      { pathname: '/category', params: { categoryId, month: earlierMonth } },
-      { dangerouslySingular: (_routeName, params) => `${params.categoryId}/${params.month}` },
-    );
+    router.push({ pathname: '/category', params: { categoryId, month: earlierMonth } });
   }
 
   if (rows.length === 0) {
