@@ -1,3 +1,4 @@
+import { deferLink } from '../components/deferred-link-handler';
 import { getLinkPath } from '../core/encoding/get-link-path';
 
 /**
@@ -7,5 +8,8 @@ import { getLinkPath } from '../core/encoding/get-link-path';
  */
 export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string | null {
   const routePath = path.startsWith('/') ? path : getLinkPath(path);
-  return routePath ?? (initial ? '/' : null);
+  if (initial) {
+    return routePath ?? '/';
+  }
+  return routePath === null || deferLink(routePath) ? null : routePath;
 }

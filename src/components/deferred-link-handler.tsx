@@ -1,22 +1,38 @@
-import * as Linking from 'expo-linking';
+import { getLinkingURL } from 'expo-linking';
 import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { getLinkPath } from '../core/encoding/get-link-path';
 import { useRuntimeState } from '../hooks/use-runtime';
 
-/** Keeps the last link that arrives while no budget is open, which the router drops, and opens it in the next budget. */
+const ROUTES_WITHOUT_BUDGET = /^\/(budgets|certificate-help|connect|restore-backup|support)\b/;
+
+/** Set while no budget is open. The router passes a link to a plain function, which cannot read a React context. */
+let storePath: ((path: string) => void) | null = null;
+
+/** Keeps the route `path` for later if it needs a budget and none is open. Returns whether it did. */
+export function deferLink(path: string): boolean {
+  if (storePath === null || ROUTES_WITHOUT_BUDGET.test(path)) {
+    return false;
+  }
+  storePath(path);
+  return true;
+}
+
+/** Opens the last link that arrived without an open budget, once the user has signed in and chosen one. */
 export function DeferredLinkHandler(): null {
   const router = useRouter();
   const hasOpenBudget = useRuntimeState((state) => state.session !== null);
   const isBudgetShown = usePathname() === '/budget' && hasOpenBudget;
-  const pathRef = useRef(hasOpenBudget ? null : getLinkPath(Linking.getLinkingURL() ?? ''));
+  const pathRef = useRef(hasOpenBudget ? null : findLaunchPath());
 
   useEffect(() => {
     if (!hasOpenBudget) {
-      const subscription = Linking.addEventListener('url', ({ url }) => {
-        pathRef.current = getLinkPath(url) ?? pathRef.current;
-      });
-      return () => subscription.remove();
+      storePath = (path) => {
+        pathRef.current = path;
+      };
+      return () => {
+        storePath = null;
+      };
     }
   }, [hasOpenBudget]);
 
@@ -27,4 +43,10 @@ export function DeferredLinkHandler(): null {
     }
   }, [isBudgetShown, router]);
   return null;
+}
+
+/** Returns the route of the link that launched the app, if it needs a budget. */
+function findLaunchPath(): string | null {
+  const path = getLinkPath(getLinkingURL() ?? '');
+  return path === null || ROUTES_WITHOUT_BUDGET.test(path) ? null : path;
 }

@@ -1,6 +1,6 @@
-import { useRoute } from 'expo-router';
-import { useNavigationState } from 'expo-router/react-navigation';
-import { useState, type ReactNode } from 'react';
+import { useNavigation, useRoute } from 'expo-router';
+import { CommonActions, useNavigationState } from 'expo-router/react-navigation';
+import { useEffect, useState, type ReactNode } from 'react';
 
 /** Mounts a tab's content when the tab is first selected. `NativeTabs` renders the layout of every tab at launch. */
 export function LazyTab({ children }: { children: ReactNode }): ReactNode {
@@ -11,5 +11,21 @@ export function LazyTab({ children }: { children: ReactNode }): ReactNode {
   if (isSelected && !isMounted) {
     setIsMounted(true);
   }
+  useIndexAnchor(name);
   return isMounted ? children : null;
+}
+
+/**
+ * Keeps the index route at the bottom of the stack of the tab `tabName`. When a link opens a screen in a tab that is not
+ * mounted, the router ignores the layout's anchor, and that screen would have no way back.
+ */
+function useIndexAnchor(tabName: string): void {
+  const navigation = useNavigation();
+  const stack = useNavigationState(({ routes }) => routes.find(({ name }) => name === tabName)?.state);
+  useEffect(() => {
+    if (stack?.stale === false && stack.routes[0]?.name !== 'index') {
+      const routes = [{ name: 'index' }, ...stack.routes];
+      navigation.dispatch({ ...CommonActions.reset({ ...stack, routes, index: stack.index + 1 }), target: stack.key });
+    }
+  }, [navigation, stack]);
 }
