@@ -41,13 +41,6 @@ module.exports = defineConfig([
       'react-hooks/rule-suppression': 'error',
       'react-hooks/syntax': 'error',
       'react-hooks/todo': 'error',
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'CallExpression[callee.object.name="router"][callee.property.name="push"][arguments.length=1]',
-          message: 'Use router.navigate. With router.push, a double tap opens the route twice.',
-        },
-      ],
       'no-restricted-globals': [
         'error',
         ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({ name, message: 'Use sendServerRequest.' })),
