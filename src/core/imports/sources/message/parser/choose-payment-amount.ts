@@ -13,8 +13,8 @@ const TRAILING_LABEL_PATTERN = new RegExp(
     `(?!(?: (?:bal\\w*|credit|limit|amount|is|of|now))*[:=. -]*${BLANK})`,
 );
 
-/** What stands between an amount and its conversion, as in "€25.00 ($27.10)". */
-const CONVERSION_GAP_PATTERN = /^[ (/=≈~]*$|\($|(?:approx|about|equiv|convert|billed)[a-z.: ]{0,20}$/;
+/** What stands between an amount and its conversion or correction, as in "€25.00 ($27.10)" and "from $1 to $4". */
+const PAIR_GAP_PATTERN = /^[ (/=≈~]*$|^ to $|\($|(?:approx|about|equiv|convert|billed)[a-z.: ]{0,20}$/;
 
 /** What can stand between a keyword and the amount that it introduces. */
 const SHORT_GAP_PATTERN = /^[ .:=]*(?:(?:of|by|for|with|na) )?$/;
@@ -34,13 +34,12 @@ export function choosePaymentAmount(
   if (first === undefined) {
     return null;
   }
-  const conversion = others.find(
-    ({ startIndex, precedingText }) =>
-      startIndex === first.endIndex + precedingText.length && CONVERSION_GAP_PATTERN.test(precedingText),
-  );
-  const hasRival = others.some(
-    (amount) => amount !== conversion && amount.magnitude !== first.magnitude && getRank(amount) > getRank(first),
-  );
+  const next = others.find(({ startIndex, precedingText }) => startIndex === first.endIndex + precedingText.length);
+  const isPair = next !== undefined && PAIR_GAP_PATTERN.test(next.precedingText);
+  const conversion = isPair && next.currencyCode !== first.currencyCode ? next : undefined;
+  const hasRival = others
+    .filter((amount) => amount !== conversion && amount.magnitude !== first.magnitude)
+    .some((amount) => getRank(amount) > getRank(first) || (isPair && amount === next));
   // After a balance, an amount can be another balance, unless it has a sign or a keyword, or is "at SHOP".
   const mayBeBalance =
     amounts.some(({ startIndex, magnitude }) => startIndex < first.startIndex && magnitude !== 0) &&

@@ -21,13 +21,13 @@ const REVERSED_INFLOW_PATTERN =
 
 /** Such as "your transfer of $5 to SHOP was deposited": the inflow is the other party's. */
 const RECIPIENT_INFLOW_PATTERN = new RegExp(
-  `credited to (?:the )?benef|your (?:transfer|payment) of ${BLANK}+ to ${BLANK}+ (?:was|has)`,
+  `credited to (?:the )?benef|has received (?:your (?:bank )?transfer|the)|your (?:transfer|payment) of ${BLANK}+ to ${BLANK}+ (?:was|has)`,
 );
 
 /** Such as "$5 was paid to your account" and "thank you for your payment": the outflow is from another account. */
 const OWN_DESTINATION_PATTERN = new RegExp(
   `\\b(?:paid|sent|payment|transfer|transferred)(?: (?:of|for|was|has|been|made|posted|applied|${BLANK}+))* ` +
-    `(?:to|into|towards) (?:you\\b|card\\b|your [^.]{0,30}?\\b${ACCOUNT})|` +
+    `(?:to|into|towards|for) (?:you\\b|card\\b|your [^.]{0,30}?\\b${ACCOUNT})|` +
     `thank(?:s| you) for your payment(?: of)? ${BLANK}+ on your`,
 );
 const OWN_SOURCE_PATTERN = new RegExp(`debited|\\b(?:from|with|using) [^.]{0,30}?\\b${ACCOUNT}`);
@@ -39,7 +39,7 @@ const CREDIT_REPORT_PATTERN = new RegExp(
 );
 
 /** With these words, a transaction on a card can also be an inflow. */
-const INFLOW_HINT_PATTERN = /\b(?:(?<!available )credit|cashback|posted|applied|thank|to your)/;
+const INFLOW_HINT_PATTERN = /\b(?:(?<!available )credit|cashback|posted|applied|thank|(?:to|for) your)/;
 
 /** A message with one of these verbs can describe both accounts. In any other, opposite keywords leave a doubt. */
 const TWO_SIDED_PATTERN = /\b(?:debited|credited|sent|paid|spent)\b/;

@@ -1,47 +1,50 @@
 import { createKeywordPattern } from './keyword-pattern';
 
-// Each table lists phrases between commas, roughly one language a line. A trailing * matches any ending.
+// Each table lists phrases between commas, sorted within each script. A trailing * matches any ending.
 
 /** Phrases that contain a keyword of another table without having its meaning. */
 export const NEUTRAL_PHRASES = [
-  /\b(?:credit|debit|cr\.?|dr\.?)(?= ?(?:card|crd|mastercard))|(?<=visa |mastercard )(?:credit|debit)\b/g,
+  /\b(?:credit|debit|cr\.?|dr\.?)(?= ?(?:card|crd|mastercard|limit|lmt|line|union))|(?<=visa |mastercard )(?:credit|debit)\b/g,
   createKeywordPattern(`
-    credit union, credit limit, cr. limit, auth code, approval code, authorization code, authorisation code, due to,
-    please, sent by, for failed, for a failed, of failed, refundable,
-    de credito, de debito, no credito, di credito, di debito, de credit, de debit, codigo de autoriza*,
-    kod avtor*, kod oper*, код автор*, код опер*`),
+    approval code, auth code, authorisation code, authorization code, codigo de autoriza*, de credit, de credito,
+    de debit, de debito, di credito, di debito, due to, for a failed, for failed, kod avtor*, kod oper*, no credito,
+    of failed, please, received a message, received a notif*, refundable, sent by, to confirm receipt,
+    to confirm that,
+    код автор*, код опер*`),
 ];
 
 /** Advice that follows the report. Nothing after it describes the payment. */
 export const FOOTERS = createKeywordPattern(`
-  if not, if you, if this, if it, if unauthori*, not you, wasn't you, never share, do not share, don't share,
-  to dispute, for dispute*, to report, to block, for help, for queries, questions, reply, txt stop, text stop,
-  you earned, you've earned, you've spent, view details, download, t&c, for refunds,
-  si no, dudas, caso nao, se nao, nao reconhece, si vous, falls sie, se non, neu khong, jika, bukan anda,
-  if your, if fraud*, bei fragen, em caso de, يرجى ملاحظة`);
+  bei fragen, bukan anda, caso nao, do not share, don't share, download, dudas, em caso de, falls sie,
+  for dispute*, for help, for queries, for refunds, if fraud*, if it, if not, if this, if unauthori*, if you,
+  if your, jika, nao reconhece, neu khong, never share, not you, questions, reply, se nao, se non, si no, si vous,
+  t&c, text stop, to block, to dispute, to report, txt stop, view details, wasn't you, you earned, you've earned,
+  you've spent,
+  يرجى ملاحظة`);
 
 export const ONE_TIME_CODES = createKeywordPattern(`
-  otp, one time pass*, one-time pass*, one time pin, one-time pin, one time code, one-time code, passcode, password,
-  verification, security code, your code, code is, use code, enter code, the code, this code, to confirm, to verify,
-  to authori*, to approve, to complete, tac,
-  ihre tan, die tan, mtan, smstan, sicherheitscode, bestatigungscode, freigeben, votre code, le code, code de, codigo,
-  clave, senha, codice, verificatiecode, kod, kode, haslo, sifre*, ma xac*, код, пароль,
-  رمز, 验证码, 驗證碼, 動態密碼, 認証コード, ワンタイム, 인증번호,
-  parol*, kodi, haslosms,
-  odnorazov*, confirms`);
+  bestatigungscode, clave, code de, code is, codice, codigo, confirms, die tan, enter code, freigeben, haslo,
+  haslosms, ihre tan, kod, kode, kodi, le code, ma xac*, mtan, odnorazov*, one time code, one time pass*,
+  one time pin, one-time code, one-time pass*, one-time pin, otp, parol*, passcode, password, security code, senha,
+  sicherheitscode, sifre*, smstan, tac, the code, this code, to approve, to authori*, to complete, to confirm,
+  to verify, use code, verificatiecode, verification, votre code, your code,
+  код, пароль,
+  ワンタイム, 動態密碼, 認証コード, 驗證碼, 验证码, 인증번호,
+  رمز`);
 
 /** The payment was refused, or is held for a fraud check. */
 export const DECLINES = createKeywordPattern(`
-  declin*, denied, rejected, failed, unsuccessful, not successful, not approved, not authori*, not processed,
-  not completed, could not, couldn't, unable to, insufficient, blocked, stopped, is frozen, is locked,
-  didn't go through, did not go through, not been, not debited, not credited, not charged, not paid, not sent, unpaid,
-  bounced, dishono*, timed out, did you, was this you,
-  abgelehnt, fehlgeschlagen, nicht ausgefuhrt, refus*, echou*, rejet*, rechaz*, denegad*, no aprobad*, no autorizad*,
-  recusad*, negad*, nao aprovad*, nao autorizad*, nao foi, rifiutat*, negata, negato, non autorizzat*, geweigerd, mislukt,
-  zamitnut*, odrzuc*, odmow*, nekad*, nekat, avvist, afvist, reddedil*, yetersiz, ditolak, gagal, khong thanh cong,
-  tu choi, that bai, отказ*, отклон*, недостаточно, відхил*, رفض, مرفوض, 失败, 失敗, できません, 거절, ไม่สำเร็จ,
-  otkaz*, otklon*, neuspe*, nedostato*, vidmov*, неуспеш*, не выполнен*, не прош*,
-  respins*, odbijen*, не исполн*`);
+  abgelehnt, afvist, avvist, blocked, bounced, could not, couldn't, declin*, denegad*, denied, did not go through,
+  did you, didn't go through, dishono*, ditolak, echou*, failed, fehlgeschlagen, gagal, geweigerd, insufficient,
+  is frozen, is locked, khong thanh cong, mislukt, nao aprovad*, nao autorizad*, nao foi, nedostato*, negad*,
+  negata, negato, nekad*, nekat, neuspe*, nicht ausgefuhrt, no aprobad*, no autorizad*, non autorizzat*,
+  not approved, not authori*, not been, not charged, not completed, not credited, not debited, not paid,
+  not processed, not sent, not successful, odbijen*, odmow*, odrzuc*, otkaz*, otklon*, rechaz*, recusad*,
+  reddedil*, refus*, rejected, rejet*, respins*, rifiutat*, stopped, that bai, timed out, tu choi, unable to,
+  unpaid, unsuccessful, vidmov*, was this you, yetersiz, zamitnut*,
+  відхил*, не выполнен*, не исполн*, не прош*, недостаточно, неуспеш*, отказ*, отклон*,
+  ไม่สำเร็จ, できません, 失敗, 失败, 거절,
+  رفض, مرفوض`);
 
 /** A cancelled payment moves no money, unless the message also reports its reversal. */
 export const CANCELLATIONS = createKeywordPattern(
@@ -50,72 +53,84 @@ export const CANCELLATIONS = createKeywordPattern(
 
 /** Offers and running totals. They make a message a notice, unless they follow the sentence of its amount. */
 export const OFFERS_AND_TOTALS = createKeywordPattern(`
-  earn, get a, convert, pre-approved, eligible, apply now, offer, up to, upto, when you, chance to, voucher, % off,
-  your next, next payment, so far, this week, last week, this month, last month, uu dai`);
+  % off, apply now, chance to, convert, coupon, earn, eligible, get a, last month, last week, next payment, offer,
+  pre-approved, so far, this month, this week, up to, upto, uu dai, voucher, when you, your next`);
 
 /** Reminders, requests and settings. */
 export const NOTICES = createKeywordPattern(`
-  is due, are due, due on, due by, due date, due in, payment due, overdue, reminder, upcoming, scheduled for,
-  will be debited, will be paid, will be charged, will be deducted, will be taken, will be sent, will be withdrawn,
-  will be made, will be reversed, will renew, we'll, we will, tomorrow, requested,
-  requests, requesting, statement is, statement for, is below, fell below, dropped below, low balance,
-  was changed, has been changed, increased,
-  been scheduled, is scheduled, must be, will be credited, will be deposited, will be refunded,
-  under review, approve your, confirm your,
-  fallig, wird am, sera preleve*, sera debit*, echeance, vence*, vencimiento, vencimento, agendad*, fechou, scadenza,
-  den han, jatuh tempo, son odeme, будет списан*, مستحق, 予定, 예정, 应还,
-  will be processed, waiting for, confirma tu, napomin*, спишем, внесите, к оплате,
-  bestatigen, se cobrara*, min platezh, минимальный платеж, мин. платеж, обязательный платеж, предстоящ*, спишется, завтра,
-  оплатите, выписка, vypiska, подтверд*`);
+  agendad*, approve your, are due, been scheduled, bestatigen, confirm your, confirma tu, den han, dropped below,
+  due by, due date, due in, due on, echeance, fallig, fechou, fell below, has been changed, increased, is below,
+  is due, is scheduled, jatuh tempo, low balance, min platezh, must be, napomin*, overdue, payment due, reminder,
+  requested, requesting, requests, scadenza, scheduled for, se cobrara*, sera debit*, sera preleve*, son odeme,
+  statement for, statement is, tomorrow, under review, upcoming, vence*, vencimento, vencimiento, vypiska,
+  waiting for, was changed, we will, we'll, will be charged, will be credited, will be debited, will be deducted,
+  will be deposited, will be made, will be paid, will be processed, will be refunded, will be reversed,
+  will be sent, will be taken, will be withdrawn, will renew, wird am,
+  будет списан*, внесите, выписка, завтра, к оплате, мин. платеж, минимальный платеж, обязательный платеж,
+  оплатите, подтверд*, предстоящ*, спишем, спишется,
+  予定, 应还, 예정,
+  مستحق`);
 
 /** They outrank the other direction keywords, because a reversal names the purchase that it reverses. */
 export const REVERSALS = createKeywordPattern(`
-  refund*, reversed, reversal, credited back, voided, returned to, a return of, was released, been released, erstatt*, ruckerstatt*, storn*, rembours*, reembols*,
-  devolucion, estorn*, rimbors*, terugbetal*, zwrot, iade*, hoan tien, возврат*, отмена, повернення, استرداد, 退款, 返金, 取消, 취소,
-  revers, reverse, vozvrat*, otmen*, povern*, vidmina, отмен*, вернул*, відміна, veradardz, დაბრუნება, تم رد,
-  возвращ*, vozvrash*, скасов*, zruseni, anulata, razblok*, разблок*`);
+  a return of, anulata, been released, credited back, devolucion, erstatt*, estorn*, hoan tien, iade*, otmen*,
+  povern*, razblok*, reembols*, refund*, rembours*, returned to, revers, reversal, reverse, reversed, reverted,
+  rimbors*, ruckerstatt*, storn*, terugbetal*, veradardz, vidmina, voided, vozvrash*, vozvrat*, was released,
+  zruseni, zwrot,
+  вернул*, возврат*, возвращ*, відміна, отмен*, повернення, разблок*, скасов*,
+  დაბრუნება, 取消, 返金, 退款, 취소,
+  استرجاع, استرداد, تم رد`);
 
 export const INFLOWS = createKeywordPattern(`
-  credited, credit, cr, deposit*, received, incoming, landed, arrived in your, sent you, paid you, paid in, paid into,
-  been paid by, you've been paid, you were paid, got paid, you got, added to, money in, salary,
-  gutschrift, gutgeschrieben, geldeingang, zahlungseingang, eingegangen, erhalten, recu, credite*, en votre faveur,
-  abono, ingreso, recibi*, te ha enviado, te envio, te transfiri*, receb*, accredit*, ricevuto, in entrata,
-  bijgeschreven, bijschrijving, ontvangen, prichozi, pripsan*, wplyw, uznanie, przychodzac*,
-  insattning, har fatt, mottatt, modtaget, gelen, yatiril*, masuk, diterima, menerima, ghi co, nhan, tang,
-  зачислен*, пополнение, поступлен*, зарахування, إيداع, واردة, 收入, 存入, 入账, 入金, 입금, เงินเข้า,
-  cash in, cash-in, cashin, top-up, topped up, loaded, transfer in, inward, dep., um credito, creditare, alimentare, incasare,
-  uplat*, priliv, jovairas, medaxil, mutq, charicxva, umepokea, popoln*, zachisl*, postupl*, postupil*, nachisl*, vnesen*,
-  vznos, prihod, poluchen, uvelichen*, zarplat*, popovn*, zarah*, nadhod*, пополн*, зачисл*, поступил*, начисл*, внесен*, взнос,
-  приход, получен, пришел, увеличен*, зарплат*, поповн*, надходж*, ჩარიცხვა, راتب, รับเงิน,
-  receive, crediting, top up, income, a cr, credito por, wplata, prijali, uplac*, para geldi, stacum, vhod*, vkhod*, вход*,
-  получили, отримано, اضافة, لحسابك, إلى حسابك, واریز, התקבל,
-  вам перевели, вам отправлен, uvelichil*, увеличил*, prinyat, narahov*, нарахов*`);
+  a cr, abonad*, abono, accredit*, acreditad*, added to, alimentare, arrived in your, been paid by, bijgeschreven,
+  bijschrijving, cash in, cash-in, cashin, charicxva, consignacion, cr, credit, creditad*, creditare, creditata,
+  credite*, crediting, credito por, dep., deposit*, depozit, depunere, diterima, eingegangen, en votre faveur,
+  erhalten, geldeingang, gelen, ghi co, got paid, gutgeschrieben, gutschrift, har fatt, hat dir, in entrata,
+  incasare, income, incoming, ingreso, insattning, inward, jovairas, landed, loaded, masuk, medaxil, menerima,
+  modtaget, money in, mottatt, mutq, nachisl*, nadhod*, narahov*, nhan, ontvangen, paid in, paid into, paid you,
+  para geldi, para sua conta, poluchen, popoln*, popovn*, postupil*, postupl*, prichozi, prihod, prijali, priliv,
+  prinyat, pripsan*, przychodzac*, receb*, receive, received, recibi*, recu, ricevuto, salary, sent you, stacum,
+  tang, te envio, te enviou, te ha enviado, te transfiri*, top up, top-up, topped up, transfer in, um credito,
+  umepokea, uplac*, uplat*, uvelichen*, uvelichil*, uznanie, vhod*, vkhod*, vnesen*, vous a envoye, vznos, wplata,
+  wplyw, yatiril*, you got, you were paid, you were sent, you've been paid, you've been sent, zachisl*,
+  zahlungseingang, zarah*, zarplat*,
+  вам отправлен, вам перевели, взнос, внесен*, вход*, зарахування, зарплат*, зачисл*, надходж*, нарахов*, начисл*,
+  отправил вам, отримано, получен, получили, поповн*, пополн*, поступил*, поступлен*, приход, пришел, увеличен*,
+  увеличил*,
+  รับเงิน, เงินเข้า, ჩარიცხვა, 入账, 入金, 存入, 收入, 입금,
+  התקבל, إلى حسابك, إيداع, اضافة, راتب, لحسابك, واردة, واریز`);
 
 export const OUTFLOWS = createKeywordPattern(`
-  debited, debit, dr, spent, paid, purchase*, charged, withdraw*, withdrew, sent, deducted, money out,
-  cleared from, assessed,
-  abbuchung, abgebucht, belast*, lastschrift, bezahlt, abhebung, achat, paye, retrait, prelevement, debite*,
-  compra*, cargo, retiro, pagaste, pagado, enviad*, enviaste, enviou, saque, addebit*, acquisto, prelievo, speso,
-  afgeschreven, afschrijving, betaald, vyber, zakup*, wyplata, obciazenie, kop, kortkop, kjop, betalt, harcama*, pembelian,
-  ghi no, giam, покупка, списан*, снятие, شراء, خصم, سحب, 消费, 消費, 支出, 出金, 출금, ใช้จ่าย,
-  billed, cash out, w/d, outgoing, outward, transferiste, nakup, wydatek, vasarlas, isplata, kupovina, retragere, keluar,
-  su dung, umetuma, mexaric, pokupk*, spisan*, snyat*, snjat*, vydach*, vidach*, rashod, umenshen*, znyat*, kupivl*,
-  выдача, расход, уменьшен*, купівля, зняття, გადახდა, صادرة,
-  purchasing, transfer out, a dr, gezahlt, cargado, adeudo, retirada, un debito, utilizzo, platit, korttiosto,
-  odliv, zaduz*, potrosnja, koriscenje, cekim, gadaxda, ganagdeba, gnum, elq*, kwenda, nalichnye, spysan*, отправлен*, перевели,
-  заплатили, купили, выдано, Αγορά, من حسابك, برداشت, خرید, חויב, חייב, เงินออก, ถอน, 사용`);
+  a dr, abbuchung, abgebucht, abhebung, achat, acquisto, addebit*, adeudo, afgeschreven, afschrijving, assessed,
+  ausgegeben, avez envoye, belast*, betaald, betalt, bezahlt, billed, bought, cargado, cargo, cash out, cekim,
+  charged, cleared from, compra*, debit, debitad*, debitata, debite*, debito de, deducted, deduction, depense, dr,
+  drawn, elq*, enviad*, enviaste, gadaxda, ganagdeba, gastado, gesendet, gezahlt, ghi no, giam, gnum, harcama*,
+  isplata, keluar, kjop, kop, koriscenje, kortkop, korttiosto, kupivl*, kupovina, kwenda, lastschrift, mexaric,
+  money out, nakup, nalichnie, nalichnye, obciazenie, odliv, outgoing, outward, pagado, pagaste, pagato, pagou,
+  paid, paye, pembelian, pirkums, platit, pokupk*, potrosnja, prelevement, prelievo, purchase*, purchasing, rashod,
+  retirada, retiro, retragere, retrait, saque, sent, snjat*, snyat*, spend, spent, speso, spisan*, spysan*,
+  su dung, transfer out, transferiste, trimis, um debito, umenshen*, umetuma, un debito, utilizzo, vasarlas,
+  vidach*, voce enviou, vyber, vydach*, w/d, withdraw*, withdrew, wydatek, wyplata, zaduz*, zakup*, znyat*,
+  выдано, выдача, заплатили, зняття, купили, купівля, отправлен*, перевели, покупка, расход, снятие, снято,
+  списан*, уменьшен*,
+  Αγορά, ถอน, เงินออก, ใช้จ่าย, გადახდა, 出金, 支出, 消費, 消费, 사용, 출금,
+  חויב, חייב, برداشت, خرید, خصم, دفع, سحب, شراء, صادرة, من حسابك`);
 
 /** These mean an outflow unless the message has an inflow keyword, as in "card payment received". */
 export const PAYMENTS = createKeywordPattern(`
-  card payment, bill payment, charge, fee, used, using, pos, autopay,
-  zahlung, kartenzahlung, paiement, pago, consumo, pagamento, betaling, platba, platnosc, plata, odeme*, odenis,
-  pembayaran, thanh toan, oplat*, platezh*, оплат*, платеж, 支付, 利用, 支払, 승인, 결제, 일시불, ชำระ,
-  placanje, placeno, malipo, plateg, platez, автоплатеж, плата`);
+  autopay, betaling, bill payment, card payment, charge, consumo, fee, kartenzahlung, malipo, odeme*, odenis,
+  oplat*, pagamento, pago, paiement, pembayaran, placanje, placeno, plata, platba, plateg, platez, platezh*,
+  platnosc, pos, thanh toan, used, using, zahlung,
+  автоплатеж, оплат*, плата, платеж,
+  ชำระ, 利用, 支付, 支払, 결제, 승인, 일시불`);
 
 /** These report a payment without its direction. */
 export const TRANSACTIONS = createKeywordPattern(`
-  payment, txn, trx, approved, authori*, pre-auth, umsatz, odobreno, transa*, tranz*, opera*, islem*, giao dich,
-  транзакци*, операци*, عملية, עסק, 交易`);
+  approved, authori*, giao dich, islem*, odobreno, opera*, payment, pmt, pre-auth, transa*, tranz*, trx, txn,
+  umsatz,
+  операци*, транзакци*,
+  交易,
+  עסק, عملية`);
 
 export const TRANSFERS = createKeywordPattern(
   'transfer*, pix, تحويل, uberweisung, virement, bonifico, przelew, perevod, perekaz, перевод, переказ, حوالة',
@@ -125,45 +140,57 @@ export const TRANSFERS = createKeywordPattern(
 export const MOVEMENTS = [INFLOWS, OUTFLOWS, PAYMENTS, TRANSACTIONS, TRANSFERS, REVERSALS];
 
 export const AMOUNT_LABELS = createKeywordPattern(`
-  amount, amt, sum, betrag, montant, importe, monto, valor, kwota, suma, summa, summu, iznos, so tien, gd, сумм*, сума, مبلغ`);
+  amount, amt, betrag, gd, importe, iznos, kwota, montant, monto, so tien, sum, suma, summa, summu, valor,
+  сума, сумм*,
+  مبلغ`);
 
 /** An amount after one of these is not the payment's. */
 export const OTHER_AMOUNT_LABELS = createKeywordPattern(`
-  balance, bal, avl, avail*, avbl, limit, lmt, outstanding, remaining, cost, saved, threshold,
-  more than, greater than, larger than, higher than, at least, over, exceed*, above,
-  saldo, saldo po operacji, kontostand, verfugbar*, solde, disponi*, limite, zustatek, dostepne, bakiye*, baki, so du, sd, sdc,
-  баланс, доступно, остаток, залишок, رصيد, 余额, 餘額, 残高, 잔액, 누적, คงเหลือ,
-  avlb*, aval, balans*, dostup*, ostat*, ost, zalishok, zalyshok, доступн*, лимит, ост, rasp, raspolo*, stanje, egyenleg, atlikums,
-  mnacord, nashti, ნაშთი, sold, disp,
-  krlim, qoldiq, likutis, beskikbare, осталось, مانده, موجودی, יתרה, เหลือ`);
+  above, at least, atlikums, avail*, aval, avbl, avl, avlb*, baki, bakiye*, bal, balance, balans*, beskikbare,
+  cost, disp, disponi*, dostepne, dostup*, egyenleg, exceed*, greater than, higher than, kontostand, krlim,
+  larger than, likutis, limit, limite, lmt, mnacord, more than, nashti, ost, ostat*, outstanding, over, qoldiq,
+  rasp, raspolo*, remaining, saldo, saldo po operacji, saved, sd, sdc, so du, sold, solde, stanje, threshold,
+  verfugbar*, zalishok, zalyshok, zustatek,
+  баланс, доступн*, залишок, лимит, ост, осталось, остаток,
+  คงเหลือ, เหลือ, ნაშთი, 余额, 残高, 餘額, 누적, 잔액,
+  יתרה, رصيد, مانده, موجودی`);
 
 /** A second amount after one of these is not the payment's conversion. */
 export const FEE_LABELS = createKeywordPattern(`
-  fee*, commission*, markup, tax, vat, cashback, gebuhr*, entgelt, frais, comision, tarifa, iof, phi, комисси*, 手数料, 手续费,
-  komis*, коміс*, кешб*, кэшб*`);
+  cashback, comision, commission*, entgelt, fee*, frais, gebuhr*, iof, komis*, markup, phi, tarifa, tax, vat,
+  кешб*, комисси*, коміс*, кэшб*,
+  手数料, 手续费`);
 
 export const CARD_WORDS = createKeywordPattern(`
-  card, visa, mastercard, amex, maestro, mir, karte, kreditkarte, debitkarte, carte, cb, tarjeta, cartao, carta, pas, kaart,
-  kart*, kort*, cardul,
-  kartu kredit, kartu debit, карт*, بطاق, 卡, カード, 카드, บัตร,
-  cc, crd, debitcard, creditcard, barat*, ბარათ, כרטיס, کارت`);
+  amex, barat*, card, cardul, carta, cartao, carte, cb, cc, crd, creditcard, debitcard, debitkarte, kaart, kart*,
+  kartu debit, kartu kredit, kort*, kreditkarte, maestro, mastercard, mir, pas, tarjeta, visa,
+  карт*,
+  บัตร, ბარათ, カード, 卡, 카드,
+  כרטיס, بطاق, کارت`);
 
 export const ACCOUNT_WORDS = createKeywordPattern(`
-  account, acct, acc, a/c, ac, checking, chequing, savings, iban, konto, konta, girokonto, compte, cuenta, cta, conta, conto,
-  rekening, rek, ucet, uctu, rachun*, hesa*, akaun, tk, tai khoan, счет*, рахун*, حساب, 账户, 帳戶, 口座, 계좌, บัญชี,
-  schet*, rahun*, rakhun*, racun*, cont, บช`);
+  a/c, ac, acc, account, acct, akaun, checking, chequing, compte, cont, conta, conto, cta, cuenta, girokonto,
+  hesa*, iban, konta, konto, rachun*, racun*, rahun*, rakhun*, rek, rekening, savings, schet*, tai khoan, tk, ucet,
+  uctu,
+  рахун*, счет*,
+  บช, บัญชี, 口座, 帳戶, 账户, 계좌,
+  حساب`);
 
 /** They introduce the last digits of a number. */
 export const SUFFIX_WORDS = createKeywordPattern(`
-  ending, ends, last 4, endziffer*, endung, endet, terminad*, terminant, finissant, final, eindigend, 尾号, 尾號, 末尾, 末四碼, المنتهية`);
+  eindigend, endet, ending, ends, endung, endziffer*, final, finissant, last 4, terminad*, terminant,
+  尾号, 尾號, 末四碼, 末尾,
+  المنتهية`);
 
 export const TRAILING_SUFFIX_WORDS = createKeywordPattern('ile biten, nolu, vegu');
 
 /** They introduce the other party in either direction. */
 export const MERCHANT_LABELS = createKeywordPattern(`
-  merchant:, merchant name:, payee:, where:, location:, desc:, description:, info:, narration:, credit:, pos.,
-  handler:, comercio:, estabelecimento:, misto:, miejsce:, 利用先:, 利用店:, 店舗:, 加盟店:, 商户:, 가맹점:,
-  comerciant:, trgovac:, mesto:, место:, التاجر:`);
+  comerciant:, comercio:, credit:, desc:, description:, estabelecimento:, handler:, info:, location:,
+  merchant name:, merchant:, mesto:, miejsce:, misto:, narration:, payee:, pos., trgovac:, where:,
+  место:,
+  利用先:, 利用店:, 加盟店:, 商户:, 店舗:, 가맹점:,
+  التاجر:`);
 
 /** They introduce the party that receives the money. Of several tables, the first that yields a name wins. */
 export const RECIPIENT_PREPOSITIONS = [
@@ -186,9 +213,11 @@ export const PAYER_PREPOSITIONS = [
 
 /** They end a name even in a message that is written in capitals. */
 export const NAME_TERMINATORS = createKeywordPattern(`
-  your, you, was, has, is, via, using, with, ref, refno, reference, upi, date, avl, avail*, avbl, bal, new balance is,
-  current bal*, saldo, баланс, доступно, остаток, بالبطاق, بتاريخ, 消费, 消費,
-  trxid, txnid, rrn, mcc, balans, dostupno, ostatok, data, so tien`);
+  avail*, avbl, avl, bal, balans, current bal*, data, date, dostupno, has, is, mcc, new balance is, ostatok, ref,
+  reference, refno, rrn, saldo, so tien, trxid, txnid, upi, using, via, was, with, you, your,
+  баланс, доступно, остаток,
+  消費, 消费,
+  بالبطاق, بتاريخ`);
 
 /** A title or field with one of these names the sender or the kind of message, and not a merchant. */
 export const GENERIC_WORDS = createKeywordPattern(
@@ -197,31 +226,35 @@ export const GENERIC_WORDS = createKeywordPattern(
 
 /** Words for currencies that `findCurrencyCodes` does not know. The most common currency of a word is first. */
 export const CURRENCY_CODES_BY_WORD = new Map([
-  ['dollars', ['USD', 'AUD', 'CAD', 'NZD', 'SGD']],
+  ['baht', ['THB']],
+  ['birr', ['ETB']],
+  ['bt', ['THB']],
+  ['byr', ['BYR']],
   ['dhs', ['AED', 'MAD']],
+  ['dollars', ['USD', 'AUD', 'CAD', 'NZD', 'SGD']],
+  ['fcfa', ['XOF', 'XAF']],
+  ['kd', ['KWD']],
+  ['lari', ['GEL']],
+  ['mt', ['MZN']],
   ['n', ['NGN']],
   ['p', ['PHP', 'BWP', 'RUB']],
   ['r', ['ZAR', 'RUB']],
   ['rur', ['RUB']],
-  ['byr', ['BYR']],
-  ['тенге', ['KZT']],
-  ['lari', ['GEL']],
-  ['ლარი', ['GEL']],
-  ['baht', ['THB']],
-  ['บ', ['THB']],
-  ['tshs', ['TZS']],
-  ['т', ['KZT']],
-  ['тг', ['KZT']],
-  ['сум', ['UZS']],
   ['sr', ['SAR']],
   ['tsh', ['TZS']],
-  ['bt', ['THB']],
+  ['tshs', ['TZS']],
   ['won', ['KRW']],
-  ['جم', ['EGP']],
   ['р', ['RUB', 'BYN']],
-  ['درهم', ['AED', 'MAD']],
-  ['ريال', ['SAR', 'QAR', 'OMR']],
-  ['دينار', ['KWD', 'BHD', 'JOD']],
+  ['сум', ['UZS']],
+  ['т', ['KZT']],
+  ['тг', ['KZT']],
+  ['тенге', ['KZT']],
+  ['جم', ['EGP']],
   ['جنيه', ['EGP']],
+  ['درهم', ['AED', 'MAD']],
+  ['دينار', ['KWD', 'BHD', 'JOD']],
+  ['ريال', ['SAR', 'QAR', 'OMR']],
+  ['บ', ['THB']],
   ['บาท', ['THB']],
+  ['ლარი', ['GEL']],
 ]);

@@ -13,9 +13,10 @@ export interface MessageAmount extends TextRange {
   signDirection: Direction | null;
 }
 
-const NUMBER_PATTERN = /(?<![\d*])\d{1,3}(?: \d{3}(?!\d))+(?:[.,]\d+)?|(?<= )\.\d\d(?!\d)|\d+(?:[.,']\d+)*/g;
-/** Tests a number with the next character, to find references such as "004417" and "GE09BG1234567890". */
-const REFERENCE_PATTERN = /^(?:0\d\d|\d{9}|\d+[_*])/;
+const NUMBER_PATTERN =
+  /(?<![\d*]|[A-Za-z]{4})\d{1,3}(?: \d{3}(?!\d))+(?:[.,]\d+)?|(?<= |[a-z]\.)\.\d\d(?!\d)|\d+(?:[.,']\d+)*/g;
+/** Tests a number with the next two characters, to exclude "004417", "GE09BG1234567890", "2.5%" and "P2P". */
+const NON_AMOUNT_PATTERN = /^(?:0\d\d|\d{9}|\d+[_*]|[\d.,]+ ?%|2[A-Z]\b)/;
 const LEADING_MARKER_PATTERN =
   /[+-]?((?<![A-Za-z])[A-Z]{0,3}\p{Sc}|\p{Sc}|(?<![A-Za-z])(?:S\/|[A-Za-z]{1,4}))\.?:? ?[+-]?$/u;
 const TRAILING_MARKER_PATTERN = /^(?:[.,/]-|,(?= [A-Z]{3},))? ?(\p{Sc}|[円元원]|บาท|\p{L}{1,7}(?!\p{L}))/u;
@@ -40,8 +41,8 @@ export function listMessageAmounts(text: string, budgetCurrencyCode: string): Me
         ? null
         : findMarker(after, TRAILING_MARKER_PATTERN, budgetCurrencyCode);
     const currencyCode = (leading ?? trailing)?.currencyCode ?? null;
-    const isReference = REFERENCE_PATTERN.test(text.slice(startIndex, endIndex + 1));
-    const isAmount = !isReference && (currencyCode !== null || /[.,]\d{1,3}$/.test(numberText));
+    const isExcluded = NON_AMOUNT_PATTERN.test(text.slice(startIndex, endIndex + 2));
+    const isAmount = !isExcluded && (currencyCode !== null || /[.,]\d{1,3}$/.test(numberText));
     const magnitude = isAmount ? parseMagnitude(numberText, currencyCode ?? budgetCurrencyCode) : null;
     if (magnitude !== null) {
       const prefixLength = leading?.length ?? Number(/[+-]$/.test(before));
@@ -60,7 +61,7 @@ export function listMessageAmounts(text: string, budgetCurrencyCode: string): Me
 
 /** True for the integer in "STORE 22 $38.05" and in "CARD4011 EUR", where the marker is not its currency. */
 function belongsToName(before: string, numberText: string, after: string): boolean {
-  return /^\d+$/.test(numberText) && (/[A-Z]$/.test(before) || /^ (?:\p{Sc}\d|\S{1,3} ?\d+[.,]\d)/u.test(after));
+  return /^\d+$/.test(numberText) && (/[A-Za-z]$/.test(before) || /^ (?:\p{Sc}\d|\S{1,3} ?\d+[.,]\d)/u.test(after));
 }
 
 function findMarker(
