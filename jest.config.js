@@ -18,6 +18,7 @@ const ESBUILD_PATTERNS = [
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/fail-on-console.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULE_PACKAGES}|${REACT_NATIVE_PACKAGES})`,
     '/node_modules/@react-native/babel-preset/',
@@ -39,6 +40,8 @@ module.exports = {
   testSequencer: '<rootDir>/test/support/test-sequencer.js',
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
+  // A worker that has run a hundred files needs more than the default 500 ms to release its memory and exit.
+  workerGracefulExitTimeout: 10_000,
   globalSetup: '<rootDir>/test/support/global-setup.js',
   globalTeardown: '<rootDir>/test/support/global-teardown.js',
   projects: [
@@ -57,7 +60,7 @@ module.exports = {
         [ESBUILD_PATTERNS.join('|')]: [ESBUILD_TRANSFORMER, { define: { 'process.env.EXPO_OS': `"${platform}"` } }],
       },
       resolver: 'react-native-reanimated/jest/resolver',
-      setupFilesAfterEnv: ['<rootDir>/test/support/screen-setup.ts'],
+      setupFilesAfterEnv: [...sharedOptions.setupFilesAfterEnv, '<rootDir>/test/support/screen-setup.ts'],
     })),
   ],
 };
