@@ -8,10 +8,11 @@ import { createTestDevice, launchSharedApp } from './launch-app';
 import { findInaccessibleControls, findShownAmounts, listHeaders, listScreens } from './view-checks';
 
 /** The last segment of the route to which each of these files redirects. */
-const REDIRECTS = { 'index.tsx': 'index', '(budget)/expo-sharing.tsx': 'paste-message' };
+const REDIRECTS = { '(budget)/expo-sharing.tsx': 'paste-message' };
 
+// The root index has no link, and each launch renders it.
 const ROUTES = globSync('**/*.tsx', { cwd: 'src/app' })
-  .filter((filePath) => !/(^|\/)[_+]/.test(filePath))
+  .filter((filePath) => filePath !== 'index.tsx' && !/(^|\/)[_+]/.test(filePath))
   .sort()
   .map((filePath) => ({
     /** Such as `accounts/[accountId]`. */

@@ -1,4 +1,5 @@
 import { registerCleanup } from '../support/register-cleanup';
+import { createDiningBudget } from '../support/start-test-phone';
 import { createTestDirectory } from '../support/test-paths';
 import { getBundle } from './get-bundle';
 import { App } from './host/app';
@@ -29,4 +30,9 @@ export async function launchApp(device, launchOptions = {}) {
   const app = await launchSharedApp(device, launchOptions);
   registerCleanup(() => app.terminate());
   return app;
+}
+
+/** Launches on a new `model` whose budget has the account Checking and the category Dining. */
+export function launchWithBudget(model, launchOptions = {}) {
+  return launchApp(createTestDevice(model, createDiningBudget().budget), launchOptions);
 }

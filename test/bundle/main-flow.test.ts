@@ -80,6 +80,16 @@ describe.each(DEVICE_MODELS)('a new installation on $name', (model) => {
     expect(await listOfficialAmounts(remoteBudget)).toEqual([-725]);
   });
 
+  it('opens the link that launched the app once a budget is open', async () => {
+    const remoteBudget = await uploadEncryptedBudget();
+    const app = await launchApp(createTestDevice(model), { url: 'budgetclient://add-transaction?payee=Bakery' });
+    await submitServerAddress(app, server.url);
+
+    await signInAndOpenBudget(app, remoteBudget);
+
+    expect(app.listTexts()).toEqual(expect.arrayContaining(['New Transaction', 'Bakery']));
+  });
+
   it('opens a budget through a self-signed certificate that the user trusts', async () => {
     const remoteBudget = await uploadEncryptedBudget();
     const proxy = await startReverseProxy(server);

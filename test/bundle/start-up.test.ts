@@ -2,21 +2,19 @@ import { runInNewContext } from 'node:vm';
 import { createDiningBudget, createPaymentInvocation } from '../support/start-test-phone';
 import { ANDROID, IOS_26 } from './host/device';
 import { startHeadlessTask } from './host/modules/react-native/headless-task';
-import { createTestDevice, DEVICE_MODELS, launchApp } from './launch-app';
+import { createTestDevice, DEVICE_MODELS, launchApp, launchWithBudget } from './launch-app';
 
 /** `BackgroundTaskResult.Failed`. */
 const FAILED_TASK_RESULT = 2;
 
-function launchHeadlessApp(model, budget = createDiningBudget().budget, invocations = []) {
-  return launchApp({ ...createTestDevice(model, budget), invocations }, { isHeadless: true });
-}
+const launchHeadlessApp = (model) => launchWithBudget(model, { isHeadless: true });
 
 describe.each(DEVICE_MODELS)('a launch on $name', (model) => {
   it('shows the Budget tab before it evaluates a library that the tab does not need', async () => {
     const deferredPattern =
-      /node_modules\/(handlebars|react-native-zip-archive|@react-native-documents|expo-location)\//;
+      /node_modules\/(handlebars|react-native-(quick-crypto|zip-archive)|@react-native-documents|expo-location)\//;
 
-    const app = await launchApp(createTestDevice(model, createDiningBudget().budget), { durationMs: 100 });
+    const app = await launchWithBudget(model, { durationMs: 100 });
 
     expect(app.listTexts()).toContain('Dining');
     expect(app.host.runtime.evaluatedModulePaths.filter((path) => deferredPattern.test(path))).toEqual([]);
@@ -32,9 +30,10 @@ describe.each(DEVICE_MODELS)('a launch on $name', (model) => {
 describe.each(DEVICE_MODELS)('a launch without a screen on $name', (model) => {
   it('writes a queued payment and shows it in the widgets', async () => {
     const budgetFixture = createDiningBudget();
-    const invocations = [{ name: 'unknownIntent' }, createPaymentInvocation(budgetFixture)];
+    const device = createTestDevice(model, budgetFixture.budget);
+    device.invocations = [{ name: 'unknownIntent' }, createPaymentInvocation(budgetFixture)];
 
-    const { device } = await launchHeadlessApp(model, budgetFixture.budget, invocations);
+    await launchApp(device, { isHeadless: true });
 
     const { rows } = device.widgetsByName.get('AccountBalances').content;
     expect(rows).toMatchObject([{ label: 'Checking', amountText: '−6.40' }]);

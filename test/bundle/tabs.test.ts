@@ -1,9 +1,7 @@
-import { createDiningBudget } from '../support/start-test-phone';
 import { IOS_18 } from './host/device';
 import { isTabsHost, listTexts, listViews } from './host/view-queries';
-import { createTestDevice, DEVICE_MODELS, launchApp } from './launch-app';
+import { DEVICE_MODELS, launchWithBudget } from './launch-app';
 
-const launchWithBudget = (model) => launchApp(createTestDevice(model, createDiningBudget().budget));
 const listTabs = (app) => listViews(app.viewTree.root).find(isTabsHost).children;
 
 function listMountedTabTitles(app) {

@@ -15,6 +15,7 @@ import {
   isVisibleModal,
   listAccessibleViews,
   listTexts,
+  listViews,
   listVisibleViews,
   type View,
 } from './view-queries';
@@ -24,6 +25,15 @@ const ACTION_DURATION_MS = 1000;
 /** Covers the work that the app defers until after its first screen. */
 const LAUNCH_DURATION_MS = 2000;
 const MAX_STACK_DEPTH = 10;
+
+/** The event that each kind of menu item sends. iOS opens a submenu without one. */
+const MENU_EVENTS_BY_VIEW_NAME: Record<string, string | null> = {
+  ViewManagerAdapter_ExpoUI_Button: 'ButtonPress',
+  ViewManagerAdapter_ExpoUI_MenuView: null,
+  ViewManagerAdapter_ExpoUI_ToggleView: 'IsOnChange',
+  ViewManagerAdapter_ExpoUI_DropdownMenuItemView: 'ItemPressed',
+  ViewManagerAdapter_ExpoUI_SelectableDropdownMenuItemView: 'ItemPressed',
+};
 
 /** A string must equal the accessible name. */
 type NameMatcher = string | RegExp;
@@ -81,7 +91,7 @@ export class App {
     return control;
   }
 
-  /** Taps a control, and lets `durationMs` pass. A short duration makes the next press a double tap. */
+  /** Taps a control, and lets `durationMs` pass. All taps are at one point, so a short duration makes a double tap. */
   async press(name: NameMatcher, { role = 'button', durationMs = ACTION_DURATION_MS } = {}): Promise<void> {
     const view = this.getControl(name, role);
     const timestamp = this.host.runtime.clock.getElapsedMs();
@@ -101,6 +111,20 @@ export class App {
   sendEvent(view: View, eventName: string, payload = {}): Promise<void> {
     this.viewTree.sendEvent(view, eventName, payload, 'discrete');
     return this.advanceTime();
+  }
+
+  /** Selects the item `title` of a native menu. Open the menu with `press` first, and a submenu with this method. */
+  selectMenuItem(title: string): Promise<void> {
+    const item = listVisibleViews(this.viewTree.root).findLast(
+      (view) =>
+        view.name in MENU_EVENTS_BY_VIEW_NAME &&
+        listViews(view).some(({ props }) => (props.label ?? props.text) === title),
+    );
+    if (item === undefined) {
+      throw new Error(`No open menu has an item named ${title}`);
+    }
+    const eventName = MENU_EVENTS_BY_VIEW_NAME[item.name];
+    return eventName ? this.sendEvent(item, eventName) : this.advanceTime();
   }
 
   /** Selects the native tab `title`. */

@@ -14,6 +14,9 @@ const LOCAL_BUDGET = {
   directory: 'budgets/test',
 };
 
+const getDatabasePath = (device: Device): string =>
+  path.join(device.documentDirectory, LOCAL_BUDGET.directory, 'db.sqlite');
+
 /** Stores `value` for `setting` in the database of expo-sqlite/kv-store. Call it before a launch. */
 export function storeSetting<Value>(device: Device, setting: Setting<Value>, value: Value): void {
   const directory = path.join(device.documentDirectory, 'SQLite');
@@ -27,13 +30,20 @@ export function storeSetting<Value>(device: Device, setting: Setting<Value>, val
 /** Makes a copy of `budget` the open budget of `device`, which is then signed in, offline and at the budget's time. */
 export function installBudget(device: Device, budget: Budget): void {
   const { serverUrl } = LOCAL_BUDGET;
-  const directory = path.join(device.documentDirectory, LOCAL_BUDGET.directory);
-  mkdirSync(directory, { recursive: true });
-  budget.database.runStatement('VACUUM INTO ?', [path.join(directory, 'db.sqlite')]);
+  mkdirSync(path.dirname(getDatabasePath(device)), { recursive: true });
+  budget.database.runStatement('VACUUM INTO ?', [getDatabasePath(device)]);
   storeSetting(device, SERVER_PROFILE, { serverUrl });
   storeSetting(device, LOCAL_BUDGETS, [LOCAL_BUDGET]);
   storeSetting(device, ACTIVE_BUDGET_DIRECTORY, LOCAL_BUDGET.directory);
   device.secrets.set('credentials', JSON.stringify({ serverUrl, token: 'test-token' }));
   device.launchTime = budget.clock.getCurrentTime();
   device.isOnline = false;
+}
+
+/** Runs `sql` on the file that `installBudget` has written, and that the app may have changed since. */
+export function selectInstalledRows(device: Device, sql: string): unknown[] {
+  const database = new BetterSqlite3(getDatabasePath(device), { readonly: true });
+  const rows = database.prepare(sql).all();
+  database.close();
+  return rows;
 }

@@ -36,6 +36,8 @@ export class NativeHost {
   readonly replacements = new Map<string, NativeFunction>();
   /** Run when the process of the app ends. */
   readonly exitListeners: (() => void)[] = [];
+  /** The link that the app received last, at its launch or later. */
+  lastUrl: string | null;
   /** A null value marks a module that the release build lacks. */
   private readonly modules = new Map<string, { kind: 'turbo' | 'expo'; exports: Members } | null>();
 
@@ -44,6 +46,7 @@ export class NativeHost {
     readonly launchOptions: LaunchOptions,
   ) {
     this.runtime = new JsRuntime(device.launchTime);
+    this.lastUrl = launchOptions.url ?? null;
   }
 
   /** Returns the arguments of each call of the native function `functionName`. */

@@ -21,7 +21,7 @@ export function listViews(view: View): View[] {
   return collectViews(view, ({ children }) => children, []);
 }
 
-/** Like `listViews`, but without covered screens, unselected tabs and what is under a `Modal`. */
+/** Like `listViews`, but without covered screens, unselected tabs, closed menus and what is under a `Modal`. */
 export function listVisibleViews(view: View): View[] {
   const views = collectViews(view, listVisibleChildren, []);
   const topModal = views.findLast(isVisibleModal);
@@ -35,7 +35,7 @@ export function listAccessibleViews(view: View): View[] {
 }
 
 export function isVisibleModal({ name, props }: View): boolean {
-  return name === 'RCTModalHostView' && props.visible === true;
+  return name === 'ModalHostView' && props.visible === true;
 }
 
 export function isTabsHost({ name }: View): boolean {
@@ -61,7 +61,9 @@ function getOwnText(view: View): string {
   if (view.name === 'RNSScreenStackHeaderConfig' && !view.props.hidden) {
     return String(view.props.title ?? '');
   }
-  const textRuns = view.name === 'RCTText' ? listViews(view) : [];
+  // On Android an icon is its name in a font of ligatures.
+  const isIcon = String(view.props.fontFamily).startsWith('MaterialSymbols');
+  const textRuns = view.name === 'RCTText' && !isIcon ? listViews(view) : [];
   return textRuns.map(({ props }) => props.text ?? '').join('');
 }
 
@@ -78,7 +80,8 @@ function listVisibleChildren(view: View): View[] {
     const { selectedScreenKey } = props.navStateRequest as { selectedScreenKey: string };
     return children.filter((tab) => tab.props.screenKey === selectedScreenKey);
   }
-  return children.filter((child) => child.props.display !== 'none');
+  // An Android menu has the prop `expanded`.
+  return children.filter((child) => child.props.display !== 'none' && child.props.expanded !== false);
 }
 
 function collectViews(view: View, listChildren: (parent: View) => View[], views: View[]): View[] {

@@ -8,6 +8,7 @@ const OPERATION_NAMES = [
   'disconnectAnimatedNodeFromView',
   'disconnectAnimatedNodes',
   'dropAnimatedNode',
+  'getValue',
   'removeAnimatedEventFromView',
   'restoreDefaultValues',
   'setAnimatedNodeValue',

@@ -6,10 +6,11 @@ export function installLinking(host: NativeHost): void {
   const members = { getInitialURL: async () => initialUrl, ...createAsyncNoOps('openURL', 'openSettings') };
   host.defineTurboModule('LinkingManager', members, 'ios');
   host.defineTurboModule('IntentAndroid', { ...members, ...createAsyncNoOps('sendIntent') }, 'android');
-  host.defineExpoModule('ExpoLinking', { getLinkingURL: () => initialUrl });
+  host.defineExpoModule('ExpoLinking', { getLinkingURL: () => host.lastUrl });
 }
 
 export function sendLink(host: NativeHost, url: string): void {
+  host.lastUrl = url;
   host.emitDeviceEvent('url', { url });
   host.emitExpoEvent('ExpoLinking', 'onURLReceived', { url });
 }

@@ -1,0 +1,42 @@
+import { act, screen } from '@testing-library/react-native';
+import { HIDE_BALANCES } from '../../src/core/settings/display-settings';
+import { createFullBudget } from '../support/create-full-budget';
+import { createKeyValueStore } from '../support/create-key-value-store';
+import { findShownAmounts } from '../support/find-shown-amounts';
+import { pressButton, renderApp } from '../support/render-app';
+
+// test/bundle/every-route.test.ts checks the first state of every route.
+describe('Hide Balances', () => {
+  /** Every route gets every parameter, so that it finds the row that it shows. */
+  async function renderRoute(routePath, { areBalancesHidden }) {
+    const { budget, routeParameters } = createFullBudget();
+    const keyValueStore = createKeyValueStore([HIDE_BALANCES, areBalancesHidden]);
+    await renderApp(budget, `${routePath}?${new URLSearchParams(routeParameters)}`, { keyValueStore });
+    // Lets the queries that scan transactions finish.
+    await act(() => jest.advanceTimersByTimeAsync(500));
+  }
+
+  it.each([
+    ['/budget', /^Buffer/],
+    ['/edit-transaction', /^Category/],
+    ['/edit-funding', /^Amount/],
+  ])('leaves no amount in what %s opens with the button %s', async (routePath, buttonName) => {
+    await renderRoute(routePath, { areBalancesHidden: true });
+
+    await pressButton(buttonName);
+
+    expect(findShownAmounts(screen.toJSON())).toEqual([]);
+  });
+
+  it('reads a prefilled keypad field as "amount hidden"', async () => {
+    await renderRoute('/edit-transaction', { areBalancesHidden: true });
+
+    expect(screen.getByLabelText('amount hidden')).toHaveTextContent('•••');
+  });
+
+  it('is what hides the amounts of these routes', async () => {
+    await renderRoute('/tags', { areBalancesHidden: false });
+
+    expect(findShownAmounts(screen.toJSON())).toContainEqual(expect.stringContaining('735.19'));
+  });
+});
