@@ -27,7 +27,7 @@ interface ImportSync extends Pick<UseMutationResult<SyncResult>, 'data' | 'error
 
 const MUTATION_KEY = ['importSync'];
 
-/** Syncs run one after another. The wallet is first, because it needs no network. */
+/** Syncs run one after another. The wallet is first, because it also works offline. */
 export function useImportSync(callbacks: SyncCallbacks = {}): ImportSync {
   const queryClient = useQueryClient();
   const runtime = useRuntime();
@@ -37,6 +37,10 @@ export function useImportSync(callbacks: SyncCallbacks = {}): ImportSync {
     mutationKey: MUTATION_KEY,
     scope: { id: 'importSync' },
     async mutationFn({ includesWallet, includesBanks, accountId }) {
+      if (includesWallet) {
+        // A record can then match a transaction from another device. After a failed sync the import still runs.
+        await session.syncScheduler.syncNow();
+      }
       const walletResult = includesWallet ? await syncWallet(session.budget, runtime.services.walletSource) : null;
       const bankResult = includesBanks ? await syncBanks(runtime, session, accountId) : null;
       const failedWalletAccountIds = walletResult?.failedWalletAccountIds ?? [];

@@ -4,7 +4,7 @@ import { saveCardMapping } from '../../src/core/imports/card-mappings';
 import { getDownloadWindow, importDownload } from '../../src/core/imports/import-download';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../src/core/imports/import-preferences';
 import { linkSimpleFinAccount } from '../../src/core/imports/sources/bank/linked-accounts';
-import { listPendingImports } from '../../src/core/imports/pending-import-queries';
+import { listImportQuestions, listPendingImports } from '../../src/core/imports/pending-import-queries';
 import { toImportRecords } from '../../src/core/imports/sources/bank/to-import-records';
 import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
 import { saveCredentials } from '../../src/core/runtime/stored-credentials';
@@ -40,7 +40,9 @@ export function createBankRecord({ amount = '-40.00', ...fields } = {}) {
 /** Imports one download. Each element of `fieldsList` overrides the defaults of `createBankRecord`. */
 export function importBankRecords({ budget, accountId }, ...fieldsList) {
   const { startDate } = getDownloadWindow(budget.database, accountId, TEST_TODAY);
-  const records = toImportRecords(budget.database, accountId, fieldsList.map(createBankRecord));
+  // As in a response, an undefined field is absent.
+  const bankRecords = JSON.parse(JSON.stringify(fieldsList.map(createBankRecord)));
+  const records = toImportRecords(budget.database, accountId, bankRecords);
   return importDownload(budget, { source: 'bank', accountId, startDate, records });
 }
 
@@ -55,6 +57,23 @@ export function readPayments({ budget }) {
 
 export function readPendingImports({ budget }) {
   return listPendingImports(budget.database, TEST_TODAY, 1000);
+}
+
+/** The amounts of `readPayments`, in ascending order. */
+export function readAmounts(phone) {
+  return readPayments(phone)
+    .map(({ amount }) => amount)
+    .sort((first, second) => first - second);
+}
+
+export function readQuestions({ budget }) {
+  return listImportQuestions(budget.database, 1000);
+}
+
+/** Commits `command(change, importId)` for the newest question. */
+export function answerQuestion(phone, command) {
+  const [{ record }] = readQuestions(phone);
+  runCommand(phone.budget, (change) => command(change, record.id));
 }
 
 /** Commits `command(change, importId, ...args)` for the newest pending import. */

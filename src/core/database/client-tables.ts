@@ -61,8 +61,10 @@ export interface ClientTables {
     imported_id: string | null;
     date: string;
     amount: number | null;
+    is_settled: Flag;
     details: string;
     status: 'queued' | 'saved' | 'merged' | 'discarded';
+    has_question: Flag;
     review: 'missing' | 'locked' | 'dismissed' | null;
     transaction_id: string | null;
     sort_order: number;

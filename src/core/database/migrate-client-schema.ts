@@ -122,6 +122,20 @@ const CLIENT_MIGRATIONS = [
   -- Work that is committed in chunks has one row for each. batch_id is the id of its first row, and null in that row.
   ALTER TABLE client_history ADD COLUMN batch_id INTEGER;
   CREATE INDEX client_history_by_batch ON client_history (batch_id) WHERE batch_id IS NOT NULL;
+
+  DROP TRIGGER client_restore_undone_imports;
+  ALTER TABLE client_imports ADD COLUMN is_settled INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE client_imports ADD COLUMN has_question INTEGER NOT NULL DEFAULT 0;
+  CREATE INDEX client_imports_with_question ON client_imports (has_question) WHERE has_question = 1;
+  CREATE INDEX client_imports_by_history ON client_imports (history_id) WHERE history_id IS NOT NULL;
+
+  -- A record without an amount had its direction in amountText, and the amount that the user entered had a sign.
+  UPDATE client_imports SET details = json_patch(details, json_object(
+    'record', json_object('direction', iif(details ->> '$.record.amountText' LIKE '+%', 'inflow', 'outflow')),
+    'choices', json_object('magnitude', abs(details ->> '$.choices.amount'))))
+  WHERE amount IS NULL;
+  UPDATE client_imports SET is_settled = details ->> '$.record.isSettled',
+    details = json_patch(details, '{"choices": {"amount": null}, "possibleMatches": []}');
   `,
 ];
 

@@ -2,7 +2,8 @@ import type { Database } from '../database/database';
 import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { addCalendarDays, type CalendarDate } from '../dates/calendar-date';
 import type { ImportEntry } from './import-entry';
-import { IS_PENDING_SQL, selectEntries, storeEntries } from './stored-entries';
+import { listCurrentEntries, listPendingEntries } from './queue/queries';
+import { restoreEntries } from './queue/transitions';
 
 /** Older records are outside every download and every match window. */
 const MAX_AGE_DAY_COUNT = 100;
@@ -12,10 +13,8 @@ const MAX_AGE_DAY_COUNT = 100;
  * `target` is queued again.
  */
 export function copyImportEntries(source: Database, target: Database, today: CalendarDate): void {
-  const entries = selectEntries(source, "status = 'queued' OR review IS NOT NULL OR date >= ?", [
-    addCalendarDays(today, -MAX_AGE_DAY_COUNT),
-  ]);
-  const pendingIds = new Set(selectEntries(source, IS_PENDING_SQL).map(({ record }) => record.id));
+  const entries = listCurrentEntries(source, addCalendarDays(today, -MAX_AGE_DAY_COUNT));
+  const pendingIds = new Set(listPendingEntries(source).map(({ record }) => record.id));
   const idsJson = JSON.stringify(entries.map((entry) => entry.transactionId));
   const selectIds = (database: Database, table: string): Set<string | null> =>
     new Set(
@@ -34,10 +33,9 @@ export function copyImportEntries(source: Database, target: Database, today: Cal
     return status === 'saved' && sourceIds.has(transactionId) && !targetIds.has(transactionId) ? 'queued' : status;
   }
 
-  target.runTransaction(() =>
-    storeEntries(
-      target,
-      entries.map((entry) => ({ ...entry, status: getStatus(entry) })),
-    ),
+  // A history id is valid only in `source`.
+  restoreEntries(
+    target,
+    entries.map((entry) => ({ ...entry, status: getStatus(entry), historyId: null })),
   );
 }

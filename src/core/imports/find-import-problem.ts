@@ -1,19 +1,24 @@
 import type { Database } from '../database/database';
 import { isLiveRow } from '../database/is-live-row';
-import { findImportAmount, type ImportEntry } from './import-entry';
+import { findImportAmount, findQuestion, getImportMagnitude, type ImportEntry } from './import-entry';
 
-/** `amountMissing`: the amount was unreadable, zero or in a foreign currency. */
-export type ImportProblem = 'accountMissing' | 'amountMissing' | 'categoryDeleted';
+/** `amountMissing`: the amount was unreadable, zero or in a foreign currency. `possibleMatch`: a question is open. */
+export type ImportProblem =
+  'accountMissing' | 'amountMissing' | 'directionMissing' | 'categoryDeleted' | 'possibleMatch';
 
 const OPEN_ACCOUNT_SQL = 'SELECT 1 FROM accounts WHERE id = ? AND tombstone = 0 AND closed IS NOT 1';
 
 /** What the user has to supply before the entry can be approved. */
-export function findImportProblem(database: Database, { record, choices }: ImportEntry): ImportProblem | null {
+export function findImportProblem(database: Database, entry: ImportEntry): ImportProblem | null {
+  const { record, choices } = entry;
   if (database.selectRow(OPEN_ACCOUNT_SQL, [record.accountId]) === null) {
     return 'accountMissing';
   }
-  if (findImportAmount({ record, choices }) === null) {
-    return 'amountMissing';
+  if (findImportAmount(entry) === null) {
+    return getImportMagnitude(entry) === 0 ? 'amountMissing' : 'directionMissing';
+  }
+  if (findQuestion(entry) !== null) {
+    return 'possibleMatch';
   }
   return choices.categoryId && !isLiveRow(database, 'categories', choices.categoryId) ? 'categoryDeleted' : null;
 }

@@ -4,12 +4,14 @@ import { getToday, type CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
 import { findImportProblem, type ImportProblem } from './find-import-problem';
 import { createImportEntry, isImportableDate, type ImportChoices, type ImportRecord } from './import-entry';
-import { runImportPipeline } from './import-pipeline';
-import { findEntry, storeEntries } from './stored-entries';
+import { SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
+import { runImportPipeline } from './pipeline/import-pipeline';
+import { findEntry } from './queue/queries';
+import { needsApproval } from './source-policies';
 
 interface CapturedFields extends Pick<
   ImportRecord,
-  'id' | 'source' | 'accountId' | 'amount' | 'amountText' | 'card' | 'merchant'
+  'id' | 'source' | 'accountId' | 'amount' | 'amountText' | 'magnitude' | 'direction' | 'card' | 'merchant'
 > {
   /** Today when it is absent or invalid. */
   date?: CalendarDate | null;
@@ -34,7 +36,7 @@ export function importCapturedRecord(
   fields: CapturedFields,
   choices: ImportChoices = {},
 ): CaptureResult {
-  const { database } = budget;
+  const { database, settings } = budget;
   const date = fields.date && isImportableDate(fields.date) ? fields.date : getToday(budget.clock);
   const record: ImportRecord = {
     ...fields,
@@ -50,14 +52,18 @@ export function importCapturedRecord(
       return { status: 'repeated' };
     }
     const newEntry = createImportEntry(record, change.time, choices);
-    const isApproved = record.source === 'tap' && findImportProblem(database, newEntry) === null;
-    const [outcome] = runImportPipeline(change, [newEntry], { shouldApprove: () => isApproved });
+    const isApproved =
+      !needsApproval(record.source, settings.getValue(SHOULD_APPROVE_AUTOMATICALLY)) &&
+      findImportProblem(database, newEntry) === null;
+    // Undo deletes the transaction instead of queueing the payment.
+    const [outcome] = runImportPipeline(change, [newEntry], {
+      shouldApprove: () => isApproved,
+      shouldRequeueOnUndo: false,
+    });
     if (outcome === undefined || outcome.status === 'discarded') {
       return { status: 'discarded' };
     }
     const { status, entry } = outcome;
-    // Stored without its history entry, so that Undo deletes the transaction instead of queueing the payment.
-    storeEntries(database, [entry]);
     return status === 'queued' || entry.transactionId === null
       ? { status: 'queued', problem: findImportProblem(database, entry), amount, merchant }
       : { status, transactionId: entry.transactionId, amount, merchant };

@@ -1,22 +1,28 @@
 import { getAccount } from '../accounts/list-accounts';
 import type { Budget } from '../changes/budget';
 import type { Change } from '../changes/change';
-import { commitChange } from '../changes/commit-change';
 import type { Database } from '../database/database';
 import { addCalendarDays, fromStoredDate, toStoredDate, type CalendarDate } from '../dates/calendar-date';
 import { preventReimport } from '../preferences/prevent-reimport';
 import { findTransaction } from '../transactions/transaction-queries';
-import { commitInChunks } from './commit-in-chunks';
-import type { DraftImport } from './create-import-drafter';
-import { getDownloadCoverage, type ImportDownload } from './download-coverage';
-import { flagMissingHolds } from './flag-missing-holds';
 import { createImportEntry, type ImportEntry, type ImportRecord } from './import-entry';
-import { runImportPipeline } from './import-pipeline';
-import { getSyncOption, removeQueuedHolds, SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
+import { getSyncOption, SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
+import { getDownloadCoverage, type ImportDownload } from './matching/download-coverage';
+import type { DraftImport } from './pipeline/create-import-drafter';
+import { splitIntoChunks, startImportBatch, type ImportContext } from './pipeline/import-batch';
+import { runImportPipeline } from './pipeline/import-pipeline';
+import { restoreTransferPayees } from './pipeline/restore-transfer-payees';
+import { applyRecord } from './pipeline/update-matched-transaction';
+import { listEntriesById, listEntriesToApprove, listProcessedIds } from './queue/queries';
+import {
+  markSaved,
+  removeEntriesProcessedElsewhere,
+  removeQueuedHolds,
+  removeReplacedEntry,
+} from './queue/transitions';
 import { findStoredRecord } from './raw-synced-data';
-import { restoreTransferPayees } from './restore-transfer-payees';
-import { listEntriesById, storeEntries } from './stored-entries';
-import { applyRecord } from './update-matched-transaction';
+import { flagMissingRecords } from './reviews/flag-missing-records';
+import { needsApproval } from './source-policies';
 
 /** Actual requests 90 days including today. A longer window would bring back what was deleted there. */
 const MAX_HISTORY_DAY_COUNT = 89;
@@ -58,52 +64,64 @@ export async function importDownload(
   signal?: AbortSignal,
 ): Promise<ImportCounts> {
   const { database, settings, clock } = budget;
-  const { accountId } = download;
-  const coverage = getDownloadCoverage(database, download);
+  const { source, accountId } = download;
   const shouldImportPending = getSyncOption(database, accountId, 'import-pending');
   const shouldReimport = getSyncOption(database, accountId, 'reimport-deleted');
-  const isAutomatic = settings.getValue(SHOULD_APPROVE_AUTOMATICALLY);
+  const isAutomatic = !needsApproval(source, settings.getValue(SHOULD_APPROVE_AUTOMATICALLY));
   // An approval that the user undid is not repeated.
   const shouldApprove = (entry: ImportEntry): boolean => isAutomatic && (shouldReimport || !entry.isRestored);
   const time = clock.getCurrentTime();
   const entries = download.records
     .filter((record) => record.isSettled || shouldImportPending)
     .map((record, index) => createImportEntry(record, time - index));
+  const recordIds = download.records.map((record) => record.id);
+  const processedIds = new Set(listProcessedIds(database, recordIds));
+  const { processed = [], open = [] } = Object.groupBy(entries, ({ record }) =>
+    processedIds.has(record.id) ? 'processed' : 'open',
+  );
+  const coverage = getDownloadCoverage(download, open);
 
-  const description = `Imported into ${getAccount(database, accountId).name}`;
-  const commits = await commitInChunks(budget, entries, {
-    description,
+  function importChunk(change: Change, chunk: ImportEntry[], context: ImportContext): ImportCounts {
+    const chunkIds = chunk.map(({ record }) => record.id);
+    chunkIds.forEach((id) => coverage.laterRecordIds.delete(id));
+    const storedEntries = listEntriesById(database, chunkIds);
+    const openEntries = chunk.flatMap((entry) => {
+      const storedEntry = storedEntries.find(({ record }) => record.id === entry.record.id);
+      return storedEntry ? refreshEntry(change, storedEntry, entry.record, { ...context, shouldReimport }) : entry;
+    });
+    const outcomes = runImportPipeline(change, openEntries, { shouldApprove, coverage, context });
+    const matchedEntries = outcomes.flatMap(({ status, entry }) => (status === 'matched' ? entry : []));
+    return {
+      addedCount: outcomes.filter(({ status }) => status === 'added').length,
+      updatedCount: countChangedTransactions(change, [...storedEntries, ...matchedEntries]),
+      queuedCount: outcomes.filter(({ status, wasQueued }) => status === 'queued' && !wasQueued).length,
+    };
+  }
+
+  removeEntriesProcessedElsewhere(database, download, recordIds);
+  const { commitChunks, commitStep } = startImportBatch(
+    budget,
+    `Imported into ${getAccount(database, accountId).name}`,
     signal,
-    runChunk(change, chunk, draftImport): ImportCounts {
-      const storedEntries = listEntriesById(
-        database,
-        chunk.map(({ record }) => record.id),
-      );
-      const storedEntriesById = new Map(storedEntries.map((entry) => [entry.record.id, entry]));
-      const openEntries = chunk.flatMap((entry) => {
-        const storedEntry = storedEntriesById.get(entry.record.id);
-        return storedEntry ? refreshEntry(change, storedEntry, entry.record, { draftImport, shouldReimport }) : entry;
-      });
-      const outcomes = runImportPipeline(change, openEntries, { shouldApprove, coverage, draftImport });
-      const matchedEntries = outcomes.flatMap(({ status, entry }) => (status === 'matched' ? entry : []));
-      return {
-        addedCount: outcomes.filter(({ status }) => status === 'added').length,
-        updatedCount: countChangedTransactions(change, [...storedEntries, ...matchedEntries]),
-        queuedCount: outcomes.filter(
-          ({ status, entry }) => status === 'queued' && !storedEntriesById.has(entry.record.id),
-        ).length,
-      };
-    },
-  });
-  commitChange(budget, description, (change) => {
+  );
+  // The new records of a usual download then fit one chunk, in which each gets its best match.
+  const commits = await commitChunks([...splitIntoChunks(processed), ...splitIntoChunks(open)], importChunk);
+  commitStep((change) => {
     preventReimport(change, accountId);
     restoreTransferPayees(change, download);
     if (shouldImportPending) {
-      flagMissingHolds(database, download, coverage);
+      flagMissingRecords(database, download, coverage);
     } else {
       removeQueuedHolds(database, accountId);
     }
   });
+  if (isAutomatic) {
+    // A question lapses when a later record turns out to be the payment that it was about.
+    const remainingEntries = listEntriesToApprove(database).filter(
+      (entry) => entry.record.source === source && entry.record.accountId === accountId && shouldApprove(entry),
+    );
+    commits.push(...(await commitChunks(splitIntoChunks(remainingEntries), importChunk)));
+  }
   return sumImportCounts(commits.map((commit) => commit.result));
 }
 
@@ -121,7 +139,7 @@ function refreshEntry(
   }
   const entry: ImportEntry = { ...storedEntry, record, review: null };
   if (status === 'queued') {
-    return [{ ...entry, transactionId: null }];
+    return [entry];
   }
   const hasChanged =
     review === 'missing' ||
@@ -132,12 +150,17 @@ function refreshEntry(
   }
   const transaction = findTransaction(change.database, transactionId);
   if (transaction === null) {
-    // A sync reset removes tombstones, so the pipeline alone could not tell that the transaction was deleted.
-    return shouldReimport || hasLiveTransaction(change.database, record) ? [{ ...entry, status: 'queued' }] : [];
+    // When the user merged the transaction into another, that one now stands for the record.
+    if (shouldReimport || hasLiveTransaction(change.database, record)) {
+      removeReplacedEntry(change.database, entry);
+      return [{ ...entry, status: 'queued', transactionId: null }];
+    }
+    markSaved(change.database, entry, transactionId);
+    return [];
   }
   const draft = hasChanged ? draftImport(entry) : null;
   if (draft !== null) {
-    storeEntries(change.database, [{ ...entry, review: applyRecord(change, record, draft, transaction.id) }]);
+    markSaved(change.database, entry, transaction.id, applyRecord(change, record, draft, transaction.id));
   }
   return [];
 }

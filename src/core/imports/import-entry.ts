@@ -1,28 +1,28 @@
 import { isCalendarDate, type CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
 import { MIN_TRANSACTION_DATE } from '../transactions/validate-transaction-patch';
+import { SOURCE_POLICIES, type ImportSource } from './source-policies';
 
-/** From the least to the most authoritative. `tap` is the Log Transaction action, and `wallet` the wallet's own ledger. */
-export const IMPORT_SOURCES = ['message', 'tap', 'wallet', 'bank'] as const;
-
-export type ImportSource = (typeof IMPORT_SOURCES)[number];
-
-/** Distinguishes the wallet's ids from a bank's in `transactions.financial_id`. */
-export const WALLET_ID_PREFIX = 'wallet:';
+export type Direction = 'inflow' | 'outflow';
 
 /** One payment as one source reports it. */
 export interface ImportRecord {
   /** Unique among all sources, and equal on every phone that receives the record. */
   id: string;
   source: ImportSource;
-  /** Null for a tap and a message, so that every client still matches the bank's record to their transaction. */
+  /**
+   * The source's own id, which it may change or reuse. Null for a tap and a message, so that every client still matches
+   * the bank's record to their transaction.
+   */
   importedId: string | null;
   /** Null while the card is unmapped. */
   accountId: string | null;
   date: CalendarDate;
-  /** Null when the source gave no amount in the budget's currency. `amountText` then holds what it gave. */
+  /** Null when the source gave no signed amount in the budget's currency. The next three fields hold what it gave. */
   amount: Amount | null;
   amountText?: string;
+  magnitude?: Amount | null;
+  direction?: Direction | null;
   /** The card's name or the suffix of its number. */
   card?: string;
   merchant: string | null;
@@ -30,6 +30,8 @@ export interface ImportRecord {
   isSettled: boolean;
   /** The value for `transactions.raw_synced_data`. */
   rawSyncedData: string | null;
+  /** The record of the same download that this one repeats in every field, `importedId` included. */
+  repeatedRecordId?: string;
 }
 
 /** What the user set. It takes precedence over the record and the rules. */
@@ -38,11 +40,24 @@ export interface ImportChoices {
   payee?: { payeeId: string | null; newPayeeName: string | null };
   categoryId?: string | null;
   notes?: string;
-  /** Used when the record has no amount. */
-  amount?: Amount;
+  magnitude?: Amount;
+  direction?: Direction;
 }
 
-/** A record and its processing state on this phone. */
+/** A payment that may be the same as an entry's, as it was when the question arose. */
+export interface PossibleMatch {
+  /** One of `MatchCandidate.ids`. */
+  id: string;
+  kind: 'transaction' | 'pendingImport' | 'occurrence' | 'deleted' | 'repeatedRecord';
+  date: CalendarDate;
+  amount: Amount;
+  payeeId: string | null;
+  name: string | null;
+  /** The user answered Keep Both. */
+  isRejected: boolean;
+}
+
+/** A record and its processing state on this phone. `queue/transitions.ts` changes the state. */
 export interface ImportEntry {
   record: ImportRecord;
   choices: ImportChoices;
@@ -50,13 +65,20 @@ export interface ImportEntry {
   status: 'queued' | 'saved' | 'merged' | 'discarded';
   /** The sources of the entries that were merged into this one. */
   mergedSources: ImportSource[];
-  /** `missing`: the source no longer reports this hold. `locked`: the transaction cannot take the settled amount. */
+  /** The most likely first. */
+  possibleMatches: PossibleMatch[];
+  /** `missing`: the source no longer lists the record. `locked`: the transaction cannot take the settled amount. */
   review: 'missing' | 'locked' | 'dismissed' | null;
+  /** While the entry is queued, the transaction that approving it creates on any phone. */
   transactionId: string | null;
+  /** Undoing this history entry queues the entry again. */
+  historyId: number | null;
   sortOrder: number;
   /** The entry was queued again after its transaction was deleted, so that tombstone does not discard it. */
   isRestored: boolean;
 }
+
+type ChosenRecord = Pick<ImportEntry, 'record' | 'choices'>;
 
 export function createImportEntry(record: ImportRecord, sortOrder: number, choices: ImportChoices = {}): ImportEntry {
   return {
@@ -64,21 +86,49 @@ export function createImportEntry(record: ImportRecord, sortOrder: number, choic
     choices,
     status: 'queued',
     mergedSources: [],
+    possibleMatches: [],
     review: null,
     transactionId: null,
+    historyId: null,
     sortOrder,
     isRestored: false,
   };
 }
 
-/** Null while the record has no amount and the user has entered none, or 0. */
-export function findImportAmount({ record, choices }: Pick<ImportEntry, 'record' | 'choices'>): Amount | null {
-  return record.amount ?? (choices.amount || null);
+/** Returns the unsigned amount, or 0 while neither the source nor the user has given one. */
+export function getImportMagnitude({ record, choices }: ChosenRecord): Amount {
+  return Math.abs(choices.magnitude ?? record.amount ?? record.magnitude ?? 0);
 }
 
-/** A tap or a message reports a payment once, when it happens. A bank and the wallet report it in every download. */
+/** Returns null while neither the source nor the user has given a direction. */
+export function findImportDirection({ record, choices }: ChosenRecord): Direction | null {
+  if (choices.direction !== undefined || record.amount === null) {
+    return choices.direction ?? record.direction ?? null;
+  }
+  return record.amount > 0 ? 'inflow' : 'outflow';
+}
+
+/** Returns null while the magnitude or the direction is unknown. Only a source can give an amount of 0. */
+export function findImportAmount(entry: ChosenRecord): Amount | null {
+  const magnitude = getImportMagnitude(entry);
+  const direction = findImportDirection(entry);
+  if (magnitude === 0 || direction === null) {
+    return entry.record.amount === 0 ? 0 : null;
+  }
+  return toSignedAmount(magnitude, direction);
+}
+
+export function toSignedAmount(magnitude: Amount, direction: Direction): Amount {
+  return direction === 'inflow' ? magnitude : -magnitude;
+}
+
+/** Returns the possible match that the user is asked about next. */
+export function findQuestion({ possibleMatches }: ImportEntry): PossibleMatch | null {
+  return possibleMatches.find(({ isRejected }) => !isRejected) ?? null;
+}
+
 export function isCaptured(source: ImportSource): source is 'tap' | 'message' {
-  return source === 'tap' || source === 'message';
+  return SOURCE_POLICIES[source].kind === 'capture';
 }
 
 export function isImportableDate(text: string): boolean {

@@ -3,6 +3,7 @@ import type { Change } from '../changes/change';
 import type { Database } from '../database/database';
 import { getPreference, setPreference } from '../preferences/preferences';
 import type { Setting } from '../settings/settings-store';
+import { removeQueuedHolds } from './queue/transitions';
 
 export const SHOULD_APPROVE_AUTOMATICALLY: Setting<boolean> = {
   key: 'shouldApproveImportsAutomatically',
@@ -31,14 +32,4 @@ export function setShouldImportPending(change: Change, accountId: string, should
   if (!shouldImport) {
     removeQueuedHolds(change.database, accountId);
   }
-}
-
-/** Removes the holds that the user has not edited. They are queued again when they settle. */
-export function removeQueuedHolds(database: Database, accountId: string): void {
-  database.runStatement(
-    `DELETE FROM client_imports
-     WHERE status = 'queued' AND account_id = ? AND source IN ('bank', 'wallet')
-       AND NOT details ->> '$.record.isSettled' AND details ->> '$.choices' = '{}'`,
-    [accountId],
-  );
 }

@@ -11,11 +11,11 @@ import { editTransaction, getLatestEntryId } from '../../../test/support/transac
 import { undoHistoryEntry } from '../history/undo-history-entry';
 import { SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
 import { dismissImportReview, listImportReviews } from './import-reviews';
-import { mergeHold } from './merge-hold';
+import { mergeHold } from './reviews/merge-hold';
 import { approvePendingImport, editPendingImport } from './pending-import-commands';
 import { countPendingImports } from './pending-import-queries';
 
-const HOLD = { transactionId: 'P1', booked: false, amount: '-40.00', date: '2027-01-12' };
+const HOLD = { transactionId: 'P1', booked: false, amount: '-40.00', date: '2027-01-02' };
 const SETTLEMENT = { transactionId: 'B7', amount: '-48.00', date: '2027-01-14', payeeName: 'FUEL STOP 22' };
 
 const listReviews = ({ budget }) => listImportReviews(budget.database);
@@ -30,7 +30,7 @@ async function createPhoneWithHold(command = approvePendingImport) {
   return { ...phone, categoryId };
 }
 
-describe('a hold that settles under a new id', () => {
+describe('a hold that settles under a new id after more than a week', () => {
   it('gets a merge offer', async () => {
     const phone = await createPhoneWithHold();
 
@@ -82,23 +82,38 @@ describe('a hold that settles under a new id', () => {
 
     expect(listReviews(phone)).toMatchObject([{ transaction: { amount: -4000 }, settlement: { amount: -4800 } }]);
   });
+});
 
-  it('needs no review when the amount is the same', async () => {
+describe('a hold that settles under a new id at the same amount', () => {
+  const EQUAL_SETTLEMENT = { ...SETTLEMENT, amount: '-40.00', date: '2027-01-04' };
+
+  it('needs no review', async () => {
     const phone = await createPhoneWithHold();
 
-    await importBankRecords(phone, { ...SETTLEMENT, amount: '-40.00' });
+    await importBankRecords(phone, EQUAL_SETTLEMENT);
 
     expect(readPayments(phone)).toMatchObject([{ importedId: 'B7', isCleared: true }]);
     expect(countPendingImports(phone.budget.database)).toBe(0);
   });
 
-  it('replaces its pending import when the amount is the same', async () => {
+  it('replaces its pending import', async () => {
     const phone = await createPhoneWithHold(editPendingImport);
 
-    await importBankRecords(phone, { ...SETTLEMENT, amount: '-40.00' });
+    await importBankRecords(phone, EQUAL_SETTLEMENT);
 
     expect(readPendingImports(phone)).toMatchObject([{ record: { importedId: 'B7' }, categoryId: phone.categoryId }]);
     expect(listReviews(phone)).toEqual([]);
+  });
+});
+
+describe('a settled pending import that vanishes', () => {
+  it('is flagged instead of waiting for approval', async () => {
+    const phone = createImportBudget();
+    await importBankRecords(phone, SETTLEMENT, { payeeName: 'Corner Market' });
+
+    await importBankRecords(phone, SETTLEMENT);
+
+    expect(listReviews(phone)).toMatchObject([{ record: { merchant: 'Corner Market' } }]);
   });
 });
 

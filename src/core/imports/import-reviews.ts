@@ -3,23 +3,16 @@ import type { Database } from '../database/database';
 import { addCalendarDays } from '../dates/calendar-date';
 import type { Transaction } from '../transactions/transaction';
 import { findTransaction } from '../transactions/transaction-queries';
-import { areMerchantsSimilar } from './are-merchants-similar';
 import type { ImportEntry, ImportRecord } from './import-entry';
-import { listDuplicateImports } from './list-duplicate-imports';
-import { isAmountLocked } from './settle-amount';
-import { IS_PENDING_SQL, selectEntries } from './stored-entries';
-
-/** Hotels and car rentals settle a hold weeks later. */
-const MAX_SETTLEMENT_DAY_COUNT = 31;
-
-/** A review ends by itself once its transaction is deleted, cleared or corrected on any device. */
-export const NEEDS_REVIEW_SQL = `entry.review IN ('missing', 'locked') AND ((${IS_PENDING_SQL}) OR EXISTS (
-  SELECT 1 FROM client_live_transactions t
-  WHERE t.id = entry.transaction_id AND entry.status = 'saved'
-    AND iif(entry.review = 'missing', t.isCleared = 0, t.amount != entry.amount)))`;
+import { areMerchantsSimilar } from './matching/are-merchants-similar';
+import { MAX_SETTLEMENT_DAY_COUNT } from './matching/compare-with-own-report';
+import { isAmountLocked } from './pipeline/settle-amount';
+import { listEntriesToReview, listSettledEntries } from './queue/queries';
+import { dismissReview } from './queue/transitions';
+import { listDuplicateImports } from './reviews/list-duplicate-imports';
 
 export interface ImportReview {
-  /** A hold that its source no longer reports, unless `isLocked` or `duplicate` is set. */
+  /** A hold or a pending import that its source no longer reports, unless `isLocked` or `duplicate` is set. */
   record: ImportRecord;
   /** The record settled at an amount that its transaction cannot take. */
   isLocked: boolean;
@@ -32,7 +25,7 @@ export interface ImportReview {
 }
 
 export function listImportReviews(database: Database): ImportReview[] {
-  const holdReviews = selectEntries(database, NEEDS_REVIEW_SQL).map((entry) => ({
+  const holdReviews = listEntriesToReview(database).map((entry) => ({
     record: entry.record,
     isLocked: entry.review === 'locked',
     transaction: findSavedTransaction(database, entry),
@@ -53,21 +46,20 @@ export function findSavedTransaction(database: Database, { status, transactionId
   return status === 'saved' ? findTransaction(database, transactionId) : null;
 }
 
-/** The later settled record from the same merchant whose amount is nearest to the hold's. */
+/** The later settled record from the same merchant whose amount is nearest to the hold's, unless the user kept both. */
 export function findSettlement(database: Database, hold: ImportEntry): ImportEntry | null {
-  const { accountId, source, date, amount, merchant } = hold.record;
-  if (hold.review !== 'missing' || !canMerge(database, hold)) {
+  const { accountId, source, date, amount, merchant, isSettled } = hold.record;
+  if (hold.review !== 'missing' || isSettled || !canMerge(database, hold)) {
     return null;
   }
   const getDistance = ({ record }: ImportEntry): number => Math.abs((record.amount ?? 0) - (amount ?? 0));
-  const candidates = selectEntries(
-    database,
-    `account_id = ? AND source = ? AND date BETWEEN ? AND ? AND sign(amount) = sign(?)
-     AND (status = 'saved' OR (${IS_PENDING_SQL}))`,
-    [accountId, source, date, addCalendarDays(date, MAX_SETTLEMENT_DAY_COUNT), amount],
-  );
+  const endDate = addCalendarDays(date, MAX_SETTLEMENT_DAY_COUNT);
+  const candidates = listSettledEntries(database, { source, accountId, startDate: date }, endDate);
   const isSettlement = (entry: ImportEntry): boolean =>
-    entry.record.isSettled && areMerchantsSimilar(entry.record.merchant, merchant) && canMerge(database, entry);
+    Math.sign(entry.record.amount ?? 0) === Math.sign(amount ?? 0) &&
+    !entry.possibleMatches.some(({ id }) => id === hold.record.id || id === hold.transactionId) &&
+    areMerchantsSimilar(entry.record.merchant, merchant) &&
+    canMerge(database, entry);
   return candidates.sort((first, second) => getDistance(first) - getDistance(second)).find(isSettlement) ?? null;
 }
 
@@ -78,5 +70,5 @@ function canMerge(database: Database, entry: ImportEntry): boolean {
 
 /** Keeps the transaction or the pending import as it is. */
 export function dismissImportReview({ database }: Change, importId: string): void {
-  database.runStatement("UPDATE client_imports SET review = 'dismissed' WHERE id = ?", [importId]);
+  dismissReview(database, importId);
 }

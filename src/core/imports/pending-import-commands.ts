@@ -2,65 +2,82 @@ import type { Budget } from '../changes/budget';
 import type { Change } from '../changes/change';
 import type { CommittedChange } from '../changes/commit-change';
 import type { Database } from '../database/database';
-import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { AppError } from '../errors/app-error';
+import { negateAmount } from '../money/amount';
 import { preventReimport } from '../preferences/prevent-reimport';
 import { learnCategories } from '../rules/learn-categories';
 import { toTransactionColumns } from '../transactions/transaction-draft';
-import { commitInChunks } from './commit-in-chunks';
-import { createImportDrafter, type DraftImport } from './create-import-drafter';
 import { findImportProblem } from './find-import-problem';
-import type { ImportEntry } from './import-entry';
-import { runImportPipeline } from './import-pipeline';
-import { applyImportEdits, AWAITS_APPROVAL_SQL, findPendingEntry, type ImportEdits } from './pending-import-queries';
-import { getNextHistoryId, selectEntries, storeEntries } from './stored-entries';
+import { findImportAmount, type ImportEntry, type PossibleMatch } from './import-entry';
+import { applyImportEdits, type ImportEdits } from './pending-import-queries';
+import { createImportContext, splitIntoChunks, startImportBatch, type ImportContext } from './pipeline/import-batch';
+import { runImportPipeline } from './pipeline/import-pipeline';
+import {
+  findPendingEntry,
+  listEntriesToApprove,
+  listEntriesToApproveByAmount,
+  listEntriesToApproveById,
+} from './queue/queries';
+import { markDiscarded, requeueOnUndo } from './queue/transitions';
 
-/** With a new account or amount, the import may match a transaction and leave the queue. */
+/** With a new account, amount or date, the import may match a transaction and leave the queue. */
 export function editPendingImport(change: Change, importId: string, edits: ImportEdits): void {
-  const entry = applyImportEdits(getPendingEntry(change.database, importId), edits);
-  runImportPipeline(change, [entry], { shouldApprove: () => false });
+  editPendingImports(change, [importId], edits);
+}
+
+export function editPendingImports(change: Change, importIds: string[], edits: ImportEdits): void {
+  const entries = importIds.map((importId) => applyImportEdits(getPendingEntry(change.database, importId), edits));
+  runImportPipeline(change, entries, { shouldApprove: () => false });
 }
 
 export function approvePendingImport(change: Change, importId: string, edits: ImportEdits = {}): void {
-  const entry = applyImportEdits(getPendingEntry(change.database, importId), edits);
-  const draftImport = createImportDrafter(change.database, change.today);
-  approveEntries(change, [entry], draftImport);
-  // The other account's record of a transfer now matches the new counterpart.
-  const oppositeEntries = selectEntries(change.database, `amount = -? AND ${AWAITS_APPROVAL_SQL}`, [
-    entry.record.amount,
-  ]);
-  runImportPipeline(change, oppositeEntries, { shouldApprove: () => false, draftImport });
+  approveEntry(change, applyImportEdits(getPendingEntry(change.database, importId), edits));
 }
 
-/** Leaves the imports that have a problem. Each commit's result is the number that it approved. */
-export function approveAllPendingImports(budget: Budget): Promise<CommittedChange<number>[]> {
+/** Approves `entry`, as the same payment as `confirmedMatch` when that is given. */
+export function approveEntry(change: Change, entry: ImportEntry, confirmedMatch?: PossibleMatch): void {
+  const context = createImportContext(change.database, change.today);
+  approveEntries(change, [entry], { context, confirmedMatch });
+  // The other account's record of a transfer now matches the new counterpart.
+  const oppositeEntries = listEntriesToApproveByAmount(change.database, negateAmount(findImportAmount(entry) ?? 0));
+  runImportPipeline(change, oppositeEntries, { shouldApprove: () => false, context });
+}
+
+/** Approves the imports that have no problem or question, in one History entry. The result is their number. */
+export async function approveAllPendingImports(budget: Budget): Promise<CommittedChange<number>> {
   const { database } = budget;
-  return commitInChunks(budget, selectEntries(database, AWAITS_APPROVAL_SQL), {
-    description: 'Approved imports',
-    runChunk(change, chunk, draftImport) {
-      const importIds = JSON.stringify(chunk.map(({ record }) => record.id));
-      const entries = selectEntries(database, `id IN (${VALUE_LIST_SQL}) AND ${AWAITS_APPROVAL_SQL}`, [importIds]);
-      return approveEntries(change, entries, draftImport);
-    },
+  const { commitChunks } = startImportBatch(budget, 'Approved imports');
+  const commits = await commitChunks(splitIntoChunks(listEntriesToApprove(database)), (change, chunk, context) => {
+    const importIds = chunk.map(({ record }) => record.id);
+    return approveEntries(change, listEntriesToApproveById(database, importIds), { context });
   });
+  return {
+    result: commits.reduce((total, commit) => total + commit.result, 0),
+    historyEntryId: commits.find((commit) => commit.historyEntryId !== null)?.historyEntryId ?? null,
+  };
 }
 
 /** A record with an imported id leaves a deleted transaction, so that no other device imports it either. */
 export function discardPendingImport(change: Change, importId: string): void {
   const entry = getPendingEntry(change.database, importId);
-  const { accountId, importedId, date, amount, merchant } = entry.record;
+  const { accountId, importedId, date, amount, merchant: importedPayee, rawSyncedData } = entry.record;
+  let tombstoneId: string | null = null;
   if (importedId !== null && accountId !== null) {
+    const fields = { accountId, importedId, date, amount: amount ?? 0, importedPayee, rawSyncedData };
     // The id is random, so that it does not delete the transaction of a phone that approves the record meanwhile.
-    const columns = toTransactionColumns({ accountId, importedId, date, amount: amount ?? 0, importedPayee: merchant });
-    change.insertRow('transactions', { tombstone: 1, ...columns });
+    tombstoneId = change.insertRow('transactions', { tombstone: 1, ...toTransactionColumns(fields) });
     preventReimport(change, accountId);
   }
-  storeEntries(change.database, [{ ...entry, status: 'discarded' }], getNextHistoryId(change));
+  requeueOnUndo(change, [markDiscarded(change.database, entry, tombstoneId)]);
 }
 
-function approveEntries(change: Change, entries: ImportEntry[], draftImport: DraftImport): number {
+function approveEntries(
+  change: Change,
+  entries: ImportEntry[],
+  options: { context: ImportContext; confirmedMatch?: PossibleMatch },
+): number {
   const shouldApprove = (entry: ImportEntry): boolean => findImportProblem(change.database, entry) === null;
-  const outcomes = runImportPipeline(change, entries, { shouldApprove, draftImport }).filter(
+  const outcomes = runImportPipeline(change, entries, { ...options, shouldApprove }).filter(
     ({ status }) => status !== 'queued',
   );
   learnCategories(

@@ -1,21 +1,36 @@
 import type { Database } from '../database/database';
 import type { CalendarDate } from '../dates/calendar-date';
 import type { Amount } from '../money/amount';
-import { createImportDrafter, type DraftImport } from './create-import-drafter';
 import { findImportProblem, type ImportProblem } from './find-import-problem';
-import { findImportAmount, type ImportChoices, type ImportEntry, type ImportRecord } from './import-entry';
-import { NEEDS_REVIEW_SQL } from './import-reviews';
-import { listDuplicateImports } from './list-duplicate-imports';
-import { IS_PENDING_SQL, selectEntries } from './stored-entries';
-
-/** A missing hold is listed among the reviews instead. */
-export const AWAITS_APPROVAL_SQL = `${IS_PENDING_SQL} AND entry.review IS NOT 'missing'`;
+import {
+  findImportAmount,
+  findImportDirection,
+  findQuestion,
+  getImportMagnitude,
+  type Direction,
+  type ImportChoices,
+  type ImportEntry,
+  type ImportRecord,
+  type PossibleMatch,
+} from './import-entry';
+import { createImportDrafter, type DraftImport } from './pipeline/create-import-drafter';
+import {
+  countOpenEntries,
+  findPendingEntry,
+  listEntriesToApprove,
+  listEntriesWithQuestion,
+  listPendingEntries,
+} from './queue/queries';
+import { listDuplicateImports } from './reviews/list-duplicate-imports';
 
 /** A queued record, with the values that approving it would save. */
 export interface PendingImport {
   record: ImportRecord;
   problem: ImportProblem | null;
+  /** Null while `magnitude` is 0 or `direction` is null. */
   amount: Amount | null;
+  magnitude: Amount;
+  direction: Direction | null;
   payeeId: string | null;
   newPayeeName: string | null;
   categoryId: string | null;
@@ -24,25 +39,35 @@ export interface PendingImport {
   children?: unknown[];
 }
 
+/** A queued record that may be the same payment as `match`. */
+export interface ImportQuestion {
+  record: ImportRecord;
+  amount: Amount;
+  match: PossibleMatch;
+}
+
 export interface ImportEdits extends ImportChoices {
   accountId?: string;
+  date?: CalendarDate;
 }
 
-/** Includes the reviews. */
+/** Includes the questions and the reviews. */
 export function countPendingImports(database: Database): number {
-  const row = database.selectRow<{ count: number }>(
-    `SELECT (SELECT count(*) FROM client_imports entry WHERE ${AWAITS_APPROVAL_SQL})
-       + (SELECT count(*) FROM client_imports entry WHERE ${NEEDS_REVIEW_SQL}) AS count`,
-  );
-  return (row?.count ?? 0) + listDuplicateImports(database).length;
+  return countOpenEntries(database) + listDuplicateImports(database).length;
 }
 
-/** The newest `limit` pending imports. */
+/** Returns the newest `limit` questions. */
+export function listImportQuestions(database: Database, limit: number): ImportQuestion[] {
+  return listEntriesWithQuestion(database, limit).flatMap((entry) => {
+    const match = findQuestion(entry);
+    return match === null ? [] : { record: entry.record, amount: findImportAmount(entry) ?? 0, match };
+  });
+}
+
+/** Returns the newest `limit` pending imports that have no question. */
 export function listPendingImports(database: Database, today: CalendarDate, limit: number): PendingImport[] {
   const draftImport = createImportDrafter(database, today);
-  return selectEntries(database, AWAITS_APPROVAL_SQL, [], limit).map((entry) =>
-    toPendingImport(database, entry, draftImport),
-  );
+  return listEntriesToApprove(database, limit).map((entry) => toPendingImport(database, entry, draftImport));
 }
 
 /** The pending import as it would be with `edits`, or null when it is no longer pending. */
@@ -56,14 +81,10 @@ export function previewPendingImport(
   return entry && toPendingImport(database, applyImportEdits(entry, edits), createImportDrafter(database, today));
 }
 
-export function findPendingEntry(database: Database, importId: string): ImportEntry | null {
-  return selectEntries(database, `id = ? AND ${IS_PENDING_SQL}`, [importId])[0] ?? null;
-}
-
-export function applyImportEdits(entry: ImportEntry, { accountId, ...choices }: ImportEdits): ImportEntry {
+export function applyImportEdits(entry: ImportEntry, { accountId, date, ...choices }: ImportEdits): ImportEntry {
   return {
     ...entry,
-    record: { ...entry.record, accountId: accountId ?? entry.record.accountId },
+    record: { ...entry.record, accountId: accountId ?? entry.record.accountId, date: date ?? entry.record.date },
     choices: { ...entry.choices, ...choices },
   };
 }
@@ -81,6 +102,8 @@ function toPendingImport(database: Database, entry: ImportEntry, draftImport: Dr
     record,
     problem: findImportProblem(database, entry),
     amount,
+    magnitude: getImportMagnitude(entry),
+    direction: findImportDirection(entry),
     payeeId,
     newPayeeName,
     categoryId,
@@ -89,7 +112,7 @@ function toPendingImport(database: Database, entry: ImportEntry, draftImport: Dr
   };
 }
 
-/** The records that wait in Pending Imports, without the holds that their source has withdrawn. */
+/** The records that wait in Pending Imports, without those that their source has withdrawn. */
 export function listPendingRecords(database: Database): ImportRecord[] {
-  return selectEntries(database, AWAITS_APPROVAL_SQL).map((entry) => entry.record);
+  return listPendingEntries(database).flatMap(({ record, review }) => (review === 'missing' ? [] : record));
 }

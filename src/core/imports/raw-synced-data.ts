@@ -1,23 +1,31 @@
 import type { Database } from '../database/database';
 import { parseJson } from '../encoding/parse-json';
-import type { Amount } from '../money/amount';
-import { bankRecordSchema, type BankRecord } from './sources/bank/bank-sync-client';
 import type { ImportRecord } from './import-entry';
-import { parseDecimalAmount } from './parse-decimal-amount';
+import { IMPORT_SOURCES } from './source-policies';
+import { bankRecordSchema } from './sources/bank/bank-sync-client';
+import { getBankRecordAmount } from './sources/bank/to-import-records';
 
-export function getBankRecordAmount(record: BankRecord): Amount | null {
-  return parseDecimalAmount(record.amount || record.transactionAmount.amount);
+export type StoredRecord = Pick<ImportRecord, 'source' | 'date' | 'amount' | 'isSettled'>;
+
+/** Parses a value of `transactions.raw_synced_data`. A ledger other than a bank names itself in `importSource`. */
+export function parseStoredRecord(json: string | null): StoredRecord | null {
+  const record = parseJson(json, bankRecordSchema);
+  if (record === null) {
+    return null;
+  }
+  return {
+    source: IMPORT_SOURCES.find((source) => source === record.importSource) ?? 'bank',
+    date: record.date.slice(0, 10),
+    amount: getBankRecordAmount(record),
+    isSettled: Boolean(record.booked),
+  };
 }
 
-/** The record that any client last stored on the transaction. */
-export function findStoredRecord(
-  database: Database,
-  transactionId: string,
-): Pick<ImportRecord, 'date' | 'amount' | 'isSettled'> | null {
+/** Returns the record that any client last stored on the transaction. */
+export function findStoredRecord(database: Database, transactionId: string): StoredRecord | null {
   const row = database.selectRow<{ json: string | null }>(
     'SELECT raw_synced_data AS json FROM transactions WHERE id = ?',
     [transactionId],
   );
-  const record = parseJson(row?.json ?? null, bankRecordSchema);
-  return record && { date: record.date, amount: getBankRecordAmount(record), isSettled: Boolean(record.booked) };
+  return parseStoredRecord(row?.json ?? null);
 }

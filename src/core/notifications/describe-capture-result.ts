@@ -16,6 +16,8 @@ import { formatPayment } from './format-payment';
 const PROBLEM_MESSAGES: Record<ImportProblem, string> = {
   accountMissing: 'Choose an account to add it.',
   amountMissing: 'Enter the amount to add it.',
+  directionMissing: 'Choose whether you paid or received it.',
+  possibleMatch: 'It may already be in your budget. Tap to check.',
   categoryDeleted: 'Its category was deleted. Choose another to add it.',
 };
 
@@ -35,7 +37,10 @@ export function describeCaptureResult(
         kind,
         title: formatPayment(result.merchant ?? 'Payment', result.amount, moneyFormat),
         body: result.problem === null ? 'Waiting for your approval.' : PROBLEM_MESSAGES[result.problem],
-        path: result.problem === null ? '/pending-imports' : formatPath('/edit-pending-import', { importId }),
+        path:
+          result.problem === null || result.problem === 'possibleMatch'
+            ? '/pending-imports'
+            : formatPath('/edit-pending-import', { importId }),
       };
     case 'discarded':
       return { kind, title: 'Payment not added', body: 'One of your rules deletes it.', path: '/rules' };

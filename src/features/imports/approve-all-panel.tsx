@@ -17,15 +17,8 @@ export function ApproveAllPanel({ isDisabled }: { isDisabled: boolean }): ReactE
   const showUndoToast = useUndoToast();
   const approval = useExclusiveMutation({
     mutationFn: () => approveAllPendingImports(budget),
-    onSuccess(commits) {
-      const approvedCount = commits.reduce((total, commit) => total + commit.result, 0);
-      // The first tap of a double tap can empty a short queue before the second arrives.
-      if (approvedCount === 0) {
-        return;
-      }
+    onSuccess({ result: approvedCount, historyEntryId }) {
       const message = `Approved ${formatCount(approvedCount, 'import')}`;
-      // A long queue is approved in several changes, which History undoes one by one.
-      const historyEntryId = commits.length === 1 ? commits[0]?.historyEntryId : null;
       haptics.playFeedback('success');
       if (historyEntryId) {
         showUndoToast(message, historyEntryId);

@@ -1,7 +1,8 @@
 import type { DisplayNames } from '../../core/accounts/get-display-names';
 import { getTransactionLabels, type TransactionLabels } from '../../core/accounts/get-transaction-labels';
-import type { ImportRecord, ImportSource } from '../../core/imports/import-entry';
+import type { ImportRecord } from '../../core/imports/import-entry';
 import type { PendingImport } from '../../core/imports/pending-import-queries';
+import type { ImportSource } from '../../core/imports/source-policies';
 
 const SOURCE_NAMES: Record<ImportSource, string> = {
   bank: 'Bank',
@@ -40,6 +41,10 @@ export function describeProblem({ problem, record }: PendingImport, areAmountsHi
       return record.amountText && !areAmountsHidden
         ? `The amount arrived as “${record.amountText}”.`
         : 'This needs an amount.';
+    case 'directionMissing':
+      return 'The message doesn’t say whether you paid or received this.';
+    case 'possibleMatch':
+      return 'This may already be in your budget. Pending Imports asks about it.';
     case 'categoryDeleted':
       return 'Its category was deleted.';
     case null:

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FakeWalletSource } from '../../../dev/fakes/fake-wallet-source';
-import { insertAccount, insertCategory, insertTransaction } from '../../../test/support/builders';
+import { insertAccount, insertCategory, insertPayee, insertTransaction } from '../../../test/support/builders';
 import {
   createImportBudget,
   importBankRecords,
   mapCard,
+  readAmounts,
   readPayments,
   readPendingImports,
 } from '../../../test/support/import-builders';
@@ -12,8 +13,11 @@ import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp } from '../../../test/support/render-app';
 import { renderBankSync } from '../../../test/support/render-bank-sync';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../core/imports/import-preferences';
+import { importBankMessage } from '../../core/imports/sources/message/import-bank-message';
 import { logTransaction } from '../../core/imports/sources/tap/log-transaction';
 import { HIDE_BALANCES } from '../../core/settings/display-settings';
+
+const SPENT_MESSAGE = 'You spent $12.00 at TACO HARBOR with card ending 4410.';
 
 const findButton = (name) => screen.findByRole('button', { name });
 const setSwitch = (label, value) => fireEvent(screen.getByLabelText(label), 'valueChange', value);
@@ -63,6 +67,26 @@ describe('Pending Imports', () => {
     mapCard(phone, 'tap', 'Visa');
     logTransaction(phone.budget, { invocationId: '1', amountText: '4.50', merchant: 'Kiosk', card: 'Visa', ...fields });
     return { ...phone, ...(await renderApp(phone.budget, '/pending-imports')) };
+  }
+
+  async function renderQuestion() {
+    const phone = createImportBudget({ isAutomatic: true });
+    insertTransaction(phone.budget, { amount: -4000, payeeId: insertPayee(phone.budget, { name: 'Pine Florist' }) });
+    await importBankRecords(phone, { date: '2027-01-11' });
+    return { ...phone, ...(await renderApp(phone.budget, '/pending-imports')) };
+  }
+
+  async function renderMessage(text) {
+    const phone = createImportBudget();
+    mapCard(phone, 'message', '4410');
+    importBankMessage(phone.budget, { invocationId: '1', text });
+    return { ...phone, ...(await renderApp(phone.budget, '/pending-imports')) };
+  }
+
+  async function pasteMessage(text) {
+    await pressButton('Paste Bank Message');
+    await fillField('Message', text);
+    await pressButton('Import');
   }
 
   it('opens from its count on the Accounts tab', async () => {
@@ -149,7 +173,7 @@ describe('Pending Imports', () => {
   it('takes the amount of an unreadable tap', async () => {
     const phone = await renderTap({ amountText: '' });
     await pressButton('Fix');
-    await pressButton(/^Amount Paid/);
+    await pressButton(/^Amount/);
     await pressKeys('6');
     await pressButton('Done');
 
@@ -167,8 +191,8 @@ describe('Pending Imports', () => {
   });
 
   it.each([
-    ['Merge', [{ transactionId: 'B7', amount: '-48.00' }], [-4800]],
-    ['Keep Both', [{ transactionId: 'B7', amount: '-48.00' }], [-4000, -4800]],
+    ['Same Payment', [{ transactionId: 'B7', amount: '-48.00' }], [-4800]],
+    ['Keep', [], [-4000]],
     ['Delete', [], []],
   ])('resolves a missing hold once after a double tap on %s', async (label, records, expectedAmounts) => {
     const phone = createImportBudget({ isAutomatic: true });
@@ -182,13 +206,51 @@ describe('Pending Imports', () => {
     expect(readPayments(phone).map(({ amount }) => amount)).toEqual(expectedAmounts);
   });
 
+  it('shows both payments of a question', async () => {
+    await renderQuestion();
+
+    expect(screen.getByText('Jan 11 · Bank')).toBeOnTheScreen();
+    expect(screen.getByText('Jan 15 · In your budget')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Same Payment', [-4000]],
+    ['Keep Both', [-4000, -4000]],
+  ])('answers a question with %s', async (label, expectedAmounts) => {
+    const phone = await renderQuestion();
+
+    await pressButton(label);
+
+    expect(readAmounts(phone)).toEqual(expectedAmounts);
+  });
+
+  it('changes the direction of a message', async () => {
+    const phone = await renderMessage(SPENT_MESSAGE);
+    await pressButton(/^TACO HARBOR/);
+    await fireEvent.press(screen.getByRole('radio', { name: 'Received' }));
+
+    await pressButton('Approve');
+
+    expect(readAmounts(phone)).toEqual([1200]);
+  });
+
+  it('imports a message again with Import Anyway', async () => {
+    const phone = await renderMessage('');
+    await pasteMessage(SPENT_MESSAGE);
+    await pasteMessage(SPENT_MESSAGE);
+
+    await pressButton('Import Anyway');
+
+    expect(readPendingImports(phone)).toHaveLength(2);
+  });
+
   it('merges a record that was imported twice', async () => {
     const phone = createImportBudget({ isAutomatic: true });
     await importBankRecords(phone, {});
     insertTransaction(phone.budget, { accountId: phone.accountId, amount: -4000, importedId: 'T1' });
     await renderApp(phone.budget, '/pending-imports');
 
-    await pressButton('Merge');
+    await pressButton('Same Payment');
 
     expect(readPayments(phone)).toHaveLength(1);
   });
@@ -204,7 +266,7 @@ describe('Pending Imports', () => {
   it('queues a pasted message and closes only its form after a double tap', async () => {
     await renderImport();
     await pressButton('Paste Bank Message');
-    await fillField('Message', 'You spent $12.00 at TACO HARBOR with card ending 4410.');
+    await fillField('Message', SPENT_MESSAGE);
 
     await pressButtonTwice('Import');
 

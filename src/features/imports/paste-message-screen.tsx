@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { DateRow } from '../../components/date-row';
-import { deriveId } from '../../core/changes/row-id';
+import { createRandomId, deriveId } from '../../core/changes/row-id';
+import type { CalendarDate } from '../../core/dates/calendar-date';
 import { describeError } from '../../core/errors/describe-error';
 import { importBankMessage } from '../../core/imports/sources/message/import-bank-message';
 import { maskCardNumbers } from '../../core/imports/mask-card-numbers';
@@ -21,7 +22,7 @@ const FIELD_STYLE = { minHeight: 140, textAlignVertical: 'top' } as const;
 
 const RESULT_TEXTS = {
   ignored: 'No payment found. One-time codes, declines and reminders aren’t imported.',
-  repeated: 'This message was already imported.',
+  repeated: 'This message was pasted before. Import it anyway if you discarded it, or if it’s a second payment.',
   discarded: 'One of your rules deletes this payment.',
   matched: 'This payment already has a transaction.',
   queued: 'Added to Pending Imports.',
@@ -36,12 +37,23 @@ export function PasteMessageScreen({ initialText }: { initialText: string }): Re
   const [text, setText] = useState(initialText);
   const [date, setDate] = useState(useToday());
   const [error, setError] = useState<string | null>(null);
+  const [isRepeated, setIsRepeated] = useState(false);
   const submitForm = useFormSubmission(text !== initialText);
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
 
   function changeText(newText: string): void {
     setText(newText);
+    clearResult();
+  }
+
+  function changeDate(newDate: CalendarDate): void {
+    setDate(newDate);
+    clearResult();
+  }
+
+  function clearResult(): void {
     setError(null);
+    setIsRepeated(false);
   }
 
   async function pasteText(): Promise<void> {
@@ -56,10 +68,13 @@ export function PasteMessageScreen({ initialText }: { initialText: string }): Re
   /** Returns null when the form stays open to show an error. */
   function importMessage(): keyof typeof RESULT_TEXTS | null {
     try {
-      const invocationId = deriveId('pasted-message', date, maskCardNumbers(text.trim()));
+      const invocationId = isRepeated
+        ? createRandomId(budget.cryptoProvider)
+        : deriveId('pasted-message', date, maskCardNumbers(text.trim()));
       const { status } = importBankMessage(budget, { invocationId, text, date });
       if (ERROR_STATUSES.includes(status)) {
         setError(RESULT_TEXTS[status]);
+        setIsRepeated(status === 'repeated');
         return null;
       }
       showToast(RESULT_TEXTS[status]);
@@ -90,9 +105,13 @@ export function PasteMessageScreen({ initialText }: { initialText: string }): Re
           accessory={null}
           onPress={pasteText}
         />
-        <DateRow title="Received" date={date} onChange={setDate} />
+        <DateRow title="Received" date={date} onChange={changeDate} />
       </Section>
-      <Button label="Import" isDisabled={text.trim() === '' || isTooLong} onPress={() => submitForm(importMessage)} />
+      <Button
+        label={isRepeated ? 'Import Anyway' : 'Import'}
+        isDisabled={text.trim() === '' || isTooLong}
+        onPress={() => submitForm(importMessage)}
+      />
     </ScrollScreen>
   );
 }

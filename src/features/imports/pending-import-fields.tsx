@@ -2,17 +2,23 @@ import { useState, type ReactElement } from 'react';
 import { AccountPicker } from '../../components/account-picker';
 import { AmountRow } from '../../components/amount-row';
 import { CategoryPicker } from '../../components/category-picker';
+import { DateRow } from '../../components/date-row';
 import { NotesField } from '../../components/notes-field';
 import { PayeePicker } from '../../components/payee-picker';
 import type { DisplayNames } from '../../core/accounts/get-display-names';
 import { isCaptured } from '../../core/imports/import-entry';
 import type { ImportEdits, PendingImport } from '../../core/imports/pending-import-queries';
-import { negateAmount } from '../../core/money/amount';
 import { getCategorySide } from '../../core/transactions/category-side';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import { SegmentedControl } from '../../ui/segmented-control';
 import { getImportLabels } from './describe-imports';
+
+const DIRECTIONS = [
+  { id: 'outflow', title: 'Paid' },
+  { id: 'inflow', title: 'Received' },
+] as const;
 
 interface PendingImportFieldsProps {
   item: PendingImport;
@@ -22,26 +28,31 @@ interface PendingImportFieldsProps {
 
 export function PendingImportFields({ item, names, onEdit }: PendingImportFieldsProps): ReactElement {
   const [openPicker, setOpenPicker] = useState<'account' | 'payee' | 'transfer' | 'category' | null>(null);
-  const { record, amount, payeeId, categoryId, problem } = item;
+  const { record, magnitude, direction, payeeId, categoryId, problem } = item;
   const labels = getImportLabels(item, names);
   const categorySide = useBudgetQuery(getCategorySide, record.accountId ?? '', payeeId);
-  const isInflow = amount === null ? record.amountText?.startsWith('+') === true : amount > 0;
-  const transferTitle = isInflow ? 'Transfer From' : 'Transfer To';
+  const transferTitle = direction === 'inflow' ? 'Transfer From' : 'Transfer To';
   const transferAccountId = names.payees[payeeId ?? '']?.transferAccountId;
   const canChooseAccount = isCaptured(record.source) || problem === 'accountMissing';
+  const canEditAmount = isCaptured(record.source) || record.amount === null;
   const closePicker = (): void => setOpenPicker(null);
   const selectPayee = (id: string | null): void => onEdit({ payee: { payeeId: id, newPayeeName: null } });
 
   return (
     <>
+      {canEditAmount && (
+        <SegmentedControl
+          label="Direction"
+          options={DIRECTIONS}
+          selectedId={direction}
+          onSelect={(id) => onEdit({ direction: id })}
+        />
+      )}
       <Section>
-        {record.amount === null && (
-          <AmountRow
-            title={isInflow ? 'Amount Received' : 'Amount Paid'}
-            amount={Math.abs(amount ?? 0)}
-            onChange={(magnitude) => onEdit({ amount: isInflow ? magnitude : negateAmount(magnitude) })}
-          />
+        {canEditAmount && (
+          <AmountRow title="Amount" amount={magnitude} onChange={(amount) => onEdit({ magnitude: amount })} />
         )}
+        {isCaptured(record.source) && <DateRow title="Date" date={record.date} onChange={(date) => onEdit({ date })} />}
         <ListRow title="Payee" value={labels.payee} onPress={() => setOpenPicker('payee')} />
         {(categorySide !== 'none' || problem !== null) && (
           <ListRow

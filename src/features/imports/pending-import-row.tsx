@@ -5,9 +5,8 @@ import { AmountText } from '../../components/amount-text';
 import { TransactionDetails } from '../../components/transaction-details';
 import type { DisplayNames } from '../../core/accounts/get-display-names';
 import { approvePendingImport } from '../../core/imports/pending-import-commands';
-import { findPendingEntry, type PendingImport } from '../../core/imports/pending-import-queries';
+import type { PendingImport } from '../../core/imports/pending-import-queries';
 import { unescapeNotes } from '../../core/tags/unescape-notes';
-import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useServices } from '../../hooks/use-services';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
@@ -33,7 +32,6 @@ export function PendingImportRow({ item, names, onMapCard }: PendingImportRowPro
   const styles = useStyles();
   const router = useRouter();
   const { haptics } = useServices();
-  const { budget } = useBudgetSession();
   const runCommand = useUndoableCommand();
   const isLargeText = useIsLargeText();
   const { describeAmount, isHidden } = useMoneyFormatter();
@@ -55,9 +53,7 @@ export function PendingImportRow({ item, names, onMapCard }: PendingImportRowPro
   }
 
   function approveImport(): void {
-    // The second tap of a double tap arrives before the row is removed.
-    const isPending = findPendingEntry(budget.database, record.id) !== null;
-    if (isPending && runCommand(`Approved ${payee}`, (change) => approvePendingImport(change, record.id))) {
+    if (runCommand(`Approved ${payee}`, (change) => approvePendingImport(change, record.id))) {
       haptics.playFeedback('success');
     }
   }

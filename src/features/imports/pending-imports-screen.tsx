@@ -6,7 +6,7 @@ import { formatRelativeDate, getMonthDayPattern } from '../../core/dates/format-
 import { saveCardMapping } from '../../core/imports/card-mappings';
 import { isCaptured, type ImportRecord } from '../../core/imports/import-entry';
 import { listImportReviews } from '../../core/imports/import-reviews';
-import { listPendingImports } from '../../core/imports/pending-import-queries';
+import { listImportQuestions, listPendingImports } from '../../core/imports/pending-import-queries';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetSession } from '../../hooks/use-budget-session';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
@@ -19,10 +19,13 @@ import { SPACING } from '../../ui/theme';
 import { VirtualList } from '../../ui/virtual-list';
 import { ApproveAllPanel } from './approve-all-panel';
 import { ImportOptions } from './import-options';
+import { ImportQuestionCard } from './import-question-card';
 import { ImportReviewCard } from './import-review-card';
 import { PendingImportRow } from './pending-import-row';
 
 const PAGE_SIZE = 50;
+/** Further questions and reviews appear as these are answered. */
+const MAX_CARD_COUNT = 10;
 const CARDS_STYLE: ViewStyle = { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg };
 
 export function PendingImportsScreen(): ReactElement {
@@ -33,7 +36,9 @@ export function PendingImportsScreen(): ReactElement {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const [unmappedRecord, setUnmappedRecord] = useState<ImportRecord | null>(null);
   const items = useBudgetQuery(listPendingImports, today, limit);
-  const reviews = useBudgetQuery(listImportReviews);
+  const questions = useBudgetQuery(listImportQuestions, MAX_CARD_COUNT);
+  const reviews = useBudgetQuery(listImportReviews).slice(0, MAX_CARD_COUNT);
+  const hasCards = questions.length + reviews.length > 0;
   const names = useBudgetQuery(getDisplayNames);
 
   // Another device may already have approved or discarded some of these.
@@ -54,8 +59,11 @@ export function PendingImportsScreen(): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => setLimit(items.length + PAGE_SIZE)}
         ListHeaderComponent={
-          reviews.length === 0 ? null : (
+          !hasCards ? null : (
             <View style={CARDS_STYLE}>
+              {questions.map((question) => (
+                <ImportQuestionCard key={question.record.id} question={question} names={names} />
+              ))}
               {reviews.map((review) => (
                 <ImportReviewCard
                   key={[review.record.id, review.transaction?.id, review.duplicate?.id].join()}
@@ -66,7 +74,7 @@ export function PendingImportsScreen(): ReactElement {
           )
         }
         ListEmptyComponent={
-          reviews.length > 0 ? null : (
+          hasCards ? null : (
             <EmptyState
               title="Nothing to review"
               message="New transactions from your bank, Wallet and messages wait here."

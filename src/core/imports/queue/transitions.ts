@@ -1,9 +1,146 @@
+/**
+ * Every write to `client_imports`.
+ *
+ *   enqueueEntry ──▶ queued ──┬─ markSaved ──────▶ saved ──────┬─ requeueUndoneEntries ──▶ queued
+ *                             ├─ markDiscarded ──▶ discarded ──┘
+ *                             └─ markMerged ─────▶ merged
+ */
+import type { Change } from '../../changes/change';
 import type { Database } from '../../database/database';
+import { VALUE_LIST_SQL } from '../../database/sql-condition';
+import { toFlag } from '../../database/synced-tables';
+import { findImportAmount, findQuestion, isCaptured, type ImportEntry } from '../import-entry';
+import { IMPORT_SOURCES, type ImportSource } from '../source-policies';
+import { IS_PENDING_SQL } from './queries';
 
-/** Returns the entries that history entry `historyId` saved or discarded to Pending Imports. */
+/** Lists `entry` in Pending Imports, or updates it there. */
+export function enqueueEntry(database: Database, entry: ImportEntry): ImportEntry {
+  return storeEntry(database, { ...entry, status: 'queued' });
+}
+
+/** Records that transaction `transactionId` stands for `entry`. The entry stays saved when that is deleted. */
+export function markSaved(
+  database: Database,
+  entry: ImportEntry,
+  transactionId: string | null,
+  review: ImportEntry['review'] = null,
+): ImportEntry {
+  return storeEntry(database, { ...entry, status: 'saved', transactionId, review });
+}
+
+/** `tombstoneId` is the deleted transaction that keeps other devices from importing the record. */
+export function markDiscarded(database: Database, entry: ImportEntry, tombstoneId: string | null = null): ImportEntry {
+  return storeEntry(database, { ...entry, status: 'discarded', transactionId: tombstoneId });
+}
+
+/** Records that another entry stands for the payment of `entry`. */
+export function markMerged(database: Database, entry: ImportEntry): void {
+  storeEntry(database, { ...entry, status: 'merged', transactionId: null, review: null });
+}
+
+/** Asks for a review of `entry`, which its source no longer lists. */
+export function markMissing(database: Database, entry: ImportEntry): void {
+  storeEntry(database, { ...entry, review: 'missing' });
+}
+
+/** Keeps the transaction or the pending import of `importId` as it is. */
+export function dismissReview(database: Database, importId: string): void {
+  database.runStatement("UPDATE client_imports SET review = 'dismissed' WHERE id = ?", [importId]);
+}
+
+/** Makes the undo of `change` queue `entries` again. A change that writes no synced row has no undo. */
+export function requeueOnUndo(change: Change, entries: readonly ImportEntry[]): void {
+  const importIdsJson = JSON.stringify(entries.map(({ record }) => record.id));
+  change.historyListeners.push((historyId) =>
+    change.database.runStatement(`UPDATE client_imports SET history_id = ? WHERE id IN (${VALUE_LIST_SQL})`, [
+      historyId,
+      importIdsJson,
+    ]),
+  );
+}
+
+/**
+ * Returns the entries that history entry `historyId` saved or discarded to Pending Imports. Call it after reverting the
+ * rows. An entry keeps the id of a transaction that the undo deleted, so that a redo takes it out of the list again.
+ */
 export function requeueUndoneEntries(database: Database, historyId: number): void {
   database.runStatement(
-    "UPDATE client_imports SET status = 'queued', is_restored = 1, history_id = NULL WHERE history_id = ?",
+    `UPDATE client_imports SET status = 'queued', is_restored = 1, history_id = NULL,
+       transaction_id = (SELECT id FROM transactions WHERE id = transaction_id AND tombstone = 1),
+       has_question = json_array_length(details, '$.possibleMatches') > 0,
+       details = json_set(details, '$.possibleMatches', json((
+         SELECT json_group_array(json_set(value, '$.isRejected', json('false')))
+         FROM json_each(details, '$.possibleMatches'))))
+     WHERE history_id = ?`,
     [historyId],
   );
+}
+
+/** Forgets `entry`, because its source has replaced the record with another. */
+export function removeReplacedEntry(database: Database, entry: ImportEntry): void {
+  database.runStatement('DELETE FROM client_imports WHERE id = ?', [entry.record.id]);
+}
+
+/** Removes the holds that the user has not edited. They are queued again when they settle. */
+export function removeQueuedHolds(database: Database, accountId: string): void {
+  const ledgerSources = IMPORT_SOURCES.filter((source) => !isCaptured(source));
+  database.runStatement(
+    `DELETE FROM client_imports
+     WHERE status = 'queued' AND account_id = ? AND source IN (${VALUE_LIST_SQL})
+       AND is_settled = 0 AND details ->> '$.choices' = '{}'`,
+    [accountId, JSON.stringify(ledgerSources)],
+  );
+}
+
+export function removeQueuedEntriesByPrefix(database: Database, importIdPrefix: string): void {
+  database.runStatement("DELETE FROM client_imports WHERE status = 'queued' AND instr(id, ?) = 1", [importIdPrefix]);
+}
+
+/**
+ * Removes the queued entries that another device has processed and that are not among `listedIds`. They would be
+ * pending again as soon as their transaction took the record's new id.
+ */
+export function removeEntriesProcessedElsewhere(
+  database: Database,
+  { source, accountId }: { source: ImportSource; accountId: string },
+  listedIds: readonly string[],
+): void {
+  database.runStatement(
+    `DELETE FROM client_imports AS entry
+     WHERE status = 'queued' AND source = ? AND account_id = ? AND id NOT IN (${VALUE_LIST_SQL})
+       AND NOT (${IS_PENDING_SQL})`,
+    [source, accountId, JSON.stringify(listedIds)],
+  );
+}
+
+/** Stores `entries` as they are, in a new download of the budget. */
+export function restoreEntries(database: Database, entries: readonly ImportEntry[]): void {
+  database.runTransaction(() => entries.forEach((entry) => storeEntry(database, entry)));
+}
+
+function storeEntry(database: Database, entry: ImportEntry): ImportEntry {
+  const { record, choices, mergedSources, possibleMatches } = entry;
+  database.runStatement(
+    `REPLACE INTO client_imports (id, source, account_id, imported_id, date, amount, is_settled, details,
+       status, has_question, review, transaction_id, history_id, sort_order, is_restored)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      record.id,
+      record.source,
+      record.accountId,
+      record.importedId,
+      record.date,
+      findImportAmount(entry),
+      toFlag(record.isSettled),
+      JSON.stringify({ record, choices, mergedSources, possibleMatches }),
+      entry.status,
+      toFlag(entry.status === 'queued' && findQuestion(entry) !== null),
+      entry.review,
+      entry.transactionId,
+      entry.historyId,
+      entry.sortOrder,
+      toFlag(entry.isRestored),
+    ],
+  );
+  return entry;
 }

@@ -1,31 +1,33 @@
 import type { ImportRecord } from '../import-entry';
+import { isSettlementOf } from '../matching/compare-with-own-report';
 
-/** Gives each record of one account's download its `id`, for a source whose own ids may be missing or reused. */
-export function identifyRecords(records: Omit<ImportRecord, 'id'>[]): ImportRecord[] {
-  const identifiedRecords = records.map((record) => {
-    const { source, accountId, importedId, date, amount, merchant } = record;
-    return { ...record, id: `${source}:${accountId}:${importedId ?? `${date}:${amount}:${merchant}`}` };
-  });
-  return Object.values(Object.groupBy(identifiedRecords, ({ id }) => id)).flatMap((group = []) =>
-    separateRecords(group),
-  );
-}
+type SourceRecord = Omit<ImportRecord, 'id'>;
 
 /**
- * Gives distinct ids to the records that share one. Those without an imported id are equal purchases. Under one
- * imported id, a settled record replaces a pending one, and only another amount is another payment, such as a fee.
+ * Gives each record of one account's download its `id`, for a source whose own ids may be missing or reused. The id
+ * covers the record's content, so two payments never share one. A hold that is listed beside its settlement is left out.
  */
-function separateRecords(group: ImportRecord[]): ImportRecord[] {
-  if (group.length === 1) {
-    return group;
-  }
-  const getSortKey = ({ isSettled, rawSyncedData }: ImportRecord): string => `${Number(!isSettled)}${rawSyncedData}`;
-  const records = group.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
-  const isRepeated = (record: ImportRecord, index: number): boolean =>
-    record.importedId !== null &&
-    records.slice(0, index).some(({ amount }) => !record.isSettled || amount === record.amount);
-  return records
-    .filter((record, index) => !isRepeated(record, index))
-    .sort((first, second) => Math.abs(second.amount ?? 0) - Math.abs(first.amount ?? 0))
-    .map((record, index) => (index === 0 ? record : { ...record, id: `${record.id}:${index}`, importedId: null }));
+export function identifyRecords(records: SourceRecord[]): ImportRecord[] {
+  const settledRecordsById = Object.groupBy(
+    records.filter(({ isSettled, importedId }) => isSettled && importedId !== null),
+    (record) => record.importedId ?? '',
+  );
+  const isCurrent = (record: SourceRecord): boolean =>
+    record.isSettled || !settledRecordsById[record.importedId ?? '']?.some((other) => isSettlementOf(other, record));
+  const groups = Object.groupBy(
+    records.filter(isCurrent),
+    ({ source, accountId, importedId, date, amount, merchant }) =>
+      [source, accountId, importedId, date, amount, merchant].join(':'),
+  );
+  return Object.entries(groups).flatMap(([key, group = []]) => numberEqualRecords(key, group));
+}
+
+/** Settled records are numbered first, so that a record's number never passes to a hold. */
+function numberEqualRecords(key: string, records: SourceRecord[]): ImportRecord[] {
+  const getSortKey = ({ isSettled, rawSyncedData }: SourceRecord): string => `${Number(!isSettled)}${rawSyncedData}`;
+  records.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+  return records.map((record, index) => {
+    const isRepeated = record.importedId !== null && record.rawSyncedData === records[index - 1]?.rawSyncedData;
+    return { ...record, id: `${key}:${index}`, repeatedRecordId: isRepeated ? `${key}:${index - 1}` : undefined };
+  });
 }

@@ -1,10 +1,11 @@
 import type { Budget } from '../../../changes/budget';
-import type { CalendarDate } from '../../../dates/calendar-date';
+import { getToday, type CalendarDate } from '../../../dates/calendar-date';
 import { AMOUNT_SCALE } from '../../../money/amount';
 import { isZeroDecimalCurrency } from '../../../money/currencies';
 import { getDisplayPreferences } from '../../../preferences/get-display-preferences';
 import { findMappedAccountId } from '../../card-mappings';
 import { importCapturedRecord, type CaptureResult } from '../../import-captured-record';
+import { isImportableDate, toSignedAmount } from '../../import-entry';
 import { isBudgetCurrency } from '../../is-budget-currency';
 import { parseBankMessage, type BankMessage, type ParsedBankMessage } from './parser/parse-bank-message';
 
@@ -21,25 +22,30 @@ export type BankMessageResult = CaptureResult | { status: 'ignored' };
 export function importBankMessage(budget: Budget, request: BankMessageRequest): BankMessageResult {
   const { database } = budget;
   const { currencyCode } = getDisplayPreferences(database, false);
-  const payment = parseBankMessage(request, { currencyCode });
+  const receivedDate = request.date && isImportableDate(request.date) ? request.date : getToday(budget.clock);
+  const payment = parseBankMessage(request, { currencyCode, receivedDate });
   if (payment === null) {
     return { status: 'ignored' };
   }
   const cards = [payment.cardSuffix, payment.accountSuffix].filter((suffix) => suffix !== null);
   const [accountId = null] = cards.flatMap((card) => findMappedAccountId(database, { source: 'message', card }) ?? []);
+  const { direction } = payment;
+  const magnitude = isBudgetCurrency(payment.currencyCode, currencyCode) ? payment.magnitude : null;
   return importCapturedRecord(budget, {
     id: `message:${request.invocationId}`,
     source: 'message',
     accountId,
-    date: request.date,
-    amount: isBudgetCurrency(payment.currencyCode, currencyCode) ? payment.amount : null,
+    date: payment.date ?? receivedDate,
+    amount: magnitude && direction ? toSignedAmount(magnitude, direction) : null,
+    magnitude,
+    direction,
     amountText: formatAmountText(payment),
     card: cards[0],
     merchant: payment.merchant,
   });
 }
 
-function formatAmountText({ amount, currencyCode }: ParsedBankMessage): string {
-  const magnitude = (Math.abs(amount) / AMOUNT_SCALE).toFixed(isZeroDecimalCurrency(currencyCode) ? 0 : 2);
-  return `${amount > 0 ? '+' : ''}${magnitude} ${currencyCode}`;
+function formatAmountText({ magnitude, currencyCode }: ParsedBankMessage): string | undefined {
+  const fractionDigitCount = isZeroDecimalCurrency(currencyCode) ? 0 : 2;
+  return magnitude === null ? undefined : `${(magnitude / AMOUNT_SCALE).toFixed(fractionDigitCount)} ${currencyCode}`;
 }

@@ -6,6 +6,7 @@ import { parseAmountText } from '../../../money/parse-amount-text';
 import { getDisplayPreferences } from '../../../preferences/get-display-preferences';
 import { findMappedAccountId } from '../../card-mappings';
 import { importCapturedRecord, type CaptureResult } from '../../import-captured-record';
+import type { Direction } from '../../import-entry';
 import { isBudgetCurrency } from '../../is-budget-currency';
 import { maskCardNumbers } from '../../mask-card-numbers';
 
@@ -42,6 +43,7 @@ export function logTransaction(budget: Budget, request: LogTransactionRequest): 
       date,
       amount: readAmount(database, amountText),
       amountText: cleanText(amountText),
+      direction: readDirection(amountText),
       card,
       merchant: cleanText(request.merchant) ?? null,
     },
@@ -55,7 +57,11 @@ function readAmount(database: Database, amountText: string): Amount | null {
   if (result.status !== 'valid' || result.amount === 0 || !isBudgetCurrency(result.currencyCode, currencyCode)) {
     return null;
   }
-  return Math.abs(result.amount) * (amountText.trimStart().startsWith('+') ? 1 : -1);
+  return Math.abs(result.amount) * (readDirection(amountText) === 'inflow' ? 1 : -1);
+}
+
+function readDirection(amountText: string): Direction {
+  return amountText.trimStart().startsWith('+') ? 'inflow' : 'outflow';
 }
 
 function cleanText(text: string | null | undefined): string | undefined {

@@ -7,13 +7,14 @@ import { getDisplayPreferences } from '../../../preferences/get-display-preferen
 import { deleteTransaction } from '../../../transactions/delete-transaction';
 import { findTransaction } from '../../../transactions/transaction-queries';
 import type { BankRecord } from '../bank/bank-sync-client';
-import { deriveTransactionId } from '../../drafted-import';
+import { deriveTransactionId } from '../../pipeline/drafted-import';
 import { getDownloadWindow, importDownload, sumImportCounts, type ImportCounts } from '../../import-download';
-import { WALLET_ID_PREFIX, type ImportRecord } from '../../import-entry';
+import type { ImportRecord } from '../../import-entry';
 import { isBudgetCurrency } from '../../is-budget-currency';
 import { parseDecimalAmount } from '../../parse-decimal-amount';
-import { isAmountLocked } from '../../settle-amount';
-import { listEntriesById, storeEntries } from '../../stored-entries';
+import { isAmountLocked } from '../../pipeline/settle-amount';
+import { listEntriesById } from '../../queue/queries';
+import { markDiscarded } from '../../queue/transitions';
 import { getWalletRecordIdPrefix, WALLET_LINKS, type WalletLink } from './wallet-links';
 import type { WalletRecord, WalletSource } from './wallet-source';
 
@@ -75,6 +76,7 @@ function toImportRecord(
   const date = toCalendarDate(time);
   const isSettled = status === 'settled';
   const bankRecord: BankRecord = {
+    importSource: 'wallet',
     date,
     booked: isSettled,
     payeeName: merchant,
@@ -83,11 +85,12 @@ function toImportRecord(
   return {
     id: getWalletRecordIdPrefix(walletAccountId) + id,
     source: 'wallet',
-    importedId: WALLET_ID_PREFIX + id,
+    importedId: `wallet:${id}`,
     accountId,
     date,
     amount: isBudgetCurrency(currencyCode, budgetCurrencyCode) ? parseDecimalAmount(signedAmount) : null,
     amountText: `${signedAmount} ${currencyCode}`,
+    direction: isCredit ? 'inflow' : 'outflow',
     merchant: merchant.trim() || null,
     notes: null,
     isSettled,
@@ -95,7 +98,7 @@ function toImportRecord(
   };
 }
 
-/** A transaction that the hold only matched, or that the user cleared, is left for `flagMissingHolds`. */
+/** A transaction that the hold only matched, or that the user cleared, is left for `flagMissingRecords`. */
 function removeRejectedHolds(change: Change, records: ImportRecord[]): void {
   const { database } = change;
   for (const entry of listEntriesById(
@@ -108,7 +111,7 @@ function removeRejectedHolds(change: Change, records: ImportRecord[]): void {
       deleteTransaction(change, transaction.id);
     }
     if (canDelete || entry.status === 'queued') {
-      storeEntries(database, [{ ...entry, status: 'discarded', review: null }]);
+      markDiscarded(database, entry, entry.transactionId);
     }
   }
 }

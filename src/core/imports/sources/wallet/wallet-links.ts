@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { notifyCommit, type Budget } from '../../../changes/budget';
 import type { Setting } from '../../../settings/settings-store';
+import { removeQueuedEntriesByPrefix } from '../../queue/transitions';
 
 const walletLinkSchema = type({ walletAccountId: 'string', accountId: 'string' });
 
@@ -24,8 +25,6 @@ export function setWalletLink(budget: Budget, walletAccountId: string, accountId
     return budget.settings.setValue(WALLET_LINKS, [...otherLinks, { walletAccountId, accountId }]);
   }
   budget.settings.setValue(WALLET_LINKS, otherLinks);
-  budget.database.runStatement("DELETE FROM client_imports WHERE status = 'queued' AND instr(id, ?) = 1", [
-    getWalletRecordIdPrefix(walletAccountId),
-  ]);
+  removeQueuedEntriesByPrefix(budget.database, getWalletRecordIdPrefix(walletAccountId));
   notifyCommit(budget, 'device');
 }

@@ -1,8 +1,8 @@
-import type { Change } from '../changes/change';
-import { toStoredDate } from '../dates/calendar-date';
-import { writeTransferLink } from '../transactions/link-transfer';
-import { getTransaction } from '../transactions/transaction-queries';
-import type { ImportDownload } from './download-coverage';
+import type { Change } from '../../changes/change';
+import { toStoredDate } from '../../dates/calendar-date';
+import { writeTransferLink } from '../../transactions/link-transfer';
+import { getTransaction } from '../../transactions/transaction-queries';
+import type { ImportDownload } from '../matching/download-coverage';
 
 const BROKEN_TRANSFERS_SQL = `
   SELECT t.id, counterpart.id AS counterpartId

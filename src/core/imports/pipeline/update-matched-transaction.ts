@@ -1,16 +1,17 @@
-import type { Change } from '../changes/change';
-import type { Database } from '../database/database';
-import { findPayee } from '../payees/payee-queries';
-import { createNewPayees } from '../transactions/create-transaction-from-rules';
-import type { RuleResult } from '../transactions/rule-result';
-import type { Transaction } from '../transactions/transaction';
-import { toTransactionColumns, type TransactionPatch } from '../transactions/transaction-draft';
-import { getTransaction } from '../transactions/transaction-queries';
-import { updateTransaction } from '../transactions/update-transaction';
+import type { Change } from '../../changes/change';
+import type { Database } from '../../database/database';
+import { findPayee } from '../../payees/payee-queries';
+import { createNewPayees } from '../../transactions/create-transaction-from-rules';
+import type { RuleResult } from '../../transactions/rule-result';
+import type { Transaction } from '../../transactions/transaction';
+import { toTransactionColumns, type TransactionPatch } from '../../transactions/transaction-draft';
+import { getTransaction } from '../../transactions/transaction-queries';
+import { updateTransaction } from '../../transactions/update-transaction';
 import type { DraftImport } from './create-import-drafter';
-import type { ImportEntry, ImportRecord } from './import-entry';
-import { getSyncOption } from './import-preferences';
-import { findStoredRecord } from './raw-synced-data';
+import { hasLowerPriority } from '../source-policies';
+import { isCaptured, type ImportEntry, type ImportRecord } from '../import-entry';
+import { getSyncOption } from '../import-preferences';
+import { findStoredRecord, type StoredRecord } from '../raw-synced-data';
 import { createAmountPatch, isAmountLocked } from './settle-amount';
 
 /**
@@ -27,11 +28,10 @@ export function applyRecord(
   const transaction = getTransaction(database, transactionId);
   const storedRecord = findStoredRecord(database, transactionId);
   // The official app clears a settled hold but keeps its amount, so the stored record decides before the cleared flag.
-  const isHold = !(storedRecord?.isSettled ?? transaction.isCleared);
-  const isSettling = isHold && record.isSettled;
+  const isSettling = record.isSettled && !(storedRecord?.isSettled ?? transaction.isCleared);
   const hasNewAmount =
     draft.amount !== transaction.amount &&
-    ((isHold && storedRecord?.amount === transaction.amount) || (isSettling && !transaction.isCleared));
+    ((isSettling && !transaction.isCleared) || isAmountOutdated(transaction, record, storedRecord));
   if (hasNewAmount && isAmountLocked(database, transaction)) {
     return 'locked';
   }
@@ -39,32 +39,50 @@ export function applyRecord(
     return null;
   }
 
-  // The official app serializes a record differently, so comparing the JSON would report an unchanged hold as updated.
-  const isSameHold =
-    !record.isSettled &&
-    record.importedId === transaction.importedId &&
-    record.amount === storedRecord?.amount &&
-    record.date === storedRecord.date;
-  const [preferred, fallback] = record.source === 'bank' ? [draft, transaction] : [transaction, draft];
+  const isPreferred =
+    !isCaptured(record.source) && (storedRecord === null || !hasLowerPriority(record.source, storedRecord.source));
+  const [preferred, fallback] = isPreferred ? [draft, transaction] : [transaction, draft];
   const importColumns = toTransactionColumns({
     importedId: preferred.importedId ?? fallback.importedId,
     importedPayee: preferred.importedPayee ?? fallback.importedPayee,
-    rawSyncedData: storedRecord?.isSettled || isSameHold ? undefined : (record.rawSyncedData ?? undefined),
+    rawSyncedData: isPreferred && isNewerRecord(record, storedRecord) ? (record.rawSyncedData ?? undefined) : undefined,
   });
   change.updateRow('transactions', transactionId, importColumns);
-  const takesDate =
+  const shouldUpdateDate =
     (isSettling && storedRecord?.date === transaction.date) ||
     (record.source === 'bank' && getSyncOption(database, record.accountId, 'update-dates'));
   if (transaction.parentId === null) {
     applyPatch(change, transactionId, {
       ...(hasNewAmount && createAmountPatch(transaction, draft.amount)),
-      ...(takesDate && { date: draft.date }),
+      ...(shouldUpdateDate && { date: draft.date }),
       ...(draft.isCleared && !storedRecord?.isSettled && { isCleared: true }),
     });
   } else if (isSettling) {
     clearSettledSplit(change, transaction.parentId);
   }
   return null;
+}
+
+/** Returns whether the amount is a schedule's estimate, or that of an earlier record, which the user has not edited. */
+function isAmountOutdated(transaction: Transaction, record: ImportRecord, storedRecord: StoredRecord | null): boolean {
+  if (storedRecord === null) {
+    return transaction.scheduleId !== null && !transaction.isCleared;
+  }
+  return (
+    storedRecord.amount === transaction.amount &&
+    (record.isSettled || !storedRecord.isSettled) &&
+    isNewerRecord(record, storedRecord)
+  );
+}
+
+/** Compares fields, because the official app serializes a record differently. A hold never replaces its settlement. */
+function isNewerRecord(record: ImportRecord, storedRecord: StoredRecord | null): boolean {
+  if (storedRecord?.source !== record.source) {
+    return true;
+  }
+  return record.isSettled === storedRecord.isSettled
+    ? record.amount !== storedRecord.amount || record.date !== storedRecord.date
+    : record.isSettled;
 }
 
 /** A bank can charge the lines of one order separately. */
@@ -88,16 +106,18 @@ export function fillTransaction(
   if (draft === null || automatic === null || transaction.isReconciled) {
     return;
   }
-  // When another device imported the record, an empty field is one that its user cleared.
-  const isImported = transaction.importedId !== null && transaction.importedId === entry.record.importedId;
+  // When the source has reported the payment before, an empty field is one that a user cleared.
+  const isImported =
+    (transaction.importedId !== null && transaction.importedId === entry.record.importedId) ||
+    findStoredRecord(change.database, transactionId)?.source === entry.record.source;
   const canFill = (field: 'payeeId' | 'categoryId' | 'notes' | 'scheduleId', choice?: unknown): boolean =>
     choice === undefined
       ? !isImported && !transaction[field]
       : !transaction[field] || transaction[field] === automatic[field];
   const { payee, categoryId, notes } = entry.choices;
-  const takesPayee = canFill('payeeId', payee) && canTakePayee(change.database, transaction, draft.payeeId);
+  const shouldFillPayee = canFill('payeeId', payee) && canTakePayee(change.database, transaction, draft.payeeId);
   applyPatch(change, transactionId, {
-    ...(takesPayee && { payeeId: createNewPayees(change, { ...draft, children: undefined }).payeeId }),
+    ...(shouldFillPayee && { payeeId: createNewPayees(change, { ...draft, children: undefined }).payeeId }),
     ...(canFill('categoryId', categoryId) && draft.categoryId !== null && { categoryId: draft.categoryId }),
     ...(canFill('notes', notes) && draft.notes !== transaction.notes && { notes: draft.notes }),
     ...(canFill('scheduleId') && draft.scheduleId !== null && { scheduleId: draft.scheduleId }),

@@ -1,17 +1,36 @@
-import { listAccounts } from '../accounts/list-accounts';
-import type { Database } from '../database/database';
-import type { CalendarDate } from '../dates/calendar-date';
-import { createRuleLookups, type RuleLookups } from '../rules/rule-lookups';
-import type { RuleResult } from '../transactions/rule-result';
-import { createRuleRunner } from '../transactions/run-rules-on-draft';
-import { findImportAmount, type ImportChoices, type ImportEntry } from './import-entry';
+import { listAccounts } from '../../accounts/list-accounts';
+import type { Database } from '../../database/database';
+import type { CalendarDate } from '../../dates/calendar-date';
+import { createRuleLookups, type RuleLookups } from '../../rules/rule-lookups';
+import { listRules, listScheduleLinks } from '../../rules/rule-queries';
+import type { RuleResult } from '../../transactions/rule-result';
+import { createRuleRunner, type RunRules } from '../../transactions/run-rules-on-draft';
+import { findImportAmount, type ImportChoices, type ImportEntry } from '../import-entry';
 
 /** Returns the transaction that approving the entry would save, or null while it lacks an open account or an amount. */
 export type DraftImport = (entry: ImportEntry) => RuleResult | null;
 
+/** Any payment can meet a condition on one of these fields by chance. */
+const UNSPECIFIC_FIELDS: string[] = ['account', 'amount', 'date'];
+
+/** Returns the ids of the schedules' rules that say nothing about the payee. */
+export function listUnspecificRuleIds(database: Database): Set<string> {
+  const scheduleRuleIds = new Set(listScheduleLinks(database).map((link) => link.ruleId));
+  const rules = listRules(database).filter(
+    ({ id, conditions }) =>
+      scheduleRuleIds.has(id) && conditions.every(({ field, value }) => UNSPECIFIC_FIELDS.includes(field) || !value),
+  );
+  return new Set(rules.map((rule) => rule.id));
+}
+
+/** Runs every rule except those of `listUnspecificRuleIds`. The matching asks about their schedules instead. */
+export function createImportRuleRunner(database: Database, today: CalendarDate): RunRules {
+  return createRuleRunner(database, today, listUnspecificRuleIds(database));
+}
+
 /** Reads the rules and the accounts once, so create one for each batch of work. */
 export function createImportDrafter(database: Database, today: CalendarDate): DraftImport {
-  const runRules = createRuleRunner(database, today);
+  const runRules = createImportRuleRunner(database, today);
   const lookups = createRuleLookups(database);
   const openAccountIds = new Set(listAccounts(database).flatMap(({ id, isClosed }) => (isClosed ? [] : id)));
 

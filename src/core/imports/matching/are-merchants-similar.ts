@@ -1,10 +1,10 @@
-import { foldText } from '../encoding/fold-text';
+import { foldText } from '../../encoding/fold-text';
 
 const GENERIC_WORDS = new Set(
   'the and inc llc ltd gmbh com www pos card debit credit purchase payment pending paypal store shop'.split(' '),
 );
 
-/** Sources spell one merchant differently, such as "Blue Bottle Coffee" and "SQ *BLUEBOTTLE 0231". */
+/** Sources spell one merchant differently, such as "Blue Bottle" and "SQ *BLUEBOTTLE 0231", or "Amazon" and "AMZN". */
 export function areMerchantsSimilar(first: string | null, second: string | null): boolean {
   if (first === second) {
     return first !== null;
@@ -15,7 +15,11 @@ export function areMerchantsSimilar(first: string | null, second: string | null)
 }
 
 function hasLeadingWord(words: string[], [leadingWord]: string[]): boolean {
-  return leadingWord !== undefined && words.some((word) => word.startsWith(leadingWord));
+  if (leadingWord === undefined) {
+    return false;
+  }
+  const abbreviation = leadingWord.replace(/(?!^)[aeiou]/g, '');
+  return words.some((word) => word.startsWith(leadingWord) || word === abbreviation);
 }
 
 function listWords(merchant: string | null): string[] {

@@ -1,4 +1,4 @@
-import { getTransferPayeeId, insertPayee, insertTransaction } from '../../../test/support/builders';
+import { getTransferPayeeId, insertPayee, insertTransaction } from '../../../../test/support/builders';
 import {
   createImportBudget,
   importBankRecords,
@@ -6,9 +6,9 @@ import {
   readPayments,
   readPendingImports,
   runOnPendingImport,
-} from '../../../test/support/import-builders';
-import { createSetAction, insertRule } from '../../../test/support/rule-builders';
-import { approveAllPendingImports, approvePendingImport } from './pending-import-commands';
+} from '../../../../test/support/import-builders';
+import { createSetAction, insertRule } from '../../../../test/support/rule-builders';
+import { approveAllPendingImports, approvePendingImport } from '../pending-import-commands';
 
 describe('matching', () => {
   it('updates an entered transaction and keeps what the user typed', async () => {
@@ -56,7 +56,8 @@ describe('matching', () => {
 
   it('clears a split once the bank has charged each line', async () => {
     const phone = createImportBudget({ isAutomatic: true });
-    insertTransaction(phone.budget, { amount: -9000, children: [{ amount: -5000 }, { amount: -4000 }] });
+    const payeeId = insertPayee(phone.budget, { name: 'Fuel Stop' });
+    insertTransaction(phone.budget, { amount: -9000, payeeId, children: [{ amount: -5000 }, { amount: -4000 }] });
 
     await importBankRecords(phone, {}, { transactionId: 'T2', amount: '-50.00' });
 

@@ -1,27 +1,29 @@
-import type { Change } from '../changes/change';
-import { deriveId } from '../changes/row-id';
-import type { Database } from '../database/database';
-import { addCalendarDays, toStoredDate } from '../dates/calendar-date';
-import { negateAmount } from '../money/amount';
-import { createPayee } from '../payees/create-payee';
-import { findPayee, listOrdinaryPayees } from '../payees/payee-queries';
-import { createRuleLookups } from '../rules/rule-lookups';
-import { createTransaction } from '../transactions/create-transaction';
-import { createNewPayees, runRulesOnCounterparts } from '../transactions/create-transaction-from-rules';
-import { linkTransfer } from '../transactions/link-transfer';
-import type { RuleResult } from '../transactions/rule-result';
-import type { RunRules } from '../transactions/run-rules-on-draft';
-import { toTransactionColumns } from '../transactions/transaction-draft';
-import type { DraftedImport } from './drafted-import';
-import { MAX_MATCH_DAY_COUNT } from './list-match-candidates';
+import type { Change } from '../../changes/change';
+import { deriveId } from '../../changes/row-id';
+import type { Database } from '../../database/database';
+import { addCalendarDays, toStoredDate } from '../../dates/calendar-date';
+import { negateAmount } from '../../money/amount';
+import { createPayee } from '../../payees/create-payee';
+import { findPayee, listOrdinaryPayees } from '../../payees/payee-queries';
+import { createRuleLookups } from '../../rules/rule-lookups';
+import { createTransaction } from '../../transactions/create-transaction';
+import { createNewPayees, runRulesOnCounterparts } from '../../transactions/create-transaction-from-rules';
+import { linkTransfer } from '../../transactions/link-transfer';
+import type { RuleResult } from '../../transactions/rule-result';
+import type { RunRules } from '../../transactions/run-rules-on-draft';
+import { toTransactionColumns } from '../../transactions/transaction-draft';
+import { MAX_MATCH_DAY_COUNT } from '../source-policies';
+
+/** A draft with the id of its new transaction. */
+type NewTransaction = { id: string; draft: RuleResult };
 
 /** Saves drafts that are neither splits nor transfers in one write, which is several times faster than one for each. */
-export function createPlainTransactions(change: Change, items: DraftedImport[]): void {
+export function createPlainTransactions(change: Change, items: NewTransaction[]): void {
   const lookups = createRuleLookups(change.database);
   const getPayeeId = createPayeeResolver(change);
-  const rows = items.map(({ draft, newTransactionId }) =>
+  const rows = items.map(({ id, draft }) =>
     Object.assign(toTransactionColumns(draft), {
-      id: newTransactionId,
+      id,
       description: draft.newPayeeName ? getPayeeId(draft.newPayeeName) : draft.payeeId,
       category: lookups.findAccount(draft.accountId)?.isOffBudget ? null : draft.categoryId,
       // Sending the default would unlock the row when another phone has already approved and reconciled it.
@@ -32,11 +34,7 @@ export function createPlainTransactions(change: Change, items: DraftedImport[]):
 }
 
 /** Saves a split or a transfer. When the other side of a transfer was imported first, the two are linked. */
-export function createCompoundTransaction(
-  change: Change,
-  { draft, newTransactionId: id }: DraftedImport,
-  runRules: RunRules,
-): void {
+export function createCompoundTransaction(change: Change, { id, draft }: NewTransaction, runRules: RunRules): void {
   const counterpartId = findImportedCounterpartId(change.database, draft);
   if (counterpartId === null) {
     createTransaction(change, { ...createNewPayees(change, draft), id });

@@ -1,14 +1,14 @@
-import type { Change } from '../changes/change';
-import { AppError } from '../errors/app-error';
-import { deleteTransaction } from '../transactions/delete-transaction';
-import { mergeTransactions } from '../transactions/merge-transactions';
-import { findTransaction } from '../transactions/transaction-queries';
-import { updateTransaction } from '../transactions/update-transaction';
-import { createImportDrafter } from './create-import-drafter';
+import type { Change } from '../../changes/change';
+import { AppError } from '../../errors/app-error';
+import { deleteTransaction } from '../../transactions/delete-transaction';
+import { mergeTransactions } from '../../transactions/merge-transactions';
+import { findTransaction } from '../../transactions/transaction-queries';
+import { updateTransaction } from '../../transactions/update-transaction';
+import { createImportDrafter } from '../pipeline/create-import-drafter';
 import { listDuplicateImports } from './list-duplicate-imports';
-import { createAmountPatch } from './settle-amount';
-import { storeEntries } from './stored-entries';
-import { fillTransaction } from './update-matched-transaction';
+import { createAmountPatch } from '../pipeline/settle-amount';
+import { markSaved } from '../queue/transitions';
+import { fillTransaction } from '../pipeline/update-matched-transaction';
 
 /** Makes a record's two transactions one, with the settled amount and what the user chose when approving it. */
 export function mergeDuplicateImport(change: Change, importId: string): void {
@@ -26,5 +26,5 @@ export function mergeDuplicateImport(change: Change, importId: string): void {
   }
   const transactionId = findTransaction(database, original.id)?.id ?? copy.id;
   fillTransaction(change, entry, transactionId, createImportDrafter(database, change.today));
-  storeEntries(database, [{ ...entry, transactionId }]);
+  markSaved(database, entry, transactionId);
 }

@@ -1,12 +1,11 @@
-import { deriveId } from '../changes/row-id';
-import type { RuleResult } from '../transactions/rule-result';
-import type { ImportEntry, ImportRecord } from './import-entry';
+import { deriveId } from '../../changes/row-id';
+import type { RuleResult } from '../../transactions/rule-result';
+import type { ImportRecord } from '../import-entry';
+import type { MatchSubject } from '../matching/match-types';
 
 /** An entry that the pipeline is processing, with the transaction that it would save. */
-export interface DraftedImport {
-  entry: ImportEntry;
+export interface DraftedImport extends MatchSubject {
   draft: RuleResult;
-  newTransactionId: string;
 }
 
 /** Two phones that approve the same record write the same row. */

@@ -1,18 +1,22 @@
-import { getTransferPayeeId, insertAccount, insertCategory, insertTransaction } from '../../../test/support/builders';
+import {
+  getTransferPayeeId,
+  insertAccount,
+  insertCategory,
+  insertTransaction,
+} from '../../../../test/support/builders';
 import {
   createImportBudget,
   importBankRecords,
   readPayments,
   runOnPendingImport,
-} from '../../../test/support/import-builders';
-import { createTestBudget, mergeBudgets, runCommand } from '../../../test/support/test-budget';
-import { editTransaction, getLatestEntryId } from '../../../test/support/transaction-builders';
-import { undoHistoryEntry } from '../history/undo-history-entry';
-import { dismissImportReview } from './import-reviews';
+} from '../../../../test/support/import-builders';
+import { createTestBudget, mergeBudgets, runCommand } from '../../../../test/support/test-budget';
+import { editTransaction, getLatestEntryId } from '../../../../test/support/transaction-builders';
+import { undoHistoryEntry } from '../../history/undo-history-entry';
+import { dismissImportReview, listImportReviews } from '../import-reviews';
 import { mergeDuplicateImport } from './merge-duplicate-import';
-import { approvePendingImport } from './pending-import-commands';
-import { countPendingImports } from './pending-import-queries';
-import { getBankRecordId } from './sources/bank/to-import-records';
+import { approvePendingImport } from '../pending-import-commands';
+import { countPendingImports } from '../pending-import-queries';
 
 /** The phone approves the record, and then receives the `other` transaction that a second client imported for it. */
 async function createPhoneWithDuplicate({ phone = createImportBudget(), record = {}, choices, other } = {}) {
@@ -25,8 +29,8 @@ async function createPhoneWithDuplicate({ phone = createImportBudget(), record =
 }
 
 const countReviews = ({ budget }) => countPendingImports(budget.database);
-const runOnRecord = ({ budget, accountId }, command) =>
-  runCommand(budget, (change) => command(change, getBankRecordId(accountId, 'T1')));
+const runOnRecord = ({ budget }, command) =>
+  runCommand(budget, (change) => command(change, listImportReviews(budget.database)[0].record.id));
 
 describe('a record that two devices imported', () => {
   it('is flagged without another bank sync', async () => {

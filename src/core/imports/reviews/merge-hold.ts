@@ -1,15 +1,16 @@
-import type { Change } from '../changes/change';
-import { AppError } from '../errors/app-error';
-import { deleteTransaction } from '../transactions/delete-transaction';
-import { mergeTransactions } from '../transactions/merge-transactions';
-import type { Transaction } from '../transactions/transaction';
-import { updateTransaction } from '../transactions/update-transaction';
-import { createImportDrafter } from './create-import-drafter';
-import type { ImportEntry } from './import-entry';
-import { findSavedTransaction, findSettlement } from './import-reviews';
-import { createAmountPatch } from './settle-amount';
-import { findEntry, getNextHistoryId, storeEntries } from './stored-entries';
-import { fillTransaction } from './update-matched-transaction';
+import type { Change } from '../../changes/change';
+import { AppError } from '../../errors/app-error';
+import { deleteTransaction } from '../../transactions/delete-transaction';
+import { mergeTransactions } from '../../transactions/merge-transactions';
+import type { Transaction } from '../../transactions/transaction';
+import { updateTransaction } from '../../transactions/update-transaction';
+import { createImportDrafter } from '../pipeline/create-import-drafter';
+import type { ImportEntry } from '../import-entry';
+import { findSavedTransaction, findSettlement } from '../import-reviews';
+import { createAmountPatch } from '../pipeline/settle-amount';
+import { findEntry } from '../queue/queries';
+import { enqueueEntry, markMerged, markSaved, requeueOnUndo } from '../queue/transitions';
+import { fillTransaction } from '../pipeline/update-matched-transaction';
 
 /** Makes a missing hold and its settlement one payment, with the settled amount and what the user set on the hold. */
 export function mergeHold(change: Change, holdId: string): void {
@@ -26,8 +27,10 @@ export function mergeHold(change: Change, holdId: string): void {
   const entry = { ...settlement, choices: { ...hold.choices, ...settlement.choices } };
   if (entry.status === 'saved' && entry.transactionId !== null) {
     fillTransaction(change, entry, entry.transactionId, createImportDrafter(database, change.today));
+  } else {
+    enqueueEntry(database, entry);
   }
-  storeEntries(database, [entry, { ...hold, status: 'merged', review: null }]);
+  markMerged(database, hold);
 }
 
 function settleTransaction(change: Change, transaction: Transaction, settlement: ImportEntry): void {
@@ -50,5 +53,5 @@ function settleTransaction(change: Change, transaction: Transaction, settlement:
       deleteTransaction(change, duplicate.id);
     }
   }
-  storeEntries(database, [{ ...settlement, status: 'saved', transactionId: transaction.id }], getNextHistoryId(change));
+  requeueOnUndo(change, [markSaved(database, settlement, transaction.id)]);
 }

@@ -1,0 +1,45 @@
+import type { CalendarDate } from '../../dates/calendar-date';
+import type { ImportEntry, ImportRecord } from '../import-entry';
+import type { ImportSource } from '../source-policies';
+import type { ReportedFields } from './match-types';
+
+/** All that a ledger lists for one account since `startDate`. */
+export interface ImportDownload {
+  source: ImportSource;
+  accountId: string;
+  startDate: CalendarDate;
+  records: ImportRecord[];
+}
+
+/** What the whole of a download implies, for matching one chunk of it. */
+export interface DownloadCoverage {
+  recordIds: ReadonlySet<string>;
+  /** The records that later chunks will match. Each chunk removes its own. */
+  laterRecordIds: Set<string>;
+  /** Returns the records that have the imported id of `report`, or its date and amount. */
+  listRelatedRecords(report: ReportedFields): ImportRecord[];
+  /** Returns whether the download would contain `report` if the source still had it. */
+  coversReport(report: ReportedFields): boolean;
+}
+
+/** `openEntries` are those of the download's records that have to be matched. */
+export function getDownloadCoverage(
+  { startDate, records }: ImportDownload,
+  openEntries: ImportEntry[],
+): DownloadCoverage {
+  const [oldestDate] = records.map((record) => record.date).sort();
+  const getContentKey = ({ date, amount }: ReportedFields): string => `${date}:${amount}`;
+  const recordsByContent = Object.groupBy(records, getContentKey);
+  const recordsByImportedId = Object.groupBy(records, (record) => record.importedId ?? '');
+  return {
+    recordIds: new Set(records.map((record) => record.id)),
+    laterRecordIds: new Set(openEntries.map(({ record }) => record.id)),
+    listRelatedRecords: (report) => [
+      ...((report.importedId && recordsByImportedId[report.importedId]) || []),
+      ...(recordsByContent[getContentKey(report)] ?? []),
+    ],
+    // Some banks return less history than was requested.
+    coversReport: ({ date, isSettled }) =>
+      isSettled ? oldestDate !== undefined && date >= oldestDate : date >= startDate,
+  };
+}

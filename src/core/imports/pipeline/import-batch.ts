@@ -1,0 +1,80 @@
+import type { Budget } from '../../changes/budget';
+import type { Change } from '../../changes/change';
+import { createBatchCommitter, type CommittedChange } from '../../changes/commit-change';
+import type { Database } from '../../database/database';
+import { getToday, type CalendarDate } from '../../dates/calendar-date';
+import { toDayNumber } from '../../dates/day-number';
+import { yieldToEventLoop } from '../../scheduling/yield-to-event-loop';
+import type { ImportEntry } from '../import-entry';
+import { createImportDrafter, type DraftImport } from './create-import-drafter';
+import { listScheduleCandidates, type ScheduleCandidate } from './list-schedule-candidates';
+
+/** Keeps one synchronous step under 100 ms without a JIT, also when every record creates a payee. */
+const CHUNK_SIZE = 25;
+
+/** What the chunks of one import share, so that the rules and the schedules are read once. */
+export interface ImportContext {
+  draftImport: DraftImport;
+  schedules: ScheduleCandidate[];
+}
+
+type RunChunk<Result> = (change: Change, entries: ImportEntry[], context: ImportContext) => Result;
+
+/** Its commits all belong to one History entry. */
+interface ImportBatch {
+  commitStep<Result>(runCommand: (change: Change) => Result): CommittedChange<Result>;
+  /** Commits each of `chunks` as a step. It yields before each, unless there is only one. */
+  commitChunks<Result>(chunks: ImportEntry[][], runChunk: RunChunk<Result>): Promise<CommittedChange<Result>[]>;
+}
+
+export function createImportContext(database: Database, today: CalendarDate): ImportContext {
+  return { draftImport: createImportDrafter(database, today), schedules: listScheduleCandidates(database, today) };
+}
+
+export function startImportBatch(budget: Budget, description: string, signal?: AbortSignal): ImportBatch {
+  const commitStep = createBatchCommitter(budget, description);
+  const getRevision = (): number => budget.lastCommit.getState().revision;
+  let context: ImportContext | undefined;
+  let contextRevision: number | undefined;
+
+  /** Another commit may have changed the rules, the accounts, the payees or the schedules. */
+  function getContext(): ImportContext {
+    if (context === undefined || contextRevision !== getRevision()) {
+      context = createImportContext(budget.database, getToday(budget.clock));
+      contextRevision = getRevision();
+    }
+    return context;
+  }
+
+  const commitChunks: ImportBatch['commitChunks'] = async (chunks, runChunk) => {
+    const commits = [];
+    for (const chunk of chunks) {
+      if (chunks.length > 1) {
+        // Reading the context and running the chunk are separate steps.
+        getContext();
+        await yieldToEventLoop(signal);
+      }
+      commits.push(commitStep((change) => runChunk(change, chunk, getContext())));
+      contextRevision = getRevision();
+    }
+    return commits;
+  };
+  return { commitStep, commitChunks };
+}
+
+/** Records of one amount compete for the same transactions, so they stay in one chunk when they fit, the oldest first. */
+export function splitIntoChunks(entries: ImportEntry[]): ImportEntry[][] {
+  const chunks: ImportEntry[][] = [];
+  for (const [, group = []] of Object.entries(Object.groupBy(entries, ({ record }) => `amount ${record.amount}`))) {
+    const lastChunk = chunks.at(-1);
+    if (lastChunk !== undefined && lastChunk.length + group.length <= CHUNK_SIZE) {
+      lastChunk.push(...group);
+    } else {
+      group.sort((first, second) => toDayNumber(first.record.date) - toDayNumber(second.record.date));
+      for (let index = 0; index < group.length; index += CHUNK_SIZE) {
+        chunks.push(group.slice(index, index + CHUNK_SIZE));
+      }
+    }
+  }
+  return chunks;
+}

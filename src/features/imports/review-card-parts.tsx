@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Change } from '../../core/changes/change';
+import { useServices } from '../../hooks/use-services';
+import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { Button } from '../../ui/button';
+import { createStyles } from '../../ui/create-styles';
+import { Icon } from '../../ui/icon';
+import { ICONS } from '../../ui/icons';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+
+export interface ReviewAction {
+  label: string;
+  onPress: () => void;
+}
+
+/** Returns a function that commits the answer to a review or a question, and offers Undo. */
+export function useResolveReview(): (description: string, command: (change: Change) => void) => void {
+  const { haptics } = useServices();
+  const runCommand = useUndoableCommand();
+  return (description, command) => {
+    if (runCommand(description, command) !== null) {
+      haptics.playFeedback('success');
+    }
+  };
+}
+
+export function ReviewHeading({ title, message }: { title: string; message?: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.heading}>
+      <View style={styles.titleLine}>
+        <Icon source={ICONS.warning} color="warning" size={18} />
+        <Text role="heading" variant="headline" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      <Text variant="secondary" color="textSecondary">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+export function ReviewActions({
+  keepAction,
+  mainAction,
+}: Record<'keepAction' | 'mainAction', ReviewAction>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.actions}>
+      <Button variant="secondary" {...keepAction} style={styles.action} />
+      <Button variant="secondary" {...mainAction} style={styles.action} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  heading: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  action: { flexGrow: 1, minWidth: '48%' },
+}));
