@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { formatMonth } from '../core/dates/format-date';
 import { getMonth, type Month } from '../core/dates/month';
 import type { Amount } from '../core/money/amount';
-import { calculateProjection, toPrincipal } from '../core/reports/calculate-projection';
+import { calculateProjection, getBalanceMonth, toPrincipal } from '../core/reports/calculate-projection';
 import { hasProjection, listAccountsWithTerms, type AccountWithTerms } from '../core/reports/saved-terms';
 import { useBudgetQuery } from '../hooks/use-budget-query';
 import { useMoneyFormatter } from '../hooks/use-money-formatter';
@@ -19,17 +19,17 @@ interface AccountProjectionRowProps {
 /** An account's estimate, or an invitation to add terms to a loan. It opens the calculator. Other accounts have no row. */
 export function AccountProjectionRow({ accountId, showsAccountName }: AccountProjectionRowProps): ReactElement | null {
   const router = useRouter();
-  const currentMonth = getMonth(useToday());
+  const balanceMonth = useBudgetQuery(getBalanceMonth, accountId, getMonth(useToday()));
   const { formatAmount, describeAmount } = useMoneyFormatter();
   const account = useBudgetQuery(listAccountsWithTerms).find(({ id }) => id === accountId);
   if (account === undefined || !hasProjection(account)) {
     return null;
   }
   const { icon, pathname } = CALCULATORS[account.terms?.kind ?? 'loan'];
-  const [summary, detail] = describeProjection(account, currentMonth, (amount) =>
+  const [summary, detail] = describeProjection(account, balanceMonth, (amount) =>
     formatAmount(amount, { showSymbol: true }),
   );
-  const label = describeProjection(account, currentMonth, describeAmount).join(', ');
+  const label = describeProjection(account, balanceMonth, describeAmount).join(', ');
   return (
     <ListRow
       icon={icon}
@@ -43,13 +43,13 @@ export function AccountProjectionRow({ accountId, showsAccountName }: AccountPro
 
 function describeProjection(
   { terms, balance }: AccountWithTerms,
-  currentMonth: Month,
+  balanceMonth: Month,
   formatAmount: (amount: Amount) => string,
 ): [summary: string, detail: string] {
   if (terms === null) {
     return ['Estimate the payoff date', 'Add the interest rate and monthly payment'];
   }
-  const projection = calculateProjection(toPrincipal(balance, terms.kind), terms, currentMonth);
+  const projection = calculateProjection(toPrincipal(balance, terms.kind), terms, balanceMonth);
   if (projection.status !== 'scheduled') {
     return [PROJECTION_STATUS_TITLES[projection.status], 'Review the terms'];
   }

@@ -43,12 +43,12 @@ const sumSpending = (sums) => negateAmount(sumAmounts(sums, (sum) => (sum.isInco
 const sumIncome = (sums) => sumAmounts(sums, (sum) => (sum.isIncome ? sum.amount : 0));
 
 describe.each(PERIODS)('spending from $startDate to $endDate', (period) => {
-  it('has the official total', async () => {
+  it('has the official total once the uncategorized deposits are subtracted', async () => {
     const officialSums = officialSumsByPeriod.get(period);
 
     const report = await calculateSpendingReport(database, undefined, { field: 'category', period, today: TODAY });
 
-    expect(report.current.amount).toBe(sumSpending(officialSums));
+    expect(report.current.amount - report.uncategorizedDeposits.amount).toBe(sumSpending(officialSums));
   });
 
   it.each(['category', 'group', 'payee'])('has the official amount for each %s', async (field) => {
@@ -65,16 +65,21 @@ describe.each(PERIODS)('spending from $startDate to $endDate', (period) => {
   });
 });
 
-it.each(MONTH_PERIODS)('has the official income and spending for the month from $startDate', async (period) => {
-  const officialSums = officialSumsByPeriod.get(period);
+it.each(MONTH_PERIODS)(
+  'has the official income and spending, apart from uncategorized deposits, for the month from $startDate',
+  async (period) => {
+    const officialSums = officialSumsByPeriod.get(period);
 
-  const { months } = await calculateIncomeReport(database, undefined, TODAY, null);
+    const request = { field: 'category', period, today: TODAY };
+    const deposits = (await calculateSpendingReport(database, undefined, request)).uncategorizedDeposits.amount;
+    const { months } = await calculateIncomeReport(database, undefined, TODAY, null);
 
-  expect(months.find((row) => period.startDate.startsWith(row.month))).toMatchObject({
-    income: { amount: sumIncome(officialSums) },
-    spending: { amount: sumSpending(officialSums) },
-  });
-});
+    expect(months.find((row) => period.startDate.startsWith(row.month))).toMatchObject({
+      income: { amount: sumIncome(officialSums) + deposits },
+      spending: { amount: sumSpending(officialSums) + deposits },
+    });
+  },
+);
 
 it.each([1, 2, 3])('has the official net worth for the last %d months', async (monthCount) => {
   const { months } = await calculateNetWorthReport(database, undefined, TEST_MONTH, monthCount);

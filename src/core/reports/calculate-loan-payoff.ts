@@ -15,8 +15,8 @@ export interface LoanSchedule {
 /** `tooLong`: the payoff takes more than `MAX_PROJECTION_MONTH_COUNT` months. */
 export type LoanPayoff = LoanSchedule | { status: 'nothingOwed' | 'neverPaidOff' | 'tooLong' };
 
-/** `principal` is the positive debt. The first payment is in the month after `currentMonth`. */
-export function calculateLoanPayoff(principal: Amount, terms: LoanTerms, currentMonth: Month): LoanPayoff {
+/** `principal` is the positive debt. The first payment is in the month after `balanceMonth`. */
+export function calculateLoanPayoff(principal: Amount, terms: LoanTerms, balanceMonth: Month): LoanPayoff {
   const monthlyRate = terms.annualRatePercent / 100 / 12;
   const payment = terms.monthlyPayment + terms.extraPayment;
   if (principal <= 0) {
@@ -35,7 +35,7 @@ export function calculateLoanPayoff(principal: Amount, terms: LoanTerms, current
   return {
     status: 'scheduled',
     monthCount,
-    payoffMonth: addMonths(currentMonth, monthCount),
+    payoffMonth: addMonths(balanceMonth, monthCount),
     totalInterest: payment * monthCount - overpayment - principal,
     balances: listFutureValues(loan, monthCount).map((balance) => Math.max(0, balance)),
   };

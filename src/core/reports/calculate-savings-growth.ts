@@ -13,12 +13,12 @@ export interface SavingsSchedule {
   balancesWithoutInterest: Amount[];
 }
 
-/** `ended`: `endMonth` is not in the future. `outOfRange`: the length or the final balance exceeds its limit. */
+/** `ended`: `endMonth` is not after the balance's month. `outOfRange`: the length or the final balance exceeds its limit. */
 export type SavingsGrowth = SavingsSchedule | { status: 'ended' | 'outOfRange' };
 
-/** The first deposit is in the month after `currentMonth`. */
-export function calculateSavingsGrowth(principal: Amount, terms: SavingsTerms, currentMonth: Month): SavingsGrowth {
-  const monthCount = countMonthsBetween(currentMonth, terms.endMonth);
+/** The first deposit is in the month after `balanceMonth`. */
+export function calculateSavingsGrowth(principal: Amount, terms: SavingsTerms, balanceMonth: Month): SavingsGrowth {
+  const monthCount = countMonthsBetween(balanceMonth, terms.endMonth);
   if (monthCount <= 0) {
     return { status: 'ended' };
   }

@@ -34,14 +34,20 @@ function createLargeDatabase() {
 
 describe('calculateSpendingReport', () => {
   it.each([
-    ['category', { Car: 30000, Groceries: 12200, Uncategorized: 4055, 'Transfers in transit': 2500 }],
-    ['group', { Bills: 30000, Expenses: 12200, Uncategorized: 4055, 'Transfers in transit': 2500 }],
-    ['payee', { Loan: 30000, 'Corner Market': 16200, 'Transfers in transit': 2500, 'No payee': 55 }],
-    ['tag', { Untagged: 29255, '#trip': 17000, '#food': 8000, 'Transfers in transit': 2500 }],
+    ['category', { Car: 30000, Groceries: 12200, Uncategorized: 4060, 'Transfers in transit': 2500 }],
+    ['group', { Bills: 30000, Expenses: 12200, Uncategorized: 4060, 'Transfers in transit': 2500 }],
+    ['payee', { Loan: 30000, 'Corner Market': 16200, 'Transfers in transit': 2500, 'No payee': 60 }],
+    ['tag', { Untagged: 29260, '#trip': 17000, '#food': 8000, 'Transfers in transit': 2500 }],
   ])('lists spending by %s, largest first', async (field, expectedAmounts) => {
     const { rows } = await readSpending(field);
 
     expect(rows.map(({ name, current }) => [name, current.amount])).toEqual(Object.entries(expectedAmounts));
+  });
+
+  it('reports uncategorized deposits with a filter that has the same total', async () => {
+    const { uncategorizedDeposits } = await readSpending('category');
+
+    expect([uncategorizedDeposits.amount, await readListTotal(uncategorizedDeposits)]).toEqual([5, 5]);
   });
 
   it('has no transfer row when the period has both sides of each transfer', async () => {

@@ -27,6 +27,8 @@ export interface SpendingReport extends Comparison {
   field: OptionalField;
   /** The rows that have an amount in either period, largest first. */
   rows: SpendingRow[];
+  /** Those of the current period. They are in no row and no total, while Actual's report subtracts them. */
+  uncategorizedDeposits: Figure;
 }
 
 const FIELDS = {
@@ -63,7 +65,13 @@ export async function calculateSpendingReport(
     .sort(
       (first, second) => second.current.amount - first.current.amount || second.previous.amount - first.previous.amount,
     );
-  return { field, current: current.total, previous: previous.total, rows };
+  return {
+    field,
+    current: current.total,
+    previous: previous.total,
+    rows,
+    uncategorizedDeposits: current.uncategorizedDeposits,
+  };
 }
 
 function getRowFigure({ total, amountsByKey }: PeriodSpending, field: OptionalField, key: SpendingKey): Figure {

@@ -22,6 +22,14 @@ export function getTotalIncome(sums: CategorySum[], period: Period): Figure {
   return { amount: sumFlow(sums, 'income'), filter: { ...period, flow: 'income' } };
 }
 
+export function getUncategorizedDeposits(sums: CategorySum[], period: Period): Figure {
+  const uncategorizedSums = sums.filter(({ categoryId }) => categoryId === null);
+  return {
+    amount: sumFlow(uncategorizedSums, 'income'),
+    filter: { ...period, flow: 'income', missingField: 'category' },
+  };
+}
+
 export function getTransfersInTransit(sums: CategorySum[], period: Period): Figure {
   return { amount: negateAmount(sumFlow(sums, 'transfer')), filter: { ...period, flow: 'transfer' } };
 }

@@ -3,6 +3,8 @@ import type { Database } from '../database/database';
 import { fromStoredDate } from '../dates/calendar-date';
 import { addMonths, getMonth } from '../dates/month';
 import { parseJson } from '../encoding/parse-json';
+import { roundAmount } from '../money/amount';
+import { getBudgetMinorUnit } from '../preferences/format-preferences';
 import { getPreference } from '../preferences/preferences';
 import { accountTermsSchema, type AccountTerms } from './account-terms';
 
@@ -43,5 +45,10 @@ export function findActualiTerms(database: Database, accountId: string): Account
   const terms =
     parseJson(getPreference(database, `actuali:loan:${accountId}`), loanSchema) ??
     parseJson(getPreference(database, `actuali:deposit:${accountId}`), depositSchema);
-  return accountTermsSchema.allows(terms) ? terms : null;
+  if (!accountTermsSchema.allows(terms)) {
+    return null;
+  }
+  return terms.kind === 'savings'
+    ? { ...terms, monthlyDeposit: roundAmount(terms.monthlyDeposit, getBudgetMinorUnit(database)) }
+    : terms;
 }

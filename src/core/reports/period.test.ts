@@ -13,9 +13,15 @@ describe('getComparedPeriods', () => {
     ['2027-01-01/2027-12-31', '2027-01-15', '2026-01-01/2026-01-15'],
     ['2026-11-01/2027-01-31', '2027-01-15', '2026-08-01/2026-10-15'],
     ['2027-01-03/2027-01-09', '2027-01-15', '2026-12-27/2027-01-02'],
-    ['2027-01-11/2027-01-20', '2027-01-15', '2027-01-01/2027-01-05'],
+    ['2027-01-11/2027-01-20', '2027-01-15', '2027-01-01/2027-01-10'],
   ])('compares %s on %s with %s', (periodText, today, expectedText) => {
     expect(getComparedPeriods(parsePeriod(periodText), today).previous).toEqual(parsePeriod(expectedText));
+  });
+
+  it('keeps a custom end date that is after today', () => {
+    const period = parsePeriod('2027-01-05/2027-01-28');
+
+    expect(getComparedPeriods(period, '2027-01-15').current).toEqual(period);
   });
 });
 

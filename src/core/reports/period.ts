@@ -35,17 +35,17 @@ export function shiftPeriod(period: Period, direction: 1 | -1): Period {
   return { startDate: addCalendarDays(startDate, dayOffset), endDate: addCalendarDays(endDate, dayOffset) };
 }
 
-/** A period in progress ends today, and the previous one ends on its corresponding day. */
+/**
+ * Returns `period` and the one before it. A period of whole months that is in progress ends `today`, and the previous
+ * one on its corresponding day. Any other period keeps the dates that its title shows.
+ */
 export function getComparedPeriods(period: Period, today: CalendarDate): { current: Period; previous: Period } {
   const previous = shiftPeriod(period, -1);
-  if (today < period.startDate || today >= period.endDate) {
+  const monthCount = countWholeMonths(period);
+  if (monthCount === null || today < period.startDate || today >= period.endDate) {
     return { current: period, previous };
   }
-  const monthCount = countWholeMonths(period);
-  const correspondingDate =
-    monthCount === null
-      ? addCalendarDays(previous.startDate, toDayNumber(today) - toDayNumber(period.startDate))
-      : toCalendarDate(addMonthsToDate(toLocalDate(today), -monthCount));
+  const correspondingDate = toCalendarDate(addMonthsToDate(toLocalDate(today), -monthCount));
   return { current: { ...period, endDate: today }, previous: { ...previous, endDate: correspondingDate } };
 }
 

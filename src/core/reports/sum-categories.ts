@@ -4,7 +4,7 @@ import { IS_ON_BUDGET_SQL } from '../database/sql-condition';
 import { addCalendarDays } from '../dates/calendar-date';
 import { addMonths, getMonth, toStoredMonth } from '../dates/month';
 import type { Amount } from '../money/amount';
-import { IS_BUDGET_TRANSFER_SQL } from '../transactions/flow-conditions';
+import { IS_BUDGET_TRANSFER_SQL, IS_UNCATEGORIZED_DEPOSIT_SQL } from '../transactions/flow-conditions';
 import { createMonthPeriod, type Period } from './period';
 
 /** A partial sum of on-budget transactions. Several sums can have the same category. */
@@ -15,10 +15,10 @@ export interface CategorySum {
   amount: Amount;
 }
 
-/** `sourceSql` selects `unmappedId`, `isTransfer` and `amount`. A deleted category becomes null. */
+/** Resolves the `unmappedId` of `sourceSql`, whose `flow` is null when the category decides it. A deleted one is null. */
 function resolveCategories(sourceSql: string): string {
   return `
-    SELECT CASE WHEN s.isTransfer THEN 'transfer' WHEN c.is_income = 1 THEN 'income' ELSE 'spending' END AS flow,
+    SELECT IFNULL(s.flow, iif(c.is_income = 1, 'income', 'spending')) AS flow,
       c.id AS categoryId, c.cat_group AS groupId, CAST(s.amount AS INTEGER) AS amount
     FROM (${sourceSql}) s
     LEFT JOIN category_mapping m ON m.id = s.unmappedId
@@ -27,16 +27,17 @@ function resolveCategories(sourceSql: string): string {
 
 function buildTransactionSumsSql(conditionSql: string): string {
   return resolveCategories(`
-    SELECT unmappedCategoryId AS unmappedId, ${IS_BUDGET_TRANSFER_SQL} AS isTransfer, total(amount) AS amount
+    SELECT unmappedCategoryId AS unmappedId, total(amount) AS amount,
+      CASE WHEN ${IS_BUDGET_TRANSFER_SQL} THEN 'transfer' WHEN ${IS_UNCATEGORIZED_DEPOSIT_SQL} THEN 'income' END AS flow
     FROM client_live_transactions
     WHERE date BETWEEN ? AND ? AND isParent = 0 AND ${IS_ON_BUDGET_SQL} AND ${conditionSql}
-    GROUP BY +unmappedCategoryId, isTransfer`);
+    GROUP BY +unmappedCategoryId, flow`);
 }
 
 const TRANSACTION_SUMS_SQL = buildTransactionSumsSql('true');
 const UNCATEGORIZED_SUMS_SQL = buildTransactionSumsSql('unmappedCategoryId IS NULL');
 const STORED_SUMS_SQL = resolveCategories(`
-  SELECT category_id AS unmappedId, false AS isTransfer, total(amount) AS amount
+  SELECT category_id AS unmappedId, NULL AS flow, total(amount) AS amount
   FROM client_category_sums WHERE month BETWEEN ? AND ? GROUP BY category_id`);
 
 /** Uses the stored sums, and scans only what they lack: partial months and transactions without a category. */

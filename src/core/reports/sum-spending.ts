@@ -4,7 +4,7 @@ import { parseTags } from '../encoding/parse-tags';
 import type { Amount } from '../money/amount';
 import { FLOW_SQL } from '../transactions/flow-conditions';
 import { NOTES_WITH_PARENT_SQL, type OptionalField } from '../transactions/list-filtered-transactions';
-import { getTotalSpending, getTransfersInTransit, type Figure } from './figure';
+import { getTotalSpending, getTransfersInTransit, getUncategorizedDeposits, type Figure } from './figure';
 import type { Period } from './period';
 import { sumCategories, type CategorySum } from './sum-categories';
 
@@ -14,6 +14,7 @@ export type SpendingKey = string | null;
 export interface PeriodSpending {
   total: Figure;
   transfersInTransit: Figure;
+  uncategorizedDeposits: Figure;
   /** Spending is positive. */
   amountsByKey: Map<SpendingKey, Amount>;
 }
@@ -54,6 +55,7 @@ export async function sumSpending(
   return {
     total: getTotalSpending(categorySums, period),
     transfersInTransit: getTransfersInTransit(categorySums, period),
+    uncategorizedDeposits: getUncategorizedDeposits(categorySums, period),
     amountsByKey,
   };
 }

@@ -1,8 +1,8 @@
 import { IS_ON_BUDGET_SQL } from '../database/sql-condition';
 
 /**
- * `income`, `spending` and `transfer` divide the on-budget transactions. A refund and an uncategorized deposit are
- * spending with a positive amount, as in Actual's Spending report. `nonIncome` is `spending` or `transfer`.
+ * `income`, `spending` and `transfer` divide the on-budget transactions. A refund is spending with a positive amount,
+ * and an uncategorized deposit is income. `nonIncome` is `spending` or `transfer`.
  */
 export const FLOWS = ['income', 'spending', 'transfer', 'nonIncome'] as const;
 export type Flow = (typeof FLOWS)[number];
@@ -13,7 +13,10 @@ export type Flow = (typeof FLOWS)[number];
 export const IS_BUDGET_TRANSFER_SQL = `(unmappedCategoryId IS NULL AND IFNULL(payeeId, '') IN (
   SELECT p.id FROM payees p JOIN accounts a ON a.id = p.transfer_acct WHERE a.offbudget = 0))`;
 
-const IS_INCOME_SQL = `(IFNULL(unmappedCategoryId, '') IN (
+export const IS_UNCATEGORIZED_DEPOSIT_SQL = `(unmappedCategoryId IS NULL AND IFNULL(amount, 0) > 0
+  AND NOT ${IS_BUDGET_TRANSFER_SQL})`;
+
+const IS_INCOME_SQL = `(${IS_UNCATEGORIZED_DEPOSIT_SQL} OR IFNULL(unmappedCategoryId, '') IN (
   SELECT m.id FROM category_mapping m JOIN categories c ON c.id = m.transferId
   WHERE c.is_income = 1 AND c.tombstone = 0))`;
 

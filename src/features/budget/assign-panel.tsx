@@ -166,6 +166,7 @@ export function AssignPanel({ ref, view, category, nextCategoryId, actions, onCl
               <Button
                 variant="secondary"
                 label="Next"
+                isRepeatable
                 maxFontScale={MAX_BAR_FONT_SCALE}
                 isDisabled={isInvalid}
                 onPress={() => actions.openKeypad(nextCategoryId)}

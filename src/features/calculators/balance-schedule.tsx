@@ -14,20 +14,20 @@ type Balances = Pick<ChartSeries, 'name' | 'amounts'>;
 
 interface BalanceScheduleProps {
   /** The month of the first amount. */
-  currentMonth: Month;
+  balanceMonth: Month;
   balances: Balances;
   /** Drawn as a dashed line. It is at least as long as `balances`. */
   baseline: Balances | null;
 }
 
 /** A chart of future balances, and the same balances as a list by month or, for a long schedule, by year. */
-export function BalanceSchedule({ currentMonth, balances, baseline }: BalanceScheduleProps): ReactElement {
+export function BalanceSchedule({ balanceMonth, balances, baseline }: BalanceScheduleProps): ReactElement {
   const lastIndex = balances.amounts.length - 1;
-  const months = listMonths(currentMonth, addMonths(currentMonth, (baseline ?? balances).amounts.length - 1));
+  const months = listMonths(balanceMonth, addMonths(balanceMonth, (baseline ?? balances).amounts.length - 1));
   const baselineSeries: ChartSeries[] = baseline ? [{ ...baseline, color: 'textSecondary', isDashed: true }] : [];
   const rowStep = lastIndex > MAX_MONTHLY_ROW_COUNT ? 12 : 1;
   const rows = balances.amounts
-    .map((amount, index) => ({ amount, month: addMonths(currentMonth, index) }))
+    .map((amount, index) => ({ amount, month: addMonths(balanceMonth, index) }))
     .filter((_, index) => index % rowStep === 0 || index === lastIndex);
   return (
     <>

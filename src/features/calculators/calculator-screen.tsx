@@ -7,7 +7,7 @@ import { CALCULATORS } from '../../components/projection-displays';
 import type { Change } from '../../core/changes/change';
 import { getMonth } from '../../core/dates/month';
 import type { AccountTerms } from '../../core/reports/account-terms';
-import { calculateProjection, toPrincipal } from '../../core/reports/calculate-projection';
+import { calculateProjection, getBalanceMonth, toPrincipal } from '../../core/reports/calculate-projection';
 import { listAccountsWithTerms, removeAccountTerms, saveAccountTerms } from '../../core/reports/saved-terms';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
@@ -39,26 +39,28 @@ interface CalculatorScreenProps {
 export function CalculatorScreen({ kind, initialAccountId }: CalculatorScreenProps): ReactElement {
   const { haptics } = useServices();
   const runCommand = useUndoableCommand();
-  const currentMonth = getMonth(useToday());
   const { numberFormat } = useDisplayPreferences().moneyFormat;
   const accounts = useBudgetQuery(listAccountsWithTerms);
   const [accountId, setAccountId] = useState(initialAccountId);
   const [enteredPrincipal, setEnteredPrincipal] = useState(0);
-  const [editedForm, setEditedForm] = useState<TermsForm | null>(null);
+  const [edit, setEdit] = useState<{ accountId: string | null; form: TermsForm } | null>(null);
 
   const { principalTitle, missingInputText } = TEXTS[kind];
   const account = accounts.find(({ id }) => id === accountId);
+  const balanceMonth = useBudgetQuery(getBalanceMonth, account?.id ?? null, getMonth(useToday()));
   const principal = account ? toPrincipal(account.balance, kind) : enteredPrincipal;
   const savedTerms = account?.terms?.kind === kind ? account.terms : null;
-  const form = editedForm ?? createTermsForm(savedTerms, currentMonth, numberFormat);
-  const terms = editedForm ? parseTermsForm(editedForm, kind, currentMonth) : savedTerms;
+  // Terms that were typed for another account carry over only to one that has no saved terms.
+  const editedForm = edit && (edit.accountId === accountId || savedTerms === null) ? edit.form : null;
+  const form = editedForm ?? createTermsForm(savedTerms, balanceMonth, numberFormat);
+  const terms = editedForm ? parseTermsForm(editedForm, kind, balanceMonth) : savedTerms;
   const hasUnsavedTerms = account !== undefined && editedForm !== null;
   useDiscardConfirmation(hasUnsavedTerms);
 
   function commitTerms(description: string, command: (change: Change) => void): void {
     if (runCommand(description, command)) {
       haptics.playFeedback('success');
-      setEditedForm(null);
+      setEdit(null);
     }
   }
 
@@ -73,7 +75,7 @@ export function CalculatorScreen({ kind, initialAccountId }: CalculatorScreenPro
       <Stack.Screen options={{ title: CALCULATORS[kind].title }} />
       <ScrollScreen>
         <ProjectionHeadline
-          projection={terms && calculateProjection(principal, terms, currentMonth)}
+          projection={terms && calculateProjection(principal, terms, balanceMonth)}
           missingInputText={missingInputText}
         />
         <Section>
@@ -92,8 +94,12 @@ export function CalculatorScreen({ kind, initialAccountId }: CalculatorScreenPro
             <AmountRow title={principalTitle} amount={principal} onChange={setEnteredPrincipal} />
           )}
         </Section>
-        <TermsFields kind={kind} form={form} onChange={(patch) => setEditedForm({ ...form, ...patch })} />
-        {terms && <ProjectionDetails principal={principal} terms={terms} currentMonth={currentMonth} />}
+        <TermsFields
+          kind={kind}
+          form={form}
+          onChange={(patch) => setEdit({ accountId, form: { ...form, ...patch } })}
+        />
+        {terms && <ProjectionDetails principal={principal} terms={terms} balanceMonth={balanceMonth} />}
         {account && savedTerms && (
           <Button
             variant="destructive"

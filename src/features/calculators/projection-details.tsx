@@ -14,7 +14,7 @@ import { BalanceSchedule } from './balance-schedule';
 interface DetailsProps<Terms> {
   principal: Amount;
   terms: Terms;
-  currentMonth: Month;
+  balanceMonth: Month;
 }
 
 /** Renders nothing for a projection without a schedule. */
@@ -22,18 +22,18 @@ export function ProjectionDetails({ terms, ...props }: DetailsProps<AccountTerms
   return terms.kind === 'loan' ? <LoanDetails terms={terms} {...props} /> : <SavingsDetails terms={terms} {...props} />;
 }
 
-function LoanDetails({ principal, terms, currentMonth }: DetailsProps<LoanTerms>): ReactElement | null {
-  const payoff = calculateLoanPayoff(principal, terms, currentMonth);
+function LoanDetails({ principal, terms, balanceMonth }: DetailsProps<LoanTerms>): ReactElement | null {
+  const payoff = calculateLoanPayoff(principal, terms, balanceMonth);
   if (payoff.status !== 'scheduled') {
     return null;
   }
   const baseline =
-    terms.extraPayment > 0 ? calculateLoanPayoff(principal, { ...terms, extraPayment: 0 }, currentMonth) : null;
+    terms.extraPayment > 0 ? calculateLoanPayoff(principal, { ...terms, extraPayment: 0 }, balanceMonth) : null;
   return (
     <>
       {baseline && <ExtraPaymentEffect payoff={payoff} baseline={baseline} />}
       <BalanceSchedule
-        currentMonth={currentMonth}
+        balanceMonth={balanceMonth}
         balances={{ name: 'Still owed', amounts: payoff.balances }}
         baseline={baseline?.status === 'scheduled' ? { name: 'Without extra', amounts: baseline.balances } : null}
       />
@@ -57,11 +57,11 @@ function ExtraPaymentEffect({ payoff, baseline }: { payoff: LoanSchedule; baseli
   );
 }
 
-function SavingsDetails({ principal, terms, currentMonth }: DetailsProps<SavingsTerms>): ReactElement | null {
-  const growth = calculateSavingsGrowth(principal, terms, currentMonth);
+function SavingsDetails({ principal, terms, balanceMonth }: DetailsProps<SavingsTerms>): ReactElement | null {
+  const growth = calculateSavingsGrowth(principal, terms, balanceMonth);
   return growth.status === 'scheduled' ? (
     <BalanceSchedule
-      currentMonth={currentMonth}
+      balanceMonth={balanceMonth}
       balances={{ name: 'Balance', amounts: growth.balances }}
       baseline={{ name: 'Without interest', amounts: growth.balancesWithoutInterest }}
     />

@@ -25,7 +25,7 @@ const EMPTY_FORM: TermsForm = {
 
 export function createTermsForm(
   terms: AccountTerms | null,
-  currentMonth: Month,
+  balanceMonth: Month,
   numberFormat: NumberFormat,
 ): TermsForm {
   if (terms === null) {
@@ -35,12 +35,12 @@ export function createTermsForm(
   if (terms.kind === 'loan') {
     return form;
   }
-  const monthCount = countMonthsBetween(currentMonth, terms.endMonth);
+  const monthCount = countMonthsBetween(balanceMonth, terms.endMonth);
   return { ...form, monthCountText: monthCount > 0 ? String(monthCount) : '' };
 }
 
 /** Returns null while a field is empty or invalid. */
-export function parseTermsForm(form: TermsForm, kind: AccountTerms['kind'], currentMonth: Month): AccountTerms | null {
+export function parseTermsForm(form: TermsForm, kind: AccountTerms['kind'], balanceMonth: Month): AccountTerms | null {
   const { monthlyPayment, extraPayment, monthlyDeposit, compoundingsPerYear } = form;
   const annualRatePercent = parseRatePercent(form.rateText);
   if (annualRatePercent === null) {
@@ -52,5 +52,5 @@ export function parseTermsForm(form: TermsForm, kind: AccountTerms['kind'], curr
   const monthCount = parseMonthCount(form.monthCountText);
   return monthCount === null
     ? null
-    : { kind, annualRatePercent, compoundingsPerYear, monthlyDeposit, endMonth: addMonths(currentMonth, monthCount) };
+    : { kind, annualRatePercent, compoundingsPerYear, monthlyDeposit, endMonth: addMonths(balanceMonth, monthCount) };
 }

@@ -16,7 +16,7 @@ export function describeChange(current: Amount, previous: Amount): { text: strin
     : { text: `↓ ${percentText}`, label: `down ${percentText}` };
 }
 
-function formatPercent(percent: number): string {
+export function formatPercent(percent: number): string {
   if (percent > MAX_PERCENT) {
     return `>${MAX_PERCENT}%`;
   }

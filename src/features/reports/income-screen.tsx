@@ -25,7 +25,7 @@ export function IncomeScreen(): ReactElement {
       getRowKey={({ month }) => month}
       renderRow={(row) => <IncomeMonthRow {...row} />}
       headings={['Month', 'Net']}
-      footer="On-budget accounts, up to today. Income is what’s in an income category. Refunds reduce spending."
+      footer="On-budget accounts, up to today. Income includes uncategorized deposits. Refunds reduce spending."
     >
       <MonthCountControl monthCounts={MONTH_COUNTS} selectedCount={monthCount} onSelect={setMonthCount} />
       {report && (

@@ -21,6 +21,16 @@ export function listSpendingSlices({ rows }: SpendingReport): SpendingSlice[] {
   return [...slices.slice(0, PALETTE_SIZE), remainder];
 }
 
+/** Returns the sum of the rows in which more was refunded than spent. It is negative or 0. */
+export function sumNetRefunds({ rows }: SpendingReport): Amount {
+  return sumAmounts(rows, ({ current }) => Math.min(0, current.amount));
+}
+
+/** Returns whether a transaction is in several rows, as one with two tags is. The rows are then not parts of a whole. */
+export function hasOverlappingRows({ rows, current }: SpendingReport): boolean {
+  return sumAmounts(rows, (row) => row.current.amount) !== current.amount;
+}
+
 export function toNetWorthChart({ months }: NetWorthReport): ChartData {
   return {
     type: 'line',

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { saveAccountTerms } from '../../core/reports/saved-terms';
 import { HIDE_BALANCES } from '../../core/settings/display-settings';
@@ -106,6 +106,46 @@ describe('reports', () => {
   });
 });
 
+describe('spending', () => {
+  it('is not reduced by an uncategorized deposit', async () => {
+    insertTransaction(budget, { amount: -8000 });
+    insertTransaction(budget, { amount: 300000 });
+
+    await renderApp(budget, '/reports/spending');
+
+    expect(await screen.findByLabelText('Spending chart')).toHaveAccessibilityValue({
+      text: 'Uncategorized, 80.00 of 80.00, 100%',
+    });
+  });
+
+  it('is not called nothing in a month with only a refund', async () => {
+    insertTransaction(budget, { amount: 2000, categoryId: insertCategory(budget) });
+
+    await renderApp(budget, '/reports');
+
+    expect(await screen.findByText('More refunded than spent this month')).toBeOnTheScreen();
+  });
+
+  it('lists the refunds by which the total differs from the ring', async () => {
+    insertTransaction(budget, { amount: -8000 });
+    insertTransaction(budget, { amount: 2000, categoryId: insertCategory(budget) });
+
+    await renderApp(budget, '/reports/spending');
+
+    expect(await screen.findByText('Net Refunds')).toBeOnTheScreen();
+  });
+
+  it('has no ring for tags that share a transaction', async () => {
+    insertTransaction(budget, { amount: -8000, notes: '#trip #food' });
+    await renderApp(budget, '/reports/spending');
+
+    await userEvent.press(screen.getByText('Tag'));
+    await screen.findAllByText('#trip');
+
+    expect(screen.queryByLabelText('Spending chart')).toBeNull();
+  });
+});
+
 describe('Loan Payoff', () => {
   function insertLoan() {
     const accountId = insertAccount(budget, { name: 'Car Loan', isOffBudget: true });
@@ -131,6 +171,28 @@ describe('Loan Payoff', () => {
     await act(() => router.back());
 
     expect(await screen.findByLabelText('Car Loan, Paid off in April 2027, 18.26 interest to go')).toBeOnTheScreen();
+  });
+
+  it("counts this month's payment before it is entered", async () => {
+    const accountId = insertAccount(budget, { name: 'Car Loan', isOffBudget: true });
+    insertTransaction(budget, { accountId, date: '2026-12-01', amount: -100000 });
+    runCommand(budget, (change) => saveAccountTerms(change, accountId, LOAN_TERMS));
+
+    await renderApp(budget, `/loan-payoff?accountId=${accountId}`);
+
+    expect(screen.getByText('Paid off in 3 months').parent).toHaveTextContent(/March 2027/);
+  });
+
+  it('shows the saved terms of an account that is chosen after an edit', async () => {
+    const accountId = insertLoan();
+    runCommand(budget, (change) => saveAccountTerms(change, accountId, LOAN_TERMS));
+    await renderApp(budget, '/loan-payoff');
+    await fillField('Interest Rate', '3');
+
+    await pressButton(/^Account/);
+    await userEvent.press(screen.getByText('Car Loan'));
+
+    expect(screen.getByLabelText('Interest Rate')).toHaveDisplayValue('12');
   });
 
   it('says "Never paid off" when the payment equals the interest', async () => {

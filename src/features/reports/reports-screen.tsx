@@ -20,7 +20,7 @@ import { ChartPreview } from './chart-preview';
 import { getIncomeFigures, getNetWorthFigures, getSpendingFigures } from './headline-figures';
 import { DEFAULT_INCOME_MONTH_COUNT, DEFAULT_NET_WORTH_MONTH_COUNT } from './month-count-control';
 import { ReportCard } from './report-card';
-import { listSpendingSlices, toIncomeChart, toNetWorthChart } from './report-charts';
+import { toIncomeChart, toNetWorthChart } from './report-charts';
 import { SpendingPreview } from './spending-preview';
 
 export function ReportsScreen(): ReactElement {
@@ -43,7 +43,7 @@ export function ReportsScreen(): ReactElement {
           figures={spending.data && getSpendingFigures(spending.data, 'vs. this time last month')}
           error={spending.error}
         >
-          {spending.data && <SpendingPreview slices={listSpendingSlices(spending.data)} />}
+          {spending.data && <SpendingPreview report={spending.data} />}
         </ReportCard>
         <ReportCard
           title="Net Worth"

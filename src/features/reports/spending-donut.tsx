@@ -2,14 +2,15 @@ import { arc, pie, type PieArcDatum } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { AmountText } from '../../components/amount-text';
 import { useChartSelection } from '../../components/charts/use-chart-selection';
+import { sumAmounts } from '../../core/money/amount';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useChartPalette } from '../../ui/chart-palette';
 import { createStyles } from '../../ui/create-styles';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
+import { formatPercent } from './describe-change';
 import type { SpendingSlice } from './report-charts';
 
 const RADIUS = 66;
@@ -30,7 +31,7 @@ export function SpendingDonut({ slices }: { slices: SpendingSlice[] }): ReactEle
   const styles = useStyles();
   const getColor = useChartPalette();
   const isLargeText = useIsLargeText();
-  const { describeAmount } = useMoneyFormatter();
+  const { formatAmount } = useMoneyFormatter();
   const arcs = layOutArcs(slices);
   const { selectedIndex, chartProps } = useChartSelection({
     itemCount: arcs.length,
@@ -46,14 +47,12 @@ export function SpendingDonut({ slices }: { slices: SpendingSlice[] }): ReactEle
     return null;
   }
   const { name, amount } = selectedArc.data;
-  const shareText = `${Math.round(((selectedArc.endAngle - selectedArc.startAngle) / FULL_TURN) * 100)}%`;
+  const total = sumAmounts(slices, (slice) => slice.amount);
+  const amountText = `${formatAmount(amount)} of ${formatAmount(total)}`;
+  const shareText = formatPercent((amount / total) * 100);
   return (
     <View style={[styles.chart, !isLargeText && styles.inlineChart]}>
-      <View
-        {...chartProps}
-        aria-label="Spending chart"
-        aria-valuetext={`${name}, ${describeAmount(amount)}, ${shareText}`}
-      >
+      <View {...chartProps} aria-label="Spending chart" aria-valuetext={`${name}, ${amountText}, ${shareText}`}>
         <Svg width={2 * RADIUS} height={2 * RADIUS} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
           {arcs.map((datum, index) => (
             <Path
@@ -74,7 +73,9 @@ export function SpendingDonut({ slices }: { slices: SpendingSlice[] }): ReactEle
         <Text variant="headline" numberOfLines={2}>
           {name}
         </Text>
-        <AmountText amount={amount} color="textSecondary" />
+        <Text variant="secondary" color="textSecondary">
+          {amountText}
+        </Text>
       </View>
     </View>
   );

@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LegendRow } from '../../components/charts/legend-row';
+import type { SpendingReport } from '../../core/reports/calculate-spending-report';
 import { useChartPalette } from '../../ui/chart-palette';
 import { createStyles } from '../../ui/create-styles';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING } from '../../ui/theme';
-import type { SpendingSlice } from './report-charts';
+import { listSpendingSlices, sumNetRefunds } from './report-charts';
 
 const LEGEND_ROW_COUNT = 3;
 
 /** A stacked bar, and the names of its largest parts. */
-export function SpendingPreview({ slices }: { slices: SpendingSlice[] }): ReactElement {
+export function SpendingPreview({ report }: { report: SpendingReport }): ReactElement {
   const styles = useStyles();
   const getColor = useChartPalette();
+  const slices = listSpendingSlices(report);
   return (
     <View style={styles.preview}>
       <View style={styles.bar}>
@@ -25,7 +27,7 @@ export function SpendingPreview({ slices }: { slices: SpendingSlice[] }): ReactE
       ))}
       {slices.length === 0 && (
         <Text variant="secondary" color="textSecondary">
-          Nothing spent yet this month
+          {sumNetRefunds(report) === 0 ? 'Nothing spent yet this month' : 'More refunded than spent this month'}
         </Text>
       )}
     </View>

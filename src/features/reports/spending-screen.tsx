@@ -23,7 +23,7 @@ const FIELD_TITLES: Record<OptionalField, string> = {
 };
 const FIELD_OPTIONS = OPTIONAL_FIELDS.map((id) => ({ id, title: FIELD_TITLES[id] }));
 
-const FOOTER = 'On-budget accounts only. Refunds and uncategorized deposits reduce spending.';
+const FOOTER = 'On-budget accounts only. Refunds reduce spending.';
 const TAG_FOOTER = `${FOOTER} A transaction with several tags counts under each of them.`;
 
 export function SpendingScreen(): ReactElement {
