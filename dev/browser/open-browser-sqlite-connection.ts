@@ -28,8 +28,8 @@ export async function openBrowserSqliteConnection(path: string): Promise<SqliteC
   }
 
   function runScript(sql: string): void {
-    scheduleSave();
     database.exec(sql);
+    scheduleSave();
   }
 
   return {

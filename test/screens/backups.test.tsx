@@ -5,6 +5,7 @@ import path from 'node:path';
 import { saveBackupPassword } from '../../src/core/backups/backup-password';
 import { BACKUP_KEEP_COUNT, UNPROTECTED_FILE_IDS } from '../../src/core/backups/backup-settings';
 import { RESTORE_DIRECTORY } from '../../src/core/backups/open-backup-file';
+import { closeBudgetSession } from '../../src/core/runtime/budget-session';
 import { backUpNow, runDueBackup } from '../../src/core/runtime/run-due-backup';
 import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
 import { listRemoteBudgets } from '../../src/core/server/file-requests';
@@ -132,6 +133,35 @@ describe('Backups of an encrypted budget', () => {
 
     await waitFor(() => expect(confirmAction).toHaveBeenCalled());
     expect(runtime.settings.getValue(UNPROTECTED_FILE_IDS)).toEqual([]);
+  });
+});
+
+describe('a budget whose file is unreadable', () => {
+  async function launchAndCheckFile() {
+    const { runtime } = await openOnPhone(server, await uploadBudget(server, { name: 'Workshop' }));
+    const { directory } = runtime.state.getState().session.localBudget;
+    await backUpNow(runtime);
+    await closeBudgetSession(runtime);
+    await runtime.services.fileSystem.writeFile(`${directory}/db.sqlite`, Buffer.from('not a database'));
+    await launchApp(runtime);
+    await pressButton('Check & Repair');
+    await pressButton('Start');
+  }
+
+  it('can be downloaded again', async () => {
+    await launchAndCheckFile();
+
+    await pressButton('Download Again');
+
+    expect(await screen.findByText('Unsent changes may be lost')).toBeOnTheScreen();
+  });
+
+  it('can be restored from its backup', async () => {
+    await launchAndCheckFile();
+
+    await pressButton(/^\w+ \d+, \d{4}, /);
+
+    expect(await screen.findByLabelText('New budget name')).toHaveDisplayValue('Workshop (Restored)');
   });
 });
 

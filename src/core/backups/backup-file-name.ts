@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+
 /** At 3 bytes a character, the whole name stays below the 255 bytes that file systems allow. */
 const MAX_BUDGET_NAME_LENGTH = 60;
 
@@ -20,6 +22,11 @@ export function isPreviousCopyFileName(fileName: string): boolean {
 export function parseBackupTime(fileName: string): number | null {
   const match = TIME_PATTERN.exec(fileName);
   return match && Date.parse(`${match[1]}:${match[2]}:${match[3]}.${match[4]}Z`);
+}
+
+/** Such as "January 15, 2027, 9:41 AM", for screens that have no open budget to take a date format from. */
+export function formatBackupTime(createdAt: number): string {
+  return format(createdAt, 'MMMM d, yyyy, h:mm a');
 }
 
 /** The name of the copy that has a password. */

@@ -2,18 +2,19 @@ import { loadBackupPassword } from '../backups/backup-password';
 import { listBackups } from '../backups/internal-backups';
 import { openBackupFile, RESTORE_DIRECTORY, type OpenBackupResult } from '../backups/open-backup-file';
 import { AppError } from '../errors/app-error';
+import { LOCAL_BUDGETS } from './local-budgets';
 import type { Runtime } from './runtime';
 
 const PICKED_ZIP_PATH = `${RESTORE_DIRECTORY}/picked.zip`;
 
 /** `fileName` can come from a link, so it is looked up and never used as a path. Returns null when there is no match. */
 export async function openInternalBackup(
-  { services, state }: Runtime,
+  { services, settings }: Runtime,
   fileName: string,
 ): Promise<OpenBackupResult | null> {
-  const { session } = state.getState();
-  const backups = session === null ? [] : await listBackups(services.fileSystem, session.localBudget.directory);
-  const backup = backups.find((candidate) => candidate.fileName === fileName);
+  const localBudgets = settings.getValue(LOCAL_BUDGETS);
+  const backups = await Promise.all(localBudgets.map(({ directory }) => listBackups(services.fileSystem, directory)));
+  const backup = backups.flat().find((candidate) => candidate.fileName === fileName);
   return backup === undefined ? null : openBackupFile(services, backup.path);
 }
 

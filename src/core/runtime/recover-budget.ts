@@ -87,11 +87,11 @@ export async function replaceLocalCopy(
     throw error;
   }
   const session = await startBudgetSession(runtime, localBudget, budget);
-  await archiveReplacedCopy(runtime, oldCopy.directory, directory);
   settings.setValue(
     DISPOSABLE_DIRECTORIES,
     settings.getValue(DISPOSABLE_DIRECTORIES).filter((other) => other !== directory),
   );
+  await archiveReplacedCopy(runtime, oldCopy.directory, directory);
   return session;
 }
 

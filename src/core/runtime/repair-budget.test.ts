@@ -1,4 +1,5 @@
 import { rmSync, writeFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import { createNodeServices } from '../../../dev/node/create-node-services';
 import { listOpenBudgetBackups } from '../../../test/support/backup-fixtures';
 import { insertAccount, insertTransaction, readAccount } from '../../../test/support/builders';
@@ -7,9 +8,11 @@ import { runCommand } from '../../../test/support/test-budget';
 import { createTestDirectory } from '../../../test/support/test-paths';
 import { openOnPhone, setUpTestServer, uploadBudget } from '../../../test/support/test-server';
 import { editTransaction } from '../../../test/support/transaction-builders';
+import { listBackups } from '../backups/internal-backups';
 import { countUnsentChanges } from '../changes/outbox';
 import { REPLAY_REPORT } from '../sync/replay/replay-report';
 import { closeBudgetSession } from './budget-session';
+import { openInternalBackup } from './choose-backup';
 import { repairBudget, replaceDamagedBudget } from './repair-budget';
 import { backUpNow } from './run-due-backup';
 import { startRuntime } from './start-runtime';
@@ -71,8 +74,9 @@ describe('repairBudget', () => {
     expect(await repairBudget(runtime, localBudget)).toBe(expectedResult);
   });
 
-  it('opens a sound file with the unsent changes', async () => {
+  it('opens an intact file with the unsent changes while offline', async () => {
     const { runtime, localBudget } = await createDamagedBudget('client_transactions_by_account');
+    runtime.services.httpClient = { sendRequest: () => Promise.reject(new Error('Offline')) };
 
     await repairBudget(runtime, localBudget);
 
@@ -81,6 +85,20 @@ describe('repairBudget', () => {
       { integrity_check: 'ok' },
       2,
     ]);
+  });
+
+  it('reports diskFull and keeps only the old file when the new one does not fit', async () => {
+    const { runtime, localBudget } = await createDamagedBudget('client_transactions_by_account');
+    const { fileSystem, openSqliteConnection } = runtime.services;
+    runtime.services.openSqliteConnection = async (path) => {
+      const connection = await openSqliteConnection(path);
+      connection.runScript('PRAGMA max_page_count = 50');
+      return connection;
+    };
+
+    await expect(repairBudget(runtime, localBudget)).rejects.toThrow('disk is full');
+
+    expect(await fileSystem.listDirectories('budgets')).toEqual([basename(localBudget.directory)]);
   });
 
   it('lets the repaired file sync', async () => {
@@ -128,6 +146,13 @@ describe.each([
     await startRuntime(runtime);
 
     expect(runtime.state.getState().startupError.code).toBe('corruptDatabase');
+  });
+
+  it('has a backup that Restore can open', async () => {
+    const { runtime, localBudget } = await createDestroyedBudget();
+    const [{ fileName }] = await listBackups(runtime.services.fileSystem, localBudget.directory);
+
+    expect((await openInternalBackup(runtime, fileName)).status).toBe('opened');
   });
 
   it('keeps its backup after a new download', async () => {

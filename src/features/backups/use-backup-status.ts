@@ -2,8 +2,10 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { loadBackupPassword } from '../../core/backups/backup-password';
 import { LAST_BACKUP_RESULT, type BackupProblem } from '../../core/backups/backup-settings';
 import { listBackups, type Backup } from '../../core/backups/internal-backups';
+import { recordError } from '../../core/runtime/diagnostics/error-log';
 import { useBackupProblem } from '../../hooks/use-backup-problem';
 import { useBudgetSession } from '../../hooks/use-budget-session';
+import { useRuntime } from '../../hooks/use-runtime';
 import { useServices } from '../../hooks/use-services';
 import { useSetting } from '../../hooks/use-setting';
 
@@ -18,13 +20,18 @@ export const BACKUPS_QUERY_KEY = ['backups'];
 export const HAS_PASSWORD_QUERY_KEY = ['hasBackupPassword'];
 
 export function useBackupStatus(): BackupStatus {
+  const runtime = useRuntime();
   const { fileSystem, secureStore } = useServices();
   const { directory } = useBudgetSession().localBudget;
   const problem = useBackupProblem();
   const [lastResult] = useSetting(LAST_BACKUP_RESULT);
   const backupsQuery = useQuery({
     queryKey: [...BACKUPS_QUERY_KEY, directory, lastResult?.finishedAt],
-    queryFn: () => listBackups(fileSystem, directory),
+    queryFn: () =>
+      listBackups(fileSystem, directory).catch((error) => {
+        recordError(runtime, 'Backup', error);
+        return [];
+      }),
     placeholderData: keepPreviousData,
   });
   const passwordQuery = useQuery({
@@ -32,7 +39,7 @@ export function useBackupStatus(): BackupStatus {
     queryFn: async () => (await loadBackupPassword(secureStore)) !== null,
   });
   return {
-    backups: backupsQuery.isError ? [] : backupsQuery.data,
+    backups: backupsQuery.data,
     problem,
     hasPassword: passwordQuery.data ?? false,
   };

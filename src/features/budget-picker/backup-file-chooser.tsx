@@ -13,7 +13,7 @@ import { StatusSummary } from '../../ui/status-summary';
 import { Text } from '../../ui/text';
 
 interface BackupFileChooserProps {
-  /** A backup of the open budget, which is opened at once. */
+  /** A backup in the app, which is opened at once. */
   internalFileName: string | undefined;
   onOpened: (file: BackupFile) => void;
 }

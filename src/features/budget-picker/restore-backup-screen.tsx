@@ -11,7 +11,7 @@ import { BackupFileChooser } from './backup-file-chooser';
 import { RestoreForm } from './restore-form';
 import { RestoredBudget } from './restored-budget';
 
-/** `fileName` names a backup of the open budget. Without it, the user picks a file. */
+/** `fileName` names a backup in the app. Without it, the user picks a file. */
 export function RestoreBackupScreen({ fileName }: { fileName: string | undefined }): ReactElement {
   const { fileSystem } = useServices();
   const router = useRouter();

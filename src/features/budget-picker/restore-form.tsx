@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { format } from 'date-fns/format';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { NewPasswordFields } from '../../components/new-password-fields';
+import { formatBackupTime } from '../../core/backups/backup-file-name';
 import type { BackupFile } from '../../core/backups/open-backup-file';
 import { toAppError, type ErrorCode } from '../../core/errors/app-error';
 import { describeError } from '../../core/errors/describe-error';
@@ -64,11 +64,7 @@ export function RestoreForm({ file, onRestored }: RestoreFormProps): ReactElemen
       <Section footer="This backup becomes a new budget on your server. Your existing budgets stay as they are.">
         <ListRow
           title={file.budgetName}
-          subtitle={
-            file.createdAt === null
-              ? 'This backup has no date'
-              : `As of ${format(file.createdAt, 'MMMM d, yyyy, h:mm a')}`
-          }
+          subtitle={file.createdAt === null ? 'This backup has no date' : `As of ${formatBackupTime(file.createdAt)}`}
           icon={ICONS.restore}
         />
       </Section>

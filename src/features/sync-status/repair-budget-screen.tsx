@@ -1,5 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
 import { Redirect, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { formatBackupTime } from '../../core/backups/backup-file-name';
+import { listBackups } from '../../core/backups/internal-backups';
 import { describeError } from '../../core/errors/describe-error';
 import { recordError } from '../../core/runtime/diagnostics/error-log';
 import { ACTIVE_BUDGET_DIRECTORY, LOCAL_BUDGETS, type LocalBudget } from '../../core/runtime/local-budgets';
@@ -10,7 +13,9 @@ import { useRuntime } from '../../hooks/use-runtime';
 import { Button } from '../../ui/button';
 import { ErrorText } from '../../ui/error-text';
 import { ICONS } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
+import { Section } from '../../ui/section';
 import { StatusSummary, type StatusSummaryProps } from '../../ui/status-summary';
 import { RecoveryControls } from './recovery-controls';
 import { useBudgetRecovery } from './use-budget-recovery';
@@ -94,7 +99,36 @@ function RepairSteps({ localBudget }: { localBudget: LocalBudget }): ReactElemen
           <Button label="Done" onPress={closeScreen} />
         )}
       </StatusSummary>
-      {needsDownload && !recovery.isRunning && <Button variant="plain" label="Not Now" onPress={closeScreen} />}
+      {needsDownload && !recovery.isRunning && (
+        <>
+          <BackupSection directory={localBudget.directory} />
+          <Button variant="plain" label="Not Now" onPress={closeScreen} />
+        </>
+      )}
     </ScrollScreen>
+  );
+}
+
+/** The Backups screen needs an open budget, and the server may no longer have this one. */
+function BackupSection({ directory }: { directory: string }): ReactElement | null {
+  const router = useRouter();
+  const { fileSystem } = useRuntime().services;
+  const { data: backups = [], error } = useQuery({
+    queryKey: ['backups', directory],
+    queryFn: () => listBackups(fileSystem, directory),
+  });
+  if (backups.length === 0) {
+    return error && <ErrorText message={describeError(error)} />;
+  }
+  return (
+    <Section title="Or Restore a Backup" footer="A backup becomes a new budget on your server.">
+      {backups.map(({ fileName, createdAt }) => (
+        <ListRow
+          key={fileName}
+          title={formatBackupTime(createdAt)}
+          onPress={() => router.navigate({ pathname: '/restore-backup', params: { fileName } })}
+        />
+      ))}
+    </Section>
   );
 }

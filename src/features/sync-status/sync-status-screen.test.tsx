@@ -6,6 +6,7 @@ import { readTransactions } from '../../../test/support/transaction-builders';
 import { notifySyncStateCommit } from '../../core/changes/budget';
 import { updateSyncState } from '../../core/changes/sync-state';
 import { AppError } from '../../core/errors/app-error';
+import { ERROR_LOG } from '../../core/runtime/diagnostics/error-log';
 import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets';
 import { SERVER_PROFILE } from '../../core/runtime/server-profile';
 import { HIDE_BALANCES } from '../../core/settings/display-settings';
@@ -13,8 +14,8 @@ import { REPLAY_REPORT } from '../../core/sync/replay/replay-report';
 
 const STATUS_URL = '/server-and-sync';
 
-async function renderWithError(code, url = STATUS_URL, budget = createTestBudget()) {
-  const app = await renderApp(budget, url);
+async function renderWithError(code, url = STATUS_URL, budget = createTestBudget(), serviceOverrides = {}) {
+  const app = await renderApp(budget, url, serviceOverrides);
   const { status } = app.runtime.state.getState().session.syncScheduler;
   await act(() => status.setState({ error: new AppError(code, 'Sync failed') }));
   return app;
@@ -119,6 +120,24 @@ describe('SyncStatusScreen', () => {
     await pressButton('Download Again');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/sign-in has expired/);
+  });
+
+  it('records why a recovery failed', async () => {
+    const { runtime } = await renderWithError('fileHasReset');
+
+    await pressButton('Download Again');
+
+    expect(runtime.diagnostics.getValue(ERROR_LOG)[0]).toMatchObject({ source: 'Recovery', code: 'unauthorized' });
+  });
+
+  it('keeps the screen on during a recovery', async () => {
+    const keepScreenOn = jest.fn();
+    const { services } = await renderWithError('fileHasReset', STATUS_URL, createTestBudget(), { keepScreenOn });
+    jest.spyOn(services.secureStore, 'getSecret').mockReturnValue(new Promise(() => undefined));
+
+    await pressButton('Download Again');
+
+    expect(keepScreenOn).toHaveBeenCalledTimes(1);
   });
 
   it('lists a change that was not applied, with its reason', async () => {
