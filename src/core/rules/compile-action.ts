@@ -6,13 +6,11 @@ import { getFieldChanges } from './get-field-changes';
 import { getSplitIndex, type RuleAction } from './rule';
 import { isRuleField, RULE_FIELDS, type FieldType, type RuleField } from './rule-fields';
 import type { RuleTransaction } from './rule-transaction';
+import { MAX_ACTION_TEXT_LENGTH } from './step-limit';
 import { parseTemplateDate } from './template-helpers';
 import { getTemplateVariables, type ActionContext } from './template-variables';
 
 export const MAX_SPLIT_LINE_COUNT = 100;
-
-/** Well below the length at which a write is refused, so that a rule cannot stop a save. */
-const MAX_ACTION_TEXT_LENGTH = 10_000;
 
 /** What Actual stores when a template gives no date. */
 const INVALID_TEMPLATE_DATE = '9999-12-31';
@@ -71,16 +69,13 @@ function compileSetAction(action: RuleAction): RunAction | null {
 function compileTemplateAction(field: RuleField, source: string): RunAction {
   let renderTemplate: RenderTemplate | undefined;
   return (transaction, context) => {
-    renderTemplate ??= compileTemplate(source) ?? (() => null);
-    const text = renderTemplate(getTemplateVariables(transaction, context));
-    if (text === null || text.length > MAX_ACTION_TEXT_LENGTH) {
+    renderTemplate ??= compileTemplate(source);
+    const output = renderTemplate(getTemplateVariables(transaction, context));
+    if (output.status !== 'rendered') {
       return null;
     }
-    return getFieldChanges(
-      field,
-      parseOutput(text, RULE_FIELDS[field].type, context.lookups.minorUnit),
-      context.lookups,
-    );
+    const value = parseOutput(output.text, RULE_FIELDS[field].type, context.lookups.minorUnit);
+    return getFieldChanges(field, value, context.lookups);
   };
 }
 

@@ -1,11 +1,13 @@
+import { compilePattern, type PlanSearch } from './compile-pattern';
 import type { RuleCondition } from './rule';
+import { MAX_STEP_COUNT } from './step-limit';
 
 type TextTest = (text: string) => boolean;
 
 /** Returns null when `source` is not a valid regular expression. */
-export function parsePattern(source: string): RegExp | null {
+export function parsePattern(source: string): PlanSearch | null {
   try {
-    return new RegExp(source);
+    return compilePattern(new RegExp(source));
   } catch {
     return null;
   }
@@ -53,14 +55,20 @@ function compileOperator(operator: string, operand: unknown): TextTest | null {
       return (text) => text.includes(operandText);
     case 'doesNotContain':
       return (text) => !text.includes(operandText);
-    case 'matches': {
-      // An invalid expression matches nothing, and the rule's other conditions still apply.
-      const pattern = parsePattern(operandText);
-      return (text) => pattern !== null && pattern.test(text);
-    }
+    case 'matches':
+      return compilePatternTest(operandText);
     default:
       return compileTagTest(operator, operandText);
   }
+}
+
+/** An invalid or too expensive pattern matches nothing, and the rule's other conditions still apply. */
+function compilePatternTest(source: string): TextTest {
+  const planSearch = parsePattern(source);
+  return (text) => {
+    const search = planSearch?.(text.length);
+    return search !== undefined && search.stepCount <= MAX_STEP_COUNT && search.test(text);
+  };
 }
 
 function compileTagTest(operator: string, tagList: string): TextTest {

@@ -6,6 +6,10 @@ import { format } from 'date-fns/format';
 import { setDate } from 'date-fns/setDate';
 import type { HelperDelegate } from 'handlebars';
 import { toCalendarDate } from '../dates/calendar-date';
+import { compilePattern } from './compile-pattern';
+import type { ReserveSteps } from './step-limit';
+
+type ReplacementHelperName = 'regex' | 'replace' | 'replaceAll';
 
 /** Reads `YYYY-MM-DD`, `YYYY-MM` or `YYYY` as Actual does: digits need no padding, and an excess day rolls over. */
 export function parseTemplateDate(text: string): Date {
@@ -18,10 +22,24 @@ function createArithmeticHelper(combine: (first: number, second: number) => numb
     others.reduce<number>((result, operand) => combine(result, Number(operand)), Number(first));
 }
 
-/** A pattern of the form `/source/flags` is a regular expression in all three replacement helpers. */
-function createReplacementHelper(
-  replace: (text: string, pattern: string | RegExp, replacement: string) => string,
-): HelperDelegate {
+/** Matches only the characters of `text`. */
+function createLiteralRegExp(text: string, flags: string): RegExp {
+  return new RegExp(text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), flags);
+}
+
+/** Returns the expression that the helper `name` searches for. `/source/flags` is a regular expression in all three. */
+function toSearchRegExp(name: ReplacementHelperName, pattern: string): RegExp {
+  const [, source, flags] = /^\/(.*)\/([gimuy]*)$/.exec(pattern) ?? [];
+  if (source === undefined) {
+    return name === 'regex' ? new RegExp(pattern) : createLiteralRegExp(pattern, name === 'replaceAll' ? 'g' : '');
+  }
+  if (name === 'replaceAll' && !flags?.includes('g')) {
+    throw new TypeError('replaceAll needs a regular expression with the flag g');
+  }
+  return new RegExp(source, flags);
+}
+
+function createReplacementHelper(name: ReplacementHelperName, reserveSteps: ReserveSteps): HelperDelegate {
   return (value: unknown, pattern: unknown, replacement: unknown) => {
     if (value === null || value === undefined) {
       return null;
@@ -29,8 +47,13 @@ function createReplacementHelper(
     if (typeof pattern !== 'string' || typeof replacement !== 'string') {
       return '';
     }
-    const [, source, flags] = /^\/(.*)\/([gimuy]*)$/.exec(pattern) ?? [];
-    return replace(String(value), source === undefined ? pattern : new RegExp(source, flags), replacement);
+    const text = String(value);
+    const regExp = toSearchRegExp(name, pattern);
+    const search = compilePattern(regExp)(text.length);
+    // Each `$` in the replacement can insert the whole text.
+    const maxInsertionLength = replacement.length + (replacement.split('$').length - 1) * text.length;
+    reserveSteps(search.stepCount + maxInsertionLength * (regExp.global ? text.length + 1 : 1));
+    return search.replace(text, replacement, reserveSteps);
   };
 }
 
@@ -43,11 +66,19 @@ function formatTemplateDate(date?: string, pattern?: string): string | undefined
   return date && pattern && format(parseTemplateDate(date), pattern);
 }
 
-/** The functions that Actual's rule templates can call. */
-export const TEMPLATE_HELPERS: Record<string, HelperDelegate> = {
-  regex: createReplacementHelper((text, pattern, replacement) => text.replace(new RegExp(pattern), replacement)),
-  replace: createReplacementHelper((text, pattern, replacement) => text.replace(pattern, replacement)),
-  replaceAll: createReplacementHelper((text, pattern, replacement) => text.replaceAll(pattern, replacement)),
+/** Returns the functions that Actual's rule templates can call. */
+export function createTemplateHelpers(reserveSteps: ReserveSteps): Record<string, HelperDelegate> {
+  return {
+    ...VALUE_HELPERS,
+    regex: createReplacementHelper('regex', reserveSteps),
+    replace: createReplacementHelper('replace', reserveSteps),
+    replaceAll: createReplacementHelper('replaceAll', reserveSteps),
+    // No variable is a list, and nested loops over the variables themselves take exponential time.
+    each: () => reserveSteps(Infinity),
+  };
+}
+
+const VALUE_HELPERS: Record<string, HelperDelegate> = {
   concat: (...parts: unknown[]) => parts.join(''),
 
   add: createArithmeticHelper((first, second) => first + second),

@@ -19,6 +19,7 @@ export interface ActionContext {
 /** The variables of a template, under Actual's names. Amounts are stored integers. */
 export function getTemplateVariables(transaction: RuleTransaction, context: ActionContext): TemplateVariables {
   const { database, today, original, parent } = context;
+  let balance: Amount | undefined;
   return {
     id: transaction.id,
     account: transaction.accountId,
@@ -41,7 +42,7 @@ export function getTemplateVariables(transaction: RuleTransaction, context: Acti
     parent_account: parent?.accountId,
     // A getter, so that the query runs only for a template that reads the balance.
     get balance() {
-      return getBalanceBefore(database, original);
+      return (balance ??= getBalanceBefore(database, original));
     },
   };
 }

@@ -90,6 +90,13 @@ describe('conditions', () => {
     expect(runRules(budget, { newPayeeName: 'CAFÉ' })).toMatchObject({ payeeId, newPayeeName: null, notes: 'matched' });
   });
 
+  it('does not search for a pattern that exceeds the step limit', () => {
+    const budget = createBudgetWithRule({ conditions: [{ field: 'notes', op: 'matches', value: '^(?=(a+)+$)' }] });
+    const notes = `${'a'.repeat(49)}!`;
+
+    expect(runRules(budget, { notes }).notes).toBe(notes);
+  });
+
   it('tests the group of the account', () => {
     const budget = createBudgetWithRule({ conditions: [{ field: 'account_group', op: 'is', value: 'cards' }] });
     const accountId = insertAccount(budget);

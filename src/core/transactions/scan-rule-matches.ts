@@ -11,6 +11,7 @@ import { REGISTER_ORDER_SQL } from './transaction-queries';
 
 /** Conditions run in JavaScript, which needs smaller chunks than the SQL of `scanTransactions`. */
 const EVALUATION_CHUNK_SIZE = 1000;
+const PATTERN_CHUNK_SIZE = 100;
 
 const CANDIDATES_SQL = `
   SELECT id FROM client_live_transactions
@@ -27,10 +28,11 @@ export async function scanRuleMatches(database: Database, signal: AbortSignal, r
   }
   const lookups = createRuleLookups(database);
   const candidateIds = await scanCandidateIds(database, signal, rule);
+  const chunkSize = rule.conditions.some(({ op }) => op === 'matches') ? PATTERN_CHUNK_SIZE : EVALUATION_CHUNK_SIZE;
   const matchIds: string[] = [];
-  for (let index = 0; index < candidateIds.length; index += EVALUATION_CHUNK_SIZE) {
+  for (let index = 0; index < candidateIds.length; index += chunkSize) {
     await yieldToEventLoop(signal);
-    const candidates = listTransactionsById(database, candidateIds.slice(index, index + EVALUATION_CHUNK_SIZE));
+    const candidates = listTransactionsById(database, candidateIds.slice(index, index + chunkSize));
     const matches = candidates.filter((transaction) => isMatch(readConditionInput(transaction, lookups)));
     matchIds.push(...matches.map(({ id }) => id));
   }

@@ -139,10 +139,10 @@ function findTemplateError(action: RuleAction, template: string): string | null 
   if (template === '') {
     return 'Enter a template.';
   }
-  return (
-    findTextLengthError(template) ??
-    (findActionProblem(action) === null
-      ? null
-      : 'This template has an error. Check its braces, quotes and function names.')
-  );
+  const problem = findActionProblem(action);
+  const problemText =
+    problem === 'complexTemplate'
+      ? 'This template could take too long on a phone, or make too much text.'
+      : 'This template has an error. Check its braces, quotes and function names.';
+  return findTextLengthError(template) ?? (problem && problemText);
 }

@@ -173,6 +173,9 @@ export function findConditionError(condition: EditableCondition): string | null 
   if (problem === 'invalidPattern') {
     return 'This isn’t a valid regular expression.';
   }
+  if (problem === 'complexPattern') {
+    return 'This pattern could take too long on a phone. Use fewer repeats, such as * and +.';
+  }
   if (op.startsWith('has') && !/[^#\s]/.test(toText(value))) {
     return 'Enter a tag, such as #work.';
   }

@@ -60,6 +60,8 @@ export const PROBLEM_TEXTS: Record<RuleProblem, string> = {
   invalidAction: 'This rule is skipped: an action isn’t valid.',
   invalidTemplate: 'This rule is skipped: a template has an error.',
   invalidPattern: 'The pattern has an error, so it matches nothing.',
+  complexTemplate: 'A template is too complex for this phone, which skips this rule when it would take too long.',
+  complexPattern: 'The pattern is too complex for this phone. It matches nothing when it would take too long.',
   splitFormula: 'Formulas run only in Actual. This phone skips the split.',
   formula: 'Formulas run only in Actual. This phone skips that action.',
 };

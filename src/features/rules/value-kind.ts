@@ -1,10 +1,9 @@
 import type { CalendarDate } from '../../core/dates/calendar-date';
+import { MAX_SOURCE_LENGTH } from '../../core/rules/step-limit';
 
 /** Selects the control that edits a condition's or an action's value. */
 export type ValueKind =
   'none' | 'text' | 'textList' | 'id' | 'idList' | 'amount' | 'amountRange' | 'date' | 'dateRange' | 'boolean';
-
-const MAX_TEXT_LENGTH = 5000;
 
 export function getDefaultValue(kind: ValueKind, today: CalendarDate): unknown {
   const defaultValues: Record<ValueKind, unknown> = {
@@ -32,5 +31,5 @@ export function toList(value: unknown): unknown[] {
 }
 
 export function findTextLengthError(text: string): string | null {
-  return text.length > MAX_TEXT_LENGTH ? `Use ${MAX_TEXT_LENGTH} characters or fewer.` : null;
+  return text.length > MAX_SOURCE_LENGTH ? `Use ${MAX_SOURCE_LENGTH} characters or fewer.` : null;
 }

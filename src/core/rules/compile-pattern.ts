@@ -1,0 +1,112 @@
+import type * as Regexpp from '@eslint-community/regexpp';
+import type * as Re2 from 're2js';
+import { countExpandedNodes, estimateBacktrackingSteps } from './estimate-pattern-cost';
+import { MAX_SOURCE_LENGTH, type ReserveSteps } from './step-limit';
+
+/** A search whose worst case is below this uses the native engine, and does not load RE2. */
+const MAX_PREFERRED_NATIVE_STEP_COUNT = 100_000;
+
+const MAX_RE2_NODE_COUNT = 500;
+
+/** The native engine can take 15 ms to compile one Unicode property, such as `\p{L}`. */
+const MAX_PROPERTY_COUNT = 4;
+
+/** RE2 gives these escapes and `[:name:]` another meaning than JavaScript, and is slow to compile `\p`. */
+const RE2_ONLY_SYNTAX = /\\[aACpPQz]|\[:\^?\w+:]/;
+
+/** RE2 is written in JavaScript. These are its costs in native steps, for each node of a pattern. */
+const RE2_STEPS_PER_CHARACTER = 20;
+const RE2_COMPILE_STEPS = 2000;
+
+/** One way to search one text for a pattern. */
+interface PatternSearch {
+  /** An upper bound of the steps that `test` takes. */
+  stepCount: number;
+  test(text: string): boolean;
+  /** Like `String.prototype.replace`. It reserves the steps that it takes beyond `stepCount`. */
+  replace(text: string, replacement: string, reserveSteps: ReserveSteps): string;
+}
+
+/** Returns the search to use on a text of `textLength` characters. The caller checks its `stepCount`. */
+export type PlanSearch = (textLength: number) => PatternSearch;
+
+/**
+ * Prepares `regExp` for searches of a known cost. The native engine backtracks, which can take exponential time. RE2 takes
+ * linear time, but has no lookahead or backreference.
+ */
+export function compilePattern(regExp: RegExp): PlanSearch {
+  const literal = parseLiteral(regExp);
+  const searchesByLength = new Map<number, PatternSearch>();
+  let planLinearSearch: PlanSearch | null | undefined;
+
+  function chooseSearch(textLength: number): PatternSearch {
+    const nativeSearch: PatternSearch = {
+      stepCount: literal === null ? Infinity : estimateBacktrackingSteps(literal, textLength),
+      test: (text) => regExp.test(text),
+      replace: (text, replacement) => text.replace(regExp, replacement),
+    };
+    if (literal === null || nativeSearch.stepCount <= MAX_PREFERRED_NATIVE_STEP_COUNT) {
+      return nativeSearch;
+    }
+    if (planLinearSearch === undefined) {
+      planLinearSearch = compileLinearPattern(regExp, countExpandedNodes(literal.pattern));
+    }
+    const linearSearch = planLinearSearch?.(textLength);
+    return linearSearch !== undefined && linearSearch.stepCount < nativeSearch.stepCount ? linearSearch : nativeSearch;
+  }
+
+  return (textLength) => {
+    const search = searchesByLength.get(textLength) ?? chooseSearch(textLength);
+    searchesByLength.set(textLength, search);
+    return search;
+  };
+}
+
+// Few budgets need these libraries, so each is loaded on first use. Rules run synchronously, which excludes `import()`.
+
+/** Returns null when `regExp` is too large to compile, or nested too deeply for the parser. */
+function parseLiteral(regExp: RegExp): Regexpp.AST.RegExpLiteral | null {
+  const { parseRegExpLiteral } = require('@eslint-community/regexpp') as typeof Regexpp;
+  const propertyCount = regExp.unicode ? (regExp.source.match(/\\p{/gi) ?? []).length : 0;
+  try {
+    return regExp.source.length > MAX_SOURCE_LENGTH || propertyCount > MAX_PROPERTY_COUNT
+      ? null
+      : parseRegExpLiteral(regExp);
+  } catch {
+    return null;
+  }
+}
+
+/** Returns null when RE2 does not support the syntax of `regExp`. */
+function compileWithRe2(regExp: RegExp): Re2.RE2JS | null {
+  const { RE2JS } = require('re2js') as typeof Re2;
+  try {
+    return regExp.sticky || RE2_ONLY_SYNTAX.test(regExp.source)
+      ? null
+      : RE2JS.compile(RE2JS.translateRegExp(regExp), RE2JS.LOOKBEHINDS);
+  } catch {
+    return null;
+  }
+}
+
+function compileLinearPattern(regExp: RegExp, nodeCount: number): PlanSearch | null {
+  const pattern = nodeCount <= MAX_RE2_NODE_COUNT ? compileWithRe2(regExp) : null;
+  if (pattern === null) {
+    return null;
+  }
+  const countSteps = (textLength: number): number => nodeCount * textLength * RE2_STEPS_PER_CHARACTER;
+  return (textLength) => ({
+    stepCount: nodeCount * RE2_COMPILE_STEPS + countSteps(textLength),
+    test: (text) => pattern.test(text),
+    replace(text, replacement, reserveSteps) {
+      if (!regExp.global) {
+        return pattern.matcher(text).replaceFirst(replacement);
+      }
+      // The search after each match can read the whole remaining text.
+      for (const { index } of pattern.matchAll(text)) {
+        reserveSteps(countSteps(text.length - index));
+      }
+      return pattern.matcher(text).replaceAll(replacement);
+    },
+  });
+}
