@@ -1,6 +1,7 @@
 import { startOfficialEngine } from '../../dev/server/start-official-engine';
 import { getToday } from '../../src/core/dates/calendar-date';
 import { fetchFileInfo } from '../../src/core/server/file-requests';
+import { setNote } from '../../src/core/preferences/notes';
 import { applyTemplates } from '../../src/core/templates/apply-templates';
 import { saveTemplateForm } from '../../src/core/templates/save-template-form';
 import { partitionTemplates } from '../../src/core/templates/template-form';
@@ -70,16 +71,30 @@ describe('templates in the app and in the official engine', () => {
     expect(official.filter(({ amount }) => amount > 0)).toHaveLength(6);
     expect(client).toEqual(official);
   });
+
+  it('both apply a note that was written after the editor removed its template', async () => {
+    const { client, official } = await runOnBothSides((budget) => {
+      const { form } = partitionTemplates([], TEST_MONTH);
+      const categoryId = insertTemplateCategory(budget, {});
+      runCommand(budget, (change) => {
+        saveTemplateForm(change, categoryId, { ...form, kind: 'monthly', amount: 900 }, '27.1.0');
+        saveTemplateForm(change, categoryId, form, '27.1.0');
+        setNote(change, categoryId, '#template 50');
+      });
+    }, 'overwrite');
+
+    expect([client, official]).toMatchObject([[{ amount: 5000 }], [{ amount: 5000 }]]);
+  });
 });
 
 /** Saves each kind once to `goal_def` and once to a note. */
 function saveEditorTemplates(budget) {
   const { form } = partitionTemplates([], TEST_MONTH);
   for (const kind of ['monthly', 'refill', 'by']) {
-    for (const note of [undefined, '#goal 1']) {
-      const categoryId = insertTemplateCategory(budget, { name: `${kind} ${note}`, note });
+    for (const serverVersion of ['27.1.0', '26.10.0']) {
+      const categoryId = insertTemplateCategory(budget, { name: `${kind} ${serverVersion}` });
       const fields = { kind, amount: 12345, goalAmount: 500000, repeatsYearly: true };
-      runCommand(budget, (change) => saveTemplateForm(change, categoryId, { ...form, ...fields }));
+      runCommand(budget, (change) => saveTemplateForm(change, categoryId, { ...form, ...fields }, serverVersion));
     }
   }
 }

@@ -43,6 +43,15 @@ describe('applyTemplates', () => {
     ]);
   });
 
+  it('reports the note template of a category whose source is goal_def, and budgets nothing for it', () => {
+    const { budget } = createTemplateBudget({ note: '#template 50', goalDef: [] });
+
+    expect(runTemplates(budget)).toMatchObject({
+      assignments: [],
+      ignoredNoteTemplates: [{ template: { monthly: 50 } }],
+    });
+  });
+
   it('skips hidden categories and hidden groups', () => {
     const { budget } = createTemplateBudget({ note: '#template 50', isHidden: true });
     insertTemplateCategory(budget, { note: '#template 50', groupId: insertCategoryGroup(budget, { isHidden: true }) });

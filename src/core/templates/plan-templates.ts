@@ -9,7 +9,7 @@ import { runAllSteps, runStepsInChunks, type SteppedTask } from '../scheduling/s
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { allocateFunds, type CategoryTemplates, type TemplateAssignment } from './allocate-funds';
 import { findTemplateError, type TemplateError } from './find-template-error';
-import { getTemplatesByCategoryId } from './stored-templates';
+import { getTemplatesByCategoryId, listIgnoredNoteTemplates, type StoredTemplates } from './stored-templates';
 import { listExpiredTargets, type TargetTemplate } from './target-templates';
 import { filterTemplates, type Template, type TemplateOfType } from './template';
 import { createTemplateContext, type TemplateContext } from './template-context';
@@ -27,7 +27,7 @@ interface CategoryReference {
   categoryName: string;
 }
 
-export interface TemplatePlan {
+export interface CategoryPlan {
   /** Empty when there is an error. */
   assignments: TemplateAssignment[];
   /** Any error cancels the whole run. */
@@ -40,6 +40,11 @@ export interface TemplatePlan {
   categoryIdsWithoutTemplates: string[];
   availableFundsBefore: Amount;
   availableFundsAfter: Amount;
+}
+
+export interface TemplatePlan extends CategoryPlan {
+  /** The templates in the notes of categories whose source is `goal_def`. They request nothing. */
+  ignoredNoteTemplates: (CategoryReference & { template: Template })[];
 }
 
 /** Calculates what `applyTemplates` would write. */
@@ -64,23 +69,31 @@ export async function previewTemplates(
   return runStepsInChunks(planRun(context, templatesByCategoryId, run), CHUNK_REQUEST_COUNT, signal);
 }
 
-function planRun(
+function* planRun(
   context: TemplateContext,
-  templatesByCategoryId: Map<string, Template[]>,
+  templatesByCategoryId: Map<string, StoredTemplates>,
   run: TemplateRun,
 ): SteppedTask<TemplatePlan> {
-  const categories = listRunCategories(context.budgetMonth, run).map((category) => ({
-    category,
-    templates: templatesByCategoryId.get(category.id) ?? [],
-  }));
-  return planCategoryTemplates(context, categories, 'mode' in run ? run.mode : 'overwrite');
+  const categories = listRunCategories(context.budgetMonth, run).flatMap((category) => {
+    const stored = templatesByCategoryId.get(category.id);
+    return stored === undefined ? [] : { category, stored, templates: stored.entries.map((entry) => entry.template) };
+  });
+  const plan = yield* planCategoryTemplates(context, categories, 'mode' in run ? run.mode : 'overwrite');
+  const ignoredNoteTemplates = categories.flatMap(({ category, stored }) =>
+    listIgnoredNoteTemplates(stored).map((template) => ({
+      categoryId: category.id,
+      categoryName: category.name,
+      template,
+    })),
+  );
+  return { ...plan, ignoredNoteTemplates };
 }
 
 export function* planCategoryTemplates(
   context: TemplateContext,
   categories: CategoryTemplates[],
   mode: TemplateMode,
-): SteppedTask<TemplatePlan> {
+): SteppedTask<CategoryPlan> {
   const candidates = categories.filter(({ templates }) => templates.length > 0);
   const participants = candidates.filter(({ category }) => mode === 'overwrite' || category.budgeted === 0);
   const { assignments, errors } = yield* calculateAssignments(context, participants);

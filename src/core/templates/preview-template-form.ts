@@ -3,7 +3,7 @@ import type { Database } from '../database/database';
 import type { CalendarDate } from '../dates/calendar-date';
 import { getMonth } from '../dates/month';
 import { runAllSteps } from '../scheduling/stepped-task';
-import { planCategoryTemplates, type TemplatePlan } from './plan-templates';
+import { planCategoryTemplates, type CategoryPlan } from './plan-templates';
 import { getStoredTemplates } from './stored-templates';
 import { createTemplateContext } from './template-context';
 import type { TemplateForm } from './template-form';
@@ -15,7 +15,7 @@ export function previewTemplateForm(
   categoryId: string,
   form: TemplateForm,
   today: CalendarDate,
-): TemplatePlan {
+): CategoryPlan {
   const context = createTemplateContext(database, getMonth(today), today);
   const category = findCategory(context.budgetMonth.groups, categoryId);
   const { entries } = updateStoredTemplates(getStoredTemplates(database, categoryId), form, context.month);

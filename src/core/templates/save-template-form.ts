@@ -3,26 +3,42 @@ import { writeBudgetRows } from '../budget/write-budget-rows';
 import type { Change } from '../changes/change';
 import { getMonth, type Month } from '../dates/month';
 import { setNote } from '../preferences/notes';
+import { isServerAtLeast } from '../server/is-server-at-least';
 import { clearGoals } from './apply-templates';
 import { planTemplates } from './plan-templates';
 import { getStoredTemplates } from './stored-templates';
 import type { TemplateForm } from './template-form';
 import { updateStoredTemplates } from './update-stored-templates';
 
-/** Saves to the note or to `goal_def`, whichever holds the category's templates. It budgets nothing. */
-export function saveTemplateForm(change: Change, categoryId: string, form: TemplateForm): void {
+/** Older releases of Actual hide the editor of `goal_def` behind a second flag, and silently ignore the note for it. */
+const GOAL_DEF_MIN_VERSION = '27.1';
+
+/**
+ * Saves `form` to the note or to `goal_def`, whichever holds the category's templates. A first template goes where the web
+ * app of `serverVersion` edits them. It budgets nothing.
+ */
+export function saveTemplateForm(change: Change, categoryId: string, form: TemplateForm, serverVersion?: string): void {
   const { id } = getCategory(change.database, categoryId);
   const currentMonth = getMonth(change.today);
-  const updated = updateStoredTemplates(getStoredTemplates(change.database, id), form, currentMonth);
+  const defaultSource = isServerAtLeast(serverVersion, GOAL_DEF_MIN_VERSION) ? 'goalDef' : 'note';
+  const updated = updateStoredTemplates(getStoredTemplates(change.database, id, defaultSource), form, currentMonth);
   if (updated.source === 'note') {
     setNote(change, id, updated.lines.join('\n'));
   } else {
-    change.updateRow('categories', id, {
-      goal_def: updated.definitions.length === 0 ? null : JSON.stringify(updated.definitions),
-      template_settings: JSON.stringify({ source: 'ui' }),
-    });
+    saveDefinitions(change, id, updated.definitions);
   }
   updateGoal(change, id, currentMonth);
+}
+
+/** Writes `goal_def`. Without `definitions` the note applies again, unless Actual's editor has stored cleanup settings. */
+function saveDefinitions(change: Change, categoryId: string, definitions: unknown[]): void {
+  const hasCleanup =
+    change.database.selectRow('SELECT 1 FROM categories WHERE id = ? AND cleanup_def IS NOT NULL', [categoryId]) !==
+    null;
+  change.updateRow('categories', categoryId, {
+    goal_def: definitions.length === 0 ? null : JSON.stringify(definitions),
+    template_settings: JSON.stringify({ source: definitions.length > 0 || hasCleanup ? 'ui' : 'notes' }),
+  });
 }
 
 /** As in Actual, the month's goal follows the saved templates at once, so the category shows whether it is funded. */

@@ -12,7 +12,13 @@ export interface TemplateEntry {
 
 /** A category's templates, with the unparsed note lines or `goal_def` elements that hold them. */
 export type StoredTemplates = { entries: TemplateEntry[] } & (
-  { source: 'note'; lines: string[] } | { source: 'goalDef'; definitions: unknown[] }
+  | { source: 'note'; lines: string[] }
+  | {
+      source: 'goalDef';
+      definitions: unknown[];
+      /** The templates in the note, which neither Actual nor this app runs while `goal_def` is the source. */
+      ignoredTemplates: Template[];
+    }
 );
 
 interface TemplateRow {
@@ -30,25 +36,37 @@ const SELECT_TEMPLATE_ROWS_SQL = `
 const settingsSchema = type({ 'source?': 'unknown', 'autoMigrate?': 'unknown' });
 const definitionsSchema = type('unknown[]');
 
-export function getStoredTemplates(database: Database, categoryId: string): StoredTemplates {
+/** `defaultSource` is the source of a category that has no templates and no stored choice. */
+export function getStoredTemplates(
+  database: Database,
+  categoryId: string,
+  defaultSource: StoredTemplates['source'] = 'note',
+): StoredTemplates {
   const row = database.selectRow<TemplateRow>(`${SELECT_TEMPLATE_ROWS_SQL} AND c.id = ?`, [categoryId]);
-  return row === null ? parseGoalDef(null) : parseTemplateRow(row);
+  return row === null ? parseNoteLines([]) : parseTemplateRow(row, defaultSource);
 }
 
-export function getTemplatesByCategoryId(database: Database): Map<string, Template[]> {
+export function getTemplatesByCategoryId(database: Database): Map<string, StoredTemplates> {
   const rows = database.selectRows<TemplateRow>(SELECT_TEMPLATE_ROWS_SQL);
-  return new Map(rows.map((row) => [row.id, parseTemplateRow(row).entries.map((entry) => entry.template)]));
+  return new Map(rows.map((row) => [row.id, parseTemplateRow(row, 'note')]));
 }
 
-function parseTemplateRow(row: TemplateRow): StoredTemplates {
+export function listIgnoredNoteTemplates(stored: StoredTemplates): Template[] {
+  return stored.source === 'goalDef' ? stored.ignoredTemplates : [];
+}
+
+function parseTemplateRow(row: TemplateRow, defaultSource: StoredTemplates['source']): StoredTemplates {
   const settings = parseJson(row.settings, settingsSchema);
+  const noteTemplates = parseNoteLines(row.note === '' ? [] : row.note.split('\n'));
   if (settings?.source === 'ui') {
-    return parseGoalDef(row.goalDef);
+    return parseDefinitions(
+      parseGoalDef(row.goalDef),
+      noteTemplates.entries.map((entry) => entry.template),
+    );
   }
   // With any other source, goal_def is only Actual's cache of the note, and it can be stale.
-  const noteTemplates = parseNoteLines(row.note.split('\n'));
   const usesNote = noteTemplates.entries.length > 0 || row.note.includes('#cleanup') || settings?.autoMigrate === false;
-  return usesNote ? noteTemplates : parseGoalDef(null);
+  return usesNote || defaultSource === 'note' ? noteTemplates : parseDefinitions([], []);
 }
 
 export function parseNoteLines(lines: string[]): StoredTemplates {
@@ -59,15 +77,15 @@ export function parseNoteLines(lines: string[]): StoredTemplates {
   return { source: 'note', lines, entries };
 }
 
-function parseGoalDef(goalDef: string | null): StoredTemplates {
+function parseGoalDef(goalDef: string | null): unknown[] {
   const errorDefinition = { type: 'error', directive: 'error', line: goalDef, error: 'goal_def is not a JSON array' };
-  return parseDefinitions(goalDef ? (parseJson(goalDef, definitionsSchema) ?? [errorDefinition]) : []);
+  return goalDef ? (parseJson(goalDef, definitionsSchema) ?? [errorDefinition]) : [];
 }
 
-export function parseDefinitions(definitions: unknown[]): StoredTemplates {
+export function parseDefinitions(definitions: unknown[], ignoredTemplates: Template[]): StoredTemplates {
   const entries = definitions.map((definition, index) => ({
     template: toTemplate(definition, `Template ${index + 1}`),
     index,
   }));
-  return { source: 'goalDef', definitions, entries };
+  return { source: 'goalDef', definitions, entries, ignoredTemplates };
 }

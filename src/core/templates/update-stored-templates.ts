@@ -39,6 +39,7 @@ export function updateStoredTemplates(
       createDefinitionReplacement(stored.definitions, findIndexes(mainTemplates), createMainTemplates(form)),
       createDefinitionReplacement(stored.definitions, findIndexes(goalTemplates), createGoalTemplates(form)),
     ]),
+    stored.ignoredTemplates,
   );
 }
 

@@ -50,7 +50,8 @@ export function ApplyTemplatesScreen({
   if (plan === undefined) {
     return error && <EmptyState title="Can’t show the preview" message={describeError(error)} />;
   }
-  const { assignments, errors, ignoredTemplates, skippedCategoryCount } = plan;
+  const { assignments, errors, skippedCategoryCount } = plan;
+  const ignoredCount = plan.ignoredTemplates.length + plan.ignoredNoteTemplates.length;
 
   function editTemplate(editedCategoryId: string): void {
     router.navigate({ pathname: '/edit-template', params: { categoryId: editedCategoryId } });
@@ -61,7 +62,7 @@ export function ApplyTemplatesScreen({
     submitForm(() => runCommand(`Applied templates to ${subject}`, (change) => applyTemplates(change, run, plan)));
   }
 
-  if (assignments.length + errors.length + ignoredTemplates.length + skippedCategoryCount === 0) {
+  if (assignments.length + errors.length + ignoredCount + skippedCategoryCount === 0) {
     return <NoTemplatesState categoryId={categoryId} onAddTemplate={editTemplate} />;
   }
   return (

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { MAX_TEMPLATE_COUNT } from '../../core/templates/find-template-error';
-import type { StoredTemplates } from '../../core/templates/stored-templates';
 import type { Template } from '../../core/templates/template';
 import { useBudgetMonth } from '../../hooks/use-budget-month';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
@@ -11,14 +10,22 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { describeTemplate } from './describe-template';
 
-const FOOTERS = {
-  note: 'Saving keeps these as they are. Change them in the category’s note.',
-  goalDef: 'Saving keeps these as they are. Change them in Actual’s web or desktop app.',
+const SECTION_TEXTS = {
+  note: { title: 'Other Templates', footer: 'Saving keeps these as they are. Change them in the category’s note.' },
+  goalDef: {
+    title: 'Other Templates',
+    footer: 'Saving keeps these as they are. Change them in Actual’s web or desktop app.',
+  },
+  ignoredNote: {
+    title: 'Ignored Note Templates',
+    footer:
+      'This category’s templates are saved outside its note, so this app and Actual ignore these lines. To use them again, remove its other templates and its goal, and save.',
+  },
 };
 
 interface OtherTemplatesProps {
   templates: Template[];
-  source: StoredTemplates['source'];
+  source: keyof typeof SECTION_TEXTS;
 }
 
 /** The templates that the editor cannot change. */
@@ -28,7 +35,7 @@ export function OtherTemplates({ templates, source }: OtherTemplatesProps): Reac
   const formatter = useMoneyFormatter();
   const categories = useBudgetMonth().groups.flatMap((group) => group.categories);
   return (
-    <Section title="Other Templates" footer={FOOTERS[source]}>
+    <Section {...SECTION_TEXTS[source]}>
       {templates.slice(0, MAX_TEMPLATE_COUNT).map((template, index) => (
         <Text key={index} color={template.type === 'error' ? 'warning' : 'text'} style={styles.row}>
           {describeTemplate(template, formatter, dateFormat, categories)}

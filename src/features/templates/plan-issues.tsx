@@ -55,6 +55,15 @@ export function PlanIssues({ plan, onSelectCategory }: PlanIssuesProps): ReactEl
         }))}
         onSelectCategory={onSelectCategory}
       />
+      <IssueSection
+        title="Ignored Note Templates"
+        tone="warning"
+        issues={plan.ignoredNoteTemplates.map(({ template, ...issue }) => ({
+          ...issue,
+          message: describeTemplate(template, formatter, dateFormat),
+        }))}
+        onSelectCategory={onSelectCategory}
+      />
     </>
   );
 }

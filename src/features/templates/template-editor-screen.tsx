@@ -3,15 +3,17 @@ import { isBudgetable } from '../../core/budget/budget-type';
 import { findCategory } from '../../core/budget/list-category-groups';
 import { formatMonth } from '../../core/dates/format-date';
 import type { Month } from '../../core/dates/month';
+import { SERVER_PROFILE } from '../../core/runtime/server-profile';
 import type { TemplateAssignment } from '../../core/templates/allocate-funds';
 import { previewTemplateForm } from '../../core/templates/preview-template-form';
 import { saveTemplateForm } from '../../core/templates/save-template-form';
-import { getStoredTemplates } from '../../core/templates/stored-templates';
+import { getStoredTemplates, listIgnoredNoteTemplates } from '../../core/templates/stored-templates';
 import { partitionTemplates, type TemplateForm } from '../../core/templates/template-form';
 import { useBudgetMonth } from '../../hooks/use-budget-month';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useMoneyFormatter, type MoneyFormatter } from '../../hooks/use-money-formatter';
+import { useSetting } from '../../hooks/use-setting';
 import { useToday } from '../../hooks/use-today';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { EmptyState } from '../../ui/empty-state';
@@ -24,6 +26,7 @@ import { TemplateFields } from './template-fields';
 export function TemplateEditorScreen({ categoryId }: { categoryId: string }): ReactElement {
   const formatter = useMoneyFormatter();
   const runCommand = useUndoableCommand();
+  const [serverProfile] = useSetting(SERVER_PROFILE);
   const budgetMonth = useBudgetMonth();
   const category = findCategory(budgetMonth.groups, categoryId);
   const stored = useBudgetQuery(getStoredTemplates, categoryId);
@@ -47,7 +50,9 @@ export function TemplateEditorScreen({ categoryId }: { categoryId: string }): Re
 
   const saveForm = (): void => {
     submitForm(() =>
-      runCommand(`Edited the template of ${category.name}`, (change) => saveTemplateForm(change, categoryId, form)),
+      runCommand(`Edited the template of ${category.name}`, (change) =>
+        saveTemplateForm(change, categoryId, form, serverProfile?.serverVersion),
+      ),
     );
   };
 
@@ -55,6 +60,9 @@ export function TemplateEditorScreen({ categoryId }: { categoryId: string }): Re
   const [error] = preview.errors;
   // An error that the saved templates already have may be outside the form, so it does not prevent a save.
   const hasNewError = error !== undefined && savedPreview.errors.length === 0;
+  const ignoredTemplates = listIgnoredNoteTemplates(stored);
+  // Saving no template makes the note apply again.
+  const hasChanges = editedForm !== null || (stored.entries.length === 0 && ignoredTemplates.length > 0);
   const [assignment] = preview.assignments;
   return (
     <>
@@ -65,11 +73,12 @@ export function TemplateEditorScreen({ categoryId }: { categoryId: string }): Re
           onChange={(fields) => setEditedForm({ ...form, ...fields })}
         />
         {otherTemplates.length > 0 && <OtherTemplates templates={otherTemplates} source={stored.source} />}
+        {ignoredTemplates.length > 0 && <OtherTemplates templates={ignoredTemplates} source="ignoredNote" />}
       </ScrollScreen>
       <SavePanel
         hint={needsAmount ? 'Enter an amount' : assignment && describeRequest(assignment, budgetMonth.month, formatter)}
         errorMessage={error && describeTemplateError(error.error)}
-        isDisabled={editedForm === null || needsAmount || hasNewError}
+        isDisabled={!hasChanges || needsAmount || hasNewError}
         onSave={saveForm}
       />
     </>

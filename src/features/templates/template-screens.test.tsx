@@ -41,6 +41,16 @@ describe('Apply Templates', () => {
     expect(readBudgetRow(budget, categoryId, expectedMonth).amount).toBe(15000);
   });
 
+  it('lists an ignored note template, and applies it after the editor saves no template', async () => {
+    await renderPreview({ note: '#template 150', goalDef: [] });
+    await screen.findByText('Ignored Note Templates');
+    await pressButton(/^Fuel/);
+
+    await pressButton('Save');
+
+    expect(await screen.findByLabelText('To Budget after applying, 850.00, now 1,000.00')).toBeOnTheScreen();
+  });
+
   it('offers Overwrite when every category has an amount', async () => {
     await renderPreview({ note: '#template 150', budgeted: { [TEST_MONTH]: 2000 } });
 
