@@ -14,6 +14,7 @@ import {
   TEST_TODAY,
 } from '../../../test/support/test-budget';
 import { commitChange } from '../changes/commit-change';
+import { listHistoryEntries } from '../history/list-history-entries';
 import { undoHistoryEntry } from '../history/undo-history-entry';
 import { addSplitLine } from '../rules/edit-actions';
 import { deleteTransaction } from '../transactions/delete-transaction';
@@ -75,6 +76,15 @@ describe('advanceSchedules with automatic posting', () => {
     await advanceOn('2027-02-25');
 
     expect(listPostedDates(budget, scheduleId)).toHaveLength(25);
+  });
+
+  it('records a long backlog as one history entry', async () => {
+    insertAutomaticSchedule({ name: 'Parking', recurrence: { frequency: 'daily' } });
+
+    await advanceOn('2027-02-25');
+
+    const entries = listHistoryEntries(budget.database, 100);
+    expect(entries.filter(({ description }) => description === 'Posted Parking automatically')).toHaveLength(1);
   });
 
   it.each([

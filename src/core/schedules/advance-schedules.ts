@@ -1,5 +1,5 @@
 import type { Budget } from '../changes/budget';
-import { commitChange } from '../changes/commit-change';
+import { createBatchCommitter, type CommitChunk } from '../changes/commit-change';
 import type { Database } from '../database/database';
 import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { getToday, toLocalDate, toStoredDate, type CalendarDate } from '../dates/calendar-date';
@@ -15,6 +15,13 @@ import { advanceNextDate } from './write-next-date';
 
 const MAX_DATES_PER_CHUNK = 10;
 
+interface AdvanceRun {
+  budget: Budget;
+  /** All postings of one schedule share a committer, which makes them one history entry. */
+  committers: Record<string, CommitChunk>;
+  errors: unknown[];
+}
+
 interface AdvancePlan {
   dueDates: CalendarDate[];
   nextDate: CalendarDate;
@@ -26,17 +33,18 @@ interface AdvancePlan {
  * sync. The event loop runs between chunks of dates. A schedule's failure is thrown after the other schedules have run.
  */
 export async function advanceSchedules(budget: Budget, signal?: AbortSignal): Promise<void> {
-  const errors: unknown[] = [];
-  while (advanceChunk(budget, errors) === MAX_DATES_PER_CHUNK) {
+  const run: AdvanceRun = { budget, committers: {}, errors: [] };
+  while (advanceChunk(run) === MAX_DATES_PER_CHUNK) {
     await yieldToEventLoop(signal);
   }
-  if (errors.length > 0) {
-    throw errors[0];
+  if (run.errors.length > 0) {
+    throw run.errors[0];
   }
 }
 
-/** Handles up to `MAX_DATES_PER_CHUNK` dates and returns their count. It adds each failure to `errors`. */
-function advanceChunk(budget: Budget, errors: unknown[]): number {
+/** Handles up to `MAX_DATES_PER_CHUNK` dates and returns their count. It adds each failure to `run.errors`. */
+function advanceChunk(run: AdvanceRun): number {
+  const { budget, errors } = run;
   const today = getToday(budget.clock);
   let ruleRunner: RunRules | undefined;
   const runRules: RunRules = (draft) => (ruleRunner ??= createRuleRunner(budget.database, today))(draft);
@@ -47,7 +55,7 @@ function advanceChunk(budget: Budget, errors: unknown[]): number {
       const range = { endDate: today, limit: MAX_DATES_PER_CHUNK - dateCount };
       const dueDates = listPostableDates(budget.database, schedule, range, runRules);
       const plan = planPosting(schedule, dueDates, today) ?? planPaidSchedule(schedule, today);
-      if (plan !== null && commitPlan(budget, schedule, plan, runRules)) {
+      if (plan !== null && commitPlan(run, schedule, plan, runRules)) {
         dateCount += Math.max(1, dueDates.length);
       }
     } catch (error) {
@@ -94,11 +102,20 @@ function planPaidSchedule(schedule: ScheduleState, today: CalendarDate): Advance
 }
 
 /** Returns whether it wrote anything. */
-function commitPlan(budget: Budget, schedule: ScheduleState, plan: AdvancePlan, runRules: RunRules): boolean {
+function commitPlan(
+  { budget, committers }: AdvanceRun,
+  schedule: ScheduleState,
+  plan: AdvancePlan,
+  runRules: RunRules,
+): boolean {
   const datesToPost = plan.dueDates.filter((date) => !isPostingDeleted(budget.database, schedule.id, date));
   const description =
     datesToPost.length > 0 ? `Posted ${schedule.title} automatically` : `Updated schedule ${schedule.title}`;
-  const { historyEntryId } = commitChange(budget, description, (change) => {
+  const commitChunk = (committers[`${schedule.id}:${datesToPost.length > 0}`] ??= createBatchCommitter(
+    budget,
+    description,
+  ));
+  const { result: hasWritten } = commitChunk((change) => {
     for (const occurrenceDate of datesToPost) {
       createOccurrenceTransaction(change, schedule, { occurrenceDate }, runRules);
     }
@@ -108,8 +125,9 @@ function commitPlan(budget: Budget, schedule: ScheduleState, plan: AdvancePlan, 
     if (plan.isCompleted) {
       completeSchedule(change, schedule.id);
     }
+    return change.rowChanges.length > 0;
   });
-  return historyEntryId !== null;
+  return hasWritten;
 }
 
 /**

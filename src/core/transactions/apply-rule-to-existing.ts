@@ -1,5 +1,5 @@
 import type { Budget } from '../changes/budget';
-import { commitChange } from '../changes/commit-change';
+import { createBatchCommitter } from '../changes/commit-change';
 import { listSplitIndexes } from '../rules/edit-actions';
 import type { RuleAction } from '../rules/rule';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
@@ -11,8 +11,8 @@ export interface ApplyProgress {
   processedCount: number;
   changedCount: number;
   skippedCount: number;
-  /** One for each chunk that changed a transaction, oldest first. */
-  historyEntryIds: number[];
+  /** Null until a transaction has changed. */
+  historyEntryId: number | null;
 }
 
 interface ApplyRequest {
@@ -23,26 +23,25 @@ interface ApplyRequest {
   onProgress?: (progress: ApplyProgress) => void;
 }
 
-/** Apply to Existing. Each chunk is one change, and the event loop runs between chunks. */
+/** Runs `actions` on `transactionIds` as one history entry. The event loop runs between chunks. */
 export async function applyRuleToExisting(
   budget: Budget,
   { actions, transactionIds, signal, onProgress }: ApplyRequest,
 ): Promise<ApplyProgress> {
   const chunkSize = Math.ceil(CHUNK_ROW_COUNT / (1 + listSplitIndexes(actions).length));
   const counterpartIds = new Set<string>();
-  let progress: ApplyProgress = { processedCount: 0, changedCount: 0, skippedCount: 0, historyEntryIds: [] };
+  const commitChunk = createBatchCommitter(budget, 'Applied rule to existing transactions');
+  let progress: ApplyProgress = { processedCount: 0, changedCount: 0, skippedCount: 0, historyEntryId: null };
   while (progress.processedCount < transactionIds.length && !signal?.aborted) {
     const chunk = transactionIds.slice(progress.processedCount, progress.processedCount + chunkSize);
     const ids = chunk.filter((id) => !counterpartIds.has(id));
-    const { result, historyEntryId } = commitChange(budget, 'Applied rule to existing transactions', (change) =>
-      applyActionsToTransactions(change, actions, ids),
-    );
+    const { result, historyEntryId } = commitChunk((change) => applyActionsToTransactions(change, actions, ids));
     result.counterpartIds.forEach((id) => counterpartIds.add(id));
     progress = {
       processedCount: progress.processedCount + chunk.length,
       changedCount: progress.changedCount + result.changedCount,
       skippedCount: progress.skippedCount + result.skippedCount,
-      historyEntryIds: progress.historyEntryIds.concat(historyEntryId ?? []),
+      historyEntryId,
     };
     onProgress?.(progress);
     await yieldToEventLoop();

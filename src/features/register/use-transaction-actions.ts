@@ -1,5 +1,6 @@
 import type { Change } from '../../core/changes/change';
 import { formatCount } from '../../core/encoding/format-count';
+import { restorePrepaidDates } from '../../core/schedules/restore-prepaid-dates';
 import {
   categorizeTransactions,
   deleteTransactions,
@@ -99,7 +100,10 @@ export function useTransactionActions(transactions: Transaction[]): TransactionA
     return runAction(
       'Delete',
       `Deleted ${formatCount(wholeTransactions.length, 'transaction')}`,
-      (change) => deleteTransactions(change, ids),
+      (change) => {
+        deleteTransactions(change, ids);
+        restorePrepaidDates(change);
+      },
       countReconciledTransactions(database, wholeTransactions),
     );
   }

@@ -1,7 +1,7 @@
 import { createSetAction } from '../../../test/support/rule-builders';
 import { TEST_TODAY } from '../../../test/support/test-budget';
 import { createSplitAmountAction } from '../../core/rules/edit-actions';
-import { changeActionType, findActionError, removeTemplate } from './action-form';
+import { changeActionType, findActionError, listActionOptions, removeTemplate } from './action-form';
 
 describe('removeTemplate', () => {
   it.each([
@@ -24,6 +24,14 @@ describe('changeActionType', () => {
     const action = createSetAction('notes', '', { template: '{{notes}}' });
 
     expect(changeActionType(action, title, TEST_TODAY).options.template).toBe(expectedTemplate);
+  });
+});
+
+describe('listActionOptions', () => {
+  it('omits an action that the server cannot run', () => {
+    const titles = listActionOptions(createSetAction('notes', ''), '25.10.0').map(({ title }) => title);
+
+    expect(titles).not.toContain('Delete the transaction');
   });
 });
 

@@ -3,6 +3,7 @@ import type { CalendarDate } from '../../core/dates/calendar-date';
 import { isFormulaAction } from '../../core/rules/compile-action';
 import { getSplitIndex, isFiniteNumber, type RuleAction } from '../../core/rules/rule';
 import { findActionProblem } from '../../core/rules/rule-problems';
+import { isSupportedByServer } from './is-supported-by-server';
 import { findTextLengthError, getDefaultValue, toText, type ValueKind } from './value-kind';
 
 export interface ActionType {
@@ -86,10 +87,13 @@ export function isEditableAction(action: RuleAction): boolean {
 }
 
 /** An option's id is the title of its action type. */
-export function listActionOptions(action: RuleAction): PickerOption<string>[] {
-  return ACTION_TYPES.filter(
-    (type) => getSplitIndex(action) === 0 || type.appliesToSplitLine || type === findActionType(action),
-  ).map(({ title }) => ({ id: title, title }));
+export function listActionOptions(action: RuleAction, serverVersion: string | undefined): PickerOption<string>[] {
+  const isOffered = (type: ActionType): boolean =>
+    (getSplitIndex(action) === 0 || type.appliesToSplitLine === true) && isSupportedByServer(type, serverVersion);
+  return ACTION_TYPES.filter((type) => type === findActionType(action) || isOffered(type)).map(({ title }) => ({
+    id: title,
+    title,
+  }));
 }
 
 export function changeActionType(action: RuleAction, title: string, today: CalendarDate): RuleAction {

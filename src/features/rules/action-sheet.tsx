@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { ChoiceRow } from '../../components/choice-row';
 import type { RuleAction } from '../../core/rules/rule';
+import { SERVER_PROFILE } from '../../core/runtime/server-profile';
+import { useSetting } from '../../hooks/use-setting';
 import { useToday } from '../../hooks/use-today';
 import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
@@ -25,6 +27,7 @@ export interface ActionSheetProps {
 
 export function ActionSheet({ initialAction, onDone, onClose }: ActionSheetProps): ReactElement {
   const today = useToday();
+  const [serverProfile] = useSetting(SERVER_PROFILE);
   const [action, setAction] = useState(initialAction);
   const type = findActionType(action);
   const hasTemplate = typeof action.options?.template === 'string';
@@ -40,7 +43,7 @@ export function ActionSheet({ initialAction, onDone, onClose }: ActionSheetProps
       <Section>
         <ChoiceRow
           title="Action"
-          options={listActionOptions(action)}
+          options={listActionOptions(action, serverProfile?.serverVersion)}
           selectedId={type?.title ?? ''}
           onSelect={(title) => setAction(changeActionType(action, title, today))}
         />

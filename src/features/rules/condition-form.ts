@@ -12,7 +12,7 @@ import {
   type RuleField,
 } from '../../core/rules/rule-fields';
 import { findConditionProblem } from '../../core/rules/rule-problems';
-import { isServerAtLeast } from '../../core/server/is-server-at-least';
+import { isSupportedByServer } from './is-supported-by-server';
 import { capitalizeLabel, FIELD_LABELS, getOperatorLabel } from './rule-labels';
 import { findTextLengthError, getDefaultValue, toList, toText, type ValueKind } from './value-kind';
 
@@ -42,13 +42,6 @@ export function isEditableCondition(condition: RuleCondition): condition is Edit
   return isRuleField(condition.field) && isFieldOperator(condition.field, condition.op);
 }
 
-/** An older server's web app would skip a rule that has one of the newer conditions. */
-function isSupported(field: RuleField, operator: ConditionOperator, serverVersion: string | undefined): boolean {
-  const isNew =
-    field === 'account_group' || operator === 'hasNoneOfTags' || (field === 'date' && operator === 'isbetween');
-  return !isNew || isServerAtLeast(serverVersion, '27.1');
-}
-
 export function isTextOperator(operator: ConditionOperator): boolean {
   return TEXT_OPERATORS.some((textOperator) => textOperator === operator);
 }
@@ -58,7 +51,7 @@ export function listFieldOptions(
   serverVersion: string | undefined,
 ): PickerOption<RuleField>[] {
   const fields = new Set([
-    ...OFFERED_FIELDS.filter((field) => isSupported(field, 'is', serverVersion)),
+    ...OFFERED_FIELDS.filter((field) => isSupportedByServer({ field, op: 'is' }, serverVersion)),
     condition.field,
   ]);
   return [...fields].map((field) => ({ id: field, title: capitalizeLabel(FIELD_LABELS[field]) }));
@@ -71,7 +64,7 @@ export function listOperatorOptions(
   const { type, operators } = RULE_FIELDS[field];
   // On an id field a text operator tests the id and not the name, which no user intends.
   const isOffered = (operator: ConditionOperator): boolean =>
-    isSupported(field, operator, serverVersion) && !(type === 'id' && isTextOperator(operator));
+    isSupportedByServer({ field, op: operator }, serverVersion) && !(type === 'id' && isTextOperator(operator));
   return operators
     .filter((operator) => operator === op || isOffered(operator))
     .map((operator) => ({ id: operator, title: getOperatorLabel(field, operator) }));

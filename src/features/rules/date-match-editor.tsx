@@ -8,6 +8,7 @@ import { formatMonth } from '../../core/dates/format-date';
 import { getMonth, listMonths } from '../../core/dates/month';
 import { isRecurrence, type Recurrence } from '../../core/dates/recurrence';
 import { isDateValue } from '../../core/rules/compile-condition';
+import { createRecurrence } from '../../core/schedules/schedule-draft';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useToday } from '../../hooks/use-today';
 import { Section } from '../../ui/section';
@@ -47,7 +48,9 @@ export function DateMatchEditor({ value, isApproximate, onChange }: DateMatchEdi
   const { dateFormat } = useDisplayPreferences();
   const { unit, date } = parseDateMatch(value, today);
   const year = date.slice(0, 4);
-  const valuesByUnit = { day: date, month: getMonth(date), year, recurrence: { start: date, frequency: 'monthly' } };
+  // Actual's date picker throws on a recurrence without `patterns`.
+  const recurrence = { ...createRecurrence(date), ...(isRecurrence(value) && value) };
+  const valuesByUnit = { day: date, month: getMonth(date), year, recurrence };
   return (
     <>
       <SegmentedControl
@@ -58,12 +61,12 @@ export function DateMatchEditor({ value, isApproximate, onChange }: DateMatchEdi
       />
       {isRecurrence(value) ? (
         <Section footer={describeRecurrence({ ...value, skipWeekend: false }, dateFormat)}>
-          <DateRow title="Starts" date={date} onChange={(start) => onChange({ ...value, start })} />
+          <DateRow title="Starts" date={date} onChange={(start) => onChange({ ...recurrence, start })} />
           <ChoiceRow
             title="Frequency"
             options={FREQUENCY_OPTIONS}
             selectedId={value.frequency}
-            onSelect={(frequency) => onChange({ ...value, frequency })}
+            onSelect={(frequency) => onChange({ ...recurrence, frequency })}
           />
         </Section>
       ) : (

@@ -1,7 +1,9 @@
 import type { Database } from '../../core/database/database';
+import { toRenamingDraft, type PayeeRenaming } from '../../core/rules/create-rule';
 import type { RuleDraft } from '../../core/rules/rule';
 import { findRule } from '../../core/rules/rule-queries';
-import { suggestRule } from '../../core/transactions/suggest-rule';
+import { suggestPayeeRenaming, suggestRule } from '../../core/transactions/suggest-rule';
+import type { Transaction } from '../../core/transactions/transaction';
 import { findTransaction } from '../../core/transactions/transaction-queries';
 
 /** The route's parameters. A link can repeat one, which makes it an array. */
@@ -10,17 +12,30 @@ export interface RuleSource {
   transactionId?: string | string[];
 }
 
+export interface InitialRule extends RuleDraft {
+  isCorrupt?: boolean;
+  /** Offered with a rule that is made from an import. */
+  renaming?: PayeeRenaming;
+}
+
 /** The rule that the editor starts with. Null when the rule or the transaction does not exist. */
-export function loadRuleDraft(
-  database: Database,
-  { ruleId, transactionId }: RuleSource,
-): (RuleDraft & { isCorrupt?: boolean }) | null {
+export function loadRuleDraft(database: Database, { ruleId, transactionId }: RuleSource): InitialRule | null {
   if (ruleId !== undefined) {
     return findRule(database, String(ruleId));
   }
   if (transactionId !== undefined) {
     const transaction = findTransaction(database, String(transactionId));
-    return transaction && suggestRule(transaction);
+    return transaction && suggestInitialRule(transaction);
   }
   return { stage: 'default', conditionsOp: 'and', conditions: [], actions: [] };
+}
+
+/** For an import without a category or a split, the renaming is the rule itself. */
+function suggestInitialRule(transaction: Transaction): InitialRule {
+  const rule = suggestRule(transaction);
+  const renaming = suggestPayeeRenaming(transaction);
+  if (renaming === null) {
+    return rule;
+  }
+  return rule.actions.length === 0 ? toRenamingDraft(renaming) : { ...rule, renaming };
 }

@@ -1,8 +1,11 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { getDisplayNames } from '../../core/accounts/get-display-names';
+import type { Change } from '../../core/changes/change';
+import { createRenamingRule, createRule, listConflictingRules } from '../../core/rules/create-rule';
 import type { RuleDraft } from '../../core/rules/rule';
 import { isScheduleRule } from '../../core/rules/rule-queries';
-import { saveRule, updateRule } from '../../core/rules/save-rule';
+import { updateRule } from '../../core/rules/save-rule';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useFormSubmission } from '../../hooks/use-form-submission';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
@@ -12,9 +15,11 @@ import { ICONS } from '../../ui/icons';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { SwitchRow } from '../../ui/switch-row';
 import { ActionSections } from './action-sections';
 import { ConditionSection } from './condition-section';
 import { DeleteRuleButton } from './delete-rule-button';
+import type { InitialRule } from './load-rule-draft';
 import { MatchSection } from './match-section';
 
 const STAGE_OPTIONS = [
@@ -23,16 +28,26 @@ const STAGE_OPTIONS = [
   { id: 'post', title: 'Post' },
 ] as const;
 
-export function RuleForm({ initialRule }: { initialRule: RuleDraft }): ReactElement {
+export function RuleForm({ initialRule }: { initialRule: InitialRule }): ReactElement {
   const runCommand = useUndoableCommand();
   const [edits, setEdits] = useState<Partial<RuleDraft>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
   const rule = { ...initialRule, ...edits };
-  const ruleId = rule.id;
+  const { id: ruleId, renaming } = rule;
+  const [shouldRename, setShouldRename] = useState(true);
+  const { payees } = useBudgetQuery(getDisplayNames);
+  const updatesOtherRule = useBudgetQuery(listConflictingRules, rule).length > 0 && ruleId === undefined;
   const belongsToSchedule = useBudgetQuery(isScheduleRule, ruleId ?? '');
   const submitForm = useFormSubmission(JSON.stringify(rule) !== JSON.stringify(initialRule));
   const error = findRuleError(rule);
   const editRule = (fields: Partial<RuleDraft>): void => setEdits({ ...edits, ...fields });
+
+  function saveNewRule(change: Change): void {
+    if (renaming !== undefined && shouldRename) {
+      createRenamingRule(change, renaming);
+    }
+    createRule(change, rule);
+  }
 
   function submitRule(): void {
     setIsSubmitted(true);
@@ -41,7 +56,7 @@ export function RuleForm({ initialRule }: { initialRule: RuleDraft }): ReactElem
     }
     submitForm<unknown>(() =>
       ruleId === undefined
-        ? runCommand('Added rule', (change) => saveRule(change, rule))
+        ? runCommand(updatesOtherRule ? 'Edited rule' : 'Added rule', saveNewRule)
         : runCommand('Edited rule', (change) => updateRule(change, ruleId, edits)),
     );
   }
@@ -50,6 +65,13 @@ export function RuleForm({ initialRule }: { initialRule: RuleDraft }): ReactElem
     <>
       <Stack.Screen options={{ headerRight: () => <HeaderButton label="Save" onPress={submitRule} /> }} />
       {isSubmitted && error !== null && <Banner tone="negative" icon={ICONS.error} message={error} />}
+      {updatesOtherRule && !isSubmitted && (
+        <Banner
+          tone="neutral"
+          icon={ICONS.info}
+          message="You already have a rule with these conditions. Saving updates it."
+        />
+      )}
       <ScrollScreen>
         <ConditionSection
           conditions={rule.conditions}
@@ -62,6 +84,13 @@ export function RuleForm({ initialRule }: { initialRule: RuleDraft }): ReactElem
           isScheduleRule={belongsToSchedule}
           onChange={(actions) => editRule({ actions })}
         />
+        {renaming !== undefined && (
+          <Section
+            footer={`Adds a rule that turns the bank’s “${renaming.importedPayee}” into ${payees[renaming.payeeId]?.name ?? 'this payee'}.`}
+          >
+            <SwitchRow title="Also Rename Imports" value={shouldRename} onValueChange={setShouldRename} />
+          </Section>
+        )}
         <Section
           title="Stage"
           footer="Pre rules run first and Post rules last. Within a stage, the most specific rule wins."
