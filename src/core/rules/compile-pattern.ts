@@ -103,7 +103,7 @@ function compileLinearPattern(regExp: RegExp, nodeCount: number): PlanSearch | n
         return pattern.matcher(text).replaceFirst(replacement);
       }
       // The search after each match can read the whole remaining text.
-      for (const { index } of pattern.matchAll(text)) {
+      for (const { index = 0 } of pattern.matchAll(text)) {
         reserveSteps(countSteps(text.length - index));
       }
       return pattern.matcher(text).replaceAll(replacement);

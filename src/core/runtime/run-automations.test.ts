@@ -1,4 +1,5 @@
 import { insertPayee } from '../../../test/support/builders';
+import { insertSchedule, listPostedDates } from '../../../test/support/schedule-builders';
 import { createTestBudget } from '../../../test/support/test-budget';
 import { createTestRuntime } from '../../../test/support/test-server';
 import { updateSyncState } from '../changes/sync-state';
@@ -21,6 +22,16 @@ function throwError() {
 describe('runAutomations', () => {
   it('syncs again after a write', async () => {
     expect((await runInSession([insertPayee])).syncNow).toHaveBeenCalledTimes(1);
+  });
+
+  it('posts a whole backlog before it syncs again', async () => {
+    const budget = createTestBudget({ today: '2027-01-01' });
+    const scheduleId = insertSchedule(budget, { postsTransaction: true, recurrence: { frequency: 'daily' } });
+    budget.clock.setToday('2027-01-31');
+
+    const { syncNow } = await runInSession(undefined, budget);
+
+    expect([listPostedDates(budget, scheduleId).length, syncNow.mock.calls.length]).toEqual([31, 1]);
   });
 
   it('does not sync again when the real automations have nothing to do', async () => {

@@ -56,6 +56,15 @@ describe('watchReminders with a statement of 300.00 that is due on 25 January', 
     expect(await listBodies()).toEqual(['50.00 is due tomorrow.', '50.00 is due today.']);
   });
 
+  it('schedules a new bill while another bill has a reminder', async () => {
+    budget.settings.setValue(REMINDER_DAYS, { [insertSchedule(budget, { date: '2027-01-20' })]: 0 });
+    await jest.runAllTimersAsync();
+
+    insertSchedule(budget, { date: '2027-01-27', amount: -7000 });
+
+    expect(await listBodies()).toContain('70.00 is due today.');
+  });
+
   it('keeps the early reminder of a bill that is due after the last planned day', async () => {
     const dailyBillId = insertSchedule(budget, { recurrence: { frequency: 'daily' } });
     const laterBillId = insertSchedule(budget, { date: '2027-03-12' });
