@@ -1,5 +1,6 @@
-import type * as Regexpp from '@eslint-community/regexpp';
-import type * as Re2 from 're2js';
+// Metro evaluates each of these libraries at the first use of its export, which few budgets reach.
+import { parseRegExpLiteral, type AST } from '@eslint-community/regexpp';
+import { RE2JS } from 're2js';
 import { countExpandedNodes, estimateBacktrackingSteps } from './estimate-pattern-cost';
 import { MAX_SOURCE_LENGTH, type ReserveSteps } from './step-limit';
 
@@ -62,11 +63,8 @@ export function compilePattern(regExp: RegExp): PlanSearch {
   };
 }
 
-// Few budgets need these libraries, so each is loaded on first use. Rules run synchronously, which excludes `import()`.
-
 /** Returns null when `regExp` is too large to compile, or nested too deeply for the parser. */
-function parseLiteral(regExp: RegExp): Regexpp.AST.RegExpLiteral | null {
-  const { parseRegExpLiteral } = require('@eslint-community/regexpp') as typeof Regexpp;
+function parseLiteral(regExp: RegExp): AST.RegExpLiteral | null {
   const propertyCount = regExp.unicode ? (regExp.source.match(/\\p{/gi) ?? []).length : 0;
   try {
     return regExp.source.length > MAX_SOURCE_LENGTH || propertyCount > MAX_PROPERTY_COUNT
@@ -78,8 +76,7 @@ function parseLiteral(regExp: RegExp): Regexpp.AST.RegExpLiteral | null {
 }
 
 /** Returns null when RE2 does not support the syntax of `regExp`. */
-function compileWithRe2(regExp: RegExp): Re2.RE2JS | null {
-  const { RE2JS } = require('re2js') as typeof Re2;
+function compileWithRe2(regExp: RegExp): RE2JS | null {
   try {
     return regExp.sticky || RE2_ONLY_SYNTAX.test(regExp.source)
       ? null

@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { completeCategoryTransfers } from '../categories/transfer-budgeted-amounts';
 import type { Budget } from '../changes/budget';
 import { getSyncState } from '../changes/sync-state';
 import { runDueFunding } from '../funding/run-funding';
@@ -12,7 +13,7 @@ import type { Runtime } from './runtime';
 /** A write that the app makes by itself. Once its work is done it must write nothing, or sync would never stop. */
 type Automation = (budget: Budget, signal?: AbortSignal) => void | Promise<void>;
 
-const AUTOMATIONS: Automation[] = [applyPendingTagEdits, advanceSchedules, runDueFunding];
+const AUTOMATIONS: Automation[] = [applyPendingTagEdits, advanceSchedules, completeCategoryTransfers, runDueFunding];
 
 /** Whether an automation threw in the latest run. */
 export const HAS_AUTOMATION_FAILED: Setting<boolean> = {

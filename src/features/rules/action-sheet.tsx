@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { ChoiceRow } from '../../components/choice-row';
+import { MaskedTextField } from '../../components/masked-text-field';
 import type { RuleAction } from '../../core/rules/rule';
 import { SERVER_PROFILE } from '../../core/runtime/server-profile';
 import { useSetting } from '../../hooks/use-setting';
 import { useToday } from '../../hooks/use-today';
 import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
-import { TextField } from '../../ui/text-field';
 import {
   changeActionType,
   findActionError,
@@ -71,7 +71,7 @@ function ActionValueEditor({
   const changeValue = (value: unknown): void => onChange({ ...action, value });
   if (typeof action.options?.template === 'string') {
     return (
-      <TextField
+      <MaskedTextField
         {...LITERAL_INPUT_PROPS}
         label="Template"
         value={action.options.template}

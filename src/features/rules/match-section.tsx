@@ -13,6 +13,7 @@ import type { Transaction } from '../../core/transactions/transaction';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetScan } from '../../hooks/use-budget-scan';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useServices } from '../../hooks/use-services';
 import { Button } from '../../ui/button';
 import { ICONS } from '../../ui/icons';
@@ -107,11 +108,14 @@ function MatchPreview({ rule: { conditions, conditionsOp, actions }, onApply }: 
 function MatchRow({ transaction }: { transaction: Transaction }): ReactElement {
   const { dateFormat } = useDisplayPreferences();
   const labels = getTransactionLabels(transaction, useBudgetQuery(getDisplayNames));
+  const { maskText } = useMoneyFormatter();
   const { date, amount, notes } = transaction;
   return (
     <ListRow
       title={labels.payee}
-      subtitle={[formatDate(date, dateFormat), labels.category, unescapeNotes(notes)].filter(Boolean).join(' · ')}
+      subtitle={[formatDate(date, dateFormat), labels.category, maskText(unescapeNotes(notes))]
+        .filter(Boolean)
+        .join(' · ')}
       value={<AmountText amount={amount} color={amount > 0 ? 'positive' : 'text'} showPlusSign />}
     />
   );

@@ -8,6 +8,7 @@ import { isScheduleRule } from '../../core/rules/rule-queries';
 import { updateRule } from '../../core/rules/save-rule';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useFormSubmission } from '../../hooks/use-form-submission';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Banner } from '../../ui/banner';
 import { HeaderButton } from '../../ui/header-button';
@@ -35,6 +36,7 @@ export function RuleForm({ initialRule }: { initialRule: InitialRule }): ReactEl
   const rule = { ...initialRule, ...edits };
   const { id: ruleId, renaming } = rule;
   const [shouldRename, setShouldRename] = useState(true);
+  const { maskText } = useMoneyFormatter();
   const { payees } = useBudgetQuery(getDisplayNames);
   const updatesOtherRule = useBudgetQuery(listConflictingRules, rule).length > 0 && ruleId === undefined;
   const belongsToSchedule = useBudgetQuery(isScheduleRule, ruleId ?? '');
@@ -86,7 +88,7 @@ export function RuleForm({ initialRule }: { initialRule: InitialRule }): ReactEl
         />
         {renaming !== undefined && (
           <Section
-            footer={`Adds a rule that turns the bank’s “${renaming.importedPayee}” into ${payees[renaming.payeeId]?.name ?? 'this payee'}.`}
+            footer={`Adds a rule that turns the bank’s “${maskText(renaming.importedPayee)}” into ${payees[renaming.payeeId]?.name ?? 'this payee'}.`}
           >
             <SwitchRow title="Also Rename Imports" value={shouldRename} onValueChange={setShouldRename} />
           </Section>

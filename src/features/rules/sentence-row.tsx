@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HIDDEN_AMOUNT_TEXT } from '../../core/money/format-money';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { createStyles } from '../../ui/create-styles';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
@@ -8,7 +9,7 @@ import { ICONS } from '../../ui/icons';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { getSentenceText, type Sentence } from './sentence';
+import { getSentenceText, maskSentence, type Sentence } from './sentence';
 
 const MAX_TEXT_LINE_COUNT = 4;
 
@@ -29,12 +30,14 @@ export function SentenceRow({
   onRemove,
 }: SentenceRowProps): ReactElement {
   const styles = useStyles();
-  const text = sentences.map(getSentenceText).join('. ').replaceAll(HIDDEN_AMOUNT_TEXT, 'amount hidden');
+  const { maskText } = useMoneyFormatter();
+  const maskedSentences = sentences.map((sentence) => maskSentence(sentence, maskText));
+  const text = maskedSentences.map(getSentenceText).join('. ').replaceAll(HIDDEN_AMOUNT_TEXT, 'amount hidden');
   const contentProps = { 'aria-label': warning ? `${text}. ${warning}` : text, style: styles.content };
   const content = (
     <>
       <View style={styles.sentences}>
-        {sentences.map((sentence, index) => (
+        {maskedSentences.map((sentence, index) => (
           <SentenceText key={index} sentence={sentence} variant={variant} />
         ))}
         {warning ? (

@@ -10,6 +10,8 @@ import { FIELD_LABELS } from './rule-labels';
 export interface SentenceValue {
   text: string;
   isMissing?: boolean;
+  /** Free text can hold amounts, so Hide Balances masks its numbers. */
+  isFreeText?: boolean;
 }
 
 /** Connecting words and values, with their own spaces. */
@@ -23,6 +25,13 @@ export interface SentenceFormat {
 
 export function getSentenceText(sentence: Sentence): string {
   return sentence.map((part) => (typeof part === 'string' ? part : part.text)).join('');
+}
+
+/** Returns `sentence` with `maskText` applied to its free text. */
+export function maskSentence(sentence: Sentence, maskText: (text: string) => string): Sentence {
+  return sentence.map((part) =>
+    typeof part !== 'string' && part.isFreeText ? { ...part, text: maskText(part.text) } : part,
+  );
 }
 
 /** Such as "a, b and c". */
@@ -63,5 +72,5 @@ export function describeRow(id: unknown, rowLabel: string, { names }: SentenceFo
 }
 
 export function quoteValue(value: unknown): SentenceValue {
-  return { text: `“${typeof value === 'string' ? value : JSON.stringify(value ?? null)}”` };
+  return { text: `“${typeof value === 'string' ? value : JSON.stringify(value ?? null)}”`, isFreeText: true };
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { AmountRow } from '../../components/amount-row';
 import { DateRow } from '../../components/date-row';
+import { MaskedTextField } from '../../components/masked-text-field';
 import { isDateValue } from '../../core/rules/compile-condition';
 import { isFiniteNumber, isValueRange } from '../../core/rules/rule';
 import { useToday } from '../../hooks/use-today';
 import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
-import { TextField } from '../../ui/text-field';
 import { IdEditor, IdListEditor } from './id-editors';
 import { toList, toText, type ValueKind } from './value-kind';
 
@@ -33,10 +33,10 @@ export function ValueEditor({ kind, allowsNegative, ...props }: ValueEditorProps
     case 'none':
       return null;
     case 'text':
-      return <TextField {...LITERAL_INPUT_PROPS} label={label} value={toText(value)} onChangeText={onChange} />;
+      return <MaskedTextField {...LITERAL_INPUT_PROPS} label={label} value={toText(value)} onChangeText={onChange} />;
     case 'textList':
       return (
-        <TextField
+        <MaskedTextField
           {...LITERAL_INPUT_PROPS}
           label={`${label}, one on each line`}
           value={toList(value).map(toText).join('\n')}

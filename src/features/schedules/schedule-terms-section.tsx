@@ -14,7 +14,7 @@ import { describeDates } from './describe-schedule';
 /** Shows the result of the rules when there is an occurrence. */
 export function ScheduleTermsSection({ details }: { details: ScheduleDetails }): ReactElement {
   const { schedule, occurrence, postingProblem } = details;
-  const { formatAmount, isHidden } = useMoneyFormatter();
+  const { formatAmount, maskText, isHidden } = useMoneyFormatter();
   const { dateFormat } = useDisplayPreferences();
   const transaction = occurrence ?? {
     ...schedule,
@@ -38,7 +38,7 @@ export function ScheduleTermsSection({ details }: { details: ScheduleDetails }):
       {operator === 'isbetween' && !isHidden && (
         <ListRow title="Range" value={`${formatAmount(magnitude)} to ${formatAmount(maxMagnitude)}`} />
       )}
-      {occurrence?.notes ? <ListRow title="Notes" value={occurrence.notes} /> : null}
+      {occurrence?.notes ? <ListRow title="Notes" value={maskText(occurrence.notes)} /> : null}
     </Section>
   );
 }

@@ -1,8 +1,9 @@
+import { maskNumbers } from '../../core/money/mask-numbers';
 import { parseTemplateLine } from '../../core/templates/parse-template-line';
 import { describeTemplate } from './describe-template';
 
-const describeLine = (line, isHidden = false) =>
-  describeTemplate(parseTemplateLine(line), { formatAmount: (amount) => `$${amount / 100}`, isHidden }, 'MM/dd/yyyy');
+const describeLine = (line, maskText = String) =>
+  describeTemplate(parseTemplateLine(line), { formatAmount: (amount) => `$${amount / 100}`, maskText }, 'MM/dd/yyyy');
 
 describe('describeTemplate', () => {
   it.each([
@@ -20,6 +21,6 @@ describe('describeTemplate', () => {
   });
 
   it('masks a grouped number of an unreadable line as one amount with Hide Balances on', () => {
-    expect(describeLine('#template 1’250’000', true)).toBe('Can’t read “#template •••”');
+    expect(describeLine('#template 1’250’000', maskNumbers)).toBe('Can’t read “#template •••”');
   });
 });

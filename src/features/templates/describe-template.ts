@@ -1,7 +1,6 @@
 import type { Category } from '../../core/budget/list-category-groups';
 import { formatDate, formatMonth, type DateFormat } from '../../core/dates/format-date';
 import { formatCount } from '../../core/encoding/format-count';
-import { maskNumbers } from '../../core/money/mask-numbers';
 import { getRepeatMonthCount, type TargetTemplate } from '../../core/templates/target-templates';
 import {
   fromMajorUnits,
@@ -63,7 +62,7 @@ export function describeTemplate(
     case 'goal':
       return `A goal of ${format(template.amount)}`;
     case 'error':
-      return `Can’t read “${formatter.isHidden ? maskNumbers(template.line) : template.line}”`;
+      return `Can’t read “${formatter.maskText(template.line)}”`;
   }
 }
 
