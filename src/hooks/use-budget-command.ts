@@ -1,28 +1,61 @@
+import { ClosedBalanceError, guardClosedAccounts, reopenAffectedAccounts } from '../core/accounts/closed-balances';
 import type { Change } from '../core/changes/change';
 import { commitChange, type CommittedChange } from '../core/changes/commit-change';
+import { formatList } from '../core/encoding/format-list';
 import { describeError } from '../core/errors/describe-error';
 import { recordError } from '../core/runtime/diagnostics/error-log';
+import type { Confirmation } from '../ui/controls';
 import { showErrorToast } from '../ui/show-toast';
 import { useBudgetSession } from './use-budget-session';
 import { useRuntime } from './use-runtime';
+import { useServices } from './use-services';
 
+/** `onConfirmedCommit` receives the change when it is committed later, after the user has answered a question. */
 export type RunCommand = <Result>(
   description: string,
   command: (change: Change) => Result,
+  onConfirmedCommit?: (committedChange: CommittedChange<Result>) => void,
 ) => CommittedChange<Result> | null;
 
-/** Returns a function that commits a change. When the command fails, it shows the reason and returns null. */
+/**
+ * Returns a function that commits a change. When the command fails, it shows the reason and returns null. It also
+ * returns null while it asks about a change to the balance of a closed account.
+ */
 export function useBudgetCommand(): RunCommand {
   const runtime = useRuntime();
   const { budget } = useBudgetSession();
-  return (description, command) => {
-    try {
-      return commitChange(budget, description, command);
-    } catch (error) {
-      recordError(runtime, 'Edit', error);
-      const message = `Not saved. ${describeError(error)}`;
-      showErrorToast(message);
-      return null;
-    }
+  const { confirmAction } = useServices().controls;
+  return (description, command, onConfirmedCommit) => {
+    const commitCommand = (
+      wrapCommand: typeof guardClosedAccounts,
+    ): CommittedChange<ReturnType<typeof command>> | null => {
+      try {
+        return commitChange(budget, description, (change) => wrapCommand(change, command));
+      } catch (error) {
+        if (error instanceof ClosedBalanceError) {
+          void commitAfterConfirmation(error);
+        } else {
+          recordError(runtime, 'Edit', error);
+          showErrorToast(`Not saved. ${describeError(error)}`);
+        }
+        return null;
+      }
+    };
+    const commitAfterConfirmation = async (error: ClosedBalanceError): Promise<void> => {
+      const isConfirmed = await confirmAction(createReopenConfirmation(error));
+      const committedChange = isConfirmed ? commitCommand(reopenAffectedAccounts) : null;
+      if (committedChange !== null) {
+        onConfirmedCommit?.(committedChange);
+      }
+    };
+    return commitCommand(guardClosedAccounts);
+  };
+}
+
+export function createReopenConfirmation({ accounts }: ClosedBalanceError): Confirmation {
+  return {
+    title: `Reopen ${formatList(accounts.map(({ name }) => name))}?`,
+    message: 'This change leaves a balance in a closed account, where no total would count it.',
+    confirmLabel: 'Reopen and Continue',
   };
 }

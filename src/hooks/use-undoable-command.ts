@@ -1,3 +1,4 @@
+import type { CommittedChange } from '../core/changes/commit-change';
 import { useBudgetCommand, type RunCommand } from './use-budget-command';
 import { useUndoToast } from './use-undo-toast';
 
@@ -5,11 +6,17 @@ import { useUndoToast } from './use-undo-toast';
 export function useUndoableCommand(): RunCommand {
   const runCommand = useBudgetCommand();
   const showUndoToast = useUndoToast();
-  return (description, command) => {
-    const committedChange = runCommand(description, command);
-    if (committedChange?.historyEntryId) {
-      showUndoToast(description, committedChange.historyEntryId);
-    }
+  return (description, command, onConfirmedCommit) => {
+    const offerUndo = (committedChange: CommittedChange<unknown> | null): void => {
+      if (committedChange?.historyEntryId) {
+        showUndoToast(description, committedChange.historyEntryId);
+      }
+    };
+    const committedChange = runCommand(description, command, (confirmedChange) => {
+      offerUndo(confirmedChange);
+      onConfirmedCommit?.(confirmedChange);
+    });
+    offerUndo(committedChange);
     return committedChange;
   };
 }

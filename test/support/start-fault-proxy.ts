@@ -1,3 +1,4 @@
+import { fromBinary, SyncRequestSchema } from '@actual-app/crdt';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
@@ -35,6 +36,21 @@ export const FAULTS = {
   denyAccess: ({ response }) => response.writeHead(403).end('file-access-not-allowed'),
   removeDateHeader: createResponseFault(({ headers: { date, ...headers }, ...rest }) => ({ ...rest, headers })),
 };
+
+/** Applies `fault` to `requestCount` sync requests, starting at the first one that carries messages. */
+export function createUploadFault(fault, requestCount = Infinity) {
+  let remainingCount = requestCount;
+  let hasUploaded = false;
+  return (exchange) => {
+    hasUploaded ||= fromBinary(SyncRequestSchema, exchange.body).messages.length > 0;
+    return hasUploaded && remainingCount-- > 0 ? fault(exchange) : relayResponse(exchange);
+  };
+}
+
+/** Returns a fault that holds the request until `runAction` has finished, and then relays it. */
+export function createDelayFault(runAction) {
+  return (exchange) => runAction().then(() => relayResponse(exchange));
+}
 
 export function createBodyLimitFault(maxByteCount) {
   return (exchange) =>

@@ -2,7 +2,13 @@ import { countUnsentChanges } from '../../src/core/changes/outbox';
 import { insertPayee } from '../support/builders';
 import { insertNotes, openSyncClient } from '../support/open-sync-client';
 import { registerCleanup } from '../support/register-cleanup';
-import { createBodyLimitFault, FAULTS, startFaultProxy, SYNC_PATH } from '../support/start-fault-proxy';
+import {
+  createBodyLimitFault,
+  createUploadFault,
+  FAULTS,
+  startFaultProxy,
+  SYNC_PATH,
+} from '../support/start-fault-proxy';
 import { listMessages } from '../support/test-budget';
 import { openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
 
@@ -31,7 +37,7 @@ describe.each([
   beforeAll(async () => {
     client = await openBehindProxy();
     insertPayee(client.budget);
-    client.proxy.injectFault(SYNC_PATH, FAULTS[faultName]);
+    client.proxy.injectFault(SYNC_PATH, createUploadFault(FAULTS[faultName]));
     failure = { code: await client.runSync(), unsentChangeCount: countUnsentChanges(client.budget.database) };
     client.proxy.clearFault();
     await client.runSync();
@@ -93,7 +99,7 @@ describe('an encrypted budget', () => {
   it('confirms an upload whose first response was lost, without a duplicate', async () => {
     const { budget, proxy, syncNow } = await openEncryptedBehindProxy();
     insertPayee(budget);
-    proxy.injectFault(SYNC_PATH, FAULTS.cutAfterServer, 1);
+    proxy.injectFault(SYNC_PATH, createUploadFault(FAULTS.cutAfterServer, 1));
 
     await syncNow();
 
@@ -104,7 +110,7 @@ describe('an encrypted budget', () => {
     const { budget, proxy, syncNow } = await openEncryptedBehindProxy();
     insertPayee(budget, { name: 'Pharmacy' });
     const fault = jest.fn(FAULTS.cutBeforeServer);
-    proxy.injectFault(SYNC_PATH, fault, 1);
+    proxy.injectFault(SYNC_PATH, createUploadFault(fault, 1));
 
     await syncNow();
 

@@ -2,9 +2,11 @@ import { createRandom } from '../../dev/seed/create-random';
 import { deleteTransaction } from '../../src/core/transactions/delete-transaction';
 import { updateTransaction } from '../../src/core/transactions/update-transaction';
 import { insertAccount, insertCategory, insertTransaction, insertTransfer, setBudgetRow } from '../support/builders';
+import { insertConflictRows } from '../support/conflict-builders';
 import { openSyncClient } from '../support/open-sync-client';
+import { createRandomEditor } from '../support/random-conflict-edits';
 import { readFigures } from '../support/read-figures';
-import { FAULTS, startFaultProxy, SYNC_PATH } from '../support/start-fault-proxy';
+import { createDelayFault, createUploadFault, FAULTS, startFaultProxy, SYNC_PATH } from '../support/start-fault-proxy';
 import { getStoredRow, runCommand } from '../support/test-budget';
 import { openInOfficialEngine, setUpTestServer, uploadBudget } from '../support/test-server';
 
@@ -65,6 +67,9 @@ const ACTIONS = {
   },
   injectFault({ random, proxy }) {
     proxy.injectFault(SYNC_PATH, random.pickItem(SYNC_FAULTS), random.nextInteger(1, 3));
+  },
+  injectUploadFault({ random, proxy }) {
+    proxy.injectFault(SYNC_PATH, createUploadFault(random.pickItem(SYNC_FAULTS), random.nextInteger(1, 3)));
   },
 };
 
@@ -151,5 +156,48 @@ describe.each([1, 2])('three clients and the official engine, with seed %i', (se
 
   it('keep the last value of each cell that only one client writes', () => {
     expect(result.actualNotes).toEqual(result.expectedNotes);
+  });
+});
+
+const CONFLICT_STEP_COUNT = 60;
+
+/** Each decides what happens to the next sync of `client`. */
+const SYNC_CONDITIONS = {
+  relayRequests: ({ proxy }) => proxy.clearFault(),
+  injectFault: ACTIONS.injectFault,
+  injectUploadFault: ACTIONS.injectUploadFault,
+  storeOtherUploadFirst({ random, proxy, clients }, client) {
+    const { runSync } = random.pickItem(clients.filter((otherClient) => otherClient !== client));
+    proxy.injectFault(SYNC_PATH, createUploadFault(createDelayFault(runSync), 1));
+  },
+};
+
+describe.each([1, 2])('three clients that edit the same rows, with seed %i', (seed) => {
+  const server = setUpTestServer();
+
+  it('keep every invariant through lost responses and simultaneous uploads', async () => {
+    const remoteBudget = await uploadBudget(server);
+    const proxy = await startFaultProxy(server);
+    const random = createRandom(seed);
+    const firstClient = await openSyncClient(proxy, remoteBudget);
+    const editor = createRandomEditor(random, insertConflictRows(firstClient.budget));
+    await firstClient.runSync();
+    const clients = [firstClient, await openSyncClient(proxy, remoteBudget), await openSyncClient(proxy, remoteBudget)];
+
+    for (let stepIndex = 0; stepIndex < CONFLICT_STEP_COUNT; stepIndex += 1) {
+      await editor.makeEdit(random.pickItem(clients).budget);
+      const client = random.pickItem(clients);
+      random.pickItem(Object.values(SYNC_CONDITIONS))({ random, proxy, clients }, client);
+      await client.runSync();
+    }
+    proxy.clearFault();
+    for (const client of [...clients, ...clients]) {
+      expect(await client.runSync()).toBeNull();
+    }
+
+    const { actual, expected } = editor.readInvariants(firstClient.budget);
+    expect(actual).toEqual(expected);
+    const clientTables = await Promise.all(clients.map(({ budget }) => readTables(budget.database)));
+    expect(clientTables).toEqual(Array(3).fill(clientTables[0]));
   });
 });

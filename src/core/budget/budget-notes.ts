@@ -9,6 +9,10 @@ export function getMonthNoteId(month: Month): string {
   return `budget-${month}`;
 }
 
+export function isMonthNoteId(noteId: string): boolean {
+  return noteId.startsWith('budget-');
+}
+
 /** The general note of a category has the category's id instead. */
 export function getCategoryMonthNoteId(categoryId: string, month: Month): string {
   return `${categoryId}-${month}`;

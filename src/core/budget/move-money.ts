@@ -6,7 +6,7 @@ import { AppError } from '../errors/app-error';
 import { AMOUNT_SCALE, type Amount } from '../money/amount';
 import { formatMoney } from '../money/format-money';
 import { getDisplayPreferences } from '../preferences/get-display-preferences';
-import { getNote, setNote } from '../preferences/notes';
+import { getNote } from '../preferences/notes';
 import { getMonthNoteId } from './budget-notes';
 import { getCategory } from './list-category-groups';
 import { adjustAmount } from './write-budget-rows';
@@ -67,5 +67,5 @@ function formatNoteAmount(database: Database, amount: Amount): string {
 function appendMonthNote(change: Change, month: Month, line: string): void {
   const noteId = getMonthNoteId(month);
   const note = getNote(change.database, noteId);
-  setNote(change, noteId, note === '' ? line : `${note}\n${line}`);
+  change.writeRows('notes', [{ id: noteId, note: note === '' ? line : `${note}\n${line}` }], { isRelative: true });
 }

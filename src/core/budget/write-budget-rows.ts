@@ -3,7 +3,7 @@ import { getMonthInputs } from '../changes/month-inputs';
 import { toFlag } from '../database/synced-tables';
 import { toStoredMonth, type Month } from '../dates/month';
 import { assertValidAmount, type Amount } from '../money/amount';
-import { getBudgetTable, getBudgetType, type BudgetType } from './budget-type';
+import { getBudgetTable, getBudgetType } from './budget-type';
 
 /** Fields that are absent keep their value. */
 export interface BudgetRowUpdate {
@@ -14,13 +14,13 @@ export interface BudgetRowUpdate {
   goal?: { amount: Amount | null; isLongTerm: boolean };
 }
 
-/** Writes to the table of `budgetType`. Each month and category may occur once in `updates`. */
+/** Writes to the table of the current budget type. Each month and category may occur once in `updates`. */
 export function writeBudgetRows(
   change: Change,
   updates: readonly BudgetRowUpdate[],
-  { budgetType = getBudgetType(change.database), ...mergeOptions }: { budgetType?: BudgetType } & MergeOptions = {},
+  mergeOptions?: MergeOptions,
 ): void {
-  const table = getBudgetTable(budgetType);
+  const table = getBudgetTable(getBudgetType(change.database));
   const rows = updates.map(({ month, categoryId, amount, hasCarryover, goal }) => {
     assertValidAmount(amount ?? 0);
     const storedMonth = toStoredMonth(month);

@@ -1,10 +1,11 @@
-import { deserializeValue, type Message } from '../crdt/message';
-import type { Timestamp } from '../crdt/timestamp';
+import { deserializeValue, serializeValue, type Message } from '../crdt/message';
+import { EPOCH_TIMESTAMP, type Timestamp } from '../crdt/timestamp';
 import type { Database } from '../database/database';
 import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { maintainDerivedData } from './maintain-derived-data';
-import { getLatestTimestamp, logMessages } from './message-log';
+import { getLatestTimestamp, listRowMessages, logMessages } from './message-log';
 import { updateSyncState } from './sync-state';
+import type { RowWrite } from './validate-row-changes';
 import { getWritableColumns } from './writable-columns';
 import { writeCells, type CellsByRow } from './write-cells';
 
@@ -37,7 +38,38 @@ export function reapplyLoggedColumn(database: Database, table: string, column: s
      WHERE dataset = ? AND "column" = ? ORDER BY timestamp`,
     [table, column],
   );
-  groupLatestCells(database, messages).forEach((cellsByRow) => applyCells(database, table, cellsByRow));
+  writeMessages(database, messages);
+}
+
+/**
+ * Returns the rows of `rowChanges` to the state that the log gives them, after the messages of `rowChanges` were removed
+ * from it. A cell without a logged message, whose value came from a snapshot, takes its first previous value.
+ */
+export function restoreRows(database: Database, rowChanges: readonly RowWrite[]): void {
+  for (const { table, rowId, isInsert, cells } of rowChanges.toReversed()) {
+    const previousMessages = cells.map(({ column, previousValue }) => ({
+      timestamp: EPOCH_TIMESTAMP,
+      dataset: table,
+      row: rowId,
+      column,
+      value: serializeValue(previousValue),
+    }));
+    const loggedMessages = listRowMessages(database, table, rowId);
+    if (isInsert) {
+      const deleteRow = (): number => database.runStatement(`DELETE FROM ${table} WHERE id = ?`, [rowId]);
+      groupLatestCells(database, previousMessages).forEach((cellsByRow) =>
+        maintainDerivedData(database, table, cellsByRow, deleteRow),
+      );
+      writeMessages(database, loggedMessages);
+    } else {
+      const isWritten = (message: Message): boolean => cells.some(({ column }) => column === message.column);
+      writeMessages(database, [...previousMessages, ...loggedMessages.filter(isWritten)]);
+    }
+  }
+}
+
+function writeMessages(database: Database, messages: readonly Message[]): void {
+  groupLatestCells(database, messages).forEach((cellsByRow, dataset) => applyCells(database, dataset, cellsByRow));
 }
 
 function applyCells(database: Database, dataset: string, cellsByRow: CellsByRow): void {

@@ -9,26 +9,21 @@ import { applyMessages } from './apply-messages';
 import type { Budget } from './budget';
 import { assignTimestamps } from './logical-clock';
 import { createRandomId } from './row-id';
-import { validateRowChanges } from './validate-row-changes';
+import { validateRowChanges, type RowWrite } from './validate-row-changes';
 
 /** Columns that are absent or undefined are not written. */
 export type RowValues<Table extends SyncedTableName> = Partial<SyncedTables[Table]>;
 
 /** How a write merges with another device's write to the same row. By default the later value of a cell applies. */
 export interface MergeOptions {
-  /** The write adds to the row's `amount`, so the difference is added to the other device's amount. */
+  /** The write adds to the row's `amount` or `note`, so the same addition is made to the other device's value. */
   isRelative?: boolean;
   /** A device that has written the same values has made the same change, so this whole change is discarded. */
   isIdempotent?: boolean;
 }
 
 /** One write to one row. A change can write the same row several times. */
-export interface RowChange extends MergeOptions {
-  table: SyncedTableName;
-  rowId: string;
-  isInsert: boolean;
-  cells: { column: string; previousValue: SqlValue; value: SqlValue }[];
-}
+export type RowChange = RowWrite & MergeOptions;
 
 type StoredRow = { id: string } & Record<string, SqlValue>;
 
@@ -85,7 +80,9 @@ export class Change {
       [JSON.stringify(rows.map((row) => row.id))],
     );
     const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
-    const rowChanges = rows.map((row) => Object.assign(diffRow(table, storedRowsById.get(row.id), row), mergeOptions));
+    const rowChanges = rows.map((row) =>
+      Object.assign(diffRow(table, storedRowsById.get(row.id) ?? {}, row), mergeOptions),
+    );
     this.applyRowChanges(rowChanges.filter((rowChange) => rowChange.cells.length > 0));
   }
 
@@ -104,13 +101,18 @@ export class Change {
   }
 }
 
-function diffRow(table: SyncedTableName, storedRow: StoredRow | undefined, row: { id: string }): RowChange {
+/** Returns the write that gives `storedRow` the values of `row`. `storedRow` is empty when the row does not exist. */
+export function diffRow(
+  table: SyncedTableName,
+  storedRow: Record<string, SqlValue | undefined>,
+  row: { id: string },
+): RowChange {
   const cells: RowChange['cells'] = [];
   for (const [column, value] of Object.entries<SqlValue | undefined>(row)) {
-    const previousValue = storedRow?.[column] ?? null;
+    const previousValue = storedRow[column] ?? null;
     if (column !== 'id' && value !== undefined && value !== previousValue) {
       cells.push({ column, previousValue, value });
     }
   }
-  return { table, rowId: row.id, isInsert: storedRow === undefined, cells };
+  return { table, rowId: row.id, isInsert: storedRow.id === undefined, cells };
 }

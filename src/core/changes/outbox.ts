@@ -42,6 +42,11 @@ export function listAcknowledgedMessages(database: Database, after: Timestamp, m
   );
 }
 
+/** Returns the log id of the earliest unsent message, or null when the outbox is empty. */
+export function findFirstUnsentId(database: Database): number | null {
+  return database.selectRow<{ id: number | null }>(`SELECT min(id) AS id FROM ${OUTBOX_MESSAGES_SQL}`)?.id ?? null;
+}
+
 export function listOutboxTimestamps(database: Database): Timestamp[] {
   return database
     .selectRows<{ timestamp: Timestamp }>('SELECT timestamp FROM client_outbox')
@@ -56,9 +61,11 @@ export function removeFromOutbox(database: Database, messages: readonly Message[
 
 /** Counts the user's actions, not their messages. */
 export function countUnsentChanges(database: Database): number {
-  return (
-    database.selectRow<{ count: number }>('SELECT count(DISTINCT history_id) AS count FROM client_outbox')?.count ?? 0
+  const row = database.selectRow<{ count: number }>(
+    `SELECT count(DISTINCT IFNULL(batch_id, id)) AS count FROM client_history
+     WHERE id IN (SELECT history_id FROM client_outbox)`,
   );
+  return row?.count ?? 0;
 }
 
 /** Whether an unsent message waits for a newer version of Actual. */

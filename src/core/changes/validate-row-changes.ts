@@ -1,13 +1,16 @@
 import type { Database } from '../database/database';
 import type { SqlValue } from '../database/sqlite-connection';
+import type { SyncedTableName } from '../database/synced-tables';
 import { AppError } from '../errors/app-error';
 
 /** At most 300 kB of UTF-8, so that a message fits the 1 MB request limit that proxies commonly have. */
-const MAX_TEXT_LENGTH = 100_000;
+export const MAX_TEXT_LENGTH = 100_000;
 
-interface RowWrite {
-  table: string;
-  cells: readonly { column: string; value: SqlValue }[];
+export interface RowWrite {
+  table: SyncedTableName;
+  rowId: string;
+  isInsert: boolean;
+  cells: { column: string; previousValue: SqlValue; value: SqlValue }[];
 }
 
 /** Refuses a write whose message would block sync, for this phone or for the official clients, until a reset. */

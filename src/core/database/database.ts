@@ -65,7 +65,7 @@ export class Database {
     }
   }
 
-  /** Returns the result of `callback` and discards its writes. `callback` must not update an in-memory cache. */
+  /** Returns the result of `callback` and discards its writes. If it updated a cache, call `clearCaches` afterwards. */
   runAndRollBack<Result>(callback: () => Result): Result {
     this.runStatement('SAVEPOINT discarded_writes');
     try {
@@ -122,6 +122,10 @@ export class Database {
       this.caches.set(createCache, createCache(this));
     }
     return this.caches.get(createCache) as Cache;
+  }
+
+  clearCaches(): void {
+    this.caches.clear();
   }
 
   close(): void {

@@ -12,7 +12,6 @@ import { AppError } from '../errors/app-error';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { sendServerRequest, type ServerConnection } from '../server/send-server-request';
 import type { BudgetKey } from './budget-key';
-import { retryOnNetworkError } from './retry-on-network-error';
 import { readServerClock } from './server-clock';
 
 export interface SyncContext {
@@ -53,7 +52,7 @@ export async function exchangeMessages(
     signal,
   };
   const requestTime = clock.getCurrentTime();
-  const response = await retryOnNetworkError(() => sendServerRequest(connection, request));
+  const response = await sendServerRequest(connection, request);
   const { serverTime, clockOffsetMs } = readServerClock(response.headers.date, requestTime, clock.getCurrentTime());
   if (response.body.length > LARGE_RESPONSE_BYTE_COUNT) {
     await yieldToEventLoop(signal);
@@ -109,12 +108,11 @@ async function applyResponse(
     await yieldToEventLoop(signal);
     database.runUnflushedTransaction(() => {
       applyMessages(database, messages);
+      // Our own messages return when the response to their upload was lost. They must be neither rebased nor redated.
+      removeFromOutbox(database, messages);
+      // A future-dated cursor would skip the messages of the present.
       if (lastMessage.timestamp < futureBoundary) {
         updateSyncState(database, { cursor: lastMessage.timestamp });
-      } else {
-        // A future-dated cursor would skip the messages of the present. The server has these messages, so any of our
-        // own among them must keep their timestamps.
-        removeFromOutbox(database, messages);
       }
     });
     messageCount += messages.length;

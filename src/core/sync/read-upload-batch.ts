@@ -4,7 +4,7 @@ import type { Timestamp } from '../crdt/timestamp';
 type UploadMessage = Message & { historyEntryId?: number };
 
 /** Returns the oldest messages after `after`. */
-export type ListMessages = (after: Timestamp, maxMessageCount: number) => UploadMessage[];
+export type ListMessages<Item> = (after: Timestamp, maxMessageCount: number) => Item[];
 
 interface BatchLimits {
   after: Timestamp;
@@ -25,8 +25,11 @@ export function estimateByteCount({ dataset, row, column, value }: Message): num
 }
 
 /** The messages of one request. A first message above `maxByteCount` is returned alone. */
-export function readUploadBatch(listMessages: ListMessages, { after, before, maxByteCount }: BatchLimits): Message[] {
-  const batch: UploadMessage[] = [];
+export function readUploadBatch<Item extends UploadMessage>(
+  listMessages: ListMessages<Item>,
+  { after, before, maxByteCount }: BatchLimits,
+): Item[] {
+  const batch: Item[] = [];
   let byteCount = 0;
   while (true) {
     // Pages double in size, so that little is read beyond a batch of a few large messages.
@@ -46,7 +49,7 @@ export function readUploadBatch(listMessages: ListMessages, { after, before, max
 }
 
 /** The server stores a request atomically, so other devices never see half of a change that fits one request. */
-function removePartialChange(batch: UploadMessage[], { historyEntryId }: UploadMessage): Message[] {
+function removePartialChange<Item extends UploadMessage>(batch: Item[], { historyEntryId }: Item): Item[] {
   const changeIndex = batch.findIndex((message) => message.historyEntryId === historyEntryId);
   return changeIndex > 0 ? batch.slice(0, changeIndex) : batch;
 }

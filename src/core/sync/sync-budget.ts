@@ -1,16 +1,26 @@
 import { notifyCommit, notifySyncStateCommit } from '../changes/budget';
 import { reassignFutureTimestamps } from '../changes/logical-clock';
-import { getLatestTimestamp } from '../changes/message-log';
-import { listAcknowledgedMessages, listOutboxMessages, listOutboxTimestamps } from '../changes/outbox';
+import { getLastMessageId, getLatestTimestamp, hasReceivedMessages } from '../changes/message-log';
+import {
+  findFirstUnsentId,
+  listAcknowledgedMessages,
+  listOutboxMessages,
+  listOutboxTimestamps,
+  type OutboxMessage,
+} from '../changes/outbox';
 import { mergePendingHashes, rebuildTrie } from '../changes/stored-trie';
 import { getSyncState, updateSyncState } from '../changes/sync-state';
 import { findDivergenceTime, hashTimestamps, insertMinuteHash, type TrieNode } from '../crdt/merkle-trie';
+import type { Message } from '../crdt/message';
 import { EPOCH_TIMESTAMP, getLowerBoundTimestamp, type Timestamp } from '../crdt/timestamp';
 import { AppError, toAppError } from '../errors/app-error';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
+import { queueTagEdit } from '../tags/request-tag-edit';
+import { correctSentChanges, rebaseUnsentChanges } from './conflicts/resolve-conflicts';
 import { discardDuplicateTags, hasUnsentTagNames } from './discard-duplicate-tags';
 import { exchangeMessages, type SyncContext } from './exchange-messages';
 import { estimateByteCount, readUploadBatch, type ListMessages } from './read-upload-batch';
+import { retryOnNetworkError } from './retry-on-network-error';
 import { getUploadBoundary } from './server-clock';
 
 /** Below the 1 MB that nginx accepts by default, and small enough for a slow connection to send before the timeout. */
@@ -23,10 +33,18 @@ const FINAL_CHECKPOINT_PAGE_COUNT = 500;
 interface SyncRun extends SyncContext {
   /** Lowered each time the server or a proxy refuses a request as too large. */
   maxBatchByteCount: number;
+  /** The timestamps from which the tries have differed since they were last equal. */
+  divergences: Timestamp[];
+}
+
+interface Upload<Item> {
+  batch: Item[];
+  /** The server's trie just after it stored `batch`. */
+  serverTrie: TrieNode;
 }
 
 /**
- * Sends the outbox and applies the server's messages until both logs hold the same timestamps. Throws `clockDrift`,
+ * Applies the server's messages and sends the outbox until both logs hold the same timestamps. Throws `clockDrift`,
  * after receiving everything, when future-dated messages remain unsent.
  */
 export async function syncBudget(context: SyncContext): Promise<void> {
@@ -37,33 +55,18 @@ export async function syncBudget(context: SyncContext): Promise<void> {
 export async function syncWithoutFinalCheckpoint(context: SyncContext): Promise<void> {
   const { budget } = context;
   const { database } = budget;
-  if (hasUnsentTagNames(database)) {
-    await exchangeMessages(context, getSyncState(database).cursor, []);
-    discardDuplicateTags(database);
-    notifyCommit(budget, 'sync');
-  }
-
-  const run = { ...context, maxBatchByteCount: MAX_BATCH_BYTE_COUNT };
-  const divergences: Timestamp[] = [];
-  let result = await exchangeOutbox(run, getSyncState(database).cursor);
-
-  // A device that was offline delivers messages behind our cursor, and only a comparison of the tries reveals them.
-  while (result.divergence !== null) {
-    const { divergence } = result;
-    // Each time the same divergence returns, the next remedy is tried. The first is only to fetch from that time.
-    const repeatCount = divergences.filter((earlierDivergence) => earlierDivergence === divergence).length;
-    divergences.push(divergence);
-    if (repeatCount > 2 || divergences.length > MAX_REPAIR_COUNT) {
-      throw new AppError('outOfSync', `The tries still differ from ${divergence} after ${divergences.length} rounds`);
-    } else if (repeatCount === 2) {
-      await rebuildTrie(database, context.signal);
-    } else if (repeatCount === 1) {
-      await resendLog(run, divergence);
+  // A retry also starts by receiving, which shows whether the server stored an upload whose response was lost.
+  await retryOnNetworkError(async () => {
+    const run: SyncRun = { ...context, maxBatchByteCount: MAX_BATCH_BYTE_COUNT, divergences: [] };
+    await reconcileTries(run, await exchangeMessages(run, getSyncState(database).cursor, []));
+    await sendOutbox(run);
+    if (run.divergences.length > 0) {
+      throw new AppError('outOfSync', `The tries still differ from ${run.divergences.at(-1)}`);
     }
-    result = await exchangeOutbox(run, divergence);
-  }
+  });
 
-  if (result.hasFutureMessages) {
+  const [unsentMessage] = listOutboxMessages(database, 1);
+  if (unsentMessage !== undefined && unsentMessage.timestamp >= getUploadBoundary(budget)) {
     throw new AppError('clockDrift', `Unsent messages are dated after ${getUploadBoundary(budget)}`);
   }
   database.runUnflushedTransaction(() =>
@@ -75,69 +78,105 @@ export async function syncWithoutFinalCheckpoint(context: SyncContext): Promise<
   notifySyncStateCommit(budget);
 }
 
-/** Exchanges messages until none can be sent. `divergence` is the timestamp from which the tries then differ. */
-async function exchangeOutbox(
-  run: SyncRun,
-  initialSince: Timestamp,
-): Promise<{ divergence: Timestamp | null; hasFutureMessages: boolean }> {
-  const { database, clock } = run.budget;
-  const listMessages: ListMessages = (after, maxMessageCount) => listOutboxMessages(database, maxMessageCount, after);
-  let since = initialSince;
+/**
+ * Fetches until the acknowledged messages match the server's trie, and returns its latest version. A device that was
+ * offline delivers messages behind our cursor, and only this comparison reveals them. After a failure to match,
+ * `run.divergences` is not empty.
+ */
+async function reconcileTries(run: SyncRun, initialServerTrie: TrieNode): Promise<TrieNode> {
+  let serverTrie = initialServerTrie;
   while (true) {
-    const { serverTrie, lastSent = EPOCH_TIMESTAMP } = await exchangeBatch(run, since, listMessages, EPOCH_TIMESTAMP);
+    const divergence = await findDivergence(run, serverTrie);
+    if (divergence === null) {
+      run.divergences = [];
+      return serverTrie;
+    }
+    // Each time the same divergence returns, the next repair is tried. The first is only to fetch from that time.
+    const repeatCount = run.divergences.filter((earlierDivergence) => earlierDivergence === divergence).length;
+    run.divergences.push(divergence);
+    if (repeatCount > 2 || run.divergences.length > MAX_REPAIR_COUNT) {
+      return serverTrie;
+    } else if (repeatCount === 2) {
+      await rebuildTrie(run.budget.database, run.signal);
+    } else if (repeatCount === 1) {
+      await resendLog(run, divergence);
+    }
+    serverTrie = await exchangeMessages(run, divergence, []);
+  }
+}
+
+/** Returns the timestamp from which the acknowledged messages differ from `serverTrie`, or null when they are equal. */
+async function findDivergence({ budget, signal }: SyncRun, serverTrie: TrieNode): Promise<Timestamp | null> {
+  let localTrie = mergePendingHashes(budget.database);
+  while (localTrie === null) {
+    await yieldToEventLoop(signal);
+    localTrie = mergePendingHashes(budget.database);
+  }
+  // Inserting a hash again removes it.
+  for (const minuteHash of hashTimestamps(listOutboxTimestamps(budget.database))) {
+    insertMinuteHash(localTrie, minuteHash);
+  }
+  const divergenceTime = findDivergenceTime(localTrie, serverTrie);
+  return divergenceTime === null ? null : getLowerBoundTimestamp(divergenceTime);
+}
+
+/** Sends batches until none can be sent. Each is first merged with the messages that other devices have sent. */
+async function sendOutbox(run: SyncRun): Promise<void> {
+  const { budget } = run;
+  const { database, clock } = budget;
+  const listMessages: ListMessages<OutboxMessage> = (after, count) => listOutboxMessages(database, count, after);
+  let mergedMessageId = findFirstUnsentId(database);
+  let lastSent = EPOCH_TIMESTAMP;
+  while (mergedMessageId !== null) {
     reassignFutureTimestamps(database, clock.getCurrentTime());
-    let localTrie = mergePendingHashes(database);
-    while (localTrie === null) {
-      await yieldToEventLoop(run.signal);
-      localTrie = mergePendingHashes(database);
+    if (hasUnsentTagNames(database)) {
+      discardDuplicateTags(database).forEach((edit) => queueTagEdit(budget, edit));
+      notifyCommit(budget, 'sync');
+    }
+    if (hasReceivedMessages(database, mergedMessageId)) {
+      rebaseUnsentChanges(budget);
+    }
+    const [nextMessage] = listOutboxMessages(database, 1);
+    if (nextMessage === undefined || nextMessage.timestamp >= getUploadBoundary(budget)) {
+      return;
     }
 
-    const [nextMessage] = listOutboxMessages(database, 1);
-    if (nextMessage === undefined || nextMessage.timestamp >= getUploadBoundary(run.budget)) {
-      // Inserting a hash again removes it, so the comparison leaves out the messages that cannot be sent yet.
-      for (const minuteHash of hashTimestamps(listOutboxTimestamps(database))) {
-        insertMinuteHash(localTrie, minuteHash);
-      }
-      const divergenceTime = findDivergenceTime(localTrie, serverTrie);
-      return {
-        divergence: divergenceTime === null ? null : getLowerBoundTimestamp(divergenceTime),
-        hasFutureMessages: nextMessage !== undefined,
-      };
-    }
-    // Without this, each response would return the previous batch.
+    mergedMessageId = getLastMessageId(database);
     const { cursor } = getSyncState(database);
-    since = lastSent > cursor ? lastSent : cursor;
+    // With only the cursor, each response would return the previous batch.
+    const { batch, serverTrie } = await exchangeBatch(run, lastSent > cursor ? lastSent : cursor, listMessages);
+    const latestTrie = await reconcileTries(run, serverTrie);
+    // An unchanged trie proves that the server stored every received message before the batch.
+    if (latestTrie.hash === serverTrie.hash && hasReceivedMessages(database, mergedMessageId)) {
+      correctSentChanges(budget, batch);
+    }
+    lastSent = batch.at(-1)?.timestamp ?? lastSent;
   }
 }
 
 /** A snapshot can hold messages of other devices that never reached the server's log. */
 async function resendLog(run: SyncRun, divergence: Timestamp): Promise<void> {
   const { database } = run.budget;
-  const listMessages: ListMessages = (after, maxMessageCount) =>
-    listAcknowledgedMessages(database, after, maxMessageCount);
+  const listMessages: ListMessages<Message> = (after, count) => listAcknowledgedMessages(database, after, count);
   let lastSent: Timestamp | undefined = divergence;
   while (lastSent !== undefined) {
-    ({ lastSent } = await exchangeBatch(run, getLatestTimestamp(database), listMessages, lastSent));
+    const upload: Upload<Message> = await exchangeBatch(run, getLatestTimestamp(database), listMessages, lastSent);
+    lastSent = upload.batch.at(-1)?.timestamp;
   }
 }
 
-async function exchangeBatch(
+async function exchangeBatch<Item extends Message>(
   run: SyncRun,
   since: Timestamp,
-  listMessages: ListMessages,
-  after: Timestamp,
-): Promise<{ serverTrie: TrieNode; lastSent: Timestamp | undefined }> {
+  listMessages: ListMessages<Item>,
+  after: Timestamp = EPOCH_TIMESTAMP,
+): Promise<Upload<Item>> {
   const limits = { after, before: getUploadBoundary(run.budget), maxByteCount: run.maxBatchByteCount };
   const batch = readUploadBatch(listMessages, limits);
   try {
-    return { serverTrie: await exchangeMessages(run, since, batch), lastSent: batch.at(-1)?.timestamp };
+    return { batch, serverTrie: await exchangeMessages(run, since, batch) };
   } catch (error) {
-    const { code } = toAppError(error);
-    if (code === 'clockDrift') {
-      // A refused request receives nothing. One without messages does, and it corrects the stored server time.
-      await exchangeMessages(run, since, []);
-    }
-    if (code !== 'requestTooLarge' || batch.length <= 1) {
+    if (toAppError(error).code !== 'requestTooLarge' || batch.length <= 1) {
       throw error;
     }
     run.maxBatchByteCount = batch.reduce((sum, message) => sum + estimateByteCount(message), 0) / 2;

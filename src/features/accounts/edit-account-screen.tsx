@@ -1,16 +1,21 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { closeAccount, hasTransactions, reopenAccount, type BalanceTransfer } from '../../core/accounts/close-account';
+import { closeAccount, hasTransactions, type BalanceTransfer } from '../../core/accounts/close-account';
 import { listAccounts, type Account } from '../../core/accounts/list-accounts';
 import { getAccountNotes, updateAccount } from '../../core/accounts/update-account';
 import type { Change } from '../../core/changes/change';
+import { formatCount } from '../../core/encoding/format-count';
+import { formatList } from '../../core/encoding/format-list';
+import { listReferringSchedules } from '../../core/schedules/list-schedules';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useFormSubmission } from '../../hooks/use-form-submission';
+import { useServices } from '../../hooks/use-services';
 import { useUndoableCommand } from '../../hooks/use-undoable-command';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { AccountForm } from './account-form';
 import { CloseAccountForm } from './close-account-form';
+import { ReopenAccountButton } from './reopen-account-button';
 import { useAccountForm } from './use-account-form';
 
 export function EditAccountScreen({ accountId }: { accountId: string }): ReactElement {
@@ -28,9 +33,11 @@ export function EditAccountScreen({ accountId }: { accountId: string }): ReactEl
 function AccountEditor({ account }: { account: Account }): ReactElement {
   const { id, name, kind, groupId } = account;
   const router = useRouter();
+  const { confirmAction } = useServices().controls;
   const runCommand = useUndoableCommand();
   const form = useAccountForm({ name, kind, groupId, notes: useBudgetQuery(getAccountNotes, id) }, id);
   const isUnused = !useBudgetQuery(hasTransactions, id);
+  const schedules = useBudgetQuery(listReferringSchedules, [id]);
   const [isCloseFormOpen, setIsCloseFormOpen] = useState(false);
   const submitForm = useFormSubmission(form.hasChanges);
 
@@ -56,7 +63,20 @@ function AccountEditor({ account }: { account: Account }): ReactElement {
     }
   }
 
-  function requestClose(): void {
+  function confirmStoppedSchedules(): Promise<boolean> {
+    const titles = schedules.map(({ title }) => title);
+    return confirmAction({
+      title: isUnused ? `Delete ${name}?` : `Close ${name}?`,
+      message: `${formatCount(titles.length, 'schedule')} will no longer be posted: ${formatList(titles)}.`,
+      confirmLabel: isUnused ? 'Delete' : 'Close',
+      isDestructive: true,
+    });
+  }
+
+  async function requestClose(): Promise<void> {
+    if (schedules.length > 0 && !(await confirmStoppedSchedules())) {
+      return;
+    }
     if (account.leafBalance === 0) {
       saveAndCloseAccount();
     } else if (form.validateName()) {
@@ -65,11 +85,7 @@ function AccountEditor({ account }: { account: Account }): ReactElement {
   }
 
   const footer = account.isClosed ? (
-    <Button
-      variant="secondary"
-      label="Reopen Account"
-      onPress={() => saveAccount(`Reopened ${name}`, (change) => reopenAccount(change, id))}
-    />
+    <ReopenAccountButton accountId={id} onReopen={(command) => saveAccount(`Reopened ${name}`, command)} />
   ) : (
     <Button variant="destructive" label={isUnused ? 'Delete Account' : 'Close Account'} onPress={requestClose} />
   );

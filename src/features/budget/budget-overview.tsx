@@ -13,6 +13,7 @@ import {
   formatUncategorizedCount,
 } from '../../core/transactions/uncategorized-transactions';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { useConflicts } from '../../hooks/use-conflicts';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useSetting } from '../../hooks/use-setting';
 import { Section } from '../../ui/section';
@@ -38,6 +39,7 @@ export function BudgetOverview({ view, actions }: BudgetOverviewProps): ReactEle
   const note = useBudgetQuery(getNote, getMonthNoteId(month));
   const uncategorizedCount = useBudgetQuery(countUncategorizedTransactions);
   const pendingImportCount = useBudgetQuery(countPendingImports);
+  const { conflictCount } = useConflicts();
   const overspentCount = listOverspentCategories(view).length;
   const toBudget = view.envelope?.toBudget ?? 0;
 
@@ -46,6 +48,14 @@ export function BudgetOverview({ view, actions }: BudgetOverviewProps): ReactEle
       <CurrencyMismatchBanner />
       <Section>
         {showsOverview && <BudgetSummary view={view} onPress={actions.openSummary} />}
+        {conflictCount > 0 && (
+          <AlertRow
+            tone="negative"
+            message={formatCount(conflictCount, 'conflict')}
+            actionLabel="Review"
+            onPress={() => router.navigate('/conflicts')}
+          />
+        )}
         {!isHidden && toBudget < 0 && (
           <AlertRow
             tone="negative"

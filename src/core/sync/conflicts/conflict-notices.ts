@@ -1,0 +1,64 @@
+import { type } from 'arktype';
+import type { Budget } from '../../changes/budget';
+import type { Database } from '../../database/database';
+import { describeRowChanges } from '../../history/get-history-details';
+import { mergeRowChanges } from '../../history/merge-row-changes';
+import type { Setting } from '../../settings/settings-store';
+import type { UnsentWrite } from './unsent-writes';
+
+/** A notice about a bulk edit describes only its first rows. */
+const MAX_DESCRIBED_WRITE_COUNT = 50;
+
+const conflictNoticeSchema = type({
+  description: 'string',
+  reason: type.enumerated(
+    'overwritten',
+    'replaced',
+    'notesCombined',
+    'remainderAdded',
+    'accountReopened',
+    'deleted',
+    'reconciled',
+    'inconsistent',
+    'duplicate',
+  ),
+  details: {
+    summary: '(string | number)[]',
+    fieldChanges: type({ label: 'string', 'previousValue?': 'string | number', value: 'string | number' }).array(),
+  },
+});
+
+/** Tells the user that a change of this phone met another device's, and that one of them did not apply as it was made. */
+export type ConflictNotice = typeof conflictNoticeSchema.infer;
+export type ConflictReason = ConflictNotice['reason'];
+
+export interface Conflict {
+  reason: ConflictReason;
+  write: UnsentWrite;
+}
+
+/** The notices that the user has not dismissed, oldest first. */
+export const CONFLICT_NOTICES: Setting<ConflictNotice[]> = {
+  key: 'conflictNotices',
+  schema: conflictNoticeSchema.array(),
+  defaultValue: [],
+};
+
+/** Stores one notice for each history entry and reason in `conflicts`. */
+export function addConflictNotices({ database, settings }: Budget, conflicts: readonly Conflict[]): void {
+  const notices = [...Map.groupBy(conflicts, ({ write }) => write.entryId)].flatMap(([entryId, entryConflicts]) =>
+    [...Map.groupBy(entryConflicts, ({ reason }) => reason)].map(([reason, reasonConflicts]) => {
+      const writes = reasonConflicts.slice(0, MAX_DESCRIBED_WRITE_COUNT).map(({ write }) => write);
+      const details = describeRowChanges(database, mergeRowChanges(writes));
+      return { description: getDescription(database, entryId), reason, details };
+    }),
+  );
+  if (notices.length > 0) {
+    settings.setValue(CONFLICT_NOTICES, [...settings.getValue(CONFLICT_NOTICES), ...notices]);
+  }
+}
+
+function getDescription(database: Database, entryId: number): string {
+  const sql = 'SELECT description FROM client_history WHERE id = ?';
+  return database.selectRow<{ description: string }>(sql, [entryId])?.description ?? '';
+}

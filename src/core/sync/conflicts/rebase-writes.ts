@@ -1,0 +1,185 @@
+import { listClosedBalances, restoreAccount } from '../../accounts/closed-balances';
+import type { Budget } from '../../changes/budget';
+import type { Change } from '../../changes/change';
+import { listReceivedMessages } from '../../changes/message-log';
+import type { Database } from '../../database/database';
+import { listBrokenTransactions } from '../../history/list-broken-transactions';
+import { readStoredRow } from '../../history/read-stored-row';
+import type { Conflict, ConflictReason } from './conflict-notices';
+import { groupByLinkedRows, listLinkedRowIds, listLinkedTransactionIds } from './linked-rows';
+import { mergeWrite } from './merge-write';
+import {
+  clearWrite,
+  isDuplicateChange,
+  matchReceivedPostings,
+  removeCancelledWrites,
+  replaceRowIds,
+} from './redundant-writes';
+import { repairTransactions, type TransactionRepairKind } from './transaction-repairs';
+import { amendEntry, getRowKey, listUnsentWrites, retractWrites, type UnsentWrite } from './unsent-writes';
+
+/** The unsent writes to one row, or to one transaction with its lines and counterparts. All of them apply, or none. */
+interface WriteGroup {
+  writes: UnsentWrite[];
+  transactionIds: string[];
+  /** The faults that the server's rows already have. Actual itself stores unbalanced splits. */
+  existingViolationKeys: string[];
+  conflicts: Conflict[];
+  rejectionReason: ConflictReason | null;
+}
+
+/** These repairs carry one device's edit over to the rows that the other added, and discard nothing. */
+const LOSSLESS_REPAIR_KINDS: TransactionRepairKind[] = [
+  'splitFields',
+  'splitStatus',
+  'unbalancedSplit',
+  'transferLink',
+  'transferAmounts',
+];
+
+/**
+ * Retracts the unsent writes to rows that other devices have changed meanwhile, and makes them again on top of those
+ * changes. Call it inside a transaction. A second call changes nothing, because the new writes follow every received
+ * message in the log.
+ */
+export function rebaseWrites(budget: Budget): Conflict[] {
+  const { database } = budget;
+  const writes = listUnsentWrites(database);
+  const postingIds = matchReceivedPostings(database, writes);
+  const duplicateEntryIds = new Set(
+    writes.filter((write) => isDuplicateChange(database, write)).map(({ entryId }) => entryId),
+  );
+  const isDuplicate = (write: UnsentWrite): boolean => duplicateEntryIds.has(write.entryId);
+  const staleGroups = groupByLinkedRows(database, writes).filter((groupWrites) =>
+    groupWrites.some((write) => isDuplicate(write) || postingIds.has(write.rowId) || isStale(database, write)),
+  );
+
+  retractWrites(database, staleGroups.flat());
+  const groups = staleGroups.map((groupWrites) =>
+    createGroup(
+      database,
+      groupWrites.map((write) => (isDuplicate(write) ? clearWrite(write) : replaceRowIds(write, postingIds))),
+    ),
+  );
+  applyGroups(budget, groups);
+  groups.forEach((group) => validateGroup(budget, group));
+  retractRejectedGroups(database, groups);
+
+  return [
+    ...toConflicts('duplicate', writes.filter(isDuplicate)),
+    ...groups.flatMap((group) =>
+      group.rejectionReason === null ? group.conflicts : toConflicts(group.rejectionReason, group.writes),
+    ),
+    ...reopenAccountsWithBalance(budget),
+  ];
+}
+
+function toConflicts(reason: ConflictReason, writes: UnsentWrite[]): Conflict[] {
+  return writes.map((write) => ({ reason, write }));
+}
+
+function isStale(database: Database, write: UnsentWrite): boolean {
+  return listReceivedMessages(database, write.table, listLinkedRowIds(database, write), write.messageId).length > 0;
+}
+
+function createGroup(database: Database, retractedWrites: UnsentWrite[]): WriteGroup {
+  const writes = removeCancelledWrites(retractedWrites);
+  const transactionWrites = writes.filter(({ table }) => table === 'transactions');
+  const transactionIds = [...new Set(transactionWrites.flatMap((write) => listLinkedRowIds(database, write)))];
+  const existingViolationKeys = listBrokenTransactions(database, transactionIds).map(({ key }) => key);
+  return { writes, transactionIds, existingViolationKeys, conflicts: [], rejectionReason: null };
+}
+
+/** Each write returns to its own history entry, so History and Undo show the merged values. */
+function applyGroups(budget: Budget, groups: WriteGroup[]): void {
+  const steps = groups.flatMap((group) => group.writes.map((write) => ({ group, write })));
+  steps.sort((first, second) => first.write.entryId - second.write.entryId);
+  for (const [entryId, entrySteps] of Map.groupBy(steps, ({ write }) => write.entryId)) {
+    amendEntry(budget, entryId, (change) => entrySteps.forEach(({ group, write }) => applyWrite(change, group, write)));
+  }
+}
+
+function applyWrite(change: Change, group: WriteGroup, write: UnsentWrite): void {
+  const result = mergeWrite(change.database, write, group.writes);
+  if (result.status === 'rejected') {
+    group.rejectionReason ??= result.reason;
+  } else {
+    const { table, rowId, isRelative, isIdempotent } = write;
+    change.writeRows(table, [{ ...result.values, id: rowId }], { isRelative, isIdempotent });
+    group.conflicts.push(...result.conflicts);
+  }
+}
+
+/** Repairs a split or transfer that `group` broke, or else rejects the group. */
+function validateGroup(budget: Budget, group: WriteGroup): void {
+  const { writes, transactionIds, existingViolationKeys, conflicts } = group;
+  const isBroken = (): boolean =>
+    listBrokenTransactions(budget.database, transactionIds).some(({ key }) => !existingViolationKeys.includes(key));
+  const lastWrite = writes.at(-1);
+  if (lastWrite === undefined || group.rejectionReason !== null || !isBroken()) {
+    return;
+  }
+  // Otherwise the rows mix two versions, and a repair would complete something that nobody entered.
+  if (conflicts.length === 0 && !haveBothSetLineAmounts(budget.database, group)) {
+    amendEntry(budget, lastWrite.entryId, (change) => {
+      if (repairTransactions(change, transactionIds, LOSSLESS_REPAIR_KINDS).includes('unbalancedSplit')) {
+        const entryWrites = writes.filter(({ entryId }) => entryId === lastWrite.entryId);
+        conflicts.push(...toConflicts('remainderAdded', entryWrites));
+      }
+    });
+  }
+  if (isBroken()) {
+    group.rejectionReason = 'inconsistent';
+  }
+}
+
+function haveBothSetLineAmounts(database: Database, { writes, transactionIds }: WriteGroup): boolean {
+  const isAmount = ({ column }: { column: string }): boolean => column === 'amount';
+  const lineIds = transactionIds.filter((id) => readStoredRow(database, 'transactions', id).isChild === 1);
+  const write = writes.find(({ rowId, cells }) => lineIds.includes(rowId) && cells.some(isAmount));
+  return write !== undefined && listReceivedMessages(database, 'transactions', lineIds, write.messageId).some(isAmount);
+}
+
+function retractRejectedGroups(database: Database, groups: WriteGroup[]): void {
+  const rejectedGroups = groups.filter(({ rejectionReason }) => rejectionReason !== null);
+  // The linked rows are listed again, because a repair may have added a line.
+  const rowKeys = new Set(
+    rejectedGroups.flatMap(({ writes, transactionIds }) => [
+      ...writes.map(getRowKey),
+      ...listLinkedTransactionIds(database, transactionIds).map((rowId) => getRowKey({ table: 'transactions', rowId })),
+    ]),
+  );
+  if (rowKeys.size > 0) {
+    retractWrites(
+      database,
+      listUnsentWrites(database).filter((write) => rowKeys.has(getRowKey(write))),
+    );
+  }
+}
+
+/** No total counts a closed account, so one that was closed while another device changed its balance is reopened. */
+function reopenAccountsWithBalance(budget: Budget): Conflict[] {
+  const { database } = budget;
+  const accountIds = listClosedBalances(database).map(({ id }) => id);
+  const writes = accountIds.length === 0 ? [] : listUnsentWrites(database);
+  return accountIds.flatMap((accountId) => {
+    const write = writes.findLast((candidate) => affectsClosedBalance(database, candidate, accountId));
+    if (write === undefined) {
+      return [];
+    }
+    amendEntry(budget, write.entryId, (change) => restoreAccount(change, accountId));
+    return toConflicts('accountReopened', [write]);
+  });
+}
+
+/** Whether `write` closes the account `accountId` or changes its balance. */
+function affectsClosedBalance(database: Database, { table, rowId, cells }: UnsentWrite, accountId: string): boolean {
+  if (table === 'accounts') {
+    return rowId === accountId && cells.some(({ column }) => ['closed', 'tombstone'].includes(column));
+  }
+  const isInAccount = readStoredRow(database, table, rowId).acct === accountId;
+  return cells.some(
+    ({ column, previousValue }) =>
+      ['acct', 'amount', 'tombstone'].includes(column) && (isInAccount || previousValue === accountId),
+  );
+}

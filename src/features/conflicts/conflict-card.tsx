@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatFieldChanges, formatValues, type HistoryDetails } from '../../core/history/history-details';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { createStyles } from '../../ui/create-styles';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+
+interface ConflictCardProps {
+  title: string;
+  details: HistoryDetails;
+  explanation: string;
+  /** The card's buttons. */
+  children: ReactNode;
+}
+
+export function ConflictCard({ title, details, explanation, children }: ConflictCardProps): ReactElement {
+  const styles = useStyles();
+  const { formatAmount, describeAmount } = useMoneyFormatter();
+  const { summary, fieldChanges } = details;
+  const lines = [
+    formatValues(summary, formatAmount).join(' · '),
+    ...formatFieldChanges(fieldChanges, formatAmount, '→'),
+  ];
+  const spokenLines = [
+    ...formatValues(summary, describeAmount),
+    ...formatFieldChanges(fieldChanges, describeAmount, 'to'),
+  ];
+  return (
+    <View style={styles.card}>
+      <View accessible aria-label={[title, ...spokenLines, explanation].join(', ')} style={styles.texts}>
+        <Text variant="headline">{title}</Text>
+        {lines.filter(Boolean).map((line, index) => (
+          <Text key={index} variant="secondary">
+            {line}
+          </Text>
+        ))}
+        <Text variant="secondary" color="textSecondary">
+          {explanation}
+        </Text>
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  card: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  texts: { gap: SPACING.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm },
+}));
