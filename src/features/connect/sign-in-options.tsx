@@ -16,7 +16,7 @@ import { ErrorText } from '../../ui/error-text';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 
-type SignInForm = 'openId' | 'firstOpenId' | 'password' | 'apiKey';
+type SignInForm = 'openId' | 'firstOpenId' | 'password' | 'apiKey' | 'header';
 
 export function SignInOptions({ server }: { server: FoundServer }): ReactElement {
   const styles = useStyles();
@@ -56,6 +56,11 @@ export function SignInOptions({ server }: { server: FoundServer }): ReactElement
     }
   }
 
+  function startHeaderLogin(): void {
+    setForm('header');
+    mutate({ method: 'header' });
+  }
+
   return (
     <View style={styles.options}>
       {server.offersOpenId && form !== 'firstOpenId' && (
@@ -67,7 +72,10 @@ export function SignInOptions({ server }: { server: FoundServer }): ReactElement
           onPress={startOpenId}
         />
       )}
-      {form === 'openId' && error && <ErrorText message={describeError(error)} />}
+      {form === 'header' && (
+        <Button label="Sign In with Header Login" isLoading={isPending} onPress={startHeaderLogin} />
+      )}
+      {(form === 'openId' || form === 'header') && error && <ErrorText message={describeError(error)} />}
       {form === 'firstOpenId' && (
         <>
           <Text variant="secondary" color="textSecondary">
@@ -105,6 +113,9 @@ export function SignInOptions({ server }: { server: FoundServer }): ReactElement
         )}
         {form !== 'apiKey' && (
           <Button variant="plain" label="Use API Key" isDisabled={isPending} onPress={() => showForm('apiKey')} />
+        )}
+        {server.offersPassword && form !== 'header' && (
+          <Button variant="plain" label="Use Header Login" isDisabled={isPending} onPress={startHeaderLogin} />
         )}
       </View>
     </View>
