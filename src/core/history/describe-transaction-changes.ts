@@ -106,6 +106,7 @@ function describeEditedCells(database: Database, cells: RowChange['cells']): Fie
         label,
         previousValue: describeTransactionCell(database, column, cell.previousValue),
         value: describeTransactionCell(database, column, cell.value),
+        ...(column === 'notes' && { isFreeText: true }),
       })),
   );
 }

@@ -20,6 +20,9 @@ export function findRowConflict(
   if (cells.some(({ column, value }) => column in row && row[column] !== value)) {
     return 'changedSince';
   }
+  if (table === 'payee_locations' && row.tombstone === 1 && row.latitude === null) {
+    return 'locationErased';
+  }
   // Two rows with one name stop sync for every device, and only a sync can show that the old name is still free.
   if (table === 'tags' && !isInsert && columns.includes('tag')) {
     return 'renamesTag';

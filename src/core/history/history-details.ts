@@ -8,6 +8,8 @@ export interface FieldChange {
   /** Absent when something was added or removed. */
   previousValue?: HistoryValue;
   value: HistoryValue;
+  /** True for notes, whose numbers Hide Balances masks. */
+  isFreeText?: boolean;
 }
 
 export interface HistoryDetails {
@@ -19,6 +21,16 @@ export interface HistoryDetails {
 const MAX_FIELD_CHANGE_COUNT = 8;
 
 type FormatAmount = (amount: Amount) => string;
+
+/** Returns `fieldChanges` with `maskText` applied to the values that are free text. */
+export function maskFieldChanges(fieldChanges: FieldChange[], maskText: (text: string) => string): FieldChange[] {
+  return fieldChanges.map((fieldChange) => {
+    const { previousValue, value, isFreeText } = fieldChange;
+    return isFreeText
+      ? { ...fieldChange, previousValue: previousValue && maskText(`${previousValue}`), value: maskText(`${value}`) }
+      : fieldChange;
+  });
+}
 
 export function formatValues(values: HistoryValue[], formatAmount: FormatAmount): string[] {
   return values.map((value) => (typeof value === 'number' ? formatAmount(value) : value));

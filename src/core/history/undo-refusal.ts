@@ -10,6 +10,7 @@ const REFUSAL_TEXTS = {
   stillInUse: 'Can’t undo: something that this added is now in use.',
   breaksTransfer: 'Can’t undo: the two sides of a transfer would no longer match.',
   breaksSplit: 'Can’t undo: the lines of a split would no longer match their transaction.',
+  locationErased: 'Can’t undo: the location’s coordinates were erased.',
   renamesTag: 'Can’t undo: another device may be using the tag’s old name. Rename it in Tags instead.',
 };
 

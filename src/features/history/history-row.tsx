@@ -2,7 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getHistoryDetails } from '../../core/history/get-history-details';
-import { formatFieldChanges, formatValues } from '../../core/history/history-details';
+import { formatFieldChanges, formatValues, maskFieldChanges } from '../../core/history/history-details';
 import type { HistoryEntry } from '../../core/history/list-history-entries';
 import { findUndoRefusal } from '../../core/history/undo-history-entry';
 import { describeUndoRefusal } from '../../core/history/undo-refusal';
@@ -22,9 +22,10 @@ import { useIsLargeText } from '../../ui/use-is-large-text';
 export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const { formatAmount, describeAmount } = useMoneyFormatter();
+  const { formatAmount, describeAmount, maskText } = useMoneyFormatter();
   const { id, description, timeMs, isUndone } = entry;
-  const { summary, fieldChanges } = useBudgetQuery(getHistoryDetails, id);
+  const { summary, fieldChanges: storedChanges } = useBudgetQuery(getHistoryDetails, id);
+  const fieldChanges = maskFieldChanges(storedChanges, maskText);
   const { haptics } = useServices();
   const undoEntry = useUndo();
   const undo = useExclusiveMutation({
