@@ -85,7 +85,10 @@ export class AppError extends Error {
 const STORAGE_ERROR_PATTERNS: [ErrorCode, RegExp][] = [
   ['diskFull', /database or disk is full|ENOSPC|no space left on device|out of space|isn.t enough space/i],
   ['corruptDatabase', /database disk image is malformed|file is not a database|malformed database schema/],
-  ['storageFailed', /disk I\/O error|unable to open database file|readonly database|\b(EIO|EROFS)\b/],
+  [
+    'storageFailed',
+    /disk I\/O error|unable to open database file|readonly database|failed to write extracted file|\b(EIO|EROFS)\b/,
+  ],
 ];
 
 export function toAppError(error: unknown): AppError {

@@ -46,7 +46,7 @@ const ERROR_TEXTS: Record<ErrorCode, string> = {
   unsupportedKey: 'This budget’s encryption key can’t be used. Create a new key in Actual’s settings.',
   decryptionFailed: 'Some of this budget’s data couldn’t be decrypted. Reset sync in Actual’s settings.',
   diskFull: 'This phone’s storage is full. Free up some space and try again.',
-  corruptDatabase: 'The budget’s file on this phone is damaged.',
+  corruptDatabase: 'The budget’s file on this phone is damaged. Use Check & Repair to fix it.',
   storageFailed: 'This phone’s storage couldn’t be read or written. Check its free space and try again.',
   clockDrift: 'This phone’s clock is wrong. Set the date and time automatically to keep syncing.',
   outOfSync: 'This phone and the server disagree about past changes.',

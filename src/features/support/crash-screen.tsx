@@ -2,6 +2,8 @@ import { useCanGoBack, useRouter, useSegments, type ErrorBoundaryProps } from 'e
 import { useEffectEvent, useLayoutEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { toAppError } from '../../core/errors/app-error';
+import { describeError } from '../../core/errors/describe-error';
 import { recordError } from '../../core/runtime/diagnostics/error-log';
 import { useRuntime } from '../../hooks/use-runtime';
 import { Button } from '../../ui/button';
@@ -22,6 +24,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   const routePattern = useSegments()
     .filter((segment) => !segment.startsWith('('))
     .join('/');
+  const { code } = toAppError(error);
   const recordCrash = useEffectEvent((cause: Error) => recordError(runtime, `Screen ${routePattern}`, cause));
   // A layout effect runs before the report reads the log.
   useLayoutEffect(() => recordCrash(error), [error]);
@@ -39,9 +42,14 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
                   This screen ran into a problem
                 </Text>
                 <Text variant="secondary" color="textSecondary" style={styles.text}>
-                  If it happens again, share the report below with the app’s developers.
+                  {code === 'unknown'
+                    ? 'If it happens again, share the report below with the app’s developers.'
+                    : describeError(error)}
                 </Text>
               </View>
+              {code === 'corruptDatabase' && (
+                <Button label="Check & Repair" onPress={() => router.navigate('/repair-budget')} />
+              )}
               <Button label="Try Again" onPress={retry} />
               {canGoBack ? (
                 <Button variant="secondary" label="Go Back" onPress={router.back} />
