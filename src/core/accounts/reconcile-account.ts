@@ -1,6 +1,6 @@
 import type { Budget } from '../changes/budget';
 import type { Change } from '../changes/change';
-import { commitChange, createBatchCommitter, type CommittedChange } from '../changes/commit-change';
+import { createBatchCommitter, type CommittedChange } from '../changes/commit-change';
 import type { Database } from '../database/database';
 import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { toCalendarDate, type CalendarDate } from '../dates/calendar-date';
@@ -54,27 +54,8 @@ export async function reconcileAccount(
   return commitChunk((change) => finishReconciliation(change, statement, idsOldestFirst));
 }
 
-/**
- * Returns the ids for `finishReconciliation`. A first reconciliation can cover more transactions than one change may
- * write, so this locks the older ones in batches, each a change of its own.
- */
-export async function prepareReconciliation(budget: Budget, statement: Statement): Promise<string[]> {
-  const { database } = budget;
-  const filter = { accountId: statement.accountId, status: 'cleared' } as const;
-  const entries = await listRegisterTransactions(database, undefined, filter);
-  const idsOldestFirst = entries.map((entry) => entry.id).reverse();
-  let batchIds = limitBulkSelection(database, idsOldestFirst);
-  while (batchIds.length < idsOldestFirst.length && isBalanced(database, statement)) {
-    commitChange(budget, 'Locked older transactions', (change) => lockTransactions(change, statement, batchIds));
-    idsOldestFirst.splice(0, batchIds.length);
-    await yieldToEventLoop();
-    batchIds = limitBulkSelection(database, idsOldestFirst);
-  }
-  return idsOldestFirst;
-}
-
 /** Locks the transactions and records the time, unless the cleared balance differs from the statement's. */
-export function finishReconciliation(
+function finishReconciliation(
   change: Change,
   statement: Statement,
   transactionIds: string[],

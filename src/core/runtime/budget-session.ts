@@ -6,7 +6,7 @@ import { fetchFileInfo } from '../server/file-requests';
 import { releaseWithheldColumns } from '../sync/migrate-actual-schema';
 import { syncBudget } from '../sync/sync-budget';
 import { SyncScheduler } from '../sync/sync-scheduler';
-import { ACTIVE_BUDGET_DIRECTORY, type LocalBudget } from './local-budgets';
+import { ACTIVE_BUDGET_DIRECTORY, renameLocalBudget, type LocalBudget } from './local-budgets';
 import { runAutomations } from './run-automations';
 import type { BudgetSession, Runtime } from './runtime';
 import { getServerConnection, SERVER_PROFILE } from './server-profile';
@@ -37,7 +37,10 @@ export async function startBudgetSession(
       budget.database.close();
     },
   };
-  runtime.settings.setValue(ACTIVE_BUDGET_DIRECTORY, localBudget.directory);
+  // A launch writes nothing, so that the budget also opens on a full disk.
+  if (runtime.settings.getValue(ACTIVE_BUDGET_DIRECTORY) !== localBudget.directory) {
+    runtime.settings.setValue(ACTIVE_BUDGET_DIRECTORY, localBudget.directory);
+  }
   runtime.state.setState({ session, startupError: null });
   await previousSession?.close();
   syncScheduler.scheduleSync(0);
@@ -60,6 +63,8 @@ async function syncWithStoredCredentials(runtime: Runtime, budget: Budget, signa
   }
   releaseWithheldColumns(budget.database, runtime.settings.getValue(SERVER_PROFILE)?.serverVersion);
   await syncBudget({ budget, connection, key, signal });
+  const name = getSyncState(budget.database).budgetName;
+  renameLocalBudget(runtime.settings, { serverUrl: connection.serverUrl, fileId, name });
   await runAutomations(runtime, budget, signal);
 }
 

@@ -8,6 +8,7 @@ import { processInvocations } from './process-invocations';
 import { updateShortcutCatalog, updateWidgets } from './publish-budget';
 import { runDueBackup } from './run-due-backup';
 import type { Runtime } from './runtime';
+import { removeUnusedRequisitions, runDueBankSync } from './sync-banks';
 import { refreshReminders } from './watch-reminders';
 
 interface Step {
@@ -21,10 +22,12 @@ const BACKGROUND_STEPS: Step[] = [
   { source: 'Shortcuts', runStep: processInvocations },
   { source: 'Wallet', runStep: importWallet },
   { source: 'Background', runStep: syncOpenBudget },
+  { source: 'Bank sync', runStep: runDueBankSync },
   { source: 'Widgets', runStep: updateWidgets },
   { source: 'Shortcuts', runStep: updateShortcutCatalog },
   { source: 'Notifications', runStep: refreshReminders },
   { source: 'Backup', runStep: runDueBackup },
+  { source: 'Bank sync', runStep: removeUnusedRequisitions },
 ];
 
 /** The steps that have no trigger of their own while the app is open. */
@@ -32,6 +35,8 @@ const FOREGROUND_STEPS: Step[] = [
   { source: 'Wallet', runStep: importWallet },
   { source: 'Wallet', runStep: enableWalletDelivery },
   { source: 'Backup', runStep: runDueBackup },
+  { source: 'Bank sync', runStep: runDueBankSync },
+  { source: 'Bank sync', runStep: removeUnusedRequisitions },
 ];
 
 /** Both systems allow several minutes. expo-background-task never delivers iOS's expiration event to JavaScript. */

@@ -73,19 +73,10 @@ function watchSignOut(runtime: Runtime): () => void {
   return settings.subscribe(() => {
     const isSignedIn = settings.getValue(SERVER_PROFILE) !== null;
     if (wasSignedIn && !isSignedIn) {
-      Promise.all([
-        eraseCaptures(runtime),
-        runtime.services.notificationScheduler.dismissDeliveredNotifications(),
-      ]).catch((error: unknown) => recordError(runtime, 'Sign-out', error));
+      runtime.services.notificationScheduler
+        .dismissDeliveredNotifications()
+        .catch((error: unknown) => recordError(runtime, 'Sign-out', error));
     }
     wasSignedIn = isSignedIn;
   });
-}
-
-/** The payments of one user must not reach the budget of the next. */
-async function eraseCaptures({ services: { notificationCapture, invocationQueue } }: Runtime): Promise<void> {
-  await notificationCapture?.setAllowedPackageNames([]);
-  for (const { id } of await invocationQueue.listInvocations()) {
-    await invocationQueue.removeInvocation(id);
-  }
 }
