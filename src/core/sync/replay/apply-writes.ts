@@ -3,6 +3,7 @@ import type { Change, RowChange } from '../../changes/change';
 import { commitChange } from '../../changes/commit-change';
 import { toAppError } from '../../errors/app-error';
 import { readStoredRow, type StoredRow } from '../../history/read-stored-row';
+import { mergeLines, splitLines } from '../conflicts/merge-lines';
 import { ReplayRefusedError, type ReplayRefusal } from './replay-report';
 import { writeWithIntegrityCheck } from './write-with-integrity-check';
 
@@ -77,6 +78,16 @@ function getValuesToWrite(row: StoredRow, rowChange: RowChange, shouldOverwrite:
     throw new ReplayRefusedError('deleted');
   }
   const hasConflict = cells.some((cell) => row[cell.column] !== cell.value && !hasPreviousValue(row, rowChange, cell));
+  const [noteCell] = cells;
+  // Every money move appends to the month's note, so a note keeps the lines of both devices.
+  if (hasConflict && rowChange.table === 'notes' && noteCell !== undefined) {
+    const versions = {
+      base: splitLines(noteCell.previousValue),
+      local: splitLines(noteCell.value),
+      remote: splitLines(row.note),
+    };
+    return { note: mergeLines(versions).join('\n') };
+  }
   if (hasConflict && !shouldOverwrite) {
     throw new ReplayRefusedError('changed');
   }

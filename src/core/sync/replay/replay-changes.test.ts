@@ -118,6 +118,16 @@ describe('an unsent change', () => {
     ]);
   });
 
+  it('keeps the lines that both devices added to a note', async () => {
+    const { phone, desktop } = createDevices();
+    runCommand(phone, (change) => change.updateRow('notes', 'budget-2027-01', { note: 'Phone' }));
+    runCommand(desktop, (change) => change.updateRow('notes', 'budget-2027-01', { note: 'Desktop' }));
+
+    await resetAndReplay(phone, desktop);
+
+    expect(getStoredRow(desktop, 'notes', 'budget-2027-01').note).toBe('Desktop\nPhone');
+  });
+
   it('does not recreate a purged transaction as a partial row', async () => {
     const { phone, desktop, transactionId } = createDevices();
     editTransaction(phone, transactionId, { notes: 'Phone' });
