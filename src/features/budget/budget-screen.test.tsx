@@ -223,6 +223,18 @@ describe('the keypad', () => {
     expect(readCategoryMonth(budget, groceriesId).budgeted).toBe(61000);
   });
 
+  it('keeps a cover that was made while it was open', async () => {
+    const { budget, diningId } = await renderBudget();
+    await pressButton(/^Dining/);
+    await pressKeys('40');
+    await pressButton(/^1 overspent/);
+    await pressButton(/^Groceries/);
+
+    await pressButton('Done');
+
+    expect(readCategoryMonth(budget, diningId).balance).toBe(0);
+  });
+
   it("fills in last month's amount", async () => {
     const { budget, groceriesId } = await renderBudget();
     await pressButton('Next month');

@@ -61,13 +61,10 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[readableWidth, styles.content]}>
         <View style={styles.amount}>
           <AmountDisplay input={input} evaluation={evaluation} />
-          {refusal === 'exceedsToBudget' ? (
-            <ErrorText message={REFUSAL_TEXTS[refusal]} />
-          ) : (
+          {refusal === 'exceedsToBudget' && <ErrorText message={REFUSAL_TEXTS[refusal]} />}
+          {refusal !== 'exceedsToBudget' && evaluation.status === 'valid' && (
             <Text variant="secondary" color="textSecondary" style={styles.hint}>
-              {refusal === null || evaluation.status === 'invalid'
-                ? `in ${formatMonth(view.month)}`
-                : REFUSAL_TEXTS[refusal]}
+              {refusal === null ? `in ${formatMonth(view.month)}` : REFUSAL_TEXTS[refusal]}
             </Text>
           )}
         </View>

@@ -43,6 +43,7 @@ export function PeriodSwitcher({ period, onChange }: PeriodSwitcherProps): React
   return (
     <View style={styles.switcher}>
       <IconButton
+        isRepeatable
         label="Earlier period"
         icon={ICONS.chevronBack}
         isDisabled={period.startDate <= `${firstMonth}-01`}
@@ -57,6 +58,7 @@ export function PeriodSwitcher({ period, onChange }: PeriodSwitcherProps): React
         </View>
       </controls.Menu>
       <IconButton
+        isRepeatable
         label="Later period"
         icon={ICONS.chevronForward}
         isDisabled={period.endDate >= today}

@@ -48,10 +48,6 @@ export function hasPayee({ payeeId, newPayeeName }: PayeeChoice): boolean {
   return payeeId !== null || newPayeeName !== null;
 }
 
-export function toPayeeEntries(payee: PayeeChoice): FormEntries {
-  return { payee };
-}
-
 export function createTransactionForm(accountId: string, date: CalendarDate): TransactionForm {
   return {
     amount: createAmountField(),
