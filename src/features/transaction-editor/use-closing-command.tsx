@@ -1,5 +1,6 @@
-import { measureCategoryImpact } from '../../core/budget/measure-category-impact';
+import { measureCategoryImpact, type CategoryImpact } from '../../core/budget/measure-category-impact';
 import type { Change } from '../../core/changes/change';
+import type { CommittedChange } from '../../core/changes/commit-change';
 import { isCalendarDate, type CalendarDate } from '../../core/dates/calendar-date';
 import { getMonth } from '../../core/dates/month';
 import { useBudgetCommand } from '../../hooks/use-budget-command';
@@ -20,15 +21,10 @@ export function useClosingCommand(hasUnsavedInput: boolean): RunClosingCommand {
   const showUndoToast = useUndoToast();
   const submitForm = useFormSubmission(hasUnsavedInput);
 
-  return (description, dates, command) => {
-    const months = dates.filter(isCalendarDate).map(getMonth);
-    const committedChange = submitForm(() =>
-      runCommand(description, (change) => measureCategoryImpact(change, months, () => command(change))),
-    );
-    if (committedChange === null) {
-      return false;
-    }
-    const { historyEntryId, result: impacts } = committedChange;
+  function showImpact(
+    { historyEntryId, result: impacts }: CommittedChange<CategoryImpact[]>,
+    description: string,
+  ): void {
     if (historyEntryId !== null) {
       const popup = impacts.length > 0 && (
         <DisplayPreferencesContext value={preferences}>
@@ -37,6 +33,23 @@ export function useClosingCommand(hasUnsavedInput: boolean): RunClosingCommand {
       );
       showUndoToast(description, historyEntryId, popup);
     }
-    return true;
+  }
+
+  return (description, dates, command) => {
+    const months = dates.filter(isCalendarDate).map(getMonth);
+    const closeAfterCommit = (commitCommand: () => CommittedChange<CategoryImpact[]> | null): boolean => {
+      const committedChange = submitForm(commitCommand);
+      if (committedChange !== null) {
+        showImpact(committedChange, description);
+      }
+      return committedChange !== null;
+    };
+    return closeAfterCommit(() =>
+      runCommand(
+        description,
+        (change) => measureCategoryImpact(change, months, () => command(change)),
+        (confirmedChange) => closeAfterCommit(() => confirmedChange),
+      ),
+    );
   };
 }
