@@ -159,6 +159,13 @@ describe('a removal', () => {
 });
 
 describe('a launch', () => {
+  it('opens the last budget while the disk is full', async () => {
+    const client = await createClient();
+    client.fault.startFailing({ successCount: 0, failureCount: Infinity });
+
+    expect(await readStateAfterRestart({ ...client, services: client.fault.services })).toEqual(INTACT_STATE);
+  });
+
   it('rebuilds an unreadable list of budgets', async () => {
     const client = await createClient();
     client.services.keyValueStore.setItem(LOCAL_BUDGETS.key, '[{"serverUrl":');

@@ -8,6 +8,7 @@ import { countUnsentChanges } from '../changes/outbox';
 import { fetchFileInfo } from '../server/file-requests';
 import { sendServerRequest } from '../server/send-server-request';
 import { closeBudgetSession } from './budget-session';
+import { LOCAL_BUDGETS } from './local-budgets';
 import { recoverBudget } from './recover-budget';
 import { backUpNow } from './run-due-backup';
 import { startRuntime } from './start-runtime';
@@ -155,6 +156,18 @@ describe('after a key change', () => {
     await deleteAllBudgetKeys(runtime.services.secureStore);
 
     await expect(syncNow()).rejects.toMatchObject({ code: 'fileHasReset' });
+  });
+});
+
+describe('after a rename', () => {
+  it('a sync stores the new name in the list of budgets', async () => {
+    const { runtime, syncNow } = await openOnBothDevices();
+    await engine.callHandler('save-prefs', { budgetName: 'Family' });
+    await engine.api.sync();
+
+    await syncNow();
+
+    expect(runtime.settings.getValue(LOCAL_BUDGETS)).toMatchObject([{ name: 'Family' }]);
   });
 });
 
