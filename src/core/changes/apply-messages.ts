@@ -46,26 +46,25 @@ export function reapplyLoggedColumn(database: Database, table: string, column: s
  * from it. A cell without a logged message, whose value came from a snapshot, takes its first previous value.
  */
 export function restoreRows(database: Database, rowChanges: readonly RowWrite[]): void {
-  for (const { table, rowId, isInsert, cells } of rowChanges.toReversed()) {
-    const previousMessages = cells.map(({ column, previousValue }) => ({
-      timestamp: EPOCH_TIMESTAMP,
-      dataset: table,
-      row: rowId,
-      column,
-      value: serializeValue(previousValue),
-    }));
+  const inserts = rowChanges.filter(({ isInsert }) => isInsert);
+  groupLatestCells(database, inserts.flatMap(toPreviousMessages)).forEach((cellsByRow, table) => {
+    const deleteSql = `DELETE FROM ${table} WHERE id IN (${VALUE_LIST_SQL})`;
+    maintainDerivedData(database, table, cellsByRow, () => database.runStatement(deleteSql, [JSON.stringify([...cellsByRow.keys()])]));
+  });
+  const insertedRowKeys = new Set(inserts.map(({ table, rowId }) => `${table}/${rowId}`));
+  // The last message for a cell applies.
+  const messages = rowChanges.toReversed().flatMap((rowChange) => {
+    const { table, rowId, cells } = rowChange;
     const loggedMessages = listRowMessages(database, table, rowId);
-    if (isInsert) {
-      const deleteRow = (): number => database.runStatement(`DELETE FROM ${table} WHERE id = ?`, [rowId]);
-      groupLatestCells(database, previousMessages).forEach((cellsByRow) =>
-        maintainDerivedData(database, table, cellsByRow, deleteRow),
-      );
-      writeMessages(database, loggedMessages);
-    } else {
-      const isWritten = (message: Message): boolean => cells.some(({ column }) => column === message.column);
-      writeMessages(database, [...previousMessages, ...loggedMessages.filter(isWritten)]);
-    }
-  }
+    const isWritten = (message: Message): boolean => cells.some(({ column }) => column === message.column);
+    return insertedRowKeys.has(`${table}/${rowId}`) ? loggedMessages : [...toPreviousMessages(rowChange), ...loggedMessages.filter(isWritten)];
+  });
+  writeMessages(database, messages);
+}
+
+function toPreviousMessages({ table: dataset, rowId: row, cells }: RowWrite): Message[] {
+  const timestamp = EPOCH_TIMESTAMP;
+  return cells.map(({ column, previousValue }) => ({ timestamp, dataset, row, column, value: serializeValue(previousValue) }));
 }
 
 function writeMessages(database: Database, messages: readonly Message[]): void {

@@ -19,27 +19,40 @@ export function listLinkedTransactionIds(database: Database, transactionIds: rea
   return rows.map((row) => row.id);
 }
 
-/** Returns the row of `write` and, for a transaction, the rows that are linked to it before or after the write. */
-export function listLinkedRowIds(database: Database, { table, rowId, cells }: RowChange): string[] {
-  const linkIds = cells
+/** Returns the rows that `write` links to, before or after it. */
+function listWrittenLinkIds({ cells }: RowChange): string[] {
+  return cells
     .filter(({ column }) => LINK_COLUMNS.includes(column))
     .flatMap(({ previousValue, value }) => [previousValue, value])
     .filter((id) => typeof id === 'string');
-  return table === 'transactions' ? listLinkedTransactionIds(database, [rowId, ...linkIds]) : [rowId];
 }
 
-/** Groups `writes` by row, keeping their order. The rows of one split or transfer share a group. */
-export function groupByLinkedRows<Write extends RowChange>(database: Database, writes: readonly Write[]): Write[][] {
-  // A disjoint-set forest of row keys.
-  const parentKeys = new Map<string, string>();
-  const findRootKey = (key: string): string => {
-    const parentKey = parentKeys.get(key) ?? key;
-    return parentKey === key ? key : findRootKey(parentKey);
+/** Returns the transactions of `writes`, and those that are linked to them before or after the writes. */
+export function listAffectedTransactionIds(database: Database, writes: readonly RowChange[]): string[] {
+  const transactionIds = writes
+    .filter(({ table }) => table === 'transactions')
+    .flatMap((write) => [write.rowId, ...listWrittenLinkIds(write)]);
+  return listLinkedTransactionIds(database, transactionIds);
+}
+
+/** Returns a function that gives the rows of one split or transfer in `writes` the same key, and any other row its own. */
+export function createGroupKeyGetter(
+  database: Database,
+  writes: readonly RowChange[],
+): (row: { table: string; rowId: string }) => string {
+  const storedLinks = database.selectRows<{ id: string; linkId: string }>(
+    `SELECT t.id, link.value AS linkId FROM transactions t, json_each(json_array(parent_id, transferred_id)) link
+     WHERE t.id IN (${VALUE_LIST_SQL}) AND link.value IS NOT NULL`,
+    [JSON.stringify(listAffectedTransactionIds(database, writes))],
+  );
+  const writtenLinks = writes.flatMap((write) => listWrittenLinkIds(write).map((linkId) => ({ id: write.rowId, linkId })));
+
+  // A disjoint-set forest of transaction ids.
+  const parentIds = new Map<string, string>();
+  const findRootId = (id: string): string => {
+    const parentId = parentIds.get(id) ?? id;
+    return parentId === id ? id : findRootId(parentId);
   };
-  for (const write of writes) {
-    for (const rowId of listLinkedRowIds(database, write)) {
-      parentKeys.set(findRootKey(getRowKey({ table: write.table, rowId })), findRootKey(getRowKey(write)));
-    }
-  }
-  return [...Map.groupBy(writes, (write) => findRootKey(getRowKey(write))).values()];
+  [...storedLinks, ...writtenLinks].forEach(({ id, linkId }) => parentIds.set(findRootId(id), findRootId(linkId)));
+  return ({ table, rowId }) => getRowKey({ table, rowId: findRootId(rowId) });
 }

@@ -2,11 +2,12 @@ import { listClosedBalances, restoreAccount } from '../../accounts/closed-balanc
 import type { Budget } from '../../changes/budget';
 import type { Change } from '../../changes/change';
 import { listReceivedMessages } from '../../changes/message-log';
+import { findFirstUnsentId } from '../../changes/outbox';
 import type { Database } from '../../database/database';
 import { listBrokenTransactions } from '../../history/list-broken-transactions';
 import { readStoredRow } from '../../history/read-stored-row';
 import type { Conflict, ConflictReason } from './conflict-notices';
-import { groupByLinkedRows, listLinkedRowIds, listLinkedTransactionIds } from './linked-rows';
+import { createGroupKeyGetter, listAffectedTransactionIds, listLinkedTransactionIds } from './linked-rows';
 import { mergeWrite } from './merge-write';
 import {
   clearWrite,
@@ -50,9 +51,7 @@ export function rebaseWrites(budget: Budget): Conflict[] {
     writes.filter((write) => isDuplicateChange(database, write)).map(({ entryId }) => entryId),
   );
   const isDuplicate = (write: UnsentWrite): boolean => duplicateEntryIds.has(write.entryId);
-  const staleGroups = groupByLinkedRows(database, writes).filter((groupWrites) =>
-    groupWrites.some((write) => isDuplicate(write) || postingIds.has(write.rowId) || isStale(database, write)),
-  );
+  const staleGroups = groupStaleWrites(database, writes, (write) => isDuplicate(write) || postingIds.has(write.rowId));
 
   retractWrites(database, staleGroups.flat());
   const groups = staleGroups.map((groupWrites) =>
@@ -78,14 +77,23 @@ function toConflicts(reason: ConflictReason, writes: UnsentWrite[]): Conflict[] 
   return writes.map((write) => ({ reason, write }));
 }
 
-function isStale(database: Database, write: UnsentWrite): boolean {
-  return listReceivedMessages(database, write.table, listLinkedRowIds(database, write), write.messageId).length > 0;
+/** Returns the groups of `writes` that precede a received message for one of their rows, or have a redundant write. */
+function groupStaleWrites(database: Database, writes: UnsentWrite[], isRedundant: (write: UnsentWrite) => boolean): UnsentWrite[][] {
+  const getGroupKey = createGroupKeyGetter(database, writes);
+  const firstUnsentId = findFirstUnsentId(database) ?? 0;
+  const receivedMessages = [...Map.groupBy(writes, ({ table }) => table)].flatMap(([table, tableWrites]) => {
+    const rowIds = table === 'transactions' ? listAffectedTransactionIds(database, writes) : tableWrites.map(({ rowId }) => rowId);
+    return listReceivedMessages(database, table, rowIds, firstUnsentId);
+  });
+  const messagesByGroup = Map.groupBy(receivedMessages, ({ dataset, row }) => getGroupKey({ table: dataset, rowId: row }));
+  const isStale = (write: UnsentWrite): boolean =>
+    isRedundant(write) || (messagesByGroup.get(getGroupKey(write)) ?? []).some(({ id }) => id > write.messageId);
+  return [...Map.groupBy(writes, getGroupKey).values()].filter((groupWrites) => groupWrites.some(isStale));
 }
 
 function createGroup(database: Database, retractedWrites: UnsentWrite[]): WriteGroup {
   const writes = removeCancelledWrites(retractedWrites);
-  const transactionWrites = writes.filter(({ table }) => table === 'transactions');
-  const transactionIds = [...new Set(transactionWrites.flatMap((write) => listLinkedRowIds(database, write)))];
+  const transactionIds = listAffectedTransactionIds(database, writes);
   const existingViolationKeys = listBrokenTransactions(database, transactionIds).map(({ key }) => key);
   return { writes, transactionIds, existingViolationKeys, conflicts: [], rejectionReason: null };
 }
