@@ -49,7 +49,9 @@ export function restoreRows(database: Database, rowChanges: readonly RowWrite[])
   const inserts = rowChanges.filter(({ isInsert }) => isInsert);
   groupLatestCells(database, inserts.flatMap(toPreviousMessages)).forEach((cellsByRow, table) => {
     const deleteSql = `DELETE FROM ${table} WHERE id IN (${VALUE_LIST_SQL})`;
-    maintainDerivedData(database, table, cellsByRow, () => database.runStatement(deleteSql, [JSON.stringify([...cellsByRow.keys()])]));
+    maintainDerivedData(database, table, cellsByRow, () =>
+      database.runStatement(deleteSql, [JSON.stringify([...cellsByRow.keys()])]),
+    );
   });
   const insertedRowKeys = new Set(inserts.map(({ table, rowId }) => `${table}/${rowId}`));
   // The last message for a cell applies.
@@ -57,14 +59,22 @@ export function restoreRows(database: Database, rowChanges: readonly RowWrite[])
     const { table, rowId, cells } = rowChange;
     const loggedMessages = listRowMessages(database, table, rowId);
     const isWritten = (message: Message): boolean => cells.some(({ column }) => column === message.column);
-    return insertedRowKeys.has(`${table}/${rowId}`) ? loggedMessages : [...toPreviousMessages(rowChange), ...loggedMessages.filter(isWritten)];
+    return insertedRowKeys.has(`${table}/${rowId}`)
+      ? loggedMessages
+      : [...toPreviousMessages(rowChange), ...loggedMessages.filter(isWritten)];
   });
   writeMessages(database, messages);
 }
 
 function toPreviousMessages({ table: dataset, rowId: row, cells }: RowWrite): Message[] {
   const timestamp = EPOCH_TIMESTAMP;
-  return cells.map(({ column, previousValue }) => ({ timestamp, dataset, row, column, value: serializeValue(previousValue) }));
+  return cells.map(({ column, previousValue }) => ({
+    timestamp,
+    dataset,
+    row,
+    column,
+    value: serializeValue(previousValue),
+  }));
 }
 
 function writeMessages(database: Database, messages: readonly Message[]): void {

@@ -1,4 +1,5 @@
 import type { Budget } from '../changes/budget';
+import type { Change } from '../changes/change';
 import { createBatchCommitter, type CommitChunk } from '../changes/commit-change';
 import type { Database } from '../database/database';
 import { requeueUndoneEntries } from '../imports/queue/transitions';
@@ -10,14 +11,23 @@ import type { UndoRefusal } from './undo-refusal';
 
 export type UndoResult = { status: 'undone' } | { status: 'refused'; reason: UndoRefusal };
 
+type WrapCommand = (change: Change, runCommand: () => void) => void;
+
 /** Writes the entry's previous values as a new change, which has its own history entry and can be undone too. */
 export function undoHistoryEntry(budget: Budget, entryId: number): UndoResult {
   return runAllSteps(createUndoTask(budget, entryId));
 }
 
-/** Like `undoHistoryEntry`, and yields between the entry's chunks. An entry of one chunk is undone synchronously. */
-export function undoHistoryEntryInChunks(budget: Budget, entryId: number): Promise<UndoResult> {
-  return runStepsInChunks(createUndoTask(budget, entryId), 1, undefined);
+/**
+ * Like `undoHistoryEntry`, and yields between the entry's chunks. An entry of one chunk is undone synchronously.
+ * `wrapCommand` runs the writes of each chunk, as `guardClosedAccounts` does.
+ */
+export function undoHistoryEntryInChunks(
+  budget: Budget,
+  entryId: number,
+  wrapCommand?: WrapCommand,
+): Promise<UndoResult> {
+  return runStepsInChunks(createUndoTask(budget, entryId, wrapCommand), 1, undefined);
 }
 
 /** Resolves with the reason why an undo of the entry would be refused now, or with null. */
@@ -29,7 +39,11 @@ export function findUndoRefusal(
   return runStepsInChunks(checkChunks(database, listUndoableChunkIds(database, entryId)), 1, signal);
 }
 
-function* createUndoTask(budget: Budget, entryId: number): SteppedTask<UndoResult> {
+function* createUndoTask(
+  budget: Budget,
+  entryId: number,
+  wrapCommand: WrapCommand = (_change, runCommand) => runCommand(),
+): SteppedTask<UndoResult> {
   const { database } = budget;
   const chunkIds = listUndoableChunkIds(database, entryId);
   const refusal = chunkIds.length === 1 ? null : yield* checkChunks(database, chunkIds);
@@ -48,7 +62,7 @@ function* createUndoTask(budget: Budget, entryId: number): SteppedTask<UndoResul
     }
     commitChunk ??= createBatchCommitter(budget, describeUndo(chunk.description));
     commitChunk((change) => {
-      revertRowChanges(change, plan.rowChanges);
+      wrapCommand(change, () => revertRowChanges(change, plan.rowChanges));
       database.runStatement('UPDATE client_history SET is_undone = 1 WHERE id = ?', [chunkId]);
       requeueUndoneEntries(database, chunkId);
     });

@@ -1,6 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatFieldChanges, formatValues, type HistoryDetails } from '../../core/history/history-details';
+import {
+  formatFieldChanges,
+  formatValues,
+  maskFieldChanges,
+  type HistoryDetails,
+} from '../../core/history/history-details';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { createStyles } from '../../ui/create-styles';
 import { Text } from '../../ui/text';
@@ -16,8 +21,9 @@ interface ConflictCardProps {
 
 export function ConflictCard({ title, details, explanation, children }: ConflictCardProps): ReactElement {
   const styles = useStyles();
-  const { formatAmount, describeAmount } = useMoneyFormatter();
-  const { summary, fieldChanges } = details;
+  const { formatAmount, describeAmount, maskText } = useMoneyFormatter();
+  const { summary } = details;
+  const fieldChanges = maskFieldChanges(details.fieldChanges, maskText);
   const lines = [
     formatValues(summary, formatAmount).join(' · '),
     ...formatFieldChanges(fieldChanges, formatAmount, '→'),

@@ -24,7 +24,12 @@ const conflictNoticeSchema = type({
   ),
   details: {
     summary: '(string | number)[]',
-    fieldChanges: type({ label: 'string', 'previousValue?': 'string | number', value: 'string | number' }).array(),
+    fieldChanges: type({
+      label: 'string',
+      'previousValue?': 'string | number',
+      value: 'string | number',
+      'isFreeText?': 'boolean',
+    }).array(),
   },
 });
 

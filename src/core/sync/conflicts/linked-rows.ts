@@ -45,7 +45,9 @@ export function createGroupKeyGetter(
      WHERE t.id IN (${VALUE_LIST_SQL}) AND link.value IS NOT NULL`,
     [JSON.stringify(listAffectedTransactionIds(database, writes))],
   );
-  const writtenLinks = writes.flatMap((write) => listWrittenLinkIds(write).map((linkId) => ({ id: write.rowId, linkId })));
+  const writtenLinks = writes.flatMap((write) =>
+    listWrittenLinkIds(write).map((linkId) => ({ id: write.rowId, linkId })),
+  );
 
   // A disjoint-set forest of transaction ids.
   const parentIds = new Map<string, string>();

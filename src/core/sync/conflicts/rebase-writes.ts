@@ -78,14 +78,21 @@ function toConflicts(reason: ConflictReason, writes: UnsentWrite[]): Conflict[] 
 }
 
 /** Returns the groups of `writes` that precede a received message for one of their rows, or have a redundant write. */
-function groupStaleWrites(database: Database, writes: UnsentWrite[], isRedundant: (write: UnsentWrite) => boolean): UnsentWrite[][] {
+function groupStaleWrites(
+  database: Database,
+  writes: UnsentWrite[],
+  isRedundant: (write: UnsentWrite) => boolean,
+): UnsentWrite[][] {
   const getGroupKey = createGroupKeyGetter(database, writes);
   const firstUnsentId = findFirstUnsentId(database) ?? 0;
   const receivedMessages = [...Map.groupBy(writes, ({ table }) => table)].flatMap(([table, tableWrites]) => {
-    const rowIds = table === 'transactions' ? listAffectedTransactionIds(database, writes) : tableWrites.map(({ rowId }) => rowId);
+    const rowIds =
+      table === 'transactions' ? listAffectedTransactionIds(database, writes) : tableWrites.map(({ rowId }) => rowId);
     return listReceivedMessages(database, table, rowIds, firstUnsentId);
   });
-  const messagesByGroup = Map.groupBy(receivedMessages, ({ dataset, row }) => getGroupKey({ table: dataset, rowId: row }));
+  const messagesByGroup = Map.groupBy(receivedMessages, ({ dataset, row }) =>
+    getGroupKey({ table: dataset, rowId: row }),
+  );
   const isStale = (write: UnsentWrite): boolean =>
     isRedundant(write) || (messagesByGroup.get(getGroupKey(write)) ?? []).some(({ id }) => id > write.messageId);
   return [...Map.groupBy(writes, getGroupKey).values()].filter((groupWrites) => groupWrites.some(isStale));

@@ -16,6 +16,7 @@ import { closeAccount } from '../../accounts/close-account';
 import { calculateAccountsTotal, listAccounts } from '../../accounts/list-accounts';
 import { getMonthNoteId } from '../../budget/budget-notes';
 import { coverDeficit } from '../../budget/cover-deficit';
+import { countUnsentChanges } from '../../changes/outbox';
 import { saveFundingAutomation } from '../../funding/funding-automation';
 import { runDueFunding, runFundingNow } from '../../funding/run-funding';
 import { listHistoryEntries } from '../../history/list-history-entries';
@@ -393,6 +394,25 @@ describe('a rebased change', () => {
 
     expect(listMessages(fixture.second)).toEqual(listMessages(fixture.first));
     expect(listHistoryEntries(fixture.second.database, 10)).toEqual([]);
+  });
+
+  it('is reported when it is a move of storage format 1, which recorded only the resulting amounts', () => {
+    rebaseEdit(EDITS.moveToFun, (budget, ids) => {
+      EDITS.moveToRent(budget, ids);
+      budget.database.runStatement(
+        `UPDATE client_history SET row_changes = replace(row_changes, ',"isRelative":true', '')`,
+      );
+    });
+
+    expect(listNoticeReasons(fixture.second)).toEqual(['replaced']);
+  });
+
+  it('stays as it was when the last write of the rebase fails', () => {
+    const { database } = fixture.second;
+    database.runScript("CREATE TRIGGER fail BEFORE INSERT ON client_values BEGIN SELECT RAISE(FAIL, 'Disk full'); END");
+
+    expect(() => rebaseEdit(EDITS.deletePurchase, EDITS.makeTransfer)).toThrow('Disk full');
+    expect(countUnsentChanges(database)).toBe(1);
   });
 
   it('restores a rejected cell whose value came from a snapshot', () => {
