@@ -33,9 +33,9 @@ function skipCssAnimations() {
 }
 
 /** Those of the iPhone whose window is the tests' viewport. */
-const PORTRAIT_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+export const PORTRAIT_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 
-export async function setSafeAreaInsets(page, insets) {
+async function setSafeAreaInsets(page, insets) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
