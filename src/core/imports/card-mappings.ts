@@ -5,7 +5,7 @@ import { foldText } from '../encoding/fold-text';
 import { findSharedEntity, listSharedEntities, setSharedEntity } from '../preferences/shared-entities';
 import { isCaptured, type ImportRecord } from './import-entry';
 import { maskCardNumbers } from './mask-card-numbers';
-import { editPendingImport } from './pending-import-commands';
+import { editPendingImports } from './pending-import-commands';
 import { listPendingRecords } from './pending-import-queries';
 
 const cardMappingSchema = type({
@@ -92,9 +92,10 @@ export function saveCardMapping(change: Change, mapping: CardMapping, previousCa
     record.source === source &&
     record.card !== undefined &&
     getCardMappingId({ source, card: record.card }) === mappingId;
-  for (const { id } of listPendingRecords(change.database).filter(isOfCard)) {
-    editPendingImport(change, id, { accountId });
-  }
+  const importIds = listPendingRecords(change.database)
+    .filter(isOfCard)
+    .map(({ id }) => id);
+  editPendingImports(change, importIds, { accountId });
 }
 
 export function deleteCardMapping(change: Change, card: Card): void {

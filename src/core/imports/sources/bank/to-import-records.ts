@@ -14,10 +14,6 @@ const fieldMappingSchema = type({ payment: fieldNamesSchema, deposit: fieldNames
 
 const DEFAULT_FIELD_NAMES = { date: 'date', payee: 'payeeName', notes: 'notes' };
 
-export function getBankRecordId(accountId: string, key: string): string {
-  return `bank:${accountId}:${key}`;
-}
-
 export function getBankRecordAmount({ amount, transactionAmount }: BankRecord): Amount | null {
   return parseDecimalAmount(amount || transactionAmount.amount);
 }

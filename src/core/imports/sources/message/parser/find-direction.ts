@@ -1,7 +1,6 @@
+import type { Direction } from '../../../import-entry';
 import { BLANK, blankMatches, hasKeyword } from './keyword-pattern';
 import * as keywords from './keywords';
-
-export type Direction = 'inflow' | 'outflow';
 
 /** What the message shows besides its keywords. */
 interface DirectionEvidence {

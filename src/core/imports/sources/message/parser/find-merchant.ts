@@ -1,4 +1,4 @@
-import type { Direction } from './find-direction';
+import type { Direction } from '../../../import-entry';
 import { BLANK, foldCharacters, hasKeyword, listRanges, type TextRange } from './keyword-pattern';
 import * as keywords from './keywords';
 

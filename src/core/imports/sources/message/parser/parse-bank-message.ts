@@ -1,8 +1,9 @@
 import type { CalendarDate } from '../../../../dates/calendar-date';
 import type { Amount } from '../../../../money/amount';
 import { normalizeDigits } from '../../../../money/normalize-digits';
+import type { Direction } from '../../../import-entry';
 import { choosePaymentAmount } from './choose-payment-amount';
-import { findDirection, type Direction } from './find-direction';
+import { findDirection } from './find-direction';
 import { findFooterIndex } from './find-footer-index';
 import { findNamedMerchant, findPartyDirection, findUnlabelledMerchant } from './find-merchant';
 import { DATE_PATTERN, findMessageDate, TIME_PATTERN } from './find-message-date';
@@ -22,7 +23,6 @@ export interface BankMessage {
 
 /** A field is null when the message does not give it, or leaves it in doubt. */
 export interface ParsedBankMessage {
-  amount: Amount;
   magnitude: Amount | null;
   direction: Direction | null;
   date: CalendarDate | null;
@@ -35,7 +35,7 @@ export interface ParsedBankMessage {
 interface ParseOptions {
   /** The budget's currency. */
   currencyCode: string;
-  receivedDate?: CalendarDate;
+  receivedDate: CalendarDate;
 }
 
 /**
@@ -80,10 +80,9 @@ export function parseBankMessage(
   const findSuffix = (kind: NumberSuffix['kind']): string | null =>
     suffixes.find((suffix) => suffix.kind === kind)?.digits ?? null;
   return {
-    amount: direction === 'inflow' ? amount.magnitude : -amount.magnitude,
     magnitude: amount.isCertain ? amount.magnitude : null,
     direction,
-    date: receivedDate ? findMessageDate(foldCharacters(message.slice(0, report.length)), receivedDate) : null,
+    date: findMessageDate(foldCharacters(message.slice(0, report.length)), receivedDate),
     currencyCode: amount.currencyCode ?? currencyCode,
     cardSuffix: findSuffix('card'),
     accountSuffix: findSuffix('account'),
