@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { HistoryValue } from '../../core/history/history-details';
+import { maskFieldChanges, type HistoryValue } from '../../core/history/history-details';
 import type { Amount } from '../../core/money/amount';
 import type { RefusedChange, ReplayRefusal } from '../../core/sync/replay/replay-report';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
@@ -24,8 +24,10 @@ export const REASON_TEXTS: Record<ReplayRefusal, string> = {
 
 /** Shows enough of a change to enter it again. */
 export function RefusedChangeRow({ refusedChange }: { refusedChange: RefusedChange }): ReactElement {
-  const { formatAmount, describeAmount } = useMoneyFormatter();
-  const { description, details, reason, timeMs } = refusedChange;
+  const { formatAmount, describeAmount, maskText } = useMoneyFormatter();
+  const { description, reason, timeMs } = refusedChange;
+  const { summary, fieldChanges } = refusedChange.details;
+  const details = { summary, fieldChanges: maskFieldChanges(fieldChanges, maskText) };
   const { dateFormat } = useDisplayPreferences();
   const time = formatDateAndTime(timeMs, useToday(), dateFormat);
   return (

@@ -146,8 +146,12 @@ describe('SyncStatusScreen', () => {
     expect(screen.getByLabelText(/Corner Market · Amount: 18.50, Also changed on another device/)).toBeVisible();
   });
 
-  it('hides the amount of that change with Hide Balances on', async () => {
-    const { runtime } = await renderWithRefusedChange();
+  it.each([
+    { label: 'Amount', value: 1850 },
+    { label: 'Notes', value: 'Paid 18.50', isFreeText: true },
+  ])('hides the $label of that change with Hide Balances on', async (fieldChange) => {
+    const details = { summary: [], fieldChanges: [fieldChange] };
+    const { runtime } = await renderWithRefusedChange(createTestBudget(), { details });
 
     await act(() => runtime.settings.setValue(HIDE_BALANCES, true));
 

@@ -32,7 +32,7 @@ const refusedChangeSchema = type({
   /** The change's `HistoryDetails` in the replaced copy, which has the names of rows that were deleted since. */
   details: {
     summary: '(string | number)[]',
-    fieldChanges: type({ label: 'string', value: 'string | number' }).array(),
+    fieldChanges: type({ label: 'string', value: 'string | number', 'isFreeText?': 'boolean' }).array(),
   },
 });
 
