@@ -109,7 +109,7 @@ describe('Bank Sync', () => {
 
     await pressButton('Reconcile');
 
-    expect(await findButton(/^Use Last Bank Balance/)).toBeOnTheScreen();
+    expect(await screen.findByText('Statement balance')).toBeOnTheScreen();
   });
 
   it('names a record that could not be imported', async () => {
