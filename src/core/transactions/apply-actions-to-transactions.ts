@@ -1,4 +1,6 @@
 import type { Change } from '../changes/change';
+import type { Database } from '../database/database';
+import { findPayee } from '../payees/payee-queries';
 import { compileActions } from '../rules/compile-actions';
 import type { RuleAction } from '../rules/rule';
 import { createRuleLookups } from '../rules/rule-lookups';
@@ -11,7 +13,7 @@ import { BALANCE_FIELDS, updateTransaction } from './update-transaction';
 
 export interface AppliedActions {
   changedCount: number;
-  /** Transactions left as they were, because the change would break a reconciliation or a split. */
+  /** Transactions left as they were, because the change would break a reconciliation, a split or a closed account. */
   skippedCount: number;
   /** The other sides of the changed transfers. They mirror the change, so the actions must not run on them again. */
   counterpartIds: string[];
@@ -31,7 +33,7 @@ export function applyActionsToTransactions(
       continue;
     }
     const result = runActions(transaction);
-    if (isProtected(change, transaction, result)) {
+    if (isProtected(change, transaction, result) || changesClosedAccount(change, transaction, result)) {
       applied.skippedCount += 1;
     } else if (writeResult(change, transaction, result)) {
       applied.changedCount += 1;
@@ -62,6 +64,28 @@ function isProtected({ database }: Change, transaction: Transaction, result: Rul
     (changesBalance && isReadOnly(transaction)) ||
     (changesCounterpart && isReadOnly(findTransaction(database, transaction.transferId)))
   );
+}
+
+/** Returns whether `result` moves money into or out of a closed account, on either side of a transfer. */
+function changesClosedAccount({ database }: Change, transaction: Transaction, result: RuleResult): boolean {
+  const previousKey = getClosedAmountsKey(database, transaction);
+  return previousKey !== (result.isDeleted ? '' : getClosedAmountsKey(database, result));
+}
+
+/** Returns the ids of the closed accounts that `row` affects, each with its amount, as one comparable string. */
+function getClosedAmountsKey(database: Database, row: Transaction | RuleResult): string {
+  const lines = row.children?.length ? row.children : [row];
+  const sides = [
+    row,
+    ...lines.map(({ payeeId = null, amount }) => ({
+      accountId: findPayee(database, payeeId)?.transferAccountId ?? null,
+      amount,
+    })),
+  ];
+  return sides
+    .filter(({ accountId }) => database.selectRow('SELECT 1 FROM accounts WHERE id = ? AND closed = 1', [accountId]))
+    .map(({ accountId, amount }) => `${accountId}:${amount}`)
+    .join();
 }
 
 /** Returns whether any row changed. */

@@ -1,7 +1,8 @@
 import type { Database } from '../../core/database/database';
-import { toRenamingDraft, type PayeeRenaming } from '../../core/rules/create-rule';
+import { listConflictingRules, toRenamingDraft, type PayeeRenaming } from '../../core/rules/create-rule';
 import type { RuleDraft } from '../../core/rules/rule';
 import { findRule } from '../../core/rules/rule-queries';
+import { runRulesOnDraft } from '../../core/transactions/run-rules-on-draft';
 import { suggestPayeeRenaming, suggestRule } from '../../core/transactions/suggest-rule';
 import type { Transaction } from '../../core/transactions/transaction';
 import { findTransaction } from '../../core/transactions/transaction-queries';
@@ -25,17 +26,36 @@ export function loadRuleDraft(database: Database, { ruleId, transactionId }: Rul
   }
   if (transactionId !== undefined) {
     const transaction = findTransaction(database, String(transactionId));
-    return transaction && suggestInitialRule(transaction);
+    return transaction && suggestInitialRule(database, transaction);
   }
   return { stage: 'default', conditionsOp: 'and', conditions: [], actions: [] };
 }
 
 /** For an import without a category or a split, the renaming is the rule itself. */
-function suggestInitialRule(transaction: Transaction): InitialRule {
+function suggestInitialRule(database: Database, transaction: Transaction): InitialRule {
   const rule = suggestRule(transaction);
   const renaming = suggestPayeeRenaming(transaction);
   if (renaming === null) {
     return rule;
   }
-  return rule.actions.length === 0 ? toRenamingDraft(renaming) : { ...rule, renaming };
+  if (rule.actions.length === 0) {
+    return toRenamingDraft(renaming);
+  }
+  return isRenamingNeeded(database, transaction, renaming) ? { ...rule, renaming } : rule;
+}
+
+/** Returns whether no rule makes `renaming` yet, or one makes it in the default stage, where it could run too late. */
+function isRenamingNeeded(
+  database: Database,
+  { accountId, date, amount }: Transaction,
+  renaming: PayeeRenaming,
+): boolean {
+  const { importedPayee, payeeId } = renaming;
+  const result = runRulesOnDraft(
+    database,
+    { accountId, date, amount, importedPayee, newPayeeName: importedPayee },
+    date,
+  );
+  const lateRules = listConflictingRules(database, { ...toRenamingDraft(renaming), stage: 'default' });
+  return result.payeeId !== payeeId || lateRules.length > 0;
 }

@@ -49,5 +49,5 @@ function describeOutcome({ changedCount, skippedCount }: ApplyProgress): string 
   const summary = changedCount === 0 ? 'Nothing was changed' : `Changed ${formatCount(changedCount, 'transaction')}`;
   return skippedCount === 0
     ? summary
-    : `${summary}. Skipped ${skippedCount} to keep reconciled balances and splits intact.`;
+    : `${summary}. Skipped ${skippedCount} to keep reconciled balances, closed accounts and splits intact.`;
 }

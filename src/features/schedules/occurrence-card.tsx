@@ -66,6 +66,8 @@ export function OccurrenceCard({
   async function confirmPostingProblem(): Promise<boolean> {
     return (
       postingProblem === null ||
+      // `useBudgetCommand` asks whether to reopen the account.
+      postingProblem.type === 'closedAccount' ||
       confirmAction({
         title: 'Post this schedule anyway?',
         message: describePostingProblem(postingProblem),

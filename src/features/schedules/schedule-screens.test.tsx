@@ -124,6 +124,22 @@ describe('a schedule', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Reopen and Skip Them', '2027-02-01'],
+    ['Reopen and Post Them', '2026-09-01'],
+  ])('of a closed account has after %s the next date %s', async (label, nextDate) => {
+    const accountId = insertAccount(budget, { name: 'Savings', isClosed: true });
+    budget.clock.setToday('2026-09-01');
+    const scheduleId = insertRent({ accountId, postsTransaction: true });
+    budget.clock.setToday(TEST_TODAY);
+    await renderApp(budget, `/edit-account?accountId=${accountId}`);
+    await pressButton('Reopen Account');
+
+    await pressButton(label);
+
+    expect(readSchedule(budget, scheduleId)).toMatchObject({ isAccountClosed: false, nextDate });
+  });
+
   it('is named before its payee is deleted', async () => {
     insertRent({ payeeId: insertPayee(budget, { name: 'Maple Court' }) });
     const { services } = await renderApp(budget, '/payees');
