@@ -14,6 +14,7 @@ import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { SwitchRow } from '../../ui/switch-row';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
+import { useFontScale } from '../../ui/use-font-scale';
 import { useReadableWidth } from '../../ui/use-readable-width';
 import { applyFieldKey, isAmountFieldEmpty, type AmountField } from './amount-field';
 import { AmountHeader } from './amount-header';
@@ -34,8 +35,8 @@ import {
 import { TransactionFields } from './transaction-fields';
 import type { FormEntries, SplitLineForm, TransactionForm } from './transaction-form';
 
-/** On the smallest phones, a row at this offset in the card is the last one above the keypad. */
-const LAST_VISIBLE_ROW_OFFSET = 2 * MIN_TOUCH_SIZE + SPACING.sm;
+/** The distance from the top of the page to the bottom of the card's first row. */
+const FIRST_ROW_BOTTOM = 3 * MIN_TOUCH_SIZE + SPACING.xxl;
 
 const CONTENT_STYLE = { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.md };
 
@@ -79,9 +80,12 @@ export function TransactionEditor({
   );
   const hideKeypad = (): void => setActiveFieldId(null);
   const setFields = (fields: FormEntries): void => onChange((entries) => ({ ...entries, ...fields }));
-  const revealRow = useCallback((offsetY: number) => {
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, offsetY - LAST_VISIBLE_ROW_OFFSET) });
-  }, []);
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const lastVisibleRowOffset = Math.max(0, visibleHeight - FIRST_ROW_BOTTOM * useFontScale());
+  const revealRow = useCallback(
+    (offsetY: number) => scrollViewRef.current?.scrollTo({ y: Math.max(0, offsetY - lastVisibleRowOffset) }),
+    [lastVisibleRowOffset],
+  );
 
   // The previous save's toast would cover the keypad.
   useEffect(() => void toast.dismiss(), []);
@@ -144,6 +148,7 @@ export function TransactionEditor({
         ref={scrollViewRef}
         bottomOffset={keyboardClearance}
         keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
         onScrollBeginDrag={hideKeypad}
         contentContainerStyle={[readableWidth, CONTENT_STYLE]}
       >
