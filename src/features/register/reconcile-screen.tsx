@@ -10,10 +10,10 @@ import {
 } from '../../core/accounts/reconcile-account';
 import { formatDate } from '../../core/dates/format-date';
 import { describeError } from '../../core/errors/describe-error';
-import { listLinkedAccounts } from '../../core/imports/sources/bank/linked-accounts';
 import type { Amount } from '../../core/money/amount';
 import { createAmountInput, evaluateAmountInput, hasUserInput } from '../../core/money/amount-input';
 import { listRegisterTransactions } from '../../core/transactions/list-register-transactions';
+import { useBankSyncStates } from '../../hooks/use-bank-sync-states';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useBudgetScan } from '../../hooks/use-budget-scan';
 import { useBudgetSession } from '../../hooks/use-budget-session';
@@ -44,12 +44,12 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
   const { dateFormat } = useDisplayPreferences();
   const runCommand = useUndoableCommand();
   const showUndoToast = useUndoToast();
-  const [input, setInput] = useState(() => createAmountInput(clearedBalance));
-  const [isKeypadOpen, setIsKeypadOpen] = useState(true);
+  const { bankBalance, balanceDifference } = useBankSyncStates().find((link) => link.accountId === accountId) ?? {};
+  const [input, setInput] = useState(() => createAmountInput(clearedBalance + (balanceDifference ?? 0)));
+  const [isKeypadOpen, setIsKeypadOpen] = useState(!balanceDifference);
   const hasTypedBalance = hasUserInput(input);
   const submitForm = useFormSubmission(hasTypedBalance);
   const lastReconciledDate = useBudgetQuery(findLastReconciledDate, accountId);
-  const bankBalance = useBudgetQuery(listLinkedAccounts).find((link) => link.accountId === accountId)?.bankBalance;
   const scan = useBudgetScan(listRegisterTransactions, { accountId, status: 'unreconciled' });
   const description = `Reconciled ${name}`;
   const reconciliation = useMutation({
