@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { AmountText } from '../../components/amount-text';
 import { formatShortDate } from '../../components/describe-due-date';
 import { reopenAccount } from '../../core/accounts/close-account';
 import type { Change } from '../../core/changes/change';
@@ -6,7 +7,6 @@ import { formatCount } from '../../core/encoding/format-count';
 import { listMissedPostings, skipMissedPostings } from '../../core/schedules/missed-postings';
 import { useBudgetQuery } from '../../hooks/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { useToday } from '../../hooks/use-today';
 import { Button } from '../../ui/button';
 import { FormPanel } from '../../ui/form-panel';
@@ -26,7 +26,6 @@ interface ReopenAccountButtonProps {
 export function ReopenAccountButton({ accountId, onReopen }: ReopenAccountButtonProps): ReactElement {
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
-  const { formatAmount } = useMoneyFormatter();
   const missedPostings = useBudgetQuery(listMissedPostings, accountId, today);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -60,7 +59,7 @@ export function ReopenAccountButton({ accountId, onReopen }: ReopenAccountButton
                   key={schedule.id}
                   title={schedule.title}
                   subtitle={`${formatCount(dateCount, 'date')} since ${formatShortDate(firstDate, today, dateFormat)}`}
-                  value={formatAmount(schedule.amount * dateCount)}
+                  value={<AmountText amount={schedule.amount * dateCount} showPlusSign />}
                 />
               ))}
             </Section>
