@@ -1,10 +1,12 @@
 import { expect } from '@playwright/test';
 import {
+  DOUBLE_TAP,
   getButton,
   getVisibleText,
   LONG_PRESS,
   openHousehold,
   openTab,
+  pressKeys,
   selectMenuItem,
   test,
 } from './support/fixtures';
@@ -58,6 +60,37 @@ test('a deleted import stays deleted after another bank sync', async ({ page, se
 
   await openRegister(page);
   await expect(getFuelRows(page)).toHaveCount(0);
+});
+
+/** Enters 18.73 for today. The fake bank has a record of 18.73 from another merchant, two days earlier. */
+async function openQuestion(page, server) {
+  await openHousehold(page, server);
+  await getButton(page, 'Add Transaction').click();
+  await pressKeys(page, '18.73');
+  await getButton(page, 'Café Lumière').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Dismiss message').click();
+  await openBankSync(page);
+  await getButton(page, 'Sync All').click();
+  await getButton(page, /^Pending Imports/).click();
+}
+
+test('a record that conflicts with an entry is a question, whose answer can be undone', async ({ page, server }) => {
+  await openQuestion(page, server);
+  const question = getVisibleText(page, 'Is this the same payment?');
+  await expect(question).toBeVisible();
+  await expect(getVisibleText(page, 'Maple Hardware')).toBeVisible();
+  await expect(getVisibleText(page, 'Café Lumière')).toBeVisible();
+
+  await getButton(page, 'Same Payment').click(DOUBLE_TAP);
+  await expect(question).toBeHidden();
+  await getButton(page, 'Undo').click();
+  await getButton(page, 'Keep Both').click();
+  await getButton(page, 'Dismiss message').last().click();
+
+  await page.goBack();
+  await openRegister(page);
+  await expect(page.getByRole('button', { name: /^(Café Lumière|Maple Hardware), .18\.73/ })).toHaveCount(2);
 });
 
 test('denied wallet access shows a message and a button for Settings', async ({ page, server }) => {

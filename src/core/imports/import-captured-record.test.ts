@@ -11,10 +11,12 @@ import {
   mapCard,
   readPayments,
   readPendingImports,
+  runOnPendingImport,
 } from '../../../test/support/import-builders';
 import { createSetAction, insertRule } from '../../../test/support/rule-builders';
 import { createTestBudget, listMessages, mergeBudgets, runCommand } from '../../../test/support/test-budget';
 import { setPreference } from '../preferences/preferences';
+import { approvePendingImport } from './pending-import-commands';
 import { importBankMessage } from './sources/message/import-bank-message';
 import { logTransaction } from './sources/tap/log-transaction';
 
@@ -194,6 +196,29 @@ describe('importBankMessage', () => {
     importMessage(phone, { text: 'You spent €12.50 at MUSEO with card ending 4410.' });
 
     expect(readPendingImports(phone)).toMatchObject([{ amount: null, record: { amountText: '12.50 EUR' } }]);
+  });
+
+  it('takes the date in the text', () => {
+    const phone = createPhone();
+
+    importMessage(phone, { text: 'You spent $40.00 at FUEL STOP on Jan 13, 2027 with card ending 4410.' });
+
+    expect(readPendingImports(phone)).toMatchObject([{ record: { date: '2027-01-13' } }]);
+  });
+
+  it('asks for a direction that the text leaves open', () => {
+    expect(importMessage(createPhone(), { text: 'Transfer of $40.00 on account ending 4410.' })).toMatchObject({
+      problem: 'directionMissing',
+    });
+  });
+
+  it('is saved with the amount, the direction and the date that the review sets', () => {
+    const phone = createPhone();
+    importMessage(phone);
+
+    runOnPendingImport(phone, approvePendingImport, { magnitude: 4100, direction: 'inflow', date: '2027-01-10' });
+
+    expect(readPayments(phone)).toMatchObject([{ amount: 4100, date: '2027-01-10' }]);
   });
 
   it('does not match a tap at another merchant', () => {

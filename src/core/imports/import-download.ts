@@ -13,13 +13,14 @@ import { splitIntoChunks, startImportBatch, type ImportContext } from './pipelin
 import { runImportPipeline } from './pipeline/import-pipeline';
 import { restoreTransferPayees } from './pipeline/restore-transfer-payees';
 import { applyRecord } from './pipeline/update-matched-transaction';
-import { listEntriesById, listEntriesToApprove, listProcessedIds } from './queue/queries';
 import {
-  markSaved,
-  removeEntriesProcessedElsewhere,
-  removeQueuedHolds,
-  removeReplacedEntry,
-} from './queue/transitions';
+  findPendingEntry,
+  listEntriesById,
+  listEntriesOfOtherSources,
+  listEntriesToApprove,
+  listProcessedIds,
+} from './queue/queries';
+import { markSaved, removeOutdatedEntries, removeQueuedHolds, removeReplacedEntry } from './queue/transitions';
 import { findStoredRecord } from './raw-synced-data';
 import { flagMissingRecords } from './reviews/flag-missing-records';
 import { needsApproval } from './source-policies';
@@ -98,12 +99,17 @@ export async function importDownload(
     };
   }
 
-  removeEntriesProcessedElsewhere(database, download, recordIds);
+  removeOutdatedEntries(database, download, recordIds);
   const { commitChunks, commitStep } = startImportBatch(
     budget,
     `Imported into ${getAccount(database, accountId).name}`,
     signal,
   );
+  // A pending import whose transaction has arrived meanwhile would otherwise be a second candidate for one payment.
+  await commitChunks(splitIntoChunks(listEntriesOfOtherSources(database, download)), (change, chunk, context) => {
+    const pendingEntries = chunk.flatMap(({ record }) => findPendingEntry(database, record.id) ?? []);
+    runImportPipeline(change, pendingEntries, { shouldApprove: () => false, context });
+  });
   // The new records of a usual download then fit one chunk, in which each gets its best match.
   const commits = await commitChunks([...splitIntoChunks(processed), ...splitIntoChunks(open)], importChunk);
   commitStep((change) => {

@@ -127,6 +127,11 @@ export function findQuestion({ possibleMatches }: ImportEntry): PossibleMatch | 
   return possibleMatches.find(({ isRejected }) => !isRejected) ?? null;
 }
 
+/** Returns whether a queued entry was in Pending Imports before the present import. */
+export function wasQueued({ transactionId, isRestored }: ImportEntry): boolean {
+  return transactionId !== null || isRestored;
+}
+
 export function isCaptured(source: ImportSource): source is 'tap' | 'message' {
   return SOURCE_POLICIES[source].kind === 'capture';
 }

@@ -10,7 +10,7 @@ import { createTestBudget, mergeBudgets, runCommand } from '../../../test/suppor
 import { editTransaction, getLatestEntryId } from '../../../test/support/transaction-builders';
 import { undoHistoryEntry } from '../history/undo-history-entry';
 import { SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
-import { dismissImportReview, listImportReviews } from './import-reviews';
+import { deleteReleasedHold, dismissImportReview, listImportReviews } from './import-reviews';
 import { mergeHold } from './reviews/merge-hold';
 import { approvePendingImport, editPendingImport } from './pending-import-commands';
 import { countPendingImports } from './pending-import-queries';
@@ -152,6 +152,15 @@ describe('a hold that vanishes', () => {
     editTransaction(phone.budget, readPayments(phone)[0].id, { isCleared: true });
 
     expect(listReviews(phone)).toEqual([]);
+  });
+
+  it('does not hide an equal purchase once it is deleted as released on another device', async () => {
+    const phone = await createPhoneWithHold();
+    runCommand(phone.budget, (change) => deleteReleasedHold(change, readPayments(phone)[0].id));
+
+    await importBankRecords(phone, { ...SETTLEMENT, amount: '-40.00', date: '2027-01-04' });
+
+    expect(countPendingImports(phone.budget.database)).toBe(1);
   });
 
   it('is not flagged again after the user keeps it', async () => {

@@ -1,6 +1,7 @@
 import type { Change } from '../changes/change';
 import type { Database } from '../database/database';
 import { addCalendarDays } from '../dates/calendar-date';
+import { deleteTransaction } from '../transactions/delete-transaction';
 import type { Transaction } from '../transactions/transaction';
 import { findTransaction } from '../transactions/transaction-queries';
 import type { ImportEntry, ImportRecord } from './import-entry';
@@ -66,6 +67,12 @@ export function findSettlement(database: Database, hold: ImportEntry): ImportEnt
 function canMerge(database: Database, entry: ImportEntry): boolean {
   const transaction = findSavedTransaction(database, entry);
   return transaction === null ? entry.status === 'queued' : !isAmountLocked(database, transaction);
+}
+
+/** Deletes the transaction of a released hold. Without its record, no device takes a later purchase for its settlement. */
+export function deleteReleasedHold(change: Change, transactionId: string): void {
+  change.updateRow('transactions', transactionId, { raw_synced_data: null });
+  deleteTransaction(change, transactionId);
 }
 
 /** Keeps the transaction or the pending import as it is. */

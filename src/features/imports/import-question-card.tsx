@@ -8,6 +8,7 @@ import type { ImportQuestion } from '../../core/imports/pending-import-queries';
 import { confirmPossibleMatch, rejectPossibleMatch } from '../../core/imports/reviews/answer-question';
 import type { Amount } from '../../core/money/amount';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { describeSource } from './describe-imports';
@@ -64,10 +65,11 @@ interface PaymentRowProps {
 }
 
 function PaymentRow({ name, label, date, amount }: PaymentRowProps): ReactElement {
+  const { maskText } = useMoneyFormatter();
   const { dateFormat } = useDisplayPreferences();
   return (
     <ListRow
-      title={name}
+      title={maskText(name)}
       subtitle={`${formatDate(date, getMonthDayPattern(dateFormat))} · ${label}`}
       value={<AmountText amount={amount} color={amount > 0 ? 'positive' : 'text'} showPlusSign />}
     />

@@ -1,11 +1,10 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { formatDate, getMonthDayPattern, type DateFormat } from '../../core/dates/format-date';
-import { dismissImportReview, type ImportReview } from '../../core/imports/import-reviews';
+import { deleteReleasedHold, dismissImportReview, type ImportReview } from '../../core/imports/import-reviews';
 import { mergeDuplicateImport } from '../../core/imports/reviews/merge-duplicate-import';
 import { mergeHold } from '../../core/imports/reviews/merge-hold';
 import type { Amount } from '../../core/money/amount';
-import { deleteTransaction } from '../../core/transactions/delete-transaction';
 import { useDisplayPreferences } from '../../hooks/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
 import { Section } from '../../ui/section';
@@ -42,7 +41,7 @@ export function ImportReviewCard({ review }: { review: ImportReview }): ReactEle
     }
     return {
       label: 'Delete',
-      onPress: () => resolveReview(`Deleted ${merchant}`, (change) => deleteTransaction(change, transaction.id)),
+      onPress: () => resolveReview(`Deleted ${merchant}`, (change) => deleteReleasedHold(change, transaction.id)),
     };
   }
 

@@ -45,6 +45,24 @@ describe('the wallet', () => {
     expect(await screen.findByText('1 new to review')).toBeOnTheScreen();
   });
 
+  it('matches a transaction that the sync before a manual import receives', async () => {
+    const phone = createImportBudget({ isAutomatic: true });
+    const [walletAccount] = new FakeWalletSource().accounts;
+    const time = phone.budget.clock.getCurrentTime();
+    const record = { ...walletAccount.records[0], time, amountText: '6.50', isCredit: false };
+    const { runtime } = await renderBankSync(phone, { wallet: { listRecords: async () => [record] } });
+    jest.spyOn(runtime.state.getState().session.syncScheduler, 'syncNow').mockImplementationOnce(async () => {
+      insertTransaction(phone.budget, { amount: -650 });
+      return null;
+    });
+    await pressButton('Connect Wallet');
+    await pressButton(/^Apple Card/);
+
+    await pressButton('Checking');
+
+    expect(await screen.findByText('1 updated')).toBeOnTheScreen();
+  });
+
   it('explains the alternative when it cannot be read', async () => {
     await renderBankSync(createImportBudget(), { wallet: { hasEntitlement: false } });
     await findButton('Link Account');

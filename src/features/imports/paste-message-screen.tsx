@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { DateRow } from '../../components/date-row';
+import { MaskedTextField } from '../../components/masked-text-field';
 import { createRandomId, deriveId } from '../../core/changes/row-id';
 import type { CalendarDate } from '../../core/dates/calendar-date';
 import { describeError } from '../../core/errors/describe-error';
@@ -16,7 +17,6 @@ import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
 import { showToast } from '../../ui/show-toast';
-import { TextField } from '../../ui/text-field';
 
 const FIELD_STYLE = { minHeight: 140, textAlignVertical: 'top' } as const;
 
@@ -87,7 +87,7 @@ export function PasteMessageScreen({ initialText }: { initialText: string }): Re
 
   return (
     <ScrollScreen>
-      <TextField
+      <MaskedTextField
         label="Message"
         placeholder="A text or notification from your bank"
         value={text}

@@ -27,7 +27,7 @@ import { useDiscardImport } from './use-discard-import';
 
 export function PendingImportEditorScreen({ importId }: { importId: string }): ReactElement {
   const styles = useStyles();
-  const { isHidden } = useMoneyFormatter();
+  const { maskText, isHidden } = useMoneyFormatter();
   const runCommand = useUndoableCommand();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
@@ -76,7 +76,7 @@ export function PendingImportEditorScreen({ importId }: { importId: string }): R
               showPlusSign
             />
           )}
-          {record.merchant !== null && <Text style={styles.centeredText}>{record.merchant}</Text>}
+          {record.merchant !== null && <Text style={styles.centeredText}>{maskText(record.merchant)}</Text>}
           <Text variant="secondary" color="textSecondary" style={styles.centeredText}>
             {formatRelativeDate(record.date, today, getMonthDayPattern(dateFormat, 'MMMM'))} · {describeSource(record)}
           </Text>

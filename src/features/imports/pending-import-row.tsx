@@ -34,7 +34,7 @@ export function PendingImportRow({ item, names, onMapCard }: PendingImportRowPro
   const { haptics } = useServices();
   const runCommand = useUndoableCommand();
   const isLargeText = useIsLargeText();
-  const { describeAmount, isHidden } = useMoneyFormatter();
+  const { describeAmount, maskText, isHidden } = useMoneyFormatter();
   const { record, amount, notes, problem } = item;
   const { payee, category, account, isUncategorized } = getImportLabels(item, names);
   const problemText = describeProblem(item, isHidden);
@@ -45,7 +45,7 @@ export function PendingImportRow({ item, names, onMapCard }: PendingImportRowPro
     category,
     account,
     describeSource(record),
-    unescapeNotes(notes),
+    maskText(unescapeNotes(notes)),
   ];
 
   function openEditor(): void {

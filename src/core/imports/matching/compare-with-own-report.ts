@@ -24,14 +24,13 @@ export function isSettlementOf(record: ReportedFields, hold: ReportedFields): bo
   return !hold.isSettled && dayCount >= 0 && dayCount <= MAX_SETTLEMENT_DAY_COUNT && isSamePurchase;
 }
 
-/** Returns a value of `EVIDENCE`. An imported id counts only when the other fields do not contradict it. */
-export function getEvidence(record: ImportRecord, report: Report): number {
-  const hasEqualId = record.importedId === report.importedId;
+/** Returns a value of `EVIDENCE`. An imported id counts only when it is unique, and no other field contradicts it. */
+export function getEvidence(record: ImportRecord, report: Report, coverage?: DownloadCoverage): number {
   const hasSameDateAndAmount = record.date === report.date && record.amount === report.amount;
   if (hasSameDateAndAmount && hasSameMerchant(record, report)) {
-    return hasEqualId ? EVIDENCE.idAndContent : EVIDENCE.content;
+    return record.importedId === report.importedId ? EVIDENCE.idAndContent : EVIDENCE.content;
   }
-  if (!hasEqualId || record.importedId === null) {
+  if (!hasSameUniqueId(record, report, coverage)) {
     return EVIDENCE.none;
   }
   const hasShiftedDate =
@@ -50,7 +49,7 @@ export function getEvidence(record: ImportRecord, report: Report): number {
  */
 export function compareWithOwnReport(record: ImportRecord, report: Report, coverage?: DownloadCoverage): Verdict {
   const isWithdrawn = coverage?.coversReport(report) ?? false;
-  switch (getEvidence(record, report)) {
+  switch (getEvidence(record, report, coverage)) {
     case EVIDENCE.idAndContent:
       return 'same';
     case EVIDENCE.content:
@@ -75,18 +74,17 @@ export function compareWithOwnReport(record: ImportRecord, report: Report, cover
   if (record.amount === report.amount) {
     return isWithdrawn && hasSameMerchant(record, report) ? 'same' : 'possiblySame';
   }
-  return canBeNewAmount(record, report) ? 'possiblySame' : 'different';
+  return canBeNewAmount(record, report, coverage) ? 'possiblySame' : 'different';
 }
 
 /** A hold settles at another amount, and a bank can correct a settled record. */
-function canBeNewAmount(record: ImportRecord, report: Report): boolean {
-  const hasSameId = record.importedId !== null && record.importedId === report.importedId;
+function canBeNewAmount(record: ImportRecord, report: Report, coverage?: DownloadCoverage): boolean {
   if (!hasSameSign(record, report)) {
     return false;
   }
   return report.isSettled
     ? record.date === report.date && hasSameMerchant(record, report)
-    : record.date >= report.date && (hasSameId || hasSameMerchant(record, report));
+    : record.date >= report.date && (hasSameUniqueId(record, report, coverage) || hasSameMerchant(record, report));
 }
 
 /** A report without a source takes `isSettled` from the cleared flag, which the user can set. */
@@ -96,6 +94,10 @@ function isHoldAfterSettlement(record: ImportRecord, report: Report): boolean {
 
 function isNear(first: ReportedFields, second: ReportedFields): boolean {
   return Math.abs(countDaysBetween(first.date, second.date)) <= MAX_MATCH_DAY_COUNT;
+}
+
+function hasSameUniqueId({ importedId }: ImportRecord, report: Report, coverage?: DownloadCoverage): boolean {
+  return importedId !== null && importedId === report.importedId && !coverage?.isSharedId(importedId);
 }
 
 function hasSameSign(first: ReportedFields, second: ReportedFields): boolean {

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../../dates/calendar-date';
 import { isCaptured } from '../import-entry';
 import { SOURCE_POLICIES, type ImportSource } from '../source-policies';
 import { areMerchantsSimilar } from './are-merchants-similar';
@@ -8,7 +9,7 @@ import type { MatchCandidate, MatchSubject, Verdict } from './match-types';
 export const MAX_POSTING_DAY_COUNT = 4;
 
 /** A tip raises a charge by at most this factor. */
-const MAX_TIP_FACTOR = 1.3;
+export const MAX_TIP_FACTOR = 1.3;
 
 /** `unknown`: one of the two has no name. */
 export type NameAgreement = 'similar' | 'unknown' | 'conflicting';
@@ -25,7 +26,7 @@ export function compareNames({ entry, draft }: MatchSubject, candidate: MatchCan
 
 /** Returns the days from the payment to its booking. A ledger's record is the booking, and a capture the payment. */
 export function countPostingDays({ entry, draft }: MatchSubject, candidate: MatchCandidate): number {
-  const dayOffset = countDaysBetween(draft.date, candidate.date);
+  const dayOffset = countDaysBetween(draft.date, getLedgerDate(candidate));
   return isCaptured(entry.record.source) ? dayOffset : -dayOffset;
 }
 
@@ -50,8 +51,8 @@ export function compareWithPayment(subject: MatchSubject, candidate: MatchCandid
     return compareWithScheduled(subject, candidate, names);
   }
   if (!hasSameAmount) {
-    const isRecent = Math.abs(countPostingDays(subject, candidate)) <= MAX_POSTING_DAY_COUNT;
-    return names === 'similar' && isRecent ? 'possiblySame' : 'different';
+    const dayCount = countPostingDays(subject, candidate);
+    return names === 'similar' && dayCount >= 0 && dayCount <= MAX_POSTING_DAY_COUNT ? 'possiblySame' : 'different';
   }
   const sources = [entry.record.source, ...candidate.reports.map((report) => report.source)];
   if (!isCaptured(entry.record.source) && (candidate.isTransfer || isEntered(candidate))) {
@@ -107,6 +108,11 @@ function compareWithCapture(
   return candidate.isTransfer && isInOrder && !isCardPurchase ? 'same' : 'possiblySame';
 }
 
+/** Returns the date that a ledger last gave the payment, or else the payment's own. */
+function getLedgerDate({ reports, date }: MatchCandidate): CalendarDate {
+  return reports.findLast(({ source }) => source !== null && !isCaptured(source))?.date ?? date;
+}
+
 function isEntered({ reports }: MatchCandidate): boolean {
   return reports.every(({ source, merchant }) => source === null && merchant === null);
 }
@@ -116,19 +122,19 @@ function isEstimate({ draft }: MatchSubject, candidate: MatchCandidate): boolean
   return schedule !== null && !isCleared && Math.sign(amount) === Math.sign(draft.amount) && isEntered(candidate);
 }
 
-/** Returns whether the larger amount can be the smaller one plus a tip. The smaller one is then not settled. */
+/** Returns whether the larger amount is a settled or entered one, and can be the smaller, unsettled one plus a tip. */
 function canIncludeTip({ entry, draft }: MatchSubject, candidate: MatchCandidate): boolean {
   const factor = draft.amount / candidate.amount;
   return factor > 1
-    ? factor <= MAX_TIP_FACTOR && !candidate.isCleared
-    : factor >= 1 / MAX_TIP_FACTOR && !entry.record.isSettled;
+    ? factor <= MAX_TIP_FACTOR && !candidate.isCleared && entry.record.isSettled
+    : factor >= 1 / MAX_TIP_FACTOR && !entry.record.isSettled && (candidate.isCleared || isEntered(candidate));
 }
 
-function isInMatchWindows({ entry, draft }: MatchSubject, { date, reports }: MatchCandidate): boolean {
-  const dayOffset = countDaysBetween(draft.date, date);
+function isInMatchWindows({ entry, draft }: MatchSubject, candidate: MatchCandidate): boolean {
+  const dayOffset = countDaysBetween(draft.date, getLedgerDate(candidate));
   return (
     isInMatchWindow(entry.record.source, dayOffset) &&
-    reports.every(({ source }) => source === null || isInMatchWindow(source, -dayOffset))
+    candidate.reports.every(({ source }) => source === null || isInMatchWindow(source, -dayOffset))
   );
 }
 

@@ -16,8 +16,9 @@ export interface DownloadCoverage {
   recordIds: ReadonlySet<string>;
   /** The records that later chunks will match. Each chunk removes its own. */
   laterRecordIds: Set<string>;
-  /** Returns the records that have the imported id of `report`, or its date and amount. */
+  /** Returns the records with the date and amount of `report`, and the one that alone has its imported id. */
   listRelatedRecords(report: ReportedFields): ImportRecord[];
+  isSharedId(importedId: string): boolean;
   /** Returns whether the download would contain `report` if the source still had it. */
   coversReport(report: ReportedFields): boolean;
 }
@@ -34,10 +35,11 @@ export function getDownloadCoverage(
   return {
     recordIds: new Set(records.map((record) => record.id)),
     laterRecordIds: new Set(openEntries.map(({ record }) => record.id)),
-    listRelatedRecords: (report) => [
-      ...((report.importedId && recordsByImportedId[report.importedId]) || []),
-      ...(recordsByContent[getContentKey(report)] ?? []),
-    ],
+    listRelatedRecords(report) {
+      const sameIdRecords = (report.importedId && recordsByImportedId[report.importedId]) || [];
+      return [...(sameIdRecords.length === 1 ? sameIdRecords : []), ...(recordsByContent[getContentKey(report)] ?? [])];
+    },
+    isSharedId: (importedId) => (recordsByImportedId[importedId]?.length ?? 0) > 1,
     // Some banks return less history than was requested.
     coversReport: ({ date, isSettled }) =>
       isSettled ? oldestDate !== undefined && date >= oldestDate : date >= startDate,

@@ -1,4 +1,4 @@
-import { isCaptured, type ImportRecord } from '../import-entry';
+import { isCaptured, wasQueued, type ImportEntry } from '../import-entry';
 import { compareWithOwnReport, EVIDENCE, getEvidence } from './compare-with-own-report';
 import {
   compareNames,
@@ -20,6 +20,8 @@ interface Comparison {
   verdict: Verdict;
   /** A value of `EVIDENCE`. */
   evidence: number;
+  /** The report has the record's content and state. */
+  isUnchanged?: boolean;
 }
 
 interface Pair extends Comparison {
@@ -44,15 +46,15 @@ export function matchRecords<Subject extends MatchSubject>(
   coverage?: DownloadCoverage,
 ): Match<Subject>[] {
   const pairs = subjects.flatMap((subject) => listPairs(subject, candidates, coverage)).sort(comparePairs);
-  const acceptedPairs: Pair[] = [];
-  const isAvailable = (pair: Pair): boolean =>
-    acceptedPairs.every(({ subject, candidate }) => subject !== pair.subject && !isOverlap(candidate, pair.candidate));
+  const bestPairs: Pair[] = [];
   for (const pair of pairs) {
-    if (pair.verdict === 'same' && isAvailable(pair)) {
-      acceptedPairs.push(pair);
+    if (pair.verdict === 'same' && !hasSubject(bestPairs, pair) && !hasCandidate(bestPairs, pair)) {
+      bestPairs.push(pair);
     }
   }
-  const openPairs = pairs.filter(isAvailable);
+  const otherPairs = pairs.filter((pair) => !hasCandidate(bestPairs, pair));
+  const acceptedPairs = bestPairs.filter((pair) => !isAmbiguous(pair, otherPairs));
+  const openPairs = pairs.filter((pair) => !hasCandidate(acceptedPairs, pair));
 
   return subjects.map((subject) => {
     const acceptedPair = acceptedPairs.find((pair) => pair.subject === subject);
@@ -71,13 +73,13 @@ function listPairs(subject: MatchSubject, candidates: MatchCandidate[], coverage
   const ownCoverage = coverage?.recordIds.has(subject.entry.record.id) ? coverage : undefined;
   const pairs: Pair[] = [];
   for (const candidate of candidates) {
-    const { verdict, evidence } = compareWithCandidate(subject, candidate, ownCoverage);
-    if (verdict !== 'different' && !isExcluded(subject, candidate, ownCoverage)) {
+    const comparison = compareWithCandidate(subject, candidate, ownCoverage);
+    if (comparison.verdict !== 'different' && !isExcluded(subject, candidate, ownCoverage)) {
       const names = compareNames(subject, candidate);
-      pairs.push({ subject, candidate, verdict, evidence, names, dayDistance: getDayDistance(subject, candidate) });
+      pairs.push({ ...comparison, subject, candidate, names, dayDistance: getDayDistance(subject, candidate) });
     }
   }
-  return pairs.map((pair) => (isAmbiguous(pair, pairs) ? { ...pair, verdict: 'possiblySame' } : pair));
+  return pairs;
 }
 
 function compareWithCandidate(
@@ -85,19 +87,21 @@ function compareWithCandidate(
   candidate: MatchCandidate,
   coverage?: DownloadCoverage,
 ): Comparison {
-  const { record } = subject.entry;
-  if (candidate.transactionId === subject.derivedTransactionId) {
-    return { verdict: 'same', evidence: EVIDENCE.idAndContent };
-  }
   const ownReports = candidate.reports.filter((report) => isOwnReport(subject, report));
+  if (ownReports.length === 0 && candidate.transactionId === subject.derivedTransactionId) {
+    return { verdict: 'same', evidence: EVIDENCE.idAndContent, isUnchanged: true };
+  }
   if (ownReports.length === 0) {
     const verdict = compareWithPayment(subject, candidate);
     return verdict === 'different' || hasCommonSource(subject, candidate) ? DIFFERENT : { ...DIFFERENT, verdict };
   }
-  const comparisons = ownReports.map((report) => compareWithReport(record, report, candidate, coverage));
-  const findComparison = (verdict: Verdict): Comparison | undefined =>
-    comparisons.find((comparison) => comparison.verdict === verdict);
-  return findComparison('same') ?? findComparison('possiblySame') ?? DIFFERENT;
+  const [comparison = DIFFERENT] = ownReports
+    .map((report) => compareWithReport(subject.entry, report, candidate, coverage))
+    .filter(({ verdict }) => verdict !== 'different')
+    .sort(
+      (first, second) => Number(second.isUnchanged) - Number(first.isUnchanged) || second.evidence - first.evidence,
+    );
+  return comparison;
 }
 
 function isOwnReport({ entry: { record }, draft }: MatchSubject, { source, importedId, accountId }: Report): boolean {
@@ -107,26 +111,30 @@ function isOwnReport({ entry: { record }, draft }: MatchSubject, { source, impor
 
 /** Adds to `compareWithOwnReport` the records of the download that are not among the subjects. */
 function compareWithReport(
-  record: ImportRecord,
+  entry: ImportEntry,
   report: Report,
   candidate: MatchCandidate,
   coverage?: DownloadCoverage,
 ): Comparison {
+  const { record } = entry;
   const verdict = compareWithOwnReport(record, report, coverage);
   if (verdict === 'different') {
     return DIFFERENT;
   }
   // A merge or an undo also leaves a deleted row. Its record then has a live row as well, which an earlier chunk took.
-  const canBeLeftover = candidate.kind === 'deleted' && !report.isTracked;
+  const canBeLeftover = candidate.kind === 'deleted' && !candidate.reports.every(({ isTracked }) => isTracked);
   const otherRecords = (coverage?.listRelatedRecords(report) ?? []).filter(
     ({ id }) => id !== record.id && (canBeLeftover || coverage?.laterRecordIds.has(id)),
   );
-  const evidence = getEvidence(record, report);
-  const otherEvidence = Math.max(EVIDENCE.none, ...otherRecords.map((other) => getEvidence(other, report)));
+  const evidence = getEvidence(record, report, coverage);
+  const otherEvidence = Math.max(EVIDENCE.none, ...otherRecords.map((other) => getEvidence(other, report, coverage)));
   if (otherEvidence > evidence) {
     return DIFFERENT;
   }
-  return { verdict: canBeLeftover && otherEvidence === evidence ? 'possiblySame' : verdict, evidence };
+  // A record that was listed beside the report has probably not replaced it.
+  const isDoubtful = (canBeLeftover && otherEvidence === evidence) || (evidence === EVIDENCE.none && wasQueued(entry));
+  const isUnchanged = evidence >= EVIDENCE.content && record.isSettled === report.isSettled;
+  return { verdict: isDoubtful ? 'possiblySame' : verdict, evidence, isUnchanged };
 }
 
 /** Returns whether the user or the record's source has said that the two are different payments. */
@@ -154,16 +162,29 @@ function hasCommonSource({ entry }: MatchSubject, { entries, reports }: MatchCan
   );
 }
 
-/** A match by amount and date alone stands only when no other payee fits, and the user has not undone it. */
-function isAmbiguous({ subject, candidate, verdict, evidence, names }: Pair, pairs: Pair[]): boolean {
-  const hasOtherPayee = (other: Pair): boolean =>
-    other.candidate.amount === candidate.amount && other.candidate.payeeId !== candidate.payeeId;
-  return (
-    verdict === 'same' &&
-    evidence === EVIDENCE.none &&
-    names === 'conflicting' &&
-    (subject.entry.isRestored || pairs.some(hasOtherPayee))
+/**
+ * Returns whether `pair` rests on too little to rule out the untaken candidates of `otherPairs`. Two payments that were
+ * entered or captured alike need no such care: whichever the record takes, the next record takes the other.
+ */
+function isAmbiguous(pair: Pair, otherPairs: Pair[]): boolean {
+  const { subject, candidate, evidence, names } = pair;
+  if (evidence !== EVIDENCE.none) {
+    return false;
+  }
+  const isReplacement = (other: Pair): boolean =>
+    other.candidate.reports.some((report) => isOwnReport(subject, report));
+  const alternatives = otherPairs.filter(
+    (other) =>
+      other.subject === subject &&
+      other.candidate.amount === subject.draft.amount &&
+      countPostingDays(subject, other.candidate) >= 0,
   );
+  if (isReplacement(pair)) {
+    // The withdrawn hold may have been released.
+    return !alternatives.every(isReplacement);
+  }
+  const isUnlike = (other: Pair): boolean => other.verdict !== 'same' || other.candidate.payeeId !== candidate.payeeId;
+  return names === 'conflicting' && (subject.entry.isRestored || alternatives.some(isUnlike));
 }
 
 /**
@@ -175,21 +196,29 @@ function getDayDistance(subject: MatchSubject, candidate: MatchCandidate): numbe
   return !candidate.isCleared && dayCount >= 0 && dayCount <= MAX_POSTING_DAY_COUNT ? 0 : Math.abs(dayCount);
 }
 
-/** A split is matched either as a whole or line by line. */
-function isOverlap(first: MatchCandidate, second: MatchCandidate): boolean {
+function hasSubject(pairs: Pair[], { subject }: Pair): boolean {
+  return pairs.some((pair) => pair.subject === subject);
+}
+
+/** A split is matched either as a whole or line by line, so each of the two stands for the other. */
+function hasCandidate(pairs: Pair[], { candidate }: Pair): boolean {
   const isLineOf = (line: MatchCandidate, parent: MatchCandidate): boolean =>
     line.parentId !== null && line.parentId === parent.transactionId;
-  return first === second || isLineOf(first, second) || isLineOf(second, first);
+  return pairs.some(
+    ({ candidate: other }) => other === candidate || isLineOf(other, candidate) || isLineOf(candidate, other),
+  );
 }
 
 function comparePairs(first: Pair, second: Pair): number {
   const compareBy = (getValue: (pair: Pair) => number | boolean | string): number =>
     Number(getValue(first) > getValue(second)) - Number(getValue(first) < getValue(second));
   return (
+    compareBy(({ isUnchanged }) => !isUnchanged) ||
     compareBy(({ evidence }) => -evidence) ||
     compareBy(({ names }) => names !== 'similar') ||
     compareBy(({ subject, candidate }) => subject.draft.amount !== candidate.amount) ||
     compareBy(({ candidate }) => KIND_RANKS[candidate.kind]) ||
+    compareBy(({ subject }) => !subject.entry.record.isSettled) ||
     compareBy(({ dayDistance }) => dayDistance) ||
     compareBy(({ subject }) => subject.draft.date) ||
     compareBy(({ candidate }) => candidate.date)

@@ -2,7 +2,7 @@ import type { Change } from '../../changes/change';
 import { VALUE_LIST_SQL } from '../../database/sql-condition';
 import { postOccurrence } from '../../schedules/post-occurrence';
 import type { RunRules } from '../../transactions/run-rules-on-draft';
-import { findQuestion, isCaptured, type ImportEntry, type PossibleMatch } from '../import-entry';
+import { findQuestion, isCaptured, wasQueued, type ImportEntry, type PossibleMatch } from '../import-entry';
 import { getSyncOption } from '../import-preferences';
 import type { DownloadCoverage } from '../matching/download-coverage';
 import { matchRecords } from '../matching/match-records';
@@ -205,7 +205,7 @@ function queueItem(
 ): void {
   outcomes.push({
     status: 'queued',
-    wasQueued: entry.transactionId !== null || entry.isRestored,
+    wasQueued: wasQueued(entry),
     entry: enqueueEntry(change.database, { ...entry, transactionId: findUnusedId(change, derivedTransactionId) }),
   });
 }

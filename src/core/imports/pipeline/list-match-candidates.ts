@@ -5,7 +5,12 @@ import { addCalendarDays, fromStoredDate, toStoredDate } from '../../dates/calen
 import { findImportAmount, isCaptured, type ImportEntry } from '../import-entry';
 import { MAX_SETTLEMENT_DAY_COUNT } from '../matching/compare-with-own-report';
 import type { MatchCandidate, Report } from '../matching/match-types';
-import { listCandidateEntries, listSavedEntries, type CandidateSearch } from '../queue/queries';
+import {
+  HAS_SEARCHED_AMOUNT_SQL,
+  listCandidateEntries,
+  listSavedEntries,
+  type CandidateSearch,
+} from '../queue/queries';
 import { parseStoredRecord } from '../raw-synced-data';
 import { MAX_MATCH_DAY_COUNT } from '../source-policies';
 import type { DraftedImport } from './drafted-import';
@@ -49,7 +54,7 @@ const CANDIDATE_ROWS_SQL = `
         ${VALUE_LIST_SQL}
         UNION ALL SELECT id FROM transactions WHERE financial_id IN (${VALUE_LIST_SQL}) AND +acct IN (${VALUE_LIST_SQL})
         UNION ALL SELECT id FROM transactions
-          WHERE acct IN (${VALUE_LIST_SQL}) AND date BETWEEN ? AND ? AND (amount IN (${VALUE_LIST_SQL}) OR cleared = 0))
+          WHERE acct IN (${VALUE_LIST_SQL}) AND date BETWEEN ? AND ? AND (cleared = 0 OR ${HAS_SEARCHED_AMOUNT_SQL}))
       AND +t.date IS NOT NULL AND t.starting_balance_flag IS NOT 1 AND (${IS_MATCHABLE_PART_SQL}))
   ORDER BY id`;
 
@@ -67,6 +72,7 @@ export function listMatchCandidates(
   const search: CandidateSearch = {
     accountIds: [...new Set(items.flatMap(({ entry, draft }) => [entry.record.accountId, draft.accountId]))],
     amounts: items.flatMap(({ entry, draft }) => [entry.record.amount, draft.amount]),
+    unsettledAmounts: items.flatMap(({ entry, draft }) => (entry.record.isSettled ? [] : draft.amount)),
     importedIds: items.map(({ entry }) => entry.record.importedId),
     ids: items.flatMap((item) => [item.derivedTransactionId, ...item.entry.possibleMatches.map(({ id }) => id)]),
     ledgerSources: items.map(({ entry }) => entry.record.source).filter((source) => !isCaptured(source)),
@@ -84,6 +90,7 @@ export function listMatchCandidates(
     toStoredDate(addCalendarDays(firstDate, -MAX_MATCH_DAY_COUNT)),
     toStoredDate(search.endDate),
     JSON.stringify(search.amounts),
+    JSON.stringify(search.unsettledAmounts),
   ]);
   const savedEntries = listSavedEntries(
     database,

@@ -5,6 +5,7 @@ import type { SqlValue } from '../../database/sqlite-connection';
 import type { CalendarDate } from '../../dates/calendar-date';
 import type { Amount } from '../../money/amount';
 import type { ImportEntry } from '../import-entry';
+import { MAX_TIP_FACTOR } from '../matching/compare-with-payment';
 import { MAX_MATCH_DAY_COUNT, type ImportSource } from '../source-policies';
 
 const getStoredDateSql = (dayOffset: number): string =>
@@ -48,7 +49,7 @@ const NEEDS_REVIEW_SQL = `entry.review IN ('missing', 'locked') AND NOT ${IS_POS
 const NO_LIMIT = -1;
 
 /** The entries of one source in one account, from `startDate`. */
-interface Ledger {
+export interface Ledger {
   source: ImportSource;
   accountId: string | null;
   startDate: CalendarDate;
@@ -58,6 +59,8 @@ interface Ledger {
 export interface CandidateSearch {
   accountIds: (string | null)[];
   amounts: (Amount | null)[];
+  /** A candidate can be one of these plus a tip. */
+  unsettledAmounts: Amount[];
   importedIds: (string | null)[];
   /** Ids of transactions and entries that are candidates whatever their values. */
   ids: string[];
@@ -66,6 +69,10 @@ export interface CandidateSearch {
   startDate: CalendarDate;
   endDate: CalendarDate;
 }
+
+/** Its parameters are `amounts` and `unsettledAmounts` of a `CandidateSearch`. */
+export const HAS_SEARCHED_AMOUNT_SQL = `amount IN (${VALUE_LIST_SQL})
+  OR EXISTS (${VALUE_LIST_SQL} WHERE 1.0 * amount / value BETWEEN 1 AND ${MAX_TIP_FACTOR})`;
 
 /** `conditionSql` refers to the table as `entry`. The newest entry is first. */
 function selectEntries(
@@ -131,6 +138,11 @@ export function listEntriesToApproveByAmount(database: Database, amount: Amount)
   return selectEntries(database, `amount = ? AND ${AWAITS_APPROVAL_SQL}`, [amount]);
 }
 
+/** Returns the pending entries of `accountId` from other sources than `source`. */
+export function listEntriesOfOtherSources(database: Database, { source, accountId }: Ledger): ImportEntry[] {
+  return selectEntries(database, `source != ? AND +account_id = ? AND ${IS_LISTED_SQL}`, [source, accountId]);
+}
+
 export function listEntriesWithQuestion(database: Database, limit = NO_LIMIT): ImportEntry[] {
   return selectEntries(database, `has_question = 1 AND ${IS_LISTED_SQL}`, [], limit);
 }
@@ -190,14 +202,18 @@ export function listSavedEntries(database: Database, transactionIds: readonly st
 
 /** Returns the pending, saved and discarded entries that `search` describes. */
 export function listCandidateEntries(database: Database, search: CandidateSearch): ImportEntry[] {
-  const { accountIds, amounts, importedIds, ids, ledgerSources, startDate, endDate } = search;
+  const { accountIds, amounts, unsettledAmounts, importedIds, ids, ledgerSources, startDate, endDate } = search;
   return selectEntries(
     database,
     `date BETWEEN ? AND ? AND account_id IN (${VALUE_LIST_SQL})
-     AND (amount IN (${VALUE_LIST_SQL}) OR imported_id IN (${VALUE_LIST_SQL}) OR +id IN (${VALUE_LIST_SQL})
+     AND (${HAS_SEARCHED_AMOUNT_SQL} OR imported_id IN (${VALUE_LIST_SQL}) OR +id IN (${VALUE_LIST_SQL})
        OR (is_settled = 0 AND (+status = 'queued' OR source IN (${VALUE_LIST_SQL}))))
      AND (+status IN ('saved', 'discarded') OR (+${IS_PENDING_SQL}))`,
-    [startDate, endDate, ...[accountIds, amounts, importedIds, ids, ledgerSources].map((list) => JSON.stringify(list))],
+    [
+      startDate,
+      endDate,
+      ...[accountIds, amounts, unsettledAmounts, importedIds, ids, ledgerSources].map((list) => JSON.stringify(list)),
+    ],
   );
 }
 
@@ -212,6 +228,8 @@ const SAME_ID_PAIRS_SQL = `
       SELECT date(max(date), '-${PAIR_SEARCH_DAY_COUNT} days') FROM client_imports WHERE account_id = account.id)
   CROSS JOIN transactions other ON other.financial_id = entry.imported_id AND +other.acct = account.id
     AND NOT EXISTS (SELECT 1 FROM client_imports WHERE transaction_id = other.id AND imported_id = entry.imported_id)
+    AND ((other.amount = entry.amount AND other.date = ${getStoredDateSql(0)}) OR NOT EXISTS (
+      SELECT 1 FROM transactions WHERE financial_id = entry.imported_id AND +tombstone = 0 LIMIT 1 OFFSET 2))
   CROSS JOIN client_live_transactions original ON original.id IN (entry.transaction_id, other.id)
   CROSS JOIN client_live_transactions copy ON copy.id IN (entry.transaction_id, other.id)
   WHERE +entry.status = 'saved' AND +entry.review IS NULL
@@ -220,7 +238,8 @@ const SAME_ID_PAIRS_SQL = `
   LIMIT ?`;
 
 /**
- * Pairs each saved entry's transaction with the others that have its imported id and no entry. The original is the
+ * Pairs each saved entry's transaction with the others that have its imported id and no entry. When more than two share
+ * the id, the amount and the date must agree too. The original is the
  * reconciled or cleared one, so that every phone orders a pair in the same way.
  */
 export function listSameIdPairs(

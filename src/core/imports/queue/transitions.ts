@@ -10,8 +10,11 @@ import type { Database } from '../../database/database';
 import { VALUE_LIST_SQL } from '../../database/sql-condition';
 import { toFlag } from '../../database/synced-tables';
 import { findImportAmount, findQuestion, isCaptured, type ImportEntry } from '../import-entry';
-import { IMPORT_SOURCES, type ImportSource } from '../source-policies';
-import { IS_PENDING_SQL } from './queries';
+import { IMPORT_SOURCES } from '../source-policies';
+import { IS_PENDING_SQL, type Ledger } from './queries';
+
+/** The source of the record on transaction `t`, as `parseStoredRecord` reads it. */
+const STORED_SOURCE_SQL = `iif(json_valid(t.raw_synced_data), IFNULL(t.raw_synced_data ->> 'importSource', 'bank'), NULL)`;
 
 /** Lists `entry` in Pending Imports, or updates it there. */
 export function enqueueEntry(database: Database, entry: ImportEntry): ImportEntry {
@@ -97,19 +100,20 @@ export function removeQueuedEntriesByPrefix(database: Database, importIdPrefix: 
 }
 
 /**
- * Removes the queued entries that another device has processed and that are not among `listedIds`. They would be
- * pending again as soon as their transaction took the record's new id.
+ * Forgets the entries of a ledger that another device has overtaken, so that its records are matched with what the
+ * transactions say. These are queued entries that it has processed and that are not among `listedIds`, and saved entries
+ * whose transaction it has given another record.
  */
-export function removeEntriesProcessedElsewhere(
-  database: Database,
-  { source, accountId }: { source: ImportSource; accountId: string },
-  listedIds: readonly string[],
-): void {
+export function removeOutdatedEntries(database: Database, ledger: Ledger, listedIds: readonly string[]): void {
   database.runStatement(
-    `DELETE FROM client_imports AS entry
-     WHERE status = 'queued' AND source = ? AND account_id = ? AND id NOT IN (${VALUE_LIST_SQL})
-       AND NOT (${IS_PENDING_SQL})`,
-    [source, accountId, JSON.stringify(listedIds)],
+    `DELETE FROM client_imports AS entry WHERE source = ? AND account_id = ? AND date >= ? AND CASE status
+       WHEN 'queued' THEN id NOT IN (${VALUE_LIST_SQL}) AND NOT (${IS_PENDING_SQL})
+       WHEN 'saved' THEN EXISTS (
+         SELECT 1 FROM transactions t
+         WHERE t.id = entry.transaction_id AND t.financial_id != entry.imported_id AND t.tombstone = 0
+           AND t.reconciled = 0 AND entry.review IS NOT 'locked' AND ${STORED_SOURCE_SQL} = entry.source)
+     END`,
+    [ledger.source, ledger.accountId, ledger.startDate, JSON.stringify(listedIds)],
   );
 }
 

@@ -8,24 +8,23 @@ type SourceRecord = Omit<ImportRecord, 'id'>;
  * covers the record's content, so two payments never share one. A hold that is listed beside its settlement is left out.
  */
 export function identifyRecords(records: SourceRecord[]): ImportRecord[] {
-  const settledRecordsById = Object.groupBy(
-    records.filter(({ isSettled, importedId }) => isSettled && importedId !== null),
-    (record) => record.importedId ?? '',
-  );
-  const isCurrent = (record: SourceRecord): boolean =>
-    record.isSettled || !settledRecordsById[record.importedId ?? '']?.some((other) => isSettlementOf(other, record));
+  const recordsByImportedId = Object.groupBy(records, (record) => record.importedId ?? '');
+  function isCurrent(record: SourceRecord): boolean {
+    const group = (record.importedId && recordsByImportedId[record.importedId]) || [];
+    // An id that further records share does not connect a hold with a settlement.
+    return group.length !== 2 || !group.some((other) => other.isSettled && isSettlementOf(other, record));
+  }
   const groups = Object.groupBy(
     records.filter(isCurrent),
-    ({ source, accountId, importedId, date, amount, merchant }) =>
-      [source, accountId, importedId, date, amount, merchant].join(':'),
+    ({ source, accountId, importedId, date, amount, merchant, isSettled }) =>
+      [source, accountId, importedId, date, amount, merchant, isSettled].join(':'),
   );
   return Object.entries(groups).flatMap(([key, group = []]) => numberEqualRecords(key, group));
 }
 
-/** Settled records are numbered first, so that a record's number never passes to a hold. */
+/** The numbers do not depend on the order of the download. */
 function numberEqualRecords(key: string, records: SourceRecord[]): ImportRecord[] {
-  const getSortKey = ({ isSettled, rawSyncedData }: SourceRecord): string => `${Number(!isSettled)}${rawSyncedData}`;
-  records.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+  records.sort((first, second) => (String(first.rawSyncedData) < String(second.rawSyncedData) ? -1 : 1));
   return records.map((record, index) => {
     const isRepeated = record.importedId !== null && record.rawSyncedData === records[index - 1]?.rawSyncedData;
     return { ...record, id: `${key}:${index}`, repeatedRecordId: isRepeated ? `${key}:${index - 1}` : undefined };

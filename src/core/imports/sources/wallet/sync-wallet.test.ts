@@ -6,9 +6,10 @@ import {
   readPayments,
   readPendingImports,
 } from '../../../../../test/support/import-builders';
-import { listMessages, runCommand } from '../../../../../test/support/test-budget';
+import { createTestBudget, listMessages, mergeBudgets, runCommand } from '../../../../../test/support/test-budget';
 import { setPreference } from '../../../preferences/preferences';
 import { listImportReviews } from '../../import-reviews';
+import { approveAllPendingImports } from '../../pending-import-commands';
 import { countPendingImports } from '../../pending-import-queries';
 import { syncWallet } from './sync-wallet';
 import { setWalletLink } from './wallet-links';
@@ -52,6 +53,21 @@ describe('syncWallet', () => {
   it('updates a hold that settles', async () => {
     const phone = createPhone();
     await syncRecord(phone);
+
+    await syncRecord(phone, { status: 'settled', amountText: '48' });
+
+    expect(readPayments(phone)).toMatchObject([{ amount: -4800, isCleared: true }]);
+  });
+
+  it('restores the settled amount after an offline phone saves the outdated hold', async () => {
+    const phone = createPhone();
+    const otherPhone = { ...phone, budget: createTestBudget({ today: '2027-01-16' }) };
+    mergeBudgets(phone.budget, otherPhone.budget);
+    setWalletLink(otherPhone.budget, phone.wallet.accounts[0].id, phone.accountId);
+    await syncRecord(phone, { status: 'settled', amountText: '48' });
+    await syncRecord(otherPhone);
+    await approveAllPendingImports(otherPhone.budget);
+    mergeBudgets(phone.budget, otherPhone.budget);
 
     await syncRecord(phone, { status: 'settled', amountText: '48' });
 
