@@ -171,6 +171,10 @@ function isAmbiguous(pair: Pair, otherPairs: Pair[]): boolean {
   if (evidence !== EVIDENCE.none) {
     return false;
   }
+  // Only the user answers a question that was asked.
+  if (subject.entry.possibleMatches.some(({ id }) => candidate.ids.includes(id))) {
+    return true;
+  }
   const isReplacement = (other: Pair): boolean =>
     other.candidate.reports.some((report) => isOwnReport(subject, report));
   const alternatives = otherPairs.filter(
