@@ -18,6 +18,8 @@ describe('Hide Balances', () => {
 
   it.each([
     ['/budget', /^Buffer/],
+    ['/budget', /^Month note/],
+    ['/edit-rule', /^notes contains/],
     ['/edit-transaction', /^Category/],
     ['/edit-funding', /^Amount/],
   ])('leaves no amount in what %s opens with the button %s', async (routePath, buttonName) => {

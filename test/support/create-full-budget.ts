@@ -1,4 +1,7 @@
+import { updateAccount } from '../../src/core/accounts/update-account';
+import { moveMoney } from '../../src/core/budget/move-money';
 import { saveFundingAutomation } from '../../src/core/funding/funding-automation';
+import { setNote } from '../../src/core/preferences/notes';
 import {
   insertAccount,
   insertCategory,
@@ -14,9 +17,14 @@ import { createSetAction, insertRule } from './rule-builders';
 import { insertCreditCard, insertSchedule } from './schedule-builders';
 import { insertIncome, insertTemplateCategory } from './template-builders';
 import { createTestBudget, runCommand, TEST_MONTH } from './test-budget';
+import { editTransaction } from './transaction-builders';
+
+/** Free text that holds an amount. */
+const NOTES = 'BAL 7,312.45';
 
 /**
- * A budget in which every feature has an amount to show. None is round, so that any sum of them has cents.
+ * A budget in which every feature and every kind of free text has an amount to show. None is round, so that any sum of
+ * them has cents.
  * `routeParameters` has a value for each parameter that selects what a route shows.
  */
 export function createFullBudget() {
@@ -31,8 +39,8 @@ export function createFullBudget() {
     spent: { '2026-12-09': -28_733 },
   });
   insertTag(budget, { name: 'work' });
-  const transactionId = insertTransaction(budget, { categoryId, payeeId, amount: -73_519, notes: '#work' });
-  insertTransaction(budget, { payeeId, amount: -6_871 });
+  const transactionId = insertTransaction(budget, { categoryId, payeeId, amount: -73_519, importedPayee: NOTES });
+  insertTransaction(budget, { payeeId, amount: -6_871, notes: NOTES, importedPayee: NOTES });
   insertTransfer(budget, { fromAccountId: accountId, amount: 19_237 });
   insertTransaction(budget, {
     accountId: insertAccount(budget, { name: 'Loan', isOffBudget: true }),
@@ -44,14 +52,23 @@ export function createFullBudget() {
   const terms = { sourceCategoryId, targetCategoryId: categoryId, mode: 'fixed', amount: 4_157, runDay: 31 };
   const automationId = runCommand(budget, (change) => saveFundingAutomation(change, null, terms));
   const ruleId = insertRule(budget, {
-    conditions: [{ field: 'amount', op: 'is', value: -73_519 }],
+    conditions: [
+      { field: 'amount', op: 'is', value: -73_519 },
+      { field: 'notes', op: 'contains', value: NOTES },
+    ],
     actions: [createSetAction('amount', -8_293)],
   });
-  const scheduleId = insertSchedule(budget, { amount: -14_659 });
+  const scheduleId = insertSchedule(budget, { amount: -14_659, actions: [createSetAction('notes', NOTES)] });
   // A single record is stored before the returned promise settles.
-  void importBankRecords({ budget, accountId: insertLinkedAccount(budget) }, { amount: '-57.93' });
+  void importBankRecords({ budget, accountId: insertLinkedAccount(budget) }, { amount: '-57.93', notes: NOTES });
   const importId = readPendingImports({ budget })[0].record.id;
+  runCommand(budget, (change) => {
+    moveMoney(change, { month: TEST_MONTH, sourceCategoryId, targetCategoryId: categoryId, amount: 1_069 });
+    setNote(change, categoryId, NOTES);
+    updateAccount(change, accountId, { notes: NOTES });
+  });
+  editTransaction(budget, transactionId, { notes: `#work ${NOTES}` });
 
   const rowIds = { accountId, categoryId, transactionId, automationId, ruleId, scheduleId, importId };
-  return { budget, routeParameters: { ...rowIds, month: TEST_MONTH, tag: 'work' } };
+  return { budget, routeParameters: { ...rowIds, month: TEST_MONTH, tag: 'work', text: NOTES } };
 }
