@@ -55,7 +55,7 @@ export function restoreRows(database: Database, rowChanges: readonly RowWrite[])
   });
   const insertedRowKeys = new Set(inserts.map(({ table, rowId }) => `${table}/${rowId}`));
   // The last message for a cell applies.
-  const messages = rowChanges.toReversed().flatMap((rowChange) => {
+  const messages = [...rowChanges].reverse().flatMap((rowChange) => {
     const { table, rowId, cells } = rowChange;
     const loggedMessages = listRowMessages(database, table, rowId);
     const isWritten = (message: Message): boolean => cells.some(({ column }) => column === message.column);

@@ -11,7 +11,7 @@ import { createGroupKeyGetter, listAffectedTransactionIds, listLinkedTransaction
 import { mergeWrite } from './merge-write';
 import {
   clearWrite,
-  isDuplicateChange,
+  findDiscardReason,
   matchReceivedPostings,
   removeCancelledWrites,
   replaceRowIds,
@@ -47,17 +47,19 @@ export function rebaseWrites(budget: Budget): Conflict[] {
   const { database } = budget;
   const writes = listUnsentWrites(database);
   const postingIds = matchReceivedPostings(database, writes);
-  const duplicateEntryIds = new Set(
-    writes.filter((write) => isDuplicateChange(database, write)).map(({ entryId }) => entryId),
+  const discardConflicts = listDiscardConflicts(database, writes);
+  const discardedWrites = new Set(discardConflicts.map(({ write }) => write));
+  const staleGroups = groupStaleWrites(
+    database,
+    writes,
+    (write) => discardedWrites.has(write) || postingIds.has(write.rowId),
   );
-  const isDuplicate = (write: UnsentWrite): boolean => duplicateEntryIds.has(write.entryId);
-  const staleGroups = groupStaleWrites(database, writes, (write) => isDuplicate(write) || postingIds.has(write.rowId));
 
   retractWrites(database, staleGroups.flat());
   const groups = staleGroups.map((groupWrites) =>
     createGroup(
       database,
-      groupWrites.map((write) => (isDuplicate(write) ? clearWrite(write) : replaceRowIds(write, postingIds))),
+      groupWrites.map((write) => (discardedWrites.has(write) ? clearWrite(write) : replaceRowIds(write, postingIds))),
     ),
   );
   applyGroups(budget, groups);
@@ -65,7 +67,7 @@ export function rebaseWrites(budget: Budget): Conflict[] {
   retractRejectedGroups(database, groups);
 
   return [
-    ...toConflicts('duplicate', writes.filter(isDuplicate)),
+    ...discardConflicts,
     ...groups.flatMap((group) =>
       group.rejectionReason === null ? group.conflicts : toConflicts(group.rejectionReason, group.writes),
     ),
@@ -75,6 +77,14 @@ export function rebaseWrites(budget: Budget): Conflict[] {
 
 function toConflicts(reason: ConflictReason, writes: UnsentWrite[]): Conflict[] {
   return writes.map((write) => ({ reason, write }));
+}
+
+/** Returns a conflict for every write of the changes that are discarded whole. */
+function listDiscardConflicts(database: Database, writes: UnsentWrite[]): Conflict[] {
+  return [...Map.groupBy(writes, ({ entryId }) => entryId).values()].flatMap((entryWrites) => {
+    const [reason] = entryWrites.flatMap((write) => findDiscardReason(database, write) ?? []);
+    return reason === undefined ? [] : toConflicts(reason, entryWrites);
+  });
 }
 
 /** Returns the groups of `writes` that precede a received message for one of their rows, or have a redundant write. */

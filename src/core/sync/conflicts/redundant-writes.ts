@@ -1,13 +1,34 @@
 import { listReceivedMessages } from '../../changes/message-log';
 import { deserializeValue } from '../../crdt/message';
 import type { Database } from '../../database/database';
+import { isLiveRow } from '../../database/is-live-row';
 import { listEquivalentRunKeys } from '../../funding/funding-runs';
+import { readStoredRow } from '../../history/read-stored-row';
+import type { ConflictReason } from './conflict-notices';
 import { LINK_COLUMNS } from './linked-rows';
 import { findLastValue } from './merge-write';
 import { getRowKey, type UnsentWrite } from './unsent-writes';
 
+/** Returns the reason why `write` voids its whole change, or null when it does not. */
+export function findDiscardReason(database: Database, write: UnsentWrite): ConflictReason | null {
+  if (isDuplicateChange(database, write)) {
+    return 'duplicate';
+  }
+  return adjustsDeletedCategory(database, write) ? 'deleted' : null;
+}
+
+/** Whether `write` adjusts a category that another device deleted. The other half of a move would change To Budget. */
+function adjustsDeletedCategory(database: Database, { table, rowId, isRelative, messageId }: UnsentWrite): boolean {
+  const categoryId = isRelative ? readStoredRow(database, table, rowId).category : null;
+  return (
+    typeof categoryId === 'string' &&
+    !isLiveRow(database, 'categories', categoryId) &&
+    listReceivedMessages(database, 'categories', [categoryId], messageId).some(({ column }) => column === 'tombstone')
+  );
+}
+
 /** Whether `write` shows that another device has made its whole change, such as the same funding run or cover. */
-export function isDuplicateChange(database: Database, write: UnsentWrite): boolean {
+function isDuplicateChange(database: Database, write: UnsentWrite): boolean {
   const { table, rowId, cells, messageId, isIdempotent, isUndone } = write;
   const findReceivedValue = (receivedRowId: string, column: string): unknown => {
     const message = listReceivedMessages(database, table, [receivedRowId], messageId).findLast(
@@ -24,7 +45,7 @@ export function isDuplicateChange(database: Database, write: UnsentWrite): boole
   return isIdempotent === true && cells.every(({ column, value }) => findReceivedValue(rowId, column) === value);
 }
 
-/** Empties a write of a duplicate change. A budget row keeps the cells that identify it, because later writes need it. */
+/** Empties a write of a discarded change. A budget row keeps the cells that identify it, because later writes need it. */
 export function clearWrite(write: UnsentWrite): UnsentWrite {
   const isBudgetRow = write.table === 'zero_budgets' || write.table === 'reflect_budgets';
   return { ...write, cells: write.cells.filter(({ column }) => isBudgetRow && ['month', 'category'].includes(column)) };

@@ -16,6 +16,7 @@ import { closeAccount } from '../../accounts/close-account';
 import { calculateAccountsTotal, listAccounts } from '../../accounts/list-accounts';
 import { getMonthNoteId } from '../../budget/budget-notes';
 import { coverDeficit } from '../../budget/cover-deficit';
+import { deleteCategory } from '../../categories/delete-categories';
 import { countUnsentChanges } from '../../changes/outbox';
 import { saveFundingAutomation } from '../../funding/funding-automation';
 import { runDueFunding, runFundingNow } from '../../funding/run-funding';
@@ -263,6 +264,16 @@ describe.each(Object.keys(SYNC_SEQUENCES))('%s', (sequenceName) => {
 
       expect(readCategories('spent')).toEqual(expectedSpending);
       expect(listNoticeReasons(fixture.second)).toHaveLength(1);
+    });
+
+    it('leaves out both halves of a move to a category that the other client deleted', async () => {
+      const deleteFun = (budget, { funId, rentId }) =>
+        runCommand(budget, (change) => deleteCategory(change, funId, rentId));
+
+      await editConcurrently(deleteFun, EDITS.moveToFun);
+
+      expect(readMonth(fixture.first).envelope.toBudget).toBe(105000 - 30000);
+      expect(listNoticeReasons(fixture.second)).toEqual(['deleted']);
     });
 
     it('keeps one of two different splits', async () => {
