@@ -16,10 +16,12 @@ interface AppProvidersProps {
 // A server on the local network works without internet access, and a failed login must never be retried.
 // Unused results are dropped at once, so that no password or closed budget's data stays in the cache.
 const REQUEST_DEFAULTS = { networkMode: 'always', retry: false, gcTime: 0 } as const;
+// A mutation that outlives its screen is polled every `gcTime` milliseconds until it ends, so 0 would be a busy loop.
+const MUTATION_DEFAULTS = { ...REQUEST_DEFAULTS, gcTime: 1000 };
 
 export function AppProviders({ services, runtime, children }: AppProvidersProps): ReactElement {
   const [queryClient] = useState(
-    () => new QueryClient({ defaultOptions: { queries: REQUEST_DEFAULTS, mutations: REQUEST_DEFAULTS } }),
+    () => new QueryClient({ defaultOptions: { queries: REQUEST_DEFAULTS, mutations: MUTATION_DEFAULTS } }),
   );
   return (
     <ServicesContext value={services}>

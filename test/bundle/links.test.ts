@@ -119,6 +119,17 @@ describe.each(DEVICE_MODELS)('on $name', (model) => {
     });
   });
 
+  it('runs no busy loop after it closes a screen whose action is still pending', async () => {
+    const app = await launchWithBudget(model);
+    await app.openLink('budgetclient://budgets');
+    await app.press(/^Remove Test Budget/);
+    const scheduleTask = jest.spyOn(app.host.runtime, 'scheduleTask');
+
+    await app.goBack();
+
+    expect(scheduleTask.mock.calls.length).toBeLessThan(1000);
+  });
+
   it.each(['budgetclient://', 'budgetclient://accounts'])(
     'mounts no second budget for %s above a page',
     async (url) => {
