@@ -30,6 +30,16 @@ describe.each(DEVICE_MODELS)('on $name', (model) => {
     expect(app.listTexts()).toContain('Switched to Tracking Budget');
   });
 
+  it('asks before the back gesture discards the input of a form', async () => {
+    const app = await openNewTransaction(model);
+    await app.press('7');
+    await app.goBack();
+
+    await app.answerAlert('Cancel');
+
+    expect(app.listTexts()).toContain('New Transaction');
+  });
+
   it('ignores the second tap of a double tap', async () => {
     const app = await launchWithBudget(model);
     await app.press('Add Transaction', { durationMs: 100 });
