@@ -1,6 +1,9 @@
 import { updateAccount } from '../../src/core/accounts/update-account';
 import { moveMoney } from '../../src/core/budget/move-money';
 import { saveFundingAutomation } from '../../src/core/funding/funding-automation';
+import { createImportEntry } from '../../src/core/imports/import-entry';
+import { runImportPipeline } from '../../src/core/imports/pipeline/import-pipeline';
+import { toImportRecords } from '../../src/core/imports/sources/bank/to-import-records';
 import { setNote } from '../../src/core/preferences/notes';
 import {
   insertAccount,
@@ -11,7 +14,7 @@ import {
   setBudgetRow,
   setPreferences,
 } from './builders';
-import { importBankRecords, insertLinkedAccount, readPendingImports } from './import-builders';
+import { createBankRecord, insertLinkedAccount } from './import-builders';
 import { insertTag } from './insert-tag';
 import { createSetAction, insertRule } from './rule-builders';
 import { insertCreditCard, insertSchedule } from './schedule-builders';
@@ -59,10 +62,11 @@ export function createFullBudget() {
     actions: [createSetAction('amount', -8_293)],
   });
   const scheduleId = insertSchedule(budget, { amount: -14_659, actions: [createSetAction('notes', NOTES)] });
-  // A single record is stored before the returned promise settles.
-  void importBankRecords({ budget, accountId: insertLinkedAccount(budget) }, { amount: '-57.93', notes: NOTES });
-  const importId = readPendingImports({ budget })[0].record.id;
+  const bankRecord = createBankRecord({ amount: '-57.93', notes: NOTES });
+  const [record] = toImportRecords(budget.database, insertLinkedAccount(budget), [bankRecord]);
+  const importId = record.id;
   runCommand(budget, (change) => {
+    runImportPipeline(change, [createImportEntry(record, 0)], { shouldApprove: () => false });
     moveMoney(change, { month: TEST_MONTH, sourceCategoryId, targetCategoryId: categoryId, amount: 1_069 });
     setNote(change, categoryId, NOTES);
     updateAccount(change, accountId, { notes: NOTES });
