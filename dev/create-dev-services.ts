@@ -1,4 +1,4 @@
-import type { Services } from '../src/hooks/use-services';
+import type { Services } from '../src/hooks/runtime/use-services';
 import { FakeBankSyncClient } from './fakes/fake-bank-sync-client';
 import { FakeWalletSource } from './fakes/fake-wallet-source';
 

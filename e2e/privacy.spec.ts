@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { WIDGET_NAMES } from '../src/core/widgets/widget-content';
+import { WIDGET_NAMES } from '../src/core/integrations/widgets/widget-content';
 import { getButton, getVisibleText, openHousehold, openTab, test } from './support/fixtures';
 
 const AMOUNT_PATTERN = /\d\.\d\d/;

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { addCalendarDays, toCalendarDate } from '../src/core/dates/calendar-date';
+import { addCalendarDays, toCalendarDate } from '../src/core/foundation/dates/calendar-date';
 import { enterAmount, getButton, getVisibleText, openHousehold, openTab, test } from './support/fixtures';
 
 test('a due bill is posted from the calendar, and Undo makes it due again', async ({ page, server }) => {

@@ -1,6 +1,6 @@
 import { gcm } from '@noble/ciphers/aes.js';
 import { concatBytes, randomBytes } from '@noble/ciphers/utils.js';
-import { IV_LENGTH_BYTES, KEY_LENGTH_BYTES, type CryptoProvider } from '../../src/core/crdt/crypto-provider';
+import { IV_LENGTH_BYTES, KEY_LENGTH_BYTES, type CryptoProvider } from '../../src/core/storage/crdt/crypto-provider';
 
 const AUTH_TAG_LENGTH_BYTES = 16;
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { DatePickerProps } from '../../src/ui/controls';
+import type { DatePickerProps } from '../../src/ui/controls/controls';
 
 export function BrowserDatePicker({ date, onSelect }: DatePickerProps): ReactElement {
   return (

@@ -1,5 +1,5 @@
 import { del, delMany, get, keys, set } from 'idb-keyval';
-import type { FileSystem } from '../../src/core/database/file-system';
+import type { FileSystem } from '../../src/core/storage/budget-file/file-system';
 
 async function listFilePaths(directory: string): Promise<string[]> {
   return (await keys<string>()).filter((key) => key.startsWith(`${directory}/`));

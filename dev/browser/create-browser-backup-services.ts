@@ -1,6 +1,6 @@
 import { del, get, set } from 'idb-keyval';
-import type { BackupDirectory, DirectoryAccess } from '../../src/core/backups/directory-access';
-import type { FileExchange } from '../../src/core/backups/file-exchange';
+import type { BackupDirectory, DirectoryAccess } from '../../src/core/sync/backups/directory-access';
+import type { FileExchange } from '../../src/core/sync/backups/file-exchange';
 import type { BackupServices } from '../../src/core/runtime/backup-services';
 import { createJsZipArchiver } from '../fakes/create-js-zip-archiver';
 import { browserFileSystem } from './browser-file-system';

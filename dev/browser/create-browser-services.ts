@@ -1,10 +1,10 @@
 import { del, get, set } from 'idb-keyval';
 import type { NetworkMonitor } from '../../src/core/runtime/services';
-import type { Services } from '../../src/hooks/use-services';
-import { deviceAppLifecycle } from '../../src/platform/device-app-lifecycle';
-import { deviceAuthBrowser } from '../../src/platform/device-auth-browser';
-import { deviceLocationProvider } from '../../src/platform/device-location-provider';
-import { fetchHttpClient } from '../../src/platform/fetch-http-client';
+import type { Services } from '../../src/hooks/runtime/use-services';
+import { deviceAppLifecycle } from '../../src/platform/process/device-app-lifecycle';
+import { deviceAuthBrowser } from '../../src/platform/network/device-auth-browser';
+import { deviceLocationProvider } from '../../src/platform/integrations/device-location-provider';
+import { fetchHttpClient } from '../../src/platform/network/fetch-http-client';
 import { FakeBankSyncClient } from '../fakes/fake-bank-sync-client';
 import { FakeNotificationScheduler } from '../fakes/fake-notification-scheduler';
 import { FakeWalletSource } from '../fakes/fake-wallet-source';

@@ -1,7 +1,7 @@
 import { get, set } from 'idb-keyval';
 import type { InitSqlJsStatic } from 'sql.js';
-import { CHECKPOINT_SQL } from '../../src/core/database/database';
-import type { SqliteConnection } from '../../src/core/database/sqlite-connection';
+import { CHECKPOINT_SQL } from '../../src/core/storage/database/database';
+import type { SqliteConnection } from '../../src/core/storage/database/sqlite-connection';
 
 // The package's default build imports node:fs, which breaks the dev bundle for phones.
 const initSqlJs: InitSqlJsStatic = require('sql.js/dist/sql-wasm-browser.js');

@@ -1,11 +1,11 @@
-import { listAccounts } from '../../src/core/accounts/list-accounts';
-import { getBudgetMonth, type BudgetMonth } from '../../src/core/budget/get-budget-month';
-import { getMonthRange } from '../../src/core/budget/month-range';
-import type { Budget } from '../../src/core/changes/budget';
-import { queryBuilder } from '../../src/core/database/query-builder';
-import { getToday } from '../../src/core/dates/calendar-date';
-import { getMonth, listMonths } from '../../src/core/dates/month';
-import { toTransaction, type Transaction } from '../../src/core/transactions/transaction';
+import { listAccounts } from '../../src/core/domain/accounts/list-accounts';
+import { getBudgetMonth, type BudgetMonth } from '../../src/core/domain/budget/get-budget-month';
+import { getMonthRange } from '../../src/core/domain/budget/month-range';
+import type { Budget } from '../../src/core/storage/changes/budget';
+import { queryBuilder } from '../../src/core/storage/database/query-builder';
+import { getToday } from '../../src/core/foundation/dates/calendar-date';
+import { getMonth, listMonths } from '../../src/core/foundation/dates/month';
+import { toTransaction, type Transaction } from '../../src/core/domain/transactions/transaction';
 
 interface MonthDump {
   month: string;

@@ -4,8 +4,8 @@ import type {
   IntegrationServices,
   SharedTextSource,
 } from '../../src/core/runtime/integration-services';
-import type { ShortcutCatalog, ShortcutEntities } from '../../src/core/shortcuts/shortcut-entities';
-import type { WidgetContent, WidgetHost, WidgetName } from '../../src/core/widgets/widget-content';
+import type { ShortcutCatalog, ShortcutEntities } from '../../src/core/integrations/shortcuts/shortcut-entities';
+import type { WidgetContent, WidgetHost, WidgetName } from '../../src/core/integrations/widgets/widget-content';
 import { FakeInvocationQueue } from './fake-invocation-queue';
 import { FakeNotificationCapture } from './fake-notification-capture';
 

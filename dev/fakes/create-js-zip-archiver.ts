@@ -1,7 +1,7 @@
 import type * as ZipJs from '@zip.js/zip.js';
 import { zipSync } from 'fflate';
-import type { ZipArchiver } from '../../src/core/backups/zip-archiver';
-import type { FileSystem } from '../../src/core/database/file-system';
+import type { ZipArchiver } from '../../src/core/storage/budget-file/zip-archiver';
+import type { FileSystem } from '../../src/core/storage/budget-file/file-system';
 
 const OPTIONS = { useWebWorkers: false };
 

@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import { toCalendarDate } from '../../src/core/dates/calendar-date';
+import { toCalendarDate } from '../../src/core/foundation/dates/calendar-date';
 import type {
   BankAccount,
   BankDownload,

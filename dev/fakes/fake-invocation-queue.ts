@@ -1,4 +1,4 @@
-import type { Invocation, InvocationQueue } from '../../src/core/shortcuts/invocation';
+import type { Invocation, InvocationQueue } from '../../src/core/integrations/shortcuts/invocation';
 
 export class FakeInvocationQueue implements InvocationQueue {
   readonly resultsByInvocationId = new Map<string, string>();

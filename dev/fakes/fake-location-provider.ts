@@ -1,4 +1,4 @@
-import type { Coordinates, LocationProvider } from '../../src/core/payees/location-provider';
+import type { Coordinates, LocationProvider } from '../../src/core/domain/payees/location-provider';
 import { FakePermission } from './fake-permission';
 
 export class FakeLocationProvider extends FakePermission implements LocationProvider {

@@ -1,4 +1,4 @@
-import type { InstalledApp, NotificationCapture } from '../../src/core/shortcuts/notification-capture';
+import type { InstalledApp, NotificationCapture } from '../../src/core/integrations/shortcuts/notification-capture';
 
 const INSTALLED_APPS = [
   { packageName: 'com.google.android.apps.messaging', name: 'Messages' },

@@ -1,4 +1,7 @@
-import type { LocalNotification, NotificationScheduler } from '../../src/core/notifications/notification-scheduler';
+import type {
+  LocalNotification,
+  NotificationScheduler,
+} from '../../src/core/integrations/notifications/notification-scheduler';
 import { FakeEventSource } from './fake-event-source';
 import { FakePermission } from './fake-permission';
 

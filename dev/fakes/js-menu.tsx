@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Modal, Pressable, ScrollView } from 'react-native';
-import type { MenuAction, MenuItem, MenuProps, Submenu } from '../../src/ui/controls';
-import { createStyles } from '../../src/ui/create-styles';
-import { MenuSections } from '../../src/ui/menu-sections';
-import { BACKDROP_STYLE } from '../../src/ui/overlay-sheet';
-import { RADIUS, SPACING } from '../../src/ui/theme';
-import { Touchable } from '../../src/ui/touchable';
+import type { MenuAction, MenuItem, MenuProps, Submenu } from '../../src/ui/controls/controls';
+import { createStyles } from '../../src/ui/theme/create-styles';
+import { MenuSections } from '../../src/ui/lists/menu-sections';
+import { BACKDROP_STYLE } from '../../src/ui/layout/overlay-sheet';
+import { RADIUS, SPACING } from '../../src/ui/theme/theme';
+import { Touchable } from '../../src/ui/controls/touchable';
 
 /** Stands in for the native menu in the browser and in screen tests. */
 export function JsMenu({ label, sections, children }: MenuProps): ReactElement {

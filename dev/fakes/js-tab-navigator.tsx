@@ -1,9 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { TabNavigatorProps } from '../../src/ui/controls';
-import { Icon } from '../../src/ui/icon';
-import { useTheme } from '../../src/ui/use-theme';
+import type { TabNavigatorProps } from '../../src/ui/controls/controls';
+import { Icon } from '../../src/ui/elements/icon';
+import { useTheme } from '../../src/ui/theme/use-theme';
 
 /** Stands in for the native tab bar in the browser and in screen tests. */
 export function JsTabNavigator({ tabs }: TabNavigatorProps): ReactElement {

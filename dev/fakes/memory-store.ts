@@ -1,5 +1,5 @@
 import type { SecureStore } from '../../src/core/server/secure-store';
-import type { KeyValueStore } from '../../src/core/settings/settings-store';
+import type { KeyValueStore } from '../../src/core/storage/settings/settings-store';
 
 export class MemoryStore implements KeyValueStore, SecureStore {
   readonly values = new Map<string, string>();

@@ -1,8 +1,8 @@
 import { copyFile, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
-import type { DirectoryAccess } from '../../src/core/backups/directory-access';
-import type { FileExchange } from '../../src/core/backups/file-exchange';
-import type { FileSystem } from '../../src/core/database/file-system';
+import type { DirectoryAccess } from '../../src/core/sync/backups/directory-access';
+import type { FileExchange } from '../../src/core/sync/backups/file-exchange';
+import type { FileSystem } from '../../src/core/storage/budget-file/file-system';
 import type { BackupServices } from '../../src/core/runtime/backup-services';
 import { createNodeFileSystem } from './create-node-file-system';
 import { createNodeZipArchiver } from './create-node-zip-archiver';

@@ -1,7 +1,7 @@
 import { existsSync, statSync, type Dirent } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { FileSystem } from '../../src/core/database/file-system';
+import type { FileSystem } from '../../src/core/storage/budget-file/file-system';
 
 export function createNodeFileSystem(rootDirectory: string): FileSystem {
   const resolvePath = (...segments: string[]): string => path.join(rootDirectory, ...segments);

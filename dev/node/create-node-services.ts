@@ -2,7 +2,7 @@ import crypto from 'node:crypto';
 import path from 'node:path';
 import type { CoreServices } from '../../src/core/runtime/services';
 import { APP_RETURN_ORIGIN } from '../../src/core/server/log-in-with-openid';
-import { createCryptoProvider } from '../../src/platform/create-crypto-provider';
+import { createCryptoProvider } from '../../src/platform/security/create-crypto-provider';
 import { createFakeIntegrationServices } from '../fakes/create-fake-integration-services';
 import { FakeBankSyncClient } from '../fakes/fake-bank-sync-client';
 import { FakeEventSource } from '../fakes/fake-event-source';

@@ -5,7 +5,7 @@ import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createInflateRaw } from 'node:zlib';
 import { openPromise as openZip, type Entry } from 'yauzl';
-import type { ZipArchiver } from '../../src/core/backups/zip-archiver';
+import type { ZipArchiver } from '../../src/core/storage/budget-file/zip-archiver';
 import { createJsZipArchiver } from '../fakes/create-js-zip-archiver';
 import { createNodeFileSystem } from './create-node-file-system';
 

@@ -1,8 +1,8 @@
 import BetterSqlite3 from 'better-sqlite3';
 import { open } from 'node:fs/promises';
 import path from 'node:path';
-import { CHECKPOINT_SQL } from '../../src/core/database/database';
-import type { SqliteConnection } from '../../src/core/database/sqlite-connection';
+import { CHECKPOINT_SQL } from '../../src/core/storage/database/database';
+import type { SqliteConnection } from '../../src/core/storage/database/sqlite-connection';
 
 /**
  * `source` is a file path, or the bytes of a database to open in memory. `rootDirectory` is that of the `FileSystem`.

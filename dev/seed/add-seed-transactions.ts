@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../../src/core/dates/calendar-date';
+import { addCalendarDays } from '../../src/core/foundation/dates/calendar-date';
 import type { SeedTransaction } from './generate-household-transactions';
 import type { SeedContext } from './seed-context';
 

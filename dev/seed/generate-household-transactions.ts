@@ -1,6 +1,6 @@
-import type { CalendarDate } from '../../src/core/dates/calendar-date';
-import type { Month } from '../../src/core/dates/month';
-import { AMOUNT_SCALE, type Amount } from '../../src/core/money/amount';
+import type { CalendarDate } from '../../src/core/foundation/dates/calendar-date';
+import type { Month } from '../../src/core/foundation/dates/month';
+import { AMOUNT_SCALE, type Amount } from '../../src/core/foundation/money/amount';
 import type { Random } from './create-random';
 import { MONTHLY_TRANSACTIONS, RANDOM_PURCHASES } from './household-plan';
 

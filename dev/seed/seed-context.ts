@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../src/core/dates/calendar-date';
+import type { CalendarDate } from '../../src/core/foundation/dates/calendar-date';
 import type { OfficialEngine } from '../server/start-official-engine';
 
 type NamedTable = 'accounts' | 'categories' | 'payees';

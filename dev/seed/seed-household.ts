@@ -1,7 +1,7 @@
-import type { BudgetType } from '../../src/core/budget/budget-type';
-import { addCalendarDays, toCalendarDate } from '../../src/core/dates/calendar-date';
-import { addMonths, getMonth, listMonths, type Month } from '../../src/core/dates/month';
-import { AMOUNT_SCALE } from '../../src/core/money/amount';
+import type { BudgetType } from '../../src/core/domain/budget/budget-type';
+import { addCalendarDays, toCalendarDate } from '../../src/core/foundation/dates/calendar-date';
+import { addMonths, getMonth, listMonths, type Month } from '../../src/core/foundation/dates/month';
+import { AMOUNT_SCALE } from '../../src/core/foundation/money/amount';
 import type { OfficialEngine } from '../server/start-official-engine';
 import { addSeedTransactions } from './add-seed-transactions';
 import { createRandom } from './create-random';

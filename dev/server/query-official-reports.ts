@@ -1,7 +1,7 @@
 // Calculates reports from the official engine's query results, in the way that the official report screens do.
-import type { CalendarDate } from '../../src/core/dates/calendar-date';
-import { getMonth, type Month } from '../../src/core/dates/month';
-import { sumAmounts, type Amount } from '../../src/core/money/amount';
+import type { CalendarDate } from '../../src/core/foundation/dates/calendar-date';
+import { getMonth, type Month } from '../../src/core/foundation/dates/month';
+import { sumAmounts, type Amount } from '../../src/core/foundation/money/amount';
 import { createMonthPeriod, type Period } from '../../src/core/reports/period';
 import type { OfficialEngine } from './start-official-engine';
 

@@ -4,7 +4,7 @@ import { createRemoteBudget } from '../../src/core/server/create-remote-budget';
 import { createServerKey, LEGACY_ITERATION_COUNT } from '../../src/core/server/create-server-key';
 import type { RemoteBudget } from '../../src/core/server/file-requests';
 import type { ServerConnection } from '../../src/core/server/send-server-request';
-import { createCryptoProvider } from '../../src/platform/create-crypto-provider';
+import { createCryptoProvider } from '../../src/platform/security/create-crypto-provider';
 
 interface SnapshotOptions {
   name: string;

@@ -1,5 +1,5 @@
-import { deferLink } from '../components/deferred-link-handler';
-import { getLinkPath } from '../core/encoding/get-link-path';
+import { deferLink } from '../components/app-shell/deferred-link-handler';
+import { getLinkPath } from '../core/foundation/links/get-link-path';
 
 /**
  * Returns the route for the link `path`. It has no scheme, because the router would decode the query of a whole URL

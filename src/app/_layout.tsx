@@ -1,13 +1,13 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { DeferredLinkHandler } from '../components/deferred-link-handler';
+import { DeferredLinkHandler } from '../components/app-shell/deferred-link-handler';
 import { BackupProblemNotifier } from '../features/backups/backup-problem-notifier';
 import { AppLockGate } from '../features/privacy/app-lock-gate';
 import { CrashScreen } from '../features/support/crash-screen';
-import { useRuntimeState } from '../hooks/use-runtime';
-import { useIconFont } from '../ui/icon';
-import { NavigationThemeProvider } from '../ui/navigation-theme-provider';
-import { STACK_OPTIONS } from '../ui/stack-options';
+import { useRuntimeState } from '../hooks/runtime/use-runtime';
+import { useIconFont } from '../ui/elements/icon';
+import { NavigationThemeProvider } from '../ui/navigation/navigation-theme-provider';
+import { STACK_OPTIONS } from '../ui/navigation/stack-options';
 
 export const ErrorBoundary = CrashScreen;
 /** Nested layouts inherit it, so a crashed screen leaves its header and the other screens working. */

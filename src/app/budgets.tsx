@@ -1,8 +1,8 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SERVER_PROFILE } from '../core/runtime/server-profile';
+import { SERVER_PROFILE } from '../core/runtime/auth/server-profile';
 import { BudgetPickerScreen } from '../features/budget-picker/budget-picker-screen';
-import { useSetting } from '../hooks/use-setting';
+import { useSetting } from '../hooks/runtime/use-setting';
 
 export default function BudgetsRoute(): ReactElement {
   const [serverProfile] = useSetting(SERVER_PROFILE);

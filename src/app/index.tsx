@@ -1,8 +1,8 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SERVER_PROFILE } from '../core/runtime/server-profile';
-import { useRuntimeState } from '../hooks/use-runtime';
-import { useSetting } from '../hooks/use-setting';
+import { SERVER_PROFILE } from '../core/runtime/auth/server-profile';
+import { useRuntimeState } from '../hooks/runtime/use-runtime';
+import { useSetting } from '../hooks/runtime/use-setting';
 
 export default function IndexRoute(): ReactElement {
   const hasOpenBudget = useRuntimeState((state) => state.session !== null);

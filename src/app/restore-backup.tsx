@@ -1,8 +1,8 @@
 import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SERVER_PROFILE } from '../core/runtime/server-profile';
+import { SERVER_PROFILE } from '../core/runtime/auth/server-profile';
 import { RestoreBackupScreen } from '../features/budget-picker/restore-backup-screen';
-import { useSetting } from '../hooks/use-setting';
+import { useSetting } from '../hooks/runtime/use-setting';
 
 export default function RestoreBackupRoute(): ReactElement {
   const { fileName } = useLocalSearchParams();

@@ -2,12 +2,12 @@ import { requireOptionalNativeModule } from 'expo';
 import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { BackupServices } from '../core/runtime/backup-services';
-import { androidDirectoryAccess } from './android-directory-access';
-import { createIosDirectoryAccess, type BackupStorageModule } from './create-ios-directory-access';
-import { deviceAppSwitcherProtection } from './device-app-switcher-protection';
-import { deviceAuthenticator } from './device-authenticator';
-import { deviceFileExchange } from './device-file-exchange';
-import { deviceZipArchiver } from './device-zip-archiver';
+import { androidDirectoryAccess } from './storage/android-directory-access';
+import { createIosDirectoryAccess, type BackupStorageModule } from './storage/create-ios-directory-access';
+import { deviceAppSwitcherProtection } from './security/device-app-switcher-protection';
+import { deviceAuthenticator } from './security/device-authenticator';
+import { deviceFileExchange } from './storage/device-file-exchange';
+import { deviceZipArchiver } from './storage/device-zip-archiver';
 
 export function createDeviceBackupServices(): BackupServices {
   const backupStorage = requireOptionalNativeModule<BackupStorageModule>('BackupStorage');

@@ -2,11 +2,11 @@ import { isAvailable as hasAppIntents, setEntityCatalogAsync } from 'expo-app-in
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { IntegrationServices, SharedTextSource } from '../core/runtime/integration-services';
-import type { ShortcutCatalog } from '../core/shortcuts/shortcut-entities';
-import { createDeviceInvocationQueue } from './create-device-invocation-queue';
-import { createDeviceNotificationCapture } from './create-device-notification-capture';
-import { createDeviceWidgetHost } from './create-device-widget-host';
-import { deviceBackgroundScheduler } from './device-background-scheduler';
+import type { ShortcutCatalog } from '../core/integrations/shortcuts/shortcut-entities';
+import { createDeviceInvocationQueue } from './integrations/create-device-invocation-queue';
+import { createDeviceNotificationCapture } from './integrations/create-device-notification-capture';
+import { createDeviceWidgetHost } from './integrations/create-device-widget-host';
+import { deviceBackgroundScheduler } from './process/device-background-scheduler';
 
 const deviceShortcutCatalog: ShortcutCatalog = {
   async setEntities({ accounts, categories }) {

@@ -4,9 +4,9 @@ import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Appearance, Platform, Share } from 'react-native';
 import type { DatabaseFile, SupportServices } from '../core/runtime/support-services';
-import { iosLocalNetworkPrompt } from './device-app-lifecycle';
-import { toNativePath } from './device-file-system';
-import { reportUncaughtErrors } from './report-uncaught-errors';
+import { iosLocalNetworkPrompt } from './process/device-app-lifecycle';
+import { toNativePath } from './storage/device-file-system';
+import { reportUncaughtErrors } from './process/report-uncaught-errors';
 
 export function createDeviceSupportServices(): SupportServices {
   let keepAwakeTagCount = 0;

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { nodeHttpClient } from '../../dev/node/node-http-client';
 import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
-import { countUnsentChanges } from '../../src/core/changes/outbox';
+import { countUnsentChanges } from '../../src/core/storage/changes/outbox';
 import { insertAccount } from '../support/builders';
 import { fillField, launchApp, pressButton, pressKeys } from '../support/render-app';
 import { createSignedInRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { toast } from 'sonner-native';
-import { APP_LOCK_TIMEOUT_MS, IS_APP_LOCK_ENABLED } from '../../src/core/runtime/app-lock';
-import { startIntegrations } from '../../src/core/runtime/start-integrations';
-import { HIDE_BALANCES } from '../../src/core/settings/display-settings';
+import { APP_LOCK_TIMEOUT_MS, IS_APP_LOCK_ENABLED } from '../../src/core/runtime/auth/app-lock';
+import { startIntegrations } from '../../src/core/runtime/background/start-integrations';
+import { HIDE_BALANCES } from '../../src/core/storage/settings/display-settings';
 import { insertAccount, insertTransaction } from '../support/builders';
 import { createFullBudget } from '../support/create-full-budget';
 import { createKeyValueStore } from '../support/create-key-value-store';

@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { FakeLocationProvider } from '../../dev/fakes/fake-location-provider';
-import { getPreference } from '../../src/core/preferences/preferences';
-import { CENTS_FIRST_ENTRY } from '../../src/core/transactions/transaction-settings';
+import { getPreference } from '../../src/core/domain/preferences/preferences';
+import { CENTS_FIRST_ENTRY } from '../../src/core/domain/transactions/transaction-settings';
 import {
   insertAccount,
   insertCategory,

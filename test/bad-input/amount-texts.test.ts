@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { parseDecimalAmount } from '../../src/core/imports/parse-decimal-amount';
-import { isValidAmount } from '../../src/core/money/amount';
-import { evaluateAmountExpression } from '../../src/core/money/evaluate-amount-expression';
-import { parseAmountText } from '../../src/core/money/parse-amount-text';
+import { isValidAmount } from '../../src/core/foundation/money/amount';
+import { evaluateAmountExpression } from '../../src/core/foundation/money/evaluate-amount-expression';
+import { parseAmountText } from '../../src/core/foundation/money/parse-amount-text';
 
 const FUZZ_OPTIONS = { seed: 20270108, numRuns: 300 };
 

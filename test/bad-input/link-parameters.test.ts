@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
-import { findStatementActivity } from '../../src/core/credit-cards/find-statement-activity';
-import { isCalendarDate } from '../../src/core/dates/calendar-date';
-import { findScheduleDetails } from '../../src/core/schedules/find-schedule-details';
+import { findStatementActivity } from '../../src/core/planning/credit-cards/find-statement-activity';
+import { isCalendarDate } from '../../src/core/foundation/dates/calendar-date';
+import { findScheduleDetails } from '../../src/core/domain/schedules/find-schedule-details';
 import { parseLinkDate } from '../../src/features/schedules/parse-link-date';
 import { parseTransactionLink } from '../../src/features/transaction-editor/parse-transaction-link';
 import { createFullBudget } from '../support/create-full-budget';

@@ -1,56 +1,62 @@
-import { listAccountGroups } from '../../src/core/accounts/account-groups';
-import { getDisplayNames } from '../../src/core/accounts/get-display-names';
-import { getTransactionLabels } from '../../src/core/accounts/get-transaction-labels';
-import { findLastReconciledDate } from '../../src/core/accounts/reconcile-account';
-import { planBudgetPreset } from '../../src/core/budget/budget-presets';
-import { getBudgetView } from '../../src/core/budget/get-budget-view';
-import { getHoldableAmount } from '../../src/core/budget/hold-money';
-import { listAmountSuggestions } from '../../src/core/budget/list-amount-suggestions';
-import { listCategoryTransactions } from '../../src/core/budget/list-category-transactions';
-import { listRecentCategoryMonths } from '../../src/core/budget/list-recent-category-months';
-import { getMonthRange } from '../../src/core/budget/month-range';
-import { forecastBalances } from '../../src/core/calendar/forecast-balances';
-import { getCalendarMonth } from '../../src/core/calendar/get-calendar-month';
-import { findCardSummary } from '../../src/core/credit-cards/find-card-summary';
-import { findStatementActivity } from '../../src/core/credit-cards/find-statement-activity';
-import { suggestPaymentTransfer } from '../../src/core/credit-cards/suggest-payment-transfer';
-import { findFundingTerms } from '../../src/core/funding/funding-automation';
-import { listFundingStatuses } from '../../src/core/funding/list-funding-statuses';
-import { getHistoryDetails } from '../../src/core/history/get-history-details';
-import { listHistoryEntries } from '../../src/core/history/list-history-entries';
+import { listAccountGroups } from '../../src/core/domain/accounts/account-groups';
+import { getDisplayNames } from '../../src/core/domain/accounts/get-display-names';
+import { getTransactionLabels } from '../../src/core/domain/accounts/get-transaction-labels';
+import { findLastReconciledDate } from '../../src/core/domain/accounts/reconcile-account';
+import { planBudgetPreset } from '../../src/core/domain/budget/budget-presets';
+import { getBudgetView } from '../../src/core/domain/budget/get-budget-view';
+import { getHoldableAmount } from '../../src/core/domain/budget/hold-money';
+import { listAmountSuggestions } from '../../src/core/domain/budget/list-amount-suggestions';
+import { listCategoryTransactions } from '../../src/core/domain/budget/list-category-transactions';
+import { listRecentCategoryMonths } from '../../src/core/domain/budget/list-recent-category-months';
+import { getMonthRange } from '../../src/core/domain/budget/month-range';
+import { forecastBalances } from '../../src/core/planning/calendar/forecast-balances';
+import { getCalendarMonth } from '../../src/core/planning/calendar/get-calendar-month';
+import { findCardSummary } from '../../src/core/planning/credit-cards/find-card-summary';
+import { findStatementActivity } from '../../src/core/planning/credit-cards/find-statement-activity';
+import { suggestPaymentTransfer } from '../../src/core/planning/credit-cards/suggest-payment-transfer';
+import { findFundingTerms } from '../../src/core/planning/funding/funding-automation';
+import { listFundingStatuses } from '../../src/core/planning/funding/list-funding-statuses';
+import { getHistoryDetails } from '../../src/core/domain/history/get-history-details';
+import { listHistoryEntries } from '../../src/core/domain/history/list-history-entries';
 import { listCardMappings } from '../../src/core/imports/card-mappings';
 import { listImportReviews } from '../../src/core/imports/import-reviews';
 import { listLinkedAccounts } from '../../src/core/imports/sources/bank/linked-accounts';
 import { listPendingImports, previewPendingImport } from '../../src/core/imports/pending-import-queries';
-import { describeReceivedTransactions } from '../../src/core/notifications/describe-new-transactions';
-import { listDueItems } from '../../src/core/notifications/list-due-items';
-import { countPayeeTransactions } from '../../src/core/payees/count-payee-transactions';
-import { listPayeeLocations } from '../../src/core/payees/payee-locations';
-import { suggestPayees } from '../../src/core/payees/suggest-payees';
-import { getDisplayPreferences } from '../../src/core/preferences/get-display-preferences';
+import { describeReceivedTransactions } from '../../src/core/integrations/notifications/describe-new-transactions';
+import { listDueItems } from '../../src/core/integrations/notifications/list-due-items';
+import { countPayeeTransactions } from '../../src/core/domain/payees/count-payee-transactions';
+import { listPayeeLocations } from '../../src/core/domain/payees/payee-locations';
+import { suggestPayees } from '../../src/core/domain/payees/suggest-payees';
+import { getDisplayPreferences } from '../../src/core/domain/preferences/get-display-preferences';
 import { calculateIncomeReport } from '../../src/core/reports/calculate-income-report';
 import { calculateNetWorthReport } from '../../src/core/reports/calculate-net-worth-report';
 import { calculateSpendingReport } from '../../src/core/reports/calculate-spending-report';
-import { listAccountsWithTerms } from '../../src/core/reports/saved-terms';
-import { findScheduleDetails } from '../../src/core/schedules/find-schedule-details';
-import { listLinkedTransactions } from '../../src/core/schedules/linked-transactions';
-import { listUpcomingTransactions } from '../../src/core/schedules/list-upcoming-transactions';
-import { listShortcutEntities } from '../../src/core/shortcuts/shortcut-entities';
-import { listTags } from '../../src/core/tags/list-tags';
-import { listRecentTagNames } from '../../src/core/tags/suggest-tags';
-import { scanTags } from '../../src/core/tags/summarize-tags';
-import { planTemplates } from '../../src/core/templates/plan-templates';
-import { getStoredTemplates } from '../../src/core/templates/stored-templates';
-import { listFilteredTransactions, OPTIONAL_FIELDS } from '../../src/core/transactions/list-filtered-transactions';
-import { findPageStartDate, listRegisterTransactions } from '../../src/core/transactions/list-register-transactions';
-import { scanRuleMatches } from '../../src/core/transactions/scan-rule-matches';
-import { suggestCategories } from '../../src/core/transactions/suggest-categories';
-import { findTransaction } from '../../src/core/transactions/transaction-queries';
+import { listAccountsWithTerms } from '../../src/core/planning/calculators/saved-terms';
+import { findScheduleDetails } from '../../src/core/domain/schedules/find-schedule-details';
+import { listLinkedTransactions } from '../../src/core/domain/schedules/linked-transactions';
+import { listUpcomingTransactions } from '../../src/core/domain/schedules/list-upcoming-transactions';
+import { listShortcutEntities } from '../../src/core/integrations/shortcuts/shortcut-entities';
+import { listTags } from '../../src/core/domain/tags/list-tags';
+import { listRecentTagNames } from '../../src/core/domain/tags/suggest-tags';
+import { scanTags } from '../../src/core/domain/tags/summarize-tags';
+import { planTemplates } from '../../src/core/planning/templates/plan-templates';
+import { getStoredTemplates } from '../../src/core/planning/templates/stored-templates';
+import {
+  listFilteredTransactions,
+  OPTIONAL_FIELDS,
+} from '../../src/core/domain/transactions/list-filtered-transactions';
+import {
+  findPageStartDate,
+  listRegisterTransactions,
+} from '../../src/core/domain/transactions/list-register-transactions';
+import { scanRuleMatches } from '../../src/core/domain/transactions/scan-rule-matches';
+import { suggestCategories } from '../../src/core/domain/transactions/suggest-categories';
+import { findTransaction } from '../../src/core/domain/transactions/transaction-queries';
 import {
   countUncategorizedTransactions,
   findNextUncategorizedTransaction,
-} from '../../src/core/transactions/uncategorized-transactions';
-import { listWidgetAccounts, listWidgetCategories } from '../../src/core/widgets/widget-items';
+} from '../../src/core/domain/transactions/uncategorized-transactions';
+import { listWidgetAccounts, listWidgetCategories } from '../../src/core/integrations/widgets/widget-items';
 import { listRuleEntries } from '../../src/features/rules/list-rule-entries';
 import { listRuleNames } from '../../src/features/rules/list-rule-options';
 import { scanRuleWarnings } from '../../src/features/rules/scan-rule-warnings';

@@ -2,7 +2,7 @@ import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import { globSync, readFileSync } from 'node:fs';
-import { WIDGET_NAMES } from '../../src/core/widgets/widget-content';
+import { WIDGET_NAMES } from '../../src/core/integrations/widgets/widget-content';
 
 registerDynamicLanguage({ kotlin, swift });
 
@@ -13,7 +13,7 @@ const listMatches = (text, pattern) => [...text.matchAll(pattern)].map(([, match
 const listUniqueMatches = (text, pattern) => [...new Set(listMatches(text, pattern))].sort();
 
 const nativeSource = NATIVE_PATHS.map(readText).join('\n');
-const platformSource = globSync('src/platform/*.{ts,tsx}', { exclude: ['**/*.test.*'] })
+const platformSource = globSync('src/platform/**/*.{ts,tsx}', { exclude: ['**/*.test.*'] })
   .map(readText)
   .join('\n');
 
@@ -55,13 +55,13 @@ describe('native code and TypeScript', () => {
 
   it('name the same invocations', () => {
     expect(listUniqueMatches(nativeSource, /(?:Invocation\(name:|invocationName:|put\("name",) "(\w+)"/g)).toEqual(
-      listUniqueMatches(readText('src/core/shortcuts/invocation.ts'), /"(\w+)"/g),
+      listUniqueMatches(readText('src/core/integrations/shortcuts/invocation.ts'), /"(\w+)"/g),
     );
   });
 
   it('name the same optional parameters of Log Transaction', () => {
     expect(listUniqueMatches(nativeSource, /parameters\["(\w+)"\]/g)).toEqual(
-      listUniqueMatches(readText('src/core/shortcuts/invocation.ts'), /'(\w+)\?'/g),
+      listUniqueMatches(readText('src/core/integrations/shortcuts/invocation.ts'), /'(\w+)\?'/g),
     );
   });
 

@@ -8,7 +8,7 @@ import { EXPO_OFFLINE_ENV } from '../../dev/node/child-processes';
 import { dependencies } from '../../package.json';
 import { PRIVATE_DOMAINS } from '../../src/core/server/is-private-host';
 import { APP_RETURN_ORIGIN, RETURN_PATH_PREFIX } from '../../src/core/server/log-in-with-openid';
-import { WIDGET_NAMES } from '../../src/core/widgets/widget-content';
+import { WIDGET_NAMES } from '../../src/core/integrations/widgets/widget-content';
 import { createTestDirectory } from '../support/test-paths';
 
 /** The property list parser that Expo's config plugins use. */

@@ -1,5 +1,5 @@
 import { globSync } from 'node:fs';
-import { HIDE_BALANCES } from '../../src/core/settings/display-settings';
+import { HIDE_BALANCES } from '../../src/core/storage/settings/display-settings';
 import { createFullBudget } from '../support/create-full-budget';
 import { ANDROID, IOS_18, IOS_26 } from './host/device';
 import { storeSetting } from './host/install-budget';

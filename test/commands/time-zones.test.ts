@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 
-const DATE_TEST_PATTERN = 'src/core/(dates|schedules|calendar|credit-cards|notifications)/';
+const DATE_TEST_PATTERN = 'src/core/[a-z]+/(dates|schedules|calendar|credit-cards|notifications)/';
 const DEVICE_EXPRESSION =
   "`${-new Date('2027-06-01').getTimezoneOffset() / 60} ${Intl.DateTimeFormat().resolvedOptions().calendar}`";
 

@@ -4,15 +4,15 @@ import {
   deleteAccountGroup,
   moveAccountGroup,
   renameAccountGroup,
-} from '../../src/core/accounts/account-groups';
-import { closeAccount, reopenAccount } from '../../src/core/accounts/close-account';
-import { createAccount } from '../../src/core/accounts/create-account';
-import { moveAccount, updateAccount } from '../../src/core/accounts/update-account';
-import { deletePayees, mergePayees, renamePayee } from '../../src/core/payees/edit-payees';
+} from '../../src/core/domain/accounts/account-groups';
+import { closeAccount, reopenAccount } from '../../src/core/domain/accounts/close-account';
+import { createAccount } from '../../src/core/domain/accounts/create-account';
+import { moveAccount, updateAccount } from '../../src/core/domain/accounts/update-account';
+import { deletePayees, mergePayees, renamePayee } from '../../src/core/domain/payees/edit-payees';
 import { fetchFileInfo } from '../../src/core/server/file-requests';
-import { applyPendingTagEdits } from '../../src/core/tags/apply-pending-tag-edits';
-import { deleteTag } from '../../src/core/tags/delete-tag';
-import { requestTagEdit } from '../../src/core/tags/request-tag-edit';
+import { applyPendingTagEdits } from '../../src/core/domain/tags/apply-pending-tag-edits';
+import { deleteTag } from '../../src/core/domain/tags/delete-tag';
+import { requestTagEdit } from '../../src/core/domain/tags/request-tag-edit';
 import { runCommand } from '../support/test-budget';
 import { openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
 

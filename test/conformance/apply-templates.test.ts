@@ -1,10 +1,10 @@
 import { startOfficialEngine } from '../../dev/server/start-official-engine';
-import { getToday } from '../../src/core/dates/calendar-date';
+import { getToday } from '../../src/core/foundation/dates/calendar-date';
 import { fetchFileInfo } from '../../src/core/server/file-requests';
-import { setNote } from '../../src/core/preferences/notes';
-import { applyTemplates } from '../../src/core/templates/apply-templates';
-import { saveTemplateForm } from '../../src/core/templates/save-template-form';
-import { partitionTemplates } from '../../src/core/templates/template-form';
+import { setNote } from '../../src/core/domain/preferences/notes';
+import { applyTemplates } from '../../src/core/planning/templates/apply-templates';
+import { saveTemplateForm } from '../../src/core/planning/templates/save-template-form';
+import { partitionTemplates } from '../../src/core/planning/templates/template-form';
 import { setPreferences } from '../support/builders';
 import { insertIncome, insertTemplateCategory } from '../support/template-builders';
 import { CASE_INCOME, COMPETING_CATEGORIES, REMAINDER_CATEGORIES, STABLE_CASES } from '../support/template-cases';

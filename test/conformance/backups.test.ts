@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { globSync, readFileSync } from 'node:fs';
 import { nodeHttpClient } from '../../dev/node/node-http-client';
-import { saveBackupPassword } from '../../src/core/backups/backup-password';
-import { openRemoteBudget } from '../../src/core/runtime/open-budget';
-import { restoreBackup } from '../../src/core/runtime/restore-backup';
-import { backUpNow } from '../../src/core/runtime/run-due-backup';
-import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
+import { saveBackupPassword } from '../../src/core/sync/backups/backup-password';
+import { openRemoteBudget } from '../../src/core/runtime/lifecycle/open-budget';
+import { restoreBackup } from '../../src/core/runtime/backups/restore-backup';
+import { backUpNow } from '../../src/core/runtime/backups/run-due-backup';
+import { SERVER_PROFILE } from '../../src/core/runtime/auth/server-profile';
 import { downloadFile, fetchKeyInfo, listRemoteBudgets } from '../../src/core/server/file-requests';
 import {
   BACKUP_PASSWORD,

@@ -1,8 +1,8 @@
 import { setShouldImportPending } from '../../src/core/imports/import-preferences';
 import { BANK_PROVIDERS } from '../../src/core/imports/sources/bank/bank-sync-client';
 import { httpBankSyncClient } from '../../src/core/imports/sources/bank/http-bank-sync-client';
-import { describeUnsentChangeLoss } from '../../src/core/runtime/describe-unsent-change-loss';
-import { openRemoteBudget } from '../../src/core/runtime/open-budget';
+import { describeUnsentChangeLoss } from '../../src/core/runtime/lifecycle/describe-unsent-change-loss';
+import { openRemoteBudget } from '../../src/core/runtime/lifecycle/open-budget';
 import { insertTransaction, readAccount } from '../support/builders';
 import { readPayments, readPendingImports } from '../support/import-builders';
 import {

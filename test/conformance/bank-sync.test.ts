@@ -1,10 +1,10 @@
-import { closeAccount } from '../../src/core/accounts/close-account';
-import { unlinkAccount } from '../../src/core/accounts/unlink-account';
+import { closeAccount } from '../../src/core/domain/accounts/close-account';
+import { unlinkAccount } from '../../src/core/domain/accounts/unlink-account';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../src/core/imports/import-preferences';
 import { approvePendingImport, discardPendingImport } from '../../src/core/imports/pending-import-commands';
 import { setBankSyncIntervalMinutes } from '../../src/core/imports/sources/bank/bank-sync-interval';
 import { httpBankSyncClient } from '../../src/core/imports/sources/bank/http-bank-sync-client';
-import { removeUnusedRequisitions, runDueBankSync } from '../../src/core/runtime/sync-banks';
+import { removeUnusedRequisitions, runDueBankSync } from '../../src/core/runtime/background/sync-banks';
 import { insertTransaction } from '../support/builders';
 import { readPayments, readPendingImports, runOnPendingImport } from '../support/import-builders';
 import {

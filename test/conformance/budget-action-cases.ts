@@ -1,24 +1,24 @@
-import { applyBudgetPreset } from '../../src/core/budget/budget-presets';
-import { coverDeficit } from '../../src/core/budget/cover-deficit';
-import { holdForNextMonth, releaseHold } from '../../src/core/budget/hold-money';
-import { moveMoney } from '../../src/core/budget/move-money';
-import { setCarryover } from '../../src/core/budget/set-carryover';
-import { assignAmount } from '../../src/core/budget/write-budget-rows';
+import { applyBudgetPreset } from '../../src/core/domain/budget/budget-presets';
+import { coverDeficit } from '../../src/core/domain/budget/cover-deficit';
+import { holdForNextMonth, releaseHold } from '../../src/core/domain/budget/hold-money';
+import { moveMoney } from '../../src/core/domain/budget/move-money';
+import { setCarryover } from '../../src/core/domain/budget/set-carryover';
+import { assignAmount } from '../../src/core/domain/budget/write-budget-rows';
 import {
   createCategory,
   moveCategory,
   renameCategory,
   setCategoryHidden,
-} from '../../src/core/categories/category-commands';
+} from '../../src/core/domain/categories/category-commands';
 import {
   createCategoryGroup,
   moveCategoryGroup,
   renameCategoryGroup,
   setCategoryGroupHidden,
-} from '../../src/core/categories/category-group-commands';
-import { deleteCategory, deleteCategoryGroup } from '../../src/core/categories/delete-categories';
-import { toCalendarDate } from '../../src/core/dates/calendar-date';
-import { addMonths, getMonth } from '../../src/core/dates/month';
+} from '../../src/core/domain/categories/category-group-commands';
+import { deleteCategory, deleteCategoryGroup } from '../../src/core/domain/budget/delete-categories';
+import { toCalendarDate } from '../../src/core/foundation/dates/calendar-date';
+import { addMonths, getMonth } from '../../src/core/foundation/dates/month';
 
 export const month = getMonth(toCalendarDate(Date.now()));
 const nextMonth = addMonths(month, 1);

@@ -1,15 +1,15 @@
 import { nodeHttpClient } from '../../dev/node/node-http-client';
 import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
-import { describeError } from '../../src/core/errors/describe-error';
-import { closeBudgetSession } from '../../src/core/runtime/budget-session';
-import { openRemoteBudget } from '../../src/core/runtime/open-budget';
+import { describeError } from '../../src/core/foundation/errors/describe-error';
+import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
+import { openRemoteBudget } from '../../src/core/runtime/lifecycle/open-budget';
 import {
   getServerConnection,
   refreshServerVersion,
   SERVER_PROFILE,
   signIn,
-} from '../../src/core/runtime/server-profile';
-import { startRuntime } from '../../src/core/runtime/start-runtime';
+} from '../../src/core/runtime/auth/server-profile';
+import { startRuntime } from '../../src/core/runtime/lifecycle/start-runtime';
 import { fetchFileInfo, listRemoteBudgets } from '../../src/core/server/file-requests';
 import { findServer } from '../../src/core/server/find-server';
 import { sendServerRequest } from '../../src/core/server/send-server-request';

@@ -1,4 +1,4 @@
-import { setCurrency } from '../../src/core/preferences/format-preferences';
+import { setCurrency } from '../../src/core/domain/preferences/format-preferences';
 import { runCommand } from '../support/test-budget';
 import { openInOfficialEngine, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
 

@@ -2,22 +2,22 @@ import { globSync, writeFileSync } from 'node:fs';
 import { createNodeServices } from '../../dev/node/create-node-services';
 import { nodeHttpClient } from '../../dev/node/node-http-client';
 import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
-import { countUnsentChanges } from '../../src/core/changes/outbox';
-import { closeBudgetSession } from '../../src/core/runtime/budget-session';
+import { countUnsentChanges } from '../../src/core/storage/changes/outbox';
+import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
 import {
   describeRemovalLoss,
   describeSignOutLoss,
   describeUnsentChangeLoss,
-} from '../../src/core/runtime/describe-unsent-change-loss';
-import { ERROR_LOG, recordError } from '../../src/core/runtime/diagnostics/error-log';
-import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets';
-import { refreshRemoteBudgets } from '../../src/core/runtime/open-budget';
-import { removeLocalBudget } from '../../src/core/runtime/remove-local-budget';
-import { getServerConnection, SERVER_PROFILE, signIn } from '../../src/core/runtime/server-profile';
-import { signOut } from '../../src/core/runtime/sign-out';
-import { startRuntime } from '../../src/core/runtime/start-runtime';
-import { loadBudgetKey } from '../../src/core/runtime/stored-budget-keys';
-import { switchBudget } from '../../src/core/runtime/switch-budget';
+} from '../../src/core/runtime/lifecycle/describe-unsent-change-loss';
+import { ERROR_LOG, recordError } from '../../src/core/runtime/logging/error-log';
+import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets/local-budgets';
+import { refreshRemoteBudgets } from '../../src/core/runtime/lifecycle/open-budget';
+import { removeLocalBudget } from '../../src/core/runtime/lifecycle/remove-local-budget';
+import { getServerConnection, SERVER_PROFILE, signIn } from '../../src/core/runtime/auth/server-profile';
+import { signOut } from '../../src/core/runtime/lifecycle/sign-out';
+import { startRuntime } from '../../src/core/runtime/lifecycle/start-runtime';
+import { loadBudgetKey } from '../../src/core/runtime/auth/stored-budget-keys';
+import { switchBudget } from '../../src/core/runtime/lifecycle/switch-budget';
 import { listRemoteBudgets } from '../../src/core/server/file-requests';
 import { sendServerRequest } from '../../src/core/server/send-server-request';
 import { insertPayee } from '../support/builders';

@@ -1,11 +1,15 @@
 // Each case is inserted twice. The app edits one copy, and the official engine edits the other with the request that
 // its own screens send. The official engine then reads both.
-import { categorizeTransactions, deleteTransactions, tagTransactions } from '../../src/core/transactions/bulk-commands';
-import { linkTransfer } from '../../src/core/transactions/link-transfer';
-import { listOwnRows } from '../../src/core/transactions/list-transactions-by-id';
-import { mergeTransactions } from '../../src/core/transactions/merge-transactions';
-import { getTransaction } from '../../src/core/transactions/transaction-queries';
-import { setTransactionStatus } from '../../src/core/transactions/transaction-status';
+import {
+  categorizeTransactions,
+  deleteTransactions,
+  tagTransactions,
+} from '../../src/core/domain/transactions/bulk-commands';
+import { linkTransfer } from '../../src/core/domain/transactions/link-transfer';
+import { listOwnRows } from '../../src/core/domain/transactions/list-transactions-by-id';
+import { mergeTransactions } from '../../src/core/domain/transactions/merge-transactions';
+import { getTransaction } from '../../src/core/domain/transactions/transaction-queries';
+import { setTransactionStatus } from '../../src/core/domain/transactions/transaction-status';
 import { getTransferPayeeId, insertAccount, insertCategory, insertPayee, insertTransaction } from '../support/builders';
 import { runCommand } from '../support/test-budget';
 import { openInOfficialEngine, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';

@@ -1,5 +1,5 @@
 import { queryOfficialNetWorth, queryOfficialSums } from '../../dev/server/query-official-reports';
-import { negateAmount, sumAmounts } from '../../src/core/money/amount';
+import { negateAmount, sumAmounts } from '../../src/core/foundation/money/amount';
 import { calculateIncomeReport } from '../../src/core/reports/calculate-income-report';
 import { calculateNetWorthReport } from '../../src/core/reports/calculate-net-worth-report';
 import { calculateSpendingReport } from '../../src/core/reports/calculate-spending-report';

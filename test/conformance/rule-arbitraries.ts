@@ -1,7 +1,7 @@
 // The generators stay within the behavior that the engines of 26.10 and 27.1 share.
 import * as fc from 'fast-check';
-import { addCalendarDays } from '../../src/core/dates/calendar-date';
-import { WEEKDAY_CODES } from '../../src/core/dates/recurrence';
+import { addCalendarDays } from '../../src/core/foundation/dates/calendar-date';
+import { WEEKDAY_CODES } from '../../src/core/foundation/dates/recurrence';
 
 const TEXTS = ['SQ *PINE 0042', 'Pine', 'CAFÉ 7', 'lunch #Work', '#work#trip ##home', 'oak (2)'];
 const PATTERNS = ['^sq', '\\D{2}$', 'pine|oak', '('];

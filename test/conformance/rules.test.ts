@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
-import { listOccurrences } from '../../src/core/dates/occurrences';
-import { deleteRule } from '../../src/core/rules/delete-rule';
-import { learnCategories } from '../../src/core/rules/learn-categories';
-import { listRules } from '../../src/core/rules/rule-queries';
-import { listSchedules } from '../../src/core/schedules/list-schedules';
+import { listOccurrences } from '../../src/core/foundation/dates/occurrences';
+import { deleteRule } from '../../src/core/domain/rules/delete-rule';
+import { learnCategories } from '../../src/core/domain/rules/learn-categories';
+import { listRules } from '../../src/core/domain/rules/rule-queries';
+import { listSchedules } from '../../src/core/domain/schedules/list-schedules';
 import {
   insertAccount,
   insertCategory,

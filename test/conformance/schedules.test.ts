@@ -1,8 +1,8 @@
-import { addCalendarDays, toCalendarDate } from '../../src/core/dates/calendar-date';
-import { advanceSchedules } from '../../src/core/schedules/advance-schedules';
-import { skipOccurrence } from '../../src/core/schedules/post-occurrence';
-import { deleteSchedule, updateSchedule } from '../../src/core/schedules/save-schedule';
-import { createRecurrence } from '../../src/core/schedules/schedule-draft';
+import { addCalendarDays, toCalendarDate } from '../../src/core/foundation/dates/calendar-date';
+import { advanceSchedules } from '../../src/core/domain/schedules/advance-schedules';
+import { skipOccurrence } from '../../src/core/domain/schedules/post-occurrence';
+import { deleteSchedule, updateSchedule } from '../../src/core/domain/schedules/save-schedule';
+import { createRecurrence } from '../../src/core/domain/schedules/schedule-draft';
 import { getTransferPayeeId, insertAccount, insertCategory, insertPayee } from '../support/builders';
 import { openSyncClient } from '../support/open-sync-client';
 import { insertSchedule, listPostedDates } from '../support/schedule-builders';

@@ -1,7 +1,7 @@
 import { startOpenIdProvider } from '../../dev/server/start-openid-provider';
 import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
-import { describeError } from '../../src/core/errors/describe-error';
-import { getServerConnection, signIn } from '../../src/core/runtime/server-profile';
+import { describeError } from '../../src/core/foundation/errors/describe-error';
+import { getServerConnection, signIn } from '../../src/core/runtime/auth/server-profile';
 import { listRemoteBudgets } from '../../src/core/server/file-requests';
 import { probeServer } from '../../src/core/server/probe-server';
 import { createTestAuthBrowser } from '../support/create-test-auth-browser';

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { startOfficialEngine } from '../../dev/server/start-official-engine';
 import { fetchFileInfo } from '../../src/core/server/file-requests';
-import { getTransaction } from '../../src/core/transactions/transaction-queries';
+import { getTransaction } from '../../src/core/domain/transactions/transaction-queries';
 import { insertTransaction } from '../support/builders';
 import { openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
 import { editTransaction, removeTransaction } from '../support/transaction-builders';

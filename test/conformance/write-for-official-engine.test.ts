@@ -1,5 +1,5 @@
-import { getToday } from '../../src/core/dates/calendar-date';
-import { getMonth } from '../../src/core/dates/month';
+import { getToday } from '../../src/core/foundation/dates/calendar-date';
+import { getMonth } from '../../src/core/foundation/dates/month';
 import {
   insertAccount,
   insertCategory,

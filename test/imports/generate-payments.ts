@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../../src/core/dates/calendar-date';
+import { addCalendarDays } from '../../src/core/foundation/dates/calendar-date';
 
 export const START_DATE = '2027-01-01';
 export const PAYMENT_DAY_COUNT = 14;

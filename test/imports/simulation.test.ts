@@ -1,5 +1,5 @@
 import { createRandom } from '../../dev/seed/create-random';
-import { addCalendarDays } from '../../src/core/dates/calendar-date';
+import { addCalendarDays } from '../../src/core/foundation/dates/calendar-date';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../src/core/imports/import-preferences';
 import { deleteReleasedHold, dismissImportReview, listImportReviews } from '../../src/core/imports/import-reviews';
 import { approveAllPendingImports, discardPendingImport } from '../../src/core/imports/pending-import-commands';
@@ -10,7 +10,7 @@ import { mergeDuplicateImport } from '../../src/core/imports/reviews/merge-dupli
 import { mergeHold } from '../../src/core/imports/reviews/merge-hold';
 import { importBankMessage } from '../../src/core/imports/sources/message/import-bank-message';
 import { logTransaction } from '../../src/core/imports/sources/tap/log-transaction';
-import { findOrCreatePayee } from '../../src/core/payees/create-payee';
+import { findOrCreatePayee } from '../../src/core/domain/payees/create-payee';
 import { insertTransaction } from '../support/builders';
 import {
   answerQuestion,

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
-import { getBudgetMonth } from '../../src/core/budget/get-budget-month';
+import { getBudgetMonth } from '../../src/core/domain/budget/get-budget-month';
 import { insertTransaction, readCategoryMonth } from '../support/builders';
 import { createBudgetWithCurrency } from '../support/create-budget-with-currency';
 import { pressButtonTwice } from '../support/press-button-twice';

@@ -2,12 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { globSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { saveBackupPassword } from '../../src/core/backups/backup-password';
-import { BACKUP_KEEP_COUNT, UNPROTECTED_FILE_IDS } from '../../src/core/backups/backup-settings';
-import { RESTORE_DIRECTORY } from '../../src/core/backups/open-backup-file';
-import { closeBudgetSession } from '../../src/core/runtime/budget-session';
-import { backUpNow, runDueBackup } from '../../src/core/runtime/run-due-backup';
-import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
+import { saveBackupPassword } from '../../src/core/sync/backups/backup-password';
+import { BACKUP_KEEP_COUNT, UNPROTECTED_FILE_IDS } from '../../src/core/sync/backups/backup-settings';
+import { RESTORE_DIRECTORY } from '../../src/core/sync/backups/open-backup-file';
+import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
+import { backUpNow, runDueBackup } from '../../src/core/runtime/backups/run-due-backup';
+import { SERVER_PROFILE } from '../../src/core/runtime/auth/server-profile';
 import { listRemoteBudgets } from '../../src/core/server/file-requests';
 import {
   BACKUP_PASSWORD,

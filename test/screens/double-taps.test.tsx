@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { listHistoryEntries } from '../../src/core/history/list-history-entries';
-import { countUncategorizedTransactions } from '../../src/core/transactions/uncategorized-transactions';
+import { listHistoryEntries } from '../../src/core/domain/history/list-history-entries';
+import { countUncategorizedTransactions } from '../../src/core/domain/transactions/uncategorized-transactions';
 import {
   insertAccount,
   insertCategory,

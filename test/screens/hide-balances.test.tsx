@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { HIDE_BALANCES } from '../../src/core/settings/display-settings';
+import { HIDE_BALANCES } from '../../src/core/storage/settings/display-settings';
 import { createFullBudget } from '../support/create-full-budget';
 import { createKeyValueStore } from '../support/create-key-value-store';
 import { findShownAmounts } from '../support/find-shown-amounts';

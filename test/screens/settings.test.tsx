@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { LAST_BACKUP_RESULT } from '../../src/core/backups/backup-settings';
-import { getPreference } from '../../src/core/preferences/preferences';
-import { ERROR_LOG } from '../../src/core/runtime/diagnostics/error-log';
-import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
+import { LAST_BACKUP_RESULT } from '../../src/core/sync/backups/backup-settings';
+import { getPreference } from '../../src/core/domain/preferences/preferences';
+import { ERROR_LOG } from '../../src/core/runtime/logging/error-log';
+import { SERVER_PROFILE } from '../../src/core/runtime/auth/server-profile';
 import { MORE_PAGES } from '../../src/features/more/more-pages';
-import { COLORS } from '../../src/ui/theme';
+import { COLORS } from '../../src/ui/theme/theme';
 import { insertTransaction, readCategoryMonth, setPreferences } from '../support/builders';
 import { createBudgetWithCurrency } from '../support/create-budget-with-currency';
 import { createImportBudget, importBankRecords } from '../support/import-builders';

@@ -1,5 +1,5 @@
-import { listHistoryEntries } from '../../src/core/history/list-history-entries';
-import { undoHistoryEntry } from '../../src/core/history/undo-history-entry';
+import { listHistoryEntries } from '../../src/core/domain/history/list-history-entries';
+import { undoHistoryEntry } from '../../src/core/sync/undo/undo-history-entry';
 import { confirmPossibleMatch } from '../../src/core/imports/reviews/answer-question';
 import { answerQuestion, readPayments, readPendingImports } from '../support/import-builders';
 import { listClientSchema, startSamplePhone } from './start-sample-phone';

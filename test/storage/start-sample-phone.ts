@@ -1,7 +1,7 @@
 import BetterSqlite3 from 'better-sqlite3';
 import { strFromU8, unzipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
-import { startRuntime } from '../../src/core/runtime/start-runtime';
+import { startRuntime } from '../../src/core/runtime/lifecycle/start-runtime';
 import { createTestRuntime } from '../support/test-server';
 
 /** Starts an offline phone from the stored sample `fileName`. `sql` changes its database before the app opens it. */

@@ -1,5 +1,5 @@
-import { createAccountGroup } from '../../src/core/accounts/account-groups';
-import { createAccount } from '../../src/core/accounts/create-account';
+import { createAccountGroup } from '../../src/core/domain/accounts/account-groups';
+import { createAccount } from '../../src/core/domain/accounts/create-account';
 import { runCommand } from './test-budget';
 
 /** Unlike `insertAccount`, this runs `createAccount`, which validates `draft` and adds its starting balance. */

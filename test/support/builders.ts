@@ -1,14 +1,14 @@
 // Each builder commits one change with defaults for whatever a test leaves out, and returns the new id.
-import { listAccounts } from '../../src/core/accounts/list-accounts';
-import { getBudgetMonth } from '../../src/core/budget/get-budget-month';
-import { listCategoryGroups } from '../../src/core/budget/list-category-groups';
-import { writeBudgetRows } from '../../src/core/budget/write-budget-rows';
-import { toFlag } from '../../src/core/database/synced-tables';
-import { createPayee } from '../../src/core/payees/create-payee';
-import { findTransferPayee } from '../../src/core/payees/payee-queries';
-import { setPreference } from '../../src/core/preferences/preferences';
-import { createTransaction } from '../../src/core/transactions/create-transaction';
-import { getTransaction } from '../../src/core/transactions/transaction-queries';
+import { listAccounts } from '../../src/core/domain/accounts/list-accounts';
+import { getBudgetMonth } from '../../src/core/domain/budget/get-budget-month';
+import { listCategoryGroups } from '../../src/core/domain/categories/list-category-groups';
+import { writeBudgetRows } from '../../src/core/domain/budget/write-budget-rows';
+import { toFlag } from '../../src/core/storage/database/synced-tables';
+import { createPayee } from '../../src/core/domain/payees/create-payee';
+import { findTransferPayee } from '../../src/core/domain/payees/payee-queries';
+import { setPreference } from '../../src/core/domain/preferences/preferences';
+import { createTransaction } from '../../src/core/domain/transactions/create-transaction';
+import { getTransaction } from '../../src/core/domain/transactions/transaction-queries';
 import { runCommand, TEST_MONTH, TEST_TODAY } from './test-budget';
 
 export function insertAccount(budget, { name = 'Checking', isOffBudget = false, isClosed = false } = {}) {

@@ -1,9 +1,9 @@
 import { rebaseUnsentChanges } from '../../src/core/sync/conflicts/resolve-conflicts';
-import { listOutboxMessages, removeFromOutbox } from '../../src/core/changes/outbox';
+import { listOutboxMessages, removeFromOutbox } from '../../src/core/storage/changes/outbox';
 import { CONFLICT_NOTICES } from '../../src/core/sync/conflicts/conflict-notices';
 import { repairBrokenRow } from '../../src/core/sync/conflicts/broken-rows';
 import { scanBrokenRows } from '../../src/core/sync/conflicts/scan-broken-rows';
-import { getToday } from '../../src/core/dates/calendar-date';
+import { getToday } from '../../src/core/foundation/dates/calendar-date';
 import { getTransferPayeeId, insertAccount, insertCategory, insertTransaction, setBudgetRow } from './builders';
 import { createTestBudget, listMessages, receiveMessages, runCommand } from './test-budget';
 

@@ -1,13 +1,13 @@
 // Each edit receives a budget and the ids of `insertConflictRows`.
-import { closeAccount } from '../../src/core/accounts/close-account';
-import { getMonthNoteId } from '../../src/core/budget/budget-notes';
-import { moveMoney } from '../../src/core/budget/move-money';
-import { adjustAmount } from '../../src/core/budget/write-budget-rows';
-import { addCalendarDays } from '../../src/core/dates/calendar-date';
-import { undoHistoryEntry } from '../../src/core/history/undo-history-entry';
-import { setNote } from '../../src/core/preferences/notes';
-import { postOccurrence } from '../../src/core/schedules/post-occurrence';
-import { getTransaction } from '../../src/core/transactions/transaction-queries';
+import { closeAccount } from '../../src/core/domain/accounts/close-account';
+import { getMonthNoteId } from '../../src/core/domain/budget/budget-notes';
+import { moveMoney } from '../../src/core/domain/budget/move-money';
+import { adjustAmount } from '../../src/core/domain/budget/write-budget-rows';
+import { addCalendarDays } from '../../src/core/foundation/dates/calendar-date';
+import { undoHistoryEntry } from '../../src/core/sync/undo/undo-history-entry';
+import { setNote } from '../../src/core/domain/preferences/notes';
+import { postOccurrence } from '../../src/core/domain/schedules/post-occurrence';
+import { getTransaction } from '../../src/core/domain/transactions/transaction-queries';
 import { insertTransfer } from './builders';
 import { listPostedTransactions } from './schedule-builders';
 import { runCommand } from './test-budget';

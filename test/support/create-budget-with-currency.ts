@@ -1,4 +1,4 @@
-import { setCurrency } from '../../src/core/preferences/format-preferences';
+import { setCurrency } from '../../src/core/domain/preferences/format-preferences';
 import { insertAccount, insertCategory } from './builders';
 import { createTestBudget, runCommand } from './test-budget';
 

@@ -1,7 +1,7 @@
-import { updateAccount } from '../../src/core/accounts/update-account';
-import { moveMoney } from '../../src/core/budget/move-money';
-import { saveFundingAutomation } from '../../src/core/funding/funding-automation';
-import { setNote } from '../../src/core/preferences/notes';
+import { updateAccount } from '../../src/core/domain/accounts/update-account';
+import { moveMoney } from '../../src/core/domain/budget/move-money';
+import { saveFundingAutomation } from '../../src/core/planning/funding/funding-automation';
+import { setNote } from '../../src/core/domain/preferences/notes';
 import {
   insertAccount,
   insertCategory,

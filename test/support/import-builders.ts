@@ -6,8 +6,8 @@ import { SHOULD_APPROVE_AUTOMATICALLY } from '../../src/core/imports/import-pref
 import { linkSimpleFinAccount } from '../../src/core/imports/sources/bank/linked-accounts';
 import { listImportQuestions, listPendingImports } from '../../src/core/imports/pending-import-queries';
 import { toImportRecords } from '../../src/core/imports/sources/bank/to-import-records';
-import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
-import { saveCredentials } from '../../src/core/runtime/stored-credentials';
+import { SERVER_PROFILE } from '../../src/core/runtime/auth/server-profile';
+import { saveCredentials } from '../../src/core/runtime/auth/stored-credentials';
 import { insertAccount, insertTransaction } from './builders';
 import { createTestBudget, runCommand, TEST_TODAY } from './test-budget';
 import { readTransactions } from './transaction-builders';

@@ -1,4 +1,4 @@
-import { rebuildStoredSums } from '../../src/core/changes/stored-sums';
+import { rebuildStoredSums } from '../../src/core/storage/changes/stored-sums';
 import { TEST_TODAY } from './test-budget';
 
 /**

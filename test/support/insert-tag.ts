@@ -1,4 +1,4 @@
-import { toFlag } from '../../src/core/database/synced-tables';
+import { toFlag } from '../../src/core/storage/database/synced-tables';
 import { runCommand } from './test-budget';
 
 /** Inserts a row with a random id, as the official app does, and returns the id. */

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer, STATUS_CODES } from 'node:http';
 import { LOOPBACK_ADDRESS } from '../../dev/node/child-processes';
 import { startSyncServer } from '../../dev/server/start-sync-server';
-import { addCalendarDays, toCalendarDate } from '../../src/core/dates/calendar-date';
+import { addCalendarDays, toCalendarDate } from '../../src/core/foundation/dates/calendar-date';
 import { sendServerRequest } from '../../src/core/server/send-server-request';
 import { registerCleanup } from './register-cleanup';
 import { createTestDirectory } from './test-paths';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { backUpNow } from '../../src/core/runtime/run-due-backup';
+import { backUpNow } from '../../src/core/runtime/backups/run-due-backup';
 import { createOfflineRuntime, createStoredBudget } from './backup-fixtures';
 import { launchApp } from './render-app';
 import { createTestDirectory } from './test-paths';

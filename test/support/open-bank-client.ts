@@ -3,7 +3,7 @@ import { BANK_SYNC_REPORTS, listBankSyncStates } from '../../src/core/imports/so
 import { httpBankSyncClient } from '../../src/core/imports/sources/bank/http-bank-sync-client';
 import { linkSimpleFinAccount } from '../../src/core/imports/sources/bank/linked-accounts';
 import { setUpSimpleFin } from '../../src/core/imports/sources/bank/set-up-simplefin';
-import { getBankSyncServer, syncBanks } from '../../src/core/runtime/sync-banks';
+import { getBankSyncServer, syncBanks } from '../../src/core/runtime/background/sync-banks';
 import { sendServerRequest } from '../../src/core/server/send-server-request';
 import { insertAccount } from './builders';
 import { EXTERNAL_ID, REQUISITION_ID } from './mock-bank-providers';

@@ -1,6 +1,6 @@
 import { createNodeServices } from '../../dev/node/create-node-services';
-import { downloadBudget } from '../../src/core/sync/download-budget';
-import { syncBudget } from '../../src/core/sync/sync-budget';
+import { downloadBudget } from '../../src/core/sync/download/download-budget';
+import { syncBudget } from '../../src/core/sync/exchange/sync-budget';
 import { runCommand } from './test-budget';
 import { createTestDirectory } from './test-paths';
 

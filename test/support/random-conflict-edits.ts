@@ -1,23 +1,23 @@
-import { closeAccount, reopenAccount } from '../../src/core/accounts/close-account';
-import { guardClosedAccounts } from '../../src/core/accounts/closed-balances';
-import { getAccount } from '../../src/core/accounts/list-accounts';
-import { getMonthNoteId } from '../../src/core/budget/budget-notes';
-import { moveMoney } from '../../src/core/budget/move-money';
-import { commitChange } from '../../src/core/changes/commit-change';
-import { isLiveRow } from '../../src/core/database/is-live-row';
-import { addCalendarDays } from '../../src/core/dates/calendar-date';
-import { undoHistoryEntry } from '../../src/core/history/undo-history-entry';
-import { getNote } from '../../src/core/preferences/notes';
+import { closeAccount, reopenAccount } from '../../src/core/domain/accounts/close-account';
+import { guardClosedAccounts } from '../../src/core/domain/accounts/closed-balances';
+import { getAccount } from '../../src/core/domain/accounts/list-accounts';
+import { getMonthNoteId } from '../../src/core/domain/budget/budget-notes';
+import { moveMoney } from '../../src/core/domain/budget/move-money';
+import { commitChange } from '../../src/core/storage/changes/commit-change';
+import { isLiveRow } from '../../src/core/storage/database/is-live-row';
+import { addCalendarDays } from '../../src/core/foundation/dates/calendar-date';
+import { undoHistoryEntry } from '../../src/core/sync/undo/undo-history-entry';
+import { getNote } from '../../src/core/domain/preferences/notes';
 import { CONFLICT_NOTICES } from '../../src/core/sync/conflicts/conflict-notices';
-import { deleteTransaction } from '../../src/core/transactions/delete-transaction';
-import { updateTransaction } from '../../src/core/transactions/update-transaction';
+import { deleteTransaction } from '../../src/core/domain/transactions/delete-transaction';
+import { updateTransaction } from '../../src/core/domain/transactions/update-transaction';
 import { getTransferPayeeId, insertTransaction, readCategoryMonth } from './builders';
 import { listViolations } from './conflict-builders';
 import { listMessages } from './test-budget';
 import { readTransactions } from './transaction-builders';
 
 /** The editor refuses these edits too. */
-const REFUSAL_PATTERN = /transfers to its own account|is part of a split|do not add up|closed account/;
+const REJECTION_PATTERN = /transfers to its own account|is part of a split|do not add up|closed account/;
 
 const createPatchEdit = (getPatch) => (change, step) => updateTransaction(change, step.transaction.id, getPatch(step));
 
@@ -92,7 +92,7 @@ export function createRandomEditor(random, ids) {
         recordEdit?.();
       }
     } catch (error) {
-      expect(error.message).toMatch(REFUSAL_PATTERN);
+      expect(error.message).toMatch(REJECTION_PATTERN);
     }
   }
 

@@ -1,5 +1,5 @@
 import { createBudgetDump } from '../../dev/dump/create-budget-dump';
-import { fromStoredDate } from '../../src/core/dates/calendar-date';
+import { fromStoredDate } from '../../src/core/foundation/dates/calendar-date';
 
 /** Every balance, budget cell and transaction according to both implementations, in the format of `dump-budget`. */
 export async function readFigures(budget, engine) {

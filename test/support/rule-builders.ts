@@ -1,7 +1,7 @@
-import { listAccounts } from '../../src/core/accounts/list-accounts';
-import { toStoredDate } from '../../src/core/dates/calendar-date';
-import { saveRule } from '../../src/core/rules/save-rule';
-import { runRulesOnDraft } from '../../src/core/transactions/run-rules-on-draft';
+import { listAccounts } from '../../src/core/domain/accounts/list-accounts';
+import { toStoredDate } from '../../src/core/foundation/dates/calendar-date';
+import { saveRule } from '../../src/core/domain/rules/save-rule';
+import { runRulesOnDraft } from '../../src/core/domain/transactions/run-rules-on-draft';
 import { insertAccount } from './builders';
 import { runCommand, TEST_TODAY } from './test-budget';
 

@@ -1,10 +1,10 @@
-import { listAccounts } from '../../src/core/accounts/list-accounts';
-import { saveCardDays } from '../../src/core/credit-cards/card-details';
-import { getToday } from '../../src/core/dates/calendar-date';
-import { listLinkedTransactions } from '../../src/core/schedules/linked-transactions';
-import { listScheduleStates } from '../../src/core/schedules/list-schedule-states';
-import { createSchedule } from '../../src/core/schedules/save-schedule';
-import { createEmptyDraft, createRecurrence } from '../../src/core/schedules/schedule-draft';
+import { listAccounts } from '../../src/core/domain/accounts/list-accounts';
+import { saveCardDays } from '../../src/core/planning/credit-cards/card-details';
+import { getToday } from '../../src/core/foundation/dates/calendar-date';
+import { listLinkedTransactions } from '../../src/core/domain/schedules/linked-transactions';
+import { listScheduleStates } from '../../src/core/domain/schedules/list-schedule-states';
+import { createSchedule } from '../../src/core/domain/schedules/save-schedule';
+import { createEmptyDraft, createRecurrence } from '../../src/core/domain/schedules/schedule-draft';
 import { insertAccount, insertTransaction } from './builders';
 import { runCommand } from './test-budget';
 

@@ -1,8 +1,8 @@
-import { BACKUP_INTERVAL_HOURS } from '../../src/core/backups/backup-settings';
-import { startIntegrations } from '../../src/core/runtime/start-integrations';
-import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets';
-import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
-import { SyncScheduler } from '../../src/core/sync/sync-scheduler';
+import { BACKUP_INTERVAL_HOURS } from '../../src/core/sync/backups/backup-settings';
+import { startIntegrations } from '../../src/core/runtime/background/start-integrations';
+import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets/local-budgets';
+import { SERVER_PROFILE } from '../../src/core/runtime/auth/server-profile';
+import { SyncScheduler } from '../../src/core/sync/exchange/sync-scheduler';
 import { insertAccount, insertCategory, setBudgetRow } from './builders';
 import { registerCleanup } from './register-cleanup';
 import { createTestBudget } from './test-budget';

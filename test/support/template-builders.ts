@@ -1,9 +1,9 @@
-import { getBudgetTable, getBudgetType } from '../../src/core/budget/budget-type';
-import { toFlag } from '../../src/core/database/synced-tables';
-import { toStoredDate } from '../../src/core/dates/calendar-date';
-import { toStoredMonth } from '../../src/core/dates/month';
-import { setNote } from '../../src/core/preferences/notes';
-import { saveRule } from '../../src/core/rules/save-rule';
+import { getBudgetTable, getBudgetType } from '../../src/core/domain/budget/budget-type';
+import { toFlag } from '../../src/core/storage/database/synced-tables';
+import { toStoredDate } from '../../src/core/foundation/dates/calendar-date';
+import { toStoredMonth } from '../../src/core/foundation/dates/month';
+import { setNote } from '../../src/core/domain/preferences/notes';
+import { saveRule } from '../../src/core/domain/rules/save-rule';
 import { insertCategory, insertTransaction, setBudgetRow } from './builders';
 import { runCommand, TEST_MONTH } from './test-budget';
 

@@ -1,10 +1,10 @@
 import crypto from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { openNodeSqliteConnection } from '../../dev/node/open-node-sqlite-connection';
-import { applyMessages } from '../../src/core/changes/apply-messages';
-import { createBudget, notifyCommit } from '../../src/core/changes/budget';
-import { commitChange } from '../../src/core/changes/commit-change';
-import { createCryptoProvider } from '../../src/platform/create-crypto-provider';
+import { applyMessages } from '../../src/core/storage/changes/apply-messages';
+import { createBudget, notifyCommit } from '../../src/core/storage/changes/budget';
+import { commitChange } from '../../src/core/storage/changes/commit-change';
+import { createCryptoProvider } from '../../src/platform/security/create-crypto-provider';
 import { openSnapshot } from './open-snapshot';
 import { EMPTY_SNAPSHOT_PATH } from './test-paths';
 

@@ -1,8 +1,8 @@
-import { listHistoryEntries } from '../../src/core/history/list-history-entries';
-import { saveRule } from '../../src/core/rules/save-rule';
-import { deleteTransaction } from '../../src/core/transactions/delete-transaction';
-import { getTransaction, loadTransactions } from '../../src/core/transactions/transaction-queries';
-import { updateTransaction } from '../../src/core/transactions/update-transaction';
+import { listHistoryEntries } from '../../src/core/domain/history/list-history-entries';
+import { saveRule } from '../../src/core/domain/rules/save-rule';
+import { deleteTransaction } from '../../src/core/domain/transactions/delete-transaction';
+import { getTransaction, loadTransactions } from '../../src/core/domain/transactions/transaction-queries';
+import { updateTransaction } from '../../src/core/domain/transactions/update-transaction';
 import {
   getTransferPayeeId,
   insertAccount,

@@ -1,8 +1,8 @@
 import { startSyncServer } from '../../dev/server/start-sync-server';
-import { countUnsentChanges } from '../../src/core/changes/outbox';
-import { getSyncState } from '../../src/core/changes/sync-state';
-import { EPOCH_TIMESTAMP, getFutureBoundary, getLowerBoundTimestamp } from '../../src/core/crdt/timestamp';
-import { exchangeMessages } from '../../src/core/sync/exchange-messages';
+import { countUnsentChanges } from '../../src/core/storage/changes/outbox';
+import { getSyncState } from '../../src/core/storage/changes/sync-state';
+import { EPOCH_TIMESTAMP, getFutureBoundary, getLowerBoundTimestamp } from '../../src/core/storage/crdt/timestamp';
+import { exchangeMessages } from '../../src/core/sync/exchange/exchange-messages';
 import { openSyncClient } from '../support/open-sync-client';
 import { FAULTS, startFaultProxy, SYNC_PATH } from '../support/start-fault-proxy';
 import { getStoredRow, listMessages, runCommand } from '../support/test-budget';

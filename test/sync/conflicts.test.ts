@@ -1,7 +1,7 @@
-import { calculateAccountsTotal, listAccounts } from '../../src/core/accounts/list-accounts';
-import { getMonthNoteId } from '../../src/core/budget/budget-notes';
-import { getNote } from '../../src/core/preferences/notes';
-import { advanceSchedules } from '../../src/core/schedules/advance-schedules';
+import { calculateAccountsTotal, listAccounts } from '../../src/core/domain/accounts/list-accounts';
+import { getMonthNoteId } from '../../src/core/domain/budget/budget-notes';
+import { getNote } from '../../src/core/domain/preferences/notes';
+import { advanceSchedules } from '../../src/core/domain/schedules/advance-schedules';
 import { scanBrokenRows } from '../../src/core/sync/conflicts/scan-broken-rows';
 import { readAccount, readCategoryMonth } from '../support/builders';
 import { insertConflictRows, listViolations, repairAllRows } from '../support/conflict-builders';

@@ -1,9 +1,9 @@
 import BetterSqlite3 from 'better-sqlite3';
 import { cpSync, globSync, writeFileSync } from 'node:fs';
 import { createNodeServices } from '../../dev/node/create-node-services';
-import { getSyncState } from '../../src/core/changes/sync-state';
-import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets';
-import { openRemoteBudget } from '../../src/core/runtime/open-budget';
+import { getSyncState } from '../../src/core/storage/changes/sync-state';
+import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets/local-budgets';
+import { openRemoteBudget } from '../../src/core/runtime/lifecycle/open-budget';
 import { downloadFile, fetchFileInfo } from '../../src/core/server/file-requests';
 import { sendServerRequest } from '../../src/core/server/send-server-request';
 import { insertAccount, insertTransaction, readAccount } from '../support/builders';

@@ -1,9 +1,9 @@
-import { listBackups } from '../../src/core/backups/internal-backups';
-import { countUnsentChanges } from '../../src/core/changes/outbox';
-import { closeBudgetSession } from '../../src/core/runtime/budget-session';
-import { processInvocations } from '../../src/core/runtime/process-invocations';
-import { startIntegrations } from '../../src/core/runtime/start-integrations';
-import { startRuntime } from '../../src/core/runtime/start-runtime';
+import { listBackups } from '../../src/core/sync/backups/internal-backups';
+import { countUnsentChanges } from '../../src/core/storage/changes/outbox';
+import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
+import { processInvocations } from '../../src/core/runtime/background/process-invocations';
+import { startIntegrations } from '../../src/core/runtime/background/start-integrations';
+import { startRuntime } from '../../src/core/runtime/lifecycle/start-runtime';
 import { insertAccount, insertCategory, readAccount } from '../support/builders';
 import { registerCleanup } from '../support/register-cleanup';
 import { insertSchedule, listPostedDates } from '../support/schedule-builders';

@@ -1,4 +1,4 @@
-import { countUnsentChanges } from '../../src/core/changes/outbox';
+import { countUnsentChanges } from '../../src/core/storage/changes/outbox';
 import { insertPayee } from '../support/builders';
 import { insertNotes, openSyncClient } from '../support/open-sync-client';
 import { registerCleanup } from '../support/register-cleanup';

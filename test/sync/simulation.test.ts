@@ -1,6 +1,6 @@
 import { createRandom } from '../../dev/seed/create-random';
-import { deleteTransaction } from '../../src/core/transactions/delete-transaction';
-import { updateTransaction } from '../../src/core/transactions/update-transaction';
+import { deleteTransaction } from '../../src/core/domain/transactions/delete-transaction';
+import { updateTransaction } from '../../src/core/domain/transactions/update-transaction';
 import { insertAccount, insertCategory, insertTransaction, insertTransfer, setBudgetRow } from '../support/builders';
 import { insertConflictRows } from '../support/conflict-builders';
 import { openSyncClient } from '../support/open-sync-client';

@@ -1,19 +1,23 @@
 import { cpSync, globSync, writeFileSync } from 'node:fs';
 import { createNodeServices } from '../../dev/node/create-node-services';
 import { nodeHttpClient } from '../../dev/node/node-http-client';
-import { formatBackupFileName } from '../../src/core/backups/backup-file-name';
-import { countUnsentChanges } from '../../src/core/changes/outbox';
-import { toAppError } from '../../src/core/errors/app-error';
-import { closeBudgetSession } from '../../src/core/runtime/budget-session';
-import { enqueueBackupTask } from '../../src/core/runtime/enqueue-backup-task';
-import { DOWNLOAD_DIRECTORIES, LOCAL_BUDGETS, UNKNOWN_SERVER_URL } from '../../src/core/runtime/local-budgets';
-import { openRemoteBudget } from '../../src/core/runtime/open-budget';
-import { recoverBudget } from '../../src/core/runtime/recover-budget';
-import { removeLocalBudget } from '../../src/core/runtime/remove-local-budget';
-import { replaceDamagedBudget } from '../../src/core/runtime/repair-budget';
-import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
-import { signOut } from '../../src/core/runtime/sign-out';
-import { startRuntime } from '../../src/core/runtime/start-runtime';
+import { formatBackupFileName } from '../../src/core/sync/backups/backup-file-name';
+import { countUnsentChanges } from '../../src/core/storage/changes/outbox';
+import { toAppError } from '../../src/core/foundation/errors/app-error';
+import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
+import { enqueueBackupTask } from '../../src/core/runtime/backups/enqueue-backup-task';
+import {
+  DOWNLOAD_DIRECTORIES,
+  LOCAL_BUDGETS,
+  UNKNOWN_SERVER_URL,
+} from '../../src/core/runtime/local-budgets/local-budgets';
+import { openRemoteBudget } from '../../src/core/runtime/lifecycle/open-budget';
+import { recoverBudget } from '../../src/core/runtime/lifecycle/recover-budget';
+import { removeLocalBudget } from '../../src/core/runtime/lifecycle/remove-local-budget';
+import { replaceDamagedBudget } from '../../src/core/runtime/lifecycle/repair-budget';
+import { SERVER_PROFILE } from '../../src/core/runtime/auth/server-profile';
+import { signOut } from '../../src/core/runtime/lifecycle/sign-out';
+import { startRuntime } from '../../src/core/runtime/lifecycle/start-runtime';
 import { listOpenBudgetBackups } from '../support/backup-fixtures';
 import { insertPayee } from '../support/builders';
 import { injectStorageFault } from '../support/inject-storage-fault';

@@ -2,9 +2,9 @@
 import crypto from 'node:crypto';
 import { writeSync } from 'node:fs';
 import { openNodeSqliteConnection } from '../../dev/node/open-node-sqlite-connection';
-import { listAccounts } from '../../src/core/accounts/list-accounts';
-import { openBudgetDirectory } from '../../src/core/sync/open-budget-directory';
-import { createCryptoProvider } from '../../src/platform/create-crypto-provider';
+import { listAccounts } from '../../src/core/domain/accounts/list-accounts';
+import { openBudgetDirectory } from '../../src/core/storage/budget-file/open-budget-directory';
+import { createCryptoProvider } from '../../src/platform/security/create-crypto-provider';
 import { insertTransfer } from '../support/builders';
 
 // The process starts many times, so it loads only the services that it uses.

@@ -1,5 +1,5 @@
-import { addMonths, getMonth } from '../../../src/core/dates/month';
-import type { AccountTerms } from '../../../src/core/reports/account-terms';
+import { addMonths, getMonth } from '../../../src/core/foundation/dates/month';
+import type { AccountTerms } from '../../../src/core/planning/calculators/account-terms';
 import type { SeedContext } from '../seed-context';
 
 export async function seedFeature({ engine, today, getId }: SeedContext): Promise<void> {

@@ -1,4 +1,4 @@
-import { ACCOUNT_TYPES_BY_KIND, type AccountKind } from '../../../src/core/accounts/account-kind';
+import { ACCOUNT_TYPES_BY_KIND, type AccountKind } from '../../../src/core/domain/accounts/account-kind';
 import type { SeedContext } from '../seed-context';
 
 const KINDS_BY_ACCOUNT: Record<string, AccountKind> = {

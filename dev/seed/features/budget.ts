@@ -1,5 +1,5 @@
-import { getCategoryMonthNoteId, getMonthNoteId } from '../../../src/core/budget/budget-notes';
-import { getMonth } from '../../../src/core/dates/month';
+import { getCategoryMonthNoteId, getMonthNoteId } from '../../../src/core/domain/budget/budget-notes';
+import { getMonth } from '../../../src/core/foundation/dates/month';
 import type { SeedContext } from '../seed-context';
 
 /** A month note, and both kinds of category note. */

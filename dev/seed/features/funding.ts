@@ -1,6 +1,6 @@
-import { getMonth } from '../../../src/core/dates/month';
-import type { FundingTerms } from '../../../src/core/funding/funding-automation';
-import { getFundingRunKey } from '../../../src/core/funding/funding-runs';
+import { getMonth } from '../../../src/core/foundation/dates/month';
+import type { FundingTerms } from '../../../src/core/planning/funding/funding-automation';
+import { getFundingRunKey } from '../../../src/core/planning/funding/funding-runs';
 import type { SeedContext } from '../seed-context';
 
 const AUTOMATION_ID = 'sample';

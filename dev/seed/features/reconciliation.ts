@@ -1,4 +1,4 @@
-import { addCalendarDays, toLocalDate, toStoredDate } from '../../../src/core/dates/calendar-date';
+import { addCalendarDays, toLocalDate, toStoredDate } from '../../../src/core/foundation/dates/calendar-date';
 import type { SeedContext } from '../seed-context';
 
 const STATEMENT_AGE_DAYS = 10;

@@ -1,4 +1,4 @@
-import type { RuleAction, RuleCondition } from '../../../src/core/rules/rule';
+import type { RuleAction, RuleCondition } from '../../../src/core/domain/rules/rule';
 import type { SeedContext } from '../seed-context';
 
 const PAYEE_CLEANUPS = [

@@ -1,9 +1,9 @@
-import { addCalendarDays, toStoredDate } from '../../../src/core/dates/calendar-date';
-import { getDateInMonth } from '../../../src/core/dates/get-date-in-month';
-import { getMonth } from '../../../src/core/dates/month';
-import { AMOUNT_SCALE } from '../../../src/core/money/amount';
-import type { ScheduleAmountCondition } from '../../../src/core/schedules/schedule';
-import { createRecurrence } from '../../../src/core/schedules/schedule-draft';
+import { addCalendarDays, toStoredDate } from '../../../src/core/foundation/dates/calendar-date';
+import { getDateInMonth } from '../../../src/core/foundation/dates/get-date-in-month';
+import { getMonth } from '../../../src/core/foundation/dates/month';
+import { AMOUNT_SCALE } from '../../../src/core/foundation/money/amount';
+import type { ScheduleAmountCondition } from '../../../src/core/domain/schedules/schedule';
+import { createRecurrence } from '../../../src/core/domain/schedules/schedule-draft';
 import { MONTHLY_TRANSACTIONS } from '../household-plan';
 import type { SeedContext } from '../seed-context';
 

@@ -1,4 +1,4 @@
-import { addMonths, getMonth, toStoredMonth } from '../../../src/core/dates/month';
+import { addMonths, getMonth, toStoredMonth } from '../../../src/core/foundation/dates/month';
 import type { SeedContext } from '../seed-context';
 
 interface BudgetRow {

@@ -1,10 +1,10 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { BudgetProviders } from '../../components/budget-providers';
-import { NotificationTapHandler } from '../../components/notification-tap-handler';
-import { QuickActionHandler } from '../../components/quick-action-handler';
+import { BudgetProviders } from '../../components/app-shell/budget-providers';
+import { NotificationTapHandler } from '../../components/app-shell/notification-tap-handler';
+import { QuickActionHandler } from '../../components/app-shell/quick-action-handler';
 import { CrashScreen } from '../../features/support/crash-screen';
-import { SheetStack } from '../../ui/sheet-stack';
+import { SheetStack } from '../../ui/navigation/sheet-stack';
 
 export const ErrorBoundary = CrashScreen;
 

@@ -1,8 +1,8 @@
 import { Stack, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { RuleListScreen } from '../../features/rules/rule-list-screen';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
 
 export default function RulesRoute(): ReactElement {
   const router = useRouter();

@@ -1,11 +1,11 @@
 import { type } from 'arktype';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { isCalendarDate } from '../../core/dates/calendar-date';
-import { FLOWS } from '../../core/transactions/flow-conditions';
-import { OPTIONAL_FIELDS } from '../../core/transactions/list-filtered-transactions';
+import { isCalendarDate } from '../../core/foundation/dates/calendar-date';
+import { FLOWS } from '../../core/domain/transactions/flow-conditions';
+import { OPTIONAL_FIELDS } from '../../core/domain/transactions/list-filtered-transactions';
 import { FilteredTransactionsScreen } from '../../features/register/filtered-transactions-screen';
-import { EmptyState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/feedback/empty-state';
 
 const dateSchema = type('string').narrow(isCalendarDate);
 const paramsSchema = type({

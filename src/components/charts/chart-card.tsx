@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Section } from '../../ui/section';
-import { SPACING } from '../../ui/theme';
+import { Section } from '../../ui/lists/section';
+import { SPACING } from '../../ui/theme/theme';
 
 export const CHART_CARD_STYLE = { padding: SPACING.lg, gap: SPACING.md };
 

@@ -1,8 +1,8 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { formatMonth } from '../../core/dates/format-date';
-import type { Month } from '../../core/dates/month';
-import { AMOUNT_SCALE, type Amount } from '../../core/money/amount';
-import type { ColorRole } from '../../ui/theme';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+import type { Month } from '../../core/foundation/dates/month';
+import { AMOUNT_SCALE, type Amount } from '../../core/foundation/money/amount';
+import type { ColorRole } from '../../ui/theme/theme';
 
 export interface ChartSeries {
   name: string;

@@ -1,8 +1,8 @@
 import { area, curveMonotoneX } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import type { Amount } from '../../core/money/amount';
-import { useTheme } from '../../ui/use-theme';
+import type { Amount } from '../../core/foundation/money/amount';
+import { useTheme } from '../../ui/theme/use-theme';
 import type { ChartData, ChartLayout, ChartSeries } from './chart-layout';
 
 /** The part of a month's width that its bars cover. */

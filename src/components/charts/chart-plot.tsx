@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View, type TextStyle } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
-import { formatCompactMoney } from '../../core/money/format-compact-money';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { Text } from '../../ui/text';
-import { TYPOGRAPHY } from '../../ui/theme';
-import { useTheme } from '../../ui/use-theme';
+import { formatCompactMoney } from '../../core/foundation/money/format-compact-money';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { Text } from '../../ui/elements/text';
+import { TYPOGRAPHY } from '../../ui/theme/theme';
+import { useTheme } from '../../ui/theme/use-theme';
 import { listMonthLabels, type ChartData, type ChartLayout } from './chart-layout';
 import { ChartMarks } from './chart-marks';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Amount } from '../../core/money/amount';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
-import { useIsLargeText } from '../../ui/use-is-large-text';
-import { AmountText } from '../amount-text';
+import type { Amount } from '../../core/foundation/money/amount';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { AmountText } from '../amounts/amount-text';
 
 interface LegendRowProps {
   name: string;

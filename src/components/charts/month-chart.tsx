@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatMonth } from '../../core/dates/format-date';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
-import { useTheme } from '../../ui/use-theme';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
+import { useTheme } from '../../ui/theme/use-theme';
 import { createChartLayout, type ChartData, type ChartSeries } from './chart-layout';
 import { ChartPlot, Y_AXIS_WIDTH } from './chart-plot';
 import { HiddenChart } from './hidden-chart';

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import type { ViewProps } from 'react-native';
-import { useServices } from '../../hooks/use-services';
+import { useServices } from '../../hooks/runtime/use-services';
 
 interface ChartSelectionOptions {
   itemCount: number;

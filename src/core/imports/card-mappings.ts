@@ -1,8 +1,8 @@
 import { type } from 'arktype';
-import type { Change } from '../changes/change';
-import type { Database } from '../database/database';
-import { foldText } from '../encoding/fold-text';
-import { findSharedEntity, listSharedEntities, setSharedEntity } from '../preferences/shared-entities';
+import type { Change } from '../storage/changes/change';
+import type { Database } from '../storage/database/database';
+import { foldText } from '../foundation/text/fold-text';
+import { findSharedEntity, listSharedEntities, setSharedEntity } from '../domain/preferences/shared-entities';
 import { isCaptured, type ImportRecord } from './import-entry';
 import { maskCardNumbers } from './mask-card-numbers';
 import { editPendingImports } from './pending-import-commands';

@@ -1,6 +1,6 @@
-import type { Database } from '../database/database';
-import { VALUE_LIST_SQL } from '../database/sql-condition';
-import { addCalendarDays, type CalendarDate } from '../dates/calendar-date';
+import type { Database } from '../storage/database/database';
+import { VALUE_LIST_SQL } from '../storage/database/sql-condition';
+import { addCalendarDays, type CalendarDate } from '../foundation/dates/calendar-date';
 import type { ImportEntry } from './import-entry';
 import { listCurrentEntries, listPendingEntries } from './queue/queries';
 import { restoreEntries } from './queue/transitions';

@@ -1,4 +1,4 @@
-import { formatCount } from '../encoding/format-count';
+import { formatCount } from '../foundation/i18n/format-count';
 import type { BankSyncResult } from './sources/bank/sync-bank-accounts';
 
 export function describeSyncResult({ addedCount, updatedCount, queuedCount, failedCount }: BankSyncResult): string {

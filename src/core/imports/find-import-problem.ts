@@ -1,5 +1,5 @@
-import type { Database } from '../database/database';
-import { isLiveRow } from '../database/is-live-row';
+import type { Database } from '../storage/database/database';
+import { isLiveRow } from '../storage/database/is-live-row';
 import { findImportAmount, findQuestion, getImportMagnitude, type ImportEntry } from './import-entry';
 
 /** `amountMissing`: the amount was unreadable, zero or in a foreign currency. `possibleMatch`: a question is open. */

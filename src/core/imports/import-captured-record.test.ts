@@ -15,7 +15,7 @@ import {
 } from '../../../test/support/import-builders';
 import { createSetAction, insertRule } from '../../../test/support/rule-builders';
 import { createTestBudget, listMessages, mergeBudgets, runCommand } from '../../../test/support/test-budget';
-import { setPreference } from '../preferences/preferences';
+import { setPreference } from '../domain/preferences/preferences';
 import { approvePendingImport } from './pending-import-commands';
 import { importBankMessage } from './sources/message/import-bank-message';
 import { logTransaction } from './sources/tap/log-transaction';

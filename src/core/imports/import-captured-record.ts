@@ -1,7 +1,7 @@
-import type { Budget } from '../changes/budget';
-import { commitChange } from '../changes/commit-change';
-import { getToday, type CalendarDate } from '../dates/calendar-date';
-import type { Amount } from '../money/amount';
+import type { Budget } from '../storage/changes/budget';
+import { commitChange } from '../storage/changes/commit-change';
+import { getToday, type CalendarDate } from '../foundation/dates/calendar-date';
+import type { Amount } from '../foundation/money/amount';
 import { findImportProblem, type ImportProblem } from './find-import-problem';
 import { createImportEntry, isImportableDate, type ImportChoices, type ImportRecord } from './import-entry';
 import { SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';

@@ -9,9 +9,9 @@ import {
 import { createSetAction, insertRule } from '../../../test/support/rule-builders';
 import { listMessages, runCommand } from '../../../test/support/test-budget';
 import { editTransaction, getLatestEntryId, removeTransaction } from '../../../test/support/transaction-builders';
-import { undoHistoryEntry } from '../history/undo-history-entry';
-import { findPayee } from '../payees/payee-queries';
-import { getPreference, setPreference } from '../preferences/preferences';
+import { undoHistoryEntry } from '../sync/undo/undo-history-entry';
+import { findPayee } from '../domain/payees/payee-queries';
+import { getPreference, setPreference } from '../domain/preferences/preferences';
 import { listImportReviews } from './import-reviews';
 
 const HOLD = { booked: false, amount: '-40.00', date: '2027-01-12' };

@@ -1,10 +1,10 @@
-import { getAccount } from '../accounts/list-accounts';
-import type { Budget } from '../changes/budget';
-import type { Change } from '../changes/change';
-import type { Database } from '../database/database';
-import { addCalendarDays, fromStoredDate, toStoredDate, type CalendarDate } from '../dates/calendar-date';
-import { preventReimport } from '../preferences/prevent-reimport';
-import { findTransaction } from '../transactions/transaction-queries';
+import { getAccount } from '../domain/accounts/list-accounts';
+import type { Budget } from '../storage/changes/budget';
+import type { Change } from '../storage/changes/change';
+import type { Database } from '../storage/database/database';
+import { addCalendarDays, fromStoredDate, toStoredDate, type CalendarDate } from '../foundation/dates/calendar-date';
+import { preventReimport } from '../domain/preferences/prevent-reimport';
+import { findTransaction } from '../domain/transactions/transaction-queries';
 import { createImportEntry, type ImportEntry, type ImportRecord } from './import-entry';
 import { getSyncOption, SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
 import { getDownloadCoverage, type ImportDownload } from './matching/download-coverage';

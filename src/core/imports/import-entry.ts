@@ -1,6 +1,6 @@
-import { isCalendarDate, type CalendarDate } from '../dates/calendar-date';
-import type { Amount } from '../money/amount';
-import { MIN_TRANSACTION_DATE } from '../transactions/validate-transaction-patch';
+import { isCalendarDate, type CalendarDate } from '../foundation/dates/calendar-date';
+import type { Amount } from '../foundation/money/amount';
+import { MIN_TRANSACTION_DATE } from '../domain/transactions/validate-transaction-patch';
 import { SOURCE_POLICIES, type ImportSource } from './source-policies';
 
 export type Direction = 'inflow' | 'outflow';

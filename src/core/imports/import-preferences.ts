@@ -1,8 +1,8 @@
 import { type } from 'arktype';
-import type { Change } from '../changes/change';
-import type { Database } from '../database/database';
-import { getPreference, setPreference } from '../preferences/preferences';
-import type { Setting } from '../settings/settings-store';
+import type { Change } from '../storage/changes/change';
+import type { Database } from '../storage/database/database';
+import { getPreference, setPreference } from '../domain/preferences/preferences';
+import type { Setting } from '../storage/settings/settings-store';
 import { removeQueuedHolds } from './queue/transitions';
 
 export const SHOULD_APPROVE_AUTOMATICALLY: Setting<boolean> = {

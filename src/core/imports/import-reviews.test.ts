@@ -8,7 +8,7 @@ import {
 } from '../../../test/support/import-builders';
 import { createTestBudget, mergeBudgets, runCommand } from '../../../test/support/test-budget';
 import { editTransaction, getLatestEntryId } from '../../../test/support/transaction-builders';
-import { undoHistoryEntry } from '../history/undo-history-entry';
+import { undoHistoryEntry } from '../sync/undo/undo-history-entry';
 import { SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
 import { deleteReleasedHold, dismissImportReview, listImportReviews } from './import-reviews';
 import { mergeHold } from './reviews/merge-hold';

@@ -1,9 +1,9 @@
-import type { Change } from '../changes/change';
-import type { Database } from '../database/database';
-import { addCalendarDays } from '../dates/calendar-date';
-import { deleteTransaction } from '../transactions/delete-transaction';
-import type { Transaction } from '../transactions/transaction';
-import { findTransaction } from '../transactions/transaction-queries';
+import type { Change } from '../storage/changes/change';
+import type { Database } from '../storage/database/database';
+import { addCalendarDays } from '../foundation/dates/calendar-date';
+import { deleteTransaction } from '../domain/transactions/delete-transaction';
+import type { Transaction } from '../domain/transactions/transaction';
+import { findTransaction } from '../domain/transactions/transaction-queries';
 import type { ImportEntry, ImportRecord } from './import-entry';
 import { areMerchantsSimilar } from './matching/are-merchants-similar';
 import { MAX_SETTLEMENT_DAY_COUNT } from './matching/compare-with-own-report';

@@ -1,4 +1,4 @@
-import { normalizeDigits } from '../money/normalize-digits';
+import { normalizeDigits } from '../foundation/money/normalize-digits';
 
 /** 12 or more digits, with or without separators. */
 const CARD_NUMBER_PATTERN = /\d(?:[\s-]?\d){11,}/g;

@@ -15,10 +15,10 @@ import {
 import { insertSchedule, readSchedule } from '../../../test/support/schedule-builders';
 import { createTestBudget, mergeBudgets, runCommand } from '../../../test/support/test-budget';
 import { editTransaction, getLatestEntryId, removeTransaction } from '../../../test/support/transaction-builders';
-import { undoHistoryEntry } from '../history/undo-history-entry';
-import { findPayee } from '../payees/payee-queries';
-import { setPreference } from '../preferences/preferences';
-import { advanceSchedules } from '../schedules/advance-schedules';
+import { undoHistoryEntry } from '../sync/undo/undo-history-entry';
+import { findPayee } from '../domain/payees/payee-queries';
+import { setPreference } from '../domain/preferences/preferences';
+import { advanceSchedules } from '../domain/schedules/advance-schedules';
 import { approveAllPendingImports, approvePendingImport } from './pending-import-commands';
 import { countPendingImports } from './pending-import-queries';
 import { confirmPossibleMatch, rejectPossibleMatch } from './reviews/answer-question';

@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import { isValidAmount, type Amount } from '../money/amount';
+import { isValidAmount, type Amount } from '../foundation/money/amount';
 
 const DECIMAL_PATTERN = /^[+-]?(\d{1,20}(\.\d{1,20})?|\.\d{1,20})$/;
 

@@ -21,10 +21,10 @@ import {
   insertPayeeRule,
   removeTransaction,
 } from '../../../test/support/transaction-builders';
-import { listHistoryEntries } from '../history/list-history-entries';
-import { undoHistoryEntry } from '../history/undo-history-entry';
-import { listOrdinaryPayees } from '../payees/payee-queries';
-import { replayChanges } from '../sync/replay/replay-changes';
+import { listHistoryEntries } from '../domain/history/list-history-entries';
+import { undoHistoryEntry } from '../sync/undo/undo-history-entry';
+import { listOrdinaryPayees } from '../domain/payees/payee-queries';
+import { replayChanges } from '../sync/recovery/replay-changes';
 import { listImportReviews } from './import-reviews';
 import { logTransaction } from './sources/tap/log-transaction';
 import {

@@ -1,6 +1,6 @@
-import type { Database } from '../database/database';
-import type { CalendarDate } from '../dates/calendar-date';
-import type { Amount } from '../money/amount';
+import type { Database } from '../storage/database/database';
+import type { CalendarDate } from '../foundation/dates/calendar-date';
+import type { Amount } from '../foundation/money/amount';
 import { findImportProblem, type ImportProblem } from './find-import-problem';
 import {
   findImportAmount,

@@ -1,5 +1,5 @@
-import type { Database } from '../database/database';
-import { parseJson } from '../encoding/parse-json';
+import type { Database } from '../storage/database/database';
+import { parseJson } from '../foundation/text/parse-json';
 import type { ImportRecord } from './import-entry';
 import { IMPORT_SOURCES } from './source-policies';
 import { bankRecordSchema } from './sources/bank/bank-sync-client';

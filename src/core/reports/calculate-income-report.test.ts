@@ -1,6 +1,6 @@
 import { insertReportTransactions } from '../../../test/support/insert-report-transactions';
 import { createTestBudget, TEST_TODAY } from '../../../test/support/test-budget';
-import { listFilteredTransactions } from '../transactions/list-filtered-transactions';
+import { listFilteredTransactions } from '../domain/transactions/list-filtered-transactions';
 import { calculateIncomeReport } from './calculate-income-report';
 
 let database;

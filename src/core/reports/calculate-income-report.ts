@@ -1,8 +1,8 @@
-import type { Database } from '../database/database';
-import type { CalendarDate } from '../dates/calendar-date';
-import { getMonth, type Month } from '../dates/month';
-import type { Amount } from '../money/amount';
-import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
+import type { Database } from '../storage/database/database';
+import type { CalendarDate } from '../foundation/dates/calendar-date';
+import { getMonth, type Month } from '../foundation/dates/month';
+import type { Amount } from '../foundation/money/amount';
+import { yieldToEventLoop } from '../foundation/async/yield-to-event-loop';
 import { getTotalIncome, getTotalSpending, type Figure } from './figure';
 import { listReportMonths } from './list-report-months';
 import { createMonthPeriod, type Period } from './period';

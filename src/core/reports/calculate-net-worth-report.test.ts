@@ -2,7 +2,7 @@ import { insertAccount, insertTransaction } from '../../../test/support/builders
 import { insertDailyRows } from '../../../test/support/insert-daily-rows';
 import { insertReportTransactions } from '../../../test/support/insert-report-transactions';
 import { createTestBudget, TEST_MONTH } from '../../../test/support/test-budget';
-import { sumAmounts } from '../money/amount';
+import { sumAmounts } from '../foundation/money/amount';
 import { calculateNetWorthReport } from './calculate-net-worth-report';
 
 let database;

@@ -1,9 +1,9 @@
-import { listAccounts } from '../accounts/list-accounts';
-import type { Database } from '../database/database';
-import { scanTransactions, type ChunkBounds } from '../database/scan-transactions';
-import { toStoredMonth, type Month } from '../dates/month';
-import { sumAmounts, type Amount } from '../money/amount';
-import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
+import { listAccounts } from '../domain/accounts/list-accounts';
+import type { Database } from '../storage/database/database';
+import { scanTransactions, type ChunkBounds } from '../storage/database/scan-transactions';
+import { toStoredMonth, type Month } from '../foundation/dates/month';
+import { sumAmounts, type Amount } from '../foundation/money/amount';
+import { yieldToEventLoop } from '../foundation/async/yield-to-event-loop';
 import { getFirstReportMonth, listReportMonths } from './list-report-months';
 
 /** The figures at the end of `month`. An account is a debt while its balance is negative. */

@@ -2,8 +2,8 @@ import { insertAccount } from '../../../test/support/builders';
 import { insertDailyRows } from '../../../test/support/insert-daily-rows';
 import { insertReportTransactions } from '../../../test/support/insert-report-transactions';
 import { createTestBudget, TEST_MONTH, TEST_TODAY } from '../../../test/support/test-budget';
-import { negateAmount } from '../money/amount';
-import { listFilteredTransactions, OPTIONAL_FIELDS } from '../transactions/list-filtered-transactions';
+import { negateAmount } from '../foundation/money/amount';
+import { listFilteredTransactions, OPTIONAL_FIELDS } from '../domain/transactions/list-filtered-transactions';
 import { calculateSpendingReport } from './calculate-spending-report';
 import { createMonthPeriod } from './period';
 

@@ -1,7 +1,7 @@
-import type { Database } from '../database/database';
-import type { CalendarDate } from '../dates/calendar-date';
-import { listPayees } from '../payees/payee-queries';
-import type { OptionalField } from '../transactions/list-filtered-transactions';
+import type { Database } from '../storage/database/database';
+import type { CalendarDate } from '../foundation/dates/calendar-date';
+import { listPayees } from '../domain/payees/payee-queries';
+import type { OptionalField } from '../domain/transactions/list-filtered-transactions';
 import type { Figure } from './figure';
 import { getComparedPeriods, type Period } from './period';
 import { sumSpending, type PeriodSpending, type SpendingKey } from './sum-spending';

@@ -1,6 +1,6 @@
-import type { Database } from '../database/database';
-import { fromStoredDate, toStoredDate } from '../dates/calendar-date';
-import { addMonths, getMonth, listMonths, type Month } from '../dates/month';
+import type { Database } from '../storage/database/database';
+import { fromStoredDate, toStoredDate } from '../foundation/dates/calendar-date';
+import { addMonths, getMonth, listMonths, type Month } from '../foundation/dates/month';
 import { MIN_REPORT_DATE } from './period';
 
 /** The month of the earliest transaction, or `currentMonth` when that is earlier. */

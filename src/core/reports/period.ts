@@ -1,8 +1,8 @@
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
-import { addCalendarDays, toCalendarDate, toLocalDate, type CalendarDate } from '../dates/calendar-date';
-import { fromDayNumber, getMonthStartDay, toDayNumber } from '../dates/day-number';
-import { formatDate, formatMonth, type DateFormat } from '../dates/format-date';
-import { addMonths, countMonthsBetween, getMonth, type Month } from '../dates/month';
+import { addCalendarDays, toCalendarDate, toLocalDate, type CalendarDate } from '../foundation/dates/calendar-date';
+import { fromDayNumber, getMonthStartDay, toDayNumber } from '../foundation/dates/day-number';
+import { formatDate, formatMonth, type DateFormat } from '../foundation/dates/format-date';
+import { addMonths, countMonthsBetween, getMonth, type Month } from '../foundation/dates/month';
 
 /** Includes both dates. */
 export interface Period {

@@ -1,10 +1,10 @@
-import type { Database } from '../database/database';
-import { scanTransactions } from '../database/scan-transactions';
-import { IS_ON_BUDGET_SQL } from '../database/sql-condition';
-import { addCalendarDays } from '../dates/calendar-date';
-import { addMonths, getMonth, toStoredMonth } from '../dates/month';
-import type { Amount } from '../money/amount';
-import { IS_BUDGET_TRANSFER_SQL, IS_UNCATEGORIZED_DEPOSIT_SQL } from '../transactions/flow-conditions';
+import type { Database } from '../storage/database/database';
+import { scanTransactions } from '../storage/database/scan-transactions';
+import { IS_ON_BUDGET_SQL } from '../storage/database/sql-condition';
+import { addCalendarDays } from '../foundation/dates/calendar-date';
+import { addMonths, getMonth, toStoredMonth } from '../foundation/dates/month';
+import type { Amount } from '../foundation/money/amount';
+import { IS_BUDGET_TRANSFER_SQL, IS_UNCATEGORIZED_DEPOSIT_SQL } from '../domain/transactions/flow-conditions';
 import { createMonthPeriod, type Period } from './period';
 
 /** A partial sum of on-budget transactions. Several sums can have the same category. */

@@ -1,9 +1,9 @@
-import type { Database } from '../database/database';
-import { scanTransactions } from '../database/scan-transactions';
-import { parseTags } from '../encoding/parse-tags';
-import type { Amount } from '../money/amount';
-import { FLOW_SQL } from '../transactions/flow-conditions';
-import { NOTES_WITH_PARENT_SQL, type OptionalField } from '../transactions/list-filtered-transactions';
+import type { Database } from '../storage/database/database';
+import { scanTransactions } from '../storage/database/scan-transactions';
+import { parseTags } from '../foundation/text/parse-tags';
+import type { Amount } from '../foundation/money/amount';
+import { FLOW_SQL } from '../domain/transactions/flow-conditions';
+import { NOTES_WITH_PARENT_SQL, type OptionalField } from '../domain/transactions/list-filtered-transactions';
 import { getTotalSpending, getTransfersInTransit, getUncategorizedDeposits, type Figure } from './figure';
 import type { Period } from './period';
 import { sumCategories, type CategorySum } from './sum-categories';

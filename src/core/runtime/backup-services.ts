@@ -1,6 +1,6 @@
-import type { DirectoryAccess } from '../backups/directory-access';
-import type { FileExchange } from '../backups/file-exchange';
-import type { ZipArchiver } from '../backups/zip-archiver';
+import type { DirectoryAccess } from '../sync/backups/directory-access';
+import type { FileExchange } from '../sync/backups/file-exchange';
+import type { ZipArchiver } from '../storage/budget-file/zip-archiver';
 
 /** `unavailable`: the phone has no passcode, so nobody can be authenticated. */
 export type AuthenticationResult = 'authenticated' | 'refused' | 'unavailable';

@@ -1,7 +1,7 @@
-import type { InvocationQueue } from '../shortcuts/invocation';
-import type { NotificationCapture } from '../shortcuts/notification-capture';
-import type { ShortcutCatalog } from '../shortcuts/shortcut-entities';
-import type { WidgetHost } from '../widgets/widget-content';
+import type { InvocationQueue } from '../integrations/shortcuts/invocation';
+import type { NotificationCapture } from '../integrations/shortcuts/notification-capture';
+import type { ShortcutCatalog } from '../integrations/shortcuts/shortcut-entities';
+import type { WidgetHost } from '../integrations/widgets/widget-content';
 
 /** Resolves with whether it succeeded. */
 export type BackgroundTask = () => Promise<boolean>;

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Budget } from '../changes/budget';
-import type { AppError } from '../errors/app-error';
-import { createSettingsStore, type SettingsStore } from '../settings/settings-store';
-import type { SyncScheduler } from '../sync/sync-scheduler';
-import type { LocalBudget } from './local-budgets';
+import type { Budget } from '../storage/changes/budget';
+import type { AppError } from '../foundation/errors/app-error';
+import { createSettingsStore, type SettingsStore } from '../storage/settings/settings-store';
+import type { SyncScheduler } from '../sync/exchange/sync-scheduler';
+import type { LocalBudget } from './local-budgets/local-budgets';
 import type { CoreServices } from './services';
 
 /** An open budget and the scheduler that keeps it in sync. */

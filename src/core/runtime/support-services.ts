@@ -1,6 +1,6 @@
-import type { Database } from '../database/database';
+import type { Database } from '../storage/database/database';
 import type { LocalNetworkPrompt } from '../server/local-network-prompt';
-import type { Appearance } from '../settings/appearance';
+import type { Appearance } from '../storage/settings/appearance';
 
 interface DeviceInfo {
   appVersion: string;

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { AppError, toAppError } from '../errors/app-error';
+import { AppError, toAppError } from '../foundation/errors/app-error';
 import { isApiKey } from './is-api-key';
 import { fetchJson, sendServerRequest, type ServerConnection } from './send-server-request';
 

@@ -1,4 +1,4 @@
-import type { CryptoProvider } from '../crdt/crypto-provider';
+import type { CryptoProvider } from '../storage/crdt/crypto-provider';
 import { encryptForServer, type ServerKey } from './create-server-key';
 import type { RemoteBudget } from './file-requests';
 import { sendServerRequest, type ServerConnection } from './send-server-request';

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
-import { parseJson } from '../encoding/parse-json';
-import { AppError, type ErrorCode } from '../errors/app-error';
+import { parseJson } from '../foundation/text/parse-json';
+import { AppError, type ErrorCode } from '../foundation/errors/app-error';
 import type { HttpResponse } from './http-client';
 import { isApiKey } from './is-api-key';
 

@@ -1,6 +1,6 @@
 import { fromByteArray } from 'base64-js';
-import type { CryptoProvider } from '../crdt/crypto-provider';
-import { isServerAtLeast } from './is-server-at-least';
+import type { CryptoProvider } from '../storage/crdt/crypto-provider';
+import { isServerAtLeast } from '../foundation/text/is-server-at-least';
 
 /** A new encryption key, with what other devices need in order to derive it from its password. */
 export interface ServerKey {

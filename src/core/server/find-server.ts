@@ -1,4 +1,4 @@
-import { toAppError, type AppError, type ErrorCode } from '../errors/app-error';
+import { toAppError, type AppError, type ErrorCode } from '../foundation/errors/app-error';
 import type { HttpClient } from './http-client';
 import { listCandidateUrls } from './list-candidate-urls';
 import { probeServer, type ServerProbe } from './probe-server';

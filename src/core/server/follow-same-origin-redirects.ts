@@ -1,4 +1,4 @@
-import { AppError } from '../errors/app-error';
+import { AppError } from '../foundation/errors/app-error';
 import type { HttpClient, HttpRequest, HttpResponse } from './http-client';
 
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];

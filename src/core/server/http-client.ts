@@ -1,4 +1,4 @@
-import { AppError } from '../errors/app-error';
+import { AppError } from '../foundation/errors/app-error';
 
 export interface HttpRequest {
   url: string;

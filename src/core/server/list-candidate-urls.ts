@@ -1,4 +1,4 @@
-import { AppError } from '../errors/app-error';
+import { AppError } from '../foundation/errors/app-error';
 import { isPrivateHost } from './is-private-host';
 
 /** Keyboards insert spaces after a dot, and copied text can carry zero-width and direction marks. */

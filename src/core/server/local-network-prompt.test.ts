@@ -1,6 +1,6 @@
 import { FakeEventSource } from '../../../dev/fakes/fake-event-source';
-import { AppError } from '../errors/app-error';
-import { describeError } from '../errors/describe-error';
+import { AppError } from '../foundation/errors/app-error';
+import { describeError } from '../foundation/errors/describe-error';
 import { retryAfterLocalNetworkPrompt } from './local-network-prompt';
 
 beforeEach(() => jest.useFakeTimers());

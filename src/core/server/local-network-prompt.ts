@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { AppError, toAppError } from '../errors/app-error';
-import { waitForState } from '../scheduling/wait-for-state';
-import { waitWithTimeout } from '../scheduling/wait-with-timeout';
+import { AppError, toAppError } from '../foundation/errors/app-error';
+import { waitForState } from '../foundation/async/wait-for-state';
+import { waitWithTimeout } from '../foundation/async/wait-with-timeout';
 
 /** iOS asks for the Local Network permission at the first connection to a home server. No API reports the answer. */
 export interface LocalNetworkPrompt {

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { v4 } from 'uuid';
-import type { CryptoProvider } from '../crdt/crypto-provider';
-import { AppError } from '../errors/app-error';
+import type { CryptoProvider } from '../storage/crdt/crypto-provider';
+import { AppError } from '../foundation/errors/app-error';
 import { fetchJson, type ServerConnection } from './send-server-request';
 
 /** Since 27.1, this is the only custom scheme and host that the server accepts in a return URL. */

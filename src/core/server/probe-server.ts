@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { AppError } from '../errors/app-error';
+import { AppError } from '../foundation/errors/app-error';
 import { fetchJson, type ServerConnection } from './send-server-request';
 
 export interface ServerProbe {

@@ -1,5 +1,5 @@
 import { createHttpResponse } from '../../../test/support/create-http-response';
-import { describeError } from '../errors/describe-error';
+import { describeError } from '../foundation/errors/describe-error';
 import { sendServerRequest } from './send-server-request';
 
 const SERVER_URL = 'https://budget.example.com';

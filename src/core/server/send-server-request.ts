@@ -1,5 +1,5 @@
-import { parseJson, type Schema } from '../encoding/parse-json';
-import { AppError } from '../errors/app-error';
+import { parseJson, type Schema } from '../foundation/text/parse-json';
+import { AppError } from '../foundation/errors/app-error';
 import { createResponseError } from './create-response-error';
 import { followSameOriginRedirects } from './follow-same-origin-redirects';
 import type { HttpClient, HttpRequest, HttpResponse } from './http-client';

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import type { Account } from '../../core/accounts/list-accounts';
-import type { Amount } from '../../core/money/amount';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import { useIsLargeText } from '../../ui/use-is-large-text';
+import { AmountText } from '../../components/amounts/amount-text';
+import type { Account } from '../../core/domain/accounts/list-accounts';
+import type { Amount } from '../../core/foundation/money/amount';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Section } from '../../ui/lists/section';
+import { Text } from '../../ui/elements/text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { AccountRow } from './account-row';
 
 interface CardHeaderProps {

@@ -1,15 +1,15 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ChoiceRow } from '../../components/choice-row';
-import { MaskedTextField } from '../../components/masked-text-field';
-import { OptionPicker } from '../../components/option-picker';
-import type { AccountGroup } from '../../core/accounts/account-groups';
-import { useAccountGroups } from '../../hooks/use-account-groups';
-import { HeaderButton } from '../../ui/header-button';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { TextField } from '../../ui/text-field';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import { MaskedTextField } from '../../components/amounts/masked-text-field';
+import { OptionPicker } from '../../components/pickers/option-picker';
+import type { AccountGroup } from '../../core/domain/accounts/account-groups';
+import { useAccountGroups } from '../../hooks/domain/use-account-groups';
+import { HeaderButton } from '../../ui/controls/header-button';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { TextField } from '../../ui/controls/text-field';
 import { ACCOUNT_KIND_OPTIONS } from './account-kinds';
 import type { AccountFormState } from './use-account-form';
 

@@ -1,24 +1,24 @@
 import { useState, type ReactElement } from 'react';
-import { MenuButton } from '../../components/menu-button';
-import { TextPromptSheet } from '../../components/text-prompt-sheet';
+import { MenuButton } from '../../components/pickers/menu-button';
+import { TextPromptSheet } from '../../components/forms/text-prompt-sheet';
 import {
   createAccountGroup,
   deleteAccountGroup,
   findAccountGroupNameError,
   renameAccountGroup,
   type AccountGroup,
-} from '../../core/accounts/account-groups';
-import { listAccounts } from '../../core/accounts/list-accounts';
-import { describeError } from '../../core/errors/describe-error';
-import { useAccountGroups } from '../../hooks/use-account-groups';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { EmptyState } from '../../ui/empty-state';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
+} from '../../core/domain/accounts/account-groups';
+import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { useAccountGroups } from '../../hooks/domain/use-account-groups';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
 
 export function AccountGroupsScreen(): ReactElement {
   const groups = useAccountGroups();

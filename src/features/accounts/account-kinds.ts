@@ -1,6 +1,6 @@
-import type { AccountKind } from '../../core/accounts/account-kind';
-import type { IconSource } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
+import type { AccountKind } from '../../core/domain/accounts/account-kind';
+import type { IconSource } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
 
 export const ACCOUNT_KIND_OPTIONS: { id: AccountKind; title: string }[] = [
   { id: 'checking', title: 'Checking' },

@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MenuButton } from '../../components/menu-button';
-import { HIDE_BALANCES } from '../../core/settings/display-settings';
-import { useAccountGroups } from '../../hooks/use-account-groups';
-import { useSetting } from '../../hooks/use-setting';
-import type { MenuAction } from '../../ui/controls';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
+import { MenuButton } from '../../components/pickers/menu-button';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
+import { useAccountGroups } from '../../hooks/domain/use-account-groups';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import type { MenuAction } from '../../ui/controls/controls';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
 
 /** The header buttons of the Accounts tab. */
 export function AccountListActions(): ReactElement {

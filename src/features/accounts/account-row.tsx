@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amount-text';
-import type { Account } from '../../core/accounts/list-accounts';
-import { ListRow } from '../../ui/list-row';
-import { useDetailLink } from '../../ui/use-detail-link';
+import { AmountText } from '../../components/amounts/amount-text';
+import type { Account } from '../../core/domain/accounts/list-accounts';
+import { ListRow } from '../../ui/lists/list-row';
+import { useDetailLink } from '../../ui/navigation/use-detail-link';
 import { ACCOUNT_KIND_ICONS } from './account-kinds';
 
 export function AccountRow({ account }: { account: Account }): ReactElement {

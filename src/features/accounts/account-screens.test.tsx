@@ -5,11 +5,11 @@ import { createImportBudget, createSignedInStores } from '../../../test/support/
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
-import { createAccountGroup, listAccountGroups } from '../../core/accounts/account-groups';
-import { createAccount } from '../../core/accounts/create-account';
-import { listAccounts } from '../../core/accounts/list-accounts';
-import { updateAccount } from '../../core/accounts/update-account';
-import { SERVER_PROFILE } from '../../core/runtime/server-profile';
+import { createAccountGroup, listAccountGroups } from '../../core/domain/accounts/account-groups';
+import { createAccount } from '../../core/domain/accounts/create-account';
+import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import { updateAccount } from '../../core/domain/accounts/update-account';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 
 let budget;
 beforeEach(() => {

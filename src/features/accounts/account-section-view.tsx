@@ -1,13 +1,13 @@
 import { type } from 'arktype';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import type { AccountSection } from '../../core/accounts/group-accounts';
-import type { Setting } from '../../core/settings/settings-store';
-import { useBudgetSetting } from '../../hooks/use-setting';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { AmountText } from '../../components/amounts/amount-text';
+import type { AccountSection } from '../../core/domain/accounts/group-accounts';
+import type { Setting } from '../../core/storage/settings/settings-store';
+import { useBudgetSetting } from '../../hooks/runtime/use-setting';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 import { AccountCard } from './account-card';
 
 const COLLAPSED_SUBSECTION_IDS: Setting<string[]> = {

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import type { Amount } from '../../core/money/amount';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import { useDetailLink } from '../../ui/use-detail-link';
+import { AmountText } from '../../components/amounts/amount-text';
+import type { Amount } from '../../core/foundation/money/amount';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Section } from '../../ui/lists/section';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
+import { useDetailLink } from '../../ui/navigation/use-detail-link';
 
 export function AllAccountsCard({ total }: { total: Amount }): ReactElement {
   const styles = useStyles();

@@ -1,19 +1,19 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { BalanceDifferenceBanner } from '../../components/balance-difference-banner';
-import { describeError } from '../../core/errors/describe-error';
+import { BalanceDifferenceBanner } from '../../components/accounts/balance-difference-banner';
+import { describeError } from '../../core/foundation/errors/describe-error';
 import { describeLastSync } from '../../core/imports/sources/bank/describe-last-sync';
 import { describeSyncResult } from '../../core/imports/describe-sync-result';
-import { useBankSyncStates } from '../../hooks/use-bank-sync-states';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useImportSync } from '../../hooks/use-import-sync';
-import { useToday } from '../../hooks/use-today';
-import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
-import { showErrorToast, showToast } from '../../ui/show-toast';
+import { useBankSyncStates } from '../../hooks/domain/use-bank-sync-states';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useImportSync } from '../../hooks/domain/use-import-sync';
+import { useToday } from '../../hooks/runtime/use-today';
+import { Banner } from '../../ui/feedback/banner';
+import { Button } from '../../ui/controls/button';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { showErrorToast, showToast } from '../../ui/feedback/show-toast';
 
 /** Syncs the linked accounts, and names those whose last sync needs attention. Hidden when there are none. */
 export function BankSyncCard(): ReactElement | null {

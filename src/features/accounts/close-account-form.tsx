@@ -1,21 +1,21 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AccountPicker } from '../../components/account-picker';
-import { AmountText } from '../../components/amount-text';
-import { CategoryPicker } from '../../components/category-picker';
-import type { BalanceTransfer } from '../../core/accounts/close-account';
-import { getDisplayNames } from '../../core/accounts/get-display-names';
-import type { Account } from '../../core/accounts/list-accounts';
-import { useBackButton } from '../../hooks/use-back-button';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { Button } from '../../ui/button';
-import { createStyles } from '../../ui/create-styles';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { AccountPicker } from '../../components/pickers/account-picker';
+import { AmountText } from '../../components/amounts/amount-text';
+import { CategoryPicker } from '../../components/pickers/category-picker';
+import type { BalanceTransfer } from '../../core/domain/accounts/close-account';
+import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
+import type { Account } from '../../core/domain/accounts/list-accounts';
+import { useBackButton } from '../../hooks/input/use-back-button';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { Button } from '../../ui/controls/button';
+import { createStyles } from '../../ui/theme/create-styles';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 
 interface CloseAccountFormProps {
   account: Account;

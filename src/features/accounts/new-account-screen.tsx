@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { AmountRow } from '../../components/amount-row';
-import { isDebtKind } from '../../core/accounts/account-kind';
-import { createAccount } from '../../core/accounts/create-account';
-import { negateAmount } from '../../core/money/amount';
-import { useFormSubmission } from '../../hooks/use-form-submission';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { Section } from '../../ui/section';
-import { SwitchRow } from '../../ui/switch-row';
+import { AmountRow } from '../../components/amounts/amount-row';
+import { isDebtKind } from '../../core/domain/accounts/account-kind';
+import { createAccount } from '../../core/domain/accounts/create-account';
+import { negateAmount } from '../../core/foundation/money/amount';
+import { useFormSubmission } from '../../hooks/input/use-form-submission';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { Section } from '../../ui/lists/section';
+import { SwitchRow } from '../../ui/lists/switch-row';
 import { AccountForm } from './account-form';
 import { useAccountForm } from './use-account-form';
 

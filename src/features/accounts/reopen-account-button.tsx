@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
-import { AmountText } from '../../components/amount-text';
-import { formatShortDate } from '../../components/describe-due-date';
-import { reopenAccount } from '../../core/accounts/close-account';
-import type { Change } from '../../core/changes/change';
-import { formatCount } from '../../core/encoding/format-count';
-import { listMissedPostings, skipMissedPostings } from '../../core/schedules/missed-postings';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useToday } from '../../hooks/use-today';
-import { Button } from '../../ui/button';
-import { FormPanel } from '../../ui/form-panel';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
+import { AmountText } from '../../components/amounts/amount-text';
+import { formatShortDate } from '../../components/transactions/describe-due-date';
+import { reopenAccount } from '../../core/domain/accounts/close-account';
+import type { Change } from '../../core/storage/changes/change';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import { listMissedPostings, skipMissedPostings } from '../../core/domain/schedules/missed-postings';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useToday } from '../../hooks/runtime/use-today';
+import { Button } from '../../ui/controls/button';
+import { FormPanel } from '../../ui/layout/form-panel';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { Sheet } from '../../ui/layout/sheet';
+import { Text } from '../../ui/elements/text';
 
 interface ReopenAccountButtonProps {
   accountId: string;

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ReorderList, type ReorderItem, type ReorderMove } from '../../components/reorder-list';
-import { moveAccountGroup, type AccountGroup } from '../../core/accounts/account-groups';
-import { groupAccounts, type AccountSection } from '../../core/accounts/group-accounts';
-import { listAccounts } from '../../core/accounts/list-accounts';
-import { moveAccount, updateAccount } from '../../core/accounts/update-account';
-import { useAccountGroups } from '../../hooks/use-account-groups';
-import { useBudgetCommand } from '../../hooks/use-budget-command';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { SegmentedControl } from '../../ui/segmented-control';
-import { showErrorToast } from '../../ui/show-toast';
-import { SPACING } from '../../ui/theme';
-import { useReadableWidth } from '../../ui/use-readable-width';
+import { ReorderList, type ReorderItem, type ReorderMove } from '../../components/pickers/reorder-list';
+import { moveAccountGroup, type AccountGroup } from '../../core/domain/accounts/account-groups';
+import { groupAccounts, type AccountSection } from '../../core/domain/accounts/group-accounts';
+import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import { moveAccount, updateAccount } from '../../core/domain/accounts/update-account';
+import { useAccountGroups } from '../../hooks/domain/use-account-groups';
+import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { showErrorToast } from '../../ui/feedback/show-toast';
+import { SPACING } from '../../ui/theme/theme';
+import { useReadableWidth } from '../../ui/theme/use-readable-width';
 
 const LIST_OPTIONS = [
   { id: 'accounts', title: 'Accounts' },

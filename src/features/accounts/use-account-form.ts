@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { findAccountNameError, type AccountPatch } from '../../core/accounts/update-account';
-import { describeError } from '../../core/errors/describe-error';
-import { useBudgetSession } from '../../hooks/use-budget-session';
+import { findAccountNameError, type AccountPatch } from '../../core/domain/accounts/update-account';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 
 type AccountValues = AccountPatch & Required<Pick<AccountPatch, 'name' | 'kind' | 'groupId' | 'notes'>>;
 

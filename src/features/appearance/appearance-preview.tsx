@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Circle, Rect, Svg } from 'react-native-svg';
-import type { Appearance } from '../../core/settings/appearance';
-import { createStyles } from '../../ui/create-styles';
-import { COLORS, RADIUS, type Colors } from '../../ui/theme';
+import type { Appearance } from '../../core/storage/settings/appearance';
+import { createStyles } from '../../ui/theme/create-styles';
+import { COLORS, RADIUS, type Colors } from '../../ui/theme/theme';
 
 const WIDTH = 80;
 const HEIGHT = 144;

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { APPEARANCE, APPEARANCE_TITLES, type Appearance } from '../../core/settings/appearance';
-import { useSetting } from '../../hooks/use-setting';
-import { createStyles } from '../../ui/create-styles';
-import { Icon, type IconSource } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { APPEARANCE, APPEARANCE_TITLES, type Appearance } from '../../core/storage/settings/appearance';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon, type IconSource } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
 import { AppearancePreview } from './appearance-preview';
 
 const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];

@@ -1,16 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { NewPasswordFields } from '../../components/new-password-fields';
-import { MIN_BACKUP_PASSWORD_LENGTH, saveBackupPassword } from '../../core/backups/backup-password';
-import { describeError } from '../../core/errors/describe-error';
-import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
-import { useNewPassword } from '../../hooks/use-new-password';
-import { useServices } from '../../hooks/use-services';
-import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
-import { ErrorText } from '../../ui/error-text';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
+import { NewPasswordFields } from '../../components/forms/new-password-fields';
+import { MIN_BACKUP_PASSWORD_LENGTH, saveBackupPassword } from '../../core/sync/backups/backup-password';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useNewPassword } from '../../hooks/input/use-new-password';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useSheetCancellation } from '../../hooks/input/use-sheet-cancellation';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Sheet } from '../../ui/layout/sheet';
+import { Text } from '../../ui/elements/text';
 import { HAS_PASSWORD_QUERY_KEY } from './use-backup-status';
 
 interface BackupPasswordSheetProps {

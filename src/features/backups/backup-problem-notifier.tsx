@@ -1,8 +1,8 @@
 import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import type { BackupProblem } from '../../core/backups/backup-settings';
-import { useBackupProblem } from '../../hooks/use-backup-problem';
-import { showActionToast } from '../../ui/action-toast';
+import type { BackupProblem } from '../../core/sync/backups/backup-settings';
+import { useBackupProblem } from '../../hooks/runtime/use-backup-problem';
+import { showActionToast } from '../../ui/feedback/action-toast';
 import { PROBLEM_SUMMARIES } from './backup-status-card';
 
 /** Automatic backups have no screen, so a toast reports a problem when it starts and at each later launch. */

@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { MenuButton } from '../../components/menu-button';
-import type { Backup } from '../../core/backups/internal-backups';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useToday } from '../../hooks/use-today';
-import type { MenuAction } from '../../ui/controls';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
+import { MenuButton } from '../../components/pickers/menu-button';
+import type { Backup } from '../../core/sync/backups/internal-backups';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useToday } from '../../hooks/runtime/use-today';
+import type { MenuAction } from '../../ui/controls/controls';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
 import { describeBackup } from './describe-backup';
 import type { BackupActions } from './use-backup-actions';
 

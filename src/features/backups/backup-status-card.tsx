@@ -1,14 +1,14 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { BackupProblem } from '../../core/backups/backup-settings';
-import type { Backup } from '../../core/backups/internal-backups';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import type { DateFormat } from '../../core/dates/format-date';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useToday } from '../../hooks/use-today';
-import { Button } from '../../ui/button';
-import { ICONS } from '../../ui/icons';
-import { StatusSummary, type StatusSummaryProps } from '../../ui/status-summary';
+import type { BackupProblem } from '../../core/sync/backups/backup-settings';
+import type { Backup } from '../../core/sync/backups/internal-backups';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import type { DateFormat } from '../../core/foundation/dates/format-date';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useToday } from '../../hooks/runtime/use-today';
+import { Button } from '../../ui/controls/button';
+import { ICONS } from '../../ui/elements/icons';
+import { StatusSummary, type StatusSummaryProps } from '../../ui/elements/status-summary';
 import { describeBackup } from './describe-backup';
 import type { BackupActions } from './use-backup-actions';
 

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { getSyncState } from '../../core/changes/sync-state';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
+import { getSyncState } from '../../core/storage/changes/sync-state';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
 import { BackupPasswordSheet } from './backup-password-sheet';
 import { BackupRow } from './backup-row';
 import { BackupStatusCard } from './backup-status-card';

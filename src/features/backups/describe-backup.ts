@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import type { Backup } from '../../core/backups/internal-backups';
-import { toCalendarDate, type CalendarDate } from '../../core/dates/calendar-date';
-import { formatRelativeDate, type DateFormat } from '../../core/dates/format-date';
+import type { Backup } from '../../core/sync/backups/internal-backups';
+import { toCalendarDate, type CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { formatRelativeDate, type DateFormat } from '../../core/foundation/dates/format-date';
 
 /** Such as "Today", "9:41 AM" and "1.2 MB". */
 export function describeBackup(

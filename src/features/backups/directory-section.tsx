@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { BACKUP_DIRECTORY } from '../../core/backups/backup-settings';
-import { useSetting } from '../../hooks/use-setting';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { BACKUP_DIRECTORY } from '../../core/sync/backups/backup-settings';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import type { BackupActions } from './use-backup-actions';
 
 export function DirectorySection({ actions }: { actions: BackupActions }): ReactElement {

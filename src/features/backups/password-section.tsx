@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { BACKUP_DIRECTORY, UNPROTECTED_FILE_IDS } from '../../core/backups/backup-settings';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useSetting } from '../../hooks/use-setting';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
-import { SwitchRow } from '../../ui/switch-row';
+import { BACKUP_DIRECTORY, UNPROTECTED_FILE_IDS } from '../../core/sync/backups/backup-settings';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { SwitchRow } from '../../ui/lists/switch-row';
 import type { BackupActions } from './use-backup-actions';
 
 interface PasswordSectionProps {

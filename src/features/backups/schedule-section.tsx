@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ChoiceRow } from '../../components/choice-row';
-import { BACKUP_INTERVAL_HOURS, BACKUP_KEEP_COUNT } from '../../core/backups/backup-settings';
-import { formatCount } from '../../core/encoding/format-count';
-import { useSetting } from '../../hooks/use-setting';
-import { Section } from '../../ui/section';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import { BACKUP_INTERVAL_HOURS, BACKUP_KEEP_COUNT } from '../../core/sync/backups/backup-settings';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { Section } from '../../ui/lists/section';
 
 const INTERVAL_OPTIONS = [
   { id: 6, title: 'Every 6 hours' },

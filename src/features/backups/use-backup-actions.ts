@@ -1,22 +1,22 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { loadBackupPassword } from '../../core/backups/backup-password';
-import { LAST_BACKUP_RESULT } from '../../core/backups/backup-settings';
-import type { Backup } from '../../core/backups/internal-backups';
-import { describeError } from '../../core/errors/describe-error';
+import { loadBackupPassword } from '../../core/sync/backups/backup-password';
+import { LAST_BACKUP_RESULT } from '../../core/sync/backups/backup-settings';
+import type { Backup } from '../../core/sync/backups/internal-backups';
+import { describeError } from '../../core/foundation/errors/describe-error';
 import {
   deleteBackup,
   setBackupDirectory,
   setCopyProtection,
   shareProtectedBackup,
-} from '../../core/runtime/backup-actions';
-import { recordError } from '../../core/runtime/diagnostics/error-log';
-import { backUpNow, runDueBackup } from '../../core/runtime/run-due-backup';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
-import { useRuntime } from '../../hooks/use-runtime';
-import { useServices } from '../../hooks/use-services';
-import { showErrorToast, showToast } from '../../ui/show-toast';
+} from '../../core/runtime/backups/backup-actions';
+import { recordError } from '../../core/runtime/logging/error-log';
+import { backUpNow, runDueBackup } from '../../core/runtime/backups/run-due-backup';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { useServices } from '../../hooks/runtime/use-services';
+import { showErrorToast, showToast } from '../../ui/feedback/show-toast';
 import { BACKUPS_QUERY_KEY } from './use-backup-status';
 
 export interface BackupActions {

@@ -1,13 +1,13 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { loadBackupPassword } from '../../core/backups/backup-password';
-import { LAST_BACKUP_RESULT, type BackupProblem } from '../../core/backups/backup-settings';
-import { listBackups, type Backup } from '../../core/backups/internal-backups';
-import { recordError } from '../../core/runtime/diagnostics/error-log';
-import { useBackupProblem } from '../../hooks/use-backup-problem';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useRuntime } from '../../hooks/use-runtime';
-import { useServices } from '../../hooks/use-services';
-import { useSetting } from '../../hooks/use-setting';
+import { loadBackupPassword } from '../../core/sync/backups/backup-password';
+import { LAST_BACKUP_RESULT, type BackupProblem } from '../../core/sync/backups/backup-settings';
+import { listBackups, type Backup } from '../../core/sync/backups/internal-backups';
+import { recordError } from '../../core/runtime/logging/error-log';
+import { useBackupProblem } from '../../hooks/runtime/use-backup-problem';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useSetting } from '../../hooks/runtime/use-setting';
 
 export interface BackupStatus {
   /** Undefined until they have been listed. */

@@ -1,16 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { PasswordForm } from '../../components/password-form';
-import type { BackupFile, BackupFileRefusal, OpenBackupResult } from '../../core/backups/open-backup-file';
-import { describeError } from '../../core/errors/describe-error';
-import { openInternalBackup, pickBackup, unlockPickedBackup } from '../../core/runtime/choose-backup';
-import { recordError } from '../../core/runtime/diagnostics/error-log';
-import { useRuntime } from '../../hooks/use-runtime';
-import { Button } from '../../ui/button';
-import { ErrorText } from '../../ui/error-text';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { StatusSummary } from '../../ui/status-summary';
-import { Text } from '../../ui/text';
+import { PasswordForm } from '../../components/forms/password-form';
+import type { BackupFile, BackupFileRejection, OpenBackupResult } from '../../core/sync/backups/open-backup-file';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { openInternalBackup, pickBackup, unlockPickedBackup } from '../../core/runtime/backups/choose-backup';
+import { recordError } from '../../core/runtime/logging/error-log';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { Button } from '../../ui/controls/button';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { StatusSummary } from '../../ui/elements/status-summary';
+import { Text } from '../../ui/elements/text';
 
 interface BackupFileChooserProps {
   /** A backup in the app, which is opened at once. */
@@ -18,7 +18,7 @@ interface BackupFileChooserProps {
   onOpened: (file: BackupFile) => void;
 }
 
-const REFUSAL_TEXTS: Record<BackupFileRefusal, string> = {
+const REJECTION_TEXTS: Record<BackupFileRejection, string> = {
   notABackup: 'That file is damaged, or isn’t a backup of an Actual budget.',
   tooLarge: 'That backup is too large for the phone. Import it in Actual on a computer.',
   tooOld: 'That backup is from an old version of Actual. Import it in Actual instead.',
@@ -27,13 +27,13 @@ const REFUSAL_TEXTS: Record<BackupFileRefusal, string> = {
 
 export function BackupFileChooser({ internalFileName, onOpened }: BackupFileChooserProps): ReactElement {
   const runtime = useRuntime();
-  const [refusal, setRefusal] = useState<BackupFileRefusal | null>(null);
+  const [rejection, setRejection] = useState<BackupFileRejection | null>(null);
 
   function handleResult(result: OpenBackupResult | null): void {
     if (result?.status === 'opened') {
       onOpened(result.file);
     } else {
-      setRefusal(result?.status ?? null);
+      setRejection(result?.status ?? null);
     }
   }
 
@@ -55,15 +55,15 @@ export function BackupFileChooser({ internalFileName, onOpened }: BackupFileChoo
   }, [internalFileName, openBackup]);
 
   function chooseFile(): void {
-    setRefusal(null);
+    setRejection(null);
     unlocking.reset();
     openBackup(null);
   }
 
-  if (refusal === 'passwordRequired') {
+  if (rejection === 'passwordRequired') {
     return (
       <ScrollScreen>
-        <Text color="textSecondary">{REFUSAL_TEXTS[refusal]}</Text>
+        <Text color="textSecondary">{REJECTION_TEXTS[rejection]}</Text>
         <PasswordForm
           label="Backup password"
           submitLabel="Open"
@@ -85,7 +85,7 @@ export function BackupFileChooser({ internalFileName, onOpened }: BackupFileChoo
       >
         <Button label="Choose File" isLoading={opening.isPending} onPress={chooseFile} />
       </StatusSummary>
-      {refusal && <ErrorText message={REFUSAL_TEXTS[refusal]} />}
+      {rejection && <ErrorText message={REJECTION_TEXTS[rejection]} />}
       {opening.error && <ErrorText message={describeError(opening.error)} />}
     </ScrollScreen>
   );

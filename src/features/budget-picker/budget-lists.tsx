@@ -1,24 +1,28 @@
 import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SignOutRow } from '../../components/sign-out-row';
-import { SignedInRow } from '../../components/signed-in-row';
-import { toAppError } from '../../core/errors/app-error';
-import { describeError } from '../../core/errors/describe-error';
-import { findMovedBudget, listDownloadableBudgets, type MovedBudget } from '../../core/runtime/find-moved-budget';
-import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets';
-import { refreshRemoteBudgets } from '../../core/runtime/open-budget';
-import { SERVER_PROFILE } from '../../core/runtime/server-profile';
-import type { BudgetChoice } from '../../core/runtime/switch-budget';
+import { SignOutRow } from '../../components/status/sign-out-row';
+import { SignedInRow } from '../../components/status/signed-in-row';
+import { toAppError } from '../../core/foundation/errors/app-error';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import {
+  findMovedBudget,
+  listDownloadableBudgets,
+  type MovedBudget,
+} from '../../core/runtime/local-budgets/find-moved-budget';
+import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets/local-budgets';
+import { refreshRemoteBudgets } from '../../core/runtime/lifecycle/open-budget';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
+import type { BudgetChoice } from '../../core/runtime/lifecycle/switch-budget';
 import { formatServerAddress } from '../../core/server/format-server-address';
-import { useRuntime, useRuntimeState } from '../../hooks/use-runtime';
-import { useSetting } from '../../hooks/use-setting';
-import { Button } from '../../ui/button';
-import { ErrorText } from '../../ui/error-text';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
+import { useRuntime, useRuntimeState } from '../../hooks/runtime/use-runtime';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { Button } from '../../ui/controls/button';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
 import { LocalBudgetRow } from './local-budget-row';
 import { RemoteBudgetList } from './remote-budget-list';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { PasswordForm } from '../../components/password-form';
-import type { MovedBudget } from '../../core/runtime/find-moved-budget';
-import { useBackButton } from '../../hooks/use-back-button';
-import { Button } from '../../ui/button';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Text } from '../../ui/text';
+import { PasswordForm } from '../../components/forms/password-form';
+import type { MovedBudget } from '../../core/runtime/local-budgets/find-moved-budget';
+import { useBackButton } from '../../hooks/input/use-back-button';
+import { Button } from '../../ui/controls/button';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Text } from '../../ui/elements/text';
 import { BudgetLists } from './budget-lists';
 import { DownloadSteps } from './download-steps';
 import { MovedServerPrompt } from './moved-server-prompt';

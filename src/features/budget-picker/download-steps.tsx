@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import type { DownloadProgress } from '../../core/sync/download-budget';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { ProgressBar } from '../../ui/progress-bar';
-import { Section } from '../../ui/section';
-import { useTheme } from '../../ui/use-theme';
+import type { DownloadProgress } from '../../core/sync/download/download-budget';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { ProgressBar } from '../../ui/elements/progress-bar';
+import { Section } from '../../ui/lists/section';
+import { useTheme } from '../../ui/theme/use-theme';
 
 const STEPS: { step: DownloadProgress['step']; title: string }[] = [
   { step: 'download', title: 'Downloading' },

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { describeError } from '../../core/errors/describe-error';
-import { describeRemovalLoss } from '../../core/runtime/describe-unsent-change-loss';
-import { recordError } from '../../core/runtime/diagnostics/error-log';
-import { UNKNOWN_SERVER_URL, type LocalBudget } from '../../core/runtime/local-budgets';
-import { removeLocalBudget } from '../../core/runtime/remove-local-budget';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { describeRemovalLoss } from '../../core/runtime/lifecycle/describe-unsent-change-loss';
+import { recordError } from '../../core/runtime/logging/error-log';
+import { UNKNOWN_SERVER_URL, type LocalBudget } from '../../core/runtime/local-budgets/local-budgets';
+import { removeLocalBudget } from '../../core/runtime/lifecycle/remove-local-budget';
 import { formatServerAddress } from '../../core/server/format-server-address';
-import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
-import { useRuntime, useRuntimeState } from '../../hooks/use-runtime';
-import { useServices } from '../../hooks/use-services';
-import { createStyles } from '../../ui/create-styles';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { showErrorToast } from '../../ui/show-toast';
+import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useRuntime, useRuntimeState } from '../../hooks/runtime/use-runtime';
+import { useServices } from '../../hooks/runtime/use-services';
+import { createStyles } from '../../ui/theme/create-styles';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { showErrorToast } from '../../ui/feedback/show-toast';
 
 interface LocalBudgetRowProps {
   localBudget: LocalBudget;

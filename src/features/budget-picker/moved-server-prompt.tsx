@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import type { MovedBudget } from '../../core/runtime/find-moved-budget';
-import { UNKNOWN_SERVER_URL } from '../../core/runtime/local-budgets';
-import type { BudgetChoice } from '../../core/runtime/switch-budget';
+import type { MovedBudget } from '../../core/runtime/local-budgets/find-moved-budget';
+import { UNKNOWN_SERVER_URL } from '../../core/runtime/local-budgets/local-budgets';
+import type { BudgetChoice } from '../../core/runtime/lifecycle/switch-budget';
 import { formatServerAddress } from '../../core/server/format-server-address';
-import { useBackButton } from '../../hooks/use-back-button';
-import { Button } from '../../ui/button';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
+import { useBackButton } from '../../hooks/input/use-back-button';
+import { Button } from '../../ui/controls/button';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { Text } from '../../ui/elements/text';
 
 interface MovedServerPromptProps extends MovedBudget {
   onChoose: (choice: BudgetChoice) => void;

@@ -2,13 +2,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { describeError } from '../../core/errors/describe-error';
-import { requiresSignIn } from '../../core/errors/requires-sign-in';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { requiresSignIn } from '../../core/foundation/errors/requires-sign-in';
 import type { RemoteBudget } from '../../core/server/file-requests';
-import { EmptyState } from '../../ui/empty-state';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 
 interface RemoteBudgetListProps {
   /** The request for all of the server's budgets. */

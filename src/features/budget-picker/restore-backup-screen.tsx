@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { RESTORE_DIRECTORY, type BackupFile } from '../../core/backups/open-backup-file';
-import { SERVER_PROFILE } from '../../core/runtime/server-profile';
+import { RESTORE_DIRECTORY, type BackupFile } from '../../core/sync/backups/open-backup-file';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import type { RemoteBudget } from '../../core/server/file-requests';
-import { useServices } from '../../hooks/use-services';
-import { useSetting } from '../../hooks/use-setting';
-import { EmptyState } from '../../ui/empty-state';
-import { ScrollScreen } from '../../ui/scroll-screen';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { BackupFileChooser } from './backup-file-chooser';
 import { RestoreForm } from './restore-form';
 import { RestoredBudget } from './restored-budget';

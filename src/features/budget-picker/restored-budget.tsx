@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { describeError } from '../../core/errors/describe-error';
+import { describeError } from '../../core/foundation/errors/describe-error';
 import type { RemoteBudget } from '../../core/server/file-requests';
-import { Button } from '../../ui/button';
-import { ErrorText } from '../../ui/error-text';
-import { ICONS } from '../../ui/icons';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { StatusSummary } from '../../ui/status-summary';
+import { Button } from '../../ui/controls/button';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ICONS } from '../../ui/elements/icons';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { StatusSummary } from '../../ui/elements/status-summary';
 import { DownloadSteps } from './download-steps';
 import { useOpenBudget } from './use-open-budget';
 

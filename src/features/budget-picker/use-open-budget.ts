@@ -1,18 +1,18 @@
 import { useRouter } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { countUnsentChanges } from '../../core/changes/outbox';
-import { getSyncState } from '../../core/changes/sync-state';
-import { formatCount } from '../../core/encoding/format-count';
-import { toAppError } from '../../core/errors/app-error';
-import { recordError } from '../../core/runtime/diagnostics/error-log';
+import { countUnsentChanges } from '../../core/storage/changes/outbox';
+import { getSyncState } from '../../core/storage/changes/sync-state';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import { toAppError } from '../../core/foundation/errors/app-error';
+import { recordError } from '../../core/runtime/logging/error-log';
 import type { BudgetSession } from '../../core/runtime/runtime';
-import { switchBudget, type BudgetChoice } from '../../core/runtime/switch-budget';
-import type { DownloadProgress } from '../../core/sync/download-budget';
-import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
-import { useKeepScreenOn } from '../../hooks/use-keep-screen-on';
-import { useRuntime } from '../../hooks/use-runtime';
-import { useServices } from '../../hooks/use-services';
-import type { Confirmation } from '../../ui/controls';
+import { switchBudget, type BudgetChoice } from '../../core/runtime/lifecycle/switch-budget';
+import type { DownloadProgress } from '../../core/sync/download/download-budget';
+import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useKeepScreenOn } from '../../hooks/runtime/use-keep-screen-on';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { useServices } from '../../hooks/runtime/use-services';
+import type { Confirmation } from '../../ui/controls/controls';
 
 interface OpenRequest {
   choice: BudgetChoice;

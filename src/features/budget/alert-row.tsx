@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
 
 interface AlertRowProps {
   tone: 'negative' | 'warning';

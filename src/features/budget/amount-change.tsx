@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import type { Amount } from '../../core/money/amount';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { SPACING } from '../../ui/theme';
+import { AmountText } from '../../components/amounts/amount-text';
+import type { Amount } from '../../core/foundation/money/amount';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { SPACING } from '../../ui/theme/theme';
 
 /** An amount before and after an action, or the amount alone when it stays the same. */
 export function AmountChange({ before, after }: { before: Amount; after: Amount }): ReactElement {

@@ -1,28 +1,28 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { AmountDisplay } from '../../components/amount-display';
-import { AmountKeypad } from '../../components/amount-keypad';
-import type { BudgetView, CategoryView } from '../../core/budget/get-budget-view';
-import { adjustAmount, assignAmount } from '../../core/budget/write-budget-rows';
+import { AmountDisplay } from '../../components/amounts/amount-display';
+import { AmountKeypad } from '../../components/amounts/amount-keypad';
+import type { BudgetView, CategoryView } from '../../core/domain/budget/get-budget-view';
+import { adjustAmount, assignAmount } from '../../core/domain/budget/write-budget-rows';
 import {
   applyAmountKey,
   createAmountInput,
   evaluateAmountInput,
   type AmountInput,
-} from '../../core/money/amount-input';
-import { useBackButton } from '../../hooks/use-back-button';
-import { useBudgetCommand, type RunCommand } from '../../hooks/use-budget-command';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { useServices } from '../../hooks/use-services';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { BottomPanel } from '../../ui/bottom-panel';
-import { Button } from '../../ui/button';
-import { createStyles } from '../../ui/create-styles';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { Text } from '../../ui/text';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme';
+} from '../../core/foundation/money/amount-input';
+import { useBackButton } from '../../hooks/input/use-back-button';
+import { useBudgetCommand, type RunCommand } from '../../hooks/data/use-budget-command';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { Button } from '../../ui/controls/button';
+import { createStyles } from '../../ui/theme/create-styles';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/theme';
 import { AssignShortcuts } from './assign-shortcuts';
 import { isAdjustment, rebaseDraft, type AssignmentDraft } from './assignment-draft';
 import { getUnassignedFigure } from './budget-figures';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import type { CategoryView } from '../../core/budget/get-budget-view';
-import { listAmountSuggestions, type AmountSuggestion } from '../../core/budget/list-amount-suggestions';
-import { getMonth, type Month } from '../../core/dates/month';
-import type { Amount } from '../../core/money/amount';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { useToday } from '../../hooks/use-today';
-import { Chip } from '../../ui/chip';
-import { ICONS } from '../../ui/icons';
-import { SPACING } from '../../ui/theme';
+import type { CategoryView } from '../../core/domain/budget/get-budget-view';
+import { listAmountSuggestions, type AmountSuggestion } from '../../core/domain/budget/list-amount-suggestions';
+import { getMonth, type Month } from '../../core/foundation/dates/month';
+import type { Amount } from '../../core/foundation/money/amount';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { useToday } from '../../hooks/runtime/use-today';
+import { Chip } from '../../ui/controls/chip';
+import { ICONS } from '../../ui/elements/icons';
+import { SPACING } from '../../ui/theme/theme';
 import { BUDGET_ICONS } from './budget-icons';
 import type { BudgetRowActions } from './budget-rows';
 

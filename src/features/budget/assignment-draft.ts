@@ -1,5 +1,10 @@
-import type { Amount } from '../../core/money/amount';
-import { createAmountInput, getTypedText, setPrefilledAmount, type AmountInput } from '../../core/money/amount-input';
+import type { Amount } from '../../core/foundation/money/amount';
+import {
+  createAmountInput,
+  getTypedText,
+  setPrefilledAmount,
+  type AmountInput,
+} from '../../core/foundation/money/amount-input';
 
 /** What the user has entered on the budget keypad and not saved yet. */
 export interface AssignmentDraft {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import type { CategoryStatus } from '../../core/budget/category-progress';
-import type { CategoryView } from '../../core/budget/get-budget-view';
-import { createStyles } from '../../ui/create-styles';
-import { Icon, type IconSource } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { RADIUS, SPACING, type ColorRole } from '../../ui/theme';
+import { AmountText } from '../../components/amounts/amount-text';
+import type { CategoryStatus } from '../../core/domain/budget/category-progress';
+import type { CategoryView } from '../../core/domain/budget/get-budget-view';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon, type IconSource } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { RADIUS, SPACING, type ColorRole } from '../../ui/theme/theme';
 import { getMainFigure } from './budget-figures';
 import { useCategoryStatus } from './use-category-status';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { MenuButton } from '../../components/menu-button';
-import type { BudgetView, CategoryView } from '../../core/budget/get-budget-view';
-import { findCategory } from '../../core/budget/list-category-groups';
-import { formatMonth } from '../../core/dates/format-date';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { PaneHeader } from '../../ui/pane-header';
+import { MenuButton } from '../../components/pickers/menu-button';
+import type { BudgetView, CategoryView } from '../../core/domain/budget/get-budget-view';
+import { findCategory } from '../../core/domain/categories/list-category-groups';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
+import { PaneHeader } from '../../ui/layout/pane-header';
 import type { BudgetRowActions } from './budget-rows';
 import { CategoryDetails } from './category-details';
 import { MonthSummary } from './month-summary';

@@ -1,8 +1,8 @@
-import { toActivity } from '../../core/budget/category-progress';
-import type { BudgetView, CategoryView } from '../../core/budget/get-budget-view';
-import { calculateUnassignedAmount, type Assignment } from '../../core/budget/unassigned-amount';
-import type { ViewOptions } from '../../core/budget/view-settings';
-import type { Amount } from '../../core/money/amount';
+import { toActivity } from '../../core/domain/budget/category-progress';
+import type { BudgetView, CategoryView } from '../../core/domain/budget/get-budget-view';
+import { calculateUnassignedAmount, type Assignment } from '../../core/domain/budget/unassigned-amount';
+import type { ViewOptions } from '../../core/domain/budget/view-settings';
+import type { Amount } from '../../core/foundation/money/amount';
 
 export interface Figure {
   label: string;

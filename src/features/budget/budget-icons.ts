@@ -1,5 +1,5 @@
-import type { IconSource } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
+import type { IconSource } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
 
 export const BUDGET_ICONS = {
   details: ICONS.list,

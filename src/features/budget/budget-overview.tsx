@@ -1,23 +1,23 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getMonthNoteId } from '../../core/budget/budget-notes';
-import type { BudgetView } from '../../core/budget/get-budget-view';
-import { listOverspentCategories } from '../../core/budget/move-endpoints';
-import { VIEW_OPTIONS } from '../../core/budget/view-settings';
-import { formatCount } from '../../core/encoding/format-count';
+import { getMonthNoteId } from '../../core/domain/budget/budget-notes';
+import type { BudgetView } from '../../core/domain/budget/get-budget-view';
+import { listOverspentCategories } from '../../core/domain/budget/move-endpoints';
+import { VIEW_OPTIONS } from '../../core/domain/budget/view-settings';
+import { formatCount } from '../../core/foundation/i18n/format-count';
 import { countPendingImports } from '../../core/imports/pending-import-queries';
-import { getNote } from '../../core/preferences/notes';
+import { getNote } from '../../core/domain/preferences/notes';
 import {
   countUncategorizedTransactions,
   formatUncategorizedCount,
-} from '../../core/transactions/uncategorized-transactions';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useConflicts } from '../../hooks/use-conflicts';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { useSetting } from '../../hooks/use-setting';
-import { Section } from '../../ui/section';
-import { SPACING } from '../../ui/theme';
+} from '../../core/domain/transactions/uncategorized-transactions';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useConflicts } from '../../hooks/domain/use-conflicts';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { Section } from '../../ui/lists/section';
+import { SPACING } from '../../ui/theme/theme';
 import { AlertRow } from './alert-row';
 import { createMonthNotePrompt } from './budget-prompt';
 import type { BudgetRowActions } from './budget-rows';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { createCategory, renameCategory } from '../../core/categories/category-commands';
-import { createCategoryGroup, renameCategoryGroup } from '../../core/categories/category-group-commands';
-import { findCategoryNameError, findGroupNameError } from '../../core/categories/category-names';
+import { createCategory, renameCategory } from '../../core/domain/categories/category-commands';
+import { createCategoryGroup, renameCategoryGroup } from '../../core/domain/categories/category-group-commands';
+import { findCategoryNameError, findGroupNameError } from '../../core/domain/categories/category-names';
 import type { BudgetPrompt } from './budget-prompt';
 import { DeleteWithTransferSheet } from './delete-with-transfer-sheet';
 import { NameSheet } from './name-sheet';

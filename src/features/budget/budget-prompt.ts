@@ -1,7 +1,7 @@
-import { getMonthNoteId } from '../../core/budget/budget-notes';
-import type { Category, CategoryGroup } from '../../core/budget/list-category-groups';
-import { formatMonth } from '../../core/dates/format-date';
-import type { Month } from '../../core/dates/month';
+import { getMonthNoteId } from '../../core/domain/budget/budget-notes';
+import type { Category, CategoryGroup } from '../../core/domain/categories/list-category-groups';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+import type { Month } from '../../core/foundation/dates/month';
 
 /** A sheet that asks for the input of one command. */
 export type BudgetPrompt =

@@ -1,4 +1,4 @@
-import { VIEW_OPTIONS } from '../../core/budget/view-settings';
+import { VIEW_OPTIONS } from '../../core/domain/budget/view-settings';
 import { findNextCategoryId, listBudgetRows } from './budget-rows';
 
 const GROUPS = [

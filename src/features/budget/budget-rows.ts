@@ -1,5 +1,5 @@
-import type { CategoryView, GroupView } from '../../core/budget/get-budget-view';
-import type { ViewOptions } from '../../core/budget/view-settings';
+import type { CategoryView, GroupView } from '../../core/domain/budget/get-budget-view';
+import type { ViewOptions } from '../../core/domain/budget/view-settings';
 import type { BudgetPrompt } from './budget-prompt';
 
 export type BudgetRow =

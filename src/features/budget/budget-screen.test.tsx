@@ -13,9 +13,9 @@ import { createImportBudget, importBankRecords } from '../../../test/support/imp
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
-import { getNote, setNote } from '../../core/preferences/notes';
-import { HIDE_BALANCES } from '../../core/settings/display-settings';
-import { COLORS } from '../../ui/theme';
+import { getNote, setNote } from '../../core/domain/preferences/notes';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
+import { COLORS } from '../../ui/theme/theme';
 
 /** To Budget is 250.00, Groceries has 512.50, and Dining is overspent by 12.00. */
 function createHousehold() {

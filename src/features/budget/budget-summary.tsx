@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import { calculateProgress } from '../../core/budget/category-progress';
-import { listCountedCategories } from '../../core/budget/get-budget-month';
-import type { BudgetView } from '../../core/budget/get-budget-view';
-import { calculateActualSavings } from '../../core/budget/unassigned-amount';
-import { VIEW_OPTIONS } from '../../core/budget/view-settings';
-import { sumAmounts } from '../../core/money/amount';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { useSetting } from '../../hooks/use-setting';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { ProgressBar } from '../../ui/progress-bar';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { AmountText } from '../../components/amounts/amount-text';
+import { calculateProgress } from '../../core/domain/budget/category-progress';
+import { listCountedCategories } from '../../core/domain/budget/get-budget-month';
+import type { BudgetView } from '../../core/domain/budget/get-budget-view';
+import { calculateActualSavings } from '../../core/domain/budget/unassigned-amount';
+import { VIEW_OPTIONS } from '../../core/domain/budget/view-settings';
+import { sumAmounts } from '../../core/foundation/money/amount';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { ProgressBar } from '../../ui/elements/progress-bar';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
 import { getUnassignedFigure, listOptionalFigures, type Figure } from './budget-figures';
 
 /** To Budget in an envelope budget. In a tracking budget, budgeted against spent, and the savings. */

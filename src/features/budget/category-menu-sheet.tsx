@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import type { BudgetView, CategoryView } from '../../core/budget/get-budget-view';
-import type { MenuAction } from '../../ui/controls';
-import { MenuSections } from '../../ui/menu-sections';
-import { OverlaySheet } from '../../ui/overlay-sheet';
+import type { BudgetView, CategoryView } from '../../core/domain/budget/get-budget-view';
+import type { MenuAction } from '../../ui/controls/controls';
+import { MenuSections } from '../../ui/lists/menu-sections';
+import { OverlaySheet } from '../../ui/layout/overlay-sheet';
 import { BUDGET_ICONS } from './budget-icons';
 import type { BudgetRowActions } from './budget-rows';
 import { useCategoryMenu } from './use-category-menu';

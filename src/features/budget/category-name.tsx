@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { CategoryView } from '../../core/budget/get-budget-view';
-import { createStyles } from '../../ui/create-styles';
-import { Icon, type IconSource } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { Text, type TextProps } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import type { CategoryView } from '../../core/domain/budget/get-budget-view';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon, type IconSource } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Text, type TextProps } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 import { BUDGET_ICONS } from './budget-icons';
 
 export function listCategoryMarks(category: CategoryView): { label: string; icon: IconSource }[] {

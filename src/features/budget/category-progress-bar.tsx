@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { calculateProgress } from '../../core/budget/category-progress';
-import type { CategoryView } from '../../core/budget/get-budget-view';
-import { HIDDEN_PROGRESS_CATEGORY_IDS, INVERSE_PROGRESS_CATEGORY_IDS } from '../../core/budget/view-settings';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { ProgressBar } from '../../ui/progress-bar';
+import { calculateProgress } from '../../core/domain/budget/category-progress';
+import type { CategoryView } from '../../core/domain/budget/get-budget-view';
+import { HIDDEN_PROGRESS_CATEGORY_IDS, INVERSE_PROGRESS_CATEGORY_IDS } from '../../core/domain/budget/view-settings';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { ProgressBar } from '../../ui/elements/progress-bar';
 import { useCategoryStatus } from './use-category-status';
 import { useIdFlag } from './use-id-flag';
 

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { CategoryView } from '../../core/budget/get-budget-view';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { createStyles } from '../../ui/create-styles';
-import { Separator } from '../../ui/separator';
-import { RADIUS, SPACING } from '../../ui/theme';
-import { Touchable, type TouchableProps } from '../../ui/touchable';
+import type { CategoryView } from '../../core/domain/budget/get-budget-view';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Separator } from '../../ui/elements/separator';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { Touchable, type TouchableProps } from '../../ui/controls/touchable';
 import type { BudgetRowActions } from './budget-rows';
 import { listCategoryMarks } from './category-name';
 import { CleanRowContent } from './clean-row-content';

@@ -1,9 +1,9 @@
 import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { MenuButton } from '../../components/menu-button';
-import type { BudgetView, CategoryView } from '../../core/budget/get-budget-view';
-import { findCategory } from '../../core/budget/list-category-groups';
-import { EmptyState } from '../../ui/empty-state';
+import { MenuButton } from '../../components/pickers/menu-button';
+import type { BudgetView, CategoryView } from '../../core/domain/budget/get-budget-view';
+import { findCategory } from '../../core/domain/categories/list-category-groups';
+import { EmptyState } from '../../ui/feedback/empty-state';
 import type { BudgetPrompt } from './budget-prompt';
 import { BudgetPromptSheet } from './budget-prompt-sheet';
 import { CategoryDetails } from './category-details';

@@ -1,20 +1,20 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { TransactionRow } from '../../components/transaction-row';
-import { getDisplayNames } from '../../core/accounts/get-display-names';
-import type { Category } from '../../core/budget/list-category-groups';
-import { listCategoryTransactions } from '../../core/budget/list-category-transactions';
-import { formatDate, formatMonth, getMonthDayPattern } from '../../core/dates/format-date';
-import type { Month } from '../../core/dates/month';
+import { TransactionRow } from '../../components/transactions/transaction-row';
+import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
+import type { Category } from '../../core/domain/categories/list-category-groups';
+import { listCategoryTransactions } from '../../core/domain/budget/list-category-transactions';
+import { formatDate, formatMonth, getMonthDayPattern } from '../../core/foundation/dates/format-date';
+import type { Month } from '../../core/foundation/dates/month';
 import { createMonthPeriod } from '../../core/reports/period';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { createStyles } from '../../ui/create-styles';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { createStyles } from '../../ui/theme/create-styles';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 
 const MAX_ROW_COUNT = 8;
 

@@ -2,17 +2,17 @@ import { type } from 'arktype';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Setting } from '../../core/settings/settings-store';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useServices } from '../../hooks/use-services';
-import { useSetting } from '../../hooks/use-setting';
-import { Button } from '../../ui/button';
-import { createStyles } from '../../ui/create-styles';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import type { Setting } from '../../core/storage/settings/settings-store';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { Button } from '../../ui/controls/button';
+import { createStyles } from '../../ui/theme/create-styles';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
 
 /** A setting of the phone, so that it survives a new download of the budget. */
 const DISMISSED_FILE_IDS: Setting<string[]> = {

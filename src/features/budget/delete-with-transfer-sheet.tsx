@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
-import { CategoryPicker } from '../../components/category-picker';
+import { CategoryPicker } from '../../components/pickers/category-picker';
 import {
   findCategory,
   listCategoryGroups,
   type Category,
   type CategoryGroup,
-} from '../../core/budget/list-category-groups';
-import { isTransferTarget } from '../../core/categories/delete-categories';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { Button } from '../../ui/button';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
+} from '../../core/domain/categories/list-category-groups';
+import { isTransferTarget } from '../../core/domain/budget/delete-categories';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { Button } from '../../ui/controls/button';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { Sheet } from '../../ui/layout/sheet';
+import { Text } from '../../ui/elements/text';
 import { useDeletion } from './use-deletion';
 
 interface DeleteWithTransferSheetProps {

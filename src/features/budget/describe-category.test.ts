@@ -1,4 +1,4 @@
-import { VIEW_OPTIONS } from '../../core/budget/view-settings';
+import { VIEW_OPTIONS } from '../../core/domain/budget/view-settings';
 import { describeCarriedAmount, describeCategory, formatCategoryCaption } from './describe-category';
 
 const CATEGORY = { name: 'Fuel', budgeted: 60, carried: 0, spent: -45, balance: 15, isBudgetable: true };

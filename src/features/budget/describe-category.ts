@@ -1,6 +1,6 @@
-import type { CategoryView } from '../../core/budget/get-budget-view';
-import type { ViewOptions } from '../../core/budget/view-settings';
-import type { MoneyFormatter } from '../../hooks/use-money-formatter';
+import type { CategoryView } from '../../core/domain/budget/get-budget-view';
+import type { ViewOptions } from '../../core/domain/budget/view-settings';
+import type { MoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { getActivityFigure, getMainFigure, type Figure } from './budget-figures';
 
 /** The accessibility label of a category's row. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amount-text';
-import { ListRow } from '../../ui/list-row';
+import { AmountText } from '../../components/amounts/amount-text';
+import { ListRow } from '../../ui/lists/list-row';
 import type { Figure } from './budget-figures';
 
 /** One term of a sum or, with `isTotal`, the sum. */

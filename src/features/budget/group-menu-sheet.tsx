@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { GroupView } from '../../core/budget/get-budget-view';
-import type { MenuAction } from '../../ui/controls';
-import { ICONS } from '../../ui/icons';
-import { MenuSections } from '../../ui/menu-sections';
-import { OverlaySheet } from '../../ui/overlay-sheet';
+import type { GroupView } from '../../core/domain/budget/get-budget-view';
+import type { MenuAction } from '../../ui/controls/controls';
+import { ICONS } from '../../ui/elements/icons';
+import { MenuSections } from '../../ui/lists/menu-sections';
+import { OverlaySheet } from '../../ui/layout/overlay-sheet';
 import type { BudgetPrompt } from './budget-prompt';
 import { useRemovalActions } from './use-removal-actions';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { AmountSheet } from '../../components/amount-sheet';
-import { holdForNextMonth } from '../../core/budget/hold-money';
-import { formatMonth } from '../../core/dates/format-date';
-import { addMonths, type Month } from '../../core/dates/month';
-import type { Amount } from '../../core/money/amount';
-import { useServices } from '../../hooks/use-services';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { AmountSheet } from '../../components/amounts/amount-sheet';
+import { holdForNextMonth } from '../../core/domain/budget/hold-money';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+import { addMonths, type Month } from '../../core/foundation/dates/month';
+import type { Amount } from '../../core/foundation/money/amount';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
 
 interface HoldMoneySheetProps {
   month: Month;

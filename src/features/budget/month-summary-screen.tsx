@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { formatMonth } from '../../core/dates/format-date';
+import { formatMonth } from '../../core/foundation/dates/format-date';
 import { MonthSummary } from './month-summary';
 import { useBudgetView } from './use-budget-view';
 

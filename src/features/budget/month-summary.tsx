@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import type { BudgetView } from '../../core/budget/get-budget-view';
-import { negateAmount } from '../../core/money/amount';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
+import type { BudgetView } from '../../core/domain/budget/get-budget-view';
+import { negateAmount } from '../../core/foundation/money/amount';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
 import { EnvelopeBreakdown } from './envelope-breakdown';
 import { FigureRow } from './figure-row';
 import { SavingsBreakdown } from './savings-breakdown';

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import { OptionPicker } from '../../components/option-picker';
-import type { MoveEndpoint } from '../../core/budget/move-endpoints';
-import type { Amount } from '../../core/money/amount';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import { useIsLargeText } from '../../ui/use-is-large-text';
+import { AmountText } from '../../components/amounts/amount-text';
+import { OptionPicker } from '../../components/pickers/option-picker';
+import type { MoveEndpoint } from '../../core/domain/budget/move-endpoints';
+import type { Amount } from '../../core/foundation/money/amount';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { AmountChange } from './amount-change';
 
 interface MoveEndpointRowProps {

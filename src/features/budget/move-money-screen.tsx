@@ -1,28 +1,33 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { AmountDisplay } from '../../components/amount-display';
-import { AmountKeypad } from '../../components/amount-keypad';
-import { findMoveRefusal, listMoveEndpoints, type MoveRefusal } from '../../core/budget/move-endpoints';
-import { moveMoney } from '../../core/budget/move-money';
-import { suggestMove, type MoveRoute } from '../../core/budget/suggest-move';
-import { formatMonth } from '../../core/dates/format-date';
-import { applyAmountKey, createAmountInput, evaluateAmountInput, hasUserInput } from '../../core/money/amount-input';
-import { useFormSubmission } from '../../hooks/use-form-submission';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { BottomPanel } from '../../ui/bottom-panel';
-import { Button } from '../../ui/button';
-import { createStyles } from '../../ui/create-styles';
-import { ErrorText } from '../../ui/error-text';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
-import { useReadableWidth } from '../../ui/use-readable-width';
+import { AmountDisplay } from '../../components/amounts/amount-display';
+import { AmountKeypad } from '../../components/amounts/amount-keypad';
+import { findMoveRejection, listMoveEndpoints, type MoveRejection } from '../../core/domain/budget/move-endpoints';
+import { moveMoney } from '../../core/domain/budget/move-money';
+import { suggestMove, type MoveRoute } from '../../core/domain/budget/suggest-move';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+import {
+  applyAmountKey,
+  createAmountInput,
+  evaluateAmountInput,
+  hasUserInput,
+} from '../../core/foundation/money/amount-input';
+import { useFormSubmission } from '../../hooks/input/use-form-submission';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { Button } from '../../ui/controls/button';
+import { createStyles } from '../../ui/theme/create-styles';
+import { ErrorText } from '../../ui/elements/error-text';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
+import { Section } from '../../ui/lists/section';
+import { Text } from '../../ui/elements/text';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { useReadableWidth } from '../../ui/theme/use-readable-width';
 import { MoveEndpointRow } from './move-endpoint-row';
 import { useBudgetView } from './use-budget-view';
 
-const REFUSAL_TEXTS: Record<MoveRefusal, string> = {
+const REJECTION_TEXTS: Record<MoveRejection, string> = {
   noSource: 'Choose where the money comes from.',
   noTarget: 'Choose where the money goes.',
   amountNotPositive: 'Enter an amount above zero.',
@@ -44,7 +49,7 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
   const target = endpoints.find(({ id }) => id === targetId);
   const evaluation = evaluateAmountInput(input);
   const amount = evaluation.status === 'valid' ? Math.max(0, evaluation.amount) : 0;
-  const refusal = findMoveRefusal(source, target, amount);
+  const rejection = findMoveRejection(source, target, amount);
 
   function saveMove(): void {
     if (source === undefined || target === undefined) {
@@ -61,10 +66,10 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[readableWidth, styles.content]}>
         <View style={styles.amount}>
           <AmountDisplay input={input} evaluation={evaluation} />
-          {refusal === 'exceedsToBudget' && <ErrorText message={REFUSAL_TEXTS[refusal]} />}
-          {refusal !== 'exceedsToBudget' && evaluation.status === 'valid' && (
+          {rejection === 'exceedsToBudget' && <ErrorText message={REJECTION_TEXTS[rejection]} />}
+          {rejection !== 'exceedsToBudget' && evaluation.status === 'valid' && (
             <Text variant="secondary" color="textSecondary" style={styles.hint}>
-              {refusal === null ? `in ${formatMonth(view.month)}` : REFUSAL_TEXTS[refusal]}
+              {rejection === null ? `in ${formatMonth(view.month)}` : REJECTION_TEXTS[rejection]}
             </Text>
           )}
         </View>
@@ -99,7 +104,7 @@ export function MoveMoneyScreen({ month, categoryId }: { month?: string; categor
           input={input}
           onKeyPress={(key, mode) => setInput((current) => applyAmountKey(current, key, mode))}
         >
-          <Button label="Move" isDisabled={refusal !== null} onPress={saveMove} />
+          <Button label="Move" isDisabled={rejection !== null} onPress={saveMove} />
         </AmountKeypad>
       </BottomPanel>
     </>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { TextPromptSheet } from '../../components/text-prompt-sheet';
-import type { Change } from '../../core/changes/change';
-import type { Database } from '../../core/database/database';
-import type { AppError } from '../../core/errors/app-error';
-import { describeError } from '../../core/errors/describe-error';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { TextPromptSheet } from '../../components/forms/text-prompt-sheet';
+import type { Change } from '../../core/storage/changes/change';
+import type { Database } from '../../core/storage/database/database';
+import type { AppError } from '../../core/foundation/errors/app-error';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
 
 interface NameSheetProps {
   title: string;

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { TextPromptSheet } from '../../components/text-prompt-sheet';
-import { findNoteError, saveEditedNote } from '../../core/budget/budget-notes';
-import { describeError } from '../../core/errors/describe-error';
-import { getNote } from '../../core/preferences/notes';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { TextPromptSheet } from '../../components/forms/text-prompt-sheet';
+import { findNoteError, saveEditedNote } from '../../core/domain/budget/budget-notes';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { getNote } from '../../core/domain/preferences/notes';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
 
 interface NoteSheetProps {
   /** What the note is about. */

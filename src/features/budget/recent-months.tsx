@@ -1,20 +1,20 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { CategoryView } from '../../core/budget/get-budget-view';
-import { listRecentCategoryMonths } from '../../core/budget/list-recent-category-months';
-import { formatMonth } from '../../core/dates/format-date';
-import { getMonth, type Month } from '../../core/dates/month';
-import type { Amount } from '../../core/money/amount';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { useToday } from '../../hooks/use-today';
-import { createStyles } from '../../ui/create-styles';
-import { ProgressBar } from '../../ui/progress-bar';
-import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import type { CategoryView } from '../../core/domain/budget/get-budget-view';
+import { listRecentCategoryMonths } from '../../core/domain/budget/list-recent-category-months';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+import { getMonth, type Month } from '../../core/foundation/dates/month';
+import type { Amount } from '../../core/foundation/money/amount';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { useToday } from '../../hooks/runtime/use-today';
+import { createStyles } from '../../ui/theme/create-styles';
+import { ProgressBar } from '../../ui/elements/progress-bar';
+import { Section } from '../../ui/lists/section';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
 import { getActivityFigure } from './budget-figures';
 
 /** The months before `month`. The bars share one scale, so they compare the months with each other. */

@@ -1,22 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ReorderList, type ReorderItem, type ReorderMove } from '../../components/reorder-list';
-import { listCategoryGroups } from '../../core/budget/list-category-groups';
-import { moveCategory, type CategoryMoveRefusal } from '../../core/categories/category-commands';
-import { moveCategoryGroup } from '../../core/categories/category-group-commands';
-import { useBudgetCommand } from '../../hooks/use-budget-command';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { SegmentedControl } from '../../ui/segmented-control';
-import { showErrorToast } from '../../ui/show-toast';
-import { SPACING } from '../../ui/theme';
-import { useReadableWidth } from '../../ui/use-readable-width';
+import { ReorderList, type ReorderItem, type ReorderMove } from '../../components/pickers/reorder-list';
+import { listCategoryGroups } from '../../core/domain/categories/list-category-groups';
+import { moveCategory, type CategoryMoveRejection } from '../../core/domain/categories/category-commands';
+import { moveCategoryGroup } from '../../core/domain/categories/category-group-commands';
+import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { showErrorToast } from '../../ui/feedback/show-toast';
+import { SPACING } from '../../ui/theme/theme';
+import { useReadableWidth } from '../../ui/theme/use-readable-width';
 
 const LIST_OPTIONS = [
   { id: 'categories', title: 'Categories' },
   { id: 'groups', title: 'Groups' },
 ];
 
-const REFUSAL_TEXTS: Record<CategoryMoveRefusal, string> = {
+const REJECTION_TEXTS: Record<CategoryMoveRejection, string> = {
   incomeMismatch: 'A category can’t move between income and expenses.',
   duplicateName: 'That group already has a category with this name.',
 };
@@ -31,11 +31,11 @@ export function ReorderCategoriesScreen(): ReactElement {
     if (heading === null) {
       return;
     }
-    const refusal = runCommand(`Moved ${title}`, (change) =>
+    const rejection = runCommand(`Moved ${title}`, (change) =>
       moveCategory(change, { id, groupId: heading.id, beforeId }),
     )?.result;
-    if (refusal) {
-      showErrorToast(REFUSAL_TEXTS[refusal]);
+    if (rejection) {
+      showErrorToast(REJECTION_TEXTS[rejection]);
     }
   }
 

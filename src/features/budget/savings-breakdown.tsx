@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import type { BudgetView } from '../../core/budget/get-budget-view';
-import { calculateActualSavings } from '../../core/budget/unassigned-amount';
-import { negateAmount } from '../../core/money/amount';
-import { Section } from '../../ui/section';
+import type { BudgetView } from '../../core/domain/budget/get-budget-view';
+import { calculateActualSavings } from '../../core/domain/budget/unassigned-amount';
+import { negateAmount } from '../../core/foundation/money/amount';
+import { Section } from '../../ui/lists/section';
 import { getUnassignedFigure } from './budget-figures';
 import { FigureRow } from './figure-row';
 

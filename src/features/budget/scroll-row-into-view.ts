@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme/theme';
 
 /** Scrolls the shortest distance that shows the whole row. Row 0 is a group header, as tall as the pinned one. */
 export function scrollRowIntoView<Row>(list: FlashListRef<Row>, index: number, viewportHeight: number): void {

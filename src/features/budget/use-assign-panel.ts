@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState, type RefObject } from 'react';
-import type { Month } from '../../core/dates/month';
+import type { Month } from '../../core/foundation/dates/month';
 import type { AssignPanelHandle } from './assign-panel';
 
 interface KeypadTarget {

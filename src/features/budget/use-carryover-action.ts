@@ -1,7 +1,7 @@
-import type { BudgetView, CategoryView } from '../../core/budget/get-budget-view';
-import { setCarryover } from '../../core/budget/set-carryover';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import type { MenuAction } from '../../ui/controls';
+import type { BudgetView, CategoryView } from '../../core/domain/budget/get-budget-view';
+import { setCarryover } from '../../core/domain/budget/set-carryover';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import type { MenuAction } from '../../ui/controls/controls';
 import { BUDGET_ICONS } from './budget-icons';
 
 /** Toggles the carryover flag, which has a different effect for each budget type and for income. */

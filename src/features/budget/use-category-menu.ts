@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
-import { setExcludedFromSpent } from '../../core/budget/excluded-categories';
-import type { BudgetView, CategoryView } from '../../core/budget/get-budget-view';
-import { HIDDEN_PROGRESS_CATEGORY_IDS, INVERSE_PROGRESS_CATEGORY_IDS } from '../../core/budget/view-settings';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import type { MenuAction } from '../../ui/controls';
-import { ICONS } from '../../ui/icons';
+import { setExcludedFromSpent } from '../../core/domain/budget/excluded-categories';
+import type { BudgetView, CategoryView } from '../../core/domain/budget/get-budget-view';
+import { HIDDEN_PROGRESS_CATEGORY_IDS, INVERSE_PROGRESS_CATEGORY_IDS } from '../../core/domain/budget/view-settings';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import type { MenuAction } from '../../ui/controls/controls';
+import { ICONS } from '../../ui/elements/icons';
 import { BUDGET_ICONS } from './budget-icons';
 import type { BudgetPrompt } from './budget-prompt';
 import { useCarryoverAction } from './use-carryover-action';

@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
-import { toActivity } from '../../core/budget/category-progress';
-import type { BudgetView } from '../../core/budget/get-budget-view';
-import { VIEW_OPTIONS } from '../../core/budget/view-settings';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { useSetting } from '../../hooks/use-setting';
-import { useIsLargeText } from '../../ui/use-is-large-text';
+import { toActivity } from '../../core/domain/budget/category-progress';
+import type { BudgetView } from '../../core/domain/budget/get-budget-view';
+import { VIEW_OPTIONS } from '../../core/domain/budget/view-settings';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 
 /** The mean width of a digit or separator in the caption type, and the width of the widest column heading. */
 const CHARACTER_WIDTH = 7.4;

@@ -1,6 +1,6 @@
-import type { Category, CategoryGroup } from '../../core/budget/list-category-groups';
-import { deleteCategory, deleteCategoryGroup, type DeletionResult } from '../../core/categories/delete-categories';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import type { Category, CategoryGroup } from '../../core/domain/categories/list-category-groups';
+import { deleteCategory, deleteCategoryGroup, type DeletionResult } from '../../core/domain/budget/delete-categories';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
 
 /** Returns a function that deletes the category or group with Undo. Its result is undefined when the command failed. */
 export function useDeletion(item: Category | CategoryGroup): (transferId: string | null) => DeletionResult | undefined {

@@ -1,7 +1,7 @@
-import { calculateGoalShortfall } from '../../core/budget/category-goals';
-import type { CategoryView } from '../../core/budget/get-budget-view';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import type { ColorRole } from '../../ui/theme';
+import { calculateGoalShortfall } from '../../core/domain/budget/category-goals';
+import type { CategoryView } from '../../core/domain/budget/get-budget-view';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import type { ColorRole } from '../../ui/theme/theme';
 
 /** Null without a goal, and while Hide Balances is on. */
 export function useGoalStatus(category: CategoryView): { text: string; color: ColorRole } | null {

@@ -1,5 +1,5 @@
-import type { Setting } from '../../core/settings/settings-store';
-import { useBudgetSetting } from '../../hooks/use-setting';
+import type { Setting } from '../../core/storage/settings/settings-store';
+import { useBudgetSetting } from '../../hooks/runtime/use-setting';
 
 /** Whether the budget setting's list contains `id`, and a function that adds or removes it. */
 export function useIdFlag(setting: Setting<string[]>, id: string): [isSet: boolean, toggleFlag: () => void] {

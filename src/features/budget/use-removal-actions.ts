@@ -1,9 +1,9 @@
-import type { Category, CategoryGroup } from '../../core/budget/list-category-groups';
-import { setCategoryHidden } from '../../core/categories/category-commands';
-import { setCategoryGroupHidden } from '../../core/categories/category-group-commands';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import type { MenuAction } from '../../ui/controls';
-import { ICONS } from '../../ui/icons';
+import type { Category, CategoryGroup } from '../../core/domain/categories/list-category-groups';
+import { setCategoryHidden } from '../../core/domain/categories/category-commands';
+import { setCategoryGroupHidden } from '../../core/domain/categories/category-group-commands';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import type { MenuAction } from '../../ui/controls/controls';
+import { ICONS } from '../../ui/elements/icons';
 import type { BudgetPrompt } from './budget-prompt';
 import { useDeletion } from './use-deletion';
 

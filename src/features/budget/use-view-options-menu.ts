@@ -1,7 +1,7 @@
-import { COLLAPSED_GROUP_IDS, VIEW_OPTIONS, type ViewOptions } from '../../core/budget/view-settings';
-import { useBudgetSetting, useSetting } from '../../hooks/use-setting';
-import type { MenuAction, Submenu } from '../../ui/controls';
-import { ICONS } from '../../ui/icons';
+import { COLLAPSED_GROUP_IDS, VIEW_OPTIONS, type ViewOptions } from '../../core/domain/budget/view-settings';
+import { useBudgetSetting, useSetting } from '../../hooks/runtime/use-setting';
+import type { MenuAction, Submenu } from '../../ui/controls/controls';
+import { ICONS } from '../../ui/elements/icons';
 
 export function useViewOptionsMenu(groupIds: string[]): Submenu {
   const [options, setOptions] = useSetting(VIEW_OPTIONS);

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amount-text';
+import { AmountText } from '../../components/amounts/amount-text';
 import { ChartCard } from '../../components/charts/chart-card';
 import type { ChartSeries } from '../../components/charts/chart-layout';
 import { MonthChart } from '../../components/charts/month-chart';
-import { formatMonth } from '../../core/dates/format-date';
-import { addMonths, listMonths, type Month } from '../../core/dates/month';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+import { addMonths, listMonths, type Month } from '../../core/foundation/dates/month';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 
 const MAX_MONTHLY_ROW_COUNT = 24;
 

@@ -1,25 +1,33 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { AmountRow } from '../../components/amount-row';
-import { AmountText } from '../../components/amount-text';
-import { ChoiceRow } from '../../components/choice-row';
-import { CALCULATORS } from '../../components/projection-displays';
-import type { Change } from '../../core/changes/change';
-import { getMonth } from '../../core/dates/month';
-import type { AccountTerms } from '../../core/reports/account-terms';
-import { calculateProjection, getBalanceMonth, toPrincipal } from '../../core/reports/calculate-projection';
-import { listAccountsWithTerms, removeAccountTerms, saveAccountTerms } from '../../core/reports/saved-terms';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useServices } from '../../hooks/use-services';
-import { useToday } from '../../hooks/use-today';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { Button } from '../../ui/button';
-import { ListRow } from '../../ui/list-row';
-import { SavePanel } from '../../ui/save-panel';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
+import { AmountRow } from '../../components/amounts/amount-row';
+import { AmountText } from '../../components/amounts/amount-text';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import { CALCULATORS } from '../../components/accounts/projection-displays';
+import type { Change } from '../../core/storage/changes/change';
+import { getMonth } from '../../core/foundation/dates/month';
+import type { AccountTerms } from '../../core/planning/calculators/account-terms';
+import {
+  calculateProjection,
+  getBalanceMonth,
+  toPrincipal,
+} from '../../core/planning/calculators/calculate-projection';
+import {
+  listAccountsWithTerms,
+  removeAccountTerms,
+  saveAccountTerms,
+} from '../../core/planning/calculators/saved-terms';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDiscardConfirmation } from '../../hooks/input/use-discard-confirmation';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useToday } from '../../hooks/runtime/use-today';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { Button } from '../../ui/controls/button';
+import { ListRow } from '../../ui/lists/list-row';
+import { SavePanel } from '../../ui/layout/save-panel';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
 import { ProjectionDetails } from './projection-details';
 import { ProjectionHeadline } from './projection-headline';
 import { TermsFields } from './terms-fields';

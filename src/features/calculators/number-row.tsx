@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../../ui/create-styles';
-import { ErrorText } from '../../ui/error-text';
-import { Text } from '../../ui/text';
-import { TextInput, type TextInputProps } from '../../ui/text-input';
-import { SPACING } from '../../ui/theme';
-import { useIsLargeText } from '../../ui/use-is-large-text';
+import { createStyles } from '../../ui/theme/create-styles';
+import { ErrorText } from '../../ui/elements/error-text';
+import { Text } from '../../ui/elements/text';
+import { TextInput, type TextInputProps } from '../../ui/controls/text-input';
+import { SPACING } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 
 const MAX_TEXT_LENGTH = 8;
 

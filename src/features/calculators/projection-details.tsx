@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amount-text';
-import { PROJECTION_STATUS_TITLES } from '../../components/projection-displays';
-import { formatMonthCount } from '../../core/dates/format-month-count';
-import type { Month } from '../../core/dates/month';
-import type { Amount } from '../../core/money/amount';
-import type { AccountTerms, LoanTerms, SavingsTerms } from '../../core/reports/account-terms';
-import { calculateLoanPayoff, type LoanPayoff, type LoanSchedule } from '../../core/reports/calculate-loan-payoff';
-import { calculateSavingsGrowth } from '../../core/reports/calculate-savings-growth';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { AmountText } from '../../components/amounts/amount-text';
+import { PROJECTION_STATUS_TITLES } from '../../components/accounts/projection-displays';
+import { formatMonthCount } from '../../core/foundation/dates/format-month-count';
+import type { Month } from '../../core/foundation/dates/month';
+import type { Amount } from '../../core/foundation/money/amount';
+import type { AccountTerms, LoanTerms, SavingsTerms } from '../../core/planning/calculators/account-terms';
+import {
+  calculateLoanPayoff,
+  type LoanPayoff,
+  type LoanSchedule,
+} from '../../core/planning/calculators/calculate-loan-payoff';
+import { calculateSavingsGrowth } from '../../core/planning/calculators/calculate-savings-growth';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import { BalanceSchedule } from './balance-schedule';
 
 interface DetailsProps<Terms> {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import { PROJECTION_STATUS_TITLES } from '../../components/projection-displays';
-import { formatMonth } from '../../core/dates/format-date';
-import { formatMonthCount } from '../../core/dates/format-month-count';
-import type { Projection } from '../../core/reports/calculate-projection';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { AmountText } from '../../components/amounts/amount-text';
+import { PROJECTION_STATUS_TITLES } from '../../components/accounts/projection-displays';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+import { formatMonthCount } from '../../core/foundation/dates/format-month-count';
+import type { Projection } from '../../core/planning/calculators/calculate-projection';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 
 const STATUS_MESSAGES: Record<keyof typeof PROJECTION_STATUS_TITLES, string> = {
   nothingOwed: 'Enter the amount owed, or choose an account with a debt.',

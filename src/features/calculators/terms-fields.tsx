@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
-import { AmountRow } from '../../components/amount-row';
-import { ChoiceRow } from '../../components/choice-row';
-import type { PickerOption } from '../../components/option-picker';
-import { MAX_PROJECTION_MONTH_COUNT, MAX_RATE_PERCENT, type AccountTerms } from '../../core/reports/account-terms';
-import { parseMonthCount, parseRatePercent } from '../../core/reports/parse-term-texts';
-import { Section } from '../../ui/section';
+import { AmountRow } from '../../components/amounts/amount-row';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import type { PickerOption } from '../../components/pickers/option-picker';
+import {
+  MAX_PROJECTION_MONTH_COUNT,
+  MAX_RATE_PERCENT,
+  type AccountTerms,
+} from '../../core/planning/calculators/account-terms';
+import { parseMonthCount, parseRatePercent } from '../../core/planning/calculators/parse-term-texts';
+import { Section } from '../../ui/lists/section';
 import { NumberRow } from './number-row';
 import type { TermsForm } from './terms-form';
 

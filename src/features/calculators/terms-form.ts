@@ -1,8 +1,8 @@
-import { addMonths, countMonthsBetween, type Month } from '../../core/dates/month';
-import type { Amount } from '../../core/money/amount';
-import type { NumberFormat } from '../../core/money/number-format';
-import type { AccountTerms, SavingsTerms } from '../../core/reports/account-terms';
-import { formatRatePercent, parseMonthCount, parseRatePercent } from '../../core/reports/parse-term-texts';
+import { addMonths, countMonthsBetween, type Month } from '../../core/foundation/dates/month';
+import type { Amount } from '../../core/foundation/money/amount';
+import type { NumberFormat } from '../../core/foundation/money/number-format';
+import type { AccountTerms, SavingsTerms } from '../../core/planning/calculators/account-terms';
+import { formatRatePercent, parseMonthCount, parseRatePercent } from '../../core/planning/calculators/parse-term-texts';
 
 /** The input of both calculators. Each ignores the fields of the other. */
 export interface TermsForm {

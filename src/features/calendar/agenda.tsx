@@ -1,16 +1,16 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { formatLongDate, formatShortDate } from '../../components/describe-due-date';
-import { ScheduledTransactionRow } from '../../components/scheduled-transaction-row';
-import { StatementRow } from '../../components/statement-row';
-import { getDisplayNames } from '../../core/accounts/get-display-names';
-import type { CalendarEntry } from '../../core/calendar/get-calendar-month';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { formatLongDate, formatShortDate } from '../../components/transactions/describe-due-date';
+import { ScheduledTransactionRow } from '../../components/transactions/scheduled-transaction-row';
+import { StatementRow } from '../../components/accounts/statement-row';
+import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
+import type { CalendarEntry } from '../../core/planning/calendar/get-calendar-month';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 
 const LATER_ENTRY_COUNT = 3;
 

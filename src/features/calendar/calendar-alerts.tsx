@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { AccountForecast } from '../../core/calendar/forecast-balances';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { formatCount } from '../../core/encoding/format-count';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import type { AccountForecast } from '../../core/planning/calendar/forecast-balances';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import { describeShortfall } from './describe-shortfall';
 
 interface CalendarAlertsProps {

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { CalendarEntry } from '../../core/calendar/get-calendar-month';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { formatDate, getMonthDayPattern } from '../../core/dates/format-date';
-import { formatCount } from '../../core/encoding/format-count';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import type { CalendarEntry } from '../../core/planning/calendar/get-calendar-month';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { formatDate, getMonthDayPattern } from '../../core/foundation/dates/format-date';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
 import { EntryMark, MARK_SIZE } from './entry-mark';
 import { isOverdue } from './mark-appearance';
 

@@ -1,7 +1,7 @@
-import { formatShortDate } from '../../components/describe-due-date';
-import type { AccountForecast } from '../../core/calendar/forecast-balances';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import type { DateFormat } from '../../core/dates/format-date';
+import { formatShortDate } from '../../components/transactions/describe-due-date';
+import type { AccountForecast } from '../../core/planning/calendar/forecast-balances';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import type { DateFormat } from '../../core/foundation/dates/format-date';
 
 /** Returns the forecast's warning, or null when it has no shortfall. */
 export function describeShortfall(

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
-import type { CalendarEntry } from '../../core/calendar/get-calendar-month';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { createStyles } from '../../ui/create-styles';
-import { RADIUS } from '../../ui/theme';
-import { useTheme } from '../../ui/use-theme';
+import type { CalendarEntry } from '../../core/planning/calendar/get-calendar-month';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { createStyles } from '../../ui/theme/create-styles';
+import { RADIUS } from '../../ui/theme/theme';
+import { useTheme } from '../../ui/theme/use-theme';
 import { getMarkColor, getMarkShape } from './mark-appearance';
 
 export const MARK_SIZE = 6;

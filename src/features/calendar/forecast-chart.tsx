@@ -3,9 +3,9 @@ import { area, curveStepAfter } from 'd3-shape';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
-import type { AccountForecast, DailyBalance } from '../../core/calendar/forecast-balances';
-import { toDayNumber } from '../../core/dates/day-number';
-import { useTheme } from '../../ui/use-theme';
+import type { AccountForecast, DailyBalance } from '../../core/planning/calendar/forecast-balances';
+import { toDayNumber } from '../../core/foundation/dates/day-number';
+import { useTheme } from '../../ui/theme/use-theme';
 
 const HEIGHT = 140;
 const LINE_WIDTH = 2;

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import type { Setting } from '../../core/settings/settings-store';
+import type { Setting } from '../../core/storage/settings/settings-store';
 
 export const FORECAST_DAY_COUNTS = [30, 60, 90];
 

@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amount-text';
-import { isDebtKind } from '../../core/accounts/account-kind';
-import type { AccountForecast } from '../../core/calendar/forecast-balances';
-import { toDayNumber } from '../../core/dates/day-number';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { AmountText } from '../../components/amounts/amount-text';
+import { isDebtKind } from '../../core/domain/accounts/account-kind';
+import type { AccountForecast } from '../../core/planning/calendar/forecast-balances';
+import { toDayNumber } from '../../core/foundation/dates/day-number';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 
 export function ForecastSection({ forecasts }: { forecasts: AccountForecast[] }): ReactElement | null {
   const router = useRouter();

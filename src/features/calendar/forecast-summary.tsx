@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatShortDate } from '../../components/describe-due-date';
-import { LabelledAmount } from '../../components/labelled-amount';
-import type { AccountForecast } from '../../core/calendar/forecast-balances';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { Banner } from '../../ui/banner';
-import { createStyles } from '../../ui/create-styles';
-import { ICONS } from '../../ui/icons';
-import { RADIUS, SPACING } from '../../ui/theme';
-import { useIsLargeText } from '../../ui/use-is-large-text';
+import { formatShortDate } from '../../components/transactions/describe-due-date';
+import { LabelledAmount } from '../../components/amounts/labelled-amount';
+import type { AccountForecast } from '../../core/planning/calendar/forecast-balances';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { Banner } from '../../ui/feedback/banner';
+import { createStyles } from '../../ui/theme/create-styles';
+import { ICONS } from '../../ui/elements/icons';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { describeShortfall } from './describe-shortfall';
 import { ForecastChart } from './forecast-chart';
 

@@ -1,5 +1,5 @@
-import type { CalendarEntry } from '../../core/calendar/get-calendar-month';
-import type { ColorRole } from '../../ui/theme';
+import type { CalendarEntry } from '../../core/planning/calendar/get-calendar-month';
+import type { ColorRole } from '../../ui/theme/theme';
 
 type MarkShape = 'dot' | 'triangle' | 'rectangle' | 'diamond';
 

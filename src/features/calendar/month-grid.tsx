@@ -1,14 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { getFirstWeekdayIndex, listCalendarWeeks } from '../../core/calendar/calendar-weeks';
-import type { CalendarEntry } from '../../core/calendar/get-calendar-month';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { formatDate } from '../../core/dates/format-date';
-import { getMonth } from '../../core/dates/month';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { getFirstWeekdayIndex, listCalendarWeeks } from '../../core/planning/calendar/calendar-weeks';
+import type { CalendarEntry } from '../../core/planning/calendar/get-calendar-month';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { formatDate } from '../../core/foundation/dates/format-date';
+import { getMonth } from '../../core/foundation/dates/month';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 import { DayCell, MAX_GRID_FONT_SCALE } from './day-cell';
 
 interface MonthGridProps {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LabelledAmount } from '../../components/labelled-amount';
-import type { CalendarTotals } from '../../core/calendar/get-calendar-month';
-import { createStyles } from '../../ui/create-styles';
-import { SPACING } from '../../ui/theme';
+import { LabelledAmount } from '../../components/amounts/labelled-amount';
+import type { CalendarTotals } from '../../core/planning/calendar/get-calendar-month';
+import { createStyles } from '../../ui/theme/create-styles';
+import { SPACING } from '../../ui/theme/theme';
 
 export function MonthTotals({ totals }: { totals: CalendarTotals }): ReactElement {
   return (

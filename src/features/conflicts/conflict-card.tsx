@@ -5,11 +5,11 @@ import {
   formatValues,
   maskFieldChanges,
   type HistoryDetails,
-} from '../../core/history/history-details';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+} from '../../core/domain/history/history-details';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 
 interface ConflictCardProps {
   title: string;

@@ -8,9 +8,9 @@ import { doubleTapButtons } from '../../../test/support/press-button-twice';
 import { pressButton, renderApp } from '../../../test/support/render-app';
 import { insertSchedule } from '../../../test/support/schedule-builders';
 import { editTransaction, readTransactions, writeRow } from '../../../test/support/transaction-builders';
-import { commitChange } from '../../core/changes/commit-change';
-import { HIDE_BALANCES } from '../../core/settings/display-settings';
-import { updateTransaction } from '../../core/transactions/update-transaction';
+import { commitChange } from '../../core/storage/changes/commit-change';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
+import { updateTransaction } from '../../core/domain/transactions/update-transaction';
 
 let fixture;
 let budget;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { formatCount } from '../../core/encoding/format-count';
+import { formatCount } from '../../core/foundation/i18n/format-count';
 import { repairBrokenRow, type BrokenRow } from '../../core/sync/conflicts/broken-rows';
-import { useConflicts } from '../../hooks/use-conflicts';
-import { useServices } from '../../hooks/use-services';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
+import { useConflicts } from '../../hooks/domain/use-conflicts';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { Button } from '../../ui/controls/button';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
 import { ConflictCard } from './conflict-card';
 import { BROKEN_ROW_TEXTS, NOTICE_TEXTS } from './conflict-texts';
 

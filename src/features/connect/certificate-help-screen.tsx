@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { createStyles } from '../../ui/create-styles';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { createStyles } from '../../ui/theme/create-styles';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 
 const OPENID_LIMIT =
   'OpenID signs in through your phone’s browser, which doesn’t know what you trusted in this app. Install the certificate as described below, or sign in with an API key.';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 
 export function ConnectIntroduction({ hasLocalBudgets }: { hasLocalBudgets: boolean }): ReactElement {
   const styles = useStyles();

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ServerEndpoint } from '../../core/server/send-server-request';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 
 /** Shows where a password will go, since the typed address may lack the scheme. */
 export function ConnectionStatus({ endpoint: { serverUrl } }: { endpoint: ServerEndpoint }): ReactElement {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { ProxyHeader } from '../../core/server/proxy-headers';
-import { ListRow } from '../../ui/list-row';
+import { ListRow } from '../../ui/lists/list-row';
 import { ProxyHeadersSheet } from './proxy-headers-sheet';
 
 interface ProxyHeadersRowProps {

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MAX_PROXY_HEADER_COUNT, parseProxyHeaders, type ProxyHeader } from '../../core/server/proxy-headers';
-import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
-import { Button } from '../../ui/button';
-import { createStyles } from '../../ui/create-styles';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { useSheetCancellation } from '../../hooks/input/use-sheet-cancellation';
+import { Button } from '../../ui/controls/button';
+import { createStyles } from '../../ui/theme/create-styles';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Sheet } from '../../ui/layout/sheet';
+import { Text } from '../../ui/elements/text';
+import { TextField } from '../../ui/controls/text-field';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
 
 interface ProxyHeadersSheetProps {
   headers: ProxyHeader[];

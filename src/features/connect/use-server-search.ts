@@ -1,14 +1,14 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { toAppError } from '../../core/errors/app-error';
-import { recordError } from '../../core/runtime/diagnostics/error-log';
-import { SERVER_PROFILE } from '../../core/runtime/server-profile';
-import { loadCredentials } from '../../core/runtime/stored-credentials';
+import { toAppError } from '../../core/foundation/errors/app-error';
+import { recordError } from '../../core/runtime/logging/error-log';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
+import { loadCredentials } from '../../core/runtime/auth/stored-credentials';
 import { findServer, type FoundServer } from '../../core/server/find-server';
 import { retryAfterLocalNetworkPrompt } from '../../core/server/local-network-prompt';
 import type { ProxyHeader } from '../../core/server/proxy-headers';
-import { useRuntime, useRuntimeState } from '../../hooks/use-runtime';
-import { useSetting } from '../../hooks/use-setting';
+import { useRuntime, useRuntimeState } from '../../hooks/runtime/use-runtime';
+import { useSetting } from '../../hooks/runtime/use-setting';
 
 interface ServerSearch {
   address: string;

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { ChoiceRow } from '../../components/choice-row';
-import { saveCardDays, type CardDays } from '../../core/credit-cards/card-details';
-import type { CardSummary } from '../../core/credit-cards/find-card-summary';
-import { describeRecurrencePattern } from '../../core/dates/describe-recurrence';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { Section } from '../../ui/section';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import { saveCardDays, type CardDays } from '../../core/planning/credit-cards/card-details';
+import type { CardSummary } from '../../core/planning/credit-cards/find-card-summary';
+import { describeRecurrencePattern } from '../../core/foundation/dates/describe-recurrence';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { Section } from '../../ui/lists/section';
 
 const UNSET_DAY = 0;
 const UNSET_DAYS: CardDays = { statementDay: UNSET_DAY, dueDay: UNSET_DAY };

@@ -1,18 +1,18 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { describeDaysUntil, formatLongDate, formatShortDate } from '../../components/describe-due-date';
-import { PaymentCard } from '../../components/payment-card';
-import { describeStatementStatus } from '../../components/statement-row';
-import type { Account } from '../../core/accounts/list-accounts';
-import type { Statement } from '../../core/credit-cards/list-statements';
-import { suggestPaymentTransfer } from '../../core/credit-cards/suggest-payment-transfer';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { AMOUNT_SCALE } from '../../core/money/amount';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { Button } from '../../ui/button';
-import { ProgressBar } from '../../ui/progress-bar';
+import { describeDaysUntil, formatLongDate, formatShortDate } from '../../components/transactions/describe-due-date';
+import { PaymentCard } from '../../components/transactions/payment-card';
+import { describeStatementStatus } from '../../components/accounts/statement-row';
+import type { Account } from '../../core/domain/accounts/list-accounts';
+import type { Statement } from '../../core/planning/credit-cards/list-statements';
+import { suggestPaymentTransfer } from '../../core/planning/credit-cards/suggest-payment-transfer';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { AMOUNT_SCALE } from '../../core/foundation/money/amount';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { Button } from '../../ui/controls/button';
+import { ProgressBar } from '../../ui/elements/progress-bar';
 
 interface LatestStatementCardProps {
   account: Account;

@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StatementRow } from '../../components/statement-row';
-import type { Statement } from '../../core/credit-cards/list-statements';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { formatDate, getMonthDayPattern } from '../../core/dates/format-date';
-import { getMonth } from '../../core/dates/month';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { Section } from '../../ui/section';
+import { StatementRow } from '../../components/accounts/statement-row';
+import type { Statement } from '../../core/planning/credit-cards/list-statements';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { formatDate, getMonthDayPattern } from '../../core/foundation/dates/format-date';
+import { getMonth } from '../../core/foundation/dates/month';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { Section } from '../../ui/lists/section';
 
 interface StatementHistoryProps {
   accountId: string;

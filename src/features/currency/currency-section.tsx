@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { OptionPicker, type PickerOption } from '../../components/option-picker';
-import { CURRENCIES, findCurrency } from '../../core/money/currencies';
-import { setCurrency } from '../../core/preferences/format-preferences';
-import { SERVER_PROFILE } from '../../core/runtime/server-profile';
-import { isServerAtLeast } from '../../core/server/is-server-at-least';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useServices } from '../../hooks/use-services';
-import { useSetting } from '../../hooks/use-setting';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { Banner } from '../../ui/banner';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { OptionPicker, type PickerOption } from '../../components/pickers/option-picker';
+import { CURRENCIES, findCurrency } from '../../core/foundation/money/currencies';
+import { setCurrency } from '../../core/domain/preferences/format-preferences';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
+import { isServerAtLeast } from '../../core/foundation/text/is-server-at-least';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { Banner } from '../../ui/feedback/banner';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 
 /** Before this version, the official app stored some amounts of these currencies without the factor of 100. */
 const SCALE_FIX = { version: '26.12', currencyCodes: ['IRR', 'JPY', 'KRW'] };

@@ -1,9 +1,9 @@
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { describeRecurrencePattern } from '../../core/dates/describe-recurrence';
-import { formatDate, formatMonth, getMonthDayPattern, type DateFormat } from '../../core/dates/format-date';
-import { addMonths, getMonth } from '../../core/dates/month';
-import type { FundingStatus } from '../../core/funding/list-funding-statuses';
-import type { Amount } from '../../core/money/amount';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { describeRecurrencePattern } from '../../core/foundation/dates/describe-recurrence';
+import { formatDate, formatMonth, getMonthDayPattern, type DateFormat } from '../../core/foundation/dates/format-date';
+import { addMonths, getMonth } from '../../core/foundation/dates/month';
+import type { FundingStatus } from '../../core/planning/funding/list-funding-statuses';
+import type { Amount } from '../../core/foundation/money/amount';
 
 /** Such as "15th". Day 31 is the last day of every month. */
 export function describeRunDay(runDay: number): string {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amount-text';
-import { ChoiceRow } from '../../components/choice-row';
-import { useBudgetMonth } from '../../hooks/use-budget-month';
+import { AmountText } from '../../components/amounts/amount-text';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import { useBudgetMonth } from '../../hooks/domain/use-budget-month';
 
 interface ExpenseCategoryRowProps {
   title: string;

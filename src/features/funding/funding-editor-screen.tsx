@@ -1,27 +1,27 @@
 import { useState, type ReactElement } from 'react';
-import { AmountRow } from '../../components/amount-row';
-import { ChoiceRow } from '../../components/choice-row';
-import { listCategoryGroups, type CategoryGroup } from '../../core/budget/list-category-groups';
-import type { Change } from '../../core/changes/change';
-import { formatDate, getMonthDayPattern } from '../../core/dates/format-date';
+import { AmountRow } from '../../components/amounts/amount-row';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import { listCategoryGroups, type CategoryGroup } from '../../core/domain/categories/list-category-groups';
+import type { Change } from '../../core/storage/changes/change';
+import { formatDate, getMonthDayPattern } from '../../core/foundation/dates/format-date';
 import {
   deleteFundingAutomation,
   findFundingTerms,
   saveFundingAutomation,
   type FundingTerms,
-} from '../../core/funding/funding-automation';
-import { getNextRunDate } from '../../core/funding/list-funding-statuses';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useFormSubmission } from '../../hooks/use-form-submission';
-import { useToday } from '../../hooks/use-today';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { SavePanel } from '../../ui/save-panel';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { SegmentedControl } from '../../ui/segmented-control';
+} from '../../core/planning/funding/funding-automation';
+import { getNextRunDate } from '../../core/planning/funding/list-funding-statuses';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useFormSubmission } from '../../hooks/input/use-form-submission';
+import { useToday } from '../../hooks/runtime/use-today';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { Button } from '../../ui/controls/button';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { SavePanel } from '../../ui/layout/save-panel';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { describeRunDay } from './describe-funding';
 import { ExpenseCategoryRow } from './expense-category-row';
 

@@ -1,16 +1,16 @@
 import { Stack, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { listFundingStatuses } from '../../core/funding/list-funding-statuses';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useRunFunding } from '../../hooks/use-run-funding';
-import { useToday } from '../../hooks/use-today';
-import { EmptyState } from '../../ui/empty-state';
-import type { IconSource } from '../../ui/icon';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
+import { listFundingStatuses } from '../../core/planning/funding/list-funding-statuses';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useRunFunding } from '../../hooks/domain/use-run-funding';
+import { useToday } from '../../hooks/runtime/use-today';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import type { IconSource } from '../../ui/elements/icon';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
 import { FundingRow } from './funding-row';
 
 const RUN_ICON: IconSource = { ios: 'play.fill', material: 'play_arrow' };

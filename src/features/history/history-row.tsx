@@ -1,23 +1,23 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getHistoryDetails } from '../../core/history/get-history-details';
-import { formatFieldChanges, formatValues, maskFieldChanges } from '../../core/history/history-details';
-import type { HistoryEntry } from '../../core/history/list-history-entries';
-import { findUndoRefusal } from '../../core/history/undo-history-entry';
-import { describeUndoRefusal } from '../../core/history/undo-refusal';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useBudgetScan } from '../../hooks/use-budget-scan';
-import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { useServices } from '../../hooks/use-services';
-import { useUndo } from '../../hooks/use-undo';
-import { createStyles } from '../../ui/create-styles';
-import { ErrorText } from '../../ui/error-text';
-import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import { useIsLargeText } from '../../ui/use-is-large-text';
+import { getHistoryDetails } from '../../core/domain/history/get-history-details';
+import { formatFieldChanges, formatValues, maskFieldChanges } from '../../core/domain/history/history-details';
+import type { HistoryEntry } from '../../core/domain/history/list-history-entries';
+import { findUndoRejection } from '../../core/sync/undo/undo-history-entry';
+import { describeUndoRejection } from '../../core/domain/history/undo-rejection';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useBudgetScan } from '../../hooks/data/use-budget-scan';
+import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useUndo } from '../../hooks/data/use-undo';
+import { createStyles } from '../../ui/theme/create-styles';
+import { ErrorText } from '../../ui/elements/error-text';
+import { Text } from '../../ui/elements/text';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const styles = useStyles();
@@ -32,7 +32,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
     mutationFn: () => undoEntry(id),
     onSuccess: (failureReason) => haptics.playFeedback(failureReason === null ? 'success' : 'error'),
   });
-  const refusal = useBudgetScan(findUndoRefusal, id).data ?? null;
+  const rejection = useBudgetScan(findUndoRejection, id).data ?? null;
   const time = lightFormat(timeMs, 'h:mm a');
   const spokenParts = [
     description,
@@ -66,7 +66,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
             </Text>
           ))}
           <Text variant="caption" color="textSecondary">
-            {refusal === null || isUndone ? time : `${time} · ${describeUndoRefusal(refusal)}`}
+            {rejection === null || isUndone ? time : `${time} · ${describeUndoRejection(rejection)}`}
           </Text>
         </View>
         {isUndone && (
@@ -74,7 +74,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
             Undone
           </Text>
         )}
-        {!isUndone && refusal === null && (
+        {!isUndone && rejection === null && (
           <Touchable
             aria-label={`Undo ${description}`}
             disabled={undo.isPending}

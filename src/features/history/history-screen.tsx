@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { toCalendarDate } from '../../core/dates/calendar-date';
-import { formatRelativeDate } from '../../core/dates/format-date';
-import { listHistoryEntries } from '../../core/history/list-history-entries';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useToday } from '../../hooks/use-today';
-import { EmptyState } from '../../ui/empty-state';
-import { ListHeading } from '../../ui/list-heading';
-import { Separator } from '../../ui/separator';
-import { VirtualList } from '../../ui/virtual-list';
+import { toCalendarDate } from '../../core/foundation/dates/calendar-date';
+import { formatRelativeDate } from '../../core/foundation/dates/format-date';
+import { listHistoryEntries } from '../../core/domain/history/list-history-entries';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useToday } from '../../hooks/runtime/use-today';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ListHeading } from '../../ui/elements/list-heading';
+import { Separator } from '../../ui/elements/separator';
+import { VirtualList } from '../../ui/lists/virtual-list';
 import { HistoryRow } from './history-row';
 
 const PAGE_SIZE = 100;

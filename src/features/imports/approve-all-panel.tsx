@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { formatCount } from '../../core/encoding/format-count';
-import { describeError } from '../../core/errors/describe-error';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import { describeError } from '../../core/foundation/errors/describe-error';
 import { approveAllPendingImports } from '../../core/imports/pending-import-commands';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
-import { useServices } from '../../hooks/use-services';
-import { useUndoToast } from '../../hooks/use-undo-toast';
-import { BottomPanel } from '../../ui/bottom-panel';
-import { Button } from '../../ui/button';
-import { ErrorText } from '../../ui/error-text';
-import { showToast } from '../../ui/show-toast';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useUndoToast } from '../../hooks/data/use-undo-toast';
+import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { Button } from '../../ui/controls/button';
+import { ErrorText } from '../../ui/elements/error-text';
+import { showToast } from '../../ui/feedback/show-toast';
 
 export function ApproveAllPanel({ isDisabled }: { isDisabled: boolean }): ReactElement {
   const { budget } = useBudgetSession();

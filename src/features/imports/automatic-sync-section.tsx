@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { ChoiceRow } from '../../components/choice-row';
-import { formatCount } from '../../core/encoding/format-count';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import { formatCount } from '../../core/foundation/i18n/format-count';
 import {
   getBankSyncIntervalMinutes,
   setBankSyncIntervalMinutes,
 } from '../../core/imports/sources/bank/bank-sync-interval';
-import { useBudgetCommand } from '../../hooks/use-budget-command';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { ICONS } from '../../ui/icons';
-import { Section } from '../../ui/section';
+import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { ICONS } from '../../ui/elements/icons';
+import { Section } from '../../ui/lists/section';
 
 /** Actual's presets, in minutes. */
 const PRESET_OPTIONS = [

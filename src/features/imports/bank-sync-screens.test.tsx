@@ -10,7 +10,7 @@ import {
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { renderBankSync } from '../../../test/support/render-bank-sync';
-import { getPreference } from '../../core/preferences/preferences';
+import { getPreference } from '../../core/domain/preferences/preferences';
 
 const findButton = (name) => screen.findByRole('button', { name });
 const setSwitch = (label, value) => fireEvent(screen.getByLabelText(label), 'valueChange', value);

@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { AccountPicker } from '../../components/account-picker';
-import { listAccounts } from '../../core/accounts/list-accounts';
-import type { Change } from '../../core/changes/change';
+import { AccountPicker } from '../../components/pickers/account-picker';
+import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import type { Change } from '../../core/storage/changes/change';
 import { deleteCardMapping, findCardError, saveCardMapping, type CardMapping } from '../../core/imports/card-mappings';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { Button } from '../../ui/button';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { Sheet } from '../../ui/sheet';
-import { TextField } from '../../ui/text-field';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useSheetCancellation } from '../../hooks/input/use-sheet-cancellation';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { Button } from '../../ui/controls/button';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { Sheet } from '../../ui/layout/sheet';
+import { TextField } from '../../ui/controls/text-field';
 
 interface CardMappingSheetProps {
   /** A new mapping has an empty `accountId`. */

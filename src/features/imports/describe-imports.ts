@@ -1,5 +1,5 @@
-import type { DisplayNames } from '../../core/accounts/get-display-names';
-import { getTransactionLabels, type TransactionLabels } from '../../core/accounts/get-transaction-labels';
+import type { DisplayNames } from '../../core/domain/accounts/get-display-names';
+import { getTransactionLabels, type TransactionLabels } from '../../core/domain/accounts/get-transaction-labels';
 import type { ImportRecord } from '../../core/imports/import-entry';
 import type { PendingImport } from '../../core/imports/pending-import-queries';
 import type { ImportSource } from '../../core/imports/source-policies';

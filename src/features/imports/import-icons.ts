@@ -1,5 +1,5 @@
-import type { IconSource } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
+import type { IconSource } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
 
 /** By the source of an import. */
 export const IMPORT_ICONS = {

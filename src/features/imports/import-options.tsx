@@ -1,11 +1,11 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../core/imports/import-preferences';
-import { useBudgetSetting } from '../../hooks/use-setting';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
-import { SwitchRow } from '../../ui/switch-row';
+import { useBudgetSetting } from '../../hooks/runtime/use-setting';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { SwitchRow } from '../../ui/lists/switch-row';
 import { IMPORT_ICONS } from './import-icons';
 
 export function ImportOptions(): ReactElement {

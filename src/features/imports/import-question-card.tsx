@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amount-text';
-import type { DisplayNames } from '../../core/accounts/get-display-names';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { formatDate, getMonthDayPattern } from '../../core/dates/format-date';
+import { AmountText } from '../../components/amounts/amount-text';
+import type { DisplayNames } from '../../core/domain/accounts/get-display-names';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { formatDate, getMonthDayPattern } from '../../core/foundation/dates/format-date';
 import type { PossibleMatch } from '../../core/imports/import-entry';
 import type { ImportQuestion } from '../../core/imports/pending-import-queries';
 import { confirmPossibleMatch, rejectPossibleMatch } from '../../core/imports/reviews/answer-question';
-import type { Amount } from '../../core/money/amount';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import type { Amount } from '../../core/foundation/money/amount';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import { describeSource } from './describe-imports';
 import { ReviewActions, ReviewHeading, useResolveReview } from './review-card-parts';
 

@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { formatDate, getMonthDayPattern, type DateFormat } from '../../core/dates/format-date';
+import { formatDate, getMonthDayPattern, type DateFormat } from '../../core/foundation/dates/format-date';
 import { deleteReleasedHold, dismissImportReview, type ImportReview } from '../../core/imports/import-reviews';
 import { mergeDuplicateImport } from '../../core/imports/reviews/merge-duplicate-import';
 import { mergeHold } from '../../core/imports/reviews/merge-hold';
-import type { Amount } from '../../core/money/amount';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { Section } from '../../ui/section';
+import type { Amount } from '../../core/foundation/money/amount';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { Section } from '../../ui/lists/section';
 import { ReviewActions, ReviewHeading, useResolveReview, type ReviewAction } from './review-card-parts';
 import { useDiscardImport } from './use-discard-import';
 

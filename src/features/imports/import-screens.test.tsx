@@ -15,7 +15,7 @@ import { renderBankSync } from '../../../test/support/render-bank-sync';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../core/imports/import-preferences';
 import { importBankMessage } from '../../core/imports/sources/message/import-bank-message';
 import { logTransaction } from '../../core/imports/sources/tap/log-transaction';
-import { HIDE_BALANCES } from '../../core/settings/display-settings';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 
 const SPENT_MESSAGE = 'You spent $12.00 at TACO HARBOR with card ending 4410.';
 

@@ -1,23 +1,23 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import { describeError } from '../../core/errors/describe-error';
+import { AmountText } from '../../components/amounts/amount-text';
+import { describeError } from '../../core/foundation/errors/describe-error';
 import type { BankAccount } from '../../core/imports/sources/bank/bank-sync-client';
 import { describeBankFailure } from '../../core/imports/sources/bank/describe-bank-failure';
 import { isBudgetCurrency } from '../../core/imports/is-budget-currency';
 import { linkSimpleFinAccount, listLinkedAccounts } from '../../core/imports/sources/bank/linked-accounts';
-import { getBankSyncServer } from '../../core/runtime/sync-banks';
-import { useBudgetCommand } from '../../hooks/use-budget-command';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useRuntime } from '../../hooks/use-runtime';
-import { EmptyState } from '../../ui/empty-state';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { Sheet } from '../../ui/sheet';
+import { getBankSyncServer } from '../../core/runtime/background/sync-banks';
+import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { Sheet } from '../../ui/layout/sheet';
 import { LinkTargetPicker } from './link-target-picker';
 
 interface LinkBankAccountSheetProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { OptionPicker, type PickerOption } from '../../components/option-picker';
-import { listAccounts } from '../../core/accounts/list-accounts';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
+import { OptionPicker, type PickerOption } from '../../components/pickers/option-picker';
+import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 
 interface LinkTargetPickerProps {
   selectedId?: string;

@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amount-text';
-import { BalanceDifferenceBanner } from '../../components/balance-difference-banner';
-import { MenuButton } from '../../components/menu-button';
-import { unlinkAccount } from '../../core/accounts/unlink-account';
+import { AmountText } from '../../components/amounts/amount-text';
+import { BalanceDifferenceBanner } from '../../components/accounts/balance-difference-banner';
+import { MenuButton } from '../../components/pickers/menu-button';
+import { unlinkAccount } from '../../core/domain/accounts/unlink-account';
 import type { BankProvider } from '../../core/imports/sources/bank/bank-sync-client';
 import type { BankSyncState } from '../../core/imports/sources/bank/bank-sync-reports';
 import { describeBankFailure } from '../../core/imports/sources/bank/describe-bank-failure';
 import { describeLastSync } from '../../core/imports/sources/bank/describe-last-sync';
 import { setShouldImportPending } from '../../core/imports/import-preferences';
-import { useBudgetCommand } from '../../hooks/use-budget-command';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useToday } from '../../hooks/use-today';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { Banner } from '../../ui/banner';
-import type { MenuAction } from '../../ui/controls';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
-import { SwitchRow } from '../../ui/switch-row';
+import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useToday } from '../../hooks/runtime/use-today';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { Banner } from '../../ui/feedback/banner';
+import type { MenuAction } from '../../ui/controls/controls';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { SwitchRow } from '../../ui/lists/switch-row';
 import { IMPORT_ICONS } from './import-icons';
 
 const PROVIDER_NAMES: Record<BankProvider, string> = {

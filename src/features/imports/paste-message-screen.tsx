@@ -1,22 +1,22 @@
 import { useState, type ReactElement } from 'react';
-import { DateRow } from '../../components/date-row';
-import { MaskedTextField } from '../../components/masked-text-field';
-import { createRandomId, deriveId } from '../../core/changes/row-id';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { describeError } from '../../core/errors/describe-error';
+import { DateRow } from '../../components/pickers/date-row';
+import { MaskedTextField } from '../../components/amounts/masked-text-field';
+import { createRandomId, deriveId } from '../../core/storage/changes/row-id';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { describeError } from '../../core/foundation/errors/describe-error';
 import { importBankMessage } from '../../core/imports/sources/message/import-bank-message';
 import { maskCardNumbers } from '../../core/imports/mask-card-numbers';
 import { MAX_MESSAGE_LENGTH } from '../../core/imports/sources/message/parser/parse-bank-message';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useFormSubmission } from '../../hooks/use-form-submission';
-import { useServices } from '../../hooks/use-services';
-import { useToday } from '../../hooks/use-today';
-import { Button } from '../../ui/button';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { showToast } from '../../ui/show-toast';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useFormSubmission } from '../../hooks/input/use-form-submission';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useToday } from '../../hooks/runtime/use-today';
+import { Button } from '../../ui/controls/button';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { showToast } from '../../ui/feedback/show-toast';
 
 const FIELD_STYLE = { minHeight: 140, textAlignVertical: 'top' } as const;
 

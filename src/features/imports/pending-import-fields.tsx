@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { AccountPicker } from '../../components/account-picker';
-import { AmountRow } from '../../components/amount-row';
-import { CategoryPicker } from '../../components/category-picker';
-import { DateRow } from '../../components/date-row';
-import { NotesField } from '../../components/notes-field';
-import { PayeePicker } from '../../components/payee-picker';
-import type { DisplayNames } from '../../core/accounts/get-display-names';
+import { AccountPicker } from '../../components/pickers/account-picker';
+import { AmountRow } from '../../components/amounts/amount-row';
+import { CategoryPicker } from '../../components/pickers/category-picker';
+import { DateRow } from '../../components/pickers/date-row';
+import { NotesField } from '../../components/forms/notes-field';
+import { PayeePicker } from '../../components/pickers/payee-picker';
+import type { DisplayNames } from '../../core/domain/accounts/get-display-names';
 import { isCaptured } from '../../core/imports/import-entry';
 import type { ImportEdits, PendingImport } from '../../core/imports/pending-import-queries';
-import { getCategorySide } from '../../core/transactions/category-side';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
-import { SegmentedControl } from '../../ui/segmented-control';
+import { getCategorySide } from '../../core/domain/transactions/category-side';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { getImportLabels } from './describe-imports';
 
 const DIRECTIONS = [

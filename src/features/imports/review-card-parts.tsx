@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Change } from '../../core/changes/change';
-import { useServices } from '../../hooks/use-services';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { Button } from '../../ui/button';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import type { Change } from '../../core/storage/changes/change';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { Button } from '../../ui/controls/button';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 
 export interface ReviewAction {
   label: string;

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { describeError } from '../../core/errors/describe-error';
+import { describeError } from '../../core/foundation/errors/describe-error';
 import { setUpSimpleFin } from '../../core/imports/sources/bank/set-up-simplefin';
-import { getBankSyncServer } from '../../core/runtime/sync-banks';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
-import { useRuntime } from '../../hooks/use-runtime';
-import { useServices } from '../../hooks/use-services';
-import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
-import { Button } from '../../ui/button';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
+import { getBankSyncServer } from '../../core/runtime/background/sync-banks';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useSheetCancellation } from '../../hooks/input/use-sheet-cancellation';
+import { Button } from '../../ui/controls/button';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Sheet } from '../../ui/layout/sheet';
+import { Text } from '../../ui/elements/text';
+import { TextField } from '../../ui/controls/text-field';
 
 interface SetupTokenSheetProps {
   onConnected: () => void;

@@ -1,15 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { describeError } from '../../core/errors/describe-error';
-import { getBankSyncServer } from '../../core/runtime/sync-banks';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
-import { useRuntime } from '../../hooks/use-runtime';
-import { useServices } from '../../hooks/use-services';
-import { Banner } from '../../ui/banner';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { getBankSyncServer } from '../../core/runtime/background/sync-banks';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { useServices } from '../../hooks/runtime/use-services';
+import { Banner } from '../../ui/feedback/banner';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import { LinkBankAccountSheet } from './link-bank-account-sheet';
 import { SetupTokenSheet } from './setup-token-sheet';
 

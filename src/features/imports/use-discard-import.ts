@@ -1,7 +1,7 @@
-import type { Change } from '../../core/changes/change';
+import type { Change } from '../../core/storage/changes/change';
 import type { ImportRecord } from '../../core/imports/import-entry';
 import { discardPendingImport } from '../../core/imports/pending-import-commands';
-import { useServices } from '../../hooks/use-services';
+import { useServices } from '../../hooks/runtime/use-services';
 
 const CONFIRMATION = {
   title: 'Discard this import?',

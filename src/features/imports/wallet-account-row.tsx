@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { createAccount } from '../../core/accounts/create-account';
-import { listAccounts } from '../../core/accounts/list-accounts';
-import type { Change } from '../../core/changes/change';
+import { createAccount } from '../../core/domain/accounts/create-account';
+import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import type { Change } from '../../core/storage/changes/change';
 import { getUnusedAccountName } from '../../core/imports/sources/bank/linked-accounts';
 import { setWalletLink, WALLET_LINKS } from '../../core/imports/sources/wallet/wallet-links';
 import type { WalletAccount } from '../../core/imports/sources/wallet/wallet-source';
-import { useBudgetCommand } from '../../hooks/use-budget-command';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useBudgetSetting } from '../../hooks/use-setting';
-import { Banner } from '../../ui/banner';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
+import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useBudgetSetting } from '../../hooks/runtime/use-setting';
+import { Banner } from '../../ui/feedback/banner';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
 import { IMPORT_ICONS } from './import-icons';
 import { LinkTargetPicker } from './link-target-picker';
 

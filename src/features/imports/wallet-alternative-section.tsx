@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import { IMPORT_ICONS } from './import-icons';
 
 const EXPLANATION = Platform.select({

@@ -1,11 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
-import { PermissionDeniedNotice } from '../../components/permission-denied-notice';
-import { useServices } from '../../hooks/use-services';
-import { Banner } from '../../ui/banner';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { PermissionDeniedNotice } from '../../components/status/permission-denied-notice';
+import { useServices } from '../../hooks/runtime/use-services';
+import { Banner } from '../../ui/feedback/banner';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import { IMPORT_ICONS } from './import-icons';
 import { WalletAccountRow } from './wallet-account-row';
 

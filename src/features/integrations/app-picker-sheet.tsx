@@ -1,15 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { foldText } from '../../core/encoding/fold-text';
-import type { InstalledApp } from '../../core/shortcuts/notification-capture';
-import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
-import { EmptyState } from '../../ui/empty-state';
-import { SearchField } from '../../ui/search-field';
-import { Separator } from '../../ui/separator';
-import { Sheet } from '../../ui/sheet';
-import { SwitchRow } from '../../ui/switch-row';
-import { VirtualList } from '../../ui/virtual-list';
+import { foldText } from '../../core/foundation/text/fold-text';
+import type { InstalledApp } from '../../core/integrations/shortcuts/notification-capture';
+import { useSheetCancellation } from '../../hooks/input/use-sheet-cancellation';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { SearchField } from '../../ui/controls/search-field';
+import { Separator } from '../../ui/elements/separator';
+import { Sheet } from '../../ui/layout/sheet';
+import { SwitchRow } from '../../ui/lists/switch-row';
+import { VirtualList } from '../../ui/lists/virtual-list';
 
 interface AppPickerSheetProps {
   listApps: () => Promise<InstalledApp[]>;

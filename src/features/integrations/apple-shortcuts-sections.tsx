@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { ICONS } from '../../ui/icons';
-import { ListRow, type ListRowProps } from '../../ui/list-row';
-import { Section } from '../../ui/section';
-import { showErrorToast } from '../../ui/show-toast';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow, type ListRowProps } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { showErrorToast } from '../../ui/feedback/show-toast';
 import { StepList } from './step-list';
 
 const WALLET_STEPS = [

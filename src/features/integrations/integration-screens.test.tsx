@@ -5,10 +5,10 @@ import { insertCategory } from '../../../test/support/builders';
 import { fillField, pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { insertCreditCard, insertSchedule } from '../../../test/support/schedule-builders';
 import { createDiningBudget } from '../../../test/support/start-test-phone';
-import { MUTED_ACTIVITY_KINDS } from '../../core/notifications/activity-notice';
-import { REMINDER_DAYS } from '../../core/notifications/reminder-settings';
-import { buildWidgetContents } from '../../core/widgets/build-widget-contents';
-import { WIDGET_CATEGORY_IDS } from '../../core/widgets/widget-items';
+import { MUTED_ACTIVITY_KINDS } from '../../core/integrations/notifications/activity-notice';
+import { REMINDER_DAYS } from '../../core/integrations/notifications/reminder-settings';
+import { buildWidgetContents } from '../../core/integrations/widgets/build-widget-contents';
+import { WIDGET_CATEGORY_IDS } from '../../core/integrations/widgets/widget-items';
 
 let budget;
 let categoryId;
@@ -57,7 +57,7 @@ describe('Notifications', () => {
     expect(runtime.settings.getValue(MUTED_ACTIVITY_KINDS)).toEqual(['overspending']);
   });
 
-  it('offers the system Settings after a refusal, and says so when they do not open', async () => {
+  it('offers the system Settings after a rejection, and says so when they do not open', async () => {
     jest.spyOn(Linking, 'openSettings').mockRejectedValueOnce(new Error('Unable to open app settings'));
     const { services } = await renderApp(budget, '/notification-settings');
     services.notificationScheduler.permissionStatus = 'denied';

@@ -1,11 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { describeError } from '../../core/errors/describe-error';
-import type { NotificationCapture } from '../../core/shortcuts/notification-capture';
-import { useServices } from '../../hooks/use-services';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
-import { showErrorToast } from '../../ui/show-toast';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import type { NotificationCapture } from '../../core/integrations/shortcuts/notification-capture';
+import { useServices } from '../../hooks/runtime/use-services';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { showErrorToast } from '../../ui/feedback/show-toast';
 import { AppPickerSheet } from './app-picker-sheet';
 
 export function NotificationCaptureSection({

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { PermissionDeniedNotice } from '../../components/permission-denied-notice';
-import { useNotificationPermission } from '../../hooks/use-notification-permission';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { PermissionDeniedNotice } from '../../components/status/permission-denied-notice';
+import { useNotificationPermission } from '../../hooks/runtime/use-notification-permission';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 
 /** Renders nothing once notifications are allowed. */
 export function NotificationPermissionSection({ reason }: { reason: string }): ReactElement | null {

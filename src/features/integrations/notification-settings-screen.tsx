@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { listCreditCards } from '../../core/credit-cards/card-details';
-import { formatCount } from '../../core/encoding/format-count';
-import { MUTED_ACTIVITY_KINDS, type ActivityKind } from '../../core/notifications/activity-notice';
-import { REMINDER_DAYS } from '../../core/notifications/reminder-settings';
-import { setRemindersEnabled } from '../../core/notifications/set-reminders-enabled';
-import { listScheduleStates } from '../../core/schedules/list-schedule-states';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useBudgetSetting, useSetting } from '../../hooks/use-setting';
-import { useToday } from '../../hooks/use-today';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { SwitchRow } from '../../ui/switch-row';
+import { listCreditCards } from '../../core/planning/credit-cards/card-details';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import { MUTED_ACTIVITY_KINDS, type ActivityKind } from '../../core/integrations/notifications/activity-notice';
+import { REMINDER_DAYS } from '../../core/integrations/notifications/reminder-settings';
+import { setRemindersEnabled } from '../../core/integrations/notifications/set-reminders-enabled';
+import { listScheduleStates } from '../../core/domain/schedules/list-schedule-states';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useBudgetSetting, useSetting } from '../../hooks/runtime/use-setting';
+import { useToday } from '../../hooks/runtime/use-today';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { SwitchRow } from '../../ui/lists/switch-row';
 import { NotificationPermissionSection } from './notification-permission-section';
 
 const ACTIVITY_ROWS: { kind: ActivityKind; title: string; subtitle: string }[] = [

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useServices } from '../../hooks/use-services';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
+import { useServices } from '../../hooks/runtime/use-services';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
 import { AppleShortcutsSections } from './apple-shortcuts-sections';
 import { NotificationCaptureSection } from './notification-capture-section';
 import { NotificationPermissionSection } from './notification-permission-section';

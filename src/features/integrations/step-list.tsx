@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
 
 /** Numbered instructions, as one row of a `Section`. */
 export function StepList({ steps }: { steps: string[] }): ReactElement {

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import { MenuButton } from '../../components/menu-button';
-import { MAX_WIDGET_ITEM_COUNT, type WidgetItem } from '../../core/widgets/widget-items';
-import type { MenuAction } from '../../ui/controls';
-import type { IconSource } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
-import { SPACING } from '../../ui/theme';
+import { AmountText } from '../../components/amounts/amount-text';
+import { MenuButton } from '../../components/pickers/menu-button';
+import { MAX_WIDGET_ITEM_COUNT, type WidgetItem } from '../../core/integrations/widgets/widget-items';
+import type { MenuAction } from '../../ui/controls/controls';
+import type { IconSource } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { SPACING } from '../../ui/theme/theme';
 
 const MOVE_TO_TOP_ICON: IconSource = { ios: 'arrow.up.to.line', material: 'vertical_align_top' };
 

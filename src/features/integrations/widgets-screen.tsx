@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { AccountPicker } from '../../components/account-picker';
-import { CategoryPicker } from '../../components/category-picker';
-import { getMonth } from '../../core/dates/month';
+import { AccountPicker } from '../../components/pickers/account-picker';
+import { CategoryPicker } from '../../components/pickers/category-picker';
+import { getMonth } from '../../core/foundation/dates/month';
 import {
   listWidgetAccounts,
   listWidgetCategories,
   WIDGET_ACCOUNT_IDS,
   WIDGET_CATEGORY_IDS,
-} from '../../core/widgets/widget-items';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useBudgetSetting } from '../../hooks/use-setting';
-import { useToday } from '../../hooks/use-today';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
+} from '../../core/integrations/widgets/widget-items';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useBudgetSetting } from '../../hooks/runtime/use-setting';
+import { useToday } from '../../hooks/runtime/use-today';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
 import { StepList } from './step-list';
 import { WidgetItemsSection } from './widget-items-section';
 

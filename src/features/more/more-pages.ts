@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import type { IconSource } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
+import type { IconSource } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
 
 /** The screens that the More tab opens, by route name. */
 export const MORE_PAGES = {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ListRow } from '../../ui/list-row';
-import { useDetailLink } from '../../ui/use-detail-link';
-import { useWindowClass } from '../../ui/use-window-class';
+import { ListRow } from '../../ui/lists/list-row';
+import { useDetailLink } from '../../ui/navigation/use-detail-link';
+import { useWindowClass } from '../../ui/theme/use-window-class';
 import { MORE_PAGES, type MorePage } from './more-pages';
 
 /** A phone opens the page above the tabs. A tablet opens it inside the tab, where a rotation can add the sidebar. */

@@ -1,4 +1,4 @@
-import type { Payee } from '../../core/payees/payee-queries';
+import type { Payee } from '../../core/domain/payees/payee-queries';
 
 /** The name of a single payee, or else the count. */
 export function describePayees(payees: readonly Payee[]): string {

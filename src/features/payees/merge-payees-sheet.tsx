@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { OptionPicker } from '../../components/option-picker';
-import { mergePayees } from '../../core/payees/edit-payees';
-import { listOrdinaryPayees, type Payee } from '../../core/payees/payee-queries';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { OptionPicker } from '../../components/pickers/option-picker';
+import { mergePayees } from '../../core/domain/payees/edit-payees';
+import { listOrdinaryPayees, type Payee } from '../../core/domain/payees/payee-queries';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
 import { describePayees } from './describe-payees';
 
 interface MergePayeesSheetProps {

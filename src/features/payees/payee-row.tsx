@@ -1,15 +1,15 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MenuButton } from '../../components/menu-button';
-import { formatCount } from '../../core/encoding/format-count';
-import type { Payee } from '../../core/payees/payee-queries';
-import type { MenuAction } from '../../ui/controls';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { SPACING } from '../../ui/theme';
+import { MenuButton } from '../../components/pickers/menu-button';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import type { Payee } from '../../core/domain/payees/payee-queries';
+import type { MenuAction } from '../../ui/controls/controls';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { SPACING } from '../../ui/theme/theme';
 
 interface PayeeRowProps {
   payee: Payee;

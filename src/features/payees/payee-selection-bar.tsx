@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { BottomPanel } from '../../ui/bottom-panel';
-import { Button } from '../../ui/button';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { Button } from '../../ui/controls/button';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 
 interface PayeeSelectionBarProps {
   selectedCount: number;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { TextPromptSheet } from '../../components/text-prompt-sheet';
-import { describeError } from '../../core/errors/describe-error';
-import { findPayeeNameError, renamePayee } from '../../core/payees/edit-payees';
-import type { Payee } from '../../core/payees/payee-queries';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
+import { TextPromptSheet } from '../../components/forms/text-prompt-sheet';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { findPayeeNameError, renamePayee } from '../../core/domain/payees/edit-payees';
+import type { Payee } from '../../core/domain/payees/payee-queries';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
 
 export function RenamePayeeSheet({ payee, onClose }: { payee: Payee; onClose: () => void }): ReactElement {
   const { database } = useBudgetSession().budget;

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppLock } from '../../core/runtime/app-lock';
-import { useRuntime } from '../../hooks/use-runtime';
-import { ToastHost } from '../../ui/toast-host';
+import { AppLock } from '../../core/runtime/auth/app-lock';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { ToastHost } from '../../ui/feedback/toast-host';
 import { LockScreen } from './lock-screen';
 import { AppLockContext } from './use-app-lock';
 

@@ -2,12 +2,12 @@ import { usePathname } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { BackHandler, Keyboard, Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { Button } from '../../ui/button';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { Button } from '../../ui/controls/button';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
 
 /** Covers the whole window, native sheets included. */
 export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactElement {

@@ -1,18 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { ChoiceRow } from '../../components/choice-row';
-import { describeError } from '../../core/errors/describe-error';
-import { APP_LOCK_TIMEOUT_MS, IS_APP_LOCK_ENABLED } from '../../core/runtime/app-lock';
-import { HIDE_BALANCES } from '../../core/settings/display-settings';
-import { useSetting } from '../../hooks/use-setting';
-import { ErrorText } from '../../ui/error-text';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { showErrorToast } from '../../ui/show-toast';
-import { SwitchRow } from '../../ui/switch-row';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { APP_LOCK_TIMEOUT_MS, IS_APP_LOCK_ENABLED } from '../../core/runtime/auth/app-lock';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { showErrorToast } from '../../ui/feedback/show-toast';
+import { SwitchRow } from '../../ui/lists/switch-row';
 import { useAppLock } from './use-app-lock';
 
 const TIMEOUT_OPTIONS = [

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
-import type { AppLock } from '../../core/runtime/app-lock';
-import { useRequiredContext } from '../../hooks/use-required-context';
+import type { AppLock } from '../../core/runtime/auth/app-lock';
+import { useRequiredContext } from '../../hooks/runtime/use-required-context';
 
 export const AppLockContext = createContext<AppLock | null>(null);
 

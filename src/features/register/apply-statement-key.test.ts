@@ -1,4 +1,4 @@
-import { createAmountInput } from '../../core/money/amount-input';
+import { createAmountInput } from '../../core/foundation/money/amount-input';
 import { applyStatementKey } from './apply-statement-key';
 
 const MODE = { isCentsFirst: false, minorUnit: 1, isHidden: false };

@@ -1,6 +1,11 @@
-import { isDebtKind } from '../../core/accounts/account-kind';
-import type { Account } from '../../core/accounts/list-accounts';
-import { applyAmountKey, type AmountInput, type AmountKey, type EntryMode } from '../../core/money/amount-input';
+import { isDebtKind } from '../../core/domain/accounts/account-kind';
+import type { Account } from '../../core/domain/accounts/list-accounts';
+import {
+  applyAmountKey,
+  type AmountInput,
+  type AmountKey,
+  type EntryMode,
+} from '../../core/foundation/money/amount-input';
 
 /** Applies `key` to a statement balance. A typed debt is negative, because a card statement prints it without a sign. */
 export function applyStatementKey(

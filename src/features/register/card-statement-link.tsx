@@ -1,17 +1,17 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amount-text';
-import { formatShortDate } from '../../components/describe-due-date';
-import { findCardSummary } from '../../core/credit-cards/find-card-summary';
-import type { Statement } from '../../core/credit-cards/list-statements';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import type { DateFormat } from '../../core/dates/format-date';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useToday } from '../../hooks/use-today';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { AmountText } from '../../components/amounts/amount-text';
+import { formatShortDate } from '../../components/transactions/describe-due-date';
+import { findCardSummary } from '../../core/planning/credit-cards/find-card-summary';
+import type { Statement } from '../../core/planning/credit-cards/list-statements';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import type { DateFormat } from '../../core/foundation/dates/format-date';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useToday } from '../../hooks/runtime/use-today';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 
 export function CardStatementLink({ accountId }: { accountId: string }): ReactElement {
   const router = useRouter();

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import { SyncBanner } from '../../components/sync-banner';
-import type { DateRange } from '../../core/database/scan-transactions';
-import { formatDate, type DateFormat } from '../../core/dates/format-date';
-import { formatCount } from '../../core/encoding/format-count';
+import { AmountText } from '../../components/amounts/amount-text';
+import { SyncBanner } from '../../components/status/sync-banner';
+import type { DateRange } from '../../core/storage/database/scan-transactions';
+import { formatDate, type DateFormat } from '../../core/foundation/dates/format-date';
+import { formatCount } from '../../core/foundation/i18n/format-count';
 import {
   listFilteredTransactions,
   type TransactionListFilter,
-} from '../../core/transactions/list-filtered-transactions';
-import { useBudgetScan } from '../../hooks/use-budget-scan';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useSelection } from '../../hooks/use-selection';
-import { createStyles } from '../../ui/create-styles';
-import { EmptyState } from '../../ui/empty-state';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+} from '../../core/domain/transactions/list-filtered-transactions';
+import { useBudgetScan } from '../../hooks/data/use-budget-scan';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useSelection } from '../../hooks/input/use-selection';
+import { createStyles } from '../../ui/theme/create-styles';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 import { SelectionBar } from './selection-bar';
 import { TransactionList } from './transaction-list';
 

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { explainDifference } from '../../core/accounts/explain-difference';
-import { getDisplayNames } from '../../core/accounts/get-display-names';
-import { getDisplayedPayeeId, getTransactionLabels } from '../../core/accounts/get-transaction-labels';
-import type { Amount } from '../../core/money/amount';
-import { listRegisterTransactions } from '../../core/transactions/list-register-transactions';
-import { listTransactionsById } from '../../core/transactions/list-transactions-by-id';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useBudgetScan } from '../../hooks/use-budget-scan';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { Button } from '../../ui/button';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { explainDifference } from '../../core/domain/accounts/explain-difference';
+import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
+import { getDisplayedPayeeId, getTransactionLabels } from '../../core/domain/accounts/get-transaction-labels';
+import type { Amount } from '../../core/foundation/money/amount';
+import { listRegisterTransactions } from '../../core/domain/transactions/list-register-transactions';
+import { listTransactionsById } from '../../core/domain/transactions/list-transactions-by-id';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useBudgetScan } from '../../hooks/data/use-budget-scan';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { Button } from '../../ui/controls/button';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
 import { useTransactionActions } from './use-transaction-actions';
 
 interface ReconcileHintProps {

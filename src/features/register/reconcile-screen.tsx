@@ -1,36 +1,36 @@
 import { useMutation } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { AmountKeypad } from '../../components/amount-keypad';
-import { listAccounts, type Account } from '../../core/accounts/list-accounts';
+import { AmountKeypad } from '../../components/amounts/amount-keypad';
+import { listAccounts, type Account } from '../../core/domain/accounts/list-accounts';
 import {
   createReconcileAdjustment,
   findLastReconciledDate,
   reconcileAccount,
-} from '../../core/accounts/reconcile-account';
-import { formatDate } from '../../core/dates/format-date';
-import { describeError } from '../../core/errors/describe-error';
-import type { Amount } from '../../core/money/amount';
-import { createAmountInput, evaluateAmountInput, hasUserInput } from '../../core/money/amount-input';
-import { listRegisterTransactions } from '../../core/transactions/list-register-transactions';
-import { useBankSyncStates } from '../../hooks/use-bank-sync-states';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useBudgetScan } from '../../hooks/use-budget-scan';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useFormSubmission } from '../../hooks/use-form-submission';
-import { useUndoToast } from '../../hooks/use-undo-toast';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { BottomPanel } from '../../ui/bottom-panel';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { ErrorText } from '../../ui/error-text';
-import { MAX_BAR_FONT_SCALE } from '../../ui/theme';
+} from '../../core/domain/accounts/reconcile-account';
+import { formatDate } from '../../core/foundation/dates/format-date';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import type { Amount } from '../../core/foundation/money/amount';
+import { createAmountInput, evaluateAmountInput, hasUserInput } from '../../core/foundation/money/amount-input';
+import { listRegisterTransactions } from '../../core/domain/transactions/list-register-transactions';
+import { useBankSyncStates } from '../../hooks/domain/use-bank-sync-states';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useBudgetScan } from '../../hooks/data/use-budget-scan';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useFormSubmission } from '../../hooks/input/use-form-submission';
+import { useUndoToast } from '../../hooks/data/use-undo-toast';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { Button } from '../../ui/controls/button';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ErrorText } from '../../ui/elements/error-text';
+import { MAX_BAR_FONT_SCALE } from '../../ui/theme/theme';
 import { applyStatementKey } from './apply-statement-key';
 import { MissingAccount } from './missing-account';
 import { ReconcileHint } from './reconcile-hint';
 import { ReconcileSummary } from './reconcile-summary';
-import { showRefusal } from './show-refusal';
+import { showRejection } from './show-rejection';
 import { TransactionList } from './transaction-list';
 
 export function ReconcileScreen({ accountId }: { accountId: string | undefined }): ReactElement {
@@ -67,7 +67,7 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
     reconciliation.mutate(undefined, {
       onSuccess({ result, historyEntryId }) {
         if (result !== 'reconciled') {
-          return showRefusal(result);
+          return showRejection(result);
         }
         submitForm(() => result);
         if (historyEntryId !== null) {
@@ -82,7 +82,7 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
       createReconcileAdjustment(change, accountId, amount),
     );
     if (outcome?.result === null) {
-      showRefusal('deletedByRule');
+      showRejection('deletedByRule');
     }
   }
 

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LabelledAmount } from '../../components/labelled-amount';
-import { AmountDisplay } from '../../components/amount-display';
-import { AmountText } from '../../components/amount-text';
-import { AMOUNT_SCALE, type Amount } from '../../core/money/amount';
-import { evaluateAmountInput, type AmountInput } from '../../core/money/amount-input';
-import { DisplayPreferencesContext, useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { createStyles } from '../../ui/create-styles';
-import { ListRow } from '../../ui/list-row';
-import { Separator } from '../../ui/separator';
-import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import { useReadableWidth } from '../../ui/use-readable-width';
+import { LabelledAmount } from '../../components/amounts/labelled-amount';
+import { AmountDisplay } from '../../components/amounts/amount-display';
+import { AmountText } from '../../components/amounts/amount-text';
+import { AMOUNT_SCALE, type Amount } from '../../core/foundation/money/amount';
+import { evaluateAmountInput, type AmountInput } from '../../core/foundation/money/amount-input';
+import { DisplayPreferencesContext, useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { createStyles } from '../../ui/theme/create-styles';
+import { ListRow } from '../../ui/lists/list-row';
+import { Separator } from '../../ui/elements/separator';
+import { Text } from '../../ui/elements/text';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
+import { useReadableWidth } from '../../ui/theme/use-readable-width';
 
 interface ReconcileSummaryProps {
   statementInput: AmountInput;

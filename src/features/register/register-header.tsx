@@ -1,16 +1,16 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AccountProjectionRow } from '../../components/account-projection-row';
-import { AmountText } from '../../components/amount-text';
-import { LabelledAmount } from '../../components/labelled-amount';
-import { calculateAccountsTotal, listAccounts, type Account } from '../../core/accounts/list-accounts';
-import { isCreditCard } from '../../core/credit-cards/card-details';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { Chip } from '../../ui/chip';
-import { createStyles } from '../../ui/create-styles';
-import { Section } from '../../ui/section';
-import { SPACING } from '../../ui/theme';
+import { AccountProjectionRow } from '../../components/accounts/account-projection-row';
+import { AmountText } from '../../components/amounts/amount-text';
+import { LabelledAmount } from '../../components/amounts/labelled-amount';
+import { calculateAccountsTotal, listAccounts, type Account } from '../../core/domain/accounts/list-accounts';
+import { isCreditCard } from '../../core/planning/credit-cards/card-details';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { Chip } from '../../ui/controls/chip';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Section } from '../../ui/lists/section';
+import { SPACING } from '../../ui/theme/theme';
 import { CardStatementLink } from './card-statement-link';
 import { UpcomingSection } from './upcoming-section';
 

@@ -1,16 +1,16 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ADD_BUTTON_CLEARANCE } from '../../components/add-transaction-button';
-import { formatCount } from '../../core/encoding/format-count';
+import { ADD_BUTTON_CLEARANCE } from '../../components/transactions/add-transaction-button';
+import { formatCount } from '../../core/foundation/i18n/format-count';
 import {
   isRegisterFiltered,
   MAX_SEARCH_LENGTH,
   type RegisterFilter,
-} from '../../core/transactions/list-register-transactions';
-import type { Selection } from '../../hooks/use-selection';
-import { EmptyState } from '../../ui/empty-state';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+} from '../../core/domain/transactions/list-register-transactions';
+import type { Selection } from '../../hooks/input/use-selection';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 import { SelectionBar } from './selection-bar';
 import { TransactionList } from './transaction-list';
 import { useRegister } from './use-register';

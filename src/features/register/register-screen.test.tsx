@@ -11,9 +11,9 @@ import { insertDailyRows } from '../../../test/support/insert-daily-rows';
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget, listMessages, receiveMessages, runCommand } from '../../../test/support/test-budget';
-import { HIDE_BALANCES } from '../../core/settings/display-settings';
-import { findTransaction } from '../../core/transactions/transaction-queries';
-import { updateTransaction } from '../../core/transactions/update-transaction';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
+import { findTransaction } from '../../core/domain/transactions/transaction-queries';
+import { updateTransaction } from '../../core/domain/transactions/update-transaction';
 
 // FlashList's Jest setup measures every rendered item as the first height. The others keep FlashList's estimate.
 const ITEM_HEIGHT = 100;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { StatusFilter } from '../../core/transactions/list-register-transactions';
-import { useSelection } from '../../hooks/use-selection';
-import { SearchField } from '../../ui/search-field';
-import { useReadableWidth } from '../../ui/use-readable-width';
+import type { StatusFilter } from '../../core/domain/transactions/list-register-transactions';
+import { useSelection } from '../../hooks/input/use-selection';
+import { SearchField } from '../../ui/controls/search-field';
+import { useReadableWidth } from '../../ui/theme/use-readable-width';
 import { RegisterList } from './register-list';
 import { StatusFilters } from './status-filters';
 

@@ -1,14 +1,14 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LabelledAmount } from '../../components/labelled-amount';
-import { findStatementActivity } from '../../core/credit-cards/find-statement-activity';
-import { formatDate } from '../../core/dates/format-date';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { createStyles } from '../../ui/create-styles';
-import { EmptyState } from '../../ui/empty-state';
-import { SPACING } from '../../ui/theme';
+import { LabelledAmount } from '../../components/amounts/labelled-amount';
+import { findStatementActivity } from '../../core/planning/credit-cards/find-statement-activity';
+import { formatDate } from '../../core/foundation/dates/format-date';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { createStyles } from '../../ui/theme/create-styles';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { SPACING } from '../../ui/theme/theme';
 import { TransactionList } from './transaction-list';
 
 /** The transactions of one credit card statement. */

@@ -1,7 +1,7 @@
-import type { TransactionStatus } from '../../core/transactions/transaction-status';
-import type { IconSource } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import type { ColorRole } from '../../ui/theme';
+import type { TransactionStatus } from '../../core/domain/transactions/transaction-status';
+import type { IconSource } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import type { ColorRole } from '../../ui/theme/theme';
 
 interface StatusDisplay {
   icon: IconSource;

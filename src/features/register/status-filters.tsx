@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import type { StatusFilter } from '../../core/transactions/list-register-transactions';
-import { Chip } from '../../ui/chip';
-import { SPACING } from '../../ui/theme';
+import type { StatusFilter } from '../../core/domain/transactions/list-register-transactions';
+import { Chip } from '../../ui/controls/chip';
+import { SPACING } from '../../ui/theme/theme';
 
 export const STATUS_FILTER_OPTIONS: { status: StatusFilter; title: string }[] = [
   { status: 'all', title: 'All' },

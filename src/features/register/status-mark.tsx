@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { TRANSACTION_ROW_HEIGHT } from '../../components/transaction-row';
-import type { TransactionStatus } from '../../core/transactions/transaction-status';
-import { Icon } from '../../ui/icon';
-import { Touchable } from '../../ui/touchable';
+import { TRANSACTION_ROW_HEIGHT } from '../../components/transactions/transaction-row';
+import type { TransactionStatus } from '../../core/domain/transactions/transaction-status';
+import { Icon } from '../../ui/elements/icon';
+import { Touchable } from '../../ui/controls/touchable';
 import { STATUS_DISPLAYS } from './status-displays';
 
 const MARK_STYLE: ViewStyle = { height: TRANSACTION_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' };

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
-import { TagChip } from '../../components/tag-chip';
-import { normalizeTagName } from '../../core/tags/request-tag-edit';
-import { listRecentTagNames, suggestTags } from '../../core/tags/suggest-tags';
-import { describeTagEditRefusal, findTagSyntaxRefusal } from '../../core/tags/tag-edit-refusal';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useTags } from '../../hooks/use-tags';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { Sheet } from '../../ui/sheet';
-import { TextField } from '../../ui/text-field';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { TagChip } from '../../components/transactions/tag-chip';
+import { normalizeTagName } from '../../core/domain/tags/request-tag-edit';
+import { listRecentTagNames, suggestTags } from '../../core/domain/tags/suggest-tags';
+import { describeTagEditRejection, findTagSyntaxRejection } from '../../core/domain/tags/tag-edit-rejection';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useTags } from '../../hooks/domain/use-tags';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { Sheet } from '../../ui/layout/sheet';
+import { TextField } from '../../ui/controls/text-field';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
 
 interface TagSheetProps {
   onSelect: (tagName: string) => void;
@@ -41,12 +41,12 @@ export function TagSheet({ onSelect, onClose }: TagSheetProps): ReactElement {
   }
 
   function selectTag(name: string): void {
-    const refusal = findTagSyntaxRefusal(name);
-    if (refusal === null) {
+    const rejection = findTagSyntaxRejection(name);
+    if (rejection === null) {
       onClose();
       onSelect(name);
     } else {
-      setError(describeTagEditRefusal(refusal));
+      setError(describeTagEditRejection(rejection));
     }
   }
 

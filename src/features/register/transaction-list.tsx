@@ -1,20 +1,20 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { getDisplayNames } from '../../core/accounts/get-display-names';
-import { fromStoredDate, type CalendarDate } from '../../core/dates/calendar-date';
-import { formatRelativeDate } from '../../core/dates/format-date';
-import { describeError } from '../../core/errors/describe-error';
-import type { RegisterEntry } from '../../core/transactions/list-register-transactions';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import type { Selection } from '../../hooks/use-selection';
-import { useSyncRefresh } from '../../hooks/use-sync-refresh';
-import { useToday } from '../../hooks/use-today';
-import { EmptyState } from '../../ui/empty-state';
-import { ListHeading } from '../../ui/list-heading';
-import { Separator } from '../../ui/separator';
-import { VirtualList } from '../../ui/virtual-list';
+import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
+import { fromStoredDate, type CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { formatRelativeDate } from '../../core/foundation/dates/format-date';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import type { RegisterEntry } from '../../core/domain/transactions/list-register-transactions';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import type { Selection } from '../../hooks/input/use-selection';
+import { useSyncRefresh } from '../../hooks/domain/use-sync-refresh';
+import { useToday } from '../../hooks/runtime/use-today';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ListHeading } from '../../ui/elements/list-heading';
+import { Separator } from '../../ui/elements/separator';
+import { VirtualList } from '../../ui/lists/virtual-list';
 import { RegisterRow } from './register-row';
 
 interface TransactionListProps extends Pick<FlashListProps<RegisterEntry>, 'onEndReached' | 'onScrollBeginDrag'> {

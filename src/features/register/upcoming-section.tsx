@@ -1,20 +1,20 @@
 import { type } from 'arktype';
 import { Fragment, useState, type ReactElement } from 'react';
-import { ScheduledTransactionRow } from '../../components/scheduled-transaction-row';
-import { getDisplayNames } from '../../core/accounts/get-display-names';
-import { listUpcomingTransactions } from '../../core/schedules/list-upcoming-transactions';
-import type { Setting } from '../../core/settings/settings-store';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useSetting } from '../../hooks/use-setting';
-import { useToday } from '../../hooks/use-today';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Separator } from '../../ui/separator';
-import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { ScheduledTransactionRow } from '../../components/transactions/scheduled-transaction-row';
+import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
+import { listUpcomingTransactions } from '../../core/domain/schedules/list-upcoming-transactions';
+import type { Setting } from '../../core/storage/settings/settings-store';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { useToday } from '../../hooks/runtime/use-today';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Separator } from '../../ui/elements/separator';
+import { Text } from '../../ui/elements/text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
 
 const SHOW_UPCOMING: Setting<boolean> = { key: 'showUpcoming', schema: type('boolean'), defaultValue: true };
 

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import type { Database } from '../../core/database/database';
+import type { Database } from '../../core/storage/database/database';
 import {
   findPageStartDate,
   isRegisterFiltered,
   listRegisterTransactions,
   type RegisterEntry,
   type RegisterFilter,
-} from '../../core/transactions/list-register-transactions';
-import { useBudgetScan } from '../../hooks/use-budget-scan';
-import { useBudgetSession } from '../../hooks/use-budget-session';
+} from '../../core/domain/transactions/list-register-transactions';
+import { useBudgetScan } from '../../hooks/data/use-budget-scan';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 
 const FIRST_PAGE_ROW_COUNT = 100;
 const NEXT_PAGE_ROW_COUNT = 1000;

@@ -1,22 +1,25 @@
-import type { Change } from '../../core/changes/change';
-import { formatCount } from '../../core/encoding/format-count';
-import { restorePrepaidDates } from '../../core/schedules/restore-prepaid-dates';
+import type { Change } from '../../core/storage/changes/change';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import { restorePrepaidDates } from '../../core/domain/schedules/restore-prepaid-dates';
 import {
   categorizeTransactions,
   deleteTransactions,
   listCategoryRowIds,
   tagTransactions,
-} from '../../core/transactions/bulk-commands';
-import { linkTransfer } from '../../core/transactions/link-transfer';
-import { countReconciledTransactions, listWholeTransactions } from '../../core/transactions/list-transactions-by-id';
-import { mergeTransactions } from '../../core/transactions/merge-transactions';
-import type { Transaction } from '../../core/transactions/transaction';
-import { getTransactionStatus, setTransactionStatus } from '../../core/transactions/transaction-status';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useServices } from '../../hooks/use-services';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import type { Confirmation } from '../../ui/controls';
-import { showRefusal, type Refusal } from './show-refusal';
+} from '../../core/domain/transactions/bulk-commands';
+import { linkTransfer } from '../../core/domain/transactions/link-transfer';
+import {
+  countReconciledTransactions,
+  listWholeTransactions,
+} from '../../core/domain/transactions/list-transactions-by-id';
+import { mergeTransactions } from '../../core/domain/transactions/merge-transactions';
+import type { Transaction } from '../../core/domain/transactions/transaction';
+import { getTransactionStatus, setTransactionStatus } from '../../core/domain/transactions/transaction-status';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import type { Confirmation } from '../../ui/controls/controls';
+import { showRejection, type Rejection } from './show-rejection';
 
 const SPLIT_DELETION_CONFIRMATION: Confirmation = {
   title: 'Delete the whole split?',
@@ -48,7 +51,7 @@ export function useTransactionActions(transactions: Transaction[]): TransactionA
   async function runAction(
     confirmLabel: string,
     description: string,
-    command: (change: Change) => Refusal | null | void,
+    command: (change: Change) => Rejection | null | void,
     reconciledCount = countReconciledTransactions(database, transactions),
   ): Promise<boolean> {
     const title = `Change ${formatCount(reconciledCount, 'reconciled transaction')}?`;
@@ -57,17 +60,17 @@ export function useTransactionActions(transactions: Transaction[]): TransactionA
       return false;
     }
     const committedChange = runUndoableCommand(description, command);
-    return committedChange?.result ? showRefusal(committedChange.result) : committedChange !== null;
+    return committedChange?.result ? showRejection(committedChange.result) : committedChange !== null;
   }
 
   async function runPairAction(
     confirmLabel: string,
     description: string,
-    command: (change: Change, firstId: string, secondId: string) => Refusal | null,
+    command: (change: Change, firstId: string, secondId: string) => Rejection | null,
   ): Promise<boolean> {
     const [firstId, secondId, ...otherIds] = ids;
     return firstId === undefined || secondId === undefined || otherIds.length > 0
-      ? showRefusal('notTwoTransactions')
+      ? showRejection('notTwoTransactions')
       : runAction(confirmLabel, description, (change) => command(change, firstId, secondId));
   }
 
@@ -75,7 +78,7 @@ export function useTransactionActions(transactions: Transaction[]): TransactionA
     const rowCount = listCategoryRowIds(database, ids).length;
     const description = `Categorized ${formatCount(rowCount, 'transaction')}`;
     return rowCount === 0
-      ? showRefusal('nothingToCategorize')
+      ? showRejection('nothingToCategorize')
       : runAction('Categorize', description, (change) => categorizeTransactions(change, ids, categoryId));
   }
 

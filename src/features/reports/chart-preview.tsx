@@ -4,9 +4,9 @@ import Svg from 'react-native-svg';
 import { createChartLayout, type ChartData } from '../../components/charts/chart-layout';
 import { ChartMarks } from '../../components/charts/chart-marks';
 import { LegendRow } from '../../components/charts/legend-row';
-import { sumAmounts } from '../../core/money/amount';
-import { SPACING } from '../../ui/theme';
-import { useTheme } from '../../ui/use-theme';
+import { sumAmounts } from '../../core/foundation/money/amount';
+import { SPACING } from '../../ui/theme/theme';
+import { useTheme } from '../../ui/theme/use-theme';
 
 const HEIGHT = 72;
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { DateRow } from '../../components/date-row';
+import { DateRow } from '../../components/pickers/date-row';
 import { findPeriodError, type Period } from '../../core/reports/period';
-import { ErrorText } from '../../ui/error-text';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { Sheet } from '../../ui/sheet';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { Sheet } from '../../ui/layout/sheet';
 
 interface CustomPeriodSheetProps {
   initialPeriod: Period;

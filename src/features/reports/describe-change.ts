@@ -1,4 +1,4 @@
-import type { Amount } from '../../core/money/amount';
+import type { Amount } from '../../core/foundation/money/amount';
 
 const MAX_PERCENT = 999;
 

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Figure } from '../../core/reports/figure';
-import { Touchable, type TouchableProps } from '../../ui/touchable';
+import { Touchable, type TouchableProps } from '../../ui/controls/touchable';
 
 interface FigureLinkProps extends Pick<TouchableProps, 'aria-label' | 'style' | 'children'> {
   figure: Figure;

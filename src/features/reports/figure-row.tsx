@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amount-text';
+import { AmountText } from '../../components/amounts/amount-text';
 import type { Figure } from '../../core/reports/figure';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
 import { FigureLink } from './figure-link';
 
 export function FigureRow({

@@ -1,4 +1,4 @@
-import { formatCount } from '../../core/encoding/format-count';
+import { formatCount } from '../../core/foundation/i18n/format-count';
 import type { IncomeReport } from '../../core/reports/calculate-income-report';
 import type { NetWorthReport } from '../../core/reports/calculate-net-worth-report';
 import type { Comparison } from '../../core/reports/calculate-spending-report';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import { formatMonth } from '../../core/dates/format-date';
-import type { Month } from '../../core/dates/month';
+import { AmountText } from '../../components/amounts/amount-text';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+import type { Month } from '../../core/foundation/dates/month';
 import type { IncomeAndSpending } from '../../core/reports/calculate-income-report';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { createStyles } from '../../ui/create-styles';
-import { ListRow } from '../../ui/list-row';
-import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
-import { useIsLargeText } from '../../ui/use-is-large-text';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { createStyles } from '../../ui/theme/create-styles';
+import { ListRow } from '../../ui/lists/list-row';
+import { Text } from '../../ui/elements/text';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { FigureLink } from './figure-link';
 
 export function IncomeMonthRow({ month, income, spending, net }: IncomeAndSpending & { month: Month }): ReactElement {

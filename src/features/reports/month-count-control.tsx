@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { formatMonthCount } from '../../core/dates/format-month-count';
-import { SegmentedControl } from '../../ui/segmented-control';
+import { formatMonthCount } from '../../core/foundation/dates/format-month-count';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
 
 /** A report opens on the months that its card on the overview shows. */
 export const DEFAULT_NET_WORTH_MONTH_COUNT = 12;

@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { addMonths, getMonth, type Month } from '../../core/dates/month';
+import { addMonths, getMonth, type Month } from '../../core/foundation/dates/month';
 import { getFirstReportMonth } from '../../core/reports/list-report-months';
 import { createMonthPeriod, formatPeriod, shiftPeriod, type Period } from '../../core/reports/period';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useServices } from '../../hooks/use-services';
-import { useToday } from '../../hooks/use-today';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useToday } from '../../hooks/runtime/use-today';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
 import { CustomPeriodSheet } from './custom-period-sheet';
 
 interface PeriodSwitcherProps {

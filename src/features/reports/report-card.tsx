@@ -2,11 +2,11 @@ import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { CHART_CARD_STYLE } from '../../components/charts/chart-card';
 import { HiddenChart } from '../../components/charts/hidden-chart';
-import { describeError } from '../../core/errors/describe-error';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { ErrorText } from '../../ui/error-text';
-import { Section } from '../../ui/section';
-import { Touchable } from '../../ui/touchable';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { ErrorText } from '../../ui/elements/error-text';
+import { Section } from '../../ui/lists/section';
+import { Touchable } from '../../ui/controls/touchable';
 import { ReportHeadline, type HeadlineFigures } from './report-headline';
 
 /** Reserves the usual height, so that the cards do not jump when their reports arrive. */

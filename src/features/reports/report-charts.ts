@@ -1,9 +1,9 @@
 import type { ChartData } from '../../components/charts/chart-layout';
-import { sumAmounts, type Amount } from '../../core/money/amount';
+import { sumAmounts, type Amount } from '../../core/foundation/money/amount';
 import type { IncomeReport } from '../../core/reports/calculate-income-report';
 import type { NetWorthReport } from '../../core/reports/calculate-net-worth-report';
 import type { SpendingReport } from '../../core/reports/calculate-spending-report';
-import { PALETTE_SIZE } from '../../ui/chart-palette';
+import { PALETTE_SIZE } from '../../ui/theme/chart-palette';
 
 export interface SpendingSlice {
   name: string;

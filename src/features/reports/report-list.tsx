@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { SyncBanner } from '../../components/sync-banner';
-import { describeError } from '../../core/errors/describe-error';
-import { createStyles } from '../../ui/create-styles';
-import { EmptyState } from '../../ui/empty-state';
-import { SectionRow } from '../../ui/section-row';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
-import { VirtualList } from '../../ui/virtual-list';
+import { SyncBanner } from '../../components/status/sync-banner';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { createStyles } from '../../ui/theme/create-styles';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { SectionRow } from '../../ui/lists/section-row';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
+import { VirtualList } from '../../ui/lists/virtual-list';
 
 interface ReportListProps<Row> {
   /** Undefined until the report is calculated. */

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { saveAccountTerms } from '../../core/reports/saved-terms';
-import { HIDE_BALANCES } from '../../core/settings/display-settings';
+import { saveAccountTerms } from '../../core/planning/calculators/saved-terms';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 import { insertAccount, insertCategory, insertTransaction } from '../../../test/support/builders';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';

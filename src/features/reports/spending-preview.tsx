@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LegendRow } from '../../components/charts/legend-row';
 import type { SpendingReport } from '../../core/reports/calculate-spending-report';
-import { useChartPalette } from '../../ui/chart-palette';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { useChartPalette } from '../../ui/theme/chart-palette';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
 import { listSpendingSlices, sumNetRefunds } from './report-charts';
 
 const LEGEND_ROW_COUNT = 3;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
+import { AmountText } from '../../components/amounts/amount-text';
 import type { SpendingRow } from '../../core/reports/calculate-spending-report';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
-import { useIsLargeText } from '../../ui/use-is-large-text';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { describeChange } from './describe-change';
 import { FigureLink } from './figure-link';
 import type { SpendingColumns } from './use-spending-columns';

@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
-import type { Amount } from '../../core/money/amount';
+import type { Amount } from '../../core/foundation/money/amount';
 import type { SpendingRow } from '../../core/reports/calculate-spending-report';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { SPACING } from '../../ui/theme';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { SPACING } from '../../ui/theme/theme';
 
 /** The mean width of a digit or separator in the secondary type. */
 const CHARACTER_WIDTH = 8;

@@ -1,27 +1,27 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { getDisplayNames } from '../../core/accounts/get-display-names';
-import { learnCategories } from '../../core/rules/learn-categories';
+import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
+import { learnCategories } from '../../core/domain/rules/learn-categories';
 import {
   countUncategorizedTransactions,
   findNextUncategorizedTransaction,
   formatUncategorizedCount,
-} from '../../core/transactions/uncategorized-transactions';
-import { updateTransaction } from '../../core/transactions/update-transaction';
-import { useBudgetCommand } from '../../hooks/use-budget-command';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useServices } from '../../hooks/use-services';
-import { useUndo } from '../../hooks/use-undo';
-import { BottomPanel } from '../../ui/bottom-panel';
-import { Button } from '../../ui/button';
-import { createStyles } from '../../ui/create-styles';
-import { EmptyState } from '../../ui/empty-state';
-import { ErrorText } from '../../ui/error-text';
-import { ProgressBar } from '../../ui/progress-bar';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+} from '../../core/domain/transactions/uncategorized-transactions';
+import { updateTransaction } from '../../core/domain/transactions/update-transaction';
+import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useUndo } from '../../hooks/data/use-undo';
+import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { Button } from '../../ui/controls/button';
+import { createStyles } from '../../ui/theme/create-styles';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ProgressBar } from '../../ui/elements/progress-bar';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 import { ReviewCard } from './review-card';
 
 interface Decision {

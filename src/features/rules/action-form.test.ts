@@ -1,6 +1,6 @@
 import { createSetAction } from '../../../test/support/rule-builders';
 import { TEST_TODAY } from '../../../test/support/test-budget';
-import { createSplitAmountAction } from '../../core/rules/edit-actions';
+import { createSplitAmountAction } from '../../core/domain/rules/edit-actions';
 import { changeActionType, findActionError, listActionOptions, removeTemplate } from './action-form';
 
 describe('removeTemplate', () => {

@@ -1,8 +1,8 @@
-import type { PickerOption } from '../../components/option-picker';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { isFormulaAction } from '../../core/rules/compile-action';
-import { getSplitIndex, isFiniteNumber, type RuleAction } from '../../core/rules/rule';
-import { findActionProblem } from '../../core/rules/rule-problems';
+import type { PickerOption } from '../../components/pickers/option-picker';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { isFormulaAction } from '../../core/domain/rules/compile-action';
+import { getSplitIndex, isFiniteNumber, type RuleAction } from '../../core/domain/rules/rule';
+import { findActionProblem } from '../../core/domain/rules/rule-problems';
 import { isSupportedByServer } from './is-supported-by-server';
 import { findTextLengthError, getDefaultValue, toText, type ValueKind } from './value-kind';
 

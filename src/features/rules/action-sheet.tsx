@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { ChoiceRow } from '../../components/choice-row';
-import { MaskedTextField } from '../../components/masked-text-field';
-import type { RuleAction } from '../../core/rules/rule';
-import { SERVER_PROFILE } from '../../core/runtime/server-profile';
-import { useSetting } from '../../hooks/use-setting';
-import { useToday } from '../../hooks/use-today';
-import { Section } from '../../ui/section';
-import { SwitchRow } from '../../ui/switch-row';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import { MaskedTextField } from '../../components/amounts/masked-text-field';
+import type { RuleAction } from '../../core/domain/rules/rule';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { useToday } from '../../hooks/runtime/use-today';
+import { Section } from '../../ui/lists/section';
+import { SwitchRow } from '../../ui/lists/switch-row';
 import {
   changeActionType,
   findActionError,

@@ -1,8 +1,8 @@
-import type { PickerOption } from '../../components/option-picker';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { negateAmount, type Amount } from '../../core/money/amount';
-import { compileCondition } from '../../core/rules/compile-condition';
-import { isFiniteNumber, isValueRange, type RuleCondition } from '../../core/rules/rule';
+import type { PickerOption } from '../../components/pickers/option-picker';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { negateAmount, type Amount } from '../../core/foundation/money/amount';
+import { compileCondition } from '../../core/domain/rules/compile-condition';
+import { isFiniteNumber, isValueRange, type RuleCondition } from '../../core/domain/rules/rule';
 import {
   isFieldOperator,
   isRuleField,
@@ -10,8 +10,8 @@ import {
   TEXT_OPERATORS,
   type ConditionOperator,
   type RuleField,
-} from '../../core/rules/rule-fields';
-import { findConditionProblem } from '../../core/rules/rule-problems';
+} from '../../core/domain/rules/rule-fields';
+import { findConditionProblem } from '../../core/domain/rules/rule-problems';
 import { isSupportedByServer } from './is-supported-by-server';
 import { capitalizeLabel, FIELD_LABELS, getOperatorLabel } from './rule-labels';
 import { findTextLengthError, getDefaultValue, toList, toText, type ValueKind } from './value-kind';

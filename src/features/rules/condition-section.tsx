@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import type { RuleConditions } from '../../core/rules/compile-rule';
-import { findConditionProblem } from '../../core/rules/rule-problems';
-import { Section } from '../../ui/section';
-import { SegmentedControl } from '../../ui/segmented-control';
+import type { RuleConditions } from '../../core/domain/rules/compile-rule';
+import { findConditionProblem } from '../../core/domain/rules/rule-problems';
+import { Section } from '../../ui/lists/section';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { AddRow } from './add-row';
 import { isEditableCondition, NEW_CONDITION, type EditableCondition } from './condition-form';
 import { ConditionSheet } from './condition-sheet';

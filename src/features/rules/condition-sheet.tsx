@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { ChoiceRow } from '../../components/choice-row';
-import type { ConditionOperator } from '../../core/rules/rule-fields';
-import { SERVER_PROFILE } from '../../core/runtime/server-profile';
-import { useSetting } from '../../hooks/use-setting';
-import { useToday } from '../../hooks/use-today';
-import { Section } from '../../ui/section';
-import { SegmentedControl } from '../../ui/segmented-control';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import type { ConditionOperator } from '../../core/domain/rules/rule-fields';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { useToday } from '../../hooks/runtime/use-today';
+import { Section } from '../../ui/lists/section';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
 import {
   changeConditionDirection,
   changeConditionField,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { deleteRule } from '../../core/rules/delete-rule';
-import { isScheduleRule } from '../../core/rules/rule-queries';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { Button } from '../../ui/button';
+import { deleteRule } from '../../core/domain/rules/delete-rule';
+import { isScheduleRule } from '../../core/domain/rules/rule-queries';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { Button } from '../../ui/controls/button';
 
 /** Absent for a schedule's rule, which is deleted with its schedule. */
 export function DeleteRuleButton({

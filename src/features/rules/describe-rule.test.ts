@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { createSetAction } from '../../../test/support/rule-builders';
-import { RULE_FIELDS } from '../../core/rules/rule-fields';
+import { RULE_FIELDS } from '../../core/domain/rules/rule-fields';
 import { describeAction, describeRule } from './describe-rule';
 import { getSentenceText } from './sentence';
 

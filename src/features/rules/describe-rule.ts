@@ -1,13 +1,13 @@
-import { isFormulaAction } from '../../core/rules/compile-action';
-import { listSplitIndexes } from '../../core/rules/edit-actions';
+import { isFormulaAction } from '../../core/domain/rules/compile-action';
+import { listSplitIndexes } from '../../core/domain/rules/edit-actions';
 import {
   getSplitIndex,
   isValueRange,
   type RuleAction,
   type RuleCondition,
   type RuleDraft,
-} from '../../core/rules/rule';
-import { isFieldOperator, isRuleField } from '../../core/rules/rule-fields';
+} from '../../core/domain/rules/rule';
+import { isFieldOperator, isRuleField } from '../../core/domain/rules/rule-fields';
 import { getConditionDirection, isTextOperator } from './condition-form';
 import { FIELD_LABELS, getOperatorLabel } from './rule-labels';
 import { describeRow, describeValue, joinSentences, quoteValue, type Sentence, type SentenceFormat } from './sentence';

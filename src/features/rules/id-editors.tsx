@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { OptionPicker, type PickerOption } from '../../components/option-picker';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { OptionPicker, type PickerOption } from '../../components/pickers/option-picker';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import { AddRow } from './add-row';
 import { listRuleOptions } from './list-rule-options';
 import { SentenceRow } from './sentence-row';

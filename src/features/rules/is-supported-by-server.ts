@@ -1,4 +1,4 @@
-import { isServerAtLeast } from '../../core/server/is-server-at-least';
+import { isServerAtLeast } from '../../core/foundation/text/is-server-at-least';
 
 /** The first release of Actual that runs each newer part of a rule. An absent `field` or `op` stands for any. */
 const NEWER_PARTS: { field?: string; op?: string; minVersion: string }[] = [

@@ -1,7 +1,7 @@
-import type { Database } from '../../core/database/database';
-import { rankRules } from '../../core/rules/rank-rules';
-import type { Rule, RuleStage } from '../../core/rules/rule';
-import { listRules, listScheduleLinks } from '../../core/rules/rule-queries';
+import type { Database } from '../../core/storage/database/database';
+import { rankRules } from '../../core/domain/rules/rank-rules';
+import type { Rule, RuleStage } from '../../core/domain/rules/rule';
+import { listRules, listScheduleLinks } from '../../core/domain/rules/rule-queries';
 
 const STAGE_HEADINGS: Record<RuleStage, string> = {
   pre: 'Pre · Runs First',

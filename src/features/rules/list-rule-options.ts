@@ -1,11 +1,11 @@
-import type { PickerOption } from '../../components/option-picker';
-import { listAccountGroups } from '../../core/accounts/account-groups';
-import { listAccounts } from '../../core/accounts/list-accounts';
-import { listCategoryGroups } from '../../core/budget/list-category-groups';
-import { getWritableColumns } from '../../core/changes/writable-columns';
-import type { Database } from '../../core/database/database';
-import { listPayees } from '../../core/payees/payee-queries';
-import { listScheduleLinks } from '../../core/rules/rule-queries';
+import type { PickerOption } from '../../components/pickers/option-picker';
+import { listAccountGroups } from '../../core/domain/accounts/account-groups';
+import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import { listCategoryGroups } from '../../core/domain/categories/list-category-groups';
+import { getWritableColumns } from '../../core/storage/changes/writable-columns';
+import type { Database } from '../../core/storage/database/database';
+import { listPayees } from '../../core/domain/payees/payee-queries';
+import { listScheduleLinks } from '../../core/domain/rules/rule-queries';
 
 const ID_FIELDS = ['payee', 'account', 'account_group', 'category', 'category_group'];
 

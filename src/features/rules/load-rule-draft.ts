@@ -1,11 +1,11 @@
-import type { Database } from '../../core/database/database';
-import { listConflictingRules, toRenamingDraft, type PayeeRenaming } from '../../core/rules/create-rule';
-import type { RuleDraft } from '../../core/rules/rule';
-import { findRule } from '../../core/rules/rule-queries';
-import { runRulesOnDraft } from '../../core/transactions/run-rules-on-draft';
-import { suggestPayeeRenaming, suggestRule } from '../../core/transactions/suggest-rule';
-import type { Transaction } from '../../core/transactions/transaction';
-import { findTransaction } from '../../core/transactions/transaction-queries';
+import type { Database } from '../../core/storage/database/database';
+import { listConflictingRules, toRenamingDraft, type PayeeRenaming } from '../../core/domain/rules/create-rule';
+import type { RuleDraft } from '../../core/domain/rules/rule';
+import { findRule } from '../../core/domain/rules/rule-queries';
+import { runRulesOnDraft } from '../../core/domain/transactions/run-rules-on-draft';
+import { suggestPayeeRenaming, suggestRule } from '../../core/domain/transactions/suggest-rule';
+import type { Transaction } from '../../core/domain/transactions/transaction';
+import { findTransaction } from '../../core/domain/transactions/transaction-queries';
 
 /** The route's parameters. A link can repeat one, which makes it an array. */
 export interface RuleSource {

@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSheetCancellation } from '../../hooks/use-sheet-cancellation';
-import { createStyles } from '../../ui/create-styles';
-import { ErrorText } from '../../ui/error-text';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { useSheetCancellation } from '../../hooks/input/use-sheet-cancellation';
+import { createStyles } from '../../ui/theme/create-styles';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Sheet } from '../../ui/layout/sheet';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 
 interface PartSheetProps {
   title: string;

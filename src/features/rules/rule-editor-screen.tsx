@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useFormSubmission } from '../../hooks/use-form-submission';
-import { EmptyState } from '../../ui/empty-state';
-import { ScrollScreen } from '../../ui/scroll-screen';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useFormSubmission } from '../../hooks/input/use-form-submission';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { DeleteRuleButton } from './delete-rule-button';
 import { loadRuleDraft, type RuleSource } from './load-rule-draft';
 import { RuleForm } from './rule-form';

@@ -1,5 +1,5 @@
-import type { ConditionOperator, RuleField } from '../../core/rules/rule-fields';
-import type { RuleProblem } from '../../core/rules/rule-problems';
+import type { ConditionOperator, RuleField } from '../../core/domain/rules/rule-fields';
+import type { RuleProblem } from '../../core/domain/rules/rule-problems';
 
 export const FIELD_LABELS: Record<RuleField, string> = {
   imported_payee: 'imported payee',

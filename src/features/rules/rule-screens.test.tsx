@@ -10,10 +10,10 @@ import {
   runRules,
 } from '../../../test/support/rule-builders';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
-import { findRule, listRules } from '../../core/rules/rule-queries';
-import { updateRule } from '../../core/rules/save-rule';
-import { HIDE_BALANCES } from '../../core/settings/display-settings';
-import { getTransaction } from '../../core/transactions/transaction-queries';
+import { findRule, listRules } from '../../core/domain/rules/rule-queries';
+import { updateRule } from '../../core/domain/rules/save-rule';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
+import { getTransaction } from '../../core/domain/transactions/transaction-queries';
 
 const LARGE_OUTFLOW = { field: 'amount', op: 'gt', value: 8000, options: { outflow: true } };
 

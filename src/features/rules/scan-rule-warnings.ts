@@ -1,8 +1,8 @@
-import type { Database } from '../../core/database/database';
-import type { Rule } from '../../core/rules/rule';
-import { findRuleProblem } from '../../core/rules/rule-problems';
-import { listRules } from '../../core/rules/rule-queries';
-import { yieldToEventLoop } from '../../core/scheduling/yield-to-event-loop';
+import type { Database } from '../../core/storage/database/database';
+import type { Rule } from '../../core/domain/rules/rule';
+import { findRuleProblem } from '../../core/domain/rules/rule-problems';
+import { listRules } from '../../core/domain/rules/rule-queries';
+import { yieldToEventLoop } from '../../core/foundation/async/yield-to-event-loop';
 import { CORRUPT_RULE_TEXT, PROBLEM_TEXTS } from './rule-labels';
 
 /** Checking a rule compiles its template, which takes about a millisecond without a JIT. */

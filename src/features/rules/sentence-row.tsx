@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { HIDDEN_AMOUNT_TEXT } from '../../core/money/format-money';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { HIDDEN_AMOUNT_TEXT } from '../../core/foundation/money/format-money';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
 import { getSentenceText, maskSentence, type Sentence } from './sentence';
 
 const MAX_TEXT_LINE_COUNT = 4;

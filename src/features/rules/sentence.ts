@@ -1,9 +1,9 @@
-import { describeRecurrence } from '../../core/dates/describe-recurrence';
-import { formatDate, formatMonth } from '../../core/dates/format-date';
-import { isRecurrence } from '../../core/dates/recurrence';
-import type { Amount } from '../../core/money/amount';
-import { isFiniteNumber } from '../../core/rules/rule';
-import { RULE_FIELDS, type RuleField } from '../../core/rules/rule-fields';
+import { describeRecurrence } from '../../core/foundation/dates/describe-recurrence';
+import { formatDate, formatMonth } from '../../core/foundation/dates/format-date';
+import { isRecurrence } from '../../core/foundation/dates/recurrence';
+import type { Amount } from '../../core/foundation/money/amount';
+import { isFiniteNumber } from '../../core/domain/rules/rule';
+import { RULE_FIELDS, type RuleField } from '../../core/domain/rules/rule-fields';
 import { FIELD_LABELS } from './rule-labels';
 
 /** A value is emphasized. A missing one, such as a deleted category, is drawn as a warning. */

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { AmountRow } from '../../components/amount-row';
-import { negateAmount, type Amount } from '../../core/money/amount';
-import { isFiniteNumber } from '../../core/rules/rule';
-import { Section } from '../../ui/section';
-import { SegmentedControl } from '../../ui/segmented-control';
+import { AmountRow } from '../../components/amounts/amount-row';
+import { negateAmount, type Amount } from '../../core/foundation/money/amount';
+import { isFiniteNumber } from '../../core/domain/rules/rule';
+import { Section } from '../../ui/lists/section';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
 
 type Direction = 'outflow' | 'inflow';
 

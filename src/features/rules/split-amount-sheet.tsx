@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { normalizeDigits } from '../../core/money/normalize-digits';
-import { isFiniteNumber } from '../../core/rules/rule';
-import { SegmentedControl } from '../../ui/segmented-control';
-import { TextField } from '../../ui/text-field';
+import { normalizeDigits } from '../../core/foundation/money/normalize-digits';
+import { isFiniteNumber } from '../../core/domain/rules/rule';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { TextField } from '../../ui/controls/text-field';
 import { findActionError } from './action-form';
 import type { ActionSheetProps } from './action-sheet';
 import { PartSheet } from './part-sheet';

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { formatCount } from '../../core/encoding/format-count';
-import { describeError } from '../../core/errors/describe-error';
-import type { RuleAction } from '../../core/rules/rule';
-import { applyRuleToExisting, type ApplyProgress } from '../../core/transactions/apply-rule-to-existing';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useUndoToast } from '../../hooks/use-undo-toast';
-import { showErrorToast, showToast } from '../../ui/show-toast';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import type { RuleAction } from '../../core/domain/rules/rule';
+import { applyRuleToExisting, type ApplyProgress } from '../../core/domain/transactions/apply-rule-to-existing';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useUndoToast } from '../../hooks/data/use-undo-toast';
+import { showErrorToast, showToast } from '../../ui/feedback/show-toast';
 
 interface RuleApplication {
   /** From 0 to 1 while the actions are being applied, and otherwise null. */

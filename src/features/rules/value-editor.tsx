@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { AmountRow } from '../../components/amount-row';
-import { DateRow } from '../../components/date-row';
-import { MaskedTextField } from '../../components/masked-text-field';
-import { isDateValue } from '../../core/rules/compile-condition';
-import { isFiniteNumber, isValueRange } from '../../core/rules/rule';
-import { useToday } from '../../hooks/use-today';
-import { Section } from '../../ui/section';
-import { SwitchRow } from '../../ui/switch-row';
+import { AmountRow } from '../../components/amounts/amount-row';
+import { DateRow } from '../../components/pickers/date-row';
+import { MaskedTextField } from '../../components/amounts/masked-text-field';
+import { isDateValue } from '../../core/domain/rules/compile-condition';
+import { isFiniteNumber, isValueRange } from '../../core/domain/rules/rule';
+import { useToday } from '../../hooks/runtime/use-today';
+import { Section } from '../../ui/lists/section';
+import { SwitchRow } from '../../ui/lists/switch-row';
 import { IdEditor, IdListEditor } from './id-editors';
 import { toList, toText, type ValueKind } from './value-kind';
 

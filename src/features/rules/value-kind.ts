@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { MAX_SOURCE_LENGTH } from '../../core/rules/step-limit';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { MAX_SOURCE_LENGTH } from '../../core/domain/rules/step-limit';
 
 /** Selects the control that edits a condition's or an action's value. */
 export type ValueKind =

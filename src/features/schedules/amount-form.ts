@@ -1,5 +1,5 @@
-import { negateAmount, type Amount } from '../../core/money/amount';
-import { getScheduleAmountRange, type ScheduleAmountCondition } from '../../core/schedules/schedule';
+import { negateAmount, type Amount } from '../../core/foundation/money/amount';
+import { getScheduleAmountRange, type ScheduleAmountCondition } from '../../core/domain/schedules/schedule';
 
 /** An amount condition as the editor shows it, with the direction apart from the figures. */
 export interface AmountForm {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountRow } from '../../components/amount-row';
-import { ChoiceRow } from '../../components/choice-row';
-import type { PickerOption } from '../../components/option-picker';
-import { Section } from '../../ui/section';
-import { SegmentedControl } from '../../ui/segmented-control';
-import { SPACING } from '../../ui/theme';
+import { AmountRow } from '../../components/amounts/amount-row';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import type { PickerOption } from '../../components/pickers/option-picker';
+import { Section } from '../../ui/lists/section';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { SPACING } from '../../ui/theme/theme';
 import type { AmountForm } from './amount-form';
 
 const DIRECTION_OPTIONS: PickerOption<AmountForm['direction']>[] = [

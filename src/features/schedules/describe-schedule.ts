@@ -1,13 +1,13 @@
-import { describeScheduleStatus } from '../../components/describe-due-date';
-import type { PickerOption } from '../../components/option-picker';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { describeRecurrence } from '../../core/dates/describe-recurrence';
-import type { DateFormat } from '../../core/dates/format-date';
-import { formatCount } from '../../core/encoding/format-count';
-import type { PostingProblem } from '../../core/schedules/find-posting-problem';
-import type { ScheduleState } from '../../core/schedules/list-schedule-states';
-import type { ScheduleDates } from '../../core/schedules/schedule';
-import type { StatusBadgeProps } from '../../ui/status-badge';
+import { describeScheduleStatus } from '../../components/transactions/describe-due-date';
+import type { PickerOption } from '../../components/pickers/option-picker';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { describeRecurrence } from '../../core/foundation/dates/describe-recurrence';
+import type { DateFormat } from '../../core/foundation/dates/format-date';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import type { PostingProblem } from '../../core/domain/schedules/find-posting-problem';
+import type { ScheduleState } from '../../core/domain/schedules/list-schedule-states';
+import type { ScheduleDates } from '../../core/domain/schedules/schedule';
+import type { StatusBadgeProps } from '../../ui/elements/status-badge';
 
 const UPCOMING_LENGTH_PRESETS = [
   { id: '1', title: '1 day' },

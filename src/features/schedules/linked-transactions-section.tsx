@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amount-text';
-import { formatDate } from '../../core/dates/format-date';
-import { listLinkedTransactions } from '../../core/schedules/linked-transactions';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { AmountText } from '../../components/amounts/amount-text';
+import { formatDate } from '../../core/foundation/dates/format-date';
+import { listLinkedTransactions } from '../../core/domain/schedules/linked-transactions';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 
 const TRANSACTION_COUNT = 12;
 

@@ -5,20 +5,20 @@ import {
   describeScheduleStatus,
   formatLongDate,
   formatShortDate,
-} from '../../components/describe-due-date';
-import { PaymentCard } from '../../components/payment-card';
-import type { Change } from '../../core/changes/change';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import type { ScheduleDetails } from '../../core/schedules/find-schedule-details';
-import { postOccurrence, skipOccurrence } from '../../core/schedules/post-occurrence';
-import { restartSchedule } from '../../core/schedules/save-schedule';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useServices } from '../../hooks/use-services';
-import { useToday } from '../../hooks/use-today';
-import { Button } from '../../ui/button';
-import { createStyles } from '../../ui/create-styles';
-import type { StatusBadgeProps } from '../../ui/status-badge';
-import { SPACING } from '../../ui/theme';
+} from '../../components/transactions/describe-due-date';
+import { PaymentCard } from '../../components/transactions/payment-card';
+import type { Change } from '../../core/storage/changes/change';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import type { ScheduleDetails } from '../../core/domain/schedules/find-schedule-details';
+import { postOccurrence, skipOccurrence } from '../../core/domain/schedules/post-occurrence';
+import { restartSchedule } from '../../core/domain/schedules/save-schedule';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useToday } from '../../hooks/runtime/use-today';
+import { Button } from '../../ui/controls/button';
+import { createStyles } from '../../ui/theme/create-styles';
+import type { StatusBadgeProps } from '../../ui/elements/status-badge';
+import { SPACING } from '../../ui/theme/theme';
 import { describePostingProblem, describeScheduleState } from './describe-schedule';
 
 interface OccurrenceCardProps {

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { OptionPicker } from '../../components/option-picker';
-import { describeRecurrencePattern } from '../../core/dates/describe-recurrence';
-import { WEEKDAY_CODES, type Recurrence, type RecurrencePattern } from '../../core/dates/recurrence';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { OptionPicker } from '../../components/pickers/option-picker';
+import { describeRecurrencePattern } from '../../core/foundation/dates/describe-recurrence';
+import { WEEKDAY_CODES, type Recurrence, type RecurrencePattern } from '../../core/foundation/dates/recurrence';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 
 const LAST_IN_MONTH = -1;
 const DAY_VALUES = [...Array.from({ length: 31 }, (_, index) => index + 1), LAST_IN_MONTH];

@@ -1,26 +1,26 @@
 import { useState, type ReactElement } from 'react';
-import { ChoiceRow } from '../../components/choice-row';
-import { formatShortDate } from '../../components/describe-due-date';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import type { DateFormat } from '../../core/dates/format-date';
-import { describeError } from '../../core/errors/describe-error';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import { formatShortDate } from '../../components/transactions/describe-due-date';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import type { DateFormat } from '../../core/foundation/dates/format-date';
+import { describeError } from '../../core/foundation/errors/describe-error';
 import {
   findScheduleNameError,
   findScheduleProblem,
   type ScheduleProblem,
-} from '../../core/schedules/find-schedule-problem';
-import { previewNextDate } from '../../core/schedules/save-schedule';
-import { getScheduleAmountRange } from '../../core/schedules/schedule';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useFormSubmission } from '../../hooks/use-form-submission';
-import { useToday } from '../../hooks/use-today';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { SavePanel } from '../../ui/save-panel';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { SwitchRow } from '../../ui/switch-row';
-import { TextField } from '../../ui/text-field';
+} from '../../core/domain/schedules/find-schedule-problem';
+import { previewNextDate } from '../../core/domain/schedules/save-schedule';
+import { getScheduleAmountRange } from '../../core/domain/schedules/schedule';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useFormSubmission } from '../../hooks/input/use-form-submission';
+import { useToday } from '../../hooks/runtime/use-today';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { SavePanel } from '../../ui/layout/save-panel';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { SwitchRow } from '../../ui/lists/switch-row';
+import { TextField } from '../../ui/controls/text-field';
 import { toAmountCondition } from './amount-form';
 import { AmountSection } from './amount-section';
 import { listUpcomingLengthOptions } from './describe-schedule';

@@ -1,19 +1,23 @@
-import { listAccounts } from '../../core/accounts/list-accounts';
-import type { Change } from '../../core/changes/change';
-import type { Database } from '../../core/database/database';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { findOrCreatePayee } from '../../core/payees/create-payee';
-import { listSplitIndexes } from '../../core/rules/edit-actions';
-import { listSchedules } from '../../core/schedules/list-schedules';
-import { createSchedule, createScheduleFromTransaction, updateSchedule } from '../../core/schedules/save-schedule';
+import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import type { Change } from '../../core/storage/changes/change';
+import type { Database } from '../../core/storage/database/database';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { findOrCreatePayee } from '../../core/domain/payees/create-payee';
+import { listSplitIndexes } from '../../core/domain/rules/edit-actions';
+import { listSchedules } from '../../core/domain/schedules/list-schedules';
+import {
+  createSchedule,
+  createScheduleFromTransaction,
+  updateSchedule,
+} from '../../core/domain/schedules/save-schedule';
 import {
   createEmptyDraft,
   suggestScheduleDraft,
   toScheduleDraft,
   type ScheduleDraft,
-} from '../../core/schedules/schedule-draft';
-import { hasAmountAction } from '../../core/schedules/schedule-rule';
-import { findTransaction } from '../../core/transactions/transaction-queries';
+} from '../../core/domain/schedules/schedule-draft';
+import { hasAmountAction } from '../../core/domain/schedules/schedule-rule';
+import { findTransaction } from '../../core/domain/transactions/transaction-queries';
 import { toAmountCondition, toAmountForm, type AmountForm } from './amount-form';
 
 /** With neither id, the editor creates a schedule that starts on `startDate`. */

@@ -1,30 +1,30 @@
 import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { MenuButton } from '../../components/menu-button';
-import { PaymentRow } from '../../components/payment-row';
-import { getDisplayNames, type DisplayNames } from '../../core/accounts/get-display-names';
-import { foldText } from '../../core/encoding/fold-text';
-import { listBlockedScheduleIds } from '../../core/schedules/find-posting-problem';
+import { MenuButton } from '../../components/pickers/menu-button';
+import { PaymentRow } from '../../components/transactions/payment-row';
+import { getDisplayNames, type DisplayNames } from '../../core/domain/accounts/get-display-names';
+import { foldText } from '../../core/foundation/text/fold-text';
+import { listBlockedScheduleIds } from '../../core/domain/schedules/find-posting-problem';
 import {
   isActiveSchedule,
   listScheduleStates,
   type ScheduleState,
   type ScheduleStatus,
-} from '../../core/schedules/list-schedule-states';
-import { getUpcomingLength, setUpcomingLength } from '../../core/schedules/upcoming-length';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useSyncRefresh } from '../../hooks/use-sync-refresh';
-import { useToday } from '../../hooks/use-today';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { EmptyState } from '../../ui/empty-state';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { ListHeading } from '../../ui/list-heading';
-import { SearchField } from '../../ui/search-field';
-import { Separator } from '../../ui/separator';
-import { VirtualList } from '../../ui/virtual-list';
+} from '../../core/domain/schedules/list-schedule-states';
+import { getUpcomingLength, setUpcomingLength } from '../../core/domain/schedules/upcoming-length';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useSyncRefresh } from '../../hooks/domain/use-sync-refresh';
+import { useToday } from '../../hooks/runtime/use-today';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
+import { ListHeading } from '../../ui/elements/list-heading';
+import { SearchField } from '../../ui/controls/search-field';
+import { Separator } from '../../ui/elements/separator';
+import { VirtualList } from '../../ui/lists/virtual-list';
 import { describeDates, describeScheduleState, listUpcomingLengthOptions } from './describe-schedule';
 
 /** In display order. */

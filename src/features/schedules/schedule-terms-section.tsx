@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { getDisplayNames } from '../../core/accounts/get-display-names';
-import { getTransactionLabels } from '../../core/accounts/get-transaction-labels';
-import type { ScheduleDetails } from '../../core/schedules/find-schedule-details';
-import { findActionCategoryId } from '../../core/schedules/schedule-rule';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
+import { getTransactionLabels } from '../../core/domain/accounts/get-transaction-labels';
+import type { ScheduleDetails } from '../../core/domain/schedules/find-schedule-details';
+import { findActionCategoryId } from '../../core/domain/schedules/schedule-rule';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import { toAmountForm } from './amount-form';
 import { describeDates } from './describe-schedule';
 

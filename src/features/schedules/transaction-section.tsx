@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { AccountPicker } from '../../components/account-picker';
-import { CategoryPicker } from '../../components/category-picker';
-import { PayeePicker } from '../../components/payee-picker';
-import { getDisplayNames } from '../../core/accounts/get-display-names';
-import { getTransactionLabels } from '../../core/accounts/get-transaction-labels';
-import { getCategorySide } from '../../core/transactions/category-side';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { AccountPicker } from '../../components/pickers/account-picker';
+import { CategoryPicker } from '../../components/pickers/category-picker';
+import { PayeePicker } from '../../components/pickers/payee-picker';
+import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
+import { getTransactionLabels } from '../../core/domain/accounts/get-transaction-labels';
+import { getCategorySide } from '../../core/domain/transactions/category-side';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import type { ScheduleForm } from './schedule-form';
 
 interface TransactionSectionProps {

@@ -2,17 +2,17 @@ import { useCanGoBack, useRouter, useSegments, type ErrorBoundaryProps } from 'e
 import { useEffectEvent, useLayoutEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { toAppError } from '../../core/errors/app-error';
-import { describeError } from '../../core/errors/describe-error';
-import { recordError } from '../../core/runtime/diagnostics/error-log';
-import { useRuntime } from '../../hooks/use-runtime';
-import { Button } from '../../ui/button';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { toAppError } from '../../core/foundation/errors/app-error';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { recordError } from '../../core/runtime/logging/error-log';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { Button } from '../../ui/controls/button';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Section } from '../../ui/lists/section';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 import { DiagnosticReportScreen } from './diagnostic-report-screen';
 
 /** The error boundary of screens and layouts. It does not show the error's message, which can quote the user's data. */

@@ -6,15 +6,15 @@ import {
   formatDiagnosticReport,
   runDiagnosticCheck,
 } from '../../core/runtime/diagnostics/diagnostic-report';
-import { useRuntime } from '../../hooks/use-runtime';
-import { BottomPanel } from '../../ui/bottom-panel';
-import { Button } from '../../ui/button';
-import { createStyles } from '../../ui/create-styles';
-import { ErrorText } from '../../ui/error-text';
-import { IconButton } from '../../ui/icon-button';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { Button } from '../../ui/controls/button';
+import { createStyles } from '../../ui/theme/create-styles';
+import { ErrorText } from '../../ui/elements/error-text';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 import { ReportSectionView } from './report-section-view';
 
 /** Shows `children` above the report. It needs no open budget and no navigator, so it also works after a crash. */

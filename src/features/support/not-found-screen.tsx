@@ -1,6 +1,6 @@
 import { Stack, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../ui/empty-state';
+import { EmptyState } from '../../ui/feedback/empty-state';
 
 export function NotFoundScreen(): ReactElement {
   const router = useRouter();

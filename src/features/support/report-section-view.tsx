@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { EMPTY_SECTION_TEXT } from '../../core/runtime/diagnostics/diagnostic-report';
 import type { ReportEntry } from '../../core/runtime/diagnostics/report-entry';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 
 interface ReportSectionViewProps {
   title: string;

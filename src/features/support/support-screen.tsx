@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import { DiagnosticReportScreen } from './diagnostic-report-screen';
 
 export function SupportScreen(): ReactElement {

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { describeError } from '../../core/errors/describe-error';
-import { recordError } from '../../core/runtime/diagnostics/error-log';
-import { applyListedChange } from '../../core/sync/replay/listed-changes';
-import type { RefusedChange } from '../../core/sync/replay/replay-report';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
-import { useRuntime } from '../../hooks/use-runtime';
-import { useServices } from '../../hooks/use-services';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { showErrorToast } from '../../ui/show-toast';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { recordError } from '../../core/runtime/logging/error-log';
+import { applyListedChange } from '../../core/sync/recovery/listed-changes';
+import type { RefusedChange } from '../../core/sync/recovery/replay-report';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { useServices } from '../../hooks/runtime/use-services';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { showErrorToast } from '../../ui/feedback/show-toast';
 import { REASON_TEXTS } from './refused-change-row';
 
 const OVERWRITE_CONFIRMATION = {
@@ -25,14 +25,14 @@ export function ApplyAgainRow({ refusedChange }: { refusedChange: RefusedChange 
   const { budget } = useBudgetSession();
   const { mutate } = useExclusiveMutation({
     async mutationFn() {
-      const refusal = applyListedChange(budget, refusedChange);
-      if (refusal !== 'changed') {
-        return refusal;
+      const rejection = applyListedChange(budget, refusedChange);
+      if (rejection !== 'changed') {
+        return rejection;
       }
       const shouldOverwrite = await controls.confirmAction(OVERWRITE_CONFIRMATION);
       return shouldOverwrite ? applyListedChange(budget, refusedChange, { shouldOverwrite }) : null;
     },
-    onSuccess: (refusal) => refusal && showErrorToast(`Not applied. ${REASON_TEXTS[refusal]}`),
+    onSuccess: (rejection) => rejection && showErrorToast(`Not applied. ${REASON_TEXTS[rejection]}`),
     onError(error) {
       recordError(runtime, 'Edit', error);
       showErrorToast(`Not applied. ${describeError(error)}`);

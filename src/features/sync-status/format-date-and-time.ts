@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { toCalendarDate, type CalendarDate } from '../../core/dates/calendar-date';
-import { formatRelativeDate, type DateFormat } from '../../core/dates/format-date';
+import { toCalendarDate, type CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { formatRelativeDate, type DateFormat } from '../../core/foundation/dates/format-date';
 
 /** Such as "Today, 9:41 AM". */
 export function formatDateAndTime(timeMs: number, today: CalendarDate, dateFormat: DateFormat): string {

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { PasswordForm } from '../../components/password-form';
-import { describeError } from '../../core/errors/describe-error';
-import type { DownloadProgress } from '../../core/sync/download-budget';
-import { useServices } from '../../hooks/use-services';
-import { Button } from '../../ui/button';
-import { ErrorText } from '../../ui/error-text';
-import { ProgressBar } from '../../ui/progress-bar';
-import { Separator } from '../../ui/separator';
-import { SwitchRow } from '../../ui/switch-row';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { PasswordForm } from '../../components/forms/password-form';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import type { DownloadProgress } from '../../core/sync/download/download-budget';
+import { useServices } from '../../hooks/runtime/use-services';
+import { Button } from '../../ui/controls/button';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ProgressBar } from '../../ui/elements/progress-bar';
+import { Separator } from '../../ui/elements/separator';
+import { SwitchRow } from '../../ui/lists/switch-row';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 import type { BudgetRecovery } from './use-budget-recovery';
 
 const STEP_LABELS: Record<DownloadProgress['step'], string> = {

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { maskFieldChanges, type HistoryValue } from '../../core/history/history-details';
-import type { Amount } from '../../core/money/amount';
-import type { RefusedChange, ReplayRefusal } from '../../core/sync/replay/replay-report';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { useToday } from '../../hooks/use-today';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { maskFieldChanges, type HistoryValue } from '../../core/domain/history/history-details';
+import type { Amount } from '../../core/foundation/money/amount';
+import type { RefusedChange, ReplayRejection } from '../../core/sync/recovery/replay-report';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { useToday } from '../../hooks/runtime/use-today';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 import { formatDateAndTime } from './format-date-and-time';
 
-export const REASON_TEXTS: Record<ReplayRefusal, string> = {
+export const REASON_TEXTS: Record<ReplayRejection, string> = {
   changed: 'Also changed on another device.',
   deleted: 'Deleted on another device.',
   dependencyDeleted: 'An account, category, payee or group that this needs was deleted.',

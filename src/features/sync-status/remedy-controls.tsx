@@ -1,14 +1,14 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { PasswordForm } from '../../components/password-form';
-import { recoverBudget } from '../../core/runtime/recover-budget';
-import { unlockBudget } from '../../core/runtime/unlock-budget';
-import type { SyncProblem } from '../../core/sync/get-sync-problem';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
-import { useRuntime } from '../../hooks/use-runtime';
-import { Button } from '../../ui/button';
+import { PasswordForm } from '../../components/forms/password-form';
+import { recoverBudget } from '../../core/runtime/lifecycle/recover-budget';
+import { unlockBudget } from '../../core/runtime/auth/unlock-budget';
+import type { SyncProblem } from '../../core/sync/exchange/get-sync-problem';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { Button } from '../../ui/controls/button';
 import { RecoveryControls } from './recovery-controls';
 import { useBudgetRecovery } from './use-budget-recovery';
 

@@ -1,22 +1,26 @@
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { formatBackupTime } from '../../core/backups/backup-file-name';
-import { listBackups } from '../../core/backups/internal-backups';
-import { describeError } from '../../core/errors/describe-error';
-import { recordError } from '../../core/runtime/diagnostics/error-log';
-import { ACTIVE_BUDGET_DIRECTORY, LOCAL_BUDGETS, type LocalBudget } from '../../core/runtime/local-budgets';
-import { repairBudget, replaceDamagedBudget, type RepairResult } from '../../core/runtime/repair-budget';
-import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
-import { useKeepScreenOn } from '../../hooks/use-keep-screen-on';
-import { useRuntime } from '../../hooks/use-runtime';
-import { Button } from '../../ui/button';
-import { ErrorText } from '../../ui/error-text';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { StatusSummary, type StatusSummaryProps } from '../../ui/status-summary';
+import { formatBackupTime } from '../../core/sync/backups/backup-file-name';
+import { listBackups } from '../../core/sync/backups/internal-backups';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { recordError } from '../../core/runtime/logging/error-log';
+import {
+  ACTIVE_BUDGET_DIRECTORY,
+  LOCAL_BUDGETS,
+  type LocalBudget,
+} from '../../core/runtime/local-budgets/local-budgets';
+import { repairBudget, replaceDamagedBudget, type RepairResult } from '../../core/runtime/lifecycle/repair-budget';
+import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useKeepScreenOn } from '../../hooks/runtime/use-keep-screen-on';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { Button } from '../../ui/controls/button';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { StatusSummary, type StatusSummaryProps } from '../../ui/elements/status-summary';
 import { RecoveryControls } from './recovery-controls';
 import { useBudgetRecovery } from './use-budget-recovery';
 

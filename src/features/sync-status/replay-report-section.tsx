@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
-import { formatCount } from '../../core/encoding/format-count';
-import { canApplyListedChange } from '../../core/sync/replay/listed-changes';
-import { REPLAY_REPORT } from '../../core/sync/replay/replay-report';
-import { useServices } from '../../hooks/use-services';
-import { useBudgetSetting } from '../../hooks/use-setting';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import { canApplyListedChange } from '../../core/sync/recovery/listed-changes';
+import { REPLAY_REPORT } from '../../core/sync/recovery/replay-report';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useBudgetSetting } from '../../hooks/runtime/use-setting';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import { ApplyAgainRow } from './apply-again-row';
 import { RefusedChangeRow } from './refused-change-row';
 

@@ -1,14 +1,14 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SignOutRow } from '../../components/sign-out-row';
-import { SignedInRow } from '../../components/signed-in-row';
-import { SERVER_PROFILE } from '../../core/runtime/server-profile';
+import { SignOutRow } from '../../components/status/sign-out-row';
+import { SignedInRow } from '../../components/status/signed-in-row';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import { formatServerAddress } from '../../core/server/format-server-address';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useSetting } from '../../hooks/use-setting';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 
 /** The open budget's server, and the ways to leave it. */
 export function ServerAccountSection(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { formatCount } from '../../core/encoding/format-count';
-import { useSyncProblem } from '../../hooks/use-sync-problem';
-import { ICONS } from '../../ui/icons';
-import { StatusSummary, type StatusSummaryProps } from '../../ui/status-summary';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import { useSyncProblem } from '../../hooks/domain/use-sync-problem';
+import { ICONS } from '../../ui/elements/icons';
+import { StatusSummary, type StatusSummaryProps } from '../../ui/elements/status-summary';
 import { RemedyControls } from './remedy-controls';
 
 const APPEARANCES = {

@@ -3,14 +3,14 @@ import { insertPayee, insertTransaction } from '../../../test/support/builders';
 import { pressButton, renderApp } from '../../../test/support/render-app';
 import { createTestBudget } from '../../../test/support/test-budget';
 import { readTransactions } from '../../../test/support/transaction-builders';
-import { notifySyncStateCommit } from '../../core/changes/budget';
-import { updateSyncState } from '../../core/changes/sync-state';
-import { AppError } from '../../core/errors/app-error';
-import { ERROR_LOG } from '../../core/runtime/diagnostics/error-log';
-import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets';
-import { SERVER_PROFILE } from '../../core/runtime/server-profile';
-import { HIDE_BALANCES } from '../../core/settings/display-settings';
-import { REPLAY_REPORT } from '../../core/sync/replay/replay-report';
+import { notifySyncStateCommit } from '../../core/storage/changes/budget';
+import { updateSyncState } from '../../core/storage/changes/sync-state';
+import { AppError } from '../../core/foundation/errors/app-error';
+import { ERROR_LOG } from '../../core/runtime/logging/error-log';
+import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets/local-budgets';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
+import { REPLAY_REPORT } from '../../core/sync/recovery/replay-report';
 
 const STATUS_URL = '/server-and-sync';
 

@@ -1,12 +1,12 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
-import { toAppError } from '../../core/errors/app-error';
-import { recordError } from '../../core/runtime/diagnostics/error-log';
-import type { RecoveryOptions } from '../../core/runtime/recover-budget';
-import type { DownloadProgress } from '../../core/sync/download-budget';
-import { useExclusiveMutation } from '../../hooks/use-exclusive-mutation';
-import { useKeepScreenOn } from '../../hooks/use-keep-screen-on';
-import { useRuntime } from '../../hooks/use-runtime';
+import { toAppError } from '../../core/foundation/errors/app-error';
+import { recordError } from '../../core/runtime/logging/error-log';
+import type { RecoveryOptions } from '../../core/runtime/lifecycle/recover-budget';
+import type { DownloadProgress } from '../../core/sync/download/download-budget';
+import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useKeepScreenOn } from '../../hooks/runtime/use-keep-screen-on';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
 
 type RecoveryRequest = Pick<RecoveryOptions, 'shouldApplyChanges' | 'keyPassword'>;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../../ui/create-styles';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { createStyles } from '../../ui/theme/create-styles';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
 
 const TAG_COLORS = [
   { name: 'Default', color: null },

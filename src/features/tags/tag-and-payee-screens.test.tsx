@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listOrdinaryPayees } from '../../core/payees/payee-queries';
+import { listOrdinaryPayees } from '../../core/domain/payees/payee-queries';
 import { insertAccount, insertPayee, insertTransaction } from '../../../test/support/builders';
 import { insertTag } from '../../../test/support/insert-tag';
 import { fillField, pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';

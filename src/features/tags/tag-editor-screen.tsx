@@ -1,20 +1,20 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { TagChip } from '../../components/tag-chip';
-import { describeError } from '../../core/errors/describe-error';
-import { deleteTag } from '../../core/tags/delete-tag';
-import { normalizeTagName, requestTagEdit } from '../../core/tags/request-tag-edit';
-import { describeTagEditRefusal } from '../../core/tags/tag-edit-refusal';
-import { useBudgetSession } from '../../hooks/use-budget-session';
-import { useFormSubmission } from '../../hooks/use-form-submission';
-import { useTags } from '../../hooks/use-tags';
-import { useUndoableCommand } from '../../hooks/use-undoable-command';
-import { Button } from '../../ui/button';
-import { HeaderButton } from '../../ui/header-button';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { TextField } from '../../ui/text-field';
+import { TagChip } from '../../components/transactions/tag-chip';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { deleteTag } from '../../core/domain/tags/delete-tag';
+import { normalizeTagName, requestTagEdit } from '../../core/domain/tags/request-tag-edit';
+import { describeTagEditRejection } from '../../core/domain/tags/tag-edit-rejection';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useFormSubmission } from '../../hooks/input/use-form-submission';
+import { useTags } from '../../hooks/domain/use-tags';
+import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { Button } from '../../ui/controls/button';
+import { HeaderButton } from '../../ui/controls/header-button';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { TextField } from '../../ui/controls/text-field';
 import { ColorPicker } from './color-picker';
 
 /** `tagName` is null for a new tag. */
@@ -35,12 +35,12 @@ export function TagEditorScreen({ tagName }: { tagName: string | null }): ReactE
 
   function saveTag(): 'saved' | null {
     try {
-      const refusal = requestTagEdit(budget, { previousName: tagName, name, color: chosenColor });
-      if (refusal === null) {
+      const rejection = requestTagEdit(budget, { previousName: tagName, name, color: chosenColor });
+      if (rejection === null) {
         void syncScheduler.syncNow();
         return 'saved';
       }
-      setErrorText(describeTagEditRefusal(refusal));
+      setErrorText(describeTagEditRejection(rejection));
     } catch (error) {
       setErrorText(`Not saved. ${describeError(error)}`);
     }

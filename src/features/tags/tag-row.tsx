@@ -1,18 +1,18 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import { TagChip } from '../../components/tag-chip';
-import { formatCount } from '../../core/encoding/format-count';
-import type { TagSummary } from '../../core/tags/summarize-tags';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { createStyles } from '../../ui/create-styles';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import { useIsLargeText } from '../../ui/use-is-large-text';
+import { AmountText } from '../../components/amounts/amount-text';
+import { TagChip } from '../../components/transactions/tag-chip';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import type { TagSummary } from '../../core/domain/tags/summarize-tags';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { createStyles } from '../../ui/theme/create-styles';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 
 export function TagRow({ tag }: { tag: TagSummary }): ReactElement {
   const styles = useStyles();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amount-text';
-import type { Amount } from '../../core/money/amount';
-import type { TemplateAssignment } from '../../core/templates/allocate-funds';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { ListRow } from '../../ui/list-row';
+import { AmountText } from '../../components/amounts/amount-text';
+import type { Amount } from '../../core/foundation/money/amount';
+import type { TemplateAssignment } from '../../core/planning/templates/allocate-funds';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { ListRow } from '../../ui/lists/list-row';
 
 interface AssignmentRowProps {
   assignment: TemplateAssignment;

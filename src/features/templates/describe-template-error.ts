@@ -1,4 +1,4 @@
-import { MAX_TEMPLATE_COUNT, type TemplateError } from '../../core/templates/find-template-error';
+import { MAX_TEMPLATE_COUNT, type TemplateError } from '../../core/planning/templates/find-template-error';
 
 export function describeTemplateError(error: TemplateError): string {
   switch (error.reason) {

@@ -1,5 +1,5 @@
-import { maskNumbers } from '../../core/money/mask-numbers';
-import { parseTemplateLine } from '../../core/templates/parse-template-line';
+import { maskNumbers } from '../../core/foundation/money/mask-numbers';
+import { parseTemplateLine } from '../../core/planning/templates/parse-template-line';
 import { describeTemplate } from './describe-template';
 
 const describeLine = (line, maskText = String) =>

@@ -1,14 +1,14 @@
-import type { Category } from '../../core/budget/list-category-groups';
-import { formatDate, formatMonth, type DateFormat } from '../../core/dates/format-date';
-import { formatCount } from '../../core/encoding/format-count';
-import { getRepeatMonthCount, type TargetTemplate } from '../../core/templates/target-templates';
+import type { Category } from '../../core/domain/categories/list-category-groups';
+import { formatDate, formatMonth, type DateFormat } from '../../core/foundation/dates/format-date';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import { getRepeatMonthCount, type TargetTemplate } from '../../core/planning/templates/target-templates';
 import {
   fromMajorUnits,
   type Template,
   type TemplateAdjustment,
   type TemplateLimit,
-} from '../../core/templates/template';
-import type { MoneyFormatter } from '../../hooks/use-money-formatter';
+} from '../../core/planning/templates/template';
+import type { MoneyFormatter } from '../../hooks/data/use-money-formatter';
 
 type FormatMajorUnits = (value: number) => string;
 

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { isBudgetable } from '../../core/budget/budget-type';
-import { useBudgetMonth } from '../../hooks/use-budget-month';
-import { EmptyState } from '../../ui/empty-state';
-import { ListHeading } from '../../ui/list-heading';
-import { ListRow } from '../../ui/list-row';
-import { Separator } from '../../ui/separator';
-import { VirtualList } from '../../ui/virtual-list';
+import { isBudgetable } from '../../core/domain/budget/budget-type';
+import { useBudgetMonth } from '../../hooks/domain/use-budget-month';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ListHeading } from '../../ui/elements/list-heading';
+import { ListRow } from '../../ui/lists/list-row';
+import { Separator } from '../../ui/elements/separator';
+import { VirtualList } from '../../ui/lists/virtual-list';
 
 interface NoTemplatesStateProps {
   /** Without it, the user chooses a category first. */

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { MAX_TEMPLATE_COUNT } from '../../core/templates/find-template-error';
-import type { Template } from '../../core/templates/template';
-import { useBudgetMonth } from '../../hooks/use-budget-month';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { createStyles } from '../../ui/create-styles';
-import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { MAX_TEMPLATE_COUNT } from '../../core/planning/templates/find-template-error';
+import type { Template } from '../../core/planning/templates/template';
+import { useBudgetMonth } from '../../hooks/domain/use-budget-month';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Section } from '../../ui/lists/section';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
 import { describeTemplate } from './describe-template';
 
 const SECTION_TEXTS = {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import type { TemplatePlan } from '../../core/templates/plan-templates';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import type { TemplatePlan } from '../../core/planning/templates/plan-templates';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import { describeTemplate } from './describe-template';
 import { describeTemplateError } from './describe-template-error';
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import type { Month } from '../../core/dates/month';
-import { formatCount } from '../../core/encoding/format-count';
-import type { TemplatePlan } from '../../core/templates/plan-templates';
-import { useBudgetMonth } from '../../hooks/use-budget-month';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { AmountText } from '../../components/amounts/amount-text';
+import type { Month } from '../../core/foundation/dates/month';
+import { formatCount } from '../../core/foundation/i18n/format-count';
+import type { TemplatePlan } from '../../core/planning/templates/plan-templates';
+import { useBudgetMonth } from '../../hooks/domain/use-budget-month';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
 
 export function PlanSummary({ plan, month }: { plan: TemplatePlan; month: Month }): ReactElement {
   const styles = useStyles();

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { AmountRow } from '../../components/amount-row';
-import { ChoiceRow } from '../../components/choice-row';
-import type { PickerOption } from '../../components/option-picker';
-import { formatMonth } from '../../core/dates/format-date';
-import { addMonths, listMonths, type Month } from '../../core/dates/month';
-import type { TemplateForm } from '../../core/templates/template-form';
-import { Section } from '../../ui/section';
-import { SegmentedControl } from '../../ui/segmented-control';
-import { SwitchRow } from '../../ui/switch-row';
+import { AmountRow } from '../../components/amounts/amount-row';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import type { PickerOption } from '../../components/pickers/option-picker';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+import { addMonths, listMonths, type Month } from '../../core/foundation/dates/month';
+import type { TemplateForm } from '../../core/planning/templates/template-form';
+import { Section } from '../../ui/lists/section';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { SwitchRow } from '../../ui/lists/switch-row';
 
 const DUE_MONTH_OPTION_COUNT = 120;
 const PRIORITIES = [0, 1, 2, 3, 4, 5];

@@ -1,4 +1,4 @@
-import { negateAmount, type Amount } from '../../core/money/amount';
+import { negateAmount, type Amount } from '../../core/foundation/money/amount';
 import {
   applyAmountKey,
   createAmountInput,
@@ -7,8 +7,8 @@ import {
   type AmountInput,
   type AmountKey,
   type EntryMode,
-} from '../../core/money/amount-input';
-import type { AmountEvaluation } from '../../core/money/evaluate-amount-expression';
+} from '../../core/foundation/money/amount-input';
+import type { AmountEvaluation } from '../../core/foundation/money/evaluate-amount-expression';
 
 /** The direction applies to the whole expression, so "12.50+3" is an outflow of 15.50. */
 export interface AmountField {

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountDisplay } from '../../components/amount-display';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useServices } from '../../hooks/use-services';
-import { createStyles } from '../../ui/create-styles';
-import { ErrorText } from '../../ui/error-text';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { AmountDisplay } from '../../components/amounts/amount-display';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useServices } from '../../hooks/runtime/use-services';
+import { createStyles } from '../../ui/theme/create-styles';
+import { ErrorText } from '../../ui/elements/error-text';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { MIN_TOUCH_SIZE } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
 import { createTypedAmountField, evaluateAmountField, isOutflowResult, type AmountField } from './amount-field';
 import { readPastedAmount } from './read-pasted-amount';
 

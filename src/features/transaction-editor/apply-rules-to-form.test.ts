@@ -2,7 +2,7 @@ import { getTransferPayeeId, insertAccount, insertCategory, insertPayee } from '
 import { createSetAction, insertRule } from '../../../test/support/rule-builders';
 import { createTestBudget, TEST_TODAY } from '../../../test/support/test-budget';
 import { insertPayeeRule } from '../../../test/support/transaction-builders';
-import { createRuleRunner } from '../../core/transactions/run-rules-on-draft';
+import { createRuleRunner } from '../../core/domain/transactions/run-rules-on-draft';
 import { createAmountField } from './amount-field';
 import { applyRulesToForm } from './apply-rules-to-form';
 import { createTransactionForm, toPayeeChoice, toTransactionDraft } from './transaction-form';

@@ -1,5 +1,5 @@
-import type { RuleResult } from '../../core/transactions/rule-result';
-import type { RunRules } from '../../core/transactions/run-rules-on-draft';
+import type { RuleResult } from '../../core/domain/transactions/rule-result';
+import type { RunRules } from '../../core/domain/transactions/run-rules-on-draft';
 import { createAmountField } from './amount-field';
 import {
   hasPayee,

@@ -1,4 +1,4 @@
-import { createTypedInput } from '../../core/money/amount-input';
+import { createTypedInput } from '../../core/foundation/money/amount-input';
 import { createAmountField } from './amount-field';
 import { findFormError } from './find-form-error';
 import { createTransactionForm, toPayeeChoice } from './transaction-form';

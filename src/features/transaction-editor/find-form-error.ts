@@ -1,6 +1,6 @@
-import type { DisplayNames } from '../../core/accounts/get-display-names';
-import { findNameError } from '../../core/errors/find-name-error';
-import { MIN_TRANSACTION_DATE } from '../../core/transactions/validate-transaction-patch';
+import type { DisplayNames } from '../../core/domain/accounts/get-display-names';
+import { findNameError } from '../../core/foundation/errors/find-name-error';
+import { MIN_TRANSACTION_DATE } from '../../core/domain/transactions/validate-transaction-patch';
 import { evaluateAmountField, isAmountFieldEmpty } from './amount-field';
 import { calculateRemainder } from './split-lines';
 import { MAX_NOTES_LENGTH, type TransactionForm } from './transaction-form';

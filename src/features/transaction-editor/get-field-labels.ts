@@ -1,5 +1,5 @@
-import type { DisplayNames } from '../../core/accounts/get-display-names';
-import { getTransactionLabels, type TransactionLabels } from '../../core/accounts/get-transaction-labels';
+import type { DisplayNames } from '../../core/domain/accounts/get-display-names';
+import { getTransactionLabels, type TransactionLabels } from '../../core/domain/accounts/get-transaction-labels';
 import { isOutflowResult } from './amount-field';
 import type { TransactionForm } from './transaction-form';
 

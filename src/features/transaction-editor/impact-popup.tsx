@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import type { CategoryImpact } from '../../core/budget/measure-category-impact';
-import { formatMonth } from '../../core/dates/format-date';
-import type { Month } from '../../core/dates/month';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
-import { useIsLargeText } from '../../ui/use-is-large-text';
+import { AmountText } from '../../components/amounts/amount-text';
+import type { CategoryImpact } from '../../core/domain/budget/measure-category-impact';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+import type { Month } from '../../core/foundation/dates/month';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 
 /** More rows would not fit above the toast on a small phone. */
 const MAX_ROW_COUNT = 8;

@@ -1,10 +1,10 @@
-import { getDisplayedPayeeId } from '../../core/accounts/get-transaction-labels';
-import type { Database } from '../../core/database/database';
-import type { Amount } from '../../core/money/amount';
-import { getCategorySide } from '../../core/transactions/category-side';
-import { listCounterparts, listOwnRows } from '../../core/transactions/list-transactions-by-id';
-import type { Transaction } from '../../core/transactions/transaction';
-import { findTransaction } from '../../core/transactions/transaction-queries';
+import { getDisplayedPayeeId } from '../../core/domain/accounts/get-transaction-labels';
+import type { Database } from '../../core/storage/database/database';
+import type { Amount } from '../../core/foundation/money/amount';
+import { getCategorySide } from '../../core/domain/transactions/category-side';
+import { listCounterparts, listOwnRows } from '../../core/domain/transactions/list-transactions-by-id';
+import type { Transaction } from '../../core/domain/transactions/transaction';
+import { findTransaction } from '../../core/domain/transactions/transaction-queries';
 import { createAmountField, createTypedAmountField, type AmountField } from './amount-field';
 import { toPayeeChoice, type TransactionForm } from './transaction-form';
 

@@ -1,11 +1,11 @@
-import { listAccounts } from '../../core/accounts/list-accounts';
-import type { Database } from '../../core/database/database';
-import { isLiveRow } from '../../core/database/is-live-row';
-import { isCalendarDate } from '../../core/dates/calendar-date';
-import { findNameError } from '../../core/errors/find-name-error';
-import { evaluateAmountExpression } from '../../core/money/evaluate-amount-expression';
-import { findPayee, findPayeeByName, listPayees } from '../../core/payees/payee-queries';
-import { MIN_TRANSACTION_DATE } from '../../core/transactions/validate-transaction-patch';
+import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import type { Database } from '../../core/storage/database/database';
+import { isLiveRow } from '../../core/storage/database/is-live-row';
+import { isCalendarDate } from '../../core/foundation/dates/calendar-date';
+import { findNameError } from '../../core/foundation/errors/find-name-error';
+import { evaluateAmountExpression } from '../../core/foundation/money/evaluate-amount-expression';
+import { findPayee, findPayeeByName, listPayees } from '../../core/domain/payees/payee-queries';
+import { MIN_TRANSACTION_DATE } from '../../core/domain/transactions/validate-transaction-patch';
 import { createAmountField } from './amount-field';
 import { MAX_NOTES_LENGTH, toPayeeChoice, type FormEntries } from './transaction-form';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { PayeePicker } from '../../components/payee-picker';
+import { PayeePicker } from '../../components/pickers/payee-picker';
 import { hasPayee, toPayeeChoice, type PayeeChoice } from './transaction-form';
 
 interface PayeeChoicePickerProps {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import type { Coordinates } from '../../core/payees/location-provider';
-import { suggestPayees } from '../../core/payees/suggest-payees';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { Chip } from '../../ui/chip';
-import { createStyles } from '../../ui/create-styles';
-import type { IconSource } from '../../ui/icon';
-import { IconButton } from '../../ui/icon-button';
-import { SPACING } from '../../ui/theme';
+import type { Coordinates } from '../../core/domain/payees/location-provider';
+import { suggestPayees } from '../../core/domain/payees/suggest-payees';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { Chip } from '../../ui/controls/chip';
+import { createStyles } from '../../ui/theme/create-styles';
+import type { IconSource } from '../../ui/elements/icon';
+import { IconButton } from '../../ui/controls/icon-button';
+import { SPACING } from '../../ui/theme/theme';
 
 const NEARBY_ICON: IconSource = { ios: 'location.fill', material: 'near_me' };
 

@@ -1,6 +1,6 @@
-import type { Amount } from '../../core/money/amount';
-import { parseAmountText } from '../../core/money/parse-amount-text';
-import type { AmountTextOptions } from '../../core/money/parse-number-text';
+import type { Amount } from '../../core/foundation/money/amount';
+import { parseAmountText } from '../../core/foundation/money/parse-amount-text';
+import type { AmountTextOptions } from '../../core/foundation/money/parse-number-text';
 
 /** The amount in the clipboard's `text`, or the reason why it cannot be used. */
 export function readPastedAmount(text: string, options: AmountTextOptions): { amount: Amount } | { error: string } {

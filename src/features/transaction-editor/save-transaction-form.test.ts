@@ -7,9 +7,9 @@ import {
 } from '../../../test/support/builders';
 import { createTestBudget, listMessages, runCommand, TEST_TODAY } from '../../../test/support/test-budget';
 import { editTransaction, insertSplit, readTransactions, writeRow } from '../../../test/support/transaction-builders';
-import { findPayee } from '../../core/payees/payee-queries';
-import { listRules } from '../../core/rules/rule-queries';
-import { getTransaction } from '../../core/transactions/transaction-queries';
+import { findPayee } from '../../core/domain/payees/payee-queries';
+import { listRules } from '../../core/domain/rules/rule-queries';
+import { getTransaction } from '../../core/domain/transactions/transaction-queries';
 import { createAmountField } from './amount-field';
 import { loadSavedTransaction } from './load-saved-transaction';
 import { saveEditedTransaction, saveNewTransaction } from './save-transaction-form';

@@ -1,12 +1,12 @@
-import type { Change } from '../../core/changes/change';
-import type { Coordinates } from '../../core/payees/location-provider';
-import { recordPayeeLocation } from '../../core/payees/payee-locations';
-import { learnCategories } from '../../core/rules/learn-categories';
-import { createNewPayees, runRulesOnCounterparts } from '../../core/transactions/create-transaction-from-rules';
-import { createTransaction } from '../../core/transactions/create-transaction';
-import { diffTransactionDrafts } from '../../core/transactions/diff-transaction-drafts';
-import { getTransaction } from '../../core/transactions/transaction-queries';
-import { updateTransaction } from '../../core/transactions/update-transaction';
+import type { Change } from '../../core/storage/changes/change';
+import type { Coordinates } from '../../core/domain/payees/location-provider';
+import { recordPayeeLocation } from '../../core/domain/payees/payee-locations';
+import { learnCategories } from '../../core/domain/rules/learn-categories';
+import { createNewPayees, runRulesOnCounterparts } from '../../core/domain/transactions/create-transaction-from-rules';
+import { createTransaction } from '../../core/domain/transactions/create-transaction';
+import { diffTransactionDrafts } from '../../core/domain/transactions/diff-transaction-drafts';
+import { getTransaction } from '../../core/domain/transactions/transaction-queries';
+import { updateTransaction } from '../../core/domain/transactions/update-transaction';
 import { toTransactionDraft, type TransactionForm } from './transaction-form';
 
 /** `payeeLocation` is where the purchase is being made, when that is known. */

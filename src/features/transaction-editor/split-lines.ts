@@ -1,4 +1,4 @@
-import { sumAmounts, type Amount } from '../../core/money/amount';
+import { sumAmounts, type Amount } from '../../core/foundation/money/amount';
 import {
   createAmountField,
   getFieldAmount,

@@ -21,10 +21,10 @@ import {
   removeTransaction,
   writeRow,
 } from '../../../test/support/transaction-builders';
-import { listPayeeLocations, recordPayeeLocation } from '../../core/payees/payee-locations';
-import { HIDE_BALANCES } from '../../core/settings/display-settings';
-import { CATEGORY_FROM_PAYEE_HISTORY, CENTS_FIRST_ENTRY } from '../../core/transactions/transaction-settings';
-import { COLORS } from '../../ui/theme';
+import { listPayeeLocations, recordPayeeLocation } from '../../core/domain/payees/payee-locations';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
+import { CATEGORY_FROM_PAYEE_HISTORY, CENTS_FIRST_ENTRY } from '../../core/domain/transactions/transaction-settings';
+import { COLORS } from '../../ui/theme/theme';
 
 function createLocationProvider(permissionStatus) {
   return Object.assign(new FakeLocationProvider(), { permissionStatus, location: { latitude: 45, longitude: 7 } });
@@ -409,7 +409,7 @@ describe('the Undo toast', () => {
     expect(screen.queryAllByLabelText('Undo')).toHaveLength(expectedCount);
   });
 
-  it('gives the reason for a refusal', async () => {
+  it('gives the reason for a rejection', async () => {
     const { budget } = createHousehold();
     await renderApp(budget, '/add-transaction?amount=5');
     const { id } = await saveAndRead(budget);

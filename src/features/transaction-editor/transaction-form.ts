@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import type { RuleInput } from '../../core/transactions/rule-result';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import type { RuleInput } from '../../core/domain/transactions/rule-result';
 import { createAmountField, getFieldAmount, type AmountField } from './amount-field';
 
 export interface PayeeChoice {

@@ -1,13 +1,13 @@
-import { measureCategoryImpact, type CategoryImpact } from '../../core/budget/measure-category-impact';
-import type { Change } from '../../core/changes/change';
-import type { CommittedChange } from '../../core/changes/commit-change';
-import { isCalendarDate, type CalendarDate } from '../../core/dates/calendar-date';
-import { getMonth } from '../../core/dates/month';
-import { useBudgetCommand } from '../../hooks/use-budget-command';
-import { DisplayPreferencesContext, useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useFormSubmission } from '../../hooks/use-form-submission';
-import { useToday } from '../../hooks/use-today';
-import { useUndoToast } from '../../hooks/use-undo-toast';
+import { measureCategoryImpact, type CategoryImpact } from '../../core/domain/budget/measure-category-impact';
+import type { Change } from '../../core/storage/changes/change';
+import type { CommittedChange } from '../../core/storage/changes/commit-change';
+import { isCalendarDate, type CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { getMonth } from '../../core/foundation/dates/month';
+import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { DisplayPreferencesContext, useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useFormSubmission } from '../../hooks/input/use-form-submission';
+import { useToday } from '../../hooks/runtime/use-today';
+import { useUndoToast } from '../../hooks/data/use-undo-toast';
 import { ImpactPopup } from './impact-popup';
 
 /** `dates` are those of the rows that `command` writes, before and after. Returns whether it was committed. */

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { Coordinates } from '../../core/payees/location-provider';
-import { useServices } from '../../hooks/use-services';
+import type { Coordinates } from '../../core/domain/payees/location-provider';
+import { useServices } from '../../hooks/runtime/use-services';
 
 /** Null until the device has a position, and when it cannot find one. Nothing waits for it. */
 export function useCurrentLocation(isEnabled: boolean): Coordinates | null {

@@ -1,19 +1,19 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { toCalendarDate } from '../../core/dates/calendar-date';
-import { formatDate } from '../../core/dates/format-date';
-import { deletePayeeLocations, listPayeeLocations, type PayeeLocation } from '../../core/payees/payee-locations';
-import { useBudgetCommand } from '../../hooks/use-budget-command';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { useServices } from '../../hooks/use-services';
-import { EmptyState } from '../../ui/empty-state';
-import { HeaderButton } from '../../ui/header-button';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Separator } from '../../ui/separator';
-import { VirtualList } from '../../ui/virtual-list';
+import { toCalendarDate } from '../../core/foundation/dates/calendar-date';
+import { formatDate } from '../../core/foundation/dates/format-date';
+import { deletePayeeLocations, listPayeeLocations, type PayeeLocation } from '../../core/domain/payees/payee-locations';
+import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useServices } from '../../hooks/runtime/use-services';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { HeaderButton } from '../../ui/controls/header-button';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { Separator } from '../../ui/elements/separator';
+import { VirtualList } from '../../ui/lists/virtual-list';
 
 /** Shows coordinates instead of a map or an address, which a third party would have to provide. */
 export function PayeeLocationsScreen(): ReactElement {

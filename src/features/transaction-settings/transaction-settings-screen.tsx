@@ -1,18 +1,18 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { PermissionDeniedNotice } from '../../components/permission-denied-notice';
-import { listPayeeLocations } from '../../core/payees/payee-locations';
-import { getPreference, setPreference } from '../../core/preferences/preferences';
-import { LEARN_CATEGORIES_KEY } from '../../core/rules/learn-categories';
-import { CATEGORY_FROM_PAYEE_HISTORY, CENTS_FIRST_ENTRY } from '../../core/transactions/transaction-settings';
-import { useBudgetCommand } from '../../hooks/use-budget-command';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useNearbyPayees } from '../../hooks/use-nearby-payees';
-import { useSetting } from '../../hooks/use-setting';
-import { ListRow } from '../../ui/list-row';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { SwitchRow } from '../../ui/switch-row';
+import { PermissionDeniedNotice } from '../../components/status/permission-denied-notice';
+import { listPayeeLocations } from '../../core/domain/payees/payee-locations';
+import { getPreference, setPreference } from '../../core/domain/preferences/preferences';
+import { LEARN_CATEGORIES_KEY } from '../../core/domain/rules/learn-categories';
+import { CATEGORY_FROM_PAYEE_HISTORY, CENTS_FIRST_ENTRY } from '../../core/domain/transactions/transaction-settings';
+import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useNearbyPayees } from '../../hooks/domain/use-nearby-payees';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { ListRow } from '../../ui/lists/list-row';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { SwitchRow } from '../../ui/lists/switch-row';
 
 export function TransactionSettingsScreen(): ReactElement {
   const router = useRouter();

@@ -1,10 +1,10 @@
 import BetterSqlite3 from 'better-sqlite3';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import type { Budget } from '../../../src/core/changes/budget';
-import { ACTIVE_BUDGET_DIRECTORY, LOCAL_BUDGETS } from '../../../src/core/runtime/local-budgets';
-import { SERVER_PROFILE } from '../../../src/core/runtime/server-profile';
-import type { Setting } from '../../../src/core/settings/settings-store';
+import type { Budget } from '../../../src/core/storage/changes/budget';
+import { ACTIVE_BUDGET_DIRECTORY, LOCAL_BUDGETS } from '../../../src/core/runtime/local-budgets/local-budgets';
+import { SERVER_PROFILE } from '../../../src/core/runtime/auth/server-profile';
+import type { Setting } from '../../../src/core/storage/settings/settings-store';
 import type { Device } from './device';
 
 const LOCAL_BUDGET = {

@@ -2,7 +2,7 @@ import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { parseLinkDate } from '../../../features/schedules/parse-link-date';
 import { ScheduleEditorScreen } from '../../../features/schedules/schedule-editor-screen';
-import { useToday } from '../../../hooks/use-today';
+import { useToday } from '../../../hooks/runtime/use-today';
 
 export default function EditScheduleRoute(): ReactElement {
   const { scheduleId, transactionId, date } = useLocalSearchParams();

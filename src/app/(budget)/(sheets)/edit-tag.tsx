@@ -1,6 +1,6 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { isTagName } from '../../../core/encoding/parse-tags';
+import { isTagName } from '../../../core/foundation/text/parse-tags';
 import { TagEditorScreen } from '../../../features/tags/tag-editor-screen';
 
 export default function EditTagRoute(): ReactElement {

@@ -1,8 +1,8 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { findCategory } from '../../../core/budget/list-category-groups';
+import { findCategory } from '../../../core/domain/categories/list-category-groups';
 import { TemplateEditorScreen } from '../../../features/templates/template-editor-screen';
-import { useBudgetMonth } from '../../../hooks/use-budget-month';
+import { useBudgetMonth } from '../../../hooks/domain/use-budget-month';
 
 export default function EditTemplateRoute(): ReactElement {
   const categoryId = useLocalSearchParams().categoryId?.toString() ?? '';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useServices } from '../../../hooks/use-services';
-import type { TabNavigatorProps } from '../../../ui/controls';
-import { ICONS } from '../../../ui/icons';
+import { useServices } from '../../../hooks/runtime/use-services';
+import type { TabNavigatorProps } from '../../../ui/controls/controls';
+import { ICONS } from '../../../ui/elements/icons';
 
 const TABS: TabNavigatorProps['tabs'] = [
   { name: 'budget', title: 'Budget', icon: ICONS.envelope },

@@ -1,4 +1,4 @@
-import { foldText } from '../../encoding/fold-text';
+import { foldText } from '../../foundation/text/fold-text';
 
 const GENERIC_WORDS = new Set(
   'the and inc llc ltd gmbh com www pos card debit credit purchase payment pending paypal store shop'.split(' '),

@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../../dates/calendar-date';
-import { toDayNumber } from '../../dates/day-number';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { toDayNumber } from '../../foundation/dates/day-number';
 import type { ImportRecord } from '../import-entry';
 import { MAX_MATCH_DAY_COUNT } from '../source-policies';
 import { areMerchantsSimilar } from './are-merchants-similar';

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../dates/calendar-date';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import { isCaptured } from '../import-entry';
 import { SOURCE_POLICIES, type ImportSource } from '../source-policies';
 import { areMerchantsSimilar } from './are-merchants-similar';

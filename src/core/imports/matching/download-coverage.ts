@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../dates/calendar-date';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import type { ImportEntry, ImportRecord } from '../import-entry';
 import type { ImportSource } from '../source-policies';
 import type { ReportedFields } from './match-types';

@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../../dates/calendar-date';
-import type { Amount } from '../../money/amount';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import type { Amount } from '../../foundation/money/amount';
 import type { ImportEntry, ImportRecord, PossibleMatch } from '../import-entry';
 import type { ImportSource } from '../source-policies';
 

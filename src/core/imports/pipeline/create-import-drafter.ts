@@ -1,10 +1,10 @@
-import { listAccounts } from '../../accounts/list-accounts';
-import type { Database } from '../../database/database';
-import type { CalendarDate } from '../../dates/calendar-date';
-import { createRuleLookups, type RuleLookups } from '../../rules/rule-lookups';
-import { listRules, listScheduleLinks } from '../../rules/rule-queries';
-import type { RuleResult } from '../../transactions/rule-result';
-import { createRuleRunner, type RunRules } from '../../transactions/run-rules-on-draft';
+import { listAccounts } from '../../domain/accounts/list-accounts';
+import type { Database } from '../../storage/database/database';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { createRuleLookups, type RuleLookups } from '../../domain/rules/rule-lookups';
+import { listRules, listScheduleLinks } from '../../domain/rules/rule-queries';
+import type { RuleResult } from '../../domain/transactions/rule-result';
+import { createRuleRunner, type RunRules } from '../../domain/transactions/run-rules-on-draft';
 import { findImportAmount, type ImportChoices, type ImportEntry } from '../import-entry';
 
 /** Returns the transaction that approving the entry would save, or null while it lacks an open account or an amount. */

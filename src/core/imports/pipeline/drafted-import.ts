@@ -1,5 +1,5 @@
-import { deriveId } from '../../changes/row-id';
-import type { RuleResult } from '../../transactions/rule-result';
+import { deriveId } from '../../storage/changes/row-id';
+import type { RuleResult } from '../../domain/transactions/rule-result';
 import type { ImportRecord } from '../import-entry';
 import type { MatchSubject } from '../matching/match-types';
 

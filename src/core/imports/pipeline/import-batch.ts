@@ -1,10 +1,10 @@
-import type { Budget } from '../../changes/budget';
-import type { Change } from '../../changes/change';
-import { createBatchCommitter, type CommittedChange } from '../../changes/commit-change';
-import type { Database } from '../../database/database';
-import { getToday, type CalendarDate } from '../../dates/calendar-date';
-import { toDayNumber } from '../../dates/day-number';
-import { yieldToEventLoop } from '../../scheduling/yield-to-event-loop';
+import type { Budget } from '../../storage/changes/budget';
+import type { Change } from '../../storage/changes/change';
+import { createBatchCommitter, type CommittedChange } from '../../storage/changes/commit-change';
+import type { Database } from '../../storage/database/database';
+import { getToday, type CalendarDate } from '../../foundation/dates/calendar-date';
+import { toDayNumber } from '../../foundation/dates/day-number';
+import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import type { ImportEntry } from '../import-entry';
 import { createImportDrafter, type DraftImport } from './create-import-drafter';
 import { listScheduleCandidates, type ScheduleCandidate } from './list-schedule-candidates';

@@ -1,7 +1,7 @@
-import type { Change } from '../../changes/change';
-import { VALUE_LIST_SQL } from '../../database/sql-condition';
-import { postOccurrence } from '../../schedules/post-occurrence';
-import type { RunRules } from '../../transactions/run-rules-on-draft';
+import type { Change } from '../../storage/changes/change';
+import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
+import { postOccurrence } from '../../domain/schedules/post-occurrence';
+import type { RunRules } from '../../domain/transactions/run-rules-on-draft';
 import { findQuestion, isCaptured, wasQueued, type ImportEntry, type PossibleMatch } from '../import-entry';
 import { getSyncOption } from '../import-preferences';
 import type { DownloadCoverage } from '../matching/download-coverage';

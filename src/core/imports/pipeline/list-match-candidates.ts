@@ -1,7 +1,7 @@
-import type { Database } from '../../database/database';
-import { VALUE_LIST_SQL } from '../../database/sql-condition';
-import type { Flag } from '../../database/synced-tables';
-import { addCalendarDays, fromStoredDate, toStoredDate } from '../../dates/calendar-date';
+import type { Database } from '../../storage/database/database';
+import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
+import type { Flag } from '../../storage/database/synced-tables';
+import { addCalendarDays, fromStoredDate, toStoredDate } from '../../foundation/dates/calendar-date';
 import { findImportAmount, isCaptured, type ImportEntry } from '../import-entry';
 import { MAX_SETTLEMENT_DAY_COUNT } from '../matching/compare-with-own-report';
 import type { MatchCandidate, Report } from '../matching/match-types';

@@ -1,10 +1,10 @@
-import type { Database } from '../../database/database';
-import type { CalendarDate } from '../../dates/calendar-date';
-import { negateAmount } from '../../money/amount';
-import { findPayee } from '../../payees/payee-queries';
-import { listScheduleStates, type ScheduleState } from '../../schedules/list-schedule-states';
-import { findFirstPendingDate } from '../../schedules/pending-dates';
-import { getScheduleAmountRange } from '../../schedules/schedule';
+import type { Database } from '../../storage/database/database';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { negateAmount } from '../../foundation/money/amount';
+import { findPayee } from '../../domain/payees/payee-queries';
+import { listScheduleStates, type ScheduleState } from '../../domain/schedules/list-schedule-states';
+import { findFirstPendingDate } from '../../domain/schedules/pending-dates';
+import { getScheduleAmountRange } from '../../domain/schedules/schedule';
 import type { MatchCandidate } from '../matching/match-types';
 import { listUnspecificRuleIds } from './create-import-drafter';
 

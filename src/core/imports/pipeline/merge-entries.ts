@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database';
+import type { Database } from '../../storage/database/database';
 import type { ImportEntry } from '../import-entry';
 import { markMerged, removeReplacedEntry } from '../queue/transitions';
 import { hasLowerPriority } from '../source-policies';

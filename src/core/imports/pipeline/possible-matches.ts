@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database';
+import type { Database } from '../../storage/database/database';
 import type { ImportEntry, ImportRecord, PossibleMatch } from '../import-entry';
 import { countDaysBetween } from '../matching/compare-with-own-report';
 import type { MatchCandidate } from '../matching/match-types';

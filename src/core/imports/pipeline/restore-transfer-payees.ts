@@ -1,7 +1,7 @@
-import type { Change } from '../../changes/change';
-import { toStoredDate } from '../../dates/calendar-date';
-import { writeTransferLink } from '../../transactions/link-transfer';
-import { getTransaction } from '../../transactions/transaction-queries';
+import type { Change } from '../../storage/changes/change';
+import { toStoredDate } from '../../foundation/dates/calendar-date';
+import { writeTransferLink } from '../../domain/transactions/link-transfer';
+import { getTransaction } from '../../domain/transactions/transaction-queries';
 import type { ImportDownload } from '../matching/download-coverage';
 
 const BROKEN_TRANSFERS_SQL = `

@@ -1,8 +1,8 @@
-import type { Database } from '../../database/database';
-import { sumAmounts, type Amount } from '../../money/amount';
-import type { Transaction } from '../../transactions/transaction';
-import type { TransactionPatch } from '../../transactions/transaction-draft';
-import { findTransaction } from '../../transactions/transaction-queries';
+import type { Database } from '../../storage/database/database';
+import { sumAmounts, type Amount } from '../../foundation/money/amount';
+import type { Transaction } from '../../domain/transactions/transaction';
+import type { TransactionPatch } from '../../domain/transactions/transaction-draft';
+import { findTransaction } from '../../domain/transactions/transaction-queries';
 
 /** A new amount would change a reconciled balance, or a split that the transaction or its counterpart belongs to. */
 export function isAmountLocked(database: Database, transaction: Transaction): boolean {

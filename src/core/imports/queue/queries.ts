@@ -1,9 +1,9 @@
-import type { ClientTables } from '../../database/client-tables';
-import type { Database } from '../../database/database';
-import { VALUE_LIST_SQL } from '../../database/sql-condition';
-import type { SqlValue } from '../../database/sqlite-connection';
-import type { CalendarDate } from '../../dates/calendar-date';
-import type { Amount } from '../../money/amount';
+import type { ClientTables } from '../../storage/database/client-tables';
+import type { Database } from '../../storage/database/database';
+import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
+import type { SqlValue } from '../../storage/database/sqlite-connection';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import type { Amount } from '../../foundation/money/amount';
 import type { ImportEntry } from '../import-entry';
 import { MAX_TIP_FACTOR } from '../matching/compare-with-payment';
 import { MAX_MATCH_DAY_COUNT, type ImportSource } from '../source-policies';

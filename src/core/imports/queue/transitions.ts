@@ -5,10 +5,10 @@
  *                             ├─ markDiscarded ──▶ discarded ──┘
  *                             └─ markMerged ─────▶ merged
  */
-import type { Change } from '../../changes/change';
-import type { Database } from '../../database/database';
-import { VALUE_LIST_SQL } from '../../database/sql-condition';
-import { toFlag } from '../../database/synced-tables';
+import type { Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
+import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
+import { toFlag } from '../../storage/database/synced-tables';
 import { findImportAmount, findQuestion, isCaptured, type ImportEntry } from '../import-entry';
 import { IMPORT_SOURCES } from '../source-policies';
 import { IS_PENDING_SQL, type Ledger } from './queries';

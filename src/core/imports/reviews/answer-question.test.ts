@@ -10,7 +10,7 @@ import {
 } from '../../../../test/support/import-builders';
 import { createTestBudget, mergeBudgets } from '../../../../test/support/test-budget';
 import { getLatestEntryId, removeTransaction } from '../../../../test/support/transaction-builders';
-import { undoHistoryEntry } from '../../history/undo-history-entry';
+import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
 import { listImportReviews } from '../import-reviews';
 import { approveAllPendingImports, approvePendingImport, editPendingImport } from '../pending-import-commands';
 import { countPendingImports } from '../pending-import-queries';

@@ -1,6 +1,6 @@
-import type { Change } from '../../changes/change';
-import type { Database } from '../../database/database';
-import { AppError } from '../../errors/app-error';
+import type { Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
+import { AppError } from '../../foundation/errors/app-error';
 import { findQuestion, type ImportEntry, type PossibleMatch } from '../import-entry';
 import { approveEntry } from '../pending-import-commands';
 import { findPendingEntry } from '../queue/queries';

@@ -1,6 +1,6 @@
-import type { LiveTransactionRow } from '../../database/client-tables';
-import type { Database } from '../../database/database';
-import { toStoredDate } from '../../dates/calendar-date';
+import type { LiveTransactionRow } from '../../storage/database/client-tables';
+import type { Database } from '../../storage/database/database';
+import { toStoredDate } from '../../foundation/dates/calendar-date';
 import { createImportEntry, isImportableDate, type ImportEntry } from '../import-entry';
 import type { DownloadCoverage, ImportDownload } from '../matching/download-coverage';
 import { listSavedEntries, listUnlistedEntries } from '../queue/queries';

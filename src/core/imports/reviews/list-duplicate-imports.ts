@@ -1,7 +1,7 @@
-import type { Database } from '../../database/database';
-import { toDayNumber } from '../../dates/day-number';
-import type { Transaction } from '../../transactions/transaction';
-import { getTransaction } from '../../transactions/transaction-queries';
+import type { Database } from '../../storage/database/database';
+import { toDayNumber } from '../../foundation/dates/day-number';
+import type { Transaction } from '../../domain/transactions/transaction';
+import { getTransaction } from '../../domain/transactions/transaction-queries';
 import type { ImportEntry } from '../import-entry';
 import { MAX_MATCH_DAY_COUNT } from '../source-policies';
 import { findStoredRecord } from '../raw-synced-data';

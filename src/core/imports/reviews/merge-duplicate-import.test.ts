@@ -12,7 +12,7 @@ import {
 } from '../../../../test/support/import-builders';
 import { createTestBudget, mergeBudgets, runCommand } from '../../../../test/support/test-budget';
 import { editTransaction, getLatestEntryId } from '../../../../test/support/transaction-builders';
-import { undoHistoryEntry } from '../../history/undo-history-entry';
+import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
 import { dismissImportReview, listImportReviews } from '../import-reviews';
 import { mergeDuplicateImport } from './merge-duplicate-import';
 import { approvePendingImport } from '../pending-import-commands';

@@ -1,9 +1,9 @@
-import type { Change } from '../../changes/change';
-import { AppError } from '../../errors/app-error';
-import { deleteTransaction } from '../../transactions/delete-transaction';
-import { mergeTransactions } from '../../transactions/merge-transactions';
-import { findTransaction } from '../../transactions/transaction-queries';
-import { updateTransaction } from '../../transactions/update-transaction';
+import type { Change } from '../../storage/changes/change';
+import { AppError } from '../../foundation/errors/app-error';
+import { deleteTransaction } from '../../domain/transactions/delete-transaction';
+import { mergeTransactions } from '../../domain/transactions/merge-transactions';
+import { findTransaction } from '../../domain/transactions/transaction-queries';
+import { updateTransaction } from '../../domain/transactions/update-transaction';
 import { createImportDrafter } from '../pipeline/create-import-drafter';
 import { listDuplicateImports } from './list-duplicate-imports';
 import { createAmountPatch } from '../pipeline/settle-amount';

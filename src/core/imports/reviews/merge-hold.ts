@@ -1,9 +1,9 @@
-import type { Change } from '../../changes/change';
-import { AppError } from '../../errors/app-error';
-import { deleteTransaction } from '../../transactions/delete-transaction';
-import { mergeTransactions } from '../../transactions/merge-transactions';
-import type { Transaction } from '../../transactions/transaction';
-import { updateTransaction } from '../../transactions/update-transaction';
+import type { Change } from '../../storage/changes/change';
+import { AppError } from '../../foundation/errors/app-error';
+import { deleteTransaction } from '../../domain/transactions/delete-transaction';
+import { mergeTransactions } from '../../domain/transactions/merge-transactions';
+import type { Transaction } from '../../domain/transactions/transaction';
+import { updateTransaction } from '../../domain/transactions/update-transaction';
 import { createImportDrafter } from '../pipeline/create-import-drafter';
 import type { ImportEntry } from '../import-entry';
 import { findSavedTransaction, findSettlement } from '../import-reviews';

@@ -1,14 +1,14 @@
 import { SERVER_PASSWORD } from '../../../../dev/server/start-sync-server';
 import { insertAccount, insertCategory, insertPayee, insertTransaction } from '../../../../test/support/builders';
 import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../../../../test/support/test-server';
-import { getSyncState } from '../../changes/sync-state';
-import { AppError } from '../../errors/app-error';
-import { SERVER_PROFILE } from '../server-profile';
-import { loadBudgetKey } from '../stored-budget-keys';
-import { loadCredentials, saveCredentials } from '../stored-credentials';
+import { getSyncState } from '../../storage/changes/sync-state';
+import { AppError } from '../../foundation/errors/app-error';
+import { SERVER_PROFILE } from '../auth/server-profile';
+import { loadBudgetKey } from '../auth/stored-budget-keys';
+import { loadCredentials, saveCredentials } from '../auth/stored-credentials';
 import { DIAGNOSTIC_CHECKS, formatDiagnosticReport, runDiagnosticCheck } from './diagnostic-report';
-import { recordError } from './error-log';
-import { recordRuntimeErrors } from './record-runtime-errors';
+import { recordError } from '../logging/error-log';
+import { recordRuntimeErrors } from '../logging/record-runtime-errors';
 
 const server = setUpTestServer();
 

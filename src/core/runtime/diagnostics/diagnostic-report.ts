@@ -1,8 +1,8 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { formatCount } from '../../encoding/format-count';
+import { formatCount } from '../../foundation/i18n/format-count';
 import type { Runtime } from '../runtime';
-import { ERROR_LOG, getDiagnosticCode } from './error-log';
-import { LAST_BACKGROUND_RUN, LAST_WIDGET_UPDATE, type LastRun } from './last-runs';
+import { ERROR_LOG, getDiagnosticCode } from '../logging/error-log';
+import { LAST_BACKGROUND_RUN, LAST_WIDGET_UPDATE, type LastRun } from '../logging/last-runs';
 import { listDatabaseEntries } from './list-database-entries';
 import { listServerEntries } from './list-server-entries';
 import { listSyncEntries } from './list-sync-entries';

@@ -1,4 +1,4 @@
-import { DATABASE_FILE_NAME } from '../../sync/open-budget-directory';
+import { DATABASE_FILE_NAME } from '../../storage/budget-file/open-budget-directory';
 import type { Runtime } from '../runtime';
 import type { ReportEntry } from './report-entry';
 

@@ -2,8 +2,8 @@ import { fetchServerVersion } from '../../server/account-requests';
 import { isPrivateHost } from '../../server/is-private-host';
 import type { ServerConnection } from '../../server/send-server-request';
 import type { Runtime } from '../runtime';
-import { getAccountConnection, SERVER_PROFILE } from '../server-profile';
-import { getDiagnosticCode } from './error-log';
+import { getAccountConnection, SERVER_PROFILE } from '../auth/server-profile';
+import { getDiagnosticCode } from '../logging/error-log';
 import { formatYesNo, type ReportEntry } from './report-entry';
 
 export async function listServerEntries(runtime: Runtime): Promise<ReportEntry[]> {

@@ -1,10 +1,10 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { countUnsentChanges } from '../../changes/outbox';
-import { getSyncState } from '../../changes/sync-state';
-import { isClockWrong } from '../../sync/server-clock';
-import { HAS_AUTOMATION_FAILED } from '../run-automations';
+import { countUnsentChanges } from '../../storage/changes/outbox';
+import { getSyncState } from '../../storage/changes/sync-state';
+import { isClockWrong } from '../../sync/exchange/server-clock';
+import { HAS_AUTOMATION_FAILED } from '../session/run-automations';
 import type { Runtime } from '../runtime';
-import { getDiagnosticCode } from './error-log';
+import { getDiagnosticCode } from '../logging/error-log';
 import { formatYesNo, type ReportEntry } from './report-entry';
 
 export function listSyncEntries({ state, services }: Runtime): ReportEntry[] {

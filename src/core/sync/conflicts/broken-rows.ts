@@ -1,11 +1,11 @@
-import { listClosedBalances, restoreAccount } from '../../accounts/closed-balances';
-import { diffRow, type Change } from '../../changes/change';
-import type { Database } from '../../database/database';
-import { VALUE_LIST_SQL } from '../../database/sql-condition';
-import { describeRowChanges } from '../../history/get-history-details';
-import type { HistoryDetails } from '../../history/history-details';
-import { listBrokenTransactions } from '../../history/list-broken-transactions';
-import { readStoredRow } from '../../history/read-stored-row';
+import { listClosedBalances, restoreAccount } from '../../domain/accounts/closed-balances';
+import { diffRow, type Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
+import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
+import { describeRowChanges } from '../../domain/history/get-history-details';
+import type { HistoryDetails } from '../../domain/history/history-details';
+import { listBrokenTransactions } from '../../domain/history/list-broken-transactions';
+import { readStoredRow } from '../../domain/history/read-stored-row';
 import { listLinkedTransactionIds } from './linked-rows';
 import { planMoveRepair } from './overwritten-moves';
 import {

@@ -1,9 +1,9 @@
 import { type } from 'arktype';
-import type { Budget } from '../../changes/budget';
-import type { Database } from '../../database/database';
-import { describeRowChanges } from '../../history/get-history-details';
-import { mergeRowChanges } from '../../history/merge-row-changes';
-import type { Setting } from '../../settings/settings-store';
+import type { Budget } from '../../storage/changes/budget';
+import type { Database } from '../../storage/database/database';
+import { describeRowChanges } from '../../domain/history/get-history-details';
+import { mergeRowChanges } from '../../domain/history/merge-row-changes';
+import type { Setting } from '../../storage/settings/settings-store';
 import type { UnsentWrite } from './unsent-writes';
 
 /** A notice about a bulk edit describes only its first rows. */

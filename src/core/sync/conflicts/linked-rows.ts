@@ -1,6 +1,6 @@
-import type { RowChange } from '../../changes/change';
-import type { Database } from '../../database/database';
-import { VALUE_LIST_SQL } from '../../database/sql-condition';
+import type { RowChange } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
+import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import { getRowKey } from './unsent-writes';
 
 export const LINK_COLUMNS = ['parent_id', 'transferred_id'];

@@ -1,4 +1,4 @@
-import type { SqlValue } from '../../database/sqlite-connection';
+import type { SqlValue } from '../../storage/database/sqlite-connection';
 
 export function splitLines(text: SqlValue | undefined): string[] {
   return text ? String(text).split('\n') : [];

@@ -1,16 +1,16 @@
 // The official app does not merge. When it uploads a move after this phone's, one of the two silently overwrites the
 // other. Each move also writes the whole month note, whose lines show which earlier moves its writer had received.
-import { getBudgetTable, getBudgetType } from '../../budget/budget-type';
-import { diffRow, type RowChange } from '../../changes/change';
-import { getNodeId, listRowMessages, type LoggedMessage } from '../../changes/message-log';
-import { getSyncState } from '../../changes/sync-state';
-import { deserializeValue } from '../../crdt/message';
-import type { Timestamp } from '../../crdt/timestamp';
-import type { Database } from '../../database/database';
-import { mergeRowChanges } from '../../history/merge-row-changes';
-import { readStoredRow } from '../../history/read-stored-row';
-import { sumAmounts } from '../../money/amount';
-import { getNote } from '../../preferences/notes';
+import { getBudgetTable, getBudgetType } from '../../domain/budget/budget-type';
+import { diffRow, type RowChange } from '../../storage/changes/change';
+import { getNodeId, listRowMessages, type LoggedMessage } from '../../storage/changes/message-log';
+import { getSyncState } from '../../storage/changes/sync-state';
+import { deserializeValue } from '../../storage/crdt/message';
+import type { Timestamp } from '../../storage/crdt/timestamp';
+import type { Database } from '../../storage/database/database';
+import { mergeRowChanges } from '../../domain/history/merge-row-changes';
+import { readStoredRow } from '../../domain/history/read-stored-row';
+import { sumAmounts } from '../../foundation/money/amount';
+import { getNote } from '../../domain/preferences/notes';
 import { splitLines, subtractLines } from './merge-lines';
 import { getRowKey } from './unsent-writes';
 

@@ -1,9 +1,9 @@
-import { listReceivedMessages } from '../../changes/message-log';
-import { deserializeValue } from '../../crdt/message';
-import type { Database } from '../../database/database';
-import { isLiveRow } from '../../database/is-live-row';
-import { listEquivalentRunKeys } from '../../funding/funding-runs';
-import { readStoredRow } from '../../history/read-stored-row';
+import { listReceivedMessages } from '../../storage/changes/message-log';
+import { deserializeValue } from '../../storage/crdt/message';
+import type { Database } from '../../storage/database/database';
+import { isLiveRow } from '../../storage/database/is-live-row';
+import { listEquivalentRunKeys } from '../../planning/funding/funding-runs';
+import { readStoredRow } from '../../domain/history/read-stored-row';
 import type { ConflictReason } from './conflict-notices';
 import { LINK_COLUMNS } from './linked-rows';
 import { findLastValue } from './merge-write';

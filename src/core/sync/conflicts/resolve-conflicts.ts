@@ -1,12 +1,12 @@
 // The server stores uploads in one order. Only the device that is later in that order resolves a conflict, so no two
 // devices resolve the same one.
-import { notifyCommit, type Budget } from '../../changes/budget';
-import type { Change, RowChange } from '../../changes/change';
-import { commitChange } from '../../changes/commit-change';
-import { addToOutbox, type OutboxMessage } from '../../changes/outbox';
-import { mergeRowChanges } from '../../history/merge-row-changes';
-import { readStoredRow, type StoredRow } from '../../history/read-stored-row';
-import { revertRowChanges } from '../../history/revert-row-changes';
+import { notifyCommit, type Budget } from '../../storage/changes/budget';
+import type { Change, RowChange } from '../../storage/changes/change';
+import { commitChange } from '../../storage/changes/commit-change';
+import { addToOutbox, type OutboxMessage } from '../../storage/changes/outbox';
+import { mergeRowChanges } from '../../domain/history/merge-row-changes';
+import { readStoredRow, type StoredRow } from '../../domain/history/read-stored-row';
+import { revertRowChanges } from '../../domain/history/revert-row-changes';
 import { addConflictNotices, type Conflict } from './conflict-notices';
 import { rebaseWrites } from './rebase-writes';
 import { listUnsentWrites } from './unsent-writes';

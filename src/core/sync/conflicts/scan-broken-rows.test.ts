@@ -5,9 +5,9 @@ import { insertNotes } from '../../../../test/support/open-sync-client';
 import { insertSchedule, listPostedTransactions } from '../../../../test/support/schedule-builders';
 import { listMessages, runCommand } from '../../../../test/support/test-budget';
 import { writeRow } from '../../../../test/support/transaction-builders';
-import { getMonthNoteId } from '../../budget/budget-notes';
-import { getNote, setNote } from '../../preferences/notes';
-import { getTransaction } from '../../transactions/transaction-queries';
+import { getMonthNoteId } from '../../domain/budget/budget-notes';
+import { getNote, setNote } from '../../domain/preferences/notes';
+import { getTransaction } from '../../domain/transactions/transaction-queries';
 import { scanBrokenRows } from './scan-broken-rows';
 
 let fixture;

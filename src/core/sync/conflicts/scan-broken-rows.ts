@@ -1,12 +1,12 @@
 import { type } from 'arktype';
-import { isMonthNoteId } from '../../budget/budget-notes';
-import type { LoggedMessage } from '../../changes/message-log';
-import type { Database } from '../../database/database';
-import { scanTransactions } from '../../database/scan-transactions';
-import { VALUE_LIST_SQL } from '../../database/sql-condition';
-import { yieldToEventLoop } from '../../scheduling/yield-to-event-loop';
-import { createBudgetSettings } from '../../settings/create-budget-settings';
-import type { Setting } from '../../settings/settings-store';
+import { isMonthNoteId } from '../../domain/budget/budget-notes';
+import type { LoggedMessage } from '../../storage/changes/message-log';
+import type { Database } from '../../storage/database/database';
+import { scanTransactions } from '../../storage/database/scan-transactions';
+import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
+import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
+import { createBudgetSettings } from '../../storage/settings/create-budget-settings';
+import type { Setting } from '../../storage/settings/settings-store';
 import { listBrokenAccounts, listBrokenTransactionRows, listOverwrittenMoves, type BrokenRow } from './broken-rows';
 import { listLinkedTransactionIds } from './linked-rows';
 

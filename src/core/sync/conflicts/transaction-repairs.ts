@@ -1,10 +1,10 @@
-import type { Change, RowValues } from '../../changes/change';
-import { getNodeId, listRowMessages } from '../../changes/message-log';
-import { deriveId } from '../../changes/row-id';
-import type { Database } from '../../database/database';
-import type { SyncedTables } from '../../database/synced-tables';
-import { sumAmounts } from '../../money/amount';
-import { findPayee, findTransferPayee } from '../../payees/payee-queries';
+import type { Change, RowValues } from '../../storage/changes/change';
+import { getNodeId, listRowMessages } from '../../storage/changes/message-log';
+import { deriveId } from '../../storage/changes/row-id';
+import type { Database } from '../../storage/database/database';
+import type { SyncedTables } from '../../storage/database/synced-tables';
+import { sumAmounts } from '../../foundation/money/amount';
+import { findPayee, findTransferPayee } from '../../domain/payees/payee-queries';
 import { listLinkedTransactionIds } from './linked-rows';
 
 type StoredTransaction = SyncedTables['transactions'];

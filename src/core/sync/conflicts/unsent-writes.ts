@@ -1,10 +1,10 @@
-import { restoreRows } from '../../changes/apply-messages';
-import type { Budget } from '../../changes/budget';
-import { Change, type RowChange } from '../../changes/change';
-import { removeMessages, type LoggedMessage } from '../../changes/message-log';
-import { addToOutbox, removeFromOutbox } from '../../changes/outbox';
-import type { Database } from '../../database/database';
-import type { Flag } from '../../database/synced-tables';
+import { restoreRows } from '../../storage/changes/apply-messages';
+import type { Budget } from '../../storage/changes/budget';
+import { Change, type RowChange } from '../../storage/changes/change';
+import { removeMessages, type LoggedMessage } from '../../storage/changes/message-log';
+import { addToOutbox, removeFromOutbox } from '../../storage/changes/outbox';
+import type { Database } from '../../storage/database/database';
+import type { Flag } from '../../storage/database/synced-tables';
 
 /** A write of a history entry, limited to the cells whose messages are in the outbox. */
 export interface UnsentWrite extends RowChange {

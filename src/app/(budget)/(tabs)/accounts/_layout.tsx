@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { AccountListActions } from '../../../../features/accounts/account-list-actions';
 import { AccountListScreen } from '../../../../features/accounts/account-list-screen';
 import { CrashScreen } from '../../../../features/support/crash-screen';
-import { PaneHeader } from '../../../../ui/pane-header';
-import { SidebarStack } from '../../../../ui/sidebar-stack';
+import { PaneHeader } from '../../../../ui/layout/pane-header';
+import { SidebarStack } from '../../../../ui/navigation/sidebar-stack';
 
 export const ErrorBoundary = CrashScreen;
 export const unstable_settings = { anchor: 'index' };

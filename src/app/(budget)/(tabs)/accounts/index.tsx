@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AccountListActions } from '../../../../features/accounts/account-list-actions';
 import { AccountListScreen } from '../../../../features/accounts/account-list-screen';
-import { SidebarIndex } from '../../../../ui/sidebar-index';
+import { SidebarIndex } from '../../../../ui/navigation/sidebar-index';
 
 export default function AccountsRoute(): ReactElement {
   return (

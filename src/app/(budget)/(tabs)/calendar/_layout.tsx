@@ -1,6 +1,6 @@
 import { CrashScreen } from '../../../../features/support/crash-screen';
 
-export { TabStack as default } from '../../../../ui/tab-stack';
+export { TabStack as default } from '../../../../ui/navigation/tab-stack';
 
 export const ErrorBoundary = CrashScreen;
 export const unstable_settings = { anchor: 'index' };

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { MoreScreen } from '../../../../features/more/more-screen';
 import { CrashScreen } from '../../../../features/support/crash-screen';
-import { PaneHeader } from '../../../../ui/pane-header';
-import { SidebarStack } from '../../../../ui/sidebar-stack';
+import { PaneHeader } from '../../../../ui/layout/pane-header';
+import { SidebarStack } from '../../../../ui/navigation/sidebar-stack';
 
 export const ErrorBoundary = CrashScreen;
 export const unstable_settings = { anchor: 'index' };

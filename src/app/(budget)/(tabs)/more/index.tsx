@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { MoreScreen } from '../../../../features/more/more-screen';
-import { SidebarIndex } from '../../../../ui/sidebar-index';
+import { SidebarIndex } from '../../../../ui/navigation/sidebar-index';
 
 export default function MoreRoute(): ReactElement {
   return (

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
-import type { CalendarDate } from '../../../dates/calendar-date';
-import type { Amount } from '../../../money/amount';
+import type { CalendarDate } from '../../../foundation/dates/calendar-date';
+import type { Amount } from '../../../foundation/money/amount';
 import type { ServerConnection } from '../../../server/send-server-request';
 
 /** The values of `accounts.account_sync_source`. */

@@ -1,9 +1,9 @@
 import { type } from 'arktype';
-import type { Budget } from '../../../changes/budget';
-import type { Change } from '../../../changes/change';
-import type { Database } from '../../../database/database';
-import { getPreference, setPreference } from '../../../preferences/preferences';
-import type { Setting } from '../../../settings/settings-store';
+import type { Budget } from '../../../storage/changes/budget';
+import type { Change } from '../../../storage/changes/change';
+import type { Database } from '../../../storage/database/database';
+import { getPreference, setPreference } from '../../../domain/preferences/preferences';
+import type { Setting } from '../../../storage/settings/settings-store';
 import { BANK_SYNC_REPORTS, listBankSyncStates } from './bank-sync-reports';
 
 const INTERVAL_KEY = 'bank-sync-interval';

@@ -1,8 +1,8 @@
 import { type } from 'arktype';
-import { getAccount } from '../../../accounts/list-accounts';
-import type { Database } from '../../../database/database';
-import { sumAmounts, type Amount } from '../../../money/amount';
-import type { Setting, SettingsStore } from '../../../settings/settings-store';
+import { getAccount } from '../../../domain/accounts/list-accounts';
+import type { Database } from '../../../storage/database/database';
+import { sumAmounts, type Amount } from '../../../foundation/money/amount';
+import type { Setting, SettingsStore } from '../../../storage/settings/settings-store';
 import type { ImportRecord } from '../../import-entry';
 import { listPendingRecords } from '../../pending-import-queries';
 import { bankFailureSchema, type BankFailure } from './bank-sync-client';

@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { toCalendarDate, type CalendarDate } from '../../../dates/calendar-date';
-import { formatRelativeDate, getMonthDayPattern, type DateFormat } from '../../../dates/format-date';
+import { toCalendarDate, type CalendarDate } from '../../../foundation/dates/calendar-date';
+import { formatRelativeDate, getMonthDayPattern, type DateFormat } from '../../../foundation/dates/format-date';
 import type { LinkedAccount } from './linked-accounts';
 
 /** Describes the least recent sync among `accounts`: by its time when it was today, and otherwise by its date. */

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { AppError, toAppError, type ErrorCode } from '../../../errors/app-error';
+import { AppError, toAppError, type ErrorCode } from '../../../foundation/errors/app-error';
 import { isApiKey } from '../../../server/is-api-key';
 import { fetchJson, sendServerRequest } from '../../../server/send-server-request';
 import { parseDecimalAmount } from '../../parse-decimal-amount';

@@ -1,9 +1,9 @@
-import { createAccount } from '../../../accounts/create-account';
-import { findAccountNameError } from '../../../accounts/update-account';
-import type { Change } from '../../../changes/change';
-import type { Database } from '../../../database/database';
-import { queryBuilder } from '../../../database/query-builder';
-import type { Amount } from '../../../money/amount';
+import { createAccount } from '../../../domain/accounts/create-account';
+import { findAccountNameError } from '../../../domain/accounts/update-account';
+import type { Change } from '../../../storage/changes/change';
+import type { Database } from '../../../storage/database/database';
+import { queryBuilder } from '../../../storage/database/query-builder';
+import type { Amount } from '../../../foundation/money/amount';
 import { BANK_PROVIDERS, type BankAccount, type BankProvider } from './bank-sync-client';
 import { getSyncOption } from '../../import-preferences';
 

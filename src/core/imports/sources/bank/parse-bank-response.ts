@@ -1,6 +1,6 @@
 import { type } from 'arktype';
-import type { CalendarDate } from '../../../dates/calendar-date';
-import { sumAmounts } from '../../../money/amount';
+import type { CalendarDate } from '../../../foundation/dates/calendar-date';
+import { sumAmounts } from '../../../foundation/money/amount';
 import { bankRecordSchema, type BankDownload, type BankFailure } from './bank-sync-client';
 import { getBankRecordAmount } from './to-import-records';
 

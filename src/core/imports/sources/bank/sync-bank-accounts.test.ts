@@ -9,9 +9,9 @@ import {
 import { insertRule } from '../../../../../test/support/rule-builders';
 import { createTestBudget, runCommand } from '../../../../../test/support/test-budget';
 import { readTransactions, removeTransaction, writeRow } from '../../../../../test/support/transaction-builders';
-import { getTransferPayee } from '../../../payees/payee-queries';
+import { getTransferPayee } from '../../../domain/payees/payee-queries';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../import-preferences';
-import { setPreference } from '../../../preferences/preferences';
+import { setPreference } from '../../../domain/preferences/preferences';
 import { isBankSyncDue, LAST_BANK_SYNC_ATTEMPT_TIME } from './bank-sync-interval';
 import { BANK_SYNC_REPORTS, listBankSyncStates } from './bank-sync-reports';
 import { linkSimpleFinAccount, listLinkedAccounts } from './linked-accounts';

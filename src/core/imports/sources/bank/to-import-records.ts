@@ -1,8 +1,8 @@
 import { type } from 'arktype';
-import type { Database } from '../../../database/database';
-import { parseJson } from '../../../encoding/parse-json';
-import type { Amount } from '../../../money/amount';
-import { getPreference } from '../../../preferences/preferences';
+import type { Database } from '../../../storage/database/database';
+import { parseJson } from '../../../foundation/text/parse-json';
+import type { Amount } from '../../../foundation/money/amount';
+import { getPreference } from '../../../domain/preferences/preferences';
 import { bankRecordSchema, type BankDownload, type BankRecord } from './bank-sync-client';
 import { isImportableDate, type ImportRecord } from '../../import-entry';
 import { getSyncOption } from '../../import-preferences';

@@ -1,8 +1,8 @@
-import type { Budget } from '../../../changes/budget';
-import { getToday, type CalendarDate } from '../../../dates/calendar-date';
-import { AMOUNT_SCALE } from '../../../money/amount';
-import { isZeroDecimalCurrency } from '../../../money/currencies';
-import { getDisplayPreferences } from '../../../preferences/get-display-preferences';
+import type { Budget } from '../../../storage/changes/budget';
+import { getToday, type CalendarDate } from '../../../foundation/dates/calendar-date';
+import { AMOUNT_SCALE } from '../../../foundation/money/amount';
+import { isZeroDecimalCurrency } from '../../../foundation/money/currencies';
+import { getDisplayPreferences } from '../../../domain/preferences/get-display-preferences';
 import { findMappedAccountId } from '../../card-mappings';
 import { importCapturedRecord, type CaptureResult } from '../../import-captured-record';
 import { isImportableDate, toSignedAmount } from '../../import-entry';

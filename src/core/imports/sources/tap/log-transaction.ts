@@ -1,9 +1,9 @@
-import type { Budget } from '../../../changes/budget';
-import type { Database } from '../../../database/database';
-import type { CalendarDate } from '../../../dates/calendar-date';
-import type { Amount } from '../../../money/amount';
-import { parseAmountText } from '../../../money/parse-amount-text';
-import { getDisplayPreferences } from '../../../preferences/get-display-preferences';
+import type { Budget } from '../../../storage/changes/budget';
+import type { Database } from '../../../storage/database/database';
+import type { CalendarDate } from '../../../foundation/dates/calendar-date';
+import type { Amount } from '../../../foundation/money/amount';
+import { parseAmountText } from '../../../foundation/money/parse-amount-text';
+import { getDisplayPreferences } from '../../../domain/preferences/get-display-preferences';
 import { findMappedAccountId } from '../../card-mappings';
 import { importCapturedRecord, type CaptureResult } from '../../import-captured-record';
 import type { Direction } from '../../import-entry';

@@ -7,7 +7,7 @@ import {
   readPendingImports,
 } from '../../../../../test/support/import-builders';
 import { createTestBudget, listMessages, mergeBudgets, runCommand } from '../../../../../test/support/test-budget';
-import { setPreference } from '../../../preferences/preferences';
+import { setPreference } from '../../../domain/preferences/preferences';
 import { listImportReviews } from '../../import-reviews';
 import { approveAllPendingImports } from '../../pending-import-commands';
 import { countPendingImports } from '../../pending-import-queries';

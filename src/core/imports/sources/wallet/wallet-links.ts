@@ -1,6 +1,6 @@
 import { type } from 'arktype';
-import { notifyCommit, type Budget } from '../../../changes/budget';
-import type { Setting } from '../../../settings/settings-store';
+import { notifyCommit, type Budget } from '../../../storage/changes/budget';
+import type { Setting } from '../../../storage/settings/settings-store';
 import { removeQueuedEntriesByPrefix } from '../../queue/transitions';
 
 const walletLinkSchema = type({ walletAccountId: 'string', accountId: 'string' });

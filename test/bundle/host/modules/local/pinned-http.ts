@@ -1,4 +1,4 @@
-import { AppError } from '../../../../../src/core/errors/app-error';
+import { AppError } from '../../../../../src/core/foundation/errors/app-error';
 import type { HttpRequest } from '../../../../../src/core/server/http-client';
 import { assertPlainBytes, SharedObject } from '../../expo-event-emitter';
 import type { NativeHost } from '../../native-host';

@@ -1,4 +1,4 @@
-import { addCalendarDays, isCalendarDate, type CalendarDate } from '../../../../dates/calendar-date';
+import { addCalendarDays, isCalendarDate, type CalendarDate } from '../../../../foundation/dates/calendar-date';
 
 const MONTH_NAMES = 'january february march april may june july august september october november december'.split(' ');
 const MONTH = `(?:${MONTH_NAMES.flatMap((name) => [name, name.slice(0, 3)]).join('|')}|sept)(?![a-z])`;

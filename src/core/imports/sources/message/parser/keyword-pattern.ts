@@ -1,4 +1,4 @@
-import { foldText } from '../../../../encoding/fold-text';
+import { foldText } from '../../../../foundation/text/fold-text';
 
 /** Replaces each character that an earlier step has consumed. Indexes stay valid, and later steps skip it. */
 export const BLANK = '\ufffc';

@@ -1,6 +1,6 @@
-import type { Amount } from '../../../../money/amount';
-import { findCurrencyCodes } from '../../../../money/find-currency-codes';
-import { parseNumberText } from '../../../../money/parse-number-text';
+import type { Amount } from '../../../../foundation/money/amount';
+import { findCurrencyCodes } from '../../../../foundation/money/find-currency-codes';
+import { parseNumberText } from '../../../../foundation/money/parse-number-text';
 import type { Direction } from '../../../import-entry';
 import { hasKeyword, listRanges, type TextRange } from './keyword-pattern';
 import { ACCOUNT_WORDS, CURRENCY_CODES_BY_WORD } from './keywords';

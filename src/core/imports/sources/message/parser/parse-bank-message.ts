@@ -1,6 +1,6 @@
-import type { CalendarDate } from '../../../../dates/calendar-date';
-import type { Amount } from '../../../../money/amount';
-import { normalizeDigits } from '../../../../money/normalize-digits';
+import type { CalendarDate } from '../../../../foundation/dates/calendar-date';
+import type { Amount } from '../../../../foundation/money/amount';
+import { normalizeDigits } from '../../../../foundation/money/normalize-digits';
 import type { Direction } from '../../../import-entry';
 import { choosePaymentAmount } from './choose-payment-amount';
 import { findDirection } from './find-direction';

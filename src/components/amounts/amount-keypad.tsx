@@ -1,0 +1,172 @@
+import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View, type DimensionValue } from 'react-native';
+import { toast } from 'sonner-native';
+import { AMOUNT_SCALE } from '../../core/foundation/money/amount';
+import {
+  isEnteringQuantity,
+  type AmountInput,
+  type AmountKey,
+  type EntryMode,
+} from '../../core/foundation/money/amount-input';
+import { getMinorUnit, isZeroDecimalCurrency } from '../../core/foundation/money/currencies';
+import { NUMBER_FORMAT_SEPARATORS } from '../../core/foundation/money/number-format';
+import { CENTS_FIRST_ENTRY } from '../../core/domain/transactions/transaction-settings';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { Text } from '../../ui/elements/text';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/controls/touchable';
+
+/** In a shorter window, such as a phone's in landscape, five rows of keys would leave no room for the form. */
+const MIN_TALL_WINDOW_HEIGHT = 500;
+
+const OPERATOR_LABELS: Partial<Record<AmountKey, string>> = {
+  '÷': 'Divide',
+  '×': 'Multiply',
+  '−': 'Minus',
+  '+': 'Plus',
+  sign: 'Change sign',
+};
+const KEY_LABELS: Partial<Record<AmountKey, string>> = {
+  ...OPERATOR_LABELS,
+  '.': 'Decimal point',
+  '00': 'Double zero',
+  '000': 'Triple zero',
+  backspace: 'Backspace',
+};
+
+interface AmountKeypadProps {
+  input: AmountInput;
+  /** Receives the arguments for `applyAmountKey`. */
+  onKeyPress: (key: AmountKey, mode: EntryMode) => void;
+  /** Fills the last row beside the sign key, usually with Save. */
+  children: ReactNode;
+}
+
+export function AmountKeypad({ input, onKeyPress, children }: AmountKeypadProps): ReactElement {
+  const styles = useStyles();
+  const mode = useEntryMode();
+  const { width, height } = useWindowDimensions();
+  const isLandscapePhone = height < MIN_TALL_WINDOW_HEIGHT && width > height;
+  const keyRows = listKeyRows(getScaleKey(input, mode), isLandscapePhone);
+  const keyWidth = isLandscapePhone ? '10%' : '25%';
+
+  // `onKeyPress` changes with each typed digit. The keys get a stable function, so that they do not render again.
+  const onKeyPressRef = useRef((key: AmountKey) => onKeyPress(key, mode));
+  const handleKeyPress = (key: AmountKey): void => onKeyPressRef.current(key);
+  useLayoutEffect(() => {
+    onKeyPressRef.current = (key) => onKeyPress(key, mode);
+  }, [onKeyPress, mode]);
+
+  // The toast of an earlier action would cover the keys.
+  useEffect(() => void toast.dismiss(), []);
+
+  return (
+    <View>
+      {keyRows.map((keys, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {keys.map((key) => (
+            <KeypadKey key={key} amountKey={key} width={keyWidth} onKeyPress={handleKeyPress} />
+          ))}
+          {rowIndex === keyRows.length - 1 && <View style={styles.actions}>{children}</View>}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function useEntryMode(): EntryMode {
+  const { currencyCode, moneyFormat } = useDisplayPreferences();
+  const [prefersCentsFirst] = useSetting(CENTS_FIRST_ENTRY);
+  return {
+    isCentsFirst: prefersCentsFirst && !isZeroDecimalCurrency(currencyCode),
+    minorUnit: getMinorUnit(currencyCode),
+    isHidden: moneyFormat.isHidden,
+  };
+}
+
+/** Returns the key beside 0. A quantity, such as the one in × 1.5, has the decimal point in every `mode`. */
+function getScaleKey(input: AmountInput, mode: EntryMode): AmountKey {
+  if (isEnteringQuantity(input)) {
+    return '.';
+  }
+  if (mode.minorUnit === AMOUNT_SCALE) {
+    return '000';
+  }
+  return mode.isCentsFirst ? '00' : '.';
+}
+
+function listKeyRows(scaleKey: AmountKey, isLandscapePhone: boolean): AmountKey[][] {
+  if (isLandscapePhone) {
+    return [
+      ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0'],
+      ['sign', '÷', '×', '−', '+', scaleKey, 'backspace'],
+    ];
+  }
+  return [
+    ['7', '8', '9', '÷'],
+    ['4', '5', '6', '×'],
+    ['1', '2', '3', '−'],
+    [scaleKey, '0', 'backspace', '+'],
+    ['sign'],
+  ];
+}
+
+interface KeypadKeyProps {
+  amountKey: AmountKey;
+  width: DimensionValue;
+  onKeyPress: (key: AmountKey) => void;
+}
+
+function KeypadKey({ amountKey, width, onKeyPress }: KeypadKeyProps): ReactElement {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const { decimalSeparator } = NUMBER_FORMAT_SEPARATORS[useDisplayPreferences().moneyFormat.numberFormat];
+  const captions: Partial<Record<AmountKey, string>> = { '.': decimalSeparator, sign: '+/−' };
+  const isOperator = amountKey in OPERATOR_LABELS;
+
+  function handlePress(): void {
+    if (amountKey === 'sign') {
+      haptics.playFeedback('selection');
+    }
+    onKeyPress(amountKey);
+  }
+
+  return (
+    <Touchable
+      aria-label={KEY_LABELS[amountKey] ?? amountKey}
+      isRepeatable
+      onPress={handlePress}
+      style={[styles.keyTarget, { width }]}
+    >
+      <View style={[styles.key, isOperator && styles.operatorKey]}>
+        {amountKey === 'backspace' ? (
+          <Icon source={{ ios: 'delete.backward', material: 'backspace' }} color="text" />
+        ) : (
+          <Text variant="title" color={isOperator ? 'accent' : 'text'} maxFontSizeMultiplier={1.5}>
+            {captions[amountKey] ?? amountKey}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const KEY_PADDING = SPACING.xs / 2;
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row' },
+  keyTarget: { minHeight: 52, padding: KEY_PADDING },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.background,
+  },
+  operatorKey: { backgroundColor: colors.accentFill },
+  actions: { flex: 1, padding: KEY_PADDING },
+}));

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import type { Amount } from '../../core/foundation/money/amount';
+import type { FormatMoneyOptions } from '../../core/foundation/money/format-money';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { Text, type TextProps } from '../../ui/elements/text';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+
+interface AmountTextProps extends FormatMoneyOptions, Pick<TextProps, 'variant' | 'color' | 'style'> {
+  amount: Amount;
+}
+
+export function AmountText({ amount, showSymbol, showPlusSign, variant, color, style }: AmountTextProps): ReactElement {
+  const { formatAmount, describeAmount, isHidden } = useMoneyFormatter();
+  const isLargeText = useIsLargeText();
+  return (
+    <Text
+      variant={variant}
+      color={isHidden || amount === 0 ? 'textSecondary' : color}
+      aria-label={isHidden ? describeAmount(amount) : undefined}
+      numberOfLines={1}
+      adjustsFontSizeToFit={isLargeText || variant === 'display'}
+      style={[{ fontVariant: ['tabular-nums'], flexShrink: 0, maxWidth: '100%' }, style]}
+    >
+      {formatAmount(amount, { showSymbol, showPlusSign })}
+    </Text>
+  );
+}

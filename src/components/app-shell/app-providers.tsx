@@ -1,0 +1,37 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import type { Runtime } from '../../core/runtime/runtime';
+import { RuntimeContext } from '../../hooks/runtime/use-runtime';
+import { ServicesContext, type Services } from '../../hooks/runtime/use-services';
+import { AppearanceProvider } from './appearance-provider';
+
+interface AppProvidersProps {
+  services: Services;
+  runtime: Runtime;
+  children: ReactNode;
+}
+
+// A server on the local network works without internet access, and a failed login must never be retried.
+// Unused results are dropped at once, so that no password or closed budget's data stays in the cache.
+const REQUEST_DEFAULTS = { networkMode: 'always', retry: false, gcTime: 0 } as const;
+
+export function AppProviders({ services, runtime, children }: AppProvidersProps): ReactElement {
+  const [queryClient] = useState(
+    () => new QueryClient({ defaultOptions: { queries: REQUEST_DEFAULTS, mutations: REQUEST_DEFAULTS } }),
+  );
+  return (
+    <ServicesContext value={services}>
+      <RuntimeContext value={runtime}>
+        <QueryClientProvider client={queryClient}>
+          <AppearanceProvider>
+            <GestureHandlerRootView>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </GestureHandlerRootView>
+          </AppearanceProvider>
+        </QueryClientProvider>
+      </RuntimeContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { useSheetCancellation } from '../../hooks/input/use-sheet-cancellation';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Sheet } from '../../ui/layout/sheet';
+import { TextField } from '../../ui/controls/text-field';
+import { MaskedTextField } from '../amounts/masked-text-field';
+
+interface TextPromptSheetProps {
+  title: string;
+  label: string;
+  initialText?: string;
+  isMultiline?: boolean;
+  /** Returns the message to show beside the field, or null when `text` is valid. */
+  validateText?: (text: string) => string | null;
+  /** Returns whether the text was saved. The sheet then closes itself. */
+  onSave: (text: string) => boolean;
+  onClose: () => void;
+}
+
+const MULTILINE_STYLE = { minHeight: 160, textAlignVertical: 'top' } as const;
+
+/** Edits one name or note. */
+export function TextPromptSheet({
+  title,
+  label,
+  initialText = '',
+  isMultiline = false,
+  validateText,
+  onSave,
+  onClose,
+}: TextPromptSheetProps): ReactElement {
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState<string | null>(null);
+  const cancelEditing = useSheetCancellation(text !== initialText, onClose);
+  // Only a note, not a name, can hold amounts.
+  const Field = isMultiline ? MaskedTextField : TextField;
+
+  function saveText(): void {
+    const validationError = validateText?.(text) ?? null;
+    setError(validationError);
+    if (validationError === null && onSave(text)) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet title={title} onClose={cancelEditing} action={{ label: 'Save', onPress: saveText }}>
+      <ScrollScreen>
+        <Field
+          label={label}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={isMultiline ? undefined : saveText}
+          error={error}
+          multiline={isMultiline}
+          style={isMultiline && MULTILINE_STYLE}
+          autoFocus
+        />
+      </ScrollScreen>
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { ListRow, type ListRowProps } from '../../ui/lists/list-row';
+import { OptionPicker, type PickerOption } from './option-picker';
+
+interface ChoiceRowProps<Id> extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+  options: PickerOption<Id>[];
+  selectedId: Id;
+  onSelect: (id: Id) => void;
+}
+
+/** A form row that shows the selected option and opens a picker. */
+export function ChoiceRow<Id extends string | number | null>({
+  options,
+  selectedId,
+  onSelect,
+  ...rowProps
+}: ChoiceRowProps<Id>): ReactElement {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        {...rowProps}
+        value={options.find(({ id }) => id === selectedId)?.title ?? 'Choose'}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <OptionPicker
+          title={rowProps.title}
+          options={options}
+          selectedId={selectedId}
+          onSelect={onSelect}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import { listPayees } from '../../core/domain/payees/payee-queries';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { OptionPicker, type PickerOption } from './option-picker';
+
+interface PayeePickerProps {
+  selectedId?: string | null;
+  /** The transaction's account, which cannot be its own transfer destination. */
+  accountId?: string | null;
+  allowsTransfers?: boolean;
+  onSelect: (payeeId: string) => void;
+  onCreate?: (name: string) => void;
+  /** Adds a No Payee option. */
+  onClear?: () => void;
+  onClose: () => void;
+}
+
+/** Lists the open accounts as transfer destinations, which are few and need no search, and then the payees. */
+export function PayeePicker({
+  accountId,
+  allowsTransfers = true,
+  onSelect,
+  onClear,
+  ...pickerProps
+}: PayeePickerProps): ReactElement {
+  const payees = useBudgetQuery(listPayees);
+  const transferOptions = useBudgetQuery(listAccounts)
+    .filter((account) => allowsTransfers && !account.isClosed && account.id !== accountId)
+    .sort((first, second) => Number(first.isOffBudget) - Number(second.isOffBudget))
+    .flatMap((account) =>
+      payees
+        .filter(({ transferAccountId }) => transferAccountId === account.id)
+        .map(({ id, name }) => ({ id, title: name, section: 'Transfer To/From' })),
+    );
+  const payeeOptions = payees
+    .filter(({ transferAccountId }) => transferAccountId === null)
+    .map(({ id, name }) => ({ id, title: name, section: 'Payees' }));
+  const options: PickerOption<string | null>[] = [
+    ...(onClear ? [{ id: null, title: 'No Payee' }] : []),
+    ...transferOptions,
+    ...payeeOptions,
+  ];
+  return (
+    <OptionPicker
+      title="Payee"
+      options={options}
+      onSelect={(payeeId) => (payeeId === null ? onClear?.() : onSelect(payeeId))}
+      {...pickerProps}
+    />
+  );
+}

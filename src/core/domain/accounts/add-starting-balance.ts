@@ -1,0 +1,22 @@
+import { listCategoryGroups } from '../categories/list-category-groups';
+import type { Change } from '../../storage/changes/change';
+import { findOrCreatePayee } from '../payees/create-payee';
+import { createTransaction } from '../transactions/create-transaction';
+import type { TransactionDraft } from '../transactions/transaction-draft';
+
+export function addStartingBalance(
+  change: Change,
+  draft: Pick<TransactionDraft, 'id' | 'accountId' | 'date' | 'amount'>,
+): void {
+  const categories = listCategoryGroups(change.database).flatMap((group) =>
+    group.categories.filter(({ isIncome }) => isIncome),
+  );
+  const category = categories.find(({ name }) => name.toLowerCase() === 'starting balances') ?? categories[0];
+  createTransaction(change, {
+    ...draft,
+    payeeId: findOrCreatePayee(change, 'Starting Balance'),
+    categoryId: category?.id,
+    isCleared: true,
+    isStartingBalance: true,
+  });
+}

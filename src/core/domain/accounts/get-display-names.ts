@@ -1,0 +1,23 @@
+import { listCategoryGroups } from '../categories/list-category-groups';
+import type { Database } from '../../storage/database/database';
+import { listPayees, type Payee } from '../payees/payee-queries';
+import { listAccounts, type Account } from './list-accounts';
+
+/** Lookups by id for labelling rows. They hold no amounts, so an ordinary edit leaves them unchanged. */
+export interface DisplayNames {
+  accounts: Record<string, Pick<Account, 'name' | 'isOffBudget'>>;
+  categories: Record<string, { name: string }>;
+  payees: Record<string, Payee>;
+}
+
+export function getDisplayNames(database: Database): DisplayNames {
+  const categories = listCategoryGroups(database).flatMap((group) => group.categories);
+  return {
+    accounts: Object.fromEntries(
+      listAccounts(database).map(({ id, name, isOffBudget }) => [id, { name, isOffBudget }]),
+    ),
+    categories: Object.fromEntries(categories.map(({ id, name }) => [id, { name }])),
+    // A driver's row is not always a plain object, and only plain objects keep their identity between reads.
+    payees: Object.fromEntries(listPayees(database).map((payee) => [payee.id, { ...payee }])),
+  };
+}

@@ -1,0 +1,60 @@
+import type { Database } from '../../storage/database/database';
+import { queryBuilder } from '../../storage/database/query-builder';
+import { AppError } from '../../foundation/errors/app-error';
+import { sumAmounts, type Amount } from '../../foundation/money/amount';
+import { getAccountKind, type AccountKind } from './account-kind';
+
+export interface Account {
+  id: string;
+  name: string;
+  kind: AccountKind;
+  /** It can refer to a deleted group, which means that the account is ungrouped. */
+  groupId: string | null;
+  isOffBudget: boolean;
+  isClosed: boolean;
+  sortOrder: number | null;
+  /** Includes uncleared and future-dated transactions. */
+  balance: Amount;
+  clearedBalance: Amount;
+  /** Counts split lines instead of their parents, as the budget does. It differs when a split is unbalanced. */
+  leafBalance: Amount;
+}
+
+/** Includes closed accounts. */
+export function listAccounts(database: Database): Account[] {
+  const rows = database.selectRows(
+    queryBuilder
+      .selectFrom('accounts')
+      .leftJoin('client_account_sums as sums', 'sums.account_id', 'accounts.id')
+      .selectAll('accounts')
+      .select(['balance', 'cleared_balance', 'leaf_balance'])
+      .where('tombstone', '=', 0)
+      .orderBy('sort_order')
+      .orderBy('name'),
+  );
+  return rows.map((row) => ({
+    id: row.id,
+    name: row.name ?? '',
+    kind: getAccountKind(row.type),
+    groupId: row.account_group_id,
+    isOffBudget: row.offbudget === 1,
+    isClosed: row.closed === 1,
+    sortOrder: row.sort_order,
+    balance: row.balance ?? 0,
+    clearedBalance: row.cleared_balance ?? 0,
+    leafBalance: row.leaf_balance ?? 0,
+  }));
+}
+
+export function getAccount(database: Database, accountId: string): Account {
+  const account = listAccounts(database).find(({ id }) => id === accountId);
+  if (account === undefined) {
+    throw new AppError('accountDeleted', `accountId ${accountId} is not a live account`);
+  }
+  return account;
+}
+
+/** The All Accounts, On Budget or Off Budget total. It leaves out closed accounts. */
+export function calculateAccountsTotal(accounts: readonly Account[]): Amount {
+  return sumAmounts(accounts, (account) => (account.isClosed ? 0 : account.leafBalance));
+}

@@ -1,0 +1,55 @@
+import type { Change } from '../../storage/changes/change';
+import { getMonthInputs } from '../../storage/changes/month-inputs';
+import type { Database } from '../../storage/database/database';
+import { addMonths, getMonth, type Month } from '../../foundation/dates/month';
+import { getBudgetTable, getBudgetType, isBudgetable } from './budget-type';
+import { createAverageCalculator } from './calculate-category-average';
+import { toActivity } from './category-progress';
+import { listCategoryGroups } from '../categories/list-category-groups';
+import type { Assignment } from './unassigned-amount';
+import { writeBudgetRows } from './write-budget-rows';
+
+const AVERAGE_MONTH_COUNTS = { threeMonthAverage: 3, sixMonthAverage: 6, twelveMonthAverage: 12 };
+
+export type BudgetPreset = 'lastMonth' | 'zero' | keyof typeof AVERAGE_MONTH_COUNTS;
+
+interface PresetRequest {
+  preset: BudgetPreset;
+  month: Month;
+  currentMonth: Month;
+}
+
+/** The amounts that the preset would write. As in Actual, only `zero` includes hidden categories. */
+export function planBudgetPreset(database: Database, { preset, month, currentMonth }: PresetRequest): Assignment[] {
+  const budgetType = getBudgetType(database);
+  const categories = listCategoryGroups(database)
+    .flatMap((group) => group.categories.filter(({ isHidden }) => preset === 'zero' || !(isHidden || group.isHidden)))
+    .filter((category) => isBudgetable(budgetType, category));
+  switch (preset) {
+    case 'zero':
+      return categories.map(({ id }) => ({ categoryId: id, amount: 0 }));
+    case 'lastMonth': {
+      const { budgeted } = getMonthInputs(database, getBudgetTable(budgetType), addMonths(month, -1));
+      // Actual leaves a category unchanged when it had no budget row last month.
+      return categories
+        .filter(({ id }) => id in budgeted)
+        .map(({ id }) => ({ categoryId: id, amount: budgeted[id] ?? 0 }));
+    }
+    default: {
+      const monthCount = AVERAGE_MONTH_COUNTS[preset];
+      const calculateAverage = createAverageCalculator(database, { month, currentMonth, monthCount });
+      return categories.map(({ id, isIncome }) => ({
+        categoryId: id,
+        amount: toActivity(calculateAverage(id), isIncome),
+      }));
+    }
+  }
+}
+
+export function applyBudgetPreset(change: Change, { preset, month }: { preset: BudgetPreset; month: Month }): void {
+  const assignments = planBudgetPreset(change.database, { preset, month, currentMonth: getMonth(change.today) });
+  writeBudgetRows(
+    change,
+    assignments.map((assignment) => ({ ...assignment, month })),
+  );
+}

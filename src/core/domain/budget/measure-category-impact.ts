@@ -1,0 +1,44 @@
+import type { Change } from '../../storage/changes/change';
+import { getMonth, type Month } from '../../foundation/dates/month';
+import type { Amount } from '../../foundation/money/amount';
+import { getBudgetMonth, type CategoryMonth } from './get-budget-month';
+
+export interface CategoryImpact {
+  categoryId: string;
+  name: string;
+  month: Month;
+  /** An income category has no balance, so its amounts are what it has received in `month`. */
+  isIncome: boolean;
+  oldAmount: Amount;
+  newAmount: Amount;
+}
+
+/** Runs `writeTransactions`, and returns the categories whose transactions and balance it changed in `months`. */
+export function measureCategoryImpact(
+  change: Change,
+  months: readonly Month[],
+  writeTransactions: () => void,
+): CategoryImpact[] {
+  const snapshots = [...new Set(months)]
+    .sort()
+    .map((month) => ({ month, oldCategories: listCategories(change, month) }));
+  writeTransactions();
+  return snapshots.flatMap(({ month, oldCategories }) =>
+    listCategories(change, month).flatMap((category) => {
+      const { id, name, isIncome, spent } = category;
+      const oldCategory = oldCategories.find((candidate) => candidate.id === id) ?? category;
+      const oldAmount = getDisplayedAmount(oldCategory);
+      const newAmount = getDisplayedAmount(category);
+      const isAffected = oldCategory.spent !== spent && oldAmount !== newAmount;
+      return isAffected ? { categoryId: id, name, month, isIncome, oldAmount, newAmount } : [];
+    }),
+  );
+}
+
+function listCategories({ database, today }: Change, month: Month): CategoryMonth[] {
+  return getBudgetMonth(database, month, getMonth(today)).groups.flatMap((group) => group.categories);
+}
+
+function getDisplayedAmount({ isIncome, spent, balance }: CategoryMonth): Amount {
+  return isIncome ? spent : balance;
+}

@@ -1,0 +1,36 @@
+import { type } from 'arktype';
+import type { Setting } from '../../storage/settings/settings-store';
+
+const viewOptionsSchema = type({
+  layout: "'clean' | 'compact'",
+  showsOverview: 'boolean',
+  showsSpent: 'boolean',
+  showsHiddenCategories: 'boolean',
+  hidesBudgeted: 'boolean',
+  hidesIncome: 'boolean',
+});
+
+export type ViewOptions = typeof viewOptionsSchema.infer;
+
+/** A setting of the phone. */
+export const VIEW_OPTIONS: Setting<ViewOptions> = {
+  key: 'budgetViewOptions',
+  schema: viewOptionsSchema,
+  defaultValue: {
+    layout: 'clean',
+    showsOverview: true,
+    showsSpent: true,
+    showsHiddenCategories: false,
+    hidesBudgeted: false,
+    hidesIncome: false,
+  },
+};
+
+/** Creates a setting of one budget on one phone. */
+function createIdListSetting(key: string): Setting<string[]> {
+  return { key, schema: type('string[]'), defaultValue: [] };
+}
+
+export const COLLAPSED_GROUP_IDS = createIdListSetting('collapsedGroupIds');
+export const HIDDEN_PROGRESS_CATEGORY_IDS = createIdListSetting('hiddenProgressCategoryIds');
+export const INVERSE_PROGRESS_CATEGORY_IDS = createIdListSetting('inverseProgressCategoryIds');

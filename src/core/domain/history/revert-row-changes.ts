@@ -1,0 +1,55 @@
+import type { Change, RowChange } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
+import type { SqlValue } from '../../storage/database/sqlite-connection';
+import type { SyncedTableName } from '../../storage/database/synced-tables';
+
+const EMPTY_BUDGET_VALUES = { amount: 0, carryover: 0, goal: null, long_goal: null };
+
+/** The tables without a tombstone, and the values that make one of their rows equivalent to no row. */
+const EMPTY_VALUES_BY_TABLE: Partial<Record<SyncedTableName, Record<string, SqlValue>>> = {
+  category_mapping: {},
+  notes: { note: null },
+  payee_mapping: {},
+  preferences: { value: null },
+  reflect_budgets: EMPTY_BUDGET_VALUES,
+  zero_budget_months: { buffered: 0 },
+  zero_budgets: EMPTY_BUDGET_VALUES,
+};
+
+/** Writes the previous values of `rowChanges`, which has one element for each row. */
+export function revertRowChanges(change: Change, rowChanges: readonly RowChange[]): void {
+  for (const table of new Set(rowChanges.map((rowChange) => rowChange.table))) {
+    const tableChanges = rowChanges.filter((rowChange) => rowChange.table === table);
+    const rows = tableChanges.map((rowChange) => ({ ...getRevertedValues(rowChange), id: rowChange.rowId }));
+    change.writeRows(table, rows, { isRelative: tableChanges.every(({ isRelative }) => isRelative) || undefined });
+  }
+}
+
+/** Returns the result of `readResult` while the rows of `rowChanges` have their previous values. It stores nothing. */
+export function readWithRevertedRows<Result>(
+  database: Database,
+  rowChanges: readonly RowChange[],
+  readResult: () => Result,
+): Result {
+  return database.runAndRollBack(() => {
+    for (const rowChange of rowChanges) {
+      for (const [column, value] of Object.entries(getRevertedValues(rowChange))) {
+        if (value !== undefined) {
+          database.runStatement(`UPDATE ${rowChange.table} SET ${column} = ? WHERE id = ?`, [value, rowChange.rowId]);
+        }
+      }
+    }
+    return readResult();
+  });
+}
+
+/** An inserted row is never set back to nulls, because a null in a required column blocks the official clients. */
+function getRevertedValues({ table, isInsert, cells }: RowChange): Record<string, SqlValue | undefined> {
+  if (!isInsert) {
+    return Object.fromEntries(cells.map(({ column, previousValue }) => [column, previousValue]));
+  }
+  const emptyValues = EMPTY_VALUES_BY_TABLE[table];
+  return emptyValues === undefined
+    ? { tombstone: 1 }
+    : Object.fromEntries(cells.map(({ column }) => [column, emptyValues[column]]));
+}

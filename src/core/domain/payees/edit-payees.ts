@@ -1,0 +1,49 @@
+import type { Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
+import { queryBuilder, toSqlList } from '../../storage/database/query-builder';
+import { AppError } from '../../foundation/errors/app-error';
+import { findNameError, throwIfError } from '../../foundation/errors/find-name-error';
+import { findPayee, listOrdinaryPayees } from './payee-queries';
+
+export function findPayeeNameError(database: Database, name: string, payeeId: string): AppError | null {
+  const otherPayees = listOrdinaryPayees(database).filter((payee) => payee.id !== payeeId);
+  return findNameError(name, otherPayees);
+}
+
+export function renamePayee(change: Change, payeeId: string, name: string): void {
+  assertOrdinaryPayee(change.database, payeeId);
+  throwIfError(findPayeeNameError(change.database, name, payeeId));
+  change.updateRow('payees', payeeId, { name: name.trim() });
+}
+
+/** Transactions and rules keep the ids of the sources, which `payee_mapping` then resolves to the target. */
+export function mergePayees(change: Change, targetId: string, payeeIds: readonly string[]): void {
+  assertOrdinaryPayee(change.database, targetId);
+  const sourceIds = payeeIds.filter((id) => id !== targetId);
+  deletePayees(change, sourceIds);
+  // Readers follow one mapping only, so a payee that was merged into a source must point at the target too.
+  const mappings = change.database.selectRows(
+    queryBuilder.selectFrom('payee_mapping').select('id').where('targetId', 'in', toSqlList(sourceIds)),
+  );
+  const mappedIds = new Set([...sourceIds, ...mappings.map((mapping) => mapping.id)]);
+  change.writeRows(
+    'payee_mapping',
+    [...mappedIds].map((id) => ({ id, targetId })),
+  );
+}
+
+/** Their transactions stay, and are displayed without a payee. */
+export function deletePayees(change: Change, payeeIds: readonly string[]): void {
+  payeeIds.forEach((id) => assertOrdinaryPayee(change.database, id));
+  change.writeRows(
+    'payees',
+    payeeIds.map((id) => ({ id, tombstone: 1 })),
+  );
+}
+
+/** A transfer payee belongs to its account, so it cannot be renamed, merged or deleted. */
+function assertOrdinaryPayee(database: Database, payeeId: string): void {
+  if (findPayee(database, payeeId)?.transferAccountId !== null) {
+    throw new AppError('payeeDeleted', `payeeId ${payeeId} is deleted or is a transfer payee`);
+  }
+}

@@ -1,0 +1,46 @@
+import type { Database } from '../../storage/database/database';
+import { AppError } from '../../foundation/errors/app-error';
+
+export interface Payee {
+  id: string;
+  /** A transfer payee has no name of its own and takes its account's. */
+  name: string;
+  transferAccountId: string | null;
+}
+
+const LIVE_PAYEES_SQL = `
+  SELECT p.id, COALESCE(a.name, p.name, '') AS name, p.transfer_acct AS transferAccountId
+  FROM payees p LEFT JOIN accounts a ON a.id = p.transfer_acct
+  WHERE p.tombstone = 0 AND (p.transfer_acct IS NULL OR a.tombstone = 0)`;
+
+/** Ordinary payees by name, then transfer payees. */
+export function listPayees(database: Database): Payee[] {
+  return database.selectRows<Payee>(`${LIVE_PAYEES_SQL} ORDER BY p.transfer_acct IS NOT NULL, 2 COLLATE NOCASE, p.id`);
+}
+
+export function listOrdinaryPayees(database: Database): Payee[] {
+  return listPayees(database).filter((payee) => payee.transferAccountId === null);
+}
+
+export function findPayee(database: Database, payeeId: string | null): Payee | null {
+  return database.selectRow<Payee>(`${LIVE_PAYEES_SQL} AND p.id = ?`, [payeeId]);
+}
+
+/** The payee that stands for a transfer to or from `accountId`. */
+export function findTransferPayee(database: Database, accountId: string): Payee | null {
+  return database.selectRow<Payee>(`${LIVE_PAYEES_SQL} AND p.transfer_acct = ?`, [accountId]);
+}
+
+export function getTransferPayee(database: Database, accountId: string): Payee {
+  const payee = findTransferPayee(database, accountId);
+  if (payee === null) {
+    throw new AppError('accountDeleted', `accountId ${accountId} has no live transfer payee`);
+  }
+  return payee;
+}
+
+/** Ignores letter case, in every script. */
+export function findPayeeByName(payees: readonly Payee[], name: string): Payee | null {
+  const lowerCaseName = name.trim().toLowerCase();
+  return payees.find((payee) => payee.transferAccountId === null && payee.name.toLowerCase() === lowerCaseName) ?? null;
+}

@@ -1,0 +1,34 @@
+import type { Database } from '../../storage/database/database';
+import { DATE_FORMATS, type DateFormat } from '../../foundation/dates/format-date';
+import { getCurrencySymbol, isZeroDecimalCurrency } from '../../foundation/money/currencies';
+import type { MoneyFormat } from '../../foundation/money/format-money';
+import { NUMBER_FORMATS } from '../../foundation/money/number-format';
+import { getPreference, getPreferenceChoice } from './preferences';
+
+export interface DisplayPreferences {
+  /** Empty when the budget has no currency. */
+  currencyCode: string;
+  moneyFormat: MoneyFormat;
+  dateFormat: DateFormat;
+}
+
+export function getDateFormat(database: Database): DateFormat {
+  return getPreferenceChoice(database, 'dateFormat', DATE_FORMATS);
+}
+
+/** Combines the budget's synced formats with this phone's Hide Balances setting. */
+export function getDisplayPreferences(database: Database, areBalancesHidden: boolean): DisplayPreferences {
+  const currencyCode = getPreference(database, 'defaultCurrencyCode') ?? '';
+  return {
+    currencyCode,
+    dateFormat: getDateFormat(database),
+    moneyFormat: {
+      numberFormat: getPreferenceChoice(database, 'numberFormat', NUMBER_FORMATS),
+      currencySymbol: getCurrencySymbol(currencyCode),
+      symbolPosition: getPreferenceChoice(database, 'currencySymbolPosition', ['before', 'after']),
+      hasSymbolSpace: getPreference(database, 'currencySpaceBetweenAmountAndSymbol') === 'true',
+      isFractionHidden: getPreference(database, 'hideFraction') === 'true' || isZeroDecimalCurrency(currencyCode),
+      isHidden: areBalancesHidden,
+    },
+  };
+}

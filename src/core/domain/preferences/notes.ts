@@ -1,0 +1,11 @@
+import type { Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
+
+/** Returns the empty string when there is no note. */
+export function getNote(database: Database, noteId: string): string {
+  return database.selectRow<{ note: string | null }>('SELECT note FROM notes WHERE id = ?', [noteId])?.note ?? '';
+}
+
+export function setNote(change: Change, noteId: string, note: string): void {
+  change.writeRows('notes', [{ id: noteId, note }]);
+}

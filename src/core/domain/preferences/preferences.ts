@@ -1,0 +1,23 @@
+import type { Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
+
+export function getPreference(database: Database, key: string): string | null {
+  return (
+    database.selectRow<{ value: string | null }>('SELECT value FROM preferences WHERE id = ?', [key])?.value ?? null
+  );
+}
+
+/** Returns the first choice when the preference is absent or has another value. */
+export function getPreferenceChoice<Choice extends string>(
+  database: Database,
+  key: string,
+  choices: readonly [Choice, ...Choice[]],
+): Choice {
+  const value = getPreference(database, key);
+  return choices.find((choice) => choice === value) ?? choices[0];
+}
+
+/** Null removes the preference. */
+export function setPreference(change: Change, key: string, value: string | null): void {
+  change.writeRows('preferences', [{ id: key, value }]);
+}

@@ -1,0 +1,60 @@
+import type { Database } from '../../storage/database/database';
+import type { Flag } from '../../storage/database/synced-tables';
+import type { Amount } from '../../foundation/money/amount';
+import { findPayee, findPayeeByName, listPayees, type Payee } from '../payees/payee-queries';
+import { getBudgetMinorUnit } from '../preferences/format-preferences';
+
+type Lookup<Row> = (key: string | null) => Row | null;
+
+/** The live rows that rules refer to. Each key is read once, so create an instance for each batch of work. */
+export interface RuleLookups {
+  findAccount: Lookup<{ id: string; groupId: string | null; isOffBudget: Flag }>;
+  findCategory: Lookup<{ id: string; groupId: string | null }>;
+  findPayee: Lookup<Payee>;
+  findPayeeByName: Lookup<Payee>;
+  /** A calculated amount is rounded to a multiple of this. */
+  minorUnit: Amount;
+}
+
+const ACCOUNT_SQL =
+  'SELECT id, account_group_id AS groupId, offbudget AS isOffBudget FROM accounts WHERE id = ? AND tombstone = 0';
+const CATEGORY_SQL = 'SELECT id, cat_group AS groupId FROM categories WHERE id = ? AND tombstone = 0';
+
+/** A batch that needs more payees than this reads all of them in one query. */
+const MAX_SINGLE_PAYEE_READS = 20;
+
+export function createRuleLookups(database: Database): RuleLookups {
+  let payees: Payee[] | undefined;
+  let payeesById: Map<string, Payee> | undefined;
+  let payeeReadCount = 0;
+  const getPayees = (): Payee[] => (payees ??= listPayees(database));
+
+  function readPayee(id: string): Payee | null {
+    payeeReadCount += 1;
+    if (payeeReadCount > MAX_SINGLE_PAYEE_READS) {
+      payeesById ??= new Map(getPayees().map((payee) => [payee.id, payee]));
+    }
+    return payeesById?.get(id) ?? findPayee(database, id);
+  }
+
+  return {
+    findAccount: memoizeLookup((id) => database.selectRow(ACCOUNT_SQL, [id])),
+    findCategory: memoizeLookup((id) => database.selectRow(CATEGORY_SQL, [id])),
+    findPayee: memoizeLookup(readPayee),
+    findPayeeByName: memoizeLookup((name) => findPayeeByName(getPayees(), name)),
+    minorUnit: getBudgetMinorUnit(database),
+  };
+}
+
+function memoizeLookup<Row>(findRow: (key: string) => Row | null): Lookup<Row> {
+  const rows = new Map<string, Row | null>();
+  return (key) => {
+    if (key === null) {
+      return null;
+    }
+    if (!rows.has(key)) {
+      rows.set(key, findRow(key));
+    }
+    return rows.get(key) ?? null;
+  };
+}

@@ -1,0 +1,64 @@
+import type { Database } from '../../storage/database/database';
+import type { Flag } from '../../storage/database/synced-tables';
+import type { Rule } from './rule';
+import { parseRuleRow, type RuleRow } from './rule-row';
+
+/** Each table is read as one string, so that a comparison shows whether it has changed. */
+const STORED_RULES_SQL = `
+  SELECT
+    (SELECT json_group_array(json_object(
+        'id', id, 'stage', stage, 'conditions_op', conditions_op, 'conditions', conditions, 'actions', actions))
+      FROM rules WHERE tombstone = 0 AND conditions IS NOT NULL AND actions IS NOT NULL) AS rowsJson,
+    (SELECT json_group_array(json_array(id, targetId)) FROM (
+      SELECT id, targetId FROM payee_mapping WHERE targetId != id
+      UNION ALL
+      SELECT id, transferId FROM category_mapping WHERE transferId != id)) AS mergedIdsJson`;
+
+interface StoredRules {
+  rowsJson: string;
+  mergedIdsJson: string;
+}
+
+const NO_RULES: StoredRules = { rowsJson: '[]', mergedIdsJson: '[]' };
+
+const createRuleCache = (): { stored: StoredRules; rules: readonly Rule[] } => ({ stored: NO_RULES, rules: [] });
+
+/**
+ * Every live rule, those of schedules included. Ids of merged payees and categories are already replaced. The result
+ * keeps its identity until a rule changes.
+ */
+export function listRules(database: Database): readonly Rule[] {
+  const cache = database.getCache(createRuleCache);
+  const stored = database.selectRow<StoredRules>(STORED_RULES_SQL) ?? NO_RULES;
+  if (stored.rowsJson !== cache.stored.rowsJson || stored.mergedIdsJson !== cache.stored.mergedIdsJson) {
+    const rows: RuleRow[] = JSON.parse(stored.rowsJson);
+    const targetIds = new Map<string, string>(JSON.parse(stored.mergedIdsJson));
+    cache.rules = rows.map((row) => parseRuleRow(row, targetIds));
+    cache.stored = stored;
+  }
+  return cache.rules;
+}
+
+export function findRule(database: Database, ruleId: string): Rule | null {
+  return listRules(database).find(({ id }) => id === ruleId) ?? null;
+}
+
+/** A schedule keeps its payee, account, amount and date in the conditions of its rule. */
+export function isScheduleRule(database: Database, ruleId: string): boolean {
+  return database.selectRow('SELECT 1 FROM schedules WHERE rule = ? AND tombstone = 0', [ruleId]) !== null;
+}
+
+export interface ScheduleLink {
+  scheduleId: string;
+  ruleId: string;
+  name: string | null;
+  isCompleted: Flag;
+}
+
+/** The live schedules, each with the id of its rule. */
+export function listScheduleLinks(database: Database): ScheduleLink[] {
+  return database.selectRows<ScheduleLink>(
+    `SELECT id AS scheduleId, rule AS ruleId, name, completed AS isCompleted
+     FROM schedules WHERE tombstone = 0 AND rule IS NOT NULL`,
+  );
+}

@@ -1,0 +1,36 @@
+import { getTransferPayeeId, insertAccount } from '../../../../test/support/builders';
+import { createTestBudget, TEST_TODAY } from '../../../../test/support/test-budget';
+import { findScheduleProblem } from './find-schedule-problem';
+import { createEmptyDraft, createRecurrence } from './schedule-draft';
+
+let budget;
+beforeEach(() => {
+  budget = createTestBudget();
+});
+
+describe('findScheduleProblem', () => {
+  const findProblem = (fields) =>
+    findScheduleProblem(budget.database, { ...createEmptyDraft(null, TEST_TODAY), ...fields }, TEST_TODAY);
+
+  it.each([
+    ['needsAccount', { postsTransaction: true }],
+    ['startsTooEarly', { dateCondition: { op: 'is', value: '1994-12-31' } }],
+    [
+      'neverOccurs',
+      {
+        dateCondition: {
+          op: 'is',
+          value: { ...createRecurrence(TEST_TODAY), endMode: 'on_date', endDate: '2027-01-01' },
+        },
+      },
+    ],
+  ])('finds %s', (expectedProblem, fields) => {
+    expect(findProblem(fields)).toBe(expectedProblem);
+  });
+
+  it('finds a transfer to the same account', () => {
+    const accountId = insertAccount(budget);
+
+    expect(findProblem({ accountId, payeeId: getTransferPayeeId(budget, accountId) })).toBe('transferToSameAccount');
+  });
+});

@@ -1,0 +1,47 @@
+import type { Database } from '../../storage/database/database';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { createRuleRunner, type RunRules } from '../transactions/run-rules-on-draft';
+import { getPendingStatus, type ScheduleState } from './list-schedule-states';
+import type { ScheduledTransaction } from './scheduled-transaction';
+
+interface PreviewRequest {
+  schedules: readonly ScheduleState[];
+  today: CalendarDate;
+  listDates: (schedule: ScheduleState) => CalendarDate[];
+}
+
+/** The transactions that posting would create, earliest first and then by amount. It writes nothing. */
+export function previewOccurrences(
+  database: Database,
+  { schedules, today, listDates }: PreviewRequest,
+): ScheduledTransaction[] {
+  let runRules: RunRules | undefined;
+  const previews = schedules.flatMap((schedule) =>
+    listDates(schedule).map((date): ScheduledTransaction => {
+      const { id: scheduleId, accountId, payeeId, amount } = schedule;
+      runRules ??= createRuleRunner(database, today);
+      const result = runRules({ accountId: accountId ?? '', date, amount, payeeId, scheduleId });
+      return {
+        id: `preview/${scheduleId}/${date}`,
+        scheduleId,
+        name: schedule.name ?? result.newPayeeName,
+        occurrenceDate: date,
+        status: getPendingStatus(date, today),
+        isEstimate: schedule.amountCondition.op !== 'is',
+        accountId: result.accountId,
+        date: result.date,
+        amount: result.amount,
+        // A split moves the payee to its lines.
+        payeeId: result.children ? payeeId : result.payeeId,
+        categoryId: result.categoryId,
+        notes: result.notes,
+        children: result.children ?? [],
+      };
+    }),
+  );
+  return previews.sort((first, second) => compareByDate(first, second) || first.amount - second.amount);
+}
+
+export function compareByDate(first: { date: CalendarDate }, second: { date: CalendarDate }): number {
+  return Number(first.date > second.date) - Number(first.date < second.date);
+}

@@ -1,0 +1,63 @@
+import type { Budget } from '../../storage/changes/budget';
+import { commitChange } from '../../storage/changes/commit-change';
+import { listDeletedTagNames, listTags } from './list-tags';
+import { PENDING_TAG_EDITS, previewTagEdits, resolveTagName, type TagEdit } from './pending-tag-edits';
+import { findTagSyntaxRejection, type TagEditRejection } from './tag-edit-rejection';
+
+export interface TagEditRequest {
+  /** The tag's displayed name, or null for a new tag. */
+  previousName: string | null;
+  /** As typed. It may start with `#`. */
+  name: string;
+  /** Undefined keeps the color, and null selects the default color. */
+  color?: string | null;
+}
+
+export function normalizeTagName(typedName: string): string {
+  return typedName.trim().replace(/^#/, '');
+}
+
+/**
+ * Creates, renames or recolors a tag, and returns null unless the request is refused. A new color for an existing row is
+ * committed at once. Every other edit waits for `applyPendingTagEdits`.
+ */
+export function requestTagEdit(budget: Budget, request: TagEditRequest): TagEditRejection | null {
+  const { previousName, color } = request;
+  const name = normalizeTagName(request.name);
+  if (name === previousName) {
+    if (color !== undefined) {
+      recolorTag(budget, name, color);
+    }
+    return null;
+  }
+  const rejection = findTagSyntaxRejection(name) ?? findConflictRejection(budget, name, previousName);
+  if (rejection === null) {
+    queueTagEdit(budget, { previousName: previousName ?? name, name, ...(color !== undefined && { color }) });
+  }
+  return rejection;
+}
+
+function recolorTag(budget: Budget, name: string, color: string | null): void {
+  const tag = listTags(budget.database).find((storedTag) => storedTag.name === name);
+  const hasPendingEdit = budget.settings.getValue(PENDING_TAG_EDITS).some((edit) => edit.name === name);
+  if (tag === undefined || hasPendingEdit) {
+    queueTagEdit(budget, { previousName: name, name, color });
+  } else {
+    commitChange(budget, `Changed the color of #${name}`, (change) => change.updateRow('tags', tag.id, { color }));
+  }
+}
+
+export function queueTagEdit({ settings }: Budget, edit: TagEdit): void {
+  settings.setValue(PENDING_TAG_EDITS, [...settings.getValue(PENDING_TAG_EDITS), edit]);
+}
+
+function findConflictRejection(budget: Budget, name: string, previousName: string | null): TagEditRejection | null {
+  const edits = budget.settings.getValue(PENDING_TAG_EDITS);
+  // A tag with a pending rename also reserves its old name, which the notes still contain.
+  const ownerName = resolveTagName(name, edits);
+  const tags = previewTagEdits(listTags(budget.database), edits);
+  if (ownerName !== previousName && tags.some((tag) => tag.name === ownerName)) {
+    return 'duplicateName';
+  }
+  return previousName !== null && listDeletedTagNames(budget.database).includes(name) ? 'deletedName' : null;
+}

@@ -1,0 +1,24 @@
+import type { Database } from '../../storage/database/database';
+import { findPayee } from '../payees/payee-queries';
+
+/**
+ * Which row holds the category. Only money that enters or leaves the budget has one, so in a transfer it is the
+ * on-budget side, and only when the other side is off-budget.
+ */
+export function getCategorySide(
+  database: Database,
+  accountId: string,
+  payeeId: string | null,
+): 'own' | 'counterpart' | 'none' {
+  const transferAccountId = findPayee(database, payeeId)?.transferAccountId ?? null;
+  const isOwnSideOnBudget = isOnBudgetAccount(database, accountId);
+  const isOtherSideOnBudget = isOnBudgetAccount(database, transferAccountId);
+  if (isOwnSideOnBudget === isOtherSideOnBudget) {
+    return 'none';
+  }
+  return isOwnSideOnBudget ? 'own' : 'counterpart';
+}
+
+function isOnBudgetAccount(database: Database, accountId: string | null): boolean {
+  return database.selectRow('SELECT 1 FROM accounts WHERE id = ? AND offbudget = 0', [accountId]) !== null;
+}

@@ -1,0 +1,25 @@
+import type { Change } from '../../storage/changes/change';
+import { getCategorySide } from './category-side';
+import { toTransactionColumns, type TransactionDraft } from './transaction-draft';
+import { getTransaction } from './transaction-queries';
+import { updateTransferCounterpart } from './transfer-counterpart';
+import { validateTransactionPatch } from './validate-transaction-patch';
+import { replaceSplitLines } from './write-split-lines';
+
+/** Creates the transaction with its split lines and transfer counterparts, and returns its id. It runs no rules. */
+export function createTransaction(change: Change, draft: TransactionDraft): string {
+  const { database } = change;
+  const { isCleared = false, sortOrder = change.time, children = [] } = draft;
+  validateTransactionPatch(database, draft);
+  const categoryId =
+    getCategorySide(database, draft.accountId, draft.payeeId ?? null) === 'own' ? draft.categoryId : null;
+  const id = change.insertRow('transactions', {
+    ...toTransactionColumns({ ...draft, categoryId, isCleared, sortOrder }),
+    id: draft.id,
+  });
+  if (children.length > 0) {
+    replaceSplitLines(change, getTransaction(database, id), children);
+  }
+  updateTransferCounterpart(change, id, { categoryId: draft.categoryId });
+  return id;
+}

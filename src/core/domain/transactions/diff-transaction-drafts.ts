@@ -1,0 +1,83 @@
+import type { Database } from '../../storage/database/database';
+import { getCategorySide } from './category-side';
+import type { Transaction } from './transaction';
+import type { SplitLineDraft, TransactionDraft, TransactionPatch } from './transaction-draft';
+
+interface TransactionVersions {
+  /** When the form opened. */
+  initial: TransactionDraft;
+  edited: TransactionDraft;
+  /** As stored now, which a sync may have changed. */
+  current: Transaction;
+}
+
+const LINE_FIELDS = ['payeeId', 'categoryId', 'notes'] as const;
+const TRANSACTION_FIELDS = [...LINE_FIELDS, 'accountId', 'date', 'amount', 'isCleared', 'isReconciled'] as const;
+
+/** The patch that applies the user's edits to `current` and leaves its other fields alone. */
+export function diffTransactionDrafts(database: Database, versions: TransactionVersions): TransactionPatch {
+  const { initial, edited } = versions;
+  const getSide = ({ accountId, payeeId = null }: TransactionDraft): string =>
+    getCategorySide(database, accountId, payeeId);
+  return {
+    ...pickChangedFields(initial, edited, TRANSACTION_FIELDS),
+    // The category moves to the other side of the transfer.
+    ...(getSide(initial) !== getSide(edited) && { categoryId: edited.categoryId }),
+    // A transaction is reconciled against the statement of one account.
+    ...(initial.accountId !== edited.accountId && { isReconciled: false }),
+    // A sync can lock the transaction while the form is open, and a reconciled transaction must be cleared.
+    ...(initial.isCleared && !edited.isCleared && { isReconciled: false }),
+    ...diffSplit(versions),
+  };
+}
+
+function diffSplit({ initial, edited, current }: TransactionVersions): TransactionPatch {
+  const { children: initialLines = [] } = initial;
+  const { children: editedLines = [] } = edited;
+  const diffLine = (lineId: string | undefined): Partial<SplitLineDraft> => {
+    const initialLine = initialLines.find(({ id }) => id === lineId);
+    const editedLine = editedLines.find(({ id }) => id === lineId);
+    return initialLine && editedLine ? pickChangedFields(initialLine, editedLine, LINE_FIELDS) : {};
+  };
+
+  const isEdited = (line: SplitLineDraft): boolean => Object.keys(diffLine(line.id)).length > 0;
+  const isStored = (line: SplitLineDraft): boolean => current.children.some(({ id }) => id === line.id);
+  // A sync can remove an edited line, or split a transaction whose amount or category was edited. The form then wins.
+  const hasConflict =
+    editedLines.length === 0
+      ? current.children.length > 0 && (edited.amount !== initial.amount || edited.categoryId !== initial.categoryId)
+      : editedLines.some((line) => isEdited(line) && !isStored(line));
+
+  if (hasSameAmounts(initialLines, editedLines) && !hasConflict) {
+    return current.children.some(isEdited)
+      ? { children: current.children.map(({ id, amount }) => ({ id, amount, ...diffLine(id) })) }
+      : {};
+  }
+  if (editedLines.length === 0) {
+    return { children: [], payeeId: edited.payeeId, categoryId: edited.categoryId };
+  }
+  // The amounts balance only as a set, so all of them are written.
+  return {
+    amount: edited.amount,
+    children: editedLines.map((line) =>
+      isStored(line) ? { id: line.id, amount: line.amount, ...diffLine(line.id) } : line,
+    ),
+  };
+}
+
+function hasSameAmounts(first: readonly SplitLineDraft[], second: readonly SplitLineDraft[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every(({ id, amount }, index) => id === second[index]?.id && amount === second[index]?.amount)
+  );
+}
+
+function pickChangedFields<Row>(initial: Row, edited: Row, fields: readonly (keyof Row)[]): Partial<Row> {
+  const changedFields: Partial<Row> = {};
+  for (const field of fields) {
+    if (edited[field] !== initial[field]) {
+      changedFields[field] = edited[field];
+    }
+  }
+  return changedFields;
+}

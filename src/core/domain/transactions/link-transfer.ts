@@ -1,0 +1,46 @@
+import type { Change } from '../../storage/changes/change';
+import { getTransferPayee } from '../payees/payee-queries';
+import { getCategorySide } from './category-side';
+import type { Transaction } from './transaction';
+import { getTransaction } from './transaction-queries';
+
+export type LinkRejection = 'alreadyTransfer' | 'sameAccount' | 'amountsNotOpposite' | 'split';
+
+/** Makes two existing transactions the two sides of a transfer. A rejection writes nothing. */
+export function linkTransfer(change: Change, firstId: string, secondId: string): LinkRejection | null {
+  const first = getTransaction(change.database, firstId);
+  const second = getTransaction(change.database, secondId);
+  const rejection = getLinkRejection(first, second);
+  if (rejection === null) {
+    writeTransferLink(change, first, second);
+  }
+  return rejection;
+}
+
+/** Points each row at the other, and removes its category unless the transfer enters or leaves the budget there. */
+export function writeTransferLink(change: Change, first: Transaction, second: Transaction): void {
+  linkToCounterpart(change, first, second);
+  linkToCounterpart(change, second, first);
+}
+
+function getLinkRejection(first: Transaction, second: Transaction): LinkRejection | null {
+  if (first.transferId !== null || second.transferId !== null) {
+    return 'alreadyTransfer';
+  }
+  if (first.accountId === second.accountId) {
+    return 'sameAccount';
+  }
+  if (first.amount + second.amount !== 0) {
+    return 'amountsNotOpposite';
+  }
+  return [first, second].some(({ parentId, children }) => parentId !== null || children.length > 0) ? 'split' : null;
+}
+
+function linkToCounterpart(change: Change, transaction: Transaction, counterpart: Transaction): void {
+  const payee = getTransferPayee(change.database, counterpart.accountId);
+  change.updateRow('transactions', transaction.id, {
+    description: payee.id,
+    transferred_id: counterpart.id,
+    ...(getCategorySide(change.database, transaction.accountId, payee.id) !== 'own' && { category: null }),
+  });
+}

@@ -1,0 +1,54 @@
+import { listCategoryGroups, type Category } from '../categories/list-category-groups';
+import type { Database } from '../../storage/database/database';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { runRulesOnDraft } from './run-rules-on-draft';
+import type { Transaction } from './transaction';
+
+const MAX_SUGGESTION_COUNT = 6;
+
+/** These bound the cost of a suggestion in a large budget. */
+const PAYEE_SAMPLE_SIZE = 50;
+const RECENT_SAMPLE_SIZE = 500;
+
+/** The category of the payee's latest categorized transaction, unless it is hidden. */
+export function findLastCategoryId(database: Database, payeeId: string | null): string | null {
+  return resolveVisibleCategories(database, listPayeeCategoryIds(database, payeeId))[0]?.id ?? null;
+}
+
+/** The category that the rules set, then those of the payee's history, then the most used ones. */
+export function suggestCategories(database: Database, transaction: Transaction, today: CalendarDate): Category[] {
+  return resolveVisibleCategories(database, [
+    runRulesOnDraft(database, transaction, today).categoryId,
+    ...listPayeeCategoryIds(database, transaction.payeeId),
+    ...listFrequentCategoryIds(database, transaction.amount > 0),
+  ]).slice(0, MAX_SUGGESTION_COUNT);
+}
+
+function listPayeeCategoryIds(database: Database, payeeId: string | null): (string | null)[] {
+  const rows = database.selectRows<{ categoryId: string | null }>(
+    `SELECT categoryId FROM client_live_transactions
+     WHERE unmappedPayeeId IN (SELECT id FROM payee_mapping WHERE targetId = ?) AND +unmappedCategoryId IS NOT NULL
+     ORDER BY date DESC, sortOrder DESC LIMIT ${PAYEE_SAMPLE_SIZE}`,
+    [payeeId],
+  );
+  return rows.map((row) => row.categoryId);
+}
+
+/** Categories that were used for money in the same direction come first. */
+function listFrequentCategoryIds(database: Database, isInflow: boolean): (string | null)[] {
+  const rows = database.selectRows<{ categoryId: string | null }>(
+    `SELECT categoryId FROM (
+       SELECT categoryId, amount FROM client_live_transactions WHERE isStartingBalance = 0
+       ORDER BY date DESC LIMIT ${RECENT_SAMPLE_SIZE})
+     GROUP BY categoryId ORDER BY sum((amount > 0) = ?) DESC, count(*) DESC`,
+    [Number(isInflow)],
+  );
+  return rows.map((row) => row.categoryId);
+}
+
+function resolveVisibleCategories(database: Database, categoryIds: readonly (string | null)[]): Category[] {
+  const categories = listCategoryGroups(database)
+    .flatMap((group) => (group.isHidden ? [] : group.categories))
+    .filter((category) => !category.isHidden);
+  return [...new Set(categoryIds)].flatMap((categoryId) => categories.filter(({ id }) => id === categoryId));
+}

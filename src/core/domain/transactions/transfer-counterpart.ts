@@ -1,0 +1,116 @@
+import type { Change } from '../../storage/changes/change';
+import { deriveId } from '../../storage/changes/row-id';
+import { AppError } from '../../foundation/errors/app-error';
+import { negateAmount } from '../../foundation/money/amount';
+import { findPayee, findTransferPayee } from '../payees/payee-queries';
+import { getPreference } from '../preferences/preferences';
+import { getCategorySide } from './category-side';
+import { listCounterparts, listOwnRows } from './list-transactions-by-id';
+import type { Transaction } from './transaction';
+import { toTransactionColumns } from './transaction-draft';
+import { findTransaction, getTransaction } from './transaction-queries';
+
+interface TransferSides {
+  original?: Transaction;
+  transaction: Transaction;
+  counterpart: Transaction | null;
+}
+
+/**
+ * Creates, updates or deletes the other side of a transfer to match row `transactionId`, which was just written.
+ * `categoryId` is the category that the write asked for, if any. `original` is the row before the write, unless it is new.
+ */
+export function updateTransferCounterpart(
+  change: Change,
+  transactionId: string,
+  { categoryId, original }: { categoryId?: string | null; original?: Transaction },
+): void {
+  const { database } = change;
+  const transaction = getTransaction(database, transactionId);
+  const transferAccountId = findPayee(database, transaction.payeeId)?.transferAccountId ?? null;
+  if (transferAccountId === null || transaction.children.length > 0) {
+    return deleteTransferCounterparts(change, [transaction]);
+  }
+  if (transferAccountId === transaction.accountId) {
+    throw new AppError('transferToSameAccount', `Transaction ${transactionId} transfers to its own account`);
+  }
+
+  const hasCategory = getCategorySide(database, transaction.accountId, transaction.payeeId) === 'counterpart';
+  const counterpart = findTransaction(database, transaction.transferId);
+  const sides = { original, transaction, counterpart };
+  const mirroredFields = {
+    accountId: transferAccountId,
+    amount: negateAmount(transaction.amount),
+    payeeId: findTransferPayee(database, transaction.accountId)?.id ?? null,
+    categoryId: hasCategory ? categoryId : null,
+    notes: getSharedValue('notes', sides),
+    scheduleId: getSharedValue('scheduleId', sides),
+  };
+  if (counterpart === null) {
+    const counterpartId = change.insertRow('transactions', {
+      ...toTransactionColumns({ ...mirroredFields, date: transaction.date, isCleared: false, sortOrder: change.time }),
+      id: createRelatedId(change, 'transfer', transactionId),
+      transferred_id: transactionId,
+    });
+    return change.updateRow('transactions', transactionId, { transferred_id: counterpartId });
+  }
+  const isPartOfSplit = counterpart.parentId !== null || counterpart.children.length > 0;
+  if (isPartOfSplit && (counterpart.amount !== mirroredFields.amount || counterpart.accountId !== transferAccountId)) {
+    throw new AppError(
+      'transferIsSplitLine',
+      `Counterpart ${counterpart.id} is part of a split, so its amount and account are fixed`,
+    );
+  }
+  change.updateRow('transactions', counterpart.id, toTransactionColumns(mirroredFields));
+}
+
+/**
+ * Returns the value of `field` to copy to `counterpart`, or undefined to keep its own. Rows that were linked into a
+ * transfer can differ, so only a changed value is copied, and only over the same old value or an empty one.
+ */
+function getSharedValue(
+  field: 'notes' | 'scheduleId',
+  { original, transaction, counterpart }: TransferSides,
+): string | null | undefined {
+  if (counterpart === null) {
+    return transaction[field];
+  }
+  const oldValue = original?.[field];
+  const hasOwnValue = Boolean(counterpart[field]) && counterpart[field] !== oldValue;
+  return transaction[field] === oldValue || hasOwnValue ? undefined : transaction[field];
+}
+
+/** The two sides keep their own dates unless the budget asks otherwise. A split line always has its parent's date. */
+export function mirrorTransferDate(change: Change, transactionId: string): void {
+  const { database } = change;
+  if (getPreference(database, 'sync-transfer-date') !== 'true') {
+    return;
+  }
+  const transaction = getTransaction(database, transactionId);
+  for (const counterpart of listCounterparts(database, listOwnRows(transaction))) {
+    if (counterpart.parentId === null) {
+      change.updateRow('transactions', counterpart.id, toTransactionColumns({ date: transaction.date }));
+    }
+  }
+}
+
+/** A counterpart that is a split line is only unlinked, because deleting it would unbalance its split. */
+export function deleteTransferCounterparts(change: Change, transactions: Transaction[]): void {
+  const transfers = transactions.filter(({ transferId }) => transferId !== null);
+  if (transfers.length === 0) {
+    return;
+  }
+  const counterpartUpdates = listCounterparts(change.database, transfers).map(({ id, parentId }) =>
+    parentId === null ? { id, tombstone: 1 as const } : { id, transferred_id: null, description: null },
+  );
+  const linkUpdates = transfers.map(({ id }) => ({ id, transferred_id: null }));
+  change.writeRows('transactions', linkUpdates);
+  change.writeRows('transactions', counterpartUpdates);
+}
+
+/** Derived, so that two phones that create the same transaction also create the same lines and counterpart. */
+export function createRelatedId(change: Change, ...parts: string[]): string {
+  const derivedId = deriveId(...parts);
+  const isUsed = change.database.selectRow('SELECT 1 FROM transactions WHERE id = ?', [derivedId]) !== null;
+  return isUsed ? change.createId() : derivedId;
+}

@@ -1,0 +1,50 @@
+import type { Database } from '../../storage/database/database';
+import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
+import type { Transaction } from './transaction';
+import { findTransaction } from './transaction-queries';
+
+/** Not a split parent, in an on-budget account, and not a transfer within the budget. */
+const NEEDS_CATEGORY_SQL = `isParent = 0
+  AND +accountId IN (SELECT id FROM accounts WHERE offbudget = 0 AND tombstone = 0)
+  AND IFNULL(unmappedPayeeId, '') NOT IN (
+    SELECT m.id FROM payee_mapping m JOIN payees p ON p.id = m.targetId JOIN accounts a ON a.id = p.transfer_acct
+    WHERE p.tombstone = 0 AND a.offbudget = 0)`;
+
+/** The stored sums list every category id in use, so an index finds the rows of a deleted category without a scan. */
+const DELETED_CATEGORY_IDS_SQL = `
+  SELECT category_id FROM client_category_sums
+  EXCEPT SELECT m.id FROM category_mapping m JOIN categories c ON c.id = m.transferId WHERE c.tombstone = 0`;
+
+/** The Budget tab counts after each commit, and counting 100,000 rows takes about 100 ms. */
+const MAX_UNCATEGORIZED_COUNT = 10_000;
+
+/** Each line of a split counts as one. Counting stops at `MAX_UNCATEGORIZED_COUNT`. */
+export function countUncategorizedTransactions(database: Database): number {
+  const sql = `SELECT count(*) AS count FROM (${buildUncategorizedSql('1')} LIMIT ${MAX_UNCATEGORIZED_COUNT})`;
+  return database.selectRow<{ count: number }>(sql)?.count ?? 0;
+}
+
+export function formatUncategorizedCount(count: number): string {
+  return count < MAX_UNCATEGORIZED_COUNT ? String(count) : `${MAX_UNCATEGORIZED_COUNT}+`;
+}
+
+/** Transaction `currentId` while it is uncategorized, or else the newest one that is not in `skippedIds`. */
+export function findNextUncategorizedTransaction(
+  database: Database,
+  currentId: string | null,
+  skippedIds: string[],
+): Transaction | null {
+  const candidatesSql = `SELECT id, date FROM (${buildUncategorizedSql('id, date')}) WHERE id NOT IN (${VALUE_LIST_SQL})`;
+  const skippedIdsJson = JSON.stringify(skippedIds);
+  const row =
+    database.selectRow<{ id: string }>(`${candidatesSql} AND id = ?`, [skippedIdsJson, currentId]) ??
+    database.selectRow<{ id: string }>(`${candidatesSql} ORDER BY date DESC, id LIMIT 1`, [skippedIdsJson]);
+  return findTransaction(database, row?.id ?? null);
+}
+
+/** Unlike an OR, the union lets each of its parts use the index that suits `columnsSql` and the sort order. */
+function buildUncategorizedSql(columnsSql: string): string {
+  const selectSql = `SELECT ${columnsSql} FROM client_live_transactions WHERE ${NEEDS_CATEGORY_SQL}`;
+  return `${selectSql} AND unmappedCategoryId IS NULL
+    UNION ALL ${selectSql} AND unmappedCategoryId IN (${DELETED_CATEGORY_IDS_SQL})`;
+}

@@ -1,0 +1,77 @@
+import {
+  getTransferPayeeId,
+  insertAccount,
+  insertTransaction,
+  insertTransfer,
+} from '../../../../test/support/builders';
+import { insertCreditCard, insertSchedule } from '../../../../test/support/schedule-builders';
+import { createTestBudget, TEST_MONTH, TEST_TODAY } from '../../../../test/support/test-budget';
+import { getCalendarMonth } from './get-calendar-month';
+
+let budget;
+beforeEach(() => {
+  budget = createTestBudget();
+  insertAccount(budget);
+});
+
+const readCalendar = (month = TEST_MONTH) => getCalendarMonth(budget.database, month, TEST_TODAY);
+
+describe('getCalendarMonth', () => {
+  it('lists paid and pending occurrences by date', () => {
+    insertTransaction(budget, { scheduleId: insertSchedule(budget, { recurrence: { frequency: 'weekly' } }) });
+
+    expect(readCalendar().entries).toMatchObject([
+      { date: '2027-01-15', status: 'paid' },
+      { date: '2027-01-22', status: 'upcoming' },
+      { date: '2027-01-29', status: 'upcoming' },
+    ]);
+  });
+
+  it('lists only the dates of a later month', () => {
+    insertSchedule(budget, { recurrence: { start: '2027-01-31' } });
+
+    expect(readCalendar('2027-04').entries).toMatchObject([{ date: '2027-04-30' }]);
+  });
+
+  it('counts a schedule that was missed in an earlier month', () => {
+    insertSchedule(budget, { date: '2026-12-20' });
+    insertSchedule(budget);
+
+    expect(readCalendar().missedScheduleCount).toBe(1);
+  });
+
+  it('lists a paid transfer once', () => {
+    insertTransfer(budget, { scheduleId: insertSchedule(budget) });
+
+    expect(readCalendar().entries).toHaveLength(1);
+  });
+
+  it.each([
+    ['2026-12', []],
+    ['2027-01', [{ date: '2027-01-25', status: 'unpaid', remainingAmount: 30000 }]],
+    ['2027-02', [{ date: '2027-02-25', status: 'open' }]],
+  ])('lists the card due dates of %s', (month, expectedEntries) => {
+    insertCreditCard(budget, { amountsByDate: { '2026-12-10': -30000 } });
+
+    expect(readCalendar(month).entries).toMatchObject(expectedEntries);
+  });
+
+  it('totals paid bills at their actual amount', () => {
+    insertSchedule(budget, { amount: 200000 });
+    insertSchedule(budget, { amount: -7000 });
+    insertTransaction(budget, { amount: -5200, scheduleId: insertSchedule(budget, { amount: -5000 }) });
+
+    expect(readCalendar().totals).toEqual({ income: 200000, bills: 12200, unpaidBills: 7000 });
+  });
+
+  it.each([
+    [false, 0],
+    [true, 5000],
+  ])('counts a transfer to an account with isOffBudget %s as %i', (isOffBudget, expectedBills) => {
+    insertSchedule(budget, {
+      payeeId: getTransferPayeeId(budget, insertAccount(budget, { name: 'Savings', isOffBudget })),
+    });
+
+    expect(readCalendar().totals.bills).toBe(expectedBills);
+  });
+});

@@ -1,0 +1,119 @@
+import { getDisplayedPayeeId } from '../../domain/accounts/get-transaction-labels';
+import { listAccounts } from '../../domain/accounts/list-accounts';
+import { listCreditCards } from '../credit-cards/card-details';
+import { listStatements, type Statement } from '../credit-cards/list-statements';
+import type { Database } from '../../storage/database/database';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { getDateInMonth } from '../../foundation/dates/get-date-in-month';
+import { addMonths, getMonth, type Month } from '../../foundation/dates/month';
+import { isValidAmount, sumAmounts, type Amount } from '../../foundation/money/amount';
+import { listLinkedTransactionsBetween } from '../../domain/schedules/linked-transactions';
+import { isActiveSchedule, listScheduleStates, type ScheduleState } from '../../domain/schedules/list-schedule-states';
+import { listPendingDates } from '../../domain/schedules/pending-dates';
+import { compareByDate, previewOccurrences } from '../../domain/schedules/preview-occurrences';
+import { createSideLister, type ScheduledTransaction } from '../../domain/schedules/scheduled-transaction';
+
+interface CardEntry extends Statement {
+  kind: 'card';
+  id: string;
+  /** The due date. */
+  date: CalendarDate;
+  accountId: string;
+  accountName: string;
+}
+
+export type CalendarEntry = CardEntry | (ScheduledTransaction & { kind: 'schedule' });
+
+/** Scheduled money that enters or leaves the budget, as positive amounts. A card payment does neither. */
+export interface CalendarTotals {
+  income: Amount;
+  bills: Amount;
+  unpaidBills: Amount;
+}
+
+interface CalendarMonth {
+  entries: CalendarEntry[];
+  totals: CalendarTotals;
+  /** The schedules that have a missed date, in any month. */
+  missedScheduleCount: number;
+}
+
+/** The month's paid and pending occurrences and its card due dates, earliest first, with their totals. */
+export function getCalendarMonth(database: Database, month: Month, today: CalendarDate): CalendarMonth {
+  const schedules = listScheduleStates(database, today);
+  const transactions = listScheduledTransactions(database, schedules, month, today);
+  const entries: CalendarEntry[] = [
+    ...listCardEntries(database, month, today),
+    ...transactions.map((transaction) => ({ ...transaction, kind: 'schedule' as const })),
+  ];
+  return {
+    entries: entries.sort(compareByDate),
+    totals: calculateTotals(database, transactions),
+    missedScheduleCount: schedules.filter(isActiveSchedule).filter(({ status }) => status === 'missed').length,
+  };
+}
+
+function listScheduledTransactions(
+  database: Database,
+  schedules: ScheduleState[],
+  month: Month,
+  today: CalendarDate,
+): ScheduledTransaction[] {
+  const startDate = getDateInMonth(month, 1);
+  const endDate = getDateInMonth(month, 31);
+  const namesByScheduleId = new Map(schedules.map(({ id, name }) => [id, name]));
+  const paidTransactions = listLinkedTransactionsBetween(database, startDate, endDate).map(
+    (transaction): ScheduledTransaction => {
+      const scheduleId = transaction.scheduleId ?? '';
+      return {
+        ...transaction,
+        scheduleId,
+        name: namesByScheduleId.get(scheduleId) ?? null,
+        payeeId: getDisplayedPayeeId(transaction),
+        occurrenceDate: transaction.date,
+        status: 'paid',
+        isEstimate: false,
+      };
+    },
+  );
+  const previews = previewOccurrences(database, {
+    schedules,
+    today,
+    listDates: (schedule) => listPendingDates(schedule, { startDate, endDate }),
+  });
+  return [...previews, ...paidTransactions];
+}
+
+function listCardEntries(database: Database, month: Month, today: CalendarDate): CardEntry[] {
+  // A statement is due at most 60 days after it closes.
+  const range = { firstMonth: addMonths(month, -3), lastMonth: month, today };
+  return listCreditCards(database).flatMap((card) =>
+    listStatements(database, card, range)
+      .filter(({ dueDate, status }) => getMonth(dueDate) === month && status !== 'nothingDue')
+      .map((statement) => ({
+        ...statement,
+        kind: 'card',
+        id: `${card.account.id}/${statement.closeDate}`,
+        date: statement.dueDate,
+        accountId: card.account.id,
+        accountName: card.account.name,
+      })),
+  );
+}
+
+function calculateTotals(database: Database, transactions: readonly ScheduledTransaction[]): CalendarTotals {
+  const offBudgetAccountIds = new Set(listAccounts(database).flatMap(({ id, isOffBudget }) => (isOffBudget ? id : [])));
+  const listSides = createSideLister(database);
+  const totals = { income: 0, bills: 0, unpaidBills: 0 };
+  for (const transaction of transactions.filter(({ amount }) => isValidAmount(amount))) {
+    const onBudgetSides = listSides(transaction).filter(({ accountId }) => !offBudgetAccountIds.has(accountId));
+    const amount = sumAmounts(onBudgetSides, (side) => side.amount);
+    if (amount > 0) {
+      totals.income += amount;
+    } else {
+      totals.bills -= amount;
+      totals.unpaidBills -= transaction.status === 'paid' ? 0 : amount;
+    }
+  }
+  return totals;
+}

@@ -1,0 +1,34 @@
+import type { Database } from '../../storage/database/database';
+import { isCalendarDate, toStoredDate } from '../../foundation/dates/calendar-date';
+import { sumAmounts, type Amount } from '../../foundation/money/amount';
+import { ENTRY_COLUMNS_SQL, type RegisterEntry } from '../../domain/transactions/list-register-transactions';
+import { REGISTER_ORDER_SQL } from '../../domain/transactions/transaction-queries';
+import { getBillingCycle, type BillingCycle } from './billing-cycle';
+import { listCreditCards } from './card-details';
+
+export interface StatementActivity extends BillingCycle {
+  entries: RegisterEntry[];
+  /** Both totals are positive. */
+  chargeTotal: Amount;
+  creditTotal: Amount;
+}
+
+/** The transactions of the cycle that closes in `month`. Null when there is no such card or month. */
+export function findStatementActivity(database: Database, accountId: string, month: string): StatementActivity | null {
+  const card = listCreditCards(database).find(({ account }) => account.id === accountId);
+  if (card === undefined || !isCalendarDate(`${month}-01`)) {
+    return null;
+  }
+  const cycle = getBillingCycle(card.details, month);
+  const entries = database.selectRows<RegisterEntry>(
+    `SELECT ${ENTRY_COLUMNS_SQL} FROM client_live_transactions
+     WHERE accountId = ? AND date BETWEEN ? AND ? AND isChild = 0 ORDER BY ${REGISTER_ORDER_SQL}`,
+    [accountId, toStoredDate(cycle.startDate), toStoredDate(cycle.closeDate)],
+  );
+  return {
+    ...cycle,
+    entries,
+    chargeTotal: sumAmounts(entries, ({ amount }) => Math.max(0, -amount)),
+    creditTotal: sumAmounts(entries, ({ amount }) => Math.max(0, amount)),
+  };
+}

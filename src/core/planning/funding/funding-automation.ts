@@ -1,0 +1,53 @@
+import { type } from 'arktype';
+import { getCategory } from '../../domain/categories/list-category-groups';
+import type { Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
+import { isValidAmount } from '../../foundation/money/amount';
+import { findSharedEntity, listSharedEntities, setSharedEntity } from '../../domain/preferences/shared-entities';
+
+const fundingTermsSchema = type({
+  sourceCategoryId: 'string',
+  targetCategoryId: 'string',
+  /** `fixed` moves `amount` each month. `upTo` raises the target's balance toward `amount`, by at most `amount`. */
+  mode: "'fixed' | 'upTo'",
+  amount: type('number > 0').narrow((amount) => isValidAmount(amount)),
+  runDay: '1 <= number.integer <= 31',
+  /** The day of the latest save. Only a later run day becomes due, so saving never moves money. */
+  'savedDate?': 'string',
+}).narrow((terms) => terms.sourceCategoryId !== terms.targetCategoryId);
+
+export type FundingTerms = typeof fundingTermsSchema.infer;
+
+export interface FundingAutomation extends FundingTerms {
+  id: string;
+}
+
+const FUNDING_ENTITY = { name: 'funding', schema: fundingTermsSchema };
+
+/** In the order in which they run: by day, then by id, which is the same on every phone. */
+export function listFundingAutomations(database: Database): FundingAutomation[] {
+  return listSharedEntities<FundingTerms>(database, FUNDING_ENTITY)
+    .map(({ id, value }) => ({ ...value, id }))
+    .sort((first, second) => first.runDay - second.runDay);
+}
+
+export function findFundingTerms(database: Database, automationId: string | null): FundingTerms | null {
+  return automationId === null ? null : findSharedEntity<FundingTerms>(database, FUNDING_ENTITY, automationId);
+}
+
+/** Creates an automation when `automationId` is null. Returns the id. */
+export function saveFundingAutomation(change: Change, automationId: string | null, terms: FundingTerms): string {
+  const id = automationId ?? change.createId();
+  const savedTerms = fundingTermsSchema.assert({
+    ...terms,
+    sourceCategoryId: getCategory(change.database, terms.sourceCategoryId).id,
+    targetCategoryId: getCategory(change.database, terms.targetCategoryId).id,
+    savedDate: change.today,
+  });
+  setSharedEntity<FundingTerms>(change, FUNDING_ENTITY, id, savedTerms);
+  return id;
+}
+
+export function deleteFundingAutomation(change: Change, automationId: string): void {
+  setSharedEntity<FundingTerms>(change, FUNDING_ENTITY, automationId, null);
+}

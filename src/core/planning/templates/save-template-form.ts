@@ -1,0 +1,52 @@
+import { getCategory } from '../../domain/categories/list-category-groups';
+import { writeBudgetRows } from '../../domain/budget/write-budget-rows';
+import type { Change } from '../../storage/changes/change';
+import { getMonth, type Month } from '../../foundation/dates/month';
+import { setNote } from '../../domain/preferences/notes';
+import { isServerAtLeast } from '../../foundation/text/is-server-at-least';
+import { clearGoals } from './apply-templates';
+import { planTemplates } from './plan-templates';
+import { getStoredTemplates } from './stored-templates';
+import type { TemplateForm } from './template-form';
+import { updateStoredTemplates } from './update-stored-templates';
+
+/** Older releases of Actual hide the editor of `goal_def` behind a second flag, and silently ignore the note for it. */
+const GOAL_DEF_MIN_VERSION = '27.1';
+
+/**
+ * Saves `form` to the note or to `goal_def`, whichever holds the category's templates. A first template goes where the web
+ * app of `serverVersion` edits them. It budgets nothing.
+ */
+export function saveTemplateForm(change: Change, categoryId: string, form: TemplateForm, serverVersion?: string): void {
+  const { id } = getCategory(change.database, categoryId);
+  const currentMonth = getMonth(change.today);
+  const defaultSource = isServerAtLeast(serverVersion, GOAL_DEF_MIN_VERSION) ? 'goalDef' : 'note';
+  const updated = updateStoredTemplates(getStoredTemplates(change.database, id, defaultSource), form, currentMonth);
+  if (updated.source === 'note') {
+    setNote(change, id, updated.lines.join('\n'));
+  } else {
+    saveDefinitions(change, id, updated.definitions);
+  }
+  updateGoal(change, id, currentMonth);
+}
+
+/** Writes `goal_def`. Without `definitions` the note applies again, unless Actual's editor has stored cleanup settings. */
+function saveDefinitions(change: Change, categoryId: string, definitions: unknown[]): void {
+  const hasCleanup =
+    change.database.selectRow('SELECT 1 FROM categories WHERE id = ? AND cleanup_def IS NOT NULL', [categoryId]) !==
+    null;
+  change.updateRow('categories', categoryId, {
+    goal_def: definitions.length === 0 ? null : JSON.stringify(definitions),
+    template_settings: JSON.stringify({ source: definitions.length > 0 || hasCleanup ? 'ui' : 'notes' }),
+  });
+}
+
+/** As in Actual, the month's goal follows the saved templates at once, so the category shows whether it is funded. */
+function updateGoal(change: Change, categoryId: string, month: Month): void {
+  const [assignment] = planTemplates(change.database, { month, categoryId }, change.today).assignments;
+  if (assignment === undefined) {
+    clearGoals(change, month, [categoryId]);
+  } else {
+    writeBudgetRows(change, [{ month, categoryId, goal: assignment.goal }]);
+  }
+}

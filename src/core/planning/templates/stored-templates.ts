@@ -1,0 +1,91 @@
+import { type } from 'arktype';
+import type { Database } from '../../storage/database/database';
+import { parseJson } from '../../foundation/text/parse-json';
+import { parseTemplateLine } from './parse-template-line';
+import { toTemplate, type Template } from './template';
+
+export interface TemplateEntry {
+  template: Template;
+  /** The index of the line in the note, or of the element in `goal_def`. */
+  index: number;
+}
+
+/** A category's templates, with the unparsed note lines or `goal_def` elements that hold them. */
+export type StoredTemplates = { entries: TemplateEntry[] } & (
+  | { source: 'note'; lines: string[] }
+  | {
+      source: 'goalDef';
+      definitions: unknown[];
+      /** The templates in the note, which neither Actual nor this app runs while `goal_def` is the source. */
+      ignoredTemplates: Template[];
+    }
+);
+
+interface TemplateRow {
+  id: string;
+  goalDef: string | null;
+  settings: string | null;
+  note: string;
+}
+
+const SELECT_TEMPLATE_ROWS_SQL = `
+  SELECT c.id, CAST(c.goal_def AS TEXT) AS goalDef, c.template_settings AS settings, IFNULL(n.note, '') AS note
+  FROM categories c LEFT JOIN notes n ON n.id = c.id
+  WHERE c.tombstone = 0`;
+
+const settingsSchema = type({ 'source?': 'unknown', 'autoMigrate?': 'unknown' });
+const definitionsSchema = type('unknown[]');
+
+/** `defaultSource` is the source of a category that has no templates and no stored choice. */
+export function getStoredTemplates(
+  database: Database,
+  categoryId: string,
+  defaultSource: StoredTemplates['source'] = 'note',
+): StoredTemplates {
+  const row = database.selectRow<TemplateRow>(`${SELECT_TEMPLATE_ROWS_SQL} AND c.id = ?`, [categoryId]);
+  return row === null ? parseNoteLines([]) : parseTemplateRow(row, defaultSource);
+}
+
+export function getTemplatesByCategoryId(database: Database): Map<string, StoredTemplates> {
+  const rows = database.selectRows<TemplateRow>(SELECT_TEMPLATE_ROWS_SQL);
+  return new Map(rows.map((row) => [row.id, parseTemplateRow(row, 'note')]));
+}
+
+export function listIgnoredNoteTemplates(stored: StoredTemplates): Template[] {
+  return stored.source === 'goalDef' ? stored.ignoredTemplates : [];
+}
+
+function parseTemplateRow(row: TemplateRow, defaultSource: StoredTemplates['source']): StoredTemplates {
+  const settings = parseJson(row.settings, settingsSchema);
+  const noteTemplates = parseNoteLines(row.note === '' ? [] : row.note.split('\n'));
+  if (settings?.source === 'ui') {
+    return parseDefinitions(
+      parseGoalDef(row.goalDef),
+      noteTemplates.entries.map((entry) => entry.template),
+    );
+  }
+  // With any other source, goal_def is only Actual's cache of the note, and it can be stale.
+  const usesNote = noteTemplates.entries.length > 0 || row.note.includes('#cleanup') || settings?.autoMigrate === false;
+  return usesNote || defaultSource === 'note' ? noteTemplates : parseDefinitions([], []);
+}
+
+export function parseNoteLines(lines: string[]): StoredTemplates {
+  const entries = lines.flatMap((line, index) => {
+    const template = parseTemplateLine(line);
+    return template === null ? [] : [{ template, index }];
+  });
+  return { source: 'note', lines, entries };
+}
+
+function parseGoalDef(goalDef: string | null): unknown[] {
+  const errorDefinition = { type: 'error', directive: 'error', line: goalDef, error: 'goal_def is not a JSON array' };
+  return goalDef ? (parseJson(goalDef, definitionsSchema) ?? [errorDefinition]) : [];
+}
+
+export function parseDefinitions(definitions: unknown[], ignoredTemplates: Template[]): StoredTemplates {
+  const entries = definitions.map((definition, index) => ({
+    template: toTemplate(definition, `Template ${index + 1}`),
+    index,
+  }));
+  return { source: 'goalDef', definitions, entries, ignoredTemplates };
+}

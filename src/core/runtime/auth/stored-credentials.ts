@@ -1,0 +1,28 @@
+import { type } from 'arktype';
+import { parseJson } from '../../foundation/text/parse-json';
+import { proxyHeaderSchema } from '../../server/proxy-headers';
+import type { SecureStore } from '../../server/secure-store';
+
+const SECRET_KEY = 'credentials';
+
+const credentialsSchema = type({
+  serverUrl: 'string',
+  token: 'string',
+  'proxyHeaders?': proxyHeaderSchema.array(),
+  'trustedFingerprint?': 'string',
+});
+
+/** Stored as one secret, so that an interrupted sign-in cannot pair a token with another server's address. */
+export type Credentials = typeof credentialsSchema.infer;
+
+export async function loadCredentials(secureStore: SecureStore): Promise<Credentials | null> {
+  return parseJson(await secureStore.getSecret(SECRET_KEY), credentialsSchema);
+}
+
+export function saveCredentials(secureStore: SecureStore, credentials: Credentials): Promise<void> {
+  return secureStore.setSecret(SECRET_KEY, JSON.stringify(credentials));
+}
+
+export function deleteCredentials(secureStore: SecureStore): Promise<void> {
+  return secureStore.deleteSecret(SECRET_KEY);
+}

@@ -1,0 +1,59 @@
+import { exportBudgetZip } from '../../sync/backups/export-budget-zip';
+import { withUnpackedBackup, type BackupFile } from '../../sync/backups/open-backup-file';
+import { createRandomId } from '../../storage/changes/row-id';
+import { AppError } from '../../foundation/errors/app-error';
+import { findNameError, throwIfError } from '../../foundation/errors/find-name-error';
+import { createRemoteBudget } from '../../server/create-remote-budget';
+import { createServerKey, getIterationCount, type ServerKey } from '../../server/create-server-key';
+import { listRemoteBudgets, type RemoteBudget } from '../../server/file-requests';
+import { DATABASE_FILE_NAME } from '../../storage/budget-file/open-budget-directory';
+import type { Runtime } from '../runtime';
+import { getAccountConnection, SERVER_PROFILE } from '../auth/server-profile';
+import { saveBudgetKey } from '../auth/stored-budget-keys';
+
+export interface RestoreOptions {
+  name: string;
+  /** The password of the new budget's key. Required when the original was encrypted. */
+  keyPassword?: string;
+  signal?: AbortSignal;
+}
+
+/** Uploads `file` as a new budget. No existing budget is changed, on the server or on the phone. */
+export async function restoreBackup(
+  runtime: Runtime,
+  file: BackupFile,
+  options: RestoreOptions,
+): Promise<RemoteBudget> {
+  const { services } = runtime;
+  const { cryptoProvider, fileSystem, secureStore } = services;
+  const { keyPassword, signal } = options;
+  const name = options.name.trim();
+  const connection = await getAccountConnection(runtime);
+  // Two budgets with the same name could not be told apart in the list.
+  throwIfError(findNameError(name, await listRemoteBudgets(connection)));
+  const key = file.wasEncrypted ? await createKey(runtime, keyPassword) : null;
+  // The zip is written again, because an official export holds a login token and the log of its old sync group.
+  const zipBytes = await withUnpackedBackup(services, file, async (directory) => {
+    const zipPath = await exportBudgetZip(services, {
+      databasePath: `${directory}/${DATABASE_FILE_NAME}`,
+      budgetName: name,
+      keyId: key?.id ?? null,
+      temporaryDirectory: `${directory}/export`,
+    });
+    return fileSystem.readFile(zipPath);
+  });
+  const fileId = createRandomId(cryptoProvider);
+  const remoteBudget = await createRemoteBudget(cryptoProvider, connection, { fileId, name, zipBytes, key, signal });
+  if (key !== null) {
+    await saveBudgetKey(secureStore, key);
+  }
+  return remoteBudget;
+}
+
+function createKey({ services: { cryptoProvider }, settings }: Runtime, password?: string): Promise<ServerKey> {
+  if (!password) {
+    throw new AppError('keyRequired', 'keyPassword is required to restore an encrypted budget');
+  }
+  const iterationCount = getIterationCount(settings.getValue(SERVER_PROFILE)?.serverVersion);
+  return createServerKey(cryptoProvider, { keyId: createRandomId(cryptoProvider), password, iterationCount });
+}

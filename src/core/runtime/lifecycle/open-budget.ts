@@ -1,0 +1,58 @@
+import { listRemoteBudgets, type RemoteBudget } from '../../server/file-requests';
+import { openBudgetDirectory } from '../../storage/budget-file/open-budget-directory';
+import { startBudgetSession } from '../session/budget-session';
+import { recordError } from '../logging/error-log';
+import { downloadLocalCopy, type DownloadOptions } from '../local-budgets/download-local-copy';
+import { BUDGET_SERVER_URL, LOCAL_BUDGETS, renameLocalBudget, type LocalBudget } from '../local-budgets/local-budgets';
+import type { BudgetSession, Runtime } from '../runtime';
+import { getAccountConnection, getServerConnection } from '../auth/server-profile';
+
+export type OpenBudgetOptions = DownloadOptions;
+
+/** Returns the server's budgets, and gives this phone's copies their current names. */
+export async function refreshRemoteBudgets(runtime: Runtime): Promise<RemoteBudget[]> {
+  const connection = await getAccountConnection(runtime);
+  const remoteBudgets = await listRemoteBudgets(connection);
+  for (const { fileId, name } of remoteBudgets) {
+    renameLocalBudget(runtime.settings, { serverUrl: connection.serverUrl, fileId, name });
+  }
+  return remoteBudgets;
+}
+
+/** Opens without the network. */
+export async function openLocalBudget(runtime: Runtime, localBudget: LocalBudget): Promise<BudgetSession> {
+  const { session } = runtime.state.getState();
+  if (session?.localBudget.directory === localBudget.directory) {
+    return session;
+  }
+  const budget = await openBudgetDirectory(runtime.services, localBudget.directory);
+  try {
+    if (budget.settings.getValue(BUDGET_SERVER_URL) !== localBudget.serverUrl) {
+      budget.settings.setValue(BUDGET_SERVER_URL, localBudget.serverUrl);
+    }
+  } catch (error) {
+    // A budget stays readable on a full disk.
+    recordError(runtime, 'Launch', error);
+  }
+  return startBudgetSession(runtime, localBudget, budget);
+}
+
+/** Opens this phone's copy, or downloads one. Throws `keyRequired` when the download needs a `keyPassword`. */
+export async function openRemoteBudget(
+  runtime: Runtime,
+  remoteBudget: RemoteBudget,
+  options: OpenBudgetOptions = {},
+): Promise<BudgetSession> {
+  const { settings } = runtime;
+  const connection = await getServerConnection(runtime);
+  const existingCopy = settings
+    .getValue(LOCAL_BUDGETS)
+    .find((copy) => copy.fileId === remoteBudget.fileId && copy.serverUrl === connection.serverUrl);
+  if (existingCopy !== undefined) {
+    return openLocalBudget(runtime, existingCopy);
+  }
+
+  const { localBudget, budget } = await downloadLocalCopy(runtime, connection, remoteBudget, options);
+  settings.setValue(LOCAL_BUDGETS, [...settings.getValue(LOCAL_BUDGETS), localBudget]);
+  return startBudgetSession(runtime, localBudget, budget);
+}

@@ -1,0 +1,97 @@
+import type { Budget } from '../../storage/changes/budget';
+import { countUnsentChanges } from '../../storage/changes/outbox';
+import { getSyncState } from '../../storage/changes/sync-state';
+import { AppError } from '../../foundation/errors/app-error';
+import { fetchFileInfo } from '../../server/file-requests';
+import { releaseWithheldColumns } from '../../storage/budget-file/migrate-actual-schema';
+import { syncBudget } from '../../sync/exchange/sync-budget';
+import { SyncScheduler } from '../../sync/exchange/sync-scheduler';
+import { ACTIVE_BUDGET_DIRECTORY, renameLocalBudget, type LocalBudget } from '../local-budgets/local-budgets';
+import { runAutomations } from './run-automations';
+import type { BudgetSession, Runtime } from '../runtime';
+import { getServerConnection, SERVER_PROFILE } from '../auth/server-profile';
+import { loadBudgetKey } from '../auth/stored-budget-keys';
+
+/** Edits within this time share one request. */
+const SYNC_DEBOUNCE_MS = 1000;
+
+/** Makes `budget` the open budget, now and at the next launch, and starts to sync it. */
+export async function startBudgetSession(
+  runtime: Runtime,
+  localBudget: LocalBudget,
+  budget: Budget,
+): Promise<BudgetSession> {
+  const previousSession = runtime.state.getState().session;
+  const syncScheduler = new SyncScheduler((signal) => {
+    const releaseBackgroundTime = runtime.services.backgroundScheduler.requestBackgroundTime();
+    return syncWithStoredCredentials(runtime, budget, signal).finally(releaseBackgroundTime);
+  });
+  const unsubscribeFunctions = subscribeToSyncTriggers(runtime, budget, syncScheduler);
+  const session: BudgetSession = {
+    localBudget,
+    budget,
+    syncScheduler,
+    async close() {
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      await syncScheduler.stop();
+      budget.database.close();
+    },
+  };
+  // A launch writes nothing, so that the budget also opens on a full disk.
+  if (runtime.settings.getValue(ACTIVE_BUDGET_DIRECTORY) !== localBudget.directory) {
+    runtime.settings.setValue(ACTIVE_BUDGET_DIRECTORY, localBudget.directory);
+  }
+  runtime.state.setState({ session, startupError: null });
+  await previousSession?.close();
+  syncScheduler.scheduleSync(0);
+  return session;
+}
+
+export async function closeBudgetSession(runtime: Runtime): Promise<void> {
+  const { session } = runtime.state.getState();
+  runtime.state.setState({ session: null });
+  await session?.close();
+}
+
+async function syncWithStoredCredentials(runtime: Runtime, budget: Budget, signal: AbortSignal): Promise<void> {
+  const connection = await getServerConnection(runtime);
+  const { fileId, groupId, keyId } = getSyncState(budget.database);
+  const key = await loadBudgetKey(runtime.services.secureStore, keyId);
+  // After a key change no password gives the missing key, so the remedy is a recovery.
+  if (keyId !== null && key === null && (await fetchFileInfo(connection, fileId, signal)).groupId !== groupId) {
+    throw new AppError('fileHasReset', `File ${fileId} is no longer in group ${groupId}`);
+  }
+  releaseWithheldColumns(budget.database, runtime.settings.getValue(SERVER_PROFILE)?.serverVersion);
+  await syncBudget({ budget, connection, key, signal });
+  const name = getSyncState(budget.database).budgetName;
+  renameLocalBudget(runtime.settings, { serverUrl: connection.serverUrl, fileId, name });
+  await runAutomations(runtime, budget, signal);
+}
+
+function subscribeToSyncTriggers(
+  { state, services }: Runtime,
+  budget: Budget,
+  syncScheduler: SyncScheduler,
+): (() => void)[] {
+  let wasConnected = state.getState().isConnected;
+  return [
+    budget.lastCommit.subscribe(({ origin }) => {
+      if (origin === 'edit') {
+        syncScheduler.scheduleSync(SYNC_DEBOUNCE_MS);
+      }
+    }),
+    services.networkMonitor.subscribe((isConnected) => {
+      // A server that one network could not reach may be reachable from the next, such as the home Wi-Fi.
+      if (isConnected && (!wasConnected || syncScheduler.status.getState().error !== null)) {
+        void syncScheduler.syncNow();
+      }
+      wasConnected = isConnected;
+    }),
+    services.appLifecycle.subscribe((isForeground) => {
+      // Timers stop in the background, so an edit made just before leaving the app is sent at once.
+      if (isForeground || countUnsentChanges(budget.database) > 0) {
+        void syncScheduler.syncNow();
+      }
+    }),
+  ];
+}

@@ -1,0 +1,90 @@
+import type { Database } from '../database/database';
+import { VALUE_LIST_SQL, type SqlCondition } from '../database/sql-condition';
+import { toStoredMonth } from '../../foundation/dates/month';
+import { invalidateAllMonthInputs, invalidateMonthInputs } from './month-inputs';
+import { maintainStoredSums } from './stored-sums';
+import type { CellsByRow } from './write-cells';
+
+/** The columns of `transactions` that the sums depend on. */
+const SUMMED_COLUMNS = [
+  'acct',
+  'amount',
+  'category',
+  'cleared',
+  'date',
+  'isChild',
+  'isParent',
+  'parent_id',
+  'tombstone',
+];
+
+/** Runs `writeRows`, and keeps the stored sums and the cached month inputs equal to a full recalculation. */
+export function maintainDerivedData(
+  database: Database,
+  table: string,
+  cellsByRow: CellsByRow,
+  writeRows: () => void,
+): void {
+  const rowIds = [...cellsByRow.keys()];
+  switch (table) {
+    case 'transactions':
+      return maintainStoredSums(database, filterByTransactions(database, cellsByRow), writeRows);
+    case 'accounts':
+      return maintainStoredSums(database, filterByReclassifiedAccounts(database, cellsByRow), writeRows);
+    case 'zero_budgets':
+    case 'reflect_budgets':
+      // A message can move a row to another month.
+      invalidateMonthInputs(database, listBudgetRowMonths(database, table, rowIds));
+      writeRows();
+      return invalidateMonthInputs(database, listBudgetRowMonths(database, table, rowIds));
+    case 'zero_budget_months':
+      writeRows();
+      return invalidateMonthInputs(database, rowIds.map(toStoredMonth));
+    case 'category_mapping':
+      writeRows();
+      return invalidateAllMonthInputs(database);
+    default:
+      return writeRows();
+  }
+}
+
+/** Includes split children, because a child is live only while its parent is. */
+function filterByTransactions(database: Database, cellsByRow: CellsByRow): SqlCondition {
+  const transactionIds: string[] = [];
+  const otherIds: string[] = [];
+  cellsByRow.forEach((cells, id) => {
+    const affectsSums = SUMMED_COLUMNS.some((column) => cells.has(column));
+    (affectsSums ? transactionIds : otherIds).push(id);
+  });
+  // A message for any column can create the parent of children that have already arrived.
+  const absentRows = database.selectRows<{ value: string }>(
+    `${VALUE_LIST_SQL} WHERE NOT EXISTS (SELECT 1 FROM transactions t WHERE t.id = value)`,
+    [JSON.stringify(otherIds)],
+  );
+  const idsJson = JSON.stringify(transactionIds.concat(absentRows.map((row) => row.value)));
+  return {
+    sql: `id IN (${VALUE_LIST_SQL} UNION ALL SELECT id FROM transactions WHERE parent_id IN (${VALUE_LIST_SQL}))`,
+    parameters: [idsJson, idsJson],
+  };
+}
+
+/** An account affects the category sums only when its row is created or its `offbudget` value changes. */
+function filterByReclassifiedAccounts(database: Database, cellsByRow: CellsByRow): SqlCondition {
+  const existingIds = new Set(database.selectRows<{ id: string }>('SELECT id FROM accounts').map((row) => row.id));
+  const accountIds = [...cellsByRow]
+    .filter(([accountId, cells]) => cells.has('offbudget') || !existingIds.has(accountId))
+    .map(([accountId]) => accountId);
+  return { sql: `accountId IN (${VALUE_LIST_SQL})`, parameters: [JSON.stringify(accountIds)] };
+}
+
+function listBudgetRowMonths(
+  database: Database,
+  table: 'zero_budgets' | 'reflect_budgets',
+  rowIds: string[],
+): number[] {
+  return database
+    .selectRows<{ month: number }>(`SELECT DISTINCT month FROM ${table} WHERE id IN (${VALUE_LIST_SQL})`, [
+      JSON.stringify(rowIds),
+    ])
+    .map((row) => row.month);
+}

@@ -1,0 +1,128 @@
+import { type } from 'arktype';
+import { Database } from '../../storage/database/database';
+import { rethrowStorageError } from '../../storage/budget-file/file-system';
+import { parseJson } from '../../foundation/text/parse-json';
+import { MIN_MIGRATION_ID } from '../../storage/budget-file/actual-migrations';
+import { DATABASE_FILE_NAME } from '../../storage/budget-file/open-budget-directory';
+import { parseBackupTime } from './backup-file-name';
+import { BUDGET_FILE_NAMES, METADATA_FILE_NAME, type ExportServices } from './export-budget-zip';
+import { withTemporaryDirectory } from './with-temporary-directory';
+import type { ZipEntry } from '../../storage/budget-file/zip-archiver';
+
+/** A zip that is known to hold a budget, with the parameters for unpacking it. */
+export interface BackupFile {
+  zipPath: string;
+  /** The directory of the two entries, with its trailing slash. Empty for the root of the zip. */
+  entryPrefix: string;
+  password: string | undefined;
+  budgetName: string;
+  /** For an export of Actual, the time of its last change. Null when the zip does not say. */
+  createdAt: number | null;
+  wasEncrypted: boolean;
+}
+
+export type BackupFileRejection = 'notABackup' | 'tooLarge' | 'tooOld' | 'passwordRequired';
+
+export type OpenBackupResult = { status: 'opened'; file: BackupFile } | { status: BackupFileRejection };
+
+/** Inside the directory that sign-out erases. */
+export const RESTORE_DIRECTORY = 'budgets/restore';
+
+const MAX_DATABASE_BYTE_COUNT = 1_000_000_000;
+const MAX_METADATA_BYTE_COUNT = 1_000_000;
+
+const metadataSchema = type({
+  'budgetName?': 'string',
+  'encryptKeyId?': 'string | null',
+  'backupCreatedAt?': 'number.epoch',
+});
+
+/** Checks a zip of this app or of the official export. A wrong `password` gives `passwordRequired`. */
+export async function openBackupFile(
+  services: ExportServices,
+  zipPath: string,
+  password?: string,
+): Promise<OpenBackupResult> {
+  const entries = findBudgetEntries((await services.zipArchiver.listEntries(zipPath).catch(rethrowStorageError)) ?? []);
+  if (entries === null) {
+    return { status: 'notABackup' };
+  }
+  const { entryPrefix, databaseEntry, metadataEntry } = entries;
+  if (databaseEntry.byteCount > MAX_DATABASE_BYTE_COUNT || metadataEntry.byteCount > MAX_METADATA_BYTE_COUNT) {
+    return { status: 'tooLarge' };
+  }
+  const archive = { zipPath, entryPrefix, password: databaseEntry.isEncrypted ? password : undefined };
+  try {
+    return await withUnpackedBackup(services, archive, (directory) => readUnpackedBackup(services, archive, directory));
+  } catch (error) {
+    rethrowStorageError(error);
+    // The zip libraries do not reliably distinguish a wrong password from a corrupt file.
+    return { status: databaseEntry.isEncrypted ? 'passwordRequired' : 'notABackup' };
+  }
+}
+
+type Archive = Pick<BackupFile, 'zipPath' | 'entryPrefix' | 'password'>;
+
+/** Runs `task` with a temporary directory that holds the backup's database and metadata. */
+export function withUnpackedBackup<Result>(
+  { fileSystem, zipArchiver }: ExportServices,
+  { zipPath, entryPrefix, password }: Archive,
+  task: (directory: string) => Promise<Result>,
+): Promise<Result> {
+  return withTemporaryDirectory(fileSystem, `${RESTORE_DIRECTORY}/unpacked`, async (directory) => {
+    const entryNames = BUDGET_FILE_NAMES.map((fileName) => entryPrefix + fileName);
+    await zipArchiver.extractEntries(zipPath, entryNames, directory, password);
+    return task(`${directory}/${entryPrefix}`.slice(0, -1));
+  });
+}
+
+/** A zip that was unpacked and packed again on a computer has both files in one directory. */
+function findBudgetEntries(
+  entries: ZipEntry[],
+): { entryPrefix: string; databaseEntry: ZipEntry; metadataEntry: ZipEntry } | null {
+  const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
+  const directoryPrefixes = entries.flatMap(({ name }) => /^[^./\\][^/\\]*\//.exec(name)?.[0] ?? []);
+  for (const entryPrefix of ['', ...directoryPrefixes]) {
+    const databaseEntry = entriesByName.get(entryPrefix + DATABASE_FILE_NAME);
+    const metadataEntry = entriesByName.get(entryPrefix + METADATA_FILE_NAME);
+    if (databaseEntry !== undefined && metadataEntry !== undefined) {
+      return { entryPrefix, databaseEntry, metadataEntry };
+    }
+  }
+  return null;
+}
+
+async function readUnpackedBackup(
+  services: ExportServices,
+  archive: Archive,
+  directory: string,
+): Promise<OpenBackupResult> {
+  const metadataBytes = await services.fileSystem.readFile(`${directory}/${METADATA_FILE_NAME}`);
+  const metadata = parseJson(new TextDecoder().decode(metadataBytes), metadataSchema);
+  const contents = await inspectDatabase(services, `${directory}/${DATABASE_FILE_NAME}`).catch(rethrowStorageError);
+  if (metadata === null || contents === undefined) {
+    return { status: 'notABackup' };
+  }
+  if (!contents.migrationIds.includes(MIN_MIGRATION_ID)) {
+    return { status: 'tooOld' };
+  }
+  const { budgetName = 'Budget', encryptKeyId } = metadata;
+  const createdAt = metadata.backupCreatedAt ?? parseBackupTime(archive.zipPath) ?? contents.lastChangedAt;
+  return { status: 'opened', file: { ...archive, budgetName, createdAt, wasEncrypted: Boolean(encryptKeyId) } };
+}
+
+async function inspectDatabase(
+  { openSqliteConnection }: ExportServices,
+  databasePath: string,
+): Promise<{ migrationIds: number[]; lastChangedAt: number | null }> {
+  const database = new Database(await openSqliteConnection(databasePath));
+  try {
+    const migrations = database.selectRows<{ id: number }>('SELECT id FROM __migrations__');
+    const lastMessage = database.selectRow<{ time: number | null }>(
+      'SELECT unixepoch(substr(max(timestamp), 1, 24)) * 1000 AS time FROM messages_crdt',
+    );
+    return { migrationIds: migrations.map(({ id }) => id), lastChangedAt: lastMessage?.time ?? null };
+  } finally {
+    database.close();
+  }
+}

@@ -1,0 +1,21 @@
+import { useSyncExternalStore } from 'react';
+import type { Setting, SettingsStore } from '../../core/storage/settings/settings-store';
+import { useBudgetSession } from './use-budget-session';
+import { useRuntime } from './use-runtime';
+
+type SettingState<Value> = [value: Value, setValue: (value: Value) => void];
+
+/** A setting of this phone. */
+export function useSetting<Value>(setting: Setting<Value>): SettingState<Value> {
+  return useStoredSetting(useRuntime().settings, setting);
+}
+
+/** A setting of the open budget on this phone. */
+export function useBudgetSetting<Value>(setting: Setting<Value>): SettingState<Value> {
+  return useStoredSetting(useBudgetSession().budget.settings, setting);
+}
+
+function useStoredSetting<Value>(store: SettingsStore, setting: Setting<Value>): SettingState<Value> {
+  const value = useSyncExternalStore(store.subscribe, () => store.getValue(setting));
+  return [value, (newValue) => store.setValue(setting, newValue)];
+}

@@ -1,9 +1,0 @@
-import { createContext } from 'react';
-import type { DisplayPreferences } from '../core/preferences/get-display-preferences';
-import { useRequiredContext } from './use-required-context';
-
-export const DisplayPreferencesContext = createContext<DisplayPreferences | null>(null);
-
-export function useDisplayPreferences(): DisplayPreferences {
-  return useRequiredContext(DisplayPreferencesContext, 'DisplayPreferencesContext');
-}

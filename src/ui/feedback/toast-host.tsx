@@ -1,0 +1,61 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { Toaster } from 'sonner-native';
+import { COLORS } from '../theme/theme';
+import { useKeyboardHeight } from '../theme/use-keyboard-height';
+import { ColorSchemeContext, useTheme } from '../theme/use-theme';
+
+/** Keeps toasts above the tab bar and the Add button. */
+const BOTTOM_OFFSET = 140;
+/** Keeps toasts above a `FormPanel` that is docked to the keyboard. */
+const KEYBOARD_OFFSET = 72;
+const DEFAULT_DURATION_MS = 6000;
+
+/** Toasts have the opposite color scheme, so that they stand out from the cards under them. */
+export function ToastHost(): ReactElement {
+  const colorScheme = useTheme().colorScheme === 'dark' ? 'light' : 'dark';
+  const colors = COLORS[colorScheme];
+  const durationMs = useToastDuration();
+  const bottomInset = useSafeAreaInsets().bottom;
+  const keyboardHeight = useKeyboardHeight();
+  return (
+    <ColorSchemeContext value={colorScheme}>
+      <Toaster
+        position="bottom-center"
+        offset={Math.max(bottomInset + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
+        duration={durationMs}
+        closeButton={durationMs === Infinity}
+        visibleToasts={1}
+        theme={colorScheme}
+        ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
+        toastOptions={{ style: { backgroundColor: colors.surface }, titleStyle: { color: colors.text } }}
+      />
+    </ColorSchemeContext>
+  );
+}
+
+/** The library's own overlay is modal for VoiceOver, which would hide the screen for as long as a toast stays. */
+function NonModalOverlay({ children }: { children: ReactNode }): ReactElement {
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
+}
+
+function useToastDuration(): number {
+  const [durationMs, setDurationMs] = useState(DEFAULT_DURATION_MS);
+  useEffect(() => {
+    // When the system cannot report its accessibility settings, the default stays.
+    const updateDuration = (): void => void readToastDuration().then(setDurationMs, () => undefined);
+    updateDuration();
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', updateDuration);
+    return () => subscription.remove();
+  }, []);
+  return durationMs;
+}
+
+/** With a screen reader a toast stays until it is dismissed. Android's "Time to take action" setting extends it. */
+async function readToastDuration(): Promise<number> {
+  const recommendedDurationMs = await AccessibilityInfo.getRecommendedTimeoutMillis(DEFAULT_DURATION_MS);
+  const hasScreenReader = await AccessibilityInfo.isScreenReaderEnabled();
+  return hasScreenReader ? Infinity : Math.max(DEFAULT_DURATION_MS, recommendedDurationMs);
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../controls/button';
+import { createStyles } from '../theme/create-styles';
+import { ErrorText } from '../elements/error-text';
+import { FormPanel } from './form-panel';
+import { Text } from '../elements/text';
+import { SPACING } from '../theme/theme';
+
+interface SavePanelProps {
+  /** Why Save is disabled, or what it will do. */
+  hint?: string;
+  /** Replaces the hint. */
+  errorMessage?: string;
+  isDisabled: boolean;
+  onSave: () => void;
+}
+
+/** A form's docked Save button. */
+export function SavePanel({ hint, errorMessage, isDisabled, onSave }: SavePanelProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <FormPanel>
+      {(errorMessage ?? hint) !== undefined && (
+        <View style={styles.message}>
+          {errorMessage === undefined ? (
+            <Text variant="secondary" color="textSecondary" aria-live="polite" style={styles.hint}>
+              {hint}
+            </Text>
+          ) : (
+            <ErrorText message={errorMessage} />
+          )}
+        </View>
+      )}
+      <Button label="Save" isDisabled={isDisabled} onPress={onSave} />
+    </FormPanel>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  message: { alignItems: 'center', padding: SPACING.xs },
+  hint: { textAlign: 'center' },
+}));

@@ -1,0 +1,35 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../theme/theme';
+import { useKeyboardHeight } from '../theme/use-keyboard-height';
+import { useReadableWidth } from '../theme/use-readable-width';
+import { useRefreshControl } from './use-refresh-control';
+import { VirtualListCell } from './virtual-list-cell';
+
+interface VirtualListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+  /** Extra space under the last row, for a floating button. */
+  bottomClearance?: number;
+}
+
+/** A virtualized list that fills its screen, at a readable width and clear of the home bar and the keyboard. */
+export function VirtualList<Item>({ bottomClearance = 0, ...props }: VirtualListProps<Item>): ReactElement {
+  const readableWidth = useReadableWidth();
+  const keyboardHeight = useKeyboardHeight();
+  const refreshControl = useRefreshControl(props);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight) + SPACING.lg + bottomClearance;
+  return (
+    <View style={[readableWidth, { flex: 1 }]}>
+      <FlashList
+        CellRendererComponent={VirtualListCell}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingBottom }}
+        refreshControl={refreshControl}
+        {...props}
+      />
+    </View>
+  );
+}
