@@ -6,6 +6,16 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 const createHermesBan = (restriction) => ({ ...restriction, message: 'Hermes does not implement this.' });
 
+/** Starts with a capitalized word, or has two words. */
+const PROSE_PATTERN = String.raw`/^\W*[A-Z][a-z]+\b|[a-z] [a-z]{2}|^ [a-z]{2}/`;
+const NOT_USER_TEXT = [
+  'CallExpression[callee.name="t"] > Literal',
+  'Property[key.name=/^(defaultValue|context)/] > Literal',
+  'NewExpression[callee.name=/Error$/] *',
+  'CallExpression[callee.name=/^(recordError|type)$/] *',
+  'TSLiteralType *',
+].join();
+
 module.exports = defineConfig([
   { ignores: ['**/.expo/', '.cache/', '.dev-data/', 'android/', 'ios/', 'dist/', 'test-results/'] },
   expoConfig,
@@ -81,6 +91,27 @@ module.exports = defineConfig([
           property,
           message: 'A push token contacts a third party.',
         })),
+      ],
+    },
+  },
+  {
+    files: ['src/{app,components,features,hooks,ui}/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'JSXText[value=/[A-Za-z]/]',
+          `Literal[value=${PROSE_PATTERN}]`,
+          `TemplateElement[value.raw=${PROSE_PATTERN}]`,
+        ].map((selector) => ({
+          selector: `${selector}:not(${NOT_USER_TEXT})`,
+          message: 'Pass text that users see through t().',
+        })),
+        {
+          selector: 'CallExpression[callee.name="t"][arguments.0.type!="Literal"]',
+          message: 'The key of t() must be a string literal, so that it can be extracted.',
+        },
       ],
     },
   },

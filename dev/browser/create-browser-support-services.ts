@@ -4,7 +4,12 @@ import { inlineBackgroundReader } from '../fakes/inline-background-reader';
 export function createBrowserSupportServices(): SupportServices {
   return {
     // A browser reports no currency, so the preview has that of the sample budgets.
-    deviceInfo: { appVersion: 'Development', systemVersion: 'Browser preview', getCurrencyCode: () => 'USD' },
+    deviceInfo: {
+      appVersion: 'Development',
+      systemVersion: 'Browser preview',
+      getCurrencyCode: () => 'USD',
+      getLocale: () => ({ languageTag: 'en-US', uses24HourClock: false }),
+    },
     backgroundReader: inlineBackgroundReader,
     localNetworkPrompt: null,
     reportUncaughtErrors(listener) {

@@ -3,7 +3,12 @@ import { inlineBackgroundReader } from '../fakes/inline-background-reader';
 
 export function createNodeSupportServices(): SupportServices {
   return {
-    deviceInfo: { appVersion: 'Development', systemVersion: 'Node.js', getCurrencyCode: () => null },
+    deviceInfo: {
+      appVersion: 'Development',
+      systemVersion: 'Node.js',
+      getCurrencyCode: () => null,
+      getLocale: () => ({ languageTag: 'en-US', uses24HourClock: false }),
+    },
     backgroundReader: inlineBackgroundReader,
     localNetworkPrompt: null,
     reportUncaughtErrors: () => undefined,

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Appearance, Platform, Share } from 'react-native';
 import type { DatabaseFile, SupportServices } from '../core/runtime/support-services';
@@ -15,6 +15,10 @@ export function createDeviceSupportServices(): SupportServices {
       appVersion: Constants.expoConfig?.version ?? 'Unknown',
       systemVersion: Platform.OS === 'android' ? `Android ${Platform.constants.Release}` : `iOS ${Platform.Version}`,
       getCurrencyCode: () => getLocales()[0].currencyCode,
+      getLocale: () => ({
+        languageTag: getLocales()[0].languageTag,
+        uses24HourClock: getCalendars()[0].uses24hourClock ?? false,
+      }),
     },
     backgroundReader: { selectRows: selectRowsOnNewConnection },
     localNetworkPrompt: Platform.OS === 'ios' ? iosLocalNetworkPrompt : null,

@@ -32,8 +32,10 @@ export function createTestBudget({ today = TEST_TODAY } = {}) {
 }
 
 /** Commits `command` and returns its result. */
+export const TEST_CHANGE = { type: 'text', text: 'Test change' } as const;
+
 export function runCommand(budget, command) {
-  return commitChange(budget, 'Test change', command).result;
+  return commitChange(budget, TEST_CHANGE, command).result;
 }
 
 export function listMessages(budget) {

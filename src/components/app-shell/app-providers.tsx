@@ -2,9 +2,11 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
 import type { Runtime } from '../../core/runtime/runtime';
 import { RuntimeContext } from '../../hooks/runtime/use-runtime';
 import { ServicesContext, type Services } from '../../hooks/runtime/use-services';
+import { TranslatorContext } from '../../ui/use-translator';
 import { AppearanceProvider } from './appearance-provider';
 
 interface AppProvidersProps {
@@ -16,21 +18,26 @@ interface AppProvidersProps {
 // A server on the local network works without internet access, and a failed login must never be retried.
 // Unused results are dropped at once, so that no password or closed budget's data stays in the cache.
 const REQUEST_DEFAULTS = { networkMode: 'always', retry: false, gcTime: 0 } as const;
+// A mutation that outlives its screen is polled every `gcTime` milliseconds until it ends, so 0 would be a busy loop.
+const MUTATION_DEFAULTS = { ...REQUEST_DEFAULTS, gcTime: 1000 };
 
 export function AppProviders({ services, runtime, children }: AppProvidersProps): ReactElement {
   const [queryClient] = useState(
-    () => new QueryClient({ defaultOptions: { queries: REQUEST_DEFAULTS, mutations: REQUEST_DEFAULTS } }),
+    () => new QueryClient({ defaultOptions: { queries: REQUEST_DEFAULTS, mutations: MUTATION_DEFAULTS } }),
   );
+  const translator = useStore(runtime.state, (state) => state.translator);
   return (
     <ServicesContext value={services}>
       <RuntimeContext value={runtime}>
-        <QueryClientProvider client={queryClient}>
-          <AppearanceProvider>
-            <GestureHandlerRootView>
-              <KeyboardProvider>{children}</KeyboardProvider>
-            </GestureHandlerRootView>
-          </AppearanceProvider>
-        </QueryClientProvider>
+        <TranslatorContext value={translator}>
+          <QueryClientProvider client={queryClient}>
+            <AppearanceProvider>
+              <GestureHandlerRootView>
+                <KeyboardProvider>{children}</KeyboardProvider>
+              </GestureHandlerRootView>
+            </AppearanceProvider>
+          </QueryClientProvider>
+        </TranslatorContext>
       </RuntimeContext>
     </ServicesContext>
   );

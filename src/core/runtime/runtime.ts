@@ -1,6 +1,8 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Budget } from '../storage/changes/budget';
 import type { AppError } from '../foundation/errors/app-error';
+import { createTranslator, type Translator } from '../foundation/i18n/translator';
 import { createSettingsStore, type SettingsStore } from '../storage/settings/settings-store';
 import type { SyncScheduler } from '../sync/exchange/sync-scheduler';
 import type { LocalBudget } from './local-budgets/local-budgets';
@@ -21,6 +23,8 @@ export interface RuntimeState {
   /** Whether the device has a network. The server may still be unreachable. */
   isConnected: boolean;
   session: BudgetSession | null;
+  /** Replaced when the device's language or clock setting changes. */
+  translator: Translator;
 }
 
 /** The app without its screens. It lives outside React, so that background work can use it. */
@@ -39,7 +43,14 @@ export function createRuntime(services: CoreServices): Runtime {
     startupError: null,
     isConnected: true,
     session: null,
+    translator: createTranslator(services.deviceInfo.getLocale()),
   }));
+  services.appLifecycle.subscribe(() => {
+    const deviceLocale = services.deviceInfo.getLocale();
+    if (!shallow(deviceLocale, state.getState().translator.deviceLocale)) {
+      state.setState({ translator: createTranslator(deviceLocale) });
+    }
+  });
   services.networkMonitor.subscribe((isConnected) => state.setState({ isConnected }));
   const { keyValueStore } = services;
   return {
@@ -48,4 +59,8 @@ export function createRuntime(services: CoreServices): Runtime {
     diagnostics: createSettingsStore(keyValueStore),
     state,
   };
+}
+
+export function getTranslator({ state }: Runtime): Translator {
+  return state.getState().translator;
 }

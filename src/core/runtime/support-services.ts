@@ -1,4 +1,5 @@
 import type { Database } from '../storage/database/database';
+import type { DeviceLocale } from '../foundation/i18n/translator';
 import type { LocalNetworkPrompt } from '../server/local-network-prompt';
 import type { Appearance } from '../storage/settings/appearance';
 
@@ -8,6 +9,7 @@ interface DeviceInfo {
   systemVersion: string;
   /** The ISO 4217 code of the device's region. Null when the region has none. */
   getCurrencyCode(): string | null;
+  getLocale(): DeviceLocale;
 }
 
 /** An open database, and its path relative to the root of the `FileSystem`. */

@@ -1,4 +1,6 @@
 import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import type { Translator } from '../i18n/translator';
 import { addCalendarDays, isCalendarDate, toLocalDate, type CalendarDate } from './calendar-date';
 import type { Month } from './month';
 
@@ -13,33 +15,81 @@ export const DATE_FORMATS = [
 ] as const;
 export type DateFormat = (typeof DATE_FORMATS)[number];
 
-/** `pattern` uses date-fns tokens. A synced row can hold an impossible date, which is shown as it is stored. */
-export function formatDate(date: CalendarDate, pattern: string): string {
-  return isCalendarDate(date) ? format(toLocalDate(date), pattern) : date;
+/** Patterns of date-fns tokens. A language translates those with words, to set their order and punctuation. */
+const DATE_PATTERNS = {
+  numeric: (_t, dateFormat) => dateFormat,
+  weekdayNumeric: (_t, dateFormat) => `EEEE ${dateFormat}`,
+  shortWeekdayNumeric: (_t, dateFormat) => `EEE ${dateFormat}`,
+  weekday: () => 'EEEE',
+  shortWeekday: () => 'EEE',
+  monthDay: (t, dateFormat) => (isDayFirst(dateFormat) ? t('d MMMM') : t('MMMM d')),
+  monthOrdinalDay: (t, dateFormat) => (isDayFirst(dateFormat) ? t('do MMMM') : t('MMMM do')),
+  shortMonthDay: (t, dateFormat) => (isDayFirst(dateFormat) ? t('d MMM') : t('MMM d')),
+  weekdayMonthDay: (t, dateFormat) => (isDayFirst(dateFormat) ? t('EEEE, d MMMM') : t('EEEE, MMMM d')),
+  shortWeekdayMonthDay: (t, dateFormat) => (isDayFirst(dateFormat) ? t('EEE, d MMM') : t('EEE, MMM d')),
+  monthDayYear: (t, dateFormat) => (isDayFirst(dateFormat) ? t('d MMMM yyyy') : t('MMMM d, yyyy')),
+  shortMonthDayYear: (t, dateFormat) => (isDayFirst(dateFormat) ? t('d MMM yyyy') : t('MMM d, yyyy')),
+} satisfies Record<string, (t: Translator, dateFormat: DateFormat) => string>;
+
+const MONTH_PATTERNS = {
+  month: () => 'LLLL',
+  shortMonth: () => 'LLL',
+  monthYear: (t) => t('LLLL yyyy'),
+  shortMonthYear: (t) => t('LLL yyyy'),
+} satisfies Record<string, (t: Translator) => string>;
+
+export type DateStyle = keyof typeof DATE_PATTERNS;
+export type MonthStyle = keyof typeof MONTH_PATTERNS;
+
+export function isDayFirst(dateFormat: DateFormat): boolean {
+  return dateFormat.startsWith('d');
 }
 
-export function isDayFirst(datePattern: string): boolean {
-  return datePattern.startsWith('d');
+/** Formats `date` with the names of the device's language, and with the order of the budget's `dateFormat`. */
+export function formatDate(
+  t: Translator,
+  date: CalendarDate,
+  dateFormat: DateFormat,
+  style: DateStyle = 'numeric',
+): string {
+  return formatWithPattern(t, date, DATE_PATTERNS[style](t, dateFormat));
 }
 
-/** The pattern for a date without its year, such as "Jan 5" or "5 Jan", in the order of `dateFormat`. */
-export function getMonthDayPattern(dateFormat: DateFormat, monthToken: 'MMM' | 'MMMM' = 'MMM'): string {
-  return isDayFirst(dateFormat) ? `d ${monthToken}` : `${monthToken} d`;
-}
-
-export function formatRelativeDate(date: CalendarDate, today: CalendarDate, pattern: string): string {
+/** Like `formatDate`, but returns a word for `today` and the days beside it. */
+export function formatRelativeDate(
+  t: Translator,
+  date: CalendarDate,
+  today: CalendarDate,
+  dateFormat: DateFormat,
+  style?: DateStyle,
+): string {
   switch (date) {
     case today:
-      return 'Today';
+      return t('Today');
     case addCalendarDays(today, -1):
-      return 'Yesterday';
+      return t('Yesterday');
     case addCalendarDays(today, 1):
-      return 'Tomorrow';
+      return t('Tomorrow');
     default:
-      return formatDate(date, pattern);
+      return formatDate(t, date, dateFormat, style);
   }
 }
 
-export function formatMonth(month: Month, pattern = 'MMMM yyyy'): string {
-  return formatDate(`${month}-01`, pattern);
+export function formatMonth(t: Translator, month: Month, style: MonthStyle = 'monthYear'): string {
+  return formatWithPattern(t, `${month}-01`, MONTH_PATTERNS[style](t));
+}
+
+/** Formats the time of day of `timeMs` for the device's 12 or 24 hour clock. */
+export function formatTime(t: Translator, timeMs: number): string {
+  return format(timeMs, t.deviceLocale.uses24HourClock ? 'HH:mm' : t('h:mm a'), { locale: t.dateLocale });
+}
+
+/** Returns text such as "5 minutes ago". */
+export function formatRelativeTime(t: Translator, timeMs: number, currentTimeMs: number): string {
+  return formatDistanceStrict(timeMs, currentTimeMs, { addSuffix: true, locale: t.dateLocale });
+}
+
+/** A synced row can hold an impossible date, which is returned as it is stored. */
+function formatWithPattern(t: Translator, date: CalendarDate, pattern: string): string {
+  return isCalendarDate(date) ? format(toLocalDate(date), pattern, { locale: t.dateLocale }) : date;
 }

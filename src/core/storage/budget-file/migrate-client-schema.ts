@@ -123,6 +123,13 @@ const CLIENT_MIGRATIONS = [
   ALTER TABLE client_history ADD COLUMN batch_id INTEGER;
   CREATE INDEX client_history_by_batch ON client_history (batch_id) WHERE batch_id IS NOT NULL;
 
+  -- A description was an English sentence, and is now the JSON of a ChangeDescription.
+  UPDATE client_history SET description = CASE
+    WHEN description GLOB 'Undid “*”' OR description GLOB 'Redid “*”' THEN json_object(
+      'type', iif(description GLOB 'Undid*', 'undo', 'redo'),
+      'command', json_object('type', 'text', 'text', substr(description, 8, length(description) - 8)))
+    ELSE json_object('type', 'text', 'text', description) END;
+
   DROP TRIGGER client_restore_undone_imports;
   ALTER TABLE client_imports ADD COLUMN is_settled INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE client_imports ADD COLUMN has_question INTEGER NOT NULL DEFAULT 0;

@@ -1,5 +1,6 @@
 import { notifyCommit, type Budget } from './budget';
 import { Change } from './change';
+import type { ChangeDescription } from './change-description';
 import { addToOutbox } from './outbox';
 
 export interface CommittedChange<Result> {
@@ -10,11 +11,11 @@ export interface CommittedChange<Result> {
 
 /**
  * The only write path. The rows, the message log, the outbox and the history entry are one SQLite transaction.
- * `description` is the entry's title in History, in the user's words and without amounts.
+ * `description` identifies the change in History.
  */
 export function commitChange<Result>(
   budget: Budget,
-  description: string,
+  description: ChangeDescription,
   runCommand: (change: Change) => Result,
 ): CommittedChange<Result> {
   return createBatchCommitter(budget, description)(runCommand);
@@ -24,7 +25,7 @@ export function commitChange<Result>(
 export type CommitChunk = <Result>(runCommand: (change: Change) => Result) => CommittedChange<Result>;
 
 /** Returns a function that commits the chunks of long work. Together they are one history entry with one undo. */
-export function createBatchCommitter(budget: Budget, description: string): CommitChunk {
+export function createBatchCommitter(budget: Budget, description: ChangeDescription): CommitChunk {
   let historyEntryId: number | null = null;
   return (runCommand) => {
     const { result, chunkId } = budget.database.runTransaction(() => {
@@ -40,7 +41,7 @@ export function createBatchCommitter(budget: Budget, description: string): Commi
 /** Returns the id of the new row of `client_history`, or null when the change wrote no synced row. */
 function recordChange(
   { database, time, rowChanges, timestamps, historyListeners }: Change,
-  description: string,
+  description: ChangeDescription,
   batchId: number | null,
 ): number | null {
   if (rowChanges.length === 0) {
@@ -50,7 +51,7 @@ function recordChange(
   const id = (latestRow?.id ?? 0) + 1;
   database.runStatement(
     'INSERT INTO client_history (id, batch_id, created_at, description, row_changes) VALUES (?, ?, ?, ?, ?)',
-    [id, batchId, time, description, JSON.stringify(rowChanges)],
+    [id, batchId, time, JSON.stringify(description), JSON.stringify(rowChanges)],
   );
   addToOutbox(database, id, timestamps);
   historyListeners.forEach((listener) => listener(id));

@@ -1,0 +1,47 @@
+import type { Locale } from 'date-fns';
+import { createInstance } from 'i18next';
+import { getDateLocale } from './date-locales';
+
+export interface DeviceLocale {
+  /** A BCP 47 tag, such as `pt-BR`. */
+  languageTag: string;
+  uses24HourClock: boolean;
+}
+
+type Placeholder<Key extends string> = Key extends `${string}{{${infer Name}}}${infer Rest}`
+  ? Name | Placeholder<Rest>
+  : never;
+
+/** A key with `{{count}}` is the English plural, and `defaultValue_one` is its singular. */
+type TextOptions<Name extends string> = Record<Name, string | number> &
+  ('count' extends Name ? { count: number; defaultValue_one: string } : { count?: number; defaultValue_one?: string });
+
+/** `context` tells apart two uses of one English text that other languages translate differently. */
+type TextArguments<Key extends string> = [Placeholder<Key>] extends [never]
+  ? [options?: TextOptions<never> & { context?: string }]
+  : [options: TextOptions<Placeholder<Key>> & { context?: string }];
+
+/** Returns the English text `key` in the user's language. Name a value of this type `t`, which the extractor looks for. */
+export interface Translator {
+  <Key extends string>(key: Key, ...options: TextArguments<Key>): string;
+  readonly deviceLocale: DeviceLocale;
+  readonly dateLocale: Locale;
+}
+
+/** Text that is defined without a translator, such as an entry of a module-level table. */
+export type LazyText = (t: Translator) => string;
+
+export function createTranslator(deviceLocale: DeviceLocale): Translator {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: 'en',
+    resources: {},
+    initAsync: false,
+    keySeparator: false,
+    nsSeparator: false,
+    returnEmptyString: false,
+    interpolation: { escapeValue: false },
+  });
+  const translateText = (key: string, options: object = {}): string => i18n.t(key, { ...options });
+  return Object.assign(translateText, { deviceLocale, dateLocale: getDateLocale(deviceLocale.languageTag) });
+}

@@ -1,0 +1,3 @@
+import type { Translator } from '../../../foundation/i18n/translator';
+
+export const IMPORT_TITLES = {} satisfies Record<string, (t: Translator, parameters: never) => string>;
