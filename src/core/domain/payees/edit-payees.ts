@@ -1,8 +1,8 @@
-import type { Change } from '../../storage/changes/change';
-import type { Database } from '../../storage/database/database';
-import { queryBuilder, toSqlList } from '../../storage/database/query-builder';
 import { AppError } from '../../foundation/errors/app-error';
 import { findNameError, throwIfError } from '../../foundation/errors/find-name-error';
+import type { Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
+import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import { findPayee, listOrdinaryPayees } from './payee-queries';
 
 export function findPayeeNameError(database: Database, name: string, payeeId: string): AppError | null {
@@ -22,8 +22,9 @@ export function mergePayees(change: Change, targetId: string, payeeIds: readonly
   const sourceIds = payeeIds.filter((id) => id !== targetId);
   deletePayees(change, sourceIds);
   // Readers follow one mapping only, so a payee that was merged into a source must point at the target too.
-  const mappings = change.database.selectRows(
-    queryBuilder.selectFrom('payee_mapping').select('id').where('targetId', 'in', toSqlList(sourceIds)),
+  const mappings = change.database.selectRows<{ id: string }>(
+    `SELECT id FROM payee_mapping WHERE targetId IN (${VALUE_LIST_SQL})`,
+    [JSON.stringify(sourceIds)],
   );
   const mappedIds = new Set([...sourceIds, ...mappings.map((mapping) => mapping.id)]);
   change.writeRows(

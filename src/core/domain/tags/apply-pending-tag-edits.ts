@@ -1,14 +1,21 @@
+import { replaceTag } from '../../foundation/text/parse-tags';
 import type { Budget } from '../../storage/changes/budget';
 import type { Change } from '../../storage/changes/change';
+import type { ChangeDescription } from '../../storage/changes/change-description';
 import { commitChange } from '../../storage/changes/commit-change';
 import { deriveId } from '../../storage/changes/row-id';
 import type { Database } from '../../storage/database/database';
-import { queryBuilder } from '../../storage/database/query-builder';
-import { replaceTag } from '../../foundation/text/parse-tags';
 import { PENDING_TAG_EDITS, type TagEdit } from './pending-tag-edits';
 
 /** Bounds the synchronous work of one call. The rename of a tag with more notes continues after the next sync. */
 const NOTE_BATCH_SIZE = 500;
+
+interface TagRow {
+  id: string;
+  tag: string | null;
+  color: string | null;
+  tombstone: number | null;
+}
 
 interface NotesRow {
   id: string;
@@ -19,8 +26,11 @@ interface NotesRow {
 export function applyPendingTagEdits(budget: Budget): void {
   const edits = budget.settings.getValue(PENDING_TAG_EDITS);
   for (const [index, edit] of edits.entries()) {
-    const isRename = edit.previousName !== edit.name;
-    const description = isRename ? `Renamed #${edit.previousName} to #${edit.name}` : `Saved tag #${edit.name}`;
+    const { previousName, name } = edit;
+    const isRename = previousName !== name;
+    const description: ChangeDescription = isRename
+      ? { type: 'renameTag', previousName, name }
+      : { type: 'saveTag', name };
     const { result: noteCount } = commitChange(budget, description, (change) => {
       writeTagRow(change, edit);
       return isRename ? renameTagInNotes(change, edit) : 0;
@@ -34,7 +44,7 @@ export function applyPendingTagEdits(budget: Budget): void {
 }
 
 function writeTagRow(change: Change, { previousName, name, color }: TagEdit): void {
-  const rows = change.database.selectRows(queryBuilder.selectFrom('tags').select(['id', 'tag', 'color', 'tombstone']));
+  const rows = change.database.selectRows<TagRow>('SELECT id, tag, color, tombstone FROM tags');
   const namedRow = rows.find((row) => row.tag === name);
   const renamedRow = rows.find((row) => row.tag === previousName && row.tombstone === 0 && row !== namedRow);
 

@@ -1,6 +1,5 @@
-import type { Database } from '../../storage/database/database';
-import { queryBuilder } from '../../storage/database/query-builder';
 import { parseTags } from '../../foundation/text/parse-tags';
+import type { Database } from '../../storage/database/database';
 
 export interface Tag {
   id: string;
@@ -16,12 +15,9 @@ const COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
 
 /** The tags that have a `tags` row, by name. It reads no transaction, so it lacks tags that exist only in notes. */
 export function listTags(database: Database): Tag[] {
-  const rows = database.selectRows(
-    queryBuilder
-      .selectFrom('tags')
-      .selectAll()
-      .where('tombstone', '=', 0)
-      .orderBy('tag', (order) => order.collate('nocase')),
+  // Older budget files have no `hidden` column.
+  const rows = database.selectRows<{ id: string; tag: string | null; color: string | null; hidden?: number | null }>(
+    'SELECT * FROM tags WHERE tombstone = 0 ORDER BY tag COLLATE NOCASE',
   );
   return rows.flatMap(({ id, tag, color, hidden }) =>
     tag ? [{ id, name: tag, color: COLOR_PATTERN.test(color ?? '') ? color : null, isHidden: hidden === 1 }] : [],
@@ -30,9 +26,8 @@ export function listTags(database: Database): Tag[] {
 
 /** A deleted row keeps its name, and the UNIQUE constraint of the official clients still applies to it. */
 export function listDeletedTagNames(database: Database): string[] {
-  return database
-    .selectRows(queryBuilder.selectFrom('tags').select('tag').where('tombstone', 'is not', 0))
-    .flatMap((row) => row.tag ?? []);
+  const sql = 'SELECT tag FROM tags WHERE tombstone IS NOT 0 AND tag IS NOT NULL';
+  return database.selectRows<{ tag: string }>(sql).map((row) => row.tag);
 }
 
 /** Returns a name that two rows share, which stops sync in the official clients, or null. */
@@ -41,10 +36,10 @@ export function findDuplicateTagName(database: Database): string | null {
   return database.selectRow<{ tag: string }>(sql)?.tag ?? null;
 }
 
-/** The timestamp of the last write to the notes of transaction `entry` or of its parent. It is empty after a reset. */
+/** The timestamp of the last write to the notes of transaction `txn` or of its parent. It is empty after a reset. */
 export const NOTES_TIMESTAMP_SQL = `(
   SELECT IFNULL(max(timestamp), '') FROM messages_crdt
-  WHERE dataset = 'transactions' AND "row" IN (entry.id, entry.parentId) AND "column" = 'notes')`;
+  WHERE dataset = 'transactions' AND "row" IN (txn.id, txn.parentId) AND "column" = 'notes')`;
 
 /** Returns a function that lists the tags of `notes`, without those that were deleted after `notesTimestamp`. */
 export function createUsedTagParser(database: Database): (notes: string, notesTimestamp: string) => string[] {

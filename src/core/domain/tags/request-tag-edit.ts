@@ -1,3 +1,4 @@
+import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
 import type { Budget } from '../../storage/changes/budget';
 import { commitChange } from '../../storage/changes/commit-change';
 import { listDeletedTagNames, listTags } from './list-tags';
@@ -18,23 +19,24 @@ export function normalizeTagName(typedName: string): string {
 }
 
 /**
- * Creates, renames or recolors a tag, and returns null unless the request is refused. A new color for an existing row is
- * committed at once. Every other edit waits for `applyPendingTagEdits`.
+ * Creates, renames or recolors a tag. A new color for an existing row is committed at once. Every other `request` waits
+ * for `applyPendingTagEdits`.
  */
-export function requestTagEdit(budget: Budget, request: TagEditRequest): TagEditRejection | null {
+export function requestTagEdit(budget: Budget, request: TagEditRequest): Result<void, TagEditRejection> {
   const { previousName, color } = request;
   const name = normalizeTagName(request.name);
   if (name === previousName) {
     if (color !== undefined) {
       recolorTag(budget, name, color);
     }
-    return null;
+    return createSuccess();
   }
   const rejection = findTagSyntaxRejection(name) ?? findConflictRejection(budget, name, previousName);
-  if (rejection === null) {
-    queueTagEdit(budget, { previousName: previousName ?? name, name, ...(color !== undefined && { color }) });
+  if (rejection !== null) {
+    return createRejection(rejection);
   }
-  return rejection;
+  queueTagEdit(budget, { previousName: previousName ?? name, name, ...(color !== undefined && { color }) });
+  return createSuccess();
 }
 
 function recolorTag(budget: Budget, name: string, color: string | null): void {
@@ -43,7 +45,7 @@ function recolorTag(budget: Budget, name: string, color: string | null): void {
   if (tag === undefined || hasPendingEdit) {
     queueTagEdit(budget, { previousName: name, name, color });
   } else {
-    commitChange(budget, `Changed the color of #${name}`, (change) => change.updateRow('tags', tag.id, { color }));
+    commitChange(budget, { type: 'recolorTag', name }, (change) => change.updateRow('tags', tag.id, { color }));
   }
 }
 

@@ -10,7 +10,7 @@ const MAX_SUGGESTION_COUNT = 12;
 export function listRecentTagNames(database: Database): string[] {
   const rows = database.selectRows<{ notes: string; timestamp: string }>(
     `SELECT notes, ${NOTES_TIMESTAMP_SQL} AS timestamp
-     FROM (SELECT id, parentId, notes FROM client_live_transactions ORDER BY date DESC LIMIT ?) AS entry
+     FROM (SELECT id, parentId, notes FROM client_live_transactions ORDER BY date DESC LIMIT ?) AS txn
      WHERE instr(notes, '#') > 0`,
     [RECENT_TRANSACTION_COUNT],
   );

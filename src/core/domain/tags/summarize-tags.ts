@@ -33,7 +33,7 @@ export interface TagSummary extends DisplayedTag, Totals {
 const TAGGED_NOTES_SQL = `
   SELECT ${NOTES_WITH_PARENT_SQL} AS combinedNotes, count(*) AS transactionCount, total(amount) AS total,
     max(${NOTES_TIMESTAMP_SQL}) AS timestamp
-  FROM client_live_transactions AS entry
+  FROM client_live_transactions AS txn
   WHERE date BETWEEN ? AND ? AND isParent = 0 AND instr(combinedNotes, '#') > 0
   GROUP BY combinedNotes`;
 

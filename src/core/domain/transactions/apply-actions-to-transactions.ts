@@ -4,7 +4,7 @@ import { findPayee } from '../payees/payee-queries';
 import { compileActions } from '../rules/compile-actions';
 import type { RuleAction } from '../rules/rule';
 import { createRuleLookups } from '../rules/rule-lookups';
-import { createNewPayees } from './create-transaction-from-rules';
+import { createNewPayees } from './add-transaction';
 import { deleteTransaction } from './delete-transaction';
 import { toRuleResult, toRuleTransaction, type RuleResult } from './rule-result';
 import type { Transaction } from './transaction';

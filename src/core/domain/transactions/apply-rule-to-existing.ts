@@ -30,7 +30,7 @@ export async function applyRuleToExisting(
 ): Promise<ApplyProgress> {
   const chunkSize = Math.ceil(CHUNK_ROW_COUNT / (1 + listSplitIndexes(actions).length));
   const counterpartIds = new Set<string>();
-  const commitChunk = createBatchCommitter(budget, 'Applied rule to existing transactions');
+  const commitChunk = createBatchCommitter(budget, { type: 'applyRuleToExisting' });
   let progress: ApplyProgress = { processedCount: 0, changedCount: 0, skippedCount: 0, historyEntryId: null };
   while (progress.processedCount < transactionIds.length && !signal?.aborted) {
     const chunk = transactionIds.slice(progress.processedCount, progress.processedCount + chunkSize);

@@ -6,7 +6,10 @@ import { updateTransferCounterpart } from './transfer-counterpart';
 import { validateTransactionPatch } from './validate-transaction-patch';
 import { replaceSplitLines } from './write-split-lines';
 
-/** Creates the transaction with its split lines and transfer counterparts, and returns its id. It runs no rules. */
+/**
+ * Writes the rows of `draft`, its split lines and its transfer counterparts, and returns its id. Unlike
+ * `addTransaction`, it creates no payee and runs no rule.
+ */
 export function createTransaction(change: Change, draft: TransactionDraft): string {
   const { database } = change;
   const { isCleared = false, sortOrder = change.time, children = [] } = draft;

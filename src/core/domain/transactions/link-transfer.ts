@@ -1,3 +1,4 @@
+import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
 import type { Change } from '../../storage/changes/change';
 import { getTransferPayee } from '../payees/payee-queries';
 import { getCategorySide } from './category-side';
@@ -7,14 +8,15 @@ import { getTransaction } from './transaction-queries';
 export type LinkRejection = 'alreadyTransfer' | 'sameAccount' | 'amountsNotOpposite' | 'split';
 
 /** Makes two existing transactions the two sides of a transfer. A rejection writes nothing. */
-export function linkTransfer(change: Change, firstId: string, secondId: string): LinkRejection | null {
+export function linkTransfer(change: Change, firstId: string, secondId: string): Result<void, LinkRejection> {
   const first = getTransaction(change.database, firstId);
   const second = getTransaction(change.database, secondId);
-  const rejection = getLinkRejection(first, second);
-  if (rejection === null) {
-    writeTransferLink(change, first, second);
+  const rejection = findLinkRejection(first, second);
+  if (rejection !== null) {
+    return createRejection(rejection);
   }
-  return rejection;
+  writeTransferLink(change, first, second);
+  return createSuccess();
 }
 
 /** Points each row at the other, and removes its category unless the transfer enters or leaves the budget there. */
@@ -23,7 +25,7 @@ export function writeTransferLink(change: Change, first: Transaction, second: Tr
   linkToCounterpart(change, second, first);
 }
 
-function getLinkRejection(first: Transaction, second: Transaction): LinkRejection | null {
+function findLinkRejection(first: Transaction, second: Transaction): LinkRejection | null {
   if (first.transferId !== null || second.transferId !== null) {
     return 'alreadyTransfer';
   }

@@ -22,16 +22,16 @@ export interface TransactionListFilter extends DateRange {
   flow?: Flow;
 }
 
-/** A tag in a split's notes applies to each of its lines. The query must name its transaction `entry`. */
+/** A tag in a split's notes applies to each of its lines. The query must name its transaction `txn`. */
 export const NOTES_WITH_PARENT_SQL = `IFNULL(notes, '') || ' ' || IFNULL(
-  (SELECT parent.notes FROM transactions AS parent WHERE entry.isChild = 1 AND parent.id = entry.parentId), '')`;
+  (SELECT parent.notes FROM transactions AS parent WHERE txn.isChild = 1 AND parent.id = txn.parentId), '')`;
 
 /** Lists and sums split lines instead of their parents, so that a category's total equals the budget's. */
 export async function listFilteredTransactions(
   database: Database,
   signal: AbortSignal | undefined,
   { categoryId, groupId, payeeId, tag, missingField, flow, startDate, endDate }: TransactionListFilter,
-): Promise<{ entries: RegisterEntry[]; total: Amount }> {
+): Promise<{ items: RegisterEntry[]; total: Amount }> {
   const condition = joinConditions([
     { sql: 'isParent = 0', parameters: [] },
     categoryId !== undefined && { sql: 'categoryId = ?', parameters: [categoryId] },
@@ -44,15 +44,15 @@ export async function listFilteredTransactions(
     tag !== undefined && { sql: `instr(${NOTES_WITH_PARENT_SQL}, ?) > 0`, parameters: [`#${tag}`] },
     missingField === 'category' && { sql: 'categoryId IS NULL', parameters: [] },
     missingField === 'group' && {
-      sql: '(SELECT cat_group FROM categories WHERE id = entry.categoryId) IS NULL',
+      sql: '(SELECT cat_group FROM categories WHERE id = txn.categoryId) IS NULL',
       parameters: [],
     },
     missingField === 'payee' && { sql: 'payeeId IS NULL', parameters: [] },
     flow !== undefined && { sql: FLOW_SQL[flow], parameters: [] },
   ]);
-  const entries = await scanTransactions(database, { signal, startDate, endDate }, (bounds) => {
+  const items = await scanTransactions(database, { signal, startDate, endDate }, (bounds) => {
     const rows = database.selectRows<RegisterEntry & { allNotes: string }>(
-      `SELECT ${ENTRY_COLUMNS_SQL}, ${NOTES_WITH_PARENT_SQL} AS allNotes FROM client_live_transactions AS entry
+      `SELECT ${ENTRY_COLUMNS_SQL}, ${NOTES_WITH_PARENT_SQL} AS allNotes FROM client_live_transactions AS txn
        WHERE date BETWEEN ? AND ? AND ${condition.sql} ORDER BY ${REGISTER_ORDER_SQL}`,
       [...bounds, ...condition.parameters],
     );
@@ -61,5 +61,5 @@ export async function listFilteredTransactions(
       .filter((row) => tag === undefined || parseTags(row.allNotes).includes(tag))
       .filter((row) => missingField !== 'tag' || parseTags(row.allNotes).length === 0);
   });
-  return { entries, total: sumAmounts(entries, (entry) => entry.amount) };
+  return { items, total: sumAmounts(items, (item) => item.amount) };
 }

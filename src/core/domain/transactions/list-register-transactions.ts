@@ -66,18 +66,18 @@ export async function listRegisterTransactions(
   return scanTransactions(database, { signal, accountId, startDate }, (bounds) => {
     const scope = joinConditions([{ sql: 'date BETWEEN ? AND ?', parameters: bounds }, filterByAccount(accountId)]);
     const condition = joinConditions([scope, terms.length > 0 && createSearchCondition(database, terms, scope)]);
-    const entries = database.selectRows<RegisterEntry>(
-      `SELECT ${ENTRY_COLUMNS_SQL} FROM client_live_transactions AS entry
+    const items = database.selectRows<RegisterEntry>(
+      `SELECT ${ENTRY_COLUMNS_SQL} FROM client_live_transactions AS txn
        WHERE isChild = 0 AND ${STATUS_SQL[status]} AND ${condition.sql} ORDER BY ${REGISTER_ORDER_SQL}`,
       condition.parameters,
     );
     if (hasRunningBalance) {
-      for (const entry of entries) {
-        entry.runningBalance = balance;
-        balance -= entry.amount;
+      for (const item of items) {
+        item.runningBalance = balance;
+        balance -= item.amount;
       }
     }
-    return entries;
+    return items;
   });
 }
 

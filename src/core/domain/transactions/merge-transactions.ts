@@ -1,3 +1,4 @@
+import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
 import type { Change } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
 import { toFlag } from '../../storage/database/synced-tables';
@@ -11,13 +12,13 @@ export type MergeRejection =
   'accountsDiffer' | 'amountsDiffer' | 'destinationsDiffer' | 'splitLine' | 'splitAndTransfer';
 
 /** Merges two records of the same payment, and their transfer counterparts. A rejection writes nothing. */
-export function mergeTransactions(change: Change, firstId: string, secondId: string): MergeRejection | null {
+export function mergeTransactions(change: Change, firstId: string, secondId: string): Result<void, MergeRejection> {
   const { database } = change;
   const first = getTransaction(database, firstId);
   const second = getTransaction(database, secondId);
-  const rejection = getMergeRejection(database, first, second);
+  const rejection = findMergeRejection(database, first, second);
   if (rejection !== null) {
-    return rejection;
+    return createRejection(rejection);
   }
 
   const firstCounterpart = findTransaction(database, first.transferId);
@@ -30,10 +31,10 @@ export function mergeTransactions(change: Change, firstId: string, secondId: str
   if (counterpart !== null) {
     writeTransferLink(change, retained, counterpart);
   }
-  return null;
+  return createSuccess();
 }
 
-function getMergeRejection(database: Database, first: Transaction, second: Transaction): MergeRejection | null {
+function findMergeRejection(database: Database, first: Transaction, second: Transaction): MergeRejection | null {
   const pair = [first, second];
   if (first.accountId !== second.accountId) {
     return 'accountsDiffer';

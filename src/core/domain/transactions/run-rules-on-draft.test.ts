@@ -16,7 +16,7 @@ import {
 import { createTestBudget, listMessages, runCommand } from '../../../../test/support/test-budget';
 import { findPayee, listPayees } from '../payees/payee-queries';
 import { createSplitAmountAction } from '../rules/edit-actions';
-import { createTransactionFromRules } from './create-transaction-from-rules';
+import { addTransaction } from './add-transaction';
 import { findTransaction } from './transaction-queries';
 
 const appendNotes = (value) => ({ op: 'append-notes', value });
@@ -35,7 +35,7 @@ function saveWithRules(budget, fields) {
   const result = runRules(budget, fields);
   return findTransaction(
     budget.database,
-    runCommand(budget, (change) => createTransactionFromRules(change, result)),
+    runCommand(budget, (change) => addTransaction(change, result)),
   );
 }
 
@@ -319,8 +319,10 @@ describe('saving a result', () => {
     expect(listPayees(budget.database).map((payee) => payee.name)).toEqual(['Pine Florist', 'Checking']);
   });
 
-  it('saves nothing when a rule deletes the transaction', () => {
-    expect(saveWithRules(createBudgetWithRule({ actions: [{ op: 'delete-transaction' }] }))).toBeNull();
+  it('marks the result as deleted when a rule deletes the transaction', () => {
+    const budget = createBudgetWithRule({ actions: [{ op: 'delete-transaction' }] });
+
+    expect(runRules(budget).isDeleted).toBe(true);
   });
 
   it('creates the other side when a rule sets a transfer payee', () => {

@@ -24,6 +24,6 @@ export function createRuleRunner(
   const runRules = createRuleEngine(database, lookups, today, excludedRuleIds);
   return (draft) => {
     const input = toRuleTransaction(draft, lookups);
-    return Object.assign({}, draft, toRuleResult(input, runRules(input), lookups));
+    return { ...draft, ...toRuleResult(input, runRules(input), lookups) };
   };
 }

@@ -16,7 +16,6 @@ interface SearchTerm {
   fieldConditions: (SqlCondition | false)[];
 }
 
-// The unary plus keeps SQLite on the date index.
 const PAYEE_MATCH_SQL = `+unmappedPayeeId IN (SELECT id FROM payee_mapping WHERE targetId IN (${VALUE_LIST_SQL}))`;
 const CATEGORY_MATCH_SQL = `isParent = 0
   AND +unmappedCategoryId IN (SELECT id FROM category_mapping WHERE transferId IN (${VALUE_LIST_SQL}))`;
@@ -32,16 +31,16 @@ export function parseSearchTerms(database: Database, searchText: string): Search
   return words.map((word) => ({
     foldedText: word,
     fieldConditions: [
-      matchValues(PAYEE_MATCH_SQL, findPayeeIds(word)),
-      matchValues(CATEGORY_MATCH_SQL, findCategoryIds(word)),
-      matchAmount(word, { currencyCode, numberFormat: moneyFormat.numberFormat }),
+      buildValueListCondition(PAYEE_MATCH_SQL, findPayeeIds(word)),
+      buildValueListCondition(CATEGORY_MATCH_SQL, findCategoryIds(word)),
+      buildAmountCondition(word, { currencyCode, numberFormat: moneyFormat.numberFormat }),
       { sql: 'notes IS NOT NULL AND instr(lower(notes), ?) > 0', parameters: [word] },
     ],
   }));
 }
 
 /**
- * A condition on `client_live_transactions AS entry`: every term matches the transaction or one of its split lines. It
+ * A condition on `client_live_transactions AS txn`: every term matches the transaction or one of its split lines. It
  * is valid only for the rows within `scope`.
  */
 export function createSearchCondition(database: Database, terms: SearchTerm[], scope: SqlCondition): SqlCondition {
@@ -55,11 +54,11 @@ export function createSearchCondition(database: Database, terms: SearchTerm[], s
   );
   return joinConditions(
     terms.map(({ foldedText, fieldConditions }) => {
-      const notesCondition = matchValues(`notes IN (${VALUE_LIST_SQL})`, findNotes(foldedText));
+      const notesCondition = buildValueListCondition(`notes IN (${VALUE_LIST_SQL})`, findNotes(foldedText));
       const { sql, parameters } = joinConditions([...fieldConditions, notesCondition], 'OR');
       return {
         sql: `${sql} OR (isParent = 1 AND EXISTS (
-          SELECT 1 FROM client_live_transactions WHERE parentId = entry.id AND isChild = 1 AND (${sql})))`,
+          SELECT 1 FROM client_live_transactions WHERE parentId = txn.id AND isChild = 1 AND (${sql})))`,
         parameters: [...parameters, ...parameters],
       };
     }),
@@ -67,7 +66,7 @@ export function createSearchCondition(database: Database, terms: SearchTerm[], s
 }
 
 /** `sql` has one `VALUE_LIST_SQL`. */
-function matchValues(sql: string, values: string[]): SqlCondition | false {
+function buildValueListCondition(sql: string, values: string[]): SqlCondition | false {
   return values.length > 0 && { sql, parameters: [JSON.stringify(values)] };
 }
 
@@ -78,7 +77,7 @@ function createNameMatcher(rows: { id: string; name: string }[]): (foldedText: s
 }
 
 /** Decimals that were not typed match any digit: "12" is 12.00 to 12.99, and "12.5" is 12.50 to 12.59. */
-function matchAmount(word: string, options: AmountTextOptions): SqlCondition | false {
+function buildAmountCondition(word: string, options: AmountTextOptions): SqlCondition | false {
   const parsed = parseAmountText(word, options);
   if (parsed.status !== 'valid') {
     return false;

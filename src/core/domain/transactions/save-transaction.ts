@@ -1,7 +1,15 @@
+import type { Change } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
+import type { Coordinates } from '../payees/location-provider';
+import { recordPayeeLocation } from '../payees/payee-locations';
+import { learnCategories } from '../rules/learn-categories';
+import { addTransaction, createNewPayees } from './add-transaction';
 import { getCategorySide } from './category-side';
+import type { RuleInput } from './rule-result';
 import type { Transaction } from './transaction';
 import type { SplitLineDraft, TransactionDraft, TransactionPatch } from './transaction-draft';
+import { getTransaction } from './transaction-queries';
+import { updateTransaction } from './update-transaction';
 
 interface TransactionVersions {
   /** When the form opened. */
@@ -14,8 +22,42 @@ interface TransactionVersions {
 const LINE_FIELDS = ['payeeId', 'categoryId', 'notes'] as const;
 const TRANSACTION_FIELDS = [...LINE_FIELDS, 'accountId', 'date', 'amount', 'isCleared', 'isReconciled'] as const;
 
-/** The patch that applies the user's edits to `current` and leaves its other fields alone. */
-export function diffTransactionDrafts(database: Database, versions: TransactionVersions): TransactionPatch {
+/** Adds the `draft` that the user entered, and learns from it. `payeeLocation` is where the purchase is made, if known. */
+export function saveNewTransaction(change: Change, draft: RuleInput, payeeLocation: Coordinates | null): void {
+  const transactionId = addTransaction(change, draft);
+  learnCategories(change, [transactionId]);
+  if (payeeLocation !== null) {
+    recordPayeeLocation(change, getTransaction(change.database, transactionId).payeeId, payeeLocation);
+  }
+}
+
+/** Writes only what differs between `initialDraft` and `editedDraft`, so that a concurrent synced edit is preserved. */
+export function saveEditedTransaction(
+  change: Change,
+  transactionId: string,
+  initialDraft: RuleInput,
+  editedDraft: RuleInput,
+): void {
+  const patch = diffTransactionDrafts(change.database, {
+    initial: initialDraft,
+    edited: createNewPayees(change, editedDraft),
+    current: getTransaction(change.database, transactionId),
+  });
+  if (Object.keys(patch).length > 0) {
+    saveTransactionPatch(change, transactionId, patch);
+  }
+}
+
+/** Applies the user's `patch` to transaction `transactionId`, and learns from the categories that it sets. */
+export function saveTransactionPatch(change: Change, transactionId: string, patch: TransactionPatch): void {
+  updateTransaction(change, transactionId, patch);
+  if ([patch, ...(patch.children ?? [])].some((row) => row.categoryId)) {
+    learnCategories(change, [transactionId]);
+  }
+}
+
+/** Returns the patch that applies the differences between `initial` and `edited` to `current`. */
+function diffTransactionDrafts(database: Database, versions: TransactionVersions): TransactionPatch {
   const { initial, edited } = versions;
   const getSide = ({ accountId, payeeId = null }: TransactionDraft): string =>
     getCategorySide(database, accountId, payeeId);
@@ -42,7 +84,7 @@ function diffSplit({ initial, edited, current }: TransactionVersions): Transacti
 
   const isEdited = (line: SplitLineDraft): boolean => Object.keys(diffLine(line.id)).length > 0;
   const isStored = (line: SplitLineDraft): boolean => current.children.some(({ id }) => id === line.id);
-  // A sync can remove an edited line, or split a transaction whose amount or category was edited. The form then wins.
+  // A sync can remove an edited line, or split a transaction whose amount or category was edited. `edited` then applies.
   const hasConflict =
     editedLines.length === 0
       ? current.children.length > 0 && (edited.amount !== initial.amount || edited.categoryId !== initial.categoryId)
