@@ -2,7 +2,6 @@ import type { Change } from '../../storage/changes/change';
 import { getAppendSortOrder, moveSortedRow } from '../../storage/changes/sort-order';
 import type { Database } from '../../storage/database/database';
 import { isLiveRow } from '../../storage/database/is-live-row';
-import { queryBuilder } from '../../storage/database/query-builder';
 import { AppError } from '../../foundation/errors/app-error';
 import { findNameError, throwIfError } from '../../foundation/errors/find-name-error';
 import { isServerAtLeast } from '../../foundation/text/is-server-at-least';
@@ -16,25 +15,19 @@ export interface AccountGroup {
 
 const MIN_SERVER_VERSION = '26.9';
 
-/** Returns null when groups must not be used: the web app of an older server has no table for them. */
+/** Returns the account groups, or null when the web app of `serverVersion` has no table for them. */
 export function listSupportedAccountGroups(database: Database, serverVersion: string | null): AccountGroup[] | null {
   return isServerAtLeast(serverVersion, MIN_SERVER_VERSION) ? listAccountGroups(database) : null;
 }
 
 export function listAccountGroups(database: Database): AccountGroup[] {
-  return database
-    .selectRows(
-      queryBuilder
-        .selectFrom('account_groups')
-        .selectAll()
-        .where('tombstone', '=', 0)
-        .orderBy('sort_order')
-        .orderBy('id'),
-    )
-    .map((row) => ({ id: row.id, name: row.name ?? '', sortOrder: row.sort_order }));
+  const rows = database.selectRows<{ id: string; name: string | null; sort_order: number | null }>(
+    'SELECT id, name, sort_order FROM account_groups WHERE tombstone = 0 ORDER BY sort_order, id',
+  );
+  return rows.map((row) => ({ id: row.id, name: row.name ?? '', sortOrder: row.sort_order }));
 }
 
-/** `groupId` is the group that is being renamed. */
+/** Returns the validation error of `name`, or null. For a rename, `groupId` is exempt from the duplicate check. */
 export function findAccountGroupNameError(database: Database, name: string, groupId?: string): AppError | null {
   const otherGroups = listAccountGroups(database).filter((group) => group.id !== groupId);
   return findNameError(name, otherGroups);
@@ -58,7 +51,7 @@ export function moveAccountGroup(change: Change, groupId: string, beforeId: stri
   moveSortedRow(change, 'account_groups', { id: groupId, beforeId, siblings: listAccountGroups(change.database) });
 }
 
-/** The group's accounts become ungrouped. */
+/** Deletes the group `groupId`. Its accounts become ungrouped. */
 export function deleteAccountGroup(change: Change, groupId: string): void {
   const members = listAccounts(change.database).filter((account) => account.groupId === groupId);
   members.forEach(({ id }) => change.updateRow('accounts', id, { account_group_id: null }));

@@ -1,6 +1,6 @@
 export type AccountKind = 'checking' | 'savings' | 'credit' | 'cash' | 'loan';
 
-/** The values of `accounts.type` that other phone clients write. The official app passes the column through. */
+/** The values of `accounts.type` that other mobile clients write. The official app passes the column through. */
 export const ACCOUNT_TYPES_BY_KIND: Record<AccountKind, string> = {
   checking: 'checking',
   savings: 'savings',
@@ -26,7 +26,7 @@ export function getAccountKind(accountType: string | null): AccountKind {
   }
 }
 
-/** The balance of a debt is normally negative. */
+/** Returns whether the balance of an account of `kind` is normally negative. */
 export function isDebtKind(kind: AccountKind): boolean {
   return kind === 'credit' || kind === 'loan';
 }

@@ -4,6 +4,7 @@ import { findOrCreatePayee } from '../payees/create-payee';
 import { createTransaction } from '../transactions/create-transaction';
 import type { TransactionDraft } from '../transactions/transaction-draft';
 
+/** Adds `draft` as a cleared income transaction. Actual finds its payee and category by their English names. */
 export function addStartingBalance(
   change: Change,
   draft: Pick<TransactionDraft, 'id' | 'accountId' | 'date' | 'amount'>,

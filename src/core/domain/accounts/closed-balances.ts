@@ -30,30 +30,30 @@ export function listClosedBalances(database: Database): ClosedBalance[] {
 }
 
 /** Runs `runCommand`, and throws `ClosedBalanceError` when it leaves a closed account with a new balance other than zero. */
-export function guardClosedAccounts<Result>(change: Change, runCommand: (change: Change) => Result): Result {
-  const { result, accounts } = trackClosedBalances(change, runCommand);
+export function guardClosedAccounts<Value>(change: Change, runCommand: (change: Change) => Value): Value {
+  const { value, accounts } = trackClosedBalances(change, runCommand);
   if (accounts.length > 0) {
     throw new ClosedBalanceError(accounts);
   }
-  return result;
+  return value;
 }
 
 /** Like `guardClosedAccounts`, but reopens those accounts. */
-export function reopenAffectedAccounts<Result>(change: Change, runCommand: (change: Change) => Result): Result {
-  const { result, accounts } = trackClosedBalances(change, runCommand);
+export function reopenAffectedAccounts<Value>(change: Change, runCommand: (change: Change) => Value): Value {
+  const { value, accounts } = trackClosedBalances(change, runCommand);
   accounts.forEach(({ id }) => restoreAccount(change, id));
-  return result;
+  return value;
 }
 
-function trackClosedBalances<Result>(
+function trackClosedBalances<Value>(
   change: Change,
-  runCommand: (change: Change) => Result,
-): { result: Result; accounts: ClosedBalance[] } {
+  runCommand: (change: Change) => Value,
+): { value: Value; accounts: ClosedBalance[] } {
   const { database } = change;
   const previousBalances = new Map(listClosedBalances(database).map(({ id, balance }) => [id, balance]));
-  const result = runCommand(change);
+  const value = runCommand(change);
   const accounts = listClosedBalances(database).filter(({ id, balance }) => previousBalances.get(id) !== balance);
-  return { result, accounts };
+  return { value, accounts };
 }
 
 /** Reopens a closed account, or restores a deleted one with its transfer payee. Its schedules continue from today. */

@@ -1,6 +1,6 @@
 import { explainDifference } from './explain-difference';
 
-const ENTRIES = [
+const UNCLEARED_ROWS = [
   { id: 'newCoffee', amount: -450 },
   { id: 'refund', amount: 2000 },
   { id: 'dinner', amount: -1650 },
@@ -18,6 +18,6 @@ describe('explainDifference', () => {
     ['never uses one transaction twice', -2400, []],
     ['suggests nothing for a difference of zero', 0, []],
   ])('%s', (_title, difference, expectedIds) => {
-    expect(explainDifference(ENTRIES, difference)).toEqual(expectedIds);
+    expect(explainDifference(UNCLEARED_ROWS, difference)).toEqual(expectedIds);
   });
 });

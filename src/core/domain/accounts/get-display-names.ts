@@ -3,7 +3,7 @@ import type { Database } from '../../storage/database/database';
 import { listPayees, type Payee } from '../payees/payee-queries';
 import { listAccounts, type Account } from './list-accounts';
 
-/** Lookups by id for labelling rows. They hold no amounts, so an ordinary edit leaves them unchanged. */
+/** Lookups by id for labelling rows. They contain no amounts, so an ordinary edit leaves them unchanged. */
 export interface DisplayNames {
   accounts: Record<string, Pick<Account, 'name' | 'isOffBudget'>>;
   categories: Record<string, { name: string }>;

@@ -1,4 +1,5 @@
 import type { Transaction, TransactionFields } from '../transactions/transaction';
+import type { Translator } from '../../foundation/i18n/translator';
 import type { DisplayNames } from './get-display-names';
 
 export interface TransactionLabels {
@@ -9,40 +10,51 @@ export interface TransactionLabels {
   isUncategorized: boolean;
 }
 
-type LabelledTransaction = Pick<TransactionFields, 'accountId' | 'amount' | 'payeeId' | 'categoryId'> & {
+type LabeledTransaction = Pick<TransactionFields, 'accountId' | 'amount' | 'payeeId' | 'categoryId'> & {
   children?: readonly unknown[];
 };
 
-const UNCATEGORIZED_LABEL = 'Uncategorized';
-
-export function getTransactionLabels(transaction: LabelledTransaction, names: DisplayNames): TransactionLabels {
-  const payee = names.payees[transaction.payeeId ?? ''];
-  const transferPrefix = transaction.amount < 0 ? 'Transfer to' : 'Transfer from';
-  const exemption = getCategoryExemption(transaction, names);
+export function getTransactionLabels(
+  t: Translator,
+  transaction: LabeledTransaction,
+  names: DisplayNames,
+): TransactionLabels {
+  const exemption = describeCategoryExemption(t, transaction, names);
   const categoryName = names.categories[transaction.categoryId ?? '']?.name;
   return {
-    payee: payee?.transferAccountId ? `${transferPrefix} ${payee.name}` : (payee?.name ?? 'No payee'),
-    category: exemption ?? categoryName ?? UNCATEGORIZED_LABEL,
-    account: names.accounts[transaction.accountId]?.name ?? 'Deleted account',
+    payee: getPayeeLabel(t, transaction, names),
+    category: exemption ?? categoryName ?? t('Uncategorized'),
+    account: names.accounts[transaction.accountId]?.name ?? t('Deleted account'),
     isUncategorized: exemption === null && categoryName === undefined,
   };
 }
 
-/** Actual's editor moves a split's payee to its lines, so a parent without one shows that of its first line. */
+/** Returns the transaction's payee, or else that of its first split line, to which Actual's editor moves it. */
 export function getDisplayedPayeeId({ payeeId, children }: Transaction): string | null {
   return payeeId ?? children.find((line) => line.payeeId !== null && line.transferId === null)?.payeeId ?? null;
 }
 
-function getCategoryExemption(
-  { accountId, payeeId, children = [] }: LabelledTransaction,
+function getPayeeLabel(t: Translator, { payeeId, amount }: LabeledTransaction, names: DisplayNames): string {
+  const payee = names.payees[payeeId ?? ''];
+  if (!payee?.transferAccountId) {
+    return payee?.name ?? t('No payee');
+  }
+  const { name } = payee;
+  return amount < 0 ? t('Transfer to {{name}}', { name }) : t('Transfer from {{name}}', { name });
+}
+
+/** Returns the reason why the transaction needs no category, or null when it needs one. */
+function describeCategoryExemption(
+  t: Translator,
+  { accountId, payeeId, children = [] }: LabeledTransaction,
   names: DisplayNames,
 ): string | null {
   if (children.length > 0) {
-    return 'Split';
+    return t('Split');
   }
   if (names.accounts[accountId]?.isOffBudget) {
-    return 'Off budget';
+    return t('Off budget');
   }
   const transferAccount = names.accounts[names.payees[payeeId ?? '']?.transferAccountId ?? ''];
-  return transferAccount?.isOffBudget === false ? 'Transfer' : null;
+  return transferAccount?.isOffBudget === false ? t('Transfer') : null;
 }

@@ -1,5 +1,4 @@
 import type { Database } from '../../storage/database/database';
-import { queryBuilder } from '../../storage/database/query-builder';
 import { AppError } from '../../foundation/errors/app-error';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
 import { getAccountKind, type AccountKind } from './account-kind';
@@ -20,17 +19,25 @@ export interface Account {
   leafBalance: Amount;
 }
 
-/** Includes closed accounts. */
+interface AccountRow {
+  id: string;
+  name: string | null;
+  type: string | null;
+  account_group_id: string | null;
+  offbudget: number | null;
+  closed: number | null;
+  sort_order: number | null;
+  balance: Amount | null;
+  cleared_balance: Amount | null;
+  leaf_balance: Amount | null;
+}
+
+/** Returns the open and closed accounts in their sort order. */
 export function listAccounts(database: Database): Account[] {
-  const rows = database.selectRows(
-    queryBuilder
-      .selectFrom('accounts')
-      .leftJoin('client_account_sums as sums', 'sums.account_id', 'accounts.id')
-      .selectAll('accounts')
-      .select(['balance', 'cleared_balance', 'leaf_balance'])
-      .where('tombstone', '=', 0)
-      .orderBy('sort_order')
-      .orderBy('name'),
+  const rows = database.selectRows<AccountRow>(
+    `SELECT id, name, type, account_group_id, offbudget, closed, sort_order, balance, cleared_balance, leaf_balance
+     FROM accounts LEFT JOIN client_account_sums sums ON sums.account_id = accounts.id
+     WHERE tombstone = 0 ORDER BY sort_order, name`,
   );
   return rows.map((row) => ({
     id: row.id,
@@ -54,7 +61,7 @@ export function getAccount(database: Database, accountId: string): Account {
   return account;
 }
 
-/** The All Accounts, On Budget or Off Budget total. It leaves out closed accounts. */
+/** Returns the sum of the leaf balances of `accounts`, without the closed ones. */
 export function calculateAccountsTotal(accounts: readonly Account[]): Amount {
   return sumAmounts(accounts, (account) => (account.isClosed ? 0 : account.leafBalance));
 }

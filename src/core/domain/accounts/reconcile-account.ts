@@ -1,11 +1,13 @@
 import type { Budget } from '../../storage/changes/budget';
 import type { Change } from '../../storage/changes/change';
+import type { ChangeDescription } from '../../storage/changes/change-description';
 import { createBatchCommitter, type CommittedChange } from '../../storage/changes/commit-change';
 import type { Database } from '../../storage/database/database';
 import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import { toCalendarDate, type CalendarDate } from '../../foundation/dates/calendar-date';
 import type { Amount } from '../../foundation/money/amount';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
+import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
 import { createTransactionFromRules } from '../transactions/create-transaction-from-rules';
 import { limitBulkSelection } from '../transactions/limit-bulk-selection';
 import { listRegisterTransactions } from '../transactions/list-register-transactions';
@@ -17,6 +19,8 @@ export interface Statement {
   accountId: string;
   balance: Amount;
 }
+
+type ReconcileResult = Result<void, 'balanceDiffers'>;
 
 /** Adds a cleared transaction for `difference`, dated today. Returns its id, or null when a rule deleted it. */
 export function createReconcileAdjustment(change: Change, accountId: string, difference: Amount): string | null {
@@ -31,19 +35,19 @@ export function createReconcileAdjustment(change: Change, accountId: string, dif
 }
 
 /**
- * Locks the account's cleared transactions and records the time, unless its cleared balance differs from the
+ * Locks the account's cleared transactions and stores the time, unless its cleared balance differs from the
  * statement's. A first reconciliation can cover more transactions than one change may write, so it commits chunks.
  */
 export async function reconcileAccount(
   budget: Budget,
-  description: string,
+  description: ChangeDescription,
   statement: Statement,
-): Promise<CommittedChange<'reconciled' | 'balanceDiffers'>> {
+): Promise<CommittedChange<ReconcileResult>> {
   const { database } = budget;
   const commitChunk = createBatchCommitter(budget, description);
   const filter = { accountId: statement.accountId, status: 'cleared' } as const;
-  const entries = await listRegisterTransactions(database, undefined, filter);
-  const idsOldestFirst = entries.map((entry) => entry.id).reverse();
+  const clearedRows = await listRegisterTransactions(database, undefined, filter);
+  const idsOldestFirst = clearedRows.map((row) => row.id).reverse();
   let chunkIds = limitBulkSelection(database, idsOldestFirst);
   while (chunkIds.length < idsOldestFirst.length && isBalanced(database, statement)) {
     commitChunk((change) => lockTransactions(change, statement, chunkIds));
@@ -54,18 +58,14 @@ export async function reconcileAccount(
   return commitChunk((change) => finishReconciliation(change, statement, idsOldestFirst));
 }
 
-/** Locks the transactions and records the time, unless the cleared balance differs from the statement's. */
-function finishReconciliation(
-  change: Change,
-  statement: Statement,
-  transactionIds: string[],
-): 'reconciled' | 'balanceDiffers' {
+/** Locks the transactions and stores the time, unless the cleared balance differs from the statement's. */
+function finishReconciliation(change: Change, statement: Statement, transactionIds: string[]): ReconcileResult {
   if (!isBalanced(change.database, statement)) {
-    return 'balanceDiffers';
+    return createRejection('balanceDiffers');
   }
   lockTransactions(change, statement, transactionIds);
   change.updateRow('accounts', statement.accountId, { last_reconciled: String(change.time) });
-  return 'reconciled';
+  return createSuccess();
 }
 
 export function findLastReconciledDate(database: Database, accountId: string): CalendarDate | null {
@@ -78,7 +78,7 @@ function isBalanced(database: Database, { accountId, balance }: Statement): bool
   return listAccounts(database).some((account) => account.id === accountId && account.clearedBalance === balance);
 }
 
-/** Skips a transaction that a sync has uncleared or moved since its id was read. */
+/** Marks `transactionIds` as reconciled, except those that a sync has uncleared or moved since they were read. */
 function lockTransactions(change: Change, { accountId }: Statement, transactionIds: string[]): void {
   const clearedRows = change.database.selectRows<{ id: string }>(
     `SELECT id FROM client_live_transactions

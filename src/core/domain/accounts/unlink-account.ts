@@ -45,7 +45,7 @@ export function listUnusedRequisitionIds(database: Database): string[] {
     .filter((id) => database.selectRow(`${LINKED_REQUISITIONS_SQL} AND banks.bank_id = ?`, [id]) === null);
 }
 
-/** Records that GoCardless has removed `requisitionId`. The changed cell also makes Undo refuse to restore the link. */
+/** Marks `requisitionId` as removed from GoCardless. The changed cell also makes Undo reject restoring the link. */
 export function finishRequisitionRemoval(change: Change, requisitionId: string): void {
   setSharedEntity(change, UNLINKED_REQUISITION, requisitionId, { isRemoved: true });
 }

@@ -37,14 +37,25 @@ export function updateAccount(change: Change, accountId: string, patch: AccountP
   }
 }
 
-/** Places the account before account `beforeId`, or last among the on-budget or the off-budget accounts. */
+/** Moves the account before account `beforeId`, or last among the on-budget or the off-budget accounts. */
 export function moveAccount(change: Change, accountId: string, beforeId: string | null): void {
   const { isOffBudget } = getAccount(change.database, accountId);
   const siblings = listAccounts(change.database).filter((account) => account.isOffBudget === isOffBudget);
   moveSortedRow(change, 'accounts', { id: accountId, beforeId, siblings });
 }
 
-/** `accountId` is the account that is being renamed. */
+/** Assigns the account to the group `groupId`, or to none, and then positions it as `moveAccount` does. */
+export function moveAccountToGroup(
+  change: Change,
+  accountId: string,
+  groupId: string | null,
+  beforeId: string | null,
+): void {
+  updateAccount(change, accountId, { groupId });
+  moveAccount(change, accountId, beforeId);
+}
+
+/** Returns the validation error of `name`, or null. For a rename, `accountId` is exempt from the duplicate check. */
 export function findAccountNameError(database: Database, name: string, accountId?: string): AppError | null {
   const otherAccounts = listAccounts(database).filter((account) => account.id !== accountId);
   return findNameError(name, otherAccounts);
