@@ -13,10 +13,11 @@ import { JsTabNavigator } from '../fakes/js-tab-navigator';
 import { browserCryptoProvider } from './browser-crypto-provider';
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserFileSystem } from './browser-file-system';
-import { createBrowserBackupServices } from './create-browser-backup-services';
+import { browserDirectoryAccess, browserFileExchange } from './browser-pickers';
+import { createJsZipArchiver } from '../fakes/create-js-zip-archiver';
 import { createFakeIntegrationServices } from '../fakes/create-fake-integration-services';
-import { createBrowserSupportServices } from './create-browser-support-services';
 import { openBrowserSqliteConnection } from './open-browser-sqlite-connection';
+import { inlineBackgroundReader } from '../fakes/inline-background-reader';
 
 const browserNetworkMonitor: NetworkMonitor = {
   subscribe(listener) {
@@ -30,9 +31,7 @@ const browserNetworkMonitor: NetworkMonitor = {
 
 export function createBrowserServices(): Services {
   return {
-    ...createBrowserBackupServices(),
     ...createFakeIntegrationServices(),
-    ...createBrowserSupportServices(),
     clock: { getCurrentTime: () => Date.now() },
     cryptoProvider: browserCryptoProvider,
     openSqliteConnection: openBrowserSqliteConnection,
@@ -51,6 +50,35 @@ export function createBrowserServices(): Services {
     locationProvider: deviceLocationProvider,
     notificationScheduler: new FakeNotificationScheduler(),
     bankSyncClient: new FakeBankSyncClient(),
+    excludeFromCloudBackup: async () => undefined,
+    zipArchiver: createJsZipArchiver(browserFileSystem),
+    directoryAccess: browserDirectoryAccess,
+    fileExchange: browserFileExchange,
+    deviceAuthenticator: {
+      authenticateUser: async (promptMessage) => (window.confirm(promptMessage) ? 'authenticated' : 'denied'),
+    },
+    appSwitcherProtection: { setEnabled: async () => undefined },
+    // A browser reports no currency, so the preview has that of the sample budgets.
+    deviceInfo: {
+      appVersion: 'Development',
+      systemVersion: 'Browser preview',
+      getCurrencyCode: () => 'USD',
+      getLocale: () => ({ languageTag: 'en-US', uses24HourClock: false }),
+    },
+    backgroundReader: inlineBackgroundReader,
+    localNetworkPrompt: null,
+    reportUncaughtErrors(listener) {
+      window.addEventListener('error', ({ error }) => listener(error));
+      window.addEventListener('unhandledrejection', ({ reason }) => listener(reason));
+    },
+    keepScreenOn: () => () => undefined,
+    async shareText(text) {
+      const href = `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`;
+      Object.assign(document.createElement('a'), { href, download: 'shared.txt' }).click();
+    },
+    setNativeAppearance(appearance) {
+      document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+    },
     walletSource: new FakeWalletSource(() => window.confirm('Allow “Budget” to read your Wallet accounts?')),
     clipboard: { readText: () => navigator.clipboard.readText() },
     haptics: { playFeedback: () => undefined },

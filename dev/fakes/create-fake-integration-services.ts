@@ -3,7 +3,7 @@ import type {
   BackgroundTask,
   IntegrationServices,
   SharedTextSource,
-} from '../../src/core/runtime/integration-services';
+} from '../../src/core/runtime/services';
 import type { ShortcutCatalog, ShortcutEntities } from '../../src/core/integrations/shortcuts/shortcut-entities';
 import type { WidgetContent, WidgetHost, WidgetName } from '../../src/core/integrations/widgets/widget-content';
 import { FakeInvocationQueue } from './fake-invocation-queue';

@@ -1,3 +1,4 @@
+import type { Translator } from '../../src/core/foundation/i18n/translator';
 import type {
   LocalNotification,
   NotificationScheduler,
@@ -14,7 +15,7 @@ export class FakeNotificationScheduler extends FakePermission implements Notific
     return [...this.notifications.values()].filter((notification) => notification.deliveryTime !== null);
   }
 
-  async scheduleNotification(notification: LocalNotification): Promise<void> {
+  async scheduleNotification(_t: Translator, notification: LocalNotification): Promise<void> {
     this.notifications.set(notification.id, notification);
   }
 

@@ -1,4 +1,4 @@
-import type { BackgroundReader } from '../../src/core/runtime/support-services';
+import type { BackgroundReader } from '../../src/core/runtime/services';
 
 /** Stands in for the phone's second connection by querying the open one. */
 export const inlineBackgroundReader: BackgroundReader = {

@@ -10,11 +10,12 @@ import { FakeLocationProvider } from '../fakes/fake-location-provider';
 import { FakeNotificationScheduler } from '../fakes/fake-notification-scheduler';
 import { FakeWalletSource } from '../fakes/fake-wallet-source';
 import { MemoryStore } from '../fakes/memory-store';
-import { createNodeBackupServices } from './create-node-backup-services';
+import { createDirectoryAccess, createFileExchange } from './node-pickers';
+import { createNodeZipArchiver } from './create-node-zip-archiver';
 import { createNodeFileSystem } from './create-node-file-system';
-import { createNodeSupportServices } from './create-node-support-services';
 import { nodeHttpClient } from './node-http-client';
 import { openNodeSqliteConnection } from './open-node-sqlite-connection';
+import { inlineBackgroundReader } from '../fakes/inline-background-reader';
 
 export interface NodeServices extends CoreServices {
   secureStore: MemoryStore;
@@ -29,15 +30,14 @@ export interface NodeServices extends CoreServices {
 
 /** One simulated phone: real files under `rootDirectory`, real HTTP, and settings and secrets in memory. */
 export function createNodeServices(rootDirectory: string): NodeServices {
+  const fileSystem = createNodeFileSystem(rootDirectory);
   return {
-    ...createNodeBackupServices(rootDirectory),
     ...createFakeIntegrationServices(),
-    ...createNodeSupportServices(),
     clock: { getCurrentTime: () => Date.now() },
     cryptoProvider: createCryptoProvider(crypto),
     openSqliteConnection: async (relativePath) =>
       openNodeSqliteConnection(path.join(rootDirectory, relativePath), rootDirectory),
-    fileSystem: createNodeFileSystem(rootDirectory),
+    fileSystem,
     httpClient: nodeHttpClient,
     authBrowser: { returnOrigin: APP_RETURN_ORIGIN, openAuthSession: async () => null },
     secureStore: new MemoryStore(),
@@ -47,6 +47,24 @@ export function createNodeServices(rootDirectory: string): NodeServices {
     locationProvider: new FakeLocationProvider(),
     notificationScheduler: new FakeNotificationScheduler(),
     bankSyncClient: new FakeBankSyncClient(),
+    excludeFromCloudBackup: async () => undefined,
+    zipArchiver: createNodeZipArchiver(rootDirectory),
+    directoryAccess: createDirectoryAccess(rootDirectory),
+    fileExchange: createFileExchange(fileSystem),
+    deviceAuthenticator: { authenticateUser: async () => 'authenticated' },
+    appSwitcherProtection: { setEnabled: async () => undefined },
+    deviceInfo: {
+      appVersion: 'Development',
+      systemVersion: 'Node.js',
+      getCurrencyCode: () => null,
+      getLocale: () => ({ languageTag: 'en-US', uses24HourClock: false }),
+    },
+    backgroundReader: inlineBackgroundReader,
+    localNetworkPrompt: null,
+    reportUncaughtErrors: () => undefined,
+    keepScreenOn: () => () => undefined,
+    shareText: async () => undefined,
+    setNativeAppearance: () => undefined,
     walletSource: new FakeWalletSource(),
   };
 }

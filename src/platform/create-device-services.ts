@@ -4,13 +4,10 @@ import { Storage } from 'expo-sqlite/kv-store';
 import { httpBankSyncClient } from '../core/imports/sources/bank/http-bank-sync-client';
 import type { Services } from '../hooks/runtime/use-services';
 import { confirmWithAlert } from './controls/confirm-with-alert';
-import { createDeviceBackupServices } from './create-device-backup-services';
 import { createDeviceHttpClient } from './network/create-device-http-client';
-import { createDeviceIntegrationServices } from './create-device-integration-services';
 import { createDeviceNetworkMonitor } from './network/create-device-network-monitor';
-import { createDeviceSupportServices } from './create-device-support-services';
 import { createDeviceWalletSource } from './integrations/create-device-wallet-source';
-import { deviceAppLifecycle } from './process/device-app-lifecycle';
+import { createKeepScreenOn, deviceAppLifecycle, iosLocalNetworkPrompt } from './process/device-app-lifecycle';
 import { deviceAuthBrowser } from './network/device-auth-browser';
 import { deviceCryptoProvider } from './security/device-crypto-provider';
 import { deviceFileSystem } from './storage/device-file-system';
@@ -21,13 +18,25 @@ import { deviceSecureStore } from './storage/device-secure-store';
 import { NativeDatePicker } from './controls/native-date-picker';
 import { NativeMenu } from './controls/native-menu';
 import { NativeTabNavigator } from './controls/native-tab-navigator';
-import { openDeviceSqliteConnection } from './storage/open-device-sqlite-connection';
+import { deviceBackgroundReader, openDeviceSqliteConnection } from './storage/open-device-sqlite-connection';
+import { Paths } from 'expo-file-system';
+import { Platform, Appearance, Share } from 'react-native';
+import { androidDirectoryAccess } from './storage/android-directory-access';
+import { createIosDirectoryAccess, type BackupStorageModule } from './storage/create-ios-directory-access';
+import { deviceAppSwitcherProtection, deviceAuthenticator } from './security/device-app-lock';
+import { deviceFileExchange } from './storage/device-file-exchange';
+import { deviceZipArchiver } from './storage/device-zip-archiver';
+import { createDeviceInvocationQueue } from './integrations/create-device-invocation-queue';
+import { createDeviceNotificationCapture } from './integrations/create-device-notification-capture';
+import { createDeviceWidgetHost } from './integrations/create-device-widget-host';
+import { createDeviceShortcutCatalog, deviceSharedTextSource } from './integrations/device-shortcuts';
+import { deviceInfo } from './process/device-info';
+import { deviceBackgroundScheduler } from './process/device-background-scheduler';
+import { reportUncaughtErrors } from './process/report-uncaught-errors';
 
 export function createDeviceServices(): Services {
+  const backupStorage = requireOptionalNativeModule<BackupStorageModule>('BackupStorage');
   return {
-    ...createDeviceBackupServices(),
-    ...createDeviceIntegrationServices(),
-    ...createDeviceSupportServices(),
     clock: { getCurrentTime: () => Date.now() },
     cryptoProvider: deviceCryptoProvider,
     openSqliteConnection: openDeviceSqliteConnection,
@@ -48,6 +57,28 @@ export function createDeviceServices(): Services {
       return httpBankSyncClient;
     },
     walletSource: createDeviceWalletSource(requireOptionalNativeModule('WalletReader')),
+    // Android has `allowBackup: false` instead.
+    excludeFromCloudBackup: async () => backupStorage?.excludeFromBackup(Paths.document.uri),
+    zipArchiver: deviceZipArchiver,
+    directoryAccess: Platform.OS === 'ios' ? createIosDirectoryAccess(backupStorage) : androidDirectoryAccess,
+    fileExchange: deviceFileExchange,
+    deviceAuthenticator,
+    appSwitcherProtection: deviceAppSwitcherProtection,
+    widgetHost: createDeviceWidgetHost(),
+    invocationQueue: createDeviceInvocationQueue(),
+    backgroundScheduler: deviceBackgroundScheduler,
+    shortcutCatalog: createDeviceShortcutCatalog(),
+    notificationCapture: createDeviceNotificationCapture(),
+    sharedTextSource: Platform.OS === 'android' ? deviceSharedTextSource : null,
+    backgroundReader: deviceBackgroundReader,
+    localNetworkPrompt: Platform.OS === 'ios' ? iosLocalNetworkPrompt : null,
+    reportUncaughtErrors,
+    async shareText(text) {
+      await Share.share({ message: text });
+    },
+    setNativeAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
+    deviceInfo,
+    keepScreenOn: createKeepScreenOn(),
     clipboard: { readText: () => getStringAsync() },
     haptics: deviceHaptics,
     controls: {

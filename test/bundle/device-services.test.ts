@@ -201,8 +201,8 @@ describe.each(DEVICE_MODELS)('on $name', (model) => {
     it.each([
       ['passcode_not_set', 0, 'unavailable'],
       ['not_enrolled', 0, 'unavailable'],
-      ['not_enrolled', 1, 'refused'],
-      ['lockout', 0, 'refused'],
+      ['not_enrolled', 1, 'denied'],
+      ['lockout', 0, 'denied'],
     ])('maps the error %s at security level %i to %s', async (error, level, expectedResult) => {
       setNativeResult('ExpoLocalAuthentication.authenticateAsync', { success: false, error });
       setNativeResult('ExpoLocalAuthentication.getEnrolledLevelAsync', level);

@@ -1,7 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { parseJson } from '../../core/foundation/text/parse-json';
 import { invocationSchema, type InvocationQueue } from '../../core/integrations/shortcuts/invocation';
-import { findNotificationCaptureModule } from './notification-capture-module';
+import { findNotificationCaptureModule } from './create-device-notification-capture';
 
 export function createDeviceInvocationQueue(): InvocationQueue {
   const nativeModule = findNotificationCaptureModule();

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import { installedAppSchema, type NotificationCapture } from '../../core/integrations/shortcuts/notification-capture';
-import { findNotificationCaptureModule } from './notification-capture-module';
+import { requireOptionalNativeModule } from 'expo';
 
 export function createDeviceNotificationCapture(): NotificationCapture | null {
   const nativeModule = findNotificationCaptureModule();
@@ -13,4 +13,19 @@ export function createDeviceNotificationCapture(): NotificationCapture | null {
       setAllowedPackageNames: (packageNames) => nativeModule.setAllowedPackageNames(packageNames),
     }
   );
+}
+
+/** The native module in modules/notification-capture. */
+export interface NotificationCaptureModule {
+  hasAccess(): Promise<boolean>;
+  listApps(): Promise<unknown>;
+  listAllowedPackageNames(): Promise<string[]>;
+  setAllowedPackageNames(packageNames: string[]): Promise<void>;
+  /** Each capture is the JSON text of an `Invocation`. The order is undefined. */
+  listCaptures(): Promise<string[]>;
+  removeCapture(captureId: string): Promise<void>;
+}
+
+export function findNotificationCaptureModule(): NotificationCaptureModule | null {
+  return requireOptionalNativeModule<NotificationCaptureModule>('NotificationCapture');
 }

@@ -1,14 +1,15 @@
 import { type } from 'arktype';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import type { NotificationScheduler } from '../../core/integrations/notifications/notification-scheduler';
 
 /** The trigger has a different shape on each platform when it is read back, so the time is also kept in the data. */
 const dataSchema = type({ path: 'string', 'deliveryTime?': 'number' });
 
 /** Android lets the user turn each channel off. */
-const REMINDER_CHANNEL = { id: 'reminders', name: 'Payment reminders' };
-const ACTIVITY_CHANNEL = { id: 'activity', name: 'New transactions' };
+const REMINDER_CHANNEL_ID = 'reminders';
+const ACTIVITY_CHANNEL_ID = 'activity';
 
 // The library's default handler also sets the app icon's badge. Without a sound, Android would show no banner.
 Notifications.setNotificationHandler({
@@ -20,10 +21,14 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Creating a channel again keeps the user's settings for it. */
-async function createChannels(): Promise<void> {
+/** Creates or renames Android's channels, which keeps the user's settings for them. */
+async function createChannels(t: Translator): Promise<void> {
   if (Platform.OS === 'android') {
-    for (const { id, name } of [REMINDER_CHANNEL, ACTIVITY_CHANNEL]) {
+    const channels = [
+      { id: REMINDER_CHANNEL_ID, name: t('Payment reminders') },
+      { id: ACTIVITY_CHANNEL_ID, name: t('New transactions') },
+    ];
+    for (const { id, name } of channels) {
       await Notifications.setNotificationChannelAsync(id, {
         name,
         importance: Notifications.AndroidImportance.DEFAULT,
@@ -38,8 +43,8 @@ export const deviceNotificationScheduler: NotificationScheduler = {
     // From version 13, Android reports "denied" also before the first prompt.
     return status === 'denied' && !granted && canAskAgain ? 'undetermined' : status;
   },
-  async requestPermission() {
-    await createChannels();
+  async requestPermission(t) {
+    await createChannels(t);
     return (await Notifications.requestPermissionsAsync()).status === 'granted';
   },
   async listScheduledNotifications() {
@@ -58,18 +63,18 @@ export const deviceNotificationScheduler: NotificationScheduler = {
         : [],
     );
   },
-  async scheduleNotification({ id, title, body, path, deliveryTime }) {
-    await createChannels();
+  async scheduleNotification(t, { id, title, body, path, deliveryTime }) {
+    await createChannels(t);
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, data: deliveryTime === null ? { path } : { path, deliveryTime } },
       trigger:
         deliveryTime === null
-          ? { channelId: ACTIVITY_CHANNEL.id }
+          ? { channelId: ACTIVITY_CHANNEL_ID }
           : {
               type: Notifications.SchedulableTriggerInputTypes.DATE,
               date: deliveryTime,
-              channelId: REMINDER_CHANNEL.id,
+              channelId: REMINDER_CHANNEL_ID,
             },
     });
   },

@@ -1,5 +1,6 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
-import type { AppLifecycle } from '../../core/runtime/services';
+import type { AppLifecycle, CoreServices } from '../../core/runtime/services';
 import type { LocalNetworkPrompt } from '../../core/server/local-network-prompt';
 
 export const deviceAppLifecycle: AppLifecycle = {
@@ -20,3 +21,13 @@ export const iosLocalNetworkPrompt: LocalNetworkPrompt = {
     return () => subscription.remove();
   },
 };
+
+export function createKeepScreenOn(): CoreServices['keepScreenOn'] {
+  let tagCount = 0;
+  return () => {
+    // The screen stays on until every tag is deactivated.
+    const tag = `screen-${++tagCount}`;
+    void activateKeepAwakeAsync(tag);
+    return () => void deactivateKeepAwake(tag);
+  };
+}

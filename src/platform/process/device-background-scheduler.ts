@@ -1,7 +1,7 @@
 import { requireOptionalNativeModule } from 'expo';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import type { BackgroundScheduler } from '../../core/runtime/integration-services';
+import type { BackgroundScheduler } from '../../core/runtime/services';
 
 const TASK_NAME = 'background-work';
 

@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqliteConnection } from '../../core/storage/database/sqlite-connection';
+import type { BackgroundReader, DatabaseFile } from '../../core/runtime/services';
 import { toNativePath } from './device-file-system';
 
 export async function openDeviceSqliteConnection(path: string): Promise<SqliteConnection> {
@@ -33,3 +34,15 @@ export async function openDeviceSqliteConnection(path: string): Promise<SqliteCo
     close: () => database.closeSync(),
   };
 }
+
+/** Reads on a new connection, which blocks neither edits nor sync because the file is in WAL mode. */
+export const deviceBackgroundReader: BackgroundReader = {
+  async selectRows<Row>({ path }: DatabaseFile, sql: string): Promise<Row[]> {
+    const connection = await openDatabaseAsync(path, { useNewConnection: true }, toNativePath(''));
+    try {
+      return await connection.getAllAsync<Row>(sql);
+    } finally {
+      await connection.closeAsync();
+    }
+  },
+};

@@ -43,7 +43,7 @@ async function launchUnlockedPhone(options) {
 describe('a launch', () => {
   it.each([
     ['authenticated', false],
-    ['refused', true],
+    ['denied', true],
     ['unavailable', false],
   ])('whose prompt returns %s has isLocked %s', async (result, expectedIsLocked) => {
     const phone = launchPhone();
@@ -95,7 +95,7 @@ describe('a return from the background', () => {
 
   it('does not unlock an app that was locked when it left', async () => {
     const phone = launchPhone();
-    await phone.answerPrompt('refused');
+    await phone.answerPrompt('denied');
 
     phone.enterBackground();
     phone.enterForeground(1);
@@ -131,14 +131,14 @@ describe('a prompt that is answered while the app is in the background', () => {
   });
 
   it('is not repeated after a rejection', async () => {
-    expect((await answerInBackground('refused', 100)).authenticateUser).toHaveBeenCalledTimes(1);
+    expect((await answerInBackground('denied', 100)).authenticateUser).toHaveBeenCalledTimes(1);
   });
 });
 
 describe('setEnabled', () => {
   it.each([
     ['authenticated', true],
-    ['refused', false],
+    ['denied', false],
     ['unavailable', false],
   ])('to true, when the prompt returns %s, leaves the setting %s', async (result, expectedIsEnabled) => {
     const phone = launchPhone({ isEnabled: false });
@@ -150,7 +150,7 @@ describe('setEnabled', () => {
 
   it.each([
     ['authenticated', false],
-    ['refused', true],
+    ['denied', true],
     ['unavailable', false],
   ])('to false, when the prompt returns %s, leaves the setting %s', async (result, expectedIsEnabled) => {
     const phone = await launchUnlockedPhone();

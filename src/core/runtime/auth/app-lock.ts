@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Setting } from '../../storage/settings/settings-store';
-import type { AuthenticationResult } from '../backup-services';
-import type { Runtime } from '../runtime';
+import type { AuthenticationResult } from '../services';
+import { getTranslator, type Runtime } from '../runtime';
 
 export const IS_APP_LOCK_ENABLED: Setting<boolean> = {
   key: 'isAppLockEnabled',
@@ -47,15 +47,17 @@ export class AppLock {
   }
 
   async requestUnlock(): Promise<void> {
-    // Only someone who knew the passcode can have removed it, and refusing would lock them out for good.
-    if ((await this.authenticateUser('Unlock Budget')) !== 'refused') {
+    const t = getTranslator(this.runtime);
+    // `unavailable` unlocks, because only a user who knew the passcode can have removed it.
+    if ((await this.authenticateUser(t('Unlock Budget'))) !== 'denied') {
       this.unlock();
     }
   }
 
-  /** Turning the lock on proves that the user can unlock it. Turning it off proves that they own the phone. */
+  /** Authenticates the user and then stores `isEnabled`, so that nobody enables a lock that they cannot open. */
   async setEnabled(isEnabled: boolean): Promise<AuthenticationResult> {
-    const result = await this.authenticateUser(isEnabled ? 'Turn on App Lock' : 'Turn off App Lock');
+    const t = getTranslator(this.runtime);
+    const result = await this.authenticateUser(isEnabled ? t('Turn on App Lock') : t('Turn off App Lock'));
     if (result === 'authenticated' || (result === 'unavailable' && !isEnabled)) {
       this.runtime.settings.setValue(IS_APP_LOCK_ENABLED, isEnabled);
       this.unlock();
@@ -66,13 +68,13 @@ export class AppLock {
 
   private async authenticateUser(promptMessage: string): Promise<AuthenticationResult> {
     if (this.isAuthenticating) {
-      return 'refused';
+      return 'denied';
     }
     this.isAuthenticating = true;
     try {
       return await this.runtime.services.deviceAuthenticator.authenticateUser(promptMessage);
     } catch {
-      return 'refused';
+      return 'denied';
     } finally {
       this.isAuthenticating = false;
     }

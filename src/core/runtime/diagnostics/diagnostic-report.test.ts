@@ -6,7 +6,9 @@ import { AppError } from '../../foundation/errors/app-error';
 import { SERVER_PROFILE } from '../auth/server-profile';
 import { loadBudgetKey } from '../auth/stored-budget-keys';
 import { loadCredentials, saveCredentials } from '../auth/stored-credentials';
-import { DIAGNOSTIC_CHECKS, formatDiagnosticReport, runDiagnosticCheck } from './diagnostic-report';
+import { t } from '../../../../test/support/test-translator';
+import { DIAGNOSTIC_CHECKS } from './diagnostic-checks';
+import { formatDiagnosticReport, runDiagnosticCheck } from './diagnostic-report';
 import { recordError } from '../logging/error-log';
 import { recordRuntimeErrors } from '../logging/record-runtime-errors';
 
@@ -14,6 +16,7 @@ const server = setUpTestServer();
 
 async function createReport(runtime) {
   return formatDiagnosticReport(
+    t,
     await Promise.all(DIAGNOSTIC_CHECKS.map((check) => runDiagnosticCheck(runtime, check))),
   );
 }
@@ -22,8 +25,8 @@ function failRequests(runtime, error) {
   runtime.services.httpClient = { sendRequest: () => Promise.reject(error) };
 }
 
-/** A phone with an encrypted budget, a proxy header and a transaction, and every text of those that must not leak. */
-async function openPhoneWithSecrets() {
+/** Returns a client with an encrypted budget, a proxy header and a transaction, and every text of those that must not leak. */
+async function openClientWithSecrets() {
   const keyPassword = 'correct horse';
   const remoteBudget = await uploadBudget(server, { name: 'Lakeside Household', keyPassword });
   const { runtime, budget } = await openOnPhone(server, remoteBudget, { keyPassword });
@@ -49,7 +52,7 @@ async function openPhoneWithSecrets() {
 
 describe('the diagnostic report', () => {
   it('has no token, key, header, host name, payee, note or amount', async () => {
-    const { runtime, secrets } = await openPhoneWithSecrets();
+    const { runtime, secrets } = await openClientWithSecrets();
 
     const report = await createReport(runtime);
 
@@ -58,7 +61,7 @@ describe('the diagnostic report', () => {
   });
 
   it('has none of them when errors and the server version quote them all', async () => {
-    const { runtime, secrets } = await openPhoneWithSecrets();
+    const { runtime, secrets } = await openClientWithSecrets();
     recordRuntimeErrors(runtime);
     runtime.settings.setValue(SERVER_PROFILE, { serverUrl: server.url, serverVersion: `27.1.0-${secrets}` });
     recordError(runtime, 'Edit', new TypeError(String(secrets)));

@@ -4,7 +4,7 @@ import { getDisplayPreferences } from '../../domain/preferences/get-display-pref
 import { HIDE_BALANCES } from '../../storage/settings/display-settings';
 import type { Runtime } from '../runtime';
 
-/** The format for amounts that appear outside the app. It includes the Hide Balances setting. */
+/** Returns the format for amounts that appear outside the app. It includes the Hide Balances setting. */
 export function getMoneyFormat({ settings }: Runtime, { database }: Budget): MoneyFormat {
   return getDisplayPreferences(database, settings.getValue(HIDE_BALANCES)).moneyFormat;
 }

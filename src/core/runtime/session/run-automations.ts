@@ -23,8 +23,8 @@ export const HAS_AUTOMATION_FAILED: Setting<boolean> = {
 };
 
 /**
- * Call it after a successful sync, so that each automation sees what other devices have already done. A failure stops
- * neither the other automations nor sync, and the automation runs again after the next sync.
+ * Runs `automations` on `budget`. Call it after a successful sync, so that each sees the writes of other devices. A failure
+ * stops neither the other automations nor sync, and the automation runs again after the next sync.
  */
 export async function runAutomations(
   runtime: Runtime,

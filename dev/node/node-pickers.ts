@@ -3,28 +3,13 @@ import path from 'node:path';
 import type { DirectoryAccess } from '../../src/core/sync/backups/directory-access';
 import type { FileExchange } from '../../src/core/sync/backups/file-exchange';
 import type { FileSystem } from '../../src/core/storage/budget-file/file-system';
-import type { BackupServices } from '../../src/core/runtime/backup-services';
-import { createNodeFileSystem } from './create-node-file-system';
-import { createNodeZipArchiver } from './create-node-zip-archiver';
 
 /** `pickedPath` is what the user picks in the system's picker. While it is null, they cancel. */
 interface Picker {
   pickedPath: string | null;
 }
 
-export function createNodeBackupServices(rootDirectory: string): BackupServices {
-  const fileSystem = createNodeFileSystem(rootDirectory);
-  return {
-    excludeFromCloudBackup: async () => undefined,
-    zipArchiver: createNodeZipArchiver(rootDirectory),
-    directoryAccess: createDirectoryAccess(rootDirectory),
-    fileExchange: createFileExchange(fileSystem),
-    deviceAuthenticator: { authenticateUser: async () => 'authenticated' },
-    appSwitcherProtection: { setEnabled: async () => undefined },
-  };
-}
-
-function createDirectoryAccess(rootDirectory: string): DirectoryAccess & Picker {
+export function createDirectoryAccess(rootDirectory: string): DirectoryAccess & Picker {
   return {
     pickedPath: null,
     async pickDirectory() {
@@ -41,7 +26,7 @@ function createDirectoryAccess(rootDirectory: string): DirectoryAccess & Picker 
   };
 }
 
-function createFileExchange(fileSystem: FileSystem): FileExchange & Picker & { sharedPaths: string[] } {
+export function createFileExchange(fileSystem: FileSystem): FileExchange & Picker & { sharedPaths: string[] } {
   return {
     pickedPath: null,
     sharedPaths: [],

@@ -1,8 +1,6 @@
 import { del, get, set } from 'idb-keyval';
 import type { BackupDirectory, DirectoryAccess } from '../../src/core/sync/backups/directory-access';
 import type { FileExchange } from '../../src/core/sync/backups/file-exchange';
-import type { BackupServices } from '../../src/core/runtime/backup-services';
-import { createJsZipArchiver } from '../fakes/create-js-zip-archiver';
 import { browserFileSystem } from './browser-file-system';
 
 /** Part of the File System Access API, which only Chromium has. */
@@ -21,7 +19,7 @@ async function loadDirectoryHandle({ uri }: BackupDirectory): Promise<FileSystem
 }
 
 /** A directory's `uri` is the IndexedDB key of its handle. */
-const browserDirectoryAccess: DirectoryAccess = {
+export const browserDirectoryAccess: DirectoryAccess = {
   async pickDirectory() {
     const handle = await showDirectoryPicker({ mode: 'readwrite' }).catch(() => null);
     if (handle === null) {
@@ -45,7 +43,7 @@ const browserDirectoryAccess: DirectoryAccess = {
 };
 
 /** Sharing downloads the file. */
-const browserFileExchange: FileExchange = {
+export const browserFileExchange: FileExchange = {
   async shareZip(path) {
     const href = URL.createObjectURL(await readZipBlob(path));
     Object.assign(document.createElement('a'), { href, download: path.split('/').at(-1) }).click();
@@ -62,16 +60,3 @@ const browserFileExchange: FileExchange = {
     return true;
   },
 };
-
-export function createBrowserBackupServices(): BackupServices {
-  return {
-    excludeFromCloudBackup: async () => undefined,
-    zipArchiver: createJsZipArchiver(browserFileSystem),
-    directoryAccess: browserDirectoryAccess,
-    fileExchange: browserFileExchange,
-    deviceAuthenticator: {
-      authenticateUser: async (promptMessage) => (window.confirm(promptMessage) ? 'authenticated' : 'refused'),
-    },
-    appSwitcherProtection: { setEnabled: async () => undefined },
-  };
-}

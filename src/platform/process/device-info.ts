@@ -1,0 +1,14 @@
+import Constants from 'expo-constants';
+import { getCalendars, getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+import type { DeviceInfo } from '../../core/runtime/services';
+
+export const deviceInfo: DeviceInfo = {
+  appVersion: Constants.expoConfig?.version ?? 'Unknown',
+  systemVersion: Platform.OS === 'android' ? `Android ${Platform.constants.Release}` : `iOS ${Platform.Version}`,
+  getCurrencyCode: () => getLocales()[0].currencyCode,
+  getLocale: () => ({
+    languageTag: getLocales()[0].languageTag,
+    uses24HourClock: getCalendars()[0].uses24hourClock ?? false,
+  }),
+};
