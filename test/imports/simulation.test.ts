@@ -1,16 +1,20 @@
 import { createRandom } from '../../dev/seed/create-random';
+import { findOrCreatePayee } from '../../src/core/domain/payees/create-payee';
 import { addCalendarDays } from '../../src/core/foundation/dates/calendar-date';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../src/core/imports/import-preferences';
-import { deleteReleasedHold, dismissImportReview, listImportReviews } from '../../src/core/imports/import-reviews';
+import {
+  deleteReleasedHold,
+  dismissImportReview,
+  listImportReviews,
+  mergeHold,
+} from '../../src/core/imports/import-reviews';
 import { approveAllPendingImports, discardPendingImport } from '../../src/core/imports/pending-import-commands';
 import { countPendingImports } from '../../src/core/imports/pending-import-queries';
 import { listEntriesById, listSavedEntries } from '../../src/core/imports/queue/queries';
 import { confirmPossibleMatch, rejectPossibleMatch } from '../../src/core/imports/reviews/answer-question';
 import { mergeDuplicateImport } from '../../src/core/imports/reviews/merge-duplicate-import';
-import { mergeHold } from '../../src/core/imports/reviews/merge-hold';
 import { importBankMessage } from '../../src/core/imports/sources/message/import-bank-message';
 import { logTransaction } from '../../src/core/imports/sources/tap/log-transaction';
-import { findOrCreatePayee } from '../../src/core/domain/payees/create-payee';
 import { insertTransaction } from '../support/builders';
 import {
   answerQuestion,

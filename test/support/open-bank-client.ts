@@ -1,5 +1,6 @@
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../src/core/imports/import-preferences';
 import { BANK_SYNC_REPORTS, listBankSyncStates } from '../../src/core/imports/sources/bank/bank-sync-reports';
+import { describeSetupRejection } from '../../src/core/imports/sources/bank/describe-last-sync';
 import { httpBankSyncClient } from '../../src/core/imports/sources/bank/http-bank-sync-client';
 import { linkSimpleFinAccount } from '../../src/core/imports/sources/bank/linked-accounts';
 import { setUpSimpleFin } from '../../src/core/imports/sources/bank/set-up-simplefin';
@@ -9,6 +10,7 @@ import { insertAccount } from './builders';
 import { EXTERNAL_ID, REQUISITION_ID } from './mock-bank-providers';
 import { runCommand } from './test-budget';
 import { openOnPhone, uploadBudget } from './test-server';
+import { t } from './test-translator';
 
 /** With `apiKeyPermissions`, the phone signs in with a new API key. */
 export async function openBankClient(server, { remoteBudget, apiKeyPermissions } = {}) {
@@ -26,7 +28,11 @@ export async function openBankClient(server, { remoteBudget, apiKeyPermissions }
     remoteBudget,
     session,
     bankServer,
-    enterToken: (setupToken) => setUpSimpleFin(httpBankSyncClient, bankServer, setupToken),
+    /** Returns the text of the rejection, or null when the token is accepted. */
+    async enterToken(setupToken) {
+      const result = await setUpSimpleFin(httpBankSyncClient, bankServer, setupToken);
+      return result.isOk ? null : describeSetupRejection(t, result.rejection);
+    },
     syncBanks: () => syncBanks(client.runtime, session),
     readStates: () => listBankSyncStates(client.budget.database, client.budget.settings.getValue(BANK_SYNC_REPORTS)),
   };

@@ -1,8 +1,9 @@
 import { type } from 'arktype';
+import { findSharedEntity, listSharedEntities, setSharedEntity } from '../domain/preferences/shared-entities';
+import { createRejection, createSuccess, type Result } from '../foundation/errors/result';
+import { foldText } from '../foundation/text/fold-text';
 import type { Change } from '../storage/changes/change';
 import type { Database } from '../storage/database/database';
-import { foldText } from '../foundation/text/fold-text';
-import { findSharedEntity, listSharedEntities, setSharedEntity } from '../domain/preferences/shared-entities';
 import { isCaptured, type ImportRecord } from './import-entry';
 import { maskCardNumbers } from './mask-card-numbers';
 import { editPendingImports } from './pending-import-commands';
@@ -18,14 +19,15 @@ const cardMappingSchema = type({
 export type CardMapping = typeof cardMappingSchema.infer;
 
 type Card = Pick<CardMapping, 'source' | 'card'>;
+export type CardRejection = 'invalidDigits' | 'invalidName' | 'alreadyMapped';
 
 const CARD_MAPPING = { name: 'card_mapping', schema: cardMappingSchema };
 
 const ACTUALI_KEY_PREFIX = 'actuali:card_mapping:';
 
-const MAX_CARD_NAME_LENGTH = 100;
+export const MAX_CARD_NAME_LENGTH = 100;
 
-/** A name that ends in a suffix is reduced to it, so that "Visa •••• 3308" and "3308" are one card. */
+/** Returns the trailing digits of `card`, or else its folded name, so that "Visa •••• 3308" and "3308" are one card. */
 function getCardKey(card: string): string {
   return /(\d{3,4})\W*$/.exec(card)?.[1] ?? foldText(card.trim());
 }
@@ -38,7 +40,7 @@ export function listCardMappings(database: Database): CardMapping[] {
   return listSharedEntities(database, CARD_MAPPING).map((entity) => entity.value);
 }
 
-/** Falls back to the mapping that the Actuali app syncs. */
+/** Returns the account that `card` is mapped to. Falls back to the mapping that the Actuali app syncs. */
 export function findMappedAccountId(database: Database, card: Card): string | null {
   const mapping = findSharedEntity(database, CARD_MAPPING, getCardMappingId(card));
   return mapping?.accountId ?? findActualiAccountId(database, card.card);
@@ -56,7 +58,7 @@ function findActualiAccountId(database: Database, card: string): string | null {
   return rows.find(({ keyword }) => card.toLowerCase().includes(keyword.toLowerCase()))?.accountId ?? null;
 }
 
-/** The cards of pending imports that have no mapping yet. */
+/** Returns the cards of pending imports that have no mapping yet. */
 export function listUnmappedCards(database: Database): Card[] {
   const cards = listPendingRecords(database)
     .filter(({ accountId }) => accountId === null)
@@ -65,22 +67,22 @@ export function listUnmappedCards(database: Database): Card[] {
   return [...new Map(cards.map((card) => [getCardMappingId(card), card])).values()];
 }
 
-/** The reason why `card` cannot replace `previousCard`, in the user's words, or null. */
-export function findCardError(database: Database, card: Card, previousCard: Card): string | null {
+/** Checks that `card` is well formed, and that it has no mapping unless it is `previousCard`. */
+export function validateCard(database: Database, card: Card, previousCard: Card): Result<void, CardRejection> {
   const text = card.card.trim();
   if (card.source === 'message' && !/^\d{3,4}$/.test(text)) {
-    return 'Enter only the last 3 or 4 digits.';
+    return createRejection('invalidDigits');
   }
   if (text === '' || text.length > MAX_CARD_NAME_LENGTH) {
-    return `Enter a name of up to ${MAX_CARD_NAME_LENGTH} characters.`;
+    return createRejection('invalidName');
   }
   const mappingId = getCardMappingId(card);
   const isDuplicate =
     mappingId !== getCardMappingId(previousCard) && findSharedEntity(database, CARD_MAPPING, mappingId) !== null;
-  return isDuplicate ? 'This card is already mapped.' : null;
+  return isDuplicate ? createRejection('alreadyMapped') : createSuccess();
 }
 
-/** Also moves the card's pending imports to the account, where they may match a transaction. */
+/** Stores `mapping`, and moves the card's pending imports to the account, where they may match a transaction. */
 export function saveCardMapping(change: Change, mapping: CardMapping, previousCard: Card = mapping): void {
   const { source, card, accountId } = mapping;
   const mappingId = getCardMappingId(mapping);

@@ -3,13 +3,13 @@ import { isLiveRow } from '../storage/database/is-live-row';
 import { findImportAmount, findQuestion, getImportMagnitude, type ImportEntry } from './import-entry';
 
 /** `amountMissing`: the amount was unreadable, zero or in a foreign currency. `possibleMatch`: a question is open. */
-export type ImportProblem =
+export type ApprovalRejection =
   'accountMissing' | 'amountMissing' | 'directionMissing' | 'categoryDeleted' | 'possibleMatch';
 
 const OPEN_ACCOUNT_SQL = 'SELECT 1 FROM accounts WHERE id = ? AND tombstone = 0 AND closed IS NOT 1';
 
 /** What the user has to supply before the entry can be approved. */
-export function findImportProblem(database: Database, entry: ImportEntry): ImportProblem | null {
+export function findApprovalRejection(database: Database, entry: ImportEntry): ApprovalRejection | null {
   const { record, choices } = entry;
   if (database.selectRow(OPEN_ACCOUNT_SQL, [record.accountId]) === null) {
     return 'accountMissing';

@@ -105,11 +105,11 @@ describe('logTransaction', () => {
     [{ card: 'Travel Card' }, 'accountMissing'],
     [{ accountId: 'deleted' }, 'accountMissing'],
     [{ categoryId: 'deleted' }, 'categoryDeleted'],
-  ])('queues %j with the problem %s', (fields, problem) => {
+  ])('queues %j with the rejection %s', (fields, rejection) => {
     const phone = createPhone();
 
-    expect(logTap(phone, fields)).toMatchObject({ status: 'queued', problem });
-    expect(readPendingImports(phone)).toMatchObject([{ problem }]);
+    expect(logTap(phone, fields)).toMatchObject({ status: 'queued', rejection });
+    expect(readPendingImports(phone)).toMatchObject([{ rejection }]);
   });
 
   it('keeps two taps of the same amount apart', () => {
@@ -176,7 +176,7 @@ describe('importBankMessage', () => {
 
     importMessage(phone);
 
-    expect(readPendingImports(phone)).toMatchObject([{ amount: -4000, newPayeeName: 'FUELSTOP 22', problem: null }]);
+    expect(readPendingImports(phone)).toMatchObject([{ amount: -4000, newPayeeName: 'FUELSTOP 22', rejection: null }]);
   });
 
   it('imports once for each invocation id', () => {
@@ -208,7 +208,7 @@ describe('importBankMessage', () => {
 
   it('asks for a direction that the text leaves open', () => {
     expect(importMessage(createPhone(), { text: 'Transfer of $40.00 on account ending 4410.' })).toMatchObject({
-      problem: 'directionMissing',
+      rejection: 'directionMissing',
     });
   });
 

@@ -2,7 +2,7 @@ import type { Budget } from '../storage/changes/budget';
 import { commitChange } from '../storage/changes/commit-change';
 import { getToday, type CalendarDate } from '../foundation/dates/calendar-date';
 import type { Amount } from '../foundation/money/amount';
-import { findImportProblem, type ImportProblem } from './find-import-problem';
+import { findApprovalRejection, type ApprovalRejection } from './find-import-problem';
 import { createImportEntry, isImportableDate, type ImportChoices, type ImportRecord } from './import-entry';
 import { SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
 import { runImportPipeline } from './pipeline/import-pipeline';
@@ -25,12 +25,12 @@ interface CapturedPayment {
 export type CaptureResult =
   /** `added`: a new transaction. `matched`: the payment already had one. */
   | (CapturedPayment & { status: 'added' | 'matched'; transactionId: string })
-  /** It is in Pending Imports. Without a `problem` it only needs approval. */
-  | (CapturedPayment & { status: 'queued'; problem: ImportProblem | null })
+  /** It is in Pending Imports. Without a `rejection` it only needs approval. */
+  | (CapturedPayment & { status: 'queued'; rejection: ApprovalRejection | null })
   /** `repeated`: the invocation id was processed before. `discarded`: one of the user's rules deleted the payment. */
   | { status: 'repeated' | 'discarded' };
 
-/** Imports a tap or a message once. A tap without a problem is saved at once, and a message waits for approval. */
+/** Imports a tap or a message once. A tap without a rejection is saved at once, and a message waits for approval. */
 export function importCapturedRecord(
   budget: Budget,
   fields: CapturedFields,
@@ -47,14 +47,14 @@ export function importCapturedRecord(
     rawSyncedData: null,
   };
   const { amount, merchant } = record;
-  return commitChange(budget, `Logged ${merchant ?? 'a payment'}`, (change): CaptureResult => {
+  return commitChange(budget, { type: 'logPayment', name: merchant }, (change): CaptureResult => {
     if (findEntry(database, record.id) !== null) {
       return { status: 'repeated' };
     }
     const newEntry = createImportEntry(record, change.time, choices);
     const isApproved =
       !needsApproval(record.source, settings.getValue(SHOULD_APPROVE_AUTOMATICALLY)) &&
-      findImportProblem(database, newEntry) === null;
+      findApprovalRejection(database, newEntry) === null;
     // Undo deletes the transaction instead of queueing the payment.
     const [outcome] = runImportPipeline(change, [newEntry], {
       shouldApprove: () => isApproved,
@@ -65,7 +65,7 @@ export function importCapturedRecord(
     }
     const { status, entry } = outcome;
     return status === 'queued' || entry.transactionId === null
-      ? { status: 'queued', problem: findImportProblem(database, entry), amount, merchant }
+      ? { status: 'queued', rejection: findApprovalRejection(database, entry), amount, merchant }
       : { status, transactionId: entry.transactionId, amount, merchant };
   }).result;
 }

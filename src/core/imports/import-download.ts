@@ -1,17 +1,17 @@
 import { getAccount } from '../domain/accounts/list-accounts';
+import { preventReimport } from '../domain/preferences/prevent-reimport';
+import { writeTransferLink } from '../domain/transactions/link-transfer';
+import { findTransaction, getTransaction } from '../domain/transactions/transaction-queries';
+import { addCalendarDays, fromStoredDate, toStoredDate, type CalendarDate } from '../foundation/dates/calendar-date';
 import type { Budget } from '../storage/changes/budget';
 import type { Change } from '../storage/changes/change';
 import type { Database } from '../storage/database/database';
-import { addCalendarDays, fromStoredDate, toStoredDate, type CalendarDate } from '../foundation/dates/calendar-date';
-import { preventReimport } from '../domain/preferences/prevent-reimport';
-import { findTransaction } from '../domain/transactions/transaction-queries';
 import { createImportEntry, type ImportEntry, type ImportRecord } from './import-entry';
 import { getSyncOption, SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
 import { getDownloadCoverage, type ImportDownload } from './matching/download-coverage';
 import type { DraftImport } from './pipeline/create-import-drafter';
 import { splitIntoChunks, startImportBatch, type ImportContext } from './pipeline/import-batch';
 import { runImportPipeline } from './pipeline/import-pipeline';
-import { restoreTransferPayees } from './pipeline/restore-transfer-payees';
 import { applyRecord } from './pipeline/update-matched-transaction';
 import {
   findPendingEntry,
@@ -40,7 +40,10 @@ export function sumImportCounts(counts: ImportCounts[]): ImportCounts {
   return { addedCount: sum('addedCount'), updatedCount: sum('updatedCount'), queuedCount: sum('queuedCount') };
 }
 
-/** `startDate` is never before the account's oldest transaction, because its starting balance covers that time. */
+/**
+ * Returns the range to download for `accountId`. `startDate` is never before the account's oldest transaction, because
+ * its starting balance covers that time.
+ */
 export function getDownloadWindow(
   database: Database,
   accountId: string,
@@ -102,7 +105,7 @@ export async function importDownload(
   removeOutdatedEntries(database, download, recordIds);
   const { commitChunks, commitStep } = startImportBatch(
     budget,
-    `Imported into ${getAccount(database, accountId).name}`,
+    { type: 'importDownload', name: getAccount(database, accountId).name },
     signal,
   );
   // A pending import whose transaction has arrived meanwhile would otherwise be a second candidate for one payment.
@@ -193,4 +196,28 @@ function hasLiveTransaction(database: Database, { importedId, accountId }: Impor
 function countChangedTransactions({ rowChanges }: Change, entries: ImportEntry[]): number {
   const transactionIds = new Set(entries.map((entry) => entry.transactionId));
   return new Set(rowChanges.map(({ rowId }) => rowId).filter((rowId) => transactionIds.has(rowId))).size;
+}
+
+const BROKEN_TRANSFERS_SQL = `
+  SELECT t.id, counterpart.id AS counterpartId
+  FROM client_live_transactions t
+  CROSS JOIN client_live_transactions counterpart ON counterpart.id = t.transferId AND +counterpart.transferId = t.id
+  WHERE t.accountId = ? AND t.date >= ? AND +t.importedId IS NOT NULL AND t.isParent = 0
+    AND (SELECT transfer_acct FROM payees WHERE id = t.payeeId) IS NULL
+    AND (SELECT transfer_acct FROM payees WHERE id = counterpart.payeeId) = t.accountId
+    AND EXISTS (SELECT 1 FROM payees WHERE transfer_acct = counterpart.accountId AND tombstone = 0)`;
+
+/**
+ * When one phone approves a record as a transfer and an offline phone later approves it as a purchase, the merged row
+ * has the link of the first and the payee of the second. This makes it a complete transfer again.
+ */
+function restoreTransferPayees(change: Change, { accountId, startDate }: ImportDownload): void {
+  const { database } = change;
+  const rows = database.selectRows<{ id: string; counterpartId: string }>(BROKEN_TRANSFERS_SQL, [
+    accountId,
+    toStoredDate(startDate),
+  ]);
+  for (const { id, counterpartId } of rows) {
+    writeTransferLink(change, getTransaction(database, id), getTransaction(database, counterpartId));
+  }
 }

@@ -10,8 +10,7 @@ import { createTestBudget, mergeBudgets, runCommand } from '../../../test/suppor
 import { editTransaction, getLatestEntryId } from '../../../test/support/transaction-builders';
 import { undoHistoryEntry } from '../sync/undo/undo-history-entry';
 import { SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
-import { deleteReleasedHold, dismissImportReview, listImportReviews } from './import-reviews';
-import { mergeHold } from './reviews/merge-hold';
+import { deleteReleasedHold, dismissImportReview, listImportReviews, mergeHold } from './import-reviews';
 import { approvePendingImport, editPendingImport } from './pending-import-commands';
 import { countPendingImports } from './pending-import-queries';
 

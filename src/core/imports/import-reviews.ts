@@ -1,16 +1,20 @@
-import type { Change } from '../storage/changes/change';
-import type { Database } from '../storage/database/database';
-import { addCalendarDays } from '../foundation/dates/calendar-date';
 import { deleteTransaction } from '../domain/transactions/delete-transaction';
+import { mergeTransactions } from '../domain/transactions/merge-transactions';
 import type { Transaction } from '../domain/transactions/transaction';
 import { findTransaction } from '../domain/transactions/transaction-queries';
+import { updateTransaction } from '../domain/transactions/update-transaction';
+import { addCalendarDays } from '../foundation/dates/calendar-date';
+import { AppError } from '../foundation/errors/app-error';
+import type { Change } from '../storage/changes/change';
+import type { Database } from '../storage/database/database';
 import type { ImportEntry, ImportRecord } from './import-entry';
 import { areMerchantsSimilar } from './matching/are-merchants-similar';
 import { MAX_SETTLEMENT_DAY_COUNT } from './matching/compare-with-own-report';
-import { isAmountLocked } from './pipeline/settle-amount';
-import { listEntriesToReview, listSettledEntries } from './queue/queries';
-import { dismissReview } from './queue/transitions';
-import { listDuplicateImports } from './reviews/list-duplicate-imports';
+import { createImportDrafter } from './pipeline/create-import-drafter';
+import { createAmountPatch, fillTransaction, isAmountLocked } from './pipeline/update-matched-transaction';
+import { findEntry, listEntriesToReview, listSettledEntries } from './queue/queries';
+import { dismissReview, enqueueEntry, markMerged, markSaved, requeueOnUndo } from './queue/transitions';
+import { listDuplicateImports } from './reviews/merge-duplicate-import';
 
 export interface ImportReview {
   /** A hold or a pending import that its source no longer reports, unless `isLocked` or `duplicate` is set. */
@@ -43,12 +47,12 @@ export function listImportReviews(database: Database): ImportReview[] {
   return [...holdReviews, ...duplicateReviews];
 }
 
-export function findSavedTransaction(database: Database, { status, transactionId }: ImportEntry): Transaction | null {
+function findSavedTransaction(database: Database, { status, transactionId }: ImportEntry): Transaction | null {
   return status === 'saved' ? findTransaction(database, transactionId) : null;
 }
 
 /** The later settled record from the same merchant whose amount is nearest to the hold's, unless the user kept both. */
-export function findSettlement(database: Database, hold: ImportEntry): ImportEntry | null {
+function findSettlement(database: Database, hold: ImportEntry): ImportEntry | null {
   const { accountId, source, date, amount, merchant, isSettled } = hold.record;
   if (hold.review !== 'missing' || isSettled || !canMerge(database, hold)) {
     return null;
@@ -78,4 +82,48 @@ export function deleteReleasedHold(change: Change, transactionId: string): void 
 /** Keeps the transaction or the pending import as it is. */
 export function dismissImportReview({ database }: Change, importId: string): void {
   dismissReview(database, importId);
+}
+
+/** Makes a missing hold and its settlement one payment, with the settled amount and what the user set on the hold. */
+export function mergeHold(change: Change, holdId: string): void {
+  const { database } = change;
+  const hold = findEntry(database, holdId);
+  const settlement = hold && findSettlement(database, hold);
+  if (hold === null || settlement === null) {
+    throw new AppError('rowDeleted', `holdId ${holdId} has no settlement`);
+  }
+  const holdTransaction = findSavedTransaction(database, hold);
+  if (holdTransaction !== null) {
+    return settleTransaction(change, holdTransaction, settlement);
+  }
+  const entry = { ...settlement, choices: { ...hold.choices, ...settlement.choices } };
+  if (entry.status === 'saved' && entry.transactionId !== null) {
+    fillTransaction(change, entry, entry.transactionId, createImportDrafter(database, change.today));
+  } else {
+    enqueueEntry(database, entry);
+  }
+  markMerged(database, hold);
+}
+
+function settleTransaction(change: Change, transaction: Transaction, settlement: ImportEntry): void {
+  const { database } = change;
+  const { amount, date, importedId, merchant, rawSyncedData } = settlement.record;
+  const duplicate = findSavedTransaction(database, settlement);
+  fillTransaction(change, settlement, transaction.id, createImportDrafter(database, change.today));
+  updateTransaction(change, transaction.id, {
+    ...createAmountPatch(transaction, duplicate?.amount ?? amount ?? transaction.amount),
+    date,
+    importedId,
+    importedPayee: merchant,
+    rawSyncedData,
+    isCleared: true,
+  });
+  if (duplicate !== null && duplicate.id !== transaction.id) {
+    // A merge keeps the row that has an imported id.
+    change.updateRow('transactions', duplicate.id, { financial_id: null, imported_description: null });
+    if (mergeTransactions(change, transaction.id, duplicate.id) !== null) {
+      deleteTransaction(change, duplicate.id);
+    }
+  }
+  requeueOnUndo(change, [markSaved(database, settlement, transaction.id)]);
 }

@@ -346,7 +346,7 @@ describe('a tap or a message', () => {
     const client = createClient();
     await importBankRecords(client, { amount: '-20.00', date: '2027-01-12' });
 
-    expect(importMessage(client, 'FUEL STOP')).toMatchObject({ status: 'queued', problem: 'possibleMatch' });
+    expect(importMessage(client, 'FUEL STOP')).toMatchObject({ status: 'queued', rejection: 'possibleMatch' });
   });
 
   it('matches the bank’s abbreviation of its merchant', async () => {

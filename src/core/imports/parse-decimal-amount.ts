@@ -12,3 +12,8 @@ export function parseDecimalAmount(decimal: string | number): Amount | null {
   const amount = new Fraction(text).mul(100).round().valueOf();
   return isValidAmount(amount) ? amount : null;
 }
+
+/** A budget without a currency accepts every currency. */
+export function isBudgetCurrency(currencyCode: string, budgetCurrencyCode: string): boolean {
+  return budgetCurrencyCode === '' || currencyCode === budgetCurrencyCode;
+}

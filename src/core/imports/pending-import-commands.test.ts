@@ -123,7 +123,7 @@ describe('approving', () => {
 
     runOnPendingImport(phone, approvePendingImport, { magnitude: 0 });
 
-    expect(readPendingImports(phone)).toMatchObject([{ problem: 'amountMissing' }]);
+    expect(readPendingImports(phone)).toMatchObject([{ rejection: 'amountMissing' }]);
   });
 
   it('all leaves an import without an account', async () => {
@@ -132,7 +132,7 @@ describe('approving', () => {
 
     await approveAllPendingImports(phone.budget);
 
-    expect(readPendingImports(phone)).toMatchObject([{ problem: 'accountMissing' }]);
+    expect(readPendingImports(phone)).toMatchObject([{ rejection: 'accountMissing' }]);
   });
 });
 

@@ -7,7 +7,7 @@ import { negateAmount } from '../foundation/money/amount';
 import { preventReimport } from '../domain/preferences/prevent-reimport';
 import { learnCategories } from '../domain/rules/learn-categories';
 import { toTransactionColumns } from '../domain/transactions/transaction-draft';
-import { findImportProblem } from './find-import-problem';
+import { findApprovalRejection } from './find-import-problem';
 import { findImportAmount, type ImportEntry, type PossibleMatch } from './import-entry';
 import { applyImportEdits, type ImportEdits } from './pending-import-queries';
 import { createImportContext, splitIntoChunks, startImportBatch, type ImportContext } from './pipeline/import-batch';
@@ -43,10 +43,10 @@ export function approveEntry(change: Change, entry: ImportEntry, confirmedMatch?
   runImportPipeline(change, oppositeEntries, { shouldApprove: () => false, context });
 }
 
-/** Approves the imports that have no problem or question, in one History entry. The result is their number. */
+/** Approves the imports that have no rejection or question, in one History entry. The result is their number. */
 export async function approveAllPendingImports(budget: Budget): Promise<CommittedChange<number>> {
   const { database } = budget;
-  const { commitChunks } = startImportBatch(budget, 'Approved imports');
+  const { commitChunks } = startImportBatch(budget, { type: 'approveAllImports' });
   const commits = await commitChunks(splitIntoChunks(listEntriesToApprove(database)), (change, chunk, context) => {
     const importIds = chunk.map(({ record }) => record.id);
     return approveEntries(change, listEntriesToApproveById(database, importIds), { context });
@@ -76,7 +76,7 @@ function approveEntries(
   entries: ImportEntry[],
   options: { context: ImportContext; confirmedMatch?: PossibleMatch },
 ): number {
-  const shouldApprove = (entry: ImportEntry): boolean => findImportProblem(change.database, entry) === null;
+  const shouldApprove = (entry: ImportEntry): boolean => findApprovalRejection(change.database, entry) === null;
   const outcomes = runImportPipeline(change, entries, { ...options, shouldApprove }).filter(
     ({ status }) => status !== 'queued',
   );

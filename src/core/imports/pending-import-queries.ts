@@ -1,7 +1,7 @@
-import type { Database } from '../storage/database/database';
 import type { CalendarDate } from '../foundation/dates/calendar-date';
 import type { Amount } from '../foundation/money/amount';
-import { findImportProblem, type ImportProblem } from './find-import-problem';
+import type { Database } from '../storage/database/database';
+import { findApprovalRejection, type ApprovalRejection } from './find-import-problem';
 import {
   findImportAmount,
   findImportDirection,
@@ -21,12 +21,12 @@ import {
   listEntriesWithQuestion,
   listPendingEntries,
 } from './queue/queries';
-import { listDuplicateImports } from './reviews/list-duplicate-imports';
+import { listDuplicateImports } from './reviews/merge-duplicate-import';
 
 /** A queued record, with the values that approving it would save. */
 export interface PendingImport {
   record: ImportRecord;
-  problem: ImportProblem | null;
+  rejection: ApprovalRejection | null;
   /** Null while `magnitude` is 0 or `direction` is null. */
   amount: Amount | null;
   magnitude: Amount;
@@ -100,7 +100,7 @@ function toPendingImport(database: Database, entry: ImportEntry, draftImport: Dr
   };
   return {
     record,
-    problem: findImportProblem(database, entry),
+    rejection: findApprovalRejection(database, entry),
     amount,
     magnitude: getImportMagnitude(entry),
     direction: findImportDirection(entry),

@@ -1,9 +1,27 @@
-import type { Database } from '../storage/database/database';
+import { type } from 'arktype';
+import type { Amount } from '../foundation/money/amount';
 import { parseJson } from '../foundation/text/parse-json';
+import type { Database } from '../storage/database/database';
 import type { ImportRecord } from './import-entry';
+import { parseDecimalAmount } from './parse-decimal-amount';
 import { IMPORT_SOURCES } from './source-policies';
-import { bankRecordSchema } from './sources/bank/bank-sync-client';
-import { getBankRecordAmount } from './sources/bank/to-import-records';
+
+/** A transaction as the server reshapes it. Providers add other fields, which a budget's field mapping can name. */
+export const bankRecordSchema = type({
+  date: 'string',
+  transactionAmount: { amount: 'string | number' },
+  'amount?': 'string | number | null',
+  'booked?': 'boolean | null',
+  'transactionId?': 'string | null',
+  'internalTransactionId?': 'string | null',
+  '[string]': 'unknown',
+});
+
+export type BankRecord = typeof bankRecordSchema.infer;
+
+export function getBankRecordAmount({ amount, transactionAmount }: BankRecord): Amount | null {
+  return parseDecimalAmount(amount || transactionAmount.amount);
+}
 
 export type StoredRecord = Pick<ImportRecord, 'source' | 'date' | 'amount' | 'isSettled'>;
 

@@ -1,33 +1,35 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { PendingImportsCard } from '../../components/transactions/pending-imports-card';
 import { describeError } from '../../core/foundation/errors/describe-error';
-import { describeSyncResult } from '../../core/imports/describe-sync-result';
+import { describeSyncResult } from '../../core/imports/sources/bank/describe-last-sync';
 import { WALLET_LINKS } from '../../core/imports/sources/wallet/wallet-links';
 import { useBankSyncStates } from '../../hooks/domain/use-bank-sync-states';
 import { useImportSync } from '../../hooks/domain/use-import-sync';
 import { useServices } from '../../hooks/runtime/use-services';
 import { useBudgetSetting } from '../../hooks/runtime/use-setting';
-import { BottomPanel } from '../../ui/layout/bottom-panel';
 import { Button } from '../../ui/controls/button';
-import { EmptyState } from '../../ui/feedback/empty-state';
 import { ErrorText } from '../../ui/elements/error-text';
 import { ICONS } from '../../ui/elements/icons';
-import { ListRow } from '../../ui/lists/list-row';
-import { ScrollScreen } from '../../ui/layout/scroll-screen';
-import { Section } from '../../ui/lists/section';
 import { Text } from '../../ui/elements/text';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { AutomaticSyncSection } from './automatic-sync-section';
+import { IMPORT_ICONS } from './describe-imports';
 import { LinkedAccountCard } from './linked-account-card';
 import { SimpleFinSection } from './simplefin-section';
-import { WalletAlternativeSection } from './wallet-alternative-section';
 import { WalletSection } from './wallet-section';
 
 const MESSAGE_STYLE: ViewStyle = { alignItems: 'center', padding: SPACING.xs };
 
 export function BankSyncScreen(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const { walletSource } = useServices();
   const accounts = useBankSyncStates();
@@ -47,7 +49,9 @@ export function BankSyncScreen(): ReactElement {
     <>
       <ScrollScreen>
         <PendingImportsCard />
-        {!hasLinks && <EmptyState title="No linked accounts" message="Link an account to import its transactions." />}
+        {!hasLinks && (
+          <EmptyState title={t('No linked accounts')} message={t('Link an account to import its transactions.')} />
+        )}
         {accounts.map((account) => (
           <LinkedAccountCard key={account.accountId} account={account} onSync={() => syncAccount(account.accountId)} />
         ))}
@@ -63,7 +67,7 @@ export function BankSyncScreen(): ReactElement {
         )}
         <Section>
           <ListRow
-            title="Card & Account Mapping"
+            title={t('Card & Account Mapping')}
             icon={ICONS.creditCard}
             onPress={() => router.navigate('/card-mapping')}
           />
@@ -73,21 +77,44 @@ export function BankSyncScreen(): ReactElement {
         <BottomPanel>
           {(sync.error ?? sync.data) && (
             <View style={MESSAGE_STYLE}>
-              {sync.error && <ErrorText message={describeError(sync.error)} />}
+              {sync.error && <ErrorText message={describeError(t, sync.error)} />}
               {sync.data && (
                 <Text variant="secondary" color="textSecondary" aria-live="polite">
-                  {describeSyncResult(sync.data)}
+                  {describeSyncResult(t, sync.data)}
                 </Text>
               )}
             </View>
           )}
           <Button
-            label="Sync All"
+            label={t('Sync All')}
             isLoading={sync.isPending}
             onPress={() => sync.startSync({ includesWallet: true, includesBanks: accounts.length > 0 })}
           />
         </BottomPanel>
       )}
     </>
+  );
+}
+
+function WalletAlternativeSection(): ReactElement {
+  const t = useTranslator();
+  const router = useRouter();
+  const explanation = Platform.select({
+    ios: t(
+      'Apple Wallet’s accounts can’t be read by this build or in this region. Instead, a Wallet automation in Shortcuts can run Log Transaction each time you pay.',
+    ),
+    default: t(
+      'Google Wallet doesn’t share its transactions with other apps. Instead, import the notification or text that you get when you pay.',
+    ),
+  });
+  return (
+    <Section title={t('Wallet')} footer={explanation}>
+      <ListRow
+        title={t('Log Payments Automatically')}
+        icon={IMPORT_ICONS.tap}
+        onPress={() => router.navigate('/shortcuts')}
+      />
+      <ListRow title={t('Paste Bank Message')} icon={ICONS.paste} onPress={() => router.navigate('/paste-message')} />
+    </Section>
   );
 }

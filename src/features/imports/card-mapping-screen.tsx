@@ -1,35 +1,41 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { listCardMappings, listUnmappedCards, type CardMapping } from '../../core/imports/card-mappings';
 import { listLinkedAccounts } from '../../core/imports/sources/bank/linked-accounts';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useServices } from '../../hooks/runtime/use-services';
 import { ICONS } from '../../ui/elements/icons';
-import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { CardMappingSheet } from './card-mapping-sheet';
-import { describeCard } from './describe-imports';
-import { IMPORT_ICONS } from './import-icons';
+import { describeCard, IMPORT_ICONS } from './describe-imports';
 import { WalletSection } from './wallet-section';
 
-const SECTIONS = [
-  {
-    source: 'tap',
-    title: 'Wallet Taps',
-    addTitle: 'Add Wallet Card',
-    footer: 'Log Transaction saves a payment to its card’s account.',
-  },
-  {
-    source: 'message',
-    title: 'Bank Messages',
-    addTitle: 'Add Last Digits',
-    footer: 'A message names a card or an account by its last digits.',
-  },
-] as const;
+function listSections(
+  t: Translator,
+): { source: CardMapping['source']; title: string; addTitle: string; footer: string }[] {
+  return [
+    {
+      source: 'tap',
+      title: t('Wallet Taps'),
+      addTitle: t('Add Wallet Card'),
+      footer: t('Log Transaction saves a payment to its card’s account.'),
+    },
+    {
+      source: 'message',
+      title: t('Bank Messages'),
+      addTitle: t('Add Last Digits'),
+      footer: t('A message names a card or an account by its last digits.'),
+    },
+  ];
+}
 
 export function CardMappingScreen(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const { walletSource } = useServices();
   const accounts = useBudgetQuery(listAccounts);
@@ -44,10 +50,10 @@ export function CardMappingScreen(): ReactElement {
     return (
       <ListRow
         key={mapping.card}
-        title={describeCard(mapping.card)}
+        title={describeCard(t, mapping.card)}
         titleColor={account ? undefined : 'warning'}
         icon={account ? IMPORT_ICONS[mapping.source] : ICONS.warning}
-        value={account?.name ?? 'Not mapped'}
+        value={account?.name ?? t('Not mapped')}
         onPress={() => setEditedMapping(mapping)}
       />
     );
@@ -55,7 +61,7 @@ export function CardMappingScreen(): ReactElement {
 
   return (
     <ScrollScreen>
-      {SECTIONS.map(({ source, title, addTitle, footer }) => (
+      {listSections(t).map(({ source, title, addTitle, footer }) => (
         <Section key={source} title={title} footer={footer}>
           {mappings.filter((mapping) => mapping.source === source).map(renderMapping)}
           <ListRow
@@ -67,18 +73,18 @@ export function CardMappingScreen(): ReactElement {
           />
         </Section>
       ))}
-      <Section title="Bank Accounts">
+      <Section title={t('Bank Accounts')}>
         {linkedAccounts.map(({ accountId, name, bankName, officialName }) => (
           <ListRow
             key={accountId}
-            title={officialName ?? bankName ?? 'Bank account'}
+            title={officialName ?? bankName ?? t('Bank account')}
             icon={IMPORT_ICONS.bank}
             value={name}
             onPress={openBankSync}
           />
         ))}
         {linkedAccounts.length === 0 && (
-          <ListRow title="Set Up Bank Sync" icon={IMPORT_ICONS.bank} onPress={openBankSync} />
+          <ListRow title={t('Set Up Bank Sync')} icon={IMPORT_ICONS.bank} onPress={openBankSync} />
         )}
       </Section>
       {walletSource.isAvailable() && <WalletSection />}

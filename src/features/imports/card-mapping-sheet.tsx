@@ -1,18 +1,28 @@
 import { useState, type ReactElement } from 'react';
 import { AccountPicker } from '../../components/pickers/account-picker';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import type { LazyText } from '../../core/foundation/i18n/translator';
+import {
+  deleteCardMapping,
+  MAX_CARD_NAME_LENGTH,
+  saveCardMapping,
+  validateCard,
+  type CardMapping,
+  type CardRejection,
+} from '../../core/imports/card-mappings';
 import type { Change } from '../../core/storage/changes/change';
-import { deleteCardMapping, findCardError, saveCardMapping, type CardMapping } from '../../core/imports/card-mappings';
+import type { ChangeDescription } from '../../core/storage/changes/change-description';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useForm } from '../../hooks/input/use-form';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
-import { useSheetCancellation } from '../../hooks/input/use-sheet-cancellation';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
 import { Button } from '../../ui/controls/button';
-import { ListRow } from '../../ui/lists/list-row';
-import { ScrollScreen } from '../../ui/layout/scroll-screen';
-import { Section } from '../../ui/lists/section';
-import { Sheet } from '../../ui/layout/sheet';
 import { TextField } from '../../ui/controls/text-field';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Sheet } from '../../ui/layout/sheet';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 
 interface CardMappingSheetProps {
   /** A new mapping has an empty `accountId`. */
@@ -20,57 +30,67 @@ interface CardMappingSheetProps {
   onClose: () => void;
 }
 
-const FIELD_PROPS = {
-  tap: { label: 'Card name', placeholder: 'As Wallet shows it' },
-  message: { label: 'Last digits', placeholder: '1234', keyboardType: 'number-pad' },
-} as const;
+const REJECTION_TEXTS: Record<CardRejection, LazyText> = {
+  invalidDigits: (t) => t('Enter only the last 3 or 4 digits.'),
+  invalidName: (t) =>
+    t('Enter a name of up to {{count}} characters.', {
+      count: MAX_CARD_NAME_LENGTH,
+      defaultValue_one: 'Enter a name of up to {{count}} character.',
+    }),
+  alreadyMapped: (t) => t('This card is already mapped.'),
+};
 
 export function CardMappingSheet({ initialMapping, onClose }: CardMappingSheetProps): ReactElement {
+  const t = useTranslator();
   const { budget } = useBudgetSession();
-  const runCommand = useUndoableCommand();
+  const { runUndoableCommand } = useBudgetCommands();
   const [mapping, setMapping] = useState(initialMapping);
   const [error, setError] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const cancelEditing = useSheetCancellation(mapping !== initialMapping, onClose);
+  const { cancelForm } = useForm(mapping !== initialMapping, onClose);
   const account = useBudgetQuery(listAccounts).find(({ id, isClosed }) => id === mapping.accountId && !isClosed);
+  const fieldProps =
+    mapping.source === 'tap'
+      ? { label: t('Card name'), placeholder: t('As Wallet shows it') }
+      : { label: t('Last digits'), placeholder: '1234', keyboardType: 'number-pad' as const };
 
-  function commitAndClose(description: string, command: (change: Change) => void): void {
-    if (runCommand(description, command) !== null) {
+  function commitAndClose(description: ChangeDescription, command: (change: Change) => void): void {
+    if (runUndoableCommand(description, command) !== null) {
       onClose();
     }
   }
 
   function saveMapping(): void {
-    const cardError = findCardError(budget.database, mapping, initialMapping);
-    setError(cardError);
-    if (cardError === null) {
-      commitAndClose('Mapped a card', (change) => saveCardMapping(change, mapping, initialMapping));
+    const result = validateCard(budget.database, mapping, initialMapping);
+    setError(result.isOk ? null : REJECTION_TEXTS[result.rejection](t));
+    if (result.isOk) {
+      commitAndClose({ type: 'saveCardMapping' }, (change) => saveCardMapping(change, mapping, initialMapping));
     }
   }
 
   return (
     <Sheet
-      title="Map Card"
-      onClose={cancelEditing}
-      action={{ label: 'Save', isDisabled: account === undefined, onPress: saveMapping }}
+      title={t('Map Card')}
+      onClose={cancelForm}
+      action={{ label: t('Save'), isDisabled: account === undefined, onPress: saveMapping }}
     >
       <ScrollScreen>
         <TextField
-          {...FIELD_PROPS[mapping.source]}
+          {...fieldProps}
           value={mapping.card}
           onChangeText={(card) => setMapping({ ...mapping, card })}
           error={error}
           autoCorrect={false}
         />
         <Section>
-          <ListRow title="Account" value={account?.name ?? 'Choose'} onPress={() => setIsPickerOpen(true)} />
+          <ListRow title={t('Account')} value={account?.name ?? t('Choose')} onPress={() => setIsPickerOpen(true)} />
         </Section>
         {initialMapping.accountId !== '' && (
           <Button
             variant="destructive"
-            label="Remove Mapping"
+            label={t('Remove Mapping')}
             onPress={() =>
-              commitAndClose('Removed a card mapping', (change) => deleteCardMapping(change, initialMapping))
+              commitAndClose({ type: 'deleteCardMapping' }, (change) => deleteCardMapping(change, initialMapping))
             }
           />
         )}

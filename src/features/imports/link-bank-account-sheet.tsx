@@ -3,21 +3,22 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
 import { describeError } from '../../core/foundation/errors/describe-error';
+import { isBudgetCurrency } from '../../core/imports/parse-decimal-amount';
 import type { BankAccount } from '../../core/imports/sources/bank/bank-sync-client';
-import { describeBankFailure } from '../../core/imports/sources/bank/describe-bank-failure';
-import { isBudgetCurrency } from '../../core/imports/is-budget-currency';
+import { describeBankFailure } from '../../core/imports/sources/bank/describe-last-sync';
 import { linkSimpleFinAccount, listLinkedAccounts } from '../../core/imports/sources/bank/linked-accounts';
 import { getBankSyncServer } from '../../core/runtime/background/sync-banks';
-import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
-import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { EmptyState } from '../../ui/feedback/empty-state';
-import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
-import { Section } from '../../ui/lists/section';
 import { Sheet } from '../../ui/layout/sheet';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { LinkTargetPicker } from './link-target-picker';
 
 interface LinkBankAccountSheetProps {
@@ -26,9 +27,10 @@ interface LinkBankAccountSheetProps {
 }
 
 export function LinkBankAccountSheet({ onLinked, onClose }: LinkBankAccountSheetProps): ReactElement {
+  const t = useTranslator();
   const runtime = useRuntime();
   const session = useBudgetSession();
-  const runCommand = useBudgetCommand();
+  const { runCommand } = useBudgetCommands();
   const { currencyCode } = useDisplayPreferences();
   const linkedAccounts = useBudgetQuery(listLinkedAccounts);
   const [selectedAccount, setSelectedAccount] = useState<BankAccount | null>(null);
@@ -39,11 +41,11 @@ export function LinkBankAccountSheet({ onLinked, onClose }: LinkBankAccountSheet
   });
   const bankAccounts = data?.status === 'ok' ? data.accounts : [];
   const failureText = error
-    ? describeError(error)
-    : data && data.status !== 'ok' && describeBankFailure(data, 'simpleFin');
+    ? describeError(t, error)
+    : data && data.status !== 'ok' && describeBankFailure(t, data, 'simpleFin');
 
   function linkAccount(bankAccount: BankAccount, accountId: string | null): void {
-    const commit = runCommand(`Linked ${bankAccount.name}`, (change) =>
+    const commit = runCommand({ type: 'linkBankAccount', name: bankAccount.name }, (change) =>
       linkSimpleFinAccount(change, bankAccount, accountId),
     );
     if (commit !== null) {
@@ -52,14 +54,14 @@ export function LinkBankAccountSheet({ onLinked, onClose }: LinkBankAccountSheet
   }
 
   return (
-    <Sheet title="Link Account" onClose={onClose} closeLabel="Done">
+    <Sheet title={t('Link Account')} onClose={onClose} closeLabel={t('Done')}>
       <ScrollScreen>
-        {isFetching && <ActivityIndicator accessible accessibilityLabel="Loading accounts" size="large" />}
+        {isFetching && <ActivityIndicator accessible accessibilityLabel={t('Loading accounts')} size="large" />}
         {!isFetching && bankAccounts.length === 0 && (
           <EmptyState
-            title={failureText ? 'Accounts couldn’t be loaded' : 'No accounts yet'}
-            message={failureText || 'Connect a bank on the SimpleFIN Bridge website first.'}
-            action={{ label: 'Try Again', onPress: refetch }}
+            title={failureText ? t('Accounts couldn’t be loaded') : t('No accounts yet')}
+            message={failureText || t('Connect a bank on the SimpleFIN Bridge website first.')}
+            action={{ label: t('Try Again'), onPress: refetch }}
           />
         )}
         {bankAccounts.length > 0 && (
@@ -67,13 +69,16 @@ export function LinkBankAccountSheet({ onLinked, onClose }: LinkBankAccountSheet
             {bankAccounts.map((account) => {
               const link = linkedAccounts.find(({ externalId }) => externalId === account.externalId);
               const currencyWarning =
-                !isBudgetCurrency(account.currencyCode, currencyCode) && `In ${account.currencyCode}, not converted`;
+                !isBudgetCurrency(account.currencyCode, currencyCode) &&
+                t('In {{currencyCode}}, not converted', { currencyCode: account.currencyCode });
               return (
                 <ListRow
                   key={account.externalId}
                   title={account.name}
                   subtitle={
-                    link ? `Linked to ${link.name}` : [account.bankName, currencyWarning].filter(Boolean).join(' · ')
+                    link
+                      ? t('Linked to {{name}}', { name: link.name })
+                      : [account.bankName, currencyWarning].filter(Boolean).join(' · ')
                   }
                   value={account.balance !== null && <AmountText amount={account.balance} color="textSecondary" />}
                   onPress={link ? undefined : () => setSelectedAccount(account)}

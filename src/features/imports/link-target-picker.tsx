@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { OptionPicker, type PickerOption } from '../../components/pickers/option-picker';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useTranslator } from '../../ui/use-translator';
 
 interface LinkTargetPickerProps {
   selectedId?: string;
@@ -24,13 +25,18 @@ export function LinkTargetPicker({
   onUnlink,
   ...pickerProps
 }: LinkTargetPickerProps): ReactElement {
+  const t = useTranslator();
   const accounts = useBudgetQuery(listAccounts).filter(({ id, isClosed }) => !isClosed && !excludedIds.includes(id));
   const options: PickerOption<string>[] = [
-    ...(onUnlink ? [{ id: UNLINK_ID, title: 'Don’t Import' }] : []),
-    { id: NEW_ACCOUNT_ID, title: 'New Account' },
+    ...(onUnlink ? [{ id: UNLINK_ID, title: t('Don’t Import') }] : []),
+    { id: NEW_ACCOUNT_ID, title: t('New Account') },
     ...accounts
       .sort((first, second) => Number(first.isOffBudget) - Number(second.isOffBudget))
-      .map(({ id, name, isOffBudget }) => ({ id, title: name, section: isOffBudget ? 'Off Budget' : 'On Budget' })),
+      .map(({ id, name, isOffBudget }) => ({
+        id,
+        title: name,
+        section: isOffBudget ? t('Off Budget') : t('On Budget'),
+      })),
   ];
   function selectOption(id: string): void {
     if (id === UNLINK_ID) {
@@ -39,5 +45,5 @@ export function LinkTargetPicker({
       onSelect(id === NEW_ACCOUNT_ID ? null : id);
     }
   }
-  return <OptionPicker title="Import Into" options={options} onSelect={selectOption} {...pickerProps} />;
+  return <OptionPicker title={t('Import Into')} options={options} onSelect={selectOption} {...pickerProps} />;
 }

@@ -2,45 +2,48 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
-import type { Change } from '../../core/storage/changes/change';
-import { formatRelativeDate, getMonthDayPattern } from '../../core/foundation/dates/format-date';
+import { formatRelativeDate } from '../../core/foundation/dates/format-date';
 import { approvePendingImport, editPendingImport } from '../../core/imports/pending-import-commands';
 import { previewPendingImport, type ImportEdits } from '../../core/imports/pending-import-queries';
+import type { Change } from '../../core/storage/changes/change';
+import type { ChangeDescription } from '../../core/storage/changes/change-description';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
-import { useFormSubmission } from '../../hooks/input/use-form-submission';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { useForm } from '../../hooks/input/use-form';
 import { useToday } from '../../hooks/runtime/use-today';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
-import { Banner } from '../../ui/feedback/banner';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { Banner } from '../../ui/feedback/banner';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { FormPanel } from '../../ui/layout/form-panel';
-import { ICONS } from '../../ui/elements/icons';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
-import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
-import { describeProblem, describeSource, getImportLabels } from './describe-imports';
+import { useTranslator } from '../../ui/use-translator';
+import { describeApprovalRejection, describeSource, getImportLabels } from './describe-imports';
 import { PendingImportFields } from './pending-import-fields';
 import { useDiscardImport } from './use-discard-import';
 
 export function PendingImportEditorScreen({ importId }: { importId: string }): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { maskText, isHidden } = useMoneyFormatter();
-  const runCommand = useUndoableCommand();
+  const { runUndoableCommand } = useBudgetCommands();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
   const names = useBudgetQuery(getDisplayNames);
   const [edits, setEdits] = useState<ImportEdits>({});
-  const submitForm = useFormSubmission(Object.keys(edits).length > 0);
+  const { submitForm } = useForm(Object.keys(edits).length > 0);
   // The rules do not depend on the typed notes, so they do not run for each keystroke.
   const { notes, ...previewEdits } = edits;
   const item = useBudgetQuery(previewPendingImport, importId, previewEdits, today);
   const [isClosing, setIsClosing] = useState(false);
 
-  function commitAndClose(description: string, command: (change: Change) => void): void {
-    if (submitForm(() => runCommand(description, command))) {
+  function commitAndClose(description: ChangeDescription, command: (change: Change) => void): void {
+    if (submitForm(() => runUndoableCommand(description, command))) {
       setIsClosing(true);
     }
   }
@@ -51,20 +54,20 @@ export function PendingImportEditorScreen({ importId }: { importId: string }): R
     return isClosing ? (
       <View />
     ) : (
-      <EmptyState title="Already handled" message="This import was approved or discarded." />
+      <EmptyState title={t('Already handled')} message={t('This import was approved or discarded.')} />
     );
   }
-  const { record, amount, problem } = item;
-  const { payee } = getImportLabels(item, names);
-  const problemText = describeProblem(item, isHidden);
+  const { record, amount, rejection } = item;
+  const { payee } = getImportLabels(t, item, names);
+  const rejectionText = describeApprovalRejection(t, item, isHidden);
 
-  function commitEdits(description: string, command: typeof editPendingImport): void {
+  function commitEdits(description: ChangeDescription, command: typeof editPendingImport): void {
     commitAndClose(description, (change) => command(change, importId, edits));
   }
 
   return (
     <>
-      {problemText !== null && <Banner tone="warning" icon={ICONS.warning} message={problemText} />}
+      {rejectionText !== null && <Banner tone="warning" icon={ICONS.warning} message={rejectionText} />}
       <ScrollScreen>
         <View style={styles.summary}>
           {amount !== null && (
@@ -78,7 +81,7 @@ export function PendingImportEditorScreen({ importId }: { importId: string }): R
           )}
           {record.merchant !== null && <Text style={styles.centeredText}>{maskText(record.merchant)}</Text>}
           <Text variant="secondary" color="textSecondary" style={styles.centeredText}>
-            {formatRelativeDate(record.date, today, getMonthDayPattern(dateFormat, 'MMMM'))} · {describeSource(record)}
+            {formatRelativeDate(t, record.date, today, dateFormat, 'monthDay')} · {describeSource(t, record)}
           </Text>
         </View>
         <PendingImportFields
@@ -86,20 +89,20 @@ export function PendingImportEditorScreen({ importId }: { importId: string }): R
           names={names}
           onEdit={(newEdits) => setEdits({ ...edits, ...newEdits })}
         />
-        <Button variant="destructive" label="Discard Import" onPress={() => discardImport(record)} />
+        <Button variant="destructive" label={t('Discard Import')} onPress={() => discardImport(record)} />
       </ScrollScreen>
       <FormPanel>
         <View style={styles.actions}>
           <Button
             variant="secondary"
-            label="Save for Later"
-            onPress={() => commitEdits(`Matched ${payee}`, editPendingImport)}
+            label={t('Save for Later')}
+            onPress={() => commitEdits({ type: 'matchImport', name: payee }, editPendingImport)}
             style={styles.action}
           />
           <Button
-            label="Approve"
-            isDisabled={problem !== null}
-            onPress={() => commitEdits(`Approved ${payee}`, approvePendingImport)}
+            label={t('Approve')}
+            isDisabled={rejection !== null}
+            onPress={() => commitEdits({ type: 'approveImport', name: payee }, approvePendingImport)}
             style={styles.action}
           />
         </View>

@@ -1,24 +1,28 @@
 import { useState, type ReactElement } from 'react';
-import { AccountPicker } from '../../components/pickers/account-picker';
 import { AmountRow } from '../../components/amounts/amount-row';
+import { NotesField } from '../../components/forms/notes-field';
+import { AccountPicker } from '../../components/pickers/account-picker';
 import { CategoryPicker } from '../../components/pickers/category-picker';
 import { DateRow } from '../../components/pickers/date-row';
-import { NotesField } from '../../components/forms/notes-field';
 import { PayeePicker } from '../../components/pickers/payee-picker';
 import type { DisplayNames } from '../../core/domain/accounts/get-display-names';
-import { isCaptured } from '../../core/imports/import-entry';
-import type { ImportEdits, PendingImport } from '../../core/imports/pending-import-queries';
 import { getCategorySide } from '../../core/domain/transactions/category-side';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import { isCaptured, type Direction } from '../../core/imports/import-entry';
+import type { ImportEdits, PendingImport } from '../../core/imports/pending-import-queries';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
-import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { useTranslator } from '../../ui/use-translator';
 import { getImportLabels } from './describe-imports';
 
-const DIRECTIONS = [
-  { id: 'outflow', title: 'Paid' },
-  { id: 'inflow', title: 'Received' },
-] as const;
+function listDirectionOptions(t: Translator): { id: Direction; title: string }[] {
+  return [
+    { id: 'outflow', title: t('Paid') },
+    { id: 'inflow', title: t('Received') },
+  ];
+}
 
 interface PendingImportFieldsProps {
   item: PendingImport;
@@ -27,13 +31,14 @@ interface PendingImportFieldsProps {
 }
 
 export function PendingImportFields({ item, names, onEdit }: PendingImportFieldsProps): ReactElement {
+  const t = useTranslator();
   const [openPicker, setOpenPicker] = useState<'account' | 'payee' | 'transfer' | 'category' | null>(null);
-  const { record, magnitude, direction, payeeId, categoryId, problem } = item;
-  const labels = getImportLabels(item, names);
+  const { record, magnitude, direction, payeeId, categoryId, rejection } = item;
+  const labels = getImportLabels(t, item, names);
   const categorySide = useBudgetQuery(getCategorySide, record.accountId ?? '', payeeId);
-  const transferTitle = direction === 'inflow' ? 'Transfer From' : 'Transfer To';
+  const transferTitle = direction === 'inflow' ? t('Transfer From') : t('Transfer To');
   const transferAccountId = names.payees[payeeId ?? '']?.transferAccountId;
-  const canChooseAccount = isCaptured(record.source) || problem === 'accountMissing';
+  const canChooseAccount = isCaptured(record.source) || rejection === 'accountMissing';
   const canEditAmount = isCaptured(record.source) || record.amount === null;
   const closePicker = (): void => setOpenPicker(null);
   const selectPayee = (id: string | null): void => onEdit({ payee: { payeeId: id, newPayeeName: null } });
@@ -42,33 +47,35 @@ export function PendingImportFields({ item, names, onEdit }: PendingImportFields
     <>
       {canEditAmount && (
         <SegmentedControl
-          label="Direction"
-          options={DIRECTIONS}
+          label={t('Direction')}
+          options={listDirectionOptions(t)}
           selectedId={direction}
           onSelect={(id) => onEdit({ direction: id })}
         />
       )}
       <Section>
         {canEditAmount && (
-          <AmountRow title="Amount" amount={magnitude} onChange={(amount) => onEdit({ magnitude: amount })} />
+          <AmountRow title={t('Amount')} amount={magnitude} onChange={(amount) => onEdit({ magnitude: amount })} />
         )}
-        {isCaptured(record.source) && <DateRow title="Date" date={record.date} onChange={(date) => onEdit({ date })} />}
-        <ListRow title="Payee" value={labels.payee} onPress={() => setOpenPicker('payee')} />
-        {(categorySide !== 'none' || problem !== null) && (
+        {isCaptured(record.source) && (
+          <DateRow title={t('Date')} date={record.date} onChange={(date) => onEdit({ date })} />
+        )}
+        <ListRow title={t('Payee')} value={labels.payee} onPress={() => setOpenPicker('payee')} />
+        {(categorySide !== 'none' || rejection !== null) && (
           <ListRow
-            title="Category"
+            title={t('Category')}
             value={names.categories[categoryId ?? '']?.name ?? labels.category}
             onPress={() => setOpenPicker('category')}
           />
         )}
         <ListRow
-          title="Account"
+          title={t('Account')}
           value={labels.account}
           onPress={canChooseAccount ? () => setOpenPicker('account') : undefined}
         />
         <ListRow
           title={transferTitle}
-          value={names.accounts[transferAccountId ?? '']?.name ?? 'None'}
+          value={names.accounts[transferAccountId ?? '']?.name ?? t('None')}
           onPress={() => setOpenPicker('transfer')}
         />
         <NotesField value={item.notes ?? ''} onChangeText={(notes) => onEdit({ notes })} />
@@ -86,7 +93,7 @@ export function PendingImportFields({ item, names, onEdit }: PendingImportFields
       {openPicker === 'category' && (
         <CategoryPicker
           selectedId={categoryId}
-          noCategoryTitle="Uncategorized"
+          noCategoryTitle={t('Uncategorized')}
           onSelect={(id) => onEdit({ categoryId: id })}
           onClose={closePicker}
         />

@@ -4,23 +4,23 @@ import { View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
 import { TransactionDetails } from '../../components/transactions/transaction-details';
 import type { DisplayNames } from '../../core/domain/accounts/get-display-names';
+import { unescapeNotes } from '../../core/domain/tags/unescape-notes';
 import { approvePendingImport } from '../../core/imports/pending-import-commands';
 import type { PendingImport } from '../../core/imports/pending-import-queries';
-import { unescapeNotes } from '../../core/domain/tags/unescape-notes';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useServices } from '../../hooks/runtime/use-services';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
-import { Banner } from '../../ui/feedback/banner';
-import { createStyles } from '../../ui/theme/create-styles';
-import { Icon } from '../../ui/elements/icon';
 import { IconButton } from '../../ui/controls/icon-button';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { Banner } from '../../ui/feedback/banner';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
-import { describeProblem, describeSource, getImportLabels } from './describe-imports';
-import { IMPORT_ICONS } from './import-icons';
+import { useTranslator } from '../../ui/use-translator';
+import { describeApprovalRejection, describeSource, getImportLabels, IMPORT_ICONS } from './describe-imports';
 
 interface PendingImportRowProps {
   item: PendingImport;
@@ -29,22 +29,23 @@ interface PendingImportRowProps {
 }
 
 export function PendingImportRow({ item, names, onMapCard }: PendingImportRowProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const router = useRouter();
   const { haptics } = useServices();
-  const runCommand = useUndoableCommand();
+  const { runUndoableCommand } = useBudgetCommands();
   const isLargeText = useIsLargeText();
   const { describeAmount, maskText, isHidden } = useMoneyFormatter();
-  const { record, amount, notes, problem } = item;
-  const { payee, category, account, isUncategorized } = getImportLabels(item, names);
-  const problemText = describeProblem(item, isHidden);
-  const canMapCard = problem === 'accountMissing' && record.card !== undefined;
+  const { record, amount, notes, rejection } = item;
+  const { payee, category, account, isUncategorized } = getImportLabels(t, item, names);
+  const rejectionText = describeApprovalRejection(t, item, isHidden);
+  const canMapCard = rejection === 'accountMissing' && record.card !== undefined;
   const label = [
     payee,
     amount !== null && describeAmount(amount),
     category,
     account,
-    describeSource(record),
+    describeSource(t, record),
     maskText(unescapeNotes(notes)),
   ];
 
@@ -53,7 +54,9 @@ export function PendingImportRow({ item, names, onMapCard }: PendingImportRowPro
   }
 
   function approveImport(): void {
-    if (runCommand(`Approved ${payee}`, (change) => approvePendingImport(change, record.id))) {
+    if (
+      runUndoableCommand({ type: 'approveImport', name: payee }, (change) => approvePendingImport(change, record.id))
+    ) {
       haptics.playFeedback('success');
     }
   }
@@ -72,23 +75,23 @@ export function PendingImportRow({ item, names, onMapCard }: PendingImportRowPro
           <View style={styles.source}>
             <Icon source={IMPORT_ICONS[record.source]} size={13} />
             <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.title}>
-              {describeSource(record)} · {account}
+              {describeSource(t, record)} · {account}
             </Text>
           </View>
         </Touchable>
         <IconButton
-          label={`Approve ${payee}`}
+          label={t('Approve {{payee}}', { payee })}
           icon={ICONS.checkCircle}
-          isDisabled={problem !== null}
+          isDisabled={rejection !== null}
           onPress={approveImport}
         />
       </View>
-      {problemText !== null && (
+      {rejectionText !== null && (
         <Banner
           tone="warning"
           icon={ICONS.warning}
-          message={problemText}
-          action={canMapCard ? { label: 'Map Card', onPress: onMapCard } : { label: 'Fix', onPress: openEditor }}
+          message={rejectionText}
+          action={canMapCard ? { label: t('Map Card'), onPress: onMapCard } : { label: t('Fix'), onPress: openEditor }}
         />
       )}
     </>

@@ -1,24 +1,39 @@
+import { useRouter } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { AccountPicker } from '../../components/pickers/account-picker';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
-import { formatRelativeDate, getMonthDayPattern } from '../../core/foundation/dates/format-date';
+import { formatRelativeDate } from '../../core/foundation/dates/format-date';
+import { describeError } from '../../core/foundation/errors/describe-error';
 import { saveCardMapping } from '../../core/imports/card-mappings';
 import { isCaptured, type ImportRecord } from '../../core/imports/import-entry';
+import { SHOULD_APPROVE_AUTOMATICALLY } from '../../core/imports/import-preferences';
 import { listImportReviews } from '../../core/imports/import-reviews';
+import { approveAllPendingImports } from '../../core/imports/pending-import-commands';
 import { listImportQuestions, listPendingImports } from '../../core/imports/pending-import-queries';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
-import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useServices } from '../../hooks/runtime/use-services';
+import { useBudgetSetting } from '../../hooks/runtime/use-setting';
 import { useToday } from '../../hooks/runtime/use-today';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
-import { EmptyState } from '../../ui/feedback/empty-state';
+import { Button } from '../../ui/controls/button';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ICONS } from '../../ui/elements/icons';
 import { ListHeading } from '../../ui/elements/list-heading';
 import { Separator } from '../../ui/elements/separator';
-import { SPACING } from '../../ui/theme/theme';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { showToast } from '../../ui/feedback/show-toast';
+import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { SwitchRow } from '../../ui/lists/switch-row';
 import { VirtualList } from '../../ui/lists/virtual-list';
-import { ApproveAllPanel } from './approve-all-panel';
-import { ImportOptions } from './import-options';
+import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
+import { IMPORT_ICONS } from './describe-imports';
 import { ImportQuestionCard } from './import-question-card';
 import { ImportReviewCard } from './import-review-card';
 import { PendingImportRow } from './pending-import-row';
@@ -29,8 +44,9 @@ const MAX_CARD_COUNT = 10;
 const CARDS_STYLE: ViewStyle = { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg };
 
 export function PendingImportsScreen(): ReactElement {
+  const t = useTranslator();
   const { syncScheduler } = useBudgetSession();
-  const runCommand = useUndoableCommand();
+  const { runUndoableCommand } = useBudgetCommands();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
   const [limit, setLimit] = useState(PAGE_SIZE);
@@ -46,7 +62,7 @@ export function PendingImportsScreen(): ReactElement {
 
   function mapCard({ source, card }: ImportRecord, accountId: string): void {
     if (isCaptured(source) && card !== undefined) {
-      runCommand('Mapped a card', (change) => saveCardMapping(change, { source, card, accountId }));
+      runUndoableCommand({ type: 'saveCardMapping' }, (change) => saveCardMapping(change, { source, card, accountId }));
     }
   }
 
@@ -76,8 +92,8 @@ export function PendingImportsScreen(): ReactElement {
         ListEmptyComponent={
           hasCards ? null : (
             <EmptyState
-              title="Nothing to review"
-              message="New transactions from your bank, Wallet and messages wait here."
+              title={t('Nothing to review')}
+              message={t('New transactions from your bank, Wallet and messages wait here.')}
             />
           )
         }
@@ -91,22 +107,81 @@ export function PendingImportsScreen(): ReactElement {
             {item.record.date === items[index - 1]?.record.date ? (
               <Separator />
             ) : (
-              <ListHeading
-                title={formatRelativeDate(item.record.date, today, `EEEE, ${getMonthDayPattern(dateFormat, 'MMMM')}`)}
-              />
+              <ListHeading title={formatRelativeDate(t, item.record.date, today, dateFormat, 'weekdayMonthDay')} />
             )}
             <PendingImportRow item={item} names={names} onMapCard={() => setUnmappedRecord(item.record)} />
           </>
         )}
       />
-      {items.length > 0 && <ApproveAllPanel isDisabled={items.every(({ problem }) => problem !== null)} />}
+      {items.length > 0 && <ApproveAllPanel isDisabled={items.every(({ rejection }) => rejection !== null)} />}
       {unmappedRecord !== null && (
         <AccountPicker
-          title="Map Card To"
+          title={t('Map Card To')}
           onSelect={(accountId) => mapCard(unmappedRecord, accountId)}
           onClose={() => setUnmappedRecord(null)}
         />
       )}
+    </>
+  );
+}
+
+function ApproveAllPanel({ isDisabled }: { isDisabled: boolean }): ReactElement {
+  const t = useTranslator();
+  const { budget } = useBudgetSession();
+  const { haptics } = useServices();
+  const { showUndoToast } = useBudgetCommands();
+  const approval = useExclusiveMutation({
+    mutationFn: () => approveAllPendingImports(budget),
+    onSuccess({ result: approvedCount, historyEntryId }) {
+      const message = t('Approved {{count}} imports', {
+        count: approvedCount,
+        defaultValue_one: 'Approved {{count}} import',
+      });
+      haptics.playFeedback('success');
+      if (historyEntryId) {
+        showUndoToast(message, historyEntryId);
+      } else {
+        showToast(message);
+      }
+    },
+  });
+  return (
+    <BottomPanel>
+      {approval.error && (
+        <ErrorText message={t('Not all were approved. {{reason}}', { reason: describeError(t, approval.error) })} />
+      )}
+      <Button
+        label={t('Approve All')}
+        isDisabled={isDisabled}
+        isLoading={approval.isPending}
+        onPress={approval.mutate}
+      />
+    </BottomPanel>
+  );
+}
+
+function ImportOptions(): ReactElement {
+  const t = useTranslator();
+  const router = useRouter();
+  const [shouldApprove, setShouldApprove] = useBudgetSetting(SHOULD_APPROVE_AUTOMATICALLY);
+  return (
+    <>
+      <Section
+        footer={t(
+          'From the next sync, bank and Wallet transactions go straight to their accounts. Messages still wait here.',
+        )}
+      >
+        <SwitchRow title={t('Approve Automatically')} value={shouldApprove} onValueChange={setShouldApprove} />
+      </Section>
+      <Section>
+        <ListRow title={t('Paste Bank Message')} icon={ICONS.paste} onPress={() => router.navigate('/paste-message')} />
+        <ListRow title={t('Bank Sync')} icon={IMPORT_ICONS.bank} onPress={() => router.navigate('/bank-sync')} />
+        <ListRow
+          title={t('Card & Account Mapping')}
+          icon={ICONS.creditCard}
+          onPress={() => router.navigate('/card-mapping')}
+        />
+      </Section>
     </>
   );
 }

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Change } from '../../core/storage/changes/change';
+import type { ChangeDescription } from '../../core/storage/changes/change-description';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useServices } from '../../hooks/runtime/use-services';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
 
 export interface ReviewAction {
@@ -16,11 +17,11 @@ export interface ReviewAction {
 }
 
 /** Returns a function that commits the answer to a review or a question, and offers Undo. */
-export function useResolveReview(): (description: string, command: (change: Change) => void) => void {
+export function useResolveReview(): (description: ChangeDescription, command: (change: Change) => void) => void {
   const { haptics } = useServices();
-  const runCommand = useUndoableCommand();
+  const { runUndoableCommand } = useBudgetCommands();
   return (description, command) => {
-    if (runCommand(description, command) !== null) {
+    if (runUndoableCommand(description, command) !== null) {
       haptics.playFeedback('success');
     }
   };

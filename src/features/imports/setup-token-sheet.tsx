@@ -1,17 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { describeError } from '../../core/foundation/errors/describe-error';
+import { describeSetupRejection } from '../../core/imports/sources/bank/describe-last-sync';
 import { setUpSimpleFin } from '../../core/imports/sources/bank/set-up-simplefin';
 import { getBankSyncServer } from '../../core/runtime/background/sync-banks';
-import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useForm } from '../../hooks/input/use-form';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { useServices } from '../../hooks/runtime/use-services';
-import { useSheetCancellation } from '../../hooks/input/use-sheet-cancellation';
 import { Button } from '../../ui/controls/button';
+import { TextField } from '../../ui/controls/text-field';
+import { Text } from '../../ui/elements/text';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Sheet } from '../../ui/layout/sheet';
-import { Text } from '../../ui/elements/text';
-import { TextField } from '../../ui/controls/text-field';
+import { useTranslator } from '../../ui/use-translator';
 
 interface SetupTokenSheetProps {
   onConnected: () => void;
@@ -19,38 +21,47 @@ interface SetupTokenSheetProps {
 }
 
 export function SetupTokenSheet({ onConnected, onClose }: SetupTokenSheetProps): ReactElement {
+  const t = useTranslator();
   const runtime = useRuntime();
   const session = useBudgetSession();
   const { bankSyncClient } = useServices();
   const [token, setToken] = useState('');
-  const cancelSetup = useSheetCancellation(token !== '', onClose);
+  const { cancelForm } = useForm(token !== '', onClose);
   const setup = useExclusiveMutation({
     mutationFn: async () => setUpSimpleFin(bankSyncClient, await getBankSyncServer(runtime, session), token),
-    onSuccess(rejectionText) {
-      if (rejectionText === null) {
+    onSuccess(result) {
+      if (result.isOk) {
         onClose();
         onConnected();
       }
     },
   });
 
+  const rejectionText = setup.data?.isOk === false ? describeSetupRejection(t, setup.data.rejection) : null;
+
   return (
-    <Sheet title="SimpleFIN" onClose={cancelSetup}>
+    <Sheet title={t('SimpleFIN')} onClose={cancelForm}>
       <ScrollScreen>
         <Text variant="secondary" color="textSecondary">
-          Create a setup token on the SimpleFIN Bridge website and paste it here. Your server keeps the connection, not
-          this phone.
+          {t(
+            'Create a setup token on the SimpleFIN Bridge website and paste it here. Your server keeps the connection, not this phone.',
+          )}
         </Text>
         <TextField
-          label="Setup token"
+          label={t('Setup token')}
           value={token}
           onChangeText={setToken}
-          error={setup.error ? describeError(setup.error) : setup.data}
+          error={setup.error ? describeError(t, setup.error) : rejectionText}
           autoCapitalize="none"
           autoCorrect={false}
           autoFocus
         />
-        <Button label="Connect" isDisabled={token.trim() === ''} isLoading={setup.isPending} onPress={setup.mutate} />
+        <Button
+          label={t('Connect')}
+          isDisabled={token.trim() === ''}
+          isLoading={setup.isPending}
+          onPress={setup.mutate}
+        />
       </ScrollScreen>
     </Sheet>
   );

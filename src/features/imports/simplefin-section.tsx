@@ -2,14 +2,15 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import { getBankSyncServer } from '../../core/runtime/background/sync-banks';
-import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { useServices } from '../../hooks/runtime/use-services';
-import { Banner } from '../../ui/feedback/banner';
 import { ICONS } from '../../ui/elements/icons';
+import { Banner } from '../../ui/feedback/banner';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { LinkBankAccountSheet } from './link-bank-account-sheet';
 import { SetupTokenSheet } from './setup-token-sheet';
 
@@ -19,6 +20,7 @@ interface SimpleFinSectionProps {
 }
 
 export function SimpleFinSection({ onConnected, onLinked }: SimpleFinSectionProps): ReactElement {
+  const t = useTranslator();
   const runtime = useRuntime();
   const session = useBudgetSession();
   const { bankSyncClient, controls } = useServices();
@@ -37,10 +39,11 @@ export function SimpleFinSection({ onConnected, onLinked }: SimpleFinSectionProp
 
   async function disconnectAfterConfirmation(): Promise<void> {
     const isConfirmed = await controls.confirmAction({
-      title: 'Disconnect SimpleFIN?',
-      message:
+      title: t('Disconnect SimpleFIN?'),
+      message: t(
         'This ends the connection for every device and can’t be undone. Your accounts stay linked, and sync again with a new setup token.',
-      confirmLabel: 'Disconnect',
+      ),
+      confirmLabel: t('Disconnect'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -56,33 +59,33 @@ export function SimpleFinSection({ onConnected, onLinked }: SimpleFinSectionProp
 
   return (
     <>
-      <Section title="SimpleFIN" footer="Accounts that you link to another provider in Actual sync here too.">
-        {isPending && <ListRow title="Checking your server…" titleColor="textSecondary" />}
+      <Section title={t('SimpleFIN')} footer={t('Accounts that you link to another provider in Actual sync here too.')}>
+        {isPending && <ListRow title={t('Checking your server…')} titleColor="textSecondary" />}
         {error && (
           <Banner
             tone="warning"
             icon={ICONS.warning}
-            message={describeError(error)}
-            action={{ label: 'Retry', onPress: refetch }}
+            message={describeError(t, error)}
+            action={{ label: t('Retry'), onPress: refetch }}
           />
         )}
         {disconnection.error && (
-          <Banner tone="negative" icon={ICONS.error} message={describeError(disconnection.error)} />
+          <Banner tone="negative" icon={ICONS.error} message={describeError(t, disconnection.error)} />
         )}
         {(connection === 'own' || connection === 'shared') && (
-          <ListRow title="Link Account" icon={ICONS.add} onPress={() => setOpenSheet('link')} />
+          <ListRow title={t('Link Account')} icon={ICONS.add} onPress={() => setOpenSheet('link')} />
         )}
         {(connection === 'none' || connection === 'shared') && (
           <ListRow
-            title="Enter Setup Token"
-            subtitle={connection === 'shared' ? 'This budget uses your server’s shared connection.' : undefined}
+            title={t('Enter Setup Token')}
+            subtitle={connection === 'shared' ? t('This budget uses your server’s shared connection.') : undefined}
             icon={{ ios: 'key', material: 'key' }}
             onPress={() => setOpenSheet('token')}
           />
         )}
         {connection === 'own' && (
           <ListRow
-            title="Disconnect"
+            title={t('Disconnect')}
             titleColor="negative"
             icon={{ ios: 'minus.circle', material: 'link_off' }}
             accessory={null}

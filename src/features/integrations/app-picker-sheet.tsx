@@ -3,13 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { foldText } from '../../core/foundation/text/fold-text';
 import type { InstalledApp } from '../../core/integrations/shortcuts/notification-capture';
-import { useSheetCancellation } from '../../hooks/input/use-sheet-cancellation';
-import { EmptyState } from '../../ui/feedback/empty-state';
+import { useForm } from '../../hooks/input/use-form';
 import { SearchField } from '../../ui/controls/search-field';
 import { Separator } from '../../ui/elements/separator';
+import { EmptyState } from '../../ui/feedback/empty-state';
 import { Sheet } from '../../ui/layout/sheet';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { VirtualList } from '../../ui/lists/virtual-list';
+import { useTranslator } from '../../ui/use-translator';
 
 interface AppPickerSheetProps {
   listApps: () => Promise<InstalledApp[]>;
@@ -19,9 +20,10 @@ interface AppPickerSheetProps {
 }
 
 export function AppPickerSheet({ listApps, initialPackageNames, onSave, onClose }: AppPickerSheetProps): ReactElement {
+  const t = useTranslator();
   const [searchText, setSearchText] = useState('');
   const [packageNames, setPackageNames] = useState(initialPackageNames);
-  const cancelEditing = useSheetCancellation(packageNames !== initialPackageNames, onClose);
+  const { cancelForm } = useForm(packageNames !== initialPackageNames, onClose);
   const {
     data: apps = [],
     status,
@@ -42,14 +44,14 @@ export function AppPickerSheet({ listApps, initialPackageNames, onSave, onClose 
 
   return (
     <Sheet
-      title="Apps to Read"
-      onClose={cancelEditing}
-      action={{ label: 'Save', onPress: saveSelection, isDisabled: status !== 'success' }}
+      title={t('Apps to Read')}
+      onClose={cancelForm}
+      action={{ label: t('Save'), onPress: saveSelection, isDisabled: status !== 'success' }}
     >
-      <SearchField label="Search apps" value={searchText} onChangeText={setSearchText} />
-      {status === 'pending' && <ActivityIndicator accessible accessibilityLabel="Loading apps" />}
+      <SearchField label={t('Search apps')} value={searchText} onChangeText={setSearchText} />
+      {status === 'pending' && <ActivityIndicator accessible accessibilityLabel={t('Loading apps')} />}
       {status === 'error' && (
-        <EmptyState title="Couldn’t list your apps" action={{ label: 'Try Again', onPress: refetch }} />
+        <EmptyState title={t('Couldn’t list your apps')} action={{ label: t('Try Again'), onPress: refetch }} />
       )}
       {status === 'success' && (
         <VirtualList
@@ -58,7 +60,7 @@ export function AppPickerSheet({ listApps, initialPackageNames, onSave, onClose 
           keyExtractor={({ packageName }) => packageName}
           maintainVisibleContentPosition={{ disabled: true }}
           ItemSeparatorComponent={Separator}
-          ListEmptyComponent={<EmptyState title={`No apps match “${searchText}”`} />}
+          ListEmptyComponent={<EmptyState title={t('No apps match “{{searchText}}”', { searchText })} />}
           renderItem={({ item: { name, packageName } }) => (
             <SwitchRow
               title={name}

@@ -5,6 +5,7 @@ import { insertCategory } from '../../../test/support/builders';
 import { fillField, pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { insertCreditCard, insertSchedule } from '../../../test/support/schedule-builders';
 import { createDiningBudget } from '../../../test/support/start-test-phone';
+import { t } from '../../../test/support/test-translator';
 import { MUTED_ACTIVITY_KINDS } from '../../core/integrations/notifications/activity-notice';
 import { REMINDER_DAYS } from '../../core/integrations/notifications/reminder-settings';
 import { buildWidgetContents } from '../../core/integrations/widgets/build-widget-contents';
@@ -20,7 +21,7 @@ beforeEach(() => {
 const setSwitch = async (name, value) => fireEvent(await screen.findByLabelText(name), 'valueChange', value);
 
 describe('Widgets', () => {
-  const listWidgetLabels = () => buildWidgetContents(budget, false).CategoryBalances.rows.map(({ label }) => label);
+  const listWidgetLabels = () => buildWidgetContents(t, budget, false).CategoryBalances.rows.map(({ label }) => label);
 
   beforeEach(() => {
     insertCategory(budget, { name: 'Fuel' });

@@ -3,9 +3,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import type { NotificationCapture } from '../../core/integrations/shortcuts/notification-capture';
 import { useServices } from '../../hooks/runtime/use-services';
+import { showErrorToast } from '../../ui/feedback/show-toast';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
-import { showErrorToast } from '../../ui/feedback/show-toast';
+import { useTranslator } from '../../ui/use-translator';
 import { AppPickerSheet } from './app-picker-sheet';
 
 export function NotificationCaptureSection({
@@ -13,6 +14,7 @@ export function NotificationCaptureSection({
 }: {
   notificationCapture: NotificationCapture;
 }): ReactElement | null {
+  const t = useTranslator();
   const { appLifecycle } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { data: status, refetch } = useQuery({
@@ -24,7 +26,7 @@ export function NotificationCaptureSection({
   });
   const { mutate: runAction } = useMutation({
     mutationFn: (action: () => Promise<void>) => action(),
-    onError: (error) => showErrorToast(describeError(error)),
+    onError: (error) => showErrorToast(describeError(t, error)),
     onSettled: () => refetch(),
   });
   // The user grants access in the system Settings.
@@ -36,18 +38,20 @@ export function NotificationCaptureSection({
   return (
     <>
       <Section
-        title="Capture Payment Notifications"
-        footer="Payments go to Pending Imports. Budget ignores every app that you haven’t chosen, and Android hides the text of some alerts. If Android won’t let you give access, open Budget’s App info and choose Allow restricted settings."
+        title={t('Capture Payment Notifications')}
+        footer={t(
+          'Payments go to Pending Imports. Budget ignores every app that you haven’t chosen, and Android hides the text of some alerts. If Android won’t let you give access, open Budget’s App info and choose Allow restricted settings.',
+        )}
       >
         <ListRow
-          title="Apps to Read"
-          subtitle="Your wallet, bank or messaging app"
-          value={status.packageNames.length === 0 ? 'None' : String(status.packageNames.length)}
+          title={t('Apps to Read')}
+          subtitle={t('Your wallet, bank or messaging app')}
+          value={status.packageNames.length === 0 ? t('None') : String(status.packageNames.length)}
           onPress={() => setIsPickerOpen(true)}
         />
         <ListRow
-          title="Notification Access"
-          value={status.hasAccess ? 'On' : 'Off'}
+          title={t('Notification Access')}
+          value={status.hasAccess ? t('On') : t('Off')}
           onPress={() => runAction(() => notificationCapture.openAccessSettings())}
         />
       </Section>

@@ -3,9 +3,11 @@ import { PermissionDeniedNotice } from '../../components/status/permission-denie
 import { useNotificationPermission } from '../../hooks/runtime/use-notification-permission';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 
 /** Renders nothing once notifications are allowed. */
 export function NotificationPermissionSection({ reason }: { reason: string }): ReactElement | null {
+  const t = useTranslator();
   const { isGranted, requestPermission } = useNotificationPermission();
   const [hasRequested, setHasRequested] = useState(false);
   if (isGranted !== false) {
@@ -14,10 +16,10 @@ export function NotificationPermissionSection({ reason }: { reason: string }): R
   return (
     <Section>
       {hasRequested ? (
-        <PermissionDeniedNotice message="Notifications are off for Budget. You can allow them in Settings." />
+        <PermissionDeniedNotice message={t('Notifications are off for Budget. You can allow them in Settings.')} />
       ) : (
         <ListRow
-          title="Allow Notifications"
+          title={t('Allow Notifications')}
           titleColor="accent"
           subtitle={reason}
           icon={{ ios: 'bell.badge', material: 'notifications_active' }}

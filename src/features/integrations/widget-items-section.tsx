@@ -9,6 +9,7 @@ import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 const MOVE_TO_TOP_ICON: IconSource = { ios: 'arrow.up.to.line', material: 'vertical_align_top' };
 
@@ -28,6 +29,7 @@ export function WidgetItemsSection({
   onChange,
   renderPicker,
 }: WidgetItemsSectionProps): ReactElement {
+  const t = useTranslator();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isFull = items.length >= MAX_WIDGET_ITEM_COUNT;
   const listOtherIds = (itemId: string): string[] => items.map(({ id }) => id).filter((id) => id !== itemId);
@@ -40,14 +42,28 @@ export function WidgetItemsSection({
 
   function listActions(itemId: string, index: number): MenuAction[] {
     const otherIds = listOtherIds(itemId);
-    const moveToTop = { title: 'Move to Top', icon: MOVE_TO_TOP_ICON, onSelect: () => onChange([itemId, ...otherIds]) };
-    const remove = { title: 'Remove from Widget', icon: ICONS.close, onSelect: () => onChange(otherIds) };
+    const moveToTop = {
+      title: t('Move to Top'),
+      icon: MOVE_TO_TOP_ICON,
+      onSelect: () => onChange([itemId, ...otherIds]),
+    };
+    const remove = { title: t('Remove from Widget'), icon: ICONS.close, onSelect: () => onChange(otherIds) };
     return index === 0 ? [remove] : [moveToTop, remove];
   }
 
   return (
     <>
-      <Section title={title} footer={isFull ? `A widget holds up to ${MAX_WIDGET_ITEM_COUNT} rows.` : undefined}>
+      <Section
+        title={title}
+        footer={
+          isFull
+            ? t('A widget holds up to {{count}} rows.', {
+                count: MAX_WIDGET_ITEM_COUNT,
+                defaultValue_one: 'A widget holds up to {{count}} row.',
+              })
+            : undefined
+        }
+      >
         {items.map(({ id, name, balance }, index) => (
           <ListRow
             key={id}
@@ -55,7 +71,7 @@ export function WidgetItemsSection({
             value={<AmountText amount={balance} color="textSecondary" />}
             accessory={
               <View style={{ marginVertical: -SPACING.sm, marginHorizontal: -SPACING.md }}>
-                <MenuButton label={`Options for ${name}`} sections={[listActions(id, index)]} />
+                <MenuButton label={t('Options for {{name}}', { name })} sections={[listActions(id, index)]} />
               </View>
             }
           />

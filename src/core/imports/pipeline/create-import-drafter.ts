@@ -1,11 +1,13 @@
 import { listAccounts } from '../../domain/accounts/list-accounts';
-import type { Database } from '../../storage/database/database';
-import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import { createRuleLookups, type RuleLookups } from '../../domain/rules/rule-lookups';
 import { listRules, listScheduleLinks } from '../../domain/rules/rule-queries';
 import type { RuleResult } from '../../domain/transactions/rule-result';
 import { createRuleRunner, type RunRules } from '../../domain/transactions/run-rules-on-draft';
-import { findImportAmount, type ImportChoices, type ImportEntry } from '../import-entry';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { deriveId } from '../../storage/changes/row-id';
+import type { Database } from '../../storage/database/database';
+import { findImportAmount, type ImportChoices, type ImportEntry, type ImportRecord } from '../import-entry';
+import type { MatchSubject } from '../matching/match-types';
 
 /** Returns the transaction that approving the entry would save, or null while it lacks an open account or an amount. */
 export type DraftImport = (entry: ImportEntry) => RuleResult | null;
@@ -77,4 +79,14 @@ function applyChoices(draft: RuleResult, { payee, categoryId, notes }: ImportCho
     categoryId !== undefined && { categoryId, children: undefined },
     notes !== undefined && { notes: notes || null },
   );
+}
+
+/** An entry that the pipeline is processing, with the transaction that it would save. */
+export interface DraftedImport extends MatchSubject {
+  draft: RuleResult;
+}
+
+/** Two phones that approve the same record write the same row. */
+export function deriveTransactionId(record: ImportRecord): string {
+  return deriveId('import', record.id);
 }

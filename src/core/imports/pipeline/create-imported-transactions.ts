@@ -1,17 +1,18 @@
-import type { Change } from '../../storage/changes/change';
-import { deriveId } from '../../storage/changes/row-id';
-import type { Database } from '../../storage/database/database';
-import { addCalendarDays, toStoredDate } from '../../foundation/dates/calendar-date';
-import { negateAmount } from '../../foundation/money/amount';
 import { createPayee } from '../../domain/payees/create-payee';
 import { findPayee, listOrdinaryPayees } from '../../domain/payees/payee-queries';
 import { createRuleLookups } from '../../domain/rules/rule-lookups';
+import { createNewPayees } from '../../domain/transactions/add-transaction';
 import { createTransaction } from '../../domain/transactions/create-transaction';
-import { createNewPayees, runRulesOnCounterparts } from '../../domain/transactions/create-transaction-from-rules';
+import { runRulesOnCounterparts } from '../../domain/transactions/create-transaction-from-rules';
 import { linkTransfer } from '../../domain/transactions/link-transfer';
 import type { RuleResult } from '../../domain/transactions/rule-result';
 import type { RunRules } from '../../domain/transactions/run-rules-on-draft';
 import { toTransactionColumns } from '../../domain/transactions/transaction-draft';
+import { addCalendarDays, toStoredDate } from '../../foundation/dates/calendar-date';
+import { negateAmount } from '../../foundation/money/amount';
+import type { Change } from '../../storage/changes/change';
+import { deriveId } from '../../storage/changes/row-id';
+import type { Database } from '../../storage/database/database';
 import { MAX_MATCH_DAY_COUNT } from '../source-policies';
 
 /** A draft with the id of its new transaction. */

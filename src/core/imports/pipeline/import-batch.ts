@@ -1,10 +1,11 @@
-import type { Budget } from '../../storage/changes/budget';
-import type { Change } from '../../storage/changes/change';
-import { createBatchCommitter, type CommittedChange } from '../../storage/changes/commit-change';
-import type { Database } from '../../storage/database/database';
+import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { getToday, type CalendarDate } from '../../foundation/dates/calendar-date';
 import { toDayNumber } from '../../foundation/dates/day-number';
-import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
+import type { Budget } from '../../storage/changes/budget';
+import type { Change } from '../../storage/changes/change';
+import type { ChangeDescription } from '../../storage/changes/change-description';
+import { createBatchCommitter, type CommittedChange } from '../../storage/changes/commit-change';
+import type { Database } from '../../storage/database/database';
 import type { ImportEntry } from '../import-entry';
 import { createImportDrafter, type DraftImport } from './create-import-drafter';
 import { listScheduleCandidates, type ScheduleCandidate } from './list-schedule-candidates';
@@ -18,20 +19,20 @@ export interface ImportContext {
   schedules: ScheduleCandidate[];
 }
 
-type RunChunk<Result> = (change: Change, entries: ImportEntry[], context: ImportContext) => Result;
+type RunChunk<Value> = (change: Change, entries: ImportEntry[], context: ImportContext) => Value;
 
 /** Its commits all belong to one History entry. */
 interface ImportBatch {
-  commitStep<Result>(runCommand: (change: Change) => Result): CommittedChange<Result>;
+  commitStep<Value>(runCommand: (change: Change) => Value): CommittedChange<Value>;
   /** Commits each of `chunks` as a step. It yields before each, unless there is only one. */
-  commitChunks<Result>(chunks: ImportEntry[][], runChunk: RunChunk<Result>): Promise<CommittedChange<Result>[]>;
+  commitChunks<Value>(chunks: ImportEntry[][], runChunk: RunChunk<Value>): Promise<CommittedChange<Value>[]>;
 }
 
 export function createImportContext(database: Database, today: CalendarDate): ImportContext {
   return { draftImport: createImportDrafter(database, today), schedules: listScheduleCandidates(database, today) };
 }
 
-export function startImportBatch(budget: Budget, description: string, signal?: AbortSignal): ImportBatch {
+export function startImportBatch(budget: Budget, description: ChangeDescription, signal?: AbortSignal): ImportBatch {
   const commitStep = createBatchCommitter(budget, description);
   const getRevision = (): number => budget.lastCommit.getState().revision;
   let context: ImportContext | undefined;

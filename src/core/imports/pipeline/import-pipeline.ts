@@ -1,20 +1,27 @@
-import type { Change } from '../../storage/changes/change';
-import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import { postOccurrence } from '../../domain/schedules/post-occurrence';
 import type { RunRules } from '../../domain/transactions/run-rules-on-draft';
+import type { Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
+import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import { findQuestion, isCaptured, wasQueued, type ImportEntry, type PossibleMatch } from '../import-entry';
 import { getSyncOption } from '../import-preferences';
 import type { DownloadCoverage } from '../matching/download-coverage';
 import { matchRecords } from '../matching/match-records';
 import type { MatchCandidate } from '../matching/match-types';
-import { enqueueEntry, markDiscarded, markSaved, requeueOnUndo } from '../queue/transitions';
-import { createImportRuleRunner } from './create-import-drafter';
+import {
+  enqueueEntry,
+  markDiscarded,
+  markMerged,
+  markSaved,
+  removeReplacedEntry,
+  requeueOnUndo,
+} from '../queue/transitions';
+import { hasLowerPriority } from '../source-policies';
+import { createImportRuleRunner, deriveTransactionId, type DraftedImport } from './create-import-drafter';
 import { createCompoundTransaction, createPlainTransactions } from './create-imported-transactions';
-import { deriveTransactionId, type DraftedImport } from './drafted-import';
 import { createImportContext, type ImportContext } from './import-batch';
 import { listMatchCandidates } from './list-match-candidates';
 import { listScheduleCandidates } from './list-schedule-candidates';
-import { mergePendingEntries, replaceEarlierEntry } from './merge-entries';
 import { findCandidate, setPossibleMatches, withdrawQuestions } from './possible-matches';
 import { applyRecord, fillTransaction } from './update-matched-transaction';
 
@@ -245,4 +252,34 @@ function markAdded(run: PipelineRun, item: DraftedImport): DraftedImport & { id:
   run.outcomes.push({ status: 'added', entry });
   run.writtenEntries.push(entry);
   return { ...item, id };
+}
+
+/** Removes the entry of `otherEntries` whose record `entry` replaces, and returns `entry` with what that one knew. */
+function replaceEarlierEntry(database: Database, entry: ImportEntry, otherEntries: ImportEntry[]): ImportEntry {
+  const earlierEntries = otherEntries.filter(({ record }) => record.source === entry.record.source);
+  earlierEntries.forEach((earlierEntry) => removeReplacedEntry(database, earlierEntry));
+  const { mergedSources, historyId, isRestored } = earlierEntries[0] ?? entry;
+  return { ...entry, mergedSources: [...new Set([...entry.mergedSources, ...mergedSources])], historyId, isRestored };
+}
+
+/** Returns the entry with the higher priority, or else `newEntry`, with what the user chose and answered for either. */
+function mergePendingEntries(database: Database, newEntry: ImportEntry, oldEntry: ImportEntry): ImportEntry {
+  const [retained, merged] = hasLowerPriority(newEntry.record.source, oldEntry.record.source)
+    ? [oldEntry, newEntry]
+    : [newEntry, oldEntry];
+  const entry: ImportEntry = {
+    ...retained,
+    transactionId: oldEntry.transactionId,
+    // The retained record has its own amount.
+    choices: { ...merged.choices, magnitude: undefined, direction: undefined, ...retained.choices },
+    possibleMatches: [
+      ...retained.possibleMatches.filter(({ isRejected }) => isRejected || retained === oldEntry),
+      ...merged.possibleMatches.filter(({ isRejected }) => isRejected),
+    ].filter(({ id }) => id !== merged.record.id),
+  };
+  if (merged.record.source === retained.record.source) {
+    return replaceEarlierEntry(database, entry, [merged]);
+  }
+  markMerged(database, merged);
+  return { ...entry, mergedSources: [...retained.mergedSources, ...merged.mergedSources, merged.record.source] };
 }

@@ -1,7 +1,7 @@
+import { addCalendarDays, fromStoredDate, toStoredDate } from '../../foundation/dates/calendar-date';
 import type { Database } from '../../storage/database/database';
 import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import type { Flag } from '../../storage/database/synced-tables';
-import { addCalendarDays, fromStoredDate, toStoredDate } from '../../foundation/dates/calendar-date';
 import { findImportAmount, isCaptured, type ImportEntry } from '../import-entry';
 import { MAX_SETTLEMENT_DAY_COUNT } from '../matching/compare-with-own-report';
 import type { MatchCandidate, Report } from '../matching/match-types';
@@ -13,7 +13,7 @@ import {
 } from '../queue/queries';
 import { parseStoredRecord } from '../raw-synced-data';
 import { MAX_MATCH_DAY_COUNT } from '../source-policies';
-import type { DraftedImport } from './drafted-import';
+import type { DraftedImport } from './create-import-drafter';
 import { getScheduleCandidateId, type ScheduleCandidate } from './list-schedule-candidates';
 
 interface CandidateRow extends Pick<MatchCandidate, 'accountId' | 'amount' | 'parentId' | 'payeeId' | 'payeeName'> {

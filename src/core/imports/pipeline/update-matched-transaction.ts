@@ -1,18 +1,18 @@
-import type { Change } from '../../storage/changes/change';
-import type { Database } from '../../storage/database/database';
 import { findPayee } from '../../domain/payees/payee-queries';
-import { createNewPayees } from '../../domain/transactions/create-transaction-from-rules';
+import { createNewPayees } from '../../domain/transactions/add-transaction';
 import type { RuleResult } from '../../domain/transactions/rule-result';
 import type { Transaction } from '../../domain/transactions/transaction';
 import { toTransactionColumns, type TransactionPatch } from '../../domain/transactions/transaction-draft';
-import { getTransaction } from '../../domain/transactions/transaction-queries';
+import { findTransaction, getTransaction } from '../../domain/transactions/transaction-queries';
 import { updateTransaction } from '../../domain/transactions/update-transaction';
-import type { DraftImport } from './create-import-drafter';
-import { hasLowerPriority } from '../source-policies';
+import { sumAmounts, type Amount } from '../../foundation/money/amount';
+import type { Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
 import { isCaptured, type ImportEntry, type ImportRecord } from '../import-entry';
 import { getSyncOption } from '../import-preferences';
 import { findStoredRecord, type StoredRecord } from '../raw-synced-data';
-import { createAmountPatch, isAmountLocked } from './settle-amount';
+import { hasLowerPriority } from '../source-policies';
+import type { DraftImport } from './create-import-drafter';
 
 /**
  * Writes the record's id and status to its transaction, and the amount and date at which a hold settled. Returns the
@@ -137,4 +137,25 @@ function applyPatch(change: Change, transactionId: string, patch: TransactionPat
   if (Object.keys(patch).length > 0) {
     updateTransaction(change, transactionId, patch);
   }
+}
+
+/** A new amount would change a reconciled balance, or a split that the transaction or its counterpart belongs to. */
+export function isAmountLocked(database: Database, transaction: Transaction): boolean {
+  const counterpart = findTransaction(database, transaction.transferId);
+  const isRowLocked = (row: Transaction): boolean => row.isReconciled || row.parentId !== null;
+  return (
+    isRowLocked(transaction) || (counterpart !== null && (isRowLocked(counterpart) || counterpart.children.length > 0))
+  );
+}
+
+/** A split keeps its lines and gets the difference as an uncategorized line, which asks for review. */
+export function createAmountPatch({ children }: Transaction, amount: Amount): TransactionPatch {
+  const difference = amount - sumAmounts(children, (line) => line.amount);
+  if (children.length === 0 || difference === 0) {
+    return { amount };
+  }
+  return {
+    amount,
+    children: [...children.map((line) => ({ id: line.id, amount: line.amount })), { amount: difference }],
+  };
 }

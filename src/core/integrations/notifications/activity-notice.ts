@@ -1,3 +1,5 @@
+import type { Amount } from '../../foundation/money/amount';
+import { formatMoney, type MoneyFormat } from '../../foundation/money/format-money';
 import { type } from 'arktype';
 import type { Setting } from '../../storage/settings/settings-store';
 import type { LocalNotification } from './notification-scheduler';
@@ -15,4 +17,11 @@ export const MUTED_ACTIVITY_KINDS: Setting<ActivityKind[]> = {
 /** The content of a notification about something that has just happened. */
 export interface ActivityNotice extends Pick<LocalNotification, 'title' | 'body' | 'path'> {
   kind: ActivityKind;
+}
+
+/** Returns text such as "Corner Market −$6.40". */
+export function formatPayment(payeeName: string, amount: Amount | null, moneyFormat: MoneyFormat): string {
+  return amount === null
+    ? payeeName
+    : `${payeeName} ${formatMoney(amount, moneyFormat, { showSymbol: true, showPlusSign: true })}`;
 }

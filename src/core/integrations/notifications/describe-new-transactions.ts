@@ -1,23 +1,22 @@
 import { getDisplayNames } from '../../domain/accounts/get-display-names';
 import { getDisplayedPayeeId, getTransactionLabels } from '../../domain/accounts/get-transaction-labels';
+import { loadTransactions } from '../../domain/transactions/transaction-queries';
+import { formatList } from '../../foundation/i18n/format-list';
+import type { Translator } from '../../foundation/i18n/translator';
+import { formatPath } from '../../foundation/links/format-path';
+import type { MoneyFormat } from '../../foundation/money/format-money';
+import type { ImportCounts } from '../../imports/import-download';
 import { getSyncState } from '../../storage/changes/sync-state';
 import type { LiveTransactionRow } from '../../storage/database/client-tables';
 import type { Database } from '../../storage/database/database';
-import { formatCount } from '../../foundation/i18n/format-count';
-import { formatList } from '../../foundation/i18n/format-list';
-import { formatPath } from '../../foundation/links/format-path';
-import type { ImportCounts } from '../../imports/import-download';
-import type { MoneyFormat } from '../../foundation/money/format-money';
-import { loadTransactions } from '../../domain/transactions/transaction-queries';
-import type { ActivityNotice } from './activity-notice';
-import { formatPayment } from './format-payment';
+import { formatPayment, type ActivityNotice } from './activity-notice';
 
 const MAX_NAMED_COUNT = 3;
 
 /** Bounds the query after a large import on another device. */
 const MAX_COUNTED_ROW_COUNT = 100;
 
-/** Rows of `transactions` are never removed, so every later row has a greater rowid. */
+/** Returns the greatest rowid of `transactions`. Rows are never removed, so every later row has a greater one. */
 export function getLatestTransactionRowid(database: Database): number {
   return database.selectRow<{ rowid: number | null }>('SELECT max(rowid) AS rowid FROM transactions')?.rowid ?? 0;
 }
@@ -25,6 +24,7 @@ export function getLatestTransactionRowid(database: Database): number {
 /** Summarizes the transactions after `previousRowid` that other devices created. A split or a transfer counts once. */
 export function describeReceivedTransactions(
   database: Database,
+  t: Translator,
   previousRowid: number,
   moneyFormat: MoneyFormat,
 ): ActivityNotice | null {
@@ -43,26 +43,41 @@ export function describeReceivedTransactions(
 
   const names = getDisplayNames(database);
   const payments = loadTransactions(database, rows.slice(0, MAX_NAMED_COUNT)).map((transaction) => {
-    const { payee } = getTransactionLabels({ ...transaction, payeeId: getDisplayedPayeeId(transaction) }, names);
+    const { payee } = getTransactionLabels(t, { ...transaction, payeeId: getDisplayedPayeeId(transaction) }, names);
     return formatPayment(payee, transaction.amount, moneyFormat);
   });
-  const countText = formatCount(rows.length, 'new transaction');
+  const count = rows.length;
   return {
     kind: 'newTransactions',
-    title: rows.length === MAX_COUNTED_ROW_COUNT ? `At least ${countText}` : countText,
-    body: formatList(rows.length > MAX_NAMED_COUNT ? [...payments, 'more'] : payments),
+    title:
+      rows.length === MAX_COUNTED_ROW_COUNT
+        ? t('At least {{count}} new transactions', { count, defaultValue_one: 'At least {{count}} new transaction' })
+        : t('{{count}} new transactions', { count, defaultValue_one: '{{count}} new transaction' }),
+    body: formatList(
+      t,
+      rows.length > MAX_NAMED_COUNT ? [...payments, t('more', { context: 'last item of a list' })] : payments,
+    ),
     path: rows.length === 1 ? formatPath('/edit-transaction', { transactionId: latestRow.id }) : '/accounts/all',
   };
 }
 
-export function describeWalletImport({ addedCount, queuedCount }: ImportCounts): ActivityNotice | null {
+export function describeWalletImport(t: Translator, { addedCount, queuedCount }: ImportCounts): ActivityNotice | null {
   if (addedCount + queuedCount === 0) {
     return null;
   }
   return {
     kind: 'newTransactions',
-    title: `${formatCount(addedCount + queuedCount, 'new transaction')} from Wallet`,
-    body: queuedCount > 0 ? `${queuedCount} waiting for your approval.` : 'Added to your budget.',
+    title: t('{{count}} new transactions from Wallet', {
+      count: addedCount + queuedCount,
+      defaultValue_one: '{{count}} new transaction from Wallet',
+    }),
+    body:
+      queuedCount > 0
+        ? t('{{count}} waiting for your approval.', {
+            count: queuedCount,
+            defaultValue_one: '{{count}} waiting for your approval.',
+          })
+        : t('Added to your budget.'),
     path: queuedCount > 0 ? '/pending-imports' : '/accounts/all',
   };
 }

@@ -1,11 +1,12 @@
 import { getBudgetMonth, type CategoryMonth } from '../../domain/budget/get-budget-month';
 import { listOverspentCategories } from '../../domain/budget/move-endpoints';
-import type { Budget } from '../../storage/changes/budget';
 import { getToday } from '../../foundation/dates/calendar-date';
 import { getMonth } from '../../foundation/dates/month';
 import { formatList } from '../../foundation/i18n/format-list';
+import type { Translator } from '../../foundation/i18n/translator';
 import { sumAmounts } from '../../foundation/money/amount';
 import { formatMoney, type MoneyFormat } from '../../foundation/money/format-money';
+import type { Budget } from '../../storage/changes/budget';
 import type { ActivityNotice } from './activity-notice';
 
 export function listCurrentOverspending({ database, clock }: Budget): CategoryMonth[] {
@@ -15,6 +16,7 @@ export function listCurrentOverspending({ database, clock }: Budget): CategoryMo
 
 /** Describes the categories that are overspent now and are not among `previousCategories`. */
 export function describeNewOverspending(
+  t: Translator,
   budget: Budget,
   previousCategories: CategoryMonth[],
   moneyFormat: MoneyFormat,
@@ -24,16 +26,28 @@ export function describeNewOverspending(
   if (categories.length === 0) {
     return null;
   }
-  const names = formatList(categories.map(({ name }) => name));
+  const names = formatList(
+    t,
+    categories.map(({ name }) => name),
+  );
   // The word "overspent" would reveal the sign of a hidden balance.
   if (moneyFormat.isHidden) {
-    return { kind: 'overspending', title: `Check ${names}`, body: 'Open Budget to see what changed.', path: '/budget' };
+    return {
+      kind: 'overspending',
+      title: t('Check {{names}}', { names }),
+      body: t('Open Budget to see what changed.'),
+      path: '/budget',
+    };
   }
   const deficit = sumAmounts(categories, ({ balance }) => -balance);
   return {
     kind: 'overspending',
-    title: `${names} ${categories.length === 1 ? 'is' : 'are'} overspent`,
-    body: `Tap to cover ${formatMoney(deficit, moneyFormat, { showSymbol: true })}.`,
+    title: t('{{names}} are overspent', {
+      names,
+      count: categories.length,
+      defaultValue_one: '{{names}} is overspent',
+    }),
+    body: t('Tap to cover {{amount}}.', { amount: formatMoney(deficit, moneyFormat, { showSymbol: true }) }),
     path: '/cover-overspending',
   };
 }

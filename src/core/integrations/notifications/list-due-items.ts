@@ -1,28 +1,34 @@
+import { listScheduleStates } from '../../domain/schedules/list-schedule-states';
+import { listPendingDates } from '../../domain/schedules/pending-dates';
+import { previewOccurrences } from '../../domain/schedules/preview-occurrences';
+import { addCalendarDays, type CalendarDate } from '../../foundation/dates/calendar-date';
+import { addMonths } from '../../foundation/dates/month';
+import type { Translator } from '../../foundation/i18n/translator';
+import { formatPath } from '../../foundation/links/format-path';
 import { getOpenCycleMonth } from '../../planning/credit-cards/billing-cycle';
 import { listCreditCards } from '../../planning/credit-cards/card-details';
 import { listStatements } from '../../planning/credit-cards/list-statements';
 import type { Database } from '../../storage/database/database';
-import { addCalendarDays, type CalendarDate } from '../../foundation/dates/calendar-date';
-import { addMonths } from '../../foundation/dates/month';
-import { formatPath } from '../../foundation/links/format-path';
-import { listScheduleStates } from '../../domain/schedules/list-schedule-states';
-import { listPendingDates } from '../../domain/schedules/pending-dates';
-import { previewOccurrences } from '../../domain/schedules/preview-occurrences';
 import { MAX_REMINDER_COUNT, type DueItem } from './plan-reminders';
 import type { ReminderDays } from './reminder-settings';
 
 /** Reminders for bills keep arriving for this long when the app is not opened. */
 const BILL_DAY_COUNT = 90;
 
-export function listDueItems(database: Database, reminderDays: ReminderDays, today: CalendarDate): DueItem[] {
+export function listDueItems(
+  database: Database,
+  t: Translator,
+  reminderDays: ReminderDays,
+  today: CalendarDate,
+): DueItem[] {
   if (Object.keys(reminderDays).length === 0) {
     return [];
   }
-  return [...listCardItems(database, reminderDays, today), ...listBillItems(database, reminderDays, today)];
+  return [...listCardItems(database, t, reminderDays, today), ...listBillItems(database, reminderDays, today)];
 }
 
-/** Includes the open cycle, because the app may not run between its close and its due date. */
-function listCardItems(database: Database, reminderDays: ReminderDays, today: CalendarDate): DueItem[] {
+/** Returns the unpaid statements and the open cycle, because the app may not run between its close and its due date. */
+function listCardItems(database: Database, t: Translator, reminderDays: ReminderDays, today: CalendarDate): DueItem[] {
   return listCreditCards(database).flatMap((card) => {
     const { id, name } = card.account;
     const daysBefore = reminderDays[id];
@@ -34,7 +40,7 @@ function listCardItems(database: Database, reminderDays: ReminderDays, today: Ca
       .filter(({ remainingAmount }) => remainingAmount > 0)
       .map(({ closeDate, dueDate, status, remainingAmount }) => ({
         id: `${id}:${closeDate}`,
-        title: `${name} payment`,
+        title: t('{{name}} payment', { name }),
         dueDate,
         daysBefore,
         amount: status === 'open' ? null : remainingAmount,

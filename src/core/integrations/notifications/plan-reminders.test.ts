@@ -1,3 +1,4 @@
+import { t } from '../../../../test/support/test-translator';
 import { planReminders } from './plan-reminders';
 
 const ITEM = { id: 'rent', title: 'Rent', dueDate: '2027-01-20', daysBefore: 3, amount: -185000, path: '/schedules' };
@@ -7,6 +8,7 @@ const toLocalTime = (text) => new Date(text).getTime();
 
 function planItems(items, { today = '2027-01-15', isHidden = false, dateFormat = 'MM/dd/yyyy' } = {}) {
   return planReminders(
+    t,
     items.map((item) => ({ ...ITEM, ...item })),
     { today, dateFormat, moneyFormat: { ...MONEY_FORMAT, isHidden } },
   );

@@ -1,7 +1,8 @@
 import { setHours } from 'date-fns/setHours';
 import { toLocalDate, type CalendarDate } from '../../foundation/dates/calendar-date';
 import { fromDayNumber, toDayNumber } from '../../foundation/dates/day-number';
-import { formatDate, getMonthDayPattern, type DateFormat } from '../../foundation/dates/format-date';
+import { formatDate, type DateFormat } from '../../foundation/dates/format-date';
+import type { Translator } from '../../foundation/i18n/translator';
 import type { Amount } from '../../foundation/money/amount';
 import { formatMoney, type MoneyFormat } from '../../foundation/money/format-money';
 import type { LocalNotification } from './notification-scheduler';
@@ -27,10 +28,11 @@ export interface DueItem {
 }
 
 /**
- * The next reminders, earliest first: one `daysBefore` each due date and one on it, at 9:00 device time. Today's stay in
- * the plan all day, because Android can deliver an alarm late.
+ * Returns the next reminders, earliest first: one `daysBefore` each due date and one on it, at 9:00 device time.
+ * Today's stay in the plan all day, because Android can deliver an alarm late.
  */
 export function planReminders(
+  t: Translator,
   items: readonly DueItem[],
   { today, moneyFormat, dateFormat }: { today: CalendarDate; moneyFormat: MoneyFormat; dateFormat: DateFormat },
 ): LocalNotification[] {
@@ -49,22 +51,44 @@ export function planReminders(
     .map((reminder) => ({
       id: `${REMINDER_ID_PREFIX}${reminder.id}:${reminder.daysBefore}`,
       title: reminder.title,
-      body: describeDueItem(reminder, moneyFormat, dateFormat),
+      body: describeDueItem(t, reminder, moneyFormat, dateFormat),
       path: reminder.path,
       deliveryTime: setHours(toLocalDate(fromDayNumber(reminder.deliveryDay)), DELIVERY_HOUR).getTime(),
     }));
 }
 
 function describeDueItem(
+  t: Translator,
   { dueDate, daysBefore, amount, isEstimate }: DueItem,
   moneyFormat: MoneyFormat,
   dateFormat: DateFormat,
 ): string {
-  const datePattern = `EEEE, ${getMonthDayPattern(dateFormat, 'MMMM')}`;
-  const dayText = ['today', 'tomorrow'][daysBefore] ?? `on ${formatDate(dueDate, datePattern)}`;
+  const date = formatDate(t, dueDate, dateFormat, 'weekdayMonthDay');
   if (!amount || moneyFormat.isHidden) {
-    return `Due ${dayText}.`;
+    return selectDueText(daysBefore, {
+      today: t('Due today.'),
+      tomorrow: t('Due tomorrow.'),
+      later: t('Due on {{date}}.', { date }),
+    });
   }
-  const amountText = formatMoney(Math.abs(amount), moneyFormat, { showSymbol: true });
-  return `${isEstimate ? 'About ' : ''}${amountText} is due ${dayText}.`;
+  const values = { amount: formatMoney(Math.abs(amount), moneyFormat, { showSymbol: true }), date };
+  if (isEstimate) {
+    return selectDueText(daysBefore, {
+      today: t('About {{amount}} is due today.', values),
+      tomorrow: t('About {{amount}} is due tomorrow.', values),
+      later: t('About {{amount}} is due on {{date}}.', values),
+    });
+  }
+  return selectDueText(daysBefore, {
+    today: t('{{amount}} is due today.', values),
+    tomorrow: t('{{amount}} is due tomorrow.', values),
+    later: t('{{amount}} is due on {{date}}.', values),
+  });
+}
+
+function selectDueText(daysBefore: number, texts: Record<'today' | 'tomorrow' | 'later', string>): string {
+  if (daysBefore === 0) {
+    return texts.today;
+  }
+  return daysBefore === 1 ? texts.tomorrow : texts.later;
 }

@@ -1,7 +1,6 @@
 import { insertCreditCard, insertSchedule } from '../../../../test/support/schedule-builders';
 import { createTestBudget } from '../../../../test/support/test-budget';
-import { REMINDER_DAYS } from './reminder-settings';
-import { addDefaultReminders, setRemindersEnabled } from './set-reminders-enabled';
+import { addDefaultReminders, REMINDER_DAYS, setRemindersEnabled } from './reminder-settings';
 
 describe('addDefaultReminders when one of two schedules has a reminder', () => {
   let budget, rentId;

@@ -24,12 +24,12 @@ export function importCapture(budget: Budget, capture: Capture): BankMessageResu
   });
 }
 
-/** The id of the pending import that `importCapture` creates. */
+/** Returns the id of the pending import that `importCapture` creates. */
 export function getImportId({ name, id }: Capture): string {
   return `${name === 'logTransaction' ? 'tap' : 'message'}:${id}`;
 }
 
-/** The budget of the account or category that `capture` names. Null when it names neither. */
+/** Returns the `fileId` of the account or category that `capture` names, or null when it names neither. */
 export function findCaptureFileId(capture: Capture): string | null {
   if (capture.name !== 'logTransaction') {
     return null;

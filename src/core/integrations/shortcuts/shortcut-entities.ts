@@ -1,7 +1,13 @@
 import { listAccounts } from '../../domain/accounts/list-accounts';
-import { listCategoryGroups } from '../../domain/categories/list-category-groups';
+import { getBudgetMonth } from '../../domain/budget/get-budget-month';
+import { findCategory, listCategoryGroups } from '../../domain/categories/list-category-groups';
+import { getToday } from '../../foundation/dates/calendar-date';
+import { getMonth } from '../../foundation/dates/month';
+import { formatMoney, type MoneyFormat } from '../../foundation/money/format-money';
+import type { Budget } from '../../storage/changes/budget';
 import { getSyncState } from '../../storage/changes/sync-state';
 import type { Database } from '../../storage/database/database';
+import type { BalanceRequest } from './invocation';
 
 export interface ShortcutEntity {
   /** `<fileId>/<rowId>`. A copy of a budget has the same row ids, and a shortcut must not write to the wrong one. */
@@ -21,7 +27,7 @@ export interface ShortcutCatalog {
 
 export function listShortcutEntities(database: Database): ShortcutEntities {
   const { fileId } = getSyncState(database);
-  // The system refuses the whole catalog when one title is blank.
+  // The system rejects the whole catalog when one title is blank.
   const toEntities = (rows: { id: string; name: string }[]): ShortcutEntity[] =>
     rows.filter(({ name }) => name.trim() !== '').map(({ id, name }) => ({ id: `${fileId}/${id}`, title: name }));
   const visibleCategories = listCategoryGroups(database)
@@ -39,8 +45,27 @@ export function parseEntityId(entityId: string): { fileId: string; rowId: string
   return { fileId: entityId.slice(0, separatorIndex), rowId: entityId.slice(separatorIndex + 1) };
 }
 
-/** Null when `entityId` is absent or belongs to another budget. The row may have been deleted. */
+/** Returns the row id in `entityId`, or null when that is absent or belongs to another budget. The row may have been deleted. */
 export function findEntityRowId(database: Database, entityId: string | undefined): string | null {
   const { fileId, rowId } = parseEntityId(entityId ?? '');
   return fileId === getSyncState(database).fileId ? rowId : null;
+}
+
+/** Returns the formatted balance of the requested account or category, or null when the budget lacks it. */
+export function getBalanceText(
+  { database, clock }: Budget,
+  { name, params }: BalanceRequest,
+  moneyFormat: MoneyFormat,
+): string | null {
+  const rowId = findEntityRowId(database, params.entityId);
+  if (name === 'getAccountBalance') {
+    const account = listAccounts(database).find(({ id }) => id === rowId);
+    return account ? formatMoney(account.balance, moneyFormat, { showSymbol: true }) : null;
+  }
+  const month = getMonth(getToday(clock));
+  const category = findCategory(getBudgetMonth(database, month, month).groups, rowId);
+  // An income category has no balance, so the answer is what it has received.
+  return (
+    category && formatMoney(category.isIncome ? category.spent : category.balance, moneyFormat, { showSymbol: true })
+  );
 }

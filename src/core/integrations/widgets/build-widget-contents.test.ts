@@ -1,5 +1,6 @@
 import { insertAccount, insertCategory, insertTransaction, setPreferences } from '../../../../test/support/builders';
 import { createDiningBudget } from '../../../../test/support/start-test-phone';
+import { t } from '../../../../test/support/test-translator';
 import { buildWidgetContents } from './build-widget-contents';
 import { WIDGET_ACCOUNT_IDS, WIDGET_CATEGORY_IDS } from './widget-items';
 
@@ -15,7 +16,7 @@ describe('buildWidgetContents', () => {
     insertTransaction(budget, { amount: -1850, categoryId });
     setPreferences(budget, { defaultCurrencyCode: 'USD' });
 
-    expect(buildWidgetContents(budget, false).MonthOverview).toMatchObject({
+    expect(buildWidgetContents(t, budget, false).MonthOverview).toMatchObject({
       title: 'January',
       url: 'budgetclient://budget',
       headline: { label: 'To Budget', amountText: '$16.00', tone: 'positive' },
@@ -30,14 +31,14 @@ describe('buildWidgetContents', () => {
     const { budget } = createDiningBudget();
     setPreferences(budget, { budgetType: 'tracking' });
 
-    expect(buildWidgetContents(budget, false).MonthOverview.headline.label).toBe('Left to Spend');
+    expect(buildWidgetContents(t, budget, false).MonthOverview.headline.label).toBe('Left to Spend');
   });
 
   it('links an overspent category to its screen', () => {
     const { budget, categoryId } = createDiningBudget();
     insertTransaction(budget, { amount: -9600, categoryId });
 
-    expect(buildWidgetContents(budget, false).CategoryBalances.rows).toEqual([
+    expect(buildWidgetContents(t, budget, false).CategoryBalances.rows).toEqual([
       {
         label: 'Dining',
         amountText: '−12.00',
@@ -51,7 +52,7 @@ describe('buildWidgetContents', () => {
     const { budget, accountId } = createDiningBudget();
     insertTransaction(budget, { amount: 243118 });
 
-    expect(buildWidgetContents(budget, false).AccountBalances.rows).toEqual([
+    expect(buildWidgetContents(t, budget, false).AccountBalances.rows).toEqual([
       { label: 'Checking', amountText: '2,431.18', tone: 'neutral', url: `budgetclient://accounts/${accountId}` },
     ]);
   });
@@ -61,27 +62,27 @@ describe('buildWidgetContents', () => {
     insertCategory(budget, { name: 'Rent' });
     budget.settings.setValue(WIDGET_CATEGORY_IDS, [insertCategory(budget, { name: 'Fuel' }), categoryId]);
 
-    expect(listLabels(buildWidgetContents(budget, false).CategoryBalances)).toEqual(['Fuel', 'Dining']);
+    expect(listLabels(buildWidgetContents(t, budget, false).CategoryBalances)).toEqual(['Fuel', 'Dining']);
   });
 
   it('leaves out a selected account that is closed', () => {
     const { budget, accountId } = createDiningBudget();
     budget.settings.setValue(WIDGET_ACCOUNT_IDS, [insertAccount(budget, { name: 'Old', isClosed: true }), accountId]);
 
-    expect(listLabels(buildWidgetContents(budget, false).AccountBalances)).toEqual(['Checking']);
+    expect(listLabels(buildWidgetContents(t, budget, false).AccountBalances)).toEqual(['Checking']);
   });
 
   it('links an empty widget to the Widgets screen', () => {
     const { budget } = createDiningBudget();
     budget.settings.setValue(WIDGET_CATEGORY_IDS, []);
 
-    expect(buildWidgetContents(budget, false).CategoryBalances.url).toBe('budgetclient://widgets');
+    expect(buildWidgetContents(t, budget, false).CategoryBalances.url).toBe('budgetclient://widgets');
   });
 
   it('replaces every amount with dots when balances are hidden', () => {
     const { budget } = createDiningBudget();
 
-    const { MonthOverview, CategoryBalances, AccountBalances } = buildWidgetContents(budget, true);
+    const { MonthOverview, CategoryBalances, AccountBalances } = buildWidgetContents(t, budget, true);
 
     const rows = [MonthOverview.headline, ...MonthOverview.rows, ...CategoryBalances.rows, ...AccountBalances.rows];
     expect(rows.map(({ amountText }) => amountText)).toEqual(['•••', '•••', '•••', '•••', '•••']);
@@ -89,10 +90,10 @@ describe('buildWidgetContents', () => {
 
   it('does not depend on any amount when balances are hidden', () => {
     const { budget, categoryId } = createDiningBudget();
-    const previousContents = buildWidgetContents(budget, true);
+    const previousContents = buildWidgetContents(t, budget, true);
 
     insertTransaction(budget, { amount: -9600, categoryId });
 
-    expect(buildWidgetContents(budget, true)).toEqual(previousContents);
+    expect(buildWidgetContents(t, budget, true)).toEqual(previousContents);
   });
 });

@@ -1,13 +1,14 @@
 import { getBudgetView } from '../../domain/budget/get-budget-view';
-import type { Budget } from '../../storage/changes/budget';
-import type { Database } from '../../storage/database/database';
+import { getDisplayPreferences } from '../../domain/preferences/get-display-preferences';
 import { getToday } from '../../foundation/dates/calendar-date';
 import { formatMonth } from '../../foundation/dates/format-date';
 import { getMonth, type Month } from '../../foundation/dates/month';
+import type { Translator } from '../../foundation/i18n/translator';
 import { formatPath } from '../../foundation/links/format-path';
 import { negateAmount, type Amount } from '../../foundation/money/amount';
 import { formatMoney, type MoneyFormat } from '../../foundation/money/format-money';
-import { getDisplayPreferences } from '../../domain/preferences/get-display-preferences';
+import type { Budget } from '../../storage/changes/budget';
+import type { Database } from '../../storage/database/database';
 import type { WidgetContent, WidgetName, WidgetRow } from './widget-content';
 import { listWidgetAccounts, listWidgetCategories, WIDGET_ACCOUNT_IDS, WIDGET_CATEGORY_IDS } from './widget-items';
 
@@ -15,16 +16,22 @@ type WidgetContents = Record<WidgetName, WidgetContent>;
 
 const toUrl = (path: string): string => `budgetclient:/${path}`;
 
-const NO_BUDGET_CONTENT = { title: 'Budget', url: toUrl('/'), rows: [], message: 'Open a budget to see it here.' };
+export function buildNoBudgetContents(t: Translator): WidgetContents {
+  const content = {
+    title: t('Budget', { context: 'app name' }),
+    url: toUrl('/'),
+    rows: [],
+    message: t('Open a budget to see it here.'),
+  };
+  return { MonthOverview: content, CategoryBalances: content, AccountBalances: content };
+}
 
-export const NO_BUDGET_CONTENTS: WidgetContents = {
-  MonthOverview: NO_BUDGET_CONTENT,
-  CategoryBalances: NO_BUDGET_CONTENT,
-  AccountBalances: NO_BUDGET_CONTENT,
-};
-
-/** With `areBalancesHidden`, neither the text nor the tone of a row depends on its amount. */
-export function buildWidgetContents({ database, settings, clock }: Budget, areBalancesHidden: boolean): WidgetContents {
+/** Returns the content of each widget. With `areBalancesHidden`, no text or tone depends on an amount. */
+export function buildWidgetContents(
+  t: Translator,
+  { database, settings, clock }: Budget,
+  areBalancesHidden: boolean,
+): WidgetContents {
   const month = getMonth(getToday(clock));
   const { moneyFormat } = getDisplayPreferences(database, areBalancesHidden);
   const categories = listWidgetCategories(database, settings.getValue(WIDGET_CATEGORY_IDS), month);
@@ -42,13 +49,18 @@ export function buildWidgetContents({ database, settings, clock }: Budget, areBa
     url: toUrl(`/accounts/${encodeURIComponent(id)}`),
   }));
   return {
-    MonthOverview: buildMonthOverview(database, month, moneyFormat),
-    CategoryBalances: buildList(`Left in ${formatMonth(month, 'MMMM')}`, '/budget', categoryRows),
-    AccountBalances: buildList('Accounts', '/accounts', accountRows),
+    MonthOverview: buildMonthOverview(t, database, month, moneyFormat),
+    CategoryBalances: buildList(
+      t,
+      t('Left in {{month}}', { month: formatMonth(t, month, 'month') }),
+      '/budget',
+      categoryRows,
+    ),
+    AccountBalances: buildList(t, t('Accounts'), '/accounts', accountRows),
   };
 }
 
-function buildMonthOverview(database: Database, month: Month, moneyFormat: MoneyFormat): WidgetContent {
+function buildMonthOverview(t: Translator, database: Database, month: Month, moneyFormat: MoneyFormat): WidgetContent {
   const { envelope, expenseTotals, displayedSpent } = getBudgetView(database, month, month);
   const url = toUrl('/budget');
   const buildTotal = (label: string, amount: Amount): WidgetRow => ({
@@ -59,19 +71,19 @@ function buildMonthOverview(database: Database, month: Month, moneyFormat: Money
   });
   const headlineAmount = envelope?.toBudget ?? expenseTotals.balance;
   return {
-    title: formatMonth(month, 'MMMM'),
+    title: formatMonth(t, month, 'month'),
     url,
     headline: {
-      ...buildTotal(envelope === null ? 'Left to Spend' : 'To Budget', headlineAmount),
+      ...buildTotal(envelope === null ? t('Left to Spend') : t('To Budget'), headlineAmount),
       tone: getTone(headlineAmount, moneyFormat, 'positive'),
     },
-    rows: [buildTotal('Budgeted', expenseTotals.budgeted), buildTotal('Spent', negateAmount(displayedSpent))],
+    rows: [buildTotal(t('Budgeted'), expenseTotals.budgeted), buildTotal(t('Spent'), negateAmount(displayedSpent))],
   };
 }
 
-function buildList(title: string, path: string, rows: WidgetRow[]): WidgetContent {
+function buildList(t: Translator, title: string, path: string, rows: WidgetRow[]): WidgetContent {
   return rows.length === 0
-    ? { title, url: toUrl('/widgets'), rows, message: 'Tap to choose what to show.' }
+    ? { title, url: toUrl('/widgets'), rows, message: t('Tap to choose what to show.') }
     : { title, url: toUrl(path), rows };
 }
 

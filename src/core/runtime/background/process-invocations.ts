@@ -1,14 +1,14 @@
-import { countUnsentChanges } from '../../storage/changes/outbox';
 import { waitForState } from '../../foundation/async/wait-for-state';
 import { waitWithTimeout } from '../../foundation/async/wait-with-timeout';
-import { getBalanceText } from '../../integrations/shortcuts/get-balance-text';
 import { isBalanceRequest, isRecentInvocation, type BalanceRequest } from '../../integrations/shortcuts/invocation';
+import { getBalanceText } from '../../integrations/shortcuts/shortcut-entities';
+import { countUnsentChanges } from '../../storage/changes/outbox';
 import { recordError } from '../logging/error-log';
+import type { Runtime } from '../runtime';
 import { getMoneyFormat } from '../session/get-money-format';
 import { processCapture } from './process-capture';
 import { updateWidgets } from './publish-budget';
 import { listQueuedCaptures, type QueuedCapture } from './queued-captures';
-import type { Runtime } from '../runtime';
 
 /** An intent waits 20 s for its result, which includes the start of JavaScript. */
 const UPLOAD_TIMEOUT_MS = 12_000;

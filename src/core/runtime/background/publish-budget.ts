@@ -1,16 +1,19 @@
-import { HIDE_BALANCES } from '../../storage/settings/display-settings';
 import { listShortcutEntities } from '../../integrations/shortcuts/shortcut-entities';
-import { buildWidgetContents, NO_BUDGET_CONTENTS } from '../../integrations/widgets/build-widget-contents';
+import { buildNoBudgetContents, buildWidgetContents } from '../../integrations/widgets/build-widget-contents';
 import { WIDGET_NAMES } from '../../integrations/widgets/widget-content';
+import { HIDE_BALANCES } from '../../storage/settings/display-settings';
 import { LAST_WIDGET_UPDATE, recordRun } from '../logging/last-runs';
-import type { Runtime } from '../runtime';
+import { getTranslator, type Runtime } from '../runtime';
 
-/** Without an open budget it clears the widgets. */
+/** Publishes the open budget to the widgets, or clears them when no budget is open. */
 export async function updateWidgets(runtime: Runtime): Promise<void> {
+  const t = getTranslator(runtime);
   const { services, settings, state } = runtime;
   const budget = state.getState().session?.budget;
   try {
-    const contents = budget ? buildWidgetContents(budget, settings.getValue(HIDE_BALANCES)) : NO_BUDGET_CONTENTS;
+    const contents = budget
+      ? buildWidgetContents(t, budget, settings.getValue(HIDE_BALANCES))
+      : buildNoBudgetContents(t);
     await Promise.all(WIDGET_NAMES.map((name) => services.widgetHost.updateWidget(name, contents[name])));
     recordRun(runtime, LAST_WIDGET_UPDATE, 'succeeded');
   } catch (error) {
@@ -19,7 +22,7 @@ export async function updateWidgets(runtime: Runtime): Promise<void> {
   }
 }
 
-/** Without an open budget it empties the catalog. */
+/** Publishes the accounts and categories of the open budget to Shortcuts, or none when no budget is open. */
 export async function updateShortcutCatalog({ services, state }: Runtime): Promise<void> {
   const budget = state.getState().session?.budget;
   await services.shortcutCatalog?.setEntities(

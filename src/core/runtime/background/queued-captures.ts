@@ -12,7 +12,7 @@ export interface QueuedCapture {
   fileId: string | null;
 }
 
-/** The captures that wait for their budget. They leave the invocation queue, which on iOS keeps only 100 entries. */
+/** The captures that wait for their budget. They leave the invocation queue, which on iOS keeps only 100 items. */
 const DEFERRED_CAPTURES: Setting<QueuedCapture[]> = {
   key: 'deferredCaptures',
   schema: type({ capture: invocationSchema.narrow(isCapture), fileId: 'string | null' }).array(),
@@ -51,7 +51,7 @@ function isDeferred({ settings }: Runtime, { id }: Capture): boolean {
   return settings.getValue(DEFERRED_CAPTURES).some(({ capture }) => capture.id === id);
 }
 
-/** The budget that `capture` names if it is on this phone, and otherwise the budget in use. */
+/** Returns the `fileId` that `capture` names if it is on this phone, and otherwise that of the budget in use. */
 function findTargetFileId({ settings, state }: Runtime, capture: Capture): string | null {
   const namedFileId = findCaptureFileId(capture);
   const namedBudget = settings.getValue(LOCAL_BUDGETS).find(({ fileId }) => fileId === namedFileId);

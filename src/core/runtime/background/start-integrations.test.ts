@@ -7,14 +7,15 @@ import {
 } from '../../../../test/support/builders';
 import { createPaymentInvocation, startTestPhone } from '../../../../test/support/start-test-phone';
 import { createTestBudget, mergeBudgets, receiveMessages } from '../../../../test/support/test-budget';
+import { t } from '../../../../test/support/test-translator';
 import { setWalletLink } from '../../imports/sources/wallet/wallet-links';
 import { MUTED_ACTIVITY_KINDS } from '../../integrations/notifications/activity-notice';
+import { buildNoBudgetContents } from '../../integrations/widgets/build-widget-contents';
 import { HIDE_BALANCES } from '../../storage/settings/display-settings';
-import { NO_BUDGET_CONTENTS } from '../../integrations/widgets/build-widget-contents';
 import { describeSignOutLoss } from '../lifecycle/describe-unsent-change-loss';
+import { signOut } from '../lifecycle/sign-out';
 import { ERROR_LOG } from '../logging/error-log';
 import { LAST_BACKGROUND_RUN, LAST_WIDGET_UPDATE } from '../logging/last-runs';
-import { signOut } from '../lifecycle/sign-out';
 
 let phone;
 
@@ -107,7 +108,7 @@ describe('sign-out', () => {
   it('clears the widgets', async () => {
     await signOut(phone.runtime);
 
-    expect(phone.widgetHost.contents).toEqual(NO_BUDGET_CONTENTS);
+    expect(phone.widgetHost.contents).toEqual(buildNoBudgetContents(t));
   });
 
   it('empties the shortcut catalog', async () => {

@@ -49,14 +49,14 @@ export async function removeUnusedRequisitions(runtime: Runtime, signal?: AbortS
     return;
   }
   const server = { ...(await getBankSyncServer(runtime, session)), signal };
-  // The route accepts no API key, so the removal is left to another of the household's phones.
+  // The route accepts no API key, so the removal is left to another device.
   if (isApiKey(server.connection.token)) {
     return;
   }
   await syncBudgetOrThrow(session);
   for (const requisitionId of listUnusedRequisitionIds(session.budget.database)) {
     await runtime.services.bankSyncClient.removeRequisition(server, requisitionId);
-    commitChange(session.budget, 'Ended a bank connection', (change) =>
+    commitChange(session.budget, { type: 'removeBankConnection' }, (change) =>
       finishRequisitionRemoval(change, requisitionId),
     );
   }

@@ -1,23 +1,19 @@
+import { getDateFormat } from '../../domain/preferences/get-display-preferences';
+import { createTaskQueue } from '../../foundation/async/task-queue';
 import { getToday } from '../../foundation/dates/calendar-date';
 import { listDueItems } from '../../integrations/notifications/list-due-items';
-import type { LocalNotification } from '../../integrations/notifications/notification-scheduler';
-import { planReminders } from '../../integrations/notifications/plan-reminders';
-import { reconcileReminders } from '../../integrations/notifications/reconcile-reminders';
-import { REMINDER_DAYS } from '../../integrations/notifications/reminder-settings';
-import { addDefaultReminders } from '../../integrations/notifications/set-reminders-enabled';
-import { getDateFormat } from '../../domain/preferences/get-display-preferences';
+import type { LocalNotification, NotificationScheduler } from '../../integrations/notifications/notification-scheduler';
+import { planReminders, REMINDER_ID_PREFIX } from '../../integrations/notifications/plan-reminders';
+import { addDefaultReminders, REMINDER_DAYS } from '../../integrations/notifications/reminder-settings';
+import { getTranslator, type Runtime } from '../runtime';
 import { getMoneyFormat } from '../session/get-money-format';
-import type { Runtime } from '../runtime';
 import { watchOpenBudget } from '../session/watch-open-budget';
 
-/** Keeps the device's reminders in step with the open budget. Returns a function that stops watching. */
+/** Refreshes the device's reminders whenever the open budget changes. Returns a function that stops watching. */
 export function watchReminders(runtime: Runtime): () => void {
-  let lastRefresh = Promise.resolve();
-  return watchOpenBudget(runtime, 'Notifications', () => {
-    // Refreshes run one at a time, because each reads the pending notifications before it changes them.
-    lastRefresh = lastRefresh.catch(() => undefined).then(() => refreshReminders(runtime));
-    return lastRefresh;
-  });
+  // Refreshes run one at a time, because each reads the pending notifications before it changes them.
+  const enqueueTask = createTaskQueue();
+  return watchOpenBudget(runtime, 'Notifications', () => enqueueTask(() => refreshReminders(runtime)));
 }
 
 /** Schedules the open budget's reminders and cancels every other reminder. */
@@ -39,11 +35,40 @@ function planBudgetReminders(runtime: Runtime): LocalNotification[] {
   if (budget === undefined) {
     return [];
   }
+  const t = getTranslator(runtime);
   const today = getToday(budget.clock);
-  const items = listDueItems(budget.database, budget.settings.getValue(REMINDER_DAYS), today);
-  return planReminders(items, {
+  const items = listDueItems(budget.database, t, budget.settings.getValue(REMINDER_DAYS), today);
+  return planReminders(t, items, {
     today,
     moneyFormat: getMoneyFormat(runtime, budget),
     dateFormat: getDateFormat(budget.database),
   });
+}
+
+const COMPARED_FIELDS = ['id', 'title', 'body', 'path', 'deliveryTime'] as const;
+
+/**
+ * Cancels the pending reminders that are not planned, and schedules the missing ones. A planned reminder whose time has
+ * passed stays while it is pending, and is never scheduled again. Other notifications stay.
+ */
+async function reconcileReminders(
+  scheduler: NotificationScheduler,
+  plannedReminders: readonly LocalNotification[],
+  currentTime: number,
+): Promise<void> {
+  const pendingNotifications = await scheduler.listScheduledNotifications();
+  for (const notification of pendingNotifications) {
+    if (notification.id.startsWith(REMINDER_ID_PREFIX) && !includesNotification(plannedReminders, notification)) {
+      await scheduler.cancelNotification(notification.id);
+    }
+  }
+  for (const reminder of plannedReminders) {
+    if ((reminder.deliveryTime ?? 0) > currentTime && !includesNotification(pendingNotifications, reminder)) {
+      await scheduler.scheduleNotification(reminder);
+    }
+  }
+}
+
+function includesNotification(notifications: readonly LocalNotification[], notification: LocalNotification): boolean {
+  return notifications.some((other) => COMPARED_FIELDS.every((field) => other[field] === notification[field]));
 }

@@ -1,4 +1,4 @@
-import type { Budget } from '../../storage/changes/budget';
+import { waitForState } from '../../foundation/async/wait-for-state';
 import {
   describeReceivedTransactions,
   getLatestTransactionRowid,
@@ -7,13 +7,13 @@ import {
   describeNewOverspending,
   listCurrentOverspending,
 } from '../../integrations/notifications/describe-overspending';
-import { waitForState } from '../../foundation/async/wait-for-state';
+import type { Budget } from '../../storage/changes/budget';
 import type { SyncScheduler } from '../../sync/exchange/sync-scheduler';
 import { recordError } from '../logging/error-log';
+import { getTranslator, type Runtime } from '../runtime';
 import { getMoneyFormat } from '../session/get-money-format';
-import { postActivityNotice } from './post-activity-notice';
-import type { Runtime } from '../runtime';
 import { subscribeToEachSession } from '../session/watch-open-budget';
+import { postActivityNotice } from './post-activity-notice';
 
 /** Notifies of what each sync brings. Returns a function that stops watching. */
 export function watchSyncActivity(runtime: Runtime): () => void {
@@ -50,9 +50,10 @@ async function notifyAfterSync(runtime: Runtime, budget: Budget, syncScheduler: 
   if (runtime.state.getState().session?.budget !== budget) {
     return;
   }
+  const t = getTranslator(runtime);
   const moneyFormat = getMoneyFormat(runtime, budget);
   await Promise.all([
-    postActivityNotice(runtime, describeReceivedTransactions(budget.database, previousRowid, moneyFormat)),
-    postActivityNotice(runtime, describeNewOverspending(budget, previousOverspending, moneyFormat)),
+    postActivityNotice(runtime, describeReceivedTransactions(budget.database, t, previousRowid, moneyFormat)),
+    postActivityNotice(runtime, describeNewOverspending(t, budget, previousOverspending, moneyFormat)),
   ]);
 }

@@ -42,19 +42,6 @@ export interface BankAccount {
   balance: Amount | null;
 }
 
-/** A transaction as the server reshapes it. Providers add other fields, which a budget's field mapping can name. */
-export const bankRecordSchema = type({
-  date: 'string',
-  transactionAmount: { amount: 'string | number' },
-  'amount?': 'string | number | null',
-  'booked?': 'boolean | null',
-  'transactionId?': 'string | null',
-  'internalTransactionId?': 'string | null',
-  '[string]': 'unknown',
-});
-
-export type BankRecord = typeof bankRecordSchema.infer;
-
 export interface BankDownloadRequest extends Pick<BankAccount, 'externalId' | 'bankId' | 'bankName'> {
   startDate: CalendarDate;
   shouldImportPending: boolean;

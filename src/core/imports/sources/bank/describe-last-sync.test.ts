@@ -1,3 +1,4 @@
+import { t } from '../../../../../test/support/test-translator';
 import { describeLastSync } from './describe-last-sync';
 
 describe('describeLastSync', () => {
@@ -9,6 +10,6 @@ describe('describeLastSync', () => {
   ])('describes the sync times %j as %j', (times, expected) => {
     const accounts = times.map((time) => ({ lastSyncTime: time && new Date(time).getTime() }));
 
-    expect(describeLastSync(accounts, '2027-01-15', 'MM/dd/yyyy')).toBe(expected);
+    expect(describeLastSync(t, accounts, '2027-01-15', 'MM/dd/yyyy')).toBe(expected);
   });
 });

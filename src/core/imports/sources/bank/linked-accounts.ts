@@ -1,11 +1,10 @@
 import { createAccount } from '../../../domain/accounts/create-account';
 import { findAccountNameError } from '../../../domain/accounts/update-account';
+import type { Amount } from '../../../foundation/money/amount';
 import type { Change } from '../../../storage/changes/change';
 import type { Database } from '../../../storage/database/database';
-import { queryBuilder } from '../../../storage/database/query-builder';
-import type { Amount } from '../../../foundation/money/amount';
-import { BANK_PROVIDERS, type BankAccount, type BankProvider } from './bank-sync-client';
 import { getSyncOption } from '../../import-preferences';
+import { BANK_PROVIDERS, type BankAccount, type BankProvider } from './bank-sync-client';
 
 export interface LinkedAccount extends Pick<BankAccount, 'externalId' | 'bankId' | 'bankName'> {
   accountId: string;
@@ -22,19 +21,13 @@ export interface LinkedAccount extends Pick<BankAccount, 'externalId' | 'bankId'
   shouldImportPending: boolean;
 }
 
-/** The open accounts that are linked to a bank. */
+/** Returns the open accounts that are linked to a bank. */
 export function listLinkedAccounts(database: Database): LinkedAccount[] {
-  const rows = database.selectRows(
-    queryBuilder
-      .selectFrom('accounts')
-      .leftJoin('banks', 'banks.id', 'accounts.bank')
-      .selectAll('accounts')
-      .select(['banks.bank_id as bankId', 'banks.name as bankName'])
-      .where('accounts.tombstone', '=', 0)
-      .where('closed', '=', 0)
-      .where('account_id', 'is not', null)
-      .orderBy('offbudget')
-      .orderBy('sort_order'),
+  const rows = database.selectRows<ActualTables['accounts'] & Pick<LinkedAccount, 'bankId' | 'bankName'>>(
+    `SELECT accounts.*, banks.bank_id AS bankId, banks.name AS bankName
+     FROM accounts LEFT JOIN banks ON banks.id = accounts.bank
+     WHERE accounts.tombstone = 0 AND closed = 0 AND account_id IS NOT NULL
+     ORDER BY offbudget, sort_order`,
   );
   return rows.map((row) => ({
     accountId: row.id,
@@ -52,7 +45,7 @@ export function listLinkedAccounts(database: Database): LinkedAccount[] {
   }));
 }
 
-/** A null `accountId` creates an on-budget account. Returns the id of the linked account. */
+/** Links `bankAccount` to `accountId`, or to a new on-budget account when that is null. Returns the account id. */
 export function linkSimpleFinAccount(change: Change, bankAccount: BankAccount, accountId: string | null): string {
   const { externalId, name, bankId, bankName } = bankAccount;
   const bank = change.database.selectRow<{ id: string }>(

@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 import type { CalendarDate } from '../../../foundation/dates/calendar-date';
 import { sumAmounts } from '../../../foundation/money/amount';
-import { bankRecordSchema, type BankDownload, type BankFailure } from './bank-sync-client';
-import { getBankRecordAmount } from './to-import-records';
+import { bankRecordSchema, getBankRecordAmount } from '../../raw-synced-data';
+import type { BankDownload, BankFailure } from './bank-sync-client';
 
 const STATUSES_BY_CODE = new Map<unknown, BankFailure['status']>([
   ['INVALID_ACCESS_TOKEN', 'reauth-required'],

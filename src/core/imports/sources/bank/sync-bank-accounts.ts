@@ -118,8 +118,8 @@ export async function importBankDownload(
   const { isFirstSync } = getDownloadWindow(database, accountId, getToday(clock));
   const { balance } = download;
   if (balance !== null) {
-    const description = isFirstSync ? `Added the starting balance of ${name}` : `Updated the bank balance of ${name}`;
-    commitChange(budget, description, (change) => {
+    const type = isFirstSync ? 'addBankStartingBalance' : 'updateBankBalance';
+    commitChange(budget, { type, name }, (change) => {
       change.updateRow('accounts', accountId, { balance_current: balance });
       if (isFirstSync) {
         addBankStartingBalance(change, request, balance, records);
@@ -162,7 +162,7 @@ function saveSuccess(
   const time = clock.getCurrentTime();
   // `last_sync` postpones the automatic sync of other devices, which cannot see the records that wait on this phone.
   const lastSync = listWaitingBankRecords(database, accountId).length === 0 ? String(time) : undefined;
-  commitChange(budget, 'Synced with the bank', (change) =>
+  commitChange(budget, { type: 'saveBankSyncStatus' }, (change) =>
     change.updateRow('accounts', accountId, { bank_sync_status: 'ok', last_sync: lastSync }),
   );
   const hasBalanceDifference =
@@ -176,7 +176,7 @@ function saveSuccess(
 
 function saveFailure(budget: Budget, { accountId, externalId }: LinkedAccount, failure: BankFailure): void {
   if (failure.status !== 'access-denied') {
-    commitChange(budget, 'Synced with the bank', (change) =>
+    commitChange(budget, { type: 'saveBankSyncStatus' }, (change) =>
       change.updateRow('accounts', accountId, { bank_sync_status: failure.status }),
     );
   }

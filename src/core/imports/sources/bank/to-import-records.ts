@@ -1,22 +1,17 @@
 import { type } from 'arktype';
-import type { Database } from '../../../storage/database/database';
-import { parseJson } from '../../../foundation/text/parse-json';
-import type { Amount } from '../../../foundation/money/amount';
 import { getPreference } from '../../../domain/preferences/preferences';
-import { bankRecordSchema, type BankDownload, type BankRecord } from './bank-sync-client';
+import { parseJson } from '../../../foundation/text/parse-json';
+import type { Database } from '../../../storage/database/database';
 import { isImportableDate, type ImportRecord } from '../../import-entry';
 import { getSyncOption } from '../../import-preferences';
-import { parseDecimalAmount } from '../../parse-decimal-amount';
-import { identifyRecords } from '../identify-records';
+import { isSettlementOf } from '../../matching/compare-with-own-report';
+import { bankRecordSchema, getBankRecordAmount, type BankRecord } from '../../raw-synced-data';
+import type { BankDownload } from './bank-sync-client';
 
 const fieldNamesSchema = type({ date: 'string', payee: 'string', notes: 'string' });
 const fieldMappingSchema = type({ payment: fieldNamesSchema, deposit: fieldNamesSchema });
 
 const DEFAULT_FIELD_NAMES = { date: 'date', payee: 'payeeName', notes: 'notes' };
-
-export function getBankRecordAmount({ amount, transactionAmount }: BankRecord): Amount | null {
-  return parseDecimalAmount(amount || transactionAmount.amount);
-}
 
 /**
  * Converts `bankRecords` with the account's field mapping, as Actual does. A record without a valid date and amount is
@@ -80,4 +75,34 @@ function getImportedId(accountId: string, { transactionId, internalTransactionId
 function readText(bankRecord: Record<string, unknown>, fieldName: string): string | null {
   const value = bankRecord[fieldName];
   return (typeof value === 'string' && value.trim()) || null;
+}
+
+type SourceRecord = Omit<ImportRecord, 'id'>;
+
+/**
+ * Gives each record of one account's download its `id`, for a source whose own ids may be missing or reused. The id
+ * covers the record's content, so two payments never share one. A hold that is listed beside its settlement is left out.
+ */
+function identifyRecords(records: SourceRecord[]): ImportRecord[] {
+  const recordsByImportedId = Object.groupBy(records, (record) => record.importedId ?? '');
+  function isCurrent(record: SourceRecord): boolean {
+    const group = (record.importedId && recordsByImportedId[record.importedId]) || [];
+    // An id that further records share does not connect a hold with a settlement.
+    return group.length !== 2 || !group.some((other) => other.isSettled && isSettlementOf(other, record));
+  }
+  const groups = Object.groupBy(
+    records.filter(isCurrent),
+    ({ source, accountId, importedId, date, amount, merchant, isSettled }) =>
+      [source, accountId, importedId, date, amount, merchant, isSettled].join(':'),
+  );
+  return Object.entries(groups).flatMap(([key, group = []]) => numberEqualRecords(key, group));
+}
+
+/** The numbers do not depend on the order of the download. */
+function numberEqualRecords(key: string, records: SourceRecord[]): ImportRecord[] {
+  records.sort((first, second) => (String(first.rawSyncedData) < String(second.rawSyncedData) ? -1 : 1));
+  return records.map((record, index) => {
+    const isRepeated = record.importedId !== null && record.rawSyncedData === records[index - 1]?.rawSyncedData;
+    return { ...record, id: `${key}:${index}`, repeatedRecordId: isRepeated ? `${key}:${index - 1}` : undefined };
+  });
 }

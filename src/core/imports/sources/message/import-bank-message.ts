@@ -1,12 +1,12 @@
-import type { Budget } from '../../../storage/changes/budget';
+import { getDisplayPreferences } from '../../../domain/preferences/get-display-preferences';
 import { getToday, type CalendarDate } from '../../../foundation/dates/calendar-date';
 import { AMOUNT_SCALE } from '../../../foundation/money/amount';
 import { isZeroDecimalCurrency } from '../../../foundation/money/currencies';
-import { getDisplayPreferences } from '../../../domain/preferences/get-display-preferences';
+import type { Budget } from '../../../storage/changes/budget';
 import { findMappedAccountId } from '../../card-mappings';
 import { importCapturedRecord, type CaptureResult } from '../../import-captured-record';
 import { isImportableDate, toSignedAmount } from '../../import-entry';
-import { isBudgetCurrency } from '../../is-budget-currency';
+import { isBudgetCurrency } from '../../parse-decimal-amount';
 import { parseBankMessage, type BankMessage, type ParsedBankMessage } from './parser/parse-bank-message';
 
 export interface BankMessageRequest extends BankMessage {

@@ -1,14 +1,14 @@
-import type { Budget } from '../../../storage/changes/budget';
-import type { Database } from '../../../storage/database/database';
+import { getDisplayPreferences } from '../../../domain/preferences/get-display-preferences';
 import type { CalendarDate } from '../../../foundation/dates/calendar-date';
 import type { Amount } from '../../../foundation/money/amount';
 import { parseAmountText } from '../../../foundation/money/parse-amount-text';
-import { getDisplayPreferences } from '../../../domain/preferences/get-display-preferences';
+import type { Budget } from '../../../storage/changes/budget';
+import type { Database } from '../../../storage/database/database';
 import { findMappedAccountId } from '../../card-mappings';
 import { importCapturedRecord, type CaptureResult } from '../../import-captured-record';
 import type { Direction } from '../../import-entry';
-import { isBudgetCurrency } from '../../is-budget-currency';
 import { maskCardNumbers } from '../../mask-card-numbers';
+import { isBudgetCurrency } from '../../parse-decimal-amount';
 
 const MAX_TEXT_LENGTH = 1000;
 

@@ -122,7 +122,7 @@ describe('syncWallet', () => {
 
     await syncRecord(phone);
 
-    expect(readPendingImports(phone)).toMatchObject([{ problem: 'amountMissing' }]);
+    expect(readPendingImports(phone)).toMatchObject([{ rejection: 'amountMissing' }]);
   });
 
   it('imports nothing without access', async () => {

@@ -1,20 +1,19 @@
 import { listAccounts } from '../../../domain/accounts/list-accounts';
-import type { Budget } from '../../../storage/changes/budget';
-import type { Change } from '../../../storage/changes/change';
-import { commitChange } from '../../../storage/changes/commit-change';
-import { getToday, toCalendarDate, toLocalDate } from '../../../foundation/dates/calendar-date';
 import { getDisplayPreferences } from '../../../domain/preferences/get-display-preferences';
 import { deleteTransaction } from '../../../domain/transactions/delete-transaction';
 import { findTransaction } from '../../../domain/transactions/transaction-queries';
-import type { BankRecord } from '../bank/bank-sync-client';
-import { deriveTransactionId } from '../../pipeline/drafted-import';
+import { getToday, toCalendarDate, toLocalDate } from '../../../foundation/dates/calendar-date';
+import type { Budget } from '../../../storage/changes/budget';
+import type { Change } from '../../../storage/changes/change';
+import { commitChange } from '../../../storage/changes/commit-change';
 import { getDownloadWindow, importDownload, sumImportCounts, type ImportCounts } from '../../import-download';
 import type { ImportRecord } from '../../import-entry';
-import { isBudgetCurrency } from '../../is-budget-currency';
-import { parseDecimalAmount } from '../../parse-decimal-amount';
-import { isAmountLocked } from '../../pipeline/settle-amount';
+import { isBudgetCurrency, parseDecimalAmount } from '../../parse-decimal-amount';
+import { deriveTransactionId } from '../../pipeline/create-import-drafter';
+import { isAmountLocked } from '../../pipeline/update-matched-transaction';
 import { listEntriesById } from '../../queue/queries';
 import { markDiscarded } from '../../queue/transitions';
+import type { BankRecord } from '../../raw-synced-data';
 import { getWalletRecordIdPrefix, WALLET_LINKS, type WalletLink } from './wallet-links';
 import type { WalletRecord, WalletSource } from './wallet-source';
 
@@ -62,7 +61,7 @@ async function syncWalletAccount(
     .filter(({ status }) => status !== 'rejected')
     .sort((first, second) => second.time - first.time)
     .map(convertRecord);
-  commitChange(budget, 'Removed a declined Wallet payment', (change) => removeRejectedHolds(change, rejectedRecords));
+  commitChange(budget, { type: 'removeDeclinedPayments' }, (change) => removeRejectedHolds(change, rejectedRecords));
   return importDownload(budget, { source: 'wallet', accountId, startDate, records }, signal);
 }
 

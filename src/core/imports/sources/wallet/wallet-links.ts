@@ -1,7 +1,11 @@
 import { type } from 'arktype';
+import { createAccount } from '../../../domain/accounts/create-account';
 import { notifyCommit, type Budget } from '../../../storage/changes/budget';
+import type { Change } from '../../../storage/changes/change';
 import type { Setting } from '../../../storage/settings/settings-store';
 import { removeQueuedEntriesByPrefix } from '../../queue/transitions';
+import { getUnusedAccountName } from '../bank/linked-accounts';
+import type { WalletAccount } from './wallet-source';
 
 const walletLinkSchema = type({ walletAccountId: 'string', accountId: 'string' });
 
@@ -27,4 +31,12 @@ export function setWalletLink(budget: Budget, walletAccountId: string, accountId
   budget.settings.setValue(WALLET_LINKS, otherLinks);
   removeQueuedEntriesByPrefix(budget.database, getWalletRecordIdPrefix(walletAccountId));
   notifyCommit(budget, 'device');
+}
+
+/** Creates an on-budget account for `walletAccount`, and returns its id. */
+export function createAccountForWallet(change: Change, { name, isLiability }: WalletAccount): string {
+  return createAccount(change, {
+    name: getUnusedAccountName(change.database, name),
+    kind: isLiability ? 'credit' : 'checking',
+  });
 }

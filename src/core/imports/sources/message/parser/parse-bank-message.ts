@@ -2,16 +2,16 @@ import type { CalendarDate } from '../../../../foundation/dates/calendar-date';
 import type { Amount } from '../../../../foundation/money/amount';
 import { normalizeDigits } from '../../../../foundation/money/normalize-digits';
 import type { Direction } from '../../../import-entry';
+import { maskCardNumbers } from '../../../mask-card-numbers';
 import { choosePaymentAmount } from './choose-payment-amount';
 import { findDirection } from './find-direction';
-import { findFooterIndex } from './find-footer-index';
 import { findNamedMerchant, findPartyDirection, findUnlabelledMerchant } from './find-merchant';
 import { DATE_PATTERN, findMessageDate, TIME_PATTERN } from './find-message-date';
-import { blankMatches, blankRanges, foldCharacters, hasKeyword } from './keyword-pattern';
-import * as keywords from './keywords';
+import { blankMatches, blankRanges, foldCharacters, hasKeyword, listRanges } from './keyword-pattern';
 import { listMessageAmounts, type MessageAmount } from './list-message-amounts';
 import { listNumberSuffixes, type NumberSuffix } from './list-number-suffixes';
-import { maskCardNumbers } from '../../../mask-card-numbers';
+import * as keywords from './keywords';
+import * as keywords from './keywords';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
@@ -127,4 +127,31 @@ function isNotice(reportWithoutPayee: string): boolean {
   const isCancelled =
     hasKeyword(reportWithoutPayee, keywords.CANCELLATIONS) && !hasKeyword(reportWithoutPayee, keywords.REVERSALS);
   return isCancelled || hasKeyword(reportWithoutPayee, keywords.NOTICES, keywords.OFFERS_AND_TOTALS);
+}
+
+const SENTENCE_END_PATTERN = /(?:[.!] |\n)\p{Lu}/gu;
+
+/** The start of the advice, offer or reminder that follows the payment whose amount is at `amountIndex`. */
+function findFooterIndex(text: string, amountIndex: number): number {
+  const foldedText = foldCharacters(text);
+  const [adviceIndex = text.length] = listIndexesAfter(foldedText, keywords.FOOTERS, amountIndex);
+  const sentenceIndexes = listIndexesAfter(text, SENTENCE_END_PATTERN, amountIndex);
+  const paymentText = blankMatches(foldedText.slice(0, sentenceIndexes[0]), ...keywords.NEUTRAL_PHRASES);
+  const hasDirection = hasKeyword(paymentText, keywords.INFLOWS, keywords.OUTFLOWS, keywords.REVERSALS);
+  const sentenceIndex = sentenceIndexes.find((startIndex, index) =>
+    isFooterSentence(foldedText.slice(startIndex, sentenceIndexes[index + 1]), hasDirection),
+  );
+  return Math.min(adviceIndex, sentenceIndex ?? text.length);
+}
+
+/** Without `hasDirection` the amount can be a bill, which the reminder in `sentence` describes. */
+function isFooterSentence(sentence: string, hasDirection: boolean): boolean {
+  if (hasKeyword(sentence, keywords.ONE_TIME_CODES, keywords.DECLINES)) {
+    return false;
+  }
+  return hasKeyword(sentence, keywords.OFFERS_AND_TOTALS) || (hasDirection && hasKeyword(sentence, keywords.NOTICES));
+}
+
+function listIndexesAfter(text: string, pattern: RegExp, minIndex: number): number[] {
+  return listRanges(text, pattern).flatMap(({ startIndex }) => (startIndex > minIndex ? startIndex : []));
 }
