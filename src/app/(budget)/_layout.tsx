@@ -1,8 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BudgetProviders } from '../../components/app-shell/budget-providers';
-import { NotificationTapHandler } from '../../components/app-shell/notification-tap-handler';
-import { QuickActionHandler } from '../../components/app-shell/quick-action-handler';
+import { NotificationTapHandler, QuickActionHandler } from '../../components/app-shell/notification-tap-handler';
 import { CrashScreen } from '../../features/support/crash-screen';
 import { SheetStack } from '../../ui/navigation/sheet-stack';
 

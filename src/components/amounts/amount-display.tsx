@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { LazyText } from '../../core/foundation/i18n/translator';
 import { getTypedText, hasOperator, type AmountInput } from '../../core/foundation/money/amount-input';
 import type { AmountEvaluation, ExpressionError } from '../../core/foundation/money/evaluate-amount-expression';
 import { formatMoney, HIDDEN_AMOUNT_TEXT, type MoneyFormat } from '../../core/foundation/money/format-money';
@@ -6,14 +7,15 @@ import { getEntryFormat } from '../../core/foundation/money/get-entry-format';
 import { NUMBER_FORMAT_SEPARATORS } from '../../core/foundation/money/number-format';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
-import { createStyles } from '../../ui/theme/create-styles';
 import { Text, type TextProps } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { MAX_BAR_FONT_SCALE } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
-const ERROR_MESSAGES: Record<ExpressionError, string> = {
-  malformed: 'Enter a number.',
-  divisionByZero: 'Can’t divide by zero.',
-  tooLarge: 'That’s too large.',
+const ERROR_TEXTS: Record<ExpressionError, LazyText> = {
+  malformed: (t) => t('Enter a number.'),
+  divisionByZero: (t) => t('Can’t divide by zero.'),
+  tooLarge: (t) => t('That’s too large.'),
 };
 
 interface AmountDisplayProps extends Pick<TextProps, 'variant' | 'color'> {
@@ -25,9 +27,10 @@ interface AmountDisplayProps extends Pick<TextProps, 'variant' | 'color'> {
 export function AmountDisplay({
   input,
   evaluation,
-  variant = 'amountEntry',
+  variant = 'amountInput',
   color = 'text',
 }: AmountDisplayProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { moneyFormat } = useDisplayPreferences();
   const { describeAmount } = useMoneyFormatter();
@@ -37,35 +40,35 @@ export function AmountDisplay({
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
     maxFontSizeMultiplier: variant === 'headline' ? 2 : MAX_BAR_FONT_SCALE,
-    style: styles.figures,
+    style: styles.digits,
   };
 
-  if (evaluation.status === 'invalid') {
+  if (!evaluation.isOk) {
     return (
       <>
         <Text {...textProps} color="negative">
           {expression}
         </Text>
         <Text variant="secondary" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
-          {ERROR_MESSAGES[evaluation.error]}
+          {ERROR_TEXTS[evaluation.rejection](t)}
         </Text>
       </>
     );
   }
-  const entryFormat = getEntryFormat(moneyFormat, input, evaluation.amount);
-  const isNeutral = input.expression === '' || entryFormat.isHidden;
+  const inputFormat = getEntryFormat(moneyFormat, input, evaluation.value);
+  const isNeutral = input.expression === '' || inputFormat.isHidden;
   const isRounded = /\.\d{3}/.test(input.expression);
   return (
     <>
       <Text
         {...textProps}
         color={isNeutral ? 'textSecondary' : color}
-        aria-label={entryFormat.isHidden ? describeAmount(evaluation.amount) : undefined}
+        aria-label={inputFormat.isHidden ? describeAmount(evaluation.value) : undefined}
       >
-        {formatMoney(evaluation.amount, entryFormat, { showSymbol: true })}
+        {formatMoney(evaluation.value, inputFormat, { showSymbol: true })}
       </Text>
       {(hasOperator(input) || isRounded) && (
-        <Text variant="secondary" color="textSecondary" numberOfLines={1} ellipsizeMode="head" style={styles.figures}>
+        <Text variant="secondary" color="textSecondary" numberOfLines={1} ellipsizeMode="head" style={styles.digits}>
           {expression}
         </Text>
       )}
@@ -79,4 +82,4 @@ function formatExpression(input: AmountInput, { isHidden, numberFormat }: MoneyF
   return expression.replaceAll('.', NUMBER_FORMAT_SEPARATORS[numberFormat].decimalSeparator);
 }
 
-const useStyles = createStyles(() => ({ figures: { fontVariant: ['tabular-nums'] } }));
+const useStyles = createStyles(() => ({ digits: { fontVariant: ['tabular-nums'] } }));

@@ -1,6 +1,8 @@
 import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View, type DimensionValue } from 'react-native';
 import { toast } from 'sonner-native';
+import { CENTS_FIRST_ENTRY } from '../../core/domain/transactions/transaction-settings';
+import type { LazyText } from '../../core/foundation/i18n/translator';
 import { AMOUNT_SCALE } from '../../core/foundation/money/amount';
 import {
   isEnteringQuantity,
@@ -10,32 +12,32 @@ import {
 } from '../../core/foundation/money/amount-input';
 import { getMinorUnit, isZeroDecimalCurrency } from '../../core/foundation/money/currencies';
 import { NUMBER_FORMAT_SEPARATORS } from '../../core/foundation/money/number-format';
-import { CENTS_FIRST_ENTRY } from '../../core/domain/transactions/transaction-settings';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useServices } from '../../hooks/runtime/use-services';
 import { useSetting } from '../../hooks/runtime/use-setting';
-import { createStyles } from '../../ui/theme/create-styles';
+import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/elements/icon';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { RADIUS, SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
+import { useTranslator } from '../../ui/use-translator';
 
 /** In a shorter window, such as a phone's in landscape, five rows of keys would leave no room for the form. */
 const MIN_TALL_WINDOW_HEIGHT = 500;
 
-const OPERATOR_LABELS: Partial<Record<AmountKey, string>> = {
-  '÷': 'Divide',
-  '×': 'Multiply',
-  '−': 'Minus',
-  '+': 'Plus',
-  sign: 'Change sign',
+const OPERATOR_LABELS: Partial<Record<AmountKey, LazyText>> = {
+  '÷': (t) => t('Divide'),
+  '×': (t) => t('Multiply'),
+  '−': (t) => t('Minus'),
+  '+': (t) => t('Plus'),
+  sign: (t) => t('Change sign'),
 };
-const KEY_LABELS: Partial<Record<AmountKey, string>> = {
+const KEY_LABELS: Partial<Record<AmountKey, LazyText>> = {
   ...OPERATOR_LABELS,
-  '.': 'Decimal point',
-  '00': 'Double zero',
-  '000': 'Triple zero',
-  backspace: 'Backspace',
+  '.': (t) => t('Decimal point'),
+  '00': (t) => t('Double zero'),
+  '000': (t) => t('Triple zero'),
+  backspace: (t) => t('Backspace'),
 };
 
 interface AmountKeypadProps {
@@ -48,7 +50,7 @@ interface AmountKeypadProps {
 
 export function AmountKeypad({ input, onKeyPress, children }: AmountKeypadProps): ReactElement {
   const styles = useStyles();
-  const mode = useEntryMode();
+  const mode = useInputMode();
   const { width, height } = useWindowDimensions();
   const isLandscapePhone = height < MIN_TALL_WINDOW_HEIGHT && width > height;
   const keyRows = listKeyRows(getScaleKey(input, mode), isLandscapePhone);
@@ -78,7 +80,7 @@ export function AmountKeypad({ input, onKeyPress, children }: AmountKeypadProps)
   );
 }
 
-function useEntryMode(): EntryMode {
+function useInputMode(): EntryMode {
   const { currencyCode, moneyFormat } = useDisplayPreferences();
   const [prefersCentsFirst] = useSetting(CENTS_FIRST_ENTRY);
   return {
@@ -122,6 +124,7 @@ interface KeypadKeyProps {
 }
 
 function KeypadKey({ amountKey, width, onKeyPress }: KeypadKeyProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { haptics } = useServices();
   const { decimalSeparator } = NUMBER_FORMAT_SEPARATORS[useDisplayPreferences().moneyFormat.numberFormat];
@@ -137,7 +140,7 @@ function KeypadKey({ amountKey, width, onKeyPress }: KeypadKeyProps): ReactEleme
 
   return (
     <Touchable
-      aria-label={KEY_LABELS[amountKey] ?? amountKey}
+      aria-label={KEY_LABELS[amountKey]?.(t) ?? amountKey}
       isRepeatable
       onPress={handlePress}
       style={[styles.keyTarget, { width }]}

@@ -7,13 +7,14 @@ import {
   evaluateAmountInput,
   hasUserInput,
 } from '../../core/foundation/money/amount-input';
-import { useSheetCancellation } from '../../hooks/input/use-sheet-cancellation';
-import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { useForm } from '../../hooks/input/use-form';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
 import { ErrorText } from '../../ui/elements/error-text';
+import { BottomPanel } from '../../ui/layout/bottom-panel';
 import { Sheet } from '../../ui/layout/sheet';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { AmountDisplay } from './amount-display';
 import { AmountKeypad } from './amount-keypad';
 
@@ -33,35 +34,32 @@ export function AmountSheet({
   onChange,
   onClose,
 }: AmountSheetProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const [input, setInput] = useState(() => createAmountInput(amount));
-  const cancelEditing = useSheetCancellation(hasUserInput(input), onClose);
+  const { cancelForm } = useForm(hasUserInput(input), onClose);
   const evaluation = evaluateAmountInput(input);
-  const isRefusedNegative = evaluation.status === 'valid' && evaluation.amount < 0 && !allowsNegative;
+  const isRejectedNegative = evaluation.isOk && evaluation.value < 0 && !allowsNegative;
 
   function submitAmount(): void {
-    if (evaluation.status === 'valid') {
-      onChange(evaluation.amount);
+    if (evaluation.isOk) {
+      onChange(evaluation.value);
       onClose();
     }
   }
 
   return (
-    <Sheet title={title} onClose={cancelEditing}>
+    <Sheet title={title} onClose={cancelForm}>
       <View style={styles.display}>
         <AmountDisplay input={input} evaluation={evaluation} />
-        {isRefusedNegative && <ErrorText message="This amount can’t be negative." />}
+        {isRejectedNegative && <ErrorText message={t('This amount can’t be negative.')} />}
       </View>
       <BottomPanel>
         <AmountKeypad
           input={input}
           onKeyPress={(key, mode) => setInput((current) => applyAmountKey(current, key, mode))}
         >
-          <Button
-            label="Done"
-            isDisabled={evaluation.status === 'invalid' || isRefusedNegative}
-            onPress={submitAmount}
-          />
+          <Button label={t('Done')} isDisabled={!evaluation.isOk || isRejectedNegative} onPress={submitAmount} />
         </AmountKeypad>
       </BottomPanel>
     </Sheet>

@@ -1,13 +1,17 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import type { Runtime } from '../../core/runtime/runtime';
+import { APPEARANCE } from '../../core/storage/settings/appearance';
 import { RuntimeContext } from '../../hooks/runtime/use-runtime';
-import { ServicesContext, type Services } from '../../hooks/runtime/use-services';
+import { ServicesContext, useServices, type Services } from '../../hooks/runtime/use-services';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { FontScaleContext } from '../../ui/theme/use-is-large-text';
+import { ColorSchemeContext } from '../../ui/theme/use-theme';
 import { TranslatorContext } from '../../ui/use-translator';
-import { AppearanceProvider } from './appearance-provider';
 
 interface AppProvidersProps {
   services: Services;
@@ -40,5 +44,21 @@ export function AppProviders({ services, runtime, children }: AppProvidersProps)
         </TranslatorContext>
       </RuntimeContext>
     </ServicesContext>
+  );
+}
+
+/** Applies the Appearance setting to the app's own views and to native controls, and provides the text size. */
+function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
+  const { setNativeAppearance } = useServices();
+  const [appearance] = useSetting(APPEARANCE);
+  const { fontScale } = useWindowDimensions();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useLayoutEffect(() => {
+    setNativeAppearance(appearance);
+  }, [setNativeAppearance, appearance]);
+  return (
+    <ColorSchemeContext value={appearance === 'system' ? systemScheme : appearance}>
+      <FontScaleContext value={fontScale}>{children}</FontScaleContext>
+    </ColorSchemeContext>
   );
 }

@@ -8,7 +8,7 @@ import { useRuntimeState } from '../../hooks/runtime/use-runtime';
 /** Set by the mounted handler. The router passes a link to a plain function, which cannot read a React context. */
 let linkListener: ((path: string) => boolean) | null = null;
 
-/** Keeps the route `path` for later if it needs a budget and none is open. Returns whether it did. */
+/** Defers the route `path` if it requires a budget and none is open. Returns whether it was deferred. */
 export function deferLink(path: string): boolean {
   return linkListener?.(path) ?? false;
 }

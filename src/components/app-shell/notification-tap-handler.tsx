@@ -1,5 +1,6 @@
 import { useRouter, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { isRecentInvocation } from '../../core/integrations/shortcuts/invocation';
 import { useServices } from '../../hooks/runtime/use-services';
 
 const TAB_PATH_PATTERN = /^\/(budget|accounts|calendar|reports|more)(\/|\?|$)/;
@@ -21,5 +22,23 @@ export function NotificationTapHandler(): null {
     }
   });
   useEffect(() => notificationScheduler.subscribeToTaps((path) => openPath(path)), [notificationScheduler]);
+  return null;
+}
+
+/** Opens Add Transaction for the iOS quick action and intent, also when one of them launched the app. */
+export function QuickActionHandler(): null {
+  const router = useRouter();
+  const { invocationQueue, clock } = useServices();
+  useEffect(() => {
+    async function openRequestedForm(): Promise<void> {
+      const requests = (await invocationQueue.listInvocations()).filter(({ name }) => name === 'openAddTransaction');
+      await Promise.all(requests.map(({ id }) => invocationQueue.removeInvocation(id)));
+      if (requests.some((request) => isRecentInvocation(request, clock.getCurrentTime()))) {
+        router.navigate('/add-transaction');
+      }
+    }
+    void openRequestedForm();
+    return invocationQueue.subscribe(openRequestedForm);
+  }, [invocationQueue, clock, router]);
   return null;
 }

@@ -1,17 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { findTagAtCursor, parseTags, type TagAtCursor } from '../../core/foundation/text/parse-tags';
 import { completeTag, listRecentTagNames, suggestTags } from '../../core/domain/tags/suggest-tags';
+import { findTagAtCursor, parseTags, type TagAtCursor } from '../../core/foundation/text/parse-tags';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
-import { useMaskedInput } from '../../hooks/input/use-masked-input';
 import { useTags } from '../../hooks/domain/use-tags';
 import { Chip } from '../../ui/controls/chip';
-import { createStyles } from '../../ui/theme/create-styles';
 import { IconButton } from '../../ui/controls/icon-button';
-import { ICONS } from '../../ui/elements/icons';
 import { TextInput } from '../../ui/controls/text-input';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/controls/touchable';
+import { ICONS } from '../../ui/elements/icons';
+import { createStyles } from '../../ui/theme/create-styles';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
+import { useMaskedInput } from '../amounts/masked-text-field';
 import { TagChip } from '../transactions/tag-chip';
 
 interface NotesFieldProps {
@@ -22,6 +23,7 @@ interface NotesFieldProps {
 
 /** A form row for notes. Under the text it shows the tags as chips, or suggestions while a tag is being typed. */
 export function NotesField({ value, onChangeText, onFocus }: NotesFieldProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   // Null stands for the end of the text, until the input reports the cursor that follows an edit.
   const [cursorIndex, setCursorIndex] = useState<number | null>(0);
@@ -37,17 +39,22 @@ export function NotesField({ value, onChangeText, onFocus }: NotesFieldProps): R
     <View style={styles.field}>
       <View style={[styles.inputRow, isMasked && styles.maskedRow]}>
         <TextInput
-          label="Notes"
-          placeholder="Notes, #tags"
+          label={t('Notes')}
+          placeholder={t('Notes, #tags')}
           {...inputProps}
           onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
           onFocus={() => onFocus?.()}
           returnKeyType="done"
           style={styles.input}
         />
-        {isMasked && <Chip label="Show" icon={ICONS.visible} onPress={showNumbers} />}
+        {isMasked && <Chip label={t('Show')} icon={ICONS.visible} onPress={showNumbers} />}
         {!isMasked && value !== '' && (
-          <IconButton label="Clear notes" icon={ICONS.clear} color="textSecondary" onPress={() => changeNotes('')} />
+          <IconButton
+            label={t('Clear notes')}
+            icon={ICONS.clear}
+            color="textSecondary"
+            onPress={() => changeNotes('')}
+          />
         )}
       </View>
       {tagAtCursor === null ? (
@@ -78,6 +85,7 @@ interface TagSuggestionsProps {
 }
 
 function TagSuggestions({ notes, tagAtCursor, onChangeNotes }: TagSuggestionsProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const tags = useTags();
   const excludedNames = [...parseTags(notes), ...tags.filter((tag) => tag.isHidden).map((tag) => tag.name)];
@@ -99,7 +107,7 @@ function TagSuggestions({ notes, tagAtCursor, onChangeNotes }: TagSuggestionsPro
       {suggestions.map((name) => (
         <Touchable
           key={name}
-          aria-label={`Add #${name}`}
+          aria-label={t('Add #{{name}}', { name })}
           onPress={() => onChangeNotes(completeTag(notes, tagAtCursor, name))}
           style={styles.suggestion}
         >

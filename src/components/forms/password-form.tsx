@@ -3,6 +3,7 @@ import { describeError } from '../../core/foundation/errors/describe-error';
 import { useServices } from '../../hooks/runtime/use-services';
 import { Button } from '../../ui/controls/button';
 import { TextField } from '../../ui/controls/text-field';
+import { useTranslator } from '../../ui/use-translator';
 
 interface PasswordFormProps {
   label: string;
@@ -23,6 +24,7 @@ export function PasswordForm({
   isSubmitting,
   onSubmit,
 }: PasswordFormProps): ReactElement {
+  const t = useTranslator();
   const { haptics } = useServices();
   const [password, setPassword] = useState('');
   useEffect(() => {
@@ -45,7 +47,7 @@ export function PasswordForm({
         value={password}
         onChangeText={setPassword}
         onSubmitEditing={submitPassword}
-        error={error && describeError(error)}
+        error={error && describeError(t, error)}
         secureTextEntry
         autoFocus
         autoCapitalize="none"

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useSheetCancellation } from '../../hooks/input/use-sheet-cancellation';
+import { useForm } from '../../hooks/input/use-form';
+import { TextField } from '../../ui/controls/text-field';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Sheet } from '../../ui/layout/sheet';
-import { TextField } from '../../ui/controls/text-field';
+import { useTranslator } from '../../ui/use-translator';
 import { MaskedTextField } from '../amounts/masked-text-field';
 
 interface TextPromptSheetProps {
@@ -10,7 +11,7 @@ interface TextPromptSheetProps {
   label: string;
   initialText?: string;
   isMultiline?: boolean;
-  /** Returns the message to show beside the field, or null when `text` is valid. */
+  /** Returns the error text to show beside the field, or null when `text` is valid. */
   validateText?: (text: string) => string | null;
   /** Returns whether the text was saved. The sheet then closes itself. */
   onSave: (text: string) => boolean;
@@ -29,10 +30,11 @@ export function TextPromptSheet({
   onSave,
   onClose,
 }: TextPromptSheetProps): ReactElement {
+  const t = useTranslator();
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
-  const cancelEditing = useSheetCancellation(text !== initialText, onClose);
-  // Only a note, not a name, can hold amounts.
+  const { cancelForm } = useForm(text !== initialText, onClose);
+  // Only a note, not a name, can contain amounts.
   const Field = isMultiline ? MaskedTextField : TextField;
 
   function saveText(): void {
@@ -44,7 +46,7 @@ export function TextPromptSheet({
   }
 
   return (
-    <Sheet title={title} onClose={cancelEditing} action={{ label: 'Save', onPress: saveText }}>
+    <Sheet title={title} onClose={cancelForm} action={{ label: t('Save'), onPress: saveText }}>
       <ScrollScreen>
         <Field
           label={label}

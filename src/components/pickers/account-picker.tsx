@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { groupAccounts } from '../../core/domain/accounts/group-accounts';
+import { getAccountSectionTitle, groupAccounts } from '../../core/domain/accounts/group-accounts';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
-import { useAccountGroups } from '../../hooks/domain/use-account-groups';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useAccountGroups } from '../../hooks/domain/use-account-groups';
+import { useTranslator } from '../../ui/use-translator';
 import { AmountText } from '../amounts/amount-text';
 import { OptionPicker } from './option-picker';
 
@@ -15,7 +16,8 @@ interface AccountPickerProps {
 }
 
 /** Lists the open accounts in the order of the Accounts tab. */
-export function AccountPicker({ title = 'Account', excludedId, ...pickerProps }: AccountPickerProps): ReactElement {
+export function AccountPicker({ title, excludedId, ...pickerProps }: AccountPickerProps): ReactElement {
+  const t = useTranslator();
   const sections = groupAccounts(useBudgetQuery(listAccounts), useAccountGroups() ?? []);
   const options = sections.flatMap((section) =>
     section.subsections
@@ -24,9 +26,9 @@ export function AccountPicker({ title = 'Account', excludedId, ...pickerProps }:
       .map(({ id, name, balance }) => ({
         id,
         title: name,
-        section: section.title,
+        section: getAccountSectionTitle(t, section),
         value: <AmountText amount={balance} color="textSecondary" />,
       })),
   );
-  return <OptionPicker title={title} options={options} {...pickerProps} />;
+  return <OptionPicker title={title ?? t('Account')} options={options} {...pickerProps} />;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { Category } from '../../core/domain/categories/list-category-groups';
 import type { Month } from '../../core/foundation/dates/month';
 import { useBudgetMonth } from '../../hooks/domain/use-budget-month';
+import { useTranslator } from '../../ui/use-translator';
 import { AmountText } from '../amounts/amount-text';
 import { OptionPicker, type PickerOption } from './option-picker';
 
@@ -19,12 +20,13 @@ interface CategoryPickerProps {
 }
 
 export function CategoryPicker({
-  title = 'Category',
+  title,
   month,
   noCategoryTitle,
   filterCategory = () => true,
   ...pickerProps
 }: CategoryPickerProps): ReactElement {
+  const t = useTranslator();
   const categoryOptions = useBudgetMonth(month).groups.flatMap((group) =>
     group.categories
       .filter((category) => category.id === pickerProps.selectedId || !(category.isHidden || group.isHidden))
@@ -38,5 +40,5 @@ export function CategoryPicker({
   );
   const options =
     noCategoryTitle === undefined ? categoryOptions : [{ id: null, title: noCategoryTitle }, ...categoryOptions];
-  return <OptionPicker title={title} options={options} {...pickerProps} />;
+  return <OptionPicker title={title ?? t('Category')} options={options} {...pickerProps} />;
 }

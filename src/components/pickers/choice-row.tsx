@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../../ui/lists/list-row';
+import { useTranslator } from '../../ui/use-translator';
 import { OptionPicker, type PickerOption } from './option-picker';
 
 interface ChoiceRowProps<Id> extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
@@ -15,12 +16,13 @@ export function ChoiceRow<Id extends string | number | null>({
   onSelect,
   ...rowProps
 }: ChoiceRowProps<Id>): ReactElement {
+  const t = useTranslator();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
       <ListRow
         {...rowProps}
-        value={options.find(({ id }) => id === selectedId)?.title ?? 'Choose'}
+        value={options.find(({ id }) => id === selectedId)?.title ?? t('Choose')}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

@@ -5,6 +5,7 @@ import { useDisplayPreferences } from '../../hooks/data/use-display-preferences'
 import { useServices } from '../../hooks/runtime/use-services';
 import { useToday } from '../../hooks/runtime/use-today';
 import { ListRow } from '../../ui/lists/list-row';
+import { useTranslator } from '../../ui/use-translator';
 
 interface DateRowProps {
   title: string;
@@ -15,6 +16,7 @@ interface DateRowProps {
 
 /** A form row that opens the system date picker. */
 export function DateRow({ title, date, onChange, onPress }: DateRowProps): ReactElement {
+  const t = useTranslator();
   const { DatePicker } = useServices().controls;
   const { dateFormat } = useDisplayPreferences();
   const today = useToday();
@@ -27,7 +29,7 @@ export function DateRow({ title, date, onChange, onPress }: DateRowProps): React
 
   return (
     <>
-      <ListRow title={title} value={formatRelativeDate(date, today, dateFormat)} onPress={togglePicker} />
+      <ListRow title={title} value={formatRelativeDate(t, date, today, dateFormat)} onPress={togglePicker} />
       {isPickerOpen && <DatePicker date={date} onSelect={onChange} onDismiss={() => setIsPickerOpen(false)} />}
     </>
   );

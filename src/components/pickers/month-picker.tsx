@@ -5,14 +5,15 @@ import { formatMonth } from '../../core/foundation/dates/format-date';
 import { addMonths, getMonth, listMonths, type Month } from '../../core/foundation/dates/month';
 import { useToday } from '../../hooks/runtime/use-today';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
 import { IconButton } from '../../ui/controls/icon-button';
+import { Touchable } from '../../ui/controls/touchable';
 import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
 import { OverlaySheet } from '../../ui/layout/overlay-sheet';
 import { Section } from '../../ui/lists/section';
-import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
+import { useTranslator } from '../../ui/use-translator';
 
 interface MonthPickerProps {
   selectedMonth: Month;
@@ -23,9 +24,10 @@ interface MonthPickerProps {
 
 /** A grid of one year's months. It closes itself after a choice. */
 export function MonthPicker({ selectedMonth, range, onSelect, onClose }: MonthPickerProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const currentMonth = getMonth(useToday());
-  const [january, setJanuary] = useState(`${formatMonth(selectedMonth, 'yyyy')}-01`);
+  const [january, setJanuary] = useState(`${selectedMonth.slice(0, 4)}-01`);
   const december = addMonths(january, 11);
 
   function selectMonth(month: Month): void {
@@ -34,21 +36,21 @@ export function MonthPicker({ selectedMonth, range, onSelect, onClose }: MonthPi
   }
 
   return (
-    <OverlaySheet title="Choose Month" onClose={onClose}>
+    <OverlaySheet title={t('Choose Month')} onClose={onClose}>
       <Section>
         <View style={styles.yearSwitcher}>
           <IconButton
-            label="Previous year"
+            label={t('Previous year')}
             icon={ICONS.chevronBack}
             isRepeatable
             isDisabled={january <= range.firstMonth}
             onPress={() => setJanuary(addMonths(january, -12))}
           />
           <Text variant="headline" aria-live="polite">
-            {formatMonth(january, 'yyyy')}
+            {january.slice(0, 4)}
           </Text>
           <IconButton
-            label="Next year"
+            label={t('Next year')}
             icon={ICONS.chevronForward}
             isRepeatable
             isDisabled={december >= range.lastMonth}
@@ -59,7 +61,7 @@ export function MonthPicker({ selectedMonth, range, onSelect, onClose }: MonthPi
           {listMonths(january, december).map((month) => (
             <Touchable
               key={month}
-              aria-label={formatMonth(month)}
+              aria-label={formatMonth(t, month)}
               aria-selected={month === selectedMonth}
               disabled={!isMonthInRange(month, range)}
               onPress={() => selectMonth(month)}
@@ -73,14 +75,14 @@ export function MonthPicker({ selectedMonth, range, onSelect, onClose }: MonthPi
                 ]}
               >
                 <Text color={month === selectedMonth ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.6}>
-                  {formatMonth(month, 'MMM')}
+                  {formatMonth(t, month, 'shortMonth')}
                 </Text>
               </View>
             </Touchable>
           ))}
         </View>
       </Section>
-      <Button variant="secondary" label="This Month" onPress={() => selectMonth(currentMonth)} />
+      <Button variant="secondary" label={t('This Month')} onPress={() => selectMonth(currentMonth)} />
     </OverlaySheet>
   );
 }

@@ -1,14 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { foldText } from '../../core/foundation/text/fold-text';
-import { EmptyState } from '../../ui/feedback/empty-state';
+import { SearchField } from '../../ui/controls/search-field';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { ListHeading } from '../../ui/elements/list-heading';
-import { ListRow } from '../../ui/lists/list-row';
-import { SearchField } from '../../ui/controls/search-field';
 import { Separator } from '../../ui/elements/separator';
+import { EmptyState } from '../../ui/feedback/empty-state';
 import { Sheet } from '../../ui/layout/sheet';
+import { ListRow } from '../../ui/lists/list-row';
 import { VirtualList } from '../../ui/lists/virtual-list';
+import { useTranslator } from '../../ui/use-translator';
 
 export interface PickerOption<Id> {
   id: Id;
@@ -39,6 +40,7 @@ export function OptionPicker<Id extends string | number | null>({
   onClose,
   onCreate,
 }: OptionPickerProps<Id>): ReactElement {
+  const t = useTranslator();
   const [searchText, setSearchText] = useState('');
   const newTitle = searchText.trim();
   const searchTerm = foldText(newTitle);
@@ -62,7 +64,7 @@ export function OptionPicker<Id extends string | number | null>({
     <Sheet title={title} onClose={onClose}>
       {(onCreate !== undefined || options.length >= MIN_SEARCHABLE_OPTION_COUNT) && (
         <SearchField
-          label="Search"
+          label={t('Search')}
           value={searchText}
           onChangeText={setSearchText}
           autoFocus={onCreate !== undefined}
@@ -75,7 +77,7 @@ export function OptionPicker<Id extends string | number | null>({
         ListHeaderComponent={
           canCreate ? (
             <ListRow
-              title={`Create “${newTitle}”`}
+              title={t('Create “{{name}}”', { name: newTitle })}
               titleColor="accent"
               icon={ICONS.add}
               accessory={null}
@@ -85,7 +87,13 @@ export function OptionPicker<Id extends string | number | null>({
         }
         ListEmptyComponent={
           canCreate ? null : (
-            <EmptyState title={newTitle === '' ? 'Nothing to choose yet' : `No match for “${newTitle}”`} />
+            <EmptyState
+              title={
+                newTitle === ''
+                  ? t('Nothing to choose yet')
+                  : t('No match for “{{searchText}}”', { searchText: newTitle })
+              }
+            />
           )
         }
         renderItem={({ item, index }) => (

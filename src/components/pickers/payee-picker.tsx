@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
 import { listPayees } from '../../core/domain/payees/payee-queries';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useTranslator } from '../../ui/use-translator';
 import { OptionPicker, type PickerOption } from './option-picker';
 
 interface PayeePickerProps {
@@ -24,6 +25,7 @@ export function PayeePicker({
   onClear,
   ...pickerProps
 }: PayeePickerProps): ReactElement {
+  const t = useTranslator();
   const payees = useBudgetQuery(listPayees);
   const transferOptions = useBudgetQuery(listAccounts)
     .filter((account) => allowsTransfers && !account.isClosed && account.id !== accountId)
@@ -31,19 +33,19 @@ export function PayeePicker({
     .flatMap((account) =>
       payees
         .filter(({ transferAccountId }) => transferAccountId === account.id)
-        .map(({ id, name }) => ({ id, title: name, section: 'Transfer To/From' })),
+        .map(({ id, name }) => ({ id, title: name, section: t('Transfer To/From') })),
     );
   const payeeOptions = payees
     .filter(({ transferAccountId }) => transferAccountId === null)
-    .map(({ id, name }) => ({ id, title: name, section: 'Payees' }));
+    .map(({ id, name }) => ({ id, title: name, section: t('Payees') }));
   const options: PickerOption<string | null>[] = [
-    ...(onClear ? [{ id: null, title: 'No Payee' }] : []),
+    ...(onClear ? [{ id: null, title: t('No Payee') }] : []),
     ...transferOptions,
     ...payeeOptions,
   ];
   return (
     <OptionPicker
-      title="Payee"
+      title={t('Payee')}
       options={options}
       onSelect={(payeeId) => (payeeId === null ? onClear?.() : onSelect(payeeId))}
       {...pickerProps}

@@ -3,13 +3,14 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import ReorderableList, { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../hooks/runtime/use-services';
-import { createStyles } from '../../ui/theme/create-styles';
-import { Icon } from '../../ui/elements/icon';
 import { ICON_BUTTON_STYLE } from '../../ui/controls/icon-button';
+import { Icon } from '../../ui/elements/icon';
 import { ListHeading } from '../../ui/elements/list-heading';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
 import { useReadableWidth } from '../../ui/theme/use-readable-width';
+import { useTranslator } from '../../ui/use-translator';
 
 export interface ReorderItem {
   id: string;
@@ -36,10 +37,11 @@ interface ReorderListProps<Item> {
 
 /** A list that fills its screen. A row moves by its handle, or by the Move Up and Move Down accessibility actions. */
 export function ReorderList<Item extends ReorderItem>({ items, onMove }: ReorderListProps<Item>): ReactElement {
+  const t = useTranslator();
   const readableWidth = useReadableWidth();
   const { haptics } = useServices();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
-  // The library resets the offsets of displaced rows only when they render again, which a refused move does not cause.
+  // The library resets the offsets of displaced rows only when they render again, and a rejected move renders none.
   const [dropCount, setDropCount] = useState(0);
   const firstRowIndex = items[0]?.isHeading ? 1 : 0;
 
@@ -70,7 +72,7 @@ export function ReorderList<Item extends ReorderItem>({ items, onMove }: Reorder
         ) : (
           <ReorderRow
             title={item.title}
-            positionText={`Row ${index + 1} of ${items.length}`}
+            positionText={t('Row {{position}} of {{total}}', { position: index + 1, total: items.length })}
             onMoveBy={(offset) => moveItem(index, index + offset)}
           />
         )
@@ -98,12 +100,8 @@ interface ReorderRowProps {
   onMoveBy: (offset: number) => void;
 }
 
-const MOVE_ACTIONS = [
-  { name: 'moveUp', label: 'Move Up' },
-  { name: 'moveDown', label: 'Move Down' },
-];
-
 function ReorderRow({ title, positionText, onMoveBy }: ReorderRowProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { haptics } = useServices();
   const startDrag = useReorderableDrag();
@@ -113,7 +111,10 @@ function ReorderRow({ title, positionText, onMoveBy }: ReorderRowProps): ReactEl
       role="listitem"
       aria-label={title}
       aria-valuetext={positionText}
-      accessibilityActions={MOVE_ACTIONS}
+      accessibilityActions={[
+        { name: 'moveUp', label: t('Move Up') },
+        { name: 'moveDown', label: t('Move Down') },
+      ]}
       onAccessibilityAction={({ nativeEvent }) => onMoveBy(nativeEvent.actionName === 'moveUp' ? -1 : 1)}
       style={styles.row}
     >
@@ -122,7 +123,7 @@ function ReorderRow({ title, positionText, onMoveBy }: ReorderRowProps): ReactEl
       </Text>
       <Pressable
         role="button"
-        aria-label={`Reorder ${title}`}
+        aria-label={t('Reorder {{name}}', { name: title })}
         importantForAccessibility="no"
         onPressIn={() => {
           haptics.playFeedback('impact');

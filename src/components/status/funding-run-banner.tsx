@@ -5,8 +5,9 @@ import { UNREAD_FUNDING_MOVES, type FundingMove } from '../../core/planning/fund
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useBudgetSetting } from '../../hooks/runtime/use-setting';
-import { Banner } from '../../ui/feedback/banner';
 import { ICONS } from '../../ui/elements/icons';
+import { Banner } from '../../ui/feedback/banner';
+import { useTranslator } from '../../ui/use-translator';
 
 /** Shows what the latest scheduled run moved. It stays until dismissed, because a run can happen in the background. */
 export function FundingRunBanner(): ReactElement | null {
@@ -15,9 +16,10 @@ export function FundingRunBanner(): ReactElement | null {
 }
 
 function MovesBanner({ moves, onDismiss }: { moves: FundingMove[]; onDismiss: () => void }): ReactElement {
+  const t = useTranslator();
   const { formatAmount } = useMoneyFormatter();
-  const message = describeFundingMoves(moves, useBudgetQuery(getDisplayNames), formatAmount);
+  const message = describeFundingMoves(t, moves, useBudgetQuery(getDisplayNames), formatAmount);
   return (
-    <Banner tone="neutral" icon={ICONS.automation} message={message} action={{ label: 'OK', onPress: onDismiss }} />
+    <Banner tone="neutral" icon={ICONS.automation} message={message} action={{ label: t('OK'), onPress: onDismiss }} />
   );
 }

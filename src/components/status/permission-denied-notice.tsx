@@ -1,23 +1,26 @@
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
-import { showErrorToast } from '../../ui/feedback/show-toast';
 import { Text } from '../../ui/elements/text';
+import { showErrorToast } from '../../ui/feedback/show-toast';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
-async function openSystemSettings(): Promise<void> {
+async function openSystemSettings(t: Translator): Promise<void> {
   try {
     await Linking.openSettings();
   } catch {
-    showErrorToast('Settings didn’t open. Open it from your home screen and choose Budget.');
+    showErrorToast(t('Settings didn’t open. Open it from your home screen and choose Budget.'));
   }
 }
 
 /** A row for a `Section`. `message` says what is unavailable without the permission. */
 export function PermissionDeniedNotice({ message }: { message: string }): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   return (
     <View style={styles.notice}>
@@ -26,7 +29,12 @@ export function PermissionDeniedNotice({ message }: { message: string }): ReactE
         <Text variant="secondary" color="warning" aria-live="polite">
           {message}
         </Text>
-        <Button variant="plain" label="Open Settings" onPress={openSystemSettings} style={styles.button} />
+        <Button
+          variant="plain"
+          label={t('Open Settings')}
+          onPress={() => openSystemSettings(t)}
+          style={styles.button}
+        />
       </View>
     </View>
   );

@@ -1,64 +1,71 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { countUnsentChanges } from '../../core/storage/changes/outbox';
-import { formatCount } from '../../core/foundation/i18n/format-count';
 import { findDuplicateTagName } from '../../core/domain/tags/list-tags';
-import { useBudgetQuery } from '../../hooks/data/use-budget-query';
-import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { countUnsentChanges } from '../../core/storage/changes/outbox';
+import { useBudgetQuery, useSyncStateQuery } from '../../hooks/data/use-budget-query';
 import { useSyncProblem } from '../../hooks/domain/use-sync-problem';
-import { useSyncStateQuery } from '../../hooks/data/use-sync-state-query';
-import { Banner } from '../../ui/feedback/banner';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { ICONS } from '../../ui/elements/icons';
+import { Banner } from '../../ui/feedback/banner';
+import { useTranslator } from '../../ui/use-translator';
 
-/** Appears while something hinders sync. */
+/** Shows the current sync issue and its recovery action, or nothing when there is no issue. */
 export function SyncBanner(): ReactElement {
   return (
     <SafeAreaView edges={['left', 'right']}>
-      <SyncProblemBanner />
+      <SyncIssueBanner />
     </SafeAreaView>
   );
 }
 
-function SyncProblemBanner(): ReactElement | null {
+function SyncIssueBanner(): ReactElement | null {
+  const t = useTranslator();
   const router = useRouter();
   const { syncScheduler } = useBudgetSession();
-  const problem = useSyncProblem();
+  const issue = useSyncProblem();
   const unsentCount = useSyncStateQuery(countUnsentChanges);
   const duplicateTagName = useBudgetQuery(findDuplicateTagName);
 
-  if (problem === null) {
-    const message = `Two devices created #${duplicateTagName}, which stops Actual’s own apps from syncing. Choose Settings › Reset sync in Actual.`;
-    return duplicateTagName === null ? null : <Banner tone="warning" icon={ICONS.warning} message={message} />;
+  if (issue === null) {
+    return duplicateTagName === null ? null : <DuplicateTagBanner tagName={duplicateTagName} />;
   }
-  const retryAction = { label: 'Retry', onPress: () => void syncScheduler.syncNow() };
-  if (problem.severity === 'offline') {
-    const changes = unsentCount === 0 ? 'Changes' : formatCount(unsentCount, 'change');
-    return (
-      <Banner
-        tone="neutral"
-        icon={ICONS.offline}
-        message={`Offline. ${changes} will sync later.`}
-        action={retryAction}
-      />
-    );
+  const retryAction = { label: t('Retry'), onPress: () => void syncScheduler.syncNow() };
+  if (issue.severity === 'offline') {
+    const offlineText =
+      unsentCount === 0
+        ? t('Offline. Changes will sync later.')
+        : t('Offline. {{count}} changes will sync later.', {
+            count: unsentCount,
+            defaultValue_one: 'Offline. {{count}} change will sync later.',
+          });
+    return <Banner tone="neutral" icon={ICONS.offline} message={offlineText} action={retryAction} />;
   }
 
   const openStatus = (): void => router.navigate('/server-and-sync');
-  const actionsByRemedy = {
+  const recoveryButtons = {
     retry: retryAction,
-    signIn: { label: 'Sign In', onPress: () => router.navigate('/connect') },
-    enterKey: { label: 'Unlock', onPress: openStatus },
-    downloadAgain: { label: 'Review', onPress: openStatus },
-    external: { label: 'Details', onPress: openStatus },
+    signIn: { label: t('Sign In'), onPress: () => router.navigate('/connect') },
+    enterKey: { label: t('Unlock'), onPress: openStatus },
+    downloadAgain: { label: t('Review', { context: 'verb' }), onPress: openStatus },
+    external: { label: t('Details'), onPress: openStatus },
   };
-  const isError = problem.severity === 'error';
+  const isError = issue.severity === 'error';
   return (
     <Banner
       tone={isError ? 'negative' : 'warning'}
       icon={isError ? ICONS.error : ICONS.warning}
-      message={problem.cause}
-      action={actionsByRemedy[problem.remedy]}
+      message={issue.cause}
+      action={recoveryButtons[issue.recoveryAction]}
     />
   );
+}
+
+function DuplicateTagBanner({ tagName }: { tagName: string }): ReactElement {
+  const t = useTranslator();
+  const message = t(
+    'Two devices created #{{name}}, which stops Actual’s own apps from syncing. Choose Settings › Reset sync in Actual.',
+    { name: tagName },
+  );
+  return <Banner tone="warning" icon={ICONS.warning} message={message} />;
 }

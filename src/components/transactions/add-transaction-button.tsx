@@ -1,12 +1,13 @@
 import { useRouter } from 'expo-router';
 import { use, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles } from '../../ui/theme/create-styles';
+import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
-import { FLOATING_SHADOW, RADIUS, SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
 import { SidebarContext } from '../../ui/navigation/use-detail-link';
+import { createStyles } from '../../ui/theme/create-styles';
+import { FLOATING_SHADOW, RADIUS, SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 const BUTTON_SIZE = 56;
 
@@ -14,6 +15,7 @@ const BUTTON_SIZE = 56;
 export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + SPACING.lg;
 
 export function AddTransactionButton({ accountId }: { accountId?: string }): ReactElement | null {
+  const t = useTranslator();
   const styles = useStyles();
   const router = useRouter();
   const insets = useSafeAreaInsets();
@@ -23,7 +25,7 @@ export function AddTransactionButton({ accountId }: { accountId?: string }): Rea
   }
   return (
     <Touchable
-      aria-label="Add Transaction"
+      aria-label={t('Add Transaction')}
       onPress={() => router.navigate({ pathname: '/add-transaction', params: { accountId } })}
       style={[styles.button, FLOATING_SHADOW, { bottom: insets.bottom + SPACING.lg, end: insets.right + SPACING.lg }]}
     >

@@ -1,31 +1,33 @@
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import { toDayNumber } from '../../core/foundation/dates/day-number';
-import {
-  formatDate,
-  formatRelativeDate,
-  getMonthDayPattern,
-  type DateFormat,
-} from '../../core/foundation/dates/format-date';
+import { formatDate, formatRelativeDate, type DateFormat } from '../../core/foundation/dates/format-date';
 import type { ScheduleStatus } from '../../core/domain/schedules/list-schedule-states';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import type { StatusBadgeProps } from '../../ui/elements/status-badge';
 
-/** Such as "Jan 20". */
-export function formatShortDate(date: CalendarDate, today: CalendarDate, dateFormat: DateFormat): string {
-  return formatDate(date, addYearIfOther(getMonthDayPattern(dateFormat), date, today));
+/** Returns text such as "Jan 20", with the year of `date` unless it is the year of `today`. */
+export function formatShortDate(
+  t: Translator,
+  date: CalendarDate,
+  today: CalendarDate,
+  dateFormat: DateFormat,
+): string {
+  return appendOtherYear(t, formatDate(t, date, dateFormat, 'shortMonthDay'), date, today);
 }
 
-/** Such as "Wednesday, January 20". */
-export function formatLongDate(date: CalendarDate, today: CalendarDate, dateFormat: DateFormat): string {
-  return formatDate(date, addYearIfOther(`EEEE, ${getMonthDayPattern(dateFormat, 'MMMM')}`, date, today));
+/** Returns text such as "Wednesday, January 20", with the year of `date` unless it is the year of `today`. */
+export function formatLongDate(t: Translator, date: CalendarDate, today: CalendarDate, dateFormat: DateFormat): string {
+  return appendOtherYear(t, formatDate(t, date, dateFormat, 'weekdayMonthDay'), date, today);
 }
 
-/** Such as "In 5 days". `date` is after `today`. */
-export function describeDaysUntil(date: CalendarDate, today: CalendarDate): string {
-  const dayCount = toDayNumber(date) - toDayNumber(today);
-  return dayCount === 1 ? 'Tomorrow' : `In ${dayCount} days`;
+/** Returns text such as "In 5 days". `date` must be after `today`. */
+export function describeDaysUntil(t: Translator, date: CalendarDate, today: CalendarDate): string {
+  const count = toDayNumber(date) - toDayNumber(today);
+  return count === 1 ? t('Tomorrow') : t('In {{count}} days', { count, defaultValue_one: 'In {{count}} day' });
 }
 
 export function describeScheduleStatus(
+  t: Translator,
   status: ScheduleStatus,
   date: CalendarDate,
   today: CalendarDate,
@@ -33,22 +35,29 @@ export function describeScheduleStatus(
 ): StatusBadgeProps {
   switch (status) {
     case 'missed':
-      return { label: `Missed ${formatShortDate(date, today, dateFormat)}`, tone: 'negative' };
+      return { label: t('Missed {{date}}', { date: formatShortDate(t, date, today, dateFormat) }), tone: 'negative' };
     case 'due':
-      return { label: 'Due today', tone: 'warning' };
+      return { label: t('Due today'), tone: 'warning' };
     case 'upcoming':
     case 'scheduled':
-      return {
-        label: formatRelativeDate(date, today, addYearIfOther(`EEE, ${getMonthDayPattern(dateFormat)}`, date, today)),
-        tone: 'neutral',
-      };
+      return { label: formatUpcomingDate(t, date, today, dateFormat), tone: 'neutral' };
     case 'paid':
-      return { label: 'Paid', tone: 'positive' };
+      return { label: t('Paid'), tone: 'positive' };
     case 'completed':
-      return { label: 'Completed', tone: 'neutral' };
+      return { label: t('Completed'), tone: 'neutral' };
   }
 }
 
-function addYearIfOther(pattern: string, date: CalendarDate, today: CalendarDate): string {
-  return date.slice(0, 4) === today.slice(0, 4) ? pattern : `${pattern}, yyyy`;
+/** Returns text such as "Tomorrow" or "Wed, Jan 20". */
+function formatUpcomingDate(t: Translator, date: CalendarDate, today: CalendarDate, dateFormat: DateFormat): string {
+  const isWithinOneDay = Math.abs(toDayNumber(date) - toDayNumber(today)) <= 1;
+  return isWithinOneDay
+    ? formatRelativeDate(t, date, today, dateFormat)
+    : appendOtherYear(t, formatDate(t, date, dateFormat, 'shortWeekdayMonthDay'), date, today);
+}
+
+/** Returns `dateText`, followed by the year of `date` if that differs from the year of `today`. */
+function appendOtherYear(t: Translator, dateText: string, date: CalendarDate, today: CalendarDate): string {
+  const year = date.slice(0, 4);
+  return year === today.slice(0, 4) ? dateText : t('{{date}}, {{year}}', { date: dateText, year });
 }

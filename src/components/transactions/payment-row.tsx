@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Amount } from '../../core/foundation/money/amount';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
-import { createStyles } from '../../ui/theme/create-styles';
+import { Touchable } from '../../ui/controls/touchable';
 import { StatusBadge, type StatusBadgeProps } from '../../ui/elements/status-badge';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTranslator } from '../../ui/use-translator';
 import { AmountText } from '../amounts/amount-text';
 import { TRANSACTION_ROW_HEIGHT } from './transaction-row';
 
@@ -23,12 +24,14 @@ interface PaymentRowProps {
 
 /** A schedule, an occurrence or a card statement, as one accessibility element. */
 export function PaymentRow({ title, subtitle, amount, isEstimate, status, onPress }: PaymentRowProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { describeAmount, isHidden } = useMoneyFormatter();
   const isLargeText = useIsLargeText();
   const lineStyle = isLargeText ? styles.stackedLine : styles.line;
   const showsEstimate = isEstimate === true && !isHidden;
-  const amountLabel = amount !== null && `${showsEstimate ? 'about ' : ''}${describeAmount(amount)}`;
+  const amountText = amount === null ? null : describeAmount(amount);
+  const amountLabel = showsEstimate && amountText !== null ? t('about {{amount}}', { amount: amountText }) : amountText;
   return (
     <Touchable
       aria-label={[title, amountLabel, status.label, subtitle].filter(Boolean).join(', ')}

@@ -3,23 +3,28 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { countPendingImports } from '../../core/imports/pending-import-queries';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
-import { createStyles } from '../../ui/theme/create-styles';
 import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
-import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
-/** Shown only while there is something to review. */
+/** Links to the pending imports, and renders nothing while there are none. */
 export function PendingImportsCard(): ReactElement | null {
+  const t = useTranslator();
   const styles = useStyles();
   const router = useRouter();
   const count = useBudgetQuery(countPendingImports);
   return count === 0 ? null : (
     <Section>
       <ListRow
-        title="Pending Imports"
-        aria-label={`Pending Imports, ${count} to review`}
+        title={t('Pending Imports')}
+        aria-label={t('Pending Imports, {{count}} to review', {
+          count,
+          defaultValue_one: 'Pending Imports, {{count}} to review',
+        })}
         icon={ICONS.inbox}
         value={
           <View style={styles.badge}>

@@ -2,9 +2,10 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { DisplayNames } from '../../core/domain/accounts/get-display-names';
 import { getTransactionLabels } from '../../core/domain/accounts/get-transaction-labels';
-import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import type { ScheduledTransaction } from '../../core/domain/schedules/scheduled-transaction';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useTranslator } from '../../ui/use-translator';
 import { describeScheduleStatus } from './describe-due-date';
 import { PaymentRow } from './payment-row';
 
@@ -22,11 +23,12 @@ export function ScheduledTransactionRow({
   today,
   showsAccount,
 }: ScheduledTransactionRowProps): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const { dateFormat } = useDisplayPreferences();
   const { id, scheduleId, accountId, name, amount, isEstimate, status, date, occurrenceDate } = transaction;
-  const labels = getTransactionLabels(transaction, names);
-  const accountLabel = accountId === '' ? 'No account' : labels.account;
+  const labels = getTransactionLabels(t, transaction, names);
+  const accountLabel = accountId === '' ? t('No account') : labels.account;
   const route =
     status === 'paid'
       ? { pathname: '/edit-transaction', params: { transactionId: id } }
@@ -37,7 +39,7 @@ export function ScheduledTransactionRow({
       subtitle={showsAccount ? `${labels.category} · ${accountLabel}` : labels.category}
       amount={amount}
       isEstimate={isEstimate}
-      status={describeScheduleStatus(status, date, today, dateFormat)}
+      status={describeScheduleStatus(t, status, date, today, dateFormat)}
       onPress={() => router.navigate(route)}
     />
   );

@@ -2,15 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DisplayNames } from '../../core/domain/accounts/get-display-names';
 import { getDisplayedPayeeId, getTransactionLabels } from '../../core/domain/accounts/get-transaction-labels';
-import type { Amount } from '../../core/foundation/money/amount';
 import { unescapeNotes } from '../../core/domain/tags/unescape-notes';
 import type { Transaction } from '../../core/domain/transactions/transaction';
+import type { Amount } from '../../core/foundation/money/amount';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
-import { createStyles } from '../../ui/theme/create-styles';
-import { Text } from '../../ui/elements/text';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
 import { Touchable, type TouchableProps } from '../../ui/controls/touchable';
+import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTranslator } from '../../ui/use-translator';
 import { AmountText } from '../amounts/amount-text';
 import { TransactionDetails } from './transaction-details';
 
@@ -39,16 +40,17 @@ export function TransactionRow({
   onPress,
   ...touchableProps
 }: TransactionRowProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { describeAmount, maskText } = useMoneyFormatter();
   const lineStyle = useIsLargeText() ? styles.stackedLine : styles.line;
   const { amount, notes } = transaction;
-  const labels = getTransactionLabels({ ...transaction, payeeId: getDisplayedPayeeId(transaction) }, names);
-  const context = [transaction.parentId !== null && 'Split', showsAccount === true && labels.account].filter(
+  const labels = getTransactionLabels(t, { ...transaction, payeeId: getDisplayedPayeeId(transaction) }, names);
+  const context = [transaction.parentId !== null && t('Split'), showsAccount === true && labels.account].filter(
     (text) => text !== false,
   );
   const splitLines = transaction.children.map((line) => {
-    const { payee, category, isUncategorized } = getTransactionLabels(line, names);
+    const { payee, category, isUncategorized } = getTransactionLabels(t, line, names);
     const isPlainTransfer = line.transferId !== null && line.categoryId === null;
     return { ...line, isUncategorized, title: isPlainTransfer ? payee : category };
   });
@@ -62,7 +64,7 @@ export function TransactionRow({
       `${line.title} ${describeAmount(line.amount)}`,
       maskText(unescapeNotes(line.notes)),
     ]),
-    runningBalance !== undefined && `balance ${describeAmount(runningBalance)}`,
+    runningBalance !== undefined && t('balance {{amount}}', { amount: describeAmount(runningBalance) }),
   ]
     .filter(Boolean)
     .join(', ');

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 interface CertificatePromptProps {
   fingerprint: string;
-  /** Whether this phone has connected to the same address with another certificate. */
+  /** Whether this device has connected to the same address with another certificate. */
   hasChanged: boolean;
   onTrust: () => void;
 }
@@ -17,6 +18,7 @@ interface CertificatePromptProps {
 const EIGHT_BYTES_PATTERN = /((?:\w\w:){7}\w\w):/g;
 
 export function CertificatePrompt({ fingerprint, hasChanged, onTrust }: CertificatePromptProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const color = hasChanged ? 'negative' : 'warning';
   return (
@@ -24,19 +26,19 @@ export function CertificatePrompt({ fingerprint, hasChanged, onTrust }: Certific
       <View style={styles.header}>
         <Icon source={ICONS.warning} color={color} />
         <Text role="alert" variant="headline" color={color} style={styles.title}>
-          {hasChanged ? 'The certificate has changed' : 'Trust this certificate?'}
+          {hasChanged ? t('The certificate has changed') : t('Trust this certificate?')}
         </Text>
       </View>
       <Text variant="secondary" color="textSecondary">
         {hasChanged
-          ? 'If nobody replaced it on your server, this network may be intercepting the connection.'
-          : 'Your phone can’t verify it, which is usual for a self-signed certificate.'}{' '}
-        Trust it only if this SHA-256 fingerprint matches your server’s.
+          ? t('If nobody replaced it on your server, this network may be intercepting the connection.')
+          : t('Your phone can’t verify it, which is usual for a self-signed certificate.')}{' '}
+        {t('Trust it only if this SHA-256 fingerprint matches your server’s.')}
       </Text>
       <Text variant="secondary" selectable style={styles.fingerprint}>
         {fingerprint.replace(EIGHT_BYTES_PATTERN, '$1\n')}
       </Text>
-      <Button variant={hasChanged ? 'destructive' : 'secondary'} label="Trust Certificate" onPress={onTrust} />
+      <Button variant={hasChanged ? 'destructive' : 'secondary'} label={t('Trust Certificate')} onPress={onTrust} />
     </View>
   );
 }

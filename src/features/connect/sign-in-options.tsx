@@ -5,20 +5,24 @@ import { View } from 'react-native';
 import { PasswordForm } from '../../components/forms/password-form';
 import { toAppError } from '../../core/foundation/errors/app-error';
 import { describeError } from '../../core/foundation/errors/describe-error';
-import { recordError } from '../../core/runtime/logging/error-log';
 import { signIn, type Login } from '../../core/runtime/auth/server-profile';
+import { recordError } from '../../core/runtime/logging/error-log';
 import type { FoundServer } from '../../core/server/find-server';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
 import { ErrorText } from '../../ui/elements/error-text';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 type SignInForm = 'openId' | 'firstOpenId' | 'password' | 'apiKey' | 'header';
 
+const API_KEY_PLACEHOLDER = 'actual_…';
+
 export function SignInOptions({ server }: { server: FoundServer }): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const runtime = useRuntime();
   const router = useRouter();
@@ -65,7 +69,7 @@ export function SignInOptions({ server }: { server: FoundServer }): ReactElement
     <View style={styles.options}>
       {server.offersOpenId && form !== 'firstOpenId' && (
         <Button
-          label="Sign In with OpenID"
+          label={t('Sign In with OpenID')}
           variant={form === 'openId' ? 'primary' : 'secondary'}
           isDisabled={isPending}
           isLoading={isPending && form === 'openId'}
@@ -73,18 +77,18 @@ export function SignInOptions({ server }: { server: FoundServer }): ReactElement
         />
       )}
       {form === 'header' && (
-        <Button label="Sign In with Header Login" isLoading={isPending} onPress={startHeaderLogin} />
+        <Button label={t('Sign In with Header Login')} isLoading={isPending} onPress={startHeaderLogin} />
       )}
-      {(form === 'openId' || form === 'header') && error && <ErrorText message={describeError(error)} />}
+      {(form === 'openId' || form === 'header') && error && <ErrorText message={describeError(t, error)} />}
       {form === 'firstOpenId' && (
         <>
           <Text variant="secondary" color="textSecondary">
-            You’re the first to use OpenID here, so you’ll become the server’s owner. Confirm with its password.
+            {t('You’re the first to use OpenID here, so you’ll become the server’s owner. Confirm with its password.')}
           </Text>
           <PasswordForm
             {...formState}
-            label="Server password"
-            submitLabel="Continue with OpenID"
+            label={t('Server password')}
+            submitLabel={t('Continue with OpenID')}
             onSubmit={(password) => mutate({ method: 'openId', password })}
           />
         </>
@@ -92,30 +96,35 @@ export function SignInOptions({ server }: { server: FoundServer }): ReactElement
       {form === 'password' && (
         <PasswordForm
           {...formState}
-          label="Password"
-          submitLabel="Sign In"
+          label={t('Password')}
+          submitLabel={t('Sign In')}
           onSubmit={(password) => mutate({ method: 'password', password })}
         />
       )}
       {form === 'apiKey' && (
         <PasswordForm
           {...formState}
-          label="API key"
-          placeholder="actual_…"
+          label={t('API key')}
+          placeholder={API_KEY_PLACEHOLDER}
           autoComplete="off"
-          submitLabel="Sign In"
+          submitLabel={t('Sign In')}
           onSubmit={(apiKey) => mutate({ method: 'apiKey', apiKey })}
         />
       )}
       <View style={styles.alternatives}>
         {server.offersPassword && form !== 'password' && (
-          <Button variant="plain" label="Use Password" isDisabled={isPending} onPress={() => showForm('password')} />
+          <Button
+            variant="plain"
+            label={t('Use Password')}
+            isDisabled={isPending}
+            onPress={() => showForm('password')}
+          />
         )}
         {form !== 'apiKey' && (
-          <Button variant="plain" label="Use API Key" isDisabled={isPending} onPress={() => showForm('apiKey')} />
+          <Button variant="plain" label={t('Use API Key')} isDisabled={isPending} onPress={() => showForm('apiKey')} />
         )}
         {server.offersPassword && form !== 'header' && (
-          <Button variant="plain" label="Use Header Login" isDisabled={isPending} onPress={startHeaderLogin} />
+          <Button variant="plain" label={t('Use Header Login')} isDisabled={isPending} onPress={startHeaderLogin} />
         )}
       </View>
     </View>

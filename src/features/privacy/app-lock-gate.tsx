@@ -1,16 +1,18 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppLock } from '../../core/runtime/auth/app-lock';
+import { useRequiredContext } from '../../hooks/runtime/use-required-context';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { ToastHost } from '../../ui/feedback/toast-host';
 import { LockScreen } from './lock-screen';
-import { AppLockContext } from './use-app-lock';
+
+const AppLockContext = createContext<AppLock | null>(null);
 
 /**
- * The screens stay mounted under the lock screen, so a half-filled form survives and a link's screen appears after the
- * unlock. Without a mounted navigator, the router would open a link without the tabs under it. Toasts are hosted here,
- * because iOS would draw them above the lock screen.
+ * Covers `children` with the lock screen while the app is locked. They stay mounted, so a form keeps its input and a
+ * link's screen appears after the unlock. Without a mounted navigator, the router would open a link without the tabs
+ * under it. Toasts are hosted here, because iOS would draw them above the lock screen.
  */
 export function AppLockGate({ children }: { children: ReactNode }): ReactElement {
   const runtime = useRuntime();
@@ -32,3 +34,7 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   hidden: { opacity: 0, pointerEvents: 'none' },
 });
+
+export function useAppLock(): AppLock {
+  return useRequiredContext(AppLockContext, 'AppLockContext');
+}

@@ -3,14 +3,16 @@ import { useEffect, type ReactElement } from 'react';
 import { BackHandler, Keyboard, Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 /** Covers the whole window, native sheets included. */
 export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   // A link can open a screen underneath. The cover is then mounted again, above any sheet of that screen, and a field
   // that the screen focuses loses its keyboard.
@@ -27,9 +29,9 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactElement
         <Icon source={ICONS.lock} color="accent" size={40} />
       </View>
       <Text role="heading" variant="title" style={styles.title}>
-        Budget is locked
+        {t('Budget is locked')}
       </Text>
-      <Button label="Unlock" onPress={onUnlock} style={styles.button} />
+      <Button label={t('Unlock')} onPress={onUnlock} style={styles.button} />
     </View>
   );
   return Platform.OS === 'ios' ? (

@@ -7,16 +7,18 @@ import { describeError } from '../../core/foundation/errors/describe-error';
 import { recordError } from '../../core/runtime/logging/error-log';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
-import { Section } from '../../ui/lists/section';
 import { Text } from '../../ui/elements/text';
+import { Section } from '../../ui/lists/section';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { DiagnosticReportScreen } from './diagnostic-report-screen';
 
 /** The error boundary of screens and layouts. It does not show the error's message, which can quote the user's data. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const runtime = useRuntime();
   const router = useRouter();
@@ -39,22 +41,22 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
               <View role="alert" style={styles.message}>
                 <Icon source={ICONS.warning} color="warning" size={40} />
                 <Text variant="title" style={styles.text}>
-                  This screen ran into a problem
+                  {t('This screen ran into a problem')}
                 </Text>
                 <Text variant="secondary" color="textSecondary" style={styles.text}>
                   {code === 'unknown'
-                    ? 'If it happens again, share the report below with the app’s developers.'
-                    : describeError(error)}
+                    ? t('If it happens again, share the report below with the app’s developers.')
+                    : describeError(t, error)}
                 </Text>
               </View>
               {code === 'corruptDatabase' && (
-                <Button label="Check & Repair" onPress={() => router.navigate('/repair-budget')} />
+                <Button label={t('Check & Repair')} onPress={() => router.navigate('/repair-budget')} />
               )}
-              <Button label="Try Again" onPress={retry} />
+              <Button label={t('Try Again')} onPress={retry} />
               {canGoBack ? (
-                <Button variant="secondary" label="Go Back" onPress={router.back} />
+                <Button variant="secondary" label={t('Go Back')} onPress={router.back} />
               ) : (
-                <Button variant="secondary" label="Go to Budgets" onPress={() => router.navigate('/budgets')} />
+                <Button variant="secondary" label={t('Go to Budgets')} onPress={() => router.navigate('/budgets')} />
               )}
             </View>
           </Section>

@@ -1,24 +1,30 @@
 import { useMutation, useQueries } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import {
   DIAGNOSTIC_CHECKS,
+  EMPTY_SECTION_TEXT,
   formatDiagnosticReport,
   runDiagnosticCheck,
 } from '../../core/runtime/diagnostics/diagnostic-report';
+import type { ReportEntry } from '../../core/runtime/diagnostics/report-entry';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
-import { BottomPanel } from '../../ui/layout/bottom-panel';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
-import { ErrorText } from '../../ui/elements/error-text';
 import { IconButton } from '../../ui/controls/icon-button';
-import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
-import { ReportSectionView } from './report-section-view';
+import { useTranslator } from '../../ui/use-translator';
 
 /** Shows `children` above the report. It needs no open budget and no navigator, so it also works after a crash. */
 export function DiagnosticReportScreen({ children }: { children: ReactNode }): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const runtime = useRuntime();
   // One query per check, so that an unresponsive server delays only its own section.
@@ -40,17 +46,17 @@ export function DiagnosticReportScreen({ children }: { children: ReactNode }): R
         <View style={styles.introduction}>
           <View style={styles.titleRow}>
             <Text role="heading" variant="title" style={styles.title}>
-              Diagnostic Report
+              {t('Diagnostic Report')}
             </Text>
             <IconButton
-              label="Check again"
+              label={t('Check again')}
               icon={{ ios: 'arrow.clockwise', material: 'refresh' }}
               isDisabled={isChecking}
               onPress={() => results.forEach(({ refetch }) => void refetch())}
             />
           </View>
           <Text variant="secondary" color="textSecondary" style={styles.explanation}>
-            Sharing sends only what you see below. It has no names, notes, amounts, addresses or passwords.
+            {t('Sharing sends only what you see below. It has no names, notes, amounts, addresses or passwords.')}
           </Text>
         </View>
         {DIAGNOSTIC_CHECKS.map(({ title }, index) => (
@@ -58,10 +64,37 @@ export function DiagnosticReportScreen({ children }: { children: ReactNode }): R
         ))}
       </ScrollScreen>
       <BottomPanel>
-        {sharing.isError && <ErrorText message="The report couldn’t be shared. Try again." />}
-        <Button variant="secondary" label="Share Report" isLoading={isChecking} onPress={sharing.mutate} />
+        {sharing.isError && <ErrorText message={t('The report couldn’t be shared. Try again.')} />}
+        <Button variant="secondary" label={t('Share Report')} isLoading={isChecking} onPress={sharing.mutate} />
       </BottomPanel>
     </>
+  );
+}
+
+interface ReportSectionViewProps {
+  title: string;
+  /** Undefined while the check runs. */
+  entries: ReportEntry[] | undefined;
+}
+
+function ReportSectionView({ title, entries }: ReportSectionViewProps): ReactElement {
+  const t = useTranslator();
+  return (
+    <Section title={title}>
+      {entries === undefined && (
+        <ListRow title={t('Checking…')} titleColor="textSecondary" accessory={<ActivityIndicator />} />
+      )}
+      {entries?.length === 0 && <ListRow title={EMPTY_SECTION_TEXT} titleColor="textSecondary" />}
+      {entries?.map(({ label, value, detail, isProblem }, index) => (
+        <ListRow
+          key={index}
+          title={label}
+          subtitle={detail}
+          value={value}
+          {...(isProblem && { icon: ICONS.error, titleColor: 'negative' })}
+        />
+      ))}
+    </Section>
   );
 }
 

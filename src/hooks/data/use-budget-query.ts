@@ -1,42 +1,44 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import type { Budget } from '../../core/storage/changes/budget';
 import type { Database } from '../../core/storage/database/database';
+import { useTranslator } from '../../ui/use-translator';
 import { useBudgetSession } from '../runtime/use-budget-session';
 
-type BudgetQuery<Args extends unknown[], Result> = (database: Database, ...args: Args) => Result;
+type BudgetQuery<Args extends unknown[], Value> = (database: Database, ...args: Args) => Value;
 
 /**
  * Reads `query(database, ...args)` synchronously, and again after each commit while the screen is focused. Parts of
- * the result that did not change keep their identity. `query` must be a module-level function and `args` JSON values.
+ * the result that did not change keep their identity. `query` must be a module-level function, and `args` JSON values
+ * or the translator.
  */
-export function useBudgetQuery<Args extends unknown[], Result>(
-  query: BudgetQuery<Args, Result>,
-  ...args: Args
-): Result {
+export function useBudgetQuery<Args extends unknown[], Value>(query: BudgetQuery<Args, Value>, ...args: Args): Value {
   const { budget } = useBudgetSession();
   const isFocused = useIsFocused();
-  const [readResult] = useState(() => createResultReader<Args, Result>());
-  return useSyncExternalStore(budget.lastCommit.subscribe, () => readResult(budget, query, args, isFocused));
+  // JSON omits a translator in `args`, so its locale is part of the key.
+  const argsKey = JSON.stringify([useTranslator().deviceLocale, args]);
+  const [readResult] = useState(() => createResultReader<Args, Value>());
+  return useSyncExternalStore(budget.lastCommit.subscribe, () => readResult(budget, query, args, argsKey, isFocused));
 }
 
-function createResultReader<Args extends unknown[], Result>(): (
+function createResultReader<Args extends unknown[], Value>(): (
   budget: Budget,
-  query: BudgetQuery<Args, Result>,
+  query: BudgetQuery<Args, Value>,
   args: Args,
+  argsKey: string,
   isFocused: boolean,
-) => Result {
-  let lastRead: { query: unknown; argsKey: string; revision: number; result: Result } | undefined;
-  return (budget, query, args, isFocused) => {
+) => Value {
+  let lastRead: { query: unknown; argsKey: string; revision: number; result: Value } | undefined;
+  return (budget, query, args, argsKey, isFocused) => {
     const { revision } = budget.lastCommit.getState();
-    const argsKey = JSON.stringify(args);
     if (lastRead?.query !== query || lastRead.argsKey !== argsKey || (isFocused && lastRead.revision !== revision)) {
       const results = getSharedResults(budget.database, revision, query);
       if (!results.has(argsKey)) {
         results.set(argsKey, query(budget.database, ...args));
       }
-      const result = replaceEqualDeep(lastRead?.result, results.get(argsKey) as Result);
+      const result = replaceEqualDeep(lastRead?.result, results.get(argsKey) as Value);
       // The other components then recognize an unchanged result by its identity, without a deep comparison each.
       results.set(argsKey, result);
       lastRead = { query, argsKey, revision, result };
@@ -50,7 +52,7 @@ const createResultCache = (): { revision: number; resultsByQuery: Map<unknown, M
   resultsByQuery: new Map(),
 });
 
-/** The results of `query` by arguments, shared by all components until the next commit. */
+/** Returns the results of `query` by arguments, shared by all components until the next commit. */
 function getSharedResults(database: Database, revision: number, query: unknown): Map<string, unknown> {
   const cache = database.getCache(createResultCache);
   if (cache.revision !== revision) {
@@ -60,4 +62,11 @@ function getSharedResults(database: Database, revision: number, query: unknown):
   const results = cache.resultsByQuery.get(query) ?? new Map<string, unknown>();
   cache.resultsByQuery.set(query, results);
   return results;
+}
+
+/** Reads `query` like `useBudgetQuery`, and also after a sync that changed only the outbox or the sync state. */
+export function useSyncStateQuery<Value>(query: (database: Database) => Value): Value {
+  const syncStateRevision = useStore(useBudgetSession().budget.lastCommit, (commit) => commit.syncStateRevision);
+  // `query` ignores the argument. A new value only makes it run again.
+  return useBudgetQuery<[syncStateRevision: number], Value>(query, syncStateRevision);
 }

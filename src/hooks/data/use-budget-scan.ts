@@ -2,26 +2,29 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useIsFocused } from 'expo-router';
 import { useId, useSyncExternalStore } from 'react';
 import type { Database } from '../../core/storage/database/database';
+import { useTranslator } from '../../ui/use-translator';
 import { useBudgetSession } from '../runtime/use-budget-session';
 
-type BudgetScan<Args extends unknown[], Result> = (
+type BudgetScan<Args extends unknown[], Value> = (
   database: Database,
   signal: AbortSignal,
   ...args: Args
-) => Promise<Result>;
+) => Promise<Value>;
 
 const ignoreCommits = () => (): void => undefined;
 
 /**
  * Runs `scan(database, signal, ...args)`, and again after each commit while the screen is focused. A commit, new `args`
  * or unmounting cancels a running scan. `data` is undefined until the first result, and then keeps the previous result
- * during a scan. `scan` must be the same function in every render, and `args` JSON values. See `scanTransactions`.
+ * during a scan. `scan` must be the same function in every render, and `args` JSON values or the translator. See
+ * `scanTransactions`.
  */
-export function useBudgetScan<Args extends unknown[], Result>(
-  scan: BudgetScan<Args, Result>,
+export function useBudgetScan<Args extends unknown[], Value>(
+  scan: BudgetScan<Args, Value>,
   ...args: Args
-): UseQueryResult<Result> {
+): UseQueryResult<Value> {
   const { database, lastCommit } = useBudgetSession().budget;
+  const { deviceLocale } = useTranslator();
   const isFocused = useIsFocused();
   const revision = useSyncExternalStore(
     isFocused ? lastCommit.subscribe : ignoreCommits,
@@ -29,7 +32,7 @@ export function useBudgetScan<Args extends unknown[], Result>(
   );
   const scanId = useId();
   return useQuery({
-    queryKey: ['budgetScan', scanId, revision, args],
+    queryKey: ['budgetScan', scanId, revision, deviceLocale, args],
     queryFn: ({ signal }) => scan(database, signal, ...args),
     enabled: isFocused,
     staleTime: Infinity,

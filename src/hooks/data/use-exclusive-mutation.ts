@@ -1,23 +1,23 @@
 import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
 
-interface ExclusiveMutation<Result, Variables> {
+interface ExclusiveMutation<Value, Variables> {
   mutate: (variables: Variables) => void;
   /** Clears the state. The next `mutate` runs even if the previous one has not settled. */
   reset: () => void;
   isPending: boolean;
-  data: Result | undefined;
+  data: Value | undefined;
   error: Error | null;
   variables: Variables | undefined;
 }
 
 /**
- * A mutation that ignores `mutate` while it runs. Disabling a button by `isPending` is not enough when a row, a menu
- * item or the keyboard's return key starts the same work.
+ * Returns a mutation that ignores `mutate` while it runs. Disabling a button by `isPending` is not enough when a row, a
+ * menu item or the keyboard's return key starts the same work.
  */
-export function useExclusiveMutation<Result, Variables = void>(
-  options: Omit<UseMutationOptions<Result, Error, Variables>, 'onSettled'>,
-): ExclusiveMutation<Result, Variables> {
+export function useExclusiveMutation<Value, Variables = void>(
+  options: Omit<UseMutationOptions<Value, Error, Variables>, 'onSettled'>,
+): ExclusiveMutation<Value, Variables> {
   const isRunningRef = useRef(false);
   const { mutate, reset, isPending, data, error, variables } = useMutation({
     ...options,

@@ -1,6 +1,7 @@
 import type { Amount } from '../../core/foundation/money/amount';
 import { formatMoney, type FormatMoneyOptions } from '../../core/foundation/money/format-money';
 import { maskNumbers } from '../../core/foundation/money/mask-numbers';
+import { useTranslator } from '../../ui/use-translator';
 import { useDisplayPreferences } from './use-display-preferences';
 
 export interface MoneyFormatter {
@@ -14,10 +15,11 @@ export interface MoneyFormatter {
 }
 
 export function useMoneyFormatter(): MoneyFormatter {
+  const t = useTranslator();
   const { moneyFormat } = useDisplayPreferences();
   return {
     formatAmount: (amount, options) => formatMoney(amount, moneyFormat, options),
-    describeAmount: (amount) => (moneyFormat.isHidden ? 'amount hidden' : formatMoney(amount, moneyFormat)),
+    describeAmount: (amount) => (moneyFormat.isHidden ? t('amount hidden') : formatMoney(amount, moneyFormat)),
     maskText: (text) => (moneyFormat.isHidden ? maskNumbers(text) : text),
     isHidden: moneyFormat.isHidden,
   };

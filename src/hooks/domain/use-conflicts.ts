@@ -13,7 +13,7 @@ interface Conflicts {
   dismissNotices: (notices: ConflictNotice[]) => void;
 }
 
-/** Returns what the alert on the Budget tab counts and the Conflicts screen lists. */
+/** Returns the broken rows and conflict notices that the user has neither ignored nor dismissed. */
 export function useConflicts(): Conflicts {
   const [notices, setNotices] = useBudgetSetting(CONFLICT_NOTICES);
   const [ignoredKeys, setIgnoredKeys] = useBudgetSetting(IGNORED_BROKEN_ROW_KEYS);

@@ -20,7 +20,7 @@ const MIN_SERVER_VERSION = '26.4';
 
 const STATUS_BY_PERMISSION = { granted: 'on', denied: 'denied', undetermined: 'needsPermission' } as const;
 
-/** Whether the app may suggest nearby payees and record their locations. */
+/** Returns whether the app may suggest nearby payees and record their locations. */
 export function useNearbyPayees(): NearbyPayees {
   const { locationProvider, appLifecycle } = useServices();
   const [isEnabled, storeIsEnabled] = useSetting(NEARBY_PAYEES);

@@ -6,7 +6,7 @@ interface SyncRefresh {
   onRefresh: () => void;
 }
 
-/** Pull-to-refresh props. `refreshing` is false during an automatic sync, and `SyncBanner` shows any failure. */
+/** Returns pull-to-refresh props that sync. `refreshing` is false during an automatic sync. */
 export function useSyncRefresh(): SyncRefresh {
   const { syncScheduler } = useBudgetSession();
   const [refreshing, setRefreshing] = useState(false);

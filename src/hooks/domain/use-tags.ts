@@ -3,7 +3,7 @@ import { PENDING_TAG_EDITS, previewTagEdits, type DisplayedTag } from '../../cor
 import { useBudgetQuery } from '../data/use-budget-query';
 import { useBudgetSetting } from '../runtime/use-setting';
 
-/** The budget's tags, with the edits that are waiting for a sync. */
+/** Returns the budget's tags, with the edits applied that are pending until the next sync. */
 export function useTags(): DisplayedTag[] {
   const [pendingEdits] = useBudgetSetting(PENDING_TAG_EDITS);
   return previewTagEdits(useBudgetQuery(listTags), pendingEdits);

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { createDiscardConfirmation } from '../../ui/controls/discard-confirmation';
 import { useTranslator } from '../../ui/use-translator';
 import { useServices } from '../runtime/use-services';
+import { useConfirmAction } from './use-confirm-action';
 
 interface Form {
   /**
@@ -20,11 +21,12 @@ interface Form {
  */
 export function useForm(hasUnsavedInput: boolean, onClose?: () => void): Form {
   const t = useTranslator();
-  const { controls, haptics } = useServices();
+  const { haptics } = useServices();
+  const confirmAction = useConfirmAction();
   const router = useRouter();
   const [isClosing, setIsClosing] = useState(false);
   const isSavedRef = useRef(false);
-  const confirmDiscard = (): Promise<boolean> => controls.confirmAction(createDiscardConfirmation(t));
+  const confirmDiscard = (): Promise<boolean> => confirmAction(createDiscardConfirmation(t));
   const isRouteGuarded = onClose === undefined && hasUnsavedInput && !isClosing;
   const disableRouteGuard = usePreventRemove(isRouteGuarded, async ({ repeat }) => {
     if (await confirmDiscard()) {

@@ -11,7 +11,7 @@ export interface Selection {
   toggleId: (rowId: string) => void;
 }
 
-/** The selected rows of a list. On Android, Back ends selection mode before it leaves the screen. */
+/** Returns the selected rows of a list. On Android, Back ends selection mode before it leaves the screen. */
 export function useSelection(): Selection {
   const { haptics } = useServices();
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { useServices } from './use-services';
 
 interface NotificationPermission {
-  /** Null until the device has answered. */
+  /** Null until the first read has finished. */
   isGranted: boolean | null;
   requestPermission: () => Promise<void>;
 }
 
-/** It is read again on each return to the foreground, because the user can change it in the system Settings. */
+/** Returns the permission, and reads it again in the foreground, because it can change in the system Settings. */
 export function useNotificationPermission(): NotificationPermission {
   const { notificationScheduler, appLifecycle } = useServices();
   const [isGranted, setIsGranted] = useState<boolean | null>(null);

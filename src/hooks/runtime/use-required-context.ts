@@ -1,5 +1,6 @@
 import { use, type Context } from 'react';
 
+/** Returns the value of `context`, and throws when it has no provider. */
 export function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
   const value = use(context);
   if (value === null) {

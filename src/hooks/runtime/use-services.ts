@@ -1,7 +1,6 @@
 import { createContext } from 'react';
 import type { CoreServices } from '../../core/runtime/services';
-import type { Controls } from '../../ui/controls/controls';
-import type { Haptics } from '../../ui/controls/haptics';
+import type { Controls, Haptics } from '../../ui/controls/controls';
 import { useRequiredContext } from './use-required-context';
 
 /** The core's services, and those that only screens use. */

@@ -5,12 +5,12 @@ import { useRuntime } from './use-runtime';
 
 type SettingState<Value> = [value: Value, setValue: (value: Value) => void];
 
-/** A setting of this phone. */
+/** Returns the value and the setter of the device's `setting`. */
 export function useSetting<Value>(setting: Setting<Value>): SettingState<Value> {
   return useStoredSetting(useRuntime().settings, setting);
 }
 
-/** A setting of the open budget on this phone. */
+/** Returns the value and the setter of the open budget's `setting` on this device. */
 export function useBudgetSetting<Value>(setting: Setting<Value>): SettingState<Value> {
   return useStoredSetting(useBudgetSession().budget.settings, setting);
 }

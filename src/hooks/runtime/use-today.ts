@@ -4,7 +4,7 @@ import { useServices } from './use-services';
 
 const POLL_INTERVAL_MS = 60_000;
 
-/** The current day. It changes at midnight, and when the app returns to the foreground on a later day. */
+/** Returns the current day. It changes at midnight, and when the app returns to the foreground on a later day. */
 export function useToday(): CalendarDate {
   const { clock, appLifecycle } = useServices();
   const subscribeToTime = useCallback(

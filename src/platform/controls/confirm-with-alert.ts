@@ -1,8 +1,15 @@
 import { Alert } from 'react-native';
-import type { Confirmation } from '../../ui/controls/controls';
+import type { ConfirmationDialog } from '../../ui/controls/controls';
 import { recordSystemTap } from '../../ui/controls/use-tap-filter';
 
-export function confirmWithAlert({ title, message, confirmLabel, isDestructive }: Confirmation): Promise<boolean> {
+/** Shows a system alert, and resolves with whether the user pressed the button `confirmLabel`. */
+export function confirmWithAlert({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+}: ConfirmationDialog): Promise<boolean> {
   return new Promise((resolve) => {
     function closeDialog(isConfirmed: boolean): void {
       recordSystemTap();
@@ -13,7 +20,7 @@ export function confirmWithAlert({ title, message, confirmLabel, isDestructive }
       title,
       message,
       [
-        { text: 'Cancel', style: 'cancel', onPress: () => closeDialog(false) },
+        { text: cancelLabel, style: 'cancel', onPress: () => closeDialog(false) },
         { text: confirmLabel, style: isDestructive ? 'destructive' : 'default', onPress: () => closeDialog(true) },
       ],
       { cancelable: true, onDismiss: () => closeDialog(false) },

@@ -8,7 +8,7 @@ import {
   selectionAsync,
 } from 'expo-haptics';
 import { Platform } from 'react-native';
-import type { HapticFeedback, Haptics } from '../../ui/controls/haptics';
+import type { HapticFeedback, Haptics } from '../../ui/controls/controls';
 
 const IOS_FEEDBACK: Record<HapticFeedback, () => Promise<void>> = {
   selection: selectionAsync,

@@ -47,10 +47,21 @@ export interface Confirmation {
   isDestructive?: boolean;
 }
 
+export interface ConfirmationDialog extends Confirmation {
+  cancelLabel: string;
+}
+
 /** The controls that the operating system draws. An entry point passes in their implementations. */
 export interface Controls {
   TabNavigator: ComponentType<TabNavigatorProps>;
   Menu: ComponentType<MenuProps>;
   DatePicker: ComponentType<DatePickerProps>;
-  confirmAction: (confirmation: Confirmation) => Promise<boolean>;
+  /** Screens call it through `useConfirmAction`, which adds the translated `cancelLabel`. */
+  confirmAction: (confirmation: ConfirmationDialog) => Promise<boolean>;
+}
+
+export type HapticFeedback = 'selection' | 'impact' | 'success' | 'error';
+
+export interface Haptics {
+  playFeedback(feedback: HapticFeedback): void;
 }

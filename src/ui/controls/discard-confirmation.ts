@@ -1,7 +1,6 @@
+import type { Translator } from '../../core/foundation/i18n/translator';
 import type { Confirmation } from './controls';
 
-export const DISCARD_CONFIRMATION: Confirmation = {
-  title: 'Discard changes?',
-  confirmLabel: 'Discard',
-  isDestructive: true,
-};
+export function createDiscardConfirmation(t: Translator): Confirmation {
+  return { title: t('Discard changes?'), confirmLabel: t('Discard'), isDestructive: true };
+}

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../theme/create-styles';
 import { Icon } from '../elements/icon';
-import { IconButton } from './icon-button';
 import { ICONS } from '../elements/icons';
-import { TextInput } from './text-input';
+import { createStyles } from '../theme/create-styles';
 import { RADIUS, SPACING } from '../theme/theme';
 import { useReadableWidth } from '../theme/use-readable-width';
+import { useTranslator } from '../use-translator';
+import { IconButton } from './icon-button';
+import { TextInput } from './text-input';
 
 interface SearchFieldProps {
   label: string;
@@ -16,6 +17,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField(props: SearchFieldProps): ReactElement {
+  const t = useTranslator();
   const readableWidth = useReadableWidth();
   const styles = useStyles();
   return (
@@ -31,7 +33,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         />
         {props.value !== '' && (
           <IconButton
-            label="Clear search"
+            label={t('Clear search')}
             icon={ICONS.clear}
             color="textSecondary"
             onPress={() => props.onChangeText('')}

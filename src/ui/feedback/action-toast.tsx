@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
-import { createStyles } from '../theme/create-styles';
 import { IconButton } from '../controls/icon-button';
+import { Touchable } from '../controls/touchable';
 import { ICONS } from '../elements/icons';
 import { Text } from '../elements/text';
+import { createStyles } from '../theme/create-styles';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/theme';
-import { Touchable } from '../controls/touchable';
 import { useReadableWidth } from '../theme/use-readable-width';
+import { useTranslator } from '../use-translator';
 
 interface ActionToastProps {
   message: string;
@@ -17,13 +18,14 @@ interface ActionToastProps {
   onDismiss: () => void;
 }
 
-/** The toast is rendered above the navigator, so `popup` cannot use the open budget's hooks. */
+/** Shows `message` with an `action` button. Toasts render above the navigator, so `popup` cannot use budget hooks. */
 export function showActionToast(props: Omit<ActionToastProps, 'onDismiss'>): void {
   const toastId = toast.custom(<ActionToast {...props} onDismiss={() => toast.dismiss(toastId)} />);
   AccessibilityInfo.announceForAccessibility(props.message);
 }
 
 function ActionToast({ message, action, popup, onDismiss }: ActionToastProps): ReactElement {
+  const t = useTranslator();
   const readableWidth = useReadableWidth();
   const styles = useStyles();
 
@@ -45,7 +47,7 @@ function ActionToast({ message, action, popup, onDismiss }: ActionToastProps): R
               {action.label}
             </Text>
           </Touchable>
-          <IconButton label="Dismiss message" icon={ICONS.close} color="textSecondary" onPress={onDismiss} />
+          <IconButton label={t('Dismiss message')} icon={ICONS.close} color="textSecondary" onPress={onDismiss} />
         </View>
       </View>
     </View>

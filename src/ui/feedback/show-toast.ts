@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { toast } from 'sonner-native';
 
-/** Also announces `message`, because iOS has no live regions. */
+/** Shows `message` in a toast, and announces it because iOS has no live regions. */
 export function showToast(message: string): void {
   toast(message);
   AccessibilityInfo.announceForAccessibility(message);

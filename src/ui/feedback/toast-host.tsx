@@ -13,7 +13,7 @@ const BOTTOM_OFFSET = 140;
 const KEYBOARD_OFFSET = 72;
 const DEFAULT_DURATION_MS = 6000;
 
-/** Toasts have the opposite color scheme, so that they stand out from the cards under them. */
+/** Renders toasts in the opposite color scheme, so that they stand out from the cards under them. */
 export function ToastHost(): ReactElement {
   const colorScheme = useTheme().colorScheme === 'dark' ? 'light' : 'dark';
   const colors = COLORS[colorScheme];
@@ -36,7 +36,7 @@ export function ToastHost(): ReactElement {
   );
 }
 
-/** The library's own overlay is modal for VoiceOver, which would hide the screen for as long as a toast stays. */
+/** Replaces the library's overlay, which is modal for VoiceOver and would hide the screen while a toast is shown. */
 function NonModalOverlay({ children }: { children: ReactNode }): ReactElement {
   return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
 }
@@ -53,7 +53,7 @@ function useToastDuration(): number {
   return durationMs;
 }
 
-/** With a screen reader a toast stays until it is dismissed. Android's "Time to take action" setting extends it. */
+/** Returns the duration in ms: infinite with a screen reader, and at least Android's "Time to take action". */
 async function readToastDuration(): Promise<number> {
   const recommendedDurationMs = await AccessibilityInfo.getRecommendedTimeoutMillis(DEFAULT_DURATION_MS);
   const hasScreenReader = await AccessibilityInfo.isScreenReaderEnabled();

@@ -5,7 +5,7 @@ import { BottomPanel } from './bottom-panel';
 import { MIN_TOUCH_SIZE } from '../theme/theme';
 import { useWindowClass } from '../theme/use-window-class';
 
-/** The space between a focused field and the keyboard: for its error or tag suggestions, and for a `FormPanel`. */
+/** Returns the space between a focused field and the keyboard, for an error or tag suggestions and a `FormPanel`. */
 export function useKeyboardClearance(): number {
   return (useWindowClass() === 'compact' ? 3 : 1) * MIN_TOUCH_SIZE;
 }

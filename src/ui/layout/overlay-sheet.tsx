@@ -3,12 +3,13 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Modal, Platform, Pressable, ScrollView, View, type ViewStyle } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { createStyles } from '../theme/create-styles';
 import { IconButton } from '../controls/icon-button';
+import { useTapFilter } from '../controls/use-tap-filter';
 import { ICONS } from '../elements/icons';
 import { Text } from '../elements/text';
+import { createStyles } from '../theme/create-styles';
 import { SHEET_WIDTH, SPACING } from '../theme/theme';
-import { useTapFilter } from '../controls/use-tap-filter';
+import { useTranslator } from '../use-translator';
 
 const FADE_DURATION_MS = 150;
 
@@ -25,6 +26,7 @@ interface OverlaySheetProps {
  * controller, so another sheet can open in the same update that closes this one.
  */
 export function OverlaySheet({ title, onClose, children }: OverlaySheetProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const navigation = useNavigation();
   const acceptTap = useTapFilter();
@@ -44,7 +46,12 @@ export function OverlaySheet({ title, onClose, children }: OverlaySheetProps): R
             <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
               {title}
             </Text>
-            <IconButton label="Close" icon={ICONS.close} color="textSecondary" onPress={onClose} />
+            <IconButton
+              label={t('Close', { context: 'dismiss' })}
+              icon={ICONS.close}
+              color="textSecondary"
+              onPress={onClose}
+            />
           </View>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {children}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../controls/button';
-import { createStyles } from '../theme/create-styles';
 import { ErrorText } from '../elements/error-text';
-import { FormPanel } from './form-panel';
 import { Text } from '../elements/text';
+import { createStyles } from '../theme/create-styles';
 import { SPACING } from '../theme/theme';
+import { useTranslator } from '../use-translator';
+import { FormPanel } from './form-panel';
 
 interface SavePanelProps {
   /** Why Save is disabled, or what it will do. */
@@ -18,6 +19,7 @@ interface SavePanelProps {
 
 /** A form's docked Save button. */
 export function SavePanel({ hint, errorMessage, isDisabled, onSave }: SavePanelProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   return (
     <FormPanel>
@@ -32,7 +34,7 @@ export function SavePanel({ hint, errorMessage, isDisabled, onSave }: SavePanelP
           )}
         </View>
       )}
-      <Button label="Save" isDisabled={isDisabled} onPress={onSave} />
+      <Button label={t('Save')} isDisabled={isDisabled} onPress={onSave} />
     </FormPanel>
   );
 }

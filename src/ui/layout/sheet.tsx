@@ -1,12 +1,13 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused, useNavigation } from 'expo-router';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { HeaderButton } from '../controls/header-button';
-import { SheetFrame } from './sheet-frame';
 import { CanShowKeyboardContext } from '../controls/text-input';
 import { ToastHost } from '../feedback/toast-host';
-import { useFitsSheetCard } from '../theme/use-fits-sheet-card';
-import { useModalPresentation } from './use-modal-presentation';
+import { useFitsSheetCard } from '../theme/use-window-class';
+import { useTranslator } from '../use-translator';
+import { SheetFrame } from './sheet-frame';
 
 const SYSTEM_PRESENTATION: ModalProps = {
   animationType: 'slide',
@@ -16,11 +17,14 @@ const SYSTEM_PRESENTATION: ModalProps = {
 };
 const CARD_PRESENTATION: ModalProps = { animationType: 'fade', transparent: true };
 
+/** iOS cannot present a modal until the route above has finished its closing animation. */
+const REMOUNT_DELAY_MS = 700;
+
 interface SheetProps {
   title: string;
   onClose: () => void;
-  /** `Done` suits a sheet whose actions are saved at once. */
-  closeLabel?: 'Cancel' | 'Done';
+  /** Defaults to Cancel. A sheet whose actions are saved at once passes Done. */
+  closeLabel?: string;
   /** The trailing header button. */
   action?: { label: string; onPress: () => void; isDisabled?: boolean };
   children: ReactNode;
@@ -30,7 +34,8 @@ interface SheetProps {
  * A native sheet that is open while it is mounted. iOS cannot present a sheet while a sibling closes, so render a
  * second sheet inside the first.
  */
-export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, closeLabel, action, children }: SheetProps): ReactElement {
+  const t = useTranslator();
   // iOS centers a form sheet itself, and Android has no such presentation.
   const isCard = useFitsSheetCard() && Platform.OS !== 'ios';
   const { key, isVisible } = useModalPresentation();
@@ -47,7 +52,7 @@ export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children 
       <GestureHandlerRootView>
         <SheetFrame
           title={title}
-          leadingButton={<HeaderButton label={closeLabel} onPress={onClose} />}
+          leadingButton={<HeaderButton label={closeLabel ?? t('Cancel')} onPress={onClose} />}
           trailingButton={action && <HeaderButton {...action} />}
           isCard={isCard}
         >
@@ -58,4 +63,26 @@ export function Sheet({ title, onClose, closeLabel = 'Cancel', action, children 
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+/**
+ * Returns the `key` and `visible` props that hide a `Modal` under a route that a link opens above its screen, and
+ * show it again afterwards. Android would keep it on top. iOS dismisses it without an event, and needs a remount.
+ */
+function useModalPresentation(): { key: number; isVisible: boolean } {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [focusCount, setFocusCount] = useState(0);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = navigation.addListener('focus', () => {
+      clearTimeout(timer);
+      timer = setTimeout(() => setFocusCount((count) => count + 1), REMOUNT_DELAY_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [navigation]);
+  return Platform.OS === 'ios' ? { key: focusCount, isVisible: true } : { key: 0, isVisible: isFocused };
 }

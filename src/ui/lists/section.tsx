@@ -1,8 +1,8 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../theme/create-styles';
 import { Separator } from '../elements/separator';
 import { Text } from '../elements/text';
+import { createStyles } from '../theme/create-styles';
 import { RADIUS, SPACING } from '../theme/theme';
 
 interface SectionProps {
@@ -45,10 +45,31 @@ export function Section({ title, trailing, footer, children }: SectionProps): Re
   );
 }
 
+interface SectionRowProps {
+  index: number;
+  rowCount: number;
+  children: ReactNode;
+}
+
+/** One row of a virtualized list whose rows together look like a `Section`. */
+export function SectionRow({ index, rowCount, children }: SectionRowProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.row, index === 0 && styles.firstRow, index === rowCount - 1 && styles.lastRow]}>
+      {index > 0 && <Separator />}
+      {children}
+    </View>
+  );
+}
+
 const useStyles = createStyles((colors) => ({
   section: { gap: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   title: { flex: 1, fontWeight: '600' },
   card: { borderRadius: RADIUS.card, backgroundColor: colors.surface, overflow: 'hidden' },
   footer: { paddingHorizontal: SPACING.lg },
+  row: { marginHorizontal: SPACING.lg, backgroundColor: colors.surface, overflow: 'hidden' },
+  firstRow: { borderTopStartRadius: RADIUS.card, borderTopEndRadius: RADIUS.card },
+  lastRow: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
 }));

@@ -1,12 +1,11 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, useFlashListContext, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/theme';
 import { useKeyboardHeight } from '../theme/use-keyboard-height';
 import { useReadableWidth } from '../theme/use-readable-width';
 import { useRefreshControl } from './use-refresh-control';
-import { VirtualListCell } from './virtual-list-cell';
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
@@ -32,4 +31,20 @@ export function VirtualList<Item>({ bottomClearance = 0, ...props }: VirtualList
       />
     </View>
   );
+}
+
+/**
+ * A cell that drops a layout event which arrives after the list has shrunk past its `index`. FlashList would throw from
+ * the event handler, which ends the app: https://github.com/Shopify/flash-list/issues/2291
+ */
+function VirtualListCell({ index, onLayout, ...viewProps }: ViewProps & { index: number }): ReactElement {
+  const listContext = useFlashListContext();
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    if (listContext?.getRef()?.getLayout(index) !== undefined) {
+      onLayout?.(event);
+    }
+  }
+
+  return <View {...viewProps} onLayout={handleLayout} />;
 }

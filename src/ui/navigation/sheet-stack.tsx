@@ -1,10 +1,19 @@
-import { Stack, useRoute, type NativeStackNavigationOptions } from 'expo-router';
+import { router, Stack, useRoute, type NativeStackNavigationOptions } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { HeaderButton } from '../controls/header-button';
 import { SheetFrame } from '../layout/sheet-frame';
+import { useFitsSheetCard } from '../theme/use-window-class';
+import { useTranslator } from '../use-translator';
 import { SHEET_OPTIONS, STACK_OPTIONS } from './stack-options';
-import { useFitsSheetCard } from '../theme/use-fits-sheet-card';
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  ...STACK_OPTIONS,
+  presentation: 'modal',
+  headerTitleAlign: 'center',
+  headerLeft: () => <CancelButton />,
+};
 
 // The native form sheet is unsuitable: Android's has no header, and iOS stretches its first scroll view under the keypad.
 const FRAMED_SHEET_OPTIONS: NativeStackNavigationOptions = {
@@ -60,4 +69,9 @@ export function SheetStack({ children }: { children: ReactNode }): ReactElement 
       {children}
     </Stack>
   );
+}
+
+function CancelButton(): ReactElement {
+  const t = useTranslator();
+  return <HeaderButton label={t('Cancel')} onPress={() => router.back()} />;
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/create-styles';
-import { LazyTab } from './lazy-tab';
+import { LazyTab } from './tab-stack';
 import { RetainedView } from '../layout/retained-view';
 import { STACK_OPTIONS } from './stack-options';
 import { SidebarContext } from './use-detail-link';

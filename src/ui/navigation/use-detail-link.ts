@@ -9,7 +9,7 @@ interface SidebarState {
 /** Null outside a sidebar. */
 export const SidebarContext = createContext<SidebarState | null>(null);
 
-/** The props of a row that opens `path`. In a sidebar it replaces the open detail, so that the stack does not grow. */
+/** Returns the props of a row that opens `path`. In a sidebar it replaces the detail, so the stack does not grow. */
 export function useDetailLink(path: string): { isSelected: boolean; onPress: () => void } {
   const router = useRouter();
   const detailPath = use(SidebarContext)?.detailPath ?? null;

@@ -1,7 +1,7 @@
 import type { ColorScheme } from './theme';
 import { useTheme } from './use-theme';
 
-/** Each color has a contrast of at least 3 on `surface`. Red is left out, because it means a problem. */
+/** Each color has a contrast of at least 3 on `surface`. Red is left out, because it marks errors. */
 const PALETTES: Record<ColorScheme, string[]> = {
   light: ['#7A14CF', '#1F6FD6', '#0E8F87', '#B97A06', '#C23B96'],
   dark: ['#C49BFA', '#6FB1FF', '#4FD1C5', '#F2C94C', '#F58FD0'],

@@ -1,7 +1,7 @@
 /** At this relative luminance, black and white text have the same WCAG contrast ratio, 4.58. */
 const EQUAL_CONTRAST_LUMINANCE = 0.179;
 
-/** Black or white, whichever has more contrast on `backgroundColor` (`#RRGGBB`). */
+/** Returns black or white, whichever has more contrast on `backgroundColor` (`#RRGGBB`). */
 export function getContrastingTextColor(backgroundColor: string): string {
   const getLinearChannel = (startIndex: number): number => {
     const channel = parseInt(backgroundColor.slice(startIndex, startIndex + 2), 16) / 255;

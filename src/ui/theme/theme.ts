@@ -42,7 +42,7 @@ const DARK_COLORS: Colors = {
 export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
 export const TYPOGRAPHY = {
-  amountEntry: { fontSize: 44, lineHeight: 52, fontWeight: '600' },
+  amountInput: { fontSize: 44, lineHeight: 52, fontWeight: '600' },
   display: { fontSize: 30, lineHeight: 36, fontWeight: '700' },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '600' },
   headline: { fontSize: 17, lineHeight: 22, fontWeight: '600' },

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MAX_READABLE_WIDTH = 680;
 
-/** Centers content on a wide window, clear of the cutout and the navigation bar of a phone in landscape. */
+/** Returns a style that centers content on a wide window, inside the left and right safe area insets. */
 export function useReadableWidth(): ViewStyle {
   const { left, right } = useSafeAreaInsets();
   const safeWidth = useWindowDimensions().width - 2 * Math.max(left, right);

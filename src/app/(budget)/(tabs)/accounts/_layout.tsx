@@ -4,17 +4,19 @@ import { AccountListScreen } from '../../../../features/accounts/account-list-sc
 import { CrashScreen } from '../../../../features/support/crash-screen';
 import { PaneHeader } from '../../../../ui/layout/pane-header';
 import { SidebarStack } from '../../../../ui/navigation/sidebar-stack';
+import { useTranslator } from '../../../../ui/use-translator';
 
 export const ErrorBoundary = CrashScreen;
 export const unstable_settings = { anchor: 'index' };
 
 export default function AccountsLayout(): ReactElement {
+  const t = useTranslator();
   return (
     <SidebarStack
       indexPath="/accounts"
       sidebar={
         <>
-          <PaneHeader title="Accounts">
+          <PaneHeader title={t('Accounts')}>
             <AccountListActions />
           </PaneHeader>
           <AccountListScreen />

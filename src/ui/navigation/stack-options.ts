@@ -1,5 +1,4 @@
-import { router, type NativeStackNavigationOptions } from 'expo-router';
-import { HeaderButton } from '../controls/header-button';
+import type { NativeStackNavigationOptions } from 'expo-router';
 
 export const STACK_OPTIONS: NativeStackNavigationOptions = {
   // A screen that crashes before it sets its title would show its route name.
@@ -10,11 +9,4 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
   headerTransparent: false,
   // From iOS 26 a drag to the right anywhere goes back, which cancels chart drags and row swipes. The edge swipe remains.
   fullScreenGestureEnabled: false,
-};
-
-export const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  ...STACK_OPTIONS,
-  presentation: 'modal',
-  headerTitleAlign: 'center',
-  headerLeft: () => <HeaderButton label="Cancel" onPress={() => router.back()} />,
 };

@@ -1,5 +1,0 @@
-export type HapticFeedback = 'selection' | 'impact' | 'success' | 'error';
-
-export interface Haptics {
-  playFeedback(feedback: HapticFeedback): void;
-}
