@@ -15,8 +15,11 @@ const amountText = fc
   .map(([fragments, repeatCount]) => fragments.join('').repeat(repeatCount));
 
 describe.each([
-  ['parseAmountText', (text) => parseAmountText(text, { currencyCode: 'USD', numberFormat: 'comma-dot' }).amount],
-  ['evaluateAmountExpression', (text) => evaluateAmountExpression(text).amount],
+  [
+    'parseAmountText',
+    (text) => parseAmountText(text, { currencyCode: 'USD', numberFormat: 'comma-dot' }).value?.amount,
+  ],
+  ['evaluateAmountExpression', (text) => evaluateAmountExpression(text).value],
   ['parseDecimalAmount', parseDecimalAmount],
 ])('%s with generated text', (_name, parseAmount) => {
   it('returns a valid amount or none', async () => {

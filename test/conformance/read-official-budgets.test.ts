@@ -48,23 +48,23 @@ describe.each([
   ['an encrypted envelope budget', { budgetType: 'envelope', keyPassword: 'pässwörd' }],
   ['an unencrypted tracking budget', { budgetType: 'tracking', keyPassword: undefined }],
 ])('%s written by the official engine', (_title, { budgetType, keyPassword }) => {
-  let figuresAfterDownload;
-  let figuresAfterEdits;
+  let amountsAfterDownload;
+  let amountsAfterEdits;
 
   beforeAll(async () => {
     const { engine, remoteBudget } = await seedBudget({ budgetType, keyPassword });
     const { budget, syncNow } = await openOnPhone(server, remoteBudget, { keyPassword });
-    figuresAfterDownload = await readFigures(budget, engine);
+    amountsAfterDownload = await readFigures(budget, engine);
     await applyRandomEdits(engine);
     await syncNow();
-    figuresAfterEdits = await readFigures(budget, await openInOfficialEngine(server, remoteBudget, keyPassword));
+    amountsAfterEdits = await readFigures(budget, await openInOfficialEngine(server, remoteBudget, keyPassword));
   });
 
-  it('has the official figures after a download', () => {
-    expect(figuresAfterDownload.client).toEqual(figuresAfterDownload.official);
+  it('has the official amounts after a download', () => {
+    expect(amountsAfterDownload.client).toEqual(amountsAfterDownload.official);
   });
 
-  it('has the official figures after random edits arrive by sync', () => {
-    expect(figuresAfterEdits.client).toEqual(figuresAfterEdits.official);
+  it('has the official amounts after random edits arrive by sync', () => {
+    expect(amountsAfterEdits.client).toEqual(amountsAfterEdits.official);
   });
 });

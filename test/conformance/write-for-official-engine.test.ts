@@ -13,7 +13,7 @@ import { openInOfficialEngine, openOnPhone, setUpTestServer, uploadBudget } from
 
 const server = setUpTestServer();
 
-function writeHouseholdMonth(budget) {
+function writeSampleMonth(budget) {
   const date = getToday(budget.clock);
   const accountId = insertAccount(budget);
   const categoryId = insertCategory(budget);
@@ -38,10 +38,10 @@ describe('a budget written by the app', () => {
   it.each([
     ['without encryption', undefined],
     ['with encryption', 'key-password'],
-  ])('has the same figures in the official engine %s', async (_title, keyPassword) => {
+  ])('has the same amounts in the official engine %s', async (_title, keyPassword) => {
     const remoteBudget = await uploadBudget(server, { keyPassword });
     const { budget, syncNow } = await openOnPhone(server, remoteBudget, { keyPassword });
-    writeHouseholdMonth(budget);
+    writeSampleMonth(budget);
 
     await syncNow();
 

@@ -35,7 +35,7 @@ export function insertCategoryGroup(budget, { name = 'Expenses', isIncome = fals
   );
 }
 
-/** Without `groupId`, the category goes last in the first group of its kind. */
+/** Inserts a category at the end of group `groupId`, or of the first group with the same `isIncome`. */
 export function insertCategory(
   budget,
   { name = 'Groceries', isIncome = false, isHidden = false, groupId = undefined } = {},
@@ -61,7 +61,7 @@ export function insertPayee(budget, { name = 'Corner Market' } = {}) {
   return runCommand(budget, (change) => createPayee(change, { name }));
 }
 
-/** Without `accountId`, the transaction goes in the first account, which is created when there is none. */
+/** Inserts a transaction into `fields.accountId`, or into the first account, which is created when there is none. */
 export function insertTransaction(budget, fields = {}) {
   const accountId = fields.accountId ?? listAccounts(budget.database)[0]?.id ?? insertAccount(budget);
   return runCommand(budget, (change) =>
@@ -92,7 +92,7 @@ export function insertTransfer(
   return { sourceId, counterpartId: getTransaction(budget.database, sourceId).transferId, fromAccountId, toAccountId };
 }
 
-/** `fields` are those of `BudgetRowUpdate`. */
+/** Writes the `BudgetRowUpdate` `fields`, by default for `TEST_MONTH`. */
 export function setBudgetRow(budget, fields) {
   runCommand(budget, (change) => writeBudgetRows(change, [{ month: TEST_MONTH, ...fields }]));
 }

@@ -1,8 +1,8 @@
 import { MemoryStore } from '../../dev/fakes/memory-store';
 
-/** The phone's settings at launch, from pairs of a setting and its value. */
-export function createKeyValueStore(...entries) {
+/** Returns a store with `settingValues`, which are pairs of a setting and its value. */
+export function createKeyValueStore(...settingValues) {
   const keyValueStore = new MemoryStore();
-  entries.forEach(([{ key }, value]) => keyValueStore.setItem(key, JSON.stringify(value)));
+  settingValues.forEach(([{ key }, value]) => keyValueStore.setItem(key, JSON.stringify(value)));
   return keyValueStore;
 }

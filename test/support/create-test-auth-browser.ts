@@ -1,7 +1,7 @@
 import { nodeHttpClient } from '../../dev/node/node-http-client';
 import { APP_RETURN_ORIGIN } from '../../src/core/server/log-in-with-openid';
 
-/** An `AuthBrowser` whose user logs in at the real provider as `userName` and gives consent. */
+/** Returns an `AuthBrowser` whose user logs in at the real provider as `userName` and gives consent. */
 export function createTestAuthBrowser(userName = 'owner') {
   return {
     returnOrigin: APP_RETURN_ORIGIN,

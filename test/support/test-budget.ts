@@ -11,7 +11,7 @@ import { EMPTY_SNAPSHOT_PATH } from './test-paths';
 export const TEST_TODAY = '2027-01-15';
 export const TEST_MONTH = '2027-01';
 
-/** Starts at local noon of `today`. Each reading advances it by 1 ms, so that writes have a stable order. */
+/** Returns a clock that starts at local noon of `today`. Each read advances it by 1 ms, which orders the writes. */
 export function createTestClock(today = TEST_TODAY) {
   let time = new Date(`${today}T12:00`).getTime();
   return {
@@ -22,7 +22,7 @@ export function createTestClock(today = TEST_TODAY) {
   };
 }
 
-/** An in-memory budget with Actual's schema and its required Income group, but no accounts, payees or categories. */
+/** Returns an in-memory budget with Actual's schema and its Income group, but no accounts, payees or categories. */
 export function createTestBudget({ today = TEST_TODAY } = {}) {
   const cryptoProvider = createCryptoProvider(crypto);
   const identity = { fileId: 'test-file', groupId: 'test-group', keyId: null, budgetName: 'Test Budget' };
@@ -31,9 +31,9 @@ export function createTestBudget({ today = TEST_TODAY } = {}) {
   return createBudget(database, { clock: createTestClock(today), cryptoProvider });
 }
 
-/** Commits `command` and returns its result. */
 export const TEST_CHANGE = { type: 'text', text: 'Test change' } as const;
 
+/** Commits `command` and returns its result. */
 export function runCommand(budget, command) {
   return commitChange(budget, TEST_CHANGE, command).result;
 }
@@ -56,7 +56,7 @@ export function mergeBudgets(first, second) {
   receiveMessages(first, listMessages(second));
 }
 
-/** The raw row, whether or not it is live. */
+/** Returns the raw row, whether or not it is live. */
 export function getStoredRow(budget, table, id) {
   return budget.database.selectRow(`SELECT * FROM ${table} WHERE id = ?`, [id]);
 }

@@ -31,19 +31,19 @@ export function uploadBudget(server, options = {}) {
   });
 }
 
-/** A simulated phone that is closed after the test. Pass another runtime's services to restart that phone. */
+/** Returns a runtime that is closed after the test. Pass another runtime's services to simulate its restart. */
 export function createTestRuntime(serviceOverrides = {}) {
   const runtime = createRuntime({ ...createNodeServices(createTestDirectory()), ...serviceOverrides });
   registerCleanup(() => closeBudgetSession(runtime));
   return runtime;
 }
 
-/** All phones share `server.connection.token`, so a file that revokes it runs this before each test. */
+/** Replaces `connection.token`. All clients share it, so a file that revokes it runs this before each test. */
 export async function renewServerToken({ connection }) {
   connection.token = await logInWithPassword(connection, SERVER_PASSWORD);
 }
 
-/** Stores the server's existing token, because each login costs the server a password hash. */
+/** Returns a runtime that has the existing token of `server`, because each login costs the server a password hash. */
 export async function createSignedInRuntime(server, serviceOverrides = {}) {
   const runtime = createTestRuntime(serviceOverrides);
   await saveCredentials(runtime.services.secureStore, { serverUrl: server.url, token: server.connection.token });
@@ -52,7 +52,7 @@ export async function createSignedInRuntime(server, serviceOverrides = {}) {
   return runtime;
 }
 
-/** Signs a new phone in and downloads the budget. `syncNow` rejects when the sync fails. */
+/** Signs a new client in and downloads `remoteBudget`. `syncNow` rejects when the sync fails. */
 export async function openOnPhone(server, remoteBudget, { keyPassword = undefined, ...serviceOverrides } = {}) {
   const runtime = await createSignedInRuntime(server, serviceOverrides);
   const { budget, syncScheduler } = await openRemoteBudget(runtime, remoteBudget, { keyPassword });
@@ -72,7 +72,7 @@ afterAll(() => Promise.all(idleEngines.map(({ engine }) => engine.stop())));
 /** An official engine without budgets, for one test. Later tests of the file reuse it, because a start takes a second. */
 export async function startTestEngine(server) {
   const serverUrl = server?.url;
-  const index = idleEngines.findIndex((entry) => entry.serverUrl === serverUrl);
+  const index = idleEngines.findIndex((idleEngine) => idleEngine.serverUrl === serverUrl);
   const engine = index === -1 ? await startOfficialEngine(serverUrl) : idleEngines.splice(index, 1)[0].engine;
   registerCleanup(async () => {
     idleEngines.push({ serverUrl, engine });

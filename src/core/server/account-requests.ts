@@ -27,7 +27,7 @@ export async function logInWithHeader(connection: ServerConnection): Promise<str
 
 const validationSchema = type({ data: { validated: 'true' } });
 
-/** Returns the key, which serves as the token, once the server has accepted it. */
+/** Returns the API key in `pastedText`, which serves as the token, once the server has accepted it. */
 export async function logInWithApiKey(connection: ServerConnection, pastedText: string): Promise<string> {
   const token = pastedText.replace(/\s/g, '');
   if (!isApiKey(token)) {
@@ -48,7 +48,7 @@ export const signedInUserSchema = type({
   'displayName?': 'string | null',
 });
 
-/** Whose token it is. `loginMethod` is `password`, `openid` or `api-key`. */
+/** The user of a token. `loginMethod` is `password`, `openid` or `api-key`. */
 export type SignedInUser = typeof signedInUserSchema.infer;
 
 const userResponseSchema = type({ data: signedInUserSchema });
@@ -59,7 +59,7 @@ export async function fetchSignedInUser(connection: ServerConnection): Promise<S
   return { loginMethod, userName, displayName };
 }
 
-/** Fails on servers before 26.11, which lack the route. It has no effect on an API key. */
+/** Invalidates the token of `connection`, unless it is an API key. Fails on servers before 26.11, which lack the route. */
 export async function revokeToken(connection: ServerConnection): Promise<void> {
   await sendServerRequest(connection, {
     path: '/account/logout',

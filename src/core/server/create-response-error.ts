@@ -37,7 +37,7 @@ export function createResponseError(path: string, response: HttpResponse, token:
   return new AppError(code, `${path} returned status ${response.status} (${code})`, { details });
 }
 
-/** The server states its reason in a JSON object or as the whole body. Any other 401 or 403 comes from a proxy. */
+/** Returns the code for the reason in `body`, which is JSON or plain text. A 401 or 403 without one comes from a proxy. */
 function getErrorCode({ status, body }: HttpResponse, token: string | null): ErrorCode {
   const text = new TextDecoder().decode(body);
   const errorBody = parseJson(text, errorBodySchema);

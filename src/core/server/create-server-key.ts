@@ -28,7 +28,7 @@ export const LEGACY_ITERATION_COUNT = 10_000;
 const CURRENT_ITERATION_COUNT = 220_000;
 const RANDOM_BYTE_COUNT = 32;
 
-/** The count that the web app of the server uses for its own keys. */
+/** Returns the PBKDF2 iteration count that the web app of `serverVersion` uses for its own keys. */
 export function getIterationCount(serverVersion: string | undefined): number {
   return isServerAtLeast(serverVersion, '27.1') ? CURRENT_ITERATION_COUNT : LEGACY_ITERATION_COUNT;
 }

@@ -11,7 +11,7 @@ const createProbeResponse = (data = {}) => createHttpResponse(200, { data: { boo
 function createHttpClient(results) {
   return {
     sendRequest({ url }) {
-      const result = results[url] ?? new Error('Connection refused');
+      const result = results[url] ?? new Error('Connection rejected');
       return result instanceof Error ? Promise.reject(result) : Promise.resolve(result);
     },
   };

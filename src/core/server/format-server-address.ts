@@ -1,4 +1,4 @@
-/** Drops "https://" to save space. "http://" stays, because it tells the user that the connection is not encrypted. */
+/** Returns `serverUrl` without "https://". It keeps "http://", which shows that the connection is not encrypted. */
 export function formatServerAddress(serverUrl: string): string {
   return serverUrl.replace(/^https:\/\//, '');
 }

@@ -6,7 +6,7 @@ const PRIVATE_ADDRESS_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal
 /** iOS needs an exception for each of these in plugins/with-network-security.ts. */
 export const PRIVATE_DOMAINS = ['localhost', 'local', 'lan', 'internal', 'home.arpa', 'ts.net'];
 
-/** Whether `hostname`, as `URL` returns it, is on this device, a local network or Tailscale. */
+/** Returns whether `hostname`, as `URL` returns it, is on this device, a local network or Tailscale. */
 export function isPrivateHost(hostname: string): boolean {
   const host = hostname.replace(/^\[|\]$|\.$/g, '');
   if (ipaddr.isValid(host)) {

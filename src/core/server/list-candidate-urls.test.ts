@@ -68,12 +68,12 @@ describe('listCandidateUrls', () => {
     '192.168.1.20.example.com',
     'nas.local.example.com',
     'accounts.net',
-  ])('refuses plain HTTP to %s', (host) => {
+  ])('rejects plain HTTP to %s', (host) => {
     expect(() => listCandidateUrls(`http://${host}`)).toThrow(expect.objectContaining({ code: 'insecureServerUrl' }));
   });
 
   it.each(['', '   ', 'https://', 'ftp://example.com', 'example.com:port', 'example.com:70000', 'name@example.com'])(
-    'refuses %j as invalid',
+    'rejects %j as invalid',
     (address) => {
       expect(() => listCandidateUrls(address)).toThrow(expect.objectContaining({ code: 'invalidServerUrl' }));
     },

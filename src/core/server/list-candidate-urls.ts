@@ -7,7 +7,7 @@ const INVISIBLE_CHARACTERS = /[\s\u200b-\u200f\u202a-\u202e]/g;
 /** The deepest path at which the app looks for a server above the typed path. */
 const MAX_BASE_PATH_DEPTH = 3;
 
-/** The base URLs that a typed address can mean, in the order to try them. None has a trailing slash. */
+/** Returns the base URLs that `typedAddress` can mean, in the order to try them. None has a trailing slash. */
 export function listCandidateUrls(typedAddress: string): string[] {
   const address = typedAddress.replace(INVISIBLE_CHARACTERS, '');
   const hasScheme = /^[a-z]+:\//i.test(address);

@@ -1,4 +1,5 @@
 import { FakeEventSource } from '../../../dev/fakes/fake-event-source';
+import { t } from '../../../test/support/test-translator';
 import { AppError } from '../foundation/errors/app-error';
 import { describeError } from '../foundation/errors/describe-error';
 import { retryAfterLocalNetworkPrompt } from './local-network-prompt';
@@ -9,7 +10,11 @@ beforeEach(() => jest.useFakeTimers());
 function startConnection(code = 'serverUnreachable') {
   const prompt = new FakeEventSource();
   const connect = jest.fn().mockRejectedValueOnce(new AppError(code, 'Request failed')).mockResolvedValue('connected');
-  return { prompt, connect, outcome: retryAfterLocalNetworkPrompt(prompt, connect).catch(describeError) };
+  return {
+    prompt,
+    connect,
+    outcome: retryAfterLocalNetworkPrompt(prompt, connect).catch((error) => describeError(t, error)),
+  };
 }
 
 describe('retryAfterLocalNetworkPrompt', () => {

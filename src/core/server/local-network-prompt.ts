@@ -16,10 +16,10 @@ const MAX_PROMPT_DELAY_MS = 500;
  * Calls `connect`, and once more after a prompt that appeared meanwhile has closed, because iOS fails a request without
  * waiting for the user's answer. A remaining connection failure names the permission. `prompt` is null on Android.
  */
-export async function retryAfterLocalNetworkPrompt<Result>(
+export async function retryAfterLocalNetworkPrompt<Value>(
   prompt: LocalNetworkPrompt | null,
-  connect: () => Promise<Result>,
-): Promise<Result> {
+  connect: () => Promise<Value>,
+): Promise<Value> {
   if (prompt === null) {
     return connect();
   }

@@ -1,15 +1,16 @@
+import { t } from '../../../test/support/test-translator';
 import { parseProxyHeaders } from './proxy-headers';
 
 describe('parseProxyHeaders', () => {
   it('trims names and values', () => {
-    expect(parseProxyHeaders([{ name: ' Authorization ', value: 'Bearer abc\n' }])).toEqual({
-      status: 'valid',
-      headers: [{ name: 'Authorization', value: 'Bearer abc' }],
+    expect(parseProxyHeaders(t, [{ name: ' Authorization ', value: 'Bearer abc\n' }])).toEqual({
+      isOk: true,
+      value: [{ name: 'Authorization', value: 'Bearer abc' }],
     });
   });
 
   it('drops a blank row', () => {
-    expect(parseProxyHeaders([{ name: ' ', value: '' }])).toEqual({ status: 'valid', headers: [] });
+    expect(parseProxyHeaders(t, [{ name: ' ', value: '' }])).toEqual({ isOk: true, value: [] });
   });
 
   it.each([
@@ -18,8 +19,8 @@ describe('parseProxyHeaders', () => {
     ['x-actual-token', 'The app sets this header itself.'],
     ['Content-Type', 'The app sets this header itself.'],
     ['HOST', 'The app sets this header itself.'],
-  ])('refuses the name %j', (name, expectedMessage) => {
-    expect(parseProxyHeaders([{ name, value: 'abc' }]).rowErrors).toEqual([{ name: expectedMessage, value: null }]);
+  ])('rejects the name %j', (name, expectedText) => {
+    expect(parseProxyHeaders(t, [{ name, value: 'abc' }]).rejection).toEqual([{ name: expectedText, value: null }]);
   });
 
   it.each([
@@ -27,16 +28,16 @@ describe('parseProxyHeaders', () => {
     ['has a line break', 'abc\r\ndef', 'Use one line, without accents, curly quotes or emoji.'],
     ['is not ASCII', '“abc”', 'Use one line, without accents, curly quotes or emoji.'],
     ['is too long', 'a'.repeat(4097), 'Use at most 4096 characters.'],
-  ])('refuses a value that %s', (_, value, expectedMessage) => {
-    expect(parseProxyHeaders([{ name: 'X-Key', value }]).rowErrors).toEqual([{ name: null, value: expectedMessage }]);
+  ])('rejects a value that %s', (_, value, expectedText) => {
+    expect(parseProxyHeaders(t, [{ name: 'X-Key', value }]).rejection).toEqual([{ name: null, value: expectedText }]);
   });
 
-  it('refuses the second of two names that differ only in case', () => {
-    const { rowErrors } = parseProxyHeaders([
+  it('rejects the second of two names that differ only in case', () => {
+    const { rejection } = parseProxyHeaders(t, [
       { name: 'X-Key', value: 'a' },
       { name: 'x-key', value: 'b' },
     ]);
 
-    expect(rowErrors).toMatchObject([{ name: null }, { name: 'This header is already in the list.' }]);
+    expect(rejection).toMatchObject([{ name: null }, { name: 'This header is already in the list.' }]);
   });
 });

@@ -1,15 +1,14 @@
 import { type } from 'arktype';
+import { createRejection, createSuccess, type Result } from '../foundation/errors/result';
+import type { Translator } from '../foundation/i18n/translator';
 
 export const proxyHeaderSchema = type({ name: 'string', value: 'string' });
 
 /** A header that an access proxy in front of the server requires. */
 export type ProxyHeader = typeof proxyHeaderSchema.infer;
 
-/** The message to show beside each field, or null when the field is valid. */
+/** The text to show beside each field, or null when the field is valid. */
 export type ProxyHeaderErrors = Record<keyof ProxyHeader, string | null>;
-
-export type ProxyHeadersResult =
-  { status: 'valid'; headers: ProxyHeader[] } | { status: 'invalid'; rowErrors: ProxyHeaderErrors[] };
 
 export const MAX_PROXY_HEADER_COUNT = 8;
 const MAX_VALUE_LENGTH = 4096;
@@ -21,40 +20,49 @@ const RESERVED_NAME_PATTERN =
 /** Android's HTTP client throws on any other character. */
 const PRINTABLE_ASCII_PATTERN = /^[ -~]+$/;
 
-/** Validates the rows of the form. Blank rows are dropped; `rowErrors` has one entry for each of `rows`. */
-export function parseProxyHeaders(rows: readonly ProxyHeader[]): ProxyHeadersResult {
+/** Returns the trimmed headers of the `rows` that are not blank. A rejection has one item for each of `rows`. */
+export function parseProxyHeaders(
+  t: Translator,
+  rows: readonly ProxyHeader[],
+): Result<ProxyHeader[], ProxyHeaderErrors[]> {
   const headers = rows.map(({ name, value }) => ({ name: name.trim(), value: value.trim() }));
   const rowErrors = headers.map((header, index) =>
     isBlankHeader(header)
       ? { name: null, value: null }
-      : { name: validateName(header.name, headers.slice(0, index)), value: validateValue(header.value) },
+      : {
+          name: describeNameError(t, header.name, headers.slice(0, index)),
+          value: describeValueError(t, header.value),
+        },
   );
   return rowErrors.some(({ name, value }) => name !== null || value !== null)
-    ? { status: 'invalid', rowErrors }
-    : { status: 'valid', headers: headers.filter((header) => !isBlankHeader(header)) };
+    ? createRejection(rowErrors)
+    : createSuccess(headers.filter((header) => !isBlankHeader(header)));
 }
 
 function isBlankHeader({ name, value }: ProxyHeader): boolean {
   return name === '' && value === '';
 }
 
-function validateName(name: string, earlierHeaders: ProxyHeader[]): string | null {
+function describeNameError(t: Translator, name: string, earlierHeaders: ProxyHeader[]): string | null {
   if (!NAME_PATTERN.test(name)) {
-    return 'Enter a name made of letters, digits and hyphens.';
+    return t('Enter a name made of letters, digits and hyphens.');
   }
   if (RESERVED_NAME_PATTERN.test(name)) {
-    return 'The app sets this header itself.';
+    return t('The app sets this header itself.');
   }
   const isDuplicate = earlierHeaders.some((header) => header.name.toLowerCase() === name.toLowerCase());
-  return isDuplicate ? 'This header is already in the list.' : null;
+  return isDuplicate ? t('This header is already in the list.') : null;
 }
 
-function validateValue(value: string): string | null {
+function describeValueError(t: Translator, value: string): string | null {
   if (value === '') {
-    return 'Enter a value.';
+    return t('Enter a value.');
   }
   if (value.length > MAX_VALUE_LENGTH) {
-    return `Use at most ${MAX_VALUE_LENGTH} characters.`;
+    return t('Use at most {{count}} characters.', {
+      count: MAX_VALUE_LENGTH,
+      defaultValue_one: 'Use at most {{count}} character.',
+    });
   }
-  return PRINTABLE_ASCII_PATTERN.test(value) ? null : 'Use one line, without accents, curly quotes or emoji.';
+  return PRINTABLE_ASCII_PATTERN.test(value) ? null : t('Use one line, without accents, curly quotes or emoji.');
 }

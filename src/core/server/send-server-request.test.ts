@@ -1,4 +1,5 @@
 import { createHttpResponse } from '../../../test/support/create-http-response';
+import { t } from '../../../test/support/test-translator';
 import { describeError } from '../foundation/errors/describe-error';
 import { sendServerRequest } from './send-server-request';
 
@@ -6,7 +7,7 @@ const SERVER_URL = 'https://budget.example.com';
 const LOGIN_REQUEST = { path: '/account/login', json: { password: 'secret' } };
 const HTML_HEADERS = { 'content-type': 'text/html; charset=utf-8' };
 
-/** Its server answers the first request with `firstResponse`, and each later one with status 200. */
+/** Returns a connection whose server answers the first request with `firstResponse`, and each later one with status 200. */
 function createConnection(firstResponse) {
   const sendRequest = jest.fn().mockResolvedValueOnce(firstResponse).mockResolvedValue(createHttpResponse(200));
   return { httpClient: { sendRequest }, serverUrl: SERVER_URL, token: 'token' };
@@ -36,17 +37,17 @@ describe('an error response', () => {
   it.each([200, 401, 403, 404, 502])('names a proxy for an HTML page with status %i', async (status) => {
     const error = await getFailure(createConnection(createHttpResponse(status, '\n<!DOCTYPE html>', HTML_HEADERS)));
 
-    expect(describeError(error)).toContain('proxy');
+    expect(describeError(t, error)).toContain('proxy');
   });
 
   it.each([
     [{ 'retry-after': '61' }, 'Too many attempts. Try again in 2 minutes.'],
     [{ 'retry-after': '5' }, 'Too many attempts. Try again in 1 minute.'],
     [{}, 'Too many attempts. Wait up to 15 minutes and try again.'],
-  ])('states the wait for status 429 with %j', async (headers, expectedText) => {
+  ])('states the retry delay for status 429 with %j', async (headers, expectedText) => {
     const error = await getFailure(createConnection(createHttpResponse(429, '', headers)));
 
-    expect(describeError(error)).toBe(expectedText);
+    expect(describeError(t, error)).toBe(expectedText);
   });
 });
 
@@ -88,7 +89,7 @@ describe('a redirect', () => {
   it('to another origin asks the user to sign in with that address', async () => {
     const error = await getFailure(createRedirectingConnection(307, 'https://new.example.com/account/login?state=1'));
 
-    expect(describeError(error)).toContain(
+    expect(describeError(t, error)).toContain(
       'redirects to https://new.example.com. If your server has moved there, sign in',
     );
   });

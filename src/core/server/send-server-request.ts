@@ -1,7 +1,6 @@
 import { parseJson, type Schema } from '../foundation/text/parse-json';
 import { AppError } from '../foundation/errors/app-error';
 import { createResponseError } from './create-response-error';
-import { followSameOriginRedirects } from './follow-same-origin-redirects';
 import type { HttpClient, HttpRequest, HttpResponse } from './http-client';
 import type { ProxyHeader } from './proxy-headers';
 
@@ -27,8 +26,10 @@ export interface ServerRequest extends Partial<Omit<HttpRequest, 'url' | 'truste
 }
 
 const DEFAULT_IDLE_TIMEOUT_MS = 30_000;
+const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+const MAX_REDIRECT_COUNT = 5;
 
-/** Every request goes through this function. It throws an `AppError` for a web page or a non-2xx status. */
+/** Sends `request` to the server of `connection`. Throws an `AppError` for an HTML page or a non-2xx status. */
 export async function sendServerRequest(connection: ServerConnection, request: ServerRequest): Promise<HttpResponse> {
   const response = await sendWithTimeout(connection, request);
   if (response.status < 200 || response.status >= 300 || isHtmlPage(response)) {
@@ -50,7 +51,10 @@ export async function fetchJson<Value>(
   return value;
 }
 
-/** A proxy's login page and a Wi-Fi portal both answer with status 200. The server also labels plain text as HTML. */
+/**
+ * Returns whether the response is a page, such as a proxy's login page or a captive portal, which have status 200. It
+ * also checks `body`, because the server labels plain text as HTML.
+ */
 function isHtmlPage({ headers, body }: HttpResponse): boolean {
   const isLabelledHtml = headers['content-type']?.includes('text/html') ?? false;
   return isLabelledHtml && new TextDecoder().decode(body.subarray(0, 256)).trimStart().startsWith('<');
@@ -112,4 +116,29 @@ async function sendWithTimeout(
     clearTimeout(timer);
     signal?.removeEventListener('abort', abortRequest);
   }
+}
+
+/** Sends `request` and follows redirects. Throws for one to another origin, because `request` contains secrets. */
+async function followSameOriginRedirects(
+  httpClient: HttpClient,
+  request: HttpRequest,
+  redirectCount = 0,
+): Promise<HttpResponse> {
+  const response = await httpClient.sendRequest(request);
+  const { location } = response.headers;
+  if (!REDIRECT_STATUSES.includes(response.status) || location === undefined) {
+    return response;
+  }
+  if (redirectCount === MAX_REDIRECT_COUNT || !URL.canParse(location, request.url)) {
+    throw new AppError('unexpectedResponse', `Received an invalid Location or over ${MAX_REDIRECT_COUNT} redirects`);
+  }
+  const target = new URL(location, request.url);
+  if (target.origin !== new URL(request.url).origin) {
+    throw new AppError('crossOriginRedirect', `Status ${response.status} redirects to another origin`, {
+      details: { redirectOrigin: `${target.protocol}//${target.host}` },
+    });
+  }
+  // Unlike a browser, keep the method after 301 and 302: the server has no GET form of its POST routes.
+  const nextRequest: HttpRequest = response.status === 303 ? { ...request, method: 'GET', body: undefined } : request;
+  return followSameOriginRedirects(httpClient, { ...nextRequest, url: target.href }, redirectCount + 1);
 }

@@ -1,9 +1,9 @@
 import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** A calculation that yields after each unit of work, so that a caller can run it at once or in chunks. */
-export type SteppedTask<Result> = Generator<void, Result>;
+export type SteppedTask<Value> = Generator<void, Value>;
 
-export function runAllSteps<Result>(task: SteppedTask<Result>): Result {
+export function runAllSteps<Value>(task: SteppedTask<Value>): Value {
   let step = task.next();
   while (!step.done) {
     step = task.next();
@@ -11,12 +11,12 @@ export function runAllSteps<Result>(task: SteppedTask<Result>): Result {
   return step.value;
 }
 
-/** Rejects with `cancelled` after `signal` aborts. */
-export async function runStepsInChunks<Result>(
-  task: SteppedTask<Result>,
+/** Runs `task`, yielding to the event loop every `chunkStepCount` steps. Rejects with `cancelled` after `signal` aborts. */
+export async function runStepsInChunks<Value>(
+  task: SteppedTask<Value>,
   chunkStepCount: number,
   signal: AbortSignal | undefined,
-): Promise<Result> {
+): Promise<Value> {
   let step = task.next();
   for (let stepCount = 1; !step.done; stepCount += 1) {
     if (stepCount % chunkStepCount === 0) {

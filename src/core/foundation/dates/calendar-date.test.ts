@@ -1,3 +1,4 @@
+import { t } from '../../../../test/support/test-translator';
 import { addCalendarDays, fromStoredDate, toCalendarDate, toStoredDate } from './calendar-date';
 import { formatDate } from './format-date';
 import { getMonth } from './month';
@@ -11,10 +12,12 @@ describe('calendar dates', () => {
     expect(toStoredDate(toCalendarDate(new Date(localTime)))).toBe(expectedDate);
   });
 
-  it('shows the stored date 20270412 as 12 April 2027, in month 2027-04', () => {
-    const date = fromStoredDate(20270412);
+  it('formats the stored date 20270412 as 12 April 2027', () => {
+    expect(formatDate(t, fromStoredDate(20270412), 'dd/MM/yyyy', 'monthDayYear')).toBe('12 April 2027');
+  });
 
-    expect([formatDate(date, 'd MMMM yyyy'), getMonth(date)]).toEqual(['12 April 2027', '2027-04']);
+  it('assigns the stored date 20270412 to month 2027-04', () => {
+    expect(getMonth(fromStoredDate(20270412))).toBe('2027-04');
   });
 
   it.each([

@@ -2,19 +2,23 @@ import { addDays } from 'date-fns/addDays';
 import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import type { DeviceClock } from './device-clock';
 
 /** A Gregorian day without a time zone, as `YYYY-MM-DD`. String order is date order. */
 export type CalendarDate = string;
 
+export interface DeviceClock {
+  /** Milliseconds since the Unix epoch. */
+  getCurrentTime(): number;
+}
+
 export const MAX_CALENDAR_DATE = '9999-12-31';
 
-/** The day on which `time` falls in the device's time zone. */
+/** Returns the day on which `time` falls in the device's time zone. */
 export function toCalendarDate(time: Date | number): CalendarDate {
   return lightFormat(time, 'yyyy-MM-dd');
 }
 
-/** The start of `date` in the device's time zone. */
+/** Returns the start of `date` in the device's time zone. */
 export function toLocalDate(date: CalendarDate): Date {
   return parseISO(date);
 }
@@ -32,7 +36,7 @@ export function isCalendarDate(text: string): boolean {
   return match !== null && isExists(Number(match[1]), Number(match[2]) - 1, Number(match[3]));
 }
 
-/** Actual stores a date as the integer `YYYYMMDD`. */
+/** Returns `date` as the integer `YYYYMMDD`, which Actual stores. */
 export function toStoredDate(date: CalendarDate): number {
   return Number(date.replaceAll('-', ''));
 }

@@ -15,12 +15,12 @@ export function fromDayNumber(dayNumber: DayNumber): CalendarDate {
   return new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
-/** 0 is Sunday and 6 is Saturday. */
+/** Returns the weekday of `dayNumber`, from 0 for Sunday to 6 for Saturday. */
 export function getWeekdayIndex(dayNumber: DayNumber): number {
   return (((dayNumber + EPOCH_WEEKDAY_INDEX) % 7) + 7) % 7;
 }
 
-/** The first day of the month that is `monthOffset` months after the month of `date`. */
+/** Returns the first day of the month that is `monthOffset` months after the month of `date`. */
 export function getMonthStartDay(date: CalendarDate, monthOffset: number): DayNumber {
   return Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1 + monthOffset) / MS_PER_DAY;
 }

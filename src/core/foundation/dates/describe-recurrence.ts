@@ -1,71 +1,109 @@
+import type { Day } from 'date-fns';
 import { formatList } from '../i18n/format-list';
-import { formatDate, isDayFirst } from './format-date';
-import type { Recurrence, RecurrencePattern } from './recurrence';
+import type { Translator } from '../i18n/translator';
+import { formatDate, type DateFormat } from './format-date';
+import { WEEKDAY_CODES, type Recurrence, type RecurrencePattern } from './recurrence';
 
-const UNIT_NAMES = { daily: 'day', weekly: 'week', monthly: 'month', yearly: 'year' };
+/** `standalone` text starts a sentence, and `inline` text is a parameter of another sentence. */
+type TextPosition = 'standalone' | 'inline';
 
-const PATTERN_TYPE_NAMES: Record<RecurrencePattern['type'], string> = {
-  day: 'day',
-  SU: 'Sunday',
-  MO: 'Monday',
-  TU: 'Tuesday',
-  WE: 'Wednesday',
-  TH: 'Thursday',
-  FR: 'Friday',
-  SA: 'Saturday',
-};
-
-/** Such as "Every month on the 1st". `datePattern` formats the end date and sets the order of day and month. */
-export function describeRecurrence(recurrence: Recurrence, datePattern = 'MMM d, yyyy'): string {
-  const { frequency, interval, endMode, endDate, endOccurrences, skipWeekend, weekendSolveMode } = recurrence;
-  const unitName = UNIT_NAMES[frequency];
-  const period = interval && interval > 1 ? `${interval} ${unitName}s` : unitName;
-  const clauses = [`Every ${period}${describeDays(recurrence, datePattern)}`];
-  if (endMode === 'on_date' && endDate) {
-    clauses.push(`until ${formatDate(endDate, datePattern)}`);
-  }
-  if (endMode === 'after_n_occurrences' && endOccurrences) {
-    clauses.push(endOccurrences === 1 ? 'once' : `${endOccurrences} times`);
-  }
-  if (skipWeekend) {
-    clauses.push(`weekends move to ${weekendSolveMode === 'before' ? 'Friday' : 'Monday'}`);
-  }
-  return clauses.join(', ');
+/** Returns text such as "Every month on the 1st". `dateFormat` formats the end date, and orders day and month. */
+export function describeRecurrence(
+  t: Translator,
+  recurrence: Recurrence,
+  dateFormat: DateFormat,
+  position: TextPosition = 'standalone',
+): string {
+  const frequencyText = describeFrequency(t, recurrence, dateFormat, position);
+  return appendWeekendShift(t, appendEnd(t, frequencyText, recurrence, dateFormat), recurrence);
 }
 
-function describeDays({ frequency, start, patterns }: Recurrence, datePattern: string): string {
-  switch (frequency) {
+/** Returns text such as "15th", "last day" or "2nd Friday". */
+export function describeRecurrencePattern(t: Translator, { type, value }: RecurrencePattern): string {
+  const ordinal = t.dateLocale.localize.ordinalNumber(Math.abs(value));
+  if (type === 'day') {
+    if (value > 0) {
+      return t.dateLocale.localize.ordinalNumber(value, { unit: 'date' });
+    }
+    return value === -1 ? t('last day') : t('{{ordinal}} to last day', { ordinal });
+  }
+  const weekday = t.dateLocale.localize.day(WEEKDAY_CODES.indexOf(type) as Day);
+  if (value > 0) {
+    return t('{{ordinal}} {{weekday}}', { ordinal, weekday });
+  }
+  return value === -1 ? t('last {{weekday}}', { weekday }) : t('{{ordinal}} to last {{weekday}}', { ordinal, weekday });
+}
+
+function describeFrequency(
+  t: Translator,
+  recurrence: Recurrence,
+  dateFormat: DateFormat,
+  position: TextPosition,
+): string {
+  const count = recurrence.interval || 1;
+  switch (recurrence.frequency) {
     case 'daily':
-      return '';
-    case 'weekly':
-      return ` on ${formatDate(start, 'EEEE')}`;
-    case 'monthly':
-      return ` on the ${patterns?.length ? describePatterns(patterns) : formatDate(start, 'do')}`;
-    case 'yearly':
-      return ` on ${formatDate(start, isDayFirst(datePattern) ? 'do MMMM' : 'MMMM do')}`;
+      return position === 'inline'
+        ? t('every {{count}} days', { count, defaultValue_one: 'every day' })
+        : t('Every {{count}} days', { count, defaultValue_one: 'Every day' });
+    case 'weekly': {
+      const weekday = formatDate(t, recurrence.start, dateFormat, 'weekday');
+      return position === 'inline'
+        ? t('every {{count}} weeks on {{weekday}}', { count, weekday, defaultValue_one: 'every week on {{weekday}}' })
+        : t('Every {{count}} weeks on {{weekday}}', { count, weekday, defaultValue_one: 'Every week on {{weekday}}' });
+    }
+    case 'monthly': {
+      const days = describeDaysOfMonth(t, recurrence);
+      return position === 'inline'
+        ? t('every {{count}} months on the {{days}}', { count, days, defaultValue_one: 'every month on the {{days}}' })
+        : t('Every {{count}} months on the {{days}}', { count, days, defaultValue_one: 'Every month on the {{days}}' });
+    }
+    case 'yearly': {
+      const date = formatDate(t, recurrence.start, dateFormat, 'monthOrdinalDay');
+      return position === 'inline'
+        ? t('every {{count}} years on {{date}}', { count, date, defaultValue_one: 'every year on {{date}}' })
+        : t('Every {{count}} years on {{date}}', { count, date, defaultValue_one: 'Every year on {{date}}' });
+    }
   }
 }
 
-function describePatterns(patterns: readonly RecurrencePattern[]): string {
-  const sortedPatterns = [...patterns].sort((first, second) => estimateDay(first) - estimateDay(second));
-  return formatList([...new Set(sortedPatterns.map(describeRecurrencePattern))], 'and');
+function describeDaysOfMonth(t: Translator, { start, patterns }: Recurrence): string {
+  if (!patterns?.length) {
+    return describeRecurrencePattern(t, { type: 'day', value: Number(start.slice(8)) });
+  }
+  const sortedPatterns = [...patterns].sort((first, second) => estimateDayOfMonth(first) - estimateDayOfMonth(second));
+  return formatList(t, [...new Set(sortedPatterns.map((pattern) => describeRecurrencePattern(t, pattern)))]);
 }
 
-function estimateDay({ type, value }: RecurrencePattern): number {
+function estimateDayOfMonth({ type, value }: RecurrencePattern): number {
   const dayCount = type === 'day' ? value : value * 7;
   return value > 0 ? dayCount : 33 + dayCount;
 }
 
-/** Such as "15th", "last day" or "2nd Friday". */
-export function describeRecurrencePattern({ type, value }: RecurrencePattern): string {
-  const typeName = PATTERN_TYPE_NAMES[type];
-  if (value < 0) {
-    return value === -1 ? `last ${typeName}` : `${formatOrdinal(-value)} to last ${typeName}`;
+function appendEnd(
+  t: Translator,
+  text: string,
+  { endMode, endDate, endOccurrences }: Recurrence,
+  dateFormat: DateFormat,
+): string {
+  if (endMode === 'on_date' && endDate) {
+    return t('{{recurrence}}, until {{date}}', { recurrence: text, date: formatDate(t, endDate, dateFormat) });
   }
-  return type === 'day' ? formatOrdinal(value) : `${formatOrdinal(value)} ${typeName}`;
+  if (endMode === 'after_n_occurrences' && endOccurrences) {
+    return t('{{recurrence}}, {{count}} times', {
+      recurrence: text,
+      count: endOccurrences,
+      defaultValue_one: '{{recurrence}}, once',
+    });
+  }
+  return text;
 }
 
-/** `value` is from 1 to 31, so date-fns can format it as a day of January. */
-function formatOrdinal(value: number): string {
-  return formatDate(`2000-01-${String(value).padStart(2, '0')}`, 'do');
+function appendWeekendShift(t: Translator, text: string, { skipWeekend, weekendSolveMode }: Recurrence): string {
+  if (!skipWeekend) {
+    return text;
+  }
+  return weekendSolveMode === 'before'
+    ? t('{{recurrence}}, weekends move to Friday', { recurrence: text })
+    : t('{{recurrence}}, weekends move to Monday', { recurrence: text });
 }

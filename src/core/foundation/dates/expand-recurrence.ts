@@ -23,7 +23,7 @@ interface DayRange {
   limit?: number;
 }
 
-/** The occurrences in the range, ascending and without the weekend shift. */
+/** Returns the occurrences of `recurrence` from `firstDay` to `lastDay`, ascending and without the weekend shift. */
 export function expandRecurrence(
   recurrence: Recurrence,
   { firstDay, lastDay = MAX_DAY, limit = Infinity }: DayRange,

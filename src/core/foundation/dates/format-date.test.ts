@@ -1,4 +1,6 @@
-import { formatDate, formatRelativeDate, getMonthDayPattern } from './format-date';
+import { t } from '../../../../test/support/test-translator';
+import { createTranslator } from '../i18n/translator';
+import { formatDate, formatMonth, formatRelativeDate, formatTime } from './format-date';
 
 describe('formatRelativeDate', () => {
   it.each([
@@ -8,16 +10,38 @@ describe('formatRelativeDate', () => {
     ['2027-04-12', '12.04.2027'],
     ['2027-13-45', '2027-13-45'],
   ])('formats %s as "%s" on 1 March 2027', (date, expectedText) => {
-    expect(formatRelativeDate(date, '2027-03-01', 'dd.MM.yyyy')).toBe(expectedText);
+    expect(formatRelativeDate(t, date, '2027-03-01', 'dd.MM.yyyy')).toBe(expectedText);
   });
 });
 
-describe('getMonthDayPattern', () => {
+describe('formatDate', () => {
   it.each([
     ['MM/dd/yyyy', 'Apr 12'],
     ['yyyy-MM-dd', 'Apr 12'],
     ['dd.MM.yyyy', '12 Apr'],
-  ])('follows the order of %s', (dateFormat, expectedText) => {
-    expect(formatDate('2027-04-12', getMonthDayPattern(dateFormat))).toBe(expectedText);
+  ])('orders day and month as %s does', (dateFormat, expectedText) => {
+    expect(formatDate(t, '2027-04-12', dateFormat, 'shortMonthDay')).toBe(expectedText);
+  });
+});
+
+describe('formatMonth', () => {
+  it.each([
+    ['de-AT', 'März 2027'],
+    ['sw-KE', 'March 2027'],
+  ])('formats March 2027 for the device language %s as "%s"', (languageTag, expectedText) => {
+    const translator = createTranslator({ languageTag, uses24HourClock: true });
+
+    expect(formatMonth(translator, '2027-03')).toBe(expectedText);
+  });
+});
+
+describe('formatTime', () => {
+  it.each([
+    [true, '14:05'],
+    [false, '2:05 PM'],
+  ])('with uses24HourClock %s returns "%s"', (uses24HourClock, expectedText) => {
+    const translator = createTranslator({ languageTag: 'en-US', uses24HourClock });
+
+    expect(formatTime(translator, new Date('2027-03-01T14:05').getTime())).toBe(expectedText);
   });
 });

@@ -89,7 +89,7 @@ export function formatRelativeTime(t: Translator, timeMs: number, currentTimeMs:
   return formatDistanceStrict(timeMs, currentTimeMs, { addSuffix: true, locale: t.dateLocale });
 }
 
-/** A synced row can hold an impossible date, which is returned as it is stored. */
+/** Formats `date` with the date-fns `pattern`. Returns an invalid `date`, which a synced row can have, unchanged. */
 function formatWithPattern(t: Translator, date: CalendarDate, pattern: string): string {
   return isCalendarDate(date) ? format(toLocalDate(date), pattern, { locale: t.dateLocale }) : date;
 }

@@ -7,7 +7,7 @@ export function getMonth(date: CalendarDate): Month {
   return date.slice(0, 7);
 }
 
-/** Actual stores a month as the integer `YYYYMM`. */
+/** Returns `month` as the integer `YYYYMM`, which Actual stores. */
 export function toStoredMonth(month: Month): number {
   return Number(month.replace('-', ''));
 }
@@ -26,12 +26,12 @@ export function addMonths(month: Month, monthCount: number): Month {
   return fromStoredMonth(Math.floor(monthIndex / 12) * 100 + (monthIndex % 12) + 1);
 }
 
-/** Negative when `endMonth` precedes `startMonth`. */
+/** Returns `endMonth` minus `startMonth`, which is negative when `endMonth` is earlier. */
 export function countMonthsBetween(startMonth: Month, endMonth: Month): number {
   return toMonthIndex(endMonth) - toMonthIndex(startMonth);
 }
 
-/** Includes both ends. */
+/** Returns the months from `firstMonth` to `lastMonth` inclusive. */
 export function listMonths(firstMonth: Month, lastMonth: Month): Month[] {
   return Array.from({ length: countMonthsBetween(firstMonth, lastMonth) + 1 }, (_, index) =>
     addMonths(firstMonth, index),

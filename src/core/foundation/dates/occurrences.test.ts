@@ -1,7 +1,7 @@
 import { findNextOccurrence, listOccurrences } from './occurrences';
 import { isRecurrence } from './recurrence';
 
-const createMonthly = (start, fields = {}) => ({ start, frequency: 'monthly', ...fields });
+const createMonthlyRecurrence = (start, fields = {}) => ({ start, frequency: 'monthly', ...fields });
 const LAST_DAY = { type: 'day', value: -1 };
 const SECOND_FRIDAY = { type: 'FR', value: 2 };
 const BEFORE_WEEKEND = { skipWeekend: true, weekendSolveMode: 'before' };
@@ -16,17 +16,17 @@ describe('listOccurrences', () => {
   it.each([
     [
       'moves day 31 to the end of a short month',
-      createMonthly('2027-01-31'),
+      createMonthlyRecurrence('2027-01-31'),
       ['2027-01-31', '2027-02-28', '2027-03-31'],
     ],
     [
       'moves day pattern 30 to the end of February',
-      createMonthly('2027-01-01', { patterns: [{ type: 'day', value: 30 }] }),
+      createMonthlyRecurrence('2027-01-01', { patterns: [{ type: 'day', value: 30 }] }),
       ['2027-01-30', '2027-02-28', '2027-03-30'],
     ],
     [
       'counts occurrences across all patterns',
-      createMonthly('2027-01-01', {
+      createMonthlyRecurrence('2027-01-01', {
         patterns: [LAST_DAY, SECOND_FRIDAY],
         endMode: 'after_n_occurrences',
         endOccurrences: 3,
@@ -35,12 +35,12 @@ describe('listOccurrences', () => {
     ],
     [
       'leaves out a pattern day before the start',
-      createMonthly('2027-02-13', { patterns: [SECOND_FRIDAY] }),
+      createMonthlyRecurrence('2027-02-13', { patterns: [SECOND_FRIDAY] }),
       ['2027-03-12'],
     ],
     [
       'skips a month without a fifth Friday',
-      createMonthly('2027-01-01', { patterns: [{ type: 'FR', value: 5 }] }),
+      createMonthlyRecurrence('2027-01-01', { patterns: [{ type: 'FR', value: 5 }] }),
       ['2027-01-29'],
     ],
     [
@@ -50,7 +50,7 @@ describe('listOccurrences', () => {
     ],
     [
       'ignores the end fields of another end mode',
-      createMonthly('2027-02-10', { endMode: 'never', endOccurrences: 1, endDate: '2027-02-10' }),
+      createMonthlyRecurrence('2027-02-10', { endMode: 'never', endOccurrences: 1, endDate: '2027-02-10' }),
       ['2027-02-10', '2027-03-10'],
     ],
     [
@@ -69,7 +69,7 @@ describe('listOccurrences', () => {
   });
 
   it('includes an occurrence that the weekend shift moves into the range', () => {
-    expect(listOccurrences(createMonthly('2027-05-01', BEFORE_WEEKEND), '2027-04-01', '2027-04-30')).toEqual([
+    expect(listOccurrences(createMonthlyRecurrence('2027-05-01', BEFORE_WEEKEND), '2027-04-01', '2027-04-30')).toEqual([
       '2027-04-30',
     ]);
   });
@@ -77,8 +77,12 @@ describe('listOccurrences', () => {
 
 describe('findNextOccurrence', () => {
   it.each([
-    ['returns the given date when it is an occurrence', createMonthly('2020-01-06'), '2027-02-06'],
-    ['advances past an occurrence that was moved to Friday', createMonthly('2027-01-06', BEFORE_WEEKEND), '2027-03-05'],
+    ['returns the given date when it is an occurrence', createMonthlyRecurrence('2020-01-06'), '2027-02-06'],
+    [
+      'advances past an occurrence that was moved to Friday',
+      createMonthlyRecurrence('2027-01-06', BEFORE_WEEKEND),
+      '2027-03-05',
+    ],
     [
       'advances past a whole weekend of a daily recurrence',
       { start: '2027-01-01', frequency: 'daily', ...BEFORE_WEEKEND },
@@ -86,15 +90,19 @@ describe('findNextOccurrence', () => {
     ],
     [
       'returns null after the last occurrence',
-      createMonthly('2026-12-06', { endMode: 'after_n_occurrences', endOccurrences: 2 }),
+      createMonthlyRecurrence('2026-12-06', { endMode: 'after_n_occurrences', endOccurrences: 2 }),
       null,
     ],
     [
       'returns null for a pattern that never occurs',
-      createMonthly('2027-01-01', { patterns: [{ type: 'FR', value: 6 }] }),
+      createMonthlyRecurrence('2027-01-01', { patterns: [{ type: 'FR', value: 6 }] }),
       null,
     ],
-    ['returns null when the interval passes the year 9999', createMonthly('2027-01-01', { interval: 1e15 }), null],
+    [
+      'returns null when the interval passes the year 9999',
+      createMonthlyRecurrence('2027-01-01', { interval: 1e15 }),
+      null,
+    ],
   ])('%s', (_title, recurrence, expectedDate) => {
     expect(findNextOccurrence(recurrence, '2027-02-06')).toBe(expectedDate);
   });
@@ -102,11 +110,11 @@ describe('findNextOccurrence', () => {
 
 describe('isRecurrence', () => {
   it.each([
-    ['an impossible start', createMonthly('2027-02-30')],
+    ['an impossible start', createMonthlyRecurrence('2027-02-30')],
     ['an unknown frequency', { start: '2027-01-01', frequency: 'hourly' }],
-    ['a negative interval', createMonthly('2027-01-01', { interval: -1 })],
-    ['day 0', createMonthly('2027-01-01', { patterns: [{ type: 'day', value: 0 }] })],
-    ['an unreadable end date', createMonthly('2027-01-01', { endMode: 'on_date', endDate: 'soon' })],
+    ['a negative interval', createMonthlyRecurrence('2027-01-01', { interval: -1 })],
+    ['day 0', createMonthlyRecurrence('2027-01-01', { patterns: [{ type: 'day', value: 0 }] })],
+    ['an unreadable end date', createMonthlyRecurrence('2027-01-01', { endMode: 'on_date', endDate: 'soon' })],
     ['null', null],
   ])('rejects %s', (_title, value) => {
     expect(isRecurrence(value)).toBe(false);

@@ -7,7 +7,7 @@ const SUNDAY_INDEX = 0;
 const SATURDAY_INDEX = 6;
 export const MAX_SHIFT_DAYS = 2;
 
-/** The distinct dates from `startDate` to `endDate` inclusive, after the weekend shift. Schedules fall on these. */
+/** Returns the distinct dates of `recurrence` from `startDate` to `endDate` inclusive, after the weekend shift. */
 export function listOccurrences(
   recurrence: Recurrence,
   startDate: CalendarDate,
@@ -27,12 +27,15 @@ export function listOccurrences(
     .map(fromDayNumber);
 }
 
-/** The first date of `listOccurrences` on or after `startDate`. Null when the recurrence has ended. */
+/** Returns the first date of `listOccurrences` on or after `startDate`, or null when `recurrence` has ended. */
 export function findNextOccurrence(recurrence: Recurrence, startDate: CalendarDate): CalendarDate | null {
   return listOccurrences(recurrence, startDate, MAX_CALENDAR_DATE, 1)[0] ?? null;
 }
 
-/** The shift can move the occurrences near the start out of the range, and a weekend's onto one weekday. */
+/**
+ * Returns how many unshifted occurrences yield at least `limit` dates. The shift can move the first occurrences out of
+ * the range, and those of one weekend onto one weekday.
+ */
 function getUnshiftedLimit(limit: number): number {
   return 2 * MAX_SHIFT_DAYS + (MAX_SHIFT_DAYS + 1) * limit;
 }

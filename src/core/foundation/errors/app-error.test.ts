@@ -9,7 +9,7 @@ describe('toAppError', () => {
     ['Error code 26: file is not a database', 'corruptDatabase'],
     ['Error code 10: disk I/O error', 'storageFailed'],
     ['undefined is not a function', 'unknown'],
-  ])('gives "%s" the code %s', (message, expectedCode) => {
+  ])('maps "%s" to the code %s', (message, expectedCode) => {
     expect(toAppError(new Error(message)).code).toBe(expectedCode);
   });
 });

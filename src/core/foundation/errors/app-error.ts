@@ -68,7 +68,7 @@ interface ErrorDetails {
   certificateFingerprint?: string;
 }
 
-/** The one failure type. `message` is for developers; `describeError` maps `code` to the user's words. */
+/** The one failure type. `message` is for developers; `describeError` maps `code` to the text on screen. */
 export class AppError extends Error {
   readonly code: ErrorCode;
   readonly details: ErrorDetails;

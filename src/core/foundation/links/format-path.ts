@@ -1,4 +1,4 @@
-/** A route with its query. Parameters that are empty or absent are left out. */
+/** Returns `pathname` with a query string of the `parameters` that are neither empty nor absent. */
 export function formatPath(pathname: string, parameters: Record<string, string | null | undefined>): string {
   const query = Object.entries(parameters)
     .flatMap(([name, value]) => (value ? `${name}=${encodeURIComponent(value)}` : []))

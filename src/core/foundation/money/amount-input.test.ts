@@ -45,17 +45,17 @@ describe('setPrefilledAmount', () => {
 
 describe('evaluateAmountInput', () => {
   it('reads an empty field as zero', () => {
-    expect(evaluateAmountInput(createAmountInput())).toEqual({ status: 'valid', amount: 0 });
+    expect(evaluateAmountInput(createAmountInput())).toEqual({ isOk: true, value: 0 });
   });
 
   it('rounds a calculation to the minor unit', () => {
     const input = applyKeys(0, ['1', '00', '000', '÷', '3'], { minorUnit: 100 });
 
-    expect(evaluateAmountInput(input).amount).toBe(33_333_00);
+    expect(evaluateAmountInput(input).value).toBe(33_333_00);
   });
 
   it('does not round a prefilled amount', () => {
-    expect(evaluateAmountInput(applyKeys(33, ['sign'], { minorUnit: 100 })).amount).toBe(-33);
+    expect(evaluateAmountInput(applyKeys(33, ['sign'], { minorUnit: 100 })).value).toBe(-33);
   });
 });
 

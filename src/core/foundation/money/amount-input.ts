@@ -52,7 +52,7 @@ export function hasUserInput(input: AmountInput): boolean {
   return getTypedText(input) !== '' || input.isSignChosen;
 }
 
-/** Evaluates the expression. An empty field is zero. */
+/** Evaluates the expression of `input`. An empty expression is 0. */
 export function evaluateAmountInput({ expression, minorUnit }: AmountInput): AmountEvaluation {
   return evaluateAmountExpression(expression === '' ? '0' : expression, minorUnit);
 }

@@ -18,7 +18,7 @@ export function assertValidAmount(amount: number): void {
   }
 }
 
-/** Unlike the unary minus, this never returns -0. */
+/** Returns `amount` with the opposite sign. Unlike the unary minus, it never returns -0. */
 export function negateAmount(amount: Amount): Amount {
   return 0 - amount;
 }

@@ -20,7 +20,7 @@ describe('evaluateAmountExpression', () => {
     [' 2 * 3 - 1 ', 500],
     ['−0.001', 0],
   ])('evaluates "%s" to %i', (text, amount) => {
-    expect(evaluateAmountExpression(text)).toEqual({ status: 'valid', amount });
+    expect(evaluateAmountExpression(text)).toEqual({ isOk: true, value: amount });
   });
 
   it.each([
@@ -37,7 +37,7 @@ describe('evaluateAmountExpression', () => {
     '99999999999999999',
     '1+'.repeat(200) + '1',
   ])('rejects "%s"', (text) => {
-    expect(evaluateAmountExpression(text).status).toBe('invalid');
+    expect(evaluateAmountExpression(text).isOk).toBe(false);
   });
 
   it.each([
@@ -45,6 +45,6 @@ describe('evaluateAmountExpression', () => {
     ['5÷0', 'divisionByZero'],
     ['9'.repeat(20), 'tooLarge'],
   ])('rejects "%s" with the error %s', (text, expectedError) => {
-    expect(evaluateAmountExpression(text).error).toBe(expectedError);
+    expect(evaluateAmountExpression(text).rejection).toBe(expectedError);
   });
 });

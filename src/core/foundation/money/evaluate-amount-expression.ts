@@ -1,14 +1,13 @@
 import Fraction from 'fraction.js';
+import { createRejection, createSuccess, type Result } from '../errors/result';
 import { AMOUNT_SCALE, isValidAmount, negateAmount, type Amount } from './amount';
 import { normalizeDigits } from './normalize-digits';
 
 export type ExpressionError = 'malformed' | 'divisionByZero' | 'tooLarge';
 
-export type AmountEvaluation = { status: 'valid'; amount: Amount } | { status: 'invalid'; error: ExpressionError };
+export type AmountEvaluation = Result<Amount, ExpressionError>;
 
 export const MAX_EXPRESSION_LENGTH = 200;
-
-const MALFORMED: AmountEvaluation = { status: 'invalid', error: 'malformed' };
 
 /** An operator, an optional minus sign, and a decimal number. */
 const OPERATION_PATTERN = /([-+*/])\s*(-?)\s*(\d+\.?\d*|\.\d+)\s*/g;
@@ -19,11 +18,11 @@ const OPERATION_PATTERN = /([-+*/])\s*(-?)\s*(\d+\.?\d*|\.\d+)\s*/g;
  */
 export function evaluateAmountExpression(text: string, minorUnit: Amount = 1): AmountEvaluation {
   if (text.length > MAX_EXPRESSION_LENGTH) {
-    return MALFORMED;
+    return createRejection('malformed');
   }
   const expression = normalizeExpression(text);
   if (expression.replace(OPERATION_PATTERN, '') !== '') {
-    return MALFORMED;
+    return createRejection('malformed');
   }
 
   let total = new Fraction(0);
@@ -34,7 +33,7 @@ export function evaluateAmountExpression(text: string, minorUnit: Amount = 1): A
       term = term.mul(operand);
     } else if (operator === '/') {
       if (operand.equals(0)) {
-        return { status: 'invalid', error: 'divisionByZero' };
+        return createRejection('divisionByZero');
       }
       term = term.div(operand);
     } else {
@@ -58,7 +57,7 @@ function normalizeExpression(text: string): string {
 function roundToAmount(majorUnits: Fraction, minorUnit: Amount): AmountEvaluation {
   const magnitude = majorUnits.abs().mul(AMOUNT_SCALE).div(minorUnit).round().valueOf() * minorUnit;
   if (!isValidAmount(magnitude)) {
-    return { status: 'invalid', error: 'tooLarge' };
+    return createRejection('tooLarge');
   }
-  return { status: 'valid', amount: majorUnits.lt(0) ? negateAmount(magnitude) : magnitude };
+  return createSuccess(majorUnits.lt(0) ? negateAmount(magnitude) : magnitude);
 }

@@ -54,20 +54,20 @@ const CODES_BY_SYMBOL: Record<string, string> = {
   'GH₵': 'GHS',
 };
 
-/** The currencies that a symbol or an ISO code can stand for, the most common first. Empty for any other text. */
+/** Returns the currencies that the symbol or ISO code `marker` can mean, the most common first, or [] for other text. */
 export function findCurrencyCodes(marker: string): string[] {
   const key = toMarkerKey(marker);
   if (key === '' || (WORD_LIKE_CODES.includes(key) && !marker.startsWith(key))) {
     return [];
   }
-  const symbolEntry = Object.entries(CODES_BY_SYMBOL).find(([symbol]) => toMarkerKey(symbol) === key);
+  const symbolMatch = Object.entries(CODES_BY_SYMBOL).find(([symbol]) => toMarkerKey(symbol) === key);
   return (
-    symbolEntry?.[1].split(' ') ??
+    symbolMatch?.[1].split(' ') ??
     ISO_CURRENCY_CODES.filter((code) => code === key || toMarkerKey(getCurrencySymbol(code)) === key)
   );
 }
 
-/** Ignores letter case, character width and trailing punctuation, so that "Rs." and "RS" are equal. */
+/** Returns `marker` without letter case, character width and trailing punctuation, so that "Rs." and "RS" are equal. */
 function toMarkerKey(marker: string): string {
   return marker
     .normalize('NFKC')

@@ -11,7 +11,7 @@ const UNITS = [
   { size: 1e3, suffix: 'K' },
 ];
 
-/** A rounded amount for the axis of a chart, such as "12.5K". */
+/** Formats `amount` with few digits for the axis of a chart, such as "12.5K". */
 export function formatCompactMoney(amount: Amount, { isHidden, numberFormat }: MoneyFormat): string {
   if (isHidden) {
     return HIDDEN_AMOUNT_TEXT;

@@ -32,19 +32,19 @@ describe('parseAmountText', () => {
     ['pen 3.50', 350, 'USD'],
     ['Paid $5.00 on 07/01/2027 at 12:30 with card xx5521', 500, 'USD'],
   ])('reads "%s" as %i %s', (text, amount, currencyCode) => {
-    expect(parseAmountText(text, USD_OPTIONS)).toEqual({ status: 'valid', amount, currencyCode });
+    expect(parseAmountText(text, USD_OPTIONS)).toEqual({ isOk: true, value: { amount, currencyCode } });
   });
 
   it.each(['$5 $6', '12€50', '€5 USD', '12.50+3'])('reports "%s" as ambiguous', (text) => {
-    expect(parseAmountText(text, USD_OPTIONS)).toEqual({ status: 'ambiguous' });
+    expect(parseAmountText(text, USD_OPTIONS)).toEqual({ isOk: false, rejection: 'ambiguous' });
   });
 
   it.each(['Route 9 Diner', '$1.5k', '15%', '1e21', '2027-01-07', '12:30'])('reports "%s" as invalid', (text) => {
-    expect(parseAmountText(text, USD_OPTIONS)).toEqual({ status: 'invalid' });
+    expect(parseAmountText(text, USD_OPTIONS)).toEqual({ isOk: false, rejection: 'invalid' });
   });
 
-  it('refuses text of more than 500 characters', () => {
-    expect(parseAmountText('$5'.padEnd(501), USD_OPTIONS)).toEqual({ status: 'invalid' });
+  it('rejects text of more than 500 characters', () => {
+    expect(parseAmountText('$5'.padEnd(501), USD_OPTIONS)).toEqual({ isOk: false, rejection: 'invalid' });
   });
 
   it('reads back every amount that formatMoney shows', async () => {
@@ -59,7 +59,7 @@ describe('parseAmountText', () => {
         const { currencyCode } = options;
         const moneyFormat = { ...options, currencySymbol: getCurrencySymbol(currencyCode) };
         const text = formatMoney(amount, moneyFormat, { showSymbol: true });
-        expect(parseAmountText(text, options)).toEqual({ status: 'valid', amount, currencyCode });
+        expect(parseAmountText(text, options)).toEqual({ isOk: true, value: { amount, currencyCode } });
       }),
       { seed: 1, numRuns: 300 },
     );

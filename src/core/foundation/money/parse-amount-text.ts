@@ -1,10 +1,10 @@
+import { createRejection, createSuccess, type Result } from '../errors/result';
 import { negateAmount, type Amount } from './amount';
 import { findCurrencyCodes } from './find-currency-codes';
 import { normalizeDigits } from './normalize-digits';
-import { parseNumberText, type AmountTextOptions } from './parse-number-text';
+import { parseNumberText, type AmountTextOptions, type AmountTextRejection } from './parse-number-text';
 
-export type ParsedAmountText =
-  { status: 'valid'; amount: Amount; currencyCode: string } | { status: 'invalid' } | { status: 'ambiguous' };
+export type ParsedAmountText = Result<{ amount: Amount; currencyCode: string }, AmountTextRejection>;
 
 /** A number in the text that could be the amount. */
 interface AmountCandidate {
@@ -35,27 +35,27 @@ const TRAILING_MARKER_PATTERN = /^[^\s\d()+:-]+|(?<=^[\s)-]+)[^\s\d()+:-]+(?![^\
  */
 export function parseAmountText(text: string, options: AmountTextOptions): ParsedAmountText {
   if (text.length > MAX_TEXT_LENGTH) {
-    return { status: 'invalid' };
+    return createRejection('invalid');
   }
   const candidates = listCandidates(normalizeText(text));
   const markedCandidates = candidates.filter(({ markerCodes }) => markerCodes.length > 0);
   const [candidate, ...otherCandidates] = markedCandidates.length > 0 ? markedCandidates : candidates;
   if (otherCandidates.length > 0) {
-    return { status: 'ambiguous' };
+    return createRejection('ambiguous');
   }
   if (candidate === undefined || isPartOfName(candidate)) {
-    return { status: 'invalid' };
+    return createRejection('invalid');
   }
   const currencyCode = resolveCurrencyCode(candidate, options.currencyCode);
   if (currencyCode === undefined) {
-    return { status: 'ambiguous' };
+    return createRejection('ambiguous');
   }
   const magnitude = parseNumberText(candidate.numberText, { ...options, currencyCode });
-  if (magnitude.status !== 'valid') {
+  if (!magnitude.isOk) {
     return magnitude;
   }
-  const amount = isNegative(candidate) ? negateAmount(magnitude.amount) : magnitude.amount;
-  return { status: 'valid', amount, currencyCode };
+  const amount = isNegative(candidate) ? negateAmount(magnitude.value) : magnitude.value;
+  return createSuccess({ amount, currencyCode });
 }
 
 function normalizeText(text: string): string {
@@ -90,17 +90,17 @@ function extractMarker(text: string, pattern: RegExp): { codes: string[]; remain
   return { codes, remainder: codes.length > 0 ? text.replace(pattern, '') : text };
 }
 
-/** Among words, only a currency marker or cents distinguish an amount from the number in "Route 9 Diner". */
+/** Returns whether the number is among words and has neither a currency marker nor cents, as in "Route 9 Diner". */
 function isPartOfName({ numberText, markerCodes, prefix, suffix }: AmountCandidate): boolean {
   return markerCodes.length === 0 && /\p{L}/u.test(prefix + suffix) && !/[.,]\d\d$/.test(numberText);
 }
 
-/** A symbol that several currencies share means the budget's. Undefined when two markers contradict each other. */
+/** Returns the currency that every marker allows, preferring `budgetCurrencyCode`, or undefined when there is none. */
 function resolveCurrencyCode({ markerCodes }: AmountCandidate, budgetCurrencyCode: string): string | undefined {
   return [budgetCurrencyCode, ...markerCodes.flat()].find((code) => markerCodes.every((codes) => codes.includes(code)));
 }
 
-/** A dash or parentheses between words, as in "Coffee - $4.50", are punctuation. */
+/** Returns whether the number has a minus sign or parentheses. The dash in "Coffee - $4.50" is punctuation. */
 function isNegative({ prefix, suffix }: AmountCandidate): boolean {
   const hasLeadingMinus = /^ *- *$|[\s(:]-$/.test(prefix);
   const hasTrailingMinus = /^ *- *$/.test(suffix);

@@ -1,5 +1,7 @@
+import { createRejection, type Result } from '../errors/result';
+import type { Amount } from './amount';
 import { isZeroDecimalCurrency } from './currencies';
-import { evaluateAmountExpression, type AmountEvaluation } from './evaluate-amount-expression';
+import { evaluateAmountExpression } from './evaluate-amount-expression';
 import { NUMBER_FORMAT_SEPARATORS, type NumberFormat } from './number-format';
 
 export interface AmountTextOptions {
@@ -7,6 +9,8 @@ export interface AmountTextOptions {
   currencyCode: string;
   numberFormat: NumberFormat;
 }
+
+export type AmountTextRejection = 'invalid' | 'ambiguous';
 
 const THREE_DECIMAL_CURRENCY_CODES = ['BHD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'];
 
@@ -16,18 +20,19 @@ const WHOLE_UNIT_CURRENCY_CODES = ['CLP', 'COP', 'HUF', 'IDR', 'ISK', 'PYG', 'TZ
 /** No grouping, groups of three, or Indian lakh grouping. All separators of one number are the same. */
 const INTEGER_PART_PATTERN = /^(\d*|[1-9]\d{0,2}([.,' ])\d{3}(\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})$/;
 
-/** Parses digits with group and decimal separators of any locale. `options` only resolves ambiguous text. */
-export function parseNumberText(text: string, options: AmountTextOptions): AmountEvaluation | { status: 'ambiguous' } {
+/** Parses `text`, which has digits with the group and decimal separators of any locale. `options` only resolves ambiguous text. */
+export function parseNumberText(text: string, options: AmountTextOptions): Result<Amount, AmountTextRejection> {
   const role = getLastSeparatorRole(text, options);
   if (role === 'ambiguous') {
-    return { status: 'ambiguous' };
+    return createRejection('ambiguous');
   }
   const decimalIndex = role === 'decimal' ? text.search(/[.,]\d+$/) : text.length;
   const integerPart = text.slice(0, decimalIndex);
   if (!INTEGER_PART_PATTERN.test(integerPart)) {
-    return { status: 'invalid', error: 'malformed' };
+    return createRejection('invalid');
   }
-  return evaluateAmountExpression(`0${integerPart.replace(/\D/g, '')}.${text.slice(decimalIndex + 1)}`);
+  const evaluation = evaluateAmountExpression(`0${integerPart.replace(/\D/g, '')}.${text.slice(decimalIndex + 1)}`);
+  return evaluation.isOk ? evaluation : createRejection('invalid');
 }
 
 function getLastSeparatorRole(

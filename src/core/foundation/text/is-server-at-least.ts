@@ -1,4 +1,4 @@
-/** Compares versions such as "27.1.0" with a minimum such as "26.9". An unknown version meets no minimum. */
+/** Returns whether `version`, such as "27.1.0", is at least `minimumVersion`, such as "26.9". False when it is unknown. */
 export function isServerAtLeast(version: string | null | undefined, minimumVersion: string): boolean {
   const parts = parseVersion(version ?? '');
   const differences = parseVersion(minimumVersion).map((minimumPart, index) => (parts[index] ?? 0) - minimumPart);

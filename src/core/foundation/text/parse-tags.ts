@@ -1,7 +1,7 @@
 /** A `#` that does not follow another `#`, and all characters up to whitespace or the next `#`. */
 const TAG_PATTERN = /(?<!#)#([^#\s]*)/g;
 
-/** The distinct tag names in `notes`, without `#` and in order of appearance. Names are case-sensitive. */
+/** Returns the distinct tag names in `notes`, without `#` and in order of appearance. Names are case-sensitive. */
 export function parseTags(notes: string | null): string[] {
   const names = (notes?.match(TAG_PATTERN) ?? []).map((tag) => tag.slice(1));
   return [...new Set(names)].filter((name) => name !== '');

@@ -7,15 +7,15 @@ interface MigrationStep {
 }
 
 export interface ActualMigration {
-  /** The id of Actual's own migration. The official app refuses a file whose schema and ids disagree. */
+  /** The id of Actual's own migration. The official app rejects a file whose schema and ids disagree. */
   id: number;
   steps: MigrationStep[];
 }
 
-/** Actual's migration of August 2024 that added the `preferences` table. Older snapshots are refused. */
+/** Actual's migration of August 2024 that added the `preferences` table. Older snapshots are rejected. */
 export const MIN_MIGRATION_ID = 1723665565000;
 
-/** The first release of Actual that has every entry of `ACTUAL_MIGRATIONS`. */
+/** The first release of Actual that has every migration of `ACTUAL_MIGRATIONS`. */
 export const MIGRATED_SCHEMA_VERSION = '26.9';
 
 function addColumn(table: string, definition: string): MigrationStep {

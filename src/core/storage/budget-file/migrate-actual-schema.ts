@@ -57,7 +57,7 @@ export function migrateActualSchema(database: Database): void {
   });
 }
 
-/** A restored backup keeps the values of a column that its schema lacks in `messages_pending`. */
+/** Fills `column` from `messages_pending`, where a restored backup keeps the values of a column that its schema lacks. */
 function applyPendingValues(database: Database, table: string, column: string): void {
   const sql = 'SELECT * FROM messages_pending WHERE dataset = ? AND "column" = ?';
   const messages = hasTable(database, 'messages_pending') ? database.selectRows<Message>(sql, [table, column]) : [];
@@ -68,8 +68,8 @@ function applyPendingValues(database: Database, table: string, column: string): 
 }
 
 /**
- * The migrations that this app added and that the household's Actual may refuse, oldest first. A synced message for a
- * column shows that Actual has its migration and every earlier one.
+ * Returns the migrations that this app added and that the official clients may lack, oldest first. A synced message for
+ * a column shows that Actual has its migration and every earlier one.
  */
 export function listUnsharedMigrations(database: Database): ActualMigration[] {
   if (!hasTable(database, 'client_values')) {

@@ -1,7 +1,7 @@
 import { AppError } from '../../foundation/errors/app-error';
 import type { Database } from '../database/database';
 
-/** Entry n upgrades storage format n to n + 1. Append only: released entries have already run on phones. */
+/** Script n upgrades storage format n to n + 1. Append only: released scripts have already run on devices. */
 const CLIENT_MIGRATIONS = [
   `
   CREATE TABLE client_sync_state (

@@ -5,16 +5,16 @@ import { openNodeSqliteConnection } from '../../../../dev/node/open-node-sqlite-
 import { createTestDirectory } from '../../../../test/support/test-paths';
 import { openDatabase } from './open-database';
 
-const HOLD_LOCK_SCRIPT = `
+const WRITE_LOCK_SCRIPT = `
   const database = require('better-sqlite3')(process.argv[1]).exec('BEGIN IMMEDIATE');
   console.log('locked');
   setTimeout(() => database.close(), 300);`;
 
 describe('openDatabase', () => {
-  it('waits for a write lock that another process holds', async () => {
+  it('waits for a write lock of another process', async () => {
     const filePath = path.join(createTestDirectory(), 'db.sqlite');
     const database = openDatabase(openNodeSqliteConnection(filePath), (file) => file.runScript('CREATE TABLE t (id)'));
-    await once(spawn(process.execPath, ['-e', HOLD_LOCK_SCRIPT, filePath]).stdout, 'data');
+    await once(spawn(process.execPath, ['-e', WRITE_LOCK_SCRIPT, filePath]).stdout, 'data');
 
     expect(database.runTransaction(() => database.runStatement('INSERT INTO t VALUES (1)'))).toBe(1);
   });

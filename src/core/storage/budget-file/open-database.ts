@@ -21,7 +21,7 @@ export function openDatabase(
       PRAGMA cache_size = -64000;
     `);
     prepareDatabase(database);
-    // The mode is stored in the file. It is set last, so that a file that `prepareDatabase` refuses stays unchanged.
+    // The mode is stored in the file. It is set last, so that a file that `prepareDatabase` rejects stays unchanged.
     database.runScript('PRAGMA journal_mode = WAL');
     return database;
   } catch (error) {

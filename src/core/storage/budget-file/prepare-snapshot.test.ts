@@ -74,7 +74,7 @@ describe('a snapshot of August 2024', () => {
 });
 
 describe('prepareSnapshot', () => {
-  it('refuses a snapshot from before August 2024', () => {
+  it('rejects a snapshot from before August 2024', () => {
     const bytes = createOldSnapshot('DELETE FROM __migrations__ WHERE id = 1723665565000');
 
     expect(() => openSnapshotBytes(bytes)).toThrow(expect.objectContaining({ code: 'budgetTooOld' }));
@@ -112,7 +112,7 @@ describe('prepareSnapshot', () => {
   });
 
   it.each(['not a timestamp', '2027-01-15 is not a time'])(
-    'allows edits when the log has the entry "%s"',
+    'allows edits when the log has the timestamp "%s"',
     (timestamp) => {
       const budget = openSnapshotBytes(
         createCurrentSnapshot(`INSERT INTO messages_crdt VALUES (1, '${timestamp}', 'notes', 'a', 'note', '0:')`),

@@ -7,7 +7,7 @@ import type { SqliteConnection } from '../database/sqlite-connection';
 import { AppError } from '../../foundation/errors/app-error';
 import { MIN_MIGRATION_ID } from './actual-migrations';
 import { migrateActualSchema } from './migrate-actual-schema';
-import { sanitizeSnapshot } from './sanitize-snapshot';
+import { buildDropClientObjectStatements, buildTagConstraintStatements } from './schema-statements';
 
 type BudgetIdentity = Pick<SyncState, 'fileId' | 'groupId' | 'keyId' | 'budgetName'>;
 
@@ -38,24 +38,33 @@ export async function prepareSnapshotFile(
   }
 }
 
-/** Turns a `db.sqlite` from the server into this phone's copy. `runFirstSync` adds its transaction indexes and sums. */
+/** Turns a `db.sqlite` from the server into this device's copy. `runFirstSync` adds its transaction indexes and sums. */
 export function prepareSnapshot(database: Database, identity: BudgetIdentity, cryptoProvider: CryptoProvider): void {
-  validateAndSanitize(database);
+  if (database.selectRow('SELECT 1 FROM __migrations__ WHERE id = ?', [MIN_MIGRATION_ID]) === null) {
+    throw new AppError('budgetTooOld', `The snapshot lacks migration ${MIN_MIGRATION_ID}`);
+  }
+  database.runTransaction(() => sanitizeSchema(database));
+  // Reloads the schema, which discards the statistics that this connection has already read.
+  database.runScript('PRAGMA writable_schema = RESET');
   migrateClientSchema(database);
   migrateActualSchema(database);
   insertSyncState(database, identity, cryptoProvider);
 }
 
-function validateAndSanitize(database: Database): void {
-  if (database.selectRow('SELECT 1 FROM __migrations__ WHERE id = ?', [MIN_MIGRATION_ID]) === null) {
-    throw new AppError('budgetTooOld', `The snapshot lacks migration ${MIN_MIGRATION_ID}`);
-  }
-  database.runTransaction(() => sanitizeSnapshot(database));
-  // Reloads the schema, which discards the statistics that this connection has already read.
-  database.runScript('PRAGMA writable_schema = RESET');
+/** Removes the parts of a downloaded schema that would change how this app's statements behave. */
+function sanitizeSchema(database: Database): void {
+  // The file's query statistics date from when it was nearly empty, and make SQLite scan tables instead of indexes.
+  database.runScript('DROP TABLE IF EXISTS sqlite_stat1; DROP TABLE IF EXISTS sqlite_stat4');
+  const statements = [
+    // A trigger would write rows without messages, and `client_` tables would bring another device's node id and outbox.
+    ...buildDropClientObjectStatements(database),
+    // Two devices can create the same tag. With the constraint, arrival order would decide which row keeps the name.
+    ...buildTagConstraintStatements(database, { isUnique: false }),
+  ];
+  statements.forEach((statement) => database.runScript(statement));
 }
 
-/** This is the last write, so a file that is not completely prepared cannot be synced. */
+/** Stores `identity` and a new node id. This is the last write, so a partly prepared file cannot be synced. */
 function insertSyncState(database: Database, identity: BudgetIdentity, cryptoProvider: CryptoProvider): void {
   const { fileId, groupId, keyId, budgetName } = identity;
   database.runStatement(

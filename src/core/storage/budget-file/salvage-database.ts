@@ -1,7 +1,7 @@
 import { toAppError } from '../../foundation/errors/app-error';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import type { Database } from '../database/database';
-import { quoteIdentifier } from '../database/query-builder';
+import { quoteIdentifier } from '../database/sql-condition';
 import type { SqlValue } from '../database/sqlite-connection';
 
 type Row = Record<string, SqlValue>;
@@ -11,7 +11,7 @@ const CHUNK_ROW_COUNT = 500;
 const SCHEMA_SQL = `
   SELECT type, name, sql FROM sqlite_master WHERE sql IS NOT NULL AND name NOT GLOB 'sqlite_*' ORDER BY rowid`;
 
-/** Whether `database` has a schema, and SQLite finds no fault in its pages and indexes. */
+/** Returns whether `database` has a schema, and SQLite finds no fault in its pages and indexes. */
 export function isDatabaseIntact(database: Database): boolean {
   const [result] = selectReadableRows<{ integrity_check: string }>(database, 'PRAGMA integrity_check(1)') ?? [];
   return result?.integrity_check === 'ok' && database.selectRow(SCHEMA_SQL) !== null;
@@ -88,10 +88,14 @@ function* readChunks(database: Database, table: string, order: 'ASC' | 'DESC' = 
   }
 }
 
-/** Returns null when the query reaches a damaged page. */
-function selectReadableRows<Result>(database: Database, sql: string, parameters?: SqlValue[]): Result[] | null {
+/** Returns the rows of `sql`, or null when the query reaches a damaged page. */
+function selectReadableRows<SelectedRow>(
+  database: Database,
+  sql: string,
+  parameters?: SqlValue[],
+): SelectedRow[] | null {
   try {
-    return database.selectRows<Result>(sql, parameters);
+    return database.selectRows<SelectedRow>(sql, parameters);
   } catch (error) {
     if (toAppError(error).code === 'corruptDatabase') {
       return null;

@@ -1,11 +1,11 @@
 import type { Database } from '../database/database';
-import { quoteIdentifier } from '../database/query-builder';
+import { quoteIdentifier } from '../database/sql-condition';
 
 export function hasTable(database: Database, table: string): boolean {
   return database.selectRow("SELECT 1 FROM sqlite_master WHERE type = 'table' AND name = ?", [table]) !== null;
 }
 
-/** Drops what a file of the official app never has: triggers, and this app's tables, views and indexes. */
+/** Returns SQL that drops what a file of the official app never has: triggers, and this app's tables, views and indexes. */
 export function buildDropClientObjectStatements(database: Database): string[] {
   const objects = database.selectRows<{ type: string; name: string }>(`
     SELECT type, name FROM sqlite_master
@@ -13,7 +13,7 @@ export function buildDropClientObjectStatements(database: Database): string[] {
   return objects.map(({ type, name }) => `DROP ${type} IF EXISTS ${quoteIdentifier(name)}`);
 }
 
-/** Rebuilds `tags` with or without its UNIQUE constraint. Among rows that would violate it, a live one is kept. */
+/** Returns SQL that rebuilds `tags` with or without its UNIQUE constraint. Of rows that violate it, a live one stays. */
 export function buildTagConstraintStatements(database: Database, { isUnique }: { isUnique: boolean }): string[] {
   const table = database.selectRow<{ sql: string }>(
     "SELECT sql FROM sqlite_master WHERE type = 'table' AND name = 'tags'",

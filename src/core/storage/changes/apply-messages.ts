@@ -12,11 +12,16 @@ import { writeCells, type CellsByRow } from './write-cells';
 /** Not a table: its row `budgetName` renames the budget. */
 const METADATA_DATASET = 'prefs';
 
+interface ApplyOptions {
+  /** Leaves the stored sums invalid, which is faster for a first sync. The caller must rebuild them afterwards. */
+  areSumsDeferred?: boolean;
+}
+
 /**
- * Applies local or remote messages, which must be in timestamp order. Call it inside a transaction. Every new message
+ * Applies local or remote `messages`, which must be in timestamp order. Call it inside a transaction. Every new message
  * is logged, including one for a table, column or value type that this file does not have.
  */
-export function applyMessages(database: Database, messages: readonly Message[]): void {
+export function applyMessages(database: Database, messages: readonly Message[], options?: ApplyOptions): void {
   const previousLatestTimestamp = getLatestTimestamp(database);
   const newMessages = logMessages(database, messages);
   const earliestTimestamp = newMessages[0]?.timestamp;
@@ -27,7 +32,7 @@ export function applyMessages(database: Database, messages: readonly Message[]):
     if (earliestTimestamp < previousLatestTimestamp) {
       removeSupersededCells(database, dataset, cellsByRow, earliestTimestamp);
     }
-    applyCells(database, dataset, cellsByRow);
+    applyCells(database, dataset, cellsByRow, options);
   }
 }
 
@@ -42,7 +47,7 @@ export function reapplyLoggedColumn(database: Database, table: string, column: s
 }
 
 /**
- * Returns the rows of `rowChanges` to the state that the log gives them, after the messages of `rowChanges` were removed
+ * Resets the rows of `rowChanges` to the state that the log gives them, after the messages of `rowChanges` were removed
  * from it. A cell without a logged message, whose value came from a snapshot, takes its first previous value.
  */
 export function restoreRows(database: Database, rowChanges: readonly RowWrite[]): void {
@@ -81,9 +86,11 @@ function writeMessages(database: Database, messages: readonly Message[]): void {
   groupLatestCells(database, messages).forEach((cellsByRow, dataset) => applyCells(database, dataset, cellsByRow));
 }
 
-function applyCells(database: Database, dataset: string, cellsByRow: CellsByRow): void {
+function applyCells(database: Database, dataset: string, cellsByRow: CellsByRow, options?: ApplyOptions): void {
   if (dataset === METADATA_DATASET) {
     applyBudgetName(database, cellsByRow);
+  } else if (options?.areSumsDeferred) {
+    writeCells(database, dataset, cellsByRow);
   } else {
     maintainDerivedData(database, dataset, cellsByRow, () => writeCells(database, dataset, cellsByRow));
   }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CryptoProvider } from '../crdt/crypto-provider';
 import type { Database } from '../database/database';
-import type { DeviceClock } from '../../foundation/dates/device-clock';
+import type { DeviceClock } from '../../foundation/dates/calendar-date';
 import { createBudgetSettings } from '../settings/create-budget-settings';
 import type { SettingsStore } from '../settings/settings-store';
 
@@ -38,7 +38,7 @@ export function notifyCommit(budget: Budget, origin: CommitOrigin): void {
   budget.lastCommit.setState(({ revision }) => ({ revision: revision + 1, origin }));
 }
 
-/** Keeps `revision`, so that a sync that receives nothing does not repeat the queries of the visible screen. */
+/** Notifies subscribers but keeps `revision`, so that a sync that receives nothing does not repeat a screen's queries. */
 export function notifySyncStateCommit(budget: Budget): void {
   budget.lastCommit.setState(({ syncStateRevision }) => ({ syncStateRevision: syncStateRevision + 1, origin: 'sync' }));
 }

@@ -53,7 +53,7 @@ export class Change {
     return createRandomId(this.budget.cryptoProvider);
   }
 
-  /** Returns the row's id, which is random unless `values` has one. */
+  /** Inserts a row and returns its id, which is random unless `values` has one. */
   insertRow<Table extends SyncedTableName>(table: Table, values: RowValues<Table>): string {
     const id = values.id ?? this.createId();
     this.writeRows(table, [{ ...values, id }]);

@@ -3,8 +3,8 @@ import { Change } from './change';
 import type { ChangeDescription } from './change-description';
 import { addToOutbox } from './outbox';
 
-export interface CommittedChange<Result> {
-  result: Result;
+export interface CommittedChange<Value> {
+  result: Value;
   /** Null when the command changed no synced row. */
   historyEntryId: number | null;
 }
@@ -13,16 +13,16 @@ export interface CommittedChange<Result> {
  * The only write path. The rows, the message log, the outbox and the history entry are one SQLite transaction.
  * `description` identifies the change in History.
  */
-export function commitChange<Result>(
+export function commitChange<Value>(
   budget: Budget,
   description: ChangeDescription,
-  runCommand: (change: Change) => Result,
-): CommittedChange<Result> {
+  runCommand: (change: Change) => Value,
+): CommittedChange<Value> {
   return createBatchCommitter(budget, description)(runCommand);
 }
 
 /** Like `commitChange`. `historyEntryId` is that of the whole batch, and null until a chunk has changed a synced row. */
-export type CommitChunk = <Result>(runCommand: (change: Change) => Result) => CommittedChange<Result>;
+export type CommitChunk = <Value>(runCommand: (change: Change) => Value) => CommittedChange<Value>;
 
 /** Returns a function that commits the chunks of long work. Together they are one history entry with one undo. */
 export function createBatchCommitter(budget: Budget, description: ChangeDescription): CommitChunk {

@@ -8,13 +8,13 @@ import { getSyncState } from './sync-state';
 // The clock's state is the latest logged timestamp that is not future-dated. If the clock followed a future-dated
 // message, every later edit would be future-dated too, and none could be sent.
 
-/** A timestamp is future-dated only when it is ahead of both clocks, because the device clock may be behind. */
+/** Returns the node id, and the lowest timestamp that is future-dated for both `deviceTime` and the server's clock. */
 function readClock(database: Database, deviceTime: number): { nodeId: string; futureBoundary: Timestamp } {
   const { nodeId, serverTime } = getSyncState(database);
   return { nodeId, futureBoundary: getFutureBoundary(Math.max(deviceTime, serverTime ?? 0)) };
 }
 
-/** Returns local writes as messages in timestamp order. Each follows every logged message for its cell. */
+/** Returns the local `writes` as messages in timestamp order. Each follows every logged message for its cell. */
 export function assignTimestamps(
   database: Database,
   deviceTime: number,
@@ -41,7 +41,7 @@ export function assignTimestamps(
 
 /**
  * Gives current timestamps, in the same order, to the unsent messages that were made while the device clock was ahead.
- * A message that replaced a future-dated value on the server keeps its timestamp, because it would otherwise lose.
+ * A message that replaced a future-dated value on the server keeps its timestamp, because it would otherwise not apply.
  */
 export function reassignFutureTimestamps(database: Database, deviceTime: number): void {
   const { nodeId, futureBoundary } = readClock(database, deviceTime);

@@ -55,21 +55,21 @@ function createBudgetWithCategories() {
   return budget;
 }
 
-const readFigures = (budget) => ({ month: readMonth(budget), accounts: listAccounts(budget.database) });
+const readDerivedData = (budget) => ({ month: readMonth(budget), accounts: listAccounts(budget.database) });
 
 describe('maintainDerivedData', () => {
-  it('keeps every figure equal to a full recalculation after any sequence of writes', async () => {
+  it('keeps the month and the balances equal to a full recalculation after any sequence of writes', async () => {
     await fc.assert(
       fc.property(fc.array(rowWrite, { minLength: 5, maxLength: 25 }), (writes) => {
         const budget = createBudgetWithCategories();
-        const incrementalFigures = writes.map(({ table, row }) => {
+        const incrementalResults = writes.map(({ table, row }) => {
           runCommand(budget, (change) => change.writeRows(table, [row]));
-          return readFigures(budget);
+          return readDerivedData(budget);
         });
 
         rebuildStoredSums(budget.database);
 
-        expect(incrementalFigures.at(-1)).toEqual(readFigures(budget));
+        expect(incrementalResults.at(-1)).toEqual(readDerivedData(budget));
       }),
       { seed: 1, numRuns: 80 },
     );

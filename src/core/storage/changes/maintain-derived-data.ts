@@ -1,7 +1,8 @@
 import type { Database } from '../database/database';
 import { VALUE_LIST_SQL, type SqlCondition } from '../database/sql-condition';
+import type { BudgetTableName } from '../database/synced-tables';
 import { toStoredMonth } from '../../foundation/dates/month';
-import { invalidateAllMonthInputs, invalidateMonthInputs } from './month-inputs';
+import { invalidateMonthInputs } from './month-inputs';
 import { maintainStoredSums } from './stored-sums';
 import type { CellsByRow } from './write-cells';
 
@@ -28,9 +29,9 @@ export function maintainDerivedData(
   const rowIds = [...cellsByRow.keys()];
   switch (table) {
     case 'transactions':
-      return maintainStoredSums(database, filterByTransactions(database, cellsByRow), writeRows);
+      return maintainStoredSums(database, buildTransactionCondition(database, cellsByRow), writeRows);
     case 'accounts':
-      return maintainStoredSums(database, filterByReclassifiedAccounts(database, cellsByRow), writeRows);
+      return maintainStoredSums(database, buildAccountCondition(database, cellsByRow), writeRows);
     case 'zero_budgets':
     case 'reflect_budgets':
       // A message can move a row to another month.
@@ -42,21 +43,21 @@ export function maintainDerivedData(
       return invalidateMonthInputs(database, rowIds.map(toStoredMonth));
     case 'category_mapping':
       writeRows();
-      return invalidateAllMonthInputs(database);
+      return database.caches.monthInputs.clear();
     default:
       return writeRows();
   }
 }
 
-/** Includes split children, because a child is live only while its parent is. */
-function filterByTransactions(database: Database, cellsByRow: CellsByRow): SqlCondition {
+/** Returns a condition for the transactions whose sums `cellsByRow` affects. A parent also affects its split lines. */
+function buildTransactionCondition(database: Database, cellsByRow: CellsByRow): SqlCondition {
   const transactionIds: string[] = [];
   const otherIds: string[] = [];
   cellsByRow.forEach((cells, id) => {
     const affectsSums = SUMMED_COLUMNS.some((column) => cells.has(column));
     (affectsSums ? transactionIds : otherIds).push(id);
   });
-  // A message for any column can create the parent of children that have already arrived.
+  // A message for any column can create the parent of split lines that have already arrived.
   const absentRows = database.selectRows<{ value: string }>(
     `${VALUE_LIST_SQL} WHERE NOT EXISTS (SELECT 1 FROM transactions t WHERE t.id = value)`,
     [JSON.stringify(otherIds)],
@@ -68,8 +69,8 @@ function filterByTransactions(database: Database, cellsByRow: CellsByRow): SqlCo
   };
 }
 
-/** An account affects the category sums only when its row is created or its `offbudget` value changes. */
-function filterByReclassifiedAccounts(database: Database, cellsByRow: CellsByRow): SqlCondition {
+/** Returns a condition for the transactions of each account that `cellsByRow` creates, or moves on or off budget. */
+function buildAccountCondition(database: Database, cellsByRow: CellsByRow): SqlCondition {
   const existingIds = new Set(database.selectRows<{ id: string }>('SELECT id FROM accounts').map((row) => row.id));
   const accountIds = [...cellsByRow]
     .filter(([accountId, cells]) => cells.has('offbudget') || !existingIds.has(accountId))
@@ -77,11 +78,7 @@ function filterByReclassifiedAccounts(database: Database, cellsByRow: CellsByRow
   return { sql: `accountId IN (${VALUE_LIST_SQL})`, parameters: [JSON.stringify(accountIds)] };
 }
 
-function listBudgetRowMonths(
-  database: Database,
-  table: 'zero_budgets' | 'reflect_budgets',
-  rowIds: string[],
-): number[] {
+function listBudgetRowMonths(database: Database, table: BudgetTableName, rowIds: string[]): number[] {
   return database
     .selectRows<{ month: number }>(`SELECT DISTINCT month FROM ${table} WHERE id IN (${VALUE_LIST_SQL})`, [
       JSON.stringify(rowIds),

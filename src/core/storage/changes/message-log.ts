@@ -5,14 +5,14 @@ import { VALUE_LIST_SQL } from '../database/sql-condition';
 import { toggleTrieTimestamps } from './stored-trie';
 
 export interface LoggedMessage extends Message {
-  /** Increases in the order of arrival on this phone, which a late upload makes differ from the timestamp order. */
+  /** Increases in the order of arrival on this device, which a late upload makes differ from the timestamp order. */
   id: number;
 }
 
 /** A timestamp ends with the 16 characters of its writer's node id. */
 const IS_RECEIVED_SQL = 'substr(timestamp, -16) != (SELECT node_id FROM client_sync_state)';
 
-/** The latest logged timestamp below `before`. It skips a timestamp without a valid time, which a snapshot can hold. */
+/** Returns the latest logged timestamp below `before`. It skips one without a valid time, which a snapshot can have. */
 export function getLatestTimestamp(database: Database, before: Timestamp = MAX_TIMESTAMP): Timestamp {
   const row = database.selectRow<{ timestamp: Timestamp }>(
     `SELECT timestamp FROM messages_crdt
@@ -25,7 +25,7 @@ export function getLatestTimestamp(database: Database, before: Timestamp = MAX_T
 
 /** Adds `messages`, which are in timestamp order, to the log and the trie. Returns those that were not yet logged. */
 export function logMessages(database: Database, messages: readonly Message[]): readonly Message[] {
-  const newMessages = removeLoggedMessages(database, messages);
+  const newMessages = filterUnloggedMessages(database, messages);
   const rows = newMessages.map(({ timestamp, dataset, row, column, value }) => [
     timestamp,
     dataset,
@@ -93,7 +93,7 @@ export function getLastMessageId(database: Database): number {
   return database.selectRow<{ id: number | null }>('SELECT max(id) AS id FROM messages_crdt')?.id ?? 0;
 }
 
-function removeLoggedMessages(database: Database, messages: readonly Message[]): readonly Message[] {
+function filterUnloggedMessages(database: Database, messages: readonly Message[]): readonly Message[] {
   const loggedRows = database.selectRows<{ timestamp: Timestamp }>(
     'SELECT timestamp FROM messages_crdt WHERE timestamp BETWEEN ? AND ?',
     [messages[0]?.timestamp ?? null, messages.at(-1)?.timestamp ?? null],

@@ -17,7 +17,7 @@ export function addToOutbox(database: Database, historyEntryId: number, timestam
   ]);
 }
 
-/** The oldest unsent messages after `after`, without those for withheld columns. */
+/** Returns the oldest unsent messages after `after`, without those for withheld columns. */
 export function listOutboxMessages(
   database: Database,
   maxMessageCount: number,
@@ -32,7 +32,7 @@ export function listOutboxMessages(
   );
 }
 
-/** The oldest logged messages after `after` that are not in the outbox. */
+/** Returns the oldest logged messages after `after` that are not in the outbox. */
 export function listAcknowledgedMessages(database: Database, after: Timestamp, maxMessageCount: number): Message[] {
   return database.selectRows<Message>(
     `SELECT timestamp, dataset, "row", "column", value FROM messages_crdt
@@ -59,7 +59,7 @@ export function removeFromOutbox(database: Database, messages: readonly Message[
   ]);
 }
 
-/** Counts the user's actions, not their messages. */
+/** Returns the number of history entries that have an unsent message. */
 export function countUnsentChanges(database: Database): number {
   const row = database.selectRow<{ count: number }>(
     `SELECT count(DISTINCT IFNULL(batch_id, id)) AS count FROM client_history
@@ -68,7 +68,7 @@ export function countUnsentChanges(database: Database): number {
   return row?.count ?? 0;
 }
 
-/** Whether an unsent message waits for a newer version of Actual. */
+/** Returns whether an unsent message is for a column that the server's version of Actual lacks. */
 export function hasWithheldMessages(database: Database): boolean {
   return database.selectRow(`SELECT 1 FROM ${OUTBOX_MESSAGES_SQL} WHERE ${IS_WITHHELD_SQL} LIMIT 1`) !== null;
 }

@@ -8,7 +8,7 @@ export function createRandomId(cryptoProvider: CryptoProvider): string {
   return v4({ random: cryptoProvider.getRandomBytes(16) });
 }
 
-/** The id of a row that two phones may both create. Equal ids merge into one row. */
+/** Returns the same id for the same `parts` on every device, so that two devices that create a row create only one. */
 export function deriveId(...parts: string[]): string {
   return v5(JSON.stringify(parts), DERIVED_ID_NAMESPACE);
 }

@@ -13,7 +13,7 @@ export function getAppendSortOrder(items: readonly SortedItem[]): number {
 }
 
 /**
- * Places row `id` before row `beforeId`, or last when `beforeId` is null. `siblings` is the destination list in its
+ * Moves row `id` before row `beforeId`, or to the end when `beforeId` is null. `siblings` is the destination list in its
  * current order. Only the moved row is written unless there is no gap for it.
  */
 export function moveSortedRow(
@@ -35,6 +35,6 @@ export function moveSortedRow(
   orderedIds.splice(index, 0, id);
   change.writeRows(
     table,
-    orderedIds.map((rowId, position) => ({ id: rowId, sort_order: (position + 1) * SORT_STEP })),
+    orderedIds.map((rowId, rowIndex) => ({ id: rowId, sort_order: (rowIndex + 1) * SORT_STEP })),
   );
 }

@@ -2,7 +2,7 @@ import type { Database } from '../database/database';
 import { IS_ON_BUDGET_SQL, type SqlCondition } from '../database/sql-condition';
 import type { Flag } from '../database/synced-tables';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
-import { hasCachedMonths, updateCachedSums } from './month-inputs';
+import { invalidateMonthInputs } from './month-inputs';
 
 type Sign = 1 | -1;
 
@@ -11,7 +11,7 @@ const MAX_EXACT_AMOUNT = 1e15;
 
 const HAS_BUDGET_CATEGORY_SQL = `isParent = 0 AND +unmappedCategoryId IS NOT NULL AND ${IS_ON_BUDGET_SQL}`;
 
-/** `clausesSql` must group by account. */
+/** Returns SQL that adds the selected transactions to the account sums. `clausesSql` must group by account. */
 function buildAccountSumsSql(sign: Sign, clausesSql: string): string {
   return `
     INSERT INTO client_account_sums (account_id, balance, cleared_balance, leaf_balance)
@@ -39,31 +39,20 @@ export function rebuildStoredSums(database: Database): void {
   REBUILD_SCRIPTS.forEach((script) => database.runScript(script));
 }
 
-const createDeferralState = (): { isDeferred: boolean } => ({ isDeferred: false });
-
-/**
- * Runs `writeRows` without maintaining the sums, and then rebuilds them off the JavaScript thread. Nothing else may use
- * `database` meanwhile, and after a failure its sums are invalid.
- */
-export async function deferStoredSums(database: Database, writeRows: () => Promise<void>): Promise<void> {
-  const state = database.getCache(createDeferralState);
-  state.isDeferred = true;
-  await writeRows().finally(() => (state.isDeferred = false));
+/** Runs `rebuildStoredSums` off the JavaScript thread. Nothing else may use `database` until the promise settles. */
+export async function rebuildStoredSumsAsync(database: Database): Promise<void> {
   for (const script of REBUILD_SCRIPTS) {
     await database.runUnflushedScriptAsync(script);
     await yieldToEventLoop();
   }
 }
 
-/** Runs `writeRows` and updates the sums. `filter` selects the rows of `client_live_transactions` that it affects. */
-export function maintainStoredSums(database: Database, filter: SqlCondition, writeRows: () => void): void {
-  if (database.getCache(createDeferralState).isDeferred) {
-    return writeRows();
-  }
+/** Runs `writeRows` and updates the sums. `condition` selects the rows of `client_live_transactions` that it affects. */
+export function maintainStoredSums(database: Database, condition: SqlCondition, writeRows: () => void): void {
   const previousRows = database.selectRow<{ hasInexactAmount: Flag }>(
     `SELECT max(typeof(amount) = 'real' OR abs(amount + 0.0) > ${MAX_EXACT_AMOUNT}) AS hasInexactAmount
-     FROM client_live_transactions WHERE ${filter.sql} HAVING count(*) > 0`,
-    filter.parameters,
+     FROM client_live_transactions WHERE ${condition.sql} HAVING count(*) > 0`,
+    condition.parameters,
   );
   // Subtracting a fractional or huge amount would leave the rounding error of its addition in the sums.
   if (previousRows?.hasInexactAmount) {
@@ -71,27 +60,24 @@ export function maintainStoredSums(database: Database, filter: SqlCondition, wri
     return rebuildStoredSums(database);
   }
   if (previousRows !== null) {
-    addToStoredSums(database, filter, -1);
+    addToStoredSums(database, condition, -1);
   }
   writeRows();
-  addToStoredSums(database, filter, 1);
+  addToStoredSums(database, condition, 1);
 }
 
 function addToStoredSums(database: Database, { sql, parameters }: SqlCondition, sign: Sign): void {
-  // The unary plus makes SQLite group after filtering, instead of walking an index of the whole table.
   database.runStatement(buildAccountSumsSql(sign, `WHERE ${sql} GROUP BY +accountId`), parameters);
-  const categorySumsSql = `
-    INSERT INTO client_category_sums (month, category_id, amount)
-    SELECT date / 100, unmappedCategoryId, ${sign} * total(amount)
-    FROM client_live_transactions
-    WHERE ${sql} AND ${HAS_BUDGET_CATEGORY_SQL}
-    GROUP BY date / 100, +unmappedCategoryId
-    ON CONFLICT DO UPDATE SET amount = amount + excluded.amount`;
-  if (hasCachedMonths(database)) {
-    const returningSql = `${categorySumsSql}
-      RETURNING format('%04d-%02d', month / 100, month % 100) AS month, category_id AS categoryId, amount`;
-    updateCachedSums(database, database.selectRows(returningSql, parameters));
-  } else {
-    database.runStatement(categorySumsSql, parameters);
-  }
+  const changedSums = database.selectRows<{ month: number }>(
+    `INSERT INTO client_category_sums (month, category_id, amount)
+     SELECT date / 100, unmappedCategoryId, ${sign} * total(amount)
+     FROM client_live_transactions
+     WHERE ${sql} AND ${HAS_BUDGET_CATEGORY_SQL}
+     GROUP BY date / 100, +unmappedCategoryId
+     ON CONFLICT DO UPDATE SET amount = amount + excluded.amount
+     RETURNING month`,
+    parameters,
+  );
+  const changedMonths = changedSums.map(({ month }) => month);
+  invalidateMonthInputs(database, changedMonths);
 }

@@ -13,7 +13,7 @@ export interface RowWrite {
   cells: { column: string; previousValue: SqlValue; value: SqlValue }[];
 }
 
-/** Refuses a write whose message would block sync, for this phone or for the official clients, until a reset. */
+/** Throws for a write whose message would block sync, for this device or for the official clients, until a reset. */
 export function validateRowChanges(database: Database, rowChanges: readonly RowWrite[]): void {
   const newTagNames = new Set<SqlValue>();
   for (const { table, cells } of rowChanges) {

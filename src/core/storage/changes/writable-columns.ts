@@ -20,7 +20,8 @@ function loadWritableColumns(database: Database): Map<string, Set<string>> {
   return columnsByTable;
 }
 
-/** The columns that a message may set, by table, read from the file's real schema. */
+/** Returns the columns that a message may set, by table, read from the file's real schema. */
 export function getWritableColumns(database: Database): ReadonlyMap<string, ReadonlySet<string>> {
-  return database.getCache(loadWritableColumns);
+  database.caches.writableColumns ??= loadWritableColumns(database);
+  return database.caches.writableColumns;
 }

@@ -1,6 +1,6 @@
 import type { Timestamp } from '../crdt/timestamp';
 import type { Database } from '../database/database';
-import { quoteIdentifier } from '../database/query-builder';
+import { quoteIdentifier } from '../database/sql-condition';
 import type { SqlValue } from '../database/sqlite-connection';
 
 interface Cell {
@@ -12,8 +12,8 @@ interface Cell {
 export type CellsByRow = Map<string, Map<string, Cell>>;
 
 /**
- * Creates or updates rows. The caller has checked the names against the schema. A cell that violates a constraint is
- * skipped, so that one message cannot block sync.
+ * Creates or updates the rows of `cellsByRow`. The caller has checked the names against the schema. A cell that violates
+ * a constraint is skipped, so that one message cannot block sync.
  */
 export function writeCells(database: Database, table: string, cellsByRow: CellsByRow): void {
   const tableName = quoteIdentifier(table);

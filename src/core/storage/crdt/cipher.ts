@@ -21,7 +21,7 @@ export function createCipher(cryptoProvider: CryptoProvider, key: Uint8Array): C
   };
 }
 
-/** The server keeps the IV and the tag of a snapshot or key test beside it, in base64. */
+/** Combines `ciphertext` with the base64 IV and tag of `meta`, which the server stores beside a snapshot or key test. */
 export function toEncryptedData(ciphertext: Uint8Array, meta: { iv: string; authTag: string }): EncryptedData {
   return { ciphertext, iv: toByteArray(meta.iv), authTag: toByteArray(meta.authTag) };
 }

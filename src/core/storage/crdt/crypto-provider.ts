@@ -9,10 +9,10 @@ export const IV_LENGTH_BYTES = 12;
 
 export interface CryptoProvider {
   getRandomBytes(byteCount: number): Uint8Array;
-  /** PBKDF2-HMAC-SHA512 over the UTF-8 bytes of `password` and `salt`. */
+  /** Returns PBKDF2-HMAC-SHA512 over the UTF-8 bytes of `password` and `salt`. */
   deriveKey(password: string, salt: string, iterationCount: number): Promise<Uint8Array>;
-  /** AES-256-GCM with a random IV. */
+  /** Encrypts `plaintext` with AES-256-GCM and a random IV. */
   encryptBytes(key: Uint8Array, plaintext: Uint8Array): EncryptedData;
-  /** Throws when the authentication tag does not match. */
+  /** Returns the plaintext of `data`. Throws when the authentication tag does not match. */
   decryptBytes(key: Uint8Array, data: EncryptedData): Uint8Array;
 }

@@ -1,5 +1,5 @@
 import { merkle } from '@actual-app/crdt';
-import { calculateMurmurHash } from './calculate-murmur-hash';
+import murmurhash from 'murmurhash';
 import type { Timestamp } from './timestamp';
 
 /** A node holds the XOR of the timestamp hashes below it. The path to a leaf is its minute since 1970 in base 3. */
@@ -19,28 +19,17 @@ export interface MinuteHash {
 
 const MINUTE_PREFIX_LENGTH = 'YYYY-MM-DDTHH:MM'.length;
 
-/** Combines the hashes of adjacent timestamps of one minute, so that the trie is walked once for each minute. */
+/** Returns the XOR of the hashes of `timestamps` for each minute, so that the trie is traversed once for each minute. */
 export function hashTimestamps(timestamps: readonly Timestamp[]): MinuteHash[] {
-  // Timestamps are ASCII, so string offsets are byte offsets. One encoder call replaces one for each timestamp.
-  const bytes = new TextEncoder().encode(timestamps.join(''));
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const minuteHashes: MinuteHash[] = [];
-  let minuteHash: MinuteHash = { minute: 0, hash: 0 };
-  let minutePrefix: string | null = null;
-  let offset = 0;
+  const hashesByPrefix = new Map<string, number>();
   for (const timestamp of timestamps) {
-    if (minutePrefix === null || !timestamp.startsWith(minutePrefix)) {
-      minutePrefix = timestamp.slice(0, MINUTE_PREFIX_LENGTH);
-      minuteHash = { minute: Date.parse(`${minutePrefix}:00Z`) / 60_000, hash: 0 };
-      minuteHashes.push(minuteHash);
-    }
-    minuteHash.hash ^= calculateMurmurHash(view, offset, timestamp.length);
-    offset += timestamp.length;
+    const prefix = timestamp.slice(0, MINUTE_PREFIX_LENGTH);
+    hashesByPrefix.set(prefix, (hashesByPrefix.get(prefix) ?? 0) ^ murmurhash(timestamp));
   }
-  return minuteHashes;
+  return Array.from(hashesByPrefix, ([prefix, hash]) => ({ minute: Date.parse(`${prefix}:00Z`) / 60_000, hash }));
 }
 
-/** Inserts in place and keeps the trie pruned as the server does: a node retains its two highest children. */
+/** XORs `hash` into `trie`, which it mutates and prunes as the server does: a node retains its two highest children. */
 export function insertMinuteHash(trie: TrieNode, { minute, hash }: MinuteHash): void {
   let node = trie;
   node.hash = (node.hash ?? 0) ^ hash;

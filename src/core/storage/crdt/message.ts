@@ -26,7 +26,7 @@ export function serializeValue(value: SqlValue): string {
   return `N:${value}`;
 }
 
-/** Returns undefined for a value type that this version does not know. */
+/** Reverses `serializeValue`. Returns undefined for a value type that this version does not know. */
 export function deserializeValue(serializedValue: string): SqlValue | undefined {
   switch (serializedValue.slice(0, 2)) {
     case '0:':

@@ -11,10 +11,10 @@ const COUNTER_LENGTH = 4;
 const MAX_COUNTER = 0xffff;
 const CANONICAL_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z-[0-9A-F]{4}-\w{16}$/;
 
-/** Actual refuses a message that is further ahead of the receiver's clock. */
+/** Actual rejects a message that is further ahead of the receiver's clock. */
 export const MAX_CLOCK_DRIFT_MS = 300_000;
 
-/** The lowest timestamp at `timeMs`. */
+/** Returns the lowest timestamp at `timeMs`. */
 export function getLowerBoundTimestamp(timeMs: number): Timestamp {
   return `${new Date(timeMs).toISOString()}-0000-0000000000000000`;
 }
@@ -22,14 +22,14 @@ export function getLowerBoundTimestamp(timeMs: number): Timestamp {
 export const EPOCH_TIMESTAMP = getLowerBoundTimestamp(0);
 export const MAX_TIMESTAMP = '9999-12-31T23:59:59.999Z-FFFF-zzzzzzzzzzzzzzzz';
 
-/** The lowest timestamp that is future-dated at `timeMs`. */
+/** Returns the lowest timestamp that is future-dated at `timeMs`. */
 export function getFutureBoundary(timeMs: number): Timestamp {
   return getLowerBoundTimestamp(timeMs + MAX_CLOCK_DRIFT_MS);
 }
 
 /**
- * The server relays a timestamp as it was written, but hashes its canonical form. Returns that form, or null when
- * `text` is not a timestamp.
+ * Returns the canonical form of `text`, or null when it is not a timestamp. The server relays a timestamp as it was
+ * written, but hashes that form.
  */
 export function normalizeTimestamp(text: string): Timestamp | null {
   return CANONICAL_PATTERN.test(text) ? text : (ActualTimestamp.parse(text)?.toString() ?? null);

@@ -6,7 +6,7 @@ import { openDatabase } from '../budget-file/open-database';
 
 const BLOB_BYTE_COUNT = 100_000;
 
-/** A database whose only row is in the write-ahead log, where it takes about 25 pages. */
+/** Returns a database whose only row is in the write-ahead log, where it takes about 25 pages. */
 function createDatabaseWithLog() {
   const filePath = path.join(createTestDirectory(), 'db.sqlite');
   const openSecondConnection = jest.fn(async () => openNodeSqliteConnection(filePath));

@@ -1,4 +1,4 @@
-import type { Compilable } from 'kysely';
+import { createBudgetCaches, type BudgetCaches } from './budget-caches';
 import type { SqliteConnection, SqliteStatement, SqlValue } from './sqlite-connection';
 
 const MAX_CACHED_STATEMENTS = 200;
@@ -8,15 +8,13 @@ const FLUSHED_COMMITS_SQL = 'PRAGMA synchronous = FULL; PRAGMA wal_autocheckpoin
 /** A passive checkpoint blocks neither readers nor writers. */
 export const CHECKPOINT_SQL = 'PRAGMA wal_checkpoint(PASSIVE)';
 
-/** A Kysely query, or SQL text whose parameters are passed separately. */
-type Query<Row> = Compilable<Row> | string;
-
 /** Synchronous access to one budget file. A synchronous transaction cannot interleave with another write. */
 export class Database {
+  /** `clearCaches` replaces this object, so do not keep a reference to it across a write. */
+  caches: BudgetCaches = createBudgetCaches();
   private readonly connection: SqliteConnection;
   private readonly openSecondConnection?: () => Promise<SqliteConnection>;
   private readonly statements = new Map<string, SqliteStatement>();
-  private readonly caches = new Map<(database: Database) => unknown, unknown>();
   private isInTransaction = false;
 
   /** `openSecondConnection` opens the same file. Without it, `runCheckpoint` does nothing. */
@@ -25,29 +23,27 @@ export class Database {
     this.openSecondConnection = openSecondConnection;
   }
 
-  selectRows<Row>(query: Query<Row>, parameters: readonly SqlValue[] = []): Row[] {
-    const compiled = compileQuery(query, parameters);
-    return this.getStatement(compiled.sql).selectRows(compiled.parameters) as Row[];
+  selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Row[] {
+    return this.getStatement(sql).selectRows(parameters) as Row[];
   }
 
-  selectRow<Row>(query: Query<Row>, parameters: readonly SqlValue[] = []): Row | null {
-    return this.selectRows(query, parameters)[0] ?? null;
+  selectRow<Row>(sql: string, parameters: readonly SqlValue[] = []): Row | null {
+    return this.selectRows<Row>(sql, parameters)[0] ?? null;
   }
 
-  /** Returns the number of changed rows. Synced tables are written only through `commitChange`. */
-  runStatement(query: Query<unknown>, parameters: readonly SqlValue[] = []): number {
-    const compiled = compileQuery(query, parameters);
-    return this.getStatement(compiled.sql).run(compiled.parameters);
+  /** Runs `sql` and returns the number of changed rows. Synced tables are written only through `commitChange`. */
+  runStatement(sql: string, parameters: readonly SqlValue[] = []): number {
+    return this.getStatement(sql).run(parameters);
   }
 
-  /** Runs several statements. They may change the schema, so the in-memory caches are discarded. */
+  /** Runs the statements of `sql`, and discards the caches, because a script can change any table or the schema. */
   runScript(sql: string): void {
-    this.caches.clear();
+    this.clearCaches();
     this.connection.runScript(sql);
   }
 
   /** Commits when `callback` returns and rolls back when it throws. A nested call joins the outer transaction. */
-  runTransaction<Result>(callback: () => Result): Result {
+  runTransaction<Value>(callback: () => Value): Value {
     if (this.isInTransaction) {
       return callback();
     }
@@ -66,7 +62,7 @@ export class Database {
   }
 
   /** Returns the result of `callback` and discards its writes. If it updated a cache, call `clearCaches` afterwards. */
-  runAndRollBack<Result>(callback: () => Result): Result {
+  runAndRollBack<Value>(callback: () => Value): Value {
     this.runStatement('SAVEPOINT discarded_writes');
     try {
       return callback();
@@ -79,7 +75,7 @@ export class Database {
    * Like `runTransaction`, but neither waits for the disk nor starts a checkpoint. A power loss can undo it, so it is
    * not for edits. Call `runCheckpoint` afterwards, so that the write-ahead log stops growing.
    */
-  runUnflushedTransaction<Result>(callback: () => Result): Result {
+  runUnflushedTransaction<Value>(callback: () => Value): Value {
     this.connection.runScript(UNFLUSHED_COMMITS_SQL);
     try {
       return this.runTransaction(callback);
@@ -88,7 +84,7 @@ export class Database {
     }
   }
 
-  /** An unflushed `runScript` off the JavaScript thread. Nothing else may use the database until the promise settles. */
+  /** Runs `sql` unflushed, off the JavaScript thread. Nothing else may use the database until the promise settles. */
   async runUnflushedScriptAsync(sql: string): Promise<void> {
     this.runScript(UNFLUSHED_COMMITS_SQL);
     try {
@@ -116,16 +112,8 @@ export class Database {
     }
   }
 
-  /** Returns this database's instance of an in-memory cache. A rollback or a schema change discards it. */
-  getCache<Cache>(createCache: (database: Database) => Cache): Cache {
-    if (!this.caches.has(createCache)) {
-      this.caches.set(createCache, createCache(this));
-    }
-    return this.caches.get(createCache) as Cache;
-  }
-
   clearCaches(): void {
-    this.caches.clear();
+    this.caches = createBudgetCaches();
   }
 
   close(): void {
@@ -157,15 +145,4 @@ export class Database {
     this.statements.forEach((statement) => statement.finalize());
     this.statements.clear();
   }
-}
-
-function compileQuery(
-  query: Query<unknown>,
-  parameters: readonly SqlValue[],
-): { sql: string; parameters: readonly SqlValue[] } {
-  if (typeof query === 'string') {
-    return { sql: query, parameters };
-  }
-  const compiled = query.compile();
-  return { sql: compiled.sql, parameters: compiled.parameters as SqlValue[] };
 }

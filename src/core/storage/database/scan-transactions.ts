@@ -43,7 +43,7 @@ export async function scanTransactions<Row>(
   return rows;
 }
 
-/** Returns undefined when the transactions within `bounds` fit in one chunk. */
+/** Returns the first date of the newest chunk, or undefined when the transactions within `bounds` fit in one chunk. */
 function findChunkStart(database: Database, accountId: string | null, bounds: ChunkBounds): number | undefined {
   return database.selectRow<{ day: number }>(
     `SELECT CAST(date AS INTEGER) AS day FROM transactions

@@ -120,6 +120,8 @@ export interface SyncedTables {
 
 export type SyncedTableName = keyof SyncedTables;
 
+export type BudgetTableName = 'zero_budgets' | 'reflect_budgets';
+
 /** The tables whose rows are deleted with a tombstone. */
 export type DeletableTableName = {
   [Table in SyncedTableName]: SyncedTables[Table] extends DeletableRow ? Table : never;

@@ -1,4 +1,0 @@
-export interface DeviceClock {
-  /** Milliseconds since the Unix epoch. */
-  getCurrentTime(): number;
-}
