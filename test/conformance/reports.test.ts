@@ -7,6 +7,7 @@ import { createMonthPeriod } from '../../src/core/reports/period';
 import { insertReportTransactions } from '../support/insert-report-transactions';
 import { createTestBudget, listMessages, receiveMessages, TEST_MONTH } from '../support/test-budget';
 import { openInOfficialEngine, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { t } from '../support/test-translator';
 
 const TODAY = '2027-01-31';
 const MONTHS = ['2026-11', '2026-12', '2027-01'];
@@ -46,7 +47,7 @@ describe.each(PERIODS)('spending from $startDate to $endDate', (period) => {
   it('has the official total once the uncategorized deposits are subtracted', async () => {
     const officialSums = officialSumsByPeriod.get(period);
 
-    const report = await calculateSpendingReport(database, undefined, { field: 'category', period, today: TODAY });
+    const report = await calculateSpendingReport(database, undefined, t, { field: 'category', period, today: TODAY });
 
     expect(report.current.amount - report.uncategorizedDeposits.amount).toBe(sumSpending(officialSums));
   });
@@ -55,12 +56,12 @@ describe.each(PERIODS)('spending from $startDate to $endDate', (period) => {
     const idKey = `${field}Id`;
     const officialSumsById = Object.groupBy(officialSumsByPeriod.get(period), (sum) => sum[idKey]);
 
-    const { rows } = await calculateSpendingReport(database, undefined, { field, period, today: TODAY });
+    const { rows } = await calculateSpendingReport(database, undefined, t, { field, period, today: TODAY });
 
-    const figures = rows.map((row) => row.current).filter(({ filter }) => idKey in filter);
-    expect(figures).toHaveLength(2);
-    expect(figures.map(({ amount }) => amount)).toEqual(
-      figures.map(({ filter }) => sumSpending(officialSumsById[filter[idKey]])),
+    const reportAmounts = rows.map((row) => row.current).filter(({ filter }) => idKey in filter);
+    expect(reportAmounts).toHaveLength(2);
+    expect(reportAmounts.map(({ amount }) => amount)).toEqual(
+      reportAmounts.map(({ filter }) => sumSpending(officialSumsById[filter[idKey]])),
     );
   });
 });
@@ -71,7 +72,7 @@ it.each(MONTH_PERIODS)(
     const officialSums = officialSumsByPeriod.get(period);
 
     const request = { field: 'category', period, today: TODAY };
-    const deposits = (await calculateSpendingReport(database, undefined, request)).uncategorizedDeposits.amount;
+    const deposits = (await calculateSpendingReport(database, undefined, t, request)).uncategorizedDeposits.amount;
     const { months } = await calculateIncomeReport(database, undefined, TODAY, null);
 
     expect(months.find((row) => period.startDate.startsWith(row.month))).toMatchObject({

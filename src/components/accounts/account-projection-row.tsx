@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { formatMonth } from '../../core/foundation/dates/format-date';
 import { getMonth, type Month } from '../../core/foundation/dates/month';
 import type { Amount } from '../../core/foundation/money/amount';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import {
   calculateProjection,
   getBalanceMonth,
@@ -17,6 +18,7 @@ import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useToday } from '../../hooks/runtime/use-today';
 import { ListRow } from '../../ui/lists/list-row';
+import { useTranslator } from '../../ui/use-translator';
 import { CALCULATORS, PROJECTION_STATUS_TITLES } from './projection-displays';
 
 interface AccountProjectionRowProps {
@@ -26,6 +28,7 @@ interface AccountProjectionRowProps {
 
 /** An account's estimate, or an invitation to add terms to a loan. It opens the calculator. Other accounts have no row. */
 export function AccountProjectionRow({ accountId, showsAccountName }: AccountProjectionRowProps): ReactElement | null {
+  const t = useTranslator();
   const router = useRouter();
   const balanceMonth = useBudgetQuery(getBalanceMonth, accountId, getMonth(useToday()));
   const { formatAmount, describeAmount } = useMoneyFormatter();
@@ -34,10 +37,10 @@ export function AccountProjectionRow({ accountId, showsAccountName }: AccountPro
     return null;
   }
   const { icon, pathname } = CALCULATORS[account.terms?.kind ?? 'loan'];
-  const [summary, detail] = describeProjection(account, balanceMonth, (amount) =>
+  const [summary, detail] = describeProjection(t, account, balanceMonth, (amount) =>
     formatAmount(amount, { showSymbol: true }),
   );
-  const label = describeProjection(account, balanceMonth, describeAmount).join(', ');
+  const label = describeProjection(t, account, balanceMonth, describeAmount).join(', ');
   return (
     <ListRow
       icon={icon}
@@ -50,21 +53,24 @@ export function AccountProjectionRow({ accountId, showsAccountName }: AccountPro
 }
 
 function describeProjection(
+  t: Translator,
   { terms, balance }: AccountWithTerms,
   balanceMonth: Month,
   formatAmount: (amount: Amount) => string,
 ): [summary: string, detail: string] {
   if (terms === null) {
-    return ['Estimate the payoff date', 'Add the interest rate and monthly payment'];
+    return [t('Estimate the payoff date'), t('Add the interest rate and monthly payment')];
   }
   const projection = calculateProjection(toPrincipal(balance, terms.kind), terms, balanceMonth);
   if (projection.status !== 'scheduled') {
-    return [PROJECTION_STATUS_TITLES[projection.status], 'Review the terms'];
+    return [PROJECTION_STATUS_TITLES[projection.status](t), t('Review the terms')];
   }
-  return 'payoffMonth' in projection
-    ? [`Paid off in ${formatMonth(projection.payoffMonth)}`, `${formatAmount(projection.totalInterest)} interest to go`]
-    : [
-        `${formatAmount(projection.finalBalance)} by ${formatMonth(projection.endMonth)}`,
-        `Includes ${formatAmount(projection.totalInterest)} interest`,
-      ];
+  const interest = formatAmount(projection.totalInterest);
+  if ('payoffMonth' in projection) {
+    const month = formatMonth(t, projection.payoffMonth);
+    return [t('Paid off in {{month}}', { month }), t('{{interest}} interest to go', { interest })];
+  }
+  const amount = formatAmount(projection.finalBalance);
+  const month = formatMonth(t, projection.endMonth);
+  return [t('{{amount}} by {{month}}', { amount, month }), t('Includes {{interest}} interest', { interest })];
 }

@@ -4,6 +4,7 @@ import type { Amount } from '../../core/foundation/money/amount';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { Banner } from '../../ui/feedback/banner';
 import { ICONS } from '../../ui/elements/icons';
+import { useTranslator } from '../../ui/use-translator';
 
 interface BalanceDifferenceBannerProps {
   accountId: string;
@@ -14,21 +15,25 @@ interface BalanceDifferenceBannerProps {
 
 export function BalanceDifferenceBanner({
   accountId,
-  accountName,
+  accountName: name,
   difference,
 }: BalanceDifferenceBannerProps): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
-  const amountText = useMoneyFormatter().formatAmount(Math.abs(difference), { showSymbol: true });
+  const amount = useMoneyFormatter().formatAmount(Math.abs(difference), { showSymbol: true });
   return (
     <Banner
       tone="warning"
       icon={ICONS.warning}
       message={
         difference > 0
-          ? `The bank’s balance of ${accountName} is ${amountText} higher than yours.`
-          : `The bank’s balance of ${accountName} is ${amountText} lower than yours.`
+          ? t('The bank’s balance of {{name}} is {{amount}} higher than yours.', { name, amount })
+          : t('The bank’s balance of {{name}} is {{amount}} lower than yours.', { name, amount })
       }
-      action={{ label: 'Reconcile', onPress: () => router.navigate({ pathname: '/reconcile', params: { accountId } }) }}
+      action={{
+        label: t('Reconcile'),
+        onPress: () => router.navigate({ pathname: '/reconcile', params: { accountId } }),
+      }}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatCount } from '../../core/foundation/i18n/format-count';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import {
   DEFAULT_DAYS_BEFORE,
   MAX_REMINDER_DAYS_BEFORE,
@@ -9,16 +9,14 @@ import { useNotificationPermission } from '../../hooks/runtime/use-notification-
 import { useBudgetSetting } from '../../hooks/runtime/use-setting';
 import { Section } from '../../ui/lists/section';
 import { SwitchRow } from '../../ui/lists/switch-row';
+import { useTranslator } from '../../ui/use-translator';
 import { ChoiceRow } from '../pickers/choice-row';
+import type { PickerOption } from '../pickers/option-picker';
 import { PermissionDeniedNotice } from '../status/permission-denied-notice';
-
-const DAYS_BEFORE_OPTIONS = Array.from({ length: MAX_REMINDER_DAYS_BEFORE + 1 }, (_, dayCount) => ({
-  id: dayCount,
-  title: dayCount === 0 ? 'On the due date' : `${formatCount(dayCount, 'day')} before`,
-}));
 
 /** `itemId` is the id of a card's account or of a schedule. */
 export function ReminderSection({ itemId }: { itemId: string }): ReactElement {
+  const t = useTranslator();
   const { isGranted, requestPermission } = useNotificationPermission();
   const [reminderDays, setReminderDays] = useBudgetSetting(REMINDER_DAYS);
   const daysBefore = reminderDays[itemId];
@@ -37,15 +35,34 @@ export function ReminderSection({ itemId }: { itemId: string }): ReactElement {
 
   return (
     <Section
-      footer={isEnabled ? 'Arrives at 9:00 on this phone, and on the due date if it’s still unpaid.' : undefined}
+      footer={isEnabled ? t('Arrives at 9:00 on this phone, and on the due date if it’s still unpaid.') : undefined}
     >
-      <SwitchRow title="Remind Me" value={isEnabled} onValueChange={isEnabled ? disableReminder : enableReminder} />
+      <SwitchRow
+        title={t('Remind Me')}
+        value={isEnabled}
+        onValueChange={isEnabled ? disableReminder : enableReminder}
+      />
       {isEnabled && (
-        <ChoiceRow title="When" options={DAYS_BEFORE_OPTIONS} selectedId={daysBefore} onSelect={setDaysBefore} />
+        <ChoiceRow
+          title={t('When')}
+          options={listDaysBeforeOptions(t)}
+          selectedId={daysBefore}
+          onSelect={setDaysBefore}
+        />
       )}
       {isEnabled && isGranted === false && (
-        <PermissionDeniedNotice message="Notifications are off for this app, so reminders can’t be shown." />
+        <PermissionDeniedNotice message={t('Notifications are off for this app, so reminders can’t be shown.')} />
       )}
     </Section>
   );
+}
+
+function listDaysBeforeOptions(t: Translator): PickerOption<number>[] {
+  return Array.from({ length: MAX_REMINDER_DAYS_BEFORE + 1 }, (_, dayCount) => ({
+    id: dayCount,
+    title:
+      dayCount === 0
+        ? t('On the due date')
+        : t('{{count}} days before', { count: dayCount, defaultValue_one: '{{count}} day before' }),
+  }));
 }

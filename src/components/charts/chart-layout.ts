@@ -1,7 +1,8 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { formatMonth } from '../../core/foundation/dates/format-date';
+import { formatMonth, type MonthStyle } from '../../core/foundation/dates/format-date';
 import type { Month } from '../../core/foundation/dates/month';
 import { AMOUNT_SCALE, type Amount } from '../../core/foundation/money/amount';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import type { ColorRole } from '../../ui/theme/theme';
 
 export interface ChartSeries {
@@ -49,20 +50,20 @@ export function createChartLayout({ type, months, series }: ChartData, width: nu
 }
 
 /** As many labels as fit on a small phone. */
-export function listMonthLabels(months: Month[]): { index: number; text: string }[] {
-  const { pattern, maxCount } = getLabelFormat(months.length);
+export function listMonthLabels(t: Translator, months: Month[]): { index: number; text: string }[] {
+  const { style, maxCount } = getLabelFormat(months.length);
   const candidates = months
     .map((month, index) => ({ month, index }))
-    .filter(({ month }) => pattern !== 'yyyy' || month.endsWith('-01'));
+    .filter(({ month }) => style !== 'year' || month.endsWith('-01'));
   const step = Math.ceil(candidates.length / maxCount);
   return candidates
     .filter((_, position) => position % step === Math.floor(step / 2))
-    .map(({ month, index }) => ({ index, text: formatMonth(month, pattern) }));
+    .map(({ month, index }) => ({ index, text: style === 'year' ? month.slice(0, 4) : formatMonth(t, month, style) }));
 }
 
-function getLabelFormat(monthCount: number): { pattern: string; maxCount: number } {
+function getLabelFormat(monthCount: number): { style: MonthStyle | 'year'; maxCount: number } {
   if (monthCount <= 13) {
-    return { pattern: 'MMM', maxCount: 6 };
+    return { style: 'shortMonth', maxCount: 6 };
   }
-  return monthCount <= 30 ? { pattern: 'MMM yyyy', maxCount: 3 } : { pattern: 'yyyy', maxCount: 5 };
+  return monthCount <= 30 ? { style: 'shortMonthYear', maxCount: 3 } : { style: 'year', maxCount: 5 };
 }

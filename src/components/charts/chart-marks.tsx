@@ -24,10 +24,10 @@ export function ChartMarks({ data, layout }: { data: ChartData; layout: ChartLay
     <G>
       {data.series.map((series, index) =>
         data.type === 'line' ? (
-          <SeriesLine key={series.name} series={series} layout={layout} />
+          <SeriesLine key={index} series={series} layout={layout} />
         ) : (
           <SeriesBars
-            key={series.name}
+            key={index}
             series={series}
             layout={layout}
             xOffset={(index - seriesCount / 2) * barStep}

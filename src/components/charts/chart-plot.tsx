@@ -6,6 +6,7 @@ import { useDisplayPreferences } from '../../hooks/data/use-display-preferences'
 import { Text } from '../../ui/elements/text';
 import { TYPOGRAPHY } from '../../ui/theme/theme';
 import { useTheme } from '../../ui/theme/use-theme';
+import { useTranslator } from '../../ui/use-translator';
 import { listMonthLabels, type ChartData, type ChartLayout } from './chart-layout';
 import { ChartMarks } from './chart-marks';
 
@@ -21,6 +22,7 @@ interface ChartPlotProps {
 
 /** The marks of a chart with its grid, its axis labels and a marker on the selected month. */
 export function ChartPlot({ data, layout, selectedIndex }: ChartPlotProps): ReactElement {
+  const t = useTranslator();
   const { colors } = useTheme();
   const { moneyFormat } = useDisplayPreferences();
   const { width, height, xScale, yScale, yTicks } = layout;
@@ -35,9 +37,9 @@ export function ChartPlot({ data, layout, selectedIndex }: ChartPlotProps): Reac
         <Line x1={selectedX} x2={selectedX} y2={height} stroke={colors.textSecondary} strokeDasharray={[2, 3]} />
         <ChartMarks data={data} layout={layout} />
         {data.type === 'line' &&
-          data.series.map(({ name, amounts, color }) => (
+          data.series.map(({ amounts, color }, index) => (
             <Circle
-              key={name}
+              key={index}
               cx={selectedX}
               cy={yScale(amounts[selectedIndex] ?? 0)}
               r={5}
@@ -54,7 +56,7 @@ export function ChartPlot({ data, layout, selectedIndex }: ChartPlotProps): Reac
           style={{ end: 0, top: yScale(tick) - LABEL_HEIGHT / 2 }}
         />
       ))}
-      {listMonthLabels(data.months).map(({ index, text }) => (
+      {listMonthLabels(t, data.months).map(({ index, text }) => (
         <AxisLabel
           key={index}
           text={text}

@@ -5,14 +5,16 @@ import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
 import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 /** Replaces a chart while Hide Balances is on, because a shape reveals signs and proportions. */
 export function HiddenChart(): ReactElement {
+  const t = useTranslator();
   return (
     <View style={useStyles().placeholder}>
       <Icon source={ICONS.hidden} size={18} />
       <Text variant="secondary" color="textSecondary">
-        Chart hidden
+        {t('Chart hidden')}
       </Text>
     </View>
   );

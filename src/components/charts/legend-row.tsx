@@ -10,7 +10,7 @@ import { AmountText } from '../amounts/amount-text';
 interface LegendRowProps {
   name: string;
   amount: Amount;
-  /** Absent for a figure that the chart does not draw. */
+  /** Absent for an amount that the chart does not draw. */
   color?: string;
 }
 

@@ -6,6 +6,7 @@ import { createStyles } from '../../ui/theme/create-styles';
 import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
 import { useTheme } from '../../ui/theme/use-theme';
+import { useTranslator } from '../../ui/use-translator';
 import { createChartLayout, type ChartData, type ChartSeries } from './chart-layout';
 import { ChartPlot, Y_AXIS_WIDTH } from './chart-plot';
 import { HiddenChart } from './hidden-chart';
@@ -17,7 +18,7 @@ const PLOT_HEIGHT = 160;
 interface MonthChartProps {
   label: string;
   data: ChartData;
-  /** Figures that only the legend shows. */
+  /** Amounts that only the legend shows. */
   details?: Pick<ChartSeries, 'name' | 'amounts'>[];
   /** Defaults to the last month. */
   initialIndex?: number;
@@ -25,6 +26,7 @@ interface MonthChartProps {
 
 /** A chart whose legend shows the amounts of the touched month. */
 export function MonthChart({ label, data, details = [], initialIndex }: MonthChartProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { colors } = useTheme();
   const { describeAmount, isHidden } = useMoneyFormatter();
@@ -38,7 +40,7 @@ export function MonthChart({ label, data, details = [], initialIndex }: MonthCha
   if (isHidden) {
     return <HiddenChart />;
   }
-  const monthText = formatMonth(data.months[selectedIndex] ?? '');
+  const monthText = formatMonth(t, data.months[selectedIndex] ?? '');
   const legendRows = [
     ...data.series.map(({ name, amounts, color }) => ({
       name,
@@ -59,8 +61,8 @@ export function MonthChart({ label, data, details = [], initialIndex }: MonthCha
         <Text variant="secondary" style={styles.month}>
           {monthText}
         </Text>
-        {legendRows.map((row) => (
-          <LegendRow key={row.name} {...row} />
+        {legendRows.map((row, index) => (
+          <LegendRow key={index} {...row} />
         ))}
       </View>
     </View>

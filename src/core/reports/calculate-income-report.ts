@@ -3,14 +3,14 @@ import type { CalendarDate } from '../foundation/dates/calendar-date';
 import { getMonth, type Month } from '../foundation/dates/month';
 import type { Amount } from '../foundation/money/amount';
 import { yieldToEventLoop } from '../foundation/async/yield-to-event-loop';
-import { getTotalIncome, getTotalSpending, type Figure } from './figure';
+import { getTotalIncome, getTotalSpending, type ReportAmount } from './figure';
 import { listReportMonths } from './list-report-months';
 import { createMonthPeriod, type Period } from './period';
 import { sumCategories, type CategorySum } from './sum-categories';
 
 export interface IncomeAndSpending {
-  income: Figure;
-  spending: Figure;
+  income: ReportAmount;
+  spending: ReportAmount;
   /** Income minus spending. */
   net: Amount;
 }

@@ -18,16 +18,16 @@ describe('calculateNetWorthReport', () => {
     const { months } = await calculateNetWorthReport(database, undefined, TEST_MONTH, null);
 
     expect(months).toEqual([
-      { month: '2026-11', assets: 0, debts: -901100, netWorth: -901100, change: -901100 },
-      { month: '2026-12', assets: 452645, debts: -874400, netWorth: -421755, change: 479345 },
-      { month: '2027-01', assets: 450115, debts: -874400, netWorth: -424285, change: -2530 },
+      { month: '2026-11', assets: 0, debts: -901100, netWorth: -901100, difference: -901100 },
+      { month: '2026-12', assets: 452645, debts: -874400, netWorth: -421755, difference: 479345 },
+      { month: '2027-01', assets: 450115, debts: -874400, netWorth: -424285, difference: -2530 },
     ]);
   });
 
   it('is not changed by a transfer that was started before the first month', async () => {
     const report = await calculateNetWorthReport(database, undefined, TEST_MONTH, 1);
 
-    expect(report).toMatchObject({ netWorth: -424285, change: -2530 });
+    expect(report).toMatchObject({ netWorth: -424285, difference: -2530 });
   });
 
   it('lists the current month when every transaction is in the future', async () => {
@@ -36,15 +36,15 @@ describe('calculateNetWorthReport', () => {
 
     const { months } = await calculateNetWorthReport(budget.database, undefined, TEST_MONTH, 12);
 
-    expect(months).toEqual([{ month: TEST_MONTH, assets: 0, debts: 0, netWorth: 0, change: 0 }]);
+    expect(months).toEqual([{ month: TEST_MONTH, assets: 0, debts: 0, netWorth: 0, difference: 0 }]);
   });
 
   it.each([3, null])(
-    "with a monthCount of %s leaves the budget's first month out of the change",
+    "with a monthCount of %s leaves the budget's first month out of the difference",
     async (monthCount) => {
       const report = await calculateNetWorthReport(database, undefined, TEST_MONTH, monthCount);
 
-      expect(report).toMatchObject({ change: 476815, changeMonthCount: 2 });
+      expect(report).toMatchObject({ difference: 476815, differenceMonthCount: 2 });
     },
   );
 
@@ -54,6 +54,6 @@ describe('calculateNetWorthReport', () => {
 
     const { months } = await calculateNetWorthReport(budget.database, undefined, TEST_MONTH, null);
 
-    expect(sumAmounts(months, ({ change }) => change)).toBe(-900000);
+    expect(sumAmounts(months, ({ difference }) => difference)).toBe(-900000);
   });
 });

@@ -6,7 +6,7 @@ import { sumAmounts, type Amount } from '../foundation/money/amount';
 import { yieldToEventLoop } from '../foundation/async/yield-to-event-loop';
 import { getFirstReportMonth, listReportMonths } from './list-report-months';
 
-/** The figures at the end of `month`. An account is a debt while its balance is negative. */
+/** The totals at the end of `month`. An account is a debt while its balance is negative. */
 export interface NetWorthMonth {
   month: Month;
   assets: Amount;
@@ -14,25 +14,25 @@ export interface NetWorthMonth {
   debts: Amount;
   netWorth: Amount;
   /** Since the end of the previous month. */
-  change: Amount;
+  difference: Amount;
 }
 
 export interface NetWorthReport {
   /** Oldest first. */
   months: NetWorthMonth[];
   netWorth: Amount;
-  /** Over the last `changeMonthCount` of `months`. */
-  change: Amount;
-  changeMonthCount: number;
+  /** Over the last `differenceMonthCount` of `months`. */
+  difference: Amount;
+  differenceMonthCount: number;
 }
 
-interface BalanceChange {
+interface BalanceDelta {
   accountId: string;
   storedMonth: number;
   amount: Amount;
 }
 
-const BALANCE_CHANGES_SQL = `
+const BALANCE_DELTAS_SQL = `
   SELECT accountId, date / 100 AS storedMonth, CAST(total(amount) AS INTEGER) AS amount
   FROM client_live_transactions WHERE date BETWEEN ? AND ? AND isParent = 0
   GROUP BY storedMonth, +accountId`;
@@ -61,48 +61,46 @@ export async function calculateNetWorthReport(
   const reportMonths = listReportMonths(database, currentMonth, monthCount);
   const [firstMonth = currentMonth] = reportMonths;
   const firstStoredMonth = toStoredMonth(firstMonth);
-  const changes = await scanTransactions(database, { signal, startDate: `${firstMonth}-01` }, (bounds) =>
+  const deltas = await scanTransactions(database, { signal, startDate: `${firstMonth}-01` }, (bounds) =>
     // The correction of a transfer can be in an earlier month, which is part of the opening balance.
-    listBalanceChanges(database, bounds).filter(({ storedMonth }) => storedMonth >= firstStoredMonth),
+    listBalanceDeltas(database, bounds).filter(({ storedMonth }) => storedMonth >= firstStoredMonth),
   );
-  const changesByAccountId = Object.groupBy(changes, (change) => change.accountId);
-  const changesByMonth = Object.groupBy(changes, (change) => change.storedMonth);
+  const deltasByAccountId = Object.groupBy(deltas, (delta) => delta.accountId);
+  const deltasByMonth = Object.groupBy(deltas, (delta) => delta.storedMonth);
   const balances = new Map(
     listAccounts(database).map(({ id, leafBalance }) => [
       id,
-      leafBalance - sumAmounts(changesByAccountId[id] ?? [], (change) => change.amount),
+      leafBalance - sumAmounts(deltasByAccountId[id] ?? [], (delta) => delta.amount),
     ]),
   );
 
   const months: NetWorthMonth[] = [];
   for (const month of reportMonths) {
-    const monthChanges = (changesByMonth[toStoredMonth(month)] ?? []).filter(({ accountId }) =>
-      balances.has(accountId),
-    );
-    monthChanges.forEach(({ accountId, amount }) => balances.set(accountId, (balances.get(accountId) ?? 0) + amount));
+    const monthDeltas = (deltasByMonth[toStoredMonth(month)] ?? []).filter(({ accountId }) => balances.has(accountId));
+    monthDeltas.forEach(({ accountId, amount }) => balances.set(accountId, (balances.get(accountId) ?? 0) + amount));
     const assets = sumAmounts([...balances.values()], (balance) => Math.max(0, balance));
     const debts = sumAmounts([...balances.values()], (balance) => Math.min(0, balance));
-    const change = sumAmounts(monthChanges, ({ amount }) => amount);
-    months.push({ month, assets, debts, netWorth: assets + debts, change });
+    const difference = sumAmounts(monthDeltas, ({ amount }) => amount);
+    months.push({ month, assets, debts, netWorth: assets + debts, difference });
   }
 
-  // As in Actual, the change leaves out the budget's first month, whose starting balances are not growth.
-  const changeMonths = firstMonth === getFirstReportMonth(database, currentMonth) ? months.slice(1) : months;
+  // As in Actual, the difference leaves out the budget's first month, whose starting balances are not growth.
+  const differenceMonths = firstMonth === getFirstReportMonth(database, currentMonth) ? months.slice(1) : months;
   return {
     months,
     netWorth: months.at(-1)?.netWorth ?? 0,
-    change: sumAmounts(changeMonths, ({ change }) => change),
-    changeMonthCount: changeMonths.length,
+    difference: sumAmounts(differenceMonths, ({ difference }) => difference),
+    differenceMonthCount: differenceMonths.length,
   };
 }
 
 /** As in Actual, both sides of a transfer count in the month of the later side, so that it never changes net worth. */
-function listBalanceChanges(database: Database, bounds: ChunkBounds): BalanceChange[] {
+function listBalanceDeltas(database: Database, bounds: ChunkBounds): BalanceDelta[] {
   const corrections = database
-    .selectRows<BalanceChange & { completionMonth: number }>(EARLY_TRANSFER_SIDES_SQL, bounds)
+    .selectRows<BalanceDelta & { completionMonth: number }>(EARLY_TRANSFER_SIDES_SQL, bounds)
     .flatMap(({ accountId, storedMonth, amount, completionMonth }) => [
       { accountId, storedMonth, amount: -amount },
       { accountId, storedMonth: completionMonth, amount },
     ]);
-  return [...database.selectRows<BalanceChange>(BALANCE_CHANGES_SQL, bounds), ...corrections];
+  return [...database.selectRows<BalanceDelta>(BALANCE_DELTAS_SQL, bounds), ...corrections];
 }

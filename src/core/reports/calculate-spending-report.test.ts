@@ -2,6 +2,7 @@ import { insertAccount } from '../../../test/support/builders';
 import { insertDailyRows } from '../../../test/support/insert-daily-rows';
 import { insertReportTransactions } from '../../../test/support/insert-report-transactions';
 import { createTestBudget, TEST_MONTH, TEST_TODAY } from '../../../test/support/test-budget';
+import { t } from '../../../test/support/test-translator';
 import { negateAmount } from '../foundation/money/amount';
 import { listFilteredTransactions, OPTIONAL_FIELDS } from '../domain/transactions/list-filtered-transactions';
 import { calculateSpendingReport } from './calculate-spending-report';
@@ -19,7 +20,7 @@ beforeAll(() => {
 });
 
 const readSpending = (field, period = DECEMBER) =>
-  calculateSpendingReport(database, undefined, { field, period, today: TEST_TODAY });
+  calculateSpendingReport(database, undefined, t, { field, period, today: TEST_TODAY });
 
 async function readListTotal({ filter }) {
   return (await listFilteredTransactions(database, undefined, filter)).total;
@@ -69,20 +70,20 @@ describe('calculateSpendingReport', () => {
   });
 
   describe.each([DECEMBER, PARTIAL_MONTHS, createMonthPeriod(TEST_MONTH)])('from $startDate to $endDate', (period) => {
-    it.each(OPTIONAL_FIELDS)('gives each figure by %s a filter with the same total', async (field) => {
+    it.each(OPTIONAL_FIELDS)('gives each amount by %s a filter with the same total', async (field) => {
       const report = await readSpending(field, period);
-      const figures = [report, ...report.rows].flatMap(({ current, previous }) => [current, previous]);
+      const reportAmounts = [report, ...report.rows].flatMap(({ current, previous }) => [current, previous]);
 
-      const listTotals = await Promise.all(figures.map(readListTotal));
+      const listTotals = await Promise.all(reportAmounts.map(readListTotal));
 
-      expect(listTotals.map(negateAmount)).toEqual(figures.map(({ amount }) => amount));
+      expect(listTotals.map(negateAmount)).toEqual(reportAmounts.map(({ amount }) => amount));
     });
   });
 
   it('adds up the chunks of a long period', async () => {
     const request = { field: 'payee', period: createMonthPeriod('2000-01', TEST_MONTH), today: TEST_TODAY };
 
-    const { rows } = await calculateSpendingReport(createLargeDatabase(), undefined, request);
+    const { rows } = await calculateSpendingReport(createLargeDatabase(), undefined, t, request);
 
     expect(rows).toMatchObject([{ name: 'No payee', current: { amount: 900000 } }]);
   });
@@ -90,7 +91,7 @@ describe('calculateSpendingReport', () => {
   it('stops between chunks when it is cancelled', async () => {
     const request = { field: 'tag', period: createMonthPeriod('2000-01', TEST_MONTH), today: TEST_TODAY };
 
-    const report = calculateSpendingReport(createLargeDatabase(), AbortSignal.abort(), request);
+    const report = calculateSpendingReport(createLargeDatabase(), AbortSignal.abort(), t, request);
 
     await expect(report).rejects.toMatchObject({ code: 'cancelled' });
   });

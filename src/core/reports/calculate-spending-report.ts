@@ -1,8 +1,9 @@
 import type { Database } from '../storage/database/database';
 import type { CalendarDate } from '../foundation/dates/calendar-date';
+import type { LazyText, Translator } from '../foundation/i18n/translator';
 import { listPayees } from '../domain/payees/payee-queries';
-import type { OptionalField } from '../domain/transactions/list-filtered-transactions';
-import type { Figure } from './figure';
+import type { OptionalField, TransactionListFilter } from '../domain/transactions/list-filtered-transactions';
+import type { ReportAmount } from './figure';
 import { getComparedPeriods, type Period } from './period';
 import { sumSpending, type PeriodSpending, type SpendingKey } from './sum-spending';
 
@@ -13,8 +14,8 @@ export interface SpendingRequest {
 }
 
 export interface Comparison {
-  current: Figure;
-  previous: Figure;
+  current: ReportAmount;
+  previous: ReportAmount;
 }
 
 export interface SpendingRow extends Comparison {
@@ -28,35 +29,36 @@ export interface SpendingReport extends Comparison {
   /** The rows that have an amount in either period, largest first. */
   rows: SpendingRow[];
   /** Those of the current period. They are in no row and no total, while Actual's report subtracts them. */
-  uncategorizedDeposits: Figure;
+  uncategorizedDeposits: ReportAmount;
 }
 
 const FIELDS = {
-  category: { filterKey: 'categoryId', missingName: 'Uncategorized' },
-  group: { filterKey: 'groupId', missingName: 'Uncategorized' },
-  payee: { filterKey: 'payeeId', missingName: 'No payee' },
-  tag: { filterKey: 'tag', missingName: 'Untagged' },
-} as const;
+  category: { filterKey: 'categoryId', getMissingName: (t) => t('Uncategorized') },
+  group: { filterKey: 'groupId', getMissingName: (t) => t('Uncategorized') },
+  payee: { filterKey: 'payeeId', getMissingName: (t) => t('No payee') },
+  tag: { filterKey: 'tag', getMissingName: (t) => t('Untagged') },
+} satisfies Record<OptionalField, { filterKey: keyof TransactionListFilter; getMissingName: LazyText }>;
 
 export async function calculateSpendingReport(
   database: Database,
   signal: AbortSignal | undefined,
+  t: Translator,
   { field, period, today }: SpendingRequest,
 ): Promise<SpendingReport> {
   const periods = getComparedPeriods(period, today);
   const current = await sumSpending(database, signal, field, periods.current);
   const previous = await sumSpending(database, signal, field, periods.previous);
-  const getName = createNameLookup(database, field);
+  const getName = createNameLookup(database, t, field);
   const keys = new Set([...current.amountsByKey.keys(), ...previous.amountsByKey.keys()]);
   const keyedRows = [...keys].map((key) => ({
     id: key === null ? 'missing' : `${field}:${key}`,
-    name: key === null ? FIELDS[field].missingName : getName(key),
-    current: getRowFigure(current, field, key),
-    previous: getRowFigure(previous, field, key),
+    name: key === null ? FIELDS[field].getMissingName(t) : getName(key),
+    current: getRowAmount(current, field, key),
+    previous: getRowAmount(previous, field, key),
   }));
   const transferRow = {
     id: 'transfers',
-    name: 'Transfers in transit',
+    name: t('Transfers in transit'),
     current: current.transfersInTransit,
     previous: previous.transfersInTransit,
   };
@@ -74,12 +76,12 @@ export async function calculateSpendingReport(
   };
 }
 
-function getRowFigure({ total, amountsByKey }: PeriodSpending, field: OptionalField, key: SpendingKey): Figure {
+function getRowAmount({ total, amountsByKey }: PeriodSpending, field: OptionalField, key: SpendingKey): ReportAmount {
   const keyFilter = key === null ? { missingField: field } : { [FIELDS[field].filterKey]: key };
   return { amount: amountsByKey.get(key) ?? 0, filter: { ...total.filter, flow: 'spending', ...keyFilter } };
 }
 
-function createNameLookup(database: Database, field: OptionalField): (key: string) => string {
+function createNameLookup(database: Database, t: Translator, field: OptionalField): (key: string) => string {
   if (field === 'tag') {
     return (tag) => `#${tag}`;
   }
@@ -90,5 +92,5 @@ function createNameLookup(database: Database, field: OptionalField): (key: strin
           `SELECT id, name FROM ${field === 'category' ? 'categories' : 'category_groups'}`,
         );
   const namesById = new Map(rows.map(({ id, name }) => [id, name]));
-  return (id) => namesById.get(id) || 'Unnamed';
+  return (id) => namesById.get(id) || t('Unnamed');
 }

@@ -4,13 +4,13 @@ import type { Period } from './period';
 import type { CategorySum } from './sum-categories';
 
 /** An amount of a report. Spending is positive, so the transactions of its `filter` add up to the opposite amount. */
-export interface Figure {
+export interface ReportAmount {
   amount: Amount;
   filter: TransactionListFilter & Period;
 }
 
 /** Actual counts transfers within the budget too. They add up to 0 unless one side is dated outside `period`. */
-export function getTotalSpending(sums: CategorySum[], period: Period): Figure {
+export function getTotalSpending(sums: CategorySum[], period: Period): ReportAmount {
   const transferAmount = sumFlow(sums, 'transfer');
   return {
     amount: negateAmount(sumFlow(sums, 'spending') + transferAmount),
@@ -18,11 +18,11 @@ export function getTotalSpending(sums: CategorySum[], period: Period): Figure {
   };
 }
 
-export function getTotalIncome(sums: CategorySum[], period: Period): Figure {
+export function getTotalIncome(sums: CategorySum[], period: Period): ReportAmount {
   return { amount: sumFlow(sums, 'income'), filter: { ...period, flow: 'income' } };
 }
 
-export function getUncategorizedDeposits(sums: CategorySum[], period: Period): Figure {
+export function getUncategorizedDeposits(sums: CategorySum[], period: Period): ReportAmount {
   const uncategorizedSums = sums.filter(({ categoryId }) => categoryId === null);
   return {
     amount: sumFlow(uncategorizedSums, 'income'),
@@ -30,7 +30,7 @@ export function getUncategorizedDeposits(sums: CategorySum[], period: Period): F
   };
 }
 
-export function getTransfersInTransit(sums: CategorySum[], period: Period): Figure {
+export function getTransfersInTransit(sums: CategorySum[], period: Period): ReportAmount {
   return { amount: negateAmount(sumFlow(sums, 'transfer')), filter: { ...period, flow: 'transfer' } };
 }
 

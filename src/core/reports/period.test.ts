@@ -1,3 +1,4 @@
+import { t } from '../../../test/support/test-translator';
 import { findPeriodError, formatPeriod, getComparedPeriods } from './period';
 
 function parsePeriod(text) {
@@ -33,7 +34,7 @@ describe('formatPeriod', () => {
     ['2027-01-01/2027-01-15', '01.01.2027 – 15.01.2027'],
     ['2027-01-15/2027-01-15', '15.01.2027'],
   ])('formats %s as "%s"', (periodText, expectedText) => {
-    expect(formatPeriod(parsePeriod(periodText), 'dd.MM.yyyy')).toBe(expectedText);
+    expect(formatPeriod(t, parsePeriod(periodText), 'dd.MM.yyyy')).toBe(expectedText);
   });
 });
 

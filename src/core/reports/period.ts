@@ -3,6 +3,8 @@ import { addCalendarDays, toCalendarDate, toLocalDate, type CalendarDate } from 
 import { fromDayNumber, getMonthStartDay, toDayNumber } from '../foundation/dates/day-number';
 import { formatDate, formatMonth, type DateFormat } from '../foundation/dates/format-date';
 import { addMonths, countMonthsBetween, getMonth, type Month } from '../foundation/dates/month';
+import { createRejection, createSuccess, type Result } from '../foundation/errors/result';
+import type { Translator } from '../foundation/i18n/translator';
 
 /** Includes both dates. */
 export interface Period {
@@ -49,27 +51,29 @@ export function getComparedPeriods(period: Period, today: CalendarDate): { curre
   return { current: { ...period, endDate: today }, previous: { ...previous, endDate: correspondingDate } };
 }
 
-/** Returns the message to show beside a custom period, or null when it is valid. */
-export function findPeriodError({ startDate, endDate }: Period): string | null {
+export type PeriodRejection = 'endsBeforeStart' | 'previousPeriodTooEarly';
+
+/** Checks the order of the dates, and that the previous period starts on or after `MIN_REPORT_DATE`. */
+export function validatePeriod({ startDate, endDate }: Period): Result<void, PeriodRejection> {
   if (endDate < startDate) {
-    return 'The end date can’t be before the start date.';
+    return createRejection('endsBeforeStart');
   }
   const previousStartDay = 2 * toDayNumber(startDate) - toDayNumber(endDate) - 1;
-  return previousStartDay < toDayNumber(MIN_REPORT_DATE) ? 'Choose a shorter or more recent period.' : null;
+  return previousStartDay < toDayNumber(MIN_REPORT_DATE) ? createRejection('previousPeriodTooEarly') : createSuccess();
 }
 
-export function formatPeriod(period: Period, dateFormat: DateFormat): string {
+export function formatPeriod(t: Translator, period: Period, dateFormat: DateFormat): string {
   const { startDate, endDate } = period;
   const monthCount = countWholeMonths(period);
   if (monthCount === null) {
-    const startText = formatDate(startDate, dateFormat);
-    return startDate === endDate ? startText : `${startText} – ${formatDate(endDate, dateFormat)}`;
+    const startText = formatDate(t, startDate, dateFormat);
+    return startDate === endDate ? startText : `${startText} – ${formatDate(t, endDate, dateFormat)}`;
   }
   if (monthCount === 1) {
-    return formatMonth(getMonth(startDate));
+    return formatMonth(t, getMonth(startDate));
   }
   if (monthCount === 12 && startDate.endsWith('-01-01')) {
-    return formatDate(startDate, 'yyyy');
+    return startDate.slice(0, 4);
   }
-  return `${formatDate(startDate, 'MMM yyyy')} – ${formatDate(endDate, 'MMM yyyy')}`;
+  return [startDate, endDate].map((date) => formatMonth(t, getMonth(date), 'shortMonthYear')).join(' – ');
 }

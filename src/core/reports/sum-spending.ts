@@ -4,7 +4,7 @@ import { parseTags } from '../foundation/text/parse-tags';
 import type { Amount } from '../foundation/money/amount';
 import { FLOW_SQL } from '../domain/transactions/flow-conditions';
 import { NOTES_WITH_PARENT_SQL, type OptionalField } from '../domain/transactions/list-filtered-transactions';
-import { getTotalSpending, getTransfersInTransit, getUncategorizedDeposits, type Figure } from './figure';
+import { getTotalSpending, getTransfersInTransit, getUncategorizedDeposits, type ReportAmount } from './figure';
 import type { Period } from './period';
 import { sumCategories, type CategorySum } from './sum-categories';
 
@@ -12,9 +12,9 @@ import { sumCategories, type CategorySum } from './sum-categories';
 export type SpendingKey = string | null;
 
 export interface PeriodSpending {
-  total: Figure;
-  transfersInTransit: Figure;
-  uncategorizedDeposits: Figure;
+  total: ReportAmount;
+  transfersInTransit: ReportAmount;
+  uncategorizedDeposits: ReportAmount;
   /** Spending is positive. */
   amountsByKey: Map<SpendingKey, Amount>;
 }
@@ -26,7 +26,7 @@ interface KeyedSum {
 
 function buildSpendingSumsSql(keySql: string): string {
   return `
-    SELECT ${keySql} AS key, CAST(total(amount) AS INTEGER) AS amount FROM client_live_transactions AS entry
+    SELECT ${keySql} AS key, CAST(total(amount) AS INTEGER) AS amount FROM client_live_transactions AS txn
     WHERE date BETWEEN ? AND ? AND isParent = 0 AND ${FLOW_SQL.spending} GROUP BY key`;
 }
 

@@ -2,15 +2,17 @@ import { Stack } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ChoiceRow } from '../../components/pickers/choice-row';
 import { MaskedTextField } from '../../components/amounts/masked-text-field';
-import { OptionPicker } from '../../components/pickers/option-picker';
+import { OptionPicker, type PickerOption } from '../../components/pickers/option-picker';
 import type { AccountGroup } from '../../core/domain/accounts/account-groups';
+import type { AccountKind } from '../../core/domain/accounts/account-kind';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { useAccountGroups } from '../../hooks/domain/use-account-groups';
 import { HeaderButton } from '../../ui/controls/header-button';
 import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { TextField } from '../../ui/controls/text-field';
-import { ACCOUNT_KIND_OPTIONS } from './account-kinds';
+import { useTranslator } from '../../ui/use-translator';
 import type { AccountFormState } from './use-account-form';
 
 interface AccountFormProps {
@@ -25,13 +27,14 @@ const NOTES_STYLE = { minHeight: 96, textAlignVertical: 'top' } as const;
 
 /** The fields and the Save button that a new and an existing account share. */
 export function AccountForm({ form, onSave, balanceSection, footer }: AccountFormProps): ReactElement {
+  const t = useTranslator();
   const { values, nameError, updateValues } = form;
   const groups = useAccountGroups();
   return (
     <ScrollScreen>
-      <Stack.Screen options={{ headerRight: () => <HeaderButton label="Save" onPress={onSave} /> }} />
+      <Stack.Screen options={{ headerRight: () => <HeaderButton label={t('Save')} onPress={onSave} /> }} />
       <TextField
-        label="Name"
+        label={t('Name')}
         value={values.name}
         onChangeText={(name) => updateValues({ name })}
         error={nameError}
@@ -41,8 +44,8 @@ export function AccountForm({ form, onSave, balanceSection, footer }: AccountFor
       />
       <Section>
         <ChoiceRow
-          title="Kind"
-          options={ACCOUNT_KIND_OPTIONS}
+          title={t('Kind')}
+          options={listKindOptions(t)}
           selectedId={values.kind}
           onSelect={(kind) => updateValues({ kind })}
         />
@@ -50,7 +53,7 @@ export function AccountForm({ form, onSave, balanceSection, footer }: AccountFor
       </Section>
       {balanceSection}
       <MaskedTextField
-        label="Notes"
+        label={t('Notes')}
         value={values.notes}
         onChangeText={(notes) => updateValues({ notes })}
         multiline
@@ -62,20 +65,21 @@ export function AccountForm({ form, onSave, balanceSection, footer }: AccountFor
 }
 
 function GroupRow({ form, groups }: { form: AccountFormState; groups: AccountGroup[] }): ReactElement {
+  const t = useTranslator();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { groupId, newGroupName } = form.values;
   const selectedGroup = groups.find((group) => group.id === groupId);
   return (
     <>
       <ListRow
-        title="Group"
-        value={newGroupName ?? selectedGroup?.name ?? 'None'}
+        title={t('Group')}
+        value={newGroupName ?? selectedGroup?.name ?? t('None')}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
         <OptionPicker
-          title="Group"
-          options={[{ id: null, title: 'None' }, ...groups.map(({ id, name }) => ({ id, title: name }))]}
+          title={t('Group')}
+          options={[{ id: null, title: t('None') }, ...groups.map(({ id, name }) => ({ id, title: name }))]}
           selectedId={newGroupName === undefined ? (selectedGroup?.id ?? null) : undefined}
           onSelect={(id) => form.updateValues({ groupId: id, newGroupName: undefined })}
           onCreate={(name) => form.updateValues({ groupId: null, newGroupName: name })}
@@ -84,4 +88,14 @@ function GroupRow({ form, groups }: { form: AccountFormState; groups: AccountGro
       )}
     </>
   );
+}
+
+function listKindOptions(t: Translator): PickerOption<AccountKind>[] {
+  return [
+    { id: 'checking', title: t('Checking') },
+    { id: 'savings', title: t('Savings') },
+    { id: 'credit', title: t('Credit Card') },
+    { id: 'cash', title: t('Cash') },
+    { id: 'loan', title: t('Loan') },
+  ];
 }

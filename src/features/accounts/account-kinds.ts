@@ -2,14 +2,6 @@ import type { AccountKind } from '../../core/domain/accounts/account-kind';
 import type { IconSource } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 
-export const ACCOUNT_KIND_OPTIONS: { id: AccountKind; title: string }[] = [
-  { id: 'checking', title: 'Checking' },
-  { id: 'savings', title: 'Savings' },
-  { id: 'credit', title: 'Credit Card' },
-  { id: 'cash', title: 'Cash' },
-  { id: 'loan', title: 'Loan' },
-];
-
 export const ACCOUNT_KIND_ICONS: Record<AccountKind, IconSource> = {
   checking: ICONS.bank,
   savings: { ios: 'chart.line.uptrend.xyaxis', material: 'savings' },

@@ -8,35 +8,37 @@ import { useSetting } from '../../hooks/runtime/use-setting';
 import type { MenuAction } from '../../ui/controls/controls';
 import { IconButton } from '../../ui/controls/icon-button';
 import { ICONS } from '../../ui/elements/icons';
+import { useTranslator } from '../../ui/use-translator';
 
 /** The header buttons of the Accounts tab. */
 export function AccountListActions(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const [areBalancesHidden, setAreBalancesHidden] = useSetting(HIDE_BALANCES);
   const areGroupsSupported = useAccountGroups() !== null;
   const actions: MenuAction[] = [
-    { title: 'Add Account', icon: ICONS.add, onSelect: () => router.navigate('/edit-account') },
+    { title: t('Add Account'), icon: ICONS.add, onSelect: () => router.navigate('/edit-account') },
     {
-      title: 'Reorder',
+      title: t('Reorder'),
       icon: ICONS.reorder,
       onSelect: () => router.navigate('/reorder-accounts'),
     },
   ];
   if (areGroupsSupported) {
     actions.push({
-      title: 'Account Groups',
+      title: t('Account Groups'),
       icon: ICONS.folder,
       onSelect: () => router.navigate('/account-groups'),
     });
   }
   const importActions: MenuAction[] = [
     {
-      title: 'Bank Sync',
+      title: t('Bank Sync'),
       icon: ICONS.bank,
       onSelect: () => router.navigate('/bank-sync'),
     },
     {
-      title: 'Pending Imports',
+      title: t('Pending Imports'),
       icon: ICONS.inbox,
       onSelect: () => router.navigate('/pending-imports'),
     },
@@ -44,11 +46,11 @@ export function AccountListActions(): ReactElement {
   return (
     <View style={{ flexDirection: 'row' }}>
       <IconButton
-        label={areBalancesHidden ? 'Show Balances' : 'Hide Balances'}
+        label={areBalancesHidden ? t('Show Balances') : t('Hide Balances')}
         icon={areBalancesHidden ? ICONS.hidden : ICONS.visible}
         onPress={() => setAreBalancesHidden(!areBalancesHidden)}
       />
-      <MenuButton label="Manage accounts" sections={[actions, importActions]} />
+      <MenuButton label={t('Manage accounts')} sections={[actions, importActions]} />
     </View>
   );
 }

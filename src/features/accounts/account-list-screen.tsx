@@ -10,12 +10,14 @@ import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useSyncRefresh } from '../../hooks/domain/use-sync-refresh';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { useTranslator } from '../../ui/use-translator';
 import { AccountCard } from './account-card';
 import { AccountSectionView } from './account-section-view';
 import { AllAccountsCard } from './all-accounts-card';
 import { BankSyncCard } from './bank-sync-card';
 
 export function AccountListScreen(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const refresh = useSyncRefresh();
   const accounts = useBudgetQuery(listAccounts);
@@ -28,9 +30,9 @@ export function AccountListScreen(): ReactElement {
       <ScrollScreen bottomClearance={ADD_BUTTON_CLEARANCE} refresh={refresh}>
         {accounts.length === 0 ? (
           <EmptyState
-            title="No accounts yet"
-            message="Add the account that you spend from, with today’s balance."
-            action={{ label: 'Add Account', onPress: () => router.navigate('/edit-account') }}
+            title={t('No accounts yet')}
+            message={t('Add the account that you spend from, with today’s balance.')}
+            action={{ label: t('Add Account'), onPress: () => router.navigate('/edit-account') }}
           />
         ) : (
           <AllAccountsCard total={calculateAccountsTotal(accounts)} />
@@ -38,13 +40,13 @@ export function AccountListScreen(): ReactElement {
         <BankSyncCard />
         <PendingImportsCard />
         {sections.map((section) => (
-          <AccountSectionView key={section.title} section={section} />
+          <AccountSectionView key={section.id} section={section} />
         ))}
         {closedAccounts.length > 0 && (
           <AccountCard
             accounts={closedAccounts}
             header={{
-              title: `Closed (${closedAccounts.length})`,
+              title: t('Closed ({{accountCount}})', { accountCount: closedAccounts.length }),
               isExpanded: areClosedAccountsShown,
               onToggle: () => setAreClosedAccountsShown(!areClosedAccountsShown),
             }}

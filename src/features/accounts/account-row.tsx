@@ -4,9 +4,11 @@ import { AmountText } from '../../components/amounts/amount-text';
 import type { Account } from '../../core/domain/accounts/list-accounts';
 import { ListRow } from '../../ui/lists/list-row';
 import { useDetailLink } from '../../ui/navigation/use-detail-link';
+import { useTranslator } from '../../ui/use-translator';
 import { ACCOUNT_KIND_ICONS } from './account-kinds';
 
 export function AccountRow({ account }: { account: Account }): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const link = useDetailLink(`/accounts/${encodeURIComponent(account.id)}`);
   const params = { accountId: account.id };
@@ -19,7 +21,7 @@ export function AccountRow({ account }: { account: Account }): ReactElement {
       value={<AmountText amount={account.balance} />}
       {...link}
       onLongPress={openEditor}
-      accessibilityActions={[{ name: 'edit', label: 'Edit Account' }]}
+      accessibilityActions={[{ name: 'edit', label: t('Edit Account') }]}
       onAccessibilityAction={openEditor}
     />
   );

@@ -2,12 +2,13 @@ import { type } from 'arktype';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
-import type { AccountSection } from '../../core/domain/accounts/group-accounts';
+import { getAccountSectionTitle, type AccountSection } from '../../core/domain/accounts/group-accounts';
 import type { Setting } from '../../core/storage/settings/settings-store';
 import { useBudgetSetting } from '../../hooks/runtime/use-setting';
 import { createStyles } from '../../ui/theme/create-styles';
 import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { AccountCard } from './account-card';
 
 const COLLAPSED_SUBSECTION_IDS: Setting<string[]> = {
@@ -18,6 +19,7 @@ const COLLAPSED_SUBSECTION_IDS: Setting<string[]> = {
 
 /** The On Budget or Off Budget total, and a card for each group that has such accounts. */
 export function AccountSectionView({ section }: { section: AccountSection }): ReactElement | null {
+  const t = useTranslator();
   const styles = useStyles();
   const [collapsedIds, setCollapsedIds] = useBudgetSetting(COLLAPSED_SUBSECTION_IDS);
   const subsections = section.subsections.filter(({ accounts }) => accounts.length > 0);
@@ -35,7 +37,7 @@ export function AccountSectionView({ section }: { section: AccountSection }): Re
     <View style={styles.section}>
       <View accessible role="heading" style={styles.heading}>
         <Text variant="secondary" color="textSecondary" style={styles.headingText}>
-          {section.title}
+          {getAccountSectionTitle(t, section)}
         </Text>
         <AmountText
           amount={section.total}

@@ -10,8 +10,10 @@ import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/controls/touchable';
 import { useDetailLink } from '../../ui/navigation/use-detail-link';
+import { useTranslator } from '../../ui/use-translator';
 
 export function AllAccountsCard({ total }: { total: Amount }): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { isSelected, onPress } = useDetailLink('/accounts/all');
   return (
@@ -19,7 +21,7 @@ export function AllAccountsCard({ total }: { total: Amount }): ReactElement {
       <Touchable aria-selected={isSelected} onPress={onPress} style={[styles.row, isSelected && styles.selectedRow]}>
         <View style={styles.content}>
           <Text variant="secondary" color="textSecondary">
-            All Accounts
+            {t('All Accounts')}
           </Text>
           <AmountText amount={total} variant="display" showSymbol />
         </View>

@@ -2,8 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BalanceDifferenceBanner } from '../../components/accounts/balance-difference-banner';
 import { describeError } from '../../core/foundation/errors/describe-error';
-import { describeLastSync } from '../../core/imports/sources/bank/describe-last-sync';
-import { describeSyncResult } from '../../core/imports/describe-sync-result';
+import { describeLastSync, describeSyncResult } from '../../core/imports/sources/bank/describe-last-sync';
 import { useBankSyncStates } from '../../hooks/domain/use-bank-sync-states';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useImportSync } from '../../hooks/domain/use-import-sync';
@@ -14,33 +13,35 @@ import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { showErrorToast, showToast } from '../../ui/feedback/show-toast';
+import { useTranslator } from '../../ui/use-translator';
 
-/** Syncs the linked accounts, and names those whose last sync needs attention. Hidden when there are none. */
+/** Starts bank sync, and names the accounts whose last bank sync was incomplete. Hidden without a linked account. */
 export function BankSyncCard(): ReactElement | null {
+  const t = useTranslator();
   const router = useRouter();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
   const { startSync, isPending } = useImportSync({
-    onSuccess: (result) => showToast(describeSyncResult(result)),
-    onError: (error) => showErrorToast(describeError(error)),
+    onSuccess: (result) => showToast(describeSyncResult(t, result)),
+    onError: (error) => showErrorToast(describeError(t, error)),
   });
   const accounts = useBankSyncStates().filter(({ provider }) => provider !== null);
   const failedNames = accounts.filter(({ failure }) => failure !== null).map(({ name }) => name);
   const incompleteNames = accounts
     .filter((account) => account.unreadableRecordNames.length > 0)
     .map(({ name }) => name);
-  const detailsAction = { label: 'Details', onPress: () => router.navigate('/bank-sync') };
+  const detailsAction = { label: t('Details'), onPress: () => router.navigate('/bank-sync') };
 
   return accounts.length === 0 ? null : (
     <Section>
       <ListRow
-        title="Bank Sync"
-        subtitle={describeLastSync(accounts, today, dateFormat)}
+        title={t('Bank Sync')}
+        subtitle={describeLastSync(t, accounts, today, dateFormat)}
         icon={ICONS.sync}
         accessory={
           <Button
             variant="secondary"
-            label="Sync"
+            label={t('Sync')}
             isLoading={isPending}
             onPress={() => startSync({ includesBanks: true })}
           />
@@ -50,7 +51,7 @@ export function BankSyncCard(): ReactElement | null {
         <Banner
           tone="negative"
           icon={ICONS.error}
-          message={`Couldn’t sync ${failedNames.join(', ')}.`}
+          message={t('Couldn’t sync {{names}}.', { names: failedNames.join(', ') })}
           action={detailsAction}
         />
       )}
@@ -58,7 +59,7 @@ export function BankSyncCard(): ReactElement | null {
         <Banner
           tone="warning"
           icon={ICONS.warning}
-          message={`Some transactions of ${incompleteNames.join(', ')} couldn’t be imported.`}
+          message={t('Some transactions of {{names}} couldn’t be imported.', { names: incompleteNames.join(', ') })}
           action={detailsAction}
         />
       )}

@@ -16,6 +16,7 @@ import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 interface CloseAccountFormProps {
   account: Account;
@@ -28,6 +29,7 @@ interface CloseAccountFormProps {
  * because iOS cannot dismiss a modal route while a sheet of that route closes.
  */
 export function CloseAccountForm({ account, onConfirm, onCancel }: CloseAccountFormProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const names = useBudgetQuery(getDisplayNames);
   const [destinationId, setDestinationId] = useState('');
@@ -45,27 +47,37 @@ export function CloseAccountForm({ account, onConfirm, onCancel }: CloseAccountF
         <View style={styles.summary}>
           <AmountText amount={account.leafBalance} variant="display" showSymbol />
           <Text variant="secondary" color="textSecondary" style={styles.explanation}>
-            {account.name} still has a balance. Transfer it to another account to close this one.
+            {t('{{name}} still has a balance. Transfer it to another account to close this one.', {
+              name: account.name,
+            })}
           </Text>
         </View>
         <Section
-          footer={needsCategory ? 'One of the accounts is off budget, so the transfer needs a category.' : undefined}
+          footer={needsCategory ? t('One of the accounts is off budget, so the transfer needs a category.') : undefined}
         >
-          <ListRow title="Transfer To" value={destination?.name ?? 'Choose'} onPress={() => setOpenPicker('account')} />
+          <ListRow
+            title={t('Transfer To')}
+            value={destination?.name ?? t('Choose')}
+            onPress={() => setOpenPicker('account')}
+          />
           {needsCategory && (
-            <ListRow title="Category" value={category?.name ?? 'Choose'} onPress={() => setOpenPicker('category')} />
+            <ListRow
+              title={t('Category')}
+              value={category?.name ?? t('Choose')}
+              onPress={() => setOpenPicker('category')}
+            />
           )}
         </Section>
         <Button
-          label="Transfer and Close"
+          label={t('Transfer and Close')}
           isDisabled={destination === undefined || (needsCategory && category === undefined)}
           onPress={() => onConfirm({ accountId: destinationId, categoryId: needsCategory ? categoryId : null })}
         />
-        <Button variant="plain" label="Keep Account Open" onPress={onCancel} />
+        <Button variant="plain" label={t('Keep Account Open')} onPress={onCancel} />
       </ScrollScreen>
       {openPicker === 'account' && (
         <AccountPicker
-          title="Transfer To"
+          title={t('Transfer To')}
           selectedId={destinationId}
           excludedId={account.id}
           onSelect={setDestinationId}

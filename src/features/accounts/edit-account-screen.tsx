@@ -1,24 +1,27 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { closeAccount, hasTransactions, type BalanceTransfer } from '../../core/domain/accounts/close-account';
+import { hasTransactions, type BalanceTransfer } from '../../core/domain/accounts/close-account';
 import { listAccounts, type Account } from '../../core/domain/accounts/list-accounts';
 import { getAccountNotes, updateAccount } from '../../core/domain/accounts/update-account';
+import { updateAccountStatus, type MissedDateAction } from '../../core/domain/accounts/update-account-status';
 import type { Change } from '../../core/storage/changes/change';
-import { formatCount } from '../../core/foundation/i18n/format-count';
+import type { ChangeDescription } from '../../core/storage/changes/change-description';
 import { formatList } from '../../core/foundation/i18n/format-list';
 import { listReferringSchedules } from '../../core/domain/schedules/list-schedules';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
-import { useFormSubmission } from '../../hooks/input/use-form-submission';
-import { useServices } from '../../hooks/runtime/use-services';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
+import { useForm } from '../../hooks/input/use-form';
+import { useConfirmAction } from '../../hooks/input/use-confirm-action';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { useTranslator } from '../../ui/use-translator';
 import { AccountForm } from './account-form';
 import { CloseAccountForm } from './close-account-form';
 import { ReopenAccountButton } from './reopen-account-button';
 import { useAccountForm } from './use-account-form';
 
 export function EditAccountScreen({ accountId }: { accountId: string }): ReactElement {
+  const t = useTranslator();
   const liveAccount = useBudgetQuery(listAccounts).find(({ id }) => id === accountId);
   // The form and its input stay on screen when the account is deleted while it is open.
   const [initialAccount] = useState(liveAccount);
@@ -26,38 +29,42 @@ export function EditAccountScreen({ accountId }: { accountId: string }): ReactEl
   return account ? (
     <AccountEditor account={account} />
   ) : (
-    <EmptyState title="Account not found" message="It may have been deleted on another device." />
+    <EmptyState title={t('Account not found')} message={t('It may have been deleted on another device.')} />
   );
 }
 
 function AccountEditor({ account }: { account: Account }): ReactElement {
+  const t = useTranslator();
   const { id, name, kind, groupId } = account;
   const router = useRouter();
-  const { confirmAction } = useServices().controls;
-  const runCommand = useUndoableCommand();
+  const confirmAction = useConfirmAction();
+  const { runUndoableCommand } = useBudgetCommands();
   const form = useAccountForm({ name, kind, groupId, notes: useBudgetQuery(getAccountNotes, id) }, id);
   const isUnused = !useBudgetQuery(hasTransactions, id);
   const schedules = useBudgetQuery(listReferringSchedules, [id]);
   const [isCloseFormOpen, setIsCloseFormOpen] = useState(false);
-  const submitForm = useFormSubmission(form.hasChanges);
+  const { submitForm } = useForm(form.hasEdits);
 
-  /** Saves the form's edits, and runs `command` in the same change. Returns whether it was committed. */
-  function saveAccount(description: string, command?: (change: Change) => void): boolean {
-    if (!form.validateName()) {
-      return false;
-    }
-    const committedChange = submitForm(() =>
-      runCommand(description, (change) => {
-        updateAccount(change, id, form.patch);
-        command?.(change);
-      }),
+  /** Commits `command` and closes the form, unless the name is invalid. Returns whether it was committed. */
+  function submitCommand(description: ChangeDescription, command: (change: Change) => void): boolean {
+    return form.validateName() && submitForm(() => runUndoableCommand(description, command)) !== null;
+  }
+
+  function saveAccount(): void {
+    submitCommand({ type: 'updateAccount', name }, (change) => updateAccount(change, id, form.patch));
+  }
+
+  function saveAndReopenAccount(missedDateAction: MissedDateAction): void {
+    submitCommand({ type: 'reopenAccount', name }, (change) =>
+      updateAccountStatus(change, id, { status: 'open', missedDateAction }, form.patch),
     );
-    return committedChange !== null;
   }
 
   function saveAndCloseAccount(transfer?: BalanceTransfer): void {
-    const description = `${isUnused ? 'Deleted' : 'Closed'} ${name}`;
-    if (saveAccount(description, (change) => closeAccount(change, id, transfer))) {
+    const isCommitted = submitCommand({ type: isUnused ? 'deleteAccount' : 'closeAccount', name }, (change) =>
+      updateAccountStatus(change, id, { status: 'closed', transfer }, form.patch),
+    );
+    if (isCommitted) {
       // The screen under this form can be the account's register.
       router.dismissTo('/accounts');
     }
@@ -66,9 +73,13 @@ function AccountEditor({ account }: { account: Account }): ReactElement {
   function confirmStoppedSchedules(): Promise<boolean> {
     const titles = schedules.map(({ title }) => title);
     return confirmAction({
-      title: isUnused ? `Delete ${name}?` : `Close ${name}?`,
-      message: `${formatCount(titles.length, 'schedule')} will no longer be posted: ${formatList(titles)}.`,
-      confirmLabel: isUnused ? 'Delete' : 'Close',
+      title: isUnused ? t('Delete {{name}}?', { name }) : t('Close {{name}}?', { name }),
+      message: t('{{count}} schedules will no longer be posted: {{titles}}.', {
+        count: titles.length,
+        titles: formatList(t, titles),
+        defaultValue_one: '{{count}} schedule will no longer be posted: {{titles}}.',
+      }),
+      confirmLabel: isUnused ? t('Delete') : t('Close', { context: 'account' }),
       isDestructive: true,
     });
   }
@@ -85,13 +96,13 @@ function AccountEditor({ account }: { account: Account }): ReactElement {
   }
 
   const footer = account.isClosed ? (
-    <ReopenAccountButton accountId={id} onReopen={(command) => saveAccount(`Reopened ${name}`, command)} />
+    <ReopenAccountButton accountId={id} onReopen={saveAndReopenAccount} />
   ) : (
-    <Button variant="destructive" label={isUnused ? 'Delete Account' : 'Close Account'} onPress={requestClose} />
+    <Button variant="destructive" label={isUnused ? t('Delete Account') : t('Close Account')} onPress={requestClose} />
   );
   return isCloseFormOpen && !account.isClosed ? (
     <CloseAccountForm account={account} onConfirm={saveAndCloseAccount} onCancel={() => setIsCloseFormOpen(false)} />
   ) : (
-    <AccountForm form={form} onSave={() => saveAccount(`Edited ${name}`)} footer={footer} />
+    <AccountForm form={form} onSave={saveAccount} footer={footer} />
   );
 }

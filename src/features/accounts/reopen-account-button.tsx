@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { AmountText } from '../../components/amounts/amount-text';
 import { formatShortDate } from '../../components/transactions/describe-due-date';
-import { reopenAccount } from '../../core/domain/accounts/close-account';
-import type { Change } from '../../core/storage/changes/change';
-import { formatCount } from '../../core/foundation/i18n/format-count';
-import { listMissedPostings, skipMissedPostings } from '../../core/domain/schedules/missed-postings';
+import type { MissedDateAction } from '../../core/domain/accounts/update-account-status';
+import { listMissedPostings } from '../../core/domain/schedules/missed-postings';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useToday } from '../../hooks/runtime/use-today';
@@ -15,58 +13,59 @@ import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { Sheet } from '../../ui/layout/sheet';
 import { Text } from '../../ui/elements/text';
+import { useTranslator } from '../../ui/use-translator';
 
 interface ReopenAccountButtonProps {
   accountId: string;
-  /** Commits `command`, which reopens the account. */
-  onReopen: (command: (change: Change) => void) => void;
+  onReopen: (missedDateAction: MissedDateAction) => void;
 }
 
 /** Reopens the account. When its automatic schedules have missed dates, it first asks whether to post them. */
 export function ReopenAccountButton({ accountId, onReopen }: ReopenAccountButtonProps): ReactElement {
+  const t = useTranslator();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
   const missedPostings = useBudgetQuery(listMissedPostings, accountId, today);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function submitReopening(missedDateAction: 'skip' | 'post'): void {
+  function submitReopening(missedDateAction: MissedDateAction): void {
     setIsSheetOpen(false);
-    onReopen((change) => {
-      if (missedDateAction === 'skip') {
-        skipMissedPostings(change, accountId);
-      }
-      reopenAccount(change, accountId);
-    });
+    onReopen(missedDateAction);
   }
 
   return (
     <>
       <Button
         variant="secondary"
-        label="Reopen Account"
+        label={t('Reopen Account')}
         onPress={() => (missedPostings.length > 0 ? setIsSheetOpen(true) : submitReopening('skip'))}
       />
       {isSheetOpen && (
-        <Sheet title="Missed Dates" onClose={() => setIsSheetOpen(false)}>
+        <Sheet title={t('Missed Dates')} onClose={() => setIsSheetOpen(false)}>
           <ScrollScreen>
             <Text>
-              These automatic schedules weren’t posted while the account was closed. Should their missed dates be posted
-              now?
+              {t(
+                'These automatic schedules weren’t posted while the account was closed. Should their missed dates be posted now?',
+              )}
             </Text>
-            <Section footer="Either way, they continue from today.">
+            <Section footer={t('Either way, they continue from today.')}>
               {missedPostings.map(({ schedule, dateCount, firstDate }) => (
                 <ListRow
                   key={schedule.id}
                   title={schedule.title}
-                  subtitle={`${formatCount(dateCount, 'date')} since ${formatShortDate(firstDate, today, dateFormat)}`}
+                  subtitle={t('{{count}} dates since {{date}}', {
+                    count: dateCount,
+                    date: formatShortDate(t, firstDate, today, dateFormat),
+                    defaultValue_one: '{{count}} date since {{date}}',
+                  })}
                   value={<AmountText amount={schedule.amount * dateCount} showPlusSign />}
                 />
               ))}
             </Section>
           </ScrollScreen>
           <FormPanel>
-            <Button label="Reopen and Skip Them" onPress={() => submitReopening('skip')} />
-            <Button variant="plain" label="Reopen and Post Them" onPress={() => submitReopening('post')} />
+            <Button label={t('Reopen and Skip Them')} onPress={() => submitReopening('skip')} />
+            <Button variant="plain" label={t('Reopen and Post Them')} onPress={() => submitReopening('post')} />
           </FormPanel>
         </Sheet>
       )}

@@ -2,32 +2,39 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReorderList, type ReorderItem, type ReorderMove } from '../../components/pickers/reorder-list';
 import { moveAccountGroup, type AccountGroup } from '../../core/domain/accounts/account-groups';
-import { groupAccounts, type AccountSection } from '../../core/domain/accounts/group-accounts';
+import { getAccountSectionTitle, groupAccounts, type AccountSection } from '../../core/domain/accounts/group-accounts';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
-import { moveAccount, updateAccount } from '../../core/domain/accounts/update-account';
+import { moveAccount, moveAccountToGroup } from '../../core/domain/accounts/update-account';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { useAccountGroups } from '../../hooks/domain/use-account-groups';
-import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { showErrorToast } from '../../ui/feedback/show-toast';
 import { SPACING } from '../../ui/theme/theme';
 import { useReadableWidth } from '../../ui/theme/use-readable-width';
-
-const LIST_OPTIONS = [
-  { id: 'accounts', title: 'Accounts' },
-  { id: 'groups', title: 'Groups' },
-];
+import { useTranslator } from '../../ui/use-translator';
 
 export function ReorderAccountsScreen(): ReactElement {
+  const t = useTranslator();
   const readableWidth = useReadableWidth();
   const groups = useAccountGroups() ?? [];
   const [listId, setListId] = useState('accounts');
   const canReorderGroups = groups.length > 1;
+  const listOptions = [
+    { id: 'accounts', title: t('Accounts') },
+    { id: 'groups', title: t('Groups') },
+  ];
   return (
     <>
       {canReorderGroups && (
         <View style={[readableWidth, { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }]}>
-          <SegmentedControl label="List to reorder" options={LIST_OPTIONS} selectedId={listId} onSelect={setListId} />
+          <SegmentedControl
+            label={t('List to reorder')}
+            options={listOptions}
+            selectedId={listId}
+            onSelect={setListId}
+          />
         </View>
       )}
       {canReorderGroups && listId === 'groups' ? (
@@ -40,12 +47,14 @@ export function ReorderAccountsScreen(): ReactElement {
 }
 
 function GroupOrderList({ groups }: { groups: AccountGroup[] }): ReactElement {
-  const runCommand = useBudgetCommand();
+  const { runCommand } = useBudgetCommands();
   return (
     <ReorderList
       items={groups.map(({ id, name }) => ({ id, title: name }))}
       onMove={({ item, beforeId }) =>
-        runCommand(`Moved ${item.title}`, (change) => moveAccountGroup(change, item.id, beforeId))
+        runCommand({ type: 'moveAccountGroup', name: item.title }, (change) =>
+          moveAccountGroup(change, item.id, beforeId),
+        )
       }
     />
   );
@@ -57,30 +66,36 @@ interface AccountItem extends ReorderItem {
 }
 
 function AccountOrderList({ groups }: { groups: AccountGroup[] }): ReactElement {
-  const runCommand = useBudgetCommand();
-  const items = groupAccounts(useBudgetQuery(listAccounts), groups).flatMap(toAccountItems);
+  const t = useTranslator();
+  const { runCommand } = useBudgetCommands();
+  const items = groupAccounts(useBudgetQuery(listAccounts), groups).flatMap((section) => toAccountItems(t, section));
 
   function saveMove({ item, heading, beforeId }: ReorderMove<AccountItem>): void {
     if (heading?.isOffBudget !== item.isOffBudget) {
-      showErrorToast('An account can’t move between On Budget and Off Budget.');
+      showErrorToast(t('An account can’t move between On Budget and Off Budget.'));
       return;
     }
-    runCommand(`Moved ${item.title}`, (change) => {
-      if (heading.groupId !== item.groupId) {
-        updateAccount(change, item.id, { groupId: heading.groupId });
-      }
-      moveAccount(change, item.id, beforeId);
-    });
+    runCommand({ type: 'moveAccount', name: item.title }, (change) =>
+      heading.groupId === item.groupId
+        ? moveAccount(change, item.id, beforeId)
+        : moveAccountToGroup(change, item.id, heading.groupId, beforeId),
+    );
   }
 
   return <ReorderList items={items} onMove={saveMove} />;
 }
 
-function toAccountItems({ title, isOffBudget, subsections }: AccountSection): AccountItem[] {
-  return subsections.flatMap(({ id, group, accounts }) => {
-    const placement = { isOffBudget, groupId: group?.id ?? null };
+function toAccountItems(t: Translator, section: AccountSection): AccountItem[] {
+  return section.subsections.flatMap(({ id, group, accounts }) => {
+    const placement = { isOffBudget: section.isOffBudget, groupId: group?.id ?? null };
     return [
-      { ...placement, id, title: group?.name ?? title, isHeading: true, isProminent: group === null },
+      {
+        ...placement,
+        id,
+        title: group?.name ?? getAccountSectionTitle(t, section),
+        isHeading: true,
+        isProminent: group === null,
+      },
       ...accounts.map((account) => ({ ...placement, id: account.id, title: account.name })),
     ];
   });

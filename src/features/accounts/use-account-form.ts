@@ -1,7 +1,9 @@
 import { useState } from 'react';
-import { findAccountNameError, type AccountPatch } from '../../core/domain/accounts/update-account';
-import { describeError } from '../../core/foundation/errors/describe-error';
+import { validateAccountName, type AccountPatch } from '../../core/domain/accounts/update-account';
+import { describeErrorCode } from '../../core/foundation/errors/describe-error';
+import { createSuccess } from '../../core/foundation/errors/result';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useTranslator } from '../../ui/use-translator';
 
 type AccountValues = AccountPatch & Required<Pick<AccountPatch, 'name' | 'kind' | 'groupId' | 'notes'>>;
 
@@ -9,7 +11,7 @@ export interface AccountFormState {
   values: AccountValues;
   /** Only the fields that the user changed, so that a save keeps another device's edits of the other fields. */
   patch: AccountPatch;
-  hasChanges: boolean;
+  hasEdits: boolean;
   nameError: string | null;
   updateValues: (values: AccountPatch) => void;
   /** Returns whether the name is valid, and otherwise sets `nameError`. */
@@ -18,17 +20,18 @@ export interface AccountFormState {
 
 /** `accountId` is undefined for a new account, and `savedValues` then holds its defaults. */
 export function useAccountForm(savedValues: AccountValues, accountId?: string): AccountFormState {
+  const t = useTranslator();
   const { database } = useBudgetSession().budget;
   const [enteredValues, setEnteredValues] = useState<AccountPatch>({});
   const [nameError, setNameError] = useState<string | null>(null);
   const values = { ...savedValues, ...enteredValues };
-  const changedEntries = Object.entries(enteredValues).filter(
+  const editedFields = Object.entries(enteredValues).filter(
     ([field, value]) => value !== savedValues[field as keyof AccountPatch],
   );
   return {
     values,
-    patch: Object.fromEntries(changedEntries),
-    hasChanges: changedEntries.length > 0,
+    patch: Object.fromEntries(editedFields),
+    hasEdits: editedFields.length > 0,
     nameError,
     updateValues: (newValues) => {
       setEnteredValues((currentValues) => ({ ...currentValues, ...newValues }));
@@ -36,9 +39,9 @@ export function useAccountForm(savedValues: AccountValues, accountId?: string): 
     },
     validateName: () => {
       const isUnchanged = accountId !== undefined && values.name === savedValues.name;
-      const error = isUnchanged ? null : findAccountNameError(database, values.name, accountId);
-      setNameError(error && describeError(error));
-      return error === null;
+      const result = isUnchanged ? createSuccess() : validateAccountName(database, values.name, accountId);
+      setNameError(result.isOk ? null : describeErrorCode(t, result.rejection));
+      return result.isOk;
     },
   };
 }

@@ -7,6 +7,7 @@ import { formatMonth } from '../../core/foundation/dates/format-date';
 import { addMonths, listMonths, type Month } from '../../core/foundation/dates/month';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 
 const MAX_MONTHLY_ROW_COUNT = 24;
 
@@ -16,12 +17,15 @@ interface BalanceScheduleProps {
   /** The month of the first amount. */
   balanceMonth: Month;
   balances: Balances;
+  /** The accessibility label of the chart. */
+  chartLabel: string;
   /** Drawn as a dashed line. It is at least as long as `balances`. */
   baseline: Balances | null;
 }
 
 /** A chart of future balances, and the same balances as a list by month or, for a long schedule, by year. */
-export function BalanceSchedule({ balanceMonth, balances, baseline }: BalanceScheduleProps): ReactElement {
+export function BalanceSchedule({ balanceMonth, balances, chartLabel, baseline }: BalanceScheduleProps): ReactElement {
+  const t = useTranslator();
   const lastIndex = balances.amounts.length - 1;
   const months = listMonths(balanceMonth, addMonths(balanceMonth, (baseline ?? balances).amounts.length - 1));
   const baselineSeries: ChartSeries[] = baseline ? [{ ...baseline, color: 'textSecondary', isDashed: true }] : [];
@@ -33,14 +37,14 @@ export function BalanceSchedule({ balanceMonth, balances, baseline }: BalanceSch
     <>
       <ChartCard>
         <MonthChart
-          label={`${balances.name} chart`}
+          label={chartLabel}
           data={{ type: 'line', months, series: [{ ...balances, color: 'accent' }, ...baselineSeries] }}
           initialIndex={Math.min(12, lastIndex)}
         />
       </ChartCard>
-      <Section title={balances.name} footer="An estimate at a constant rate, without fees or taxes.">
+      <Section title={balances.name} footer={t('An estimate at a constant rate, without fees or taxes.')}>
         {rows.map(({ month, amount }) => (
-          <ListRow key={month} title={formatMonth(month)} value={<AmountText amount={amount} />} />
+          <ListRow key={month} title={formatMonth(t, month)} value={<AmountText amount={amount} />} />
         ))}
       </Section>
     </>

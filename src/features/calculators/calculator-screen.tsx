@@ -5,7 +5,9 @@ import { AmountText } from '../../components/amounts/amount-text';
 import { ChoiceRow } from '../../components/pickers/choice-row';
 import { CALCULATORS } from '../../components/accounts/projection-displays';
 import type { Change } from '../../core/storage/changes/change';
+import type { ChangeDescription } from '../../core/storage/changes/change-description';
 import { getMonth } from '../../core/foundation/dates/month';
+import type { LazyText, Translator } from '../../core/foundation/i18n/translator';
 import type { AccountTerms } from '../../core/planning/calculators/account-terms';
 import {
   calculateProjection,
@@ -16,26 +18,34 @@ import {
   listAccountsWithTerms,
   removeAccountTerms,
   saveAccountTerms,
+  type AccountWithTerms,
 } from '../../core/planning/calculators/saved-terms';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
-import { useDiscardConfirmation } from '../../hooks/input/use-discard-confirmation';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
+import { useForm } from '../../hooks/input/use-form';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useServices } from '../../hooks/runtime/use-services';
 import { useToday } from '../../hooks/runtime/use-today';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
 import { Button } from '../../ui/controls/button';
 import { ListRow } from '../../ui/lists/list-row';
 import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { ProjectionDetails } from './projection-details';
 import { ProjectionHeadline } from './projection-headline';
 import { TermsFields } from './terms-fields';
 import { createTermsForm, parseTermsForm, type TermsForm } from './terms-form';
 
-const TEXTS = {
-  loan: { principalTitle: 'Amount Owed', missingInputText: 'Enter the interest rate and the monthly payment.' },
-  savings: { principalTitle: 'Starting Balance', missingInputText: 'Enter the interest rate and the length.' },
+const TEXTS: Record<AccountTerms['kind'], { principalTitle: LazyText; missingInput: LazyText }> = {
+  loan: {
+    principalTitle: (t) => t('Amount Owed'),
+    missingInput: (t) => t('Enter the interest rate and the monthly payment.'),
+  },
+  savings: {
+    principalTitle: (t) => t('Starting Balance'),
+    missingInput: (t) => t('Enter the interest rate and the length.'),
+  },
 };
 
 interface CalculatorScreenProps {
@@ -45,15 +55,17 @@ interface CalculatorScreenProps {
 
 /** Estimates from an account's balance, whose terms can then be saved, or from an amount that the user enters. */
 export function CalculatorScreen({ kind, initialAccountId }: CalculatorScreenProps): ReactElement {
+  const t = useTranslator();
   const { haptics } = useServices();
-  const runCommand = useUndoableCommand();
+  const { runUndoableCommand } = useBudgetCommands();
   const { numberFormat } = useDisplayPreferences().moneyFormat;
   const accounts = useBudgetQuery(listAccountsWithTerms);
   const [accountId, setAccountId] = useState(initialAccountId);
   const [enteredPrincipal, setEnteredPrincipal] = useState(0);
   const [edit, setEdit] = useState<{ accountId: string | null; form: TermsForm } | null>(null);
 
-  const { principalTitle, missingInputText } = TEXTS[kind];
+  const principalTitle = TEXTS[kind].principalTitle(t);
+  const missingInputText = TEXTS[kind].missingInput(t);
   const account = accounts.find(({ id }) => id === accountId);
   const balanceMonth = useBudgetQuery(getBalanceMonth, account?.id ?? null, getMonth(useToday()));
   const principal = account ? toPrincipal(account.balance, kind) : enteredPrincipal;
@@ -63,10 +75,11 @@ export function CalculatorScreen({ kind, initialAccountId }: CalculatorScreenPro
   const form = editedForm ?? createTermsForm(savedTerms, balanceMonth, numberFormat);
   const terms = editedForm ? parseTermsForm(editedForm, kind, balanceMonth) : savedTerms;
   const hasUnsavedTerms = account !== undefined && editedForm !== null;
-  useDiscardConfirmation(hasUnsavedTerms);
+  // Save keeps this screen open, so only the confirmation before discarding input is used.
+  useForm(hasUnsavedTerms);
 
-  function commitTerms(description: string, command: (change: Change) => void): void {
-    if (runCommand(description, command)) {
+  function commitTerms(description: ChangeDescription, command: (change: Change) => void): void {
+    if (runUndoableCommand(description, command)) {
       haptics.playFeedback('success');
       setEdit(null);
     }
@@ -74,13 +87,15 @@ export function CalculatorScreen({ kind, initialAccountId }: CalculatorScreenPro
 
   function saveTerms(): void {
     if (account && terms) {
-      commitTerms(`Saved terms for ${account.name}`, (change) => saveAccountTerms(change, account.id, terms));
+      commitTerms({ type: 'saveAccountTerms', name: account.name }, (change) =>
+        saveAccountTerms(change, account.id, terms),
+      );
     }
   }
 
   return (
     <>
-      <Stack.Screen options={{ title: CALCULATORS[kind].title }} />
+      <Stack.Screen options={{ title: CALCULATORS[kind].getTitle(t) }} />
       <ScrollScreen>
         <ProjectionHeadline
           projection={terms && calculateProjection(principal, terms, balanceMonth)}
@@ -88,8 +103,8 @@ export function CalculatorScreen({ kind, initialAccountId }: CalculatorScreenPro
         />
         <Section>
           <ChoiceRow<string | null>
-            title="Account"
-            options={[{ id: null, title: 'None' }, ...accounts.map(({ id, name }) => ({ id, title: name }))]}
+            title={t('Account')}
+            options={[{ id: null, title: t('None') }, ...accounts.map(({ id, name }) => ({ id, title: name }))]}
             selectedId={account?.id ?? null}
             onSelect={setAccountId}
           />
@@ -111,24 +126,26 @@ export function CalculatorScreen({ kind, initialAccountId }: CalculatorScreenPro
         {account && savedTerms && (
           <Button
             variant="destructive"
-            label="Remove Saved Terms"
+            label={t('Remove Saved Terms')}
             onPress={() =>
-              commitTerms(`Removed terms from ${account.name}`, (change) => removeAccountTerms(change, account.id))
+              commitTerms({ type: 'removeAccountTerms', name: account.name }, (change) =>
+                removeAccountTerms(change, account.id),
+              )
             }
           />
         )}
       </ScrollScreen>
       {hasUnsavedTerms && (
         <SavePanel
-          hint={
-            terms
-              ? `${account.terms ? 'Replaces the terms of' : 'Shows this estimate in'} ${account.name}`
-              : missingInputText
-          }
+          hint={terms ? describeSaveEffect(t, account) : missingInputText}
           isDisabled={terms === null}
           onSave={saveTerms}
         />
       )}
     </>
   );
+}
+
+function describeSaveEffect(t: Translator, { name, terms }: AccountWithTerms): string {
+  return terms ? t('Replaces the terms of {{name}}', { name }) : t('Shows this estimate in {{name}}', { name });
 }

@@ -6,6 +6,7 @@ import { Text } from '../../ui/elements/text';
 import { TextInput, type TextInputProps } from '../../ui/controls/text-input';
 import { SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTranslator } from '../../ui/use-translator';
 
 const MAX_TEXT_LENGTH = 8;
 
@@ -16,6 +17,7 @@ interface NumberRowProps extends Pick<TextInputProps, 'label' | 'value' | 'onCha
 
 /** A form row for a number that is not an amount. */
 export function NumberRow({ unit, error, ...inputProps }: NumberRowProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
@@ -26,7 +28,7 @@ export function NumberRow({ unit, error, ...inputProps }: NumberRowProps): React
         <TextInput
           {...inputProps}
           accessibilityHint={unit}
-          placeholder="Required"
+          placeholder={t('Required')}
           maxLength={MAX_TEXT_LENGTH}
           returnKeyType="done"
           selectTextOnFocus

@@ -13,6 +13,7 @@ import {
 import { calculateSavingsGrowth } from '../../core/planning/calculators/calculate-savings-growth';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { BalanceSchedule } from './balance-schedule';
 
 interface DetailsProps<Terms> {
@@ -27,6 +28,7 @@ export function ProjectionDetails({ terms, ...props }: DetailsProps<AccountTerms
 }
 
 function LoanDetails({ principal, terms, balanceMonth }: DetailsProps<LoanTerms>): ReactElement | null {
+  const t = useTranslator();
   const payoff = calculateLoanPayoff(principal, terms, balanceMonth);
   if (payoff.status !== 'scheduled') {
     return null;
@@ -38,36 +40,40 @@ function LoanDetails({ principal, terms, balanceMonth }: DetailsProps<LoanTerms>
       {baseline && <ExtraPaymentEffect payoff={payoff} baseline={baseline} />}
       <BalanceSchedule
         balanceMonth={balanceMonth}
-        balances={{ name: 'Still owed', amounts: payoff.balances }}
-        baseline={baseline?.status === 'scheduled' ? { name: 'Without extra', amounts: baseline.balances } : null}
+        chartLabel={t('Still owed chart')}
+        balances={{ name: t('Still owed'), amounts: payoff.balances }}
+        baseline={baseline?.status === 'scheduled' ? { name: t('Without extra'), amounts: baseline.balances } : null}
       />
     </>
   );
 }
 
 function ExtraPaymentEffect({ payoff, baseline }: { payoff: LoanSchedule; baseline: LoanPayoff }): ReactElement {
+  const t = useTranslator();
   return baseline.status === 'scheduled' ? (
-    <Section title="With the Extra Payment">
-      <ListRow title="Time Saved" value={formatMonthCount(baseline.monthCount - payoff.monthCount)} />
+    <Section title={t('With the Extra Payment')}>
+      <ListRow title={t('Time Saved')} value={formatMonthCount(t, baseline.monthCount - payoff.monthCount)} />
       <ListRow
-        title="Interest Saved"
+        title={t('Interest Saved')}
         value={<AmountText amount={baseline.totalInterest - payoff.totalInterest} color="positive" showSymbol />}
       />
     </Section>
   ) : (
-    <Section title="Without the Extra Payment">
-      <ListRow title={PROJECTION_STATUS_TITLES[baseline.status]} />
+    <Section title={t('Without the Extra Payment')}>
+      <ListRow title={PROJECTION_STATUS_TITLES[baseline.status](t)} />
     </Section>
   );
 }
 
 function SavingsDetails({ principal, terms, balanceMonth }: DetailsProps<SavingsTerms>): ReactElement | null {
+  const t = useTranslator();
   const growth = calculateSavingsGrowth(principal, terms, balanceMonth);
   return growth.status === 'scheduled' ? (
     <BalanceSchedule
       balanceMonth={balanceMonth}
-      balances={{ name: 'Balance', amounts: growth.balances }}
-      baseline={{ name: 'Without interest', amounts: growth.balancesWithoutInterest }}
+      chartLabel={t('Balance chart')}
+      balances={{ name: t('Balance'), amounts: growth.balances }}
+      baseline={{ name: t('Without interest'), amounts: growth.balancesWithoutInterest }}
     />
   ) : null;
 }

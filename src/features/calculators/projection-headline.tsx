@@ -4,17 +4,19 @@ import { AmountText } from '../../components/amounts/amount-text';
 import { PROJECTION_STATUS_TITLES } from '../../components/accounts/projection-displays';
 import { formatMonth } from '../../core/foundation/dates/format-date';
 import { formatMonthCount } from '../../core/foundation/dates/format-month-count';
+import type { LazyText } from '../../core/foundation/i18n/translator';
 import type { Projection } from '../../core/planning/calculators/calculate-projection';
 import { createStyles } from '../../ui/theme/create-styles';
 import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
-const STATUS_MESSAGES: Record<keyof typeof PROJECTION_STATUS_TITLES, string> = {
-  nothingOwed: 'Enter the amount owed, or choose an account with a debt.',
-  neverPaidOff: 'The payment doesn’t exceed the monthly interest. Raise the payment.',
-  tooLong: 'Raise the payment to see a date.',
-  ended: 'Enter a new length to continue the estimate.',
-  outOfRange: 'Lower the rate or the length.',
+const STATUS_HELP_TEXTS: Record<keyof typeof PROJECTION_STATUS_TITLES, LazyText> = {
+  nothingOwed: (t) => t('Enter the amount owed, or choose an account with a debt.'),
+  neverPaidOff: (t) => t('The payment doesn’t exceed the monthly interest. Raise the payment.'),
+  tooLong: (t) => t('Raise the payment to see a date.'),
+  ended: (t) => t('Enter a new length to continue the estimate.'),
+  outOfRange: (t) => t('Lower the rate or the length.'),
 };
 
 interface ProjectionHeadlineProps {
@@ -32,13 +34,16 @@ export function ProjectionHeadline(props: ProjectionHeadlineProps): ReactElement
 }
 
 function HeadlineContent({ projection, missingInputText }: ProjectionHeadlineProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   if (projection?.status !== 'scheduled') {
     return (
       <>
-        <Text variant="title">{projection ? PROJECTION_STATUS_TITLES[projection.status] : 'No estimate yet'}</Text>
+        <Text variant="title">
+          {projection ? PROJECTION_STATUS_TITLES[projection.status](t) : t('No estimate yet')}
+        </Text>
         <Text variant="secondary" color="textSecondary">
-          {projection ? STATUS_MESSAGES[projection.status] : missingInputText}
+          {projection ? STATUS_HELP_TEXTS[projection.status](t) : missingInputText}
         </Text>
       </>
     );
@@ -48,17 +53,17 @@ function HeadlineContent({ projection, missingInputText }: ProjectionHeadlinePro
     <>
       <Text variant="secondary" color="textSecondary">
         {isLoan
-          ? `Paid off in ${formatMonthCount(projection.monthCount)}`
-          : `Balance by ${formatMonth(projection.endMonth)}`}
+          ? t('Paid off in {{duration}}', { duration: formatMonthCount(t, projection.monthCount) })
+          : t('Balance by {{month}}', { month: formatMonth(t, projection.endMonth) })}
       </Text>
       {isLoan ? (
-        <Text variant="display">{formatMonth(projection.payoffMonth)}</Text>
+        <Text variant="display">{formatMonth(t, projection.payoffMonth)}</Text>
       ) : (
         <AmountText amount={projection.finalBalance} variant="display" showSymbol />
       )}
       <View style={styles.interest}>
         <Text variant="secondary" color="textSecondary">
-          Total interest
+          {t('Total interest')}
         </Text>
         <AmountText amount={projection.totalInterest} variant="secondary" showSymbol />
       </View>

@@ -8,19 +8,11 @@ import {
   type AccountTerms,
 } from '../../core/planning/calculators/account-terms';
 import { parseMonthCount, parseRatePercent } from '../../core/planning/calculators/parse-term-texts';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { NumberRow } from './number-row';
 import type { TermsForm } from './terms-form';
-
-const COMPOUNDING_OPTIONS: PickerOption<TermsForm['compoundingsPerYear']>[] = [
-  { id: 365, title: 'Daily' },
-  { id: 52, title: 'Weekly' },
-  { id: 26, title: 'Every 2 weeks' },
-  { id: 12, title: 'Monthly' },
-  { id: 4, title: 'Quarterly' },
-  { id: 2, title: 'Twice a year' },
-  { id: 1, title: 'Yearly' },
-];
 
 interface TermsFieldsProps {
   kind: AccountTerms['kind'];
@@ -29,28 +21,29 @@ interface TermsFieldsProps {
 }
 
 export function TermsFields({ kind, form, onChange }: TermsFieldsProps): ReactElement {
+  const t = useTranslator();
   const isRateInvalid = form.rateText !== '' && parseRatePercent(form.rateText) === null;
   const isLengthInvalid = form.monthCountText !== '' && parseMonthCount(form.monthCountText) === null;
   const rateRow = (
     <NumberRow
-      label="Interest Rate"
-      unit="% a year"
+      label={t('Interest Rate')}
+      unit={t('% a year')}
       inputMode="decimal"
       value={form.rateText}
       onChangeText={(rateText) => onChange({ rateText })}
-      error={isRateInvalid ? `Enter a rate from 0 to ${MAX_RATE_PERCENT}.` : null}
+      error={isRateInvalid ? t('Enter a rate from 0 to {{maxRate}}.', { maxRate: MAX_RATE_PERCENT }) : null}
     />
   );
   return kind === 'loan' ? (
     <Section>
       {rateRow}
       <AmountRow
-        title="Monthly Payment"
+        title={t('Monthly Payment')}
         amount={form.monthlyPayment}
         onChange={(monthlyPayment) => onChange({ monthlyPayment })}
       />
       <AmountRow
-        title="Extra Each Month"
+        title={t('Extra Each Month')}
         amount={form.extraPayment}
         onChange={(extraPayment) => onChange({ extraPayment })}
       />
@@ -59,24 +52,38 @@ export function TermsFields({ kind, form, onChange }: TermsFieldsProps): ReactEl
     <Section>
       {rateRow}
       <ChoiceRow
-        title="Interest Is Added"
-        options={COMPOUNDING_OPTIONS}
+        title={t('Interest Is Added')}
+        options={listCompoundingOptions(t)}
         selectedId={form.compoundingsPerYear}
         onSelect={(compoundingsPerYear) => onChange({ compoundingsPerYear })}
       />
       <AmountRow
-        title="Monthly Deposit"
+        title={t('Monthly Deposit')}
         amount={form.monthlyDeposit}
         onChange={(monthlyDeposit) => onChange({ monthlyDeposit })}
       />
       <NumberRow
-        label="Length"
-        unit="months"
+        label={t('Length')}
+        unit={t('months')}
         inputMode="numeric"
         value={form.monthCountText}
         onChangeText={(monthCountText) => onChange({ monthCountText })}
-        error={isLengthInvalid ? `Enter from 1 to ${MAX_PROJECTION_MONTH_COUNT} months.` : null}
+        error={
+          isLengthInvalid ? t('Enter from 1 to {{maxCount}} months.', { maxCount: MAX_PROJECTION_MONTH_COUNT }) : null
+        }
       />
     </Section>
   );
+}
+
+function listCompoundingOptions(t: Translator): PickerOption<TermsForm['compoundingsPerYear']>[] {
+  return [
+    { id: 365, title: t('Daily') },
+    { id: 52, title: t('Weekly') },
+    { id: 26, title: t('Every 2 weeks') },
+    { id: 12, title: t('Monthly') },
+    { id: 4, title: t('Quarterly') },
+    { id: 2, title: t('Twice a year') },
+    { id: 1, title: t('Yearly') },
+  ];
 }

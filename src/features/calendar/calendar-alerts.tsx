@@ -2,12 +2,12 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { AccountForecast } from '../../core/planning/calendar/forecast-balances';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
-import { formatCount } from '../../core/foundation/i18n/format-count';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { describeShortfall } from './describe-shortfall';
 
 interface CalendarAlertsProps {
@@ -17,22 +17,23 @@ interface CalendarAlertsProps {
 }
 
 export function CalendarAlerts({ forecasts, missedScheduleCount, today }: CalendarAlertsProps): ReactElement | null {
+  const t = useTranslator();
   const router = useRouter();
   const { isHidden } = useMoneyFormatter();
   const { dateFormat } = useDisplayPreferences();
   const shortfalls = forecasts.flatMap((forecast) => {
-    const message = describeShortfall(forecast, today, dateFormat);
-    return message === null || isHidden ? [] : { accountId: forecast.account.id, message };
+    const warning = describeShortfall(t, forecast, today, dateFormat);
+    return warning === null || isHidden ? [] : { accountId: forecast.account.id, warning };
   });
   if (shortfalls.length === 0 && missedScheduleCount === 0) {
     return null;
   }
   return (
     <Section>
-      {shortfalls.map(({ accountId, message }) => (
+      {shortfalls.map(({ accountId, warning }) => (
         <ListRow
           key={accountId}
-          title={message}
+          title={warning}
           titleColor="negative"
           icon={ICONS.error}
           onPress={() => router.navigate({ pathname: '/forecast', params: { accountId } })}
@@ -40,7 +41,10 @@ export function CalendarAlerts({ forecasts, missedScheduleCount, today }: Calend
       ))}
       {missedScheduleCount > 0 && (
         <ListRow
-          title={formatCount(missedScheduleCount, 'missed schedule')}
+          title={t('{{count}} missed schedules', {
+            count: missedScheduleCount,
+            defaultValue_one: '{{count}} missed schedule',
+          })}
           titleColor="warning"
           icon={ICONS.warning}
           onPress={() => router.navigate('/schedules')}

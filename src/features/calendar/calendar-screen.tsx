@@ -23,6 +23,7 @@ import { Section } from '../../ui/lists/section';
 import { SplitView } from '../../ui/layout/split-view';
 import { SPACING } from '../../ui/theme/theme';
 import { useWindowClass } from '../../ui/theme/use-window-class';
+import { useTranslator } from '../../ui/use-translator';
 import { Agenda } from './agenda';
 import { CalendarAlerts } from './calendar-alerts';
 import { FORECAST_DAY_COUNT } from './forecast-day-count';
@@ -31,6 +32,7 @@ import { MonthGrid } from './month-grid';
 import { MonthTotals } from './month-totals';
 
 export function CalendarScreen(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const today = useToday();
   const refresh = useSyncRefresh();
@@ -41,7 +43,7 @@ export function CalendarScreen(): ReactElement {
   const selectedDate = chosenDate ?? today;
   const month = getMonth(selectedDate);
   const range = useBudgetQuery(getMonthRange, getMonth(today));
-  const { entries, totals, missedScheduleCount } = useBudgetQuery(getCalendarMonth, month, today);
+  const { items, totals, missedScheduleCount } = useBudgetQuery(getCalendarMonth, month, today);
   const { data: forecasts = [], error: forecastError } = useBudgetScan(forecastBalances, today, forecastDayCount);
 
   function selectMonth(selectedMonth: Month): void {
@@ -50,26 +52,28 @@ export function CalendarScreen(): ReactElement {
 
   const details = (
     <>
-      <Agenda selectedDate={selectedDate} today={today} entries={entries} />
+      <Agenda selectedDate={selectedDate} today={today} items={items} />
       <ForecastSection forecasts={forecasts} />
-      {forecastError && <ErrorText message={`Can’t show the forecast. ${describeError(forecastError)}`} />}
+      {forecastError && (
+        <ErrorText message={t('Can’t show the forecast. {{reason}}', { reason: describeError(t, forecastError) })} />
+      )}
     </>
   );
   return (
     <>
       <Stack.Screen
         options={{
-          title: 'Calendar',
+          title: t('Calendar'),
           headerLeft: () => (
             <IconButton
-              label="Go to today"
+              label={t('Go to today')}
               icon={{ ios: 'calendar.circle', material: 'today' }}
               isDisabled={selectedDate === today}
               onPress={() => setChosenDate(null)}
             />
           ),
           headerRight: () => (
-            <IconButton label="Schedules" icon={ICONS.list} onPress={() => router.navigate('/schedules')} />
+            <IconButton label={t('Schedules')} icon={ICONS.list} onPress={() => router.navigate('/schedules')} />
           ),
         }}
       />
@@ -79,7 +83,7 @@ export function CalendarScreen(): ReactElement {
         <ScrollScreen refresh={refresh}>
           <CalendarAlerts forecasts={forecasts} missedScheduleCount={missedScheduleCount} today={today} />
           <Section>
-            <MonthGrid selectedDate={selectedDate} today={today} entries={entries} onSelect={setChosenDate} />
+            <MonthGrid selectedDate={selectedDate} today={today} items={items} onSelect={setChosenDate} />
             <MonthTotals totals={totals} />
           </Section>
           <RetainedView isVisible={!isWide} style={{ gap: SPACING.xl }}>

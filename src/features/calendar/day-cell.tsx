@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { CalendarEntry } from '../../core/planning/calendar/get-calendar-month';
+import type { CalendarItem } from '../../core/planning/calendar/get-calendar-month';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
-import { formatDate, getMonthDayPattern } from '../../core/foundation/dates/format-date';
-import { formatCount } from '../../core/foundation/i18n/format-count';
+import { formatDate } from '../../core/foundation/dates/format-date';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { createStyles } from '../../ui/theme/create-styles';
 import { Text } from '../../ui/elements/text';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/controls/touchable';
-import { EntryMark, MARK_SIZE } from './entry-mark';
+import { useTranslator } from '../../ui/use-translator';
+import { ItemMark, MARK_SIZE } from './entry-mark';
 import { isOverdue } from './mark-appearance';
 
 /** Seven columns cannot grow with the text. The agenda has the same content at any size. */
@@ -20,7 +20,7 @@ const CONTENT_WIDTH = 40;
 
 interface DayCellProps {
   date: CalendarDate;
-  entries?: CalendarEntry[];
+  items?: CalendarItem[];
   isToday: boolean;
   isSelected: boolean;
   onSelect: (date: CalendarDate) => void;
@@ -28,19 +28,20 @@ interface DayCellProps {
 
 export const DayCell = memo(function DayCell({
   date,
-  entries = [],
+  items = [],
   isToday,
   isSelected,
   onSelect,
 }: DayCellProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { dateFormat } = useDisplayPreferences();
-  const overdueCount = entries.filter(isOverdue).length;
+  const overdueCount = items.filter(isOverdue).length;
   const label = [
-    formatDate(date, `EEEE, ${getMonthDayPattern(dateFormat, 'MMMM')}`),
-    isToday && 'today',
-    entries.length > 0 && formatCount(entries.length, 'item'),
-    overdueCount > 0 && `${overdueCount} missed`,
+    formatDate(t, date, dateFormat, 'weekdayMonthDay'),
+    isToday && t('today'),
+    items.length > 0 && t('{{count}} items', { count: items.length, defaultValue_one: '{{count}} item' }),
+    overdueCount > 0 && t('{{count}} missed', { count: overdueCount, defaultValue_one: '{{count}} missed' }),
   ];
   const unselectedColor = isToday ? 'accent' : 'text';
   return (
@@ -59,8 +60,8 @@ export const DayCell = memo(function DayCell({
           {Number(date.slice(8))}
         </Text>
         <View style={styles.marks}>
-          {entries.slice(0, MAX_MARK_COUNT).map((entry) => (
-            <EntryMark key={entry.id} entry={entry} isSelected={isSelected} />
+          {items.slice(0, MAX_MARK_COUNT).map((item) => (
+            <ItemMark key={item.id} item={item} isSelected={isSelected} />
           ))}
         </View>
       </View>

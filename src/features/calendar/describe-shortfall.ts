@@ -2,10 +2,12 @@ import { formatShortDate } from '../../components/transactions/describe-due-date
 import type { AccountForecast } from '../../core/planning/calendar/forecast-balances';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import type { DateFormat } from '../../core/foundation/dates/format-date';
+import type { Translator } from '../../core/foundation/i18n/translator';
 
 /** Returns the forecast's warning, or null when it has no shortfall. */
 export function describeShortfall(
-  { account, startBalance, shortfallDate }: AccountForecast,
+  t: Translator,
+  { account: { name }, startBalance, shortfallDate }: AccountForecast,
   today: CalendarDate,
   dateFormat: DateFormat,
 ): string | null {
@@ -13,9 +15,12 @@ export function describeShortfall(
     return null;
   }
   if (startBalance < 0) {
-    return `${account.name} is already below zero`;
+    return t('{{name}} is already below zero', { name });
   }
   return shortfallDate === today
-    ? `${account.name} would go below zero today`
-    : `${account.name} would go below zero on ${formatShortDate(shortfallDate, today, dateFormat)}`;
+    ? t('{{name}} would go below zero today', { name })
+    : t('{{name}} would go below zero on {{date}}', {
+        name,
+        date: formatShortDate(t, shortfallDate, today, dateFormat),
+      });
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
-import type { CalendarEntry } from '../../core/planning/calendar/get-calendar-month';
+import type { CalendarItem } from '../../core/planning/calendar/get-calendar-month';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { createStyles } from '../../ui/theme/create-styles';
 import { RADIUS } from '../../ui/theme/theme';
@@ -13,13 +13,13 @@ export const MARK_SIZE = 6;
 /** A triangle needs a wider base than a dot to look as large. */
 const TRIANGLE_WIDTH = 8;
 
-/** The symbol of one entry in the month grid. It is hollow once paid. */
-export function EntryMark({ entry, isSelected }: { entry: CalendarEntry; isSelected: boolean }): ReactElement {
+/** The symbol of one item in the month grid. It is hollow once paid. */
+export function ItemMark({ item, isSelected }: { item: CalendarItem; isSelected: boolean }): ReactElement {
   const styles = useStyles();
   const { isHidden } = useMoneyFormatter();
-  const color = useTheme().colors[isSelected ? 'onAccent' : getMarkColor(entry, isHidden)];
-  const shape = getMarkShape(entry, isHidden);
-  const isPaid = entry.status === 'paid';
+  const color = useTheme().colors[isSelected ? 'onAccent' : getMarkColor(item, isHidden)];
+  const shape = getMarkShape(item, isHidden);
+  const isPaid = item.status === 'paid';
   if (shape === 'triangle') {
     return (
       <Svg width={TRIANGLE_WIDTH} height={MARK_SIZE} viewBox="0 0 8 6">

@@ -10,7 +10,7 @@ import { useTheme } from '../../ui/theme/use-theme';
 const HEIGHT = 140;
 const LINE_WIDTH = 2;
 
-/** A step chart of the balance against zero. It is decorative: the list under it has the same figures. */
+/** A step chart of the balance against zero. It is decorative: the list under it has the same amounts. */
 export function ForecastChart({ forecast }: { forecast: AccountForecast }): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);

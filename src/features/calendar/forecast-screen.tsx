@@ -7,6 +7,7 @@ import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
 import { getTransactionLabels } from '../../core/domain/accounts/get-transaction-labels';
 import { forecastBalances, type ForecastStep } from '../../core/planning/calendar/forecast-balances';
 import { describeError } from '../../core/foundation/errors/describe-error';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useBudgetScan } from '../../hooks/data/use-budget-scan';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
@@ -20,12 +21,12 @@ import { Separator } from '../../ui/elements/separator';
 import { SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { VirtualList } from '../../ui/lists/virtual-list';
+import { useTranslator } from '../../ui/use-translator';
 import { FORECAST_DAY_COUNT, FORECAST_DAY_COUNTS } from './forecast-day-count';
 import { ForecastSummary } from './forecast-summary';
 
-const DAY_COUNT_OPTIONS = FORECAST_DAY_COUNTS.map((dayCount) => ({ id: String(dayCount), title: `${dayCount} Days` }));
-
 export function ForecastScreen({ accountId }: { accountId: string }): ReactElement | null {
+  const t = useTranslator();
   const router = useRouter();
   const today = useToday();
   const { describeAmount } = useMoneyFormatter();
@@ -35,21 +36,22 @@ export function ForecastScreen({ accountId }: { accountId: string }): ReactEleme
   const [dayCount, setDayCount] = useSetting(FORECAST_DAY_COUNT);
   const { data: forecasts, error } = useBudgetScan(forecastBalances, today, dayCount);
   if (forecasts === undefined) {
-    return error && <EmptyState title="Can’t show the forecast" message={describeError(error)} />;
+    return error && <EmptyState title={t('Can’t show the forecast')} message={describeError(t, error)} />;
   }
   const forecast = forecasts.find(({ account }) => account.id === accountId);
   if (forecast === undefined) {
-    return <EmptyState title="No forecast" message="Only open on-budget accounts have one." />;
+    return <EmptyState title={t('No forecast')} message={t('Only open on-budget accounts have one.')} />;
   }
   const hasShortfall = forecast.shortfallDate !== null;
 
   function renderStep(step: ForecastStep): ReactElement {
     const { amount, balance } = step;
-    const title = step.name ?? getTransactionLabels({ ...step, categoryId: null }, names).payee;
-    const dateText = step.date === today ? 'Today' : formatShortDate(step.date, today, dateFormat);
+    const title = step.name ?? getTransactionLabels(t, { ...step, categoryId: null }, names).payee;
+    const dateText = step.date === today ? t('Today') : formatShortDate(t, step.date, today, dateFormat);
+    const balanceLabel = t('balance {{amount}}', { amount: describeAmount(balance) });
     return (
       <ListRow
-        aria-label={`${title}, ${dateText}, ${describeAmount(amount)}, balance ${describeAmount(balance)}`}
+        aria-label={[title, dateText, describeAmount(amount), balanceLabel].join(', ')}
         title={title}
         subtitle={dateText}
         value={
@@ -76,8 +78,8 @@ export function ForecastScreen({ accountId }: { accountId: string }): ReactEleme
         ListHeaderComponent={
           <View style={{ gap: SPACING.md, padding: SPACING.lg }}>
             <SegmentedControl
-              label="Forecast length"
-              options={DAY_COUNT_OPTIONS}
+              label={t('Forecast length')}
+              options={listDayCountOptions(t)}
               selectedId={String(dayCount)}
               onSelect={(id) => setDayCount(Number(id))}
             />
@@ -86,8 +88,8 @@ export function ForecastScreen({ accountId }: { accountId: string }): ReactEleme
         }
         ListEmptyComponent={
           <EmptyState
-            title="Nothing scheduled"
-            action={{ label: 'Add Schedule', onPress: () => router.navigate('/edit-schedule') }}
+            title={t('Nothing scheduled')}
+            action={{ label: t('Add Schedule'), onPress: () => router.navigate('/edit-schedule') }}
           />
         }
         ItemSeparatorComponent={Separator}
@@ -95,4 +97,11 @@ export function ForecastScreen({ accountId }: { accountId: string }): ReactEleme
       />
     </>
   );
+}
+
+function listDayCountOptions(t: Translator): { id: string; title: string }[] {
+  return FORECAST_DAY_COUNTS.map((dayCount) => ({
+    id: String(dayCount),
+    title: t('{{count}} Days', { count: dayCount, defaultValue_one: '{{count}} Day' }),
+  }));
 }

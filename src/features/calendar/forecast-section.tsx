@@ -7,8 +7,10 @@ import { toDayNumber } from '../../core/foundation/dates/day-number';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 
 export function ForecastSection({ forecasts }: { forecasts: AccountForecast[] }): ReactElement | null {
+  const t = useTranslator();
   const router = useRouter();
   const { formatAmount, describeAmount } = useMoneyFormatter();
   const [firstForecast] = forecasts;
@@ -18,15 +20,21 @@ export function ForecastSection({ forecasts }: { forecasts: AccountForecast[] })
   const dayCount = toDayNumber(firstForecast.endDate) - toDayNumber(firstForecast.startDate);
   return (
     <Section
-      title={`Balances in ${dayCount} Days`}
-      footer="From schedules and future transactions. Everyday spending isn’t included."
+      title={t('Balances in {{count}} Days', { count: dayCount, defaultValue_one: 'Balances in {{count}} Day' })}
+      footer={t('From schedules and future transactions. Everyday spending isn’t included.')}
     >
       {forecasts.map(({ account, startBalance, endBalance }) => (
         <ListRow
           key={account.id}
-          aria-label={`${account.name}, ${describeAmount(endBalance)} in ${dayCount} days, ${describeAmount(startBalance)} today`}
+          aria-label={t('{{name}}, {{endBalance}} in {{count}} days, {{startBalance}} today', {
+            count: dayCount,
+            name: account.name,
+            endBalance: describeAmount(endBalance),
+            startBalance: describeAmount(startBalance),
+            defaultValue_one: '{{name}}, {{endBalance}} in {{count}} day, {{startBalance}} today',
+          })}
           title={account.name}
-          subtitle={`${formatAmount(startBalance)} today`}
+          subtitle={t('{{amount}} today', { amount: formatAmount(startBalance) })}
           value={
             <AmountText amount={endBalance} color={endBalance < 0 && !isDebtKind(account.kind) ? 'negative' : 'text'} />
           }

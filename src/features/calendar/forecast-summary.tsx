@@ -10,23 +10,25 @@ import { createStyles } from '../../ui/theme/create-styles';
 import { ICONS } from '../../ui/elements/icons';
 import { RADIUS, SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTranslator } from '../../ui/use-translator';
 import { describeShortfall } from './describe-shortfall';
 import { ForecastChart } from './forecast-chart';
 
 export function ForecastSummary({ forecast }: { forecast: AccountForecast }): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { isHidden } = useMoneyFormatter();
   const { dateFormat } = useDisplayPreferences();
   const { startDate, endDate, startBalance, endBalance } = forecast;
-  const warning = describeShortfall(forecast, startDate, dateFormat);
+  const warning = describeShortfall(t, forecast, startDate, dateFormat);
   return (
     <View style={styles.card}>
       <View style={styles.content}>
         <View style={styles.balances}>
-          <LabelledAmount label="Today" amount={startBalance} variant="title" />
+          <LabelledAmount label={t('Today')} amount={startBalance} variant="title" />
           <LabelledAmount
-            label={formatShortDate(endDate, startDate, dateFormat)}
+            label={formatShortDate(t, endDate, startDate, dateFormat)}
             amount={endBalance}
             variant="title"
             style={isLargeText ? undefined : styles.endBalance}

@@ -8,8 +8,8 @@ describe('getMarkShape', () => {
     ['dot', 'a bill', { ...INCOME, amount: -5000 }],
     ['rectangle', 'a card', { kind: 'card', status: 'open' }],
     ['diamond', 'a missed date', { ...INCOME, status: 'missed' }],
-  ])('returns a %s for %s', (expectedShape, _title, entry) => {
-    expect(getMarkShape(entry, false)).toBe(expectedShape);
+  ])('returns a %s for %s', (expectedShape, _title, item) => {
+    expect(getMarkShape(item, false)).toBe(expectedShape);
   });
 
   it('does not reveal income under Hide Balances', () => {

@@ -1,32 +1,32 @@
-import type { CalendarEntry } from '../../core/planning/calendar/get-calendar-month';
+import type { CalendarItem } from '../../core/planning/calendar/get-calendar-month';
 import type { ColorRole } from '../../ui/theme/theme';
 
 type MarkShape = 'dot' | 'triangle' | 'rectangle' | 'diamond';
 
-export function getMarkShape(entry: CalendarEntry, areBalancesHidden: boolean): MarkShape {
-  if (isOverdue(entry)) {
+export function getMarkShape(item: CalendarItem, areBalancesHidden: boolean): MarkShape {
+  if (isOverdue(item)) {
     return 'diamond';
   }
-  if (entry.kind === 'card') {
+  if (item.kind === 'card') {
     return 'rectangle';
   }
-  return isShownAsIncome(entry, areBalancesHidden) ? 'triangle' : 'dot';
+  return isShownAsIncome(item, areBalancesHidden) ? 'triangle' : 'dot';
 }
 
-export function getMarkColor(entry: CalendarEntry, areBalancesHidden: boolean): ColorRole {
-  if (entry.status === 'paid' || entry.status === 'carriedOver') {
+export function getMarkColor(item: CalendarItem, areBalancesHidden: boolean): ColorRole {
+  if (item.status === 'paid' || item.status === 'carriedOver') {
     return 'textSecondary';
   }
-  if (isOverdue(entry)) {
+  if (isOverdue(item)) {
     return 'negative';
   }
-  return isShownAsIncome(entry, areBalancesHidden) ? 'positive' : 'accent';
+  return isShownAsIncome(item, areBalancesHidden) ? 'positive' : 'accent';
 }
 
-export function isOverdue({ status }: CalendarEntry): boolean {
+export function isOverdue({ status }: CalendarItem): boolean {
   return status === 'missed' || status === 'overdue';
 }
 
-function isShownAsIncome(entry: CalendarEntry, areBalancesHidden: boolean): boolean {
-  return entry.kind === 'schedule' && entry.amount > 0 && !areBalancesHidden;
+function isShownAsIncome(item: CalendarItem, areBalancesHidden: boolean): boolean {
+  return item.kind === 'schedule' && item.amount > 0 && !areBalancesHidden;
 }

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getFirstWeekdayIndex, listCalendarWeeks } from '../../core/planning/calendar/calendar-weeks';
-import type { CalendarEntry } from '../../core/planning/calendar/get-calendar-month';
+import type { CalendarItem } from '../../core/planning/calendar/get-calendar-month';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import { formatDate } from '../../core/foundation/dates/format-date';
 import { getMonth } from '../../core/foundation/dates/month';
@@ -9,22 +9,24 @@ import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { createStyles } from '../../ui/theme/create-styles';
 import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { DayCell, MAX_GRID_FONT_SCALE } from './day-cell';
 
 interface MonthGridProps {
   /** The grid shows this date's month. */
   selectedDate: CalendarDate;
   today: CalendarDate;
-  entries: CalendarEntry[];
+  items: CalendarItem[];
   onSelect: (date: CalendarDate) => void;
 }
 
-export function MonthGrid({ selectedDate, today, entries, onSelect }: MonthGridProps): ReactElement {
+export function MonthGrid({ selectedDate, today, items, onSelect }: MonthGridProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const month = getMonth(selectedDate);
   const weeks = listCalendarWeeks(month, useBudgetQuery(getFirstWeekdayIndex));
   // The arrays keep their identity, so that selecting a day renders only two cells.
-  const entriesByDate = useMemo(() => Object.groupBy(entries, ({ date }) => date), [entries]);
+  const itemsByDate = useMemo(() => Object.groupBy(items, ({ date }) => date), [items]);
   return (
     <View style={styles.grid}>
       <View aria-hidden style={styles.week}>
@@ -36,7 +38,7 @@ export function MonthGrid({ selectedDate, today, entries, onSelect }: MonthGridP
             maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
             style={styles.weekday}
           >
-            {formatDate(date, 'EEE')}
+            {formatDate(t, date, 'EEE')}
           </Text>
         ))}
       </View>
@@ -47,7 +49,7 @@ export function MonthGrid({ selectedDate, today, entries, onSelect }: MonthGridP
               {getMonth(date) === month && (
                 <DayCell
                   date={date}
-                  entries={entriesByDate[date]}
+                  items={itemsByDate[date]}
                   isToday={date === today}
                   isSelected={date === selectedDate}
                   onSelect={onSelect}

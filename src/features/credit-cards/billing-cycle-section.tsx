@@ -1,18 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { ChoiceRow } from '../../components/pickers/choice-row';
+import type { PickerOption } from '../../components/pickers/option-picker';
 import { saveCardDays, type CardDays } from '../../core/planning/credit-cards/card-details';
 import type { CardSummary } from '../../core/planning/credit-cards/find-card-summary';
 import { describeRecurrencePattern } from '../../core/foundation/dates/describe-recurrence';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 
 const UNSET_DAY = 0;
 const UNSET_DAYS: CardDays = { statementDay: UNSET_DAY, dueDay: UNSET_DAY };
-
-const DAY_OPTIONS = Array.from({ length: 31 }, (_, index) => ({
-  id: index + 1,
-  title: describeRecurrencePattern({ type: 'day', value: index + 1 }),
-}));
 
 /** `summary` is null until both days are chosen. */
 export function BillingCycleSection({
@@ -22,32 +20,41 @@ export function BillingCycleSection({
   accountId: string;
   summary: CardSummary | null;
 }): ReactElement {
-  const runCommand = useUndoableCommand();
+  const t = useTranslator();
+  const { runUndoableCommand } = useBudgetCommands();
   const [unsavedDays, setUnsavedDays] = useState(UNSET_DAYS);
   const days = summary?.days ?? unsavedDays;
+  const dayOptions = listDayOptions(t);
 
-  function changeDays(newDays: CardDays): void {
+  function updateDays(newDays: CardDays): void {
     if (Object.values(newDays).includes(UNSET_DAY)) {
       setUnsavedDays(newDays);
     } else {
-      runCommand('Changed the billing cycle', (change) => saveCardDays(change, accountId, newDays));
+      runUndoableCommand({ type: 'saveBillingCycle' }, (change) => saveCardDays(change, accountId, newDays));
     }
   }
 
   return (
-    <Section title="Billing Cycle" footer="In a shorter month, the 29th to 31st mean its last day.">
+    <Section title={t('Billing Cycle')} footer={t('In a shorter month, the 29th to 31st mean its last day.')}>
       <ChoiceRow
-        title="Statement Day"
-        options={DAY_OPTIONS}
+        title={t('Statement Day')}
+        options={dayOptions}
         selectedId={days.statementDay}
-        onSelect={(statementDay) => changeDays({ ...days, statementDay })}
+        onSelect={(statementDay) => updateDays({ ...days, statementDay })}
       />
       <ChoiceRow
-        title="Due Day"
-        options={DAY_OPTIONS}
+        title={t('Due Day')}
+        options={dayOptions}
         selectedId={days.dueDay}
-        onSelect={(dueDay) => changeDays({ ...days, dueDay })}
+        onSelect={(dueDay) => updateDays({ ...days, dueDay })}
       />
     </Section>
   );
+}
+
+function listDayOptions(t: Translator): PickerOption<number>[] {
+  return Array.from({ length: 31 }, (_, index) => ({
+    id: index + 1,
+    title: describeRecurrencePattern(t, { type: 'day', value: index + 1 }),
+  }));
 }

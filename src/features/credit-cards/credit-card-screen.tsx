@@ -13,11 +13,13 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { BillingCycleSection } from './billing-cycle-section';
 import { LatestStatementCard } from './latest-statement-card';
 import { StatementHistory } from './statement-history';
 
 export function CreditCardScreen({ accountId }: { accountId: string }): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
@@ -27,15 +29,15 @@ export function CreditCardScreen({ accountId }: { accountId: string }): ReactEle
   const latestStatement = summary?.statements[0];
 
   if (account === undefined) {
-    return <EmptyState title="Card not found" message="It was closed, or belongs to another budget." />;
+    return <EmptyState title={t('Card not found')} message={t('It was closed, or belongs to another budget.')} />;
   }
   if (!isCard) {
     return (
       <EmptyState
-        title="Not a credit card"
-        message={`To see statements, change the type of ${account.name}.`}
+        title={t('Not a credit card')}
+        message={t('To see statements, change the type of {{name}}.', { name: account.name })}
         action={{
-          label: 'Edit Account',
+          label: t('Edit Account'),
           onPress: () => router.navigate({ pathname: '/edit-account', params: { accountId } }),
         }}
       />
@@ -48,17 +50,20 @@ export function CreditCardScreen({ accountId }: { accountId: string }): ReactEle
         <LatestStatementCard account={account} statement={latestStatement} today={today} />
       ) : (
         <EmptyState
-          title="Set up statements"
-          message="Choose both days from a recent statement to see what’s left to pay, and by when."
+          title={t('Set up statements')}
+          message={t('Choose both days from a recent statement to see what’s left to pay, and by when.')}
         />
       )}
       {summary && (
         <Section>
           <ListRow
-            title="Current Balance"
+            title={t('Current Balance')}
             value={<AmountText amount={account.balance} color="textSecondary" showSymbol />}
           />
-          <ListRow title="Next Statement" value={formatShortDate(summary.openCycle.closeDate, today, dateFormat)} />
+          <ListRow
+            title={t('Next Statement')}
+            value={formatShortDate(t, summary.openCycle.closeDate, today, dateFormat)}
+          />
         </Section>
       )}
       <BillingCycleSection accountId={accountId} summary={summary} />

@@ -13,6 +13,7 @@ import { useDisplayPreferences } from '../../hooks/data/use-display-preferences'
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { Button } from '../../ui/controls/button';
 import { ProgressBar } from '../../ui/elements/progress-bar';
+import { useTranslator } from '../../ui/use-translator';
 
 interface LatestStatementCardProps {
   account: Account;
@@ -21,6 +22,7 @@ interface LatestStatementCardProps {
 }
 
 export function LatestStatementCard({ account, statement, today }: LatestStatementCardProps): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const { isHidden } = useMoneyFormatter();
   const { dateFormat } = useDisplayPreferences();
@@ -28,7 +30,7 @@ export function LatestStatementCard({ account, statement, today }: LatestStateme
   const { closeDate, dueDate, owedAmount, remainingAmount, status } = statement;
   const isSettled = remainingAmount === 0;
 
-  function recordPayment(): void {
+  function openPaymentEditor(): void {
     const amount = ((isSettled ? Math.max(0, -account.balance) : remainingAmount) / AMOUNT_SCALE).toFixed(2);
     // Without an account to pay from, the payment is a plain inflow.
     const params = transfer === null ? { accountId: account.id, amount: `+${amount}` } : { ...transfer, amount };
@@ -37,23 +39,23 @@ export function LatestStatementCard({ account, statement, today }: LatestStateme
 
   return (
     <PaymentCard
-      title="Left to pay"
+      title={t('Left to pay')}
       amount={remainingAmount}
       caption={
         isSettled
-          ? `Statement of ${formatShortDate(closeDate, today, dateFormat)}`
-          : `Due ${formatLongDate(dueDate, today, dateFormat)}`
+          ? t('Statement of {{date}}', { date: formatShortDate(t, closeDate, today, dateFormat) })
+          : t('Due {{date}}', { date: formatLongDate(t, dueDate, today, dateFormat) })
       }
       status={
         status === 'unpaid'
-          ? { label: describeDaysUntil(dueDate, today), tone: 'neutral' }
-          : describeStatementStatus(statement, today, dateFormat)
+          ? { label: describeDaysUntil(t, dueDate, today), tone: 'neutral' }
+          : describeStatementStatus(t, statement, today, dateFormat)
       }
     >
       {!isHidden && !isSettled && remainingAmount < owedAmount && (
-        <ProgressBar label="Statement paid" color="positive" fraction={1 - remainingAmount / owedAmount} />
+        <ProgressBar label={t('Statement paid')} color="positive" fraction={1 - remainingAmount / owedAmount} />
       )}
-      <Button variant={isSettled ? 'secondary' : 'primary'} label="Record Payment" onPress={recordPayment} />
+      <Button variant={isSettled ? 'secondary' : 'primary'} label={t('Record Payment')} onPress={openPaymentEditor} />
     </PaymentCard>
   );
 }

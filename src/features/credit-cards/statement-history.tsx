@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { StatementRow } from '../../components/accounts/statement-row';
 import type { Statement } from '../../core/planning/credit-cards/list-statements';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
-import { formatDate, getMonthDayPattern } from '../../core/foundation/dates/format-date';
+import { formatDate, formatMonth } from '../../core/foundation/dates/format-date';
 import { getMonth } from '../../core/foundation/dates/month';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 
 interface StatementHistoryProps {
   accountId: string;
@@ -17,13 +18,14 @@ interface StatementHistoryProps {
 
 /** Leaves out the empty statements from before the card's first use. */
 export function StatementHistory({ accountId, statements, today }: StatementHistoryProps): ReactElement | null {
+  const t = useTranslator();
   const router = useRouter();
   const { dateFormat } = useDisplayPreferences();
   const shownStatements = statements.slice(0, statements.findLastIndex(({ owedAmount }) => owedAmount !== 0) + 1);
   return shownStatements.length === 0 ? null : (
     <Section
-      title="Statements"
-      footer="Each is the account’s balance on its statement day. Your bank’s figure can differ."
+      title={t('Statements')}
+      footer={t('Each is the account’s balance on its statement day. Your bank’s figure can differ.')}
     >
       {shownStatements.map((statement) => {
         const { startDate, closeDate, owedAmount } = statement;
@@ -31,8 +33,11 @@ export function StatementHistory({ accountId, statements, today }: StatementHist
           <StatementRow
             key={closeDate}
             statement={statement}
-            title={formatDate(closeDate, 'MMMM yyyy')}
-            subtitle={`${formatDate(startDate, getMonthDayPattern(dateFormat))} to ${formatDate(closeDate, getMonthDayPattern(dateFormat))}`}
+            title={formatMonth(t, getMonth(closeDate))}
+            subtitle={t('{{startDate}} to {{endDate}}', {
+              startDate: formatDate(t, startDate, dateFormat, 'shortMonthDay'),
+              endDate: formatDate(t, closeDate, dateFormat, 'shortMonthDay'),
+            })}
             owedAmount={owedAmount}
             today={today}
             onPress={() =>

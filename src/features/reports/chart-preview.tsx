@@ -26,8 +26,8 @@ export function ChartPreview({ data, showsTotals }: ChartPreviewProps): ReactEle
         <ChartMarks data={data} layout={createChartLayout(data, width, HEIGHT)} />
       </Svg>
       {showsTotals &&
-        data.series.map(({ name, amounts, color }) => (
-          <LegendRow key={name} name={name} amount={sumAmounts(amounts, (amount) => amount)} color={colors[color]} />
+        data.series.map(({ name, amounts, color }, index) => (
+          <LegendRow key={index} name={name} amount={sumAmounts(amounts, (amount) => amount)} color={colors[color]} />
         ))}
     </View>
   );

@@ -1,10 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { DateRow } from '../../components/pickers/date-row';
-import { findPeriodError, type Period } from '../../core/reports/period';
+import { validatePeriod, type Period, type PeriodRejection } from '../../core/reports/period';
+import type { LazyText } from '../../core/foundation/i18n/translator';
 import { ErrorText } from '../../ui/elements/error-text';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { Sheet } from '../../ui/layout/sheet';
+import { useTranslator } from '../../ui/use-translator';
+
+const PERIOD_REJECTION_TEXTS: Record<PeriodRejection, LazyText> = {
+  endsBeforeStart: (t) => t('The end date can’t be before the start date.'),
+  previousPeriodTooEarly: (t) => t('Choose a shorter or more recent period.'),
+};
 
 interface CustomPeriodSheetProps {
   initialPeriod: Period;
@@ -13,8 +20,9 @@ interface CustomPeriodSheetProps {
 }
 
 export function CustomPeriodSheet({ initialPeriod, onSelect, onClose }: CustomPeriodSheetProps): ReactElement {
+  const t = useTranslator();
   const [period, setPeriod] = useState(initialPeriod);
-  const error = findPeriodError(period);
+  const validation = validatePeriod(period);
 
   function submitPeriod(): void {
     onClose();
@@ -23,16 +31,24 @@ export function CustomPeriodSheet({ initialPeriod, onSelect, onClose }: CustomPe
 
   return (
     <Sheet
-      title="Custom Dates"
+      title={t('Custom Dates')}
       onClose={onClose}
-      action={{ label: 'Done', onPress: submitPeriod, isDisabled: error !== null }}
+      action={{ label: t('Done'), onPress: submitPeriod, isDisabled: !validation.isOk }}
     >
       <ScrollScreen>
         <Section>
-          <DateRow title="From" date={period.startDate} onChange={(startDate) => setPeriod({ ...period, startDate })} />
-          <DateRow title="To" date={period.endDate} onChange={(endDate) => setPeriod({ ...period, endDate })} />
+          <DateRow
+            title={t('From', { context: 'date' })}
+            date={period.startDate}
+            onChange={(startDate) => setPeriod({ ...period, startDate })}
+          />
+          <DateRow
+            title={t('To', { context: 'date' })}
+            date={period.endDate}
+            onChange={(endDate) => setPeriod({ ...period, endDate })}
+          />
         </Section>
-        {error !== null && <ErrorText message={error} />}
+        {!validation.isOk && <ErrorText message={PERIOD_REJECTION_TEXTS[validation.rejection](t)} />}
       </ScrollScreen>
     </Sheet>
   );

@@ -1,19 +1,24 @@
 import type { Amount } from '../../core/foundation/money/amount';
+import type { Translator } from '../../core/foundation/i18n/translator';
 
 const MAX_PERCENT = 999;
 
-/** Returns null when `previous` is not positive, because a percentage of it would mean nothing. */
-export function describeChange(current: Amount, previous: Amount): { text: string; label: string } | null {
+/** Describes `current` as a percentage above or below `previous`. Returns null unless `previous` is positive. */
+export function describeTrend(
+  t: Translator,
+  current: Amount,
+  previous: Amount,
+): { text: string; label: string } | null {
   if (previous <= 0) {
     return null;
   }
   if (current === previous) {
-    return { text: 'Same', label: 'unchanged' };
+    return { text: t('Same'), label: t('unchanged') };
   }
-  const percentText = formatPercent((Math.abs(current - previous) / previous) * 100);
+  const percent = formatPercent((Math.abs(current - previous) / previous) * 100);
   return current > previous
-    ? { text: `↑ ${percentText}`, label: `up ${percentText}` }
-    : { text: `↓ ${percentText}`, label: `down ${percentText}` };
+    ? { text: `↑ ${percent}`, label: t('up {{percent}}', { percent }) }
+    : { text: `↓ ${percent}`, label: t('down {{percent}}', { percent }) };
 }
 
 export function formatPercent(percent: number): string {

@@ -1,22 +1,24 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { Figure } from '../../core/reports/figure';
+import type { ReportAmount } from '../../core/reports/figure';
 import { Touchable, type TouchableProps } from '../../ui/controls/touchable';
+import { useTranslator } from '../../ui/use-translator';
 
-interface FigureLinkProps extends Pick<TouchableProps, 'aria-label' | 'style' | 'children'> {
-  figure: Figure;
+interface ReportAmountLinkProps extends Pick<TouchableProps, 'aria-label' | 'style' | 'children'> {
+  reportAmount: ReportAmount;
   /** The title of the list. */
   title: string;
 }
 
-/** Opens the transactions that add up to `figure`. */
-export function FigureLink({ figure, title, ...touchableProps }: FigureLinkProps): ReactElement {
+/** Opens the transactions that add up to `reportAmount`. */
+export function ReportAmountLink({ reportAmount, title, ...touchableProps }: ReportAmountLinkProps): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   return (
     <Touchable
       {...touchableProps}
-      accessibilityHint="Shows the transactions"
-      onPress={() => router.navigate({ pathname: '/transactions', params: { title, ...figure.filter } })}
+      accessibilityHint={t('Shows the transactions')}
+      onPress={() => router.navigate({ pathname: '/transactions', params: { title, ...reportAmount.filter } })}
     />
   );
 }

@@ -1,28 +1,28 @@
 import type { ReactElement } from 'react';
 import { AmountText } from '../../components/amounts/amount-text';
-import type { Figure } from '../../core/reports/figure';
+import type { ReportAmount } from '../../core/reports/figure';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
-import { FigureLink } from './figure-link';
+import { ReportAmountLink } from './figure-link';
 
-export function FigureRow({
+export function ReportAmountRow({
   title,
   subtitle,
-  figure,
+  reportAmount,
 }: {
   title: string;
   subtitle?: string;
-  figure: Figure;
+  reportAmount: ReportAmount;
 }): ReactElement {
   return (
-    <FigureLink figure={figure} title={title}>
+    <ReportAmountLink reportAmount={reportAmount} title={title}>
       <ListRow
         title={title}
         subtitle={subtitle}
-        value={<AmountText amount={figure.amount} />}
+        value={<AmountText amount={reportAmount.amount} />}
         accessory={<Icon source={ICONS.chevronForward} size={16} />}
       />
-    </FigureLink>
+    </ReportAmountLink>
   );
 }

@@ -1,19 +1,36 @@
-import { formatCount } from '../../core/foundation/i18n/format-count';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import type { IncomeReport } from '../../core/reports/calculate-income-report';
 import type { NetWorthReport } from '../../core/reports/calculate-net-worth-report';
 import type { Comparison } from '../../core/reports/calculate-spending-report';
-import type { HeadlineFigures } from './report-headline';
+import type { HeadlineValues } from './report-headline';
 
-export function getSpendingFigures({ current, previous }: Comparison, caption: string): HeadlineFigures {
-  return { amount: current.amount, change: current.amount - previous.amount, caption };
+export function getSpendingHeadline({ current, previous }: Comparison, caption: string): HeadlineValues {
+  return { amount: current.amount, difference: current.amount - previous.amount, caption };
 }
 
-export function getNetWorthFigures({ netWorth, change, changeMonthCount }: NetWorthReport): HeadlineFigures {
-  return changeMonthCount === 0
-    ? { amount: netWorth, caption: 'Assets minus debts' }
-    : { amount: netWorth, change, caption: `in ${formatCount(changeMonthCount, 'month')}` };
+export function getNetWorthHeadline(
+  t: Translator,
+  { netWorth, difference, differenceMonthCount }: NetWorthReport,
+): HeadlineValues {
+  return differenceMonthCount === 0
+    ? { amount: netWorth, caption: t('Assets minus debts') }
+    : {
+        amount: netWorth,
+        difference,
+        caption: t('in {{count}} months', {
+          count: differenceMonthCount,
+          context: 'elapsed',
+          defaultValue_one: 'in {{count}} month',
+        }),
+      };
 }
 
-export function getIncomeFigures({ net, months }: IncomeReport): HeadlineFigures {
-  return { amount: net, caption: `Income minus spending in ${formatCount(months.length, 'month')}` };
+export function getIncomeHeadline(t: Translator, { net, months }: IncomeReport): HeadlineValues {
+  return {
+    amount: net,
+    caption: t('Income minus spending in {{count}} months', {
+      count: months.length,
+      defaultValue_one: 'Income minus spending in {{count}} month',
+    }),
+  };
 }

@@ -10,16 +10,18 @@ import { ListRow } from '../../ui/lists/list-row';
 import { Text } from '../../ui/elements/text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
-import { FigureLink } from './figure-link';
+import { useTranslator } from '../../ui/use-translator';
+import { ReportAmountLink } from './figure-link';
 
 export function IncomeMonthRow({ month, income, spending, net }: IncomeAndSpending & { month: Month }): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { describeAmount } = useMoneyFormatter();
-  const monthText = formatMonth(month);
+  const monthText = formatMonth(t, month);
   const cells = [
-    { title: 'Income', figure: income },
-    { title: 'Spending', figure: spending },
+    { title: t('Income'), label: t('Income in {{month}}', { month: monthText }), reportAmount: income },
+    { title: t('Spending'), label: t('Spending in {{month}}', { month: monthText }), reportAmount: spending },
   ];
   return (
     <>
@@ -28,19 +30,19 @@ export function IncomeMonthRow({ month, income, spending, net }: IncomeAndSpendi
         value={<AmountText amount={net} color={net > 0 ? 'positive' : 'text'} showPlusSign />}
       />
       <View style={[styles.cells, !isLargeText && styles.inlineCells]}>
-        {cells.map(({ title, figure }) => (
-          <FigureLink
-            key={title}
-            figure={figure}
+        {cells.map(({ title, label, reportAmount }, index) => (
+          <ReportAmountLink
+            key={index}
+            reportAmount={reportAmount}
             title={title}
-            aria-label={`${title} in ${monthText}, ${describeAmount(figure.amount)}`}
+            aria-label={`${label}, ${describeAmount(reportAmount.amount)}`}
             style={[styles.cell, !isLargeText && styles.inlineCell]}
           >
             <Text variant="caption" color="textSecondary">
               {title}
             </Text>
-            <AmountText amount={figure.amount} variant="secondary" />
-          </FigureLink>
+            <AmountText amount={reportAmount.amount} variant="secondary" />
+          </ReportAmountLink>
         ))}
       </View>
     </>

@@ -5,8 +5,9 @@ import { calculateIncomeReport } from '../../core/reports/calculate-income-repor
 import { useBudgetScan } from '../../hooks/data/use-budget-scan';
 import { useToday } from '../../hooks/runtime/use-today';
 import { Section } from '../../ui/lists/section';
-import { FigureRow } from './figure-row';
-import { getIncomeFigures } from './headline-figures';
+import { useTranslator } from '../../ui/use-translator';
+import { ReportAmountRow } from './figure-row';
+import { getIncomeHeadline } from './headline-figures';
 import { IncomeMonthRow } from './income-month-row';
 import { DEFAULT_INCOME_MONTH_COUNT, MonthCountControl } from './month-count-control';
 import { toIncomeChart } from './report-charts';
@@ -16,6 +17,7 @@ import { ReportList } from './report-list';
 const MONTH_COUNTS = [6, 12, 24, null];
 
 export function IncomeScreen(): ReactElement {
+  const t = useTranslator();
   const [monthCount, setMonthCount] = useState<number | null>(DEFAULT_INCOME_MONTH_COUNT);
   const { data: report, error } = useBudgetScan(calculateIncomeReport, useToday(), monthCount);
   return (
@@ -24,19 +26,19 @@ export function IncomeScreen(): ReactElement {
       error={error}
       getRowKey={({ month }) => month}
       renderRow={(row) => <IncomeMonthRow {...row} />}
-      headings={['Month', 'Net']}
-      footer="On-budget accounts, up to today. Income includes uncategorized deposits. Refunds reduce spending."
+      headings={[t('Month'), t('Net')]}
+      footer={t('On-budget accounts, up to today. Income includes uncategorized deposits. Refunds reduce spending.')}
     >
       <MonthCountControl monthCounts={MONTH_COUNTS} selectedCount={monthCount} onSelect={setMonthCount} />
       {report && (
         <>
           <ChartCard>
-            <ReportHeadline title="Net" figures={getIncomeFigures(report)} />
-            <MonthChart label="Income and spending chart" data={toIncomeChart(report)} />
+            <ReportHeadline title={t('Net')} values={getIncomeHeadline(t, report)} />
+            <MonthChart label={t('Income and spending chart')} data={toIncomeChart(t, report)} />
           </ChartCard>
           <Section>
-            <FigureRow title="Total Income" figure={report.income} />
-            <FigureRow title="Total Spending" figure={report.spending} />
+            <ReportAmountRow title={t('Total Income')} reportAmount={report.income} />
+            <ReportAmountRow title={t('Total Spending')} reportAmount={report.spending} />
           </Section>
         </>
       )}

@@ -11,7 +11,8 @@ import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useToday } from '../../hooks/runtime/use-today';
 import { ListRow } from '../../ui/lists/list-row';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
-import { getNetWorthFigures } from './headline-figures';
+import { useTranslator } from '../../ui/use-translator';
+import { getNetWorthHeadline } from './headline-figures';
 import { DEFAULT_NET_WORTH_MONTH_COUNT, MonthCountControl } from './month-count-control';
 import { toNetWorthChart } from './report-charts';
 import { ReportHeadline } from './report-headline';
@@ -20,6 +21,7 @@ import { ReportList } from './report-list';
 const MONTH_COUNTS = [6, 12, 60, null];
 
 export function NetWorthScreen(): ReactElement {
+  const t = useTranslator();
   const [monthCount, setMonthCount] = useState<number | null>(DEFAULT_NET_WORTH_MONTH_COUNT);
   const { data: report, error } = useBudgetScan(calculateNetWorthReport, getMonth(useToday()), monthCount);
   return (
@@ -28,19 +30,19 @@ export function NetWorthScreen(): ReactElement {
       error={error}
       getRowKey={({ month }) => month}
       renderRow={(row) => <NetWorthRow {...row} />}
-      headings={['Month', 'Net Worth']}
-      footer="The balance of all accounts at the end of each month, including off-budget and closed accounts."
+      headings={[t('Month'), t('Net Worth')]}
+      footer={t('The balance of all accounts at the end of each month, including off-budget and closed accounts.')}
     >
       <MonthCountControl monthCounts={MONTH_COUNTS} selectedCount={monthCount} onSelect={setMonthCount} />
       {report && (
         <ChartCard>
-          <ReportHeadline title="Net Worth" figures={getNetWorthFigures(report)} />
+          <ReportHeadline title={t('Net Worth')} values={getNetWorthHeadline(t, report)} />
           <MonthChart
-            label="Net worth chart"
-            data={toNetWorthChart(report)}
+            label={t('Net worth chart')}
+            data={toNetWorthChart(t, report)}
             details={[
-              { name: 'Assets', amounts: report.months.map(({ assets }) => assets) },
-              { name: 'Debts', amounts: report.months.map(({ debts }) => debts) },
+              { name: t('Assets'), amounts: report.months.map(({ assets }) => assets) },
+              { name: t('Debts'), amounts: report.months.map(({ debts }) => debts) },
             ]}
           />
         </ChartCard>
@@ -49,21 +51,26 @@ export function NetWorthScreen(): ReactElement {
   );
 }
 
-function NetWorthRow({ month, netWorth, change }: NetWorthMonth): ReactElement {
+function NetWorthRow({ month, netWorth, difference }: NetWorthMonth): ReactElement {
+  const t = useTranslator();
   const { describeAmount } = useMoneyFormatter();
   const isLargeText = useIsLargeText();
-  const title = formatMonth(month);
+  const title = formatMonth(t, month);
   return (
     <ListRow
       title={title}
-      aria-label={`${title}, ${describeAmount(netWorth)}, changed by ${describeAmount(change)}`}
+      aria-label={t('{{month}}, {{netWorth}}, changed by {{difference}}', {
+        month: title,
+        netWorth: describeAmount(netWorth),
+        difference: describeAmount(difference),
+      })}
       value={
         <View style={{ alignItems: isLargeText ? 'flex-start' : 'flex-end' }}>
           <AmountText amount={netWorth} />
           <AmountText
-            amount={change}
+            amount={difference}
             variant="caption"
-            color={change > 0 ? 'positive' : 'textSecondary'}
+            color={difference > 0 ? 'positive' : 'textSecondary'}
             showPlusSign
           />
         </View>

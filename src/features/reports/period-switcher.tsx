@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { addMonths, getMonth, type Month } from '../../core/foundation/dates/month';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { getFirstReportMonth } from '../../core/reports/list-report-months';
 import { createMonthPeriod, formatPeriod, shiftPeriod, type Period } from '../../core/reports/period';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
@@ -13,6 +14,7 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { CustomPeriodSheet } from './custom-period-sheet';
 
 interface PeriodSwitcherProps {
@@ -22,18 +24,19 @@ interface PeriodSwitcherProps {
 
 /** Steps through periods of one length, and opens a menu of other lengths. */
 export function PeriodSwitcher({ period, onChange }: PeriodSwitcherProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { haptics, controls } = useServices();
   const today = useToday();
   const firstMonth = useBudgetQuery(getFirstReportMonth, getMonth(today));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const periodText = formatPeriod(period, useDisplayPreferences().dateFormat);
-  const presetActions = Object.entries(getPresetPeriods(getMonth(today))).map(([title, preset]) => ({
+  const periodText = formatPeriod(t, period, useDisplayPreferences().dateFormat);
+  const presetActions = listPresetPeriods(t, getMonth(today)).map(({ title, period: preset }) => ({
     title,
     isChecked: preset.startDate === period.startDate && preset.endDate === period.endDate,
     onSelect: () => onChange(preset),
   }));
-  const customAction = { title: 'Custom Dates…', onSelect: () => setIsSheetOpen(true) };
+  const customAction = { title: t('Custom Dates…'), onSelect: () => setIsSheetOpen(true) };
 
   function stepPeriod(direction: 1 | -1): void {
     haptics.playFeedback('selection');
@@ -44,12 +47,15 @@ export function PeriodSwitcher({ period, onChange }: PeriodSwitcherProps): React
     <View style={styles.switcher}>
       <IconButton
         isRepeatable
-        label="Earlier period"
+        label={t('Earlier period')}
         icon={ICONS.chevronBack}
         isDisabled={period.startDate <= `${firstMonth}-01`}
         onPress={() => stepPeriod(-1)}
       />
-      <controls.Menu label={`${periodText}, choose period`} sections={[presetActions, [customAction]]}>
+      <controls.Menu
+        label={t('{{period}}, choose period', { period: periodText })}
+        sections={[presetActions, [customAction]]}
+      >
         <View style={styles.title}>
           <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.1}>
             {periodText}
@@ -59,7 +65,7 @@ export function PeriodSwitcher({ period, onChange }: PeriodSwitcherProps): React
       </controls.Menu>
       <IconButton
         isRepeatable
-        label="Later period"
+        label={t('Later period')}
         icon={ICONS.chevronForward}
         isDisabled={period.endDate >= today}
         onPress={() => stepPeriod(1)}
@@ -71,18 +77,18 @@ export function PeriodSwitcher({ period, onChange }: PeriodSwitcherProps): React
   );
 }
 
-function getPresetPeriods(currentMonth: Month): Record<string, Period> {
+function listPresetPeriods(t: Translator, currentMonth: Month): { title: string; period: Period }[] {
   const january = `${currentMonth.slice(0, 4)}-01`;
   const currentYear = createMonthPeriod(january, addMonths(january, 11));
-  return {
-    'This Month': createMonthPeriod(currentMonth),
-    'Last Month': createMonthPeriod(addMonths(currentMonth, -1)),
-    'Last 3 Months': createMonthPeriod(addMonths(currentMonth, -2), currentMonth),
-    'Last 6 Months': createMonthPeriod(addMonths(currentMonth, -5), currentMonth),
-    'Last 12 Months': createMonthPeriod(addMonths(currentMonth, -11), currentMonth),
-    'This Year': currentYear,
-    'Last Year': shiftPeriod(currentYear, -1),
-  };
+  return [
+    { title: t('This Month'), period: createMonthPeriod(currentMonth) },
+    { title: t('Last Month'), period: createMonthPeriod(addMonths(currentMonth, -1)) },
+    { title: t('Last 3 Months'), period: createMonthPeriod(addMonths(currentMonth, -2), currentMonth) },
+    { title: t('Last 6 Months'), period: createMonthPeriod(addMonths(currentMonth, -5), currentMonth) },
+    { title: t('Last 12 Months'), period: createMonthPeriod(addMonths(currentMonth, -11), currentMonth) },
+    { title: t('This Year'), period: currentYear },
+    { title: t('Last Year'), period: shiftPeriod(currentYear, -1) },
+  ];
 }
 
 const useStyles = createStyles(() => ({

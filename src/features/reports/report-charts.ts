@@ -1,5 +1,6 @@
 import type { ChartData } from '../../components/charts/chart-layout';
 import { sumAmounts, type Amount } from '../../core/foundation/money/amount';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import type { IncomeReport } from '../../core/reports/calculate-income-report';
 import type { NetWorthReport } from '../../core/reports/calculate-net-worth-report';
 import type { SpendingReport } from '../../core/reports/calculate-spending-report';
@@ -11,13 +12,16 @@ export interface SpendingSlice {
 }
 
 /** Slice n has the color of row n. The last slice combines the rows without a color. A net refund has no slice. */
-export function listSpendingSlices({ rows }: SpendingReport): SpendingSlice[] {
+export function listSpendingSlices(t: Translator, { rows }: SpendingReport): SpendingSlice[] {
   const slices = rows.map(({ name, current }) => ({ name, amount: current.amount })).filter(({ amount }) => amount > 0);
   const smallSlices = slices.slice(PALETTE_SIZE);
   if (smallSlices.length <= 1) {
     return slices;
   }
-  const remainder = { name: `${smallSlices.length} others`, amount: sumAmounts(smallSlices, ({ amount }) => amount) };
+  const remainder = {
+    name: t('{{count}} others', { count: smallSlices.length, defaultValue_one: '{{count}} other' }),
+    amount: sumAmounts(smallSlices, ({ amount }) => amount),
+  };
   return [...slices.slice(0, PALETTE_SIZE), remainder];
 }
 
@@ -31,21 +35,21 @@ export function hasOverlappingRows({ rows, current }: SpendingReport): boolean {
   return sumAmounts(rows, (row) => row.current.amount) !== current.amount;
 }
 
-export function toNetWorthChart({ months }: NetWorthReport): ChartData {
+export function toNetWorthChart(t: Translator, { months }: NetWorthReport): ChartData {
   return {
     type: 'line',
     months: months.map(({ month }) => month),
-    series: [{ name: 'Net worth', color: 'accent', amounts: months.map(({ netWorth }) => netWorth) }],
+    series: [{ name: t('Net worth'), color: 'accent', amounts: months.map(({ netWorth }) => netWorth) }],
   };
 }
 
-export function toIncomeChart({ months }: IncomeReport): ChartData {
+export function toIncomeChart(t: Translator, { months }: IncomeReport): ChartData {
   return {
     type: 'bar',
     months: months.map(({ month }) => month),
     series: [
-      { name: 'Income', color: 'positive', amounts: months.map(({ income }) => income.amount) },
-      { name: 'Spending', color: 'accent', amounts: months.map(({ spending }) => spending.amount) },
+      { name: t('Income'), color: 'positive', amounts: months.map(({ income }) => income.amount) },
+      { name: t('Spending'), color: 'accent', amounts: months.map(({ spending }) => spending.amount) },
     ],
   };
 }

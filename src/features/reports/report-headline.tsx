@@ -8,21 +8,21 @@ import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
 
-export interface HeadlineFigures {
+export interface HeadlineValues {
   amount: Amount;
   /** A difference that precedes `caption`. */
-  change?: Amount;
+  difference?: Amount;
   caption: string;
 }
 
 interface ReportHeadlineProps {
   title: string;
   /** Undefined until the report is calculated. */
-  figures: HeadlineFigures | undefined;
+  values: HeadlineValues | undefined;
   hasChevron?: boolean;
 }
 
-export function ReportHeadline({ title, figures, hasChevron }: ReportHeadlineProps): ReactElement {
+export function ReportHeadline({ title, values, hasChevron }: ReportHeadlineProps): ReactElement {
   const styles = useStyles();
   return (
     <View>
@@ -32,13 +32,15 @@ export function ReportHeadline({ title, figures, hasChevron }: ReportHeadlinePro
         </Text>
         {hasChevron && <Icon source={ICONS.chevronForward} size={16} />}
       </View>
-      {figures && (
+      {values && (
         <>
-          <AmountText amount={figures.amount} variant="display" showSymbol />
+          <AmountText amount={values.amount} variant="display" showSymbol />
           <View style={styles.captionLine}>
-            {figures.change !== undefined && <AmountText amount={figures.change} variant="secondary" showPlusSign />}
+            {values.difference !== undefined && (
+              <AmountText amount={values.difference} variant="secondary" showPlusSign />
+            )}
             <Text variant="secondary" color="textSecondary">
-              {figures.caption}
+              {values.caption}
             </Text>
           </View>
         </>

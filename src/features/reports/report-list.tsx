@@ -4,10 +4,11 @@ import { SyncBanner } from '../../components/status/sync-banner';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import { createStyles } from '../../ui/theme/create-styles';
 import { EmptyState } from '../../ui/feedback/empty-state';
-import { SectionRow } from '../../ui/lists/section-row';
+import { SectionRow } from '../../ui/lists/section';
 import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
 import { VirtualList } from '../../ui/lists/virtual-list';
+import { useTranslator } from '../../ui/use-translator';
 
 interface ReportListProps<Row> {
   /** Undefined until the report is calculated. */
@@ -32,6 +33,7 @@ export function ReportList<Row>({
   footer,
   children,
 }: ReportListProps<Row>): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   return (
     <>
@@ -45,8 +47,8 @@ export function ReportList<Row>({
             {children}
             {rows.length > 0 && (
               <View style={styles.headings}>
-                {headings.map((heading) => (
-                  <Text key={heading} role="heading" variant="secondary" color="textSecondary" style={styles.heading}>
+                {headings.map((heading, index) => (
+                  <Text key={index} role="heading" variant="secondary" color="textSecondary" style={styles.heading}>
                     {heading}
                   </Text>
                 ))}
@@ -54,7 +56,9 @@ export function ReportList<Row>({
             )}
           </View>
         }
-        ListEmptyComponent={error && <EmptyState title="Can’t show this report" message={describeError(error)} />}
+        ListEmptyComponent={
+          error && <EmptyState title={t('Can’t show this report')} message={describeError(t, error)} />
+        }
         ListFooterComponent={
           rows.length > 0 ? (
             <Text variant="caption" color="textSecondary" style={styles.footer}>

@@ -16,20 +16,22 @@ import { useToday } from '../../hooks/runtime/use-today';
 import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { ChartPreview } from './chart-preview';
-import { getIncomeFigures, getNetWorthFigures, getSpendingFigures } from './headline-figures';
+import { getIncomeHeadline, getNetWorthHeadline, getSpendingHeadline } from './headline-figures';
 import { DEFAULT_INCOME_MONTH_COUNT, DEFAULT_NET_WORTH_MONTH_COUNT } from './month-count-control';
 import { ReportCard } from './report-card';
 import { toIncomeChart, toNetWorthChart } from './report-charts';
 import { SpendingPreview } from './spending-preview';
 
 export function ReportsScreen(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const refresh = useSyncRefresh();
   const today = useToday();
   const currentMonth = getMonth(today);
   const period = createMonthPeriod(currentMonth);
-  const spending = useBudgetScan(calculateSpendingReport, { field: 'category', period, today });
+  const spending = useBudgetScan(calculateSpendingReport, t, { field: 'category', period, today });
   const netWorth = useBudgetScan(calculateNetWorthReport, currentMonth, DEFAULT_NET_WORTH_MONTH_COUNT);
   const income = useBudgetScan(calculateIncomeReport, today, DEFAULT_INCOME_MONTH_COUNT);
   const projectedAccounts = useBudgetQuery(listAccountsWithTerms).filter(hasProjection);
@@ -38,39 +40,39 @@ export function ReportsScreen(): ReactElement {
       <SyncBanner />
       <ScrollScreen refresh={refresh}>
         <ReportCard
-          title="Spending This Month"
+          title={t('Spending This Month')}
           pathname="/reports/spending"
-          figures={spending.data && getSpendingFigures(spending.data, 'vs. this time last month')}
+          values={spending.data && getSpendingHeadline(spending.data, t('vs. this time last month'))}
           error={spending.error}
         >
           {spending.data && <SpendingPreview report={spending.data} />}
         </ReportCard>
         <ReportCard
-          title="Net Worth"
+          title={t('Net Worth')}
           pathname="/reports/net-worth"
-          figures={netWorth.data && getNetWorthFigures(netWorth.data)}
+          values={netWorth.data && getNetWorthHeadline(t, netWorth.data)}
           error={netWorth.error}
         >
-          {netWorth.data && <ChartPreview data={toNetWorthChart(netWorth.data)} />}
+          {netWorth.data && <ChartPreview data={toNetWorthChart(t, netWorth.data)} />}
         </ReportCard>
         <ReportCard
-          title="Income & Spending"
+          title={t('Income & Spending')}
           pathname="/reports/income"
-          figures={income.data && getIncomeFigures(income.data)}
+          values={income.data && getIncomeHeadline(t, income.data)}
           error={income.error}
         >
-          {income.data && <ChartPreview data={toIncomeChart(income.data)} showsTotals />}
+          {income.data && <ChartPreview data={toIncomeChart(t, income.data)} showsTotals />}
         </ReportCard>
         {projectedAccounts.length > 0 && (
-          <Section title="Estimates">
+          <Section title={t('Estimates')}>
             {projectedAccounts.map(({ id }) => (
               <AccountProjectionRow key={id} accountId={id} showsAccountName />
             ))}
           </Section>
         )}
-        <Section title="Calculators">
-          {Object.values(CALCULATORS).map(({ title, icon, pathname }) => (
-            <ListRow key={title} title={title} icon={icon} onPress={() => router.navigate(pathname)} />
+        <Section title={t('Calculators')}>
+          {Object.values(CALCULATORS).map(({ getTitle, icon, pathname }) => (
+            <ListRow key={pathname} title={getTitle(t)} icon={icon} onPress={() => router.navigate(pathname)} />
           ))}
         </Section>
       </ScrollScreen>

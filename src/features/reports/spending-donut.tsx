@@ -10,6 +10,7 @@ import { createStyles } from '../../ui/theme/create-styles';
 import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTranslator } from '../../ui/use-translator';
 import { formatPercent } from './describe-change';
 import type { SpendingSlice } from './report-charts';
 
@@ -28,6 +29,7 @@ function buildArcPath(datum: PieArcDatum<SpendingSlice>, outerRadius: number): s
 
 /** A ring with the name, amount and share of the touched slice. Without slices it renders nothing. */
 export function SpendingDonut({ slices }: { slices: SpendingSlice[] }): ReactElement | null {
+  const t = useTranslator();
   const styles = useStyles();
   const getColor = useChartPalette();
   const isLargeText = useIsLargeText();
@@ -52,7 +54,7 @@ export function SpendingDonut({ slices }: { slices: SpendingSlice[] }): ReactEle
   const shareText = formatPercent((amount / total) * 100);
   return (
     <View style={[styles.chart, !isLargeText && styles.inlineChart]}>
-      <View {...chartProps} aria-label="Spending chart" aria-valuetext={`${name}, ${amountText}, ${shareText}`}>
+      <View {...chartProps} aria-label={t('Spending chart')} aria-valuetext={`${name}, ${amountText}, ${shareText}`}>
         <Svg width={2 * RADIUS} height={2 * RADIUS} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
           {arcs.map((datum, index) => (
             <Path

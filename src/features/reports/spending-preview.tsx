@@ -6,15 +6,17 @@ import { useChartPalette } from '../../ui/theme/chart-palette';
 import { createStyles } from '../../ui/theme/create-styles';
 import { Text } from '../../ui/elements/text';
 import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { listSpendingSlices, sumNetRefunds } from './report-charts';
 
 const LEGEND_ROW_COUNT = 3;
 
 /** A stacked bar, and the names of its largest parts. */
 export function SpendingPreview({ report }: { report: SpendingReport }): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const getColor = useChartPalette();
-  const slices = listSpendingSlices(report);
+  const slices = listSpendingSlices(t, report);
   return (
     <View style={styles.preview}>
       <View style={styles.bar}>
@@ -27,7 +29,7 @@ export function SpendingPreview({ report }: { report: SpendingReport }): ReactEl
       ))}
       {slices.length === 0 && (
         <Text variant="secondary" color="textSecondary">
-          {sumNetRefunds(report) === 0 ? 'Nothing spent yet this month' : 'More refunded than spent this month'}
+          {sumNetRefunds(report) === 0 ? t('Nothing spent yet this month') : t('More refunded than spent this month')}
         </Text>
       )}
     </View>

@@ -7,8 +7,9 @@ import { createStyles } from '../../ui/theme/create-styles';
 import { Text } from '../../ui/elements/text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
-import { describeChange } from './describe-change';
-import { FigureLink } from './figure-link';
+import { useTranslator } from '../../ui/use-translator';
+import { describeTrend } from './describe-change';
+import { ReportAmountLink } from './figure-link';
 import type { SpendingColumns } from './use-spending-columns';
 
 interface SpendingRowViewProps extends SpendingColumns {
@@ -24,17 +25,18 @@ export function SpendingRowView({
   previousColumnWidth,
   hasLongAmounts,
 }: SpendingRowViewProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { describeAmount, isHidden } = useMoneyFormatter();
-  const change = isHidden ? null : describeChange(current.amount, previous.amount);
+  const trend = isHidden ? null : describeTrend(t, current.amount, previous.amount);
   const barPercent = isHidden || current.amount <= 0 ? 0 : Math.ceil((current.amount / maxAmount) * 100);
   return (
     <View style={!isLargeText && styles.columns}>
-      <FigureLink
-        figure={current}
+      <ReportAmountLink
+        reportAmount={current}
         title={name}
-        aria-label={[name, describeAmount(current.amount), ...(change ? [change.label] : [])].join(', ')}
+        aria-label={[name, describeAmount(current.amount), ...(trend ? [trend.label] : [])].join(', ')}
         style={[styles.current, isLargeText ? styles.stackedCurrent : styles.flexible]}
       >
         <View style={!isLargeText && !hasLongAmounts && styles.line}>
@@ -47,24 +49,24 @@ export function SpendingRowView({
           <View style={styles.flexible}>
             <View style={[styles.bar, { width: `${barPercent}%`, backgroundColor: barColor }]} />
           </View>
-          <Text variant="caption" color="textSecondary" style={styles.change}>
-            {change?.text}
+          <Text variant="caption" color="textSecondary" style={styles.trend}>
+            {trend?.text}
           </Text>
         </View>
-      </FigureLink>
-      <FigureLink
-        figure={previous}
+      </ReportAmountLink>
+      <ReportAmountLink
+        reportAmount={previous}
         title={name}
-        aria-label={`${name} in the previous period, ${describeAmount(previous.amount)}`}
+        aria-label={t('{{name}} in the previous period, {{amount}}', { name, amount: describeAmount(previous.amount) })}
         style={isLargeText ? styles.stackedPrevious : [styles.previous, { minWidth: previousColumnWidth }]}
       >
         {isLargeText && (
           <Text variant="caption" color="textSecondary">
-            Previous
+            {t('Previous')}
           </Text>
         )}
         <AmountText amount={previous.amount} variant="secondary" color="textSecondary" />
-      </FigureLink>
+      </ReportAmountLink>
     </View>
   );
 }
@@ -77,7 +79,7 @@ const useStyles = createStyles(() => ({
   line: { minHeight: 18, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
   name: { flexShrink: 1 },
   bar: { height: 6, borderRadius: RADIUS.pill },
-  change: { minWidth: 60, textAlign: 'right' },
+  trend: { minWidth: 60, textAlign: 'right' },
   previous: { alignItems: 'flex-end', paddingEnd: SPACING.lg, paddingTop: SPACING.sm + 2 },
   stackedPrevious: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 }));

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { getMonth } from '../../core/foundation/dates/month';
+import type { LazyText } from '../../core/foundation/i18n/translator';
 import { calculateSpendingReport, type SpendingRow } from '../../core/reports/calculate-spending-report';
 import { createMonthPeriod } from '../../core/reports/period';
 import { OPTIONAL_FIELDS, type OptionalField } from '../../core/domain/transactions/list-filtered-transactions';
@@ -9,48 +10,53 @@ import { useToday } from '../../hooks/runtime/use-today';
 import { useChartPalette } from '../../ui/theme/chart-palette';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { useTranslator } from '../../ui/use-translator';
 import { PeriodSwitcher } from './period-switcher';
 import { ReportList } from './report-list';
 import { SpendingRowView } from './spending-row-view';
 import { SpendingSummary } from './spending-summary';
 import { useSpendingColumns } from './use-spending-columns';
 
-const FIELD_TITLES: Record<OptionalField, string> = {
-  category: 'Category',
-  group: 'Group',
-  payee: 'Payee',
-  tag: 'Tag',
+const FIELD_TITLES: Record<OptionalField, LazyText> = {
+  category: (t) => t('Category'),
+  group: (t) => t('Group'),
+  payee: (t) => t('Payee'),
+  tag: (t) => t('Tag'),
 };
-const FIELD_OPTIONS = OPTIONAL_FIELDS.map((id) => ({ id, title: FIELD_TITLES[id] }));
-
-const FOOTER = 'On-budget accounts only. Refunds reduce spending.';
-const TAG_FOOTER = `${FOOTER} A transaction with several tags counts under each of them.`;
 
 export function SpendingScreen(): ReactElement {
+  const t = useTranslator();
   const today = useToday();
   const getColor = useChartPalette();
   const { isHidden } = useMoneyFormatter();
   const [period, setPeriod] = useState(() => createMonthPeriod(getMonth(today)));
   const [field, setField] = useState<OptionalField>('category');
-  const { data: report, error } = useBudgetScan(calculateSpendingReport, { field, period, today });
+  const { data: report, error } = useBudgetScan(calculateSpendingReport, t, { field, period, today });
   const rows = report?.rows ?? [];
   const columns = useSpendingColumns(rows);
+  const fieldOptions = OPTIONAL_FIELDS.map((id) => ({ id, title: FIELD_TITLES[id](t) }));
   return (
     <ReportList
       rows={isHidden ? sortByName(rows) : rows}
       error={error}
       getRowKey={({ id }) => id}
       renderRow={(row, index) => <SpendingRowView row={row} barColor={getColor(index)} {...columns} />}
-      headings={[FIELD_TITLES[report?.field ?? field], 'Previous']}
-      footer={report?.field === 'tag' ? TAG_FOOTER : FOOTER}
+      headings={[FIELD_TITLES[report?.field ?? field](t), t('Previous')]}
+      footer={
+        report?.field === 'tag'
+          ? t(
+              'On-budget accounts only. Refunds reduce spending. A transaction with several tags counts under each of them.',
+            )
+          : t('On-budget accounts only. Refunds reduce spending.')
+      }
     >
       <PeriodSwitcher period={period} onChange={setPeriod} />
-      <SegmentedControl label="Spending by" options={FIELD_OPTIONS} selectedId={field} onSelect={setField} />
+      <SegmentedControl label={t('Spending by')} options={fieldOptions} selectedId={field} onSelect={setField} />
       {report &&
         (rows.length > 0 ? (
           <SpendingSummary report={report} />
         ) : (
-          <EmptyState title="No spending" message="Choose another period, or add a transaction." />
+          <EmptyState title={t('No spending')} message={t('Choose another period, or add a transaction.')} />
         ))}
     </ReportList>
   );

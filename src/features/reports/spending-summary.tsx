@@ -9,41 +9,47 @@ import { useDisplayPreferences } from '../../hooks/data/use-display-preferences'
 import { useToday } from '../../hooks/runtime/use-today';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
-import { FigureLink } from './figure-link';
-import { FigureRow } from './figure-row';
-import { getSpendingFigures } from './headline-figures';
+import { useTranslator } from '../../ui/use-translator';
+import { ReportAmountLink } from './figure-link';
+import { ReportAmountRow } from './figure-row';
+import { getSpendingHeadline } from './headline-figures';
 import { hasOverlappingRows, listSpendingSlices, sumNetRefunds } from './report-charts';
 import { ReportHeadline } from './report-headline';
 import { SpendingDonut } from './spending-donut';
 
 export function SpendingSummary({ report }: { report: SpendingReport }): ReactElement {
+  const t = useTranslator();
   const { dateFormat, moneyFormat } = useDisplayPreferences();
-  const title = report.current.filter.endDate === useToday() ? 'Total Spent up to Today' : 'Total Spent';
+  const title = report.current.filter.endDate === useToday() ? t('Total Spent up to Today') : t('Total Spent');
   const netRefunds = sumNetRefunds(report);
   const hasRing = !moneyFormat.isHidden && !hasOverlappingRows(report);
   return (
     <Section>
       <View style={CHART_CARD_STYLE}>
-        <FigureLink figure={report.current} title="Spending">
-          <ReportHeadline title={title} figures={getSpendingFigures(report, 'vs. previous period')} hasChevron />
-        </FigureLink>
+        <ReportAmountLink reportAmount={report.current} title={t('Spending')}>
+          <ReportHeadline title={title} values={getSpendingHeadline(report, t('vs. previous period'))} hasChevron />
+        </ReportAmountLink>
         {moneyFormat.isHidden && <HiddenChart />}
-        {hasRing && <SpendingDonut key={report.field} slices={listSpendingSlices(report)} />}
+        {hasRing && <SpendingDonut key={report.field} slices={listSpendingSlices(t, report)} />}
       </View>
       {hasRing && netRefunds !== 0 && (
         <ListRow
-          title="Net Refunds"
-          subtitle="In the total, but not in the ring"
+          title={t('Net Refunds')}
+          subtitle={t('In the total, but not in the ring')}
           value={<AmountText amount={netRefunds} />}
         />
       )}
       {report.uncategorizedDeposits.amount !== 0 && (
-        <FigureRow title="Uncategorized Deposits" subtitle="Counted as income" figure={report.uncategorizedDeposits} />
+        <ReportAmountRow
+          title={t('Uncategorized Deposits')}
+          subtitle={t('Counted as income')}
+          reportAmount={report.uncategorizedDeposits}
+        />
       )}
-      <FigureRow
-        title="Previous Period"
-        subtitle={formatPeriod(report.previous.filter, dateFormat)}
-        figure={report.previous}
+      <ReportAmountRow
+        title={t('Previous Period')}
+        subtitle={formatPeriod(t, report.previous.filter, dateFormat)}
+        reportAmount={report.previous}
       />
     </Section>
   );

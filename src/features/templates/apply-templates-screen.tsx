@@ -3,31 +3,29 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatMonth } from '../../core/foundation/dates/format-date';
 import { describeError } from '../../core/foundation/errors/describe-error';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { applyTemplates } from '../../core/planning/templates/apply-templates';
 import { previewTemplates, type TemplateMode, type TemplateRun } from '../../core/planning/templates/plan-templates';
+import type { ChangeDescription } from '../../core/storage/changes/change-description';
 import { useBudgetScan } from '../../hooks/data/use-budget-scan';
-import { useFormSubmission } from '../../hooks/input/use-form-submission';
-import { useRequestedMonth } from '../../hooks/domain/use-requested-month';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
+import { useForm } from '../../hooks/input/use-form';
+import { useRequestedMonth } from '../../hooks/domain/use-budget-month';
 import { useToday } from '../../hooks/runtime/use-today';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
 import { BottomPanel } from '../../ui/layout/bottom-panel';
 import { Button } from '../../ui/controls/button';
 import { createStyles } from '../../ui/theme/create-styles';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { ListHeading } from '../../ui/elements/list-heading';
-import { SectionRow } from '../../ui/lists/section-row';
+import { SectionRow } from '../../ui/lists/section';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { SPACING } from '../../ui/theme/theme';
 import { VirtualList } from '../../ui/lists/virtual-list';
+import { useTranslator } from '../../ui/use-translator';
 import { AssignmentRow } from './assignment-row';
 import { NoTemplatesState } from './no-templates-state';
 import { PlanIssues } from './plan-issues';
 import { PlanSummary } from './plan-summary';
-
-const MODE_OPTIONS: { id: TemplateMode; title: string }[] = [
-  { id: 'fillEmpty', title: 'Fill Empty' },
-  { id: 'overwrite', title: 'Overwrite' },
-];
 
 interface ApplyTemplatesScreenProps {
   month?: string;
@@ -39,18 +37,20 @@ export function ApplyTemplatesScreen({
   month: requestedMonth,
   categoryId,
 }: ApplyTemplatesScreenProps): ReactElement | null {
+  const t = useTranslator();
   const styles = useStyles();
   const router = useRouter();
-  const runCommand = useUndoableCommand();
-  const submitForm = useFormSubmission(false);
+  const { runUndoableCommand } = useBudgetCommands();
+  const { submitForm } = useForm(false);
   const month = useRequestedMonth(requestedMonth);
   const [mode, setMode] = useState<TemplateMode>('fillEmpty');
   const run: TemplateRun = categoryId === undefined ? { month, mode } : { month, categoryId };
   const { data: plan, error, isPlaceholderData: isPlanOutdated } = useBudgetScan(previewTemplates, run, useToday());
   if (plan === undefined) {
-    return error && <EmptyState title="Can’t show the preview" message={describeError(error)} />;
+    return error && <EmptyState title={t('Can’t show the preview')} message={describeError(t, error)} />;
   }
   const { assignments, errors, skippedCategoryCount } = plan;
+  const monthText = formatMonth(t, month);
   const ignoredCount = plan.ignoredTemplates.length + plan.ignoredNoteTemplates.length;
 
   function editTemplate(editedCategoryId: string): void {
@@ -58,8 +58,11 @@ export function ApplyTemplatesScreen({
   }
 
   function applyPlan(): void {
-    const subject = categoryId === undefined ? formatMonth(month) : assignments[0]?.categoryName;
-    submitForm(() => runCommand(`Applied templates to ${subject}`, (change) => applyTemplates(change, run, plan)));
+    const description: ChangeDescription =
+      categoryId === undefined
+        ? { type: 'applyMonthTemplates', month }
+        : { type: 'applyCategoryTemplates', name: assignments[0]?.categoryName ?? '' };
+    submitForm(() => runUndoableCommand(description, (change) => applyTemplates(change, run, plan)));
   }
 
   if (assignments.length + errors.length + ignoredCount + skippedCategoryCount === 0) {
@@ -75,23 +78,23 @@ export function ApplyTemplatesScreen({
           <View style={styles.header}>
             {categoryId === undefined && (
               <SegmentedControl
-                label="Categories to budget"
-                options={MODE_OPTIONS}
+                label={t('Categories to budget')}
+                options={listModeOptions(t)}
                 selectedId={mode}
                 onSelect={setMode}
               />
             )}
             {assignments.length > 0 && <PlanSummary plan={plan} month={month} />}
             <PlanIssues plan={plan} onSelectCategory={editTemplate} />
-            {assignments.length > 0 && <ListHeading title={`Budgeted for ${formatMonth(month)}`} />}
+            {assignments.length > 0 && <ListHeading title={t('Budgeted for {{month}}', { month: monthText })} />}
           </View>
         }
         ListEmptyComponent={
           errors.length === 0 && skippedCategoryCount > 0 ? (
             <EmptyState
-              title="Nothing to fill"
-              message={`Every category with a template already has an amount in ${formatMonth(month)}.`}
-              action={{ label: 'Preview Overwrite', onPress: () => setMode('overwrite') }}
+              title={t('Nothing to fill')}
+              message={t('Every category with a template already has an amount in {{month}}.', { month: monthText })}
+              action={{ label: t('Preview Overwrite'), onPress: () => setMode('overwrite') }}
             />
           ) : null
         }
@@ -103,13 +106,27 @@ export function ApplyTemplatesScreen({
       />
       <BottomPanel>
         <Button
-          label={assignments.length > 1 ? `Apply to ${assignments.length} Categories` : 'Apply'}
+          label={
+            assignments.length > 1
+              ? t('Apply to {{count}} Categories', {
+                  count: assignments.length,
+                  defaultValue_one: 'Apply to {{count}} Category',
+                })
+              : t('Apply')
+          }
           isDisabled={assignments.length === 0 || isPlanOutdated}
           onPress={applyPlan}
         />
       </BottomPanel>
     </>
   );
+}
+
+function listModeOptions(t: Translator): { id: TemplateMode; title: string }[] {
+  return [
+    { id: 'fillEmpty', title: t('Fill Empty') },
+    { id: 'overwrite', title: t('Overwrite') },
+  ];
 }
 
 const useStyles = createStyles(() => ({

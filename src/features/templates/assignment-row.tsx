@@ -4,6 +4,7 @@ import type { Amount } from '../../core/foundation/money/amount';
 import type { TemplateAssignment } from '../../core/planning/templates/allocate-funds';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { ListRow } from '../../ui/lists/list-row';
+import { useTranslator } from '../../ui/use-translator';
 
 interface AssignmentRowProps {
   assignment: TemplateAssignment;
@@ -11,14 +12,15 @@ interface AssignmentRowProps {
 }
 
 export function AssignmentRow({ assignment, onPress }: AssignmentRowProps): ReactElement {
+  const t = useTranslator();
   const { formatAmount, describeAmount, isHidden } = useMoneyFormatter();
   const { categoryName, amount, previousAmount, shortfall, goal } = assignment;
 
   function listDetails(format: (value: Amount) => string): string[] {
     return [
-      amount === previousAmount && !isHidden ? 'No change' : `Was ${format(previousAmount)}`,
-      ...(shortfall > 0 && !isHidden ? [`${format(shortfall)} short`] : []),
-      ...(goal.isLongTerm ? [`Goal ${format(goal.amount ?? 0)}`] : []),
+      amount === previousAmount && !isHidden ? t('No change') : t('Was {{amount}}', { amount: format(previousAmount) }),
+      ...(shortfall > 0 && !isHidden ? [t('{{amount}} short', { amount: format(shortfall) })] : []),
+      ...(goal.isLongTerm ? [t('Goal {{amount}}', { amount: format(goal.amount ?? 0) })] : []),
     ];
   }
 

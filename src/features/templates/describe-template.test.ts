@@ -1,9 +1,15 @@
 import { maskNumbers } from '../../core/foundation/money/mask-numbers';
 import { parseTemplateLine } from '../../core/planning/templates/parse-template-line';
+import { t } from '../../../test/support/test-translator';
 import { describeTemplate } from './describe-template';
 
 const describeLine = (line, maskText = String) =>
-  describeTemplate(parseTemplateLine(line), { formatAmount: (amount) => `$${amount / 100}`, maskText }, 'MM/dd/yyyy');
+  describeTemplate(
+    t,
+    parseTemplateLine(line),
+    { formatAmount: (amount) => `$${amount / 100}`, maskText },
+    'MM/dd/yyyy',
+  );
 
 describe('describeTemplate', () => {
   it.each([

@@ -1,92 +1,185 @@
+import type { Day } from 'date-fns';
 import type { Category } from '../../core/domain/categories/list-category-groups';
 import { formatDate, formatMonth, type DateFormat } from '../../core/foundation/dates/format-date';
-import { formatCount } from '../../core/foundation/i18n/format-count';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { getRepeatMonthCount, type TargetTemplate } from '../../core/planning/templates/target-templates';
 import {
   fromMajorUnits,
+  WEEKDAYS,
   type Template,
   type TemplateAdjustment,
   type TemplateLimit,
+  type TemplateOfType,
 } from '../../core/planning/templates/template';
 import type { MoneyFormatter } from '../../hooks/data/use-money-formatter';
 
 type FormatMajorUnits = (value: number) => string;
 
-const LIMIT_PERIOD_TEXTS = { daily: ' a day', weekly: ' a week', monthly: '' };
-
-/** One line in the user's words. `categories` supplies the name of a percentage template's income category. */
+/**
+ * Returns `template` as one line: its request, followed by each of its options after a comma. `categories` supplies the
+ * name of a percentage template's income category.
+ */
 export function describeTemplate(
+  t: Translator,
   template: Template,
   formatter: MoneyFormatter,
   dateFormat: DateFormat,
   categories: Category[] = [],
 ): string {
   const format: FormatMajorUnits = (value) => formatter.formatAmount(fromMajorUnits(value), { showSymbol: true });
-  const describeOwnLimit = (limit?: TemplateLimit | null): string => (limit ? `, ${describeLimit(limit, format)}` : '');
   switch (template.type) {
-    case 'simple':
-      return typeof template.monthly === 'number'
-        ? `${format(template.monthly)} every month${describeOwnLimit(template.limit)}`
-        : `Refill${describeOwnLimit(template.limit)}`;
+    case 'simple': {
+      const request =
+        typeof template.monthly === 'number'
+          ? t('{{amount}} every month', { amount: format(template.monthly) })
+          : t('Refill');
+      return joinClauses(request, describeLimitOption(t, template.limit, format));
+    }
     case 'periodic': {
-      const { amount, period, starting, limit } = template;
-      const startText = starting ? ` from ${formatDate(starting, dateFormat)}` : '';
-      return `${format(amount)} ${describeInterval(period.amount, period.period)}${startText}${describeOwnLimit(limit)}`;
+      const repetition = describeRepetition(t, template, format);
+      const request = template.starting
+        ? t('{{repetition}} from {{date}}', { repetition, date: formatDate(t, template.starting, dateFormat) })
+        : repetition;
+      return joinClauses(request, describeLimitOption(t, template.limit, format));
     }
     case 'by':
-      return describeTarget(template, format);
+      return describeTarget(t, template, format);
     case 'spend':
-      return `${describeTarget(template, format)}, spending from ${formatMonth(template.from)}`;
+      return joinClauses(
+        describeTarget(t, template, format),
+        t('spending from {{month}}', { month: formatMonth(t, template.from) }),
+      );
     case 'percentage': {
+      const { percent } = template;
       const source = categories.find(({ id }) => id === template.category)?.name ?? template.category;
-      return `${template.percent}% of ${source}${template.previous ? ' in the previous month' : ''}`;
+      return template.previous
+        ? t('{{percent}}% of {{source}} in the previous month', { percent, source })
+        : t('{{percent}}% of {{source}}', { percent, source });
     }
-    case 'schedule': {
-      const schedule = template.name ? `the schedule “${template.name}”` : 'a schedule';
-      return `${template.full ? 'Cover' : 'Save for'} ${schedule}${describeAdjustment(template, format)}`;
-    }
+    case 'schedule':
+      return joinClauses(describeScheduleRequest(t, template), describeAdjustment(t, template, format));
     case 'average':
-      return `The average of ${formatCount(template.numMonths, 'month')}${describeAdjustment(template, format)}`;
-    case 'weeklyAverage': {
-      const weekday = template.weekday.replace(/^./, (initial) => initial.toUpperCase());
-      return `The average of ${formatCount(template.numWeeks, 'week')} each ${weekday}${describeAdjustment(template, format)}`;
-    }
+    case 'weeklyAverage':
+      return joinClauses(describeAverage(t, template), describeAdjustment(t, template, format));
     case 'copy':
-      return `The amount from ${formatCount(template.lookBack, 'month')} earlier`;
+      return t('The amount from {{count}} months earlier', {
+        count: template.lookBack,
+        defaultValue_one: 'The amount from {{count}} month earlier',
+      });
     case 'refill':
-      return 'Refill to the limit';
-    case 'remainder':
-      return `${formatCount(template.weight, 'share')} of what’s left${describeOwnLimit(template.limit)}`;
+      return t('Refill to the limit');
+    case 'remainder': {
+      const request = t('{{count}} shares of what’s left', {
+        count: template.weight,
+        defaultValue_one: '{{count}} share of what’s left',
+      });
+      return joinClauses(request, describeLimitOption(t, template.limit, format));
+    }
     case 'limit':
-      return `A balance of ${describeLimit(template, format)}`;
+      return describeLimitTemplate(t, template, format);
     case 'goal':
-      return `A goal of ${format(template.amount)}`;
+      return t('A goal of {{amount}}', { amount: format(template.amount) });
     case 'error':
-      return `Can’t read “${formatter.maskText(template.line)}”`;
+      return t('Can’t read “{{line}}”', { line: formatter.maskText(template.line) });
   }
 }
 
-function describeInterval(count: number, unit: string): string {
-  return `every ${count === 1 ? unit : formatCount(count, unit)}`;
+function joinClauses(...clauses: (string | null)[]): string {
+  return clauses.filter((clause) => clause !== null).join(', ');
 }
 
-function describeLimit({ amount, period }: TemplateLimit, format: FormatMajorUnits): string {
-  return `up to ${format(amount)}${LIMIT_PERIOD_TEXTS[period]}`;
+function describeRepetition(t: Translator, template: TemplateOfType<'periodic'>, format: FormatMajorUnits): string {
+  const amount = format(template.amount);
+  const { amount: count, period: unit } = template.period;
+  switch (unit) {
+    case 'day':
+      return t('{{amount}} every {{count}} days', { count, amount, defaultValue_one: '{{amount}} every day' });
+    case 'week':
+      return t('{{amount}} every {{count}} weeks', { count, amount, defaultValue_one: '{{amount}} every week' });
+    case 'month':
+      return t('{{amount}} every {{count}} months', { count, amount, defaultValue_one: '{{amount}} every month' });
+    case 'year':
+      return t('{{amount}} every {{count}} years', { count, amount, defaultValue_one: '{{amount}} every year' });
+  }
 }
 
-function describeTarget(target: TargetTemplate, format: FormatMajorUnits): string {
-  const text = `Save ${format(target.amount)} by ${formatMonth(target.month)}`;
+function describeTarget(t: Translator, target: TargetTemplate, format: FormatMajorUnits): string {
+  const request = t('Save {{amount}} by {{month}}', {
+    amount: format(target.amount),
+    month: formatMonth(t, target.month),
+  });
   const monthCount = getRepeatMonthCount(target);
   if (monthCount === 0) {
-    return text;
+    return request;
   }
-  return `${text}, ${monthCount % 12 === 0 ? describeInterval(monthCount / 12, 'year') : describeInterval(monthCount, 'month')}`;
+  const interval =
+    monthCount % 12 === 0
+      ? t('every {{count}} years', { count: monthCount / 12, defaultValue_one: 'every year' })
+      : t('every {{count}} months', { count: monthCount, defaultValue_one: 'every month' });
+  return joinClauses(request, interval);
 }
 
-function describeAdjustment({ adjustment, adjustmentType }: TemplateAdjustment, format: FormatMajorUnits): string {
+function describeScheduleRequest(t: Translator, { name, full }: TemplateOfType<'schedule'>): string {
+  if (!name) {
+    return full ? t('Cover a schedule') : t('Save for a schedule');
+  }
+  return full ? t('Cover the schedule “{{name}}”', { name }) : t('Save for the schedule “{{name}}”', { name });
+}
+
+function describeAverage(t: Translator, template: TemplateOfType<'average' | 'weeklyAverage'>): string {
+  if (template.type === 'average') {
+    return t('The average of {{count}} months', {
+      count: template.numMonths,
+      defaultValue_one: 'The average of {{count}} month',
+    });
+  }
+  return t('The average of {{count}} weeks each {{weekday}}', {
+    count: template.numWeeks,
+    weekday: t.dateLocale.localize.day(WEEKDAYS.indexOf(template.weekday) as Day, { width: 'wide' }),
+    defaultValue_one: 'The average of {{count}} week each {{weekday}}',
+  });
+}
+
+function describeLimitTemplate(t: Translator, limit: TemplateLimit, format: FormatMajorUnits): string {
+  const amount = format(limit.amount);
+  switch (limit.period) {
+    case 'daily':
+      return t('A balance of up to {{amount}} a day', { amount });
+    case 'weekly':
+      return t('A balance of up to {{amount}} a week', { amount });
+    case 'monthly':
+      return t('A balance of up to {{amount}}', { amount });
+  }
+}
+
+function describeLimitOption(
+  t: Translator,
+  limit: TemplateLimit | null | undefined,
+  format: FormatMajorUnits,
+): string | null {
+  if (!limit) {
+    return null;
+  }
+  const amount = format(limit.amount);
+  switch (limit.period) {
+    case 'daily':
+      return t('up to {{amount}} a day', { amount });
+    case 'weekly':
+      return t('up to {{amount}} a week', { amount });
+    case 'monthly':
+      return t('up to {{amount}}', { amount });
+  }
+}
+
+function describeAdjustment(
+  t: Translator,
+  { adjustment, adjustmentType }: TemplateAdjustment,
+  format: FormatMajorUnits,
+): string | null {
   if (!adjustment || !adjustmentType) {
-    return '';
+    return null;
   }
   const magnitude = Math.abs(adjustment);
-  return `, ${adjustment > 0 ? 'plus' : 'less'} ${adjustmentType === 'percent' ? `${magnitude}%` : format(magnitude)}`;
+  const amount = adjustmentType === 'percent' ? `${magnitude}%` : format(magnitude);
+  return adjustment > 0 ? t('plus {{amount}}', { amount }) : t('less {{amount}}', { amount });
 }

@@ -6,6 +6,7 @@ import { ListHeading } from '../../ui/elements/list-heading';
 import { ListRow } from '../../ui/lists/list-row';
 import { Separator } from '../../ui/elements/separator';
 import { VirtualList } from '../../ui/lists/virtual-list';
+import { useTranslator } from '../../ui/use-translator';
 
 interface NoTemplatesStateProps {
   /** Without it, the user chooses a category first. */
@@ -15,6 +16,7 @@ interface NoTemplatesStateProps {
 
 /** The categories are listed in place, because iOS cannot present the editor while a picker sheet closes. */
 export function NoTemplatesState({ categoryId, onAddTemplate }: NoTemplatesStateProps): ReactElement {
+  const t = useTranslator();
   const budgetMonth = useBudgetMonth();
   const [isChoosingCategory, setIsChoosingCategory] = useState(false);
 
@@ -26,8 +28,8 @@ export function NoTemplatesState({ categoryId, onAddTemplate }: NoTemplatesState
       <VirtualList
         data={categories}
         keyExtractor={(category) => category.id}
-        ListHeaderComponent={<ListHeading title="Choose a category" />}
-        ListEmptyComponent={<EmptyState title="No categories yet" message="Add one on the Budget tab." />}
+        ListHeaderComponent={<ListHeading title={t('Choose a category')} />}
+        ListEmptyComponent={<EmptyState title={t('No categories yet')} message={t('Add one on the Budget tab.')} />}
         ItemSeparatorComponent={Separator}
         renderItem={({ item }) => <ListRow title={item.name} onPress={() => onAddTemplate(item.id)} />}
       />
@@ -35,10 +37,10 @@ export function NoTemplatesState({ categoryId, onAddTemplate }: NoTemplatesState
   }
   return (
     <EmptyState
-      title={categoryId === undefined ? 'No templates yet' : 'No template yet'}
-      message="A template says how much a category needs, so a month’s budget fills itself in."
+      title={categoryId === undefined ? t('No templates yet') : t('No template yet')}
+      message={t('A template says how much a category needs, so a month’s budget fills itself in.')}
       action={{
-        label: 'Add Template',
+        label: t('Add Template'),
         onPress: () => (categoryId === undefined ? setIsChoosingCategory(true) : onAddTemplate(categoryId)),
       }}
     />

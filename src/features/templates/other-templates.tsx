@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { MAX_TEMPLATE_COUNT } from '../../core/planning/templates/find-template-error';
 import type { Template } from '../../core/planning/templates/template';
+import type { LazyText } from '../../core/foundation/i18n/translator';
 import { useBudgetMonth } from '../../hooks/domain/use-budget-month';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
@@ -8,20 +9,26 @@ import { createStyles } from '../../ui/theme/create-styles';
 import { Section } from '../../ui/lists/section';
 import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { describeTemplate } from './describe-template';
 
 const SECTION_TEXTS = {
-  note: { title: 'Other Templates', footer: 'Saving keeps these as they are. Change them in the category’s note.' },
+  note: {
+    title: (t) => t('Other Templates'),
+    footer: (t) => t('Saving keeps these as they are. Change them in the category’s note.'),
+  },
   goalDef: {
-    title: 'Other Templates',
-    footer: 'Saving keeps these as they are. Change them in Actual’s web or desktop app.',
+    title: (t) => t('Other Templates'),
+    footer: (t) => t('Saving keeps these as they are. Change them in Actual’s web or desktop app.'),
   },
   ignoredNote: {
-    title: 'Ignored Note Templates',
-    footer:
-      'This category’s templates are saved outside its note, so this app and Actual ignore these lines. To use them again, remove its other templates and its goal, and save.',
+    title: (t) => t('Ignored Note Templates'),
+    footer: (t) =>
+      t(
+        'This category’s templates are saved outside its note, so this app and Actual ignore these lines. To use them again, remove its other templates and its goal, and save.',
+      ),
   },
-};
+} satisfies Record<string, { title: LazyText; footer: LazyText }>;
 
 interface OtherTemplatesProps {
   templates: Template[];
@@ -30,15 +37,16 @@ interface OtherTemplatesProps {
 
 /** The templates that the editor cannot change. */
 export function OtherTemplates({ templates, source }: OtherTemplatesProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { dateFormat } = useDisplayPreferences();
   const formatter = useMoneyFormatter();
   const categories = useBudgetMonth().groups.flatMap((group) => group.categories);
   return (
-    <Section {...SECTION_TEXTS[source]}>
+    <Section title={SECTION_TEXTS[source].title(t)} footer={SECTION_TEXTS[source].footer(t)}>
       {templates.slice(0, MAX_TEMPLATE_COUNT).map((template, index) => (
         <Text key={index} color={template.type === 'error' ? 'warning' : 'text'} style={styles.row}>
-          {describeTemplate(template, formatter, dateFormat, categories)}
+          {describeTemplate(t, template, formatter, dateFormat, categories)}
         </Text>
       ))}
     </Section>

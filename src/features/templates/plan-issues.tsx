@@ -5,6 +5,7 @@ import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { describeTemplate } from './describe-template';
 import { describeTemplateError } from './describe-template-error';
 
@@ -19,10 +20,11 @@ interface PlanIssuesProps {
 interface IssueSectionProps extends Pick<PlanIssuesProps, 'onSelectCategory'> {
   title: string;
   tone: 'negative' | 'warning';
-  issues: { categoryId: string; categoryName: string; message: string }[];
+  issues: { categoryId: string; categoryName: string; text: string }[];
 }
 
 export function PlanIssues({ plan, onSelectCategory }: PlanIssuesProps): ReactElement {
+  const t = useTranslator();
   const { dateFormat } = useDisplayPreferences();
   const formatter = useMoneyFormatter();
   // With Hide Balances on, even the existence of a shortfall stays hidden.
@@ -30,37 +32,38 @@ export function PlanIssues({ plan, onSelectCategory }: PlanIssuesProps): ReactEl
   return (
     <>
       <IssueSection
-        title="Fix Before Applying"
+        title={t('Fix Before Applying')}
         tone="negative"
-        issues={plan.errors.map((issue) => ({ ...issue, message: describeTemplateError(issue.error) }))}
+        issues={plan.errors.map((issue) => ({ ...issue, text: describeTemplateError(t, issue.error) }))}
         onSelectCategory={onSelectCategory}
       />
       <IssueSection
-        title="Not Enough Money"
+        title={t('Not Enough Money')}
         tone="warning"
         issues={shortfalls.map(({ shortfall, ...issue }) => ({
           ...issue,
-          message: `${formatter.formatAmount(shortfall, { showSymbol: true })} short`,
+          text: t('{{amount}} short', { amount: formatter.formatAmount(shortfall, { showSymbol: true }) }),
         }))}
         onSelectCategory={onSelectCategory}
       />
       <IssueSection
-        title="Skipped Templates"
+        title={t('Skipped Templates')}
         tone="warning"
-        issues={plan.ignoredTemplates.map(({ template, ...issue }) => ({
-          ...issue,
-          message:
-            (template.type === 'error' ? '' : 'The date has passed: ') +
-            describeTemplate(template, formatter, dateFormat),
-        }))}
+        issues={plan.ignoredTemplates.map(({ template, ...issue }) => {
+          const description = describeTemplate(t, template, formatter, dateFormat);
+          return {
+            ...issue,
+            text: template.type === 'error' ? description : t('The date has passed: {{description}}', { description }),
+          };
+        })}
         onSelectCategory={onSelectCategory}
       />
       <IssueSection
-        title="Ignored Note Templates"
+        title={t('Ignored Note Templates')}
         tone="warning"
         issues={plan.ignoredNoteTemplates.map(({ template, ...issue }) => ({
           ...issue,
-          message: describeTemplate(template, formatter, dateFormat),
+          text: describeTemplate(t, template, formatter, dateFormat),
         }))}
         onSelectCategory={onSelectCategory}
       />
@@ -69,20 +72,28 @@ export function PlanIssues({ plan, onSelectCategory }: PlanIssuesProps): ReactEl
 }
 
 function IssueSection({ title, tone, issues, onSelectCategory }: IssueSectionProps): ReactElement | null {
+  const t = useTranslator();
   const unlistedCount = issues.length - MAX_LISTED_ISSUE_COUNT;
   if (issues.length === 0) {
     return null;
   }
   return (
-    <Section title={title} footer={unlistedCount > 0 ? `And ${unlistedCount} more` : undefined}>
-      {issues.slice(0, MAX_LISTED_ISSUE_COUNT).map(({ categoryId, categoryName, message }, index) => (
+    <Section
+      title={title}
+      footer={
+        unlistedCount > 0
+          ? t('And {{count}} more', { count: unlistedCount, defaultValue_one: 'And {{count}} more' })
+          : undefined
+      }
+    >
+      {issues.slice(0, MAX_LISTED_ISSUE_COUNT).map(({ categoryId, categoryName, text }, index) => (
         <ListRow
           key={index}
           title={categoryName}
           titleColor={tone}
-          subtitle={message}
+          subtitle={text}
           icon={tone === 'negative' ? ICONS.error : ICONS.warning}
-          aria-label={`${categoryName}, ${message}`}
+          aria-label={`${categoryName}, ${text}`}
           onPress={() => onSelectCategory(categoryId)}
         />
       ))}

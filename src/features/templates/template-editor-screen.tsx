@@ -3,6 +3,7 @@ import { isBudgetable } from '../../core/domain/budget/budget-type';
 import { findCategory } from '../../core/domain/categories/list-category-groups';
 import { formatMonth } from '../../core/foundation/dates/format-date';
 import type { Month } from '../../core/foundation/dates/month';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import type { TemplateAssignment } from '../../core/planning/templates/allocate-funds';
 import { previewTemplateForm } from '../../core/planning/templates/preview-template-form';
@@ -11,46 +12,48 @@ import { getStoredTemplates, listIgnoredNoteTemplates } from '../../core/plannin
 import { partitionTemplates, type TemplateForm } from '../../core/planning/templates/template-form';
 import { useBudgetMonth } from '../../hooks/domain/use-budget-month';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
-import { useFormSubmission } from '../../hooks/input/use-form-submission';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
+import { useForm } from '../../hooks/input/use-form';
 import { useMoneyFormatter, type MoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useSetting } from '../../hooks/runtime/use-setting';
 import { useToday } from '../../hooks/runtime/use-today';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { useTranslator } from '../../ui/use-translator';
 import { describeTemplateError } from './describe-template-error';
 import { OtherTemplates } from './other-templates';
 import { TemplateFields } from './template-fields';
 
 export function TemplateEditorScreen({ categoryId }: { categoryId: string }): ReactElement {
+  const t = useTranslator();
   const formatter = useMoneyFormatter();
-  const runCommand = useUndoableCommand();
+  const { runUndoableCommand } = useBudgetCommands();
   const [serverProfile] = useSetting(SERVER_PROFILE);
   const budgetMonth = useBudgetMonth();
   const category = findCategory(budgetMonth.groups, categoryId);
   const stored = useBudgetQuery(getStoredTemplates, categoryId);
   const { form: savedForm, otherTemplates } = partitionTemplates(
-    stored.entries.map((entry) => entry.template),
+    stored.items.map((item) => item.template),
     budgetMonth.month,
   );
   const [editedForm, setEditedForm] = useState<TemplateForm | null>(null);
   const form = editedForm ?? savedForm;
-  const submitForm = useFormSubmission(editedForm !== null);
+  const { submitForm } = useForm(editedForm !== null);
   const today = useToday();
   const savedPreview = useBudgetQuery(previewTemplateForm, categoryId, savedForm, today);
   const preview = useBudgetQuery(previewTemplateForm, categoryId, form, today);
 
   if (category === null) {
-    return <EmptyState title="Category not found" message="It may have been deleted on another device." />;
+    return <EmptyState title={t('Category not found')} message={t('It may have been deleted on another device.')} />;
   }
   if (!isBudgetable(budgetMonth.budgetType, category)) {
-    return <EmptyState title="No template for income" message="Only a tracking budget plans its income." />;
+    return <EmptyState title={t('No template for income')} message={t('Only a tracking budget plans its income.')} />;
   }
 
   const saveForm = (): void => {
     submitForm(() =>
-      runCommand(`Edited the template of ${category.name}`, (change) =>
+      runUndoableCommand({ type: 'saveTemplate', name: category.name }, (change) =>
         saveTemplateForm(change, categoryId, form, serverProfile?.serverVersion),
       ),
     );
@@ -62,7 +65,7 @@ export function TemplateEditorScreen({ categoryId }: { categoryId: string }): Re
   const hasNewError = error !== undefined && savedPreview.errors.length === 0;
   const ignoredTemplates = listIgnoredNoteTemplates(stored);
   // Saving no template makes the note apply again.
-  const hasChanges = editedForm !== null || (stored.entries.length === 0 && ignoredTemplates.length > 0);
+  const hasEdits = editedForm !== null || (stored.items.length === 0 && ignoredTemplates.length > 0);
   const [assignment] = preview.assignments;
   return (
     <>
@@ -76,17 +79,31 @@ export function TemplateEditorScreen({ categoryId }: { categoryId: string }): Re
         {ignoredTemplates.length > 0 && <OtherTemplates templates={ignoredTemplates} source="ignoredNote" />}
       </ScrollScreen>
       <SavePanel
-        hint={needsAmount ? 'Enter an amount' : assignment && describeRequest(assignment, budgetMonth.month, formatter)}
-        errorMessage={error && describeTemplateError(error.error)}
-        isDisabled={!hasChanges || needsAmount || hasNewError}
+        hint={
+          needsAmount
+            ? t('Enter an amount')
+            : assignment && describeRequest(t, assignment, budgetMonth.month, formatter)
+        }
+        errorMessage={error && describeTemplateError(t, error.error)}
+        isDisabled={!hasEdits || needsAmount || hasNewError}
         onSave={saveForm}
       />
     </>
   );
 }
 
-function describeRequest({ amount, shortfall }: TemplateAssignment, month: Month, formatter: MoneyFormatter): string {
+function describeRequest(
+  t: Translator,
+  { amount, shortfall }: TemplateAssignment,
+  month: Month,
+  formatter: MoneyFormatter,
+): string {
   const requestedAmount = amount + shortfall;
-  const verb = requestedAmount < 0 && !formatter.isHidden ? 'Takes back' : 'Asks for';
-  return `${verb} ${formatter.formatAmount(Math.abs(requestedAmount), { showSymbol: true })} in ${formatMonth(month, 'MMMM')}`;
+  const values = {
+    amount: formatter.formatAmount(Math.abs(requestedAmount), { showSymbol: true }),
+    month: formatMonth(t, month, 'month'),
+  };
+  return requestedAmount < 0 && !formatter.isHidden
+    ? t('Takes back {{amount}} in {{month}}', values)
+    : t('Asks for {{amount}} in {{month}}', values);
 }

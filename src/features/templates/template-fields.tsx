@@ -4,26 +4,30 @@ import { ChoiceRow } from '../../components/pickers/choice-row';
 import type { PickerOption } from '../../components/pickers/option-picker';
 import { formatMonth } from '../../core/foundation/dates/format-date';
 import { addMonths, listMonths, type Month } from '../../core/foundation/dates/month';
+import type { LazyText, Translator } from '../../core/foundation/i18n/translator';
 import type { TemplateForm } from '../../core/planning/templates/template-form';
 import { Section } from '../../ui/lists/section';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { SwitchRow } from '../../ui/lists/switch-row';
+import { useTranslator } from '../../ui/use-translator';
 
 const DUE_MONTH_OPTION_COUNT = 120;
 const PRIORITIES = [0, 1, 2, 3, 4, 5];
 
-const KIND_OPTIONS: { id: TemplateForm['kind']; title: string }[] = [
-  { id: 'none', title: 'None' },
-  { id: 'monthly', title: 'Monthly' },
-  { id: 'refill', title: 'Refill' },
-  { id: 'by', title: 'By Date' },
-];
-
 const KIND_TEXTS = {
-  monthly: { amountTitle: 'Each Month', footer: 'Budgets the same amount every month, whatever is left over.' },
-  refill: { amountTitle: 'Refill Up To', footer: 'Budgets what it takes to start the month with this balance.' },
-  by: { amountTitle: 'Amount to Save', footer: 'Spreads what’s still missing evenly over the months that are left.' },
-};
+  monthly: {
+    amountTitle: (t) => t('Each Month'),
+    footer: (t) => t('Budgets the same amount every month, whatever is left over.'),
+  },
+  refill: {
+    amountTitle: (t) => t('Refill Up To'),
+    footer: (t) => t('Budgets what it takes to start the month with this balance.'),
+  },
+  by: {
+    amountTitle: (t) => t('Amount to Save'),
+    footer: (t) => t('Spreads what’s still missing evenly over the months that are left.'),
+  },
+} satisfies Record<string, { amountTitle: LazyText; footer: LazyText }>;
 
 interface TemplateFieldsProps {
   form: TemplateForm;
@@ -32,71 +36,85 @@ interface TemplateFieldsProps {
 }
 
 export function TemplateFields({ form, currentMonth, onChange }: TemplateFieldsProps): ReactElement {
+  const t = useTranslator();
   return (
     <>
       <SegmentedControl
-        label="Template type"
-        options={KIND_OPTIONS}
+        label={t('Template type')}
+        options={listKindOptions(t)}
         selectedId={form.kind}
         onSelect={(kind) => onChange({ kind })}
       />
       {form.kind !== 'none' && (
-        <Section footer={KIND_TEXTS[form.kind].footer}>
+        <Section footer={KIND_TEXTS[form.kind].footer(t)}>
           <AmountRow
-            title={KIND_TEXTS[form.kind].amountTitle}
+            title={KIND_TEXTS[form.kind].amountTitle(t)}
             amount={form.amount}
             onChange={(amount) => onChange({ amount })}
           />
           {form.kind === 'refill' && (
             <SwitchRow
-              title="Keep Extra Money"
-              subtitle="When off, a balance above the amount is taken back"
-              value={form.holdsExcess}
-              onValueChange={(holdsExcess) => onChange({ holdsExcess })}
+              title={t('Keep Extra Money')}
+              subtitle={t('When off, a balance above the amount is taken back')}
+              value={form.keepsExcess}
+              onValueChange={(keepsExcess) => onChange({ keepsExcess })}
             />
           )}
           {form.kind === 'by' && (
             <ChoiceRow
-              title="Due In"
-              subtitle={form.dueMonth < currentMonth && !form.repeatsYearly ? 'This month has passed' : undefined}
-              options={listDueMonthOptions(currentMonth, form.dueMonth)}
+              title={t('Due In')}
+              subtitle={form.dueMonth < currentMonth && !form.repeatsYearly ? t('This month has passed') : undefined}
+              options={listDueMonthOptions(t, currentMonth, form.dueMonth)}
               selectedId={form.dueMonth}
               onSelect={(dueMonth) => onChange({ dueMonth })}
             />
           )}
           {form.kind === 'by' && (
             <SwitchRow
-              title="Repeat Every Year"
+              title={t('Repeat Every Year')}
               value={form.repeatsYearly}
               onValueChange={(repeatsYearly) => onChange({ repeatsYearly })}
             />
           )}
           <ChoiceRow
-            title="Priority"
-            subtitle={form.priority === 0 ? 'Funded even if it overbudgets' : 'Funded in order while money lasts'}
-            options={listPriorityOptions(form.priority)}
+            title={t('Priority')}
+            subtitle={form.priority === 0 ? t('Funded even if it overbudgets') : t('Funded in order while money lasts')}
+            options={listPriorityOptions(t, form.priority)}
             selectedId={form.priority}
             onSelect={(priority) => onChange({ priority })}
           />
         </Section>
       )}
-      <Section footer="The balance to reach in the long run. A goal shows progress and budgets nothing. Zero means no goal.">
-        <AmountRow title="Goal" amount={form.goalAmount} onChange={(goalAmount) => onChange({ goalAmount })} />
+      <Section
+        footer={t(
+          'The balance to reach in the long run. A goal shows progress and budgets nothing. Zero means no goal.',
+        )}
+      >
+        <AmountRow title={t('Goal')} amount={form.goalAmount} onChange={(goalAmount) => onChange({ goalAmount })} />
       </Section>
     </>
   );
 }
 
-function listDueMonthOptions(currentMonth: Month, selectedMonth: Month): PickerOption<Month>[] {
+function listDueMonthOptions(t: Translator, currentMonth: Month, selectedMonth: Month): PickerOption<Month>[] {
   const months = new Set(listMonths(currentMonth, addMonths(currentMonth, DUE_MONTH_OPTION_COUNT - 1)));
   return [...months.add(selectedMonth)]
     .sort()
-    .map((month) => ({ id: month, title: formatMonth(month), section: month.slice(0, 4) }));
+    .map((month) => ({ id: month, title: formatMonth(t, month), section: month.slice(0, 4) }));
 }
 
-function listPriorityOptions(selectedPriority: number): PickerOption<number>[] {
+function listPriorityOptions(t: Translator, selectedPriority: number): PickerOption<number>[] {
   return [...new Set([...PRIORITIES, selectedPriority])].map((priority) => ({
     id: priority,
-    title: priority === 0 ? 'Always' : String(priority),
+    title: priority === 0 ? t('Always') : String(priority),
   }));
+}
+
+function listKindOptions(t: Translator): { id: TemplateForm['kind']; title: string }[] {
+  return [
+    { id: 'none', title: t('None') },
+    { id: 'monthly', title: t('Monthly') },
+    { id: 'refill', title: t('Refill') },
+    { id: 'by', title: t('By Date') },
+  ];
 }

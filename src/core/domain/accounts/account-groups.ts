@@ -3,7 +3,8 @@ import { getAppendSortOrder, moveSortedRow } from '../../storage/changes/sort-or
 import type { Database } from '../../storage/database/database';
 import { isLiveRow } from '../../storage/database/is-live-row';
 import { AppError } from '../../foundation/errors/app-error';
-import { findNameError, throwIfError } from '../../foundation/errors/find-name-error';
+import { validateName, type NameValidation } from '../../foundation/errors/validate-name';
+import { throwIfRejected } from '../../foundation/errors/result';
 import { isServerAtLeast } from '../../foundation/text/is-server-at-least';
 import { listAccounts } from './list-accounts';
 
@@ -27,14 +28,14 @@ export function listAccountGroups(database: Database): AccountGroup[] {
   return rows.map((row) => ({ id: row.id, name: row.name ?? '', sortOrder: row.sort_order }));
 }
 
-/** Returns the validation error of `name`, or null. For a rename, `groupId` is exempt from the duplicate check. */
-export function findAccountGroupNameError(database: Database, name: string, groupId?: string): AppError | null {
+/** Validates `name`. For a rename, `groupId` is exempt from the duplicate check. */
+export function validateAccountGroupName(database: Database, name: string, groupId?: string): NameValidation {
   const otherGroups = listAccountGroups(database).filter((group) => group.id !== groupId);
-  return findNameError(name, otherGroups);
+  return validateName(name, otherGroups);
 }
 
 export function createAccountGroup(change: Change, name: string): string {
-  throwIfError(findAccountGroupNameError(change.database, name));
+  throwIfRejected(validateAccountGroupName(change.database, name));
   return change.insertRow('account_groups', {
     name: name.trim(),
     sort_order: getAppendSortOrder(listAccountGroups(change.database)),
@@ -43,7 +44,7 @@ export function createAccountGroup(change: Change, name: string): string {
 
 export function renameAccountGroup(change: Change, groupId: string, name: string): void {
   assertLiveAccountGroup(change.database, groupId);
-  throwIfError(findAccountGroupNameError(change.database, name, groupId));
+  throwIfRejected(validateAccountGroupName(change.database, name, groupId));
   change.updateRow('account_groups', groupId, { name: name.trim() });
 }
 

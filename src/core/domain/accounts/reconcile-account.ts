@@ -8,11 +8,11 @@ import { toCalendarDate, type CalendarDate } from '../../foundation/dates/calend
 import type { Amount } from '../../foundation/money/amount';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
-import { createTransactionFromRules } from '../transactions/create-transaction-from-rules';
 import { limitBulkSelection } from '../transactions/limit-bulk-selection';
 import { listRegisterTransactions } from '../transactions/list-register-transactions';
 import { runRulesOnDraft } from '../transactions/run-rules-on-draft';
 import { setTransactionStatus } from '../transactions/transaction-status';
+import { addTransaction } from '../transactions/add-transaction';
 import { listAccounts } from './list-accounts';
 
 export interface Statement {
@@ -31,7 +31,8 @@ export function createReconcileAdjustment(change: Change, accountId: string, dif
     notes: 'Reconciliation balance adjustment',
     isCleared: true,
   };
-  return createTransactionFromRules(change, runRulesOnDraft(change.database, draft, change.today));
+  const ruleResult = runRulesOnDraft(change.database, draft, change.today);
+  return ruleResult.isDeleted ? null : addTransaction(change, ruleResult);
 }
 
 /**

@@ -1,8 +1,8 @@
 import type { Change } from '../../storage/changes/change';
 import { moveSortedRow } from '../../storage/changes/sort-order';
 import type { Database } from '../../storage/database/database';
-import type { AppError } from '../../foundation/errors/app-error';
-import { findNameError, throwIfError } from '../../foundation/errors/find-name-error';
+import { throwIfRejected } from '../../foundation/errors/result';
+import { validateName, type NameValidation } from '../../foundation/errors/validate-name';
 import { getNote, setNote } from '../preferences/notes';
 import { assertLiveAccountGroup, createAccountGroup } from './account-groups';
 import { ACCOUNT_TYPES_BY_KIND, type AccountKind } from './account-kind';
@@ -22,7 +22,7 @@ export function updateAccount(change: Change, accountId: string, patch: AccountP
   const { name, kind, groupId, newGroupName, notes } = patch;
   const { id } = getAccount(change.database, accountId);
   if (name !== undefined) {
-    throwIfError(findAccountNameError(change.database, name, id));
+    throwIfRejected(validateAccountName(change.database, name, id));
   }
   if (groupId) {
     assertLiveAccountGroup(change.database, groupId);
@@ -55,10 +55,10 @@ export function moveAccountToGroup(
   moveAccount(change, accountId, beforeId);
 }
 
-/** Returns the validation error of `name`, or null. For a rename, `accountId` is exempt from the duplicate check. */
-export function findAccountNameError(database: Database, name: string, accountId?: string): AppError | null {
+/** Validates `name`. For a rename, `accountId` is exempt from the duplicate check. */
+export function validateAccountName(database: Database, name: string, accountId?: string): NameValidation {
   const otherAccounts = listAccounts(database).filter((account) => account.id !== accountId);
-  return findNameError(name, otherAccounts);
+  return validateName(name, otherAccounts);
 }
 
 export function getAccountNotes(database: Database, accountId: string): string {

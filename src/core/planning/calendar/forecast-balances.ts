@@ -21,10 +21,10 @@ const MISSED_DAY_COUNT = 30;
 
 const CHUNK_SCHEDULE_COUNT = 25;
 
-type BalanceChange = Pick<ScheduledTransaction, 'id' | 'accountId' | 'date' | 'amount' | 'name' | 'payeeId'>;
+type BalanceDelta = Pick<ScheduledTransaction, 'id' | 'accountId' | 'date' | 'amount' | 'name' | 'payeeId'>;
 
-export interface ForecastStep extends BalanceChange {
-  /** After this change. */
+export interface ForecastStep extends BalanceDelta {
+  /** The balance after this step. */
   balance: Amount;
 }
 
@@ -55,19 +55,19 @@ export async function forecastBalances(
   dayCount: number,
 ): Promise<AccountForecast[]> {
   const endDate = addCalendarDays(today, dayCount);
-  const scheduledChanges = await listScheduledChanges(database, signal, today, endDate);
-  const enteredChanges = listFutureTransactions(database, today);
+  const scheduledDeltas = await listScheduledDeltas(database, signal, today, endDate);
+  const enteredDeltas = listFutureTransactions(database, today);
   // Inflows come first within a day, so no step is below zero on a day that ends above it.
-  const changes = [...enteredChanges, ...scheduledChanges]
+  const deltas = [...enteredDeltas, ...scheduledDeltas]
     .filter(({ date }) => date <= endDate)
     .sort((first, second) => compareByDate(first, second) || second.amount - first.amount);
 
   return listAccounts(database)
     .filter(({ isOffBudget, isClosed }) => !isOffBudget && !isClosed)
     .map((account) => {
-      const isInAccount = ({ accountId }: BalanceChange): boolean => accountId === account.id;
-      const startBalance = account.balance - sumAmounts(enteredChanges.filter(isInAccount), ({ amount }) => amount);
-      const steps = addRunningBalances(changes.filter(isInAccount), startBalance);
+      const isInAccount = ({ accountId }: BalanceDelta): boolean => accountId === account.id;
+      const startBalance = account.balance - sumAmounts(enteredDeltas.filter(isInAccount), ({ amount }) => amount);
+      const steps = addRunningBalances(deltas.filter(isInAccount), startBalance);
       const dailyBalances = steps.filter(({ date }, index) => date !== steps[index + 1]?.date);
       const shortfall = [{ date: today, balance: startBalance }, ...dailyBalances].find(({ balance }) => balance < 0);
       return {
@@ -83,7 +83,7 @@ export async function forecastBalances(
     });
 }
 
-function listFutureTransactions(database: Database, today: CalendarDate): BalanceChange[] {
+function listFutureTransactions(database: Database, today: CalendarDate): BalanceDelta[] {
   return database
     .selectRows<LiveTransactionRow>('SELECT * FROM client_live_transactions WHERE date > ? AND isChild = 0', [
       toStoredDate(today),
@@ -100,12 +100,12 @@ function listFutureTransactions(database: Database, today: CalendarDate): Balanc
 }
 
 /** A recently missed date is still expected, and counts today. */
-async function listScheduledChanges(
+async function listScheduledDeltas(
   database: Database,
   signal: AbortSignal | undefined,
   today: CalendarDate,
   endDate: CalendarDate,
-): Promise<BalanceChange[]> {
+): Promise<BalanceDelta[]> {
   const startDate = addCalendarDays(today, -MISSED_DAY_COUNT);
   const schedules = listScheduleStates(database, today);
   const previews: ScheduledTransaction[] = [];
@@ -128,10 +128,10 @@ async function listScheduledChanges(
   }));
 }
 
-function addRunningBalances(changes: readonly BalanceChange[], startBalance: Amount): ForecastStep[] {
+function addRunningBalances(deltas: readonly BalanceDelta[], startBalance: Amount): ForecastStep[] {
   let balance = startBalance;
-  return changes.map((change) => {
-    balance += change.amount;
-    return { ...change, balance };
+  return deltas.map((delta) => {
+    balance += delta.amount;
+    return { ...delta, balance };
   });
 }

@@ -20,7 +20,7 @@ describe('getCalendarMonth', () => {
   it('lists paid and pending occurrences by date', () => {
     insertTransaction(budget, { scheduleId: insertSchedule(budget, { recurrence: { frequency: 'weekly' } }) });
 
-    expect(readCalendar().entries).toMatchObject([
+    expect(readCalendar().items).toMatchObject([
       { date: '2027-01-15', status: 'paid' },
       { date: '2027-01-22', status: 'upcoming' },
       { date: '2027-01-29', status: 'upcoming' },
@@ -30,7 +30,7 @@ describe('getCalendarMonth', () => {
   it('lists only the dates of a later month', () => {
     insertSchedule(budget, { recurrence: { start: '2027-01-31' } });
 
-    expect(readCalendar('2027-04').entries).toMatchObject([{ date: '2027-04-30' }]);
+    expect(readCalendar('2027-04').items).toMatchObject([{ date: '2027-04-30' }]);
   });
 
   it('counts a schedule that was missed in an earlier month', () => {
@@ -43,17 +43,17 @@ describe('getCalendarMonth', () => {
   it('lists a paid transfer once', () => {
     insertTransfer(budget, { scheduleId: insertSchedule(budget) });
 
-    expect(readCalendar().entries).toHaveLength(1);
+    expect(readCalendar().items).toHaveLength(1);
   });
 
   it.each([
     ['2026-12', []],
     ['2027-01', [{ date: '2027-01-25', status: 'unpaid', remainingAmount: 30000 }]],
     ['2027-02', [{ date: '2027-02-25', status: 'open' }]],
-  ])('lists the card due dates of %s', (month, expectedEntries) => {
+  ])('lists the card due dates of %s', (month, expectedItems) => {
     insertCreditCard(budget, { amountsByDate: { '2026-12-10': -30000 } });
 
-    expect(readCalendar(month).entries).toMatchObject(expectedEntries);
+    expect(readCalendar(month).items).toMatchObject(expectedItems);
   });
 
   it('totals paid bills at their actual amount', () => {

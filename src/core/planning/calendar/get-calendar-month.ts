@@ -13,7 +13,7 @@ import { listPendingDates } from '../../domain/schedules/pending-dates';
 import { compareByDate, previewOccurrences } from '../../domain/schedules/preview-occurrences';
 import { createSideLister, type ScheduledTransaction } from '../../domain/schedules/scheduled-transaction';
 
-interface CardEntry extends Statement {
+interface CardItem extends Statement {
   kind: 'card';
   id: string;
   /** The due date. */
@@ -22,7 +22,7 @@ interface CardEntry extends Statement {
   accountName: string;
 }
 
-export type CalendarEntry = CardEntry | (ScheduledTransaction & { kind: 'schedule' });
+export type CalendarItem = CardItem | (ScheduledTransaction & { kind: 'schedule' });
 
 /** Scheduled money that enters or leaves the budget, as positive amounts. A card payment does neither. */
 export interface CalendarTotals {
@@ -32,7 +32,7 @@ export interface CalendarTotals {
 }
 
 interface CalendarMonth {
-  entries: CalendarEntry[];
+  items: CalendarItem[];
   totals: CalendarTotals;
   /** The schedules that have a missed date, in any month. */
   missedScheduleCount: number;
@@ -42,12 +42,12 @@ interface CalendarMonth {
 export function getCalendarMonth(database: Database, month: Month, today: CalendarDate): CalendarMonth {
   const schedules = listScheduleStates(database, today);
   const transactions = listScheduledTransactions(database, schedules, month, today);
-  const entries: CalendarEntry[] = [
-    ...listCardEntries(database, month, today),
+  const items: CalendarItem[] = [
+    ...listCardItems(database, month, today),
     ...transactions.map((transaction) => ({ ...transaction, kind: 'schedule' as const })),
   ];
   return {
-    entries: entries.sort(compareByDate),
+    items: items.sort(compareByDate),
     totals: calculateTotals(database, transactions),
     missedScheduleCount: schedules.filter(isActiveSchedule).filter(({ status }) => status === 'missed').length,
   };
@@ -84,7 +84,7 @@ function listScheduledTransactions(
   return [...previews, ...paidTransactions];
 }
 
-function listCardEntries(database: Database, month: Month, today: CalendarDate): CardEntry[] {
+function listCardItems(database: Database, month: Month, today: CalendarDate): CardItem[] {
   // A statement is due at most 60 days after it closes.
   const range = { firstMonth: addMonths(month, -3), lastMonth: month, today };
   return listCreditCards(database).flatMap((card) =>

@@ -7,7 +7,7 @@ import { getBillingCycle, type BillingCycle } from './billing-cycle';
 import { listCreditCards } from './card-details';
 
 export interface StatementActivity extends BillingCycle {
-  entries: RegisterEntry[];
+  items: RegisterEntry[];
   /** Both totals are positive. */
   chargeTotal: Amount;
   creditTotal: Amount;
@@ -20,15 +20,15 @@ export function findStatementActivity(database: Database, accountId: string, mon
     return null;
   }
   const cycle = getBillingCycle(card.details, month);
-  const entries = database.selectRows<RegisterEntry>(
+  const items = database.selectRows<RegisterEntry>(
     `SELECT ${ENTRY_COLUMNS_SQL} FROM client_live_transactions
      WHERE accountId = ? AND date BETWEEN ? AND ? AND isChild = 0 ORDER BY ${REGISTER_ORDER_SQL}`,
     [accountId, toStoredDate(cycle.startDate), toStoredDate(cycle.closeDate)],
   );
   return {
     ...cycle,
-    entries,
-    chargeTotal: sumAmounts(entries, ({ amount }) => Math.max(0, -amount)),
-    creditTotal: sumAmounts(entries, ({ amount }) => Math.max(0, amount)),
+    items,
+    chargeTotal: sumAmounts(items, ({ amount }) => Math.max(0, -amount)),
+    creditTotal: sumAmounts(items, ({ amount }) => Math.max(0, amount)),
   };
 }

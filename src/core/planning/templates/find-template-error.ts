@@ -1,3 +1,4 @@
+import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
 import { findPercentageBase } from './percentage-template';
 import { findTemplateSchedule } from './schedule-template';
 import { listExpiredTargets } from './target-templates';
@@ -21,12 +22,13 @@ export type TemplateError =
         | 'amountTooLarge';
     };
 
-/** Returns the first reason that a category's templates cannot run, or null. */
-export function findTemplateError(context: TemplateContext, templates: Template[]): TemplateError | null {
+/** Checks that a category's `templates` can run. The rejection is the first reason why they cannot. */
+export function validateTemplates(context: TemplateContext, templates: Template[]): Result<void, TemplateError> {
   if (templates.length > MAX_TEMPLATE_COUNT) {
-    return { reason: 'tooManyTemplates' };
+    return createRejection({ reason: 'tooManyTemplates' });
   }
-  return findUnknownReference(context, templates) ?? findInvalidCombination(context, templates);
+  const error = findUnknownReference(context, templates) ?? findInvalidCombination(context, templates);
+  return error === null ? createSuccess() : createRejection(error);
 }
 
 function findUnknownReference(context: TemplateContext, templates: Template[]): TemplateError | null {

@@ -8,7 +8,7 @@ import { isValidAmount, type Amount } from '../../foundation/money/amount';
 import { runAllSteps, runStepsInChunks, type SteppedTask } from '../../foundation/async/stepped-task';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { allocateFunds, type CategoryTemplates, type TemplateAssignment } from './allocate-funds';
-import { findTemplateError, type TemplateError } from './find-template-error';
+import { validateTemplates, type TemplateError } from './find-template-error';
 import { getTemplatesByCategoryId, listIgnoredNoteTemplates, type StoredTemplates } from './stored-templates';
 import { listExpiredTargets, type TargetTemplate } from './target-templates';
 import { filterTemplates, type Template, type TemplateOfType } from './template';
@@ -76,7 +76,7 @@ function* planRun(
 ): SteppedTask<TemplatePlan> {
   const categories = listRunCategories(context.budgetMonth, run).flatMap((category) => {
     const stored = templatesByCategoryId.get(category.id);
-    return stored === undefined ? [] : { category, stored, templates: stored.entries.map((entry) => entry.template) };
+    return stored === undefined ? [] : { category, stored, templates: stored.items.map((item) => item.template) };
   });
   const plan = yield* planCategoryTemplates(context, categories, 'mode' in run ? run.mode : 'overwrite');
   const ignoredNoteTemplates = categories.flatMap(({ category, stored }) =>
@@ -125,8 +125,8 @@ function* calculateAssignments(
   participants: CategoryTemplates[],
 ): SteppedTask<Pick<TemplatePlan, 'assignments' | 'errors'>> {
   const errors = participants.flatMap(({ category, templates }) => {
-    const error = findTemplateError(context, templates);
-    return error === null ? [] : [{ categoryId: category.id, categoryName: category.name, error }];
+    const result = validateTemplates(context, templates);
+    return result.isOk ? [] : [{ categoryId: category.id, categoryName: category.name, error: result.rejection }];
   });
   if (errors.length > 0) {
     return { assignments: [], errors };

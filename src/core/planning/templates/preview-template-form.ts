@@ -18,7 +18,7 @@ export function previewTemplateForm(
 ): CategoryPlan {
   const context = createTemplateContext(database, getMonth(today), today);
   const category = findCategory(context.budgetMonth.groups, categoryId);
-  const { entries } = updateStoredTemplates(getStoredTemplates(database, categoryId), form, context.month);
-  const templates = entries.map((entry) => entry.template);
+  const { items } = updateStoredTemplates(getStoredTemplates(database, categoryId), form, context.month);
+  const templates = items.map((item) => item.template);
   return runAllSteps(planCategoryTemplates(context, category === null ? [] : [{ category, templates }], 'overwrite'));
 }

@@ -4,14 +4,14 @@ import { parseJson } from '../../foundation/text/parse-json';
 import { parseTemplateLine } from './parse-template-line';
 import { toTemplate, type Template } from './template';
 
-export interface TemplateEntry {
+export interface IndexedTemplate {
   template: Template;
   /** The index of the line in the note, or of the element in `goal_def`. */
   index: number;
 }
 
 /** A category's templates, with the unparsed note lines or `goal_def` elements that hold them. */
-export type StoredTemplates = { entries: TemplateEntry[] } & (
+export type StoredTemplates = { items: IndexedTemplate[] } & (
   | { source: 'note'; lines: string[] }
   | {
       source: 'goalDef';
@@ -61,20 +61,20 @@ function parseTemplateRow(row: TemplateRow, defaultSource: StoredTemplates['sour
   if (settings?.source === 'ui') {
     return parseDefinitions(
       parseGoalDef(row.goalDef),
-      noteTemplates.entries.map((entry) => entry.template),
+      noteTemplates.items.map((item) => item.template),
     );
   }
   // With any other source, goal_def is only Actual's cache of the note, and it can be stale.
-  const usesNote = noteTemplates.entries.length > 0 || row.note.includes('#cleanup') || settings?.autoMigrate === false;
+  const usesNote = noteTemplates.items.length > 0 || row.note.includes('#cleanup') || settings?.autoMigrate === false;
   return usesNote || defaultSource === 'note' ? noteTemplates : parseDefinitions([], []);
 }
 
 export function parseNoteLines(lines: string[]): StoredTemplates {
-  const entries = lines.flatMap((line, index) => {
+  const items = lines.flatMap((line, index) => {
     const template = parseTemplateLine(line);
     return template === null ? [] : [{ template, index }];
   });
-  return { source: 'note', lines, entries };
+  return { source: 'note', lines, items };
 }
 
 function parseGoalDef(goalDef: string | null): unknown[] {
@@ -83,9 +83,9 @@ function parseGoalDef(goalDef: string | null): unknown[] {
 }
 
 export function parseDefinitions(definitions: unknown[], ignoredTemplates: Template[]): StoredTemplates {
-  const entries = definitions.map((definition, index) => ({
+  const items = definitions.map((definition, index) => ({
     template: toTemplate(definition, `Template ${index + 1}`),
     index,
   }));
-  return { source: 'goalDef', definitions, entries, ignoredTemplates };
+  return { source: 'goalDef', definitions, items, ignoredTemplates };
 }

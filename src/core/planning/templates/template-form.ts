@@ -12,7 +12,7 @@ export interface TemplateForm {
   /** For `monthly`. Empty when the amount applies to every month. */
   startDate: CalendarDate;
   /** For `refill`. */
-  holdsExcess: boolean;
+  keepsExcess: boolean;
   /** For `by`. */
   dueMonth: Month;
   /** For `by`. */
@@ -45,7 +45,7 @@ export function partitionTemplates(templates: Template[], currentMonth: Month): 
       amount: 0,
       priority: 0,
       startDate: '',
-      holdsExcess: false,
+      keepsExcess: false,
       dueMonth: addMonths(currentMonth, 11),
       repeatsYearly: false,
       goalAmount: fromMajorUnits(goal?.amount ?? 0),
@@ -92,7 +92,7 @@ function toMainFields(template: Template, limit: TemplateLimit | undefined, curr
 
 function toRefillFields(priority: number, limit: TemplateLimit | undefined): MainFields | null {
   return limit?.period === 'monthly'
-    ? { kind: 'refill', amount: fromMajorUnits(limit.amount), priority, holdsExcess: limit.hold === true }
+    ? { kind: 'refill', amount: fromMajorUnits(limit.amount), priority, keepsExcess: limit.hold === true }
     : null;
 }
 
@@ -107,7 +107,7 @@ export function createMainTemplates(form: TemplateForm): Template[] {
       return [{ type: 'periodic', priority, amount, period: { period: 'month', amount: 1 }, starting: form.startDate }];
     case 'refill':
       return [
-        { type: 'limit', amount, period: 'monthly', hold: form.holdsExcess },
+        { type: 'limit', amount, period: 'monthly', hold: form.keepsExcess },
         { type: 'refill', priority },
       ];
     case 'by':

@@ -20,11 +20,11 @@ export function updateStoredTemplates(
   currentMonth: Month,
 ): StoredTemplates {
   const { mainTemplates, goalTemplates } = partitionTemplates(
-    stored.entries.map((entry) => entry.template),
+    stored.items.map((item) => item.template),
     currentMonth,
   );
   const findIndexes = (templates: Template[]): number[] =>
-    stored.entries.filter((entry) => templates.includes(entry.template)).map((entry) => entry.index);
+    stored.items.filter((item) => templates.includes(item.template)).map((item) => item.index);
 
   if (stored.source === 'note') {
     return parseNoteLines(
@@ -92,7 +92,7 @@ function formatMainDirectives(form: TemplateForm): string[] {
     case 'monthly':
       return [`${prefix} ${amount}${form.startDate === '' ? '' : ` repeat every 1 months starting ${form.startDate}`}`];
     case 'refill':
-      return [`${prefix} up to ${amount}${form.holdsExcess ? ' hold' : ''}`];
+      return [`${prefix} up to ${amount}${form.keepsExcess ? ' hold' : ''}`];
     case 'by':
       return [`${prefix} ${amount} by ${form.dueMonth}${form.repeatsYearly ? ' repeat every year' : ''}`];
   }
