@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { globSync, readFileSync } from 'node:fs';
 import { nodeHttpClient } from '../../dev/node/node-http-client';
-import { saveBackupPassword } from '../../src/core/sync/backups/backup-password';
 import { openRemoteBudget } from '../../src/core/runtime/lifecycle/open-budget';
 import { restoreBackup } from '../../src/core/runtime/backups/restore-backup';
 import { backUpNow } from '../../src/core/runtime/backups/run-due-backup';
@@ -29,35 +28,36 @@ import {
   uploadBudget,
 } from '../support/test-server';
 import { writeRow } from '../support/transaction-builders';
+import { saveBackupPassword } from '../../src/core/sync/backups/backup-settings';
 
 const server = setUpTestServer();
 
 /** Its first account has a balance of 2,400.00. `zipBytes` is the backup in the phone's backup directory. */
-async function createBackedUpPhone({ keyPassword } = {}) {
-  const phone = await openOnPhone(server, await uploadBudget(server, { keyPassword }), { keyPassword });
-  const { budget, runtime } = phone;
+async function createBackedUpClient({ keyPassword } = {}) {
+  const client = await openOnPhone(server, await uploadBudget(server, { keyPassword }), { keyPassword });
+  const { budget, runtime } = client;
   const categoryId = insertCategory(budget);
   const { fromAccountId: accountId } = insertTransfer(budget, { amount: 5000, date: '2026-11-03' });
   const incomeId = insertCategory(budget, { name: 'Salary', isIncome: true });
   insertTransaction(budget, { amount: 250_000, categoryId: incomeId, date: '2026-11-01' });
   setBudgetRow(budget, { categoryId, month: '2026-11', amount: 3000 });
   insertTag(budget);
-  await phone.syncNow();
+  await client.syncNow();
   insertTransaction(budget, { amount: -5000, categoryId, date: '2026-12-05', notes: '#work' });
   await backUpNow(runtime);
   await saveBackupPassword(runtime.services.secureStore, BACKUP_PASSWORD);
   const directory = await chooseBackupDirectory(runtime);
-  return { ...phone, accountId, zipBytes: readFileSync(globSync(`${directory}/*.zip`).sort().at(-1)) };
+  return { ...client, accountId, zipBytes: readFileSync(globSync(`${directory}/*.zip`).sort().at(-1)) };
 }
 
 async function restoreZip(runtime, zipBytes, options = {}) {
-  const { file } = await openZip(runtime, zipBytes, BACKUP_PASSWORD);
+  const { value: file } = await openZip(runtime, zipBytes, BACKUP_PASSWORD);
   return restoreBackup(runtime, file, { name: randomUUID(), ...options });
 }
 
 describe('the official engine', () => {
   it('imports the zip from the backup directory with equal numbers', async () => {
-    const { budget, zipBytes } = await createBackedUpPhone();
+    const { budget, zipBytes } = await createBackedUpClient();
     const engine = await startTestEngine();
 
     await engine.api.importBudget(zipBytes);
@@ -71,7 +71,7 @@ describe('the official engine', () => {
     ['a plain', undefined],
     ['an encrypted', 'secret'],
   ])('exchanges edits with the phone in %s budget that was restored on a fresh install', async (_kind, keyPassword) => {
-    const { accountId, zipBytes } = await createBackedUpPhone({ keyPassword });
+    const { accountId, zipBytes } = await createBackedUpClient({ keyPassword });
     const freshInstall = await createSignedInRuntime(server);
     // The engine is older than the server, and reads only the key format of its own release.
     freshInstall.settings.setValue(SERVER_PROFILE, { serverUrl: server.url, serverVersion: '26.10.0' });
@@ -163,14 +163,14 @@ describe('restoreBackup', () => {
   const createEncryptedBudgetZip = () => createBudgetZip({ metadataJson: '{"encryptKeyId":"old-key"}' });
 
   it('leaves the original budget syncing, with its later edits', async () => {
-    const { runtime, budget, syncNow, accountId, zipBytes } = await createBackedUpPhone();
+    const { runtime, budget, syncNow, accountId, zipBytes } = await createBackedUpClient();
     insertTransaction(budget, { accountId, amount: -40_000 });
 
     await restoreZip(runtime, zipBytes);
 
     await syncNow();
-    const otherPhone = await openOnPhone(server, { ...runtime.state.getState().session.localBudget, keyId: null });
-    expect(readAccount(otherPhone.budget, accountId).balance).toBe(200_000);
+    const otherClient = await openOnPhone(server, { ...runtime.state.getState().session.localBudget, keyId: null });
+    expect(readAccount(otherClient.budget, accountId).balance).toBe(200_000);
   });
 
   it('does not upload the token of an official export', async () => {
@@ -181,7 +181,7 @@ describe('restoreBackup', () => {
     expect(unpackZip(await downloadFile(server.connection, fileId, {})).metadata).not.toHaveProperty('userId');
   });
 
-  it('refuses to restore an encrypted budget without a key password', async () => {
+  it('does not restore an encrypted budget without a key password', async () => {
     const runtime = await createSignedInRuntime(server);
 
     await expect(restoreZip(runtime, createEncryptedBudgetZip())).rejects.toMatchObject({ code: 'keyRequired' });

@@ -11,13 +11,12 @@ import {
 } from '../../src/core/runtime/lifecycle/describe-unsent-change-loss';
 import { ERROR_LOG, recordError } from '../../src/core/runtime/logging/error-log';
 import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets/local-budgets';
-import { refreshRemoteBudgets } from '../../src/core/runtime/lifecycle/open-budget';
+import { refreshRemoteBudgets, switchBudget } from '../../src/core/runtime/lifecycle/open-budget';
 import { removeLocalBudget } from '../../src/core/runtime/lifecycle/remove-local-budget';
 import { getServerConnection, SERVER_PROFILE, signIn } from '../../src/core/runtime/auth/server-profile';
 import { signOut } from '../../src/core/runtime/lifecycle/sign-out';
 import { startRuntime } from '../../src/core/runtime/lifecycle/start-runtime';
 import { loadBudgetKey } from '../../src/core/runtime/auth/stored-budget-keys';
-import { switchBudget } from '../../src/core/runtime/lifecycle/switch-budget';
 import { listRemoteBudgets } from '../../src/core/server/file-requests';
 import { sendServerRequest } from '../../src/core/server/send-server-request';
 import { insertPayee } from '../support/builders';
@@ -38,15 +37,15 @@ const server = setUpTestServer();
 beforeEach(() => renewServerToken(server));
 
 /** A phone on which an encrypted budget is open and synced. */
-async function createPhone() {
+async function createClient() {
   const directory = createTestDirectory();
   const httpClient = { sendRequest: jest.fn(nodeHttpClient.sendRequest) };
   const remoteBudget = await uploadBudget(server, { name: 'Household', keyPassword });
-  const phone = await openOnPhone(server, remoteBudget, { ...createNodeServices(directory), httpClient, keyPassword });
-  await phone.syncNow();
-  const { localBudget } = phone.runtime.state.getState().session;
+  const client = await openOnPhone(server, remoteBudget, { ...createNodeServices(directory), httpClient, keyPassword });
+  await client.syncNow();
+  const { localBudget } = client.runtime.state.getState().session;
   const listFiles = () => globSync('**/*.*', { cwd: directory });
-  return { ...phone, ...phone.runtime.services, directory, remoteBudget, localBudget, listFiles };
+  return { ...client, ...client.runtime.services, directory, remoteBudget, localBudget, listFiles };
 }
 
 const switchToNewBudget = async (runtime) =>
@@ -56,7 +55,7 @@ const listPayeeNames = ({ database }) => database.selectRows('SELECT name FROM p
 
 describe('switchBudget', () => {
   it('keeps the unsent changes of the previous budget', async () => {
-    const { runtime, budget, localBudget } = await createPhone();
+    const { runtime, budget, localBudget } = await createClient();
     await runtime.state.getState().session.syncScheduler.stop();
     insertPayee(budget);
     await switchToNewBudget(runtime);
@@ -67,11 +66,11 @@ describe('switchBudget', () => {
   });
 
   it('does not apply a late response of the previous budget to the new one', async () => {
-    const { runtime, httpClient, remoteBudget, localBudget } = await createPhone();
+    const { runtime, httpClient, remoteBudget, localBudget } = await createClient();
     const { localBudget: secondBudget } = await switchToNewBudget(runtime);
-    const otherPhone = await openOnPhone(server, remoteBudget, { keyPassword });
-    insertPayee(otherPhone.budget, { name: 'Bakery' });
-    await otherPhone.syncNow();
+    const otherClient = await openOnPhone(server, remoteBudget, { keyPassword });
+    insertPayee(otherClient.budget, { name: 'Bakery' });
+    await otherClient.syncNow();
     const { syncScheduler } = await switchBudget(runtime, { source: 'local', budget: localBudget });
     httpClient.sendRequest.mockImplementationOnce(async (request) => {
       const response = await nodeHttpClient.sendRequest(request);
@@ -88,18 +87,18 @@ describe('switchBudget', () => {
 });
 
 describe('after a sign-in at another address', () => {
-  async function createPhoneAtNewAddress() {
-    const phone = await createPhone();
+  async function createClientAtNewAddress() {
+    const client = await createClient();
     const proxy = await startReverseProxy(server);
     const endpoint = { serverUrl: proxy.url, trustedFingerprint: proxy.fingerprint };
-    await signIn(phone.runtime, endpoint, { method: 'password', password: SERVER_PASSWORD });
-    insertPayee(phone.budget, { name: 'Bakery' });
-    phone.httpClient.sendRequest.mockClear();
-    return phone;
+    await signIn(client.runtime, endpoint, { method: 'password', password: SERVER_PASSWORD });
+    insertPayee(client.budget, { name: 'Bakery' });
+    client.httpClient.sendRequest.mockClear();
+    return client;
   }
 
   it('the open budget sends no request to either address', async () => {
-    const { syncNow, httpClient } = await createPhoneAtNewAddress();
+    const { syncNow, httpClient } = await createClientAtNewAddress();
 
     await expect(syncNow()).rejects.toMatchObject({ code: 'unauthorized' });
 
@@ -107,7 +106,7 @@ describe('after a sign-in at another address', () => {
   });
 
   it('unsent changes reach the server once the user confirms that it moved', async () => {
-    const { runtime, localBudget, remoteBudget } = await createPhoneAtNewAddress();
+    const { runtime, localBudget, remoteBudget } = await createClientAtNewAddress();
 
     const { syncScheduler } = await switchBudget(runtime, { source: 'moved', budget: localBudget });
     await syncScheduler.syncNow();
@@ -116,7 +115,7 @@ describe('after a sign-in at another address', () => {
   });
 
   it('a separate download leaves the unsent changes of the earlier copy', async () => {
-    const { runtime, localBudget, remoteBudget } = await createPhoneAtNewAddress();
+    const { runtime, localBudget, remoteBudget } = await createClientAtNewAddress();
 
     await switchBudget(runtime, { source: 'remote', budget: remoteBudget });
 
@@ -126,13 +125,13 @@ describe('after a sign-in at another address', () => {
 
 describe('describeUnsentChangeLoss', () => {
   it('is null for a synced budget', async () => {
-    const { runtime, localBudget } = await createPhone();
+    const { runtime, localBudget } = await createClient();
 
     expect(await describeUnsentChangeLoss(runtime, [localBudget])).toBeNull();
   });
 
   it('warns about a budget whose file is unreadable', async () => {
-    const { runtime, localBudget, directory } = await createPhone();
+    const { runtime, localBudget, directory } = await createClient();
     await closeBudgetSession(runtime);
     writeFileSync(`${directory}/${localBudget.directory}/db.sqlite`, 'not a database');
 
@@ -145,20 +144,20 @@ describe.each([
   ['describeSignOutLoss', describeSignOutLoss],
 ])('%s', (_name, describeLoss) => {
   it('reassures when the server has the whole budget', async () => {
-    const { runtime, localBudget } = await createPhone();
+    const { runtime, localBudget } = await createClient();
 
     expect(await describeLoss(runtime, localBudget)).toBe('Nothing is deleted from your server.');
   });
 
   it('warns about the last copy of a budget that was deleted on the server', async () => {
-    const { runtime, localBudget, remoteBudget } = await createPhone();
+    const { runtime, localBudget, remoteBudget } = await createClient();
     await sendServerRequest(server.connection, { path: '/sync/delete-user-file', json: remoteBudget });
 
     expect(await describeLoss(runtime, localBudget)).toMatch(/^“Household” is no longer on your server.*last copy/);
   });
 
   it('promises nothing while offline', async () => {
-    const { runtime, localBudget, httpClient } = await createPhone();
+    const { runtime, localBudget, httpClient } = await createClient();
     httpClient.sendRequest.mockRejectedValue(new Error('Offline'));
 
     expect(await describeLoss(runtime, localBudget)).toBe(
@@ -169,7 +168,7 @@ describe.each([
 
 describe('refreshRemoteBudgets', () => {
   it('stores the new name of a renamed budget', async () => {
-    const { runtime, remoteBudget } = await createPhone();
+    const { runtime, remoteBudget } = await createClient();
     const json = { fileId: remoteBudget.fileId, name: 'Family' };
     await sendServerRequest(server.connection, { path: '/sync/update-user-filename', json });
 
@@ -191,7 +190,7 @@ describe('signIn', () => {
 
 describe('removeLocalBudget', () => {
   it('deletes the files', async () => {
-    const { runtime, localBudget, listFiles } = await createPhone();
+    const { runtime, localBudget, listFiles } = await createClient();
 
     await removeLocalBudget(runtime, localBudget);
 
@@ -199,7 +198,7 @@ describe('removeLocalBudget', () => {
   });
 
   it('deletes the key', async () => {
-    const { runtime, localBudget, remoteBudget, secureStore } = await createPhone();
+    const { runtime, localBudget, remoteBudget, secureStore } = await createClient();
 
     await removeLocalBudget(runtime, localBudget);
 
@@ -207,7 +206,7 @@ describe('removeLocalBudget', () => {
   });
 
   it('leaves another budget open', async () => {
-    const { runtime, localBudget } = await createPhone();
+    const { runtime, localBudget } = await createClient();
     const session = await switchToNewBudget(runtime);
 
     await removeLocalBudget(runtime, localBudget);
@@ -218,7 +217,7 @@ describe('removeLocalBudget', () => {
 
 describe('signOut', () => {
   it('revokes the token', async () => {
-    const { runtime } = await createPhone();
+    const { runtime } = await createClient();
     const connection = await getServerConnection(runtime);
 
     await signOut(runtime);
@@ -227,7 +226,7 @@ describe('signOut', () => {
   });
 
   it('clears the error log', async () => {
-    const { runtime } = await createPhone();
+    const { runtime } = await createClient();
     recordError(runtime, 'Edit', new TypeError());
 
     await signOut(runtime);
@@ -236,7 +235,7 @@ describe('signOut', () => {
   });
 
   it('erases every file, secret and budget name while offline', async () => {
-    const { runtime, httpClient, secureStore, listFiles } = await createPhone();
+    const { runtime, httpClient, secureStore, listFiles } = await createClient();
     httpClient.sendRequest.mockRejectedValue(new Error('Offline'));
 
     await signOut(runtime);
@@ -247,7 +246,7 @@ describe('signOut', () => {
 
 describe('the first launch after a reinstall', () => {
   it('deletes the token and the keys that the secure store kept', async () => {
-    const { secureStore } = await createPhone();
+    const { secureStore } = await createClient();
 
     await startRuntime(createTestRuntime({ secureStore }));
 

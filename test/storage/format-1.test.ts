@@ -10,7 +10,10 @@ import { readMonth } from '../support/builders';
 import { createBankRecord, importBankRecords, readPendingImports } from '../support/import-builders';
 import { createTestBudget } from '../support/test-budget';
 import { openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
-import { listClientSchema, startSamplePhone } from './start-sample-phone';
+import { describeChange } from '../../src/core/storage/changes/change-description';
+import { t } from '../support/test-translator';
+import { getHistoryDetails } from '../../src/core/domain/history/get-history-details';
+import { listClientSchema, startSampleClient } from './start-sample-client';
 
 const server = setUpTestServer();
 
@@ -18,35 +21,35 @@ const server = setUpTestServer();
  * Starts an offline phone from format-1.zip: an encrypted budget with 600.00 budgeted, a synced outflow of 87.50, an
  * unsent one of 18.50 and a pending import. Never regenerate the file, because phones hold data in this format.
  */
-const startPhone = (sql) => startSamplePhone('format-1.zip', sql);
+const startClient = (sql) => startSampleClient('format-1.zip', sql);
 
 describe('a phone with storage format 1', () => {
-  it('has its budget figures', async () => {
-    const { budget } = await startPhone();
+  it('has its budget totals', async () => {
+    const { budget } = await startClient();
 
     expect(readMonth(budget).expenseTotals).toEqual({ budgeted: 60000, spent: -10600, balance: 49400 });
   });
 
   it('has its unsent change', async () => {
-    const { budget } = await startPhone();
+    const { budget } = await startClient();
 
     expect(countUnsentChanges(budget.database)).toBe(1);
   });
 
   it('has its pending import', async () => {
-    expect(readPendingImports(await startPhone())).toHaveLength(1);
+    expect(readPendingImports(await startClient())).toHaveLength(1);
   });
 
   it('can undo its last change', async () => {
-    const { budget } = await startPhone();
+    const { budget } = await startClient();
 
-    undoHistoryEntry(budget, listHistoryEntries(budget.database, 1)[0].id);
+    await undoHistoryEntry(budget, listHistoryEntries(budget.database, 1)[0].id);
 
     expect(listAccounts(budget.database)).toMatchObject([{ balance: -8750 }]);
   });
 
   it('is signed in', async () => {
-    const { runtime } = await startPhone();
+    const { runtime } = await startClient();
 
     expect(await getServerConnection(runtime)).toMatchObject({
       serverUrl: 'https://budget.example.com',
@@ -55,7 +58,7 @@ describe('a phone with storage format 1', () => {
   });
 
   it("has its budget's key", async () => {
-    const { runtime, budget } = await startPhone();
+    const { runtime, budget } = await startClient();
 
     const key = await loadBudgetKey(runtime.services.secureStore, getSyncState(budget.database).keyId);
 
@@ -63,10 +66,38 @@ describe('a phone with storage format 1', () => {
   });
 
   it('has the same schema as a new download', async () => {
-    const { budget } = await startPhone();
+    const { budget } = await startClient();
     const download = await openOnPhone(server, await uploadBudget(server));
 
     expect(listClientSchema(budget)).toEqual(listClientSchema(download.budget));
+  });
+});
+
+describe('a history entry in storage format 1', () => {
+  const startWithSentence = (sentence) => startClient(`UPDATE client_history SET description = '${sentence}'`);
+  const getLatestEntry = ({ database }) => listHistoryEntries(database, 1)[0];
+
+  it.each(['Closed "Cash"', 'Undid “Closed Cash”', 'Redid “Closed Cash”'])('keeps the title %s', async (sentence) => {
+    const { budget } = await startWithSentence(sentence);
+
+    expect(describeChange(t, getLatestEntry(budget).description)).toBe(sentence);
+  });
+
+  it('has its details', async () => {
+    const { budget } = await startClient();
+
+    expect(getHistoryDetails(budget.database, getLatestEntry(budget).id).summary).toContain(-1850);
+  });
+
+  it.each([
+    ['Closed Cash', 'Undid “Closed Cash”'],
+    ['Undid “Closed Cash”', 'Redid “Closed Cash”'],
+  ])('with the title %s is undone as %s', async (sentence, expectedTitle) => {
+    const { budget } = await startWithSentence(sentence);
+
+    await undoHistoryEntry(budget, getLatestEntry(budget).id);
+
+    expect(describeChange(t, getLatestEntry(budget).description)).toBe(expectedTitle);
   });
 });
 
@@ -96,49 +127,50 @@ describe('an import in storage format 1', () => {
     };
     const details = JSON.stringify({ record, choices, mergedSources: [] });
     const [transactionSql, historySql] = status === 'saved' ? [`'${transactionId}'`, historyId] : [null, null];
-    const phone = await startPhone(`INSERT INTO client_imports VALUES ('${id}', 'bank', '${accountId}', 'T1', '${date}',
+    const client =
+      await startClient(`INSERT INTO client_imports VALUES ('${id}', 'bank', '${accountId}', 'T1', '${date}',
       ${amount}, '${details}', '${status}', NULL, ${transactionSql}, 1, ${historySql}, 0)`);
-    return { ...phone, accountId };
+    return { ...client, accountId };
   }
 
-  const readBankImports = (phone) => readPendingImports(phone).filter(({ record }) => record.source === 'bank');
+  const readBankImports = (client) => readPendingImports(client).filter(({ record }) => record.source === 'bank');
 
   it('keeps its choices through the next bank sync', async () => {
-    const phone = await startWithEntry(OTHER_FIELDS, { status: 'queued', choices: { notes: 'Road trip' } });
+    const client = await startWithEntry(OTHER_FIELDS, { status: 'queued', choices: { notes: 'Road trip' } });
 
-    await importBankRecords(phone, OTHER_FIELDS);
+    await importBankRecords(client, OTHER_FIELDS);
 
-    expect(readBankImports(phone)).toMatchObject([{ amount: -4000, notes: 'Road trip' }]);
+    expect(readBankImports(client)).toMatchObject([{ amount: -4000, notes: 'Road trip' }]);
   });
 
   it('keeps an amount that the user entered', async () => {
-    const phone = await startWithEntry(OTHER_FIELDS, { status: 'queued', amount: null, choices: { amount: -725 } });
+    const client = await startWithEntry(OTHER_FIELDS, { status: 'queued', amount: null, choices: { amount: -725 } });
 
-    expect(readBankImports(phone)).toMatchObject([{ amount: -725, problem: null }]);
+    expect(readBankImports(client)).toMatchObject([{ amount: -725, problem: null }]);
   });
 
   it.each([
     ['saved', BANK_FIELDS],
     ['discarded', OTHER_FIELDS],
   ])('is not queued by the next bank sync when it was %s', async (status, fields) => {
-    const phone = await startWithEntry(fields, { status });
+    const client = await startWithEntry(fields, { status });
 
-    await importBankRecords(phone, fields);
+    await importBankRecords(client, fields);
 
-    expect(readBankImports(phone)).toEqual([]);
+    expect(readBankImports(client)).toEqual([]);
   });
 
   it('returns to Pending Imports when its approval is undone', async () => {
-    const phone = await startWithEntry(BANK_FIELDS, { status: 'saved' });
+    const client = await startWithEntry(BANK_FIELDS, { status: 'saved' });
 
-    undoHistoryEntry(phone.budget, historyId);
+    await undoHistoryEntry(client.budget, historyId);
 
-    expect(readBankImports(phone)).toMatchObject([{ amount: -1850 }]);
+    expect(readBankImports(client)).toMatchObject([{ amount: -1850 }]);
   });
 });
 
 describe('migrateClientSchema', () => {
-  it('refuses a file from a newer release', () => {
+  it('rejects a file from a newer release', () => {
     const { database } = createTestBudget();
     database.runStatement('INSERT INTO client_migrations SELECT max(version) + 1 FROM client_migrations');
 

@@ -2,34 +2,34 @@ import { listHistoryEntries } from '../../src/core/domain/history/list-history-e
 import { undoHistoryEntry } from '../../src/core/sync/undo/undo-history-entry';
 import { confirmPossibleMatch } from '../../src/core/imports/reviews/answer-question';
 import { answerQuestion, readPayments, readPendingImports } from '../support/import-builders';
-import { listClientSchema, startSamplePhone } from './start-sample-phone';
+import { listClientSchema, startSampleClient } from './start-sample-client';
 
 /**
  * format-2.zip is the sample of format 1 plus a bank download: a question about its outflow of 18.50, and 30 imports that
  * Approve All saved in two chunks. Never regenerate the file, because phones hold data in this format.
  */
-const startPhone = () => startSamplePhone('format-2.zip');
+const startClient = () => startSampleClient('format-2.zip');
 
 describe('a phone with storage format 2', () => {
   it('can answer its question', async () => {
-    const phone = await startPhone();
+    const client = await startClient();
 
-    answerQuestion(phone, confirmPossibleMatch);
+    answerQuestion(client, confirmPossibleMatch);
 
-    expect(readPayments(phone).filter(({ amount }) => amount === -1850)).toMatchObject([{ importedId: 'Q1' }]);
+    expect(readPayments(client).filter(({ amount }) => amount === -1850)).toMatchObject([{ importedId: 'Q1' }]);
   });
 
   it('can undo its batch', async () => {
-    const phone = await startPhone();
+    const client = await startClient();
 
-    undoHistoryEntry(phone.budget, listHistoryEntries(phone.budget.database, 1)[0].id);
+    await undoHistoryEntry(client.budget, listHistoryEntries(client.budget.database, 1)[0].id);
 
-    expect(readPendingImports(phone).filter(({ record }) => record.source === 'bank')).toHaveLength(30);
+    expect(readPendingImports(client).filter(({ record }) => record.source === 'bank')).toHaveLength(30);
   });
 
   it('has the same schema as a phone that started with format 1', async () => {
-    const [phone, olderPhone] = [await startPhone(), await startSamplePhone('format-1.zip')];
+    const [client, olderClient] = [await startClient(), await startSampleClient('format-1.zip')];
 
-    expect(listClientSchema(phone.budget)).toEqual(listClientSchema(olderPhone.budget));
+    expect(listClientSchema(client.budget)).toEqual(listClientSchema(olderClient.budget));
   });
 });

@@ -1,9 +1,9 @@
 import { rebaseUnsentChanges } from '../../src/core/sync/conflicts/resolve-conflicts';
 import { listOutboxMessages, removeFromOutbox } from '../../src/core/storage/changes/outbox';
 import { CONFLICT_NOTICES } from '../../src/core/sync/conflicts/conflict-notices';
-import { repairBrokenRow } from '../../src/core/sync/conflicts/broken-rows';
 import { scanBrokenRows } from '../../src/core/sync/conflicts/scan-broken-rows';
 import { getToday } from '../../src/core/foundation/dates/calendar-date';
+import { repairBrokenRows } from '../../src/core/sync/conflicts/broken-rows';
 import { getTransferPayeeId, insertAccount, insertCategory, insertTransaction, setBudgetRow } from './builders';
 import { createTestBudget, listMessages, receiveMessages, runCommand } from './test-budget';
 
@@ -67,7 +67,7 @@ export function listNoticeReasons(budget) {
 
 export async function repairAllRows(budget) {
   const brokenRows = await scanBrokenRows(budget.database);
-  runCommand(budget, (change) => brokenRows.forEach((brokenRow) => repairBrokenRow(change, brokenRow)));
+  runCommand(budget, (change) => repairBrokenRows(change, brokenRows));
 }
 
 /** Returns the name of each invariant that a row violates. It shares no code with the app's own checks. */

@@ -16,7 +16,7 @@ import { listViolations } from './conflict-builders';
 import { listMessages } from './test-budget';
 import { readTransactions } from './transaction-builders';
 
-/** The editor refuses these edits too. */
+/** The editor rejects these edits too. */
 const REJECTION_PATTERN = /transfers to its own account|is part of a split|do not add up|closed account/;
 
 const createPatchEdit = (getPatch) => (change, step) => updateTransaction(change, step.transaction.id, getPatch(step));
@@ -83,8 +83,10 @@ export function createRandomEditor(random, ids) {
     };
     const [name, edit] = random.pickItem(Object.entries(RANDOM_EDITS));
     try {
-      const { result: recordEdit, historyEntryId } = commitChange(budget, `${name} ${step.amount}`, (change) =>
-        guardClosedAccounts(change, () => edit(change, step)),
+      const { result: recordEdit, historyEntryId } = commitChange(
+        budget,
+        { type: 'text', text: `${name} ${step.amount}` },
+        (change) => guardClosedAccounts(change, () => edit(change, step)),
       );
       if (historyEntryId !== null && random.nextInteger(1, 6) === 1) {
         await undoHistoryEntry(budget, historyEntryId);
@@ -104,7 +106,7 @@ export function createRandomEditor(random, ids) {
     const isReported = (edit) =>
       edit.budget.settings
         .getValue(CONFLICT_NOTICES)
-        .some(({ description }) => description === `setAmount ${edit.amount}`);
+        .some(({ description }) => description.text === `setAmount ${edit.amount}`);
     // An edit of a transaction that both clients went on to delete needs no report.
     const lostEdits = expected.amountEdits
       .filter(({ transactionId }) => isLiveRow(budget.database, 'transactions', transactionId))

@@ -101,7 +101,7 @@ describe('a device clock that is ahead', () => {
     expect(await client.runSync()).toBe('clockDrift');
   });
 
-  it('still receives when the server refuses its edit and the Date header is unreadable', async () => {
+  it('still receives when the server rejects its edit and the Date header is unreadable', async () => {
     const { client, proxy, uploadNote } = await openTwoClients(currentServer, 10 * MINUTE_MS);
     proxy.injectFault(SYNC_PATH, FAULTS.removeDateHeader);
     await client.runSync();

@@ -17,7 +17,7 @@ const DAY_MS = 86_400_000;
 
 const server = setUpTestServer();
 
-async function createPhoneBehindProxy() {
+async function createClientBehindProxy() {
   const proxy = await startFaultProxy(server);
   const directory = createTestDirectory();
   const runtime = await createSignedInRuntime(proxy, createNodeServices(directory));
@@ -68,7 +68,7 @@ describe('a failed download', () => {
     ['an archive above 100 MB', 'downloadTooLarge', declareLargeDownload],
     ['a database above 1 GB', 'downloadTooLarge', declareLargeDatabase],
   ])('reports %s as %s and leaves no files', async (_title, code, fault) => {
-    const { proxy, runtime, listFiles } = await createPhoneBehindProxy();
+    const { proxy, runtime, listFiles } = await createClientBehindProxy();
     proxy.injectFault(DOWNLOAD_PATH, fault);
 
     await expect(openRemoteBudget(runtime, await uploadBudget(server))).rejects.toMatchObject({ code });
@@ -77,7 +77,7 @@ describe('a failed download', () => {
   });
 
   it('reports a short encrypted body as corruptDownload', async () => {
-    const { proxy, runtime } = await createPhoneBehindProxy();
+    const { proxy, runtime } = await createClientBehindProxy();
     const remoteBudget = await uploadBudget(server, { keyPassword: 'secret' });
     proxy.injectFault(DOWNLOAD_PATH, FAULTS.shortenBody);
 
@@ -91,7 +91,7 @@ describe('a failed download', () => {
     ['an empty file', Buffer.alloc(0)],
     ['the database of another program', new BetterSqlite3().exec('CREATE TABLE songs (id)').serialize()],
   ])('reports a db.sqlite that is %s as corruptDownload', async (_title, databaseBytes) => {
-    const { runtime } = await createPhoneBehindProxy();
+    const { runtime } = await createClientBehindProxy();
 
     await expect(openRemoteBudget(runtime, await uploadBudget(server, { databaseBytes }))).rejects.toMatchObject({
       code: 'corruptDownload',
@@ -101,7 +101,7 @@ describe('a failed download', () => {
 
 describe('a download', () => {
   it('stores neither the archive nor its metadata.json, which holds a token', async () => {
-    const { runtime, listFiles } = await createPhoneBehindProxy();
+    const { runtime, listFiles } = await createClientBehindProxy();
 
     await openRemoteBudget(runtime, await uploadBudget(server));
 
@@ -118,7 +118,7 @@ describe('a download', () => {
   });
 
   it('starts again when the budget is reset meanwhile', async () => {
-    const { proxy, runtime } = await createPhoneBehindProxy();
+    const { proxy, runtime } = await createClientBehindProxy();
     const remoteBudget = await uploadBudget(server);
     const resetAfterDownload = createResponseFault((response) => resetBudget(remoteBudget).then(() => response));
     proxy.injectFault(DOWNLOAD_PATH, resetAfterDownload, 1);
@@ -136,14 +136,14 @@ describe('a first sync', () => {
   });
 
   async function interruptFirstSync(remoteBudget) {
-    const phone = await createPhoneBehindProxy();
-    phone.proxy.injectFault(SYNC_PATH, FAULTS.cutMidResponse);
-    await openRemoteBudget(phone.runtime, remoteBudget).catch(phone.proxy.clearFault);
-    return phone;
+    const client = await createClientBehindProxy();
+    client.proxy.injectFault(SYNC_PATH, FAULTS.cutMidResponse);
+    await openRemoteBudget(client.runtime, remoteBudget).catch(client.proxy.clearFault);
+    return client;
   }
 
   it('applies 20 days of edits before the budget opens', async () => {
-    const { runtime } = await createPhoneBehindProxy();
+    const { runtime } = await createClientBehindProxy();
 
     const { budget } = await openRemoteBudget(runtime, budgetWithLog);
 
@@ -151,7 +151,7 @@ describe('a first sync', () => {
   });
 
   it('leaves no message in the unflushed write-ahead log', async () => {
-    const { runtime, directory } = await createPhoneBehindProxy();
+    const { runtime, directory } = await createClientBehindProxy();
     const copyPath = `${createTestDirectory()}/db.sqlite`;
 
     const { localBudget } = await openRemoteBudget(runtime, budgetWithLog);
@@ -161,7 +161,7 @@ describe('a first sync', () => {
   });
 
   it('reports progress after each 750 messages', async () => {
-    const { runtime } = await createPhoneBehindProxy();
+    const { runtime } = await createClientBehindProxy();
     const fractions = [];
 
     await openRemoteBudget(runtime, budgetWithLog, {
@@ -207,7 +207,7 @@ describe('a first sync', () => {
 
   /** Returns a phone whose app was killed after the last chunk for which `isKillPoint(fraction)` is true. */
   async function killFirstSync(remoteBudget, isKillPoint) {
-    const { runtime, directory, proxy } = await createPhoneBehindProxy();
+    const { runtime, directory, proxy } = await createClientBehindProxy();
     const killedDirectory = createTestDirectory();
     const killedServices = { ...createNodeServices(killedDirectory), secureStore: runtime.services.secureStore };
     // A killed process leaves its files and settings as they are between two synchronous steps.

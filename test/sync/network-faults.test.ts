@@ -138,7 +138,7 @@ describe('a large outbox', () => {
     expect(await listServerMessages()).toHaveLength(300);
   });
 
-  it('fails with requestTooLarge when a proxy refuses a single message', async () => {
+  it('fails with requestTooLarge when a proxy rejects a single message', async () => {
     const { budget, proxy, runSync } = await openBehindProxy();
     insertNotes(budget, 4, 'x'.repeat(20_000));
     proxy.injectFault(SYNC_PATH, createBodyLimitFault(10_000));

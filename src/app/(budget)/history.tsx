@@ -1,11 +1,13 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { HistoryScreen } from '../../features/history/history-screen';
+import { useTranslator } from '../../ui/use-translator';
 
 export default function HistoryRoute(): ReactElement {
+  const t = useTranslator();
   return (
     <>
-      <Stack.Screen options={{ title: 'History' }} />
+      <Stack.Screen options={{ title: t('History') }} />
       <HistoryScreen />
     </>
   );

@@ -1,16 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { NewPasswordFields } from '../../components/forms/new-password-fields';
-import { MIN_BACKUP_PASSWORD_LENGTH, saveBackupPassword } from '../../core/sync/backups/backup-password';
+import { NewPasswordFields, useNewPassword } from '../../components/forms/new-password-fields';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
-import { useNewPassword } from '../../hooks/input/use-new-password';
 import { useServices } from '../../hooks/runtime/use-services';
-import { useSheetCancellation } from '../../hooks/input/use-sheet-cancellation';
 import { ErrorText } from '../../ui/elements/error-text';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Sheet } from '../../ui/layout/sheet';
 import { Text } from '../../ui/elements/text';
+import { MIN_BACKUP_PASSWORD_LENGTH, saveBackupPassword } from '../../core/sync/backups/backup-settings';
+import { useTranslator } from '../../ui/use-translator';
+import { useForm } from '../../hooks/input/use-form';
 import { HAS_PASSWORD_QUERY_KEY } from './use-backup-status';
 
 interface BackupPasswordSheetProps {
@@ -20,10 +20,11 @@ interface BackupPasswordSheetProps {
 }
 
 export function BackupPasswordSheet({ onSaved, onClose }: BackupPasswordSheetProps): ReactElement {
+  const t = useTranslator();
   const { secureStore } = useServices();
   const queryClient = useQueryClient();
   const newPassword = useNewPassword(MIN_BACKUP_PASSWORD_LENGTH);
-  const cancelEditing = useSheetCancellation(newPassword.hasInput, onClose);
+  const { cancelForm } = useForm(newPassword.hasInput, onClose);
   const { mutate, isPending, error } = useExclusiveMutation({
     async mutationFn(password: string) {
       await saveBackupPassword(secureStore, password);
@@ -41,19 +42,26 @@ export function BackupPasswordSheet({ onSaved, onClose }: BackupPasswordSheetPro
 
   return (
     <Sheet
-      title="Backup Password"
-      onClose={cancelEditing}
-      action={{ label: 'Save', onPress: savePassword, isDisabled: isPending }}
+      title={t('Backup Password')}
+      onClose={cancelForm}
+      action={{ label: t('Save'), onPress: savePassword, isDisabled: isPending }}
     >
       <ScrollScreen>
         <Text color="textSecondary">
-          Use at least {MIN_BACKUP_PASSWORD_LENGTH} characters, and keep the password somewhere other than this phone.
-          Nobody can open the backups without it.
+          {t(
+            'Use at least {{count}} characters, and keep the password somewhere other than this phone. Nobody can open the backups without it.',
+            {
+              count: MIN_BACKUP_PASSWORD_LENGTH,
+              defaultValue_one: t(
+                'Use at least {{count}} character, and keep the password somewhere other than this phone. Nobody can open the backups without it.',
+              ),
+            },
+          )}
         </Text>
-        <NewPasswordFields label="New backup password" newPassword={newPassword} onSubmit={savePassword} />
-        {error && <ErrorText message={describeError(error)} />}
+        <NewPasswordFields label={t('New backup password')} newPassword={newPassword} onSubmit={savePassword} />
+        {error && <ErrorText message={describeError(t, error)} />}
         <Text variant="caption" color="textSecondary">
-          Backups that have already left the app keep the password that they were made with.
+          {t('Backups that have already left the app keep the password that they were made with.')}
         </Text>
       </ScrollScreen>
     </Sheet>

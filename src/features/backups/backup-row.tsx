@@ -7,6 +7,7 @@ import { useToday } from '../../hooks/runtime/use-today';
 import type { MenuAction } from '../../ui/controls/controls';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
+import { useTranslator } from '../../ui/use-translator';
 import { describeBackup } from './describe-backup';
 import type { BackupActions } from './use-backup-actions';
 
@@ -17,37 +18,40 @@ interface BackupRowProps {
 }
 
 export function BackupRow({ backup, isEncrypted, actions }: BackupRowProps): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const { dateFormat } = useDisplayPreferences();
-  const { date, time, size } = describeBackup(backup, useToday(), dateFormat);
+  const { date, time, size } = describeBackup(t, backup, useToday(), dateFormat);
   const shareAction: MenuAction = {
-    title: 'Share',
+    title: t('Share'),
     icon: ICONS.share,
     onSelect: () => (isEncrypted ? actions.shareWithPassword(backup) : actions.shareWithoutPassword(backup)),
   };
   const plaintextAction: MenuAction = {
-    title: 'Share Without Password',
+    title: t('Share Without Password'),
     icon: ICONS.unlocked,
     onSelect: () => actions.shareWithoutPassword(backup),
   };
   const restoreAction: MenuAction = {
-    title: 'Restore as New Budget',
+    title: t('Restore as New Budget'),
     icon: ICONS.restore,
     onSelect: () => router.navigate({ pathname: '/restore-backup', params: { fileName: backup.fileName } }),
   };
   const deleteAction: MenuAction = {
-    title: 'Delete',
+    title: t('Delete'),
     icon: ICONS.delete,
     isDestructive: true,
     onSelect: () => actions.deleteBackup(backup),
   };
   const sections = [isEncrypted ? [shareAction, plaintextAction] : [shareAction], [restoreAction], [deleteAction]];
-  const kind = backup.isPreviousCopy ? 'previous copy' : 'backup';
+  const menuLabel = backup.isPreviousCopy
+    ? t('Actions for the previous copy of {{date}} at {{time}}', { date, time })
+    : t('Actions for the backup of {{date}} at {{time}}', { date, time });
   return (
     <ListRow
-      title={backup.isPreviousCopy ? 'Previous Copy' : date}
+      title={backup.isPreviousCopy ? t('Previous Copy') : date}
       subtitle={backup.isPreviousCopy ? `${date} · ${time} · ${size}` : `${time} · ${size}`}
-      accessory={<MenuButton label={`Actions for the ${kind} of ${date} at ${time}`} sections={sections} />}
+      accessory={<MenuButton label={menuLabel} sections={sections} />}
     />
   );
 }

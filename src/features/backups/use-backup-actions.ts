@@ -1,7 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { loadBackupPassword } from '../../core/sync/backups/backup-password';
-import { LAST_BACKUP_RESULT } from '../../core/sync/backups/backup-settings';
+import { LAST_BACKUP_RESULT, loadBackupPassword } from '../../core/sync/backups/backup-settings';
 import type { Backup } from '../../core/sync/backups/internal-backups';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import {
@@ -17,6 +16,7 @@ import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { useServices } from '../../hooks/runtime/use-services';
 import { showErrorToast, showToast } from '../../ui/feedback/show-toast';
+import { useTranslator } from '../../ui/use-translator';
 import { BACKUPS_QUERY_KEY } from './use-backup-status';
 
 export interface BackupActions {
@@ -36,10 +36,8 @@ export interface BackupActions {
   deleteBackup: (backup: Backup) => void;
 }
 
-const PLAINTEXT_WARNING =
-  'This budget is end-to-end encrypted. Without a password, anyone who gets a backup can read all of it.';
-
 export function useBackupActions(isEncrypted: boolean): BackupActions {
+  const t = useTranslator();
   const runtime = useRuntime();
   const queryClient = useQueryClient();
   const session = useBudgetSession();
@@ -48,7 +46,7 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
 
   function showError(error: Error): void {
     recordError(runtime, 'Backup', error);
-    showErrorToast(describeError(error));
+    showErrorToast(describeError(t, error));
   }
 
   const { mutate: runAction, isPending } = useMutation({
@@ -57,17 +55,24 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
   });
   const manualBackup = useExclusiveMutation({
     mutationFn: () => backUpNow(runtime),
-    onSuccess(problem) {
-      haptics.playFeedback(problem === null ? 'success' : 'error');
-      if (problem === null) {
-        showToast('Backed up');
+    onSuccess(failure) {
+      haptics.playFeedback(failure === null ? 'success' : 'error');
+      if (failure === null) {
+        showToast(t('Backed up'));
       }
     },
     onError: showError,
   });
 
   function confirmPlaintext(title: string, confirmLabel: string): Promise<boolean> {
-    return controls.confirmAction({ title, message: PLAINTEXT_WARNING, confirmLabel, isDestructive: true });
+    return controls.confirmAction({
+      title,
+      message: t(
+        'This budget is end-to-end encrypted. Without a password, anyone who gets a backup can read all of it.',
+      ),
+      confirmLabel,
+      isDestructive: true,
+    });
   }
 
   async function chooseDirectory(): Promise<void> {
@@ -82,7 +87,7 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
   }
 
   async function setProtection(isProtected: boolean): Promise<void> {
-    if (isProtected || (await confirmPlaintext('Copy backups without a password?', 'Turn Off'))) {
+    if (isProtected || (await confirmPlaintext(t('Copy backups without a password?'), t('Turn Off')))) {
       await setCopyProtection(runtime, session.localBudget.fileId, isProtected);
     }
   }
@@ -98,16 +103,16 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
   }
 
   async function shareWithoutPassword(backup: Backup): Promise<void> {
-    if (!isEncrypted || (await confirmPlaintext('Share without a password?', 'Share'))) {
+    if (!isEncrypted || (await confirmPlaintext(t('Share without a password?'), t('Share')))) {
       await fileExchange.shareZip(backup.path);
     }
   }
 
   async function confirmDeletion(backup: Backup): Promise<void> {
     const isConfirmed = await controls.confirmAction({
-      title: 'Delete this backup?',
-      message: 'The budget that you use now stays as it is, and so does a copy in your backup folder.',
-      confirmLabel: 'Delete',
+      title: t('Delete this backup?'),
+      message: t('The budget that you use now stays as it is, and so does a copy in your backup folder.'),
+      confirmLabel: t('Delete'),
       isDestructive: true,
     });
     if (isConfirmed) {

@@ -1,6 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { loadBackupPassword } from '../../core/sync/backups/backup-password';
-import { LAST_BACKUP_RESULT, type BackupProblem } from '../../core/sync/backups/backup-settings';
+import { LAST_BACKUP_RESULT, type BackupProblem, loadBackupPassword } from '../../core/sync/backups/backup-settings';
 import { listBackups, type Backup } from '../../core/sync/backups/internal-backups';
 import { recordError } from '../../core/runtime/logging/error-log';
 import { useBackupProblem } from '../../hooks/runtime/use-backup-problem';
@@ -12,7 +11,7 @@ import { useSetting } from '../../hooks/runtime/use-setting';
 export interface BackupStatus {
   /** Undefined until they have been listed. */
   backups: Backup[] | undefined;
-  problem: BackupProblem | null;
+  failure: BackupProblem | null;
   hasPassword: boolean;
 }
 
@@ -23,7 +22,7 @@ export function useBackupStatus(): BackupStatus {
   const runtime = useRuntime();
   const { fileSystem, secureStore } = useServices();
   const { directory } = useBudgetSession().localBudget;
-  const problem = useBackupProblem();
+  const failure = useBackupProblem();
   const [lastResult] = useSetting(LAST_BACKUP_RESULT);
   const backupsQuery = useQuery({
     queryKey: [...BACKUPS_QUERY_KEY, directory, lastResult?.finishedAt],
@@ -40,7 +39,7 @@ export function useBackupStatus(): BackupStatus {
   });
   return {
     backups: backupsQuery.data,
-    problem,
+    failure,
     hasPassword: passwordQuery.data ?? false,
   };
 }

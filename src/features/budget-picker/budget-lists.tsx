@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SignOutRow } from '../../components/status/sign-out-row';
-import { SignedInRow } from '../../components/status/signed-in-row';
+import { SignOutRow, SignedInRow } from '../../components/status/sign-out-row';
 import { toAppError } from '../../core/foundation/errors/app-error';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import {
@@ -11,9 +10,8 @@ import {
   type MovedBudget,
 } from '../../core/runtime/local-budgets/find-moved-budget';
 import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets/local-budgets';
-import { refreshRemoteBudgets } from '../../core/runtime/lifecycle/open-budget';
+import { refreshRemoteBudgets, type BudgetChoice } from '../../core/runtime/lifecycle/open-budget';
 import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
-import type { BudgetChoice } from '../../core/runtime/lifecycle/switch-budget';
 import { formatServerAddress } from '../../core/server/format-server-address';
 import { useRuntime, useRuntimeState } from '../../hooks/runtime/use-runtime';
 import { useSetting } from '../../hooks/runtime/use-setting';
@@ -23,6 +21,7 @@ import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { LocalBudgetRow } from './local-budget-row';
 import { RemoteBudgetList } from './remote-budget-list';
 
@@ -36,6 +35,7 @@ interface BudgetListsProps {
 
 /** The budgets on the phone, which open without a network, and those that are only on the server. */
 export function BudgetLists({ previousChoice, openError, onChoose, onChooseMoved }: BudgetListsProps): ReactElement {
+  const t = useTranslator();
   const runtime = useRuntime();
   const router = useRouter();
   const startupError = useRuntimeState((state) => state.startupError);
@@ -61,18 +61,20 @@ export function BudgetLists({ previousChoice, openError, onChoose, onChooseMoved
 
   return (
     <ScrollScreen refresh={{ refreshing: query.isRefetching, onRefresh: () => void query.refetch() }}>
-      {openError && <ErrorText message={describeError(openError)} />}
+      {openError && <ErrorText message={describeError(t, openError)} />}
       {!openError && startupError && (
-        <ErrorText message={`Your last budget didn’t open. ${describeError(startupError)}`} />
+        <ErrorText
+          message={t('Your last budget didn’t open. {{reason}}', { reason: describeError(t, startupError) })}
+        />
       )}
       {isDamaged && (
         <Button
-          label="Check & Repair"
+          label={t('Check & Repair')}
           onPress={() => router.navigate({ pathname: '/repair-budget', params: { directory } })}
         />
       )}
       {localBudgets.length > 0 && (
-        <Section title="On This Phone">
+        <Section title={t('On This Phone')}>
           {localBudgets.map((budget) => (
             <LocalBudgetRow
               key={budget.directory}
@@ -91,12 +93,12 @@ export function BudgetLists({ previousChoice, openError, onChoose, onChooseMoved
       />
       <Section>
         <ListRow
-          title="Restore from a Backup"
+          title={t('Restore from a Backup')}
           icon={ICONS.restore}
           onPress={() => router.navigate('/restore-backup')}
         />
         <ListRow
-          title="Change Server"
+          title={t('Change Server')}
           subtitle={formatServerAddress(serverUrl)}
           icon={ICONS.server}
           onPress={() => router.navigate('/connect')}

@@ -5,12 +5,14 @@ import { useBackButton } from '../../hooks/input/use-back-button';
 import { Button } from '../../ui/controls/button';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Text } from '../../ui/elements/text';
+import { useTranslator } from '../../ui/use-translator';
 import { BudgetLists } from './budget-lists';
 import { DownloadSteps } from './download-steps';
 import { MovedServerPrompt } from './moved-server-prompt';
 import { useOpenBudget } from './use-open-budget';
 
 export function BudgetPickerScreen(): ReactElement {
+  const t = useTranslator();
   const { choice, needsKeyPassword, isOpening, progress, error, openBudget, submitKeyPassword, cancelOpening } =
     useOpenBudget();
   const [movedBudget, setMovedBudget] = useState<MovedBudget | null>(null);
@@ -26,11 +28,11 @@ export function BudgetPickerScreen(): ReactElement {
         {needsKeyPassword && (
           <>
             <Text color="textSecondary">
-              This budget is encrypted. Enter the password of its key, which can differ from the server’s.
+              {t('This budget is encrypted. Enter the password of its key, which can differ from the server’s.')}
             </Text>
             <PasswordForm
-              label="Key password"
-              submitLabel="Unlock"
+              label={t('Key password')}
+              submitLabel={t('Unlock')}
               error={error}
               isSubmitting={isOpening}
               onSubmit={submitKeyPassword}
@@ -38,7 +40,7 @@ export function BudgetPickerScreen(): ReactElement {
           </>
         )}
         {progress && <DownloadSteps progress={progress} />}
-        {canCancel && <Button variant="plain" label="Cancel" onPress={cancelOpening} />}
+        {canCancel && <Button variant="plain" label={t('Cancel')} onPress={cancelOpening} />}
       </ScrollScreen>
     );
   }

@@ -8,12 +8,13 @@ import { removeLocalBudget } from '../../core/runtime/lifecycle/remove-local-bud
 import { formatServerAddress } from '../../core/server/format-server-address';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
 import { useRuntime, useRuntimeState } from '../../hooks/runtime/use-runtime';
-import { useServices } from '../../hooks/runtime/use-services';
+import { useConfirmAction } from '../../hooks/input/use-confirm-action';
 import { createStyles } from '../../ui/theme/create-styles';
 import { IconButton } from '../../ui/controls/icon-button';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { showErrorToast } from '../../ui/feedback/show-toast';
+import { useTranslator } from '../../ui/use-translator';
 
 interface LocalBudgetRowProps {
   localBudget: LocalBudget;
@@ -29,18 +30,19 @@ export function LocalBudgetRow({
   isMissingOnServer,
   onPress,
 }: LocalBudgetRowProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const runtime = useRuntime();
-  const { confirmAction } = useServices().controls;
+  const confirmAction = useConfirmAction();
   const { name, directory, serverUrl } = localBudget;
   const isOpen = useRuntimeState((state) => state.session?.localBudget.directory === directory);
   const removal = useExclusiveMutation({
     async mutationFn() {
       const warning = await describeRemovalLoss(runtime, localBudget);
       const isConfirmed = await confirmAction({
-        title: `Remove “${name}” from this phone?`,
-        message: `${warning} Its backups in the app are removed too.`,
-        confirmLabel: 'Remove',
+        title: t('Remove “{{name}}” from this phone?', { name }),
+        message: `${warning} ${t('Its backups in the app are removed too.')}`,
+        confirmLabel: t('Remove'),
         isDestructive: true,
       });
       if (isConfirmed) {
@@ -49,18 +51,20 @@ export function LocalBudgetRow({
     },
     onError(error) {
       recordError(runtime, 'Recovery', error);
-      showErrorToast(describeError(error));
+      showErrorToast(describeError(t, error));
     },
   });
 
   function describeAvailability(): string {
     if (isFromOtherServer) {
-      return serverUrl === UNKNOWN_SERVER_URL ? 'Not syncing' : `Not syncing · From ${formatServerAddress(serverUrl)}`;
+      return serverUrl === UNKNOWN_SERVER_URL
+        ? t('Not syncing')
+        : t('Not syncing · From {{address}}', { address: formatServerAddress(serverUrl) });
     }
     if (isMissingOnServer) {
-      return 'No longer on your server';
+      return t('No longer on your server');
     }
-    return isOpen ? 'Open now' : 'Available offline';
+    return isOpen ? t('Open now') : t('Available offline');
   }
 
   return (
@@ -75,7 +79,7 @@ export function LocalBudgetRow({
         />
       </View>
       <IconButton
-        label={`Remove ${name} from this phone`}
+        label={t('Remove {{name}} from this phone', { name })}
         icon={ICONS.delete}
         color="textSecondary"
         isDisabled={removal.isPending}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { MovedBudget } from '../../core/runtime/local-budgets/find-moved-budget';
 import { UNKNOWN_SERVER_URL } from '../../core/runtime/local-budgets/local-budgets';
-import type { BudgetChoice } from '../../core/runtime/lifecycle/switch-budget';
 import { formatServerAddress } from '../../core/server/format-server-address';
 import { useBackButton } from '../../hooks/input/use-back-button';
 import { Button } from '../../ui/controls/button';
@@ -9,6 +8,8 @@ import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { Text } from '../../ui/elements/text';
+import type { BudgetChoice } from '../../core/runtime/lifecycle/open-budget';
+import { useTranslator } from '../../ui/use-translator';
 
 interface MovedServerPromptProps extends MovedBudget {
   onChoose: (choice: BudgetChoice) => void;
@@ -21,10 +22,14 @@ export function MovedServerPrompt({
   onChoose,
   onClose,
 }: MovedServerPromptProps): ReactElement {
+  const t = useTranslator();
   const origin =
     localBudget.serverUrl === UNKNOWN_SERVER_URL
-      ? `This phone has lost the address that “${localBudget.name}” came from.`
-      : `“${localBudget.name}” came to this phone from ${formatServerAddress(localBudget.serverUrl)}.`;
+      ? t('This phone has lost the address that “{{name}}” came from.', { name: localBudget.name })
+      : t('“{{name}}” came to this phone from {{address}}.', {
+          name: localBudget.name,
+          address: formatServerAddress(localBudget.serverUrl),
+        });
   useBackButton(onClose);
 
   function chooseBudget(choice: BudgetChoice): void {
@@ -35,27 +40,29 @@ export function MovedServerPrompt({
   return (
     <ScrollScreen>
       <Text role="heading" variant="display">
-        Did your server move?
+        {t('Did your server move?')}
       </Text>
-      <Text color="textSecondary">{origin} The server that you’re signed in to has the same budget.</Text>
+      <Text color="textSecondary">
+        {origin} {t('The server that you’re signed in to has the same budget.')}
+      </Text>
       <Section>
         <ListRow
-          title="Yes, Sync with the New Address"
-          subtitle="Keeps this phone’s copy and sends its unsent changes."
+          title={t('Yes, Sync with the New Address')}
+          subtitle={t('Keeps this phone’s copy and sends its unsent changes.')}
           onPress={() => chooseBudget({ source: 'moved', budget: localBudget })}
         />
         <ListRow
-          title="No, Download a Separate Copy"
-          subtitle="The earlier copy stays on this phone as it is."
+          title={t('No, Download a Separate Copy')}
+          subtitle={t('The earlier copy stays on this phone as it is.')}
           onPress={() => chooseBudget({ source: 'remote', budget: remoteBudget })}
         />
         <ListRow
-          title="Decide Later"
-          subtitle="Opens this phone’s copy without syncing."
+          title={t('Decide Later')}
+          subtitle={t('Opens this phone’s copy without syncing.')}
           onPress={() => chooseBudget({ source: 'local', budget: localBudget })}
         />
       </Section>
-      <Button variant="plain" label="Cancel" onPress={onClose} />
+      <Button variant="plain" label={t('Cancel')} onPress={onClose} />
     </ScrollScreen>
   );
 }

@@ -9,6 +9,7 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 
 interface RemoteBudgetListProps {
   /** The request for all of the server's budgets. */
@@ -19,18 +20,19 @@ interface RemoteBudgetListProps {
 }
 
 export function RemoteBudgetList({ query, budgets, onSelect }: RemoteBudgetListProps): ReactElement | null {
+  const t = useTranslator();
   const router = useRouter();
-  const retryAction = { label: 'Try Again', onPress: () => void query.refetch() };
-  const signInAction = { label: 'Sign In', onPress: () => router.navigate('/connect') };
+  const retryAction = { label: t('Try Again'), onPress: () => void query.refetch() };
+  const signInAction = { label: t('Sign In'), onPress: () => router.navigate('/connect') };
 
   if (query.isPending) {
-    return <ActivityIndicator accessible accessibilityLabel="Loading budgets" />;
+    return <ActivityIndicator accessible accessibilityLabel={t('Loading budgets')} />;
   }
   if (query.isError) {
     return (
       <EmptyState
-        title="Couldn’t check the server"
-        message={describeError(query.error)}
+        title={t('Couldn’t check the server')}
+        message={describeError(t, query.error)}
         action={requiresSignIn(query.error) ? signInAction : retryAction}
       />
     );
@@ -38,8 +40,8 @@ export function RemoteBudgetList({ query, budgets, onSelect }: RemoteBudgetListP
   if (query.data.length === 0) {
     return (
       <EmptyState
-        title="No budgets on the server"
-        message="Create one in Actual’s web app, or ask a budget’s owner to share it with you."
+        title={t('No budgets on the server')}
+        message={t('Create one in Actual’s web app, or ask a budget’s owner to share it with you.')}
         action={retryAction}
       />
     );
@@ -48,12 +50,12 @@ export function RemoteBudgetList({ query, budgets, onSelect }: RemoteBudgetListP
     return null;
   }
   return (
-    <Section title="On the Server">
+    <Section title={t('On the Server')}>
       {budgets.map((remoteBudget) => (
         <ListRow
           key={remoteBudget.fileId}
           title={remoteBudget.name}
-          subtitle={remoteBudget.keyId === null ? undefined : 'Encrypted'}
+          subtitle={remoteBudget.keyId === null ? undefined : t('Encrypted')}
           icon={remoteBudget.keyId === null ? { ios: 'arrow.down.circle', material: 'download' } : ICONS.lock}
           onPress={() => onSelect(remoteBudget)}
         />

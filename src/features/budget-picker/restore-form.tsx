@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { NewPasswordFields } from '../../components/forms/new-password-fields';
+import { NewPasswordFields, useNewPassword } from '../../components/forms/new-password-fields';
 import { formatBackupTime } from '../../core/sync/backups/backup-file-name';
 import type { BackupFile } from '../../core/sync/backups/open-backup-file';
 import { toAppError, type ErrorCode } from '../../core/foundation/errors/app-error';
@@ -8,10 +8,8 @@ import { describeError } from '../../core/foundation/errors/describe-error';
 import { recordError } from '../../core/runtime/logging/error-log';
 import { restoreBackup } from '../../core/runtime/backups/restore-backup';
 import type { RemoteBudget } from '../../core/server/file-requests';
-import { useDiscardConfirmation } from '../../hooks/input/use-discard-confirmation';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
 import { useKeepScreenOn } from '../../hooks/runtime/use-keep-screen-on';
-import { useNewPassword } from '../../hooks/input/use-new-password';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { Button } from '../../ui/controls/button';
 import { ErrorText } from '../../ui/elements/error-text';
@@ -21,6 +19,8 @@ import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { Text } from '../../ui/elements/text';
 import { TextField } from '../../ui/controls/text-field';
+import { useTranslator } from '../../ui/use-translator';
+import { useForm } from '../../hooks/input/use-form';
 
 interface RestoreFormProps {
   file: BackupFile;
@@ -30,9 +30,10 @@ interface RestoreFormProps {
 const NAME_ERROR_CODES: ErrorCode[] = ['emptyName', 'duplicateName', 'textTooLong'];
 
 export function RestoreForm({ file, onRestored }: RestoreFormProps): ReactElement {
+  const t = useTranslator();
   const runtime = useRuntime();
   const queryClient = useQueryClient();
-  const suggestedName = `${file.budgetName} (Restored)`;
+  const suggestedName = t('{{name}} (Restored)', { name: file.budgetName });
   const [name, setName] = useState(suggestedName);
   const keyPassword = useNewPassword();
   const abortController = useRef<AbortController>(null);
@@ -50,7 +51,7 @@ export function RestoreForm({ file, onRestored }: RestoreFormProps): ReactElemen
   });
   useKeepScreenOn(isPending);
   useEffect(() => () => abortController.current?.abort(), []);
-  useDiscardConfirmation(name !== suggestedName || keyPassword.hasInput || isPending);
+  useForm(name !== suggestedName || keyPassword.hasInput || isPending);
   const isNameError = error !== null && NAME_ERROR_CODES.includes(toAppError(error).code);
 
   function submitForm(): void {
@@ -61,30 +62,35 @@ export function RestoreForm({ file, onRestored }: RestoreFormProps): ReactElemen
 
   return (
     <ScrollScreen>
-      <Section footer="This backup becomes a new budget on your server. Your existing budgets stay as they are.">
+      <Section footer={t('This backup becomes a new budget on your server. Your existing budgets stay as they are.')}>
         <ListRow
           title={file.budgetName}
-          subtitle={file.createdAt === null ? 'This backup has no date' : `As of ${formatBackupTime(file.createdAt)}`}
+          subtitle={
+            file.createdAt === null
+              ? t('This backup has no date')
+              : t('As of {{time}}', { time: formatBackupTime(t, file.createdAt) })
+          }
           icon={ICONS.restore}
         />
       </Section>
       <TextField
-        label="New budget name"
+        label={t('New budget name')}
         value={name}
         onChangeText={setName}
-        error={isNameError ? describeError(error) : null}
+        error={isNameError ? describeError(t, error) : null}
       />
       {file.wasEncrypted && (
         <>
-          <NewPasswordFields label="New key password" newPassword={keyPassword} onSubmit={submitForm} />
+          <NewPasswordFields label={t('New key password')} newPassword={keyPassword} onSubmit={submitForm} />
           <Text variant="caption" color="textSecondary">
-            The new budget is end-to-end encrypted, like the original. Every device needs this password to open it. You
-            can reuse the original’s.
+            {t(
+              'The new budget is end-to-end encrypted, like the original. Every device needs this password to open it. You can reuse the original’s.',
+            )}
           </Text>
         </>
       )}
-      {error && !isNameError && <ErrorText message={describeError(error)} />}
-      <Button label="Restore as New Budget" isLoading={isPending} onPress={submitForm} />
+      {error && !isNameError && <ErrorText message={describeError(t, error)} />}
+      <Button label={t('Restore as New Budget')} isLoading={isPending} onPress={submitForm} />
     </ScrollScreen>
   );
 }

@@ -2,17 +2,18 @@ import { useRouter } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { countUnsentChanges } from '../../core/storage/changes/outbox';
 import { getSyncState } from '../../core/storage/changes/sync-state';
-import { formatCount } from '../../core/foundation/i18n/format-count';
 import { toAppError } from '../../core/foundation/errors/app-error';
 import { recordError } from '../../core/runtime/logging/error-log';
 import type { BudgetSession } from '../../core/runtime/runtime';
-import { switchBudget, type BudgetChoice } from '../../core/runtime/lifecycle/switch-budget';
 import type { DownloadProgress } from '../../core/sync/download/download-budget';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
 import { useKeepScreenOn } from '../../hooks/runtime/use-keep-screen-on';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
-import { useServices } from '../../hooks/runtime/use-services';
+import { useConfirmAction } from '../../hooks/input/use-confirm-action';
 import type { Confirmation } from '../../ui/controls/controls';
+import { type BudgetChoice, switchBudget } from '../../core/runtime/lifecycle/open-budget';
+import { useTranslator } from '../../ui/use-translator';
+import type { Translator } from '../../core/foundation/i18n/translator';
 
 interface OpenRequest {
   choice: BudgetChoice;
@@ -34,9 +35,10 @@ interface BudgetOpener {
 }
 
 export function useOpenBudget(): BudgetOpener {
+  const t = useTranslator();
   const runtime = useRuntime();
   const router = useRouter();
-  const { confirmAction } = useServices().controls;
+  const confirmAction = useConfirmAction();
   const abortController = useRef<AbortController>(null);
   const [progress, setProgress] = useState<DownloadProgress | null>(null);
   const mutation = useExclusiveMutation({
@@ -69,7 +71,7 @@ export function useOpenBudget(): BudgetOpener {
     progress: mutation.isPending ? progress : null,
     error: isKeyRequired ? null : mutation.error,
     async openBudget(choice) {
-      const confirmation = getSwitchConfirmation(runtime.state.getState().session, choice);
+      const confirmation = getSwitchConfirmation(t, runtime.state.getState().session, choice);
       if (confirmation === null || (await confirmAction(confirmation))) {
         mutation.mutate({ choice });
       }
@@ -82,7 +84,11 @@ export function useOpenBudget(): BudgetOpener {
   };
 }
 
-function getSwitchConfirmation(session: BudgetSession | null, choice: BudgetChoice): Confirmation | null {
+function getSwitchConfirmation(
+  t: Translator,
+  session: BudgetSession | null,
+  choice: BudgetChoice,
+): Confirmation | null {
   if (session === null || (choice.source !== 'remote' && choice.budget.directory === session.localBudget.directory)) {
     return null;
   }
@@ -91,8 +97,12 @@ function getSwitchConfirmation(session: BudgetSession | null, choice: BudgetChoi
     return null;
   }
   return {
-    title: `“${getSyncState(session.budget.database).budgetName}” has ${formatCount(unsentCount, 'unsent change')}`,
-    message: 'Unsent changes stay on this phone, but won’t sync until you open that budget again.',
-    confirmLabel: 'Switch',
+    title: t('“{{name}}” has {{count}} unsent changes', {
+      name: getSyncState(session.budget.database).budgetName,
+      count: unsentCount,
+      defaultValue_one: '“{{name}}” has {{count}} unsent change',
+    }),
+    message: t('Unsent changes stay on this phone, but won’t sync until you open that budget again.'),
+    confirmLabel: t('Switch'),
   };
 }

@@ -2,14 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   formatFieldChanges,
-  formatValues,
-  maskFieldChanges,
   type HistoryDetails,
+  describeHistoryDetails,
 } from '../../core/domain/history/history-details';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { createStyles } from '../../ui/theme/create-styles';
 import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 
 interface ConflictCardProps {
   title: string;
@@ -20,18 +21,14 @@ interface ConflictCardProps {
 }
 
 export function ConflictCard({ title, details, explanation, children }: ConflictCardProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { formatAmount, describeAmount, maskText } = useMoneyFormatter();
-  const { summary } = details;
-  const fieldChanges = maskFieldChanges(details.fieldChanges, maskText);
-  const lines = [
-    formatValues(summary, formatAmount).join(' · '),
-    ...formatFieldChanges(fieldChanges, formatAmount, '→'),
-  ];
-  const spokenLines = [
-    ...formatValues(summary, describeAmount),
-    ...formatFieldChanges(fieldChanges, describeAmount, 'to'),
-  ];
+  const { dateFormat } = useDisplayPreferences();
+  const visibleDetails = describeHistoryDetails(t, details, { dateFormat, maskText, formatAmount });
+  const spokenDetails = describeHistoryDetails(t, details, { dateFormat, maskText, formatAmount: describeAmount });
+  const lines = [visibleDetails.summary.join(' · '), ...formatFieldChanges(t, visibleDetails.fieldChanges, 'visible')];
+  const spokenLines = [...spokenDetails.summary, ...formatFieldChanges(t, spokenDetails.fieldChanges, 'spoken')];
   return (
     <View style={styles.card}>
       <View accessible aria-label={[title, ...spokenLines, explanation].join(', ')} style={styles.texts}>

@@ -11,6 +11,7 @@ import { editTransaction, readTransactions, writeRow } from '../../../test/suppo
 import { commitChange } from '../../core/storage/changes/commit-change';
 import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 import { updateTransaction } from '../../core/domain/transactions/update-transaction';
+import { TEST_CHANGE } from '../../../test/support/test-budget';
 
 let fixture;
 let budget;
@@ -127,11 +128,11 @@ describe('a change to the balance of a closed account', () => {
   });
 
   it('reopens the account when it is an undo', async () => {
-    commitChange(budget, 'Edited', (change) => updateTransaction(change, fixture.depositIds[1], { amount: 7000 }));
+    commitChange(budget, TEST_CHANGE, (change) => updateTransaction(change, fixture.depositIds[1], { amount: 7000 }));
     EDITS.closeSavings(budget, fixture);
     await renderApp(budget, '/history');
 
-    await pressButton('Undo Edited');
+    await pressButton('Undo Test change');
 
     expect(readSavings()).toMatchObject({ balance: 5000 - 7000, isClosed: false });
   });

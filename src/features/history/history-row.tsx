@@ -1,8 +1,7 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getHistoryDetails } from '../../core/domain/history/get-history-details';
-import { formatFieldChanges, formatValues, maskFieldChanges } from '../../core/domain/history/history-details';
+import { formatFieldChanges, describeHistoryDetails } from '../../core/domain/history/history-details';
 import type { HistoryEntry } from '../../core/domain/history/list-history-entries';
 import { findUndoRejection } from '../../core/sync/undo/undo-history-entry';
 import { describeUndoRejection } from '../../core/domain/history/undo-rejection';
@@ -11,33 +10,41 @@ import { useBudgetScan } from '../../hooks/data/use-budget-scan';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useServices } from '../../hooks/runtime/use-services';
-import { useUndo } from '../../hooks/data/use-undo';
 import { createStyles } from '../../ui/theme/create-styles';
 import { ErrorText } from '../../ui/elements/error-text';
 import { Text } from '../../ui/elements/text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/controls/touchable';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTranslator } from '../../ui/use-translator';
+import { describeChange } from '../../core/storage/changes/change-description';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
+import { formatTime } from '../../core/foundation/dates/format-date';
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { formatAmount, describeAmount, maskText } = useMoneyFormatter();
   const { id, description, timeMs, isUndone } = entry;
-  const { summary, fieldChanges: storedChanges } = useBudgetQuery(getHistoryDetails, id);
-  const fieldChanges = maskFieldChanges(storedChanges, maskText);
+  const title = describeChange(t, description);
+  const details = useBudgetQuery(getHistoryDetails, id);
+  const { dateFormat } = useDisplayPreferences();
+  const visibleDetails = describeHistoryDetails(t, details, { dateFormat, maskText, formatAmount });
+  const spokenDetails = describeHistoryDetails(t, details, { dateFormat, maskText, formatAmount: describeAmount });
   const { haptics } = useServices();
-  const undoEntry = useUndo();
+  const { undoEntry } = useBudgetCommands();
   const undo = useExclusiveMutation({
     mutationFn: () => undoEntry(id),
     onSuccess: (failureReason) => haptics.playFeedback(failureReason === null ? 'success' : 'error'),
   });
   const rejection = useBudgetScan(findUndoRejection, id).data ?? null;
-  const time = lightFormat(timeMs, 'h:mm a');
+  const time = formatTime(t, timeMs);
   const spokenParts = [
-    description,
-    ...formatValues(summary, describeAmount),
-    ...formatFieldChanges(fieldChanges, describeAmount, 'to'),
+    title,
+    ...spokenDetails.summary,
+    ...formatFieldChanges(t, spokenDetails.fieldChanges, 'spoken'),
     time,
   ];
   return (
@@ -49,41 +56,41 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
           style={[styles.texts, !isLargeText && styles.flexibleTexts]}
         >
           <Text color={isUndone ? 'textSecondary' : 'text'} style={[styles.title, isUndone && styles.undoneTitle]}>
-            {description}
+            {title}
           </Text>
-          {summary.length > 0 && (
+          {visibleDetails.summary.length > 0 && (
             <View style={styles.summary}>
-              {formatValues(summary, formatAmount).map((text, index) => (
+              {visibleDetails.summary.map((text, index) => (
                 <Text key={index} variant="secondary" color="textSecondary" numberOfLines={1}>
-                  {index < summary.length - 1 ? `${text} ·` : text}
+                  {index < visibleDetails.summary.length - 1 ? `${text} ·` : text}
                 </Text>
               ))}
             </View>
           )}
-          {formatFieldChanges(fieldChanges, formatAmount, '→').map((line, index) => (
+          {formatFieldChanges(t, visibleDetails.fieldChanges, 'visible').map((line, index) => (
             <Text key={index} variant="secondary" color={isUndone ? 'textSecondary' : 'text'} numberOfLines={3}>
               {line}
             </Text>
           ))}
           <Text variant="caption" color="textSecondary">
-            {rejection === null || isUndone ? time : `${time} · ${describeUndoRejection(rejection)}`}
+            {rejection === null || isUndone ? time : `${time} · ${describeUndoRejection(t, rejection)}`}
           </Text>
         </View>
         {isUndone && (
           <Text variant="secondary" color="textSecondary">
-            Undone
+            {t('Undone')}
           </Text>
         )}
         {!isUndone && rejection === null && (
           <Touchable
-            aria-label={`Undo ${description}`}
+            aria-label={t('Undo {{title}}', { title })}
             disabled={undo.isPending}
             onPress={() => undo.mutate()}
             style={styles.undoTarget}
           >
             <View style={styles.undoButton}>
               <Text variant="secondary" color="accent" style={styles.title}>
-                Undo
+                {t('Undo')}
               </Text>
             </View>
           </Touchable>

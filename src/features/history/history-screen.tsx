@@ -9,11 +9,13 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { ListHeading } from '../../ui/elements/list-heading';
 import { Separator } from '../../ui/elements/separator';
 import { VirtualList } from '../../ui/lists/virtual-list';
+import { useTranslator } from '../../ui/use-translator';
 import { HistoryRow } from './history-row';
 
 const PAGE_SIZE = 100;
 
 export function HistoryScreen(): ReactElement {
+  const t = useTranslator();
   const { dateFormat } = useDisplayPreferences();
   const today = useToday();
   const [limit, setLimit] = useState(PAGE_SIZE);
@@ -25,7 +27,10 @@ export function HistoryScreen(): ReactElement {
       keyExtractor={({ id }) => String(id)}
       onEndReached={() => setLimit(entries.length + PAGE_SIZE)}
       ListEmptyComponent={
-        <EmptyState title="No changes yet" message="Changes that you make on this phone appear here, each with Undo." />
+        <EmptyState
+          title={t('No changes yet')}
+          message={t('Changes that you make on this phone appear here, each with Undo.')}
+        />
       }
       renderItem={({ item: entry, index }) => {
         const date = toCalendarDate(entry.timeMs);
@@ -35,7 +40,7 @@ export function HistoryScreen(): ReactElement {
             {newerEntry !== undefined && toCalendarDate(newerEntry.timeMs) === date ? (
               <Separator />
             ) : (
-              <ListHeading title={formatRelativeDate(date, today, `EEEE ${dateFormat}`)} />
+              <ListHeading title={formatRelativeDate(t, date, today, dateFormat, 'weekdayNumeric')} />
             )}
             <HistoryRow key={entry.id} entry={entry} />
           </>

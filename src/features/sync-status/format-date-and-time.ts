@@ -1,8 +1,8 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { toCalendarDate, type CalendarDate } from '../../core/foundation/dates/calendar-date';
-import { formatRelativeDate, type DateFormat } from '../../core/foundation/dates/format-date';
+import { formatRelativeDate, type DateFormat, formatTime } from '../../core/foundation/dates/format-date';
+import type { Translator } from '../../core/foundation/i18n/translator';
 
 /** Such as "Today, 9:41 AM". */
-export function formatDateAndTime(timeMs: number, today: CalendarDate, dateFormat: DateFormat): string {
-  return `${formatRelativeDate(toCalendarDate(timeMs), today, dateFormat)}, ${lightFormat(timeMs, 'h:mm a')}`;
+export function formatDateAndTime(t: Translator, timeMs: number, today: CalendarDate, dateFormat: DateFormat): string {
+  return `${formatRelativeDate(t, toCalendarDate(timeMs), today, dateFormat)}, ${formatTime(t, timeMs)}`;
 }

@@ -11,12 +11,14 @@ import { Separator } from '../../ui/elements/separator';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
+import type { LazyText } from '../../core/foundation/i18n/translator';
+import { useTranslator } from '../../ui/use-translator';
 import type { BudgetRecovery } from './use-budget-recovery';
 
-const STEP_LABELS: Record<DownloadProgress['step'], string> = {
-  download: 'Step 1 of 3: Downloading',
-  unpack: 'Step 2 of 3: Unpacking',
-  sync: 'Step 3 of 3: Applying changes',
+const STEP_LABELS: Record<DownloadProgress['step'], LazyText> = {
+  download: (t) => t('Step 1 of 3: Downloading'),
+  unpack: (t) => t('Step 2 of 3: Unpacking'),
+  sync: (t) => t('Step 3 of 3: Applying changes'),
 };
 
 interface RecoveryControlsProps {
@@ -26,30 +28,33 @@ interface RecoveryControlsProps {
 }
 
 export function RecoveryControls({ recovery, oldCopyText }: RecoveryControlsProps): ReactElement {
+  const t = useTranslator();
   const { controls } = useServices();
   const [shouldApplyChanges, setShouldApplyChanges] = useState(true);
   const { isRunning, progress, needsKeyPassword, error, startRecovery, cancelRecovery } = recovery;
 
   async function confirmRecovery(): Promise<void> {
     const changesText = shouldApplyChanges
-      ? 'Your unsent changes are applied again. Any that may clash with another device’s are listed for you to decide.'
-      : 'Changes that only this phone has are listed, but not applied.';
+      ? t(
+          'Your unsent changes are applied again. Any that may clash with another device’s are listed for you to decide.',
+        )
+      : t('Changes that only this phone has are listed, but not applied.');
     const isConfirmed = await controls.confirmAction({
-      title: 'Download this budget again?',
+      title: t('Download this budget again?'),
       message: `${changesText} ${oldCopyText}`,
-      confirmLabel: 'Download',
+      confirmLabel: t('Download'),
     });
     if (isConfirmed) {
       startRecovery({ shouldApplyChanges });
     }
   }
 
-  const cancelButton = <Button variant="plain" label="Cancel" onPress={cancelRecovery} />;
+  const cancelButton = <Button variant="plain" label={t('Cancel')} onPress={cancelRecovery} />;
   if (progress !== null) {
     return (
       <>
-        <Text variant="secondary">{STEP_LABELS[progress.step]}</Text>
-        <ProgressBar label="Download progress" fraction={progress.fraction} />
+        <Text variant="secondary">{STEP_LABELS[progress.step](t)}</Text>
+        <ProgressBar label={t('Download progress')} fraction={progress.fraction} />
         {cancelButton}
       </>
     );
@@ -58,8 +63,8 @@ export function RecoveryControls({ recovery, oldCopyText }: RecoveryControlsProp
     return (
       <>
         <PasswordForm
-          label="New key password"
-          submitLabel="Unlock and Download"
+          label={t('New key password')}
+          submitLabel={t('Unlock and Download')}
           error={error}
           isSubmitting={isRunning}
           onSubmit={(keyPassword) => startRecovery({ shouldApplyChanges, keyPassword })}
@@ -73,14 +78,14 @@ export function RecoveryControls({ recovery, oldCopyText }: RecoveryControlsProp
       <View style={{ marginHorizontal: -SPACING.lg }}>
         <Separator />
         <SwitchRow
-          title="Keep This Phone’s Changes"
-          subtitle="Turn off if the budget was restored to an earlier date on purpose."
+          title={t('Keep This Phone’s Changes')}
+          subtitle={t('Turn off if the budget was restored to an earlier date on purpose.')}
           value={shouldApplyChanges}
           onValueChange={setShouldApplyChanges}
         />
       </View>
-      {error !== null && <ErrorText message={describeError(error)} />}
-      <Button label="Download Again" isLoading={isRunning} onPress={() => void confirmRecovery()} />
+      {error !== null && <ErrorText message={describeError(t, error)} />}
+      <Button label={t('Download Again')} isLoading={isRunning} onPress={() => void confirmRecovery()} />
     </>
   );
 }

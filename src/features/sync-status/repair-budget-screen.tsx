@@ -21,36 +21,42 @@ import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { StatusSummary, type StatusSummaryProps } from '../../ui/elements/status-summary';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import { useTranslator } from '../../ui/use-translator';
 import { RecoveryControls } from './recovery-controls';
 import { useBudgetRecovery } from './use-budget-recovery';
 
-const RESULT_SUMMARIES: Record<RepairResult, StatusSummaryProps> = {
-  intact: {
-    tone: 'positive',
-    icon: ICONS.check,
-    title: 'No damage found',
-    message: 'The budget’s file on this phone is in good order.',
-  },
-  repaired: {
-    tone: 'positive',
-    icon: ICONS.check,
-    title: 'Repaired',
-    message: 'The damaged part of the file was rebuilt. Your unsent changes and backups were kept.',
-  },
-  damaged: {
-    tone: 'warning',
-    icon: ICONS.warning,
-    title: 'Part of the file can’t be read',
-    message: 'Download the budget again from your server. Your unsent changes and backups are kept.',
-  },
-  changesLost: {
-    tone: 'negative',
-    icon: ICONS.error,
-    title: 'The file can’t be read',
-    message:
-      'Download the budget again from your server. Changes that hadn’t synced may be lost. Your backups are kept, and may have some of them.',
-  },
-};
+function summarizeRepair(t: Translator, result: RepairResult): StatusSummaryProps {
+  const summaries: Record<RepairResult, StatusSummaryProps> = {
+    intact: {
+      tone: 'positive',
+      icon: ICONS.check,
+      title: t('No damage found'),
+      message: t('The budget’s file on this phone is in good order.'),
+    },
+    repaired: {
+      tone: 'positive',
+      icon: ICONS.check,
+      title: t('Repaired'),
+      message: t('The damaged part of the file was rebuilt. Your unsent changes and backups were kept.'),
+    },
+    damaged: {
+      tone: 'warning',
+      icon: ICONS.warning,
+      title: t('Part of the file can’t be read'),
+      message: t('Download the budget again from your server. Your unsent changes and backups are kept.'),
+    },
+    changesLost: {
+      tone: 'negative',
+      icon: ICONS.error,
+      title: t('The file can’t be read'),
+      message: t(
+        'Download the budget again from your server. Changes that hadn’t synced may be lost. Your backups are kept, and may have some of them.',
+      ),
+    },
+  };
+  return summaries[result];
+}
 
 /** Repairs the budget in `directory`, by default the last used one. That budget need not open. */
 export function RepairBudgetScreen({ directory }: { directory: string | undefined }): ReactElement {
@@ -64,6 +70,7 @@ export function RepairBudgetScreen({ directory }: { directory: string | undefine
 }
 
 function RepairSteps({ localBudget }: { localBudget: LocalBudget }): ReactElement {
+  const t = useTranslator();
   const runtime = useRuntime();
   const router = useRouter();
   const repair = useExclusiveMutation({
@@ -83,30 +90,32 @@ function RepairSteps({ localBudget }: { localBudget: LocalBudget }): ReactElemen
           tone="accent"
           icon={{ ios: 'wrench.and.screwdriver', material: 'build' }}
           title={localBudget.name}
-          message="Checks this budget’s file on the phone and rebuilds what it can. Nothing on your server changes."
+          message={t(
+            'Checks this budget’s file on the phone and rebuilds what it can. Nothing on your server changes.',
+          )}
         >
-          {repair.error && <ErrorText message={describeError(repair.error)} />}
-          <Button label="Start" isLoading={repair.isPending} onPress={repair.mutate} />
+          {repair.error && <ErrorText message={describeError(t, repair.error)} />}
+          <Button label={t('Start')} isLoading={repair.isPending} onPress={repair.mutate} />
         </StatusSummary>
       </ScrollScreen>
     );
   }
-  const summary = RESULT_SUMMARIES[repair.data];
+  const summary = summarizeRepair(t, repair.data);
   const needsDownload = repair.data === 'damaged' || repair.data === 'changesLost';
   const closeScreen = (): void => router.dismissTo(runtime.state.getState().session === null ? '/budgets' : '/budget');
   return (
     <ScrollScreen>
       <StatusSummary {...summary}>
         {needsDownload ? (
-          <RecoveryControls recovery={recovery} oldCopyText="The damaged file is replaced." />
+          <RecoveryControls recovery={recovery} oldCopyText={t('The damaged file is replaced.')} />
         ) : (
-          <Button label="Done" onPress={closeScreen} />
+          <Button label={t('Done')} onPress={closeScreen} />
         )}
       </StatusSummary>
       {needsDownload && !recovery.isRunning && (
         <>
           <BackupSection directory={localBudget.directory} />
-          <Button variant="plain" label="Not Now" onPress={closeScreen} />
+          <Button variant="plain" label={t('Not Now')} onPress={closeScreen} />
         </>
       )}
     </ScrollScreen>
@@ -115,6 +124,7 @@ function RepairSteps({ localBudget }: { localBudget: LocalBudget }): ReactElemen
 
 /** The Backups screen needs an open budget, and the server may no longer have this one. */
 function BackupSection({ directory }: { directory: string }): ReactElement | null {
+  const t = useTranslator();
   const router = useRouter();
   const { fileSystem } = useRuntime().services;
   const { data: backups = [], error } = useQuery({
@@ -122,14 +132,14 @@ function BackupSection({ directory }: { directory: string }): ReactElement | nul
     queryFn: () => listBackups(fileSystem, directory),
   });
   if (backups.length === 0) {
-    return error && <ErrorText message={describeError(error)} />;
+    return error && <ErrorText message={describeError(t, error)} />;
   }
   return (
-    <Section title="Or Restore a Backup" footer="A backup becomes a new budget on your server.">
+    <Section title={t('Or Restore a Backup')} footer={t('A backup becomes a new budget on your server.')}>
       {backups.map(({ fileName, createdAt }) => (
         <ListRow
           key={fileName}
-          title={formatBackupTime(createdAt)}
+          title={formatBackupTime(t, createdAt)}
           onPress={() => router.navigate({ pathname: '/restore-backup', params: { fileName } })}
         />
       ))}

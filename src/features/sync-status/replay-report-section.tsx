@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
-import { formatCount } from '../../core/foundation/i18n/format-count';
 import { canApplyListedChange } from '../../core/sync/recovery/listed-changes';
 import { REPLAY_REPORT } from '../../core/sync/recovery/replay-report';
 import { useServices } from '../../hooks/runtime/use-services';
@@ -8,13 +7,14 @@ import { useBudgetSetting } from '../../hooks/runtime/use-setting';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
-import { ApplyAgainRow } from './apply-again-row';
-import { RefusedChangeRow } from './refused-change-row';
+import { useTranslator } from '../../ui/use-translator';
+import { ListedChangeRow, ApplyAgainRow } from './listed-change-rows';
 
 const PAGE_SIZE = 30;
 
 /** The outcome of this phone's changes in the latest recovery. */
 export function ReplayReportSection(): ReactElement | null {
+  const t = useTranslator();
   const router = useRouter();
   const { controls } = useServices();
   const [report, setReport] = useBudgetSetting(REPLAY_REPORT);
@@ -22,63 +22,69 @@ export function ReplayReportSection(): ReactElement | null {
   if (report === null) {
     return null;
   }
-  const { appliedCount, refusedChanges, hasUnreadableChanges = false } = report;
-  const refusedCount = refusedChanges.length;
+  const { appliedCount, refusedChanges: listedChanges, hasUnreadableChanges = false } = report;
+  const listedCount = listedChanges.length;
 
   async function dismissReport(): Promise<void> {
     const confirmation = {
-      title: 'Dismiss this list?',
-      message: 'First apply or enter again any change that you still want.',
-      confirmLabel: 'Dismiss',
+      title: t('Dismiss this list?'),
+      message: t('First apply or enter again any change that you still want.'),
+      confirmLabel: t('Dismiss'),
       isDestructive: true,
     };
-    if (refusedCount === 0 || (await controls.confirmAction(confirmation))) {
+    if (listedCount === 0 || (await controls.confirmAction(confirmation))) {
       setReport(null);
     }
   }
 
   return (
-    <Section title="Downloaded Again">
+    <Section title={t('Downloaded Again')}>
       {hasUnreadableChanges && (
         <ListRow
-          title="Unsent changes may be lost"
+          title={t('Unsent changes may be lost')}
           titleColor="warning"
           icon={ICONS.warning}
-          subtitle="The old file couldn’t be read. Check your latest entries."
+          subtitle={t('The old file couldn’t be read. Check your latest entries.')}
         />
       )}
-      {!hasUnreadableChanges && appliedCount + refusedCount === 0 && (
-        <ListRow title="None of your changes were missing" icon={ICONS.check} />
+      {!hasUnreadableChanges && appliedCount + listedCount === 0 && (
+        <ListRow title={t('None of your changes were missing')} icon={ICONS.check} />
       )}
       {appliedCount > 0 && (
         <ListRow
-          title={`${formatCount(appliedCount, 'change')} applied again`}
+          title={t('{{count}} changes applied again', {
+            count: appliedCount,
+            defaultValue_one: '{{count}} change applied again',
+          })}
           icon={ICONS.check}
           onPress={() => router.navigate('/history')}
         />
       )}
-      {refusedCount > 0 && (
+      {listedCount > 0 && (
         <ListRow
-          title={`${formatCount(refusedCount, 'change')} not applied`}
+          title={t('{{count}} changes not applied', {
+            count: listedCount,
+            defaultValue_one: '{{count}} change not applied',
+          })}
           titleColor="warning"
           icon={ICONS.warning}
         />
       )}
-      {refusedChanges.slice(0, visibleCount).map((refusedChange, index) => (
-        <Fragment key={`${index}/${refusedChange.timeMs}`}>
-          <RefusedChangeRow refusedChange={refusedChange} />
-          {canApplyListedChange(refusedChange) && <ApplyAgainRow refusedChange={refusedChange} />}
+      {listedChanges.slice(0, visibleCount).map((listedChange, index) => (
+        <Fragment key={`${index}/${listedChange.timeMs}`}>
+          <ListedChangeRow listedChange={listedChange} />
+          {canApplyListedChange(listedChange) && <ApplyAgainRow listedChange={listedChange} />}
         </Fragment>
       ))}
-      {refusedCount > visibleCount && (
+      {listedCount > visibleCount && (
         <ListRow
-          title="Show More"
+          title={t('Show More')}
           titleColor="accent"
           accessory={null}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      <ListRow title="Dismiss" titleColor="accent" accessory={null} onPress={() => void dismissReport()} />
+      <ListRow title={t('Dismiss')} titleColor="accent" accessory={null} onPress={() => void dismissReport()} />
     </Section>
   );
 }

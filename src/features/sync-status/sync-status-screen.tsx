@@ -4,22 +4,25 @@ import { countUnsentChanges, hasWithheldMessages } from '../../core/storage/chan
 import { getSyncState } from '../../core/storage/changes/sync-state';
 import { HAS_AUTOMATION_FAILED } from '../../core/runtime/session/run-automations';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
-import { useBudgetSetting } from '../../hooks/runtime/use-setting';
+import { useBudgetSetting, useSetting } from '../../hooks/runtime/use-setting';
 import { useSyncRefresh } from '../../hooks/domain/use-sync-refresh';
-import { useSyncStateQuery } from '../../hooks/data/use-sync-state-query';
 import { useToday } from '../../hooks/runtime/use-today';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
+import { SignOutRow, SignedInRow } from '../../components/status/sign-out-row';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
+import { formatServerAddress } from '../../core/server/format-server-address';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useTranslator } from '../../ui/use-translator';
+import { useSyncStateQuery } from '../../hooks/data/use-budget-query';
 import { formatDateAndTime } from './format-date-and-time';
 import { ReplayReportSection } from './replay-report-section';
-import { ServerAccountSection } from './server-account-section';
 import { StatusCard } from './status-card';
 
-const WITHHELD_FOOTER = 'Some details need Actual 26.9 or later. They sync after you update your server.';
-
 export function SyncStatusScreen(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const { dateFormat } = useDisplayPreferences();
   const today = useToday();
@@ -31,28 +34,58 @@ export function SyncStatusScreen(): ReactElement {
     <ScrollScreen refresh={useSyncRefresh()}>
       <StatusCard unsentCount={unsentCount} />
       <ReplayReportSection />
-      <Section title={budgetName} footer={isWithholding ? WITHHELD_FOOTER : undefined}>
+      <Section
+        title={budgetName}
+        footer={
+          isWithholding
+            ? t('Some details need Actual 26.9 or later. They sync after you update your server.')
+            : undefined
+        }
+      >
         <ListRow
-          title="Last Sync"
-          value={lastSyncedAt === null ? 'Never' : formatDateAndTime(lastSyncedAt, today, dateFormat)}
+          title={t('Last Sync')}
+          value={lastSyncedAt === null ? t('Never') : formatDateAndTime(t, lastSyncedAt, today, dateFormat)}
         />
         <ListRow
-          title="Unsent Changes"
-          value={unsentCount === 0 ? 'None' : String(unsentCount)}
+          title={t('Unsent Changes')}
+          value={unsentCount === 0 ? t('None') : String(unsentCount)}
           onPress={unsentCount === 0 ? undefined : () => router.navigate('/history')}
         />
-        <ListRow title="End-to-End Encryption" value={keyId === null ? 'Off' : 'On'} />
-        <ListRow title="Check & Repair" onPress={() => router.navigate('/repair-budget')} />
+        <ListRow title={t('End-to-End Encryption')} value={keyId === null ? t('Off') : t('On')} />
+        <ListRow title={t('Check & Repair')} onPress={() => router.navigate('/repair-budget')} />
         {hasAutomationFailed && (
           <ListRow
-            title="An automatic change failed"
+            title={t('An automatic change failed')}
             titleColor="warning"
             icon={ICONS.warning}
-            subtitle="A funding automation, for example. It is tried again after each sync."
+            subtitle={t('A funding automation, for example. It is tried again after each sync.')}
           />
         )}
       </Section>
       <ServerAccountSection />
     </ScrollScreen>
+  );
+}
+
+/** The open budget's server, and the ways to leave it. */
+function ServerAccountSection(): ReactElement {
+  const t = useTranslator();
+  const router = useRouter();
+  const { serverUrl } = useBudgetSession().localBudget;
+  const [serverProfile] = useSetting(SERVER_PROFILE);
+  const serverVersion = serverProfile?.serverUrl === serverUrl ? serverProfile.serverVersion : undefined;
+  return (
+    <Section title={t('Server')}>
+      <ListRow
+        title={t('Address')}
+        subtitle={formatServerAddress(serverUrl)}
+        icon={ICONS.server}
+        onPress={() => router.navigate('/connect')}
+      />
+      <ListRow title={t('Version')} icon={ICONS.info} value={serverVersion ?? t('Unknown')} />
+      <SignedInRow />
+      <ListRow title={t('Switch Budget')} icon={ICONS.folder} onPress={() => router.navigate('/budgets')} />
+      <SignOutRow />
+    </Section>
   );
 }

@@ -1,11 +1,11 @@
 import type { RowChange } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
-import { formatMonth } from '../../foundation/dates/format-date';
 import { fromStoredMonth } from '../../foundation/dates/month';
-import { describeTransactionChanges } from './describe-transaction-changes';
-import type { FieldChange, HistoryDetails } from './history-details';
-import { mergeRowChanges } from './merge-row-changes';
-import { readStoredRow } from './read-stored-row';
+import type { SqlValue } from '../../storage/database/sqlite-connection';
+import type { FieldChange, HistoryDetails, FieldLabel, HistoryValue } from './history-details';
+import { readStoredRow, readStoredName } from './read-stored-row';
+import { mergeRowChanges } from './row-changes';
+import { getTransactionWriteDetails } from './get-transaction-write-details';
 
 /** A larger entry, or one of several chunks, is too slow to parse while a list scrolls, and has only its description. */
 const MAX_DESCRIBED_JSON_LENGTH = 20_000;
@@ -17,32 +17,36 @@ export function getHistoryDetails(database: Database, entryId: number): HistoryD
        AND NOT EXISTS (SELECT 1 FROM client_history WHERE batch_id = entry.id)`,
     [entryId, MAX_DESCRIBED_JSON_LENGTH],
   );
-  return describeRowChanges(database, JSON.parse(entry?.row_changes ?? '[]'));
+  return getWriteDetails(database, JSON.parse(entry?.row_changes ?? '[]'));
 }
 
-export function describeRowChanges(database: Database, unmergedRowChanges: readonly RowChange[]): HistoryDetails {
+export function getWriteDetails(database: Database, unmergedRowChanges: readonly RowChange[]): HistoryDetails {
   const rowChanges = mergeRowChanges(unmergedRowChanges);
-  const { summary, fieldChanges } = describeTransactionChanges(database, rowChanges);
+  const { summary, fieldChanges } = getTransactionWriteDetails(database, rowChanges);
   return {
     summary,
-    fieldChanges: [...fieldChanges, ...rowChanges.flatMap((rowChange) => describeOtherChange(database, rowChange))],
+    fieldChanges: [...fieldChanges, ...rowChanges.flatMap((rowChange) => listOtherEdits(database, rowChange))],
   };
 }
 
-function describeOtherChange(database: Database, { table, rowId, isInsert, cells }: RowChange): FieldChange[] {
+function listOtherEdits(database: Database, { table, rowId, isInsert, cells }: RowChange): FieldChange[] {
   return cells.flatMap(({ column, previousValue, value }): FieldChange[] => {
     if (column === 'amount' && (table === 'zero_budgets' || table === 'reflect_budgets')) {
       const { category, month } = readStoredRow(database, table, rowId);
-      const categoryName = readStoredRow(database, 'categories', category).name;
-      const label = `${categoryName}, ${formatMonth(fromStoredMonth(Number(month)), 'MMM yyyy')}`;
+      const categoryName = readStoredName(database, 'categories', category);
+      const label: FieldLabel = { type: 'budgetedAmount', categoryName, month: fromStoredMonth(Number(month)) };
       return [{ label, previousValue: Number(previousValue), value: Number(value) }];
     }
     if (column === 'buffered') {
-      return [{ label: 'Held for next month', previousValue: Number(previousValue), value: Number(value) }];
+      return [{ label: { type: 'heldAmount' }, previousValue: Number(previousValue), value: Number(value) }];
     }
     if ((column === 'name' || column === 'tag') && !isInsert) {
-      return [{ label: 'Name', previousValue: String(previousValue ?? 'None'), value: String(value ?? 'None') }];
+      return [{ label: { type: 'name' }, previousValue: toNameValue(previousValue), value: toNameValue(value) }];
     }
     return [];
   });
+}
+
+function toNameValue(name: SqlValue): HistoryValue {
+  return name === null ? { type: 'none' } : String(name);
 }

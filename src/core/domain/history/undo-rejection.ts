@@ -1,18 +1,20 @@
 import type { SyncedTableName } from '../../storage/database/synced-tables';
+import type { LazyText, Translator } from '../../foundation/i18n/translator';
 
 const REJECTION_TEXTS = {
-  alreadyUndone: 'This was already undone.',
-  partlyUndone: 'Only part of this was undone. The rest has been changed since.',
-  changedSince: 'Can’t undo: this has been changed since.',
-  deletedSince: 'Can’t undo: this has been deleted since.',
-  reconciledSince: 'Can’t undo: this transaction has been reconciled since.',
-  refersToDeletedRow: 'Can’t undo: an account, category, payee or group that this needs has been deleted since.',
-  stillInUse: 'Can’t undo: something that this added is now in use.',
-  breaksTransfer: 'Can’t undo: the two sides of a transfer would no longer match.',
-  breaksSplit: 'Can’t undo: the lines of a split would no longer match their transaction.',
-  locationErased: 'Can’t undo: the location’s coordinates were erased.',
-  renamesTag: 'Can’t undo: another device may be using the tag’s old name. Rename it in Tags instead.',
-};
+  alreadyUndone: (t) => t('This was already undone.'),
+  partlyUndone: (t) => t('Only part of this was undone. The rest has been changed since.'),
+  changedSince: (t) => t('Can’t undo: this has been changed since.'),
+  deletedSince: (t) => t('Can’t undo: this has been deleted since.'),
+  reconciledSince: (t) => t('Can’t undo: this transaction has been reconciled since.'),
+  refersToDeletedRow: (t) =>
+    t('Can’t undo: an account, category, payee or group that this needs has been deleted since.'),
+  stillInUse: (t) => t('Can’t undo: something that this added is now in use.'),
+  breaksTransfer: (t) => t('Can’t undo: the two sides of a transfer would no longer match.'),
+  breaksSplit: (t) => t('Can’t undo: the lines of a split would no longer match their transaction.'),
+  locationErased: (t) => t('Can’t undo: the location’s coordinates were erased.'),
+  renamesTag: (t) => t('Can’t undo: another device may be using the tag’s old name. Rename it in Tags instead.'),
+} satisfies Record<string, LazyText>;
 
 export type UndoRejection = keyof typeof REJECTION_TEXTS;
 
@@ -27,6 +29,6 @@ export interface IntegrityViolation {
   deletedRowId?: string;
 }
 
-export function describeUndoRejection(rejection: UndoRejection): string {
-  return REJECTION_TEXTS[rejection];
+export function describeUndoRejection(t: Translator, rejection: UndoRejection): string {
+  return REJECTION_TEXTS[rejection](t);
 }

@@ -1,8 +1,13 @@
 import { exportBudgetZip } from '../../sync/backups/export-budget-zip';
-import { withUnpackedBackup, type BackupFile } from '../../sync/backups/open-backup-file';
+import {
+  withUnpackedBackup,
+  type BackupFile,
+  openBackupFile,
+  RESTORE_DIRECTORY,
+  type OpenBackupResult,
+} from '../../sync/backups/open-backup-file';
 import { createRandomId } from '../../storage/changes/row-id';
 import { AppError } from '../../foundation/errors/app-error';
-import { findNameError, throwIfError } from '../../foundation/errors/find-name-error';
 import { createRemoteBudget } from '../../server/create-remote-budget';
 import { createServerKey, getIterationCount, type ServerKey } from '../../server/create-server-key';
 import { listRemoteBudgets, type RemoteBudget } from '../../server/file-requests';
@@ -10,6 +15,13 @@ import { DATABASE_FILE_NAME } from '../../storage/budget-file/open-budget-direct
 import type { Runtime } from '../runtime';
 import { getAccountConnection, SERVER_PROFILE } from '../auth/server-profile';
 import { saveBudgetKey } from '../auth/stored-budget-keys';
+import { listBackups } from '../../sync/backups/internal-backups';
+import { LOCAL_BUDGETS } from '../local-budgets/local-budgets';
+import { loadBackupPassword } from '../../sync/backups/backup-settings';
+import { throwIfRejected } from '../../foundation/errors/result';
+import { validateName } from '../../foundation/errors/validate-name';
+
+const PICKED_ZIP_PATH = `${RESTORE_DIRECTORY}/picked.zip`;
 
 export interface RestoreOptions {
   name: string;
@@ -30,7 +42,7 @@ export async function restoreBackup(
   const name = options.name.trim();
   const connection = await getAccountConnection(runtime);
   // Two budgets with the same name could not be told apart in the list.
-  throwIfError(findNameError(name, await listRemoteBudgets(connection)));
+  throwIfRejected(validateName(name, await listRemoteBudgets(connection)));
   const key = file.wasEncrypted ? await createKey(runtime, keyPassword) : null;
   // The zip is written again, because an official export holds a login token and the log of its old sync group.
   const zipBytes = await withUnpackedBackup(services, file, async (directory) => {
@@ -56,4 +68,32 @@ function createKey({ services: { cryptoProvider }, settings }: Runtime, password
   }
   const iterationCount = getIterationCount(settings.getValue(SERVER_PROFILE)?.serverVersion);
   return createServerKey(cryptoProvider, { keyId: createRandomId(cryptoProvider), password, iterationCount });
+}
+
+/** `fileName` can come from a link, so it is looked up and never used as a path. Returns null when there is no match. */
+export async function openInternalBackup(
+  { services, settings }: Runtime,
+  fileName: string,
+): Promise<OpenBackupResult | null> {
+  const localBudgets = settings.getValue(LOCAL_BUDGETS);
+  const backups = await Promise.all(localBudgets.map(({ directory }) => listBackups(services.fileSystem, directory)));
+  const backup = backups.flat().find((candidate) => candidate.fileName === fileName);
+  return backup === undefined ? null : openBackupFile(services, backup.path);
+}
+
+/** Tries this phone's backup password on a protected zip. Returns null when the user cancels. */
+export async function pickBackup({ services }: Runtime): Promise<OpenBackupResult | null> {
+  if (!(await services.fileExchange.pickZip(PICKED_ZIP_PATH))) {
+    return null;
+  }
+  return openBackupFile(services, PICKED_ZIP_PATH, (await loadBackupPassword(services.secureStore)) ?? undefined);
+}
+
+/** Opens the zip for which `pickBackup` returned `passwordRequired`. Throws `invalidPassword` for a wrong `password`. */
+export async function unlockPickedBackup({ services }: Runtime, password: string): Promise<OpenBackupResult> {
+  const result = await openBackupFile(services, PICKED_ZIP_PATH, password);
+  if (!result.isOk && result.rejection === 'passwordRequired') {
+    throw new AppError('invalidPassword', `password does not decrypt ${PICKED_ZIP_PATH}`);
+  }
+  return result;
 }

@@ -15,20 +15,20 @@ import { receiveMessages } from '../../../../test/support/test-budget';
 import { createTestDirectory, EMPTY_SNAPSHOT_PATH } from '../../../../test/support/test-paths';
 import { writeRow } from '../../../../test/support/transaction-builders';
 import { formatBackupFileName } from '../../sync/backups/backup-file-name';
-import { saveBackupPassword } from '../../sync/backups/backup-password';
 import {
   BACKUP_DIRECTORY,
   BACKUP_INTERVAL_HOURS,
   BACKUP_KEEP_COUNT,
   LAST_BACKUP_RESULT,
+  saveBackupPassword,
 } from '../../sync/backups/backup-settings';
 import { toCalendarDate } from '../../foundation/dates/calendar-date';
-import { setCopyProtection } from './backup-actions';
 import { ERROR_LOG } from '../logging/error-log';
-import { backUpNow, runDueBackup } from './run-due-backup';
 import { signOut } from '../lifecycle/sign-out';
+import { setCopyProtection } from './backup-actions';
+import { backUpNow, runDueBackup } from './run-due-backup';
 
-async function createPhone(options) {
+async function createClient(options) {
   const storedBudget = await createStoredBudget(options);
   return { ...storedBudget, runtime: createOfflineRuntime(storedBudget) };
 }
@@ -50,7 +50,7 @@ async function createAndUnpackBackup(runtime) {
   return unpackZip(await runtime.services.fileSystem.readFile(backup.path));
 }
 
-const getProblem = (runtime) => runtime.settings.getValue(LAST_BACKUP_RESULT).problem;
+const getFailure = (runtime) => runtime.settings.getValue(LAST_BACKUP_RESULT).problem;
 
 describe('the schedule', () => {
   it.each([
@@ -62,7 +62,7 @@ describe('the schedule', () => {
   ])(
     'has $expectedCount backups $elapsedHours hours after the first, at an interval of $intervalHours',
     async ({ intervalHours, elapsedHours, expectedCount }) => {
-      const { runtime, services } = await createPhone();
+      const { runtime, services } = await createClient();
       await runDueBackup(runtime);
       runtime.settings.setValue(BACKUP_INTERVAL_HOURS, intervalHours);
       const laterTime = services.clock.getCurrentTime() + elapsedHours * 3_600_000;
@@ -75,7 +75,7 @@ describe('the schedule', () => {
   );
 
   it('makes one backup for overlapping calls', async () => {
-    const { runtime } = await createPhone();
+    const { runtime } = await createClient();
 
     await Promise.all([runDueBackup(runtime), runDueBackup(runtime)]);
 
@@ -83,7 +83,7 @@ describe('the schedule', () => {
   });
 
   it('keeps the newest backups', async () => {
-    const { runtime } = await createPhone();
+    const { runtime } = await createClient();
     runtime.settings.setValue(BACKUP_KEEP_COUNT, 2);
 
     await runBackupsOn(runtime, ['2027-01-01', '2027-01-02', '2027-01-03']);
@@ -92,7 +92,7 @@ describe('the schedule', () => {
   });
 
   it('does not let a future-dated backup displace a new one', async () => {
-    const { runtime } = await createPhone();
+    const { runtime } = await createClient();
     runtime.settings.setValue(BACKUP_KEEP_COUNT, 1);
 
     await runBackupsOn(runtime, ['2037-01-01', '2027-01-02']);
@@ -101,7 +101,7 @@ describe('the schedule', () => {
   });
 
   it('keeps the earlier backup and reports the failure when the disk is full', async () => {
-    const { runtime, services } = await createPhone();
+    const { runtime, services } = await createClient();
     runtime.settings.setValue(BACKUP_KEEP_COUNT, 1);
     await runBackupsOn(runtime, ['2027-01-01']);
     jest.spyOn(services.zipArchiver, 'createZip').mockRejectedValue(new Error('No space left on device'));
@@ -109,11 +109,11 @@ describe('the schedule', () => {
     await runBackupsOn(runtime, ['2027-01-02']);
 
     expect(await listBackupDates(runtime)).toEqual(['2027-01-01']);
-    expect(getProblem(runtime)).toBe('diskFull');
+    expect(getFailure(runtime)).toBe('diskFull');
   });
 
   it('records the cause of a failure', async () => {
-    const { runtime, services } = await createPhone();
+    const { runtime, services } = await createClient();
     jest.spyOn(services.zipArchiver, 'createZip').mockRejectedValue(new TypeError());
 
     await backUpNow(runtime);
@@ -122,7 +122,7 @@ describe('the schedule', () => {
   });
 
   it('never deletes a previous copy', async () => {
-    const { runtime, services } = await createPhone();
+    const { runtime, services } = await createClient();
     const fileName = formatBackupFileName('Budget', Date.parse('2026-12-01T12:00'), { isPreviousCopy: true });
     await services.fileSystem.writeFile(`budgets/test/backups/${fileName}`, Uint8Array.of(1));
     runtime.settings.setValue(BACKUP_KEEP_COUNT, 1);
@@ -135,7 +135,7 @@ describe('the schedule', () => {
 
 describe('the zip', () => {
   it('holds the database and metadata without a token or sync ids', async () => {
-    const { runtime } = await createPhone();
+    const { runtime } = await createClient();
 
     const { entryNames, metadata } = await createAndUnpackBackup(runtime);
 
@@ -151,7 +151,7 @@ describe('the zip', () => {
 
   it('has the tables, views and indexes of an official file, the UNIQUE index of tags included', async () => {
     const sql = "SELECT type, name FROM sqlite_master WHERE name NOT LIKE 'sqlite_stat%' ORDER BY name";
-    const { runtime } = await createPhone();
+    const { runtime } = await createClient();
 
     const { selectRows } = await createAndUnpackBackup(runtime);
 
@@ -159,16 +159,16 @@ describe('the zip', () => {
   });
 
   it('holds no bytes of the client tables in free pages', async () => {
-    const { runtime, budget } = await createPhone();
+    const { runtime, budget } = await createClient();
     budget.settings.setValue({ key: 'test' }, 'phone-only '.repeat(2000));
 
     const { databaseBytes } = await createAndUnpackBackup(runtime);
 
-    expect(databaseBytes.toString('latin1').match(/phone-only|client_|test-group/)).toBeNull();
+    expect(databaseBytes.toString('latin1').match(/client-only|client_|test-group/)).toBeNull();
   });
 
   it('includes an edit that has not been synced', async () => {
-    const { runtime, budget } = await createPhone();
+    const { runtime, budget } = await createClient();
     insertPayee(budget, { name: 'Bakery' });
 
     const { selectRows } = await createAndUnpackBackup(runtime);
@@ -177,7 +177,7 @@ describe('the zip', () => {
   });
 
   it('keeps the live row of two tags with the same name', async () => {
-    const { runtime, budget } = await createPhone();
+    const { runtime, budget } = await createClient();
     budget.database.runScript("INSERT INTO tags (id, tag, tombstone) VALUES ('a', 'work', 1), ('b', 'work', 0)");
 
     const { selectRows } = await createAndUnpackBackup(runtime);
@@ -190,7 +190,7 @@ describe('the zip', () => {
     ['a location that another device deleted', { tombstone: 1 }, null],
     ['a location without a payee', { payee_id: 'deleted-payee' }, null],
   ])('stores for %s (%j) the latitude %s', async (_title, values, latitude) => {
-    const { runtime, budget } = await createPhone();
+    const { runtime, budget } = await createClient();
     writeRow(budget, 'payee_locations', 'home', { payee_id: insertPayee(budget), latitude: 45, ...values });
 
     const { selectRows } = await createAndUnpackBackup(runtime);
@@ -199,7 +199,7 @@ describe('the zip', () => {
   });
 
   it('keeps the color of a tag', async () => {
-    const { runtime, budget } = await createPhone();
+    const { runtime, budget } = await createClient();
     insertTag(budget, { name: 'work', color: '#112233' });
 
     const { selectRows } = await createAndUnpackBackup(runtime);
@@ -208,7 +208,7 @@ describe('the zip', () => {
   });
 
   it('keeps the latest value of a column that only a newer version of Actual has', async () => {
-    const { runtime, budget } = await createPhone();
+    const { runtime, budget } = await createClient();
     const cell = { dataset: 'payees', row: insertPayee(budget), column: 'website' };
     receiveMessages(budget, [
       { ...cell, timestamp: '2027-01-01T00:00:00.000Z-0000-0123456789abcdef', value: 'S:old' },
@@ -250,7 +250,7 @@ describe('the zip', () => {
 
 describe('the backup directory', () => {
   it('receives the backups that were made before it was chosen', async () => {
-    const { runtime } = await createPhone();
+    const { runtime } = await createClient();
     await runBackupsOn(runtime, ['2027-01-01', '2027-01-02']);
 
     const directory = await chooseBackupDirectory(runtime);
@@ -259,29 +259,29 @@ describe('the backup directory', () => {
   });
 
   it('receives backups after a restart', async () => {
-    const phone = await createPhone();
-    const directory = await chooseBackupDirectory(phone.runtime);
+    const client = await createClient();
+    const directory = await chooseBackupDirectory(client.runtime);
 
-    await backUpNow(createOfflineRuntime(phone));
+    await backUpNow(createOfflineRuntime(client));
 
     expect(readdirSync(directory)).toHaveLength(2);
   });
 
   it('loses only the files of this phone to pruning', async () => {
-    const { runtime } = await createPhone();
+    const { runtime } = await createClient();
     runtime.settings.setValue(BACKUP_KEEP_COUNT, 1);
     const directory = await chooseBackupDirectory(runtime);
-    const otherPhoneFileName = formatBackupFileName('Test Budget', 0);
-    writeFileSync(path.join(directory, otherPhoneFileName), '');
+    const otherClientFileName = formatBackupFileName('Test Budget', 0);
+    writeFileSync(path.join(directory, otherClientFileName), '');
 
     await backUpNow(runtime);
 
     const [backup] = await listOpenBudgetBackups(runtime);
-    expect(readdirSync(directory)).toEqual([otherPhoneFileName, backup.fileName]);
+    expect(readdirSync(directory)).toEqual([otherClientFileName, backup.fileName]);
   });
 
   it('keeps its files when another directory is chosen', async () => {
-    const { runtime } = await createPhone();
+    const { runtime } = await createClient();
     const oldDirectory = await chooseBackupDirectory(runtime);
 
     const newDirectory = await chooseBackupDirectory(runtime);
@@ -290,24 +290,24 @@ describe('the backup directory', () => {
   });
 
   it('is reported when it is unwritable, and the internal copy is kept', async () => {
-    const { runtime } = await createPhone();
+    const { runtime } = await createClient();
     rmSync(await chooseBackupDirectory(runtime), { recursive: true });
 
     await backUpNow(runtime);
 
-    expect(getProblem(runtime)).toBe('directoryUnwritable');
+    expect(getFailure(runtime)).toBe('directoryUnwritable');
     expect(await listOpenBudgetBackups(runtime)).toHaveLength(2);
   });
 
   it('receives the missing backup once it is writable', async () => {
-    const { runtime } = await createPhone();
+    const { runtime } = await createClient();
     const directory = await chooseBackupDirectory(runtime, path.join(createTestDirectory(), 'offline'));
     mkdirSync(directory);
 
     await runDueBackup(runtime);
 
     expect(readdirSync(directory)).toHaveLength(1);
-    expect(getProblem(runtime)).toBeNull();
+    expect(getFailure(runtime)).toBeNull();
   });
 });
 
@@ -315,35 +315,35 @@ describe('the copy of an encrypted budget', () => {
   /** The WinZip AES extra field: id 0x9901, length 7, version, vendor "AE", and strength 3 for 256 bits. */
   const AES_256_FIELD_PATTERN = /019907000[12]00414503/;
 
-  async function createProtectedPhone() {
-    const phone = await createPhone({ keyId: 'test-key' });
-    await saveBackupPassword(phone.services.secureStore, BACKUP_PASSWORD);
-    return { ...phone, directory: await chooseBackupDirectory(phone.runtime) };
+  async function createProtectedClient() {
+    const client = await createClient({ keyId: 'test-key' });
+    await saveBackupPassword(client.services.secureStore, BACKUP_PASSWORD);
+    return { ...client, directory: await chooseBackupDirectory(client.runtime) };
   }
 
   it('is not written until a password is set', async () => {
-    const { runtime } = await createPhone({ keyId: 'test-key' });
+    const { runtime } = await createClient({ keyId: 'test-key' });
 
     const directory = await chooseBackupDirectory(runtime);
 
     expect(readdirSync(directory)).toEqual([]);
-    expect(getProblem(runtime)).toBe('passwordRequired');
+    expect(getFailure(runtime)).toBe('passwordRequired');
   });
 
   it('is an AES-256 zip', async () => {
-    const { directory } = await createProtectedPhone();
+    const { directory } = await createProtectedClient();
 
     expect(readFileSync(globSync(`${directory}/*`)[0], 'hex')).toMatch(AES_256_FIELD_PATTERN);
   });
 
   it('leaves no unpacked files on the phone', async () => {
-    const { rootDirectory } = await createProtectedPhone();
+    const { rootDirectory } = await createProtectedClient();
 
     expect(globSync('**/*.{sqlite,json}', { cwd: rootDirectory })).toEqual(['budgets/test/db.sqlite']);
   });
 
   it('is a plain zip when the user turns the password off', async () => {
-    const { runtime, directory } = await createProtectedPhone();
+    const { runtime, directory } = await createProtectedClient();
 
     await setCopyProtection(runtime, 'test-file', false);
 
@@ -351,7 +351,7 @@ describe('the copy of an encrypted budget', () => {
   });
 
   it('replaces the plain zip when the user turns the password on again', async () => {
-    const { runtime, directory } = await createProtectedPhone();
+    const { runtime, directory } = await createProtectedClient();
     await setCopyProtection(runtime, 'test-file', false);
 
     await setCopyProtection(runtime, 'test-file', true);
@@ -362,7 +362,7 @@ describe('the copy of an encrypted budget', () => {
 
 describe('sign-out', () => {
   it('erases a backup that is still being written', async () => {
-    const { runtime, rootDirectory } = await createPhone();
+    const { runtime, rootDirectory } = await createClient();
 
     await Promise.all([backUpNow(runtime), signOut(runtime)]);
 
@@ -370,7 +370,7 @@ describe('sign-out', () => {
   });
 
   it('erases the backup password', async () => {
-    const { runtime, services } = await createPhone();
+    const { runtime, services } = await createClient();
     await saveBackupPassword(services.secureStore, BACKUP_PASSWORD);
 
     await signOut(runtime);
@@ -379,7 +379,7 @@ describe('sign-out', () => {
   });
 
   it('forgets the backup directory and leaves its files', async () => {
-    const { runtime } = await createPhone();
+    const { runtime } = await createClient();
     const directory = await chooseBackupDirectory(runtime);
 
     await signOut(runtime);

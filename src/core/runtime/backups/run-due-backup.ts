@@ -50,20 +50,20 @@ async function runBackup(
     return null;
   }
   const onError = (error: unknown): void => recordError(runtime, 'Backup', error);
-  let problem: BackupProblem | null;
+  let failure: BackupProblem | null;
   try {
     const source = getBackupSource(session);
     if (shouldCreateBackup(await listBackups(services.fileSystem, source.directory))) {
       await createBackup(services, source, settings.getValue(BACKUP_KEEP_COUNT));
     }
     const backups = await listBackups(services.fileSystem, source.directory);
-    problem = await mirrorBackups({ services, settings, source, onError }, backups);
+    failure = await mirrorBackups({ services, settings, source, onError }, backups);
   } catch (error) {
     onError(error);
     const { code } = toAppError(error);
-    problem = code === 'diskFull' || code === 'corruptDatabase' ? code : 'backupFailed';
+    failure = code === 'diskFull' || code === 'corruptDatabase' ? code : 'backupFailed';
   }
   const finishedAt = services.clock.getCurrentTime();
-  settings.setValue(LAST_BACKUP_RESULT, { fileId: session.localBudget.fileId, finishedAt, problem });
-  return problem;
+  settings.setValue(LAST_BACKUP_RESULT, { fileId: session.localBudget.fileId, finishedAt, problem: failure });
+  return failure;
 }

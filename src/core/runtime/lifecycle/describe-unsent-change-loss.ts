@@ -1,6 +1,5 @@
 import { countUnsentChanges } from '../../storage/changes/outbox';
 import type { Database } from '../../storage/database/database';
-import { formatCount } from '../../foundation/i18n/format-count';
 import { formatList } from '../../foundation/i18n/format-list';
 import { countPendingImports } from '../../imports/pending-import-queries';
 import { waitWithTimeout } from '../../foundation/async/wait-with-timeout';
@@ -11,9 +10,10 @@ import { PENDING_TAG_EDITS } from '../../domain/tags/pending-tag-edits';
 import { LOCAL_BUDGETS, type LocalBudget } from '../local-budgets/local-budgets';
 import { listQueuedCaptures, type QueuedCapture } from '../background/queued-captures';
 import { readLocalBudget } from '../local-budgets/read-local-budget';
-import { listCapturesErasedWith } from './remove-local-budget';
-import type { Runtime } from '../runtime';
+import { type Runtime, getTranslator } from '../runtime';
 import { getAccountConnection } from '../auth/server-profile';
+import type { Translator } from '../../foundation/i18n/translator';
+import { listCapturesErasedWith } from './remove-local-budget';
 
 interface ServerListing {
   serverUrl: string;
@@ -34,15 +34,21 @@ export async function describeSignOutLoss(runtime: Runtime): Promise<string> {
 }
 
 async function describeLoss(runtime: Runtime, localBudgets: LocalBudget[], captures: QueuedCapture[]): Promise<string> {
+  const t = getTranslator(runtime);
   const listing = await waitWithTimeout(fetchServerListing(runtime), SERVER_CHECK_TIMEOUT_MS);
   const warnings = [
-    ...localBudgets.map((localBudget) => describeLastCopy(localBudget, listing)),
+    ...localBudgets.map((localBudget) => describeLastCopy(t, localBudget, listing)),
     await describeUnsentChangeLoss(runtime, localBudgets),
   ];
   if (captures.length > 0) {
-    warnings.push(`${formatCount(captures.length, 'payment')} waiting to be imported will be lost.`);
+    warnings.push(
+      t('{{count}} payments waiting to be imported will be lost.', {
+        count: captures.length,
+        defaultValue_one: '{{count}} payment waiting to be imported will be lost.',
+      }),
+    );
   }
-  return warnings.filter((warning) => warning !== null).join(' ') || 'Nothing is deleted from your server.';
+  return warnings.filter((warning) => warning !== null).join(' ') || t('Nothing is deleted from your server.');
 }
 
 /** Returns undefined when the request fails, which the warning then says. */
@@ -58,37 +64,52 @@ async function fetchServerListing(runtime: Runtime): Promise<ServerListing | und
   }
 }
 
-function describeLastCopy({ name, serverUrl, fileId }: LocalBudget, listing: ServerListing | undefined): string | null {
+function describeLastCopy(
+  t: Translator,
+  { name, serverUrl, fileId }: LocalBudget,
+  listing: ServerListing | undefined,
+): string | null {
   if (listing?.serverUrl !== serverUrl) {
-    return `The app couldn’t check that “${name}” is still on its server.`;
+    return t('The app couldn’t check that “{{name}}” is still on its server.', { name });
   }
   return listing.fileIds.includes(fileId)
     ? null
-    : `“${name}” is no longer on your server, so this may be its last copy. To keep it, first open it and share a backup.`;
+    : t(
+        '“{{name}}” is no longer on your server, so this may be its last copy. To keep it, first open it and share a backup.',
+        { name },
+      );
 }
 
 /** Returns null when the server has every change of `localBudgets`. */
 export async function describeUnsentChangeLoss(runtime: Runtime, localBudgets: LocalBudget[]): Promise<string | null> {
+  const t = getTranslator(runtime);
   const warnings: string[] = [];
   for (const localBudget of localBudgets) {
-    const losses = await readLocalBudget(runtime, localBudget, describeUnsyncedData);
-    if (losses === null) {
-      warnings.push(`“${localBudget.name}” can’t be read. Any unsent changes in it will be lost.`);
-    } else if (losses.length > 0) {
-      warnings.push(`${formatList(losses)} in “${localBudget.name}” will be lost.`);
+    const { name } = localBudget;
+    const items = await readLocalBudget(runtime, localBudget, (database) => describeUnsyncedData(database, t));
+    if (items === null) {
+      warnings.push(t('“{{name}}” can’t be read. Any unsent changes in it will be lost.', { name }));
+    } else if (items.length > 0) {
+      warnings.push(t('{{items}} in “{{name}}” will be lost.', { items: formatList(t, items), name }));
     }
   }
   return warnings.length === 0 ? null : warnings.join(' ');
 }
 
-function describeUnsyncedData(database: Database): string[] {
+function describeUnsyncedData(database: Database, t: Translator): string[] {
   const settings = createBudgetSettings(database);
   const changeCount = countUnsentChanges(database) + settings.getValue(PENDING_TAG_EDITS).length;
   const listedCount = settings.getValue(REPLAY_REPORT)?.refusedChanges.length ?? 0;
   const importCount = countPendingImports(database);
   return [
-    ...(changeCount > 0 ? [formatCount(changeCount, 'unsent change')] : []),
-    ...(listedCount > 0 ? [`${formatCount(listedCount, 'change')} waiting for review`] : []),
-    ...(importCount > 0 ? [formatCount(importCount, 'pending import')] : []),
-  ];
+    changeCount > 0 &&
+      t('{{count}} unsent changes', { count: changeCount, defaultValue_one: '{{count}} unsent change' }),
+    listedCount > 0 &&
+      t('{{count}} changes waiting for review', {
+        count: listedCount,
+        defaultValue_one: '{{count}} change waiting for review',
+      }),
+    importCount > 0 &&
+      t('{{count}} pending imports', { count: importCount, defaultValue_one: '{{count}} pending import' }),
+  ].filter((item) => item !== false);
 }

@@ -18,7 +18,7 @@ import { startRuntime } from './start-runtime';
 
 const server = setUpTestServer();
 
-async function createInspectablePhone() {
+async function createInspectableClient() {
   const directory = createTestDirectory();
   const runtime = await createSignedInRuntime(server, createNodeServices(directory));
   const listStoredData = () => [
@@ -40,7 +40,7 @@ describe('openRemoteBudget', () => {
   });
 
   it('stores nothing after a wrong key password', async () => {
-    const { runtime, listStoredData } = await createInspectablePhone();
+    const { runtime, listStoredData } = await createInspectableClient();
     const expectedData = listStoredData();
     const remoteBudget = await uploadBudget(server, { keyPassword: 'secret' });
 
@@ -54,7 +54,7 @@ describe('openRemoteBudget', () => {
   it.each(['download', 'unpack', 'sync'])(
     'stores nothing after a cancellation in the %s step',
     async (cancelledStep) => {
-      const { runtime, listStoredData } = await createInspectablePhone();
+      const { runtime, listStoredData } = await createInspectableClient();
       const expectedData = listStoredData();
       const controller = new AbortController();
       const options = {

@@ -1,11 +1,23 @@
 import { listRemoteBudgets, type RemoteBudget } from '../../server/file-requests';
 import { openBudgetDirectory } from '../../storage/budget-file/open-budget-directory';
-import { startBudgetSession } from '../session/budget-session';
+import { startBudgetSession, closeBudgetSession } from '../session/budget-session';
 import { recordError } from '../logging/error-log';
 import { downloadLocalCopy, type DownloadOptions } from '../local-budgets/download-local-copy';
-import { BUDGET_SERVER_URL, LOCAL_BUDGETS, renameLocalBudget, type LocalBudget } from '../local-budgets/local-budgets';
+import {
+  BUDGET_SERVER_URL,
+  LOCAL_BUDGETS,
+  renameLocalBudget,
+  type LocalBudget,
+  updateLocalBudget,
+} from '../local-budgets/local-budgets';
 import type { BudgetSession, Runtime } from '../runtime';
 import { getAccountConnection, getServerConnection } from '../auth/server-profile';
+
+export type BudgetChoice =
+  | { source: 'local'; budget: LocalBudget }
+  | { source: 'remote'; budget: RemoteBudget }
+  /** The user confirmed that the server of this copy has moved to the address that they are signed in to. */
+  | { source: 'moved'; budget: LocalBudget };
 
 export type OpenBudgetOptions = DownloadOptions;
 
@@ -55,4 +67,24 @@ export async function openRemoteBudget(
   const { localBudget, budget } = await downloadLocalCopy(runtime, connection, remoteBudget, options);
   settings.setValue(LOCAL_BUDGETS, [...settings.getValue(LOCAL_BUDGETS), localBudget]);
   return startBudgetSession(runtime, localBudget, budget);
+}
+
+export async function switchBudget(
+  runtime: Runtime,
+  choice: BudgetChoice,
+  options?: OpenBudgetOptions,
+): Promise<BudgetSession> {
+  if (choice.source === 'local') {
+    return openLocalBudget(runtime, choice.budget);
+  }
+  const { serverUrl } = await getAccountConnection(runtime);
+  // getServerConnection refuses every request while a budget of another server is open.
+  if (runtime.state.getState().session?.localBudget.serverUrl !== serverUrl) {
+    await closeBudgetSession(runtime);
+  }
+  if (choice.source === 'remote') {
+    return openRemoteBudget(runtime, choice.budget, options);
+  }
+  updateLocalBudget(runtime.settings, choice.budget.directory, { serverUrl });
+  return openLocalBudget(runtime, { ...choice.budget, serverUrl });
 }

@@ -29,19 +29,19 @@ async function openOnBothDevices(keyPassword = undefined) {
   const { groupId } = await fetchFileInfo(server.connection, remoteBudget.fileId);
   await engine.api.downloadBudget(groupId, { password: keyPassword });
   const proxy = await startFaultProxy(server);
-  const phone = await openOnPhone(proxy, remoteBudget, { keyPassword });
-  insertPayee(phone.budget, { name: 'Synced' });
-  await phone.syncNow();
-  const { session } = phone.runtime.state.getState();
-  const runRecovery = (options) => recoverBudget(phone.runtime, session, { shouldApplyChanges: true, ...options });
-  return { ...phone, session, proxy, runRecovery };
+  const client = await openOnPhone(proxy, remoteBudget, { keyPassword });
+  insertPayee(client.budget, { name: 'Synced' });
+  await client.syncNow();
+  const { session } = client.runtime.state.getState();
+  const runRecovery = (options) => recoverBudget(client.runtime, session, { shouldApplyChanges: true, ...options });
+  return { ...client, session, proxy, runRecovery };
 }
 
 async function resetWithUnsentChange() {
-  const phone = await openOnBothDevices();
+  const client = await openOnBothDevices();
   await engine.callHandler('sync-reset');
-  insertPayee(phone.budget, { name: 'Unsent' });
-  return phone;
+  insertPayee(client.budget, { name: 'Unsent' });
+  return client;
 }
 
 async function listOfficialPayeeNames(session) {
@@ -96,7 +96,7 @@ describe('after a sync reset', () => {
     expect(backups).toContainEqual(expect.objectContaining({ fileName }));
   });
 
-  it('the old copy refuses an edit as soon as it is replaced', async () => {
+  it('the old copy rejects an edit as soon as it is replaced', async () => {
     const { runtime, budget, runRecovery } = await resetWithUnsentChange();
     const lateEdit = new Promise((resolve) => runtime.state.subscribe(resolve)).then(() => insertPayee(budget));
 
@@ -131,9 +131,9 @@ describe('after a sync reset', () => {
 
 describe('after a key change', () => {
   async function changeKey() {
-    const phone = await openOnBothDevices('old password');
+    const client = await openOnBothDevices('old password');
     await engine.callHandler('key-make', { password: 'new password' });
-    return phone;
+    return client;
   }
 
   it.each([

@@ -12,9 +12,9 @@ import { listBackups } from '../../sync/backups/internal-backups';
 import { countUnsentChanges } from '../../storage/changes/outbox';
 import { REPLAY_REPORT } from '../../sync/recovery/replay-report';
 import { closeBudgetSession } from '../session/budget-session';
-import { openInternalBackup } from '../backups/choose-backup';
-import { repairBudget, replaceDamagedBudget } from './repair-budget';
 import { backUpNow } from '../backups/run-due-backup';
+import { openInternalBackup } from '../backups/restore-backup';
+import { repairBudget, replaceDamagedBudget } from './repair-budget';
 import { startRuntime } from './start-runtime';
 
 const server = setUpTestServer();
@@ -152,7 +152,7 @@ describe.each([
     const { runtime, localBudget } = await createDestroyedBudget();
     const [{ fileName }] = await listBackups(runtime.services.fileSystem, localBudget.directory);
 
-    expect((await openInternalBackup(runtime, fileName)).status).toBe('opened');
+    expect((await openInternalBackup(runtime, fileName)).isOk).toBe(true);
   });
 
   it('keeps its backup after a new download', async () => {

@@ -137,11 +137,11 @@ function hasDatabaseFile({ services }: Runtime, { directory }: LocalBudget): Pro
 }
 
 /** Runs `task` on the file in `directory`, without the migrations that opening a budget runs. */
-async function withDatabase<Result>(
+async function withDatabase<Value>(
   { services }: Runtime,
   directory: string,
-  task: (database: Database) => Result | Promise<Result>,
-): Promise<Result> {
+  task: (database: Database) => Value | Promise<Value>,
+): Promise<Value> {
   const database = new Database(await services.openSqliteConnection(`${directory}/${DATABASE_FILE_NAME}`));
   try {
     return await task(database);

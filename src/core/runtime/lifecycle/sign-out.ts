@@ -1,4 +1,3 @@
-import { deleteBackupPassword } from '../../sync/backups/backup-password';
 import { revokeToken } from '../../server/account-requests';
 import type { SecureStore } from '../../server/secure-store';
 import { resetBackups } from '../backups/backup-actions';
@@ -17,6 +16,7 @@ import type { Runtime } from '../runtime';
 import { getAccountConnection, SERVER_PROFILE } from '../auth/server-profile';
 import { deleteAllBudgetKeys } from '../auth/stored-budget-keys';
 import { deleteCredentials } from '../auth/stored-credentials';
+import { deleteBackupPassword } from '../../sync/backups/backup-settings';
 
 /** Erases every budget and secret from the phone, which needs no network, and then tries to revoke the token. */
 export async function signOut(runtime: Runtime): Promise<{ isTokenRevoked: boolean }> {

@@ -1,4 +1,6 @@
+import { type } from 'arktype';
 import type { Translator } from '../../foundation/i18n/translator';
+import { parseJson } from '../../foundation/text/parse-json';
 import { BUDGET_TITLES } from './titles/budget-titles';
 import { IMPORT_TITLES } from './titles/import-titles';
 import { PLANNING_TITLES } from './titles/planning-titles';
@@ -29,15 +31,31 @@ type CommandDescription = {
 
 export type ChangeDescription = CommandDescription | { type: 'undo' | 'redo'; command: CommandDescription };
 
+/** Checks the structure of a stored description. `describeChange` handles an unknown type and wrong parameters. */
+export const changeDescriptionSchema = type({
+  type: 'string',
+  'command?': { type: 'string', 'command?': 'never' },
+}).as<ChangeDescription>();
+
+/** Parses `json`, a value of `client_history.description`. An unreadable value has the type `unknown`. */
+export function parseChangeDescription(json: string | null): ChangeDescription {
+  return parseJson<ChangeDescription>(json, changeDescriptionSchema) ?? { type: 'unknown' };
+}
+
 /** Returns the title of `description` for History and for toasts. */
 export function describeChange(t: Translator, description: ChangeDescription): string {
   if ('command' in description) {
     const title = describeChange(t, description.command);
     return description.type === 'undo' ? t('Undid “{{title}}”', { title }) : t('Redid “{{title}}”', { title });
   }
-  // TypeScript cannot correlate the entry of a table with the member of a union.
+  // TypeScript cannot correlate a value of a table with the member of a union.
   const getTitle = CHANGE_TITLES[description.type] as (t: Translator, parameters: CommandDescription) => string;
-  return getTitle(t, description);
+  try {
+    return getTitle(t, description);
+  } catch {
+    // Another release can have stored a type or a parameter value that this one lacks.
+    return CHANGE_TITLES.unknown(t);
+  }
 }
 
 /** Returns the description of the change that reverts the change with `description`. */

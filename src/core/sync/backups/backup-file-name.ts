@@ -1,4 +1,6 @@
-import { format } from 'date-fns/format';
+import type { Translator } from '../../foundation/i18n/translator';
+import { formatDate, DATE_FORMATS, formatTime } from '../../foundation/dates/format-date';
+import { toCalendarDate } from '../../foundation/dates/calendar-date';
 
 /** At 3 bytes a character, the whole name stays below the 255 bytes that file systems allow. */
 const MAX_BUDGET_NAME_LENGTH = 60;
@@ -25,8 +27,8 @@ export function parseBackupTime(fileName: string): number | null {
 }
 
 /** Such as "January 15, 2027, 9:41 AM", for screens that have no open budget to take a date format from. */
-export function formatBackupTime(createdAt: number): string {
-  return format(createdAt, 'MMMM d, yyyy, h:mm a');
+export function formatBackupTime(t: Translator, createdAt: number): string {
+  return `${formatDate(t, toCalendarDate(createdAt), DATE_FORMATS[0], 'monthDayYear')}, ${formatTime(t, createdAt)}`;
 }
 
 /** The name of the copy that has a password. */

@@ -1,6 +1,12 @@
 import { type } from 'arktype';
 import type { Setting } from '../../storage/settings/settings-store';
 import { backupDirectorySchema, type BackupDirectory } from './directory-access';
+import type { SecureStore } from '../../server/secure-store';
+
+const SECRET_KEY = 'backupPassword';
+
+/** The zip format derives its key with only 1,000 iterations, so a short password is quick to guess. */
+export const MIN_BACKUP_PASSWORD_LENGTH = 12;
 
 /** 0 turns automatic backups off. */
 export const BACKUP_INTERVAL_HOURS: Setting<number> = {
@@ -49,6 +55,7 @@ export const UNPROTECTED_FILE_IDS: Setting<string[]> = {
 const backupResultSchema = type({
   fileId: 'string',
   finishedAt: 'number',
+  /** The `BackupProblem`, or null after a success. The property has its name from storage format 1. */
   problem: '"backupFailed" | "diskFull" | "corruptDatabase" | "directoryUnwritable" | "passwordRequired" | null',
 });
 
@@ -60,3 +67,15 @@ export const LAST_BACKUP_RESULT: Setting<BackupResult | null> = {
   schema: backupResultSchema,
   defaultValue: null,
 };
+
+export function loadBackupPassword(secureStore: SecureStore): Promise<string | null> {
+  return secureStore.getSecret(SECRET_KEY);
+}
+
+export function saveBackupPassword(secureStore: SecureStore, password: string): Promise<void> {
+  return secureStore.setSecret(SECRET_KEY, password);
+}
+
+export function deleteBackupPassword(secureStore: SecureStore): Promise<void> {
+  return secureStore.deleteSecret(SECRET_KEY);
+}

@@ -1,11 +1,11 @@
 import type { Database } from '../../storage/database/database';
-import { quoteIdentifier } from '../../storage/database/query-builder';
 import {
   buildDropClientObjectStatements,
   buildTagConstraintStatements,
 } from '../../storage/budget-file/schema-statements';
 import { canStorePayeeLocations, ERASE_REMOVED_COORDINATES_STATEMENTS } from '../../domain/payees/payee-locations';
 import { listUnsharedMigrations } from '../../storage/budget-file/migrate-actual-schema';
+import { quoteIdentifier } from '../../storage/database/sql-condition';
 
 // A value for a column that this file lacks exists only in the log. Actual 26.10 and later apply the rows of
 // messages_pending after their migrations.

@@ -1,7 +1,6 @@
 import type { SecureStore } from '../../server/secure-store';
 import type { SettingsStore } from '../../storage/settings/settings-store';
 import { getProtectedFileName } from './backup-file-name';
-import { loadBackupPassword } from './backup-password';
 import {
   BACKUP_DIRECTORY,
   BACKUP_KEEP_COUNT,
@@ -9,6 +8,7 @@ import {
   UNPROTECTED_FILE_IDS,
   type BackupProblem,
   type MirroredFile,
+  loadBackupPassword,
 } from './backup-settings';
 import type { BackupDirectory, DirectoryAccess } from './directory-access';
 import type { ExportServices } from './export-budget-zip';
@@ -22,7 +22,7 @@ interface MirrorContext {
   onError: (error: unknown) => void;
 }
 
-/** Copies the `backups` that the backup directory lacks, and then prunes it. Returns the problem, if any. */
+/** Copies the `backups` that the backup directory lacks, and then prunes it. Returns the failure, if any. */
 export async function mirrorBackups(context: MirrorContext, backups: Backup[]): Promise<BackupProblem | null> {
   const { services, settings, source } = context;
   const storedDirectory = settings.getValue(BACKUP_DIRECTORY);

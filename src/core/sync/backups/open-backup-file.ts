@@ -4,10 +4,11 @@ import { rethrowStorageError } from '../../storage/budget-file/file-system';
 import { parseJson } from '../../foundation/text/parse-json';
 import { MIN_MIGRATION_ID } from '../../storage/budget-file/actual-migrations';
 import { DATABASE_FILE_NAME } from '../../storage/budget-file/open-budget-directory';
+import type { ZipEntry } from '../../storage/budget-file/zip-archiver';
+import { type Result, createRejection, createSuccess } from '../../foundation/errors/result';
 import { parseBackupTime } from './backup-file-name';
 import { BUDGET_FILE_NAMES, METADATA_FILE_NAME, type ExportServices } from './export-budget-zip';
 import { withTemporaryDirectory } from './with-temporary-directory';
-import type { ZipEntry } from '../../storage/budget-file/zip-archiver';
 
 /** A zip that is known to hold a budget, with the parameters for unpacking it. */
 export interface BackupFile {
@@ -23,7 +24,7 @@ export interface BackupFile {
 
 export type BackupFileRejection = 'notABackup' | 'tooLarge' | 'tooOld' | 'passwordRequired';
 
-export type OpenBackupResult = { status: 'opened'; file: BackupFile } | { status: BackupFileRejection };
+export type OpenBackupResult = Result<BackupFile, BackupFileRejection>;
 
 /** Inside the directory that sign-out erases. */
 export const RESTORE_DIRECTORY = 'budgets/restore';
@@ -45,11 +46,11 @@ export async function openBackupFile(
 ): Promise<OpenBackupResult> {
   const entries = findBudgetEntries((await services.zipArchiver.listEntries(zipPath).catch(rethrowStorageError)) ?? []);
   if (entries === null) {
-    return { status: 'notABackup' };
+    return createRejection('notABackup');
   }
   const { entryPrefix, databaseEntry, metadataEntry } = entries;
   if (databaseEntry.byteCount > MAX_DATABASE_BYTE_COUNT || metadataEntry.byteCount > MAX_METADATA_BYTE_COUNT) {
-    return { status: 'tooLarge' };
+    return createRejection('tooLarge');
   }
   const archive = { zipPath, entryPrefix, password: databaseEntry.isEncrypted ? password : undefined };
   try {
@@ -57,18 +58,18 @@ export async function openBackupFile(
   } catch (error) {
     rethrowStorageError(error);
     // The zip libraries do not reliably distinguish a wrong password from a corrupt file.
-    return { status: databaseEntry.isEncrypted ? 'passwordRequired' : 'notABackup' };
+    return createRejection(databaseEntry.isEncrypted ? 'passwordRequired' : 'notABackup');
   }
 }
 
 type Archive = Pick<BackupFile, 'zipPath' | 'entryPrefix' | 'password'>;
 
 /** Runs `task` with a temporary directory that holds the backup's database and metadata. */
-export function withUnpackedBackup<Result>(
+export function withUnpackedBackup<Value>(
   { fileSystem, zipArchiver }: ExportServices,
   { zipPath, entryPrefix, password }: Archive,
-  task: (directory: string) => Promise<Result>,
-): Promise<Result> {
+  task: (directory: string) => Promise<Value>,
+): Promise<Value> {
   return withTemporaryDirectory(fileSystem, `${RESTORE_DIRECTORY}/unpacked`, async (directory) => {
     const entryNames = BUDGET_FILE_NAMES.map((fileName) => entryPrefix + fileName);
     await zipArchiver.extractEntries(zipPath, entryNames, directory, password);
@@ -101,14 +102,14 @@ async function readUnpackedBackup(
   const metadata = parseJson(new TextDecoder().decode(metadataBytes), metadataSchema);
   const contents = await inspectDatabase(services, `${directory}/${DATABASE_FILE_NAME}`).catch(rethrowStorageError);
   if (metadata === null || contents === undefined) {
-    return { status: 'notABackup' };
+    return createRejection('notABackup');
   }
   if (!contents.migrationIds.includes(MIN_MIGRATION_ID)) {
-    return { status: 'tooOld' };
+    return createRejection('tooOld');
   }
   const { budgetName = 'Budget', encryptKeyId } = metadata;
   const createdAt = metadata.backupCreatedAt ?? parseBackupTime(archive.zipPath) ?? contents.lastChangedAt;
-  return { status: 'opened', file: { ...archive, budgetName, createdAt, wasEncrypted: Boolean(encryptKeyId) } };
+  return createSuccess({ ...archive, budgetName, createdAt, wasEncrypted: Boolean(encryptKeyId) });
 }
 
 async function inspectDatabase(

@@ -2,7 +2,7 @@ import { listClosedBalances, restoreAccount } from '../../domain/accounts/closed
 import { diffRow, type Change } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
 import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
-import { describeRowChanges } from '../../domain/history/get-history-details';
+import { getWriteDetails } from '../../domain/history/get-history-details';
 import type { HistoryDetails } from '../../domain/history/history-details';
 import { listBrokenTransactions } from '../../domain/history/list-broken-transactions';
 import { readStoredRow } from '../../domain/history/read-stored-row';
@@ -41,14 +41,14 @@ export function listBrokenTransactionRows(database: Database, transactionIds: re
     // No total depends on the status of a line, and older budgets often have it wrong.
     const isHarmless = kind === 'splitStatus';
     const key = [kind, ...rows.map((row) => row.id).sort()].join('/');
-    return kind === undefined || isHarmless ? [] : { kind, id, key, details: describeRowChanges(database, rowChanges) };
+    return kind === undefined || isHarmless ? [] : { kind, id, key, details: getWriteDetails(database, rowChanges) };
   });
 }
 
 export function listOverwrittenMoves(database: Database, noteTimestamps: readonly string[]): BrokenRow[] {
   return noteTimestamps.flatMap((id) => {
     const rowChanges = planMoveRepair(database, id);
-    const details = describeRowChanges(database, rowChanges);
+    const details = getWriteDetails(database, rowChanges);
     return rowChanges.length === 0 ? [] : { kind: 'overwrittenMove', id, key: id, details };
   });
 }
@@ -62,8 +62,12 @@ export function listBrokenAccounts(database: Database): BrokenRow[] {
   }));
 }
 
-/** Plans the repair again from the current rows, so it writes nothing when the fault is already gone. */
-export function repairBrokenRow(change: Change, { kind, id }: BrokenRow): void {
+/** Repairs `brokenRows`. Each repair is planned again from the current rows, so it skips a fault that is already gone. */
+export function repairBrokenRows(change: Change, brokenRows: readonly BrokenRow[]): void {
+  brokenRows.forEach((brokenRow) => repairBrokenRow(change, brokenRow));
+}
+
+function repairBrokenRow(change: Change, { kind, id }: BrokenRow): void {
   if (kind === 'closedAccount') {
     restoreAccount(change, id);
   } else if (kind === 'overwrittenMove') {

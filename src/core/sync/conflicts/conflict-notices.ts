@@ -1,16 +1,22 @@
 import { type } from 'arktype';
 import type { Budget } from '../../storage/changes/budget';
 import type { Database } from '../../storage/database/database';
-import { describeRowChanges } from '../../domain/history/get-history-details';
-import { mergeRowChanges } from '../../domain/history/merge-row-changes';
+import { getWriteDetails } from '../../domain/history/get-history-details';
 import type { Setting } from '../../storage/settings/settings-store';
+import {
+  changeDescriptionSchema,
+  type ChangeDescription,
+  parseChangeDescription,
+} from '../../storage/changes/change-description';
+import { historyDetailsSchema } from '../../domain/history/history-details';
+import { mergeRowChanges } from '../../domain/history/row-changes';
 import type { UnsentWrite } from './unsent-writes';
 
 /** A notice about a bulk edit describes only its first rows. */
 const MAX_DESCRIBED_WRITE_COUNT = 50;
 
 const conflictNoticeSchema = type({
-  description: 'string',
+  description: changeDescriptionSchema,
   reason: type.enumerated(
     'overwritten',
     'replaced',
@@ -22,15 +28,7 @@ const conflictNoticeSchema = type({
     'inconsistent',
     'duplicate',
   ),
-  details: {
-    summary: '(string | number)[]',
-    fieldChanges: type({
-      label: 'string',
-      'previousValue?': 'string | number',
-      value: 'string | number',
-      'isFreeText?': 'boolean',
-    }).array(),
-  },
+  details: historyDetailsSchema,
 });
 
 /** Tells the user that a change of this phone met another device's, and that one of them did not apply as it was made. */
@@ -54,7 +52,7 @@ export function addConflictNotices({ database, settings }: Budget, conflicts: re
   const notices = [...Map.groupBy(conflicts, ({ write }) => write.entryId)].flatMap(([entryId, entryConflicts]) =>
     [...Map.groupBy(entryConflicts, ({ reason }) => reason)].map(([reason, reasonConflicts]) => {
       const writes = reasonConflicts.slice(0, MAX_DESCRIBED_WRITE_COUNT).map(({ write }) => write);
-      const details = describeRowChanges(database, mergeRowChanges(writes));
+      const details = getWriteDetails(database, mergeRowChanges(writes));
       return { description: getDescription(database, entryId), reason, details };
     }),
   );
@@ -63,7 +61,7 @@ export function addConflictNotices({ database, settings }: Budget, conflicts: re
   }
 }
 
-function getDescription(database: Database, entryId: number): string {
+function getDescription(database: Database, entryId: number): ChangeDescription {
   const sql = 'SELECT description FROM client_history WHERE id = ?';
-  return database.selectRow<{ description: string }>(sql, [entryId])?.description ?? '';
+  return parseChangeDescription(database.selectRow<{ description: string }>(sql, [entryId])?.description ?? null);
 }

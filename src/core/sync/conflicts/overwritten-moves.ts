@@ -7,10 +7,10 @@ import { getSyncState } from '../../storage/changes/sync-state';
 import { deserializeValue } from '../../storage/crdt/message';
 import type { Timestamp } from '../../storage/crdt/timestamp';
 import type { Database } from '../../storage/database/database';
-import { mergeRowChanges } from '../../domain/history/merge-row-changes';
 import { readStoredRow } from '../../domain/history/read-stored-row';
 import { sumAmounts } from '../../foundation/money/amount';
 import { getNote } from '../../domain/preferences/notes';
+import { mergeRowChanges } from '../../domain/history/row-changes';
 import { splitLines, subtractLines } from './merge-lines';
 import { getRowKey } from './unsent-writes';
 

@@ -4,9 +4,8 @@ import { notifyCommit, type Budget } from '../../storage/changes/budget';
 import type { Change, RowChange } from '../../storage/changes/change';
 import { commitChange } from '../../storage/changes/commit-change';
 import { addToOutbox, type OutboxMessage } from '../../storage/changes/outbox';
-import { mergeRowChanges } from '../../domain/history/merge-row-changes';
 import { readStoredRow, type StoredRow } from '../../domain/history/read-stored-row';
-import { revertRowChanges } from '../../domain/history/revert-row-changes';
+import { mergeRowChanges, revertRowChanges } from '../../domain/history/row-changes';
 import { addConflictNotices, type Conflict } from './conflict-notices';
 import { rebaseWrites } from './rebase-writes';
 import { listUnsentWrites } from './unsent-writes';
@@ -23,7 +22,7 @@ export function rebaseUnsentChanges(budget: Budget): void {
  */
 export function correctSentChanges(budget: Budget, sentMessages: readonly OutboxMessage[]): void {
   const { conflicts, mergedRows } = budget.database.runAndRollBack(() => previewRebase(budget, sentMessages));
-  commitChange(budget, 'Merged with another device’s changes', (change) => {
+  commitChange(budget, { type: 'mergeSentChanges' }, (change) => {
     // `mergedRows` includes the changes that are still unsent, which must not be merged again after this change.
     rebaseWrites(budget);
     mergedRows.forEach(({ write, row }) => writeMergedRow(change, write, row));

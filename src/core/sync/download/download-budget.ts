@@ -1,9 +1,13 @@
 import type { Budget } from '../../storage/changes/budget';
 import { getSyncState } from '../../storage/changes/sync-state';
 import { AppError, toAppError, type ErrorCode } from '../../foundation/errors/app-error';
-import { downloadSnapshot, fetchSnapshotInfo, type SnapshotRequest } from './download-snapshot';
 import { openBudgetDirectory } from '../../storage/budget-file/open-budget-directory';
-import { runFirstSync } from './run-first-sync';
+import { TRANSACTION_INDEX_STATEMENTS } from '../../storage/budget-file/transaction-indexes';
+import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
+import type { SyncContext } from '../exchange/exchange-messages';
+import { syncWithoutFinalCheckpoint } from '../exchange/sync-budget';
+import { rebuildStoredSumsAsync } from '../../storage/changes/stored-sums';
+import { downloadSnapshot, fetchSnapshotInfo, type SnapshotRequest } from './download-snapshot';
 import { hasStoredSnapshot, storeSnapshot, type DownloadServices } from './store-snapshot';
 
 export interface DownloadProgress {
@@ -81,4 +85,31 @@ async function openNewSnapshot(services: DownloadServices, request: DownloadRequ
   );
   onProgress?.({ step: 'unpack', fraction: 0 });
   return storeSnapshot(services, directory, { fileId, ...snapshot }, request.signal);
+}
+
+/**
+ * Completes a stored snapshot, which nothing else may use until then. Its indexes and sums are built once after the
+ * sync, which is cheaper than maintaining them for each chunk. Every step can be repeated after an interruption.
+ */
+async function runFirstSync(context: SyncContext): Promise<void> {
+  const { budget, signal } = context;
+  const { database } = budget;
+
+  await syncWithoutFinalCheckpoint({ ...context, areSumsDeferred: true }).catch(ignoreOutOfSyncError);
+  await yieldToEventLoop(signal);
+  for (const statement of TRANSACTION_INDEX_STATEMENTS) {
+    await database.runUnflushedScriptAsync(statement);
+    await yieldToEventLoop(signal);
+  }
+  await rebuildStoredSumsAsync(database);
+  // Once the caller registers the copy, a power loss must not undo any of the unflushed commits above.
+  await database.runCheckpoint();
+  await yieldToEventLoop(signal);
+}
+
+/** The copy has every message that the server returns, and another download would end the same way. */
+function ignoreOutOfSyncError(error: unknown): void {
+  if (toAppError(error).code !== 'outOfSync') {
+    throw error;
+  }
 }

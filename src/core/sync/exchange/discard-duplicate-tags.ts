@@ -2,7 +2,6 @@ import type { RowChange } from '../../storage/changes/change';
 import { toggleTrieTimestamps } from '../../storage/changes/stored-trie';
 import type { Timestamp } from '../../storage/crdt/timestamp';
 import type { Database } from '../../storage/database/database';
-import { queryBuilder } from '../../storage/database/query-builder';
 import type { TagEdit } from '../../domain/tags/pending-tag-edits';
 
 const UNSENT_NAMES_SQL = `
@@ -56,10 +55,11 @@ function discardUnsentWrites(database: Database, tagId: string): void {
 }
 
 function revertTagRow(database: Database, { rowId, isInsert, cells }: RowChange): void {
-  const previousValues = Object.fromEntries(cells.map(({ column, previousValue }) => [column, previousValue]));
-  database.runStatement(
-    isInsert
-      ? queryBuilder.deleteFrom('tags').where('id', '=', rowId)
-      : queryBuilder.updateTable('tags').set(previousValues).where('id', '=', rowId),
-  );
+  if (isInsert) {
+    database.runStatement('DELETE FROM tags WHERE id = ?', [rowId]);
+    return;
+  }
+  for (const { column, previousValue } of cells) {
+    database.runStatement(`UPDATE tags SET ${column} = ? WHERE id = ?`, [previousValue, rowId]);
+  }
 }

@@ -21,6 +21,8 @@ export interface SyncContext {
   signal?: AbortSignal;
   /** Receives the share of the current response that has been applied, from 0 to 1. */
   onProgress?: (fraction: number) => void;
+  /** The caller rebuilds the stored sums afterwards. */
+  areSumsDeferred?: boolean;
 }
 
 const APPLY_CHUNK_SIZE = 750;
@@ -94,7 +96,7 @@ function getCipher({ budget, key }: SyncContext, keyId: string | null): Cipher |
  * last chunk.
  */
 async function applyResponse(
-  { budget: { database }, signal, onProgress }: SyncContext,
+  { budget: { database }, signal, onProgress, areSumsDeferred }: SyncContext,
   reader: SyncResponseReader,
   futureBoundary: Timestamp,
 ): Promise<number> {
@@ -107,7 +109,7 @@ async function applyResponse(
     }
     await yieldToEventLoop(signal);
     database.runUnflushedTransaction(() => {
-      applyMessages(database, messages);
+      applyMessages(database, messages, { areSumsDeferred });
       // Our own messages return when the response to their upload was lost. They must be neither rebased nor redated.
       removeFromOutbox(database, messages);
       // A future-dated cursor would skip the messages of the present.

@@ -8,9 +8,9 @@ const SYNCHRONOUS_FULL = 2;
 
 const server = setUpTestServer();
 
-async function openOnTwoPhones(firstPhoneServices = {}) {
+async function openOnTwoPhones(firstClientServices = {}) {
   const remoteBudget = await uploadBudget(server);
-  return [await openOnPhone(server, remoteBudget, firstPhoneServices), await openOnPhone(server, remoteBudget)];
+  return [await openOnPhone(server, remoteBudget, firstClientServices), await openOnPhone(server, remoteBudget)];
 }
 
 describe('syncBudget', () => {
@@ -55,15 +55,15 @@ describe('syncBudget', () => {
   });
 
   it('fetches a message that reached the server behind the cursor', async () => {
-    const [latePhone, phone] = await openOnTwoPhones({ clock: { getCurrentTime: () => Date.now() - 86_400_000 } });
-    const payeeId = insertPayee(latePhone.budget, { name: 'Late' });
-    insertPayee(phone.budget);
-    await phone.syncNow();
-    await latePhone.syncNow();
+    const [lateClient, client] = await openOnTwoPhones({ clock: { getCurrentTime: () => Date.now() - 86_400_000 } });
+    const payeeId = insertPayee(lateClient.budget, { name: 'Late' });
+    insertPayee(client.budget);
+    await client.syncNow();
+    await lateClient.syncNow();
 
-    await phone.syncNow();
+    await client.syncNow();
 
-    expect(getStoredRow(phone.budget, 'payees', payeeId).name).toBe('Late');
+    expect(getStoredRow(client.budget, 'payees', payeeId).name).toBe('Late');
   });
 
   it('delivers 1,200 queued messages and an edit made during the sync', async () => {
@@ -86,15 +86,15 @@ describe('syncBudget', () => {
   });
 
   it('does not send a tag that another device has created meanwhile', async () => {
-    const [offlinePhone, otherPhone] = await openOnTwoPhones();
-    runCommand(otherPhone.budget, (change) => change.insertRow('tags', { tag: 'trip' }));
-    await otherPhone.syncNow();
-    runCommand(offlinePhone.budget, (change) => change.insertRow('tags', { tag: 'trip' }));
+    const [offlineClient, otherClient] = await openOnTwoPhones();
+    runCommand(otherClient.budget, (change) => change.insertRow('tags', { tag: 'trip' }));
+    await otherClient.syncNow();
+    runCommand(offlineClient.budget, (change) => change.insertRow('tags', { tag: 'trip' }));
 
-    await offlinePhone.syncNow();
-    await otherPhone.syncNow();
+    await offlineClient.syncNow();
+    await otherClient.syncNow();
 
-    expect(listMessages(otherPhone.budget)).toHaveLength(1);
+    expect(listMessages(otherClient.budget)).toHaveLength(1);
   });
 
   it('uploads logged messages that the server lacks', async () => {

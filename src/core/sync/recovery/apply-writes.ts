@@ -4,22 +4,24 @@ import { commitChange } from '../../storage/changes/commit-change';
 import { toAppError } from '../../foundation/errors/app-error';
 import { readStoredRow, type StoredRow } from '../../domain/history/read-stored-row';
 import { mergeLines, splitLines } from '../conflicts/merge-lines';
-import { ReplayRefusedError, type ReplayRejection } from './replay-report';
+import type { ChangeDescription } from '../../storage/changes/change-description';
+import { type Result, createRejection, createSuccess } from '../../foundation/errors/result';
+import { ReplayRejectedError, type ReplayRejection } from './replay-report';
 import { writeWithIntegrityCheck } from './write-with-integrity-check';
 
 export interface ApplyOptions {
   /** Runs every check and then rolls back. */
   isDryRun?: boolean;
-  /** Replaces a value that has changed since, instead of refusing with `changed`. */
+  /** Replaces a value that has changed since, instead of rejecting with `changed`. */
   shouldOverwrite?: boolean;
 }
 
-/** Commits all of `rowChanges` and returns null, or commits none of them and returns the reason. */
+/** Commits all of `rowChanges`, or none of them. */
 export function applyWrites(
   budget: Budget,
-  { description, rowChanges }: { description: string; rowChanges: RowChange[] },
+  { description, rowChanges }: { description: ChangeDescription; rowChanges: RowChange[] },
   { isDryRun = false, shouldOverwrite = false }: ApplyOptions = {},
-): ReplayRejection | null {
+): Result<void, ReplayRejection> {
   const dryRunRollback = new Error('isDryRun is true');
   try {
     commitChange(budget, description, (change) => {
@@ -29,17 +31,17 @@ export function applyWrites(
       }
     });
   } catch (error) {
-    if (error instanceof ReplayRefusedError) {
-      return error.reason;
+    if (error instanceof ReplayRejectedError) {
+      return createRejection(error.reason);
     }
     if (toAppError(error).code === 'duplicateName') {
-      return 'duplicate';
+      return createRejection('duplicate');
     }
     if (error !== dryRunRollback) {
       throw error;
     }
   }
-  return null;
+  return createSuccess();
 }
 
 /** A reset removes the rows that have a tombstone. */
@@ -75,7 +77,7 @@ function getValuesToWrite(row: StoredRow, rowChange: RowChange, shouldOverwrite:
     return {};
   }
   if (!('id' in row) || (isDeleted(row) && values.tombstone !== 0)) {
-    throw new ReplayRefusedError('deleted');
+    throw new ReplayRejectedError('deleted');
   }
   const hasConflict = cells.some((cell) => row[cell.column] !== cell.value && !hasPreviousValue(row, rowChange, cell));
   const [noteCell] = cells;
@@ -89,7 +91,7 @@ function getValuesToWrite(row: StoredRow, rowChange: RowChange, shouldOverwrite:
     return { note: mergeLines(versions).join('\n') };
   }
   if (hasConflict && !shouldOverwrite) {
-    throw new ReplayRefusedError('changed');
+    throw new ReplayRejectedError('changed');
   }
   return values;
 }

@@ -4,15 +4,16 @@ import { serializeValue } from '../../storage/crdt/message';
 import { getLowerBoundTimestamp } from '../../storage/crdt/timestamp';
 import type { Database } from '../../storage/database/database';
 import type { Flag } from '../../storage/database/synced-tables';
-import { mergeRowChanges } from '../../domain/history/merge-row-changes';
 import { readStoredRow } from '../../domain/history/read-stored-row';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
+import { type ChangeDescription, parseChangeDescription } from '../../storage/changes/change-description';
+import { mergeRowChanges } from '../../domain/history/row-changes';
 
 /** A history entry of the old copy. Each row occurs once in `rowChanges`. */
 export interface PastChange {
   id: number;
   timeMs: number;
-  description: string;
+  description: ChangeDescription;
   /** The server had acknowledged the change before the reset. */
   isSynced: boolean;
   rowChanges: RowChange[];
@@ -104,14 +105,15 @@ export function getLastChangeId(database: Database): number {
 
 export function listPastChanges(database: Database, afterId: number, lastId: number): PastChange[] {
   return database
-    .selectRows<Pick<PastChange, 'id' | 'timeMs' | 'description'> & { isSynced: Flag; rowChangesJson: string }>(
+    .selectRows<Pick<PastChange, 'id' | 'timeMs'> & { description: string; isSynced: Flag; rowChangesJson: string }>(
       `SELECT id, created_at AS timeMs, description, row_changes AS rowChangesJson,
          id NOT IN (SELECT history_id FROM client_outbox) AS isSynced
        FROM client_history WHERE id > ? AND id <= ? ORDER BY id`,
       [afterId, lastId],
     )
-    .map(({ isSynced, rowChangesJson, ...entry }) => ({
-      ...entry,
+    .map(({ isSynced, rowChangesJson, description, ...row }) => ({
+      ...row,
+      description: parseChangeDescription(description),
       isSynced: isSynced === 1,
       rowChanges: mergeRowChanges(JSON.parse(rowChangesJson)),
     }));

@@ -1,13 +1,14 @@
 import type { Budget } from '../../storage/changes/budget';
 import type { RowChange } from '../../storage/changes/change';
 import { undoHistoryEntry } from '../undo/undo-history-entry';
+import { type Result, createRejection, createSuccess } from '../../foundation/errors/result';
 import { applyWrites, type ApplyOptions } from './apply-writes';
-import { REPLAY_REPORT, type RefusedChange, type ReplayRejection } from './replay-report';
+import { REPLAY_REPORT, type ListedChange, type ReplayRejection } from './replay-report';
 
 /** The reasons that the user's decision can override. */
 const OVERRIDABLE_REASONS: ReplayRejection[] = ['changed', 'declined', 'possiblyDeleted', 'possiblyReverted'];
 
-export function canApplyListedChange({ reason, rowChanges, deletionEntryId }: RefusedChange): boolean {
+export function canApplyListedChange({ reason, rowChanges, deletionEntryId }: ListedChange): boolean {
   return OVERRIDABLE_REASONS.includes(reason) && (rowChanges ?? deletionEntryId) !== undefined;
 }
 
@@ -16,7 +17,7 @@ export function canApplyListedChange({ reason, rowChanges, deletionEntryId }: Re
  * still apply, and otherwise `rejection`.
  */
 export function getListedReason(
-  earlierChanges: RefusedChange[],
+  earlierChanges: ListedChange[],
   rowChanges: RowChange[],
   rejection: ReplayRejection,
 ): ReplayRejection {
@@ -31,52 +32,50 @@ export function getListedReason(
 
 /**
  * Applies `listedChange`, an element of `REPLAY_REPORT`, and then the listed changes that depended on it, and removes
- * them from the report. Returns null, or the reason why nothing was applied.
+ * them from the report.
  */
-export function applyListedChange(
+export async function applyListedChange(
   budget: Budget,
-  listedChange: RefusedChange,
+  listedChange: ListedChange,
   options?: Pick<ApplyOptions, 'shouldOverwrite'>,
-): ReplayRejection | null {
+): Promise<Result<void, ReplayRejection>> {
   const report = budget.settings.getValue(REPLAY_REPORT);
   if (!report?.refusedChanges.includes(listedChange)) {
-    return null;
+    return createSuccess();
   }
-  const rejection = writeListedChange(budget, listedChange, options);
-  if (rejection !== null) {
-    return rejection;
+  const { description, rowChanges = [], deletionEntryId } = listedChange;
+  const result =
+    deletionEntryId === undefined
+      ? applyWrites(budget, { description, rowChanges }, options)
+      : await undoDeletion(budget, deletionEntryId);
+  if (result.isOk) {
+    const otherChanges = report.refusedChanges.filter((otherChange) => otherChange !== listedChange);
+    const remainingChanges = applyDependentChanges(budget, otherChanges);
+    const appliedCount = report.appliedCount + report.refusedChanges.length - remainingChanges.length;
+    budget.settings.setValue(REPLAY_REPORT, { ...report, appliedCount, refusedChanges: remainingChanges });
   }
-  const otherChanges = report.refusedChanges.filter((otherChange) => otherChange !== listedChange);
-  const refusedChanges = applyDependentChanges(budget, otherChanges);
-  const appliedCount = report.appliedCount + report.refusedChanges.length - refusedChanges.length;
-  budget.settings.setValue(REPLAY_REPORT, { ...report, appliedCount, refusedChanges });
-  return null;
+  return result;
 }
 
 /** Applies each of `listedChanges` that waited for another and now fits. Returns those that stay listed. */
-function applyDependentChanges(budget: Budget, listedChanges: RefusedChange[]): RefusedChange[] {
-  const remainingChanges: RefusedChange[] = [];
+function applyDependentChanges(budget: Budget, listedChanges: ListedChange[]): ListedChange[] {
+  const remainingChanges: ListedChange[] = [];
   for (const listedChange of listedChanges) {
     if (listedChange.reason !== 'dependencyListed') {
       remainingChanges.push(listedChange);
       continue;
     }
-    const rejection = writeListedChange(budget, listedChange);
-    if (rejection !== null) {
-      const reason = getListedReason(remainingChanges, listedChange.rowChanges ?? [], rejection);
+    const { description, rowChanges = [] } = listedChange;
+    const result = applyWrites(budget, { description, rowChanges });
+    if (!result.isOk) {
+      const reason = getListedReason(remainingChanges, rowChanges, result.rejection);
       remainingChanges.push({ ...listedChange, reason });
     }
   }
   return remainingChanges;
 }
 
-function writeListedChange(
-  budget: Budget,
-  { description, rowChanges = [], deletionEntryId }: RefusedChange,
-  options?: ApplyOptions,
-): ReplayRejection | null {
-  if (deletionEntryId === undefined) {
-    return applyWrites(budget, { description, rowChanges }, options);
-  }
-  return undoHistoryEntry(budget, deletionEntryId).status === 'refused' ? 'inconsistent' : null;
+async function undoDeletion(budget: Budget, deletionEntryId: number): Promise<Result<void, ReplayRejection>> {
+  const result = await undoHistoryEntry(budget, deletionEntryId);
+  return result.isOk ? result : createRejection('inconsistent');
 }

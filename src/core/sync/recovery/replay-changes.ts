@@ -2,7 +2,6 @@ import type { Budget } from '../../storage/changes/budget';
 import { writeCells } from '../../storage/changes/write-cells';
 import { EPOCH_TIMESTAMP } from '../../storage/crdt/timestamp';
 import type { Database } from '../../storage/database/database';
-import { queryBuilder } from '../../storage/database/query-builder';
 import { getToday } from '../../foundation/dates/calendar-date';
 import { getHistoryDetails } from '../../domain/history/get-history-details';
 import { copyImportEntries } from '../../imports/copy-import-entries';
@@ -57,14 +56,14 @@ export async function replayChanges(
     // Changes reach other devices in order, so no change after an unreceived one was received.
     hasUnreceivedChange ||= isSynced && isCertainlyUnreceived(newDatabase, pastChange);
     const isDryRun = !shouldApplyChanges || (isSynced && !hasUnreceivedChange);
-    const rejection = applyWrites(newBudget, { description, rowChanges }, { isDryRun });
-    if (rejection === null && !isDryRun) {
+    const result = applyWrites(newBudget, { description, rowChanges }, { isDryRun });
+    if (result.isOk && !isDryRun) {
       report.appliedCount += 1;
       return;
     }
     const uncertainty = rowChanges.some(({ isInsert }) => isInsert) ? 'possiblyDeleted' : 'possiblyReverted';
     const dryRunReason = shouldApplyChanges ? uncertainty : 'declined';
-    const reason = rejection === null ? dryRunReason : getListedReason(report.refusedChanges, rowChanges, rejection);
+    const reason = result.isOk ? dryRunReason : getListedReason(report.refusedChanges, rowChanges, result.rejection);
     const details = getHistoryDetails(oldDatabase, id);
     report.refusedChanges.push({ description, timeMs, reason, rowChanges, details });
   }
@@ -100,11 +99,13 @@ export function restoreUnsentCells(database: Database, tables: string[]): void {
 
 /** The added migrations describe one file, so they are not copied. */
 function copySettings({ database: source }: Budget, { database: target }: Budget): void {
+  const rows = source.selectRows<{ key: string; value: string }>(
+    'SELECT key, value FROM client_values WHERE key != ?',
+    [ADDED_MIGRATION_IDS.key],
+  );
   target.runTransaction(() => {
-    for (const row of source.selectRows(
-      queryBuilder.selectFrom('client_values').selectAll().where('key', '!=', ADDED_MIGRATION_IDS.key),
-    )) {
-      target.runStatement(queryBuilder.replaceInto('client_values').values(row));
+    for (const { key, value } of rows) {
+      target.runStatement('REPLACE INTO client_values (key, value) VALUES (?, ?)', [key, value]);
     }
   });
 }

@@ -1,6 +1,8 @@
 import { type } from 'arktype';
 import type { SyncedTableName } from '../../storage/database/synced-tables';
 import type { Setting } from '../../storage/settings/settings-store';
+import { changeDescriptionSchema } from '../../storage/changes/change-description';
+import { historyDetailsSchema } from '../../domain/history/history-details';
 
 const sqlValueSchema = type('string | number | null');
 
@@ -11,8 +13,11 @@ const rowChangeSchema = type({
   cells: type({ column: 'string', previousValue: sqlValueSchema, value: sqlValueSchema }).array(),
 });
 
-const refusedChangeSchema = type({
-  description: 'string',
+/** Storage format 1 stored an English sentence. */
+const sentenceSchema = type.string.pipe((text) => ({ type: 'text' as const, text }));
+
+const listedChangeSchema = type({
+  description: changeDescriptionSchema.or(sentenceSchema),
   timeMs: 'number',
   reason: type.enumerated(
     'changed',
@@ -30,19 +35,17 @@ const refusedChangeSchema = type({
   /** Storage format 1 has this instead of `rowChanges`: the history entry whose undo restores the transactions. */
   'deletionEntryId?': 'number',
   /** The change's `HistoryDetails` in the replaced copy, which has the names of rows that were deleted since. */
-  details: {
-    summary: '(string | number)[]',
-    fieldChanges: type({ label: 'string', value: 'string | number', 'isFreeText?': 'boolean' }).array(),
-  },
+  details: historyDetailsSchema,
 });
 
 /** A change of this phone that the downloaded budget lacks, and that was not applied to it. */
-export type RefusedChange = typeof refusedChangeSchema.infer;
-export type ReplayRejection = RefusedChange['reason'];
+export type ListedChange = typeof listedChangeSchema.infer;
+export type ReplayRejection = ListedChange['reason'];
 
 const replayReportSchema = type({
   appliedCount: 'number',
-  refusedChanges: refusedChangeSchema.array(),
+  /** The listed changes. The property has its name from storage format 1. */
+  refusedChanges: listedChangeSchema.array(),
   /** The replaced copy was so damaged that unsent changes may be neither applied nor listed. */
   'hasUnreadableChanges?': 'boolean',
 });
@@ -57,11 +60,11 @@ export const REPLAY_REPORT: Setting<ReplayReport | null> = {
 };
 
 /** Rolls back the replay of one change. */
-export class ReplayRefusedError extends Error {
+export class ReplayRejectedError extends Error {
   readonly reason: ReplayRejection;
 
   constructor(reason: ReplayRejection) {
-    super(`The change was refused with reason ${reason}`);
+    super(`The change was rejected with reason ${reason}`);
     this.reason = reason;
   }
 }

@@ -3,7 +3,7 @@ import type { Database } from '../../storage/database/database';
 import { listBrokenTransactions, listRelatedTransactionIds } from '../../domain/history/list-broken-transactions';
 import { listDanglingReferences } from '../../domain/history/list-dangling-references';
 import { readStoredRow } from '../../domain/history/read-stored-row';
-import { ReplayRefusedError } from './replay-report';
+import { ReplayRejectedError } from './replay-report';
 
 const selectLiveRow = (table: string): string => `SELECT 1 FROM ${table} WHERE id = ? AND tombstone = 0`;
 
@@ -45,13 +45,13 @@ export function writeWithIntegrityCheck(
   writeRows();
 
   if (rowChanges.some((rowChange) => hasDeletedTarget(database, rowChange))) {
-    throw new ReplayRefusedError('dependencyDeleted');
+    throw new ReplayRejectedError('dependencyDeleted');
   }
   if (listViolationKeys().some((key) => !existingKeys.has(key))) {
-    throw new ReplayRefusedError('inconsistent');
+    throw new ReplayRejectedError('inconsistent');
   }
   if (rowChanges.some((rowChange) => isDuplicateImport(database, rowChange))) {
-    throw new ReplayRefusedError('duplicate');
+    throw new ReplayRejectedError('duplicate');
   }
 }
 

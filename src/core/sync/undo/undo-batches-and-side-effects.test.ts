@@ -1,11 +1,11 @@
 import { insertAccount, insertTransaction } from '../../../../test/support/builders';
-import { createTestBudget, getStoredRow, TEST_TODAY } from '../../../../test/support/test-budget';
+import { createTestBudget, getStoredRow, TEST_TODAY, TEST_CHANGE } from '../../../../test/support/test-budget';
 import { editTransaction, readTransactions, writeRow } from '../../../../test/support/transaction-builders';
 import { commitChange, createBatchCommitter } from '../../storage/changes/commit-change';
 import { createPayee } from '../../domain/payees/create-payee';
 import { createTransaction } from '../../domain/transactions/create-transaction';
 import { listHistoryEntries } from '../../domain/history/list-history-entries';
-import { findUndoRejection, undoHistoryEntry, undoHistoryEntryInChunks } from './undo-history-entry';
+import { findUndoRejection, undoHistoryEntry } from './undo-history-entry';
 
 let budget;
 let accountId;
@@ -22,7 +22,7 @@ const listAmounts = () =>
 
 describe('a purchase at a new payee', () => {
   function addFirstPurchase() {
-    const { result: payeeId, historyEntryId } = commitChange(budget, 'Added transaction', (change) => {
+    const { result: payeeId, historyEntryId } = commitChange(budget, TEST_CHANGE, (change) => {
       const id = createPayee(change, { name: 'Corner Café' });
       createTransaction(change, { accountId, date: TEST_TODAY, amount: -100, payeeId: id });
       return id;
@@ -30,27 +30,27 @@ describe('a purchase at a new payee', () => {
     return { payeeId, historyEntryId };
   }
 
-  it('is undone after a second purchase there', () => {
+  it('is undone after a second purchase there', async () => {
     const { payeeId, historyEntryId } = addFirstPurchase();
     insertTransaction(budget, { accountId, payeeId, amount: -200 });
 
-    undoHistoryEntry(budget, historyEntryId);
+    await undoHistoryEntry(budget, historyEntryId);
 
     expect(readTransactions(budget)).toMatchObject([{ amount: -200, payeeId }]);
   });
 
-  it('is undone after the payee was renamed', () => {
+  it('is undone after the payee was renamed', async () => {
     const { payeeId, historyEntryId } = addFirstPurchase();
     writeRow(budget, 'payees', payeeId, { name: 'Corner Bakery' });
 
-    expect(undoHistoryEntry(budget, historyEntryId)).toEqual({ status: 'undone' });
+    expect(await undoHistoryEntry(budget, historyEntryId)).toEqual({ isOk: true });
   });
 
-  it('takes the unused payee with it', () => {
+  it('is undone together with its unused payee', async () => {
     const { payeeId, historyEntryId } = addFirstPurchase();
     insertTransaction(budget, { accountId });
 
-    undoHistoryEntry(budget, historyEntryId);
+    await undoHistoryEntry(budget, historyEntryId);
 
     expect(getStoredRow(budget, 'payees', payeeId).tombstone).toBe(1);
   });
@@ -58,7 +58,7 @@ describe('a purchase at a new payee', () => {
 
 describe('a batch', () => {
   function addBatch(amounts) {
-    const commitChunk = createBatchCommitter(budget, 'Imported');
+    const commitChunk = createBatchCommitter(budget, { type: 'text', text: 'Imported' });
     const commits = amounts.map((amount) =>
       commitChunk((change) => createTransaction(change, { accountId, date: TEST_TODAY, amount })),
     );
@@ -69,51 +69,51 @@ describe('a batch', () => {
     addBatch([1, 2, 3]);
 
     expect(listHistoryEntries(budget.database, 10).map(({ description }) => description)).toEqual([
-      'Imported',
-      'Test change',
+      { type: 'text', text: 'Imported' },
+      TEST_CHANGE,
     ]);
   });
 
   it('is undone as a whole', async () => {
     const { entryId } = addBatch([1, 2, 3]);
 
-    await undoHistoryEntryInChunks(budget, entryId);
+    await undoHistoryEntry(budget, entryId);
 
     expect(listAmounts()).toEqual([]);
   });
 
-  it('is redone as a whole', () => {
-    undoHistoryEntry(budget, addBatch([1, 2, 3]).entryId);
+  it('is redone as a whole', async () => {
+    await undoHistoryEntry(budget, addBatch([1, 2, 3]).entryId);
 
-    undoHistoryEntry(budget, listHistoryEntries(budget.database, 1)[0].id);
+    await undoHistoryEntry(budget, listHistoryEntries(budget.database, 1)[0].id);
 
     expect(listAmounts()).toEqual([1, 2, 3]);
   });
 
-  it('keeps a change that was committed between its chunks', () => {
+  it('keeps a change that was committed between its chunks', async () => {
     const { commitChunk, entryId } = addBatch([1]);
     insertTransaction(budget, { accountId, amount: 2 });
     commitChunk((change) => createTransaction(change, { accountId, date: TEST_TODAY, amount: 3 }));
 
-    undoHistoryEntry(budget, entryId);
+    await undoHistoryEntry(budget, entryId);
 
     expect(listAmounts()).toEqual([2]);
   });
 
-  it('is undone when a later chunk edited the row of an earlier one', () => {
+  it('is undone when a later chunk edited the row of an earlier one', async () => {
     const { commitChunk, ids, entryId } = addBatch([1]);
     commitChunk((change) => change.updateRow('transactions', ids[0], { amount: 5 }));
 
-    undoHistoryEntry(budget, entryId);
+    await undoHistoryEntry(budget, entryId);
 
     expect(listAmounts()).toEqual([]);
   });
 
-  it('stays whole when its first chunk cannot be undone', () => {
+  it('stays whole when its first chunk cannot be undone', async () => {
     const { ids, entryId } = addBatch([1, 2, 3]);
     editTransaction(budget, ids[0], { amount: 9 });
 
-    undoHistoryEntry(budget, entryId);
+    await undoHistoryEntry(budget, entryId);
 
     expect(listAmounts()).toEqual([2, 3, 9]);
   });

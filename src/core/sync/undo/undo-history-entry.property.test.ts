@@ -80,7 +80,7 @@ function listEntryIds({ budget, lastSetupEntryId }) {
     .map(({ id }) => id);
 }
 
-/** A step that a command refuses changes nothing. */
+/** A step that a command rejects changes nothing. */
 function runStep(fixture, { kind, fields, firstIndex, secondIndex }) {
   const { budget } = fixture;
   if (kind === 'undo') {
@@ -112,12 +112,15 @@ describe('any sequence of commands', () => {
   it('keeps transfers paired and splits balanced, with undos in any order', async () => {
     const step = createStepArbitrary([...COMMAND_KINDS, 'undo', 'undo', 'undo', 'undo']);
     await fc.assert(
-      fc.property(fc.array(step, { maxLength: 60, size: 'max' }), (steps) => {
+      fc.asyncProperty(fc.array(step, { maxLength: 60, size: 'max' }), async (steps) => {
         const fixture = createFixture();
-        const brokenRows = steps.flatMap((currentStep) => {
-          runStep(fixture, currentStep);
-          return fixture.budget.database.selectRows(`${UNPAIRED_TRANSFERS_SQL} UNION ALL ${UNBALANCED_SPLITS_SQL}`);
-        });
+        const brokenRows = [];
+        for (const currentStep of steps) {
+          await runStep(fixture, currentStep);
+          brokenRows.push(
+            ...fixture.budget.database.selectRows(`${UNPAIRED_TRANSFERS_SQL} UNION ALL ${UNBALANCED_SPLITS_SQL}`),
+          );
+        }
         expect(brokenRows).toEqual([]);
       }),
       { seed: 1, numRuns: 60 },
@@ -126,12 +129,14 @@ describe('any sequence of commands', () => {
 
   it('is fully reversed by undoing its entries from newest to oldest', async () => {
     await fc.assert(
-      fc.property(fc.array(createStepArbitrary(COMMAND_KINDS), { maxLength: 20, size: 'max' }), (steps) => {
+      fc.asyncProperty(fc.array(createStepArbitrary(COMMAND_KINDS), { maxLength: 20, size: 'max' }), async (steps) => {
         const fixture = createFixture();
         const expectedTransactions = readTransactions(fixture.budget);
         steps.forEach((step) => runStep(fixture, step));
 
-        listEntryIds(fixture).forEach((entryId) => undoHistoryEntry(fixture.budget, entryId));
+        for (const entryId of listEntryIds(fixture)) {
+          await undoHistoryEntry(fixture.budget, entryId);
+        }
 
         expect(readTransactions(fixture.budget)).toEqual(expectedTransactions);
       }),

@@ -3,34 +3,29 @@ import type { Change } from '../../storage/changes/change';
 import { createBatchCommitter, type CommitChunk } from '../../storage/changes/commit-change';
 import type { Database } from '../../storage/database/database';
 import { requeueUndoneEntries } from '../../imports/queue/transitions';
-import { runAllSteps, runStepsInChunks, type SteppedTask } from '../../foundation/async/stepped-task';
-import { getHistoryChunk, listUndoableChunkIds } from '../../domain/history/history-chunks';
-import { planUndo } from './plan-undo';
-import { revertRowChanges } from '../../domain/history/revert-row-changes';
+import { runStepsInChunks, type SteppedTask } from '../../foundation/async/stepped-task';
 import type { UndoRejection } from '../../domain/history/undo-rejection';
-
-export type UndoResult = { status: 'undone' } | { status: 'refused'; reason: UndoRejection };
+import { type Result, createRejection, createSuccess } from '../../foundation/errors/result';
+import { listUndoableChunkIds, getHistoryChunk } from '../../domain/history/list-history-entries';
+import { reverseDescription } from '../../storage/changes/change-description';
+import { revertRowChanges } from '../../domain/history/row-changes';
+import { planUndo } from './plan-undo';
 
 type WrapCommand = (change: Change, runCommand: () => void) => void;
 
-/** Writes the entry's previous values as a new change, which has its own history entry and can be undone too. */
-export function undoHistoryEntry(budget: Budget, entryId: number): UndoResult {
-  return runAllSteps(createUndoTask(budget, entryId));
-}
-
 /**
- * Like `undoHistoryEntry`, and yields between the entry's chunks. An entry of one chunk is undone synchronously.
- * `wrapCommand` runs the writes of each chunk, as `guardClosedAccounts` does.
+ * Writes the previous values of history entry `entryId` as a new change, which can be undone too. It yields between the
+ * chunks of a batch. `wrapCommand` runs the writes of each chunk, as `guardClosedAccounts` does.
  */
-export function undoHistoryEntryInChunks(
+export function undoHistoryEntry(
   budget: Budget,
   entryId: number,
   wrapCommand?: WrapCommand,
-): Promise<UndoResult> {
+): Promise<Result<void, UndoRejection>> {
   return runStepsInChunks(createUndoTask(budget, entryId, wrapCommand), 1, undefined);
 }
 
-/** Resolves with the reason why an undo of the entry would be refused now, or with null. */
+/** Resolves with the reason why an undo of history entry `entryId` would be rejected now, or with null. */
 export function findUndoRejection(
   database: Database,
   signal: AbortSignal | undefined,
@@ -43,12 +38,12 @@ function* createUndoTask(
   budget: Budget,
   entryId: number,
   wrapCommand: WrapCommand = (_change, runCommand) => runCommand(),
-): SteppedTask<UndoResult> {
+): SteppedTask<Result<void, UndoRejection>> {
   const { database } = budget;
   const chunkIds = listUndoableChunkIds(database, entryId);
   const rejection = chunkIds.length === 1 ? null : yield* checkChunks(database, chunkIds);
   if (rejection !== null) {
-    return { status: 'refused', reason: rejection };
+    return createRejection(rejection);
   }
   let commitChunk: CommitChunk | undefined;
   for (const [index, chunkId] of chunkIds.entries()) {
@@ -57,17 +52,17 @@ function* createUndoTask(
     }
     const chunk = getHistoryChunk(database, chunkId);
     const plan = planUndo(database, chunk);
-    if (plan.status === 'refused') {
-      return index === 0 ? plan : { status: 'refused', reason: 'partlyUndone' };
+    if (!plan.isOk) {
+      return index === 0 ? plan : createRejection('partlyUndone');
     }
-    commitChunk ??= createBatchCommitter(budget, describeUndo(chunk.description));
+    commitChunk ??= createBatchCommitter(budget, reverseDescription(chunk.description));
     commitChunk((change) => {
-      wrapCommand(change, () => revertRowChanges(change, plan.rowChanges));
+      wrapCommand(change, () => revertRowChanges(change, plan.value));
       database.runStatement('UPDATE client_history SET is_undone = 1 WHERE id = ?', [chunkId]);
       requeueUndoneEntries(database, chunkId);
     });
   }
-  return { status: 'undone' };
+  return createSuccess();
 }
 
 /**
@@ -82,15 +77,10 @@ function* checkChunks(database: Database, chunkIds: readonly number[]): SteppedT
     }
     const chunk = getHistoryChunk(database, chunkId);
     const plan = chunk.rowChanges.some(({ rowId }) => newerRowIds.has(rowId)) ? null : planUndo(database, chunk);
-    if (plan?.status === 'refused') {
-      return plan.reason;
+    if (plan !== null && !plan.isOk) {
+      return plan.rejection;
     }
     chunk.rowChanges.forEach(({ rowId }) => newerRowIds.add(rowId));
   }
   return chunkIds.length === 0 ? 'alreadyUndone' : null;
-}
-
-function describeUndo(description: string): string {
-  const [, verb, originalDescription = description] = /^(Undid|Redid) “(.*)”$/.exec(description) ?? [];
-  return `${verb === 'Undid' ? 'Redid' : 'Undid'} “${originalDescription}”`;
 }

@@ -1,3 +1,8 @@
 import type { Translator } from '../../../foundation/i18n/translator';
 
-export const SYNC_TITLES = {} satisfies Record<string, (t: Translator, parameters: never) => string>;
+export const SYNC_TITLES = {
+  mergeSentChanges: (t) => t('Merged with another device’s changes'),
+  repairConflicts: (t, { count }: { count: number }) =>
+    t('Repaired {{count}} conflicts', { count, defaultValue_one: 'Repaired {{count}} conflict' }),
+  unknown: (t) => t('Unknown change'),
+} satisfies Record<string, (t: Translator, parameters: never) => string>;

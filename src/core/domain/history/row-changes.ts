@@ -26,11 +26,11 @@ export function revertRowChanges(change: Change, rowChanges: readonly RowChange[
 }
 
 /** Returns the result of `readResult` while the rows of `rowChanges` have their previous values. It stores nothing. */
-export function readWithRevertedRows<Result>(
+export function readWithRevertedRows<Value>(
   database: Database,
   rowChanges: readonly RowChange[],
-  readResult: () => Result,
-): Result {
+  readResult: () => Value,
+): Value {
   return database.runAndRollBack(() => {
     for (const rowChange of rowChanges) {
       for (const [column, value] of Object.entries(getRevertedValues(rowChange))) {
@@ -52,4 +52,23 @@ function getRevertedValues({ table, isInsert, cells }: RowChange): Record<string
   return emptyValues === undefined
     ? { tombstone: 1 }
     : Object.fromEntries(cells.map(({ column }) => [column, emptyValues[column]]));
+}
+
+/** Combines the writes to each row: a cell keeps its first previous value and its last value. */
+export function mergeRowChanges(rowChanges: readonly RowChange[]): RowChange[] {
+  const mergedRows = new Map<string, RowChange>();
+  for (const { cells, ...row } of rowChanges) {
+    const rowKey = `${row.table}/${row.rowId}`;
+    const mergedRow: RowChange = mergedRows.get(rowKey) ?? { ...row, cells: [] };
+    mergedRows.set(rowKey, mergedRow);
+    for (const cell of cells) {
+      const mergedCell = mergedRow.cells.find(({ column }) => column === cell.column);
+      if (mergedCell === undefined) {
+        mergedRow.cells.push({ ...cell });
+      } else {
+        mergedCell.value = cell.value;
+      }
+    }
+  }
+  return [...mergedRows.values()];
 }

@@ -5,7 +5,7 @@ import { startRuntime } from '../../src/core/runtime/lifecycle/start-runtime';
 import { createTestRuntime } from '../support/test-server';
 
 /** Starts an offline phone from the stored sample `fileName`. `sql` changes its database before the app opens it. */
-export async function startSamplePhone(fileName, sql = '') {
+export async function startSampleClient(fileName, sql = '') {
   const runtime = createTestRuntime({ httpClient: { sendRequest: () => Promise.reject(new Error('Offline')) } });
   const { keyValueStore, secureStore, fileSystem } = runtime.services;
   const {

@@ -2,25 +2,24 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { globSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { saveBackupPassword } from '../../src/core/sync/backups/backup-password';
-import { BACKUP_KEEP_COUNT, UNPROTECTED_FILE_IDS } from '../../src/core/sync/backups/backup-settings';
-import { RESTORE_DIRECTORY } from '../../src/core/sync/backups/open-backup-file';
-import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
-import { backUpNow, runDueBackup } from '../../src/core/runtime/backups/run-due-backup';
-import { SERVER_PROFILE } from '../../src/core/runtime/auth/server-profile';
-import { listRemoteBudgets } from '../../src/core/server/file-requests';
+import { BACKUP_KEEP_COUNT, UNPROTECTED_FILE_IDS, saveBackupPassword } from '../../core/sync/backups/backup-settings';
+import { RESTORE_DIRECTORY } from '../../core/sync/backups/open-backup-file';
+import { closeBudgetSession } from '../../core/runtime/session/budget-session';
+import { backUpNow, runDueBackup } from '../../core/runtime/backups/run-due-backup';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
+import { listRemoteBudgets } from '../../core/server/file-requests';
 import {
   BACKUP_PASSWORD,
   chooseBackupDirectory,
   createOfflineRuntime,
   createStoredBudget,
-} from '../support/backup-fixtures';
-import { insertCategory } from '../support/builders';
-import { openBackups } from '../support/open-backups';
-import { pressButtonTwice } from '../support/press-button-twice';
-import { fillField, launchApp, pressButton, selectMenuItem } from '../support/render-app';
-import { createTestDirectory } from '../support/test-paths';
-import { createSignedInRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+} from '../../../test/support/backup-fixtures';
+import { insertCategory } from '../../../test/support/builders';
+import { openBackups } from '../../../test/support/open-backups';
+import { pressButtonTwice } from '../../../test/support/press-button-twice';
+import { fillField, launchApp, pressButton, selectMenuItem } from '../../../test/support/render-app';
+import { createTestDirectory } from '../../../test/support/test-paths';
+import { createSignedInRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../../../test/support/test-server';
 
 const server = setUpTestServer();
 
@@ -104,7 +103,7 @@ describe('Backups of an encrypted budget', () => {
   it.each([
     ['Use at least 12 characters.', 'short', 'short'],
     ['The passwords don’t match.', BACKUP_PASSWORD, 'mistyped'],
-  ])('refuses a password with "%s"', async (expectedError, password, confirmation) => {
+  ])('rejects a password with "%s"', async (expectedError, password, confirmation) => {
     await openBackups({ keyId: 'key' });
 
     await pressButton(/^Backup Password/);
@@ -217,7 +216,7 @@ describe('Restore', () => {
     expect(await screen.findByText('Sign in with a password to restore')).toBeOnTheScreen();
   });
 
-  it('refuses the name of an existing budget', async () => {
+  it('rejects the name of an existing budget', async () => {
     await openInternalBackup('Boat');
 
     await fillField('New budget name', 'Boat');
