@@ -142,7 +142,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  experiments: { reactCompiler: true, inlineModules: { watchedDirectories: ['app-intents'] } },
+  experiments: { reactCompiler: true, typedRoutes: true, inlineModules: { watchedDirectories: ['app-intents'] } },
 };
 
 export default config;

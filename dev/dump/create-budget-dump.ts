@@ -2,10 +2,9 @@ import { listAccounts } from '../../src/core/domain/accounts/list-accounts';
 import { getBudgetMonth, type BudgetMonth } from '../../src/core/domain/budget/get-budget-month';
 import { getMonthRange } from '../../src/core/domain/budget/month-range';
 import type { Budget } from '../../src/core/storage/changes/budget';
-import { queryBuilder } from '../../src/core/storage/database/query-builder';
 import { getToday } from '../../src/core/foundation/dates/calendar-date';
 import { getMonth, listMonths } from '../../src/core/foundation/dates/month';
-import { toTransaction, type Transaction } from '../../src/core/domain/transactions/transaction';
+import { toTransaction, type Transaction, type TransactionRow } from '../../src/core/domain/transactions/transaction';
 
 interface MonthDump {
   month: string;
@@ -29,9 +28,7 @@ interface BudgetDump {
 export function createBudgetDump({ database, clock }: Budget): BudgetDump {
   const currentMonth = getMonth(getToday(clock));
   const { firstMonth, lastMonth } = getMonthRange(database, currentMonth);
-  const transactionRows = database.selectRows(
-    queryBuilder.selectFrom('client_live_transactions').selectAll().orderBy('id'),
-  );
+  const transactionRows = database.selectRows<TransactionRow>('SELECT * FROM client_live_transactions ORDER BY id');
   return {
     accounts: listAccounts(database).map(({ id, balance }) => ({ id, balance })),
     months: listMonths(firstMonth, lastMonth).map((month) =>

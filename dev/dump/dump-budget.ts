@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { AppError } from '../../src/core/foundation/errors/app-error';
+import { createTranslator } from '../../src/core/foundation/i18n/translator';
 import { describeError } from '../../src/core/foundation/errors/describe-error';
 import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
 import { openRemoteBudget } from '../../src/core/runtime/lifecycle/open-budget';
@@ -52,6 +53,10 @@ async function findRemoteBudget(runtime: Runtime, budgetName: string): Promise<R
 }
 
 main().catch((error: Error) => {
-  console.error(error instanceof AppError ? describeError(error) : error.message);
+  console.error(
+    error instanceof AppError
+      ? describeError(createTranslator({ languageTag: 'en-US', uses24HourClock: false }), error)
+      : error.message,
+  );
   process.exitCode = 1;
 });

@@ -1,7 +1,7 @@
 import type {
   BackgroundScheduler,
   BackgroundTask,
-  IntegrationServices,
+  CoreServices,
   SharedTextSource,
 } from '../../src/core/runtime/services';
 import type { ShortcutCatalog, ShortcutEntities } from '../../src/core/integrations/shortcuts/shortcut-entities';
@@ -60,7 +60,17 @@ class FakeSharedTextSource implements SharedTextSource {
   }
 }
 
-/** Offers the integrations of both platforms, so that the preview shows every screen. */
+type IntegrationServices = Pick<
+  CoreServices,
+  | 'widgetHost'
+  | 'invocationQueue'
+  | 'backgroundScheduler'
+  | 'shortcutCatalog'
+  | 'notificationCapture'
+  | 'sharedTextSource'
+>;
+
+/** Returns the integrations of both platforms, so that the preview shows every screen. */
 export function createFakeIntegrationServices(): IntegrationServices {
   return {
     widgetHost: new FakeWidgetHost(),
