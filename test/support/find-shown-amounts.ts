@@ -1,10 +1,10 @@
-/** Cents, a currency symbol before a digit, a compact figure such as "1.2K", or a percentage. */
+/** Cents, a currency symbol before a digit, a compact amount such as "1.2K", or a percentage. */
 const AMOUNT_PATTERN = /\d\.\d\d(?![.\d])|\$\d|\d[KM]\b|\d%/;
 
-/** Figures that do not come from the budget: an empty field's zero, and the samples on Currency and Shortcuts. */
+/** Amounts that do not come from the budget: an empty field's zero, and the samples on Currency and Shortcuts. */
 const PLACEHOLDER_PATTERN = /\$?(?<![\d,.])(0|0\.00|1,234,567\.25|amount=4\.50)(?![\d.])/g;
 
-/** The props that a person sees or hears. `content` is the text of an SVG element. */
+/** The props that are displayed or read by a screen reader. `content` is the text of an SVG element. */
 const SHOWN_PROP_PATTERN = /^(aria-(label|valuetext)|accessibility(Label|Hint|Value|Actions)|value|title|content)$/;
 
 export function containsAmount(text) {
@@ -26,7 +26,7 @@ function listShownTexts(node) {
   return [ownText, ...propTexts, ...(node.children ?? []).flatMap(listShownTexts)];
 }
 
-/** The texts and accessibility labels of a rendered tree that hold an amount. Hidden elements count too. */
+/** Returns the texts and accessibility labels in `tree` that contain an amount, hidden elements included. */
 export function findShownAmounts(tree) {
   return [...new Set(listShownTexts(tree))].filter(containsAmount);
 }

@@ -8,7 +8,7 @@ const KEY_LABELS = {
   '⌫': 'Backspace',
 };
 
-/** The accessibility label of each keypad key in `keys`. "±" is the sign key and "⌫" is backspace. */
+/** Returns the accessibility label of each keypad key in `keys`. "±" is the sign key and "⌫" is backspace. */
 export function getKeyLabels(keys) {
   return [...keys].map((key) => KEY_LABELS[key] ?? key);
 }

@@ -14,7 +14,7 @@ export function tapElement(element, options) {
   return fireEvent.press(element, createTapEvent(options));
 }
 
-/** Both presses arrive before the next render, as a double tap does while the JavaScript thread is busy. */
+/** Presses the button `name` twice before the next render, as a double tap does on a busy JavaScript thread. */
 export async function pressButtonTwice(name, role = 'button') {
   const button = await screen.findByRole(role, { name });
   await act(async () => {

@@ -51,7 +51,7 @@ function ProxyHeadersSheet({ headers, onSave, onClose }: ProxyHeadersSheetProps)
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { cancelForm } = useForm(editedRows !== null, onClose);
   const rows = editedRows ?? (headers.length > 0 ? headers : [BLANK_HEADER]);
-  const result = parseProxyHeaders(rows);
+  const result = parseProxyHeaders(t, rows);
   const rowErrors = isSubmitted && !result.isOk ? result.rejection : [];
 
   function updateRow(rowIndex: number, patch: Partial<ProxyHeader>): void {

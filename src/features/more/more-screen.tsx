@@ -64,7 +64,7 @@ export function MoreScreen(): ReactElement {
       </Section>
       <Section title={t('Preferences')}>
         <PageRow page="currency" value={currencyCode || t('None')} />
-        <PageRow page="appearance" value={APPEARANCE_TITLES[appearance]} />
+        <PageRow page="appearance" value={APPEARANCE_TITLES[appearance](t)} />
         <PageRow page="notification-settings" />
         <PageRow page="widgets" />
       </Section>

@@ -1,13 +1,8 @@
 import { useMutation, useQueries } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import {
-  DIAGNOSTIC_CHECKS,
-  EMPTY_SECTION_TEXT,
-  formatDiagnosticReport,
-  runDiagnosticCheck,
-} from '../../core/runtime/diagnostics/diagnostic-report';
-import type { ReportEntry } from '../../core/runtime/diagnostics/report-entry';
+import { DIAGNOSTIC_CHECKS, type ReportRow } from '../../core/runtime/diagnostics/diagnostic-checks';
+import { formatDiagnosticReport, runDiagnosticCheck } from '../../core/runtime/diagnostics/diagnostic-report';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
@@ -30,13 +25,19 @@ export function DiagnosticReportScreen({ children }: { children: ReactNode }): R
   // One query per check, so that an unresponsive server delays only its own section.
   const results = useQueries({
     queries: DIAGNOSTIC_CHECKS.map((check) => ({
-      queryKey: ['diagnostics', check.title],
+      queryKey: ['diagnostics', check.id, t.deviceLocale],
       queryFn: () => runDiagnosticCheck(runtime, check),
     })),
   });
   const isChecking = results.some(({ isFetching }) => isFetching);
   const sharing = useMutation({
-    mutationFn: () => runtime.services.shareText(formatDiagnosticReport(results.flatMap(({ data }) => data ?? []))),
+    mutationFn: () =>
+      runtime.services.shareText(
+        formatDiagnosticReport(
+          t,
+          results.flatMap(({ data }) => data ?? []),
+        ),
+      ),
   });
 
   return (
@@ -59,8 +60,8 @@ export function DiagnosticReportScreen({ children }: { children: ReactNode }): R
             {t('Sharing sends only what you see below. It has no names, notes, amounts, addresses or passwords.')}
           </Text>
         </View>
-        {DIAGNOSTIC_CHECKS.map(({ title }, index) => (
-          <ReportSectionView key={title} title={title} entries={results[index]?.data?.entries} />
+        {DIAGNOSTIC_CHECKS.map(({ id, getTitle }, index) => (
+          <ReportSectionView key={id} title={getTitle(t)} rows={results[index]?.data?.rows} />
         ))}
       </ScrollScreen>
       <BottomPanel>
@@ -74,24 +75,24 @@ export function DiagnosticReportScreen({ children }: { children: ReactNode }): R
 interface ReportSectionViewProps {
   title: string;
   /** Undefined while the check runs. */
-  entries: ReportEntry[] | undefined;
+  rows: ReportRow[] | undefined;
 }
 
-function ReportSectionView({ title, entries }: ReportSectionViewProps): ReactElement {
+function ReportSectionView({ title, rows }: ReportSectionViewProps): ReactElement {
   const t = useTranslator();
   return (
     <Section title={title}>
-      {entries === undefined && (
+      {rows === undefined && (
         <ListRow title={t('Checking…')} titleColor="textSecondary" accessory={<ActivityIndicator />} />
       )}
-      {entries?.length === 0 && <ListRow title={EMPTY_SECTION_TEXT} titleColor="textSecondary" />}
-      {entries?.map(({ label, value, detail, isProblem }, index) => (
+      {rows?.length === 0 && <ListRow title={t('Nothing to report')} titleColor="textSecondary" />}
+      {rows?.map(({ label, value, detail, isError }, index) => (
         <ListRow
           key={index}
           title={label}
           subtitle={detail}
           value={value}
-          {...(isProblem && { icon: ICONS.error, titleColor: 'negative' })}
+          {...(isError && { icon: ICONS.error, titleColor: 'negative' })}
         />
       ))}
     </Section>

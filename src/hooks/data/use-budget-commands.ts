@@ -14,7 +14,7 @@ import { recordError } from '../../core/runtime/logging/error-log';
 import type { Change } from '../../core/storage/changes/change';
 import { describeChange, type ChangeDescription } from '../../core/storage/changes/change-description';
 import { commitChange, type CommittedChange } from '../../core/storage/changes/commit-change';
-import { undoHistoryEntryInChunks } from '../../core/sync/undo/undo-history-entry';
+import { undoHistoryEntry } from '../../core/sync/undo/undo-history-entry';
 import type { Confirmation } from '../../ui/controls/controls';
 import { showActionToast } from '../../ui/feedback/action-toast';
 import { showErrorToast } from '../../ui/feedback/show-toast';
@@ -117,7 +117,7 @@ function useUndoEntry(): BudgetCommands['undoEntry'] {
 
   async function undoWithPolicy(historyEntryId: number, policy: ClosedAccountPolicy): Promise<Result<void, string>> {
     try {
-      const result = await undoHistoryEntryInChunks(budget, historyEntryId, policy);
+      const result = await undoHistoryEntry(budget, historyEntryId, policy);
       if (!result.isOk) {
         return createRejection(describeUndoRejection(t, result.rejection));
       }

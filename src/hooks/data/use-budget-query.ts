@@ -3,11 +3,13 @@ import { useIsFocused } from 'expo-router';
 import { useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { Budget } from '../../core/storage/changes/budget';
+import { getCachedValue } from '../../core/storage/database/budget-caches';
 import type { Database } from '../../core/storage/database/database';
 import { useTranslator } from '../../ui/use-translator';
 import { useBudgetSession } from '../runtime/use-budget-session';
 
 type BudgetQuery<Args extends unknown[], Value> = (database: Database, ...args: Args) => Value;
+type ResultsByArgs = Map<string, unknown>;
 
 /**
  * Reads `query(database, ...args)` synchronously, and again after each commit while the screen is focused. Parts of
@@ -47,20 +49,15 @@ function createResultReader<Args extends unknown[], Value>(): (
   };
 }
 
-const createResultCache = (): { revision: number; resultsByQuery: Map<unknown, Map<string, unknown>> } => ({
-  revision: 0,
-  resultsByQuery: new Map(),
-});
-
 /** Returns the results of `query` by arguments, shared by all components until the next commit. */
-function getSharedResults(database: Database, revision: number, query: unknown): Map<string, unknown> {
-  const cache = database.getCache(createResultCache);
-  if (cache.revision !== revision) {
-    cache.revision = revision;
-    cache.resultsByQuery.clear();
-  }
-  const results = cache.resultsByQuery.get(query) ?? new Map<string, unknown>();
-  cache.resultsByQuery.set(query, results);
+function getSharedResults(database: Database, revision: number, query: unknown): ResultsByArgs {
+  const resultsByQuery = getCachedValue(
+    database.caches.queryResults,
+    revision,
+    () => new Map<unknown, ResultsByArgs>(),
+  );
+  const results = resultsByQuery.get(query) ?? new Map<string, unknown>();
+  resultsByQuery.set(query, results);
   return results;
 }
 

@@ -6,7 +6,7 @@ import { HeaderButton } from '../controls/header-button';
 import { SheetFrame } from '../layout/sheet-frame';
 import { useFitsSheetCard } from '../theme/use-window-class';
 import { useTranslator } from '../use-translator';
-import { SHEET_OPTIONS, STACK_OPTIONS } from './stack-options';
+import { STACK_OPTIONS } from './stack-options';
 
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
   ...STACK_OPTIONS,

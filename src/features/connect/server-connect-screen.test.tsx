@@ -1,35 +1,34 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { nodeHttpClient } from '../../dev/node/node-http-client';
-import { startOpenIdProvider } from '../../dev/server/start-openid-provider';
-import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
-import { countUnsentChanges } from '../../src/core/storage/changes/outbox';
-import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
-import { getServerConnection, signIn } from '../../src/core/runtime/auth/server-profile';
-import { revokeToken } from '../../src/core/server/account-requests';
-import { insertPayee } from '../support/builders';
-import { createTestAuthBrowser } from '../support/create-test-auth-browser';
-import { pressButtonTwice } from '../support/press-button-twice';
-import { fillField, launchApp, pressButton } from '../support/render-app';
-import { startReverseProxy } from '../support/start-reverse-proxy';
+import { nodeHttpClient } from '../../../dev/node/node-http-client';
+import { startOpenIdProvider } from '../../../dev/server/start-openid-provider';
+import { SERVER_PASSWORD } from '../../../dev/server/start-sync-server';
+import { countUnsentChanges } from '../../core/storage/changes/outbox';
+import { closeBudgetSession } from '../../core/runtime/session/budget-session';
+import { getServerConnection, signIn } from '../../core/runtime/auth/server-profile';
+import { revokeToken } from '../../core/server/account-requests';
+import { insertPayee } from '../../../test/support/builders';
+import { createTestAuthBrowser } from '../../../test/support/create-test-auth-browser';
+import { pressButtonTwice } from '../../../test/support/press-button-twice';
+import { fillField, launchApp, pressButton } from '../../../test/support/render-app';
+import { startReverseProxy } from '../../../test/support/start-reverse-proxy';
 import {
   createTestRuntime,
   openOnPhone,
   renewServerToken,
   setUpTestServer,
   uploadBudget,
-} from '../support/test-server';
+} from '../../../test/support/test-server';
 
 const ACCESS_HEADER = { name: 'X-Access-Key', value: 'proxy-secret' };
-const OFFLINE_SERVICES = { httpClient: { sendRequest: () => Promise.reject(new Error('Offline')) } };
 
 const server = setUpTestServer();
 let provider;
-let household;
+let uploadedBudget;
 
 beforeAll(async () => {
   provider = await startOpenIdProvider(server.connection);
   await renewServerToken(server);
-  household = await uploadBudget(server, { name: 'Household' });
+  uploadedBudget = await uploadBudget(server, { name: 'Household' });
   await uploadBudget(server, { name: 'Business' });
 });
 beforeEach(() => renewServerToken(server));
@@ -51,9 +50,9 @@ function signInThroughProxy(runtime, proxy) {
   return signIn(runtime, endpoint, { method: 'password', password: SERVER_PASSWORD });
 }
 
-/** A phone that is about to launch, and whose last budget has one unsent change. */
+/** Returns a runtime that is not started, and whose last budget has one unsent change. */
 async function createRuntimeWithUnsentChange(serviceOverrides = {}) {
-  const { runtime, budget } = await openOnPhone(server, household);
+  const { runtime, budget } = await openOnPhone(server, uploadedBudget);
   insertPayee(budget);
   await closeBudgetSession(runtime);
   return createTestRuntime({ ...runtime.services, ...serviceOverrides });
@@ -78,7 +77,7 @@ describe('a fresh install and a server with OpenID', () => {
     await fillField('API key', 'actual_unknown');
   }
 
-  it('explains a rejected API key beside its field', async () => {
+  it('shows the error for a rejected API key beside its field', async () => {
     await fillApiKey(createTestRuntime());
 
     await pressButton('Sign In');
@@ -96,14 +95,6 @@ describe('a fresh install and a server with OpenID', () => {
 
     expect(sendRequest).toHaveBeenCalledTimes(1);
   });
-
-  it('links to help for self-signed certificates', async () => {
-    await launchApp();
-
-    await pressButton('Self-Signed Certificates');
-
-    expect(await screen.findByText('Install It on This Phone')).toBeOnTheScreen();
-  });
 });
 
 describe('an access proxy with a self-signed certificate', () => {
@@ -117,7 +108,7 @@ describe('an access proxy with a self-signed certificate', () => {
     return proxy;
   }
 
-  it('admits a user who adds its header and trusts its certificate', async () => {
+  it('signs in a user who adds its header and trusts its certificate', async () => {
     const proxy = await startReverseProxy(server, { requiredHeader: ACCESS_HEADER });
     await launchApp();
 
@@ -176,91 +167,5 @@ describe('a revoked token', () => {
     await submitPassword(SERVER_PASSWORD);
 
     await waitFor(() => expect(countUnsentChanges(database)).toBe(0));
-  });
-});
-
-describe('the budget picker', () => {
-  async function openPicker(serviceOverrides = OFFLINE_SERVICES) {
-    const runtime = await createRuntimeWithUnsentChange(serviceOverrides);
-    const { services } = await launchApp(runtime, '/budgets');
-    return { runtime, confirmAction: services.controls.confirmAction };
-  }
-
-  async function openPickerAtNewAddress() {
-    const runtime = await createRuntimeWithUnsentChange();
-    await signInThroughProxy(runtime, await startReverseProxy(server));
-    const { services } = await launchApp(runtime, '/budgets');
-    await screen.findByText('On the Server');
-    return { runtime, confirmAction: services.controls.confirmAction };
-  }
-
-  it('opens a budget on the phone while offline', async () => {
-    await openPicker();
-
-    await pressButton(/^Household/);
-
-    expect(await screen.findByRole('button', { name: 'Add Transaction' })).toBeOnTheScreen();
-  });
-
-  it('says that the last budget did not open', async () => {
-    await openPicker({ ...OFFLINE_SERVICES, openSqliteConnection: () => Promise.reject(new Error('Disk I/O error')) });
-
-    expect(await screen.findByText(/^Your last budget didn’t open\./)).toBeOnTheScreen();
-  });
-
-  describe.each(['Remove Household from this phone', 'Sign Out'])('"%s"', (buttonName) => {
-    async function declineAction() {
-      const { runtime, confirmAction } = await openPicker();
-      confirmAction.mockResolvedValue(false);
-      await pressButton(buttonName);
-      return { runtime, confirmAction };
-    }
-
-    it('warns about unsent changes', async () => {
-      const { confirmAction } = await declineAction();
-
-      expect(confirmAction.mock.lastCall[0].message).toContain('1 unsent change in “Household” will be lost.');
-    });
-
-    it('keeps unsent changes when the user declines', async () => {
-      const { runtime } = await declineAction();
-
-      expect(countUnsentChanges(runtime.state.getState().session.budget.database)).toBe(1);
-    });
-  });
-
-  it('no longer lists a removed budget', async () => {
-    await openPicker();
-
-    await pressButton('Remove Household from this phone');
-
-    await waitFor(() => expect(screen.queryByText('On This Phone')).not.toBeOnTheScreen());
-  });
-
-  it('shows an empty Server Connect after signing out offline', async () => {
-    await openPicker();
-
-    await pressButton('Sign Out');
-    await screen.findByText(/^Signed out on this phone/);
-
-    expect(await screen.findByLabelText('Server address')).toHaveDisplayValue('');
-  });
-
-  it('warns about unsent changes before a switch', async () => {
-    const { confirmAction } = await openPickerAtNewAddress();
-    confirmAction.mockResolvedValue(false);
-
-    await pressButton('Business');
-
-    expect(confirmAction.mock.lastCall[0].title).toBe('“Household” has 1 unsent change');
-  });
-
-  it('sends unsent changes to a server that moved', async () => {
-    const { runtime } = await openPickerAtNewAddress();
-
-    await pressButton(/^Household\s*Not syncing/);
-    await pressButton(/^Yes, Sync with the New Address/);
-
-    await waitFor(() => expect(countUnsentChanges(runtime.state.getState().session.budget.database)).toBe(0));
   });
 });

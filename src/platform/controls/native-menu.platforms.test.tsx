@@ -25,7 +25,7 @@ describe('NativeMenu', () => {
     expect(onSelect).toHaveBeenCalledTimes(1);
   });
 
-  it('leaves out an empty section', async () => {
+  it('omits an empty section', async () => {
     const { actions } = await renderMenuProps([[], [{ title: 'Compact', isChecked: true }]]);
 
     expect(actions).toMatchObject([{ displayInline: true, subactions: [{ title: 'Compact', state: 'on' }] }]);

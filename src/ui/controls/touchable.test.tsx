@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { listHistoryEntries } from '../../src/core/domain/history/list-history-entries';
-import { countUncategorizedTransactions } from '../../src/core/domain/transactions/uncategorized-transactions';
+import { listHistoryEntries } from '../../core/domain/history/list-history-entries';
+import { countUncategorizedTransactions } from '../../core/domain/transactions/uncategorized-transactions';
 import {
   insertAccount,
   insertCategory,
@@ -9,12 +9,12 @@ import {
   readAccount,
   readCategoryMonth,
   setBudgetRow,
-} from '../support/builders';
-import { createImportBudget, importBankRecords, readPendingImports } from '../support/import-builders';
-import { doubleTapButtons } from '../support/press-button-twice';
-import { pressButton, pressKeys, renderApp } from '../support/render-app';
-import { createTestBudget } from '../support/test-budget';
-import { readTransactions } from '../support/transaction-builders';
+} from '../../../test/support/builders';
+import { createImportBudget, importBankRecords, readPendingImports } from '../../../test/support/import-builders';
+import { doubleTapButtons } from '../../../test/support/press-button-twice';
+import { pressButton, pressKeys, renderApp } from '../../../test/support/render-app';
+import { createTestBudget } from '../../../test/support/test-budget';
+import { readTransactions } from '../../../test/support/transaction-builders';
 
 describe('a double tap', () => {
   it('categorizes one transaction in Review', async () => {
@@ -75,7 +75,7 @@ describe('a double tap', () => {
     expect(readPendingImports(client)).toEqual([]);
   });
 
-  it('steps two months', async () => {
+  it('steps from January to March on a repeatable button', async () => {
     await renderApp(createTestBudget(), '/budget');
 
     await doubleTapButtons('Next month', 'Next month');
