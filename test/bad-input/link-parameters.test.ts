@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
-import { findStatementActivity } from '../../src/core/planning/credit-cards/find-statement-activity';
-import { isCalendarDate } from '../../src/core/foundation/dates/calendar-date';
 import { findScheduleDetails } from '../../src/core/domain/schedules/find-schedule-details';
+import { isCalendarDate } from '../../src/core/foundation/dates/calendar-date';
+import { findStatementActivity } from '../../src/core/planning/credit-cards/find-statement-activity';
 import { parseLinkDate } from '../../src/features/schedules/parse-link-date';
 import { parseTransactionLink } from '../../src/features/transaction-editor/parse-transaction-link';
 import { createFullBudget } from '../support/create-full-budget';
 import { TEST_TODAY } from '../support/test-budget';
+import { t } from '../support/test-translator';
 
 const FUZZ_OPTIONS = { seed: 20270108, numRuns: 200 };
 
@@ -27,9 +28,9 @@ describe('a link with generated parameters', () => {
 
     await fc.assert(
       fc.property(name, parameter.filter(Boolean), (key, value) => {
-        const { entries, rejectedFieldNames } = parseTransactionLink(database, { [key]: value });
+        const { edits, rejectedFieldNames } = parseTransactionLink(database, t, { [key]: value });
 
-        expect([...Object.keys(entries), ...rejectedFieldNames]).toHaveLength(1);
+        expect([...Object.keys(edits), ...rejectedFieldNames]).toHaveLength(1);
       }),
       FUZZ_OPTIONS,
     );
@@ -51,7 +52,7 @@ describe('a link with generated parameters', () => {
   it('finds no transactions for a statement that does not exist', async () => {
     await fc.assert(
       fc.property(parameterText, (month) => {
-        expect(findStatementActivity(database, routeParameters.accountId, month)?.entries ?? []).toEqual([]);
+        expect(findStatementActivity(database, routeParameters.accountId, month)?.items ?? []).toEqual([]);
       }),
       FUZZ_OPTIONS,
     );

@@ -9,10 +9,9 @@ import { closeAccount, reopenAccount } from '../../src/core/domain/accounts/clos
 import { createAccount } from '../../src/core/domain/accounts/create-account';
 import { moveAccount, updateAccount } from '../../src/core/domain/accounts/update-account';
 import { deletePayees, mergePayees, renamePayee } from '../../src/core/domain/payees/edit-payees';
-import { fetchFileInfo } from '../../src/core/server/file-requests';
 import { applyPendingTagEdits } from '../../src/core/domain/tags/apply-pending-tag-edits';
-import { deleteTag } from '../../src/core/domain/tags/delete-tag';
-import { requestTagEdit } from '../../src/core/domain/tags/request-tag-edit';
+import { deleteTag, requestTagEdit } from '../../src/core/domain/tags/request-tag-edit';
+import { fetchFileInfo } from '../../src/core/server/file-requests';
 import { runCommand } from '../support/test-budget';
 import { openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
 
@@ -21,12 +20,12 @@ const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 const server = setUpTestServer();
 
-// Two budgets with equal rows. A phone edits the first, and the official engine edits the second.
-let phoneCopy, officialCopy;
+// Two budgets with equal rows. The app edits the first, and the official engine edits the second.
+let appCopy, officialCopy;
 beforeAll(async () => {
-  [phoneCopy, officialCopy] = await Promise.all([createBudgetCopy(), createBudgetCopy()]);
+  [appCopy, officialCopy] = await Promise.all([createBudgetCopy(), createBudgetCopy()]);
 });
-afterAll(() => Promise.all([phoneCopy.engine.stop(), officialCopy.engine.stop()]));
+afterAll(() => Promise.all([appCopy.engine.stop(), officialCopy.engine.stop()]));
 
 async function createBudgetCopy() {
   const remoteBudget = await uploadBudget(server);
@@ -97,9 +96,9 @@ async function readComparableRows(engine) {
 const commitCommand = (command) => (budget, ids) => runCommand(budget, (change) => command(change, ids));
 
 /** The first sync applies the pending tag edits, and the second sends them. */
-async function syncTwice(phone) {
-  await phone.syncNow();
-  await phone.syncNow();
+async function syncTwice(client) {
+  await client.syncNow();
+  await client.syncNow();
 }
 
 describe('the official engine', () => {
@@ -216,33 +215,33 @@ describe('the official engine', () => {
       (budget) => runCommand(budget, (change) => deleteTag(change, budget.settings, 'gift')),
       (ids) => ['tags-delete', { id: ids.gift }],
     ],
-  ])('has the same rows after %s on a phone as after its own command', async (_title, editOnPhone, getHandlerCall) => {
-    const phone = await openOnPhone(server, phoneCopy.remoteBudget);
+  ])('has the same rows after %s in the app as after its own command', async (_title, editInApp, getHandlerCall) => {
+    const client = await openOnPhone(server, appCopy.remoteBudget);
     await officialCopy.engine.callHandler(...getHandlerCall(await readIdsByName(officialCopy.engine)));
 
-    editOnPhone(phone.budget, await readIdsByName(phoneCopy.engine));
-    await syncTwice(phone);
+    editInApp(client.budget, await readIdsByName(appCopy.engine));
+    await syncTwice(client);
 
-    expect(await readComparableRows(phoneCopy.engine)).toEqual(await readComparableRows(officialCopy.engine));
+    expect(await readComparableRows(appCopy.engine)).toEqual(await readComparableRows(officialCopy.engine));
   });
 });
 
 describe('a tag name that two devices use before they sync', () => {
-  const openPhone = () => openOnPhone(server, phoneCopy.remoteBudget);
+  const openClient = () => openOnPhone(server, appCopy.remoteBudget);
 
   /** The official engine fails to sync when it receives a second row with the name. */
   async function syncAndReadColors(name) {
-    const { error } = await phoneCopy.engine.callHandler('sync');
-    const rows = await phoneCopy.engine.selectRows('SELECT color FROM tags WHERE tag = ?', [name]);
+    const { error } = await appCopy.engine.callHandler('sync');
+    const rows = await appCopy.engine.selectRows('SELECT color FROM tags WHERE tag = ?', [name]);
     return { error, colors: rows.map((row) => row.color) };
   }
 
-  it('does not block the engine when two phones create it at the same moment', async () => {
-    const phones = [await openPhone(), await openPhone()];
-    phones.forEach(({ budget }) => requestTagEdit(budget, { previousName: null, name: 'trip', color: '#D32F2F' }));
+  it('does not block the engine when two clients create it at the same moment', async () => {
+    const clients = [await openClient(), await openClient()];
+    clients.forEach(({ budget }) => requestTagEdit(budget, { previousName: null, name: 'trip', color: '#D32F2F' }));
 
-    phones.forEach(({ budget }) => applyPendingTagEdits(budget));
-    await Promise.all(phones.map(syncTwice));
+    clients.forEach(({ budget }) => applyPendingTagEdits(budget));
+    await Promise.all(clients.map(syncTwice));
 
     expect(await syncAndReadColors('trip')).toEqual({ error: undefined, colors: ['#D32F2F'] });
   });
@@ -250,15 +249,18 @@ describe('a tag name that two devices use before they sync', () => {
   it.each([
     ['creates', null, 'garden'],
     ['renames a tag to', 'Work', 'office'],
-  ])('does not block the engine when a phone %s a name that the engine created', async (_title, previousName, name) => {
-    const phone = await openPhone();
-    await phone.syncNow();
-    await phoneCopy.engine.api.createTag({ tag: name });
-    await phoneCopy.engine.api.sync();
+  ])(
+    'does not block the engine when a client %s a name that the engine created',
+    async (_title, previousName, name) => {
+      const client = await openClient();
+      await client.syncNow();
+      await appCopy.engine.api.createTag({ tag: name });
+      await appCopy.engine.api.sync();
 
-    requestTagEdit(phone.budget, { previousName, name, color: '#2E7D32' });
-    await syncTwice(phone);
+      requestTagEdit(client.budget, { previousName, name, color: '#2E7D32' });
+      await syncTwice(client);
 
-    expect(await syncAndReadColors(name)).toEqual({ error: undefined, colors: ['#2E7D32'] });
-  });
+      expect(await syncAndReadColors(name)).toEqual({ error: undefined, colors: ['#2E7D32'] });
+    },
+  );
 });

@@ -144,8 +144,8 @@ async function readCopy(transactions) {
 
 beforeAll(async () => {
   const remoteBudget = await uploadBudget(server);
-  const phone = await openOnPhone(server, remoteBudget);
-  budget = phone.budget;
+  const client = await openOnPhone(server, remoteBudget);
+  budget = client.budget;
   checkingId = insertAccount(budget);
   savingsId = insertAccount(budget, { name: 'Savings' });
   loanId = insertAccount(budget, { name: 'Loan', isOffBudget: true });
@@ -160,7 +160,7 @@ beforeAll(async () => {
     const ids = appCopy.map(({ id }) => id);
     runCommand(budget, (change) => runInApp(change, ids));
   }
-  await phone.syncNow();
+  await client.syncNow();
 
   engine = await openInOfficialEngine(server, remoteBudget);
   for (const { title, runInEngine, appCopy, engineCopy } of insertedCases) {

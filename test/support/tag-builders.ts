@@ -1,7 +1,6 @@
-import { deleteTag } from '../../src/core/domain/tags/delete-tag';
 import { listTags } from '../../src/core/domain/tags/list-tags';
 import { PENDING_TAG_EDITS, previewTagEdits } from '../../src/core/domain/tags/pending-tag-edits';
-import { requestTagEdit } from '../../src/core/domain/tags/request-tag-edit';
+import { deleteTag, requestTagEdit } from '../../src/core/domain/tags/request-tag-edit';
 import { runCommand } from './test-budget';
 
 export function requestCreation(budget, name, color = undefined) {

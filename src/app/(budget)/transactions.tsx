@@ -1,11 +1,12 @@
 import { type } from 'arktype';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { isCalendarDate } from '../../core/foundation/dates/calendar-date';
 import { FLOWS } from '../../core/domain/transactions/flow-conditions';
 import { OPTIONAL_FIELDS } from '../../core/domain/transactions/list-filtered-transactions';
+import { isCalendarDate } from '../../core/foundation/dates/calendar-date';
 import { FilteredTransactionsScreen } from '../../features/register/filtered-transactions-screen';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { useTranslator } from '../../ui/use-translator';
 
 const dateSchema = type('string').narrow(isCalendarDate);
 const paramsSchema = type({
@@ -21,13 +22,14 @@ const paramsSchema = type({
 });
 
 export default function TransactionsRoute(): ReactElement {
+  const t = useTranslator();
   const params = paramsSchema(useLocalSearchParams());
   const isInvalid = params instanceof type.errors;
   return (
     <>
-      <Stack.Screen options={{ title: (!isInvalid && params.title) || 'Transactions' }} />
+      <Stack.Screen options={{ title: (!isInvalid && params.title) || t('Transactions') }} />
       {isInvalid ? (
-        <EmptyState title="This link isn’t valid" message="Go back and open the list again." />
+        <EmptyState title={t('This link isn’t valid')} message={t('Go back and open the list again.')} />
       ) : (
         <FilteredTransactionsScreen filter={params} />
       )}

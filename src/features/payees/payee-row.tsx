@@ -2,14 +2,15 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MenuButton } from '../../components/pickers/menu-button';
-import { formatCount } from '../../core/foundation/i18n/format-count';
 import type { Payee } from '../../core/domain/payees/payee-queries';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import type { MenuAction } from '../../ui/controls/controls';
-import { createStyles } from '../../ui/theme/create-styles';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 interface PayeeRowProps {
   payee: Payee;
@@ -22,6 +23,7 @@ export function PayeeRow({
   transactionCount,
   actions,
 }: PayeeRowProps & { actions: MenuAction[] }): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const router = useRouter();
   return (
@@ -29,14 +31,14 @@ export function PayeeRow({
       <View style={styles.summary}>
         <ListRow
           title={payee.name}
-          subtitle={describeUsage(transactionCount)}
+          subtitle={describeUsage(t, transactionCount)}
           accessory={null}
           onPress={() =>
             router.navigate({ pathname: '/transactions', params: { payeeId: payee.id, title: payee.name } })
           }
         />
       </View>
-      <MenuButton label={`Actions for ${payee.name}`} sections={[actions]} />
+      <MenuButton label={t('Actions for {{name}}', { name: payee.name })} sections={[actions]} />
     </View>
   );
 }
@@ -47,10 +49,11 @@ export function SelectablePayeeRow({
   isSelected,
   onToggle,
 }: PayeeRowProps & { isSelected: boolean; onToggle: () => void }): ReactElement {
+  const t = useTranslator();
   return (
     <ListRow
       title={payee.name}
-      subtitle={describeUsage(transactionCount)}
+      subtitle={describeUsage(t, transactionCount)}
       aria-selected={isSelected}
       accessory={isSelected ? <Icon source={ICONS.checkCircleFilled} color="accent" /> : <Icon source={ICONS.circle} />}
       onPress={onToggle}
@@ -58,11 +61,13 @@ export function SelectablePayeeRow({
   );
 }
 
-function describeUsage(transactionCount: number | undefined): string {
+function describeUsage(t: Translator, transactionCount: number | undefined): string {
   if (transactionCount === undefined) {
-    return 'Counting…';
+    return t('Counting…');
   }
-  return transactionCount === 0 ? 'No transactions' : formatCount(transactionCount, 'transaction');
+  return transactionCount === 0
+    ? t('No transactions')
+    : t('{{count}} transactions', { count: transactionCount, defaultValue_one: '{{count}} transaction' });
 }
 
 const useStyles = createStyles((colors) => ({

@@ -3,16 +3,18 @@ import { View } from 'react-native';
 import { explainDifference } from '../../core/domain/accounts/explain-difference';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
 import { getDisplayedPayeeId, getTransactionLabels } from '../../core/domain/accounts/get-transaction-labels';
-import type { Amount } from '../../core/foundation/money/amount';
 import { listRegisterTransactions } from '../../core/domain/transactions/list-register-transactions';
 import { listTransactionsById } from '../../core/domain/transactions/list-transactions-by-id';
+import { formatList } from '../../core/foundation/i18n/format-list';
+import type { Amount } from '../../core/foundation/money/amount';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useBudgetScan } from '../../hooks/data/use-budget-scan';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { useTransactionActions } from './use-transaction-actions';
 
 interface ReconcileHintProps {
@@ -24,6 +26,7 @@ interface ReconcileHintProps {
 
 /** Offers to clear the one or two transactions that add up to the difference. */
 export function ReconcileHint({ accountId, difference, fallbackText }: ReconcileHintProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { formatAmount } = useMoneyFormatter();
   const names = useBudgetQuery(getDisplayNames);
@@ -43,15 +46,15 @@ export function ReconcileHint({ accountId, difference, fallbackText }: Reconcile
     );
   }
   const descriptions = transactions.map((transaction) => {
-    const { payee } = getTransactionLabels({ ...transaction, payeeId: getDisplayedPayeeId(transaction) }, names);
+    const { payee } = getTransactionLabels(t, { ...transaction, payeeId: getDisplayedPayeeId(transaction) }, names);
     return `${payee} (${formatAmount(transaction.amount)})`;
   });
   return (
     <View style={styles.hint}>
       <Text variant="secondary" aria-live="polite" style={styles.message}>
-        {`${descriptions.join(' and ')} would explain the difference.`}
+        {t('{{transactions}} would explain the difference.', { transactions: formatList(t, descriptions) })}
       </Text>
-      <Button label={transactions.length === 1 ? 'Clear It' : 'Clear Both'} onPress={toggleCleared} />
+      <Button label={transactions.length === 1 ? t('Clear It') : t('Clear Both')} onPress={toggleCleared} />
     </View>
   );
 }

@@ -2,35 +2,44 @@ import { useMutation } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AmountKeypad } from '../../components/amounts/amount-keypad';
+import { isDebtKind } from '../../core/domain/accounts/account-kind';
 import { listAccounts, type Account } from '../../core/domain/accounts/list-accounts';
 import {
   createReconcileAdjustment,
   findLastReconciledDate,
   reconcileAccount,
 } from '../../core/domain/accounts/reconcile-account';
+import { listRegisterTransactions } from '../../core/domain/transactions/list-register-transactions';
 import { formatDate } from '../../core/foundation/dates/format-date';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import type { Amount } from '../../core/foundation/money/amount';
-import { createAmountInput, evaluateAmountInput, hasUserInput } from '../../core/foundation/money/amount-input';
-import { listRegisterTransactions } from '../../core/domain/transactions/list-register-transactions';
-import { useBankSyncStates } from '../../hooks/domain/use-bank-sync-states';
+import {
+  applyAmountKey,
+  createAmountInput,
+  evaluateAmountInput,
+  hasUserInput,
+  type AmountInput,
+  type AmountKey,
+  type EntryMode,
+} from '../../core/foundation/money/amount-input';
+import { describeChange, type ChangeDescription } from '../../core/storage/changes/change-description';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useBudgetScan } from '../../hooks/data/use-budget-scan';
-import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
-import { useFormSubmission } from '../../hooks/input/use-form-submission';
-import { useUndoToast } from '../../hooks/data/use-undo-toast';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
-import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { useBankSyncStates } from '../../hooks/domain/use-bank-sync-states';
+import { useForm } from '../../hooks/input/use-form';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { Button } from '../../ui/controls/button';
-import { EmptyState } from '../../ui/feedback/empty-state';
 import { ErrorText } from '../../ui/elements/error-text';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { showErrorToast } from '../../ui/feedback/show-toast';
+import { BottomPanel } from '../../ui/layout/bottom-panel';
 import { MAX_BAR_FONT_SCALE } from '../../ui/theme/theme';
-import { applyStatementKey } from './apply-statement-key';
+import { useTranslator } from '../../ui/use-translator';
 import { MissingAccount } from './missing-account';
 import { ReconcileHint } from './reconcile-hint';
 import { ReconcileSummary } from './reconcile-summary';
-import { showRejection } from './show-rejection';
 import { TransactionList } from './transaction-list';
 
 export function ReconcileScreen({ accountId }: { accountId: string | undefined }): ReactElement {
@@ -39,24 +48,24 @@ export function ReconcileScreen({ accountId }: { accountId: string | undefined }
 }
 
 function ReconcileForm({ account }: { account: Account }): ReactElement {
+  const t = useTranslator();
   const { id: accountId, name, clearedBalance } = account;
   const { budget } = useBudgetSession();
   const { dateFormat } = useDisplayPreferences();
-  const runCommand = useUndoableCommand();
-  const showUndoToast = useUndoToast();
+  const { runUndoableCommand, showUndoToast } = useBudgetCommands();
   const { bankBalance, balanceDifference } = useBankSyncStates().find((link) => link.accountId === accountId) ?? {};
   const [input, setInput] = useState(() => createAmountInput(clearedBalance + (balanceDifference ?? 0)));
   const [isKeypadOpen, setIsKeypadOpen] = useState(!balanceDifference);
   const hasTypedBalance = hasUserInput(input);
-  const submitForm = useFormSubmission(hasTypedBalance);
+  const { submitForm } = useForm(hasTypedBalance);
   const lastReconciledDate = useBudgetQuery(findLastReconciledDate, accountId);
   const scan = useBudgetScan(listRegisterTransactions, { accountId, status: 'unreconciled' });
-  const description = `Reconciled ${name}`;
+  const description: ChangeDescription = { type: 'reconcileAccount', name };
   const reconciliation = useMutation({
     mutationFn: () => reconcileAccount(budget, description, { accountId, balance: clearedBalance }),
   });
   const evaluation = evaluateAmountInput(input);
-  const difference = evaluation.status === 'valid' ? evaluation.amount - clearedBalance : null;
+  const difference = evaluation.isOk ? evaluation.value - clearedBalance : null;
 
   function selectBalance(balance: Amount): void {
     setInput(createAmountInput(balance));
@@ -66,45 +75,48 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
   function lockTransactions(): void {
     reconciliation.mutate(undefined, {
       onSuccess({ result, historyEntryId }) {
-        if (result !== 'reconciled') {
-          return showRejection(result);
+        if (!result.isOk) {
+          return showErrorToast(t('The cleared balance changed and no longer matches your statement.'));
         }
         submitForm(() => result);
         if (historyEntryId !== null) {
-          showUndoToast(description, historyEntryId);
+          showUndoToast(describeChange(t, description), historyEntryId);
         }
       },
     });
   }
 
   function addAdjustment(amount: Amount): void {
-    const outcome = runCommand('Added a balance adjustment', (change) =>
+    const committedChange = runUndoableCommand({ type: 'addBalanceAdjustment' }, (change) =>
       createReconcileAdjustment(change, accountId, amount),
     );
-    if (outcome?.result === null) {
-      showRejection('deletedByRule');
+    if (committedChange?.result === null) {
+      showErrorToast(t('Not added. One of your rules deletes this adjustment.'));
     }
   }
 
-  function getGuidance(): string {
+  function getHelpText(): string {
     if (difference !== 0) {
-      return 'Clear each transaction that is on your statement.';
+      return t('Clear each transaction that is on your statement.');
     }
     if (hasTypedBalance) {
-      return 'The cleared balance matches your statement.';
+      return t('The cleared balance matches your statement.');
     }
     if (clearedBalance === bankBalance) {
-      return 'The cleared balance matches the last bank sync.';
+      return t('The cleared balance matches the last bank sync.');
     }
-    const lastTime = lastReconciledDate && ` Last reconciled ${formatDate(lastReconciledDate, dateFormat)}.`;
-    return `Enter the balance that your bank shows.${lastTime ?? ''}`;
+    return lastReconciledDate === null
+      ? t('Enter the balance that your bank shows.')
+      : t('Enter the balance that your bank shows. Last reconciled {{date}}.', {
+          date: formatDate(t, lastReconciledDate, dateFormat),
+        });
   }
 
   function renderMainButton(): ReactElement {
     if (difference === 0) {
       return (
         <Button
-          label="Lock Transactions"
+          label={t('Lock Transactions')}
           maxFontScale={MAX_BAR_FONT_SCALE}
           isLoading={reconciliation.isPending}
           onPress={lockTransactions}
@@ -112,15 +124,15 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
       );
     }
     return isKeypadOpen || difference === null ? (
-      <Button label="Done" isDisabled={difference === null} onPress={() => setIsKeypadOpen(false)} />
+      <Button label={t('Done')} isDisabled={difference === null} onPress={() => setIsKeypadOpen(false)} />
     ) : (
-      <Button variant="secondary" label="Add Adjustment" onPress={() => addAdjustment(difference)} />
+      <Button variant="secondary" label={t('Add Adjustment')} onPress={() => addAdjustment(difference)} />
     );
   }
 
   return (
     <>
-      <Stack.Screen options={{ title: `Reconcile ${name}` }} />
+      <Stack.Screen options={{ title: t('Reconcile {{name}}', { name }) }} />
       <ReconcileSummary
         statementInput={input}
         isEditing={isKeypadOpen}
@@ -131,15 +143,15 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
         onSelectBalance={selectBalance}
       />
       <TransactionList
-        entries={scan.data}
+        items={scan.data}
         error={scan.error}
-        header={<ReconcileHint accountId={accountId} difference={difference ?? 0} fallbackText={getGuidance()} />}
-        emptyState={<EmptyState title="No transactions to check" />}
+        header={<ReconcileHint accountId={accountId} difference={difference ?? 0} fallbackText={getHelpText()} />}
+        emptyState={<EmptyState title={t('No transactions to check')} />}
         showsAccount={false}
         onScrollBeginDrag={() => setIsKeypadOpen(false)}
       />
       <BottomPanel>
-        {reconciliation.isError && <ErrorText message={describeError(reconciliation.error)} />}
+        {reconciliation.isError && <ErrorText message={describeError(t, reconciliation.error)} />}
         {isKeypadOpen ? (
           <AmountKeypad
             input={input}
@@ -153,4 +165,15 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
       </BottomPanel>
     </>
   );
+}
+
+/** Applies `key` to a statement balance. A typed debt is negative, because a card statement prints it without a sign. */
+export function applyStatementKey(
+  input: AmountInput,
+  key: AmountKey,
+  mode: EntryMode,
+  { kind, balance, clearedBalance }: Account,
+): AmountInput {
+  const isDebt = clearedBalance === 0 ? balance < 0 || isDebtKind(kind) : clearedBalance < 0;
+  return applyAmountKey(input, key, { ...mode, isNegativeByDefault: isDebt });
 }

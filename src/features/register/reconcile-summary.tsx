@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LabelledAmount } from '../../components/amounts/labelled-amount';
 import { AmountDisplay } from '../../components/amounts/amount-display';
 import { AmountText } from '../../components/amounts/amount-text';
+import { LabelledAmount } from '../../components/amounts/labelled-amount';
 import { AMOUNT_SCALE, type Amount } from '../../core/foundation/money/amount';
 import { evaluateAmountInput, type AmountInput } from '../../core/foundation/money/amount-input';
 import { DisplayPreferencesContext, useDisplayPreferences } from '../../hooks/data/use-display-preferences';
-import { createStyles } from '../../ui/theme/create-styles';
-import { ListRow } from '../../ui/lists/list-row';
+import { Touchable } from '../../ui/controls/touchable';
 import { Separator } from '../../ui/elements/separator';
 import { Text } from '../../ui/elements/text';
+import { ListRow } from '../../ui/lists/list-row';
+import { createStyles } from '../../ui/theme/create-styles';
 import { RADIUS, SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
 import { useReadableWidth } from '../../ui/theme/use-readable-width';
+import { useTranslator } from '../../ui/use-translator';
 
 interface ReconcileSummaryProps {
   statementInput: AmountInput;
@@ -35,6 +36,7 @@ export function ReconcileSummary({
   onEdit,
   onSelectBalance,
 }: ReconcileSummaryProps): ReactElement {
+  const t = useTranslator();
   const readableWidth = useReadableWidth();
   const styles = useStyles();
   const preferences = useDisplayPreferences();
@@ -56,15 +58,15 @@ export function ReconcileSummary({
           />
         </Touchable>
         <DisplayPreferencesContext value={{ ...preferences, moneyFormat }}>
-          <View aria-live="polite" style={styles.figures}>
-            <LabelledAmount label="Cleared" amount={clearedBalance} variant="headline" style={styles.figure} />
+          <View aria-live="polite" style={styles.amounts}>
+            <LabelledAmount label={t('Cleared')} amount={clearedBalance} variant="headline" style={styles.amount} />
             {difference !== null && (
               <LabelledAmount
-                label="Difference"
+                label={t('Difference')}
                 amount={difference}
                 variant="headline"
                 color="warning"
-                style={styles.figure}
+                style={styles.amount}
               />
             )}
           </View>
@@ -73,7 +75,7 @@ export function ReconcileSummary({
           <>
             <Separator />
             <ListRow
-              title="Use Last Bank Balance"
+              title={t('Use Last Bank Balance')}
               titleColor="accent"
               value={<AmountText amount={bankBalance} color="textSecondary" showSymbol />}
               accessory={null}
@@ -95,12 +97,12 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   statement: { alignItems: 'center', padding: SPACING.sm },
-  figures: {
+  amounts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     paddingVertical: SPACING.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.separator,
   },
-  figure: { flexGrow: 1, minWidth: '50%', alignItems: 'center' },
+  amount: { flexGrow: 1, minWidth: '50%', alignItems: 'center' },
 }));

@@ -4,18 +4,29 @@ import { View } from 'react-native';
 import { AccountProjectionRow } from '../../components/accounts/account-projection-row';
 import { AmountText } from '../../components/amounts/amount-text';
 import { LabelledAmount } from '../../components/amounts/labelled-amount';
+import { formatShortDate } from '../../components/transactions/describe-due-date';
 import { calculateAccountsTotal, listAccounts, type Account } from '../../core/domain/accounts/list-accounts';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import type { DateFormat } from '../../core/foundation/dates/format-date';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { isCreditCard } from '../../core/planning/credit-cards/card-details';
+import { findCardSummary } from '../../core/planning/credit-cards/find-card-summary';
+import type { Statement } from '../../core/planning/credit-cards/list-statements';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useToday } from '../../hooks/runtime/use-today';
 import { Chip } from '../../ui/controls/chip';
-import { createStyles } from '../../ui/theme/create-styles';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
-import { CardStatementLink } from './card-statement-link';
+import { useTranslator } from '../../ui/use-translator';
 import { UpcomingSection } from './upcoming-section';
 
 /** `account` is undefined for All Accounts. */
 export function RegisterHeader({ account }: { account: Account | undefined }): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const router = useRouter();
   const accounts = useBudgetQuery(listAccounts);
@@ -26,11 +37,11 @@ export function RegisterHeader({ account }: { account: Account | undefined }): R
         <AmountText amount={account?.balance ?? calculateAccountsTotal(accounts)} variant="display" showSymbol />
         {account && (
           <View style={styles.details}>
-            <LabelledAmount label="Cleared" amount={account.clearedBalance} />
-            <LabelledAmount label="Uncleared" amount={account.balance - account.clearedBalance} />
+            <LabelledAmount label={t('Cleared')} amount={account.clearedBalance} />
+            <LabelledAmount label={t('Uncleared')} amount={account.balance - account.clearedBalance} />
             <View style={styles.action}>
               <Chip
-                label="Reconcile"
+                label={t('Reconcile')}
                 onPress={() => router.navigate({ pathname: '/reconcile', params: { accountId: account.id } })}
               />
             </View>
@@ -46,6 +57,49 @@ export function RegisterHeader({ account }: { account: Account | undefined }): R
       <UpcomingSection accountId={account?.id ?? null} />
     </>
   );
+}
+
+function CardStatementLink({ accountId }: { accountId: string }): ReactElement {
+  const t = useTranslator();
+  const router = useRouter();
+  const today = useToday();
+  const { dateFormat } = useDisplayPreferences();
+  const statement = useBudgetQuery(findCardSummary, accountId, today, 1)?.statements[0];
+  return (
+    <Section>
+      <ListRow
+        title={t('Statement')}
+        subtitle={describeStatement(t, statement, today, dateFormat)}
+        icon={ICONS.creditCard}
+        value={
+          statement?.remainingAmount ? (
+            <AmountText
+              amount={statement.remainingAmount}
+              color={statement.status === 'overdue' ? 'negative' : 'text'}
+              showSymbol
+            />
+          ) : null
+        }
+        onPress={() => router.navigate({ pathname: '/credit-card', params: { accountId } })}
+      />
+    </Section>
+  );
+}
+
+function describeStatement(
+  t: Translator,
+  statement: Statement | undefined,
+  today: CalendarDate,
+  dateFormat: DateFormat,
+): string {
+  if (statement === undefined) {
+    return t('Set up due dates and reminders');
+  }
+  if (statement.remainingAmount === 0) {
+    return t('Nothing left to pay');
+  }
+  const date = formatShortDate(t, statement.dueDate, today, dateFormat);
+  return statement.status === 'overdue' ? t('Was due {{date}}', { date }) : t('Due {{date}}', { date });
 }
 
 const useStyles = createStyles(() => ({

@@ -2,14 +2,14 @@ import { useRouter } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { TransactionRow } from '../../components/transactions/transaction-row';
 import type { DisplayNames } from '../../core/domain/accounts/get-display-names';
-import type { Amount } from '../../core/foundation/money/amount';
 import type { Transaction } from '../../core/domain/transactions/transaction';
 import { findTransaction } from '../../core/domain/transactions/transaction-queries';
 import { getTransactionStatus } from '../../core/domain/transactions/transaction-status';
+import type { Amount } from '../../core/foundation/money/amount';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useServices } from '../../hooks/runtime/use-services';
-import { STATUS_DISPLAYS } from './status-displays';
-import { SelectionMark, StatusMark } from './status-mark';
+import { useTranslator } from '../../ui/use-translator';
+import { SelectionMark, STATUS_DISPLAYS, StatusMark } from './status-mark';
 import { SwipeActions } from './swipe-actions';
 import { useTransactionActions } from './use-transaction-actions';
 
@@ -34,12 +34,13 @@ const InteractiveRow = memo(function InteractiveRow({
   onToggleSelection,
   ...rowProps
 }: RowProps & { transaction: Transaction }): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const { haptics } = useServices();
   const { toggleCleared, unlockAll, deleteAll } = useTransactionActions([transaction]);
   const [isSwiping, setIsSwiping] = useState(false);
   const status = getTransactionStatus(transaction);
-  const { actionLabel } = STATUS_DISPLAYS[status];
+  const actionLabel = STATUS_DISPLAYS[status].getActionLabel(t);
   const isSelecting = isSelected !== undefined;
   const toggleSelection = onToggleSelection && ((): void => onToggleSelection(transaction.id));
 
@@ -60,8 +61,8 @@ const InteractiveRow = memo(function InteractiveRow({
 
   const gestureActions = [
     { name: 'toggleStatus', label: actionLabel, run: toggleStatus },
-    { name: 'delete', label: 'Delete', run: deleteAll },
-    { name: 'longpress', label: 'Select', run: toggleSelection },
+    { name: 'delete', label: t('Delete'), run: deleteAll },
+    { name: 'longpress', label: t('Select'), run: toggleSelection },
   ].filter((action) => action.run !== undefined && !isSelecting);
 
   return (

@@ -2,21 +2,22 @@ import { type } from 'arktype';
 import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AddTransactionButton } from '../../components/transactions/add-transaction-button';
 import { MenuButton } from '../../components/pickers/menu-button';
 import { SyncBanner } from '../../components/status/sync-banner';
+import { AddTransactionButton } from '../../components/transactions/add-transaction-button';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
-import type { Setting } from '../../core/storage/settings/settings-store';
 import type { StatusFilter } from '../../core/domain/transactions/list-register-transactions';
-import { useBackButton } from '../../hooks/input/use-back-button';
+import type { Setting } from '../../core/storage/settings/settings-store';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useBackButton } from '../../hooks/input/use-back-button';
 import { useSelection } from '../../hooks/input/use-selection';
 import { useSetting } from '../../hooks/runtime/use-setting';
 import type { MenuAction } from '../../ui/controls/controls';
 import { IconButton } from '../../ui/controls/icon-button';
-import { ICONS } from '../../ui/elements/icons';
 import { SearchField } from '../../ui/controls/search-field';
+import { ICONS } from '../../ui/elements/icons';
 import { useReadableWidth } from '../../ui/theme/use-readable-width';
+import { useTranslator } from '../../ui/use-translator';
 import { MissingAccount } from './missing-account';
 import { RegisterHeader } from './register-header';
 import { RegisterList } from './register-list';
@@ -30,6 +31,7 @@ const SHOW_RUNNING_BALANCE: Setting<boolean> = {
 
 /** `accountId` is null for All Accounts. */
 export function RegisterScreen({ accountId }: { accountId: string | null }): ReactElement {
+  const t = useTranslator();
   const readableWidth = useReadableWidth();
   const router = useRouter();
   const selection = useSelection();
@@ -38,7 +40,7 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
   const [searchText, setSearchText] = useState<string | null>(null);
   const [status, setStatus] = useState<StatusFilter>('all');
   const account = useBudgetQuery(listAccounts).find(({ id }) => id === accountId);
-  const title = account?.name ?? 'All Accounts';
+  const title = account?.name ?? t('All Accounts');
   const isSearching = searchText !== null;
 
   function closeSearch(): void {
@@ -55,13 +57,13 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
   const menuSections: MenuAction[][] = [
     [
       {
-        title: 'Select Transactions',
+        title: t('Select Transactions'),
         icon: { ios: 'checkmark.square', material: 'check_box' },
         onSelect: () => selection.setSelectedIds([]),
       },
     ],
     STATUS_FILTER_OPTIONS.map((option) => ({
-      title: `Show ${option.title}`,
+      title: option.getMenuTitle(t),
       isChecked: option.status === status,
       onSelect: () => setStatus(option.status),
     })),
@@ -69,12 +71,12 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
   if (account !== undefined) {
     menuSections.push([
       {
-        title: 'Running Balance',
+        title: t('Running Balance'),
         isChecked: showsRunningBalance,
         onSelect: () => setShowsRunningBalance(!showsRunningBalance),
       },
       {
-        title: 'Edit Account',
+        title: t('Edit Account'),
         icon: ICONS.edit,
         onSelect: () => router.navigate({ pathname: '/edit-account', params: { accountId: account.id } }),
       },
@@ -84,11 +86,11 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
   const renderHeaderButtons = (): ReactElement => (
     <View style={{ flexDirection: 'row' }}>
       {isSearching ? (
-        <IconButton label="Close search" icon={ICONS.close} onPress={closeSearch} />
+        <IconButton label={t('Close search')} icon={ICONS.close} onPress={closeSearch} />
       ) : (
-        <IconButton label="Search" icon={ICONS.search} onPress={() => setSearchText('')} />
+        <IconButton label={t('Search')} icon={ICONS.search} onPress={() => setSearchText('')} />
       )}
-      <MenuButton label="Register options" sections={menuSections} />
+      <MenuButton label={t('Register options')} sections={menuSections} />
     </View>
   );
 
@@ -98,7 +100,12 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
       <SyncBanner />
       <View style={readableWidth}>
         {isSearching && (
-          <SearchField label={`Search ${title}`} value={searchText} onChangeText={setSearchText} autoFocus />
+          <SearchField
+            label={account === undefined ? t('Search All Accounts') : t('Search {{name}}', { name: account.name })}
+            value={searchText}
+            onChangeText={setSearchText}
+            autoFocus
+          />
         )}
         {(isSearching || status !== 'all') && <StatusFilters selectedStatus={status} onSelect={setStatus} />}
       </View>

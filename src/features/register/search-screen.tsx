@@ -4,11 +4,13 @@ import type { StatusFilter } from '../../core/domain/transactions/list-register-
 import { useSelection } from '../../hooks/input/use-selection';
 import { SearchField } from '../../ui/controls/search-field';
 import { useReadableWidth } from '../../ui/theme/use-readable-width';
+import { useTranslator } from '../../ui/use-translator';
 import { RegisterList } from './register-list';
 import { StatusFilters } from './status-filters';
 
 /** Searches all accounts. Until the user types, it lists the latest transactions. */
 export function SearchScreen(): ReactElement {
+  const t = useTranslator();
   const readableWidth = useReadableWidth();
   const selection = useSelection();
   const [searchText, setSearchText] = useState('');
@@ -16,7 +18,7 @@ export function SearchScreen(): ReactElement {
   return (
     <>
       <View style={readableWidth}>
-        <SearchField label="Search all accounts" value={searchText} onChangeText={setSearchText} autoFocus />
+        <SearchField label={t('Search all accounts')} value={searchText} onChangeText={setSearchText} autoFocus />
         <StatusFilters selectedStatus={status} onSelect={setStatus} />
       </View>
       <RegisterList filter={{ accountId: null, searchText, status }} selection={selection} />

@@ -2,28 +2,29 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
 import { CategoryPicker } from '../../components/pickers/category-picker';
-import { sumAmounts } from '../../core/foundation/money/amount';
 import { limitBulkSelection, MAX_BULK_ROW_COUNT } from '../../core/domain/transactions/limit-bulk-selection';
 import type { RegisterEntry } from '../../core/domain/transactions/list-register-transactions';
 import { listTransactionsById } from '../../core/domain/transactions/list-transactions-by-id';
+import { sumAmounts } from '../../core/foundation/money/amount';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import type { Selection } from '../../hooks/input/use-selection';
-import { BottomPanel } from '../../ui/layout/bottom-panel';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
+import { Touchable } from '../../ui/controls/touchable';
 import { ErrorText } from '../../ui/elements/error-text';
 import { Icon, type IconSource } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { createStyles } from '../../ui/theme/create-styles';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
+import { useTranslator } from '../../ui/use-translator';
 import { TagSheet } from './tag-sheet';
 import { useTransactionActions } from './use-transaction-actions';
 
 interface SelectionBarProps {
   selection: Selection;
   /** What Select All selects. Without it, the button is hidden. */
-  selectableEntries?: RegisterEntry[];
+  selectableItems?: RegisterEntry[];
 }
 
 interface BarAction {
@@ -33,10 +34,9 @@ interface BarAction {
   onPress: () => void;
 }
 
-const OVER_LIMIT_MESSAGE = `Select at most ${MAX_BULK_ROW_COUNT}, counting split lines and both sides of transfers.`;
-
 /** The count and total of the selected transactions, and the commands for them. */
-export function SelectionBar({ selection, selectableEntries }: SelectionBarProps): ReactElement {
+export function SelectionBar({ selection, selectableItems }: SelectionBarProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const [openSheet, setOpenSheet] = useState<'category' | 'tag' | null>(null);
   const selectedIds = selection.selectedIds ?? [];
@@ -54,44 +54,59 @@ export function SelectionBar({ selection, selectableEntries }: SelectionBarProps
   }
 
   const barActions: BarAction[] = [
-    { label: 'Categorize', icon: ICONS.envelope, onPress: () => setOpenSheet('category') },
-    { label: 'Tag', icon: ICONS.tag, onPress: () => setOpenSheet('tag') },
+    { label: t('Categorize'), icon: ICONS.envelope, onPress: () => setOpenSheet('category') },
+    { label: t('Tag', { context: 'verb' }), icon: ICONS.tag, onPress: () => setOpenSheet('tag') },
     isTransferCandidate
-      ? { label: 'Link', icon: ICONS.transfer, onPress: () => endSelectionAfter(actions.linkPair()) }
+      ? {
+          label: t('Link', { context: 'verb' }),
+          icon: ICONS.transfer,
+          onPress: () => endSelectionAfter(actions.linkPair()),
+        }
       : {
-          label: 'Merge',
+          label: t('Merge'),
           icon: ICONS.merge,
           onPress: () => endSelectionAfter(actions.mergePair()),
         },
     {
-      label: areAllCleared ? 'Unclear' : 'Clear',
+      label: areAllCleared ? t('Unclear') : t('Clear', { context: 'transactionStatus' }),
       icon: ICONS.checkCircle,
       onPress: () => endSelectionAfter(actions.toggleCleared()),
     },
-    { label: 'Delete', icon: ICONS.delete, isDestructive: true, onPress: () => endSelectionAfter(actions.deleteAll()) },
+    {
+      label: t('Delete'),
+      icon: ICONS.delete,
+      isDestructive: true,
+      onPress: () => endSelectionAfter(actions.deleteAll()),
+    },
   ];
 
   return (
     <BottomPanel>
       <View style={styles.row}>
         <View accessible aria-live="polite" style={styles.summary}>
-          <Text variant="caption" color="textSecondary">{`${transactions.length} selected`}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t('{{count}} selected', { count: transactions.length, defaultValue_one: '{{count}} selected' })}
+          </Text>
           <AmountText amount={sumAmounts(transactions, ({ amount }) => amount)} variant="headline" showSymbol />
         </View>
-        {selectableEntries && (
-          <SelectAllButton entries={selectableEntries} selectedIds={selectedIds} onSelect={selection.setSelectedIds} />
+        {selectableItems && (
+          <SelectAllButton items={selectableItems} selectedIds={selectedIds} onSelect={selection.setSelectedIds} />
         )}
-        <Button variant="secondary" label="Done" onPress={() => selection.setSelectedIds(null)} />
+        <Button variant="secondary" label={t('Done')} onPress={() => selection.setSelectedIds(null)} />
       </View>
       {isOverLimit && (
         <View style={styles.error}>
-          <ErrorText message={OVER_LIMIT_MESSAGE} />
+          <ErrorText
+            message={t('Select at most {{maxCount}}, counting split lines and both sides of transfers.', {
+              maxCount: MAX_BULK_ROW_COUNT,
+            })}
+          />
         </View>
       )}
       <View style={styles.row}>
-        {barActions.map(({ label, icon, isDestructive, onPress }) => (
+        {barActions.map(({ label, icon, isDestructive, onPress }, index) => (
           <Touchable
-            key={label}
+            key={index}
             aria-label={label}
             disabled={transactions.length === 0 || isOverLimit}
             onPress={onPress}
@@ -122,18 +137,22 @@ export function SelectionBar({ selection, selectableEntries }: SelectionBarProps
 }
 
 interface SelectAllButtonProps {
-  entries: RegisterEntry[];
+  items: RegisterEntry[];
   selectedIds: string[];
   onSelect: (transactionIds: string[]) => void;
 }
 
-/** Adds the newest `entries` to `selectedIds`, which can hold the matches of an earlier search. */
-function SelectAllButton({ entries, selectedIds, onSelect }: SelectAllButtonProps): ReactElement {
-  const newestIds = entries.slice(0, MAX_BULK_ROW_COUNT).map(({ id }) => id);
+/** Adds the newest `items` to `selectedIds`, which can hold the matches of an earlier search. */
+function SelectAllButton({ items, selectedIds, onSelect }: SelectAllButtonProps): ReactElement {
+  const t = useTranslator();
+  const newestIds = items.slice(0, MAX_BULK_ROW_COUNT).map(({ id }) => id);
   const requestedIds = [...new Set([...selectedIds, ...newestIds])];
   const ids = useBudgetQuery(limitBulkSelection, requestedIds);
-  const selectsAll = newestIds.length === entries.length && ids.length === requestedIds.length;
-  return <Button variant="plain" label={`Select ${selectsAll ? 'All' : ids.length}`} onPress={() => onSelect(ids)} />;
+  const selectsAll = newestIds.length === items.length && ids.length === requestedIds.length;
+  const label = selectsAll
+    ? t('Select All')
+    : t('Select {{count}}', { count: ids.length, defaultValue_one: 'Select {{count}}' });
+  return <Button variant="plain" label={label} onPress={() => onSelect(ids)} />;
 }
 
 const useStyles = createStyles(() => ({

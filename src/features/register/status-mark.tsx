@@ -2,18 +2,43 @@ import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { TRANSACTION_ROW_HEIGHT } from '../../components/transactions/transaction-row';
 import type { TransactionStatus } from '../../core/domain/transactions/transaction-status';
-import { Icon } from '../../ui/elements/icon';
+import type { LazyText } from '../../core/foundation/i18n/translator';
 import { Touchable } from '../../ui/controls/touchable';
-import { STATUS_DISPLAYS } from './status-displays';
+import { Icon, type IconSource } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import type { ColorRole } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
+
+interface StatusDisplay {
+  icon: IconSource;
+  color: ColorRole;
+  /** Names what a tap on the mark, or a swipe, does to a transaction with this status. */
+  getActionLabel: LazyText;
+}
+
+export const STATUS_DISPLAYS: Record<TransactionStatus, StatusDisplay> = {
+  uncleared: {
+    icon: ICONS.circle,
+    color: 'textSecondary',
+    getActionLabel: (t) => t('Clear', { context: 'transactionStatus' }),
+  },
+  cleared: {
+    icon: ICONS.checkCircleFilled,
+    color: 'positive',
+    getActionLabel: (t) => t('Unclear'),
+  },
+  reconciled: { icon: ICONS.lock, color: 'textSecondary', getActionLabel: (t) => t('Unlock') },
+};
 
 const MARK_STYLE: ViewStyle = { height: TRANSACTION_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' };
 
 export function StatusMark({ status, onPress }: { status: TransactionStatus; onPress: () => void }): ReactElement {
+  const t = useTranslator();
   const { icon, color } = STATUS_DISPLAYS[status];
   return (
     <Touchable
       role="checkbox"
-      aria-label={status === 'reconciled' ? 'Reconciled' : 'Cleared'}
+      aria-label={status === 'reconciled' ? t('Reconciled') : t('Cleared')}
       aria-checked={status !== 'uncleared'}
       onPress={onPress}
       style={MARK_STYLE}

@@ -1,12 +1,13 @@
+import Swipeable, { SwipeDirection, type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Swipeable, { SwipeDirection, type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { createStyles } from '../../ui/theme/create-styles';
+import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
+import { useTranslator } from '../../ui/use-translator';
 
 interface SwipeActionsProps {
   transactionId: string;
@@ -35,6 +36,7 @@ export function SwipeActions({
   onSwipingChange,
   children,
 }: SwipeActionsProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
@@ -68,7 +70,7 @@ export function SwipeActions({
     <Touchable aria-hidden onPress={handleDelete} style={[styles.action, styles.deleteAction]}>
       <Icon source={ICONS.delete} color="surface" size={20} />
       <Text variant="caption" color="surface">
-        Delete
+        {t('Delete')}
       </Text>
     </Touchable>
   );

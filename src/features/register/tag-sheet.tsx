@@ -1,17 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 import { TagChip } from '../../components/transactions/tag-chip';
-import { normalizeTagName } from '../../core/domain/tags/request-tag-edit';
+import {
+  describeTagEditRejection,
+  findTagSyntaxRejection,
+  normalizeTagName,
+} from '../../core/domain/tags/request-tag-edit';
 import { listRecentTagNames, suggestTags } from '../../core/domain/tags/suggest-tags';
-import { describeTagEditRejection, findTagSyntaxRejection } from '../../core/domain/tags/tag-edit-rejection';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useTags } from '../../hooks/domain/use-tags';
-import { ScrollScreen } from '../../ui/layout/scroll-screen';
-import { Section } from '../../ui/lists/section';
-import { Sheet } from '../../ui/layout/sheet';
 import { TextField } from '../../ui/controls/text-field';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/controls/touchable';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Sheet } from '../../ui/layout/sheet';
+import { Section } from '../../ui/lists/section';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 interface TagSheetProps {
   onSelect: (tagName: string) => void;
@@ -27,6 +31,7 @@ const SUGGESTION_STYLE: ViewStyle = {
 
 /** Chooses an existing tag or names a new one. It closes itself after a choice. */
 export function TagSheet({ onSelect, onClose }: TagSheetProps): ReactElement {
+  const t = useTranslator();
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
   const tags = useTags();
@@ -46,15 +51,15 @@ export function TagSheet({ onSelect, onClose }: TagSheetProps): ReactElement {
       onClose();
       onSelect(name);
     } else {
-      setError(describeTagEditRejection(rejection));
+      setError(describeTagEditRejection(t, rejection));
     }
   }
 
   return (
-    <Sheet title="Add Tag" onClose={onClose} action={{ label: 'Add', onPress: () => selectTag(typedName) }}>
+    <Sheet title={t('Add Tag')} onClose={onClose} action={{ label: t('Add'), onPress: () => selectTag(typedName) }}>
       <ScrollScreen>
         <TextField
-          label="Tag name"
+          label={t('Tag name')}
           value={text}
           error={error}
           onChangeText={changeText}
@@ -64,7 +69,7 @@ export function TagSheet({ onSelect, onClose }: TagSheetProps): ReactElement {
           autoFocus
         />
         {suggestedNames.length > 0 && (
-          <Section title="Your Tags">
+          <Section title={t('Your Tags')}>
             {suggestedNames.map((name) => (
               <Touchable key={name} aria-label={`#${name}`} onPress={() => selectTag(name)} style={SUGGESTION_STYLE}>
                 <TagChip name={name} size="large" />

@@ -2,26 +2,27 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
+import type { RegisterEntry } from '../../core/domain/transactions/list-register-transactions';
 import { fromStoredDate, type CalendarDate } from '../../core/foundation/dates/calendar-date';
 import { formatRelativeDate } from '../../core/foundation/dates/format-date';
 import { describeError } from '../../core/foundation/errors/describe-error';
-import type { RegisterEntry } from '../../core/domain/transactions/list-register-transactions';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
-import type { Selection } from '../../hooks/input/use-selection';
 import { useSyncRefresh } from '../../hooks/domain/use-sync-refresh';
+import type { Selection } from '../../hooks/input/use-selection';
 import { useToday } from '../../hooks/runtime/use-today';
-import { EmptyState } from '../../ui/feedback/empty-state';
 import { ListHeading } from '../../ui/elements/list-heading';
 import { Separator } from '../../ui/elements/separator';
+import { EmptyState } from '../../ui/feedback/empty-state';
 import { VirtualList } from '../../ui/lists/virtual-list';
+import { useTranslator } from '../../ui/use-translator';
 import { RegisterRow } from './register-row';
 
 interface TransactionListProps extends Pick<FlashListProps<RegisterEntry>, 'onEndReached' | 'onScrollBeginDrag'> {
   /** Undefined until the first scan ends. */
-  entries: RegisterEntry[] | undefined;
+  items: RegisterEntry[] | undefined;
   error: Error | null;
-  /** Identifies the filter that produced `entries`. The list scrolls to the top when it changes. */
+  /** Identifies the filter that produced `items`. The list scrolls to the top when it changes. */
   filterKey?: string;
   header: ReactElement | null;
   emptyState: ReactElement;
@@ -39,7 +40,7 @@ const LAYOUT_BATCH_SIZE = 5000;
 
 /** Transactions under date headings, with pull to refresh. */
 export function TransactionList({
-  entries,
+  items,
   error,
   filterKey,
   header,
@@ -50,21 +51,22 @@ export function TransactionList({
   onEndReached,
   ...listProps
 }: TransactionListProps): ReactElement {
+  const t = useTranslator();
   const today = useToday();
   const names = useBudgetQuery(getDisplayNames);
   const refreshProps = useSyncRefresh();
   const listRef = useRef<FlashListRef<RegisterEntry>>(null);
-  const [maxEntryCount, setMaxEntryCount] = useState(LAYOUT_BATCH_SIZE);
+  const [maxItemCount, setMaxItemCount] = useState(LAYOUT_BATCH_SIZE);
   // FlashList reports its end again for each new array, so a short list keeps its identity.
-  const listedEntries = entries && entries.length > maxEntryCount ? entries.slice(0, maxEntryCount) : entries;
-  const errorState = error && <EmptyState title="Can’t show transactions" message={describeError(error)} />;
+  const listedItems = items && items.length > maxItemCount ? items.slice(0, maxItemCount) : items;
+  const errorState = error && <EmptyState title={t('Can’t show transactions')} message={describeError(t, error)} />;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey]);
 
   function extendList(): void {
-    setMaxEntryCount((listedEntries?.length ?? 0) + LAYOUT_BATCH_SIZE);
+    setMaxItemCount((listedItems?.length ?? 0) + LAYOUT_BATCH_SIZE);
     onEndReached?.();
   }
 
@@ -76,16 +78,16 @@ export function TransactionList({
       {...refreshProps}
       ref={listRef}
       testID="transaction-list"
-      data={listedEntries}
-      keyExtractor={(entry) => entry.id}
+      data={listedItems}
+      keyExtractor={(item) => item.id}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={extendList}
       onEndReachedThreshold={2}
       ListHeaderComponent={header}
-      ListEmptyComponent={entries === undefined ? errorState : emptyState}
+      ListEmptyComponent={items === undefined ? errorState : emptyState}
       renderItem={({ item: { id, storedDate, runningBalance }, index }) => (
         <>
-          {storedDate === entries?.[index - 1]?.storedDate ? (
+          {storedDate === items?.[index - 1]?.storedDate ? (
             <Separator />
           ) : (
             <DateHeading storedDate={storedDate} today={today} />
@@ -106,6 +108,9 @@ export function TransactionList({
 
 /** A component, so that the date is not formatted again in each call of `renderItem`. */
 function DateHeading({ storedDate, today }: { storedDate: number; today: CalendarDate }): ReactElement {
+  const t = useTranslator();
   const { dateFormat } = useDisplayPreferences();
-  return <ListHeading title={formatRelativeDate(fromStoredDate(storedDate), today, `EEE ${dateFormat}`)} />;
+  return (
+    <ListHeading title={formatRelativeDate(t, fromStoredDate(storedDate), today, dateFormat, 'shortWeekdayNumeric')} />
+  );
 }

@@ -7,14 +7,15 @@ import type { Setting } from '../../core/storage/settings/settings-store';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useSetting } from '../../hooks/runtime/use-setting';
 import { useToday } from '../../hooks/runtime/use-today';
-import { createStyles } from '../../ui/theme/create-styles';
+import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
-import { ListRow } from '../../ui/lists/list-row';
 import { Separator } from '../../ui/elements/separator';
 import { Text } from '../../ui/elements/text';
+import { ListRow } from '../../ui/lists/list-row';
+import { createStyles } from '../../ui/theme/create-styles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
+import { useTranslator } from '../../ui/use-translator';
 
 const SHOW_UPCOMING: Setting<boolean> = { key: 'showUpcoming', schema: type('boolean'), defaultValue: true };
 
@@ -24,6 +25,7 @@ const PAGE_SIZE = 20;
 
 /** `accountId` is null for All Accounts. */
 export function UpcomingSection({ accountId }: { accountId: string | null }): ReactElement | null {
+  const t = useTranslator();
   const styles = useStyles();
   const today = useToday();
   const names = useBudgetQuery(getDisplayNames);
@@ -33,7 +35,7 @@ export function UpcomingSection({ accountId }: { accountId: string | null }): Re
   if (transactions.length === 0) {
     return null;
   }
-  const title = `Upcoming (${transactions.length})`;
+  const title = t('Upcoming ({{count}})', { count: transactions.length, defaultValue_one: 'Upcoming ({{count}})' });
   return (
     <>
       <Touchable
@@ -61,7 +63,10 @@ export function UpcomingSection({ accountId }: { accountId: string | null }): Re
         ))}
       {isExpanded && transactions.length > rowCount && (
         <ListRow
-          title={`Show ${Math.min(PAGE_SIZE, transactions.length - rowCount)} More`}
+          title={t('Show {{count}} More', {
+            count: Math.min(PAGE_SIZE, transactions.length - rowCount),
+            defaultValue_one: 'Show {{count}} More',
+          })}
           titleColor="accent"
           accessory={null}
           onPress={() => setRowCount(rowCount + PAGE_SIZE)}

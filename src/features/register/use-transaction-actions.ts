@@ -1,34 +1,52 @@
-import type { Change } from '../../core/storage/changes/change';
-import { formatCount } from '../../core/foundation/i18n/format-count';
-import { restorePrepaidDates } from '../../core/domain/schedules/restore-prepaid-dates';
 import {
   categorizeTransactions,
   deleteTransactions,
   listCategoryRowIds,
   tagTransactions,
 } from '../../core/domain/transactions/bulk-commands';
-import { linkTransfer } from '../../core/domain/transactions/link-transfer';
+import { linkTransfer, type LinkRejection } from '../../core/domain/transactions/link-transfer';
 import {
   countReconciledTransactions,
   listWholeTransactions,
 } from '../../core/domain/transactions/list-transactions-by-id';
-import { mergeTransactions } from '../../core/domain/transactions/merge-transactions';
+import { mergeTransactions, type MergeRejection } from '../../core/domain/transactions/merge-transactions';
 import type { Transaction } from '../../core/domain/transactions/transaction';
 import { getTransactionStatus, setTransactionStatus } from '../../core/domain/transactions/transaction-status';
+import type { Result } from '../../core/foundation/errors/result';
+import type { Translator, LazyText } from '../../core/foundation/i18n/translator';
+import type { Change } from '../../core/storage/changes/change';
+import type { ChangeDescription } from '../../core/storage/changes/change-description';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
+import { useConfirmAction } from '../../hooks/input/use-confirm-action';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
-import { useServices } from '../../hooks/runtime/use-services';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
 import type { Confirmation } from '../../ui/controls/controls';
-import { showRejection, type Rejection } from './show-rejection';
+import { showErrorToast } from '../../ui/feedback/show-toast';
+import { useTranslator } from '../../ui/use-translator';
 
-const SPLIT_DELETION_CONFIRMATION: Confirmation = {
-  title: 'Delete the whole split?',
-  message: 'Its other lines are deleted too. To remove one line, open the transaction.',
-  confirmLabel: 'Delete',
-  isDestructive: true,
+type ActionRejection = MergeRejection | LinkRejection | 'notTwoTransactions' | 'nothingToCategorize';
+
+const REJECTION_TEXTS: Record<ActionRejection, LazyText> = {
+  notTwoTransactions: (t) => t('Select exactly two transactions.'),
+  nothingToCategorize: (t) =>
+    t('Splits, off-budget transactions and transfers within the budget don’t take a category.'),
+  accountsDiffer: (t) => t('To merge, both transactions must be in the same account.'),
+  amountsDiffer: (t) => t('To merge, both transactions must have the same amount.'),
+  destinationsDiffer: (t) => t('Transfers to different accounts can’t be merged.'),
+  splitLine: (t) => t('A line of a split, or a transfer from one, can’t be merged.'),
+  splitAndTransfer: (t) => t('A split can’t be merged with a transfer.'),
+  alreadyTransfer: (t) => t('One of these is already a transfer.'),
+  sameAccount: (t) => t('A transfer needs two different accounts.'),
+  amountsNotOpposite: (t) => t('A transfer needs an outflow and an inflow of the same amount.'),
+  split: (t) => t('A split can’t be linked as a transfer.'),
 };
 
-/** Each action resolves to false when the user cancels it, or when it is refused or fails. */
+/** Returns false, which is the result of a refused action. */
+function showRejection(t: Translator, rejection: ActionRejection): false {
+  showErrorToast(REJECTION_TEXTS[rejection](t));
+  return false;
+}
+
+/** Each action resolves to false when the user cancels it, or when it is rejected or fails. */
 interface TransactionActions {
   setCategory: (categoryId: string | null) => Promise<boolean>;
   addTag: (tagName: string) => Promise<boolean>;
@@ -42,44 +60,49 @@ interface TransactionActions {
 
 /** The commands for one row or a selection. Each asks before it changes a reconciled transaction, and offers Undo. */
 export function useTransactionActions(transactions: Transaction[]): TransactionActions {
+  const t = useTranslator();
   const { database } = useBudgetSession().budget;
-  const { confirmAction } = useServices().controls;
-  const runUndoableCommand = useUndoableCommand();
+  const confirmAction = useConfirmAction();
+  const { runUndoableCommand } = useBudgetCommands();
   const ids = transactions.map((transaction) => transaction.id);
-  const countText = formatCount(ids.length, 'transaction');
+  const count = ids.length;
 
   async function runAction(
     confirmLabel: string,
-    description: string,
-    command: (change: Change) => Rejection | null | void,
+    description: ChangeDescription,
+    command: (change: Change) => Result<void, ActionRejection> | void,
     reconciledCount = countReconciledTransactions(database, transactions),
   ): Promise<boolean> {
-    const title = `Change ${formatCount(reconciledCount, 'reconciled transaction')}?`;
-    const message = 'The account may no longer match the statement that you reconciled it with.';
+    const title = t('Change {{count}} reconciled transactions?', {
+      count: reconciledCount,
+      defaultValue_one: 'Change {{count}} reconciled transaction?',
+    });
+    const message = t('The account may no longer match the statement that you reconciled it with.');
     if (reconciledCount > 0 && !(await confirmAction({ title, message, confirmLabel }))) {
       return false;
     }
     const committedChange = runUndoableCommand(description, command);
-    return committedChange?.result ? showRejection(committedChange.result) : committedChange !== null;
+    const result = committedChange?.result;
+    return result && !result.isOk ? showRejection(t, result.rejection) : committedChange !== null;
   }
 
   async function runPairAction(
     confirmLabel: string,
-    description: string,
-    command: (change: Change, firstId: string, secondId: string) => Rejection | null,
+    description: ChangeDescription,
+    command: (change: Change, firstId: string, secondId: string) => Result<void, ActionRejection>,
   ): Promise<boolean> {
     const [firstId, secondId, ...otherIds] = ids;
     return firstId === undefined || secondId === undefined || otherIds.length > 0
-      ? showRejection('notTwoTransactions')
+      ? showRejection(t, 'notTwoTransactions')
       : runAction(confirmLabel, description, (change) => command(change, firstId, secondId));
   }
 
   async function setCategory(categoryId: string | null): Promise<boolean> {
     const rowCount = listCategoryRowIds(database, ids).length;
-    const description = `Categorized ${formatCount(rowCount, 'transaction')}`;
+    const description: ChangeDescription = { type: 'categorizeTransactions', count: rowCount };
     return rowCount === 0
-      ? showRejection('nothingToCategorize')
-      : runAction('Categorize', description, (change) => categorizeTransactions(change, ids, categoryId));
+      ? showRejection(t, 'nothingToCategorize')
+      : runAction(t('Categorize'), description, (change) => categorizeTransactions(change, ids, categoryId));
   }
 
   // Each side of a transfer has its own status, so a reconciled counterpart is not counted here.
@@ -87,43 +110,54 @@ export function useTransactionActions(transactions: Transaction[]): TransactionA
     const { uncleared = [], reconciled = [] } = Object.groupBy(transactions, getTransactionStatus);
     if (uncleared.length === 0) {
       const unclearAll = (change: Change): void => setTransactionStatus(change, ids, 'uncleared');
-      return runAction('Unclear', `Uncleared ${countText}`, unclearAll, reconciled.length);
+      return runAction(t('Unclear'), { type: 'unclearTransactions', count }, unclearAll, reconciled.length);
     }
     const unclearedIds = uncleared.map((transaction) => transaction.id);
-    const description = `Cleared ${formatCount(unclearedIds.length, 'transaction')}`;
-    return runAction('Clear', description, (change) => setTransactionStatus(change, unclearedIds, 'cleared'), 0);
+    const description: ChangeDescription = { type: 'clearTransactions', count: unclearedIds.length };
+    return runAction(
+      t('Clear', { context: 'transactionStatus' }),
+      description,
+      (change) => setTransactionStatus(change, unclearedIds, 'cleared'),
+      0,
+    );
   }
 
   async function deleteAll(): Promise<boolean> {
     const hasSplitLine = transactions.some((transaction) => transaction.parentId !== null);
-    if (hasSplitLine && !(await confirmAction(SPLIT_DELETION_CONFIRMATION))) {
+    const confirmation: Confirmation = {
+      title: t('Delete the whole split?'),
+      message: t('Its other lines are deleted too. To remove one line, open the transaction.'),
+      confirmLabel: t('Delete'),
+      isDestructive: true,
+    };
+    if (hasSplitLine && !(await confirmAction(confirmation))) {
       return false;
     }
     const wholeTransactions = listWholeTransactions(database, ids);
     return runAction(
-      'Delete',
-      `Deleted ${formatCount(wholeTransactions.length, 'transaction')}`,
-      (change) => {
-        deleteTransactions(change, ids);
-        restorePrepaidDates(change);
-      },
+      t('Delete'),
+      { type: 'deleteTransactions', count: wholeTransactions.length },
+      (change) => deleteTransactionsAndRestoreDates(change, ids),
       countReconciledTransactions(database, wholeTransactions),
     );
   }
 
   return {
     setCategory,
-    addTag: (tagName) => runAction('Tag', `Tagged ${countText}`, (change) => tagTransactions(change, ids, tagName)),
+    addTag: (tagName) =>
+      runAction(t('Tag', { context: 'verb' }), { type: 'tagTransactions', count }, (change) =>
+        tagTransactions(change, ids, tagName),
+      ),
     toggleCleared,
     unlockAll: () =>
       runAction(
-        'Unlock',
-        `Unlocked ${countText}`,
+        t('Unlock'),
+        { type: 'unlockTransactions', count },
         (change) => setTransactionStatus(change, ids, 'cleared'),
         ids.length,
       ),
     deleteAll,
-    mergePair: () => runPairAction('Merge', `Merged ${countText}`, mergeTransactions),
-    linkPair: () => runPairAction('Link', `Linked ${countText} as a transfer`, linkTransfer),
+    mergePair: () => runPairAction(t('Merge'), { type: 'mergeTransactions', count }, mergeTransactions),
+    linkPair: () => runPairAction(t('Link', { context: 'verb' }), { type: 'linkTransfer', count }, linkTransfer),
   };
 }

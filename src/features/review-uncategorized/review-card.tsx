@@ -5,23 +5,24 @@ import { AmountText } from '../../components/amounts/amount-text';
 import { CategoryPicker } from '../../components/pickers/category-picker';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
 import { getTransactionLabels } from '../../core/domain/accounts/get-transaction-labels';
-import { formatRelativeDate } from '../../core/foundation/dates/format-date';
-import { getMonth } from '../../core/foundation/dates/month';
 import { unescapeNotes } from '../../core/domain/tags/unescape-notes';
 import { suggestCategories } from '../../core/domain/transactions/suggest-categories';
 import type { Transaction } from '../../core/domain/transactions/transaction';
+import { formatRelativeDate } from '../../core/foundation/dates/format-date';
+import { getMonth } from '../../core/foundation/dates/month';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useToday } from '../../hooks/runtime/use-today';
 import { Button } from '../../ui/controls/button';
 import { Chip } from '../../ui/controls/chip';
-import { createStyles } from '../../ui/theme/create-styles';
 import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
-import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 interface ReviewCardProps {
   transaction: Transaction;
@@ -30,16 +31,21 @@ interface ReviewCardProps {
 }
 
 export function ReviewCard({ transaction, onCategorize, onSkip }: ReviewCardProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const router = useRouter();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
   const { maskText } = useMoneyFormatter();
-  const labels = getTransactionLabels(transaction, useBudgetQuery(getDisplayNames));
+  const labels = getTransactionLabels(t, transaction, useBudgetQuery(getDisplayNames));
   const suggestions = useBudgetQuery(suggestCategories, transaction, today);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { id, amount, date, notes, importedPayee, parentId } = transaction;
-  const origin = [formatRelativeDate(date, today, dateFormat), labels.account, parentId !== null && 'Part of a split'];
+  const origin = [
+    formatRelativeDate(t, date, today, dateFormat),
+    labels.account,
+    parentId !== null && t('Part of a split'),
+  ];
   const detailTexts = [unescapeNotes(notes), importedPayee === labels.payee ? '' : (importedPayee ?? '')].map(maskText);
 
   return (
@@ -72,14 +78,14 @@ export function ReviewCard({ transaction, onCategorize, onSkip }: ReviewCardProp
             ))}
           </View>
         )}
-        <ListRow title="All Categories" icon={ICONS.search} onPress={() => setIsPickerOpen(true)} />
+        <ListRow title={t('All Categories')} icon={ICONS.search} onPress={() => setIsPickerOpen(true)} />
         <ListRow
-          title="Split, Transfer or Edit"
+          title={t('Split, Transfer or Edit')}
           icon={ICONS.edit}
           onPress={() => router.navigate({ pathname: '/edit-transaction', params: { transactionId: id } })}
         />
       </Section>
-      <Button variant="plain" label="Skip" onPress={onSkip} />
+      <Button variant="plain" label={t('Skip')} onPress={onSkip} />
       {isPickerOpen && (
         <CategoryPicker
           month={getMonth(date)}

@@ -2,41 +2,41 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
-import { learnCategories } from '../../core/domain/rules/learn-categories';
+import { saveTransactionPatch } from '../../core/domain/transactions/save-transaction';
 import {
   countUncategorizedTransactions,
   findNextUncategorizedTransaction,
   formatUncategorizedCount,
 } from '../../core/domain/transactions/uncategorized-transactions';
-import { updateTransaction } from '../../core/domain/transactions/update-transaction';
-import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { describeChange, type ChangeDescription } from '../../core/storage/changes/change-description';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useServices } from '../../hooks/runtime/use-services';
-import { useUndo } from '../../hooks/data/use-undo';
-import { BottomPanel } from '../../ui/layout/bottom-panel';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
-import { EmptyState } from '../../ui/feedback/empty-state';
 import { ErrorText } from '../../ui/elements/error-text';
 import { ProgressBar } from '../../ui/elements/progress-bar';
-import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Text } from '../../ui/elements/text';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { ReviewCard } from './review-card';
 
 interface Decision {
   transactionId: string;
   historyEntryId: number;
-  description: string;
+  description: ChangeDescription;
 }
 
 /** Undo is a row of the screen, because a toast would cover the next transaction's suggestions. */
 export function ReviewUncategorizedScreen(): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const router = useRouter();
   const { haptics } = useServices();
-  const runCommand = useBudgetCommand();
-  const undoEntry = useUndo();
+  const { runCommand, undoEntry } = useBudgetCommands();
   const names = useBudgetQuery(getDisplayNames);
   const [decisions, setDecisions] = useState<Decision[]>([]);
   const [skippedIds, setSkippedIds] = useState<string[]>([]);
@@ -52,14 +52,16 @@ export function ReviewUncategorizedScreen(): ReactElement {
   }
 
   function categorizeTransaction(transactionId: string, categoryId: string): void {
-    const description = `Categorized as ${names.categories[categoryId]?.name}`;
-    const historyEntryId = runCommand(description, (change) => {
-      updateTransaction(change, transactionId, { categoryId });
-      learnCategories(change, [transactionId]);
-    })?.historyEntryId;
+    const description: ChangeDescription = {
+      type: 'categorizeTransaction',
+      name: names.categories[categoryId]?.name ?? '',
+    };
+    const historyEntryId = runCommand(description, (change) =>
+      saveTransactionPatch(change, transactionId, { categoryId }),
+    )?.historyEntryId;
     if (historyEntryId) {
       haptics.playFeedback('selection');
-      AccessibilityInfo.announceForAccessibility(description);
+      AccessibilityInfo.announceForAccessibility(describeChange(t, description));
       setDecisions([...decisions, { transactionId, historyEntryId, description }]);
       setUndoFailure(null);
     }
@@ -68,7 +70,7 @@ export function ReviewUncategorizedScreen(): ReactElement {
   function undoLastDecision({ transactionId, historyEntryId }: Decision): void {
     setCurrentId(transactionId);
     setDecisions(decisions.slice(0, -1));
-    void undoEntry(historyEntryId).then(setUndoFailure);
+    void undoEntry(historyEntryId).then((result) => setUndoFailure(result.isOk ? null : result.rejection));
   }
 
   return (
@@ -76,10 +78,13 @@ export function ReviewUncategorizedScreen(): ReactElement {
       <ScrollScreen>
         {remainingCount > 0 && (
           <View style={styles.progress}>
-            <Text
-              variant="secondary"
-              color="textSecondary"
-            >{`${formatUncategorizedCount(remainingCount)} left to categorize`}</Text>
+            <Text variant="secondary" color="textSecondary">
+              {t('{{countText}} left to categorize', {
+                count: remainingCount,
+                countText: formatUncategorizedCount(remainingCount),
+                defaultValue_one: '{{countText}} left to categorize',
+              })}
+            </Text>
             <ProgressBar fraction={decisions.length / (decisions.length + remainingCount)} />
           </View>
         )}
@@ -94,16 +99,16 @@ export function ReviewUncategorizedScreen(): ReactElement {
         )}
         {transaction === null && remainingCount > 0 && (
           <EmptyState
-            title="You skipped the rest"
-            message="They stay uncategorized until you come back to them."
-            action={{ label: 'Review Skipped', onPress: () => setSkippedIds([]) }}
+            title={t('You skipped the rest')}
+            message={t('They stay uncategorized until you come back to them.')}
+            action={{ label: t('Review Skipped'), onPress: () => setSkippedIds([]) }}
           />
         )}
         {remainingCount === 0 && (
           <EmptyState
-            title="All caught up"
-            message="Every transaction has a category."
-            action={{ label: 'Done', onPress: () => router.back() }}
+            title={t('All caught up')}
+            message={t('Every transaction has a category.')}
+            action={{ label: t('Done'), onPress: () => router.back() }}
           />
         )}
       </ScrollScreen>
@@ -111,9 +116,9 @@ export function ReviewUncategorizedScreen(): ReactElement {
         <BottomPanel>
           <View style={styles.decision}>
             <Text variant="secondary" numberOfLines={2} style={styles.description}>
-              {lastDecision.description}
+              {describeChange(t, lastDecision.description)}
             </Text>
-            <Button variant="plain" label="Undo" onPress={() => undoLastDecision(lastDecision)} />
+            <Button variant="plain" label={t('Undo')} onPress={() => undoLastDecision(lastDecision)} />
           </View>
         </BottomPanel>
       )}

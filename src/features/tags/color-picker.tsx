@@ -1,25 +1,27 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { LazyText } from '../../core/foundation/i18n/translator';
+import { Touchable } from '../../ui/controls/touchable';
 import { createStyles } from '../../ui/theme/create-styles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
+import { useTranslator } from '../../ui/use-translator';
 
-const TAG_COLORS = [
-  { name: 'Default', color: null },
-  { name: 'Red', color: '#D32F2F' },
-  { name: 'Orange', color: '#FB8C00' },
-  { name: 'Yellow', color: '#FDD835' },
-  { name: 'Lime', color: '#AED581' },
-  { name: 'Green', color: '#2E7D32' },
-  { name: 'Teal', color: '#00796B' },
-  { name: 'Sky', color: '#81D4FA' },
-  { name: 'Blue', color: '#1565C0' },
-  { name: 'Indigo', color: '#3F3DA8' },
-  { name: 'Purple', color: '#7B1FA2' },
-  { name: 'Magenta', color: '#C2185B' },
-  { name: 'Pink', color: '#F8BBD0' },
-  { name: 'Brown', color: '#6D4C41' },
-  { name: 'Gray', color: '#546E7A' },
+const TAG_COLORS: { getName: LazyText; color: string | null }[] = [
+  { getName: (t) => t('Default'), color: null },
+  { getName: (t) => t('Red'), color: '#D32F2F' },
+  { getName: (t) => t('Orange'), color: '#FB8C00' },
+  { getName: (t) => t('Yellow'), color: '#FDD835' },
+  { getName: (t) => t('Lime'), color: '#AED581' },
+  { getName: (t) => t('Green'), color: '#2E7D32' },
+  { getName: (t) => t('Teal'), color: '#00796B' },
+  { getName: (t) => t('Sky'), color: '#81D4FA' },
+  { getName: (t) => t('Blue'), color: '#1565C0' },
+  { getName: (t) => t('Indigo'), color: '#3F3DA8' },
+  { getName: (t) => t('Purple'), color: '#7B1FA2' },
+  { getName: (t) => t('Magenta'), color: '#C2185B' },
+  { getName: (t) => t('Pink'), color: '#F8BBD0' },
+  { getName: (t) => t('Brown'), color: '#6D4C41' },
+  { getName: (t) => t('Gray'), color: '#546E7A' },
 ];
 
 interface ColorPickerProps {
@@ -28,15 +30,16 @@ interface ColorPickerProps {
 }
 
 export function ColorPicker({ selectedColor, onSelect }: ColorPickerProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const normalizedColor = selectedColor?.toUpperCase() ?? null;
   return (
-    <View role="radiogroup" aria-label="Color" style={styles.grid}>
-      {TAG_COLORS.map(({ name, color }) => (
+    <View role="radiogroup" aria-label={t('Color')} style={styles.grid}>
+      {TAG_COLORS.map(({ getName, color }) => (
         <Touchable
-          key={name}
+          key={color ?? 'default'}
           role="radio"
-          aria-label={name}
+          aria-label={getName(t)}
           aria-checked={color === normalizedColor}
           onPress={() => onSelect(color)}
           style={styles.cell}

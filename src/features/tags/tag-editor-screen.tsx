@@ -2,30 +2,35 @@ import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TagChip } from '../../components/transactions/tag-chip';
+import {
+  deleteTag,
+  describeTagEditRejection,
+  normalizeTagName,
+  requestTagEdit,
+} from '../../core/domain/tags/request-tag-edit';
 import { describeError } from '../../core/foundation/errors/describe-error';
-import { deleteTag } from '../../core/domain/tags/delete-tag';
-import { normalizeTagName, requestTagEdit } from '../../core/domain/tags/request-tag-edit';
-import { describeTagEditRejection } from '../../core/domain/tags/tag-edit-rejection';
-import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
-import { useFormSubmission } from '../../hooks/input/use-form-submission';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useTags } from '../../hooks/domain/use-tags';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { useForm } from '../../hooks/input/use-form';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { Button } from '../../ui/controls/button';
 import { HeaderButton } from '../../ui/controls/header-button';
+import { TextField } from '../../ui/controls/text-field';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
-import { TextField } from '../../ui/controls/text-field';
+import { useTranslator } from '../../ui/use-translator';
 import { ColorPicker } from './color-picker';
 
 /** `tagName` is null for a new tag. */
 export function TagEditorScreen({ tagName }: { tagName: string | null }): ReactElement {
+  const t = useTranslator();
   const { budget, syncScheduler } = useBudgetSession();
-  const runCommand = useUndoableCommand();
+  const { runUndoableCommand } = useBudgetCommands();
   const tag = useTags().find((candidate) => candidate.name === tagName);
   const [name, setName] = useState(tagName ?? '');
   const [chosenColor, setChosenColor] = useState<string | null>();
   const [errorText, setErrorText] = useState<string | null>(null);
-  const submitForm = useFormSubmission(name !== (tagName ?? '') || chosenColor !== undefined);
+  const { submitForm } = useForm(name !== (tagName ?? '') || chosenColor !== undefined);
   const color = chosenColor === undefined ? (tag?.color ?? null) : chosenColor;
 
   function changeName(text: string): void {
@@ -35,34 +40,36 @@ export function TagEditorScreen({ tagName }: { tagName: string | null }): ReactE
 
   function saveTag(): 'saved' | null {
     try {
-      const rejection = requestTagEdit(budget, { previousName: tagName, name, color: chosenColor });
-      if (rejection === null) {
+      const result = requestTagEdit(budget, { previousName: tagName, name, color: chosenColor });
+      if (result.isOk) {
         void syncScheduler.syncNow();
         return 'saved';
       }
-      setErrorText(describeTagEditRejection(rejection));
+      setErrorText(describeTagEditRejection(t, result.rejection));
     } catch (error) {
-      setErrorText(`Not saved. ${describeError(error)}`);
+      setErrorText(t('Not saved. {{reason}}', { reason: describeError(t, error) }));
     }
     return null;
   }
 
   function removeTag(deletedName: string): void {
     submitForm(() =>
-      runCommand(`Deleted #${deletedName}`, (change) => deleteTag(change, budget.settings, deletedName)),
+      runUndoableCommand({ type: 'deleteTag', name: deletedName }, (change) =>
+        deleteTag(change, budget.settings, deletedName),
+      ),
     );
   }
 
   return (
     <ScrollScreen>
       <Stack.Screen
-        options={{ headerRight: () => <HeaderButton label="Save" onPress={() => submitForm(saveTag)} /> }}
+        options={{ headerRight: () => <HeaderButton label={t('Save')} onPress={() => submitForm(saveTag)} /> }}
       />
       <View aria-hidden style={{ alignItems: 'center' }}>
-        <TagChip name={normalizeTagName(name) || 'tag'} color={color} size="large" />
+        <TagChip name={normalizeTagName(name) || t('tag')} color={color} size="large" />
       </View>
       <TextField
-        label="Name"
+        label={t('Name')}
         value={name}
         onChangeText={changeName}
         error={errorText}
@@ -72,12 +79,12 @@ export function TagEditorScreen({ tagName }: { tagName: string | null }): ReactE
         returnKeyType="done"
       />
       <Section
-        title="Color"
-        footer={tag && 'A new name replaces the tag in every note. Deleting the tag leaves notes as they are.'}
+        title={t('Color')}
+        footer={tag && t('A new name replaces the tag in every note. Deleting the tag leaves notes as they are.')}
       >
         <ColorPicker selectedColor={color} onSelect={setChosenColor} />
       </Section>
-      {tag && <Button variant="destructive" label="Delete Tag" onPress={() => removeTag(tag.name)} />}
+      {tag && <Button variant="destructive" label={t('Delete Tag')} onPress={() => removeTag(tag.name)} />}
     </ScrollScreen>
   );
 }

@@ -1,41 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import { measureCategoryImpact } from '../../core/domain/budget/measure-category-impact';
+import type { Coordinates } from '../../core/domain/payees/location-provider';
 import { listNearbyPayeeIds } from '../../core/domain/payees/payee-locations';
 import { findPayee } from '../../core/domain/payees/payee-queries';
 import { createRuleRunner } from '../../core/domain/transactions/run-rules-on-draft';
+import { saveNewTransaction } from '../../core/domain/transactions/save-transaction';
 import { findLastCategoryId } from '../../core/domain/transactions/suggest-categories';
 import { CATEGORY_FROM_PAYEE_HISTORY, LAST_ACCOUNT_ID } from '../../core/domain/transactions/transaction-settings';
+import { getMonth } from '../../core/foundation/dates/month';
+import type { ChangeDescription } from '../../core/storage/changes/change-description';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useNearbyPayees } from '../../hooks/domain/use-nearby-payees';
+import { useConfirmAction } from '../../hooks/input/use-confirm-action';
+import { useForm } from '../../hooks/input/use-form';
 import { useServices } from '../../hooks/runtime/use-services';
 import { useBudgetSetting, useSetting } from '../../hooks/runtime/use-setting';
 import { useToday } from '../../hooks/runtime/use-today';
-import { Banner } from '../../ui/feedback/banner';
 import type { Confirmation } from '../../ui/controls/controls';
 import { ICONS } from '../../ui/elements/icons';
+import { Banner } from '../../ui/feedback/banner';
 import { Section } from '../../ui/lists/section';
 import { SwitchRow } from '../../ui/lists/switch-row';
+import { useTranslator } from '../../ui/use-translator';
 import { applyRulesToForm } from './apply-rules-to-form';
+import { useImpactToast } from './impact-popup';
 import { parseTransactionLink, type LinkParameters } from './parse-transaction-link';
 import { PayeeSuggestions } from './payee-suggestions';
-import { saveNewTransaction } from './save-transaction-form';
 import { TransactionEditor } from './transaction-editor';
 import {
   createTransactionForm,
   hasPayee,
   toPayeeChoice,
-  type FormEntries,
+  toTransactionDraft,
+  type FormEdits,
   type TransactionForm,
 } from './transaction-form';
-import { useClosingCommand } from './use-closing-command';
-import { useCurrentLocation } from './use-current-location';
-
-const REPLACE_CONFIRMATION: Confirmation = {
-  title: 'Replace what you entered?',
-  message: 'A link wants to fill in a different transaction.',
-  confirmLabel: 'Replace',
-  isDestructive: true,
-};
 
 /** `parameters` is a new object for each link that arrives while the form is open. Accepting it starts a new form. */
 export function AddTransactionScreen({ parameters = {} }: { parameters?: LinkParameters }): ReactElement {
@@ -54,31 +56,40 @@ export function AddTransactionScreen({ parameters = {} }: { parameters?: LinkPar
 
 interface NewTransactionFormProps {
   parameters: LinkParameters;
-  /** Those of a link that has arrived since the form opened. */
+  /** The parameters of a link that has arrived since the form opened. */
   newParameters: LinkParameters | null;
   onAcceptLink: () => void;
 }
 
 function NewTransactionForm({ parameters, newParameters, onAcceptLink }: NewTransactionFormProps): ReactElement {
-  const { confirmAction } = useServices().controls;
+  const t = useTranslator();
+  const confirmAction = useConfirmAction();
   const today = useToday();
-  const [link] = useState(useBudgetQuery(parseTransactionLink, parameters));
-  const [entries, setEntries] = useState(link.entries);
+  const [link] = useState(useBudgetQuery(parseTransactionLink, t, parameters));
+  const [edits, setEdits] = useState(link.edits);
   const [lastAccountId, setLastAccountId] = useBudgetSetting(LAST_ACCOUNT_ID);
-  const form = useCompletedForm(entries, lastAccountId);
-  const runClosingCommand = useClosingCommand(entries !== link.entries);
+  const form = useCompletedForm(edits, lastAccountId);
+  const { runCommand } = useBudgetCommands();
+  const { submitForm } = useForm(edits !== link.edits);
+  const showImpactToast = useImpactToast();
   const isTransfer = Boolean(useBudgetQuery(findPayee, form.payee.payeeId)?.transferAccountId);
 
   const nearbyPayees = useNearbyPayees();
   const coordinates = useCurrentLocation(nearbyPayees.status === 'on');
   const isLocationKnown = useBudgetQuery(listNearbyPayeeIds, coordinates).includes(form.payee.payeeId ?? '');
   // An earlier purchase, or one that a notification or link describes, may be entered far from the shop.
-  const isAtPayee = hasPayee(form.payee) && !isTransfer && form.date === today && link.entries.payee === undefined;
+  const isAtPayee = hasPayee(form.payee) && !isTransfer && form.date === today && link.edits.payee === undefined;
   const canSaveLocation = coordinates !== null && isAtPayee && !isLocationKnown;
   const [shouldSaveLocation, setShouldSaveLocation] = useState(true);
 
   const handleNewLink = useEffectEvent(async () => {
-    if (entries === link.entries || (await confirmAction(REPLACE_CONFIRMATION))) {
+    const confirmation: Confirmation = {
+      title: t('Replace what you entered?'),
+      message: t('A link wants to fill in a different transaction.'),
+      confirmLabel: t('Replace'),
+      isDestructive: true,
+    };
+    if (edits === link.edits || (await confirmAction(confirmation))) {
       onAcceptLink();
     }
   });
@@ -90,10 +101,21 @@ function NewTransactionForm({ parameters, newParameters, onAcceptLink }: NewTran
 
   function saveTransaction(savedForm: TransactionForm): void {
     const payeeLocation = canSaveLocation && shouldSaveLocation ? coordinates : null;
-    const isSaved = runClosingCommand(isTransfer ? 'Added transfer' : 'Added transaction', [savedForm.date], (change) =>
-      saveNewTransaction(change, savedForm, payeeLocation),
+    const description: ChangeDescription = { type: isTransfer ? 'addTransfer' : 'addTransaction' };
+    const draft = toTransactionDraft(savedForm);
+    const months = [getMonth(draft.date)];
+    const committedChange = submitForm(() =>
+      runCommand(
+        description,
+        (change) => measureCategoryImpact(change, months, () => saveNewTransaction(change, draft, payeeLocation)),
+        (confirmedChange) => {
+          submitForm(() => confirmedChange);
+          showImpactToast(description, confirmedChange);
+        },
+      ),
     );
-    if (isSaved) {
+    showImpactToast(description, committedChange);
+    if (committedChange !== null) {
       setLastAccountId(savedForm.accountId);
     }
   }
@@ -105,7 +127,7 @@ function NewTransactionForm({ parameters, newParameters, onAcceptLink }: NewTran
           <Banner
             tone="warning"
             icon={ICONS.warning}
-            message={`Couldn’t use these from the link: ${link.rejectedFieldNames.join(', ')}.`}
+            message={t('Couldn’t use these from the link: {{names}}.', { names: link.rejectedFieldNames.join(', ') })}
           />
         </Section>
       )}
@@ -113,7 +135,7 @@ function NewTransactionForm({ parameters, newParameters, onAcceptLink }: NewTran
         <PayeeSuggestions
           coordinates={coordinates}
           selectedId={form.payee.payeeId}
-          onSelect={(payeeId) => setEntries((current) => ({ ...current, payee: toPayeeChoice(payeeId) }))}
+          onSelect={(payeeId) => setEdits((current) => ({ ...current, payee: toPayeeChoice(payeeId) }))}
           onRequestLocation={
             nearbyPayees.status === 'needsPermission' ? () => nearbyPayees.setIsEnabled(true) : undefined
           }
@@ -127,17 +149,21 @@ function NewTransactionForm({ parameters, newParameters, onAcceptLink }: NewTran
       header={header}
       extraRow={
         canSaveLocation && (
-          <SwitchRow title="Remember This Location" value={shouldSaveLocation} onValueChange={setShouldSaveLocation} />
+          <SwitchRow
+            title={t('Remember This Location')}
+            value={shouldSaveLocation}
+            onValueChange={setShouldSaveLocation}
+          />
         )
       }
-      onChange={setEntries}
+      onChange={setEdits}
       onSave={saveTransaction}
     />
   );
 }
 
-/** The user's entries come first, then the rules, then the payee's history and the defaults. */
-function useCompletedForm(entries: FormEntries, lastAccountId: string | null): TransactionForm {
+/** The user's edits come first, then the rules, then the payee's history and the defaults. */
+function useCompletedForm(edits: FormEdits, lastAccountId: string | null): TransactionForm {
   const today = useToday();
   const [usesPayeeHistory] = useSetting(CATEGORY_FROM_PAYEE_HISTORY);
   const accounts = useBudgetQuery(listAccounts).filter((account) => !account.isClosed);
@@ -145,10 +171,31 @@ function useCompletedForm(entries: FormEntries, lastAccountId: string | null): T
     accounts.find(({ id }) => id === lastAccountId) ?? accounts.find(({ isOffBudget }) => !isOffBudget) ?? accounts[0];
   const [defaults, setDefaults] = useState(() => createTransactionForm(defaultAccount?.id ?? '', today));
   // A form can stay open overnight. Its default date is the day on which the amount is entered.
-  if (entries.amount === undefined && defaults.date !== today) {
+  if (edits.amount === undefined && defaults.date !== today) {
     setDefaults({ ...defaults, date: today });
   }
-  const form = applyRulesToForm(defaults, entries, useBudgetQuery(createRuleRunner, today));
+  const form = applyRulesToForm(defaults, edits, useBudgetQuery(createRuleRunner, today));
   const lastCategoryId = useBudgetQuery(findLastCategoryId, usesPayeeHistory ? form.payee.payeeId : null);
-  return entries.categoryId === undefined && form.categoryId === null ? { ...form, categoryId: lastCategoryId } : form;
+  return edits.categoryId === undefined && form.categoryId === null ? { ...form, categoryId: lastCategoryId } : form;
+}
+
+/** Null until the device has a position, and when it cannot find one. Nothing waits for it. */
+function useCurrentLocation(isEnabled: boolean): Coordinates | null {
+  const { locationProvider, appLifecycle } = useServices();
+  const { data, isSuccess, isFetching, refetch } = useQuery({
+    queryKey: ['currentLocation'],
+    queryFn: () => locationProvider.getCurrentLocation(),
+    enabled: isEnabled,
+  });
+  // The phone can be somewhere else when the app returns to the foreground.
+  useEffect(
+    () =>
+      appLifecycle.subscribe((isForeground) => {
+        if (isForeground && isEnabled) {
+          void refetch();
+        }
+      }),
+    [appLifecycle, isEnabled, refetch],
+  );
+  return isEnabled && isSuccess && !isFetching ? data : null;
 }

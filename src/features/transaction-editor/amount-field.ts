@@ -1,3 +1,4 @@
+import { createSuccess } from '../../core/foundation/errors/result';
 import { negateAmount, type Amount } from '../../core/foundation/money/amount';
 import {
   applyAmountKey,
@@ -32,15 +33,13 @@ export function isAmountFieldEmpty({ input }: AmountField): boolean {
 
 export function evaluateAmountField({ input, isOutflow }: AmountField): AmountEvaluation {
   const evaluation = evaluateAmountInput(input);
-  return evaluation.status === 'valid' && isOutflow
-    ? { status: 'valid', amount: negateAmount(evaluation.amount) }
-    : evaluation;
+  return evaluation.isOk && isOutflow ? createSuccess(negateAmount(evaluation.value)) : evaluation;
 }
 
 /** Zero while the expression is invalid. */
 export function getFieldAmount(field: AmountField): Amount {
   const evaluation = evaluateAmountField(field);
-  return evaluation.status === 'valid' ? evaluation.amount : 0;
+  return evaluation.isOk ? evaluation.value : 0;
 }
 
 /** It differs from `field.isOutflow` when the expression is negative: an outflow of "5−8" is an inflow of 3. */

@@ -1,17 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountDisplay } from '../../components/amounts/amount-display';
+import { createRejection, createSuccess, type Result } from '../../core/foundation/errors/result';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import type { Amount } from '../../core/foundation/money/amount';
+import { parseAmountText } from '../../core/foundation/money/parse-amount-text';
+import type { AmountTextOptions } from '../../core/foundation/money/parse-number-text';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useServices } from '../../hooks/runtime/use-services';
-import { createStyles } from '../../ui/theme/create-styles';
-import { ErrorText } from '../../ui/elements/error-text';
 import { IconButton } from '../../ui/controls/icon-button';
+import { Touchable } from '../../ui/controls/touchable';
+import { ErrorText } from '../../ui/elements/error-text';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { MIN_TOUCH_SIZE } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
+import { useTranslator } from '../../ui/use-translator';
 import { createTypedAmountField, evaluateAmountField, isOutflowResult, type AmountField } from './amount-field';
-import { readPastedAmount } from './read-pasted-amount';
 
 interface AmountHeaderProps {
   field: AmountField;
@@ -21,6 +26,7 @@ interface AmountHeaderProps {
 }
 
 export function AmountHeader({ field, isActive, onPress, onPaste }: AmountHeaderProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { clipboard } = useServices();
   const { currencyCode, moneyFormat } = useDisplayPreferences();
@@ -28,17 +34,17 @@ export function AmountHeader({ field, isActive, onPress, onPaste }: AmountHeader
   const [pasteError, setPasteError] = useState<{ message: string; expression: string } | null>(null);
   const isMasked = moneyFormat.isHidden && field.input.prefilledAmount !== null && !isActive;
   const isOutflow = isOutflowResult(field);
-  const direction = isOutflow ? 'Outflow' : 'Inflow';
+  const direction = isOutflow ? t('Outflow') : t('Inflow');
 
   async function pasteAmount(): Promise<void> {
-    // The system asks before an app may read the clipboard, and the user can refuse.
+    // The system asks before an app may read the clipboard, and the user can deny access.
     const text = await clipboard.readText().catch(() => '');
-    const result = readPastedAmount(text, { currencyCode, numberFormat: moneyFormat.numberFormat });
-    if ('error' in result) {
-      setPasteError({ message: result.error, expression: field.input.expression });
+    const result = readPastedAmount(t, text, { currencyCode, numberFormat: moneyFormat.numberFormat });
+    if (!result.isOk) {
+      setPasteError({ message: result.rejection, expression: field.input.expression });
     } else {
       setPasteError(null);
-      onPaste({ ...createTypedAmountField(result.amount), isOutflow: field.isOutflow || result.amount < 0 });
+      onPaste({ ...createTypedAmountField(result.value), isOutflow: field.isOutflow || result.value < 0 });
     }
   }
 
@@ -46,13 +52,13 @@ export function AmountHeader({ field, isActive, onPress, onPaste }: AmountHeader
     <View style={styles.header}>
       <View style={styles.row}>
         <Touchable
-          accessibilityHint="Edits the amount"
+          accessibilityHint={t('Edits the amount')}
           aria-selected={isActive}
           onPress={onPress}
           style={styles.amount}
         >
           <Text variant="caption" color={isActive ? 'accent' : 'textSecondary'} style={styles.direction}>
-            {isMasked ? 'Amount' : direction}
+            {isMasked ? t('Amount') : direction}
           </Text>
           <AmountDisplay
             input={field.input}
@@ -60,11 +66,33 @@ export function AmountHeader({ field, isActive, onPress, onPaste }: AmountHeader
             color={isOutflow ? 'text' : 'positive'}
           />
         </Touchable>
-        <IconButton label="Paste amount" icon={ICONS.paste} onPress={pasteAmount} />
+        <IconButton label={t('Paste amount')} icon={ICONS.paste} onPress={pasteAmount} />
       </View>
       {pasteError?.expression === field.input.expression && <ErrorText message={pasteError.message} />}
     </View>
   );
+}
+
+/** The amount in the clipboard's `text`, or the reason why it cannot be used. */
+function readPastedAmount(t: Translator, text: string, options: AmountTextOptions): Result<Amount, string> {
+  const result = parseAmountText(text, options);
+  if (!result.isOk) {
+    return createRejection(
+      result.rejection === 'ambiguous'
+        ? t('The copied text could be more than one amount.')
+        : t('There’s no amount on the clipboard.'),
+    );
+  }
+  const { amount, currencyCode } = result.value;
+  if (options.currencyCode !== '' && currencyCode !== options.currencyCode) {
+    return createRejection(
+      t('The copied amount is in {{currencyCode}}. This budget is in {{budgetCurrencyCode}}.', {
+        currencyCode,
+        budgetCurrencyCode: options.currencyCode,
+      }),
+    );
+  }
+  return createSuccess(amount);
 }
 
 const useStyles = createStyles(() => ({

@@ -4,20 +4,20 @@ import { createAmountField } from './amount-field';
 import {
   hasPayee,
   toTransactionDraft,
-  type FormEntries,
+  type FormEdits,
   type PayeeChoice,
   type SplitLineForm,
   type TransactionForm,
 } from './transaction-form';
 
-/** The form of a new transaction: the user's `entries`, and in every other field the rules' result or the default. */
-export function applyRulesToForm(defaults: TransactionForm, entries: FormEntries, runRules: RunRules): TransactionForm {
-  const draft = toTransactionDraft({ ...defaults, ...entries });
+/** The form of a new transaction: the user's `edits`, and in every other field the rules' result or the default. */
+export function applyRulesToForm(defaults: TransactionForm, edits: FormEdits, runRules: RunRules): TransactionForm {
+  const draft = toTransactionDraft({ ...defaults, ...edits });
   const result = runRules(draft);
   const { accountId, date, categoryId, isCleared, scheduleId } = result;
-  const hasRuleAmount = entries.amount === undefined || result.amount === draft.amount;
-  const canSplit = entries.categoryId === undefined && hasRuleAmount && result.amount !== 0;
-  const payee = entries.payee ?? getRulePayee(result);
+  const hasRuleAmount = edits.amount === undefined || result.amount === draft.amount;
+  const canSplit = edits.categoryId === undefined && hasRuleAmount && result.amount !== 0;
+  const payee = edits.payee ?? getRulePayee(result);
   return {
     ...defaults,
     amount: createAmountField(result.amount),
@@ -28,9 +28,9 @@ export function applyRulesToForm(defaults: TransactionForm, entries: FormEntries
     isCleared,
     scheduleId,
     lines: canSplit ? toSplitLines(result, payee) : [],
-    ...entries,
-    notes: entries.notes ?? result.notes ?? '',
-    ruleNotes: findExtendedNotes(entries.notes ?? '', result.notes ?? ''),
+    ...edits,
+    notes: edits.notes ?? result.notes ?? '',
+    ruleNotes: findExtendedNotes(edits.notes ?? '', result.notes ?? ''),
   };
 }
 

@@ -1,86 +1,120 @@
 import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { MenuButton } from '../../components/pickers/menu-button';
-import { isLiveRow } from '../../core/storage/database/is-live-row';
-import { restorePrepaidDates } from '../../core/domain/schedules/restore-prepaid-dates';
+import { measureCategoryImpact } from '../../core/domain/budget/measure-category-impact';
 import { deleteTransaction } from '../../core/domain/transactions/delete-transaction';
+import { saveEditedTransaction } from '../../core/domain/transactions/save-transaction';
+import { isCalendarDate, type CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { getMonth } from '../../core/foundation/dates/month';
+import { Change } from '../../core/storage/changes/change';
+import type { ChangeDescription } from '../../core/storage/changes/change-description';
+import { isLiveRow } from '../../core/storage/database/is-live-row';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
-import { useServices } from '../../hooks/runtime/use-services';
+import { useConfirmAction } from '../../hooks/input/use-confirm-action';
+import { useForm } from '../../hooks/input/use-form';
 import { Button } from '../../ui/controls/button';
 import type { MenuAction } from '../../ui/controls/controls';
-import { EmptyState } from '../../ui/feedback/empty-state';
 import { ICONS } from '../../ui/elements/icons';
-import { SwitchRow } from '../../ui/lists/switch-row';
 import { Text } from '../../ui/elements/text';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { SwitchRow } from '../../ui/lists/switch-row';
+import { useTranslator } from '../../ui/use-translator';
+import { useImpactToast } from './impact-popup';
 import { loadSavedTransaction, type SavedTransaction } from './load-saved-transaction';
-import { saveEditedTransaction } from './save-transaction-form';
 import { TransactionEditor } from './transaction-editor';
-import type { FormEntries, TransactionForm } from './transaction-form';
-import { useClosingCommand } from './use-closing-command';
+import { toTransactionDraft, type FormEdits, type TransactionForm } from './transaction-form';
 
 export function EditTransactionScreen({ transactionId }: { transactionId: string }): ReactElement {
+  const t = useTranslator();
   // A sync must not change the fields while the user edits them.
   const [initial] = useState(useBudgetQuery(loadSavedTransaction, transactionId));
   if (initial === null) {
-    return <EmptyState title="Transaction not found" message="It was deleted, perhaps on another device." />;
+    return <EmptyState title={t('Transaction not found')} message={t('It was deleted, perhaps on another device.')} />;
   }
   return <SavedTransactionEditor initial={initial} />;
 }
 
 function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
-  const { confirmAction } = useServices().controls;
+  const confirmAction = useConfirmAction();
   const { maskText } = useMoneyFormatter();
   const transactionId = initial.transaction.id;
   const current = useBudgetQuery(loadSavedTransaction, transactionId);
   const { transaction, counterparts } = current ?? initial;
-  const [entries, setEntries] = useState<FormEntries>({});
-  const form = { ...initial.form, ...entries };
+  const [edits, setEdits] = useState<FormEdits>({});
+  const form = { ...initial.form, ...edits };
   const hasUnsavedInput = JSON.stringify(form) !== JSON.stringify(initial.form);
-  const runClosingCommand = useClosingCommand(hasUnsavedInput);
+  const { runCommand } = useBudgetCommands();
+  const { submitForm } = useForm(hasUnsavedInput);
+  const showImpactToast = useImpactToast();
   const storedDates = [transaction, ...counterparts].map(({ date }) => date);
   const isTransfer = transaction.transferId !== null;
   const scheduleId = transaction.scheduleId ?? '';
   const hasSchedule = useBudgetQuery(isLiveRow, 'schedules', scheduleId);
-  const noun = isTransfer ? 'transfer' : 'transaction';
+  const reconciledTitle = isTransfer ? t('This transfer is reconciled') : t('This transaction is reconciled');
+  const deletedText = isTransfer ? t('This transfer was deleted') : t('This transaction was deleted');
 
-  async function confirmIfReconciled(confirmLabel: 'Save' | 'Delete'): Promise<boolean> {
+  /** Commits `command` and closes the form. `dates` are those of the rows that it writes, before and after. */
+  function submitCommand(
+    description: ChangeDescription,
+    dates: CalendarDate[],
+    command: (change: Change) => void,
+  ): void {
+    const months = dates.filter(isCalendarDate).map(getMonth);
+    const committedChange = submitForm(() =>
+      runCommand(
+        description,
+        (change) => measureCategoryImpact(change, months, () => command(change)),
+        (confirmedChange) => {
+          submitForm(() => confirmedChange);
+          showImpactToast(description, confirmedChange);
+        },
+      ),
+    );
+    showImpactToast(description, committedChange);
+  }
+
+  async function confirmIfReconciled(action: 'save' | 'delete'): Promise<boolean> {
     if (![transaction, ...counterparts].some(({ isReconciled }) => isReconciled)) {
       return true;
     }
     return confirmAction({
-      title: transaction.isReconciled ? `This ${noun} is reconciled` : 'The other side of this transfer is reconciled',
-      message: 'After this change, the account may no longer match its statement.',
-      confirmLabel,
-      isDestructive: confirmLabel === 'Delete',
+      title: transaction.isReconciled ? reconciledTitle : t('The other side of this transfer is reconciled'),
+      message: t('After this change, the account may no longer match its statement.'),
+      confirmLabel: action === 'delete' ? t('Delete') : t('Save'),
+      isDestructive: action === 'delete',
     });
   }
 
   async function saveChanges(savedForm: TransactionForm): Promise<void> {
-    if (!hasUnsavedInput || (await confirmIfReconciled('Save'))) {
-      runClosingCommand(`Edited ${noun}`, [...storedDates, savedForm.date], (change) =>
-        saveEditedTransaction(change, transactionId, initial.form, savedForm),
+    if (!hasUnsavedInput || (await confirmIfReconciled('save'))) {
+      submitCommand(
+        { type: isTransfer ? 'editTransfer' : 'editTransaction' },
+        [...storedDates, savedForm.date],
+        (change) =>
+          saveEditedTransaction(change, transactionId, toTransactionDraft(initial.form), toTransactionDraft(savedForm)),
       );
     }
   }
 
   async function deleteAndClose(): Promise<void> {
-    if (await confirmIfReconciled('Delete')) {
-      runClosingCommand(`Deleted ${noun}`, storedDates, (change) => {
-        deleteTransaction(change, transactionId);
-        restorePrepaidDates(change);
-      });
+    if (await confirmIfReconciled('delete')) {
+      submitCommand({ type: isTransfer ? 'deleteTransfer' : 'deleteTransaction' }, storedDates, (change) =>
+        deleteTransactionAndRestoreDates(change, transactionId),
+      );
     }
   }
 
   const createRuleAction: MenuAction = {
-    title: 'Create Rule',
+    title: t('Create Rule'),
     icon: ICONS.automation,
     onSelect: () => router.navigate({ pathname: '/edit-rule', params: { transactionId } }),
   };
   const scheduleAction: MenuAction = {
-    title: hasSchedule ? 'View Schedule' : 'Create Schedule',
+    title: hasSchedule ? t('View Schedule') : t('Create Schedule'),
     icon: ICONS.calendar,
     // A schedule is a full screen, so it replaces this sheet instead of opening above it.
     onSelect: () =>
@@ -88,45 +122,48 @@ function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): Rea
         ? router.replace({ pathname: '/schedule', params: { scheduleId } })
         : router.navigate({ pathname: '/edit-schedule', params: { transactionId } }),
   };
-  const deleteAction = { title: 'Delete', icon: ICONS.delete, isDestructive: true, onSelect: deleteAndClose };
+  const deleteAction = { title: t('Delete'), icon: ICONS.delete, isDestructive: true, onSelect: deleteAndClose };
   return (
     <>
       <Stack.Screen
         options={{
           headerRight: () => (
-            <MenuButton label="Transaction actions" sections={[[createRuleAction, scheduleAction], [deleteAction]]} />
+            <MenuButton
+              label={t('Transaction actions')}
+              sections={[[createRuleAction, scheduleAction], [deleteAction]]}
+            />
           ),
         }}
       />
       <TransactionEditor
         form={form}
-        formError={current === null ? `This ${noun} was deleted` : undefined}
+        formError={current === null ? deletedText : undefined}
         header={
           transaction.importedPayee ? (
             <Text variant="secondary" color="textSecondary" numberOfLines={2} style={{ textAlign: 'center' }}>
-              Imported as “{maskText(transaction.importedPayee)}”
+              {t('Imported as “{{name}}”', { name: maskText(transaction.importedPayee) })}
             </Text>
           ) : null
         }
         extraRow={
           initial.form.isReconciled && (
             <SwitchRow
-              title="Reconciled"
+              title={t('Reconciled')}
               icon={ICONS.lock}
               value={form.isReconciled}
-              onValueChange={(isReconciled) => setEntries({ ...entries, isReconciled, isCleared: true })}
+              onValueChange={(isReconciled) => setEdits({ ...edits, isReconciled, isCleared: true })}
             />
           )
         }
         footer={
           <Button
             variant="destructive"
-            label={isTransfer ? 'Delete Transfer' : 'Delete Transaction'}
+            label={isTransfer ? t('Delete Transfer') : t('Delete Transaction')}
             isDisabled={current === null}
             onPress={deleteAndClose}
           />
         }
-        onChange={setEntries}
+        onChange={setEdits}
         onSave={saveChanges}
       />
     </>

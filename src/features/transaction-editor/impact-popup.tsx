@@ -3,27 +3,55 @@ import { View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
 import type { CategoryImpact } from '../../core/domain/budget/measure-category-impact';
 import { formatMonth } from '../../core/foundation/dates/format-date';
-import type { Month } from '../../core/foundation/dates/month';
+import { getMonth, type Month } from '../../core/foundation/dates/month';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import { describeChange, type ChangeDescription } from '../../core/storage/changes/change-description';
+import type { CommittedChange } from '../../core/storage/changes/commit-change';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
+import { DisplayPreferencesContext, useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
-import { createStyles } from '../../ui/theme/create-styles';
+import { useToday } from '../../hooks/runtime/use-today';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTranslator } from '../../ui/use-translator';
 
 /** More rows would not fit above the toast on a small phone. */
 const MAX_ROW_COUNT = 8;
 const MAX_LARGE_TEXT_ROW_COUNT = 2;
 
-/** The old and new balance of each category that a save affected. */
-export function ImpactPopup({
-  impacts,
-  currentMonth,
-}: {
-  impacts: CategoryImpact[];
-  currentMonth: Month;
-}): ReactElement {
+type ShowImpactToast = (
+  description: ChangeDescription,
+  committedChange: CommittedChange<CategoryImpact[]> | null,
+) => void;
+
+/** Returns a function that shows the category impact of `committedChange` above an Undo toast, if it wrote any row. */
+export function useImpactToast(): ShowImpactToast {
+  const t = useTranslator();
+  const preferences = useDisplayPreferences();
+  const currentMonth = getMonth(useToday());
+  const { showUndoToast } = useBudgetCommands();
+
+  return (description, committedChange) => {
+    if (committedChange === null || committedChange.historyEntryId === null) {
+      return;
+    }
+    // A toast is rendered outside the budget's providers.
+    const popup = committedChange.result.length > 0 && (
+      <DisplayPreferencesContext value={preferences}>
+        <ImpactPopup impacts={committedChange.result} currentMonth={currentMonth} />
+      </DisplayPreferencesContext>
+    );
+    showUndoToast(describeChange(t, description), committedChange.historyEntryId, popup);
+  };
+}
+
+/** Shows the old and new balance of each category that a save affected. */
+function ImpactPopup({ impacts, currentMonth }: { impacts: CategoryImpact[]; currentMonth: Month }): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const maxRowCount = useIsLargeText() ? MAX_LARGE_TEXT_ROW_COUNT : MAX_ROW_COUNT;
   return (
@@ -32,22 +60,29 @@ export function ImpactPopup({
         <ImpactRow key={impact.month + impact.categoryId} impact={impact} showsMonth={impact.month !== currentMonth} />
       ))}
       {impacts.length > maxRowCount && (
-        <Text variant="caption" color="textSecondary">{`and ${impacts.length - maxRowCount} more`}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('and {{count}} more', { count: impacts.length - maxRowCount, defaultValue_one: 'and {{count}} more' })}
+        </Text>
       )}
     </View>
   );
 }
 
 function ImpactRow({ impact, showsMonth }: { impact: CategoryImpact; showsMonth: boolean }): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { describeAmount } = useMoneyFormatter();
-  const { name, month, isIncome, oldAmount, newAmount } = impact;
-  const title = `${name}${isIncome ? ' received' : ''}${showsMonth ? ` in ${formatMonth(month, 'MMM yyyy')}` : ''}`;
+  const { oldAmount, newAmount } = impact;
+  const title = getImpactTitle(t, impact, showsMonth);
   return (
     <View
       accessible
-      aria-label={`${title}, from ${describeAmount(oldAmount)} to ${describeAmount(newAmount)}`}
+      aria-label={t('{{title}}, from {{oldAmount}} to {{newAmount}}', {
+        title,
+        oldAmount: describeAmount(oldAmount),
+        newAmount: describeAmount(newAmount),
+      })}
       style={!isLargeText && styles.row}
     >
       <Text variant="headline" numberOfLines={1} style={!isLargeText && styles.title}>
@@ -60,6 +95,14 @@ function ImpactRow({ impact, showsMonth }: { impact: CategoryImpact; showsMonth:
       </View>
     </View>
   );
+}
+
+function getImpactTitle(t: Translator, { name, month, isIncome }: CategoryImpact, showsMonth: boolean): string {
+  if (!showsMonth) {
+    return isIncome ? t('{{name}} received', { name }) : name;
+  }
+  const parameters = { name, month: formatMonth(t, month, 'shortMonthYear') };
+  return isIncome ? t('{{name}} received in {{month}}', parameters) : t('{{name}} in {{month}}', parameters);
 }
 
 const useStyles = createStyles(() => ({

@@ -4,10 +4,11 @@ import type { Coordinates } from '../../core/domain/payees/location-provider';
 import { suggestPayees } from '../../core/domain/payees/suggest-payees';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { Chip } from '../../ui/controls/chip';
-import { createStyles } from '../../ui/theme/create-styles';
-import type { IconSource } from '../../ui/elements/icon';
 import { IconButton } from '../../ui/controls/icon-button';
+import type { IconSource } from '../../ui/elements/icon';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 const NEARBY_ICON: IconSource = { ios: 'location.fill', material: 'near_me' };
 
@@ -25,6 +26,7 @@ export function PayeeSuggestions({
   onSelect,
   onRequestLocation,
 }: PayeeSuggestionsProps): ReactElement | null {
+  const t = useTranslator();
   const styles = useStyles();
   const suggestions = useBudgetQuery(suggestPayees, coordinates);
   if (suggestions.length === 0) {
@@ -38,7 +40,9 @@ export function PayeeSuggestions({
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
-      {onRequestLocation && <IconButton label="Suggest nearby payees" icon={NEARBY_ICON} onPress={onRequestLocation} />}
+      {onRequestLocation && (
+        <IconButton label={t('Suggest nearby payees')} icon={NEARBY_ICON} onPress={onRequestLocation} />
+      )}
       {suggestions.map(({ id, name, isNearby }) => (
         <Chip
           key={id}

@@ -4,10 +4,11 @@ import { formatMoney } from '../../core/foundation/money/format-money';
 import { getEntryFormat } from '../../core/foundation/money/get-entry-format';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
-import { Text } from '../../ui/elements/text';
-import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/controls/touchable';
+import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { getFieldAmount } from './amount-field';
 import { calculateRemainder } from './split-lines';
 import type { TransactionForm } from './transaction-form';
@@ -21,6 +22,7 @@ interface SaveBarProps {
 
 /** Save, and beside it the reason why it is disabled. A split's remainder is also the button that assigns it. */
 export function SaveBar({ form, formError, onAssignRemainder, onSave }: SaveBarProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { moneyFormat } = useDisplayPreferences();
   const remainder = calculateRemainder(form);
@@ -45,15 +47,17 @@ export function SaveBar({ form, formError, onAssignRemainder, onSave }: SaveBarP
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.remainderText}
           >
-            {`${remainderText} ${isOverTotal ? 'over' : 'left'}`}
+            {isOverTotal
+              ? t('{{amount}} over', { amount: remainderText })
+              : t('{{amount}} left', { amount: remainderText })}
           </Text>
           <Text variant="caption" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {isOverTotal ? 'Balance Lines' : 'Use Remainder'}
+            {isOverTotal ? t('Balance Lines') : t('Use Remainder')}
           </Text>
         </Touchable>
       )}
       <Button
-        label="Save"
+        label={t('Save')}
         maxFontScale={MAX_BAR_FONT_SCALE}
         isDisabled={formError !== null || remainder !== 0}
         onPress={onSave}

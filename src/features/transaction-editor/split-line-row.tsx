@@ -1,26 +1,27 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountDisplay } from '../../components/amounts/amount-display';
+import { NotesField } from '../../components/forms/notes-field';
 import { CategoryPicker } from '../../components/pickers/category-picker';
 import { MenuButton } from '../../components/pickers/menu-button';
-import { NotesField } from '../../components/forms/notes-field';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
+import { getCategorySide } from '../../core/domain/transactions/category-side';
 import { getMonth } from '../../core/foundation/dates/month';
 import { formatMoney } from '../../core/foundation/money/format-money';
 import { getEntryFormat } from '../../core/foundation/money/get-entry-format';
-import { getCategorySide } from '../../core/domain/transactions/category-side';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import type { MenuAction } from '../../ui/controls/controls';
-import { createStyles } from '../../ui/theme/create-styles';
+import { Touchable } from '../../ui/controls/touchable';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTranslator } from '../../ui/use-translator';
 import { evaluateAmountField, getFieldAmount, isOutflowResult } from './amount-field';
-import { getFieldLabels } from './get-field-labels';
+import { getFieldLabels } from './form-texts';
 import { PayeeChoicePicker } from './payee-choice-picker';
 import type { SplitLineForm, TransactionForm } from './transaction-form';
 
@@ -48,20 +49,22 @@ export function SplitLineRow({
   onFocus,
   onReveal,
 }: SplitLineRowProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { moneyFormat } = useDisplayPreferences();
   const { describeAmount } = useMoneyFormatter();
   const { accountId } = form;
   const payee = line.payee ?? form.payee;
-  const labels = getFieldLabels({ ...line, accountId, payee }, useBudgetQuery(getDisplayNames));
+  const labels = getFieldLabels(t, { ...line, accountId, payee }, useBudgetQuery(getDisplayNames));
   const hasCategory = useBudgetQuery(getCategorySide, accountId, payee.payeeId) !== 'none';
   const [openPicker, setOpenPicker] = useState<'payee' | 'category' | null>(null);
   const [offsetY, setOffsetY] = useState<number | null>(null);
-  const lineName = `Line ${form.lines.indexOf(line) + 1}`;
+  const lineNumber = form.lines.indexOf(line) + 1;
+  const categoryLabel = t('Line {{lineNumber}} category, {{category}}', { lineNumber, category: labels.category });
   const amount = getFieldAmount(line.amount);
-  const entryFormat = getEntryFormat(moneyFormat, line.amount.input, amount);
-  const amountText = entryFormat.isHidden ? describeAmount(amount) : formatMoney(amount, entryFormat);
+  const inputFormat = getEntryFormat(moneyFormat, line.amount.input, amount);
+  const amountText = inputFormat.isHidden ? describeAmount(amount) : formatMoney(amount, inputFormat);
   const needsCategory = hasCategory && line.categoryId === null;
 
   useEffect(() => {
@@ -76,22 +79,24 @@ export function SplitLineRow({
   }
 
   const detailActions: MenuAction[] = [
-    { title: 'Choose Payee', icon: { ios: 'person', material: 'person' }, onSelect: () => showPicker('payee') },
-    ...(line.notes === null ? [{ title: 'Add Notes', icon: ICONS.edit, onSelect: () => onChange({ notes: '' }) }] : []),
+    { title: t('Choose Payee'), icon: { ios: 'person', material: 'person' }, onSelect: () => showPicker('payee') },
+    ...(line.notes === null
+      ? [{ title: t('Add Notes'), icon: ICONS.edit, onSelect: () => onChange({ notes: '' }) }]
+      : []),
   ];
-  const removeAction = { title: 'Remove Line', icon: ICONS.delete, isDestructive: true, onSelect: onRemove };
+  const removeAction = { title: t('Remove Line'), icon: ICONS.delete, isDestructive: true, onSelect: onRemove };
 
   return (
     <View onLayout={({ nativeEvent }) => setOffsetY(nativeEvent.layout.y)}>
       <View style={styles.row}>
         <View style={isLargeText ? styles.stackedFields : styles.fields}>
           <Touchable
-            aria-label={`${lineName} category, ${labels.category}${line.payee ? `, ${labels.payee}` : ''}`}
+            aria-label={line.payee ? `${categoryLabel}, ${labels.payee}` : categoryLabel}
             onPress={() => showPicker(hasCategory ? 'category' : 'payee')}
             style={[styles.target, styles.category]}
           >
             <Text color={needsCategory ? 'accent' : 'text'} numberOfLines={1}>
-              {needsCategory ? 'Choose Category' : labels.category}
+              {needsCategory ? t('Choose Category') : labels.category}
             </Text>
             {line.payee && (
               <Text variant="caption" color="textSecondary" numberOfLines={1}>
@@ -100,7 +105,7 @@ export function SplitLineRow({
             )}
           </Touchable>
           <Touchable
-            aria-label={`${lineName} amount, ${amountText}`}
+            aria-label={t('Line {{lineNumber}} amount, {{amount}}', { lineNumber, amount: amountText })}
             aria-selected={isActive}
             onPress={onAmountPress}
             style={styles.target}
@@ -115,7 +120,10 @@ export function SplitLineRow({
             </View>
           </Touchable>
         </View>
-        <MenuButton label={`${lineName} actions`} sections={[detailActions, [removeAction]]} />
+        <MenuButton
+          label={t('Line {{lineNumber}} actions', { lineNumber })}
+          sections={[detailActions, [removeAction]]}
+        />
       </View>
       {line.notes !== null && (
         <NotesField value={line.notes} onChangeText={(notes) => onChange({ notes })} onFocus={onFocus} />
@@ -124,7 +132,7 @@ export function SplitLineRow({
         <CategoryPicker
           month={getMonth(form.date)}
           selectedId={line.categoryId}
-          noCategoryTitle="Uncategorized"
+          noCategoryTitle={t('Uncategorized')}
           onSelect={(categoryId) => onChange({ categoryId })}
           onClose={() => setOpenPicker(null)}
         />

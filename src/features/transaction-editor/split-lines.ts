@@ -6,7 +6,7 @@ import {
   reverseAmountField,
   type AmountField,
 } from './amount-field';
-import type { FormEntries, SplitLineForm, TransactionForm } from './transaction-form';
+import type { FormEdits, SplitLineForm, TransactionForm } from './transaction-form';
 
 /** Identifies the transaction's own amount where a line's id could stand. */
 export const TOTAL_FIELD_ID = 'total';
@@ -27,11 +27,11 @@ export function createSplitLine({ amount, lines }: TransactionForm): SplitLineFo
   };
 }
 
-export function updateSplitLine(form: TransactionForm, lineId: string, fields: Partial<SplitLineForm>): FormEntries {
+export function updateSplitLine(form: TransactionForm, lineId: string, fields: Partial<SplitLineForm>): FormEdits {
   return { lines: form.lines.map((line) => (line.id === lineId ? { ...line, ...fields } : line)) };
 }
 
-export function removeSplitLine(form: TransactionForm, lineId: string): FormEntries {
+export function removeSplitLine(form: TransactionForm, lineId: string): FormEdits {
   return retainLines(
     form,
     form.lines.filter(({ id }) => id !== lineId),
@@ -45,7 +45,7 @@ export function removeEmptyLines(form: TransactionForm): TransactionForm {
 }
 
 /** Reduces the split to `lines`. Fewer than two remove the split, and the transaction takes the last one's details. */
-function retainLines(form: TransactionForm, lines: SplitLineForm[]): FormEntries {
+function retainLines(form: TransactionForm, lines: SplitLineForm[]): FormEdits {
   if (lines.length > 1) {
     return { lines };
   }
@@ -59,7 +59,7 @@ export function calculateRemainder({ amount, lines }: TransactionForm): Amount {
 }
 
 /** Adds the remainder to the first empty line, or else to the last line. */
-export function assignRemainder(form: TransactionForm): FormEntries {
+export function assignRemainder(form: TransactionForm): FormEdits {
   const line = form.lines.find(({ amount }) => isAmountFieldEmpty(amount)) ?? form.lines.at(-1);
   if (line === undefined) {
     return {};
@@ -74,7 +74,7 @@ export function getAmountField(form: TransactionForm, fieldId: string | null): A
 }
 
 /** Sets the amount of a line, or the total. Reversing the total reverses its lines, so a balanced split stays so. */
-export function setAmountField(form: TransactionForm, fieldId: string | null, amount: AmountField): FormEntries {
+export function setAmountField(form: TransactionForm, fieldId: string | null, amount: AmountField): FormEdits {
   const editedLine = form.lines.find(({ id }) => id === fieldId);
   if (editedLine !== undefined) {
     return updateSplitLine(form, editedLine.id, { amount });

@@ -8,17 +8,18 @@ import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
 import { getCategorySide } from '../../core/domain/transactions/category-side';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
-import { FormPanel, useKeyboardClearance } from '../../ui/layout/form-panel';
 import { ICONS } from '../../ui/elements/icons';
+import { FormPanel, useKeyboardClearance } from '../../ui/layout/form-panel';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
-import { useFontScale } from '../../ui/theme/use-font-scale';
+import { useFontScale } from '../../ui/theme/use-is-large-text';
 import { useReadableWidth } from '../../ui/theme/use-readable-width';
+import { useTranslator } from '../../ui/use-translator';
 import { applyFieldKey, isAmountFieldEmpty, type AmountField } from './amount-field';
 import { AmountHeader } from './amount-header';
-import { findFormError } from './find-form-error';
+import { findFormError } from './form-texts';
 import { SaveBar } from './save-bar';
 import { SplitLineRow } from './split-line-row';
 import {
@@ -33,7 +34,7 @@ import {
   updateSplitLine,
 } from './split-lines';
 import { TransactionFields } from './transaction-fields';
-import type { FormEntries, SplitLineForm, TransactionForm } from './transaction-form';
+import type { FormEdits, SplitLineForm, TransactionForm } from './transaction-form';
 
 /** The distance from the top of the page to the bottom of the card's first row. */
 const FIRST_ROW_BOTTOM = 3 * MIN_TOUCH_SIZE + SPACING.xxl;
@@ -42,14 +43,14 @@ const CONTENT_STYLE = { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg
 
 interface TransactionEditorProps {
   form: TransactionForm;
-  /** Disables Save whatever the form holds. */
+  /** Disables Save for any value of `form`. */
   formError?: string;
   /** Shown between the amount and the cards. */
   header?: ReactNode;
   /** The last row of the notes card. */
   extraRow?: ReactNode;
   footer?: ReactNode;
-  onChange: (updateEntries: (entries: FormEntries) => FormEntries) => void;
+  onChange: (updateEdits: (edits: FormEdits) => FormEdits) => void;
   onSave: (form: TransactionForm) => void;
 }
 
@@ -63,6 +64,7 @@ export function TransactionEditor({
   onChange,
   onSave,
 }: TransactionEditorProps): ReactElement {
+  const t = useTranslator();
   const readableWidth = useReadableWidth();
   const { maskText } = useMoneyFormatter();
   const names = useBudgetQuery(getDisplayNames);
@@ -79,7 +81,7 @@ export function TransactionEditor({
     isAmountFieldEmpty(form.amount) ? TOTAL_FIELD_ID : null,
   );
   const hideKeypad = (): void => setActiveFieldId(null);
-  const setFields = (fields: FormEntries): void => onChange((entries) => ({ ...entries, ...fields }));
+  const setFields = (fields: FormEdits): void => onChange((edits) => ({ ...edits, ...fields }));
   const [visibleHeight, setVisibleHeight] = useState(0);
   const lastVisibleRowOffset = Math.max(0, visibleHeight - FIRST_ROW_BOTTOM * useFontScale());
   const revealRow = useCallback(
@@ -96,9 +98,9 @@ export function TransactionEditor({
   }
 
   function editAmount(fieldId: string, editField: (field: AmountField) => AmountField): void {
-    onChange((entries) => {
-      const currentForm = { ...form, ...entries };
-      return { ...entries, ...setAmountField(currentForm, fieldId, editField(getAmountField(currentForm, fieldId))) };
+    onChange((edits) => {
+      const currentForm = { ...form, ...edits };
+      return { ...edits, ...setAmountField(currentForm, fieldId, editField(getAmountField(currentForm, fieldId))) };
     });
   }
 
@@ -127,7 +129,7 @@ export function TransactionEditor({
     )),
     <ListRow
       key="add"
-      title="Add Line"
+      title={t('Add Line')}
       titleColor="accent"
       icon={ICONS.add}
       accessory={null}
@@ -137,7 +139,7 @@ export function TransactionEditor({
   const saveBar = (
     <SaveBar
       form={form}
-      formError={formError ?? findFormError(formToSave, names)}
+      formError={formError ?? findFormError(t, formToSave, names)}
       onAssignRemainder={() => setFields(assignRemainder(form))}
       onSave={() => onSave(formToSave)}
     />
@@ -168,11 +170,19 @@ export function TransactionEditor({
           onFocus={hideKeypad}
         />
         <Section
-          footer={form.ruleNotes === null ? undefined : `A rule saves the notes as “${maskText(form.ruleNotes)}”.`}
+          footer={
+            form.ruleNotes === null
+              ? undefined
+              : t('A rule saves the notes as “{{notes}}”.', { notes: maskText(form.ruleNotes) })
+          }
         >
           <NotesField value={form.notes} onChangeText={(notes) => setFields({ notes })} onFocus={hideKeypad} />
           {!form.isReconciled && (
-            <SwitchRow title="Cleared" value={form.isCleared} onValueChange={(isCleared) => setFields({ isCleared })} />
+            <SwitchRow
+              title={t('Cleared')}
+              value={form.isCleared}
+              onValueChange={(isCleared) => setFields({ isCleared })}
+            />
           )}
           {extraRow}
         </Section>

@@ -7,13 +7,14 @@ import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
 import { getMonth } from '../../core/foundation/dates/month';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { Chip } from '../../ui/controls/chip';
-import { createStyles } from '../../ui/theme/create-styles';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
-import { getFieldLabels } from './get-field-labels';
+import { useTranslator } from '../../ui/use-translator';
+import { getFieldLabels } from './form-texts';
 import { PayeeChoicePicker } from './payee-choice-picker';
-import type { FormEntries, TransactionForm } from './transaction-form';
+import type { FormEdits, TransactionForm } from './transaction-form';
 
 type PickerName = 'payee' | 'category' | 'account';
 
@@ -22,7 +23,7 @@ interface TransactionFieldsProps {
   hasCategory: boolean;
   /** Shown instead of the category while the form has lines. */
   splitRows: ReactNode;
-  onChange: (entries: FormEntries) => void;
+  onChange: (edits: FormEdits) => void;
   onSplit: () => void;
   /** Called when a field takes the focus from the amount. */
   onFocus: () => void;
@@ -37,11 +38,12 @@ export function TransactionFields({
   onSplit,
   onFocus,
 }: TransactionFieldsProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const names = useBudgetQuery(getDisplayNames);
   const [openPicker, setOpenPicker] = useState<PickerName | null>(null);
   const closePicker = (): void => setOpenPicker(null);
-  const labels = getFieldLabels(form, names);
+  const labels = getFieldLabels(t, form, names);
   const transferAccountId = names.payees[form.payee.payeeId ?? '']?.transferAccountId ?? null;
   const isTransfer = transferAccountId !== null;
   const isSplit = form.lines.length > 0;
@@ -54,23 +56,23 @@ export function TransactionFields({
   return (
     <>
       <Section>
-        <ListRow title="Payee" value={labels.payee} onPress={() => showPicker('payee')} />
+        <ListRow title={t('Payee')} value={labels.payee} onPress={() => showPicker('payee')} />
         {isSplit && splitRows}
         {!isSplit && (hasCategory || !isTransfer) && (
           <View style={[styles.categoryRow, !isTransfer && styles.categoryRowWithSplit]}>
             <View style={styles.category}>
               <ListRow
-                title="Category"
+                title={t('Category')}
                 value={labels.category}
                 accessory={isTransfer ? undefined : null}
                 onPress={hasCategory ? () => showPicker('category') : undefined}
               />
             </View>
-            {!isTransfer && <Chip label="Split" onPress={onSplit} />}
+            {!isTransfer && <Chip label={t('Split', { context: 'verb' })} onPress={onSplit} />}
           </View>
         )}
-        <ListRow title="Account" value={labels.account} onPress={() => showPicker('account')} />
-        <DateRow title="Date" date={form.date} onChange={(date) => onChange({ date })} onPress={onFocus} />
+        <ListRow title={t('Account')} value={labels.account} onPress={() => showPicker('account')} />
+        <DateRow title={t('Date')} date={form.date} onChange={(date) => onChange({ date })} onPress={onFocus} />
       </Section>
       {openPicker === 'payee' && (
         <PayeeChoicePicker
@@ -85,7 +87,7 @@ export function TransactionFields({
         <CategoryPicker
           month={getMonth(form.date)}
           selectedId={form.categoryId}
-          noCategoryTitle="Uncategorized"
+          noCategoryTitle={t('Uncategorized')}
           onSelect={(categoryId) => onChange({ categoryId })}
           onClose={closePicker}
         />

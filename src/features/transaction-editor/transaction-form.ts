@@ -36,7 +36,7 @@ export interface TransactionForm {
 }
 
 /** The fields that the user has set. */
-export type FormEntries = Partial<TransactionForm>;
+export type FormEdits = Partial<TransactionForm>;
 
 export const MAX_NOTES_LENGTH = 10_000;
 

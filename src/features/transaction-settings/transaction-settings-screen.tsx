@@ -5,55 +5,59 @@ import { listPayeeLocations } from '../../core/domain/payees/payee-locations';
 import { getPreference, setPreference } from '../../core/domain/preferences/preferences';
 import { LEARN_CATEGORIES_KEY } from '../../core/domain/rules/learn-categories';
 import { CATEGORY_FROM_PAYEE_HISTORY, CENTS_FIRST_ENTRY } from '../../core/domain/transactions/transaction-settings';
-import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useNearbyPayees } from '../../hooks/domain/use-nearby-payees';
 import { useSetting } from '../../hooks/runtime/use-setting';
-import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { SwitchRow } from '../../ui/lists/switch-row';
+import { useTranslator } from '../../ui/use-translator';
 
 export function TransactionSettingsScreen(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
-  const runCommand = useBudgetCommand();
+  const { runCommand } = useBudgetCommands();
   const [isCentsFirst, setIsCentsFirst] = useSetting(CENTS_FIRST_ENTRY);
   const [usesPayeeHistory, setUsesPayeeHistory] = useSetting(CATEGORY_FROM_PAYEE_HISTORY);
   const learnsCategories = useBudgetQuery(getPreference, LEARN_CATEGORIES_KEY) !== 'false';
 
   function setLearnsCategories(isEnabled: boolean): void {
-    runCommand(`Turned category learning ${isEnabled ? 'on' : 'off'}`, (change) =>
+    runCommand({ type: isEnabled ? 'enableCategoryLearning' : 'disableCategoryLearning' }, (change) =>
       setPreference(change, LEARN_CATEGORIES_KEY, String(isEnabled)),
     );
   }
 
   return (
     <ScrollScreen>
-      <Section title="Amounts">
+      <Section title={t('Amounts')}>
         <SwitchRow
-          title="Cents-First Entry"
-          subtitle="Type 1250 for 12.50."
+          title={t('Cents-First Entry')}
+          subtitle={t('Type 1250 for 12.50.')}
           value={isCentsFirst}
           onValueChange={setIsCentsFirst}
         />
       </Section>
       <Section
-        title="Categories"
-        footer="Rules come before payee history. Neither replaces a category that you choose."
+        title={t('Categories')}
+        footer={t('Rules come before payee history. Neither replaces a category that you choose.')}
       >
         <SwitchRow
-          title="Category from Payee History"
-          subtitle="Fills in the category last used with the payee."
+          title={t('Category from Payee History')}
+          subtitle={t('Fills in the category last used with the payee.')}
           value={usesPayeeHistory}
           onValueChange={setUsesPayeeHistory}
         />
         <SwitchRow
-          title="Learn Categories"
-          subtitle="Creates a rule when 3 of a payee’s last 5 transactions share a category. Applies on every device."
+          title={t('Learn Categories')}
+          subtitle={t(
+            'Creates a rule when 3 of a payee’s last 5 transactions share a category. Applies on every device.',
+          )}
           value={learnsCategories}
           onValueChange={setLearnsCategories}
         />
-        <ListRow title="Rules" onPress={() => router.navigate('/rules')} />
+        <ListRow title={t('Rules')} onPress={() => router.navigate('/rules')} />
       </Section>
       <LocationSection />
     </ScrollScreen>
@@ -61,32 +65,37 @@ export function TransactionSettingsScreen(): ReactElement {
 }
 
 function LocationSection(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const { status, setIsEnabled } = useNearbyPayees();
   const locationCount = useBudgetQuery(listPayeeLocations).length;
   if (status === 'unsupported') {
     return (
-      <Section title="Location">
-        <ListRow title="Suggest Nearby Payees" subtitle="Needs Actual 26.4 or later." value="Off" />
+      <Section title={t('Location')}>
+        <ListRow title={t('Suggest Nearby Payees')} subtitle={t('Needs Actual 26.4 or later.')} value={t('Off')} />
       </Section>
     );
   }
   return (
     <Section
-      title="Location"
-      footer="Your location is read only while you add a transaction. Payee locations are part of the budget, so everyone who shares it can see them."
+      title={t('Location')}
+      footer={t(
+        'Your location is read only while you add a transaction. Payee locations are part of the budget, so everyone who shares it can see them.',
+      )}
     >
       <SwitchRow
-        title="Suggest Nearby Payees"
-        subtitle="Remembers where you use each payee."
+        title={t('Suggest Nearby Payees')}
+        subtitle={t('Remembers where you use each payee.')}
         value={status === 'on'}
         onValueChange={setIsEnabled}
       />
       {status === 'denied' && (
-        <PermissionDeniedNotice message="Location access is off, so payees are suggested by how often you use them." />
+        <PermissionDeniedNotice
+          message={t('Location access is off, so payees are suggested by how often you use them.')}
+        />
       )}
       <ListRow
-        title="Payee Locations"
+        title={t('Payee Locations')}
         value={String(locationCount)}
         onPress={() => router.navigate('/payee-locations')}
       />

@@ -1,5 +1,5 @@
 import { getTransferPayeeId, insertAccount, insertPayee, insertTransaction } from '../../../../test/support/builders';
-import { createTestBudget, runCommand } from '../../../../test/support/test-budget';
+import { createTestBudget, runCommand, TEST_CHANGE } from '../../../../test/support/test-budget';
 import { commitChange } from '../../storage/changes/commit-change';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
 import { getTransaction } from '../transactions/transaction-queries';
@@ -38,23 +38,23 @@ describe('mergePayees', () => {
     expect(getTransaction(budget.database, transactionId).payeeId).toBe(targetId);
   });
 
-  it('refuses a deleted target', () => {
+  it('rejects a deleted target', () => {
     runCommand(budget, (change) => deletePayees(change, [marketId]));
 
     expect(() => runCommand(budget, (change) => mergePayees(change, marketId, [deliId]))).toThrow('is deleted');
   });
 
-  it('can be undone', () => {
-    const { historyEntryId } = commitChange(budget, 'Merged', (change) => mergePayees(change, marketId, [deliId]));
+  it('can be undone', async () => {
+    const { historyEntryId } = commitChange(budget, TEST_CHANGE, (change) => mergePayees(change, marketId, [deliId]));
 
-    undoHistoryEntry(budget, historyEntryId);
+    await undoHistoryEntry(budget, historyEntryId);
 
     expect(getTransaction(budget.database, transactionId).payeeId).toBe(deliId);
   });
 });
 
 describe('deletePayees', () => {
-  it('refuses a transfer payee', () => {
+  it('rejects a transfer payee', () => {
     const payeeId = getTransferPayeeId(budget, insertAccount(budget));
 
     expect(() => runCommand(budget, (change) => deletePayees(change, [payeeId]))).toThrow('transfer payee');

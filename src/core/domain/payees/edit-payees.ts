@@ -1,18 +1,19 @@
 import { AppError } from '../../foundation/errors/app-error';
-import { findNameError, throwIfError } from '../../foundation/errors/find-name-error';
+import { throwIfRejected } from '../../foundation/errors/result';
+import { validateName, type NameValidation } from '../../foundation/errors/validate-name';
 import type { Change } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
 import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import { findPayee, listOrdinaryPayees } from './payee-queries';
 
-export function findPayeeNameError(database: Database, name: string, payeeId: string): AppError | null {
+export function validatePayeeName(database: Database, name: string, payeeId: string): NameValidation {
   const otherPayees = listOrdinaryPayees(database).filter((payee) => payee.id !== payeeId);
-  return findNameError(name, otherPayees);
+  return validateName(name, otherPayees);
 }
 
 export function renamePayee(change: Change, payeeId: string, name: string): void {
   assertOrdinaryPayee(change.database, payeeId);
-  throwIfError(findPayeeNameError(change.database, name, payeeId));
+  throwIfRejected(validatePayeeName(change.database, name, payeeId));
   change.updateRow('payees', payeeId, { name: name.trim() });
 }
 

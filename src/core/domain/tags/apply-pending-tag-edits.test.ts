@@ -27,7 +27,7 @@ function runStep(editedBudget, { tagIndex, name, color, isDeletion }) {
 }
 
 describe('applyPendingTagEdits', () => {
-  it('gives a tag the same id on two phones', () => {
+  it('gives a tag the same id on two clients', () => {
     const otherBudget = createTestBudget();
     requestCreation(budget, 'trip');
     requestCreation(otherBudget, 'trip');

@@ -1,5 +1,5 @@
 import { insertTag } from '../../../../test/support/insert-tag';
-import { listDisplayedTags, requestCreation, requestRename } from '../../../../test/support/tag-builders';
+import { listDisplayedTags, removeTag, requestCreation, requestRename } from '../../../../test/support/tag-builders';
 import { createTestBudget, listMessages } from '../../../../test/support/test-budget';
 import { createBudgetSettings } from '../../storage/settings/create-budget-settings';
 import { listTags } from './list-tags';
@@ -57,24 +57,43 @@ describe('requestTagEdit', () => {
     ['nameTooLong', 'x'.repeat(101)],
     ['duplicateName', 'home'],
     ['deletedName', 'old'],
-  ])('refuses a rename with %s (case %#)', (expectedRejection, name) => {
+  ])('rejects a rename with %s (case %#)', (expectedRejection, name) => {
     insertTag(budget, { name: 'work' });
     insertTag(budget, { name: 'home' });
     insertTag(budget, { name: 'old', isDeleted: true });
 
-    expect(requestRename(budget, 'work', name)).toBe(expectedRejection);
+    expect(requestRename(budget, 'work', name)).toEqual({ isOk: false, rejection: expectedRejection });
   });
 
   it('accepts a name that differs only in letter case', () => {
     insertTag(budget, { name: 'work' });
 
-    expect(requestCreation(budget, 'Work')).toBeNull();
+    expect(requestCreation(budget, 'Work').isOk).toBe(true);
   });
 
-  it('refuses the old name of a tag whose rename is pending', () => {
+  it('rejects the old name of a tag whose rename is pending', () => {
     insertTag(budget, { name: 'work' });
     requestRename(budget, 'work', 'job');
 
-    expect(requestCreation(budget, 'work')).toBe('duplicateName');
+    expect(requestCreation(budget, 'work')).toEqual({ isOk: false, rejection: 'duplicateName' });
+  });
+});
+
+describe('deleteTag', () => {
+  it('cancels a pending creation', () => {
+    requestCreation(budget, 'trip');
+
+    removeTag(budget, 'trip');
+
+    expect(listDisplayedTags(budget)).toEqual([]);
+  });
+
+  it('deletes the row of a tag whose rename is pending', () => {
+    insertTag(budget, { name: 'work' });
+    requestRename(budget, 'work', 'job');
+
+    removeTag(budget, 'job');
+
+    expect(listDisplayedTags(budget)).toEqual([]);
   });
 });

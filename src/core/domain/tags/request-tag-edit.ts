@@ -1,9 +1,39 @@
 import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
+import type { Translator, LazyText } from '../../foundation/i18n/translator';
+import { isTagName } from '../../foundation/text/parse-tags';
 import type { Budget } from '../../storage/changes/budget';
+import type { Change } from '../../storage/changes/change';
 import { commitChange } from '../../storage/changes/commit-change';
+import type { SettingsStore } from '../../storage/settings/settings-store';
 import { listDeletedTagNames, listTags } from './list-tags';
 import { PENDING_TAG_EDITS, previewTagEdits, resolveTagName, type TagEdit } from './pending-tag-edits';
-import { findTagSyntaxRejection, type TagEditRejection } from './tag-edit-rejection';
+
+const MAX_TAG_NAME_LENGTH = 100;
+
+const REJECTION_TEXTS = {
+  emptyName: (t) => t('Enter a name.'),
+  invalidName: (t) => t('A tag can’t contain spaces or another #.'),
+  nameTooLong: (t) => t('Use at most {{maxLength}} characters.', { maxLength: MAX_TAG_NAME_LENGTH }),
+  duplicateName: (t) => t('Another tag has this name.'),
+  deletedName: (t) => t('A deleted tag had this name, and Actual keeps it reserved. Choose another.'),
+} satisfies Record<string, LazyText>;
+
+export type TagEditRejection = keyof typeof REJECTION_TEXTS;
+
+export function describeTagEditRejection(t: Translator, rejection: TagEditRejection): string {
+  return REJECTION_TEXTS[rejection](t);
+}
+
+/** `name` is without the `#`. */
+export function findTagSyntaxRejection(name: string): TagEditRejection | null {
+  if (name === '') {
+    return 'emptyName';
+  }
+  if (name.length > MAX_TAG_NAME_LENGTH) {
+    return 'nameTooLong';
+  }
+  return isTagName(name) ? null : 'invalidName';
+}
 
 export interface TagEditRequest {
   /** The tag's displayed name, or null for a new tag. */
@@ -62,4 +92,16 @@ function findConflictRejection(budget: Budget, name: string, previousName: strin
     return 'duplicateName';
   }
   return previousName !== null && listDeletedTagNames(budget.database).includes(name) ? 'deletedName' : null;
+}
+
+/** Deletes the tag that is displayed as `name`, and discards its pending edits. Notes keep their text. */
+export function deleteTag(change: Change, budgetSettings: SettingsStore, name: string): void {
+  const edits = budgetSettings.getValue(PENDING_TAG_EDITS);
+  for (const tag of listTags(change.database)) {
+    if (resolveTagName(tag.name, edits) === name) {
+      change.deleteRow('tags', tag.id);
+    }
+  }
+  const otherEdits = edits.filter((edit) => resolveTagName(edit.previousName, edits) !== name);
+  budgetSettings.setValue(PENDING_TAG_EDITS, otherEdits);
 }

@@ -1,6 +1,6 @@
 import { insertAccount, insertCategory, insertTransaction, insertTransfer } from '../../../../test/support/builders';
 import { createTestBudget, getStoredRow, runCommand } from '../../../../test/support/test-budget';
-import { insertSplit } from '../../../../test/support/transaction-builders';
+import { insertSplit, readTransactions } from '../../../../test/support/transaction-builders';
 import { categorizeTransactions, deleteTransactions, tagTransactions } from './bulk-commands';
 import { findTransaction } from './transaction-queries';
 
@@ -48,7 +48,7 @@ describe('categorizeTransactions', () => {
     expect(readTransaction(sourceId).categoryId).toBe(categoryId);
   });
 
-  it('refuses a deleted category', () => {
+  it('rejects a deleted category', () => {
     const id = insertTransaction(budget);
 
     expect(() => categorizeRows([id], 'deleted')).toThrow(expect.objectContaining({ code: 'categoryDeleted' }));
@@ -95,7 +95,7 @@ describe('deleteTransactions', () => {
 
     deleteRows([sourceId, counterpartId]);
 
-    expect([sourceId, counterpartId].map(readTransaction)).toEqual([null, null]);
+    expect(readTransactions(budget)).toEqual([]);
   });
 
   it('deletes the whole split of a selected line', () => {

@@ -132,7 +132,7 @@ describe('search', () => {
       { amount: -600, categoryId: insertCategory(budget) },
       { amount: -400, notes: 'Piñata' },
     ];
-    const splitId = insertTransaction(budget, { notes: 'party', children });
+    const splitId = insertTransaction(budget, { amount: -1000, notes: 'party', children });
 
     expect(await searchIds('party groceries pinata')).toEqual([splitId]);
   });

@@ -1,6 +1,6 @@
 // test/conformance/register-commands.test.ts compares the accepted merges with the official engine's.
 import { getTransferPayeeId, insertAccount, insertTransaction } from '../../../../test/support/builders';
-import { createTestBudget, runCommand } from '../../../../test/support/test-budget';
+import { createTestBudget, runCommand, TEST_CHANGE } from '../../../../test/support/test-budget';
 import { commitChange } from '../../storage/changes/commit-change';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
 import { mergeTransactions } from './merge-transactions';
@@ -14,7 +14,7 @@ beforeEach(() => {
   insertAccount(budget);
 });
 
-const insertRow = (fields) => insertTransaction(budget, fields);
+const insertRow = (fields) => insertTransaction(budget, { amount: -1000, ...fields });
 const readTransaction = (id) => findTransaction(budget.database, id);
 const insertTransferPayee = () => getTransferPayeeId(budget, insertAccount(budget, { name: 'Savings' }));
 const mergeRows = (ids) => runCommand(budget, (change) => mergeTransactions(change, ...ids));
@@ -29,12 +29,12 @@ describe('mergeTransactions', () => {
       'destinationsDiffer',
       () => [insertRow({ payeeId: insertTransferPayee() }), insertRow({ payeeId: insertTransferPayee() })],
     ],
-  ])('refuses with %s and writes nothing', (expectedRejection, insertPair) => {
+  ])('rejects with %s and writes nothing', (expectedRejection, insertPair) => {
     const ids = insertPair();
 
-    const outcome = commitChange(budget, 'Merged', (change) => mergeTransactions(change, ...ids));
+    const committedChange = commitChange(budget, TEST_CHANGE, (change) => mergeTransactions(change, ...ids));
 
-    expect(outcome).toEqual({ result: expectedRejection, historyEntryId: null });
+    expect(committedChange).toEqual({ result: { isOk: false, rejection: expectedRejection }, historyEntryId: null });
   });
 
   it('keeps both the schedule and the imported id', () => {
@@ -79,12 +79,12 @@ describe('mergeTransactions', () => {
   it.each([
     ['a split', () => [{ importedId: 'K9' }, { children }]],
     ['two transfers', (payeeId) => [{ payeeId }, { payeeId }]],
-  ])('can be undone for %s', (_title, getPairFields) => {
+  ])('can be undone for %s', async (_title, getPairFields) => {
     const ids = getPairFields(insertTransferPayee()).map(insertRow);
     const expectedTransactions = ids.map(readTransaction);
-    const { historyEntryId } = commitChange(budget, 'Merged', (change) => mergeTransactions(change, ...ids));
+    const { historyEntryId } = commitChange(budget, TEST_CHANGE, (change) => mergeTransactions(change, ...ids));
 
-    undoHistoryEntry(budget, historyEntryId);
+    await undoHistoryEntry(budget, historyEntryId);
 
     expect(ids.map(readTransaction)).toEqual(expectedTransactions);
   });

@@ -53,7 +53,7 @@ describe('the order of rules', () => {
     const budget = createBudgetWithRule({ id: 'a', conditions, actions: [appendNotes('2')] });
     insertRule(budget, { id: 'b', actions: [appendNotes('1')] });
 
-    expect(runRules(budget).notes).toBe('12');
+    expect(runRules(budget, { amount: -1000 }).notes).toBe('12');
   });
 
   it.each([
@@ -134,7 +134,7 @@ describe('invalid rules', () => {
       actions: [createSetAction('amount', 0, { formula: '=1' }), appendNotes('a')],
     });
 
-    expect(runRules(budget)).toMatchObject({ amount: -1000, notes: 'a' });
+    expect(runRules(budget, { amount: -1000 })).toMatchObject({ amount: -1000, notes: 'a' });
   });
 
   it.each([
@@ -235,7 +235,7 @@ describe('templates', () => {
   ])('sets %s from %s to %j', (field, template, expectedValue) => {
     const budget = createBudgetWithRule({ actions: [createTemplateAction(field, template)] });
 
-    expect(runRules(budget, { notes: 'Fish & <Chips>' })[field]).toBe(expectedValue);
+    expect(runRules(budget, { amount: -1000, notes: 'Fish & <Chips>' })[field]).toBe(expectedValue);
   });
 
   it('reads the account balance before the transaction', () => {
@@ -341,7 +341,10 @@ describe('saving a result', () => {
       actions: [createSetAction('cleared', true), createSetAction('amount', 1)],
     });
 
-    const { transferId } = saveWithRules(budget, { payeeId: getTransferPayeeId(budget, insertAccount(budget)) });
+    const { transferId } = saveWithRules(budget, {
+      amount: -1000,
+      payeeId: getTransferPayeeId(budget, insertAccount(budget)),
+    });
 
     expect(findTransaction(budget.database, transferId)).toMatchObject({ isCleared: true, amount: 1000 });
   });

@@ -79,15 +79,15 @@ function createNameMatcher(rows: { id: string; name: string }[]): (foldedText: s
 /** Decimals that were not typed match any digit: "12" is 12.00 to 12.99, and "12.5" is 12.50 to 12.59. */
 function buildAmountCondition(word: string, options: AmountTextOptions): SqlCondition | false {
   const parsed = parseAmountText(word, options);
-  if (parsed.status !== 'valid') {
+  if (!parsed.isOk) {
     return false;
   }
   const decimalCount = /[.,](\d\d?)\D*$/.exec(normalizeDigits(word))?.[1]?.length ?? 0;
-  const minMagnitude = Math.abs(parsed.amount);
+  const minMagnitude = Math.abs(parsed.value.amount);
   const maxMagnitude = minMagnitude + AMOUNT_SCALE / 10 ** decimalCount - 1;
   return joinConditions([
     { sql: 'abs(amount) BETWEEN ? AND ?', parameters: [minMagnitude, maxMagnitude] },
-    parsed.amount < 0 && { sql: 'amount < 0', parameters: [] },
+    parsed.value.amount < 0 && { sql: 'amount < 0', parameters: [] },
     word.startsWith('+') && { sql: 'amount > 0', parameters: [] },
   ]);
 }

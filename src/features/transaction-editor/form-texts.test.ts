@@ -1,6 +1,7 @@
+import { t } from '../../../test/support/test-translator';
 import { createTypedInput } from '../../core/foundation/money/amount-input';
 import { createAmountField } from './amount-field';
-import { findFormError } from './find-form-error';
+import { findFormError } from './form-texts';
 import { createTransactionForm, toPayeeChoice } from './transaction-form';
 
 const NAMES = {
@@ -24,7 +25,7 @@ describe('findFormError', () => {
     ['The payee name is too long', { payee: { payeeId: null, newPayeeName: 'x'.repeat(201) } }],
     ['Choose a date from 1995 on', { date: '1994-12-31' }],
     ['The notes are too long', { notes: 'x'.repeat(10_001) }],
-  ])('returns %j', (expectedError, entries) => {
-    expect(findFormError({ ...VALID_FORM, ...entries }, NAMES)).toBe(expectedError);
+  ])('returns %j', (expectedError, edits) => {
+    expect(findFormError(t, { ...VALID_FORM, ...edits }, NAMES)).toBe(expectedError);
   });
 });
