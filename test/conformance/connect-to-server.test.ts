@@ -16,6 +16,7 @@ import { sendServerRequest } from '../../src/core/server/send-server-request';
 import { insertPayee } from '../support/builders';
 import { startReverseProxy } from '../support/start-reverse-proxy';
 import { createSignedInRuntime, createTestRuntime, setUpTestServer, uploadBudget } from '../support/test-server';
+import { t } from '../support/test-translator';
 
 const ACCESS_HEADER = { name: 'CF-Access-Client-Secret', value: 'proxy-secret' };
 
@@ -113,14 +114,14 @@ describe('a reverse proxy', () => {
   it('is named when it answers with its login page', async () => {
     const proxy = await startReverseProxy(server, { requiredHeader: ACCESS_HEADER });
 
-    const message = await findServer(nodeHttpClient, proxy.url, { trustedFingerprint: proxy.fingerprint }).catch(
-      describeError,
+    const errorText = await findServer(nodeHttpClient, proxy.url, { trustedFingerprint: proxy.fingerprint }).catch(
+      (error) => describeError(t, error),
     );
 
-    expect(message).toContain('proxy or login page');
+    expect(errorText).toContain('proxy or login page');
   });
 
-  it('admits login, download and sync with its header', async () => {
+  it('allows login, download and sync with its header', async () => {
     const proxy = await startReverseProxy(server, { requiredHeader: ACCESS_HEADER });
 
     const { syncScheduler } = await openThroughProxy(proxy, [ACCESS_HEADER]);

@@ -6,6 +6,7 @@ import { listRemoteBudgets } from '../../src/core/server/file-requests';
 import { probeServer } from '../../src/core/server/probe-server';
 import { createTestAuthBrowser } from '../support/create-test-auth-browser';
 import { createTestRuntime, setUpTestServer, uploadBudget } from '../support/test-server';
+import { t } from '../support/test-translator';
 
 const server = setUpTestServer();
 let provider;
@@ -82,14 +83,14 @@ describe('a later OpenID login', () => {
 
 // This comes last, because it blocks every later login to the server.
 describe('the login rate limit', () => {
-  it('allows five attempts and then states the time to wait', async () => {
+  it('allows five attempts and then states the retry delay', async () => {
     const attemptLogin = () =>
-      signIn(createTestRuntime(), { serverUrl: server.url }, { method: 'password', password: 'wrong' }).catch(
-        describeError,
+      signIn(createTestRuntime(), { serverUrl: server.url }, { method: 'password', password: 'wrong' }).catch((error) =>
+        describeError(t, error),
       );
 
-    const messages = [...(await Promise.all(Array.from({ length: 5 }, attemptLogin))), await attemptLogin()];
+    const errorTexts = [...(await Promise.all(Array.from({ length: 5 }, attemptLogin))), await attemptLogin()];
 
-    expect(messages).toEqual([...Array(5).fill('Wrong password.'), 'Too many attempts. Try again in 15 minutes.']);
+    expect(errorTexts).toEqual([...Array(5).fill('Wrong password.'), 'Too many attempts. Try again in 15 minutes.']);
   });
 });

@@ -20,7 +20,10 @@ describe('parseProxyHeaders', () => {
     ['Content-Type', 'The app sets this header itself.'],
     ['HOST', 'The app sets this header itself.'],
   ])('rejects the name %j', (name, expectedText) => {
-    expect(parseProxyHeaders(t, [{ name, value: 'abc' }]).rejection).toEqual([{ name: expectedText, value: null }]);
+    expect(parseProxyHeaders(t, [{ name, value: 'abc' }])).toEqual({
+      isOk: false,
+      rejection: [{ name: expectedText, value: null }],
+    });
   });
 
   it.each([
@@ -29,15 +32,18 @@ describe('parseProxyHeaders', () => {
     ['is not ASCII', '“abc”', 'Use one line, without accents, curly quotes or emoji.'],
     ['is too long', 'a'.repeat(4097), 'Use at most 4096 characters.'],
   ])('rejects a value that %s', (_, value, expectedText) => {
-    expect(parseProxyHeaders(t, [{ name: 'X-Key', value }]).rejection).toEqual([{ name: null, value: expectedText }]);
+    expect(parseProxyHeaders(t, [{ name: 'X-Key', value }])).toEqual({
+      isOk: false,
+      rejection: [{ name: null, value: expectedText }],
+    });
   });
 
   it('rejects the second of two names that differ only in case', () => {
-    const { rejection } = parseProxyHeaders(t, [
+    const result = parseProxyHeaders(t, [
       { name: 'X-Key', value: 'a' },
       { name: 'x-key', value: 'b' },
     ]);
 
-    expect(rejection).toMatchObject([{ name: null }, { name: 'This header is already in the list.' }]);
+    expect(result).toMatchObject({ rejection: [{ name: null }, { name: 'This header is already in the list.' }] });
   });
 });

@@ -28,7 +28,7 @@ export interface Translator {
   readonly dateLocale: Locale;
 }
 
-/** Text that is defined without a translator, such as an entry of a module-level table. */
+/** Text that is defined without a translator, such as a value of a module-level table. */
 export type LazyText = (t: Translator) => string;
 
 export function createTranslator(deviceLocale: DeviceLocale): Translator {

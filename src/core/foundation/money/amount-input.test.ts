@@ -59,7 +59,7 @@ describe('evaluateAmountInput', () => {
   });
 });
 
-describe('applyAmountKey with cents-first entry', () => {
+describe('applyAmountKey with isCentsFirst', () => {
   it.each([
     ['the first digit is a cent', 0, ['5'], '0.05'],
     ['digits shift in from the right', 0, ['1', '2', '5', '0'], '12.50'],

@@ -22,7 +22,7 @@ export interface FileSystem {
   deleteDirectory(path: string): Promise<void>;
 }
 
-/** Rethrows `error` when the phone's storage caused it, so that the caller does not report it as a corrupt file. */
+/** Rethrows `error` when the device's storage caused it, so that the caller does not report it as a corrupt file. */
 export function rethrowStorageError(error: unknown): void {
   const appError = toAppError(error);
   if (appError.code === 'diskFull' || appError.code === 'storageFailed') {

@@ -19,7 +19,7 @@ const CLIENT_MIGRATIONS = [
   -- The messages of messages_crdt that the server has not acknowledged.
   CREATE TABLE client_outbox (timestamp TEXT PRIMARY KEY, history_id INTEGER NOT NULL) WITHOUT ROWID;
 
-  -- Columns that the household's version of Actual may lack. Messages for them stay in the outbox.
+  -- Columns that the server's version of Actual may lack. Messages for them stay in the outbox.
   CREATE TABLE client_withheld_columns (
     table_name TEXT NOT NULL,
     column_name TEXT NOT NULL,
@@ -55,7 +55,7 @@ const CLIENT_MIGRATIONS = [
     leaf_balance INTEGER NOT NULL
   ) WITHOUT ROWID;
 
-  -- Every record that this phone has received from a bank, the wallet, a tap or a message. See ImportEntry.
+  -- Every record that this device has received from a bank, the wallet, a tap or a bank message. See ImportEntry.
   CREATE TABLE client_imports (
     id TEXT PRIMARY KEY,
     source TEXT NOT NULL,

@@ -4,7 +4,6 @@ import { EPOCH_TIMESTAMP, type Timestamp } from '../crdt/timestamp';
 import type { Database } from '../database/database';
 import { parseJson } from '../../foundation/text/parse-json';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
-import { getLastMessageId } from './message-log';
 
 // The trie is about 100 kB of JSON, too much to rewrite for each edit. A write stores its hashes in
 // client_pending_hashes, in its own transaction, and a sync merges them into the trie.
@@ -52,7 +51,7 @@ export async function rebuildTrie(database: Database, signal?: AbortSignal): Pro
     database.runStatement('DELETE FROM client_pending_hashes');
   });
   // An edit between two chunks has a higher id, and adds its own hashes.
-  const lastId = getLastMessageId(database);
+  const lastId = database.selectRow<{ id: number | null }>('SELECT max(id) AS id FROM messages_crdt')?.id ?? 0;
   let previousId = 0;
   while (previousId < lastId) {
     const rows = database.selectRows<{ id: number; timestamp: Timestamp }>(
