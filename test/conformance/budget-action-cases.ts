@@ -1,9 +1,8 @@
 import { applyBudgetPreset } from '../../src/core/domain/budget/budget-presets';
-import { coverDeficit } from '../../src/core/domain/budget/cover-deficit';
+import { deleteCategory, deleteCategoryGroup } from '../../src/core/domain/budget/delete-categories';
 import { holdForNextMonth, releaseHold } from '../../src/core/domain/budget/hold-money';
-import { moveMoney } from '../../src/core/domain/budget/move-money';
-import { setCarryover } from '../../src/core/domain/budget/set-carryover';
-import { assignAmount } from '../../src/core/domain/budget/write-budget-rows';
+import { coverDeficit, moveMoney } from '../../src/core/domain/budget/move-money';
+import { assignAmount, setCarryover } from '../../src/core/domain/budget/write-budget-rows';
 import {
   createCategory,
   moveCategory,
@@ -16,7 +15,6 @@ import {
   renameCategoryGroup,
   setCategoryGroupHidden,
 } from '../../src/core/domain/categories/category-group-commands';
-import { deleteCategory, deleteCategoryGroup } from '../../src/core/domain/budget/delete-categories';
 import { toCalendarDate } from '../../src/core/foundation/dates/calendar-date';
 import { addMonths, getMonth } from '../../src/core/foundation/dates/month';
 

@@ -1,6 +1,6 @@
-import type { Change } from '../../storage/changes/change';
 import type { Month } from '../../foundation/dates/month';
-import { AppError } from '../../foundation/errors/app-error';
+import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
+import type { Change } from '../../storage/changes/change';
 import { getNote, setNote } from '../preferences/notes';
 
 const MAX_NOTE_LENGTH = 50_000;
@@ -13,18 +13,19 @@ export function isMonthNoteId(noteId: string): boolean {
   return noteId.startsWith('budget-');
 }
 
-/** The general note of a category has the category's id instead. */
+/** Returns the id of the note of `categoryId` for `month`. The category's general note has the id `categoryId`. */
 export function getCategoryMonthNoteId(categoryId: string, month: Month): string {
   return `${categoryId}-${month}`;
 }
 
-export function findNoteError(text: string): AppError | null {
-  return text.length > MAX_NOTE_LENGTH
-    ? new AppError('textTooLong', `note must have at most ${MAX_NOTE_LENGTH} characters, received ${text.length}`)
-    : null;
+export function validateNote(text: string): Result<void, 'textTooLong'> {
+  return text.length > MAX_NOTE_LENGTH ? createRejection('textTooLong') : createSuccess();
 }
 
-/** Keeps the lines that a money move or another device appended after the editor loaded `originalText`. */
+/**
+ * Saves `editedText` as the note `noteId`, followed by the lines that a money move or another client appended after the
+ * editor loaded `originalText`.
+ */
 export function saveEditedNote(
   change: Change,
   { noteId, originalText, editedText }: { noteId: string; originalText: string; editedText: string },

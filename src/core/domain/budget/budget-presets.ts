@@ -1,11 +1,14 @@
+import { addMonths, getMonth, type Month } from '../../foundation/dates/month';
+import type { Amount } from '../../foundation/money/amount';
 import type { Change } from '../../storage/changes/change';
+import type { ChangeDescription } from '../../storage/changes/change-description';
 import { getMonthInputs } from '../../storage/changes/month-inputs';
 import type { Database } from '../../storage/database/database';
-import { addMonths, getMonth, type Month } from '../../foundation/dates/month';
+import { listCategoryGroups } from '../categories/list-category-groups';
 import { getBudgetTable, getBudgetType, isBudgetable } from './budget-type';
 import { createAverageCalculator } from './calculate-category-average';
 import { toActivity } from './category-progress';
-import { listCategoryGroups } from '../categories/list-category-groups';
+import type { BudgetMonth } from './get-budget-month';
 import type { Assignment } from './unassigned-amount';
 import { writeBudgetRows } from './write-budget-rows';
 
@@ -19,7 +22,7 @@ interface PresetRequest {
   currentMonth: Month;
 }
 
-/** The amounts that the preset would write. As in Actual, only `zero` includes hidden categories. */
+/** Returns the amounts that `preset` would write. As in Actual, only `zero` includes hidden categories. */
 export function planBudgetPreset(database: Database, { preset, month, currentMonth }: PresetRequest): Assignment[] {
   const budgetType = getBudgetType(database);
   const categories = listCategoryGroups(database)
@@ -52,4 +55,27 @@ export function applyBudgetPreset(change: Change, { preset, month }: { preset: B
     change,
     assignments.map((assignment) => ({ ...assignment, month })),
   );
+}
+
+export function createPresetDescription(preset: BudgetPreset, month: Month): ChangeDescription {
+  switch (preset) {
+    case 'zero':
+      return { type: 'setMonthToZero', month };
+    case 'lastMonth':
+      return { type: 'copyLastMonth', month };
+    default:
+      return { type: 'setMonthToAverage', month, monthCount: AVERAGE_MONTH_COUNTS[preset] };
+  }
+}
+
+/** Returns the categories of `budgetMonth` whose budgeted amount differs from the one in `assignments`. */
+export function listAssignmentDifferences(
+  budgetMonth: BudgetMonth,
+  assignments: readonly Assignment[],
+): { id: string; name: string; before: Amount; after: Amount }[] {
+  const amountsByCategoryId = new Map(assignments.map(({ categoryId, amount }) => [categoryId, amount]));
+  return budgetMonth.groups
+    .flatMap((group) => group.categories)
+    .map(({ id, name, budgeted }) => ({ id, name, before: budgeted, after: amountsByCategoryId.get(id) ?? budgeted }))
+    .filter(({ before, after }) => before !== after);
 }

@@ -1,6 +1,6 @@
 import type { Change } from '../../storage/changes/change';
-import type { BudgetTableName } from '../../storage/changes/month-inputs';
 import type { Database } from '../../storage/database/database';
+import type { BudgetTableName } from '../../storage/database/synced-tables';
 import { getPreference, setPreference } from '../preferences/preferences';
 
 export type BudgetType = 'envelope' | 'tracking';
@@ -15,12 +15,12 @@ export function setBudgetType(change: Change, budgetType: BudgetType): void {
   setPreference(change, 'budgetType', budgetType);
 }
 
-/** Each budget type keeps its own amounts. */
+/** Returns the table that stores the amounts of `budgetType`. */
 export function getBudgetTable(budgetType: BudgetType): BudgetTableName {
   return budgetType === 'tracking' ? 'reflect_budgets' : 'zero_budgets';
 }
 
-/** Income has no budgeted amount and no balance in an envelope budget. */
+/** Returns whether a category or group has a budgeted amount and a balance. Envelope income has neither. */
 export function isBudgetable(budgetType: BudgetType, { isIncome }: { isIncome: boolean }): boolean {
   return budgetType === 'tracking' || !isIncome;
 }

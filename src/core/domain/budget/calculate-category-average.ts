@@ -1,8 +1,9 @@
-import { getMonthInputs, type BudgetTableName } from '../../storage/changes/month-inputs';
-import type { Database } from '../../storage/database/database';
-import { IS_ON_BUDGET_SQL } from '../../storage/database/sql-condition';
 import { addMonths, listMonths, toStoredMonth, type Month } from '../../foundation/dates/month';
 import { roundAmount, sumAmounts, type Amount } from '../../foundation/money/amount';
+import { getMonthInputs } from '../../storage/changes/month-inputs';
+import type { Database } from '../../storage/database/database';
+import { IS_ON_BUDGET_SQL } from '../../storage/database/sql-condition';
+import type { BudgetTableName } from '../../storage/database/synced-tables';
 import { getBudgetMinorUnit } from '../preferences/format-preferences';
 import { getBudgetTable, getBudgetType } from './budget-type';
 
@@ -14,8 +15,8 @@ interface AverageWindow {
 }
 
 /**
- * The signed monthly mean of the category's transactions, negative for spending. The window holds up to `monthCount`
- * complete months before `month`, and none before the category's first budget row or transaction.
+ * Returns the signed monthly mean of the transactions of `categoryId`, negative for spending. The window has up to
+ * `monthCount` complete months before `month`, and none before the category's first budget row or transaction.
  */
 export function calculateCategoryAverage(database: Database, request: AverageWindow & { categoryId: string }): Amount {
   return createAverageCalculator(database, request)(request.categoryId);
@@ -54,7 +55,10 @@ export function createAverageCalculator(
   };
 }
 
-/** Maps to `YYYYMM`. A stored sum of 0 is activity only when live transactions cancel out, not when all were deleted. */
+/**
+ * Returns the first month (`YYYYMM`) with a budget row or a transaction, by category id. A stored sum of 0 counts only
+ * when live transactions cancel out, not when all were deleted.
+ */
 function getFirstActivityMonths(database: Database, budgetTable: BudgetTableName): Map<string, number> {
   const rows = database.selectRows<{ category: string; month: number }>(`
     WITH first_sums AS (

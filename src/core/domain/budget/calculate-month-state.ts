@@ -1,7 +1,7 @@
-import type { MonthInputs } from '../../storage/changes/month-inputs';
 import type { Amount } from '../../foundation/money/amount';
-import type { BudgetType } from './budget-type';
+import type { MonthInputs } from '../../storage/database/budget-caches';
 import type { CategoryGroup } from '../categories/list-category-groups';
+import type { BudgetType } from './budget-type';
 
 /** The terms of To Budget: income + fromLastMonth + lastMonthOverspent − budgeted − heldForNextMonth. */
 export interface EnvelopeSummary {
@@ -49,17 +49,15 @@ function calculateEnvelopeState(
   let totalBudgeted = 0;
   let overspent = 0;
   let automaticHold = 0;
-  let index = 0;
 
   for (const group of groups) {
     for (const { id, isIncome } of group.categories) {
       const spent = inputs.spent[id] ?? 0;
       const budgeted = isIncome ? 0 : (inputs.budgeted[id] ?? 0);
-      const balance = isIncome ? 0 : budgeted + spent + (carriedIn[index] ?? 0);
+      const balance = isIncome ? 0 : budgeted + spent + (carriedIn[balances.length] ?? 0);
       const carried = balance >= 0 || inputs.carryover[id] ? balance : 0;
-      balances[index] = balance;
-      carriedOut[index] = carried;
-      index += 1;
+      balances.push(balance);
+      carriedOut.push(carried);
       overspent += balance - carried;
       totalBudgeted += group.isIncome ? 0 : budgeted;
       income += group === incomeGroup ? spent : 0;

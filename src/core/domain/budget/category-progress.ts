@@ -1,16 +1,43 @@
+import { toStoredMonth, type Month } from '../../foundation/dates/month';
 import { negateAmount, type Amount } from '../../foundation/money/amount';
-import { calculateGoalShortfall } from './category-goals';
-import type { CategoryMonth } from './get-budget-month';
-import type { CategoryView } from './get-budget-view';
+import type { Database } from '../../storage/database/database';
+import { getBudgetTable, type BudgetType } from './budget-type';
+import type { BudgetAmounts, CategoryMonth } from './get-budget-month';
+
+/** The goal that applying a template stores on a month's budget row. */
+export interface CategoryGoal {
+  amount: Amount;
+  isLongTerm: boolean;
+}
+
+export function getGoalsByCategoryId(
+  database: Database,
+  budgetType: BudgetType,
+  month: Month,
+): Map<string, CategoryGoal> {
+  const rows = database.selectRows<{ category: string; goal: Amount; long_goal: number | null }>(
+    `SELECT category, goal, long_goal FROM ${getBudgetTable(budgetType)} WHERE month = ? AND typeof(goal) = 'integer'`,
+    [toStoredMonth(month)],
+  );
+  return new Map(rows.map((row) => [row.category, { amount: row.goal, isLongTerm: row.long_goal === 1 }]));
+}
+
+/**
+ * Returns the amount that `goal` still needs, or 0 when it is funded. A long-term goal counts `balance`, and a monthly
+ * goal counts `budgeted`.
+ */
+export function calculateGoalShortfall(goal: CategoryGoal, { balance, budgeted }: BudgetAmounts): Amount {
+  return Math.max(0, goal.amount - (goal.isLongTerm ? balance : budgeted));
+}
 
 export type CategoryStatus = 'overspent' | 'underfunded' | 'funded' | 'neutral';
 
-/** Converts a signed sum to the amount spent or, for income, the amount received. */
+/** Converts the signed sum `spent` to the amount spent or, with `isIncome`, the amount received. */
 export function toActivity(spent: Amount, isIncome: boolean): Amount {
   return isIncome ? spent : negateAmount(spent);
 }
 
-export function getCategoryStatus(category: CategoryView): CategoryStatus {
+export function getCategoryStatus(category: CategoryMonth & { goal: CategoryGoal | null }): CategoryStatus {
   if (category.balance < 0 && !category.isIncome) {
     return 'overspent';
   }
@@ -20,7 +47,7 @@ export function getCategoryStatus(category: CategoryView): CategoryStatus {
   return calculateGoalShortfall(category.goal, category) > 0 ? 'underfunded' : 'funded';
 }
 
-/** The used fraction of the budgeted and carried money, from 0 to 1, or with `isInverse` the remaining fraction. */
+/** Returns the used fraction of `budgeted` plus `carried`, from 0 to 1, or with `isInverse` the remaining fraction. */
 export function calculateProgress(
   { budgeted, carried, spent, isIncome }: Pick<CategoryMonth, 'budgeted' | 'carried' | 'spent' | 'isIncome'>,
   isInverse: boolean,

@@ -9,7 +9,7 @@ export function listExcludedCategoryIds(database: Database): string[] {
   return listSharedEntities(database, SPENT_EXCLUSION).map(({ id }) => id);
 }
 
-/** Changes the Spent totals on screen for the household, and never a balance or To Budget. */
+/** Sets whether the displayed Spent totals of every client omit `categoryId`. Balances and To Budget are unaffected. */
 export function setExcludedFromSpent(change: Change, categoryId: string, isExcluded: boolean): void {
   setSharedEntity(change, SPENT_EXCLUSION, categoryId, isExcluded ? true : null);
 }

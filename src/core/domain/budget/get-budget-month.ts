@@ -1,11 +1,10 @@
-import type { Database } from '../../storage/database/database';
 import type { Month } from '../../foundation/dates/month';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
+import type { Database } from '../../storage/database/database';
+import type { Category, CategoryGroup } from '../categories/list-category-groups';
 import { isBudgetable, type BudgetType } from './budget-type';
 import type { EnvelopeSummary } from './calculate-month-state';
-import { getBudgetStructure } from '../categories/get-budget-structure';
-import { getMonthState } from './get-month-state';
-import type { Category, CategoryGroup } from '../categories/list-category-groups';
+import { getBudgetStructure, getMonthState } from './get-month-state';
 
 export interface BudgetAmounts {
   budgeted: Amount;
@@ -32,7 +31,7 @@ export interface BudgetMonth {
   envelope: EnvelopeSummary | null;
 }
 
-/** Every figure of one month, as the official app calculates it. `currentMonth` bounds the budget's first month. */
+/** Returns every amount of `month`, as Actual calculates it. `currentMonth` bounds the budget's range of months. */
 export function getBudgetMonth(database: Database, month: Month, currentMonth: Month): BudgetMonth {
   const structure = getBudgetStructure(database, currentMonth);
   const { budgetType } = structure;
@@ -40,14 +39,8 @@ export function getBudgetMonth(database: Database, month: Month, currentMonth: M
 
   let categoryOffset = 0;
   const groups = structure.groups.map((group): GroupMonth => {
-    // Naming each field is faster than spreading `category`.
     const categories = group.categories.map((category, index): CategoryMonth => ({
-      id: category.id,
-      groupId: category.groupId,
-      name: category.name,
-      isIncome: category.isIncome,
-      isHidden: category.isHidden,
-      sortOrder: category.sortOrder,
+      ...category,
       budgeted: isBudgetable(budgetType, category) ? (inputs.budgeted[category.id] ?? 0) : 0,
       spent: inputs.spent[category.id] ?? 0,
       balance: state.balances[categoryOffset + index] ?? 0,
@@ -69,7 +62,7 @@ export function getBudgetMonth(database: Database, month: Month, currentMonth: M
   };
 }
 
-/** The categories that the month's totals include. Actual counts only the first income group. */
+/** Returns the categories that a month's totals include. Actual counts only the first income group. */
 export function listCountedCategories<Item extends Category>({
   budgetType,
   groups,
@@ -84,7 +77,7 @@ export function listCountedCategories<Item extends Category>({
   };
 }
 
-/** Envelope totals include hidden categories and groups; tracking totals do not. */
+/** Returns the `items` that totals include: all in an envelope budget, and the visible ones in a tracking budget. */
 export function filterCountedItems<Item extends { isHidden: boolean }>(budgetType: BudgetType, items: Item[]): Item[] {
   return budgetType === 'envelope' ? items : items.filter((item) => !item.isHidden);
 }

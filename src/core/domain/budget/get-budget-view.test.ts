@@ -6,10 +6,10 @@ import {
   setPreferences,
 } from '../../../../test/support/builders';
 import { createTestBudget, mergeBudgets, runCommand, TEST_MONTH } from '../../../../test/support/test-budget';
+import { findCategory } from '../categories/list-category-groups';
 import { getCategoryStatus } from './category-progress';
 import { setExcludedFromSpent } from './excluded-categories';
 import { getBudgetView } from './get-budget-view';
-import { findCategory } from '../categories/list-category-groups';
 
 const readView = (budget) => getBudgetView(budget.database, TEST_MONTH, TEST_MONTH);
 

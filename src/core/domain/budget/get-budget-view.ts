@@ -1,8 +1,9 @@
-import type { Database } from '../../storage/database/database';
 import type { Month } from '../../foundation/dates/month';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
+import type { Database } from '../../storage/database/database';
+import type { CategoryGroup } from '../categories/list-category-groups';
 import { isBudgetable } from './budget-type';
-import { getGoalsByCategoryId, type CategoryGoal } from './category-goals';
+import { getGoalsByCategoryId, type CategoryGoal } from './category-progress';
 import { listExcludedCategoryIds } from './excluded-categories';
 import {
   filterCountedItems,
@@ -12,7 +13,6 @@ import {
   type BudgetMonth,
   type CategoryMonth,
 } from './get-budget-month';
-import type { CategoryGroup } from '../categories/list-category-groups';
 
 export interface CategoryView extends CategoryMonth {
   goal: CategoryGoal | null;
@@ -32,7 +32,7 @@ export interface BudgetView extends BudgetMonth {
   displayedSpent: Amount;
 }
 
-/** The month's figures, unchanged, and what only the Budget tab displays: goals and the Spent totals. */
+/** Returns the result of `getBudgetMonth` with the goals and the Spent totals that the Budget tab displays. */
 export function getBudgetView(database: Database, month: Month, currentMonth: Month): BudgetView {
   const budgetMonth = getBudgetMonth(database, month, currentMonth);
   const { budgetType } = budgetMonth;
@@ -41,10 +41,10 @@ export function getBudgetView(database: Database, month: Month, currentMonth: Mo
 
   const groups = budgetMonth.groups.map((group): GroupView => {
     const categories = group.categories.map((category): CategoryView => ({
+      ...category,
       goal: isBudgetable(budgetType, category) ? (goals.get(category.id) ?? null) : null,
       isBudgetable: isBudgetable(budgetType, category),
       isExcludedFromSpent: excludedIds.has(category.id),
-      ...category,
     }));
     return {
       ...group,

@@ -1,9 +1,19 @@
-import { getMonthInputs, type MonthInputs } from '../../storage/changes/month-inputs';
-import type { Database } from '../../storage/database/database';
 import { addMonths, countMonthsBetween, type Month } from '../../foundation/dates/month';
-import { getBudgetTable } from './budget-type';
+import { getMonthInputs } from '../../storage/changes/month-inputs';
+import { getCachedValue, type MonthInputs } from '../../storage/database/budget-caches';
+import type { Database } from '../../storage/database/database';
+import { listCategoryGroups, type CategoryGroup } from '../categories/list-category-groups';
+import { getBudgetTable, getBudgetType, type BudgetType } from './budget-type';
 import { calculateMonthState, type MonthState } from './calculate-month-state';
-import type { BudgetStructure } from '../categories/get-budget-structure';
+import { getFirstMonth, getMaxMonth } from './month-range';
+
+/** The inputs of the calculation that all months have in common. */
+interface BudgetStructure {
+  budgetType: BudgetType;
+  firstMonth: Month;
+  maxMonth: Month;
+  groups: CategoryGroup[];
+}
 
 interface CalculatedMonth {
   month: Month;
@@ -12,12 +22,19 @@ interface CalculatedMonth {
   state: MonthState;
 }
 
-const createMonthStateCache = (): { structureKey: string; months: CalculatedMonth[] } => ({
-  structureKey: '',
-  months: [],
-});
+export function getBudgetStructure(database: Database, currentMonth: Month): BudgetStructure {
+  return {
+    budgetType: getBudgetType(database),
+    firstMonth: getFirstMonth(database, currentMonth),
+    maxMonth: getMaxMonth(currentMonth),
+    groups: listCategoryGroups(database),
+  };
+}
 
-/** Folds the months up to `targetMonth`. A month is recalculated only when its inputs or the previous month changed. */
+/**
+ * Calculates the months from the first one to `targetMonth`, and returns the last. A cached month is reused while its
+ * inputs and the previous month's state keep their identity.
+ */
 export function getMonthState(database: Database, structure: BudgetStructure, targetMonth: Month): CalculatedMonth {
   const { budgetType, firstMonth, maxMonth, groups } = structure;
   if (targetMonth > maxMonth) {
@@ -39,21 +56,17 @@ export function getMonthState(database: Database, structure: BudgetStructure, ta
   return months[targetIndex] ?? createEmptyMonth(structure, targetMonth);
 }
 
+/** Returns the mutable list of months that were calculated for an equal structure, starting at `firstMonth`. */
 function getCachedMonths(database: Database, { budgetType, firstMonth, groups }: BudgetStructure): CalculatedMonth[] {
   const categoryKeys = groups.map((group) => [
     group.isIncome,
     group.categories.map(({ id, isIncome }) => id + isIncome),
   ]);
   const structureKey = JSON.stringify([budgetType, firstMonth, categoryKeys]);
-  const cache = database.getCache(createMonthStateCache);
-  if (cache.structureKey !== structureKey) {
-    cache.structureKey = structureKey;
-    cache.months = [];
-  }
-  return cache.months;
+  return getCachedValue<CalculatedMonth[]>(database.caches.monthStates, structureKey, () => []);
 }
 
-/** Every amount is zero before `firstMonth` and after `maxMonth`. */
+/** Returns a month whose amounts are all 0, for a `month` before `firstMonth` or after `maxMonth`. */
 function createEmptyMonth({ budgetType, groups }: BudgetStructure, month: Month): CalculatedMonth {
   const inputs = { budgetTable: getBudgetTable(budgetType), spent: {}, budgeted: {}, carryover: {}, buffered: 0 };
   return { month, inputs, previous: undefined, state: calculateMonthState(budgetType, groups, inputs, undefined) };

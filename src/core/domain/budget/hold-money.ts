@@ -1,13 +1,16 @@
+import { getMonth, type Month } from '../../foundation/dates/month';
+import { assertValidAmount, type Amount } from '../../foundation/money/amount';
 import type { Change } from '../../storage/changes/change';
 import { getMonthInputs } from '../../storage/changes/month-inputs';
 import type { Database } from '../../storage/database/database';
-import { getMonth, type Month } from '../../foundation/dates/month';
-import { assertValidAmount, type Amount } from '../../foundation/money/amount';
-import { getBudgetMonth } from './get-budget-month';
 import { listCategoryGroups } from '../categories/list-category-groups';
+import { getBudgetMonth } from './get-budget-month';
 import { writeBudgetRows } from './write-budget-rows';
 
-/** Zero while income is held automatically, because a manual hold would replace that amount instead of adding to it. */
+/**
+ * Returns the amount that `month` can still hold for the next one. It is 0 while income is held automatically, because
+ * a manual hold would replace that amount instead of adding to it.
+ */
 export function getHoldableAmount(database: Database, month: Month, currentMonth: Month): Amount {
   const { envelope } = getBudgetMonth(database, month, currentMonth);
   if (envelope === null || envelope.heldForNextMonth !== getManualHold(database, month)) {

@@ -1,11 +1,10 @@
-import { getMonthInputs } from '../../storage/changes/month-inputs';
-import type { Database } from '../../storage/database/database';
 import { addMonths, type Month } from '../../foundation/dates/month';
 import type { Amount } from '../../foundation/money/amount';
+import { getMonthInputs } from '../../storage/changes/month-inputs';
+import type { Database } from '../../storage/database/database';
 import { getBudgetTable, getBudgetType } from './budget-type';
 import { calculateCategoryAverage } from './calculate-category-average';
-import { calculateGoalShortfall } from './category-goals';
-import { toActivity } from './category-progress';
+import { calculateGoalShortfall, toActivity } from './category-progress';
 import type { CategoryView } from './get-budget-view';
 
 export interface AmountSuggestion {
@@ -13,7 +12,7 @@ export interface AmountSuggestion {
   amount: Amount;
 }
 
-/** Positive amounts to budget for the category that differ from its budgeted amount. */
+/** Returns the positive amounts to suggest for `category` in `month`, except the one that is already budgeted. */
 export function listAmountSuggestions(
   database: Database,
   { category, month, currentMonth }: { category: CategoryView; month: Month; currentMonth: Month },

@@ -1,6 +1,6 @@
-import type { Change } from '../../storage/changes/change';
 import { getMonth, type Month } from '../../foundation/dates/month';
 import type { Amount } from '../../foundation/money/amount';
+import type { Change } from '../../storage/changes/change';
 import { getBudgetMonth, type CategoryMonth } from './get-budget-month';
 
 export interface CategoryImpact {

@@ -1,6 +1,6 @@
-import type { Database } from '../../storage/database/database';
 import { isCalendarDate } from '../../foundation/dates/calendar-date';
 import { addMonths, fromStoredMonth, type Month } from '../../foundation/dates/month';
+import type { Database } from '../../storage/database/database';
 import { getBudgetTable, getBudgetType } from './budget-type';
 
 export interface MonthRange {
@@ -14,7 +14,10 @@ const MAX_MONTHS_AHEAD = 60;
 /** An earlier date is corrupt, and would add tens of thousands of months to every calculation. */
 const MIN_STORED_DATE = 19000101;
 
-/** Budget rows before this month are ignored. As in Actual, deleted transactions count towards it. */
+/**
+ * Returns the budget's first month, `MARGIN_MONTH_COUNT` months before its earliest transaction or `currentMonth`.
+ * Earlier budget rows are ignored. As in Actual, deleted transactions count.
+ */
 export function getFirstMonth(database: Database, currentMonth: Month): Month {
   const row = database.selectRow<{ date: number }>(
     'SELECT date FROM transactions WHERE isChild = 0 AND date BETWEEN ? AND 99991231 ORDER BY date LIMIT 1',
@@ -24,7 +27,10 @@ export function getFirstMonth(database: Database, currentMonth: Month): Month {
   return addMonths(earliestMonth < currentMonth ? earliestMonth : currentMonth, -MARGIN_MONTH_COUNT);
 }
 
-/** Actual calculates no later month. A rule template that gives no date stores the year 9999. */
+/**
+ * Returns the last month that Actual calculates. It is a needed bound, because a rule template without a date stores
+ * the year 9999.
+ */
 export function getMaxMonth(currentMonth: Month): Month {
   return addMonths(currentMonth, MAX_MONTHS_AHEAD);
 }
@@ -33,7 +39,7 @@ export function getMonthRange(database: Database, currentMonth: Month): MonthRan
   return { firstMonth: getFirstMonth(database, currentMonth), lastMonth: getLastMonth(database, currentMonth) };
 }
 
-/** False also for text that is not a month, such as a parameter of a link. */
+/** Returns whether `month` is a valid month within the range. It accepts any text, such as a link parameter. */
 export function isMonthInRange(month: string, { firstMonth, lastMonth }: MonthRange): boolean {
   return isCalendarDate(`${month}-01`) && month >= firstMonth && month <= lastMonth;
 }

@@ -6,7 +6,13 @@ import {
   setPreferences,
 } from '../../../../test/support/builders';
 import { createTestBudget } from '../../../../test/support/test-budget';
-import { findMoveRejection, listCoverSources, listMoveEndpoints, listOverspentCategories } from './move-endpoints';
+import {
+  findMoveRejection,
+  listCoverSources,
+  listMoveEndpoints,
+  listOverspentCategories,
+  suggestMove,
+} from './move-endpoints';
 
 const TO_BUDGET = { id: null, balance: 1000 };
 const FOOD = { id: 'food', balance: 500 };
@@ -59,5 +65,22 @@ describe('findMoveRejection', () => {
     [FOOD, TO_BUDGET, 9000, null],
   ])('from %j to %j with the amount %i is %s', (source, target, amount, expectedRejection) => {
     expect(findMoveRejection(source, target, amount)).toBe(expectedRejection);
+  });
+});
+
+describe('suggestMove', () => {
+  it.each([
+    [500, 1000, { sourceId: 'food', amount: 500 }],
+    [0, 1000, { sourceId: null, targetId: 'food', amount: 0 }],
+    [-300, 1000, { sourceId: null, targetId: 'food', amount: 300 }],
+    [-3000, 1000, { sourceId: null, targetId: 'food', amount: 1000 }],
+    [-300, 0, { targetId: 'food', amount: 300 }],
+  ])('for a balance of %i and a To Budget of %i is %j', (balance, toBudget, expectedMove) => {
+    const endpoints = [
+      { id: null, balance: toBudget },
+      { id: 'food', balance },
+    ];
+
+    expect(suggestMove(endpoints, 'food')).toEqual(expectedMove);
   });
 });

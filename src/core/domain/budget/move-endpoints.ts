@@ -1,10 +1,11 @@
+import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
 import type { Amount } from '../../foundation/money/amount';
 import { listCountedCategories, type BudgetMonth, type CategoryMonth } from './get-budget-month';
 
-/** The source or target of a move: an expense category, or To Budget with the id null. */
+/** The source or target of a move: an expense category, or To Budget, whose `id` and `name` are null. */
 export interface MoveEndpoint {
   id: string | null;
-  name: string;
+  name: string | null;
   groupName?: string;
   balance: Amount;
   /** True when the category or its group is hidden. */
@@ -27,34 +28,62 @@ export function listMoveEndpoints({ envelope, groups }: BudgetMonth): MoveEndpoi
     );
   return envelope === null
     ? categories
-    : [{ id: null, name: 'To Budget', balance: envelope.toBudget, isHidden: false }, ...categories];
+    : [{ id: null, name: null, balance: envelope.toBudget, isHidden: false }, ...categories];
 }
 
 export function listCoverSources(budgetMonth: BudgetMonth): MoveEndpoint[] {
   return listMoveEndpoints(budgetMonth).filter(({ balance, isHidden }) => balance > 0 && !isHidden);
 }
 
-/** As in Actual, overspending that rolls over does not need to be covered. */
+/** Returns the expense categories with a negative balance, except those that roll it over, as in Actual. */
 export function listOverspentCategories(budgetMonth: BudgetMonth): CategoryMonth[] {
   return listCountedCategories(budgetMonth).expenseCategories.filter(
     ({ balance, hasCarryover }) => balance < 0 && !hasCarryover,
   );
 }
 
-/** As in Actual, a move may make a category negative, but not To Budget. */
-export function findMoveRejection(
+/**
+ * Validates a move of `amount` from `source` to `target`. As in Actual, it may make a category negative, but not To
+ * Budget.
+ */
+export function validateMove(
   source: MoveEndpoint | undefined,
   target: MoveEndpoint | undefined,
   amount: Amount,
-): MoveRejection | null {
+): Result<{ source: MoveEndpoint; target: MoveEndpoint }, MoveRejection> {
   if (source === undefined) {
-    return 'noSource';
+    return createRejection('noSource');
   }
   if (target === undefined) {
-    return 'noTarget';
+    return createRejection('noTarget');
   }
   if (amount <= 0) {
-    return 'amountNotPositive';
+    return createRejection('amountNotPositive');
   }
-  return source.id === null && amount > source.balance ? 'exceedsToBudget' : null;
+  return source.id === null && amount > source.balance
+    ? createRejection('exceedsToBudget')
+    : createSuccess({ source, target });
+}
+
+/** An id is absent while that endpoint is not chosen, and null for To Budget. */
+export interface MoveRoute {
+  sourceId?: string | null;
+  targetId?: string | null;
+}
+
+/**
+ * Returns the initial move for `categoryId`. A category with a positive balance is the source of that balance. Any
+ * other category is the target, and To Budget is its source when To Budget is positive.
+ */
+export function suggestMove(endpoints: MoveEndpoint[], categoryId: string | undefined): MoveRoute & { amount: Amount } {
+  const category = endpoints.find(({ id }) => id === categoryId);
+  const balance = category?.balance ?? 0;
+  if (balance > 0) {
+    return { sourceId: category?.id, amount: balance };
+  }
+  const toBudget = endpoints.find(({ id }) => id === null)?.balance ?? 0;
+  const deficit = Math.abs(balance);
+  return toBudget > 0
+    ? { sourceId: null, targetId: category?.id, amount: Math.min(deficit, toBudget) }
+    : { targetId: category?.id, amount: deficit };
 }

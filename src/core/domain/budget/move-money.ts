@@ -1,14 +1,17 @@
-import type { Change } from '../../storage/changes/change';
-import type { Database } from '../../storage/database/database';
-import { formatDate } from '../../foundation/dates/format-date';
-import type { Month } from '../../foundation/dates/month';
+import { format } from 'date-fns/format';
+import { toLocalDate } from '../../foundation/dates/calendar-date';
+import { getMonth, type Month } from '../../foundation/dates/month';
 import { AppError } from '../../foundation/errors/app-error';
 import { AMOUNT_SCALE, type Amount } from '../../foundation/money/amount';
 import { formatMoney } from '../../foundation/money/format-money';
+import type { Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
+import { getCategory } from '../categories/list-category-groups';
 import { getDisplayPreferences } from '../preferences/get-display-preferences';
 import { getNote } from '../preferences/notes';
 import { getMonthNoteId } from './budget-notes';
-import { getCategory } from '../categories/list-category-groups';
+import { getBudgetMonth } from './get-budget-month';
+import { listMoveEndpoints } from './move-endpoints';
 import { adjustAmount } from './write-budget-rows';
 
 /** A null category id stands for To Budget. */
@@ -19,7 +22,7 @@ export interface MoneyMove {
   amount: Amount;
   /** Replaces the target's name in the month note. */
   targetName?: string;
-  /** The move covers the target's deficit, so it applies once when two devices cover the same deficit. */
+  /** The move covers the target's deficit, so it applies once when two clients cover the same deficit. */
   isCover?: boolean;
 }
 
@@ -49,7 +52,8 @@ export function moveMoney(
   if (targetCategoryId !== null) {
     adjustAmount(change, { month, categoryId: targetCategoryId, difference: amount }, { isIdempotent: isCover });
   }
-  const day = formatDate(change.today, 'MMMM dd');
+  // The line is stored in the budget and parsed during conflict detection, so it is English in every language.
+  const day = format(toLocalDate(change.today), 'MMMM dd');
   appendMonthNote(change, month, `- Reassigned ${formatNoteAmount(database, amount)} from ${route} on ${day}`);
 }
 
@@ -57,7 +61,7 @@ function getCategoryName(database: Database, categoryId: string | null): string 
   return categoryId === null ? 'To Budget' : getCategory(database, categoryId).name;
 }
 
-/** The note is shared with the household, so neither Hide Balances nor hidden decimals may alter the amount. */
+/** Formats `amount` for the month note. The note syncs, so neither Hide Balances nor hidden decimals may alter it. */
 function formatNoteAmount(database: Database, amount: Amount): string {
   const { moneyFormat } = getDisplayPreferences(database, false);
   const isFractionHidden = moneyFormat.isFractionHidden && amount % AMOUNT_SCALE === 0;
@@ -68,4 +72,22 @@ function appendMonthNote(change: Change, month: Month, line: string): void {
   const noteId = getMonthNoteId(month);
   const note = getNote(change.database, noteId);
   change.writeRows('notes', [{ id: noteId, note: note === '' ? line : `${note}\n${line}` }], { isRelative: true });
+}
+
+/**
+ * Moves as much of the target's negative balance as the source has, and returns the remaining deficit. A null
+ * `targetCategoryId` stands for an overbudgeted month. A deleted category has the balance 0.
+ */
+export function coverDeficit(
+  change: Change,
+  cover: Pick<MoneyMove, 'month' | 'sourceCategoryId' | 'targetCategoryId'>,
+): Amount {
+  const endpoints = listMoveEndpoints(getBudgetMonth(change.database, cover.month, getMonth(change.today)));
+  const getBalance = (categoryId: string | null): Amount => endpoints.find(({ id }) => id === categoryId)?.balance ?? 0;
+
+  const deficit = Math.max(0, -getBalance(cover.targetCategoryId));
+  const amount = Math.min(deficit, Math.max(0, getBalance(cover.sourceCategoryId)));
+  const targetName = cover.targetCategoryId === null ? 'Overbudgeted' : undefined;
+  moveMoney(change, { ...cover, amount, targetName, isCover: true });
+  return deficit - amount;
 }

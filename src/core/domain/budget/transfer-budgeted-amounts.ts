@@ -1,14 +1,14 @@
 import { type } from 'arktype';
-import { getBudgetTable, getBudgetType, isBudgetable, setBudgetType, type BudgetType } from './budget-type';
-import type { Category } from '../categories/list-category-groups';
-import { writeBudgetRows } from './write-budget-rows';
+import { fromStoredMonth, type Month } from '../../foundation/dates/month';
 import type { Budget } from '../../storage/changes/budget';
 import type { Change } from '../../storage/changes/change';
 import { commitChange } from '../../storage/changes/commit-change';
 import { getMonthInputs } from '../../storage/changes/month-inputs';
 import type { Database } from '../../storage/database/database';
-import { fromStoredMonth, type Month } from '../../foundation/dates/month';
+import type { Category } from '../categories/list-category-groups';
 import { listSharedEntities, setSharedEntity, type SharedEntityType } from '../preferences/shared-entities';
+import { getBudgetTable, getBudgetType, isBudgetable, setBudgetType, type BudgetType } from './budget-type';
+import { writeBudgetRows } from './write-budget-rows';
 
 interface PendingTransfer {
   sourceId: string;
@@ -18,13 +18,13 @@ interface PendingTransfer {
 
 const BUDGET_TYPES: BudgetType[] = ['envelope', 'tracking'];
 
-/** The budget type whose amounts a deleted category still has to give to its successor. */
+/** The budget type whose amounts of a deleted category are not transferred to its target yet. */
 const PENDING_TRANSFER_ENTITY: SharedEntityType<BudgetType> = {
   name: 'pending_category_transfer',
   schema: type.enumerated(...BUDGET_TYPES),
 };
 
-/** Returns whether `category` has an amount of either budget type, including one that it has yet to take over. */
+/** Returns whether `category` has an amount of either budget type, or is the target of a pending transfer. */
 export function hasBudgetedAmounts(database: Database, category: Category): boolean {
   return (
     listUsedBudgetTypes(database, category).length > 0 ||

@@ -7,8 +7,8 @@ export interface Assignment {
 }
 
 /**
- * To Budget in an envelope budget, and the projected savings in a tracking budget. With `assignments`, it is the value
- * after those amounts replace the budgeted ones.
+ * Returns To Budget in an envelope budget, and the projected savings in a tracking budget. With `assignments`, it
+ * returns the value after those amounts replace the budgeted ones.
  */
 export function calculateUnassignedAmount(budgetMonth: BudgetMonth, assignments: readonly Assignment[] = []): Amount {
   const amountsByCategoryId = new Map(assignments.map(({ categoryId, amount }) => [categoryId, amount]));
@@ -20,7 +20,7 @@ export function calculateUnassignedAmount(budgetMonth: BudgetMonth, assignments:
   return funds - sumBudgeted(expenseCategories);
 }
 
-/** Income minus spending. Categories that are excluded from the Spent totals still count. */
+/** Returns income minus spending. Categories that are excluded from the Spent totals still count. */
 export function calculateActualSavings({ incomeTotals, expenseTotals }: BudgetMonth): Amount {
   return incomeTotals.spent + expenseTotals.spent;
 }

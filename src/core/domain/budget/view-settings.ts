@@ -12,7 +12,7 @@ const viewOptionsSchema = type({
 
 export type ViewOptions = typeof viewOptionsSchema.infer;
 
-/** A setting of the phone. */
+/** A device setting, which applies to every budget. */
 export const VIEW_OPTIONS: Setting<ViewOptions> = {
   key: 'budgetViewOptions',
   schema: viewOptionsSchema,
@@ -26,7 +26,7 @@ export const VIEW_OPTIONS: Setting<ViewOptions> = {
   },
 };
 
-/** Creates a setting of one budget on one phone. */
+/** Creates a setting that is stored for one budget on one device. */
 function createIdListSetting(key: string): Setting<string[]> {
   return { key, schema: type('string[]'), defaultValue: [] };
 }

@@ -1,9 +1,10 @@
+import { getMonth, listMonths, toStoredMonth, type Month } from '../../foundation/dates/month';
+import { assertValidAmount, type Amount } from '../../foundation/money/amount';
 import type { Change, MergeOptions } from '../../storage/changes/change';
 import { getMonthInputs } from '../../storage/changes/month-inputs';
 import { toFlag } from '../../storage/database/synced-tables';
-import { toStoredMonth, type Month } from '../../foundation/dates/month';
-import { assertValidAmount, type Amount } from '../../foundation/money/amount';
 import { getBudgetTable, getBudgetType } from './budget-type';
+import { getMonthRange } from './month-range';
 
 /** Fields that are absent keep their value. */
 export interface BudgetRowUpdate {
@@ -14,7 +15,7 @@ export interface BudgetRowUpdate {
   goal?: { amount: Amount | null; isLongTerm: boolean };
 }
 
-/** Writes to the table of the current budget type. Each month and category may occur once in `updates`. */
+/** Writes `updates` to the table of the active budget type. Each pair of month and category may occur once. */
 export function writeBudgetRows(
   change: Change,
   updates: readonly BudgetRowUpdate[],
@@ -45,7 +46,7 @@ export function assignAmount(change: Change, assignment: { month: Month; categor
   writeBudgetRows(change, [assignment]);
 }
 
-/** Adds `difference` to the budgeted amount. Unlike an assignment, it combines with another device's concurrent edit. */
+/** Adds `difference` to the budgeted amount. Unlike an assignment, it combines with another client's concurrent edit. */
 export function adjustAmount(
   change: Change,
   { month, categoryId, difference }: { month: Month; categoryId: string; difference: Amount },
@@ -54,4 +55,16 @@ export function adjustAmount(
   const { budgeted } = getMonthInputs(change.database, getBudgetTable(getBudgetType(change.database)), month);
   const amount = (budgeted[categoryId] ?? 0) + difference;
   writeBudgetRows(change, [{ month, categoryId, amount }], { ...mergeOptions, isRelative: true });
+}
+
+/** Sets `hasCarryover` for `categoryId` in `month` and in every later month of the budget, as Actual does. */
+export function setCarryover(
+  change: Change,
+  { month, categoryId, hasCarryover }: { month: Month; categoryId: string; hasCarryover: boolean },
+): void {
+  const { lastMonth } = getMonthRange(change.database, getMonth(change.today));
+  writeBudgetRows(
+    change,
+    listMonths(month, lastMonth).map((laterMonth) => ({ month: laterMonth, categoryId, hasCarryover })),
+  );
 }

@@ -1,7 +1,7 @@
 import { insertCategoryGroup } from '../../../../test/support/builders';
 import { createTestBudget, runCommand } from '../../../../test/support/test-budget';
-import { listCategoryGroups } from './list-category-groups';
 import { createCategoryGroup, moveCategoryGroup, renameCategoryGroup } from './category-group-commands';
+import { listCategoryGroups } from './list-category-groups';
 
 let budget, everydayId, billsId;
 

@@ -1,11 +1,11 @@
-import type { Database } from '../../storage/database/database';
 import { AppError } from '../../foundation/errors/app-error';
+import type { Database } from '../../storage/database/database';
 
 interface CategoryFields {
   id: string;
   name: string;
   isIncome: boolean;
-  /** The row's own flag. A category is also out of view when its group is hidden. */
+  /** The row's own flag. A category is also not listed when its group is hidden. */
   isHidden: boolean;
   sortOrder: number | null;
 }
@@ -18,6 +18,8 @@ export interface CategoryGroup<Item extends Category = Category> extends Categor
   categories: Item[];
 }
 
+export type CategoryOrGroup = Category | CategoryGroup;
+
 /** The arguments of `json_object` for `CategoryFields`. */
 const FIELDS_SQL = `
   'id', id,
@@ -26,7 +28,9 @@ const FIELDS_SQL = `
   'isHidden', json(iif(hidden = 1, 'true', 'false')),
   'sortOrder', sort_order`;
 
-/** Expense groups, then income groups, hidden ones included. A category without a live group is not in the budget. */
+/**
+ * Returns the expense groups and then the income groups, including hidden ones. Omits a category without a live group.
+ */
 export function listCategoryGroups(database: Database): CategoryGroup[] {
   // Every read of a month runs this query, and two JSON values are much cheaper to transfer than a row for each category.
   const row = database.selectRow<{ groupsJson: string; categoriesJson: string }>(
@@ -39,10 +43,13 @@ export function listCategoryGroups(database: Database): CategoryGroup[] {
   const groups: CategoryFields[] = JSON.parse(row?.groupsJson ?? '[]');
   const categories: Category[] = JSON.parse(row?.categoriesJson ?? '[]');
   const categoriesByGroupId = Object.groupBy(categories, (category) => category.groupId);
-  return groups.map((group) => ({ categories: categoriesByGroupId[group.id] ?? [], ...group }));
+  return groups.map((group) => ({ ...group, categories: categoriesByGroupId[group.id] ?? [] }));
 }
 
-/** A sync can delete a category while a form has it selected, so commands read it with this function. */
+/**
+ * Returns the category `categoryId`. Throws `categoryDeleted` if it is not live, because a sync can delete a category
+ * that a form has selected.
+ */
 export function getCategory(database: Database, categoryId: string): Category {
   const row = database.selectRow<{ json: string }>(
     `SELECT json_object(${FIELDS_SQL}, 'groupId', cat_group) AS json FROM categories WHERE id = ? AND tombstone = 0`,
@@ -59,4 +66,17 @@ export function findCategory<Item extends Category>(
   categoryId: string | null | undefined,
 ): Item | null {
   return groups.flatMap((group) => group.categories).find(({ id }) => id === categoryId) ?? null;
+}
+
+/** Returns the group `groupId` with its categories. Throws `rowDeleted` if it is not live. */
+export function getCategoryGroup(database: Database, groupId: string): CategoryGroup {
+  const group = listCategoryGroups(database).find(({ id }) => id === groupId);
+  if (group === undefined) {
+    throw new AppError('rowDeleted', `groupId ${groupId} is not a live category group`);
+  }
+  return group;
+}
+
+export function isCategoryGroup(item: CategoryOrGroup): item is CategoryGroup {
+  return 'categories' in item;
 }

@@ -1,9 +1,9 @@
-import type { Change } from '../../storage/changes/change';
-import type { Database } from '../../storage/database/database';
 import type { DateFormat } from '../../foundation/dates/format-date';
 import type { Amount } from '../../foundation/money/amount';
 import { findCurrency, getMinorUnit, isZeroDecimalCurrency } from '../../foundation/money/currencies';
 import type { MoneyFormat } from '../../foundation/money/format-money';
+import type { Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
 import { getPreference, setPreference } from './preferences';
 
 export interface FormatPreferences extends Omit<MoneyFormat, 'currencySymbol' | 'isHidden'> {
@@ -34,7 +34,10 @@ export function getBudgetMinorUnit(database: Database): Amount {
   return getMinorUnit(getPreference(database, 'defaultCurrencyCode') ?? '');
 }
 
-/** Like the official app, this applies a new currency's default formats. An empty code removes the currency. */
+/**
+ * Sets the currency to `currencyCode`, or removes it when that is empty. Like Actual, it applies a new currency's
+ * default formats.
+ */
 export function setCurrency(change: Change, currencyCode: string): void {
   const currency = findCurrency(currencyCode);
   if (currency !== null) {

@@ -1,8 +1,8 @@
-import type { Database } from '../../storage/database/database';
 import { DATE_FORMATS, type DateFormat } from '../../foundation/dates/format-date';
 import { getCurrencySymbol, isZeroDecimalCurrency } from '../../foundation/money/currencies';
 import type { MoneyFormat } from '../../foundation/money/format-money';
 import { NUMBER_FORMATS } from '../../foundation/money/number-format';
+import type { Database } from '../../storage/database/database';
 import { getPreference, getPreferenceChoice } from './preferences';
 
 export interface DisplayPreferences {
@@ -16,7 +16,7 @@ export function getDateFormat(database: Database): DateFormat {
   return getPreferenceChoice(database, 'dateFormat', DATE_FORMATS);
 }
 
-/** Combines the budget's synced formats with this phone's Hide Balances setting. */
+/** Returns the budget's synced formats, combined with the device setting `areBalancesHidden`. */
 export function getDisplayPreferences(database: Database, areBalancesHidden: boolean): DisplayPreferences {
   const currencyCode = getPreference(database, 'defaultCurrencyCode') ?? '';
   return {

@@ -7,7 +7,7 @@ export function getPreference(database: Database, key: string): string | null {
   );
 }
 
-/** Returns the first choice when the preference is absent or has another value. */
+/** Returns the preference `key` if it is one of `choices`, and otherwise the first choice. */
 export function getPreferenceChoice<Choice extends string>(
   database: Database,
   key: string,
@@ -17,7 +17,7 @@ export function getPreferenceChoice<Choice extends string>(
   return choices.find((choice) => choice === value) ?? choices[0];
 }
 
-/** Null removes the preference. */
+/** Sets the synced preference `key`. A null `value` removes it. */
 export function setPreference(change: Change, key: string, value: string | null): void {
   change.writeRows('preferences', [{ id: key, value }]);
 }

@@ -3,7 +3,10 @@ import { getPreference, setPreference } from './preferences';
 
 const KEY_PREFIX = 'sync-reimport-deleted-';
 
-/** Without this preference, the official bank sync imports a deleted transaction again. An explicit choice is kept. */
+/**
+ * Stops Actual's bank sync from importing deleted transactions of `accountId` again, unless the user has set that
+ * preference.
+ */
 export function preventReimport(change: Change, accountId: string): void {
   const key = KEY_PREFIX + accountId;
   if (getPreference(change.database, key) === null) {

@@ -1,10 +1,10 @@
+import { parseJson, type Schema } from '../../foundation/text/parse-json';
 import type { Change } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
-import { parseJson, type Schema } from '../../foundation/text/parse-json';
 import { getPreference, setPreference } from './preferences';
 
 /**
- * Data that the household shares but Actual has no table for. Each entity is one synced preference with the key
+ * A type of data that all clients share but Actual has no table for. Each entity is one synced preference with the key
  * `budgetclient:<name>:<id>`, because a conflict replaces a whole value and official clients ignore unknown keys.
  */
 export interface SharedEntityType<Value> {
@@ -16,7 +16,7 @@ function getKeyPrefix(entityType: SharedEntityType<unknown>): string {
   return `budgetclient:${entityType.name}:`;
 }
 
-/** Returns null when the entity is absent or invalid. */
+/** Returns the entity `id` of `entityType`, or null when it is absent or invalid. */
 export function findSharedEntity<Value>(
   database: Database,
   entityType: SharedEntityType<Value>,
@@ -25,7 +25,7 @@ export function findSharedEntity<Value>(
   return parseJson(getPreference(database, getKeyPrefix(entityType) + id), entityType.schema);
 }
 
-/** Skips invalid entities. */
+/** Returns the valid entities of `entityType`, ordered by id. */
 export function listSharedEntities<Value>(
   database: Database,
   entityType: SharedEntityType<Value>,
@@ -41,7 +41,7 @@ export function listSharedEntities<Value>(
   });
 }
 
-/** Null removes the entity. */
+/** Stores `value` as the entity `id` of `entityType`. A null `value` removes the entity. */
 export function setSharedEntity<Value>(
   change: Change,
   entityType: SharedEntityType<Value>,

@@ -1,9 +1,10 @@
 import { type } from 'arktype';
-import { getCategory } from '../../domain/categories/list-category-groups';
+import { findCategory, getCategory, type CategoryGroup } from '../../domain/categories/list-category-groups';
+import { findSharedEntity, listSharedEntities, setSharedEntity } from '../../domain/preferences/shared-entities';
+import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
+import { isValidAmount } from '../../foundation/money/amount';
 import type { Change } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
-import { isValidAmount } from '../../foundation/money/amount';
-import { findSharedEntity, listSharedEntities, setSharedEntity } from '../../domain/preferences/shared-entities';
 
 const fundingTermsSchema = type({
   sourceCategoryId: 'string',
@@ -22,9 +23,11 @@ export interface FundingAutomation extends FundingTerms {
   id: string;
 }
 
+export type FundingTermsRejection = 'noSource' | 'noTarget' | 'sameCategory' | 'noAmount';
+
 const FUNDING_ENTITY = { name: 'funding', schema: fundingTermsSchema };
 
-/** In the order in which they run: by day, then by id, which is the same on every phone. */
+/** Returns the automations in execution order: by `runDay` and then by id, which is the same on every client. */
 export function listFundingAutomations(database: Database): FundingAutomation[] {
   return listSharedEntities<FundingTerms>(database, FUNDING_ENTITY)
     .map(({ id, value }) => ({ ...value, id }))
@@ -35,7 +38,24 @@ export function findFundingTerms(database: Database, automationId: string | null
   return automationId === null ? null : findSharedEntity<FundingTerms>(database, FUNDING_ENTITY, automationId);
 }
 
-/** Creates an automation when `automationId` is null. Returns the id. */
+/** Validates that the terms have an `amount` and name two different categories of `groups`. */
+export function validateFundingTerms(
+  { sourceCategoryId, targetCategoryId, amount }: FundingTerms,
+  groups: CategoryGroup[],
+): Result<void, FundingTermsRejection> {
+  if (findCategory(groups, sourceCategoryId) === null) {
+    return createRejection('noSource');
+  }
+  if (findCategory(groups, targetCategoryId) === null) {
+    return createRejection('noTarget');
+  }
+  if (sourceCategoryId === targetCategoryId) {
+    return createRejection('sameCategory');
+  }
+  return amount === 0 ? createRejection('noAmount') : createSuccess();
+}
+
+/** Saves `terms` as the automation `automationId`, or as a new one when that is null. Returns its id. */
 export function saveFundingAutomation(change: Change, automationId: string | null, terms: FundingTerms): string {
   const id = automationId ?? change.createId();
   const savedTerms = fundingTermsSchema.assert({

@@ -1,7 +1,7 @@
-import type { Database } from '../../storage/database/database';
+import { getPreference } from '../../domain/preferences/preferences';
 import type { Month } from '../../foundation/dates/month';
 import { isValidAmount, type Amount } from '../../foundation/money/amount';
-import { getPreference } from '../../domain/preferences/preferences';
+import type { Database } from '../../storage/database/database';
 
 export type FundingTrigger = 'schedule' | 'user';
 
@@ -10,7 +10,7 @@ export interface MonthlyFundingRuns {
   movedAmount: Amount;
 }
 
-/** Returns the key of the synced preference that holds the amount moved, so that no other phone repeats the run. */
+/** Returns the key of the synced preference that stores the amount moved, so that no other client repeats the run. */
 export function getFundingRunKey(automationId: string, month: Month, trigger: FundingTrigger): string {
   return `budgetclient:funding_run:${automationId}:${month}:${trigger}`;
 }
@@ -21,7 +21,7 @@ export function listEquivalentRunKeys(key: string): string[] {
   return prefix === undefined ? [] : [`${prefix}schedule`, `${prefix}user`];
 }
 
-/** Returns the key of the synced preference that holds the amount moved in `month` for the previous month's run. */
+/** Returns the key of the synced preference that stores the amount moved in `month` for the previous month's run. */
 export function getCatchUpKey(automationId: string, month: Month): string {
   return `budgetclient:funding_catch_up:${automationId}:${month}`;
 }

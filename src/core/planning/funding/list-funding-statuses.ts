@@ -1,9 +1,9 @@
 import { listCategoryGroups } from '../../domain/categories/list-category-groups';
-import type { Database } from '../../storage/database/database';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import { getDateInMonth } from '../../foundation/dates/get-date-in-month';
 import { addMonths, getMonth, type Month } from '../../foundation/dates/month';
 import type { Amount } from '../../foundation/money/amount';
+import type { Database } from '../../storage/database/database';
 import { listFundingAutomations, type FundingAutomation } from './funding-automation';
 import { getCatchUpAmount, getMonthlyFundingRuns, type MonthlyFundingRuns } from './funding-runs';
 

@@ -1,16 +1,16 @@
 import { type } from 'arktype';
 import { getBudgetMonth } from '../../domain/budget/get-budget-month';
 import { moveMoney } from '../../domain/budget/move-money';
-import type { Budget } from '../../storage/changes/budget';
-import type { Change } from '../../storage/changes/change';
-import { commitChange } from '../../storage/changes/commit-change';
-import type { Database } from '../../storage/database/database';
+import { setPreference } from '../../domain/preferences/preferences';
 import { getToday, type CalendarDate } from '../../foundation/dates/calendar-date';
-import { formatMonth } from '../../foundation/dates/format-date';
 import { getDateInMonth } from '../../foundation/dates/get-date-in-month';
 import { getMonth, type Month } from '../../foundation/dates/month';
 import type { Amount } from '../../foundation/money/amount';
-import { setPreference } from '../../domain/preferences/preferences';
+import type { Budget } from '../../storage/changes/budget';
+import type { Change } from '../../storage/changes/change';
+import type { ChangeDescription } from '../../storage/changes/change-description';
+import { commitChange } from '../../storage/changes/commit-change';
+import type { Database } from '../../storage/database/database';
 import type { Setting } from '../../storage/settings/settings-store';
 import { getCatchUpKey, getFundingRunKey, type FundingTrigger } from './funding-runs';
 import { listFundingStatuses, type FundingStatus } from './list-funding-statuses';
@@ -27,7 +27,7 @@ const fundingMoveSchema = type({
 
 export type FundingMove = typeof fundingMoveSchema.infer;
 
-/** The moves of this phone's latest scheduled run, until the user dismisses them. */
+/** The moves of this client's latest scheduled run, until the user dismisses them. */
 export const UNREAD_FUNDING_MOVES: Setting<FundingMove[]> = {
   key: 'unreadFundingMoves',
   schema: fundingMoveSchema.array(),
@@ -41,14 +41,9 @@ interface FundingRun {
   trigger: FundingTrigger;
 }
 
-/** Returns the title in History of a run on `today`. */
-export function getFundingRunTitle(today: CalendarDate): string {
-  return `Ran funding automation in ${formatMonth(getMonth(today))}`;
-}
-
 /**
- * Makes the runs that are due and that no phone has made. Call it only after a successful sync.
- * When two phones run at the same moment, sync finds the equal run keys and drops the later run.
+ * Executes the runs that are due and that no client has executed. Call it only after a successful sync.
+ * When two clients run at the same moment, sync finds the equal run keys and drops the later run.
  */
 export function runDueFunding(budget: Budget): void {
   const today = getToday(budget.clock);
@@ -56,7 +51,8 @@ export function runDueFunding(budget: Budget): void {
   if (runs.length === 0) {
     return;
   }
-  const moves = commitChange(budget, getFundingRunTitle(today), (change) => executeRuns(change, runs)).result;
+  const description: ChangeDescription = { type: 'runFunding', month: getMonth(today) };
+  const moves = commitChange(budget, description, (change) => executeRuns(change, runs)).result;
   if (moves.length > 0) {
     budget.settings.setValue(UNREAD_FUNDING_MOVES, moves);
   }
