@@ -7,26 +7,26 @@ import { removeTransaction } from '../support/transaction-builders';
 
 describe('Bank Sync', () => {
   it('updates a pending charge of 40.00 that settles at 48.00', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
-    await importBankRecords(phone, { booked: false, amount: '-40.00' });
-    await renderBankSync(phone, { bank: { responses: { 'ACT-1': [[createBankRecord({ amount: '-48.00' })]] } } });
+    const client = createImportBudget({ isAutomatic: true });
+    await importBankRecords(client, { booked: false, amount: '-40.00' });
+    await renderBankSync(client, { bank: { responses: { 'ACT-1': [[createBankRecord({ amount: '-48.00' })]] } } });
 
     await pressButton('Sync All');
 
     expect(await screen.findByText('1 updated')).toBeOnTheScreen();
-    expect(readPayments(phone)).toMatchObject([{ amount: -4800 }]);
+    expect(readPayments(client)).toMatchObject([{ amount: -4800 }]);
   });
 
   it('does not bring back a deleted transaction', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
-    await importBankRecords(phone, {});
-    removeTransaction(phone.budget, readPayments(phone)[0].id);
-    await renderBankSync(phone, { bank: { responses: { 'ACT-1': [[createBankRecord()]] } } });
+    const client = createImportBudget({ isAutomatic: true });
+    await importBankRecords(client, {});
+    removeTransaction(client.budget, readPayments(client)[0].id);
+    await renderBankSync(client, { bank: { responses: { 'ACT-1': [[createBankRecord()]] } } });
 
     await selectMenuItem('Checking actions', 'Sync Now');
 
     expect(await screen.findByText('No new transactions')).toBeOnTheScreen();
-    expect(readPayments(phone)).toEqual([]);
+    expect(readPayments(client)).toEqual([]);
   });
 
   it('shows a message and a button that opens Settings when access is denied', async () => {

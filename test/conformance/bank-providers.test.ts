@@ -52,7 +52,7 @@ describe.each(BANK_PROVIDERS)('an account of %s', (provider) => {
     expect(client.readStates()).toMatchObject([{ bankBalance: 8800, balanceDifference: -1200 }]);
   });
 
-  it('fails only on the phone whose API key lacks the permission', async () => {
+  it('fails only on the client whose API key lacks the permission', async () => {
     const client = await openLinkedClient(server, provider, { apiKeyPermissions: [] });
 
     await client.syncBanks();
@@ -115,7 +115,8 @@ describe('bank sync', () => {
     await expect(client.syncBanks()).rejects.toMatchObject({ code: 'cancelled' });
 
     const { session } = client.runtime.state.getState();
-    expect([...listMessages(session.budget), ...readPendingImports(session)]).toEqual([]);
+    expect(listMessages(session.budget)).toEqual([]);
+    expect(readPendingImports(session)).toEqual([]);
   });
 
   it('leaves pending imports that the warning before a removal names', async () => {

@@ -148,7 +148,7 @@ describe('automatic bank sync', () => {
     return [client, await openBankClient(server, client)];
   }
 
-  it('is not repeated by a second phone', async () => {
+  it('is not repeated by a second client', async () => {
     const clients = await openTwoClients();
     clients[0].budget.settings.setValue(SHOULD_APPROVE_AUTOMATICALLY, true);
 
@@ -158,7 +158,7 @@ describe('automatic bank sync', () => {
     expect(bank.requestCount).toBe(1);
   });
 
-  it('runs on a second phone while the records only wait on the first', async () => {
+  it('runs on a second client while the records only wait on the first', async () => {
     const clients = await openTwoClients();
 
     await runDueBankSync(clients[0].runtime);

@@ -25,25 +25,25 @@ export const ID_SCHEMES = {
   renumbered: (_payment, _isBooked, date, dayIndex) => `${date}-${dayIndex}`,
 };
 
-/** Returns the true payments, oldest first. A released one is a hold that is never booked. */
+/** Returns the true payments, oldest first. A released one is a pending charge that is never booked. */
 export function generatePayments(random) {
   const hasChance = (percentage) => random.nextInteger(1, 100) <= percentage;
   return Array.from({ length: PAYMENT_COUNT }, (_, index) => {
     const merchant = random.pickItem(MERCHANTS);
     const date = addCalendarDays(START_DATE, Math.floor((index * PAYMENT_DAY_COUNT) / PAYMENT_COUNT));
-    const holdAmount = merchant.hasTip ? -4000 - 100 * index : random.pickItem(merchant.amounts);
+    const pendingChargeAmount = merchant.hasTip ? -4000 - 100 * index : random.pickItem(merchant.amounts);
     const isReleased = hasChance(5);
-    const firstReport = isReleased ? null : random.pickItem([null, 'entry', 'tap']);
+    const firstReport = isReleased ? null : random.pickItem([null, 'manual', 'tap']);
     return {
       index,
       merchant,
       date,
       bookingDate: addCalendarDays(date, random.nextInteger(0, MAX_BOOKING_DAY_COUNT)),
-      holdAmount,
-      amount: merchant.hasTip ? holdAmount - 750 : holdAmount,
-      hasHold: isReleased || hasChance(50),
+      pendingChargeAmount,
+      amount: merchant.hasTip ? pendingChargeAmount - 750 : pendingChargeAmount,
+      hasPendingCharge: isReleased || hasChance(50),
       isReleased,
-      isEntered: firstReport === 'entry',
+      isEntered: firstReport === 'manual',
       isTapped: firstReport === 'tap',
       hasMessage: !isReleased && hasChance(30),
     };
@@ -55,7 +55,7 @@ export function listBankRecords(payments, today, getId) {
   const recordCounts = {};
   return payments.toReversed().flatMap((payment) => {
     const isBooked = payment.bookingDate <= today;
-    if (isBooked ? payment.isReleased : !payment.hasHold || payment.date > today) {
+    if (isBooked ? payment.isReleased : !payment.hasPendingCharge || payment.date > today) {
       return [];
     }
     const date = isBooked ? payment.bookingDate : payment.date;
@@ -64,7 +64,7 @@ export function listBankRecords(payments, today, getId) {
       transactionId: getId(payment, isBooked, date, recordCounts[date]),
       date,
       booked: isBooked,
-      amount: String((isBooked ? payment.amount : payment.holdAmount) / 100),
+      amount: String((isBooked ? payment.amount : payment.pendingChargeAmount) / 100),
       payeeName: payment.merchant.bankName,
       notes: String(payment.index),
     };

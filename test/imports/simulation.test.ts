@@ -3,10 +3,10 @@ import { findOrCreatePayee } from '../../src/core/domain/payees/create-payee';
 import { addCalendarDays } from '../../src/core/foundation/dates/calendar-date';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../src/core/imports/import-preferences';
 import {
-  deleteReleasedHold,
+  deleteReleasedPendingCharge,
   dismissImportReview,
   listImportReviews,
-  mergeHold,
+  mergePendingCharge,
 } from '../../src/core/imports/import-reviews';
 import { approveAllPendingImports, discardPendingImport } from '../../src/core/imports/pending-import-commands';
 import { countPendingImports } from '../../src/core/imports/pending-import-queries';
@@ -39,9 +39,12 @@ const SEEDS = Array.from({ length: Number(process.env.IMPORT_SEED_COUNT ?? 2) },
 
 const MAX_STEP_COUNT = 200;
 
-function reportPayment(client, { index, merchant, date, amount, holdAmount, isEntered, isTapped, hasMessage }) {
+function reportPayment(
+  client,
+  { index, merchant, date, amount, pendingChargeAmount, isEntered, isTapped, hasMessage },
+) {
   const { budget, accountId } = client;
-  const [notes, amountText] = [String(index), (-holdAmount / 100).toFixed(2)];
+  const [notes, amountText] = [String(index), (-pendingChargeAmount / 100).toFixed(2)];
   if (isEntered) {
     const payeeId = runCommand(budget, (change) => findOrCreatePayee(change, merchant.name));
     insertTransaction(budget, { accountId, date, amount, payeeId, notes });
@@ -68,11 +71,11 @@ function resolveReview(change, { record, transaction, settlement, duplicate }) {
   if (duplicate !== null) {
     (duplicate.notes === transaction.notes ? mergeDuplicateImport : dismissImportReview)(change, record.id);
   } else if (settlement !== null && settlement.notes === (record.notes ?? transaction.notes)) {
-    mergeHold(change, record.id);
+    mergePendingCharge(change, record.id);
   } else if (transaction === null) {
     discardPendingImport(change, record.id);
   } else {
-    deleteReleasedHold(change, transaction.id);
+    deleteReleasedPendingCharge(change, transaction.id);
   }
 }
 
@@ -94,7 +97,7 @@ async function emptyQueue(client, capturingClient = client) {
   }
 }
 
-/** One client enters, taps and receives messages. Either of two clients syncs with the bank. */
+/** Simulates one client that enters, taps and receives bank messages, and two clients that run bank sync. */
 async function runSimulation(seed, getId) {
   const random = createRandom(seed);
   const payments = generatePayments(random);

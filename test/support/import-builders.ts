@@ -12,7 +12,7 @@ import { insertAccount, insertTransaction } from './builders';
 import { createTestBudget, runCommand, TEST_TODAY } from './test-budget';
 import { readTransactions } from './transaction-builders';
 
-/** An account that is linked to the fake bank, with a starting balance that precedes every download. */
+/** Returns an account that is linked to the fake bank, with a starting balance that precedes every download. */
 export function insertLinkedAccount(budget, { name = 'Checking', externalId = FAKE_BANK_CHECKING.externalId } = {}) {
   const accountId = insertAccount(budget, { name });
   insertTransaction(budget, { accountId, date: '2020-01-01', amount: 0, isStartingBalance: true });
@@ -50,7 +50,7 @@ export function mapCard({ budget, accountId }, source, card) {
   runCommand(budget, (change) => saveCardMapping(change, { source, card, accountId }));
 }
 
-/** Every live transaction except starting balances. */
+/** Returns every live transaction except starting balances. */
 export function readPayments({ budget }) {
   return readTransactions(budget).filter((transaction) => !transaction.isStartingBalance);
 }
@@ -59,9 +59,9 @@ export function readPendingImports({ budget }) {
   return listPendingImports(budget.database, TEST_TODAY, 1000);
 }
 
-/** The amounts of `readPayments`, in ascending order. */
-export function readAmounts(phone) {
-  return readPayments(phone)
+/** Returns the amounts of `readPayments`, in ascending order. */
+export function readAmounts(client) {
+  return readPayments(client)
     .map(({ amount }) => amount)
     .sort((first, second) => first - second);
 }
@@ -71,18 +71,18 @@ export function readQuestions({ budget }) {
 }
 
 /** Commits `command(change, importId)` for the newest question. */
-export function answerQuestion(phone, command) {
-  const [{ record }] = readQuestions(phone);
-  runCommand(phone.budget, (change) => command(change, record.id));
+export function answerQuestion(client, command) {
+  const [{ record }] = readQuestions(client);
+  runCommand(client.budget, (change) => command(change, record.id));
 }
 
 /** Commits `command(change, importId, ...args)` for the newest pending import. */
-export function runOnPendingImport(phone, command, ...args) {
-  const [{ record }] = readPendingImports(phone);
-  runCommand(phone.budget, (change) => command(change, record.id, ...args));
+export function runOnPendingImport(client, command, ...args) {
+  const [{ record }] = readPendingImports(client);
+  runCommand(client.budget, (change) => command(change, record.id, ...args));
 }
 
-/** The services of a phone that is signed in to the server that `renderApp` names. */
+/** Returns the services of a client that is signed in to the server that `renderApp` names. */
 export async function createSignedInStores() {
   const serverUrl = 'https://budget.example.com';
   const stores = { secureStore: new MemoryStore(), keyValueStore: new MemoryStore() };

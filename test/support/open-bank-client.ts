@@ -12,7 +12,7 @@ import { runCommand } from './test-budget';
 import { openOnPhone, uploadBudget } from './test-server';
 import { t } from './test-translator';
 
-/** With `apiKeyPermissions`, the phone signs in with a new API key. */
+/** Opens a budget on the server. With `apiKeyPermissions`, the client signs in with a new API key. */
 export async function openBankClient(server, { remoteBudget, apiKeyPermissions } = {}) {
   remoteBudget ??= await uploadBudget(server);
   const token = apiKeyPermissions
@@ -56,7 +56,7 @@ export function insertProviderAccount({ budget }, provider, externalId = EXTERNA
   return accountId;
 }
 
-/** A phone with one empty account that is linked to `provider`. */
+/** Returns a client with one empty account that is linked to `provider`. */
 export async function openLinkedClient(server, provider = 'simpleFin', options = {}) {
   const client = await openBankClient(server, options);
   return { ...client, accountId: insertProviderAccount(client, provider) };

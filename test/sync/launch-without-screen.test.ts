@@ -12,21 +12,21 @@ import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '.
 
 const server = setUpTestServer();
 
-/** A phone whose app has been terminated, and a second phone that shows what reaches the server. */
-async function createHousehold() {
+/** Returns a client whose app has been terminated, and a second client that shows what reaches the server. */
+async function createTerminatedClient() {
   const remoteBudget = await uploadBudget(server);
-  const otherPhone = await openOnPhone(server, remoteBudget);
-  const { budget } = otherPhone;
+  const otherClient = await openOnPhone(server, remoteBudget);
+  const { budget } = otherClient;
   const accountId = insertAccount(budget);
   const categoryId = insertCategory(budget);
-  await otherPhone.syncNow();
+  await otherClient.syncNow();
   const { runtime } = await openOnPhone(server, remoteBudget);
   await closeBudgetSession(runtime);
   return {
     services: runtime.services,
     payment: createPaymentInvocation({ budget, accountId, categoryId, fileId: remoteBudget.fileId }),
     async readServerBalance() {
-      await otherPhone.syncNow();
+      await otherClient.syncNow();
       return readAccount(budget, accountId).balance;
     },
   };
@@ -49,7 +49,7 @@ function launchWithoutScreen(services) {
 
 describe('a launch without a screen', () => {
   it('uploads the wallet payment that caused it', async () => {
-    const { services, payment, readServerBalance } = await createHousehold();
+    const { services, payment, readServerBalance } = await createTerminatedClient();
     await services.invocationQueue.dispatchInvocation(payment);
     const intentEnd = new Promise((resolve) => {
       jest.spyOn(services.invocationQueue, 'finishInvocation').mockImplementation(resolve);
@@ -62,7 +62,7 @@ describe('a launch without a screen', () => {
   });
 
   it('uploads an offline payment once, in the next background run', async () => {
-    const { services, payment, readServerBalance } = await createHousehold();
+    const { services, payment, readServerBalance } = await createTerminatedClient();
     await services.invocationQueue.dispatchInvocation(payment);
     const httpClient = { sendRequest: () => Promise.reject(new Error('The network is unreachable')) };
     const offlineLaunch = launchWithoutScreen({ ...services, httpClient });
@@ -75,7 +75,7 @@ describe('a launch without a screen', () => {
   });
 
   it('posts a due schedule and leaves nothing unsent after a background run', async () => {
-    const { services } = await createHousehold();
+    const { services } = await createTerminatedClient();
     const { runtime, runBackgroundTask } = launchWithoutScreen(services);
     await runBackgroundTask();
     const { budget } = runtime.state.getState().session;
@@ -88,7 +88,7 @@ describe('a launch without a screen', () => {
   });
 
   it('writes a due backup in a background run', async () => {
-    const { services } = await createHousehold();
+    const { services } = await createTerminatedClient();
     const { runtime, runBackgroundTask } = launchWithoutScreen(services);
 
     await runBackgroundTask();

@@ -8,7 +8,7 @@ export type ApprovalRejection =
 
 const OPEN_ACCOUNT_SQL = 'SELECT 1 FROM accounts WHERE id = ? AND tombstone = 0 AND closed IS NOT 1';
 
-/** What the user has to supply before the entry can be approved. */
+/** Returns what the user has to supply before `entry` can be approved, or null. */
 export function findApprovalRejection(database: Database, entry: ImportEntry): ApprovalRejection | null {
   const { record, choices } = entry;
   if (database.selectRow(OPEN_ACCOUNT_SQL, [record.accountId]) === null) {

@@ -14,125 +14,125 @@ import { findPayee } from '../domain/payees/payee-queries';
 import { getPreference, setPreference } from '../domain/preferences/preferences';
 import { listImportReviews } from './import-reviews';
 
-const HOLD = { booked: false, amount: '-40.00', date: '2027-01-12' };
+const PENDING_CHARGE = { booked: false, amount: '-40.00', date: '2027-01-12' };
 const SETTLEMENT = { amount: '-48.00', date: '2027-01-14' };
 
 const setOption = ({ budget, accountId }, name, value) =>
   runCommand(budget, (change) => setPreference(change, `${name}-${accountId}`, value));
 
-async function createPhoneWithHold() {
-  const phone = createImportBudget({ isAutomatic: true });
-  await importBankRecords(phone, HOLD);
-  return { ...phone, holdId: readPayments(phone)[0].id };
+async function createClientWithPendingCharge() {
+  const client = createImportBudget({ isAutomatic: true });
+  await importBankRecords(client, PENDING_CHARGE);
+  return { ...client, pendingChargeId: readPayments(client)[0].id };
 }
 
 describe('a new record', () => {
   it('waits for approval', async () => {
-    const phone = createImportBudget();
+    const client = createImportBudget();
 
-    const counts = await importBankRecords(phone, {});
+    const counts = await importBankRecords(client, {});
 
     expect(counts).toEqual({ addedCount: 0, updatedCount: 0, queuedCount: 1 });
-    expect(readPayments(phone)).toEqual([]);
+    expect(readPayments(client)).toEqual([]);
   });
 
   it('becomes a transaction with automatic approval', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
+    const client = createImportBudget({ isAutomatic: true });
 
-    await importBankRecords(phone, { notes: 'PUMP #4' });
+    await importBankRecords(client, { notes: 'PUMP #4' });
 
-    expect(readPayments(phone)).toMatchObject([
+    expect(readPayments(client)).toMatchObject([
       { amount: -4000, importedId: 'T1', importedPayee: 'Fuel Stop', isCleared: true, notes: 'PUMP ##4' },
     ]);
   });
 
   it('takes its category from the rules', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
-    const categoryId = insertCategory(phone.budget);
-    insertRule(phone.budget, { actions: [createSetAction('category', categoryId)] });
+    const client = createImportBudget({ isAutomatic: true });
+    const categoryId = insertCategory(client.budget);
+    insertRule(client.budget, { actions: [createSetAction('category', categoryId)] });
 
-    await importBankRecords(phone, {});
+    await importBankRecords(client, {});
 
-    expect(readPayments(phone)).toMatchObject([{ categoryId }]);
+    expect(readPayments(client)).toMatchObject([{ categoryId }]);
   });
 
   it('is not queued when a rule deletes it', async () => {
-    const phone = createImportBudget();
-    insertRule(phone.budget, { actions: [{ op: 'delete-transaction', value: '' }] });
+    const client = createImportBudget();
+    insertRule(client.budget, { actions: [{ op: 'delete-transaction', value: '' }] });
 
-    await importBankRecords(phone, {});
+    await importBankRecords(client, {});
 
-    expect(readPendingImports(phone)).toEqual([]);
+    expect(readPendingImports(client)).toEqual([]);
   });
 
   it('shares one new payee with records in other chunks', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
+    const client = createImportBudget({ isAutomatic: true });
     const records = Array.from({ length: 120 }, (_, index) => ({
       transactionId: `T${index}`,
       amount: `-${index + 1}`,
     }));
 
-    const { addedCount } = await importBankRecords(phone, ...records);
+    const { addedCount } = await importBankRecords(client, ...records);
 
     expect(addedCount).toBe(120);
-    expect(new Set(readPayments(phone).map(({ payeeId }) => payeeId)).size).toBe(1);
+    expect(new Set(readPayments(client).map(({ payeeId }) => payeeId)).size).toBe(1);
   });
 
   it('uses its description when it has no payee name', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
+    const client = createImportBudget({ isAutomatic: true });
 
-    await importBankRecords(phone, { payeeName: undefined, notes: 'FUEL STOP 22' });
+    await importBankRecords(client, { payeeName: undefined, notes: 'FUEL STOP 22' });
 
-    expect(findPayee(phone.budget.database, readPayments(phone)[0].payeeId).name).toBe('FUEL STOP 22');
+    expect(findPayee(client.budget.database, readPayments(client)[0].payeeId).name).toBe('FUEL STOP 22');
   });
 
   it.each([{ date: '2027-02-30' }, { amount: 'NaN' }, { amount: '1e30' }])(
     'with %j does not stop the others',
     async (fields) => {
-      const phone = createImportBudget({ isAutomatic: true });
+      const client = createImportBudget({ isAutomatic: true });
 
-      await importBankRecords(phone, fields, { transactionId: 'T2' });
+      await importBankRecords(client, fields, { transactionId: 'T2' });
 
-      expect(readPayments(phone)).toMatchObject([{ importedId: 'T2' }]);
+      expect(readPayments(client)).toMatchObject([{ importedId: 'T2' }]);
     },
   );
 
   it('is kept when the bank gives another payment the same id', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
+    const client = createImportBudget({ isAutomatic: true });
 
-    await importBankRecords(phone, { amount: '-40.00' }, { amount: '-1.50' });
+    await importBankRecords(client, { amount: '-40.00' }, { amount: '-1.50' });
 
-    expect(readPayments(phone)).toHaveLength(2);
+    expect(readPayments(client)).toHaveLength(2);
   });
 });
 
 describe('the account’s preferences', () => {
   it('leave out pending records', async () => {
-    const phone = createImportBudget();
-    setOption(phone, 'sync-import-pending', 'false');
+    const client = createImportBudget();
+    setOption(client, 'sync-import-pending', 'false');
 
-    await importBankRecords(phone, HOLD);
+    await importBankRecords(client, PENDING_CHARGE);
 
-    expect(readPendingImports(phone)).toEqual([]);
+    expect(readPendingImports(client)).toEqual([]);
   });
 
   it('leave out notes', async () => {
-    const phone = createImportBudget();
-    setOption(phone, 'sync-import-notes', 'false');
+    const client = createImportBudget();
+    setOption(client, 'sync-import-notes', 'false');
 
-    await importBankRecords(phone, { notes: 'Memo' });
+    await importBankRecords(client, { notes: 'Memo' });
 
-    expect(readPendingImports(phone)).toMatchObject([{ notes: null }]);
+    expect(readPendingImports(client)).toMatchObject([{ notes: null }]);
   });
 
   it('map other fields', async () => {
-    const phone = createImportBudget();
+    const client = createImportBudget();
     const fieldNames = { date: 'transactedDate', payee: 'notes', notes: 'payeeName' };
-    setOption(phone, 'custom-sync-mappings', JSON.stringify({ payment: fieldNames, deposit: fieldNames }));
+    setOption(client, 'custom-sync-mappings', JSON.stringify({ payment: fieldNames, deposit: fieldNames }));
 
-    await importBankRecords(phone, { notes: 'Memo', transactedDate: '2027-01-10' });
+    await importBankRecords(client, { notes: 'Memo', transactedDate: '2027-01-10' });
 
-    expect(readPendingImports(phone)[0].record).toMatchObject({
+    expect(readPendingImports(client)[0].record).toMatchObject({
       date: '2027-01-10',
       merchant: 'Memo',
       notes: 'Fuel Stop',
@@ -140,83 +140,83 @@ describe('the account’s preferences', () => {
   });
 
   it('give a matched transaction the bank’s date', async () => {
-    const phone = createImportBudget();
-    setOption(phone, 'sync-update-dates', 'true');
-    insertTransaction(phone.budget, { amount: -4000, date: '2027-01-10' });
+    const client = createImportBudget();
+    setOption(client, 'sync-update-dates', 'true');
+    insertTransaction(client.budget, { amount: -4000, date: '2027-01-10' });
 
-    await importBankRecords(phone, {});
+    await importBankRecords(client, {});
 
-    expect(readPayments(phone)).toMatchObject([{ date: '2027-01-15' }]);
+    expect(readPayments(client)).toMatchObject([{ date: '2027-01-15' }]);
   });
 });
 
-describe('a hold that settles under the same id', () => {
+describe('a pending charge that settles under the same id', () => {
   it('updates its transaction in place', async () => {
-    const phone = await createPhoneWithHold();
+    const client = await createClientWithPendingCharge();
 
-    await importBankRecords(phone, SETTLEMENT);
+    await importBankRecords(client, SETTLEMENT);
 
-    expect(readPayments(phone)).toMatchObject([
-      { id: phone.holdId, amount: -4800, date: '2027-01-14', isCleared: true },
+    expect(readPayments(client)).toMatchObject([
+      { id: client.pendingChargeId, amount: -4800, date: '2027-01-14', isCleared: true },
     ]);
   });
 
   it('updates its pending import in place', async () => {
-    const phone = createImportBudget();
-    await importBankRecords(phone, HOLD);
+    const client = createImportBudget();
+    await importBankRecords(client, PENDING_CHARGE);
 
-    await importBankRecords(phone, SETTLEMENT);
+    await importBankRecords(client, SETTLEMENT);
 
-    expect(readPendingImports(phone)).toMatchObject([{ amount: -4800, record: { date: '2027-01-14' } }]);
+    expect(readPendingImports(client)).toMatchObject([{ amount: -4800, record: { date: '2027-01-14' } }]);
   });
 
   it('keeps a date that the user chose', async () => {
-    const phone = await createPhoneWithHold();
-    editTransaction(phone.budget, phone.holdId, { date: '2027-01-10' });
+    const client = await createClientWithPendingCharge();
+    editTransaction(client.budget, client.pendingChargeId, { date: '2027-01-10' });
 
-    await importBankRecords(phone, SETTLEMENT);
+    await importBankRecords(client, SETTLEMENT);
 
-    expect(readPayments(phone)).toMatchObject([{ amount: -4800, date: '2027-01-10' }]);
+    expect(readPayments(client)).toMatchObject([{ amount: -4800, date: '2027-01-10' }]);
   });
 
-  it('is not reverted by a download that still lists the hold', async () => {
-    const phone = await createPhoneWithHold();
-    await importBankRecords(phone, SETTLEMENT, HOLD);
+  it('is not reverted by a download that still lists the pending charge', async () => {
+    const client = await createClientWithPendingCharge();
+    await importBankRecords(client, SETTLEMENT, PENDING_CHARGE);
 
-    await importBankRecords(phone, HOLD);
+    await importBankRecords(client, PENDING_CHARGE);
 
-    expect(readPayments(phone)).toMatchObject([{ amount: -4800 }]);
+    expect(readPayments(client)).toMatchObject([{ amount: -4800 }]);
   });
 
   it('adds the difference to a split as a new line', async () => {
-    const phone = await createPhoneWithHold();
-    editTransaction(phone.budget, phone.holdId, { children: [{ amount: -2500 }, { amount: -1500 }] });
+    const client = await createClientWithPendingCharge();
+    editTransaction(client.budget, client.pendingChargeId, { children: [{ amount: -2500 }, { amount: -1500 }] });
 
-    await importBankRecords(phone, SETTLEMENT);
+    await importBankRecords(client, SETTLEMENT);
 
-    expect(readPayments(phone)).toMatchObject([
+    expect(readPayments(client)).toMatchObject([
       { amount: -4800, children: [{ amount: -2500 }, { amount: -1500 }, { amount: -800 }] },
     ]);
   });
 
   it('changes both sides of a transfer', async () => {
-    const phone = await createPhoneWithHold();
-    editTransaction(phone.budget, phone.holdId, {
-      payeeId: getTransferPayeeId(phone.budget, insertAccount(phone.budget, { name: 'Cash' })),
+    const client = await createClientWithPendingCharge();
+    editTransaction(client.budget, client.pendingChargeId, {
+      payeeId: getTransferPayeeId(client.budget, insertAccount(client.budget, { name: 'Cash' })),
     });
 
-    await importBankRecords(phone, SETTLEMENT);
+    await importBankRecords(client, SETTLEMENT);
 
-    expect(readPayments(phone).map(({ amount }) => amount)).toEqual([-4800, 4800]);
+    expect(readPayments(client).map(({ amount }) => amount)).toEqual([-4800, 4800]);
   });
 
   it('asks for review instead of changing a reconciled amount', async () => {
-    const phone = await createPhoneWithHold();
-    editTransaction(phone.budget, phone.holdId, { isCleared: true, isReconciled: true });
+    const client = await createClientWithPendingCharge();
+    editTransaction(client.budget, client.pendingChargeId, { isCleared: true, isReconciled: true });
 
-    await importBankRecords(phone, SETTLEMENT);
+    await importBankRecords(client, SETTLEMENT);
 
-    expect(listImportReviews(phone.budget.database)).toMatchObject([
+    expect(listImportReviews(client.budget.database)).toMatchObject([
       { isLocked: true, record: { amount: -4800 }, transaction: { amount: -4000 } },
     ]);
   });
@@ -224,38 +224,39 @@ describe('a hold that settles under the same id', () => {
 
 describe('a deleted import', () => {
   it('stays deleted when it settles', async () => {
-    const phone = await createPhoneWithHold();
-    removeTransaction(phone.budget, phone.holdId);
+    const client = await createClientWithPendingCharge();
+    removeTransaction(client.budget, client.pendingChargeId);
 
-    await importBankRecords(phone, SETTLEMENT);
+    await importBankRecords(client, SETTLEMENT);
 
-    expect([...readPayments(phone), ...readPendingImports(phone)]).toEqual([]);
+    expect(readPayments(client)).toEqual([]);
+    expect(readPendingImports(client)).toEqual([]);
   });
 
   it('is imported again when the account asks for that', async () => {
-    const phone = await createPhoneWithHold();
-    setOption(phone, 'sync-reimport-deleted', 'true');
-    removeTransaction(phone.budget, phone.holdId);
+    const client = await createClientWithPendingCharge();
+    setOption(client, 'sync-reimport-deleted', 'true');
+    removeTransaction(client.budget, client.pendingChargeId);
 
-    await importBankRecords(phone, HOLD);
+    await importBankRecords(client, PENDING_CHARGE);
 
-    expect(readPayments(phone)).toMatchObject([{ importedId: 'T1' }]);
+    expect(readPayments(client)).toMatchObject([{ importedId: 'T1' }]);
   });
 
   it('is protected from the official bank sync', async () => {
-    const { budget, accountId } = await createPhoneWithHold();
+    const { budget, accountId } = await createClientWithPendingCharge();
 
     expect(getPreference(budget.database, `sync-reimport-deleted-${accountId}`)).toBe('false');
   });
 
   it('waits for approval when its automatic approval was undone', async () => {
-    const phone = await createPhoneWithHold();
-    await importBankRecords(phone, HOLD, { transactionId: 'T2', amount: '-5' });
-    undoHistoryEntry(phone.budget, getLatestEntryId(phone.budget));
+    const client = await createClientWithPendingCharge();
+    await importBankRecords(client, PENDING_CHARGE, { transactionId: 'T2', amount: '-5' });
+    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
 
-    await importBankRecords(phone, HOLD, { transactionId: 'T2', amount: '-5' });
+    await importBankRecords(client, PENDING_CHARGE, { transactionId: 'T2', amount: '-5' });
 
-    expect(readPendingImports(phone)).toMatchObject([{ amount: -500 }]);
+    expect(readPendingImports(client)).toMatchObject([{ amount: -500 }]);
   });
 });
 
@@ -279,23 +280,23 @@ describe('any download', () => {
       .array(recordArbitrary, { maxLength: 8 })
       .chain((records) => fc.tuple(fc.constant(records), fc.shuffledSubarray(records, { minLength: records.length }))),
   });
-  const readState = (phone) => [
-    listMessages(phone.budget).length,
-    readPendingImports(phone),
-    listImportReviews(phone.budget.database),
+  const readState = (client) => [
+    listMessages(client.budget).length,
+    readPendingImports(client),
+    listImportReviews(client.budget.database),
   ];
 
   it('changes nothing when it is imported again in another order', async () => {
     const property = fc.asyncProperty(scenarioArbitrary, async ({ isAutomatic, entered, earlierRecords, orders }) => {
-      const phone = createImportBudget({ isAutomatic });
-      entered.forEach((fields) => insertTransaction(phone.budget, fields));
-      await importBankRecords(phone, ...earlierRecords);
-      await importBankRecords(phone, ...orders[0]);
-      const expectedState = readState(phone);
+      const client = createImportBudget({ isAutomatic });
+      entered.forEach((fields) => insertTransaction(client.budget, fields));
+      await importBankRecords(client, ...earlierRecords);
+      await importBankRecords(client, ...orders[0]);
+      const expectedState = readState(client);
 
-      await importBankRecords(phone, ...orders[1]);
+      await importBankRecords(client, ...orders[1]);
 
-      expect(readState(phone)).toEqual(expectedState);
+      expect(readState(client)).toEqual(expectedState);
     });
 
     await fc.assert(property, { seed: 7, numRuns: 100 });

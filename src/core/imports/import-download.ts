@@ -20,7 +20,7 @@ import {
   listEntriesToApprove,
   listProcessedIds,
 } from './queue/queries';
-import { markSaved, removeOutdatedEntries, removeQueuedHolds, removeReplacedEntry } from './queue/transitions';
+import { markSaved, removeOutdatedEntries, removeQueuedPendingCharges, removeReplacedEntry } from './queue/transitions';
 import { findStoredRecord } from './raw-synced-data';
 import { flagMissingRecords } from './reviews/flag-missing-records';
 import { needsApproval } from './source-policies';
@@ -121,7 +121,7 @@ export async function importDownload(
     if (shouldImportPending) {
       flagMissingRecords(database, download, coverage);
     } else {
-      removeQueuedHolds(database, accountId);
+      removeQueuedPendingCharges(database, accountId);
     }
   });
   if (isAutomatic) {
@@ -153,7 +153,7 @@ function refreshEntry(
   const hasChanged =
     review === 'missing' ||
     (['amount', 'date', 'isSettled'] as const).some((field) => record[field] !== storedRecord[field]) ||
-    isOverwrittenByHold(change.database, storedEntry);
+    isOverwrittenByPendingCharge(change.database, storedEntry);
   if (!hasChanged && !shouldReimport) {
     return [];
   }
@@ -174,8 +174,11 @@ function refreshEntry(
   return [];
 }
 
-/** An offline phone that approves the hold after this one saved the settlement writes the same row, and its cells win. */
-function isOverwrittenByHold(database: Database, { record, review, transactionId }: ImportEntry): boolean {
+/**
+ * Returns whether the transaction of a settled entry stores a pending charge again. An offline device that approves the
+ * pending charge later writes the same row with newer timestamps.
+ */
+function isOverwrittenByPendingCharge(database: Database, { record, review, transactionId }: ImportEntry): boolean {
   return (
     record.isSettled &&
     review === null &&

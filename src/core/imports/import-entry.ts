@@ -11,14 +11,16 @@ export interface ImportRecord {
   id: string;
   source: ImportSource;
   /**
-   * The source's own id, which it may change or reuse. Null for a tap and a message, so that every client still matches
-   * the bank's record to their transaction.
+   * The source's own id, which it may change or reuse. Null for a tap and a bank message, so that every client still
+   * matches the bank's record to their transaction.
    */
   importedId: string | null;
   /** Null while the card is unmapped. */
   accountId: string | null;
   date: CalendarDate;
-  /** Null when the source gave no signed amount in the budget's currency. The next three fields hold what it gave. */
+  /**
+   * Null when the source gave no signed amount in the budget's currency. The next three fields contain what it gave.
+   */
   amount: Amount | null;
   amountText?: string;
   magnitude?: Amount | null;

@@ -3,7 +3,7 @@ import type { Change } from '../storage/changes/change';
 import type { Database } from '../storage/database/database';
 import { getPreference, setPreference } from '../domain/preferences/preferences';
 import type { Setting } from '../storage/settings/settings-store';
-import { removeQueuedHolds } from './queue/transitions';
+import { removeQueuedPendingCharges } from './queue/transitions';
 
 export const SHOULD_APPROVE_AUTOMATICALLY: Setting<boolean> = {
   key: 'shouldApproveImportsAutomatically',
@@ -30,6 +30,6 @@ export function getSyncOption(database: Database, accountId: string | null, opti
 export function setShouldImportPending(change: Change, accountId: string, shouldImport: boolean): void {
   setPreference(change, `sync-import-pending-${accountId}`, String(shouldImport));
   if (!shouldImport) {
-    removeQueuedHolds(change.database, accountId);
+    removeQueuedPendingCharges(change.database, accountId);
   }
 }

@@ -10,165 +10,170 @@ import { createTestBudget, mergeBudgets, runCommand } from '../../../test/suppor
 import { editTransaction, getLatestEntryId } from '../../../test/support/transaction-builders';
 import { undoHistoryEntry } from '../sync/undo/undo-history-entry';
 import { SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
-import { deleteReleasedHold, dismissImportReview, listImportReviews, mergeHold } from './import-reviews';
+import {
+  deleteReleasedPendingCharge,
+  dismissImportReview,
+  listImportReviews,
+  mergePendingCharge,
+} from './import-reviews';
 import { approvePendingImport, editPendingImport } from './pending-import-commands';
 import { countPendingImports } from './pending-import-queries';
 
-const HOLD = { transactionId: 'P1', booked: false, amount: '-40.00', date: '2027-01-02' };
+const PENDING_CHARGE = { transactionId: 'P1', booked: false, amount: '-40.00', date: '2027-01-02' };
 const SETTLEMENT = { transactionId: 'B7', amount: '-48.00', date: '2027-01-14', payeeName: 'FUEL STOP 22' };
 
 const listReviews = ({ budget }) => listImportReviews(budget.database);
-const runOnReview = (phone, command) =>
-  runCommand(phone.budget, (change) => command(change, listReviews(phone)[0].record.id));
+const runOnReview = (client, command) =>
+  runCommand(client.budget, (change) => command(change, listReviews(client)[0].record.id));
 
-async function createPhoneWithHold(command = approvePendingImport) {
-  const phone = createImportBudget();
-  const categoryId = insertCategory(phone.budget);
-  await importBankRecords(phone, HOLD);
-  runOnPendingImport(phone, command, { categoryId });
-  return { ...phone, categoryId };
+async function createClientWithPendingCharge(command = approvePendingImport) {
+  const client = createImportBudget();
+  const categoryId = insertCategory(client.budget);
+  await importBankRecords(client, PENDING_CHARGE);
+  runOnPendingImport(client, command, { categoryId });
+  return { ...client, categoryId };
 }
 
-describe('a hold that settles under a new id after more than a week', () => {
+describe('a pending charge that settles under a new id after more than a week', () => {
   it('gets a merge offer', async () => {
-    const phone = await createPhoneWithHold();
+    const client = await createClientWithPendingCharge();
 
-    await importBankRecords(phone, SETTLEMENT);
+    await importBankRecords(client, SETTLEMENT);
 
-    expect(listReviews(phone)).toMatchObject([{ record: { importedId: 'P1' }, settlement: { importedId: 'B7' } }]);
+    expect(listReviews(client)).toMatchObject([{ record: { importedId: 'P1' }, settlement: { importedId: 'B7' } }]);
   });
 
   it('gets no offer for another merchant', async () => {
-    const phone = await createPhoneWithHold();
+    const client = await createClientWithPendingCharge();
 
-    await importBankRecords(phone, { ...SETTLEMENT, payeeName: 'Corner Market' });
+    await importBankRecords(client, { ...SETTLEMENT, payeeName: 'Corner Market' });
 
-    expect(listReviews(phone)).toMatchObject([{ settlement: null }]);
+    expect(listReviews(client)).toMatchObject([{ settlement: null }]);
   });
 
   it.each([
     ['queued', false],
     ['approved', true],
   ])('merges with its %s settlement into one row', async (_name, isAutomatic) => {
-    const phone = await createPhoneWithHold();
-    phone.budget.settings.setValue(SHOULD_APPROVE_AUTOMATICALLY, isAutomatic);
-    await importBankRecords(phone, SETTLEMENT);
+    const client = await createClientWithPendingCharge();
+    client.budget.settings.setValue(SHOULD_APPROVE_AUTOMATICALLY, isAutomatic);
+    await importBankRecords(client, SETTLEMENT);
 
-    runOnReview(phone, mergeHold);
-    await importBankRecords(phone, SETTLEMENT);
+    runOnReview(client, mergePendingCharge);
+    await importBankRecords(client, SETTLEMENT);
 
-    expect(readPayments(phone)).toMatchObject([
-      { amount: -4800, importedId: 'B7', categoryId: phone.categoryId, isCleared: true },
+    expect(readPayments(client)).toMatchObject([
+      { amount: -4800, importedId: 'B7', categoryId: client.categoryId, isCleared: true },
     ]);
-    expect(countPendingImports(phone.budget.database)).toBe(0);
+    expect(countPendingImports(client.budget.database)).toBe(0);
   });
 
   it('passes its category on while both are queued', async () => {
-    const phone = await createPhoneWithHold(editPendingImport);
-    await importBankRecords(phone, SETTLEMENT);
+    const client = await createClientWithPendingCharge(editPendingImport);
+    await importBankRecords(client, SETTLEMENT);
 
-    runOnReview(phone, mergeHold);
+    runOnReview(client, mergePendingCharge);
 
-    expect(readPendingImports(phone)).toMatchObject([{ amount: -4800, categoryId: phone.categoryId }]);
+    expect(readPendingImports(client)).toMatchObject([{ amount: -4800, categoryId: client.categoryId }]);
   });
 
   it('gets the offer again when the merge is undone', async () => {
-    const phone = await createPhoneWithHold();
-    await importBankRecords(phone, SETTLEMENT);
-    runOnReview(phone, mergeHold);
+    const client = await createClientWithPendingCharge();
+    await importBankRecords(client, SETTLEMENT);
+    runOnReview(client, mergePendingCharge);
 
-    undoHistoryEntry(phone.budget, getLatestEntryId(phone.budget));
+    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
 
-    expect(listReviews(phone)).toMatchObject([{ transaction: { amount: -4000 }, settlement: { amount: -4800 } }]);
+    expect(listReviews(client)).toMatchObject([{ transaction: { amount: -4000 }, settlement: { amount: -4800 } }]);
   });
 });
 
-describe('a hold that settles under a new id at the same amount', () => {
+describe('a pending charge that settles under a new id at the same amount', () => {
   const EQUAL_SETTLEMENT = { ...SETTLEMENT, amount: '-40.00', date: '2027-01-04' };
 
   it('needs no review', async () => {
-    const phone = await createPhoneWithHold();
+    const client = await createClientWithPendingCharge();
 
-    await importBankRecords(phone, EQUAL_SETTLEMENT);
+    await importBankRecords(client, EQUAL_SETTLEMENT);
 
-    expect(readPayments(phone)).toMatchObject([{ importedId: 'B7', isCleared: true }]);
-    expect(countPendingImports(phone.budget.database)).toBe(0);
+    expect(readPayments(client)).toMatchObject([{ importedId: 'B7', isCleared: true }]);
+    expect(countPendingImports(client.budget.database)).toBe(0);
   });
 
   it('replaces its pending import', async () => {
-    const phone = await createPhoneWithHold(editPendingImport);
+    const client = await createClientWithPendingCharge(editPendingImport);
 
-    await importBankRecords(phone, EQUAL_SETTLEMENT);
+    await importBankRecords(client, EQUAL_SETTLEMENT);
 
-    expect(readPendingImports(phone)).toMatchObject([{ record: { importedId: 'B7' }, categoryId: phone.categoryId }]);
-    expect(listReviews(phone)).toEqual([]);
+    expect(readPendingImports(client)).toMatchObject([{ record: { importedId: 'B7' }, categoryId: client.categoryId }]);
+    expect(listReviews(client)).toEqual([]);
   });
 });
 
 describe('a settled pending import that vanishes', () => {
   it('is flagged instead of waiting for approval', async () => {
-    const phone = createImportBudget();
-    await importBankRecords(phone, SETTLEMENT, { payeeName: 'Corner Market' });
+    const client = createImportBudget();
+    await importBankRecords(client, SETTLEMENT, { payeeName: 'Corner Market' });
 
-    await importBankRecords(phone, SETTLEMENT);
+    await importBankRecords(client, SETTLEMENT);
 
-    expect(listReviews(phone)).toMatchObject([{ record: { merchant: 'Corner Market' } }]);
+    expect(listReviews(client)).toMatchObject([{ record: { merchant: 'Corner Market' } }]);
   });
 });
 
-describe('a hold that vanishes', () => {
+describe('a pending charge that vanishes', () => {
   it('is flagged and not deleted', async () => {
-    const phone = await createPhoneWithHold();
+    const client = await createClientWithPendingCharge();
 
-    await importBankRecords(phone);
+    await importBankRecords(client);
 
-    expect(listReviews(phone)).toMatchObject([{ transaction: { amount: -4000 }, settlement: null }]);
+    expect(listReviews(client)).toMatchObject([{ transaction: { amount: -4000 }, settlement: null }]);
   });
 
   it('is flagged when another device imported it', async () => {
-    const { budget, accountId } = await createPhoneWithHold();
-    const otherPhone = { budget: createTestBudget(), accountId };
-    mergeBudgets(budget, otherPhone.budget);
+    const { budget, accountId } = await createClientWithPendingCharge();
+    const otherClient = { budget: createTestBudget(), accountId };
+    mergeBudgets(budget, otherClient.budget);
 
-    await importBankRecords(otherPhone);
+    await importBankRecords(otherClient);
 
-    expect(listReviews(otherPhone)).toMatchObject([{ record: { importedId: 'P1' } }]);
+    expect(listReviews(otherClient)).toMatchObject([{ record: { importedId: 'P1' } }]);
   });
 
   it('is no longer flagged when it returns', async () => {
-    const phone = await createPhoneWithHold();
-    await importBankRecords(phone);
+    const client = await createClientWithPendingCharge();
+    await importBankRecords(client);
 
-    await importBankRecords(phone, HOLD);
+    await importBankRecords(client, PENDING_CHARGE);
 
-    expect(listReviews(phone)).toEqual([]);
+    expect(listReviews(client)).toEqual([]);
   });
 
   it('is no longer flagged when the user clears it', async () => {
-    const phone = await createPhoneWithHold();
-    await importBankRecords(phone);
+    const client = await createClientWithPendingCharge();
+    await importBankRecords(client);
 
-    editTransaction(phone.budget, readPayments(phone)[0].id, { isCleared: true });
+    editTransaction(client.budget, readPayments(client)[0].id, { isCleared: true });
 
-    expect(listReviews(phone)).toEqual([]);
+    expect(listReviews(client)).toEqual([]);
   });
 
   it('does not hide an equal purchase once it is deleted as released on another device', async () => {
-    const phone = await createPhoneWithHold();
-    runCommand(phone.budget, (change) => deleteReleasedHold(change, readPayments(phone)[0].id));
+    const client = await createClientWithPendingCharge();
+    runCommand(client.budget, (change) => deleteReleasedPendingCharge(change, readPayments(client)[0].id));
 
-    await importBankRecords(phone, { ...SETTLEMENT, amount: '-40.00', date: '2027-01-04' });
+    await importBankRecords(client, { ...SETTLEMENT, amount: '-40.00', date: '2027-01-04' });
 
-    expect(countPendingImports(phone.budget.database)).toBe(1);
+    expect(countPendingImports(client.budget.database)).toBe(1);
   });
 
   it('is not flagged again after the user keeps it', async () => {
-    const phone = await createPhoneWithHold();
-    await importBankRecords(phone);
-    runOnReview(phone, dismissImportReview);
+    const client = await createClientWithPendingCharge();
+    await importBankRecords(client);
+    runOnReview(client, dismissImportReview);
 
-    await importBankRecords(phone);
+    await importBankRecords(client);
 
-    expect(listReviews(phone)).toEqual([]);
+    expect(listReviews(client)).toEqual([]);
   });
 });

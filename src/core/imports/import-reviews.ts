@@ -17,20 +17,22 @@ import { dismissReview, enqueueEntry, markMerged, markSaved, requeueOnUndo } fro
 import { listDuplicateImports } from './reviews/merge-duplicate-import';
 
 export interface ImportReview {
-  /** A hold or a pending import that its source no longer reports, unless `isLocked` or `duplicate` is set. */
+  /**
+   * A pending charge or a pending import that its source no longer reports, unless `isLocked` or `duplicate` is set.
+   */
   record: ImportRecord;
   /** The record settled at an amount that its transaction cannot take. */
   isLocked: boolean;
-  /** Null while the hold is a pending import. */
+  /** Null while the pending charge is a pending import. */
   transaction: Transaction | null;
-  /** The record under a new id that the hold probably became. */
+  /** The record under a new id that the pending charge probably became. */
   settlement: ImportRecord | null;
   /** A second transaction that was imported for the same record. */
   duplicate: Transaction | null;
 }
 
 export function listImportReviews(database: Database): ImportReview[] {
-  const holdReviews = listEntriesToReview(database).map((entry) => ({
+  const pendingChargeReviews = listEntriesToReview(database).map((entry) => ({
     record: entry.record,
     isLocked: entry.review === 'locked',
     transaction: findSavedTransaction(database, entry),
@@ -44,17 +46,20 @@ export function listImportReviews(database: Database): ImportReview[] {
     settlement: null,
     duplicate: copy,
   }));
-  return [...holdReviews, ...duplicateReviews];
+  return [...pendingChargeReviews, ...duplicateReviews];
 }
 
 function findSavedTransaction(database: Database, { status, transactionId }: ImportEntry): Transaction | null {
   return status === 'saved' ? findTransaction(database, transactionId) : null;
 }
 
-/** The later settled record from the same merchant whose amount is nearest to the hold's, unless the user kept both. */
-function findSettlement(database: Database, hold: ImportEntry): ImportEntry | null {
-  const { accountId, source, date, amount, merchant, isSettled } = hold.record;
-  if (hold.review !== 'missing' || isSettled || !canMerge(database, hold)) {
+/**
+ * Returns the later settled entry of the same merchant whose amount is nearest to that of `pendingCharge`, unless the
+ * user kept both.
+ */
+function findSettlement(database: Database, pendingCharge: ImportEntry): ImportEntry | null {
+  const { accountId, source, date, amount, merchant, isSettled } = pendingCharge.record;
+  if (pendingCharge.review !== 'missing' || isSettled || !canMerge(database, pendingCharge)) {
     return null;
   }
   const getDistance = ({ record }: ImportEntry): number => Math.abs((record.amount ?? 0) - (amount ?? 0));
@@ -62,7 +67,7 @@ function findSettlement(database: Database, hold: ImportEntry): ImportEntry | nu
   const candidates = listSettledEntries(database, { source, accountId, startDate: date }, endDate);
   const isSettlement = (entry: ImportEntry): boolean =>
     Math.sign(entry.record.amount ?? 0) === Math.sign(amount ?? 0) &&
-    !entry.possibleMatches.some(({ id }) => id === hold.record.id || id === hold.transactionId) &&
+    !entry.possibleMatches.some(({ id }) => id === pendingCharge.record.id || id === pendingCharge.transactionId) &&
     areMerchantsSimilar(entry.record.merchant, merchant) &&
     canMerge(database, entry);
   return candidates.sort((first, second) => getDistance(first) - getDistance(second)).find(isSettlement) ?? null;
@@ -73,8 +78,11 @@ function canMerge(database: Database, entry: ImportEntry): boolean {
   return transaction === null ? entry.status === 'queued' : !isAmountLocked(database, transaction);
 }
 
-/** Deletes the transaction of a released hold. Without its record, no device takes a later purchase for its settlement. */
-export function deleteReleasedHold(change: Change, transactionId: string): void {
+/**
+ * Deletes the transaction of a released pending charge. Without its record, no device takes a later purchase for its
+ * settlement.
+ */
+export function deleteReleasedPendingCharge(change: Change, transactionId: string): void {
   change.updateRow('transactions', transactionId, { raw_synced_data: null });
   deleteTransaction(change, transactionId);
 }
@@ -84,25 +92,28 @@ export function dismissImportReview({ database }: Change, importId: string): voi
   dismissReview(database, importId);
 }
 
-/** Makes a missing hold and its settlement one payment, with the settled amount and what the user set on the hold. */
-export function mergeHold(change: Change, holdId: string): void {
+/**
+ * Makes a missing pending charge and its settlement one payment, with the settled amount and what the user set on the
+ * pending charge.
+ */
+export function mergePendingCharge(change: Change, pendingChargeId: string): void {
   const { database } = change;
-  const hold = findEntry(database, holdId);
-  const settlement = hold && findSettlement(database, hold);
-  if (hold === null || settlement === null) {
-    throw new AppError('rowDeleted', `holdId ${holdId} has no settlement`);
+  const pendingCharge = findEntry(database, pendingChargeId);
+  const settlement = pendingCharge && findSettlement(database, pendingCharge);
+  if (pendingCharge === null || settlement === null) {
+    throw new AppError('rowDeleted', `pendingChargeId ${pendingChargeId} has no settlement`);
   }
-  const holdTransaction = findSavedTransaction(database, hold);
-  if (holdTransaction !== null) {
-    return settleTransaction(change, holdTransaction, settlement);
+  const pendingChargeTransaction = findSavedTransaction(database, pendingCharge);
+  if (pendingChargeTransaction !== null) {
+    return settleTransaction(change, pendingChargeTransaction, settlement);
   }
-  const entry = { ...settlement, choices: { ...hold.choices, ...settlement.choices } };
+  const entry = { ...settlement, choices: { ...pendingCharge.choices, ...settlement.choices } };
   if (entry.status === 'saved' && entry.transactionId !== null) {
     fillTransaction(change, entry, entry.transactionId, createImportDrafter(database, change.today));
   } else {
     enqueueEntry(database, entry);
   }
-  markMerged(database, hold);
+  markMerged(database, pendingCharge);
 }
 
 function settleTransaction(change: Change, transaction: Transaction, settlement: ImportEntry): void {
@@ -121,7 +132,7 @@ function settleTransaction(change: Change, transaction: Transaction, settlement:
   if (duplicate !== null && duplicate.id !== transaction.id) {
     // A merge keeps the row that has an imported id.
     change.updateRow('transactions', duplicate.id, { financial_id: null, imported_description: null });
-    if (mergeTransactions(change, transaction.id, duplicate.id) !== null) {
+    if (!mergeTransactions(change, transaction.id, duplicate.id).isOk) {
       deleteTransaction(change, duplicate.id);
     }
   }

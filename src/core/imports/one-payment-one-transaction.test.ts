@@ -38,11 +38,11 @@ function createOtherClient({ budget, accountId }) {
   return otherClient;
 }
 
-function insertEntry({ budget }, name, fields) {
+function insertManualTransaction({ budget }, name, fields) {
   return insertTransaction(budget, { amount: -2000, payeeId: insertPayee(budget, { name }), ...fields });
 }
 
-/** A transaction as the official app's bank sync stores it. */
+/** Inserts a transaction as the official app's bank sync stores it. */
 function insertOfficialImport({ budget }, amount, fields) {
   const record = createBankRecord({ amount: String(amount / 100), ...fields });
   const { transactionId: importedId, date, payeeName: importedPayee, booked: isCleared } = record;
@@ -86,7 +86,8 @@ describe('a bank id that is reused', () => {
 
     await importBankRecords(client, ...RENTS);
 
-    expect([readAmounts(client), countOpenImports(client)]).toEqual([[-80000, -80000, -80000], 0]);
+    expect(readAmounts(client)).toEqual([-80000, -80000, -80000]);
+    expect(countOpenImports(client)).toBe(0);
   });
 
   it('leaves the other payments pending when one is approved', async () => {
@@ -145,7 +146,8 @@ describe('a bank id that is reused', () => {
 
     await importBankRecords(client, { amount: '-40.00' }, { amount: '-1.50' });
 
-    expect([readAmounts(client), countOpenImports(client)]).toEqual([[-4000, -150], 0]);
+    expect(readAmounts(client)).toEqual([-4000, -150]);
+    expect(countOpenImports(client)).toBe(0);
   });
 
   it('asks when an equal payment of the week before is outside the download', async () => {
@@ -162,10 +164,8 @@ describe('a bank id that is reused', () => {
 
     await importBankRecords(client, {}, {});
 
-    expect([readAmounts(client), readQuestions(client)]).toMatchObject([
-      [-4000],
-      [{ match: { kind: 'repeatedRecord' } }],
-    ]);
+    expect(readAmounts(client)).toMatchObject([-4000]);
+    expect(readQuestions(client)).toMatchObject([{ match: { kind: 'repeatedRecord' } }]);
   });
 });
 
@@ -182,7 +182,8 @@ describe('a day whose ids the bank renumbers', () => {
     await importBankRecords(client, ...numberRecords(POWER, SALARY, COFFEE));
     await approveAllPendingImports(client.budget);
 
-    expect([readAmounts(client), countOpenImports(client)]).toEqual([[-8500, -400, 250000], 0]);
+    expect(readAmounts(client)).toEqual([-8500, -400, 250000]);
+    expect(countOpenImports(client)).toBe(0);
   });
 
   it('has one new payment on a client that did not see the earlier ids', async () => {
@@ -237,13 +238,13 @@ describe('a payment from a file import', () => {
   });
 });
 
-describe('a manual entry', () => {
+describe('a manual transaction', () => {
   const PARKING = { transactionId: 'P', amount: '-20.00', payeeName: 'City Parking', date: '2027-01-08' };
   const FLORIST = { transactionId: 'F', amount: '-20.00', payeeName: 'PINE FLORIST 0042', date: '2027-01-14' };
 
   function createClientWithFlorist() {
     const client = createClient();
-    insertEntry(client, 'Pine Florist', { date: '2027-01-12' });
+    insertManualTransaction(client, 'Pine Florist', { date: '2027-01-12' });
     return client;
   }
 
@@ -252,7 +253,8 @@ describe('a manual entry', () => {
 
     await importBankRecords(client, { ...FLORIST, payeeName: 'SQ *GRNHSE 8841' });
 
-    expect([readPayeeNames(client), countOpenImports(client)]).toEqual([['Pine Florist'], 0]);
+    expect(readPayeeNames(client)).toEqual(['Pine Florist']);
+    expect(countOpenImports(client)).toBe(0);
   });
 
   it('is a possible match for another merchant four days earlier', async () => {
@@ -274,12 +276,13 @@ describe('a manual entry', () => {
 
     await importBankRecords(client, ...records);
 
-    expect([readPayeeNames(client), countOpenImports(client)]).toEqual([['City Parking', 'Pine Florist'], 0]);
+    expect(readPayeeNames(client)).toEqual(['City Parking', 'Pine Florist']);
+    expect(countOpenImports(client)).toBe(0);
   });
 
   it('is only a possible match for a cryptic name when another payee fits too', async () => {
     const client = createClientWithFlorist();
-    insertEntry(client, 'Barber', { date: '2027-01-13' });
+    insertManualTransaction(client, 'Barber', { date: '2027-01-13' });
 
     await importBankRecords(client, { ...FLORIST, payeeName: 'SQ *GRNHSE 8841' });
 
@@ -296,7 +299,10 @@ describe('a manual entry', () => {
 
   it('does not take a record into one line of its split', async () => {
     const client = createClient();
-    insertEntry(client, 'Corner Market', { amount: -9000, children: [{ amount: -5000 }, { amount: -4000 }] });
+    insertManualTransaction(client, 'Corner Market', {
+      amount: -9000,
+      children: [{ amount: -5000 }, { amount: -4000 }],
+    });
 
     await importBankRecords(client, { amount: '-40.00' });
 
@@ -484,26 +490,27 @@ describe('a schedule of about 60.00 without a payee, and an import of 58.12', ()
   });
 });
 
-describe('a deleted hold', () => {
-  const HOLD = { transactionId: 'P1', booked: false, date: '2027-01-12' };
+describe('a deleted pending charge', () => {
+  const PENDING_CHARGE = { transactionId: 'P1', booked: false, date: '2027-01-12' };
 
-  async function createClientWithDeletedHold() {
+  async function createClientWithDeletedPendingCharge() {
     const client = createClient();
-    await importBankRecords(client, HOLD);
+    await importBankRecords(client, PENDING_CHARGE);
     removeTransaction(client.budget, readPayments(client)[0].id);
     return client;
   }
 
   it('stays deleted when it settles under a new id', async () => {
-    const client = await createClientWithDeletedHold();
+    const client = await createClientWithDeletedPendingCharge();
 
     await importBankRecords(client, { transactionId: 'B7' });
 
-    expect([readAmounts(client), countOpenImports(client)]).toEqual([[], 0]);
+    expect(readAmounts(client)).toEqual([]);
+    expect(countOpenImports(client)).toBe(0);
   });
 
   it('is a possible match when it settles under a new id at another amount', async () => {
-    const client = await createClientWithDeletedHold();
+    const client = await createClientWithDeletedPendingCharge();
 
     await importBankRecords(client, { transactionId: 'B7', amount: '-48.00' });
 
@@ -511,7 +518,7 @@ describe('a deleted hold', () => {
   });
 
   it('is only a possible match on a client that never received it', async () => {
-    const otherClient = createOtherClient(await createClientWithDeletedHold());
+    const otherClient = createOtherClient(await createClientWithDeletedPendingCharge());
 
     await importBankRecords(otherClient, { transactionId: 'B7' });
 
@@ -519,7 +526,7 @@ describe('a deleted hold', () => {
   });
 
   it('is only a possible match for an equal purchase after its release', async () => {
-    const client = await createClientWithDeletedHold();
+    const client = await createClientWithDeletedPendingCharge();
     await importBankRecords(client);
 
     await importBankRecords(client, { transactionId: 'B7' });
@@ -533,7 +540,7 @@ describe('an approval that was undone and repeated', () => {
     const client = createClient({ isAutomatic: false });
     await importBankRecords(client, {});
     runOnPendingImport(client, approvePendingImport);
-    undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
+    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
     runOnPendingImport(client, approvePendingImport);
 
     await importBankRecords(client, {}, { transactionId: 'T2' });

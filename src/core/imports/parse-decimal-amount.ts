@@ -13,7 +13,7 @@ export function parseDecimalAmount(decimal: string | number): Amount | null {
   return isValidAmount(amount) ? amount : null;
 }
 
-/** A budget without a currency accepts every currency. */
+/** Returns whether `currencyCode` is the budget's. A budget without a currency accepts every code. */
 export function isBudgetCurrency(currencyCode: string, budgetCurrencyCode: string): boolean {
   return budgetCurrencyCode === '' || currencyCode === budgetCurrencyCode;
 }

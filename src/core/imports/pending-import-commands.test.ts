@@ -34,113 +34,113 @@ import {
   editPendingImport,
 } from './pending-import-commands';
 
-async function createPhoneWithImport(fields = {}) {
-  const phone = createImportBudget();
-  await importBankRecords(phone, fields);
-  return phone;
+async function createClientWithImport(fields = {}) {
+  const client = createImportBudget();
+  await importBankRecords(client, fields);
+  return client;
 }
 
-function createOtherPhone({ budget, accountId }) {
-  const otherPhone = { budget: createTestBudget(), accountId };
-  mergeBudgets(budget, otherPhone.budget);
-  return otherPhone;
+function createOtherClient({ budget, accountId }) {
+  const otherClient = { budget: createTestBudget(), accountId };
+  mergeBudgets(budget, otherClient.budget);
+  return otherClient;
 }
 
 describe('approving', () => {
   it('keeps the chosen payee and category across a later sync', async () => {
-    const phone = await createPhoneWithImport({ booked: false });
-    const [payeeId, categoryId] = [insertPayee(phone.budget), insertCategory(phone.budget)];
-    runOnPendingImport(phone, editPendingImport, { payee: { payeeId, newPayeeName: null }, categoryId });
-    await importBankRecords(phone, { amount: '-48.00' });
+    const client = await createClientWithImport({ booked: false });
+    const [payeeId, categoryId] = [insertPayee(client.budget), insertCategory(client.budget)];
+    runOnPendingImport(client, editPendingImport, { payee: { payeeId, newPayeeName: null }, categoryId });
+    await importBankRecords(client, { amount: '-48.00' });
 
-    runOnPendingImport(phone, approvePendingImport);
+    runOnPendingImport(client, approvePendingImport);
 
-    expect(readPayments(phone)).toMatchObject([{ amount: -4800, payeeId, categoryId }]);
+    expect(readPayments(client)).toMatchObject([{ amount: -4800, payeeId, categoryId }]);
   });
 
   it('prefers the chosen category to a rule’s', async () => {
-    const phone = await createPhoneWithImport();
-    insertRule(phone.budget, { actions: [createSetAction('category', insertCategory(phone.budget))] });
-    const categoryId = insertCategory(phone.budget, { name: 'Fuel' });
+    const client = await createClientWithImport();
+    insertRule(client.budget, { actions: [createSetAction('category', insertCategory(client.budget))] });
+    const categoryId = insertCategory(client.budget, { name: 'Fuel' });
 
-    runOnPendingImport(phone, approvePendingImport, { categoryId });
+    runOnPendingImport(client, approvePendingImport, { categoryId });
 
-    expect(readPayments(phone)).toMatchObject([{ categoryId }]);
+    expect(readPayments(client)).toMatchObject([{ categoryId }]);
   });
 
   it('runs the rules of the chosen payee', async () => {
-    const phone = await createPhoneWithImport();
-    const [payeeId, categoryId] = [insertPayee(phone.budget), insertCategory(phone.budget)];
-    insertPayeeRule(phone.budget, payeeId, createSetAction('category', categoryId));
+    const client = await createClientWithImport();
+    const [payeeId, categoryId] = [insertPayee(client.budget), insertCategory(client.budget)];
+    insertPayeeRule(client.budget, payeeId, createSetAction('category', categoryId));
 
-    runOnPendingImport(phone, approvePendingImport, { payee: { payeeId, newPayeeName: null } });
+    runOnPendingImport(client, approvePendingImport, { payee: { payeeId, newPayeeName: null } });
 
-    expect(readPayments(phone)).toMatchObject([{ categoryId }]);
+    expect(readPayments(client)).toMatchObject([{ categoryId }]);
   });
 
-  it('keeps cleared notes empty when the hold settles', async () => {
-    const phone = await createPhoneWithImport({ booked: false, notes: 'FUEL' });
-    runOnPendingImport(phone, approvePendingImport, { notes: '' });
+  it('keeps cleared notes empty when the pending charge settles', async () => {
+    const client = await createClientWithImport({ booked: false, notes: 'FUEL' });
+    runOnPendingImport(client, approvePendingImport, { notes: '' });
 
-    await importBankRecords(phone, { notes: 'FUEL' });
+    await importBankRecords(client, { notes: 'FUEL' });
 
-    expect(readPayments(phone)).toMatchObject([{ notes: null }]);
+    expect(readPayments(client)).toMatchObject([{ notes: null }]);
   });
 
   it('saves a transfer', async () => {
-    const phone = await createPhoneWithImport();
-    const cashId = insertAccount(phone.budget, { name: 'Cash' });
+    const client = await createClientWithImport();
+    const cashId = insertAccount(client.budget, { name: 'Cash' });
 
-    runOnPendingImport(phone, approvePendingImport, {
-      payee: { payeeId: getTransferPayeeId(phone.budget, cashId), newPayeeName: null },
+    runOnPendingImport(client, approvePendingImport, {
+      payee: { payeeId: getTransferPayeeId(client.budget, cashId), newPayeeName: null },
     });
 
-    expect(readPayments(phone)).toMatchObject([{ amount: -4000 }, { accountId: cashId, amount: 4000 }]);
+    expect(readPayments(client)).toMatchObject([{ amount: -4000 }, { accountId: cashId, amount: 4000 }]);
   });
 
   it('matches a transaction that was entered meanwhile', async () => {
-    const phone = await createPhoneWithImport();
-    const id = insertTransaction(phone.budget, { amount: -4000 });
+    const client = await createClientWithImport();
+    const id = insertTransaction(client.budget, { amount: -4000 });
 
-    runOnPendingImport(phone, approvePendingImport);
+    runOnPendingImport(client, approvePendingImport);
 
-    expect(readPayments(phone)).toMatchObject([{ id, importedId: 'T1' }]);
+    expect(readPayments(client)).toMatchObject([{ id, importedId: 'T1' }]);
   });
 
   it('works again after an undo', async () => {
-    const phone = await createPhoneWithImport();
-    runOnPendingImport(phone, approvePendingImport);
-    undoHistoryEntry(phone.budget, getLatestEntryId(phone.budget));
+    const client = await createClientWithImport();
+    runOnPendingImport(client, approvePendingImport);
+    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
 
-    runOnPendingImport(phone, approvePendingImport);
+    runOnPendingImport(client, approvePendingImport);
 
-    expect(readPayments(phone)).toMatchObject([{ importedId: 'T1', payeeId: expect.any(String) }]);
+    expect(readPayments(client)).toMatchObject([{ importedId: 'T1', payeeId: expect.any(String) }]);
   });
 
   it('leaves an import whose entered amount is 0', () => {
-    const phone = createImportBudget();
-    logTransaction(phone.budget, { invocationId: '1', amountText: '', accountId: phone.accountId });
+    const client = createImportBudget();
+    logTransaction(client.budget, { invocationId: '1', amountText: '', accountId: client.accountId });
 
-    runOnPendingImport(phone, approvePendingImport, { magnitude: 0 });
+    runOnPendingImport(client, approvePendingImport, { magnitude: 0 });
 
-    expect(readPendingImports(phone)).toMatchObject([{ rejection: 'amountMissing' }]);
+    expect(readPendingImports(client)).toMatchObject([{ rejection: 'amountMissing' }]);
   });
 
   it('all leaves an import without an account', async () => {
-    const phone = await createPhoneWithImport();
-    logTransaction(phone.budget, { invocationId: '1', amountText: '5.00' });
+    const client = await createClientWithImport();
+    logTransaction(client.budget, { invocationId: '1', amountText: '5.00' });
 
-    await approveAllPendingImports(phone.budget);
+    await approveAllPendingImports(client.budget);
 
-    expect(readPendingImports(phone)).toMatchObject([{ rejection: 'accountMissing' }]);
+    expect(readPendingImports(client)).toMatchObject([{ rejection: 'accountMissing' }]);
   });
 });
 
 describe('approveAllPendingImports', () => {
   async function approveSixtyImports() {
-    const phone = createImportBudget();
-    await importBankRecords(phone, ...Array.from({ length: 60 }, (_, index) => ({ transactionId: `T${index}` })));
-    return { ...phone, ...(await approveAllPendingImports(phone.budget)) };
+    const client = createImportBudget();
+    await importBankRecords(client, ...Array.from({ length: 60 }, (_, index) => ({ transactionId: `T${index}` })));
+    return { ...client, ...(await approveAllPendingImports(client.budget)) };
   }
 
   it('writes one History entry for several chunks', async () => {
@@ -148,174 +148,176 @@ describe('approveAllPendingImports', () => {
 
     const descriptions = listHistoryEntries(budget.database, 10).map(({ description }) => description);
 
-    expect(descriptions.filter((description) => description === 'Approved imports')).toHaveLength(1);
+    expect(descriptions.filter(({ type }) => type === 'approveAllImports')).toHaveLength(1);
   });
 
   it('returns every import to the list with one undo', async () => {
-    const phone = await approveSixtyImports();
+    const client = await approveSixtyImports();
 
-    undoHistoryEntry(phone.budget, phone.historyEntryId);
+    await undoHistoryEntry(client.budget, client.historyEntryId);
 
-    expect([readPayments(phone).length, readPendingImports(phone).length]).toEqual([0, 60]);
+    expect(readPayments(client)).toHaveLength(0);
+    expect(readPendingImports(client)).toHaveLength(60);
   });
 });
 
 describe('discarding', () => {
   it('persists across a later sync', async () => {
-    const phone = await createPhoneWithImport();
-    runOnPendingImport(phone, discardPendingImport);
+    const client = await createClientWithImport();
+    runOnPendingImport(client, discardPendingImport);
 
-    await importBankRecords(phone, {});
+    await importBankRecords(client, {});
 
-    expect(readPendingImports(phone)).toEqual([]);
+    expect(readPendingImports(client)).toEqual([]);
   });
 
   it('can be undone', async () => {
-    const phone = await createPhoneWithImport();
-    runOnPendingImport(phone, discardPendingImport);
+    const client = await createClientWithImport();
+    runOnPendingImport(client, discardPendingImport);
 
-    undoHistoryEntry(phone.budget, getLatestEntryId(phone.budget));
+    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
 
-    expect(readPendingImports(phone)).toHaveLength(1);
+    expect(readPendingImports(client)).toHaveLength(1);
   });
 });
 
-describe('two phones', () => {
-  /** Approves on the next day, so that this phone's cells win the merge. */
-  function approveLater(phone) {
-    phone.budget.clock.setToday('2027-01-16');
-    runOnPendingImport(phone, approvePendingImport);
+describe('two clients', () => {
+  /** Approves on the next day, so that this client's cells win the merge. */
+  function approveLater(client) {
+    client.budget.clock.setToday('2027-01-16');
+    runOnPendingImport(client, approvePendingImport);
   }
 
   it('create one transaction and one payee when both approve a record', async () => {
-    const phone = await createPhoneWithImport();
-    const otherPhone = createOtherPhone(phone);
-    await importBankRecords(otherPhone, {});
-    runOnPendingImport(phone, approvePendingImport);
-    runOnPendingImport(otherPhone, approvePendingImport);
+    const client = await createClientWithImport();
+    const otherClient = createOtherClient(client);
+    await importBankRecords(otherClient, {});
+    runOnPendingImport(client, approvePendingImport);
+    runOnPendingImport(otherClient, approvePendingImport);
 
-    mergeBudgets(phone.budget, otherPhone.budget);
+    mergeBudgets(client.budget, otherClient.budget);
 
-    expect([readPayments(phone).length, listOrdinaryPayees(phone.budget.database).length]).toEqual([1, 1]);
+    expect(readPayments(client)).toHaveLength(1);
+    expect(listOrdinaryPayees(client.budget.database)).toHaveLength(1);
   });
 
   it.each([
     ['approves', approvePendingImport],
     ['discards', discardPendingImport],
   ])('drop a pending import when the other %s it', async (_name, command) => {
-    const phone = await createPhoneWithImport();
-    const otherPhone = createOtherPhone(phone);
-    await importBankRecords(otherPhone, {});
-    runOnPendingImport(otherPhone, command);
+    const client = await createClientWithImport();
+    const otherClient = createOtherClient(client);
+    await importBankRecords(otherClient, {});
+    runOnPendingImport(otherClient, command);
 
-    mergeBudgets(phone.budget, otherPhone.budget);
+    mergeBudgets(client.budget, otherClient.budget);
 
-    expect(readPendingImports(phone)).toEqual([]);
+    expect(readPendingImports(client)).toEqual([]);
   });
 
   it('keep both payments when each approves another one under the same id', async () => {
-    const phone = await createPhoneWithImport({ amount: '-50.00', date: '2027-01-01' });
-    const otherPhone = createOtherPhone(phone);
-    await importBankRecords(otherPhone, { amount: '-65.00' });
-    runOnPendingImport(phone, approvePendingImport);
-    approveLater(otherPhone);
+    const client = await createClientWithImport({ amount: '-50.00', date: '2027-01-01' });
+    const otherClient = createOtherClient(client);
+    await importBankRecords(otherClient, { amount: '-65.00' });
+    runOnPendingImport(client, approvePendingImport);
+    approveLater(otherClient);
 
-    mergeBudgets(phone.budget, otherPhone.budget);
+    mergeBudgets(client.budget, otherClient.budget);
 
-    expect(readAmounts(phone)).toEqual([-6500, -5000]);
+    expect(readAmounts(client)).toEqual([-6500, -5000]);
   });
 
-  it('offer to merge an outdated hold that the other approved with its settlement', async () => {
-    const phone = await createPhoneWithImport({ amount: '-48.00' });
-    const otherPhone = createOtherPhone(phone);
-    await importBankRecords(otherPhone, { amount: '-40.00', booked: false });
-    runOnPendingImport(phone, approvePendingImport);
-    approveLater(otherPhone);
+  it('offer to merge an outdated pending charge that the other approved with its settlement', async () => {
+    const client = await createClientWithImport({ amount: '-48.00' });
+    const otherClient = createOtherClient(client);
+    await importBankRecords(otherClient, { amount: '-40.00', booked: false });
+    runOnPendingImport(client, approvePendingImport);
+    approveLater(otherClient);
 
-    mergeBudgets(phone.budget, otherPhone.budget);
+    mergeBudgets(client.budget, otherClient.budget);
 
-    expect(listImportReviews(phone.budget.database)).toMatchObject([
+    expect(listImportReviews(client.budget.database)).toMatchObject([
       { transaction: { amount: -4800 }, duplicate: { amount: -4000 } },
     ]);
   });
 
   it('keep a transfer that the other approves as a purchase', async () => {
-    const phone = await createPhoneWithImport();
-    const payeeId = getTransferPayeeId(phone.budget, insertAccount(phone.budget, { name: 'Cash' }));
-    const otherPhone = createOtherPhone(phone);
-    await importBankRecords(otherPhone, {});
-    runOnPendingImport(phone, approvePendingImport, { payee: { payeeId, newPayeeName: null } });
-    approveLater(otherPhone);
-    mergeBudgets(phone.budget, otherPhone.budget);
+    const client = await createClientWithImport();
+    const payeeId = getTransferPayeeId(client.budget, insertAccount(client.budget, { name: 'Cash' }));
+    const otherClient = createOtherClient(client);
+    await importBankRecords(otherClient, {});
+    runOnPendingImport(client, approvePendingImport, { payee: { payeeId, newPayeeName: null } });
+    approveLater(otherClient);
+    mergeBudgets(client.budget, otherClient.budget);
 
-    await importBankRecords(otherPhone, {});
+    await importBankRecords(otherClient, {});
 
-    expect(readPayments(otherPhone)).toContainEqual(
+    expect(readPayments(otherClient)).toContainEqual(
       expect.objectContaining({ amount: -4000, payeeId, transferId: expect.any(String) }),
     );
   });
 
-  it('do not count a hold that the other stored with further fields as updated', async () => {
-    const phone = await createPhoneWithImport({ booked: false, cleared: false });
-    runOnPendingImport(phone, approvePendingImport);
+  it('do not count a pending charge that the other stored with further fields as updated', async () => {
+    const client = await createClientWithImport({ booked: false, cleared: false });
+    runOnPendingImport(client, approvePendingImport);
 
-    const { updatedCount } = await importBankRecords(createOtherPhone(phone), { booked: false });
+    const { updatedCount } = await importBankRecords(createOtherClient(client), { booked: false });
 
     expect(updatedCount).toBe(0);
   });
 
   it('do not import what the other discarded', async () => {
-    const phone = await createPhoneWithImport();
-    runOnPendingImport(phone, discardPendingImport);
+    const client = await createClientWithImport();
+    runOnPendingImport(client, discardPendingImport);
 
-    const counts = await importBankRecords(createOtherPhone(phone), {});
+    const counts = await importBankRecords(createOtherClient(client), {});
 
     expect(counts).toEqual({ addedCount: 0, updatedCount: 0, queuedCount: 0 });
   });
 
   it('do not overwrite the other’s corrections', async () => {
-    const phone = await createPhoneWithImport({ notes: 'FUEL' });
-    runOnPendingImport(phone, approvePendingImport);
-    editTransaction(phone.budget, readPayments(phone)[0].id, { notes: null, amount: -3500 });
-    const otherPhone = createOtherPhone(phone);
+    const client = await createClientWithImport({ notes: 'FUEL' });
+    runOnPendingImport(client, approvePendingImport);
+    editTransaction(client.budget, readPayments(client)[0].id, { notes: null, amount: -3500 });
+    const otherClient = createOtherClient(client);
 
-    await importBankRecords(otherPhone, { notes: 'FUEL' });
+    await importBankRecords(otherClient, { notes: 'FUEL' });
 
-    expect(readPayments(otherPhone)).toMatchObject([{ notes: null, amount: -3500 }]);
+    expect(readPayments(otherClient)).toMatchObject([{ notes: null, amount: -3500 }]);
   });
 });
 
 describe('a recovery from a sync reset', () => {
-  async function recoverInto(phone, newCopy, shouldApplyChanges = true) {
+  async function recoverInto(client, newCopy, shouldApplyChanges = true) {
     newCopy.budget.database.runScript('DELETE FROM messages_crdt; DELETE FROM transactions WHERE tombstone = 1');
-    await replayChanges(phone.budget, newCopy.budget, { shouldApplyChanges, onReplayed: () => undefined });
+    await replayChanges(client.budget, newCopy.budget, { shouldApplyChanges, onReplayed: () => undefined });
     return newCopy;
   }
 
   it('keeps pending imports with their edits', async () => {
-    const phone = await createPhoneWithImport();
-    runOnPendingImport(phone, editPendingImport, { notes: 'Road trip' });
+    const client = await createClientWithImport();
+    runOnPendingImport(client, editPendingImport, { notes: 'Road trip' });
 
-    const newCopy = await recoverInto(phone, createOtherPhone(phone));
+    const newCopy = await recoverInto(client, createOtherClient(client));
 
     expect(readPendingImports(newCopy)).toMatchObject([{ amount: -4000, notes: 'Road trip' }]);
   });
 
   it('queues an import again when its approval is not applied', async () => {
-    const phone = await createPhoneWithImport();
-    const newCopy = createOtherPhone(phone);
-    runOnPendingImport(phone, approvePendingImport);
+    const client = await createClientWithImport();
+    const newCopy = createOtherClient(client);
+    runOnPendingImport(client, approvePendingImport);
 
-    await recoverInto(phone, newCopy, false);
+    await recoverInto(client, newCopy, false);
 
     expect(readPendingImports(newCopy)).toHaveLength(1);
   });
 
   it('keeps a deleted import deleted without its tombstone', async () => {
-    const phone = await createPhoneWithImport();
-    runOnPendingImport(phone, approvePendingImport);
-    removeTransaction(phone.budget, readPayments(phone)[0].id);
-    const newCopy = await recoverInto(phone, createOtherPhone(phone), false);
+    const client = await createClientWithImport();
+    runOnPendingImport(client, approvePendingImport);
+    removeTransaction(client.budget, readPayments(client)[0].id);
+    const newCopy = await recoverInto(client, createOtherClient(client), false);
 
     await importBankRecords(newCopy, {});
 

@@ -20,7 +20,7 @@ import {
 } from './queue/queries';
 import { markDiscarded, requeueOnUndo } from './queue/transitions';
 
-/** With a new account, amount or date, the import may match a transaction and leave the queue. */
+/** Applies `edits`. With a new account, amount or date, the import may match a transaction and leave the queue. */
 export function editPendingImport(change: Change, importId: string, edits: ImportEdits): void {
   editPendingImports(change, [importId], edits);
 }
@@ -57,7 +57,7 @@ export async function approveAllPendingImports(budget: Budget): Promise<Committe
   };
 }
 
-/** A record with an imported id leaves a deleted transaction, so that no other device imports it either. */
+/** Discards `importId`. A record with an imported id leaves a tombstone, so that no other device imports it. */
 export function discardPendingImport(change: Change, importId: string): void {
   const entry = getPendingEntry(change.database, importId);
   const { accountId, importedId, date, amount, merchant: importedPayee, rawSyncedData } = entry.record;

@@ -70,7 +70,7 @@ export function listPendingImports(database: Database, today: CalendarDate, limi
   return listEntriesToApprove(database, limit).map((entry) => toPendingImport(database, entry, draftImport));
 }
 
-/** The pending import as it would be with `edits`, or null when it is no longer pending. */
+/** Returns the pending import as it would be with `edits`, or null when it is no longer pending. */
 export function previewPendingImport(
   database: Database,
   importId: string,
@@ -112,7 +112,7 @@ function toPendingImport(database: Database, entry: ImportEntry, draftImport: Dr
   };
 }
 
-/** The records that wait in Pending Imports, without those that their source has withdrawn. */
+/** Returns the records that wait in Pending Imports, without those that their source has withdrawn. */
 export function listPendingRecords(database: Database): ImportRecord[] {
   return listPendingEntries(database).flatMap(({ record, review }) => (review === 'missing' ? [] : record));
 }

@@ -18,7 +18,7 @@ interface SourcePolicy {
 const FULL_WINDOW = { earlierDayCount: MAX_MATCH_DAY_COUNT, laterDayCount: MAX_MATCH_DAY_COUNT };
 
 export const SOURCE_POLICIES: Record<ImportSource, SourcePolicy> = {
-  // A message can be pasted days after it arrived.
+  // A bank message can be pasted days after it arrived.
   message: { kind: 'capture', priority: 1, matchWindow: FULL_WINDOW, approval: 'required' },
   // A bank's date precedes the day of a tap only because of time zones.
   tap: { kind: 'capture', priority: 2, matchWindow: { ...FULL_WINDOW, earlierDayCount: 1 }, approval: 'none' },

@@ -47,7 +47,7 @@ describe('Bank Sync', () => {
     expect(screen.getByText('No linked accounts')).toBeOnTheScreen();
   });
 
-  it('refuses text that is not a setup token', async () => {
+  it('rejects text that is not a setup token', async () => {
     await renderBankSync(createImportBudget(), { bank: { isConfigured: false } });
     await pressButton('Enter Setup Token');
     await fillField('Setup token', 'not a token');
@@ -142,7 +142,7 @@ describe('Bank Sync', () => {
 });
 
 describe('Card & Account Mapping', () => {
-  it('shows why the digits are refused', async () => {
+  it('shows why the digits are rejected', async () => {
     const client = createImportBudget();
     mapCard(client, 'message', '4410');
     await renderApp(client.budget, '/card-mapping');

@@ -42,7 +42,7 @@ export function ImportQuestionCard({
       <PaymentRow name={merchant} label={describeSource(t, record)} date={record.date} amount={amount} />
       <PaymentRow
         name={names.payees[match.payeeId ?? '']?.name ?? match.name ?? t('No payee')}
-        label={MATCH_LABELS[match.kind]}
+        label={MATCH_LABELS[match.kind](t)}
         date={match.date}
         amount={match.amount}
       />

@@ -4,9 +4,9 @@ import { formatDate, type DateFormat } from '../../core/foundation/dates/format-
 import type { Translator } from '../../core/foundation/i18n/translator';
 import type { Amount } from '../../core/foundation/money/amount';
 import {
-  deleteReleasedHold,
+  deleteReleasedPendingCharge,
   dismissImportReview,
-  mergeHold,
+  mergePendingCharge,
   type ImportReview,
 } from '../../core/imports/import-reviews';
 import { mergeDuplicateImport } from '../../core/imports/reviews/merge-duplicate-import';
@@ -31,7 +31,7 @@ export function ImportReviewCard({ review }: { review: ImportReview }): ReactEle
 
   function getAction(): ReviewAction {
     if (canMerge) {
-      const mergeRecord = duplicate === null ? mergeHold : mergeDuplicateImport;
+      const mergeRecord = duplicate === null ? mergePendingCharge : mergeDuplicateImport;
       return {
         label: t('Same Payment'),
         onPress: () =>
@@ -52,7 +52,7 @@ export function ImportReviewCard({ review }: { review: ImportReview }): ReactEle
       label: t('Delete'),
       onPress: () =>
         resolveReview({ type: 'deleteReviewedImport', ...reviewedRecord }, (change) =>
-          deleteReleasedHold(change, transaction.id),
+          deleteReleasedPendingCharge(change, transaction.id),
         ),
     };
   }

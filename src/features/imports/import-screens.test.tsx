@@ -34,9 +34,9 @@ describe('the wallet', () => {
   });
 
   it('imports an account once it is linked', async () => {
-    const phone = createImportBudget();
-    const record = { ...new FakeWalletSource().accounts[0].records[0], time: phone.budget.clock.getCurrentTime() };
-    await renderBankSync(phone, { wallet: { listRecords: async () => [record] } });
+    const client = createImportBudget();
+    const record = { ...new FakeWalletSource().accounts[0].records[0], time: client.budget.clock.getCurrentTime() };
+    await renderBankSync(client, { wallet: { listRecords: async () => [record] } });
     await pressButton('Connect Wallet');
     await pressButton(/^Apple Card/);
 
@@ -46,13 +46,13 @@ describe('the wallet', () => {
   });
 
   it('matches a transaction that the sync before a manual import receives', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
+    const client = createImportBudget({ isAutomatic: true });
     const [walletAccount] = new FakeWalletSource().accounts;
-    const time = phone.budget.clock.getCurrentTime();
+    const time = client.budget.clock.getCurrentTime();
     const record = { ...walletAccount.records[0], time, amountText: '6.50', isCredit: false };
-    const { runtime } = await renderBankSync(phone, { wallet: { listRecords: async () => [record] } });
+    const { runtime } = await renderBankSync(client, { wallet: { listRecords: async () => [record] } });
     jest.spyOn(runtime.state.getState().session.syncScheduler, 'syncNow').mockImplementationOnce(async () => {
-      insertTransaction(phone.budget, { amount: -650 });
+      insertTransaction(client.budget, { amount: -650 });
       return null;
     });
     await pressButton('Connect Wallet');
@@ -73,32 +73,38 @@ describe('the wallet', () => {
 
 describe('Pending Imports', () => {
   async function renderImport(fields = {}, path = '/pending-imports') {
-    const phone = createImportBudget();
-    insertCategory(phone.budget);
-    insertAccount(phone.budget, { name: 'Cash' });
-    await importBankRecords(phone, fields);
-    return { ...phone, ...(await renderApp(phone.budget, path)) };
+    const client = createImportBudget();
+    insertCategory(client.budget);
+    insertAccount(client.budget, { name: 'Cash' });
+    await importBankRecords(client, fields);
+    return { ...client, ...(await renderApp(client.budget, path)) };
   }
 
   async function renderTap(fields) {
-    const phone = createImportBudget();
-    mapCard(phone, 'tap', 'Visa');
-    logTransaction(phone.budget, { invocationId: '1', amountText: '4.50', merchant: 'Kiosk', card: 'Visa', ...fields });
-    return { ...phone, ...(await renderApp(phone.budget, '/pending-imports')) };
+    const client = createImportBudget();
+    mapCard(client, 'tap', 'Visa');
+    logTransaction(client.budget, {
+      invocationId: '1',
+      amountText: '4.50',
+      merchant: 'Kiosk',
+      card: 'Visa',
+      ...fields,
+    });
+    return { ...client, ...(await renderApp(client.budget, '/pending-imports')) };
   }
 
   async function renderQuestion() {
-    const phone = createImportBudget({ isAutomatic: true });
-    insertTransaction(phone.budget, { amount: -4000, payeeId: insertPayee(phone.budget, { name: 'Pine Florist' }) });
-    await importBankRecords(phone, { date: '2027-01-11' });
-    return { ...phone, ...(await renderApp(phone.budget, '/pending-imports')) };
+    const client = createImportBudget({ isAutomatic: true });
+    insertTransaction(client.budget, { amount: -4000, payeeId: insertPayee(client.budget, { name: 'Pine Florist' }) });
+    await importBankRecords(client, { date: '2027-01-11' });
+    return { ...client, ...(await renderApp(client.budget, '/pending-imports')) };
   }
 
   async function renderMessage(text) {
-    const phone = createImportBudget();
-    mapCard(phone, 'message', '4410');
-    importBankMessage(phone.budget, { invocationId: '1', text });
-    return { ...phone, ...(await renderApp(phone.budget, '/pending-imports')) };
+    const client = createImportBudget();
+    mapCard(client, 'message', '4410');
+    importBankMessage(client.budget, { invocationId: '1', text });
+    return { ...client, ...(await renderApp(client.budget, '/pending-imports')) };
   }
 
   async function pasteMessage(text) {
@@ -118,13 +124,13 @@ describe('Pending Imports', () => {
   it.each(['Approve Fuel Stop', 'Approve All'])(
     'saves the transaction without an error after a double tap on %s',
     async (label) => {
-      const phone = await renderImport();
+      const client = await renderImport();
 
       await pressButtonTwice(label);
       await findButton('Undo');
 
       expect(screen.queryByText(/^Not saved|^Approved 0/)).not.toBeOnTheScreen();
-      expect(readPayments(phone)).toHaveLength(1);
+      expect(readPayments(client)).toHaveLength(1);
     },
   );
 
@@ -140,24 +146,24 @@ describe('Pending Imports', () => {
   });
 
   it('approves without the notes that were cleared', async () => {
-    const phone = await renderImport({ notes: 'FUEL STOP 22' });
+    const client = await renderImport({ notes: 'FUEL STOP 22' });
     await pressButton(/^Fuel Stop/);
     await pressButton('Clear notes');
 
     await pressButton('Approve');
 
-    expect(readPayments(phone)).toMatchObject([{ notes: null }]);
+    expect(readPayments(client)).toMatchObject([{ notes: null }]);
   });
 
   it('saves an import as a transfer', async () => {
-    const phone = await renderImport();
+    const client = await renderImport();
     await pressButton(/^Fuel Stop/);
     await pressButton(/^Transfer To/);
     await pressButton(/^Cash/);
 
     await pressButton('Approve');
 
-    expect(readPayments(phone).map(({ amount }) => amount)).toEqual([-4000, 4000]);
+    expect(readPayments(client).map(({ amount }) => amount)).toEqual([-4000, 4000]);
   });
 
   it('discards an import and closes only the editor after a double tap', async () => {
@@ -170,13 +176,13 @@ describe('Pending Imports', () => {
   });
 
   it('asks before it discards a tap', async () => {
-    const phone = await renderTap({ card: 'Travel Card' });
-    phone.services.controls.confirmAction.mockResolvedValue(false);
+    const client = await renderTap({ card: 'Travel Card' });
+    client.services.controls.confirmAction.mockResolvedValue(false);
     await pressButton(/^Kiosk/);
 
     await pressButton('Discard Import');
 
-    expect(readPendingImports(phone)).toHaveLength(1);
+    expect(readPendingImports(client)).toHaveLength(1);
   });
 
   it('maps an unmapped card in place', async () => {
@@ -189,7 +195,7 @@ describe('Pending Imports', () => {
   });
 
   it('takes the amount of an unreadable tap', async () => {
-    const phone = await renderTap({ amountText: '' });
+    const client = await renderTap({ amountText: '' });
     await pressButton('Fix');
     await pressButton(/^Amount/);
     await pressKeys('6');
@@ -197,7 +203,7 @@ describe('Pending Imports', () => {
 
     await pressButton('Approve');
 
-    expect(readPayments(phone)).toMatchObject([{ amount: -600 }]);
+    expect(readPayments(client)).toMatchObject([{ amount: -600 }]);
   });
 
   it('hides an amount’s text with Hide Balances', async () => {
@@ -212,16 +218,16 @@ describe('Pending Imports', () => {
     ['Same Payment', [{ transactionId: 'B7', amount: '-48.00' }], [-4800]],
     ['Keep', [], [-4000]],
     ['Delete', [], []],
-  ])('resolves a missing hold once after a double tap on %s', async (label, records, expectedAmounts) => {
-    const phone = createImportBudget({ isAutomatic: true });
-    await importBankRecords(phone, { booked: false });
-    await importBankRecords(phone, ...records);
-    await renderApp(phone.budget, '/pending-imports');
+  ])('resolves a missing pending charge once after a double tap on %s', async (label, records, expectedAmounts) => {
+    const client = createImportBudget({ isAutomatic: true });
+    await importBankRecords(client, { booked: false });
+    await importBankRecords(client, ...records);
+    await renderApp(client.budget, '/pending-imports');
 
     await pressButtonTwice(label);
 
     expect(screen.getByText(/^Nothing to review|^Not saved/)).toHaveTextContent('Nothing to review');
-    expect(readPayments(phone).map(({ amount }) => amount)).toEqual(expectedAmounts);
+    expect(readPayments(client).map(({ amount }) => amount)).toEqual(expectedAmounts);
   });
 
   it('shows both payments of a question', async () => {
@@ -235,42 +241,42 @@ describe('Pending Imports', () => {
     ['Same Payment', [-4000]],
     ['Keep Both', [-4000, -4000]],
   ])('answers a question with %s', async (label, expectedAmounts) => {
-    const phone = await renderQuestion();
+    const client = await renderQuestion();
 
     await pressButton(label);
 
-    expect(readAmounts(phone)).toEqual(expectedAmounts);
+    expect(readAmounts(client)).toEqual(expectedAmounts);
   });
 
   it('changes the direction of a message', async () => {
-    const phone = await renderMessage(SPENT_MESSAGE);
+    const client = await renderMessage(SPENT_MESSAGE);
     await pressButton(/^TACO HARBOR/);
     await fireEvent.press(screen.getByRole('radio', { name: 'Received' }));
 
     await pressButton('Approve');
 
-    expect(readAmounts(phone)).toEqual([1200]);
+    expect(readAmounts(client)).toEqual([1200]);
   });
 
   it('imports a message again with Import Anyway', async () => {
-    const phone = await renderMessage('');
+    const client = await renderMessage('');
     await pasteMessage(SPENT_MESSAGE);
     await pasteMessage(SPENT_MESSAGE);
 
     await pressButton('Import Anyway');
 
-    expect(readPendingImports(phone)).toHaveLength(2);
+    expect(readPendingImports(client)).toHaveLength(2);
   });
 
   it('merges a record that was imported twice', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
-    await importBankRecords(phone, {});
-    insertTransaction(phone.budget, { accountId: phone.accountId, amount: -4000, importedId: 'T1' });
-    await renderApp(phone.budget, '/pending-imports');
+    const client = createImportBudget({ isAutomatic: true });
+    await importBankRecords(client, {});
+    insertTransaction(client.budget, { accountId: client.accountId, amount: -4000, importedId: 'T1' });
+    await renderApp(client.budget, '/pending-imports');
 
     await pressButton('Same Payment');
 
-    expect(readPayments(phone)).toHaveLength(1);
+    expect(readPayments(client)).toHaveLength(1);
   });
 
   it('turns automatic approval on', async () => {

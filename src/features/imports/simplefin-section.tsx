@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import { getBankSyncServer } from '../../core/runtime/background/sync-banks';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useConfirmAction } from '../../hooks/input/use-confirm-action';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { useServices } from '../../hooks/runtime/use-services';
@@ -23,7 +24,8 @@ export function SimpleFinSection({ onConnected, onLinked }: SimpleFinSectionProp
   const t = useTranslator();
   const runtime = useRuntime();
   const session = useBudgetSession();
-  const { bankSyncClient, controls } = useServices();
+  const { bankSyncClient } = useServices();
+  const confirmAction = useConfirmAction();
   const [openSheet, setOpenSheet] = useState<'token' | 'link' | null>(null);
   const {
     data: connection,
@@ -38,7 +40,7 @@ export function SimpleFinSection({ onConnected, onLinked }: SimpleFinSectionProp
   const closeSheet = (): void => setOpenSheet(null);
 
   async function disconnectAfterConfirmation(): Promise<void> {
-    const isConfirmed = await controls.confirmAction({
+    const isConfirmed = await confirmAction({
       title: t('Disconnect SimpleFIN?'),
       message: t(
         'This ends the connection for every device and can’t be undone. Your accounts stay linked, and sync again with a new setup token.',

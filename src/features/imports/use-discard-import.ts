@@ -2,7 +2,7 @@ import type { ImportRecord } from '../../core/imports/import-entry';
 import { discardPendingImport } from '../../core/imports/pending-import-commands';
 import type { Change } from '../../core/storage/changes/change';
 import type { ChangeDescription } from '../../core/storage/changes/change-description';
-import { useServices } from '../../hooks/runtime/use-services';
+import { useConfirmAction } from '../../hooks/input/use-confirm-action';
 import { useTranslator } from '../../ui/use-translator';
 
 /** Returns a function that discards an import through `runCommand`, and asks first when that cannot be undone. */
@@ -10,7 +10,7 @@ export function useDiscardImport(
   runCommand: (description: ChangeDescription, command: (change: Change) => void) => void,
 ): (record: ImportRecord) => Promise<void> {
   const t = useTranslator();
-  const { confirmAction } = useServices().controls;
+  const confirmAction = useConfirmAction();
   const confirmDiscard = (): Promise<boolean> =>
     confirmAction({
       title: t('Discard this import?'),

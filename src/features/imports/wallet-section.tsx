@@ -22,7 +22,7 @@ interface WalletSectionProps {
   onLinked?: () => void;
 }
 
-/** Render it only when the wallet is available. */
+/** Lists the wallet's accounts and their links. Requires `walletSource.isAvailable()`. */
 export function WalletSection({ failedWalletAccountIds = [], onLinked }: WalletSectionProps): ReactElement {
   const t = useTranslator();
   const { walletSource, appLifecycle } = useServices();

@@ -75,7 +75,7 @@ export function AppPickerSheet({ listApps, initialPackageNames, onSave, onClose 
   );
 }
 
-/** The allowed apps come first. Each part is ordered by name. */
+/** Returns `apps` by name, with the allowed apps first. */
 function sortApps(apps: InstalledApp[], allowedPackageNames: string[]): InstalledApp[] {
   const getRank = ({ packageName }: InstalledApp): number => (allowedPackageNames.includes(packageName) ? 0 : 1);
   const collator = new Intl.Collator();

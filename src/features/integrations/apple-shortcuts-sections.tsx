@@ -48,7 +48,7 @@ function listActionRows(t: Translator): ListRowProps[] {
   ];
 }
 
-function openShortcutsApp(): void {
+function openShortcutsApp(t: Translator): void {
   Linking.openURL('shortcuts://').catch(() => showErrorToast(t('Install Apple’s Shortcuts app first.')));
 }
 
@@ -66,7 +66,7 @@ export function AppleShortcutsSections(): ReactElement {
           titleColor="accent"
           icon={{ ios: 'arrow.up.forward.app', material: 'open_in_new' }}
           accessory={null}
-          onPress={openShortcutsApp}
+          onPress={() => openShortcutsApp(t)}
         />
       </Section>
       <Section title={t('Siri and Shortcuts')}>

@@ -133,7 +133,7 @@ describe('Shortcuts', () => {
     expect(screen.queryByText('Example Bank')).toBeNull();
   });
 
-  it('omits the Wallet automation on a phone without App Intents', async () => {
+  it('omits the Wallet automation on a client without App Intents', async () => {
     await renderApp(budget, '/shortcuts', { shortcutCatalog: null });
     await screen.findByText('Notification Access');
 

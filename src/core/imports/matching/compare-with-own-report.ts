@@ -6,7 +6,7 @@ import { areMerchantsSimilar } from './are-merchants-similar';
 import type { DownloadCoverage } from './download-coverage';
 import type { Report, ReportedFields, Verdict } from './match-types';
 
-/** Hotels and car rentals settle a hold weeks later. */
+/** Hotels and car rentals settle a pending charge weeks later. */
 export const MAX_SETTLEMENT_DAY_COUNT = 31;
 
 /** What a record shares with an earlier report of its source. The content is the date, the amount and the merchant. */
@@ -16,12 +16,13 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
   return toDayNumber(endDate) - toDayNumber(startDate);
 }
 
-/** Returns whether `record` can be the later state of `hold`, given that they share an imported id. */
-export function isSettlementOf(record: ReportedFields, hold: ReportedFields): boolean {
-  const dayCount = countDaysBetween(hold.date, record.date);
+/** Returns whether `record` can be the later state of `pendingCharge`, given that they share an imported id. */
+export function isSettlementOf(record: ReportedFields, pendingCharge: ReportedFields): boolean {
+  const dayCount = countDaysBetween(pendingCharge.date, record.date);
   const isSamePurchase =
-    (hasSameMerchant(record, hold) && hasSameSign(record, hold)) || (record.amount === hold.amount && dayCount === 0);
-  return !hold.isSettled && dayCount >= 0 && dayCount <= MAX_SETTLEMENT_DAY_COUNT && isSamePurchase;
+    (hasSameMerchant(record, pendingCharge) && hasSameSign(record, pendingCharge)) ||
+    (record.amount === pendingCharge.amount && dayCount === 0);
+  return !pendingCharge.isSettled && dayCount >= 0 && dayCount <= MAX_SETTLEMENT_DAY_COUNT && isSamePurchase;
 }
 
 /** Returns a value of `EVIDENCE`. An imported id counts only when it is unique, and no other field contradicts it. */
@@ -37,7 +38,7 @@ export function getEvidence(record: ImportRecord, report: Report, coverage?: Dow
     record.amount === report.amount &&
     isNear(record, report) &&
     hasSameMerchant(record, report) &&
-    !isHoldAfterSettlement(record, report);
+    !isPendingChargeAfterSettlement(record, report);
   const isConsistent =
     hasSameDateAndAmount || hasShiftedDate || isSettlementOf(record, report) || isSettlementOf(report, record);
   return isConsistent ? EVIDENCE.id : EVIDENCE.none;
@@ -60,7 +61,7 @@ export function compareWithOwnReport(record: ImportRecord, report: Report, cover
       return canBeSecondPayment && !isWithdrawn ? 'possiblySame' : 'same';
     }
   }
-  if (!isNear(record, report) || isHoldAfterSettlement(record, report)) {
+  if (!isNear(record, report) || isPendingChargeAfterSettlement(record, report)) {
     return 'different';
   }
   if (report.source === null) {
@@ -77,7 +78,7 @@ export function compareWithOwnReport(record: ImportRecord, report: Report, cover
   return canBeNewAmount(record, report, coverage) ? 'possiblySame' : 'different';
 }
 
-/** A hold settles at another amount, and a bank can correct a settled record. */
+/** Returns whether `record` can be the settlement or a correction of `report` at another amount. */
 function canBeNewAmount(record: ImportRecord, report: Report, coverage?: DownloadCoverage): boolean {
   if (!hasSameSign(record, report)) {
     return false;
@@ -87,8 +88,11 @@ function canBeNewAmount(record: ImportRecord, report: Report, coverage?: Downloa
     : record.date >= report.date && (hasSameUniqueId(record, report, coverage) || hasSameMerchant(record, report));
 }
 
-/** A report without a source takes `isSettled` from the cleared flag, which the user can set. */
-function isHoldAfterSettlement(record: ImportRecord, report: Report): boolean {
+/**
+ * Returns whether `record` is pending although its source has settled `report`. A report without a source takes
+ * `isSettled` from the cleared flag, which the user can set.
+ */
+function isPendingChargeAfterSettlement(record: ImportRecord, report: Report): boolean {
   return !record.isSettled && report.isSettled && report.source !== null;
 }
 
@@ -104,7 +108,7 @@ function hasSameSign(first: ReportedFields, second: ReportedFields): boolean {
   return Math.sign(first.amount ?? 0) === Math.sign(second.amount ?? 0);
 }
 
-/** A missing name contradicts nothing. */
+/** Returns whether the merchants are similar, or one of them is null. */
 function hasSameMerchant(first: ReportedFields, second: ReportedFields): boolean {
   return first.merchant === null || second.merchant === null || areMerchantsSimilar(first.merchant, second.merchant);
 }

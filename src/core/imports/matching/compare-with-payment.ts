@@ -30,7 +30,9 @@ export function countPostingDays({ entry, draft }: MatchSubject, candidate: Matc
   return isCaptured(entry.record.source) ? dayOffset : -dayOffset;
 }
 
-/** Compares `subject` with a payment that its source has not reported: an entered or scheduled one, or another source's. */
+/**
+ * Compares `subject` with a payment that its source has not reported: an entered or scheduled one, or another source's.
+ */
 export function compareWithPayment(subject: MatchSubject, candidate: MatchCandidate): Verdict {
   const { entry, draft } = subject;
   const hasSameAmount = draft.amount === candidate.amount;
@@ -65,7 +67,7 @@ export function compareWithPayment(subject: MatchSubject, candidate: MatchCandid
   return names === 'conflicting' ? 'possiblySame' : 'same';
 }
 
-/** A schedule knows its payee, but only estimates the amount and the date. */
+/** Compares `subject` with a scheduled payment, whose payee is known and whose amount and date are estimates. */
 function compareWithScheduled(subject: MatchSubject, candidate: MatchCandidate, names: NameAgreement): Verdict {
   const { amount, date } = subject.draft;
   const { schedule, kind, isTransfer } = candidate;
@@ -80,7 +82,7 @@ function compareWithScheduled(subject: MatchSubject, candidate: MatchCandidate, 
   return names === 'similar' || isExpectedAmount ? 'possiblySame' : 'different';
 }
 
-/** One of the two is a tap or a message, which has the merchant's real name and the day of the payment. */
+/** Compares two reports of which one is a tap or a bank message, with the merchant's real name and the payment date. */
 function compareWithCapture(
   subject: MatchSubject,
   candidate: MatchCandidate,
@@ -99,12 +101,12 @@ function compareWithCapture(
   const isUnnamedTap = [subject.entry.record, ...candidate.reports].some(
     ({ source, merchant }) => source === 'tap' && merchant === null,
   );
-  // A cheque, a transfer and an entry for another payee are not the purchase that was tapped.
+  // A cheque, a transfer and a manual transaction for another payee are not the purchase that was tapped.
   const isOtherKindOfPayment = isCardPurchase && !isUnnamedTap && (names === 'unknown' || isEntered(candidate));
   if (isOtherKindOfPayment || dayCount < -MAX_POSTING_DAY_COUNT) {
     return 'different';
   }
-  // A message can report a transfer under any name.
+  // A bank message can report a transfer under any name.
   return candidate.isTransfer && isInOrder && !isCardPurchase ? 'same' : 'possiblySame';
 }
 

@@ -23,7 +23,7 @@ export interface DownloadCoverage {
   coversReport(report: ReportedFields): boolean;
 }
 
-/** `openEntries` are those of the download's records that have to be matched. */
+/** Returns the coverage of a download. `openEntries` are those of its records that have to be matched. */
 export function getDownloadCoverage(
   { startDate, records }: ImportDownload,
   openEntries: ImportEntry[],

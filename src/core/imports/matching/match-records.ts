@@ -132,9 +132,9 @@ function compareWithReport(
     return DIFFERENT;
   }
   // A record that was listed beside the report has probably not replaced it.
-  const isDoubtful = (canBeLeftover && otherEvidence === evidence) || (evidence === EVIDENCE.none && wasQueued(entry));
+  const isUncertain = (canBeLeftover && otherEvidence === evidence) || (evidence === EVIDENCE.none && wasQueued(entry));
   const isUnchanged = evidence >= EVIDENCE.content && record.isSettled === report.isSettled;
-  return { verdict: isDoubtful ? 'possiblySame' : verdict, evidence, isUnchanged };
+  return { verdict: isUncertain ? 'possiblySame' : verdict, evidence, isUnchanged };
 }
 
 /** Returns whether the user or the record's source has said that the two are different payments. */
@@ -151,7 +151,7 @@ function isExcluded({ entry }: MatchSubject, candidate: MatchCandidate, coverage
   return isListedSeparately || isRejected || (isRestored && candidate.kind === 'deleted');
 }
 
-/** A source reports each payment once, so two payments that it has both reported are different. */
+/** Returns whether one source has reported both payments, which makes them different. */
 function hasCommonSource({ entry }: MatchSubject, { entries, reports }: MatchCandidate): boolean {
   const sources = [entry.record.source, ...entry.mergedSources];
   const candidateSources = entries.flatMap(({ record, mergedSources }) => [record.source, ...mergedSources]);
@@ -184,7 +184,7 @@ function isAmbiguous(pair: Pair, otherPairs: Pair[]): boolean {
       countPostingDays(subject, other.candidate) >= 0,
   );
   if (isReplacement(pair)) {
-    // The withdrawn hold may have been released.
+    // The withdrawn pending charge may have been released.
     return !alternatives.every(isReplacement);
   }
   const isUnlike = (other: Pair): boolean => other.verdict !== 'same' || other.candidate.payeeId !== candidate.payeeId;
@@ -192,8 +192,8 @@ function isAmbiguous(pair: Pair, otherPairs: Pair[]): boolean {
 }
 
 /**
- * All payments that still wait for their booking are equally near, so that the oldest is taken first. Taking the nearest
- * would pair each of several daily fares with the next one, and leave the first and the last unmatched.
+ * All payments that still wait for their booking are equally near, so that the oldest is taken first. Taking the
+ * nearest would pair each of several daily fares with the next one, and leave the first and the last unmatched.
  */
 function getDayDistance(subject: MatchSubject, candidate: MatchCandidate): number {
   const dayCount = countPostingDays(subject, candidate);
@@ -204,7 +204,7 @@ function hasSubject(pairs: Pair[], { subject }: Pair): boolean {
   return pairs.some((pair) => pair.subject === subject);
 }
 
-/** A split is matched either as a whole or line by line, so each of the two stands for the other. */
+/** Returns whether `pairs` has the candidate, its parent or one of its split lines. */
 function hasCandidate(pairs: Pair[], { candidate }: Pair): boolean {
   const isLineOf = (line: MatchCandidate, parent: MatchCandidate): boolean =>
     line.parentId !== null && line.parentId === parent.transactionId;

@@ -86,7 +86,7 @@ export interface DraftedImport extends MatchSubject {
   draft: RuleResult;
 }
 
-/** Two phones that approve the same record write the same row. */
+/** Returns the id of the transaction for `record`, so that two devices that approve it write the same row. */
 export function deriveTransactionId(record: ImportRecord): string {
   return deriveId('import', record.id);
 }

@@ -63,7 +63,9 @@ export function startImportBatch(budget: Budget, description: ChangeDescription,
   return { commitStep, commitChunks };
 }
 
-/** Records of one amount compete for the same transactions, so they stay in one chunk when they fit, the oldest first. */
+/**
+ * Records of one amount compete for the same transactions, so they stay in one chunk when they fit, the oldest first.
+ */
 export function splitIntoChunks(entries: ImportEntry[]): ImportEntry[][] {
   const chunks: ImportEntry[][] = [];
   for (const [, group = []] of Object.entries(Object.groupBy(entries, ({ record }) => `amount ${record.amount}`))) {

@@ -12,56 +12,56 @@ import { approveAllPendingImports, approvePendingImport } from '../pending-impor
 
 describe('matching', () => {
   it('updates an entered transaction and keeps what the user typed', async () => {
-    const phone = createImportBudget();
-    const fields = { amount: -4000, date: '2027-01-08', notes: 'Road trip', payeeId: insertPayee(phone.budget) };
-    insertTransaction(phone.budget, fields);
+    const client = createImportBudget();
+    const fields = { amount: -4000, date: '2027-01-08', notes: 'Road trip', payeeId: insertPayee(client.budget) };
+    insertTransaction(client.budget, fields);
 
-    const counts = await importBankRecords(phone, { notes: 'FUEL' });
+    const counts = await importBankRecords(client, { notes: 'FUEL' });
 
     expect(counts).toEqual({ addedCount: 0, updatedCount: 1, queuedCount: 0 });
-    expect(readPayments(phone)).toMatchObject([{ ...fields, importedId: 'T1', isCleared: true }]);
+    expect(readPayments(client)).toMatchObject([{ ...fields, importedId: 'T1', isCleared: true }]);
   });
 
   it('ignores a transaction that is 8 days away', async () => {
-    const phone = createImportBudget();
-    insertTransaction(phone.budget, { amount: -4000, date: '2027-01-07' });
+    const client = createImportBudget();
+    insertTransaction(client.budget, { amount: -4000, date: '2027-01-07' });
 
-    await importBankRecords(phone, {});
+    await importBankRecords(client, {});
 
-    expect(readPendingImports(phone)).toHaveLength(1);
+    expect(readPendingImports(client)).toHaveLength(1);
   });
 
   it('prefers the same payee to the nearer date', async () => {
-    const phone = createImportBudget();
-    insertTransaction(phone.budget, { amount: -4000 });
-    insertTransaction(phone.budget, {
+    const client = createImportBudget();
+    insertTransaction(client.budget, { amount: -4000 });
+    insertTransaction(client.budget, {
       amount: -4000,
       date: '2027-01-11',
-      payeeId: insertPayee(phone.budget, { name: 'Fuel Stop' }),
+      payeeId: insertPayee(client.budget, { name: 'Fuel Stop' }),
     });
 
-    await importBankRecords(phone, {});
+    await importBankRecords(client, {});
 
-    expect(readPayments(phone).map(({ importedId }) => importedId)).toEqual([null, 'T1']);
+    expect(readPayments(client).map(({ importedId }) => importedId)).toEqual([null, 'T1']);
   });
 
   it('leaves a reconciled match unchanged', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
-    insertTransaction(phone.budget, { amount: -4000, isCleared: true, isReconciled: true });
+    const client = createImportBudget({ isAutomatic: true });
+    insertTransaction(client.budget, { amount: -4000, isCleared: true, isReconciled: true });
 
-    await importBankRecords(phone, {});
+    await importBankRecords(client, {});
 
-    expect(readPayments(phone)).toMatchObject([{ importedId: null, payeeId: null }]);
+    expect(readPayments(client)).toMatchObject([{ importedId: null, payeeId: null }]);
   });
 
   it('clears a split once the bank has charged each line', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
-    const payeeId = insertPayee(phone.budget, { name: 'Fuel Stop' });
-    insertTransaction(phone.budget, { amount: -9000, payeeId, children: [{ amount: -5000 }, { amount: -4000 }] });
+    const client = createImportBudget({ isAutomatic: true });
+    const payeeId = insertPayee(client.budget, { name: 'Fuel Stop' });
+    insertTransaction(client.budget, { amount: -9000, payeeId, children: [{ amount: -5000 }, { amount: -4000 }] });
 
-    await importBankRecords(phone, {}, { transactionId: 'T2', amount: '-50.00' });
+    await importBankRecords(client, {}, { transactionId: 'T2', amount: '-50.00' });
 
-    expect(readPayments(phone)).toMatchObject([
+    expect(readPayments(client)).toMatchObject([
       { isCleared: true, children: [{ importedId: 'T2' }, { importedId: 'T1' }] },
     ]);
   });
@@ -70,40 +70,40 @@ describe('matching', () => {
     ['lists both', [{ transactionId: 'A1' }, { transactionId: 'A2' }]],
     ['lists only a later one', [{ transactionId: 'A2', date: '2027-01-16' }]],
   ])('keeps a second identical charge when the bank %s', async (_name, records) => {
-    const phone = createImportBudget();
-    await importBankRecords(phone, { transactionId: 'A1' });
-    runOnPendingImport(phone, approvePendingImport);
-    await importBankRecords(phone, ...records);
+    const client = createImportBudget();
+    await importBankRecords(client, { transactionId: 'A1' });
+    runOnPendingImport(client, approvePendingImport);
+    await importBankRecords(client, ...records);
 
-    runOnPendingImport(phone, approvePendingImport);
+    runOnPendingImport(client, approvePendingImport);
 
-    expect(readPayments(phone).map(({ importedId }) => importedId)).toEqual(['A1', 'A2']);
+    expect(readPayments(client).map(({ importedId }) => importedId)).toEqual(['A1', 'A2']);
   });
 
   it('matches a record whose id the bank has changed', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
-    await importBankRecords(phone, { transactionId: 'OLD' });
+    const client = createImportBudget({ isAutomatic: true });
+    await importBankRecords(client, { transactionId: 'OLD' });
 
-    await importBankRecords(phone, { transactionId: 'NEW' });
+    await importBankRecords(client, { transactionId: 'NEW' });
 
-    expect(readPayments(phone)).toMatchObject([{ importedId: 'NEW' }]);
+    expect(readPayments(client)).toMatchObject([{ importedId: 'NEW' }]);
   });
 
   it('keeps the imported id when the record has none', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
-    insertTransaction(phone.budget, { amount: -4000, importedId: 'K9' });
+    const client = createImportBudget({ isAutomatic: true });
+    insertTransaction(client.budget, { amount: -4000, importedId: 'K9' });
 
-    await importBankRecords(phone, { transactionId: undefined });
+    await importBankRecords(client, { transactionId: undefined });
 
-    expect(readPayments(phone)).toMatchObject([{ importedId: 'K9' }]);
+    expect(readPayments(client)).toMatchObject([{ importedId: 'K9' }]);
   });
 
   it('keeps two equal records without ids apart', async () => {
-    const phone = createImportBudget({ isAutomatic: true });
+    const client = createImportBudget({ isAutomatic: true });
 
-    await importBankRecords(phone, { transactionId: undefined }, { transactionId: undefined });
+    await importBankRecords(client, { transactionId: undefined }, { transactionId: undefined });
 
-    expect(readPayments(phone)).toHaveLength(2);
+    expect(readPayments(client)).toHaveLength(2);
   });
 });
 
@@ -121,8 +121,8 @@ describe('a transfer that both accounts report', () => {
       Savings: () => importBankRecords({ budget, accountId: savingsId }, { transactionId: 'S1', amount: '300.00' }),
     };
   }
-  const readSides = (phone) =>
-    readPayments(phone)
+  const readSides = (client) =>
+    readPayments(client)
       .map(({ amount, importedId, transferId }) => [amount, importedId, transferId !== null])
       .sort();
   const LINKED_SIDES = [

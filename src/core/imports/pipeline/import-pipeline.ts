@@ -1,4 +1,6 @@
 import { postOccurrence } from '../../domain/schedules/post-occurrence';
+import { addTransactionBatch } from '../../domain/transactions/add-transaction';
+import type { RuleResult } from '../../domain/transactions/rule-result';
 import type { RunRules } from '../../domain/transactions/run-rules-on-draft';
 import type { Change } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
@@ -18,7 +20,7 @@ import {
 } from '../queue/transitions';
 import { hasLowerPriority } from '../source-policies';
 import { createImportRuleRunner, deriveTransactionId, type DraftedImport } from './create-import-drafter';
-import { createCompoundTransaction, createPlainTransactions } from './create-imported-transactions';
+import { createCompoundTransaction } from './create-imported-transactions';
 import { createImportContext, type ImportContext } from './import-batch';
 import { listMatchCandidates } from './list-match-candidates';
 import { listScheduleCandidates } from './list-schedule-candidates';
@@ -54,7 +56,10 @@ interface PipelineRun extends PipelineOptions {
   writtenEntries: ImportEntry[];
 }
 
-/** The one path for records of every source: run the rules, match, then update a transaction, add one, ask or queue. */
+/**
+ * Runs the rules on `entries` and matches them. Each then updates a transaction, adds one, or is queued with or without
+ * a question. Records of every source take this path.
+ */
 export function runImportPipeline(change: Change, entries: ImportEntry[], options: PipelineOptions): ImportOutcome[] {
   const { context = createImportContext(change.database, change.today), shouldRequeueOnUndo = true } = options;
   const run: PipelineRun = { ...options, change, context, recordIds: new Set(), outcomes: [], writtenEntries: [] };
@@ -132,14 +137,16 @@ function listCandidates({ change, context, recordIds }: PipelineRun, items: Draf
   );
 }
 
-/** Makes `item` and `candidate` one payment. Returns its entry when that still has no transaction and may match another. */
+/**
+ * Makes `item` and `candidate` one payment. Returns its entry when that still has no transaction and may match another.
+ */
 function acceptMatch(run: PipelineRun, item: DraftedImport, candidate: MatchCandidate): ImportEntry[] {
   const { database } = run.change;
   const { kind, transactionId, schedule, entries } = candidate;
   const { record } = item.entry;
-  const isOutdatedHold =
+  const isOutdatedPendingCharge =
     !record.isSettled && entries.some((other) => other.record.source === record.source && other.record.isSettled);
-  if (isOutdatedHold) {
+  if (isOutdatedPendingCharge) {
     return [];
   }
   withdrawQuestions(database, record, candidate);
@@ -161,7 +168,9 @@ function acceptMatch(run: PipelineRun, item: DraftedImport, candidate: MatchCand
   return [];
 }
 
-/** Posts the occurrence on the record's date, so that the schedule moves on. Returns the entry if a rule prevents that. */
+/**
+ * Posts the occurrence on the record's date, so that the schedule moves on. Returns the entry if a rule prevents that.
+ */
 function saveAsOccurrence(
   run: PipelineRun,
   item: DraftedImport,
@@ -222,7 +231,7 @@ function findUnusedId({ database }: Change, transactionId: string): string | nul
   return database.selectRow('SELECT 1 FROM transactions WHERE id = ?', [transactionId]) === null ? transactionId : null;
 }
 
-/** A transfer creates a row in another account that a later item can match, so transfers are saved first. */
+/** Adds a transaction for each of `items`. Transfers are first, because a later item can match a counterpart. */
 function addTransactions(run: PipelineRun, items: DraftedImport[]): void {
   const { change } = run;
   const { database } = change;
@@ -239,19 +248,20 @@ function addTransactions(run: PipelineRun, items: DraftedImport[]): void {
     }
   }
   const newItems = compound.length === 0 ? plain : resolveMatches(run, plain);
-  createPlainTransactions(
+  addTransactionBatch(
     change,
     newItems.map((item) => markAdded(run, item)),
   );
 }
 
-function markAdded(run: PipelineRun, item: DraftedImport): DraftedImport & { id: string } {
+/** Marks the entry of `item` as saved, and returns its draft with the id of the new transaction. */
+function markAdded(run: PipelineRun, item: DraftedImport): RuleResult & { id: string } {
   const { change } = run;
   const id = findUnusedId(change, item.derivedTransactionId) ?? change.createId();
   const entry = markSaved(change.database, item.entry, id, item.entry.review && 'dismissed');
   run.outcomes.push({ status: 'added', entry });
   run.writtenEntries.push(entry);
-  return { ...item, id };
+  return { ...item.draft, id };
 }
 
 /** Removes the entry of `otherEntries` whose record `entry` replaces, and returns `entry` with what that one knew. */

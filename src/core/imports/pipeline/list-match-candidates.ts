@@ -35,13 +35,16 @@ const LINE_PAYEE_ID_SQL = `
 const isImportedSql = (alias: string): string =>
   `COALESCE(${alias}.financial_id, ${alias}.raw_synced_data) IS NOT NULL`;
 
-/** A split that was imported as a whole has no candidate lines, and one that is imported line by line no candidate parent. */
+/**
+ * A split that was imported as a whole has no candidate lines, and one that is imported line by line no candidate
+ * parent.
+ */
 const IS_MATCHABLE_PART_SQL = `${isImportedSql('t')} OR NOT EXISTS (
   SELECT 1 FROM transactions other
   WHERE ((t.isChild = 1 AND other.id = t.parent_id) OR (t.isParent = 1 AND other.parent_id = t.id))
     AND +other.tombstone = 0 AND ${isImportedSql('other')})`;
 
-/** An uncleared transaction can be a hold or an estimate, so it is a candidate whatever its amount. */
+/** An uncleared transaction can be a pending charge or an estimate, so it is a candidate whatever its amount. */
 const CANDIDATE_ROWS_SQL = `
   SELECT *, (SELECT name FROM payees WHERE id = payeeId) AS payeeName FROM (
     SELECT t.id, t.acct AS accountId, t.date, IFNULL(t.amount, 0) AS amount, t.financial_id AS importedId,
@@ -133,7 +136,7 @@ function toRowCandidate(row: CandidateRow, entries: ImportEntry[], schedules: Sc
   };
 }
 
-/** A processed entry has no row after a sync reset, which removes tombstones, or when a rule discarded it. */
+/** Converts an entry without a row: a queued one, one that a rule discarded, or one whose tombstone a reset removed. */
 function toEntryCandidate(entry: ImportEntry): MatchCandidate {
   const { record, choices, status } = entry;
   return {

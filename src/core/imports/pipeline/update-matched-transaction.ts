@@ -15,8 +15,8 @@ import { hasLowerPriority } from '../source-policies';
 import type { DraftImport } from './create-import-drafter';
 
 /**
- * Writes the record's id and status to its transaction, and the amount and date at which a hold settled. Returns the
- * review that the entry needs.
+ * Writes the record's id and status to its transaction, and the amount and date at which a pending charge settled.
+ * Returns the review that the entry needs.
  */
 export function applyRecord(
   change: Change,
@@ -27,7 +27,8 @@ export function applyRecord(
   const { database } = change;
   const transaction = getTransaction(database, transactionId);
   const storedRecord = findStoredRecord(database, transactionId);
-  // The official app clears a settled hold but keeps its amount, so the stored record decides before the cleared flag.
+  // The official app clears a settled pending charge but keeps its amount, so the stored record decides before the
+  // cleared flag.
   const isSettling = record.isSettled && !(storedRecord?.isSettled ?? transaction.isCleared);
   const hasNewAmount =
     draft.amount !== transaction.amount &&
@@ -75,7 +76,10 @@ function isAmountOutdated(transaction: Transaction, record: ImportRecord, stored
   );
 }
 
-/** Compares fields, because the official app serializes a record differently. A hold never replaces its settlement. */
+/**
+ * Compares fields, because the official app serializes a record differently. A pending charge never replaces its
+ * settlement.
+ */
 function isNewerRecord(record: ImportRecord, storedRecord: StoredRecord | null): boolean {
   if (storedRecord?.source !== record.source) {
     return true;
@@ -85,7 +89,7 @@ function isNewerRecord(record: ImportRecord, storedRecord: StoredRecord | null):
     : record.isSettled;
 }
 
-/** A bank can charge the lines of one order separately. */
+/** Clears the split `parentId` once every split line has settled. A bank can charge the lines separately. */
 function clearSettledSplit(change: Change, parentId: string): void {
   const { children } = getTransaction(change.database, parentId);
   if (children.every((line) => findStoredRecord(change.database, line.id)?.isSettled)) {
@@ -132,14 +136,17 @@ function canTakePayee(
   return transferId === null && children.length === 0 && findPayee(database, payeeId)?.transferAccountId !== accountId;
 }
 
-/** `updateTransaction` rewrites the split lines and the counterpart even for an empty patch. */
+/** Applies `patch` unless it is empty, because `updateTransaction` always rewrites split lines and the counterpart. */
 function applyPatch(change: Change, transactionId: string, patch: TransactionPatch): void {
   if (Object.keys(patch).length > 0) {
     updateTransaction(change, transactionId, patch);
   }
 }
 
-/** A new amount would change a reconciled balance, or a split that the transaction or its counterpart belongs to. */
+/**
+ * Returns whether a new amount would change a reconciled balance, or a split that `transaction` or its counterpart
+ * belongs to.
+ */
 export function isAmountLocked(database: Database, transaction: Transaction): boolean {
   const counterpart = findTransaction(database, transaction.transferId);
   const isRowLocked = (row: Transaction): boolean => row.isReconciled || row.parentId !== null;
@@ -148,7 +155,7 @@ export function isAmountLocked(database: Database, transaction: Transaction): bo
   );
 }
 
-/** A split keeps its lines and gets the difference as an uncategorized line, which asks for review. */
+/** Returns the patch that sets `amount`. A split keeps its lines and gets the difference as an uncategorized line. */
 export function createAmountPatch({ children }: Transaction, amount: Amount): TransactionPatch {
   const difference = amount - sumAmounts(children, (line) => line.amount);
   if (children.length === 0 || difference === 0) {

@@ -16,8 +16,8 @@ const IS_SIMILAR_SQL = `(t.amount = entry.amount OR entry.is_settled = 0 OR entr
   AND t.id NOT IN (SELECT value ->> 'id' FROM json_each(entry.details, '$.possibleMatches'))`;
 
 /**
- * Another device has imported the entry's record as transaction `t`. A bank can reuse an id, so `t` must also agree with
- * the entry, and not belong to another entry with that id.
+ * Another device has imported the entry's record as transaction `t`. A bank can reuse an id, so `t` must also agree
+ * with the entry, and not belong to another entry with that id.
  */
 const HAS_RECORD_SQL = `t.financial_id = entry.imported_id AND +t.acct = entry.account_id
   AND (t.raw_synced_data = entry.details ->> '$.record.rawSyncedData' OR (${IS_SIMILAR_SQL}))
@@ -64,7 +64,7 @@ export interface CandidateSearch {
   importedIds: (string | null)[];
   /** Ids of transactions and entries that are candidates whatever their values. */
   ids: string[];
-  /** The sources whose holds are candidates whatever their amount. */
+  /** The sources whose pending charges are candidates whatever their amount. */
   ledgerSources: ImportSource[];
   startDate: CalendarDate;
   endDate: CalendarDate;
@@ -74,8 +74,8 @@ export interface CandidateSearch {
 export const HAS_SEARCHED_AMOUNT_SQL = `amount IN (${VALUE_LIST_SQL})
   OR EXISTS (${VALUE_LIST_SQL} WHERE 1.0 * amount / value BETWEEN 1 AND ${MAX_TIP_FACTOR})`;
 
-/** `conditionSql` refers to the table as `entry`. The newest entry is first. */
-function selectEntries(
+/** Returns the entries that meet `conditionSql`, newest first. The alias of the table is `entry`. */
+function listImportEntries(
   database: Database,
   conditionSql: string,
   parameters: SqlValue[] = [],
@@ -104,7 +104,7 @@ function selectEntries(
 }
 
 export function listEntriesById(database: Database, importIds: readonly string[]): ImportEntry[] {
-  return selectEntries(database, `id IN (${VALUE_LIST_SQL})`, [JSON.stringify(importIds)]);
+  return listImportEntries(database, `id IN (${VALUE_LIST_SQL})`, [JSON.stringify(importIds)]);
 }
 
 export function findEntry(database: Database, importId: string): ImportEntry | null {
@@ -118,38 +118,40 @@ export function listProcessedIds(database: Database, importIds: readonly string[
 }
 
 export function findPendingEntry(database: Database, importId: string): ImportEntry | null {
-  return selectEntries(database, `id = ? AND ${IS_PENDING_SQL}`, [importId])[0] ?? null;
+  return listImportEntries(database, `id = ? AND ${IS_PENDING_SQL}`, [importId])[0] ?? null;
 }
 
 export function listPendingEntries(database: Database): ImportEntry[] {
-  return selectEntries(database, IS_PENDING_SQL);
+  return listImportEntries(database, IS_PENDING_SQL);
 }
 
 /** Returns the pending entries that have neither a question nor a review. */
 export function listEntriesToApprove(database: Database, limit = NO_LIMIT): ImportEntry[] {
-  return selectEntries(database, AWAITS_APPROVAL_SQL, [], limit);
+  return listImportEntries(database, AWAITS_APPROVAL_SQL, [], limit);
 }
 
 export function listEntriesToApproveById(database: Database, importIds: readonly string[]): ImportEntry[] {
-  return selectEntries(database, `id IN (${VALUE_LIST_SQL}) AND ${AWAITS_APPROVAL_SQL}`, [JSON.stringify(importIds)]);
+  return listImportEntries(database, `id IN (${VALUE_LIST_SQL}) AND ${AWAITS_APPROVAL_SQL}`, [
+    JSON.stringify(importIds),
+  ]);
 }
 
 export function listEntriesToApproveByAmount(database: Database, amount: Amount): ImportEntry[] {
-  return selectEntries(database, `amount = ? AND ${AWAITS_APPROVAL_SQL}`, [amount]);
+  return listImportEntries(database, `amount = ? AND ${AWAITS_APPROVAL_SQL}`, [amount]);
 }
 
 /** Returns the pending entries of `accountId` from other sources than `source`. */
 export function listEntriesOfOtherSources(database: Database, { source, accountId }: Ledger): ImportEntry[] {
-  return selectEntries(database, `source != ? AND +account_id = ? AND ${IS_LISTED_SQL}`, [source, accountId]);
+  return listImportEntries(database, `source != ? AND +account_id = ? AND ${IS_LISTED_SQL}`, [source, accountId]);
 }
 
 export function listEntriesWithQuestion(database: Database, limit = NO_LIMIT): ImportEntry[] {
-  return selectEntries(database, `has_question = 1 AND ${IS_LISTED_SQL}`, [], limit);
+  return listImportEntries(database, `has_question = 1 AND ${IS_LISTED_SQL}`, [], limit);
 }
 
 /** Returns the entries that have a question and one of `matchIds` among their possible matches. */
 export function listEntriesByPossibleMatch(database: Database, matchIds: readonly string[]): ImportEntry[] {
-  return selectEntries(
+  return listImportEntries(
     database,
     `has_question = 1 AND EXISTS (
        SELECT 1 FROM json_each(entry.details, '$.possibleMatches') possibleMatch
@@ -159,7 +161,7 @@ export function listEntriesByPossibleMatch(database: Database, matchIds: readonl
 }
 
 export function listEntriesToReview(database: Database): ImportEntry[] {
-  return selectEntries(database, NEEDS_REVIEW_SQL);
+  return listImportEntries(database, NEEDS_REVIEW_SQL);
 }
 
 /** Counts the entries that wait for an approval, an answer or a review. */
@@ -171,12 +173,12 @@ export function countOpenEntries(database: Database): number {
 
 /** Returns the entries that are queued, have a review or are dated from `startDate`. */
 export function listCurrentEntries(database: Database, startDate: CalendarDate): ImportEntry[] {
-  return selectEntries(database, "status = 'queued' OR review IS NOT NULL OR date >= ?", [startDate]);
+  return listImportEntries(database, "status = 'queued' OR review IS NOT NULL OR date >= ?", [startDate]);
 }
 
-/** Returns the ledger's holds and queued entries that have no review and are not among `listedIds`. */
+/** Returns the ledger's pending charges and queued entries that have no review and are not among `listedIds`. */
 export function listUnlistedEntries(database: Database, ledger: Ledger, listedIds: readonly string[]): ImportEntry[] {
-  return selectEntries(
+  return listImportEntries(
     database,
     `account_id = ? AND date >= ? AND source = ? AND review IS NULL AND status != 'merged'
      AND (is_settled = 0 OR +status = 'queued') AND id NOT IN (${VALUE_LIST_SQL})`,
@@ -186,7 +188,7 @@ export function listUnlistedEntries(database: Database, ledger: Ledger, listedId
 
 /** Returns the ledger's settled entries until `endDate` that are saved or await approval. */
 export function listSettledEntries(database: Database, ledger: Ledger, endDate: CalendarDate): ImportEntry[] {
-  return selectEntries(
+  return listImportEntries(
     database,
     `account_id = ? AND source = ? AND date BETWEEN ? AND ? AND is_settled = 1
      AND (status = 'saved' OR (${AWAITS_APPROVAL_SQL}))`,
@@ -195,7 +197,7 @@ export function listSettledEntries(database: Database, ledger: Ledger, endDate: 
 }
 
 export function listSavedEntries(database: Database, transactionIds: readonly string[]): ImportEntry[] {
-  return selectEntries(database, `+status IN ('saved', 'discarded') AND transaction_id IN (${VALUE_LIST_SQL})`, [
+  return listImportEntries(database, `+status IN ('saved', 'discarded') AND transaction_id IN (${VALUE_LIST_SQL})`, [
     JSON.stringify(transactionIds),
   ]);
 }
@@ -203,7 +205,7 @@ export function listSavedEntries(database: Database, transactionIds: readonly st
 /** Returns the pending, saved and discarded entries that `search` describes. */
 export function listCandidateEntries(database: Database, search: CandidateSearch): ImportEntry[] {
   const { accountIds, amounts, unsettledAmounts, importedIds, ids, ledgerSources, startDate, endDate } = search;
-  return selectEntries(
+  return listImportEntries(
     database,
     `date BETWEEN ? AND ? AND account_id IN (${VALUE_LIST_SQL})
      AND (${HAS_SEARCHED_AMOUNT_SQL} OR imported_id IN (${VALUE_LIST_SQL}) OR +id IN (${VALUE_LIST_SQL})

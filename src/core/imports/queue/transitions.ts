@@ -31,7 +31,7 @@ export function markSaved(
   return storeEntry(database, { ...entry, status: 'saved', transactionId, review });
 }
 
-/** `tombstoneId` is the deleted transaction that keeps other devices from importing the record. */
+/** Discards `entry`. `tombstoneId` is the deleted transaction that keeps other devices from importing the record. */
 export function markDiscarded(database: Database, entry: ImportEntry, tombstoneId: string | null = null): ImportEntry {
   return storeEntry(database, { ...entry, status: 'discarded', transactionId: tombstoneId });
 }
@@ -84,8 +84,8 @@ export function removeReplacedEntry(database: Database, entry: ImportEntry): voi
   database.runStatement('DELETE FROM client_imports WHERE id = ?', [entry.record.id]);
 }
 
-/** Removes the holds that the user has not edited. They are queued again when they settle. */
-export function removeQueuedHolds(database: Database, accountId: string): void {
+/** Removes the pending charges that the user has not edited. They are queued again when they settle. */
+export function removeQueuedPendingCharges(database: Database, accountId: string): void {
   const ledgerSources = IMPORT_SOURCES.filter((source) => !isCaptured(source));
   database.runStatement(
     `DELETE FROM client_imports
@@ -101,8 +101,8 @@ export function removeQueuedEntriesByPrefix(database: Database, importIdPrefix: 
 
 /**
  * Forgets the entries of a ledger that another device has overtaken, so that its records are matched with what the
- * transactions say. These are queued entries that it has processed and that are not among `listedIds`, and saved entries
- * whose transaction it has given another record.
+ * transactions say. These are queued entries that it has processed and that are not among `listedIds`, and saved
+ * entries whose transaction it has given another record.
  */
 export function removeOutdatedEntries(database: Database, ledger: Ledger, listedIds: readonly string[]): void {
   database.runStatement(

@@ -17,7 +17,7 @@ import { countPendingImports } from '../pending-import-queries';
 import { confirmPossibleMatch, rejectPossibleMatch } from './answer-question';
 
 const EARLIER_RECORD = { date: '2027-01-11' };
-const HOLD = { transactionId: 'P1', booked: false, date: '2027-01-12' };
+const PENDING_CHARGE = { transactionId: 'P1', booked: false, date: '2027-01-12' };
 const SETTLEMENT = { transactionId: 'B7', amount: '-48.00' };
 
 const ANSWERS = [
@@ -26,22 +26,22 @@ const ANSWERS = [
 ];
 
 const countOpenImports = ({ budget }) => countPendingImports(budget.database);
-const insertEntry = ({ budget }, name) =>
+const insertManualTransaction = ({ budget }, name) =>
   insertTransaction(budget, { amount: -4000, payeeId: insertPayee(budget, { name }) });
 
-/** The bank's record of 40.00 has another name than the entry of 40.00, and is four days earlier. */
+/** Imports a record of 40.00 that has another name than a manual transaction of 40.00, and is four days earlier. */
 async function createClientWithQuestion(records = [EARLIER_RECORD]) {
   const client = createImportBudget({ isAutomatic: true });
-  const entryId = insertEntry(client, 'Pine Florist');
+  const manualTransactionId = insertManualTransaction(client, 'Pine Florist');
   await importBankRecords(client, ...records);
-  return { ...client, entryId };
+  return { ...client, manualTransactionId };
 }
 
-/** A hold of 40.00, which `command` has given a category, settles at 48.00 under a new id. */
+/** Imports a pending charge of 40.00, categorizes it with `command`, and settles it at 48.00 under a new id. */
 async function createClientWithSettlement(command) {
   const client = createImportBudget();
   const categoryId = insertCategory(client.budget);
-  await importBankRecords(client, HOLD);
+  await importBankRecords(client, PENDING_CHARGE);
   runOnPendingImport(client, command, { categoryId });
   await importBankRecords(client, SETTLEMENT);
   return { ...client, categoryId };
@@ -64,24 +64,24 @@ describe('an open question', () => {
     expect(readQuestions(client)).toMatchObject([{ amount: -4800, match: { amount: -4000 } }]);
   });
 
-  it('replaces the review of the hold that it shows', async () => {
+  it('replaces the review of the pending charge that it shows', async () => {
     expect(countOpenImports(await createClientWithSettlement(approvePendingImport))).toBe(1);
   });
 });
 
 describe('confirmPossibleMatch', () => {
-  it('links the record to the entry', async () => {
+  it('links the record to the manual transaction', async () => {
     const client = await createClientWithQuestion();
 
     answerQuestion(client, confirmPossibleMatch);
 
-    expect(readPayments(client)).toMatchObject([{ id: client.entryId, importedId: 'T1', isCleared: true }]);
+    expect(readPayments(client)).toMatchObject([{ id: client.manualTransactionId, importedId: 'T1', isCleared: true }]);
   });
 
   it.each([
     ['approved', approvePendingImport],
     ['queued', editPendingImport],
-  ])('settles a hold that is %s, and keeps its category', async (_name, command) => {
+  ])('settles a pending charge that is %s, and keeps its category', async (_name, command) => {
     const client = await createClientWithSettlement(command);
 
     answerQuestion(client, confirmPossibleMatch);
@@ -89,16 +89,16 @@ describe('confirmPossibleMatch', () => {
     expect(readPayments(client)).toMatchObject([{ amount: -4800, categoryId: client.categoryId, isCleared: true }]);
   });
 
-  it('adds the record when the entry was deleted meanwhile', async () => {
+  it('adds the record when the manual transaction was deleted meanwhile', async () => {
     const client = await createClientWithQuestion();
-    removeTransaction(client.budget, client.entryId);
+    removeTransaction(client.budget, client.manualTransactionId);
 
     answerQuestion(client, confirmPossibleMatch);
 
     expect(readPayments(client)).toMatchObject([{ importedId: 'T1' }]);
   });
 
-  it('ends another record’s question about the same entry', async () => {
+  it('ends another record’s question about the same manual transaction', async () => {
     const client = await createClientWithQuestion([EARLIER_RECORD, { ...EARLIER_RECORD, transactionId: 'T2' }]);
 
     answerQuestion(client, confirmPossibleMatch);
@@ -113,12 +113,13 @@ describe('confirmPossibleMatch', () => {
 
     await importBankRecords(client, {}, {});
 
-    expect([readAmounts(client), countOpenImports(client)]).toEqual([[-4000], 0]);
+    expect(readAmounts(client)).toEqual([-4000]);
+    expect(countOpenImports(client)).toBe(0);
   });
 });
 
 describe('rejectPossibleMatch', () => {
-  it('adds the record beside the entry', async () => {
+  it('adds the record beside the manual transaction', async () => {
     const client = await createClientWithQuestion();
 
     answerQuestion(client, rejectPossibleMatch);
@@ -128,14 +129,14 @@ describe('rejectPossibleMatch', () => {
 
   it('asks about the next possible match', async () => {
     const client = await createClientWithQuestion();
-    insertEntry(client, 'Oak Barber');
+    insertManualTransaction(client, 'Oak Barber');
 
     answerQuestion(client, rejectPossibleMatch);
 
     expect(readQuestions(client)).toMatchObject([{ match: { name: 'Oak Barber' } }]);
   });
 
-  it('flags the hold as missing, without offering that merge again', async () => {
+  it('flags the pending charge as missing, without offering that merge again', async () => {
     const client = await createClientWithSettlement(approvePendingImport);
 
     answerQuestion(client, rejectPossibleMatch);
@@ -151,7 +152,8 @@ describe('rejectPossibleMatch', () => {
 
     answerQuestion(client, rejectPossibleMatch);
 
-    expect([readAmounts(client), countOpenImports(client)]).toEqual([[-4000, -4000], 0]);
+    expect(readAmounts(client)).toEqual([-4000, -4000]);
+    expect(countOpenImports(client)).toBe(0);
   });
 });
 
@@ -169,7 +171,7 @@ describe.each(ANSWERS)('the answer %s', (_label, command) => {
     const client = await createClientWithQuestion();
     answerQuestion(client, command);
 
-    undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
+    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
 
     expect(readQuestions(client)).toMatchObject([{ match: { name: 'Pine Florist' } }]);
   });

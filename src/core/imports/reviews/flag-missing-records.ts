@@ -8,19 +8,22 @@ import { markMissing } from '../queue/transitions';
 import { findStoredRecord } from '../raw-synced-data';
 
 /**
- * Marks the holds and the pending imports that `download` covers but no longer contains. Nothing is deleted without the
- * user's review.
+ * Marks the pending charges and the pending imports that `download` covers but no longer contains. Nothing is deleted
+ * without the user's review.
  */
 export function flagMissingRecords(database: Database, download: ImportDownload, coverage: DownloadCoverage): void {
   const entries = listUnlistedEntries(database, download, [...coverage.recordIds]);
   // Every device downloads the same records from a bank, but each phone has its own wallet.
-  const otherEntries = download.source === 'bank' ? listHoldsOfOtherDevices(database, download) : [];
+  const otherEntries = download.source === 'bank' ? listPendingChargesOfOtherDevices(database, download) : [];
   for (const entry of [...entries, ...otherEntries].filter(({ record }) => coverage.coversReport(record))) {
     markMissing(database, entry);
   }
 }
 
-function listHoldsOfOtherDevices(database: Database, { source, accountId, startDate }: ImportDownload): ImportEntry[] {
+function listPendingChargesOfOtherDevices(
+  database: Database,
+  { source, accountId, startDate }: ImportDownload,
+): ImportEntry[] {
   const rows = database.selectRows<Pick<LiveTransactionRow, 'id' | 'importedId' | 'importedPayee'>>(
     `SELECT id, importedId, importedPayee FROM client_live_transactions
      WHERE accountId = ? AND date >= ? AND isCleared = 0 AND COALESCE(importedId, importedPayee) IS NOT NULL`,

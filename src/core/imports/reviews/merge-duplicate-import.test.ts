@@ -18,14 +18,14 @@ import { mergeDuplicateImport } from './merge-duplicate-import';
 import { approvePendingImport } from '../pending-import-commands';
 import { countPendingImports } from '../pending-import-queries';
 
-/** The phone approves the record, and then receives the `other` transaction that a second client imported for it. */
-async function createPhoneWithDuplicate({ phone = createImportBudget(), record = {}, choices, other } = {}) {
-  await importBankRecords(phone, record);
-  runOnPendingImport(phone, approvePendingImport, choices);
-  const [{ id: approvedId }] = readPayments(phone);
-  const fields = { accountId: phone.accountId, amount: -4000, importedId: 'T1', importedPayee: 'Fuel Stop' };
-  insertTransaction(phone.budget, { ...fields, isCleared: true, ...other });
-  return { ...phone, approvedId };
+/** Approves a record, and then receives the `other` transaction that a second client imported for it. */
+async function createClientWithDuplicate({ client = createImportBudget(), record = {}, choices, other } = {}) {
+  await importBankRecords(client, record);
+  runOnPendingImport(client, approvePendingImport, choices);
+  const [{ id: approvedId }] = readPayments(client);
+  const fields = { accountId: client.accountId, amount: -4000, importedId: 'T1', importedPayee: 'Fuel Stop' };
+  insertTransaction(client.budget, { ...fields, isCleared: true, ...other });
+  return { ...client, approvedId };
 }
 
 const countReviews = ({ budget }) => countPendingImports(budget.database);
@@ -34,7 +34,7 @@ const runOnRecord = ({ budget }, command) =>
 
 describe('a record that two devices imported', () => {
   it('is flagged without another bank sync', async () => {
-    expect(countReviews(await createPhoneWithDuplicate())).toBe(1);
+    expect(countReviews(await createClientWithDuplicate())).toBe(1);
   });
 
   it.each([
@@ -42,97 +42,97 @@ describe('a record that two devices imported', () => {
     ['a copy with another amount', { amount: -4200, isCleared: false }],
     ['a copy in the next month', { date: '2027-02-15', isCleared: false }],
   ])('is not confused with %s', async (_name, other) => {
-    expect(countReviews(await createPhoneWithDuplicate({ other }))).toBe(0);
+    expect(countReviews(await createClientWithDuplicate({ other }))).toBe(0);
   });
 
   it('is not confused with the same id in another account', async () => {
-    const phone = createImportBudget();
-    const other = { accountId: insertAccount(phone.budget, { name: 'Savings' }) };
+    const client = createImportBudget();
+    const other = { accountId: insertAccount(client.budget, { name: 'Savings' }) };
 
-    expect(countReviews(await createPhoneWithDuplicate({ phone, other }))).toBe(0);
+    expect(countReviews(await createClientWithDuplicate({ client, other }))).toBe(0);
   });
 
   it('is no longer flagged when both transactions are reconciled', async () => {
-    const phone = await createPhoneWithDuplicate({ other: { isReconciled: true } });
+    const client = await createClientWithDuplicate({ other: { isReconciled: true } });
 
-    editTransaction(phone.budget, phone.approvedId, { isReconciled: true });
+    editTransaction(client.budget, client.approvedId, { isReconciled: true });
 
-    expect(countReviews(phone)).toBe(0);
+    expect(countReviews(client)).toBe(0);
   });
 
   it('is not flagged again after the user keeps both', async () => {
-    const phone = await createPhoneWithDuplicate();
-    runOnRecord(phone, dismissImportReview);
+    const client = await createClientWithDuplicate();
+    runOnRecord(client, dismissImportReview);
 
-    await importBankRecords(phone, {});
+    await importBankRecords(client, {});
 
-    expect(countReviews(phone)).toBe(0);
+    expect(countReviews(client)).toBe(0);
   });
 });
 
 describe('mergeDuplicateImport', () => {
   it('leaves one transaction with the chosen category', async () => {
-    const phone = createImportBudget();
-    const categoryId = insertCategory(phone.budget);
-    await createPhoneWithDuplicate({ phone, choices: { categoryId }, other: { date: '2027-01-14' } });
+    const client = createImportBudget();
+    const categoryId = insertCategory(client.budget);
+    await createClientWithDuplicate({ client, choices: { categoryId }, other: { date: '2027-01-14' } });
 
-    runOnRecord(phone, mergeDuplicateImport);
+    runOnRecord(client, mergeDuplicateImport);
 
-    expect(readPayments(phone)).toMatchObject([{ amount: -4000, categoryId, importedId: 'T1' }]);
+    expect(readPayments(client)).toMatchObject([{ amount: -4000, categoryId, importedId: 'T1' }]);
   });
 
   it('keeps the typed notes beside the bank’s', async () => {
-    const phone = await createPhoneWithDuplicate({
+    const client = await createClientWithDuplicate({
       record: { notes: 'FUEL' },
       choices: { notes: 'Road trip' },
       other: { date: '2027-01-14', notes: 'FUEL' },
     });
 
-    runOnRecord(phone, mergeDuplicateImport);
+    runOnRecord(client, mergeDuplicateImport);
 
-    expect(readPayments(phone)).toMatchObject([{ notes: 'FUEL Road trip' }]);
+    expect(readPayments(client)).toMatchObject([{ notes: 'FUEL Road trip' }]);
   });
 
-  it('keeps the settled amount when the phone approved the hold', async () => {
-    const phone = await createPhoneWithDuplicate({ record: { booked: false }, other: { amount: -4800 } });
+  it('keeps the settled amount when the client approved the pending charge', async () => {
+    const client = await createClientWithDuplicate({ record: { booked: false }, other: { amount: -4800 } });
 
-    runOnRecord(phone, mergeDuplicateImport);
+    runOnRecord(client, mergeDuplicateImport);
 
-    expect(readPayments(phone)).toMatchObject([{ amount: -4800, isCleared: true }]);
+    expect(readPayments(client)).toMatchObject([{ amount: -4800, isCleared: true }]);
   });
 
   it('keeps a transfer', async () => {
-    const phone = createImportBudget();
-    const payeeId = getTransferPayeeId(phone.budget, insertAccount(phone.budget, { name: 'Cash' }));
+    const client = createImportBudget();
+    const payeeId = getTransferPayeeId(client.budget, insertAccount(client.budget, { name: 'Cash' }));
     const choices = { payee: { payeeId, newPayeeName: null } };
-    await createPhoneWithDuplicate({ phone, choices, other: { date: '2027-01-14' } });
+    await createClientWithDuplicate({ client, choices, other: { date: '2027-01-14' } });
 
-    runOnRecord(phone, mergeDuplicateImport);
+    runOnRecord(client, mergeDuplicateImport);
 
-    expect(readPayments(phone)).toContainEqual(
+    expect(readPayments(client)).toContainEqual(
       expect.objectContaining({ amount: -4000, payeeId, transferId: expect.any(String) }),
     );
   });
 
-  it('leaves one transaction when two phones merge the same pair', async () => {
-    const phone = await createPhoneWithDuplicate();
-    const otherPhone = { ...phone, budget: createTestBudget() };
-    mergeBudgets(phone.budget, otherPhone.budget);
-    await importBankRecords(otherPhone, {});
-    runOnRecord(phone, mergeDuplicateImport);
-    runOnRecord(otherPhone, mergeDuplicateImport);
+  it('leaves one transaction when two clients merge the same pair', async () => {
+    const client = await createClientWithDuplicate();
+    const otherClient = { ...client, budget: createTestBudget() };
+    mergeBudgets(client.budget, otherClient.budget);
+    await importBankRecords(otherClient, {});
+    runOnRecord(client, mergeDuplicateImport);
+    runOnRecord(otherClient, mergeDuplicateImport);
 
-    mergeBudgets(phone.budget, otherPhone.budget);
+    mergeBudgets(client.budget, otherClient.budget);
 
-    expect(readPayments(phone)).toHaveLength(1);
+    expect(readPayments(client)).toHaveLength(1);
   });
 
   it('is offered again after Undo', async () => {
-    const phone = await createPhoneWithDuplicate();
-    runOnRecord(phone, mergeDuplicateImport);
+    const client = await createClientWithDuplicate();
+    runOnRecord(client, mergeDuplicateImport);
 
-    undoHistoryEntry(phone.budget, getLatestEntryId(phone.budget));
+    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
 
-    expect(countReviews(phone)).toBe(1);
+    expect(countReviews(client)).toBe(1);
   });
 });

@@ -26,7 +26,7 @@ export function mergeDuplicateImport(change: Change, importId: string): void {
   if (copy.amount !== original.amount) {
     updateTransaction(change, copy.id, { ...createAmountPatch(copy, original.amount), date: original.date });
   }
-  if (mergeTransactions(change, copy.id, original.id) !== null) {
+  if (!mergeTransactions(change, copy.id, original.id).isOk) {
     deleteTransaction(change, copy.id);
   }
   const transactionId = findTransaction(database, original.id)?.id ?? copy.id;
@@ -59,11 +59,14 @@ export function listDuplicateImports(database: Database): DuplicateImport[] {
   return [...duplicatesByImportId.values()];
 }
 
-/** A bank can reuse an imported id, and Actual's Duplicate command copies it. The amount or the date then differs. */
+/**
+ * Returns whether two transactions with one imported id also agree in amount and date. A bank can reuse an id, and
+ * Actual's Duplicate command copies it.
+ */
 function isSamePayment(database: Database, original: Transaction, copy: Transaction): boolean {
-  const isHold = !copy.isCleared && findStoredRecord(database, copy.id)?.isSettled === false;
+  const isPendingCharge = !copy.isCleared && findStoredRecord(database, copy.id)?.isSettled === false;
   if (copy.amount !== original.amount) {
-    return isHold && original.isCleared && !isAmountLocked(database, copy);
+    return isPendingCharge && original.isCleared && !isAmountLocked(database, copy);
   }
-  return isHold || Math.abs(toDayNumber(copy.date) - toDayNumber(original.date)) <= MAX_MATCH_DAY_COUNT;
+  return isPendingCharge || Math.abs(toDayNumber(copy.date) - toDayNumber(original.date)) <= MAX_MATCH_DAY_COUNT;
 }

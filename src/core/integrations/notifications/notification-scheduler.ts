@@ -1,3 +1,5 @@
+import type { Translator } from '../../foundation/i18n/translator';
+
 export interface LocalNotification {
   /** Scheduling an id again replaces the earlier notification. */
   id: string;
@@ -12,9 +14,10 @@ export interface LocalNotification {
 export interface NotificationScheduler {
   getPermissionStatus(): Promise<'granted' | 'denied' | 'undetermined'>;
   /** Shows the system prompt when the user has not answered it yet. Returns whether access is granted. */
-  requestPermission(): Promise<boolean>;
+  requestPermission(t: Translator): Promise<boolean>;
   listScheduledNotifications(): Promise<LocalNotification[]>;
-  scheduleNotification(notification: LocalNotification): Promise<void>;
+  /** `t` translates the name of Android's notification channel. */
+  scheduleNotification(t: Translator, notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
   dismissDeliveredNotifications(): Promise<void>;
   /** Also reports the tap that launched the app. Returns a function that unsubscribes. */

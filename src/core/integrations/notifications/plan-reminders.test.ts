@@ -52,6 +52,7 @@ describe('planReminders', () => {
 
     const reminders = planItems([...laterItems, {}]);
 
-    expect([reminders.length, reminders[0].id]).toEqual([50, 'reminder:rent:3']);
+    expect(reminders).toHaveLength(50);
+    expect(reminders[0].id).toBe('reminder:rent:3');
   });
 });

@@ -79,9 +79,9 @@ function createDefaultReminders(itemIds: string[]): ReminderDays {
 }
 
 function splitReminders(reminders: ReminderDays, itemIds: string[]): { matching: ReminderDays; others: ReminderDays } {
-  const entries = Object.entries(reminders);
+  const pairs = Object.entries(reminders);
   return {
-    matching: Object.fromEntries(entries.filter(([id]) => itemIds.includes(id))),
-    others: Object.fromEntries(entries.filter(([id]) => !itemIds.includes(id))),
+    matching: Object.fromEntries(pairs.filter(([id]) => itemIds.includes(id))),
+    others: Object.fromEntries(pairs.filter(([id]) => !itemIds.includes(id))),
   };
 }

@@ -49,7 +49,7 @@ export interface InvocationQueue {
 
 const MAX_WAIT_TIME_MS = 60_000;
 
-/** Whether the user can still be waiting for a response. */
+/** Returns whether the user can still be waiting for a response. */
 export function isRecentInvocation({ createdAt }: Invocation, currentTime: number): boolean {
   return currentTime - createdAt < MAX_WAIT_TIME_MS;
 }

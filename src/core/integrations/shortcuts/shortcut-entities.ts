@@ -45,7 +45,10 @@ export function parseEntityId(entityId: string): { fileId: string; rowId: string
   return { fileId: entityId.slice(0, separatorIndex), rowId: entityId.slice(separatorIndex + 1) };
 }
 
-/** Returns the row id in `entityId`, or null when that is absent or belongs to another budget. The row may have been deleted. */
+/**
+ * Returns the row id in `entityId`, or null when that is absent or belongs to another budget. The row may have been
+ * deleted.
+ */
 export function findEntityRowId(database: Database, entityId: string | undefined): string | null {
   const { fileId, rowId } = parseEntityId(entityId ?? '');
   return fileId === getSyncState(database).fileId ? rowId : null;

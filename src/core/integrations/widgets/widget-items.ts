@@ -32,7 +32,7 @@ export interface WidgetItem {
   balance: Amount;
 }
 
-/** The selected expense categories, without hidden and deleted ones. */
+/** Returns the selected expense categories, without hidden and deleted ones. */
 export function listWidgetCategories(database: Database, selection: WidgetSelection, month: Month): WidgetItem[] {
   const categories = getBudgetMonth(database, month, month)
     .groups.filter((group) => !group.isHidden && !group.isIncome)
@@ -41,7 +41,7 @@ export function listWidgetCategories(database: Database, selection: WidgetSelect
   return selectItems(categories, selection);
 }
 
-/** The selected accounts, without closed and deleted ones. */
+/** Returns the selected accounts, without closed and deleted ones. */
 export function listWidgetAccounts(database: Database, selection: WidgetSelection): WidgetItem[] {
   const openAccounts = listAccounts(database).filter((account) => !account.isClosed);
   const onBudgetAccounts = openAccounts.filter((account) => !account.isOffBudget);

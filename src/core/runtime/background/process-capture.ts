@@ -52,7 +52,7 @@ async function writeCapture(runtime: Runtime, { budget }: BudgetSession, capture
   await Promise.all(followUps.map((followUp) => followUp.catch((error) => recordError(runtime, 'Shortcuts', error))));
 }
 
-/** Every later run tries the capture again, and only the runs right after the payment notify. */
+/** Defers the capture. Every later run retries it, and only the runs right after the payment notify. */
 async function deferAndNotify(runtime: Runtime, queuedCapture: QueuedCapture, body: string): Promise<void> {
   const t = getTranslator(runtime);
   const { capture } = queuedCapture;

@@ -43,7 +43,7 @@ async function processCaptures(runtime: Runtime, captures: QueuedCapture[]): Pro
   }
 }
 
-/** After a failure or a timeout the changes stay in the outbox. */
+/** Syncs if there are unsent changes. After a failure or a timeout they stay in the outbox. */
 async function uploadChanges({ state }: Runtime): Promise<void> {
   const { session } = state.getState();
   if (session !== null && countUnsentChanges(session.budget.database) > 0) {

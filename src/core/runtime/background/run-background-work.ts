@@ -83,7 +83,7 @@ async function enableWalletDelivery({ services: { walletSource, backgroundSchedu
   }
 }
 
-/** A successful sync posts due schedules and runs funding. A second sync sends what those wrote. */
+/** Syncs the open budget, and again when that posted due schedules or ran funding. */
 async function syncOpenBudget({ state }: Runtime): Promise<void> {
   const { session } = state.getState();
   if (session === null) {

@@ -62,7 +62,7 @@ export async function removeUnusedRequisitions(runtime: Runtime, signal?: AbortS
   }
 }
 
-/** Closing the budget cancels the import, as `signal` does. */
+/** Runs bank sync until it ends, `signal` aborts or the budget closes. */
 async function importFromBanks(
   runtime: Runtime,
   session: BudgetSession,

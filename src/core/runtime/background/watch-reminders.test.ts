@@ -3,6 +3,7 @@ import { registerCleanup } from '../../../../test/support/register-cleanup';
 import { insertCreditCard, insertSchedule } from '../../../../test/support/schedule-builders';
 import { createTestBudget } from '../../../../test/support/test-budget';
 import { createTestRuntime } from '../../../../test/support/test-server';
+import { t } from '../../../../test/support/test-translator';
 import { REMINDER_DAYS } from '../../integrations/notifications/reminder-settings';
 import { HIDE_BALANCES } from '../../storage/settings/display-settings';
 import { refreshReminders, watchReminders } from './watch-reminders';
@@ -84,7 +85,7 @@ describe('watchReminders with a statement of 300.00 that is due on 25 January', 
   });
 
   it('cancels only the reminders when there is no budget', async () => {
-    await scheduler.scheduleNotification({ id: 'other', body: 'Other', deliveryTime: 1 });
+    await scheduler.scheduleNotification(t, { id: 'other', body: 'Other', deliveryTime: 1 });
 
     runtime.state.setState({ session: null });
 

@@ -1,6 +1,7 @@
 import { getDateFormat } from '../../domain/preferences/get-display-preferences';
 import { createTaskQueue } from '../../foundation/async/task-queue';
 import { getToday } from '../../foundation/dates/calendar-date';
+import type { Translator } from '../../foundation/i18n/translator';
 import { listDueItems } from '../../integrations/notifications/list-due-items';
 import type { LocalNotification, NotificationScheduler } from '../../integrations/notifications/notification-scheduler';
 import { planReminders, REMINDER_ID_PREFIX } from '../../integrations/notifications/plan-reminders';
@@ -26,7 +27,12 @@ export async function refreshReminders(runtime: Runtime): Promise<void> {
   const isPermitted = (await scheduler.getPermissionStatus()) === 'granted';
   // Before the start has ended, a missing session does not mean that there is no budget.
   if (runtime.state.getState().isStarted) {
-    await reconcileReminders(scheduler, isPermitted ? planBudgetReminders(runtime) : [], clock.getCurrentTime());
+    await reconcileReminders(
+      getTranslator(runtime),
+      scheduler,
+      isPermitted ? planBudgetReminders(runtime) : [],
+      clock.getCurrentTime(),
+    );
   }
 }
 
@@ -52,6 +58,7 @@ const COMPARED_FIELDS = ['id', 'title', 'body', 'path', 'deliveryTime'] as const
  * passed stays while it is pending, and is never scheduled again. Other notifications stay.
  */
 async function reconcileReminders(
+  t: Translator,
   scheduler: NotificationScheduler,
   plannedReminders: readonly LocalNotification[],
   currentTime: number,
@@ -64,7 +71,7 @@ async function reconcileReminders(
   }
   for (const reminder of plannedReminders) {
     if ((reminder.deliveryTime ?? 0) > currentTime && !includesNotification(pendingNotifications, reminder)) {
-      await scheduler.scheduleNotification(reminder);
+      await scheduler.scheduleNotification(t, reminder);
     }
   }
 }

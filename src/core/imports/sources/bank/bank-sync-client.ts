@@ -56,7 +56,9 @@ export interface BankDownload {
   balance: Amount | null;
 }
 
-/** A provider's rejection is a `BankFailure`. A failure to reach or use the user's server rejects with an `AppError`. */
+/**
+ * A provider's rejection is a `BankFailure`. A failure to reach or use the user's server rejects with an `AppError`.
+ */
 export interface BankSyncClient {
   /** `shared`: the budget uses the server-wide token, until it gets its own. */
   getSimpleFinConnection(server: BankSyncServer): Promise<'none' | 'shared' | 'own'>;

@@ -8,7 +8,9 @@ import { BANK_SYNC_REPORTS, listBankSyncStates } from './bank-sync-reports';
 
 const INTERVAL_KEY = 'bank-sync-interval';
 
-/** When this phone last started a sync of all accounts. It limits a failing account to one request for each interval. */
+/**
+ * When this phone last started a sync of all accounts. It limits a failing account to one request for each interval.
+ */
 export const LAST_BANK_SYNC_ATTEMPT_TIME: Setting<number> = {
   key: 'lastBankSyncAttemptTime',
   schema: type('number'),
@@ -24,7 +26,10 @@ export function setBankSyncIntervalMinutes(change: Change, intervalMinutes: numb
   setPreference(change, INTERVAL_KEY, String(intervalMinutes));
 }
 
-/** Whether the interval has passed since this phone's last attempt, and since any device synced one of the accounts. */
+/**
+ * Returns whether the interval has passed since this phone's last attempt, and since any device synced one of the
+ * accounts.
+ */
 export function isBankSyncDue({ database, settings, clock }: Budget): boolean {
   const intervalMs = getBankSyncIntervalMinutes(database) * 60_000;
   // A time far in the future comes from a wrong clock, and must not suspend the sync until then.

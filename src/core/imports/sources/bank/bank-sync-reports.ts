@@ -39,7 +39,7 @@ export interface BankSyncState extends LinkedAccount {
   unreadableRecordNames: string[];
 }
 
-/** A `report` without a download keeps the previous download of the same link. */
+/** Stores `report`. Without a `download` it keeps the previous download of the same link. */
 export function saveBankSyncReport(settings: SettingsStore, accountId: string, report: BankSyncReport): void {
   const reports = settings.getValue(BANK_SYNC_REPORTS);
   const previousReport = findReport(reports, { accountId, externalId: report.externalId });
@@ -93,7 +93,10 @@ function findReport(
   return reports[accountId]?.externalId === externalId ? reports[accountId] : undefined;
 }
 
-/** `localFailure` adds what is not synced. Another client can sync a status that this app does not know. */
+/**
+ * Returns the failure to show. `localFailure` adds the details that are not synced, and an unknown `syncedStatus`
+ * becomes `failed`.
+ */
 function chooseFailure(syncedStatus: string | null, localFailure: BankFailure | null): BankFailure | null {
   if (localFailure?.status === 'access-denied' || localFailure?.status === syncedStatus) {
     return localFailure;
@@ -106,8 +109,8 @@ function chooseFailure(syncedStatus: string | null, localFailure: BankFailure | 
 }
 
 /**
- * Returns the current difference, provided that the sync found one, because a transaction that was cleared afterwards is
- * only newer than the bank's balance. Returns null while records wait, and after a reconciliation.
+ * Returns the current difference, provided that the sync found one, because a transaction that was cleared afterwards
+ * is only newer than the bank's balance. Returns null while records wait, and after a reconciliation.
  */
 function findUnresolvedDifference(
   database: Database,

@@ -41,7 +41,7 @@ const removedRequisitionSchema = type({ summary: '"Requisition deleted"' }).or({
 type ResponseData = Record<string, unknown>;
 type DownloadResult = BankDownload | BankFailure;
 
-/** Talks only to the user's server, which holds the provider credentials. */
+/** Talks only to the user's server, which stores the provider credentials. */
 export const httpBankSyncClient: BankSyncClient = {
   async getSimpleFinConnection(server) {
     const { configured, source } = await postJson(server, '/simplefin/status');
@@ -132,7 +132,7 @@ async function downloadAccounts(
   };
   const batch = await postJson(server, '/simplefin/transactions', json, PROVIDER_TIMEOUT_MS);
   const errors = batchErrorsSchema.allows(batch.errors) ? batch.errors : {};
-  // An account with an error can also have data. An error of the whole batch replaces every entry.
+  // An account with an error can also have data. An error of the whole batch replaces every result.
   return requests.map(({ externalId }) => parseBankDownload(errors[externalId]?.[0] ?? batch[externalId] ?? batch));
 }
 

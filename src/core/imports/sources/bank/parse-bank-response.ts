@@ -36,7 +36,7 @@ const downloadSchema = type({
   'balances?': 'unknown[]',
 });
 
-/** The server reports a provider's error with HTTP status 200, in place of the data. */
+/** Parses a provider's error, which the server sends with HTTP status 200 in place of the data. */
 export function parseBankFailure(data: unknown): BankFailure {
   const { error_code: code, error_type: category, error: message } = errorSchema.allows(data) ? data : {};
   if (typeof message === 'string') {

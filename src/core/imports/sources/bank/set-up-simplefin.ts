@@ -1,5 +1,5 @@
 import { createRejection, createSuccess, type Result } from '../../../foundation/errors/result';
-import type { BankSyncClient, BankSyncServer } from './bank-sync-client';
+import type { BankFailure, BankSyncClient, BankSyncServer } from './bank-sync-client';
 
 /** A setup token is the base64 of a claim URL, so it starts with the encoding of "http". */
 const SETUP_TOKEN_PATTERN = /^aHR0c[\w+/-]{11,2000}={0,2}$/;

@@ -64,7 +64,8 @@ describe('syncBankAccounts', () => {
 
     const { queuedCount } = await syncResponses(budget, { 'ACT-1': [[createBankRecord()]] });
 
-    expect([queuedCount, listLinkedAccounts(budget.database)[0].bankBalance]).toEqual([0, FAKE_BANK_CHECKING.balance]);
+    expect(queuedCount).toBe(0);
+    expect(listLinkedAccounts(budget.database)[0].bankBalance).toBe(FAKE_BANK_CHECKING.balance);
   });
 
   it('does not reach back to a deleted oldest row whose id has changed', async () => {
@@ -116,7 +117,7 @@ describe('syncBankAccounts', () => {
     });
   });
 
-  it('leaves last_sync unset while a record waits on this phone', async () => {
+  it('leaves last_sync unset while a record waits on this client', async () => {
     const { budget } = createImportBudget();
 
     await syncResponses(budget, { 'ACT-1': [[createBankRecord()]] });
@@ -237,7 +238,7 @@ describe('isBankSyncDue', () => {
     expect(isBankSyncDue(createBudgetWithInterval('720', ages))).toBe(isDue);
   });
 
-  it('counts this phone’s sync whose records still wait', async () => {
+  it('counts this client’s sync whose records still wait', async () => {
     const budget = createBudgetWithInterval('720');
 
     await syncResponses(budget, { 'ACT-1': [[createBankRecord()]] });

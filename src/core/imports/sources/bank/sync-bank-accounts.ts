@@ -40,8 +40,8 @@ interface ImportedDownload extends ImportCounts {
 type AccountRequest = Pick<LinkedAccount, 'accountId' | 'name' | 'provider'> & { startDate: CalendarDate };
 
 /**
- * Downloads and imports the linked accounts. A provider's failure becomes the account's synced status. A failure of this
- * phone leaves the status as it was, and rejects after the other accounts have been imported.
+ * Downloads and imports the linked accounts. A provider's failure becomes the account's synced status. A failure of
+ * this phone leaves the status as it was, and rejects after the other accounts have been imported.
  */
 export async function syncBankAccounts(
   budget: Budget,

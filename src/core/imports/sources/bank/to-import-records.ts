@@ -81,13 +81,14 @@ type SourceRecord = Omit<ImportRecord, 'id'>;
 
 /**
  * Gives each record of one account's download its `id`, for a source whose own ids may be missing or reused. The id
- * covers the record's content, so two payments never share one. A hold that is listed beside its settlement is left out.
+ * covers the record's content, so two payments never share one. A pending charge that is listed beside its settlement
+ * is left out.
  */
 function identifyRecords(records: SourceRecord[]): ImportRecord[] {
   const recordsByImportedId = Object.groupBy(records, (record) => record.importedId ?? '');
   function isCurrent(record: SourceRecord): boolean {
     const group = (record.importedId && recordsByImportedId[record.importedId]) || [];
-    // An id that further records share does not connect a hold with a settlement.
+    // An id that further records share does not connect a pending charge with a settlement.
     return group.length !== 2 || !group.some((other) => other.isSettled && isSettlementOf(other, record));
   }
   const groups = Object.groupBy(
@@ -98,7 +99,7 @@ function identifyRecords(records: SourceRecord[]): ImportRecord[] {
   return Object.entries(groups).flatMap(([key, group = []]) => numberEqualRecords(key, group));
 }
 
-/** The numbers do not depend on the order of the download. */
+/** Gives each of `records` an id with an index that does not depend on the order of the download. */
 function numberEqualRecords(key: string, records: SourceRecord[]): ImportRecord[] {
   records.sort((first, second) => (String(first.rawSyncedData) < String(second.rawSyncedData) ? -1 : 1));
   return records.map((record, index) => {

@@ -28,7 +28,7 @@ export interface LogTransactionRequest {
   date?: CalendarDate | null;
 }
 
-/** The Log Transaction action. It commits once for each `invocationId`, and queues what it cannot save as it is. */
+/** Runs the Log Transaction action once for each `invocationId`, and queues a payment that it cannot save. */
 export function logTransaction(budget: Budget, request: LogTransactionRequest): CaptureResult {
   const { database } = budget;
   const { invocationId, amountText, accountId, categoryId, date } = request;
@@ -54,10 +54,10 @@ export function logTransaction(budget: Budget, request: LogTransactionRequest): 
 function readAmount(database: Database, amountText: string): Amount | null {
   const { currencyCode, moneyFormat } = getDisplayPreferences(database, false);
   const result = parseAmountText(amountText, { currencyCode, numberFormat: moneyFormat.numberFormat });
-  if (result.status !== 'valid' || result.amount === 0 || !isBudgetCurrency(result.currencyCode, currencyCode)) {
+  if (!result.isOk || result.value.amount === 0 || !isBudgetCurrency(result.value.currencyCode, currencyCode)) {
     return null;
   }
-  return Math.abs(result.amount) * (readDirection(amountText) === 'inflow' ? 1 : -1);
+  return Math.abs(result.value.amount) * (readDirection(amountText) === 'inflow' ? 1 : -1);
 }
 
 function readDirection(amountText: string): Direction {

@@ -14,7 +14,7 @@ import { countPendingImports } from '../../pending-import-queries';
 import { syncWallet } from './sync-wallet';
 import { setWalletLink } from './wallet-links';
 
-const HOLD = {
+const PENDING_CHARGE = {
   id: 'w1',
   time: new Date('2027-01-14T23:30').getTime(),
   amountText: '40',
@@ -24,15 +24,15 @@ const HOLD = {
   status: 'pending',
 };
 
-function createPhone(options = { isAutomatic: true }) {
-  const phone = { ...createImportBudget(options), wallet: new FakeWalletSource() };
-  phone.wallet.permissionStatus = 'granted';
-  setWalletLink(phone.budget, phone.wallet.accounts[0].id, phone.accountId);
-  return phone;
+function createClient(options = { isAutomatic: true }) {
+  const client = { ...createImportBudget(options), wallet: new FakeWalletSource() };
+  client.wallet.permissionStatus = 'granted';
+  setWalletLink(client.budget, client.wallet.accounts[0].id, client.accountId);
+  return client;
 }
 
 function syncRecord({ budget, wallet }, fields) {
-  wallet.accounts[0].records = [{ ...HOLD, ...fields }];
+  wallet.accounts[0].records = [{ ...PENDING_CHARGE, ...fields }];
   return syncWallet(budget, wallet);
 }
 
@@ -41,103 +41,104 @@ describe('syncWallet', () => {
     [false, -4000],
     [true, 4000],
   ])('imports a record with isCredit %s as %i on its local day', async (isCredit, amount) => {
-    const phone = createPhone();
+    const client = createClient();
 
-    await syncRecord(phone, { isCredit });
+    await syncRecord(client, { isCredit });
 
-    expect(readPayments(phone)).toMatchObject([
+    expect(readPayments(client)).toMatchObject([
       { amount, date: '2027-01-14', importedId: 'wallet:w1', isCleared: false },
     ]);
   });
 
-  it('updates a hold that settles', async () => {
-    const phone = createPhone();
-    await syncRecord(phone);
+  it('updates a pending charge that settles', async () => {
+    const client = createClient();
+    await syncRecord(client);
 
-    await syncRecord(phone, { status: 'settled', amountText: '48' });
+    await syncRecord(client, { status: 'settled', amountText: '48' });
 
-    expect(readPayments(phone)).toMatchObject([{ amount: -4800, isCleared: true }]);
+    expect(readPayments(client)).toMatchObject([{ amount: -4800, isCleared: true }]);
   });
 
-  it('restores the settled amount after an offline phone saves the outdated hold', async () => {
-    const phone = createPhone();
-    const otherPhone = { ...phone, budget: createTestBudget({ today: '2027-01-16' }) };
-    mergeBudgets(phone.budget, otherPhone.budget);
-    setWalletLink(otherPhone.budget, phone.wallet.accounts[0].id, phone.accountId);
-    await syncRecord(phone, { status: 'settled', amountText: '48' });
-    await syncRecord(otherPhone);
-    await approveAllPendingImports(otherPhone.budget);
-    mergeBudgets(phone.budget, otherPhone.budget);
+  it('restores the settled amount after an offline client saves the outdated pending charge', async () => {
+    const client = createClient();
+    const otherClient = { ...client, budget: createTestBudget({ today: '2027-01-16' }) };
+    mergeBudgets(client.budget, otherClient.budget);
+    setWalletLink(otherClient.budget, client.wallet.accounts[0].id, client.accountId);
+    await syncRecord(client, { status: 'settled', amountText: '48' });
+    await syncRecord(otherClient);
+    await approveAllPendingImports(otherClient.budget);
+    mergeBudgets(client.budget, otherClient.budget);
 
-    await syncRecord(phone, { status: 'settled', amountText: '48' });
+    await syncRecord(client, { status: 'settled', amountText: '48' });
 
-    expect(readPayments(phone)).toMatchObject([{ amount: -4800, isCleared: true }]);
+    expect(readPayments(client)).toMatchObject([{ amount: -4800, isCleared: true }]);
   });
 
   it('writes nothing when the wallet is unchanged', async () => {
-    const phone = createPhone();
-    await syncRecord(phone);
-    const messageCount = listMessages(phone.budget).length;
+    const client = createClient();
+    await syncRecord(client);
+    const messageCount = listMessages(client.budget).length;
 
-    await syncRecord(phone);
+    await syncRecord(client);
 
-    expect(listMessages(phone.budget)).toHaveLength(messageCount);
+    expect(listMessages(client.budget)).toHaveLength(messageCount);
   });
 
   it.each([
     ['queued', false],
     ['approved', true],
-  ])('removes a rejected hold that was %s', async (_name, isAutomatic) => {
-    const phone = createPhone({ isAutomatic });
-    await syncRecord(phone);
+  ])('removes a rejected pending charge that was %s', async (_name, isAutomatic) => {
+    const client = createClient({ isAutomatic });
+    await syncRecord(client);
 
-    await syncRecord(phone, { status: 'rejected' });
+    await syncRecord(client, { status: 'rejected' });
 
-    expect([readPayments(phone), countPendingImports(phone.budget.database)]).toEqual([[], 0]);
+    expect(readPayments(client)).toEqual([]);
+    expect(countPendingImports(client.budget.database)).toBe(0);
   });
 
-  it('only flags an entered transaction whose hold is rejected', async () => {
-    const phone = createPhone();
-    const id = insertTransaction(phone.budget, { amount: -4000 });
-    await syncRecord(phone);
+  it('only flags an entered transaction whose pending charge is rejected', async () => {
+    const client = createClient();
+    const id = insertTransaction(client.budget, { amount: -4000 });
+    await syncRecord(client);
 
-    await syncRecord(phone, { status: 'rejected' });
+    await syncRecord(client, { status: 'rejected' });
 
-    expect(listImportReviews(phone.budget.database)).toMatchObject([{ transaction: { id } }]);
+    expect(listImportReviews(client.budget.database)).toMatchObject([{ transaction: { id } }]);
   });
 
   it('shares a transaction with the bank’s record', async () => {
-    const phone = createPhone();
-    await syncRecord(phone);
-    await importBankRecords(phone, {});
+    const client = createClient();
+    await syncRecord(client);
+    await importBankRecords(client, {});
 
-    await syncRecord(phone, { status: 'settled' });
+    await syncRecord(client, { status: 'settled' });
 
-    expect(readPayments(phone)).toMatchObject([{ importedId: 'T1' }]);
+    expect(readPayments(client)).toMatchObject([{ importedId: 'T1' }]);
   });
 
   it('queues a record in another currency without an amount', async () => {
-    const phone = createPhone();
-    runCommand(phone.budget, (change) => setPreference(change, 'defaultCurrencyCode', 'GBP'));
+    const client = createClient();
+    runCommand(client.budget, (change) => setPreference(change, 'defaultCurrencyCode', 'GBP'));
 
-    await syncRecord(phone);
+    await syncRecord(client);
 
-    expect(readPendingImports(phone)).toMatchObject([{ rejection: 'amountMissing' }]);
+    expect(readPendingImports(client)).toMatchObject([{ rejection: 'amountMissing' }]);
   });
 
   it('imports nothing without access', async () => {
-    const phone = createPhone();
-    phone.wallet.permissionStatus = 'denied';
+    const client = createClient();
+    client.wallet.permissionStatus = 'denied';
 
-    await syncRecord(phone);
+    await syncRecord(client);
 
-    expect(readPayments(phone)).toEqual([]);
+    expect(readPayments(client)).toEqual([]);
   });
 
   it('reports an account that cannot be read', async () => {
-    const phone = createPhone();
-    jest.spyOn(phone.wallet, 'listRecords').mockRejectedValue(new Error('Data is restricted'));
+    const client = createClient();
+    jest.spyOn(client.wallet, 'listRecords').mockRejectedValue(new Error('Data is restricted'));
 
-    expect(await syncRecord(phone)).toMatchObject({ failedWalletAccountIds: [phone.wallet.accounts[0].id] });
+    expect(await syncRecord(client)).toMatchObject({ failedWalletAccountIds: [client.wallet.accounts[0].id] });
   });
 });

@@ -61,7 +61,9 @@ async function syncWalletAccount(
     .filter(({ status }) => status !== 'rejected')
     .sort((first, second) => second.time - first.time)
     .map(convertRecord);
-  commitChange(budget, { type: 'removeDeclinedPayments' }, (change) => removeRejectedHolds(change, rejectedRecords));
+  commitChange(budget, { type: 'removeDeclinedPayments' }, (change) =>
+    removeRejectedPendingCharges(change, rejectedRecords),
+  );
   return importDownload(budget, { source: 'wallet', accountId, startDate, records }, signal);
 }
 
@@ -97,8 +99,11 @@ function toImportRecord(
   };
 }
 
-/** A transaction that the hold only matched, or that the user cleared, is left for `flagMissingRecords`. */
-function removeRejectedHolds(change: Change, records: ImportRecord[]): void {
+/**
+ * Discards the declined `records` and deletes the transactions that they created. A transaction that one only matched,
+ * or that the user cleared, is left for `flagMissingRecords`.
+ */
+function removeRejectedPendingCharges(change: Change, records: ImportRecord[]): void {
   const { database } = change;
   for (const entry of listEntriesById(
     database,

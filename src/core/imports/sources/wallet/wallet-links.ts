@@ -22,7 +22,7 @@ export function getWalletRecordIdPrefix(walletAccountId: string): string {
   return `wallet:${walletAccountId}:`;
 }
 
-/** A null `accountId` unlinks the wallet account and removes its pending imports. */
+/** Links `walletAccountId` to `accountId`. Null unlinks it and removes its pending imports. */
 export function setWalletLink(budget: Budget, walletAccountId: string, accountId: string | null): void {
   const otherLinks = budget.settings.getValue(WALLET_LINKS).filter((link) => link.walletAccountId !== walletAccountId);
   if (accountId !== null) {

@@ -29,15 +29,15 @@ export function choosePaymentAmount(
   currencyCode: string,
 ): (MessageAmount & { isCertain: boolean }) | null {
   const candidates = listCandidates(foldedReport, amounts);
-  const plausibleAmounts = candidates.filter((amount) => getRank(amount) > 0);
-  const [first = candidates[0], ...others] = plausibleAmounts;
+  const rankedAmounts = candidates.filter((amount) => getRank(amount) > 0);
+  const [first = candidates[0], ...others] = rankedAmounts;
   if (first === undefined) {
     return null;
   }
   const next = others.find(({ startIndex, precedingText }) => startIndex === first.endIndex + precedingText.length);
   const isPair = next !== undefined && PAIR_GAP_PATTERN.test(next.precedingText);
   const conversion = isPair && next.currencyCode !== first.currencyCode ? next : undefined;
-  const hasRival = others
+  const hasAlternative = others
     .filter((amount) => amount !== conversion && amount.magnitude !== first.magnitude)
     .some((amount) => getRank(amount) > getRank(first) || (isPair && amount === next));
   // After a balance, an amount can be another balance, unless it has a sign or a keyword, or is "at SHOP".
@@ -49,7 +49,7 @@ export function choosePaymentAmount(
   return {
     ...(first.currencyCode !== currencyCode && conversion?.currencyCode === currencyCode ? conversion : first),
     signDirection: first.signDirection,
-    isCertain: plausibleAmounts.length > 0 && !hasRival && !mayBeBalance,
+    isCertain: rankedAmounts.length > 0 && !hasAlternative && !mayBeBalance,
   };
 }
 
@@ -74,7 +74,7 @@ function listCandidates(foldedReport: string, amounts: MessageAmount[]): Candida
   });
 }
 
-/** Whether `precedingText` introduces an amount with a keyword such as "paid" or "amount". */
+/** Returns whether `precedingText` introduces an amount with a keyword such as "paid" or "amount". */
 function endsWithKeyword(precedingText: string): boolean {
   return [keywords.AMOUNT_LABELS, ...keywords.MOVEMENTS]
     .flatMap((pattern) => listRanges(precedingText, pattern))

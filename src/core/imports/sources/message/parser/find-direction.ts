@@ -87,7 +87,9 @@ function isCardPurchase(report: string, isAmountAlone: boolean): boolean {
   );
 }
 
-/** Returns the direction of the first keyword, which describes the user's account in "debited from … and credited to …". */
+/**
+ * Returns the direction of the first keyword, which describes the user's account in "debited from … and credited to …".
+ */
 function findKeywordDirection(text: string): Direction | null {
   const inflowIndex = text.search(keywords.INFLOWS);
   const outflowIndex = blankMatches(text, keywords.INFLOWS).search(keywords.OUTFLOWS);

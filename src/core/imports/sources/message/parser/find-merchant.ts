@@ -91,13 +91,13 @@ export function findUnlabelledMerchant(text: string, titleLength: number, amount
   );
 }
 
-/** Such as "Lotus Bank" in "from Lotus Bank account 914". */
+/** Returns whether the range names the user's own account, as "Lotus Bank" does in "from Lotus Bank account 914". */
 function isOwnAccountName(foldedText: string, { endIndex }: TextRange): boolean {
   const remainder = foldedText.slice(endIndex);
   return remainder.startsWith(' ') && OWN_ACCOUNT_KEYWORDS.some((pattern) => remainder.search(pattern) === 1);
 }
 
-/** Such as "Transaction" in "charged for a Transaction of". */
+/** Returns whether the range is a generic word, such as "Transaction" in "charged for a Transaction of". */
 function isPaymentWord(foldedText: string, { startIndex, endIndex }: TextRange): boolean {
   return /^(?:transaction|payment|purchase|transfer|atm)$/.test(foldedText.slice(startIndex, endIndex));
 }

@@ -32,9 +32,11 @@ export function findMessageDate(foldedText: string, receivedDate: CalendarDate):
     date >= addCalendarDays(receivedDate, -dayCount) && date <= addCalendarDays(receivedDate, 1);
   for (const [dateText] of foldedText.matchAll(DATE_PATTERN)) {
     const fields = dateText.match(new RegExp(`\\d+|${MONTH}`, 'g')) ?? [];
-    const readings = new Set(listReadings(fields, receivedDate).filter((date) => isWithin(date, MAX_AGE_DAYS)));
-    const date = [...readings].sort().at(-1);
-    const isExplicit = fields.length === 3 && readings.size === 1;
+    const candidateDates = new Set(
+      listCandidateDates(fields, receivedDate).filter((date) => isWithin(date, MAX_AGE_DAYS)),
+    );
+    const date = [...candidateDates].sort().at(-1);
+    const isExplicit = fields.length === 3 && candidateDates.size === 1;
     if (date !== undefined && (isExplicit || isWithin(date, MAX_INFERRED_AGE_DAYS))) {
       // The bank's time zone can be a day ahead.
       return date > receivedDate ? receivedDate : date;
@@ -44,7 +46,7 @@ export function findMessageDate(foldedText: string, receivedDate: CalendarDate):
 }
 
 /** Returns the valid dates that `fields` give as day-month-year, month-day-year and year-month-day. */
-function listReadings([first = '', second = '', third]: string[], receivedDate: CalendarDate): CalendarDate[] {
+function listCandidateDates([first = '', second = '', third]: string[], receivedDate: CalendarDate): CalendarDate[] {
   const receivedYear = Number(receivedDate.slice(0, 4));
   const years = third === undefined ? [String(receivedYear), String(receivedYear - 1)] : [third];
   return [

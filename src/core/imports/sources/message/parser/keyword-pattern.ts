@@ -11,7 +11,7 @@ export interface TextRange {
   endIndex: number;
 }
 
-/** Like `foldText`, but each character keeps its index. */
+/** Folds `text` like `foldText`, but each character keeps its index. */
 export function foldCharacters(text: string): string {
   return text.replace(
     /[A-Z\u00c0-\u052f\u0622-\u0626\u1e00-\u1eff\u2018\u2019]/g,
@@ -19,7 +19,7 @@ export function foldCharacters(text: string): string {
   );
 }
 
-/** The pattern matches text that `foldCharacters` has folded. */
+/** Returns a pattern for the comma-separated keywords of `table`, which matches the output of `foldCharacters`. */
 export function createKeywordPattern(table: string): RegExp {
   const spacedLetterPattern = new RegExp(SPACED_LETTER);
   const alternatives = foldCharacters(table)

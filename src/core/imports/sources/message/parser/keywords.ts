@@ -13,7 +13,7 @@ export const NEUTRAL_PHRASES = [
     код автор*, код опер*`),
 ];
 
-/** Advice that follows the report. Nothing after it describes the payment. */
+/** Help text that follows the report. Nothing after it describes the payment. */
 export const FOOTERS = createKeywordPattern(`
   bei fragen, bukan anda, caso nao, do not share, don't share, download, dudas, em caso de, falls sie,
   for dispute*, for help, for queries, for refunds, if fraud*, if it, if not, if this, if unauthori*, if you,
@@ -32,7 +32,7 @@ export const ONE_TIME_CODES = createKeywordPattern(`
   ワンタイム, 動態密碼, 認証コード, 驗證碼, 验证码, 인증번호,
   رمز`);
 
-/** The payment was refused, or is held for a fraud check. */
+/** The payment was declined, or awaits a fraud check. */
 export const DECLINES = createKeywordPattern(`
   abgelehnt, afvist, avvist, blocked, bounced, could not, couldn't, declin*, denegad*, denied, did not go through,
   did you, didn't go through, dishono*, ditolak, echou*, failed, fehlgeschlagen, gagal, geweigerd, insufficient,

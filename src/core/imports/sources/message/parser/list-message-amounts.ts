@@ -59,7 +59,7 @@ export function listMessageAmounts(text: string, budgetCurrencyCode: string): Me
   return amounts;
 }
 
-/** True for the integer in "STORE 22 $38.05" and in "CARD4011 EUR", where the marker is not its currency. */
+/** Returns whether `numberText` is part of a name, as the integers in "STORE 22 $38.05" and "CARD4011 EUR" are. */
 function belongsToName(before: string, numberText: string, after: string): boolean {
   return /^\d+$/.test(numberText) && (/[A-Za-z]$/.test(before) || /^ (?:\p{Sc}\d|\S{1,3} ?\d+[.,]\d)/u.test(after));
 }
@@ -79,12 +79,12 @@ function findMarker(
   return currencyCode === undefined ? null : { currencyCode, length: match.length };
 }
 
-/** A bank does not follow the budget's number format, so the format that makes the text valid is used. */
+/** Parses `numberText` in the first format that makes it valid, because a bank does not follow the budget's format. */
 function parseMagnitude(numberText: string, currencyCode: string): Amount | null {
   for (const numberFormat of ['comma-dot', 'dot-comma'] as const) {
     const result = parseNumberText(numberText, { currencyCode, numberFormat });
-    if (result.status === 'valid') {
-      return result.amount;
+    if (result.isOk) {
+      return result.value;
     }
   }
   return null;

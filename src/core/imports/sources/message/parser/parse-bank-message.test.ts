@@ -84,7 +84,7 @@ describe('parseBankMessage', () => {
     expect(parseText('You spent $5.00 at Baker’s Corner.').merchant).toBe("Baker's Corner");
   });
 
-  it('refuses a text above the length limit', () => {
+  it('rejects a text above the length limit', () => {
     expect(parseText('You spent $5.00 at SHOP.'.padEnd(MAX_MESSAGE_LENGTH + 1))).toBeNull();
   });
 

@@ -11,7 +11,6 @@ import { blankMatches, blankRanges, foldCharacters, hasKeyword, listRanges } fro
 import { listMessageAmounts, type MessageAmount } from './list-message-amounts';
 import { listNumberSuffixes, type NumberSuffix } from './list-number-suffixes';
 import * as keywords from './keywords';
-import * as keywords from './keywords';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
@@ -100,7 +99,10 @@ function normalizeText(text: string): string {
     .trim();
 }
 
-/** `report` is the message without its footer, and with its dates, amounts and card numbers blanked. */
+/**
+ * Returns the amounts and card numbers in `message`. `report` is the text without its footer, and with its dates,
+ * amounts and card numbers blanked.
+ */
 function extractNumbers(
   message: string,
   currencyCode: string,
@@ -131,20 +133,20 @@ function isNotice(reportWithoutPayee: string): boolean {
 
 const SENTENCE_END_PATTERN = /(?:[.!] |\n)\p{Lu}/gu;
 
-/** The start of the advice, offer or reminder that follows the payment whose amount is at `amountIndex`. */
+/** Returns the index of the help text, offer or reminder that follows the payment whose amount is at `amountIndex`. */
 function findFooterIndex(text: string, amountIndex: number): number {
   const foldedText = foldCharacters(text);
-  const [adviceIndex = text.length] = listIndexesAfter(foldedText, keywords.FOOTERS, amountIndex);
+  const [keywordIndex = text.length] = listIndexesAfter(foldedText, keywords.FOOTERS, amountIndex);
   const sentenceIndexes = listIndexesAfter(text, SENTENCE_END_PATTERN, amountIndex);
   const paymentText = blankMatches(foldedText.slice(0, sentenceIndexes[0]), ...keywords.NEUTRAL_PHRASES);
   const hasDirection = hasKeyword(paymentText, keywords.INFLOWS, keywords.OUTFLOWS, keywords.REVERSALS);
   const sentenceIndex = sentenceIndexes.find((startIndex, index) =>
     isFooterSentence(foldedText.slice(startIndex, sentenceIndexes[index + 1]), hasDirection),
   );
-  return Math.min(adviceIndex, sentenceIndex ?? text.length);
+  return Math.min(keywordIndex, sentenceIndex ?? text.length);
 }
 
-/** Without `hasDirection` the amount can be a bill, which the reminder in `sentence` describes. */
+/** Returns whether `sentence` starts a footer. Without `hasDirection`, a reminder can describe the amount as a bill. */
 function isFooterSentence(sentence: string, hasDirection: boolean): boolean {
   if (hasKeyword(sentence, keywords.ONE_TIME_CODES, keywords.DECLINES)) {
     return false;
