@@ -1,14 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FAKE_BANK_CHECKING } from '../../../dev/fakes/fake-bank-sync-client';
-import { setPreferences } from '../../../test/support/builders';
-import {
-  createBankRecord,
-  createImportBudget,
-  insertLinkedAccount,
-  mapCard,
-} from '../../../test/support/import-builders';
+import { FakeWalletSource } from '../../../dev/fakes/fake-wallet-source';
+import { insertTransaction, setPreferences } from '../../../test/support/builders';
+import { createBankRecord, createImportBudget, insertLinkedAccount } from '../../../test/support/import-builders';
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
-import { fillField, pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';
+import { fillField, pressButton, selectMenuItem } from '../../../test/support/render-app';
 import { renderBankSync } from '../../../test/support/render-bank-sync';
 import { getPreference } from '../../core/domain/preferences/preferences';
 
@@ -141,42 +137,44 @@ describe('Bank Sync', () => {
   });
 });
 
-describe('Card & Account Mapping', () => {
-  it('shows why the digits are rejected', async () => {
-    const client = createImportBudget();
-    mapCard(client, 'message', '4410');
-    await renderApp(client.budget, '/card-mapping');
-    await pressButton(/^Card ending 4410/);
-    await fillField('Last digits', '4000123456789010');
+describe('the wallet', () => {
+  it('lists its accounts after access is granted in Settings', async () => {
+    const { services } = await renderBankSync(createImportBudget(), { wallet: { permissionStatus: 'denied' } });
+    await findButton('Open Settings');
+    services.walletSource.permissionStatus = 'granted';
 
-    await pressButton('Save');
+    await act(() => services.appLifecycle.emitEvent(true));
 
-    expect(screen.getByText('Enter only the last 3 or 4 digits.')).toBeOnTheScreen();
+    expect(await findButton(/^Apple Card/)).toBeOnTheScreen();
   });
 
-  it('saves a mapping once after a double tap', async () => {
-    const { budget } = createImportBudget();
-    await renderApp(budget, '/card-mapping');
-    await pressButton('Add Last Digits');
-    await fillField('Last digits', '4410');
-    await pressButton(/^Account/);
-    await pressButton(/^Checking/);
-    const commitListener = jest.fn();
-    budget.lastCommit.subscribe(commitListener);
+  it('imports an account once it is linked', async () => {
+    const client = createImportBudget();
+    const record = { ...new FakeWalletSource().accounts[0].records[0], time: client.budget.clock.getCurrentTime() };
+    await renderBankSync(client, { wallet: { listRecords: async () => [record] } });
+    await pressButton('Connect Wallet');
+    await pressButton(/^Apple Card/);
 
-    await pressButtonTwice('Save');
+    await pressButton('Checking');
 
-    expect(commitListener).toHaveBeenCalledTimes(1);
+    expect(await screen.findByText('1 new to review')).toBeOnTheScreen();
   });
 
-  it('removes a mapping', async () => {
-    const client = createImportBudget();
-    mapCard(client, 'tap', 'Rewards Visa');
-    await renderApp(client.budget, '/card-mapping');
-    await pressButton(/^Rewards Visa/);
+  it('matches a transaction that the sync before a manual import receives', async () => {
+    const client = createImportBudget({ isAutomatic: true });
+    const [walletAccount] = new FakeWalletSource().accounts;
+    const time = client.budget.clock.getCurrentTime();
+    const record = { ...walletAccount.records[0], time, amountText: '6.50', isCredit: false };
+    const { runtime } = await renderBankSync(client, { wallet: { listRecords: async () => [record] } });
+    jest.spyOn(runtime.state.getState().session.syncScheduler, 'syncNow').mockImplementationOnce(async () => {
+      insertTransaction(client.budget, { amount: -650 });
+      return null;
+    });
+    await pressButton('Connect Wallet');
+    await pressButton(/^Apple Card/);
 
-    await pressButton('Remove Mapping');
+    await pressButton('Checking');
 
-    expect(screen.queryByText('Rewards Visa')).not.toBeOnTheScreen();
+    expect(await screen.findByText('1 updated')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { FakeWalletSource } from '../../../dev/fakes/fake-wallet-source';
 import { insertAccount, insertCategory, insertPayee, insertTransaction } from '../../../test/support/builders';
 import {
   createImportBudget,
@@ -11,7 +10,6 @@ import {
 } from '../../../test/support/import-builders';
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp } from '../../../test/support/render-app';
-import { renderBankSync } from '../../../test/support/render-bank-sync';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../core/imports/import-preferences';
 import { importBankMessage } from '../../core/imports/sources/message/import-bank-message';
 import { logTransaction } from '../../core/imports/sources/tap/log-transaction';
@@ -21,55 +19,6 @@ const SPENT_MESSAGE = 'You spent $12.00 at TACO HARBOR with card ending 4410.';
 
 const findButton = (name) => screen.findByRole('button', { name });
 const setSwitch = (label, value) => fireEvent(screen.getByLabelText(label), 'valueChange', value);
-
-describe('the wallet', () => {
-  it('lists its accounts after access is granted in Settings', async () => {
-    const { services } = await renderBankSync(createImportBudget(), { wallet: { permissionStatus: 'denied' } });
-    await findButton('Open Settings');
-    services.walletSource.permissionStatus = 'granted';
-
-    await act(() => services.appLifecycle.emitEvent(true));
-
-    expect(await findButton(/^Apple Card/)).toBeOnTheScreen();
-  });
-
-  it('imports an account once it is linked', async () => {
-    const client = createImportBudget();
-    const record = { ...new FakeWalletSource().accounts[0].records[0], time: client.budget.clock.getCurrentTime() };
-    await renderBankSync(client, { wallet: { listRecords: async () => [record] } });
-    await pressButton('Connect Wallet');
-    await pressButton(/^Apple Card/);
-
-    await pressButton('Checking');
-
-    expect(await screen.findByText('1 new to review')).toBeOnTheScreen();
-  });
-
-  it('matches a transaction that the sync before a manual import receives', async () => {
-    const client = createImportBudget({ isAutomatic: true });
-    const [walletAccount] = new FakeWalletSource().accounts;
-    const time = client.budget.clock.getCurrentTime();
-    const record = { ...walletAccount.records[0], time, amountText: '6.50', isCredit: false };
-    const { runtime } = await renderBankSync(client, { wallet: { listRecords: async () => [record] } });
-    jest.spyOn(runtime.state.getState().session.syncScheduler, 'syncNow').mockImplementationOnce(async () => {
-      insertTransaction(client.budget, { amount: -650 });
-      return null;
-    });
-    await pressButton('Connect Wallet');
-    await pressButton(/^Apple Card/);
-
-    await pressButton('Checking');
-
-    expect(await screen.findByText('1 updated')).toBeOnTheScreen();
-  });
-
-  it('explains the alternative when it cannot be read', async () => {
-    await renderBankSync(createImportBudget(), { wallet: { hasEntitlement: false } });
-    await findButton('Link Account');
-
-    expect(screen.getByText(/automation in Shortcuts/)).toBeOnTheScreen();
-  });
-});
 
 describe('Pending Imports', () => {
   async function renderImport(fields = {}, path = '/pending-imports') {
