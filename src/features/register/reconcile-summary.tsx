@@ -48,7 +48,7 @@ export function ReconcileSummary({
       <View style={styles.card}>
         <Touchable onPress={onEdit} style={styles.statement}>
           <Text variant="caption" color="textSecondary">
-            Statement balance
+            {t('Statement balance')}
           </Text>
           <AmountDisplay
             input={statementInput}

@@ -28,7 +28,7 @@ function createLocationProvider(permissionStatus) {
   return Object.assign(new FakeLocationProvider(), { permissionStatus, location: { latitude: 45, longitude: 7 } });
 }
 
-const renderNew = (budget, serviceOverrides) => renderApp(budget, '/add-transaction', serviceOverrides);
+const renderNew = (budget, serviceOverrides = {}) => renderApp(budget, '/add-transaction', serviceOverrides);
 const getButton = (name) => screen.getByRole('button', { name });
 
 async function saveAndRead(budget) {

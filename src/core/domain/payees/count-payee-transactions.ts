@@ -8,7 +8,7 @@ const PAYEE_COUNTS_SQL = `
   WHERE t.date BETWEEN ? AND ?
   GROUP BY mapping.targetId`;
 
-/** The number of transactions by payee id. It reads every transaction, and an unused payee has no entry. */
+/** Returns the number of transactions by payee id, without unused payees. It reads every transaction. */
 export async function countPayeeTransactions(database: Database, signal?: AbortSignal): Promise<Map<string, number>> {
   const rows = await scanTransactions(database, { signal }, (bounds) =>
     database.selectRows<{ payeeId: string; transactionCount: number }>(PAYEE_COUNTS_SQL, bounds),

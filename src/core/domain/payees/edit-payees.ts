@@ -17,7 +17,7 @@ export function renamePayee(change: Change, payeeId: string, name: string): void
   change.updateRow('payees', payeeId, { name: name.trim() });
 }
 
-/** Transactions and rules keep the ids of the sources, which `payee_mapping` then resolves to the target. */
+/** Merges `payeeIds` into `targetId`. Transactions and rules keep their payee ids, which `payee_mapping` resolves. */
 export function mergePayees(change: Change, targetId: string, payeeIds: readonly string[]): void {
   assertOrdinaryPayee(change.database, targetId);
   const sourceIds = payeeIds.filter((id) => id !== targetId);
@@ -34,7 +34,7 @@ export function mergePayees(change: Change, targetId: string, payeeIds: readonly
   );
 }
 
-/** Their transactions stay, and are displayed without a payee. */
+/** Deletes `payeeIds`. Their transactions remain, and are displayed without a payee. */
 export function deletePayees(change: Change, payeeIds: readonly string[]): void {
   payeeIds.forEach((id) => assertOrdinaryPayee(change.database, id));
   change.writeRows(
@@ -43,7 +43,7 @@ export function deletePayees(change: Change, payeeIds: readonly string[]): void 
   );
 }
 
-/** A transfer payee belongs to its account, so it cannot be renamed, merged or deleted. */
+/** Throws if `payeeId` is deleted or is a transfer payee, which belongs to its account. */
 function assertOrdinaryPayee(database: Database, payeeId: string): void {
   if (findPayee(database, payeeId)?.transferAccountId !== null) {
     throw new AppError('payeeDeleted', `payeeId ${payeeId} is deleted or is a transfer payee`);
