@@ -36,7 +36,7 @@ const server = setUpTestServer();
 
 beforeEach(() => renewServerToken(server));
 
-/** A phone on which an encrypted budget is open and synced. */
+/** Returns a phone on which an encrypted budget is open and synced. */
 async function createClient() {
   const directory = createTestDirectory();
   const httpClient = { sendRequest: jest.fn(nodeHttpClient.sendRequest) };
@@ -240,7 +240,9 @@ describe('signOut', () => {
 
     await signOut(runtime);
 
-    expect([...listFiles(), ...secureStore.values, ...runtime.settings.getValue(LOCAL_BUDGETS)]).toEqual([]);
+    expect(listFiles()).toEqual([]);
+    expect([...secureStore.values]).toEqual([]);
+    expect(runtime.settings.getValue(LOCAL_BUDGETS)).toEqual([]);
   });
 });
 

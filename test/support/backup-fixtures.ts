@@ -18,7 +18,7 @@ export const BACKUP_PASSWORD = 'correct horse battery';
 /** The directory that `renderApp` assumes. */
 const BUDGET_DIRECTORY = 'budgets/test';
 
-/** Like `createTestBudget`, but in a file of the returned `services`, which a backup needs. */
+/** Creates a test budget in a file of the returned `services`, which a backup needs. */
 export async function createStoredBudget({ keyId = null } = {}) {
   const rootDirectory = createTestDirectory();
   const services = { ...createNodeServices(rootDirectory), clock: createTestClock() };
@@ -31,7 +31,7 @@ export async function createStoredBudget({ keyId = null } = {}) {
   return { budget, services, rootDirectory };
 }
 
-/** A phone that has `budget` open and never syncs. A second call with the same `services` is a restart. */
+/** Returns a phone that has `budget` open and never syncs. A second call with the same `services` is a restart. */
 export function createOfflineRuntime({ budget, services }) {
   const runtime = createTestRuntime(services);
   const localBudget = { directory: BUDGET_DIRECTORY, fileId: 'test-file' };
@@ -64,11 +64,11 @@ export function unpackZip(zipBytes) {
 export function createBudgetZip({
   databaseBytes = readFileSync(EMPTY_SNAPSHOT_PATH),
   metadataJson = '{}',
-  entryPrefix = '',
+  pathPrefix = '',
 } = {}) {
   return zipSync({
-    [`${entryPrefix}db.sqlite`]: new Uint8Array(databaseBytes),
-    [`${entryPrefix}metadata.json`]: new Uint8Array(Buffer.from(metadataJson)),
+    [`${pathPrefix}db.sqlite`]: new Uint8Array(databaseBytes),
+    [`${pathPrefix}metadata.json`]: new Uint8Array(Buffer.from(metadataJson)),
   });
 }
 

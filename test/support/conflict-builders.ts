@@ -7,7 +7,10 @@ import { repairBrokenRows } from '../../src/core/sync/conflicts/broken-rows';
 import { getTransferPayeeId, insertAccount, insertCategory, insertTransaction, setBudgetRow } from './builders';
 import { createTestBudget, listMessages, receiveMessages, runCommand } from './test-budget';
 
-/** Checking has 950.00 after one uncategorized purchase of 50.00, Savings has 50.00, and each category has 100.00. */
+/**
+ * Inserts the shared rows and returns their ids. Checking has 950.00 after one uncategorized purchase of 50.00, Savings
+ * has 50.00, and each category has 100.00.
+ */
 export function insertConflictRows(budget) {
   const date = getToday(budget.clock);
   const month = date.slice(0, 7);
@@ -24,7 +27,10 @@ export function insertConflictRows(budget) {
   return { date, month, checkingId, savingsId, savingsPayeeId, foodId, funId, rentId, depositIds, purchaseId };
 }
 
-/** An in-memory message log that stands in for the server. Its clients share one clock, so later edits have later times. */
+/**
+ * Returns an in-memory message log that stands in for the server. Its clients share one clock, so later edits have
+ * later times.
+ */
 export function createMessageLog() {
   const log = createTestBudget();
   const receiveLog = (budget) => receiveMessages(budget, listMessages(log));
@@ -52,7 +58,7 @@ export function createMessageLog() {
   return { createClient, receiveLog, syncClients, syncWithoutMerging };
 }
 
-/** Two synced clients with the rows of `insertConflictRows`. */
+/** Returns two synced clients with the rows of `insertConflictRows`. */
 export function createConflictFixture() {
   const log = createMessageLog();
   const [first, second] = [log.createClient(), log.createClient()];

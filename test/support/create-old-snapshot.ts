@@ -21,7 +21,7 @@ const LATER_COLUMNS = {
   transactions: ['raw_synced_data'],
 };
 
-/** The bytes of an empty `db.sqlite` with the schema of August 2024, after `setupSql` has run on it. */
+/** Returns the bytes of an empty `db.sqlite` with the schema of August 2024, after `setupSql` has run on it. */
 export function createOldSnapshot(setupSql = '') {
   const database = new BetterSqlite3(readFileSync(EMPTY_SNAPSHOT_PATH));
   const viewNames = database.prepare("SELECT name FROM sqlite_master WHERE type = 'view'").pluck().all();

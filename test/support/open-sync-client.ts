@@ -21,7 +21,7 @@ export async function openSyncClient({ connection }, { fileId }) {
   return Object.assign(client, { budget, runSync });
 }
 
-/** One change with one message for each note. */
+/** Commits one change with one message for each note. */
 export function insertNotes(budget, noteCount, note = 'Note') {
   runCommand(budget, (change) =>
     change.writeRows(

@@ -57,7 +57,9 @@ export function createBodyLimitFault(maxByteCount) {
     exchange.body.length > maxByteCount ? exchange.response.writeHead(413).end() : relayResponse(exchange);
 }
 
-/** A loopback proxy in front of `server` that is stopped after the test. It can be used in place of that server. */
+/**
+ * Starts a loopback proxy in front of `server`, and stops it after the test. It can be used in place of that server.
+ */
 export async function startFaultProxy(server) {
   const requests = [];
   let injection = null;

@@ -50,7 +50,8 @@ describe.each([
     const { client } = await openClient(currentServer, clockOffsetMs);
     writeNote(client, 'a', 'Early');
 
-    expect([await client.runSync(), countUnsentChanges(client.budget.database)]).toEqual(['clockDrift', 1]);
+    expect(await client.runSync()).toBe('clockDrift');
+    expect(countUnsentChanges(client.budget.database)).toBe(1);
   });
 
   it('sends nothing to a server that would store it', async () => {
@@ -120,7 +121,8 @@ describe('a device clock that is ahead', () => {
     await client.runSync();
     client.clockOffsetMs = 0;
 
-    expect([await client.runSync(), countUnsentChanges(client.budget.database)]).toEqual([null, 0]);
+    expect(await client.runSync()).toBeNull();
+    expect(countUnsentChanges(client.budget.database)).toBe(0);
   });
 
   it('recovers without the Date header once the clock is corrected', async () => {
@@ -130,7 +132,8 @@ describe('a device clock that is ahead', () => {
     await client.runSync();
     client.clockOffsetMs = 0;
 
-    expect([await client.runSync(), countUnsentChanges(client.budget.database)]).toEqual([null, 0]);
+    expect(await client.runSync()).toBeNull();
+    expect(countUnsentChanges(client.budget.database)).toBe(0);
   });
 });
 
@@ -163,7 +166,8 @@ describe('a correct device clock', () => {
     client.budget.database.runStatement('UPDATE client_sync_state SET server_time = server_time - ?', [YEAR_MS]);
     writeNote(client, 'a', 'Back online');
 
-    expect([await client.runSync(), countUnsentChanges(client.budget.database)]).toEqual([null, 0]);
+    expect(await client.runSync()).toBeNull();
+    expect(countUnsentChanges(client.budget.database)).toBe(0);
   });
 });
 
@@ -198,7 +202,7 @@ describe('a future-dated message of another device', () => {
     expect(futureMessages).toMatchObject([{ row: 'future' }]);
   });
 
-  it('holds back only the edit of its own cell', async () => {
+  it('withholds only the edit of its own cell', async () => {
     const { client, otherClient } = await receiveFutureNote();
     writeNote(client, 'future', 'Corrected');
     writeNote(client, 'a', 'Today');
@@ -207,7 +211,8 @@ describe('a future-dated message of another device', () => {
     await otherClient.runSync();
 
     expect(readNote(client, 'future')).toBe('Corrected');
-    expect([readNote(otherClient, 'future'), readNote(otherClient, 'a')]).toEqual(['Next year', 'Today']);
+    expect(readNote(otherClient, 'future')).toBe('Next year');
+    expect(readNote(otherClient, 'a')).toBe('Today');
   });
 });
 

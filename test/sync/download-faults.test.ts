@@ -24,7 +24,7 @@ async function createClientBehindProxy() {
   return { proxy, runtime, directory, listFiles: () => globSync('budgets/*/*', { cwd: directory }) };
 }
 
-/** An empty snapshot, and a log with 100 messages for each of the last 20 days. */
+/** Uploads an empty snapshot, and a log with 100 messages for each of the last 20 days. */
 async function uploadBudgetWithLog() {
   const remoteBudget = await uploadBudget(server);
   const client = await openSyncClient(server, remoteBudget);
@@ -174,7 +174,8 @@ describe('a first sync', () => {
   it('does not offer the stale snapshot after an interruption', async () => {
     const { runtime } = await interruptFirstSync(budgetWithLog);
 
-    expect([runtime.state.getState().session, runtime.settings.getValue(LOCAL_BUDGETS)]).toEqual([null, []]);
+    expect(runtime.state.getState().session).toBeNull();
+    expect(runtime.settings.getValue(LOCAL_BUDGETS)).toEqual([]);
   });
 
   it('resumes after an interruption without a second download', async () => {
@@ -182,7 +183,8 @@ describe('a first sync', () => {
 
     const { budget } = await openRemoteBudget(runtime, budgetWithLog);
 
-    expect([listMessages(budget).length, proxy.listRequests(DOWNLOAD_PATH).length]).toEqual([2000, 1]);
+    expect(listMessages(budget).length).toBe(2000);
+    expect(proxy.listRequests(DOWNLOAD_PATH).length).toBe(1);
   });
 
   it('starts again when the interrupted copy is unreadable', async () => {

@@ -103,7 +103,8 @@ describe('an encrypted budget', () => {
 
     await syncNow();
 
-    expect([countUnsentChanges(budget.database), listMessages(budget).length]).toEqual([0, 2]);
+    expect(countUnsentChanges(budget.database)).toBe(0);
+    expect(listMessages(budget).length).toBe(2);
   });
 
   it('sends no plaintext', async () => {
@@ -125,7 +126,8 @@ describe('a large outbox', () => {
     const { budget, runSync } = await openBehindProxy();
     insertNotes(budget, 74, '€'.repeat(100_000));
 
-    expect([await runSync(), countUnsentChanges(budget.database)]).toEqual([null, 0]);
+    expect(await runSync()).toBeNull();
+    expect(countUnsentChanges(budget.database)).toBe(0);
   });
 
   it('halves the batch until a proxy accepts it', async () => {

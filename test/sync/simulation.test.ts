@@ -122,7 +122,7 @@ async function runSimulation(server, seed) {
     errorCodes,
     officialTables: await readTables(engine),
     clientTables: await Promise.all(clients.map((client) => readTables(client.budget.database))),
-    figures: await readFigures(budget, engine),
+    amounts: await readFigures(budget, engine),
     missingIds: createdIds.filter((id) => getStoredRow(budget, 'transactions', id) === null),
     actualNotes: Object.fromEntries(notes.map(({ id, note }) => [id, note])),
     expectedNotes,
@@ -147,7 +147,7 @@ describe.each([1, 2])('three clients and the official engine, with seed %i', (se
   });
 
   it('agree on the account balances', () => {
-    expect(result.figures.client.accounts).toEqual(result.figures.official.accounts);
+    expect(result.amounts.client.accounts).toEqual(result.amounts.official.accounts);
   });
 
   it('lose no created transaction', () => {

@@ -55,7 +55,7 @@ beforeAll(async () => {
   remoteBudget = await uploadBudget(server);
 });
 
-/** A client with one budget, which has an unsent payee and a backup. */
+/** Returns a client with one budget, which has an unsent payee and a backup. */
 async function createClient() {
   const rootDirectory = createTestDirectory();
   const services = { ...createNodeServices(rootDirectory), httpClient };
@@ -176,7 +176,8 @@ describe('a launch', () => {
 
     const { localBudget, budget } = (await restartClient(client)).state.getState().session;
 
-    expect([localBudget, countUnsentChanges(budget.database)]).toEqual([client.session.localBudget, 1]);
+    expect(localBudget).toEqual(client.session.localBudget);
+    expect(countUnsentChanges(budget.database)).toBe(1);
   });
 
   it('does not guess the server of an unlisted budget of storage format 1', async () => {

@@ -52,9 +52,8 @@ export function BackupPasswordSheet({ onSaved, onClose }: BackupPasswordSheetPro
             'Use at least {{count}} characters, and keep the password somewhere other than this phone. Nobody can open the backups without it.',
             {
               count: MIN_BACKUP_PASSWORD_LENGTH,
-              defaultValue_one: t(
+              defaultValue_one:
                 'Use at least {{count}} character, and keep the password somewhere other than this phone. Nobody can open the backups without it.',
-              ),
             },
           )}
         </Text>

@@ -6,7 +6,10 @@ import { showActionToast } from '../../ui/feedback/action-toast';
 import { useTranslator } from '../../ui/use-translator';
 import { summarizeFailure } from './backup-status-card';
 
-/** Automatic backups have no screen, so a toast reports a failure when it starts and at each later launch. */
+/**
+ * Reports a failed backup. Automatic backups have no screen, so a toast reports a failure when it starts and at each
+ * later launch.
+ */
 export function BackupProblemNotifier(): null {
   const t = useTranslator();
   const router = useRouter();

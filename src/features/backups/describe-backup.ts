@@ -3,7 +3,7 @@ import { toCalendarDate, type CalendarDate } from '../../core/foundation/dates/c
 import { formatRelativeDate, type DateFormat, formatTime } from '../../core/foundation/dates/format-date';
 import type { Translator } from '../../core/foundation/i18n/translator';
 
-/** Such as "Today", "9:41 AM" and "1.2 MB". */
+/** Returns text such as "Today", "9:41 AM" and "1.2 MB". */
 export function describeBackup(
   t: Translator,
   { createdAt, byteCount }: Backup,

@@ -17,6 +17,7 @@ import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { useServices } from '../../hooks/runtime/use-services';
 import { showErrorToast, showToast } from '../../ui/feedback/show-toast';
 import { useTranslator } from '../../ui/use-translator';
+import { useConfirmAction } from '../../hooks/input/use-confirm-action';
 import { BACKUPS_QUERY_KEY } from './use-backup-status';
 
 export interface BackupActions {
@@ -41,7 +42,8 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
   const runtime = useRuntime();
   const queryClient = useQueryClient();
   const session = useBudgetSession();
-  const { controls, directoryAccess, fileExchange, haptics, secureStore } = useServices();
+  const confirmAction = useConfirmAction();
+  const { directoryAccess, fileExchange, haptics, secureStore } = useServices();
   const [passwordPrompt, setPasswordPrompt] = useState<BackupActions['passwordPrompt']>(null);
 
   function showError(error: Error): void {
@@ -65,7 +67,7 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
   });
 
   function confirmPlaintext(title: string, confirmLabel: string): Promise<boolean> {
-    return controls.confirmAction({
+    return confirmAction({
       title,
       message: t(
         'This budget is end-to-end encrypted. Without a password, anyone who gets a backup can read all of it.',
@@ -109,7 +111,7 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
   }
 
   async function confirmDeletion(backup: Backup): Promise<void> {
-    const isConfirmed = await controls.confirmAction({
+    const isConfirmed = await confirmAction({
       title: t('Delete this backup?'),
       message: t('The budget that you use now stays as it is, and so does a copy in your backup folder.'),
       confirmLabel: t('Delete'),

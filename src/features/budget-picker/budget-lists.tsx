@@ -5,11 +5,11 @@ import { SignOutRow, SignedInRow } from '../../components/status/sign-out-row';
 import { toAppError } from '../../core/foundation/errors/app-error';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import {
+  LOCAL_BUDGETS,
+  type MovedBudget,
   findMovedBudget,
   listDownloadableBudgets,
-  type MovedBudget,
-} from '../../core/runtime/local-budgets/find-moved-budget';
-import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets/local-budgets';
+} from '../../core/runtime/local-budgets/local-budgets';
 import { refreshRemoteBudgets, type BudgetChoice } from '../../core/runtime/lifecycle/open-budget';
 import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import { formatServerAddress } from '../../core/server/format-server-address';
@@ -33,7 +33,7 @@ interface BudgetListsProps {
   onChooseMoved: (movedBudget: MovedBudget) => void;
 }
 
-/** The budgets on the phone, which open without a network, and those that are only on the server. */
+/** Shows the budgets on the phone, which open without a network, and those that are only on the server. */
 export function BudgetLists({ previousChoice, openError, onChoose, onChooseMoved }: BudgetListsProps): ReactElement {
   const t = useTranslator();
   const runtime = useRuntime();

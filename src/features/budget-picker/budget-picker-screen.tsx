@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { PasswordForm } from '../../components/forms/password-form';
-import type { MovedBudget } from '../../core/runtime/local-budgets/find-moved-budget';
 import { useBackButton } from '../../hooks/input/use-back-button';
 import { Button } from '../../ui/controls/button';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Text } from '../../ui/elements/text';
 import { useTranslator } from '../../ui/use-translator';
+import type { MovedBudget } from '../../core/runtime/local-budgets/local-budgets';
 import { BudgetLists } from './budget-lists';
 import { DownloadSteps } from './download-steps';
 import { MovedServerPrompt } from './moved-server-prompt';

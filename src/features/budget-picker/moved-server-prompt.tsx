@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import type { MovedBudget } from '../../core/runtime/local-budgets/find-moved-budget';
-import { UNKNOWN_SERVER_URL } from '../../core/runtime/local-budgets/local-budgets';
+import { UNKNOWN_SERVER_URL, type MovedBudget } from '../../core/runtime/local-budgets/local-budgets';
 import { formatServerAddress } from '../../core/server/format-server-address';
 import { useBackButton } from '../../hooks/input/use-back-button';
 import { Button } from '../../ui/controls/button';

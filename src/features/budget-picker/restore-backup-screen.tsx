@@ -18,7 +18,7 @@ import { RestoreForm } from './restore-form';
 import { DownloadSteps } from './download-steps';
 import { useOpenBudget } from './use-open-budget';
 
-/** `fileName` names a backup in the app. Without it, the user picks a file. */
+/** Restores a backup as a new budget. `fileName` names a backup in the app. Without it, the user picks a file. */
 export function RestoreBackupScreen({ fileName }: { fileName: string | undefined }): ReactElement {
   const t = useTranslator();
   const { fileSystem } = useServices();

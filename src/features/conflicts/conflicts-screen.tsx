@@ -31,7 +31,7 @@ export function ConflictsScreen(): ReactElement | null {
   async function confirmAndIgnoreRows(rows: BrokenRow[]): Promise<void> {
     const title = t('Ignore {{count}} conflicts?', {
       count: rows.length,
-      defaultValue_one: t('Ignore {{count}} conflict?'),
+      defaultValue_one: 'Ignore {{count}} conflict?',
     });
     const message = t('The budget stays as it is, and this phone stops warning you.');
     if (await confirmAction({ title, message, confirmLabel: t('Ignore') })) {

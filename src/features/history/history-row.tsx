@@ -37,7 +37,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const { undoEntry } = useBudgetCommands();
   const undo = useExclusiveMutation({
     mutationFn: () => undoEntry(id),
-    onSuccess: (failureReason) => haptics.playFeedback(failureReason === null ? 'success' : 'error'),
+    onSuccess: ({ isOk }) => haptics.playFeedback(isOk ? 'success' : 'error'),
   });
   const rejection = useBudgetScan(findUndoRejection, id).data ?? null;
   const time = formatTime(t, timeMs);
@@ -96,7 +96,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
           </Touchable>
         )}
       </View>
-      {undo.data && <ErrorText message={undo.data} />}
+      {undo.data?.isOk === false && <ErrorText message={undo.data.rejection} />}
     </View>
   );
 }

@@ -12,7 +12,6 @@ import { applyListedChange } from '../../core/sync/recovery/listed-changes';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
-import { useServices } from '../../hooks/runtime/use-services';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { showErrorToast } from '../../ui/feedback/show-toast';
@@ -20,6 +19,7 @@ import type { Translator } from '../../core/foundation/i18n/translator';
 import { useTranslator } from '../../ui/use-translator';
 import { describeChange } from '../../core/storage/changes/change-description';
 import { describeHistoryDetails, type HistoryDetailsText } from '../../core/domain/history/history-details';
+import { useConfirmAction } from '../../hooks/input/use-confirm-action';
 import { formatDateAndTime } from './format-date-and-time';
 
 function describeReplayRejection(t: Translator, rejection: ReplayRejection): string {
@@ -75,7 +75,7 @@ function joinDetails(t: Translator, { summary, fieldChanges }: HistoryDetailsTex
 export function ApplyAgainRow({ listedChange }: { listedChange: ListedChange }): ReactElement {
   const t = useTranslator();
   const runtime = useRuntime();
-  const { controls } = useServices();
+  const confirmAction = useConfirmAction();
   const { budget } = useBudgetSession();
   const { mutate } = useExclusiveMutation({
     async mutationFn() {
@@ -83,7 +83,7 @@ export function ApplyAgainRow({ listedChange }: { listedChange: ListedChange }):
       if (result.isOk || result.rejection !== 'changed') {
         return result;
       }
-      const shouldOverwrite = await controls.confirmAction({
+      const shouldOverwrite = await confirmAction({
         title: t('Replace the other edit?'),
         message: t('This was also changed elsewhere. Applying your change replaces that edit on every device.'),
         confirmLabel: t('Replace'),

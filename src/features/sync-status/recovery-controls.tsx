@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { PasswordForm } from '../../components/forms/password-form';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import type { DownloadProgress } from '../../core/sync/download/download-budget';
-import { useServices } from '../../hooks/runtime/use-services';
 import { Button } from '../../ui/controls/button';
 import { ErrorText } from '../../ui/elements/error-text';
 import { ProgressBar } from '../../ui/elements/progress-bar';
@@ -13,6 +12,7 @@ import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
 import type { LazyText } from '../../core/foundation/i18n/translator';
 import { useTranslator } from '../../ui/use-translator';
+import { useConfirmAction } from '../../hooks/input/use-confirm-action';
 import type { BudgetRecovery } from './use-budget-recovery';
 
 const STEP_LABELS: Record<DownloadProgress['step'], LazyText> = {
@@ -29,7 +29,7 @@ interface RecoveryControlsProps {
 
 export function RecoveryControls({ recovery, oldCopyText }: RecoveryControlsProps): ReactElement {
   const t = useTranslator();
-  const { controls } = useServices();
+  const confirmAction = useConfirmAction();
   const [shouldApplyChanges, setShouldApplyChanges] = useState(true);
   const { isRunning, progress, needsKeyPassword, error, startRecovery, cancelRecovery } = recovery;
 
@@ -39,7 +39,7 @@ export function RecoveryControls({ recovery, oldCopyText }: RecoveryControlsProp
           'Your unsent changes are applied again. Any that may clash with another device’s are listed for you to decide.',
         )
       : t('Changes that only this phone has are listed, but not applied.');
-    const isConfirmed = await controls.confirmAction({
+    const isConfirmed = await confirmAction({
       title: t('Download this budget again?'),
       message: `${changesText} ${oldCopyText}`,
       confirmLabel: t('Download'),

@@ -122,7 +122,10 @@ function RepairSteps({ localBudget }: { localBudget: LocalBudget }): ReactElemen
   );
 }
 
-/** The Backups screen needs an open budget, and the server may no longer have this one. */
+/**
+ * Lists the backups in `directory`. The Backups screen needs an open budget, and the server may no longer have this
+ * one.
+ */
 function BackupSection({ directory }: { directory: string }): ReactElement | null {
   const t = useTranslator();
   const router = useRouter();

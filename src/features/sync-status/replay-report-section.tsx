@@ -2,21 +2,21 @@ import { useRouter } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
 import { canApplyListedChange } from '../../core/sync/recovery/listed-changes';
 import { REPLAY_REPORT } from '../../core/sync/recovery/replay-report';
-import { useServices } from '../../hooks/runtime/use-services';
 import { useBudgetSetting } from '../../hooks/runtime/use-setting';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
+import { useConfirmAction } from '../../hooks/input/use-confirm-action';
 import { ListedChangeRow, ApplyAgainRow } from './listed-change-rows';
 
 const PAGE_SIZE = 30;
 
-/** The outcome of this phone's changes in the latest recovery. */
+/** Shows the outcome of this phone's changes in the latest recovery. */
 export function ReplayReportSection(): ReactElement | null {
   const t = useTranslator();
   const router = useRouter();
-  const { controls } = useServices();
+  const confirmAction = useConfirmAction();
   const [report, setReport] = useBudgetSetting(REPLAY_REPORT);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (report === null) {
@@ -32,7 +32,7 @@ export function ReplayReportSection(): ReactElement | null {
       confirmLabel: t('Dismiss'),
       isDestructive: true,
     };
-    if (listedCount === 0 || (await controls.confirmAction(confirmation))) {
+    if (listedCount === 0 || (await confirmAction(confirmation))) {
       setReport(null);
     }
   }

@@ -155,7 +155,8 @@ describe('SyncStatusScreen', () => {
 
     await act(() => runtime.settings.setValue(HIDE_BALANCES, true));
 
-    expect([screen.queryByText(/18.50/), screen.queryByLabelText(/18.50/)]).toEqual([null, null]);
+    expect(screen.queryByText(/18.50/)).toBeNull();
+    expect(screen.queryByLabelText(/18.50/)).toBeNull();
   });
 
   it.each([

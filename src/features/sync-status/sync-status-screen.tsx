@@ -67,7 +67,7 @@ export function SyncStatusScreen(): ReactElement {
   );
 }
 
-/** The open budget's server, and the ways to leave it. */
+/** Shows the open budget's server, and the ways to leave it. */
 function ServerAccountSection(): ReactElement {
   const t = useTranslator();
   const router = useRouter();

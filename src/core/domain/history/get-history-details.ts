@@ -10,14 +10,14 @@ import { getTransactionWriteDetails } from './get-transaction-write-details';
 /** A larger entry, or one of several chunks, is too slow to parse while a list scrolls, and has only its description. */
 const MAX_DESCRIBED_JSON_LENGTH = 20_000;
 
-/** What an entry changed, in the user's words. */
-export function getHistoryDetails(database: Database, entryId: number): HistoryDetails {
-  const entry = database.selectRow<{ row_changes: string }>(
+/** Returns the details of the writes of `historyEntryId`. */
+export function getHistoryDetails(database: Database, historyEntryId: number): HistoryDetails {
+  const row = database.selectRow<{ row_changes: string }>(
     `SELECT row_changes FROM client_history entry WHERE id = ? AND length(row_changes) <= ?
        AND NOT EXISTS (SELECT 1 FROM client_history WHERE batch_id = entry.id)`,
-    [entryId, MAX_DESCRIBED_JSON_LENGTH],
+    [historyEntryId, MAX_DESCRIBED_JSON_LENGTH],
   );
-  return getWriteDetails(database, JSON.parse(entry?.row_changes ?? '[]'));
+  return getWriteDetails(database, JSON.parse(row?.row_changes ?? '[]'));
 }
 
 export function getWriteDetails(database: Database, unmergedRowChanges: readonly RowChange[]): HistoryDetails {

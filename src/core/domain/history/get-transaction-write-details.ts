@@ -25,7 +25,7 @@ interface TransactionWrite extends RowChange {
   row: StoredRow;
 }
 
-/** One transaction with its lines and counterparts is described field by field, and several by their payees. */
+/** Returns the details of the transactions in `rowChanges`: the fields of a single one, or the payees of several. */
 export function getTransactionWriteDetails(database: Database, rowChanges: readonly RowChange[]): HistoryDetails {
   const writes = removeCounterparts(
     rowChanges
@@ -40,7 +40,7 @@ export function getTransactionWriteDetails(database: Database, rowChanges: reado
     return { summary: listPayeeNames(database, rows), fieldChanges: [] };
   }
 
-  const ownWrite = writes.find((write) => write.row === row && !isAddedOrRemoved(change));
+  const ownWrite = writes.find((write) => write.row === row && !isAddedOrRemoved(write));
   const editedColumns = ownWrite?.cells.map(({ column }) => column) ?? [];
   return {
     summary: SUMMARY_COLUMNS.filter((column) => (row[column] ?? null) !== null && !editedColumns.includes(column)).map(

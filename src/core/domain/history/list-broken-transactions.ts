@@ -30,7 +30,9 @@ const BROKEN_SPLITS_SQL = `
       OR max((line.acct, line.date, line.cleared, line.reconciled) IS NOT (t.acct, t.date, t.cleared, t.reconciled))
     ELSE count(line.id) > 0 END`;
 
-/** The transactions of `rowChanges`, with their current and previous split parents and transfer counterparts. */
+/**
+ * Returns the transactions of `rowChanges`, with their current and previous split parents and transfer counterparts.
+ */
 export function listRelatedTransactionIds(database: Database, rowChanges: readonly RowChange[]): string[] {
   const transactionChanges = rowChanges.filter(({ table }) => table === 'transactions');
   const changedIds = transactionChanges.map(({ rowId }) => rowId);
@@ -47,7 +49,7 @@ export function listRelatedTransactionIds(database: Database, rowChanges: readon
   return [...changedIds, ...previousLinkIds, ...currentLinkIds].filter((id) => typeof id === 'string');
 }
 
-/** The unpaired transfers and unbalanced splits among `transactionIds`. */
+/** Returns the unpaired transfers and unbalanced splits among `transactionIds`. */
 export function listBrokenTransactions(database: Database, transactionIds: readonly string[]): IntegrityViolation[] {
   const selectViolations = (sql: string, rejection: IntegrityViolation['rejection']): IntegrityViolation[] =>
     database

@@ -3,31 +3,25 @@ import { getWritableColumns } from '../../storage/changes/writable-columns';
 import type { Database } from '../../storage/database/database';
 import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import type { DeletableTableName, SyncedTableName } from '../../storage/database/synced-tables';
+import { FOREIGN_KEYS, type ForeignKey } from '../../storage/database/foreign-keys';
 import type { IntegrityViolation } from './undo-rejection';
 
 /** The SQL condition holds when row `source` is in use and refers to row `target`. */
 type Reference = [sourceTable: SyncedTableName, targetTable: DeletableTableName, conditionSql: string];
 
-const matchColumn = (column: string): string => `+source.tombstone = 0 AND source.${column} = target.id`;
-const matchMapping = (column: string): string => `source.id != target.id AND source.${column} = target.id`;
 const RULE_CONDITION_SQL = 'source.tombstone = 0 AND instr(source.conditions || source.actions, target.id)';
-const BUDGET_CONDITION_SQL = 'source.amount != 0 AND source.category = target.id';
+const RULE_TARGET_TABLES: DeletableTableName[] = ['accounts', 'categories', 'payees'];
+
+/** `listBrokenTransactions` checks split lines, and a transfer payee is a part of its account. */
+const UNCHECKED_COLUMNS = ['parent_id', 'transfer_acct'];
 
 const REFERENCES: Reference[] = [
-  ['transactions', 'accounts', matchColumn('acct')],
-  ['transactions', 'categories', `source.isParent = 0 AND ${matchColumn('category')}`],
-  ['transactions', 'payees', matchColumn('description')],
-  ['transactions', 'schedules', matchColumn('schedule')],
-  ['accounts', 'account_groups', matchColumn('account_group_id')],
-  ['categories', 'category_groups', matchColumn('cat_group')],
-  ['schedules', 'rules', matchColumn('rule')],
-  ['category_mapping', 'categories', matchMapping('transferId')],
-  ['payee_mapping', 'payees', matchMapping('targetId')],
-  ['rules', 'accounts', RULE_CONDITION_SQL],
-  ['rules', 'categories', RULE_CONDITION_SQL],
-  ['rules', 'payees', RULE_CONDITION_SQL],
-  ['zero_budgets', 'categories', BUDGET_CONDITION_SQL],
-  ['reflect_budgets', 'categories', BUDGET_CONDITION_SQL],
+  ...FOREIGN_KEYS.filter(({ column }) => !UNCHECKED_COLUMNS.includes(column)).map((key): Reference => [
+    key.table,
+    key.targetTable,
+    buildReferenceCondition(key),
+  ]),
+  ...RULE_TARGET_TABLES.map((targetTable): Reference => ['rules', targetTable, RULE_CONDITION_SQL]),
 ];
 
 /** Transactions and rules resolve a deleted category or payee to the live one that it was merged into. */
@@ -38,8 +32,8 @@ const MERGED_TARGET_SQL: Partial<Record<DeletableTableName, string>> = {
 };
 
 /**
- * The references to deleted rows that start at a row of `rowChanges`, or end at a row that their undo deletes. The
- * second kind can number thousands, so `afterMessageId` limits it to rows that a later message wrote.
+ * Returns the references to deleted rows that start at a row of `rowChanges`, or end at a row that their undo deletes.
+ * The second kind can number thousands, so `afterMessageId` limits it to rows that a later message wrote.
  */
 export function listDanglingReferences(
   database: Database,
@@ -56,6 +50,19 @@ export function listDanglingReferences(
 
 export function isInsertOrRestore({ isInsert, cells }: RowChange): boolean {
   return isInsert || cells.some(({ column, previousValue }) => column === 'tombstone' && previousValue === 1);
+}
+
+function buildReferenceCondition({ table, column }: ForeignKey): string {
+  const referenceSql = `source.${column} = target.id`;
+  if (table === 'category_mapping' || table === 'payee_mapping') {
+    return `source.id != target.id AND ${referenceSql}`;
+  }
+  if (table === 'zero_budgets' || table === 'reflect_budgets') {
+    return `source.amount != 0 AND ${referenceSql}`;
+  }
+  const liveReferenceSql = `+source.tombstone = 0 AND ${referenceSql}`;
+  // Readers ignore the category of a split's parent.
+  return column === 'category' ? `source.isParent = 0 AND ${liveReferenceSql}` : liveReferenceSql;
 }
 
 function selectViolations(

@@ -27,7 +27,7 @@ const IS_BANK_STATUS_SQL = `octet_length(row_changes) <= ${MAX_STATUS_BYTE_COUNT
     WHERE cell.value ->> '$.column' NOT IN ('last_sync', 'bank_sync_status', 'balance_current')
       AND row_change.value ->> '$.rowId' NOT LIKE 'sync-reimport-deleted-%')`;
 
-/** The newest `limit` changes that were made on this phone. */
+/** Returns the newest `limit` changes that were made on this phone. */
 export function listHistoryEntries(database: Database, limit: number): HistoryEntry[] {
   const rows = database.selectRows<Omit<ClientTables['client_history'], 'row_changes' | 'batch_id'>>(
     `SELECT id, created_at, description, is_undone FROM client_history entry
@@ -44,12 +44,12 @@ export function listHistoryEntries(database: Database, limit: number): HistoryEn
   }));
 }
 
-/** Returns the ids of the chunks of entry `entryId` that are not undone, newest first. */
-export function listUndoableChunkIds(database: Database, entryId: number): number[] {
+/** Returns the ids of the chunks of entry `historyEntryId` that are not undone, newest first. */
+export function listUndoableChunkIds(database: Database, historyEntryId: number): number[] {
   return database
     .selectRows<{ id: number }>(
       'SELECT id FROM client_history WHERE (id = ? OR batch_id = ?) AND is_undone = 0 ORDER BY id DESC',
-      [entryId, entryId],
+      [historyEntryId, historyEntryId],
     )
     .map(({ id }) => id);
 }

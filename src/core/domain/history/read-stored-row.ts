@@ -4,7 +4,7 @@ import type { SyncedTableName } from '../../storage/database/synced-tables';
 
 export type StoredRow = Record<string, SqlValue | undefined>;
 
-/** The raw columns of a row, whether or not it is deleted. Empty when there is no such row. */
+/** Returns the raw columns of a row, whether or not it is deleted. Empty when there is no such row. */
 export function readStoredRow(database: Database, table: SyncedTableName, rowId: SqlValue = null): StoredRow {
   return database.selectRow<StoredRow>(`SELECT * FROM ${table} WHERE id = ?`, [rowId]) ?? {};
 }

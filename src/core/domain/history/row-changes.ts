@@ -43,7 +43,10 @@ export function readWithRevertedRows<Value>(
   });
 }
 
-/** An inserted row is never set back to nulls, because a null in a required column blocks the official clients. */
+/**
+ * Returns the values that revert a write. An inserted row is never set back to nulls, because a null in a required
+ * column blocks the official clients.
+ */
 function getRevertedValues({ table, isInsert, cells }: RowChange): Record<string, SqlValue | undefined> {
   if (!isInsert) {
     return Object.fromEntries(cells.map(({ column, previousValue }) => [column, previousValue]));

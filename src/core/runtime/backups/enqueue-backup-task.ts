@@ -1,10 +1,11 @@
 import type { Runtime } from '../runtime';
+import { type EnqueueTask, createTaskQueue } from '../../foundation/async/task-queue';
 
-const lastTasks = new WeakMap<Runtime, Promise<unknown>>();
+const queuesByRuntime = new WeakMap<Runtime, EnqueueTask>();
 
 /** Runs the backup tasks of `runtime` one at a time, because they share a temporary directory and a list of copies. */
 export function enqueueBackupTask<Value>(runtime: Runtime, task: () => Promise<Value>): Promise<Value> {
-  const result = (lastTasks.get(runtime) ?? Promise.resolve()).then(task, task);
-  lastTasks.set(runtime, result);
-  return result;
+  const enqueueTask = queuesByRuntime.get(runtime) ?? createTaskQueue();
+  queuesByRuntime.set(runtime, enqueueTask);
+  return enqueueTask(task);
 }

@@ -70,7 +70,10 @@ function createKey({ services: { cryptoProvider }, settings }: Runtime, password
   return createServerKey(cryptoProvider, { keyId: createRandomId(cryptoProvider), password, iterationCount });
 }
 
-/** `fileName` can come from a link, so it is looked up and never used as a path. Returns null when there is no match. */
+/**
+ * Opens the backup named `fileName`. `fileName` can come from a link, so it is looked up and never used as a path.
+ * Returns null when there is no match.
+ */
 export async function openInternalBackup(
   { services, settings }: Runtime,
   fileName: string,

@@ -286,7 +286,8 @@ describe('the backup directory', () => {
 
     const newDirectory = await chooseBackupDirectory(runtime);
 
-    expect([readdirSync(oldDirectory).length, readdirSync(newDirectory).length]).toEqual([1, 1]);
+    expect(readdirSync(oldDirectory).length).toBe(1);
+    expect(readdirSync(newDirectory).length).toBe(1);
   });
 
   it('is reported when it is unwritable, and the internal copy is kept', async () => {

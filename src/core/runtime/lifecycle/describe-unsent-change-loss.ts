@@ -23,12 +23,12 @@ interface ServerListing {
 /** The user is waiting for the confirmation. */
 const SERVER_CHECK_TIMEOUT_MS = 3000;
 
-/** Says what removing `localBudget` from the phone would lose. */
+/** Returns a warning about what removing `localBudget` from the phone would lose. */
 export async function describeRemovalLoss(runtime: Runtime, localBudget: LocalBudget): Promise<string> {
   return describeLoss(runtime, [localBudget], await listCapturesErasedWith(runtime, localBudget));
 }
 
-/** Says what a sign-out, which erases every local budget and queued payment, would lose. */
+/** Returns a warning about what a sign-out, which erases every local budget and queued payment, would lose. */
 export async function describeSignOutLoss(runtime: Runtime): Promise<string> {
   return describeLoss(runtime, runtime.settings.getValue(LOCAL_BUDGETS), await listQueuedCaptures(runtime));
 }

@@ -31,7 +31,7 @@ export async function refreshRemoteBudgets(runtime: Runtime): Promise<RemoteBudg
   return remoteBudgets;
 }
 
-/** Opens without the network. */
+/** Opens `localBudget` without the network. */
 export async function openLocalBudget(runtime: Runtime, localBudget: LocalBudget): Promise<BudgetSession> {
   const { session } = runtime.state.getState();
   if (session?.localBudget.directory === localBudget.directory) {
@@ -78,7 +78,7 @@ export async function switchBudget(
     return openLocalBudget(runtime, choice.budget);
   }
   const { serverUrl } = await getAccountConnection(runtime);
-  // getServerConnection refuses every request while a budget of another server is open.
+  // getServerConnection rejects every request while a budget of another server is open.
   if (runtime.state.getState().session?.localBudget.serverUrl !== serverUrl) {
     await closeBudgetSession(runtime);
   }

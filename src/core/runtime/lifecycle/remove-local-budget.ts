@@ -40,13 +40,13 @@ export async function removeLocalBudget(runtime: Runtime, localBudget: LocalBudg
   }
 }
 
-/** The queued payments that no budget could receive after the removal of `localBudget`. */
+/** Returns the queued payments that no budget could receive after the removal of `localBudget`. */
 export async function listCapturesErasedWith(runtime: Runtime, localBudget: LocalBudget): Promise<QueuedCapture[]> {
   const captures = hasOtherCopy(runtime, localBudget) ? [] : await listQueuedCaptures(runtime);
   return captures.filter(({ fileId }) => fileId === localBudget.fileId);
 }
 
-/** Whether the phone also has the same file from another address. Both copies use the same key and payments. */
+/** Returns whether the phone also has the same file from another address. Both copies use the same key and payments. */
 function hasOtherCopy({ settings }: Runtime, { fileId, directory }: LocalBudget): boolean {
   return settings.getValue(LOCAL_BUDGETS).some((other) => other.fileId === fileId && other.directory !== directory);
 }

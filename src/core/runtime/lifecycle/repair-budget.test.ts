@@ -20,8 +20,8 @@ import { startRuntime } from './start-runtime';
 const server = setUpTestServer();
 
 /**
- * A closed budget with a backup. Of its 300 synced outflows of 1, an unsent edit has changed one to 21, and one outflow
- * of 5000 is unsent, so its balance is −5320.
+ * Returns a closed budget with a backup. Of its 300 synced outflows of 1, an unsent edit has changed one to 21, and one
+ * outflow of 5000 is unsent, so its balance is −5320.
  */
 async function createClosedBudget() {
   const rootDirectory = createTestDirectory();
@@ -81,10 +81,8 @@ describe('repairBudget', () => {
     await repairBudget(runtime, localBudget);
 
     const { database } = runtime.state.getState().session.budget;
-    expect([database.selectRow('PRAGMA integrity_check'), countUnsentChanges(database)]).toEqual([
-      { integrity_check: 'ok' },
-      2,
-    ]);
+    expect(database.selectRow('PRAGMA integrity_check')).toEqual({ integrity_check: 'ok' });
+    expect(countUnsentChanges(database)).toBe(2);
   });
 
   it('reports diskFull and keeps only the old file when the new one does not fit', async () => {

@@ -117,7 +117,10 @@ async function salvageBudget(
   return { budget: await openBudgetDirectory(services, directory), damagedTables };
 }
 
-/** Without its outbox, the replay lists every change that the download lacks, so only the history is essential. */
+/**
+ * Returns whether `copy` may have lost unsent changes. Without its outbox, the replay lists every change that the
+ * download lacks, so only the history is essential.
+ */
 function hasUnreadableChanges(copy: SalvagedCopy | null): boolean {
   if (copy === null || ['client_history', 'client_outbox'].every((table) => copy.damagedTables.includes(table))) {
     return true;

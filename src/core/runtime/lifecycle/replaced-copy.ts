@@ -7,7 +7,7 @@ import { recordError } from '../logging/error-log';
 import { enqueueBackupTask } from '../backups/enqueue-backup-task';
 import type { Runtime } from '../runtime';
 
-/** Storage format 1 kept a replaced copy here, where it could not be restored. */
+/** Returns the path inside `directory` at which storage format 1 kept a replaced copy. */
 export function getNestedCopyDirectory(directory: string): string {
   return `${directory}/replaced`;
 }
@@ -37,7 +37,7 @@ async function moveCopyToBackups(runtime: Runtime, oldDirectory: string, directo
   await fileSystem.deleteDirectory(oldDirectory);
 }
 
-/** Skips a corrupt copy, because no later attempt could export it. */
+/** Exports `oldDirectory` as a backup of `directory`. It skips a corrupt copy, which no later attempt could export. */
 async function exportCopy(runtime: Runtime, oldDirectory: string, directory: string): Promise<void> {
   const { services } = runtime;
   try {
@@ -54,7 +54,7 @@ async function exportCopy(runtime: Runtime, oldDirectory: string, directory: str
   }
 }
 
-/** The time of the latest sync or edit. */
+/** Returns the time of the latest sync or edit. */
 function getModificationTime(database: Database): number {
   const lastEdit = database.selectRow<{ time: number | null }>('SELECT max(created_at) AS time FROM client_history');
   return Math.max(getSyncState(database).lastSyncedAt ?? 0, lastEdit?.time ?? 0);

@@ -43,7 +43,7 @@ export async function completeInterruptedSignOut(runtime: Runtime): Promise<void
   }
 }
 
-/** The iOS Keychain survives an uninstall, and the settings do not. */
+/** Deletes the secrets of an earlier installation. The iOS Keychain survives an uninstall, and the settings do not. */
 export async function deleteStaleSecrets({ services, settings }: Runtime): Promise<void> {
   if (settings.getValue(SERVER_PROFILE) === null && settings.getValue(LOCAL_BUDGETS).length === 0) {
     await deleteSecrets(services.secureStore);
@@ -71,7 +71,9 @@ async function eraseLocalData(runtime: Runtime): Promise<void> {
   }
 }
 
-/** The payments of one user must not reach the budget of the next. */
+/**
+ * Stops capturing payments and removes the queued ones. The payments of one user must not reach the budget of the next.
+ */
 async function eraseCaptures(runtime: Runtime): Promise<void> {
   await runtime.services.notificationCapture?.setAllowedPackageNames([]);
   for (const { capture } of await listQueuedCaptures(runtime)) {

@@ -23,7 +23,10 @@ export async function startRuntime(runtime: Runtime): Promise<void> {
   void refreshServerVersion(runtime).then(() => identifyUser(runtime));
 }
 
-/** Each step needs the previous one to have succeeded, or it would keep erased budgets or delete needed keys. */
+/**
+ * Completes the work that a killed process interrupted. Each step needs the previous one to have succeeded, or it would
+ * keep erased budgets or delete needed keys.
+ */
 async function reconcileStorage(runtime: Runtime): Promise<void> {
   await completeInterruptedSignOut(runtime);
   await reconcileBudgetDirectories(runtime);

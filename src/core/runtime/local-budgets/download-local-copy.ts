@@ -65,8 +65,8 @@ function reserveDirectory({ services, settings }: Runtime, downloadId: string): 
 }
 
 function cancelReservation({ settings }: Runtime, directory: string): void {
-  const entries = Object.entries(settings.getValue(DOWNLOAD_DIRECTORIES));
-  settings.setValue(DOWNLOAD_DIRECTORIES, Object.fromEntries(entries.filter(([, value]) => value !== directory)));
+  const reservations = Object.entries(settings.getValue(DOWNLOAD_DIRECTORIES));
+  settings.setValue(DOWNLOAD_DIRECTORIES, Object.fromEntries(reservations.filter(([, value]) => value !== directory)));
 }
 
 async function getBudgetKey(

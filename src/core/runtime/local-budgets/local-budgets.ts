@@ -2,6 +2,20 @@ import { type } from 'arktype';
 import { createRandomId } from '../../storage/changes/row-id';
 import type { CryptoProvider } from '../../storage/crdt/crypto-provider';
 import type { Setting, SettingsStore } from '../../storage/settings/settings-store';
+import type { RemoteBudget } from '../../server/file-requests';
+
+/** One file, which the phone has from another address. Only the user knows whether the server moved or was copied. */
+export interface MovedBudget {
+  localBudget: LocalBudget;
+  remoteBudget: RemoteBudget;
+}
+
+export interface BudgetListing {
+  serverUrl: string;
+  /** The budgets of the server at `serverUrl`. */
+  remoteBudgets: RemoteBudget[];
+  localBudgets: LocalBudget[];
+}
 
 /** The parent of every budget's directory. */
 export const BUDGETS_DIRECTORY = 'budgets';
@@ -88,4 +102,17 @@ export function renameLocalBudget(
 
 export function markAsDisposable(settings: SettingsStore, directories: string[]): void {
   settings.setValue(DISPOSABLE_DIRECTORIES, [...settings.getValue(DISPOSABLE_DIRECTORIES), ...directories]);
+}
+
+/** Returns the remote budgets of which the phone has no copy from the same address. */
+export function listDownloadableBudgets({ serverUrl, remoteBudgets, localBudgets }: BudgetListing): RemoteBudget[] {
+  return remoteBudgets.filter(
+    ({ fileId }) => !localBudgets.some((copy) => copy.fileId === fileId && copy.serverUrl === serverUrl),
+  );
+}
+
+export function findMovedBudget(listing: BudgetListing, fileId: string): MovedBudget | null {
+  const remoteBudget = listDownloadableBudgets(listing).find((budget) => budget.fileId === fileId);
+  const localBudget = listing.localBudgets.find((budget) => budget.fileId === fileId);
+  return remoteBudget && localBudget ? { localBudget, remoteBudget } : null;
 }

@@ -9,7 +9,7 @@ const TIME_PATTERN = /_(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d)-(\d{3})Z\.zip$/;
 
 const PREVIOUS_COPY_SEPARATOR = '_previous_';
 
-/** Such as `Household_2027-01-15T09-41-00-000Z.zip`. The time is in UTC. */
+/** Returns a name such as `Household_2027-01-15T09-41-00-000Z.zip`, with `createdAt` in UTC. */
 export function formatBackupFileName(budgetName: string, createdAt: number, { isPreviousCopy = false } = {}): string {
   const words = budgetName.slice(0, MAX_BUDGET_NAME_LENGTH).match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Budget'];
   const separator = isPreviousCopy ? PREVIOUS_COPY_SEPARATOR : '_';
@@ -26,12 +26,12 @@ export function parseBackupTime(fileName: string): number | null {
   return match && Date.parse(`${match[1]}:${match[2]}:${match[3]}.${match[4]}Z`);
 }
 
-/** Such as "January 15, 2027, 9:41 AM", for screens that have no open budget to take a date format from. */
+/** Formats `createdAt` as in "January 15, 2027, 9:41 AM", for screens without an open budget and its date format. */
 export function formatBackupTime(t: Translator, createdAt: number): string {
   return `${formatDate(t, toCalendarDate(createdAt), DATE_FORMATS[0], 'monthDayYear')}, ${formatTime(t, createdAt)}`;
 }
 
-/** The name of the copy that has a password. */
+/** Returns the name of the copy that has a password. */
 export function getProtectedFileName(fileName: string): string {
   return fileName.replace(/\.zip$/, '_protected.zip');
 }

@@ -24,14 +24,14 @@ const KEEP_UNAPPLIED_MESSAGES_SQL = `
     SELECT t.name, c.name FROM sqlite_master t JOIN pragma_table_info(t.name) c WHERE t.type = 'table')
   GROUP BY dataset, "row", "column"`;
 
-// An imported budget starts a new log, as after a sync reset. kvcache holds figures that our edits have outdated.
+// An imported budget starts a new log, as after a sync reset. kvcache holds totals that our edits have outdated.
 const RESET_SYNC_SQL = `
   DELETE FROM messages_crdt;
   DELETE FROM messages_clock;
   DELETE FROM kvcache;
   DELETE FROM kvcache_key`;
 
-/** The SQL that turns a copy of this phone's database into a file of the official app. */
+/** Returns the SQL that turns a copy of this phone's database into a file of the official app. */
 export function buildExportScript(database: Database): string {
   return [
     'BEGIN',
@@ -46,7 +46,10 @@ export function buildExportScript(database: Database): string {
   ].join(';\n');
 }
 
-/** Actual 26.8 and earlier refuse a file with a migration that they do not know. */
+/**
+ * Returns the SQL that reverts the migrations that only this client has applied. Actual 26.8 and earlier reject a file
+ * with a migration that they do not know.
+ */
 function buildRevertMigrationStatements(database: Database): string[] {
   const statements = listUnsharedMigrations(database).flatMap(({ id, steps }) => [
     ...steps.flatMap(({ revertSql }) => revertSql ?? []),

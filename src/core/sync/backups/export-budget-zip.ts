@@ -7,7 +7,7 @@ import type { ZipArchiver } from '../../storage/budget-file/zip-archiver';
 
 export const METADATA_FILE_NAME = 'metadata.json';
 
-/** The entries of a budget's zip. */
+/** The files of a budget's zip. */
 export const BUDGET_FILE_NAMES = [DATABASE_FILE_NAME, METADATA_FILE_NAME];
 
 export interface ExportServices extends StorageServices {
@@ -48,7 +48,9 @@ export async function exportBudgetZip(
   return getPath('budget.zip');
 }
 
-/** Uses its own connection. In WAL mode it reads one consistent state while edits continue on the other. */
+/**
+ * Copies `path` to `copyPath` on its own connection, which in WAL mode reads one consistent state while edits continue.
+ */
 async function copyDatabase({ openSqliteConnection }: ExportServices, path: string, copyPath: string): Promise<void> {
   const connection = await openSqliteConnection(path);
   try {
@@ -58,7 +60,10 @@ async function copyDatabase({ openSqliteConnection }: ExportServices, path: stri
   }
 }
 
-/** The result is a second file, because the dropped tables stay readable in the free pages of the first. */
+/**
+ * Converts `copyPath` to the official format in `outputPath`. The result is a second file, because the dropped tables
+ * stay readable in the free pages of the first.
+ */
 async function convertDatabase(
   { openSqliteConnection }: ExportServices,
   copyPath: string,

@@ -29,7 +29,7 @@ export interface BackupSource {
 
 const MS_PER_HOUR = 3_600_000;
 
-/** Inside the budget's directory, so that removing the budget or signing out also erases its backups. */
+/** Returns a path inside `budgetDirectory`, so that removing the budget or signing out also erases its backups. */
 function getBackupsDirectory(budgetDirectory: string): string {
   return `${budgetDirectory}/backups`;
 }
@@ -38,7 +38,7 @@ function getTemporaryDirectory(budgetDirectory: string): string {
   return `${getBackupsDirectory(budgetDirectory)}/temporary`;
 }
 
-/** Newest first. */
+/** Returns the backups of `budgetDirectory`, newest first. */
 export async function listBackups(fileSystem: FileSystem, budgetDirectory: string): Promise<Backup[]> {
   const directory = getBackupsDirectory(budgetDirectory);
   const backups = (await fileSystem.listFiles(directory)).flatMap(({ name, byteCount }) => {
@@ -49,7 +49,10 @@ export async function listBackups(fileSystem: FileSystem, budgetDirectory: strin
   return backups.sort((first, second) => second.createdAt - first.createdAt);
 }
 
-/** A backup that a wrong clock dated far ahead counts as old. Otherwise it would stop or displace every later one. */
+/**
+ * Returns the distance of `createdAt` from `currentTime`. A backup that a wrong clock dated far ahead counts as old.
+ * Otherwise it would stop or displace every later one.
+ */
 function getAgeMs({ createdAt }: Pick<Backup, 'createdAt'>, currentTime: number): number {
   return Math.abs(currentTime - createdAt);
 }
@@ -115,7 +118,10 @@ export async function moveBackups(fileSystem: FileSystem, oldDirectory: string, 
   }
 }
 
-/** The move is atomic, so an interrupted backup is never listed, and a file of the same name is complete. */
+/**
+ * Moves the file at `path` to the backups of `budgetDirectory`. The move is atomic, so an interrupted backup is never
+ * listed, and a file of the same name is complete.
+ */
 async function moveToBackups(
   fileSystem: FileSystem,
   { path, fileName }: Pick<Backup, 'path' | 'fileName'>,

@@ -19,11 +19,11 @@ describe('openBackupFile', () => {
       .serialize();
 
   it('opens a zip with both files in one directory', async () => {
-    expect((await openZip({ services }, createBudgetZip({ entryPrefix: 'My Budget/' }))).isOk).toBe(true);
+    expect((await openZip({ services }, createBudgetZip({ pathPrefix: 'My Budget/' }))).isOk).toBe(true);
   });
 
   it.each([
-    ['notABackup', 'a zip whose files are outside its root', () => createBudgetZip({ entryPrefix: '../' })],
+    ['notABackup', 'a zip whose files are outside its root', () => createBudgetZip({ pathPrefix: '../' })],
     ['notABackup', 'a text file', () => Buffer.from('Date,Payee,Amount')],
     ['notABackup', 'a truncated zip', () => createBudgetZip().subarray(0, 2000)],
     ['notABackup', 'a zip of other files', () => zipSync({ 'photo.jpg': new Uint8Array(10) })],

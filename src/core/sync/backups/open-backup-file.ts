@@ -13,8 +13,8 @@ import { withTemporaryDirectory } from './with-temporary-directory';
 /** A zip that is known to hold a budget, with the parameters for unpacking it. */
 export interface BackupFile {
   zipPath: string;
-  /** The directory of the two entries, with its trailing slash. Empty for the root of the zip. */
-  entryPrefix: string;
+  /** The directory of the two files, with its trailing slash. Empty for the root of the zip. */
+  pathPrefix: string;
   password: string | undefined;
   budgetName: string;
   /** For an export of Actual, the time of its last change. Null when the zip does not say. */
@@ -44,50 +44,53 @@ export async function openBackupFile(
   zipPath: string,
   password?: string,
 ): Promise<OpenBackupResult> {
-  const entries = findBudgetEntries((await services.zipArchiver.listEntries(zipPath).catch(rethrowStorageError)) ?? []);
-  if (entries === null) {
+  const files = findBudgetFiles((await services.zipArchiver.listEntries(zipPath).catch(rethrowStorageError)) ?? []);
+  if (files === null) {
     return createRejection('notABackup');
   }
-  const { entryPrefix, databaseEntry, metadataEntry } = entries;
-  if (databaseEntry.byteCount > MAX_DATABASE_BYTE_COUNT || metadataEntry.byteCount > MAX_METADATA_BYTE_COUNT) {
+  const { pathPrefix, databaseFile, metadataFile } = files;
+  if (databaseFile.byteCount > MAX_DATABASE_BYTE_COUNT || metadataFile.byteCount > MAX_METADATA_BYTE_COUNT) {
     return createRejection('tooLarge');
   }
-  const archive = { zipPath, entryPrefix, password: databaseEntry.isEncrypted ? password : undefined };
+  const archive = { zipPath, pathPrefix, password: databaseFile.isEncrypted ? password : undefined };
   try {
     return await withUnpackedBackup(services, archive, (directory) => readUnpackedBackup(services, archive, directory));
   } catch (error) {
     rethrowStorageError(error);
     // The zip libraries do not reliably distinguish a wrong password from a corrupt file.
-    return createRejection(databaseEntry.isEncrypted ? 'passwordRequired' : 'notABackup');
+    return createRejection(databaseFile.isEncrypted ? 'passwordRequired' : 'notABackup');
   }
 }
 
-type Archive = Pick<BackupFile, 'zipPath' | 'entryPrefix' | 'password'>;
+type Archive = Pick<BackupFile, 'zipPath' | 'pathPrefix' | 'password'>;
 
 /** Runs `task` with a temporary directory that holds the backup's database and metadata. */
 export function withUnpackedBackup<Value>(
   { fileSystem, zipArchiver }: ExportServices,
-  { zipPath, entryPrefix, password }: Archive,
+  { zipPath, pathPrefix, password }: Archive,
   task: (directory: string) => Promise<Value>,
 ): Promise<Value> {
   return withTemporaryDirectory(fileSystem, `${RESTORE_DIRECTORY}/unpacked`, async (directory) => {
-    const entryNames = BUDGET_FILE_NAMES.map((fileName) => entryPrefix + fileName);
-    await zipArchiver.extractEntries(zipPath, entryNames, directory, password);
-    return task(`${directory}/${entryPrefix}`.slice(0, -1));
+    const filePaths = BUDGET_FILE_NAMES.map((fileName) => pathPrefix + fileName);
+    await zipArchiver.extractEntries(zipPath, filePaths, directory, password);
+    return task(`${directory}/${pathPrefix}`.slice(0, -1));
   });
 }
 
-/** A zip that was unpacked and packed again on a computer has both files in one directory. */
-function findBudgetEntries(
-  entries: ZipEntry[],
-): { entryPrefix: string; databaseEntry: ZipEntry; metadataEntry: ZipEntry } | null {
-  const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
-  const directoryPrefixes = entries.flatMap(({ name }) => /^[^./\\][^/\\]*\//.exec(name)?.[0] ?? []);
-  for (const entryPrefix of ['', ...directoryPrefixes]) {
-    const databaseEntry = entriesByName.get(entryPrefix + DATABASE_FILE_NAME);
-    const metadataEntry = entriesByName.get(entryPrefix + METADATA_FILE_NAME);
-    if (databaseEntry !== undefined && metadataEntry !== undefined) {
-      return { entryPrefix, databaseEntry, metadataEntry };
+/**
+ * Finds the database and the metadata among `files`. A zip that was unpacked and packed again on a computer has both
+ * files in one directory.
+ */
+function findBudgetFiles(
+  files: ZipEntry[],
+): { pathPrefix: string; databaseFile: ZipEntry; metadataFile: ZipEntry } | null {
+  const filesByName = new Map(files.map((file) => [file.name, file]));
+  const directoryPrefixes = files.flatMap(({ name }) => /^[^./\\][^/\\]*\//.exec(name)?.[0] ?? []);
+  for (const pathPrefix of ['', ...directoryPrefixes]) {
+    const databaseFile = filesByName.get(pathPrefix + DATABASE_FILE_NAME);
+    const metadataFile = filesByName.get(pathPrefix + METADATA_FILE_NAME);
+    if (databaseFile !== undefined && metadataFile !== undefined) {
+      return { pathPrefix, databaseFile, metadataFile };
     }
   }
   return null;

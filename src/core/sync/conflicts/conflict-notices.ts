@@ -49,19 +49,22 @@ export const CONFLICT_NOTICES: Setting<ConflictNotice[]> = {
 
 /** Stores one notice for each history entry and reason in `conflicts`. */
 export function addConflictNotices({ database, settings }: Budget, conflicts: readonly Conflict[]): void {
-  const notices = [...Map.groupBy(conflicts, ({ write }) => write.entryId)].flatMap(([entryId, entryConflicts]) =>
-    [...Map.groupBy(entryConflicts, ({ reason }) => reason)].map(([reason, reasonConflicts]) => {
-      const writes = reasonConflicts.slice(0, MAX_DESCRIBED_WRITE_COUNT).map(({ write }) => write);
-      const details = getWriteDetails(database, mergeRowChanges(writes));
-      return { description: getDescription(database, entryId), reason, details };
-    }),
+  const notices = [...Map.groupBy(conflicts, ({ write }) => write.historyEntryId)].flatMap(
+    ([historyEntryId, changeConflicts]) =>
+      [...Map.groupBy(changeConflicts, ({ reason }) => reason)].map(([reason, reasonConflicts]) => {
+        const writes = reasonConflicts.slice(0, MAX_DESCRIBED_WRITE_COUNT).map(({ write }) => write);
+        const details = getWriteDetails(database, mergeRowChanges(writes));
+        return { description: getDescription(database, historyEntryId), reason, details };
+      }),
   );
   if (notices.length > 0) {
     settings.setValue(CONFLICT_NOTICES, [...settings.getValue(CONFLICT_NOTICES), ...notices]);
   }
 }
 
-function getDescription(database: Database, entryId: number): ChangeDescription {
+function getDescription(database: Database, historyEntryId: number): ChangeDescription {
   const sql = 'SELECT description FROM client_history WHERE id = ?';
-  return parseChangeDescription(database.selectRow<{ description: string }>(sql, [entryId])?.description ?? null);
+  return parseChangeDescription(
+    database.selectRow<{ description: string }>(sql, [historyEntryId])?.description ?? null,
+  );
 }

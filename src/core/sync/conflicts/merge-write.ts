@@ -95,7 +95,7 @@ function hasReceivedFlag(context: MergeContext, column: string): boolean {
   return context.storedRow[column] === 1 && hasReceivedValue(context, column, 1);
 }
 
-/** Whether another device wrote the same value. If it went on to write a third one, that value is the newer. */
+/** Returns whether another device wrote the same value. If it went on to write a third one, that value is the newer. */
 function isApplied(context: MergeContext, { column, previousValue, value }: Cell): boolean {
   const { write, storedRow } = context;
   const isReverted = !write.isInsert && storedRow[column] === previousValue;

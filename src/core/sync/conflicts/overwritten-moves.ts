@@ -14,7 +14,7 @@ import { mergeRowChanges } from '../../domain/history/row-changes';
 import { splitLines, subtractLines } from './merge-lines';
 import { getRowKey } from './unsent-writes';
 
-interface NoteEntry {
+interface NoteChange {
   rowChanges: RowChange[];
   previousLines: string[];
   addedLines: string[];
@@ -37,14 +37,14 @@ export function planMoveRepair(database: Database, timestamp: Timestamp): RowCha
     return [];
   }
   const unseenLines = subtractLines(readLines(known), readLines(received));
-  const unseenEntries = listEntriesOfLines(database, noteId, unseenLines);
+  const unseenChanges = listChangesOfLines(database, noteId, unseenLines);
   // If the received note lost to several phones, only the phone with the first unseen move offers to restore it.
-  const isFirstUnseen = unseenEntries[0]?.previousLines.every(
+  const isFirstUnseen = unseenChanges[0]?.previousLines.every(
     (line) => !isMoveLine(line) || !unseenLines.includes(line),
   );
   const lostLines =
     received.timestamp > known.timestamp
-      ? unseenEntries.flatMap(({ addedLines }) => addedLines)
+      ? unseenChanges.flatMap(({ addedLines }) => addedLines)
       : subtractLines(isFirstUnseen ? readLines(received) : [], readLines(known));
   const note = getNote(database, noteId);
   const missingLines = subtractLines(lostLines, splitLines(note));
@@ -53,7 +53,7 @@ export function planMoveRepair(database: Database, timestamp: Timestamp): RowCha
   }
 
   const budgetTable = getBudgetTable(getBudgetType(database));
-  const relativeWrites = unseenEntries
+  const relativeWrites = unseenChanges
     .flatMap(({ rowChanges }) => rowChanges)
     .filter(({ table, isRelative }) => isRelative && table === budgetTable);
   const restoredNote = { id: noteId, note: [...splitLines(note), ...missingLines].join('\n') };
@@ -73,7 +73,9 @@ function isMoveLine(line = ''): boolean {
   return line.startsWith(MOVE_LINE_PREFIX);
 }
 
-/** Whether `received` was certainly written without `known`. Of a series of earlier notes, only the last counts. */
+/**
+ * Returns whether `received` was certainly written without `known`. Of a series of earlier notes, only the last counts.
+ */
 function isStaleNote(noteMessages: LoggedMessage[], received: LoggedMessage, known: LoggedMessage): boolean {
   const [receivedLines, knownLines] = [readLines(received), readLines(known)];
   if (getNodeId(received) === getNodeId(known) || subtractLines(knownLines, receivedLines).length === 0) {
@@ -87,12 +89,12 @@ function isStaleNote(noteMessages: LoggedMessage[], received: LoggedMessage, kno
 }
 
 /** Returns the latest history entries that added `lines` to the note `noteId`, oldest first. */
-function listEntriesOfLines(database: Database, noteId: string, lines: string[]): NoteEntry[] {
+function listChangesOfLines(database: Database, noteId: string, lines: string[]): NoteChange[] {
   const rows = database.selectRows<{ json: string }>(
     'SELECT row_changes AS json FROM client_history WHERE is_undone = 0 AND instr(row_changes, ?) ORDER BY id DESC',
     [JSON.stringify(noteId)],
   );
-  const entries: NoteEntry[] = [];
+  const noteChanges: NoteChange[] = [];
   let remainingLines = lines;
   for (const { json } of rows) {
     const rowChanges = mergeRowChanges(JSON.parse(json));
@@ -102,14 +104,17 @@ function listEntriesOfLines(database: Database, noteId: string, lines: string[])
       remainingLines.includes(line),
     );
     if (addedLines.length > 0) {
-      entries.unshift({ rowChanges, previousLines, addedLines });
+      noteChanges.unshift({ rowChanges, previousLines, addedLines });
       remainingLines = subtractLines(remainingLines, addedLines);
     }
   }
-  return entries;
+  return noteChanges;
 }
 
-/** `rowWrites` are this phone's additions to one row that the writer of `staleNote` had not received. */
+/**
+ * Returns the write that restores an overwritten amount. `rowWrites` are this phone's additions to one row that the
+ * writer of `staleNote` had not received.
+ */
 function planAmountRepair(database: Database, rowWrites: RowChange[], staleNote: LoggedMessage): RowChange[] {
   const cells = rowWrites.flatMap((write) => write.cells).filter(({ column }) => column === 'amount');
   const [write] = rowWrites;

@@ -17,7 +17,7 @@ import {
   replaceRowIds,
 } from './redundant-writes';
 import { repairTransactions, type TransactionRepairKind } from './transaction-repairs';
-import { amendEntry, getRowKey, listUnsentWrites, retractWrites, type UnsentWrite } from './unsent-writes';
+import { amendHistoryEntry, getRowKey, listUnsentWrites, retractWrites, type UnsentWrite } from './unsent-writes';
 
 /** The unsent writes to one row, or to one transaction with its lines and counterparts. All of them apply, or none. */
 interface WriteGroup {
@@ -81,9 +81,9 @@ function toConflicts(reason: ConflictReason, writes: UnsentWrite[]): Conflict[] 
 
 /** Returns a conflict for every write of the changes that are discarded whole. */
 function listDiscardConflicts(database: Database, writes: UnsentWrite[]): Conflict[] {
-  return [...Map.groupBy(writes, ({ entryId }) => entryId).values()].flatMap((entryWrites) => {
-    const [reason] = entryWrites.flatMap((write) => findDiscardReason(database, write) ?? []);
-    return reason === undefined ? [] : toConflicts(reason, entryWrites);
+  return [...Map.groupBy(writes, ({ historyEntryId }) => historyEntryId).values()].flatMap((changeWrites) => {
+    const [reason] = changeWrites.flatMap((write) => findDiscardReason(database, write) ?? []);
+    return reason === undefined ? [] : toConflicts(reason, changeWrites);
   });
 }
 
@@ -115,12 +115,17 @@ function createGroup(database: Database, retractedWrites: UnsentWrite[]): WriteG
   return { writes, transactionIds, existingViolationKeys, conflicts: [], rejectionReason: null };
 }
 
-/** Each write returns to its own history entry, so History and Undo show the merged values. */
+/**
+ * Applies the writes of `groups` in their original order. Each write returns to its own history entry, so History and
+ * Undo show the merged values.
+ */
 function applyGroups(budget: Budget, groups: WriteGroup[]): void {
   const steps = groups.flatMap((group) => group.writes.map((write) => ({ group, write })));
-  steps.sort((first, second) => first.write.entryId - second.write.entryId);
-  for (const [entryId, entrySteps] of Map.groupBy(steps, ({ write }) => write.entryId)) {
-    amendEntry(budget, entryId, (change) => entrySteps.forEach(({ group, write }) => applyWrite(change, group, write)));
+  steps.sort((first, second) => first.write.historyEntryId - second.write.historyEntryId);
+  for (const [historyEntryId, changeSteps] of Map.groupBy(steps, ({ write }) => write.historyEntryId)) {
+    amendHistoryEntry(budget, historyEntryId, (change) =>
+      changeSteps.forEach(({ group, write }) => applyWrite(change, group, write)),
+    );
   }
 }
 
@@ -146,10 +151,10 @@ function validateGroup(budget: Budget, group: WriteGroup): void {
   }
   // Otherwise the rows mix two versions, and a repair would complete something that nobody entered.
   if (conflicts.length === 0 && !haveBothSetLineAmounts(budget.database, group)) {
-    amendEntry(budget, lastWrite.entryId, (change) => {
+    amendHistoryEntry(budget, lastWrite.historyEntryId, (change) => {
       if (repairTransactions(change, transactionIds, LOSSLESS_REPAIR_KINDS).includes('unbalancedSplit')) {
-        const entryWrites = writes.filter(({ entryId }) => entryId === lastWrite.entryId);
-        conflicts.push(...toConflicts('remainderAdded', entryWrites));
+        const changeWrites = writes.filter(({ historyEntryId }) => historyEntryId === lastWrite.historyEntryId);
+        conflicts.push(...toConflicts('remainderAdded', changeWrites));
       }
     });
   }
@@ -182,7 +187,7 @@ function retractRejectedGroups(database: Database, groups: WriteGroup[]): void {
   }
 }
 
-/** No total counts a closed account, so one that was closed while another device changed its balance is reopened. */
+/** Reopens each account that one device closed while another changed its balance, because no total counts it. */
 function reopenAccountsWithBalance(budget: Budget): Conflict[] {
   const { database } = budget;
   const accountIds = listClosedBalances(database).map(({ id }) => id);
@@ -192,12 +197,12 @@ function reopenAccountsWithBalance(budget: Budget): Conflict[] {
     if (write === undefined) {
       return [];
     }
-    amendEntry(budget, write.entryId, (change) => restoreAccount(change, accountId));
+    amendHistoryEntry(budget, write.historyEntryId, (change) => restoreAccount(change, accountId));
     return toConflicts('accountReopened', [write]);
   });
 }
 
-/** Whether `write` closes the account `accountId` or changes its balance. */
+/** Returns whether `write` closes the account `accountId` or changes its balance. */
 function affectsClosedBalance(database: Database, { table, rowId, cells }: UnsentWrite, accountId: string): boolean {
   if (table === 'accounts') {
     return rowId === accountId && cells.some(({ column }) => ['closed', 'tombstone'].includes(column));

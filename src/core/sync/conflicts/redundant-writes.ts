@@ -17,7 +17,10 @@ export function findDiscardReason(database: Database, write: UnsentWrite): Confl
   return adjustsDeletedCategory(database, write) ? 'deleted' : null;
 }
 
-/** Whether `write` adjusts a category that another device deleted. The other half of a move would change To Budget. */
+/**
+ * Returns whether `write` adjusts a category that another device deleted. The other half of a move would change To
+ * Budget.
+ */
 function adjustsDeletedCategory(database: Database, { table, rowId, isRelative, messageId }: UnsentWrite): boolean {
   const categoryId = isRelative ? readStoredRow(database, table, rowId).category : null;
   return (
@@ -27,7 +30,9 @@ function adjustsDeletedCategory(database: Database, { table, rowId, isRelative, 
   );
 }
 
-/** Whether `write` shows that another device has made its whole change, such as the same funding run or cover. */
+/**
+ * Returns whether `write` shows that another device has made its whole change, such as the same funding run or cover.
+ */
 function isDuplicateChange(database: Database, write: UnsentWrite): boolean {
   const { table, rowId, cells, messageId, isIdempotent, isUndone } = write;
   const findReceivedValue = (receivedRowId: string, column: string): unknown => {
@@ -102,7 +107,7 @@ export function removeCancelledWrites(writes: readonly UnsentWrite[]): UnsentWri
   });
 }
 
-/** Whether the values of `column` form a cycle. Undo writes 0 to a budgeted amount that was absent. */
+/** Returns whether the values of `column` form a cycle. Undo writes 0 to a budgeted amount that was absent. */
 function isRestoredCell(rowWrites: readonly UnsentWrite[], column: string): boolean {
   const cells = rowWrites.flatMap((write) => write.cells).filter((cell) => cell.column === column);
   return (

@@ -15,7 +15,6 @@ import { editTransaction, getLatestEntryId, readTransactions } from '../../../..
 import { closeAccount } from '../../domain/accounts/close-account';
 import { calculateAccountsTotal, listAccounts } from '../../domain/accounts/list-accounts';
 import { getMonthNoteId } from '../../domain/budget/budget-notes';
-import { coverDeficit } from '../../domain/budget/cover-deficit';
 import { deleteCategory } from '../../domain/budget/delete-categories';
 import { countUnsentChanges } from '../../storage/changes/outbox';
 import { saveFundingAutomation } from '../../planning/funding/funding-automation';
@@ -25,6 +24,7 @@ import { undoHistoryEntry } from '../undo/undo-history-entry';
 import { approvePendingImport } from '../../imports/pending-import-commands';
 import { getNote, setNote } from '../../domain/preferences/notes';
 import { findTransaction } from '../../domain/transactions/transaction-queries';
+import { coverDeficit } from '../../domain/budget/move-money';
 import { CONFLICT_NOTICES } from './conflict-notices';
 import { correctSentChanges, rebaseUnsentChanges } from './resolve-conflicts';
 

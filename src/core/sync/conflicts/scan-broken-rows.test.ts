@@ -24,7 +24,10 @@ const readBalances = () =>
 const readFoodAmount = () => readCategoryMonth(fixture.first, fixture.foodId).budgeted;
 const readPurchase = () => getTransaction(fixture.first.database, fixture.purchaseId);
 
-/** The second client stands in for the official app, which uploads last and does not merge. */
+/**
+ * Uploads the edits of both clients. The second client stands in for the official app, which uploads last and does not
+ * merge.
+ */
 function uploadBoth() {
   const { first, second, syncWithoutMerging } = fixture;
   [first, second, first].forEach(syncWithoutMerging);

@@ -165,7 +165,7 @@ function planTransferRepair(database: Database, row: StoredTransaction): Transac
     : null;
 }
 
-/** A message can store text in the column. */
+/** Returns `amount` as a number. A message can store text in the column. */
 function getAmount({ amount }: StoredTransaction): number {
   return Number(amount) || 0;
 }
@@ -241,7 +241,7 @@ function planPostingRepair(database: Database, { id }: StoredTransaction): Trans
     : { kind: 'duplicatePosting', rows: duplicate.rowIds.map((rowId) => ({ id: rowId, tombstone: 1 })) };
 }
 
-/** Whether a bank or a statement has shown that the payment happened. */
+/** Returns whether a bank or a statement has shown that the payment happened. */
 function isConfirmed(row: StoredTransaction | null): boolean {
   return row !== null && (row.cleared === 1 || row.financial_id !== null);
 }

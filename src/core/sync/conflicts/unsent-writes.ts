@@ -8,7 +8,7 @@ import type { Flag } from '../../storage/database/synced-tables';
 
 /** A write of a history entry, limited to the cells whose messages are in the outbox. */
 export interface UnsentWrite extends RowChange {
-  entryId: number;
+  historyEntryId: number;
   isUndone: boolean;
   /** The entry's unsent messages for this row. */
   messages: LoggedMessage[];
@@ -22,21 +22,26 @@ export function getRowKey({ table, rowId }: { table: string; rowId: string }): s
 
 /** Returns the unsent writes in their original order. It leaves out tags, which `discardDuplicateTags` handles. */
 export function listUnsentWrites(database: Database): UnsentWrite[] {
-  const outboxMessages = database.selectRows<LoggedMessage & { entryId: number }>(
-    `SELECT id, timestamp, dataset, "row", "column", value, history_id AS entryId
+  const outboxMessages = database.selectRows<LoggedMessage & { historyEntryId: number }>(
+    `SELECT id, timestamp, dataset, "row", "column", value, history_id AS historyEntryId
      FROM client_outbox CROSS JOIN messages_crdt USING (timestamp) WHERE dataset != 'tags' ORDER BY id`,
   );
-  const messagesByRow = Map.groupBy(outboxMessages, ({ entryId, dataset, row }) => `${entryId}/${dataset}/${row}`);
-  const entries = database.selectRows<{ entryId: number; isUndone: Flag }>(
-    `SELECT id AS entryId, is_undone AS isUndone FROM client_history
+  const messagesByRow = Map.groupBy(
+    outboxMessages,
+    ({ historyEntryId, dataset, row }) => `${historyEntryId}/${dataset}/${row}`,
+  );
+  const historyEntries = database.selectRows<{ historyEntryId: number; isUndone: Flag }>(
+    `SELECT id AS historyEntryId, is_undone AS isUndone FROM client_history
      WHERE id IN (SELECT history_id FROM client_outbox) ORDER BY id`,
   );
-  return entries.flatMap(({ entryId, isUndone }) =>
-    readRowChanges(database, entryId).flatMap((rowChange) => {
-      const messages = messagesByRow.get(`${entryId}/${getRowKey(rowChange)}`) ?? [];
+  return historyEntries.flatMap(({ historyEntryId, isUndone }) =>
+    readRowChanges(database, historyEntryId).flatMap((rowChange) => {
+      const messages = messagesByRow.get(`${historyEntryId}/${getRowKey(rowChange)}`) ?? [];
       const cells = rowChange.cells.filter((cell) => messages.some(({ column }) => column === cell.column));
       const messageId = messages[0]?.id ?? 0;
-      return cells.length === 0 ? [] : { ...rowChange, cells, entryId, isUndone: isUndone === 1, messages, messageId };
+      return cells.length === 0
+        ? []
+        : { ...rowChange, cells, historyEntryId, isUndone: isUndone === 1, messages, messageId };
     }),
   );
 }
@@ -50,33 +55,33 @@ export function retractWrites(database: Database, writes: readonly UnsentWrite[]
   removeFromOutbox(database, messages);
   removeMessages(database, messages);
   restoreRows(database, writes);
-  for (const [entryId, entryWrites] of Map.groupBy(writes, (write) => write.entryId)) {
-    const rowKeys = new Set(entryWrites.map(getRowKey));
-    const remainingChanges = readRowChanges(database, entryId).filter((row) => !rowKeys.has(getRowKey(row)));
-    storeRowChanges(database, entryId, remainingChanges);
+  for (const [historyEntryId, changeWrites] of Map.groupBy(writes, (write) => write.historyEntryId)) {
+    const rowKeys = new Set(changeWrites.map(getRowKey));
+    const remainingChanges = readRowChanges(database, historyEntryId).filter((row) => !rowKeys.has(getRowKey(row)));
+    storeRowChanges(database, historyEntryId, remainingChanges);
   }
 }
 
-/** Runs `runCommand`, and adds its writes to the unsent history entry `entryId`. Call it inside a transaction. */
-export function amendEntry(budget: Budget, entryId: number, runCommand: (change: Change) => void): void {
+/** Runs `runCommand`, and adds its writes to the unsent history entry `historyEntryId`. Call it inside a transaction. */
+export function amendHistoryEntry(budget: Budget, historyEntryId: number, runCommand: (change: Change) => void): void {
   const { database } = budget;
   const change = new Change(budget);
   runCommand(change);
-  storeRowChanges(database, entryId, readRowChanges(database, entryId).concat(change.rowChanges));
-  addToOutbox(database, entryId, change.timestamps);
+  storeRowChanges(database, historyEntryId, readRowChanges(database, historyEntryId).concat(change.rowChanges));
+  addToOutbox(database, historyEntryId, change.timestamps);
 }
 
-function readRowChanges(database: Database, entryId: number): RowChange[] {
-  const entry = database.selectRow<{ json: string }>(
+function readRowChanges(database: Database, historyEntryId: number): RowChange[] {
+  const row = database.selectRow<{ json: string }>(
     'SELECT row_changes AS json FROM client_history WHERE id = ? AND json_valid(row_changes)',
-    [entryId],
+    [historyEntryId],
   );
-  return JSON.parse(entry?.json ?? '[]');
+  return JSON.parse(row?.json ?? '[]');
 }
 
-function storeRowChanges(database: Database, entryId: number, rowChanges: RowChange[]): void {
+function storeRowChanges(database: Database, historyEntryId: number, rowChanges: RowChange[]): void {
   database.runStatement('UPDATE client_history SET row_changes = ? WHERE id = ?', [
     JSON.stringify(rowChanges),
-    entryId,
+    historyEntryId,
   ]);
 }

@@ -107,7 +107,10 @@ async function runFirstSync(context: SyncContext): Promise<void> {
   await yieldToEventLoop(signal);
 }
 
-/** The copy has every message that the server returns, and another download would end the same way. */
+/**
+ * Rethrows `error` unless it is `outOfSync`. The copy has every message that the server returns, and another download
+ * would end the same way.
+ */
 function ignoreOutOfSyncError(error: unknown): void {
   if (toAppError(error).code !== 'outOfSync') {
     throw error;

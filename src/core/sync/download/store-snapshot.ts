@@ -40,7 +40,7 @@ export async function storeSnapshot(
   return openBudgetDirectory(services, directory);
 }
 
-/** Whether `storeSnapshot` has completed in `directory`. Its last write deletes the archive. */
+/** Returns whether `storeSnapshot` has completed in `directory`. Its last write deletes the archive. */
 export async function hasStoredSnapshot(fileSystem: FileSystem, directory: string): Promise<boolean> {
   return (
     (await fileSystem.hasFile(`${directory}/${DATABASE_FILE_NAME}`)) &&
@@ -57,14 +57,14 @@ async function extractDatabase(
     rethrowStorageError(cause);
     throw new AppError('corruptDownload', `Could not extract ${DATABASE_FILE_NAME} from ${zipPath}`, { cause });
   }
-  const entries = await zipArchiver.listEntries(zipPath).catch(throwCorruptDownload);
-  const byteCount = entries.reduce((sum, entry) => sum + entry.byteCount, 0);
+  const files = await zipArchiver.listEntries(zipPath).catch(throwCorruptDownload);
+  const byteCount = files.reduce((sum, file) => sum + file.byteCount, 0);
   if (byteCount > MAX_UNPACKED_BYTE_COUNT) {
     throw new AppError('downloadTooLarge', `The archive holds ${byteCount} bytes, above ${MAX_UNPACKED_BYTE_COUNT}`);
   }
   // The archive's metadata.json is not extracted, because it holds the uploader's login token.
   await zipArchiver.extractEntries(zipPath, [DATABASE_FILE_NAME], directory).catch(throwCorruptDownload);
   if (!(await fileSystem.hasFile(`${directory}/${DATABASE_FILE_NAME}`))) {
-    throw new AppError('corruptDownload', `${zipPath} has no entry named ${DATABASE_FILE_NAME}`);
+    throw new AppError('corruptDownload', `${zipPath} has no file named ${DATABASE_FILE_NAME}`);
   }
 }

@@ -30,7 +30,8 @@ describe('discardDuplicateTags', () => {
 
     discardDuplicateTags(budget.database);
 
-    expect([listTags(budget), countUnsentChanges(budget.database)]).toEqual([[{ id: 'remote', tag: 'trip' }], 0]);
+    expect(listTags(budget)).toEqual([{ id: 'remote', tag: 'trip' }]);
+    expect(countUnsentChanges(budget.database)).toBe(0);
   });
 
   it('removes the discarded messages from the trie', () => {

@@ -36,7 +36,7 @@ const MAX_RESPONSE_BYTE_COUNT = 250_000_000;
 /** Assembling a body above this size takes long enough to be a step of its own. */
 const LARGE_RESPONSE_BYTE_COUNT = 1_000_000;
 
-/** One round trip: sends `messages`, applies the server's messages after `since`, and returns the server's trie. */
+/** Sends `messages` in one request, applies the server's messages after `since`, and returns the server's trie. */
 export async function exchangeMessages(
   context: SyncContext,
   since: Timestamp,

@@ -19,12 +19,12 @@ const MAX_MESSAGE_COUNT = 2000;
 /** The timestamp, the IV and tag of an encrypted message, and the protobuf framing. */
 const ENVELOPE_BYTE_COUNT = 100;
 
-/** An upper bound of the encoded size. A UTF-16 code unit takes at most three bytes in UTF-8. */
+/** Returns an upper bound of the encoded size. A UTF-16 code unit takes at most three bytes in UTF-8. */
 export function estimateByteCount({ dataset, row, column, value }: Message): number {
   return ENVELOPE_BYTE_COUNT + dataset.length + row.length + column.length + value.length * 3;
 }
 
-/** The messages of one request. A first message above `maxByteCount` is returned alone. */
+/** Returns the messages of one request. A first message above `maxByteCount` is returned alone. */
 export function readUploadBatch<Item extends UploadMessage>(
   listMessages: ListMessages<Item>,
   { after, before, maxByteCount }: BatchLimits,
@@ -48,7 +48,9 @@ export function readUploadBatch<Item extends UploadMessage>(
   }
 }
 
-/** The server stores a request atomically, so other devices never see half of a change that fits one request. */
+/**
+ * Returns the server stores a request atomically, so other devices never see half of a change that fits one request.
+ */
 function removePartialChange<Item extends UploadMessage>(batch: Item[], { historyEntryId }: Item): Item[] {
   const changeIndex = batch.findIndex((message) => message.historyEntryId === historyEntryId);
   return changeIndex > 0 ? batch.slice(0, changeIndex) : batch;

@@ -4,7 +4,10 @@ import { getFutureBoundary, MAX_CLOCK_DRIFT_MS, type Timestamp } from '../../sto
 
 type ServerClock = Pick<SyncState, 'serverTime' | 'clockOffsetMs'>;
 
-/** `requestTime` and `responseTime` are device times. `dateHeader` is undefined when the HTTP client cannot read it. */
+/**
+ * Returns the server's time and the offset of the device's clock. `requestTime` and `responseTime` are device times.
+ * `dateHeader` is undefined when the HTTP client cannot read it.
+ */
 export function readServerClock(
   dateHeader: string | undefined,
   requestTime: number,
@@ -24,8 +27,8 @@ export function isClockWrong(clockOffsetMs: number): boolean {
 }
 
 /**
- * Only messages below this timestamp may be sent. A server before 26.12 stores a later one, and the official clients
- * then refuse to sync.
+ * Returns the timestamp below which messages may be sent. A server before 26.12 stores a later one, and the official
+ * clients then stop syncing.
  */
 export function getUploadBoundary({ database, clock }: Budget): Timestamp {
   return getFutureBoundary(getSyncState(database).serverTime ?? clock.getCurrentTime());

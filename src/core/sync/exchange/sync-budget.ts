@@ -31,7 +31,7 @@ const MAX_REPAIR_COUNT = 100;
 const FINAL_CHECKPOINT_PAGE_COUNT = 500;
 
 interface SyncRun extends SyncContext {
-  /** Lowered each time the server or a proxy refuses a request as too large. */
+  /** Lowered each time the server or a proxy rejects a request as too large. */
   maxBatchByteCount: number;
   /** The timestamps from which the tries have differed since they were last equal. */
   divergences: Timestamp[];
@@ -154,7 +154,10 @@ async function sendOutbox(run: SyncRun): Promise<void> {
   }
 }
 
-/** A snapshot can hold messages of other devices that never reached the server's log. */
+/**
+ * Uploads the acknowledged messages after `divergence` again. A snapshot can hold messages of other devices that never
+ * reached the server's log.
+ */
 async function resendLog(run: SyncRun, divergence: Timestamp): Promise<void> {
   const { database } = run.budget;
   const listMessages: ListMessages<Message> = (after, count) => listAcknowledgedMessages(database, after, count);

@@ -44,12 +44,12 @@ export function applyWrites(
   return createSuccess();
 }
 
-/** A reset removes the rows that have a tombstone. */
+/** Returns whether `row` is absent or has a tombstone. A reset removes the rows that have a tombstone. */
 export function isDeleted(row: StoredRow): boolean {
   return !('id' in row) || row.tombstone === 1;
 }
 
-/** Whether `row` still has the value that `cell` replaced. */
+/** Returns whether `row` still has the value that `cell` replaced. */
 export function hasPreviousValue(row: StoredRow, { isInsert }: RowChange, cell: RowChange['cells'][number]): boolean {
   // Two devices can create the same row, such as a month's budget. A cell that the other left empty is unchanged.
   return isInsert ? !row[cell.column] : row[cell.column] === cell.previousValue;

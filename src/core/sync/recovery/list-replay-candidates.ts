@@ -26,8 +26,8 @@ const RANDOM_UUID_VERSION = 4;
 const PURGED_TABLES = ['accounts', 'categories', 'category_groups', 'payees', 'rules', 'schedules', 'transactions'];
 
 /**
- * The changes of `oldDatabase` up to id `lastId` that `newDatabase` may lack, oldest first: the unsent ones, and the
- * synced ones after the last that the resetting device is known to have received.
+ * Returns the changes of `oldDatabase` up to id `lastId` that `newDatabase` may lack, oldest first: the unsent ones,
+ * and the synced ones after the last that the resetting device is known to have received.
  */
 export async function listReplayCandidates(
   oldDatabase: Database,
@@ -57,8 +57,8 @@ export async function listReplayCandidates(
 }
 
 /**
- * Whether `database` lacks a row that `pastChange` would have created and that no device can remove. An old value
- * proves nothing, because another device may have written it back.
+ * Returns whether `database` lacks a row that `pastChange` would have created and that no device can remove. An old
+ * value proves nothing, because another device may have written it back.
  */
 export function isCertainlyUnreceived(database: Database, { rowChanges }: PastChange): boolean {
   return rowChanges.some(
@@ -70,7 +70,10 @@ function isCertainlyReceived(database: Database, pastChange: PastChange): boolea
   return hasCreatedRow(database, pastChange) || hasLoggedChange(database, pastChange);
 }
 
-/** A download that does not follow a reset still has the messages of the acknowledged changes. */
+/**
+ * Returns whether the log of `database` has every cell of the change. A download that does not follow a reset still has
+ * the messages of the acknowledged changes.
+ */
 function hasLoggedChange(database: Database, { rowChanges, timeMs }: PastChange): boolean {
   return (
     rowChanges.length > 0 &&
@@ -86,7 +89,10 @@ function hasLoggedChange(database: Database, { rowChanges, timeMs }: PastChange)
   );
 }
 
-/** A row with a random id can only have come from this change. An equal value could be a coincidence. */
+/**
+ * Returns whether `database` has a row that the change inserted. A row with a random id can only have come from this
+ * change. An equal value could be a coincidence.
+ */
 function hasCreatedRow(database: Database, { rowChanges }: PastChange): boolean {
   return rowChanges.some(
     ({ table, rowId, isInsert }) =>

@@ -31,7 +31,7 @@ function syncDevices(client, desktop) {
   markAsSent(client);
 }
 
-/** Two devices that are in sync. `desktop` stands for the one that resets, and then for the new download. */
+/** Returns two devices that are in sync. `desktop` stands for the one that resets, and then for the new download. */
 function createDevices() {
   const [client, desktop] = [createTestBudget(), createTestBudget()];
   const accountId = insertAccount(client);
@@ -63,7 +63,10 @@ function applyFirstListedChange(budget, options) {
   return applyListedChange(budget, budget.settings.getValue(REPLAY_REPORT).refusedChanges[0], options);
 }
 
-/** Both devices have 680 budgeted. The phone syncs 900, and the desktop then sets `desktopAmount` and resets. */
+/**
+ * Replays a budget edit after a reset. Both devices have 680 budgeted. The phone syncs 900, and the desktop then sets
+ * `desktopAmount` and resets.
+ */
 async function resetAfterBudgeting(desktopAmount) {
   const { client, desktop, categoryId } = createDevices();
   setBudgetRow(desktop, { categoryId, amount: 680 });
@@ -82,7 +85,8 @@ describe('an unsent change', () => {
 
     await resetAndReplay(client, desktop);
 
-    expect([readAccount(desktop, accountId).balance, readAccount(desktop, savingsId).balance]).toEqual([-6000, 5000]);
+    expect(readAccount(desktop, accountId).balance).toBe(-6000);
+    expect(readAccount(desktop, savingsId).balance).toBe(5000);
   });
 
   it('is applied after the change that created its row', async () => {
@@ -135,7 +139,8 @@ describe('an unsent change', () => {
 
     const report = await resetAndReplay(client, desktop);
 
-    expect([listReasons(report), getStoredRow(desktop, 'transactions', transactionId)]).toEqual([['deleted'], null]);
+    expect(listReasons(report)).toEqual(['deleted']);
+    expect(getStoredRow(desktop, 'transactions', transactionId)).toBeNull();
   });
 
   it('is not listed when both devices deleted the row', async () => {
@@ -164,7 +169,8 @@ describe('an unsent change', () => {
 
     const report = await resetAndReplay(client, desktop);
 
-    expect([listReasons(report), readAccount(desktop, accountId).balance]).toEqual([['dependencyDeleted'], -1000]);
+    expect(listReasons(report)).toEqual(['dependencyDeleted']);
+    expect(readAccount(desktop, accountId).balance).toBe(-1000);
   });
 
   it('follows a category that was merged into another', async () => {
@@ -280,7 +286,8 @@ describe('a synced change', () => {
 
     await applyFirstListedChange(desktop);
 
-    expect([readAccount(desktop, accountId).balance, readAccount(desktop, savingsId).balance]).toEqual([-1300, 300]);
+    expect(readAccount(desktop, accountId).balance).toBe(-1300);
+    expect(readAccount(desktop, savingsId).balance).toBe(300);
   });
 
   it('can be applied again when it made a transfer of a transaction that the download has', async () => {
@@ -291,13 +298,15 @@ describe('a synced change', () => {
 
     await applyFirstListedChange(desktop);
 
-    expect([readAccount(desktop, accountId).balance, readAccount(desktop, savingsId).balance]).toEqual([-1000, 1000]);
+    expect(readAccount(desktop, accountId).balance).toBe(-1000);
+    expect(readAccount(desktop, savingsId).balance).toBe(1000);
   });
 
   it('does not overwrite the earlier value that the resetting device wrote back', async () => {
     const { report, getBudgeted } = await resetAfterBudgeting(680);
 
-    expect([getBudgeted(), listReasons(report)]).toEqual([680, ['possiblyReverted']]);
+    expect(getBudgeted()).toBe(680);
+    expect(listReasons(report)).toEqual(['possiblyReverted']);
   });
 
   it('does not recreate a rule that the resetting device deleted', async () => {
@@ -308,7 +317,8 @@ describe('a synced change', () => {
 
     const report = await resetAndReplay(client, desktop);
 
-    expect([getStoredRow(desktop, 'rules', id), listReasons(report)]).toEqual([null, ['possiblyDeleted']]);
+    expect(getStoredRow(desktop, 'rules', id)).toBeNull();
+    expect(listReasons(report)).toEqual(['possiblyDeleted']);
   });
 
   it('is applied when the download lacks its budget row, which no device can remove', async () => {
@@ -374,7 +384,8 @@ describe('an unsent edit of a row that was left out', () => {
   it('is listed, and not counted as applied', async () => {
     const { report } = await resetWithEditedTransaction();
 
-    expect([report.appliedCount, listReasons(report)]).toEqual([0, ['possiblyDeleted', 'dependencyListed']]);
+    expect(report.appliedCount).toBe(0);
+    expect(listReasons(report)).toEqual(['possiblyDeleted', 'dependencyListed']);
   });
 
   it('sends nothing to the server', async () => {
@@ -412,7 +423,7 @@ describe('applyListedChange', () => {
 
     const result = await applyFirstListedChange(desktop);
 
-    expect(result.rejection).toBe('changed');
+    expect(result).toEqual({ isOk: false, rejection: 'changed' });
     expect(getBudgeted()).toBe(700);
   });
 
@@ -486,7 +497,8 @@ describe('replayChanges', () => {
 
     const report = await resetAndReplay(client, desktop, { shouldApplyChanges: false });
 
-    expect([listReasons(report), findTransaction(desktop.database, id)]).toEqual([['declined'], null]);
+    expect(listReasons(report)).toEqual(['declined']);
+    expect(findTransaction(desktop.database, id)).toBeNull();
   });
 
   it('copies the settings of the budget', async () => {

@@ -97,7 +97,10 @@ export function restoreUnsentCells(database: Database, tables: string[]): void {
   }
 }
 
-/** The added migrations describe one file, so they are not copied. */
+/**
+ * Copies the budget's settings from `source` to `target`. The added migrations describe one file, so they are not
+ * copied.
+ */
 function copySettings({ database: source }: Budget, { database: target }: Budget): void {
   const rows = source.selectRows<{ key: string; value: string }>(
     'SELECT key, value FROM client_values WHERE key != ?',

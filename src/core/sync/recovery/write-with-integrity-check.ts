@@ -3,9 +3,8 @@ import type { Database } from '../../storage/database/database';
 import { listBrokenTransactions, listRelatedTransactionIds } from '../../domain/history/list-broken-transactions';
 import { listDanglingReferences } from '../../domain/history/list-dangling-references';
 import { readStoredRow } from '../../domain/history/read-stored-row';
+import { FOREIGN_KEYS, type ForeignKey } from '../../storage/database/foreign-keys';
 import { ReplayRejectedError } from './replay-report';
-
-const selectLiveRow = (table: string): string => `SELECT 1 FROM ${table} WHERE id = ? AND tombstone = 0`;
 
 // A deleted category or payee resolves to the one that it was merged into.
 const LIVE_CATEGORY_SQL =
@@ -13,21 +12,8 @@ const LIVE_CATEGORY_SQL =
 const LIVE_PAYEE_SQL =
   'SELECT 1 FROM payee_mapping m JOIN payees p ON p.id = m.targetId WHERE m.id = ? AND p.tombstone = 0';
 
-/** For each `table.column` that holds an id, the query for its target. A reset leaves no tombstone to find. */
-const TARGET_SQL_BY_COLUMN: Partial<Record<string, string>> = {
-  'accounts.account_group_id': selectLiveRow('account_groups'),
-  'categories.cat_group': selectLiveRow('category_groups'),
-  'category_mapping.transferId': selectLiveRow('categories'),
-  'payee_mapping.targetId': selectLiveRow('payees'),
-  'payees.transfer_acct': selectLiveRow('accounts'),
-  'reflect_budgets.category': selectLiveRow('categories'),
-  'schedules.rule': selectLiveRow('rules'),
-  'transactions.acct': selectLiveRow('accounts'),
-  'transactions.category': LIVE_CATEGORY_SQL,
-  'transactions.description': LIVE_PAYEE_SQL,
-  'transactions.parent_id': selectLiveRow('transactions'),
-  'zero_budgets.category': selectLiveRow('categories'),
-};
+/** A transaction keeps the id of its schedule after that schedule is deleted. */
+const CHECKED_KEYS = FOREIGN_KEYS.filter(({ targetTable }) => targetTable !== 'schedules');
 
 /** Runs `writeRows`, and throws when the writes leave a partial transfer or split, a dangling id or a duplicate. */
 export function writeWithIntegrityCheck(
@@ -62,9 +48,17 @@ function hasDeletedTarget(database: Database, { table, rowId, cells }: RowChange
     ? [{ column: 'category', value: readStoredRow(database, table, rowId).category ?? null }]
     : cells;
   return references.some(({ column, value }) => {
-    const targetSql = TARGET_SQL_BY_COLUMN[`${table}.${column}`];
-    return targetSql !== undefined && value !== null && database.selectRow(targetSql, [value]) === null;
+    const key = CHECKED_KEYS.find((candidate) => candidate.table === table && candidate.column === column);
+    return key !== undefined && value !== null && database.selectRow(buildLiveTargetSql(key), [value]) === null;
   });
+}
+
+/** Returns the query for the live row that an id refers to. A reset leaves no tombstone to search for. */
+function buildLiveTargetSql({ targetTable, isMapped }: ForeignKey): string {
+  if (isMapped) {
+    return targetTable === 'categories' ? LIVE_CATEGORY_SQL : LIVE_PAYEE_SQL;
+  }
+  return `SELECT 1 FROM ${targetTable} WHERE id = ? AND tombstone = 0`;
 }
 
 function isDuplicateImport(database: Database, { table, rowId, isInsert }: RowChange): boolean {

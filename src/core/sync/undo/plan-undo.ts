@@ -91,7 +91,7 @@ function listNewViolations(
   );
 }
 
-/** The reason why the writes to one row cannot be reverted, or null when they can. */
+/** Returns the reason why the writes to one row cannot be reverted, or null when they can. */
 function findRowRejection(
   database: Database,
   { table, rowId, isInsert, cells }: RowChange,
@@ -122,8 +122,9 @@ function findRowRejection(
 }
 
 /**
- * Every money move appends a line to the month note, so any later move would block its undo. When `rowChange` appended
- * lines that the note still has, the result's undo removes only those lines. Any other `rowChange` is returned as it is.
+ * Rebases `rowChange` on the current text of its note. Every money move appends a line to the month note, so any later
+ * move would block its undo. When `rowChange` appended lines that the note still has, the result's undo removes only
+ * those lines. Any other `rowChange` is returned as it is.
  */
 function rebaseNoteAppend(database: Database, rowChange: RowChange): RowChange {
   const [cell] = rowChange.cells;
@@ -142,8 +143,8 @@ function rebaseNoteAppend(database: Database, rowChange: RowChange): RowChange {
   return { ...rowChange, isInsert: false, cells: [{ ...cell, previousValue: remainingText, value: currentText }] };
 }
 
-/** The id of a history entry's last message. `rowChanges` are the entry's writes in their original order. */
-function findLastMessageId(database: Database, rowChanges: readonly RowChange[], entryTimeMs: number): number | null {
+/** Returns the id of a history entry's last message. `rowChanges` are the entry's writes in their original order. */
+function findLastMessageId(database: Database, rowChanges: readonly RowChange[], timeMs: number): number | null {
   const rowChange = rowChanges.at(-1);
   const cell = rowChange?.cells.at(-1);
   if (rowChange === undefined || cell === undefined) {
@@ -152,22 +153,23 @@ function findLastMessageId(database: Database, rowChanges: readonly RowChange[],
   const message = database.selectRow<{ id: number }>(
     `SELECT id FROM messages_crdt WHERE dataset = ? AND "row" = ? AND "column" = ? AND value = ? AND timestamp >= ?
      ORDER BY timestamp LIMIT 1`,
-    [rowChange.table, rowChange.rowId, cell.column, serializeValue(cell.value), getLowerBoundTimestamp(entryTimeMs)],
+    [rowChange.table, rowChange.rowId, cell.column, serializeValue(cell.value), getLowerBoundTimestamp(timeMs)],
   );
   return message?.id ?? null;
 }
 
 /**
- * Messages are compared by id, which is their order of arrival, because a sync can deliver an older timestamp later.
- * Messages logged after this call are ignored.
+ * Returns a function that lists the columns of a row that were written after `lastMessageId`. Messages are compared by
+ * id, which is their order of arrival, because a sync can deliver an older timestamp later. Messages logged after this
+ * call are ignored.
  */
-function createLaterColumnLister(database: Database, entryMessageId: number): ListLaterColumns {
+function createLaterColumnLister(database: Database, lastMessageId: number): ListLaterColumns {
   const latestMessageId = database.selectRow<{ id: number | null }>('SELECT max(id) AS id FROM messages_crdt')?.id;
   return (table, rowId) =>
     database
       .selectRows<{ column: string }>(
         'SELECT DISTINCT "column" FROM messages_crdt WHERE dataset = ? AND "row" = ? AND +id > ? AND +id <= ?',
-        [table, rowId, entryMessageId, latestMessageId ?? 0],
+        [table, rowId, lastMessageId, latestMessageId ?? 0],
       )
       .map(({ column }) => column);
 }

@@ -80,7 +80,7 @@ function listEntryIds({ budget, lastSetupEntryId }) {
     .map(({ id }) => id);
 }
 
-/** A step that a command rejects changes nothing. */
+/** Runs one generated step. A step that a command rejects changes nothing. */
 function runStep(fixture, { kind, fields, firstIndex, secondIndex }) {
   const { budget } = fixture;
   if (kind === 'undo') {

@@ -14,33 +14,33 @@ import { planUndo } from './plan-undo';
 type WrapCommand = (change: Change, runCommand: () => void) => void;
 
 /**
- * Writes the previous values of history entry `entryId` as a new change, which can be undone too. It yields between the
+ * Writes the previous values of history entry `historyEntryId` as a new change, which can be undone too. It yields between the
  * chunks of a batch. `wrapCommand` runs the writes of each chunk, as `guardClosedAccounts` does.
  */
 export function undoHistoryEntry(
   budget: Budget,
-  entryId: number,
+  historyEntryId: number,
   wrapCommand?: WrapCommand,
 ): Promise<Result<void, UndoRejection>> {
-  return runStepsInChunks(createUndoTask(budget, entryId, wrapCommand), 1, undefined);
+  return runStepsInChunks(createUndoTask(budget, historyEntryId, wrapCommand), 1, undefined);
 }
 
-/** Resolves with the reason why an undo of history entry `entryId` would be rejected now, or with null. */
+/** Resolves with the reason why an undo of history entry `historyEntryId` would be rejected now, or with null. */
 export function findUndoRejection(
   database: Database,
   signal: AbortSignal | undefined,
-  entryId: number,
+  historyEntryId: number,
 ): Promise<UndoRejection | null> {
-  return runStepsInChunks(checkChunks(database, listUndoableChunkIds(database, entryId)), 1, signal);
+  return runStepsInChunks(checkChunks(database, listUndoableChunkIds(database, historyEntryId)), 1, signal);
 }
 
 function* createUndoTask(
   budget: Budget,
-  entryId: number,
+  historyEntryId: number,
   wrapCommand: WrapCommand = (_change, runCommand) => runCommand(),
 ): SteppedTask<Result<void, UndoRejection>> {
   const { database } = budget;
-  const chunkIds = listUndoableChunkIds(database, entryId);
+  const chunkIds = listUndoableChunkIds(database, historyEntryId);
   const rejection = chunkIds.length === 1 ? null : yield* checkChunks(database, chunkIds);
   if (rejection !== null) {
     return createRejection(rejection);
