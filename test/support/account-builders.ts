@@ -10,3 +10,12 @@ export function addAccount(budget, draft) {
 export function addAccountGroup(budget, name = 'Bank') {
   return runCommand(budget, (change) => createAccountGroup(change, name));
 }
+
+/** Adds the group "Bank" with one account for each name in `balancesByName`, and returns the group's id. */
+export function addBankGroup(budget, balancesByName) {
+  const groupId = addAccountGroup(budget, 'Bank');
+  Object.entries(balancesByName).forEach(([name, startingBalance]) =>
+    addAccount(budget, { name, groupId, startingBalance }),
+  );
+  return groupId;
+}

@@ -26,7 +26,7 @@ interface AccountProjectionRowProps {
   showsAccountName?: boolean;
 }
 
-/** An account's estimate, or an invitation to add terms to a loan. It opens the calculator. Other accounts have no row. */
+/** Renders the estimate of `accountId` as a link to the calculator, or nothing unless `hasProjection` accepts it. */
 export function AccountProjectionRow({ accountId, showsAccountName }: AccountProjectionRowProps): ReactElement | null {
   const t = useTranslator();
   const router = useRouter();

@@ -14,7 +14,7 @@ import { ChoiceRow } from '../pickers/choice-row';
 import type { PickerOption } from '../pickers/option-picker';
 import { PermissionDeniedNotice } from '../status/permission-denied-notice';
 
-/** `itemId` is the id of a card's account or of a schedule. */
+/** Renders the reminder settings of `itemId`, which is the id of a card's account or of a schedule. */
 export function ReminderSection({ itemId }: { itemId: string }): ReactElement {
   const t = useTranslator();
   const { isGranted, requestPermission } = useNotificationPermission();

@@ -1,7 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Section } from '../../ui/lists/section';
-import { SPACING } from '../../ui/theme/theme';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { useTranslator } from '../../ui/use-translator';
+import type { Amount } from '../../core/foundation/money/amount';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { AmountText } from '../amounts/amount-text';
 
 export const CHART_CARD_STYLE = { padding: SPACING.lg, gap: SPACING.md };
 
@@ -12,3 +20,55 @@ export function ChartCard({ children }: { children: ReactNode }): ReactElement {
     </Section>
   );
 }
+
+/** Replaces a chart while Hide Balances is on, because a shape reveals signs and proportions. */
+export function HiddenChart(): ReactElement {
+  const t = useTranslator();
+  return (
+    <View style={useStyles().placeholder}>
+      <Icon source={ICONS.hidden} size={18} />
+      <Text variant="secondary" color="textSecondary">
+        {t('Chart hidden')}
+      </Text>
+    </View>
+  );
+}
+
+interface LegendRowProps {
+  name: string;
+  amount: Amount;
+  /** Absent for an amount that the chart does not draw. */
+  color?: string;
+}
+
+export function LegendRow({ name, amount, color }: LegendRowProps): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={!isLargeText && styles.inlineRow}>
+      <View style={styles.label}>
+        <View style={[styles.swatch, { backgroundColor: color }]} />
+        <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+      </View>
+      <AmountText amount={amount} variant="secondary" />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  placeholder: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.background,
+  },
+  inlineRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
+  label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  swatch: { width: 10, height: 10, borderRadius: RADIUS.pill },
+  name: { flexShrink: 1 },
+}));

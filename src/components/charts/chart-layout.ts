@@ -35,7 +35,7 @@ const Y_TICK_COUNT = 3;
 const MIN_AXIS_SPAN = 4 * AMOUNT_SCALE;
 const MIN_RELATIVE_AXIS_SPAN = 0.02;
 
-/** Bars start at 0. A line fills the height. */
+/** Returns the scales for a plot of `width` by `height`. Bars start at 0, and a line fills the height. */
 export function createChartLayout({ type, months, series }: ChartData, width: number, height: number): ChartLayout {
   const amounts = [...series.flatMap((item) => item.amounts), ...(type === 'bar' ? [0] : [])];
   const minAmount = Math.min(...amounts);
@@ -49,7 +49,7 @@ export function createChartLayout({ type, months, series }: ChartData, width: nu
   return { width, height, xScale, yScale, yTicks: yScale.ticks(Y_TICK_COUNT) };
 }
 
-/** As many labels as fit on a small phone. */
+/** Returns labels for as many of `months` as fit on a small screen. */
 export function listMonthLabels(t: Translator, months: Month[]): { index: number; text: string }[] {
   const { style, maxCount } = getLabelFormat(months.length);
   const candidates = months

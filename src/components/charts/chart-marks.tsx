@@ -15,7 +15,7 @@ interface SeriesProps {
   layout: ChartLayout;
 }
 
-/** The lines or bars of a chart, as children of an `Svg`. */
+/** Renders the lines or bars of a chart, as children of an `Svg`. */
 export function ChartMarks({ data, layout }: { data: ChartData; layout: ChartLayout }): ReactElement {
   const seriesCount = data.series.length;
   const monthWidth = layout.xScale(1) - layout.xScale(0);

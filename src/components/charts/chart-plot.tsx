@@ -20,7 +20,7 @@ interface ChartPlotProps {
   selectedIndex: number;
 }
 
-/** The marks of a chart with its grid, its axis labels and a marker on the selected month. */
+/** Renders the marks of a chart with its grid, its axis labels and a marker on the selected month. */
 export function ChartPlot({ data, layout, selectedIndex }: ChartPlotProps): ReactElement {
   const t = useTranslator();
   const { colors } = useTheme();
@@ -67,7 +67,9 @@ export function ChartPlot({ data, layout, selectedIndex }: ChartPlotProps): Reac
   );
 }
 
-/** Larger labels would overlap. The legend and the list under a chart scale with the system's text size. */
+/**
+ * Renders `text` at a fixed size, because larger labels would overlap. The legend scales with the system's text size.
+ */
 function AxisLabel({ text, style }: { text: string; style: TextStyle }): ReactElement {
   return (
     <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1} style={[{ position: 'absolute' }, style]}>

@@ -9,8 +9,7 @@ import { useTheme } from '../../ui/theme/use-theme';
 import { useTranslator } from '../../ui/use-translator';
 import { createChartLayout, type ChartData, type ChartSeries } from './chart-layout';
 import { ChartPlot, Y_AXIS_WIDTH } from './chart-plot';
-import { HiddenChart } from './hidden-chart';
-import { LegendRow } from './legend-row';
+import { HiddenChart, LegendRow } from './chart-card';
 import { useChartSelection } from './use-chart-selection';
 
 const PLOT_HEIGHT = 160;
@@ -24,7 +23,7 @@ interface MonthChartProps {
   initialIndex?: number;
 }
 
-/** A chart whose legend shows the amounts of the touched month. */
+/** Renders a chart whose legend shows the amounts of the touched month. */
 export function MonthChart({ label, data, details = [], initialIndex }: MonthChartProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();

@@ -3,10 +3,9 @@ import type { CalendarDate } from '../foundation/dates/calendar-date';
 import { getMonth, type Month } from '../foundation/dates/month';
 import type { Amount } from '../foundation/money/amount';
 import { yieldToEventLoop } from '../foundation/async/yield-to-event-loop';
-import { getTotalIncome, getTotalSpending, type ReportAmount } from './figure';
-import { listReportMonths } from './list-report-months';
-import { createMonthPeriod, type Period } from './period';
+import { createMonthPeriod, listReportMonths, type Period } from './period';
 import { sumCategories, type CategorySum } from './sum-categories';
+import { getTotalIncome, getTotalSpending, type ReportAmount } from './report-amount';
 
 export interface IncomeAndSpending {
   income: ReportAmount;
@@ -22,7 +21,7 @@ export interface IncomeReport extends IncomeAndSpending {
 
 const CHUNK_MONTH_COUNT = 6;
 
-/** Income against spending for the last `monthCount` months. Null means all months. */
+/** Returns the income and spending of the last `monthCount` months, or of all months when it is null. */
 export async function calculateIncomeReport(
   database: Database,
   signal: AbortSignal | undefined,

@@ -4,7 +4,7 @@ import { scanTransactions, type ChunkBounds } from '../storage/database/scan-tra
 import { toStoredMonth, type Month } from '../foundation/dates/month';
 import { sumAmounts, type Amount } from '../foundation/money/amount';
 import { yieldToEventLoop } from '../foundation/async/yield-to-event-loop';
-import { getFirstReportMonth, listReportMonths } from './list-report-months';
+import { getFirstReportMonth, listReportMonths } from './period';
 
 /** The totals at the end of `month`. An account is a debt while its balance is negative. */
 export interface NetWorthMonth {
@@ -46,8 +46,8 @@ const EARLY_TRANSFER_SIDES_SQL = `
     AND (SELECT count(*) FROM accounts WHERE id IN (early.accountId, late.accountId) AND tombstone = 0) = 2`;
 
 /**
- * Net worth for the last `monthCount` months, or for all months when it is null. It counts off-budget and closed
- * accounts. It subtracts from the stored balances, so it reads no transaction before its first month.
+ * Returns the net worth of the last `monthCount` months, or for all months when it is null. It counts off-budget and
+ * closed accounts. It subtracts from the stored balances, so it reads no transaction before its first month.
  */
 export async function calculateNetWorthReport(
   database: Database,
@@ -94,7 +94,10 @@ export async function calculateNetWorthReport(
   };
 }
 
-/** As in Actual, both sides of a transfer count in the month of the later side, so that it never changes net worth. */
+/**
+ * Sums the transactions within `bounds` by account and month. As in Actual, both sides of a transfer count in the month
+ * of the later side, so that it never affects net worth.
+ */
 function listBalanceDeltas(database: Database, bounds: ChunkBounds): BalanceDelta[] {
   const corrections = database
     .selectRows<BalanceDelta & { completionMonth: number }>(EARLY_TRANSFER_SIDES_SQL, bounds)

@@ -3,9 +3,9 @@ import type { CalendarDate } from '../foundation/dates/calendar-date';
 import type { LazyText, Translator } from '../foundation/i18n/translator';
 import { listPayees } from '../domain/payees/payee-queries';
 import type { OptionalField, TransactionListFilter } from '../domain/transactions/list-filtered-transactions';
-import type { ReportAmount } from './figure';
 import { getComparedPeriods, type Period } from './period';
 import { sumSpending, type PeriodSpending, type SpendingKey } from './sum-spending';
+import type { ReportAmount } from './report-amount';
 
 export interface SpendingRequest {
   field: OptionalField;

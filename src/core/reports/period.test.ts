@@ -1,5 +1,5 @@
 import { t } from '../../../test/support/test-translator';
-import { findPeriodError, formatPeriod, getComparedPeriods } from './period';
+import { formatPeriod, getComparedPeriods, validatePeriod } from './period';
 
 function parsePeriod(text) {
   const [startDate, endDate] = text.split('/');
@@ -38,13 +38,16 @@ describe('formatPeriod', () => {
   });
 });
 
-describe('findPeriodError', () => {
+describe('validatePeriod', () => {
+  it('accepts a single day', () => {
+    expect(validatePeriod(parsePeriod('2027-01-15/2027-01-15')).isOk).toBe(true);
+  });
+
   it.each([
-    ['2027-01-15/2027-01-15', null],
-    ['2027-01-15/2027-01-14', 'The end date can’t be before the start date.'],
-    ['0027-01-15/2027-01-15', 'Choose a shorter or more recent period.'],
-    ['2027-01-15/9999-12-31', 'Choose a shorter or more recent period.'],
-  ])('returns for %s: %s', (periodText, expectedError) => {
-    expect(findPeriodError(parsePeriod(periodText))).toBe(expectedError);
+    ['2027-01-15/2027-01-14', 'endsBeforeStart'],
+    ['0027-01-15/2027-01-15', 'previousPeriodTooEarly'],
+    ['2027-01-15/9999-12-31', 'previousPeriodTooEarly'],
+  ])('rejects %s with %s', (periodText, rejection) => {
+    expect(validatePeriod(parsePeriod(periodText))).toEqual({ isOk: false, rejection });
   });
 });

@@ -1,10 +1,18 @@
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
-import { addCalendarDays, toCalendarDate, toLocalDate, type CalendarDate } from '../foundation/dates/calendar-date';
+import {
+  addCalendarDays,
+  fromStoredDate,
+  toCalendarDate,
+  toLocalDate,
+  toStoredDate,
+  type CalendarDate,
+} from '../foundation/dates/calendar-date';
 import { fromDayNumber, getMonthStartDay, toDayNumber } from '../foundation/dates/day-number';
 import { formatDate, formatMonth, type DateFormat } from '../foundation/dates/format-date';
-import { addMonths, countMonthsBetween, getMonth, type Month } from '../foundation/dates/month';
+import { addMonths, countMonthsBetween, getMonth, listMonths, type Month } from '../foundation/dates/month';
 import { createRejection, createSuccess, type Result } from '../foundation/errors/result';
 import type { Translator } from '../foundation/i18n/translator';
+import type { Database } from '../storage/database/database';
 
 /** Includes both dates. */
 export interface Period {
@@ -19,13 +27,13 @@ export function createMonthPeriod(firstMonth: Month, lastMonth: Month = firstMon
   return { startDate: `${firstMonth}-01`, endDate: fromDayNumber(getMonthStartDay(`${lastMonth}-01`, 1) - 1) };
 }
 
-/** Returns null when `period` starts or ends within a month. */
+/** Counts the months of a period. Returns null when it starts or ends within a month. */
 function countWholeMonths({ startDate, endDate }: Period): number | null {
   const isWhole = startDate.endsWith('-01') && endDate === createMonthPeriod(getMonth(endDate)).endDate;
   return isWhole ? countMonthsBetween(getMonth(startDate), getMonth(endDate)) + 1 : null;
 }
 
-/** The adjacent period with the same number of whole months, or else of days. */
+/** Returns the period adjacent to `period` that has the same number of whole months, or else of days. */
 export function shiftPeriod(period: Period, direction: 1 | -1): Period {
   const { startDate, endDate } = period;
   const monthCount = countWholeMonths(period);
@@ -76,4 +84,20 @@ export function formatPeriod(t: Translator, period: Period, dateFormat: DateForm
     return startDate.slice(0, 4);
   }
   return [startDate, endDate].map((date) => formatMonth(t, getMonth(date), 'shortMonthYear')).join(' – ');
+}
+
+/** Returns the month of the earliest transaction, or `currentMonth` when that is earlier. */
+export function getFirstReportMonth(database: Database, currentMonth: Month): Month {
+  const row = database.selectRow<{ date: number }>(
+    'SELECT date FROM client_live_transactions WHERE date BETWEEN ? AND ? ORDER BY date LIMIT 1',
+    [toStoredDate(MIN_REPORT_DATE), toStoredDate(`${currentMonth}-01`)],
+  );
+  return row === null ? currentMonth : getMonth(fromStoredDate(row.date));
+}
+
+/** Lists the budget's last `monthCount` months, or all of them when it is null, oldest first. */
+export function listReportMonths(database: Database, currentMonth: Month, monthCount: number | null): Month[] {
+  const firstMonth = getFirstReportMonth(database, currentMonth);
+  const requestedMonth = monthCount === null ? firstMonth : addMonths(currentMonth, 1 - monthCount);
+  return listMonths(requestedMonth > firstMonth ? requestedMonth : firstMonth, currentMonth);
 }

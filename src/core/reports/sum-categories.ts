@@ -15,8 +15,11 @@ export interface CategorySum {
   amount: Amount;
 }
 
-/** Resolves the `unmappedId` of `sourceSql`, whose `flow` is null when the category decides it. A deleted one is null. */
-function resolveCategories(sourceSql: string): string {
+/**
+ * Returns SQL that maps the `unmappedId` of `sourceSql` to a live category, or to null. A null `flow` in `sourceSql` is
+ * derived from that category.
+ */
+function buildCategoryJoinSql(sourceSql: string): string {
   return `
     SELECT IFNULL(s.flow, iif(c.is_income = 1, 'income', 'spending')) AS flow,
       c.id AS categoryId, c.cat_group AS groupId, CAST(s.amount AS INTEGER) AS amount
@@ -26,7 +29,7 @@ function resolveCategories(sourceSql: string): string {
 }
 
 function buildTransactionSumsSql(conditionSql: string): string {
-  return resolveCategories(`
+  return buildCategoryJoinSql(`
     SELECT unmappedCategoryId AS unmappedId, total(amount) AS amount,
       CASE WHEN ${IS_BUDGET_TRANSFER_SQL} THEN 'transfer' WHEN ${IS_UNCATEGORIZED_DEPOSIT_SQL} THEN 'income' END AS flow
     FROM client_live_transactions
@@ -36,11 +39,14 @@ function buildTransactionSumsSql(conditionSql: string): string {
 
 const TRANSACTION_SUMS_SQL = buildTransactionSumsSql('true');
 const UNCATEGORIZED_SUMS_SQL = buildTransactionSumsSql('unmappedCategoryId IS NULL');
-const STORED_SUMS_SQL = resolveCategories(`
+const STORED_SUMS_SQL = buildCategoryJoinSql(`
   SELECT category_id AS unmappedId, NULL AS flow, total(amount) AS amount
   FROM client_category_sums WHERE month BETWEEN ? AND ? GROUP BY category_id`);
 
-/** Uses the stored sums, and scans only what they lack: partial months and transactions without a category. */
+/**
+ * Sums `period` by category. It reads the stored sums, and scans only the transactions that they lack: those of partial
+ * months and those without a category.
+ */
 export async function sumCategories(
   database: Database,
   signal: AbortSignal | undefined,

@@ -4,11 +4,11 @@ import { parseTags } from '../foundation/text/parse-tags';
 import type { Amount } from '../foundation/money/amount';
 import { FLOW_SQL } from '../domain/transactions/flow-conditions';
 import { NOTES_WITH_PARENT_SQL, type OptionalField } from '../domain/transactions/list-filtered-transactions';
-import { getTotalSpending, getTransfersInTransit, getUncategorizedDeposits, type ReportAmount } from './figure';
 import type { Period } from './period';
 import { sumCategories, type CategorySum } from './sum-categories';
+import { getTotalSpending, getTransfersInTransit, getUncategorizedDeposits, type ReportAmount } from './report-amount';
 
-/** An id or a tag name. Null stands for the transactions that have none. */
+/** An id or a tag name. Null represents the transactions that have none. */
 export type SpendingKey = string | null;
 
 export interface PeriodSpending {
@@ -66,7 +66,7 @@ function toKeyedSums(categorySums: CategorySum[], field: 'category' | 'group'): 
     .map(({ categoryId, groupId, amount }) => ({ key: field === 'category' ? categoryId : groupId, amount }));
 }
 
-/** The whole amount counts for each tag in the notes. */
+/** Returns one sum with the whole `amount` for each tag in the notes. */
 function toTagSums({ key: notes, amount }: KeyedSum): KeyedSum[] {
   const tags = parseTags(notes);
   return tags.length === 0 ? [{ key: null, amount }] : tags.map((tag) => ({ key: tag, amount }));

@@ -4,14 +4,26 @@ import { AmountText } from '../../components/amounts/amount-text';
 import type { Account } from '../../core/domain/accounts/list-accounts';
 import type { Amount } from '../../core/foundation/money/amount';
 import { createStyles } from '../../ui/theme/create-styles';
-import { Icon } from '../../ui/elements/icon';
+import { Icon, type IconSource } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Section } from '../../ui/lists/section';
 import { Text } from '../../ui/elements/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/controls/touchable';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
-import { AccountRow } from './account-row';
+import { useRouter } from 'expo-router';
+import { ListRow } from '../../ui/lists/list-row';
+import { useDetailLink } from '../../ui/navigation/use-detail-link';
+import { useTranslator } from '../../ui/use-translator';
+import type { AccountKind } from '../../core/domain/accounts/account-kind';
+
+export const ACCOUNT_KIND_ICONS: Record<AccountKind, IconSource> = {
+  checking: ICONS.bank,
+  savings: { ios: 'chart.line.uptrend.xyaxis', material: 'savings' },
+  credit: ICONS.creditCard,
+  cash: ICONS.cash,
+  loan: { ios: 'percent', material: 'percent' },
+};
 
 interface CardHeaderProps {
   title: string;
@@ -20,7 +32,7 @@ interface CardHeaderProps {
   onToggle: () => void;
 }
 
-/** A card of accounts. With a header, it can be collapsed. */
+/** Renders a card of accounts. With a header, it can be collapsed. */
 export function AccountCard({
   accounts,
   header,
@@ -50,6 +62,26 @@ function CardHeader({ title, subtotal, isExpanded, onToggle }: CardHeaderProps):
       </View>
       <Icon source={isExpanded ? { ios: 'chevron.up', material: 'expand_less' } : ICONS.chevronDown} size={16} />
     </Touchable>
+  );
+}
+
+export function AccountRow({ account }: { account: Account }): ReactElement {
+  const t = useTranslator();
+  const router = useRouter();
+  const link = useDetailLink(`/accounts/${encodeURIComponent(account.id)}`);
+  const params = { accountId: account.id };
+  const openEditor = (): void => router.navigate({ pathname: '/edit-account', params });
+  return (
+    <ListRow
+      title={account.name}
+      titleColor={account.isClosed ? 'textSecondary' : undefined}
+      icon={ACCOUNT_KIND_ICONS[account.kind]}
+      value={<AmountText amount={account.balance} />}
+      {...link}
+      onLongPress={openEditor}
+      accessibilityActions={[{ name: 'edit', label: t('Edit Account') }]}
+      onAccessibilityAction={openEditor}
+    />
   );
 }
 

@@ -25,7 +25,7 @@ interface AccountFormProps {
 
 const NOTES_STYLE = { minHeight: 96, textAlignVertical: 'top' } as const;
 
-/** The fields and the Save button that a new and an existing account share. */
+/** Renders the fields and the Save button that a new and an existing account share. */
 export function AccountForm({ form, onSave, balanceSection, footer }: AccountFormProps): ReactElement {
   const t = useTranslator();
   const { values, nameError, updateValues } = form;

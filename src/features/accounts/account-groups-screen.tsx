@@ -79,7 +79,7 @@ function GroupRow({ group, onRename }: { group: AccountGroup; onRename: () => vo
   );
 }
 
-/** Without `group`, it creates one. */
+/** Prompts for the new name of `group`, or for the name of a new group when it is undefined. */
 function GroupNamePrompt({ group, onClose }: { group?: AccountGroup; onClose: () => void }): ReactElement {
   const t = useTranslator();
   const { database } = useBudgetSession().budget;

@@ -10,7 +10,7 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { ICONS } from '../../ui/elements/icons';
 import { useTranslator } from '../../ui/use-translator';
 
-/** The header buttons of the Accounts tab. */
+/** Renders the header buttons of the Accounts tab. */
 export function AccountListActions(): ReactElement {
   const t = useTranslator();
   const router = useRouter();

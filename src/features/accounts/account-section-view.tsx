@@ -17,7 +17,7 @@ const COLLAPSED_SUBSECTION_IDS: Setting<string[]> = {
   defaultValue: [],
 };
 
-/** The On Budget or Off Budget total, and a card for each group that has such accounts. */
+/** Renders the On Budget or Off Budget total, and a card for each group that has such accounts. */
 export function AccountSectionView({ section }: { section: AccountSection }): ReactElement | null {
   const t = useTranslator();
   const styles = useStyles();

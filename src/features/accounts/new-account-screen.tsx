@@ -22,9 +22,13 @@ export function NewAccountScreen(): ReactElement {
 
   function saveAccount(): void {
     const startingBalance = isDebt ? negateAmount(enteredAmount) : enteredAmount;
-    const draft = { ...form.values, isOffBudget, startingBalance };
+    const accountDraft = { ...form.values, isOffBudget, startingBalance };
     if (form.validateName()) {
-      submitForm(() => runUndoableCommand(`Added ${draft.name.trim()}`, (change) => createAccount(change, draft)));
+      submitForm(() =>
+        runUndoableCommand({ type: 'createAccount', name: accountDraft.name.trim() }, (change) =>
+          createAccount(change, accountDraft),
+        ),
+      );
     }
   }
 

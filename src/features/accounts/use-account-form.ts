@@ -18,7 +18,7 @@ export interface AccountFormState {
   validateName: () => boolean;
 }
 
-/** `accountId` is undefined for a new account, and `savedValues` then holds its defaults. */
+/** Returns the state of an account form. For a new account, `accountId` is undefined and `savedValues` are defaults. */
 export function useAccountForm(savedValues: AccountValues, accountId?: string): AccountFormState {
   const t = useTranslator();
   const { database } = useBudgetSession().budget;

@@ -2,19 +2,24 @@ import type { ReactElement } from 'react';
 import { AmountText } from '../../components/amounts/amount-text';
 import { PROJECTION_STATUS_TITLES } from '../../components/accounts/projection-displays';
 import { formatMonthCount } from '../../core/foundation/dates/format-month-count';
-import type { Month } from '../../core/foundation/dates/month';
+import { addMonths, listMonths, type Month } from '../../core/foundation/dates/month';
 import type { Amount } from '../../core/foundation/money/amount';
 import type { AccountTerms, LoanTerms, SavingsTerms } from '../../core/planning/calculators/account-terms';
 import {
   calculateLoanPayoff,
+  calculateSavingsGrowth,
   type LoanPayoff,
   type LoanSchedule,
-} from '../../core/planning/calculators/calculate-loan-payoff';
-import { calculateSavingsGrowth } from '../../core/planning/calculators/calculate-savings-growth';
+} from '../../core/planning/calculators/calculate-projection';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
-import { BalanceSchedule } from './balance-schedule';
+import { ChartCard } from '../../components/charts/chart-card';
+import type { ChartSeries } from '../../components/charts/chart-layout';
+import { MonthChart } from '../../components/charts/month-chart';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+
+const MAX_MONTHLY_ROW_COUNT = 24;
 
 interface DetailsProps<Terms> {
   principal: Amount;
@@ -22,7 +27,7 @@ interface DetailsProps<Terms> {
   balanceMonth: Month;
 }
 
-/** Renders nothing for a projection without a schedule. */
+/** Renders the future balances of a projection, or nothing when it has no schedule. */
 export function ProjectionDetails({ terms, ...props }: DetailsProps<AccountTerms>): ReactElement {
   return terms.kind === 'loan' ? <LoanDetails terms={terms} {...props} /> : <SavingsDetails terms={terms} {...props} />;
 }
@@ -76,4 +81,44 @@ function SavingsDetails({ principal, terms, balanceMonth }: DetailsProps<Savings
       baseline={{ name: t('Without interest'), amounts: growth.balancesWithoutInterest }}
     />
   ) : null;
+}
+
+type Balances = Pick<ChartSeries, 'name' | 'amounts'>;
+
+interface BalanceScheduleProps {
+  /** The month of the first amount. */
+  balanceMonth: Month;
+  balances: Balances;
+  /** The accessibility label of the chart. */
+  chartLabel: string;
+  /** Drawn as a dashed line. It is at least as long as `balances`. */
+  baseline: Balances | null;
+}
+
+/** Renders a chart of future balances, and the same balances as a list by month or, for a long schedule, by year. */
+export function BalanceSchedule({ balanceMonth, balances, chartLabel, baseline }: BalanceScheduleProps): ReactElement {
+  const t = useTranslator();
+  const lastIndex = balances.amounts.length - 1;
+  const months = listMonths(balanceMonth, addMonths(balanceMonth, (baseline ?? balances).amounts.length - 1));
+  const baselineSeries: ChartSeries[] = baseline ? [{ ...baseline, color: 'textSecondary', isDashed: true }] : [];
+  const rowStep = lastIndex > MAX_MONTHLY_ROW_COUNT ? 12 : 1;
+  const rows = balances.amounts
+    .map((amount, index) => ({ amount, month: addMonths(balanceMonth, index) }))
+    .filter((_, index) => index % rowStep === 0 || index === lastIndex);
+  return (
+    <>
+      <ChartCard>
+        <MonthChart
+          label={chartLabel}
+          data={{ type: 'line', months, series: [{ ...balances, color: 'accent' }, ...baselineSeries] }}
+          initialIndex={Math.min(12, lastIndex)}
+        />
+      </ChartCard>
+      <Section title={balances.name} footer={t('An estimate at a constant rate, without fees or taxes.')}>
+        {rows.map(({ month, amount }) => (
+          <ListRow key={month} title={formatMonth(t, month)} value={<AmountText amount={amount} />} />
+        ))}
+      </Section>
+    </>
+  );
 }

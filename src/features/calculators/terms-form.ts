@@ -1,8 +1,13 @@
 import { addMonths, countMonthsBetween, type Month } from '../../core/foundation/dates/month';
 import type { Amount } from '../../core/foundation/money/amount';
 import type { NumberFormat } from '../../core/foundation/money/number-format';
-import type { AccountTerms, SavingsTerms } from '../../core/planning/calculators/account-terms';
-import { formatRatePercent, parseMonthCount, parseRatePercent } from '../../core/planning/calculators/parse-term-texts';
+import {
+  formatRatePercent,
+  parseMonthCount,
+  parseRatePercent,
+  type AccountTerms,
+  type SavingsTerms,
+} from '../../core/planning/calculators/account-terms';
 
 /** The input of both calculators. Each ignores the fields of the other. */
 export interface TermsForm {
@@ -39,7 +44,7 @@ export function createTermsForm(
   return { ...form, monthCountText: monthCount > 0 ? String(monthCount) : '' };
 }
 
-/** Returns null while a field is empty or invalid. */
+/** Converts `form` to terms of `kind`. Returns null while a field is empty or invalid. */
 export function parseTermsForm(form: TermsForm, kind: AccountTerms['kind'], balanceMonth: Month): AccountTerms | null {
   const { monthlyPayment, extraPayment, monthlyDeposit, compoundingsPerYear } = form;
   const annualRatePercent = parseRatePercent(form.rateText);

@@ -22,7 +22,7 @@ interface AgendaProps {
   items: CalendarItem[];
 }
 
-/** The items of the selected day, and the first few that follow it. */
+/** Renders the items of the selected day, and the first few that follow it. */
 export function Agenda({ selectedDate, today, items }: AgendaProps): ReactElement {
   const t = useTranslator();
   const router = useRouter();

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { MonthHeader } from '../../components/pickers/month-header';
 import { SyncBanner } from '../../components/status/sync-banner';
 import { getMonthRange } from '../../core/domain/budget/month-range';
-import { forecastBalances } from '../../core/planning/calendar/forecast-balances';
-import { getCalendarMonth } from '../../core/planning/calendar/get-calendar-month';
+import { forecastBalances, type AccountForecast } from '../../core/planning/calendar/forecast-balances';
+import { getCalendarMonth, type CalendarTotals } from '../../core/planning/calendar/get-calendar-month';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import { getDateInMonth } from '../../core/foundation/dates/get-date-in-month';
 import { getMonth, type Month } from '../../core/foundation/dates/month';
@@ -27,9 +27,15 @@ import { useTranslator } from '../../ui/use-translator';
 import { Agenda } from './agenda';
 import { CalendarAlerts } from './calendar-alerts';
 import { FORECAST_DAY_COUNT } from './forecast-day-count';
-import { ForecastSection } from './forecast-section';
 import { MonthGrid } from './month-grid';
-import { MonthTotals } from './month-totals';
+import { View } from 'react-native';
+import { LabelledAmount } from '../../components/amounts/labelled-amount';
+import { createStyles } from '../../ui/theme/create-styles';
+import { AmountText } from '../../components/amounts/amount-text';
+import { isDebtKind } from '../../core/domain/accounts/account-kind';
+import { toDayNumber } from '../../core/foundation/dates/day-number';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { ListRow } from '../../ui/lists/list-row';
 
 export function CalendarScreen(): ReactElement {
   const t = useTranslator();
@@ -94,3 +100,61 @@ export function CalendarScreen(): ReactElement {
     </>
   );
 }
+
+export function MonthTotals({ totals }: { totals: CalendarTotals }): ReactElement {
+  const t = useTranslator();
+  return (
+    <View style={useStyles().totals}>
+      <LabelledAmount label={t('Income')} amount={totals.income} color="positive" />
+      <LabelledAmount label={t('Bills')} amount={totals.bills} />
+      <LabelledAmount label={t('Left to pay')} amount={totals.unpaidBills} />
+    </View>
+  );
+}
+
+export function ForecastSection({ forecasts }: { forecasts: AccountForecast[] }): ReactElement | null {
+  const t = useTranslator();
+  const router = useRouter();
+  const { formatAmount, describeAmount } = useMoneyFormatter();
+  const [firstForecast] = forecasts;
+  if (firstForecast === undefined) {
+    return null;
+  }
+  const dayCount = toDayNumber(firstForecast.endDate) - toDayNumber(firstForecast.startDate);
+  return (
+    <Section
+      title={t('Balances in {{count}} Days', { count: dayCount, defaultValue_one: 'Balances in {{count}} Day' })}
+      footer={t('From schedules and future transactions. Everyday spending isn’t included.')}
+    >
+      {forecasts.map(({ account, startBalance, endBalance }) => (
+        <ListRow
+          key={account.id}
+          aria-label={t('{{name}}, {{endBalance}} in {{count}} days, {{startBalance}} today', {
+            count: dayCount,
+            name: account.name,
+            endBalance: describeAmount(endBalance),
+            startBalance: describeAmount(startBalance),
+            defaultValue_one: '{{name}}, {{endBalance}} in {{count}} day, {{startBalance}} today',
+          })}
+          title={account.name}
+          subtitle={t('{{amount}} today', { amount: formatAmount(startBalance) })}
+          value={
+            <AmountText amount={endBalance} color={endBalance < 0 && !isDebtKind(account.kind) ? 'negative' : 'text'} />
+          }
+          onPress={() => router.navigate({ pathname: '/forecast', params: { accountId: account.id } })}
+        />
+      ))}
+    </Section>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+}));

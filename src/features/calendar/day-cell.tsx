@@ -9,14 +9,21 @@ import { Text } from '../../ui/elements/text';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/controls/touchable';
 import { useTranslator } from '../../ui/use-translator';
-import { ItemMark, MARK_SIZE } from './entry-mark';
-import { isOverdue } from './mark-appearance';
+import { getMarkColor, getMarkShape, isOverdue } from './mark-appearance';
+import Svg, { Polygon } from 'react-native-svg';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { useTheme } from '../../ui/theme/use-theme';
 
 /** Seven columns cannot grow with the text. The agenda has the same content at any size. */
 export const MAX_GRID_FONT_SCALE = 1.3;
 
 const MAX_MARK_COUNT = 3;
 const CONTENT_WIDTH = 40;
+
+export const MARK_SIZE = 6;
+
+/** A triangle needs a wider base than a dot to look as large. */
+const TRIANGLE_WIDTH = 8;
 
 interface DayCellProps {
   date: CalendarDate;
@@ -69,6 +76,23 @@ export const DayCell = memo(function DayCell({
   );
 });
 
+/** Renders the symbol of one item in the month grid. It is hollow once paid. */
+export function ItemMark({ item, isSelected }: { item: CalendarItem; isSelected: boolean }): ReactElement {
+  const styles = useStyles();
+  const { isHidden } = useMoneyFormatter();
+  const color = useTheme().colors[isSelected ? 'onAccent' : getMarkColor(item, isHidden)];
+  const shape = getMarkShape(item, isHidden);
+  const isPaid = item.status === 'paid';
+  if (shape === 'triangle') {
+    return (
+      <Svg width={TRIANGLE_WIDTH} height={MARK_SIZE} viewBox="0 0 8 6">
+        <Polygon points="4,0.5 7.5,5.5 0.5,5.5" fill={isPaid ? 'none' : color} stroke={color} strokeLinejoin="round" />
+      </Svg>
+    );
+  }
+  return <View style={[styles[shape], isPaid ? { borderWidth: 1, borderColor: color } : { backgroundColor: color }]} />;
+}
+
 const useStyles = createStyles((colors) => ({
   cell: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   content: {
@@ -82,4 +106,7 @@ const useStyles = createStyles((colors) => ({
   today: { backgroundColor: colors.accentFill },
   selected: { backgroundColor: colors.accent },
   marks: { height: MARK_SIZE, flexDirection: 'row', gap: 3 },
+  dot: { width: MARK_SIZE, borderRadius: RADIUS.pill },
+  rectangle: { width: MARK_SIZE * 1.75, borderRadius: 1 },
+  diamond: { width: MARK_SIZE, transform: [{ rotate: '45deg' }] },
 }));

@@ -12,7 +12,7 @@ import { useTranslator } from '../../ui/use-translator';
 const UNSET_DAY = 0;
 const UNSET_DAYS: CardDays = { statementDay: UNSET_DAY, dueDay: UNSET_DAY };
 
-/** `summary` is null until both days are chosen. */
+/** Renders the statement day and the due day, and saves them once both are chosen. Until then `summary` is null. */
 export function BillingCycleSection({
   accountId,
   summary,

@@ -12,10 +12,9 @@ import { useToday } from '../../hooks/runtime/use-today';
 import { ListRow } from '../../ui/lists/list-row';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../ui/use-translator';
-import { getNetWorthHeadline } from './headline-figures';
 import { DEFAULT_NET_WORTH_MONTH_COUNT, MonthCountControl } from './month-count-control';
 import { toNetWorthChart } from './report-charts';
-import { ReportHeadline } from './report-headline';
+import { getNetWorthHeadline, ReportHeadline } from './report-headline';
 import { ReportList } from './report-list';
 
 const MONTH_COUNTS = [6, 12, 60, null];

@@ -1,9 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { addMonths, getMonth, type Month } from '../../core/foundation/dates/month';
-import type { Translator } from '../../core/foundation/i18n/translator';
-import { getFirstReportMonth } from '../../core/reports/list-report-months';
-import { createMonthPeriod, formatPeriod, shiftPeriod, type Period } from '../../core/reports/period';
+import type { LazyText, Translator } from '../../core/foundation/i18n/translator';
+import {
+  createMonthPeriod,
+  formatPeriod,
+  getFirstReportMonth,
+  shiftPeriod,
+  validatePeriod,
+  type Period,
+  type PeriodRejection,
+} from '../../core/reports/period';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useServices } from '../../hooks/runtime/use-services';
@@ -15,7 +22,16 @@ import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
-import { CustomPeriodSheet } from './custom-period-sheet';
+import { DateRow } from '../../components/pickers/date-row';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { Sheet } from '../../ui/layout/sheet';
+
+const PERIOD_REJECTION_TEXTS: Record<PeriodRejection, LazyText> = {
+  endsBeforeStart: (t) => t('The end date can’t be before the start date.'),
+  previousPeriodTooEarly: (t) => t('Choose a shorter or more recent period.'),
+};
 
 interface PeriodSwitcherProps {
   period: Period;
@@ -91,8 +107,49 @@ function listPresetPeriods(t: Translator, currentMonth: Month): { title: string;
   ];
 }
 
+interface CustomPeriodSheetProps {
+  initialPeriod: Period;
+  onSelect: (period: Period) => void;
+  onClose: () => void;
+}
+
+export function CustomPeriodSheet({ initialPeriod, onSelect, onClose }: CustomPeriodSheetProps): ReactElement {
+  const t = useTranslator();
+  const [period, setPeriod] = useState(initialPeriod);
+  const validation = validatePeriod(period);
+
+  function submitPeriod(): void {
+    onClose();
+    onSelect(period);
+  }
+
+  return (
+    <Sheet
+      title={t('Custom Dates')}
+      onClose={onClose}
+      action={{ label: t('Done'), onPress: submitPeriod, isDisabled: !validation.isOk }}
+    >
+      <ScrollScreen>
+        <Section>
+          <DateRow
+            title={t('From', { context: 'date' })}
+            date={period.startDate}
+            onChange={(startDate) => setPeriod({ ...period, startDate })}
+          />
+          <DateRow
+            title={t('To', { context: 'date' })}
+            date={period.endDate}
+            onChange={(endDate) => setPeriod({ ...period, endDate })}
+          />
+        </Section>
+        {!validation.isOk && <ErrorText message={PERIOD_REJECTION_TEXTS[validation.rejection](t)} />}
+      </ScrollScreen>
+    </Sheet>
+  );
+}
+
 const useStyles = createStyles(() => ({
-  // The negative margin leaves room for two dates on a small phone.
+  // The negative margin leaves room for two dates on a small screen.
   switcher: {
     flexDirection: 'row',
     alignItems: 'center',

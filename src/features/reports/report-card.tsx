@@ -1,7 +1,6 @@
 import { useRouter, type Href } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
-import { CHART_CARD_STYLE } from '../../components/charts/chart-card';
-import { HiddenChart } from '../../components/charts/hidden-chart';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { CHART_CARD_STYLE, HiddenChart, LegendRow } from '../../components/charts/chart-card';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { ErrorText } from '../../ui/elements/error-text';
@@ -9,9 +8,25 @@ import { Section } from '../../ui/lists/section';
 import { Touchable } from '../../ui/controls/touchable';
 import { useTranslator } from '../../ui/use-translator';
 import { ReportHeadline, type HeadlineValues } from './report-headline';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+import { createChartLayout, type ChartData } from '../../components/charts/chart-layout';
+import { ChartMarks } from '../../components/charts/chart-marks';
+import { sumAmounts } from '../../core/foundation/money/amount';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { useTheme } from '../../ui/theme/use-theme';
+import type { SpendingReport } from '../../core/reports/calculate-spending-report';
+import { useChartPalette } from '../../ui/theme/chart-palette';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { listSpendingSlices, sumNetRefunds } from './report-charts';
 
 /** Reserves the usual height, so that the cards do not jump when their reports arrive. */
 const CARD_STYLE = { ...CHART_CARD_STYLE, minHeight: 188 };
+
+const HEIGHT = 72;
+
+const LEGEND_ROW_COUNT = 3;
 
 interface ReportCardProps {
   title: string;
@@ -36,3 +51,64 @@ export function ReportCard({ title, pathname, values, error, children }: ReportC
     </Section>
   );
 }
+
+interface ChartPreviewProps {
+  data: ChartData;
+  /** Adds a legend with the sum of each series. */
+  showsTotals?: boolean;
+}
+
+/** Renders a small chart without axes. */
+export function ChartPreview({ data, showsTotals }: ChartPreviewProps): ReactElement {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={{ gap: SPACING.xs }}>
+      <Svg width={width} height={HEIGHT}>
+        <ChartMarks data={data} layout={createChartLayout(data, width, HEIGHT)} />
+      </Svg>
+      {showsTotals &&
+        data.series.map(({ name, amounts, color }, index) => (
+          <LegendRow key={index} name={name} amount={sumAmounts(amounts, (amount) => amount)} color={colors[color]} />
+        ))}
+    </View>
+  );
+}
+
+/** Renders a stacked bar, and the names of its largest parts. */
+export function SpendingPreview({ report }: { report: SpendingReport }): ReactElement {
+  const t = useTranslator();
+  const styles = useStyles();
+  const getColor = useChartPalette();
+  const slices = listSpendingSlices(t, report);
+  return (
+    <View style={styles.preview}>
+      <View style={styles.bar}>
+        {slices.map(({ amount }, index) => (
+          <View key={index} style={{ flexGrow: amount, backgroundColor: getColor(index) }} />
+        ))}
+      </View>
+      {slices.slice(0, LEGEND_ROW_COUNT).map((slice, index) => (
+        <LegendRow key={index} {...slice} color={getColor(index)} />
+      ))}
+      {slices.length === 0 && (
+        <Text variant="secondary" color="textSecondary">
+          {sumNetRefunds(report) === 0 ? t('Nothing spent yet this month') : t('More refunded than spent this month')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  preview: { gap: SPACING.xs },
+  bar: {
+    height: 12,
+    flexDirection: 'row',
+    gap: 2,
+    marginBottom: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+  },
+}));

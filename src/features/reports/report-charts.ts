@@ -11,7 +11,10 @@ export interface SpendingSlice {
   amount: Amount;
 }
 
-/** Slice n has the color of row n. The last slice combines the rows without a color. A net refund has no slice. */
+/**
+ * Returns one slice for each row with positive spending. Slice n has the color of row n, and the last slice combines
+ * the rows without a color.
+ */
 export function listSpendingSlices(t: Translator, { rows }: SpendingReport): SpendingSlice[] {
   const slices = rows.map(({ name, current }) => ({ name, amount: current.amount })).filter(({ amount }) => amount > 0);
   const smallSlices = slices.slice(PALETTE_SIZE);

@@ -23,7 +23,7 @@ interface ReportListProps<Row> {
   children: ReactNode;
 }
 
-/** The layout of a report. Its rows are virtualized, since a budget can have thousands of payees. */
+/** Renders the layout of a report. Its rows are virtualized, since a budget can have thousands of payees. */
 export function ReportList<Row>({
   rows = [],
   error,

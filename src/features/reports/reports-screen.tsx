@@ -17,12 +17,10 @@ import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
-import { ChartPreview } from './chart-preview';
-import { getIncomeHeadline, getNetWorthHeadline, getSpendingHeadline } from './headline-figures';
 import { DEFAULT_INCOME_MONTH_COUNT, DEFAULT_NET_WORTH_MONTH_COUNT } from './month-count-control';
-import { ReportCard } from './report-card';
+import { ChartPreview, ReportCard, SpendingPreview } from './report-card';
 import { toIncomeChart, toNetWorthChart } from './report-charts';
-import { SpendingPreview } from './spending-preview';
+import { getIncomeHeadline, getNetWorthHeadline, getSpendingHeadline } from './report-headline';
 
 export function ReportsScreen(): ReactElement {
   const t = useTranslator();

@@ -11,7 +11,7 @@ import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../ui/use-translator';
-import { formatPercent } from './describe-change';
+import { formatPercent } from './describe-trend';
 import type { SpendingSlice } from './report-charts';
 
 const RADIUS = 66;
@@ -27,7 +27,7 @@ function buildArcPath(datum: PieArcDatum<SpendingSlice>, outerRadius: number): s
   return arc().cornerRadius(3)({ ...datum, innerRadius: INNER_RADIUS, outerRadius, padAngle: 0.03 }) ?? '';
 }
 
-/** A ring with the name, amount and share of the touched slice. Without slices it renders nothing. */
+/** Renders a ring with the name, amount and share of the touched slice. Without slices it renders nothing. */
 export function SpendingDonut({ slices }: { slices: SpendingSlice[] }): ReactElement | null {
   const t = useTranslator();
   const styles = useStyles();
@@ -50,7 +50,7 @@ export function SpendingDonut({ slices }: { slices: SpendingSlice[] }): ReactEle
   }
   const { name, amount } = selectedArc.data;
   const total = sumAmounts(slices, (slice) => slice.amount);
-  const amountText = `${formatAmount(amount)} of ${formatAmount(total)}`;
+  const amountText = t('{{amount}} of {{total}}', { amount: formatAmount(amount), total: formatAmount(total) });
   const shareText = formatPercent((amount / total) * 100);
   return (
     <View style={[styles.chart, !isLargeText && styles.inlineChart]}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
 import type { SpendingRow } from '../../core/reports/calculate-spending-report';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
@@ -8,16 +8,22 @@ import { Text } from '../../ui/elements/text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../ui/use-translator';
-import { describeTrend } from './describe-change';
-import { ReportAmountLink } from './figure-link';
-import type { SpendingColumns } from './use-spending-columns';
+import { describeTrend } from './describe-trend';
+import { ReportAmountLink } from './report-amount-link';
+import type { Amount } from '../../core/foundation/money/amount';
+
+/** The mean width of a digit or separator in the secondary type. */
+const CHARACTER_WIDTH = 8;
+const MIN_CHARACTER_COUNT = 6;
+/** A longer amount leaves no room for a name beside it. */
+const MAX_INLINE_CHARACTER_COUNT = 9;
 
 interface SpendingRowViewProps extends SpendingColumns {
   row: SpendingRow;
   barColor: string;
 }
 
-/** Two buttons: the amount of the period, and that of the previous period. */
+/** Renders two buttons: the amount of the period, and that of the previous period. */
 export function SpendingRowView({
   row: { name, current, previous },
   barColor,
@@ -69,6 +75,32 @@ export function SpendingRowView({
       </ReportAmountLink>
     </View>
   );
+}
+
+export interface SpendingColumns {
+  /** The amount of a full bar. */
+  maxAmount: Amount;
+  previousColumnWidth: number;
+  hasLongAmounts: boolean;
+}
+
+/** Returns the dimensions that all `rows` share, so that their columns and bars align. */
+export function useSpendingColumns(rows: SpendingRow[]): SpendingColumns {
+  const { fontScale } = useWindowDimensions();
+  const { formatAmount } = useMoneyFormatter();
+  const currentAmounts = rows.map((row) => row.current.amount);
+  const previousAmounts = rows.map((row) => row.previous.amount);
+
+  function countCharacters(amounts: Amount[]): number {
+    const extremes = [Math.min(0, ...amounts), Math.max(0, ...amounts)];
+    return Math.max(MIN_CHARACTER_COUNT, ...extremes.map((amount) => formatAmount(amount).length));
+  }
+
+  return {
+    maxAmount: Math.max(0, ...currentAmounts),
+    previousColumnWidth: countCharacters(previousAmounts) * CHARACTER_WIDTH * fontScale + 2 * SPACING.lg,
+    hasLongAmounts: countCharacters(currentAmounts) > MAX_INLINE_CHARACTER_COUNT,
+  };
 }
 
 const useStyles = createStyles(() => ({

@@ -13,9 +13,8 @@ import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { useTranslator } from '../../ui/use-translator';
 import { PeriodSwitcher } from './period-switcher';
 import { ReportList } from './report-list';
-import { SpendingRowView } from './spending-row-view';
+import { SpendingRowView, useSpendingColumns } from './spending-row-view';
 import { SpendingSummary } from './spending-summary';
-import { useSpendingColumns } from './use-spending-columns';
 
 const FIELD_TITLES: Record<OptionalField, LazyText> = {
   category: (t) => t('Category'),
@@ -62,7 +61,7 @@ export function SpendingScreen(): ReactElement {
   );
 }
 
-/** With Hide Balances on, an order by amount would reveal where most money goes. */
+/** Sorts `rows` by name. With Hide Balances on, an order by amount would reveal the largest expenses. */
 function sortByName(rows: SpendingRow[]): SpendingRow[] {
   const collator = new Intl.Collator();
   return [...rows].sort((first, second) => collator.compare(first.name, second.name));

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
-import { CHART_CARD_STYLE } from '../../components/charts/chart-card';
-import { HiddenChart } from '../../components/charts/hidden-chart';
+import { CHART_CARD_STYLE, HiddenChart } from '../../components/charts/chart-card';
 import type { SpendingReport } from '../../core/reports/calculate-spending-report';
 import { formatPeriod } from '../../core/reports/period';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
@@ -10,11 +9,9 @@ import { useToday } from '../../hooks/runtime/use-today';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
-import { ReportAmountLink } from './figure-link';
-import { ReportAmountRow } from './figure-row';
-import { getSpendingHeadline } from './headline-figures';
 import { hasOverlappingRows, listSpendingSlices, sumNetRefunds } from './report-charts';
-import { ReportHeadline } from './report-headline';
+import { getSpendingHeadline, ReportHeadline } from './report-headline';
+import { ReportAmountLink, ReportAmountRow } from './report-amount-link';
 import { SpendingDonut } from './spending-donut';
 
 export function SpendingSummary({ report }: { report: SpendingReport }): ReactElement {
@@ -22,7 +19,7 @@ export function SpendingSummary({ report }: { report: SpendingReport }): ReactEl
   const { dateFormat, moneyFormat } = useDisplayPreferences();
   const title = report.current.filter.endDate === useToday() ? t('Total Spent up to Today') : t('Total Spent');
   const netRefunds = sumNetRefunds(report);
-  const hasRing = !moneyFormat.isHidden && !hasOverlappingRows(report);
+  const hasDonut = !moneyFormat.isHidden && !hasOverlappingRows(report);
   return (
     <Section>
       <View style={CHART_CARD_STYLE}>
@@ -30,9 +27,9 @@ export function SpendingSummary({ report }: { report: SpendingReport }): ReactEl
           <ReportHeadline title={title} values={getSpendingHeadline(report, t('vs. previous period'))} hasChevron />
         </ReportAmountLink>
         {moneyFormat.isHidden && <HiddenChart />}
-        {hasRing && <SpendingDonut key={report.field} slices={listSpendingSlices(t, report)} />}
+        {hasDonut && <SpendingDonut key={report.field} slices={listSpendingSlices(t, report)} />}
       </View>
-      {hasRing && netRefunds !== 0 && (
+      {hasDonut && netRefunds !== 0 && (
         <ListRow
           title={t('Net Refunds')}
           subtitle={t('In the total, but not in the ring')}

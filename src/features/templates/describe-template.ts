@@ -12,6 +12,7 @@ import {
   type TemplateOfType,
 } from '../../core/planning/templates/template';
 import type { MoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { MAX_TEMPLATE_COUNT, type TemplateError } from '../../core/planning/templates/validate-templates';
 
 type FormatMajorUnits = (value: number) => string;
 
@@ -79,8 +80,11 @@ export function describeTemplate(
       return describeLimitTemplate(t, template, format);
     case 'goal':
       return t('A goal of {{amount}}', { amount: format(template.amount) });
-    case 'error':
-      return t('Can’t read “{{line}}”', { line: formatter.maskText(template.line) });
+    case 'error': {
+      const { line, elementNumber } = template;
+      const source = elementNumber === undefined ? line : t('Template {{number}}', { number: elementNumber });
+      return t('Can’t read “{{line}}”', { line: formatter.maskText(source) });
+    }
   }
 }
 
@@ -182,4 +186,31 @@ function describeAdjustment(
   const magnitude = Math.abs(adjustment);
   const amount = adjustmentType === 'percent' ? `${magnitude}%` : format(magnitude);
   return adjustment > 0 ? t('plus {{amount}}', { amount }) : t('less {{amount}}', { amount });
+}
+
+export function describeTemplateError(t: Translator, error: TemplateError): string {
+  switch (error.reason) {
+    case 'unknownSchedule':
+      return error.name === ''
+        ? t('A template’s schedule doesn’t exist.')
+        : t('There’s no schedule named “{{name}}”.', { name: error.name });
+    case 'unknownIncomeCategory':
+      return t('There’s no income category named “{{name}}”.', { name: error.name });
+    case 'tooManyTemplates':
+      return t('A category can have up to {{maxCount}} templates.', { maxCount: MAX_TEMPLATE_COUNT });
+    case 'invalidInterval':
+      return t('A repeat interval must be a whole number above zero.');
+    case 'mixedPriorities':
+      return t('Save-by-date and schedule templates in one category need the same priority.');
+    case 'multipleLimits':
+      return t('A category can have only one “up to” limit.');
+    case 'weeklyLimitWithoutStart':
+      return t('A weekly limit needs a start date.');
+    case 'multipleSpendTargets':
+      return t('A category can have only one “spend from” template.');
+    case 'multipleGoals':
+      return t('A category can have only one goal.');
+    case 'amountTooLarge':
+      return t('The templates add up to an amount that’s too large.');
+  }
 }

@@ -14,7 +14,9 @@ interface NoTemplatesStateProps {
   onAddTemplate: (categoryId: string) => void;
 }
 
-/** The categories are listed in place, because iOS cannot present the editor while a picker sheet closes. */
+/**
+ * Offers to add a template. It lists the categories inline, because iOS cannot present the editor while a sheet closes.
+ */
 export function NoTemplatesState({ categoryId, onAddTemplate }: NoTemplatesStateProps): ReactElement {
   const t = useTranslator();
   const budgetMonth = useBudgetMonth();

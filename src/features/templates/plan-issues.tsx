@@ -6,8 +6,7 @@ import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
-import { describeTemplate } from './describe-template';
-import { describeTemplateError } from './describe-template-error';
+import { describeTemplate, describeTemplateError } from './describe-template';
 
 /** The sections are not virtualized. */
 const MAX_LISTED_ISSUE_COUNT = 20;

@@ -3,11 +3,10 @@ import { isBudgetable } from '../../core/domain/budget/budget-type';
 import { findCategory } from '../../core/domain/categories/list-category-groups';
 import { formatMonth } from '../../core/foundation/dates/format-date';
 import type { Month } from '../../core/foundation/dates/month';
-import type { Translator } from '../../core/foundation/i18n/translator';
+import type { LazyText, Translator } from '../../core/foundation/i18n/translator';
 import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import type { TemplateAssignment } from '../../core/planning/templates/allocate-funds';
-import { previewTemplateForm } from '../../core/planning/templates/preview-template-form';
-import { saveTemplateForm } from '../../core/planning/templates/save-template-form';
+import { previewTemplateForm, saveTemplateForm } from '../../core/planning/templates/save-template-form';
 import { getStoredTemplates, listIgnoredNoteTemplates } from '../../core/planning/templates/stored-templates';
 import { partitionTemplates, type TemplateForm } from '../../core/planning/templates/template-form';
 import { useBudgetMonth } from '../../hooks/domain/use-budget-month';
@@ -21,9 +20,33 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { useTranslator } from '../../ui/use-translator';
-import { describeTemplateError } from './describe-template-error';
-import { OtherTemplates } from './other-templates';
 import { TemplateFields } from './template-fields';
+import type { Template } from '../../core/planning/templates/template';
+import { MAX_TEMPLATE_COUNT } from '../../core/planning/templates/validate-templates';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Section } from '../../ui/lists/section';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
+import { describeTemplate, describeTemplateError } from './describe-template';
+
+const SECTION_TEXTS = {
+  note: {
+    title: (t) => t('Other Templates'),
+    footer: (t) => t('Saving keeps these as they are. Change them in the category’s note.'),
+  },
+  goalDef: {
+    title: (t) => t('Other Templates'),
+    footer: (t) => t('Saving keeps these as they are. Change them in Actual’s web or desktop app.'),
+  },
+  ignoredNote: {
+    title: (t) => t('Ignored Note Templates'),
+    footer: (t) =>
+      t(
+        'This category’s templates are saved outside its note, so this app and Actual ignore these lines. To use them again, remove its other templates and its goal, and save.',
+      ),
+  },
+} satisfies Record<string, { title: LazyText; footer: LazyText }>;
 
 export function TemplateEditorScreen({ categoryId }: { categoryId: string }): ReactElement {
   const t = useTranslator();
@@ -107,3 +130,30 @@ function describeRequest(
     ? t('Takes back {{amount}} in {{month}}', values)
     : t('Asks for {{amount}} in {{month}}', values);
 }
+
+interface OtherTemplatesProps {
+  templates: Template[];
+  source: keyof typeof SECTION_TEXTS;
+}
+
+/** Renders the templates that the editor cannot change. */
+export function OtherTemplates({ templates, source }: OtherTemplatesProps): ReactElement {
+  const t = useTranslator();
+  const styles = useStyles();
+  const { dateFormat } = useDisplayPreferences();
+  const formatter = useMoneyFormatter();
+  const categories = useBudgetMonth().groups.flatMap((group) => group.categories);
+  return (
+    <Section title={SECTION_TEXTS[source].title(t)} footer={SECTION_TEXTS[source].footer(t)}>
+      {templates.slice(0, MAX_TEMPLATE_COUNT).map((template, index) => (
+        <Text key={index} color={template.type === 'error' ? 'warning' : 'text'} style={styles.row}>
+          {describeTemplate(t, template, formatter, dateFormat, categories)}
+        </Text>
+      ))}
+    </Section>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+}));

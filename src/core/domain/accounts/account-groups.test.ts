@@ -9,7 +9,7 @@ beforeEach(() => {
 });
 
 describe('createAccountGroup', () => {
-  it('refuses a name that differs only in letter case', () => {
+  it('rejects a name that differs only in letter case', () => {
     addAccountGroup(budget, 'Épargne');
 
     expect(() => addAccountGroup(budget, 'épargne')).toThrow(expect.objectContaining({ code: 'duplicateName' }));

@@ -1,8 +1,7 @@
 import { listCategoryGroups } from '../categories/list-category-groups';
 import type { Change } from '../../storage/changes/change';
-import { findOrCreatePayee } from '../payees/create-payee';
-import { createTransaction } from '../transactions/create-transaction';
 import type { TransactionDraft } from '../transactions/transaction-draft';
+import { addTransaction } from '../transactions/add-transaction';
 
 /** Adds `draft` as a cleared income transaction. Actual finds its payee and category by their English names. */
 export function addStartingBalance(
@@ -13,9 +12,9 @@ export function addStartingBalance(
     group.categories.filter(({ isIncome }) => isIncome),
   );
   const category = categories.find(({ name }) => name.toLowerCase() === 'starting balances') ?? categories[0];
-  createTransaction(change, {
+  addTransaction(change, {
     ...draft,
-    payeeId: findOrCreatePayee(change, 'Starting Balance'),
+    newPayeeName: 'Starting Balance',
     categoryId: category?.id,
     isCleared: true,
     isStartingBalance: true,

@@ -1,4 +1,4 @@
-// No total of accounts includes a closed account, so money in one is invisible.
+// No total includes a closed account, so its balance must stay zero.
 import type { Change } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
 import type { Amount } from '../../foundation/money/amount';

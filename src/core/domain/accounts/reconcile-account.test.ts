@@ -1,4 +1,4 @@
-import { insertAccount, insertCategory, insertTransaction } from '../../../../test/support/builders';
+import { insertAccount, insertCategory, insertTransaction, readAccount } from '../../../../test/support/builders';
 import { insertDailyRows } from '../../../../test/support/insert-daily-rows';
 import { createTestBudget, getStoredRow, runCommand, TEST_TODAY } from '../../../../test/support/test-budget';
 import { listHistoryEntries } from '../history/list-history-entries';
@@ -6,6 +6,8 @@ import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
 import { getTransaction } from '../transactions/transaction-queries';
 import { setTransactionStatus } from '../transactions/transaction-status';
 import { createReconcileAdjustment, findLastReconciledDate, reconcileAccount } from './reconcile-account';
+
+const DESCRIPTION = { type: 'text', text: 'Reconciled' };
 
 let budget;
 let accountId;
@@ -18,11 +20,17 @@ beforeEach(() => {
 const readTransaction = (id) => getTransaction(budget.database, id);
 const countLockedRows = () => budget.database.selectRows('SELECT 1 FROM transactions WHERE reconciled = 1').length;
 
-const reconcileTo = (balance) => reconcileAccount(budget, 'Reconciled', { accountId, balance });
+/** Inserts `rowCount` cleared transactions, and returns the cleared balance. */
+function insertClearedRows(rowCount) {
+  insertDailyRows(budget, accountId, rowCount);
+  return readAccount(budget, accountId).clearedBalance;
+}
 
-describe('reconciling', () => {
+const reconcileTo = (balance) => reconcileAccount(budget, DESCRIPTION, { accountId, balance });
+
+describe('reconcileAccount', () => {
   it('locks a cleared split and its lines', async () => {
-    insertTransaction(budget, { isCleared: true, children: [{ amount: -600 }, { amount: -400 }] });
+    insertTransaction(budget, { amount: -1000, isCleared: true, children: [{ amount: -600 }, { amount: -400 }] });
 
     await reconcileTo(-1000);
 
@@ -45,49 +53,49 @@ describe('reconciling', () => {
   });
 
   it('locks more transactions than fit in one change', async () => {
-    insertDailyRows(budget, accountId, 1100);
+    const balance = insertClearedRows(1100);
 
-    await reconcileTo(-110000);
+    await reconcileTo(balance);
 
     expect(countLockedRows()).toBe(1100);
   });
 
   it('locks nothing when the statement differs by one cent', async () => {
-    insertDailyRows(budget, accountId, 1100);
+    const balance = insertClearedRows(1100);
 
-    await reconcileTo(-110001);
+    await reconcileTo(balance - 1);
 
     expect(countLockedRows()).toBe(0);
   });
 
   it('lists the locking of 700 transactions as one history entry', async () => {
-    insertDailyRows(budget, accountId, 700);
+    const balance = insertClearedRows(700);
 
-    await reconcileTo(-70000);
+    await reconcileTo(balance);
 
     expect(
-      listHistoryEntries(budget.database, 10).filter(({ description }) => description === 'Reconciled'),
+      listHistoryEntries(budget.database, 10).filter(({ description }) => description.text === DESCRIPTION.text),
     ).toHaveLength(1);
   });
 
   it('unlocks 700 transactions with one undo', async () => {
-    insertDailyRows(budget, accountId, 700);
-    const { historyEntryId } = await reconcileTo(-70000);
+    const balance = insertClearedRows(700);
+    const { historyEntryId } = await reconcileTo(balance);
 
-    undoHistoryEntry(budget, historyEntryId);
+    await undoHistoryEntry(budget, historyEntryId);
 
     expect(countLockedRows()).toBe(0);
   });
 
   it('does not lock a transaction that was uncleared between two chunks', async () => {
-    insertDailyRows(budget, accountId, 700);
+    const balance = insertClearedRows(700);
     const id = insertTransaction(budget, { amount: 0, date: '2030-01-01', isCleared: true });
     const unsubscribe = budget.lastCommit.subscribe(() => {
       unsubscribe();
       runCommand(budget, (change) => setTransactionStatus(change, [id], 'uncleared'));
     });
 
-    await reconcileTo(-70000);
+    await reconcileTo(balance);
 
     expect(readTransaction(id)).toMatchObject({ isCleared: false, isReconciled: false });
   });

@@ -1,5 +1,5 @@
 import { createImportBudget } from '../../../../test/support/import-builders';
-import { runCommand } from '../../../../test/support/test-budget';
+import { runCommand, TEST_CHANGE } from '../../../../test/support/test-budget';
 import { writeRow } from '../../../../test/support/transaction-builders';
 import { commitChange } from '../../storage/changes/commit-change';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
@@ -8,7 +8,7 @@ import { finishRequisitionRemoval, listUnusedRequisitionIds, unlinkAccount } fro
 function createUnlinkedBudget(provider) {
   const { budget, accountId } = createImportBudget();
   writeRow(budget, 'accounts', accountId, { account_sync_source: provider });
-  const { historyEntryId } = commitChange(budget, 'Unlinked', (change) => unlinkAccount(change, accountId));
+  const { historyEntryId } = commitChange(budget, TEST_CHANGE, (change) => unlinkAccount(change, accountId));
   return { budget, historyEntryId };
 }
 
@@ -24,20 +24,20 @@ describe('unlinkAccount', () => {
     expect(listUnusedRequisitionIds(budget.database)).toHaveLength(expectedCount);
   });
 
-  it('leaves no requisition to remove once it is undone', () => {
+  it('leaves no requisition to remove once it is undone', async () => {
     const { budget, historyEntryId } = createUnlinkedBudget('goCardless');
 
-    undoHistoryEntry(budget, historyEntryId);
+    await undoHistoryEntry(budget, historyEntryId);
 
     expect(listUnusedRequisitionIds(budget.database)).toEqual([]);
   });
 
-  it('is not undone after the requisition was removed', () => {
+  it('is not undone after the requisition was removed', async () => {
     const { budget, historyEntryId } = createUnlinkedBudget('goCardless');
     const [requisitionId] = listUnusedRequisitionIds(budget.database);
     runCommand(budget, (change) => finishRequisitionRemoval(change, requisitionId));
 
-    undoHistoryEntry(budget, historyEntryId);
+    await undoHistoryEntry(budget, historyEntryId);
 
     expect(countLinks(budget)).toBe(0);
   });

@@ -34,7 +34,7 @@ describe('updateAccount', () => {
     ]);
   });
 
-  it('refuses a deleted group', () => {
+  it('rejects a deleted group', () => {
     const groupId = addAccountGroup(budget);
     runCommand(budget, (change) => deleteAccountGroup(change, groupId));
 

@@ -1,5 +1,5 @@
 import { insertAccount, setPreferences } from '../../../../test/support/builders';
-import { createTestBudget, mergeBudgets, runCommand } from '../../../../test/support/test-budget';
+import { createTestBudget, mergeBudgets, runCommand, TEST_CHANGE } from '../../../../test/support/test-budget';
 import { commitChange } from '../../storage/changes/commit-change';
 import { listAccountsWithTerms, removeAccountTerms, saveAccountTerms } from './saved-terms';
 
@@ -27,7 +27,7 @@ const writeJson = (keyPrefix, value) =>
   setPreferences(budget, { [`${keyPrefix}:${accountId}`]: JSON.stringify(value) });
 
 describe('account terms', () => {
-  it('syncs to another phone', () => {
+  it('syncs to another client', () => {
     const otherBudget = createTestBudget();
     saveTerms(LOAN_TERMS);
 
@@ -39,7 +39,7 @@ describe('account terms', () => {
   it('makes no history entry when a double tap saves the same terms again', () => {
     saveTerms(LOAN_TERMS);
 
-    const { historyEntryId } = commitChange(budget, 'Saved', (change) =>
+    const { historyEntryId } = commitChange(budget, TEST_CHANGE, (change) =>
       saveAccountTerms(change, accountId, LOAN_TERMS),
     );
 

@@ -4,12 +4,12 @@ import { fromDayNumber, getMonthStartDay, getWeekdayIndex } from '../../foundati
 import type { Month } from '../../foundation/dates/month';
 import { getPreferenceChoice } from '../../domain/preferences/preferences';
 
-/** The budget's first day of the week. 0 is Sunday. */
+/** Returns the budget's first day of the week, where 0 is Sunday. */
 export function getFirstWeekdayIndex(database: Database): number {
   return Number(getPreferenceChoice(database, 'firstDayOfWeekIdx', ['0', '1', '2', '3', '4', '5', '6']));
 }
 
-/** The whole weeks that cover `month`. The first and the last can include days of the adjacent months. */
+/** Lists the whole weeks that cover `month`. The first and the last can include days of the adjacent months. */
 export function listCalendarWeeks(month: Month, firstWeekdayIndex: number): CalendarDate[][] {
   const monthStartDay = getMonthStartDay(`${month}-01`, 0);
   const firstDay = monthStartDay - ((getWeekdayIndex(monthStartDay) - firstWeekdayIndex + 7) % 7);

@@ -12,13 +12,13 @@ describe('forecastBalances for 30 days from 100.00', () => {
 
   const listForecasts = () => forecastBalances(budget.database, undefined, TEST_TODAY, 30);
 
-  it('names the first day below zero', async () => {
-    insertSchedule(budget, { recurrence: { frequency: 'weekly' } });
+  it('returns the first day below zero', async () => {
+    insertSchedule(budget, { amount: -5000, recurrence: { frequency: 'weekly', start: '2027-01-15' } });
 
     expect(await listForecasts()).toMatchObject([{ shortfallDate: '2027-01-29', endBalance: -15000 }]);
   });
 
-  it('names today for an account that is already below zero', async () => {
+  it('returns today for an account that is already below zero', async () => {
     insertTransaction(budget, { amount: -12000 });
 
     expect(await listForecasts()).toMatchObject([{ startBalance: -2000, shortfallDate: TEST_TODAY }]);
@@ -66,7 +66,7 @@ describe('forecastBalances for 30 days from 100.00', () => {
   });
 
   it('finds no shortfall on a credit card', async () => {
-    insertSchedule(budget, { accountId: insertCreditCard(budget) });
+    insertSchedule(budget, { amount: -5000, accountId: insertCreditCard(budget) });
 
     expect((await listForecasts())[1]).toMatchObject({ endBalance: -5000, shortfallDate: null });
   });

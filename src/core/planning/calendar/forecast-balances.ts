@@ -99,7 +99,7 @@ function listFutureTransactions(database: Database, today: CalendarDate): Balanc
     .filter(({ date, amount }) => isCalendarDate(date) && isValidAmount(amount));
 }
 
-/** A recently missed date is still expected, and counts today. */
+/** Lists the pending occurrences until `endDate`. One missed in the last `MISSED_DAY_COUNT` days is dated `today`. */
 async function listScheduledDeltas(
   database: Database,
   signal: AbortSignal | undefined,

@@ -7,6 +7,7 @@ import {
 import { insertCreditCard, insertSchedule } from '../../../../test/support/schedule-builders';
 import { createTestBudget, TEST_MONTH, TEST_TODAY } from '../../../../test/support/test-budget';
 import { getCalendarMonth } from './get-calendar-month';
+import { listCalendarWeeks } from './calendar-weeks';
 
 let budget;
 beforeEach(() => {
@@ -18,7 +19,8 @@ const readCalendar = (month = TEST_MONTH) => getCalendarMonth(budget.database, m
 
 describe('getCalendarMonth', () => {
   it('lists paid and pending occurrences by date', () => {
-    insertTransaction(budget, { scheduleId: insertSchedule(budget, { recurrence: { frequency: 'weekly' } }) });
+    const scheduleId = insertSchedule(budget, { recurrence: { frequency: 'weekly', start: '2027-01-15' } });
+    insertTransaction(budget, { scheduleId, date: '2027-01-15' });
 
     expect(readCalendar().items).toMatchObject([
       { date: '2027-01-15', status: 'paid' },
@@ -51,7 +53,7 @@ describe('getCalendarMonth', () => {
     ['2027-01', [{ date: '2027-01-25', status: 'unpaid', remainingAmount: 30000 }]],
     ['2027-02', [{ date: '2027-02-25', status: 'open' }]],
   ])('lists the card due dates of %s', (month, expectedItems) => {
-    insertCreditCard(budget, { amountsByDate: { '2026-12-10': -30000 } });
+    insertCreditCard(budget, { days: { statementDay: 28, dueDay: 25 }, amountsByDate: { '2026-12-10': -30000 } });
 
     expect(readCalendar(month).items).toMatchObject(expectedItems);
   });
@@ -69,9 +71,28 @@ describe('getCalendarMonth', () => {
     [true, 5000],
   ])('counts a transfer to an account with isOffBudget %s as %i', (isOffBudget, expectedBills) => {
     insertSchedule(budget, {
+      amount: -5000,
       payeeId: getTransferPayeeId(budget, insertAccount(budget, { name: 'Savings', isOffBudget })),
     });
 
     expect(readCalendar().totals.bills).toBe(expectedBills);
+  });
+});
+
+describe('listCalendarWeeks', () => {
+  it.each([
+    [0, '2027-01-31'],
+    [1, '2027-02-01'],
+    [6, '2027-01-30'],
+  ])('with first weekday %i starts February 2027 on %s', (weekdayIndex, expectedDate) => {
+    expect(listCalendarWeeks('2027-02', weekdayIndex)[0][0]).toBe(expectedDate);
+  });
+
+  it.each([
+    [0, 5],
+    [1, 4],
+    [6, 5],
+  ])('with first weekday %i covers February 2027 with %i weeks', (weekdayIndex, expectedCount) => {
+    expect(listCalendarWeeks('2027-02', weekdayIndex)).toHaveLength(expectedCount);
   });
 });

@@ -38,7 +38,7 @@ interface CalendarMonth {
   missedScheduleCount: number;
 }
 
-/** The month's paid and pending occurrences and its card due dates, earliest first, with their totals. */
+/** Returns the paid and pending occurrences and the card due dates of `month`, earliest first, with their totals. */
 export function getCalendarMonth(database: Database, month: Month, today: CalendarDate): CalendarMonth {
   const schedules = listScheduleStates(database, today);
   const transactions = listScheduledTransactions(database, schedules, month, today);

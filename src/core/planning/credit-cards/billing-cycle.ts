@@ -10,7 +10,7 @@ export interface BillingCycle {
   dueDate: CalendarDate;
 }
 
-/** The cycle that closes in `month`. */
+/** Returns the cycle that closes in `month`. */
 export function getBillingCycle(details: CardDetails, month: Month): BillingCycle {
   const closeDate = getDateInMonth(month, details.statementDay);
   const startDate = addCalendarDays(getDateInMonth(addMonths(month, -1), details.statementDay), 1);
@@ -29,7 +29,7 @@ function getDueDate(details: CardDetails, closeDate: CalendarDate): CalendarDate
   return dueDate > closeDate ? dueDate : addCalendarDays(closeDate, 1);
 }
 
-/** The month in which the cycle that includes `today` closes. */
+/** Returns the closing month of the cycle that includes `today`. */
 export function getOpenCycleMonth({ statementDay }: CardDetails, today: CalendarDate): Month {
   const month = getMonth(today);
   return getDateInMonth(month, statementDay) >= today ? month : addMonths(month, 1);

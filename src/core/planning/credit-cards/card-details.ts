@@ -28,14 +28,17 @@ export interface CreditCard {
 
 const CARD_ENTITY: SharedEntityType<CardDays> = { name: 'credit_card', schema: cardDaysSchema };
 
-/** Whether `account` is an open card. Actuali keeps statement days on accounts of any kind, because Actual sets none. */
+/**
+ * Returns whether `account` is an open card. Statement days from Actuali make an account of any kind a card, because
+ * Actual sets no kind.
+ */
 export function isCreditCard(database: Database, account: Account | undefined): boolean {
   return (
     account?.isClosed === false && (account.kind === 'credit' || findActualiDetails(database, account.id) !== null)
   );
 }
 
-/** The open credit card accounts that have a statement day. */
+/** Lists the open credit card accounts that have a statement day. */
 export function listCreditCards(database: Database): CreditCard[] {
   return listAccounts(database)
     .filter((account) => isCreditCard(database, account))

@@ -13,7 +13,7 @@ export interface CardSummary {
   statements: Statement[];
 }
 
-/** Null unless the account is an open credit card with a statement day. */
+/** Returns the open cycle and the statements of `accountId`, or null unless it is an open card with a statement day. */
 export function findCardSummary(
   database: Database,
   accountId: string,

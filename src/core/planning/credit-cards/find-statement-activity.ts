@@ -13,7 +13,7 @@ export interface StatementActivity extends BillingCycle {
   creditTotal: Amount;
 }
 
-/** The transactions of the cycle that closes in `month`. Null when there is no such card or month. */
+/** Returns the transactions of the cycle that closes in `month`, or null when there is no such card or month. */
 export function findStatementActivity(database: Database, accountId: string, month: string): StatementActivity | null {
   const card = listCreditCards(database).find(({ account }) => account.id === accountId);
   if (card === undefined || !isCalendarDate(`${month}-01`)) {

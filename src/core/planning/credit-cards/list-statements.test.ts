@@ -12,7 +12,10 @@ const readStatements = (accountId, today = TEST_TODAY) => findCardSummary(budget
 
 describe('a statement of 300.00 that closed on 28 December and is due on 25 January', () => {
   const insertCard = (laterAmounts) =>
-    insertCreditCard(budget, { amountsByDate: { '2026-12-28': -30000, ...laterAmounts } });
+    insertCreditCard(budget, {
+      days: { statementDay: 28, dueDay: 25 },
+      amountsByDate: { '2026-12-28': -30000, ...laterAmounts },
+    });
 
   it.each([
     ['a later charge', 30000, { '2026-12-29': -5000 }],
@@ -46,7 +49,7 @@ describe('a statement of 300.00 that closed on 28 December and is due on 25 Janu
 describe('card details from Actuali', () => {
   it.each([
     ['apply by default', null, '2027-01-25'],
-    ["give way to this app's", { statementDay: 10, dueDay: 5 }, '2027-02-05'],
+    ["are overridden by this app's", { statementDay: 10, dueDay: 5 }, '2027-02-05'],
   ])('%s', (_title, days, expectedDueDate) => {
     const accountId = insertCreditCard(budget, { days });
     setPreferences(budget, { [`actuali:credit_card:${accountId}`]: '{"statementDay":10,"dueOffsetDays":15}' });

@@ -29,7 +29,7 @@ const DAILY_TOTALS_SQL = `
   WHERE accountId = ? AND date > ? AND isChild = 0
   GROUP BY date`;
 
-/** The statements that close in the given months, oldest first. They are derived from the account's transactions. */
+/** Lists the statements that close from `firstMonth` to `lastMonth`, oldest first, derived from the transactions. */
 export function listStatements(
   database: Database,
   { account, details }: CreditCard,

@@ -7,8 +7,8 @@ const LAST_PAYMENT_SQL = `
   SELECT accountId FROM client_live_transactions WHERE unmappedPayeeId = ? AND amount < 0 ORDER BY date DESC LIMIT 1`;
 
 /**
- * The source account and the payee of a transfer that pays the card. The source is the account that paid last, or else
- * the first on-budget account that is not a debt. Null when there is no such account.
+ * Returns the source account and the payee of a transfer to `cardAccountId`. The source is the account that paid last,
+ * or else the first on-budget account that is not a debt. Returns null when there is no such account.
  */
 export function suggestPaymentTransfer(
   database: Database,

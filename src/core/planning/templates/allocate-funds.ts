@@ -1,9 +1,8 @@
 import { roundAmount, sumAmounts, type Amount } from '../../foundation/money/amount';
 import type { SteppedTask } from '../../foundation/async/stepped-task';
 import { calculateRequestedAmount, listPrioritizedTemplates } from './calculate-requested-amount';
-import { filterTemplates, fromMajorUnits, type Template } from './template';
+import { calculateLimitAmount, filterTemplates, fromMajorUnits, listLimits, type Template } from './template';
 import type { CategoryContext, TemplateContext } from './template-context';
-import { calculateLimitAmount, listLimits } from './template-limit';
 
 export interface CategoryTemplates {
   category: CategoryContext['category'];
@@ -32,7 +31,7 @@ interface Allocation {
 
 /**
  * Divides the month's available funds: priorities in ascending order, categories in the given order, remainders last.
- * The templates must be valid and hold no expired target. One step is the request of one category at one priority.
+ * The templates must be valid and contain no expired target. One step is the request of one category at one priority.
  */
 export function* allocateFunds(
   context: TemplateContext,
@@ -84,7 +83,7 @@ function groupByPriority(allocations: Allocation[]): [priority: number, members:
     .map(([priority, members]) => [priority, [...members]]);
 }
 
-/** Returns the granted amount. */
+/** Adds to `allocation` the part of `requestedAmount` that its limit and `availableFunds` allow, and returns it. */
 function grantRequest(allocation: Allocation, requestedAmount: Amount, availableFunds: number): Amount {
   const limitedAmount = applyLimit(allocation, requestedAmount);
   const roundedAmount = roundAmount(limitedAmount, allocation.context.roundingUnit);
@@ -95,7 +94,10 @@ function grantRequest(allocation: Allocation, requestedAmount: Amount, available
   return grantedAmount;
 }
 
-/** Repeats until nothing moves, because a category that meets its limit leaves its share to the others. */
+/**
+ * Divides `availableFunds` by weight between the remainder templates. It repeats until no funds move, because the share
+ * of a category that meets its limit goes to the others.
+ */
 function distributeRemainder(allocations: Allocation[], availableFunds: Amount): void {
   let remainingFunds = availableFunds;
   let fundsAtStart: Amount | null = null;
@@ -117,14 +119,14 @@ function sumWeights({ templates }: Allocation): number {
   return sumAmounts(filterTemplates(templates, 'remainder'), (template) => template.weight);
 }
 
-/** Returns the part of `amount` that fits under the limit, and records whether the limit is now met. */
+/** Returns the part of `amount` that fits under the limit, and updates `allocation.isLimitMet`. */
 function applyLimit(allocation: Allocation, amount: Amount): Amount {
   const allowedAmount = allocation.context.maxAmount - allocation.amount;
   allocation.isLimitMet = amount >= allowedAmount;
   return Math.min(amount, allowedAmount);
 }
 
-/** A category that has a goal and requests nothing keeps its budgeted amount. */
+/** Returns whether the category has a goal and requests nothing. It then keeps its budgeted amount. */
 function isGoalOnly({ templates }: Allocation): boolean {
   return (
     filterTemplates(templates, 'goal').length > 0 &&

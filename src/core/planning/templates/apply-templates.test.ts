@@ -1,6 +1,6 @@
 import { insertCategoryGroup, readMonth, setBudgetRow, setPreferences } from '../../../../test/support/builders';
 import { insertIncome, insertTemplateCategory, readBudgetRow } from '../../../../test/support/template-builders';
-import { createTestBudget, runCommand, TEST_MONTH } from '../../../../test/support/test-budget';
+import { createTestBudget, runCommand, TEST_CHANGE, TEST_MONTH } from '../../../../test/support/test-budget';
 import { commitChange } from '../../storage/changes/commit-change';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
 import { applyTemplates } from './apply-templates';
@@ -29,18 +29,20 @@ describe('applyTemplates', () => {
     });
   });
 
-  it('overwrites a single category and no other', () => {
-    const { budget, categoryIds } = createTemplateBudget(
-      { note: '#template 50', budgeted: { [TEST_MONTH]: 100 } },
-      { note: '#template 70' },
-    );
+  it('overwrites the amount of a single category', () => {
+    const { budget, categoryIds } = createTemplateBudget({ note: '#template 50', budgeted: { [TEST_MONTH]: 100 } });
 
     runTemplates(budget, { categoryId: categoryIds[0] });
 
-    expect(categoryIds.map((id) => readBudgetRow(budget, id))).toEqual([
-      { amount: 5000, goal: 5000, long_goal: null },
-      null,
-    ]);
+    expect(readBudgetRow(budget, categoryIds[0])).toEqual({ amount: 5000, goal: 5000, long_goal: null });
+  });
+
+  it('writes no other category in a run for a single category', () => {
+    const { budget, categoryIds } = createTemplateBudget({ note: '#template 50' }, { note: '#template 70' });
+
+    runTemplates(budget, { categoryId: categoryIds[0] });
+
+    expect(readBudgetRow(budget, categoryIds[1])).toBeNull();
   });
 
   it('reports the note template of a category whose source is goal_def, and budgets nothing for it', () => {
@@ -150,13 +152,13 @@ describe('applyTemplates', () => {
   });
 
   it.each([
-    ['note line', { note: '#template 10 monthly' }, '#template 10 monthly'],
-    ['goal_def element', { goalDef: [{ type: 'goal', amount: 1 }, { type: 'future' }] }, 'Template 2'],
-    ['goal_def', { goalDef: '{oops' }, '{oops'],
-  ])('names the category and text of an unreadable %s', (_title, category, line) => {
+    ['note line', { note: '#template 10 monthly' }, { line: '#template 10 monthly' }],
+    ['goal_def element', { goalDef: [{ type: 'goal', amount: 1 }, { type: 'future' }] }, { elementNumber: 2 }],
+    ['goal_def', { goalDef: '{oops' }, { line: '{oops' }],
+  ])('reports the category and source of an unreadable %s', (_title, category, template) => {
     const { budget } = createTemplateBudget({ name: 'Fuel', ...category });
 
-    expect(runTemplates(budget).ignoredTemplates).toMatchObject([{ categoryName: 'Fuel', template: { line } }]);
+    expect(runTemplates(budget).ignoredTemplates).toMatchObject([{ categoryName: 'Fuel', template }]);
   });
 
   it.each([
@@ -182,16 +184,16 @@ describe('applyTemplates', () => {
     expect(readBudgetRow(budget, categoryIds[0])).toBeNull();
   });
 
-  it('is undone as one history entry', () => {
+  it('is undone as one history entry', async () => {
     const { budget } = createTemplateBudget(
       { note: '#template 50' },
       { note: '#template 70', budgeted: { [TEST_MONTH]: 100 } },
     );
-    const { historyEntryId } = commitChange(budget, 'Applied templates', (change) =>
+    const { historyEntryId } = commitChange(budget, TEST_CHANGE, (change) =>
       applyTemplates(change, { month: TEST_MONTH, mode: 'overwrite' }),
     );
 
-    undoHistoryEntry(budget, historyEntryId);
+    await undoHistoryEntry(budget, historyEntryId);
 
     expect(readMonth(budget).envelope.toBudget).toBe(99900);
   });

@@ -25,7 +25,7 @@ export function applyTemplates(
   return plan;
 }
 
-/** Creates no budget row for a category that has none. */
+/** Clears the goals of `categoryIds` in `month`. It creates no budget row for a category that has none. */
 export function clearGoals(change: Change, month: Month, categoryIds: string[]): void {
   const rows = change.database.selectRows<{ categoryId: string }>(
     `SELECT DISTINCT category AS categoryId FROM ${getBudgetTable(getBudgetType(change.database))}

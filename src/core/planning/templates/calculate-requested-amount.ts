@@ -1,14 +1,23 @@
 import { getBudgetTable } from '../../domain/budget/budget-type';
 import { getMonthInputs } from '../../storage/changes/month-inputs';
-import { addMonths } from '../../foundation/dates/month';
-import type { Amount } from '../../foundation/money/amount';
-import { calculateAverageAmount, calculateWeeklyAverageAmount } from './average-templates';
+import { addMonths, getMonth } from '../../foundation/dates/month';
+import { sumAmounts, type Amount } from '../../foundation/money/amount';
 import { countOccurrences } from './count-occurrences';
-import { calculatePercentageAmount } from './percentage-template';
 import { calculateScheduleAmount } from './schedule-template';
 import { calculateByAmount, calculateSpendAmount } from './target-templates';
-import { filterTemplates, fromMajorUnits, type Template } from './template';
-import type { CategoryContext } from './template-context';
+import {
+  applyAdjustment,
+  filterTemplates,
+  fromMajorUnits,
+  WEEKDAYS,
+  type Template,
+  type TemplateOfType,
+} from './template';
+import type { CategoryContext, TemplateContext } from './template-context';
+import type { BudgetMonth } from '../../domain/budget/get-budget-month';
+import { addCalendarDays } from '../../foundation/dates/calendar-date';
+import { getWeekdayIndex, toDayNumber } from '../../foundation/dates/day-number';
+import { findFirstTransactionDate, listCategoryActivity } from './budget-transactions';
 
 type PrioritizedTemplate = Extract<Template, { priority: number }>;
 
@@ -20,7 +29,7 @@ export function listPrioritizedTemplates(templates: readonly Template[]): Priori
   );
 }
 
-/** What a category's templates of one priority request, before its limit and the available funds apply. */
+/** Returns the amount that `templates`, which share a priority, request before the limit and `availableFunds` apply. */
 export function calculateRequestedAmount(
   context: CategoryContext,
   templates: PrioritizedTemplate[],
@@ -65,7 +74,73 @@ export function calculateRequestedAmount(
   return templates.reduce((total, template) => total + calculateAmount(template, total), 0);
 }
 
-/** As in Actual, a refill without a limit refills to zero. */
+/** Returns the amount that brings the balance to the limit. As in Actual, a refill without a limit refills to zero. */
 function calculateRefillAmount({ maxAmount, carried }: CategoryContext): Amount {
   return maxAmount === Infinity ? -carried : maxAmount;
+}
+
+/**
+ * Returns the amount of `source`, which is "all income", "available funds", or an income category's id or name. Returns
+ * null for any other `source`.
+ */
+export function findPercentageBase(budgetMonth: BudgetMonth, source: string, availableFunds: Amount): Amount | null {
+  const sourceName = source.toLowerCase();
+  if (sourceName === 'all income') {
+    return budgetMonth.incomeTotals.spent;
+  }
+  if (sourceName === 'available funds') {
+    return availableFunds;
+  }
+  const category = budgetMonth.groups
+    .flatMap((group) => group.categories)
+    .find(({ id, name, isIncome }) => isIncome && (id === source || name.toLowerCase() === sourceName));
+  return category?.spent ?? null;
+}
+
+export function calculatePercentageAmount(
+  context: TemplateContext,
+  { percent, previous, category }: TemplateOfType<'percentage'>,
+  availableFunds: Amount,
+): Amount {
+  const budgetMonth = previous ? context.getOtherMonth(addMonths(context.month, -1)) : context.budgetMonth;
+  const baseAmount = findPercentageBase(budgetMonth, category, availableFunds) ?? 0;
+  return Math.max(0, Math.round(baseAmount * (percent / 100)));
+}
+
+export function calculateAverageAmount(context: CategoryContext, template: TemplateOfType<'average'>): Amount {
+  const average = context.calculateAverage(context.category.id, template.numMonths);
+  return Math.round(applyAdjustment(Math.abs(average), template));
+}
+
+/** Returns the weekly mean multiplied by the number of the month's days that fall on `template.weekday`. */
+export function calculateWeeklyAverageAmount(
+  context: CategoryContext,
+  template: TemplateOfType<'weeklyAverage'>,
+): Amount {
+  const firstDay = `${context.month}-01`;
+  const startDate = addCalendarDays(
+    firstDay,
+    WEEKDAYS.indexOf(template.weekday) - getWeekdayIndex(toDayNumber(firstDay)),
+  );
+  const weekdayCount = countOccurrences({ startDate, unit: 'week', interval: 1 }, context.month);
+  const weeklyAmount = applyAdjustment(Math.abs(calculateWeeklyMean(context, template.numWeeks)), template);
+  return Math.round(weeklyAmount * weekdayCount);
+}
+
+/**
+ * Returns the mean activity of up to `maxWeekCount` weeks that end before `month`, or before `today` for a future
+ * month. It omits the weeks before the category's first transaction.
+ */
+function calculateWeeklyMean({ database, category, month, today }: CategoryContext, maxWeekCount: number): number {
+  const endDate = month <= getMonth(today) ? `${month}-01` : today;
+  const startDate = addCalendarDays(endDate, -7 * maxWeekCount);
+  const firstDate = findFirstTransactionDate(database, category.id);
+  if (firstDate === null || firstDate >= endDate) {
+    return 0;
+  }
+  const activeWeekCount = Math.ceil((toDayNumber(endDate) - toDayNumber(firstDate)) / 7);
+  const transactions = listCategoryActivity(database, category.id, { startDate, endDate });
+  // activeWeekCount is NaN when a synced row has an impossible date.
+  const weekCount = activeWeekCount < maxWeekCount ? activeWeekCount : maxWeekCount;
+  return sumAmounts(transactions, (transaction) => transaction.amount) / weekCount;
 }

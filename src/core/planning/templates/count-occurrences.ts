@@ -8,7 +8,7 @@ interface Repetition {
   interval: number;
 }
 
-/** How often a repetition occurs in `month`. The cost does not depend on the age of `startDate`. */
+/** Counts the occurrences of a repetition in `month`. The cost does not depend on the age of `startDate`. */
 export function countOccurrences({ startDate, unit, interval }: Repetition, month: Month): number {
   if (unit === 'month' || unit === 'year') {
     const elapsedMonthCount = countMonthsBetween(getMonth(startDate), month);

@@ -27,7 +27,7 @@ interface Outflow {
   amount: Amount;
 }
 
-/** The money that leaves the category in each of 60 months, starting with the budgeted month. */
+/** Returns the category's outflow in each of `FORECAST_MONTH_COUNT` months, starting with the budgeted month. */
 export function forecastOutflows(context: CategoryContext, bills: CategoryBills): Amount[] {
   const { month, today } = context;
   const outflows =
@@ -47,7 +47,7 @@ export function forecastOutflows(context: CategoryContext, bills: CategoryBills)
 
 function listFutureMonthOutflows(context: CategoryContext, { savedBills, fullBills }: CategoryBills): Outflow[] {
   const { month } = context;
-  // The carried balance still holds the money for the bills that are due before the month.
+  // The carried balance still includes the money for the bills that are due before the month.
   const reservedAmount = sumAmounts(
     [...savedBills, ...fullBills],
     (bill) => countUnpaidDays(context, bill) * bill.amount,
@@ -59,7 +59,10 @@ function listFutureMonthOutflows(context: CategoryContext, { savedBills, fullBil
   ];
 }
 
-/** The elapsed part of the month costs the larger of its bills and its spending, which may be the same payments. */
+/**
+ * Lists the outflows from a month that has started. Its elapsed part costs the larger of its bills and its spending,
+ * because they may be the same payments.
+ */
 function listStartedMonthOutflows(context: CategoryContext, { savedBills, fullBills }: CategoryBills): Outflow[] {
   const { database, category, month, today } = context;
   const monthInterval = getMonthInterval(month, 1);
@@ -95,7 +98,7 @@ function toTransactionOutflow({ category }: CategoryContext, { date, amount }: B
   return { day: getMonthStartDay(date, 0), amount: category.isIncome ? amount : -amount };
 }
 
-/** The transactions from `startDate` on that belong to no schedule. */
+/** Lists the transactions from `startDate` on that belong to no schedule. */
 function listUnscheduledOutflows(context: CategoryContext, startDate: CalendarDate): Outflow[] {
   const { endDate } = getMonthInterval(context.month, FORECAST_MONTH_COUNT);
   return listCategoryActivity(context.database, context.category.id, { startDate, endDate })
@@ -103,7 +106,7 @@ function listUnscheduledOutflows(context: CategoryContext, startDate: CalendarDa
     .map((transaction) => toTransactionOutflow(context, transaction));
 }
 
-/** The bill's days in the forecast, except those that the category paid before the budgeted month. */
+/** Lists the days of `bill` in the forecast, except those that the category paid before the budgeted month. */
 function listForecastDays(context: CategoryContext, bill: ScheduledBill): DayNumber[] {
   const { month, category } = context;
   const payments = listEarlierPayments(context, bill).filter(({ categoryId }) => categoryId === category.id);
@@ -127,7 +130,10 @@ function countUnpaidDays(context: CategoryContext, bill: ScheduledBill): number 
   ).length;
 }
 
-/** A completed schedule ends at its last next date, or at its last payment from the category when that is later. */
+/**
+ * Lists the days of `bill` in `interval`. A completed schedule ends at its last next date, or at its last payment from
+ * the category when that is later.
+ */
 function listEffectiveDays(context: CategoryContext, bill: ScheduledBill, interval: DateInterval): DayNumber[] {
   const { id, nextDate, isCompleted } = bill.schedule;
   const days = listBillDays(bill, interval);
@@ -146,7 +152,7 @@ function listEarlierPayments({ database, month }: CategoryContext, { schedule }:
   return listSchedulePayments(database, schedule.id, interval);
 }
 
-/** The bill's days in `interval` that are the nearest day to one of its payments. A tie goes to the later day. */
+/** Lists the days of `bill` in the interval that are nearest to one of its payments. A tie selects the later day. */
 function listPaidDays(
   bill: ScheduledBill,
   transactions: BudgetTransaction[],

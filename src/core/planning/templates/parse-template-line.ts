@@ -106,7 +106,8 @@ export function parseTemplateLine(line: string): Template | null {
   if (!directive.startsWith('#template') && !directive.startsWith('#goal')) {
     return null;
   }
-  return toTemplate(directive.length > MAX_DIRECTIVE_LENGTH ? null : parseDirective(directive), directive);
+  const template = directive.length > MAX_DIRECTIVE_LENGTH ? null : toTemplate(parseDirective(directive));
+  return template ?? { type: 'error', line: directive };
 }
 
 function parseDirective(directive: string): object | null {

@@ -8,11 +8,11 @@ import { isValidAmount, type Amount } from '../../foundation/money/amount';
 import { runAllSteps, runStepsInChunks, type SteppedTask } from '../../foundation/async/stepped-task';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { allocateFunds, type CategoryTemplates, type TemplateAssignment } from './allocate-funds';
-import { validateTemplates, type TemplateError } from './find-template-error';
 import { getTemplatesByCategoryId, listIgnoredNoteTemplates, type StoredTemplates } from './stored-templates';
 import { listExpiredTargets, type TargetTemplate } from './target-templates';
 import { filterTemplates, type Template, type TemplateOfType } from './template';
 import { createTemplateContext, type TemplateContext } from './template-context';
+import { validateTemplates, type TemplateError } from './validate-templates';
 
 /** The forecast of a schedule template takes about 2 ms without a JIT. */
 const CHUNK_REQUEST_COUNT = 10;
@@ -143,7 +143,10 @@ function* calculateAssignments(
   return { assignments, errors };
 }
 
-/** Returns no templates when only unreadable ones remain, so that the category keeps its amount. */
+/**
+ * Returns `templates` without the targets that expired before `month`. If there are such targets, it also removes the
+ * unreadable templates, so that a category with nothing else keeps its amount.
+ */
 function removeExpiredTargets(templates: Template[], month: Month): Template[] {
   const expiredTargets: Template[] = listExpiredTargets(templates, month);
   return expiredTargets.length === 0

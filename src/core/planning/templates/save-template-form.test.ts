@@ -117,7 +117,7 @@ describe('saveTemplateForm', () => {
     expect(readNote()).toBe('#cleanup sink\n#template 9');
   });
 
-  it('records the goal of the month without budgeting it', () => {
+  it('stores the goal of the month without budgeting it', () => {
     const { budget, categoryId, saveFields } = createEditor();
 
     saveFields({ kind: 'monthly', amount: 900, priority: 1 });
@@ -134,7 +134,7 @@ describe('saveTemplateForm', () => {
     expect(readBudgetRow(budget, categoryId).goal).toBeNull();
   });
 
-  it('refuses a deleted category', () => {
+  it('rejects a deleted category', () => {
     const { budget, categoryId, saveFields } = createEditor();
     runCommand(budget, (change) => change.deleteRow('categories', categoryId));
 

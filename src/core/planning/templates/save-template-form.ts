@@ -1,14 +1,18 @@
-import { getCategory } from '../../domain/categories/list-category-groups';
+import { findCategory, getCategory } from '../../domain/categories/list-category-groups';
 import { writeBudgetRows } from '../../domain/budget/write-budget-rows';
 import type { Change } from '../../storage/changes/change';
 import { getMonth, type Month } from '../../foundation/dates/month';
 import { setNote } from '../../domain/preferences/notes';
 import { isServerAtLeast } from '../../foundation/text/is-server-at-least';
 import { clearGoals } from './apply-templates';
-import { planTemplates } from './plan-templates';
+import { planCategoryTemplates, planTemplates, type CategoryPlan } from './plan-templates';
 import { getStoredTemplates } from './stored-templates';
 import type { TemplateForm } from './template-form';
 import { updateStoredTemplates } from './update-stored-templates';
+import type { Database } from '../../storage/database/database';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { runAllSteps } from '../../foundation/async/stepped-task';
+import { createTemplateContext } from './template-context';
 
 /** Older releases of Actual hide the editor of `goal_def` behind a second flag, and silently ignore the note for it. */
 const GOAL_DEF_MIN_VERSION = '27.1';
@@ -41,7 +45,7 @@ function saveDefinitions(change: Change, categoryId: string, definitions: unknow
   });
 }
 
-/** As in Actual, the month's goal follows the saved templates at once, so the category shows whether it is funded. */
+/** Writes the goal that the saved templates give in `month`, as Actual does, so the funding status is current. */
 function updateGoal(change: Change, categoryId: string, month: Month): void {
   const [assignment] = planTemplates(change.database, { month, categoryId }, change.today).assignments;
   if (assignment === undefined) {
@@ -49,4 +53,18 @@ function updateGoal(change: Change, categoryId: string, month: Month): void {
   } else {
     writeBudgetRows(change, [{ month, categoryId, goal: assignment.goal }]);
   }
+}
+
+/** Returns the plan that the templates of `categoryId` would have in the current month once `form` is saved. */
+export function previewTemplateForm(
+  database: Database,
+  categoryId: string,
+  form: TemplateForm,
+  today: CalendarDate,
+): CategoryPlan {
+  const context = createTemplateContext(database, getMonth(today), today);
+  const category = findCategory(context.budgetMonth.groups, categoryId);
+  const { items } = updateStoredTemplates(getStoredTemplates(database, categoryId), form, context.month);
+  const templates = items.map((item) => item.template);
+  return runAllSteps(planCategoryTemplates(context, category === null ? [] : [{ category, templates }], 'overwrite'));
 }

@@ -5,7 +5,7 @@ import { calculateDueAmount, calculateMonthlyRate, createScheduledBill } from '.
 import type { TemplateOfType } from './template';
 import type { CategoryContext } from './template-context';
 
-/** A template from Actual's editor holds the schedule's id, and one from a note holds only its name. */
+/** Finds the template's schedule by `scheduleId`, which Actual's editor stores, or else by `name`. */
 export function findTemplateSchedule(
   schedules: Schedule[],
   { scheduleId, name }: TemplateOfType<'schedule'>,
@@ -16,7 +16,7 @@ export function findTemplateSchedule(
   );
 }
 
-/** All schedule templates of a category share its `balance`. */
+/** Returns the combined request of a category's schedule `templates`, which share its `balance`. */
 export function calculateScheduleAmount(
   context: CategoryContext,
   templates: TemplateOfType<'schedule'>[],
@@ -43,8 +43,8 @@ export function calculateScheduleAmount(
 }
 
 /**
- * The smallest amount for the first month that keeps the balance from going negative in any month. It either uses up
- * a surplus, or stays constant until some month and then gives way to `monthlyRate`.
+ * Returns the smallest amount for the first month that keeps `balance` from going negative in any month. The amount
+ * either consumes a surplus, or stays constant until some month, after which `monthlyRate` is enough.
  */
 function calculateContribution(balance: Amount, outflows: Amount[], monthlyRate: Amount): Amount {
   // requiredBalances[index] is the balance at the start of that month from which monthlyRate is enough.

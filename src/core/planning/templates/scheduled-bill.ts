@@ -48,7 +48,7 @@ export function createScheduledBill(
   };
 }
 
-/** The schedule's rule can change the amount or split it between categories. */
+/** Runs the actions of `schedule` on a transaction with `fields`. They can change the amount or split it. */
 function runScheduleActions(
   { database, today }: CategoryContext,
   schedule: Schedule,
@@ -60,7 +60,10 @@ function runScheduleActions(
   return runActions?.(original, { database, lookups, today, original }) ?? original;
 }
 
-/** As in Actual, the occurrence is selected before the weekend shift, which can move it to a neighboring month. */
+/**
+ * Returns the schedule's first date from `month` on. As in Actual, the occurrence is selected before the weekend shift,
+ * which can move it to an adjacent month.
+ */
 function findFirstDate({ dateCondition: { value } }: Schedule, month: Month): CalendarDate | null {
   if (typeof value === 'string') {
     return value;
@@ -69,7 +72,9 @@ function findFirstDate({ dateCondition: { value } }: Schedule, month: Month): Ca
   return day === undefined ? findNextOccurrence(value, `${month}-01`) : fromDayNumber(shiftWeekendDay(value, day));
 }
 
-/** Unlike `listOccurrences`, this repeats a day on which the weekend shift puts several occurrences. */
+/**
+ * Lists the bill's days in the interval. Unlike `listOccurrences`, it repeats a day to which several occurrences shift.
+ */
 export function listBillDays({ schedule }: ScheduledBill, { startDate, endDate }: DateInterval): DayNumber[] {
   const { value } = schedule.dateCondition;
   const startDay = toDayNumber(startDate);
@@ -86,7 +91,7 @@ function listShiftedDays(recurrence: Recurrence, firstDay: DayNumber, endDay: Da
     .filter((day) => day < endDay);
 }
 
-/** The total of the bill's occurrences in `month`, which must be the budgeted month. */
+/** Returns the total of the bill's occurrences in `month`, which must be the budgeted month. */
 export function calculateDueAmount({ schedule, amount, dueDate }: ScheduledBill, month: Month): Amount {
   const { value } = schedule.dateCondition;
   if (dueDate === null || getMonth(dueDate) !== month) {
@@ -100,7 +105,7 @@ export function calculateDueAmount({ schedule, amount, dueDate }: ScheduledBill,
   return amount * Math.max(1, listShiftedDays(value, toDayNumber(startDate), toDayNumber(endDate)).length);
 }
 
-/** What the bill costs a month in the long run. The result is not rounded. */
+/** Returns the long-term monthly cost of `bill`, without rounding. */
 export function calculateMonthlyRate(bill: ScheduledBill, month: Month): number {
   const { schedule, amount } = bill;
   const { value: recurrence } = schedule.dateCondition;

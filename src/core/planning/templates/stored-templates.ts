@@ -10,7 +10,7 @@ export interface IndexedTemplate {
   index: number;
 }
 
-/** A category's templates, with the unparsed note lines or `goal_def` elements that hold them. */
+/** A category's templates, with the unparsed note lines or `goal_def` elements that contain them. */
 export type StoredTemplates = { items: IndexedTemplate[] } & (
   | { source: 'note'; lines: string[] }
   | {
@@ -36,7 +36,7 @@ const SELECT_TEMPLATE_ROWS_SQL = `
 const settingsSchema = type({ 'source?': 'unknown', 'autoMigrate?': 'unknown' });
 const definitionsSchema = type('unknown[]');
 
-/** `defaultSource` is the source of a category that has no templates and no stored choice. */
+/** Returns the templates of `categoryId`. `defaultSource` applies when it has no templates and no stored source. */
 export function getStoredTemplates(
   database: Database,
   categoryId: string,
@@ -83,8 +83,8 @@ function parseGoalDef(goalDef: string | null): unknown[] {
 }
 
 export function parseDefinitions(definitions: unknown[], ignoredTemplates: Template[]): StoredTemplates {
-  const items = definitions.map((definition, index) => ({
-    template: toTemplate(definition, `Template ${index + 1}`),
+  const items = definitions.map((definition, index): IndexedTemplate => ({
+    template: toTemplate(definition) ?? { type: 'error', line: '', elementNumber: index + 1 },
     index,
   }));
   return { source: 'goalDef', definitions, items, ignoredTemplates };

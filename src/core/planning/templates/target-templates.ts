@@ -8,19 +8,19 @@ import type { CategoryContext } from './template-context';
 /** A template that saves an amount by a month. */
 export type TargetTemplate = TemplateOfType<'by' | 'spend'>;
 
-/** Zero when the target does not repeat. */
+/** Returns the target's repeat interval in months, or 0 when it does not repeat. */
 export function getRepeatMonthCount({ annual, repeat }: TargetTemplate): number {
   return annual ? (repeat || 1) * 12 : (repeat ?? 0);
 }
 
-/** The targets that do not repeat and were due before `month`. */
+/** Lists the targets that do not repeat and were due before `month`. */
 export function listExpiredTargets(templates: readonly Template[], month: Month): TargetTemplate[] {
   return filterTemplates(templates, 'by', 'spend').filter(
     (target) => getRepeatMonthCount(target) === 0 && target.month < month,
   );
 }
 
-/** The months from `month` to the next due month of a target that has not expired. */
+/** Counts the months from `month` to the next due month of `target`, which must not have expired. */
 function countMonthsLeft(target: TargetTemplate, month: Month): number {
   const monthCount = countMonthsBetween(month, target.month);
   const repeatMonthCount = getRepeatMonthCount(target);
@@ -35,7 +35,9 @@ function calculateInstallment(missingAmount: Amount, monthsLeft: number): Amount
   return Math.max(0, Math.round(missingAmount / (monthsLeft + 1)));
 }
 
-/** All `by` targets of a category share its balance. Later ones are prorated to the nearest due month. */
+/**
+ * Returns the combined request of `targets`, which share one balance. Later ones are prorated to the nearest due month.
+ */
 export function calculateByAmount({ month, carried }: CategoryContext, targets: TemplateOfType<'by'>[]): Amount {
   const nearestMonthsLeft = targets.reduce(
     (least, target) => Math.min(least, countMonthsLeft(target, month)),
@@ -54,7 +56,7 @@ export function calculateByAmount({ month, carried }: CategoryContext, targets: 
   return calculateInstallment(requiredBalance - carried, nearestMonthsLeft);
 }
 
-/** Like `by`, but money spent since the `from` month still counts as saved. */
+/** Like `calculateByAmount`, but money spent since `target.from` still counts as saved. */
 export function calculateSpendAmount(context: CategoryContext, target: TemplateOfType<'spend'>): Amount {
   const monthsLeft = countMonthsLeft(target, context.month);
   const elapsedMonthCount = countMonthsBetween(target.from, target.month) - monthsLeft;
@@ -63,7 +65,9 @@ export function calculateSpendAmount(context: CategoryContext, target: TemplateO
   return calculateInstallment(fromMajorUnits(target.amount) - savedAmount, monthsLeft);
 }
 
-/** What the category held in `firstMonth` before spending, plus what was budgeted up to the context's month. */
+/**
+ * Returns the category's balance in `firstMonth` before spending, plus the amounts budgeted until the context's month.
+ */
 function sumFundsSince(context: CategoryContext, firstMonth: Month): Amount {
   const { database, budgetMonth, category, month } = context;
   const { balance = 0, spent = 0 } = findCategory(context.getOtherMonth(firstMonth).groups, category.id) ?? {};

@@ -23,7 +23,7 @@ export interface TemplateForm {
 
 export interface PartitionedTemplates {
   form: TemplateForm;
-  /** The templates that `form.kind` stands for. A refill can be two: the refill and its limit. */
+  /** The templates that `form.kind` represents. A refill can be two: the refill and its limit. */
   mainTemplates: Template[];
   goalTemplates: Template[];
   /** The templates that the form cannot show. A save keeps them. */
@@ -57,7 +57,7 @@ export function partitionTemplates(templates: Template[], currentMonth: Month): 
   };
 }
 
-/** Returns null when the form cannot express everything that `template` does. */
+/** Converts `template` to form fields. Returns null when the form cannot express everything that it does. */
 function toMainFields(template: Template, limit: TemplateLimit | undefined, currentMonth: Month): MainFields | null {
   switch (template.type) {
     case 'simple':
@@ -96,7 +96,7 @@ function toRefillFields(priority: number, limit: TemplateLimit | undefined): Mai
     : null;
 }
 
-/** Uses the shapes that Actual's own editor writes. */
+/** Converts `form` to templates, in the shapes that Actual's own editor writes. */
 export function createMainTemplates(form: TemplateForm): Template[] {
   const { priority } = form;
   const amount = form.amount / AMOUNT_SCALE;

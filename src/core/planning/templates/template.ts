@@ -1,6 +1,8 @@
 import { type } from 'arktype';
 import { isCalendarDate } from '../../foundation/dates/calendar-date';
 import { AMOUNT_SCALE, isValidAmount, roundAmount, type Amount } from '../../foundation/money/amount';
+import type { Month } from '../../foundation/dates/month';
+import { countOccurrences } from './count-occurrences';
 
 /** Bounds the months and weeks that one template makes the app read. */
 const MAX_COUNT = 1200;
@@ -67,7 +69,8 @@ const templateSchema = type.or(
   type({ type: "'remainder'", weight: majorUnits.atLeast(0), 'limit?': limitSchema.or('null') }),
   limitSchema.and({ type: "'limit'" }),
   type({ type: "'goal'", amount: majorUnits }),
-  type({ type: "'error'", line: 'string' }),
+  // `elementNumber` is never stored. It identifies an invalid element of `goal_def`, which has no `line` to quote.
+  type({ type: "'error'", line: 'string', 'elementNumber?': 'number' }),
 );
 
 export type Template = typeof templateSchema.infer;
@@ -75,9 +78,9 @@ export type TemplateOfType<Type extends Template['type']> = Extract<Template, { 
 export type TemplateLimit = typeof limitSchema.infer;
 export type TemplateAdjustment = typeof adjustmentSchema.infer;
 
-/** An invalid `definition` becomes an `error` template that quotes `line` and requests nothing. */
-export function toTemplate(definition: unknown, line: string): Template {
-  return templateSchema.allows(definition) ? definition : { type: 'error', line };
+/** Returns `definition`, or null when it is not a valid template. */
+export function toTemplate(definition: unknown): Template | null {
+  return templateSchema.allows(definition) ? definition : null;
 }
 
 export function filterTemplates<Type extends Template['type']>(
@@ -91,11 +94,33 @@ export function fromMajorUnits(value: number): Amount {
   return roundAmount(value * AMOUNT_SCALE, 1);
 }
 
-/** Changes the magnitude of `amount`. The result is not rounded. */
+/** Returns `amount` with its magnitude adjusted, without rounding. */
 export function applyAdjustment(amount: number, { adjustment, adjustmentType }: TemplateAdjustment): number {
   if (!adjustment || !adjustmentType) {
     return amount;
   }
   const sign = amount < 0 ? -1 : 1;
   return adjustmentType === 'percent' ? amount * (1 + adjustment / 100) : amount + sign * fromMajorUnits(adjustment);
+}
+
+/** Lists the `limit` templates and the `limit` fields of the other `templates`. */
+export function listLimits(templates: readonly Template[]): TemplateLimit[] {
+  return filterTemplates(templates, 'limit', 'simple', 'periodic', 'remainder').flatMap((template) =>
+    template.type === 'limit' ? template : (template.limit ?? []),
+  );
+}
+
+/** Returns the maximum sum of the carried balance and the budgeted amount in `month`. */
+export function calculateLimitAmount({ amount, period, start }: TemplateLimit, month: Month): Amount {
+  const firstDay = `${month}-01`;
+  switch (period) {
+    case 'daily':
+      return fromMajorUnits(amount) * countOccurrences({ startDate: firstDay, unit: 'day', interval: 1 }, month);
+    case 'weekly':
+      return (
+        fromMajorUnits(amount) * countOccurrences({ startDate: start || firstDay, unit: 'week', interval: 1 }, month)
+      );
+    case 'monthly':
+      return fromMajorUnits(amount);
+  }
 }

@@ -5,7 +5,7 @@ import { parseDefinitions, parseNoteLines, type StoredTemplates } from './stored
 import type { Template } from './template';
 import { createGoalTemplates, createMainTemplates, partitionTemplates, type TemplateForm } from './template-form';
 
-/** The note lines or `goal_def` elements at `indexes` give way to `items`. Without an index, `items` go last. */
+/** `items` replace the note lines or `goal_def` elements at `indexes`. Without an index, they are appended. */
 interface Replacement<Item> {
   indexes: number[];
   items: Item[];
@@ -55,7 +55,7 @@ function applyReplacements<Item>(items: Item[], replacements: Replacement<Item>[
   return [...updatedItems, ...additions.flatMap((addition) => addition.items)];
 }
 
-/** Keeps the text that precedes the directive on its line. */
+/** Returns the replacement of the `lines` at `indexes` by `directives`. It keeps the text before the old directive. */
 function createLineReplacement(lines: string[], indexes: number[], directives: string[]): Replacement<string> {
   const prefix = lines[indexes[0] ?? -1]?.split('#')[0] ?? '';
   if (directives.length === 0) {
@@ -64,7 +64,7 @@ function createLineReplacement(lines: string[], indexes: number[], directives: s
   return { indexes, items: directives.map((directive) => prefix + directive) };
 }
 
-/** Keeps the descriptions of the replaced elements. */
+/** Returns the replacement of the `definitions` at `indexes` by `templates`. It keeps their descriptions. */
 function createDefinitionReplacement(
   definitions: unknown[],
   indexes: number[],
@@ -102,7 +102,7 @@ function formatGoalDirectives({ goalAmount }: TemplateForm): string[] {
   return goalAmount === 0 ? [] : [`#goal ${formatNoteAmount(goalAmount)}`];
 }
 
-/** The grammar takes a dot and no grouping, whatever the budget's number format. */
+/** Formats `amount` with a dot and no grouping, which the template syntax requires in every number format. */
 function formatNoteAmount(amount: Amount): string {
   return (amount / AMOUNT_SCALE).toFixed(2).replace('.00', '');
 }

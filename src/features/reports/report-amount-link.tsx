@@ -1,8 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { ReportAmount } from '../../core/reports/figure';
+import type { ReportAmount } from '../../core/reports/report-amount';
 import { Touchable, type TouchableProps } from '../../ui/controls/touchable';
 import { useTranslator } from '../../ui/use-translator';
+import { AmountText } from '../../components/amounts/amount-text';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { ListRow } from '../../ui/lists/list-row';
 
 interface ReportAmountLinkProps extends Pick<TouchableProps, 'aria-label' | 'style' | 'children'> {
   reportAmount: ReportAmount;
@@ -20,5 +24,26 @@ export function ReportAmountLink({ reportAmount, title, ...touchableProps }: Rep
       accessibilityHint={t('Shows the transactions')}
       onPress={() => router.navigate({ pathname: '/transactions', params: { title, ...reportAmount.filter } })}
     />
+  );
+}
+
+export function ReportAmountRow({
+  title,
+  subtitle,
+  reportAmount,
+}: {
+  title: string;
+  subtitle?: string;
+  reportAmount: ReportAmount;
+}): ReactElement {
+  return (
+    <ReportAmountLink reportAmount={reportAmount} title={title}>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        value={<AmountText amount={reportAmount.amount} />}
+        accessory={<Icon source={ICONS.chevronForward} size={16} />}
+      />
+    </ReportAmountLink>
   );
 }

@@ -1,10 +1,9 @@
 import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
-import { findPercentageBase } from './percentage-template';
 import { findTemplateSchedule } from './schedule-template';
 import { listExpiredTargets } from './target-templates';
-import { filterTemplates, type Template } from './template';
+import { filterTemplates, listLimits, type Template } from './template';
 import type { TemplateContext } from './template-context';
-import { listLimits } from './template-limit';
+import { findPercentageBase } from './calculate-requested-amount';
 
 export const MAX_TEMPLATE_COUNT = 100;
 

@@ -9,7 +9,10 @@ export interface ReportAmount {
   filter: TransactionListFilter & Period;
 }
 
-/** Actual counts transfers within the budget too. They add up to 0 unless one side is dated outside `period`. */
+/**
+ * Returns the spending of `sums`. As in Actual, it includes transfers within the budget, which add up to 0 unless one
+ * side is dated outside `period`.
+ */
 export function getTotalSpending(sums: CategorySum[], period: Period): ReportAmount {
   const transferAmount = sumFlow(sums, 'transfer');
   return {

@@ -1,4 +1,4 @@
-import { parseMonthCount, parseRatePercent } from './parse-term-texts';
+import { parseMonthCount, parseRatePercent } from './account-terms';
 
 describe('parseRatePercent', () => {
   it.each([
