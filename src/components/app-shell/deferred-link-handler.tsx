@@ -1,5 +1,5 @@
 import { getLinkingURL } from 'expo-linking';
-import { usePathname, useRouter } from 'expo-router';
+import { usePathname, useRouter, type Href } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { getLinkPath } from '../../core/foundation/links/get-link-path';
@@ -43,7 +43,7 @@ export function DeferredLinkHandler(): null {
 
   useEffect(() => {
     if (isBudgetShown && pathRef.current !== null) {
-      router.navigate(pathRef.current, { withAnchor: true });
+      router.navigate(pathRef.current as Href, { withAnchor: true });
       pathRef.current = null;
     }
   }, [isBudgetShown, router]);

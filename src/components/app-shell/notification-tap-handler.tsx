@@ -1,4 +1,4 @@
-import { useRouter, useSegments } from 'expo-router';
+import { useRouter, useSegments, type Href } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { isRecentInvocation } from '../../core/integrations/shortcuts/invocation';
 import { useServices } from '../../hooks/runtime/use-services';
@@ -8,17 +8,19 @@ const TAB_PATH_PATTERN = /^\/(budget|accounts|calendar|reports|more)(\/|\?|$)/;
 /** Opens the route of a tapped notification, also of the one that launched the app. Mount it once a budget is open. */
 export function NotificationTapHandler(): null {
   const router = useRouter();
-  const areTabsShown = useSegments().includes('(tabs)');
+  const segments: string[] = useSegments();
+  const areTabsShown = segments.includes('(tabs)');
   const { notificationScheduler } = useServices();
   const openPath = useEffectEvent((path: string) => {
+    const href = path as Href;
     if (!TAB_PATH_PATTERN.test(path)) {
       // `navigate` would give new parameters to a form that is already open, and lose its input.
-      router.push(path, { withAnchor: true });
+      router.push(href, { withAnchor: true });
     } else if (areTabsShown) {
-      router.navigate(path, { withAnchor: true });
+      router.navigate(href, { withAnchor: true });
     } else {
       // `navigate` would mount the tabs a second time.
-      router.dismissTo(path, { withAnchor: true });
+      router.dismissTo(href, { withAnchor: true });
     }
   });
   useEffect(() => notificationScheduler.subscribeToTaps((path) => openPath(path)), [notificationScheduler]);

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useRouter, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { DisplayNames } from '../../core/domain/accounts/get-display-names';
 import { getTransactionLabels } from '../../core/domain/accounts/get-transaction-labels';
@@ -29,7 +29,7 @@ export function ScheduledTransactionRow({
   const { id, scheduleId, accountId, name, amount, isEstimate, status, date, occurrenceDate } = transaction;
   const labels = getTransactionLabels(t, transaction, names);
   const accountLabel = accountId === '' ? t('No account') : labels.account;
-  const route =
+  const href: Href =
     status === 'paid'
       ? { pathname: '/edit-transaction', params: { transactionId: id } }
       : { pathname: '/schedule', params: { scheduleId, date: occurrenceDate } };
@@ -40,7 +40,7 @@ export function ScheduledTransactionRow({
       amount={amount}
       isEstimate={isEstimate}
       status={describeScheduleStatus(t, status, date, today, dateFormat)}
-      onPress={() => router.navigate(route)}
+      onPress={() => router.navigate(href)}
     />
   );
 }

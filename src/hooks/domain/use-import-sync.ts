@@ -6,36 +6,39 @@ import { syncBanks } from '../../core/runtime/background/sync-banks';
 import { useBudgetSession } from '../runtime/use-budget-session';
 import { useRuntime } from '../runtime/use-runtime';
 
-interface SyncScope {
+interface ImportRunScope {
   includesWallet?: boolean;
   includesBanks?: boolean;
   /** Limits bank sync to one account. */
   accountId?: string;
 }
 
-type SyncResult = BankSyncResult & WalletSyncResult;
+type ImportRunResult = BankSyncResult & WalletSyncResult;
 
-interface SyncCallbacks {
-  onSuccess?: (result: SyncResult) => void;
+interface ImportRunCallbacks {
+  onSuccess?: (result: ImportRunResult) => void;
   onError?: (error: Error) => void;
 }
 
-interface ImportSync extends Pick<UseMutationResult<SyncResult>, 'data' | 'error' | 'isPending'> {
-  /** Does nothing while a sync of the same scope runs, because providers allow few requests a day. */
-  startSync: (scope: SyncScope) => void;
+interface ImportRun extends Pick<UseMutationResult<ImportRunResult>, 'data' | 'error' | 'isPending'> {
+  /** Does nothing while a run with the same `scope` is pending, because providers allow few requests a day. */
+  startSync: (scope: ImportRunScope) => void;
 }
 
-const MUTATION_KEY = ['importSync'];
+const MUTATION_KEY = ['importRun'];
 
-/** Syncs run one after another. The wallet is first, because it also works offline. */
-export function useImportSync(callbacks: SyncCallbacks = {}): ImportSync {
+/**
+ * Returns a mutation that runs the wallet import and bank sync. Runs are serialized. The wallet is first, because it also
+ * works offline.
+ */
+export function useImportSync(callbacks: ImportRunCallbacks = {}): ImportRun {
   const queryClient = useQueryClient();
   const runtime = useRuntime();
   const session = useBudgetSession();
-  const { data, error, isPending, mutate } = useMutation<SyncResult, Error, SyncScope>({
+  const { data, error, isPending, mutate } = useMutation<ImportRunResult, Error, ImportRunScope>({
     ...callbacks,
     mutationKey: MUTATION_KEY,
-    scope: { id: 'importSync' },
+    scope: { id: 'importRun' },
     async mutationFn({ includesWallet, includesBanks, accountId }) {
       if (includesWallet) {
         // A record can then match a transaction from another device. After a failed sync the import still runs.
@@ -52,7 +55,7 @@ export function useImportSync(callbacks: SyncCallbacks = {}): ImportSync {
     },
   });
 
-  function startSync(scope: SyncScope): void {
+  function startSync(scope: ImportRunScope): void {
     const runningCount = queryClient.isMutating({
       mutationKey: MUTATION_KEY,
       predicate: ({ state }) => JSON.stringify(state.variables) === JSON.stringify(scope),

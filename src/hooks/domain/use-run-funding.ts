@@ -1,6 +1,7 @@
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
+import { getMonth } from '../../core/foundation/dates/month';
 import { describeFundingMoves } from '../../core/planning/funding/describe-funding-moves';
-import { getFundingRunTitle, runFundingNow } from '../../core/planning/funding/run-funding';
+import { runFundingNow } from '../../core/planning/funding/run-funding';
 import { showToast } from '../../ui/feedback/show-toast';
 import { useTranslator } from '../../ui/use-translator';
 import { useBudgetCommands } from '../data/use-budget-commands';
@@ -13,12 +14,12 @@ import { useToday } from '../runtime/use-today';
 export function useRunFunding(): () => void {
   const t = useTranslator();
   const { haptics } = useServices();
-  const today = useToday();
+  const month = getMonth(useToday());
   const { runCommand, showUndoToast } = useBudgetCommands();
   const { database } = useBudgetSession().budget;
   const { formatAmount } = useMoneyFormatter();
   return () => {
-    const run = runCommand(getFundingRunTitle(today), runFundingNow);
+    const run = runCommand({ type: 'runFunding', month }, runFundingNow);
     if (run?.result.length === 0) {
       showToast(t('Nothing to move. Each category is funded for this month, or its source is empty.'));
     } else if (run?.historyEntryId) {

@@ -1,6 +1,7 @@
 import { usePreventRemove, useRouter } from 'expo-router';
 import { useRef, useState } from 'react';
-import { createDiscardConfirmation } from '../../ui/controls/discard-confirmation';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import type { Confirmation } from '../../ui/controls/controls';
 import { useTranslator } from '../../ui/use-translator';
 import { useServices } from '../runtime/use-services';
 import { useConfirmAction } from './use-confirm-action';
@@ -58,4 +59,8 @@ export function useForm(hasUnsavedInput: boolean, onClose?: () => void): Form {
       }
     },
   };
+}
+
+function createDiscardConfirmation(t: Translator): Confirmation {
+  return { title: t('Discard changes?'), confirmLabel: t('Discard'), isDestructive: true };
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useTranslator } from '../../ui/use-translator';
 import { useServices } from './use-services';
 
 interface NotificationPermission {
@@ -9,6 +10,7 @@ interface NotificationPermission {
 
 /** Returns the permission, and reads it again in the foreground, because it can change in the system Settings. */
 export function useNotificationPermission(): NotificationPermission {
+  const t = useTranslator();
   const { notificationScheduler, appLifecycle } = useServices();
   const [isGranted, setIsGranted] = useState<boolean | null>(null);
   useEffect(() => {
@@ -18,5 +20,5 @@ export function useNotificationPermission(): NotificationPermission {
     void readPermission();
     return appLifecycle.subscribe(readPermission);
   }, [notificationScheduler, appLifecycle]);
-  return { isGranted, requestPermission: async () => setIsGranted(await notificationScheduler.requestPermission()) };
+  return { isGranted, requestPermission: async () => setIsGranted(await notificationScheduler.requestPermission(t)) };
 }

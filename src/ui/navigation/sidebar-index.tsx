@@ -1,16 +1,16 @@
-import { Stack, useIsFocused, useRouter } from 'expo-router';
+import { Stack, useIsFocused, useRouter, type Href } from 'expo-router';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../theme/create-styles';
-import { RetainedView } from '../layout/retained-view';
 import { Text } from '../elements/text';
+import { RetainedView } from '../layout/retained-view';
+import { createStyles } from '../theme/create-styles';
 import { useWindowClass } from '../theme/use-window-class';
 
 interface SidebarIndexProps {
   title: string;
   headerRight?: () => ReactElement;
   /** Opens when the tab's first visit is in a wide window. */
-  initialDetailPath: string;
+  initialDetailPath: Href;
   /** Fills the detail pane while nothing is selected. */
   emptyDetailText: string;
   children: ReactNode;

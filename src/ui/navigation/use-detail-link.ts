@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useRouter, type Href } from 'expo-router';
 import { createContext, use } from 'react';
 
 interface SidebarState {
@@ -10,7 +10,7 @@ interface SidebarState {
 export const SidebarContext = createContext<SidebarState | null>(null);
 
 /** Returns the props of a row that opens `path`. In a sidebar it replaces the detail, so the stack does not grow. */
-export function useDetailLink(path: string): { isSelected: boolean; onPress: () => void } {
+export function useDetailLink(path: Extract<Href, string>): { isSelected: boolean; onPress: () => void } {
   const router = useRouter();
   const detailPath = use(SidebarContext)?.detailPath ?? null;
   return {
