@@ -27,16 +27,16 @@ function createClient({ isAutomatic = true } = {}) {
   return client;
 }
 
-function insertManualTransaction({ budget }, name, fields) {
+function insertManualTransaction({ budget }, name, fields = {}) {
   return insertTransaction(budget, { amount: -2000, payeeId: insertPayee(budget, { name }), ...fields });
 }
 
-function importMessage({ budget }, merchant, fields) {
+function importMessage({ budget }, merchant, fields = {}) {
   const text = `You spent $20.00 at ${merchant} with card ending 4410.`;
   return importBankMessage(budget, { invocationId: '1', text, ...fields });
 }
 
-function logTap({ budget, accountId }, fields) {
+function logTap({ budget, accountId }, fields = {}) {
   return logTransaction(budget, { invocationId: '1', amountText: '20.00', merchant: 'Kiosk', accountId, ...fields });
 }
 

@@ -31,7 +31,7 @@ function createOtherClient({ budget, accountId }) {
 }
 
 /** Inserts a transaction as the official app's bank sync stores it. */
-function insertOfficialImport({ budget }, amount, fields) {
+function insertOfficialImport({ budget }, amount, fields = {}) {
   const record = createBankRecord({ amount: String(amount / 100), ...fields });
   const { transactionId: importedId, date, payeeName: importedPayee, booked: isCleared } = record;
   insertTransaction(budget, {

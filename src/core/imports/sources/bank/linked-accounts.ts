@@ -1,8 +1,9 @@
 import { createAccount } from '../../../domain/accounts/create-account';
-import { findAccountNameError } from '../../../domain/accounts/update-account';
+import { validateAccountName } from '../../../domain/accounts/update-account';
 import type { Amount } from '../../../foundation/money/amount';
 import type { Change } from '../../../storage/changes/change';
 import type { Database } from '../../../storage/database/database';
+import type { SyncedTables } from '../../../storage/database/synced-tables';
 import { getSyncOption } from '../../import-preferences';
 import { BANK_PROVIDERS, type BankAccount, type BankProvider } from './bank-sync-client';
 
@@ -23,7 +24,7 @@ export interface LinkedAccount extends Pick<BankAccount, 'externalId' | 'bankId'
 
 /** Returns the open accounts that are linked to a bank. */
 export function listLinkedAccounts(database: Database): LinkedAccount[] {
-  const rows = database.selectRows<ActualTables['accounts'] & Pick<LinkedAccount, 'bankId' | 'bankName'>>(
+  const rows = database.selectRows<SyncedTables['accounts'] & Pick<LinkedAccount, 'bankId' | 'bankName'>>(
     `SELECT accounts.*, banks.bank_id AS bankId, banks.name AS bankName
      FROM accounts LEFT JOIN banks ON banks.id = accounts.bank
      WHERE accounts.tombstone = 0 AND closed = 0 AND account_id IS NOT NULL
@@ -67,8 +68,13 @@ export function linkSimpleFinAccount(change: Change, bankAccount: BankAccount, a
 export function getUnusedAccountName(database: Database, preferredName: string): string {
   const baseName = preferredName.trim() || 'Account';
   let name = baseName;
-  for (let number = 2; findAccountNameError(database, name)?.code === 'duplicateName'; number += 1) {
+  for (let number = 2; isAccountNameUsed(database, name); number += 1) {
     name = `${baseName} ${number}`;
   }
   return name;
+}
+
+function isAccountNameUsed(database: Database, name: string): boolean {
+  const result = validateAccountName(database, name);
+  return !result.isOk && result.rejection === 'duplicateName';
 }
