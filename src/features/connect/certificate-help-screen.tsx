@@ -78,10 +78,10 @@ export function CertificateHelpScreen(): ReactElement {
   const styles = useStyles();
   return (
     <ScrollScreen>
-      {listHelpTopics(t).map(({ title, paragraphs }) => (
-        <Section key={title} title={title}>
-          {paragraphs.map((paragraph) => (
-            <Text key={paragraph} variant="secondary" selectable style={styles.paragraph}>
+      {listHelpTopics(t).map(({ title, paragraphs }, topicIndex) => (
+        <Section key={topicIndex} title={title}>
+          {paragraphs.map((paragraph, paragraphIndex) => (
+            <Text key={paragraphIndex} variant="secondary" selectable style={styles.paragraph}>
               {paragraph}
             </Text>
           ))}

@@ -2,17 +2,24 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createBudgetWithCurrency } from '../../../test/support/create-budget-with-currency';
 import { pressButton, renderApp } from '../../../test/support/render-app';
 
-const US_DEVICE = { deviceInfo: { appVersion: '1.2.3', systemVersion: 'iOS 18.2', getCurrencyCode: () => 'USD' } };
+const DEVICE_SERVICES = {
+  deviceInfo: { appVersion: '1.2.3', systemVersion: 'iOS 18.2', getCurrencyCode: () => 'USD' },
+};
 
 describe('Support & Diagnostics', () => {
-  it('shares the report that it shows', async () => {
+  it('shows the app version', async () => {
+    await renderApp(createBudgetWithCurrency().budget, '/support', DEVICE_SERVICES);
+
+    expect(await screen.findByText('1.2.3')).toBeOnTheScreen();
+  });
+
+  it('shares the report as text', async () => {
     const shareText = jest.fn();
-    await renderApp(createBudgetWithCurrency().budget, '/support', { ...US_DEVICE, shareText });
+    await renderApp(createBudgetWithCurrency().budget, '/support', { ...DEVICE_SERVICES, shareText });
     await waitFor(() => expect(screen.getByRole('button', { name: 'Share Report' })).toBeEnabled());
 
     await pressButton('Share Report');
 
-    expect(screen.getByText('1.2.3')).toBeOnTheScreen();
     expect(shareText).toHaveBeenCalledWith(expect.stringContaining('- App version: 1.2.3'));
   });
 

@@ -6,7 +6,6 @@ export interface TabNavigatorProps {
 }
 
 export interface MenuAction {
-  /** Unique within its menu. */
   title: string;
   icon?: IconSource;
   isChecked?: boolean;
@@ -15,7 +14,6 @@ export interface MenuAction {
 }
 
 export interface Submenu {
-  /** Unique within its menu. */
   title: string;
   icon?: IconSource;
   sections: MenuAction[][];
