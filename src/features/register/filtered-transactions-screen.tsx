@@ -20,7 +20,7 @@ import { useTranslator } from '../../ui/use-translator';
 import { SelectionBar } from './selection-bar';
 import { TransactionList } from './transaction-list';
 
-/** The transactions behind a figure on another screen, with their total. */
+/** Shows the transactions that match `filter`, with their total. */
 export function FilteredTransactionsScreen({ filter }: { filter: TransactionListFilter }): ReactElement {
   const t = useTranslator();
   const styles = useStyles();

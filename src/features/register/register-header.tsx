@@ -24,7 +24,7 @@ import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { UpcomingSection } from './upcoming-section';
 
-/** `account` is undefined for All Accounts. */
+/** Shows the balances and upcoming transactions of `account`, or of all accounts when it is undefined. */
 export function RegisterHeader({ account }: { account: Account | undefined }): ReactElement {
   const t = useTranslator();
   const styles = useStyles();

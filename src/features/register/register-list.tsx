@@ -74,7 +74,7 @@ interface RegisterListProps {
   showsRunningBalance?: boolean;
 }
 
-/** The transactions of a register or a search, and the selection bar. */
+/** Shows the transactions of a register or a search, and the selection bar. */
 export function RegisterList({
   filter,
   selection,

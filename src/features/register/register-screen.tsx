@@ -29,7 +29,7 @@ const SHOW_RUNNING_BALANCE: Setting<boolean> = {
   defaultValue: false,
 };
 
-/** `accountId` is null for All Accounts. */
+/** Shows the register of `accountId`, or of all accounts when it is null. */
 export function RegisterScreen({ accountId }: { accountId: string | null }): ReactElement {
   const t = useTranslator();
   const readableWidth = useReadableWidth();

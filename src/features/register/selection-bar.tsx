@@ -34,7 +34,7 @@ interface BarAction {
   onPress: () => void;
 }
 
-/** The count and total of the selected transactions, and the commands for them. */
+/** Shows the count and total of the selected transactions, and the commands for them. */
 export function SelectionBar({ selection, selectableItems }: SelectionBarProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
@@ -142,7 +142,7 @@ interface SelectAllButtonProps {
   onSelect: (transactionIds: string[]) => void;
 }
 
-/** Adds the newest `items` to `selectedIds`, which can hold the matches of an earlier search. */
+/** Adds the newest `items` to `selectedIds`, which can contain the matches of an earlier search. */
 function SelectAllButton({ items, selectedIds, onSelect }: SelectAllButtonProps): ReactElement {
   const t = useTranslator();
   const newestIds = items.slice(0, MAX_BULK_ROW_COUNT).map(({ id }) => id);

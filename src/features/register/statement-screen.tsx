@@ -12,7 +12,7 @@ import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { TransactionList } from './transaction-list';
 
-/** The transactions of one credit card statement. */
+/** Shows the transactions of one credit card statement. */
 export function StatementScreen({ accountId, month }: { accountId: string; month: string }): ReactElement {
   const t = useTranslator();
   const styles = useStyles();

@@ -48,7 +48,7 @@ export function StatusMark({ status, onPress }: { status: TransactionStatus; onP
   );
 }
 
-/** A square, so that it cannot be mistaken for the round cleared mark that it replaces. The row has the label. */
+/** Shows `isSelected` as a square, unlike the round status mark. The row has the accessibility label. */
 export function SelectionMark({ isSelected, onPress }: { isSelected: boolean; onPress?: () => void }): ReactElement {
   return (
     <View aria-hidden>

@@ -24,8 +24,8 @@ interface SwipeActionsProps {
 const HIT_SLOP = { left: -SPACING.xl };
 
 /**
- * A swipe from the start changes the status at once. A swipe from the end reveals Delete, which takes a tap. Both are
- * hidden from screen readers, which use the row's accessibility actions.
+ * Adds swipes to a row: one from the start changes the status, and one from the end reveals Delete. Both are hidden
+ * from screen readers, which use the row's accessibility actions.
  */
 export function SwipeActions({
   transactionId,

@@ -106,7 +106,7 @@ export function TransactionList({
   );
 }
 
-/** A component, so that the date is not formatted again in each call of `renderItem`. */
+/** Shows `storedDate`. It is a component, so that the date is not formatted again in each call of `renderItem`. */
 function DateHeading({ storedDate, today }: { storedDate: number; today: CalendarDate }): ReactElement {
   const t = useTranslator();
   const { dateFormat } = useDisplayPreferences();

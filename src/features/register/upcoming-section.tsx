@@ -23,7 +23,7 @@ const SHOW_UPCOMING: Setting<boolean> = { key: 'showUpcoming', schema: type('boo
 const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 20;
 
-/** `accountId` is null for All Accounts. */
+/** Shows the upcoming scheduled transactions of `accountId`, or of all accounts when it is null. */
 export function UpcomingSection({ accountId }: { accountId: string | null }): ReactElement | null {
   const t = useTranslator();
   const styles = useStyles();

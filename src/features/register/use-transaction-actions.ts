@@ -40,7 +40,7 @@ const REJECTION_TEXTS: Record<ActionRejection, LazyText> = {
   split: (t) => t('A split can’t be linked as a transfer.'),
 };
 
-/** Returns false, which is the result of a refused action. */
+/** Shows `rejection` in a toast. Returns false, which is the result of a rejected action. */
 function showRejection(t: Translator, rejection: ActionRejection): false {
   showErrorToast(REJECTION_TEXTS[rejection](t));
   return false;
@@ -58,7 +58,10 @@ interface TransactionActions {
   linkPair: () => Promise<boolean>;
 }
 
-/** The commands for one row or a selection. Each asks before it changes a reconciled transaction, and offers Undo. */
+/**
+ * Returns the commands for one row or a selection. Each asks before it changes a reconciled transaction, and offers
+ * Undo.
+ */
 export function useTransactionActions(transactions: Transaction[]): TransactionActions {
   const t = useTranslator();
   const { database } = useBudgetSession().budget;

@@ -30,7 +30,7 @@ interface Decision {
   description: ChangeDescription;
 }
 
-/** Undo is a row of the screen, because a toast would cover the next transaction's suggestions. */
+/** Shows one uncategorized transaction at a time. Undo is a row, because a toast would cover the suggestions. */
 export function ReviewUncategorizedScreen(): ReactElement {
   const t = useTranslator();
   const styles = useStyles();

@@ -21,7 +21,7 @@ import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
 import { ColorPicker } from './color-picker';
 
-/** `tagName` is null for a new tag. */
+/** Edits the tag `tagName`, or creates a tag when it is null. */
 export function TagEditorScreen({ tagName }: { tagName: string | null }): ReactElement {
   const t = useTranslator();
   const { budget, syncScheduler } = useBudgetSession();

@@ -48,7 +48,7 @@ describe('the amount', () => {
   it.each([
     ['USD', -150],
     ['JPY', -15000],
-  ])('with cents-first entry in %s, saves the keys 150 as %i', async (defaultCurrencyCode, amount) => {
+  ])('with cents-first input in %s, saves the keys 150 as %i', async (defaultCurrencyCode, amount) => {
     const { budget } = createHousehold();
     setPreferences(budget, { defaultCurrencyCode });
     const { runtime } = await renderNew(budget);

@@ -39,7 +39,7 @@ import {
   type TransactionForm,
 } from './transaction-form';
 
-/** `parameters` is a new object for each link that arrives while the form is open. Accepting it starts a new form. */
+/** Shows the form for a new transaction. `parameters` is a new object for each link that arrives while it is open. */
 export function AddTransactionScreen({ parameters = {} }: { parameters?: LinkParameters }): ReactElement {
   const [accepted, setAccepted] = useState({ parameters, formKey: 0 });
   // The quick action has no parameters, and only shows the open form.
@@ -162,7 +162,7 @@ function NewTransactionForm({ parameters, newParameters, onAcceptLink }: NewTran
   );
 }
 
-/** The user's edits come first, then the rules, then the payee's history and the defaults. */
+/** Returns the form in which `edits` override the rules, which override the payee's history and the defaults. */
 function useCompletedForm(edits: FormEdits, lastAccountId: string | null): TransactionForm {
   const today = useToday();
   const [usesPayeeHistory] = useSetting(CATEGORY_FROM_PAYEE_HISTORY);
@@ -179,7 +179,7 @@ function useCompletedForm(edits: FormEdits, lastAccountId: string | null): Trans
   return edits.categoryId === undefined && form.categoryId === null ? { ...form, categoryId: lastCategoryId } : form;
 }
 
-/** Null until the device has a position, and when it cannot find one. Nothing waits for it. */
+/** Returns the device's position while `isEnabled`, or null while it is unknown. */
 function useCurrentLocation(isEnabled: boolean): Coordinates | null {
   const { locationProvider, appLifecycle } = useServices();
   const { data, isSuccess, isFetching, refetch } = useQuery({
@@ -187,7 +187,7 @@ function useCurrentLocation(isEnabled: boolean): Coordinates | null {
     queryFn: () => locationProvider.getCurrentLocation(),
     enabled: isEnabled,
   });
-  // The phone can be somewhere else when the app returns to the foreground.
+  // The device can be somewhere else when the app returns to the foreground.
   useEffect(
     () =>
       appLifecycle.subscribe((isForeground) => {

@@ -21,7 +21,7 @@ export function createAmountField(amount: Amount = 0): AmountField {
   return { input: createAmountInput(Math.abs(amount)), isOutflow: amount <= 0 };
 }
 
-/** The field as if the user had typed `amount`, so Hide Balances does not mask it. */
+/** Returns the field as if the user had typed `amount`, so Hide Balances does not mask it. */
 export function createTypedAmountField(amount: Amount): AmountField {
   const { input, isOutflow } = createAmountField(amount);
   return { input: createTypedInput(input.expression || '0'), isOutflow };
@@ -36,13 +36,15 @@ export function evaluateAmountField({ input, isOutflow }: AmountField): AmountEv
   return evaluation.isOk && isOutflow ? createSuccess(negateAmount(evaluation.value)) : evaluation;
 }
 
-/** Zero while the expression is invalid. */
+/** Returns the signed amount of `field`, or 0 while its expression is invalid. */
 export function getFieldAmount(field: AmountField): Amount {
   const evaluation = evaluateAmountField(field);
   return evaluation.isOk ? evaluation.value : 0;
 }
 
-/** It differs from `field.isOutflow` when the expression is negative: an outflow of "5−8" is an inflow of 3. */
+/**
+ * Returns whether `field` evaluates to an outflow. A negative expression, such as "5−8", reverses `field.isOutflow`.
+ */
 export function isOutflowResult(field: AmountField): boolean {
   const amount = getFieldAmount(field);
   return amount === 0 ? field.isOutflow : amount < 0;
@@ -52,7 +54,7 @@ export function reverseAmountField(field: AmountField): AmountField {
   return { ...field, isOutflow: !field.isOutflow };
 }
 
-/** A leading + or − chooses the direction. In the expression, the minus would turn an outflow into an inflow. */
+/** Applies `key` to `field`. A leading + or − sets the direction and does not become part of the expression. */
 export function applyFieldKey(field: AmountField, key: AmountKey, mode: EntryMode): AmountField {
   if (key === 'sign') {
     return reverseAmountField(field);

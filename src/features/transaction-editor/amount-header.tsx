@@ -73,7 +73,7 @@ export function AmountHeader({ field, isActive, onPress, onPaste }: AmountHeader
   );
 }
 
-/** The amount in the clipboard's `text`, or the reason why it cannot be used. */
+/** Returns the amount in the clipboard's `text`, or the reason why it cannot be used. */
 function readPastedAmount(t: Translator, text: string, options: AmountTextOptions): Result<Amount, string> {
   const result = parseAmountText(text, options);
   if (!result.isOk) {

@@ -10,7 +10,9 @@ import {
   type TransactionForm,
 } from './transaction-form';
 
-/** The form of a new transaction: the user's `edits`, and in every other field the rules' result or the default. */
+/**
+ * Returns the form of a new transaction: the user's `edits`, and in every other field the rules' result or the default.
+ */
 export function applyRulesToForm(defaults: TransactionForm, edits: FormEdits, runRules: RunRules): TransactionForm {
   const draft = toTransactionDraft({ ...defaults, ...edits });
   const result = runRules(draft);

@@ -7,7 +7,7 @@ import { evaluateAmountField, isAmountFieldEmpty, isOutflowResult } from './amou
 import { calculateRemainder } from './split-lines';
 import { MAX_NOTES_LENGTH, type TransactionForm } from './transaction-form';
 
-/** The labels of a form or of one of its lines. A row that a sync has deleted is named as such. */
+/** Returns the labels of a form or of one of its lines. A row that a sync has deleted is named as such. */
 export function getFieldLabels(
   t: Translator,
   { accountId, amount, payee, categoryId }: Pick<TransactionForm, 'accountId' | 'amount' | 'payee' | 'categoryId'>,
@@ -19,7 +19,7 @@ export function getFieldLabels(
     { accountId, amount: isOutflowResult(amount) ? -1 : 1, payeeId, categoryId },
     names,
   );
-  // The form of an off-budget account edits the category of the transfer's other side.
+  // The form of an off-budget account edits the category of the transfer's counterpart.
   const transferAccountId = names.payees[payeeId ?? '']?.transferAccountId;
   const { category, isUncategorized } =
     transferAccountId && names.accounts[accountId]?.isOffBudget
@@ -33,7 +33,7 @@ export function getFieldLabels(
   };
 }
 
-/** Why the form cannot be saved, in few enough words to fit beside Save. A split's remainder is reported separately. */
+/** Returns why `form` cannot be saved, short enough to fit beside Save. A split's remainder is reported separately. */
 export function findFormError(t: Translator, form: TransactionForm, names: DisplayNames): string | null {
   const rows = [form, ...form.lines];
   const payees = rows.flatMap((row) => row.payee ?? []);

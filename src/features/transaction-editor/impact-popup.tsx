@@ -19,7 +19,7 @@ import { SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../ui/use-translator';
 
-/** More rows would not fit above the toast on a small phone. */
+/** More rows would not fit above the toast on a small screen. */
 const MAX_ROW_COUNT = 8;
 const MAX_LARGE_TEXT_ROW_COUNT = 2;
 

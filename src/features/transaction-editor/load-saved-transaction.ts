@@ -14,7 +14,7 @@ export interface SavedTransaction {
   form: TransactionForm;
 }
 
-/** The id of a split line loads the whole split. Returns null unless the transaction is live. */
+/** Loads `transactionId` for the editor, or the whole split for a split line. Returns null unless it is live. */
 export function loadSavedTransaction(database: Database, transactionId: string): SavedTransaction | null {
   const row = findTransaction(database, transactionId);
   const transaction = row?.parentId ? findTransaction(database, row.parentId) : row;
@@ -30,7 +30,7 @@ export function loadSavedTransaction(database: Database, transactionId: string):
   };
 }
 
-/** Returns `row` with the category of its transfer counterpart, when that side holds the category. */
+/** Returns `row` with the category of its transfer counterpart, when that side stores the category. */
 function resolveCategory(database: Database, row: Transaction): Transaction {
   return getCategorySide(database, row.accountId, row.payeeId) === 'counterpart'
     ? { ...row, categoryId: findTransaction(database, row.transferId)?.categoryId ?? null }

@@ -65,7 +65,7 @@ function listUnknownNames(t: Translator, parameters: LinkParameters): string[] {
     .map((key) => t('“{{name}}”', { name: key.slice(0, MAX_UNKNOWN_NAME_LENGTH) }));
 }
 
-/** An outflow unless the text starts with "+", which a URL that does not escape it delivers as a space. */
+/** Parses `text` as an outflow, unless it starts with "+" or with the space that an unescaped "+" decodes to. */
 function parseAmount(text: string): FormEdits | null {
   const [, sign, digits = ''] = /^([-+ ]?)(\d*(?:\.\d\d?)?)$/.exec(text) ?? [];
   const evaluation = evaluateAmountExpression(digits);

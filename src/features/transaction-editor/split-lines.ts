@@ -11,7 +11,7 @@ import type { FormEdits, SplitLineForm, TransactionForm } from './transaction-fo
 /** Identifies the transaction's own amount where a line's id could stand. */
 export const TOTAL_FIELD_ID = 'total';
 
-/** Opens two empty lines. The first inherits the category. */
+/** Returns two empty split lines. The first has the category of `form`. */
 export function startSplit(form: TransactionForm): SplitLineForm[] {
   const firstLine = { ...createSplitLine(form), categoryId: form.categoryId };
   return [firstLine, createSplitLine({ ...form, lines: [firstLine] })];
@@ -53,7 +53,7 @@ function retainLines(form: TransactionForm, lines: SplitLineForm[]): FormEdits {
   return { lines: [], categoryId, ...(payee && { payee }), ...(notes && { notes: `${form.notes} ${notes}`.trim() }) };
 }
 
-/** The part of the total that no line has. It is zero without a split. */
+/** Returns the part of the total that no line has. It is zero without a split. */
 export function calculateRemainder({ amount, lines }: TransactionForm): Amount {
   return lines.length === 0 ? 0 : getFieldAmount(amount) - sumAmounts(lines, (line) => getFieldAmount(line.amount));
 }

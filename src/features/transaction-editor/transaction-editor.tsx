@@ -54,7 +54,7 @@ interface TransactionEditorProps {
   onSave: (form: TransactionForm) => void;
 }
 
-/** The page that Add Transaction and Edit Transaction share. */
+/** Shows the page that Add Transaction and Edit Transaction share. */
 export function TransactionEditor({
   form,
   formError,

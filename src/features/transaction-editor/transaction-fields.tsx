@@ -29,7 +29,7 @@ interface TransactionFieldsProps {
   onFocus: () => void;
 }
 
-/** The card with the payee, the category or split, the account and the date. */
+/** Shows the card with the payee, the category or split, the account and the date. */
 export function TransactionFields({
   form,
   hasCategory,

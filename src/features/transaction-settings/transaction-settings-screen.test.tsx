@@ -8,7 +8,7 @@ import { getPreference } from '../../core/domain/preferences/preferences';
 import { CENTS_FIRST_ENTRY } from '../../core/domain/transactions/transaction-settings';
 
 describe('Transactions & Automation', () => {
-  it('turns on cents-first entry', async () => {
+  it('turns on cents-first input', async () => {
     const { runtime } = await renderApp(createTestBudget(), '/transaction-settings');
 
     await fireEvent(screen.getByLabelText('Cents-First Entry'), 'valueChange', true);

@@ -17,24 +17,24 @@ export const NEARBY_RADIUS_METERS = 200;
 const EARTH_RADIUS_METERS = 6_371_000;
 const MAX_DATE_MS = 253_402_214_400_000;
 
-/** No screen lists these, because they or their payee were deleted. */
+/** Selects the locations that are deleted or whose payee is deleted. */
 const REMOVED_LOCATION_IDS_SQL = `
   SELECT id FROM payee_locations WHERE tombstone = 1 OR payee_id NOT IN (
     SELECT m.id FROM payee_mapping m JOIN payees p ON p.id = m.targetId WHERE p.tombstone = 0)`;
 
-/** Sync compares only timestamps, so a logged value can be replaced. An unsent one then never leaves the phone. */
+/** Sync compares only timestamps, so a logged value can be replaced. An unsent value is then never sent. */
 export const ERASE_REMOVED_COORDINATES_STATEMENTS = [
   `UPDATE payee_locations SET latitude = NULL, longitude = NULL WHERE id IN (${REMOVED_LOCATION_IDS_SQL})`,
   `UPDATE messages_crdt SET value = '${serializeValue(null)}'
    WHERE dataset = 'payee_locations' AND "column" IN ('latitude', 'longitude') AND "row" IN (${REMOVED_LOCATION_IDS_SQL})`,
 ];
 
-/** Budget files have the table from Actual 26.4. */
+/** Returns whether `database` has the table `payee_locations`, which Actual 26.4 added. */
 export function canStorePayeeLocations(database: Database): boolean {
   return getWritableColumns(database).has('payee_locations');
 }
 
-/** By payee name, then newest first. A merged payee's locations belong to the payee that it was merged into. */
+/** Returns the locations by payee name, then newest first. Those of a merged payee belong to the merge target. */
 export function listPayeeLocations(database: Database): PayeeLocation[] {
   if (!canStorePayeeLocations(database)) {
     return [];
@@ -47,7 +47,7 @@ export function listPayeeLocations(database: Database): PayeeLocation[] {
     ORDER BY p.name COLLATE NOCASE, p.id, l.created_at DESC`);
 }
 
-/** The payees with a location within `NEARBY_RADIUS_METERS`, nearest first. */
+/** Returns the payees with a location within `NEARBY_RADIUS_METERS`, nearest first. */
 export function listNearbyPayeeIds(database: Database, coordinates: Coordinates | null): string[] {
   if (coordinates === null) {
     return [];
@@ -60,7 +60,7 @@ export function listNearbyPayeeIds(database: Database, coordinates: Coordinates 
   return [...new Set(payeeIds)];
 }
 
-/** Does nothing for a transfer, or when the payee already has a location nearby. */
+/** Stores `coordinates` for `payeeId`, unless it is a transfer payee or already has a location nearby. */
 export function recordPayeeLocation(change: Change, payeeId: string | null, coordinates: Coordinates): void {
   const { database } = change;
   const payee = findPayee(database, payeeId);
@@ -76,7 +76,7 @@ export function recordPayeeLocation(change: Change, payeeId: string | null, coor
 
 /**
  * Deletes `locationIds`. The coordinates of every removed location are cleared on all devices, and erased from this
- * phone's log and history, so the change cannot be undone.
+ * device's log and history, so the change cannot be undone.
  */
 export function deletePayeeLocations(change: Change, locationIds: readonly string[]): void {
   const { database } = change;
@@ -90,12 +90,12 @@ export function deletePayeeLocations(change: Change, locationIds: readonly strin
   change.historyListeners.push(() => eraseLocationHistory(database, removedIds));
 }
 
-/** Of the recorded writes to `locationIds`, keeps only the deletions, which a recovery may have to repeat. */
+/** Removes the writes to `locationIds` from history, except deletions, which a recovery may have to repeat. */
 function eraseLocationHistory(database: Database, locationIds: Set<string>): void {
-  const entries = database.selectRows<{ id: number; rowChangesJson: string }>(
+  const historyEntries = database.selectRows<{ id: number; rowChangesJson: string }>(
     `SELECT id, row_changes AS rowChangesJson FROM client_history WHERE instr(row_changes, '"payee_locations"')`,
   );
-  for (const { id, rowChangesJson } of entries) {
+  for (const { id, rowChangesJson } of historyEntries) {
     const rowChanges = (JSON.parse(rowChangesJson) as RowChange[]).flatMap((rowChange) => {
       if (!locationIds.has(rowChange.rowId)) {
         return rowChange;
@@ -107,7 +107,7 @@ function eraseLocationHistory(database: Database, locationIds: Set<string>): voi
   }
 }
 
-/** The haversine formula. */
+/** Returns the distance between `first` and `second` by the haversine formula. */
 function calculateDistanceMeters(first: Coordinates, second: Coordinates): number {
   const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
   const latitudeTerm = Math.sin(toRadians(second.latitude - first.latitude) / 2) ** 2;

@@ -13,7 +13,7 @@ const LIVE_PAYEES_SQL = `
   FROM payees p LEFT JOIN accounts a ON a.id = p.transfer_acct
   WHERE p.tombstone = 0 AND (p.transfer_acct IS NULL OR a.tombstone = 0)`;
 
-/** Ordinary payees by name, then transfer payees. */
+/** Returns the ordinary payees by name, then the transfer payees. */
 export function listPayees(database: Database): Payee[] {
   return database.selectRows<Payee>(`${LIVE_PAYEES_SQL} ORDER BY p.transfer_acct IS NOT NULL, 2 COLLATE NOCASE, p.id`);
 }
@@ -26,7 +26,7 @@ export function findPayee(database: Database, payeeId: string | null): Payee | n
   return database.selectRow<Payee>(`${LIVE_PAYEES_SQL} AND p.id = ?`, [payeeId]);
 }
 
-/** The payee that stands for a transfer to or from `accountId`. */
+/** Returns the payee that represents a transfer to or from `accountId`. */
 export function findTransferPayee(database: Database, accountId: string): Payee | null {
   return database.selectRow<Payee>(`${LIVE_PAYEES_SQL} AND p.transfer_acct = ?`, [accountId]);
 }
@@ -39,7 +39,7 @@ export function getTransferPayee(database: Database, accountId: string): Payee {
   return payee;
 }
 
-/** Ignores letter case, in every script. */
+/** Returns the ordinary payee named `name`, ignoring letter case in every script. */
 export function findPayeeByName(payees: readonly Payee[], name: string): Payee | null {
   const lowerCaseName = name.trim().toLowerCase();
   return payees.find((payee) => payee.transferAccountId === null && payee.name.toLowerCase() === lowerCaseName) ?? null;

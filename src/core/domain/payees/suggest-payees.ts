@@ -11,10 +11,10 @@ export interface PayeeSuggestion {
 
 const MAX_SUGGESTION_COUNT = 3;
 
-/** Frequency is counted over this many of the newest transactions, so it follows the household's current habits. */
+/** Frequency is counted over this many of the newest transactions, so that it reflects recent use. */
 const RECENT_SAMPLE_SIZE = 300;
 
-/** Nearby payees, then the most frequent ones. Without `coordinates`, frequency alone decides. */
+/** Returns the payees near `coordinates`, if given, then the most frequent ones. */
 export function suggestPayees(database: Database, coordinates: Coordinates | null): PayeeSuggestion[] {
   const nearbyIds = listNearbyPayeeIds(database, coordinates);
   return [...new Set([...nearbyIds, ...listFrequentPayeeIds(database)])]
@@ -23,7 +23,9 @@ export function suggestPayees(database: Database, coordinates: Coordinates | nul
     .map(({ id, name }) => ({ id, name, isNearby: nearbyIds.includes(id) }));
 }
 
-/** The official editor keeps a split's payee on its lines, which together count as one purchase. */
+/**
+ * Returns the most frequent recent payees. The official editor stores a split's payee on its lines, which count once.
+ */
 function listFrequentPayeeIds(database: Database): string[] {
   const rows = database.selectRows<{ id: string }>(`
     SELECT p.id FROM (

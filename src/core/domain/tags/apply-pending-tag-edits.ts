@@ -62,7 +62,10 @@ function writeTagRow(change: Change, { previousName, name, color }: TagEdit): vo
   }
 }
 
-/** Two phones that create one name derive one id. A tag that was renamed still has the id of its first name. */
+/**
+ * Derives an id from `name`, so that two devices create one row. It skips `usedIds`, because a renamed tag keeps its
+ * id.
+ */
 function deriveTagId(name: string, usedIds: ReadonlySet<string>): string {
   let id = deriveId('tag', name);
   while (usedIds.has(id)) {
@@ -87,7 +90,7 @@ function renameTagInNotes(change: Change, { previousName, name }: TagEdit): numb
   return renamedRows.length;
 }
 
-/** Reads one page at a time, so that a caller that stops early does not load every match. */
+/** Yields the notes that contain `text`. It reads in pages, so a caller that stops early does not load every match. */
 function* iterateNotesContaining(database: Database, text: string): Generator<NotesRow> {
   let page: (NotesRow & { rowid: number })[] = [];
   do {

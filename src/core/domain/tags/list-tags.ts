@@ -13,7 +13,9 @@ export interface Tag {
 
 const COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
 
-/** The tags that have a `tags` row, by name. It reads no transaction, so it lacks tags that exist only in notes. */
+/**
+ * Returns the tags that have a `tags` row, by name. It reads no transaction, so it lacks tags that exist only in notes.
+ */
 export function listTags(database: Database): Tag[] {
   // Older budget files have no `hidden` column.
   const rows = database.selectRows<{ id: string; tag: string | null; color: string | null; hidden?: number | null }>(
@@ -24,7 +26,7 @@ export function listTags(database: Database): Tag[] {
   );
 }
 
-/** A deleted row keeps its name, and the UNIQUE constraint of the official clients still applies to it. */
+/** Returns the names of deleted tags, to which the UNIQUE constraint of the official clients still applies. */
 export function listDeletedTagNames(database: Database): string[] {
   const sql = 'SELECT tag FROM tags WHERE tombstone IS NOT 0 AND tag IS NOT NULL';
   return database.selectRows<{ tag: string }>(sql).map((row) => row.tag);

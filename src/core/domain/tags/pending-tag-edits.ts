@@ -21,12 +21,12 @@ export interface DisplayedTag extends Omit<Tag, 'id'> {
   isPending: boolean;
 }
 
-/** The name that tag `name` has once `edits` are applied. */
+/** Returns the name that tag `name` has once `edits` are applied. */
 export function resolveTagName(name: string, edits: readonly TagEdit[]): string {
   return edits.reduce((currentName, edit) => (edit.previousName === currentName ? edit.name : currentName), name);
 }
 
-/** The tags as they will be once `edits` are applied. */
+/** Returns the tags as they will be once `edits` are applied. */
 export function previewTagEdits(tags: readonly Tag[], edits: readonly TagEdit[]): DisplayedTag[] {
   const tagsByName = new Map(
     tags.map(({ name, color, isHidden }) => [name, { name, color, isHidden, isPending: false }]),

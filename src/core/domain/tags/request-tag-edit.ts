@@ -24,7 +24,7 @@ export function describeTagEditRejection(t: Translator, rejection: TagEditReject
   return REJECTION_TEXTS[rejection](t);
 }
 
-/** `name` is without the `#`. */
+/** Returns why `name`, given without the `#`, is not a valid tag name, or null. */
 export function findTagSyntaxRejection(name: string): TagEditRejection | null {
   if (name === '') {
     return 'emptyName';

@@ -6,7 +6,7 @@ import { createUsedTagParser, NOTES_TIMESTAMP_SQL } from './list-tags';
 const RECENT_TRANSACTION_COUNT = 2000;
 const MAX_SUGGESTION_COUNT = 12;
 
-/** The tags in the notes of the latest transactions, most recent first. Many of them have no `tags` row. */
+/** Returns the tags in the notes of the latest transactions, most recent first. Many of them have no `tags` row. */
 export function listRecentTagNames(database: Database): string[] {
   const rows = database.selectRows<{ notes: string; timestamp: string }>(
     `SELECT notes, ${NOTES_TIMESTAMP_SQL} AS timestamp
@@ -18,7 +18,7 @@ export function listRecentTagNames(database: Database): string[] {
   return [...new Set(rows.flatMap(({ notes, timestamp }) => parseUsedTags(notes, timestamp)))];
 }
 
-/** The names that start with `prefix`, then those that contain it. Letter case and accents are ignored. */
+/** Returns the names that start with `prefix`, then those that contain it. Letter case and accents are ignored. */
 export function suggestTags(names: readonly string[], prefix: string): string[] {
   const searchTerm = foldText(prefix);
   const matches = new Set([

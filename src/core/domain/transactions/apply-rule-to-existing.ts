@@ -63,7 +63,7 @@ interface AppliedActions {
   changedCount: number;
   /** Transactions left as they were, because the change would break a reconciliation, a split or a closed account. */
   skippedCount: number;
-  /** The other sides of the changed transfers. They mirror the change, so the actions must not run on them again. */
+  /** The counterparts of the changed transfers. They mirror the change, so the actions must not run on them again. */
   counterpartIds: string[];
 }
 
@@ -142,7 +142,7 @@ function writeResult(change: Change, transaction: Transaction, result: RuleResul
   if (result.isDeleted) {
     deleteTransaction(change, transaction.id);
   } else {
-    // On the off-budget side of a transfer, an explicit null would clear the other side's category.
+    // On the off-budget side of a transfer, an explicit null would clear the counterpart's category.
     const categoryId = result.categoryId === transaction.categoryId ? undefined : result.categoryId;
     updateTransaction(change, transaction.id, { ...createNewPayees(change, result), categoryId });
   }

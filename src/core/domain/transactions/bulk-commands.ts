@@ -9,7 +9,10 @@ import { listCounterparts, listOwnRows, listTransactionsById, listWholeTransacti
 import { deleteTransferCounterparts } from './transfer-counterpart';
 import { validateTransactionPatch } from './validate-transaction-patch';
 
-/** The ids of the rows that hold the transactions' categories. Splits and transfers within the budget have none. */
+/**
+ * Returns the ids of the rows that store the transactions' categories. Splits and transfers within the budget have
+ * none.
+ */
 export function listCategoryRowIds(database: Database, transactionIds: string[]): string[] {
   // The category side depends only on the account and the transfer payee, so it is looked up once for each pair.
   // A transfer payee is never part of a merge, so it needs no mapping.

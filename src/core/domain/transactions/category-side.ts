@@ -2,8 +2,8 @@ import type { Database } from '../../storage/database/database';
 import { findPayee } from '../payees/payee-queries';
 
 /**
- * Which row holds the category. Only money that enters or leaves the budget has one, so in a transfer it is the
- * on-budget side, and only when the other side is off-budget.
+ * Returns which row stores the category of a transaction in `accountId` with `payeeId`. Only money that enters or
+ * leaves the budget has one, so in a transfer it is the on-budget side, and only when the other account is off-budget.
  */
 export function getCategorySide(
   database: Database,

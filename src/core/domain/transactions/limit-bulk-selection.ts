@@ -11,7 +11,7 @@ const OWN_ROWS_SQL = `
   CROSS JOIN transactions own ON (own.id = wholeId OR own.parent_id = wholeId) AND +own.tombstone = 0`;
 
 /**
- * The longest prefix of `transactionIds` within `MAX_BULK_ROW_COUNT`, counting split lines and the other sides of
+ * The longest prefix of `transactionIds` within `MAX_BULK_ROW_COUNT`, counting split lines and the counterparts of
  * transfers. It always includes the first id.
  */
 export function limitBulkSelection(database: Database, transactionIds: readonly string[]): string[] {

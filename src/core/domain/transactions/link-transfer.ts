@@ -7,7 +7,7 @@ import { getTransaction } from './transaction-queries';
 
 export type LinkRejection = 'alreadyTransfer' | 'sameAccount' | 'amountsNotOpposite' | 'split';
 
-/** Makes two existing transactions the two sides of a transfer. A rejection writes nothing. */
+/** Makes `firstId` and `secondId` each other's transfer counterpart. A rejection writes nothing. */
 export function linkTransfer(change: Change, firstId: string, secondId: string): Result<void, LinkRejection> {
   const first = getTransaction(change.database, firstId);
   const second = getTransaction(change.database, secondId);

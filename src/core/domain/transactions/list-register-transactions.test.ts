@@ -19,8 +19,8 @@ beforeEach(() => {
 });
 
 async function listField(field, filter = {}) {
-  const entries = await listRegisterTransactions(budget.database, undefined, { accountId, ...filter });
-  return entries.map((entry) => entry[field]);
+  const items = await listRegisterTransactions(budget.database, undefined, { accountId, ...filter });
+  return items.map((item) => item[field]);
 }
 
 const searchIds = (searchText) => listField('id', { searchText });

@@ -48,7 +48,7 @@ export function isRegisterFiltered({ searchText = '', status = 'all' }: Register
   return searchText.trim() !== '' || status !== 'all';
 }
 
-/** The matching transactions, newest first. A search text longer than `MAX_SEARCH_LENGTH` matches nothing. */
+/** Returns the matching transactions, newest first. A search text longer than `MAX_SEARCH_LENGTH` matches nothing. */
 export async function listRegisterTransactions(
   database: Database,
   signal: AbortSignal | undefined,
@@ -81,7 +81,10 @@ export async function listRegisterTransactions(
   });
 }
 
-/** The `startDate` that lists at least `rowCount` more transactions than `currentStartDate`. Undefined lists all. */
+/**
+ * Returns the `startDate` that lists at least `rowCount` more transactions than `currentStartDate`. Undefined lists
+ * all.
+ */
 export function findPageStartDate(
   database: Database,
   accountId: string | null,

@@ -3,7 +3,7 @@ import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import { SELECT_TRANSACTIONS_SQL, type Transaction, type TransactionRow } from './transaction';
 import { loadTransactions, REGISTER_ORDER_SQL } from './transaction-queries';
 
-/** The live transactions and split lines among `transactionIds`, each once and in register order. */
+/** Returns the live transactions and split lines among `transactionIds`, each once and in register order. */
 export function listTransactionsById(database: Database, transactionIds: string[]): Transaction[] {
   const rows = database.selectRows<TransactionRow>(
     `${SELECT_TRANSACTIONS_SQL} WHERE id IN (${VALUE_LIST_SQL})
@@ -21,18 +21,18 @@ export function listWholeTransactions(database: Database, transactionIds: string
   return hasSplitLine ? listTransactionsById(database, wholeIds) : transactions;
 }
 
-/** The transaction and its split lines. */
+/** Returns `transaction` and its split lines. */
 export function listOwnRows(transaction: Transaction): Transaction[] {
   return [transaction, ...transaction.children];
 }
 
-/** The other side of each transfer among `rows`. */
+/** Returns the counterpart of each transfer among `rows`. */
 export function listCounterparts(database: Database, rows: Transaction[]): Transaction[] {
   const counterpartIds = rows.flatMap((row) => row.transferId ?? []);
   return listTransactionsById(database, counterpartIds);
 }
 
-/** Counts the other sides of transfers too, because an edit changes both. */
+/** Counts the reconciled rows among `transactions` and their counterparts, which an edit also changes. */
 export function countReconciledTransactions(database: Database, transactions: Transaction[]): number {
   const affectedRows = [...transactions, ...listCounterparts(database, transactions.flatMap(listOwnRows))];
   return new Set(affectedRows.filter((row) => row.isReconciled).map((row) => row.id)).size;

@@ -11,7 +11,7 @@ import { findTransaction, getTransaction } from './transaction-queries';
 export type MergeRejection =
   'accountsDiffer' | 'amountsDiffer' | 'destinationsDiffer' | 'splitLine' | 'splitAndTransfer';
 
-/** Merges two records of the same payment, and their transfer counterparts. A rejection writes nothing. */
+/** Merges the duplicates `firstId` and `secondId`, and their transfer counterparts. A rejection writes nothing. */
 export function mergeTransactions(change: Change, firstId: string, secondId: string): Result<void, MergeRejection> {
   const { database } = change;
   const first = getTransaction(database, firstId);
@@ -102,12 +102,14 @@ function appendNotes(change: Change, transactionId: string, addedNotes: string |
   change.updateRow('transactions', transactionId, { notes: joinedNotes });
 }
 
-/** Compares whole words, so "#trips" does not contain the tag "#trip". */
+/** Returns whether `text` contains `words` as whole words, so "#trips" does not contain "#trip". */
 function containsWords(text: string, words: string): boolean {
   return ` ${text} `.includes(` ${words} `);
 }
 
-/** Actual keeps the row from bank sync, then the row from a file import, then the earlier one. */
+/**
+ * Returns whether `first` is kept. Actual prefers a row from bank sync, then from a file import, then the earlier one.
+ */
 function isFirstRetained(first: Transaction, second: Transaction): boolean {
   for (const field of ['importedId', 'importedPayee'] as const) {
     if (Boolean(first[field]) !== Boolean(second[field])) {

@@ -17,7 +17,7 @@ export interface RuleInput extends TransactionDraft, NewPayee {
   children?: RuleSplitLine[];
 }
 
-/** The draft after the rules. `createTransactionFromRules` saves it. */
+/** The draft after the rules. `addTransaction` saves it. */
 export type RuleResult = RuleInput &
   Omit<TransactionFields, 'isStartingBalance' | 'importedId'> & {
     /** Set only when no payee has this name. `payeeId` is then null. */
@@ -59,7 +59,10 @@ export function toRuleTransaction(draft: RuleInput, lookups: RuleLookups): RuleT
   };
 }
 
-/** A rule must never stop a save, so a field keeps its `input` value when `createTransaction` would refuse the new one. */
+/**
+ * Converts `output` to a result. A field keeps its `input` value when `createTransaction` would reject the new one,
+ * because a rule must never prevent a save.
+ */
 export function toRuleResult(input: RuleTransaction, output: RuleTransaction, lookups: RuleLookups): RuleResult {
   const accountId = canUseAccount(output, lookups) ? output.accountId : input.accountId;
   const { payeeId, newPayeeName } = choosePayee(input, output, accountId, lookups);

@@ -14,7 +14,7 @@ export function runRulesOnDraft(database: Database, draft: RuleInput, today: Cal
   return createRuleRunner(database, today)(draft);
 }
 
-/** `runRulesOnDraft` for a batch, such as an import or schedule previews. The rules are read and compiled once. */
+/** Returns `runRulesOnDraft` for a batch, such as an import. The rules are read and compiled once. */
 export function createRuleRunner(
   database: Database,
   today: CalendarDate,

@@ -63,7 +63,7 @@ function diffTransactionDrafts(database: Database, versions: TransactionVersions
     getCategorySide(database, accountId, payeeId);
   return {
     ...pickChangedFields(initial, edited, TRANSACTION_FIELDS),
-    // The category moves to the other side of the transfer.
+    // The category moves to the counterpart of the transfer.
     ...(getSide(initial) !== getSide(edited) && { categoryId: edited.categoryId }),
     // A transaction is reconciled against the statement of one account.
     ...(initial.accountId !== edited.accountId && { isReconciled: false }),

@@ -20,7 +20,7 @@ const CANDIDATES_SQL = `
 
 type MatchRequest = RuleConditions & { includesSplitLines: boolean };
 
-/** The ids of the saved transactions that meet the conditions, newest first. A split counts as its lines. */
+/** Returns the ids of the saved transactions that meet the conditions, newest first. A split counts as its lines. */
 export async function scanRuleMatches(database: Database, signal: AbortSignal, rule: MatchRequest): Promise<string[]> {
   const isMatch = compileConditions(rule);
   if (isMatch === null || rule.conditions.length === 0) {

@@ -40,8 +40,8 @@ export function parseSearchTerms(database: Database, searchText: string): Search
 }
 
 /**
- * A condition on `client_live_transactions AS txn`: every term matches the transaction or one of its split lines. It
- * is valid only for the rows within `scope`.
+ * Returns a condition on `client_live_transactions AS txn`: each of `terms` matches the transaction or one of its split
+ * lines. It is valid only for the rows within `scope`.
  */
 export function createSearchCondition(database: Database, terms: SearchTerm[], scope: SqlCondition): SqlCondition {
   // SQLite folds only ASCII, so notes with other characters are matched in JavaScript.
@@ -65,7 +65,7 @@ export function createSearchCondition(database: Database, terms: SearchTerm[], s
   );
 }
 
-/** `sql` has one `VALUE_LIST_SQL`. */
+/** Binds `values` to the one `VALUE_LIST_SQL` in `sql`. Returns false when `values` is empty. */
 function buildValueListCondition(sql: string, values: string[]): SqlCondition | false {
   return values.length > 0 && { sql, parameters: [JSON.stringify(values)] };
 }
@@ -76,7 +76,9 @@ function createNameMatcher(rows: { id: string; name: string }[]): (foldedText: s
   return (foldedText) => foldedRows.filter((row) => row.foldedName.includes(foldedText)).map((row) => row.id);
 }
 
-/** Decimals that were not typed match any digit: "12" is 12.00 to 12.99, and "12.5" is 12.50 to 12.59. */
+/**
+ * Returns a condition for the amount in `word`, or false. Omitted decimals match any digit: "12.5" is 12.50 to 12.59.
+ */
 function buildAmountCondition(word: string, options: AmountTextOptions): SqlCondition | false {
   const parsed = parseAmountText(word, options);
   if (!parsed.isOk) {

@@ -10,12 +10,12 @@ const MAX_SUGGESTION_COUNT = 6;
 const PAYEE_SAMPLE_SIZE = 50;
 const RECENT_SAMPLE_SIZE = 500;
 
-/** The category of the payee's latest categorized transaction, unless it is hidden. */
+/** Returns the category of the payee's latest categorized transaction, unless it is hidden. */
 export function findLastCategoryId(database: Database, payeeId: string | null): string | null {
   return resolveVisibleCategories(database, listPayeeCategoryIds(database, payeeId))[0]?.id ?? null;
 }
 
-/** The category that the rules set, then those of the payee's history, then the most used ones. */
+/** Returns the category that the rules set, then those of the payee's history, then the most used ones. */
 export function suggestCategories(database: Database, transaction: Transaction, today: CalendarDate): Category[] {
   return resolveVisibleCategories(database, [
     runRulesOnDraft(database, transaction, today).categoryId,
@@ -34,7 +34,7 @@ function listPayeeCategoryIds(database: Database, payeeId: string | null): (stri
   return rows.map((row) => row.categoryId);
 }
 
-/** Categories that were used for money in the same direction come first. */
+/** Returns the recently used categories by frequency. Those used in the direction of `isInflow` come first. */
 function listFrequentCategoryIds(database: Database, isInflow: boolean): (string | null)[] {
   const rows = database.selectRows<{ categoryId: string | null }>(
     `SELECT categoryId FROM (

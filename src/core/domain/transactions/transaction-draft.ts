@@ -19,7 +19,7 @@ export interface TransactionPatch extends Partial<TransactionFields> {
 }
 
 export interface TransactionDraft extends TransactionPatch {
-  /** A derived id, for a transaction that two phones may both create. The ids of its other rows derive from it. */
+  /** A derived id, for a transaction that two devices may both create. The ids of its other rows derive from it. */
   id?: string;
   accountId: TransactionFields['accountId'];
   date: TransactionFields['date'];

@@ -16,7 +16,7 @@ export function getTransactionStatus({ isCleared, isReconciled }: Transaction): 
   return isCleared ? 'cleared' : 'uncleared';
 }
 
-/** A split has one status, so the id of its parent or of any line changes all of its rows. */
+/** Sets the `status` of `transactionIds`. A split has one status, so the id of any of its rows changes all of them. */
 export function setTransactionStatus(change: Change, transactionIds: string[], status: TransactionStatus): void {
   const columns = { cleared: toFlag(status !== 'uncleared'), reconciled: toFlag(status === 'reconciled') };
   const rows = change.database.selectRows<{ id: string }>(ROWS_WITH_SHARED_STATUS_SQL, [

@@ -23,7 +23,7 @@ export interface Transaction extends TransactionFields {
   id: string;
   /** Set on a split line. */
   parentId: string | null;
-  /** The id of the transfer's other side. */
+  /** The id of the transfer's counterpart. */
   transferId: string | null;
   /** The split lines. */
   children: Transaction[];

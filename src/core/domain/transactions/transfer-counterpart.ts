@@ -17,7 +17,7 @@ interface TransferSides {
 }
 
 /**
- * Creates, updates or deletes the other side of a transfer to match row `transactionId`, which was just written.
+ * Creates, updates or deletes the counterpart of a transfer to match row `transactionId`, which was just written.
  * `categoryId` is the category that the write asked for, if any. `original` is the row before the write, unless it is new.
  */
 export function updateTransferCounterpart(
@@ -80,7 +80,10 @@ function getSharedValue(
   return transaction[field] === oldValue || hasOwnValue ? undefined : transaction[field];
 }
 
-/** The two sides keep their own dates unless the budget asks otherwise. A split line always has its parent's date. */
+/**
+ * Copies the date of `transactionId` to its counterparts when `sync-transfer-date` is on. A counterpart that is a split
+ * line keeps its parent's date.
+ */
 export function mirrorTransferDate(change: Change, transactionId: string): void {
   const { database } = change;
   if (getPreference(database, 'sync-transfer-date') !== 'true') {
@@ -94,7 +97,7 @@ export function mirrorTransferDate(change: Change, transactionId: string): void 
   }
 }
 
-/** A counterpart that is a split line is only unlinked, because deleting it would unbalance its split. */
+/** Deletes the counterparts of `transactions`. A split line is only unlinked, because its split must stay balanced. */
 export function deleteTransferCounterparts(change: Change, transactions: Transaction[]): void {
   const transfers = transactions.filter(({ transferId }) => transferId !== null);
   if (transfers.length === 0) {
@@ -108,7 +111,10 @@ export function deleteTransferCounterparts(change: Change, transactions: Transac
   change.writeRows('transactions', counterpartUpdates);
 }
 
-/** Derived, so that two phones that create the same transaction also create the same lines and counterpart. */
+/**
+ * Returns an id derived from `parts`, or a random one if that is in use. Two devices that create the same transaction
+ * thereby create the same split lines and counterpart.
+ */
 export function createRelatedId(change: Change, ...parts: string[]): string {
   const derivedId = deriveId(...parts);
   const isUsed = change.database.selectRow('SELECT 1 FROM transactions WHERE id = ?', [derivedId]) !== null;

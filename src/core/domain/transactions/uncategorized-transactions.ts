@@ -18,7 +18,7 @@ const DELETED_CATEGORY_IDS_SQL = `
 /** The Budget tab counts after each commit, and counting 100,000 rows takes about 100 ms. */
 const MAX_UNCATEGORIZED_COUNT = 10_000;
 
-/** Each line of a split counts as one. Counting stops at `MAX_UNCATEGORIZED_COUNT`. */
+/** Counts the uncategorized transactions and split lines, up to `MAX_UNCATEGORIZED_COUNT`. */
 export function countUncategorizedTransactions(database: Database): number {
   const sql = `SELECT count(*) AS count FROM (${buildUncategorizedSql('1')} LIMIT ${MAX_UNCATEGORIZED_COUNT})`;
   return database.selectRow<{ count: number }>(sql)?.count ?? 0;
@@ -28,7 +28,7 @@ export function formatUncategorizedCount(count: number): string {
   return count < MAX_UNCATEGORIZED_COUNT ? String(count) : `${MAX_UNCATEGORIZED_COUNT}+`;
 }
 
-/** Transaction `currentId` while it is uncategorized, or else the newest one that is not in `skippedIds`. */
+/** Returns transaction `currentId` while it is uncategorized, or else the newest one that is not in `skippedIds`. */
 export function findNextUncategorizedTransaction(
   database: Database,
   currentId: string | null,
@@ -42,7 +42,9 @@ export function findNextUncategorizedTransaction(
   return findTransaction(database, row?.id ?? null);
 }
 
-/** Unlike an OR, the union lets each of its parts use the index that suits `columnsSql` and the sort order. */
+/**
+ * Returns a query for `columnsSql` of the uncategorized rows. Unlike an OR, each part of a union can use its own index.
+ */
 function buildUncategorizedSql(columnsSql: string): string {
   const selectSql = `SELECT ${columnsSql} FROM client_live_transactions WHERE ${NEEDS_CATEGORY_SQL}`;
   return `${selectSql} AND unmappedCategoryId IS NULL

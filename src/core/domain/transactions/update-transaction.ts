@@ -21,7 +21,7 @@ export function updateTransaction(change: Change, transactionId: string, patch: 
   const { accountId = original.accountId, payeeId = original.payeeId, children = original.children } = patch;
   const hasCategory = children.length === 0 && getCategorySide(database, accountId, payeeId) === 'own';
   const hadLines = original.children.length > 0;
-  // A parent's column can still hold the category from before its split, which must not reappear.
+  // A parent's column can still contain the category from before its split, which must not reappear.
   const { categoryId = hadLines ? null : undefined } = patch;
   change.updateRow('transactions', transactionId, {
     ...toTransactionColumns({ ...patch, categoryId: hasCategory ? categoryId : null }),
@@ -45,7 +45,7 @@ export function updateTransaction(change: Change, transactionId: string, patch: 
   }
 }
 
-/** A new payee is copied to the lines that had the old one. */
+/** Returns whether `line` had the payee of `original`, and so takes the new payee of `updated`. */
 function inheritsNewPayee(line: SplitLineDraft, original: Transaction, updated: Transaction): boolean {
   const hadParentPayee = original.children.some(({ id, payeeId }) => id === line.id && payeeId === original.payeeId);
   return updated.payeeId !== original.payeeId && line.payeeId === undefined && hadParentPayee;

@@ -9,7 +9,10 @@ import type { TransactionPatch } from './transaction-draft';
 /** Actual rejects earlier dates. */
 export const MIN_TRANSACTION_DATE = '1995-01-01';
 
-/** A sync can delete a row while a form has it selected, so references are checked when they are written. */
+/**
+ * Throws if `patch` has an invalid value or refers to a deleted row. References are checked at the write, because a
+ * sync can delete a row that a form has selected.
+ */
 export function validateTransactionPatch(database: Database, patch: TransactionPatch): void {
   const { accountId, categoryId, payeeId, date, amount = 0, children = [] } = patch;
   assertValidAmount(amount);
