@@ -125,20 +125,20 @@ describe.each([
 describe('a tracking budget', () => {
   const remoteBudget = setUpBudget('tracking', 1);
 
-  it('has the official projected and actual savings', async () => {
+  it.each([
+    ['projected', 'total-saved', calculateUnassignedAmount],
+    ['actual', 'real-saved', calculateActualSavings],
+  ])('has the official %s savings', async (_kind, cellName, calculateSavings) => {
     const budget = await copyOfficialBudget([]);
     const readCell = async (name) =>
       (await callOfficial(['get-cell', { sheetName: `budget${month.replace('-', '')}`, name }])).value;
 
     const budgetMonth = getBudgetMonth(budget.database, month, month);
 
-    expect([calculateUnassignedAmount(budgetMonth), calculateActualSavings(budgetMonth)]).toEqual([
-      await readCell('total-saved'),
-      await readCell('real-saved'),
-    ]);
+    expect(calculateSavings(budgetMonth)).toEqual(await readCell(cellName));
   });
 
-  it('has the same figures in the official engine after the app switches its type and edits it', async () => {
+  it('has the same amounts in the official engine after the app switches its type and edits it', async () => {
     const { budget, syncNow } = await openOnPhone(server, remoteBudget);
     runCommand(budget, (change) => {
       setBudgetType(change, 'envelope');

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { CategoryScreen } from '../../features/budget/category-screen';
+import { CategoryScreen } from '../../features/budget/category-detail/category-screen';
 
 export default function CategoryRoute(): ReactElement {
   const { categoryId, month } = useLocalSearchParams<{ categoryId?: string; month?: string }>();

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ReorderCategoriesScreen } from '../../features/budget/reorder-categories-screen';
+import { ReorderCategoriesScreen } from '../../features/budget/editing/reorder-categories-screen';
 
 export default function ReorderCategoriesRoute(): ReactElement {
   return (

@@ -6,10 +6,11 @@ import { formatMonth } from '../../core/foundation/dates/format-date';
 import { IconButton } from '../../ui/controls/icon-button';
 import { ICONS } from '../../ui/elements/icons';
 import { PaneHeader } from '../../ui/layout/pane-header';
-import type { BudgetRowActions } from './budget-rows';
-import { CategoryDetails } from './category-details';
-import { MonthSummary } from './month-summary';
-import { useCategoryMenu } from './use-category-menu';
+import { useTranslator } from '../../ui/use-translator';
+import { CategoryDetails } from './category-detail/category-details';
+import { useCategoryMenu } from './editing/use-category-menu';
+import type { BudgetRowActions } from './list/budget-rows';
+import { MonthSummary } from './month-summary/month-summary-screen';
 
 interface PaneProps {
   view: BudgetView;
@@ -22,25 +23,32 @@ export function BudgetDetailPane({
   categoryId,
   actions,
 }: PaneProps & { categoryId: string | null }): ReactElement {
+  const t = useTranslator();
   const category = findCategory(view.groups, categoryId);
   if (category !== null) {
     return <CategoryPane key={category.id} view={view} category={category} actions={actions} />;
   }
   return (
     <>
-      <PaneHeader title={`${formatMonth(view.month, 'MMMM')} Summary`} />
+      <PaneHeader title={t('{{month}} Summary', { month: formatMonth(t, view.month, 'month') })} />
       <MonthSummary view={view} />
     </>
   );
 }
 
 function CategoryPane({ view, category, actions }: PaneProps & { category: CategoryView }): ReactElement {
+  const t = useTranslator();
   const menuSections = useCategoryMenu(view, category, actions.openPrompt);
   return (
     <>
       <PaneHeader title={category.name}>
-        <MenuButton label="Category actions" sections={menuSections} />
-        <IconButton label="Close category" icon={ICONS.close} color="textSecondary" onPress={actions.openSummary} />
+        <MenuButton label={t('Category actions')} sections={menuSections} />
+        <IconButton
+          label={t('Close category')}
+          icon={ICONS.close}
+          color="textSecondary"
+          onPress={actions.openSummary}
+        />
       </PaneHeader>
       <CategoryDetails month={view.month} category={category} onPrompt={actions.openPrompt} />
     </>

@@ -1,12 +1,12 @@
 import { Stack, useRouter } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { AddTransactionButton } from '../../components/transactions/add-transaction-button';
-import { FundingRunBanner } from '../../components/status/funding-run-banner';
 import { MonthHeader } from '../../components/pickers/month-header';
+import { FundingRunBanner } from '../../components/status/funding-run-banner';
 import { SyncBanner } from '../../components/status/sync-banner';
-import { findCategory } from '../../core/domain/categories/list-category-groups';
+import { AddTransactionButton } from '../../components/transactions/add-transaction-button';
 import { getMonthRange } from '../../core/domain/budget/month-range';
 import { COLLAPSED_GROUP_IDS, VIEW_OPTIONS } from '../../core/domain/budget/view-settings';
+import { findCategory } from '../../core/domain/categories/list-category-groups';
 import { getMonth, type Month } from '../../core/foundation/dates/month';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useBudgetSetting, useSetting } from '../../hooks/runtime/use-setting';
@@ -15,19 +15,20 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { ICONS } from '../../ui/elements/icons';
 import { SplitView } from '../../ui/layout/split-view';
 import { useWindowClass } from '../../ui/theme/use-window-class';
-import { AssignPanel } from './assign-panel';
+import { useTranslator } from '../../ui/use-translator';
+import { AssignPanel } from './assign/assign-panel';
+import { useAssignPanel } from './assign/use-assign-panel';
 import { BudgetActionsMenu } from './budget-actions-menu';
 import { BudgetDetailPane } from './budget-detail-pane';
-import { BudgetList } from './budget-list';
-import type { BudgetPrompt } from './budget-prompt';
-import { BudgetPromptSheet } from './budget-prompt-sheet';
-import { findNextCategoryId, listBudgetRows, type BudgetRowActions } from './budget-rows';
-import { CategoryMenuSheet } from './category-menu-sheet';
-import { GroupMenuSheet } from './group-menu-sheet';
-import { useAssignPanel } from './use-assign-panel';
-import { useBudgetView } from './use-budget-view';
+import { BudgetPromptSheet, type BudgetPrompt } from './editing/budget-prompt-sheet';
+import { BudgetList } from './list/budget-list';
+import { findNextCategoryId, listBudgetRows, type BudgetRowActions } from './list/budget-rows';
+import { BudgetOverview } from './overview/budget-overview';
+import { CategoryMenuSheet, GroupMenuSheet } from './row-menu-sheets';
+import { useBudgetView } from './shared/use-budget-view';
 
 export function BudgetScreen(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const { panelRef, keypadTarget, setKeypadTarget, runAfterSave, runAfterClose } = useAssignPanel();
   const [selectedMonth, setSelectedMonth] = useState<Month>();
@@ -77,7 +78,11 @@ export function BudgetScreen(): ReactElement {
       <Stack.Screen
         options={{
           headerLeft: () => (
-            <IconButton label="Search transactions" icon={ICONS.search} onPress={() => router.navigate('/search')} />
+            <IconButton
+              label={t('Search transactions')}
+              icon={ICONS.search}
+              onPress={() => router.navigate('/search')}
+            />
           ),
           headerRight: () => <BudgetActionsMenu view={view} onPrompt={setPrompt} onAction={runAfterClose} />,
         }}
@@ -90,7 +95,13 @@ export function BudgetScreen(): ReactElement {
       <SyncBanner />
       <FundingRunBanner />
       <SplitView detail={<BudgetDetailPane view={view} categoryId={detailCategoryId} actions={rowActions} />}>
-        <BudgetList view={view} rows={rows} selectedCategoryId={selectedCategoryId} actions={rowActions} />
+        <BudgetList
+          view={view}
+          header={<BudgetOverview view={view} onOpenSummary={rowActions.openSummary} onPrompt={setPrompt} />}
+          rows={rows}
+          selectedCategoryId={selectedCategoryId}
+          actions={rowActions}
+        />
         {selectedCategory?.isBudgetable ? (
           <AssignPanel
             key={month + selectedCategory.id}

@@ -1,26 +1,32 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { ChoiceRow } from '../../components/pickers/choice-row';
-import { getFirstWeekdayIndex } from '../../core/planning/calendar/calendar-weeks';
+import { setFormatPreferences, type FormatPreferences } from '../../core/domain/preferences/format-preferences';
 import { DATE_FORMATS, formatDate } from '../../core/foundation/dates/format-date';
 import { isZeroDecimalCurrency } from '../../core/foundation/money/currencies';
 import { formatMoney } from '../../core/foundation/money/format-money';
 import { NUMBER_FORMATS } from '../../core/foundation/money/number-format';
-import { setFormatPreferences, type FormatPreferences } from '../../core/domain/preferences/format-preferences';
-import { useBudgetCommand } from '../../hooks/data/use-budget-command';
+import { getFirstWeekdayIndex } from '../../core/planning/calendar/calendar-weeks';
+import type { ChangeDescription } from '../../core/storage/changes/change-description';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useToday } from '../../hooks/runtime/use-today';
+import { Text } from '../../ui/elements/text';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { SwitchRow } from '../../ui/lists/switch-row';
+import { createStyles } from '../../ui/theme/create-styles';
+import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { CurrencySection } from './currency-section';
-import { FormatPreview } from './format-preview';
 
 const EXAMPLE_AMOUNT = 123_456_725;
-const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6] as const;
 
 export function CurrencyScreen(): ReactElement {
-  const runCommand = useBudgetCommand();
+  const t = useTranslator();
+  const { runCommand } = useBudgetCommands();
   const today = useToday();
   const { currencyCode, moneyFormat, dateFormat } = useDisplayPreferences();
   const firstWeekdayIndex = useBudgetQuery(getFirstWeekdayIndex);
@@ -28,7 +34,7 @@ export function CurrencyScreen(): ReactElement {
   // The example is not budget data, so Hide Balances does not mask it.
   const exampleFormat = { ...moneyFormat, isHidden: false };
 
-  function savePreferences(description: string, preferences: Partial<FormatPreferences>): void {
+  function savePreferences(description: ChangeDescription, preferences: Partial<FormatPreferences>): void {
     runCommand(description, (change) => setFormatPreferences(change, preferences));
   }
 
@@ -36,61 +42,84 @@ export function CurrencyScreen(): ReactElement {
     <ScrollScreen>
       <FormatPreview
         amountText={formatMoney(EXAMPLE_AMOUNT, exampleFormat, { showSymbol: true })}
-        dateText={formatDate(today, dateFormat)}
+        dateText={formatDate(t, today, dateFormat)}
       />
       <CurrencySection />
-      <Section title="Amounts">
+      <Section title={t('Amounts')}>
         <ChoiceRow
-          title="Number Format"
+          title={t('Number Format')}
           options={NUMBER_FORMATS.map((numberFormat) => ({
             id: numberFormat,
             title: formatMoney(EXAMPLE_AMOUNT, { ...exampleFormat, numberFormat }),
           }))}
           selectedId={moneyFormat.numberFormat}
-          onSelect={(numberFormat) => savePreferences('Changed the number format', { numberFormat })}
+          onSelect={(numberFormat) => savePreferences({ type: 'setNumberFormat' }, { numberFormat })}
         />
         {hasSymbol && (
           <ChoiceRow
-            title="Symbol Position"
+            title={t('Symbol Position')}
             options={[
-              { id: 'before', title: 'Before' },
-              { id: 'after', title: 'After' },
+              { id: 'before', title: t('Before') },
+              { id: 'after', title: t('After') },
             ]}
             selectedId={moneyFormat.symbolPosition}
-            onSelect={(symbolPosition) => savePreferences('Moved the currency symbol', { symbolPosition })}
+            onSelect={(symbolPosition) => savePreferences({ type: 'setSymbolPosition' }, { symbolPosition })}
           />
         )}
         {hasSymbol && (
           <SwitchRow
-            title="Space Beside Symbol"
+            title={t('Space Beside Symbol')}
             value={moneyFormat.hasSymbolSpace}
-            onValueChange={(hasSymbolSpace) => savePreferences('Changed the symbol spacing', { hasSymbolSpace })}
+            onValueChange={(hasSymbolSpace) => savePreferences({ type: 'setSymbolSpacing' }, { hasSymbolSpace })}
           />
         )}
         {!isZeroDecimalCurrency(currencyCode) && (
           <SwitchRow
-            title="Hide Decimals"
+            title={t('Hide Decimals')}
             value={moneyFormat.isFractionHidden}
             onValueChange={(isFractionHidden) =>
-              savePreferences(isFractionHidden ? 'Hid decimals' : 'Showed decimals', { isFractionHidden })
+              savePreferences({ type: isFractionHidden ? 'hideDecimals' : 'showDecimals' }, { isFractionHidden })
             }
           />
         )}
       </Section>
-      <Section title="Dates" footer="These settings sync to everyone who uses this budget, also in Actual.">
+      <Section title={t('Dates')} footer={t('These settings sync to everyone who uses this budget, also in Actual.')}>
         <ChoiceRow
-          title="Date Format"
-          options={DATE_FORMATS.map((id) => ({ id, title: id.toUpperCase(), value: formatDate(today, id) }))}
+          title={t('Date Format')}
+          options={DATE_FORMATS.map((id) => ({ id, title: id.toUpperCase(), value: formatDate(t, today, id) }))}
           selectedId={dateFormat}
-          onSelect={(id) => savePreferences('Changed the date format', { dateFormat: id })}
+          onSelect={(id) => savePreferences({ type: 'setDateFormat' }, { dateFormat: id })}
         />
         <ChoiceRow
-          title="First Day of Week"
-          options={WEEKDAY_NAMES.map((title, id) => ({ id, title }))}
+          title={t('First Day of Week')}
+          options={WEEKDAY_INDEXES.map((id) => ({ id, title: t.dateLocale.localize.day(id) }))}
           selectedId={firstWeekdayIndex}
-          onSelect={(id) => savePreferences('Changed the first day of the week', { firstWeekdayIndex: id })}
+          onSelect={(id) => savePreferences({ type: 'setFirstWeekday' }, { firstWeekdayIndex: id })}
         />
       </Section>
     </ScrollScreen>
   );
 }
+
+function FormatPreview({ amountText, dateText }: { amountText: string; dateText: string }): ReactElement {
+  const t = useTranslator();
+  const styles = useStyles();
+  return (
+    <View accessible aria-live="polite" style={styles.preview}>
+      <Text variant="caption" color="textSecondary">
+        {t('Example')}
+      </Text>
+      <Text variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.digits}>
+        {amountText}
+      </Text>
+      <Text color="textSecondary" style={styles.digits}>
+        {dateText}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  preview: { alignItems: 'center', gap: SPACING.xs },
+  digits: { fontVariant: ['tabular-nums'] },
+}));

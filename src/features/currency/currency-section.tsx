@@ -1,23 +1,26 @@
 import { useState, type ReactElement } from 'react';
 import { OptionPicker, type PickerOption } from '../../components/pickers/option-picker';
-import { CURRENCIES, findCurrency } from '../../core/foundation/money/currencies';
 import { setCurrency } from '../../core/domain/preferences/format-preferences';
-import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import { CURRENCIES, findCurrency } from '../../core/foundation/money/currencies';
 import { isServerAtLeast } from '../../core/foundation/text/is-server-at-least';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useServices } from '../../hooks/runtime/use-services';
 import { useSetting } from '../../hooks/runtime/use-setting';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
-import { Banner } from '../../ui/feedback/banner';
 import { ICONS } from '../../ui/elements/icons';
+import { Banner } from '../../ui/feedback/banner';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 
 /** Before this version, the official app stored some amounts of these currencies without the factor of 100. */
 const SCALE_FIX = { version: '26.12', currencyCodes: ['IRR', 'JPY', 'KRW'] };
 
 export function CurrencySection(): ReactElement {
-  const runCommand = useUndoableCommand();
+  const t = useTranslator();
+  const { runUndoableCommand } = useBudgetCommands();
   const { currencyCode } = useDisplayPreferences();
   const { deviceInfo } = useServices();
   const [serverProfile] = useSetting(SERVER_PROFILE);
@@ -26,35 +29,42 @@ export function CurrencySection(): ReactElement {
     SCALE_FIX.currencyCodes.includes(currencyCode) &&
     serverProfile?.serverVersion !== undefined &&
     !isServerAtLeast(serverProfile.serverVersion, SCALE_FIX.version);
-  const dongNote = currencyCode === 'VND' ? ' Actual itself shows dong amounts without the ₫ symbol.' : '';
+  const footerSentences = [
+    t('Choosing a currency also sets its usual format. Amounts are never converted.'),
+    ...(currencyCode === 'VND' ? [t('Actual itself shows dong amounts without the ₫ symbol.')] : []),
+  ];
 
   function selectCurrency(code: string): void {
-    runCommand(code === '' ? 'Removed the currency' : `Changed the currency to ${code}`, (change) =>
-      setCurrency(change, code),
+    runUndoableCommand(
+      code === '' ? { type: 'removeCurrency' } : { type: 'setCurrency', currencyCode: code },
+      (change) => setCurrency(change, code),
     );
   }
 
   return (
     <>
-      <Section footer={`Choosing a currency also sets its usual format. Amounts are never converted.${dongNote}`}>
+      <Section footer={footerSentences.join(' ')}>
         <ListRow
-          title="Currency"
-          subtitle={findCurrency(currencyCode)?.name}
-          value={currencyCode || 'None'}
+          title={t('Currency')}
+          subtitle={findCurrency(currencyCode)?.getName(t)}
+          value={currencyCode || t('None')}
           onPress={() => setIsPickerOpen(true)}
         />
         {needsScaleWarning && (
           <Banner
             tone="warning"
             icon={ICONS.warning}
-            message={`Update your server to Actual ${SCALE_FIX.version} or later. Older versions save some ${currencyCode} amounts 100 times too small, so budgets, rules and schedules can look different here.`}
+            message={t(
+              'Update your server to Actual {{version}} or later. Older versions save some {{currencyCode}} amounts 100 times too small, so budgets, rules and schedules can look different here.',
+              { version: SCALE_FIX.version, currencyCode },
+            )}
           />
         )}
       </Section>
       {isPickerOpen && (
         <OptionPicker
-          title="Currency"
-          options={listCurrencyOptions(currencyCode, deviceInfo.getCurrencyCode())}
+          title={t('Currency')}
+          options={listCurrencyOptions(t, currencyCode, deviceInfo.getCurrencyCode())}
           selectedId={currencyCode}
           onSelect={selectCurrency}
           onClose={() => setIsPickerOpen(false)}
@@ -64,17 +74,20 @@ export function CurrencySection(): ReactElement {
   );
 }
 
-/** The budget's and the device's currencies come first. The budget's may be one that only a newer Actual lists. */
-function listCurrencyOptions(budgetCode: string, deviceCode: string | null): PickerOption<string>[] {
+/**
+ * Returns all currencies, with `budgetCode` and `deviceCode` first. `budgetCode` may be a code that only a newer Actual
+ * lists.
+ */
+function listCurrencyOptions(t: Translator, budgetCode: string, deviceCode: string | null): PickerOption<string>[] {
   const allCodes = ['', ...CURRENCIES.map(({ code }) => code)];
   const suggestedCodes = [budgetCode, ...allCodes.filter((code) => code === deviceCode)];
   return [...new Set([...suggestedCodes, ...allCodes])].map((code) => {
     const currency = findCurrency(code);
     return {
       id: code,
-      title: currency === null ? code || 'None' : `${code} · ${currency.name}`,
+      title: currency === null ? code || t('None') : `${code} · ${currency.getName(t)}`,
       value: currency?.symbol,
-      section: suggestedCodes.includes(code) ? 'Suggested' : 'Other Currencies',
+      section: suggestedCodes.includes(code) ? t('Suggested') : t('Other Currencies'),
     };
   });
 }

@@ -1,3 +1,4 @@
+import { t } from '../../../test/support/test-translator';
 import { describeFundingRuns } from './describe-funding';
 
 describe('describeFundingRuns', () => {
@@ -8,6 +9,6 @@ describe('describeFundingRuns', () => {
     [{ nextRunDate: '2027-02-01', hasRun: true, movedAmount: 40 }, 'Moved 40 in January · Next run Feb 1'],
     [{ nextRunDate: '2027-01-31', catchUpAmount: 40 }, 'Moved 40 in January for December · Next run Jan 31'],
   ])('describes %j as "%s"', (status, expectedText) => {
-    expect(describeFundingRuns(status, '2027-01-15', 'MM/dd/yyyy', String)).toBe(expectedText);
+    expect(describeFundingRuns(t, status, '2027-01-15', 'MM/dd/yyyy', String)).toBe(expectedText);
   });
 });

@@ -1,53 +1,51 @@
 import { useState, type ReactElement } from 'react';
 import { AmountRow } from '../../components/amounts/amount-row';
+import { AmountText } from '../../components/amounts/amount-text';
 import { ChoiceRow } from '../../components/pickers/choice-row';
-import { listCategoryGroups, type CategoryGroup } from '../../core/domain/categories/list-category-groups';
-import type { Change } from '../../core/storage/changes/change';
-import { formatDate, getMonthDayPattern } from '../../core/foundation/dates/format-date';
+import { listCategoryGroups } from '../../core/domain/categories/list-category-groups';
+import { formatDate } from '../../core/foundation/dates/format-date';
+import type { LazyText } from '../../core/foundation/i18n/translator';
 import {
   deleteFundingAutomation,
   findFundingTerms,
   saveFundingAutomation,
+  validateFundingTerms,
   type FundingTerms,
+  type FundingTermsRejection,
 } from '../../core/planning/funding/funding-automation';
 import { getNextRunDate } from '../../core/planning/funding/list-funding-statuses';
+import type { Change } from '../../core/storage/changes/change';
+import type { ChangeDescription } from '../../core/storage/changes/change-description';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
-import { useFormSubmission } from '../../hooks/input/use-form-submission';
+import { useBudgetMonth } from '../../hooks/domain/use-budget-month';
+import { useForm } from '../../hooks/input/use-form';
 import { useToday } from '../../hooks/runtime/use-today';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
 import { Button } from '../../ui/controls/button';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
-import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { useTranslator } from '../../ui/use-translator';
 import { describeRunDay } from './describe-funding';
-import { ExpenseCategoryRow } from './expense-category-row';
 
 const NEW_TERMS: FundingTerms = { sourceCategoryId: '', targetCategoryId: '', mode: 'fixed', amount: 0, runDay: 1 };
 
-const MODE_OPTIONS: { id: FundingTerms['mode']; title: string }[] = [
-  { id: 'fixed', title: 'Fixed Amount' },
-  { id: 'upTo', title: 'Top Up' },
-];
+const RUN_DAYS = Array.from({ length: 31 }, (_, index) => index + 1);
 
-const MODE_TEXTS = {
-  fixed: { amountTitle: 'Amount', footer: 'Moves this amount each month, or what the source has if that’s less.' },
-  upTo: {
-    amountTitle: 'Up To',
-    footer: 'Moves what brings the balance up to this amount, but never more than this amount or than the source has.',
-  },
+const REJECTION_TEXTS: Record<FundingTermsRejection, LazyText> = {
+  noSource: (t) => t('Choose where the money comes from'),
+  noTarget: (t) => t('Choose where the money goes'),
+  sameCategory: (t) => t('Choose two different categories'),
+  noAmount: (t) => t('Enter an amount'),
 };
 
-const RUN_DAY_OPTIONS = Array.from({ length: 31 }, (_, index) => ({
-  id: index + 1,
-  title: `On the ${describeRunDay(index + 1)}`,
-}));
-
-/** Creates an automation when `automationId` is null. */
+/** The form of the automation `automationId`, or of a new one when that is null. */
 export function FundingEditorScreen({ automationId }: { automationId: string | null }): ReactElement {
-  const runCommand = useUndoableCommand();
+  const t = useTranslator();
+  const { runUndoableCommand } = useBudgetCommands();
   const { dateFormat } = useDisplayPreferences();
   const today = useToday();
   const groups = useBudgetQuery(listCategoryGroups);
@@ -58,45 +56,55 @@ export function FundingEditorScreen({ automationId }: { automationId: string | n
     { id: automationId ?? '', runDay: terms.runDay, savedDate: today },
     today,
   );
-  const submitForm = useFormSubmission(terms !== initialTerms);
+  const { submitForm } = useForm(terms !== initialTerms);
 
-  function commitAndClose(description: string, command: (change: Change) => unknown): void {
-    submitForm(() => runCommand(description, command));
+  function commitAndClose(description: ChangeDescription, command: (change: Change) => unknown): void {
+    submitForm(() => runUndoableCommand(description, command));
   }
 
   if (automationId !== null && initialTerms === NEW_TERMS) {
-    return <EmptyState title="Automation not found" message="It may have been deleted on another device." />;
+    return <EmptyState title={t('Automation not found')} message={t('It may have been deleted on another device.')} />;
   }
-  const missingInputText = describeMissingInput(terms, groups);
-  const nextRunText = `Next run: ${formatDate(nextRunDate, getMonthDayPattern(dateFormat, 'MMMM'))}`;
+  const validation = validateFundingTerms(terms, groups);
+  const nextRunText = t('Next run: {{date}}', { date: formatDate(t, nextRunDate, dateFormat, 'monthDay') });
+  const modeHelpText =
+    terms.mode === 'fixed'
+      ? t('Moves this amount each month, or what the source has if that’s less.')
+      : t('Moves what brings the balance up to this amount, but never more than this amount or than the source has.');
   return (
     <>
       <ScrollScreen>
         <SegmentedControl
-          label="Type"
-          options={MODE_OPTIONS}
+          label={t('Type')}
+          options={[
+            { id: 'fixed', title: t('Fixed Amount') },
+            { id: 'upTo', title: t('Top Up') },
+          ]}
           selectedId={terms.mode}
           onSelect={(mode) => setTerms({ ...terms, mode })}
         />
-        <Section footer={MODE_TEXTS[terms.mode].footer}>
+        <Section footer={modeHelpText}>
           <ExpenseCategoryRow
-            title="From"
+            title={t('From')}
             selectedId={terms.sourceCategoryId}
             onSelect={(sourceCategoryId) => setTerms({ ...terms, sourceCategoryId })}
           />
           <ExpenseCategoryRow
-            title="To"
+            title={t('To')}
             selectedId={terms.targetCategoryId}
             onSelect={(targetCategoryId) => setTerms({ ...terms, targetCategoryId })}
           />
           <AmountRow
-            title={MODE_TEXTS[terms.mode].amountTitle}
+            title={terms.mode === 'fixed' ? t('Amount') : t('Up To')}
             amount={terms.amount}
             onChange={(amount) => setTerms({ ...terms, amount })}
           />
           <ChoiceRow
-            title="Every Month"
-            options={RUN_DAY_OPTIONS}
+            title={t('Every Month')}
+            options={RUN_DAYS.map((runDay) => ({
+              id: runDay,
+              title: t('On the {{day}}', { day: describeRunDay(t, runDay) }),
+            }))}
             selectedId={terms.runDay}
             onSelect={(runDay) => setTerms({ ...terms, runDay })}
           />
@@ -104,38 +112,45 @@ export function FundingEditorScreen({ automationId }: { automationId: string | n
         {automationId !== null && (
           <Button
             variant="destructive"
-            label="Delete Automation"
+            label={t('Delete Automation')}
             onPress={() =>
-              commitAndClose('Deleted funding automation', (change) => deleteFundingAutomation(change, automationId))
+              commitAndClose({ type: 'deleteFundingAutomation' }, (change) =>
+                deleteFundingAutomation(change, automationId),
+              )
             }
           />
         )}
       </ScrollScreen>
       <SavePanel
-        hint={missingInputText ?? nextRunText}
-        isDisabled={missingInputText !== null}
+        hint={validation.isOk ? nextRunText : REJECTION_TEXTS[validation.rejection](t)}
+        isDisabled={!validation.isOk}
         onSave={() =>
-          commitAndClose('Saved funding automation', (change) => saveFundingAutomation(change, automationId, terms))
+          commitAndClose({ type: 'saveFundingAutomation' }, (change) =>
+            saveFundingAutomation(change, automationId, terms),
+          )
         }
       />
     </>
   );
 }
 
-/** Returns null when the terms can be saved. */
-function describeMissingInput(
-  { sourceCategoryId, targetCategoryId, amount }: FundingTerms,
-  groups: CategoryGroup[],
-): string | null {
-  const categoryIds = groups.flatMap((group) => group.categories.map((category) => category.id));
-  if (!categoryIds.includes(sourceCategoryId)) {
-    return 'Choose where the money comes from';
-  }
-  if (!categoryIds.includes(targetCategoryId)) {
-    return 'Choose where the money goes';
-  }
-  if (sourceCategoryId === targetCategoryId) {
-    return 'Choose two different categories';
-  }
-  return amount === 0 ? 'Enter an amount' : null;
+interface ExpenseCategoryRowProps {
+  title: string;
+  selectedId: string;
+  onSelect: (categoryId: string) => void;
+}
+
+/** A form row that offers the visible expense categories with their current balances. */
+function ExpenseCategoryRow(props: ExpenseCategoryRowProps): ReactElement {
+  const options = useBudgetMonth().groups.flatMap((group) =>
+    group.categories
+      .filter(({ id, isIncome, isHidden }) => !isIncome && (id === props.selectedId || !(isHidden || group.isHidden)))
+      .map(({ id, name, balance }) => ({
+        id,
+        title: name,
+        section: group.name,
+        value: <AmountText amount={balance} color={balance < 0 ? 'negative' : 'positive'} />,
+      })),
+  );
+  return <ChoiceRow options={options} {...props} />;
 }

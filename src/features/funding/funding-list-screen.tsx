@@ -4,18 +4,20 @@ import { listFundingStatuses } from '../../core/planning/funding/list-funding-st
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useRunFunding } from '../../hooks/domain/use-run-funding';
 import { useToday } from '../../hooks/runtime/use-today';
-import { EmptyState } from '../../ui/feedback/empty-state';
-import type { IconSource } from '../../ui/elements/icon';
 import { IconButton } from '../../ui/controls/icon-button';
+import type { IconSource } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
-import { ListRow } from '../../ui/lists/list-row';
+import { EmptyState } from '../../ui/feedback/empty-state';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { FundingRow } from './funding-row';
 
 const RUN_ICON: IconSource = { ios: 'play.fill', material: 'play_arrow' };
 
 export function FundingListScreen(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const runFunding = useRunFunding();
   const automations = useBudgetQuery(listFundingStatuses, useToday());
@@ -24,17 +26,23 @@ export function FundingListScreen(): ReactElement {
   return (
     <ScrollScreen>
       <Stack.Screen
-        options={{ headerRight: () => <IconButton label="New Automation" icon={ICONS.add} onPress={addAutomation} /> }}
+        options={{
+          headerRight: () => <IconButton label={t('New Automation')} icon={ICONS.add} onPress={addAutomation} />,
+        }}
       />
       {automations.length === 0 ? (
         <EmptyState
-          title="No automations yet"
-          message="Move money from one category to another on the same day each month."
-          action={{ label: 'Add Automation', onPress: addAutomation }}
+          title={t('No automations yet')}
+          message={t('Move money from one category to another on the same day each month.')}
+          action={{ label: t('Add Automation'), onPress: addAutomation }}
         />
       ) : (
         <>
-          <Section footer="Each runs once a month, at the first sync on or after its day, and takes no more than its source has.">
+          <Section
+            footer={t(
+              'Each runs once a month, at the first sync on or after its day, and takes no more than its source has.',
+            )}
+          >
             {automations.map((automation) => (
               <FundingRow
                 key={automation.id}
@@ -43,8 +51,8 @@ export function FundingListScreen(): ReactElement {
               />
             ))}
           </Section>
-          <Section footer="Runs them all without waiting for their day. Each still moves money only once a month.">
-            <ListRow title="Run Now" titleColor="accent" icon={RUN_ICON} accessory={null} onPress={runFunding} />
+          <Section footer={t('Runs them all without waiting for their day. Each still moves money only once a month.')}>
+            <ListRow title={t('Run Now')} titleColor="accent" icon={RUN_ICON} accessory={null} onPress={runFunding} />
           </Section>
         </>
       )}

@@ -5,13 +5,14 @@ import type { FundingStatus } from '../../core/planning/funding/list-funding-sta
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useToday } from '../../hooks/runtime/use-today';
-import { createStyles } from '../../ui/theme/create-styles';
+import { Touchable } from '../../ui/controls/touchable';
 import { Icon, type IconSource } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTranslator } from '../../ui/use-translator';
 import { describeFundingRuns, describeFundingTerms } from './describe-funding';
 
 const PENDING_ICON: IconSource = { ios: 'clock', material: 'schedule' };
@@ -22,19 +23,20 @@ interface FundingRowProps {
 }
 
 export function FundingRow({ automation, onPress }: FundingRowProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { dateFormat } = useDisplayPreferences();
   const today = useToday();
   const isLargeText = useIsLargeText();
   const { formatAmount, describeAmount } = useMoneyFormatter();
-  const title = automation.targetName ?? 'Deleted category';
-  const termsText = describeFundingTerms(automation);
+  const title = automation.targetName ?? t('Deleted category');
+  const termsText = describeFundingTerms(t, automation);
   const isPaused = automation.nextRunDate === null;
   const statusColor = isPaused ? 'warning' : 'textSecondary';
   const runIcon = automation.hasRun ? ICONS.check : PENDING_ICON;
   return (
     <Touchable
-      aria-label={`${title}, ${describeAmount(automation.amount)}, ${termsText}, ${describeFundingRuns(automation, today, dateFormat, describeAmount)}`}
+      aria-label={`${title}, ${describeAmount(automation.amount)}, ${termsText}, ${describeFundingRuns(t, automation, today, dateFormat, describeAmount)}`}
       onPress={onPress}
       style={styles.row}
     >
@@ -51,7 +53,7 @@ export function FundingRow({ automation, onPress }: FundingRowProps): ReactEleme
         <View style={styles.line}>
           <Icon source={isPaused ? ICONS.warning : runIcon} color={statusColor} size={14} />
           <Text variant="caption" color={statusColor} style={styles.lineText}>
-            {describeFundingRuns(automation, today, dateFormat, formatAmount)}
+            {describeFundingRuns(t, automation, today, dateFormat, formatAmount)}
           </Text>
         </View>
       </View>

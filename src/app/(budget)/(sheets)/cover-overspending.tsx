@@ -1,6 +1,6 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { CoverOverspendingScreen } from '../../../features/budget/cover-overspending-screen';
+import { CoverOverspendingScreen } from '../../../features/budget/move-money/cover-screens';
 
 export default function CoverOverspendingRoute(): ReactElement {
   const { month } = useLocalSearchParams<{ month?: string }>();

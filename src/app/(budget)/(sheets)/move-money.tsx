@@ -1,6 +1,6 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { MoveMoneyScreen } from '../../../features/budget/move-money-screen';
+import { MoveMoneyScreen } from '../../../features/budget/move-money/move-money-screen';
 
 export default function MoveMoneyRoute(): ReactElement {
   const { month, categoryId } = useLocalSearchParams<{ month?: string; categoryId?: string }>();

@@ -1,6 +1,6 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SetAmountsScreen } from '../../../features/budget/set-amounts-screen';
+import { SetAmountsScreen } from '../../../features/budget/assign/set-amounts-screen';
 
 export default function SetAmountsRoute(): ReactElement {
   const { month } = useLocalSearchParams<{ month?: string }>();

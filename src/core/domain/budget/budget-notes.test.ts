@@ -1,6 +1,6 @@
 import { createTestBudget, runCommand } from '../../../../test/support/test-budget';
 import { getNote, setNote } from '../preferences/notes';
-import { findNoteError, saveEditedNote } from './budget-notes';
+import { saveEditedNote, validateNote } from './budget-notes';
 
 describe('saveEditedNote', () => {
   it.each([
@@ -19,8 +19,8 @@ describe('saveEditedNote', () => {
   });
 });
 
-describe('findNoteError', () => {
-  it('refuses more than 50,000 characters', () => {
-    expect(findNoteError('x'.repeat(50_001))).toMatchObject({ code: 'textTooLong' });
+describe('validateNote', () => {
+  it('rejects more than 50,000 characters', () => {
+    expect(validateNote('x'.repeat(50_001))).toEqual({ isOk: false, rejection: 'textTooLong' });
   });
 });

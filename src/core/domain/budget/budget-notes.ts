@@ -1,9 +1,28 @@
 import type { Month } from '../../foundation/dates/month';
 import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
 import type { Change } from '../../storage/changes/change';
+import type { Category } from '../categories/list-category-groups';
 import { getNote, setNote } from '../preferences/notes';
 
 const MAX_NOTE_LENGTH = 50_000;
+
+/** What a note of the Budget tab belongs to. */
+export type NoteSubject =
+  | { type: 'month'; month: Month }
+  | { type: 'category'; category: Category }
+  | { type: 'categoryMonth'; category: Category; month: Month };
+
+/** Returns the id under which Actual stores the note of `subject`. */
+export function getNoteId(subject: NoteSubject): string {
+  switch (subject.type) {
+    case 'month':
+      return getMonthNoteId(subject.month);
+    case 'category':
+      return subject.category.id;
+    case 'categoryMonth':
+      return getCategoryMonthNoteId(subject.category.id, subject.month);
+  }
+}
 
 export function getMonthNoteId(month: Month): string {
   return `budget-${month}`;
@@ -13,7 +32,6 @@ export function isMonthNoteId(noteId: string): boolean {
   return noteId.startsWith('budget-');
 }
 
-/** Returns the id of the note of `categoryId` for `month`. The category's general note has the id `categoryId`. */
 export function getCategoryMonthNoteId(categoryId: string, month: Month): string {
   return `${categoryId}-${month}`;
 }

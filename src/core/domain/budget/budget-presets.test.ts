@@ -7,7 +7,7 @@ import {
   setBudgetRow,
   setPreferences,
 } from '../../../../test/support/builders';
-import { createTestBudget, runCommand, TEST_MONTH } from '../../../../test/support/test-budget';
+import { createTestBudget, runCommand, TEST_CHANGE, TEST_MONTH } from '../../../../test/support/test-budget';
 import { commitChange } from '../../storage/changes/commit-change';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
 import { applyBudgetPreset, planBudgetPreset } from './budget-presets';
@@ -59,11 +59,11 @@ describe.each([
     expect(calculateUnassignedAmount(readMonth(budget))).toBe(previewedAmount);
   });
 
-  it('is undone as one history entry', () => {
+  it('is undone as one history entry', async () => {
     const { budget } = createHistoryBudget(budgetType);
     const expectedFigures = readMonth(budget);
 
-    undoHistoryEntry(budget, commitChange(budget, 'Set amounts', createCommand(preset)).historyEntryId);
+    await undoHistoryEntry(budget, commitChange(budget, TEST_CHANGE, createCommand(preset)).historyEntryId);
 
     expect(readMonth(budget)).toEqual(expectedFigures);
   });

@@ -7,7 +7,7 @@ import {
   setBudgetRow,
   setPreferences,
 } from '../../../../test/support/builders';
-import { createTestBudget, listMessages, runCommand } from '../../../../test/support/test-budget';
+import { createTestBudget, listMessages, runCommand, TEST_CHANGE } from '../../../../test/support/test-budget';
 import { commitChange } from '../../storage/changes/commit-change';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
 import { deleteCategory, deleteCategoryGroup } from './delete-categories';
@@ -86,22 +86,25 @@ describe('deleteCategory', () => {
     const categoryId = insertCategory(budget);
     addUsage(budget, categoryId);
 
-    expect(runDeletion(categoryId, null)).toBe('transferRequired');
+    expect(runDeletion(categoryId, null)).toEqual({ isOk: false, rejection: 'transferRequired' });
   });
 
   it('does not transfer an expense category to income', () => {
     const { budget, snacksId, runDeletion } = createUsedBudget();
 
-    expect(runDeletion(snacksId, insertCategory(budget, { isIncome: true }))).toBe('transferRequired');
+    expect(runDeletion(snacksId, insertCategory(budget, { isIncome: true }))).toEqual({
+      isOk: false,
+      rejection: 'transferRequired',
+    });
   });
 
-  it('is undone completely', () => {
+  it('is undone completely', async () => {
     const { budget, foodId, snacksId } = createUsedBudget();
     setBudgetRow(budget, { categoryId: snacksId, month: '2026-12', amount: 900 });
     const expectedFigures = readMonth(budget);
-    const { historyEntryId } = commitChange(budget, 'Deleted', (change) => deleteCategory(change, snacksId, foodId));
+    const { historyEntryId } = commitChange(budget, TEST_CHANGE, (change) => deleteCategory(change, snacksId, foodId));
 
-    undoHistoryEntry(budget, historyEntryId);
+    await undoHistoryEntry(budget, historyEntryId);
 
     expect(readMonth(budget)).toEqual(expectedFigures);
   });
@@ -148,7 +151,10 @@ describe.each([
   it('require a transfer when their target is deleted too', () => {
     const { budget, targetId } = deleteInOtherBudgetType();
 
-    expect(runCommand(budget, (change) => deleteCategory(change, targetId, null))).toBe('transferRequired');
+    expect(runCommand(budget, (change) => deleteCategory(change, targetId, null))).toEqual({
+      isOk: false,
+      rejection: 'transferRequired',
+    });
   });
 });
 
@@ -165,8 +171,9 @@ describe('deleteCategoryGroup', () => {
   it('does not transfer to a category of the same group', () => {
     const { budget, snacksId, treatsGroupId } = createUsedBudget();
 
-    expect(runCommand(budget, (change) => deleteCategoryGroup(change, treatsGroupId, snacksId))).toBe(
-      'transferRequired',
-    );
+    expect(runCommand(budget, (change) => deleteCategoryGroup(change, treatsGroupId, snacksId))).toEqual({
+      isOk: false,
+      rejection: 'transferRequired',
+    });
   });
 });

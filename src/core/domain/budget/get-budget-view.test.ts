@@ -50,7 +50,7 @@ describe('a category that is excluded from Spent', () => {
     expect(readView(budget).displayedSpent).toBe(-7000);
   });
 
-  it('is also excluded on a second phone', () => {
+  it('is also excluded on a second client', () => {
     const { budget, setExcluded } = createSpendingBudget();
     const secondPhone = createTestBudget();
     setExcluded(true);

@@ -7,11 +7,11 @@ import {
 } from '../../../../test/support/builders';
 import { createTestBudget } from '../../../../test/support/test-budget';
 import {
-  findMoveRejection,
   listCoverSources,
   listMoveEndpoints,
   listOverspentCategories,
   suggestMove,
+  validateMove,
 } from './move-endpoints';
 
 const TO_BUDGET = { id: null, balance: 1000 };
@@ -55,16 +55,21 @@ describe('listOverspentCategories', () => {
   });
 });
 
-describe('findMoveRejection', () => {
+describe('validateMove', () => {
   it.each([
     [undefined, FOOD, 100, 'noSource'],
     [FOOD, undefined, 100, 'noTarget'],
     [FOOD, TO_BUDGET, 0, 'amountNotPositive'],
     [TO_BUDGET, FOOD, 1001, 'exceedsToBudget'],
-    [TO_BUDGET, FOOD, 1000, null],
-    [FOOD, TO_BUDGET, 9000, null],
-  ])('from %j to %j with the amount %i is %s', (source, target, amount, expectedRejection) => {
-    expect(findMoveRejection(source, target, amount)).toBe(expectedRejection);
+  ])('rejects a move from %j to %j of %i with %s', (source, target, amount, rejection) => {
+    expect(validateMove(source, target, amount)).toEqual({ isOk: false, rejection });
+  });
+
+  it.each([
+    [TO_BUDGET, FOOD, 1000],
+    [FOOD, TO_BUDGET, 9000],
+  ])('accepts a move from %j to %j of %i', (source, target, amount) => {
+    expect(validateMove(source, target, amount)).toEqual({ isOk: true, value: { source, target } });
   });
 });
 

@@ -71,14 +71,14 @@ describe('moveMoney', () => {
     expect(readNote()).toContain('Reassigned 25,50 from');
   });
 
-  it('refuses a deleted category', () => {
+  it('rejects a deleted category', () => {
     const { budget, targetCategoryId, runMove } = createFundedBudget();
     runCommand(budget, (change) => change.deleteRow('categories', targetCategoryId));
 
     expect(() => runMove()).toThrow(expect.objectContaining({ code: 'categoryDeleted' }));
   });
 
-  it('refuses a negative amount', () => {
+  it('rejects a negative amount', () => {
     const { runMove } = createFundedBudget();
 
     expect(() => runMove({ amount: -1 })).toThrow(expect.objectContaining({ code: 'invalidAmount' }));

@@ -38,7 +38,7 @@ describe('createCategory', () => {
     ['emptyName', '  '],
     ['duplicateName', 'FOOD'],
     ['textTooLong', 'x'.repeat(1000)],
-  ])('refuses a name with %s', (code, name) => {
+  ])('rejects a name with %s', (code, name) => {
     const { budget, groupId } = createGroupedBudget();
 
     expect(() => runCommand(budget, (change) => createCategory(change, { name, groupId }))).toThrow(
@@ -67,19 +67,23 @@ describe('moveCategory', () => {
     expect(listNames()).toEqual(['Rent', 'Food']);
   });
 
-  it('refuses a name that the group already has', () => {
+  it('rejects a name that the group already has', () => {
     const { budget, groupId, billsId } = createGroupedBudget();
     const id = insertCategory(budget, { name: 'food', groupId: billsId });
 
-    expect(runCommand(budget, (change) => moveCategory(change, { id, groupId, beforeId: null }))).toBe('duplicateName');
+    expect(runCommand(budget, (change) => moveCategory(change, { id, groupId, beforeId: null }))).toEqual({
+      isOk: false,
+      rejection: 'duplicateName',
+    });
   });
 
-  it('refuses income in an expense group', () => {
+  it('rejects income in an expense group', () => {
     const { budget, groupId } = createGroupedBudget();
     const id = insertCategory(budget, { name: 'Salary', isIncome: true });
 
-    expect(runCommand(budget, (change) => moveCategory(change, { id, groupId, beforeId: null }))).toBe(
-      'incomeMismatch',
-    );
+    expect(runCommand(budget, (change) => moveCategory(change, { id, groupId, beforeId: null }))).toEqual({
+      isOk: false,
+      rejection: 'incomeMismatch',
+    });
   });
 });

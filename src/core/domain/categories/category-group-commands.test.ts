@@ -20,7 +20,7 @@ describe('createCategoryGroup', () => {
     expect(listGroupNames()).toEqual(['Everyday', 'Bills', 'Fun', 'Income']);
   });
 
-  it('refuses the name of another group', () => {
+  it('rejects the name of another group', () => {
     expect(() => runCommand(budget, (change) => createCategoryGroup(change, 'bills'))).toThrow(
       expect.objectContaining({ code: 'duplicateName' }),
     );
@@ -28,7 +28,7 @@ describe('createCategoryGroup', () => {
 });
 
 describe('renameCategoryGroup', () => {
-  it('refuses a deleted group', () => {
+  it('rejects a deleted group', () => {
     runCommand(budget, (change) => change.deleteRow('category_groups', billsId));
 
     expect(() => runCommand(budget, (change) => renameCategoryGroup(change, billsId, 'Utilities'))).toThrow(

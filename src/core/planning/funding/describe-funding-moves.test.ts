@@ -1,3 +1,4 @@
+import { t } from '../../../../test/support/test-translator';
 import { describeFundingMoves } from './describe-funding-moves';
 
 const categories = Object.fromEntries(['Buffer', 'Gifts', 'Travel', 'Pets'].map((name) => [name, { name }]));
@@ -18,6 +19,6 @@ describe('describeFundingMoves', () => {
       [createMove('Gifts', '2027-01'), createMove('Travel')],
     ],
   ])('returns "%s"', (expectedText, moves) => {
-    expect(describeFundingMoves(moves, { categories }, String)).toBe(expectedText);
+    expect(describeFundingMoves(t, moves, { categories }, String)).toBe(expectedText);
   });
 });

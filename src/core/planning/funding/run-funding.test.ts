@@ -31,8 +31,8 @@ function createFundedBudget({ today = '2027-01-15', sourceBalance = 50000, targe
   setBudgetRow(budget, { categoryId: targetCategoryId, amount: targetBalance });
   const terms = { sourceCategoryId, targetCategoryId, mode: 'fixed', amount: 10000, runDay: 15, ...termOverrides };
   const automationId = insertAutomation(budget, terms);
-  const readBalances = (month = '2027-01', phone = budget) =>
-    [sourceCategoryId, targetCategoryId].map((id) => readCategoryMonth(phone, id, month).balance);
+  const readBalances = (month = '2027-01', client = budget) =>
+    [sourceCategoryId, targetCategoryId].map((id) => readCategoryMonth(client, id, month).balance);
   return { budget, terms, automationId, readBalances };
 }
 
@@ -182,7 +182,7 @@ describe('runDueFunding', () => {
     expect(readCategoryMonth(budget, targetCategoryId).balance).toBe(10000);
   });
 
-  it('does not repeat the run of another phone', () => {
+  it('does not repeat the run of another client', () => {
     const { budget, readBalances } = createFundedBudget();
     runDueFunding(budget);
     const secondPhone = createSecondPhone(budget);
@@ -192,7 +192,7 @@ describe('runDueFunding', () => {
     expect(readBalances('2027-01', secondPhone)).toEqual([40000, 10000]);
   });
 
-  it('moves the money once when two phones run before either uploads', () => {
+  it('moves the money once when two clients run before either uploads', () => {
     const { budget, readBalances } = createFundedBudget();
     const secondPhone = createSecondPhone(budget);
     runDueFunding(budget);
