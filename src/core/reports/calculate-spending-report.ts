@@ -7,7 +7,7 @@ import { getComparedPeriods, type Period } from './period';
 import { sumSpending, type PeriodSpending, type SpendingKey } from './sum-spending';
 import type { ReportAmount } from './report-amount';
 
-export interface SpendingRequest {
+interface SpendingRequest {
   field: OptionalField;
   period: Period;
   today: CalendarDate;

@@ -21,7 +21,7 @@ export interface Period {
 }
 
 /** An earlier date is corrupt, and would add thousands of months to a report. */
-export const MIN_REPORT_DATE = '1900-01-01';
+const MIN_REPORT_DATE = '1900-01-01';
 
 export function createMonthPeriod(firstMonth: Month, lastMonth: Month = firstMonth): Period {
   return { startDate: `${firstMonth}-01`, endDate: fromDayNumber(getMonthStartDay(`${lastMonth}-01`, 1) - 1) };

@@ -17,7 +17,7 @@ import { useDetailLink } from '../../ui/navigation/use-detail-link';
 import { useTranslator } from '../../ui/use-translator';
 import type { AccountKind } from '../../core/domain/accounts/account-kind';
 
-export const ACCOUNT_KIND_ICONS: Record<AccountKind, IconSource> = {
+const ACCOUNT_KIND_ICONS: Record<AccountKind, IconSource> = {
   checking: ICONS.bank,
   savings: { ios: 'chart.line.uptrend.xyaxis', material: 'savings' },
   credit: ICONS.creditCard,
@@ -65,7 +65,7 @@ function CardHeader({ title, subtotal, isExpanded, onToggle }: CardHeaderProps):
   );
 }
 
-export function AccountRow({ account }: { account: Account }): ReactElement {
+function AccountRow({ account }: { account: Account }): ReactElement {
   const t = useTranslator();
   const router = useRouter();
   const link = useDetailLink(`/accounts/${encodeURIComponent(account.id)}`);

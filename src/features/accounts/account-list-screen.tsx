@@ -68,7 +68,7 @@ export function AccountListScreen(): ReactElement {
   );
 }
 
-export function AllAccountsCard({ total }: { total: Amount }): ReactElement {
+function AllAccountsCard({ total }: { total: Amount }): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   const { isSelected, onPress } = useDetailLink('/accounts/all');

@@ -96,7 +96,7 @@ interface BalanceScheduleProps {
 }
 
 /** Renders a chart of future balances, and the same balances as a list by month or, for a long schedule, by year. */
-export function BalanceSchedule({ balanceMonth, balances, chartLabel, baseline }: BalanceScheduleProps): ReactElement {
+function BalanceSchedule({ balanceMonth, balances, chartLabel, baseline }: BalanceScheduleProps): ReactElement {
   const t = useTranslator();
   const lastIndex = balances.amounts.length - 1;
   const months = listMonths(balanceMonth, addMonths(balanceMonth, (baseline ?? balances).amounts.length - 1));

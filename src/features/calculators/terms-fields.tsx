@@ -103,7 +103,7 @@ interface NumberRowProps extends Pick<TextInputProps, 'label' | 'value' | 'onCha
 }
 
 /** Renders a form row for a number that is not an amount. */
-export function NumberRow({ unit, error, ...inputProps }: NumberRowProps): ReactElement {
+function NumberRow({ unit, error, ...inputProps }: NumberRowProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();

@@ -101,7 +101,7 @@ export function CalendarScreen(): ReactElement {
   );
 }
 
-export function MonthTotals({ totals }: { totals: CalendarTotals }): ReactElement {
+function MonthTotals({ totals }: { totals: CalendarTotals }): ReactElement {
   const t = useTranslator();
   return (
     <View style={useStyles().totals}>
@@ -112,7 +112,7 @@ export function MonthTotals({ totals }: { totals: CalendarTotals }): ReactElemen
   );
 }
 
-export function ForecastSection({ forecasts }: { forecasts: AccountForecast[] }): ReactElement | null {
+function ForecastSection({ forecasts }: { forecasts: AccountForecast[] }): ReactElement | null {
   const t = useTranslator();
   const router = useRouter();
   const { formatAmount, describeAmount } = useMoneyFormatter();

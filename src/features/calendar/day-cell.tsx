@@ -20,7 +20,7 @@ export const MAX_GRID_FONT_SCALE = 1.3;
 const MAX_MARK_COUNT = 3;
 const CONTENT_WIDTH = 40;
 
-export const MARK_SIZE = 6;
+const MARK_SIZE = 6;
 
 /** A triangle needs a wider base than a dot to look as large. */
 const TRIANGLE_WIDTH = 8;
@@ -77,7 +77,7 @@ export const DayCell = memo(function DayCell({
 });
 
 /** Renders the symbol of one item in the month grid. It is hollow once paid. */
-export function ItemMark({ item, isSelected }: { item: CalendarItem; isSelected: boolean }): ReactElement {
+function ItemMark({ item, isSelected }: { item: CalendarItem; isSelected: boolean }): ReactElement {
   const styles = useStyles();
   const { isHidden } = useMoneyFormatter();
   const color = useTheme().colors[isSelected ? 'onAccent' : getMarkColor(item, isHidden)];

@@ -49,7 +49,7 @@ export function ForecastSummary({ forecast }: { forecast: AccountForecast }): Re
 }
 
 /** Renders a step chart of the balance against zero. It is decorative: the list under it has the same amounts. */
-export function ForecastChart({ forecast }: { forecast: AccountForecast }): ReactElement {
+function ForecastChart({ forecast }: { forecast: AccountForecast }): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const { startDate, endDate, startBalance, endBalance, dailyBalances, shortfallDate } = forecast;

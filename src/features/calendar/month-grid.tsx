@@ -6,6 +6,7 @@ import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import { formatDate } from '../../core/foundation/dates/format-date';
 import { getMonth } from '../../core/foundation/dates/month';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { createStyles } from '../../ui/theme/create-styles';
 import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
@@ -23,6 +24,7 @@ interface MonthGridProps {
 export function MonthGrid({ selectedDate, today, items, onSelect }: MonthGridProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
+  const { dateFormat } = useDisplayPreferences();
   const month = getMonth(selectedDate);
   const weeks = listCalendarWeeks(month, useBudgetQuery(getFirstWeekdayIndex));
   // The arrays keep their identity, so that selecting a day renders only two cells.
@@ -38,7 +40,7 @@ export function MonthGrid({ selectedDate, today, items, onSelect }: MonthGridPro
             maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
             style={styles.weekday}
           >
-            {formatDate(t, date, 'EEE')}
+            {formatDate(t, date, dateFormat, 'shortWeekday')}
           </Text>
         ))}
       </View>

@@ -85,7 +85,7 @@ interface StatementHistoryProps {
 }
 
 /** Leaves out the empty statements from before the card's first use. */
-export function StatementHistory({ accountId, statements, today }: StatementHistoryProps): ReactElement | null {
+function StatementHistory({ accountId, statements, today }: StatementHistoryProps): ReactElement | null {
   const t = useTranslator();
   const router = useRouter();
   const { dateFormat } = useDisplayPreferences();

@@ -54,7 +54,7 @@ export function IncomeScreen(): ReactElement {
   );
 }
 
-export function IncomeMonthRow({ month, income, spending, net }: IncomeAndSpending & { month: Month }): ReactElement {
+function IncomeMonthRow({ month, income, spending, net }: IncomeAndSpending & { month: Month }): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();

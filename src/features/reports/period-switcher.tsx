@@ -113,7 +113,7 @@ interface CustomPeriodSheetProps {
   onClose: () => void;
 }
 
-export function CustomPeriodSheet({ initialPeriod, onSelect, onClose }: CustomPeriodSheetProps): ReactElement {
+function CustomPeriodSheet({ initialPeriod, onSelect, onClose }: CustomPeriodSheetProps): ReactElement {
   const t = useTranslator();
   const [period, setPeriod] = useState(initialPeriod);
   const validation = validatePeriod(period);

@@ -77,7 +77,7 @@ export function SpendingRowView({
   );
 }
 
-export interface SpendingColumns {
+interface SpendingColumns {
   /** The amount of a full bar. */
   maxAmount: Amount;
   previousColumnWidth: number;

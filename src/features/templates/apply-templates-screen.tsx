@@ -138,7 +138,7 @@ interface AssignmentRowProps {
   onPress: () => void;
 }
 
-export function AssignmentRow({ assignment, onPress }: AssignmentRowProps): ReactElement {
+function AssignmentRow({ assignment, onPress }: AssignmentRowProps): ReactElement {
   const t = useTranslator();
   const { formatAmount, describeAmount, isHidden } = useMoneyFormatter();
   const { categoryName, amount, previousAmount, shortfall, goal } = assignment;

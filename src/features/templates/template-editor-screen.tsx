@@ -137,7 +137,7 @@ interface OtherTemplatesProps {
 }
 
 /** Renders the templates that the editor cannot change. */
-export function OtherTemplates({ templates, source }: OtherTemplatesProps): ReactElement {
+function OtherTemplates({ templates, source }: OtherTemplatesProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   const { dateFormat } = useDisplayPreferences();

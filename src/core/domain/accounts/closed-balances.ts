@@ -4,7 +4,7 @@ import type { Database } from '../../storage/database/database';
 import type { Amount } from '../../foundation/money/amount';
 import { skipMissedPostings } from '../schedules/missed-postings';
 
-export interface ClosedBalance {
+interface ClosedBalance {
   id: string;
   name: string;
   balance: Amount;

@@ -3,7 +3,7 @@ import type { Translator } from '../../foundation/i18n/translator';
 import type { AccountGroup } from './account-groups';
 import { calculateAccountsTotal, type Account } from './list-accounts';
 
-export interface AccountSubsection {
+interface AccountSubsection {
   /** Distinguishes a group's on-budget subsection from its off-budget one. */
   id: string;
   /** Null for the ungrouped accounts. */

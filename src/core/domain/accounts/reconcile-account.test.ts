@@ -7,7 +7,7 @@ import { getTransaction } from '../transactions/transaction-queries';
 import { setTransactionStatus } from '../transactions/transaction-status';
 import { createReconcileAdjustment, findLastReconciledDate, reconcileAccount } from './reconcile-account';
 
-const DESCRIPTION = { type: 'text', text: 'Reconciled' };
+const DESCRIPTION = { type: 'reconcileAccount', name: 'Checking' } as const;
 
 let budget;
 let accountId;
@@ -74,7 +74,7 @@ describe('reconcileAccount', () => {
     await reconcileTo(balance);
 
     expect(
-      listHistoryEntries(budget.database, 10).filter(({ description }) => description.text === DESCRIPTION.text),
+      listHistoryEntries(budget.database, 10).filter(({ description }) => description.type === DESCRIPTION.type),
     ).toHaveLength(1);
   });
 

@@ -15,7 +15,7 @@ import { setTransactionStatus } from '../transactions/transaction-status';
 import { addTransaction } from '../transactions/add-transaction';
 import { listAccounts } from './list-accounts';
 
-export interface Statement {
+interface Statement {
   accountId: string;
   balance: Amount;
 }

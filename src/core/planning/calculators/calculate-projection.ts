@@ -93,7 +93,7 @@ function countPayments(loan: Annuity): number {
   return calculateFutureValue(loan, fullPaymentCount) > 0 ? fullPaymentCount + 1 : fullPaymentCount;
 }
 
-export interface SavingsSchedule {
+interface SavingsSchedule {
   status: 'scheduled';
   endMonth: Month;
   finalBalance: Amount;
@@ -104,7 +104,7 @@ export interface SavingsSchedule {
 }
 
 /** `ended`: `endMonth` is not after the balance's month. `outOfRange`: the length or the final balance exceeds its limit. */
-export type SavingsGrowth = SavingsSchedule | { status: 'ended' | 'outOfRange' };
+type SavingsGrowth = SavingsSchedule | { status: 'ended' | 'outOfRange' };
 
 /** Returns the growth of `principal` until `terms.endMonth`. The first deposit is in the month after `balanceMonth`. */
 export function calculateSavingsGrowth(principal: Amount, terms: SavingsTerms, balanceMonth: Month): SavingsGrowth {
@@ -132,7 +132,7 @@ function calculateMonthlyRate({ annualRatePercent, compoundingsPerYear }: Saving
   return (1 + annualRatePercent / 100 / compoundingsPerYear) ** (compoundingsPerYear / 12) - 1;
 }
 
-export interface Annuity {
+interface Annuity {
   principal: Amount;
   monthlyRate: number;
   /** Added at the end of each month. Negative for the payment of a loan. */
@@ -140,7 +140,7 @@ export interface Annuity {
 }
 
 /** Returns the value after `monthCount` months, P(1 + r)^n + A((1 + r)^n − 1) / r, rounded to a whole `Amount`. */
-export function calculateFutureValue({ principal, monthlyRate, monthlyAmount }: Annuity, monthCount: number): Amount {
+function calculateFutureValue({ principal, monthlyRate, monthlyAmount }: Annuity, monthCount: number): Amount {
   if (monthlyRate === 0) {
     return principal + monthlyAmount * monthCount;
   }
@@ -150,6 +150,6 @@ export function calculateFutureValue({ principal, monthlyRate, monthlyAmount }: 
 }
 
 /** Lists the value of `annuity` now and after each of `monthCount` months. */
-export function listFutureValues(annuity: Annuity, monthCount: number): Amount[] {
+function listFutureValues(annuity: Annuity, monthCount: number): Amount[] {
   return Array.from({ length: monthCount + 1 }, (_, monthIndex) => calculateFutureValue(annuity, monthIndex));
 }

@@ -80,7 +80,7 @@ const depositSchema = type({
 }));
 
 /** Converts the terms that Actuali, another mobile client, has synced. Returns null when they are absent or invalid. */
-export function findActualiTerms(database: Database, accountId: string): AccountTerms | null {
+function findActualiTerms(database: Database, accountId: string): AccountTerms | null {
   const terms =
     parseJson(getPreference(database, `actuali:loan:${accountId}`), loanSchema) ??
     parseJson(getPreference(database, `actuali:deposit:${accountId}`), depositSchema);

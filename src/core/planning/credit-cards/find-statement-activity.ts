@@ -6,7 +6,7 @@ import { REGISTER_ORDER_SQL } from '../../domain/transactions/transaction-querie
 import { getBillingCycle, type BillingCycle } from './billing-cycle';
 import { listCreditCards } from './card-details';
 
-export interface StatementActivity extends BillingCycle {
+interface StatementActivity extends BillingCycle {
   items: RegisterEntry[];
   /** Both totals are positive. */
   chargeTotal: Amount;

@@ -6,7 +6,7 @@ import { getBillingCycle, getOpenCycleMonth, type BillingCycle } from './billing
 import type { CreditCard } from './card-details';
 
 /** `open`: the cycle has not closed. `carriedOver`: the unpaid part is included in a later statement. */
-export type StatementStatus = 'open' | 'nothingDue' | 'paid' | 'unpaid' | 'due' | 'overdue' | 'carriedOver';
+type StatementStatus = 'open' | 'nothingDue' | 'paid' | 'unpaid' | 'due' | 'overdue' | 'carriedOver';
 
 export interface Statement extends BillingCycle {
   /** What was owed at the close, or is owed so far in an open cycle. Negative when the card was in credit. */

@@ -97,7 +97,7 @@ export function findPercentageBase(budgetMonth: BudgetMonth, source: string, ava
   return category?.spent ?? null;
 }
 
-export function calculatePercentageAmount(
+function calculatePercentageAmount(
   context: TemplateContext,
   { percent, previous, category }: TemplateOfType<'percentage'>,
   availableFunds: Amount,
@@ -107,16 +107,13 @@ export function calculatePercentageAmount(
   return Math.max(0, Math.round(baseAmount * (percent / 100)));
 }
 
-export function calculateAverageAmount(context: CategoryContext, template: TemplateOfType<'average'>): Amount {
+function calculateAverageAmount(context: CategoryContext, template: TemplateOfType<'average'>): Amount {
   const average = context.calculateAverage(context.category.id, template.numMonths);
   return Math.round(applyAdjustment(Math.abs(average), template));
 }
 
 /** Returns the weekly mean multiplied by the number of the month's days that fall on `template.weekday`. */
-export function calculateWeeklyAverageAmount(
-  context: CategoryContext,
-  template: TemplateOfType<'weeklyAverage'>,
-): Amount {
+function calculateWeeklyAverageAmount(context: CategoryContext, template: TemplateOfType<'weeklyAverage'>): Amount {
   const firstDay = `${context.month}-01`;
   const startDate = addCalendarDays(
     firstDay,

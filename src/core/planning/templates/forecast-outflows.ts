@@ -16,7 +16,7 @@ const FORECAST_MONTH_COUNT = 60;
 /** Reaches the previous and the next occurrence of a schedule that repeats every two years. */
 const PAYMENT_SEARCH_MONTH_COUNT = 25;
 
-export interface CategoryBills {
+interface CategoryBills {
   savedBills: ScheduledBill[];
   /** These are budgeted outside the forecast. */
   fullBills: ScheduledBill[];

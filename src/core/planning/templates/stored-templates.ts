@@ -4,7 +4,7 @@ import { parseJson } from '../../foundation/text/parse-json';
 import { parseTemplateLine } from './parse-template-line';
 import { toTemplate, type Template } from './template';
 
-export interface IndexedTemplate {
+interface IndexedTemplate {
   template: Template;
   /** The index of the line in the note, or of the element in `goal_def`. */
   index: number;

@@ -21,7 +21,7 @@ export interface TemplateForm {
   goalAmount: Amount;
 }
 
-export interface PartitionedTemplates {
+interface PartitionedTemplates {
   form: TemplateForm;
   /** The templates that `form.kind` represents. A refill can be two: the refill and its limit. */
   mainTemplates: Template[];
