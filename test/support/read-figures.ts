@@ -1,7 +1,7 @@
 import { createBudgetDump } from '../../dev/dump/create-budget-dump';
 import { fromStoredDate } from '../../src/core/foundation/dates/calendar-date';
 
-/** Every balance, budget cell and transaction according to both implementations, in the format of `dump-budget`. */
+/** Returns every balance, budget cell and transaction of `budget` and of `engine`, in the format of `dump-budget`. */
 export async function readFigures(budget, engine) {
   const official = {
     accounts: await readAccounts(engine),

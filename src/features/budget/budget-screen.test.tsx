@@ -3,10 +3,9 @@ import { Dimensions } from 'react-native';
 import { insertCategory, readCategoryMonth, setBudgetRow } from '../../../test/support/builders';
 import {
   getButton,
-  overbudgetMonth,
   pressMenuItem,
   queryButton,
-  renderBudgetWithOverspending,
+  renderBudget,
   selectRowAction,
 } from '../../../test/support/create-budget-with-overspending';
 import { createImportBudget, importBankRecords } from '../../../test/support/import-builders';
@@ -45,13 +44,13 @@ describe('the view', () => {
   });
 
   it('shows a negative To Budget in red', async () => {
-    await renderBudgetWithOverspending({ arrange: overbudgetMonth });
+    await renderBudget({ income: 50000, groceries: { budgeted: 60000 } });
 
     expect(screen.getByText('−100.00')).toHaveStyle({ color: COLORS.light.negative });
   });
 
   it('replaces To Budget with the savings after a switch to a tracking budget', async () => {
-    await renderBudgetWithOverspending();
+    await renderBudget({ income: 88800, groceries: { spent: 13750 } });
 
     await selectMenuItem('Budget actions', 'Switch to Tracking Budget');
 
@@ -60,7 +59,7 @@ describe('the view', () => {
   });
 
   it('shows the carried balance in a later month of the month grid', async () => {
-    await renderBudgetWithOverspending();
+    await renderBudget({ groceries: { budgeted: 60000, spent: 8750 } });
 
     await pressButton('January 2027, choose month');
     await pressButton('March 2027');
@@ -70,7 +69,7 @@ describe('the view', () => {
   });
 
   it('collapses a group', async () => {
-    await renderBudgetWithOverspending();
+    await renderBudget({ income: 88800 });
 
     await pressButton('Group Income, 888.00 received');
 
@@ -78,7 +77,7 @@ describe('the view', () => {
   });
 
   it('has a column of budgeted amounts in the Compact view', async () => {
-    await renderBudgetWithOverspending();
+    await renderBudget({ groceries: { budgeted: 60000, spent: 8750 }, dining: { budgeted: 3800, spent: 5000 } });
 
     await selectViewOption('Compact');
 
@@ -86,7 +85,7 @@ describe('the view', () => {
   });
 
   it('hides the Overview', async () => {
-    await renderBudgetWithOverspending();
+    await renderBudget();
 
     await selectViewOption('Show Overview');
 
@@ -97,7 +96,7 @@ describe('the view', () => {
     ['Invert Progress Bar', [85, 100]],
     ['Show Progress Bar', [100]],
   ])('applies %s to one category', async (title, expectedValues) => {
-    await renderBudgetWithOverspending();
+    await renderBudget({ groceries: { budgeted: 60000, spent: 8750 }, dining: { budgeted: 3800, spent: 5000 } });
 
     await selectRowAction(/^Groceries/, title);
 
@@ -106,7 +105,8 @@ describe('the view', () => {
 
   it('shows what a goal still needs', async () => {
     const goal = { amount: 65000, isLongTerm: false };
-    await renderBudgetWithOverspending({
+    await renderBudget({
+      groceries: { budgeted: 60000 },
       arrange: ({ budget, groceriesId }) => setBudgetRow(budget, { categoryId: groceriesId, goal }),
     });
 
@@ -114,7 +114,10 @@ describe('the view', () => {
   });
 
   it('reveals no amount, bar or overspending with Hide Balances on', async () => {
-    const { runtime } = await renderBudgetWithOverspending({
+    const { runtime } = await renderBudget({
+      income: 88800,
+      groceries: { budgeted: 60000, spent: 8750 },
+      dining: { budgeted: 3800, spent: 5000 },
       arrange: ({ budget }) => runCommand(budget, (change) => setNote(change, 'budget-2027-01', 'Moved 1,025.50')),
     });
 
@@ -126,7 +129,7 @@ describe('the view', () => {
   });
 
   it('renders only the assigned row and the totals again with 200 categories', async () => {
-    const { budget, groceriesId } = await renderBudgetWithOverspending({
+    const { budget, groceriesId } = await renderBudget({
       arrange: ({ budget }) =>
         Array.from({ length: 197 }, (_, index) => insertCategory(budget, { name: `Category ${index}` })),
     });
@@ -148,7 +151,7 @@ describe('the view', () => {
 
 describe('the keypad', () => {
   it.each(['Next', 'Next month', 'Move Money'])('saves the typed amount after a press on %s', async (name) => {
-    const { budget, groceriesId } = await renderBudgetWithOverspending();
+    const { budget, groceriesId } = await renderBudget();
     await typeGroceriesAmount('7');
 
     await pressButton(name);
@@ -157,7 +160,7 @@ describe('the keypad', () => {
   });
 
   it('previews To Budget', async () => {
-    await renderBudgetWithOverspending();
+    await renderBudget({ income: 85000, groceries: { budgeted: 60000 } });
 
     await typeGroceriesAmount('+5');
 
@@ -165,7 +168,7 @@ describe('the keypad', () => {
   });
 
   it('keeps an invalid expression unless the user discards it', async () => {
-    const { services } = await renderBudgetWithOverspending();
+    const { services } = await renderBudget({ groceries: { budgeted: 60000 } });
     services.controls.confirmAction.mockResolvedValue(false);
     await typeGroceriesAmount('÷0');
 
@@ -175,7 +178,7 @@ describe('the keypad', () => {
   });
 
   it('keeps an amount that changed while nothing was typed', async () => {
-    const { budget, groceriesId } = await renderBudgetWithOverspending();
+    const { budget, groceriesId } = await renderBudget({ groceries: { budgeted: 60000 } });
     await pressButton(/^Groceries/);
     await act(() => setBudgetRow(budget, { categoryId: groceriesId, amount: 61000 }));
 
@@ -185,7 +188,10 @@ describe('the keypad', () => {
   });
 
   it('keeps a cover that was made while it was open', async () => {
-    const { budget, diningId } = await renderBudgetWithOverspending();
+    const { budget, diningId } = await renderBudget({
+      groceries: { budgeted: 60000 },
+      dining: { budgeted: 3800, spent: 5000 },
+    });
     await pressButton(/^Dining/);
     await pressKeys('40');
     await pressButton(/^1 overspent/);
@@ -197,7 +203,7 @@ describe('the keypad', () => {
   });
 
   it("fills in last month's amount", async () => {
-    const { budget, groceriesId } = await renderBudgetWithOverspending();
+    const { budget, groceriesId } = await renderBudget({ groceries: { budgeted: 60000 } });
     await pressButton('Next month');
     await pressButton(/^Groceries/);
 
@@ -210,7 +216,7 @@ describe('the keypad', () => {
 
 describe('the category actions', () => {
   it('create a category in the chosen group', async () => {
-    await renderBudgetWithOverspending();
+    await renderBudget();
 
     await selectMenuItem('Budget actions', 'New Category');
     await pressMenuItem('In Income');
@@ -221,7 +227,7 @@ describe('the category actions', () => {
   });
 
   it('reject the name of a sibling', async () => {
-    await renderBudgetWithOverspending();
+    await renderBudget();
 
     await selectRowAction(/^Dining/, 'Rename');
     await fillField('Name', 'groceries');
@@ -231,7 +237,7 @@ describe('the category actions', () => {
   });
 
   it('remove a hidden category from the list', async () => {
-    await renderBudgetWithOverspending();
+    await renderBudget();
 
     await selectRowAction(/^Dining/, 'Hide');
 
@@ -239,7 +245,7 @@ describe('the category actions', () => {
   });
 
   it('roll overspending over', async () => {
-    const { budget, diningId } = await renderBudgetWithOverspending();
+    const { budget, diningId } = await renderBudget({ dining: { spent: 1200 } });
 
     await selectRowAction(/^Dining/, 'Roll Over Overspending');
 
@@ -247,7 +253,7 @@ describe('the category actions', () => {
   });
 
   it('delete a category once after a double tap on the menu item', async () => {
-    await renderBudgetWithOverspending({ arrange: ({ budget }) => insertCategory(budget, { name: 'Unused' }) });
+    await renderBudget({ arrange: ({ budget }) => insertCategory(budget, { name: 'Unused' }) });
     await userEvent.longPress(getButton(/^Unused/));
 
     await pressButtonTwice('Delete', 'menuitem');
@@ -257,7 +263,7 @@ describe('the category actions', () => {
   });
 
   it('delete a category with a transfer once after a double tap', async () => {
-    await renderBudgetWithOverspending();
+    await renderBudget({ groceries: { budgeted: 60000, spent: 8750 }, dining: { budgeted: 3800, spent: 5000 } });
     await selectRowAction(/^Dining/, 'Delete');
     await pressButton(/^Transfer To/);
     await pressButton(/^Groceries 512/);

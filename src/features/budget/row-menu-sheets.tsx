@@ -53,7 +53,7 @@ export function GroupMenuSheet({ group, onPrompt, onClose }: GroupMenuSheetProps
       icon: ICONS.add,
       onSelect: () => onPrompt({ type: 'createCategory', groupId: group.id }),
     },
-    { title: t('Rename'), icon: ICONS.edit, onSelect: () => onPrompt({ type: 'renameGroup', group }) },
+    { title: t('Rename'), icon: ICONS.edit, onSelect: () => onPrompt({ type: 'renameGroup', item: group }) },
     { title: t('Reorder'), icon: ICONS.reorder, onSelect: () => router.navigate('/reorder-categories') },
   ];
   return (

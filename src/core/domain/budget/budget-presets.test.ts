@@ -8,9 +8,11 @@ import {
   setPreferences,
 } from '../../../../test/support/builders';
 import { createTestBudget, runCommand, TEST_CHANGE, TEST_MONTH } from '../../../../test/support/test-budget';
+import { t } from '../../../../test/support/test-translator';
+import { describeChange } from '../../storage/changes/change-description';
 import { commitChange } from '../../storage/changes/commit-change';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
-import { applyBudgetPreset, planBudgetPreset } from './budget-presets';
+import { applyBudgetPreset, createPresetDescription, planBudgetPreset } from './budget-presets';
 import { calculateUnassignedAmount } from './unassigned-amount';
 
 /** Each category had 20.00 budgeted and 15.00 of activity last month, and has 1.00 budgeted now. */
@@ -61,11 +63,11 @@ describe.each([
 
   it('is undone as one history entry', async () => {
     const { budget } = createHistoryBudget(budgetType);
-    const expectedFigures = readMonth(budget);
+    const expectedMonth = readMonth(budget);
 
     await undoHistoryEntry(budget, commitChange(budget, TEST_CHANGE, createCommand(preset)).historyEntryId);
 
-    expect(readMonth(budget)).toEqual(expectedFigures);
+    expect(readMonth(budget)).toEqual(expectedMonth);
   });
 });
 
@@ -78,5 +80,15 @@ describe('the preset lastMonth', () => {
     runCommand(budget, createCommand('lastMonth'));
 
     expect(readCategoryMonth(budget, categoryId).budgeted).toBe(700);
+  });
+});
+
+describe('createPresetDescription', () => {
+  it.each([
+    ['lastMonth', 'Set March 2027 to last month’s amounts'],
+    ['sixMonthAverage', 'Set March 2027 to the 6-month average'],
+    ['zero', 'Set March 2027 to zero'],
+  ])('gives the preset %s the title "%s"', (preset, expectedTitle) => {
+    expect(describeChange(t, createPresetDescription(preset, '2027-03'))).toBe(expectedTitle);
   });
 });

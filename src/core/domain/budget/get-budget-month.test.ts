@@ -62,7 +62,7 @@ describe('getBudgetMonth in an envelope budget', () => {
     expect(readCategoryMonth(budget, categoryId).spent).toBe(0);
   });
 
-  it('ignores the category that a split parent still holds', () => {
+  it('ignores the category that a split parent still has', () => {
     const { budget, categoryId } = createBudgetWithCategory();
     const parentId = insertTransaction(budget, {
       amount: -9000,

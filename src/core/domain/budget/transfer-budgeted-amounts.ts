@@ -55,7 +55,7 @@ export function switchBudgetType(change: Change, budgetType: BudgetType): void {
 /** Completes the transfers that became due because another client switched the type of `budget`. */
 export function completeCategoryTransfers(budget: Budget): void {
   if (listDueTransfers(budget.database).length > 0) {
-    commitChange(budget, 'Transferred the amounts of deleted categories', applyPendingTransfers);
+    commitChange(budget, { type: 'completeCategoryTransfers' }, applyPendingTransfers);
   }
 }
 

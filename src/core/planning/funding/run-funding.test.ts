@@ -36,20 +36,20 @@ function createFundedBudget({ today = '2027-01-15', sourceBalance = 50000, targe
   return { budget, terms, automationId, readBalances };
 }
 
-function createSecondPhone(budget) {
-  const secondPhone = createTestBudget();
-  mergeBudgets(budget, secondPhone);
-  return secondPhone;
+function createSecondClient(budget) {
+  const secondClient = createTestBudget();
+  mergeBudgets(budget, secondClient);
+  return secondClient;
 }
 
-function undoLatestEntry(budget) {
-  undoHistoryEntry(budget, budget.database.selectRow('SELECT max(id) AS id FROM client_history').id);
+async function undoLatestHistoryEntry(budget) {
+  await undoHistoryEntry(budget, budget.database.selectRow('SELECT max(id) AS id FROM client_history').id);
 }
 
 describe('runDueFunding', () => {
   it.each([
-    ['a fixed amount whatever the target holds', { targetBalance: 30000 }, [40000, 40000]],
-    ['only what the source holds', { sourceBalance: 2500 }, [0, 2500]],
+    ['a fixed amount regardless of the target's balance', { targetBalance: 30000 }, [40000, 40000]],
+    ['only what the source has', { sourceBalance: 2500 }, [0, 2500]],
     ['nothing from an overspent source', { sourceBalance: -100 }, [-100, 0]],
     ['what an up-to target needs', { mode: 'upTo', targetBalance: 7000 }, [47000, 10000]],
     ['nothing to an up-to target above the amount', { mode: 'upTo', targetBalance: 12000 }, [50000, 12000]],
@@ -57,7 +57,7 @@ describe('runDueFunding', () => {
     ['nothing before the run day', { runDay: 16 }, [50000, 0]],
     ['the amount when the run day was missed', { runDay: 2 }, [40000, 10000]],
   ])('moves %s', (_title, options, expectedBalances) => {
-    const { budget, readBalances } = createFundedBudget(options);
+    const { budget, readBalances } = createFundedBudget({ sourceBalance: 50000, amount: 10000, ...options });
 
     runDueFunding(budget);
 
@@ -68,7 +68,7 @@ describe('runDueFunding', () => {
     ['2027-02-27', [50000, 0]],
     ['2027-02-28', [40000, 10000]],
   ])('treats day 31 as the last day of February (%s)', (today, expectedBalances) => {
-    const { budget, readBalances } = createFundedBudget({ today, runDay: 31 });
+    const { budget, readBalances } = createFundedBudget({ sourceBalance: 50000, amount: 10000, today, runDay: 31 });
 
     runDueFunding(budget);
 
@@ -76,7 +76,7 @@ describe('runDueFunding', () => {
   });
 
   it('catches up once on a missed last day of the previous month', () => {
-    const { budget, readBalances } = createFundedBudget({ runDay: 31 });
+    const { budget, readBalances } = createFundedBudget({ sourceBalance: 50000, amount: 10000, runDay: 31 });
     budget.clock.setToday('2027-02-01');
 
     runDueFunding(budget);
@@ -86,7 +86,7 @@ describe('runDueFunding', () => {
   });
 
   it('still runs on its day in a month in which it caught up', () => {
-    const { budget, readBalances } = createFundedBudget({ runDay: 31 });
+    const { budget, readBalances } = createFundedBudget({ sourceBalance: 50000, amount: 10000, runDay: 31 });
     budget.clock.setToday('2027-02-01');
     runDueFunding(budget);
     budget.clock.setToday('2027-02-28');
@@ -96,8 +96,8 @@ describe('runDueFunding', () => {
     expect(readBalances('2027-02')).toEqual([30000, 20000]);
   });
 
-  it('catches up with no more than the source holds now', () => {
-    const { budget, terms, readBalances } = createFundedBudget({ runDay: 31 });
+  it('catches up with no more than the source has now', () => {
+    const { budget, terms, readBalances } = createFundedBudget({ sourceBalance: 50000, amount: 10000, runDay: 31 });
     insertTransaction(budget, { categoryId: terms.sourceCategoryId, date: '2027-02-01', amount: -47000 });
     budget.clock.setToday('2027-02-02');
 
@@ -107,7 +107,7 @@ describe('runDueFunding', () => {
   });
 
   it.each([1, 15])('moves nothing in the month in which an automation is saved on or after its day %i', (runDay) => {
-    const { budget, terms, automationId, readBalances } = createFundedBudget();
+    const { budget, terms, automationId, readBalances } = createFundedBudget({ sourceBalance: 50000, amount: 10000 });
     runCommand(budget, (change) => saveFundingAutomation(change, automationId, { ...terms, runDay }));
 
     runDueFunding(budget);
@@ -116,7 +116,7 @@ describe('runDueFunding', () => {
   });
 
   it('records a missed run in the month in which the money moved', () => {
-    const { budget } = createFundedBudget({ runDay: 31 });
+    const { budget } = createFundedBudget({ sourceBalance: 50000, amount: 10000, runDay: 31 });
     budget.clock.setToday('2027-02-01');
 
     runDueFunding(budget);
@@ -125,7 +125,7 @@ describe('runDueFunding', () => {
   });
 
   it('leaves To Budget unchanged', () => {
-    const { budget } = createFundedBudget();
+    const { budget } = createFundedBudget({ sourceBalance: 50000, amount: 10000 });
 
     runDueFunding(budget);
 
@@ -143,7 +143,7 @@ describe('runDueFunding', () => {
   });
 
   it('runs again in the next month', () => {
-    const { budget, readBalances } = createFundedBudget();
+    const { budget, readBalances } = createFundedBudget({ sourceBalance: 50000, amount: 10000 });
     runDueFunding(budget);
     budget.clock.setToday('2027-02-15');
 
@@ -153,7 +153,7 @@ describe('runDueFunding', () => {
   });
 
   it('does not top up later in a month whose run needed nothing', () => {
-    const { budget, terms, readBalances } = createFundedBudget({ mode: 'upTo', targetBalance: 10000 });
+    const { budget, terms, readBalances } = createFundedBudget({ sourceBalance: 50000, amount: 10000, mode: 'upTo', targetBalance: 10000 });
     runDueFunding(budget);
     insertTransaction(budget, { categoryId: terms.targetCategoryId, amount: -3000 });
 
@@ -163,7 +163,7 @@ describe('runDueFunding', () => {
   });
 
   it('never overdraws a source that two automations share', () => {
-    const { budget, terms, readBalances } = createFundedBudget({ sourceBalance: 15000 });
+    const { budget, terms, readBalances } = createFundedBudget({ amount: 10000, sourceBalance: 15000 });
     insertAutomation(budget, terms);
 
     runDueFunding(budget);
@@ -172,7 +172,7 @@ describe('runDueFunding', () => {
   });
 
   it('passes on the money that an earlier automation of the same run moved', () => {
-    const { budget, terms } = createFundedBudget({ runDay: 1 });
+    const { budget, terms } = createFundedBudget({ sourceBalance: 50000, amount: 10000, runDay: 1 });
     const targetCategoryId = insertCategory(budget, { name: 'Travel' });
     const laterTerms = { ...terms, sourceCategoryId: terms.targetCategoryId, targetCategoryId, runDay: 2 };
     insertAutomation(budget, laterTerms);
@@ -183,30 +183,30 @@ describe('runDueFunding', () => {
   });
 
   it('does not repeat the run of another client', () => {
-    const { budget, readBalances } = createFundedBudget();
+    const { budget, readBalances } = createFundedBudget({ sourceBalance: 50000, amount: 10000 });
     runDueFunding(budget);
-    const secondPhone = createSecondPhone(budget);
+    const secondClient = createSecondClient(budget);
 
-    runDueFunding(secondPhone);
+    runDueFunding(secondClient);
 
-    expect(readBalances('2027-01', secondPhone)).toEqual([40000, 10000]);
+    expect(readBalances('2027-01', secondClient)).toEqual([40000, 10000]);
   });
 
   it('moves the money once when two clients run before either uploads', () => {
-    const { budget, readBalances } = createFundedBudget();
-    const secondPhone = createSecondPhone(budget);
+    const { budget, readBalances } = createFundedBudget({ sourceBalance: 50000, amount: 10000 });
+    const secondClient = createSecondClient(budget);
     runDueFunding(budget);
-    runDueFunding(secondPhone);
+    runDueFunding(secondClient);
 
-    mergeBudgets(budget, secondPhone);
+    mergeBudgets(budget, secondClient);
 
     expect(readBalances()).toEqual([40000, 10000]);
   });
 
-  it('does not repeat a scheduled run that was undone', () => {
-    const { budget, readBalances } = createFundedBudget();
+  it('does not repeat a scheduled run that was undone', async () => {
+    const { budget, readBalances } = createFundedBudget({ sourceBalance: 50000, amount: 10000 });
     runDueFunding(budget);
-    undoLatestEntry(budget);
+    await undoLatestHistoryEntry(budget);
 
     runDueFunding(budget);
 
@@ -214,7 +214,7 @@ describe('runDueFunding', () => {
   });
 
   it('skips a deleted automation', () => {
-    const { budget, automationId, readBalances } = createFundedBudget();
+    const { budget, automationId, readBalances } = createFundedBudget({ sourceBalance: 50000, amount: 10000 });
     runCommand(budget, (change) => deleteFundingAutomation(change, automationId));
 
     runDueFunding(budget);
@@ -223,7 +223,7 @@ describe('runDueFunding', () => {
   });
 
   it('skips an automation whose target was deleted', () => {
-    const { budget, terms } = createFundedBudget();
+    const { budget, terms } = createFundedBudget({ sourceBalance: 50000, amount: 10000 });
     runCommand(budget, (change) => change.deleteRow('categories', terms.targetCategoryId));
 
     runDueFunding(budget);
@@ -232,7 +232,7 @@ describe('runDueFunding', () => {
   });
 
   it('skips a corrupt automation and runs the others', () => {
-    const { budget, terms, readBalances } = createFundedBudget();
+    const { budget, terms, readBalances } = createFundedBudget({ sourceBalance: 50000, amount: 10000 });
     setPreferences(budget, { 'budgetclient:funding:corrupt': JSON.stringify({ ...terms, amount: 0.5 }) });
 
     runDueFunding(budget);
@@ -243,7 +243,7 @@ describe('runDueFunding', () => {
 
 describe('runFundingNow', () => {
   it('returns what it moved before the run day', () => {
-    const { budget, terms } = createFundedBudget({ runDay: 28 });
+    const { budget, terms } = createFundedBudget({ sourceBalance: 50000, amount: 10000, runDay: 28 });
 
     expect(runCommand(budget, runFundingNow)).toMatchObject([
       { targetCategoryId: terms.targetCategoryId, amount: 10000, month: '2027-01' },
@@ -266,11 +266,11 @@ describe('runFundingNow', () => {
     expect(listFundingStatuses(budget.database, '2027-01-15')).toMatchObject([{ nextRunDate: '2027-01-28' }]);
   });
 
-  it('keeps the scheduled run when it is undone', () => {
+  it('keeps the scheduled run when it is undone', async () => {
     const { budget } = createFundedBudget({ runDay: 28 });
     runCommand(budget, runFundingNow);
 
-    undoLatestEntry(budget);
+    await undoLatestHistoryEntry(budget);
 
     expect(listFundingStatuses(budget.database, '2027-01-15')).toMatchObject([{ nextRunDate: '2027-01-28' }]);
   });
@@ -294,7 +294,7 @@ describe('runFundingNow', () => {
   });
 
   it('moves the amount after a scheduled run that found the source empty', () => {
-    const { budget, terms } = createFundedBudget({ sourceBalance: 0 });
+    const { budget, terms } = createFundedBudget({ amount: 10000, sourceBalance: 0 });
     runDueFunding(budget);
     setBudgetRow(budget, { categoryId: terms.sourceCategoryId, amount: 50000 });
 
@@ -313,7 +313,7 @@ describe('runFundingNow', () => {
     ["drains an earlier top-up's target", { runDay: 1, mode: 'upTo', targetBalance: 10000 }, { runDay: 2 }],
   ])('when a later automation %s', (_title, options, travelTerms) => {
     function createChainedBudget() {
-      const { budget, terms } = createFundedBudget(options);
+      const { budget, terms } = createFundedBudget({ sourceBalance: 50000, amount: 10000, ...options });
       const categoryIds = {
         sourceCategoryId: terms.targetCategoryId,
         targetCategoryId: insertCategory(budget, { name: 'Travel' }),

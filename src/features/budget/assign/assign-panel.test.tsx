@@ -40,7 +40,7 @@ describe('the budget keypad', () => {
   });
 
   it.each(['+', '+5'])('keeps the budgeted amount hidden after the keys %s', async (keys) => {
-    await openKeypad({ enabledSettings: [HIDE_BALANCES] });
+    await openKeypad({ budgeted: 60000, enabledSettings: [HIDE_BALANCES] });
 
     await pressKeys(keys);
 
@@ -83,9 +83,9 @@ describe('the budget keypad', () => {
     [false, 64000],
   ])(
     'asks before it replaces an amount that changed during the input, and after %s stores %i',
-    async (answer, expectedAmount) => {
+    async (isConfirmed, expectedAmount) => {
       const { confirmAction, readBudgeted, setBudgeted } = await openKeypad();
-      confirmAction.mockResolvedValue(answer);
+      confirmAction.mockResolvedValue(isConfirmed);
       await pressKeys('7');
       await setBudgeted(64000);
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { readMonth } from '../../../../test/support/builders';
-import { getButton, renderBudgetWithOverspending } from '../../../../test/support/create-budget-with-overspending';
+import { getButton, renderBudget } from '../../../../test/support/create-budget-with-overspending';
 import { pressButton, selectMenuItem } from '../../../../test/support/render-app';
 
 describe('SetAmountsScreen', () => {
   it('previews the To Budget of a preset without writing', async () => {
-    const { budget } = await renderBudgetWithOverspending({ url: '/set-amounts' });
+    const { budget } = await renderBudget({ income: 88800, groceries: { budgeted: 63800 }, url: '/set-amounts' });
 
     await pressButton('Set to Zero');
 
@@ -14,7 +14,7 @@ describe('SetAmountsScreen', () => {
   });
 
   it('copies last month into the month on screen', async () => {
-    await renderBudgetWithOverspending();
+    await renderBudget({ groceries: { budgeted: 60000, spent: 8750 } });
     await pressButton('Next month');
 
     await selectMenuItem('Budget actions', 'Set All Amounts');

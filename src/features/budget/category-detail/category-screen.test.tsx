@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { insertPayee, insertTransaction } from '../../../../test/support/builders';
-import {
-  getButton,
-  renderBudgetWithOverspending,
-  selectRowAction,
-} from '../../../../test/support/create-budget-with-overspending';
+import { getButton, renderBudget, selectRowAction } from '../../../../test/support/create-budget-with-overspending';
 import { fillField, pressButton } from '../../../../test/support/render-app';
 import { getNote } from '../../../core/domain/preferences/notes';
 
 describe('CategoryScreen', () => {
   it('lists the transactions of the month', async () => {
-    await renderBudgetWithOverspending({
+    await renderBudget({
       arrange: ({ budget, groceriesId }) =>
         insertTransaction(budget, {
           categoryId: groceriesId,
@@ -26,7 +22,7 @@ describe('CategoryScreen', () => {
   });
 
   it('lists the spending of recent months', async () => {
-    await renderBudgetWithOverspending({
+    await renderBudget({
       arrange: ({ budget, groceriesId }) =>
         insertTransaction(budget, { categoryId: groceriesId, date: '2026-12-05', amount: -1000 }),
     });
@@ -38,7 +34,7 @@ describe('CategoryScreen', () => {
   });
 
   it('saves the note for the month where Actual reads it', async () => {
-    const { budget, groceriesId } = await renderBudgetWithOverspending();
+    const { budget, groceriesId } = await renderBudget();
     await selectRowAction(/^Groceries/, 'Transactions and Notes');
 
     await pressButton('Note for January, empty');
@@ -49,7 +45,7 @@ describe('CategoryScreen', () => {
   });
 
   it('explains a link to a category that does not exist', async () => {
-    await renderBudgetWithOverspending({ url: '/category?categoryId=missing' });
+    await renderBudget({ url: '/category?categoryId=missing' });
 
     expect(screen.getByText('This category was deleted')).toBeOnTheScreen();
   });

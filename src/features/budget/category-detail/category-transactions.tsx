@@ -48,7 +48,7 @@ export function CategoryTransactions({ month, category }: { month: Month; catego
       {transactions.slice(0, MAX_ROW_COUNT).map((transaction) => (
         <View key={transaction.id} style={styles.row}>
           <View accessible aria-label={formatDate(t, transaction.date, dateFormat, 'monthDay')} style={styles.date}>
-            <Text variant="headline">{getDayOfMonth(transaction.date)}</Text>
+            <Text variant="headline">{Number(transaction.date.slice(-2))}</Text>
             <Text variant="caption" color="textSecondary">
               {formatMonth(t, month, 'shortMonth')}
             </Text>

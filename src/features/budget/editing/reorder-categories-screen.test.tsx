@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { insertCategoryGroup, readMonth } from '../../../../test/support/builders';
-import { renderBudgetWithOverspending } from '../../../../test/support/create-budget-with-overspending';
+import { renderBudget } from '../../../../test/support/create-budget-with-overspending';
 
 describe('ReorderCategoriesScreen', () => {
   it('moves a category to the next group with the Move Down action', async () => {
-    const { budget } = await renderBudgetWithOverspending({
+    const { budget } = await renderBudget({
       url: '/reorder-categories',
       arrange: ({ budget }) => insertCategoryGroup(budget, { name: 'Fun' }),
     });

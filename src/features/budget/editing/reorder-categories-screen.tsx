@@ -60,12 +60,7 @@ export function ReorderCategoriesScreen(): ReactElement {
   return (
     <>
       <View style={[readableWidth, { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }]}>
-        <SegmentedControl
-          label={t('List to reorder')}
-          options={LIST_OPTIONS}
-          selectedId={listId}
-          onSelect={setListId}
-        />
+        <SegmentedControl label={t('List to reorder')} options={listOptions} selectedId={listId} onSelect={setListId} />
       </View>
       {listId === 'groups' ? (
         <ReorderList

@@ -32,7 +32,7 @@ export function useCategoryMenu(
   const renameAction: MenuAction = {
     title: t('Rename'),
     icon: ICONS.edit,
-    onSelect: () => onPrompt({ type: 'renameCategory', category }),
+    onSelect: () => onPrompt({ type: 'renameCategory', item: category }),
   };
   if (!isBudgetable) {
     return [[renameAction, carryoverAction], removalActions];

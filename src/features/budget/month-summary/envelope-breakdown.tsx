@@ -76,7 +76,7 @@ export function EnvelopeBreakdown({ month, envelope }: { month: Month; envelope:
             title={t('Release Held Money')}
             icon={{ ios: 'arrow.uturn.backward', material: 'undo' }}
             accessory={null}
-            onPress={() => runUndoableCommand(t('Released held money'), (change) => releaseHold(change, month))}
+            onPress={() => runUndoableCommand({ type: 'releaseHold' }, (change) => releaseHold(change, month))}
           />
         )}
       </Section>

@@ -1,17 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { insertCategory, insertTransaction, readCategoryMonth } from '../../../../test/support/builders';
-import {
-  getButton,
-  overbudgetMonth,
-  queryButton,
-  renderBudgetWithOverspending,
-} from '../../../../test/support/create-budget-with-overspending';
+import { getButton, queryButton, renderBudget } from '../../../../test/support/create-budget-with-overspending';
 import { pressButtonTwice } from '../../../../test/support/press-button-twice';
 import { pressButton } from '../../../../test/support/render-app';
 
 describe('CoverOverspendingScreen', () => {
   it('covers one of several overspent categories', async () => {
-    const { budget, diningId } = await renderBudgetWithOverspending({
+    const { budget, diningId } = await renderBudget({
+      groceries: { budgeted: 60000 },
+      dining: { spent: 1200 },
       arrange: ({ budget }) => insertTransaction(budget, { categoryId: insertCategory(budget, { name: 'Fuel' }) }),
     });
 
@@ -23,7 +20,7 @@ describe('CoverOverspendingScreen', () => {
   });
 
   it('undoes a cover from the toast', async () => {
-    await renderBudgetWithOverspending();
+    await renderBudget({ income: 25000, dining: { spent: 1200 } });
     await pressButton('1 overspent, Cover');
     await pressButton(/^To Budget/);
 
@@ -33,7 +30,7 @@ describe('CoverOverspendingScreen', () => {
   });
 
   it('opens one form after a double tap', async () => {
-    await renderBudgetWithOverspending();
+    await renderBudget({ dining: { spent: 1200 } });
     await pressButtonTwice('1 overspent, Cover');
 
     await pressButton('Cancel');
@@ -44,7 +41,7 @@ describe('CoverOverspendingScreen', () => {
 
 describe('CoverOverbudgetedScreen', () => {
   it('covers an overbudgeted month', async () => {
-    await renderBudgetWithOverspending({ arrange: overbudgetMonth });
+    await renderBudget({ income: 50000, groceries: { budgeted: 60000 } });
 
     await pressButton('Overbudgeted by 100.00, Cover');
     await pressButton(/^Groceries/);
@@ -53,7 +50,11 @@ describe('CoverOverbudgetedScreen', () => {
   });
 
   it('closes only the form after a double tap on the source of a cover', async () => {
-    const { getPathname } = await renderBudgetWithOverspending({ url: '/month-summary', arrange: overbudgetMonth });
+    const { getPathname } = await renderBudget({
+      income: 50000,
+      groceries: { budgeted: 60000 },
+      url: '/month-summary',
+    });
     await pressButton('Cover from a Category');
 
     await pressButtonTwice(/^Groceries/);
