@@ -82,7 +82,7 @@ export function validateCard(database: Database, card: Card, previousCard: Card)
   return isDuplicate ? createRejection('alreadyMapped') : createSuccess();
 }
 
-/** Stores `mapping`, and moves the card's pending imports to the account, where they may match a transaction. */
+/** Stores `mapping` and moves the card's pending imports to its account, where they may match a transaction. */
 export function saveCardMapping(change: Change, mapping: CardMapping, previousCard: Card = mapping): void {
   const { source, card, accountId } = mapping;
   const mappingId = getCardMappingId(mapping);

@@ -30,10 +30,7 @@ export type CaptureResult =
   /** `repeated`: the invocation id was processed before. `discarded`: one of the user's rules deleted the payment. */
   | { status: 'repeated' | 'discarded' };
 
-/**
- * Imports a tap or a bank message once. A tap without a rejection is saved at once, and a bank message waits for
- * approval.
- */
+/** Imports a tap or a bank message once. A complete tap is saved at once, and a bank message waits for approval. */
 export function importCapturedRecord(
   budget: Budget,
   fields: CapturedFields,

@@ -43,7 +43,7 @@ export function approveEntry(change: Change, entry: ImportEntry, confirmedMatch?
   runImportPipeline(change, oppositeEntries, { shouldApprove: () => false, context });
 }
 
-/** Approves the imports that have no rejection or question, in one History entry. The result is their number. */
+/** Approves the imports without an `ApprovalRejection`, in one History entry. The result is their number. */
 export async function approveAllPendingImports(budget: Budget): Promise<CommittedChange<number>> {
   const { database } = budget;
   const { commitChunks } = startImportBatch(budget, { type: 'approveAllImports' });

@@ -51,7 +51,7 @@ export interface ImportEdits extends ImportChoices {
   date?: CalendarDate;
 }
 
-/** Includes the questions and the reviews. */
+/** Counts the pending imports, questions and reviews. */
 export function countPendingImports(database: Database): number {
   return countOpenEntries(database) + listDuplicateImports(database).length;
 }

@@ -19,6 +19,7 @@ import { SwitchRow } from '../../ui/lists/switch-row';
 import { useTranslator } from '../../ui/use-translator';
 import { IMPORT_ICONS } from './describe-imports';
 
+/* eslint-disable no-restricted-syntax -- Brand names are the same in every language. */
 const PROVIDER_NAMES: Record<BankProvider, string> = {
   simpleFin: 'SimpleFIN',
   goCardless: 'GoCardless',
@@ -26,6 +27,7 @@ const PROVIDER_NAMES: Record<BankProvider, string> = {
   pluggyai: 'Pluggy.ai',
   akahu: 'Akahu',
 };
+/* eslint-enable no-restricted-syntax */
 
 export function LinkedAccountCard({ account, onSync }: { account: BankSyncState; onSync: () => void }): ReactElement {
   const t = useTranslator();

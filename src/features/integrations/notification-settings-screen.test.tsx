@@ -23,7 +23,7 @@ describe('Notifications', () => {
     expect(runtime.settings.getValue(MUTED_ACTIVITY_KINDS)).toEqual(['overspending']);
   });
 
-  it('offers the system Settings after a rejection, and says so when they do not open', async () => {
+  it('offers the system Settings after a denial, and shows an error when they do not open', async () => {
     jest.spyOn(Linking, 'openSettings').mockRejectedValueOnce(new Error('Unable to open app settings'));
     const { services } = await renderApp(budget, '/notification-settings');
     services.notificationScheduler.permissionStatus = 'denied';

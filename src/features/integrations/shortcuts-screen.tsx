@@ -24,7 +24,7 @@ export function ShortcutsScreen(): ReactElement {
       <Section title={t('More Ways to Add')}>
         <ListRow
           title={t('App Icon')}
-          subtitle={t('Touch and pendingCharge it, then tap Add Transaction.')}
+          subtitle={t('Touch and hold it, then tap Add Transaction.')}
           icon={{ ios: 'hand.tap', material: 'touch_app' }}
         />
         {sharedTextSource && (

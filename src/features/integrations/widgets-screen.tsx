@@ -21,7 +21,7 @@ import { WidgetItemsSection } from './widget-items-section';
 
 function listSetupSteps(t: Translator): string[] {
   return [
-    t('Touch and pendingCharge an empty part of your home screen.'),
+    t('Touch and hold an empty part of your home screen.'),
     Platform.OS === 'android' ? t('Tap Widgets, then Budget.') : t('Tap Edit, then Add Widget, and choose Budget.'),
     t('Pick Month Overview, Category Balances or Account Balances.'),
   ];

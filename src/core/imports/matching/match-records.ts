@@ -163,7 +163,7 @@ function hasCommonSource({ entry }: MatchSubject, { entries, reports }: MatchCan
 }
 
 /**
- * Returns whether `pair` rests on too little to rule out the untaken candidates of `otherPairs`. Two payments that were
+ * Returns whether `pair` lacks the evidence to exclude the unmatched candidates of `otherPairs`. Two payments that were
  * entered or captured alike need no such care: whichever the record takes, the next record takes the other.
  */
 function isAmbiguous(pair: Pair, otherPairs: Pair[]): boolean {
@@ -192,8 +192,9 @@ function isAmbiguous(pair: Pair, otherPairs: Pair[]): boolean {
 }
 
 /**
- * All payments that still wait for their booking are equally near, so that the oldest is taken first. Taking the
- * nearest would pair each of several daily fares with the next one, and leave the first and the last unmatched.
+ * Returns the days between payment and booking, or 0 for any payment that still awaits its booking, so that the oldest
+ * is matched first. Matching the nearest would pair each of several daily fares with the next one, and leave the first
+ * and the last unmatched.
  */
 function getDayDistance(subject: MatchSubject, candidate: MatchCandidate): number {
   const dayCount = countPostingDays(subject, candidate);

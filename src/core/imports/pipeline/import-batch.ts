@@ -64,7 +64,8 @@ export function startImportBatch(budget: Budget, description: ChangeDescription,
 }
 
 /**
- * Records of one amount compete for the same transactions, so they stay in one chunk when they fit, the oldest first.
+ * Splits `entries` into chunks of `CHUNK_SIZE`. Records of one amount compete for the same transactions, so they stay
+ * in one chunk when they fit, the oldest first.
  */
 export function splitIntoChunks(entries: ImportEntry[]): ImportEntry[][] {
   const chunks: ImportEntry[][] = [];

@@ -61,7 +61,7 @@ const CANDIDATE_ROWS_SQL = `
       AND +t.date IS NOT NULL AND t.starting_balance_flag IS NOT 1 AND (${IS_MATCHABLE_PART_SQL}))
   ORDER BY id`;
 
-/** Narrows by the values of all `items` together. `matchRecords` checks each pair. */
+/** Returns the payments that any of `items` could match. `matchRecords` checks each pair. */
 export function listMatchCandidates(
   database: Database,
   items: DraftedImport[],

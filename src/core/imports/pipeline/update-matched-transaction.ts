@@ -77,8 +77,8 @@ function isAmountOutdated(transaction: Transaction, record: ImportRecord, stored
 }
 
 /**
- * Compares fields, because the official app serializes a record differently. A pending charge never replaces its
- * settlement.
+ * Returns whether `record` supersedes `storedRecord`.
+ * It compares fields, because the official app serializes a record differently.
  */
 function isNewerRecord(record: ImportRecord, storedRecord: StoredRecord | null): boolean {
   if (storedRecord?.source !== record.source) {

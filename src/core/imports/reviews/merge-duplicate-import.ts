@@ -15,27 +15,8 @@ import { markSaved } from '../queue/transitions';
 import { findStoredRecord } from '../raw-synced-data';
 import { MAX_MATCH_DAY_COUNT } from '../source-policies';
 
-/** Makes a record's two transactions one, with the settled amount and what the user chose when approving it. */
-export function mergeDuplicateImport(change: Change, importId: string): void {
-  const { database } = change;
-  const duplicate = listDuplicateImports(database).find(({ entry }) => entry.record.id === importId);
-  if (duplicate === undefined) {
-    throw new AppError('rowDeleted', `importId ${importId} has no duplicate`);
-  }
-  const { entry, original, copy } = duplicate;
-  if (copy.amount !== original.amount) {
-    updateTransaction(change, copy.id, { ...createAmountPatch(copy, original.amount), date: original.date });
-  }
-  if (!mergeTransactions(change, copy.id, original.id).isOk) {
-    deleteTransaction(change, copy.id);
-  }
-  const transactionId = findTransaction(database, original.id)?.id ?? copy.id;
-  fillTransaction(change, entry, transactionId, createImportDrafter(database, change.today));
-  markSaved(database, entry, transactionId);
-}
-
 /** Two transactions for one record. A phone approved it before receiving another device's import of it. */
-export interface DuplicateImport {
+interface DuplicateImport {
   entry: ImportEntry;
   /** The reconciled or cleared one of the two, if they differ. Every phone orders a pair in the same way. */
   original: Transaction;
@@ -69,4 +50,23 @@ function isSamePayment(database: Database, original: Transaction, copy: Transact
     return isPendingCharge && original.isCleared && !isAmountLocked(database, copy);
   }
   return isPendingCharge || Math.abs(toDayNumber(copy.date) - toDayNumber(original.date)) <= MAX_MATCH_DAY_COUNT;
+}
+
+/** Makes a record's two transactions one, with the settled amount and what the user chose when approving it. */
+export function mergeDuplicateImport(change: Change, importId: string): void {
+  const { database } = change;
+  const duplicate = listDuplicateImports(database).find(({ entry }) => entry.record.id === importId);
+  if (duplicate === undefined) {
+    throw new AppError('rowDeleted', `importId ${importId} has no duplicate`);
+  }
+  const { entry, original, copy } = duplicate;
+  if (copy.amount !== original.amount) {
+    updateTransaction(change, copy.id, { ...createAmountPatch(copy, original.amount), date: original.date });
+  }
+  if (!mergeTransactions(change, copy.id, original.id).isOk) {
+    deleteTransaction(change, copy.id);
+  }
+  const transactionId = findTransaction(database, original.id)?.id ?? copy.id;
+  fillTransaction(change, entry, transactionId, createImportDrafter(database, change.today));
+  markSaved(database, entry, transactionId);
 }

@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { logTransaction } from '../../imports/sources/tap/log-transaction';
 
 /** A request that native code has stored: an App Intent, the quick action, or a captured Android notification. */
 export const invocationSchema = type({
