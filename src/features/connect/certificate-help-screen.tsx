@@ -8,6 +8,7 @@ import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
 
+// eslint-disable-next-line no-restricted-syntax -- A shell command is not translated.
 const FINGERPRINT_COMMAND = 'openssl x509 -noout -fingerprint -sha256 -in server.crt';
 
 interface HelpTopic {

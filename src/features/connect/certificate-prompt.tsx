@@ -51,6 +51,7 @@ const useStyles = createStyles((colors) => ({
     padding: SPACING.md,
     borderRadius: RADIUS.control,
     backgroundColor: colors.background,
+    // eslint-disable-next-line no-restricted-syntax -- A font name is not translated.
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
     textAlign: 'center',
   },

@@ -116,25 +116,36 @@ function useUndoEntry(): BudgetCommands['undoEntry'] {
   const confirmAction = useConfirmAction();
 
   async function undoWithPolicy(historyEntryId: number, policy: ClosedAccountPolicy): Promise<Result<void, string>> {
-    try {
-      const result = await undoHistoryEntry(budget, historyEntryId, policy);
-      if (!result.isOk) {
-        return createRejection(describeUndoRejection(t, result.rejection));
-      }
-    } catch (error) {
-      if (error instanceof ClosedBalanceError) {
-        return (await confirmAction(createReopenConfirmation(t, error)))
-          ? undoWithPolicy(historyEntryId, reopenAffectedAccounts)
-          : createRejection(t('Not undone. It would leave a balance in a closed account.'));
-      }
-      recordError(runtime, 'Edit', error);
-      return createRejection(t('Not undone. {{reason}}', { reason: describeError(t, error) }));
+    const result = await undoHistoryEntry(budget, historyEntryId, policy);
+    if (!result.isOk) {
+      return createRejection(describeUndoRejection(t, result.rejection));
     }
     AccessibilityInfo.announceForAccessibility(t('Undone'));
     return createSuccess();
   }
 
-  return (historyEntryId) => undoWithPolicy(historyEntryId, guardClosedAccounts);
+  async function undoOrConfirmReopening(historyEntryId: number): Promise<Result<void, string>> {
+    try {
+      return await undoWithPolicy(historyEntryId, guardClosedAccounts);
+    } catch (error) {
+      if (!(error instanceof ClosedBalanceError)) {
+        throw error;
+      }
+      const isConfirmed = await confirmAction(createReopenConfirmation(t, error));
+      return isConfirmed
+        ? undoWithPolicy(historyEntryId, reopenAffectedAccounts)
+        : createRejection(t('Not undone. It would leave a balance in a closed account.'));
+    }
+  }
+
+  return async (historyEntryId) => {
+    try {
+      return await undoOrConfirmReopening(historyEntryId);
+    } catch (error) {
+      recordError(runtime, 'Edit', error);
+      return createRejection(t('Not undone. {{reason}}', { reason: describeError(t, error) }));
+    }
+  };
 }
 
 function createReopenConfirmation(t: Translator, { accounts }: ClosedBalanceError): Confirmation {

@@ -60,6 +60,7 @@ export const RADIUS = { card: 16, control: 12, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 48;
 
+// eslint-disable-next-line no-restricted-syntax -- A CSS value is not translated.
 export const FLOATING_SHADOW: ViewStyle = { boxShadow: '0 4px 16px rgba(0, 0, 0, 0.22)' };
 
 export const SHEET_WIDTH = 540;
