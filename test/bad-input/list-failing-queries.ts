@@ -6,8 +6,7 @@ import { planBudgetPreset } from '../../src/core/domain/budget/budget-presets';
 import { getBudgetView } from '../../src/core/domain/budget/get-budget-view';
 import { getHoldableAmount } from '../../src/core/domain/budget/hold-money';
 import { listAmountSuggestions } from '../../src/core/domain/budget/list-amount-suggestions';
-import { listCategoryTransactions } from '../../src/core/domain/budget/list-category-transactions';
-import { listRecentCategoryMonths } from '../../src/core/domain/budget/list-recent-category-months';
+import { listCategoryTransactions, listRecentCategoryMonths } from '../../src/core/domain/budget/category-activity';
 import { getMonthRange } from '../../src/core/domain/budget/month-range';
 import { forecastBalances } from '../../src/core/planning/calendar/forecast-balances';
 import { getCalendarMonth } from '../../src/core/planning/calendar/get-calendar-month';
@@ -64,72 +63,80 @@ import { loadScheduleForm } from '../../src/features/schedules/schedule-form';
 import { loadSavedTransaction } from '../../src/features/transaction-editor/load-saved-transaction';
 import { ANY_TRANSACTION } from '../support/rule-builders';
 import { TEST_MONTH, TEST_TODAY } from '../support/test-budget';
+import { t } from '../support/test-translator';
 
 const COORDINATES = { latitude: 52.37, longitude: 4.9 };
 const MONTHS = { month: TEST_MONTH, currentMonth: TEST_MONTH };
 
-/** What the screens, widgets and notifications read. Each entry is a query and its arguments. */
-function listQueries({ accountId, categoryId, transactionId, scheduleId, automationId, importId }) {
+/** Returns a call of each query that a screen, a widget or a notification runs. */
+function listQueryCalls(database, { accountId, categoryId, transactionId, scheduleId, automationId, importId }) {
   const period = { startDate: '2026-01-10', endDate: '2027-12-20' };
   return [
-    [getDisplayPreferences, false],
-    [getDisplayNames],
-    [getMonthRange, TEST_MONTH],
-    [getBudgetView, TEST_MONTH, TEST_MONTH],
-    [getHoldableAmount, TEST_MONTH, TEST_MONTH],
-    [listRecentCategoryMonths, { categoryId, ...MONTHS }],
-    [listCategoryTransactions, { categoryId, month: TEST_MONTH, limit: 50 }],
-    [readAmountSuggestions],
-    [planBudgetPreset, { preset: 'threeMonthAverage', ...MONTHS }],
-    [planTemplates, { month: TEST_MONTH, mode: 'overwrite' }, TEST_TODAY],
-    [getStoredTemplates, categoryId],
-    [listFundingStatuses, TEST_TODAY],
-    [findFundingTerms, automationId],
-    [listAccountGroups],
-    [listAccountsWithTerms],
-    [findLastReconciledDate, accountId],
-    [findPageStartDate, null, 50],
-    [listRegisterTransactions, undefined, { accountId }],
-    [listRegisterTransactions, undefined, { accountId: null, searchText: 'café 12' }],
-    [listFilteredTransactions, undefined, { tag: 'work' }],
-    [readRegisterRows],
-    [loadSavedTransaction, transactionId],
-    [countUncategorizedTransactions],
-    [readCategorySuggestions],
-    [readHistory],
-    [countPayeeTransactions],
-    [suggestPayees, COORDINATES],
-    [listPayeeLocations],
-    [listTags],
-    [scanTags],
-    [listRecentTagNames],
-    [listRuleEntries],
-    [listRuleNames],
-    [scanRuleWarnings],
-    [scanRuleMatches, undefined, { conditions: [ANY_TRANSACTION], conditionsOp: 'and', includesSplitLines: true }],
-    [listUpcomingTransactions, TEST_TODAY, accountId],
-    [findScheduleDetails, scheduleId, { today: TEST_TODAY, requestedDate: null }],
-    [listLinkedTransactions, scheduleId, 10],
-    [loadScheduleForm, { scheduleId, transactionId: null, startDate: TEST_TODAY }],
-    [loadScheduleForm, { scheduleId: null, transactionId, startDate: TEST_TODAY }],
-    [getCalendarMonth, TEST_MONTH, TEST_TODAY],
-    [forecastBalances, undefined, TEST_TODAY, 90],
-    [findCardSummary, accountId, TEST_TODAY],
-    [findStatementActivity, accountId, TEST_MONTH],
-    [suggestPaymentTransfer, accountId],
-    [listDueItems, { [accountId]: 3, [scheduleId]: 3 }, TEST_TODAY],
-    [listLinkedAccounts],
-    [listCardMappings],
-    [listPendingImports, TEST_TODAY, 50],
-    [previewPendingImport, importId, {}, TEST_TODAY],
-    [listImportReviews],
-    ...OPTIONAL_FIELDS.map((field) => [calculateSpendingReport, undefined, { field, period, today: TEST_TODAY }]),
-    [calculateIncomeReport, undefined, TEST_TODAY, null],
-    [calculateNetWorthReport, undefined, TEST_MONTH, null],
-    [listWidgetCategories, null, TEST_MONTH],
-    [listWidgetAccounts, null],
-    [listShortcutEntities],
-    [readSyncNotice],
+    () => getDisplayPreferences(database, false),
+    () => getDisplayNames(database),
+    () => getMonthRange(database, TEST_MONTH),
+    () => getBudgetView(database, TEST_MONTH, TEST_MONTH),
+    () => getHoldableAmount(database, TEST_MONTH, TEST_MONTH),
+    () => listRecentCategoryMonths(database, { categoryId, ...MONTHS }),
+    () => listCategoryTransactions(database, { categoryId, month: TEST_MONTH, limit: 50 }),
+    () => readAmountSuggestions(database),
+    () => planBudgetPreset(database, { preset: 'threeMonthAverage', ...MONTHS }),
+    () => planTemplates(database, { month: TEST_MONTH, mode: 'overwrite' }, TEST_TODAY),
+    () => getStoredTemplates(database, categoryId),
+    () => listFundingStatuses(database, TEST_TODAY),
+    () => findFundingTerms(database, automationId),
+    () => listAccountGroups(database),
+    () => listAccountsWithTerms(database),
+    () => findLastReconciledDate(database, accountId),
+    () => findPageStartDate(database, null, 50),
+    () => listRegisterTransactions(database, undefined, { accountId }),
+    () => listRegisterTransactions(database, undefined, { accountId: null, searchText: 'café 12' }),
+    () => listFilteredTransactions(database, undefined, { tag: 'work' }),
+    () => readRegisterRows(database),
+    () => loadSavedTransaction(database, transactionId),
+    () => countUncategorizedTransactions(database),
+    () => readCategorySuggestions(database),
+    () => readHistory(database),
+    () => countPayeeTransactions(database),
+    () => suggestPayees(database, COORDINATES),
+    () => listPayeeLocations(database),
+    () => listTags(database),
+    () => scanTags(database),
+    () => listRecentTagNames(database),
+    () => listRuleEntries(database),
+    () => listRuleNames(database),
+    () => scanRuleWarnings(database),
+    () =>
+      scanRuleMatches(database, undefined, {
+        conditions: [ANY_TRANSACTION],
+        conditionsOp: 'and',
+        includesSplitLines: true,
+      }),
+    () => listUpcomingTransactions(database, TEST_TODAY, accountId),
+    () => findScheduleDetails(database, scheduleId, { today: TEST_TODAY, requestedDate: null }),
+    () => listLinkedTransactions(database, scheduleId, 10),
+    () => loadScheduleForm(database, { scheduleId, transactionId: null, startDate: TEST_TODAY }),
+    () => loadScheduleForm(database, { scheduleId: null, transactionId, startDate: TEST_TODAY }),
+    () => getCalendarMonth(database, TEST_MONTH, TEST_TODAY),
+    () => forecastBalances(database, undefined, TEST_TODAY, 90),
+    () => findCardSummary(database, accountId, TEST_TODAY),
+    () => findStatementActivity(database, accountId, TEST_MONTH),
+    () => suggestPaymentTransfer(database, accountId),
+    () => listDueItems(database, { [accountId]: 3, [scheduleId]: 3 }, TEST_TODAY),
+    () => listLinkedAccounts(database),
+    () => listCardMappings(database),
+    () => listPendingImports(database, TEST_TODAY, 50),
+    () => previewPendingImport(database, importId, {}, TEST_TODAY),
+    () => listImportReviews(database),
+    ...OPTIONAL_FIELDS.map(
+      (field) => () => calculateSpendingReport(database, undefined, t, { field, period, today: TEST_TODAY }),
+    ),
+    () => calculateIncomeReport(database, undefined, TEST_TODAY, null),
+    () => calculateNetWorthReport(database, undefined, TEST_MONTH, null),
+    () => listWidgetCategories(database, null, TEST_MONTH),
+    () => listWidgetAccounts(database, null),
+    () => listShortcutEntities(database),
+    () => readSyncNotice(database),
   ];
 }
 
@@ -155,17 +162,17 @@ function readHistory(database) {
 }
 
 function readSyncNotice(database) {
-  return describeReceivedTransactions(database, 0, getDisplayPreferences(database, false).moneyFormat);
+  return describeReceivedTransactions(database, t, 0, getDisplayPreferences(database, false).moneyFormat);
 }
 
-/** The name and the error of each query that throws. */
+/** Returns the source text and the error of each query call that throws. */
 export async function listFailingQueries({ budget, routeParameters }) {
   const failures = [];
-  for (const [query, ...args] of listQueries(routeParameters)) {
+  for (const runQuery of listQueryCalls(budget.database, routeParameters)) {
     try {
-      await query(budget.database, ...args);
+      await runQuery();
     } catch (error) {
-      failures.push(`${query.name}: ${error}`);
+      failures.push(`${runQuery}: ${error}`);
     }
   }
   return failures;

@@ -1,6 +1,14 @@
 import type { Locale } from 'date-fns';
+import { de } from 'date-fns/locale/de';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { fr } from 'date-fns/locale/fr';
+import { it } from 'date-fns/locale/it';
+import { nl } from 'date-fns/locale/nl';
+import { ptBR } from 'date-fns/locale/pt-BR';
+import { vi } from 'date-fns/locale/vi';
+import { zhCN } from 'date-fns/locale/zh-CN';
 import { createInstance } from 'i18next';
-import { getDateLocale } from './date-locales';
 
 export interface DeviceLocale {
   /** A BCP 47 tag, such as `pt-BR`. */
@@ -30,6 +38,24 @@ export interface Translator {
 
 /** Text that is defined without a translator, such as a value of a module-level table. */
 export type LazyText = (t: Translator) => string;
+
+/** Each value is a function, so that `inlineRequires` evaluates only the locale in use. */
+const LOCALES_BY_LANGUAGE: Record<string, () => Locale> = {
+  de: () => de,
+  es: () => es,
+  fr: () => fr,
+  it: () => it,
+  nl: () => nl,
+  pt: () => ptBR,
+  vi: () => vi,
+  zh: () => zhCN,
+};
+
+/** Returns the month and weekday names for `languageTag`, or the English ones for another language. */
+function getDateLocale(languageTag: string): Locale {
+  const [language = ''] = languageTag.split('-');
+  return LOCALES_BY_LANGUAGE[language]?.() ?? enUS;
+}
 
 export function createTranslator(deviceLocale: DeviceLocale): Translator {
   const i18n = createInstance();

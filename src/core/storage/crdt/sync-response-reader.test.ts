@@ -60,6 +60,7 @@ describe('SyncResponseReader', () => {
     ['an HTML page', new TextEncoder().encode('<!doctype html><title>Sign in</title>')],
     ['an empty body', new Uint8Array()],
     ['a string that ends after its message', encodeResponse([{ ...ENVELOPE, content: Uint8Array.of(10, 5, 97) }])],
+    ['a string that is not UTF-8', encodeResponse([{ ...ENVELOPE, content: Uint8Array.of(10, 1, 0xff) }])],
     ['a truncated body', encodeResponse([ENVELOPE]).slice(0, 60)],
   ])('rejects %s', (_title, bytes) => {
     expect(() => readResponse(bytes)).toThrow(expect.objectContaining({ code: 'unexpectedResponse' }));

@@ -1,6 +1,6 @@
 import { insertTransaction } from '../../../../test/support/builders';
 import { createTestBudget, runCommand, TEST_MONTH, TEST_TODAY } from '../../../../test/support/test-budget';
-import { listCategoryTransactions } from '../../domain/budget/list-category-transactions';
+import { listCategoryTransactions } from '../../domain/budget/category-activity';
 import { listBrokenTransactions } from '../../domain/history/list-broken-transactions';
 import { countPayeeTransactions } from '../../domain/payees/count-payee-transactions';
 import { listLinkedTransactions, listLinkedTransactionsBetween } from '../../domain/schedules/linked-transactions';
