@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
-import { renderApp } from './render-app';
 import { SERVER_PROFILE } from '../../src/core/runtime/auth/server-profile';
+import { renderApp } from './render-app';
 
 /** Renders `url` with a server profile of `serverVersion`, which determines whether account groups are available. */
 export async function renderWithServerVersion(budget, url, serverVersion = '27.1.0') {

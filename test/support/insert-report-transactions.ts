@@ -1,3 +1,4 @@
+import { toStoredDate } from '../../src/core/foundation/dates/calendar-date';
 import {
   getTransferPayeeId,
   insertAccount,
@@ -61,4 +62,10 @@ export function insertReportTransactions(budget) {
   writeRow(budget, 'categories', deletedCategoryId, { tombstone: 1 });
   writeRow(budget, 'payee_mapping', mergedPayeeId, { targetId: payeeId });
   writeRow(budget, 'payees', mergedPayeeId, { tombstone: 1 });
+}
+
+/** Inserts a transfer of `amount` between two new on-budget accounts, whose sides have different dates. */
+export function insertDelayedTransfer(budget, { amount, sentDate, receivedDate }) {
+  const { counterpartId } = insertTransfer(budget, { amount, date: sentDate });
+  writeRow(budget, 'transactions', counterpartId, { date: toStoredDate(receivedDate) });
 }

@@ -24,7 +24,7 @@ export const STABLE_CASES = [
   ['a refill', { note: '#template up to 150', ...carryOver(4000) }, [11000, 11000]],
   ['a refill after overspending', { note: '#template up to 150', spent: { '2026-12-05': -4000 } }, [15000, 15000]],
   ['a balance above the limit', { note: '#template up to 100', ...carryOver(13000) }, [-3000, -3000]],
-  ['a balance above a held limit', { note: '#template up to 100 hold', ...carryOver(13000) }, [0, 0]],
+  ['a balance above a limit with "hold"', { note: '#template up to 100 hold', ...carryOver(13000) }, [0, 0]],
   ['a daily limit', { note: '#template up to 5 per day' }, [15500, 15000]],
   ['a weekly limit', { note: '#template up to 20 per week starting 2026-11-07' }, [10000, 8000]],
   ['a daily amount', { note: '#template 3 repeat every day starting 2027-01-10' }, [6600, 9000]],

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Section } from '../../ui/lists/section';
-import { RADIUS, SPACING } from '../../ui/theme/theme';
-import { createStyles } from '../../ui/theme/create-styles';
+import type { Amount } from '../../core/foundation/money/amount';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
-import { useTranslator } from '../../ui/use-translator';
-import type { Amount } from '../../core/foundation/money/amount';
+import { Section } from '../../ui/lists/section';
+import { createStyles } from '../../ui/theme/create-styles';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTranslator } from '../../ui/use-translator';
 import { AmountText } from '../amounts/amount-text';
 
 export const CHART_CARD_STYLE = { padding: SPACING.lg, gap: SPACING.md };

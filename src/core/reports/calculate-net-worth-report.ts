@@ -46,7 +46,7 @@ const EARLY_TRANSFER_SIDES_SQL = `
     AND (SELECT count(*) FROM accounts WHERE id IN (early.accountId, late.accountId) AND tombstone = 0) = 2`;
 
 /**
- * Returns the net worth of the last `monthCount` months, or for all months when it is null. It counts off-budget and
+ * Returns the net worth of the last `monthCount` months, or of all months when it is null. It counts off-budget and
  * closed accounts. It subtracts from the stored balances, so it reads no transaction before its first month.
  */
 export async function calculateNetWorthReport(

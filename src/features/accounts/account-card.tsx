@@ -1,21 +1,21 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
+import type { AccountKind } from '../../core/domain/accounts/account-kind';
 import type { Account } from '../../core/domain/accounts/list-accounts';
 import type { Amount } from '../../core/foundation/money/amount';
-import { createStyles } from '../../ui/theme/create-styles';
+import { Touchable } from '../../ui/controls/touchable';
 import { Icon, type IconSource } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
-import { Section } from '../../ui/lists/section';
 import { Text } from '../../ui/elements/text';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
-import { useIsLargeText } from '../../ui/theme/use-is-large-text';
-import { useRouter } from 'expo-router';
 import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
 import { useDetailLink } from '../../ui/navigation/use-detail-link';
+import { createStyles } from '../../ui/theme/create-styles';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../ui/use-translator';
-import type { AccountKind } from '../../core/domain/accounts/account-kind';
 
 const ACCOUNT_KIND_ICONS: Record<AccountKind, IconSource> = {
   checking: ICONS.bank,

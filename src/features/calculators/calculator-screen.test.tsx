@@ -1,10 +1,10 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { saveAccountTerms } from '../../core/planning/calculators/saved-terms';
 import { insertAccount, insertTransaction } from '../../../test/support/builders';
 import { fillField, pressButton, pressKeys, renderApp } from '../../../test/support/render-app';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
 import { writeRow } from '../../../test/support/transaction-builders';
+import { saveAccountTerms } from '../../core/planning/calculators/saved-terms';
 
 const LOAN_TERMS = { kind: 'loan', annualRatePercent: 12, monthlyPayment: 40000, extraPayment: 0 };
 

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amounts/amount-text';
 import { PROJECTION_STATUS_TITLES } from '../../components/accounts/projection-displays';
+import { AmountText } from '../../components/amounts/amount-text';
+import { ChartCard } from '../../components/charts/chart-card';
+import type { ChartSeries } from '../../components/charts/chart-layout';
+import { MonthChart } from '../../components/charts/month-chart';
+import { formatMonth } from '../../core/foundation/dates/format-date';
 import { formatMonthCount } from '../../core/foundation/dates/format-month-count';
 import { addMonths, listMonths, type Month } from '../../core/foundation/dates/month';
 import type { Amount } from '../../core/foundation/money/amount';
@@ -14,10 +18,6 @@ import {
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
-import { ChartCard } from '../../components/charts/chart-card';
-import type { ChartSeries } from '../../components/charts/chart-layout';
-import { MonthChart } from '../../components/charts/month-chart';
-import { formatMonth } from '../../core/foundation/dates/format-date';
 
 const MAX_MONTHLY_ROW_COUNT = 24;
 

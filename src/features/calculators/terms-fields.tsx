@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AmountRow } from '../../components/amounts/amount-row';
 import { ChoiceRow } from '../../components/pickers/choice-row';
 import type { PickerOption } from '../../components/pickers/option-picker';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import {
   MAX_PROJECTION_MONTH_COUNT,
   MAX_RATE_PERCENT,
@@ -9,17 +11,15 @@ import {
   parseRatePercent,
   type AccountTerms,
 } from '../../core/planning/calculators/account-terms';
-import type { Translator } from '../../core/foundation/i18n/translator';
-import { Section } from '../../ui/lists/section';
-import { useTranslator } from '../../ui/use-translator';
-import type { TermsForm } from './terms-form';
-import { View } from 'react-native';
-import { createStyles } from '../../ui/theme/create-styles';
+import { TextInput, type TextInputProps } from '../../ui/controls/text-input';
 import { ErrorText } from '../../ui/elements/error-text';
 import { Text } from '../../ui/elements/text';
-import { TextInput, type TextInputProps } from '../../ui/controls/text-input';
+import { Section } from '../../ui/lists/section';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTranslator } from '../../ui/use-translator';
+import type { TermsForm } from './terms-form';
 
 const MAX_TEXT_LENGTH = 8;
 

@@ -1,18 +1,18 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { CalendarItem } from '../../core/planning/calendar/get-calendar-month';
+import Svg, { Polygon } from 'react-native-svg';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import { formatDate } from '../../core/foundation/dates/format-date';
+import type { CalendarItem } from '../../core/planning/calendar/get-calendar-month';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
-import { createStyles } from '../../ui/theme/create-styles';
-import { Text } from '../../ui/elements/text';
-import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme/theme';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { Touchable } from '../../ui/controls/touchable';
+import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme/theme';
+import { useTheme } from '../../ui/theme/use-theme';
 import { useTranslator } from '../../ui/use-translator';
 import { getMarkColor, getMarkShape, isOverdue } from './mark-appearance';
-import Svg, { Polygon } from 'react-native-svg';
-import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
-import { useTheme } from '../../ui/theme/use-theme';
 
 /** Seven columns cannot grow with the text. The agenda has the same content at any size. */
 export const MAX_GRID_FONT_SCALE = 1.3;

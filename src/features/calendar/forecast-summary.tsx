@@ -1,24 +1,24 @@
+import { scaleLinear } from 'd3-scale';
+import { area, curveStepAfter } from 'd3-shape';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatShortDate } from '../../components/transactions/describe-due-date';
+import Svg, { Line, Path } from 'react-native-svg';
 import { LabelledAmount } from '../../components/amounts/labelled-amount';
+import { formatShortDate } from '../../components/transactions/describe-due-date';
+import { toDayNumber } from '../../core/foundation/dates/day-number';
 import type { AccountForecast, DailyBalance } from '../../core/planning/calendar/forecast-balances';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { ICONS } from '../../ui/elements/icons';
 import { Banner } from '../../ui/feedback/banner';
 import { createStyles } from '../../ui/theme/create-styles';
-import { ICONS } from '../../ui/elements/icons';
 import { RADIUS, SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTheme } from '../../ui/theme/use-theme';
 import { useTranslator } from '../../ui/use-translator';
 import { describeShortfall } from './describe-shortfall';
-import { scaleLinear } from 'd3-scale';
-import { area, curveStepAfter } from 'd3-shape';
-import Svg, { Line, Path } from 'react-native-svg';
-import { toDayNumber } from '../../core/foundation/dates/day-number';
-import { useTheme } from '../../ui/theme/use-theme';
 
-const HEIGHT = 140;
+const CHART_HEIGHT = 140;
 const LINE_WIDTH = 2;
 
 export function ForecastSummary({ forecast }: { forecast: AccountForecast }): ReactElement {
@@ -61,7 +61,10 @@ function ForecastChart({ forecast }: { forecast: AccountForecast }): ReactElemen
   const negativePoints = points.map(({ date, balance }) => ({ date, balance: Math.min(balance, 0) }));
   const balances = points.map(({ balance }) => balance);
   const xScale = scaleLinear([toDayNumber(startDate), toDayNumber(endDate)], [LINE_WIDTH, width - LINE_WIDTH]);
-  const yScale = scaleLinear([Math.min(0, ...balances), Math.max(0, ...balances)], [HEIGHT - LINE_WIDTH, LINE_WIDTH]);
+  const yScale = scaleLinear(
+    [Math.min(0, ...balances), Math.max(0, ...balances)],
+    [CHART_HEIGHT - LINE_WIDTH, LINE_WIDTH],
+  );
   const createAreaPath = area<DailyBalance>()
     .curve(curveStepAfter)
     .x(({ date }) => xScale(toDayNumber(date)))
@@ -70,7 +73,7 @@ function ForecastChart({ forecast }: { forecast: AccountForecast }): ReactElemen
 
   return (
     <View aria-hidden onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={CHART_HEIGHT}>
         <Path d={createAreaPath(points) ?? ''} fill={colors.accentFill} />
         {shortfallDate !== null && <Path d={createAreaPath(negativePoints) ?? ''} fill={colors.negativeFill} />}
         <Line x1={0} x2={width} y1={yScale(0)} y2={yScale(0)} stroke={colors.textSecondary} strokeDasharray="2 4" />

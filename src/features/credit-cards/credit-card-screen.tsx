@@ -1,26 +1,26 @@
 import { Stack, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ReminderSection } from '../../components/accounts/reminder-section';
+import { StatementRow } from '../../components/accounts/statement-row';
 import { AmountText } from '../../components/amounts/amount-text';
 import { formatShortDate } from '../../components/transactions/describe-due-date';
-import { ReminderSection } from '../../components/accounts/reminder-section';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { formatDate, formatMonth } from '../../core/foundation/dates/format-date';
+import { getMonth } from '../../core/foundation/dates/month';
 import { isCreditCard } from '../../core/planning/credit-cards/card-details';
 import { findCardSummary } from '../../core/planning/credit-cards/find-card-summary';
+import type { Statement } from '../../core/planning/credit-cards/list-statements';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useToday } from '../../hooks/runtime/use-today';
 import { EmptyState } from '../../ui/feedback/empty-state';
-import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
 import { BillingCycleSection } from './billing-cycle-section';
 import { LatestStatementCard } from './latest-statement-card';
-import { StatementRow } from '../../components/accounts/statement-row';
-import type { Statement } from '../../core/planning/credit-cards/list-statements';
-import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
-import { formatDate, formatMonth } from '../../core/foundation/dates/format-date';
-import { getMonth } from '../../core/foundation/dates/month';
 
 export function CreditCardScreen({ accountId }: { accountId: string }): ReactElement {
   const t = useTranslator();

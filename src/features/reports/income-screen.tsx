@@ -1,26 +1,26 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountText } from '../../components/amounts/amount-text';
 import { ChartCard } from '../../components/charts/chart-card';
 import { MonthChart } from '../../components/charts/month-chart';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+import type { Month } from '../../core/foundation/dates/month';
 import { calculateIncomeReport, type IncomeAndSpending } from '../../core/reports/calculate-income-report';
 import { useBudgetScan } from '../../hooks/data/use-budget-scan';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useToday } from '../../hooks/runtime/use-today';
+import { Text } from '../../ui/elements/text';
+import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { createStyles } from '../../ui/theme/create-styles';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../ui/use-translator';
 import { DEFAULT_INCOME_MONTH_COUNT, MonthCountControl } from './month-count-control';
+import { ReportAmountLink, ReportAmountRow } from './report-amount-link';
 import { toIncomeChart } from './report-charts';
 import { getIncomeHeadline, ReportHeadline } from './report-headline';
 import { ReportList } from './report-list';
-import { ReportAmountLink, ReportAmountRow } from './report-amount-link';
-import { View } from 'react-native';
-import { AmountText } from '../../components/amounts/amount-text';
-import { formatMonth } from '../../core/foundation/dates/format-date';
-import type { Month } from '../../core/foundation/dates/month';
-import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
-import { createStyles } from '../../ui/theme/create-styles';
-import { ListRow } from '../../ui/lists/list-row';
-import { Text } from '../../ui/elements/text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
-import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 
 const MONTH_COUNTS = [6, 12, 24, null];
 

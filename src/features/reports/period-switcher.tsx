@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { DateRow } from '../../components/pickers/date-row';
 import { addMonths, getMonth, type Month } from '../../core/foundation/dates/month';
 import type { LazyText, Translator } from '../../core/foundation/i18n/translator';
 import {
@@ -15,18 +16,17 @@ import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useServices } from '../../hooks/runtime/use-services';
 import { useToday } from '../../hooks/runtime/use-today';
-import { createStyles } from '../../ui/theme/create-styles';
-import { Icon } from '../../ui/elements/icon';
 import { IconButton } from '../../ui/controls/icon-button';
+import { ErrorText } from '../../ui/elements/error-text';
+import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Sheet } from '../../ui/layout/sheet';
+import { Section } from '../../ui/lists/section';
+import { createStyles } from '../../ui/theme/create-styles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
-import { DateRow } from '../../components/pickers/date-row';
-import { ErrorText } from '../../ui/elements/error-text';
-import { ScrollScreen } from '../../ui/layout/scroll-screen';
-import { Section } from '../../ui/lists/section';
-import { Sheet } from '../../ui/layout/sheet';
 
 const PERIOD_REJECTION_TEXTS: Record<PeriodRejection, LazyText> = {
   endsBeforeStart: (t) => t('The end date can’t be before the start date.'),

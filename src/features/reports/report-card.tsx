@@ -1,30 +1,30 @@
 import { useRouter, type Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { CHART_CARD_STYLE, HiddenChart, LegendRow } from '../../components/charts/chart-card';
-import { describeError } from '../../core/foundation/errors/describe-error';
-import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
-import { ErrorText } from '../../ui/elements/error-text';
-import { Section } from '../../ui/lists/section';
-import { Touchable } from '../../ui/controls/touchable';
-import { useTranslator } from '../../ui/use-translator';
-import { ReportHeadline, type HeadlineValues } from './report-headline';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
+import { CHART_CARD_STYLE, HiddenChart, LegendRow } from '../../components/charts/chart-card';
 import { createChartLayout, type ChartData } from '../../components/charts/chart-layout';
 import { ChartMarks } from '../../components/charts/chart-marks';
+import { describeError } from '../../core/foundation/errors/describe-error';
 import { sumAmounts } from '../../core/foundation/money/amount';
-import { RADIUS, SPACING } from '../../ui/theme/theme';
-import { useTheme } from '../../ui/theme/use-theme';
 import type { SpendingReport } from '../../core/reports/calculate-spending-report';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { Touchable } from '../../ui/controls/touchable';
+import { ErrorText } from '../../ui/elements/error-text';
+import { Text } from '../../ui/elements/text';
+import { Section } from '../../ui/lists/section';
 import { useChartPalette } from '../../ui/theme/chart-palette';
 import { createStyles } from '../../ui/theme/create-styles';
-import { Text } from '../../ui/elements/text';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { useTheme } from '../../ui/theme/use-theme';
+import { useTranslator } from '../../ui/use-translator';
 import { listSpendingSlices, sumNetRefunds } from './report-charts';
+import { ReportHeadline, type HeadlineValues } from './report-headline';
 
 /** Reserves the usual height, so that the cards do not jump when their reports arrive. */
 const CARD_STYLE = { ...CHART_CARD_STYLE, minHeight: 188 };
 
-const HEIGHT = 72;
+const CHART_HEIGHT = 72;
 
 const LEGEND_ROW_COUNT = 3;
 
@@ -64,8 +64,8 @@ export function ChartPreview({ data, showsTotals }: ChartPreviewProps): ReactEle
   const [width, setWidth] = useState(0);
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={{ gap: SPACING.xs }}>
-      <Svg width={width} height={HEIGHT}>
-        <ChartMarks data={data} layout={createChartLayout(data, width, HEIGHT)} />
+      <Svg width={width} height={CHART_HEIGHT}>
+        <ChartMarks data={data} layout={createChartLayout(data, width, CHART_HEIGHT)} />
       </Svg>
       {showsTotals &&
         data.series.map(({ name, amounts, color }, index) => (

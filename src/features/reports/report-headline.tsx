@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
-import type { Amount } from '../../core/foundation/money/amount';
-import { createStyles } from '../../ui/theme/create-styles';
-import { Icon } from '../../ui/elements/icon';
-import { ICONS } from '../../ui/elements/icons';
-import { Text } from '../../ui/elements/text';
-import { SPACING } from '../../ui/theme/theme';
 import type { Translator } from '../../core/foundation/i18n/translator';
+import type { Amount } from '../../core/foundation/money/amount';
 import type { IncomeReport } from '../../core/reports/calculate-income-report';
 import type { NetWorthReport } from '../../core/reports/calculate-net-worth-report';
 import type { Comparison } from '../../core/reports/calculate-spending-report';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
+import { SPACING } from '../../ui/theme/theme';
 
 export interface HeadlineValues {
   amount: Amount;

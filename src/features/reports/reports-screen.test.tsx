@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 import { insertCategory, insertTransaction } from '../../../test/support/builders';
 import { pressButton, renderApp } from '../../../test/support/render-app';
 import { createTestBudget } from '../../../test/support/test-budget';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 
 let budget;
 

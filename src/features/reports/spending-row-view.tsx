@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
+import type { Amount } from '../../core/foundation/money/amount';
 import type { SpendingRow } from '../../core/reports/calculate-spending-report';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
-import { createStyles } from '../../ui/theme/create-styles';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../ui/use-translator';
 import { describeTrend } from './describe-trend';
 import { ReportAmountLink } from './report-amount-link';
-import type { Amount } from '../../core/foundation/money/amount';
 
 /** The mean width of a digit or separator in the secondary type. */
 const CHARACTER_WIDTH = 8;

@@ -1,6 +1,6 @@
+import { t } from '../../../test/support/test-translator';
 import { maskNumbers } from '../../core/foundation/money/mask-numbers';
 import { parseTemplateLine } from '../../core/planning/templates/parse-template-line';
-import { t } from '../../../test/support/test-translator';
 import { describeTemplate } from './describe-template';
 
 const describeLine = (line, maskText = String) =>

@@ -11,8 +11,8 @@ import {
   type TemplateLimit,
   type TemplateOfType,
 } from '../../core/planning/templates/template';
-import type { MoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { MAX_TEMPLATE_COUNT, type TemplateError } from '../../core/planning/templates/validate-templates';
+import type { MoneyFormatter } from '../../hooks/data/use-money-formatter';
 
 type FormatMajorUnits = (value: number) => string;
 

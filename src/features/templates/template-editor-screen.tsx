@@ -4,33 +4,33 @@ import { findCategory } from '../../core/domain/categories/list-category-groups'
 import { formatMonth } from '../../core/foundation/dates/format-date';
 import type { Month } from '../../core/foundation/dates/month';
 import type { LazyText, Translator } from '../../core/foundation/i18n/translator';
-import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import type { TemplateAssignment } from '../../core/planning/templates/allocate-funds';
 import { previewTemplateForm, saveTemplateForm } from '../../core/planning/templates/save-template-form';
 import { getStoredTemplates, listIgnoredNoteTemplates } from '../../core/planning/templates/stored-templates';
+import type { Template } from '../../core/planning/templates/template';
 import { partitionTemplates, type TemplateForm } from '../../core/planning/templates/template-form';
-import { useBudgetMonth } from '../../hooks/domain/use-budget-month';
-import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { MAX_TEMPLATE_COUNT } from '../../core/planning/templates/validate-templates';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
-import { useForm } from '../../hooks/input/use-form';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter, type MoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { useBudgetMonth } from '../../hooks/domain/use-budget-month';
+import { useForm } from '../../hooks/input/use-form';
 import { useSetting } from '../../hooks/runtime/use-setting';
 import { useToday } from '../../hooks/runtime/use-today';
+import { Text } from '../../ui/elements/text';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
-import { useTranslator } from '../../ui/use-translator';
-import { TemplateFields } from './template-fields';
-import type { Template } from '../../core/planning/templates/template';
-import { MAX_TEMPLATE_COUNT } from '../../core/planning/templates/validate-templates';
-import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
-import { createStyles } from '../../ui/theme/create-styles';
 import { Section } from '../../ui/lists/section';
-import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { describeTemplate, describeTemplateError } from './describe-template';
+import { TemplateFields } from './template-fields';
 
-const SECTION_TEXTS = {
+const OTHER_TEMPLATE_TEXTS = {
   note: {
     title: (t) => t('Other Templates'),
     footer: (t) => t('Saving keeps these as they are. Change them in the category’s note.'),
@@ -133,7 +133,7 @@ function describeRequest(
 
 interface OtherTemplatesProps {
   templates: Template[];
-  source: keyof typeof SECTION_TEXTS;
+  source: keyof typeof OTHER_TEMPLATE_TEXTS;
 }
 
 /** Renders the templates that the editor cannot change. */
@@ -144,7 +144,7 @@ function OtherTemplates({ templates, source }: OtherTemplatesProps): ReactElemen
   const formatter = useMoneyFormatter();
   const categories = useBudgetMonth().groups.flatMap((group) => group.categories);
   return (
-    <Section title={SECTION_TEXTS[source].title(t)} footer={SECTION_TEXTS[source].footer(t)}>
+    <Section title={OTHER_TEMPLATE_TEXTS[source].title(t)} footer={OTHER_TEMPLATE_TEXTS[source].footer(t)}>
       {templates.slice(0, MAX_TEMPLATE_COUNT).map((template, index) => (
         <Text key={index} color={template.type === 'error' ? 'warning' : 'text'} style={styles.row}>
           {describeTemplate(t, template, formatter, dateFormat, categories)}

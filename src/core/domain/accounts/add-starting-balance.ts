@@ -1,7 +1,7 @@
-import { listCategoryGroups } from '../categories/list-category-groups';
 import type { Change } from '../../storage/changes/change';
-import type { TransactionDraft } from '../transactions/transaction-draft';
+import { listCategoryGroups } from '../categories/list-category-groups';
 import { addTransaction } from '../transactions/add-transaction';
+import type { TransactionDraft } from '../transactions/transaction-draft';
 
 /** Adds `draft` as a cleared income transaction. Actual finds its payee and category by their English names. */
 export function addStartingBalance(

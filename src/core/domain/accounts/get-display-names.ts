@@ -1,5 +1,5 @@
-import { listCategoryGroups } from '../categories/list-category-groups';
 import type { Database } from '../../storage/database/database';
+import { listCategoryGroups } from '../categories/list-category-groups';
 import { listPayees, type Payee } from '../payees/payee-queries';
 import { listAccounts, type Account } from './list-accounts';
 

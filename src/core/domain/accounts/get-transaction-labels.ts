@@ -1,5 +1,5 @@
-import type { Transaction, TransactionFields } from '../transactions/transaction';
 import type { Translator } from '../../foundation/i18n/translator';
+import type { Transaction, TransactionFields } from '../transactions/transaction';
 import type { DisplayNames } from './get-display-names';
 
 export interface TransactionLabels {

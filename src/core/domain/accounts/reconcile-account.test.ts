@@ -1,8 +1,8 @@
 import { insertAccount, insertCategory, insertTransaction, readAccount } from '../../../../test/support/builders';
 import { insertDailyRows } from '../../../../test/support/insert-daily-rows';
 import { createTestBudget, getStoredRow, runCommand, TEST_TODAY } from '../../../../test/support/test-budget';
-import { listHistoryEntries } from '../history/list-history-entries';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
+import { listHistoryEntries } from '../history/list-history-entries';
 import { getTransaction } from '../transactions/transaction-queries';
 import { setTransactionStatus } from '../transactions/transaction-status';
 import { createReconcileAdjustment, findLastReconciledDate, reconcileAccount } from './reconcile-account';

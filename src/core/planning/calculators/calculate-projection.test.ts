@@ -1,7 +1,7 @@
+import * as fc from 'fast-check';
 import { insertAccount, insertTransaction } from '../../../../test/support/builders';
 import { createTestBudget, TEST_MONTH } from '../../../../test/support/test-budget';
 import { calculateLoanPayoff, calculateSavingsGrowth, getBalanceMonth } from './calculate-projection';
-import * as fc from 'fast-check';
 
 describe('getBalanceMonth in January 2027', () => {
   it.each([

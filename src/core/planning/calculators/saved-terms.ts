@@ -1,15 +1,15 @@
-import { getAccount, listAccounts, type Account } from '../../domain/accounts/list-accounts';
-import type { Change } from '../../storage/changes/change';
-import type { Database } from '../../storage/database/database';
-import { findSharedEntity, setSharedEntity, type SharedEntityType } from '../../domain/preferences/shared-entities';
-import { accountTermsSchema, type AccountTerms } from './account-terms';
 import { type } from 'arktype';
-import { fromStoredDate } from '../../foundation/dates/calendar-date';
-import { addMonths, getMonth } from '../../foundation/dates/month';
-import { parseJson } from '../../foundation/text/parse-json';
-import { roundAmount } from '../../foundation/money/amount';
+import { getAccount, listAccounts, type Account } from '../../domain/accounts/list-accounts';
 import { getBudgetMinorUnit } from '../../domain/preferences/format-preferences';
 import { getPreference } from '../../domain/preferences/preferences';
+import { findSharedEntity, setSharedEntity, type SharedEntityType } from '../../domain/preferences/shared-entities';
+import { fromStoredDate } from '../../foundation/dates/calendar-date';
+import { addMonths, getMonth } from '../../foundation/dates/month';
+import { roundAmount } from '../../foundation/money/amount';
+import { parseJson } from '../../foundation/text/parse-json';
+import type { Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
+import { accountTermsSchema, type AccountTerms } from './account-terms';
 
 const DEPOSITS_PER_YEAR = { weekly: 52, biWeekly: 26, monthly: 12, quarterly: 4, annually: 1 };
 

@@ -1,17 +1,17 @@
 import { getDisplayedPayeeId } from '../../domain/accounts/get-transaction-labels';
 import { listAccounts } from '../../domain/accounts/list-accounts';
-import { listCreditCards } from '../credit-cards/card-details';
-import { listStatements, type Statement } from '../credit-cards/list-statements';
-import type { Database } from '../../storage/database/database';
-import type { CalendarDate } from '../../foundation/dates/calendar-date';
-import { getDateInMonth } from '../../foundation/dates/get-date-in-month';
-import { addMonths, getMonth, type Month } from '../../foundation/dates/month';
-import { isValidAmount, sumAmounts, type Amount } from '../../foundation/money/amount';
 import { listLinkedTransactionsBetween } from '../../domain/schedules/linked-transactions';
 import { isActiveSchedule, listScheduleStates, type ScheduleState } from '../../domain/schedules/list-schedule-states';
 import { listPendingDates } from '../../domain/schedules/pending-dates';
 import { compareByDate, previewOccurrences } from '../../domain/schedules/preview-occurrences';
 import { createSideLister, type ScheduledTransaction } from '../../domain/schedules/scheduled-transaction';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { getDateInMonth } from '../../foundation/dates/get-date-in-month';
+import { addMonths, getMonth, type Month } from '../../foundation/dates/month';
+import { isValidAmount, sumAmounts, type Amount } from '../../foundation/money/amount';
+import type { Database } from '../../storage/database/database';
+import { listCreditCards } from '../credit-cards/card-details';
+import { listStatements, type Statement } from '../credit-cards/list-statements';
 
 interface CardItem extends Statement {
   kind: 'card';

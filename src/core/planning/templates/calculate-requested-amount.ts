@@ -1,7 +1,11 @@
 import { getBudgetTable } from '../../domain/budget/budget-type';
-import { getMonthInputs } from '../../storage/changes/month-inputs';
+import type { BudgetMonth } from '../../domain/budget/get-budget-month';
+import { addCalendarDays } from '../../foundation/dates/calendar-date';
+import { getWeekdayIndex, toDayNumber } from '../../foundation/dates/day-number';
 import { addMonths, getMonth } from '../../foundation/dates/month';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
+import { getMonthInputs } from '../../storage/changes/month-inputs';
+import { findFirstTransactionDate, listCategoryActivity } from './budget-transactions';
 import { countOccurrences } from './count-occurrences';
 import { calculateScheduleAmount } from './schedule-template';
 import { calculateByAmount, calculateSpendAmount } from './target-templates';
@@ -14,10 +18,6 @@ import {
   type TemplateOfType,
 } from './template';
 import type { CategoryContext, TemplateContext } from './template-context';
-import type { BudgetMonth } from '../../domain/budget/get-budget-month';
-import { addCalendarDays } from '../../foundation/dates/calendar-date';
-import { getWeekdayIndex, toDayNumber } from '../../foundation/dates/day-number';
-import { findFirstTransactionDate, listCategoryActivity } from './budget-transactions';
 
 type PrioritizedTemplate = Extract<Template, { priority: number }>;
 

@@ -1,25 +1,25 @@
-import { findCategory, getCategory } from '../../domain/categories/list-category-groups';
 import { writeBudgetRows } from '../../domain/budget/write-budget-rows';
-import type { Change } from '../../storage/changes/change';
-import { getMonth, type Month } from '../../foundation/dates/month';
+import { findCategory, getCategory } from '../../domain/categories/list-category-groups';
 import { setNote } from '../../domain/preferences/notes';
+import { runAllSteps } from '../../foundation/async/stepped-task';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { getMonth, type Month } from '../../foundation/dates/month';
 import { isServerAtLeast } from '../../foundation/text/is-server-at-least';
+import type { Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
 import { clearGoals } from './apply-templates';
 import { planCategoryTemplates, planTemplates, type CategoryPlan } from './plan-templates';
 import { getStoredTemplates } from './stored-templates';
+import { createTemplateContext } from './template-context';
 import type { TemplateForm } from './template-form';
 import { updateStoredTemplates } from './update-stored-templates';
-import type { Database } from '../../storage/database/database';
-import type { CalendarDate } from '../../foundation/dates/calendar-date';
-import { runAllSteps } from '../../foundation/async/stepped-task';
-import { createTemplateContext } from './template-context';
 
 /** Older releases of Actual hide the editor of `goal_def` behind a second flag, and silently ignore the note for it. */
 const GOAL_DEF_MIN_VERSION = '27.1';
 
 /**
- * Saves `form` to the note or to `goal_def`, whichever holds the category's templates. A first template goes where the web
- * app of `serverVersion` edits them. It budgets nothing.
+ * Saves `form` to the note or to `goal_def`, whichever stores the category's templates. A first template goes where the
+ * web app of `serverVersion` edits them. It budgets nothing.
  */
 export function saveTemplateForm(change: Change, categoryId: string, form: TemplateForm, serverVersion?: string): void {
   const { id } = getCategory(change.database, categoryId);
