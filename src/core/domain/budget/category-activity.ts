@@ -11,7 +11,7 @@ import { getFirstMonth } from './month-range';
 
 const RECENT_MONTH_COUNT = 6;
 
-export interface RecentCategoryMonth {
+interface RecentCategoryMonth {
   month: Month;
   budgeted: Amount;
   spent: Amount;

@@ -19,7 +19,7 @@ export interface CategoryMonth extends Category, BudgetAmounts {
   hasCarryover: boolean;
 }
 
-export type GroupMonth = CategoryGroup<CategoryMonth> & BudgetAmounts;
+type GroupMonth = CategoryGroup<CategoryMonth> & BudgetAmounts;
 
 export interface BudgetMonth {
   month: Month;

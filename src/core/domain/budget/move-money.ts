@@ -15,7 +15,7 @@ import { listMoveEndpoints } from './move-endpoints';
 import { adjustAmount } from './write-budget-rows';
 
 /** A null category id stands for To Budget. */
-export interface MoneyMove {
+interface MoneyMove {
   month: Month;
   sourceCategoryId: string | null;
   targetCategoryId: string | null;

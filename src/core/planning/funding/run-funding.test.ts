@@ -48,7 +48,7 @@ async function undoLatestHistoryEntry(budget) {
 
 describe('runDueFunding', () => {
   it.each([
-    ['a fixed amount regardless of the target's balance', { targetBalance: 30000 }, [40000, 40000]],
+    ['a fixed amount regardless of the target balance', { targetBalance: 30000 }, [40000, 40000]],
     ['only what the source has', { sourceBalance: 2500 }, [0, 2500]],
     ['nothing from an overspent source', { sourceBalance: -100 }, [-100, 0]],
     ['what an up-to target needs', { mode: 'upTo', targetBalance: 7000 }, [47000, 10000]],
@@ -153,7 +153,12 @@ describe('runDueFunding', () => {
   });
 
   it('does not top up later in a month whose run needed nothing', () => {
-    const { budget, terms, readBalances } = createFundedBudget({ sourceBalance: 50000, amount: 10000, mode: 'upTo', targetBalance: 10000 });
+    const { budget, terms, readBalances } = createFundedBudget({
+      sourceBalance: 50000,
+      amount: 10000,
+      mode: 'upTo',
+      targetBalance: 10000,
+    });
     runDueFunding(budget);
     insertTransaction(budget, { categoryId: terms.targetCategoryId, amount: -3000 });
 

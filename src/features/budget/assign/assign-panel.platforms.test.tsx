@@ -4,26 +4,26 @@ import { readCategoryMonth } from '../../../../test/support/builders';
 import { queryButton, renderBudget } from '../../../../test/support/create-budget-with-overspending';
 import { pressButton, pressKeys } from '../../../../test/support/render-app';
 
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
+if (Platform.OS === 'android') {
+  describe('the back button', () => {
+    it('saves the typed amount', async () => {
+      const { budget, groceriesId } = await renderBudget();
+      await pressButton(/^Groceries/);
+      await pressKeys('7');
 
-describeOnAndroid('the back button', () => {
-  it('saves the typed amount', async () => {
-    const { budget, groceriesId } = await renderBudget();
-    await pressButton(/^Groceries/);
-    await pressKeys('7');
+      await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
-    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      expect(readCategoryMonth(budget, groceriesId).budgeted).toBe(700);
+    });
 
-    expect(readCategoryMonth(budget, groceriesId).budgeted).toBe(700);
+    it('closes the keypad', async () => {
+      await renderBudget();
+      await pressButton(/^Groceries/);
+      await pressKeys('7');
+
+      await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(queryButton('Done')).toBeNull();
+    });
   });
-
-  it('closes the keypad', async () => {
-    await renderBudget();
-    await pressButton(/^Groceries/);
-    await pressKeys('7');
-
-    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-
-    expect(queryButton('Done')).toBeNull();
-  });
-});
+}
