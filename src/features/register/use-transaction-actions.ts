@@ -1,6 +1,5 @@
 import {
   categorizeTransactions,
-  deleteTransactions,
   listCategoryRowIds,
   tagTransactions,
 } from '../../core/domain/transactions/bulk-commands';

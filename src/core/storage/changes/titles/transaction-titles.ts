@@ -1,4 +1,3 @@
-import { addTransaction } from '../../../domain/transactions/add-transaction';
 import type { Translator } from '../../../foundation/i18n/translator';
 
 export const TRANSACTION_TITLES = {
