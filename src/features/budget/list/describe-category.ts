@@ -36,8 +36,8 @@ export function describeCarriedAmount(
 }
 
 /**
- * Returns the line under the progress bar of `category` in the Clean view. It includes the carried amount, without which
- * spending saved money would read as overspending.
+ * Returns the line under the progress bar of `category` in the Clean view. It includes the carried amount, without
+ * which spending saved money would read as overspending.
  */
 export function formatCategoryCaption(
   t: Translator,

@@ -15,14 +15,18 @@ interface NoteRowProps {
   onPress: () => void;
 }
 
-/** The first `lineCount` lines of `note`, or an invitation to add one. */
+/** The first `lineCount` lines of `note`, or `label` as an add button when `note` is blank. */
 export function NoteRow({ label, note, lineCount, onPress }: NoteRowProps): ReactElement {
   const styles = useStyles();
   const text = useMoneyFormatter().maskText(note).trim();
   const isEmpty = text === '';
   const color = isEmpty ? 'accent' : 'textSecondary';
   return (
-    <Touchable aria-label={`${label}, ${isEmpty ? 'empty' : text}`} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={isEmpty ? t('{{label}}, empty', { label }) : `${label}, ${text}`}
+      onPress={onPress}
+      style={styles.row}
+    >
       <Icon source={isEmpty ? ICONS.add : BUDGET_ICONS.note} color={color} size={18} />
       <Text variant="secondary" color={color} numberOfLines={lineCount} style={styles.text}>
         {isEmpty ? label : text.split('\n', lineCount).join('\n')}
