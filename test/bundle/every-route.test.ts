@@ -3,7 +3,7 @@ import { HIDE_BALANCES } from '../../src/core/storage/settings/display-settings'
 import { createFullBudget } from '../support/create-full-budget';
 import { ANDROID, IOS_18, IOS_26 } from './host/device';
 import { storeSetting } from './host/install-budget';
-import { listTexts } from './host/view-queries';
+import { listTexts, listVisibleViews } from './host/view-queries';
 import { createTestDevice, launchSharedApp } from './launch-app';
 import { findInaccessibleControls, findShownAmounts, listHeaders, listScreens } from './view-checks';
 
@@ -71,6 +71,12 @@ describe.each([
     });
 
     if (model.platform === 'ios') {
+      it('draws no empty menu section as a blank item', () => {
+        const menuItems = listVisibleViews(root).filter(({ name }) => name.endsWith('ExpoUI_Button'));
+
+        expect(menuItems.map(({ props }) => props.label)).not.toContain('');
+      });
+
       it('leaves horizontal drags to its content', () => {
         expect(
           listScreens(root)

@@ -1,9 +1,13 @@
+import { COLORS } from '../../src/ui/theme';
 import { ANDROID, IOS_26 } from './host/device';
 import { getAccessibleName, isVisibleModal, listViews, listVisibleViews } from './host/view-queries';
 import { DEVICE_MODELS, launchWithBudget } from './launch-app';
 
 const openNewTransaction = (model) => launchWithBudget(model, { url: 'budgetclient://add-transaction' });
 const findView = (app, nameSuffix) => listVisibleViews(app.viewTree.root).find(({ name }) => name.endsWith(nameSuffix));
+
+/** Android receives a color as a signed 32-bit ARGB value. */
+const toHexColor = (argb) => `#${(argb & 0xffffff).toString(16).toUpperCase()}`;
 
 describe.each(DEVICE_MODELS)('on $name', (model) => {
   it('runs the selected action of a submenu', async () => {
@@ -24,6 +28,16 @@ describe.each(DEVICE_MODELS)('on $name', (model) => {
     await app.answerAlert('Switch');
 
     expect(app.listTexts()).toContain('Switched to Tracking Budget');
+  });
+
+  it('asks before the back gesture discards the input of a form', async () => {
+    const app = await openNewTransaction(model);
+    await app.press('7');
+    await app.goBack();
+
+    await app.answerAlert('Cancel');
+
+    expect(app.listTexts()).toContain('New Transaction');
   });
 
   it('ignores the second tap of a double tap', async () => {
@@ -99,6 +113,22 @@ describe('on Android', () => {
     const committedViews = commitViews.mock.calls.flatMap(([views]) => views.flatMap(listViews));
     const firstBackspaceKey = committedViews.find(({ props }) => props.accessibilityLabel === 'Backspace');
     expect(listViews(firstBackspaceKey).map(({ props }) => props.text)).toContain('backspace');
+  });
+
+  it('loads the icon font once', async () => {
+    const app = await launchWithBudget(ANDROID);
+
+    await app.selectTab('More');
+
+    expect(app.host.listCalls('ExpoFontLoader.loadAsync')).toHaveLength(1);
+  });
+
+  it.each(['budget', 'accounts', 'schedules'])('gives pull-to-refresh in /%s the accent color', async (path) => {
+    const app = await launchWithBudget(ANDROID, { url: `budgetclient://${path}` });
+
+    const { props } = listVisibleViews(app.viewTree.root).find(({ name }) => name === 'AndroidSwipeRefreshLayout');
+
+    expect([...props.colors].map(toHexColor)).toEqual([COLORS.light.accent]);
   });
 
   it('passes the live region of a text to the native view', async () => {

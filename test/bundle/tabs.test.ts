@@ -26,6 +26,15 @@ describe.each(DEVICE_MODELS)('the tabs on $name', (model) => {
 
     expect(app.listTexts()).toContain('Income minus spending in 1 month');
   });
+
+  it('go back to the first screen of a tab that a link has opened for the first time', async () => {
+    const app = await launchWithBudget(model);
+    await app.openLink('budgetclient://reports/income');
+
+    await app.goBack();
+
+    expect(app.listTexts()).toContain('Reports');
+  });
 });
 
 describe('the tab bar on iOS 18', () => {

@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Budget } from '../storage/changes/budget';
 import type { AppError } from '../foundation/errors/app-error';
+import { createTaskQueue, type EnqueueTask } from '../foundation/async/task-queue';
 import { createTranslator, type Translator } from '../foundation/i18n/translator';
 import { createSettingsStore, type SettingsStore } from '../storage/settings/settings-store';
 import type { SyncScheduler } from '../sync/exchange/sync-scheduler';
@@ -34,6 +35,8 @@ export interface Runtime {
   settings: SettingsStore;
   /** The error log and the last runs. Widgets refresh when `settings` changes, and each refresh is recorded here. */
   diagnostics: SettingsStore;
+  /** Serializes backup work, which shares a temporary directory and a list of copies. */
+  enqueueBackupTask: EnqueueTask;
   state: StoreApi<RuntimeState>;
 }
 
@@ -57,6 +60,7 @@ export function createRuntime(services: CoreServices): Runtime {
     services,
     settings: createSettingsStore(keyValueStore),
     diagnostics: createSettingsStore(keyValueStore),
+    enqueueBackupTask: createTaskQueue(),
     state,
   };
 }

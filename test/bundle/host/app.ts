@@ -157,8 +157,12 @@ export class App {
     const screen = stack?.children.at(-1);
     if (modal) {
       await this.sendEvent(modal, 'RequestClose');
+    } else if (screen && this.device.platform === 'android') {
+      this.host.emitDeviceEvent('hardwareBackPress');
+      await this.advanceTime();
     } else if (screen) {
-      await this.sendEvent(screen, 'Dismissed', { dismissCount: 1 });
+      const eventName = screen.props.preventNativeDismiss ? 'NativeDismissCancelled' : 'Dismissed';
+      await this.sendEvent(screen, eventName, { dismissCount: 1 });
     }
     return Boolean(modal ?? screen);
   }
