@@ -1,3 +1,4 @@
+import { deleteTransactionsAndRestoreDates } from '../../core/domain/schedules/restore-prepaid-dates';
 import {
   categorizeTransactions,
   listCategoryRowIds,

@@ -2,6 +2,7 @@ import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { MenuButton } from '../../components/pickers/menu-button';
 import { measureCategoryImpact } from '../../core/domain/budget/measure-category-impact';
+import { deleteTransactionAndRestoreDates } from '../../core/domain/schedules/restore-prepaid-dates';
 import { saveEditedTransaction } from '../../core/domain/transactions/save-transaction';
 import { isCalendarDate, type CalendarDate } from '../../core/foundation/dates/calendar-date';
 import { getMonth } from '../../core/foundation/dates/month';
