@@ -129,7 +129,7 @@ describe('the backup of a budget whose snapshot this app migrated', () => {
     expect(await engine.callHandler('preferences/get')).toMatchObject({ budgetType: 'tracking' });
   });
 
-  it('gives a phone the unsent values of a table that it lacks', async () => {
+  it('gives a client the unsent values of a table that it lacks', async () => {
     const client = await openOldBudget();
     await client.runtime.state.getState().session.syncScheduler.stop();
     writeRow(client.budget, 'account_groups', 'group-id', { name: 'Cards' });

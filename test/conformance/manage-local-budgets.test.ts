@@ -36,7 +36,7 @@ const server = setUpTestServer();
 
 beforeEach(() => renewServerToken(server));
 
-/** Returns a phone on which an encrypted budget is open and synced. */
+/** Returns a client on which an encrypted budget is open and synced. */
 async function createClient() {
   const directory = createTestDirectory();
   const httpClient = { sendRequest: jest.fn(nodeHttpClient.sendRequest) };
@@ -143,7 +143,7 @@ describe.each([
   ['describeRemovalLoss', describeRemovalLoss],
   ['describeSignOutLoss', describeSignOutLoss],
 ])('%s', (_name, describeLoss) => {
-  it('reassures when the server has the whole budget', async () => {
+  it('reports no loss when the server has the whole budget', async () => {
     const { runtime, localBudget } = await createClient();
 
     expect(await describeLoss(runtime, localBudget)).toBe('Nothing is deleted from your server.');
@@ -156,7 +156,7 @@ describe.each([
     expect(await describeLoss(runtime, localBudget)).toMatch(/^“Household” is no longer on your server.*last copy/);
   });
 
-  it('promises nothing while offline', async () => {
+  it('reports the failed server check while offline', async () => {
     const { runtime, localBudget, httpClient } = await createClient();
     httpClient.sendRequest.mockRejectedValue(new Error('Offline'));
 

@@ -18,12 +18,12 @@ import { listClientSchema, startSampleClient } from './start-sample-client';
 const server = setUpTestServer();
 
 /**
- * Starts an offline phone from format-1.zip: an encrypted budget with 600.00 budgeted, a synced outflow of 87.50, an
+ * Starts an offline client from format-1.zip: an encrypted budget with 600.00 budgeted, a synced outflow of 87.50, an
  * unsent one of 18.50 and a pending import. Never regenerate the file, because phones hold data in this format.
  */
 const startClient = (sql) => startSampleClient('format-1.zip', sql);
 
-describe('a phone with storage format 1', () => {
+describe('a client with storage format 1', () => {
   it('has its budget totals', async () => {
     const { budget } = await startClient();
 
@@ -146,7 +146,7 @@ describe('an import in storage format 1', () => {
   it('keeps an amount that the user entered', async () => {
     const client = await startWithEntry(OTHER_FIELDS, { status: 'queued', amount: null, choices: { amount: -725 } });
 
-    expect(readBankImports(client)).toMatchObject([{ amount: -725, problem: null }]);
+    expect(readBankImports(client)).toMatchObject([{ amount: -725, rejection: null }]);
   });
 
   it.each([

@@ -10,7 +10,7 @@ import { listClientSchema, startSampleClient } from './start-sample-client';
  */
 const startClient = () => startSampleClient('format-2.zip');
 
-describe('a phone with storage format 2', () => {
+describe('a client with storage format 2', () => {
   it('can answer its question', async () => {
     const client = await startClient();
 
@@ -27,7 +27,7 @@ describe('a phone with storage format 2', () => {
     expect(readPendingImports(client).filter(({ record }) => record.source === 'bank')).toHaveLength(30);
   });
 
-  it('has the same schema as a phone that started with format 1', async () => {
+  it('has the same schema as a client that started with format 1', async () => {
     const [client, olderClient] = [await startClient(), await startSampleClient('format-1.zip')];
 
     expect(listClientSchema(client.budget)).toEqual(listClientSchema(olderClient.budget));

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { startRuntime } from '../../src/core/runtime/lifecycle/start-runtime';
 import { createTestRuntime } from '../support/test-server';
 
-/** Starts an offline phone from the stored sample `fileName`. `sql` changes its database before the app opens it. */
+/** Starts an offline client from the stored sample `fileName`. `sql` changes its database before the app opens it. */
 export async function startSampleClient(fileName, sql = '') {
   const runtime = createTestRuntime({ httpClient: { sendRequest: () => Promise.reject(new Error('Offline')) } });
   const { keyValueStore, secureStore, fileSystem } = runtime.services;

@@ -31,7 +31,7 @@ export async function createStoredBudget({ keyId = null } = {}) {
   return { budget, services, rootDirectory };
 }
 
-/** Returns a phone that has `budget` open and never syncs. A second call with the same `services` is a restart. */
+/** Returns a client that has `budget` open and never syncs. A second call with the same `services` is a restart. */
 export function createOfflineRuntime({ budget, services }) {
   const runtime = createTestRuntime(services);
   const localBudget = { directory: BUDGET_DIRECTORY, fileId: 'test-file' };

@@ -4,7 +4,7 @@ import { createOfflineRuntime, createStoredBudget } from './backup-fixtures';
 import { launchApp } from './render-app';
 import { createTestDirectory } from './test-paths';
 
-/** Shows Backups on a phone that has one backup and no server. The directory picker returns `directory`. */
+/** Shows Backups on a client that has one backup and no server. The directory picker returns `directory`. */
 export async function openBackups({ keyId = null } = {}) {
   const runtime = createOfflineRuntime(await createStoredBudget({ keyId }));
   await backUpNow(runtime);

@@ -47,7 +47,7 @@ export function createUploadFault(fault, requestCount = Infinity) {
   };
 }
 
-/** Returns a fault that holds the request until `runAction` has finished, and then relays it. */
+/** Returns a fault that delays the request until `runAction` has finished, and then relays it. */
 export function createDelayFault(runAction) {
   return (exchange) => runAction().then(() => relayResponse(exchange));
 }

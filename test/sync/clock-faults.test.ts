@@ -80,7 +80,7 @@ describe.each([
 });
 
 describe('a device clock that is ahead', () => {
-  it('still receives a late message while its own edit is held', async () => {
+  it('still receives a late message while its own edit is unsent', async () => {
     const { client, uploadNote } = await openTwoClients(currentServer);
     writeNote(client, 'a', 'Sent');
     await client.runSync();

@@ -38,7 +38,7 @@ const REMOVED_STATE = { isSignedIn: true, secretCount: 1, listedCount: 0, direct
 
 const responsesByUrl = new Map();
 
-/** Repeats the first response for each URL, to stay below the server's rate limit. It rejects to change the server. */
+/** Repeats the first response for each URL, to stay below the server's rate limit. It rejects any request that would change the server. */
 const httpClient = {
   async sendRequest(request) {
     if (request.url.endsWith('/logout') || Buffer.from(request.body ?? '').includes('Unsent')) {

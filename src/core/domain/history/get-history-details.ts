@@ -7,7 +7,7 @@ import { readStoredRow, readStoredName } from './read-stored-row';
 import { mergeRowChanges } from './row-changes';
 import { getTransactionWriteDetails } from './get-transaction-write-details';
 
-/** A larger entry, or one of several chunks, is too slow to parse while a list scrolls, and has only its description. */
+/** A larger history entry, or a batch, is too slow to parse while a list scrolls, and has only its description. */
 const MAX_DESCRIBED_JSON_LENGTH = 20_000;
 
 /** Returns the details of the writes of `historyEntryId`. */
@@ -31,14 +31,15 @@ export function getWriteDetails(database: Database, unmergedRowChanges: readonly
 
 function listOtherEdits(database: Database, { table, rowId, isInsert, cells }: RowChange): FieldChange[] {
   return cells.flatMap(({ column, previousValue, value }): FieldChange[] => {
+    const amounts = { previousValue: Number(previousValue) || 0, value: Number(value) || 0 };
     if (column === 'amount' && (table === 'zero_budgets' || table === 'reflect_budgets')) {
       const { category, month } = readStoredRow(database, table, rowId);
       const categoryName = readStoredName(database, 'categories', category);
       const label: FieldLabel = { type: 'budgetedAmount', categoryName, month: fromStoredMonth(Number(month)) };
-      return [{ label, previousValue: Number(previousValue), value: Number(value) }];
+      return [{ label, ...amounts }];
     }
     if (column === 'buffered') {
-      return [{ label: { type: 'heldAmount' }, previousValue: Number(previousValue), value: Number(value) }];
+      return [{ label: { type: 'heldAmount' }, ...amounts }];
     }
     if ((column === 'name' || column === 'tag') && !isInsert) {
       return [{ label: { type: 'name' }, previousValue: toNameValue(previousValue), value: toNameValue(value) }];

@@ -71,8 +71,8 @@ function createKey({ services: { cryptoProvider }, settings }: Runtime, password
 }
 
 /**
- * Opens the backup named `fileName`. `fileName` can come from a link, so it is looked up and never used as a path.
- * Returns null when there is no match.
+ * Opens the backup named `fileName`, or returns null when there is none. The name can come from a link, so it is looked
+ * up and never used as a path.
  */
 export async function openInternalBackup(
   { services, settings }: Runtime,

@@ -151,7 +151,7 @@ describe('after a key change', () => {
     expect(await listOfficialPayeeNames(await runRecovery({ keyPassword: 'new password' }))).toEqual(['Synced']);
   });
 
-  it('a phone that has lost the old key reports fileHasReset', async () => {
+  it('a client that has lost the old key reports fileHasReset', async () => {
     const { runtime, syncNow } = await changeKey();
     await deleteAllBudgetKeys(runtime.services.secureStore);
 
@@ -172,7 +172,7 @@ describe('after a rename', () => {
 });
 
 describe('unlockBudget', () => {
-  it('resumes sync on a phone that has lost the key', async () => {
+  it('resumes sync on a client that has lost the key', async () => {
     const { runtime, session, budget } = await openOnBothDevices('secret');
     await deleteAllBudgetKeys(runtime.services.secureStore);
     insertPayee(budget);

@@ -4,19 +4,6 @@ import type { CryptoProvider } from '../../storage/crdt/crypto-provider';
 import type { Setting, SettingsStore } from '../../storage/settings/settings-store';
 import type { RemoteBudget } from '../../server/file-requests';
 
-/** One file, which the phone has from another address. Only the user knows whether the server moved or was copied. */
-export interface MovedBudget {
-  localBudget: LocalBudget;
-  remoteBudget: RemoteBudget;
-}
-
-export interface BudgetListing {
-  serverUrl: string;
-  /** The budgets of the server at `serverUrl`. */
-  remoteBudgets: RemoteBudget[];
-  localBudgets: LocalBudget[];
-}
-
 /** The parent of every budget's directory. */
 export const BUDGETS_DIRECTORY = 'budgets';
 
@@ -34,6 +21,19 @@ const localBudgetSchema = type({
 
 /** A budget that is stored on this phone. */
 export type LocalBudget = typeof localBudgetSchema.infer;
+
+/** One file, which the phone has from another address. Only the user knows whether the server moved or was copied. */
+export interface MovedBudget {
+  localBudget: LocalBudget;
+  remoteBudget: RemoteBudget;
+}
+
+export interface BudgetListing {
+  serverUrl: string;
+  /** The budgets of the server at `serverUrl`. */
+  remoteBudgets: RemoteBudget[];
+  localBudgets: LocalBudget[];
+}
 
 export const LOCAL_BUDGETS: Setting<LocalBudget[]> = {
   key: 'localBudgets',

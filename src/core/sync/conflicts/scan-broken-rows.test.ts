@@ -92,7 +92,7 @@ describe('scanBrokenRows', () => {
   });
 });
 
-describe('repairBrokenRow', () => {
+describe('repairBrokenRows', () => {
   it.each([
     ['makeTransfer', 'deletePurchase', 'strayCounterpart', [100000, 5000]],
     ['makeTransfer', 'setCategory', 'transferCategory', [95000, 10000]],
