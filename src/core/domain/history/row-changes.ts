@@ -16,6 +16,11 @@ const EMPTY_VALUES_BY_TABLE: Partial<Record<SyncedTableName, Record<string, SqlV
   zero_budgets: EMPTY_BUDGET_VALUES,
 };
 
+/** Returns whether rows of `table` can be deleted. In any other table, an absent row is equivalent to an empty one. */
+export function hasTombstoneColumn(table: SyncedTableName): boolean {
+  return EMPTY_VALUES_BY_TABLE[table] === undefined;
+}
+
 /** Writes the previous values of `rowChanges`, which has one element for each row. */
 export function revertRowChanges(change: Change, rowChanges: readonly RowChange[]): void {
   for (const table of new Set(rowChanges.map((rowChange) => rowChange.table))) {

@@ -4,6 +4,7 @@ import type { Database } from '../../storage/database/database';
 import { isLiveRow } from '../../storage/database/is-live-row';
 import { listEquivalentRunKeys } from '../../planning/funding/funding-runs';
 import { readStoredRow } from '../../domain/history/read-stored-row';
+import { hasTombstoneColumn } from '../../domain/history/row-changes';
 import type { ConflictReason } from './conflict-notices';
 import { LINK_COLUMNS } from './linked-rows';
 import { findLastValue } from './merge-write';
@@ -102,7 +103,9 @@ export function removeCancelledWrites(writes: readonly UnsentWrite[]): UnsentWri
     const rowWrites = writesByRow.get(getRowKey(write)) ?? [];
     const isUndoneInsert =
       rowWrites.some(({ isInsert, isUndone }) => isInsert && isUndone) && findLastValue(rowWrites, 'tombstone') === 1;
-    const cells = write.cells.filter(({ column }) => !isRestoredCell(rowWrites, column));
+    // A new row keeps every cell, because an omitted one gets the column's default, which for `cleared` is 1.
+    const edits = rowWrites.filter(({ table, isInsert }) => !(isInsert && hasTombstoneColumn(table)));
+    const cells = write.cells.filter(({ column }) => !(edits.includes(write) && isRestoredCell(edits, column)));
     return isUndoneInsert || cells.length === 0 ? [] : { ...write, cells };
   });
 }

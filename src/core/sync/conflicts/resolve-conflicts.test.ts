@@ -82,6 +82,17 @@ describe.each(Object.keys(SYNC_SEQUENCES))('%s', (sequenceName) => {
       expect(listViolations(fixture.first)).toEqual([]);
     });
 
+    it('keeps a new counterpart uncleared after it was cleared and uncleared', async () => {
+      await runEdits(EDITS.setAmount, (budget, ids) => {
+        EDITS.makeTransfer(budget, ids);
+        const { transferId } = findTransaction(budget.database, ids.purchaseId);
+        editTransaction(budget, transferId, { isCleared: true });
+        editTransaction(budget, transferId, { isCleared: false });
+      });
+
+      expect(findTransaction(fixture.first.database, readPurchase().transferId).isCleared).toBe(false);
+    });
+
     it('balances a new split against a new amount with an uncategorized line', async () => {
       await runEdits(EDITS.setAmount, EDITS.splitPurchase);
 
