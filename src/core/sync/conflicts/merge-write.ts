@@ -6,6 +6,7 @@ import { serializeValue, type Message } from '../../storage/crdt/message';
 import type { Database } from '../../storage/database/database';
 import type { SqlValue } from '../../storage/database/sqlite-connection';
 import { readStoredRow, type StoredRow } from '../../domain/history/read-stored-row';
+import { hasTombstoneColumn } from '../../domain/history/row-changes';
 import type { Conflict, ConflictReason } from './conflict-notices';
 import { mergeLines, splitLines } from './merge-lines';
 import type { UnsentWrite } from './unsent-writes';
@@ -56,7 +57,8 @@ const REJECTING_FLAGS: { flag: string; columns?: string[]; reason: ConflictReaso
 export function mergeWrite(database: Database, write: UnsentWrite, groupWrites: readonly UnsentWrite[]): MergeResult {
   const { table, rowId, isInsert, cells, messageId } = write;
   const storedRow = readStoredRow(database, table, rowId);
-  if (!('id' in storedRow)) {
+  // A row without a tombstone is absent when a discarded change had created it. It is then merged as an empty row.
+  if (!('id' in storedRow) && (isInsert || hasTombstoneColumn(table))) {
     return isInsert ? acceptCells(cells) : { status: 'rejected', reason: 'deleted' };
   }
   const receivedMessages = listReceivedMessages(database, table, [rowId], messageId);

@@ -41,6 +41,10 @@ const readMonthNote = () => getNote(fixture.first.database, getMonthNoteId(fixtu
 const readCategories = (field) =>
   [fixture.foodId, fixture.funId, fixture.rentId].map((id) => readCategoryMonth(fixture.first, id)[field]);
 
+/** `categoryKey` and `targetKey` name two category ids of the fixture. */
+const createCategoryDeletion = (categoryKey, targetKey) => (budget, ids) =>
+  runCommand(budget, (change) => deleteCategory(change, ids[categoryKey], ids[targetKey]));
+
 /** Makes an edit that both clients have before they diverge. */
 function shareEdit(edit) {
   const result = edit(fixture.first, fixture);
@@ -278,13 +282,27 @@ describe.each(Object.keys(SYNC_SEQUENCES))('%s', (sequenceName) => {
     });
 
     it('leaves out both halves of a move to a category that the other client deleted', async () => {
-      const deleteFun = (budget, { funId, rentId }) =>
-        runCommand(budget, (change) => deleteCategory(change, funId, rentId));
-
-      await editConcurrently(deleteFun, EDITS.moveToFun);
+      await editConcurrently(createCategoryDeletion('funId', 'rentId'), EDITS.moveToFun);
 
       expect(readMonth(fixture.first).envelope.toBudget).toBe(105000 - 30000);
       expect(listNoticeReasons(fixture.second)).toEqual(['deleted']);
+    });
+
+    describe('and a move that follows a discarded one', () => {
+      beforeEach(() =>
+        editConcurrently(createCategoryDeletion('funId', 'foodId'), (budget, ids) => {
+          EDITS.moveToFun(budget, ids);
+          EDITS.moveToRent(budget, ids);
+        }),
+      );
+
+      it('reports only the discarded move', () => {
+        expect(listNoticeReasons(fixture.second)).toEqual(['deleted']);
+      });
+
+      it('keeps the note line of the applied move', () => {
+        expect(readMonthNote()).toBe('- Reassigned 20.00 from Food → Rent on January 15');
+      });
     });
 
     it('keeps one of two different splits', async () => {
