@@ -12,7 +12,7 @@ import { getRowKey, type UnsentWrite } from './unsent-writes';
 
 /** Returns the reason why `write` voids its whole change, or null when it does not. */
 export function findDiscardReason(database: Database, write: UnsentWrite): ConflictReason | null {
-  if (isDuplicateChange(database, write)) {
+  if (isDuplicateChange(database, write) || isDuplicateCategoryTransfer(database, write)) {
     return 'duplicate';
   }
   return adjustsDeletedCategory(database, write) ? 'deleted' : null;

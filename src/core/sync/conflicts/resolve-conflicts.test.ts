@@ -305,6 +305,22 @@ describe.each(Object.keys(SYNC_SEQUENCES))('%s', (sequenceName) => {
       });
     });
 
+    it.each([
+      ['the same category into another one', 'funId', 'foodId', 'duplicate'],
+      ['its target into the deleted category', 'rentId', 'funId', 'deleted'],
+    ])(
+      'keeps To Budget when one client deletes a category and the other deletes %s',
+      async (_title, categoryKey, targetKey, expectedReason) => {
+        await editConcurrently(
+          createCategoryDeletion('funId', 'rentId'),
+          createCategoryDeletion(categoryKey, targetKey),
+        );
+
+        expect(readMonth(fixture.first).envelope.toBudget).toBe(105000 - 30000);
+        expect(listNoticeReasons(fixture.second)).toEqual([expectedReason]);
+      },
+    );
+
     it('keeps one of two different splits', async () => {
       const children = [{ amount: -1000 }, { amount: -1500 }, { amount: -2500 }];
 
