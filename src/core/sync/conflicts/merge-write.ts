@@ -99,10 +99,14 @@ function hasReceivedFlag(context: MergeContext, column: string): boolean {
 
 /** Returns whether another device wrote the same value. If it went on to write a third one, that value is the newer. */
 function isApplied(context: MergeContext, { column, previousValue, value }: Cell): boolean {
-  const { write, storedRow } = context;
+  const { write, rowWrites, storedRow } = context;
   const isReverted = !write.isInsert && storedRow[column] === previousValue;
   const isAddition = write.isRelative && (column === 'amount' || column === 'note');
-  return !isAddition && !isReverted && (storedRow[column] === value || hasReceivedValue(context, column, value));
+  // After a merged addition, a third value comes from this device.
+  const isSuperseded =
+    hasReceivedValue(context, column, value) &&
+    !(column === 'amount' && rowWrites.some(({ isRelative }) => isRelative));
+  return !isAddition && !isReverted && (storedRow[column] === value || isSuperseded);
 }
 
 function findRejectionReason(context: MergeContext, cells: Cell[]): ConflictReason | null {

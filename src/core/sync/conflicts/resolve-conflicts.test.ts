@@ -356,6 +356,15 @@ describe.each(Object.keys(SYNC_SEQUENCES))('%s', (sequenceName) => {
       ]);
     });
 
+    it('keeps an amount that was typed after a move and equals the result of the other move', async () => {
+      await editConcurrently(EDITS.moveToFun, (budget, ids) => {
+        EDITS.moveToRent(budget, ids);
+        setBudgetRow(budget, { categoryId: ids.foodId, amount: 10000 - 3000 });
+      });
+
+      expect(readCategories('budgeted')[0]).toBe(7000);
+    });
+
     it('reports an amount that a later edit overwrote', async () => {
       EDITS.setAmount(fixture.second, fixture);
 
