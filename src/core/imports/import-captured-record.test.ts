@@ -15,7 +15,9 @@ import {
 } from '../../../test/support/import-builders';
 import { createSetAction, insertRule } from '../../../test/support/rule-builders';
 import { createTestBudget, listMessages, mergeBudgets, runCommand } from '../../../test/support/test-budget';
+import { getLatestEntryId } from '../../../test/support/transaction-builders';
 import { setPreference } from '../domain/preferences/preferences';
+import { undoHistoryEntry } from '../sync/undo/undo-history-entry';
 import { approvePendingImport } from './pending-import-commands';
 import { importBankMessage } from './sources/message/import-bank-message';
 import { logTransaction } from './sources/tap/log-transaction';
@@ -167,6 +169,33 @@ describe('logTransaction', () => {
     await importBankRecords(client, { date: '2027-01-12' });
 
     expect(readPayments(client)).toHaveLength(2);
+  });
+});
+
+describe('the undo of a tap', () => {
+  it('does not queue the tap', async () => {
+    const client = createClient();
+    logTap(client);
+
+    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
+
+    expect(readPendingImports(client)).toEqual([]);
+  });
+
+  it.each([
+    ['bank record', (client) => importBankRecords(client, { amount: '-40.00' })],
+    [
+      'bank message',
+      (client) => importMessage(client, { text: 'You spent $40.00 at FUEL STOP with card ending 4410.' }),
+    ],
+  ])('queues the payment again when its %s was pending before the tap', async (_name, importPayment) => {
+    const client = createClient({ isAutomatic: false });
+    await importPayment(client);
+    logTap(client, { amountText: '$40.00' });
+
+    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
+
+    expect(readPendingImports(client)).toMatchObject([{ amount: -4000 }]);
   });
 });
 

@@ -1,12 +1,13 @@
-import type { Budget } from '../storage/changes/budget';
-import { commitChange } from '../storage/changes/commit-change';
 import { getToday, type CalendarDate } from '../foundation/dates/calendar-date';
 import type { Amount } from '../foundation/money/amount';
+import type { Budget } from '../storage/changes/budget';
+import { commitChange } from '../storage/changes/commit-change';
 import { findApprovalRejection, type ApprovalRejection } from './find-import-problem';
 import { createImportEntry, isImportableDate, type ImportChoices, type ImportRecord } from './import-entry';
 import { SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
 import { runImportPipeline } from './pipeline/import-pipeline';
 import { findEntry } from './queue/queries';
+import { requeueOnUndo } from './queue/transitions';
 import { needsApproval } from './source-policies';
 
 interface CapturedFields extends Pick<
@@ -55,7 +56,7 @@ export function importCapturedRecord(
     const isApproved =
       !needsApproval(record.source, settings.getValue(SHOULD_APPROVE_AUTOMATICALLY)) &&
       findApprovalRejection(database, newEntry) === null;
-    // Undo deletes the transaction instead of queueing the payment.
+    // Undo deletes the transaction without queueing a payment that only the tap reported.
     const [outcome] = runImportPipeline(change, [newEntry], {
       shouldApprove: () => isApproved,
       shouldRequeueOnUndo: false,
@@ -64,6 +65,10 @@ export function importCapturedRecord(
       return { status: 'discarded' };
     }
     const { status, entry } = outcome;
+    if (status === 'added' && entry.mergedSources.length > 0) {
+      // The payment was pending before the tap, and its source does not queue it a second time.
+      requeueOnUndo(change, [entry]);
+    }
     return status === 'queued' || entry.transactionId === null
       ? { status: 'queued', rejection: findApprovalRejection(database, entry), amount, merchant }
       : { status, transactionId: entry.transactionId, amount, merchant };
