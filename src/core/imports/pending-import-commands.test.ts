@@ -14,7 +14,7 @@ import {
   runOnPendingImport,
 } from '../../../test/support/import-builders';
 import { createSetAction, insertRule } from '../../../test/support/rule-builders';
-import { createTestBudget, mergeBudgets } from '../../../test/support/test-budget';
+import { createTestBudget, mergeBudgets, TEST_TODAY } from '../../../test/support/test-budget';
 import {
   editTransaction,
   getLatestEntryId,
@@ -22,17 +22,18 @@ import {
   removeTransaction,
 } from '../../../test/support/transaction-builders';
 import { listHistoryEntries } from '../domain/history/list-history-entries';
-import { undoHistoryEntry } from '../sync/undo/undo-history-entry';
 import { listOrdinaryPayees } from '../domain/payees/payee-queries';
 import { replayChanges } from '../sync/recovery/replay-changes';
+import { undoHistoryEntry } from '../sync/undo/undo-history-entry';
+import { copyImportEntries } from './copy-import-entries';
 import { listImportReviews } from './import-reviews';
-import { logTransaction } from './sources/tap/log-transaction';
 import {
   approveAllPendingImports,
   approvePendingImport,
   discardPendingImport,
   editPendingImport,
 } from './pending-import-commands';
+import { logTransaction } from './sources/tap/log-transaction';
 
 async function createClientWithImport(fields = {}) {
   const client = createImportBudget();
@@ -322,5 +323,20 @@ describe('a recovery from a sync reset', () => {
     await importBankRecords(newCopy, {});
 
     expect(readPendingImports(newCopy)).toEqual([]);
+  });
+});
+
+describe('a tap and its bank record that are queued again in a new download of the budget', () => {
+  it('become one transaction with Approve All', async () => {
+    const { budget, accountId } = createImportBudget();
+    const downloadedBudget = createTestBudget();
+    mergeBudgets(budget, downloadedBudget);
+    logTransaction(budget, { invocationId: '1', accountId, amountText: '40.00', merchant: 'Fuel Stop' });
+    await importBankRecords({ budget, accountId }, { amount: '-40.00', payeeName: 'Fuel Stop' });
+    copyImportEntries(budget.database, downloadedBudget.database, TEST_TODAY);
+
+    await approveAllPendingImports(downloadedBudget);
+
+    expect(readPayments({ budget: downloadedBudget })).toMatchObject([{ amount: -4000 }]);
   });
 });

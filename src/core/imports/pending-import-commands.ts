@@ -47,7 +47,10 @@ export function approveEntry(change: Change, entry: ImportEntry, confirmedMatch?
 export async function approveAllPendingImports(budget: Budget): Promise<CommittedChange<number>> {
   const { database } = budget;
   const { commitChunks } = startImportBatch(budget, { type: 'approveAllImports' });
-  const commits = await commitChunks(splitIntoChunks(listEntriesToApprove(database)), (change, chunk, context) => {
+  // The entries of one chunk are not matched with each other, and two sources can have queued the same payment.
+  const entriesBySource = Object.groupBy(listEntriesToApprove(database), ({ record }) => record.source);
+  const chunks = Object.values(entriesBySource).flatMap(splitIntoChunks);
+  const commits = await commitChunks(chunks, (change, chunk, context) => {
     const importIds = chunk.map(({ record }) => record.id);
     return approveEntries(change, listEntriesToApproveById(database, importIds), { context });
   });
