@@ -95,8 +95,13 @@ export function removeQueuedPendingCharges(database: Database, accountId: string
   );
 }
 
+/** Removes the queued entries whose id starts with `importIdPrefix`, unless another source's was merged into them. */
 export function removeQueuedEntriesByPrefix(database: Database, importIdPrefix: string): void {
-  database.runStatement("DELETE FROM client_imports WHERE status = 'queued' AND instr(id, ?) = 1", [importIdPrefix]);
+  database.runStatement(
+    `DELETE FROM client_imports
+     WHERE status = 'queued' AND instr(id, ?) = 1 AND json_array_length(details, '$.mergedSources') = 0`,
+    [importIdPrefix],
+  );
 }
 
 /**

@@ -3,6 +3,7 @@ import { insertTransaction } from '../../../../../test/support/builders';
 import {
   createImportBudget,
   importBankRecords,
+  mapCard,
   readPayments,
   readPendingImports,
 } from '../../../../../test/support/import-builders';
@@ -11,6 +12,7 @@ import { setPreference } from '../../../domain/preferences/preferences';
 import { listImportReviews } from '../../import-reviews';
 import { approveAllPendingImports } from '../../pending-import-commands';
 import { countPendingImports } from '../../pending-import-queries';
+import { importBankMessage } from '../message/import-bank-message';
 import { syncWallet } from './sync-wallet';
 import { setWalletLink } from './wallet-links';
 
@@ -140,5 +142,30 @@ describe('syncWallet', () => {
     jest.spyOn(client.wallet, 'listRecords').mockRejectedValue(new Error('Data is restricted'));
 
     expect(await syncRecord(client)).toMatchObject({ failedWalletAccountIds: [client.wallet.accounts[0].id] });
+  });
+});
+
+describe('unlinking a wallet account', () => {
+  it('removes its pending imports', async () => {
+    const client = createClient({ isAutomatic: false });
+    await syncRecord(client, {});
+
+    setWalletLink(client.budget, client.wallet.accounts[0].id, null);
+
+    expect(readPendingImports(client)).toEqual([]);
+  });
+
+  it('keeps a pending import that a bank message also reported', async () => {
+    const client = createClient({ isAutomatic: false });
+    mapCard(client, 'message', '4410');
+    importBankMessage(client.budget, {
+      invocationId: '1',
+      text: 'You spent $40.00 at FUEL STOP with card ending 4410.',
+    });
+    await syncRecord(client, { amountText: '40', merchant: 'Fuel Stop' });
+
+    setWalletLink(client.budget, client.wallet.accounts[0].id, null);
+
+    expect(readPendingImports(client)).toMatchObject([{ amount: -4000 }]);
   });
 });

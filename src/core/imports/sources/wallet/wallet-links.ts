@@ -22,7 +22,7 @@ export function getWalletRecordIdPrefix(walletAccountId: string): string {
   return `wallet:${walletAccountId}:`;
 }
 
-/** Links `walletAccountId` to `accountId`. Null unlinks it and removes its pending imports. */
+/** Links `walletAccountId` to `accountId`. Null unlinks it and removes the pending imports that only it reported. */
 export function setWalletLink(budget: Budget, walletAccountId: string, accountId: string | null): void {
   const otherLinks = budget.settings.getValue(WALLET_LINKS).filter((link) => link.walletAccountId !== walletAccountId);
   if (accountId !== null) {
