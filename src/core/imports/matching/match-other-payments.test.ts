@@ -11,6 +11,7 @@ import {
 } from '../../../../test/support/import-builders';
 import { insertSchedule, readSchedule } from '../../../../test/support/schedule-builders';
 import { runCommand } from '../../../../test/support/test-budget';
+import { removeTransaction } from '../../../../test/support/transaction-builders';
 import { findPayee } from '../../domain/payees/payee-queries';
 import { setPreference } from '../../domain/preferences/preferences';
 import { advanceSchedules } from '../../domain/schedules/advance-schedules';
@@ -109,6 +110,18 @@ describe('a manual transaction', () => {
     await importBankRecords(client, { ...FLORIST, payeeName: 'SQ *GRNHSE 8841' });
 
     expect(readQuestions(client)).toHaveLength(1);
+  });
+
+  it('stays a question in the next sync after the other possible match is deleted', async () => {
+    const client = createClientWithFlorist();
+    const barberTransactionId = insertManualTransaction(client, 'Barber', { date: '2027-01-13' });
+    const record = { ...FLORIST, payeeName: 'SQ *GRNHSE 8841' };
+    await importBankRecords(client, record);
+    removeTransaction(client.budget, barberTransactionId);
+
+    await importBankRecords(client, record);
+
+    expect(readQuestions(client)).toMatchObject([{ match: { name: 'Pine Florist' } }]);
   });
 
   it('is a possible match for its merchant’s charge with a tip', async () => {
