@@ -1,9 +1,8 @@
-import * as fc from 'fast-check';
-import { listOccurrences } from '../../src/core/foundation/dates/occurrences';
-import { deleteRule } from '../../src/core/domain/rules/delete-rule';
 import { learnCategories } from '../../src/core/domain/rules/learn-categories';
 import { listRules } from '../../src/core/domain/rules/rule-queries';
+import { deleteRule } from '../../src/core/domain/rules/save-rule';
 import { listSchedules } from '../../src/core/domain/schedules/list-schedules';
+import { listOccurrences } from '../../src/core/foundation/dates/occurrences';
 import {
   insertAccount,
   insertCategory,
@@ -21,6 +20,8 @@ import {
   uploadBudget,
 } from '../support/test-server';
 import { generateScenario, recurrence, TEMPLATES } from './rule-arbitraries';
+
+import * as fc from 'fast-check';
 
 const SEED = 20270107;
 const OCCURRENCE_COUNT = 12;

@@ -3,16 +3,18 @@ import type { ReactElement } from 'react';
 import { RuleListScreen } from '../../features/rules/rule-list-screen';
 import { IconButton } from '../../ui/controls/icon-button';
 import { ICONS } from '../../ui/elements/icons';
+import { useTranslator } from '../../ui/use-translator';
 
 export default function RulesRoute(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   return (
     <>
       <Stack.Screen
         options={{
-          title: 'Rules',
+          title: t('Rules'),
           headerRight: () => (
-            <IconButton label="Add Rule" icon={ICONS.add} onPress={() => router.navigate('/edit-rule')} />
+            <IconButton label={t('Add Rule')} icon={ICONS.add} onPress={() => router.navigate('/edit-rule')} />
           ),
         }}
       />

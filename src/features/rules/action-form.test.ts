@@ -1,5 +1,6 @@
 import { createSetAction } from '../../../test/support/rule-builders';
 import { TEST_TODAY } from '../../../test/support/test-budget';
+import { t } from '../../../test/support/test-translator';
 import { createSplitAmountAction } from '../../core/domain/rules/edit-actions';
 import { changeActionType, findActionError, listActionOptions, removeTemplate } from './action-form';
 
@@ -29,7 +30,7 @@ describe('changeActionType', () => {
 
 describe('listActionOptions', () => {
   it('omits an action that the server cannot run', () => {
-    const titles = listActionOptions(createSetAction('notes', ''), '25.10.0').map(({ title }) => title);
+    const titles = listActionOptions(t, createSetAction('notes', ''), '25.10.0').map(({ title }) => title);
 
     expect(titles).not.toContain('Delete the transaction');
   });
@@ -42,6 +43,6 @@ describe('findActionError', () => {
     [/^Enter a percentage/, createSplitAmountAction(1, 'fixed-percent', NaN)],
     [/^Enter a value/, { op: 'append-notes', value: ' ' }],
   ])('matches %s for %j', (expectedError, action) => {
-    expect(findActionError(action)).toMatch(expectedError);
+    expect(findActionError(t, action)).toMatch(expectedError);
   });
 });

@@ -1,76 +1,116 @@
 import type { PickerOption } from '../../components/pickers/option-picker';
-import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import { isFormulaAction } from '../../core/domain/rules/compile-action';
 import { getSplitIndex, isFiniteNumber, type RuleAction } from '../../core/domain/rules/rule';
-import { findActionProblem } from '../../core/domain/rules/rule-problems';
+import { findActionWarning } from '../../core/domain/rules/rule-problems';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import type { Translator, LazyText } from '../../core/foundation/i18n/translator';
 import { isSupportedByServer } from './is-supported-by-server';
+import { ID_FIELD_TEXTS } from './rule-labels';
 import { findTextLengthError, getDefaultValue, toText, type ValueKind } from './value-kind';
 
 export interface ActionType {
-  title: string;
+  id: string;
+  title: LazyText;
   op: string;
   field?: string;
   valueKind: ValueKind;
-  valueLabel: string;
+  valueLabel?: LazyText;
   allowsTemplate?: boolean;
   appliesToSplitLine?: boolean;
 }
 
 const ACTION_TYPES: ActionType[] = [
   {
-    title: 'Set category',
+    id: 'setCategory',
+    title: (t) => t('Set category'),
     op: 'set',
     field: 'category',
     valueKind: 'id',
-    valueLabel: 'Category',
+    valueLabel: (t) => t('Category'),
     appliesToSplitLine: true,
   },
-  { title: 'Set payee', op: 'set', field: 'payee', valueKind: 'id', valueLabel: 'Payee', appliesToSplitLine: true },
   {
-    title: 'Set payee by name',
+    id: 'setPayee',
+    title: (t) => t('Set payee'),
+    op: 'set',
+    field: 'payee',
+    valueKind: 'id',
+    valueLabel: (t) => t('Payee'),
+    appliesToSplitLine: true,
+  },
+  {
+    id: 'setPayeeByName',
+    title: (t) => t('Set payee by name'),
     op: 'set',
     field: 'payee_name',
     valueKind: 'text',
-    valueLabel: 'Name',
+    valueLabel: (t) => t('Name'),
     allowsTemplate: true,
   },
   {
-    title: 'Set notes',
+    id: 'setNotes',
+    title: (t) => t('Set notes'),
     op: 'set',
     field: 'notes',
     valueKind: 'text',
-    valueLabel: 'Notes',
+    valueLabel: (t) => t('Notes'),
     allowsTemplate: true,
     appliesToSplitLine: true,
   },
   {
-    title: 'Add before the notes',
+    id: 'prependNotes',
+    title: (t) => t('Add before the notes'),
     op: 'prepend-notes',
     field: 'notes',
     valueKind: 'text',
-    valueLabel: 'Text',
+    valueLabel: (t) => t('Text'),
     appliesToSplitLine: true,
   },
   {
-    title: 'Add after the notes',
+    id: 'appendNotes',
+    title: (t) => t('Add after the notes'),
     op: 'append-notes',
     field: 'notes',
     valueKind: 'text',
-    valueLabel: 'Text',
+    valueLabel: (t) => t('Text'),
     appliesToSplitLine: true,
   },
   {
-    title: 'Set cleared',
+    id: 'setCleared',
+    title: (t) => t('Set cleared'),
     op: 'set',
     field: 'cleared',
     valueKind: 'boolean',
-    valueLabel: 'Cleared',
+    valueLabel: (t) => t('Cleared'),
     allowsTemplate: true,
   },
-  { title: 'Set account', op: 'set', field: 'account', valueKind: 'id', valueLabel: 'Account' },
-  { title: 'Set date', op: 'set', field: 'date', valueKind: 'date', valueLabel: 'Date', allowsTemplate: true },
-  { title: 'Set amount', op: 'set', field: 'amount', valueKind: 'amount', valueLabel: 'Amount', allowsTemplate: true },
-  { title: 'Delete the transaction', op: 'delete-transaction', valueKind: 'none', valueLabel: '' },
+  {
+    id: 'setAccount',
+    title: (t) => t('Set account'),
+    op: 'set',
+    field: 'account',
+    valueKind: 'id',
+    valueLabel: (t) => t('Account'),
+  },
+  {
+    id: 'setDate',
+    title: (t) => t('Set date'),
+    op: 'set',
+    field: 'date',
+    valueKind: 'date',
+    valueLabel: (t) => t('Date'),
+    allowsTemplate: true,
+  },
+  {
+    id: 'setAmount',
+    title: (t) => t('Set amount'),
+    op: 'set',
+    field: 'amount',
+    valueKind: 'amount',
+    valueLabel: (t) => t('Amount'),
+    allowsTemplate: true,
+  },
+  { id: 'deleteTransaction', title: (t) => t('Delete the transaction'), op: 'delete-transaction', valueKind: 'none' },
 ];
 
 export function createAction(splitIndex: number): RuleAction {
@@ -86,24 +126,28 @@ export function isEditableAction(action: RuleAction): boolean {
   return !isFormulaAction(action) && (action.op === 'set-split-amount' || findActionType(action) !== undefined);
 }
 
-/** An option's id is the title of its action type. */
-export function listActionOptions(action: RuleAction, serverVersion: string | undefined): PickerOption<string>[] {
+/** Returns the action types that `action` can change to on a server of `serverVersion`. */
+export function listActionOptions(
+  t: Translator,
+  action: RuleAction,
+  serverVersion: string | undefined,
+): PickerOption<string>[] {
   const isOffered = (type: ActionType): boolean =>
     (getSplitIndex(action) === 0 || type.appliesToSplitLine === true) && isSupportedByServer(type, serverVersion);
-  return ACTION_TYPES.filter((type) => type === findActionType(action) || isOffered(type)).map(({ title }) => ({
-    id: title,
-    title,
+  return ACTION_TYPES.filter((type) => type === findActionType(action) || isOffered(type)).map(({ id, title }) => ({
+    id,
+    title: title(t),
   }));
 }
 
-export function changeActionType(action: RuleAction, title: string, today: CalendarDate): RuleAction {
+export function changeActionType(action: RuleAction, typeId: string, today: CalendarDate): RuleAction {
   const previousType = findActionType(action);
-  const type = ACTION_TYPES.find((candidate) => candidate.title === title);
+  const type = ACTION_TYPES.find((candidate) => candidate.id === typeId);
   if (type === undefined || type === previousType) {
     return action;
   }
-  const keepsText = type.valueKind === 'text' && previousType?.valueKind === 'text';
-  const value = keepsText ? action.value : getDefaultValue(type.valueKind, today);
+  const shouldKeepText = type.valueKind === 'text' && previousType?.valueKind === 'text';
+  const value = shouldKeepText ? action.value : getDefaultValue(type.valueKind, today);
   const template = type.allowsTemplate ? action.options?.template : undefined;
   return { op: type.op, field: type.field, value, options: { splitIndex: getSplitIndex(action), template } };
 }
@@ -120,33 +164,34 @@ export function removeTemplate(action: RuleAction, today: CalendarDate): RuleAct
 }
 
 /** The message to show beside the value, or null when the action can be saved. */
-export function findActionError(action: RuleAction): string | null {
+export function findActionError(t: Translator, action: RuleAction): string | null {
   const { op, field, value, options } = action;
   const valueKind = findActionType(action)?.valueKind;
   if (typeof options?.template === 'string') {
-    return findTemplateError(action, options.template);
+    return findTemplateError(t, action, options.template);
   }
   if (options?.method === 'fixed-percent' && !(isFiniteNumber(value) && value > 0 && value <= 100)) {
-    return 'Enter a percentage above 0 and up to 100.';
+    return t('Enter a percentage above 0 and up to 100.');
   }
-  if (valueKind === 'id' && (value === undefined || (field === 'account' && !value))) {
-    return `Choose the ${field}.`;
+  const idTexts = valueKind === 'id' ? ID_FIELD_TEXTS.get(field) : undefined;
+  if (idTexts !== undefined && (value === undefined || (field === 'account' && !value))) {
+    return idTexts.missingValueError(t);
   }
   // Setting empty notes clears them. Every other text action would do nothing.
   if (valueKind === 'text' && toText(value).trim() === '' && !(op === 'set' && field === 'notes')) {
-    return 'Enter a value.';
+    return t('Enter a value.');
   }
-  return findTextLengthError(toText(value));
+  return findTextLengthError(t, toText(value));
 }
 
-function findTemplateError(action: RuleAction, template: string): string | null {
+function findTemplateError(t: Translator, action: RuleAction, template: string): string | null {
   if (template === '') {
-    return 'Enter a template.';
+    return t('Enter a template.');
   }
-  const problem = findActionProblem(action);
-  const problemText =
-    problem === 'complexTemplate'
-      ? 'This template could take too long on a phone, or make too much text.'
-      : 'This template has an error. Check its braces, quotes and function names.';
-  return findTextLengthError(template) ?? (problem && problemText);
+  const warning = findActionWarning(action);
+  const warningText =
+    warning === 'complexTemplate'
+      ? t('This template could take too long on a phone, or make too much text.')
+      : t('This template has an error. Check its braces, quotes and function names.');
+  return findTextLengthError(t, template) ?? (warning && warningText);
 }

@@ -2,16 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { MAX_SPLIT_LINE_COUNT } from '../../core/domain/rules/compile-action';
 import { addAction, addSplitLine, listSplitIndexes, removeSplitLine } from '../../core/domain/rules/edit-actions';
 import { getSplitIndex, type RuleAction } from '../../core/domain/rules/rule';
-import { findActionProblem } from '../../core/domain/rules/rule-problems';
+import { findActionWarning } from '../../core/domain/rules/rule-problems';
 import type { IconSource } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { createAction, isEditableAction } from './action-form';
 import { ActionSheet } from './action-sheet';
 import { AddRow } from './add-row';
 import { describeAction } from './describe-rule';
-import { PROBLEM_TEXTS } from './rule-labels';
+import { WARNING_TEXTS } from './rule-labels';
 import { SentenceRow } from './sentence-row';
 import { SplitAmountSheet } from './split-amount-sheet';
 import { useSentenceFormat } from './use-sentence-format';
@@ -26,6 +27,7 @@ interface ActionSectionsProps {
 
 /** The actions on the whole transaction, and one section for each split line. */
 export function ActionSections({ actions, isScheduleRule, onChange }: ActionSectionsProps): ReactElement {
+  const t = useTranslator();
   const format = useSentenceFormat();
   const [openAction, setOpenAction] = useState<RuleAction | null>(null);
   const splitIndexes = listSplitIndexes(actions);
@@ -44,13 +46,13 @@ export function ActionSections({ actions, isScheduleRule, onChange }: ActionSect
     return actions
       .filter((action) => getSplitIndex(action) === splitIndex)
       .map((action, index) => {
-        const problem = findActionProblem(action);
+        const warning = findActionWarning(action);
         const isRequired = action.op === 'set-split-amount' || (action.op === 'link-schedule' && isScheduleRule);
         return (
           <SentenceRow
             key={index}
-            sentences={[describeAction(action, format)]}
-            warning={problem && PROBLEM_TEXTS[problem]}
+            sentences={[describeAction(t, action, format)]}
+            warning={warning && WARNING_TEXTS[warning](t)}
             onPress={isEditableAction(action) ? () => setOpenAction(action) : undefined}
             onRemove={isRequired ? undefined : () => onChange(actions.filter((other) => other !== action))}
           />
@@ -60,23 +62,27 @@ export function ActionSections({ actions, isScheduleRule, onChange }: ActionSect
 
   return (
     <>
-      <Section title="Then">
+      <Section title={t('Then')}>
         {renderActions(0)}
-        <AddRow title="Add Action" onPress={() => setOpenAction(createAction(0))} />
+        <AddRow title={t('Add Action')} onPress={() => setOpenAction(createAction(0))} />
         {splitIndexes.length === 0 && (
-          <AddRow title="Split the Transaction" icon={SPLIT_ICON} onPress={() => onChange(addSplitLine(actions))} />
+          <AddRow
+            title={t('Split the Transaction')}
+            icon={SPLIT_ICON}
+            onPress={() => onChange(addSplitLine(actions))}
+          />
         )}
       </Section>
       {splitIndexes.map((splitIndex) => (
-        <Section key={splitIndex} title={`Split Line ${splitIndex}`}>
+        <Section key={splitIndex} title={t('Split Line {{number}}', { number: splitIndex })}>
           {renderActions(splitIndex)}
           <AddRow
-            title="Add Action"
-            aria-label={`Add Action to Line ${splitIndex}`}
+            title={t('Add Action')}
+            aria-label={t('Add Action to Line {{number}}', { number: splitIndex })}
             onPress={() => setOpenAction(createAction(splitIndex))}
           />
           <ListRow
-            title={`Remove Line ${splitIndex}`}
+            title={t('Remove Line {{number}}', { number: splitIndex })}
             titleColor="textSecondary"
             icon={ICONS.delete}
             accessory={null}
@@ -86,7 +92,7 @@ export function ActionSections({ actions, isScheduleRule, onChange }: ActionSect
       ))}
       {splitIndexes.length > 0 && splitIndexes.length < MAX_SPLIT_LINE_COUNT && (
         <Section>
-          <AddRow title="Add Split Line" icon={SPLIT_ICON} onPress={() => onChange(addSplitLine(actions))} />
+          <AddRow title={t('Add Split Line')} icon={SPLIT_ICON} onPress={() => onChange(addSplitLine(actions))} />
         </Section>
       )}
       {openAction && <FormSheet initialAction={openAction} onDone={saveAction} onClose={() => setOpenAction(null)} />}

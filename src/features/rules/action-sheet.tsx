@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { ChoiceRow } from '../../components/pickers/choice-row';
 import { MaskedTextField } from '../../components/amounts/masked-text-field';
+import { ChoiceRow } from '../../components/pickers/choice-row';
 import type { RuleAction } from '../../core/domain/rules/rule';
+import { formatList } from '../../core/foundation/i18n/format-list';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import { useSetting } from '../../hooks/runtime/use-setting';
 import { useToday } from '../../hooks/runtime/use-today';
 import { Section } from '../../ui/lists/section';
 import { SwitchRow } from '../../ui/lists/switch-row';
+import { useTranslator } from '../../ui/use-translator';
 import {
   changeActionType,
   findActionError,
@@ -19,6 +22,8 @@ import { PartSheet } from './part-sheet';
 import { SignedAmountEditor } from './signed-amount-editor';
 import { LITERAL_INPUT_PROPS, MULTILINE_STYLE, ValueEditor } from './value-editor';
 
+const TEMPLATE_EXAMPLES = ['{{imported_payee}}', '{{notes}}', '{{addDays date 2}}'];
+
 export interface ActionSheetProps {
   initialAction: RuleAction;
   onDone: (action: RuleAction) => void;
@@ -26,6 +31,7 @@ export interface ActionSheetProps {
 }
 
 export function ActionSheet({ initialAction, onDone, onClose }: ActionSheetProps): ReactElement {
+  const t = useTranslator();
   const today = useToday();
   const [serverProfile] = useSetting(SERVER_PROFILE);
   const [action, setAction] = useState(initialAction);
@@ -33,23 +39,23 @@ export function ActionSheet({ initialAction, onDone, onClose }: ActionSheetProps
   const hasTemplate = typeof action.options?.template === 'string';
   return (
     <PartSheet
-      title="Action"
+      title={t('Action')}
       hasChanges={action !== initialAction}
-      error={findActionError(action)}
-      hint={getActionHint(action)}
+      error={findActionError(t, action)}
+      hint={getActionHint(t, action)}
       onDone={() => onDone(action)}
       onClose={onClose}
     >
       <Section>
         <ChoiceRow
-          title="Action"
-          options={listActionOptions(action, serverProfile?.serverVersion)}
-          selectedId={type?.title ?? ''}
-          onSelect={(title) => setAction(changeActionType(action, title, today))}
+          title={t('Action')}
+          options={listActionOptions(t, action, serverProfile?.serverVersion)}
+          selectedId={type?.id ?? ''}
+          onSelect={(typeId) => setAction(changeActionType(action, typeId, today))}
         />
         {(type?.allowsTemplate || hasTemplate) && (
           <SwitchRow
-            title="Use a Template"
+            title={t('Use a Template')}
             value={hasTemplate}
             onValueChange={(isOn) => setAction(isOn ? replaceTemplate(action, '') : removeTemplate(action, today))}
           />
@@ -67,13 +73,14 @@ function ActionValueEditor({
   action: RuleAction;
   onChange: (action: RuleAction) => void;
 }): ReactElement {
-  const { valueKind = 'none', valueLabel = '', field = '' } = findActionType(action) ?? {};
+  const t = useTranslator();
+  const { valueKind = 'none', valueLabel, field = '' } = findActionType(action) ?? {};
   const changeValue = (value: unknown): void => onChange({ ...action, value });
   if (typeof action.options?.template === 'string') {
     return (
       <MaskedTextField
         {...LITERAL_INPUT_PROPS}
-        label="Template"
+        label={t('Template')}
         value={action.options.template}
         // The iOS keyboard types curly quotes, which Handlebars does not accept.
         onChangeText={(template) => onChange(replaceTemplate(action, template.replace(/[“”]/g, '"')))}
@@ -85,18 +92,28 @@ function ActionValueEditor({
   if (valueKind === 'amount') {
     return <SignedAmountEditor value={action.value} onChange={changeValue} />;
   }
-  return <ValueEditor kind={valueKind} label={valueLabel} field={field} value={action.value} onChange={changeValue} />;
+  return (
+    <ValueEditor
+      kind={valueKind}
+      label={valueLabel?.(t) ?? ''}
+      field={field}
+      value={action.value}
+      onChange={changeValue}
+    />
+  );
 }
 
-function getActionHint({ op, field, options }: RuleAction): string | undefined {
+function getActionHint(t: Translator, { op, field, options }: RuleAction): string | undefined {
   if (typeof options?.template === 'string') {
-    return 'Insert the transaction’s own values, such as {{imported_payee}}, {{notes}} or {{addDays date 2}}. Amounts are in hundredths.';
+    return t('Insert the transaction’s own values, such as {{examples}}. Amounts are in hundredths.', {
+      examples: formatList(t, TEMPLATE_EXAMPLES, 'or'),
+    });
   }
   if (op === 'delete-transaction') {
-    return 'A matching transaction isn’t imported.';
+    return t('A matching transaction isn’t imported.');
   }
   if (op !== 'set') {
-    return 'No space is added, so type one if you want it.';
+    return t('No space is added, so type one if you want it.');
   }
-  return field === 'payee_name' ? 'A payee with this name is created when the rule first needs it.' : undefined;
+  return field === 'payee_name' ? t('A payee with this name is created when the rule first needs it.') : undefined;
 }

@@ -1,4 +1,5 @@
 import { TEST_TODAY } from '../../../test/support/test-budget';
+import { t } from '../../../test/support/test-translator';
 import {
   changeConditionDirection,
   changeConditionOperator,
@@ -37,7 +38,7 @@ describe('listOperatorOptions', () => {
     ['27.1.0', true],
     ['26.10.0', false],
   ])('on server %s includes hasNoneOfTags: %s', (serverVersion, isIncluded) => {
-    const options = listOperatorOptions({ field: 'notes', op: 'is' }, serverVersion);
+    const options = listOperatorOptions(t, { field: 'notes', op: 'is' }, serverVersion);
 
     expect(options.some(({ id }) => id === 'hasNoneOfTags')).toBe(isIncluded);
   });
@@ -50,6 +51,6 @@ describe('findConditionError', () => {
     ['Enter a tag, such as #work.', { field: 'notes', op: 'hasTags', value: '#' }],
     [null, { field: 'payee', op: 'is', value: null }],
   ])('returns %j for %j', (expectedError, condition) => {
-    expect(findConditionError(condition)).toBe(expectedError);
+    expect(findConditionError(t, condition)).toBe(expectedError);
   });
 });

@@ -1,27 +1,32 @@
 import type { PickerOption } from '../../components/pickers/option-picker';
-import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
-import { negateAmount, type Amount } from '../../core/foundation/money/amount';
 import { compileCondition } from '../../core/domain/rules/compile-condition';
-import { isFiniteNumber, isValueRange, type RuleCondition } from '../../core/domain/rules/rule';
+import {
+  isFiniteNumber,
+  isValueRange,
+  type RuleCondition,
+  type ConditionDirection,
+  getConditionDirection,
+} from '../../core/domain/rules/rule';
 import {
   isFieldOperator,
   isRuleField,
   RULE_FIELDS,
-  TEXT_OPERATORS,
   type ConditionOperator,
   type RuleField,
+  isTextOperator,
 } from '../../core/domain/rules/rule-fields';
-import { findConditionProblem } from '../../core/domain/rules/rule-problems';
+import { findConditionWarning } from '../../core/domain/rules/rule-problems';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import { negateAmount, type Amount } from '../../core/foundation/money/amount';
 import { isSupportedByServer } from './is-supported-by-server';
-import { capitalizeLabel, FIELD_LABELS, getOperatorLabel } from './rule-labels';
+import { getOperatorLabel, FIELD_TITLES, ID_FIELD_TEXTS } from './rule-labels';
 import { findTextLengthError, getDefaultValue, toList, toText, type ValueKind } from './value-kind';
 
 export interface EditableCondition extends RuleCondition {
   field: RuleField;
   op: ConditionOperator;
 }
-
-type Direction = 'outflow' | 'inflow' | 'either';
 
 export const NEW_CONDITION: EditableCondition = { field: 'payee', op: 'is' };
 
@@ -42,11 +47,8 @@ export function isEditableCondition(condition: RuleCondition): condition is Edit
   return isRuleField(condition.field) && isFieldOperator(condition.field, condition.op);
 }
 
-export function isTextOperator(operator: ConditionOperator): boolean {
-  return TEXT_OPERATORS.some((textOperator) => textOperator === operator);
-}
-
 export function listFieldOptions(
+  t: Translator,
   condition: EditableCondition,
   serverVersion: string | undefined,
 ): PickerOption<RuleField>[] {
@@ -54,10 +56,11 @@ export function listFieldOptions(
     ...OFFERED_FIELDS.filter((field) => isSupportedByServer({ field, op: 'is' }, serverVersion)),
     condition.field,
   ]);
-  return [...fields].map((field) => ({ id: field, title: capitalizeLabel(FIELD_LABELS[field]) }));
+  return [...fields].map((field) => ({ id: field, title: FIELD_TITLES[field](t) }));
 }
 
 export function listOperatorOptions(
+  t: Translator,
   { field, op }: EditableCondition,
   serverVersion: string | undefined,
 ): PickerOption<ConditionOperator>[] {
@@ -67,7 +70,7 @@ export function listOperatorOptions(
     isSupportedByServer({ field, op: operator }, serverVersion) && !(type === 'id' && isTextOperator(operator));
   return operators
     .filter((operator) => operator === op || isOffered(operator))
-    .map((operator) => ({ id: operator, title: getOperatorLabel(field, operator) }));
+    .map((operator) => ({ id: operator, title: getOperatorLabel(t, field, operator) }));
 }
 
 export function getConditionValueKind({ field, op }: EditableCondition): ValueKind {
@@ -99,12 +102,12 @@ export function changeConditionField(
   }
   const isText = RULE_FIELDS[field].type === 'string';
   const op = isText ? 'contains' : 'is';
-  const keepsText = isText && getConditionValueKind(condition) === 'text';
-  const value = keepsText ? condition.value : getDefaultValue(getConditionValueKind({ field, op }), today);
+  const shouldKeepText = isText && getConditionValueKind(condition) === 'text';
+  const value = shouldKeepText ? condition.value : getDefaultValue(getConditionValueKind({ field, op }), today);
   return { field, op, value, ...(field === 'amount' && { options: { outflow: true } }) };
 }
 
-/** Keeps as much of the value as the new operator can hold. */
+/** Returns `condition` with the operator `op`, and as much of its value as `op` accepts. */
 export function changeConditionOperator(
   condition: EditableCondition,
   op: ConditionOperator,
@@ -124,12 +127,11 @@ export function changeConditionOperator(
   return { ...condition, op, value: canKeepValue ? value : getDefaultValue(kind, today) };
 }
 
-export function getConditionDirection({ options }: Pick<RuleCondition, 'options'>): Direction {
-  return (options?.outflow && 'outflow') || (options?.inflow && 'inflow') || 'either';
-}
-
 /** An outflow or an inflow is compared by its magnitude, so a negative value would never match. */
-export function changeConditionDirection(condition: EditableCondition, direction: Direction): EditableCondition {
+export function changeConditionDirection(
+  condition: EditableCondition,
+  direction: ConditionDirection,
+): EditableCondition {
   function convertAmount(amount: Amount): Amount {
     const signedAmount = getConditionDirection(condition) === 'outflow' ? negateAmount(amount) : amount;
     return direction === 'either' ? signedAmount : Math.abs(amount);
@@ -153,24 +155,26 @@ export function normalizeCondition(condition: EditableCondition): EditableCondit
 }
 
 /** The message to show beside the value, or null when the condition can be saved. */
-export function findConditionError(condition: EditableCondition): string | null {
+export function findConditionError(t: Translator, condition: EditableCondition): string | null {
   const { field, op, value } = condition;
   const kind = getConditionValueKind(condition);
-  const problem = findConditionProblem(condition);
-  if ((kind === 'id' && value === undefined) || (kind === 'idList' && toList(value).length === 0)) {
-    return `Choose the ${FIELD_LABELS[field]}.`;
+  const warning = findConditionWarning(condition);
+  const idTexts = ID_FIELD_TEXTS.get(field);
+  const isIdMissing = (kind === 'id' && value === undefined) || (kind === 'idList' && toList(value).length === 0);
+  if (idTexts !== undefined && isIdMissing) {
+    return idTexts.missingValueError(t);
   }
-  if (problem === 'invalidCondition' || (kind === 'textList' && toList(value).length === 0)) {
-    return 'Enter a value.';
+  if (warning === 'invalidCondition' || (kind === 'textList' && toList(value).length === 0)) {
+    return t('Enter a value.');
   }
-  if (problem === 'invalidPattern') {
-    return 'This isn’t a valid regular expression.';
+  if (warning === 'invalidPattern') {
+    return t('This isn’t a valid regular expression.');
   }
-  if (problem === 'complexPattern') {
-    return 'This pattern could take too long on a phone. Use fewer repeats, such as * and +.';
+  if (warning === 'complexPattern') {
+    return t('This pattern could take too long on a phone. Use fewer repeats, such as * and +.');
   }
   if (op.startsWith('has') && !/[^#\s]/.test(toText(value))) {
-    return 'Enter a tag, such as #work.';
+    return t('Enter a tag, such as #work.');
   }
-  return findTextLengthError(toText(value));
+  return findTextLengthError(t, toText(value));
 }

@@ -1,20 +1,25 @@
 import { useState, type ReactElement } from 'react';
+import type { PickerOption } from '../../components/pickers/option-picker';
 import type { RuleConditions } from '../../core/domain/rules/compile-rule';
-import { findConditionProblem } from '../../core/domain/rules/rule-problems';
-import { Section } from '../../ui/lists/section';
+import { findConditionWarning } from '../../core/domain/rules/rule-problems';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { AddRow } from './add-row';
 import { isEditableCondition, NEW_CONDITION, type EditableCondition } from './condition-form';
 import { ConditionSheet } from './condition-sheet';
 import { describeCondition } from './describe-rule';
-import { PROBLEM_TEXTS } from './rule-labels';
+import { WARNING_TEXTS } from './rule-labels';
 import { SentenceRow } from './sentence-row';
 import { useSentenceFormat } from './use-sentence-format';
 
-const MATCH_OPTIONS = [
-  { id: 'and', title: 'All of These' },
-  { id: 'or', title: 'Any of These' },
-] as const;
+function listMatchOptions(t: Translator): PickerOption<RuleConditions['conditionsOp']>[] {
+  return [
+    { id: 'and', title: t('All of These') },
+    { id: 'or', title: t('Any of These') },
+  ];
+}
 
 interface ConditionSectionProps extends RuleConditions {
   /** A schedule owns its rule's conditions, so they are read-only here. */
@@ -28,6 +33,7 @@ export function ConditionSection({
   isScheduleRule,
   onChange,
 }: ConditionSectionProps): ReactElement {
+  const t = useTranslator();
   const format = useSentenceFormat();
   const [openCondition, setOpenCondition] = useState<EditableCondition | null>(null);
 
@@ -43,19 +49,19 @@ export function ConditionSection({
   return (
     <>
       <Section
-        title="If"
-        footer={isScheduleRule ? 'These come from a schedule. Edit the schedule to change them.' : undefined}
+        title={t('If')}
+        footer={isScheduleRule ? t('These come from a schedule. Edit the schedule to change them.') : undefined}
       >
         {conditions.length > 1 && !isScheduleRule && (
           <SegmentedControl
-            label="Conditions to match"
-            options={MATCH_OPTIONS}
+            label={t('Conditions to match')}
+            options={listMatchOptions(t)}
             selectedId={conditionsOp}
             onSelect={(id) => onChange({ conditionsOp: id })}
           />
         )}
         {conditions.map((condition, index) => {
-          const problem = findConditionProblem(condition);
+          const warning = findConditionWarning(condition);
           const handlers = {
             onPress: isEditableCondition(condition) ? () => setOpenCondition(condition) : undefined,
             onRemove: () => onChange({ conditions: conditions.filter((other) => other !== condition) }),
@@ -63,13 +69,13 @@ export function ConditionSection({
           return (
             <SentenceRow
               key={index}
-              sentences={[describeCondition(condition, format)]}
-              warning={problem && PROBLEM_TEXTS[problem]}
+              sentences={[describeCondition(t, condition, format)]}
+              warning={warning && WARNING_TEXTS[warning](t)}
               {...(!isScheduleRule && handlers)}
             />
           );
         })}
-        {!isScheduleRule && <AddRow title="Add Condition" onPress={() => setOpenCondition(NEW_CONDITION)} />}
+        {!isScheduleRule && <AddRow title={t('Add Condition')} onPress={() => setOpenCondition(NEW_CONDITION)} />}
       </Section>
       {openCondition && (
         <ConditionSheet

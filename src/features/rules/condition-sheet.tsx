@@ -1,17 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { ChoiceRow } from '../../components/pickers/choice-row';
+import type { PickerOption } from '../../components/pickers/option-picker';
+import { getConditionDirection, type ConditionDirection } from '../../core/domain/rules/rule';
 import type { ConditionOperator } from '../../core/domain/rules/rule-fields';
+import type { Translator, LazyText } from '../../core/foundation/i18n/translator';
 import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import { useSetting } from '../../hooks/runtime/use-setting';
 import { useToday } from '../../hooks/runtime/use-today';
-import { Section } from '../../ui/lists/section';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import {
   changeConditionDirection,
   changeConditionField,
   changeConditionOperator,
   findConditionError,
-  getConditionDirection,
   getConditionValueKind,
   listFieldOptions,
   listOperatorOptions,
@@ -20,18 +23,20 @@ import {
 } from './condition-form';
 import { DateMatchEditor } from './date-match-editor';
 import { PartSheet } from './part-sheet';
-import { capitalizeLabel, FIELD_LABELS } from './rule-labels';
+import { FIELD_TITLES } from './rule-labels';
 import { ValueEditor } from './value-editor';
 
-const DIRECTION_OPTIONS = [
-  { id: 'outflow', title: 'Outflow' },
-  { id: 'inflow', title: 'Inflow' },
-  { id: 'either', title: 'Either' },
-] as const;
+function listDirectionOptions(t: Translator): PickerOption<ConditionDirection>[] {
+  return [
+    { id: 'outflow', title: t('Outflow') },
+    { id: 'inflow', title: t('Inflow') },
+    { id: 'either', title: t('Either') },
+  ];
+}
 
-const TAG_HINT = 'Separate tags with spaces.';
-const OPERATOR_HINTS: Partial<Record<ConditionOperator, string>> = {
-  matches: 'A regular expression, such as ^amzn|amazon. Letter case is ignored.',
+const TAG_HINT: LazyText = (t) => t('Separate tags with spaces.');
+const OPERATOR_HINTS: Partial<Record<ConditionOperator, LazyText>> = {
+  matches: (t) => t('A regular expression, such as ^amzn|amazon. Letter case is ignored.'),
   hasTags: TAG_HINT,
   hasAnyTag: TAG_HINT,
   hasNoneOfTags: TAG_HINT,
@@ -44,6 +49,7 @@ interface ConditionSheetProps {
 }
 
 export function ConditionSheet({ initialCondition, onDone, onClose }: ConditionSheetProps): ReactElement {
+  const t = useTranslator();
   const today = useToday();
   const [serverProfile] = useSetting(SERVER_PROFILE);
   const [condition, setCondition] = useState(initialCondition);
@@ -52,31 +58,31 @@ export function ConditionSheet({ initialCondition, onDone, onClose }: ConditionS
   const changeValue = (newValue: unknown): void => setCondition({ ...condition, value: newValue });
   return (
     <PartSheet
-      title="Condition"
+      title={t('Condition')}
       hasChanges={condition !== initialCondition}
-      error={findConditionError(normalizeCondition(condition))}
-      hint={getConditionHint(condition)}
+      error={findConditionError(t, normalizeCondition(condition))}
+      hint={getConditionHint(t, condition)}
       onDone={() => onDone(normalizeCondition(condition))}
       onClose={onClose}
     >
       <Section>
         <ChoiceRow
-          title="Field"
-          options={listFieldOptions(condition, serverProfile?.serverVersion)}
+          title={t('Field')}
+          options={listFieldOptions(t, condition, serverProfile?.serverVersion)}
           selectedId={field}
           onSelect={(newField) => setCondition(changeConditionField(condition, newField, today))}
         />
         <ChoiceRow
-          title="Comparison"
-          options={listOperatorOptions(condition, serverProfile?.serverVersion)}
+          title={t('Comparison')}
+          options={listOperatorOptions(t, condition, serverProfile?.serverVersion)}
           selectedId={op}
           onSelect={(operator) => setCondition(changeConditionOperator(condition, operator, today))}
         />
       </Section>
       {field === 'amount' && (
         <SegmentedControl
-          label="Direction"
-          options={DIRECTION_OPTIONS}
+          label={t('Direction')}
+          options={listDirectionOptions(t)}
           selectedId={direction}
           onSelect={(id) => setCondition(changeConditionDirection(condition, id))}
         />
@@ -86,7 +92,7 @@ export function ConditionSheet({ initialCondition, onDone, onClose }: ConditionS
       ) : (
         <ValueEditor
           kind={getConditionValueKind(condition)}
-          label={capitalizeLabel(FIELD_LABELS[field])}
+          label={FIELD_TITLES[field](t)}
           field={field}
           value={value}
           allowsNegative={direction === 'either'}
@@ -97,14 +103,14 @@ export function ConditionSheet({ initialCondition, onDone, onClose }: ConditionS
   );
 }
 
-function getConditionHint({ field, op, options }: EditableCondition): string | undefined {
+function getConditionHint(t: Translator, { field, op, options }: EditableCondition): string | undefined {
   if (field === 'amount' && getConditionDirection({ options }) === 'either') {
-    return 'Enter an outflow as a negative amount.';
+    return t('Enter an outflow as a negative amount.');
   }
   if (op === 'isapprox') {
-    return field === 'date' ? 'Matches up to 2 days earlier or later.' : 'Matches up to 7.5% more or less.';
+    return field === 'date' ? t('Matches up to 2 days earlier or later.') : t('Matches up to 7.5% more or less.');
   }
   const fieldHint =
-    field === 'imported_payee' ? 'The name as your bank or wallet sends it. Letter case is ignored.' : undefined;
-  return OPERATOR_HINTS[op] ?? fieldHint;
+    field === 'imported_payee' ? t('The name as your bank or wallet sends it. Letter case is ignored.') : undefined;
+  return OPERATOR_HINTS[op]?.(t) ?? fieldHint;
 }

@@ -2,34 +2,40 @@ import type { ReactElement } from 'react';
 import { ChoiceRow } from '../../components/pickers/choice-row';
 import { DateRow } from '../../components/pickers/date-row';
 import type { PickerOption } from '../../components/pickers/option-picker';
+import { isDateValue } from '../../core/domain/rules/compile-condition';
+import { createRecurrence } from '../../core/domain/schedules/schedule-draft';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import { describeRecurrence } from '../../core/foundation/dates/describe-recurrence';
 import { formatMonth } from '../../core/foundation/dates/format-date';
 import { getMonth, listMonths } from '../../core/foundation/dates/month';
 import { isRecurrence, type Recurrence } from '../../core/foundation/dates/recurrence';
-import { isDateValue } from '../../core/domain/rules/compile-condition';
-import { createRecurrence } from '../../core/domain/schedules/schedule-draft';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useToday } from '../../hooks/runtime/use-today';
-import { Section } from '../../ui/lists/section';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { toText } from './value-kind';
 
 type DateUnit = 'day' | 'month' | 'year' | 'recurrence';
 
-const UNIT_OPTIONS: PickerOption<DateUnit>[] = [
-  { id: 'day', title: 'Day' },
-  { id: 'month', title: 'Month' },
-  { id: 'year', title: 'Year' },
-  { id: 'recurrence', title: 'Repeats' },
-];
+function listUnitOptions(t: Translator): PickerOption<DateUnit>[] {
+  return [
+    { id: 'day', title: t('Day') },
+    { id: 'month', title: t('Month') },
+    { id: 'year', title: t('Year') },
+    { id: 'recurrence', title: t('Repeats') },
+  ];
+}
 
-const FREQUENCY_OPTIONS: PickerOption<Recurrence['frequency']>[] = [
-  { id: 'daily', title: 'Daily' },
-  { id: 'weekly', title: 'Weekly' },
-  { id: 'monthly', title: 'Monthly' },
-  { id: 'yearly', title: 'Yearly' },
-];
+function listFrequencyOptions(t: Translator): PickerOption<Recurrence['frequency']>[] {
+  return [
+    { id: 'daily', title: t('Daily') },
+    { id: 'weekly', title: t('Weekly') },
+    { id: 'monthly', title: t('Monthly') },
+    { id: 'yearly', title: t('Yearly') },
+  ];
+}
 
 const FUTURE_YEAR_COUNT = 3;
 const YEAR_OPTION_COUNT = 30;
@@ -44,6 +50,7 @@ interface DateMatchEditorProps {
 
 /** Edits the value of "date is" and "date is around". */
 export function DateMatchEditor({ value, isApproximate, onChange }: DateMatchEditorProps): ReactElement {
+  const t = useTranslator();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
   const { unit, date } = parseDateMatch(value, today);
@@ -54,30 +61,35 @@ export function DateMatchEditor({ value, isApproximate, onChange }: DateMatchEdi
   return (
     <>
       <SegmentedControl
-        label="Kind of date"
-        options={UNIT_OPTIONS.filter(({ id }) => !isApproximate || id === 'day' || id === 'recurrence')}
+        label={t('Kind of date')}
+        options={listUnitOptions(t).filter(({ id }) => !isApproximate || id === 'day' || id === 'recurrence')}
         selectedId={unit}
         onSelect={(selectedUnit) => onChange(selectedUnit === unit ? value : valuesByUnit[selectedUnit])}
       />
       {isRecurrence(value) ? (
-        <Section footer={describeRecurrence({ ...value, skipWeekend: false }, dateFormat)}>
-          <DateRow title="Starts" date={date} onChange={(start) => onChange({ ...recurrence, start })} />
+        <Section footer={describeRecurrence(t, { ...value, skipWeekend: false }, dateFormat)}>
+          <DateRow title={t('Starts')} date={date} onChange={(start) => onChange({ ...recurrence, start })} />
           <ChoiceRow
-            title="Frequency"
-            options={FREQUENCY_OPTIONS}
+            title={t('Frequency')}
+            options={listFrequencyOptions(t)}
             selectedId={value.frequency}
             onSelect={(frequency) => onChange({ ...recurrence, frequency })}
           />
         </Section>
       ) : (
         <Section>
-          {unit === 'day' && <DateRow title="Date" date={date} onChange={onChange} />}
+          {unit === 'day' && <DateRow title={t('Date')} date={date} onChange={onChange} />}
           {unit === 'month' && (
-            <ChoiceRow title="Month" options={listMonthOptions(year)} selectedId={getMonth(date)} onSelect={onChange} />
+            <ChoiceRow
+              title={t('Month')}
+              options={listMonthOptions(t, year)}
+              selectedId={getMonth(date)}
+              onSelect={onChange}
+            />
           )}
           {unit !== 'day' && (
             <ChoiceRow
-              title="Year"
+              title={t('Year')}
               options={listYearOptions(today)}
               selectedId={year}
               onSelect={(selectedYear) => onChange(selectedYear + toText(value).slice(4))}
@@ -104,8 +116,8 @@ function parseDateMatch(value: unknown, today: CalendarDate): { unit: DateUnit; 
   return { unit: 'day', date: isDateValue(text) ? text : today };
 }
 
-function listMonthOptions(year: string): PickerOption<string>[] {
-  return listMonths(`${year}-01`, `${year}-12`).map((month) => ({ id: month, title: formatMonth(month, 'MMMM') }));
+function listMonthOptions(t: Translator, year: string): PickerOption<string>[] {
+  return listMonths(`${year}-01`, `${year}-12`).map((month) => ({ id: month, title: formatMonth(t, month, 'month') }));
 }
 
 function listYearOptions(today: CalendarDate): PickerOption<string>[] {

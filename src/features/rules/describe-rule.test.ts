@@ -1,14 +1,16 @@
-import * as fc from 'fast-check';
 import { createSetAction } from '../../../test/support/rule-builders';
+import { t } from '../../../test/support/test-translator';
 import { RULE_FIELDS } from '../../core/domain/rules/rule-fields';
 import { describeAction, describeRule } from './describe-rule';
 import { getSentenceText } from './sentence';
 
-const FORMAT = { names: new Map(), formatAmount: String, datePattern: 'MM/dd/yyyy' };
+import * as fc from 'fast-check';
+
+const FORMAT = { names: new Map(), formatAmount: String, dateFormat: 'MM/dd/yyyy' };
 
 describe('describeAction', () => {
   it('marks a deleted row as missing', () => {
-    expect(describeAction(createSetAction('category', 'deleted-id'), FORMAT)).toEqual([
+    expect(describeAction(t, createSetAction('category', 'deleted-id'), FORMAT)).toEqual([
       'set category to ',
       { text: 'a deleted category', isMissing: true },
     ]);
@@ -23,7 +25,7 @@ describe('describeRule', () => {
       value: fc.oneof(fc.jsonValue(), fc.constantFrom('2027-13', { num1: null, num2: [] }, { frequency: 'daily' })),
     });
     const property = fc.property(partArbitrary, (part) => {
-      const sentences = describeRule({ conditions: [part], conditionsOp: 'and', actions: [part] }, FORMAT);
+      const sentences = describeRule(t, { conditions: [part], conditionsOp: 'and', actions: [part] }, FORMAT);
 
       expect(sentences.map(getSentenceText)).toEqual([
         expect.stringMatching(/^If ./),

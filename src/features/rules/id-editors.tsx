@@ -3,8 +3,10 @@ import { OptionPicker, type PickerOption } from '../../components/pickers/option
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import { AddRow } from './add-row';
 import { listRuleOptions } from './list-rule-options';
+import { ID_FIELD_TEXTS } from './rule-labels';
 import { SentenceRow } from './sentence-row';
 import { toList } from './value-kind';
 
@@ -15,20 +17,20 @@ interface IdEditorProps {
   onChange: (value: unknown) => void;
 }
 
-const NOTHING_OPTION: PickerOption<string | null> = { id: null, title: 'Nothing' };
-
 export function IdEditor({ label, field, value, onChange }: IdEditorProps): ReactElement {
+  const t = useTranslator();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const rowOptions = useBudgetQuery(listRuleOptions, field);
+  const rowOptions = useBudgetQuery(listRuleOptions, t, field);
   // Every transaction has an account, and a category group condition never matches an uncategorized one.
-  const options = field === 'account' || field === 'category_group' ? rowOptions : [NOTHING_OPTION, ...rowOptions];
+  const options: PickerOption<string | null>[] =
+    field === 'account' || field === 'category_group' ? rowOptions : [{ id: null, title: t('Nothing') }, ...rowOptions];
   const selectedOption = options.find(({ id }) => id === value);
   return (
     <>
       <Section>
         <ListRow
           title={label}
-          value={selectedOption?.title ?? (value ? 'Deleted' : 'Choose')}
+          value={selectedOption?.title ?? (value ? t('Deleted') : t('Choose'))}
           onPress={() => setIsPickerOpen(true)}
         />
       </Section>
@@ -46,8 +48,9 @@ export function IdEditor({ label, field, value, onChange }: IdEditorProps): Reac
 }
 
 export function IdListEditor({ label, field, value, onChange }: IdEditorProps): ReactElement {
+  const t = useTranslator();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const options = useBudgetQuery(listRuleOptions, field);
+  const options = useBudgetQuery(listRuleOptions, t, field);
   const ids = toList(value);
   return (
     <>
@@ -55,11 +58,11 @@ export function IdListEditor({ label, field, value, onChange }: IdEditorProps): 
         {ids.map((id, index) => (
           <SentenceRow
             key={index}
-            sentences={[[{ text: options.find((option) => option.id === id)?.title ?? 'Deleted' }]]}
+            sentences={[[{ text: options.find((option) => option.id === id)?.title ?? t('Deleted') }]]}
             onRemove={() => onChange(ids.filter((otherId) => otherId !== id))}
           />
         ))}
-        <AddRow title={`Add ${label}`} onPress={() => setIsPickerOpen(true)} />
+        <AddRow title={ID_FIELD_TEXTS.get(field)?.addButtonTitle(t) ?? label} onPress={() => setIsPickerOpen(true)} />
       </Section>
       {isPickerOpen && (
         <OptionPicker

@@ -2,24 +2,25 @@ import type { PickerOption } from '../../components/pickers/option-picker';
 import { listAccountGroups } from '../../core/domain/accounts/account-groups';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
 import { listCategoryGroups } from '../../core/domain/categories/list-category-groups';
-import { getWritableColumns } from '../../core/storage/changes/writable-columns';
-import type { Database } from '../../core/storage/database/database';
 import { listPayees } from '../../core/domain/payees/payee-queries';
 import { listScheduleLinks } from '../../core/domain/rules/rule-queries';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import { getWritableColumns } from '../../core/storage/changes/writable-columns';
+import type { Database } from '../../core/storage/database/database';
 
 const ID_FIELDS = ['payee', 'account', 'account_group', 'category', 'category_group'];
 
 /** The rows that the value of an id field can refer to. */
-export function listRuleOptions(database: Database, field: string): PickerOption<string>[] {
+export function listRuleOptions(database: Database, t: Translator, field: string): PickerOption<string>[] {
   switch (field) {
     case 'payee':
       return listPayees(database).map((payee) =>
-        toOption(payee, payee.transferAccountId ? 'Transfer To/From' : 'Payees'),
+        toOption(payee, payee.transferAccountId ? t('Transfer To/From') : t('Payees')),
       );
     case 'account':
       return listAccounts(database)
         .sort((first, second) => Number(first.isClosed) - Number(second.isClosed))
-        .map((account) => toOption(account, account.isClosed ? 'Closed' : undefined));
+        .map((account) => toOption(account, account.isClosed ? t('Closed') : undefined));
     case 'account_group':
       return getWritableColumns(database).has('account_groups')
         ? listAccountGroups(database).map((group) => toOption(group))
@@ -39,13 +40,13 @@ function toOption({ id, name }: { id: string; name: string }, section?: string):
   return { id, title: name, section };
 }
 
-/** The id and name of every row that a rule can refer to. */
-export function listRuleNames(database: Database): [id: string, name: string][] {
+/** The id and name of every row that a rule can refer to. An unnamed schedule has an empty name. */
+export function listRuleNames(database: Database, t: Translator): [id: string, name: string][] {
   const schedules = listScheduleLinks(database).map((link) => ({
     id: link.scheduleId,
-    title: link.name || 'its schedule',
+    title: link.name ?? '',
   }));
-  return [...ID_FIELDS.flatMap((field) => listRuleOptions(database, field)), ...schedules].map(({ id, title }) => [
+  return [...ID_FIELDS.flatMap((field) => listRuleOptions(database, t, field)), ...schedules].map(({ id, title }) => [
     id,
     title,
   ]);

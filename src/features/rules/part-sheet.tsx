@@ -1,12 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSheetCancellation } from '../../hooks/input/use-sheet-cancellation';
-import { createStyles } from '../../ui/theme/create-styles';
+import { useForm } from '../../hooks/input/use-form';
 import { ErrorText } from '../../ui/elements/error-text';
+import { Text } from '../../ui/elements/text';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Sheet } from '../../ui/layout/sheet';
-import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 interface PartSheetProps {
   title: string;
@@ -21,9 +22,10 @@ interface PartSheetProps {
 
 /** The frame of the form for one condition or action. The value's control is the last child. */
 export function PartSheet({ title, hasChanges, error, hint, onDone, onClose, children }: PartSheetProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const cancelEditing = useSheetCancellation(hasChanges, onClose);
+  const { cancelForm } = useForm(hasChanges, onClose);
 
   function submitPart(): void {
     setIsSubmitted(true);
@@ -34,7 +36,7 @@ export function PartSheet({ title, hasChanges, error, hint, onDone, onClose, chi
   }
 
   return (
-    <Sheet title={title} onClose={cancelEditing} action={{ label: 'Done', onPress: submitPart }}>
+    <Sheet title={title} onClose={cancelForm} action={{ label: t('Done'), onPress: submitPart }}>
       <ScrollScreen>
         {children}
         <View style={styles.notes}>

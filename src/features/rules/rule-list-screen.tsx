@@ -1,25 +1,36 @@
 import { useRouter } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { foldText } from '../../core/foundation/text/fold-text';
 import type { Rule } from '../../core/domain/rules/rule';
+import type { Translator, LazyText } from '../../core/foundation/i18n/translator';
+import { foldText } from '../../core/foundation/text/fold-text';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useBudgetScan } from '../../hooks/data/use-budget-scan';
-import { EmptyState } from '../../ui/feedback/empty-state';
-import { ListHeading } from '../../ui/elements/list-heading';
 import { SearchField } from '../../ui/controls/search-field';
+import { ListHeading } from '../../ui/elements/list-heading';
 import { Separator } from '../../ui/elements/separator';
+import { EmptyState } from '../../ui/feedback/empty-state';
 import { VirtualList } from '../../ui/lists/virtual-list';
+import { useTranslator } from '../../ui/use-translator';
 import { describeRule } from './describe-rule';
-import { listRuleEntries } from './list-rule-entries';
+import { listRuleEntries, type RuleListItem } from './list-rule-entries';
+import { type RuleListWarning, WARNING_TEXTS } from './rule-labels';
 import { scanRuleWarnings } from './scan-rule-warnings';
 import { getSentenceText, type Sentence, type SentenceFormat } from './sentence';
 import { SentenceRow } from './sentence-row';
 import { useSentenceFormat } from './use-sentence-format';
 
+const SECTION_TITLES: Record<RuleListItem['section'], LazyText> = {
+  pre: (t) => t('Pre · Runs First'),
+  default: (t) => t('Default'),
+  post: (t) => t('Post · Runs Last'),
+  schedules: (t) => t('From Schedules'),
+};
+
 export function RuleListScreen(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const format = useSentenceFormat();
-  const entries = useBudgetQuery(listRuleEntries);
+  const items = useBudgetQuery(listRuleEntries);
   const { data: warnings } = useBudgetScan(scanRuleWarnings);
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText !== '';
@@ -27,35 +38,39 @@ export function RuleListScreen(): ReactElement {
   const searchableTexts = useMemo(
     () =>
       isSearching
-        ? entries.map(({ rule }) => getSearchableText({ rule, warning: warnings?.get(rule.id), format }))
+        ? items.map(({ rule }) => getSearchableText(t, { rule, warning: warnings?.get(rule.id), format }))
         : [],
-    [entries, warnings, format, isSearching],
+    [t, items, warnings, format, isSearching],
   );
   const searchTerms = foldText(searchText).split(/\s+/);
   const matches = isSearching
-    ? entries.filter((_, index) => searchTerms.every((term) => searchableTexts[index]?.includes(term)))
-    : entries;
+    ? items.filter((_, index) => searchTerms.every((term) => searchableTexts[index]?.includes(term)))
+    : items;
 
-  if (entries.length === 0) {
+  if (items.length === 0) {
     return (
       <EmptyState
-        title="No rules yet"
-        message="Rules tidy up payee names and choose categories as transactions come in."
-        action={{ label: 'Create a Rule', onPress: () => router.navigate('/edit-rule') }}
+        title={t('No rules yet')}
+        message={t('Rules tidy up payee names and choose categories as transactions come in.')}
+        action={{ label: t('Create a Rule'), onPress: () => router.navigate('/edit-rule') }}
       />
     );
   }
   return (
     <>
-      <SearchField label="Search rules" value={searchText} onChangeText={setSearchText} />
+      <SearchField label={t('Search rules')} value={searchText} onChangeText={setSearchText} />
       <VirtualList
         data={matches}
-        keyExtractor={(entry) => entry.rule.id}
+        keyExtractor={(item) => item.rule.id}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<EmptyState title={`No rule matches “${searchText.trim()}”`} />}
+        ListEmptyComponent={<EmptyState title={t('No rule matches “{{text}}”', { text: searchText.trim() })} />}
         renderItem={({ item, index }) => (
           <>
-            {item.heading === matches[index - 1]?.heading ? <Separator /> : <ListHeading title={item.heading} />}
+            {item.section === matches[index - 1]?.section ? (
+              <Separator />
+            ) : (
+              <ListHeading title={SECTION_TITLES[item.section](t)} />
+            )}
             <RuleRow rule={item.rule} warning={warnings?.get(item.rule.id)} format={format} />
           </>
         )}
@@ -66,26 +81,29 @@ export function RuleListScreen(): ReactElement {
 
 interface RuleRowProps {
   rule: Rule;
-  warning: string | undefined;
+  warning: RuleListWarning | undefined;
   format: SentenceFormat;
 }
 
 function RuleRow({ rule, warning, format }: RuleRowProps): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   return (
     <SentenceRow
-      sentences={listSentences(rule, format)}
+      sentences={listSentences(t, rule, format)}
       variant="secondary"
-      warning={warning}
+      warning={warning && WARNING_TEXTS[warning](t)}
       onPress={() => router.navigate({ pathname: '/edit-rule', params: { ruleId: rule.id } })}
     />
   );
 }
 
-function getSearchableText({ rule, warning, format }: RuleRowProps): string {
-  return foldText([...listSentences(rule, format).map(getSentenceText), warning].join(' '));
+function getSearchableText(t: Translator, { rule, warning, format }: RuleRowProps): string {
+  return foldText(
+    [...listSentences(t, rule, format).map(getSentenceText), warning && WARNING_TEXTS[warning](t)].join(' '),
+  );
 }
 
-function listSentences(rule: Rule, format: SentenceFormat): Sentence[] {
-  return rule.isCorrupt ? [['Unreadable rule']] : describeRule(rule, format);
+function listSentences(t: Translator, rule: Rule, format: SentenceFormat): Sentence[] {
+  return rule.isCorrupt ? [[t('Unreadable rule')]] : describeRule(t, rule, format);
 }

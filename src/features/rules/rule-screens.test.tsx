@@ -10,10 +10,11 @@ import {
   runRules,
 } from '../../../test/support/rule-builders';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
+import { t } from '../../../test/support/test-translator';
 import { findRule, listRules } from '../../core/domain/rules/rule-queries';
 import { updateRule } from '../../core/domain/rules/save-rule';
-import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 import { getTransaction } from '../../core/domain/transactions/transaction-queries';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 
 const LARGE_OUTFLOW = { field: 'amount', op: 'gt', value: 8000, options: { outflow: true } };
 

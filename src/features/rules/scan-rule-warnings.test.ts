@@ -1,5 +1,6 @@
 import { createSetAction, insertRule } from '../../../test/support/rule-builders';
 import { createTestBudget } from '../../../test/support/test-budget';
+import { t } from '../../../test/support/test-translator';
 import { scanRuleWarnings } from './scan-rule-warnings';
 
 describe('scanRuleWarnings', () => {

@@ -1,16 +1,19 @@
-import type { Database } from '../../core/storage/database/database';
 import type { Rule } from '../../core/domain/rules/rule';
 import { findRuleProblem } from '../../core/domain/rules/rule-problems';
 import { listRules } from '../../core/domain/rules/rule-queries';
 import { yieldToEventLoop } from '../../core/foundation/async/yield-to-event-loop';
-import { CORRUPT_RULE_TEXT, PROBLEM_TEXTS } from './rule-labels';
+import type { Database } from '../../core/storage/database/database';
+import type { RuleListWarning } from './rule-labels';
 
 /** Checking a rule compiles its template, which takes about a millisecond without a JIT. */
 const CHUNK_RULE_COUNT = 50;
 
-/** The warning of each rule that has a problem, by rule id. */
-export async function scanRuleWarnings(database: Database, signal?: AbortSignal): Promise<Map<string, string>> {
-  const warnings = new Map<string, string>();
+/** The warning of each rule that has one, by rule id. */
+export async function scanRuleWarnings(
+  database: Database,
+  signal?: AbortSignal,
+): Promise<Map<string, RuleListWarning>> {
+  const warnings = new Map<string, RuleListWarning>();
   for (const [index, rule] of listRules(database).entries()) {
     if (index % CHUNK_RULE_COUNT === 0) {
       await yieldToEventLoop(signal);
@@ -23,13 +26,12 @@ export async function scanRuleWarnings(database: Database, signal?: AbortSignal)
   return warnings;
 }
 
-function findWarning(rule: Rule): string | null {
+function findWarning(rule: Rule): RuleListWarning | null {
   if (rule.isCorrupt) {
-    return CORRUPT_RULE_TEXT;
+    return 'corrupt';
   }
   if (rule.conditions.length === 0) {
-    return 'This rule is skipped: it has no conditions.';
+    return 'noConditions';
   }
-  const problem = findRuleProblem(rule);
-  return problem && PROBLEM_TEXTS[problem];
+  return findRuleProblem(rule);
 }

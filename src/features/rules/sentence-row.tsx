@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HIDDEN_AMOUNT_TEXT } from '../../core/foundation/money/format-money';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
-import { createStyles } from '../../ui/theme/create-styles';
-import { Icon } from '../../ui/elements/icon';
 import { IconButton } from '../../ui/controls/icon-button';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
+import { useTranslator } from '../../ui/use-translator';
 import { getSentenceText, maskSentence, type Sentence } from './sentence';
 
 const MAX_TEXT_LINE_COUNT = 4;
@@ -29,10 +30,11 @@ export function SentenceRow({
   onPress,
   onRemove,
 }: SentenceRowProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { maskText } = useMoneyFormatter();
   const maskedSentences = sentences.map((sentence) => maskSentence(sentence, maskText));
-  const text = maskedSentences.map(getSentenceText).join('. ').replaceAll(HIDDEN_AMOUNT_TEXT, 'amount hidden');
+  const text = maskedSentences.map(getSentenceText).join('. ').replaceAll(HIDDEN_AMOUNT_TEXT, t('amount hidden'));
   const contentProps = { 'aria-label': warning ? `${text}. ${warning}` : text, style: styles.content };
   const content = (
     <>
@@ -63,7 +65,14 @@ export function SentenceRow({
           {content}
         </View>
       )}
-      {onRemove && <IconButton label={`Remove ${text}`} icon={ICONS.remove} color="textSecondary" onPress={onRemove} />}
+      {onRemove && (
+        <IconButton
+          label={t('Remove {{name}}', { name: text })}
+          icon={ICONS.remove}
+          color="textSecondary"
+          onPress={onRemove}
+        />
+      )}
     </View>
   );
 }

@@ -1,10 +1,12 @@
-import { describeRecurrence } from '../../core/foundation/dates/describe-recurrence';
-import { formatDate, formatMonth } from '../../core/foundation/dates/format-date';
-import { isRecurrence } from '../../core/foundation/dates/recurrence';
-import type { Amount } from '../../core/foundation/money/amount';
 import { isFiniteNumber } from '../../core/domain/rules/rule';
 import { RULE_FIELDS, type RuleField } from '../../core/domain/rules/rule-fields';
-import { FIELD_LABELS } from './rule-labels';
+import { describeRecurrence } from '../../core/foundation/dates/describe-recurrence';
+import { formatDate, formatMonth, type DateFormat } from '../../core/foundation/dates/format-date';
+import { isRecurrence } from '../../core/foundation/dates/recurrence';
+import { formatList } from '../../core/foundation/i18n/format-list';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import type { Amount } from '../../core/foundation/money/amount';
+import { ID_FIELD_TEXTS } from './rule-labels';
 
 /** A value is emphasized. A missing one, such as a deleted category, is drawn as a warning. */
 export interface SentenceValue {
@@ -20,7 +22,7 @@ export type Sentence = (string | SentenceValue)[];
 export interface SentenceFormat {
   names: ReadonlyMap<unknown, string>;
   formatAmount: (amount: Amount) => string;
-  datePattern: string;
+  dateFormat: DateFormat;
 }
 
 export function getSentenceText(sentence: Sentence): string {
@@ -34,43 +36,58 @@ export function maskSentence(sentence: Sentence, maskText: (text: string) => str
   );
 }
 
-/** Such as "a, b and c". */
-export function joinSentences(sentences: readonly Sentence[], conjunction: 'and' | 'or'): Sentence {
-  return sentences.flatMap((sentence, index) => {
-    const separator = index === sentences.length - 1 ? ` ${conjunction} ` : ', ';
-    return index === 0 ? sentence : [separator, ...sentence];
+/** A private-use character, which no translation contains. */
+const MARKER = '\uE000';
+
+/**
+ * Returns the text of `translateText` as a sentence. For each placeholder, `translateText` passes `embed(value)` to the
+ * translator. That marks the position of `value`, so it keeps its emphasis in any word order.
+ */
+export function buildSentence(translateText: (embed: (value: Sentence | SentenceValue) => string) => string): Sentence {
+  const values: (Sentence | SentenceValue)[] = [];
+  const text = translateText((value) => {
+    values.push(value);
+    return `${MARKER}${values.length - 1}${MARKER}`;
   });
+  // The parts alternate between translated words and an index into `values`.
+  return text
+    .split(MARKER)
+    .flatMap((part, index) => (index % 2 === 0 ? part : (values[Number(part)] ?? [])))
+    .filter((part) => part !== '');
 }
 
-/** Accepts any stored value, because an invalid rule is listed too. */
-export function describeValue(field: RuleField, value: unknown, format: SentenceFormat): SentenceValue {
+/** Joins `sentences` as in "a, b and c". */
+export function joinSentences(t: Translator, sentences: readonly Sentence[], conjunction: 'and' | 'or'): Sentence {
+  return buildSentence((embed) => formatList(t, sentences.map(embed), conjunction));
+}
+
+/** Describes `value` as a value of `field`. It accepts any stored value, because an invalid rule is listed too. */
+export function describeValue(t: Translator, field: RuleField, value: unknown, format: SentenceFormat): SentenceValue {
   const { type } = RULE_FIELDS[field];
+  const idTexts = ID_FIELD_TEXTS.get(field);
   if (value === null || value === undefined || value === '') {
-    return { text: 'nothing' };
+    return { text: t('nothing') };
   }
-  if (type === 'id') {
-    return describeRow(value, FIELD_LABELS[field], format);
+  if (idTexts !== undefined) {
+    const name = format.names.get(value);
+    return name === undefined ? { text: idTexts.deletedValue(t), isMissing: true } : { text: name };
   }
   if (type === 'number' && isFiniteNumber(value)) {
     return { text: format.formatAmount(value) };
   }
   if (type === 'date' && typeof value === 'string') {
-    return { text: /^\d{4}-\d\d$/.test(value) ? formatMonth(value) : formatDate(value, format.datePattern) };
+    return { text: /^\d{4}-\d\d$/.test(value) ? formatMonth(t, value) : formatDate(t, value, format.dateFormat) };
   }
   if (type === 'date' && isRecurrence(value)) {
-    return { text: describeRecurrence(value, format.datePattern).replace('Every', 'every') };
+    return { text: describeRecurrence(t, value, format.dateFormat, 'inline') };
   }
   if (typeof value === 'boolean') {
-    return { text: value ? 'yes' : 'no' };
+    return { text: value ? t('yes') : t('no') };
   }
-  return quoteValue(value);
+  return quoteValue(t, value);
 }
 
-export function describeRow(id: unknown, rowLabel: string, { names }: SentenceFormat): SentenceValue {
-  const name = names.get(id);
-  return name === undefined ? { text: `a deleted ${rowLabel}`, isMissing: true } : { text: name };
-}
-
-export function quoteValue(value: unknown): SentenceValue {
-  return { text: `“${typeof value === 'string' ? value : JSON.stringify(value ?? null)}”`, isFreeText: true };
+export function quoteValue(t: Translator, value: unknown): SentenceValue {
+  const text = typeof value === 'string' ? value : JSON.stringify(value ?? null);
+  return { text: t('“{{text}}”', { text }), isFreeText: true };
 }

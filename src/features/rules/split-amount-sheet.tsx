@@ -1,25 +1,30 @@
 import { useState, type ReactElement } from 'react';
-import { normalizeDigits } from '../../core/foundation/money/normalize-digits';
 import { isFiniteNumber } from '../../core/domain/rules/rule';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import { normalizeDigits } from '../../core/foundation/money/normalize-digits';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { TextField } from '../../ui/controls/text-field';
+import { useTranslator } from '../../ui/use-translator';
 import { findActionError } from './action-form';
 import type { ActionSheetProps } from './action-sheet';
 import { PartSheet } from './part-sheet';
 import { SignedAmountEditor } from './signed-amount-editor';
 
-const METHODS = [
-  { id: 'fixed-amount', title: 'Fixed', hint: 'Fixed amounts are taken first.' },
-  { id: 'fixed-percent', title: 'Percent', hint: 'A share of what the fixed amounts leave.' },
-  {
-    id: 'remainder',
-    title: 'Remainder',
-    hint: 'Whatever the other lines leave. Several remainder lines share it equally.',
-  },
-];
+function listMethodOptions(t: Translator): { id: string; title: string; hint: string }[] {
+  return [
+    { id: 'fixed-amount', title: t('Fixed'), hint: t('Fixed amounts are taken first.') },
+    { id: 'fixed-percent', title: t('Percent'), hint: t('A share of what the fixed amounts leave.') },
+    {
+      id: 'remainder',
+      title: t('Remainder'),
+      hint: t('Whatever the other lines leave. Several remainder lines share it equally.'),
+    },
+  ];
+}
 
 /** Edits how much of the transaction one split line takes. */
 export function SplitAmountSheet({ initialAction, onDone, onClose }: ActionSheetProps): ReactElement {
+  const t = useTranslator();
   const [action, setAction] = useState(initialAction);
   const method = action.options?.method ?? '';
   const changeValue = (value: number): void => setAction({ ...action, value });
@@ -36,14 +41,19 @@ export function SplitAmountSheet({ initialAction, onDone, onClose }: ActionSheet
 
   return (
     <PartSheet
-      title="Line Amount"
+      title={t('Line Amount')}
       hasChanges={action !== initialAction}
-      error={findActionError(action)}
-      hint={METHODS.find(({ id }) => id === method)?.hint}
+      error={findActionError(t, action)}
+      hint={listMethodOptions(t).find(({ id }) => id === method)?.hint}
       onDone={() => onDone(action)}
       onClose={onClose}
     >
-      <SegmentedControl label="Method" options={METHODS} selectedId={method} onSelect={changeMethod} />
+      <SegmentedControl
+        label={t('Method')}
+        options={listMethodOptions(t)}
+        selectedId={method}
+        onSelect={changeMethod}
+      />
       {method === 'fixed-amount' && <SignedAmountEditor value={action.value} onChange={changeValue} />}
       {method === 'fixed-percent' && <PercentField initialValue={action.value} onChange={changeValue} />}
     </PartSheet>
@@ -58,6 +68,7 @@ function PercentField({
   initialValue: unknown;
   onChange: (percent: number) => void;
 }): ReactElement {
+  const t = useTranslator();
   const [text, setText] = useState(isFiniteNumber(initialValue) ? String(initialValue) : '');
 
   function changeText(newText: string): void {
@@ -65,5 +76,5 @@ function PercentField({
     onChange(Number(normalizeDigits(newText).replace(',', '.')));
   }
 
-  return <TextField label="Percentage" inputMode="decimal" value={text} onChangeText={changeText} />;
+  return <TextField label={t('Percentage')} inputMode="decimal" value={text} onChangeText={changeText} />;
 }

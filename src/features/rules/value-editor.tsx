@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { AmountRow } from '../../components/amounts/amount-row';
-import { DateRow } from '../../components/pickers/date-row';
 import { MaskedTextField } from '../../components/amounts/masked-text-field';
+import { DateRow } from '../../components/pickers/date-row';
 import { isDateValue } from '../../core/domain/rules/compile-condition';
 import { isFiniteNumber, isValueRange } from '../../core/domain/rules/rule';
 import { useToday } from '../../hooks/runtime/use-today';
 import { Section } from '../../ui/lists/section';
 import { SwitchRow } from '../../ui/lists/switch-row';
+import { useTranslator } from '../../ui/use-translator';
 import { IdEditor, IdListEditor } from './id-editors';
 import { toList, toText, type ValueKind } from './value-kind';
 
@@ -27,6 +28,7 @@ interface ValueEditorProps {
 }
 
 export function ValueEditor({ kind, allowsNegative, ...props }: ValueEditorProps): ReactElement | null {
+  const t = useTranslator();
   const today = useToday();
   const { label, value, onChange } = props;
   switch (kind) {
@@ -38,7 +40,7 @@ export function ValueEditor({ kind, allowsNegative, ...props }: ValueEditorProps
       return (
         <MaskedTextField
           {...LITERAL_INPUT_PROPS}
-          label={`${label}, one on each line`}
+          label={t('{{label}}, one on each line', { label })}
           value={toList(value).map(toText).join('\n')}
           onChangeText={(text) => onChange(text.split('\n'))}
           multiline
@@ -65,13 +67,13 @@ export function ValueEditor({ kind, allowsNegative, ...props }: ValueEditorProps
       return (
         <Section>
           <AmountRow
-            title="From"
+            title={t('From')}
             amount={range.num1}
             allowsNegative={allowsNegative}
             onChange={(num1) => onChange({ ...range, num1 })}
           />
           <AmountRow
-            title="To"
+            title={t('To')}
             amount={range.num2}
             allowsNegative={allowsNegative}
             onChange={(num2) => onChange({ ...range, num2 })}
@@ -89,8 +91,8 @@ export function ValueEditor({ kind, allowsNegative, ...props }: ValueEditorProps
       const range = isValueRange(value, isDateValue) ? value : { num1: today, num2: today };
       return (
         <Section>
-          <DateRow title="From" date={range.num1} onChange={(num1) => onChange({ ...range, num1 })} />
-          <DateRow title="To" date={range.num2} onChange={(num2) => onChange({ ...range, num2 })} />
+          <DateRow title={t('From')} date={range.num1} onChange={(num1) => onChange({ ...range, num1 })} />
+          <DateRow title={t('To')} date={range.num2} onChange={(num2) => onChange({ ...range, num2 })} />
         </Section>
       );
     }

@@ -1,5 +1,6 @@
-import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import { MAX_SOURCE_LENGTH } from '../../core/domain/rules/step-limit';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import type { Translator } from '../../core/foundation/i18n/translator';
 
 /** Selects the control that edits a condition's or an action's value. */
 export type ValueKind =
@@ -30,6 +31,11 @@ export function toList(value: unknown): unknown[] {
   return Array.isArray(value) ? value : [];
 }
 
-export function findTextLengthError(text: string): string | null {
-  return text.length > MAX_SOURCE_LENGTH ? `Use ${MAX_SOURCE_LENGTH} characters or fewer.` : null;
+export function findTextLengthError(t: Translator, text: string): string | null {
+  return text.length > MAX_SOURCE_LENGTH
+    ? t('Use {{count}} characters or fewer.', {
+        count: MAX_SOURCE_LENGTH,
+        defaultValue_one: 'Use {{count}} character or fewer.',
+      })
+    : null;
 }

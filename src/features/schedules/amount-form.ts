@@ -1,7 +1,7 @@
 import { negateAmount, type Amount } from '../../core/foundation/money/amount';
 import { getScheduleAmountRange, type ScheduleAmountCondition } from '../../core/domain/schedules/schedule';
 
-/** An amount condition as the editor shows it, with the direction apart from the figures. */
+/** An amount condition as the editor shows it, with the direction apart from the magnitudes. */
 export interface AmountForm {
   direction: 'outflow' | 'inflow';
   operator: ScheduleAmountCondition['op'];

@@ -3,26 +3,31 @@ import { View } from 'react-native';
 import { AmountRow } from '../../components/amounts/amount-row';
 import { ChoiceRow } from '../../components/pickers/choice-row';
 import type { PickerOption } from '../../components/pickers/option-picker';
-import { Section } from '../../ui/lists/section';
+import type { Translator, LazyText } from '../../core/foundation/i18n/translator';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { Section } from '../../ui/lists/section';
 import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import type { AmountForm } from './amount-form';
 
-const DIRECTION_OPTIONS: PickerOption<AmountForm['direction']>[] = [
-  { id: 'outflow', title: 'Payment' },
-  { id: 'inflow', title: 'Deposit' },
-];
+function listDirectionOptions(t: Translator): PickerOption<AmountForm['direction']>[] {
+  return [
+    { id: 'outflow', title: t('Payment') },
+    { id: 'inflow', title: t('Deposit') },
+  ];
+}
 
-const OPERATOR_OPTIONS: PickerOption<AmountForm['operator']>[] = [
-  { id: 'is', title: 'Exact' },
-  { id: 'isapprox', title: 'Approximate' },
-  { id: 'isbetween', title: 'Range' },
-];
+function listMatchOptions(t: Translator): PickerOption<AmountForm['operator']>[] {
+  return [
+    { id: 'is', title: t('Exact') },
+    { id: 'isapprox', title: t('Approximate') },
+    { id: 'isbetween', title: t('Range') },
+  ];
+}
 
-const OPERATOR_FOOTERS = {
-  is: undefined,
-  isapprox: 'A transaction within 7.5% of this amount counts as this schedule’s.',
-  isbetween: 'A transaction in this range counts as this schedule’s. Posting uses the middle.',
+const OPERATOR_FOOTERS: Partial<Record<AmountForm['operator'], LazyText>> = {
+  isapprox: (t) => t('A transaction within 7.5% of this amount counts as this schedule’s.'),
+  isbetween: (t) => t('A transaction in this range counts as this schedule’s. Posting uses the middle.'),
 };
 
 interface AmountSectionProps {
@@ -31,18 +36,19 @@ interface AmountSectionProps {
 }
 
 export function AmountSection({ amount, onChange }: AmountSectionProps): ReactElement {
+  const t = useTranslator();
   const isRange = amount.operator === 'isbetween';
   return (
     <View style={{ gap: SPACING.sm }}>
       <SegmentedControl
-        label="Direction"
-        options={DIRECTION_OPTIONS}
+        label={t('Direction')}
+        options={listDirectionOptions(t)}
         selectedId={amount.direction}
         onSelect={(direction) => onChange({ ...amount, direction })}
       />
-      <Section footer={OPERATOR_FOOTERS[amount.operator]}>
+      <Section footer={OPERATOR_FOOTERS[amount.operator]?.(t)}>
         <AmountRow
-          title={isRange ? 'At Least' : 'Amount'}
+          title={isRange ? t('At Least') : t('Amount')}
           amount={amount.magnitude}
           onChange={(magnitude) =>
             onChange({
@@ -54,14 +60,14 @@ export function AmountSection({ amount, onChange }: AmountSectionProps): ReactEl
         />
         {isRange && (
           <AmountRow
-            title="At Most"
+            title={t('At Most')}
             amount={amount.maxMagnitude}
             onChange={(maxMagnitude) => onChange({ ...amount, maxMagnitude })}
           />
         )}
         <ChoiceRow
-          title="Match"
-          options={OPERATOR_OPTIONS}
+          title={t('Match')}
+          options={listMatchOptions(t)}
           selectedId={amount.operator}
           onSelect={(operator) => onChange({ ...amount, operator })}
         />

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { useTranslator } from '../../ui/use-translator';
 
 export function MissingSchedule(): ReactElement {
-  return <EmptyState title="Not found" message="It was deleted, or belongs to another budget." />;
+  const t = useTranslator();
+  return <EmptyState title={t('Not found')} message={t('It was deleted, or belongs to another budget.')} />;
 }

@@ -7,39 +7,41 @@ import {
   formatShortDate,
 } from '../../components/transactions/describe-due-date';
 import { PaymentCard } from '../../components/transactions/payment-card';
-import type { Change } from '../../core/storage/changes/change';
-import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import type { ScheduleDetails } from '../../core/domain/schedules/find-schedule-details';
 import { postOccurrence, skipOccurrence } from '../../core/domain/schedules/post-occurrence';
 import { restartSchedule } from '../../core/domain/schedules/save-schedule';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import type { Change } from '../../core/storage/changes/change';
+import type { ChangeDescription } from '../../core/storage/changes/change-description';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
-import { useServices } from '../../hooks/runtime/use-services';
+import { useConfirmAction } from '../../hooks/input/use-confirm-action';
 import { useToday } from '../../hooks/runtime/use-today';
 import { Button } from '../../ui/controls/button';
-import { createStyles } from '../../ui/theme/create-styles';
 import type { StatusBadgeProps } from '../../ui/elements/status-badge';
+import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
-import { describePostingProblem, describeScheduleState } from './describe-schedule';
+import { useTranslator } from '../../ui/use-translator';
+import { describeBlockReason, describeScheduleState } from './describe-schedule';
 
 interface OccurrenceCardProps {
   details: ScheduleDetails;
-  /** `verb` precedes the schedule's title in History. */
-  onCommand: (verb: string, command: (change: Change, scheduleId: string) => void) => void;
+  onCommand: (description: ChangeDescription, command: (change: Change, scheduleId: string) => void) => void;
   onEdit: () => void;
 }
 
 /** One pending date of a schedule, with the buttons that post or skip it. */
 export function OccurrenceCard({
-  details: { schedule, occurrence, earlierPendingDate, laterDueDate, postingProblem },
+  details: { schedule, occurrence, earlierPendingDate, laterDueDate, blockReason },
   onCommand,
   onEdit,
 }: OccurrenceCardProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { dateFormat } = useDisplayPreferences();
-  const { confirmAction } = useServices().controls;
+  const confirmAction = useConfirmAction();
   const today = useToday();
-  const title = schedule.amountCondition.op === 'is' ? 'Amount' : 'Estimated amount';
-  const accountButton = <Button variant="secondary" label="Choose an Account" onPress={onEdit} />;
+  const title = schedule.amountCondition.op === 'is' ? t('Amount') : t('Estimated amount');
+  const accountButton = <Button variant="secondary" label={t('Choose an Account')} onPress={onEdit} />;
 
   if (occurrence === null) {
     return (
@@ -47,13 +49,13 @@ export function OccurrenceCard({
         title={title}
         amount={schedule.amount}
         caption="No more dates"
-        status={describeScheduleState(schedule, today, dateFormat)}
+        status={describeScheduleState(t, schedule, today, dateFormat)}
       >
         {schedule.isCompleted ? (
           <Button
             variant="secondary"
-            label="Restart Schedule"
-            onPress={() => onCommand('Restarted schedule', restartSchedule)}
+            label={t('Restart Schedule')}
+            onPress={() => onCommand({ type: 'restartSchedule', title: schedule.title }, restartSchedule)}
           />
         ) : (
           schedule.isAccountClosed && accountButton
@@ -62,16 +64,17 @@ export function OccurrenceCard({
     );
   }
   const { occurrenceDate } = occurrence;
+  const dateText = formatShortDate(t, occurrenceDate, today, dateFormat);
 
-  async function confirmPostingProblem(): Promise<boolean> {
+  async function confirmBlockedPosting(): Promise<boolean> {
     return (
-      postingProblem === null ||
-      // `useBudgetCommand` asks whether to reopen the account.
-      postingProblem.type === 'closedAccount' ||
+      blockReason === null ||
+      // `useBudgetCommands` asks whether to reopen the account.
+      blockReason.type === 'closedAccount' ||
       confirmAction({
-        title: 'Post this schedule anyway?',
-        message: describePostingProblem(postingProblem),
-        confirmLabel: 'Post Anyway',
+        title: t('Post this schedule anyway?'),
+        message: describeBlockReason(t, blockReason),
+        confirmLabel: t('Post Anyway'),
       })
     );
   }
@@ -80,12 +83,15 @@ export function OccurrenceCard({
     const isConfirmed =
       earlierPendingDate === null ||
       (await confirmAction({
-        title: 'Skip the earlier dates?',
-        message: `${formatShortDate(earlierPendingDate, today, dateFormat)} hasn’t been posted. The schedule will continue after ${formatShortDate(occurrenceDate, today, dateFormat)}.`,
-        confirmLabel: 'Skip and Post',
+        title: t('Skip the earlier dates?'),
+        message: t('{{earlierDate}} hasn’t been posted. The schedule will continue after {{date}}.', {
+          earlierDate: formatShortDate(t, earlierPendingDate, today, dateFormat),
+          date: dateText,
+        }),
+        confirmLabel: t('Skip and Post'),
       }));
-    if (isConfirmed && (await confirmPostingProblem())) {
-      onCommand('Posted', (change, scheduleId) =>
+    if (isConfirmed && (await confirmBlockedPosting())) {
+      onCommand({ type: 'postSchedule', title: schedule.title }, (change, scheduleId) =>
         postOccurrence(change, scheduleId, { occurrenceDate, transactionDate }),
       );
     }
@@ -95,9 +101,12 @@ export function OccurrenceCard({
     const isConfirmed =
       laterDueDate === null ||
       (await confirmAction({
-        title: 'Mark the later dates as paid?',
-        message: `A transaction dated today also marks ${formatShortDate(laterDueDate, today, dateFormat)} and any other date up to today as paid. To pay only this date, post it on ${formatShortDate(occurrenceDate, today, dateFormat)}.`,
-        confirmLabel: 'Post Today',
+        title: t('Mark the later dates as paid?'),
+        message: t(
+          'A transaction dated today also marks {{laterDate}} and any other date up to today as paid. To pay only this date, post it on {{date}}.',
+          { laterDate: formatShortDate(t, laterDueDate, today, dateFormat), date: dateText },
+        ),
+        confirmLabel: t('Post Today'),
       }));
     if (isConfirmed) {
       await postTransaction(today);
@@ -105,21 +114,22 @@ export function OccurrenceCard({
   }
 
   function skipDate(): void {
-    onCommand('Skipped', (change, scheduleId) => skipOccurrence(change, scheduleId, occurrenceDate));
+    onCommand({ type: 'skipSchedule', title: schedule.title }, (change, scheduleId) =>
+      skipOccurrence(change, scheduleId, occurrenceDate),
+    );
   }
 
   const status: StatusBadgeProps =
     occurrence.status === 'upcoming'
-      ? { label: describeDaysUntil(occurrenceDate, today), tone: 'neutral' }
-      : describeScheduleStatus(occurrence.status, occurrenceDate, today, dateFormat);
+      ? { label: describeDaysUntil(t, occurrenceDate, today), tone: 'neutral' }
+      : describeScheduleStatus(t, occurrence.status, occurrenceDate, today, dateFormat);
   const hasAccount = schedule.accountId !== null;
-  const postLabel =
-    occurrenceDate === today ? 'Post Transaction' : `Post on ${formatShortDate(occurrenceDate, today, dateFormat)}`;
+  const postLabel = occurrenceDate === today ? t('Post Transaction') : t('Post on {{date}}', { date: dateText });
   return (
     <PaymentCard
       title={title}
       amount={occurrence.amount}
-      caption={formatLongDate(occurrenceDate, today, dateFormat)}
+      caption={formatLongDate(t, occurrenceDate, today, dateFormat)}
       status={status}
     >
       <View style={styles.actions}>
@@ -127,9 +137,9 @@ export function OccurrenceCard({
         {earlierPendingDate === null && (
           <View style={styles.secondaryActions}>
             {hasAccount && occurrenceDate !== today && (
-              <Button variant="secondary" label="Post Today" onPress={postToday} style={styles.button} />
+              <Button variant="secondary" label={t('Post Today')} onPress={postToday} style={styles.button} />
             )}
-            <Button variant="secondary" label="Skip" onPress={skipDate} style={styles.button} />
+            <Button variant="secondary" label={t('Skip')} onPress={skipDate} style={styles.button} />
           </View>
         )}
       </View>

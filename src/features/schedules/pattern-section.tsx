@@ -2,10 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { OptionPicker } from '../../components/pickers/option-picker';
 import { describeRecurrencePattern } from '../../core/foundation/dates/describe-recurrence';
 import { WEEKDAY_CODES, type Recurrence, type RecurrencePattern } from '../../core/foundation/dates/recurrence';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { IconButton } from '../../ui/controls/icon-button';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 
 const LAST_IN_MONTH = -1;
 const DAY_VALUES = [...Array.from({ length: 31 }, (_, index) => index + 1), LAST_IN_MONTH];
@@ -23,25 +25,27 @@ interface PatternSectionProps {
 
 /** The days of a monthly recurrence. Without any, it repeats on the day of its start. */
 export function PatternSection({ recurrence, onChange }: PatternSectionProps): ReactElement {
+  const t = useTranslator();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const patterns = recurrence.patterns ?? [];
-  const titles = patterns.map(describePattern);
+  const titles = patterns.map((pattern) => describePattern(t, pattern));
   const options = PATTERNS.map((pattern, index) => ({
     id: index,
-    title: describePattern(pattern),
-    section: pattern.type === 'day' ? 'Day of the Month' : 'Weekday',
-  })).filter(({ title }) => !titles.includes(title));
+    pattern,
+    title: describePattern(t, pattern),
+    section: pattern.type === 'day' ? t('Day of the Month') : t('Weekday'),
+  })).filter(({ pattern }) => !patterns.some(({ type, value }) => type === pattern.type && value === pattern.value));
 
   return (
     <>
-      <Section footer="Specific days, such as the 15th and the last Friday, replace the start date’s day.">
+      <Section footer={t('Specific days, such as the 15th and the last Friday, replace the start date’s day.')}>
         {titles.map((title, index) => (
           <ListRow
             key={index}
             title={title}
             accessory={
               <IconButton
-                label={`Remove ${title}`}
+                label={t('Remove {{name}}', { name: title })}
                 icon={ICONS.clear}
                 color="textSecondary"
                 onPress={() => onChange(patterns.filter((_, otherIndex) => otherIndex !== index))}
@@ -50,7 +54,7 @@ export function PatternSection({ recurrence, onChange }: PatternSectionProps): R
           />
         ))}
         <ListRow
-          title="Add a Specific Day"
+          title={t('Add a Specific Day')}
           titleColor="accent"
           icon={ICONS.add}
           accessory={null}
@@ -59,7 +63,7 @@ export function PatternSection({ recurrence, onChange }: PatternSectionProps): R
       </Section>
       {isPickerOpen && (
         <OptionPicker
-          title="Specific Day"
+          title={t('Specific Day')}
           options={options}
           onSelect={(index) => onChange([...patterns, ...PATTERNS.slice(index, index + 1)])}
           onClose={() => setIsPickerOpen(false)}
@@ -69,6 +73,6 @@ export function PatternSection({ recurrence, onChange }: PatternSectionProps): R
   );
 }
 
-function describePattern(pattern: RecurrencePattern): string {
-  return `The ${describeRecurrencePattern(pattern)}`;
+function describePattern(t: Translator, pattern: RecurrencePattern): string {
+  return t('The {{day}}', { day: describeRecurrencePattern(t, pattern) });
 }

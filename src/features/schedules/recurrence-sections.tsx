@@ -1,30 +1,34 @@
 import type { ReactElement } from 'react';
 import { ChoiceRow } from '../../components/pickers/choice-row';
 import { DateRow } from '../../components/pickers/date-row';
-import { formatShortDate } from '../../components/transactions/describe-due-date';
 import type { PickerOption } from '../../components/pickers/option-picker';
-import { findNextOccurrence } from '../../core/foundation/dates/occurrences';
-import type { Recurrence } from '../../core/foundation/dates/recurrence';
-import { formatCount } from '../../core/foundation/i18n/format-count';
+import { formatShortDate } from '../../components/transactions/describe-due-date';
 import type { ScheduleDates } from '../../core/domain/schedules/schedule';
 import { listDatesFrom } from '../../core/domain/schedules/schedule-dates';
 import { createRecurrence } from '../../core/domain/schedules/schedule-draft';
+import { findNextOccurrence } from '../../core/foundation/dates/occurrences';
+import type { Recurrence } from '../../core/foundation/dates/recurrence';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useToday } from '../../hooks/runtime/use-today';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
+import { type CountUnit, formatUnitCount } from './describe-schedule';
 import { PatternSection } from './pattern-section';
 
 type Frequency = Recurrence['frequency'] | 'once';
 
-const FREQUENCY_OPTIONS: PickerOption<Frequency>[] = [
-  { id: 'once', title: 'Never' },
-  { id: 'daily', title: 'Daily' },
-  { id: 'weekly', title: 'Weekly' },
-  { id: 'monthly', title: 'Monthly' },
-  { id: 'yearly', title: 'Yearly' },
-];
+function listFrequencyOptions(t: Translator): PickerOption<Frequency>[] {
+  return [
+    { id: 'once', title: t('Never') },
+    { id: 'daily', title: t('Daily') },
+    { id: 'weekly', title: t('Weekly') },
+    { id: 'monthly', title: t('Monthly') },
+    { id: 'yearly', title: t('Yearly') },
+  ];
+}
 
-const INTERVAL_RANGES = {
+const INTERVAL_RANGES: Record<Recurrence['frequency'], { unit: CountUnit; maxCount: number }> = {
   daily: { unit: 'day', maxCount: 365 },
   weekly: { unit: 'week', maxCount: 52 },
   monthly: { unit: 'month', maxCount: 36 },
@@ -35,17 +39,21 @@ const INTERVAL_RANGES = {
 const MAX_OCCURRENCE_COUNT = 480;
 const PREVIEW_DATE_COUNT = 3;
 
-const WEEKEND_OPTIONS: PickerOption<'before' | 'after' | null>[] = [
-  { id: null, title: 'Keep the date' },
-  { id: 'before', title: 'Move to Friday' },
-  { id: 'after', title: 'Move to Monday' },
-];
+function listWeekendOptions(t: Translator): PickerOption<'before' | 'after' | null>[] {
+  return [
+    { id: null, title: t('Keep the date') },
+    { id: 'before', title: t('Move to Friday') },
+    { id: 'after', title: t('Move to Monday') },
+  ];
+}
 
-const END_OPTIONS: PickerOption<NonNullable<Recurrence['endMode']>>[] = [
-  { id: 'never', title: 'Never' },
-  { id: 'on_date', title: 'On a date' },
-  { id: 'after_n_occurrences', title: 'After a number of times' },
-];
+function listEndOptions(t: Translator): PickerOption<NonNullable<Recurrence['endMode']>>[] {
+  return [
+    { id: 'never', title: t('Never') },
+    { id: 'on_date', title: t('On a date') },
+    { id: 'after_n_occurrences', title: t('After a number of times') },
+  ];
+}
 
 interface RecurrenceSectionsProps {
   dates: ScheduleDates;
@@ -53,6 +61,7 @@ interface RecurrenceSectionsProps {
 }
 
 export function RecurrenceSections({ dates, onChange }: RecurrenceSectionsProps): ReactElement {
+  const t = useTranslator();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
   const isRecurring = typeof dates !== 'string';
@@ -60,25 +69,27 @@ export function RecurrenceSections({ dates, onChange }: RecurrenceSectionsProps)
   const { start, frequency, endMode } = recurrence;
   const updateRecurrence = (fields: Partial<Recurrence>): void => onChange({ ...recurrence, ...fields });
   const nextDates = listDatesFrom(recurrence, findNextOccurrence(recurrence, today), PREVIEW_DATE_COUNT);
-  const nextDatesText = nextDates.map((date) => formatShortDate(date, today, dateFormat)).join(' · ') || 'none';
+  const nextDatesText = nextDates.map((date) => formatShortDate(t, date, today, dateFormat)).join(' · ');
+  const footer =
+    nextDates.length === 0 ? t('Dates from today: none') : t('Dates from today: {{dates}}', { dates: nextDatesText });
 
   return (
     <>
-      <Section footer={isRecurring ? `Dates from today: ${nextDatesText}` : undefined}>
+      <Section footer={isRecurring ? footer : undefined}>
         <DateRow
-          title={isRecurring ? 'Starts' : 'Date'}
+          title={isRecurring ? t('Starts') : t('Date')}
           date={start}
           onChange={(date) => onChange(isRecurring ? { ...recurrence, start: date } : date)}
         />
         <ChoiceRow
-          title="Repeats"
-          options={FREQUENCY_OPTIONS}
+          title={t('Repeats')}
+          options={listFrequencyOptions(t)}
           selectedId={isRecurring ? frequency : 'once'}
           onSelect={(id) => onChange(id === 'once' ? start : { ...recurrence, frequency: id })}
         />
         {isRecurring && (
           <CountRow
-            title="Every"
+            title={t('Every')}
             {...INTERVAL_RANGES[frequency]}
             count={recurrence.interval || 1}
             onChange={(interval) => updateRecurrence({ interval })}
@@ -86,30 +97,30 @@ export function RecurrenceSections({ dates, onChange }: RecurrenceSectionsProps)
         )}
         {isRecurring && (
           <ChoiceRow
-            title="On Weekends"
-            options={WEEKEND_OPTIONS}
+            title={t('On Weekends')}
+            options={listWeekendOptions(t)}
             selectedId={recurrence.skipWeekend ? (recurrence.weekendSolveMode ?? 'after') : null}
             onSelect={(mode) => updateRecurrence({ skipWeekend: mode !== null, weekendSolveMode: mode ?? 'after' })}
           />
         )}
         {isRecurring && (
           <ChoiceRow
-            title="Ends"
-            options={END_OPTIONS}
+            title={t('Ends')}
+            options={listEndOptions(t)}
             selectedId={endMode ?? 'never'}
             onSelect={(mode) => updateRecurrence({ ...getEndDefaults(recurrence), endMode: mode })}
           />
         )}
         {endMode === 'on_date' && (
           <DateRow
-            title="End Date"
+            title={t('End Date')}
             date={recurrence.endDate ?? start}
             onChange={(endDate) => updateRecurrence({ endDate })}
           />
         )}
         {endMode === 'after_n_occurrences' && (
           <CountRow
-            title="In Total"
+            title={t('In Total')}
             unit="time"
             maxCount={MAX_OCCURRENCE_COUNT}
             count={recurrence.endOccurrences || 1}
@@ -130,7 +141,7 @@ function getEndDefaults({ start, endDate, endOccurrences }: Recurrence): Partial
 
 interface CountRowProps {
   title: string;
-  unit: string;
+  unit: CountUnit;
   count: number;
   maxCount: number;
   onChange: (count: number) => void;
@@ -138,7 +149,8 @@ interface CountRowProps {
 
 /** A `count` above `maxCount`, which another client can store, stays an option. */
 function CountRow({ title, unit, count, maxCount, onChange }: CountRowProps): ReactElement {
+  const t = useTranslator();
   const counts = new Set([...Array.from({ length: maxCount }, (_, index) => index + 1), count]);
-  const options = [...counts].map((id) => ({ id, title: formatCount(id, unit) }));
+  const options = [...counts].map((id) => ({ id, title: formatUnitCount(t, id, unit) }));
   return <ChoiceRow title={title} options={options} selectedId={count} onSelect={onChange} />;
 }

@@ -1,46 +1,42 @@
 import { useState, type ReactElement } from 'react';
 import { ChoiceRow } from '../../components/pickers/choice-row';
 import { formatShortDate } from '../../components/transactions/describe-due-date';
+import { previewNextDate, saveScheduleEdits } from '../../core/domain/schedules/save-schedule';
+import { getScheduleAmountRange } from '../../core/domain/schedules/schedule';
+import { getSchedulePatch } from '../../core/domain/schedules/schedule-draft';
+import {
+  validateScheduleName,
+  validateScheduleDraft,
+  type ScheduleRejection,
+} from '../../core/domain/schedules/validate-schedule';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import type { DateFormat } from '../../core/foundation/dates/format-date';
-import { describeError } from '../../core/foundation/errors/describe-error';
-import {
-  findScheduleNameError,
-  findScheduleProblem,
-  type ScheduleProblem,
-} from '../../core/domain/schedules/find-schedule-problem';
-import { previewNextDate } from '../../core/domain/schedules/save-schedule';
-import { getScheduleAmountRange } from '../../core/domain/schedules/schedule';
+import { describeErrorCode } from '../../core/foundation/errors/describe-error';
+import type { Translator, LazyText } from '../../core/foundation/i18n/translator';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
-import { useFormSubmission } from '../../hooks/input/use-form-submission';
+import { useForm } from '../../hooks/input/use-form';
 import { useToday } from '../../hooks/runtime/use-today';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
+import { TextField } from '../../ui/controls/text-field';
 import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { SwitchRow } from '../../ui/lists/switch-row';
-import { TextField } from '../../ui/controls/text-field';
+import { useTranslator } from '../../ui/use-translator';
 import { toAmountCondition } from './amount-form';
 import { AmountSection } from './amount-section';
 import { listUpcomingLengthOptions } from './describe-schedule';
 import { MissingSchedule } from './missing-schedule';
 import { RecurrenceSections } from './recurrence-sections';
-import {
-  getChangedFields,
-  loadScheduleForm,
-  saveScheduleForm,
-  toDraft,
-  type ScheduleForm,
-  type ScheduleSource,
-} from './schedule-form';
+import { loadScheduleForm, toDraft, type ScheduleForm, type ScheduleSource } from './schedule-form';
 import { TransactionSection } from './transaction-section';
 
-const PROBLEM_MESSAGES: Record<ScheduleProblem, string> = {
-  startsTooEarly: 'Choose a date in 1995 or later.',
-  neverOccurs: 'No date fits. Check the start, the days and the end.',
-  needsAccount: 'Automatic posting needs an account.',
-  transferToSameAccount: 'A transfer needs two different accounts.',
+const REJECTION_TEXTS: Record<ScheduleRejection, LazyText> = {
+  startsTooEarly: (t) => t('Choose a date in 1995 or later.'),
+  neverOccurs: (t) => t('No date fits. Check the start, the days and the end.'),
+  needsAccount: (t) => t('Automatic posting needs an account.'),
+  transferToSameAccount: (t) => t('A transfer needs two different accounts.'),
 };
 
 export function ScheduleEditorScreen({ source }: { source: ScheduleSource }): ReactElement {
@@ -50,26 +46,33 @@ export function ScheduleEditorScreen({ source }: { source: ScheduleSource }): Re
 }
 
 function ScheduleEditor({ source, initialForm }: { source: ScheduleSource; initialForm: ScheduleForm }): ReactElement {
-  const runCommand = useUndoableCommand();
+  const t = useTranslator();
+  const { runUndoableCommand } = useBudgetCommands();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
   const [form, setForm] = useState(initialForm);
   const [isSaved, setIsSaved] = useState(false);
-  const submitForm = useFormSubmission(JSON.stringify(form) !== JSON.stringify(initialForm));
-  const nameError = useBudgetQuery(findScheduleNameError, form.name, source.scheduleId);
-  const problem = useBudgetQuery(findScheduleProblem, toDraft(form), today);
-  const { accountId, dateCondition } = getChangedFields(toDraft(initialForm), toDraft(form));
+  const { submitForm } = useForm(JSON.stringify(form) !== JSON.stringify(initialForm));
+  const nameValidation = useBudgetQuery(validateScheduleName, form.name, source.scheduleId);
+  const draftValidation = useBudgetQuery(validateScheduleDraft, toDraft(form), today);
+  const { accountId, dateCondition } = getSchedulePatch(toDraft(initialForm), toDraft(form));
   const nextDate = useBudgetQuery(previewNextDate, source.scheduleId ?? '', { accountId, dateCondition }, today);
   const nextDateText =
-    nextDate === null ? undefined : describeNextDate(nextDate, form.postsTransaction, today, dateFormat);
-  const hint = nameError === null ? describeMissingInput(form) : 'Change the name';
+    nextDate === null ? undefined : describeNextDate(t, nextDate, form.postsTransaction, today, dateFormat);
+  const hint = nameValidation.isOk ? describeMissingInput(t, form) : t('Change the name');
   const updateForm = (fields: Partial<ScheduleForm>): void => setForm({ ...form, ...fields });
 
   function saveAndClose(): void {
-    const description = source.scheduleId === null ? 'Added schedule' : 'Edited schedule';
-    if (
-      submitForm(() => runCommand(description, (change) => saveScheduleForm(change, source, { initialForm, form })))
-    ) {
+    const { scheduleId, transactionId } = source;
+    const type = scheduleId === null ? 'addSchedule' : 'editSchedule';
+    const edits = {
+      scheduleId,
+      transactionId,
+      initialDraft: toDraft(initialForm),
+      draft: toDraft(form),
+      newPayeeName: form.newPayeeName,
+    };
+    if (submitForm(() => runUndoableCommand({ type }, (change) => saveScheduleEdits(change, edits)))) {
       setIsSaved(true);
     }
   }
@@ -78,10 +81,10 @@ function ScheduleEditor({ source, initialForm }: { source: ScheduleSource; initi
     <>
       <ScrollScreen>
         <TextField
-          label="Name"
-          placeholder="Optional"
+          label={t('Name')}
+          placeholder={t('Optional')}
           value={form.name}
-          error={nameError && !isSaved ? describeError(nameError) : null}
+          error={nameValidation.isOk || isSaved ? null : describeErrorCode(t, nameValidation.rejection)}
           returnKeyType="done"
           onChangeText={(name) => updateForm({ name })}
         />
@@ -93,14 +96,17 @@ function ScheduleEditor({ source, initialForm }: { source: ScheduleSource; initi
         />
         <Section>
           <SwitchRow
-            title="Post Automatically"
-            subtitle="Adds the transaction at the first sync on or after each date."
+            title={t('Post Automatically')}
+            subtitle={t('Adds the transaction at the first sync on or after each date.')}
             value={form.postsTransaction}
             onValueChange={(postsTransaction) => updateForm({ postsTransaction })}
           />
           <ChoiceRow
-            title="Upcoming Length"
-            options={[{ id: null, title: 'Default' }, ...listUpcomingLengthOptions(initialForm.customUpcomingLength)]}
+            title={t('Upcoming Length')}
+            options={[
+              { id: null, title: t('Default') },
+              ...listUpcomingLengthOptions(t, initialForm.customUpcomingLength),
+            ]}
             selectedId={form.customUpcomingLength}
             onSelect={(customUpcomingLength) => updateForm({ customUpcomingLength })}
           />
@@ -108,31 +114,32 @@ function ScheduleEditor({ source, initialForm }: { source: ScheduleSource; initi
       </ScrollScreen>
       <SavePanel
         hint={isSaved ? undefined : (hint ?? nextDateText)}
-        errorMessage={problem === null ? undefined : PROBLEM_MESSAGES[problem]}
-        isDisabled={isSaved || problem !== null || hint !== undefined}
+        errorMessage={draftValidation.isOk ? undefined : REJECTION_TEXTS[draftValidation.rejection](t)}
+        isDisabled={isSaved || !draftValidation.isOk || hint !== undefined}
         onSave={saveAndClose}
       />
     </>
   );
 }
 
-function describeMissingInput(form: ScheduleForm): string | undefined {
+function describeMissingInput(t: Translator, form: ScheduleForm): string | undefined {
   if (form.name.trim() === '' && form.payeeId === null && form.newPayeeName === null) {
-    return 'Enter a name or choose a payee';
+    return t('Enter a name or choose a payee');
   }
   const { min, max } = getScheduleAmountRange(toAmountCondition(form.amount));
   const hasAmount = min + max !== 0 || form.hasRuleAmount;
-  return form.postsTransaction && !hasAmount ? 'Enter an amount to post automatically' : undefined;
+  return form.postsTransaction && !hasAmount ? t('Enter an amount to post automatically') : undefined;
 }
 
 function describeNextDate(
+  t: Translator,
   nextDate: CalendarDate,
   isAutomatic: boolean,
   today: CalendarDate,
   dateFormat: DateFormat,
 ): string {
-  const dateText = formatShortDate(nextDate, today, dateFormat);
+  const date = formatShortDate(t, nextDate, today, dateFormat);
   return isAutomatic && nextDate < today
-    ? `Every date since ${dateText} is due for automatic posting`
-    : `Next date: ${dateText}`;
+    ? t('Every date since {{date}} is due for automatic posting', { date })
+    : t('Next date: {{date}}', { date });
 }

@@ -1,15 +1,6 @@
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
-import type { Change } from '../../core/storage/changes/change';
-import type { Database } from '../../core/storage/database/database';
-import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
-import { findOrCreatePayee } from '../../core/domain/payees/create-payee';
 import { listSplitIndexes } from '../../core/domain/rules/edit-actions';
 import { listSchedules } from '../../core/domain/schedules/list-schedules';
-import {
-  createSchedule,
-  createScheduleFromTransaction,
-  updateSchedule,
-} from '../../core/domain/schedules/save-schedule';
 import {
   createEmptyDraft,
   suggestScheduleDraft,
@@ -18,6 +9,8 @@ import {
 } from '../../core/domain/schedules/schedule-draft';
 import { hasAmountAction } from '../../core/domain/schedules/schedule-rule';
 import { findTransaction } from '../../core/domain/transactions/transaction-queries';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import type { Database } from '../../core/storage/database/database';
 import { toAmountCondition, toAmountForm, type AmountForm } from './amount-form';
 
 /** With neither id, the editor creates a schedule that starts on `startDate`. */
@@ -60,36 +53,10 @@ export function loadScheduleForm(
   return toForm(createEmptyDraft(account?.id ?? null, startDate), false);
 }
 
-export function saveScheduleForm(
-  change: Change,
-  { scheduleId, transactionId }: ScheduleSource,
-  { initialForm, form }: { initialForm: ScheduleForm; form: ScheduleForm },
-): void {
-  const payeeId = form.newPayeeName === null ? form.payeeId : findOrCreatePayee(change, form.newPayeeName);
-  const draft = toDraft({ ...form, payeeId });
-  if (scheduleId !== null) {
-    updateSchedule(change, scheduleId, getChangedFields(toDraft(initialForm), draft));
-  } else if (transactionId !== null) {
-    createScheduleFromTransaction(change, transactionId, draft);
-  } else {
-    createSchedule(change, draft);
-  }
-}
-
 export function toDraft({ amount, newPayeeName, isSplit, hasRuleAmount, ...fields }: ScheduleForm): ScheduleDraft {
   return { ...fields, amountCondition: toAmountCondition(amount) };
 }
 
 function toForm({ amountCondition, ...fields }: ScheduleDraft, isSplit: boolean, hasRuleAmount = false): ScheduleForm {
   return { ...fields, amount: toAmountForm(amountCondition), newPayeeName: null, isSplit, hasRuleAmount };
-}
-
-/** Saving only these keeps an edit that a sync made to another field while the editor was open. */
-export function getChangedFields(initialDraft: ScheduleDraft, draft: ScheduleDraft): Partial<ScheduleDraft> {
-  const initialValues = new Map(Object.entries(initialDraft));
-  return Object.fromEntries(
-    Object.entries(draft).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialValues.get(field)),
-    ),
-  );
 }

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { MenuButton } from '../../components/pickers/menu-button';
 import { PaymentRow } from '../../components/transactions/payment-row';
 import { getDisplayNames, type DisplayNames } from '../../core/domain/accounts/get-display-names';
-import { foldText } from '../../core/foundation/text/fold-text';
-import { listBlockedScheduleIds } from '../../core/domain/schedules/find-posting-problem';
+import { listBlockedScheduleIds } from '../../core/domain/schedules/find-block-reason';
 import {
   isActiveSchedule,
   listScheduleStates,
@@ -13,31 +12,35 @@ import {
   type ScheduleStatus,
 } from '../../core/domain/schedules/list-schedule-states';
 import { getUpcomingLength, setUpcomingLength } from '../../core/domain/schedules/upcoming-length';
+import type { Translator, LazyText } from '../../core/foundation/i18n/translator';
+import { foldText } from '../../core/foundation/text/fold-text';
+import { formatScheduleTitle } from '../../core/storage/changes/titles/rule-titles';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useSyncRefresh } from '../../hooks/domain/use-sync-refresh';
 import { useToday } from '../../hooks/runtime/use-today';
-import { useUndoableCommand } from '../../hooks/data/use-undoable-command';
-import { EmptyState } from '../../ui/feedback/empty-state';
 import { IconButton } from '../../ui/controls/icon-button';
+import { SearchField } from '../../ui/controls/search-field';
 import { ICONS } from '../../ui/elements/icons';
 import { ListHeading } from '../../ui/elements/list-heading';
-import { SearchField } from '../../ui/controls/search-field';
 import { Separator } from '../../ui/elements/separator';
+import { EmptyState } from '../../ui/feedback/empty-state';
 import { VirtualList } from '../../ui/lists/virtual-list';
+import { useTranslator } from '../../ui/use-translator';
 import { describeDates, describeScheduleState, listUpcomingLengthOptions } from './describe-schedule';
 
 /** In display order. */
-const HEADINGS_BY_STATUS: Record<ScheduleStatus, string> = {
-  missed: 'Due',
-  due: 'Due',
-  upcoming: 'Upcoming',
-  scheduled: 'Later',
-  paid: 'Paid',
-  completed: 'Ended',
-};
+const SECTIONS: { title: LazyText; statuses: ScheduleStatus[] }[] = [
+  { title: (t) => t('Due'), statuses: ['missed', 'due'] },
+  { title: (t) => t('Upcoming'), statuses: ['upcoming'] },
+  { title: (t) => t('Later'), statuses: ['scheduled'] },
+  { title: (t) => t('Paid'), statuses: ['paid'] },
+  { title: (t) => t('Ended'), statuses: ['completed'] },
+];
 
 export function ScheduleListScreen(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const today = useToday();
   const refreshProps = useSyncRefresh();
@@ -46,49 +49,53 @@ export function ScheduleListScreen(): ReactElement {
   const blockedIds = useBudgetQuery(listBlockedScheduleIds, today);
   const names = useBudgetQuery(getDisplayNames);
   const [searchText, setSearchText] = useState('');
-  const matches = schedules.filter((schedule) => matchesSearch(schedule, searchText, names));
-  const rows = [...new Set(Object.values(HEADINGS_BY_STATUS))].flatMap((heading) =>
-    matches.filter((schedule) => getHeading(schedule) === heading).map((schedule) => ({ heading, schedule })),
+  const matches = schedules.filter((schedule) => matchesSearch(t, schedule, searchText, names));
+  const rows = SECTIONS.flatMap((section) =>
+    matches
+      .filter((schedule) => section.statuses.includes(getListedStatus(schedule)))
+      .map((schedule) => ({ section, schedule })),
   );
   const addSchedule = (): void => router.navigate('/edit-schedule');
   const emptyState =
     schedules.length === 0 ? (
       <EmptyState
-        title="No schedules yet"
-        message="Add your bills and income to see what’s coming, and when."
-        action={{ label: 'Create a Schedule', onPress: addSchedule }}
+        title={t('No schedules yet')}
+        message={t('Add your bills and income to see what’s coming, and when.')}
+        action={{ label: t('Create a Schedule'), onPress: addSchedule }}
       />
     ) : (
-      <EmptyState title={`No schedule matches “${searchText.trim()}”`} />
+      <EmptyState title={t('No schedule matches “{{text}}”', { text: searchText.trim() })} />
     );
 
   function describeTerms({ id, dateCondition, postsTransaction }: ScheduleState): string {
     if (blockedIds.includes(id)) {
-      return 'Can’t post automatically';
+      return t('Can’t post automatically');
     }
-    const datesText = describeDates(dateCondition.value, dateFormat);
-    return postsTransaction ? `${datesText} · Automatic` : datesText;
+    const datesText = describeDates(t, dateCondition.value, dateFormat);
+    return postsTransaction ? `${datesText} · ${t('Automatic')}` : datesText;
   }
 
   return (
     <>
-      <Stack.Screen options={{ title: 'Schedules', headerRight: () => <HeaderButtons onAdd={addSchedule} /> }} />
-      {schedules.length > 0 && <SearchField label="Search schedules" value={searchText} onChangeText={setSearchText} />}
+      <Stack.Screen options={{ title: t('Schedules'), headerRight: () => <HeaderButtons onAdd={addSchedule} /> }} />
+      {schedules.length > 0 && (
+        <SearchField label={t('Search schedules')} value={searchText} onChangeText={setSearchText} />
+      )}
       <VirtualList
         {...refreshProps}
         data={rows}
         keyExtractor={({ schedule }) => schedule.id}
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={emptyState}
-        renderItem={({ item: { heading, schedule }, index }) => (
+        renderItem={({ item: { section, schedule }, index }) => (
           <>
-            {heading === rows[index - 1]?.heading ? <Separator /> : <ListHeading title={heading} />}
+            {section === rows[index - 1]?.section ? <Separator /> : <ListHeading title={section.title(t)} />}
             <PaymentRow
-              title={schedule.title}
+              title={formatScheduleTitle(t, schedule.title)}
               subtitle={describeTerms(schedule)}
               amount={schedule.amount}
               isEstimate={schedule.amountCondition.op !== 'is'}
-              status={describeScheduleState(schedule, today, dateFormat)}
+              status={describeScheduleState(t, schedule, today, dateFormat)}
               onPress={() => router.navigate({ pathname: '/schedule', params: { scheduleId: schedule.id } })}
             />
           </>
@@ -99,27 +106,39 @@ export function ScheduleListScreen(): ReactElement {
 }
 
 function HeaderButtons({ onAdd }: { onAdd: () => void }): ReactElement {
-  const runCommand = useUndoableCommand();
+  const t = useTranslator();
+  const { runUndoableCommand } = useBudgetCommands();
   const upcomingLength = useBudgetQuery(getUpcomingLength);
-  const lengthActions = listUpcomingLengthOptions(upcomingLength).map(({ id, title }) => ({
+  const lengthActions = listUpcomingLengthOptions(t, upcomingLength).map(({ id, title }) => ({
     title,
     isChecked: id === upcomingLength,
-    onSelect: () => runCommand('Changed the upcoming length', (change) => setUpcomingLength(change, id)),
+    onSelect: () => runUndoableCommand({ type: 'setUpcomingLength' }, (change) => setUpcomingLength(change, id)),
   }));
   return (
     <View style={{ flexDirection: 'row' }}>
-      <IconButton label="Add Schedule" icon={ICONS.add} onPress={onAdd} />
-      <MenuButton label="Schedule options" sections={[[{ title: 'Upcoming Length', sections: [lengthActions] }]]} />
+      <IconButton label={t('Add Schedule')} icon={ICONS.add} onPress={onAdd} />
+      <MenuButton
+        label={t('Schedule options')}
+        sections={[[{ title: t('Upcoming Length'), sections: [lengthActions] }]]}
+      />
     </View>
   );
 }
 
-function getHeading(schedule: ScheduleState): string {
-  return HEADINGS_BY_STATUS[isActiveSchedule(schedule) ? schedule.status : 'completed'];
+/** Returns the status that selects the section of `schedule`. That of a closed account is listed as completed. */
+function getListedStatus(schedule: ScheduleState): ScheduleStatus {
+  return isActiveSchedule(schedule) ? schedule.status : 'completed';
 }
 
-function matchesSearch({ title, payeeId, accountId }: ScheduleState, searchText: string, names: DisplayNames): boolean {
-  const text = foldText([title, names.payees[payeeId ?? '']?.name, names.accounts[accountId ?? '']?.name].join(' '));
+function matchesSearch(
+  t: Translator,
+  { title, payeeId, accountId }: ScheduleState,
+  searchText: string,
+  names: DisplayNames,
+): boolean {
+  const text = foldText(
+    [formatScheduleTitle(t, title), names.payees[payeeId ?? '']?.name, names.accounts[accountId ?? '']?.name].join(' '),
+  );
   return foldText(searchText)
     .split(/\s+/)
     .every((term) => text.includes(term));

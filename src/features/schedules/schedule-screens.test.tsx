@@ -2,13 +2,6 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { renderRouter } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { FakeNotificationScheduler } from '../../../dev/fakes/fake-notification-scheduler';
-import { NotificationTapHandler } from '../../components/app-shell/notification-tap-handler';
-import { listDueItems } from '../../core/integrations/notifications/list-due-items';
-import { REMINDER_DAYS } from '../../core/integrations/notifications/reminder-settings';
-import { listSchedules } from '../../core/domain/schedules/list-schedules';
-import { completeSchedule, updateSchedule } from '../../core/domain/schedules/save-schedule';
-import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
-import { ServicesContext } from '../../hooks/runtime/use-services';
 import {
   getTransferPayeeId,
   insertAccount,
@@ -26,6 +19,14 @@ import {
   readSchedule,
 } from '../../../test/support/schedule-builders';
 import { createTestBudget, runCommand, TEST_TODAY } from '../../../test/support/test-budget';
+import { t } from '../../../test/support/test-translator';
+import { NotificationTapHandler } from '../../components/app-shell/notification-tap-handler';
+import { listSchedules } from '../../core/domain/schedules/list-schedules';
+import { completeSchedule, updateSchedule } from '../../core/domain/schedules/save-schedule';
+import { listDueItems } from '../../core/integrations/notifications/list-due-items';
+import { REMINDER_DAYS } from '../../core/integrations/notifications/reminder-settings';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
+import { ServicesContext } from '../../hooks/runtime/use-services';
 
 let budget, checkingId;
 beforeEach(() => {

@@ -8,6 +8,7 @@ import { getCategorySide } from '../../core/domain/transactions/category-side';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
+import { useTranslator } from '../../ui/use-translator';
 import type { ScheduleForm } from './schedule-form';
 
 interface TransactionSectionProps {
@@ -17,33 +18,34 @@ interface TransactionSectionProps {
 
 /** The payee, category and account of the transactions that a schedule posts. */
 export function TransactionSection({ form, onChange }: TransactionSectionProps): ReactElement {
+  const t = useTranslator();
   const { accountId, payeeId, newPayeeName, categoryId, isSplit } = form;
   const names = useBudgetQuery(getDisplayNames);
   const categorySide = useBudgetQuery(getCategorySide, accountId ?? '', payeeId);
   const [openPicker, setOpenPicker] = useState<'payee' | 'category' | 'account' | null>(null);
   const closePicker = (): void => setOpenPicker(null);
   const amount = form.amount.direction === 'outflow' ? -1 : 1;
-  const labels = getTransactionLabels({ accountId: accountId ?? '', payeeId, categoryId, amount }, names);
+  const labels = getTransactionLabels(t, { accountId: accountId ?? '', payeeId, categoryId, amount }, names);
 
   return (
     <>
-      <Section footer={isSplit ? 'To change the split, choose Edit as Rule in the schedule’s menu.' : undefined}>
+      <Section footer={isSplit ? t('To change the split, choose Edit as Rule in the schedule’s menu.') : undefined}>
         <ListRow
-          title="Payee"
-          value={payeeId === null ? (newPayeeName ?? 'None') : labels.payee}
+          title={t('Payee')}
+          value={payeeId === null ? (newPayeeName ?? t('None')) : labels.payee}
           onPress={() => setOpenPicker('payee')}
         />
-        {isSplit && <ListRow title="Category" value="Split" />}
+        {isSplit && <ListRow title={t('Category')} value="Split" />}
         {!isSplit && (accountId === null || categorySide !== 'none') && (
           <ListRow
-            title="Category"
-            value={names.categories[categoryId ?? '']?.name ?? 'None'}
+            title={t('Category')}
+            value={names.categories[categoryId ?? '']?.name ?? t('None')}
             onPress={() => setOpenPicker('category')}
           />
         )}
         <ListRow
-          title="Account"
-          value={accountId === null ? 'None' : labels.account}
+          title={t('Account')}
+          value={accountId === null ? t('None') : labels.account}
           onPress={() => setOpenPicker('account')}
         />
       </Section>
@@ -60,7 +62,7 @@ export function TransactionSection({ form, onChange }: TransactionSectionProps):
       {openPicker === 'category' && (
         <CategoryPicker
           selectedId={categoryId}
-          noCategoryTitle="None"
+          noCategoryTitle={t('None')}
           onSelect={(id) => onChange({ categoryId: id })}
           onClose={closePicker}
         />

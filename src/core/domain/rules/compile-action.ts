@@ -71,10 +71,10 @@ function compileTemplateAction(field: RuleField, source: string): RunAction {
   return (transaction, context) => {
     renderTemplate ??= compileTemplate(source);
     const output = renderTemplate(getTemplateVariables(transaction, context));
-    if (output.status !== 'rendered') {
+    if (!output.isOk) {
       return null;
     }
-    const value = parseOutput(output.text, RULE_FIELDS[field].type, context.lookups.minorUnit);
+    const value = parseOutput(output.value, RULE_FIELDS[field].type, context.lookups.minorUnit);
     return getFieldChanges(field, value, context.lookups);
   };
 }

@@ -1,6 +1,5 @@
 import { compileActions, type RunActions } from './compile-actions';
 import { compileCondition, type ConditionTest } from './compile-condition';
-import { compileTextTest } from './compile-text-test';
 import type { Rule, RuleCondition, RuleDraft } from './rule';
 
 const INDEXED_OPERATORS = ['is', 'isNot', 'oneOf', 'notOneOf'];
@@ -9,40 +8,22 @@ export type RuleConditions = Pick<RuleDraft, 'conditions' | 'conditionsOp'>;
 
 export interface CompiledRule {
   id: string;
-  /** The rule's index in the order of execution. */
-  rank: number;
+
   /** Tests the transaction as it was before any rule ran. Null when the rule is a candidate for every transaction. */
   isCandidate: ConditionTest | null;
-  /** The only payee that the conditions can match, if there is one. */
-  requiredPayeeId: string | null;
-  /** The conditions cannot match a transaction without an imported payee. */
-  requiresImportedPayee: boolean;
+
   isMatch: ConditionTest;
   runActions: RunActions;
 }
 
 /** Returns null when any condition or action is invalid. */
-export function compileRule(rule: Rule, rank: number): CompiledRule | null {
+export function compileRule(rule: Rule): CompiledRule | null {
   const isMatch = compileConditions(rule);
   const runActions = compileActions(rule.actions);
   if (isMatch === null || runActions === null) {
     return null;
   }
-  return {
-    id: rule.id,
-    rank,
-    isCandidate: compileCandidateTest(rule.conditions),
-    requiredPayeeId: findRequiredPayeeId(rule),
-    requiresImportedPayee: requiresImportedPayee(rule),
-    isMatch,
-    runActions,
-  };
-}
-
-function requiresImportedPayee({ conditions, conditionsOp }: RuleConditions): boolean {
-  const failsWhenEmpty = (condition: RuleCondition): boolean =>
-    condition.field === 'imported_payee' && compileTextTest(condition)?.('') === false;
-  return conditionsOp === 'and' ? conditions.some(failsWhenEmpty) : conditions.every(failsWhenEmpty);
+  return { id: rule.id, isCandidate: compileCandidateTest(rule.conditions), isMatch, runActions };
 }
 
 export function findRequiredPayeeId({ conditions, conditionsOp }: RuleConditions): string | null {

@@ -1,4 +1,4 @@
-import type * as Handlebars from 'handlebars';
+import { type Result, createRejection, createSuccess } from '../../foundation/errors/result';
 import {
   createStepLimit,
   MAX_ACTION_TEXT_LENGTH,
@@ -7,6 +7,8 @@ import {
   type ReserveSteps,
 } from './step-limit';
 import { createTemplateHelpers } from './template-helpers';
+
+import type * as Handlebars from 'handlebars';
 
 /** The cost of one character of a helper's arguments, which a helper may parse in JavaScript. */
 const STEPS_PER_ARGUMENT_CHARACTER = 100;
@@ -17,14 +19,14 @@ const MAX_TOKEN_COUNT = 800;
 export type TemplateVariables = Record<string, unknown>;
 
 /** A template is `invalid` when it has a syntax error or when a helper rejects its arguments. */
-type TemplateOutput = { status: 'rendered'; text: string } | { status: 'invalid' | 'tooComplex' };
+type TemplateOutput = Result<string, 'invalid' | 'tooComplex'>;
 
 export type RenderTemplate = (variables: TemplateVariables) => TemplateOutput;
 
 /** Compiles `source`. Like Actual, this validates it by rendering it without variables. */
 export function compileTemplate(source: string): RenderTemplate {
   if (source.length > MAX_SOURCE_LENGTH || (source.match(/\w+|\S/g) ?? []).length > MAX_TOKEN_COUNT) {
-    return () => ({ status: 'tooComplex' });
+    return () => createRejection('tooComplex');
   }
   let reserveSteps: ReserveSteps;
   // Handlebars parses the source on the first render, so that is where a syntax error is thrown.
@@ -35,13 +37,13 @@ export function compileTemplate(source: string): RenderTemplate {
     reserveSteps = createStepLimit();
     try {
       const text = template(variables);
-      return text.length > MAX_ACTION_TEXT_LENGTH ? { status: 'tooComplex' } : { status: 'rendered', text };
+      return text.length > MAX_ACTION_TEXT_LENGTH ? createRejection('tooComplex') : createSuccess(text);
     } catch (error) {
-      return { status: error instanceof StepLimitError ? 'tooComplex' : 'invalid' };
+      return createRejection(error instanceof StepLimitError ? 'tooComplex' : 'invalid');
     }
   };
   const validationOutput = renderTemplate({});
-  return validationOutput.status === 'rendered' ? renderTemplate : () => validationOutput;
+  return validationOutput.isOk ? renderTemplate : () => validationOutput;
 }
 
 function createHandlebars(reserveSteps: ReserveSteps): typeof Handlebars {

@@ -1,8 +1,7 @@
 import { insertPayee } from '../../../../test/support/builders';
 import { createSetAction, insertRule, insertScheduleRows, runRules } from '../../../../test/support/rule-builders';
 import { createTestBudget, mergeBudgets, runCommand } from '../../../../test/support/test-budget';
-import { deleteRule } from './delete-rule';
-import { updateRule } from './save-rule';
+import { deleteRule, updateRule } from './save-rule';
 
 let budget;
 beforeEach(() => {

@@ -1,19 +1,20 @@
-import type { Database } from '../../storage/database/database';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
-import { compileRule } from './compile-rule';
+import type { Database } from '../../storage/database/database';
+import { markActionSkipped } from './compile-actions';
+import { compileRule, type CompiledRule } from './compile-rule';
 import { toConditionInput } from './condition-input';
-import { createRuleSelector, type SelectRules } from './create-rule-selector';
 import { rankRules } from './rank-rules';
-import type { Rule } from './rule';
 import type { RuleLookups } from './rule-lookups';
 import { listRules, listScheduleLinks } from './rule-queries';
 import type { RuleTransaction } from './rule-transaction';
 
-interface SelectorCache {
-  entry?: { rules: readonly Rule[]; linksJson: string; selectRules: SelectRules };
-}
-
-const createSelectorCache = (): SelectorCache => ({});
+/** Runs instead of a schedule's own rule when that has a condition or an action that this app cannot compile. */
+const INVALID_RULE_SUBSTITUTE: CompiledRule = {
+  id: '',
+  isCandidate: null,
+  isMatch: () => true,
+  runActions: markActionSkipped,
+};
 
 /** Returns a function that runs the budget's valid rules, except `excludedRuleIds`, on one transaction. It writes nothing. */
 export function createRuleEngine(
@@ -22,7 +23,23 @@ export function createRuleEngine(
   today: CalendarDate,
   excludedRuleIds: ReadonlySet<string>,
 ): (transaction: RuleTransaction) => RuleTransaction {
-  const selectRules = getRuleSelector(database);
+  const rules = rankRules(listRules(database)).flatMap((rule) => compileRule(rule) ?? []);
+  const links = listScheduleLinks(database);
+  const linksByRuleId = new Map(links.map((link) => [link.ruleId, link]));
+  const activeRules = rules.filter(({ id }) => !linksByRuleId.get(id)?.isCompleted);
+
+  /** Returns the rules for a transaction of `scheduleId`: its own rule always matches, and no other schedule's runs. */
+  function listApplicableRules(scheduleId: string | null): CompiledRule[] {
+    const scheduleRuleId = links.find((link) => link.scheduleId === scheduleId)?.ruleId;
+    if (scheduleRuleId === undefined) {
+      return activeRules;
+    }
+    const applicableRules = rules
+      .filter(({ id }) => id === scheduleRuleId || !linksByRuleId.has(id))
+      .map((rule) => (rule.id === scheduleRuleId ? { ...rule, isMatch: () => true } : rule));
+    const isScheduleRuleValid = applicableRules.some(({ id }) => id === scheduleRuleId);
+    return isScheduleRuleValid ? applicableRules : [INVALID_RULE_SUBSTITUTE, ...applicableRules];
+  }
 
   return (original) => {
     const context = { database, lookups, today, original };
@@ -30,35 +47,12 @@ export function createRuleEngine(
     let transaction = original;
     let input = originalInput;
 
-    function runRulesFrom(firstRank: number): RuleTransaction {
-      const { payee, imported_payee: importedPayee } = input;
-      for (const rule of selectRules(original.scheduleId, input)) {
-        const isMatch = rule.rank >= firstRank && rule.isMatch(input) && (rule.isCandidate?.(originalInput) ?? true);
-        if (isMatch && !excludedRuleIds.has(rule.id)) {
-          transaction = rule.runActions(transaction, context);
-          input = toConditionInput(transaction, lookups, original.accountId);
-          // The selection depends on these two fields, so the remaining rules are selected again.
-          if (input.payee !== payee || input.imported_payee !== importedPayee) {
-            return runRulesFrom(rule.rank + 1);
-          }
-        }
+    for (const rule of listApplicableRules(original.scheduleId)) {
+      if (rule.isMatch(input) && (rule.isCandidate?.(originalInput) ?? true) && !excludedRuleIds.has(rule.id)) {
+        transaction = rule.runActions(transaction, context);
+        input = toConditionInput(transaction, lookups, original.accountId);
       }
-      return transaction;
     }
-
-    return runRulesFrom(0);
+    return transaction;
   };
-}
-
-/** Compiles the rules again only after a rule or a schedule has changed. */
-function getRuleSelector(database: Database): SelectRules {
-  const rules = listRules(database);
-  const links = listScheduleLinks(database);
-  const linksJson = JSON.stringify(links);
-  const cache = database.getCache(createSelectorCache);
-  if (cache.entry?.rules !== rules || cache.entry.linksJson !== linksJson) {
-    const compiledRules = rankRules(rules).flatMap((rule, rank) => compileRule(rule, rank) ?? []);
-    cache.entry = { rules, linksJson, selectRules: createRuleSelector(compiledRules, links) };
-  }
-  return cache.entry.selectRules;
 }

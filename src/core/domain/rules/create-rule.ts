@@ -1,6 +1,5 @@
 import type { Change } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
-import type { RuleConditions } from './compile-rule';
 import { addAction } from './edit-actions';
 import { getSplitIndex, type Rule, type RuleAction, type RuleCondition, type RuleDraft } from './rule';
 import { isScheduleRule, listRules } from './rule-queries';
@@ -30,6 +29,14 @@ export function createRule(change: Change, draft: RuleDraft): void {
       updateRule(change, rule.id, { actions });
     }
   });
+}
+
+/** Saves the new rule `draft`, and the rule for `renaming` when that is given. */
+export function createRuleWithRenaming(change: Change, draft: RuleDraft, renaming?: PayeeRenaming): void {
+  if (renaming !== undefined) {
+    createRenamingRule(change, renaming);
+  }
+  createRule(change, draft);
 }
 
 /** Saves the Pre rule "imported payee is … → set payee", so that the rules of that payee also apply to its imports. */
@@ -66,7 +73,7 @@ function listEquivalentRules(database: Database, draft: RuleDraft): Rule[] {
 }
 
 /** Returns a key that ignores the order of the conditions and letter case, as matching does. */
-function getConditionsKey({ conditions, conditionsOp }: RuleConditions): string {
+function getConditionsKey({ conditions, conditionsOp }: RuleDraft): string {
   const getKey = ({ field, op, value, options }: RuleCondition): string =>
     JSON.stringify([field, op, value, Boolean(options?.inflow), Boolean(options?.outflow)]).toLowerCase();
   return conditions.map(getKey).sort().join(conditionsOp);

@@ -93,15 +93,17 @@ function isPayeeCategoryRule({ stage, conditions, actions }: Rule): boolean {
 
 function saveCategoryRule(change: Change, rules: readonly Rule[], payeeId: string, categoryId: string): void {
   // Two devices may each have created a rule for this payee, so all of them are updated.
-  const ownRules = rules.filter(({ conditions: [condition] }) => condition?.op === 'is' && condition.value === payeeId);
-  for (const rule of ownRules.filter(({ actions: [action] }) => action?.value !== categoryId)) {
+  const payeeRules = rules.filter(
+    ({ conditions: [condition] }) => condition?.op === 'is' && condition.value === payeeId,
+  );
+  for (const rule of payeeRules.filter(({ actions: [action] }) => action?.value !== categoryId)) {
     saveRule(change, { ...rule, actions: rule.actions.map((action) => ({ ...action, value: categoryId })) });
   }
   const hasListRule = rules.some(
     ({ conditions: [condition], actions: [action] }) =>
       condition?.op === 'oneOf' && [condition.value].flat().includes(payeeId) && action?.value === categoryId,
   );
-  if (ownRules.length === 0 && !hasListRule) {
+  if (payeeRules.length === 0 && !hasListRule) {
     saveRule(change, {
       stage: 'default',
       conditionsOp: 'and',

@@ -1,6 +1,6 @@
 export type FieldType = 'string' | 'id' | 'number' | 'date' | 'boolean';
 
-export const TEXT_OPERATORS = ['contains', 'doesNotContain', 'matches'] as const;
+const TEXT_OPERATORS = ['contains', 'doesNotContain', 'matches'] as const;
 const LIST_OPERATORS = ['oneOf', 'notOneOf'] as const;
 const TAG_OPERATORS = ['hasTags', 'hasAnyTag', 'hasNoneOfTags'] as const;
 const BASIC_OPERATORS = ['is', 'isNot', ...LIST_OPERATORS, ...TEXT_OPERATORS] as const;
@@ -38,4 +38,8 @@ export function findFieldType(field: string | null | undefined): FieldType | nul
 export function isFieldOperator(field: RuleField, operator: string): operator is ConditionOperator {
   const operators: readonly string[] = RULE_FIELDS[field].operators;
   return operators.includes(operator);
+}
+
+export function isTextOperator(operator: ConditionOperator): boolean {
+  return TEXT_OPERATORS.some((textOperator) => textOperator === operator);
 }

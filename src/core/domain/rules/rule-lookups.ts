@@ -20,27 +20,15 @@ const ACCOUNT_SQL =
   'SELECT id, account_group_id AS groupId, offbudget AS isOffBudget FROM accounts WHERE id = ? AND tombstone = 0';
 const CATEGORY_SQL = 'SELECT id, cat_group AS groupId FROM categories WHERE id = ? AND tombstone = 0';
 
-/** A batch that needs more payees than this reads all of them in one query. */
-const MAX_SINGLE_PAYEE_READS = 20;
-
 export function createRuleLookups(database: Database): RuleLookups {
   let payees: Payee[] | undefined;
-  let payeesById: Map<string, Payee> | undefined;
-  let payeeReadCount = 0;
-  const getPayees = (): Payee[] => (payees ??= listPayees(database));
 
-  function readPayee(id: string): Payee | null {
-    payeeReadCount += 1;
-    if (payeeReadCount > MAX_SINGLE_PAYEE_READS) {
-      payeesById ??= new Map(getPayees().map((payee) => [payee.id, payee]));
-    }
-    return payeesById?.get(id) ?? findPayee(database, id);
-  }
+  const getPayees = (): Payee[] => (payees ??= listPayees(database));
 
   return {
     findAccount: memoizeLookup((id) => database.selectRow(ACCOUNT_SQL, [id])),
     findCategory: memoizeLookup((id) => database.selectRow(CATEGORY_SQL, [id])),
-    findPayee: memoizeLookup(readPayee),
+    findPayee: memoizeLookup((id) => findPayee(database, id)),
     findPayeeByName: memoizeLookup((name) => findPayeeByName(getPayees(), name)),
     minorUnit: getBudgetMinorUnit(database),
   };

@@ -12,8 +12,8 @@ describe('findRuleProblem', () => {
     ['invalidTemplate', ANY_TRANSACTION, createSetAction('notes', null, { template: '{{notes' })],
     ['formula', ANY_TRANSACTION, createSetAction('amount', null, { formula: '=1' })],
     [null, ANY_TRANSACTION, createSetAction('notes', null, { template: '{{notes}}' })],
-  ])('returns %s for %j and %j', (expectedProblem, condition, action) => {
-    expect(findRuleProblem({ conditions: [condition], actions: [action] })).toBe(expectedProblem);
+  ])('returns %s for %j and %j', (expectedWarning, condition, action) => {
+    expect(findRuleProblem({ conditions: [condition], actions: [action] })).toBe(expectedWarning);
   });
 
   it.each([

@@ -6,7 +6,7 @@ import type { RuleAction, RuleCondition, RuleDraft } from './rule';
 import { MAX_STEP_COUNT } from './step-limit';
 
 /** From most to least serious. The first four make the engine skip the whole rule. */
-const RULE_PROBLEMS = [
+const RULE_WARNINGS = [
   'invalidCondition',
   'invalidAction',
   'invalidTemplate',
@@ -20,15 +20,15 @@ const RULE_PROBLEMS = [
 /** Every printable ASCII character. A rule is flagged when it exceeds the step limit on this text. */
 const SAMPLE_TEXT = String.fromCharCode(...Array.from({ length: 95 }, (_, index) => 32 + index));
 
-export type RuleProblem = (typeof RULE_PROBLEMS)[number];
+export type RuleWarning = (typeof RULE_WARNINGS)[number];
 
-/** The most serious problem among the rule's conditions and actions. */
-export function findRuleProblem({ conditions, actions }: RuleDraft): RuleProblem | null {
-  const problems = [...conditions.map(findConditionProblem), ...actions.map(findActionProblem)];
-  return RULE_PROBLEMS.find((problem) => problems.includes(problem)) ?? null;
+/** The most serious warning among the rule's conditions and actions. */
+export function findRuleProblem({ conditions, actions }: RuleDraft): RuleWarning | null {
+  const warnings = [...conditions.map(findConditionWarning), ...actions.map(findActionWarning)];
+  return RULE_WARNINGS.find((warning) => warnings.includes(warning)) ?? null;
 }
 
-export function findConditionProblem(condition: RuleCondition): RuleProblem | null {
+export function findConditionWarning(condition: RuleCondition): RuleWarning | null {
   if (compileCondition(condition) === null) {
     return 'invalidCondition';
   }
@@ -42,7 +42,7 @@ export function findConditionProblem(condition: RuleCondition): RuleProblem | nu
   return planSearch(SAMPLE_TEXT.length).stepCount <= MAX_STEP_COUNT ? null : 'complexPattern';
 }
 
-export function findActionProblem(action: RuleAction): RuleProblem | null {
+export function findActionWarning(action: RuleAction): RuleWarning | null {
   if (compileAction(action) === null) {
     return 'invalidAction';
   }
@@ -50,15 +50,16 @@ export function findActionProblem(action: RuleAction): RuleProblem | null {
     return action.op === 'set-split-amount' ? 'splitFormula' : 'formula';
   }
   const template = action.op === 'set' && action.options?.template;
-  return template ? findTemplateProblem(template) : null;
+  return template ? findTemplateWarning(template) : null;
 }
 
-function findTemplateProblem(source: string): RuleProblem | null {
+function findTemplateWarning(source: string): RuleWarning | null {
   const renderTemplate = compileTemplate(source);
-  if (renderTemplate({}).status === 'invalid') {
+  const emptyOutput = renderTemplate({});
+  if (!emptyOutput.isOk && emptyOutput.rejection === 'invalid') {
     return 'invalidTemplate';
   }
   const textNames = ['imported_payee', 'payee_name', 'notes', 'parent_imported_payee', 'parent_notes'];
-  const { status } = renderTemplate(Object.fromEntries(textNames.map((name) => [name, SAMPLE_TEXT])));
-  return status === 'tooComplex' ? 'complexTemplate' : null;
+  const sampleOutput = renderTemplate(Object.fromEntries(textNames.map((name) => [name, SAMPLE_TEXT])));
+  return !sampleOutput.isOk && sampleOutput.rejection === 'tooComplex' ? 'complexTemplate' : null;
 }

@@ -1,3 +1,4 @@
+import { getCachedValue } from '../../storage/database/budget-caches';
 import type { Database } from '../../storage/database/database';
 import type { Flag } from '../../storage/database/synced-tables';
 import type { Rule } from './rule';
@@ -21,22 +22,17 @@ interface StoredRules {
 
 const NO_RULES: StoredRules = { rowsJson: '[]', mergedIdsJson: '[]' };
 
-const createRuleCache = (): { stored: StoredRules; rules: readonly Rule[] } => ({ stored: NO_RULES, rules: [] });
-
 /**
- * Every live rule, those of schedules included. Ids of merged payees and categories are already replaced. The result
+ * Returns every live rule, those of schedules included. Ids of merged payees and categories are already replaced. The result
  * keeps its identity until a rule changes.
  */
 export function listRules(database: Database): readonly Rule[] {
-  const cache = database.getCache(createRuleCache);
   const stored = database.selectRow<StoredRules>(STORED_RULES_SQL) ?? NO_RULES;
-  if (stored.rowsJson !== cache.stored.rowsJson || stored.mergedIdsJson !== cache.stored.mergedIdsJson) {
+  return getCachedValue(database.caches.rules, stored.rowsJson + stored.mergedIdsJson, () => {
     const rows: RuleRow[] = JSON.parse(stored.rowsJson);
     const targetIds = new Map<string, string>(JSON.parse(stored.mergedIdsJson));
-    cache.rules = rows.map((row) => parseRuleRow(row, targetIds));
-    cache.stored = stored;
-  }
-  return cache.rules;
+    return rows.map((row) => parseRuleRow(row, targetIds));
+  });
 }
 
 export function findRule(database: Database, ruleId: string): Rule | null {

@@ -67,3 +67,9 @@ export function isFiniteNumber(value: unknown): value is number {
 export function getSplitIndex(action: RuleAction): number {
   return action.options?.splitIndex ?? 0;
 }
+
+export type ConditionDirection = 'outflow' | 'inflow' | 'either';
+
+export function getConditionDirection({ options }: Pick<RuleCondition, 'options'>): ConditionDirection {
+  return (options?.outflow && 'outflow') || (options?.inflow && 'inflow') || 'either';
+}

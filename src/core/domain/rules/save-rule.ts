@@ -1,7 +1,9 @@
+import { AppError } from '../../foundation/errors/app-error';
+import { type Result, createRejection, createSuccess } from '../../foundation/errors/result';
 import type { Change } from '../../storage/changes/change';
 import { isLiveRow } from '../../storage/database/is-live-row';
-import { AppError } from '../../foundation/errors/app-error';
 import type { RuleDraft } from './rule';
+import { isScheduleRule } from './rule-queries';
 import { toRuleColumns } from './rule-row';
 
 /** Creates or replaces the rule and returns its id. Parts are stored as given, also those that this app cannot run. */
@@ -20,4 +22,13 @@ export function updateRule(change: Change, ruleId: string, patch: Partial<RuleDr
     throw new AppError('rowDeleted', `ruleId ${ruleId} is not a live rule`);
   }
   change.updateRow('rules', ruleId, toRuleColumns(patch));
+}
+
+/** Deletes the rule `ruleId`. Rejects a schedule's rule, which is deleted only with its schedule. */
+export function deleteRule(change: Change, ruleId: string): Result<void, 'usedBySchedule'> {
+  if (isScheduleRule(change.database, ruleId)) {
+    return createRejection('usedBySchedule');
+  }
+  change.deleteRow('rules', ruleId);
+  return createSuccess();
 }

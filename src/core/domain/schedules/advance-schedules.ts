@@ -1,11 +1,11 @@
+import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
+import { getToday, toLocalDate, toStoredDate, type CalendarDate } from '../../foundation/dates/calendar-date';
 import type { Budget } from '../../storage/changes/budget';
 import { createBatchCommitter, type CommitChunk } from '../../storage/changes/commit-change';
 import type { Database } from '../../storage/database/database';
 import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
-import { getToday, toLocalDate, toStoredDate, type CalendarDate } from '../../foundation/dates/calendar-date';
-import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { createRuleRunner, type RunRules } from '../transactions/run-rules-on-draft';
-import { findPostingProblem } from './find-posting-problem';
+import { findBlockReason } from './find-block-reason';
 import { isActiveSchedule, listScheduleStates, type ScheduleState } from './list-schedule-states';
 import { findFirstPendingDate, listPendingDates } from './pending-dates';
 import { createOccurrenceTransaction, listPostingIds } from './post-occurrence';
@@ -68,7 +68,7 @@ function advanceChunk(run: AdvanceRun): number {
   return dateCount;
 }
 
-/** Returns the pending dates of an automatic `schedule` in `range`, up to the first that has a posting problem. */
+/** Returns the pending dates of an automatic `schedule` in `range`, up to the first that has a block reason. */
 function listPostableDates(
   database: Database,
   schedule: ScheduleState,
@@ -76,7 +76,7 @@ function listPostableDates(
   runRules: RunRules,
 ): CalendarDate[] {
   const dates = schedule.postsTransaction && schedule.accountId !== null ? listPendingDates(schedule, range) : [];
-  const blockedIndex = dates.findIndex((date) => findPostingProblem(database, schedule, date, runRules) !== null);
+  const blockedIndex = dates.findIndex((date) => findBlockReason(database, schedule, date, runRules) !== null);
   return blockedIndex === -1 ? dates : dates.slice(0, blockedIndex);
 }
 
@@ -109,12 +109,11 @@ function commitPlan(
   runRules: RunRules,
 ): boolean {
   const datesToPost = plan.dueDates.filter((date) => !isPostingDeleted(budget.database, schedule.id, date));
-  const description =
-    datesToPost.length > 0 ? `Posted ${schedule.title} automatically` : `Updated schedule ${schedule.title}`;
-  const commitChunk = (committers[`${schedule.id}:${datesToPost.length > 0}`] ??= createBatchCommitter(
-    budget,
-    description,
-  ));
+  const type = datesToPost.length > 0 ? 'postScheduleAutomatically' : 'advanceSchedule';
+  const commitChunk = (committers[`${type}:${schedule.id}`] ??= createBatchCommitter(budget, {
+    type,
+    title: schedule.title,
+  }));
   const { result: hasWritten } = commitChunk((change) => {
     for (const occurrenceDate of datesToPost) {
       createOccurrenceTransaction(change, schedule, { occurrenceDate }, runRules);

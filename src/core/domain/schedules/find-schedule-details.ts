@@ -1,7 +1,7 @@
-import type { Database } from '../../storage/database/database';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import type { Database } from '../../storage/database/database';
 import { createRuleRunner } from '../transactions/run-rules-on-draft';
-import { findPostingProblem, type PostingProblem } from './find-posting-problem';
+import { findBlockReason, type BlockReason } from './find-block-reason';
 import { findScheduleState, type ScheduleState } from './list-schedule-states';
 import { findFirstPendingDate, listPendingDates } from './pending-dates';
 import { previewOccurrences } from './preview-occurrences';
@@ -15,7 +15,7 @@ export interface ScheduleDetails {
   earlierPendingDate: CalendarDate | null;
   /** The second pending date, unless it is after today. A transaction dated today counts as its payment too. */
   laterDueDate: CalendarDate | null;
-  postingProblem: PostingProblem | null;
+  blockReason: BlockReason | null;
 }
 
 /** Describes the occurrence of `requestedDate` while that is pending, and otherwise the first pending one. */
@@ -37,13 +37,13 @@ export function findScheduleDetails(
     listDates: () => (date === null ? [] : [date]),
   });
   const [, laterDueDate = null] = listPendingDates(schedule, { endDate: today, limit: 2 });
-  const postingProblem =
-    date === null ? null : findPostingProblem(database, schedule, date, createRuleRunner(database, today));
+  const blockReason =
+    date === null ? null : findBlockReason(database, schedule, date, createRuleRunner(database, today));
   return {
     schedule,
     occurrence,
     earlierPendingDate: date === firstDate ? null : firstDate,
     laterDueDate,
-    postingProblem,
+    blockReason,
   };
 }

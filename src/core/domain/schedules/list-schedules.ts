@@ -1,9 +1,10 @@
-import type { Database } from '../../storage/database/database';
-import type { Flag } from '../../storage/database/synced-tables';
 import { fromStoredDate, isCalendarDate } from '../../foundation/dates/calendar-date';
 import { isRecurrence } from '../../foundation/dates/recurrence';
 import { AppError } from '../../foundation/errors/app-error';
 import { isValidAmount, roundAmount, type Amount } from '../../foundation/money/amount';
+import type { ScheduleTitle } from '../../storage/changes/titles/rule-titles';
+import type { Database } from '../../storage/database/database';
+import type { Flag } from '../../storage/database/synced-tables';
 import { listPayees, type Payee } from '../payees/payee-queries';
 import { isFiniteNumber, isValueRange, type Rule } from '../rules/rule';
 import { createRuleLookups, type RuleLookups } from '../rules/rule-lookups';
@@ -25,7 +26,6 @@ interface ScheduleLookups extends Pick<RuleLookups, 'findAccount' | 'minorUnit'>
   payeesById: ReadonlyMap<string | null, Payee>;
 }
 
-/** `schedule_id` has no index, so CROSS JOIN fixes the order in which the tables are read. */
 const SCHEDULES_SQL = `
   SELECT s.id, s.name, s.rule AS ruleId, s.completed AS isCompleted, s.posts_transaction AS postsTransaction,
     s.custom_upcoming_length AS customUpcomingLength,
@@ -87,7 +87,7 @@ function parseSchedule(row: ScheduleRow, rule: Rule, lookups: ScheduleLookups): 
   return {
     id: row.id,
     name: row.name || null,
-    title: row.name || describePayee(payee, amount),
+    title: row.name || getPayeeTitle(payee, amount),
     ruleId: rule.id,
     payeeId: payee?.id ?? null,
     accountId: lookups.findAccount(findConditionId(rule, 'account'))?.id ?? null,
@@ -102,11 +102,11 @@ function parseSchedule(row: ScheduleRow, rule: Rule, lookups: ScheduleLookups): 
   };
 }
 
-function describePayee(payee: Payee | undefined, amount: Amount): string {
+function getPayeeTitle(payee: Payee | undefined, amount: Amount): ScheduleTitle {
   if (payee?.transferAccountId) {
-    return `Transfer ${amount < 0 ? 'to' : 'from'} ${payee.name}`;
+    return { transferAccountName: payee.name, isOutflow: amount < 0 };
   }
-  return payee?.name || 'Unnamed schedule';
+  return payee?.name || null;
 }
 
 function findConditionId(rule: Rule, field: 'payee' | 'account'): string | null {

@@ -1,10 +1,10 @@
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { AppError } from '../../foundation/errors/app-error';
 import type { Change } from '../../storage/changes/change';
 import { deriveId } from '../../storage/changes/row-id';
 import type { Database } from '../../storage/database/database';
 import { isLiveRow } from '../../storage/database/is-live-row';
-import type { CalendarDate } from '../../foundation/dates/calendar-date';
-import { AppError } from '../../foundation/errors/app-error';
-import { createTransactionFromRules } from '../transactions/create-transaction-from-rules';
+import { addTransaction } from '../transactions/add-transaction';
 import { createRuleRunner, type RunRules } from '../transactions/run-rules-on-draft';
 import { getSchedule } from './list-schedules';
 import { completeSchedule } from './save-schedule';
@@ -54,12 +54,12 @@ export function createOccurrenceTransaction(
     return null;
   }
   const result = runRules({ id, accountId, payeeId, amount, date: transactionDate, scheduleId });
-  return createTransactionFromRules(change, result, runRules);
+  return result.isDeleted ? null : addTransaction(change, result, runRules);
 }
 
 /**
  * Returns the ids that postings of the occurrence `date` have had, newest first. Every id but the first is that of a
- * deleted row, which is not used again. The ids are equal on every phone, so that two of them post one transaction.
+ * deleted row, which is not used again. The ids are equal on every client, so that two of them post one transaction.
  */
 export function listPostingIds(
   database: Database,

@@ -1,6 +1,8 @@
+import { addCalendarDays, toStoredDate, type CalendarDate } from '../../foundation/dates/calendar-date';
 import type { Change } from '../../storage/changes/change';
 import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
-import { addCalendarDays, toStoredDate, type CalendarDate } from '../../foundation/dates/calendar-date';
+import { deleteTransactions } from '../transactions/bulk-commands';
+import { deleteTransaction } from '../transactions/delete-transaction';
 import { listSchedules } from './list-schedules';
 import { listPostingIds } from './post-occurrence';
 import type { Schedule } from './schedule';
@@ -16,11 +18,23 @@ interface DeletedPayment {
   date: number;
 }
 
+/** Deletes the transaction `transactionId`, and makes a future schedule date that it paid pending again. */
+export function deleteTransactionAndRestoreDates(change: Change, transactionId: string): void {
+  deleteTransaction(change, transactionId);
+  restorePrepaidDates(change);
+}
+
+/** Like `deleteTransactionAndRestoreDates`, for each of `transactionIds`. */
+export function deleteTransactionsAndRestoreDates(change: Change, transactionIds: string[]): void {
+  deleteTransactions(change, transactionIds);
+  restorePrepaidDates(change);
+}
+
 /**
- * Makes the future dates whose payments `change` has deleted pending again. Posting early moves a schedule on, so without
- * this the bill would be neither paid nor expected. Call it after a deletion by the user, and not after a merge.
+ * Makes the future dates whose payments `change` has deleted pending again. Posting early advances a schedule, so without
+ * this the bill would be neither paid nor expected.
  */
-export function restorePrepaidDates(change: Change): void {
+function restorePrepaidDates(change: Change): void {
   const payments = change.database.selectRows<DeletedPayment>(
     `SELECT id, schedule AS scheduleId, date FROM transactions
      WHERE id IN (${VALUE_LIST_SQL}) AND +tombstone = 1 AND +schedule IS NOT NULL`,
@@ -30,8 +44,8 @@ export function restorePrepaidDates(change: Change): void {
     return;
   }
   for (const schedule of listSchedules(change.database)) {
-    const ownPayments = payments.filter(({ scheduleId }) => scheduleId === schedule.id);
-    const restoredDate = ownPayments.length === 0 ? null : findRestoredDate(change, schedule, ownPayments);
+    const schedulePayments = payments.filter(({ scheduleId }) => scheduleId === schedule.id);
+    const restoredDate = schedulePayments.length === 0 ? null : findRestoredDate(change, schedule, schedulePayments);
     if (restoredDate !== null) {
       advanceNextDate(change, schedule.id, restoredDate);
       change.updateRow('schedules', schedule.id, { completed: 0 });

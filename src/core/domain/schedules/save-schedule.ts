@@ -1,10 +1,11 @@
-import { getDisplayedPayeeId } from '../accounts/get-transaction-labels';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { AppError } from '../../foundation/errors/app-error';
+import { throwIfRejected } from '../../foundation/errors/result';
 import type { Change, RowValues } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
 import { toFlag } from '../../storage/database/synced-tables';
-import type { CalendarDate } from '../../foundation/dates/calendar-date';
-import { AppError } from '../../foundation/errors/app-error';
-import { throwIfError } from '../../foundation/errors/find-name-error';
+import { getDisplayedPayeeId } from '../accounts/get-transaction-labels';
+import { findOrCreatePayee } from '../payees/create-payee';
 import { getBudgetMinorUnit } from '../preferences/format-preferences';
 import type { RuleAction } from '../rules/rule';
 import { findRule } from '../rules/rule-queries';
@@ -14,15 +15,41 @@ import { getTransaction } from '../transactions/transaction-queries';
 import { updateTransaction } from '../transactions/update-transaction';
 import { validateTransactionPatch } from '../transactions/validate-transaction-patch';
 import { findEditedNextDate } from './find-edited-next-date';
-import { findScheduleNameError } from './find-schedule-problem';
 import { findScheduleState } from './list-schedule-states';
 import { getEffectiveAmount, getSchedule } from './list-schedules';
 import { findFirstPendingDate } from './pending-dates';
 import type { ScheduleDateCondition } from './schedule';
 import { findInitialNextDate } from './schedule-dates';
-import type { ScheduleDraft } from './schedule-draft';
+import { type ScheduleDraft, getSchedulePatch } from './schedule-draft';
 import { patchConditions, replaceCategoryAction, updateAmountActions, type ConditionPatch } from './schedule-rule';
+import { validateScheduleName } from './validate-schedule';
 import { insertNextDate, resetNextDate } from './write-next-date';
+
+/** What the schedule editor submits. */
+interface ScheduleEdits {
+  /** Null for a new schedule. */
+  scheduleId: string | null;
+  /** The transaction that a new schedule repeats, if any. */
+  transactionId: string | null;
+  initialDraft: ScheduleDraft;
+  draft: ScheduleDraft;
+  /** A payee to create, which replaces `draft.payeeId`. */
+  newPayeeName: string | null;
+}
+
+/** Creates the schedule of `edits`, or updates the fields in which `draft` differs from `initialDraft`. */
+export function saveScheduleEdits(change: Change, edits: ScheduleEdits): void {
+  const { scheduleId, transactionId, initialDraft, newPayeeName } = edits;
+  const payeeId = newPayeeName === null ? edits.draft.payeeId : findOrCreatePayee(change, newPayeeName);
+  const draft = { ...edits.draft, payeeId };
+  if (scheduleId !== null) {
+    updateSchedule(change, scheduleId, getSchedulePatch(initialDraft, draft));
+  } else if (transactionId !== null) {
+    createScheduleFromTransaction(change, transactionId, draft);
+  } else {
+    createSchedule(change, draft);
+  }
+}
 
 /** Writes the schedule, its next date and its rule, and returns its id. */
 export function createSchedule(change: Change, draft: ScheduleDraft, extraActions: RuleAction[] = []): string {
@@ -51,7 +78,7 @@ export function createScheduleFromTransaction(change: Change, transactionId: str
 export function updateSchedule(change: Change, scheduleId: string, patch: Partial<ScheduleDraft>): void {
   validatePatch(change, scheduleId, patch);
   const { ruleId, actions, dateCondition } = getSchedule(change.database, scheduleId);
-  if (changesNextDate(patch)) {
+  if (affectsNextDate(patch)) {
     recalculateNextDate(change, scheduleId, patch.dateCondition ?? dateCondition);
   }
   const conditions = findRule(change.database, ruleId)?.conditions ?? [];
@@ -74,11 +101,11 @@ export function previewNextDate(
     return null;
   }
   const dates = (patch.dateCondition ?? schedule.dateCondition).value;
-  return changesNextDate(patch) ? findEditedNextDate(database, schedule, dates, today) : findFirstPendingDate(schedule);
+  return affectsNextDate(patch) ? findEditedNextDate(database, schedule, dates, today) : findFirstPendingDate(schedule);
 }
 
 /** The schedule of a closed account stops advancing, so another account also needs a current next date. */
-function changesNextDate({ dateCondition, accountId }: Partial<ScheduleDraft>): boolean {
+function affectsNextDate({ dateCondition, accountId }: Partial<ScheduleDraft>): boolean {
   return dateCondition !== undefined || accountId !== undefined;
 }
 
@@ -116,7 +143,7 @@ function validatePatch(change: Change, scheduleId: string | null, patch: Partial
     // This throws for a recurrence without an occurrence.
     getInitialNextDate(change, dateCondition);
   }
-  throwIfError(findScheduleNameError(database, name, scheduleId));
+  throwIfRejected(validateScheduleName(database, name, scheduleId));
   const amount = amountCondition && getEffectiveAmount(amountCondition, getBudgetMinorUnit(database));
   validateTransactionPatch(database, { accountId: accountId ?? undefined, payeeId, categoryId, amount });
 }
@@ -135,9 +162,14 @@ function toConditionPatch({
   dateCondition,
   amountCondition,
 }: Partial<ScheduleDraft>): ConditionPatch {
-  const matchId = (id: string | null | undefined): ConditionPatch['payee'] =>
+  const toIdCondition = (id: string | null | undefined): ConditionPatch['payee'] =>
     typeof id === 'string' ? { op: 'is', value: id } : id;
-  return { payee: matchId(payeeId), account: matchId(accountId), date: dateCondition, amount: amountCondition };
+  return {
+    payee: toIdCondition(payeeId),
+    account: toIdCondition(accountId),
+    date: dateCondition,
+    amount: amountCondition,
+  };
 }
 
 function patchActions(

@@ -66,3 +66,13 @@ export function suggestScheduleDraft(transaction: Transaction): ScheduleDraft {
     amountCondition: { op: 'is', value: transaction.amount },
   };
 }
+
+/** Returns the fields of `draft` that differ from `initialDraft`. Saving only these keeps a synced edit to another field. */
+export function getSchedulePatch(initialDraft: ScheduleDraft, draft: ScheduleDraft): Partial<ScheduleDraft> {
+  const initialValues = new Map(Object.entries(initialDraft));
+  return Object.fromEntries(
+    Object.entries(draft).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialValues.get(field)),
+    ),
+  );
+}

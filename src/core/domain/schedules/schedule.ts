@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import type { Recurrence } from '../../foundation/dates/recurrence';
 import type { Amount } from '../../foundation/money/amount';
+import type { ScheduleTitle } from '../../storage/changes/titles/rule-titles';
 import { getAmountTolerance } from '../rules/compile-condition';
 import type { RuleAction, ValueRange } from '../rules/rule';
 
@@ -18,8 +19,8 @@ export interface ScheduleDateCondition {
 export interface Schedule {
   id: string;
   name: string | null;
-  /** The name, or else the payee, in the user's words. */
-  title: string;
+  /** Show it with `formatScheduleTitle`. */
+  title: ScheduleTitle;
   ruleId: string;
   /** Resolved through `payee_mapping`. Null when the schedule has no payee or the payee was deleted. */
   payeeId: string | null;

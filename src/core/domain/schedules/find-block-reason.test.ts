@@ -4,7 +4,7 @@ import { insertSchedule, readSchedule } from '../../../../test/support/schedule-
 import { createTestBudget, TEST_TODAY } from '../../../../test/support/test-budget';
 import { addSplitLine, createSplitAmountAction } from '../rules/edit-actions';
 import { createRuleRunner } from '../transactions/run-rules-on-draft';
-import { findPostingProblem } from './find-posting-problem';
+import { findBlockReason } from './find-block-reason';
 
 const FORMULA_ACTION = createSetAction('amount', null, { formula: '=-73.5' });
 
@@ -15,12 +15,12 @@ beforeEach(() => {
   closedAccountId = insertAccount(budget, { name: 'Savings', isClosed: true });
 });
 
-function findProblem(scheduleFields) {
+function findReason(scheduleFields) {
   const schedule = readSchedule(budget, insertSchedule(budget, scheduleFields));
-  return findPostingProblem(budget.database, schedule, TEST_TODAY, createRuleRunner(budget.database, TEST_TODAY));
+  return findBlockReason(budget.database, schedule, TEST_TODAY, createRuleRunner(budget.database, TEST_TODAY));
 }
 
-describe('findPostingProblem', () => {
+describe('findBlockReason', () => {
   it.each([
     ['a transfer', (payeeId) => ({ payeeId })],
     [
@@ -31,7 +31,7 @@ describe('findPostingProblem', () => {
   ])('names the closed account of %s', (_title, createFields) => {
     const fields = createFields(getTransferPayeeId(budget, closedAccountId));
 
-    expect(findProblem(fields)).toEqual({ type: 'closedAccount', accountName: 'Savings' });
+    expect(findReason(fields)).toEqual({ type: 'closedAccount', accountName: 'Savings' });
   });
 
   it.each([
@@ -40,22 +40,22 @@ describe('findPostingProblem', () => {
     ['an unknown action', { op: 'round-up' }],
     ['a template that fails', createSetAction('amount', null, { template: '{{power amount 2}}' })],
   ])('returns skippedAction for %s', (_title, action) => {
-    expect(findProblem({ actions: [action] })).toEqual({ type: 'skippedAction' });
+    expect(findReason({ actions: [action] })).toEqual({ type: 'skippedAction' });
   });
 
   it.each([
     [-5000, { type: 'skippedAction' }],
     [-6000, null],
-  ])('with a formula in another rule for -5000, returns for the amount %i %j', (amount, expectedProblem) => {
+  ])('with a formula in another rule for -5000, returns for the amount %i %j', (amount, expectedReason) => {
     insertRule(budget, { conditions: [{ field: 'amount', op: 'is', value: -5000 }], actions: [FORMULA_ACTION] });
 
-    expect(findProblem({ amount })).toEqual(expectedProblem);
+    expect(findReason({ amount })).toEqual(expectedReason);
   });
 
   it.each([
     [[], { type: 'noAmount' }],
     [[createSetAction('amount', null, { template: '{{sub 0 balance}}' })], null],
-  ])('with the amount 0 and the actions %j returns %j', (actions, expectedProblem) => {
-    expect(findProblem({ amount: 0, actions })).toEqual(expectedProblem);
+  ])('with the amount 0 and the actions %j returns %j', (actions, expectedReason) => {
+    expect(findReason({ amount: 0, actions })).toEqual(expectedReason);
   });
 });

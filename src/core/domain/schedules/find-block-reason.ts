@@ -7,20 +7,20 @@ import type { Schedule } from './schedule';
 import { hasAmountAction } from './schedule-rule';
 
 /** A reason why an occurrence is posted only when the user asks for it. */
-export type PostingProblem = { type: 'closedAccount'; accountName: string } | { type: 'skippedAction' | 'noAmount' };
+export type BlockReason = { type: 'closedAccount'; accountName: string } | { type: 'skippedAction' | 'noAmount' };
 
 const CLOSED_ACCOUNT_SQL = `
   SELECT IFNULL(name, '') AS accountName FROM accounts
   WHERE closed = 1 AND tombstone = 0
     AND (id = ? OR id IN (SELECT transfer_acct FROM payees WHERE id IN (${VALUE_LIST_SQL})))`;
 
-/** Returns the problem of the transaction that `schedule` gives on `date`, after all rules have run. */
-export function findPostingProblem(
+/** Returns the reason of the transaction that `schedule` gives on `date`, after all rules have run. */
+export function findBlockReason(
   database: Database,
   { id: scheduleId, accountId, payeeId, amount, actions }: Schedule,
   date: CalendarDate,
   runRules: RunRules,
-): PostingProblem | null {
+): BlockReason | null {
   const result = runRules({ accountId: accountId ?? '', payeeId, amount, date, scheduleId });
   const rows = [result, ...(result.children ?? [])];
   const closedAccount = database.selectRow<{ accountName: string }>(CLOSED_ACCOUNT_SQL, [
@@ -36,11 +36,11 @@ export function findPostingProblem(
   return rows.every((row) => row.amount === 0) && !hasAmountAction(actions) ? { type: 'noAmount' } : null;
 }
 
-/** Returns the ids of the automatic schedules whose next date has a posting problem. */
+/** Returns the ids of the automatic schedules whose next date has a block reason. */
 export function listBlockedScheduleIds(database: Database, today: CalendarDate): string[] {
   const runRules = createRuleRunner(database, today);
   return listScheduleStates(database, today)
     .filter((schedule) => schedule.postsTransaction && isActiveSchedule(schedule))
-    .filter((schedule) => findPostingProblem(database, schedule, schedule.nextDate, runRules) !== null)
+    .filter((schedule) => findBlockReason(database, schedule, schedule.nextDate, runRules) !== null)
     .map(({ id }) => id);
 }

@@ -1,16 +1,16 @@
 import { getTransferPayeeId, insertAccount } from '../../../../test/support/builders';
 import { createTestBudget, TEST_TODAY } from '../../../../test/support/test-budget';
-import { findScheduleProblem } from './find-schedule-problem';
 import { createEmptyDraft, createRecurrence } from './schedule-draft';
+import { validateScheduleDraft } from './validate-schedule';
 
 let budget;
 beforeEach(() => {
   budget = createTestBudget();
 });
 
-describe('findScheduleProblem', () => {
-  const findProblem = (fields) =>
-    findScheduleProblem(budget.database, { ...createEmptyDraft(null, TEST_TODAY), ...fields }, TEST_TODAY);
+describe('validateScheduleDraft', () => {
+  const findReason = (fields) =>
+    validateScheduleDraft(budget.database, { ...createEmptyDraft(null, TEST_TODAY), ...fields }, TEST_TODAY);
 
   it.each([
     ['needsAccount', { postsTransaction: true }],
@@ -24,13 +24,13 @@ describe('findScheduleProblem', () => {
         },
       },
     ],
-  ])('finds %s', (expectedProblem, fields) => {
-    expect(findProblem(fields)).toBe(expectedProblem);
+  ])('finds %s', (expectedReason, fields) => {
+    expect(findReason(fields)).toBe(expectedReason);
   });
 
   it('finds a transfer to the same account', () => {
     const accountId = insertAccount(budget);
 
-    expect(findProblem({ accountId, payeeId: getTransferPayeeId(budget, accountId) })).toBe('transferToSameAccount');
+    expect(findReason({ accountId, payeeId: getTransferPayeeId(budget, accountId) })).toBe('transferToSameAccount');
   });
 });
