@@ -1,3 +1,4 @@
+import type { BankRecord } from '../../src/core/imports/raw-synced-data';
 import { subDays } from 'date-fns/subDays';
 import { toCalendarDate } from '../../src/core/foundation/dates/calendar-date';
 import type {
@@ -6,7 +7,6 @@ import type {
   BankDownloadRequest,
   BankFailure,
   BankProvider,
-  BankRecord,
   BankSyncClient,
   BankSyncServer,
 } from '../../src/core/imports/sources/bank/bank-sync-client';

@@ -122,7 +122,7 @@ function listQueryCalls(database, { accountId, categoryId, transactionId, schedu
     () => findCardSummary(database, accountId, TEST_TODAY),
     () => findStatementActivity(database, accountId, TEST_MONTH),
     () => suggestPaymentTransfer(database, accountId),
-    () => listDueItems(database, { [accountId]: 3, [scheduleId]: 3 }, TEST_TODAY),
+    () => listDueItems(database, t, { [accountId]: 3, [scheduleId]: 3 }, TEST_TODAY),
     () => listLinkedAccounts(database),
     () => listCardMappings(database),
     () => listPendingImports(database, TEST_TODAY, 50),
@@ -144,7 +144,7 @@ function readRegisterRows(database) {
   const names = getDisplayNames(database);
   return database
     .selectRows('SELECT id FROM client_live_transactions')
-    .map(({ id }) => getTransactionLabels(findTransaction(database, id), names));
+    .map(({ id }) => getTransactionLabels(t, findTransaction(database, id), names));
 }
 
 function readAmountSuggestions(database) {

@@ -1,4 +1,4 @@
-import { COLORS } from '../../src/ui/theme';
+import { COLORS } from '../../src/ui/theme/theme';
 import { ANDROID, IOS_26 } from './host/device';
 import { getAccessibleName, isVisibleModal, listViews, listVisibleViews } from './host/view-queries';
 import { DEVICE_MODELS, launchWithBudget } from './launch-app';

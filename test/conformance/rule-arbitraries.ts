@@ -108,7 +108,7 @@ function generateRule(ids, actions, stages) {
   });
 }
 
-/** The last line takes the remainder, because this app balances a split and Actual does not. */
+/** Returns the last line takes the remainder, because this app balances a split and Actual does not. */
 function generateSplitActions(ids) {
   const share = pickFrom([
     ['fixed-amount', -300],

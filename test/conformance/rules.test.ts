@@ -42,7 +42,7 @@ async function openOnBothSides() {
   return { budget, syncNow, ids, engine: await openInOfficialEngine(server, remoteBudget) };
 }
 
-function runOnPhone(budget, draft) {
+function runInClient(budget, draft) {
   const {
     accountId,
     date,
@@ -87,7 +87,7 @@ async function runInOfficialEngine(engine, draft) {
   };
 }
 
-/** Saves each scenario's rules on the phone, syncs them to the official engine, and runs its drafts on both sides. */
+/** Saves each scenario's rules in this client, syncs them to the official engine, and runs its drafts on both sides. */
 async function runScenarios({ budget, syncNow, engine }, scenarios) {
   const results = { client: [], official: [] };
   for (const { rules, drafts } of scenarios) {
@@ -96,14 +96,14 @@ async function runScenarios({ budget, syncNow, engine }, scenarios) {
     await syncNow();
     await engine.api.sync();
     for (const draft of drafts) {
-      results.client.push(runOnPhone(budget, draft));
+      results.client.push(runInClient(budget, draft));
       results.official.push(await runInOfficialEngine(engine, draft));
     }
   }
   return results;
 }
 
-describe('rules made on the phone', () => {
+describe('rules made in this client', () => {
   it('give the official results for 240 random rules and 300 transactions', async () => {
     const sides = await openOnBothSides();
     const scenarios = await fc.sample(generateScenario(sides.ids), { seed: SEED, numRuns: 30 });

@@ -24,7 +24,7 @@ async function listOfficialTransactions(engine) {
   return engine.selectRows('SELECT amount, payee, category, schedule FROM v_transactions ORDER BY amount');
 }
 
-describe('schedules made on the phone', () => {
+describe('schedules made in this client', () => {
   it('have the same terms and next dates in the official engine after an edit, a skip and a deletion', async () => {
     const { budget, runSync } = await openSyncClient(server, remoteBudget);
     const accountId = insertAccount(budget);
@@ -73,7 +73,7 @@ describe('schedules made on the phone', () => {
   });
 });
 
-describe('automatic posting on the phone', () => {
+describe('automatic posting in this client', () => {
   it("posts and uploads the official engine's schedule after a sync", async () => {
     const engine = await openInOfficialEngine(server, remoteBudget);
     const account = await engine.api.createAccount({ name: 'Checking' });
@@ -95,7 +95,7 @@ describe('automatic posting on the phone', () => {
     expect(listPostedDates((await openSyncClient(server, remoteBudget)).budget, scheduleId)).toEqual([today]);
   });
 
-  it('gives one transfer when two phones post at once, and the official engine adds none', async () => {
+  it('gives one transfer when two clients post at once, and the official engine adds none', async () => {
     const first = await openSyncClient(server, remoteBudget);
     insertAccount(first.budget);
     const payeeId = getTransferPayeeId(first.budget, insertAccount(first.budget, { name: 'Savings' }));

@@ -19,12 +19,12 @@ describe('removeTemplate', () => {
 
 describe('changeActionType', () => {
   it.each([
-    ['Set payee by name', '{{notes}}'],
-    ['Set category', undefined],
-  ])('leaves "%s" the template %j', (title, expectedTemplate) => {
+    ['setPayeeByName', '{{notes}}'],
+    ['setCategory', undefined],
+  ])('leaves "%s" the template %j', (typeId, expectedTemplate) => {
     const action = createSetAction('notes', '', { template: '{{notes}}' });
 
-    expect(changeActionType(action, title, TEST_TODAY).options.template).toBe(expectedTemplate);
+    expect(changeActionType(action, typeId, TEST_TODAY).options.template).toBe(expectedTemplate);
   });
 });
 

@@ -121,7 +121,7 @@ export function findActionType({ op, field }: RuleAction): ActionType | undefine
   return ACTION_TYPES.find((type) => type.op === op && (op !== 'set' || type.field === field));
 }
 
-/** The editor lists and keeps the other actions, but has no form for them. */
+/** Returns whether the editor has a form for `action`. It lists and keeps the other actions. */
 export function isEditableAction(action: RuleAction): boolean {
   return !isFormulaAction(action) && (action.op === 'set-split-amount' || findActionType(action) !== undefined);
 }
@@ -156,14 +156,14 @@ export function replaceTemplate(action: RuleAction, template: string | undefined
   return { ...action, options: { ...action.options, template } };
 }
 
-/** A template action from Actual can have an empty value, which is not a valid date or amount. */
+/** Returns `action` without its template. An empty value, which Actual can store, gets the default of its type. */
 export function removeTemplate(action: RuleAction, today: CalendarDate): RuleAction {
   const isEmpty = (action.value ?? '') === '';
   const value = isEmpty ? getDefaultValue(findActionType(action)?.valueKind ?? 'none', today) : action.value;
   return replaceTemplate({ ...action, value }, undefined);
 }
 
-/** The message to show beside the value, or null when the action can be saved. */
+/** Returns the error to show beside the value, or null when the action can be saved. */
 export function findActionError(t: Translator, action: RuleAction): string | null {
   const { op, field, value, options } = action;
   const valueKind = findActionType(action)?.valueKind;

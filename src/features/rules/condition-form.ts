@@ -127,7 +127,7 @@ export function changeConditionOperator(
   return { ...condition, op, value: canKeepValue ? value : getDefaultValue(kind, today) };
 }
 
-/** An outflow or an inflow is compared by its magnitude, so a negative value would never match. */
+/** Returns `condition` with `direction`. An outflow or an inflow is compared by magnitude, so it loses its sign. */
 export function changeConditionDirection(
   condition: EditableCondition,
   direction: ConditionDirection,
@@ -154,7 +154,7 @@ export function normalizeCondition(condition: EditableCondition): EditableCondit
     : condition;
 }
 
-/** The message to show beside the value, or null when the condition can be saved. */
+/** Returns the error to show beside the value, or null when the condition can be saved. */
 export function findConditionError(t: Translator, condition: EditableCondition): string | null {
   const { field, op, value } = condition;
   const kind = getConditionValueKind(condition);

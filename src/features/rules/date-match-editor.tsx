@@ -101,7 +101,7 @@ export function DateMatchEditor({ value, isApproximate, onChange }: DateMatchEdi
   );
 }
 
-/** `date` is the first day that `value` covers. */
+/** Returns the unit of `value` and the first day that it covers. */
 function parseDateMatch(value: unknown, today: CalendarDate): { unit: DateUnit; date: CalendarDate } {
   const text = toText(value);
   if (isRecurrence(value)) {

@@ -8,7 +8,7 @@ export interface RuleListItem {
   section: RuleStage | 'schedules';
 }
 
-/** The rules in order of execution, and then those of the schedules that are not completed. */
+/** Returns the rules in order of execution, and then those of the schedules that are not completed. */
 export function listRuleEntries(database: Database): RuleListItem[] {
   const rules = rankRules(listRules(database));
   const linksByRuleId = new Map(listScheduleLinks(database).map((link) => [link.ruleId, link]));

@@ -10,7 +10,7 @@ import type { Database } from '../../core/storage/database/database';
 
 const ID_FIELDS = ['payee', 'account', 'account_group', 'category', 'category_group'];
 
-/** The rows that the value of an id field can refer to. */
+/** Returns the rows that the value of an id field can refer to. */
 export function listRuleOptions(database: Database, t: Translator, field: string): PickerOption<string>[] {
   switch (field) {
     case 'payee':
@@ -40,7 +40,7 @@ function toOption({ id, name }: { id: string; name: string }, section?: string):
   return { id, title: name, section };
 }
 
-/** The id and name of every row that a rule can refer to. An unnamed schedule has an empty name. */
+/** Returns the id and name of every row that a rule can refer to. An unnamed schedule has an empty name. */
 export function listRuleNames(database: Database, t: Translator): [id: string, name: string][] {
   const schedules = listScheduleLinks(database).map((link) => ({
     id: link.scheduleId,

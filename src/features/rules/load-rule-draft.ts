@@ -19,7 +19,7 @@ export interface InitialRule extends RuleDraft {
   renaming?: PayeeRenaming;
 }
 
-/** The rule that the editor starts with. Null when the rule or the transaction does not exist. */
+/** Returns the rule that the editor starts with. Null when the rule or the transaction does not exist. */
 export function loadRuleDraft(database: Database, { ruleId, transactionId }: RuleSource): InitialRule | null {
   if (ruleId !== undefined) {
     return findRule(database, String(ruleId));
@@ -31,7 +31,7 @@ export function loadRuleDraft(database: Database, { ruleId, transactionId }: Rul
   return { stage: 'default', conditionsOp: 'and', conditions: [], actions: [] };
 }
 
-/** For an import without a category or a split, the renaming is the rule itself. */
+/** Suggests a rule for `transaction`. For an import without a category or a split, that is the renaming itself. */
 function suggestInitialRule(database: Database, transaction: Transaction): InitialRule {
   const rule = suggestRule(transaction);
   const renaming = suggestPayeeRenaming(transaction);

@@ -1,6 +1,7 @@
 import { createSetAction, insertRule } from '../../../test/support/rule-builders';
 import { createTestBudget } from '../../../test/support/test-budget';
 import { t } from '../../../test/support/test-translator';
+import { WARNING_TEXTS } from './rule-labels';
 import { scanRuleWarnings } from './scan-rule-warnings';
 
 describe('scanRuleWarnings', () => {
@@ -15,6 +16,6 @@ describe('scanRuleWarnings', () => {
 
     const warnings = await scanRuleWarnings(budget.database);
 
-    expect(warnings.get(ruleId)).toMatch(expectedText);
+    expect(WARNING_TEXTS[warnings.get(ruleId)](t)).toMatch(expectedText);
   });
 });

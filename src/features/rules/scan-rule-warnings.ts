@@ -8,7 +8,7 @@ import type { RuleListWarning } from './rule-labels';
 /** Checking a rule compiles its template, which takes about a millisecond without a JIT. */
 const CHUNK_RULE_COUNT = 50;
 
-/** The warning of each rule that has one, by rule id. */
+/** Returns the warning of each rule that has one, by rule id. */
 export async function scanRuleWarnings(
   database: Database,
   signal?: AbortSignal,

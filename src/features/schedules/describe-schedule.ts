@@ -47,7 +47,7 @@ export function describeBlockReason(t: Translator, reason: BlockReason): string 
   }
 }
 
-/** Actual's presets, and `currentLength` when it is a custom one such as `3-month`. */
+/** Returns Actual's presets, and `currentLength` when it is a custom one such as `3-month`. */
 export function listUpcomingLengthOptions(t: Translator, currentLength: string | null): PickerOption<string>[] {
   const presets = listUpcomingLengthPresets(t);
   if (currentLength === null || presets.some(({ id }) => id === currentLength)) {

@@ -30,7 +30,7 @@ export interface ScheduleForm extends Omit<ScheduleDraft, 'amountCondition'> {
   hasRuleAmount: boolean;
 }
 
-/** Null when the source's schedule or transaction does not exist. */
+/** Returns the editor's initial form, or null when the schedule or transaction does not exist. */
 export function loadScheduleForm(
   database: Database,
   { scheduleId, transactionId, startDate }: ScheduleSource,

@@ -4,7 +4,7 @@ import { getSplitIndex, isFiniteNumber, type RuleAction } from './rule';
 const PERCENT_TOLERANCE = 1e-9;
 
 /**
- * The amount of each split line. `fixedAmounts` has one entry for each line. Percentages apply to what the fixed
+ * Returns the amount of each split line. `fixedAmounts` has one item for each line. Percentages apply to what the fixed
  * amounts leave, and remainder lines share what is left after that.
  */
 export function allocateSplitAmounts(

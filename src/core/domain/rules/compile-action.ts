@@ -18,12 +18,12 @@ const INVALID_TEMPLATE_DATE = '9999-12-31';
 /** Returns the changed fields, or null when the action's template fails. */
 export type RunAction = (transaction: RuleTransaction, context: ActionContext) => Partial<RuleTransaction> | null;
 
-/** Formulas need a GPL library, so this app keeps them and does not run them. */
+/** Returns whether `action` has a formula. Formulas need a GPL library, so this app keeps but does not run them. */
 export function isFormulaAction({ op, options }: RuleAction): boolean {
   return op === 'set-split-amount' ? options?.method === 'formula' : op === 'set' && Boolean(options?.formula);
 }
 
-/** Returns null when the action is invalid. A template is checked when it first runs. */
+/** Compiles `action`, or returns null when it is invalid. A template is checked when it first runs. */
 export function compileAction(action: RuleAction): RunAction | null {
   const { op, value, options } = action;
   const splitIndex = getSplitIndex(action);

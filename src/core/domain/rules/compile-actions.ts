@@ -12,7 +12,7 @@ interface CompiledAction {
   run: RunAction;
 }
 
-/** Returns null when any action is invalid. */
+/** Compiles `actions`, or returns null when any is invalid. */
 export function compileActions(actions: readonly RuleAction[]): RunActions | null {
   const rowActions: CompiledAction[] = [];
   const lineActions: CompiledAction[] = [];
@@ -49,7 +49,7 @@ export function markActionSkipped(transaction: RuleTransaction): RuleTransaction
   return { ...transaction, hasSkippedAction: true };
 }
 
-/** Replaces the lines of an earlier rule. Returns null when a template fails. */
+/** Splits `parent` by `lineActions`, replacing earlier lines. Returns null when a template fails. */
 function splitTransaction(
   parent: RuleTransaction,
   lineActions: readonly CompiledAction[],
@@ -78,7 +78,7 @@ function splitTransaction(
   };
 }
 
-/** As in Actual, a new line starts with the parent's category and the previous line's payee. */
+/** Returns `lines[index]`. As in Actual, a new line starts with the parent's category and the previous line's payee. */
 function findOrCreateLine(parent: RuleTransaction, lines: RuleTransaction[], index: number): RuleTransaction {
   const { payeeId, newPayeeName } = index === 0 ? getPayeeSource(parent) : findOrCreateLine(parent, lines, index - 1);
   lines[index] ??= {
@@ -98,7 +98,7 @@ function findOrCreateLine(parent: RuleTransaction, lines: RuleTransaction[], ind
   return lines[index];
 }
 
-/** An earlier split has moved the parent's payee to its lines. */
+/** Returns the row that has the payee of `parent`, which an earlier split has moved to its lines. */
 function getPayeeSource(parent: RuleTransaction): RuleTransaction {
   const hasPayee = parent.payeeId !== null || parent.newPayeeName !== null;
   return hasPayee ? parent : (parent.lines[0] ?? parent);

@@ -13,7 +13,7 @@ const APPROXIMATE_DAY_COUNT = 2;
 export type ConditionTest = (input: ConditionInput) => boolean;
 type ValueTest<Value> = (value: Value) => boolean;
 
-/** Returns null when Actual would reject the condition's field, operator or value. */
+/** Compiles `condition`, or returns null when Actual would reject its field, operator or value. */
 export function compileCondition(condition: RuleCondition): ConditionTest | null {
   const { field, op } = condition;
   if (!isRuleField(field) || !isFieldOperator(field, op)) {

@@ -16,7 +16,7 @@ export interface CompiledRule {
   runActions: RunActions;
 }
 
-/** Returns null when any condition or action is invalid. */
+/** Compiles `rule`, or returns null when any condition or action is invalid. */
 export function compileRule(rule: Rule): CompiledRule | null {
   const isMatch = compileConditions(rule);
   const runActions = compileActions(rule.actions);
@@ -31,7 +31,7 @@ export function findRequiredPayeeId({ conditions, conditionsOp }: RuleConditions
   return conditionsOp === 'and' && typeof payeeId === 'string' ? payeeId : null;
 }
 
-/** Returns null when any condition is invalid. A rule without conditions matches nothing. */
+/** Compiles `conditions`, or returns null when any is invalid. A rule without conditions matches nothing. */
 export function compileConditions({ conditions, conditionsOp }: RuleConditions): ConditionTest | null {
   const tests = conditions.map(compileCondition);
   if (!tests.every((test) => test !== null)) {
@@ -46,6 +46,7 @@ export function compileConditions({ conditions, conditionsOp }: RuleConditions):
 }
 
 /**
+ * Returns a test of whether Actual considers a rule with `conditions`, or null when it always does.
  * Actual finds candidate rules in two indexes, by payee and by the imported payee's first character. A rule with keys
  * in both is skipped unless one key fits, even when its conditions would match. Equal results need the same omission.
  */
@@ -58,7 +59,7 @@ function compileCandidateTest(conditions: readonly RuleCondition[]): ConditionTe
   return (input) => payeeIds.includes(input.payee) || initials.includes(input.imported_payee[0]);
 }
 
-/** Null when the index lists the rule for every value of `field`. */
+/** Returns the keys of `conditions` in Actual's index of `field`, or null when it lists the rule for every value. */
 function listIndexKeys(conditions: readonly RuleCondition[], field: string): string[] | null {
   const condition = conditions.find((candidate) => candidate.field === field);
   if (condition === undefined || !INDEXED_OPERATORS.includes(condition.op)) {

@@ -13,7 +13,7 @@ export function parsePattern(source: string): PlanSearch | null {
   }
 }
 
-/** The test takes lower-case text. Actual also lower-cases a regular expression's source, so `\D` acts as `\d`. */
+/** Returns the test takes lower-case text. Actual also lower-cases a regular expression's source, so `\D` acts as `\d`. */
 export function compileTextTest({ op, value }: RuleCondition): TextTest | null {
   if (op === 'oneOf' || op === 'notOneOf') {
     const items: unknown[] | null = Array.isArray(value) ? value.filter(Boolean) : null;
@@ -28,7 +28,7 @@ export function compileTextTest({ op, value }: RuleCondition): TextTest | null {
   return isValid ? compileOperator(op, value.toLowerCase()) : null;
 }
 
-/** Only `is` and `isNot` can match a missing id. Text operators test the id, not the row's name. */
+/** Returns a test of an id. Only `is` and `isNot` can match null. Text operators test the id, not the name. */
 export function compileIdTest({ op, value }: RuleCondition): ((id: string | null) => boolean) | null {
   if (op === 'is' || op === 'isNot') {
     return compileEquality(op, value);
@@ -62,7 +62,7 @@ function compileOperator(operator: string, operand: unknown): TextTest | null {
   }
 }
 
-/** An invalid or too expensive pattern matches nothing, and the rule's other conditions still apply. */
+/** Returns a test for the pattern `source`. An invalid or too expensive pattern matches nothing. */
 function compilePatternTest(source: string): TextTest {
   const planSearch = parsePattern(source);
   return (text) => {

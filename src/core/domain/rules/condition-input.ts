@@ -14,7 +14,7 @@ export type ConditionInput = Record<RuleField, FieldValue> & {
   isOffBudget: boolean | undefined;
 };
 
-/** Actual tests `onBudget` and `offBudget` against `originalAccountId`, the account before any rule ran. */
+/** Returns the values that conditions test. As in Actual, `isOffBudget` is that of `originalAccountId`. */
 export function toConditionInput(
   transaction: RuleTransaction,
   lookups: RuleLookups,

@@ -1,6 +1,6 @@
 import { getSplitIndex, type RuleAction } from './rule';
 
-/** The distinct `splitIndex` values of the split lines, ascending. */
+/** Returns the distinct `splitIndex` values of the split lines, ascending. */
 export function listSplitIndexes(actions: readonly RuleAction[]): number[] {
   return [...new Set(actions.map(getSplitIndex))]
     .filter((index) => index !== 0)

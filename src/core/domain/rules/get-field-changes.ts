@@ -5,7 +5,7 @@ import type { RuleField } from './rule-fields';
 import type { RuleLookups } from './rule-lookups';
 import type { RuleTransaction } from './rule-transaction';
 
-/** The changes that set `field` to `value`. A value that no transaction can hold changes nothing. */
+/** Returns the changes that set `field` to `value`. An invalid value changes nothing. */
 export function getFieldChanges(field: RuleField, value: unknown, lookups: RuleLookups): Partial<RuleTransaction> {
   const text = typeof value === 'string' ? value : null;
   switch (field) {

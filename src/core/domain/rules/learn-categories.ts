@@ -37,8 +37,8 @@ const LATEST_ROWS_SQL = `
   ) WHERE position <= ${SAMPLE_SIZE}`;
 
 /**
- * Call after the user set the category of `transactionIds`; a split's id stands for its lines. When 3 of a payee's
- * latest 5 transactions share a category, this writes the rule "payee is … → set category", as Actual does.
+ * Writes the rule "payee is … → set category" when 3 of a payee's latest 5 transactions share a category, as Actual
+ * does. Call it after the user set the category of `transactionIds`; a split's id stands for its lines.
  */
 export function learnCategories(change: Change, transactionIds: readonly string[]): void {
   if (getPreference(change.database, LEARN_CATEGORIES_KEY) === 'false') {

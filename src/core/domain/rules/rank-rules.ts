@@ -7,7 +7,7 @@ const OPERATOR_SCORES = new Map(
 /** A rule that uses only these operators scores double. */
 const EXACT_OPERATORS = ['is', 'isNot', 'isapprox', 'oneOf', 'notOneOf'];
 
-/** Actual's order of execution: by stage, then the least specific rule first, so that the most specific writes last. */
+/** Sorts `rules` in Actual's order of execution: by stage, then least specific first, so the most specific wins. */
 export function rankRules(rules: readonly Rule[]): Rule[] {
   return rules
     .map((rule) => ({ rule, stageIndex: RULE_STAGES.indexOf(rule.stage), score: calculateScore(rule) }))

@@ -22,7 +22,7 @@ const SAMPLE_TEXT = String.fromCharCode(...Array.from({ length: 95 }, (_, index)
 
 export type RuleWarning = (typeof RULE_WARNINGS)[number];
 
-/** The most serious warning among the rule's conditions and actions. */
+/** Returns the most serious warning among the rule's conditions and actions. */
 export function findRuleProblem({ conditions, actions }: RuleDraft): RuleWarning | null {
   const warnings = [...conditions.map(findConditionWarning), ...actions.map(findActionWarning)];
   return RULE_WARNINGS.find((warning) => warnings.includes(warning)) ?? null;

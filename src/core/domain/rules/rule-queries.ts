@@ -51,7 +51,7 @@ export interface ScheduleLink {
   isCompleted: Flag;
 }
 
-/** The live schedules, each with the id of its rule. */
+/** Returns the live schedules, each with the id of its rule. */
 export function listScheduleLinks(database: Database): ScheduleLink[] {
   return database.selectRows<ScheduleLink>(
     `SELECT id AS scheduleId, rule AS ruleId, name, completed AS isCompleted

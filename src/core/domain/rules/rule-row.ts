@@ -34,7 +34,7 @@ const actionsSchema = type({
   }).or('null'),
 }).array();
 
-/** `targetIds` maps the id of each merged payee and category to the id that replaced it. */
+/** Parses `row`. `targetIds` maps the id of each merged payee and category to the id that replaced it. */
 export function parseRuleRow(row: RuleRow, targetIds: ReadonlyMap<unknown, string>): Rule {
   const conditions = parseJson<RuleCondition[]>(row.conditions, conditionsSchema);
   const actions = parseJson<RuleAction[]>(row.actions, actionsSchema);

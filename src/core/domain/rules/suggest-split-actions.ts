@@ -9,7 +9,7 @@ interface SplitLine {
 }
 
 /**
- * The actions that split a transaction of `parentPayeeId` into `lines`. The last line takes the remainder, so any
+ * Returns the actions that split a transaction of `parentPayeeId` into `lines`. The last line takes the remainder, so any
  * amount balances.
  */
 export function suggestSplitActions(lines: readonly SplitLine[], parentPayeeId: string | null): RuleAction[] {

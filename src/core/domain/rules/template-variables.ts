@@ -16,7 +16,7 @@ export interface ActionContext {
   parent?: RuleTransaction;
 }
 
-/** The variables of a template, under Actual's names. Amounts are stored integers. */
+/** Returns the variables of a template, under Actual's names. Amounts are stored integers. */
 export function getTemplateVariables(transaction: RuleTransaction, context: ActionContext): TemplateVariables {
   const { database, today, original, parent } = context;
   let balance: Amount | undefined;
@@ -47,7 +47,7 @@ export function getTemplateVariables(transaction: RuleTransaction, context: Acti
   };
 }
 
-/** Subtracting the later rows from the stored sum keeps the cost low for a recent transaction. */
+/** Returns the account's balance before a transaction: the stored sum minus the later rows, which are usually few. */
 function getBalanceBefore(database: Database, { id, accountId, date, sortOrder }: RuleTransaction): Amount {
   const storedDate = toStoredDate(date);
   const row = database.selectRow<{ balance: Amount }>(

@@ -1,21 +1,12 @@
 import { getTransferPayeeId, insertAccount, insertTransaction, readAccount } from '../../../../test/support/builders';
 import { createSetAction } from '../../../../test/support/rule-builders';
-import {
-  insertSchedule,
-  listPostedDates,
-  listPostedTransactions,
-  readSchedule,
-} from '../../../../test/support/schedule-builders';
-import {
-  createTestBudget,
-  listMessages,
-  mergeBudgets,
-  runCommand,
-  TEST_TODAY,
-} from '../../../../test/support/test-budget';
+import { insertSchedule, listPostedDates, listPostedTransactions, readSchedule } from '../../../../test/support/schedule-builders';
+import { createTestBudget, listMessages, mergeBudgets, runCommand, TEST_TODAY, TEST_CHANGE } from '../../../../test/support/test-budget';
+import { t } from '../../../../test/support/test-translator';
+import { describeChange } from '../../storage/changes/change-description';
 import { commitChange } from '../../storage/changes/commit-change';
-import { listHistoryEntries } from '../history/list-history-entries';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
+import { listHistoryEntries } from '../history/list-history-entries';
 import { addSplitLine } from '../rules/edit-actions';
 import { deleteTransaction } from '../transactions/delete-transaction';
 import { updateTransaction } from '../transactions/update-transaction';
@@ -83,8 +74,8 @@ describe('advanceSchedules with automatic posting', () => {
 
     await advanceOn('2027-02-25');
 
-    const entries = listHistoryEntries(budget.database, 100);
-    expect(entries.filter(({ description }) => description === 'Posted Parking automatically')).toHaveLength(1);
+    const historyEntries = listHistoryEntries(budget.database, 100);
+    expect(historyEntries.filter(({ description }) => describeChange(t, description) === 'Posted Parking automatically')).toHaveLength(1);
   });
 
   it.each([
@@ -119,10 +110,10 @@ describe('advanceSchedules with automatic posting', () => {
 
   it('posts a date whose early posting was undone', async () => {
     const scheduleId = insertAutomaticSchedule({ recurrence: { start: '2027-01-20' } });
-    const posting = commitChange(budget, 'Posted', (change) =>
+    const posting = commitChange(budget, TEST_CHANGE, (change) =>
       postOccurrence(change, scheduleId, { occurrenceDate: '2027-01-20' }),
     );
-    undoHistoryEntry(budget, posting.historyEntryId);
+    await undoHistoryEntry(budget, posting.historyEntryId);
 
     await advanceOn('2027-01-20');
 
@@ -169,7 +160,7 @@ describe('advanceSchedules with automatic posting', () => {
     expect(listPostedDates(budget, scheduleId)).toEqual([TEST_TODAY]);
   });
 
-  it('gives one split with one transfer when two phones post at once', async () => {
+  it('gives one split with one transfer when two clients post at once', async () => {
     const accountId = insertAccount(budget);
     const savingsId = insertAccount(budget, { name: 'Savings' });
     const transferAction = createSetAction('payee', getTransferPayeeId(budget, savingsId), { splitIndex: 2 });
@@ -181,7 +172,8 @@ describe('advanceSchedules with automatic posting', () => {
 
     mergeBudgets(budget, otherBudget);
 
-    expect([readAccount(budget, accountId).leafBalance, readAccount(budget, savingsId).balance]).toEqual([-5000, 2500]);
+    expect(readAccount(budget, accountId).leafBalance).toBe(-5000);
+expect(readAccount(budget, savingsId).balance).toBe(2500);
   });
 });
 

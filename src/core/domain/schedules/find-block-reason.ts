@@ -14,7 +14,7 @@ const CLOSED_ACCOUNT_SQL = `
   WHERE closed = 1 AND tombstone = 0
     AND (id = ? OR id IN (SELECT transfer_acct FROM payees WHERE id IN (${VALUE_LIST_SQL})))`;
 
-/** Returns the reason of the transaction that `schedule` gives on `date`, after all rules have run. */
+/** Returns why `schedule` is not posted automatically on `date`, after all rules have run, or null. */
 export function findBlockReason(
   database: Database,
   { id: scheduleId, accountId, payeeId, amount, actions }: Schedule,

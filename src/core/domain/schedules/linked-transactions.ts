@@ -13,7 +13,7 @@ const ONE_SIDE_SQL = `NOT EXISTS (
   WHERE other.id = IIF(t.isChild = 1, t.parentId, t.transferId) AND +other.scheduleId = t.scheduleId
     AND (t.isChild = 1 OR other.isChild = 1 OR (other.amount, other.id) < (t.amount, t.id)))`;
 
-/** The schedule's latest transactions, newest first. */
+/** Returns the schedule's latest transactions, newest first. */
 export function listLinkedTransactions(database: Database, scheduleId: string, limit: number): Transaction[] {
   const rows = database.selectRows<LiveTransactionRow>(
     `SELECT * FROM client_live_transactions t WHERE scheduleId = ? AND ${ONE_SIDE_SQL} ORDER BY +date DESC LIMIT ?`,
@@ -22,7 +22,7 @@ export function listLinkedTransactions(database: Database, scheduleId: string, l
   return loadTransactions(database, rows);
 }
 
-/** The transactions of every schedule from `startDate` to `endDate` inclusive. */
+/** Returns the transactions of every schedule from `startDate` to `endDate` inclusive. */
 export function listLinkedTransactionsBetween(
   database: Database,
   startDate: CalendarDate,

@@ -35,7 +35,7 @@ const LAST_POSTED_DATES_SQL = `
     SELECT scheduleId, date FROM client_live_transactions WHERE scheduleId IN (${VALUE_LIST_SQL}))
   WHERE +date <= 99991231 GROUP BY scheduleId`;
 
-/** By next date. */
+/** Returns every schedule with its status on `today`, ordered by next date. */
 export function listScheduleStates(database: Database, today: CalendarDate): ScheduleState[] {
   const schedules = listSchedules(database);
   const lastPostedDates = getLastPostedDates(database, schedules, today);
@@ -62,7 +62,7 @@ export function findScheduleState(database: Database, scheduleId: string, today:
   return listScheduleStates(database, today).find(({ id }) => id === scheduleId) ?? null;
 }
 
-/** Reads a schedule's whole history only when its next date is not recent. */
+/** Returns the latest transaction date by schedule id. Reads old rows only for a next date that is not recent. */
 function getLastPostedDates(database: Database, schedules: Schedule[], today: CalendarDate): Map<string, CalendarDate> {
   const recentStartDate = addCalendarDays(today, -RECENT_DAY_COUNT);
   const outdatedSchedules = schedules.filter(({ isCompleted, nextDate }) => !isCompleted && nextDate < recentStartDate);
@@ -84,7 +84,10 @@ export function getPendingStatus(date: CalendarDate, today: CalendarDate): Pendi
   return date < today ? 'missed' : 'upcoming';
 }
 
-/** An approximate date without automatic posting may be paid early, but not by an earlier occurrence's transaction. */
+/**
+ * Returns whether a transaction on `lastPostedDate` pays `nextDate`. An approximate date without automatic posting may be
+ * paid early, but not by an earlier occurrence's transaction.
+ */
 function isNextDatePaid(
   { nextDate, dateCondition, postsTransaction }: Schedule,
   lastPostedDate: CalendarDate | null,

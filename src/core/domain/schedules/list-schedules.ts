@@ -35,7 +35,7 @@ const SCHEDULES_SQL = `
   GROUP BY s.id
   ORDER BY nextDate, s.id`;
 
-/** Live schedules, completed ones included, by next date. One without a readable rule, date or amount is left out. */
+/** Returns the live schedules, also completed ones, by next date. Omits one with an unreadable rule, date or amount. */
 export function listSchedules(database: Database): Schedule[] {
   const rows = database.selectRows<ScheduleRow>(SCHEDULES_SQL);
   if (rows.length === 0) {
@@ -62,7 +62,7 @@ export function getSchedule(database: Database, scheduleId: string): Schedule {
 
 /**
  * Returns the uncompleted schedules that refer to one of the accounts or payees `rowIds`: as their own, in an action
- * such as a split line's, or as the other side of a transfer.
+ * such as a split line's, or as the counterpart of a transfer.
  */
 export function listReferringSchedules(database: Database, rowIds: readonly string[]): Schedule[] {
   const ids = new Set<unknown>(rowIds);

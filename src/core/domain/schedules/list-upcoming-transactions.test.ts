@@ -31,7 +31,7 @@ describe('listUpcomingTransactions', () => {
     ]);
   });
 
-  it('leaves out a paid date', () => {
+  it('omits a paid date', () => {
     insertTransaction(budget, { scheduleId: insertSchedule(budget, { recurrence: { frequency: 'weekly' } }) });
 
     expect(listUpcoming()).toMatchObject([{ date: '2027-01-22' }]);
@@ -45,7 +45,7 @@ describe('listUpcomingTransactions', () => {
     expect(listUpcoming()).toMatchObject([{ categoryId, notes: 'matched' }]);
   });
 
-  it('leaves out the schedules of other accounts', () => {
+  it('omits the schedules of other accounts', () => {
     insertSchedule(budget, { accountId: checkingId });
 
     expect(listUpcoming(savingsId)).toEqual([]);

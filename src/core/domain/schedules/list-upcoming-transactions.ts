@@ -8,7 +8,7 @@ import { createSideLister, type ScheduledTransaction } from './scheduled-transac
 const MAX_DATES_PER_SCHEDULE = 100;
 
 /**
- * The missed, due and upcoming transactions of a register, earliest first. `accountId` is null for All Accounts, which
+ * Returns the missed, due and upcoming transactions of a register, earliest first. `accountId` is null for All Accounts, which
  * lists a transfer once.
  */
 export function listUpcomingTransactions(

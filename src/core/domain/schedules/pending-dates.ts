@@ -2,7 +2,7 @@ import { addCalendarDays, isCalendarDate, type CalendarDate } from '../../founda
 import { isActiveSchedule, type ScheduleState } from './list-schedule-states';
 import { findDateAfter, listDatesBetween } from './schedule-dates';
 
-/** The first date that still needs a transaction. Actual counts every date up to the latest transaction as paid. */
+/** Returns the first date that still needs a transaction. Actual counts every date up to the latest transaction as paid. */
 export function findFirstPendingDate(schedule: ScheduleState): CalendarDate | null {
   const { status, nextDate, dateCondition } = schedule;
   if (!isActiveSchedule(schedule)) {
@@ -20,7 +20,7 @@ export function getLastHandledDate({ status, nextDate, lastPostedDate }: Schedul
   return isPaidAhead ? lastPostedDate : nextDate;
 }
 
-/** The dates that still need a transaction. Both ends are inclusive, and without `startDate` no missed date is left out. */
+/** Returns the dates that still need a transaction. Both ends are inclusive, and without `startDate` no missed date is left out. */
 export function listPendingDates(
   schedule: ScheduleState,
   { startDate, endDate, limit }: { startDate?: CalendarDate; endDate: CalendarDate; limit?: number },

@@ -1,12 +1,7 @@
 import { getTransferPayeeId, insertAccount, insertCategory, readAccount } from '../../../../test/support/builders';
 import { createSetAction } from '../../../../test/support/rule-builders';
-import {
-  insertSchedule,
-  listPostedDates,
-  listPostedTransactions,
-  readSchedule,
-} from '../../../../test/support/schedule-builders';
-import { createTestBudget, runCommand, TEST_TODAY } from '../../../../test/support/test-budget';
+import { insertSchedule, listPostedDates, listPostedTransactions, readSchedule } from '../../../../test/support/schedule-builders';
+import { createTestBudget, runCommand, TEST_TODAY, TEST_CHANGE } from '../../../../test/support/test-budget';
 import { commitChange } from '../../storage/changes/commit-change';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
 import { postOccurrence, skipOccurrence } from './post-occurrence';
@@ -17,7 +12,7 @@ beforeEach(() => {
 });
 
 function commitPosting(scheduleId, occurrenceDate = TEST_TODAY, transactionDate = undefined) {
-  return commitChange(budget, 'Posted', (change) =>
+  return commitChange(budget, TEST_CHANGE, (change) =>
     postOccurrence(change, scheduleId, { occurrenceDate, transactionDate }),
   );
 }
@@ -36,7 +31,7 @@ describe('postOccurrence', () => {
     ]);
   });
 
-  it('creates the other side of a transfer', () => {
+  it('creates the counterpart of a transfer', () => {
     const accountId = insertAccount(budget);
     const savingsId = insertAccount(budget, { name: 'Savings' });
 
@@ -95,17 +90,17 @@ describe('postOccurrence', () => {
     expect(listPostedDates(budget, scheduleId)).toEqual([TEST_TODAY]);
   });
 
-  it('restores the next date on undo', () => {
+  it('restores the next date on undo', async () => {
     const scheduleId = insertSchedule(budget, { recurrence: { start: '2027-01-20' } });
 
-    undoHistoryEntry(budget, commitPosting(scheduleId, '2027-01-20').historyEntryId);
+    await undoHistoryEntry(budget, commitPosting(scheduleId, '2027-01-20').historyEntryId);
 
     expect(readSchedule(budget, scheduleId)).toMatchObject({ status: 'upcoming', nextDate: '2027-01-20' });
   });
 
-  it('posts again after an undo', () => {
+  it('posts again after an undo', async () => {
     const scheduleId = insertSchedule(budget);
-    undoHistoryEntry(budget, commitPosting(scheduleId).historyEntryId);
+    await undoHistoryEntry(budget, commitPosting(scheduleId).historyEntryId);
 
     commitPosting(scheduleId);
 

@@ -19,7 +19,7 @@ interface Posting {
 }
 
 /**
- * Creates the transaction and moves the schedule on in the same change, so that Undo restores both. A schedule has one
+ * Creates the transaction and advances the schedule in the same change, so that Undo restores both. A schedule has one
  * next date, so any earlier pending date is skipped.
  */
 export function postOccurrence(change: Change, scheduleId: string, posting: Posting): void {
@@ -34,7 +34,7 @@ export function postOccurrence(change: Change, scheduleId: string, posting: Post
   }
 }
 
-/** Skipping the last date completes the schedule. */
+/** Advances the schedule `scheduleId` past `occurrenceDate`. Skipping the last date completes the schedule. */
 export function skipOccurrence(change: Change, scheduleId: string, occurrenceDate: CalendarDate): void {
   moveSchedulePast(change, getSchedule(change.database, scheduleId), occurrenceDate);
 }
@@ -81,7 +81,7 @@ function moveSchedulePast(change: Change, schedule: Schedule, date: CalendarDate
   }
 }
 
-/** A sync may already have moved the schedule further. */
+/** Advances `schedule` to `date`, unless a sync has already advanced it further. */
 function moveNextDateForward(change: Change, schedule: Schedule, date: CalendarDate): void {
   if (date > schedule.nextDate) {
     advanceNextDate(change, schedule.id, date);

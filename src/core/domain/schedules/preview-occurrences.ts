@@ -10,7 +10,7 @@ interface PreviewRequest {
   listDates: (schedule: ScheduleState) => CalendarDate[];
 }
 
-/** The transactions that posting would create, earliest first and then by amount. It writes nothing. */
+/** Returns the transactions that posting would create, earliest first and then by amount. It writes nothing. */
 export function previewOccurrences(
   database: Database,
   { schedules, today, listDates }: PreviewRequest,

@@ -1,8 +1,7 @@
 import { insertSchedule, listPostedTransactions, readSchedule } from '../../../../test/support/schedule-builders';
 import { createTestBudget, runCommand, TEST_TODAY } from '../../../../test/support/test-budget';
-import { deleteTransactions } from '../transactions/bulk-commands';
 import { postOccurrence, skipOccurrence } from './post-occurrence';
-import { restorePrepaidDates } from './restore-prepaid-dates';
+import { deleteTransactionsAndRestoreDates } from './restore-prepaid-dates';
 
 let budget;
 beforeEach(() => {
@@ -15,13 +14,10 @@ function postToday(scheduleId, occurrenceDate) {
 
 function deletePayments(scheduleId) {
   const ids = listPostedTransactions(budget, scheduleId).map(({ id }) => id);
-  runCommand(budget, (change) => {
-    deleteTransactions(change, ids);
-    restorePrepaidDates(change);
-  });
+  runCommand(budget, (change) => deleteTransactionsAndRestoreDates(change, ids));
 }
 
-describe('restorePrepaidDates', () => {
+describe('deleteTransactionsAndRestoreDates', () => {
   it.each([
     ['a repeating schedule', { recurrence: { start: '2027-01-20' } }],
     ['a one-time schedule', { date: '2027-01-20' }],

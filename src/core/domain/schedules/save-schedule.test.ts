@@ -60,7 +60,7 @@ describe('createSchedule', () => {
     expect(runRules(budget, { amount: -5200 })).toMatchObject({ scheduleId, categoryId });
   });
 
-  it('refuses the name of another schedule', () => {
+  it('rejects the name of another schedule', () => {
     insertSchedule(budget, { name: 'Rent' });
 
     expect(() => insertSchedule(budget, { name: ' Rent ' })).toThrow(
@@ -68,7 +68,7 @@ describe('createSchedule', () => {
     );
   });
 
-  it('refuses a deleted category', () => {
+  it('rejects a deleted category', () => {
     expect(() => insertSchedule(budget, { categoryId: 'deleted' })).toThrow(
       expect.objectContaining({ code: 'categoryDeleted' }),
     );
@@ -221,7 +221,7 @@ describe('updateSchedule', () => {
     expect(readSchedule(budget, scheduleId).status).toBe('completed');
   });
 
-  it('gives a new date precedence over a later skip on another phone', () => {
+  it('gives a new date precedence over a later skip on another client', () => {
     const scheduleId = insertSchedule(budget);
     const otherBudget = createTestBudget({ today: '2027-01-16' });
     mergeBudgets(budget, otherBudget);

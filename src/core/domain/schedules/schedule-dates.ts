@@ -2,7 +2,7 @@ import { addCalendarDays, type CalendarDate } from '../../foundation/dates/calen
 import { findNextOccurrence, listOccurrences, MAX_SHIFT_DAYS } from '../../foundation/dates/occurrences';
 import type { ScheduleDates } from './schedule';
 
-/** Includes both ends. */
+/** Returns at most `limit` of `dates` from `startDate` to `endDate` inclusive. */
 export function listDatesBetween(
   dates: ScheduleDates,
   startDate: CalendarDate,
@@ -15,7 +15,7 @@ export function listDatesBetween(
   return listOccurrences(dates, startDate, endDate, limit);
 }
 
-/** Null when the schedule has no later date. */
+/** Returns the first of `dates` after `date`, or null. */
 export function findDateAfter(dates: ScheduleDates, date: CalendarDate): CalendarDate | null {
   if (typeof dates === 'string') {
     return dates > date ? dates : null;
@@ -23,7 +23,7 @@ export function findDateAfter(dates: ScheduleDates, date: CalendarDate): Calenda
   return findNextOccurrence(dates, addCalendarDays(date, 1));
 }
 
-/** `firstDate` and the dates that follow it, at most `dateCount` in all. */
+/** Returns `firstDate` and the dates that follow it, at most `dateCount` in all. */
 export function listDatesFrom(dates: ScheduleDates, firstDate: CalendarDate | null, dateCount: number): CalendarDate[] {
   if (firstDate === null || dateCount === 0) {
     return [];
@@ -32,7 +32,7 @@ export function listDatesFrom(dates: ScheduleDates, firstDate: CalendarDate | nu
 }
 
 /**
- * The next date of a schedule that is created or restarted on `today`. As in Actual, a recurrence that has ended gives
+ * Returns the next date of a schedule that is created or restarted on `today`. As in Actual, a recurrence that has ended gives
  * its last date. Null when it has no date at all.
  */
 export function findInitialNextDate(dates: ScheduleDates, today: CalendarDate): CalendarDate | null {

@@ -15,7 +15,7 @@ export interface ScheduleDraft extends Pick<
   categoryId: string | null;
 }
 
-/** It has every property that Actual's editor reads. */
+/** Returns a recurrence from `start` with every property that Actual's editor reads. */
 export function createRecurrence(start: CalendarDate, frequency: Recurrence['frequency'] = 'monthly'): Recurrence {
   return {
     start,
@@ -57,7 +57,7 @@ export function toScheduleDraft(schedule: Schedule): ScheduleDraft {
   };
 }
 
-/** A schedule that repeats `transaction` each month. */
+/** Returns a draft that repeats `transaction` each month. */
 export function suggestScheduleDraft(transaction: Transaction): ScheduleDraft {
   return {
     ...createEmptyDraft(transaction.accountId, transaction.date),

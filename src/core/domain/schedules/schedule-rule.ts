@@ -2,7 +2,7 @@ import type { Amount } from '../../foundation/money/amount';
 import { addAction } from '../rules/edit-actions';
 import { getSplitIndex, type RuleAction, type RuleCondition } from '../rules/rule';
 
-/** The first condition with one of these operators holds the schedule's value. Any other only narrows the rule. */
+/** The first condition with one of these operators has the schedule's value. Any other only narrows the rule. */
 const OPERATORS_BY_FIELD = {
   payee: ['is'],
   account: ['is'],
@@ -35,7 +35,7 @@ export function patchConditions(conditions: readonly RuleCondition[], patch: Con
   return result;
 }
 
-/** The category that the rule gives the whole transaction. */
+/** Returns the category that the rule gives the whole transaction. */
 export function findActionCategoryId(actions: readonly RuleAction[]): string | null {
   const value = actions.findLast((action) => isPlainSetAction(action, 'category'))?.value;
   return typeof value === 'string' ? value : null;
@@ -57,7 +57,7 @@ export function hasAmountAction(actions: readonly RuleAction[]): boolean {
   );
 }
 
-/** Posting runs the rule, so an action that still set the previous amount would override the schedule's. */
+/** Sets `amount` in each plain amount action, which would otherwise override the schedule's amount on posting. */
 export function updateAmountActions(actions: readonly RuleAction[], amount: Amount): RuleAction[] {
   return actions.map((action) => (isPlainSetAction(action, 'amount') ? { ...action, value: amount } : action));
 }

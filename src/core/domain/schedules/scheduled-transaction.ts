@@ -26,7 +26,7 @@ export interface ScheduledTransaction extends Pick<
 const TRANSFER_PAYEES_SQL =
   'SELECT id, transfer_acct AS accountId FROM payees WHERE transfer_acct IS NOT NULL AND tombstone = 0';
 
-/** Returns a function that lists a transaction and the other side of each of its transfers. */
+/** Returns a function that lists a transaction and the counterpart of each of its transfers. */
 export function createSideLister(database: Database): (transaction: ScheduledTransaction) => ScheduledTransaction[] {
   const transferPayees = database.selectRows<{ id: string; accountId: string }>(TRANSFER_PAYEES_SQL);
   return (transaction) => {

@@ -17,7 +17,7 @@ export function setUpcomingLength(change: Change, upcomingLength: string): void 
   setPreference(change, PREFERENCE_KEY, upcomingLength);
 }
 
-/** The last date that is upcoming on `today`. */
+/** Returns the last date that is upcoming on `today`. */
 export function getUpcomingEndDate(upcomingLength: string, today: CalendarDate): CalendarDate {
   const dayCount = countUpcomingDays(upcomingLength, today);
   return fromDayNumber(toDayNumber(today) + (dayCount >= 0 ? Math.min(dayCount, MAX_DAY_COUNT) : DEFAULT_DAY_COUNT));

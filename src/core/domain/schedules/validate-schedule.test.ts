@@ -9,7 +9,7 @@ beforeEach(() => {
 });
 
 describe('validateScheduleDraft', () => {
-  const findReason = (fields) =>
+  const validateDraft = (fields) =>
     validateScheduleDraft(budget.database, { ...createEmptyDraft(null, TEST_TODAY), ...fields }, TEST_TODAY);
 
   it.each([
@@ -24,13 +24,13 @@ describe('validateScheduleDraft', () => {
         },
       },
     ],
-  ])('finds %s', (expectedReason, fields) => {
-    expect(findReason(fields)).toBe(expectedReason);
+  ])('rejects with %s', (expectedRejection, fields) => {
+    expect(validateDraft(fields).rejection).toBe(expectedRejection);
   });
 
-  it('finds a transfer to the same account', () => {
+  it('rejects a transfer to the same account', () => {
     const accountId = insertAccount(budget);
 
-    expect(findReason({ accountId, payeeId: getTransferPayeeId(budget, accountId) })).toBe('transferToSameAccount');
+    expect(validateDraft({ accountId, payeeId: getTransferPayeeId(budget, accountId) }).rejection).toBe('transferToSameAccount');
   });
 });
