@@ -1,11 +1,11 @@
 import type {
   BackgroundScheduler,
   BackgroundTask,
-  IntegrationServices,
+  CoreServices,
   SharedTextSource,
-} from '../../src/core/runtime/integration-services';
-import type { ShortcutCatalog, ShortcutEntities } from '../../src/core/shortcuts/shortcut-entities';
-import type { WidgetContent, WidgetHost, WidgetName } from '../../src/core/widgets/widget-content';
+} from '../../src/core/runtime/services';
+import type { ShortcutCatalog, ShortcutEntities } from '../../src/core/integrations/shortcuts/shortcut-entities';
+import type { WidgetContent, WidgetHost, WidgetName } from '../../src/core/integrations/widgets/widget-content';
 import { FakeInvocationQueue } from './fake-invocation-queue';
 import { FakeNotificationCapture } from './fake-notification-capture';
 
@@ -60,7 +60,17 @@ class FakeSharedTextSource implements SharedTextSource {
   }
 }
 
-/** Offers the integrations of both platforms, so that the preview shows every screen. */
+type IntegrationServices = Pick<
+  CoreServices,
+  | 'widgetHost'
+  | 'invocationQueue'
+  | 'backgroundScheduler'
+  | 'shortcutCatalog'
+  | 'notificationCapture'
+  | 'sharedTextSource'
+>;
+
+/** Returns the integrations of both platforms, so that the preview shows every screen. */
 export function createFakeIntegrationServices(): IntegrationServices {
   return {
     widgetHost: new FakeWidgetHost(),

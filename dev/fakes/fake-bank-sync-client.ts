@@ -1,12 +1,12 @@
+import type { BankRecord } from '../../src/core/imports/raw-synced-data';
 import { subDays } from 'date-fns/subDays';
-import { toCalendarDate } from '../../src/core/dates/calendar-date';
+import { toCalendarDate } from '../../src/core/foundation/dates/calendar-date';
 import type {
   BankAccount,
   BankDownload,
   BankDownloadRequest,
   BankFailure,
   BankProvider,
-  BankRecord,
   BankSyncClient,
   BankSyncServer,
 } from '../../src/core/imports/sources/bank/bank-sync-client';

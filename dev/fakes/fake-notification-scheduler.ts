@@ -1,4 +1,8 @@
-import type { LocalNotification, NotificationScheduler } from '../../src/core/notifications/notification-scheduler';
+import type { Translator } from '../../src/core/foundation/i18n/translator';
+import type {
+  LocalNotification,
+  NotificationScheduler,
+} from '../../src/core/integrations/notifications/notification-scheduler';
 import { FakeEventSource } from './fake-event-source';
 import { FakePermission } from './fake-permission';
 
@@ -11,7 +15,7 @@ export class FakeNotificationScheduler extends FakePermission implements Notific
     return [...this.notifications.values()].filter((notification) => notification.deliveryTime !== null);
   }
 
-  async scheduleNotification(notification: LocalNotification): Promise<void> {
+  async scheduleNotification(_t: Translator, notification: LocalNotification): Promise<void> {
     this.notifications.set(notification.id, notification);
   }
 

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { parseDecimalAmount } from '../../src/core/imports/parse-decimal-amount';
-import { isValidAmount } from '../../src/core/money/amount';
-import { evaluateAmountExpression } from '../../src/core/money/evaluate-amount-expression';
-import { parseAmountText } from '../../src/core/money/parse-amount-text';
+import { isValidAmount } from '../../src/core/foundation/money/amount';
+import { evaluateAmountExpression } from '../../src/core/foundation/money/evaluate-amount-expression';
+import { parseAmountText } from '../../src/core/foundation/money/parse-amount-text';
 
 const FUZZ_OPTIONS = { seed: 20270108, numRuns: 300 };
 
@@ -15,8 +15,11 @@ const amountText = fc
   .map(([fragments, repeatCount]) => fragments.join('').repeat(repeatCount));
 
 describe.each([
-  ['parseAmountText', (text) => parseAmountText(text, { currencyCode: 'USD', numberFormat: 'comma-dot' }).amount],
-  ['evaluateAmountExpression', (text) => evaluateAmountExpression(text).amount],
+  [
+    'parseAmountText',
+    (text) => parseAmountText(text, { currencyCode: 'USD', numberFormat: 'comma-dot' }).value?.amount,
+  ],
+  ['evaluateAmountExpression', (text) => evaluateAmountExpression(text).value],
   ['parseDecimalAmount', parseDecimalAmount],
 ])('%s with generated text', (_name, parseAmount) => {
   it('returns a valid amount or none', async () => {

@@ -1,56 +1,61 @@
-import { listAccountGroups } from '../../src/core/accounts/account-groups';
-import { getDisplayNames } from '../../src/core/accounts/get-display-names';
-import { getTransactionLabels } from '../../src/core/accounts/get-transaction-labels';
-import { findLastReconciledDate } from '../../src/core/accounts/reconcile-account';
-import { planBudgetPreset } from '../../src/core/budget/budget-presets';
-import { getBudgetView } from '../../src/core/budget/get-budget-view';
-import { getHoldableAmount } from '../../src/core/budget/hold-money';
-import { listAmountSuggestions } from '../../src/core/budget/list-amount-suggestions';
-import { listCategoryTransactions } from '../../src/core/budget/list-category-transactions';
-import { listRecentCategoryMonths } from '../../src/core/budget/list-recent-category-months';
-import { getMonthRange } from '../../src/core/budget/month-range';
-import { forecastBalances } from '../../src/core/calendar/forecast-balances';
-import { getCalendarMonth } from '../../src/core/calendar/get-calendar-month';
-import { findCardSummary } from '../../src/core/credit-cards/find-card-summary';
-import { findStatementActivity } from '../../src/core/credit-cards/find-statement-activity';
-import { suggestPaymentTransfer } from '../../src/core/credit-cards/suggest-payment-transfer';
-import { findFundingTerms } from '../../src/core/funding/funding-automation';
-import { listFundingStatuses } from '../../src/core/funding/list-funding-statuses';
-import { getHistoryDetails } from '../../src/core/history/get-history-details';
-import { listHistoryEntries } from '../../src/core/history/list-history-entries';
+import { listAccountGroups } from '../../src/core/domain/accounts/account-groups';
+import { getDisplayNames } from '../../src/core/domain/accounts/get-display-names';
+import { getTransactionLabels } from '../../src/core/domain/accounts/get-transaction-labels';
+import { findLastReconciledDate } from '../../src/core/domain/accounts/reconcile-account';
+import { planBudgetPreset } from '../../src/core/domain/budget/budget-presets';
+import { getBudgetView } from '../../src/core/domain/budget/get-budget-view';
+import { getHoldableAmount } from '../../src/core/domain/budget/hold-money';
+import { listAmountSuggestions } from '../../src/core/domain/budget/list-amount-suggestions';
+import { listCategoryTransactions, listRecentCategoryMonths } from '../../src/core/domain/budget/category-activity';
+import { getMonthRange } from '../../src/core/domain/budget/month-range';
+import { forecastBalances } from '../../src/core/planning/calendar/forecast-balances';
+import { getCalendarMonth } from '../../src/core/planning/calendar/get-calendar-month';
+import { findCardSummary } from '../../src/core/planning/credit-cards/find-card-summary';
+import { findStatementActivity } from '../../src/core/planning/credit-cards/find-statement-activity';
+import { suggestPaymentTransfer } from '../../src/core/planning/credit-cards/suggest-payment-transfer';
+import { findFundingTerms } from '../../src/core/planning/funding/funding-automation';
+import { listFundingStatuses } from '../../src/core/planning/funding/list-funding-statuses';
+import { getHistoryDetails } from '../../src/core/domain/history/get-history-details';
+import { listHistoryEntries } from '../../src/core/domain/history/list-history-entries';
 import { listCardMappings } from '../../src/core/imports/card-mappings';
 import { listImportReviews } from '../../src/core/imports/import-reviews';
 import { listLinkedAccounts } from '../../src/core/imports/sources/bank/linked-accounts';
 import { listPendingImports, previewPendingImport } from '../../src/core/imports/pending-import-queries';
-import { describeReceivedTransactions } from '../../src/core/notifications/describe-new-transactions';
-import { listDueItems } from '../../src/core/notifications/list-due-items';
-import { countPayeeTransactions } from '../../src/core/payees/count-payee-transactions';
-import { listPayeeLocations } from '../../src/core/payees/payee-locations';
-import { suggestPayees } from '../../src/core/payees/suggest-payees';
-import { getDisplayPreferences } from '../../src/core/preferences/get-display-preferences';
+import { describeReceivedTransactions } from '../../src/core/integrations/notifications/describe-new-transactions';
+import { listDueItems } from '../../src/core/integrations/notifications/list-due-items';
+import { countPayeeTransactions } from '../../src/core/domain/payees/count-payee-transactions';
+import { listPayeeLocations } from '../../src/core/domain/payees/payee-locations';
+import { suggestPayees } from '../../src/core/domain/payees/suggest-payees';
+import { getDisplayPreferences } from '../../src/core/domain/preferences/get-display-preferences';
 import { calculateIncomeReport } from '../../src/core/reports/calculate-income-report';
 import { calculateNetWorthReport } from '../../src/core/reports/calculate-net-worth-report';
 import { calculateSpendingReport } from '../../src/core/reports/calculate-spending-report';
-import { listAccountsWithTerms } from '../../src/core/reports/saved-terms';
-import { findScheduleDetails } from '../../src/core/schedules/find-schedule-details';
-import { listLinkedTransactions } from '../../src/core/schedules/linked-transactions';
-import { listUpcomingTransactions } from '../../src/core/schedules/list-upcoming-transactions';
-import { listShortcutEntities } from '../../src/core/shortcuts/shortcut-entities';
-import { listTags } from '../../src/core/tags/list-tags';
-import { listRecentTagNames } from '../../src/core/tags/suggest-tags';
-import { scanTags } from '../../src/core/tags/summarize-tags';
-import { planTemplates } from '../../src/core/templates/plan-templates';
-import { getStoredTemplates } from '../../src/core/templates/stored-templates';
-import { listFilteredTransactions, OPTIONAL_FIELDS } from '../../src/core/transactions/list-filtered-transactions';
-import { findPageStartDate, listRegisterTransactions } from '../../src/core/transactions/list-register-transactions';
-import { scanRuleMatches } from '../../src/core/transactions/scan-rule-matches';
-import { suggestCategories } from '../../src/core/transactions/suggest-categories';
-import { findTransaction } from '../../src/core/transactions/transaction-queries';
+import { listAccountsWithTerms } from '../../src/core/planning/calculators/saved-terms';
+import { findScheduleDetails } from '../../src/core/domain/schedules/find-schedule-details';
+import { listLinkedTransactions } from '../../src/core/domain/schedules/linked-transactions';
+import { listUpcomingTransactions } from '../../src/core/domain/schedules/list-upcoming-transactions';
+import { listShortcutEntities } from '../../src/core/integrations/shortcuts/shortcut-entities';
+import { listTags } from '../../src/core/domain/tags/list-tags';
+import { listRecentTagNames } from '../../src/core/domain/tags/suggest-tags';
+import { scanTags } from '../../src/core/domain/tags/summarize-tags';
+import { planTemplates } from '../../src/core/planning/templates/plan-templates';
+import { getStoredTemplates } from '../../src/core/planning/templates/stored-templates';
+import {
+  listFilteredTransactions,
+  OPTIONAL_FIELDS,
+} from '../../src/core/domain/transactions/list-filtered-transactions';
+import {
+  findPageStartDate,
+  listRegisterTransactions,
+} from '../../src/core/domain/transactions/list-register-transactions';
+import { scanRuleMatches } from '../../src/core/domain/transactions/scan-rule-matches';
+import { suggestCategories } from '../../src/core/domain/transactions/suggest-categories';
+import { findTransaction } from '../../src/core/domain/transactions/transaction-queries';
 import {
   countUncategorizedTransactions,
   findNextUncategorizedTransaction,
-} from '../../src/core/transactions/uncategorized-transactions';
-import { listWidgetAccounts, listWidgetCategories } from '../../src/core/widgets/widget-items';
+} from '../../src/core/domain/transactions/uncategorized-transactions';
+import { listWidgetAccounts, listWidgetCategories } from '../../src/core/integrations/widgets/widget-items';
 import { listRuleEntries } from '../../src/features/rules/list-rule-entries';
 import { listRuleNames } from '../../src/features/rules/list-rule-options';
 import { scanRuleWarnings } from '../../src/features/rules/scan-rule-warnings';
@@ -58,72 +63,80 @@ import { loadScheduleForm } from '../../src/features/schedules/schedule-form';
 import { loadSavedTransaction } from '../../src/features/transaction-editor/load-saved-transaction';
 import { ANY_TRANSACTION } from '../support/rule-builders';
 import { TEST_MONTH, TEST_TODAY } from '../support/test-budget';
+import { t } from '../support/test-translator';
 
 const COORDINATES = { latitude: 52.37, longitude: 4.9 };
 const MONTHS = { month: TEST_MONTH, currentMonth: TEST_MONTH };
 
-/** What the screens, widgets and notifications read. Each entry is a query and its arguments. */
-function listQueries({ accountId, categoryId, transactionId, scheduleId, automationId, importId }) {
+/** Returns a call of each query that a screen, a widget or a notification runs. */
+function listQueryCalls(database, { accountId, categoryId, transactionId, scheduleId, automationId, importId }) {
   const period = { startDate: '2026-01-10', endDate: '2027-12-20' };
   return [
-    [getDisplayPreferences, false],
-    [getDisplayNames],
-    [getMonthRange, TEST_MONTH],
-    [getBudgetView, TEST_MONTH, TEST_MONTH],
-    [getHoldableAmount, TEST_MONTH, TEST_MONTH],
-    [listRecentCategoryMonths, { categoryId, ...MONTHS }],
-    [listCategoryTransactions, { categoryId, month: TEST_MONTH, limit: 50 }],
-    [readAmountSuggestions],
-    [planBudgetPreset, { preset: 'threeMonthAverage', ...MONTHS }],
-    [planTemplates, { month: TEST_MONTH, mode: 'overwrite' }, TEST_TODAY],
-    [getStoredTemplates, categoryId],
-    [listFundingStatuses, TEST_TODAY],
-    [findFundingTerms, automationId],
-    [listAccountGroups],
-    [listAccountsWithTerms],
-    [findLastReconciledDate, accountId],
-    [findPageStartDate, null, 50],
-    [listRegisterTransactions, undefined, { accountId }],
-    [listRegisterTransactions, undefined, { accountId: null, searchText: 'café 12' }],
-    [listFilteredTransactions, undefined, { tag: 'work' }],
-    [readRegisterRows],
-    [loadSavedTransaction, transactionId],
-    [countUncategorizedTransactions],
-    [readCategorySuggestions],
-    [readHistory],
-    [countPayeeTransactions],
-    [suggestPayees, COORDINATES],
-    [listPayeeLocations],
-    [listTags],
-    [scanTags],
-    [listRecentTagNames],
-    [listRuleEntries],
-    [listRuleNames],
-    [scanRuleWarnings],
-    [scanRuleMatches, undefined, { conditions: [ANY_TRANSACTION], conditionsOp: 'and', includesSplitLines: true }],
-    [listUpcomingTransactions, TEST_TODAY, accountId],
-    [findScheduleDetails, scheduleId, { today: TEST_TODAY, requestedDate: null }],
-    [listLinkedTransactions, scheduleId, 10],
-    [loadScheduleForm, { scheduleId, transactionId: null, startDate: TEST_TODAY }],
-    [loadScheduleForm, { scheduleId: null, transactionId, startDate: TEST_TODAY }],
-    [getCalendarMonth, TEST_MONTH, TEST_TODAY],
-    [forecastBalances, undefined, TEST_TODAY, 90],
-    [findCardSummary, accountId, TEST_TODAY],
-    [findStatementActivity, accountId, TEST_MONTH],
-    [suggestPaymentTransfer, accountId],
-    [listDueItems, { [accountId]: 3, [scheduleId]: 3 }, TEST_TODAY],
-    [listLinkedAccounts],
-    [listCardMappings],
-    [listPendingImports, TEST_TODAY, 50],
-    [previewPendingImport, importId, {}, TEST_TODAY],
-    [listImportReviews],
-    ...OPTIONAL_FIELDS.map((field) => [calculateSpendingReport, undefined, { field, period, today: TEST_TODAY }]),
-    [calculateIncomeReport, undefined, TEST_TODAY, null],
-    [calculateNetWorthReport, undefined, TEST_MONTH, null],
-    [listWidgetCategories, null, TEST_MONTH],
-    [listWidgetAccounts, null],
-    [listShortcutEntities],
-    [readSyncNotice],
+    () => getDisplayPreferences(database, false),
+    () => getDisplayNames(database),
+    () => getMonthRange(database, TEST_MONTH),
+    () => getBudgetView(database, TEST_MONTH, TEST_MONTH),
+    () => getHoldableAmount(database, TEST_MONTH, TEST_MONTH),
+    () => listRecentCategoryMonths(database, { categoryId, ...MONTHS }),
+    () => listCategoryTransactions(database, { categoryId, month: TEST_MONTH, limit: 50 }),
+    () => readAmountSuggestions(database),
+    () => planBudgetPreset(database, { preset: 'threeMonthAverage', ...MONTHS }),
+    () => planTemplates(database, { month: TEST_MONTH, mode: 'overwrite' }, TEST_TODAY),
+    () => getStoredTemplates(database, categoryId),
+    () => listFundingStatuses(database, TEST_TODAY),
+    () => findFundingTerms(database, automationId),
+    () => listAccountGroups(database),
+    () => listAccountsWithTerms(database),
+    () => findLastReconciledDate(database, accountId),
+    () => findPageStartDate(database, null, 50),
+    () => listRegisterTransactions(database, undefined, { accountId }),
+    () => listRegisterTransactions(database, undefined, { accountId: null, searchText: 'café 12' }),
+    () => listFilteredTransactions(database, undefined, { tag: 'work' }),
+    () => readRegisterRows(database),
+    () => loadSavedTransaction(database, transactionId),
+    () => countUncategorizedTransactions(database),
+    () => readCategorySuggestions(database),
+    () => readHistory(database),
+    () => countPayeeTransactions(database),
+    () => suggestPayees(database, COORDINATES),
+    () => listPayeeLocations(database),
+    () => listTags(database),
+    () => scanTags(database),
+    () => listRecentTagNames(database),
+    () => listRuleEntries(database),
+    () => listRuleNames(database),
+    () => scanRuleWarnings(database),
+    () =>
+      scanRuleMatches(database, undefined, {
+        conditions: [ANY_TRANSACTION],
+        conditionsOp: 'and',
+        includesSplitLines: true,
+      }),
+    () => listUpcomingTransactions(database, TEST_TODAY, accountId),
+    () => findScheduleDetails(database, scheduleId, { today: TEST_TODAY, requestedDate: null }),
+    () => listLinkedTransactions(database, scheduleId, 10),
+    () => loadScheduleForm(database, { scheduleId, transactionId: null, startDate: TEST_TODAY }),
+    () => loadScheduleForm(database, { scheduleId: null, transactionId, startDate: TEST_TODAY }),
+    () => getCalendarMonth(database, TEST_MONTH, TEST_TODAY),
+    () => forecastBalances(database, undefined, TEST_TODAY, 90),
+    () => findCardSummary(database, accountId, TEST_TODAY),
+    () => findStatementActivity(database, accountId, TEST_MONTH),
+    () => suggestPaymentTransfer(database, accountId),
+    () => listDueItems(database, t, { [accountId]: 3, [scheduleId]: 3 }, TEST_TODAY),
+    () => listLinkedAccounts(database),
+    () => listCardMappings(database),
+    () => listPendingImports(database, TEST_TODAY, 50),
+    () => previewPendingImport(database, importId, {}, TEST_TODAY),
+    () => listImportReviews(database),
+    ...OPTIONAL_FIELDS.map(
+      (field) => () => calculateSpendingReport(database, undefined, t, { field, period, today: TEST_TODAY }),
+    ),
+    () => calculateIncomeReport(database, undefined, TEST_TODAY, null),
+    () => calculateNetWorthReport(database, undefined, TEST_MONTH, null),
+    () => listWidgetCategories(database, null, TEST_MONTH),
+    () => listWidgetAccounts(database, null),
+    () => listShortcutEntities(database),
+    () => readSyncNotice(database),
   ];
 }
 
@@ -131,7 +144,7 @@ function readRegisterRows(database) {
   const names = getDisplayNames(database);
   return database
     .selectRows('SELECT id FROM client_live_transactions')
-    .map(({ id }) => getTransactionLabels(findTransaction(database, id), names));
+    .map(({ id }) => getTransactionLabels(t, findTransaction(database, id), names));
 }
 
 function readAmountSuggestions(database) {
@@ -149,17 +162,17 @@ function readHistory(database) {
 }
 
 function readSyncNotice(database) {
-  return describeReceivedTransactions(database, 0, getDisplayPreferences(database, false).moneyFormat);
+  return describeReceivedTransactions(database, t, 0, getDisplayPreferences(database, false).moneyFormat);
 }
 
-/** The name and the error of each query that throws. */
+/** Returns the source text and the error of each query call that throws. */
 export async function listFailingQueries({ budget, routeParameters }) {
   const failures = [];
-  for (const [query, ...args] of listQueries(routeParameters)) {
+  for (const runQuery of listQueryCalls(budget.database, routeParameters)) {
     try {
-      await query(budget.database, ...args);
+      await runQuery();
     } catch (error) {
-      failures.push(`${query.name}: ${error}`);
+      failures.push(`${runQuery}: ${error}`);
     }
   }
   return failures;

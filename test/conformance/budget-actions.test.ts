@@ -4,19 +4,19 @@ import path from 'node:path';
 import { openNodeSqliteConnection } from '../../dev/node/open-node-sqlite-connection';
 import { seedHousehold } from '../../dev/seed/seed-household';
 import { startOfficialEngine } from '../../dev/server/start-official-engine';
-import { isBudgetable, setBudgetType } from '../../src/core/budget/budget-type';
-import { getBudgetMonth } from '../../src/core/budget/get-budget-month';
-import { holdForNextMonth } from '../../src/core/budget/hold-money';
-import { moveMoney } from '../../src/core/budget/move-money';
-import { setCarryover } from '../../src/core/budget/set-carryover';
-import { calculateActualSavings, calculateUnassignedAmount } from '../../src/core/budget/unassigned-amount';
-import { createCategory } from '../../src/core/categories/category-commands';
-import { createCategoryGroup } from '../../src/core/categories/category-group-commands';
-import { deleteCategory } from '../../src/core/categories/delete-categories';
-import { createBudget } from '../../src/core/changes/budget';
-import { addMonths } from '../../src/core/dates/month';
+import { isBudgetable, setBudgetType } from '../../src/core/domain/budget/budget-type';
+import { deleteCategory } from '../../src/core/domain/budget/delete-categories';
+import { getBudgetMonth } from '../../src/core/domain/budget/get-budget-month';
+import { holdForNextMonth } from '../../src/core/domain/budget/hold-money';
+import { moveMoney } from '../../src/core/domain/budget/move-money';
+import { calculateActualSavings, calculateUnassignedAmount } from '../../src/core/domain/budget/unassigned-amount';
+import { setCarryover } from '../../src/core/domain/budget/write-budget-rows';
+import { createCategory } from '../../src/core/domain/categories/category-commands';
+import { createCategoryGroup } from '../../src/core/domain/categories/category-group-commands';
+import { addMonths } from '../../src/core/foundation/dates/month';
 import { listRemoteBudgets } from '../../src/core/server/file-requests';
-import { createCryptoProvider } from '../../src/platform/create-crypto-provider';
+import { createBudget } from '../../src/core/storage/changes/budget';
+import { createCryptoProvider } from '../../src/platform/security/create-crypto-provider';
 import { openSnapshot } from '../support/open-snapshot';
 import { registerCleanup } from '../support/register-cleanup';
 import { runCommand } from '../support/test-budget';
@@ -125,20 +125,20 @@ describe.each([
 describe('a tracking budget', () => {
   const remoteBudget = setUpBudget('tracking', 1);
 
-  it('has the official projected and actual savings', async () => {
+  it.each([
+    ['projected', 'total-saved', calculateUnassignedAmount],
+    ['actual', 'real-saved', calculateActualSavings],
+  ])('has the official %s savings', async (_kind, cellName, calculateSavings) => {
     const budget = await copyOfficialBudget([]);
     const readCell = async (name) =>
       (await callOfficial(['get-cell', { sheetName: `budget${month.replace('-', '')}`, name }])).value;
 
     const budgetMonth = getBudgetMonth(budget.database, month, month);
 
-    expect([calculateUnassignedAmount(budgetMonth), calculateActualSavings(budgetMonth)]).toEqual([
-      await readCell('total-saved'),
-      await readCell('real-saved'),
-    ]);
+    expect(calculateSavings(budgetMonth)).toEqual(await readCell(cellName));
   });
 
-  it('has the same figures in the official engine after the app switches its type and edits it', async () => {
+  it('has the same amounts in the official engine after the app switches its type and edits it', async () => {
     const { budget, syncNow } = await openOnPhone(server, remoteBudget);
     runCommand(budget, (change) => {
       setBudgetType(change, 'envelope');

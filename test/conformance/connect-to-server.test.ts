@@ -1,21 +1,22 @@
 import { nodeHttpClient } from '../../dev/node/node-http-client';
 import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
-import { describeError } from '../../src/core/errors/describe-error';
-import { closeBudgetSession } from '../../src/core/runtime/budget-session';
-import { openRemoteBudget } from '../../src/core/runtime/open-budget';
+import { describeError } from '../../src/core/foundation/errors/describe-error';
+import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
+import { openRemoteBudget } from '../../src/core/runtime/lifecycle/open-budget';
 import {
   getServerConnection,
   refreshServerVersion,
   SERVER_PROFILE,
   signIn,
-} from '../../src/core/runtime/server-profile';
-import { startRuntime } from '../../src/core/runtime/start-runtime';
+} from '../../src/core/runtime/auth/server-profile';
+import { startRuntime } from '../../src/core/runtime/lifecycle/start-runtime';
 import { fetchFileInfo, listRemoteBudgets } from '../../src/core/server/file-requests';
 import { findServer } from '../../src/core/server/find-server';
 import { sendServerRequest } from '../../src/core/server/send-server-request';
 import { insertPayee } from '../support/builders';
 import { startReverseProxy } from '../support/start-reverse-proxy';
 import { createSignedInRuntime, createTestRuntime, setUpTestServer, uploadBudget } from '../support/test-server';
+import { t } from '../support/test-translator';
 
 const ACCESS_HEADER = { name: 'CF-Access-Client-Secret', value: 'proxy-secret' };
 
@@ -113,14 +114,14 @@ describe('a reverse proxy', () => {
   it('is named when it answers with its login page', async () => {
     const proxy = await startReverseProxy(server, { requiredHeader: ACCESS_HEADER });
 
-    const message = await findServer(nodeHttpClient, proxy.url, { trustedFingerprint: proxy.fingerprint }).catch(
-      describeError,
+    const errorText = await findServer(nodeHttpClient, proxy.url, { trustedFingerprint: proxy.fingerprint }).catch(
+      (error) => describeError(t, error),
     );
 
-    expect(message).toContain('proxy or login page');
+    expect(errorText).toContain('proxy or login page');
   });
 
-  it('admits login, download and sync with its header', async () => {
+  it('allows login, download and sync with its header', async () => {
     const proxy = await startReverseProxy(server, { requiredHeader: ACCESS_HEADER });
 
     const { syncScheduler } = await openThroughProxy(proxy, [ACCESS_HEADER]);

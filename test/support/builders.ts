@@ -1,14 +1,14 @@
 // Each builder commits one change with defaults for whatever a test leaves out, and returns the new id.
-import { listAccounts } from '../../src/core/accounts/list-accounts';
-import { getBudgetMonth } from '../../src/core/budget/get-budget-month';
-import { listCategoryGroups } from '../../src/core/budget/list-category-groups';
-import { writeBudgetRows } from '../../src/core/budget/write-budget-rows';
-import { toFlag } from '../../src/core/database/synced-tables';
-import { createPayee } from '../../src/core/payees/create-payee';
-import { findTransferPayee } from '../../src/core/payees/payee-queries';
-import { setPreference } from '../../src/core/preferences/preferences';
-import { createTransaction } from '../../src/core/transactions/create-transaction';
-import { getTransaction } from '../../src/core/transactions/transaction-queries';
+import { listAccounts } from '../../src/core/domain/accounts/list-accounts';
+import { getBudgetMonth } from '../../src/core/domain/budget/get-budget-month';
+import { listCategoryGroups } from '../../src/core/domain/categories/list-category-groups';
+import { writeBudgetRows } from '../../src/core/domain/budget/write-budget-rows';
+import { toFlag } from '../../src/core/storage/database/synced-tables';
+import { createPayee } from '../../src/core/domain/payees/create-payee';
+import { findTransferPayee } from '../../src/core/domain/payees/payee-queries';
+import { setPreference } from '../../src/core/domain/preferences/preferences';
+import { createTransaction } from '../../src/core/domain/transactions/create-transaction';
+import { getTransaction } from '../../src/core/domain/transactions/transaction-queries';
 import { runCommand, TEST_MONTH, TEST_TODAY } from './test-budget';
 
 export function insertAccount(budget, { name = 'Checking', isOffBudget = false, isClosed = false } = {}) {
@@ -35,7 +35,7 @@ export function insertCategoryGroup(budget, { name = 'Expenses', isIncome = fals
   );
 }
 
-/** Without `groupId`, the category goes last in the first group of its kind. */
+/** Inserts a category at the end of group `groupId`, or of the first group with the same `isIncome`. */
 export function insertCategory(
   budget,
   { name = 'Groceries', isIncome = false, isHidden = false, groupId = undefined } = {},
@@ -61,7 +61,7 @@ export function insertPayee(budget, { name = 'Corner Market' } = {}) {
   return runCommand(budget, (change) => createPayee(change, { name }));
 }
 
-/** Without `accountId`, the transaction goes in the first account, which is created when there is none. */
+/** Inserts a transaction into `fields.accountId`, or into the first account, which is created when there is none. */
 export function insertTransaction(budget, fields = {}) {
   const accountId = fields.accountId ?? listAccounts(budget.database)[0]?.id ?? insertAccount(budget);
   return runCommand(budget, (change) =>
@@ -92,7 +92,7 @@ export function insertTransfer(
   return { sourceId, counterpartId: getTransaction(budget.database, sourceId).transferId, fromAccountId, toAccountId };
 }
 
-/** `fields` are those of `BudgetRowUpdate`. */
+/** Writes the `BudgetRowUpdate` `fields`, by default for `TEST_MONTH`. */
 export function setBudgetRow(budget, fields) {
   runCommand(budget, (change) => writeBudgetRows(change, [{ month: TEST_MONTH, ...fields }]));
 }

@@ -1,16 +1,18 @@
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../src/core/imports/import-preferences';
 import { BANK_SYNC_REPORTS, listBankSyncStates } from '../../src/core/imports/sources/bank/bank-sync-reports';
+import { describeSetupRejection } from '../../src/core/imports/sources/bank/describe-last-sync';
 import { httpBankSyncClient } from '../../src/core/imports/sources/bank/http-bank-sync-client';
 import { linkSimpleFinAccount } from '../../src/core/imports/sources/bank/linked-accounts';
 import { setUpSimpleFin } from '../../src/core/imports/sources/bank/set-up-simplefin';
-import { getBankSyncServer, syncBanks } from '../../src/core/runtime/sync-banks';
+import { getBankSyncServer, syncBanks } from '../../src/core/runtime/background/sync-banks';
 import { sendServerRequest } from '../../src/core/server/send-server-request';
 import { insertAccount } from './builders';
 import { EXTERNAL_ID, REQUISITION_ID } from './mock-bank-providers';
 import { runCommand } from './test-budget';
 import { openOnPhone, uploadBudget } from './test-server';
+import { t } from './test-translator';
 
-/** With `apiKeyPermissions`, the phone signs in with a new API key. */
+/** Opens a budget on the server. With `apiKeyPermissions`, the client signs in with a new API key. */
 export async function openBankClient(server, { remoteBudget, apiKeyPermissions } = {}) {
   remoteBudget ??= await uploadBudget(server);
   const token = apiKeyPermissions
@@ -26,7 +28,11 @@ export async function openBankClient(server, { remoteBudget, apiKeyPermissions }
     remoteBudget,
     session,
     bankServer,
-    enterToken: (setupToken) => setUpSimpleFin(httpBankSyncClient, bankServer, setupToken),
+    /** Returns the text of the rejection, or null when the token is accepted. */
+    async enterToken(setupToken) {
+      const result = await setUpSimpleFin(httpBankSyncClient, bankServer, setupToken);
+      return result.isOk ? null : describeSetupRejection(t, result.rejection);
+    },
     syncBanks: () => syncBanks(client.runtime, session),
     readStates: () => listBankSyncStates(client.budget.database, client.budget.settings.getValue(BANK_SYNC_REPORTS)),
   };
@@ -50,7 +56,7 @@ export function insertProviderAccount({ budget }, provider, externalId = EXTERNA
   return accountId;
 }
 
-/** A phone with one empty account that is linked to `provider`. */
+/** Returns a client with one empty account that is linked to `provider`. */
 export async function openLinkedClient(server, provider = 'simpleFin', options = {}) {
   const client = await openBankClient(server, options);
   return { ...client, accountId: insertProviderAccount(client, provider) };

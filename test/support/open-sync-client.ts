@@ -1,6 +1,6 @@
 import { createNodeServices } from '../../dev/node/create-node-services';
-import { downloadBudget } from '../../src/core/sync/download-budget';
-import { syncBudget } from '../../src/core/sync/sync-budget';
+import { downloadBudget } from '../../src/core/sync/download/download-budget';
+import { syncBudget } from '../../src/core/sync/exchange/sync-budget';
 import { runCommand } from './test-budget';
 import { createTestDirectory } from './test-paths';
 
@@ -21,7 +21,7 @@ export async function openSyncClient({ connection }, { fileId }) {
   return Object.assign(client, { budget, runSync });
 }
 
-/** One change with one message for each note. */
+/** Commits one change with one message for each note. */
 export function insertNotes(budget, noteCount, note = 'Note') {
   runCommand(budget, (change) =>
     change.writeRows(

@@ -1,23 +1,23 @@
-import { closeAccount, reopenAccount } from '../../src/core/accounts/close-account';
-import { guardClosedAccounts } from '../../src/core/accounts/closed-balances';
-import { getAccount } from '../../src/core/accounts/list-accounts';
-import { getMonthNoteId } from '../../src/core/budget/budget-notes';
-import { moveMoney } from '../../src/core/budget/move-money';
-import { commitChange } from '../../src/core/changes/commit-change';
-import { isLiveRow } from '../../src/core/database/is-live-row';
-import { addCalendarDays } from '../../src/core/dates/calendar-date';
-import { undoHistoryEntry } from '../../src/core/history/undo-history-entry';
-import { getNote } from '../../src/core/preferences/notes';
+import { closeAccount, reopenAccount } from '../../src/core/domain/accounts/close-account';
+import { guardClosedAccounts } from '../../src/core/domain/accounts/closed-balances';
+import { getAccount } from '../../src/core/domain/accounts/list-accounts';
+import { getMonthNoteId } from '../../src/core/domain/budget/budget-notes';
+import { moveMoney } from '../../src/core/domain/budget/move-money';
+import { commitChange } from '../../src/core/storage/changes/commit-change';
+import { isLiveRow } from '../../src/core/storage/database/is-live-row';
+import { addCalendarDays } from '../../src/core/foundation/dates/calendar-date';
+import { undoHistoryEntry } from '../../src/core/sync/undo/undo-history-entry';
+import { getNote } from '../../src/core/domain/preferences/notes';
 import { CONFLICT_NOTICES } from '../../src/core/sync/conflicts/conflict-notices';
-import { deleteTransaction } from '../../src/core/transactions/delete-transaction';
-import { updateTransaction } from '../../src/core/transactions/update-transaction';
+import { deleteTransaction } from '../../src/core/domain/transactions/delete-transaction';
+import { updateTransaction } from '../../src/core/domain/transactions/update-transaction';
 import { getTransferPayeeId, insertTransaction, readCategoryMonth } from './builders';
 import { listViolations } from './conflict-builders';
 import { listMessages } from './test-budget';
 import { readTransactions } from './transaction-builders';
 
-/** The editor refuses these edits too. */
-const REFUSAL_PATTERN = /transfers to its own account|is part of a split|do not add up|closed account/;
+/** The editor rejects these edits too. */
+const REJECTION_PATTERN = /transfers to its own account|is part of a split|do not add up|closed account/;
 
 const createPatchEdit = (getPatch) => (change, step) => updateTransaction(change, step.transaction.id, getPatch(step));
 
@@ -83,8 +83,10 @@ export function createRandomEditor(random, ids) {
     };
     const [name, edit] = random.pickItem(Object.entries(RANDOM_EDITS));
     try {
-      const { result: recordEdit, historyEntryId } = commitChange(budget, `${name} ${step.amount}`, (change) =>
-        guardClosedAccounts(change, () => edit(change, step)),
+      const { result: recordEdit, historyEntryId } = commitChange(
+        budget,
+        { type: 'text', text: `${name} ${step.amount}` },
+        (change) => guardClosedAccounts(change, () => edit(change, step)),
       );
       if (historyEntryId !== null && random.nextInteger(1, 6) === 1) {
         await undoHistoryEntry(budget, historyEntryId);
@@ -92,7 +94,7 @@ export function createRandomEditor(random, ids) {
         recordEdit?.();
       }
     } catch (error) {
-      expect(error.message).toMatch(REFUSAL_PATTERN);
+      expect(error.message).toMatch(REJECTION_PATTERN);
     }
   }
 
@@ -104,7 +106,7 @@ export function createRandomEditor(random, ids) {
     const isReported = (edit) =>
       edit.budget.settings
         .getValue(CONFLICT_NOTICES)
-        .some(({ description }) => description === `setAmount ${edit.amount}`);
+        .some(({ description }) => description.text === `setAmount ${edit.amount}`);
     // An edit of a transaction that both clients went on to delete needs no report.
     const lostEdits = expected.amountEdits
       .filter(({ transactionId }) => isLiveRow(budget.database, 'transactions', transactionId))

@@ -1,8 +1,8 @@
 import { startSyncServer } from '../../dev/server/start-sync-server';
-import { countUnsentChanges } from '../../src/core/changes/outbox';
-import { getSyncState } from '../../src/core/changes/sync-state';
-import { EPOCH_TIMESTAMP, getFutureBoundary, getLowerBoundTimestamp } from '../../src/core/crdt/timestamp';
-import { exchangeMessages } from '../../src/core/sync/exchange-messages';
+import { countUnsentChanges } from '../../src/core/storage/changes/outbox';
+import { getSyncState } from '../../src/core/storage/changes/sync-state';
+import { EPOCH_TIMESTAMP, getFutureBoundary, getLowerBoundTimestamp } from '../../src/core/storage/crdt/timestamp';
+import { exchangeMessages } from '../../src/core/sync/exchange/exchange-messages';
 import { openSyncClient } from '../support/open-sync-client';
 import { FAULTS, startFaultProxy, SYNC_PATH } from '../support/start-fault-proxy';
 import { getStoredRow, listMessages, runCommand } from '../support/test-budget';
@@ -50,7 +50,8 @@ describe.each([
     const { client } = await openClient(currentServer, clockOffsetMs);
     writeNote(client, 'a', 'Early');
 
-    expect([await client.runSync(), countUnsentChanges(client.budget.database)]).toEqual(['clockDrift', 1]);
+    expect(await client.runSync()).toBe('clockDrift');
+    expect(countUnsentChanges(client.budget.database)).toBe(1);
   });
 
   it('sends nothing to a server that would store it', async () => {
@@ -79,7 +80,7 @@ describe.each([
 });
 
 describe('a device clock that is ahead', () => {
-  it('still receives a late message while its own edit is held', async () => {
+  it('still receives a late message while its own edit is unsent', async () => {
     const { client, uploadNote } = await openTwoClients(currentServer);
     writeNote(client, 'a', 'Sent');
     await client.runSync();
@@ -101,7 +102,7 @@ describe('a device clock that is ahead', () => {
     expect(await client.runSync()).toBe('clockDrift');
   });
 
-  it('still receives when the server refuses its edit and the Date header is unreadable', async () => {
+  it('still receives when the server rejects its edit and the Date header is unreadable', async () => {
     const { client, proxy, uploadNote } = await openTwoClients(currentServer, 10 * MINUTE_MS);
     proxy.injectFault(SYNC_PATH, FAULTS.removeDateHeader);
     await client.runSync();
@@ -120,7 +121,8 @@ describe('a device clock that is ahead', () => {
     await client.runSync();
     client.clockOffsetMs = 0;
 
-    expect([await client.runSync(), countUnsentChanges(client.budget.database)]).toEqual([null, 0]);
+    expect(await client.runSync()).toBeNull();
+    expect(countUnsentChanges(client.budget.database)).toBe(0);
   });
 
   it('recovers without the Date header once the clock is corrected', async () => {
@@ -130,7 +132,8 @@ describe('a device clock that is ahead', () => {
     await client.runSync();
     client.clockOffsetMs = 0;
 
-    expect([await client.runSync(), countUnsentChanges(client.budget.database)]).toEqual([null, 0]);
+    expect(await client.runSync()).toBeNull();
+    expect(countUnsentChanges(client.budget.database)).toBe(0);
   });
 });
 
@@ -163,7 +166,8 @@ describe('a correct device clock', () => {
     client.budget.database.runStatement('UPDATE client_sync_state SET server_time = server_time - ?', [YEAR_MS]);
     writeNote(client, 'a', 'Back online');
 
-    expect([await client.runSync(), countUnsentChanges(client.budget.database)]).toEqual([null, 0]);
+    expect(await client.runSync()).toBeNull();
+    expect(countUnsentChanges(client.budget.database)).toBe(0);
   });
 });
 
@@ -198,7 +202,7 @@ describe('a future-dated message of another device', () => {
     expect(futureMessages).toMatchObject([{ row: 'future' }]);
   });
 
-  it('holds back only the edit of its own cell', async () => {
+  it('withholds only the edit of its own cell', async () => {
     const { client, otherClient } = await receiveFutureNote();
     writeNote(client, 'future', 'Corrected');
     writeNote(client, 'a', 'Today');
@@ -207,7 +211,8 @@ describe('a future-dated message of another device', () => {
     await otherClient.runSync();
 
     expect(readNote(client, 'future')).toBe('Corrected');
-    expect([readNote(otherClient, 'future'), readNote(otherClient, 'a')]).toEqual(['Next year', 'Today']);
+    expect(readNote(otherClient, 'future')).toBe('Next year');
+    expect(readNote(otherClient, 'a')).toBe('Today');
   });
 });
 

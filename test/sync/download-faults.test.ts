@@ -1,9 +1,9 @@
 import BetterSqlite3 from 'better-sqlite3';
 import { cpSync, globSync, writeFileSync } from 'node:fs';
 import { createNodeServices } from '../../dev/node/create-node-services';
-import { getSyncState } from '../../src/core/changes/sync-state';
-import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets';
-import { openRemoteBudget } from '../../src/core/runtime/open-budget';
+import { getSyncState } from '../../src/core/storage/changes/sync-state';
+import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets/local-budgets';
+import { openRemoteBudget } from '../../src/core/runtime/lifecycle/open-budget';
 import { downloadFile, fetchFileInfo } from '../../src/core/server/file-requests';
 import { sendServerRequest } from '../../src/core/server/send-server-request';
 import { insertAccount, insertTransaction, readAccount } from '../support/builders';
@@ -17,14 +17,14 @@ const DAY_MS = 86_400_000;
 
 const server = setUpTestServer();
 
-async function createPhoneBehindProxy() {
+async function createClientBehindProxy() {
   const proxy = await startFaultProxy(server);
   const directory = createTestDirectory();
   const runtime = await createSignedInRuntime(proxy, createNodeServices(directory));
   return { proxy, runtime, directory, listFiles: () => globSync('budgets/*/*', { cwd: directory }) };
 }
 
-/** An empty snapshot, and a log with 100 messages for each of the last 20 days. */
+/** Uploads an empty snapshot, and a log with 100 messages for each of the last 20 days. */
 async function uploadBudgetWithLog() {
   const remoteBudget = await uploadBudget(server);
   const client = await openSyncClient(server, remoteBudget);
@@ -68,7 +68,7 @@ describe('a failed download', () => {
     ['an archive above 100 MB', 'downloadTooLarge', declareLargeDownload],
     ['a database above 1 GB', 'downloadTooLarge', declareLargeDatabase],
   ])('reports %s as %s and leaves no files', async (_title, code, fault) => {
-    const { proxy, runtime, listFiles } = await createPhoneBehindProxy();
+    const { proxy, runtime, listFiles } = await createClientBehindProxy();
     proxy.injectFault(DOWNLOAD_PATH, fault);
 
     await expect(openRemoteBudget(runtime, await uploadBudget(server))).rejects.toMatchObject({ code });
@@ -77,7 +77,7 @@ describe('a failed download', () => {
   });
 
   it('reports a short encrypted body as corruptDownload', async () => {
-    const { proxy, runtime } = await createPhoneBehindProxy();
+    const { proxy, runtime } = await createClientBehindProxy();
     const remoteBudget = await uploadBudget(server, { keyPassword: 'secret' });
     proxy.injectFault(DOWNLOAD_PATH, FAULTS.shortenBody);
 
@@ -91,7 +91,7 @@ describe('a failed download', () => {
     ['an empty file', Buffer.alloc(0)],
     ['the database of another program', new BetterSqlite3().exec('CREATE TABLE songs (id)').serialize()],
   ])('reports a db.sqlite that is %s as corruptDownload', async (_title, databaseBytes) => {
-    const { runtime } = await createPhoneBehindProxy();
+    const { runtime } = await createClientBehindProxy();
 
     await expect(openRemoteBudget(runtime, await uploadBudget(server, { databaseBytes }))).rejects.toMatchObject({
       code: 'corruptDownload',
@@ -101,7 +101,7 @@ describe('a failed download', () => {
 
 describe('a download', () => {
   it('stores neither the archive nor its metadata.json, which holds a token', async () => {
-    const { runtime, listFiles } = await createPhoneBehindProxy();
+    const { runtime, listFiles } = await createClientBehindProxy();
 
     await openRemoteBudget(runtime, await uploadBudget(server));
 
@@ -118,7 +118,7 @@ describe('a download', () => {
   });
 
   it('starts again when the budget is reset meanwhile', async () => {
-    const { proxy, runtime } = await createPhoneBehindProxy();
+    const { proxy, runtime } = await createClientBehindProxy();
     const remoteBudget = await uploadBudget(server);
     const resetAfterDownload = createResponseFault((response) => resetBudget(remoteBudget).then(() => response));
     proxy.injectFault(DOWNLOAD_PATH, resetAfterDownload, 1);
@@ -136,14 +136,14 @@ describe('a first sync', () => {
   });
 
   async function interruptFirstSync(remoteBudget) {
-    const phone = await createPhoneBehindProxy();
-    phone.proxy.injectFault(SYNC_PATH, FAULTS.cutMidResponse);
-    await openRemoteBudget(phone.runtime, remoteBudget).catch(phone.proxy.clearFault);
-    return phone;
+    const client = await createClientBehindProxy();
+    client.proxy.injectFault(SYNC_PATH, FAULTS.cutMidResponse);
+    await openRemoteBudget(client.runtime, remoteBudget).catch(client.proxy.clearFault);
+    return client;
   }
 
   it('applies 20 days of edits before the budget opens', async () => {
-    const { runtime } = await createPhoneBehindProxy();
+    const { runtime } = await createClientBehindProxy();
 
     const { budget } = await openRemoteBudget(runtime, budgetWithLog);
 
@@ -151,7 +151,7 @@ describe('a first sync', () => {
   });
 
   it('leaves no message in the unflushed write-ahead log', async () => {
-    const { runtime, directory } = await createPhoneBehindProxy();
+    const { runtime, directory } = await createClientBehindProxy();
     const copyPath = `${createTestDirectory()}/db.sqlite`;
 
     const { localBudget } = await openRemoteBudget(runtime, budgetWithLog);
@@ -161,7 +161,7 @@ describe('a first sync', () => {
   });
 
   it('reports progress after each 750 messages', async () => {
-    const { runtime } = await createPhoneBehindProxy();
+    const { runtime } = await createClientBehindProxy();
     const fractions = [];
 
     await openRemoteBudget(runtime, budgetWithLog, {
@@ -174,7 +174,8 @@ describe('a first sync', () => {
   it('does not offer the stale snapshot after an interruption', async () => {
     const { runtime } = await interruptFirstSync(budgetWithLog);
 
-    expect([runtime.state.getState().session, runtime.settings.getValue(LOCAL_BUDGETS)]).toEqual([null, []]);
+    expect(runtime.state.getState().session).toBeNull();
+    expect(runtime.settings.getValue(LOCAL_BUDGETS)).toEqual([]);
   });
 
   it('resumes after an interruption without a second download', async () => {
@@ -182,7 +183,8 @@ describe('a first sync', () => {
 
     const { budget } = await openRemoteBudget(runtime, budgetWithLog);
 
-    expect([listMessages(budget).length, proxy.listRequests(DOWNLOAD_PATH).length]).toEqual([2000, 1]);
+    expect(listMessages(budget).length).toBe(2000);
+    expect(proxy.listRequests(DOWNLOAD_PATH).length).toBe(1);
   });
 
   it('starts again when the interrupted copy is unreadable', async () => {
@@ -207,7 +209,7 @@ describe('a first sync', () => {
 
   /** Returns a phone whose app was killed after the last chunk for which `isKillPoint(fraction)` is true. */
   async function killFirstSync(remoteBudget, isKillPoint) {
-    const { runtime, directory, proxy } = await createPhoneBehindProxy();
+    const { runtime, directory, proxy } = await createClientBehindProxy();
     const killedDirectory = createTestDirectory();
     const killedServices = { ...createNodeServices(killedDirectory), secureStore: runtime.services.secureStore };
     // A killed process leaves its files and settings as they are between two synchronous steps.

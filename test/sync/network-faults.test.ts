@@ -1,4 +1,4 @@
-import { countUnsentChanges } from '../../src/core/changes/outbox';
+import { countUnsentChanges } from '../../src/core/storage/changes/outbox';
 import { insertPayee } from '../support/builders';
 import { insertNotes, openSyncClient } from '../support/open-sync-client';
 import { registerCleanup } from '../support/register-cleanup';
@@ -103,7 +103,8 @@ describe('an encrypted budget', () => {
 
     await syncNow();
 
-    expect([countUnsentChanges(budget.database), listMessages(budget).length]).toEqual([0, 2]);
+    expect(countUnsentChanges(budget.database)).toBe(0);
+    expect(listMessages(budget).length).toBe(2);
   });
 
   it('sends no plaintext', async () => {
@@ -125,7 +126,8 @@ describe('a large outbox', () => {
     const { budget, runSync } = await openBehindProxy();
     insertNotes(budget, 74, '€'.repeat(100_000));
 
-    expect([await runSync(), countUnsentChanges(budget.database)]).toEqual([null, 0]);
+    expect(await runSync()).toBeNull();
+    expect(countUnsentChanges(budget.database)).toBe(0);
   });
 
   it('halves the batch until a proxy accepts it', async () => {
@@ -138,7 +140,7 @@ describe('a large outbox', () => {
     expect(await listServerMessages()).toHaveLength(300);
   });
 
-  it('fails with requestTooLarge when a proxy refuses a single message', async () => {
+  it('fails with requestTooLarge when a proxy rejects a single message', async () => {
     const { budget, proxy, runSync } = await openBehindProxy();
     insertNotes(budget, 4, 'x'.repeat(20_000));
     proxy.injectFault(SYNC_PATH, createBodyLimitFault(10_000));

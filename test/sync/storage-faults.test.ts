@@ -1,19 +1,23 @@
 import { cpSync, globSync, writeFileSync } from 'node:fs';
 import { createNodeServices } from '../../dev/node/create-node-services';
 import { nodeHttpClient } from '../../dev/node/node-http-client';
-import { formatBackupFileName } from '../../src/core/backups/backup-file-name';
-import { countUnsentChanges } from '../../src/core/changes/outbox';
-import { toAppError } from '../../src/core/errors/app-error';
-import { closeBudgetSession } from '../../src/core/runtime/budget-session';
-import { enqueueBackupTask } from '../../src/core/runtime/enqueue-backup-task';
-import { DOWNLOAD_DIRECTORIES, LOCAL_BUDGETS, UNKNOWN_SERVER_URL } from '../../src/core/runtime/local-budgets';
-import { openRemoteBudget } from '../../src/core/runtime/open-budget';
-import { recoverBudget } from '../../src/core/runtime/recover-budget';
-import { removeLocalBudget } from '../../src/core/runtime/remove-local-budget';
-import { replaceDamagedBudget } from '../../src/core/runtime/repair-budget';
-import { SERVER_PROFILE } from '../../src/core/runtime/server-profile';
-import { signOut } from '../../src/core/runtime/sign-out';
-import { startRuntime } from '../../src/core/runtime/start-runtime';
+import { formatBackupFileName } from '../../src/core/sync/backups/backup-file-name';
+import { countUnsentChanges } from '../../src/core/storage/changes/outbox';
+import { toAppError } from '../../src/core/foundation/errors/app-error';
+import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
+import { enqueueBackupTask } from '../../src/core/runtime/backups/enqueue-backup-task';
+import {
+  DOWNLOAD_DIRECTORIES,
+  LOCAL_BUDGETS,
+  UNKNOWN_SERVER_URL,
+} from '../../src/core/runtime/local-budgets/local-budgets';
+import { openRemoteBudget } from '../../src/core/runtime/lifecycle/open-budget';
+import { recoverBudget } from '../../src/core/runtime/lifecycle/recover-budget';
+import { removeLocalBudget } from '../../src/core/runtime/lifecycle/remove-local-budget';
+import { replaceDamagedBudget } from '../../src/core/runtime/lifecycle/repair-budget';
+import { SERVER_PROFILE } from '../../src/core/runtime/auth/server-profile';
+import { signOut } from '../../src/core/runtime/lifecycle/sign-out';
+import { startRuntime } from '../../src/core/runtime/lifecycle/start-runtime';
 import { listOpenBudgetBackups } from '../support/backup-fixtures';
 import { insertPayee } from '../support/builders';
 import { injectStorageFault } from '../support/inject-storage-fault';
@@ -34,7 +38,7 @@ const REMOVED_STATE = { isSignedIn: true, secretCount: 1, listedCount: 0, direct
 
 const responsesByUrl = new Map();
 
-/** Repeats the first response for each URL, to stay below the server's rate limit. It refuses to change the server. */
+/** Repeats the first response for each URL, to stay below the server's rate limit. It rejects any request that would change the server. */
 const httpClient = {
   async sendRequest(request) {
     if (request.url.endsWith('/logout') || Buffer.from(request.body ?? '').includes('Unsent')) {
@@ -51,7 +55,7 @@ beforeAll(async () => {
   remoteBudget = await uploadBudget(server);
 });
 
-/** A client with one budget, which has an unsent payee and a backup. */
+/** Returns a client with one budget, which has an unsent payee and a backup. */
 async function createClient() {
   const rootDirectory = createTestDirectory();
   const services = { ...createNodeServices(rootDirectory), httpClient };
@@ -172,7 +176,8 @@ describe('a launch', () => {
 
     const { localBudget, budget } = (await restartClient(client)).state.getState().session;
 
-    expect([localBudget, countUnsentChanges(budget.database)]).toEqual([client.session.localBudget, 1]);
+    expect(localBudget).toEqual(client.session.localBudget);
+    expect(countUnsentChanges(budget.database)).toBe(1);
   });
 
   it('does not guess the server of an unlisted budget of storage format 1', async () => {

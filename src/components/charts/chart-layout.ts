@@ -1,8 +1,9 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { formatMonth } from '../../core/dates/format-date';
-import type { Month } from '../../core/dates/month';
-import { AMOUNT_SCALE, type Amount } from '../../core/money/amount';
-import type { ColorRole } from '../../ui/theme';
+import { formatMonth, type MonthStyle } from '../../core/foundation/dates/format-date';
+import type { Month } from '../../core/foundation/dates/month';
+import { AMOUNT_SCALE, type Amount } from '../../core/foundation/money/amount';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import type { ColorRole } from '../../ui/theme/theme';
 
 export interface ChartSeries {
   name: string;
@@ -34,7 +35,7 @@ const Y_TICK_COUNT = 3;
 const MIN_AXIS_SPAN = 4 * AMOUNT_SCALE;
 const MIN_RELATIVE_AXIS_SPAN = 0.02;
 
-/** Bars start at 0. A line fills the height. */
+/** Returns the scales for a plot of `width` by `height`. Bars start at 0, and a line fills the height. */
 export function createChartLayout({ type, months, series }: ChartData, width: number, height: number): ChartLayout {
   const amounts = [...series.flatMap((item) => item.amounts), ...(type === 'bar' ? [0] : [])];
   const minAmount = Math.min(...amounts);
@@ -48,21 +49,21 @@ export function createChartLayout({ type, months, series }: ChartData, width: nu
   return { width, height, xScale, yScale, yTicks: yScale.ticks(Y_TICK_COUNT) };
 }
 
-/** As many labels as fit on a small phone. */
-export function listMonthLabels(months: Month[]): { index: number; text: string }[] {
-  const { pattern, maxCount } = getLabelFormat(months.length);
+/** Returns labels for as many of `months` as fit on a small screen. */
+export function listMonthLabels(t: Translator, months: Month[]): { index: number; text: string }[] {
+  const { style, maxCount } = getLabelFormat(months.length);
   const candidates = months
     .map((month, index) => ({ month, index }))
-    .filter(({ month }) => pattern !== 'yyyy' || month.endsWith('-01'));
+    .filter(({ month }) => style !== 'year' || month.endsWith('-01'));
   const step = Math.ceil(candidates.length / maxCount);
   return candidates
     .filter((_, position) => position % step === Math.floor(step / 2))
-    .map(({ month, index }) => ({ index, text: formatMonth(month, pattern) }));
+    .map(({ month, index }) => ({ index, text: style === 'year' ? month.slice(0, 4) : formatMonth(t, month, style) }));
 }
 
-function getLabelFormat(monthCount: number): { pattern: string; maxCount: number } {
+function getLabelFormat(monthCount: number): { style: MonthStyle | 'year'; maxCount: number } {
   if (monthCount <= 13) {
-    return { pattern: 'MMM', maxCount: 6 };
+    return { style: 'shortMonth', maxCount: 6 };
   }
-  return monthCount <= 30 ? { pattern: 'MMM yyyy', maxCount: 3 } : { pattern: 'yyyy', maxCount: 5 };
+  return monthCount <= 30 ? { style: 'shortMonthYear', maxCount: 3 } : { style: 'year', maxCount: 5 };
 }

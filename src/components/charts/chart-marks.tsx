@@ -1,8 +1,8 @@
 import { area, curveMonotoneX } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import type { Amount } from '../../core/money/amount';
-import { useTheme } from '../../ui/use-theme';
+import type { Amount } from '../../core/foundation/money/amount';
+import { useTheme } from '../../ui/theme/use-theme';
 import type { ChartData, ChartLayout, ChartSeries } from './chart-layout';
 
 /** The part of a month's width that its bars cover. */
@@ -15,7 +15,7 @@ interface SeriesProps {
   layout: ChartLayout;
 }
 
-/** The lines or bars of a chart, as children of an `Svg`. */
+/** Renders the lines or bars of a chart, as children of an `Svg`. */
 export function ChartMarks({ data, layout }: { data: ChartData; layout: ChartLayout }): ReactElement {
   const seriesCount = data.series.length;
   const monthWidth = layout.xScale(1) - layout.xScale(0);
@@ -24,10 +24,10 @@ export function ChartMarks({ data, layout }: { data: ChartData; layout: ChartLay
     <G>
       {data.series.map((series, index) =>
         data.type === 'line' ? (
-          <SeriesLine key={series.name} series={series} layout={layout} />
+          <SeriesLine key={index} series={series} layout={layout} />
         ) : (
           <SeriesBars
-            key={series.name}
+            key={index}
             series={series}
             layout={layout}
             xOffset={(index - seriesCount / 2) * barStep}

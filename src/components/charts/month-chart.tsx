@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatMonth } from '../../core/dates/format-date';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
-import { useTheme } from '../../ui/use-theme';
+import { formatMonth } from '../../core/foundation/dates/format-date';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
+import { useTheme } from '../../ui/theme/use-theme';
+import { useTranslator } from '../../ui/use-translator';
 import { createChartLayout, type ChartData, type ChartSeries } from './chart-layout';
 import { ChartPlot, Y_AXIS_WIDTH } from './chart-plot';
-import { HiddenChart } from './hidden-chart';
-import { LegendRow } from './legend-row';
+import { HiddenChart, LegendRow } from './chart-card';
 import { useChartSelection } from './use-chart-selection';
 
 const PLOT_HEIGHT = 160;
@@ -17,14 +17,15 @@ const PLOT_HEIGHT = 160;
 interface MonthChartProps {
   label: string;
   data: ChartData;
-  /** Figures that only the legend shows. */
+  /** Amounts that only the legend shows. */
   details?: Pick<ChartSeries, 'name' | 'amounts'>[];
   /** Defaults to the last month. */
   initialIndex?: number;
 }
 
-/** A chart whose legend shows the amounts of the touched month. */
+/** Renders a chart whose legend shows the amounts of the touched month. */
 export function MonthChart({ label, data, details = [], initialIndex }: MonthChartProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { colors } = useTheme();
   const { describeAmount, isHidden } = useMoneyFormatter();
@@ -38,7 +39,7 @@ export function MonthChart({ label, data, details = [], initialIndex }: MonthCha
   if (isHidden) {
     return <HiddenChart />;
   }
-  const monthText = formatMonth(data.months[selectedIndex] ?? '');
+  const monthText = formatMonth(t, data.months[selectedIndex] ?? '');
   const legendRows = [
     ...data.series.map(({ name, amounts, color }) => ({
       name,
@@ -59,8 +60,8 @@ export function MonthChart({ label, data, details = [], initialIndex }: MonthCha
         <Text variant="secondary" style={styles.month}>
           {monthText}
         </Text>
-        {legendRows.map((row) => (
-          <LegendRow key={row.name} {...row} />
+        {legendRows.map((row, index) => (
+          <LegendRow key={index} {...row} />
         ))}
       </View>
     </View>

@@ -1,12 +1,13 @@
-import type { Budget } from '../changes/budget';
-import { commitChange } from '../changes/commit-change';
-import { getToday, type CalendarDate } from '../dates/calendar-date';
-import type { Amount } from '../money/amount';
-import { findImportProblem, type ImportProblem } from './find-import-problem';
+import { getToday, type CalendarDate } from '../foundation/dates/calendar-date';
+import type { Amount } from '../foundation/money/amount';
+import type { Budget } from '../storage/changes/budget';
+import { commitChange } from '../storage/changes/commit-change';
+import { findApprovalRejection, type ApprovalRejection } from './find-import-problem';
 import { createImportEntry, isImportableDate, type ImportChoices, type ImportRecord } from './import-entry';
 import { SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
 import { runImportPipeline } from './pipeline/import-pipeline';
 import { findEntry } from './queue/queries';
+import { requeueOnUndo } from './queue/transitions';
 import { needsApproval } from './source-policies';
 
 interface CapturedFields extends Pick<
@@ -25,12 +26,12 @@ interface CapturedPayment {
 export type CaptureResult =
   /** `added`: a new transaction. `matched`: the payment already had one. */
   | (CapturedPayment & { status: 'added' | 'matched'; transactionId: string })
-  /** It is in Pending Imports. Without a `problem` it only needs approval. */
-  | (CapturedPayment & { status: 'queued'; problem: ImportProblem | null })
+  /** It is in Pending Imports. Without a `rejection` it only needs approval. */
+  | (CapturedPayment & { status: 'queued'; rejection: ApprovalRejection | null })
   /** `repeated`: the invocation id was processed before. `discarded`: one of the user's rules deleted the payment. */
   | { status: 'repeated' | 'discarded' };
 
-/** Imports a tap or a message once. A tap without a problem is saved at once, and a message waits for approval. */
+/** Imports a tap or a bank message once. A complete tap is saved at once, and a bank message waits for approval. */
 export function importCapturedRecord(
   budget: Budget,
   fields: CapturedFields,
@@ -47,15 +48,15 @@ export function importCapturedRecord(
     rawSyncedData: null,
   };
   const { amount, merchant } = record;
-  return commitChange(budget, `Logged ${merchant ?? 'a payment'}`, (change): CaptureResult => {
+  return commitChange(budget, { type: 'logPayment', name: merchant }, (change): CaptureResult => {
     if (findEntry(database, record.id) !== null) {
       return { status: 'repeated' };
     }
     const newEntry = createImportEntry(record, change.time, choices);
     const isApproved =
       !needsApproval(record.source, settings.getValue(SHOULD_APPROVE_AUTOMATICALLY)) &&
-      findImportProblem(database, newEntry) === null;
-    // Undo deletes the transaction instead of queueing the payment.
+      findApprovalRejection(database, newEntry) === null;
+    // Undo deletes the transaction without queueing a payment that only the tap reported.
     const [outcome] = runImportPipeline(change, [newEntry], {
       shouldApprove: () => isApproved,
       shouldRequeueOnUndo: false,
@@ -64,8 +65,12 @@ export function importCapturedRecord(
       return { status: 'discarded' };
     }
     const { status, entry } = outcome;
+    if (status === 'added' && entry.mergedSources.length > 0) {
+      // The payment was pending before the tap, and its source does not queue it a second time.
+      requeueOnUndo(change, [entry]);
+    }
     return status === 'queued' || entry.transactionId === null
-      ? { status: 'queued', problem: findImportProblem(database, entry), amount, merchant }
+      ? { status: 'queued', rejection: findApprovalRejection(database, entry), amount, merchant }
       : { status, transactionId: entry.transactionId, amount, merchant };
   }).result;
 }

@@ -1,17 +1,17 @@
-import { getAccount } from '../accounts/list-accounts';
-import type { Budget } from '../changes/budget';
-import type { Change } from '../changes/change';
-import type { Database } from '../database/database';
-import { addCalendarDays, fromStoredDate, toStoredDate, type CalendarDate } from '../dates/calendar-date';
-import { preventReimport } from '../preferences/prevent-reimport';
-import { findTransaction } from '../transactions/transaction-queries';
+import { getAccount } from '../domain/accounts/list-accounts';
+import { preventReimport } from '../domain/preferences/prevent-reimport';
+import { writeTransferLink } from '../domain/transactions/link-transfer';
+import { findTransaction, getTransaction } from '../domain/transactions/transaction-queries';
+import { addCalendarDays, fromStoredDate, toStoredDate, type CalendarDate } from '../foundation/dates/calendar-date';
+import type { Budget } from '../storage/changes/budget';
+import type { Change } from '../storage/changes/change';
+import type { Database } from '../storage/database/database';
 import { createImportEntry, type ImportEntry, type ImportRecord } from './import-entry';
 import { getSyncOption, SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
 import { getDownloadCoverage, type ImportDownload } from './matching/download-coverage';
 import type { DraftImport } from './pipeline/create-import-drafter';
 import { splitIntoChunks, startImportBatch, type ImportContext } from './pipeline/import-batch';
 import { runImportPipeline } from './pipeline/import-pipeline';
-import { restoreTransferPayees } from './pipeline/restore-transfer-payees';
 import { applyRecord } from './pipeline/update-matched-transaction';
 import {
   findPendingEntry,
@@ -20,7 +20,7 @@ import {
   listEntriesToApprove,
   listProcessedIds,
 } from './queue/queries';
-import { markSaved, removeOutdatedEntries, removeQueuedHolds, removeReplacedEntry } from './queue/transitions';
+import { markSaved, removeOutdatedEntries, removeQueuedPendingCharges, removeReplacedEntry } from './queue/transitions';
 import { findStoredRecord } from './raw-synced-data';
 import { flagMissingRecords } from './reviews/flag-missing-records';
 import { needsApproval } from './source-policies';
@@ -40,7 +40,10 @@ export function sumImportCounts(counts: ImportCounts[]): ImportCounts {
   return { addedCount: sum('addedCount'), updatedCount: sum('updatedCount'), queuedCount: sum('queuedCount') };
 }
 
-/** `startDate` is never before the account's oldest transaction, because its starting balance covers that time. */
+/**
+ * Returns the range to download for `accountId`. `startDate` is never before the account's oldest transaction, because
+ * its starting balance covers that time.
+ */
 export function getDownloadWindow(
   database: Database,
   accountId: string,
@@ -102,7 +105,7 @@ export async function importDownload(
   removeOutdatedEntries(database, download, recordIds);
   const { commitChunks, commitStep } = startImportBatch(
     budget,
-    `Imported into ${getAccount(database, accountId).name}`,
+    { type: 'importDownload', name: getAccount(database, accountId).name },
     signal,
   );
   // A pending import whose transaction has arrived meanwhile would otherwise be a second candidate for one payment.
@@ -118,7 +121,7 @@ export async function importDownload(
     if (shouldImportPending) {
       flagMissingRecords(database, download, coverage);
     } else {
-      removeQueuedHolds(database, accountId);
+      removeQueuedPendingCharges(database, accountId);
     }
   });
   if (isAutomatic) {
@@ -150,7 +153,7 @@ function refreshEntry(
   const hasChanged =
     review === 'missing' ||
     (['amount', 'date', 'isSettled'] as const).some((field) => record[field] !== storedRecord[field]) ||
-    isOverwrittenByHold(change.database, storedEntry);
+    isOverwrittenByPendingCharge(change.database, storedEntry);
   if (!hasChanged && !shouldReimport) {
     return [];
   }
@@ -171,8 +174,11 @@ function refreshEntry(
   return [];
 }
 
-/** An offline phone that approves the hold after this one saved the settlement writes the same row, and its cells win. */
-function isOverwrittenByHold(database: Database, { record, review, transactionId }: ImportEntry): boolean {
+/**
+ * Returns whether the transaction of a settled entry stores a pending charge again. An offline device that approves the
+ * pending charge later writes the same row with newer timestamps.
+ */
+function isOverwrittenByPendingCharge(database: Database, { record, review, transactionId }: ImportEntry): boolean {
   return (
     record.isSettled &&
     review === null &&
@@ -193,4 +199,28 @@ function hasLiveTransaction(database: Database, { importedId, accountId }: Impor
 function countChangedTransactions({ rowChanges }: Change, entries: ImportEntry[]): number {
   const transactionIds = new Set(entries.map((entry) => entry.transactionId));
   return new Set(rowChanges.map(({ rowId }) => rowId).filter((rowId) => transactionIds.has(rowId))).size;
+}
+
+const BROKEN_TRANSFERS_SQL = `
+  SELECT t.id, counterpart.id AS counterpartId
+  FROM client_live_transactions t
+  CROSS JOIN client_live_transactions counterpart ON counterpart.id = t.transferId AND +counterpart.transferId = t.id
+  WHERE t.accountId = ? AND t.date >= ? AND +t.importedId IS NOT NULL AND t.isParent = 0
+    AND (SELECT transfer_acct FROM payees WHERE id = t.payeeId) IS NULL
+    AND (SELECT transfer_acct FROM payees WHERE id = counterpart.payeeId) = t.accountId
+    AND EXISTS (SELECT 1 FROM payees WHERE transfer_acct = counterpart.accountId AND tombstone = 0)`;
+
+/**
+ * When one phone approves a record as a transfer and an offline phone later approves it as a purchase, the merged row
+ * has the link of the first and the payee of the second. This makes it a complete transfer again.
+ */
+function restoreTransferPayees(change: Change, { accountId, startDate }: ImportDownload): void {
+  const { database } = change;
+  const rows = database.selectRows<{ id: string; counterpartId: string }>(BROKEN_TRANSFERS_SQL, [
+    accountId,
+    toStoredDate(startDate),
+  ]);
+  for (const { id, counterpartId } of rows) {
+    writeTransferLink(change, getTransaction(database, id), getTransaction(database, counterpartId));
+  }
 }

@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import { isValidAmount, type Amount } from '../money/amount';
+import { isValidAmount, type Amount } from '../foundation/money/amount';
 
 const DECIMAL_PATTERN = /^[+-]?(\d{1,20}(\.\d{1,20})?|\.\d{1,20})$/;
 
@@ -11,4 +11,9 @@ export function parseDecimalAmount(decimal: string | number): Amount | null {
   }
   const amount = new Fraction(text).mul(100).round().valueOf();
   return isValidAmount(amount) ? amount : null;
+}
+
+/** Returns whether `currencyCode` is the budget's. A budget without a currency accepts every code. */
+export function isBudgetCurrency(currencyCode: string, budgetCurrencyCode: string): boolean {
+  return budgetCurrencyCode === '' || currencyCode === budgetCurrencyCode;
 }

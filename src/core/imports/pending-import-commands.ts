@@ -1,13 +1,13 @@
-import type { Budget } from '../changes/budget';
-import type { Change } from '../changes/change';
-import type { CommittedChange } from '../changes/commit-change';
-import type { Database } from '../database/database';
-import { AppError } from '../errors/app-error';
-import { negateAmount } from '../money/amount';
-import { preventReimport } from '../preferences/prevent-reimport';
-import { learnCategories } from '../rules/learn-categories';
-import { toTransactionColumns } from '../transactions/transaction-draft';
-import { findImportProblem } from './find-import-problem';
+import type { Budget } from '../storage/changes/budget';
+import type { Change } from '../storage/changes/change';
+import type { CommittedChange } from '../storage/changes/commit-change';
+import type { Database } from '../storage/database/database';
+import { AppError } from '../foundation/errors/app-error';
+import { negateAmount } from '../foundation/money/amount';
+import { preventReimport } from '../domain/preferences/prevent-reimport';
+import { learnCategories } from '../domain/rules/learn-categories';
+import { toTransactionColumns } from '../domain/transactions/transaction-draft';
+import { findApprovalRejection } from './find-import-problem';
 import { findImportAmount, type ImportEntry, type PossibleMatch } from './import-entry';
 import { applyImportEdits, type ImportEdits } from './pending-import-queries';
 import { createImportContext, splitIntoChunks, startImportBatch, type ImportContext } from './pipeline/import-batch';
@@ -20,7 +20,7 @@ import {
 } from './queue/queries';
 import { markDiscarded, requeueOnUndo } from './queue/transitions';
 
-/** With a new account, amount or date, the import may match a transaction and leave the queue. */
+/** Applies `edits`. With a new account, amount or date, the import may match a transaction and leave the queue. */
 export function editPendingImport(change: Change, importId: string, edits: ImportEdits): void {
   editPendingImports(change, [importId], edits);
 }
@@ -43,11 +43,14 @@ export function approveEntry(change: Change, entry: ImportEntry, confirmedMatch?
   runImportPipeline(change, oppositeEntries, { shouldApprove: () => false, context });
 }
 
-/** Approves the imports that have no problem or question, in one History entry. The result is their number. */
+/** Approves the imports without an `ApprovalRejection`, in one History entry. The result is their number. */
 export async function approveAllPendingImports(budget: Budget): Promise<CommittedChange<number>> {
   const { database } = budget;
-  const { commitChunks } = startImportBatch(budget, 'Approved imports');
-  const commits = await commitChunks(splitIntoChunks(listEntriesToApprove(database)), (change, chunk, context) => {
+  const { commitChunks } = startImportBatch(budget, { type: 'approveAllImports' });
+  // The entries of one chunk are not matched with each other, and two sources can have queued the same payment.
+  const entriesBySource = Object.groupBy(listEntriesToApprove(database), ({ record }) => record.source);
+  const chunks = Object.values(entriesBySource).flatMap(splitIntoChunks);
+  const commits = await commitChunks(chunks, (change, chunk, context) => {
     const importIds = chunk.map(({ record }) => record.id);
     return approveEntries(change, listEntriesToApproveById(database, importIds), { context });
   });
@@ -57,7 +60,7 @@ export async function approveAllPendingImports(budget: Budget): Promise<Committe
   };
 }
 
-/** A record with an imported id leaves a deleted transaction, so that no other device imports it either. */
+/** Discards `importId`. A record with an imported id leaves a tombstone, so that no other device imports it. */
 export function discardPendingImport(change: Change, importId: string): void {
   const entry = getPendingEntry(change.database, importId);
   const { accountId, importedId, date, amount, merchant: importedPayee, rawSyncedData } = entry.record;
@@ -76,7 +79,7 @@ function approveEntries(
   entries: ImportEntry[],
   options: { context: ImportContext; confirmedMatch?: PossibleMatch },
 ): number {
-  const shouldApprove = (entry: ImportEntry): boolean => findImportProblem(change.database, entry) === null;
+  const shouldApprove = (entry: ImportEntry): boolean => findApprovalRejection(change.database, entry) === null;
   const outcomes = runImportPipeline(change, entries, { ...options, shouldApprove }).filter(
     ({ status }) => status !== 'queued',
   );

@@ -1,7 +1,7 @@
-import type { Database } from '../database/database';
-import type { CalendarDate } from '../dates/calendar-date';
-import type { Amount } from '../money/amount';
-import { findImportProblem, type ImportProblem } from './find-import-problem';
+import type { CalendarDate } from '../foundation/dates/calendar-date';
+import type { Amount } from '../foundation/money/amount';
+import type { Database } from '../storage/database/database';
+import { findApprovalRejection, type ApprovalRejection } from './find-import-problem';
 import {
   findImportAmount,
   findImportDirection,
@@ -21,12 +21,12 @@ import {
   listEntriesWithQuestion,
   listPendingEntries,
 } from './queue/queries';
-import { listDuplicateImports } from './reviews/list-duplicate-imports';
+import { listDuplicateImports } from './reviews/merge-duplicate-import';
 
 /** A queued record, with the values that approving it would save. */
 export interface PendingImport {
   record: ImportRecord;
-  problem: ImportProblem | null;
+  rejection: ApprovalRejection | null;
   /** Null while `magnitude` is 0 or `direction` is null. */
   amount: Amount | null;
   magnitude: Amount;
@@ -51,7 +51,7 @@ export interface ImportEdits extends ImportChoices {
   date?: CalendarDate;
 }
 
-/** Includes the questions and the reviews. */
+/** Counts the pending imports, questions and reviews. */
 export function countPendingImports(database: Database): number {
   return countOpenEntries(database) + listDuplicateImports(database).length;
 }
@@ -70,7 +70,7 @@ export function listPendingImports(database: Database, today: CalendarDate, limi
   return listEntriesToApprove(database, limit).map((entry) => toPendingImport(database, entry, draftImport));
 }
 
-/** The pending import as it would be with `edits`, or null when it is no longer pending. */
+/** Returns the pending import as it would be with `edits`, or null when it is no longer pending. */
 export function previewPendingImport(
   database: Database,
   importId: string,
@@ -100,7 +100,7 @@ function toPendingImport(database: Database, entry: ImportEntry, draftImport: Dr
   };
   return {
     record,
-    problem: findImportProblem(database, entry),
+    rejection: findApprovalRejection(database, entry),
     amount,
     magnitude: getImportMagnitude(entry),
     direction: findImportDirection(entry),
@@ -112,7 +112,7 @@ function toPendingImport(database: Database, entry: ImportEntry, draftImport: Dr
   };
 }
 
-/** The records that wait in Pending Imports, without those that their source has withdrawn. */
+/** Returns the records that wait in Pending Imports, without those that their source has withdrawn. */
 export function listPendingRecords(database: Database): ImportRecord[] {
   return listPendingEntries(database).flatMap(({ record, review }) => (review === 'missing' ? [] : record));
 }

@@ -1,8 +1,18 @@
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
-import { addCalendarDays, toCalendarDate, toLocalDate, type CalendarDate } from '../dates/calendar-date';
-import { fromDayNumber, getMonthStartDay, toDayNumber } from '../dates/day-number';
-import { formatDate, formatMonth, type DateFormat } from '../dates/format-date';
-import { addMonths, countMonthsBetween, getMonth, type Month } from '../dates/month';
+import {
+  addCalendarDays,
+  fromStoredDate,
+  toCalendarDate,
+  toLocalDate,
+  toStoredDate,
+  type CalendarDate,
+} from '../foundation/dates/calendar-date';
+import { fromDayNumber, getMonthStartDay, toDayNumber } from '../foundation/dates/day-number';
+import { formatDate, formatMonth, type DateFormat } from '../foundation/dates/format-date';
+import { addMonths, countMonthsBetween, getMonth, listMonths, type Month } from '../foundation/dates/month';
+import { createRejection, createSuccess, type Result } from '../foundation/errors/result';
+import type { Translator } from '../foundation/i18n/translator';
+import type { Database } from '../storage/database/database';
 
 /** Includes both dates. */
 export interface Period {
@@ -11,19 +21,19 @@ export interface Period {
 }
 
 /** An earlier date is corrupt, and would add thousands of months to a report. */
-export const MIN_REPORT_DATE = '1900-01-01';
+const MIN_REPORT_DATE = '1900-01-01';
 
 export function createMonthPeriod(firstMonth: Month, lastMonth: Month = firstMonth): Period {
   return { startDate: `${firstMonth}-01`, endDate: fromDayNumber(getMonthStartDay(`${lastMonth}-01`, 1) - 1) };
 }
 
-/** Returns null when `period` starts or ends within a month. */
+/** Counts the months of a period. Returns null when it starts or ends within a month. */
 function countWholeMonths({ startDate, endDate }: Period): number | null {
   const isWhole = startDate.endsWith('-01') && endDate === createMonthPeriod(getMonth(endDate)).endDate;
   return isWhole ? countMonthsBetween(getMonth(startDate), getMonth(endDate)) + 1 : null;
 }
 
-/** The adjacent period with the same number of whole months, or else of days. */
+/** Returns the period adjacent to `period` that has the same number of whole months, or else of days. */
 export function shiftPeriod(period: Period, direction: 1 | -1): Period {
   const { startDate, endDate } = period;
   const monthCount = countWholeMonths(period);
@@ -49,27 +59,45 @@ export function getComparedPeriods(period: Period, today: CalendarDate): { curre
   return { current: { ...period, endDate: today }, previous: { ...previous, endDate: correspondingDate } };
 }
 
-/** Returns the message to show beside a custom period, or null when it is valid. */
-export function findPeriodError({ startDate, endDate }: Period): string | null {
+export type PeriodRejection = 'endsBeforeStart' | 'previousPeriodTooEarly';
+
+/** Checks the order of the dates, and that the previous period starts on or after `MIN_REPORT_DATE`. */
+export function validatePeriod({ startDate, endDate }: Period): Result<void, PeriodRejection> {
   if (endDate < startDate) {
-    return 'The end date can’t be before the start date.';
+    return createRejection('endsBeforeStart');
   }
   const previousStartDay = 2 * toDayNumber(startDate) - toDayNumber(endDate) - 1;
-  return previousStartDay < toDayNumber(MIN_REPORT_DATE) ? 'Choose a shorter or more recent period.' : null;
+  return previousStartDay < toDayNumber(MIN_REPORT_DATE) ? createRejection('previousPeriodTooEarly') : createSuccess();
 }
 
-export function formatPeriod(period: Period, dateFormat: DateFormat): string {
+export function formatPeriod(t: Translator, period: Period, dateFormat: DateFormat): string {
   const { startDate, endDate } = period;
   const monthCount = countWholeMonths(period);
   if (monthCount === null) {
-    const startText = formatDate(startDate, dateFormat);
-    return startDate === endDate ? startText : `${startText} – ${formatDate(endDate, dateFormat)}`;
+    const startText = formatDate(t, startDate, dateFormat);
+    return startDate === endDate ? startText : `${startText} – ${formatDate(t, endDate, dateFormat)}`;
   }
   if (monthCount === 1) {
-    return formatMonth(getMonth(startDate));
+    return formatMonth(t, getMonth(startDate));
   }
   if (monthCount === 12 && startDate.endsWith('-01-01')) {
-    return formatDate(startDate, 'yyyy');
+    return startDate.slice(0, 4);
   }
-  return `${formatDate(startDate, 'MMM yyyy')} – ${formatDate(endDate, 'MMM yyyy')}`;
+  return [startDate, endDate].map((date) => formatMonth(t, getMonth(date), 'shortMonthYear')).join(' – ');
+}
+
+/** Returns the month of the earliest transaction, or `currentMonth` when that is earlier. */
+export function getFirstReportMonth(database: Database, currentMonth: Month): Month {
+  const row = database.selectRow<{ date: number }>(
+    'SELECT date FROM client_live_transactions WHERE date BETWEEN ? AND ? ORDER BY date LIMIT 1',
+    [toStoredDate(MIN_REPORT_DATE), toStoredDate(`${currentMonth}-01`)],
+  );
+  return row === null ? currentMonth : getMonth(fromStoredDate(row.date));
+}
+
+/** Lists the budget's last `monthCount` months, or all of them when it is null, oldest first. */
+export function listReportMonths(database: Database, currentMonth: Month, monthCount: number | null): Month[] {
+  const firstMonth = getFirstReportMonth(database, currentMonth);
+  const requestedMonth = monthCount === null ? firstMonth : addMonths(currentMonth, 1 - monthCount);
+  return listMonths(requestedMonth > firstMonth ? requestedMonth : firstMonth, currentMonth);
 }

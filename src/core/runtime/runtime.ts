@@ -1,9 +1,12 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Budget } from '../changes/budget';
-import type { AppError } from '../errors/app-error';
-import { createSettingsStore, type SettingsStore } from '../settings/settings-store';
-import type { SyncScheduler } from '../sync/sync-scheduler';
-import type { LocalBudget } from './local-budgets';
+import type { Budget } from '../storage/changes/budget';
+import type { AppError } from '../foundation/errors/app-error';
+import { createTaskQueue, type EnqueueTask } from '../foundation/async/task-queue';
+import { createTranslator, type Translator } from '../foundation/i18n/translator';
+import { createSettingsStore, type SettingsStore } from '../storage/settings/settings-store';
+import type { SyncScheduler } from '../sync/exchange/sync-scheduler';
+import type { LocalBudget } from './local-budgets/local-budgets';
 import type { CoreServices } from './services';
 
 /** An open budget and the scheduler that keeps it in sync. */
@@ -21,6 +24,8 @@ export interface RuntimeState {
   /** Whether the device has a network. The server may still be unreachable. */
   isConnected: boolean;
   session: BudgetSession | null;
+  /** Replaced when the device's language or clock setting changes. */
+  translator: Translator;
 }
 
 /** The app without its screens. It lives outside React, so that background work can use it. */
@@ -30,6 +35,8 @@ export interface Runtime {
   settings: SettingsStore;
   /** The error log and the last runs. Widgets refresh when `settings` changes, and each refresh is recorded here. */
   diagnostics: SettingsStore;
+  /** Serializes backup work, which shares a temporary directory and a list of copies. */
+  enqueueBackupTask: EnqueueTask;
   state: StoreApi<RuntimeState>;
 }
 
@@ -39,13 +46,25 @@ export function createRuntime(services: CoreServices): Runtime {
     startupError: null,
     isConnected: true,
     session: null,
+    translator: createTranslator(services.deviceInfo.getLocale()),
   }));
+  services.appLifecycle.subscribe(() => {
+    const deviceLocale = services.deviceInfo.getLocale();
+    if (!shallow(deviceLocale, state.getState().translator.deviceLocale)) {
+      state.setState({ translator: createTranslator(deviceLocale) });
+    }
+  });
   services.networkMonitor.subscribe((isConnected) => state.setState({ isConnected }));
   const { keyValueStore } = services;
   return {
     services,
     settings: createSettingsStore(keyValueStore),
     diagnostics: createSettingsStore(keyValueStore),
+    enqueueBackupTask: createTaskQueue(),
     state,
   };
+}
+
+export function getTranslator({ state }: Runtime): Translator {
+  return state.getState().translator;
 }

@@ -1,6 +1,6 @@
 import { fromByteArray } from 'base64-js';
-import type { CryptoProvider } from '../crdt/crypto-provider';
-import { isServerAtLeast } from './is-server-at-least';
+import type { CryptoProvider } from '../storage/crdt/crypto-provider';
+import { isServerAtLeast } from '../foundation/text/is-server-at-least';
 
 /** A new encryption key, with what other devices need in order to derive it from its password. */
 export interface ServerKey {
@@ -28,7 +28,7 @@ export const LEGACY_ITERATION_COUNT = 10_000;
 const CURRENT_ITERATION_COUNT = 220_000;
 const RANDOM_BYTE_COUNT = 32;
 
-/** The count that the web app of the server uses for its own keys. */
+/** Returns the PBKDF2 iteration count that the web app of `serverVersion` uses for its own keys. */
 export function getIterationCount(serverVersion: string | undefined): number {
   return isServerAtLeast(serverVersion, '27.1') ? CURRENT_ITERATION_COUNT : LEGACY_ITERATION_COUNT;
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { AppError, toAppError } from '../errors/app-error';
-import { waitForState } from '../scheduling/wait-for-state';
-import { waitWithTimeout } from '../scheduling/wait-with-timeout';
+import { AppError, toAppError } from '../foundation/errors/app-error';
+import { waitForState } from '../foundation/async/wait-for-state';
+import { waitWithTimeout } from '../foundation/async/wait-with-timeout';
 
 /** iOS asks for the Local Network permission at the first connection to a home server. No API reports the answer. */
 export interface LocalNetworkPrompt {
@@ -16,10 +16,10 @@ const MAX_PROMPT_DELAY_MS = 500;
  * Calls `connect`, and once more after a prompt that appeared meanwhile has closed, because iOS fails a request without
  * waiting for the user's answer. A remaining connection failure names the permission. `prompt` is null on Android.
  */
-export async function retryAfterLocalNetworkPrompt<Result>(
+export async function retryAfterLocalNetworkPrompt<Value>(
   prompt: LocalNetworkPrompt | null,
-  connect: () => Promise<Result>,
-): Promise<Result> {
+  connect: () => Promise<Value>,
+): Promise<Value> {
   if (prompt === null) {
     return connect();
   }

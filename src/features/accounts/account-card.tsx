@@ -1,17 +1,29 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import type { Account } from '../../core/accounts/list-accounts';
-import type { Amount } from '../../core/money/amount';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import { useIsLargeText } from '../../ui/use-is-large-text';
-import { AccountRow } from './account-row';
+import { AmountText } from '../../components/amounts/amount-text';
+import type { AccountKind } from '../../core/domain/accounts/account-kind';
+import type { Account } from '../../core/domain/accounts/list-accounts';
+import type { Amount } from '../../core/foundation/money/amount';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon, type IconSource } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { useDetailLink } from '../../ui/navigation/use-detail-link';
+import { createStyles } from '../../ui/theme/create-styles';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTranslator } from '../../ui/use-translator';
+
+const ACCOUNT_KIND_ICONS: Record<AccountKind, IconSource> = {
+  checking: ICONS.bank,
+  savings: { ios: 'chart.line.uptrend.xyaxis', material: 'savings' },
+  credit: ICONS.creditCard,
+  cash: ICONS.cash,
+  loan: { ios: 'percent', material: 'percent' },
+};
 
 interface CardHeaderProps {
   title: string;
@@ -20,7 +32,7 @@ interface CardHeaderProps {
   onToggle: () => void;
 }
 
-/** A card of accounts. With a header, it can be collapsed. */
+/** Renders a card of accounts. With a header, it can be collapsed. */
 export function AccountCard({
   accounts,
   header,
@@ -50,6 +62,26 @@ function CardHeader({ title, subtotal, isExpanded, onToggle }: CardHeaderProps):
       </View>
       <Icon source={isExpanded ? { ios: 'chevron.up', material: 'expand_less' } : ICONS.chevronDown} size={16} />
     </Touchable>
+  );
+}
+
+function AccountRow({ account }: { account: Account }): ReactElement {
+  const t = useTranslator();
+  const router = useRouter();
+  const link = useDetailLink(`/accounts/${encodeURIComponent(account.id)}`);
+  const params = { accountId: account.id };
+  const openEditor = (): void => router.navigate({ pathname: '/edit-account', params });
+  return (
+    <ListRow
+      title={account.name}
+      titleColor={account.isClosed ? 'textSecondary' : undefined}
+      icon={ACCOUNT_KIND_ICONS[account.kind]}
+      value={<AmountText amount={account.balance} />}
+      {...link}
+      onLongPress={openEditor}
+      accessibilityActions={[{ name: 'edit', label: t('Edit Account') }]}
+      onAccessibilityAction={openEditor}
+    />
   );
 }
 

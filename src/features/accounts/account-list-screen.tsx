@@ -1,21 +1,33 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { ADD_BUTTON_CLEARANCE, AddTransactionButton } from '../../components/add-transaction-button';
-import { PendingImportsCard } from '../../components/pending-imports-card';
-import { SyncBanner } from '../../components/sync-banner';
-import { groupAccounts } from '../../core/accounts/group-accounts';
-import { calculateAccountsTotal, listAccounts } from '../../core/accounts/list-accounts';
-import { useAccountGroups } from '../../hooks/use-account-groups';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useSyncRefresh } from '../../hooks/use-sync-refresh';
-import { EmptyState } from '../../ui/empty-state';
-import { ScrollScreen } from '../../ui/scroll-screen';
+import { View } from 'react-native';
+import { AmountText } from '../../components/amounts/amount-text';
+import { SyncBanner } from '../../components/status/sync-banner';
+import { ADD_BUTTON_CLEARANCE, AddTransactionButton } from '../../components/transactions/add-transaction-button';
+import { PendingImportsCard } from '../../components/transactions/pending-imports-card';
+import { groupAccounts } from '../../core/domain/accounts/group-accounts';
+import { calculateAccountsTotal, listAccounts } from '../../core/domain/accounts/list-accounts';
+import type { Amount } from '../../core/foundation/money/amount';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useAccountGroups } from '../../hooks/domain/use-account-groups';
+import { useSyncRefresh } from '../../hooks/domain/use-sync-refresh';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Section } from '../../ui/lists/section';
+import { useDetailLink } from '../../ui/navigation/use-detail-link';
+import { createStyles } from '../../ui/theme/create-styles';
+import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 import { AccountCard } from './account-card';
 import { AccountSectionView } from './account-section-view';
-import { AllAccountsCard } from './all-accounts-card';
 import { BankSyncCard } from './bank-sync-card';
 
 export function AccountListScreen(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const refresh = useSyncRefresh();
   const accounts = useBudgetQuery(listAccounts);
@@ -28,9 +40,9 @@ export function AccountListScreen(): ReactElement {
       <ScrollScreen bottomClearance={ADD_BUTTON_CLEARANCE} refresh={refresh}>
         {accounts.length === 0 ? (
           <EmptyState
-            title="No accounts yet"
-            message="Add the account that you spend from, with today’s balance."
-            action={{ label: 'Add Account', onPress: () => router.navigate('/edit-account') }}
+            title={t('No accounts yet')}
+            message={t('Add the account that you spend from, with today’s balance.')}
+            action={{ label: t('Add Account'), onPress: () => router.navigate('/edit-account') }}
           />
         ) : (
           <AllAccountsCard total={calculateAccountsTotal(accounts)} />
@@ -38,13 +50,13 @@ export function AccountListScreen(): ReactElement {
         <BankSyncCard />
         <PendingImportsCard />
         {sections.map((section) => (
-          <AccountSectionView key={section.title} section={section} />
+          <AccountSectionView key={section.id} section={section} />
         ))}
         {closedAccounts.length > 0 && (
           <AccountCard
             accounts={closedAccounts}
             header={{
-              title: `Closed (${closedAccounts.length})`,
+              title: t('Closed ({{accountCount}})', { accountCount: closedAccounts.length }),
               isExpanded: areClosedAccountsShown,
               onToggle: () => setAreClosedAccountsShown(!areClosedAccountsShown),
             }}
@@ -55,3 +67,28 @@ export function AccountListScreen(): ReactElement {
     </>
   );
 }
+
+function AllAccountsCard({ total }: { total: Amount }): ReactElement {
+  const t = useTranslator();
+  const styles = useStyles();
+  const { isSelected, onPress } = useDetailLink('/accounts/all');
+  return (
+    <Section>
+      <Touchable aria-selected={isSelected} onPress={onPress} style={[styles.row, isSelected && styles.selectedRow]}>
+        <View style={styles.content}>
+          <Text variant="secondary" color="textSecondary">
+            {t('All Accounts')}
+          </Text>
+          <AmountText amount={total} variant="display" showSymbol />
+        </View>
+        <Icon source={ICONS.chevronForward} size={16} />
+      </Touchable>
+    </Section>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
+  selectedRow: { backgroundColor: colors.accentFill },
+  content: { flex: 1 },
+}));

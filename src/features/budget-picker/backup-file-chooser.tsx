@@ -1,16 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { PasswordForm } from '../../components/password-form';
-import type { BackupFile, BackupFileRefusal, OpenBackupResult } from '../../core/backups/open-backup-file';
-import { describeError } from '../../core/errors/describe-error';
-import { openInternalBackup, pickBackup, unlockPickedBackup } from '../../core/runtime/choose-backup';
-import { recordError } from '../../core/runtime/diagnostics/error-log';
-import { useRuntime } from '../../hooks/use-runtime';
-import { Button } from '../../ui/button';
-import { ErrorText } from '../../ui/error-text';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { StatusSummary } from '../../ui/status-summary';
-import { Text } from '../../ui/text';
+import { PasswordForm } from '../../components/forms/password-form';
+import type { BackupFile, BackupFileRejection, OpenBackupResult } from '../../core/sync/backups/open-backup-file';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { recordError } from '../../core/runtime/logging/error-log';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { Button } from '../../ui/controls/button';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { StatusSummary } from '../../ui/elements/status-summary';
+import { Text } from '../../ui/elements/text';
+import { unlockPickedBackup, pickBackup, openInternalBackup } from '../../core/runtime/backups/restore-backup';
+import type { LazyText } from '../../core/foundation/i18n/translator';
+import { useTranslator } from '../../ui/use-translator';
 
 interface BackupFileChooserProps {
   /** A backup in the app, which is opened at once. */
@@ -18,22 +20,23 @@ interface BackupFileChooserProps {
   onOpened: (file: BackupFile) => void;
 }
 
-const REFUSAL_TEXTS: Record<BackupFileRefusal, string> = {
-  notABackup: 'That file is damaged, or isn’t a backup of an Actual budget.',
-  tooLarge: 'That backup is too large for the phone. Import it in Actual on a computer.',
-  tooOld: 'That backup is from an old version of Actual. Import it in Actual instead.',
-  passwordRequired: 'This backup is protected. Enter the backup password that it was made with.',
+const REJECTION_TEXTS: Record<BackupFileRejection, LazyText> = {
+  notABackup: (t) => t('That file is damaged, or isn’t a backup of an Actual budget.'),
+  tooLarge: (t) => t('That backup is too large for the phone. Import it in Actual on a computer.'),
+  tooOld: (t) => t('That backup is from an old version of Actual. Import it in Actual instead.'),
+  passwordRequired: (t) => t('This backup is protected. Enter the backup password that it was made with.'),
 };
 
 export function BackupFileChooser({ internalFileName, onOpened }: BackupFileChooserProps): ReactElement {
+  const t = useTranslator();
   const runtime = useRuntime();
-  const [refusal, setRefusal] = useState<BackupFileRefusal | null>(null);
+  const [rejection, setRejection] = useState<BackupFileRejection | null>(null);
 
   function handleResult(result: OpenBackupResult | null): void {
-    if (result?.status === 'opened') {
-      onOpened(result.file);
+    if (result?.isOk) {
+      onOpened(result.value);
     } else {
-      setRefusal(result?.status ?? null);
+      setRejection(result?.rejection ?? null);
     }
   }
 
@@ -55,23 +58,23 @@ export function BackupFileChooser({ internalFileName, onOpened }: BackupFileChoo
   }, [internalFileName, openBackup]);
 
   function chooseFile(): void {
-    setRefusal(null);
+    setRejection(null);
     unlocking.reset();
     openBackup(null);
   }
 
-  if (refusal === 'passwordRequired') {
+  if (rejection === 'passwordRequired') {
     return (
       <ScrollScreen>
-        <Text color="textSecondary">{REFUSAL_TEXTS[refusal]}</Text>
+        <Text color="textSecondary">{REJECTION_TEXTS[rejection](t)}</Text>
         <PasswordForm
-          label="Backup password"
-          submitLabel="Open"
+          label={t('Backup password')}
+          submitLabel={t('Open')}
           error={unlocking.error}
           isSubmitting={unlocking.isPending}
           onSubmit={unlocking.mutate}
         />
-        <Button variant="plain" label="Choose Another File" onPress={chooseFile} />
+        <Button variant="plain" label={t('Choose Another File')} onPress={chooseFile} />
       </ScrollScreen>
     );
   }
@@ -80,13 +83,13 @@ export function BackupFileChooser({ internalFileName, onOpened }: BackupFileChoo
       <StatusSummary
         tone="accent"
         icon={{ ios: 'doc.zipper', material: 'folder_zip' }}
-        title={opening.isPending ? 'Opening the backup' : 'Choose a backup'}
-        message="A zip from this app or from Actual’s export becomes a new budget on your server."
+        title={opening.isPending ? t('Opening the backup') : t('Choose a backup')}
+        message={t('A zip from this app or from Actual’s export becomes a new budget on your server.')}
       >
-        <Button label="Choose File" isLoading={opening.isPending} onPress={chooseFile} />
+        <Button label={t('Choose File')} isLoading={opening.isPending} onPress={chooseFile} />
       </StatusSummary>
-      {refusal && <ErrorText message={REFUSAL_TEXTS[refusal]} />}
-      {opening.error && <ErrorText message={describeError(opening.error)} />}
+      {rejection && <ErrorText message={REJECTION_TEXTS[rejection](t)} />}
+      {opening.error && <ErrorText message={describeError(t, opening.error)} />}
     </ScrollScreen>
   );
 }

@@ -1,22 +1,27 @@
 import type { ReactElement } from 'react';
-import { AmountRow } from '../../components/amount-row';
-import { ChoiceRow } from '../../components/choice-row';
-import type { PickerOption } from '../../components/option-picker';
-import { MAX_PROJECTION_MONTH_COUNT, MAX_RATE_PERCENT, type AccountTerms } from '../../core/reports/account-terms';
-import { parseMonthCount, parseRatePercent } from '../../core/reports/parse-term-texts';
-import { Section } from '../../ui/section';
-import { NumberRow } from './number-row';
+import { View } from 'react-native';
+import { AmountRow } from '../../components/amounts/amount-row';
+import { ChoiceRow } from '../../components/pickers/choice-row';
+import type { PickerOption } from '../../components/pickers/option-picker';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import {
+  MAX_PROJECTION_MONTH_COUNT,
+  MAX_RATE_PERCENT,
+  parseMonthCount,
+  parseRatePercent,
+  type AccountTerms,
+} from '../../core/planning/calculators/account-terms';
+import { TextInput, type TextInputProps } from '../../ui/controls/text-input';
+import { ErrorText } from '../../ui/elements/error-text';
+import { Text } from '../../ui/elements/text';
+import { Section } from '../../ui/lists/section';
+import { createStyles } from '../../ui/theme/create-styles';
+import { SPACING } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTranslator } from '../../ui/use-translator';
 import type { TermsForm } from './terms-form';
 
-const COMPOUNDING_OPTIONS: PickerOption<TermsForm['compoundingsPerYear']>[] = [
-  { id: 365, title: 'Daily' },
-  { id: 52, title: 'Weekly' },
-  { id: 26, title: 'Every 2 weeks' },
-  { id: 12, title: 'Monthly' },
-  { id: 4, title: 'Quarterly' },
-  { id: 2, title: 'Twice a year' },
-  { id: 1, title: 'Yearly' },
-];
+const MAX_TEXT_LENGTH = 8;
 
 interface TermsFieldsProps {
   kind: AccountTerms['kind'];
@@ -25,28 +30,29 @@ interface TermsFieldsProps {
 }
 
 export function TermsFields({ kind, form, onChange }: TermsFieldsProps): ReactElement {
+  const t = useTranslator();
   const isRateInvalid = form.rateText !== '' && parseRatePercent(form.rateText) === null;
   const isLengthInvalid = form.monthCountText !== '' && parseMonthCount(form.monthCountText) === null;
   const rateRow = (
     <NumberRow
-      label="Interest Rate"
-      unit="% a year"
+      label={t('Interest Rate')}
+      unit={t('% a year')}
       inputMode="decimal"
       value={form.rateText}
       onChangeText={(rateText) => onChange({ rateText })}
-      error={isRateInvalid ? `Enter a rate from 0 to ${MAX_RATE_PERCENT}.` : null}
+      error={isRateInvalid ? t('Enter a rate from 0 to {{maxRate}}.', { maxRate: MAX_RATE_PERCENT }) : null}
     />
   );
   return kind === 'loan' ? (
     <Section>
       {rateRow}
       <AmountRow
-        title="Monthly Payment"
+        title={t('Monthly Payment')}
         amount={form.monthlyPayment}
         onChange={(monthlyPayment) => onChange({ monthlyPayment })}
       />
       <AmountRow
-        title="Extra Each Month"
+        title={t('Extra Each Month')}
         amount={form.extraPayment}
         onChange={(extraPayment) => onChange({ extraPayment })}
       />
@@ -55,24 +61,78 @@ export function TermsFields({ kind, form, onChange }: TermsFieldsProps): ReactEl
     <Section>
       {rateRow}
       <ChoiceRow
-        title="Interest Is Added"
-        options={COMPOUNDING_OPTIONS}
+        title={t('Interest Is Added')}
+        options={listCompoundingOptions(t)}
         selectedId={form.compoundingsPerYear}
         onSelect={(compoundingsPerYear) => onChange({ compoundingsPerYear })}
       />
       <AmountRow
-        title="Monthly Deposit"
+        title={t('Monthly Deposit')}
         amount={form.monthlyDeposit}
         onChange={(monthlyDeposit) => onChange({ monthlyDeposit })}
       />
       <NumberRow
-        label="Length"
-        unit="months"
+        label={t('Length')}
+        unit={t('months')}
         inputMode="numeric"
         value={form.monthCountText}
         onChangeText={(monthCountText) => onChange({ monthCountText })}
-        error={isLengthInvalid ? `Enter from 1 to ${MAX_PROJECTION_MONTH_COUNT} months.` : null}
+        error={
+          isLengthInvalid ? t('Enter from 1 to {{maxCount}} months.', { maxCount: MAX_PROJECTION_MONTH_COUNT }) : null
+        }
       />
     </Section>
   );
 }
+
+function listCompoundingOptions(t: Translator): PickerOption<TermsForm['compoundingsPerYear']>[] {
+  return [
+    { id: 365, title: t('Daily') },
+    { id: 52, title: t('Weekly') },
+    { id: 26, title: t('Every 2 weeks') },
+    { id: 12, title: t('Monthly') },
+    { id: 4, title: t('Quarterly') },
+    { id: 2, title: t('Twice a year') },
+    { id: 1, title: t('Yearly') },
+  ];
+}
+
+interface NumberRowProps extends Pick<TextInputProps, 'label' | 'value' | 'onChangeText' | 'inputMode'> {
+  unit: string;
+  error: string | null;
+}
+
+/** Renders a form row for a number that is not an amount. */
+function NumberRow({ unit, error, ...inputProps }: NumberRowProps): ReactElement {
+  const t = useTranslator();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={[styles.row, error !== null && styles.invalidRow]}>
+      {isLargeText && <Text aria-hidden>{inputProps.label}</Text>}
+      <View style={styles.field}>
+        {!isLargeText && <Text aria-hidden>{inputProps.label}</Text>}
+        <TextInput
+          {...inputProps}
+          accessibilityHint={unit}
+          placeholder={t('Required')}
+          maxLength={MAX_TEXT_LENGTH}
+          returnKeyType="done"
+          selectTextOnFocus
+          style={styles.input}
+        />
+        <Text color="textSecondary" aria-hidden>
+          {unit}
+        </Text>
+      </View>
+      {error !== null && <ErrorText message={error} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  row: { paddingHorizontal: SPACING.lg },
+  invalidRow: { paddingBottom: SPACING.sm },
+  field: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  input: { flex: 1, textAlign: 'right' },
+}));

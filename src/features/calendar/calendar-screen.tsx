@@ -1,36 +1,44 @@
 import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { MonthHeader } from '../../components/month-header';
-import { SyncBanner } from '../../components/sync-banner';
-import { getMonthRange } from '../../core/budget/month-range';
-import { forecastBalances } from '../../core/calendar/forecast-balances';
-import { getCalendarMonth } from '../../core/calendar/get-calendar-month';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { getDateInMonth } from '../../core/dates/get-date-in-month';
-import { getMonth, type Month } from '../../core/dates/month';
-import { describeError } from '../../core/errors/describe-error';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useBudgetScan } from '../../hooks/use-budget-scan';
-import { useSetting } from '../../hooks/use-setting';
-import { useSyncRefresh } from '../../hooks/use-sync-refresh';
-import { useToday } from '../../hooks/use-today';
-import { ErrorText } from '../../ui/error-text';
-import { IconButton } from '../../ui/icon-button';
-import { ICONS } from '../../ui/icons';
-import { RetainedView } from '../../ui/retained-view';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { SplitView } from '../../ui/split-view';
-import { SPACING } from '../../ui/theme';
-import { useWindowClass } from '../../ui/use-window-class';
+import { View } from 'react-native';
+import { AmountText } from '../../components/amounts/amount-text';
+import { LabelledAmount } from '../../components/amounts/labelled-amount';
+import { MonthHeader } from '../../components/pickers/month-header';
+import { SyncBanner } from '../../components/status/sync-banner';
+import { isDebtKind } from '../../core/domain/accounts/account-kind';
+import { getMonthRange } from '../../core/domain/budget/month-range';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { toDayNumber } from '../../core/foundation/dates/day-number';
+import { getDateInMonth } from '../../core/foundation/dates/get-date-in-month';
+import { getMonth, type Month } from '../../core/foundation/dates/month';
+import { describeError } from '../../core/foundation/errors/describe-error';
+import { forecastBalances, type AccountForecast } from '../../core/planning/calendar/forecast-balances';
+import { getCalendarMonth, type CalendarTotals } from '../../core/planning/calendar/get-calendar-month';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useBudgetScan } from '../../hooks/data/use-budget-scan';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { useSyncRefresh } from '../../hooks/domain/use-sync-refresh';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { useToday } from '../../hooks/runtime/use-today';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ErrorText } from '../../ui/elements/error-text';
+import { ICONS } from '../../ui/elements/icons';
+import { RetainedView } from '../../ui/layout/retained-view';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { SplitView } from '../../ui/layout/split-view';
+import { ListRow } from '../../ui/lists/list-row';
+import { Section } from '../../ui/lists/section';
+import { createStyles } from '../../ui/theme/create-styles';
+import { SPACING } from '../../ui/theme/theme';
+import { useWindowClass } from '../../ui/theme/use-window-class';
+import { useTranslator } from '../../ui/use-translator';
 import { Agenda } from './agenda';
 import { CalendarAlerts } from './calendar-alerts';
 import { FORECAST_DAY_COUNT } from './forecast-day-count';
-import { ForecastSection } from './forecast-section';
 import { MonthGrid } from './month-grid';
-import { MonthTotals } from './month-totals';
 
 export function CalendarScreen(): ReactElement {
+  const t = useTranslator();
   const router = useRouter();
   const today = useToday();
   const refresh = useSyncRefresh();
@@ -41,7 +49,7 @@ export function CalendarScreen(): ReactElement {
   const selectedDate = chosenDate ?? today;
   const month = getMonth(selectedDate);
   const range = useBudgetQuery(getMonthRange, getMonth(today));
-  const { entries, totals, missedScheduleCount } = useBudgetQuery(getCalendarMonth, month, today);
+  const { items, totals, missedScheduleCount } = useBudgetQuery(getCalendarMonth, month, today);
   const { data: forecasts = [], error: forecastError } = useBudgetScan(forecastBalances, today, forecastDayCount);
 
   function selectMonth(selectedMonth: Month): void {
@@ -50,26 +58,28 @@ export function CalendarScreen(): ReactElement {
 
   const details = (
     <>
-      <Agenda selectedDate={selectedDate} today={today} entries={entries} />
+      <Agenda selectedDate={selectedDate} today={today} items={items} />
       <ForecastSection forecasts={forecasts} />
-      {forecastError && <ErrorText message={`Can’t show the forecast. ${describeError(forecastError)}`} />}
+      {forecastError && (
+        <ErrorText message={t('Can’t show the forecast. {{reason}}', { reason: describeError(t, forecastError) })} />
+      )}
     </>
   );
   return (
     <>
       <Stack.Screen
         options={{
-          title: 'Calendar',
+          title: t('Calendar'),
           headerLeft: () => (
             <IconButton
-              label="Go to today"
+              label={t('Go to today')}
               icon={{ ios: 'calendar.circle', material: 'today' }}
               isDisabled={selectedDate === today}
               onPress={() => setChosenDate(null)}
             />
           ),
           headerRight: () => (
-            <IconButton label="Schedules" icon={ICONS.list} onPress={() => router.navigate('/schedules')} />
+            <IconButton label={t('Schedules')} icon={ICONS.list} onPress={() => router.navigate('/schedules')} />
           ),
         }}
       />
@@ -79,7 +89,7 @@ export function CalendarScreen(): ReactElement {
         <ScrollScreen refresh={refresh}>
           <CalendarAlerts forecasts={forecasts} missedScheduleCount={missedScheduleCount} today={today} />
           <Section>
-            <MonthGrid selectedDate={selectedDate} today={today} entries={entries} onSelect={setChosenDate} />
+            <MonthGrid selectedDate={selectedDate} today={today} items={items} onSelect={setChosenDate} />
             <MonthTotals totals={totals} />
           </Section>
           <RetainedView isVisible={!isWide} style={{ gap: SPACING.xl }}>
@@ -90,3 +100,61 @@ export function CalendarScreen(): ReactElement {
     </>
   );
 }
+
+function MonthTotals({ totals }: { totals: CalendarTotals }): ReactElement {
+  const t = useTranslator();
+  return (
+    <View style={useStyles().totals}>
+      <LabelledAmount label={t('Income')} amount={totals.income} color="positive" />
+      <LabelledAmount label={t('Bills')} amount={totals.bills} />
+      <LabelledAmount label={t('Left to pay')} amount={totals.unpaidBills} />
+    </View>
+  );
+}
+
+function ForecastSection({ forecasts }: { forecasts: AccountForecast[] }): ReactElement | null {
+  const t = useTranslator();
+  const router = useRouter();
+  const { formatAmount, describeAmount } = useMoneyFormatter();
+  const [firstForecast] = forecasts;
+  if (firstForecast === undefined) {
+    return null;
+  }
+  const dayCount = toDayNumber(firstForecast.endDate) - toDayNumber(firstForecast.startDate);
+  return (
+    <Section
+      title={t('Balances in {{count}} Days', { count: dayCount, defaultValue_one: 'Balances in {{count}} Day' })}
+      footer={t('From schedules and future transactions. Everyday spending isn’t included.')}
+    >
+      {forecasts.map(({ account, startBalance, endBalance }) => (
+        <ListRow
+          key={account.id}
+          aria-label={t('{{name}}, {{endBalance}} in {{count}} days, {{startBalance}} today', {
+            count: dayCount,
+            name: account.name,
+            endBalance: describeAmount(endBalance),
+            startBalance: describeAmount(startBalance),
+            defaultValue_one: '{{name}}, {{endBalance}} in {{count}} day, {{startBalance}} today',
+          })}
+          title={account.name}
+          subtitle={t('{{amount}} today', { amount: formatAmount(startBalance) })}
+          value={
+            <AmountText amount={endBalance} color={endBalance < 0 && !isDebtKind(account.kind) ? 'negative' : 'text'} />
+          }
+          onPress={() => router.navigate({ pathname: '/forecast', params: { accountId: account.id } })}
+        />
+      ))}
+    </Section>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+}));

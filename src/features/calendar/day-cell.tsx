@@ -1,16 +1,18 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { CalendarEntry } from '../../core/calendar/get-calendar-month';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { formatDate, getMonthDayPattern } from '../../core/dates/format-date';
-import { formatCount } from '../../core/encoding/format-count';
-import { useDisplayPreferences } from '../../hooks/use-display-preferences';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import { EntryMark, MARK_SIZE } from './entry-mark';
-import { isOverdue } from './mark-appearance';
+import Svg, { Polygon } from 'react-native-svg';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { formatDate } from '../../core/foundation/dates/format-date';
+import type { CalendarItem } from '../../core/planning/calendar/get-calendar-month';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { Touchable } from '../../ui/controls/touchable';
+import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme/theme';
+import { useTheme } from '../../ui/theme/use-theme';
+import { useTranslator } from '../../ui/use-translator';
+import { getMarkColor, getMarkShape, isOverdue } from './mark-appearance';
 
 /** Seven columns cannot grow with the text. The agenda has the same content at any size. */
 export const MAX_GRID_FONT_SCALE = 1.3;
@@ -18,9 +20,14 @@ export const MAX_GRID_FONT_SCALE = 1.3;
 const MAX_MARK_COUNT = 3;
 const CONTENT_WIDTH = 40;
 
+const MARK_SIZE = 6;
+
+/** A triangle needs a wider base than a dot to look as large. */
+const TRIANGLE_WIDTH = 8;
+
 interface DayCellProps {
   date: CalendarDate;
-  entries?: CalendarEntry[];
+  items?: CalendarItem[];
   isToday: boolean;
   isSelected: boolean;
   onSelect: (date: CalendarDate) => void;
@@ -28,19 +35,20 @@ interface DayCellProps {
 
 export const DayCell = memo(function DayCell({
   date,
-  entries = [],
+  items = [],
   isToday,
   isSelected,
   onSelect,
 }: DayCellProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const { dateFormat } = useDisplayPreferences();
-  const overdueCount = entries.filter(isOverdue).length;
+  const overdueCount = items.filter(isOverdue).length;
   const label = [
-    formatDate(date, `EEEE, ${getMonthDayPattern(dateFormat, 'MMMM')}`),
-    isToday && 'today',
-    entries.length > 0 && formatCount(entries.length, 'item'),
-    overdueCount > 0 && `${overdueCount} missed`,
+    formatDate(t, date, dateFormat, 'weekdayMonthDay'),
+    isToday && t('today'),
+    items.length > 0 && t('{{count}} items', { count: items.length, defaultValue_one: '{{count}} item' }),
+    overdueCount > 0 && t('{{count}} missed', { count: overdueCount, defaultValue_one: '{{count}} missed' }),
   ];
   const unselectedColor = isToday ? 'accent' : 'text';
   return (
@@ -59,14 +67,31 @@ export const DayCell = memo(function DayCell({
           {Number(date.slice(8))}
         </Text>
         <View style={styles.marks}>
-          {entries.slice(0, MAX_MARK_COUNT).map((entry) => (
-            <EntryMark key={entry.id} entry={entry} isSelected={isSelected} />
+          {items.slice(0, MAX_MARK_COUNT).map((item) => (
+            <ItemMark key={item.id} item={item} isSelected={isSelected} />
           ))}
         </View>
       </View>
     </Touchable>
   );
 });
+
+/** Renders the symbol of one item in the month grid. It is hollow once paid. */
+function ItemMark({ item, isSelected }: { item: CalendarItem; isSelected: boolean }): ReactElement {
+  const styles = useStyles();
+  const { isHidden } = useMoneyFormatter();
+  const color = useTheme().colors[isSelected ? 'onAccent' : getMarkColor(item, isHidden)];
+  const shape = getMarkShape(item, isHidden);
+  const isPaid = item.status === 'paid';
+  if (shape === 'triangle') {
+    return (
+      <Svg width={TRIANGLE_WIDTH} height={MARK_SIZE} viewBox="0 0 8 6">
+        <Polygon points="4,0.5 7.5,5.5 0.5,5.5" fill={isPaid ? 'none' : color} stroke={color} strokeLinejoin="round" />
+      </Svg>
+    );
+  }
+  return <View style={[styles[shape], isPaid ? { borderWidth: 1, borderColor: color } : { backgroundColor: color }]} />;
+}
 
 const useStyles = createStyles((colors) => ({
   cell: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
@@ -81,4 +106,7 @@ const useStyles = createStyles((colors) => ({
   today: { backgroundColor: colors.accentFill },
   selected: { backgroundColor: colors.accent },
   marks: { height: MARK_SIZE, flexDirection: 'row', gap: 3 },
+  dot: { width: MARK_SIZE, borderRadius: RADIUS.pill },
+  rectangle: { width: MARK_SIZE * 1.75, borderRadius: 1 },
+  diamond: { width: MARK_SIZE, transform: [{ rotate: '45deg' }] },
 }));

@@ -1,12 +1,13 @@
+import Swipeable, { SwipeDirection, type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Swipeable, { SwipeDirection, type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
+import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 interface SwipeActionsProps {
   transactionId: string;
@@ -23,8 +24,8 @@ interface SwipeActionsProps {
 const HIT_SLOP = { left: -SPACING.xl };
 
 /**
- * A swipe from the start changes the status at once. A swipe from the end reveals Delete, which takes a tap. Both are
- * hidden from screen readers, which use the row's accessibility actions.
+ * Adds swipes to a row: one from the start changes the status, and one from the end reveals Delete. Both are hidden
+ * from screen readers, which use the row's accessibility actions.
  */
 export function SwipeActions({
   transactionId,
@@ -35,6 +36,7 @@ export function SwipeActions({
   onSwipingChange,
   children,
 }: SwipeActionsProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
@@ -68,7 +70,7 @@ export function SwipeActions({
     <Touchable aria-hidden onPress={handleDelete} style={[styles.action, styles.deleteAction]}>
       <Icon source={ICONS.delete} color="surface" size={20} />
       <Text variant="caption" color="surface">
-        Delete
+        {t('Delete')}
       </Text>
     </Touchable>
   );

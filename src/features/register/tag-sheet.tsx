@@ -1,17 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
-import { TagChip } from '../../components/tag-chip';
-import { normalizeTagName } from '../../core/tags/request-tag-edit';
-import { listRecentTagNames, suggestTags } from '../../core/tags/suggest-tags';
-import { describeTagEditRefusal, findTagSyntaxRefusal } from '../../core/tags/tag-edit-refusal';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useTags } from '../../hooks/use-tags';
-import { ScrollScreen } from '../../ui/scroll-screen';
-import { Section } from '../../ui/section';
-import { Sheet } from '../../ui/sheet';
-import { TextField } from '../../ui/text-field';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { TagChip } from '../../components/transactions/tag-chip';
+import {
+  describeTagEditRejection,
+  findTagSyntaxRejection,
+  normalizeTagName,
+} from '../../core/domain/tags/request-tag-edit';
+import { listRecentTagNames, suggestTags } from '../../core/domain/tags/suggest-tags';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useTags } from '../../hooks/domain/use-tags';
+import { TextField } from '../../ui/controls/text-field';
+import { Touchable } from '../../ui/controls/touchable';
+import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { Sheet } from '../../ui/layout/sheet';
+import { Section } from '../../ui/lists/section';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 interface TagSheetProps {
   onSelect: (tagName: string) => void;
@@ -27,6 +31,7 @@ const SUGGESTION_STYLE: ViewStyle = {
 
 /** Chooses an existing tag or names a new one. It closes itself after a choice. */
 export function TagSheet({ onSelect, onClose }: TagSheetProps): ReactElement {
+  const t = useTranslator();
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
   const tags = useTags();
@@ -41,20 +46,20 @@ export function TagSheet({ onSelect, onClose }: TagSheetProps): ReactElement {
   }
 
   function selectTag(name: string): void {
-    const refusal = findTagSyntaxRefusal(name);
-    if (refusal === null) {
+    const rejection = findTagSyntaxRejection(name);
+    if (rejection === null) {
       onClose();
       onSelect(name);
     } else {
-      setError(describeTagEditRefusal(refusal));
+      setError(describeTagEditRejection(t, rejection));
     }
   }
 
   return (
-    <Sheet title="Add Tag" onClose={onClose} action={{ label: 'Add', onPress: () => selectTag(typedName) }}>
+    <Sheet title={t('Add Tag')} onClose={onClose} action={{ label: t('Add'), onPress: () => selectTag(typedName) }}>
       <ScrollScreen>
         <TextField
-          label="Tag name"
+          label={t('Tag name')}
           value={text}
           error={error}
           onChangeText={changeText}
@@ -64,7 +69,7 @@ export function TagSheet({ onSelect, onClose }: TagSheetProps): ReactElement {
           autoFocus
         />
         {suggestedNames.length > 0 && (
-          <Section title="Your Tags">
+          <Section title={t('Your Tags')}>
             {suggestedNames.map((name) => (
               <Touchable key={name} aria-label={`#${name}`} onPress={() => selectTag(name)} style={SUGGESTION_STYLE}>
                 <TagChip name={name} size="large" />

@@ -1,20 +1,21 @@
 import { type } from 'arktype';
 import { Fragment, useState, type ReactElement } from 'react';
-import { ScheduledTransactionRow } from '../../components/scheduled-transaction-row';
-import { getDisplayNames } from '../../core/accounts/get-display-names';
-import { listUpcomingTransactions } from '../../core/schedules/list-upcoming-transactions';
-import type { Setting } from '../../core/settings/settings-store';
-import { useBudgetQuery } from '../../hooks/use-budget-query';
-import { useSetting } from '../../hooks/use-setting';
-import { useToday } from '../../hooks/use-today';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
-import { Separator } from '../../ui/separator';
-import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { ScheduledTransactionRow } from '../../components/transactions/scheduled-transaction-row';
+import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
+import { listUpcomingTransactions } from '../../core/domain/schedules/list-upcoming-transactions';
+import type { Setting } from '../../core/storage/settings/settings-store';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useSetting } from '../../hooks/runtime/use-setting';
+import { useToday } from '../../hooks/runtime/use-today';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Separator } from '../../ui/elements/separator';
+import { Text } from '../../ui/elements/text';
+import { ListRow } from '../../ui/lists/list-row';
+import { createStyles } from '../../ui/theme/create-styles';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
 
 const SHOW_UPCOMING: Setting<boolean> = { key: 'showUpcoming', schema: type('boolean'), defaultValue: true };
 
@@ -22,8 +23,9 @@ const SHOW_UPCOMING: Setting<boolean> = { key: 'showUpcoming', schema: type('boo
 const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 20;
 
-/** `accountId` is null for All Accounts. */
+/** Shows the upcoming scheduled transactions of `accountId`, or of all accounts when it is null. */
 export function UpcomingSection({ accountId }: { accountId: string | null }): ReactElement | null {
+  const t = useTranslator();
   const styles = useStyles();
   const today = useToday();
   const names = useBudgetQuery(getDisplayNames);
@@ -33,7 +35,7 @@ export function UpcomingSection({ accountId }: { accountId: string | null }): Re
   if (transactions.length === 0) {
     return null;
   }
-  const title = `Upcoming (${transactions.length})`;
+  const title = t('Upcoming ({{count}})', { count: transactions.length, defaultValue_one: 'Upcoming ({{count}})' });
   return (
     <>
       <Touchable
@@ -61,7 +63,10 @@ export function UpcomingSection({ accountId }: { accountId: string | null }): Re
         ))}
       {isExpanded && transactions.length > rowCount && (
         <ListRow
-          title={`Show ${Math.min(PAGE_SIZE, transactions.length - rowCount)} More`}
+          title={t('Show {{count}} More', {
+            count: Math.min(PAGE_SIZE, transactions.length - rowCount),
+            defaultValue_one: 'Show {{count}} More',
+          })}
           titleColor="accent"
           accessory={null}
           onPress={() => setRowCount(rowCount + PAGE_SIZE)}

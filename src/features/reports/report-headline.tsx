@@ -1,28 +1,32 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amount-text';
-import type { Amount } from '../../core/money/amount';
-import { createStyles } from '../../ui/create-styles';
-import { Icon } from '../../ui/icon';
-import { ICONS } from '../../ui/icons';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { AmountText } from '../../components/amounts/amount-text';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import type { Amount } from '../../core/foundation/money/amount';
+import type { IncomeReport } from '../../core/reports/calculate-income-report';
+import type { NetWorthReport } from '../../core/reports/calculate-net-worth-report';
+import type { Comparison } from '../../core/reports/calculate-spending-report';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
+import { SPACING } from '../../ui/theme/theme';
 
-export interface HeadlineFigures {
+export interface HeadlineValues {
   amount: Amount;
   /** A difference that precedes `caption`. */
-  change?: Amount;
+  difference?: Amount;
   caption: string;
 }
 
 interface ReportHeadlineProps {
   title: string;
   /** Undefined until the report is calculated. */
-  figures: HeadlineFigures | undefined;
+  values: HeadlineValues | undefined;
   hasChevron?: boolean;
 }
 
-export function ReportHeadline({ title, figures, hasChevron }: ReportHeadlineProps): ReactElement {
+export function ReportHeadline({ title, values, hasChevron }: ReportHeadlineProps): ReactElement {
   const styles = useStyles();
   return (
     <View>
@@ -32,19 +36,52 @@ export function ReportHeadline({ title, figures, hasChevron }: ReportHeadlinePro
         </Text>
         {hasChevron && <Icon source={ICONS.chevronForward} size={16} />}
       </View>
-      {figures && (
+      {values && (
         <>
-          <AmountText amount={figures.amount} variant="display" showSymbol />
+          <AmountText amount={values.amount} variant="display" showSymbol />
           <View style={styles.captionLine}>
-            {figures.change !== undefined && <AmountText amount={figures.change} variant="secondary" showPlusSign />}
+            {values.difference !== undefined && (
+              <AmountText amount={values.difference} variant="secondary" showPlusSign />
+            )}
             <Text variant="secondary" color="textSecondary">
-              {figures.caption}
+              {values.caption}
             </Text>
           </View>
         </>
       )}
     </View>
   );
+}
+
+export function getSpendingHeadline({ current, previous }: Comparison, caption: string): HeadlineValues {
+  return { amount: current.amount, difference: current.amount - previous.amount, caption };
+}
+
+export function getNetWorthHeadline(
+  t: Translator,
+  { netWorth, difference, differenceMonthCount }: NetWorthReport,
+): HeadlineValues {
+  return differenceMonthCount === 0
+    ? { amount: netWorth, caption: t('Assets minus debts') }
+    : {
+        amount: netWorth,
+        difference,
+        caption: t('in {{count}} months', {
+          count: differenceMonthCount,
+          context: 'elapsed',
+          defaultValue_one: 'in {{count}} month',
+        }),
+      };
+}
+
+export function getIncomeHeadline(t: Translator, { net, months }: IncomeReport): HeadlineValues {
+  return {
+    amount: net,
+    caption: t('Income minus spending in {{count}} months', {
+      count: months.length,
+      defaultValue_one: 'Income minus spending in {{count}} month',
+    }),
+  };
 }
 
 const useStyles = createStyles(() => ({

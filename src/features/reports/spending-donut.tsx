@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useChartSelection } from '../../components/charts/use-chart-selection';
-import { sumAmounts } from '../../core/money/amount';
-import { useMoneyFormatter } from '../../hooks/use-money-formatter';
-import { useChartPalette } from '../../ui/chart-palette';
-import { createStyles } from '../../ui/create-styles';
-import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
-import { useIsLargeText } from '../../ui/use-is-large-text';
-import { formatPercent } from './describe-change';
+import { sumAmounts } from '../../core/foundation/money/amount';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { useChartPalette } from '../../ui/theme/chart-palette';
+import { createStyles } from '../../ui/theme/create-styles';
+import { Text } from '../../ui/elements/text';
+import { SPACING } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
+import { useTranslator } from '../../ui/use-translator';
+import { formatPercent } from './describe-trend';
 import type { SpendingSlice } from './report-charts';
 
 const RADIUS = 66;
@@ -26,8 +27,9 @@ function buildArcPath(datum: PieArcDatum<SpendingSlice>, outerRadius: number): s
   return arc().cornerRadius(3)({ ...datum, innerRadius: INNER_RADIUS, outerRadius, padAngle: 0.03 }) ?? '';
 }
 
-/** A ring with the name, amount and share of the touched slice. Without slices it renders nothing. */
+/** Renders a ring with the name, amount and share of the touched slice. Without slices it renders nothing. */
 export function SpendingDonut({ slices }: { slices: SpendingSlice[] }): ReactElement | null {
+  const t = useTranslator();
   const styles = useStyles();
   const getColor = useChartPalette();
   const isLargeText = useIsLargeText();
@@ -48,11 +50,11 @@ export function SpendingDonut({ slices }: { slices: SpendingSlice[] }): ReactEle
   }
   const { name, amount } = selectedArc.data;
   const total = sumAmounts(slices, (slice) => slice.amount);
-  const amountText = `${formatAmount(amount)} of ${formatAmount(total)}`;
+  const amountText = t('{{amount}} of {{total}}', { amount: formatAmount(amount), total: formatAmount(total) });
   const shareText = formatPercent((amount / total) * 100);
   return (
     <View style={[styles.chart, !isLargeText && styles.inlineChart]}>
-      <View {...chartProps} aria-label="Spending chart" aria-valuetext={`${name}, ${amountText}, ${shareText}`}>
+      <View {...chartProps} aria-label={t('Spending chart')} aria-valuetext={`${name}, ${amountText}, ${shareText}`}>
         <Svg width={2 * RADIUS} height={2 * RADIUS} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
           {arcs.map((datum, index) => (
             <Path

@@ -1,6 +1,7 @@
 import { createSetAction } from '../../../test/support/rule-builders';
 import { TEST_TODAY } from '../../../test/support/test-budget';
-import { createSplitAmountAction } from '../../core/rules/edit-actions';
+import { t } from '../../../test/support/test-translator';
+import { createSplitAmountAction } from '../../core/domain/rules/edit-actions';
 import { changeActionType, findActionError, listActionOptions, removeTemplate } from './action-form';
 
 describe('removeTemplate', () => {
@@ -18,18 +19,18 @@ describe('removeTemplate', () => {
 
 describe('changeActionType', () => {
   it.each([
-    ['Set payee by name', '{{notes}}'],
-    ['Set category', undefined],
-  ])('leaves "%s" the template %j', (title, expectedTemplate) => {
+    ['setPayeeByName', '{{notes}}'],
+    ['setCategory', undefined],
+  ])('leaves "%s" the template %j', (typeId, expectedTemplate) => {
     const action = createSetAction('notes', '', { template: '{{notes}}' });
 
-    expect(changeActionType(action, title, TEST_TODAY).options.template).toBe(expectedTemplate);
+    expect(changeActionType(action, typeId, TEST_TODAY).options.template).toBe(expectedTemplate);
   });
 });
 
 describe('listActionOptions', () => {
   it('omits an action that the server cannot run', () => {
-    const titles = listActionOptions(createSetAction('notes', ''), '25.10.0').map(({ title }) => title);
+    const titles = listActionOptions(t, createSetAction('notes', ''), '25.10.0').map(({ title }) => title);
 
     expect(titles).not.toContain('Delete the transaction');
   });
@@ -42,6 +43,6 @@ describe('findActionError', () => {
     [/^Enter a percentage/, createSplitAmountAction(1, 'fixed-percent', NaN)],
     [/^Enter a value/, { op: 'append-notes', value: ' ' }],
   ])('matches %s for %j', (expectedError, action) => {
-    expect(findActionError(action)).toMatch(expectedError);
+    expect(findActionError(t, action)).toMatch(expectedError);
   });
 });

@@ -1,14 +1,36 @@
-import * as fc from 'fast-check';
 import { createSetAction } from '../../../test/support/rule-builders';
-import { RULE_FIELDS } from '../../core/rules/rule-fields';
-import { describeAction, describeRule } from './describe-rule';
+import { t } from '../../../test/support/test-translator';
+import { RULE_FIELDS } from '../../core/domain/rules/rule-fields';
+import { describeAction, describeRule, describeCondition } from './describe-rule';
 import { getSentenceText } from './sentence';
 
-const FORMAT = { names: new Map(), formatAmount: String, datePattern: 'MM/dd/yyyy' };
+import * as fc from 'fast-check';
+
+const FORMAT = { names: new Map(), formatAmount: String, dateFormat: 'MM/dd/yyyy' };
+
+describe('describeCondition', () => {
+it.each([
+[{ field: 'amount', op: 'isbetween', value: { num1: 1, num2: 2 } }, 'amount is between 1 and 2'],
+[{ field: 'date', op: 'gt', value: '2027-01-02' }, 'date is after 01/02/2027'],
+[{ field: 'account', op: 'onBudget' }, 'account is on budget'],
+[{ field: 'imported_payee', op: 'oneOf', value: ['a', 'b', 'c'] }, 'imported payee is one of “a”, “b” or “c”'],
+[{ field: 'notes', op: 'contains', value: '{{text}} $& $t(a)' }, 'notes contains “{{text}} $& $t(a)”'],
+])('describes %j as %s', (condition, expectedText) => {
+expect(getSentenceText(describeCondition(t, condition, FORMAT))).toBe(expectedText);
+});
+
+it('emphasizes the value where the translation puts it', () => {
+const translateReversed = (_key, placeholders) => (placeholders ? `${placeholders.value} = ${placeholders.field}` : 'Betrag');
+
+const sentence = describeCondition(translateReversed, { field: 'amount', op: 'is', value: 5 }, FORMAT);
+
+expect(sentence).toEqual([{ text: '5' }, ' = Betrag']);
+});
+});
 
 describe('describeAction', () => {
   it('marks a deleted row as missing', () => {
-    expect(describeAction(createSetAction('category', 'deleted-id'), FORMAT)).toEqual([
+    expect(describeAction(t, createSetAction('category', 'deleted-id'), FORMAT)).toEqual([
       'set category to ',
       { text: 'a deleted category', isMissing: true },
     ]);
@@ -23,7 +45,7 @@ describe('describeRule', () => {
       value: fc.oneof(fc.jsonValue(), fc.constantFrom('2027-13', { num1: null, num2: [] }, { frequency: 'daily' })),
     });
     const property = fc.property(partArbitrary, (part) => {
-      const sentences = describeRule({ conditions: [part], conditionsOp: 'and', actions: [part] }, FORMAT);
+      const sentences = describeRule(t, { conditions: [part], conditionsOp: 'and', actions: [part] }, FORMAT);
 
       expect(sentences.map(getSentenceText)).toEqual([
         expect.stringMatching(/^If ./),

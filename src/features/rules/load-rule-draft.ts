@@ -1,11 +1,11 @@
-import type { Database } from '../../core/database/database';
-import { listConflictingRules, toRenamingDraft, type PayeeRenaming } from '../../core/rules/create-rule';
-import type { RuleDraft } from '../../core/rules/rule';
-import { findRule } from '../../core/rules/rule-queries';
-import { runRulesOnDraft } from '../../core/transactions/run-rules-on-draft';
-import { suggestPayeeRenaming, suggestRule } from '../../core/transactions/suggest-rule';
-import type { Transaction } from '../../core/transactions/transaction';
-import { findTransaction } from '../../core/transactions/transaction-queries';
+import type { Database } from '../../core/storage/database/database';
+import { listConflictingRules, toRenamingDraft, type PayeeRenaming } from '../../core/domain/rules/create-rule';
+import type { RuleDraft } from '../../core/domain/rules/rule';
+import { findRule } from '../../core/domain/rules/rule-queries';
+import { runRulesOnDraft } from '../../core/domain/transactions/run-rules-on-draft';
+import { suggestPayeeRenaming, suggestRule } from '../../core/domain/transactions/suggest-rule';
+import type { Transaction } from '../../core/domain/transactions/transaction';
+import { findTransaction } from '../../core/domain/transactions/transaction-queries';
 
 /** The route's parameters. A link can repeat one, which makes it an array. */
 export interface RuleSource {
@@ -19,7 +19,7 @@ export interface InitialRule extends RuleDraft {
   renaming?: PayeeRenaming;
 }
 
-/** The rule that the editor starts with. Null when the rule or the transaction does not exist. */
+/** Returns the rule that the editor starts with. Null when the rule or the transaction does not exist. */
 export function loadRuleDraft(database: Database, { ruleId, transactionId }: RuleSource): InitialRule | null {
   if (ruleId !== undefined) {
     return findRule(database, String(ruleId));
@@ -31,7 +31,7 @@ export function loadRuleDraft(database: Database, { ruleId, transactionId }: Rul
   return { stage: 'default', conditionsOp: 'and', conditions: [], actions: [] };
 }
 
-/** For an import without a category or a split, the renaming is the rule itself. */
+/** Suggests a rule for `transaction`. For an import without a category or a split, that is the renaming itself. */
 function suggestInitialRule(database: Database, transaction: Transaction): InitialRule {
   const rule = suggestRule(transaction);
   const renaming = suggestPayeeRenaming(transaction);

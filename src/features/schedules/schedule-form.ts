@@ -1,19 +1,16 @@
-import { listAccounts } from '../../core/accounts/list-accounts';
-import type { Change } from '../../core/changes/change';
-import type { Database } from '../../core/database/database';
-import type { CalendarDate } from '../../core/dates/calendar-date';
-import { findOrCreatePayee } from '../../core/payees/create-payee';
-import { listSplitIndexes } from '../../core/rules/edit-actions';
-import { listSchedules } from '../../core/schedules/list-schedules';
-import { createSchedule, createScheduleFromTransaction, updateSchedule } from '../../core/schedules/save-schedule';
+import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import { listSplitIndexes } from '../../core/domain/rules/edit-actions';
+import { listSchedules } from '../../core/domain/schedules/list-schedules';
 import {
   createEmptyDraft,
   suggestScheduleDraft,
   toScheduleDraft,
   type ScheduleDraft,
-} from '../../core/schedules/schedule-draft';
-import { hasAmountAction } from '../../core/schedules/schedule-rule';
-import { findTransaction } from '../../core/transactions/transaction-queries';
+} from '../../core/domain/schedules/schedule-draft';
+import { hasAmountAction } from '../../core/domain/schedules/schedule-rule';
+import { findTransaction } from '../../core/domain/transactions/transaction-queries';
+import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import type { Database } from '../../core/storage/database/database';
 import { toAmountCondition, toAmountForm, type AmountForm } from './amount-form';
 
 /** With neither id, the editor creates a schedule that starts on `startDate`. */
@@ -33,7 +30,7 @@ export interface ScheduleForm extends Omit<ScheduleDraft, 'amountCondition'> {
   hasRuleAmount: boolean;
 }
 
-/** Null when the source's schedule or transaction does not exist. */
+/** Returns the editor's initial form, or null when the schedule or transaction does not exist. */
 export function loadScheduleForm(
   database: Database,
   { scheduleId, transactionId, startDate }: ScheduleSource,
@@ -56,36 +53,10 @@ export function loadScheduleForm(
   return toForm(createEmptyDraft(account?.id ?? null, startDate), false);
 }
 
-export function saveScheduleForm(
-  change: Change,
-  { scheduleId, transactionId }: ScheduleSource,
-  { initialForm, form }: { initialForm: ScheduleForm; form: ScheduleForm },
-): void {
-  const payeeId = form.newPayeeName === null ? form.payeeId : findOrCreatePayee(change, form.newPayeeName);
-  const draft = toDraft({ ...form, payeeId });
-  if (scheduleId !== null) {
-    updateSchedule(change, scheduleId, getChangedFields(toDraft(initialForm), draft));
-  } else if (transactionId !== null) {
-    createScheduleFromTransaction(change, transactionId, draft);
-  } else {
-    createSchedule(change, draft);
-  }
-}
-
 export function toDraft({ amount, newPayeeName, isSplit, hasRuleAmount, ...fields }: ScheduleForm): ScheduleDraft {
   return { ...fields, amountCondition: toAmountCondition(amount) };
 }
 
 function toForm({ amountCondition, ...fields }: ScheduleDraft, isSplit: boolean, hasRuleAmount = false): ScheduleForm {
   return { ...fields, amount: toAmountForm(amountCondition), newPayeeName: null, isSplit, hasRuleAmount };
-}
-
-/** Saving only these keeps an edit that a sync made to another field while the editor was open. */
-export function getChangedFields(initialDraft: ScheduleDraft, draft: ScheduleDraft): Partial<ScheduleDraft> {
-  const initialValues = new Map(Object.entries(initialDraft));
-  return Object.fromEntries(
-    Object.entries(draft).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialValues.get(field)),
-    ),
-  );
 }

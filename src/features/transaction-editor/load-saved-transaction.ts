@@ -1,10 +1,10 @@
-import { getDisplayedPayeeId } from '../../core/accounts/get-transaction-labels';
-import type { Database } from '../../core/database/database';
-import type { Amount } from '../../core/money/amount';
-import { getCategorySide } from '../../core/transactions/category-side';
-import { listCounterparts, listOwnRows } from '../../core/transactions/list-transactions-by-id';
-import type { Transaction } from '../../core/transactions/transaction';
-import { findTransaction } from '../../core/transactions/transaction-queries';
+import { getDisplayedPayeeId } from '../../core/domain/accounts/get-transaction-labels';
+import type { Database } from '../../core/storage/database/database';
+import type { Amount } from '../../core/foundation/money/amount';
+import { getCategorySide } from '../../core/domain/transactions/category-side';
+import { listCounterparts, listOwnRows } from '../../core/domain/transactions/list-transactions-by-id';
+import type { Transaction } from '../../core/domain/transactions/transaction';
+import { findTransaction } from '../../core/domain/transactions/transaction-queries';
 import { createAmountField, createTypedAmountField, type AmountField } from './amount-field';
 import { toPayeeChoice, type TransactionForm } from './transaction-form';
 
@@ -14,7 +14,7 @@ export interface SavedTransaction {
   form: TransactionForm;
 }
 
-/** The id of a split line loads the whole split. Returns null unless the transaction is live. */
+/** Loads `transactionId` for the editor, or the whole split for a split line. Returns null unless it is live. */
 export function loadSavedTransaction(database: Database, transactionId: string): SavedTransaction | null {
   const row = findTransaction(database, transactionId);
   const transaction = row?.parentId ? findTransaction(database, row.parentId) : row;
@@ -30,7 +30,7 @@ export function loadSavedTransaction(database: Database, transactionId: string):
   };
 }
 
-/** Returns `row` with the category of its transfer counterpart, when that side holds the category. */
+/** Returns `row` with the category of its transfer counterpart, when that side stores the category. */
 function resolveCategory(database: Database, row: Transaction): Transaction {
   return getCategorySide(database, row.accountId, row.payeeId) === 'counterpart'
     ? { ...row, categoryId: findTransaction(database, row.transferId)?.categoryId ?? null }

@@ -1,11 +1,12 @@
-import { isMonthNoteId } from '../../budget/budget-notes';
-import type { RowChange } from '../../changes/change';
-import { listReceivedMessages } from '../../changes/message-log';
-import { MAX_TEXT_LENGTH } from '../../changes/validate-row-changes';
-import { serializeValue, type Message } from '../../crdt/message';
-import type { Database } from '../../database/database';
-import type { SqlValue } from '../../database/sqlite-connection';
-import { readStoredRow, type StoredRow } from '../../history/read-stored-row';
+import { isMonthNoteId } from '../../domain/budget/budget-notes';
+import type { RowChange } from '../../storage/changes/change';
+import { listReceivedMessages } from '../../storage/changes/message-log';
+import { MAX_TEXT_LENGTH } from '../../storage/changes/validate-row-changes';
+import { serializeValue, type Message } from '../../storage/crdt/message';
+import type { Database } from '../../storage/database/database';
+import type { SqlValue } from '../../storage/database/sqlite-connection';
+import { readStoredRow, type StoredRow } from '../../domain/history/read-stored-row';
+import { hasTombstoneColumn } from '../../domain/history/row-changes';
 import type { Conflict, ConflictReason } from './conflict-notices';
 import { mergeLines, splitLines } from './merge-lines';
 import type { UnsentWrite } from './unsent-writes';
@@ -56,7 +57,8 @@ const REJECTING_FLAGS: { flag: string; columns?: string[]; reason: ConflictReaso
 export function mergeWrite(database: Database, write: UnsentWrite, groupWrites: readonly UnsentWrite[]): MergeResult {
   const { table, rowId, isInsert, cells, messageId } = write;
   const storedRow = readStoredRow(database, table, rowId);
-  if (!('id' in storedRow)) {
+  // A row without a tombstone is absent when a discarded change had created it. It is then merged as an empty row.
+  if (!('id' in storedRow) && (isInsert || hasTombstoneColumn(table))) {
     return isInsert ? acceptCells(cells) : { status: 'rejected', reason: 'deleted' };
   }
   const receivedMessages = listReceivedMessages(database, table, [rowId], messageId);
@@ -95,12 +97,16 @@ function hasReceivedFlag(context: MergeContext, column: string): boolean {
   return context.storedRow[column] === 1 && hasReceivedValue(context, column, 1);
 }
 
-/** Whether another device wrote the same value. If it went on to write a third one, that value is the newer. */
+/** Returns whether another device wrote the same value. If it went on to write a third one, that value is the newer. */
 function isApplied(context: MergeContext, { column, previousValue, value }: Cell): boolean {
-  const { write, storedRow } = context;
+  const { write, rowWrites, storedRow } = context;
   const isReverted = !write.isInsert && storedRow[column] === previousValue;
   const isAddition = write.isRelative && (column === 'amount' || column === 'note');
-  return !isAddition && !isReverted && (storedRow[column] === value || hasReceivedValue(context, column, value));
+  // After a merged addition, a third value comes from this device.
+  const isSuperseded =
+    hasReceivedValue(context, column, value) &&
+    !(column === 'amount' && rowWrites.some(({ isRelative }) => isRelative));
+  return !isAddition && !isReverted && (storedRow[column] === value || isSuperseded);
 }
 
 function findRejectionReason(context: MergeContext, cells: Cell[]): ConflictReason | null {

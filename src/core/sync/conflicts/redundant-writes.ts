@@ -1,9 +1,10 @@
-import { listReceivedMessages } from '../../changes/message-log';
-import { deserializeValue } from '../../crdt/message';
-import type { Database } from '../../database/database';
-import { isLiveRow } from '../../database/is-live-row';
-import { listEquivalentRunKeys } from '../../funding/funding-runs';
-import { readStoredRow } from '../../history/read-stored-row';
+import { listReceivedMessages } from '../../storage/changes/message-log';
+import { deserializeValue } from '../../storage/crdt/message';
+import type { Database } from '../../storage/database/database';
+import { isLiveRow } from '../../storage/database/is-live-row';
+import { listEquivalentRunKeys } from '../../planning/funding/funding-runs';
+import { readStoredRow } from '../../domain/history/read-stored-row';
+import { hasTombstoneColumn } from '../../domain/history/row-changes';
 import type { ConflictReason } from './conflict-notices';
 import { LINK_COLUMNS } from './linked-rows';
 import { findLastValue } from './merge-write';
@@ -11,13 +12,16 @@ import { getRowKey, type UnsentWrite } from './unsent-writes';
 
 /** Returns the reason why `write` voids its whole change, or null when it does not. */
 export function findDiscardReason(database: Database, write: UnsentWrite): ConflictReason | null {
-  if (isDuplicateChange(database, write)) {
+  if (isDuplicateChange(database, write) || isDuplicateCategoryTransfer(database, write)) {
     return 'duplicate';
   }
   return adjustsDeletedCategory(database, write) ? 'deleted' : null;
 }
 
-/** Whether `write` adjusts a category that another device deleted. The other half of a move would change To Budget. */
+/**
+ * Returns whether `write` adjusts a category that another device deleted. The other half of a move would change To
+ * Budget.
+ */
 function adjustsDeletedCategory(database: Database, { table, rowId, isRelative, messageId }: UnsentWrite): boolean {
   const categoryId = isRelative ? readStoredRow(database, table, rowId).category : null;
   return (
@@ -27,7 +31,9 @@ function adjustsDeletedCategory(database: Database, { table, rowId, isRelative, 
   );
 }
 
-/** Whether `write` shows that another device has made its whole change, such as the same funding run or cover. */
+/**
+ * Returns whether `write` shows that another device has made its whole change, such as the same funding run or cover.
+ */
 function isDuplicateChange(database: Database, write: UnsentWrite): boolean {
   const { table, rowId, cells, messageId, isIdempotent, isUndone } = write;
   const findReceivedValue = (receivedRowId: string, column: string): unknown => {
@@ -97,12 +103,14 @@ export function removeCancelledWrites(writes: readonly UnsentWrite[]): UnsentWri
     const rowWrites = writesByRow.get(getRowKey(write)) ?? [];
     const isUndoneInsert =
       rowWrites.some(({ isInsert, isUndone }) => isInsert && isUndone) && findLastValue(rowWrites, 'tombstone') === 1;
-    const cells = write.cells.filter(({ column }) => !isRestoredCell(rowWrites, column));
+    // A new row keeps every cell, because an omitted one gets the column's default, which for `cleared` is 1.
+    const edits = rowWrites.filter(({ table, isInsert }) => !(isInsert && hasTombstoneColumn(table)));
+    const cells = write.cells.filter(({ column }) => !(edits.includes(write) && isRestoredCell(edits, column)));
     return isUndoneInsert || cells.length === 0 ? [] : { ...write, cells };
   });
 }
 
-/** Whether the values of `column` form a cycle. Undo writes 0 to a budgeted amount that was absent. */
+/** Returns whether the values of `column` form a cycle. Undo writes 0 to a budgeted amount that was absent. */
 function isRestoredCell(rowWrites: readonly UnsentWrite[], column: string): boolean {
   const cells = rowWrites.flatMap((write) => write.cells).filter((cell) => cell.column === column);
   return (

@@ -12,19 +12,19 @@ import { importBankRecords, runOnPendingImport } from '../../../../test/support/
 import { insertSchedule, listPostedTransactions } from '../../../../test/support/schedule-builders';
 import { getStoredRow, listMessages, runCommand } from '../../../../test/support/test-budget';
 import { editTransaction, getLatestEntryId, readTransactions } from '../../../../test/support/transaction-builders';
-import { closeAccount } from '../../accounts/close-account';
-import { calculateAccountsTotal, listAccounts } from '../../accounts/list-accounts';
-import { getMonthNoteId } from '../../budget/budget-notes';
-import { coverDeficit } from '../../budget/cover-deficit';
-import { deleteCategory } from '../../categories/delete-categories';
-import { countUnsentChanges } from '../../changes/outbox';
-import { saveFundingAutomation } from '../../funding/funding-automation';
-import { runDueFunding, runFundingNow } from '../../funding/run-funding';
-import { listHistoryEntries } from '../../history/list-history-entries';
-import { undoHistoryEntry } from '../../history/undo-history-entry';
+import { closeAccount } from '../../domain/accounts/close-account';
+import { calculateAccountsTotal, listAccounts } from '../../domain/accounts/list-accounts';
+import { getMonthNoteId } from '../../domain/budget/budget-notes';
+import { deleteCategory } from '../../domain/budget/delete-categories';
+import { countUnsentChanges } from '../../storage/changes/outbox';
+import { saveFundingAutomation } from '../../planning/funding/funding-automation';
+import { runDueFunding, runFundingNow } from '../../planning/funding/run-funding';
+import { listHistoryEntries } from '../../domain/history/list-history-entries';
+import { undoHistoryEntry } from '../undo/undo-history-entry';
 import { approvePendingImport } from '../../imports/pending-import-commands';
-import { getNote, setNote } from '../../preferences/notes';
-import { findTransaction } from '../../transactions/transaction-queries';
+import { getNote, setNote } from '../../domain/preferences/notes';
+import { findTransaction } from '../../domain/transactions/transaction-queries';
+import { coverDeficit } from '../../domain/budget/move-money';
 import { CONFLICT_NOTICES } from './conflict-notices';
 import { correctSentChanges, rebaseUnsentChanges } from './resolve-conflicts';
 
@@ -40,6 +40,10 @@ const readBalances = () => [fixture.checkingId, fixture.savingsId].map((id) => r
 const readMonthNote = () => getNote(fixture.first.database, getMonthNoteId(fixture.month));
 const readCategories = (field) =>
   [fixture.foodId, fixture.funId, fixture.rentId].map((id) => readCategoryMonth(fixture.first, id)[field]);
+
+/** `categoryKey` and `targetKey` name two category ids of the fixture. */
+const createCategoryDeletion = (categoryKey, targetKey) => (budget, ids) =>
+  runCommand(budget, (change) => deleteCategory(change, ids[categoryKey], ids[targetKey]));
 
 /** Makes an edit that both clients have before they diverge. */
 function shareEdit(edit) {
@@ -80,6 +84,17 @@ describe.each(Object.keys(SYNC_SEQUENCES))('%s', (sequenceName) => {
 
       expect(readBalances()).toEqual([100000 - 5000, 5000 + 5000]);
       expect(listViolations(fixture.first)).toEqual([]);
+    });
+
+    it('keeps a new counterpart uncleared after it was cleared and uncleared', async () => {
+      await runEdits(EDITS.setAmount, (budget, ids) => {
+        EDITS.makeTransfer(budget, ids);
+        const { transferId } = findTransaction(budget.database, ids.purchaseId);
+        editTransaction(budget, transferId, { isCleared: true });
+        editTransaction(budget, transferId, { isCleared: false });
+      });
+
+      expect(findTransaction(fixture.first.database, readPurchase().transferId).isCleared).toBe(false);
     });
 
     it('balances a new split against a new amount with an uncategorized line', async () => {
@@ -267,14 +282,44 @@ describe.each(Object.keys(SYNC_SEQUENCES))('%s', (sequenceName) => {
     });
 
     it('leaves out both halves of a move to a category that the other client deleted', async () => {
-      const deleteFun = (budget, { funId, rentId }) =>
-        runCommand(budget, (change) => deleteCategory(change, funId, rentId));
-
-      await editConcurrently(deleteFun, EDITS.moveToFun);
+      await editConcurrently(createCategoryDeletion('funId', 'rentId'), EDITS.moveToFun);
 
       expect(readMonth(fixture.first).envelope.toBudget).toBe(105000 - 30000);
       expect(listNoticeReasons(fixture.second)).toEqual(['deleted']);
     });
+
+    describe('and a move that follows a discarded one', () => {
+      beforeEach(() =>
+        editConcurrently(createCategoryDeletion('funId', 'foodId'), (budget, ids) => {
+          EDITS.moveToFun(budget, ids);
+          EDITS.moveToRent(budget, ids);
+        }),
+      );
+
+      it('reports only the discarded move', () => {
+        expect(listNoticeReasons(fixture.second)).toEqual(['deleted']);
+      });
+
+      it('keeps the note line of the applied move', () => {
+        expect(readMonthNote()).toBe('- Reassigned 20.00 from Food → Rent on January 15');
+      });
+    });
+
+    it.each([
+      ['the same category into another one', 'funId', 'foodId', 'duplicate'],
+      ['its target into the deleted category', 'rentId', 'funId', 'deleted'],
+    ])(
+      'keeps To Budget when one client deletes a category and the other deletes %s',
+      async (_title, categoryKey, targetKey, expectedReason) => {
+        await editConcurrently(
+          createCategoryDeletion('funId', 'rentId'),
+          createCategoryDeletion(categoryKey, targetKey),
+        );
+
+        expect(readMonth(fixture.first).envelope.toBudget).toBe(105000 - 30000);
+        expect(listNoticeReasons(fixture.second)).toEqual([expectedReason]);
+      },
+    );
 
     it('keeps one of two different splits', async () => {
       const children = [{ amount: -1000 }, { amount: -1500 }, { amount: -2500 }];
@@ -309,6 +354,15 @@ describe.each(Object.keys(SYNC_SEQUENCES))('%s', (sequenceName) => {
       expect(fixture.second.settings.getValue(CONFLICT_NOTICES)).toMatchObject([
         { reason: 'replaced', details: { fieldChanges: [{ previousValue: 15000, value: 12000 }] } },
       ]);
+    });
+
+    it('keeps an amount that was typed after a move and equals the result of the other move', async () => {
+      await editConcurrently(EDITS.moveToFun, (budget, ids) => {
+        EDITS.moveToRent(budget, ids);
+        setBudgetRow(budget, { categoryId: ids.foodId, amount: 10000 - 3000 });
+      });
+
+      expect(readCategories('budgeted')[0]).toBe(7000);
     });
 
     it('reports an amount that a later edit overwrote', async () => {

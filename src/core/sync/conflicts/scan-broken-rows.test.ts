@@ -5,9 +5,9 @@ import { insertNotes } from '../../../../test/support/open-sync-client';
 import { insertSchedule, listPostedTransactions } from '../../../../test/support/schedule-builders';
 import { listMessages, runCommand } from '../../../../test/support/test-budget';
 import { writeRow } from '../../../../test/support/transaction-builders';
-import { getMonthNoteId } from '../../budget/budget-notes';
-import { getNote, setNote } from '../../preferences/notes';
-import { getTransaction } from '../../transactions/transaction-queries';
+import { getMonthNoteId } from '../../domain/budget/budget-notes';
+import { getNote, setNote } from '../../domain/preferences/notes';
+import { getTransaction } from '../../domain/transactions/transaction-queries';
 import { scanBrokenRows } from './scan-broken-rows';
 
 let fixture;
@@ -24,7 +24,10 @@ const readBalances = () =>
 const readFoodAmount = () => readCategoryMonth(fixture.first, fixture.foodId).budgeted;
 const readPurchase = () => getTransaction(fixture.first.database, fixture.purchaseId);
 
-/** The second client stands in for the official app, which uploads last and does not merge. */
+/**
+ * Uploads the edits of both clients. The second client stands in for the official app, which uploads last and does not
+ * merge.
+ */
 function uploadBoth() {
   const { first, second, syncWithoutMerging } = fixture;
   [first, second, first].forEach(syncWithoutMerging);
@@ -89,7 +92,7 @@ describe('scanBrokenRows', () => {
   });
 });
 
-describe('repairBrokenRow', () => {
+describe('repairBrokenRows', () => {
   it.each([
     ['makeTransfer', 'deletePurchase', 'strayCounterpart', [100000, 5000]],
     ['makeTransfer', 'setCategory', 'transferCategory', [95000, 10000]],

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
-import type { CalendarDate } from '../../../dates/calendar-date';
-import type { Amount } from '../../../money/amount';
+import type { CalendarDate } from '../../../foundation/dates/calendar-date';
+import type { Amount } from '../../../foundation/money/amount';
 import type { ServerConnection } from '../../../server/send-server-request';
 
 /** The values of `accounts.account_sync_source`. */
@@ -42,19 +42,6 @@ export interface BankAccount {
   balance: Amount | null;
 }
 
-/** A transaction as the server reshapes it. Providers add other fields, which a budget's field mapping can name. */
-export const bankRecordSchema = type({
-  date: 'string',
-  transactionAmount: { amount: 'string | number' },
-  'amount?': 'string | number | null',
-  'booked?': 'boolean | null',
-  'transactionId?': 'string | null',
-  'internalTransactionId?': 'string | null',
-  '[string]': 'unknown',
-});
-
-export type BankRecord = typeof bankRecordSchema.infer;
-
 export interface BankDownloadRequest extends Pick<BankAccount, 'externalId' | 'bankId' | 'bankName'> {
   startDate: CalendarDate;
   shouldImportPending: boolean;
@@ -69,7 +56,9 @@ export interface BankDownload {
   balance: Amount | null;
 }
 
-/** A provider's rejection is a `BankFailure`. A failure to reach or use the user's server rejects with an `AppError`. */
+/**
+ * A provider's rejection is a `BankFailure`. A failure to reach or use the user's server rejects with an `AppError`.
+ */
 export interface BankSyncClient {
   /** `shared`: the budget uses the server-wide token, until it gets its own. */
   getSimpleFinConnection(server: BankSyncServer): Promise<'none' | 'shared' | 'own'>;

@@ -1,11 +1,11 @@
-import { createAccount } from '../../../accounts/create-account';
-import { findAccountNameError } from '../../../accounts/update-account';
-import type { Change } from '../../../changes/change';
-import type { Database } from '../../../database/database';
-import { queryBuilder } from '../../../database/query-builder';
-import type { Amount } from '../../../money/amount';
-import { BANK_PROVIDERS, type BankAccount, type BankProvider } from './bank-sync-client';
+import { createAccount } from '../../../domain/accounts/create-account';
+import { validateAccountName } from '../../../domain/accounts/update-account';
+import type { Amount } from '../../../foundation/money/amount';
+import type { Change } from '../../../storage/changes/change';
+import type { Database } from '../../../storage/database/database';
+import type { SyncedTables } from '../../../storage/database/synced-tables';
 import { getSyncOption } from '../../import-preferences';
+import { BANK_PROVIDERS, type BankAccount, type BankProvider } from './bank-sync-client';
 
 export interface LinkedAccount extends Pick<BankAccount, 'externalId' | 'bankId' | 'bankName'> {
   accountId: string;
@@ -22,19 +22,13 @@ export interface LinkedAccount extends Pick<BankAccount, 'externalId' | 'bankId'
   shouldImportPending: boolean;
 }
 
-/** The open accounts that are linked to a bank. */
+/** Returns the open accounts that are linked to a bank. */
 export function listLinkedAccounts(database: Database): LinkedAccount[] {
-  const rows = database.selectRows(
-    queryBuilder
-      .selectFrom('accounts')
-      .leftJoin('banks', 'banks.id', 'accounts.bank')
-      .selectAll('accounts')
-      .select(['banks.bank_id as bankId', 'banks.name as bankName'])
-      .where('accounts.tombstone', '=', 0)
-      .where('closed', '=', 0)
-      .where('account_id', 'is not', null)
-      .orderBy('offbudget')
-      .orderBy('sort_order'),
+  const rows = database.selectRows<SyncedTables['accounts'] & Pick<LinkedAccount, 'bankId' | 'bankName'>>(
+    `SELECT accounts.*, banks.bank_id AS bankId, banks.name AS bankName
+     FROM accounts LEFT JOIN banks ON banks.id = accounts.bank
+     WHERE accounts.tombstone = 0 AND closed = 0 AND account_id IS NOT NULL
+     ORDER BY offbudget, sort_order`,
   );
   return rows.map((row) => ({
     accountId: row.id,
@@ -52,7 +46,7 @@ export function listLinkedAccounts(database: Database): LinkedAccount[] {
   }));
 }
 
-/** A null `accountId` creates an on-budget account. Returns the id of the linked account. */
+/** Links `bankAccount` to `accountId`, or to a new on-budget account when that is null. Returns the account id. */
 export function linkSimpleFinAccount(change: Change, bankAccount: BankAccount, accountId: string | null): string {
   const { externalId, name, bankId, bankName } = bankAccount;
   const bank = change.database.selectRow<{ id: string }>(
@@ -74,8 +68,13 @@ export function linkSimpleFinAccount(change: Change, bankAccount: BankAccount, a
 export function getUnusedAccountName(database: Database, preferredName: string): string {
   const baseName = preferredName.trim() || 'Account';
   let name = baseName;
-  for (let number = 2; findAccountNameError(database, name)?.code === 'duplicateName'; number += 1) {
+  for (let number = 2; isAccountNameUsed(database, name); number += 1) {
     name = `${baseName} ${number}`;
   }
   return name;
+}
+
+function isAccountNameUsed(database: Database, name: string): boolean {
+  const result = validateAccountName(database, name);
+  return !result.isOk && result.rejection === 'duplicateName';
 }

@@ -1,8 +1,8 @@
 import { type } from 'arktype';
-import type { CalendarDate } from '../../../dates/calendar-date';
-import { sumAmounts } from '../../../money/amount';
-import { bankRecordSchema, type BankDownload, type BankFailure } from './bank-sync-client';
-import { getBankRecordAmount } from './to-import-records';
+import type { CalendarDate } from '../../../foundation/dates/calendar-date';
+import { sumAmounts } from '../../../foundation/money/amount';
+import { bankRecordSchema, getBankRecordAmount } from '../../raw-synced-data';
+import type { BankDownload, BankFailure } from './bank-sync-client';
 
 const STATUSES_BY_CODE = new Map<unknown, BankFailure['status']>([
   ['INVALID_ACCESS_TOKEN', 'reauth-required'],
@@ -36,7 +36,7 @@ const downloadSchema = type({
   'balances?': 'unknown[]',
 });
 
-/** The server reports a provider's error with HTTP status 200, in place of the data. */
+/** Parses a provider's error, which the server sends with HTTP status 200 in place of the data. */
 export function parseBankFailure(data: unknown): BankFailure {
   const { error_code: code, error_type: category, error: message } = errorSchema.allows(data) ? data : {};
   if (typeof message === 'string') {

@@ -1,11 +1,11 @@
-import { addStartingBalance } from '../../../accounts/add-starting-balance';
-import type { Budget } from '../../../changes/budget';
-import type { Change } from '../../../changes/change';
-import { commitChange } from '../../../changes/commit-change';
-import { getToday, type CalendarDate } from '../../../dates/calendar-date';
-import { sumAmounts, type Amount } from '../../../money/amount';
-import { yieldToEventLoop } from '../../../scheduling/yield-to-event-loop';
-import { createRelatedId } from '../../../transactions/transfer-counterpart';
+import { addStartingBalance } from '../../../domain/accounts/add-starting-balance';
+import type { Budget } from '../../../storage/changes/budget';
+import type { Change } from '../../../storage/changes/change';
+import { commitChange } from '../../../storage/changes/commit-change';
+import { getToday, type CalendarDate } from '../../../foundation/dates/calendar-date';
+import { sumAmounts, type Amount } from '../../../foundation/money/amount';
+import { yieldToEventLoop } from '../../../foundation/async/yield-to-event-loop';
+import { createRelatedId } from '../../../domain/transactions/transfer-counterpart';
 import { getDownloadWindow, importDownload, sumImportCounts, type ImportCounts } from '../../import-download';
 import type { ImportRecord } from '../../import-entry';
 import { getSyncOption } from '../../import-preferences';
@@ -40,8 +40,8 @@ interface ImportedDownload extends ImportCounts {
 type AccountRequest = Pick<LinkedAccount, 'accountId' | 'name' | 'provider'> & { startDate: CalendarDate };
 
 /**
- * Downloads and imports the linked accounts. A provider's failure becomes the account's synced status. A failure of this
- * phone leaves the status as it was, and rejects after the other accounts have been imported.
+ * Downloads and imports the linked accounts. A provider's failure becomes the account's synced status. A failure of
+ * this phone leaves the status as it was, and rejects after the other accounts have been imported.
  */
 export async function syncBankAccounts(
   budget: Budget,
@@ -118,8 +118,8 @@ export async function importBankDownload(
   const { isFirstSync } = getDownloadWindow(database, accountId, getToday(clock));
   const { balance } = download;
   if (balance !== null) {
-    const description = isFirstSync ? `Added the starting balance of ${name}` : `Updated the bank balance of ${name}`;
-    commitChange(budget, description, (change) => {
+    const type = isFirstSync ? 'addBankStartingBalance' : 'updateBankBalance';
+    commitChange(budget, { type, name }, (change) => {
       change.updateRow('accounts', accountId, { balance_current: balance });
       if (isFirstSync) {
         addBankStartingBalance(change, request, balance, records);
@@ -162,7 +162,7 @@ function saveSuccess(
   const time = clock.getCurrentTime();
   // `last_sync` postpones the automatic sync of other devices, which cannot see the records that wait on this phone.
   const lastSync = listWaitingBankRecords(database, accountId).length === 0 ? String(time) : undefined;
-  commitChange(budget, 'Synced with the bank', (change) =>
+  commitChange(budget, { type: 'saveBankSyncStatus' }, (change) =>
     change.updateRow('accounts', accountId, { bank_sync_status: 'ok', last_sync: lastSync }),
   );
   const hasBalanceDifference =
@@ -176,7 +176,7 @@ function saveSuccess(
 
 function saveFailure(budget: Budget, { accountId, externalId }: LinkedAccount, failure: BankFailure): void {
   if (failure.status !== 'access-denied') {
-    commitChange(budget, 'Synced with the bank', (change) =>
+    commitChange(budget, { type: 'saveBankSyncStatus' }, (change) =>
       change.updateRow('accounts', accountId, { bank_sync_status: failure.status }),
     );
   }

@@ -1,14 +1,14 @@
-import type { Budget } from '../../../changes/budget';
-import type { Database } from '../../../database/database';
-import type { CalendarDate } from '../../../dates/calendar-date';
-import type { Amount } from '../../../money/amount';
-import { parseAmountText } from '../../../money/parse-amount-text';
-import { getDisplayPreferences } from '../../../preferences/get-display-preferences';
+import { getDisplayPreferences } from '../../../domain/preferences/get-display-preferences';
+import type { CalendarDate } from '../../../foundation/dates/calendar-date';
+import type { Amount } from '../../../foundation/money/amount';
+import { parseAmountText } from '../../../foundation/money/parse-amount-text';
+import type { Budget } from '../../../storage/changes/budget';
+import type { Database } from '../../../storage/database/database';
 import { findMappedAccountId } from '../../card-mappings';
 import { importCapturedRecord, type CaptureResult } from '../../import-captured-record';
 import type { Direction } from '../../import-entry';
-import { isBudgetCurrency } from '../../is-budget-currency';
 import { maskCardNumbers } from '../../mask-card-numbers';
+import { isBudgetCurrency } from '../../parse-decimal-amount';
 
 const MAX_TEXT_LENGTH = 1000;
 
@@ -28,7 +28,7 @@ export interface LogTransactionRequest {
   date?: CalendarDate | null;
 }
 
-/** The Log Transaction action. It commits once for each `invocationId`, and queues what it cannot save as it is. */
+/** Runs the Log Transaction action once for each `invocationId`, and queues a payment that it cannot save. */
 export function logTransaction(budget: Budget, request: LogTransactionRequest): CaptureResult {
   const { database } = budget;
   const { invocationId, amountText, accountId, categoryId, date } = request;
@@ -54,10 +54,10 @@ export function logTransaction(budget: Budget, request: LogTransactionRequest): 
 function readAmount(database: Database, amountText: string): Amount | null {
   const { currencyCode, moneyFormat } = getDisplayPreferences(database, false);
   const result = parseAmountText(amountText, { currencyCode, numberFormat: moneyFormat.numberFormat });
-  if (result.status !== 'valid' || result.amount === 0 || !isBudgetCurrency(result.currencyCode, currencyCode)) {
+  if (!result.isOk || result.value.amount === 0 || !isBudgetCurrency(result.value.currencyCode, currencyCode)) {
     return null;
   }
-  return Math.abs(result.amount) * (readDirection(amountText) === 'inflow' ? 1 : -1);
+  return Math.abs(result.value.amount) * (readDirection(amountText) === 'inflow' ? 1 : -1);
 }
 
 function readDirection(amountText: string): Direction {

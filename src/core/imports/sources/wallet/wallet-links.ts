@@ -1,7 +1,11 @@
 import { type } from 'arktype';
-import { notifyCommit, type Budget } from '../../../changes/budget';
-import type { Setting } from '../../../settings/settings-store';
+import { createAccount } from '../../../domain/accounts/create-account';
+import { notifyCommit, type Budget } from '../../../storage/changes/budget';
+import type { Change } from '../../../storage/changes/change';
+import type { Setting } from '../../../storage/settings/settings-store';
 import { removeQueuedEntriesByPrefix } from '../../queue/transitions';
+import { getUnusedAccountName } from '../bank/linked-accounts';
+import type { WalletAccount } from './wallet-source';
 
 const walletLinkSchema = type({ walletAccountId: 'string', accountId: 'string' });
 
@@ -18,7 +22,7 @@ export function getWalletRecordIdPrefix(walletAccountId: string): string {
   return `wallet:${walletAccountId}:`;
 }
 
-/** A null `accountId` unlinks the wallet account and removes its pending imports. */
+/** Links `walletAccountId` to `accountId`. Null unlinks it and removes the pending imports that only it reported. */
 export function setWalletLink(budget: Budget, walletAccountId: string, accountId: string | null): void {
   const otherLinks = budget.settings.getValue(WALLET_LINKS).filter((link) => link.walletAccountId !== walletAccountId);
   if (accountId !== null) {
@@ -27,4 +31,12 @@ export function setWalletLink(budget: Budget, walletAccountId: string, accountId
   budget.settings.setValue(WALLET_LINKS, otherLinks);
   removeQueuedEntriesByPrefix(budget.database, getWalletRecordIdPrefix(walletAccountId));
   notifyCommit(budget, 'device');
+}
+
+/** Creates an on-budget account for `walletAccount`, and returns its id. */
+export function createAccountForWallet(change: Change, { name, isLiability }: WalletAccount): string {
+  return createAccount(change, {
+    name: getUnusedAccountName(change.database, name),
+    kind: isLiability ? 'credit' : 'checking',
+  });
 }

@@ -1,17 +1,16 @@
-import type { CalendarDate } from '../../../../dates/calendar-date';
-import type { Amount } from '../../../../money/amount';
-import { normalizeDigits } from '../../../../money/normalize-digits';
+import type { CalendarDate } from '../../../../foundation/dates/calendar-date';
+import type { Amount } from '../../../../foundation/money/amount';
+import { normalizeDigits } from '../../../../foundation/money/normalize-digits';
 import type { Direction } from '../../../import-entry';
+import { maskCardNumbers } from '../../../mask-card-numbers';
 import { choosePaymentAmount } from './choose-payment-amount';
 import { findDirection } from './find-direction';
-import { findFooterIndex } from './find-footer-index';
 import { findNamedMerchant, findPartyDirection, findUnlabelledMerchant } from './find-merchant';
 import { DATE_PATTERN, findMessageDate, TIME_PATTERN } from './find-message-date';
-import { blankMatches, blankRanges, foldCharacters, hasKeyword } from './keyword-pattern';
-import * as keywords from './keywords';
+import { blankMatches, blankRanges, foldCharacters, hasKeyword, listRanges } from './keyword-pattern';
 import { listMessageAmounts, type MessageAmount } from './list-message-amounts';
 import { listNumberSuffixes, type NumberSuffix } from './list-number-suffixes';
-import { maskCardNumbers } from '../../../mask-card-numbers';
+import * as keywords from './keywords';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
@@ -100,7 +99,10 @@ function normalizeText(text: string): string {
     .trim();
 }
 
-/** `report` is the message without its footer, and with its dates, amounts and card numbers blanked. */
+/**
+ * Returns the amounts and card numbers in `message`. `report` is the text without its footer, and with its dates,
+ * amounts and card numbers blanked.
+ */
 function extractNumbers(
   message: string,
   currencyCode: string,
@@ -127,4 +129,31 @@ function isNotice(reportWithoutPayee: string): boolean {
   const isCancelled =
     hasKeyword(reportWithoutPayee, keywords.CANCELLATIONS) && !hasKeyword(reportWithoutPayee, keywords.REVERSALS);
   return isCancelled || hasKeyword(reportWithoutPayee, keywords.NOTICES, keywords.OFFERS_AND_TOTALS);
+}
+
+const SENTENCE_END_PATTERN = /(?:[.!] |\n)\p{Lu}/gu;
+
+/** Returns the index of the help text, offer or reminder that follows the payment whose amount is at `amountIndex`. */
+function findFooterIndex(text: string, amountIndex: number): number {
+  const foldedText = foldCharacters(text);
+  const [keywordIndex = text.length] = listIndexesAfter(foldedText, keywords.FOOTERS, amountIndex);
+  const sentenceIndexes = listIndexesAfter(text, SENTENCE_END_PATTERN, amountIndex);
+  const paymentText = blankMatches(foldedText.slice(0, sentenceIndexes[0]), ...keywords.NEUTRAL_PHRASES);
+  const hasDirection = hasKeyword(paymentText, keywords.INFLOWS, keywords.OUTFLOWS, keywords.REVERSALS);
+  const sentenceIndex = sentenceIndexes.find((startIndex, index) =>
+    isFooterSentence(foldedText.slice(startIndex, sentenceIndexes[index + 1]), hasDirection),
+  );
+  return Math.min(keywordIndex, sentenceIndex ?? text.length);
+}
+
+/** Returns whether `sentence` starts a footer. Without `hasDirection`, a reminder can describe the amount as a bill. */
+function isFooterSentence(sentence: string, hasDirection: boolean): boolean {
+  if (hasKeyword(sentence, keywords.ONE_TIME_CODES, keywords.DECLINES)) {
+    return false;
+  }
+  return hasKeyword(sentence, keywords.OFFERS_AND_TOTALS) || (hasDirection && hasKeyword(sentence, keywords.NOTICES));
+}
+
+function listIndexesAfter(text: string, pattern: RegExp, minIndex: number): number[] {
+  return listRanges(text, pattern).flatMap(({ startIndex }) => (startIndex > minIndex ? startIndex : []));
 }

@@ -1,0 +1,28 @@
+import { yieldToEventLoop } from './yield-to-event-loop';
+
+/** A calculation that yields after each unit of work, so that a caller can run it at once or in chunks. */
+export type SteppedTask<Value> = Generator<void, Value>;
+
+export function runAllSteps<Value>(task: SteppedTask<Value>): Value {
+  let step = task.next();
+  while (!step.done) {
+    step = task.next();
+  }
+  return step.value;
+}
+
+/** Runs `task`, yielding to the event loop every `chunkStepCount` steps. Rejects with `cancelled` after `signal` aborts. */
+export async function runStepsInChunks<Value>(
+  task: SteppedTask<Value>,
+  chunkStepCount: number,
+  signal: AbortSignal | undefined,
+): Promise<Value> {
+  let step = task.next();
+  for (let stepCount = 1; !step.done; stepCount += 1) {
+    if (stepCount % chunkStepCount === 0) {
+      await yieldToEventLoop(signal);
+    }
+    step = task.next();
+  }
+  return step.value;
+}

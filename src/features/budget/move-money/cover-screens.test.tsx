@@ -1,0 +1,64 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { insertCategory, insertTransaction, readCategoryMonth } from '../../../../test/support/builders';
+import { getButton, queryButton, renderBudget } from '../../../../test/support/create-budget-with-overspending';
+import { pressButtonTwice } from '../../../../test/support/press-button-twice';
+import { pressButton } from '../../../../test/support/render-app';
+
+describe('CoverOverspendingScreen', () => {
+  it('covers one of several overspent categories', async () => {
+    const { budget, diningId } = await renderBudget({
+      groceries: { budgeted: 60000 },
+      dining: { spent: 1200 },
+      arrange: ({ budget }) => insertTransaction(budget, { categoryId: insertCategory(budget, { name: 'Fuel' }) }),
+    });
+
+    await pressButton('2 overspent, Cover');
+    await pressButton(/^Dining/);
+    await pressButton(/^Groceries/);
+
+    expect(readCategoryMonth(budget, diningId).balance).toBe(0);
+  });
+
+  it('undoes a cover from the toast', async () => {
+    await renderBudget({ income: 25000, dining: { spent: 1200 } });
+    await pressButton('1 overspent, Cover');
+    await pressButton(/^To Budget/);
+
+    await userEvent.press(await screen.findByText('Undo'));
+
+    expect(getButton(/^Dining, −12.00 available/)).toBeOnTheScreen();
+  });
+
+  it('opens one form after a double tap', async () => {
+    await renderBudget({ dining: { spent: 1200 } });
+    await pressButtonTwice('1 overspent, Cover');
+
+    await pressButton('Cancel');
+
+    expect(queryButton('Cancel')).toBeNull();
+  });
+});
+
+describe('CoverOverbudgetedScreen', () => {
+  it('covers an overbudgeted month', async () => {
+    await renderBudget({ income: 50000, groceries: { budgeted: 60000 } });
+
+    await pressButton('Overbudgeted by 100.00, Cover');
+    await pressButton(/^Groceries/);
+
+    expect(getButton(/^To Budget, 0.00,/)).toBeOnTheScreen();
+  });
+
+  it('closes only the form after a double tap on the source of a cover', async () => {
+    const { getPathname } = await renderBudget({
+      income: 50000,
+      groceries: { budgeted: 60000 },
+      url: '/month-summary',
+    });
+    await pressButton('Cover from a Category');
+
+    await pressButtonTwice(/^Groceries/);
+
+    expect(getPathname()).toBe('/month-summary');
+  });
+});
