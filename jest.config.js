@@ -1,5 +1,5 @@
 /** Packages that are published only as ES modules. */
-const ES_MODULE_PACKAGES = '@actual-app/crdt|@noble|@zip.js|arktype|d3-|fast-check|internmap|kysely|pure-rand|uuid';
+const ES_MODULE_PACKAGES = '@actual-app/crdt|@noble|@zip.js|arktype|d3-|fast-check|internmap|pure-rand|uuid';
 const REACT_NATIVE_PACKAGES = '@?expo|@?react-native|@shopify/flash-list|sonner-native|standard-navigation';
 
 const ESBUILD_TRANSFORMER = '<rootDir>/test/support/esbuild-transformer.js';
