@@ -4,7 +4,7 @@ import {
   getButton,
   getVisibleText,
   LONG_PRESS,
-  openHousehold,
+  openSampleBudget,
   openTab,
   selectMenuItem,
   selectSyncedRows,
@@ -22,7 +22,7 @@ async function dragRow(page, title, destinationTitle) {
 }
 
 test('an account is created, closed with a balance transfer and reopened', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await openTab(page, 'Accounts');
 
   await selectMenuItem(page, 'Manage accounts', 'Add Account');
@@ -45,7 +45,7 @@ test('an account is created, closed with a balance transfer and reopened', async
 });
 
 test('a dragged account keeps its position on the Accounts tab', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await openTab(page, 'Accounts');
   await selectMenuItem(page, 'Manage accounts', 'Reorder');
 
@@ -63,7 +63,7 @@ test('a tag renamed offline is shown at once and renamed in the notes after the 
   server,
   engine,
 }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await page.goto('/tags');
   await getButton(page, 'Edit #work').click();
   await context.setOffline(true);

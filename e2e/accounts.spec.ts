@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getButton, getVisibleText, openHousehold, openTab, pressKeys, test } from './support/fixtures';
+import { getButton, getVisibleText, openSampleBudget, openTab, pressKeys, test } from './support/fixtures';
 
 // Uncategorized and uncleared transactions of the sample credit card.
 const MARKET_ROW = /^Corner Market, −23\.18,/;
@@ -31,7 +31,7 @@ async function swipeRow(page, rowName, distance) {
 }
 
 test('finding a transaction takes 2 taps', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
 
   await getButton(page, 'Search transactions').click();
   await expect(page.getByLabel('Search all accounts').last()).toBeFocused();
@@ -43,7 +43,7 @@ test('finding a transaction takes 2 taps', async ({ page, server }) => {
 });
 
 test('a swipe clears a transaction, and the opposite swipe deletes one', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await openCreditCard(page);
 
   await swipeRow(page, LUNCH_ROW, 140);
@@ -60,7 +60,7 @@ test('a swipe clears a transaction, and the opposite swipe deletes one', async (
 });
 
 test('reconciling with two rows to clear takes 6 taps', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
 
   await openCreditCard(page);
   await getButton(page, 'Reconcile').click();

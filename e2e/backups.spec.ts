@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { ENCRYPTED_BUDGET_NAME, KEY_PASSWORD } from '../dev/seed/seed-server';
 import { listRemoteBudgets } from '../src/core/server/file-requests';
-import { getButton, getVisibleText, openHousehold, openTab, selectMenuItem, signIn, test } from './support/fixtures';
+import { getButton, getVisibleText, openSampleBudget, openTab, selectMenuItem, signIn, test } from './support/fixtures';
 
 const BACKUP_PASSWORD = 'correct horse battery';
 
@@ -39,7 +39,7 @@ async function enterNewPassword(page, label, password) {
 
 test('a forced backup appears as a zip in the chosen directory, also after a restart', async ({ page, server }) => {
   await stubDirectoryPicker(page);
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await openBackups(page);
   await getButton(page, 'Choose Folder').click();
   await expect(getVisibleText(page, 'Budget Backups')).toBeVisible();

@@ -3,7 +3,7 @@ import {
   getButton,
   getMenuItem,
   LONG_PRESS,
-  openHousehold,
+  openSampleBudget,
   pressKeys,
   selectMenuItem,
   selectSyncedRows,
@@ -35,7 +35,7 @@ test('excluding a category with 50 spent drops the Spent total by 50, and it can
   page,
   server,
 }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await createOverspentCategory(page);
   const initialTotal = await readSpentTotal(page);
 
@@ -51,7 +51,7 @@ test('excluding a category with 50 spent drops the Spent total by 50, and it can
 });
 
 test('the keypad keeps its row visible, and the amount reaches the server', async ({ page, server, engine }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
 
   await getButton(page, /^Household,/).click();
   await getButton(page, 'Next').click();
@@ -66,7 +66,7 @@ test('the keypad keeps its row visible, and the amount reaches the server', asyn
 });
 
 test('dragging a category under another heading moves it to that group', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await selectMenuItem(page, 'Budget actions', 'Reorder');
 
   await getButton(page, 'Reorder Fuel').hover();

@@ -5,7 +5,7 @@ import {
   enterAmount,
   getButton,
   getVisibleText,
-  openHousehold,
+  openSampleBudget,
   openTab,
   pressKeys,
   selectSyncedRows,
@@ -27,7 +27,7 @@ async function readGroceriesAmount(engine) {
 }
 
 test('a double tap on Done in Reconcile adds no adjustment', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await openTab(page, 'Accounts');
   await getButton(page, /^Credit Card/).click();
   await getButton(page, 'Reconcile').click();
@@ -42,7 +42,7 @@ test('a double tap on Done in Reconcile adds no adjustment', async ({ page, serv
 test('an offline addition and a move in the official app both apply', async ({ page, context, server, engine }) => {
   const [from, to] = [await findId(engine, 'categories', 'Groceries'), await findId(engine, 'categories', 'Rent')];
   const initialAmount = await readGroceriesAmount(engine);
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await context.setOffline(true);
   await enterAmount(page, /^Groceries,/, '+50');
   await enterAmount(page, /^Coffee,/, '70');
@@ -62,7 +62,7 @@ test('a split that the official app unbalanced is listed, and one tap repairs it
   const accountId = await findId(engine, 'accounts', 'Checking');
   await engine.api.addTransactions(accountId, [{ date: TODAY, amount: -770432, subtransactions }]);
   await engine.api.sync();
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await getButton(page, '1 conflict, Review').click();
   await expect(getVisibleText(page, 'A split’s lines don’t add up')).toBeVisible();
 
@@ -75,7 +75,7 @@ test('a split that the official app unbalanced is listed, and one tap repairs it
 
 test('Download Again lists a synced amount that the resetting device set back', async ({ page, server, engine }) => {
   const initialAmount = await readGroceriesAmount(engine);
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await enterAmount(page, /^Groceries,/, '900');
   await expect.poll(() => readGroceriesAmount(engine)).toBe(90000);
   await engine.api.setBudgetAmount(MONTH, await findId(engine, 'categories', 'Groceries'), initialAmount);

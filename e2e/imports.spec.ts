@@ -4,7 +4,7 @@ import {
   getButton,
   getVisibleText,
   LONG_PRESS,
-  openHousehold,
+  openSampleBudget,
   openTab,
   pressKeys,
   selectMenuItem,
@@ -18,7 +18,7 @@ async function openBankSync(page) {
 
 /** The fake bank reports the charge as pending at 40.00 in its first download, and as settled at 48.00 afterwards. */
 async function approveFuelCharge(page, server) {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await openBankSync(page);
   await getButton(page, 'Sync All').click();
   await getButton(page, /^Pending Imports/).click();
@@ -64,7 +64,7 @@ test('a deleted import stays deleted after another bank sync', async ({ page, se
 
 /** Enters 18.73 for today. The fake bank has a record of 18.73 from another merchant, two days earlier. */
 async function openQuestion(page, server) {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await getButton(page, 'Add Transaction').click();
   await pressKeys(page, '18.73');
   await getButton(page, 'Café Lumière').click();
@@ -94,7 +94,7 @@ test('a record that conflicts with an entry is a question, whose answer can be u
 });
 
 test('denied wallet access shows a message and a button for Settings', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await openBankSync(page);
   page.once('dialog', (dialog) => dialog.dismiss());
 

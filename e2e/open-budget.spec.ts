@@ -3,7 +3,7 @@ import { ENCRYPTED_BUDGET_NAME, KEY_PASSWORD } from '../dev/seed/seed-server';
 import {
   getButton,
   getVisibleText,
-  openHousehold,
+  openSampleBudget,
   pressKeys,
   selectSyncedRows,
   signIn,
@@ -16,7 +16,7 @@ test('a transaction added offline reaches the server when the connection returns
   server,
   engine,
 }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await context.setOffline(true);
 
   await getButton(page, 'Add Transaction').click();
@@ -49,7 +49,7 @@ test('an encrypted budget opens only with the correct key password', async ({ pa
 });
 
 test('a later launch shows the Budget tab while the server is down', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await server.stop();
 
   await page.goto('/');

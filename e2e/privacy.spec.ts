@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { WIDGET_NAMES } from '../src/core/integrations/widgets/widget-content';
-import { getButton, getVisibleText, openHousehold, openTab, test } from './support/fixtures';
+import { getButton, getVisibleText, openSampleBudget, openTab, test } from './support/fixtures';
 
 const AMOUNT_PATTERN = /\d\.\d\d/;
 
@@ -20,7 +20,7 @@ async function expectHiddenAmounts(page, rowName) {
 }
 
 test('Hide Balances shows "•••" on Budget, Accounts and the widgets', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await expect.poll(() => readWidgetAmounts(page)).toContainEqual(expect.stringMatching(AMOUNT_PATTERN));
 
   await openTab(page, 'More');

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
-import { getButton, openHousehold, openTab, test } from './support/fixtures';
+import { getButton, openSampleBudget, openTab, test } from './support/fixtures';
 
 const AMOUNT_PATTERN = /[\d,]+\.\d\d/;
 
 test.beforeEach(async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await openTab(page, 'Reports');
 });
 

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
-import { getButton, getVisibleText, openHousehold, test } from './support/fixtures';
+import { getButton, getVisibleText, openSampleBudget, test } from './support/fixtures';
 
 async function openRules(page, server) {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await page.goto('/rules');
 }
 

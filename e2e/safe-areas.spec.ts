@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
-import { getButton, openHousehold, PORTRAIT_INSETS, test } from './support/fixtures';
+import { getButton, openSampleBudget, PORTRAIT_INSETS, test } from './support/fixtures';
 
 test('a form’s buttons are clear of the notch and the home indicator', async ({ page, server, viewport }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
 
   await getButton(page, 'Add Transaction').click();
 

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 import { addCalendarDays, toCalendarDate } from '../src/core/foundation/dates/calendar-date';
-import { enterAmount, getButton, getVisibleText, openHousehold, openTab, test } from './support/fixtures';
+import { enterAmount, getButton, getVisibleText, openSampleBudget, openTab, test } from './support/fixtures';
 
 test('a due bill is posted from the calendar, and Undo makes it due again', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await openTab(page, 'Calendar');
 
   await getButton(page, /^Power Bill, about −110.00, Due today/).click();
@@ -19,7 +19,7 @@ test('a new automatic schedule posts after the sync and reaches the official eng
   server,
   engine,
 }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await openTab(page, 'Calendar');
   await getButton(page, 'Schedules').click();
 
@@ -41,7 +41,7 @@ test("Record Payment settles a card's statement", async ({ page, server, engine 
   const charge = { date: addCalendarDays(toCalendarDate(Date.now()), -40), amount: -500000 };
   await engine.api.addTransactions(await engine.api.getIDByName('accounts', 'Credit Card'), [charge]);
   await engine.api.sync();
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await openTab(page, 'Accounts');
   await getButton(page, /^Credit Card/).click();
   await getButton(page, /^Statement (Due|Was due)/).click();

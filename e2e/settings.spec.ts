@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
-import { getButton, getVisibleText, openHousehold, openTab, pressKeys, test } from './support/fixtures';
+import { getButton, getVisibleText, openSampleBudget, openTab, pressKeys, test } from './support/fixtures';
 
 test('the dong, its dismissed banner and the dark appearance survive a restart', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await openTab(page, 'More');
   await getButton(page, 'Appearance').click();
   await page.getByRole('radio', { name: 'Dark' }).click();
@@ -24,7 +24,7 @@ test('the dong, its dismissed banner and the dark appearance survive a restart',
 
 test('a tablet shows lists beside their details, and keeps input through a rotation', async ({ page, server }) => {
   await page.setViewportSize({ width: 1180, height: 820 });
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await getButton(page, /^Groceries/).click();
   await pressKeys(page, '4321');
   await expect(page.getByRole('heading', { name: 'Groceries' })).toBeVisible();

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getButton, getVisibleText, openHousehold, pressKeys, selectSyncedRows, test } from './support/fixtures';
+import { getButton, getVisibleText, openSampleBudget, pressKeys, selectSyncedRows, test } from './support/fixtures';
 
 async function addTransaction(page, keys) {
   await pressKeys(page, keys);
@@ -13,7 +13,7 @@ test('after a sync reset, one unsent transaction is delivered and one for a dele
 }) => {
   const accountId = await engine.api.createAccount({ name: 'Gift Card' });
   await engine.api.sync();
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await engine.api.deleteAccount(accountId);
   await engine.callHandler('sync-reset');
   await getButton(page, 'Add Transaction').click();
@@ -37,7 +37,7 @@ test('after a key change, the new password recovers the budget with its unsent t
   server,
   engine,
 }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await engine.callHandler('key-make', { password: 'new password' });
   await getButton(page, 'Add Transaction').click();
   await addTransaction(page, '7654.32');

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
-import { enterAmount, getButton, openHousehold, selectMenuItem, test } from './support/fixtures';
+import { enterAmount, getButton, openSampleBudget, selectMenuItem, test } from './support/fixtures';
 
 test('an edited template is applied to the month', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await selectMenuItem(page, 'Budget actions', 'Apply Templates');
   await page.getByRole('radio', { name: 'Overwrite' }).click();
   await getButton(page, /^Groceries, 680\.00/).click();

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getButton, getVisibleText, openHousehold, openTab, pressKeys, test } from './support/fixtures';
+import { getButton, getVisibleText, openSampleBudget, openTab, pressKeys, test } from './support/fixtures';
 
 function getRegisterRows(page, name) {
   return page.getByRole('button', { name });
@@ -16,7 +16,7 @@ async function clickAndSync(page, server, buttonName) {
 }
 
 test('a saved purchase shows its category impact, and Undo removes it', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   await openAllAccounts(page);
   const purchaseRows = getRegisterRows(page, /^Café Lumière, −123\.45/);
 
@@ -35,7 +35,7 @@ test('a saved purchase shows its category impact, and Undo removes it', async ({
 });
 
 test('deleting one side of a transfer deletes both', async ({ page, server }) => {
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
   const transferRows = getRegisterRows(page, /^Transfer (to Savings, −|from Checking, )43\.21/);
 
   await getButton(page, 'Add Transaction').click();
@@ -55,7 +55,7 @@ test('deleting one side of a transfer deletes both', async ({ page, server }) =>
 
 test('a split on a small phone is saved only once it balances', async ({ page, server }) => {
   await page.setViewportSize({ width: 360, height: 640 });
-  await openHousehold(page, server);
+  await openSampleBudget(page, server);
 
   await getButton(page, 'Add Transaction').click();
   await pressKeys(page, '100');

@@ -46,7 +46,7 @@ export function createJsZipArchiver(fileSystem: FileSystem): ZipArchiver {
         isEncrypted: entry.encrypted,
       }));
     },
-    async extractEntries(zipPath, entryNames, outputDirectory, password) {
+    async extractFiles(zipPath, entryNames, outputDirectory, password) {
       const { Uint8ArrayWriter } = loadZipJs();
       for (const entry of await readEntries(zipPath)) {
         if (!entry.directory && entryNames.includes(entry.filename)) {

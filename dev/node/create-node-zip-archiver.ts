@@ -25,9 +25,9 @@ export function createNodeZipArchiver(rootDirectory: string): ZipArchiver {
         isEncrypted: entry.isEncrypted(),
       }));
     },
-    async extractEntries(zipPath, entryNames, outputDirectory, password) {
+    async extractFiles(zipPath, entryNames, outputDirectory, password) {
       if (password !== undefined) {
-        return jsArchiver.extractEntries(zipPath, entryNames, outputDirectory, password);
+        return jsArchiver.extractFiles(zipPath, entryNames, outputDirectory, password);
       }
       for (const entryName of entryNames) {
         await extractZipEntry(resolvePath(zipPath), entryName, resolvePath(outputDirectory, entryName));

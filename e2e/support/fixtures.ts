@@ -127,7 +127,7 @@ export async function signIn(page, server) {
 }
 
 /** Signs in and opens the sample envelope budget on its Budget tab. */
-export async function openHousehold(page, server) {
+export async function openSampleBudget(page, server) {
   await signIn(page, server);
   await getButton(page, new RegExp(`^${ENVELOPE_BUDGET_NAME}`)).click();
   await expect(getButton(page, 'Add Transaction')).toBeVisible();

@@ -1,7 +1,7 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { DeferredLinkHandler } from '../components/app-shell/deferred-link-handler';
-import { BackupProblemNotifier } from '../features/backups/backup-problem-notifier';
+import { BackupFailureNotifier } from '../features/backups/backup-failure-notifier';
 import { AppLockGate } from '../features/privacy/app-lock-gate';
 import { CrashScreen } from '../features/support/crash-screen';
 import { useRuntimeState } from '../hooks/runtime/use-runtime';
@@ -35,7 +35,7 @@ export default function RootLayout(): ReactElement | null {
             <Stack.Screen name="(budget)" options={{ headerShown: false, animation: 'none' }} />
           </Stack.Protected>
         </Stack>
-        <BackupProblemNotifier />
+        <BackupFailureNotifier />
         <DeferredLinkHandler />
       </AppLockGate>
     </NavigationThemeProvider>

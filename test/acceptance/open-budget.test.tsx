@@ -4,7 +4,7 @@ import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
 import { countUnsentChanges } from '../../src/core/storage/changes/outbox';
 import { insertAccount } from '../support/builders';
 import { fillField, launchApp, pressButton, pressKeys } from '../support/render-app';
-import { createSignedInRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { createSignedInRuntime, openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 
 const server = setUpTestServer();
 
@@ -49,7 +49,7 @@ describe('an encrypted budget', () => {
 describe('a transaction added offline', () => {
   async function addTransactionOffline() {
     const httpClient = { sendRequest: jest.fn(nodeHttpClient.sendRequest) };
-    const { runtime, budget, syncNow } = await openOnPhone(server, await uploadBudget(server), { httpClient });
+    const { runtime, budget, syncNow } = await openInClient(server, await uploadBudget(server), { httpClient });
     const setConnected = (isConnected) => {
       httpClient.sendRequest.mockImplementation(
         isConnected ? nodeHttpClient.sendRequest : () => Promise.reject(new Error('Offline')),

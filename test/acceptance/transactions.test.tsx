@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { insertAccount, insertCategory, insertTransfer, setBudgetRow } from '../support/builders';
 import { pressButton, pressKeys, renderApp } from '../support/render-app';
 import { createTestBudget } from '../support/test-budget';
-import { createHousehold, readTransactions } from '../support/transaction-builders';
+import { createBudgetFixture, readTransactions } from '../support/transaction-builders';
 
 describe('a saved transaction', () => {
   async function savePurchase() {
@@ -54,7 +54,7 @@ describe('a transfer between two on-budget accounts', () => {
 
 describe('a split of 100.00 with lines of 60 and 30', () => {
   it('shows "10.00 left" beside a disabled Save', async () => {
-    await renderApp(createHousehold().budget, '/add-transaction?amount=100');
+    await renderApp(createBudgetFixture().budget, '/add-transaction?amount=100');
 
     await pressButton('Split');
     await pressKeys('60');

@@ -10,7 +10,7 @@ import { listCardMappings } from '../../src/core/imports/card-mappings';
 import { listLinkedAccounts } from '../../src/core/imports/sources/bank/linked-accounts';
 import { calculateProjection } from '../../src/core/planning/calculators/calculate-projection';
 import { listAccountsWithTerms } from '../../src/core/planning/calculators/saved-terms';
-import { findRuleProblem } from '../../src/core/domain/rules/rule-problems';
+import { findRuleWarning } from '../../src/core/domain/rules/rule-warnings';
 import { listScheduleLinks } from '../../src/core/domain/rules/rule-queries';
 import { listSchedules } from '../../src/core/domain/schedules/list-schedules';
 import { listUpcomingTransactions } from '../../src/core/domain/schedules/list-upcoming-transactions';
@@ -95,7 +95,7 @@ describe('corrupt synced JSON', () => {
   });
 
   function readSchedules() {
-    listRuleEntries(database).forEach(({ rule }) => findRuleProblem(rule));
+    listRuleEntries(database).forEach(({ rule }) => findRuleWarning(rule));
     listUpcomingTransactions(database, TEST_TODAY, null);
     getCalendarMonth(database, TEST_MONTH, TEST_TODAY);
     listSchedules(database).forEach(({ dateCondition }) => describeDates(dateCondition.value));

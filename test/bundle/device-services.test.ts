@@ -148,7 +148,7 @@ describe.each(DEVICE_MODELS)('on $name', (model) => {
       await services.fileSystem.writeFile('entry', Uint8Array.of(7));
       await services.zipArchiver.createZip(['entry'], 'protected.zip', 'secret');
 
-      await services.zipArchiver.extractEntries('protected.zip', ['entry'], 'extracted', 'secret');
+      await services.zipArchiver.extractFiles('protected.zip', ['entry'], 'extracted', 'secret');
 
       expect([...(await services.fileSystem.readFile('extracted/entry'))]).toEqual([7]);
     });

@@ -1,5 +1,5 @@
 import { registerCleanup } from '../support/register-cleanup';
-import { createDiningBudget } from '../support/start-test-phone';
+import { createDiningBudget } from '../support/start-test-client';
 import { createTestDirectory } from '../support/test-paths';
 import { getBundle } from './get-bundle';
 import { App } from './host/app';

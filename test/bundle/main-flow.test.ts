@@ -2,7 +2,7 @@ import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
 import { insertAccount } from '../support/builders';
 import { getKeyLabels } from '../support/keypad-labels';
 import { startReverseProxy } from '../support/start-reverse-proxy';
-import { openInOfficialEngine, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { openInOfficialEngine, openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 import { IOS_26 } from './host/device';
 import { createTestDevice, DEVICE_MODELS, launchApp } from './launch-app';
 
@@ -13,7 +13,7 @@ const server = setUpTestServer();
 /** Uploads an encrypted budget with one account, under a unique name. */
 async function uploadEncryptedBudget() {
   const remoteBudget = await uploadBudget(server, { name: `Budget ${crypto.randomUUID()}`, keyPassword: KEY_PASSWORD });
-  const client = await openOnPhone(server, remoteBudget, { keyPassword: KEY_PASSWORD });
+  const client = await openInClient(server, remoteBudget, { keyPassword: KEY_PASSWORD });
   insertAccount(client.budget);
   await client.syncNow();
   return remoteBudget;

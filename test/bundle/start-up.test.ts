@@ -1,5 +1,5 @@
 import { runInNewContext } from 'node:vm';
-import { createDiningBudget, createPaymentInvocation } from '../support/start-test-phone';
+import { createDiningBudget, createPaymentInvocation } from '../support/start-test-client';
 import { ANDROID, IOS_26 } from './host/device';
 import { startHeadlessTask } from './host/modules/react-native/headless-task';
 import { createTestDevice, DEVICE_MODELS, launchApp, launchWithBudget } from './launch-app';

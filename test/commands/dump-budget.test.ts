@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
 import { insertAccount, insertTransaction } from '../support/builders';
-import { openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 
 const server = setUpTestServer();
 
@@ -14,7 +14,7 @@ function dumpBudget(budgetName, keyPassword) {
 describe('npm run dump-budget', () => {
   it('prints an encrypted budget as JSON', async () => {
     const remoteBudget = await uploadBudget(server, { name: 'Dumped', keyPassword: 'secret' });
-    const { budget, syncNow } = await openOnPhone(server, remoteBudget, { keyPassword: 'secret' });
+    const { budget, syncNow } = await openInClient(server, remoteBudget, { keyPassword: 'secret' });
     const accountId = insertAccount(budget);
     const id = insertTransaction(budget, { date: '2026-12-31', amount: -1850 });
     await syncNow();

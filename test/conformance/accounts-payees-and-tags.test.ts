@@ -13,7 +13,7 @@ import { applyPendingTagEdits } from '../../src/core/domain/tags/apply-pending-t
 import { deleteTag, requestTagEdit } from '../../src/core/domain/tags/request-tag-edit';
 import { fetchFileInfo } from '../../src/core/server/file-requests';
 import { runCommand } from '../support/test-budget';
-import { openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 
 const TABLES = ['accounts', 'account_groups', 'categories', 'tags', 'payees', 'transactions', 'payee_mapping', 'notes'];
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
@@ -216,7 +216,7 @@ describe('the official engine', () => {
       (ids) => ['tags-delete', { id: ids.gift }],
     ],
   ])('has the same rows after %s in the app as after its own command', async (_title, editInApp, getHandlerCall) => {
-    const client = await openOnPhone(server, appCopy.remoteBudget);
+    const client = await openInClient(server, appCopy.remoteBudget);
     await officialCopy.engine.callHandler(...getHandlerCall(await readIdsByName(officialCopy.engine)));
 
     editInApp(client.budget, await readIdsByName(appCopy.engine));
@@ -227,7 +227,7 @@ describe('the official engine', () => {
 });
 
 describe('a tag name that two devices use before they sync', () => {
-  const openClient = () => openOnPhone(server, appCopy.remoteBudget);
+  const openClient = () => openInClient(server, appCopy.remoteBudget);
 
   /** The official engine fails to sync when it receives a second row with the name. */
   async function syncAndReadColors(name) {

@@ -9,7 +9,7 @@ import { setPreferences } from '../support/builders';
 import { insertIncome, insertTemplateCategory } from '../support/template-builders';
 import { CASE_INCOME, COMPETING_CATEGORIES, REMAINDER_CATEGORIES, STABLE_CASES } from '../support/template-cases';
 import { createTestBudget, listMessages, receiveMessages, runCommand, TEST_MONTH } from '../support/test-budget';
-import { openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 
 const HANDLERS = { fillEmpty: 'budget/apply-goal-template', overwrite: 'budget/overwrite-goal-template' };
 
@@ -32,7 +32,7 @@ describe('templates in the app and in the official engine', () => {
   /** Runs the templates of one budget on both sides, each on its own copy, and returns their budget rows. */
   async function runOnBothSides(writeBudget, mode) {
     const remoteBudget = await uploadBudget(server);
-    const client = await openOnPhone(server, remoteBudget);
+    const client = await openInClient(server, remoteBudget);
     client.budget.database.runTransaction(() => writeBudget(client.budget));
     await client.syncNow();
     const offlineCopy = createTestBudget({ today: getToday(client.budget.clock) });

@@ -17,12 +17,12 @@ import {
 import { insertCategory, insertTransaction, insertTransfer, readAccount, setBudgetRow } from '../support/builders';
 import { createOldSnapshot } from '../support/create-old-snapshot';
 import { insertTag } from '../support/insert-tag';
-import { readFigures } from '../support/read-figures';
+import { readBudgetDumps } from '../support/read-budget-dumps';
 import { getStoredRow } from '../support/test-budget';
 import {
   createSignedInRuntime,
   openInOfficialEngine,
-  openOnPhone,
+  openInClient,
   setUpTestServer,
   startTestEngine,
   uploadBudget,
@@ -34,7 +34,7 @@ const server = setUpTestServer();
 
 /** Its first account has a balance of 2,400.00. `zipBytes` is the backup in the phone's backup directory. */
 async function createBackedUpClient({ keyPassword } = {}) {
-  const client = await openOnPhone(server, await uploadBudget(server, { keyPassword }), { keyPassword });
+  const client = await openInClient(server, await uploadBudget(server, { keyPassword }), { keyPassword });
   const { budget, runtime } = client;
   const categoryId = insertCategory(budget);
   const { fromAccountId: accountId } = insertTransfer(budget, { amount: 5000, date: '2026-11-03' });
@@ -62,7 +62,7 @@ describe('the official engine', () => {
 
     await engine.api.importBudget(zipBytes);
 
-    const { client, official } = await readFigures(budget, engine);
+    const { client, official } = await readBudgetDumps(budget, engine);
     expect(official).toEqual(client);
     expect(official.accounts.map(({ balance }) => balance)).toEqual([240_000, 5000]);
   });
@@ -76,7 +76,7 @@ describe('the official engine', () => {
     // The engine is older than the server, and reads only the key format of its own release.
     freshInstall.settings.setValue(SERVER_PROFILE, { serverUrl: server.url, serverVersion: '26.10.0' });
     const restoredBudget = await restoreZip(freshInstall, zipBytes, { keyPassword });
-    const { budget, syncNow } = await openOnPhone(server, restoredBudget, { keyPassword });
+    const { budget, syncNow } = await openInClient(server, restoredBudget, { keyPassword });
     const engine = await openInOfficialEngine(server, restoredBudget, keyPassword);
 
     insertTransaction(budget, { accountId, amount: -100, date: '2026-12-06' });
@@ -85,7 +85,7 @@ describe('the official engine', () => {
     await syncNow();
     await engine.api.sync();
 
-    const { client, official } = await readFigures(budget, engine);
+    const { client, official } = await readBudgetDumps(budget, engine);
     expect(client).toEqual(official);
     expect(readAccount(budget, accountId).balance).toBe(239_880);
   });
@@ -100,7 +100,7 @@ describe('the backup of a budget whose snapshot this app migrated', () => {
 
   async function openOldBudget() {
     const databaseBytes = createOldSnapshot(TRACKING_PREFERENCE_SQL);
-    return openOnPhone(server, await uploadBudget(server, { databaseBytes }));
+    return openInClient(server, await uploadBudget(server, { databaseBytes }));
   }
 
   async function createBackupZip({ runtime }) {
@@ -134,7 +134,7 @@ describe('the backup of a budget whose snapshot this app migrated', () => {
     await client.runtime.state.getState().session.syncScheduler.stop();
     writeRow(client.budget, 'account_groups', 'group-id', { name: 'Cards' });
 
-    const { budget } = await openOnPhone(server, await restoreZip(client.runtime, await createBackupZip(client)));
+    const { budget } = await openInClient(server, await restoreZip(client.runtime, await createBackupZip(client)));
 
     expect(getStoredRow(budget, 'account_groups', 'group-id').name).toBe('Cards');
   });
@@ -169,7 +169,7 @@ describe('restoreBackup', () => {
     await restoreZip(runtime, zipBytes);
 
     await syncNow();
-    const otherClient = await openOnPhone(server, { ...runtime.state.getState().session.localBudget, keyId: null });
+    const otherClient = await openInClient(server, { ...runtime.state.getState().session.localBudget, keyId: null });
     expect(readAccount(otherClient.budget, accountId).balance).toBe(200_000);
   });
 

@@ -21,7 +21,7 @@ import { openSnapshot } from '../support/open-snapshot';
 import { registerCleanup } from '../support/register-cleanup';
 import { runCommand } from '../support/test-budget';
 import { createTestDirectory } from '../support/test-paths';
-import { openOnPhone, setUpTestServer } from '../support/test-server';
+import { openInClient, setUpTestServer } from '../support/test-server';
 import { ENVELOPE_ACTIONS, ids, month, SHARED_ACTIONS } from './budget-action-cases';
 
 const server = setUpTestServer();
@@ -139,7 +139,7 @@ describe('a tracking budget', () => {
   });
 
   it('has the same amounts in the official engine after the app switches its type and edits it', async () => {
-    const { budget, syncNow } = await openOnPhone(server, remoteBudget);
+    const { budget, syncNow } = await openInClient(server, remoteBudget);
     runCommand(budget, (change) => {
       setBudgetType(change, 'envelope');
       const categoryId = createCategory(change, { name: 'Pets', groupId: createCategoryGroup(change, 'Family') });

@@ -1,12 +1,12 @@
 import { setCurrency } from '../../src/core/domain/preferences/format-preferences';
 import { runCommand } from '../support/test-budget';
-import { openInOfficialEngine, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { openInOfficialEngine, openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 
 const server = setUpTestServer();
 
 it('syncs the dong and its formats to the official engine', async () => {
   const remoteBudget = await uploadBudget(server);
-  const { budget, syncNow } = await openOnPhone(server, remoteBudget);
+  const { budget, syncNow } = await openInClient(server, remoteBudget);
 
   runCommand(budget, (change) => setCurrency(change, 'VND'));
   await syncNow();

@@ -24,7 +24,7 @@ import { startReverseProxy } from '../support/start-reverse-proxy';
 import { createTestDirectory } from '../support/test-paths';
 import {
   createTestRuntime,
-  openOnPhone,
+  openInClient,
   renewServerToken,
   setUpTestServer,
   uploadBudget,
@@ -41,7 +41,11 @@ async function createClient() {
   const directory = createTestDirectory();
   const httpClient = { sendRequest: jest.fn(nodeHttpClient.sendRequest) };
   const remoteBudget = await uploadBudget(server, { name: 'Household', keyPassword });
-  const client = await openOnPhone(server, remoteBudget, { ...createNodeServices(directory), httpClient, keyPassword });
+  const client = await openInClient(server, remoteBudget, {
+    ...createNodeServices(directory),
+    httpClient,
+    keyPassword,
+  });
   await client.syncNow();
   const { localBudget } = client.runtime.state.getState().session;
   const listFiles = () => globSync('**/*.*', { cwd: directory });
@@ -68,7 +72,7 @@ describe('switchBudget', () => {
   it('does not apply a late response of the previous budget to the new one', async () => {
     const { runtime, httpClient, remoteBudget, localBudget } = await createClient();
     const { localBudget: secondBudget } = await switchToNewBudget(runtime);
-    const otherClient = await openOnPhone(server, remoteBudget, { keyPassword });
+    const otherClient = await openInClient(server, remoteBudget, { keyPassword });
     insertPayee(otherClient.budget, { name: 'Bakery' });
     await otherClient.syncNow();
     const { syncScheduler } = await switchBudget(runtime, { source: 'local', budget: localBudget });
@@ -111,7 +115,7 @@ describe('after a sign-in at another address', () => {
     const { syncScheduler } = await switchBudget(runtime, { source: 'moved', budget: localBudget });
     await syncScheduler.syncNow();
 
-    expect(listPayeeNames((await openOnPhone(server, remoteBudget, { keyPassword })).budget)).toEqual(['Bakery']);
+    expect(listPayeeNames((await openInClient(server, remoteBudget, { keyPassword })).budget)).toEqual(['Bakery']);
   });
 
   it('a separate download leaves the unsent changes of the earlier copy', async () => {

@@ -1,8 +1,8 @@
 import { createRandom } from '../../dev/seed/create-random';
 import { seedHousehold } from '../../dev/seed/seed-household';
 import { listRemoteBudgets } from '../../src/core/server/file-requests';
-import { readFigures } from '../support/read-figures';
-import { openInOfficialEngine, openOnPhone, setUpTestServer, startTestEngine } from '../support/test-server';
+import { readBudgetDumps } from '../support/read-budget-dumps';
+import { openInOfficialEngine, openInClient, setUpTestServer, startTestEngine } from '../support/test-server';
 
 const server = setUpTestServer();
 
@@ -53,11 +53,11 @@ describe.each([
 
   beforeAll(async () => {
     const { engine, remoteBudget } = await seedBudget({ budgetType, keyPassword });
-    const { budget, syncNow } = await openOnPhone(server, remoteBudget, { keyPassword });
-    amountsAfterDownload = await readFigures(budget, engine);
+    const { budget, syncNow } = await openInClient(server, remoteBudget, { keyPassword });
+    amountsAfterDownload = await readBudgetDumps(budget, engine);
     await applyRandomEdits(engine);
     await syncNow();
-    amountsAfterEdits = await readFigures(budget, await openInOfficialEngine(server, remoteBudget, keyPassword));
+    amountsAfterEdits = await readBudgetDumps(budget, await openInOfficialEngine(server, remoteBudget, keyPassword));
   });
 
   it('has the official amounts after a download', () => {

@@ -6,13 +6,13 @@ import {
   tagTransactions,
 } from '../../src/core/domain/transactions/bulk-commands';
 import { linkTransfer } from '../../src/core/domain/transactions/link-transfer';
-import { listOwnRows } from '../../src/core/domain/transactions/list-transactions-by-id';
+import { listParentAndSplitLines } from '../../src/core/domain/transactions/list-transactions-by-id';
 import { mergeTransactions } from '../../src/core/domain/transactions/merge-transactions';
 import { getTransaction } from '../../src/core/domain/transactions/transaction-queries';
 import { setTransactionStatus } from '../../src/core/domain/transactions/transaction-status';
 import { getTransferPayeeId, insertAccount, insertCategory, insertPayee, insertTransaction } from '../support/builders';
 import { runCommand } from '../support/test-budget';
-import { openInOfficialEngine, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { openInOfficialEngine, openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 
 const server = setUpTestServer();
 const rowsByTitle = new Map();
@@ -22,7 +22,7 @@ const createSplit = (fields) => ({ children: [{ amount: -600, categoryId }, { am
 const createTransfer = (accountId, fields) => ({ payeeId: getTransferPayeeId(budget, accountId), ...fields });
 const updateBatch = (request) => engine.callHandler('transactions-batch-update', request);
 const updateOwnRows = (rows, values) =>
-  updateBatch({ updated: rows.flatMap(listOwnRows).map(({ id }) => ({ id, ...values })) });
+  updateBatch({ updated: rows.flatMap(listParentAndSplitLines).map(({ id }) => ({ id, ...values })) });
 
 const COMMANDS = {
   merge: {
@@ -61,7 +61,7 @@ const COMMANDS = {
   },
   delete: {
     runInApp: deleteTransactions,
-    runInEngine: (rows) => updateBatch({ deleted: rows.flatMap(listOwnRows).map(({ id }) => ({ id })) }),
+    runInEngine: (rows) => updateBatch({ deleted: rows.flatMap(listParentAndSplitLines).map(({ id }) => ({ id })) }),
   },
 };
 
@@ -127,7 +127,7 @@ function insertCopy({ getDrafts }) {
 
 /** The live rows of one copy, with each id replaced by the row's index in the copy. */
 async function readCopy(transactions) {
-  const ids = transactions.flatMap(listOwnRows).flatMap((row) => [row.id, row.transferId].filter(Boolean));
+  const ids = transactions.flatMap(listParentAndSplitLines).flatMap((row) => [row.id, row.transferId].filter(Boolean));
   const rows = await engine.selectRows(
     `SELECT t.id, account, date, amount, payee, category, notes, cleared, reconciled, imported_id, is_parent, parent_id, transfer_id
      FROM json_each(?) AS ids JOIN v_transactions AS t ON t.id = ids.value ORDER BY ids.key`,
@@ -144,7 +144,7 @@ async function readCopy(transactions) {
 
 beforeAll(async () => {
   const remoteBudget = await uploadBudget(server);
-  const client = await openOnPhone(server, remoteBudget);
+  const client = await openInClient(server, remoteBudget);
   budget = client.budget;
   checkingId = insertAccount(budget);
   savingsId = insertAccount(budget, { name: 'Savings' });

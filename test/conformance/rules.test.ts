@@ -14,7 +14,7 @@ import { createSetAction, insertRule, runRules } from '../support/rule-builders'
 import { runCommand } from '../support/test-budget';
 import {
   openInOfficialEngine,
-  openOnPhone,
+  openInClient,
   setUpTestServer,
   startTestEngine,
   uploadBudget,
@@ -30,7 +30,7 @@ const server = setUpTestServer();
 
 async function openOnBothSides() {
   const remoteBudget = await uploadBudget(server);
-  const { budget, syncNow } = await openOnPhone(server, remoteBudget);
+  const { budget, syncNow } = await openInClient(server, remoteBudget);
   const groupIds = ['Bills', 'Fun'].map((name) => insertCategoryGroup(budget, { name }));
   const ids = {
     account: [insertAccount(budget), insertAccount(budget, { name: 'Loan', isOffBudget: true })],

@@ -7,7 +7,7 @@ import { getTransferPayeeId, insertAccount, insertCategory, insertPayee } from '
 import { openSyncClient } from '../support/open-sync-client';
 import { insertSchedule, listPostedDates } from '../support/schedule-builders';
 import { runCommand } from '../support/test-budget';
-import { openInOfficialEngine, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { openInOfficialEngine, openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 
 const server = setUpTestServer();
 
@@ -86,7 +86,7 @@ describe('automatic posting in this client', () => {
       posts_transaction: false,
     });
     await engine.api.sync();
-    const { budget, syncNow } = await openOnPhone(server, remoteBudget);
+    const { budget, syncNow } = await openInClient(server, remoteBudget);
     runCommand(budget, (change) => updateSchedule(change, scheduleId, { postsTransaction: true }));
 
     await syncNow();

@@ -4,7 +4,7 @@ import { startOfficialEngine } from '../../dev/server/start-official-engine';
 import { fetchFileInfo } from '../../src/core/server/file-requests';
 import { getTransaction } from '../../src/core/domain/transactions/transaction-queries';
 import { insertTransaction } from '../support/builders';
-import { openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 import { editTransaction, removeTransaction } from '../support/transaction-builders';
 
 const DEFAULT_FIELDS = { accountId: 'Checking', date: '2027-01-05', amount: -9000, isCleared: false };
@@ -83,7 +83,7 @@ function createOfficialClient() {
 }
 
 async function createAppClient() {
-  const { budget, syncNow } = await openOnPhone(server, remoteBudget);
+  const { budget, syncNow } = await openInClient(server, remoteBudget);
   return {
     createTransaction: (fields) => insertTransaction(budget, fields),
     updateTransaction: (id, patch) => editTransaction(budget, id, patch),

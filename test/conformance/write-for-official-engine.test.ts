@@ -8,8 +8,8 @@ import {
   insertTransfer,
   setBudgetRow,
 } from '../support/builders';
-import { readFigures } from '../support/read-figures';
-import { openInOfficialEngine, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { readBudgetDumps } from '../support/read-budget-dumps';
+import { openInOfficialEngine, openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 
 const server = setUpTestServer();
 
@@ -40,12 +40,12 @@ describe('a budget written by the app', () => {
     ['with encryption', 'key-password'],
   ])('has the same amounts in the official engine %s', async (_title, keyPassword) => {
     const remoteBudget = await uploadBudget(server, { keyPassword });
-    const { budget, syncNow } = await openOnPhone(server, remoteBudget, { keyPassword });
+    const { budget, syncNow } = await openInClient(server, remoteBudget, { keyPassword });
     writeSampleMonth(budget);
 
     await syncNow();
 
-    const { client, official } = await readFigures(
+    const { client, official } = await readBudgetDumps(
       budget,
       await openInOfficialEngine(server, remoteBudget, keyPassword),
     );

@@ -8,7 +8,7 @@ import { launchApp, pressButton } from '../support/render-app';
 import { startReverseProxy } from '../support/start-reverse-proxy';
 import {
   createTestRuntime,
-  openOnPhone,
+  openInClient,
   renewServerToken,
   setUpTestServer,
   uploadBudget,
@@ -32,7 +32,7 @@ function signInThroughProxy(runtime, proxy) {
 
 /** Returns a runtime that is not started, and whose last budget has one unsent change. */
 async function createRuntimeWithUnsentChange(serviceOverrides = {}) {
-  const { runtime, budget } = await openOnPhone(server, uploadedBudget);
+  const { runtime, budget } = await openInClient(server, uploadedBudget);
   insertPayee(budget);
   await closeBudgetSession(runtime);
   return createTestRuntime({ ...runtime.services, ...serviceOverrides });

@@ -9,7 +9,7 @@ import { loadBudgetKey } from '../../src/core/runtime/auth/stored-budget-keys';
 import { readMonth } from '../support/builders';
 import { createBankRecord, importBankRecords, readPendingImports } from '../support/import-builders';
 import { createTestBudget } from '../support/test-budget';
-import { openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 import { describeChange } from '../../src/core/storage/changes/change-description';
 import { t } from '../support/test-translator';
 import { getHistoryDetails } from '../../src/core/domain/history/get-history-details';
@@ -67,7 +67,7 @@ describe('a client with storage format 1', () => {
 
   it('has the same schema as a new download', async () => {
     const { budget } = await startClient();
-    const download = await openOnPhone(server, await uploadBudget(server));
+    const download = await openInClient(server, await uploadBudget(server));
 
     expect(listClientSchema(budget)).toEqual(listClientSchema(download.budget));
   });

@@ -11,14 +11,14 @@ import { getTransaction } from '../../src/core/domain/transactions/transaction-q
 import { insertTransfer } from './builders';
 import { listPostedTransactions } from './schedule-builders';
 import { runCommand } from './test-budget';
-import { editTransaction, getLatestEntryId, removeTransaction } from './transaction-builders';
+import { editTransaction, getLatestHistoryEntryId, removeTransaction } from './transaction-builders';
 
 export const createPurchaseEdit = (getPatch) => (budget, ids) => editTransaction(budget, ids.purchaseId, getPatch(ids));
 const createCommandEdit = (command) => (budget, ids) => runCommand(budget, (change) => command(change, ids));
 
 export const createUndoneEdit = (edit) => (budget, ids) => {
   edit(budget, ids);
-  return undoHistoryEntry(budget, getLatestEntryId(budget));
+  return undoHistoryEntry(budget, getLatestHistoryEntryId(budget));
 };
 
 export const EDITS = {

@@ -2,7 +2,7 @@ const WRITE_METHOD_NAMES = {
   fileSystem: ['writeFile', 'moveFile', 'deleteFile', 'deleteDirectory'],
   keyValueStore: ['setItem'],
   secureStore: ['setSecret', 'deleteSecret'],
-  zipArchiver: ['createZip', 'extractEntries'],
+  zipArchiver: ['createZip', 'extractFiles'],
 };
 
 /**

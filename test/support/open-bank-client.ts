@@ -9,7 +9,7 @@ import { sendServerRequest } from '../../src/core/server/send-server-request';
 import { insertAccount } from './builders';
 import { EXTERNAL_ID, REQUISITION_ID } from './mock-bank-providers';
 import { runCommand } from './test-budget';
-import { openOnPhone, uploadBudget } from './test-server';
+import { openInClient, uploadBudget } from './test-server';
 import { t } from './test-translator';
 
 /** Opens a budget on the server. With `apiKeyPermissions`, the client signs in with a new API key. */
@@ -18,7 +18,7 @@ export async function openBankClient(server, { remoteBudget, apiKeyPermissions }
   const token = apiKeyPermissions
     ? await createApiKey(server, remoteBudget, apiKeyPermissions)
     : server.connection.token;
-  const client = await openOnPhone({ ...server, connection: { token } }, remoteBudget, {
+  const client = await openInClient({ ...server, connection: { token } }, remoteBudget, {
     bankSyncClient: httpBankSyncClient,
   });
   const { session } = client.runtime.state.getState();

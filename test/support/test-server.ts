@@ -53,7 +53,7 @@ export async function createSignedInRuntime(server, serviceOverrides = {}) {
 }
 
 /** Signs a new client in and downloads `remoteBudget`. `syncNow` rejects when the sync fails. */
-export async function openOnPhone(server, remoteBudget, { keyPassword = undefined, ...serviceOverrides } = {}) {
+export async function openInClient(server, remoteBudget, { keyPassword = undefined, ...serviceOverrides } = {}) {
   const runtime = await createSignedInRuntime(server, serviceOverrides);
   const { budget, syncScheduler } = await openRemoteBudget(runtime, remoteBudget, { keyPassword });
   async function syncNow() {

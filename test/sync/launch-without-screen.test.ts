@@ -7,20 +7,20 @@ import { startRuntime } from '../../src/core/runtime/lifecycle/start-runtime';
 import { insertAccount, insertCategory, readAccount } from '../support/builders';
 import { registerCleanup } from '../support/register-cleanup';
 import { insertSchedule, listPostedDates } from '../support/schedule-builders';
-import { createPaymentInvocation } from '../support/start-test-phone';
-import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { createPaymentInvocation } from '../support/start-test-client';
+import { createTestRuntime, openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 
 const server = setUpTestServer();
 
 /** Returns a client whose app has been terminated, and a second client that shows what reaches the server. */
 async function createTerminatedClient() {
   const remoteBudget = await uploadBudget(server);
-  const otherClient = await openOnPhone(server, remoteBudget);
+  const otherClient = await openInClient(server, remoteBudget);
   const { budget } = otherClient;
   const accountId = insertAccount(budget);
   const categoryId = insertCategory(budget);
   await otherClient.syncNow();
-  const { runtime } = await openOnPhone(server, remoteBudget);
+  const { runtime } = await openInClient(server, remoteBudget);
   await closeBudgetSession(runtime);
   return {
     services: runtime.services,

@@ -10,7 +10,7 @@ import {
   SYNC_PATH,
 } from '../support/start-fault-proxy';
 import { listMessages } from '../support/test-budget';
-import { openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 
 const server = setUpTestServer();
 
@@ -80,7 +80,7 @@ describe('a server that never answers', () => {
 
   it('does not delay a save', async () => {
     const proxy = await startFaultProxy(server);
-    const { budget } = await openOnPhone(proxy, await uploadBudget(server));
+    const { budget } = await openInClient(proxy, await uploadBudget(server));
     await new Promise((resolve) => proxy.injectFault(SYNC_PATH, resolve));
 
     insertPayee(budget);
@@ -93,7 +93,7 @@ describe('an encrypted budget', () => {
   async function openEncryptedBehindProxy() {
     const proxy = await startFaultProxy(server);
     const remoteBudget = await uploadBudget(server, { keyPassword: 'secret' });
-    return { ...(await openOnPhone(proxy, remoteBudget, { keyPassword: 'secret' })), proxy };
+    return { ...(await openInClient(proxy, remoteBudget, { keyPassword: 'secret' })), proxy };
   }
 
   it('confirms an upload whose first response was lost, without a duplicate', async () => {

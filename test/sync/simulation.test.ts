@@ -5,7 +5,7 @@ import { insertAccount, insertCategory, insertTransaction, insertTransfer, setBu
 import { insertConflictRows } from '../support/conflict-builders';
 import { openSyncClient } from '../support/open-sync-client';
 import { createRandomEditor } from '../support/random-conflict-edits';
-import { readFigures } from '../support/read-figures';
+import { readBudgetDumps } from '../support/read-budget-dumps';
 import { createDelayFault, createUploadFault, FAULTS, startFaultProxy, SYNC_PATH } from '../support/start-fault-proxy';
 import { getStoredRow, runCommand } from '../support/test-budget';
 import { openInOfficialEngine, setUpTestServer, uploadBudget } from '../support/test-server';
@@ -122,7 +122,7 @@ async function runSimulation(server, seed) {
     errorCodes,
     officialTables: await readTables(engine),
     clientTables: await Promise.all(clients.map((client) => readTables(client.budget.database))),
-    amounts: await readFigures(budget, engine),
+    amounts: await readBudgetDumps(budget, engine),
     missingIds: createdIds.filter((id) => getStoredRow(budget, 'transactions', id) === null),
     actualNotes: Object.fromEntries(notes.map(({ id, note }) => [id, note])),
     expectedNotes,

@@ -22,7 +22,7 @@ import { listOpenBudgetBackups } from '../support/backup-fixtures';
 import { insertPayee } from '../support/builders';
 import { injectStorageFault } from '../support/inject-storage-fault';
 import { createTestDirectory } from '../support/test-paths';
-import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../support/test-server';
+import { createTestRuntime, openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 
 const server = setUpTestServer();
 
@@ -60,7 +60,7 @@ async function createClient() {
   const rootDirectory = createTestDirectory();
   const services = { ...createNodeServices(rootDirectory), httpClient };
   const fault = injectStorageFault(services);
-  const { runtime, budget } = await openOnPhone(server, remoteBudget, fault.services);
+  const { runtime, budget } = await openInClient(server, remoteBudget, fault.services);
   const { session } = runtime.state.getState();
   const { directory } = session.localBudget;
   await session.syncScheduler.stop();

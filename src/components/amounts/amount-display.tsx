@@ -3,7 +3,7 @@ import type { LazyText } from '../../core/foundation/i18n/translator';
 import { getTypedText, hasOperator, type AmountInput } from '../../core/foundation/money/amount-input';
 import type { AmountEvaluation, ExpressionError } from '../../core/foundation/money/evaluate-amount-expression';
 import { formatMoney, HIDDEN_AMOUNT_TEXT, type MoneyFormat } from '../../core/foundation/money/format-money';
-import { getEntryFormat } from '../../core/foundation/money/get-entry-format';
+import { getInputMoneyFormat } from '../../core/foundation/money/get-input-money-format';
 import { NUMBER_FORMAT_SEPARATORS } from '../../core/foundation/money/number-format';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
@@ -55,7 +55,7 @@ export function AmountDisplay({
       </>
     );
   }
-  const inputFormat = getEntryFormat(moneyFormat, input, evaluation.value);
+  const inputFormat = getInputMoneyFormat(moneyFormat, input, evaluation.value);
   const isNeutral = input.expression === '' || inputFormat.isHidden;
   const isRounded = /\.\d{3}/.test(input.expression);
   return (

@@ -1,14 +1,14 @@
 import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View, type DimensionValue } from 'react-native';
 import { toast } from 'sonner-native';
-import { CENTS_FIRST_ENTRY } from '../../core/domain/transactions/transaction-settings';
+import { CENTS_FIRST_INPUT } from '../../core/domain/transactions/transaction-settings';
 import type { LazyText } from '../../core/foundation/i18n/translator';
 import { AMOUNT_SCALE } from '../../core/foundation/money/amount';
 import {
   isEnteringQuantity,
   type AmountInput,
   type AmountKey,
-  type EntryMode,
+  type AmountInputMode,
 } from '../../core/foundation/money/amount-input';
 import { getMinorUnit, isZeroDecimalCurrency } from '../../core/foundation/money/currencies';
 import { NUMBER_FORMAT_SEPARATORS } from '../../core/foundation/money/number-format';
@@ -43,7 +43,7 @@ const KEY_LABELS: Partial<Record<AmountKey, LazyText>> = {
 interface AmountKeypadProps {
   input: AmountInput;
   /** Receives the arguments for `applyAmountKey`. */
-  onKeyPress: (key: AmountKey, mode: EntryMode) => void;
+  onKeyPress: (key: AmountKey, mode: AmountInputMode) => void;
   /** Fills the last row beside the sign key, usually with Save. */
   children: ReactNode;
 }
@@ -80,9 +80,9 @@ export function AmountKeypad({ input, onKeyPress, children }: AmountKeypadProps)
   );
 }
 
-function useInputMode(): EntryMode {
+function useInputMode(): AmountInputMode {
   const { currencyCode, moneyFormat } = useDisplayPreferences();
-  const [prefersCentsFirst] = useSetting(CENTS_FIRST_ENTRY);
+  const [prefersCentsFirst] = useSetting(CENTS_FIRST_INPUT);
   return {
     isCentsFirst: prefersCentsFirst && !isZeroDecimalCurrency(currencyCode),
     minorUnit: getMinorUnit(currencyCode),
@@ -91,7 +91,7 @@ function useInputMode(): EntryMode {
 }
 
 /** Returns the key beside 0. A quantity, such as the one in × 1.5, has the decimal point in every `mode`. */
-function getScaleKey(input: AmountInput, mode: EntryMode): AmountKey {
+function getScaleKey(input: AmountInput, mode: AmountInputMode): AmountKey {
   if (isEnteringQuantity(input)) {
     return '.';
   }

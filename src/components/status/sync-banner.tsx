@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { findDuplicateTagName } from '../../core/domain/tags/list-tags';
 import { countUnsentChanges } from '../../core/storage/changes/outbox';
 import { useBudgetQuery, useSyncStateQuery } from '../../hooks/data/use-budget-query';
-import { useSyncProblem } from '../../hooks/domain/use-sync-problem';
+import { useSyncIssue } from '../../hooks/domain/use-sync-issue';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { ICONS } from '../../ui/elements/icons';
 import { Banner } from '../../ui/feedback/banner';
@@ -23,7 +23,7 @@ function SyncIssueBanner(): ReactElement | null {
   const t = useTranslator();
   const router = useRouter();
   const { syncScheduler } = useBudgetSession();
-  const issue = useSyncProblem();
+  const issue = useSyncIssue();
   const unsentCount = useSyncStateQuery(countUnsentChanges);
   const duplicateTagName = useBudgetQuery(findDuplicateTagName);
 

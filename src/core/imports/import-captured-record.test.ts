@@ -15,7 +15,7 @@ import {
 } from '../../../test/support/import-builders';
 import { createSetAction, insertRule } from '../../../test/support/rule-builders';
 import { createTestBudget, listMessages, mergeBudgets, runCommand } from '../../../test/support/test-budget';
-import { getLatestEntryId } from '../../../test/support/transaction-builders';
+import { getLatestHistoryEntryId } from '../../../test/support/transaction-builders';
 import { setPreference } from '../domain/preferences/preferences';
 import { undoHistoryEntry } from '../sync/undo/undo-history-entry';
 import { approvePendingImport } from './pending-import-commands';
@@ -177,7 +177,7 @@ describe('the undo of a tap', () => {
     const client = createClient();
     logTap(client);
 
-    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
+    await undoHistoryEntry(client.budget, getLatestHistoryEntryId(client.budget));
 
     expect(readPendingImports(client)).toEqual([]);
   });
@@ -193,7 +193,7 @@ describe('the undo of a tap', () => {
     await importPayment(client);
     logTap(client, { amountText: '$40.00' });
 
-    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
+    await undoHistoryEntry(client.budget, getLatestHistoryEntryId(client.budget));
 
     expect(readPendingImports(client)).toMatchObject([{ amount: -4000 }]);
   });

@@ -2,7 +2,7 @@ import { getToday, type CalendarDate } from '../foundation/dates/calendar-date';
 import type { Amount } from '../foundation/money/amount';
 import type { Budget } from '../storage/changes/budget';
 import { commitChange } from '../storage/changes/commit-change';
-import { findApprovalRejection, type ApprovalRejection } from './find-import-problem';
+import { findApprovalRejection, type ApprovalRejection } from './find-approval-rejection';
 import { createImportEntry, isImportableDate, type ImportChoices, type ImportRecord } from './import-entry';
 import { SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
 import { runImportPipeline } from './pipeline/import-pipeline';

@@ -8,7 +8,11 @@ import {
 } from '../../../test/support/import-builders';
 import { createSetAction, insertRule } from '../../../test/support/rule-builders';
 import { listMessages, runCommand } from '../../../test/support/test-budget';
-import { editTransaction, getLatestEntryId, removeTransaction } from '../../../test/support/transaction-builders';
+import {
+  editTransaction,
+  getLatestHistoryEntryId,
+  removeTransaction,
+} from '../../../test/support/transaction-builders';
 import { undoHistoryEntry } from '../sync/undo/undo-history-entry';
 import { findPayee } from '../domain/payees/payee-queries';
 import { getPreference, setPreference } from '../domain/preferences/preferences';
@@ -252,7 +256,7 @@ describe('a deleted import', () => {
   it('waits for approval when its automatic approval was undone', async () => {
     const client = await createClientWithPendingCharge();
     await importBankRecords(client, PENDING_CHARGE, { transactionId: 'T2', amount: '-5' });
-    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
+    await undoHistoryEntry(client.budget, getLatestHistoryEntryId(client.budget));
 
     await importBankRecords(client, PENDING_CHARGE, { transactionId: 'T2', amount: '-5' });
 

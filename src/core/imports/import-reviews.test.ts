@@ -7,7 +7,7 @@ import {
   runOnPendingImport,
 } from '../../../test/support/import-builders';
 import { createTestBudget, mergeBudgets, runCommand } from '../../../test/support/test-budget';
-import { editTransaction, getLatestEntryId } from '../../../test/support/transaction-builders';
+import { editTransaction, getLatestHistoryEntryId } from '../../../test/support/transaction-builders';
 import { undoHistoryEntry } from '../sync/undo/undo-history-entry';
 import { SHOULD_APPROVE_AUTOMATICALLY } from './import-preferences';
 import {
@@ -82,7 +82,7 @@ describe('a pending charge that settles under a new id after more than a week', 
     await importBankRecords(client, SETTLEMENT);
     runOnReview(client, mergePendingCharge);
 
-    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
+    await undoHistoryEntry(client.budget, getLatestHistoryEntryId(client.budget));
 
     expect(listReviews(client)).toMatchObject([{ transaction: { amount: -4000 }, settlement: { amount: -4800 } }]);
   });

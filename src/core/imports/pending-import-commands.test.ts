@@ -17,7 +17,7 @@ import { createSetAction, insertRule } from '../../../test/support/rule-builders
 import { createTestBudget, mergeBudgets, TEST_TODAY } from '../../../test/support/test-budget';
 import {
   editTransaction,
-  getLatestEntryId,
+  getLatestHistoryEntryId,
   insertPayeeRule,
   removeTransaction,
 } from '../../../test/support/transaction-builders';
@@ -111,7 +111,7 @@ describe('approving', () => {
   it('works again after an undo', async () => {
     const client = await createClientWithImport();
     runOnPendingImport(client, approvePendingImport);
-    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
+    await undoHistoryEntry(client.budget, getLatestHistoryEntryId(client.budget));
 
     runOnPendingImport(client, approvePendingImport);
 
@@ -176,7 +176,7 @@ describe('discarding', () => {
     const client = await createClientWithImport();
     runOnPendingImport(client, discardPendingImport);
 
-    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
+    await undoHistoryEntry(client.budget, getLatestHistoryEntryId(client.budget));
 
     expect(readPendingImports(client)).toHaveLength(1);
   });

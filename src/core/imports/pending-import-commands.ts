@@ -7,7 +7,7 @@ import { negateAmount } from '../foundation/money/amount';
 import { preventReimport } from '../domain/preferences/prevent-reimport';
 import { learnCategories } from '../domain/rules/learn-categories';
 import { toTransactionColumns } from '../domain/transactions/transaction-draft';
-import { findApprovalRejection } from './find-import-problem';
+import { findApprovalRejection } from './find-approval-rejection';
 import { findImportAmount, type ImportEntry, type PossibleMatch } from './import-entry';
 import { applyImportEdits, type ImportEdits } from './pending-import-queries';
 import { createImportContext, splitIntoChunks, startImportBatch, type ImportContext } from './pipeline/import-batch';

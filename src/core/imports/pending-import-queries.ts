@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../foundation/dates/calendar-date';
 import type { Amount } from '../foundation/money/amount';
 import type { Database } from '../storage/database/database';
-import { findApprovalRejection, type ApprovalRejection } from './find-import-problem';
+import { findApprovalRejection, type ApprovalRejection } from './find-approval-rejection';
 import {
   findImportAmount,
   findImportDirection,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget } from '../../../test/support/test-budget';
-import { renderWithServerVersion } from '../../../test/support/account-builders-render';
+import { renderWithServerVersion } from '../../../test/support/render-with-server-version';
 import { addBankGroup } from '../../../test/support/account-builders';
 import { listAccountGroups } from '../../core/domain/accounts/account-groups';
 

@@ -4,7 +4,7 @@ import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { pressButton, renderApp } from '../../../test/support/render-app';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
 import { addBankGroup } from '../../../test/support/account-builders';
-import { renderWithServerVersion } from '../../../test/support/account-builders-render';
+import { renderWithServerVersion } from '../../../test/support/render-with-server-version';
 
 let budget;
 

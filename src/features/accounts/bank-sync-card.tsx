@@ -5,7 +5,7 @@ import { describeError } from '../../core/foundation/errors/describe-error';
 import { describeLastSync, describeSyncResult } from '../../core/imports/sources/bank/describe-last-sync';
 import { useBankSyncStates } from '../../hooks/domain/use-bank-sync-states';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
-import { useImportSync } from '../../hooks/domain/use-import-sync';
+import { useImportRun } from '../../hooks/domain/use-import-run';
 import { useToday } from '../../hooks/runtime/use-today';
 import { Banner } from '../../ui/feedback/banner';
 import { Button } from '../../ui/controls/button';
@@ -21,7 +21,7 @@ export function BankSyncCard(): ReactElement | null {
   const router = useRouter();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
-  const { startSync, isPending } = useImportSync({
+  const { startImportRun, isPending } = useImportRun({
     onSuccess: (result) => showToast(describeSyncResult(t, result)),
     onError: (error) => showErrorToast(describeError(t, error)),
   });
@@ -43,7 +43,7 @@ export function BankSyncCard(): ReactElement | null {
             variant="secondary"
             label={t('Sync')}
             isLoading={isPending}
-            onPress={() => startSync({ includesBanks: true })}
+            onPress={() => startImportRun({ includesBanks: true })}
           />
         }
       />

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { insertAccount, insertCategory, insertTransaction, readAccount } from '../../../test/support/builders';
 import { fillField, pressButton } from '../../../test/support/render-app';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
-import { renderWithServerVersion } from '../../../test/support/account-builders-render';
+import { renderWithServerVersion } from '../../../test/support/render-with-server-version';
 import { updateAccount } from '../../core/domain/accounts/update-account';
 
 let budget;

@@ -8,6 +8,7 @@ import type { Change } from '../../core/storage/changes/change';
 import type { ChangeDescription } from '../../core/storage/changes/change-description';
 import { formatList } from '../../core/foundation/i18n/format-list';
 import { listReferringSchedules } from '../../core/domain/schedules/list-schedules';
+import { formatScheduleTitle } from '../../core/storage/changes/titles/rule-titles';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useForm } from '../../hooks/input/use-form';
@@ -71,7 +72,7 @@ function AccountEditor({ account }: { account: Account }): ReactElement {
   }
 
   function confirmStoppedSchedules(): Promise<boolean> {
-    const titles = schedules.map(({ title }) => title);
+    const titles = schedules.map(({ title }) => formatScheduleTitle(t, title));
     return confirmAction({
       title: isUnused ? t('Delete {{name}}?', { name }) : t('Close {{name}}?', { name }),
       message: t('{{count}} schedules will no longer be posted: {{titles}}.', {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressKeys } from '../../../test/support/render-app';
 import { createTestBudget } from '../../../test/support/test-budget';
-import { renderWithServerVersion } from '../../../test/support/account-builders-render';
+import { renderWithServerVersion } from '../../../test/support/render-with-server-version';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
 
 let budget;

@@ -3,6 +3,7 @@ import { AmountText } from '../../components/amounts/amount-text';
 import { formatShortDate } from '../../components/transactions/describe-due-date';
 import type { MissedDateAction } from '../../core/domain/accounts/update-account-status';
 import { listMissedPostings } from '../../core/domain/schedules/missed-postings';
+import { formatScheduleTitle } from '../../core/storage/changes/titles/rule-titles';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useToday } from '../../hooks/runtime/use-today';
@@ -52,7 +53,7 @@ export function ReopenAccountButton({ accountId, onReopen }: ReopenAccountButton
               {missedPostings.map(({ schedule, dateCount, firstDate }) => (
                 <ListRow
                   key={schedule.id}
-                  title={schedule.title}
+                  title={formatScheduleTitle(t, schedule.title)}
                   subtitle={t('{{count}} dates since {{date}}', {
                     count: dateCount,
                     date: formatShortDate(t, firstDate, today, dateFormat),

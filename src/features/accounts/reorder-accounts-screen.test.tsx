@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { insertAccount, readAccount } from '../../../test/support/builders';
 import { createTestBudget } from '../../../test/support/test-budget';
 import { addBankGroup } from '../../../test/support/account-builders';
-import { renderWithServerVersion } from '../../../test/support/account-builders-render';
+import { renderWithServerVersion } from '../../../test/support/render-with-server-version';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
 
 let budget;

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { BackupProblem } from '../../core/sync/backups/backup-settings';
+import type { BackupFailure } from '../../core/sync/backups/backup-settings';
 import type { Backup } from '../../core/sync/backups/internal-backups';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import type { DateFormat } from '../../core/foundation/dates/format-date';
@@ -16,12 +16,12 @@ import type { BackupActions } from './use-backup-actions';
 
 interface BackupStatusCardProps {
   latestBackup: Backup | undefined;
-  failure: BackupProblem | null;
+  failure: BackupFailure | null;
   actions: BackupActions;
 }
 
-export function summarizeFailure(t: Translator, failure: BackupProblem): StatusSummaryProps {
-  const summaries: Record<BackupProblem, StatusSummaryProps> = {
+export function summarizeFailure(t: Translator, failure: BackupFailure): StatusSummaryProps {
+  const summaries: Record<BackupFailure, StatusSummaryProps> = {
     backupFailed: {
       tone: 'negative',
       icon: ICONS.error,

@@ -19,7 +19,7 @@ import { openBackups } from '../../../test/support/open-backups';
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, launchApp, pressButton, selectMenuItem } from '../../../test/support/render-app';
 import { createTestDirectory } from '../../../test/support/test-paths';
-import { createSignedInRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../../../test/support/test-server';
+import { createSignedInRuntime, openInClient, setUpTestServer, uploadBudget } from '../../../test/support/test-server';
 
 const server = setUpTestServer();
 
@@ -137,7 +137,7 @@ describe('Backups of an encrypted budget', () => {
 
 describe('a budget whose file is unreadable', () => {
   async function launchAndCheckFile() {
-    const { runtime } = await openOnPhone(server, await uploadBudget(server, { name: 'Workshop' }));
+    const { runtime } = await openInClient(server, await uploadBudget(server, { name: 'Workshop' }));
     const { directory } = runtime.state.getState().session.localBudget;
     await backUpNow(runtime);
     await closeBudgetSession(runtime);
@@ -166,7 +166,7 @@ describe('a budget whose file is unreadable', () => {
 
 describe('Restore', () => {
   async function openInternalBackup(name) {
-    const { runtime } = await openOnPhone(server, await uploadBudget(server, { name }));
+    const { runtime } = await openInClient(server, await uploadBudget(server, { name }));
     await backUpNow(runtime);
     await launchApp(runtime, '/backups');
     await selectBackupAction('Restore as New Budget');

@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { LAST_BACKUP_RESULT, type BackupProblem, loadBackupPassword } from '../../core/sync/backups/backup-settings';
+import { LAST_BACKUP_RESULT, type BackupFailure, loadBackupPassword } from '../../core/sync/backups/backup-settings';
 import { listBackups, type Backup } from '../../core/sync/backups/internal-backups';
 import { recordError } from '../../core/runtime/logging/error-log';
-import { useBackupProblem } from '../../hooks/runtime/use-backup-problem';
+import { useBackupFailure } from '../../hooks/runtime/use-backup-failure';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { useServices } from '../../hooks/runtime/use-services';
@@ -11,7 +11,7 @@ import { useSetting } from '../../hooks/runtime/use-setting';
 export interface BackupStatus {
   /** Undefined until they have been listed. */
   backups: Backup[] | undefined;
-  failure: BackupProblem | null;
+  failure: BackupFailure | null;
   hasPassword: boolean;
 }
 
@@ -22,7 +22,7 @@ export function useBackupStatus(): BackupStatus {
   const runtime = useRuntime();
   const { fileSystem, secureStore } = useServices();
   const { directory } = useBudgetSession().localBudget;
-  const failure = useBackupProblem();
+  const failure = useBackupFailure();
   const [lastResult] = useSetting(LAST_BACKUP_RESULT);
   const backupsQuery = useQuery({
     queryKey: [...BACKUPS_QUERY_KEY, directory, lastResult?.finishedAt],

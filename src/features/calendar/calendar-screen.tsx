@@ -2,7 +2,7 @@ import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
-import { LabelledAmount } from '../../components/amounts/labelled-amount';
+import { LabelledAmount } from '../../components/amounts/labeled-amount';
 import { MonthHeader } from '../../components/pickers/month-header';
 import { SyncBanner } from '../../components/status/sync-banner';
 import { isDebtKind } from '../../core/domain/accounts/account-kind';

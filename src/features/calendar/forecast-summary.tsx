@@ -3,7 +3,7 @@ import { area, curveStepAfter } from 'd3-shape';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
-import { LabelledAmount } from '../../components/amounts/labelled-amount';
+import { LabelledAmount } from '../../components/amounts/labeled-amount';
 import { formatShortDate } from '../../components/transactions/describe-due-date';
 import { toDayNumber } from '../../core/foundation/dates/day-number';
 import type { AccountForecast, DailyBalance } from '../../core/planning/calendar/forecast-balances';

@@ -13,7 +13,7 @@ import { fillField, launchApp, pressButton } from '../../../test/support/render-
 import { startReverseProxy } from '../../../test/support/start-reverse-proxy';
 import {
   createTestRuntime,
-  openOnPhone,
+  openInClient,
   renewServerToken,
   setUpTestServer,
   uploadBudget,
@@ -52,7 +52,7 @@ function signInThroughProxy(runtime, proxy) {
 
 /** Returns a runtime that is not started, and whose last budget has one unsent change. */
 async function createRuntimeWithUnsentChange(serviceOverrides = {}) {
-  const { runtime, budget } = await openOnPhone(server, uploadedBudget);
+  const { runtime, budget } = await openInClient(server, uploadedBudget);
   insertPayee(budget);
   await closeBudgetSession(runtime);
   return createTestRuntime({ ...runtime.services, ...serviceOverrides });

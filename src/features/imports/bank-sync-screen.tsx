@@ -6,7 +6,7 @@ import { describeError } from '../../core/foundation/errors/describe-error';
 import { describeSyncResult } from '../../core/imports/sources/bank/describe-last-sync';
 import { WALLET_LINKS } from '../../core/imports/sources/wallet/wallet-links';
 import { useBankSyncStates } from '../../hooks/domain/use-bank-sync-states';
-import { useImportSync } from '../../hooks/domain/use-import-sync';
+import { useImportRun } from '../../hooks/domain/use-import-run';
 import { useServices } from '../../hooks/runtime/use-services';
 import { useBudgetSetting } from '../../hooks/runtime/use-setting';
 import { Button } from '../../ui/controls/button';
@@ -34,14 +34,14 @@ export function BankSyncScreen(): ReactElement {
   const { walletSource } = useServices();
   const accounts = useBankSyncStates();
   const [walletLinks] = useBudgetSetting(WALLET_LINKS);
-  const sync = useImportSync();
+  const sync = useImportRun();
   const hasLinks = accounts.length + walletLinks.length > 0;
-  const syncAccount = (accountId: string): void => sync.startSync({ includesBanks: true, accountId });
+  const syncAccount = (accountId: string): void => sync.startImportRun({ includesBanks: true, accountId });
 
   // Without a sync, the accounts would keep showing the failure that the new token has fixed.
   function resyncAccounts(): void {
     if (accounts.some(({ provider }) => provider === 'simpleFin')) {
-      sync.startSync({ includesBanks: true });
+      sync.startImportRun({ includesBanks: true });
     }
   }
 
@@ -60,7 +60,7 @@ export function BankSyncScreen(): ReactElement {
         {walletSource.isAvailable() ? (
           <WalletSection
             failedWalletAccountIds={sync.data?.failedWalletAccountIds}
-            onLinked={() => sync.startSync({ includesWallet: true })}
+            onLinked={() => sync.startImportRun({ includesWallet: true })}
           />
         ) : (
           <WalletAlternativeSection />
@@ -88,7 +88,7 @@ export function BankSyncScreen(): ReactElement {
           <Button
             label={t('Sync All')}
             isLoading={sync.isPending}
-            onPress={() => sync.startSync({ includesWallet: true, includesBanks: accounts.length > 0 })}
+            onPress={() => sync.startImportRun({ includesWallet: true, includesBanks: accounts.length > 0 })}
           />
         </BottomPanel>
       )}

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { pressButton, renderApp } from '../../../test/support/render-app';
 import { insertCreditCard, insertSchedule } from '../../../test/support/schedule-builders';
-import { createDiningBudget } from '../../../test/support/start-test-phone';
+import { createDiningBudget } from '../../../test/support/start-test-client';
 import { MUTED_ACTIVITY_KINDS } from '../../core/integrations/notifications/activity-notice';
 import { REMINDER_DAYS } from '../../core/integrations/notifications/reminder-settings';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeInvocationQueue } from '../../../dev/fakes/fake-invocation-queue';
 import { fillField, pressButton, renderApp } from '../../../test/support/render-app';
-import { createDiningBudget } from '../../../test/support/start-test-phone';
+import { createDiningBudget } from '../../../test/support/start-test-client';
 
 let budget;
 

@@ -1,6 +1,6 @@
 import { insertCategory } from '../../../test/support/builders';
 import { pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';
-import { createDiningBudget } from '../../../test/support/start-test-phone';
+import { createDiningBudget } from '../../../test/support/start-test-client';
 import { t } from '../../../test/support/test-translator';
 import { buildWidgetContents } from '../../core/integrations/widgets/build-widget-contents';
 import { WIDGET_CATEGORY_IDS } from '../../core/integrations/widgets/widget-items';

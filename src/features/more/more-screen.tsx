@@ -8,8 +8,8 @@ import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 import { REPLAY_REPORT } from '../../core/sync/recovery/replay-report';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
-import { useSyncProblem } from '../../hooks/domain/use-sync-problem';
-import { useBackupProblem } from '../../hooks/runtime/use-backup-problem';
+import { useSyncIssue } from '../../hooks/domain/use-sync-issue';
+import { useBackupFailure } from '../../hooks/runtime/use-backup-failure';
 import { useBudgetSetting, useSetting } from '../../hooks/runtime/use-setting';
 import { ICONS } from '../../ui/elements/icons';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
@@ -33,8 +33,8 @@ export function MoreScreen(): ReactElement {
   const { budgetName } = useBudgetQuery(getSyncState);
   const pendingImportCount = useBudgetQuery(countPendingImports);
   const { currencyCode } = useDisplayPreferences();
-  const syncIssue = useSyncProblem();
-  const backupFailure = useBackupProblem();
+  const syncIssue = useSyncIssue();
+  const backupFailure = useBackupFailure();
   const [replayReport] = useBudgetSetting(REPLAY_REPORT);
   const rejectedCount = replayReport?.refusedChanges.length ?? 0;
   const reviewText =

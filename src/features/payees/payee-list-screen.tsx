@@ -11,6 +11,7 @@ import { describeErrorCode } from '../../core/foundation/errors/describe-error';
 import { formatList } from '../../core/foundation/i18n/format-list';
 import { foldText } from '../../core/foundation/text/fold-text';
 import type { ChangeDescription } from '../../core/storage/changes/change-description';
+import { formatScheduleTitle } from '../../core/storage/changes/titles/rule-titles';
 import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useBudgetScan } from '../../hooks/data/use-budget-scan';
@@ -53,7 +54,7 @@ export function PayeeListScreen(): ReactElement {
     const name = count === 1 ? removedPayees[0]?.name : undefined;
     const description: ChangeDescription =
       name === undefined ? { type: 'deletePayees', count } : { type: 'deletePayee', name };
-    const scheduleTitles = listReferringSchedules(database, payeeIds).map(({ title }) => title);
+    const scheduleTitles = listReferringSchedules(database, payeeIds).map(({ title }) => formatScheduleTitle(t, title));
     const isConfirmed =
       scheduleTitles.length === 0 ||
       (await confirmAction({

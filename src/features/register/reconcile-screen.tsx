@@ -20,7 +20,7 @@ import {
   hasUserInput,
   type AmountInput,
   type AmountKey,
-  type EntryMode,
+  type AmountInputMode,
 } from '../../core/foundation/money/amount-input';
 import { describeChange, type ChangeDescription } from '../../core/storage/changes/change-description';
 import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
@@ -171,7 +171,7 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
 export function applyStatementKey(
   input: AmountInput,
   key: AmountKey,
-  mode: EntryMode,
+  mode: AmountInputMode,
   { kind, balance, clearedBalance }: Account,
 ): AmountInput {
   const isDebt = clearedBalance === 0 ? balance < 0 || isDebtKind(kind) : clearedBalance < 0;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AmountDisplay } from '../../components/amounts/amount-display';
 import { AmountText } from '../../components/amounts/amount-text';
-import { LabelledAmount } from '../../components/amounts/labelled-amount';
+import { LabelledAmount } from '../../components/amounts/labeled-amount';
 import { AMOUNT_SCALE, type Amount } from '../../core/foundation/money/amount';
 import { evaluateAmountInput, type AmountInput } from '../../core/foundation/money/amount-input';
 import { DisplayPreferencesContext, useDisplayPreferences } from '../../hooks/data/use-display-preferences';

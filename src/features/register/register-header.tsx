@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AccountProjectionRow } from '../../components/accounts/account-projection-row';
 import { AmountText } from '../../components/amounts/amount-text';
-import { LabelledAmount } from '../../components/amounts/labelled-amount';
+import { LabelledAmount } from '../../components/amounts/labeled-amount';
 import { formatShortDate } from '../../components/transactions/describe-due-date';
 import { calculateAccountsTotal, listAccounts, type Account } from '../../core/domain/accounts/list-accounts';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';

@@ -6,7 +6,7 @@ import {
   isRegisterFiltered,
   listRegisterTransactions,
   MAX_SEARCH_LENGTH,
-  type RegisterEntry,
+  type RegisterItem,
   type RegisterFilter,
   type StatusFilter,
 } from '../../core/domain/transactions/list-register-transactions';
@@ -26,7 +26,7 @@ const FIRST_PAGE_ROW_COUNT = 100;
 const NEXT_PAGE_ROW_COUNT = 1000;
 
 interface RegisterResult {
-  items: RegisterEntry[];
+  items: RegisterItem[];
   /** The filter that produced `items`. It lags behind the requested one during a scan. */
   filter: RegisterFilter;
 }

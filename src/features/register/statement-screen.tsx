@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LabelledAmount } from '../../components/amounts/labelled-amount';
+import { LabelledAmount } from '../../components/amounts/labeled-amount';
 import { formatDate } from '../../core/foundation/dates/format-date';
 import { findStatementActivity } from '../../core/planning/credit-cards/find-statement-activity';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';

@@ -2,7 +2,7 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
-import type { RegisterEntry } from '../../core/domain/transactions/list-register-transactions';
+import type { RegisterItem } from '../../core/domain/transactions/list-register-transactions';
 import { fromStoredDate, type CalendarDate } from '../../core/foundation/dates/calendar-date';
 import { formatRelativeDate } from '../../core/foundation/dates/format-date';
 import { describeError } from '../../core/foundation/errors/describe-error';
@@ -18,9 +18,9 @@ import { VirtualList } from '../../ui/lists/virtual-list';
 import { useTranslator } from '../../ui/use-translator';
 import { RegisterRow } from './register-row';
 
-interface TransactionListProps extends Pick<FlashListProps<RegisterEntry>, 'onEndReached' | 'onScrollBeginDrag'> {
+interface TransactionListProps extends Pick<FlashListProps<RegisterItem>, 'onEndReached' | 'onScrollBeginDrag'> {
   /** Undefined until the first scan ends. */
-  items: RegisterEntry[] | undefined;
+  items: RegisterItem[] | undefined;
   error: Error | null;
   /** Identifies the filter that produced `items`. The list scrolls to the top when it changes. */
   filterKey?: string;
@@ -55,7 +55,7 @@ export function TransactionList({
   const today = useToday();
   const names = useBudgetQuery(getDisplayNames);
   const refreshProps = useSyncRefresh();
-  const listRef = useRef<FlashListRef<RegisterEntry>>(null);
+  const listRef = useRef<FlashListRef<RegisterItem>>(null);
   const [maxItemCount, setMaxItemCount] = useState(LAYOUT_BATCH_SIZE);
   // FlashList reports its end again for each new array, so a short list keeps its identity.
   const listedItems = items && items.length > maxItemCount ? items.slice(0, maxItemCount) : items;

@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { insertPayee, insertTransaction } from '../../../test/support/builders';
 import { pressButton, renderApp } from '../../../test/support/render-app';
-import { createHousehold } from '../../../test/support/transaction-builders';
+import { createBudgetFixture } from '../../../test/support/transaction-builders';
 
 describe('the review of uncategorized transactions', () => {
   async function renderReview() {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     insertTransaction(budget, { payeeId: insertPayee(budget, { name: 'Fuel Stop' }), date: '2027-01-02' });
     insertTransaction(budget, { payeeId: insertPayee(budget, { name: 'Pine Florist' }), date: '2027-01-01' });
     await renderApp(budget, '/review-uncategorized');

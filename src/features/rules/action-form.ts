@@ -1,7 +1,7 @@
 import type { PickerOption } from '../../components/pickers/option-picker';
 import { isFormulaAction } from '../../core/domain/rules/compile-action';
 import { getSplitIndex, isFiniteNumber, type RuleAction } from '../../core/domain/rules/rule';
-import { findActionWarning } from '../../core/domain/rules/rule-problems';
+import { findActionWarning } from '../../core/domain/rules/rule-warnings';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import type { Translator, LazyText } from '../../core/foundation/i18n/translator';
 import { isSupportedByServer } from './is-supported-by-server';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { MAX_SPLIT_LINE_COUNT } from '../../core/domain/rules/compile-action';
 import { addAction, addSplitLine, listSplitIndexes, removeSplitLine } from '../../core/domain/rules/edit-actions';
 import { getSplitIndex, type RuleAction } from '../../core/domain/rules/rule';
-import { findActionWarning } from '../../core/domain/rules/rule-problems';
+import { findActionWarning } from '../../core/domain/rules/rule-warnings';
 import type { IconSource } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';

@@ -15,7 +15,7 @@ import {
   type RuleField,
   isTextOperator,
 } from '../../core/domain/rules/rule-fields';
-import { findConditionWarning } from '../../core/domain/rules/rule-problems';
+import { findConditionWarning } from '../../core/domain/rules/rule-warnings';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import type { Translator } from '../../core/foundation/i18n/translator';
 import { negateAmount, type Amount } from '../../core/foundation/money/amount';

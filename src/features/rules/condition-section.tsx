@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { PickerOption } from '../../components/pickers/option-picker';
 import type { RuleConditions } from '../../core/domain/rules/compile-rule';
-import { findConditionWarning } from '../../core/domain/rules/rule-problems';
+import { findConditionWarning } from '../../core/domain/rules/rule-warnings';
 import type { Translator } from '../../core/foundation/i18n/translator';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { Section } from '../../ui/lists/section';

@@ -9,23 +9,24 @@ import * as fc from 'fast-check';
 const FORMAT = { names: new Map(), formatAmount: String, dateFormat: 'MM/dd/yyyy' };
 
 describe('describeCondition', () => {
-it.each([
-[{ field: 'amount', op: 'isbetween', value: { num1: 1, num2: 2 } }, 'amount is between 1 and 2'],
-[{ field: 'date', op: 'gt', value: '2027-01-02' }, 'date is after 01/02/2027'],
-[{ field: 'account', op: 'onBudget' }, 'account is on budget'],
-[{ field: 'imported_payee', op: 'oneOf', value: ['a', 'b', 'c'] }, 'imported payee is one of “a”, “b” or “c”'],
-[{ field: 'notes', op: 'contains', value: '{{text}} $& $t(a)' }, 'notes contains “{{text}} $& $t(a)”'],
-])('describes %j as %s', (condition, expectedText) => {
-expect(getSentenceText(describeCondition(t, condition, FORMAT))).toBe(expectedText);
-});
+  it.each([
+    [{ field: 'amount', op: 'isbetween', value: { num1: 1, num2: 2 } }, 'amount is between 1 and 2'],
+    [{ field: 'date', op: 'gt', value: '2027-01-02' }, 'date is after 01/02/2027'],
+    [{ field: 'account', op: 'onBudget' }, 'account is on budget'],
+    [{ field: 'imported_payee', op: 'oneOf', value: ['a', 'b', 'c'] }, 'imported payee is one of “a”, “b” or “c”'],
+    [{ field: 'notes', op: 'contains', value: '{{text}} $& $t(a)' }, 'notes contains “{{text}} $& $t(a)”'],
+  ])('describes %j as %s', (condition, expectedText) => {
+    expect(getSentenceText(describeCondition(t, condition, FORMAT))).toBe(expectedText);
+  });
 
-it('emphasizes the value where the translation puts it', () => {
-const translateReversed = (_key, placeholders) => (placeholders ? `${placeholders.value} = ${placeholders.field}` : 'Betrag');
+  it('emphasizes the value where the translation puts it', () => {
+    const translateReversed = (_key, placeholders) =>
+      placeholders ? `${placeholders.value} = ${placeholders.field}` : 'Betrag';
 
-const sentence = describeCondition(translateReversed, { field: 'amount', op: 'is', value: 5 }, FORMAT);
+    const sentence = describeCondition(translateReversed, { field: 'amount', op: 'is', value: 5 }, FORMAT);
 
-expect(sentence).toEqual([{ text: '5' }, ' = Betrag']);
-});
+    expect(sentence).toEqual([{ text: '5' }, ' = Betrag']);
+  });
 });
 
 describe('describeAction', () => {

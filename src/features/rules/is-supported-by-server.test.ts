@@ -7,9 +7,13 @@ describe('isSupportedByServer', () => {
     [{ field: 'category_group', op: 'is' }, '26.8.1', '26.9.0'],
     [{ field: 'date', op: 'isbetween' }, '26.12.0', '27.1.0'],
   ])('for %j', (part, olderVersion, firstVersion) => {
-    it(`returns false on ${olderVersion}`, () => { expect(isSupportedByServer(part, olderVersion)).toBe(false); });
+    it(`returns false on ${olderVersion}`, () => {
+      expect(isSupportedByServer(part, olderVersion)).toBe(false);
+    });
 
-it(`returns true on ${firstVersion}`, () => { expect(isSupportedByServer(part, firstVersion)).toBe(true); });
+    it(`returns true on ${firstVersion}`, () => {
+      expect(isSupportedByServer(part, firstVersion)).toBe(true);
+    });
   });
 
   it('accepts an amount range on a server of unknown version', () => {

@@ -2,7 +2,13 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { insertCategory, insertPayee, insertTransaction, setPreferences } from '../../../test/support/builders';
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp } from '../../../test/support/render-app';
-import { ANY_TRANSACTION, createSetAction, insertRule, insertScheduleRows, runRules } from '../../../test/support/rule-builders';
+import {
+  ANY_TRANSACTION,
+  createSetAction,
+  insertRule,
+  insertScheduleRows,
+  runRules,
+} from '../../../test/support/rule-builders';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
 import { t } from '../../../test/support/test-translator';
 import { findRule, listRules } from '../../core/domain/rules/rule-queries';

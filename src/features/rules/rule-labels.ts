@@ -1,5 +1,5 @@
 import type { ConditionOperator, RuleField } from '../../core/domain/rules/rule-fields';
-import type { RuleWarning } from '../../core/domain/rules/rule-problems';
+import type { RuleWarning } from '../../core/domain/rules/rule-warnings';
 import type { Translator, LazyText } from '../../core/foundation/i18n/translator';
 
 /** The name of each field as the title of a row. */

@@ -41,4 +41,3 @@ describe('RuleListScreen', () => {
     expect(await screen.findByText(/it has no conditions/)).toBeVisible();
   });
 });
-

@@ -1,5 +1,5 @@
 import type { Rule } from '../../core/domain/rules/rule';
-import { findRuleProblem } from '../../core/domain/rules/rule-problems';
+import { findRuleWarning } from '../../core/domain/rules/rule-warnings';
 import { listRules } from '../../core/domain/rules/rule-queries';
 import { yieldToEventLoop } from '../../core/foundation/async/yield-to-event-loop';
 import type { Database } from '../../core/storage/database/database';
@@ -33,5 +33,5 @@ function findWarning(rule: Rule): RuleListWarning | null {
   if (rule.conditions.length === 0) {
     return 'noConditions';
   }
-  return findRuleProblem(rule);
+  return findRuleWarning(rule);
 }

@@ -50,5 +50,4 @@ describe('CalendarScreen', () => {
 
     expect(warning).not.toBeOnTheScreen();
   });
-
 });

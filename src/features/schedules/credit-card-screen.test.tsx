@@ -78,4 +78,3 @@ describe('CreditCardScreen', () => {
     expect(openSettings).toHaveBeenCalled();
   });
 });
-

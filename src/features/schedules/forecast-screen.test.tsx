@@ -13,7 +13,7 @@ beforeEach(() => {
 const insertRent = (fields) => insertSchedule(budget, { name: 'Rent', amount: -5000, ...fields });
 
 describe('ForecastScreen', () => {
-it("lists the steps of an account's forecast", async () => {
+  it("lists the steps of an account's forecast", async () => {
     insertRent({ date: '2027-03-01' });
     await renderApp(budget, `/forecast?accountId=${checkingId}`);
 
@@ -22,4 +22,3 @@ it("lists the steps of an account's forecast", async () => {
     expect(await screen.findByLabelText('Rent, Mar 1, −50.00, balance −50.00')).toBeOnTheScreen();
   });
 });
-

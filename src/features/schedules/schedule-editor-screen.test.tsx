@@ -96,7 +96,7 @@ describe('ScheduleEditorScreen', () => {
     const transactionId = insertTransaction(budget, {
       amount: -1799,
       date: '2027-01-05',
-payeeId: insertPayee(budget, { name: 'Corner Market' }),
+      payeeId: insertPayee(budget, { name: 'Corner Market' }),
     });
     await renderApp(budget, `/edit-transaction?transactionId=${transactionId}`);
 
@@ -105,4 +105,3 @@ payeeId: insertPayee(budget, { name: 'Corner Market' }),
     expect(await saveSchedule()).toMatchObject({ title: 'Corner Market', amount: -1799, nextDate: '2027-02-05' });
   });
 });
-

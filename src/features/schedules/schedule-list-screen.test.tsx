@@ -36,4 +36,3 @@ describe('ScheduleListScreen', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 });
-

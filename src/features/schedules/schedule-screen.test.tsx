@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { getTransferPayeeId, insertAccount, insertPayee } from '../../../test/support/builders';
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';
-import { insertCreditCard, insertSchedule, listPostedDates, readSchedule } from '../../../test/support/schedule-builders';
+import {
+  insertCreditCard,
+  insertSchedule,
+  listPostedDates,
+  readSchedule,
+} from '../../../test/support/schedule-builders';
 import { createTestBudget, runCommand, TEST_TODAY } from '../../../test/support/test-budget';
 import { t } from '../../../test/support/test-translator';
 import { completeSchedule } from '../../core/domain/schedules/save-schedule';
@@ -127,4 +132,3 @@ describe("a reminder's path", () => {
     expect(screen.getByRole('button', { name: expectedButton })).toBeOnTheScreen();
   });
 });
-

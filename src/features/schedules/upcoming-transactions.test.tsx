@@ -22,4 +22,3 @@ describe('a register', () => {
     expect(screen.queryByText('Rent')).not.toBeOnTheScreen();
   });
 });
-

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useRouter } from 'expo-router';
 import { useStore } from 'zustand';
-import { useSyncProblem } from '../../hooks/domain/use-sync-problem';
+import { useSyncIssue } from '../../hooks/domain/use-sync-issue';
 import { ICONS } from '../../ui/elements/icons';
 import { StatusSummary, type StatusSummaryProps } from '../../ui/elements/status-summary';
 import { PasswordForm } from '../../components/forms/password-form';
@@ -12,7 +12,7 @@ import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { Button } from '../../ui/controls/button';
 import { useTranslator } from '../../ui/use-translator';
-import type { SyncRecoveryAction } from '../../core/sync/exchange/get-sync-problem';
+import type { SyncRecoveryAction } from '../../core/sync/exchange/get-sync-issue';
 import { RecoveryControls } from './recovery-controls';
 import { useBudgetRecovery } from './use-budget-recovery';
 
@@ -27,7 +27,7 @@ const APPEARANCES = {
 /** Shows the state of sync, with the cause and the recovery action of any issue. */
 export function StatusCard({ unsentCount }: { unsentCount: number }): ReactElement {
   const t = useTranslator();
-  const issue = useSyncProblem();
+  const issue = useSyncIssue();
   const status = issue?.severity ?? (unsentCount === 0 ? 'synced' : 'unsent');
   const titles = {
     synced: t('Up to date'),

@@ -14,14 +14,14 @@ import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp } from '../../../test/support/render-app';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
 import {
-  createHousehold,
+  createBudgetFixture,
   editTransaction,
   insertPayeeRule,
   readTransactions,
   writeRow,
 } from '../../../test/support/transaction-builders';
 import { listPayeeLocations, recordPayeeLocation } from '../../core/domain/payees/payee-locations';
-import { CATEGORY_FROM_PAYEE_HISTORY, CENTS_FIRST_ENTRY } from '../../core/domain/transactions/transaction-settings';
+import { CATEGORY_FROM_PAYEE_HISTORY, CENTS_FIRST_INPUT } from '../../core/domain/transactions/transaction-settings';
 import { COLORS } from '../../ui/theme/theme';
 
 function createLocationProvider(permissionStatus) {
@@ -38,7 +38,7 @@ async function saveAndRead(budget) {
 
 describe('the amount', () => {
   it('shows a division by zero in red', async () => {
-    await renderNew(createHousehold().budget);
+    await renderNew(createBudgetFixture().budget);
 
     await pressKeys('5÷0');
 
@@ -49,10 +49,10 @@ describe('the amount', () => {
     ['USD', -150],
     ['JPY', -15000],
   ])('with cents-first input in %s, saves the keys 150 as %i', async (defaultCurrencyCode, amount) => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     setPreferences(budget, { defaultCurrencyCode });
     const { runtime } = await renderNew(budget);
-    await act(() => runtime.settings.setValue(CENTS_FIRST_ENTRY, true));
+    await act(() => runtime.settings.setValue(CENTS_FIRST_INPUT, true));
 
     await pressKeys('150');
 
@@ -60,7 +60,7 @@ describe('the amount', () => {
   });
 
   it('takes both digits of a double tap', async () => {
-    await renderNew(createHousehold().budget);
+    await renderNew(createBudgetFixture().budget);
 
     await pressButtonTwice('1');
 
@@ -68,7 +68,7 @@ describe('the amount', () => {
   });
 
   it('is rounded to a whole unit in a currency without decimals', async () => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     setPreferences(budget, { defaultCurrencyCode: 'VND' });
     await renderNew(budget);
 
@@ -78,7 +78,7 @@ describe('the amount', () => {
   });
 
   it('is pasted as a whole', async () => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     const { services } = await renderNew(budget);
     services.clipboard.readText.mockResolvedValue('318,402.66');
 
@@ -88,7 +88,7 @@ describe('the amount', () => {
   });
 
   it('rejects a pasted amount in another currency', async () => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     setPreferences(budget, { defaultCurrencyCode: 'USD' });
     const { services } = await renderNew(budget);
     services.clipboard.readText.mockResolvedValue('JP¥3,400');
@@ -101,7 +101,7 @@ describe('the amount', () => {
 
 describe('a new transaction', () => {
   it('takes no category from payee history when that is turned off', async () => {
-    const { runtime } = await renderNew(createHousehold().budget);
+    const { runtime } = await renderNew(createBudgetFixture().budget);
     await act(() => runtime.settings.setValue(CATEGORY_FROM_PAYEE_HISTORY, false));
 
     await pressButton('Corner Market');
@@ -110,7 +110,7 @@ describe('a new transaction', () => {
   });
 
   it('prefers a rule to payee history', async () => {
-    const { budget, payeeId } = createHousehold();
+    const { budget, payeeId } = createBudgetFixture();
     insertPayeeRule(budget, payeeId, {
       op: 'set',
       field: 'category',
@@ -124,7 +124,7 @@ describe('a new transaction', () => {
   });
 
   it('saves the text that a rule appends to notes that were typed after the payee', async () => {
-    const { budget, payeeId } = createHousehold();
+    const { budget, payeeId } = createBudgetFixture();
     insertPayeeRule(budget, payeeId, { op: 'append-notes', field: 'notes', value: ' #work' });
     await renderApp(budget, '/add-transaction?amount=5&payee=Corner%20Market');
 
@@ -134,7 +134,7 @@ describe('a new transaction', () => {
   });
 
   it('keeps the keypad closed after a picker', async () => {
-    await renderNew(createHousehold().budget);
+    await renderNew(createBudgetFixture().budget);
 
     await pressButton(/^Category/);
     await pressButton(/^Groceries/);
@@ -143,7 +143,7 @@ describe('a new transaction', () => {
   });
 
   it('starts in the account of the previous one', async () => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     await renderApp(budget, `/add-transaction?amount=5&accountId=${insertAccount(budget, { name: 'Cash' })}`);
     await pressButton('Save');
 
@@ -156,7 +156,7 @@ describe('a new transaction', () => {
     ['2027-01-16', ''],
     ['2027-01-15', '1'],
   ])('is dated %s when the keys before midnight were "%s"', async (expectedDate, earlierKeys) => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     await renderNew(budget);
     await pressKeys(earlierKeys);
     budget.clock.setToday('2027-01-16');
@@ -178,7 +178,7 @@ describe('a new transaction', () => {
   });
 
   it('is filled in by a link', async () => {
-    const { budget, payeeId } = createHousehold();
+    const { budget, payeeId } = createBudgetFixture();
 
     await renderApp(budget, '/add-transaction?amount=%2B12.50&payee=corner%20market&date=2027-01-03&notes=Refund');
 
@@ -186,13 +186,13 @@ describe('a new transaction', () => {
   });
 
   it('names the link parameters that it could not use', async () => {
-    await renderApp(createHousehold().budget, '/add-transaction?amount=lots&date=soon');
+    await renderApp(createBudgetFixture().budget, '/add-transaction?amount=lots&date=soon');
 
     expect(screen.getByText('Couldn’t use these from the link: amount, date.')).toBeOnTheScreen();
   });
 
   it('cannot be saved after a sync deleted its category', async () => {
-    const { budget, categoryId } = createHousehold();
+    const { budget, categoryId } = createBudgetFixture();
     await renderApp(budget, `/add-transaction?amount=5&categoryId=${categoryId}`);
 
     await act(() => writeRow(budget, 'categories', categoryId, { tombstone: 1 }));
@@ -205,7 +205,7 @@ describe('a new transaction', () => {
     [true, '/budget'],
     [false, '/add-transaction'],
   ])('on Cancel with input, when discarding is confirmed = %s, shows %s', async (isConfirmed, expectedPathname) => {
-    const { services, getPathname } = await renderNew(createHousehold().budget);
+    const { services, getPathname } = await renderNew(createBudgetFixture().budget);
     services.controls.confirmAction.mockResolvedValue(isConfirmed);
     await pressKeys('5');
 
@@ -256,7 +256,7 @@ describe('the notes field', () => {
 
 describe('the payee location', () => {
   it('is recorded after the user allows location access', async () => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     await renderApp(budget, '/add-transaction?amount=5', { locationProvider: createLocationProvider('undetermined') });
     await pressButton('Suggest nearby payees');
     await pressButton('Corner Market');
@@ -268,7 +268,7 @@ describe('the payee location', () => {
   });
 
   it('suggests a nearby payee that has no transactions', async () => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     const payeeId = insertPayee(budget, { name: 'Harbour Deli' });
     runCommand(budget, (change) => recordPayeeLocation(change, payeeId, { latitude: 45, longitude: 7 }));
 
@@ -278,7 +278,7 @@ describe('the payee location', () => {
   });
 
   it('is not recorded for a purchase of an earlier day', async () => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     await renderApp(budget, '/add-transaction?amount=5', { locationProvider: createLocationProvider('granted') });
     await pressButton('Corner Market');
     await screen.findByLabelText('Remember This Location');
@@ -296,7 +296,7 @@ describe('a transfer', () => {
     [false, 0],
     [true, 1],
   ])('to an account with isOffBudget = %s has %i category rows', async (isOffBudget, expectedCount) => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     const payeeId = getTransferPayeeId(budget, insertAccount(budget, { name: 'Savings', isOffBudget }));
 
     await renderApp(budget, `/add-transaction?payeeId=${payeeId}`);
@@ -305,7 +305,7 @@ describe('a transfer', () => {
   });
 
   it.each([false, true])('to an account with isOffBudget = %s cannot be split', async (isOffBudget) => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     const payeeId = getTransferPayeeId(budget, insertAccount(budget, { name: 'Savings', isOffBudget }));
 
     await renderApp(budget, `/add-transaction?payeeId=${payeeId}`);
@@ -322,7 +322,7 @@ describe('the Undo toast', () => {
     [true, 1],
   ])('after 7 seconds, with screen reader = %s, has %i Undo buttons', async (hasScreenReader, expectedCount) => {
     AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(hasScreenReader);
-    await renderApp(createHousehold().budget, '/add-transaction?amount=5');
+    await renderApp(createBudgetFixture().budget, '/add-transaction?amount=5');
     await pressButton('Save');
 
     await act(() => jest.advanceTimersByTime(7000));
@@ -331,7 +331,7 @@ describe('the Undo toast', () => {
   });
 
   it('gives the reason for a rejection', async () => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     await renderApp(budget, '/add-transaction?amount=5');
     const { id } = await saveAndRead(budget);
     await act(() => editTransaction(budget, id, { amount: -600 }));
@@ -342,7 +342,7 @@ describe('the Undo toast', () => {
   });
 
   it('reports a storage failure', async () => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     await renderApp(budget, '/add-transaction?amount=5');
     await pressButton('Save');
     budget.database.runScript('PRAGMA query_only = ON');

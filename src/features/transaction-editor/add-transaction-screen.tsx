@@ -26,7 +26,7 @@ import { Section } from '../../ui/lists/section';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { useTranslator } from '../../ui/use-translator';
 import { applyRulesToForm } from './apply-rules-to-form';
-import { useImpactToast } from './impact-popup';
+import { useImpactToast } from './impact-toast';
 import { parseTransactionLink, type LinkParameters } from './parse-transaction-link';
 import { PayeeSuggestions } from './payee-suggestions';
 import { TransactionEditor } from './transaction-editor';

@@ -7,7 +7,7 @@ import {
   evaluateAmountInput,
   type AmountInput,
   type AmountKey,
-  type EntryMode,
+  type AmountInputMode,
 } from '../../core/foundation/money/amount-input';
 import type { AmountEvaluation } from '../../core/foundation/money/evaluate-amount-expression';
 
@@ -55,7 +55,7 @@ export function reverseAmountField(field: AmountField): AmountField {
 }
 
 /** Applies `key` to `field`. A leading + or − sets the direction and does not become part of the expression. */
-export function applyFieldKey(field: AmountField, key: AmountKey, mode: EntryMode): AmountField {
+export function applyFieldKey(field: AmountField, key: AmountKey, mode: AmountInputMode): AmountField {
   if (key === 'sign') {
     return reverseAmountField(field);
   }

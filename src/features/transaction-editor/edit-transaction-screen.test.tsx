@@ -3,7 +3,7 @@ import { insertAccount, insertCategory, insertTransfer } from '../../../test/sup
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget } from '../../../test/support/test-budget';
 import {
-  createHousehold,
+  createBudgetFixture,
   editTransaction,
   insertSplit,
   readTransactions,
@@ -23,7 +23,7 @@ async function saveAndRead(budget) {
 
 describe('an edit', () => {
   it('shows the name under which the bank reported the payment', async () => {
-    const { budget, transactionId } = createHousehold();
+    const { budget, transactionId } = createBudgetFixture();
     editTransaction(budget, transactionId, { importedPayee: 'SQ *PAPER TRAIL' });
 
     await renderEdit(budget, transactionId);
@@ -32,7 +32,7 @@ describe('an edit', () => {
   });
 
   it('keeps a change that a sync made while the form was open', async () => {
-    const { budget, transactionId } = createHousehold();
+    const { budget, transactionId } = createBudgetFixture();
     await renderEdit(budget, transactionId);
     await fireEvent(screen.getByLabelText('Cleared'), 'valueChange', true);
 
@@ -42,7 +42,7 @@ describe('an edit', () => {
   });
 
   it('cannot be saved after a sync deleted the transaction', async () => {
-    const { budget, transactionId } = createHousehold();
+    const { budget, transactionId } = createBudgetFixture();
     await renderEdit(budget, transactionId);
 
     await act(() => removeTransaction(budget, transactionId));
@@ -79,7 +79,7 @@ describe('an edit', () => {
   );
 
   it('opens the rule editor from Create Rule', async () => {
-    const { budget, transactionId } = createHousehold();
+    const { budget, transactionId } = createBudgetFixture();
     const { getPathname } = await renderEdit(budget, transactionId);
 
     await selectMenuItem('Transaction actions', 'Create Rule');
@@ -96,7 +96,7 @@ describe('an edit', () => {
 
 describe('a split', () => {
   it('is saved without a line that was left empty', async () => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     await renderEdit(budget, insertSplit(budget, SPLIT).id);
 
     await pressButton('Add Line');
@@ -137,7 +137,7 @@ describe('a split', () => {
 
 describe('a transfer', () => {
   it('shows its category on the off-budget side', async () => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     const { counterpartId } = insertTransfer(budget, {
       toAccountId: insertAccount(budget, { name: 'Mortgage', isOffBudget: true }),
       categoryId: insertCategory(budget, { name: 'Housing' }),

@@ -21,7 +21,7 @@ import { Text } from '../../ui/elements/text';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { useTranslator } from '../../ui/use-translator';
-import { useImpactToast } from './impact-popup';
+import { useImpactToast } from './impact-toast';
 import { loadSavedTransaction, type SavedTransaction } from './load-saved-transaction';
 import { TransactionEditor } from './transaction-editor';
 import { toTransactionDraft, type FormEdits, type TransactionForm } from './transaction-form';

@@ -2,7 +2,7 @@ import { getDisplayedPayeeId } from '../../core/domain/accounts/get-transaction-
 import type { Database } from '../../core/storage/database/database';
 import type { Amount } from '../../core/foundation/money/amount';
 import { getCategorySide } from '../../core/domain/transactions/category-side';
-import { listCounterparts, listOwnRows } from '../../core/domain/transactions/list-transactions-by-id';
+import { listCounterparts, listParentAndSplitLines } from '../../core/domain/transactions/list-transactions-by-id';
 import type { Transaction } from '../../core/domain/transactions/transaction';
 import { findTransaction } from '../../core/domain/transactions/transaction-queries';
 import { createAmountField, createTypedAmountField, type AmountField } from './amount-field';
@@ -21,7 +21,7 @@ export function loadSavedTransaction(database: Database, transactionId: string):
   if (transaction === null) {
     return null;
   }
-  const counterparts = listCounterparts(database, listOwnRows(transaction));
+  const counterparts = listCounterparts(database, listParentAndSplitLines(transaction));
   const children = transaction.children.map((line) => resolveCategory(database, line));
   return {
     transaction,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatMoney } from '../../core/foundation/money/format-money';
-import { getEntryFormat } from '../../core/foundation/money/get-entry-format';
+import { getInputMoneyFormat } from '../../core/foundation/money/get-input-money-format';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { Button } from '../../ui/controls/button';
 import { Touchable } from '../../ui/controls/touchable';
@@ -28,7 +28,7 @@ export function SaveBar({ form, formError, onAssignRemainder, onSave }: SaveBarP
   const remainder = calculateRemainder(form);
   // The remainder would reveal any hidden amount that it is calculated from.
   const { amount } = [form, ...form.lines].find((row) => row.amount.input.prefilledAmount !== null) ?? form;
-  const remainderText = formatMoney(Math.abs(remainder), getEntryFormat(moneyFormat, amount.input, remainder));
+  const remainderText = formatMoney(Math.abs(remainder), getInputMoneyFormat(moneyFormat, amount.input, remainder));
   const isOverTotal = Math.sign(remainder) !== Math.sign(getFieldAmount(form.amount));
   return (
     <View style={styles.bar}>

@@ -8,7 +8,7 @@ import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
 import { getCategorySide } from '../../core/domain/transactions/category-side';
 import { getMonth } from '../../core/foundation/dates/month';
 import { formatMoney } from '../../core/foundation/money/format-money';
-import { getEntryFormat } from '../../core/foundation/money/get-entry-format';
+import { getInputMoneyFormat } from '../../core/foundation/money/get-input-money-format';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
@@ -63,7 +63,7 @@ export function SplitLineRow({
   const lineNumber = form.lines.indexOf(line) + 1;
   const categoryLabel = t('Line {{lineNumber}} category, {{category}}', { lineNumber, category: labels.category });
   const amount = getFieldAmount(line.amount);
-  const inputFormat = getEntryFormat(moneyFormat, line.amount.input, amount);
+  const inputFormat = getInputMoneyFormat(moneyFormat, line.amount.input, amount);
   const amountText = inputFormat.isHidden ? describeAmount(amount) : formatMoney(amount, inputFormat);
   const needsCategory = hasCategory && line.categoryId === null;
 

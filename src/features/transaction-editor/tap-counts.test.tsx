@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { insertAccount, insertCategory, insertTransaction, readAccount } from '../../../test/support/builders';
 import { pressButton, pressKeys, renderApp } from '../../../test/support/render-app';
-import { createHousehold, readTransactions } from '../../../test/support/transaction-builders';
+import { createBudgetFixture, readTransactions } from '../../../test/support/transaction-builders';
 
 /** Runs `runFlow`, and returns the number of elements that it pressed. Typing a digit is not counted. */
 async function countTaps(runFlow) {
@@ -17,7 +17,7 @@ async function countTaps(runFlow) {
 
 describe('from the Budget tab', () => {
   it('a repeat purchase takes 3 taps', async () => {
-    const { budget, payeeId, categoryId } = createHousehold();
+    const { budget, payeeId, categoryId } = createBudgetFixture();
     await renderApp(budget, '/budget');
 
     const tapCount = await countTaps(async () => {
@@ -32,7 +32,7 @@ describe('from the Budget tab', () => {
   });
 
   it('a transfer takes 4 taps', async () => {
-    const { budget } = createHousehold();
+    const { budget } = createBudgetFixture();
     const savingsId = insertAccount(budget, { name: 'Savings' });
     await renderApp(budget, '/budget');
 
@@ -49,7 +49,7 @@ describe('from the Budget tab', () => {
   });
 
   it('a two-way split takes 7 taps', async () => {
-    const { budget, categoryId } = createHousehold();
+    const { budget, categoryId } = createBudgetFixture();
     const giftsId = insertCategory(budget, { name: 'Gifts' });
     await renderApp(budget, '/budget');
 
@@ -73,7 +73,7 @@ describe('from the Budget tab', () => {
   });
 
   it('categorizing ten imports takes 11 taps', async () => {
-    const { budget, payeeId, categoryId } = createHousehold();
+    const { budget, payeeId, categoryId } = createBudgetFixture();
     [...'0123456789'].forEach((importedId) => insertTransaction(budget, { payeeId, importedId, amount: -100 }));
     await renderApp(budget, '/budget');
 

@@ -3,9 +3,9 @@ import { Linking } from 'react-native';
 import { FakeLocationProvider } from '../../../dev/fakes/fake-location-provider';
 import { pressButton, renderApp } from '../../../test/support/render-app';
 import { createTestBudget } from '../../../test/support/test-budget';
-import { createHousehold, writeRow } from '../../../test/support/transaction-builders';
+import { createBudgetFixture, writeRow } from '../../../test/support/transaction-builders';
 import { getPreference } from '../../core/domain/preferences/preferences';
-import { CENTS_FIRST_ENTRY } from '../../core/domain/transactions/transaction-settings';
+import { CENTS_FIRST_INPUT } from '../../core/domain/transactions/transaction-settings';
 
 describe('Transactions & Automation', () => {
   it('turns on cents-first input', async () => {
@@ -13,7 +13,7 @@ describe('Transactions & Automation', () => {
 
     await fireEvent(screen.getByLabelText('Cents-First Entry'), 'valueChange', true);
 
-    expect(runtime.settings.getValue(CENTS_FIRST_ENTRY)).toBe(true);
+    expect(runtime.settings.getValue(CENTS_FIRST_INPUT)).toBe(true);
   });
 
   it('turns off category learning in the synced preference', async () => {
@@ -35,7 +35,7 @@ describe('Transactions & Automation', () => {
   });
 
   it('clears a payee location', async () => {
-    const { budget, payeeId } = createHousehold();
+    const { budget, payeeId } = createBudgetFixture();
     writeRow(budget, 'payee_locations', 'location-id', { payee_id: payeeId, latitude: 45, longitude: 7 });
     await renderApp(budget, '/transaction-settings');
     await pressButton(/^Payee Locations/);

@@ -4,7 +4,7 @@ import { PermissionDeniedNotice } from '../../components/status/permission-denie
 import { listPayeeLocations } from '../../core/domain/payees/payee-locations';
 import { getPreference, setPreference } from '../../core/domain/preferences/preferences';
 import { LEARN_CATEGORIES_KEY } from '../../core/domain/rules/learn-categories';
-import { CATEGORY_FROM_PAYEE_HISTORY, CENTS_FIRST_ENTRY } from '../../core/domain/transactions/transaction-settings';
+import { CATEGORY_FROM_PAYEE_HISTORY, CENTS_FIRST_INPUT } from '../../core/domain/transactions/transaction-settings';
 import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useNearbyPayees } from '../../hooks/domain/use-nearby-payees';
@@ -19,7 +19,7 @@ export function TransactionSettingsScreen(): ReactElement {
   const t = useTranslator();
   const router = useRouter();
   const { runCommand } = useBudgetCommands();
-  const [isCentsFirst, setIsCentsFirst] = useSetting(CENTS_FIRST_ENTRY);
+  const [isCentsFirst, setIsCentsFirst] = useSetting(CENTS_FIRST_INPUT);
   const [usesPayeeHistory, setUsesPayeeHistory] = useSetting(CATEGORY_FROM_PAYEE_HISTORY);
   const learnsCategories = useBudgetQuery(getPreference, LEARN_CATEGORIES_KEY) !== 'false';
 

@@ -21,7 +21,7 @@ export const deviceZipArchiver: ZipArchiver = {
     const entries = await listContents(toNativePath(zipPath));
     return entries.map(({ path, size, isEncrypted }) => ({ name: path, byteCount: size, isEncrypted }));
   },
-  async extractEntries(zipPath, entries, outputDirectory, password) {
+  async extractFiles(zipPath, entries, outputDirectory, password) {
     const source = toNativePath(zipPath);
     const target = toNativePath(outputDirectory);
     await (password === undefined

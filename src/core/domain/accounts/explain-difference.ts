@@ -1,11 +1,11 @@
 import type { Amount } from '../../foundation/money/amount';
-import type { RegisterEntry } from '../transactions/list-register-transactions';
+import type { RegisterItem } from '../transactions/list-register-transactions';
 
 /**
  * Returns the ids of one or two of `unclearedRows` whose amounts add up to `difference`, or an empty array.
  * `unclearedRows` is newest first. Older rows are preferred, because they are more likely to be on the statement.
  */
-export function explainDifference(unclearedRows: readonly RegisterEntry[], difference: Amount): string[] {
+export function explainDifference(unclearedRows: readonly RegisterItem[], difference: Amount): string[] {
   if (difference === 0) {
     return [];
   }

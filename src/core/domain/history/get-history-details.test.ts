@@ -9,7 +9,7 @@ import {
 import { createTestBudget, runCommand } from '../../../../test/support/test-budget';
 import {
   editTransaction,
-  getLatestEntryId,
+  getLatestHistoryEntryId,
   insertSplit,
   removeTransaction,
   writeRow,
@@ -25,7 +25,7 @@ function describeEntry(budget, entryId) {
   return describeHistoryDetails(t, getHistoryDetails(budget.database, entryId), format);
 }
 
-const getLatestDetails = (budget) => describeEntry(budget, getLatestEntryId(budget));
+const getLatestDetails = (budget) => describeEntry(budget, getLatestHistoryEntryId(budget));
 
 describe('getHistoryDetails', () => {
   it('summarizes an added transaction as it was at that time', () => {
@@ -37,7 +37,7 @@ describe('getHistoryDetails', () => {
       payeeId: insertPayee(budget, { name: 'Corner Market' }),
       categoryId: insertCategory(budget, { name: 'Groceries' }),
     });
-    const entryId = getLatestEntryId(budget);
+    const entryId = getLatestHistoryEntryId(budget);
 
     editTransaction(budget, id, { amount: -5 });
 
@@ -72,7 +72,7 @@ describe('getHistoryDetails', () => {
 
     editTransaction(budget, insertTransaction(budget, { date: '2027-01-15' }), { date: '2026-12-31' });
 
-    expect(getHistoryDetails(budget.database, getLatestEntryId(budget)).fieldChanges).toEqual([
+    expect(getHistoryDetails(budget.database, getLatestHistoryEntryId(budget)).fieldChanges).toEqual([
       {
         label: { type: 'date' },
         previousValue: { type: 'date', date: '2027-01-15' },

@@ -8,7 +8,7 @@ import { t } from '../../../../test/support/test-translator';
 import { createTestBudget } from '../../../../test/support/test-budget';
 import { insertPayee } from '../../../../test/support/builders';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
-import { getLatestEntryId } from '../../../../test/support/transaction-builders';
+import { getLatestHistoryEntryId } from '../../../../test/support/transaction-builders';
 import { listHistoryEntries } from './list-history-entries';
 
 async function createSyncedBudget(records) {
@@ -70,7 +70,7 @@ describe.each([
   it('can be undone', async () => {
     const budget = createBudgetWithEntry();
 
-    await undoHistoryEntry(budget, getLatestEntryId(budget));
+    await undoHistoryEntry(budget, getLatestHistoryEntryId(budget));
 
     expect(listDescriptions(budget)).toEqual(['Undid “Unknown change”', 'Unknown change']);
   });

@@ -1,7 +1,19 @@
 import { getTransferPayeeId, insertAccount, insertTransaction, readAccount } from '../../../../test/support/builders';
 import { createSetAction } from '../../../../test/support/rule-builders';
-import { insertSchedule, listPostedDates, listPostedTransactions, readSchedule } from '../../../../test/support/schedule-builders';
-import { createTestBudget, listMessages, mergeBudgets, runCommand, TEST_TODAY, TEST_CHANGE } from '../../../../test/support/test-budget';
+import {
+  insertSchedule,
+  listPostedDates,
+  listPostedTransactions,
+  readSchedule,
+} from '../../../../test/support/schedule-builders';
+import {
+  createTestBudget,
+  listMessages,
+  mergeBudgets,
+  runCommand,
+  TEST_TODAY,
+  TEST_CHANGE,
+} from '../../../../test/support/test-budget';
 import { t } from '../../../../test/support/test-translator';
 import { describeChange } from '../../storage/changes/change-description';
 import { commitChange } from '../../storage/changes/commit-change';
@@ -75,7 +87,9 @@ describe('advanceSchedules with automatic posting', () => {
     await advanceOn('2027-02-25');
 
     const historyEntries = listHistoryEntries(budget.database, 100);
-    expect(historyEntries.filter(({ description }) => describeChange(t, description) === 'Posted Parking automatically')).toHaveLength(1);
+    expect(
+      historyEntries.filter(({ description }) => describeChange(t, description) === 'Posted Parking automatically'),
+    ).toHaveLength(1);
   });
 
   it.each([
@@ -173,7 +187,7 @@ describe('advanceSchedules with automatic posting', () => {
     mergeBudgets(budget, otherBudget);
 
     expect(readAccount(budget, accountId).leafBalance).toBe(-5000);
-expect(readAccount(budget, savingsId).balance).toBe(2500);
+    expect(readAccount(budget, savingsId).balance).toBe(2500);
   });
 });
 

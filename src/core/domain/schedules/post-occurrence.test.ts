@@ -1,6 +1,11 @@
 import { getTransferPayeeId, insertAccount, insertCategory, readAccount } from '../../../../test/support/builders';
 import { createSetAction } from '../../../../test/support/rule-builders';
-import { insertSchedule, listPostedDates, listPostedTransactions, readSchedule } from '../../../../test/support/schedule-builders';
+import {
+  insertSchedule,
+  listPostedDates,
+  listPostedTransactions,
+  readSchedule,
+} from '../../../../test/support/schedule-builders';
 import { createTestBudget, runCommand, TEST_TODAY, TEST_CHANGE } from '../../../../test/support/test-budget';
 import { commitChange } from '../../storage/changes/commit-change';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';

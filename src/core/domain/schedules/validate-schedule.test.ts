@@ -31,6 +31,8 @@ describe('validateScheduleDraft', () => {
   it('rejects a transfer to the same account', () => {
     const accountId = insertAccount(budget);
 
-    expect(validateDraft({ accountId, payeeId: getTransferPayeeId(budget, accountId) }).rejection).toBe('transferToSameAccount');
+    expect(validateDraft({ accountId, payeeId: getTransferPayeeId(budget, accountId) }).rejection).toBe(
+      'transferToSameAccount',
+    );
   });
 });

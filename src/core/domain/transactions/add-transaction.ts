@@ -1,7 +1,7 @@
 import type { Change } from '../../storage/changes/change';
 import { createPayeeResolver } from '../payees/create-payee';
 import { createTransaction } from './create-transaction';
-import { listOwnRows } from './list-transactions-by-id';
+import { listParentAndSplitLines } from './list-transactions-by-id';
 import type { RuleInput, RuleSplitLine, RuleResult } from './rule-result';
 import { createRuleRunner, type RunRules } from './run-rules-on-draft';
 import { toTransactionColumns, type TransactionDraft } from './transaction-draft';
@@ -55,7 +55,7 @@ function runRulesOnCounterparts(change: Change, transactionId: string, batchRunn
   const { database } = change;
   const transaction = getTransaction(database, transactionId);
   let runRules = batchRunner;
-  for (const row of listOwnRows(transaction)) {
+  for (const row of listParentAndSplitLines(transaction)) {
     const counterpart = row.transferId === null ? null : findTransaction(database, row.transferId);
     if (counterpart !== null) {
       runRules ??= createRuleRunner(database, change.today);

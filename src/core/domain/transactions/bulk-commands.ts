@@ -5,7 +5,12 @@ import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import { parseTags } from '../../foundation/text/parse-tags';
 import { preventReimport } from '../preferences/prevent-reimport';
 import { getCategorySide } from './category-side';
-import { listCounterparts, listOwnRows, listTransactionsById, listWholeTransactions } from './list-transactions-by-id';
+import {
+  listCounterparts,
+  listParentAndSplitLines,
+  listTransactionsById,
+  listWholeTransactions,
+} from './list-transactions-by-id';
 import { deleteTransferCounterparts } from './transfer-counterpart';
 import { validateTransactionPatch } from './validate-transaction-patch';
 
@@ -52,7 +57,7 @@ export function tagTransactions(change: Change, transactionIds: string[], tagNam
 
 /** Deletes split lines and transfer counterparts too. The id of a split line deletes its whole split. */
 export function deleteTransactions(change: Change, transactionIds: string[]): void {
-  const rows = listWholeTransactions(change.database, transactionIds).flatMap(listOwnRows);
+  const rows = listWholeTransactions(change.database, transactionIds).flatMap(listParentAndSplitLines);
   const rowIds = new Set(rows.map((row) => row.id));
   // A transfer with both sides among `rows` needs only their tombstones.
   const oneSidedRows = rows.filter(({ transferId }) => transferId !== null && !rowIds.has(transferId));

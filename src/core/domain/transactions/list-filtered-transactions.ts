@@ -4,7 +4,7 @@ import { IS_ON_BUDGET_SQL, joinConditions } from '../../storage/database/sql-con
 import { parseTags } from '../../foundation/text/parse-tags';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
 import { FLOW_SQL, type Flow } from './flow-conditions';
-import { ENTRY_COLUMNS_SQL, type RegisterEntry } from './list-register-transactions';
+import { REGISTER_ITEM_COLUMNS_SQL, type RegisterItem } from './list-register-transactions';
 import { REGISTER_ORDER_SQL } from './transaction-queries';
 
 export const OPTIONAL_FIELDS = ['category', 'group', 'payee', 'tag'] as const;
@@ -31,7 +31,7 @@ export async function listFilteredTransactions(
   database: Database,
   signal: AbortSignal | undefined,
   { categoryId, groupId, payeeId, tag, missingField, flow, startDate, endDate }: TransactionListFilter,
-): Promise<{ items: RegisterEntry[]; total: Amount }> {
+): Promise<{ items: RegisterItem[]; total: Amount }> {
   const condition = joinConditions([
     { sql: 'isParent = 0', parameters: [] },
     categoryId !== undefined && { sql: 'categoryId = ?', parameters: [categoryId] },
@@ -51,8 +51,8 @@ export async function listFilteredTransactions(
     flow !== undefined && { sql: FLOW_SQL[flow], parameters: [] },
   ]);
   const items = await scanTransactions(database, { signal, startDate, endDate }, (bounds) => {
-    const rows = database.selectRows<RegisterEntry & { allNotes: string }>(
-      `SELECT ${ENTRY_COLUMNS_SQL}, ${NOTES_WITH_PARENT_SQL} AS allNotes FROM client_live_transactions AS txn
+    const rows = database.selectRows<RegisterItem & { allNotes: string }>(
+      `SELECT ${REGISTER_ITEM_COLUMNS_SQL}, ${NOTES_WITH_PARENT_SQL} AS allNotes FROM client_live_transactions AS txn
        WHERE date BETWEEN ? AND ? AND ${condition.sql} ORDER BY ${REGISTER_ORDER_SQL}`,
       [...bounds, ...condition.parameters],
     );

@@ -32,7 +32,7 @@ export interface RegisterFilter {
 }
 
 /** One row of a list. It is small because only the rows on screen load their transaction. */
-export interface RegisterEntry {
+export interface RegisterItem {
   id: string;
   /** `YYYYMMDD`. */
   storedDate: number;
@@ -42,7 +42,7 @@ export interface RegisterEntry {
 }
 
 /** The cast keeps one corrupt amount from spreading to totals and running balances. */
-export const ENTRY_COLUMNS_SQL = 'id, date AS storedDate, CAST(amount AS INTEGER) AS amount';
+export const REGISTER_ITEM_COLUMNS_SQL = 'id, date AS storedDate, CAST(amount AS INTEGER) AS amount';
 
 export function isRegisterFiltered({ searchText = '', status = 'all' }: RegisterFilter): boolean {
   return searchText.trim() !== '' || status !== 'all';
@@ -53,7 +53,7 @@ export async function listRegisterTransactions(
   database: Database,
   signal: AbortSignal | undefined,
   filter: RegisterFilter,
-): Promise<RegisterEntry[]> {
+): Promise<RegisterItem[]> {
   const { accountId, searchText = '', status = 'all', startDate } = filter;
   if (searchText.length > MAX_SEARCH_LENGTH) {
     return [];
@@ -66,8 +66,8 @@ export async function listRegisterTransactions(
   return scanTransactions(database, { signal, accountId, startDate }, (bounds) => {
     const scope = joinConditions([{ sql: 'date BETWEEN ? AND ?', parameters: bounds }, filterByAccount(accountId)]);
     const condition = joinConditions([scope, terms.length > 0 && createSearchCondition(database, terms, scope)]);
-    const items = database.selectRows<RegisterEntry>(
-      `SELECT ${ENTRY_COLUMNS_SQL} FROM client_live_transactions AS txn
+    const items = database.selectRows<RegisterItem>(
+      `SELECT ${REGISTER_ITEM_COLUMNS_SQL} FROM client_live_transactions AS txn
        WHERE isChild = 0 AND ${STATUS_SQL[status]} AND ${condition.sql} ORDER BY ${REGISTER_ORDER_SQL}`,
       condition.parameters,
     );

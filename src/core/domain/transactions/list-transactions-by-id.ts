@@ -22,7 +22,7 @@ export function listWholeTransactions(database: Database, transactionIds: string
 }
 
 /** Returns `transaction` and its split lines. */
-export function listOwnRows(transaction: Transaction): Transaction[] {
+export function listParentAndSplitLines(transaction: Transaction): Transaction[] {
   return [transaction, ...transaction.children];
 }
 
@@ -34,6 +34,6 @@ export function listCounterparts(database: Database, rows: Transaction[]): Trans
 
 /** Counts the reconciled rows among `transactions` and their counterparts, which an edit also changes. */
 export function countReconciledTransactions(database: Database, transactions: Transaction[]): number {
-  const affectedRows = [...transactions, ...listCounterparts(database, transactions.flatMap(listOwnRows))];
+  const affectedRows = [...transactions, ...listCounterparts(database, transactions.flatMap(listParentAndSplitLines))];
   return new Set(affectedRows.filter((row) => row.isReconciled).map((row) => row.id)).size;
 }

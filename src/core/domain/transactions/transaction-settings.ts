@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import type { Setting } from '../../storage/settings/settings-store';
 
-export const CENTS_FIRST_ENTRY: Setting<boolean> = {
+export const CENTS_FIRST_INPUT: Setting<boolean> = {
   key: 'centsFirstEntry',
   schema: type('boolean'),
   defaultValue: false,

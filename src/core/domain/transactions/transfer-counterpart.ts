@@ -5,7 +5,7 @@ import { negateAmount } from '../../foundation/money/amount';
 import { findPayee, findTransferPayee } from '../payees/payee-queries';
 import { getPreference } from '../preferences/preferences';
 import { getCategorySide } from './category-side';
-import { listCounterparts, listOwnRows } from './list-transactions-by-id';
+import { listCounterparts, listParentAndSplitLines } from './list-transactions-by-id';
 import type { Transaction } from './transaction';
 import { toTransactionColumns } from './transaction-draft';
 import { findTransaction, getTransaction } from './transaction-queries';
@@ -90,7 +90,7 @@ export function mirrorTransferDate(change: Change, transactionId: string): void 
     return;
   }
   const transaction = getTransaction(database, transactionId);
-  for (const counterpart of listCounterparts(database, listOwnRows(transaction))) {
+  for (const counterpart of listCounterparts(database, listParentAndSplitLines(transaction))) {
     if (counterpart.parentId === null) {
       change.updateRow('transactions', counterpart.id, toTransactionColumns({ date: transaction.date }));
     }

@@ -16,7 +16,7 @@ export interface AmountInput {
 }
 
 /** The settings that decide what a key does. */
-export interface EntryMode {
+export interface AmountInputMode {
   /** The digits of an amount shift in from the right: 1, 2, 5 gives 1.25. */
   isCentsFirst: boolean;
   minorUnit: Amount;
@@ -66,7 +66,7 @@ export function isEnteringQuantity({ expression }: AmountInput): boolean {
   return /[×÷][\d.]*$/.test(expression);
 }
 
-export function applyAmountKey(input: AmountInput, key: AmountKey, mode: EntryMode): AmountInput {
+export function applyAmountKey(input: AmountInput, key: AmountKey, mode: AmountInputMode): AmountInput {
   if (key === 'sign' && input.prefilledAmount) {
     return { ...setPrefilledAmount(input, negateAmount(input.prefilledAmount)), isSignChosen: true };
   }
@@ -81,7 +81,7 @@ function formatOperand(amount: Amount): string {
 }
 
 /** Returns `input` without its prefilled amount when `key` replaces or edits that amount. */
-function getInputToEdit(input: AmountInput, key: AmountKey, mode: EntryMode): AmountInput {
+function getInputToEdit(input: AmountInput, key: AmountKey, mode: AmountInputMode): AmountInput {
   const typedText = getTypedText(input);
   if (key === 'sign') {
     return createTypedInput(typedText === '' ? '' : input.expression);

@@ -11,7 +11,11 @@ import {
   runOnPendingImport,
 } from '../../../../test/support/import-builders';
 import { createTestBudget, mergeBudgets, runCommand } from '../../../../test/support/test-budget';
-import { editTransaction, getLatestEntryId, removeTransaction } from '../../../../test/support/transaction-builders';
+import {
+  editTransaction,
+  getLatestHistoryEntryId,
+  removeTransaction,
+} from '../../../../test/support/transaction-builders';
 import { setPreference } from '../../domain/preferences/preferences';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
 import { approveAllPendingImports, approvePendingImport } from '../pending-import-commands';
@@ -249,7 +253,7 @@ describe('an approval that was undone and repeated', () => {
     const client = createClient({ isAutomatic: false });
     await importBankRecords(client, {});
     runOnPendingImport(client, approvePendingImport);
-    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
+    await undoHistoryEntry(client.budget, getLatestHistoryEntryId(client.budget));
     runOnPendingImport(client, approvePendingImport);
 
     await importBankRecords(client, {}, { transactionId: 'T2' });

@@ -155,10 +155,10 @@ function isExcluded({ entry }: MatchSubject, candidate: MatchCandidate, coverage
 function hasCommonSource({ entry }: MatchSubject, { entries, reports }: MatchCandidate): boolean {
   const sources = [entry.record.source, ...entry.mergedSources];
   const candidateSources = entries.flatMap(({ record, mergedSources }) => [record.source, ...mergedSources]);
-  const isCapturedByOtherPhone = reports.some(({ source, importedId }) => source === null && importedId === null);
+  const isCapturedByOtherClient = reports.some(({ source, importedId }) => source === null && importedId === null);
   return (
     sources.some((source) => candidateSources.includes(source)) ||
-    (entry.record.source === 'tap' && isCapturedByOtherPhone)
+    (entry.record.source === 'tap' && isCapturedByOtherClient)
   );
 }
 

@@ -37,7 +37,7 @@ export interface MatchCandidate extends Pick<PossibleMatch, 'date' | 'amount' | 
   isTransfer: boolean;
   isCleared: boolean;
   /** The schedule that it belongs to, with the amounts that the schedule accepts. */
-  schedule: { id: string; title: string; minAmount: Amount; maxAmount: Amount } | null;
+  schedule: { id: string; name: string | null; minAmount: Amount; maxAmount: Amount } | null;
   /** The entries that stand for this payment on this phone. */
   entries: ImportEntry[];
   reports: Report[];

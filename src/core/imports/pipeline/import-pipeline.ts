@@ -20,7 +20,7 @@ import {
 } from '../queue/transitions';
 import { hasLowerPriority } from '../source-policies';
 import { createImportRuleRunner, deriveTransactionId, type DraftedImport } from './create-import-drafter';
-import { createCompoundTransaction } from './create-imported-transactions';
+import { createCompoundTransaction } from './create-compound-transaction';
 import { createImportContext, type ImportContext } from './import-batch';
 import { listMatchCandidates } from './list-match-candidates';
 import { listScheduleCandidates } from './list-schedule-candidates';

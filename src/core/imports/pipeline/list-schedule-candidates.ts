@@ -31,6 +31,7 @@ export function listScheduleCandidates(database: Database, today: CalendarDate):
 
 function toCandidates(database: Database, schedule: ScheduleState, needsMatch: boolean): ScheduleCandidate[] {
   const { id, title, accountId, payeeId, amount } = schedule;
+  const name = typeof title === 'string' ? title : (title?.transferAccountName ?? null);
   const payee = findPayee(database, payeeId);
   const { min, max } = getScheduleAmountRange(schedule.amountCondition);
   const pendingDate = needsMatch && accountId !== null ? findFirstPendingDate(schedule) : null;
@@ -46,7 +47,7 @@ function toCandidates(database: Database, schedule: ScheduleState, needsMatch: b
     payeeName: payee?.transferAccountId ? null : (payee?.name ?? null),
     isTransfer: Boolean(payee?.transferAccountId),
     isCleared: false,
-    schedule: { id, title, minAmount: min, maxAmount: max },
+    schedule: { id, name, minAmount: min, maxAmount: max },
     entries: [],
     reports: [],
     isAwaited: pendingDate !== null,
@@ -59,7 +60,7 @@ function toCandidates(database: Database, schedule: ScheduleState, needsMatch: b
     accountId: payee.transferAccountId,
     amount: negateAmount(amount),
     payeeId: null,
-    schedule: { id, title, minAmount: negateAmount(max), maxAmount: negateAmount(min) },
+    schedule: { id, name, minAmount: negateAmount(max), maxAmount: negateAmount(min) },
   };
   return [candidate, counterpart];
 }

@@ -38,7 +38,7 @@ export function withdrawQuestions(database: Database, record: ImportRecord, { id
 
 function toPossibleMatch(candidate: MatchCandidate): PossibleMatch {
   const { ids, kind, date, amount, payeeId, payeeName, reports, schedule } = candidate;
-  const name = payeeName || (reports[0]?.merchant ?? schedule?.title ?? null);
+  const name = payeeName || (reports[0]?.merchant ?? schedule?.name ?? null);
   return { id: ids[0], kind, date, amount, payeeId, name, isRejected: false };
 }
 

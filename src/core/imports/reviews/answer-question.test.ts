@@ -9,7 +9,7 @@ import {
   runOnPendingImport,
 } from '../../../../test/support/import-builders';
 import { createTestBudget, mergeBudgets } from '../../../../test/support/test-budget';
-import { getLatestEntryId, removeTransaction } from '../../../../test/support/transaction-builders';
+import { getLatestHistoryEntryId, removeTransaction } from '../../../../test/support/transaction-builders';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
 import { listImportReviews } from '../import-reviews';
 import { approveAllPendingImports, approvePendingImport, editPendingImport } from '../pending-import-commands';
@@ -171,7 +171,7 @@ describe.each(ANSWERS)('the answer %s', (_label, command) => {
     const client = await createClientWithQuestion();
     answerQuestion(client, command);
 
-    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
+    await undoHistoryEntry(client.budget, getLatestHistoryEntryId(client.budget));
 
     expect(readQuestions(client)).toMatchObject([{ match: { name: 'Pine Florist' } }]);
   });

@@ -11,7 +11,7 @@ import {
   runOnPendingImport,
 } from '../../../../test/support/import-builders';
 import { createTestBudget, mergeBudgets, runCommand } from '../../../../test/support/test-budget';
-import { editTransaction, getLatestEntryId } from '../../../../test/support/transaction-builders';
+import { editTransaction, getLatestHistoryEntryId } from '../../../../test/support/transaction-builders';
 import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
 import { dismissImportReview, listImportReviews } from '../import-reviews';
 import { mergeDuplicateImport } from './merge-duplicate-import';
@@ -131,7 +131,7 @@ describe('mergeDuplicateImport', () => {
     const client = await createClientWithDuplicate();
     runOnRecord(client, mergeDuplicateImport);
 
-    await undoHistoryEntry(client.budget, getLatestEntryId(client.budget));
+    await undoHistoryEntry(client.budget, getLatestHistoryEntryId(client.budget));
 
     expect(countReviews(client)).toBe(1);
   });

@@ -8,7 +8,7 @@ import { getMonth } from '../../foundation/dates/month';
 import type { LazyText, Translator } from '../../foundation/i18n/translator';
 import { formatPath } from '../../foundation/links/format-path';
 import { formatMoney, type MoneyFormat } from '../../foundation/money/format-money';
-import type { ApprovalRejection } from '../../imports/find-import-problem';
+import type { ApprovalRejection } from '../../imports/find-approval-rejection';
 import type { BankMessageResult } from '../../imports/sources/message/import-bank-message';
 import type { Budget } from '../../storage/changes/budget';
 import { formatPayment, type ActivityNotice } from './activity-notice';

@@ -8,6 +8,7 @@ import { formatPath } from '../../foundation/links/format-path';
 import { getOpenCycleMonth } from '../../planning/credit-cards/billing-cycle';
 import { listCreditCards } from '../../planning/credit-cards/card-details';
 import { listStatements } from '../../planning/credit-cards/list-statements';
+import { formatScheduleTitle } from '../../storage/changes/titles/rule-titles';
 import type { Database } from '../../storage/database/database';
 import { MAX_REMINDER_COUNT, type DueItem } from './plan-reminders';
 import type { ReminderDays } from './reminder-settings';
@@ -24,7 +25,7 @@ export function listDueItems(
   if (Object.keys(reminderDays).length === 0) {
     return [];
   }
-  return [...listCardItems(database, t, reminderDays, today), ...listBillItems(database, reminderDays, today)];
+  return [...listCardItems(database, t, reminderDays, today), ...listBillItems(database, t, reminderDays, today)];
 }
 
 /** Returns the unpaid statements and the open cycle, because the app may not run between its close and its due date. */
@@ -50,7 +51,7 @@ function listCardItems(database: Database, t: Translator, reminderDays: Reminder
   });
 }
 
-function listBillItems(database: Database, reminderDays: ReminderDays, today: CalendarDate): DueItem[] {
+function listBillItems(database: Database, t: Translator, reminderDays: ReminderDays, today: CalendarDate): DueItem[] {
   const schedules = listScheduleStates(database, today).filter(({ id }) => reminderDays[id] !== undefined);
   const range = { startDate: today, endDate: addCalendarDays(today, BILL_DAY_COUNT) };
   const datesByScheduleId = new Map(schedules.map((schedule) => [schedule.id, listPendingDates(schedule, range)]));
@@ -68,7 +69,7 @@ function listBillItems(database: Database, reminderDays: ReminderDays, today: Ca
   return schedules.flatMap(({ id, title }) =>
     (previewsByScheduleId[id] ?? []).map(({ occurrenceDate, amount, isEstimate }) => ({
       id: `${id}:${occurrenceDate}`,
-      title,
+      title: formatScheduleTitle(t, title),
       dueDate: occurrenceDate,
       daysBefore: reminderDays[id] ?? 0,
       amount,

@@ -1,5 +1,5 @@
 import { insertAccount, insertCategory, insertTransaction, setPreferences } from '../../../../test/support/builders';
-import { createDiningBudget } from '../../../../test/support/start-test-phone';
+import { createDiningBudget } from '../../../../test/support/start-test-client';
 import { t } from '../../../../test/support/test-translator';
 import { buildWidgetContents } from './build-widget-contents';
 import { WIDGET_ACCOUNT_IDS, WIDGET_CATEGORY_IDS } from './widget-items';

@@ -1,13 +1,13 @@
 import type { Database } from '../../storage/database/database';
 import { isCalendarDate, toStoredDate } from '../../foundation/dates/calendar-date';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
-import { ENTRY_COLUMNS_SQL, type RegisterEntry } from '../../domain/transactions/list-register-transactions';
+import { REGISTER_ITEM_COLUMNS_SQL, type RegisterItem } from '../../domain/transactions/list-register-transactions';
 import { REGISTER_ORDER_SQL } from '../../domain/transactions/transaction-queries';
 import { getBillingCycle, type BillingCycle } from './billing-cycle';
 import { listCreditCards } from './card-details';
 
 interface StatementActivity extends BillingCycle {
-  items: RegisterEntry[];
+  items: RegisterItem[];
   /** Both totals are positive. */
   chargeTotal: Amount;
   creditTotal: Amount;
@@ -20,8 +20,8 @@ export function findStatementActivity(database: Database, accountId: string, mon
     return null;
   }
   const cycle = getBillingCycle(card.details, month);
-  const items = database.selectRows<RegisterEntry>(
-    `SELECT ${ENTRY_COLUMNS_SQL} FROM client_live_transactions
+  const items = database.selectRows<RegisterItem>(
+    `SELECT ${REGISTER_ITEM_COLUMNS_SQL} FROM client_live_transactions
      WHERE accountId = ? AND date BETWEEN ? AND ? AND isChild = 0 ORDER BY ${REGISTER_ORDER_SQL}`,
     [accountId, toStoredDate(cycle.startDate), toStoredDate(cycle.closeDate)],
   );

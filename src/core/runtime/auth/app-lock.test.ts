@@ -2,7 +2,7 @@ import { createTestRuntime } from '../../../../test/support/test-server';
 import { APP_LOCK_TIMEOUT_MS, AppLock, IS_APP_LOCK_ENABLED } from './app-lock';
 
 /** Each prompt stays open until `answerPrompt` is called. */
-function launchPhone({ isEnabled = true, timeoutMs = 60_000 } = {}) {
+function launchClient({ isEnabled = true, timeoutMs = 60_000 } = {}) {
   let time = 0;
   let resolvePrompt;
   const authenticateUser = jest.fn(() => new Promise((resolve) => (resolvePrompt = resolve)));
@@ -34,8 +34,8 @@ function launchPhone({ isEnabled = true, timeoutMs = 60_000 } = {}) {
   };
 }
 
-async function launchUnlockedPhone(options) {
-  const phone = launchPhone(options);
+async function launchUnlockedClient(options) {
+  const phone = launchClient(options);
   await phone.answerPrompt('authenticated');
   return phone;
 }
@@ -46,7 +46,7 @@ describe('a launch', () => {
     ['denied', true],
     ['unavailable', false],
   ])('whose prompt returns %s has isLocked %s', async (result, expectedIsLocked) => {
-    const phone = launchPhone();
+    const phone = launchClient();
 
     await phone.answerPrompt(result);
 
@@ -54,7 +54,7 @@ describe('a launch', () => {
   });
 
   it('stays locked when the prompt fails', async () => {
-    const phone = launchPhone();
+    const phone = launchClient();
 
     await phone.answerPrompt(Promise.reject(new Error('No activity')));
 
@@ -62,7 +62,7 @@ describe('a launch', () => {
   });
 
   it('protects the app switcher', () => {
-    expect(launchPhone().appSwitcherProtection.setEnabled).toHaveBeenCalledWith(true);
+    expect(launchClient().appSwitcherProtection.setEnabled).toHaveBeenCalledWith(true);
   });
 });
 
@@ -75,7 +75,7 @@ describe('a return from the background', () => {
   ])(
     'after $elapsedMs of $timeoutMs ms has isLocked $expectedIsLocked',
     async ({ timeoutMs, elapsedMs, expectedIsLocked }) => {
-      const phone = await launchUnlockedPhone({ timeoutMs });
+      const phone = await launchUnlockedClient({ timeoutMs });
 
       phone.enterBackground();
       phone.enterForeground(elapsedMs);
@@ -85,7 +85,7 @@ describe('a return from the background', () => {
   );
 
   it('does not lock while the lock is off', () => {
-    const phone = launchPhone({ isEnabled: false });
+    const phone = launchClient({ isEnabled: false });
 
     phone.enterBackground();
     phone.enterForeground(3_600_000);
@@ -94,7 +94,7 @@ describe('a return from the background', () => {
   });
 
   it('does not unlock an app that was locked when it left', async () => {
-    const phone = launchPhone();
+    const phone = launchClient();
     await phone.answerPrompt('denied');
 
     phone.enterBackground();
@@ -104,7 +104,7 @@ describe('a return from the background', () => {
   });
 
   it('prompts after the timeout', async () => {
-    const phone = await launchUnlockedPhone();
+    const phone = await launchUnlockedClient();
 
     phone.enterBackground();
     phone.enterForeground(60_000);
@@ -115,7 +115,7 @@ describe('a return from the background', () => {
 
 describe('a prompt that is answered while the app is in the background', () => {
   async function answerInBackground(result, elapsedMs) {
-    const phone = launchPhone({ timeoutMs: 0 });
+    const phone = launchClient({ timeoutMs: 0 });
     phone.enterBackground();
     await phone.answerPrompt(result);
     phone.enterForeground(elapsedMs);
@@ -141,7 +141,7 @@ describe('setEnabled', () => {
     ['denied', false],
     ['unavailable', false],
   ])('to true, when the prompt returns %s, leaves the setting %s', async (result, expectedIsEnabled) => {
-    const phone = launchPhone({ isEnabled: false });
+    const phone = launchClient({ isEnabled: false });
 
     await Promise.all([phone.appLock.setEnabled(true), phone.answerPrompt(result)]);
 
@@ -153,7 +153,7 @@ describe('setEnabled', () => {
     ['denied', true],
     ['unavailable', false],
   ])('to false, when the prompt returns %s, leaves the setting %s', async (result, expectedIsEnabled) => {
-    const phone = await launchUnlockedPhone();
+    const phone = await launchUnlockedClient();
 
     await Promise.all([phone.appLock.setEnabled(false), phone.answerPrompt(result)]);
 

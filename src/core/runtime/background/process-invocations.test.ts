@@ -1,5 +1,9 @@
 import { readAccount, readCategoryMonth } from '../../../../test/support/builders';
-import { createPaymentInvocation, startTestClient, TEST_LOCAL_BUDGET } from '../../../../test/support/start-test-phone';
+import {
+  createPaymentInvocation,
+  startTestClient,
+  TEST_LOCAL_BUDGET,
+} from '../../../../test/support/start-test-client';
 import { HIDE_BALANCES } from '../../storage/settings/display-settings';
 import { describeRemovalLoss } from '../lifecycle/describe-unsent-change-loss';
 import { ERROR_LOG } from '../logging/error-log';

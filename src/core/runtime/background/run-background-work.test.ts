@@ -1,5 +1,5 @@
 import { insertPayee, insertTransaction } from '../../../../test/support/builders';
-import { startTestClient } from '../../../../test/support/start-test-phone';
+import { startTestClient } from '../../../../test/support/start-test-client';
 import { createTestBudget, mergeBudgets } from '../../../../test/support/test-budget';
 import { setWalletLink } from '../../imports/sources/wallet/wallet-links';
 import { ERROR_LOG } from '../logging/error-log';

@@ -5,7 +5,7 @@ import {
   insertTransaction,
   insertTransfer,
 } from '../../../../test/support/builders';
-import { createPaymentInvocation, startTestClient } from '../../../../test/support/start-test-phone';
+import { createPaymentInvocation, startTestClient } from '../../../../test/support/start-test-client';
 import { createTestBudget, mergeBudgets, receiveMessages } from '../../../../test/support/test-budget';
 import { t } from '../../../../test/support/test-translator';
 import { createTranslator } from '../../foundation/i18n/translator';

@@ -2,7 +2,7 @@ import {
   BACKUP_INTERVAL_HOURS,
   BACKUP_KEEP_COUNT,
   LAST_BACKUP_RESULT,
-  type BackupProblem,
+  type BackupFailure,
 } from '../../sync/backups/backup-settings';
 import {
   createBackup,
@@ -31,7 +31,7 @@ export async function runDueBackup(runtime: Runtime): Promise<void> {
   );
 }
 
-export function backUpNow(runtime: Runtime): Promise<BackupProblem | null> {
+export function backUpNow(runtime: Runtime): Promise<BackupFailure | null> {
   return enqueueBackupTask(runtime, () => runBackup(runtime, () => true));
 }
 
@@ -43,14 +43,14 @@ export function getBackupSource({ localBudget, budget }: BudgetSession): BackupS
 async function runBackup(
   runtime: Runtime,
   shouldCreateBackup: (backups: Backup[]) => boolean,
-): Promise<BackupProblem | null> {
+): Promise<BackupFailure | null> {
   const { services, settings, state } = runtime;
   const { session } = state.getState();
   if (session === null) {
     return null;
   }
   const onError = (error: unknown): void => recordError(runtime, 'Backup', error);
-  let failure: BackupProblem | null;
+  let failure: BackupFailure | null;
   try {
     const source = getBackupSource(session);
     if (shouldCreateBackup(await listBackups(services.fileSystem, source.directory))) {

@@ -1,6 +1,6 @@
 import { SERVER_PASSWORD } from '../../../../dev/server/start-sync-server';
 import { insertAccount, insertCategory, insertPayee, insertTransaction } from '../../../../test/support/builders';
-import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../../../../test/support/test-server';
+import { createTestRuntime, openInClient, setUpTestServer, uploadBudget } from '../../../../test/support/test-server';
 import { getSyncState } from '../../storage/changes/sync-state';
 import { AppError } from '../../foundation/errors/app-error';
 import { SERVER_PROFILE } from '../auth/server-profile';
@@ -29,7 +29,7 @@ function failRequests(runtime, error) {
 async function openClientWithSecrets() {
   const keyPassword = 'correct horse';
   const remoteBudget = await uploadBudget(server, { name: 'Lakeside Household', keyPassword });
-  const { runtime, budget } = await openOnPhone(server, remoteBudget, { keyPassword });
+  const { runtime, budget } = await openInClient(server, remoteBudget, { keyPassword });
   const { secureStore } = runtime.services;
   const credentials = await loadCredentials(secureStore);
   await saveCredentials(secureStore, { ...credentials, proxyHeaders: [{ name: 'X-Gate', value: 'open-sesame' }] });
@@ -78,26 +78,26 @@ describe('the diagnostic report', () => {
   });
 
   it('states the version of a reachable server', async () => {
-    const { runtime } = await openOnPhone(server, await uploadBudget(server));
+    const { runtime } = await openInClient(server, await uploadBudget(server));
 
     expect(await createReport(runtime)).toMatch(/- Reachable: Yes\n- Server version: \d+\.\d+\.\d+\n/);
   });
 
   it('states why the server is unreachable', async () => {
-    const { runtime } = await openOnPhone(server, await uploadBudget(server));
+    const { runtime } = await openInClient(server, await uploadBudget(server));
     failRequests(runtime, new TypeError('fetch failed'));
 
     expect(await createReport(runtime)).toContain('- Reachable: No (serverUnreachable)');
   });
 
   it('states that an intact database is OK', async () => {
-    const { runtime } = await openOnPhone(server, await uploadBudget(server));
+    const { runtime } = await openInClient(server, await uploadBudget(server));
 
     expect(await createReport(runtime)).toContain('- Integrity: OK');
   });
 
   it('states that a database with a violated constraint is damaged', async () => {
-    const { runtime, budget } = await openOnPhone(server, await uploadBudget(server));
+    const { runtime, budget } = await openInClient(server, await uploadBudget(server));
     budget.database.runScript(`
       CREATE TABLE client_damaged (value CHECK (value > 0));
       PRAGMA ignore_check_constraints = ON;

@@ -5,7 +5,7 @@ import { createTestDirectory } from '../../../../test/support/test-paths';
 import {
   createSignedInRuntime,
   createTestRuntime,
-  openOnPhone,
+  openInClient,
   setUpTestServer,
   uploadBudget,
 } from '../../../../test/support/test-server';
@@ -34,7 +34,7 @@ describe('openRemoteBudget', () => {
   it.each([10_000, 220_000])('opens a budget whose key has %i iterations', async (iterationCount) => {
     const remoteBudget = await uploadBudget(server, { name: 'Private', keyPassword: 'secret', iterationCount });
 
-    const { budget } = await openOnPhone(server, remoteBudget, { keyPassword: 'secret' });
+    const { budget } = await openInClient(server, remoteBudget, { keyPassword: 'secret' });
 
     expect(getSyncState(budget.database)).toMatchObject({ budgetName: 'Private', keyId: remoteBudget.keyId });
   });
@@ -72,7 +72,7 @@ describe('openRemoteBudget', () => {
 
   it('keeps the unsent changes of a budget that is already on the phone', async () => {
     const remoteBudget = await uploadBudget(server);
-    const { runtime, budget } = await openOnPhone(server, remoteBudget);
+    const { runtime, budget } = await openInClient(server, remoteBudget);
     insertPayee(budget);
     await closeBudgetSession(runtime);
 
@@ -84,7 +84,7 @@ describe('openRemoteBudget', () => {
 
 describe('startRuntime', () => {
   it('uploads an edit without a screen', async () => {
-    const { runtime } = await openOnPhone(server, await uploadBudget(server));
+    const { runtime } = await openInClient(server, await uploadBudget(server));
     await closeBudgetSession(runtime);
     const restartedRuntime = createTestRuntime(runtime.services);
     await startRuntime(restartedRuntime);
@@ -97,7 +97,7 @@ describe('startRuntime', () => {
   });
 
   it('reopens the last budget while the server is unreachable', async () => {
-    const { runtime } = await openOnPhone(server, await uploadBudget(server, { name: 'Household' }));
+    const { runtime } = await openInClient(server, await uploadBudget(server, { name: 'Household' }));
     await closeBudgetSession(runtime);
     const restartedRuntime = createTestRuntime({
       ...runtime.services,

@@ -2,7 +2,7 @@ import { startOfficialEngine } from '../../../../dev/server/start-official-engin
 import { listOpenBudgetBackups, unpackZip } from '../../../../test/support/backup-fixtures';
 import { insertPayee } from '../../../../test/support/builders';
 import { DOWNLOAD_PATH, FAULTS, startFaultProxy } from '../../../../test/support/start-fault-proxy';
-import { createTestRuntime, openOnPhone, setUpTestServer, uploadBudget } from '../../../../test/support/test-server';
+import { createTestRuntime, openInClient, setUpTestServer, uploadBudget } from '../../../../test/support/test-server';
 import { listBackups } from '../../sync/backups/internal-backups';
 import { countUnsentChanges } from '../../storage/changes/outbox';
 import { fetchFileInfo } from '../../server/file-requests';
@@ -29,7 +29,7 @@ async function openOnBothDevices(keyPassword = undefined) {
   const { groupId } = await fetchFileInfo(server.connection, remoteBudget.fileId);
   await engine.api.downloadBudget(groupId, { password: keyPassword });
   const proxy = await startFaultProxy(server);
-  const client = await openOnPhone(proxy, remoteBudget, { keyPassword });
+  const client = await openInClient(proxy, remoteBudget, { keyPassword });
   insertPayee(client.budget, { name: 'Synced' });
   await client.syncNow();
   const { session } = client.runtime.state.getState();
@@ -186,7 +186,7 @@ describe('unlockBudget', () => {
 describe('after the budget is deleted on the server', () => {
   it('reports fileNotFound and keeps the unsent change', async () => {
     const remoteBudget = await uploadBudget(server);
-    const { budget, syncNow } = await openOnPhone(server, remoteBudget);
+    const { budget, syncNow } = await openInClient(server, remoteBudget);
     await sendServerRequest(server.connection, { path: '/sync/delete-user-file', json: remoteBudget });
     insertPayee(budget);
 

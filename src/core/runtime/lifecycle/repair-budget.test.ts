@@ -6,7 +6,7 @@ import { insertAccount, insertTransaction, readAccount } from '../../../../test/
 import { damageDatabase } from '../../../../test/support/damage-database';
 import { runCommand } from '../../../../test/support/test-budget';
 import { createTestDirectory } from '../../../../test/support/test-paths';
-import { openOnPhone, setUpTestServer, uploadBudget } from '../../../../test/support/test-server';
+import { openInClient, setUpTestServer, uploadBudget } from '../../../../test/support/test-server';
 import { editTransaction } from '../../../../test/support/transaction-builders';
 import { listBackups } from '../../sync/backups/internal-backups';
 import { countUnsentChanges } from '../../storage/changes/outbox';
@@ -26,7 +26,7 @@ const server = setUpTestServer();
 async function createClosedBudget() {
   const rootDirectory = createTestDirectory();
   const remoteBudget = await uploadBudget(server);
-  const { runtime, budget, syncNow } = await openOnPhone(server, remoteBudget, createNodeServices(rootDirectory));
+  const { runtime, budget, syncNow } = await openInClient(server, remoteBudget, createNodeServices(rootDirectory));
   const { localBudget, syncScheduler } = runtime.state.getState().session;
   const accountId = insertAccount(budget);
   const rows = Array.from({ length: 300 }, (_, index) => ({
@@ -105,7 +105,7 @@ describe('repairBudget', () => {
 
     await runtime.state.getState().session.syncScheduler.syncNow();
 
-    expect(readAccount((await openOnPhone(server, remoteBudget)).budget, accountId).balance).toBe(-5320);
+    expect(readAccount((await openInClient(server, remoteBudget)).budget, accountId).balance).toBe(-5320);
   });
 });
 

@@ -1,6 +1,6 @@
 import { toAppError } from '../../foundation/errors/app-error';
 
-export interface FileEntry {
+export interface FileMetadata {
   name: string;
   byteCount: number;
 }
@@ -9,7 +9,7 @@ export interface FileEntry {
 export interface FileSystem {
   hasFile(path: string): Promise<boolean>;
   /** Returns the files directly in `directory`, or [] when it does not exist. */
-  listFiles(directory: string): Promise<FileEntry[]>;
+  listFiles(directory: string): Promise<FileMetadata[]>;
   /** Returns the names of the directories directly in `directory`, or [] when it does not exist. */
   listDirectories(directory: string): Promise<string[]>;
   readFile(path: string): Promise<Uint8Array>;

@@ -1,6 +1,6 @@
-import type { FileEntry } from './file-system';
+import type { FileMetadata } from './file-system';
 
-export interface ZipEntry extends FileEntry {
+export interface ZippedFile extends FileMetadata {
   isEncrypted: boolean;
 }
 
@@ -8,7 +8,7 @@ export interface ZipEntry extends FileEntry {
 export interface ZipArchiver {
   /** Stores each file under its base name. A `password` encrypts the files with AES-256. */
   createZip(filePaths: string[], zipPath: string, password?: string): Promise<void>;
-  listEntries(zipPath: string): Promise<ZipEntry[]>;
+  listEntries(zipPath: string): Promise<ZippedFile[]>;
   /** Writes each of `fileNames` to `outputDirectory`. Rejects when `password` is wrong. */
-  extractEntries(zipPath: string, fileNames: string[], outputDirectory: string, password?: string): Promise<void>;
+  extractFiles(zipPath: string, fileNames: string[], outputDirectory: string, password?: string): Promise<void>;
 }

@@ -55,12 +55,12 @@ export const UNPROTECTED_FILE_IDS: Setting<string[]> = {
 const backupResultSchema = type({
   fileId: 'string',
   finishedAt: 'number',
-  /** The `BackupProblem`, or null after a success. The property has its name from storage format 1. */
+  /** The `BackupFailure`, or null after a success. The property has its name from storage format 1. */
   problem: '"backupFailed" | "diskFull" | "corruptDatabase" | "directoryUnwritable" | "passwordRequired" | null',
 });
 
 export type BackupResult = typeof backupResultSchema.infer;
-export type BackupProblem = NonNullable<BackupResult['problem']>;
+export type BackupFailure = NonNullable<BackupResult['problem']>;
 
 export const LAST_BACKUP_RESULT: Setting<BackupResult | null> = {
   key: 'lastBackupResult',

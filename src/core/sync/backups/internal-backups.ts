@@ -147,7 +147,7 @@ export async function createProtectedCopy(
   const zipPath = `${outputDirectory}/${getProtectedFileName(backup.fileName)}`;
   await fileSystem.deleteDirectory(outputDirectory);
   await withTemporaryDirectory(fileSystem, `${outputDirectory}/unpacked`, async (unpackedDirectory) => {
-    await zipArchiver.extractEntries(backup.path, BUDGET_FILE_NAMES, unpackedDirectory);
+    await zipArchiver.extractFiles(backup.path, BUDGET_FILE_NAMES, unpackedDirectory);
     const filePaths = BUDGET_FILE_NAMES.map((fileName) => `${unpackedDirectory}/${fileName}`);
     await zipArchiver.createZip(filePaths, zipPath, password);
   });

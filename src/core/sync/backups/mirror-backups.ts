@@ -6,7 +6,7 @@ import {
   BACKUP_KEEP_COUNT,
   MIRRORED_FILES,
   UNPROTECTED_FILE_IDS,
-  type BackupProblem,
+  type BackupFailure,
   type MirroredFile,
   loadBackupPassword,
 } from './backup-settings';
@@ -23,7 +23,7 @@ interface MirrorContext {
 }
 
 /** Copies the `backups` that the backup directory lacks, and then prunes it. Returns the failure, if any. */
-export async function mirrorBackups(context: MirrorContext, backups: Backup[]): Promise<BackupProblem | null> {
+export async function mirrorBackups(context: MirrorContext, backups: Backup[]): Promise<BackupFailure | null> {
   const { services, settings, source } = context;
   const storedDirectory = settings.getValue(BACKUP_DIRECTORY);
   const isProtected = source.keyId !== null && !settings.getValue(UNPROTECTED_FILE_IDS).includes(source.fileId);

@@ -36,7 +36,7 @@ describe('openBackupFile', () => {
   });
 
   it('reports a full disk instead of notABackup', async () => {
-    jest.spyOn(services.zipArchiver, 'extractEntries').mockRejectedValue(new Error('ENOSPC: no space left on device'));
+    jest.spyOn(services.zipArchiver, 'extractFiles').mockRejectedValue(new Error('ENOSPC: no space left on device'));
 
     await expect(openZip({ services }, createBudgetZip())).rejects.toMatchObject({ code: 'diskFull' });
   });

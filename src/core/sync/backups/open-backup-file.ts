@@ -4,7 +4,7 @@ import { rethrowStorageError } from '../../storage/budget-file/file-system';
 import { parseJson } from '../../foundation/text/parse-json';
 import { MIN_MIGRATION_ID } from '../../storage/budget-file/actual-migrations';
 import { DATABASE_FILE_NAME } from '../../storage/budget-file/open-budget-directory';
-import type { ZipEntry } from '../../storage/budget-file/zip-archiver';
+import type { ZippedFile } from '../../storage/budget-file/zip-archiver';
 import { type Result, createRejection, createSuccess } from '../../foundation/errors/result';
 import { parseBackupTime } from './backup-file-name';
 import { BUDGET_FILE_NAMES, METADATA_FILE_NAME, type ExportServices } from './export-budget-zip';
@@ -72,7 +72,7 @@ export function withUnpackedBackup<Value>(
 ): Promise<Value> {
   return withTemporaryDirectory(fileSystem, `${RESTORE_DIRECTORY}/unpacked`, async (directory) => {
     const filePaths = BUDGET_FILE_NAMES.map((fileName) => pathPrefix + fileName);
-    await zipArchiver.extractEntries(zipPath, filePaths, directory, password);
+    await zipArchiver.extractFiles(zipPath, filePaths, directory, password);
     return task(`${directory}/${pathPrefix}`.slice(0, -1));
   });
 }
@@ -82,8 +82,8 @@ export function withUnpackedBackup<Value>(
  * files in one directory.
  */
 function findBudgetFiles(
-  files: ZipEntry[],
-): { pathPrefix: string; databaseFile: ZipEntry; metadataFile: ZipEntry } | null {
+  files: ZippedFile[],
+): { pathPrefix: string; databaseFile: ZippedFile; metadataFile: ZippedFile } | null {
   const filesByName = new Map(files.map((file) => [file.name, file]));
   const directoryPrefixes = files.flatMap(({ name }) => /^[^./\\][^/\\]*\//.exec(name)?.[0] ?? []);
   for (const pathPrefix of ['', ...directoryPrefixes]) {

@@ -19,6 +19,20 @@ export function findDiscardReason(database: Database, write: UnsentWrite): Confl
 }
 
 /**
+ * Returns whether `write` maps a category that another device also deleted and mapped. Both deletions would transfer its
+ * budgeted amounts.
+ */
+function isDuplicateCategoryTransfer(database: Database, { table, rowId, isUndone, messageId }: UnsentWrite): boolean {
+  return (
+    table === 'category_mapping' &&
+    !isUndone &&
+    !isLiveRow(database, 'categories', rowId) &&
+    listReceivedMessages(database, 'categories', [rowId], messageId).some(({ column }) => column === 'tombstone') &&
+    listReceivedMessages(database, table, [rowId], messageId).length > 0
+  );
+}
+
+/**
  * Returns whether `write` adjusts a category that another device deleted. The other half of a move would change To
  * Budget.
  */

@@ -11,7 +11,11 @@ import { createPurchaseEdit, createUndoneEdit, EDITS } from '../../../../test/su
 import { importBankRecords, runOnPendingImport } from '../../../../test/support/import-builders';
 import { insertSchedule, listPostedTransactions } from '../../../../test/support/schedule-builders';
 import { getStoredRow, listMessages, runCommand } from '../../../../test/support/test-budget';
-import { editTransaction, getLatestEntryId, readTransactions } from '../../../../test/support/transaction-builders';
+import {
+  editTransaction,
+  getLatestHistoryEntryId,
+  readTransactions,
+} from '../../../../test/support/transaction-builders';
 import { closeAccount } from '../../domain/accounts/close-account';
 import { calculateAccountsTotal, listAccounts } from '../../domain/accounts/list-accounts';
 import { getMonthNoteId } from '../../domain/budget/budget-notes';
@@ -448,7 +452,7 @@ describe('a rebased change', () => {
   it('can be undone without the other change', async () => {
     rebaseEdit(EDITS.moveToFun, EDITS.moveToRent);
 
-    await undoHistoryEntry(fixture.second, getLatestEntryId(fixture.second));
+    await undoHistoryEntry(fixture.second, getLatestHistoryEntryId(fixture.second));
     fixture.syncClients(fixture.second, fixture.first);
 
     expect(readCategories('budgeted')).toEqual([7000, 13000, 10000]);

@@ -63,7 +63,7 @@ async function extractDatabase(
     throw new AppError('downloadTooLarge', `The archive holds ${byteCount} bytes, above ${MAX_UNPACKED_BYTE_COUNT}`);
   }
   // The archive's metadata.json is not extracted, because it holds the uploader's login token.
-  await zipArchiver.extractEntries(zipPath, [DATABASE_FILE_NAME], directory).catch(throwCorruptDownload);
+  await zipArchiver.extractFiles(zipPath, [DATABASE_FILE_NAME], directory).catch(throwCorruptDownload);
   if (!(await fileSystem.hasFile(`${directory}/${DATABASE_FILE_NAME}`))) {
     throw new AppError('corruptDownload', `${zipPath} has no file named ${DATABASE_FILE_NAME}`);
   }

@@ -1,6 +1,6 @@
 import { insertPayee } from '../../../../test/support/builders';
 import { getStoredRow, listMessages, runCommand } from '../../../../test/support/test-budget';
-import { openOnPhone, setUpTestServer, uploadBudget } from '../../../../test/support/test-server';
+import { openInClient, setUpTestServer, uploadBudget } from '../../../../test/support/test-server';
 import { countUnsentChanges } from '../../storage/changes/outbox';
 import { listPayees } from '../../domain/payees/payee-queries';
 
@@ -8,14 +8,14 @@ const SYNCHRONOUS_FULL = 2;
 
 const server = setUpTestServer();
 
-async function openOnTwoPhones(firstClientServices = {}) {
+async function openInTwoClients(firstClientServices = {}) {
   const remoteBudget = await uploadBudget(server);
-  return [await openOnPhone(server, remoteBudget, firstClientServices), await openOnPhone(server, remoteBudget)];
+  return [await openInClient(server, remoteBudget, firstClientServices), await openInClient(server, remoteBudget)];
 }
 
 describe('syncBudget', () => {
   it('empties the outbox', async () => {
-    const { budget, syncNow } = await openOnPhone(server, await uploadBudget(server));
+    const { budget, syncNow } = await openInClient(server, await uploadBudget(server));
     insertPayee(budget);
 
     await syncNow();
@@ -24,7 +24,7 @@ describe('syncBudget', () => {
   });
 
   it('keeps the revision when it receives nothing', async () => {
-    const { budget, syncNow } = await openOnPhone(server, await uploadBudget(server));
+    const { budget, syncNow } = await openInClient(server, await uploadBudget(server));
     insertPayee(budget);
     const { revision } = budget.lastCommit.getState();
 
@@ -34,7 +34,7 @@ describe('syncBudget', () => {
   });
 
   it('advances the revision once when it receives messages', async () => {
-    const [sender, receiver] = await openOnTwoPhones();
+    const [sender, receiver] = await openInTwoClients();
     insertPayee(sender.budget);
     await sender.syncNow();
     const { revision } = receiver.budget.lastCommit.getState();
@@ -45,7 +45,7 @@ describe('syncBudget', () => {
   });
 
   it('leaves edits durable after it has applied messages', async () => {
-    const [sender, receiver] = await openOnTwoPhones();
+    const [sender, receiver] = await openInTwoClients();
     insertPayee(sender.budget);
     await sender.syncNow();
 
@@ -55,7 +55,7 @@ describe('syncBudget', () => {
   });
 
   it('fetches a message that reached the server behind the cursor', async () => {
-    const [lateClient, client] = await openOnTwoPhones({ clock: { getCurrentTime: () => Date.now() - 86_400_000 } });
+    const [lateClient, client] = await openInTwoClients({ clock: { getCurrentTime: () => Date.now() - 86_400_000 } });
     const payeeId = insertPayee(lateClient.budget, { name: 'Late' });
     insertPayee(client.budget);
     await client.syncNow();
@@ -67,7 +67,7 @@ describe('syncBudget', () => {
   });
 
   it('delivers 1,200 queued messages and an edit made during the sync', async () => {
-    const [sender, receiver] = await openOnTwoPhones();
+    const [sender, receiver] = await openInTwoClients();
     runCommand(sender.budget, (change) =>
       change.writeRows(
         'payees',
@@ -86,7 +86,7 @@ describe('syncBudget', () => {
   });
 
   it('does not send a tag that another device has created meanwhile', async () => {
-    const [offlineClient, otherClient] = await openOnTwoPhones();
+    const [offlineClient, otherClient] = await openInTwoClients();
     runCommand(otherClient.budget, (change) => change.insertRow('tags', { tag: 'trip' }));
     await otherClient.syncNow();
     runCommand(offlineClient.budget, (change) => change.insertRow('tags', { tag: 'trip' }));
@@ -98,7 +98,7 @@ describe('syncBudget', () => {
   });
 
   it('uploads logged messages that the server lacks', async () => {
-    const [sender, receiver] = await openOnTwoPhones();
+    const [sender, receiver] = await openInTwoClients();
     insertPayee(sender.budget);
     sender.budget.database.runStatement('DELETE FROM client_outbox');
 
@@ -109,7 +109,7 @@ describe('syncBudget', () => {
   });
 
   it('rebuilds a stored trie that does not match the log', async () => {
-    const { budget, syncNow } = await openOnPhone(server, await uploadBudget(server));
+    const { budget, syncNow } = await openInClient(server, await uploadBudget(server));
     insertPayee(budget);
     budget.database.runStatement('UPDATE client_pending_hashes SET hash = 1');
 

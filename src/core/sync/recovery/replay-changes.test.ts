@@ -16,7 +16,11 @@ import {
   mergeBudgets,
   runCommand,
 } from '../../../../test/support/test-budget';
-import { editTransaction, getLatestEntryId, removeTransaction } from '../../../../test/support/transaction-builders';
+import {
+  editTransaction,
+  getLatestHistoryEntryId,
+  removeTransaction,
+} from '../../../../test/support/transaction-builders';
 import { HIDE_BALANCES } from '../../storage/settings/display-settings';
 import { findTransaction } from '../../domain/transactions/transaction-queries';
 import { applyListedChange, canApplyListedChange } from './listed-changes';
@@ -461,7 +465,7 @@ describe('applyListedChange', () => {
   it('restores a transaction that storage format 1 listed', async () => {
     const { client, transactionId } = createDevices();
     removeTransaction(client, transactionId);
-    const listedChange = { reason: 'possiblyDeleted', deletionEntryId: getLatestEntryId(client) };
+    const listedChange = { reason: 'possiblyDeleted', deletionEntryId: getLatestHistoryEntryId(client) };
     client.settings.setValue(REPLAY_REPORT, { appliedCount: 0, refusedChanges: [listedChange] });
 
     await applyFirstListedChange(client);

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { getTransferPayeeId, insertAccount, insertCategory, insertPayee } from '../../../../test/support/builders';
 import { createTestBudget, runCommand } from '../../../../test/support/test-budget';
-import { getLatestEntryId, readTransactions } from '../../../../test/support/transaction-builders';
+import { getLatestHistoryEntryId, readTransactions } from '../../../../test/support/transaction-builders';
 import { AppError } from '../../foundation/errors/app-error';
 import { sumAmounts } from '../../foundation/money/amount';
 import { categorizeTransactions } from '../../domain/transactions/bulk-commands';
@@ -57,7 +57,7 @@ function createFixture() {
   const fixture = { budget, accountIds, payeeIds, categoryId: insertCategory(budget) };
   runStep(fixture, { kind: 'create', fields: { payeeIndex: 3 } });
   runStep(fixture, { kind: 'create', fields: { lines: [{ amount: -200 }, { amount: 100, payeeIndex: 3 }] } });
-  return { ...fixture, lastSetupEntryId: getLatestEntryId(budget) };
+  return { ...fixture, lastSetupEntryId: getLatestHistoryEntryId(budget) };
 }
 
 function toPatch(fixture, { accountIndex, payeeIndex, hasCategory, lines, ...fields }, transaction) {

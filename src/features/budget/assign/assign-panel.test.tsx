@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { insertCategory, readCategoryMonth, setBudgetRow } from '../../../../test/support/builders';
 import { pressButton, pressKeys, renderApp } from '../../../../test/support/render-app';
 import { createTestBudget } from '../../../../test/support/test-budget';
-import { CENTS_FIRST_ENTRY } from '../../../core/domain/transactions/transaction-settings';
+import { CENTS_FIRST_INPUT } from '../../../core/domain/transactions/transaction-settings';
 import { HIDE_BALANCES } from '../../../core/storage/settings/display-settings';
 
 async function openKeypad({ budgeted = 60000, enabledSettings = [] } = {}) {
@@ -23,7 +23,7 @@ async function openKeypad({ budgeted = 60000, enabledSettings = [] } = {}) {
 
 describe('the budget keypad', () => {
   it('follows Cents-First Entry', async () => {
-    const { readBudgeted } = await openKeypad({ enabledSettings: [CENTS_FIRST_ENTRY] });
+    const { readBudgeted } = await openKeypad({ enabledSettings: [CENTS_FIRST_INPUT] });
 
     await pressKeys('1250');
     await pressButton('Done');

@@ -6,6 +6,7 @@ import { ICONS } from '../../../ui/elements/icons';
 import { Text } from '../../../ui/elements/text';
 import { createStyles } from '../../../ui/theme/create-styles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/theme';
+import { useTranslator } from '../../../ui/use-translator';
 import { BUDGET_ICONS } from './budget-icons';
 
 interface NoteRowProps {
@@ -17,6 +18,7 @@ interface NoteRowProps {
 
 /** The first `lineCount` lines of `note`, or `label` as an add button when `note` is blank. */
 export function NoteRow({ label, note, lineCount, onPress }: NoteRowProps): ReactElement {
+  const t = useTranslator();
   const styles = useStyles();
   const text = useMoneyFormatter().maskText(note).trim();
   const isEmpty = text === '';

@@ -13,8 +13,8 @@ export function installZipArchive(host: NativeHost): void {
       return entries.map(({ name, byteCount, isEncrypted }) => ({ path: name, size: byteCount, isEncrypted }));
     },
     unzip: (zipPath: string, outputDirectory: string, _charset: string, entryNames: string[]) =>
-      archiver.extractEntries(zipPath, entryNames, outputDirectory),
+      archiver.extractFiles(zipPath, entryNames, outputDirectory),
     unzipWithPassword: (zipPath: string, outputDirectory: string, password: string, entryNames: string[]) =>
-      archiver.extractEntries(zipPath, entryNames, outputDirectory, password),
+      archiver.extractFiles(zipPath, entryNames, outputDirectory, password),
   });
 }

@@ -7,7 +7,7 @@ import { isClockWrong } from './server-clock';
 /** `external` is something that the user must do outside this app. */
 export type SyncRecoveryAction = 'retry' | 'signIn' | 'enterKey' | 'downloadAgain' | 'external';
 
-export interface SyncProblem {
+export interface SyncIssue {
   severity: 'offline' | 'warning' | 'error';
   /** Short enough for a banner. */
   cause: string;
@@ -42,10 +42,7 @@ const RECOVERY_ACTIONS: Partial<Record<ErrorCode, SyncRecoveryAction>> = {
 };
 
 /** Returns the text and the recovery action for what hinders sync, or null when nothing does. */
-export function getSyncProblem(
-  t: Translator,
-  { error, isConnected, clockOffsetMs }: SyncConditions,
-): SyncProblem | null {
+export function getSyncIssue(t: Translator, { error, isConnected, clockOffsetMs }: SyncConditions): SyncIssue | null {
   if (!isConnected) {
     return {
       severity: 'offline',
@@ -66,7 +63,7 @@ export function getSyncProblem(
   };
 }
 
-function getClockWarning(t: Translator, clockOffsetMs: number): SyncProblem {
+function getClockWarning(t: Translator, clockOffsetMs: number): SyncIssue {
   const duration = formatClockOffset(t, clockOffsetMs);
   return {
     severity: 'warning',

@@ -1,7 +1,7 @@
 import { ANY_TRANSACTION, createSetAction } from '../../../../test/support/rule-builders';
-import { findRuleProblem } from './rule-problems';
+import { findRuleWarning } from './rule-warnings';
 
-describe('findRuleProblem', () => {
+describe('findRuleWarning', () => {
   it.each([
     ['invalidCondition', { field: 'weather', op: 'is', value: 'rain' }, createSetAction('notes', 'a')],
     ['invalidPattern', { field: 'notes', op: 'matches', value: '[' }, createSetAction('notes', 'a')],
@@ -13,7 +13,7 @@ describe('findRuleProblem', () => {
     ['formula', ANY_TRANSACTION, createSetAction('amount', null, { formula: '=1' })],
     [null, ANY_TRANSACTION, createSetAction('notes', null, { template: '{{notes}}' })],
   ])('returns %s for %j and %j', (expectedWarning, condition, action) => {
-    expect(findRuleProblem({ conditions: [condition], actions: [action] })).toBe(expectedWarning);
+    expect(findRuleWarning({ conditions: [condition], actions: [action] })).toBe(expectedWarning);
   });
 
   it.each([
@@ -30,6 +30,6 @@ describe('findRuleProblem', () => {
   ])('returns complexTemplate for %s', (_title, template) => {
     const actions = [createSetAction('notes', null, { template })];
 
-    expect(findRuleProblem({ conditions: [ANY_TRANSACTION], actions })).toBe('complexTemplate');
+    expect(findRuleWarning({ conditions: [ANY_TRANSACTION], actions })).toBe('complexTemplate');
   });
 });

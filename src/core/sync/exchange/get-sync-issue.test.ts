@@ -1,9 +1,9 @@
 import { t } from '../../../../test/support/test-translator';
-import { getSyncProblem } from './get-sync-problem';
+import { getSyncIssue } from './get-sync-issue';
 
-describe('getSyncProblem', () => {
+describe('getSyncIssue', () => {
   it('names every automatic write that a wrong clock suspends', () => {
-    const issue = getSyncProblem(t, { error: null, isConnected: true, clockOffsetMs: -600_000 });
+    const issue = getSyncIssue(t, { error: null, isConnected: true, clockOffsetMs: -600_000 });
 
     expect(issue.helpText).toContain('automatic schedules, funding and tag edits wait');
   });

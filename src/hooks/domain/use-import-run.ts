@@ -22,7 +22,7 @@ interface ImportRunCallbacks {
 
 interface ImportRun extends Pick<UseMutationResult<ImportRunResult>, 'data' | 'error' | 'isPending'> {
   /** Does nothing while a run with the same `scope` is pending, because providers allow few requests a day. */
-  startSync: (scope: ImportRunScope) => void;
+  startImportRun: (scope: ImportRunScope) => void;
 }
 
 const MUTATION_KEY = ['importRun'];
@@ -31,7 +31,7 @@ const MUTATION_KEY = ['importRun'];
  * Returns a mutation that runs the wallet import and bank sync. Runs are serialized. The wallet is first, because it also
  * works offline.
  */
-export function useImportSync(callbacks: ImportRunCallbacks = {}): ImportRun {
+export function useImportRun(callbacks: ImportRunCallbacks = {}): ImportRun {
   const queryClient = useQueryClient();
   const runtime = useRuntime();
   const session = useBudgetSession();
@@ -55,7 +55,7 @@ export function useImportSync(callbacks: ImportRunCallbacks = {}): ImportRun {
     },
   });
 
-  function startSync(scope: ImportRunScope): void {
+  function startImportRun(scope: ImportRunScope): void {
     const runningCount = queryClient.isMutating({
       mutationKey: MUTATION_KEY,
       predicate: ({ state }) => JSON.stringify(state.variables) === JSON.stringify(scope),
@@ -65,5 +65,5 @@ export function useImportSync(callbacks: ImportRunCallbacks = {}): ImportRun {
     }
   }
 
-  return { data, error, isPending, startSync };
+  return { data, error, isPending, startImportRun };
 }

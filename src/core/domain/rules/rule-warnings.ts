@@ -23,7 +23,7 @@ const SAMPLE_TEXT = String.fromCharCode(...Array.from({ length: 95 }, (_, index)
 export type RuleWarning = (typeof RULE_WARNINGS)[number];
 
 /** Returns the most serious warning among the rule's conditions and actions. */
-export function findRuleProblem({ conditions, actions }: RuleDraft): RuleWarning | null {
+export function findRuleWarning({ conditions, actions }: RuleDraft): RuleWarning | null {
   const warnings = [...conditions.map(findConditionWarning), ...actions.map(findActionWarning)];
   return RULE_WARNINGS.find((warning) => warnings.includes(warning)) ?? null;
 }

@@ -2,7 +2,7 @@ import { createBudgetDump } from '../../dev/dump/create-budget-dump';
 import { fromStoredDate } from '../../src/core/foundation/dates/calendar-date';
 
 /** Returns every balance, budget cell and transaction of `budget` and of `engine`, in the format of `dump-budget`. */
-export async function readFigures(budget, engine) {
+export async function readBudgetDumps(budget, engine) {
   const official = {
     accounts: await readAccounts(engine),
     months: await readMonths(engine),
