@@ -40,21 +40,18 @@ import { listRecentTagNames } from '../../src/core/domain/tags/suggest-tags';
 import { scanTags } from '../../src/core/domain/tags/summarize-tags';
 import { planTemplates } from '../../src/core/planning/templates/plan-templates';
 import { getStoredTemplates } from '../../src/core/planning/templates/stored-templates';
-import {
-  listFilteredTransactions,
-  OPTIONAL_FIELDS,
-} from '../../src/core/domain/transactions/list-filtered-transactions';
+import { listFilteredTransactions, OPTIONAL_FIELDS } from '../../src/core/domain/registers/list-filtered-transactions';
 import {
   findPageStartDate,
   listRegisterTransactions,
-} from '../../src/core/domain/transactions/list-register-transactions';
+} from '../../src/core/domain/registers/list-register-transactions';
 import { scanRuleMatches } from '../../src/core/domain/transactions/scan-rule-matches';
 import { suggestCategories } from '../../src/core/domain/transactions/suggest-categories';
 import { findTransaction } from '../../src/core/domain/transactions/transaction-queries';
 import {
   countUncategorizedTransactions,
   findNextUncategorizedTransaction,
-} from '../../src/core/domain/transactions/uncategorized-transactions';
+} from '../../src/core/domain/registers/uncategorized-transactions';
 import { listWidgetAccounts, listWidgetCategories } from '../../src/core/integrations/widgets/widget-items';
 import { listRuleEntries } from '../../src/features/rules/list-rule-entries';
 import { listRuleNames } from '../../src/features/rules/list-rule-options';

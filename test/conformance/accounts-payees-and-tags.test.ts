@@ -5,7 +5,7 @@ import {
   moveAccountGroup,
   renameAccountGroup,
 } from '../../src/core/domain/accounts/account-groups';
-import { closeAccount, reopenAccount } from '../../src/core/domain/accounts/close-account';
+import { closeAccount, reopenAccount } from '../../src/core/domain/account-closing/close-account';
 import { createAccount } from '../../src/core/domain/accounts/create-account';
 import { moveAccount, updateAccount } from '../../src/core/domain/accounts/update-account';
 import { deletePayees, mergePayees, renamePayee } from '../../src/core/domain/payees/edit-payees';

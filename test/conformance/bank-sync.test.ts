@@ -1,4 +1,4 @@
-import { closeAccount } from '../../src/core/domain/accounts/close-account';
+import { closeAccount } from '../../src/core/domain/account-closing/close-account';
 import { unlinkAccount } from '../../src/core/domain/accounts/unlink-account';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../src/core/imports/import-preferences';
 import { approvePendingImport, discardPendingImport } from '../../src/core/imports/pending-import-commands';

@@ -1,5 +1,5 @@
 // Each edit receives a budget and the ids of `insertConflictRows`.
-import { closeAccount } from '../../src/core/domain/accounts/close-account';
+import { closeAccount } from '../../src/core/domain/account-closing/close-account';
 import { getMonthNoteId } from '../../src/core/domain/budget/budget-notes';
 import { moveMoney } from '../../src/core/domain/budget/move-money';
 import { adjustAmount } from '../../src/core/domain/budget/write-budget-rows';

@@ -1,5 +1,5 @@
-import { closeAccount, reopenAccount } from '../../src/core/domain/accounts/close-account';
-import { guardClosedAccounts } from '../../src/core/domain/accounts/closed-balances';
+import { closeAccount, reopenAccount } from '../../src/core/domain/account-closing/close-account';
+import { guardClosedAccounts } from '../../src/core/domain/account-closing/closed-balances';
 import { getAccount } from '../../src/core/domain/accounts/list-accounts';
 import { getMonthNoteId } from '../../src/core/domain/budget/budget-notes';
 import { moveMoney } from '../../src/core/domain/budget/move-money';

@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FLOWS } from '../../core/domain/transactions/flow-conditions';
-import { OPTIONAL_FIELDS } from '../../core/domain/transactions/list-filtered-transactions';
+import { FLOWS } from '../../core/domain/registers/flow-conditions';
+import { OPTIONAL_FIELDS } from '../../core/domain/registers/list-filtered-transactions';
 import { isCalendarDate } from '../../core/foundation/dates/calendar-date';
 import { FilteredTransactionsScreen } from '../../features/register/filtered-transactions-screen';
 import { EmptyState } from '../../ui/feedback/empty-state';

@@ -1,7 +1,7 @@
 import { insertDelayedTransfer, insertReportTransactions } from '../../../test/support/insert-report-transactions';
 import { createTestBudget } from '../../../test/support/test-budget';
 import { insertCategory, insertTransaction } from '../../../test/support/builders';
-import { listFilteredTransactions } from '../domain/transactions/list-filtered-transactions';
+import { listFilteredTransactions } from '../domain/registers/list-filtered-transactions';
 import { calculateIncomeReport } from './calculate-income-report';
 
 let budget;

@@ -13,7 +13,7 @@ import { createTestBudget } from '../../../test/support/test-budget';
 import { t } from '../../../test/support/test-translator';
 import { removeTransaction, writeRow } from '../../../test/support/transaction-builders';
 import { negateAmount } from '../foundation/money/amount';
-import { listFilteredTransactions, OPTIONAL_FIELDS } from '../domain/transactions/list-filtered-transactions';
+import { listFilteredTransactions, OPTIONAL_FIELDS } from '../domain/registers/list-filtered-transactions';
 import { calculateSpendingReport } from './calculate-spending-report';
 import { createMonthPeriod } from './period';
 

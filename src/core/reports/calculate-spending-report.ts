@@ -2,7 +2,7 @@ import type { Database } from '../storage/database/database';
 import type { CalendarDate } from '../foundation/dates/calendar-date';
 import type { LazyText, Translator } from '../foundation/i18n/translator';
 import { listPayees } from '../domain/payees/payee-queries';
-import type { OptionalField, TransactionListFilter } from '../domain/transactions/list-filtered-transactions';
+import type { OptionalField, TransactionListFilter } from '../domain/registers/list-filtered-transactions';
 import { getComparedPeriods, type Period } from './period';
 import { sumSpending, type PeriodSpending, type SpendingKey } from './sum-spending';
 import type { ReportAmount } from './report-amount';

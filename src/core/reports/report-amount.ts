@@ -1,5 +1,5 @@
 import { negateAmount, sumAmounts, type Amount } from '../foundation/money/amount';
-import type { TransactionListFilter } from '../domain/transactions/list-filtered-transactions';
+import type { TransactionListFilter } from '../domain/registers/list-filtered-transactions';
 import type { Period } from './period';
 import type { CategorySum } from './sum-categories';
 

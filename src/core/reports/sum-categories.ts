@@ -4,7 +4,7 @@ import { IS_ON_BUDGET_SQL } from '../storage/database/sql-condition';
 import { addCalendarDays } from '../foundation/dates/calendar-date';
 import { addMonths, getMonth, toStoredMonth } from '../foundation/dates/month';
 import type { Amount } from '../foundation/money/amount';
-import { IS_BUDGET_TRANSFER_SQL, IS_UNCATEGORIZED_DEPOSIT_SQL } from '../domain/transactions/flow-conditions';
+import { IS_BUDGET_TRANSFER_SQL, IS_UNCATEGORIZED_DEPOSIT_SQL } from '../domain/registers/flow-conditions';
 import { createMonthPeriod, type Period } from './period';
 
 /** A partial sum of on-budget transactions. Several sums can have the same category. */

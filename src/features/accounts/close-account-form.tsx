@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AccountPicker } from '../../components/pickers/account-picker';
 import { AmountText } from '../../components/amounts/amount-text';
 import { CategoryPicker } from '../../components/pickers/category-picker';
-import type { BalanceTransfer } from '../../core/domain/accounts/close-account';
+import type { BalanceTransfer } from '../../core/domain/account-closing/close-account';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
 import type { Account } from '../../core/domain/accounts/list-accounts';
 import { useBackButton } from '../../hooks/input/use-back-button';

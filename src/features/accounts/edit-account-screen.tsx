@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { hasTransactions, type BalanceTransfer } from '../../core/domain/accounts/close-account';
+import { hasTransactions, type BalanceTransfer } from '../../core/domain/account-closing/close-account';
 import { listAccounts, type Account } from '../../core/domain/accounts/list-accounts';
 import { getAccountNotes, updateAccount } from '../../core/domain/accounts/update-account';
-import { updateAccountStatus, type MissedDateAction } from '../../core/domain/accounts/update-account-status';
+import { updateAccountStatus, type MissedDateAction } from '../../core/domain/account-closing/update-account-status';
 import type { Change } from '../../core/storage/changes/change';
 import type { ChangeDescription } from '../../core/storage/changes/change-description';
 import { formatList } from '../../core/foundation/i18n/format-list';

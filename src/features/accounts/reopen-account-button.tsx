@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { AmountText } from '../../components/amounts/amount-text';
 import { formatShortDate } from '../../components/transactions/describe-due-date';
-import type { MissedDateAction } from '../../core/domain/accounts/update-account-status';
+import type { MissedDateAction } from '../../core/domain/account-closing/update-account-status';
 import { listMissedPostings } from '../../core/domain/schedules/missed-postings';
 import { formatScheduleTitle } from '../../core/storage/changes/titles/rule-titles';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';

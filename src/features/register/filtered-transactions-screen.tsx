@@ -5,7 +5,7 @@ import { SyncBanner } from '../../components/status/sync-banner';
 import {
   listFilteredTransactions,
   type TransactionListFilter,
-} from '../../core/domain/transactions/list-filtered-transactions';
+} from '../../core/domain/registers/list-filtered-transactions';
 import { formatDate, type DateFormat } from '../../core/foundation/dates/format-date';
 import type { Translator } from '../../core/foundation/i18n/translator';
 import type { DateRange } from '../../core/storage/database/scan-transactions';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { explainDifference } from '../../core/domain/accounts/explain-difference';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
 import { getDisplayedPayeeId, getTransactionLabels } from '../../core/domain/accounts/get-transaction-labels';
-import { listRegisterTransactions } from '../../core/domain/transactions/list-register-transactions';
+import { listRegisterTransactions } from '../../core/domain/registers/list-register-transactions';
 import { listTransactionsById } from '../../core/domain/transactions/list-transactions-by-id';
 import { formatList } from '../../core/foundation/i18n/format-list';
 import type { Amount } from '../../core/foundation/money/amount';

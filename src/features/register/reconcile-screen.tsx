@@ -9,7 +9,7 @@ import {
   findLastReconciledDate,
   reconcileAccount,
 } from '../../core/domain/accounts/reconcile-account';
-import { listRegisterTransactions } from '../../core/domain/transactions/list-register-transactions';
+import { listRegisterTransactions } from '../../core/domain/registers/list-register-transactions';
 import { formatDate } from '../../core/foundation/dates/format-date';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import type { Amount } from '../../core/foundation/money/amount';

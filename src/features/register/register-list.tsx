@@ -9,7 +9,7 @@ import {
   type RegisterItem,
   type RegisterFilter,
   type StatusFilter,
-} from '../../core/domain/transactions/list-register-transactions';
+} from '../../core/domain/registers/list-register-transactions';
 import type { LazyText } from '../../core/foundation/i18n/translator';
 import type { Database } from '../../core/storage/database/database';
 import { useBudgetScan } from '../../hooks/data/use-budget-scan';

@@ -6,7 +6,7 @@ import { MenuButton } from '../../components/pickers/menu-button';
 import { SyncBanner } from '../../components/status/sync-banner';
 import { AddTransactionButton } from '../../components/transactions/add-transaction-button';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
-import type { StatusFilter } from '../../core/domain/transactions/list-register-transactions';
+import type { StatusFilter } from '../../core/domain/registers/list-register-transactions';
 import type { Setting } from '../../core/storage/settings/settings-store';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useBackButton } from '../../hooks/input/use-back-button';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { StatusFilter } from '../../core/domain/transactions/list-register-transactions';
+import type { StatusFilter } from '../../core/domain/registers/list-register-transactions';
 import { useSelection } from '../../hooks/input/use-selection';
 import { SearchField } from '../../ui/controls/search-field';
 import { useReadableWidth } from '../../ui/theme/use-readable-width';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
 import { CategoryPicker } from '../../components/pickers/category-picker';
 import { limitBulkSelection, MAX_BULK_ROW_COUNT } from '../../core/domain/transactions/limit-bulk-selection';
-import type { RegisterItem } from '../../core/domain/transactions/list-register-transactions';
+import type { RegisterItem } from '../../core/domain/registers/list-register-transactions';
 import { listTransactionsById } from '../../core/domain/transactions/list-transactions-by-id';
 import { sumAmounts } from '../../core/foundation/money/amount';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import type { StatusFilter } from '../../core/domain/transactions/list-register-transactions';
+import type { StatusFilter } from '../../core/domain/registers/list-register-transactions';
 import type { LazyText } from '../../core/foundation/i18n/translator';
 import { Chip } from '../../ui/controls/chip';
 import { SPACING } from '../../ui/theme/theme';

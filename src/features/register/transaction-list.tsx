@@ -2,7 +2,7 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
-import type { RegisterItem } from '../../core/domain/transactions/list-register-transactions';
+import type { RegisterItem } from '../../core/domain/registers/list-register-transactions';
 import { fromStoredDate, type CalendarDate } from '../../core/foundation/dates/calendar-date';
 import { formatRelativeDate } from '../../core/foundation/dates/format-date';
 import { describeError } from '../../core/foundation/errors/describe-error';

@@ -3,7 +3,7 @@ import { getMonth } from '../../core/foundation/dates/month';
 import type { LazyText } from '../../core/foundation/i18n/translator';
 import { calculateSpendingReport, type SpendingRow } from '../../core/reports/calculate-spending-report';
 import { createMonthPeriod } from '../../core/reports/period';
-import { OPTIONAL_FIELDS, type OptionalField } from '../../core/domain/transactions/list-filtered-transactions';
+import { OPTIONAL_FIELDS, type OptionalField } from '../../core/domain/registers/list-filtered-transactions';
 import { useBudgetScan } from '../../hooks/data/use-budget-scan';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useToday } from '../../hooks/runtime/use-today';

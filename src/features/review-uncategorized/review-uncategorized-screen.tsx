@@ -7,7 +7,7 @@ import {
   countUncategorizedTransactions,
   findNextUncategorizedTransaction,
   formatUncategorizedCount,
-} from '../../core/domain/transactions/uncategorized-transactions';
+} from '../../core/domain/registers/uncategorized-transactions';
 import { describeChange, type ChangeDescription } from '../../core/storage/changes/change-description';
 import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';

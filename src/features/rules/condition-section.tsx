@@ -9,8 +9,8 @@ import { useTranslator } from '../../ui/use-translator';
 import { AddRow } from './add-row';
 import { isEditableCondition, NEW_CONDITION, type EditableCondition } from './condition-form';
 import { ConditionSheet } from './condition-sheet';
-import { describeCondition } from './describe-rule';
-import { WARNING_TEXTS } from './rule-labels';
+import { describeCondition } from './text/describe-rule';
+import { WARNING_TEXTS } from './text/rule-labels';
 import { SentenceRow } from './sentence-row';
 import { useSentenceFormat } from './use-sentence-format';
 

@@ -6,7 +6,7 @@ import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
 import { AddRow } from './add-row';
 import { listRuleOptions } from './list-rule-options';
-import { ID_FIELD_TEXTS } from './rule-labels';
+import { ID_FIELD_TEXTS } from './text/rule-labels';
 import { SentenceRow } from './sentence-row';
 import { toList } from './value-kind';
 

@@ -11,11 +11,11 @@ import { Separator } from '../../ui/elements/separator';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { VirtualList } from '../../ui/lists/virtual-list';
 import { useTranslator } from '../../ui/use-translator';
-import { describeRule } from './describe-rule';
+import { describeRule } from './text/describe-rule';
 import { listRuleEntries, type RuleListItem } from './list-rule-entries';
-import { type RuleListWarning, WARNING_TEXTS } from './rule-labels';
+import { type RuleListWarning, WARNING_TEXTS } from './text/rule-labels';
 import { scanRuleWarnings } from './scan-rule-warnings';
-import { getSentenceText, type Sentence, type SentenceFormat } from './sentence';
+import { getSentenceText, type Sentence, type SentenceFormat } from './text/sentence';
 import { SentenceRow } from './sentence-row';
 import { useSentenceFormat } from './use-sentence-format';
 

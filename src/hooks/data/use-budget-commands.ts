@@ -4,7 +4,7 @@ import {
   ClosedBalanceError,
   guardClosedAccounts,
   reopenAffectedAccounts,
-} from '../../core/domain/accounts/closed-balances';
+} from '../../core/domain/account-closing/closed-balances';
 import { describeUndoRejection } from '../../core/domain/history/undo-rejection';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import { createRejection, createSuccess, type Result } from '../../core/foundation/errors/result';

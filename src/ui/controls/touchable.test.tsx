@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { listHistoryEntries } from '../../core/domain/history/list-history-entries';
-import { countUncategorizedTransactions } from '../../core/domain/transactions/uncategorized-transactions';
+import { countUncategorizedTransactions } from '../../core/domain/registers/uncategorized-transactions';
 import {
   insertAccount,
   insertCategory,

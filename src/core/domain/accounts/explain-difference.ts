@@ -1,5 +1,5 @@
 import type { Amount } from '../../foundation/money/amount';
-import type { RegisterItem } from '../transactions/list-register-transactions';
+import type { RegisterItem } from '../registers/list-register-transactions';
 
 /**
  * Returns the ids of one or two of `unclearedRows` whose amounts add up to `difference`, or an empty array.

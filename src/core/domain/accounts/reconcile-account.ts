@@ -9,7 +9,7 @@ import type { Amount } from '../../foundation/money/amount';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
 import { limitBulkSelection } from '../transactions/limit-bulk-selection';
-import { listRegisterTransactions } from '../transactions/list-register-transactions';
+import { listRegisterTransactions } from '../registers/list-register-transactions';
 import { runRulesOnDraft } from '../transactions/run-rules-on-draft';
 import { setTransactionStatus } from '../transactions/transaction-status';
 import { addTransaction } from '../transactions/add-transaction';

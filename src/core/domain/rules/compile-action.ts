@@ -1,13 +1,13 @@
 import { isValid } from 'date-fns/isValid';
 import { toCalendarDate } from '../../foundation/dates/calendar-date';
 import { roundAmount, type Amount } from '../../foundation/money/amount';
-import { compileTemplate, type RenderTemplate } from './compile-template';
+import { compileTemplate, type RenderTemplate } from './interpreters/compile-template';
 import { getFieldChanges } from './get-field-changes';
 import { getSplitIndex, type RuleAction } from './rule';
 import { isRuleField, RULE_FIELDS, type FieldType, type RuleField } from './rule-fields';
 import type { RuleTransaction } from './rule-transaction';
-import { MAX_ACTION_TEXT_LENGTH } from './step-limit';
-import { parseTemplateDate } from './template-helpers';
+import { MAX_ACTION_TEXT_LENGTH } from './interpreters/step-limit';
+import { parseTemplateDate } from './interpreters/template-helpers';
 import { getTemplateVariables, type ActionContext } from './template-variables';
 
 export const MAX_SPLIT_LINE_COUNT = 100;

@@ -1,6 +1,6 @@
-import { compilePattern, type PlanSearch } from './compile-pattern';
+import { compilePattern, type PlanSearch } from './interpreters/compile-pattern';
 import type { RuleCondition } from './rule';
-import { MAX_STEP_COUNT } from './step-limit';
+import { MAX_STEP_COUNT } from './interpreters/step-limit';
 
 type TextTest = (text: string) => boolean;
 

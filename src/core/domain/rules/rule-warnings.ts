@@ -1,9 +1,9 @@
 import { compileAction, isFormulaAction } from './compile-action';
 import { compileCondition } from './compile-condition';
-import { compileTemplate } from './compile-template';
+import { compileTemplate } from './interpreters/compile-template';
 import { parsePattern } from './compile-text-test';
 import type { RuleAction, RuleCondition, RuleDraft } from './rule';
-import { MAX_STEP_COUNT } from './step-limit';
+import { MAX_STEP_COUNT } from './interpreters/step-limit';
 
 /** From most to least serious. The first four make the engine skip the whole rule. */
 const RULE_WARNINGS = [

@@ -1,7 +1,7 @@
 import type { Database } from '../../storage/database/database';
 import { toStoredDate, type CalendarDate } from '../../foundation/dates/calendar-date';
 import type { Amount } from '../../foundation/money/amount';
-import type { TemplateVariables } from './compile-template';
+import type { TemplateVariables } from './interpreters/compile-template';
 import type { RuleLookups } from './rule-lookups';
 import type { RuleTransaction } from './rule-transaction';
 

@@ -2,7 +2,7 @@ import type { Database } from '../../storage/database/database';
 import { scanTransactions } from '../../storage/database/scan-transactions';
 import { parseTags } from '../../foundation/text/parse-tags';
 import type { Amount } from '../../foundation/money/amount';
-import { NOTES_WITH_PARENT_SQL } from '../transactions/list-filtered-transactions';
+import { NOTES_WITH_PARENT_SQL } from '../registers/list-filtered-transactions';
 import { createUsedTagParser, listDeletedTagNames, NOTES_TIMESTAMP_SQL } from './list-tags';
 import { resolveTagName, type DisplayedTag, type TagEdit } from './pending-tag-edits';
 

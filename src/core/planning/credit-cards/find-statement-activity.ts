@@ -1,7 +1,7 @@
 import type { Database } from '../../storage/database/database';
 import { isCalendarDate, toStoredDate } from '../../foundation/dates/calendar-date';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
-import { REGISTER_ITEM_COLUMNS_SQL, type RegisterItem } from '../../domain/transactions/list-register-transactions';
+import { REGISTER_ITEM_COLUMNS_SQL, type RegisterItem } from '../../domain/registers/list-register-transactions';
 import { REGISTER_ORDER_SQL } from '../../domain/transactions/transaction-queries';
 import { getBillingCycle, type BillingCycle } from './billing-cycle';
 import { listCreditCards } from './card-details';

@@ -7,7 +7,7 @@ import { listLinkedTransactions, listLinkedTransactionsBetween } from '../../dom
 import { listScheduleStates } from '../../domain/schedules/list-schedule-states';
 import { listTransactionsById } from '../../domain/transactions/list-transactions-by-id';
 import { findLastCategoryId } from '../../domain/transactions/suggest-categories';
-import { countUncategorizedTransactions } from '../../domain/transactions/uncategorized-transactions';
+import { countUncategorizedTransactions } from '../../domain/registers/uncategorized-transactions';
 import { listSameIdPairs } from '../../imports/queue/queries';
 import { calculateNetWorthReport } from '../../reports/calculate-net-worth-report';
 import { sumCategories } from '../../reports/sum-categories';

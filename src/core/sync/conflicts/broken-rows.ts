@@ -1,4 +1,4 @@
-import { listClosedBalances, restoreAccount } from '../../domain/accounts/closed-balances';
+import { listClosedBalances, restoreAccount } from '../../domain/account-closing/closed-balances';
 import { diffRow, type Change } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
 import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';

@@ -1,4 +1,4 @@
-import { listClosedBalances, restoreAccount } from '../../domain/accounts/closed-balances';
+import { listClosedBalances, restoreAccount } from '../../domain/account-closing/closed-balances';
 import type { Budget } from '../../storage/changes/budget';
 import type { Change } from '../../storage/changes/change';
 import { listReceivedMessages } from '../../storage/changes/message-log';

@@ -16,7 +16,7 @@ import {
   getLatestHistoryEntryId,
   readTransactions,
 } from '../../../../test/support/transaction-builders';
-import { closeAccount } from '../../domain/accounts/close-account';
+import { closeAccount } from '../../domain/account-closing/close-account';
 import { calculateAccountsTotal, listAccounts } from '../../domain/accounts/list-accounts';
 import { getMonthNoteId } from '../../domain/budget/budget-notes';
 import { deleteCategory } from '../../domain/budget/delete-categories';

@@ -6,7 +6,7 @@ import { listOverspentCategories } from '../../../core/domain/budget/move-endpoi
 import {
   countUncategorizedTransactions,
   formatUncategorizedCount,
-} from '../../../core/domain/transactions/uncategorized-transactions';
+} from '../../../core/domain/registers/uncategorized-transactions';
 import { countPendingImports } from '../../../core/imports/pending-import-queries';
 import { useBudgetQuery } from '../../../hooks/data/use-budget-query';
 import { useMoneyFormatter } from '../../../hooks/data/use-money-formatter';

@@ -3,8 +3,8 @@ import type { Database } from '../../storage/database/database';
 import { negateAmount } from '../../foundation/money/amount';
 import { getTransferPayee } from '../payees/payee-queries';
 import { createTransaction } from '../transactions/create-transaction';
-import { getAccount, type Account } from './list-accounts';
-import { unlinkAccount } from './unlink-account';
+import { getAccount, type Account } from '../accounts/list-accounts';
+import { unlinkAccount } from '../accounts/unlink-account';
 
 export interface BalanceTransfer {
   accountId: string;

@@ -5,7 +5,7 @@ import { addYears } from 'date-fns/addYears';
 import { format } from 'date-fns/format';
 import { setDate } from 'date-fns/setDate';
 import type { HelperDelegate } from 'handlebars';
-import { toCalendarDate } from '../../foundation/dates/calendar-date';
+import { toCalendarDate } from '../../../foundation/dates/calendar-date';
 import { compilePattern } from './compile-pattern';
 import type { ReserveSteps } from './step-limit';
 

@@ -1,7 +1,7 @@
 import type { Change } from '../../storage/changes/change';
 import { skipMissedPostings } from '../schedules/missed-postings';
 import { closeAccount, reopenAccount, type BalanceTransfer } from './close-account';
-import { updateAccount, type AccountPatch } from './update-account';
+import { updateAccount, type AccountPatch } from '../accounts/update-account';
 
 /** What automatic schedules do with the dates that they missed while the account was closed. */
 export type MissedDateAction = 'skip' | 'post';

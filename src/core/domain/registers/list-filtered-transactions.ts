@@ -5,7 +5,7 @@ import { parseTags } from '../../foundation/text/parse-tags';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
 import { FLOW_SQL, type Flow } from './flow-conditions';
 import { REGISTER_ITEM_COLUMNS_SQL, type RegisterItem } from './list-register-transactions';
-import { REGISTER_ORDER_SQL } from './transaction-queries';
+import { REGISTER_ORDER_SQL } from '../transactions/transaction-queries';
 
 export const OPTIONAL_FIELDS = ['category', 'group', 'payee', 'tag'] as const;
 export type OptionalField = (typeof OPTIONAL_FIELDS)[number];

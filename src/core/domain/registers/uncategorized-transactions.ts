@@ -1,7 +1,7 @@
 import type { Database } from '../../storage/database/database';
 import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
-import type { Transaction } from './transaction';
-import { findTransaction } from './transaction-queries';
+import type { Transaction } from '../transactions/transaction';
+import { findTransaction } from '../transactions/transaction-queries';
 
 /** Not a split parent, in an on-budget account, and not a transfer within the budget. */
 const NEEDS_CATEGORY_SQL = `isParent = 0

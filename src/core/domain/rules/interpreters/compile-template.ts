@@ -1,4 +1,4 @@
-import { type Result, createRejection, createSuccess } from '../../foundation/errors/result';
+import { type Result, createRejection, createSuccess } from '../../../foundation/errors/result';
 import {
   createStepLimit,
   MAX_ACTION_TEXT_LENGTH,

@@ -9,7 +9,7 @@ import {
 } from '../../foundation/dates/calendar-date';
 import type { Amount } from '../../foundation/money/amount';
 import { createSearchCondition, parseSearchTerms } from './search-condition';
-import { REGISTER_ORDER_SQL } from './transaction-queries';
+import { REGISTER_ORDER_SQL } from '../transactions/transaction-queries';
 
 export const MAX_SEARCH_LENGTH = 100;
 
