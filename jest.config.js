@@ -27,8 +27,8 @@ const sharedOptions = {
 
 /** A screen test runs as iOS. Acceptance checks and tests of code that branches by platform also run as Android. */
 const SCREEN_TESTS_BY_PLATFORM = {
-  ios: ['**/*.test.tsx'],
-  android: ['<rootDir>/test/acceptance/*.test.tsx', '**/*.platforms.test.tsx'],
+  ios: ['**/*.test.tsx', '!**/*.android.test.tsx'],
+  android: ['<rootDir>/test/acceptance/*.test.tsx', '**/*.{platforms,android}.test.tsx'],
 };
 
 // A .test.ts file runs under Node, and a .test.tsx file under a phone preset.

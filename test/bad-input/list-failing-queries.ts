@@ -101,7 +101,7 @@ function listQueryCalls(database, { accountId, categoryId, transactionId, schedu
     () => scanTags(database),
     () => listRecentTagNames(database),
     () => listRuleEntries(database),
-    () => listRuleNames(database),
+    () => listRuleNames(database, t),
     () => scanRuleWarnings(database),
     () =>
       scanRuleMatches(database, undefined, {

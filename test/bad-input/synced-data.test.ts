@@ -23,6 +23,7 @@ import { createBankRecord, importBankRecords } from '../support/import-builders'
 import { insertRule } from '../support/rule-builders';
 import { insertCreditCard, insertSchedule } from '../support/schedule-builders';
 import { createTestBudget, receiveMessages, TEST_MONTH, TEST_TODAY } from '../support/test-budget';
+import { t } from '../support/test-translator';
 import { listFailingQueries } from './list-failing-queries';
 
 const CORRUPT_VALUES = [null, '', 'text', '{"unclosed', '[null]', -1, 0.5, 20270231, 20271399, 1e300];
@@ -98,7 +99,7 @@ describe('corrupt synced JSON', () => {
     listRuleEntries(database).forEach(({ rule }) => findRuleWarning(rule));
     listUpcomingTransactions(database, TEST_TODAY, null);
     getCalendarMonth(database, TEST_MONTH, TEST_TODAY);
-    listSchedules(database).forEach(({ dateCondition }) => describeDates(dateCondition.value));
+    listSchedules(database).forEach(({ dateCondition }) => describeDates(t, dateCondition.value, 'MM/dd/yyyy'));
   }
 
   it('causes no error in a recurrence', async () => {

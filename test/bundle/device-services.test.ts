@@ -1,6 +1,7 @@
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import { createTestDirectory } from '../support/test-paths';
+import { t } from '../support/test-translator';
 import { getBundle } from './get-bundle';
 import { App } from './host/app';
 import { ANDROID, IOS_26 } from './host/device';
@@ -224,13 +225,13 @@ describe.each(DEVICE_MODELS)('on $name', (model) => {
     });
 
     it('reads a scheduled notification back', async () => {
-      await services.notificationScheduler.scheduleNotification(NOTIFICATION);
+      await services.notificationScheduler.scheduleNotification(t, NOTIFICATION);
 
       expect(await services.notificationScheduler.listScheduledNotifications()).toEqual([NOTIFICATION]);
     });
 
     it('schedules a reminder for its delivery time', async () => {
-      await services.notificationScheduler.scheduleNotification(NOTIFICATION);
+      await services.notificationScheduler.scheduleNotification(t, NOTIFICATION);
 
       expect(app.device.notificationsById.get(NOTIFICATION.id).trigger).toMatchObject({
         type: 'date',
@@ -383,7 +384,7 @@ describe('only on Android', () => {
   });
 
   it('creates both notification channels before the permission prompt', async () => {
-    await services.notificationScheduler.requestPermission();
+    await services.notificationScheduler.requestPermission(t);
 
     expect(host.listCallNames(/^ExpoNotification/)).toEqual([
       'ExpoNotificationChannelManager.setNotificationChannelAsync',
@@ -396,7 +397,7 @@ describe('only on Android', () => {
     [5000, 'reminders'],
     [null, 'activity'],
   ])('posts a notification with the delivery time %s to the channel %s', async (deliveryTime, channelId) => {
-    await services.notificationScheduler.scheduleNotification({ ...NOTIFICATION, deliveryTime });
+    await services.notificationScheduler.scheduleNotification(t, { ...NOTIFICATION, deliveryTime });
 
     expect(app.device.notificationsById.get(NOTIFICATION.id).trigger).toMatchObject({ channelId });
   });

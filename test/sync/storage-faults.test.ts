@@ -5,7 +5,6 @@ import { formatBackupFileName } from '../../src/core/sync/backups/backup-file-na
 import { countUnsentChanges } from '../../src/core/storage/changes/outbox';
 import { toAppError } from '../../src/core/foundation/errors/app-error';
 import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
-import { enqueueBackupTask } from '../../src/core/runtime/backups/enqueue-backup-task';
 import {
   DOWNLOAD_DIRECTORIES,
   LOCAL_BUDGETS,
@@ -74,7 +73,7 @@ async function restartClient(client) {
   const runtime = createTestRuntime(client.services);
   await startRuntime(runtime);
   await runtime.state.getState().session?.syncScheduler.stop();
-  await enqueueBackupTask(runtime, async () => undefined);
+  await runtime.enqueueBackupTask(async () => undefined);
   return runtime;
 }
 

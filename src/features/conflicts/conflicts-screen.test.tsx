@@ -11,7 +11,6 @@ import { editTransaction, readTransactions, writeRow } from '../../../test/suppo
 import { commitChange } from '../../core/storage/changes/commit-change';
 import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 import { updateTransaction } from '../../core/domain/transactions/update-transaction';
-import { TEST_CHANGE } from '../../../test/support/test-budget';
 
 let fixture;
 let budget;
@@ -128,11 +127,13 @@ describe('a change to the balance of a closed account', () => {
   });
 
   it('reopens the account when it is an undo', async () => {
-    commitChange(budget, TEST_CHANGE, (change) => updateTransaction(change, fixture.depositIds[1], { amount: 7000 }));
+    commitChange(budget, { type: 'text', text: 'Raised deposit' }, (change) =>
+      updateTransaction(change, fixture.depositIds[1], { amount: 7000 }),
+    );
     EDITS.closeSavings(budget, fixture);
     await renderApp(budget, '/history');
 
-    await pressButton('Undo Test change');
+    await pressButton('Undo Raised deposit');
 
     expect(readSavings()).toMatchObject({ balance: 5000 - 7000, isClosed: false });
   });

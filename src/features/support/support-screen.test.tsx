@@ -3,7 +3,12 @@ import { createBudgetWithCurrency } from '../../../test/support/create-budget-wi
 import { pressButton, renderApp } from '../../../test/support/render-app';
 
 const DEVICE_SERVICES = {
-  deviceInfo: { appVersion: '1.2.3', systemVersion: 'iOS 18.2', getCurrencyCode: () => 'USD' },
+  deviceInfo: {
+    appVersion: '1.2.3',
+    systemVersion: 'iOS 18.2',
+    getCurrencyCode: () => 'USD',
+    getLocale: () => ({ languageTag: 'en-US', uses24HourClock: false }),
+  },
 };
 
 describe('Support & Diagnostics', () => {

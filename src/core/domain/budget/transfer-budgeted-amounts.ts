@@ -73,7 +73,7 @@ function addBudgetedAmounts(change: Change, sourceId: string, targetId: string):
     const { budgeted } = getMonthInputs(database, getBudgetTable(budgetType), month);
     return { month, categoryId: targetId, amount: (budgeted[targetId] ?? 0) + (budgeted[sourceId] ?? 0) };
   });
-  writeBudgetRows(change, updates);
+  writeBudgetRows(change, updates, { isRelative: true });
 }
 
 function listDueTransfers(database: Database): PendingTransfer[] {

@@ -14,7 +14,7 @@ import { listHistoryEntries } from './list-history-entries';
 async function createSyncedBudget(records) {
   const { budget } = createImportBudget({ isAutomatic: true });
   const client = Object.assign(new FakeBankSyncClient(), { responses: { 'ACT-1': [records] } });
-  await syncBankAccounts(budget, { client });
+  await syncBankAccounts(budget, { client, server: {} });
   return budget;
 }
 

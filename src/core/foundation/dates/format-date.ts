@@ -41,7 +41,7 @@ const MONTH_PATTERNS = {
 export type DateStyle = keyof typeof DATE_PATTERNS;
 export type MonthStyle = keyof typeof MONTH_PATTERNS;
 
-export function isDayFirst(dateFormat: DateFormat): boolean {
+function isDayFirst(dateFormat: DateFormat): boolean {
   return dateFormat.startsWith('d');
 }
 

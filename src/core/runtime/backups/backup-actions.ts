@@ -7,13 +7,12 @@ import {
 import type { BackupDirectory } from '../../sync/backups/directory-access';
 import { createProtectedCopy, type Backup } from '../../sync/backups/internal-backups';
 import { recordError } from '../logging/error-log';
-import { enqueueBackupTask } from './enqueue-backup-task';
 import { getBackupSource, runDueBackup } from './run-due-backup';
 import type { BudgetSession, Runtime } from '../runtime';
 
 /** Copies the open budget's backups to `directory`, or stops copying when it is null. Earlier copies stay. */
 export async function setBackupDirectory(runtime: Runtime, directory: BackupDirectory | null): Promise<void> {
-  await enqueueBackupTask(runtime, () => replaceBackupDirectory(runtime, directory));
+  await runtime.enqueueBackupTask(() => replaceBackupDirectory(runtime, directory));
   await runDueBackup(runtime);
 }
 
@@ -45,17 +44,17 @@ export async function shareProtectedBackup(
 ): Promise<void> {
   const { services } = runtime;
   const source = getBackupSource(session);
-  const zipPath = await enqueueBackupTask(runtime, () => createProtectedCopy(services, source, backup, password));
+  const zipPath = await runtime.enqueueBackupTask(() => createProtectedCopy(services, source, backup, password));
   await services.fileExchange.shareZip(zipPath);
 }
 
 export function deleteBackup(runtime: Runtime, { path }: Backup): Promise<void> {
-  return enqueueBackupTask(runtime, () => runtime.services.fileSystem.deleteFile(path));
+  return runtime.enqueueBackupTask(() => runtime.services.fileSystem.deleteFile(path));
 }
 
 /** Waits for a running backup, and forgets the directory, so that the next user's budgets are not copied there. */
 export function resetBackups(runtime: Runtime): Promise<void> {
-  return enqueueBackupTask(runtime, async () => {
+  return runtime.enqueueBackupTask(async () => {
     await replaceBackupDirectory(runtime, null);
     runtime.settings.setValue(UNPROTECTED_FILE_IDS, []);
     runtime.settings.setValue(LAST_BACKUP_RESULT, null);

@@ -15,7 +15,6 @@ import { mirrorBackups } from '../../sync/backups/mirror-backups';
 import { getSyncState } from '../../storage/changes/sync-state';
 import { toAppError } from '../../foundation/errors/app-error';
 import { recordError } from '../logging/error-log';
-import { enqueueBackupTask } from './enqueue-backup-task';
 import type { BudgetSession, Runtime } from '../runtime';
 
 /**
@@ -24,7 +23,7 @@ import type { BudgetSession, Runtime } from '../runtime';
  */
 export async function runDueBackup(runtime: Runtime): Promise<void> {
   const { services, settings } = runtime;
-  await enqueueBackupTask(runtime, () =>
+  await runtime.enqueueBackupTask(() =>
     runBackup(runtime, (backups) =>
       isBackupDue(backups, settings.getValue(BACKUP_INTERVAL_HOURS), services.clock.getCurrentTime()),
     ),
@@ -32,7 +31,7 @@ export async function runDueBackup(runtime: Runtime): Promise<void> {
 }
 
 export function backUpNow(runtime: Runtime): Promise<BackupFailure | null> {
-  return enqueueBackupTask(runtime, () => runBackup(runtime, () => true));
+  return runtime.enqueueBackupTask(() => runBackup(runtime, () => true));
 }
 
 export function getBackupSource({ localBudget, budget }: BudgetSession): BackupSource {

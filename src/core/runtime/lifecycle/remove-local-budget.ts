@@ -1,7 +1,6 @@
 import { getSyncState } from '../../storage/changes/sync-state';
 import { closeBudgetSession } from '../session/budget-session';
 import { deleteInterruptedDownload } from '../local-budgets/download-local-copy';
-import { enqueueBackupTask } from '../backups/enqueue-backup-task';
 import {
   ACTIVE_BUDGET_DIRECTORY,
   LOCAL_BUDGETS,
@@ -34,7 +33,7 @@ export async function removeLocalBudget(runtime: Runtime, localBudget: LocalBudg
     settings.getValue(LOCAL_BUDGETS).filter((other) => other.directory !== directory),
   );
   // A running backup would create the directory again, with a copy of the budget in it.
-  await enqueueBackupTask(runtime, () => services.fileSystem.deleteDirectory(directory));
+  await runtime.enqueueBackupTask(() => services.fileSystem.deleteDirectory(directory));
   if (syncState?.keyId && !hasOtherCopy(runtime, localBudget)) {
     await deleteBudgetKey(services.secureStore, syncState.keyId);
   }

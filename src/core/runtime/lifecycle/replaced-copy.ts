@@ -4,7 +4,6 @@ import type { Database } from '../../storage/database/database';
 import { toAppError } from '../../foundation/errors/app-error';
 import { DATABASE_FILE_NAME, readBudgetDirectory } from '../../storage/budget-file/open-budget-directory';
 import { recordError } from '../logging/error-log';
-import { enqueueBackupTask } from '../backups/enqueue-backup-task';
 import type { Runtime } from '../runtime';
 
 /** Returns the path inside `directory` at which storage format 1 kept a replaced copy. */
@@ -18,9 +17,9 @@ export function getNestedCopyDirectory(directory: string): string {
  */
 export function archiveReplacedCopy(runtime: Runtime, oldDirectory: string, directory: string): Promise<void> {
   // A running backup still uses the old directory.
-  return enqueueBackupTask(runtime, () => moveCopyToBackups(runtime, oldDirectory, directory)).catch((error) =>
-    recordError(runtime, 'Recovery', error),
-  );
+  return runtime
+    .enqueueBackupTask(() => moveCopyToBackups(runtime, oldDirectory, directory))
+    .catch((error) => recordError(runtime, 'Recovery', error));
 }
 
 async function moveCopyToBackups(runtime: Runtime, oldDirectory: string, directory: string): Promise<void> {

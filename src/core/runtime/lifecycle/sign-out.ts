@@ -3,7 +3,6 @@ import type { SecureStore } from '../../server/secure-store';
 import { resetBackups } from '../backups/backup-actions';
 import { closeBudgetSession } from '../session/budget-session';
 import { clearDiagnostics } from '../logging/last-runs';
-import { enqueueBackupTask } from '../backups/enqueue-backup-task';
 import {
   ACTIVE_BUDGET_DIRECTORY,
   BUDGETS_DIRECTORY,
@@ -67,7 +66,7 @@ async function eraseLocalData(runtime: Runtime): Promise<void> {
     clearDiagnostics(runtime);
   } finally {
     // A running backup would create its directory again.
-    await enqueueBackupTask(runtime, () => services.fileSystem.deleteDirectory(BUDGETS_DIRECTORY));
+    await runtime.enqueueBackupTask(() => services.fileSystem.deleteDirectory(BUDGETS_DIRECTORY));
   }
 }
 

@@ -15,33 +15,35 @@ export function findDiscardReason(database: Database, write: UnsentWrite): Confl
   if (isDuplicateChange(database, write) || isDuplicateCategoryTransfer(database, write)) {
     return 'duplicate';
   }
-  return adjustsDeletedCategory(database, write) ? 'deleted' : null;
+  // The other half of a move, or of a category's deletion, would change To Budget.
+  return isCategoryDeletionReceived(database, getAdjustedCategoryId(database, write), write) ? 'deleted' : null;
 }
 
-/**
- * Returns whether `write` maps a category that another device also deleted and mapped. Both deletions would transfer its
- * budgeted amounts.
- */
-function isDuplicateCategoryTransfer(database: Database, { table, rowId, isUndone, messageId }: UnsentWrite): boolean {
-  return (
-    table === 'category_mapping' &&
-    !isUndone &&
-    !isLiveRow(database, 'categories', rowId) &&
-    listReceivedMessages(database, 'categories', [rowId], messageId).some(({ column }) => column === 'tombstone') &&
-    listReceivedMessages(database, table, [rowId], messageId).length > 0
-  );
+/** Returns the category whose amount `write` adjusts, or to which it maps a deleted category. */
+function getAdjustedCategoryId(database: Database, write: UnsentWrite): unknown {
+  if (write.table === 'category_mapping') {
+    return write.isInsert || write.isUndone ? null : findLastValue([write], 'transferId');
+  }
+  return write.isRelative ? readStoredRow(database, write.table, write.rowId).category : null;
 }
 
-/**
- * Returns whether `write` adjusts a category that another device deleted. The other half of a move would change To
- * Budget.
- */
-function adjustsDeletedCategory(database: Database, { table, rowId, isRelative, messageId }: UnsentWrite): boolean {
-  const categoryId = isRelative ? readStoredRow(database, table, rowId).category : null;
+/** Returns whether another device's deletion of `categoryId` arrived after `write`. */
+function isCategoryDeletionReceived(database: Database, categoryId: unknown, { messageId }: UnsentWrite): boolean {
   return (
     typeof categoryId === 'string' &&
     !isLiveRow(database, 'categories', categoryId) &&
     listReceivedMessages(database, 'categories', [categoryId], messageId).some(({ column }) => column === 'tombstone')
+  );
+}
+
+/** Returns whether `write` maps a category that another device also deleted. Both would transfer its amounts. */
+function isDuplicateCategoryTransfer(database: Database, write: UnsentWrite): boolean {
+  const { table, rowId, isUndone, messageId } = write;
+  return (
+    table === 'category_mapping' &&
+    !isUndone &&
+    isCategoryDeletionReceived(database, rowId, write) &&
+    listReceivedMessages(database, table, [rowId], messageId).length > 0
   );
 }
 

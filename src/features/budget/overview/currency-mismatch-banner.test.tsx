@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { createBudgetWithCurrency } from '../support/create-budget-with-currency';
-import { pressButton, renderApp } from '../support/render-app';
+import { createBudgetWithCurrency } from '../../../../test/support/create-budget-with-currency';
+import { pressButton, renderApp } from '../../../../test/support/render-app';
 
-const US_DEVICE = { deviceInfo: { appVersion: '1.2.3', systemVersion: 'iOS 18.2', getCurrencyCode: () => 'USD' } };
+const US_DEVICE = {
+  deviceInfo: {
+    appVersion: '1.2.3',
+    systemVersion: 'iOS 18.2',
+    getCurrencyCode: () => 'USD',
+    getLocale: () => ({ languageTag: 'en-US', uses24HourClock: false }),
+  },
+};
 
 /** Unmounts the app and renders it again on the same device storage. */
 async function restartApp({ runtime }, url) {

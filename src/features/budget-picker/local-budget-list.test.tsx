@@ -1,18 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { SERVER_PASSWORD } from '../../dev/server/start-sync-server';
-import { signIn } from '../../src/core/runtime/auth/server-profile';
-import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
-import { countUnsentChanges } from '../../src/core/storage/changes/outbox';
-import { insertPayee } from '../support/builders';
-import { launchApp, pressButton } from '../support/render-app';
-import { startReverseProxy } from '../support/start-reverse-proxy';
+import { SERVER_PASSWORD } from '../../../dev/server/start-sync-server';
+import { signIn } from '../../core/runtime/auth/server-profile';
+import { closeBudgetSession } from '../../core/runtime/session/budget-session';
+import { countUnsentChanges } from '../../core/storage/changes/outbox';
+import { insertPayee } from '../../../test/support/builders';
+import { launchApp, pressButton } from '../../../test/support/render-app';
+import { startReverseProxy } from '../../../test/support/start-reverse-proxy';
 import {
   createTestRuntime,
   openInClient,
   renewServerToken,
   setUpTestServer,
   uploadBudget,
-} from '../support/test-server';
+} from '../../../test/support/test-server';
 
 const OFFLINE_SERVICES = { httpClient: { sendRequest: () => Promise.reject(new Error('Offline')) } };
 

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { COLORS } from '../../src/ui/theme/theme';
-import { createBudgetWithCurrency } from '../support/create-budget-with-currency';
-import { renderApp } from '../support/render-app';
+import { COLORS } from '../../ui/theme/theme';
+import { createBudgetWithCurrency } from '../../../test/support/create-budget-with-currency';
+import { renderApp } from '../../../test/support/render-app';
 
 /** Unmounts the app and renders it again on the same device storage. */
 async function restartApp({ runtime }, url) {

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { getPreference } from '../../src/core/domain/preferences/preferences';
-import { SERVER_PROFILE } from '../../src/core/runtime/auth/server-profile';
-import { readCategoryMonth, setPreferences } from '../support/builders';
-import { createBudgetWithCurrency } from '../support/create-budget-with-currency';
-import { fillField, pressButton, pressKeys, renderApp } from '../support/render-app';
-import { readTransactions } from '../support/transaction-builders';
+import { getPreference } from '../../core/domain/preferences/preferences';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
+import { readCategoryMonth, setPreferences } from '../../../test/support/builders';
+import { createBudgetWithCurrency } from '../../../test/support/create-budget-with-currency';
+import { fillField, pressButton, pressKeys, renderApp } from '../../../test/support/render-app';
+import { readTransactions } from '../../../test/support/transaction-builders';
 
 async function selectCurrency(searchText, optionName) {
   await pressButton(/^Currency/);
