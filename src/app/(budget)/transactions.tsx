@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { filterSchema } from '../../core/domain/filters/filter';
 import { FLOWS } from '../../core/domain/registers/flow-conditions';
 import { OPTIONAL_FIELDS } from '../../core/domain/registers/list-filtered-transactions';
 import { isCalendarDate } from '../../core/foundation/dates/calendar-date';
@@ -17,6 +18,7 @@ const paramsSchema = type({
   'tag?': 'string | undefined',
   'missingField?': type.enumerated(...OPTIONAL_FIELDS, undefined),
   'flow?': type.enumerated(...FLOWS, undefined),
+  'filters?': type('string.json.parse').to(filterSchema.array()).or('undefined'),
   'startDate?': dateSchema.or('undefined'),
   'endDate?': dateSchema.or('undefined'),
 });

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AmountText } from '../../components/amounts/amount-text';
+import { getTransactionListHref } from '../../components/transactions/get-transaction-list-href';
 import type { ReportAmount } from '../../core/reports/report-amount';
 import { Touchable, type TouchableProps } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/elements/icon';
@@ -22,7 +23,7 @@ export function ReportAmountLink({ reportAmount, title, ...touchableProps }: Rep
     <Touchable
       {...touchableProps}
       accessibilityHint={t('Shows the transactions')}
-      onPress={() => router.navigate({ pathname: '/transactions', params: { title, ...reportAmount.filter } })}
+      onPress={() => router.navigate(getTransactionListHref(title, reportAmount.filter))}
     />
   );
 }

@@ -3,6 +3,8 @@ import { scanTransactions, type DateRange } from '../../storage/database/scan-tr
 import { IS_ON_BUDGET_SQL, joinConditions } from '../../storage/database/sql-condition';
 import { parseTags } from '../../foundation/text/parse-tags';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
+import { compileFilter } from '../filters/compile-filter';
+import type { Filter } from '../filters/filter';
 import { FLOW_SQL, type Flow } from './flow-conditions';
 import { REGISTER_ITEM_COLUMNS_SQL, type RegisterItem } from './list-register-transactions';
 import { REGISTER_ORDER_SQL } from '../transactions/transaction-queries';
@@ -20,6 +22,7 @@ export interface TransactionListFilter extends DateRange {
   /** Matches the rows that have no value for this field. */
   missingField?: OptionalField;
   flow?: Flow;
+  filters?: Filter[];
 }
 
 /** A tag in a split's notes applies to each of its lines. The query must name its transaction `txn`. */
@@ -30,7 +33,7 @@ export const NOTES_WITH_PARENT_SQL = `IFNULL(notes, '') || ' ' || IFNULL(
 export async function listFilteredTransactions(
   database: Database,
   signal: AbortSignal | undefined,
-  { categoryId, groupId, payeeId, tag, missingField, flow, startDate, endDate }: TransactionListFilter,
+  { categoryId, groupId, payeeId, tag, missingField, flow, filters = [], startDate, endDate }: TransactionListFilter,
 ): Promise<{ items: RegisterItem[]; total: Amount }> {
   const condition = joinConditions([
     { sql: 'isParent = 0', parameters: [] },
@@ -50,11 +53,13 @@ export async function listFilteredTransactions(
     missingField === 'payee' && { sql: 'payeeId IS NULL', parameters: [] },
     flow !== undefined && { sql: FLOW_SQL[flow], parameters: [] },
   ]);
+  const buildFilterCondition = compileFilter(database, ...filters);
   const items = await scanTransactions(database, { signal, startDate, endDate }, (bounds) => {
+    const { sql, parameters } = joinConditions([buildFilterCondition(bounds), condition]);
     const rows = database.selectRows<RegisterItem & { allNotes: string }>(
       `SELECT ${REGISTER_ITEM_COLUMNS_SQL}, ${NOTES_WITH_PARENT_SQL} AS allNotes FROM client_live_transactions AS txn
-       WHERE date BETWEEN ? AND ? AND ${condition.sql} ORDER BY ${REGISTER_ORDER_SQL}`,
-      [...bounds, ...condition.parameters],
+       WHERE ${sql} ORDER BY ${REGISTER_ORDER_SQL}`,
+      parameters,
     );
     // SQL cannot distinguish a tag from a longer tag or an escaped one.
     return rows

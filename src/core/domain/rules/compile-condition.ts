@@ -8,7 +8,7 @@ import { isFiniteNumber, isValueRange, type RuleCondition } from './rule';
 import { isFieldOperator, isRuleField, RULE_FIELDS, type FieldType } from './rule-fields';
 
 const APPROXIMATE_AMOUNT_RATIO = 0.075;
-const APPROXIMATE_DAY_COUNT = 2;
+export const APPROXIMATE_DAY_COUNT = 2;
 
 export type ConditionTest = (input: ConditionInput) => boolean;
 type ValueTest<Value> = (value: Value) => boolean;

@@ -2,7 +2,7 @@ import { compilePattern, type PlanSearch } from './interpreters/compile-pattern'
 import type { RuleCondition } from './rule';
 import { MAX_STEP_COUNT } from './interpreters/step-limit';
 
-type TextTest = (text: string) => boolean;
+export type TextTest = (text: string) => boolean;
 
 /** Returns null when `source` is not a valid regular expression. */
 export function parsePattern(source: string): PlanSearch | null {
@@ -63,7 +63,7 @@ function compileOperator(operator: string, operand: unknown): TextTest | null {
 }
 
 /** Returns a test for the pattern `source`. An invalid or too expensive pattern matches nothing. */
-function compilePatternTest(source: string): TextTest {
+export function compilePatternTest(source: string): TextTest {
   const planSearch = parsePattern(source);
   return (text) => {
     const search = planSearch?.(text.length);

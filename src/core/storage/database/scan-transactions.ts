@@ -1,6 +1,7 @@
 import { toStoredDate, type CalendarDate } from '../../foundation/dates/calendar-date';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import type { Database } from './database';
+import { joinConditions, type SqlCondition } from './sql-condition';
 
 const CHUNK_ROW_COUNT = 4000;
 
@@ -41,6 +42,14 @@ export async function scanTransactions<Row>(
     }
   }
   return rows;
+}
+
+/** Returns a condition on `client_live_transactions AS txn` for one chunk of `accountId`, or of all accounts. */
+export function buildChunkCondition(bounds: ChunkBounds, accountId: string | null = null): SqlCondition {
+  return joinConditions([
+    { sql: 'txn.date BETWEEN ? AND ?', parameters: bounds },
+    accountId !== null && { sql: 'txn.accountId = ?', parameters: [accountId] },
+  ]);
 }
 
 /** Returns the first date of the newest chunk, or undefined when the transactions within `bounds` fit in one chunk. */

@@ -21,6 +21,11 @@ export function joinConditions(conditions: (SqlCondition | false)[], operator: '
   };
 }
 
+/** Returns a condition that is true where `condition` is false or NULL. */
+export function negateCondition({ sql, parameters }: SqlCondition): SqlCondition {
+  return { sql: `(${sql}) IS NOT TRUE`, parameters };
+}
+
 export function quoteIdentifier(name: string): string {
   return `"${name.replaceAll('"', '""')}"`;
 }
