@@ -26,13 +26,11 @@ test('a transaction added offline reaches the server when the connection returns
   await getButton(page, 'Save').click();
   await expect(getVisibleText(page, 'Offline. 1 change will sync later.')).toBeVisible();
 
-  const syncResponse = page.waitForResponse(`${server.url}/sync/sync`, { timeout: 10_000 });
   await context.setOffline(false);
-  await syncResponse;
 
-  expect(await selectSyncedRows(engine, "SELECT amount FROM v_transactions WHERE notes = 'Added offline'")).toEqual([
-    { amount: -1850 },
-  ]);
+  await expect
+    .poll(() => selectSyncedRows(engine, "SELECT amount FROM v_transactions WHERE notes = 'Added offline'"))
+    .toEqual([{ amount: -1850 }]);
 });
 
 test('an encrypted budget opens only with the correct key password', async ({ page, server }) => {

@@ -23,11 +23,11 @@ test('a rule made on the phone runs in the official engine', async ({ page, serv
   await chooseOption(page, 'Action', 'Set notes');
   await page.getByRole('textbox', { name: 'Notes' }).fill('#commute');
   await getButton(page, 'Done').click();
-  const syncResponse = page.waitForResponse(`${server.url}/sync/sync`);
   await getButton(page, 'Save').click();
-  await syncResponse;
 
-  await engine.api.sync();
+  await expect
+    .poll(() => selectSyncedRows(engine, "SELECT 1 FROM rules WHERE instr(actions, '#commute')"))
+    .toHaveLength(1);
   const transaction = { imported_payee: 'Metro Transit 0317' };
   expect(await engine.callHandler('rules-run', { transaction })).toMatchObject({ notes: '#commute' });
 });

@@ -10,9 +10,9 @@ async function openAllAccounts(page) {
   await getButton(page, /^All Accounts/).click();
 }
 
-async function clickAndSync(page, server, buttonName) {
+async function clickAndSync(page, buttonName) {
   await getButton(page, buttonName).click();
-  await page.waitForResponse(`${server.url}/sync/sync`);
+  await page.waitForResponse((response) => response.request().postDataBuffer()?.includes('transactions'));
 }
 
 test('a saved purchase shows its category impact, and Undo removes it', async ({ page, server }) => {
@@ -27,7 +27,7 @@ test('a saved purchase shows its category impact, and Undo removes it', async ({
   await expect(page.getByLabel(/^Coffee, from −?[\d,.]+ to −?[\d,.]+$/)).toBeVisible();
   await expect(purchaseRows).toHaveCount(1);
 
-  await clickAndSync(page, server, 'Undo');
+  await clickAndSync(page, 'Undo');
   await expect(purchaseRows).toHaveCount(0);
 
   await page.goto('/history');
@@ -42,7 +42,7 @@ test('deleting one side of a transfer deletes both', async ({ page, server }) =>
   await pressKeys(page, '43.21');
   await getButton(page, /^Payee/).click();
   await getButton(page, 'Savings').click();
-  await clickAndSync(page, server, 'Save');
+  await clickAndSync(page, 'Save');
   await openAllAccounts(page);
   await expect(transferRows).toHaveCount(2);
 

@@ -54,7 +54,7 @@ import {
 } from '../../src/core/domain/registers/uncategorized-transactions';
 import { listWidgetAccounts, listWidgetCategories } from '../../src/core/integrations/widgets/widget-items';
 import { listRuleEntries } from '../../src/features/rules/list-rule-entries';
-import { listRuleNames } from '../../src/features/rules/list-rule-options';
+import { listRuleNames } from '../../src/components/rules/list-rule-options';
 import { scanRuleWarnings } from '../../src/features/rules/scan-rule-warnings';
 import { loadScheduleForm } from '../../src/features/schedules/schedule-form';
 import { loadSavedTransaction } from '../../src/features/transaction-editor/load-saved-transaction';

@@ -5,7 +5,7 @@ import { findActionWarning } from '../../core/domain/rules/rule-warnings';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import type { Translator, LazyText } from '../../core/foundation/i18n/translator';
 import { isSupportedByServer } from './is-supported-by-server';
-import { ID_FIELD_TEXTS } from './text/rule-labels';
+import { ID_FIELD_TEXTS } from '../../components/rules/rule-labels';
 import { findTextLengthError, getDefaultValue, toText, type ValueKind } from './value-kind';
 
 export interface ActionType {

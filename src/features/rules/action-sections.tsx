@@ -11,11 +11,11 @@ import { useTranslator } from '../../ui/use-translator';
 import { createAction, isEditableAction } from './action-form';
 import { ActionSheet } from './action-sheet';
 import { AddRow } from './add-row';
-import { describeAction } from './text/describe-rule';
-import { WARNING_TEXTS } from './text/rule-labels';
+import { describeAction } from '../../components/rules/describe-rule';
+import { WARNING_TEXTS } from '../../components/rules/rule-labels';
 import { SentenceRow } from './sentence-row';
 import { SplitAmountSheet } from './split-amount-sheet';
-import { useSentenceFormat } from './use-sentence-format';
+import { useSentenceFormat } from '../../components/rules/use-sentence-format';
 
 const SPLIT_ICON: IconSource = { ios: 'arrow.triangle.branch', material: 'call_split' };
 

@@ -20,7 +20,7 @@ import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import type { Translator } from '../../core/foundation/i18n/translator';
 import { negateAmount, type Amount } from '../../core/foundation/money/amount';
 import { isSupportedByServer } from './is-supported-by-server';
-import { getOperatorLabel, FIELD_TITLES, ID_FIELD_TEXTS } from './text/rule-labels';
+import { getOperatorLabel, FIELD_TITLES, ID_FIELD_TEXTS } from '../../components/rules/rule-labels';
 import { findTextLengthError, getDefaultValue, toList, toText, type ValueKind } from './value-kind';
 
 export interface EditableCondition extends RuleCondition {

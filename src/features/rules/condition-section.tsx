@@ -9,10 +9,10 @@ import { useTranslator } from '../../ui/use-translator';
 import { AddRow } from './add-row';
 import { isEditableCondition, NEW_CONDITION, type EditableCondition } from './condition-form';
 import { ConditionSheet } from './condition-sheet';
-import { describeCondition } from './text/describe-rule';
-import { WARNING_TEXTS } from './text/rule-labels';
+import { describeCondition } from '../../components/rules/describe-rule';
+import { WARNING_TEXTS } from '../../components/rules/rule-labels';
 import { SentenceRow } from './sentence-row';
-import { useSentenceFormat } from './use-sentence-format';
+import { useSentenceFormat } from '../../components/rules/use-sentence-format';
 
 function listMatchOptions(t: Translator): PickerOption<RuleConditions['conditionsOp']>[] {
   return [

@@ -23,7 +23,7 @@ import {
 } from './condition-form';
 import { DateMatchEditor } from './date-match-editor';
 import { PartSheet } from './part-sheet';
-import { FIELD_TITLES } from './text/rule-labels';
+import { FIELD_TITLES } from '../../components/rules/rule-labels';
 import { ValueEditor } from './value-editor';
 
 function listDirectionOptions(t: Translator): PickerOption<ConditionDirection>[] {

@@ -5,8 +5,8 @@ import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
 import { AddRow } from './add-row';
-import { listRuleOptions } from './list-rule-options';
-import { ID_FIELD_TEXTS } from './text/rule-labels';
+import { listRuleOptions } from '../../components/rules/list-rule-options';
+import { ID_FIELD_TEXTS } from '../../components/rules/rule-labels';
 import { SentenceRow } from './sentence-row';
 import { toList } from './value-kind';
 

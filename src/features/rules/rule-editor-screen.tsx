@@ -26,7 +26,7 @@ import { ActionSections } from './action-sections';
 import { ConditionSection } from './condition-section';
 import { loadRuleDraft, type RuleSource, type InitialRule } from './load-rule-draft';
 import { MatchSection } from './match-section';
-import { WARNING_TEXTS } from './text/rule-labels';
+import { WARNING_TEXTS } from '../../components/rules/rule-labels';
 
 export function RuleEditorScreen(source: RuleSource): ReactElement {
   const t = useTranslator();

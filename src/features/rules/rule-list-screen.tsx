@@ -11,13 +11,13 @@ import { Separator } from '../../ui/elements/separator';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { VirtualList } from '../../ui/lists/virtual-list';
 import { useTranslator } from '../../ui/use-translator';
-import { describeRule } from './text/describe-rule';
+import { describeRule } from '../../components/rules/describe-rule';
 import { listRuleEntries, type RuleListItem } from './list-rule-entries';
-import { type RuleListWarning, WARNING_TEXTS } from './text/rule-labels';
+import { type RuleListWarning, WARNING_TEXTS } from '../../components/rules/rule-labels';
 import { scanRuleWarnings } from './scan-rule-warnings';
-import { getSentenceText, type Sentence, type SentenceFormat } from './text/sentence';
+import { getSentenceText, type Sentence, type SentenceFormat } from '../../components/rules/sentence';
 import { SentenceRow } from './sentence-row';
-import { useSentenceFormat } from './use-sentence-format';
+import { useSentenceFormat } from '../../components/rules/use-sentence-format';
 
 const SECTION_TITLES: Record<RuleListItem['section'], LazyText> = {
   pre: (t) => t('Pre · Runs First'),

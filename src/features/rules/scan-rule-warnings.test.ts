@@ -1,7 +1,7 @@
 import { createSetAction, insertRule } from '../../../test/support/rule-builders';
 import { createTestBudget } from '../../../test/support/test-budget';
 import { t } from '../../../test/support/test-translator';
-import { WARNING_TEXTS } from './text/rule-labels';
+import { WARNING_TEXTS } from '../../components/rules/rule-labels';
 import { scanRuleWarnings } from './scan-rule-warnings';
 
 describe('scanRuleWarnings', () => {

@@ -3,7 +3,7 @@ import { findRuleWarning } from '../../core/domain/rules/rule-warnings';
 import { listRules } from '../../core/domain/rules/rule-queries';
 import { yieldToEventLoop } from '../../core/foundation/async/yield-to-event-loop';
 import type { Database } from '../../core/storage/database/database';
-import type { RuleListWarning } from './text/rule-labels';
+import type { RuleListWarning } from '../../components/rules/rule-labels';
 
 /** Checking a rule compiles its template, which takes about a millisecond without a JIT. */
 const CHUNK_RULE_COUNT = 50;

@@ -10,7 +10,7 @@ import { Text } from '../../ui/elements/text';
 import { createStyles } from '../../ui/theme/create-styles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
-import { getSentenceText, maskSentence, type Sentence } from './text/sentence';
+import { getSentenceText, maskSentence, type Sentence } from '../../components/rules/sentence';
 
 const MAX_TEXT_LINE_COUNT = 4;
 

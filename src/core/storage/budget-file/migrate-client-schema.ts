@@ -130,6 +130,16 @@ const CLIENT_MIGRATIONS = [
       'command', json_object('type', 'text', 'text', substr(description, 8, length(description) - 8)))
     ELSE json_object('type', 'text', 'text', description) END;
 
+  -- The value that a cell had before its first message. See storeBaseValues.
+  CREATE TABLE client_base_values (
+    dataset TEXT NOT NULL,
+    "row" TEXT NOT NULL,
+    "column" TEXT NOT NULL,
+    value,
+    PRIMARY KEY (dataset, "row", "column")
+  ) WITHOUT ROWID;
+  CREATE INDEX client_deletion_messages ON messages_crdt (timestamp) WHERE "column" = 'tombstone' AND value = 'N:1';
+
   DROP TRIGGER client_restore_undone_imports;
   ALTER TABLE client_imports ADD COLUMN is_settled INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE client_imports ADD COLUMN has_question INTEGER NOT NULL DEFAULT 0;

@@ -2,8 +2,9 @@ import { deserializeValue, serializeValue, type Message } from '../crdt/message'
 import { EPOCH_TIMESTAMP, type Timestamp } from '../crdt/timestamp';
 import type { Database } from '../database/database';
 import { VALUE_LIST_SQL } from '../database/sql-condition';
+import { storeBaseValues } from './base-values';
 import { maintainDerivedData } from './maintain-derived-data';
-import { getLatestTimestamp, listRowMessages, logMessages } from './message-log';
+import { getLastMessageId, getLatestTimestamp, listRowMessages, logMessages } from './message-log';
 import { updateSyncState } from './sync-state';
 import type { RowWrite } from './validate-row-changes';
 import { getWritableColumns } from './writable-columns';
@@ -23,6 +24,7 @@ interface ApplyOptions {
  */
 export function applyMessages(database: Database, messages: readonly Message[], options?: ApplyOptions): void {
   const previousLatestTimestamp = getLatestTimestamp(database);
+  const previousLastId = getLastMessageId(database);
   const newMessages = logMessages(database, messages);
   const earliestTimestamp = newMessages[0]?.timestamp;
   if (earliestTimestamp === undefined) {
@@ -32,6 +34,7 @@ export function applyMessages(database: Database, messages: readonly Message[], 
     if (earliestTimestamp < previousLatestTimestamp) {
       removeSupersededCells(database, dataset, cellsByRow, earliestTimestamp);
     }
+    storeBaseValues(database, dataset, cellsByRow, previousLastId);
     applyCells(database, dataset, cellsByRow, options);
   }
 }

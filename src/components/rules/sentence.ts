@@ -1,11 +1,11 @@
-import { isFiniteNumber } from '../../../core/domain/rules/rule';
-import { RULE_FIELDS, type RuleField } from '../../../core/domain/rules/rule-fields';
-import { describeRecurrence } from '../../../core/foundation/dates/describe-recurrence';
-import { formatDate, formatMonth, type DateFormat } from '../../../core/foundation/dates/format-date';
-import { isRecurrence } from '../../../core/foundation/dates/recurrence';
-import { formatList } from '../../../core/foundation/i18n/format-list';
-import type { Translator } from '../../../core/foundation/i18n/translator';
-import type { Amount } from '../../../core/foundation/money/amount';
+import { isFiniteNumber } from '../../core/domain/rules/rule';
+import { RULE_FIELDS, type RuleField } from '../../core/domain/rules/rule-fields';
+import { describeRecurrence } from '../../core/foundation/dates/describe-recurrence';
+import { formatDate, formatMonth, type DateFormat } from '../../core/foundation/dates/format-date';
+import { isRecurrence } from '../../core/foundation/dates/recurrence';
+import { formatList } from '../../core/foundation/i18n/format-list';
+import type { Translator } from '../../core/foundation/i18n/translator';
+import type { Amount } from '../../core/foundation/money/amount';
 import { ID_FIELD_TEXTS } from './rule-labels';
 
 /** A value is emphasized. A missing one, such as a deleted category, is drawn as a warning. */

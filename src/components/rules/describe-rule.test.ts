@@ -1,6 +1,6 @@
-import { createSetAction } from '../../../../test/support/rule-builders';
-import { t } from '../../../../test/support/test-translator';
-import { RULE_FIELDS } from '../../../core/domain/rules/rule-fields';
+import { createSetAction } from '../../../test/support/rule-builders';
+import { t } from '../../../test/support/test-translator';
+import { RULE_FIELDS } from '../../core/domain/rules/rule-fields';
 import { describeAction, describeRule, describeCondition } from './describe-rule';
 import { getSentenceText } from './sentence';
 

@@ -3,7 +3,7 @@ import { useDisplayPreferences } from '../../hooks/data/use-display-preferences'
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useTranslator } from '../../ui/use-translator';
 import { listRuleNames } from './list-rule-options';
-import type { SentenceFormat } from './text/sentence';
+import type { SentenceFormat } from './sentence';
 
 export function useSentenceFormat(): SentenceFormat {
   const t = useTranslator();

@@ -1,5 +1,5 @@
-import { isFormulaAction } from '../../../core/domain/rules/compile-action';
-import { listSplitIndexes } from '../../../core/domain/rules/edit-actions';
+import { isFormulaAction } from '../../core/domain/rules/compile-action';
+import { listSplitIndexes } from '../../core/domain/rules/edit-actions';
 import {
   getSplitIndex,
   isValueRange,
@@ -8,15 +8,15 @@ import {
   type RuleDraft,
   getConditionDirection,
   type ValueRange,
-} from '../../../core/domain/rules/rule';
+} from '../../core/domain/rules/rule';
 import {
   isFieldOperator,
   isRuleField,
   isTextOperator,
   type ConditionOperator,
   type RuleField,
-} from '../../../core/domain/rules/rule-fields';
-import type { Translator } from '../../../core/foundation/i18n/translator';
+} from '../../core/domain/rules/rule-fields';
+import type { Translator } from '../../core/foundation/i18n/translator';
 import { FIELD_LABELS } from './rule-labels';
 import {
   describeValue,

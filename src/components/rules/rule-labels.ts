@@ -1,6 +1,6 @@
-import type { ConditionOperator, RuleField } from '../../../core/domain/rules/rule-fields';
-import type { RuleWarning } from '../../../core/domain/rules/rule-warnings';
-import type { Translator, LazyText } from '../../../core/foundation/i18n/translator';
+import type { ConditionOperator, RuleField } from '../../core/domain/rules/rule-fields';
+import type { RuleWarning } from '../../core/domain/rules/rule-warnings';
+import type { Translator, LazyText } from '../../core/foundation/i18n/translator';
 
 /** The name of each field as the title of a row. */
 export const FIELD_TITLES: Record<RuleField, LazyText> = {

@@ -1,4 +1,4 @@
-import type { PickerOption } from '../../components/pickers/option-picker';
+import type { PickerOption } from '../pickers/option-picker';
 import { listAccountGroups } from '../../core/domain/accounts/account-groups';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
 import { listCategoryGroups } from '../../core/domain/categories/list-category-groups';
