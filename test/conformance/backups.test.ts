@@ -29,6 +29,7 @@ import {
 } from '../support/test-server';
 import { writeRow } from '../support/transaction-builders';
 import { saveBackupPassword } from '../../src/core/sync/backups/backup-settings';
+import { createServerIdentity } from '../../src/core/server/server-identity';
 
 const server = setUpTestServer();
 
@@ -74,7 +75,7 @@ describe('the official engine', () => {
     const { accountId, zipBytes } = await createBackedUpClient({ keyPassword });
     const freshInstall = await createSignedInRuntime(server);
     // The engine is older than the server, and reads only the key format of its own release.
-    freshInstall.settings.setValue(SERVER_PROFILE, { serverUrl: server.url, serverVersion: '26.10.0' });
+    freshInstall.settings.setValue(SERVER_PROFILE, { ...createServerIdentity(server.url), serverVersion: '26.10.0' });
     const restoredBudget = await restoreZip(freshInstall, zipBytes, { keyPassword });
     const { budget, syncNow } = await openInClient(server, restoredBudget, { keyPassword });
     const engine = await openInOfficialEngine(server, restoredBudget, keyPassword);

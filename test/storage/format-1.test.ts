@@ -14,6 +14,7 @@ import { describeChange } from '../../src/core/storage/changes/change-descriptio
 import { t } from '../support/test-translator';
 import { getHistoryDetails } from '../../src/core/domain/history/get-history-details';
 import { listClientSchema, startSampleClient } from './start-sample-client';
+import { createServerIdentity } from '../../src/core/server/server-identity';
 
 const server = setUpTestServer();
 
@@ -55,6 +56,14 @@ describe('a client with storage format 1', () => {
       serverUrl: 'https://budget.example.com',
       token: 'sample-token',
     });
+  });
+
+  it('gives its budget the server id that a new sign-in at its address gets', async () => {
+    const { runtime } = await startClient();
+
+    const { origin } = runtime.state.getState().session.localBudget;
+
+    expect(origin).toEqual(createServerIdentity('https://budget.example.com'));
   });
 
   it("has its budget's key", async () => {

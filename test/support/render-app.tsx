@@ -10,6 +10,7 @@ import { SyncScheduler } from '../../src/core/sync/exchange/sync-scheduler';
 import { getKeyLabels } from './keypad-labels';
 import { registerCleanup } from './register-cleanup';
 import { createTestRuntime } from './test-server';
+import { createServerIdentity } from '../../src/core/server/server-identity';
 
 function TestDatePicker({ onSelect, onDismiss }) {
   function selectDate(date) {
@@ -50,7 +51,7 @@ export function renderApp(budget, initialUrl, serviceOverrides = {}) {
   const runtime = createTestRuntime({ clock: budget.clock, ...serviceOverrides });
   const syncScheduler = new SyncScheduler(async () => undefined);
   const localBudget = {
-    serverUrl: 'https://budget.example.com',
+    origin: createServerIdentity('https://budget.example.com'),
     fileId: 'test-file',
     name: 'Test Budget',
     directory: 'budgets/test',

@@ -7,9 +7,10 @@ import { insertAccount, insertCategory, setBudgetRow } from './builders';
 import { registerCleanup } from './register-cleanup';
 import { createTestBudget } from './test-budget';
 import { createTestRuntime } from './test-server';
+import { createServerIdentity } from '../../src/core/server/server-identity';
 
 export const TEST_LOCAL_BUDGET = {
-  serverUrl: 'https://budget.example.com',
+  origin: createServerIdentity('https://budget.example.com'),
   fileId: 'test-file',
   name: 'Test Budget',
   directory: 'budgets/test',
@@ -53,7 +54,7 @@ export async function startTestClient() {
   const syncScheduler = new SyncScheduler(runSync);
   const session = { localBudget: TEST_LOCAL_BUDGET, budget, syncScheduler, close: () => syncScheduler.stop() };
   notificationScheduler.permissionStatus = 'granted';
-  runtime.settings.setValue(SERVER_PROFILE, { serverUrl: TEST_LOCAL_BUDGET.serverUrl });
+  runtime.settings.setValue(SERVER_PROFILE, TEST_LOCAL_BUDGET.origin);
   runtime.settings.setValue(LOCAL_BUDGETS, [TEST_LOCAL_BUDGET]);
   // A backup uses real files, so fake timers would not determine when it ends.
   runtime.settings.setValue(BACKUP_INTERVAL_HOURS, 0);

@@ -13,6 +13,7 @@ import { logInWithPassword } from '../../src/core/server/account-requests';
 import { fetchFileInfo } from '../../src/core/server/file-requests';
 import { registerCleanup } from './register-cleanup';
 import { createTestDirectory, EMPTY_SNAPSHOT_PATH } from './test-paths';
+import { createServerIdentity } from '../../src/core/server/server-identity';
 
 /** Starts a real sync server for the enclosing file or describe block. Its fields are set once the tests run. */
 export function setUpTestServer() {
@@ -47,7 +48,7 @@ export async function renewServerToken({ connection }) {
 export async function createSignedInRuntime(server, serviceOverrides = {}) {
   const runtime = createTestRuntime(serviceOverrides);
   await saveCredentials(runtime.services.secureStore, { serverUrl: server.url, token: server.connection.token });
-  runtime.settings.setValue(SERVER_PROFILE, { serverUrl: server.url });
+  runtime.settings.setValue(SERVER_PROFILE, createServerIdentity(server.url));
   await refreshServerVersion(runtime);
   return runtime;
 }

@@ -5,11 +5,7 @@ import { formatBackupFileName } from '../../src/core/sync/backups/backup-file-na
 import { countUnsentChanges } from '../../src/core/storage/changes/outbox';
 import { toAppError } from '../../src/core/foundation/errors/app-error';
 import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
-import {
-  DOWNLOAD_DIRECTORIES,
-  LOCAL_BUDGETS,
-  UNKNOWN_SERVER_URL,
-} from '../../src/core/runtime/local-budgets/local-budgets';
+import { DOWNLOAD_DIRECTORIES, LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets/local-budgets';
 import { openRemoteBudget } from '../../src/core/runtime/lifecycle/open-budget';
 import { recoverBudget } from '../../src/core/runtime/lifecycle/recover-budget';
 import { removeLocalBudget } from '../../src/core/runtime/lifecycle/remove-local-budget';
@@ -22,6 +18,7 @@ import { insertPayee } from '../support/builders';
 import { injectStorageFault } from '../support/inject-storage-fault';
 import { createTestDirectory } from '../support/test-paths';
 import { createTestRuntime, openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
+import { UNKNOWN_SERVER } from '../../src/core/runtime/budget-origin';
 
 const server = setUpTestServer();
 
@@ -186,7 +183,7 @@ describe('a launch', () => {
 
     const { settings } = await restartClient(client);
 
-    expect(settings.getValue(LOCAL_BUDGETS)).toMatchObject([{ serverUrl: UNKNOWN_SERVER_URL }]);
+    expect(settings.getValue(LOCAL_BUDGETS)).toMatchObject([{ origin: UNKNOWN_SERVER }]);
   });
 
   it('does not take lost settings for a sign-out', async () => {

@@ -20,6 +20,7 @@ import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, launchApp, pressButton, selectMenuItem } from '../../../test/support/render-app';
 import { createTestDirectory } from '../../../test/support/test-paths';
 import { createSignedInRuntime, openInClient, setUpTestServer, uploadBudget } from '../../../test/support/test-server';
+import { createServerIdentity } from '../../core/server/server-identity';
 
 const server = setUpTestServer();
 
@@ -209,7 +210,10 @@ describe('Restore', () => {
 
   it('asks a user with an API key to sign in with a password', async () => {
     const runtime = await createSignedInRuntime(server);
-    runtime.settings.setValue(SERVER_PROFILE, { serverUrl: server.url, user: { loginMethod: 'api-key' } });
+    runtime.settings.setValue(SERVER_PROFILE, {
+      ...createServerIdentity(server.url),
+      user: { loginMethod: 'api-key' },
+    });
 
     await launchApp(runtime, '/restore-backup');
 

@@ -24,6 +24,7 @@ import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
 import { LocalBudgetRow } from './local-budget-row';
 import { RemoteBudgetList } from './remote-budget-list';
+import { isFromServer } from '../../core/runtime/budget-origin';
 
 interface BudgetListsProps {
   previousChoice: BudgetChoice | undefined;
@@ -41,12 +42,12 @@ export function BudgetLists({ previousChoice, openError, onChoose, onChooseMoved
   const startupError = useRuntimeState((state) => state.startupError);
   const [serverProfile] = useSetting(SERVER_PROFILE);
   const [localBudgets] = useSetting(LOCAL_BUDGETS);
-  const serverUrl = serverProfile?.serverUrl ?? '';
+  const serverId = serverProfile?.serverId;
   const query = useQuery({
-    queryKey: ['remoteBudgets', serverUrl],
+    queryKey: ['remoteBudgets', serverId],
     queryFn: () => refreshRemoteBudgets(runtime),
   });
-  const listing = { serverUrl, remoteBudgets: query.data ?? [], localBudgets };
+  const listing = { serverId, remoteBudgets: query.data ?? [], localBudgets };
   const isDamaged = toAppError(openError ?? startupError).code === 'corruptDatabase';
   const directory = previousChoice?.source === 'remote' ? undefined : previousChoice?.budget.directory;
 
@@ -79,7 +80,7 @@ export function BudgetLists({ previousChoice, openError, onChoose, onChooseMoved
             <LocalBudgetRow
               key={budget.directory}
               localBudget={budget}
-              isFromOtherServer={budget.serverUrl !== serverUrl}
+              isFromOtherServer={!isFromServer(budget, serverId)}
               isMissingOnServer={query.isSuccess && !query.data.some(({ fileId }) => fileId === budget.fileId)}
               onPress={() => chooseBudget({ source: 'local', budget })}
             />
@@ -99,7 +100,7 @@ export function BudgetLists({ previousChoice, openError, onChoose, onChooseMoved
         />
         <ListRow
           title={t('Change Server')}
-          subtitle={formatServerAddress(serverUrl)}
+          subtitle={formatServerAddress(serverProfile?.serverUrl ?? '')}
           icon={ICONS.server}
           onPress={() => router.navigate('/connect')}
         />

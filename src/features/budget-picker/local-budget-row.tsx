@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import { describeRemovalLoss } from '../../core/runtime/lifecycle/describe-unsent-change-loss';
 import { recordError } from '../../core/runtime/logging/error-log';
-import { UNKNOWN_SERVER_URL, type LocalBudget } from '../../core/runtime/local-budgets/local-budgets';
+import { findServerUrl } from '../../core/runtime/budget-origin';
+import type { LocalBudget } from '../../core/runtime/local-budgets/local-budgets';
 import { removeLocalBudget } from '../../core/runtime/lifecycle/remove-local-budget';
 import { formatServerAddress } from '../../core/server/format-server-address';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
@@ -34,7 +35,8 @@ export function LocalBudgetRow({
   const styles = useStyles();
   const runtime = useRuntime();
   const confirmAction = useConfirmAction();
-  const { name, directory, serverUrl } = localBudget;
+  const { name, directory } = localBudget;
+  const serverUrl = findServerUrl(localBudget);
   const isOpen = useRuntimeState((state) => state.session?.localBudget.directory === directory);
   const removal = useExclusiveMutation({
     async mutationFn() {
@@ -57,7 +59,7 @@ export function LocalBudgetRow({
 
   function describeAvailability(): string {
     if (isFromOtherServer) {
-      return serverUrl === UNKNOWN_SERVER_URL
+      return serverUrl === null
         ? t('Not syncing')
         : t('Not syncing · From {{address}}', { address: formatServerAddress(serverUrl) });
     }

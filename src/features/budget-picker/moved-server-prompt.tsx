@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { UNKNOWN_SERVER_URL, type MovedBudget } from '../../core/runtime/local-budgets/local-budgets';
+import { findServerUrl } from '../../core/runtime/budget-origin';
+import type { MovedBudget } from '../../core/runtime/local-budgets/local-budgets';
 import { formatServerAddress } from '../../core/server/format-server-address';
 import { useBackButton } from '../../hooks/input/use-back-button';
 import { Button } from '../../ui/controls/button';
@@ -22,12 +23,13 @@ export function MovedServerPrompt({
   onClose,
 }: MovedServerPromptProps): ReactElement {
   const t = useTranslator();
+  const serverUrl = findServerUrl(localBudget);
   const origin =
-    localBudget.serverUrl === UNKNOWN_SERVER_URL
+    serverUrl === null
       ? t('This phone has lost the address that “{{name}}” came from.', { name: localBudget.name })
       : t('“{{name}}” came to this phone from {{address}}.', {
           name: localBudget.name,
-          address: formatServerAddress(localBudget.serverUrl),
+          address: formatServerAddress(serverUrl),
         });
   useBackButton(onClose);
 

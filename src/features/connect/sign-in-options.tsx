@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { PasswordForm } from '../../components/forms/password-form';
 import { toAppError } from '../../core/foundation/errors/app-error';
 import { describeError } from '../../core/foundation/errors/describe-error';
-import { signIn, type Login } from '../../core/runtime/auth/server-profile';
+import { SERVER_PROFILE, signIn, type Login } from '../../core/runtime/auth/server-profile';
+import { isFromServer } from '../../core/runtime/budget-origin';
 import { recordError } from '../../core/runtime/logging/error-log';
 import type { FoundServer } from '../../core/server/find-server';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
@@ -34,7 +35,8 @@ export function SignInOptions({ server }: { server: FoundServer }): ReactElement
       void queryClient.invalidateQueries();
       const { session } = runtime.state.getState();
       void session?.syncScheduler.syncNow();
-      router.dismissTo(session?.localBudget.serverUrl === server.endpoint.serverUrl ? '/budget' : '/budgets');
+      const serverId = runtime.settings.getValue(SERVER_PROFILE)?.serverId;
+      router.dismissTo(session !== null && isFromServer(session.localBudget, serverId) ? '/budget' : '/budgets');
     },
     onError(signInError) {
       recordError(runtime, 'Sign-in', signInError);

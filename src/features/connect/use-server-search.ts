@@ -4,6 +4,7 @@ import { toAppError } from '../../core/foundation/errors/app-error';
 import { recordError } from '../../core/runtime/logging/error-log';
 import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import { loadCredentials } from '../../core/runtime/auth/stored-credentials';
+import { findServerUrl } from '../../core/runtime/budget-origin';
 import { findServer, type FoundServer } from '../../core/server/find-server';
 import { retryAfterLocalNetworkPrompt } from '../../core/server/local-network-prompt';
 import type { ProxyHeader } from '../../core/server/proxy-headers';
@@ -28,7 +29,7 @@ interface ServerSearch {
 export function useServerSearch(): ServerSearch {
   const runtime = useRuntime();
   const { httpClient, secureStore, localNetworkPrompt } = runtime.services;
-  const openBudgetUrl = useRuntimeState((state) => state.session?.localBudget.serverUrl);
+  const openBudgetUrl = useRuntimeState(({ session }) => session && findServerUrl(session.localBudget));
   const [serverProfile] = useSetting(SERVER_PROFILE);
   const [address, setAddress] = useState(openBudgetUrl ?? serverProfile?.serverUrl ?? '');
   const { data: credentials } = useQuery({ queryKey: ['credentials'], queryFn: () => loadCredentials(secureStore) });

@@ -11,6 +11,7 @@ import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets/local-budgets';
 import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 import { REPLAY_REPORT } from '../../core/sync/recovery/replay-report';
+import { createServerIdentity } from '../../core/server/server-identity';
 
 const STATUS_URL = '/server-and-sync';
 
@@ -52,7 +53,9 @@ describe('SyncStatusScreen', () => {
   ])('shows the user %j as "%s"', async (user, expectedText) => {
     const { runtime } = await renderApp(createTestBudget(), STATUS_URL);
 
-    await act(() => runtime.settings.setValue(SERVER_PROFILE, { serverUrl: 'https://budget.example.com', user }));
+    await act(() =>
+      runtime.settings.setValue(SERVER_PROFILE, { ...createServerIdentity('https://budget.example.com'), user }),
+    );
 
     expect(screen.getByText(expectedText)).toBeVisible();
   });

@@ -13,6 +13,7 @@ import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { SignOutRow, SignedInRow } from '../../components/status/sign-out-row';
 import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
+import { findServerUrl, isFromServer } from '../../core/runtime/budget-origin';
 import { formatServerAddress } from '../../core/server/format-server-address';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useTranslator } from '../../ui/use-translator';
@@ -71,14 +72,14 @@ export function SyncStatusScreen(): ReactElement {
 function ServerAccountSection(): ReactElement {
   const t = useTranslator();
   const router = useRouter();
-  const { serverUrl } = useBudgetSession().localBudget;
+  const { localBudget } = useBudgetSession();
   const [serverProfile] = useSetting(SERVER_PROFILE);
-  const serverVersion = serverProfile?.serverUrl === serverUrl ? serverProfile.serverVersion : undefined;
+  const serverVersion = isFromServer(localBudget, serverProfile?.serverId) ? serverProfile?.serverVersion : undefined;
   return (
     <Section title={t('Server')}>
       <ListRow
         title={t('Address')}
-        subtitle={formatServerAddress(serverUrl)}
+        subtitle={formatServerAddress(findServerUrl(localBudget) ?? '')}
         icon={ICONS.server}
         onPress={() => router.navigate('/connect')}
       />

@@ -6,9 +6,10 @@ import { ACTIVE_BUDGET_DIRECTORY, LOCAL_BUDGETS } from '../../../src/core/runtim
 import { SERVER_PROFILE } from '../../../src/core/runtime/auth/server-profile';
 import type { Setting } from '../../../src/core/storage/settings/settings-store';
 import type { Device } from './device';
+import { createServerIdentity } from '../../../src/core/server/server-identity';
 
 const LOCAL_BUDGET = {
-  serverUrl: 'https://localhost',
+  origin: createServerIdentity('https://localhost'),
   fileId: 'test-file',
   name: 'Test Budget',
   directory: 'budgets/test',
@@ -29,13 +30,13 @@ export function storeSetting<Value>(device: Device, setting: Setting<Value>, val
 
 /** Makes a copy of `budget` the open budget of `device`, which is then signed in, offline and at the budget's time. */
 export function installBudget(device: Device, budget: Budget): void {
-  const { serverUrl } = LOCAL_BUDGET;
+  const { origin } = LOCAL_BUDGET;
   mkdirSync(path.dirname(getDatabasePath(device)), { recursive: true });
   budget.database.runStatement('VACUUM INTO ?', [getDatabasePath(device)]);
-  storeSetting(device, SERVER_PROFILE, { serverUrl });
+  storeSetting(device, SERVER_PROFILE, origin);
   storeSetting(device, LOCAL_BUDGETS, [LOCAL_BUDGET]);
   storeSetting(device, ACTIVE_BUDGET_DIRECTORY, LOCAL_BUDGET.directory);
-  device.secrets.set('credentials', JSON.stringify({ serverUrl, token: 'test-token' }));
+  device.secrets.set('credentials', JSON.stringify({ ...origin, token: 'test-token' }));
   device.launchTime = budget.clock.getCurrentTime();
   device.isOnline = false;
 }

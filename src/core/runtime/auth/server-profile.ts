@@ -10,13 +10,20 @@ import {
 } from '../../server/account-requests';
 import { logInWithOpenId } from '../../server/log-in-with-openid';
 import type { ServerConnection, ServerEndpoint } from '../../server/send-server-request';
+import { addServerId, createServerIdentity, type ServerIdentity } from '../../server/server-identity';
 import type { Setting } from '../../storage/settings/settings-store';
+import { isFromServer } from '../budget-origin';
 import { recordError } from '../logging/error-log';
 import type { Runtime } from '../runtime';
 import type { CoreServices } from '../services';
 import { loadCredentials, saveCredentials } from './stored-credentials';
 
-const serverProfileSchema = type({ serverUrl: 'string', 'serverVersion?': 'string', 'user?': signedInUserSchema });
+const serverProfileSchema = type({
+  'serverId?': 'string',
+  serverUrl: 'string',
+  'serverVersion?': 'string',
+  'user?': signedInUserSchema,
+}).pipe((value) => addServerId(value));
 
 /** The server that the user signed in to. */
 export const SERVER_PROFILE: Setting<typeof serverProfileSchema.infer | null> = {
@@ -25,6 +32,8 @@ export const SERVER_PROFILE: Setting<typeof serverProfileSchema.infer | null> = 
   defaultValue: null,
 };
 
+export type AccountConnection = ServerConnection & ServerIdentity;
+
 export type Login =
   | { method: 'password'; password: string }
   | { method: 'openId'; password?: string }
@@ -32,15 +41,15 @@ export type Login =
   | { method: 'apiKey'; apiKey: string };
 
 /**
- * The connection for the requests of `localBudget`, by default the open budget. Throws `unauthorized` when it came from
- * another server than the one that the user is signed in to, so that its data never reaches the wrong server.
+ * The connection for the requests of `localBudget`, by default the open budget. Throws `unauthorized` unless its origin
+ * is the server that the user is signed in to, so that its data never reaches the wrong server.
  */
 export async function getServerConnection(
   runtime: Runtime,
   localBudget = runtime.state.getState().session?.localBudget,
-): Promise<ServerConnection> {
+): Promise<AccountConnection> {
   const connection = await getAccountConnection(runtime);
-  if (localBudget !== undefined && localBudget.serverUrl !== connection.serverUrl) {
+  if (localBudget !== undefined && !isFromServer(localBudget, connection.serverId)) {
     throw new AppError('unauthorized', 'The stored token belongs to another server than localBudget');
   }
   return connection;
@@ -50,9 +59,9 @@ export async function getServerConnection(
  * The connection for requests that concern no budget. Reads the token on each use, because the secure store is
  * unreadable until the phone's first unlock.
  */
-export async function getAccountConnection({ services, settings }: Runtime): Promise<ServerConnection> {
+export async function getAccountConnection({ services, settings }: Runtime): Promise<AccountConnection> {
   const credentials = await loadCredentials(services.secureStore);
-  if (credentials === null || credentials.serverUrl !== settings.getValue(SERVER_PROFILE)?.serverUrl) {
+  if (credentials === null || credentials.serverId !== settings.getValue(SERVER_PROFILE)?.serverId) {
     throw new AppError('unauthorized', 'No token is stored for the server profile');
   }
   return { ...credentials, httpClient: services.httpClient };
@@ -61,8 +70,9 @@ export async function getAccountConnection({ services, settings }: Runtime): Pro
 /** Replaces any earlier sign-in. Budgets on the phone stay, each bound to the server that it came from. */
 export async function signIn(runtime: Runtime, endpoint: ServerEndpoint, login: Login): Promise<void> {
   const token = await requestToken(runtime.services, endpoint, login);
-  await saveCredentials(runtime.services.secureStore, { ...endpoint, token });
-  runtime.settings.setValue(SERVER_PROFILE, { serverUrl: endpoint.serverUrl });
+  const server = createServerIdentity(endpoint.serverUrl);
+  await saveCredentials(runtime.services.secureStore, { ...endpoint, ...server, token });
+  runtime.settings.setValue(SERVER_PROFILE, server);
   await refreshServerVersion(runtime);
   await identifyUser(runtime);
 }

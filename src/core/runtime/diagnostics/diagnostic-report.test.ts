@@ -11,6 +11,7 @@ import { DIAGNOSTIC_CHECKS } from './diagnostic-checks';
 import { formatDiagnosticReport, runDiagnosticCheck } from './diagnostic-report';
 import { recordError } from '../logging/error-log';
 import { recordRuntimeErrors } from '../logging/record-runtime-errors';
+import { createServerIdentity } from '../../server/server-identity';
 
 const server = setUpTestServer();
 
@@ -63,7 +64,10 @@ describe('the diagnostic report', () => {
   it('has none of them when errors and the server version quote them all', async () => {
     const { runtime, secrets } = await openClientWithSecrets();
     recordRuntimeErrors(runtime);
-    runtime.settings.setValue(SERVER_PROFILE, { serverUrl: server.url, serverVersion: `27.1.0-${secrets}` });
+    runtime.settings.setValue(SERVER_PROFILE, {
+      ...createServerIdentity(server.url),
+      serverVersion: `27.1.0-${secrets}`,
+    });
     recordError(runtime, 'Edit', new TypeError(String(secrets)));
     failRequests(
       runtime,

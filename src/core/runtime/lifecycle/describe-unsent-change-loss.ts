@@ -14,9 +14,10 @@ import { type Runtime, getTranslator } from '../runtime';
 import { getAccountConnection } from '../auth/server-profile';
 import type { Translator } from '../../foundation/i18n/translator';
 import { listCapturesErasedWith } from './remove-local-budget';
+import { isFromServer } from '../budget-origin';
 
 interface ServerListing {
-  serverUrl: string;
+  serverId: string;
   fileIds: string[];
 }
 
@@ -56,7 +57,7 @@ async function fetchServerListing(runtime: Runtime): Promise<ServerListing | und
   try {
     const connection = await getAccountConnection(runtime);
     return {
-      serverUrl: connection.serverUrl,
+      serverId: connection.serverId,
       fileIds: (await listRemoteBudgets(connection)).map(({ fileId }) => fileId),
     };
   } catch {
@@ -64,12 +65,9 @@ async function fetchServerListing(runtime: Runtime): Promise<ServerListing | und
   }
 }
 
-function describeLastCopy(
-  t: Translator,
-  { name, serverUrl, fileId }: LocalBudget,
-  listing: ServerListing | undefined,
-): string | null {
-  if (listing?.serverUrl !== serverUrl) {
+function describeLastCopy(t: Translator, localBudget: LocalBudget, listing: ServerListing | undefined): string | null {
+  const { name, fileId } = localBudget;
+  if (listing === undefined || !isFromServer(localBudget, listing.serverId)) {
     return t('The app couldn’t check that “{{name}}” is still on its server.', { name });
   }
   return listing.fileIds.includes(fileId)

@@ -1,17 +1,19 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { listRemoteBudgets, type RemoteBudget } from '../../server/file-requests';
 import { openBudgetDirectory } from '../../storage/budget-file/open-budget-directory';
 import { startBudgetSession, closeBudgetSession } from '../session/budget-session';
 import { recordError } from '../logging/error-log';
 import { downloadLocalCopy, type DownloadOptions } from '../local-budgets/download-local-copy';
 import {
-  BUDGET_SERVER_URL,
+  BUDGET_ORIGIN,
+  findLocalCopy,
   LOCAL_BUDGETS,
-  renameLocalBudget,
+  renameLocalCopy,
   type LocalBudget,
   updateLocalBudget,
 } from '../local-budgets/local-budgets';
 import type { BudgetSession, Runtime } from '../runtime';
-import { getAccountConnection, getServerConnection } from '../auth/server-profile';
+import { getAccountConnection } from '../auth/server-profile';
 
 export type BudgetChoice =
   | { source: 'local'; budget: LocalBudget }
@@ -25,8 +27,8 @@ export type OpenBudgetOptions = DownloadOptions;
 export async function refreshRemoteBudgets(runtime: Runtime): Promise<RemoteBudget[]> {
   const connection = await getAccountConnection(runtime);
   const remoteBudgets = await listRemoteBudgets(connection);
-  for (const { fileId, name } of remoteBudgets) {
-    renameLocalBudget(runtime.settings, { serverUrl: connection.serverUrl, fileId, name });
+  for (const remoteBudget of remoteBudgets) {
+    renameLocalCopy(runtime.settings, connection.serverId, remoteBudget);
   }
   return remoteBudgets;
 }
@@ -39,8 +41,8 @@ export async function openLocalBudget(runtime: Runtime, localBudget: LocalBudget
   }
   const budget = await openBudgetDirectory(runtime.services, localBudget.directory);
   try {
-    if (budget.settings.getValue(BUDGET_SERVER_URL) !== localBudget.serverUrl) {
-      budget.settings.setValue(BUDGET_SERVER_URL, localBudget.serverUrl);
+    if (!shallow(budget.settings.getValue(BUDGET_ORIGIN), localBudget.origin)) {
+      budget.settings.setValue(BUDGET_ORIGIN, localBudget.origin);
     }
   } catch (error) {
     // A budget stays readable on a full disk.
@@ -56,10 +58,8 @@ export async function openRemoteBudget(
   options: OpenBudgetOptions = {},
 ): Promise<BudgetSession> {
   const { settings } = runtime;
-  const connection = await getServerConnection(runtime);
-  const existingCopy = settings
-    .getValue(LOCAL_BUDGETS)
-    .find((copy) => copy.fileId === remoteBudget.fileId && copy.serverUrl === connection.serverUrl);
+  const connection = await getAccountConnection(runtime);
+  const existingCopy = findLocalCopy(settings, connection.serverId, remoteBudget.fileId);
   if (existingCopy !== undefined) {
     return openLocalBudget(runtime, existingCopy);
   }
@@ -77,14 +77,13 @@ export async function switchBudget(
   if (choice.source === 'local') {
     return openLocalBudget(runtime, choice.budget);
   }
-  const { serverUrl } = await getAccountConnection(runtime);
-  // getServerConnection rejects every request while a budget of another server is open.
-  if (runtime.state.getState().session?.localBudget.serverUrl !== serverUrl) {
-    await closeBudgetSession(runtime);
-  }
   if (choice.source === 'remote') {
     return openRemoteBudget(runtime, choice.budget, options);
   }
-  updateLocalBudget(runtime.settings, choice.budget.directory, { serverUrl });
-  return openLocalBudget(runtime, { ...choice.budget, serverUrl });
+  const { serverId, serverUrl } = await getAccountConnection(runtime);
+  const origin = { serverId, serverUrl };
+  // An open session of this copy still has the previous origin.
+  await closeBudgetSession(runtime);
+  updateLocalBudget(runtime.settings, choice.budget.directory, { origin });
+  return openLocalBudget(runtime, { ...choice.budget, origin });
 }

@@ -7,16 +7,16 @@ import { hasStoredSnapshot } from '../../sync/download/store-snapshot';
 import { recordError } from '../logging/error-log';
 import {
   ACTIVE_BUDGET_DIRECTORY,
-  BUDGET_SERVER_URL,
+  BUDGET_ORIGIN,
   BUDGETS_DIRECTORY,
   DISPOSABLE_DIRECTORIES,
   DOWNLOAD_DIRECTORIES,
   LOCAL_BUDGETS,
-  UNKNOWN_SERVER_URL,
   type LocalBudget,
 } from '../local-budgets/local-budgets';
 import { archiveReplacedCopy, getNestedCopyDirectory } from './replaced-copy';
 import type { Runtime } from '../runtime';
+import { findServerUrl, isFromServer, UNKNOWN_SERVER } from '../budget-origin';
 
 /**
  * Makes `LOCAL_BUDGETS` and the directories agree after a killed process, a failed write or an unreadable list. Call
@@ -60,13 +60,17 @@ async function reconcileDirectory(runtime: Runtime, directory: string, listedBud
   if (copy === null) {
     return services.fileSystem.deleteDirectory(directory);
   }
-  const successor = listedBudgets.find(
-    ({ fileId, serverUrl }) => fileId === copy.fileId && [serverUrl, UNKNOWN_SERVER_URL].includes(copy.serverUrl),
-  );
+  const successor = listedBudgets.find((listedBudget) => isSameFile(copy, listedBudget));
   if (successor !== undefined) {
     return completeReplacement(runtime, directory, successor);
   }
   settings.setValue(LOCAL_BUDGETS, [...settings.getValue(LOCAL_BUDGETS), copy]);
+}
+
+/** Only the same file id on two known servers means two files. */
+function isSameFile(copy: LocalBudget, { fileId, origin }: LocalBudget): boolean {
+  const isFromOtherServer = origin !== 'local' && findServerUrl(copy) !== null && !isFromServer(copy, origin.serverId);
+  return copy.fileId === fileId && !isFromOtherServer;
 }
 
 function completeReplacement(runtime: Runtime, oldDirectory: string, { directory }: LocalBudget): void {
@@ -84,9 +88,9 @@ async function readUnlistedBudget({ services }: Runtime, directory: string): Pro
   const backups = await listBackups(services.fileSystem, directory);
   return readBudgetDirectory(services, directory, (database) => {
     const { fileId, budgetName } = getSyncState(database);
-    const serverUrl = createBudgetSettings(database).getValue(BUDGET_SERVER_URL);
-    const isComplete = serverUrl !== UNKNOWN_SERVER_URL || backups.length > 0 || hasLocalData(database);
-    return isComplete ? { serverUrl, fileId, name: budgetName, directory } : null;
+    const origin = createBudgetSettings(database).getValue(BUDGET_ORIGIN);
+    const isComplete = origin !== UNKNOWN_SERVER || backups.length > 0 || hasLocalData(database);
+    return isComplete ? { origin, fileId, name: budgetName, directory } : null;
   });
 }
 

@@ -5,9 +5,10 @@ import { fetchKeyInfo, type RemoteBudget } from '../../server/file-requests';
 import type { ServerConnection } from '../../server/send-server-request';
 import { deriveBudgetKey, type BudgetKey } from '../../sync/exchange/budget-key';
 import { downloadBudget, type DownloadRequest } from '../../sync/download/download-budget';
-import { BUDGET_SERVER_URL, createDirectoryPath, DOWNLOAD_DIRECTORIES, type LocalBudget } from './local-budgets';
+import { BUDGET_ORIGIN, createDirectoryPath, DOWNLOAD_DIRECTORIES, type LocalBudget } from './local-budgets';
 import type { Runtime } from '../runtime';
 import { loadBudgetKey, saveBudgetKey } from '../auth/stored-budget-keys';
+import type { AccountConnection } from '../auth/server-profile';
 
 export interface DownloadOptions extends Pick<DownloadRequest, 'signal' | 'onProgress'> {
   keyPassword?: string;
@@ -19,15 +20,15 @@ export interface DownloadOptions extends Pick<DownloadRequest, 'signal' | 'onPro
  */
 export async function downloadLocalCopy(
   runtime: Runtime,
-  connection: ServerConnection,
+  connection: AccountConnection,
   remoteBudget: RemoteBudget,
   { keyPassword, signal, onProgress }: DownloadOptions,
 ): Promise<{ localBudget: LocalBudget; budget: Budget }> {
   const { services } = runtime;
-  const { serverUrl } = connection;
+  const origin = { serverId: connection.serverId, serverUrl: connection.serverUrl };
   const { fileId, name } = remoteBudget;
   const key = await getBudgetKey(runtime, connection, remoteBudget, keyPassword);
-  const directory = reserveDirectory(runtime, deriveId(serverUrl, fileId));
+  const directory = reserveDirectory(runtime, deriveId(origin.serverId, fileId));
   const releaseDirectory = (): void => cancelReservation(runtime, directory);
   // A cancelled download deletes its directory, perhaps after the next attempt has started.
   signal?.addEventListener('abort', releaseDirectory);
@@ -38,18 +39,21 @@ export async function downloadLocalCopy(
     if (key !== null) {
       await saveBudgetKey(services.secureStore, key);
     }
-    budget.settings.setValue(BUDGET_SERVER_URL, serverUrl);
+    budget.settings.setValue(BUDGET_ORIGIN, origin);
     releaseDirectory();
   } catch (error) {
     budget.database.close();
     throw error;
   }
-  return { localBudget: { serverUrl, fileId, name, directory }, budget };
+  return { localBudget: { origin, fileId, name, directory }, budget };
 }
 
 /** Deletes what an interrupted recovery of `localBudget` has downloaded. */
-export async function deleteInterruptedDownload(runtime: Runtime, { serverUrl, fileId }: LocalBudget): Promise<void> {
-  const directory = runtime.settings.getValue(DOWNLOAD_DIRECTORIES)[deriveId(serverUrl, fileId)];
+export async function deleteInterruptedDownload(runtime: Runtime, { origin, fileId }: LocalBudget): Promise<void> {
+  if (origin === 'local') {
+    return;
+  }
+  const directory = runtime.settings.getValue(DOWNLOAD_DIRECTORIES)[deriveId(origin.serverId, fileId)];
   if (directory !== undefined) {
     cancelReservation(runtime, directory);
     await runtime.services.fileSystem.deleteDirectory(directory);

@@ -3,15 +3,15 @@ import { createRandomId } from '../../storage/changes/row-id';
 import type { CryptoProvider } from '../../storage/crdt/crypto-provider';
 import type { Setting, SettingsStore } from '../../storage/settings/settings-store';
 import type { RemoteBudget } from '../../server/file-requests';
+import { createServerIdentity } from '../../server/server-identity';
+import { budgetOriginSchema, isFromServer, UNKNOWN_SERVER, type BudgetOrigin } from '../budget-origin';
 
 /** The parent of every budget's directory. */
 export const BUDGETS_DIRECTORY = 'budgets';
 
-/** Equals no server's address, so the budget syncs only after the user has confirmed its server. */
-export const UNKNOWN_SERVER_URL = '';
-
 const localBudgetSchema = type({
-  serverUrl: 'string',
+  origin: budgetOriginSchema,
+  /** A local-only budget keeps its file id when it is uploaded. */
   fileId: 'string',
   name: 'string',
   directory: 'string',
@@ -22,22 +22,28 @@ const localBudgetSchema = type({
 /** A budget that is stored on this phone. */
 export type LocalBudget = typeof localBudgetSchema.infer;
 
-/** One file, which the phone has from another address. Only the user knows whether the server moved or was copied. */
+/** Storage format 1 had a URL instead of an origin. */
+const format1BudgetSchema = localBudgetSchema
+  .merge({ 'origin?': 'never', serverUrl: 'string' })
+  .pipe(({ serverUrl, ...values }): LocalBudget => ({ ...values, origin: createServerIdentity(serverUrl) }));
+
+/** One file, which the phone has from another server. Only the user knows whether the server moved or was copied. */
 export interface MovedBudget {
   localBudget: LocalBudget;
   remoteBudget: RemoteBudget;
 }
 
 export interface BudgetListing {
-  serverUrl: string;
-  /** The budgets of the server at `serverUrl`. */
+  /** Undefined when the user is not signed in. */
+  serverId: string | undefined;
+  /** The budgets of the server `serverId`. */
   remoteBudgets: RemoteBudget[];
   localBudgets: LocalBudget[];
 }
 
 export const LOCAL_BUDGETS: Setting<LocalBudget[]> = {
   key: 'localBudgets',
-  schema: localBudgetSchema.array(),
+  schema: localBudgetSchema.or(format1BudgetSchema).array(),
   defaultValue: [],
 };
 
@@ -48,9 +54,12 @@ export const ACTIVE_BUDGET_DIRECTORY: Setting<string | null> = {
   defaultValue: null,
 };
 
-/** The directories of interrupted downloads. A key is derived from the server URL and the file id. */
+/**
+ * The directories of interrupted downloads. A key is derived from the server id and the file id. Storage format 1 used
+ * another setting, so a launch deletes its interrupted downloads.
+ */
 export const DOWNLOAD_DIRECTORIES: Setting<Record<string, string>> = {
-  key: 'downloadDirectories',
+  key: 'interruptedDownloads',
   schema: type('Record<string, string>'),
   defaultValue: {},
 };
@@ -63,10 +72,10 @@ export const DISPOSABLE_DIRECTORIES: Setting<string[]> = {
 };
 
 /** A setting of each budget, from which a lost `LOCAL_BUDGETS` is rebuilt. */
-export const BUDGET_SERVER_URL: Setting<string> = {
-  key: 'serverUrl',
-  schema: type('string'),
-  defaultValue: UNKNOWN_SERVER_URL,
+export const BUDGET_ORIGIN: Setting<BudgetOrigin> = {
+  key: 'origin',
+  schema: budgetOriginSchema,
+  defaultValue: UNKNOWN_SERVER,
 };
 
 export function createDirectoryPath(cryptoProvider: CryptoProvider): string {
@@ -87,14 +96,18 @@ export function updateLocalBudget(settings: SettingsStore, directory: string, va
   );
 }
 
+/** Returns this phone's copy of the file `fileId` of the server `serverId`. */
+export function findLocalCopy(settings: SettingsStore, serverId: string, fileId: string): LocalBudget | undefined {
+  return settings.getValue(LOCAL_BUDGETS).find((copy) => copy.fileId === fileId && isFromServer(copy, serverId));
+}
+
 /** Stores `name` for this phone's copy of the file, if it has one. */
-export function renameLocalBudget(
+export function renameLocalCopy(
   settings: SettingsStore,
-  { serverUrl, fileId, name }: Pick<LocalBudget, 'serverUrl' | 'fileId' | 'name'>,
+  serverId: string,
+  { fileId, name }: Pick<LocalBudget, 'fileId' | 'name'>,
 ): void {
-  const copy = settings
-    .getValue(LOCAL_BUDGETS)
-    .find((other) => other.serverUrl === serverUrl && other.fileId === fileId);
+  const copy = findLocalCopy(settings, serverId, fileId);
   if (copy !== undefined && copy.name !== name) {
     updateLocalBudget(settings, copy.directory, { name });
   }
@@ -104,10 +117,10 @@ export function markAsDisposable(settings: SettingsStore, directories: string[])
   settings.setValue(DISPOSABLE_DIRECTORIES, [...settings.getValue(DISPOSABLE_DIRECTORIES), ...directories]);
 }
 
-/** Returns the remote budgets of which the phone has no copy from the same address. */
-export function listDownloadableBudgets({ serverUrl, remoteBudgets, localBudgets }: BudgetListing): RemoteBudget[] {
+/** Returns the remote budgets of which the phone has no copy from the same server. */
+export function listDownloadableBudgets({ serverId, remoteBudgets, localBudgets }: BudgetListing): RemoteBudget[] {
   return remoteBudgets.filter(
-    ({ fileId }) => !localBudgets.some((copy) => copy.fileId === fileId && copy.serverUrl === serverUrl),
+    ({ fileId }) => !localBudgets.some((copy) => copy.fileId === fileId && isFromServer(copy, serverId)),
   );
 }
 

@@ -6,11 +6,12 @@ import { fetchFileInfo } from '../../server/file-requests';
 import { releaseWithheldColumns } from '../../storage/budget-file/migrate-actual-schema';
 import { syncBudget } from '../../sync/exchange/sync-budget';
 import { SyncScheduler } from '../../sync/exchange/sync-scheduler';
-import { ACTIVE_BUDGET_DIRECTORY, renameLocalBudget, type LocalBudget } from '../local-budgets/local-budgets';
+import { ACTIVE_BUDGET_DIRECTORY, renameLocalCopy, type LocalBudget } from '../local-budgets/local-budgets';
 import { runAutomations } from './run-automations';
 import type { BudgetSession, Runtime } from '../runtime';
 import { getServerConnection, SERVER_PROFILE } from '../auth/server-profile';
 import { loadBudgetKey } from '../auth/stored-budget-keys';
+import { isLocalOnly } from '../budget-origin';
 
 /** Edits within this time share one request. */
 const SYNC_DEBOUNCE_MS = 1000;
@@ -24,7 +25,7 @@ export async function startBudgetSession(
   const previousSession = runtime.state.getState().session;
   const syncScheduler = new SyncScheduler((signal) => {
     const releaseBackgroundTime = runtime.services.backgroundScheduler.requestBackgroundTime();
-    return syncWithStoredCredentials(runtime, budget, signal).finally(releaseBackgroundTime);
+    return refreshBudget(runtime, budget, signal).finally(releaseBackgroundTime);
   });
   const unsubscribeFunctions = subscribeToSyncTriggers(runtime, budget, syncScheduler);
   const session: BudgetSession = {
@@ -53,6 +54,18 @@ export async function closeBudgetSession(runtime: Runtime): Promise<void> {
   await session?.close();
 }
 
+/** Makes the open `budget` current and runs its automations. A local-only budget is always current. */
+async function refreshBudget(runtime: Runtime, budget: Budget, signal: AbortSignal): Promise<void> {
+  const { session } = runtime.state.getState();
+  if (session?.budget !== budget) {
+    throw new AppError('cancelled', 'budget is no longer open');
+  }
+  if (!isLocalOnly(session.localBudget)) {
+    await syncWithStoredCredentials(runtime, budget, signal);
+  }
+  await runAutomations(runtime, budget, signal);
+}
+
 async function syncWithStoredCredentials(runtime: Runtime, budget: Budget, signal: AbortSignal): Promise<void> {
   const connection = await getServerConnection(runtime);
   const { fileId, groupId, keyId } = getSyncState(budget.database);
@@ -64,8 +77,7 @@ async function syncWithStoredCredentials(runtime: Runtime, budget: Budget, signa
   releaseWithheldColumns(budget.database, runtime.settings.getValue(SERVER_PROFILE)?.serverVersion);
   await syncBudget({ budget, connection, key, signal });
   const name = getSyncState(budget.database).budgetName;
-  renameLocalBudget(runtime.settings, { serverUrl: connection.serverUrl, fileId, name });
-  await runAutomations(runtime, budget, signal);
+  renameLocalCopy(runtime.settings, connection.serverId, { fileId, name });
 }
 
 function subscribeToSyncTriggers(

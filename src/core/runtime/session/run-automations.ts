@@ -23,8 +23,8 @@ export const HAS_AUTOMATION_FAILED: Setting<boolean> = {
 };
 
 /**
- * Runs `automations` on `budget`. Call it after a successful sync, so that each sees the writes of other devices. A failure
- * stops neither the other automations nor sync, and the automation runs again after the next sync.
+ * Runs `automations` on `budget`. Call it when the data is current, so that each sees the writes of other devices. A
+ * failure stops neither the other automations nor sync, and the next call repeats that automation.
  */
 export async function runAutomations(
   runtime: Runtime,
