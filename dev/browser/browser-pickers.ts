@@ -6,8 +6,8 @@ import { browserFileSystem } from './browser-file-system';
 /** Part of the File System Access API, which only Chromium has. */
 declare function showDirectoryPicker(options: { mode: 'readwrite' }): Promise<FileSystemDirectoryHandle>;
 
-async function readZipBlob(path: string): Promise<Blob> {
-  return new Blob([new Uint8Array(await browserFileSystem.readFile(path))], { type: 'application/zip' });
+async function readBlob(path: string, mimeType: string): Promise<Blob> {
+  return new Blob([new Uint8Array(await browserFileSystem.readFile(path))], { type: mimeType });
 }
 
 async function loadDirectoryHandle({ uri }: BackupDirectory): Promise<FileSystemDirectoryHandle> {
@@ -32,7 +32,7 @@ export const browserDirectoryAccess: DirectoryAccess = {
   resolveDirectory: async (directory) => directory,
   async copyFile(directory, path, fileName) {
     const file = await (await loadDirectoryHandle(directory)).getFileHandle(fileName, { create: true });
-    await (await readZipBlob(path)).stream().pipeTo(await file.createWritable());
+    await (await readBlob(path, 'application/zip')).stream().pipeTo(await file.createWritable());
     return fileName;
   },
   async deleteFile(directory, fileName) {
@@ -44,8 +44,8 @@ export const browserDirectoryAccess: DirectoryAccess = {
 
 /** Sharing downloads the file. */
 export const browserFileExchange: FileExchange = {
-  async shareZip(path) {
-    const href = URL.createObjectURL(await readZipBlob(path));
+  async shareFile(path, mimeType) {
+    const href = URL.createObjectURL(await readBlob(path, mimeType));
     Object.assign(document.createElement('a'), { href, download: path.split('/').at(-1) }).click();
     URL.revokeObjectURL(href);
   },

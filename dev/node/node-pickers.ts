@@ -30,8 +30,8 @@ export function createFileExchange(fileSystem: FileSystem): FileExchange & Picke
   return {
     pickedPath: null,
     sharedPaths: [],
-    async shareZip(zipPath) {
-      this.sharedPaths.push(zipPath);
+    async shareFile(filePath) {
+      this.sharedPaths.push(filePath);
     },
     async pickZip(outputPath) {
       if (this.pickedPath === null) {

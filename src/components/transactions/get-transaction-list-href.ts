@@ -4,5 +4,7 @@ import type { TransactionListFilter } from '../../core/domain/registers/list-fil
 /** Returns the link to the transactions that match `listFilter`, under the heading `title`. */
 export function getTransactionListHref(title: string, listFilter: TransactionListFilter): Href {
   const { filters, ...params } = listFilter;
-  return { pathname: '/transactions', params: { title, ...params, filters: filters && JSON.stringify(filters) } };
+  // The router decodes each parameter a second time, which would change a value such as "%20".
+  const filtersJson = filters && JSON.stringify(filters).replaceAll('%', '\\u0025');
+  return { pathname: '/transactions', params: { title, ...params, filters: filtersJson } };
 }

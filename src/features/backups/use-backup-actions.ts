@@ -106,7 +106,7 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
 
   async function shareWithoutPassword(backup: Backup): Promise<void> {
     if (!isEncrypted || (await confirmPlaintext(t('Share without a password?'), t('Share')))) {
-      await fileExchange.shareZip(backup.path);
+      await fileExchange.shareFile(backup.path, 'application/zip');
     }
   }
 

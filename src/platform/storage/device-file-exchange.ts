@@ -4,7 +4,7 @@ import type { FileExchange } from '../../core/sync/backups/file-exchange';
 import { pickZipFile } from './device-pickers';
 
 export const deviceFileExchange: FileExchange = {
-  shareZip: (path) => shareAsync(Paths.join(Paths.document, path), { mimeType: 'application/zip' }),
+  shareFile: (path, mimeType) => shareAsync(Paths.join(Paths.document, path), { mimeType }),
   async pickZip(outputPath) {
     const pickedUri = await pickZipFile();
     if (pickedUri === null) {

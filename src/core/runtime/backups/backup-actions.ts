@@ -45,7 +45,7 @@ export async function shareProtectedBackup(
   const { services } = runtime;
   const source = getBackupSource(session);
   const zipPath = await runtime.enqueueBackupTask(() => createProtectedCopy(services, source, backup, password));
-  await services.fileExchange.shareZip(zipPath);
+  await services.fileExchange.shareFile(zipPath, 'application/zip');
 }
 
 export function deleteBackup(runtime: Runtime, { path }: Backup): Promise<void> {

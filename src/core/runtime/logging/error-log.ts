@@ -27,6 +27,7 @@ export type ErrorSource =
   | 'Edit'
   | 'Automation'
   | 'Backup'
+  | 'Export'
   | 'Bank sync'
   | 'Wallet'
   | 'Shortcuts'

@@ -3,17 +3,21 @@ import { formatDate, DATE_FORMATS, formatTime } from '../../foundation/dates/for
 import { toCalendarDate } from '../../foundation/dates/calendar-date';
 
 /** At 3 bytes a character, the whole name stays below the 255 bytes that file systems allow. */
-const MAX_BUDGET_NAME_LENGTH = 60;
+const MAX_STEM_LENGTH = 60;
 
 const TIME_PATTERN = /_(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d)-(\d{3})Z\.zip$/;
 
 const PREVIOUS_COPY_SEPARATOR = '_previous_';
 
+/** Returns the words of `title` joined by hyphens, without any character that a path could interpret. */
+export function toFileNameStem(title: string): string {
+  return (title.slice(0, MAX_STEM_LENGTH).match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Budget']).join('-');
+}
+
 /** Returns a name such as `Household_2027-01-15T09-41-00-000Z.zip`, with `createdAt` in UTC. */
 export function formatBackupFileName(budgetName: string, createdAt: number, { isPreviousCopy = false } = {}): string {
-  const words = budgetName.slice(0, MAX_BUDGET_NAME_LENGTH).match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Budget'];
   const separator = isPreviousCopy ? PREVIOUS_COPY_SEPARATOR : '_';
-  return `${words.join('-')}${separator}${new Date(createdAt).toISOString().replace(/[:.]/g, '-')}.zip`;
+  return `${toFileNameStem(budgetName)}${separator}${new Date(createdAt).toISOString().replace(/[:.]/g, '-')}.zip`;
 }
 
 export function isPreviousCopyFileName(fileName: string): boolean {

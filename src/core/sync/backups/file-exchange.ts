@@ -1,7 +1,7 @@
-/** Passes zip files to and from other apps. Paths are those of the `FileSystem`. */
+/** Passes files to and from other apps. Paths are those of the `FileSystem`. */
 export interface FileExchange {
   /** Opens the share sheet. On Android the receiving app may read the file after the promise has resolved. */
-  shareZip(path: string): Promise<void>;
+  shareFile(path: string, mimeType: 'application/zip' | 'text/csv'): Promise<void>;
   /** Copies the file that the user picks to `outputPath`. Returns false when the user cancels. */
   pickZip(outputPath: string): Promise<boolean>;
 }
