@@ -15,7 +15,7 @@ describe.each(DEVICE_MODELS)('on $name', (model) => {
     await app.press('Budget actions');
     await app.selectMenuItem('View Options');
 
-    await app.selectMenuItem('Hide Income Group');
+    await app.selectMenuItem('Show Income Group');
 
     expect(app.listTexts()).not.toContain('Income');
   });

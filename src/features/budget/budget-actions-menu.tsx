@@ -133,9 +133,9 @@ function useViewOptionsMenu(groupIds: string[]): Submenu {
       [
         createToggleAction(t('Show Overview'), 'showsOverview'),
         createToggleAction(t('Show Spent'), 'showsSpent'),
+        { ...createToggleAction(t('Show Budgeted'), 'hidesBudgeted'), isChecked: !options.hidesBudgeted },
+        { ...createToggleAction(t('Show Income Group'), 'hidesIncome'), isChecked: !options.hidesIncome },
         createToggleAction(t('Show Hidden Categories'), 'showsHiddenCategories'),
-        createToggleAction(t('Hide Budgeted Amounts'), 'hidesBudgeted'),
-        createToggleAction(t('Hide Income Group'), 'hidesIncome'),
       ],
       [
         { title: t('Expand All Groups'), onSelect: () => setCollapsedGroupIds([]) },

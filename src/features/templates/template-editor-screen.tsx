@@ -128,7 +128,7 @@ function describeRequest(
   };
   return requestedAmount < 0 && !formatter.isHidden
     ? t('Takes back {{amount}} in {{month}}', values)
-    : t('Asks for {{amount}} in {{month}}', values);
+    : t('Needs {{amount}} in {{month}}', values);
 }
 
 interface OtherTemplatesProps {

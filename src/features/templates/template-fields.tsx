@@ -77,7 +77,7 @@ export function TemplateFields({ form, currentMonth, onChange }: TemplateFieldsP
             />
           )}
           <ChoiceRow
-            title={t('Priority')}
+            title={t('Order')}
             subtitle={form.priority === 0 ? t('Funded even if it overbudgets') : t('Funded in order while money lasts')}
             options={listPriorityOptions(t, form.priority)}
             selectedId={form.priority}
@@ -106,7 +106,7 @@ function listDueMonthOptions(t: Translator, currentMonth: Month, selectedMonth: 
 function listPriorityOptions(t: Translator, selectedPriority: number): PickerOption<number>[] {
   return [...new Set([...PRIORITIES, selectedPriority])].map((priority) => ({
     id: priority,
-    title: priority === 0 ? t('Always') : String(priority),
+    title: priority === 0 ? t('Fund first') : t('Priority {{priority}}', { priority }),
   }));
 }
 

@@ -5,11 +5,11 @@ import { useTranslator } from '../../../ui/use-translator';
 
 export default function CoverOverspendingRoute(): ReactElement {
   const t = useTranslator();
-  const { month } = useLocalSearchParams<{ month?: string }>();
+  const { month, categoryId } = useLocalSearchParams<{ month?: string; categoryId?: string }>();
   return (
     <>
       <Stack.Screen options={{ title: t('Cover Overspending') }} />
-      <CoverOverspendingScreen month={month} />
+      <CoverOverspendingScreen month={month} categoryId={categoryId} />
     </>
   );
 }

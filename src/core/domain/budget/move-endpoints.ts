@@ -31,8 +31,13 @@ export function listMoveEndpoints({ envelope, groups }: BudgetMonth): MoveEndpoi
     : [{ id: null, name: null, balance: envelope.toBudget, isHidden: false }, ...categories];
 }
 
-export function listCoverSources(budgetMonth: BudgetMonth): MoveEndpoint[] {
-  return listMoveEndpoints(budgetMonth).filter(({ balance, isHidden }) => balance > 0 && !isHidden);
+/** Lists the visible endpoints with a positive balance. Those that have at least `deficit` come first. */
+export function listCoverSources(budgetMonth: BudgetMonth, deficit: Amount): MoveEndpoint[] {
+  const sources = listMoveEndpoints(budgetMonth).filter(({ balance, isHidden }) => balance > 0 && !isHidden);
+  return [
+    ...sources.filter(({ balance }) => balance >= deficit),
+    ...sources.filter(({ balance }) => balance < deficit),
+  ];
 }
 
 /** Returns the expense categories with a negative balance, except those that roll it over, as in Actual. */

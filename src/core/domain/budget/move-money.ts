@@ -11,8 +11,8 @@ import { getDisplayPreferences } from '../preferences/get-display-preferences';
 import { getNote } from '../preferences/notes';
 import { getMonthNoteId } from './budget-notes';
 import { getBudgetMonth } from './get-budget-month';
-import { listMoveEndpoints } from './move-endpoints';
-import { adjustAmount } from './write-budget-rows';
+import { listMoveEndpoints, listOverspentCategories } from './move-endpoints';
+import { adjustAmount, writeBudgetRows } from './write-budget-rows';
 
 /** A null category id stands for To Budget. */
 interface MoneyMove {
@@ -90,4 +90,16 @@ export function coverDeficit(
   const targetName = cover.targetCategoryId === null ? 'Overbudgeted' : undefined;
   moveMoney(change, { ...cover, amount, targetName, isCover: true });
   return deficit - amount;
+}
+
+/**
+ * Budgets the deficit of every overspent category in `month`, which lowers To Budget by their sum. It assigns the
+ * amounts instead of adjusting them, so a category that another client also covers is covered once.
+ */
+export function coverAllOverspending(change: Change, month: Month): void {
+  const categories = listOverspentCategories(getBudgetMonth(change.database, month, getMonth(change.today)));
+  writeBudgetRows(
+    change,
+    categories.map(({ id, budgeted, balance }) => ({ month, categoryId: id, amount: budgeted - balance })),
+  );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { AmountTransition } from '../../../components/amounts/amount-transition';
 import {
   applyBudgetPreset,
   createPresetDescription,
@@ -27,7 +28,6 @@ import { VirtualList } from '../../../ui/lists/virtual-list';
 import { createStyles } from '../../../ui/theme/create-styles';
 import { SPACING } from '../../../ui/theme/theme';
 import { useTranslator } from '../../../ui/use-translator';
-import { AmountTransition } from '../shared/amount-views';
 import { getUnassignedAmount } from '../shared/labeled-amounts';
 import { useBudgetView } from '../shared/use-budget-view';
 

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { insertCategory, insertTransaction, readCategoryMonth } from '../../../../test/support/builders';
 import { getButton, queryButton, renderBudget } from '../../../../test/support/create-budget-with-overspending';
 import { pressButtonTwice } from '../../../../test/support/press-button-twice';
@@ -17,6 +18,33 @@ describe('CoverOverspendingScreen', () => {
     await pressButton(/^Groceries/);
 
     expect(readCategoryMonth(budget, diningId).balance).toBe(0);
+  });
+
+  it('covers every category once after a double tap on Cover All', async () => {
+    await renderBudget({ income: 25000, groceries: { budgeted: 1000, spent: 4000 }, dining: { spent: 1200 } });
+    await pressButton(/^2 overspent/);
+
+    await pressButtonTwice('Cover All from To Budget');
+
+    expect(getButton(/^To Budget, 198.00,/)).toBeOnTheScreen();
+    expect(queryButton(/overspent/)).toBeNull();
+  });
+
+  it('disables Cover All when To Budget has too little', async () => {
+    await renderBudget({ income: 5199, groceries: { spent: 4000 }, dining: { spent: 1200 } });
+
+    await pressButton(/^2 overspent/);
+
+    expect(getButton('Cover All from To Budget')).toBeDisabled();
+  });
+
+  it('closes after covering the category of its link', async () => {
+    const { diningId } = await renderBudget({ income: 25000, groceries: { spent: 4000 }, dining: { spent: 1200 } });
+    await act(() => router.navigate(`/cover-overspending?categoryId=${diningId}`));
+
+    await pressButton(/^To Budget/);
+
+    expect(getButton(/^Dining, 0.00 available/)).toBeOnTheScreen();
   });
 
   it('undoes a cover from the toast', async () => {

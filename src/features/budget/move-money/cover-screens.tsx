@@ -2,18 +2,23 @@ import { useNavigation, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../../components/amounts/amount-text';
+import { AmountTransition } from '../../../components/amounts/amount-transition';
+import { ResultPanel } from '../../../components/amounts/result-panel';
 import type { BudgetView } from '../../../core/domain/budget/get-budget-view';
 import {
   listCoverSources,
   listOverspentCategories,
   type MoveEndpoint,
 } from '../../../core/domain/budget/move-endpoints';
-import { coverDeficit } from '../../../core/domain/budget/move-money';
+import { coverAllOverspending, coverDeficit } from '../../../core/domain/budget/move-money';
+import { findCategory } from '../../../core/domain/categories/list-category-groups';
 import { formatMonth } from '../../../core/foundation/dates/format-date';
-import { sumAmounts } from '../../../core/foundation/money/amount';
+import type { Month } from '../../../core/foundation/dates/month';
+import { sumAmounts, type Amount } from '../../../core/foundation/money/amount';
 import type { ChangeDescription } from '../../../core/storage/changes/change-description';
 import { useBudgetCommands } from '../../../hooks/data/use-budget-commands';
 import { useMoneyFormatter } from '../../../hooks/data/use-money-formatter';
+import { useForm } from '../../../hooks/input/use-form';
 import { useServices } from '../../../hooks/runtime/use-services';
 import { HeaderButton } from '../../../ui/controls/header-button';
 import { ListHeading } from '../../../ui/elements/list-heading';
@@ -25,17 +30,26 @@ import { Section } from '../../../ui/lists/section';
 import { VirtualList } from '../../../ui/lists/virtual-list';
 import { SPACING } from '../../../ui/theme/theme';
 import { useTranslator } from '../../../ui/use-translator';
-import { AmountTransition, HeadlineAmount } from '../shared/amount-views';
+import { HeadlineAmount } from '../shared/amount-views';
 import { useBudgetView } from '../shared/use-budget-view';
 
+interface CoverOverspendingScreenProps {
+  month?: string;
+  /** Limits the screen to this category while its balance is negative, even if it rolls its overspending over. */
+  categoryId?: string;
+}
+
 /** Asks for a category, unless only one is overspent, and then for a source. It closes when all are covered. */
-export function CoverOverspendingScreen({ month }: { month?: string }): ReactElement {
+export function CoverOverspendingScreen({ month, categoryId }: CoverOverspendingScreenProps): ReactElement {
   const t = useTranslator();
   const router = useRouter();
   const navigation = useNavigation();
   const view = useBudgetView(month);
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const categories = listOverspentCategories(view);
+  const requestedCategory = findCategory(view.groups, categoryId);
+  const categories =
+    requestedCategory !== null && requestedCategory.balance < 0 ? [requestedCategory] : listOverspentCategories(view);
+  const totalBalance = sumAmounts(categories, ({ balance }) => balance);
   const isLastCategory = categories.length === 1;
   const target = isLastCategory ? categories[0] : categories.find(({ id }) => id === selectedId);
 
@@ -59,30 +73,66 @@ export function CoverOverspendingScreen({ month }: { month?: string }): ReactEle
     );
   }
   return (
-    <ScrollScreen>
-      <HeadlineAmount
-        label={t('Overspent in {{month}}', { month: formatMonth(t, view.month, 'month') })}
-        amount={sumAmounts(categories, ({ balance }) => balance)}
-      >
-        {t('Choose a category to cover.')}
-      </HeadlineAmount>
-      <Section
-        footer={
-          view.budgetType === 'envelope'
-            ? t('Whatever you don’t cover comes out of next month’s To Budget.')
-            : undefined
-        }
-      >
-        {categories.map(({ id, name, balance }) => (
-          <ListRow
-            key={id}
-            title={name}
-            value={<AmountText amount={balance} color="negative" />}
-            onPress={() => setSelectedId(id)}
-          />
-        ))}
-      </Section>
-    </ScrollScreen>
+    <>
+      <ScrollScreen>
+        <HeadlineAmount
+          label={t('Overspent in {{month}}', { month: formatMonth(t, view.month, 'month') })}
+          amount={totalBalance}
+        >
+          {t('Choose a category to cover.')}
+        </HeadlineAmount>
+        <Section
+          footer={
+            view.budgetType === 'envelope'
+              ? t('Whatever you don’t cover comes out of next month’s To Budget.')
+              : undefined
+          }
+        >
+          {categories.map(({ id, name, balance }) => (
+            <ListRow
+              key={id}
+              title={name}
+              value={<AmountText amount={balance} color="negative" />}
+              onPress={() => setSelectedId(id)}
+            />
+          ))}
+        </Section>
+      </ScrollScreen>
+      {view.envelope !== null && (
+        <CoverAllPanel month={view.month} toBudget={view.envelope.toBudget} deficit={-totalBalance} />
+      )}
+    </>
+  );
+}
+
+function CoverAllPanel({
+  month,
+  toBudget,
+  deficit,
+}: {
+  month: Month;
+  toBudget: Amount;
+  deficit: Amount;
+}): ReactElement {
+  const t = useTranslator();
+  const { submitForm } = useForm(false);
+  const { runUndoableCommand } = useBudgetCommands();
+  const isSufficient = toBudget >= deficit;
+
+  function coverAll(): void {
+    submitForm(() =>
+      runUndoableCommand({ type: 'coverAllOverspending', month }, (change) => coverAllOverspending(change, month)),
+    );
+  }
+
+  return (
+    <ResultPanel
+      title={t('To Budget')}
+      before={toBudget}
+      after={isSufficient ? toBudget - deficit : toBudget}
+      hint={isSufficient ? undefined : t('That isn’t enough to cover them all.')}
+      action={{ label: t('Cover All from To Budget'), isDisabled: !isSufficient, onPress: coverAll }}
+    />
   );
 }
 
@@ -113,8 +163,10 @@ function CoverSourceList({ view, target, onCovered }: CoverSourceListProps): Rea
   const { haptics } = useServices();
   const { isHidden } = useMoneyFormatter();
   const { runUndoableCommand } = useBudgetCommands();
-  const sources = listCoverSources(view);
   const deficit = -target.balance;
+  // With Hide Balances, neither the order nor a heading compares a balance with the deficit.
+  const sources = listCoverSources(view, isHidden ? 0 : deficit);
+  const firstPartialIndex = sources.findIndex(({ balance }) => balance < deficit);
 
   function coverFromSource(source: MoveEndpoint): void {
     const cover = { month: view.month, sourceCategoryId: source.id, targetCategoryId: target.id };
@@ -142,15 +194,14 @@ function CoverSourceList({ view, target, onCovered }: CoverSourceListProps): Rea
       }
       renderItem={({ item: source, index }) => (
         <>
-          {source.groupName !== undefined &&
-            (source.groupName === sources[index - 1]?.groupName ? (
-              <Separator />
-            ) : (
-              <ListHeading title={source.groupName} />
-            ))}
+          {!isHidden && (index === 0 || index === firstPartialIndex) ? (
+            <ListHeading title={index === firstPartialIndex ? t('Covers part of it') : t('Covers all of it')} />
+          ) : (
+            <Separator />
+          )}
           <ListRow
             title={source.name ?? t('To Budget')}
-            subtitle={!isHidden && source.balance < deficit ? t('Covers part of it') : undefined}
+            subtitle={source.groupName}
             value={<AmountTransition before={source.balance} after={Math.max(0, source.balance - deficit)} />}
             accessory={null}
             onPress={() => coverFromSource(source)}

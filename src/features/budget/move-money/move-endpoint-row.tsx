@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../../components/amounts/amount-text';
+import { AmountTransition } from '../../../components/amounts/amount-transition';
 import { OptionPicker } from '../../../components/pickers/option-picker';
 import type { MoveEndpoint } from '../../../core/domain/budget/move-endpoints';
 import type { Amount } from '../../../core/foundation/money/amount';
@@ -11,7 +12,6 @@ import { createStyles } from '../../../ui/theme/create-styles';
 import { SPACING } from '../../../ui/theme/theme';
 import { useIsLargeText } from '../../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../../ui/use-translator';
-import { AmountTransition } from '../shared/amount-views';
 
 interface MoveEndpointRowProps {
   label: string;

@@ -13,6 +13,10 @@ export const BUDGET_TITLES = {
   moveMoney: (t, names: MoveNames) =>
     t('Moved money from {{sourceName}} to {{targetName}}', resolveMoveNames(t, names)),
   coverDeficit: (t, names: MoveNames) => t('Covered {{targetName}} from {{sourceName}}', resolveMoveNames(t, names)),
+  coverAllOverspending: (t, { month }: { month: Month }) =>
+    t('Covered all overspending in {{month}}', { month: formatMonth(t, month) }),
+  fundNeeds: (t, { month }: { month: Month }) => t('Funded categories in {{month}}', { month: formatMonth(t, month) }),
+  cleanUpMonth: (t, { month }: { month: Month }) => t('Cleaned up {{month}}', { month: formatMonth(t, month) }),
   holdMoney: (t, { nextMonth }: { nextMonth: Month }) =>
     t('Held money for {{month}}', { month: formatMonth(t, nextMonth, 'month') }),
   holdAllMoney: (t, { nextMonth }: { nextMonth: Month }) =>

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Amount } from '../../core/foundation/money/amount';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { Icon } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { SPACING } from '../../ui/theme/theme';
+import { useTranslator } from '../../ui/use-translator';
+import { AmountText } from './amount-text';
+
+/** An amount before and after an action, or the amount alone when it stays the same. */
+export function AmountTransition({ before, after }: { before: Amount; after: Amount }): ReactElement {
+  const t = useTranslator();
+  const { describeAmount } = useMoneyFormatter();
+  const result = (
+    <AmountText
+      amount={after}
+      variant="secondary"
+      color={after < 0 ? 'negative' : 'text'}
+      style={{ fontWeight: '600' }}
+    />
+  );
+  if (before === after) {
+    return result;
+  }
+  return (
+    <View
+      aria-label={t('from {{before}} to {{after}}', { before: describeAmount(before), after: describeAmount(after) })}
+      style={{ flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', columnGap: SPACING.xs }}
+    >
+      <AmountText amount={before} variant="secondary" color="textSecondary" />
+      <Icon source={ICONS.arrowForward} size={14} />
+      {result}
+    </View>
+  );
+}
