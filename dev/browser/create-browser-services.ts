@@ -6,6 +6,7 @@ import { deviceAuthBrowser } from '../../src/platform/network/device-auth-browse
 import { deviceLocationProvider } from '../../src/platform/integrations/device-location-provider';
 import { fetchHttpClient } from '../../src/platform/network/fetch-http-client';
 import { FakeBankSyncClient } from '../fakes/fake-bank-sync-client';
+import { fakeIdentityProvider } from '../fakes/fake-identity-provider';
 import { FakeNotificationScheduler } from '../fakes/fake-notification-scheduler';
 import { FakeWalletSource } from '../fakes/fake-wallet-source';
 import { JsMenu } from '../fakes/js-menu';
@@ -37,6 +38,7 @@ export function createBrowserServices(): Services {
     openSqliteConnection: openBrowserSqliteConnection,
     fileSystem: browserFileSystem,
     httpClient: fetchHttpClient,
+    clientIdentityProvider: fakeIdentityProvider,
     // A page cannot receive a custom scheme. The server also accepts http://localhost on any port.
     authBrowser: { ...deviceAuthBrowser, returnOrigin: location.origin },
     secureStore: {

@@ -14,6 +14,7 @@ import { createDirectoryAccess, createFileExchange } from './node-pickers';
 import { createNodeZipArchiver } from './create-node-zip-archiver';
 import { createNodeFileSystem } from './create-node-file-system';
 import { nodeHttpClient } from './node-http-client';
+import { createNodeIdentityProvider } from './node-identity-provider';
 import { openNodeSqliteConnection } from './open-node-sqlite-connection';
 import { inlineBackgroundReader } from '../fakes/inline-background-reader';
 
@@ -39,6 +40,7 @@ export function createNodeServices(rootDirectory: string): NodeServices {
       openNodeSqliteConnection(path.join(rootDirectory, relativePath), rootDirectory),
     fileSystem,
     httpClient: nodeHttpClient,
+    clientIdentityProvider: createNodeIdentityProvider(),
     authBrowser: { returnOrigin: APP_RETURN_ORIGIN, openAuthSession: async () => null },
     secureStore: new MemoryStore(),
     keyValueStore: new MemoryStore(),

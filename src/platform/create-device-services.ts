@@ -5,6 +5,8 @@ import { httpBankSyncClient } from '../core/imports/sources/bank/http-bank-sync-
 import type { Services } from '../hooks/runtime/use-services';
 import { confirmWithAlert } from './controls/confirm-with-alert';
 import { createDeviceHttpClient } from './network/create-device-http-client';
+import { createDeviceIdentityProvider } from './network/create-device-identity-provider';
+import type { PinnedHttpModule } from './network/pinned-http-module';
 import { createDeviceNetworkMonitor } from './network/create-device-network-monitor';
 import { createDeviceWalletSource } from './integrations/create-device-wallet-source';
 import { createKeepScreenOn, deviceAppLifecycle, iosLocalNetworkPrompt } from './process/device-app-lifecycle';
@@ -36,12 +38,14 @@ import { reportUncaughtErrors } from './process/report-uncaught-errors';
 
 export function createDeviceServices(): Services {
   const backupStorage = requireOptionalNativeModule<BackupStorageModule>('BackupStorage');
+  const pinnedHttp = requireOptionalNativeModule<PinnedHttpModule>('PinnedHttp');
   return {
     clock: { getCurrentTime: () => Date.now() },
     cryptoProvider: deviceCryptoProvider,
     openSqliteConnection: openDeviceSqliteConnection,
     fileSystem: deviceFileSystem,
-    httpClient: createDeviceHttpClient(requireOptionalNativeModule('PinnedHttp')),
+    httpClient: createDeviceHttpClient(pinnedHttp),
+    clientIdentityProvider: pinnedHttp && createDeviceIdentityProvider(pinnedHttp),
     authBrowser: deviceAuthBrowser,
     secureStore: deviceSecureStore,
     keyValueStore: {

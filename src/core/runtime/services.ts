@@ -2,6 +2,7 @@ import type { BankSyncClient } from '../imports/sources/bank/bank-sync-client';
 import type { WalletSource } from '../imports/sources/wallet/wallet-source';
 import type { NotificationScheduler } from '../integrations/notifications/notification-scheduler';
 import type { LocationProvider } from '../domain/payees/location-provider';
+import type { ClientIdentityProvider } from '../server/client-certificate';
 import type { HttpClient } from '../server/http-client';
 import type { AuthBrowser } from '../server/log-in-with-openid';
 import type { SecureStore } from '../server/secure-store';
@@ -82,6 +83,8 @@ export interface BackgroundReader {
 /** The device capabilities that the core uses. An entry point passes in their implementations. */
 export interface CoreServices extends DownloadServices {
   httpClient: HttpClient;
+  /** Null in a build that cannot present a client certificate. */
+  clientIdentityProvider: ClientIdentityProvider | null;
   authBrowser: AuthBrowser;
   secureStore: SecureStore;
   keyValueStore: KeyValueStore;

@@ -1,6 +1,5 @@
 import { createHttpResponse } from '../../../test/support/create-http-response';
 import { findServer } from './find-server';
-import { createCertificateError } from './http-client';
 
 const HTTPS_PROBE_URL = 'https://nas.local/account/needs-bootstrap';
 const HTTP_PROBE_URL = 'http://nas.local/account/needs-bootstrap';
@@ -33,13 +32,16 @@ describe('findServer', () => {
     expect((await findServer(httpClient, 'nas.local')).endpoint.serverUrl).toBe('http://nas.local');
   });
 
-  it('does not fall back to HTTP after an untrusted certificate', async () => {
-    const httpClient = createHttpClient({
-      [HTTPS_PROBE_URL]: createCertificateError('AB:CD'),
-      [HTTP_PROBE_URL]: createProbeResponse(),
-    });
+  it.each([
+    ['untrustedCertificate', { untrustedFingerprint: 'AB:CD' }],
+    ['clientCertificateRequired', { isClientCertificateRequested: true }],
+  ])('does not fall back to HTTP after %s', async (code, handshake) => {
+    const httpClient = {
+      ...createHttpClient({ [HTTP_PROBE_URL]: createProbeResponse() }),
+      traceRequest: async () => ({ errorMessage: 'The handshake failed', ...handshake }),
+    };
 
-    await expect(findServer(httpClient, 'nas.local')).rejects.toMatchObject({ code: 'untrustedCertificate' });
+    await expect(findServer(httpClient, 'nas.local')).rejects.toMatchObject({ code });
   });
 
   it('reports the failure of the URL that answered', async () => {

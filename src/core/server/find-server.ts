@@ -1,8 +1,9 @@
 import { toAppError, type AppError, type ErrorCode } from '../foundation/errors/app-error';
+import { TLS_ERROR_CODES } from './find-tls-error';
 import type { HttpClient } from './http-client';
 import { listCandidateUrls } from './list-candidate-urls';
 import { probeServer, type ServerProbe } from './probe-server';
-import type { ServerEndpoint } from './send-server-request';
+import type { ServerEndpoint } from './server-endpoint';
 
 export interface FoundServer extends ServerProbe {
   endpoint: ServerEndpoint;
@@ -29,7 +30,7 @@ export async function findServer(
     } catch (cause) {
       const error = toAppError(cause);
       // The user decides about a certificate. Trying the next URL would fall back to plain HTTP instead.
-      if (error.code === 'untrustedCertificate') {
+      if (TLS_ERROR_CODES.includes(error.code)) {
         throw error;
       }
       if (NO_RESPONSE_CODES.includes(error.code)) {

@@ -1,4 +1,4 @@
-import { AppError } from '../foundation/errors/app-error';
+import type { ClientIdentity } from './client-certificate';
 
 export interface HttpRequest {
   url: string;
@@ -8,6 +8,8 @@ export interface HttpRequest {
   signal: AbortSignal;
   /** The SHA-256 of a certificate to accept although the system does not trust it, in the form "AB:CD:…". */
   trustedFingerprint?: string;
+  /** Presented when the server requests a client certificate. */
+  clientIdentity?: ClientIdentity;
   /** `totalByteCount` is null when the response has no Content-Length. */
   onDownloadProgress?: (receivedByteCount: number, totalByteCount: number | null) => void;
 }
@@ -19,16 +21,21 @@ export interface HttpResponse {
   body: Uint8Array;
 }
 
-export interface HttpClient {
-  /**
-   * Resolves for every HTTP status and never follows a redirect. Rejects on a network failure or an abort, and with
-   * `createCertificateError`, before anything is sent, when the certificate is not accepted.
-   */
-  sendRequest(request: HttpRequest): Promise<HttpResponse>;
+export interface TlsHandshake {
+  /** Set when the server's certificate was not accepted. */
+  untrustedFingerprint?: string | null;
+  isClientCertificateRequested: boolean;
 }
 
-export function createCertificateError(certificateFingerprint: string): AppError {
-  return new AppError('untrustedCertificate', `Certificate ${certificateFingerprint} is not trusted`, {
-    details: { certificateFingerprint },
-  });
+/** The response or the failure of a request, and what its handshake showed. */
+export type RequestTrace = TlsHandshake & (HttpResponse | { errorMessage: string });
+
+export interface HttpClient {
+  /**
+   * Resolves for every HTTP status and never follows a redirect. Rejects on a network failure or an abort, and before
+   * anything is sent when the server's certificate is not accepted.
+   */
+  sendRequest(request: HttpRequest): Promise<HttpResponse>;
+  /** Sends `request` on a new connection, and also resolves for a failure. Absent when the handshake is not observable. */
+  traceRequest?(request: HttpRequest): Promise<RequestTrace>;
 }

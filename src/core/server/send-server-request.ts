@@ -1,22 +1,16 @@
 import { parseJson, type Schema } from '../foundation/text/parse-json';
 import { AppError } from '../foundation/errors/app-error';
 import { createResponseError } from './create-response-error';
+import { findTlsError, PROXY_REJECTION_STATUSES } from './find-tls-error';
 import type { HttpClient, HttpRequest, HttpResponse } from './http-client';
-import type { ProxyHeader } from './proxy-headers';
-
-/** The connection parameters of a server, without a token. */
-export interface ServerEndpoint extends Pick<HttpRequest, 'trustedFingerprint'> {
-  /** Without a trailing slash. It may have a path. */
-  serverUrl: string;
-  proxyHeaders?: ProxyHeader[];
-}
+import { getRequestOptions, type ServerEndpoint } from './server-endpoint';
 
 export interface ServerConnection extends ServerEndpoint {
   httpClient: HttpClient;
   token: string | null;
 }
 
-export interface ServerRequest extends Partial<Omit<HttpRequest, 'url' | 'trustedFingerprint'>> {
+export interface ServerRequest extends Partial<Omit<HttpRequest, 'url' | 'trustedFingerprint' | 'clientIdentity'>> {
   path: string;
   json?: object;
   /** The longest time without receiving data. */
@@ -60,12 +54,10 @@ function isHtmlPage({ headers, body }: HttpResponse): boolean {
   return isLabelledHtml && new TextDecoder().decode(body.subarray(0, 256)).trimStart().startsWith('<');
 }
 
-async function sendWithTimeout(
-  { httpClient, serverUrl, token, proxyHeaders = [], trustedFingerprint }: ServerConnection,
-  request: ServerRequest,
-): Promise<HttpResponse> {
+async function sendWithTimeout(connection: ServerConnection, request: ServerRequest): Promise<HttpResponse> {
   const { path, json, signal, idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS, maxResponseByteCount = Infinity } = request;
   const body = json === undefined ? request.body : JSON.stringify(json);
+  const requestOptions = getRequestOptions(connection, path);
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   let timer = setTimeout(abortRequest, idleTimeoutMs);
@@ -73,17 +65,16 @@ async function sendWithTimeout(
   signal?.addEventListener('abort', abortRequest);
   try {
     signal?.throwIfAborted();
-    const response = await followSameOriginRedirects(httpClient, {
-      url: serverUrl + path,
+    const response = await sendWithTlsDiagnosis(connection, {
+      ...requestOptions,
       method: request.method ?? (body === undefined ? 'GET' : 'POST'),
       headers: {
-        ...Object.fromEntries(proxyHeaders.map(({ name, value }) => [name, value])),
-        ...(token !== null && { 'X-ACTUAL-TOKEN': token }),
+        ...requestOptions.headers,
+        ...(connection.token !== null && { 'X-ACTUAL-TOKEN': connection.token }),
         ...(json !== undefined && { 'Content-Type': 'application/json' }),
         ...request.headers,
       },
       body,
-      trustedFingerprint,
       signal: controller.signal,
       onDownloadProgress(receivedByteCount, totalByteCount) {
         if (Math.max(receivedByteCount, totalByteCount ?? 0) > maxResponseByteCount) {
@@ -116,6 +107,20 @@ async function sendWithTimeout(
     clearTimeout(timer);
     signal?.removeEventListener('abort', abortRequest);
   }
+}
+
+/** Sends `request`. Throws the result of `findTlsError` for a failure or a proxy's error page that a certificate caused. */
+async function sendWithTlsDiagnosis(connection: ServerConnection, request: HttpRequest): Promise<HttpResponse> {
+  const { httpClient } = connection;
+  const response = await followSameOriginRedirects(httpClient, request).catch(async (error: unknown) => {
+    throw (await findTlsError(httpClient, connection, request.signal)) ?? error;
+  });
+  const isProxyRejection = PROXY_REJECTION_STATUSES.includes(response.status) && isHtmlPage(response);
+  const tlsError = isProxyRejection ? await findTlsError(httpClient, connection, request.signal) : null;
+  if (tlsError !== null) {
+    throw tlsError;
+  }
+  return response;
 }
 
 /** Sends `request` and follows redirects. Throws for one to another origin, because `request` contains secrets. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets/local-budgets';
-import type { ServerEndpoint } from '../../core/server/send-server-request';
+import type { ServerEndpoint } from '../../core/server/server-endpoint';
 import { useRuntimeState } from '../../hooks/runtime/use-runtime';
 import { useSetting } from '../../hooks/runtime/use-setting';
 import { Button } from '../../ui/controls/button';

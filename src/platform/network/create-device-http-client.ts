@@ -1,33 +1,10 @@
-import {
-  createCertificateError,
-  type HttpClient,
-  type HttpRequest,
-  type HttpResponse,
-} from '../../core/server/http-client';
+import type { HttpClient, HttpRequest, HttpResponse, RequestTrace } from '../../core/server/http-client';
 import { fetchHttpClient } from './fetch-http-client';
-
-type NativeOptions = Pick<HttpRequest, 'url' | 'method' | 'headers'> & { trustedFingerprint: string | null };
-
-type NativeResult = HttpResponse | { untrustedFingerprint: string };
-
-interface NativeProgress {
-  receivedByteCount: number;
-  /** -1 when the response has no Content-Length. */
-  totalByteCount: number;
-}
-
-/** The native module in modules/pinned-http. */
-interface PinnedHttpModule {
-  PinnedRequest: new () => {
-    send(options: NativeOptions, body: Uint8Array | null): Promise<NativeResult>;
-    cancel(): Promise<void>;
-    addListener(eventName: 'progress', listener: (progress: NativeProgress) => void): { remove(): void };
-  };
-}
+import type { PinnedHttpModule } from './pinned-http-module';
 
 /**
- * `fetch` can neither accept a certificate by its fingerprint nor report one that it rejected, so the native module
- * does both. A build without the module accepts only the certificates that the system trusts.
+ * `fetch` cannot accept a certificate by its fingerprint, present a client certificate or report on a handshake, so the
+ * native module does those. A build without the module accepts only the certificates that the system trusts.
  */
 export function createDeviceHttpClient(nativeModule: PinnedHttpModule | null): HttpClient {
   if (nativeModule === null) {
@@ -35,17 +12,16 @@ export function createDeviceHttpClient(nativeModule: PinnedHttpModule | null): H
   }
   return {
     async sendRequest(request) {
-      if (request.trustedFingerprint === undefined) {
-        return sendUncachedRequest(request).catch(async (error: unknown) => {
-          throw (await findCertificateError(nativeModule, request)) ?? error;
-        });
+      if (request.trustedFingerprint === undefined && request.clientIdentity === undefined) {
+        return sendUncachedRequest(request);
       }
-      const result = await sendNativeRequest(nativeModule, request);
-      if ('untrustedFingerprint' in result) {
-        throw createCertificateError(result.untrustedFingerprint);
+      const trace = await sendNativeRequest(nativeModule, request);
+      if ('errorMessage' in trace) {
+        throw new Error(trace.errorMessage);
       }
-      return result;
+      return trace;
     },
+    traceRequest: (request) => sendNativeRequest(nativeModule, request),
   };
 }
 
@@ -54,25 +30,10 @@ function sendUncachedRequest(request: HttpRequest): Promise<HttpResponse> {
   return fetchHttpClient.sendRequest({ ...request, headers: { ...request.headers, 'Cache-Control': 'no-store' } });
 }
 
-/** Connects to the origin of a failed request, without its headers or body, to detect an untrusted certificate. */
-async function findCertificateError(
-  nativeModule: PinnedHttpModule,
-  { url, signal }: HttpRequest,
-): Promise<Error | null> {
-  if (!url.startsWith('https:')) {
-    return null;
-  }
-  const request: HttpRequest = { url: new URL('/health', url).href, method: 'GET', headers: {}, signal };
-  const result = await sendNativeRequest(nativeModule, request).catch(() => null);
-  return result !== null && 'untrustedFingerprint' in result
-    ? createCertificateError(result.untrustedFingerprint)
-    : null;
-}
-
 async function sendNativeRequest(
   { PinnedRequest }: PinnedHttpModule,
-  { url, method, headers, body, trustedFingerprint, signal, onDownloadProgress }: HttpRequest,
-): Promise<NativeResult> {
+  { url, method, headers, body, trustedFingerprint, clientIdentity, signal, onDownloadProgress }: HttpRequest,
+): Promise<RequestTrace> {
   signal.throwIfAborted();
   const nativeRequest = new PinnedRequest();
   const cancelRequest = (): void => void nativeRequest.cancel();
@@ -81,7 +42,13 @@ async function sendNativeRequest(
   );
   signal.addEventListener('abort', cancelRequest);
   try {
-    const options = { url, method, headers, trustedFingerprint: trustedFingerprint ?? null };
+    const options = {
+      url,
+      method,
+      headers,
+      trustedFingerprint: trustedFingerprint ?? null,
+      clientIdentity: clientIdentity ?? null,
+    };
     return await nativeRequest.send(
       options,
       typeof body === 'string' ? new TextEncoder().encode(body) : (body ?? null),

@@ -17,6 +17,12 @@ export function getDirectoryName(uri: string): string {
   return decodeURIComponent(uri).split(/[/:]/).filter(Boolean).at(-1) ?? uri;
 }
 
+/** iOS only. Returns the URI of the temporary copy that the system makes of the picked file. */
+export async function pickPkcs12File(): Promise<string | null> {
+  const files = await pick({ mode: 'import', type: 'com.rsa.pkcs-12' }).catch(ignoreCancellation);
+  return files?.[0].uri ?? null;
+}
+
 export async function pickBackupDirectory(): Promise<BackupDirectory | null> {
   const result = await pickDirectory({ requestLongTermAccess: true }).catch(ignoreCancellation);
   if (result?.bookmarkStatus === 'error') {

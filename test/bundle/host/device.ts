@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
+import type { ClientIdentity } from '../../../src/core/server/client-certificate';
 
 export type Platform = 'ios' | 'android';
 
@@ -34,6 +35,8 @@ export interface Device extends DeviceModel {
   launchTime: number;
   isOnline: boolean;
   secrets: Map<string, string>;
+  /** The PKCS#12 files that the user has installed on Android, by alias. */
+  keyChain: Map<string, ClientIdentity>;
   /** The payments that Shortcuts on iOS or the notification listener on Android has queued. */
   invocations: { id: string }[];
   notificationsById: Map<string, { content: unknown; trigger: unknown }>;
@@ -55,6 +58,7 @@ export function createDevice(model: DeviceModel, rootDirectory: string): Device 
     launchTime: Date.now(),
     isOnline: true,
     secrets: new Map(),
+    keyChain: new Map(),
     invocations: [],
     notificationsById: new Map(),
     widgetsByName: new Map(),

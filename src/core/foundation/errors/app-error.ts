@@ -5,6 +5,12 @@ export type ErrorCode =
   | 'serverUnreachable'
   | 'localNetworkUnreachable'
   | 'untrustedCertificate'
+  | 'clientCertificateRequired'
+  | 'clientCertificateRejected'
+  | 'clientCertificateExpired'
+  | 'invalidClientCertificate'
+  | 'invalidCertificatePassword'
+  | 'differentServer'
   | 'crossOriginRedirect'
   | 'requestTimeout'
   | 'cancelled'
@@ -66,6 +72,8 @@ interface ErrorDetails {
   redirectOrigin?: string;
   /** Of `untrustedCertificate`. */
   certificateFingerprint?: string;
+  /** Of `untrustedCertificate`: the address that presented the certificate. */
+  serverUrl?: string;
 }
 
 /** The one failure type. `message` is for developers; `describeError` maps `code` to the text on screen. */

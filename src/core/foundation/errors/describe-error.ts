@@ -12,6 +12,15 @@ const ERROR_TEXTS: Record<ErrorCode, LazyText> = {
     ),
   untrustedCertificate: (t) =>
     t('The server showed a certificate that you haven’t trusted. Sign in again to review it.'),
+  clientCertificateRequired: (t) => t('This server asks for a client certificate. Add one to connect.'),
+  clientCertificateRejected: (t) =>
+    t('The server didn’t accept this phone’s client certificate. It may have been revoked or removed, so replace it.'),
+  clientCertificateExpired: (t) => t('This client certificate has expired. Replace it with a new one.'),
+  invalidClientCertificate: (t) =>
+    t('No certificate with a private key could be read from this. Choose a .p12 or .pfx file that has both.'),
+  invalidCertificatePassword: (t) =>
+    t('Wrong password for this file. If you’re sure of it, export the file again with OpenSSL’s -legacy option.'),
+  differentServer: (t) => t('This address leads to another Actual server, so it wasn’t added.'),
   crossOriginRedirect: (t) =>
     t('If your server has moved there, sign in with that address. If that is a proxy’s login page, add proxy headers.'),
   requestTimeout: (t) => t('The server took too long to answer. Try again.'),

@@ -9,8 +9,9 @@ import {
   signedInUserSchema,
 } from '../../server/account-requests';
 import { logInWithOpenId } from '../../server/log-in-with-openid';
-import type { ServerConnection, ServerEndpoint } from '../../server/send-server-request';
 import { addServerId, createServerIdentity, type ServerIdentity } from '../../server/server-identity';
+import type { ServerConnection } from '../../server/send-server-request';
+import type { ServerEndpoint } from '../../server/server-endpoint';
 import type { Setting } from '../../storage/settings/settings-store';
 import { isFromServer } from '../budget-origin';
 import { recordError } from '../logging/error-log';

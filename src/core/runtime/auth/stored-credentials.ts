@@ -1,18 +1,13 @@
-import { type } from 'arktype';
 import { parseJson } from '../../foundation/text/parse-json';
-import { proxyHeaderSchema } from '../../server/proxy-headers';
 import type { SecureStore } from '../../server/secure-store';
+import { serverEndpointSchema } from '../../server/server-endpoint';
 import { addServerId } from '../../server/server-identity';
 
 const SECRET_KEY = 'credentials';
 
-const credentialsSchema = type({
-  'serverId?': 'string',
-  serverUrl: 'string',
-  token: 'string',
-  'proxyHeaders?': proxyHeaderSchema.array(),
-  'trustedFingerprint?': 'string',
-}).pipe((value) => addServerId(value));
+const credentialsSchema = serverEndpointSchema
+  .and({ 'serverId?': 'string', token: 'string' })
+  .pipe((value) => addServerId(value));
 
 /** Stored as one secret, so that an interrupted sign-in cannot pair a token with another server's address. */
 export type Credentials = typeof credentialsSchema.infer;

@@ -34,6 +34,17 @@ async function pbkdf2(
   return toArrayBuffer(await promisify(crypto.pbkdf2)(Buffer.from(password), Buffer.from(salt), ...options));
 }
 
+function createCertificateFunctions(): Record<string, unknown> {
+  let certificate: crypto.X509Certificate;
+  return {
+    init(derBytes: ArrayBuffer) {
+      certificate = new crypto.X509Certificate(Buffer.from(derBytes));
+    },
+    subject: () => certificate.subject,
+    validToDate: () => certificate.validToDate.getTime(),
+  };
+}
+
 /** Defines Nitro, with the hybrid objects that react-native-quick-crypto declares in its `src/specs`. */
 export function installQuickCrypto(host: NativeHost): void {
   const membersByObjectName: Record<string, Record<string, unknown>> = {
@@ -42,6 +53,7 @@ export function installQuickCrypto(host: NativeHost): void {
     Pbkdf2: { pbkdf2 },
     Random: { randomFillSync: crypto.randomFillSync },
     Utils: { stringToBuffer: (text: string, encoding: BufferEncoding) => toArrayBuffer(Buffer.from(text, encoding)) },
+    X509CertificateHandle: createCertificateFunctions(),
   };
   const NitroModulesProxy = host.createObject('NitroModulesProxy', {
     createHybridObject: (name: string) => host.createObject(name, membersByObjectName[name] ?? {}),

@@ -10,16 +10,13 @@ interface NativeRequestInit {
   headers: [name: string, value: string][];
 }
 
-/** Sends `request` from the device. A request to any host but this machine is a failure, and is not sent. */
-export async function sendDeviceRequest({ device, runtime }: NativeHost, request: HttpRequest): Promise<HttpResponse> {
-  const isLoopback = LOOPBACK_HOSTNAMES.includes(new URL(request.url).hostname);
+/** Returns whether the device can reach `url`. A request to any host but this machine is a failure, and is not sent. */
+export function checkReachability({ device, runtime }: NativeHost, url: string): boolean {
+  const isLoopback = LOOPBACK_HOSTNAMES.includes(new URL(url).hostname);
   if (!isLoopback) {
-    runtime.reportFailure(`The app requested ${request.url}, which is not a test server`);
+    runtime.reportFailure(`The app requested ${url}, which is not a test server`);
   }
-  if (!isLoopback || !device.isOnline) {
-    throw new Error('The network is unreachable');
-  }
-  return nodeHttpClient.sendRequest(request);
+  return isLoopback && device.isOnline;
 }
 
 /** Defines the module behind the global `fetch`. A body arrives whole: NativeResponse.swift's `bodyCompleted` state. */
@@ -47,7 +44,10 @@ export function installFetch(host: NativeHost): void {
     }
     async start(url: string, { method, headers }: NativeRequestInit, body: Uint8Array | null): Promise<void> {
       assertPlainBytes(body);
-      this.response.httpResponse = await sendDeviceRequest(host, {
+      if (!checkReachability(host, url)) {
+        throw new Error('The network is unreachable');
+      }
+      this.response.httpResponse = await nodeHttpClient.sendRequest({
         url,
         method,
         headers: Object.fromEntries(headers),
