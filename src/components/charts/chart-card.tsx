@@ -39,9 +39,11 @@ interface LegendRowProps {
   amount: Amount;
   /** Absent for an amount that the chart does not draw. */
   color?: string;
+  /** Present when `amount` is not money. */
+  formatValue?: (value: number) => string;
 }
 
-export function LegendRow({ name, amount, color }: LegendRowProps): ReactElement {
+export function LegendRow({ name, amount, color, formatValue }: LegendRowProps): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
@@ -52,7 +54,11 @@ export function LegendRow({ name, amount, color }: LegendRowProps): ReactElement
           {name}
         </Text>
       </View>
-      <AmountText amount={amount} variant="secondary" />
+      {formatValue ? (
+        <Text variant="secondary">{formatValue(amount)}</Text>
+      ) : (
+        <AmountText amount={amount} variant="secondary" />
+      )}
     </View>
   );
 }

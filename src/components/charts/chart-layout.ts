@@ -1,69 +1,92 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { formatMonth, type MonthStyle } from '../../core/foundation/dates/format-date';
-import type { Month } from '../../core/foundation/dates/month';
 import { AMOUNT_SCALE, type Amount } from '../../core/foundation/money/amount';
-import type { Translator } from '../../core/foundation/i18n/translator';
-import type { ColorRole } from '../../ui/theme/theme';
+import type { SeriesColor } from '../../ui/theme/chart-palette';
+import type { ChartAxis } from './chart-axis';
 
 export interface ChartSeries {
   name: string;
-  /** One amount for each month. A series that ends early is 0 afterwards. */
+  /** One amount for each point. A series that ends early is 0 afterwards, unless it `isInProgress`. */
   amounts: Amount[];
-  color: ColorRole;
+  color: SeriesColor;
+  /** Draws a line, also in a bar chart. */
+  isLine?: boolean;
+  /** Draws a dashed line, also in a bar chart. */
   isDashed?: boolean;
+  /** The series has no value yet at the points after its last amount. */
+  isInProgress?: boolean;
 }
 
 export interface ChartData {
-  type: 'line' | 'bar';
-  months: Month[];
+  type: 'line' | 'bar' | 'stackedBar';
+  axis: ChartAxis;
   series: ChartSeries[];
+  /** Present when the values are not money, such as a number of days. */
+  formatValue?: (value: number) => string;
 }
 
 export interface ChartLayout {
   width: number;
   height: number;
-  /** From a month's index to the x coordinate of its center. */
+  /** From a point's index to the x coordinate of its center. */
   xScale: ScaleLinear<number, number>;
   yScale: ScaleLinear<number, number>;
   yTicks: Amount[];
 }
 
+/** The values between which a bar is drawn. */
+export type BarExtent = [base: Amount, tip: Amount];
+
 /** Keeps a marker at the edge inside the chart. */
 const INSET = 6;
 const Y_TICK_COUNT = 3;
-/** On a shorter axis, different ticks would have the same compact label. */
-const MIN_AXIS_SPAN = 4 * AMOUNT_SCALE;
+/** On an axis of fewer major units, different ticks would have the same compact label. */
+const MIN_AXIS_SPAN = 4;
 const MIN_RELATIVE_AXIS_SPAN = 0.02;
 
+export function isLineSeries({ type }: ChartData, { isLine = false, isDashed = false }: ChartSeries): boolean {
+  return type === 'line' || isLine || isDashed;
+}
+
+/** Returns the value of `series` at the point `index`, or undefined when it has none yet. */
+export function findSeriesValue(
+  series: Pick<ChartSeries, 'amounts' | 'isInProgress'>,
+  index: number,
+): Amount | undefined {
+  return series.amounts[index] ?? (series.isInProgress ? undefined : 0);
+}
+
+/** Lists the series that are drawn as bars. Stacked bars grow from 0, upwards if positive and downwards if negative. */
+export function listBarSeries(data: ChartData): { color: SeriesColor; extents: BarExtent[] }[] {
+  const positiveTotals: Amount[] = [];
+  const negativeTotals: Amount[] = [];
+  return data.series
+    .filter((series) => !isLineSeries(data, series))
+    .map(({ color, amounts }) => ({
+      color,
+      extents: amounts.map((amount, index) => {
+        const totals = amount < 0 ? negativeTotals : positiveTotals;
+        const base = data.type === 'stackedBar' ? (totals[index] ?? 0) : 0;
+        totals[index] = base + amount;
+        return [base, base + amount];
+      }),
+    }));
+}
+
 /** Returns the scales for a plot of `width` by `height`. Bars start at 0, and a line fills the height. */
-export function createChartLayout({ type, months, series }: ChartData, width: number, height: number): ChartLayout {
-  const amounts = [...series.flatMap((item) => item.amounts), ...(type === 'bar' ? [0] : [])];
-  const minAmount = Math.min(...amounts);
-  const minSpan = Math.max(MIN_AXIS_SPAN, Math.abs(minAmount) * MIN_RELATIVE_AXIS_SPAN);
-  const maxAmount = Math.max(...amounts, minAmount + minSpan);
-  const yScale = scaleLinear([minAmount, maxAmount], [height - INSET, INSET]).nice(Y_TICK_COUNT);
+export function createChartLayout(data: ChartData, width: number, height: number): ChartLayout {
+  const values = [
+    ...data.series.flatMap((series) => (isLineSeries(data, series) ? series.amounts : [])),
+    ...listBarSeries(data).flatMap(({ extents }) => extents.flat()),
+  ];
+  const minValue = values.reduce((min, value) => Math.min(min, value), values[0] ?? 0);
+  const majorUnit = data.formatValue === undefined ? AMOUNT_SCALE : 1;
+  const minSpan = Math.max(MIN_AXIS_SPAN * majorUnit, Math.abs(minValue) * MIN_RELATIVE_AXIS_SPAN);
+  const maxValue = values.reduce((max, value) => Math.max(max, value), minValue + minSpan);
+  const yScale = scaleLinear([minValue, maxValue], [height - INSET, INSET]).nice(Y_TICK_COUNT);
+  const { pointCount } = data.axis;
   const xScale =
-    type === 'bar'
-      ? scaleLinear([-0.5, months.length - 0.5], [0, width])
-      : scaleLinear([0, months.length - 1], [INSET, width - INSET]);
+    data.type === 'line'
+      ? scaleLinear([0, pointCount - 1], [INSET, width - INSET])
+      : scaleLinear([-0.5, pointCount - 0.5], [0, width]);
   return { width, height, xScale, yScale, yTicks: yScale.ticks(Y_TICK_COUNT) };
-}
-
-/** Returns labels for as many of `months` as fit on a small screen. */
-export function listMonthLabels(t: Translator, months: Month[]): { index: number; text: string }[] {
-  const { style, maxCount } = getLabelFormat(months.length);
-  const candidates = months
-    .map((month, index) => ({ month, index }))
-    .filter(({ month }) => style !== 'year' || month.endsWith('-01'));
-  const step = Math.ceil(candidates.length / maxCount);
-  return candidates
-    .filter((_, position) => position % step === Math.floor(step / 2))
-    .map(({ month, index }) => ({ index, text: style === 'year' ? month.slice(0, 4) : formatMonth(t, month, style) }));
-}
-
-function getLabelFormat(monthCount: number): { style: MonthStyle | 'year'; maxCount: number } {
-  if (monthCount <= 13) {
-    return { style: 'shortMonth', maxCount: 6 };
-  }
-  return monthCount <= 30 ? { style: 'shortMonthYear', maxCount: 3 } : { style: 'year', maxCount: 5 };
 }

@@ -6,8 +6,8 @@ import { useDisplayPreferences } from '../../hooks/data/use-display-preferences'
 import { Text } from '../../ui/elements/text';
 import { TYPOGRAPHY } from '../../ui/theme/theme';
 import { useTheme } from '../../ui/theme/use-theme';
-import { useTranslator } from '../../ui/use-translator';
-import { listMonthLabels, type ChartData, type ChartLayout } from './chart-layout';
+import { useChartPalette } from '../../ui/theme/chart-palette';
+import { findSeriesValue, isLineSeries, type ChartData, type ChartLayout } from './chart-layout';
 import { ChartMarks } from './chart-marks';
 
 export const Y_AXIS_WIDTH = 52;
@@ -20,13 +20,17 @@ interface ChartPlotProps {
   selectedIndex: number;
 }
 
-/** Renders the marks of a chart with its grid, its axis labels and a marker on the selected month. */
+/** Renders the marks of a chart with its grid, its axis labels and a marker on the selected point. */
 export function ChartPlot({ data, layout, selectedIndex }: ChartPlotProps): ReactElement {
-  const t = useTranslator();
+  const getColor = useChartPalette();
   const { colors } = useTheme();
   const { moneyFormat } = useDisplayPreferences();
   const { width, height, xScale, yScale, yTicks } = layout;
   const selectedX = xScale(selectedIndex);
+  const markers = data.series.flatMap((series) => {
+    const value = findSeriesValue(series, selectedIndex);
+    return value === undefined || !isLineSeries(data, series) ? [] : { value, color: series.color };
+  });
   return (
     // SVG coordinates are not mirrored in a right-to-left layout, so the labels must not be either.
     <View style={{ height: height + LABEL_HEIGHT, direction: 'ltr', opacity: width > 0 ? 1 : 0 }}>
@@ -36,27 +40,26 @@ export function ChartPlot({ data, layout, selectedIndex }: ChartPlotProps): Reac
         ))}
         <Line x1={selectedX} x2={selectedX} y2={height} stroke={colors.textSecondary} strokeDasharray={[2, 3]} />
         <ChartMarks data={data} layout={layout} />
-        {data.type === 'line' &&
-          data.series.map(({ amounts, color }, index) => (
-            <Circle
-              key={index}
-              cx={selectedX}
-              cy={yScale(amounts[selectedIndex] ?? 0)}
-              r={5}
-              fill={colors[color]}
-              stroke={colors.surface}
-              strokeWidth={2}
-            />
-          ))}
+        {markers.map(({ value, color }, index) => (
+          <Circle
+            key={index}
+            cx={selectedX}
+            cy={yScale(value)}
+            r={5}
+            fill={getColor(color)}
+            stroke={colors.surface}
+            strokeWidth={2}
+          />
+        ))}
       </Svg>
       {yTicks.map((tick) => (
         <AxisLabel
           key={tick}
-          text={formatCompactMoney(tick, moneyFormat)}
+          text={data.formatValue ? String(tick) : formatCompactMoney(tick, moneyFormat)}
           style={{ end: 0, top: yScale(tick) - LABEL_HEIGHT / 2 }}
         />
       ))}
-      {listMonthLabels(t, data.months).map(({ index, text }) => (
+      {data.axis.labels.map(({ index, text }) => (
         <AxisLabel
           key={index}
           text={text}

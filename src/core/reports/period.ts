@@ -2,6 +2,7 @@ import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import {
   addCalendarDays,
   fromStoredDate,
+  isCalendarDate,
   toCalendarDate,
   toLocalDate,
   toStoredDate,
@@ -20,11 +21,28 @@ export interface Period {
   endDate: CalendarDate;
 }
 
-/** An earlier date is corrupt, and would add thousands of months to a report. */
+/** A date outside these is corrupt, and would add thousands of months to a report. */
 const MIN_REPORT_DATE = '1900-01-01';
+const MAX_REPORT_DATE = '2199-12-31';
+
+export function isReportDate(text: string): boolean {
+  return isCalendarDate(text) && text >= MIN_REPORT_DATE && text <= MAX_REPORT_DATE;
+}
 
 export function createMonthPeriod(firstMonth: Month, lastMonth: Month = firstMonth): Period {
   return { startDate: `${firstMonth}-01`, endDate: fromDayNumber(getMonthStartDay(`${lastMonth}-01`, 1) - 1) };
+}
+
+/** Returns the days that are in both periods. When they have none, the result ends before it starts. */
+export function intersectPeriods(first: Period, second: Period): Period {
+  return {
+    startDate: first.startDate > second.startDate ? first.startDate : second.startDate,
+    endDate: first.endDate < second.endDate ? first.endDate : second.endDate,
+  };
+}
+
+export function countDays({ startDate, endDate }: Period): number {
+  return toDayNumber(endDate) - toDayNumber(startDate) + 1;
 }
 
 /** Counts the months of a period. Returns null when it starts or ends within a month. */
@@ -41,7 +59,7 @@ export function shiftPeriod(period: Period, direction: 1 | -1): Period {
     const monthOffset = direction * monthCount;
     return createMonthPeriod(addMonths(getMonth(startDate), monthOffset), addMonths(getMonth(endDate), monthOffset));
   }
-  const dayOffset = direction * (toDayNumber(endDate) - toDayNumber(startDate) + 1);
+  const dayOffset = direction * countDays(period);
   return { startDate: addCalendarDays(startDate, dayOffset), endDate: addCalendarDays(endDate, dayOffset) };
 }
 
@@ -86,13 +104,28 @@ export function formatPeriod(t: Translator, period: Period, dateFormat: DateForm
   return [startDate, endDate].map((date) => formatMonth(t, getMonth(date), 'shortMonthYear')).join(' – ');
 }
 
+function findBoundaryDate(database: Database, order: 'ASC' | 'DESC'): CalendarDate | null {
+  const row = database.selectRow<{ date: number }>(
+    `SELECT date FROM client_live_transactions WHERE date BETWEEN ? AND ? ORDER BY date ${order} LIMIT 1`,
+    [MIN_REPORT_DATE, MAX_REPORT_DATE].map(toStoredDate),
+  );
+  return row && fromStoredDate(row.date);
+}
+
+/** Returns the date of the budget's first transaction, or null when it has none. */
+export function findEarliestDate(database: Database): CalendarDate | null {
+  return findBoundaryDate(database, 'ASC');
+}
+
+/** Returns the date of the budget's last transaction, which can be in the future, or null when it has none. */
+export function findLatestDate(database: Database): CalendarDate | null {
+  return findBoundaryDate(database, 'DESC');
+}
+
 /** Returns the month of the earliest transaction, or `currentMonth` when that is earlier. */
 export function getFirstReportMonth(database: Database, currentMonth: Month): Month {
-  const row = database.selectRow<{ date: number }>(
-    'SELECT date FROM client_live_transactions WHERE date BETWEEN ? AND ? ORDER BY date LIMIT 1',
-    [toStoredDate(MIN_REPORT_DATE), toStoredDate(`${currentMonth}-01`)],
-  );
-  return row === null ? currentMonth : getMonth(fromStoredDate(row.date));
+  const earliestMonth = getMonth(findEarliestDate(database) ?? currentMonth);
+  return earliestMonth < currentMonth ? earliestMonth : currentMonth;
 }
 
 /** Lists the budget's last `monthCount` months, or all of them when it is null, oldest first. */

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { getFirstWeekdayIndex, listCalendarWeeks } from '../../core/planning/calendar/calendar-weeks';
+import { getFirstWeekdayIndex } from '../../core/domain/preferences/get-display-preferences';
+import { listCalendarWeeks } from '../../core/planning/calendar/calendar-weeks';
 import type { CalendarItem } from '../../core/planning/calendar/get-calendar-month';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import { formatDate } from '../../core/foundation/dates/format-date';

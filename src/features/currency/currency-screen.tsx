@@ -6,7 +6,7 @@ import { DATE_FORMATS, formatDate } from '../../core/foundation/dates/format-dat
 import { isZeroDecimalCurrency } from '../../core/foundation/money/currencies';
 import { formatMoney } from '../../core/foundation/money/format-money';
 import { NUMBER_FORMATS } from '../../core/foundation/money/number-format';
-import { getFirstWeekdayIndex } from '../../core/planning/calendar/calendar-weeks';
+import { getFirstWeekdayIndex } from '../../core/domain/preferences/get-display-preferences';
 import type { ChangeDescription } from '../../core/storage/changes/change-description';
 import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';

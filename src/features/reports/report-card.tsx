@@ -1,10 +1,10 @@
 import { useRouter, type Href } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
 import { CHART_CARD_STYLE, HiddenChart, LegendRow } from '../../components/charts/chart-card';
-import { createChartLayout, type ChartData } from '../../components/charts/chart-layout';
-import { ChartMarks } from '../../components/charts/chart-marks';
+import { useIntervalAxis } from '../../components/charts/chart-axis';
+import { ChartPreview } from '../../components/charts/chart-preview';
+import type { MonthChartData } from '../../components/charts/month-chart';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import { sumAmounts } from '../../core/foundation/money/amount';
 import type { SpendingReport } from '../../core/reports/calculate-spending-report';
@@ -23,8 +23,6 @@ import { ReportHeadline, type HeadlineValues } from './report-headline';
 
 /** Reserves the usual height, so that the cards do not jump when their reports arrive. */
 const CARD_STYLE = { ...CHART_CARD_STYLE, minHeight: 188 };
-
-const CHART_HEIGHT = 72;
 
 const LEGEND_ROW_COUNT = 3;
 
@@ -53,20 +51,18 @@ export function ReportCard({ title, pathname, values, error, children }: ReportC
 }
 
 interface ChartPreviewProps {
-  data: ChartData;
+  data: MonthChartData;
   /** Adds a legend with the sum of each series. */
   showsTotals?: boolean;
 }
 
 /** Renders a small chart without axes. */
-export function ChartPreview({ data, showsTotals }: ChartPreviewProps): ReactElement {
+export function MonthPreview({ data, showsTotals }: ChartPreviewProps): ReactElement {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
+  const axis = useIntervalAxis(data.months, 'Monthly');
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={{ gap: SPACING.xs }}>
-      <Svg width={width} height={CHART_HEIGHT}>
-        <ChartMarks data={data} layout={createChartLayout(data, width, CHART_HEIGHT)} />
-      </Svg>
+    <View style={{ gap: SPACING.xs }}>
+      <ChartPreview data={{ ...data, axis }} />
       {showsTotals &&
         data.series.map(({ name, amounts, color }, index) => (
           <LegendRow key={index} name={name} amount={sumAmounts(amounts, (amount) => amount)} color={colors[color]} />

@@ -1,4 +1,4 @@
-import type { ChartData } from '../../components/charts/chart-layout';
+import type { MonthChartData } from '../../components/charts/month-chart';
 import { sumAmounts, type Amount } from '../../core/foundation/money/amount';
 import type { Translator } from '../../core/foundation/i18n/translator';
 import type { IncomeReport } from '../../core/reports/calculate-income-report';
@@ -38,7 +38,7 @@ export function hasOverlappingRows({ rows, current }: SpendingReport): boolean {
   return sumAmounts(rows, (row) => row.current.amount) !== current.amount;
 }
 
-export function toNetWorthChart(t: Translator, { months }: NetWorthReport): ChartData {
+export function toNetWorthChart(t: Translator, { months }: NetWorthReport): MonthChartData {
   return {
     type: 'line',
     months: months.map(({ month }) => month),
@@ -46,7 +46,7 @@ export function toNetWorthChart(t: Translator, { months }: NetWorthReport): Char
   };
 }
 
-export function toIncomeChart(t: Translator, { months }: IncomeReport): ChartData {
+export function toIncomeChart(t: Translator, { months }: IncomeReport): MonthChartData {
   return {
     type: 'bar',
     months: months.map(({ month }) => month),

@@ -18,7 +18,7 @@ import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
 import { DEFAULT_INCOME_MONTH_COUNT, DEFAULT_NET_WORTH_MONTH_COUNT } from './month-count-control';
-import { ChartPreview, ReportCard, SpendingPreview } from './report-card';
+import { MonthPreview, ReportCard, SpendingPreview } from './report-card';
 import { toIncomeChart, toNetWorthChart } from './report-charts';
 import { getIncomeHeadline, getNetWorthHeadline, getSpendingHeadline } from './report-headline';
 
@@ -51,7 +51,7 @@ export function ReportsScreen(): ReactElement {
           values={netWorth.data && getNetWorthHeadline(t, netWorth.data)}
           error={netWorth.error}
         >
-          {netWorth.data && <ChartPreview data={toNetWorthChart(t, netWorth.data)} />}
+          {netWorth.data && <MonthPreview data={toNetWorthChart(t, netWorth.data)} />}
         </ReportCard>
         <ReportCard
           title={t('Income & Spending')}
@@ -59,7 +59,7 @@ export function ReportsScreen(): ReactElement {
           values={income.data && getIncomeHeadline(t, income.data)}
           error={income.error}
         >
-          {income.data && <ChartPreview data={toIncomeChart(t, income.data)} showsTotals />}
+          {income.data && <MonthPreview data={toIncomeChart(t, income.data)} showsTotals />}
         </ReportCard>
         {projectedAccounts.length > 0 && (
           <Section title={t('Estimates')}>

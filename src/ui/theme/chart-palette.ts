@@ -1,4 +1,4 @@
-import type { ColorScheme } from './theme';
+import type { ColorRole, ColorScheme } from './theme';
 import { useTheme } from './use-theme';
 
 /** Each color has a contrast of at least 3 on `surface`. Red is left out, because it marks errors. */
@@ -10,8 +10,11 @@ const REMAINDER_COLORS: Record<ColorScheme, string> = { light: '#8C91A0', dark: 
 
 export const PALETTE_SIZE = PALETTES.light.length;
 
-/** Returns the color of a series by its index. Indexes from `PALETTE_SIZE` share a gray. */
-export function useChartPalette(): (index: number) => string {
-  const { colorScheme } = useTheme();
-  return (index) => PALETTES[colorScheme][index] ?? REMAINDER_COLORS[colorScheme];
+/** A color of the theme, or an index into the palette. Indexes from `PALETTE_SIZE` share a gray. */
+export type SeriesColor = ColorRole | number;
+
+export function useChartPalette(): (color: SeriesColor) => string {
+  const { colors, colorScheme } = useTheme();
+  return (color) =>
+    typeof color === 'number' ? (PALETTES[colorScheme][color] ?? REMAINDER_COLORS[colorScheme]) : colors[color];
 }

@@ -16,6 +16,11 @@ export function getDateFormat(database: Database): DateFormat {
   return getPreferenceChoice(database, 'dateFormat', DATE_FORMATS);
 }
 
+/** Returns the budget's first day of the week, where 0 is Sunday. */
+export function getFirstWeekdayIndex(database: Database): number {
+  return Number(getPreferenceChoice(database, 'firstDayOfWeekIdx', ['0', '1', '2', '3', '4', '5', '6']));
+}
+
 /** Returns the budget's synced formats, combined with the device setting `areBalancesHidden`. */
 export function getDisplayPreferences(database: Database, areBalancesHidden: boolean): DisplayPreferences {
   const currencyCode = getPreference(database, 'defaultCurrencyCode') ?? '';

@@ -1,13 +1,6 @@
-import type { Database } from '../../storage/database/database';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import { fromDayNumber, getMonthStartDay, getWeekdayIndex } from '../../foundation/dates/day-number';
 import type { Month } from '../../foundation/dates/month';
-import { getPreferenceChoice } from '../../domain/preferences/preferences';
-
-/** Returns the budget's first day of the week, where 0 is Sunday. */
-export function getFirstWeekdayIndex(database: Database): number {
-  return Number(getPreferenceChoice(database, 'firstDayOfWeekIdx', ['0', '1', '2', '3', '4', '5', '6']));
-}
 
 /** Lists the whole weeks that cover `month`. The first and the last can include days of the adjacent months. */
 export function listCalendarWeeks(month: Month, firstWeekdayIndex: number): CalendarDate[][] {

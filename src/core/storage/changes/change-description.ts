@@ -2,6 +2,7 @@ import { type } from 'arktype';
 import type { Translator } from '../../foundation/i18n/translator';
 import { parseJson } from '../../foundation/text/parse-json';
 import { BUDGET_TITLES } from './titles/budget-titles';
+import { DASHBOARD_TITLES } from './titles/dashboard-titles';
 import { IMPORT_TITLES } from './titles/import-titles';
 import { PLANNING_TITLES } from './titles/planning-titles';
 import { RULE_TITLES } from './titles/rule-titles';
@@ -11,6 +12,7 @@ import { TRANSACTION_TITLES } from './titles/transaction-titles';
 /** The title of each type of change. History stores the keys and the parameters, so a released one never changes. */
 const CHANGE_TITLES = {
   ...BUDGET_TITLES,
+  ...DASHBOARD_TITLES,
   ...IMPORT_TITLES,
   ...PLANNING_TITLES,
   ...RULE_TITLES,

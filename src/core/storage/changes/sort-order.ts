@@ -3,6 +3,8 @@ import type { Change } from './change';
 const SORT_STEP = 16384;
 const MIN_GAP = 2;
 
+type SortedTableName = 'accounts' | 'account_groups' | 'categories' | 'category_groups' | 'dashboard_pages';
+
 interface SortedItem {
   id: string;
   sortOrder: number | null;
@@ -18,7 +20,7 @@ export function getAppendSortOrder(items: readonly SortedItem[]): number {
  */
 export function moveSortedRow(
   change: Change,
-  table: 'accounts' | 'account_groups' | 'categories' | 'category_groups',
+  table: SortedTableName,
   { id, beforeId, siblings }: { id: string; beforeId: string | null; siblings: readonly SortedItem[] },
 ): void {
   const others = siblings.filter((item) => item.id !== id);
@@ -31,10 +33,24 @@ export function moveSortedRow(
   if (upperBound - lowerBound > MIN_GAP) {
     return change.updateRow(table, id, { sort_order: (lowerBound + upperBound) / 2 });
   }
-  const orderedIds = others.map((item) => item.id);
-  orderedIds.splice(index, 0, id);
+  renumberRows(change, table, moveItemBefore<{ id: string }>(others, { id }, beforeId));
+}
+
+/** Returns `items` with `item` before the item `beforeId`, or at the end when there is no such item. */
+export function moveItemBefore<Item extends { id: string }>(
+  items: readonly Item[],
+  item: Item,
+  beforeId: string | null,
+): Item[] {
+  const others = items.filter(({ id }) => id !== item.id);
+  const index = others.findIndex(({ id }) => id === beforeId);
+  return index === -1 ? [...others, item] : [...others.slice(0, index), item, ...others.slice(index)];
+}
+
+/** Gives `rows` evenly spaced values of `sort_order`. */
+export function renumberRows(change: Change, table: SortedTableName, rows: readonly { id: string }[]): void {
   change.writeRows(
     table,
-    orderedIds.map((rowId, rowIndex) => ({ id: rowId, sort_order: (rowIndex + 1) * SORT_STEP })),
+    rows.map(({ id }, index) => ({ id, sort_order: (index + 1) * SORT_STEP })),
   );
 }

@@ -61,6 +61,17 @@ export interface SyncedTables {
   };
   category_groups: SortedRow & { is_income: Flag; hidden: Flag };
   category_mapping: Row & { transferId: string | null };
+  dashboard: DeletableRow & {
+    dashboard_page_id: string | null;
+    type: string | null;
+    x: number | null;
+    y: number | null;
+    width: number | null;
+    height: number | null;
+    meta: string | null;
+  };
+  /** Some files lack `sort_order`. See `hasPageOrder`. */
+  dashboard_pages: SortedRow;
   notes: Row & { note: string | null };
   payees: NamedRow & { transfer_acct: string | null; favorite: Flag; learn_categories: Flag };
   payee_locations: DeletableRow & {
