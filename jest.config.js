@@ -1,5 +1,6 @@
 /** Packages that are published only as ES modules. */
-const ES_MODULE_PACKAGES = '@actual-app/crdt|@noble|@zip.js|arktype|d3-|fast-check|internmap|pure-rand|uuid';
+const ES_MODULE_PACKAGES =
+  '@actual-app/crdt|@noble|@zip.js|arktype|d3-|dom-serializer|domelementtype|domhandler|domutils|entities|fast-check|htmlparser2|internmap|marked|pure-rand|uuid';
 const REACT_NATIVE_PACKAGES = '@?expo|@?react-native|@shopify/flash-list|sonner-native|standard-navigation';
 
 const ESBUILD_TRANSFORMER = '<rootDir>/test/support/esbuild-transformer.js';

@@ -16,7 +16,6 @@ import { Section } from '../../ui/lists/section';
 import { useChartPalette } from '../../ui/theme/chart-palette';
 import { createStyles } from '../../ui/theme/create-styles';
 import { RADIUS, SPACING } from '../../ui/theme/theme';
-import { useTheme } from '../../ui/theme/use-theme';
 import { useTranslator } from '../../ui/use-translator';
 import { listSpendingSlices, sumNetRefunds } from './report-charts';
 import { ReportHeadline, type HeadlineValues } from './report-headline';
@@ -58,14 +57,14 @@ interface ChartPreviewProps {
 
 /** Renders a small chart without axes. */
 export function MonthPreview({ data, showsTotals }: ChartPreviewProps): ReactElement {
-  const { colors } = useTheme();
+  const getColor = useChartPalette();
   const axis = useIntervalAxis(data.months, 'Monthly');
   return (
     <View style={{ gap: SPACING.xs }}>
       <ChartPreview data={{ ...data, axis }} />
       {showsTotals &&
         data.series.map(({ name, amounts, color }, index) => (
-          <LegendRow key={index} name={name} amount={sumAmounts(amounts, (amount) => amount)} color={colors[color]} />
+          <LegendRow key={index} name={name} amount={sumAmounts(amounts, (amount) => amount)} color={getColor(color)} />
         ))}
     </View>
   );
