@@ -14,6 +14,8 @@ const NOT_USER_TEXT = [
   'NewExpression[callee.name=/Error$/] *',
   'CallExpression[callee.name=/^(recordError|type)$/] *',
   'TSLiteralType *',
+  // Actual stores these names of intervals.
+  'Literal[value=/^(Daily|Weekly|Monthly|Quarterly|Yearly)$/]',
 ].join();
 
 module.exports = defineConfig([

@@ -17,10 +17,10 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../ui/use-translator';
 import { DEFAULT_INCOME_MONTH_COUNT, MonthCountControl } from './month-count-control';
-import { ReportAmountLink, ReportAmountRow } from './report-amount-link';
+import { ReportAmountLink, ReportAmountRow } from './cards/report-amount-link';
 import { toIncomeChart } from './report-charts';
 import { getIncomeHeadline, ReportHeadline } from './report-headline';
-import { ReportList } from './report-list';
+import { ReportList } from './cards/report-list';
 
 const MONTH_COUNTS = [6, 12, 24, null];
 

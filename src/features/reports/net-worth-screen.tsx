@@ -15,7 +15,7 @@ import { useTranslator } from '../../ui/use-translator';
 import { DEFAULT_NET_WORTH_MONTH_COUNT, MonthCountControl } from './month-count-control';
 import { toNetWorthChart } from './report-charts';
 import { getNetWorthHeadline, ReportHeadline } from './report-headline';
-import { ReportList } from './report-list';
+import { ReportList } from './cards/report-list';
 
 const MONTH_COUNTS = [6, 12, 60, null];
 

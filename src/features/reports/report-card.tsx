@@ -18,7 +18,8 @@ import { createStyles } from '../../ui/theme/create-styles';
 import { RADIUS, SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { listSpendingSlices, sumNetRefunds } from './report-charts';
-import { ReportHeadline, type HeadlineValues } from './report-headline';
+import type { HeadlineValues } from './cards/card-headline';
+import { ReportHeadline } from './report-headline';
 
 /** Reserves the usual height, so that the cards do not jump when their reports arrive. */
 const CARD_STYLE = { ...CHART_CARD_STYLE, minHeight: 188 };

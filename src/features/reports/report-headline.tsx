@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amounts/amount-text';
 import type { Translator } from '../../core/foundation/i18n/translator';
-import type { Amount } from '../../core/foundation/money/amount';
 import type { IncomeReport } from '../../core/reports/calculate-income-report';
 import type { NetWorthReport } from '../../core/reports/calculate-net-worth-report';
 import type { Comparison } from '../../core/reports/calculate-spending-report';
@@ -10,14 +8,7 @@ import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
 import { createStyles } from '../../ui/theme/create-styles';
-import { SPACING } from '../../ui/theme/theme';
-
-export interface HeadlineValues {
-  amount: Amount;
-  /** A difference that precedes `caption`. */
-  difference?: Amount;
-  caption: string;
-}
+import { CardHeadline, type HeadlineValues } from './cards/card-headline';
 
 interface ReportHeadlineProps {
   title: string;
@@ -36,19 +27,7 @@ export function ReportHeadline({ title, values, hasChevron }: ReportHeadlineProp
         </Text>
         {hasChevron && <Icon source={ICONS.chevronForward} size={16} />}
       </View>
-      {values && (
-        <>
-          <AmountText amount={values.amount} variant="display" showSymbol />
-          <View style={styles.captionLine}>
-            {values.difference !== undefined && (
-              <AmountText amount={values.difference} variant="secondary" showPlusSign />
-            )}
-            <Text variant="secondary" color="textSecondary">
-              {values.caption}
-            </Text>
-          </View>
-        </>
-      )}
+      {values && <CardHeadline {...values} />}
     </View>
   );
 }
@@ -87,5 +66,4 @@ export function getIncomeHeadline(t: Translator, { net, months }: IncomeReport):
 const useStyles = createStyles(() => ({
   titleLine: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, fontWeight: '600' },
-  captionLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
 }));

@@ -10,7 +10,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../ui/use-translator';
 import { describeTrend } from './describe-trend';
-import { ReportAmountLink } from './report-amount-link';
+import { ReportAmountLink } from './cards/report-amount-link';
 
 /** The mean width of a digit or separator in the secondary type. */
 const CHARACTER_WIDTH = 8;

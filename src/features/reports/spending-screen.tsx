@@ -12,7 +12,7 @@ import { EmptyState } from '../../ui/feedback/empty-state';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { useTranslator } from '../../ui/use-translator';
 import { PeriodSwitcher } from './period-switcher';
-import { ReportList } from './report-list';
+import { ReportList } from './cards/report-list';
 import { SpendingRowView, useSpendingColumns } from './spending-row-view';
 import { SpendingSummary } from './spending-summary';
 

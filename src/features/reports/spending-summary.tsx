@@ -11,7 +11,7 @@ import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
 import { hasOverlappingRows, listSpendingSlices, sumNetRefunds } from './report-charts';
 import { getSpendingHeadline, ReportHeadline } from './report-headline';
-import { ReportAmountLink, ReportAmountRow } from './report-amount-link';
+import { ReportAmountLink, ReportAmountRow } from './cards/report-amount-link';
 import { SpendingDonut } from './spending-donut';
 
 export function SpendingSummary({ report }: { report: SpendingReport }): ReactElement {

@@ -42,6 +42,17 @@ export function parseCard({ typeId, metaJson }: Card): Result<CardDefinition, Ca
   return validateCard(typeId, parseCardMeta(metaJson));
 }
 
+export function describeCardRejection(t: Translator, rejection: CardRejection): string {
+  switch (rejection) {
+    case 'unsupportedType':
+      return t('This app can’t show this kind of card. Open it in Actual.');
+    case 'unsupportedOption':
+      return t('This card has a setting that this app doesn’t know. Open it in Actual.');
+    case 'corruptMeta':
+      return t('This card’s settings can’t be read. Remove it and add it again.');
+  }
+}
+
 /** Returns the title that a card shows, or null when it has none, as a Markdown card does. */
 export function findCardName(database: Database, t: Translator, typeId: string, meta: CardMeta | null): string | null {
   const storedName = typeof meta?.name === 'string' ? meta.name : '';

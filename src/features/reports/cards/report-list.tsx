@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { SyncBanner } from '../../components/status/sync-banner';
-import { describeError } from '../../core/foundation/errors/describe-error';
-import { createStyles } from '../../ui/theme/create-styles';
-import { EmptyState } from '../../ui/feedback/empty-state';
-import { SectionRow } from '../../ui/lists/section';
-import { Text } from '../../ui/elements/text';
-import { SPACING } from '../../ui/theme/theme';
-import { VirtualList } from '../../ui/lists/virtual-list';
-import { useTranslator } from '../../ui/use-translator';
+import { SyncBanner } from '../../../components/status/sync-banner';
+import { describeError } from '../../../core/foundation/errors/describe-error';
+import { createStyles } from '../../../ui/theme/create-styles';
+import { EmptyState } from '../../../ui/feedback/empty-state';
+import { SectionRow } from '../../../ui/lists/section';
+import { Text } from '../../../ui/elements/text';
+import { SPACING } from '../../../ui/theme/theme';
+import { VirtualList } from '../../../ui/lists/virtual-list';
+import { useTranslator } from '../../../ui/use-translator';
 
 interface ReportListProps<Row> {
   /** Undefined until the report is calculated. */

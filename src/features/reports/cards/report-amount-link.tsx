@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AmountText } from '../../components/amounts/amount-text';
-import { getTransactionListHref } from '../../components/transactions/get-transaction-list-href';
-import type { ReportAmount } from '../../core/reports/report-amount';
-import { Touchable, type TouchableProps } from '../../ui/controls/touchable';
-import { Icon } from '../../ui/elements/icon';
-import { ICONS } from '../../ui/elements/icons';
-import { ListRow } from '../../ui/lists/list-row';
-import { useTranslator } from '../../ui/use-translator';
+import { AmountText } from '../../../components/amounts/amount-text';
+import { getTransactionListHref } from '../../../components/transactions/get-transaction-list-href';
+import type { ReportAmount } from '../../../core/reports/report-amount';
+import { Touchable, type TouchableProps } from '../../../ui/controls/touchable';
+import { Icon } from '../../../ui/elements/icon';
+import { ICONS } from '../../../ui/elements/icons';
+import { ListRow } from '../../../ui/lists/list-row';
+import { useTranslator } from '../../../ui/use-translator';
 
 interface ReportAmountLinkProps extends Pick<TouchableProps, 'aria-label' | 'style' | 'children'> {
   reportAmount: ReportAmount;
