@@ -1,6 +1,5 @@
 import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View, type DimensionValue } from 'react-native';
-import { toast } from 'sonner-native';
 import { CENTS_FIRST_INPUT } from '../../core/domain/transactions/transaction-settings';
 import type { LazyText } from '../../core/foundation/i18n/translator';
 import { AMOUNT_SCALE } from '../../core/foundation/money/amount';
@@ -18,6 +17,7 @@ import { useSetting } from '../../hooks/runtime/use-setting';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/elements/icon';
 import { Text } from '../../ui/elements/text';
+import { dismissToast } from '../../ui/feedback/show-toast';
 import { createStyles } from '../../ui/theme/create-styles';
 import { RADIUS, SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
@@ -64,7 +64,7 @@ export function AmountKeypad({ input, onKeyPress, children }: AmountKeypadProps)
   }, [onKeyPress, mode]);
 
   // The toast of an earlier action would cover the keys.
-  useEffect(() => void toast.dismiss(), []);
+  useEffect(() => dismissToast(), []);
 
   return (
     <View>

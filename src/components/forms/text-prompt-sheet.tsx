@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useForm } from '../../hooks/input/use-form';
 import { TextField } from '../../ui/controls/text-field';
+import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Sheet } from '../../ui/layout/sheet';
-import { useTranslator } from '../../ui/use-translator';
 import { MaskedTextField } from '../amounts/masked-text-field';
 
 interface TextPromptSheetProps {
@@ -30,7 +30,6 @@ export function TextPromptSheet({
   onSave,
   onClose,
 }: TextPromptSheetProps): ReactElement {
-  const t = useTranslator();
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
   const { cancelForm } = useForm(text !== initialText, onClose);
@@ -46,7 +45,7 @@ export function TextPromptSheet({
   }
 
   return (
-    <Sheet title={title} onClose={cancelForm} action={{ label: t('Save'), onPress: saveText }}>
+    <Sheet title={title} onClose={cancelForm}>
       <ScrollScreen>
         <Field
           label={label}
@@ -59,6 +58,7 @@ export function TextPromptSheet({
           autoFocus
         />
       </ScrollScreen>
+      <SavePanel onSave={saveText} />
     </Sheet>
   );
 }

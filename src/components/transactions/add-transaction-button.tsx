@@ -27,7 +27,7 @@ export function AddTransactionButton({ accountId }: { accountId?: string }): Rea
     <Touchable
       aria-label={t('Add Transaction')}
       onPress={() => router.navigate({ pathname: '/add-transaction', params: { accountId } })}
-      style={[styles.button, FLOATING_SHADOW, { bottom: insets.bottom + SPACING.lg, end: insets.right + SPACING.lg }]}
+      style={[styles.button, FLOATING_SHADOW, { bottom: insets.bottom + SPACING.lg }]}
     >
       <Icon source={ICONS.add} color="onAccent" size={26} />
     </Touchable>
@@ -37,6 +37,8 @@ export function AddTransactionButton({ accountId }: { accountId?: string }): Rea
 const useStyles = createStyles((colors) => ({
   button: {
     position: 'absolute',
+    // Rows have a name at the start and an amount at the end, so the center covers neither.
+    alignSelf: 'center',
     width: BUTTON_SIZE,
     height: BUTTON_SIZE,
     alignItems: 'center',

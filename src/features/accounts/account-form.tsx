@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ChoiceRow } from '../../components/pickers/choice-row';
 import { MaskedTextField } from '../../components/amounts/masked-text-field';
@@ -7,7 +6,7 @@ import type { AccountGroup } from '../../core/domain/accounts/account-groups';
 import type { AccountKind } from '../../core/domain/accounts/account-kind';
 import type { Translator } from '../../core/foundation/i18n/translator';
 import { useAccountGroups } from '../../hooks/domain/use-account-groups';
-import { HeaderButton } from '../../ui/controls/header-button';
+import { SavePanel } from '../../ui/layout/save-panel';
 import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
@@ -31,36 +30,38 @@ export function AccountForm({ form, onSave, balanceSection, footer }: AccountFor
   const { values, nameError, updateValues } = form;
   const groups = useAccountGroups();
   return (
-    <ScrollScreen>
-      <Stack.Screen options={{ headerRight: () => <HeaderButton label={t('Save')} onPress={onSave} /> }} />
-      <TextField
-        label={t('Name')}
-        value={values.name}
-        onChangeText={(name) => updateValues({ name })}
-        error={nameError}
-        autoCapitalize="words"
-        autoFocus={values.name === ''}
-        returnKeyType="done"
-      />
-      <Section>
-        <ChoiceRow
-          title={t('Kind')}
-          options={listKindOptions(t)}
-          selectedId={values.kind}
-          onSelect={(kind) => updateValues({ kind })}
+    <>
+      <ScrollScreen>
+        <TextField
+          label={t('Name')}
+          value={values.name}
+          onChangeText={(name) => updateValues({ name })}
+          error={nameError}
+          autoCapitalize="words"
+          autoFocus={values.name === ''}
+          returnKeyType="done"
         />
-        {groups && <GroupRow form={form} groups={groups} />}
-      </Section>
-      {balanceSection}
-      <MaskedTextField
-        label={t('Notes')}
-        value={values.notes}
-        onChangeText={(notes) => updateValues({ notes })}
-        multiline
-        style={NOTES_STYLE}
-      />
-      {footer}
-    </ScrollScreen>
+        <Section>
+          <ChoiceRow
+            title={t('Kind')}
+            options={listKindOptions(t)}
+            selectedId={values.kind}
+            onSelect={(kind) => updateValues({ kind })}
+          />
+          {groups && <GroupRow form={form} groups={groups} />}
+        </Section>
+        {balanceSection}
+        <MaskedTextField
+          label={t('Notes')}
+          value={values.notes}
+          onChangeText={(notes) => updateValues({ notes })}
+          multiline
+          style={NOTES_STYLE}
+        />
+        {footer}
+      </ScrollScreen>
+      <SavePanel onSave={onSave} />
+    </>
   );
 }
 

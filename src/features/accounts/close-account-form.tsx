@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AccountPicker } from '../../components/pickers/account-picker';
@@ -42,7 +41,6 @@ export function CloseAccountForm({ account, onConfirm, onCancel }: CloseAccountF
   useBackButton(onCancel);
   return (
     <>
-      <Stack.Screen options={{ headerRight: undefined }} />
       <ScrollScreen>
         <View style={styles.summary}>
           <AmountText amount={account.leafBalance} variant="display" showSymbol />

@@ -5,6 +5,7 @@ import { describeError } from '../../core/foundation/errors/describe-error';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
 import { useServices } from '../../hooks/runtime/use-services';
 import { ErrorText } from '../../ui/elements/error-text';
+import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Sheet } from '../../ui/layout/sheet';
 import { Text } from '../../ui/elements/text';
@@ -41,11 +42,7 @@ export function BackupPasswordSheet({ onSaved, onClose }: BackupPasswordSheetPro
   }
 
   return (
-    <Sheet
-      title={t('Backup Password')}
-      onClose={cancelForm}
-      action={{ label: t('Save'), onPress: savePassword, isDisabled: isPending }}
-    >
+    <Sheet title={t('Backup Password')} onClose={cancelForm}>
       <ScrollScreen>
         <Text color="textSecondary">
           {t(
@@ -63,6 +60,7 @@ export function BackupPasswordSheet({ onSaved, onClose }: BackupPasswordSheetPro
           {t('Backups that have already left the app keep the password that they were made with.')}
         </Text>
       </ScrollScreen>
+      <SavePanel isLoading={isPending} onSave={savePassword} />
     </Sheet>
   );
 }

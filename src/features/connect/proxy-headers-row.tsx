@@ -7,6 +7,7 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { TextField } from '../../ui/controls/text-field';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Sheet } from '../../ui/layout/sheet';
 import { ListRow } from '../../ui/lists/list-row';
@@ -67,7 +68,7 @@ function ProxyHeadersSheet({ headers, onSave, onClose }: ProxyHeadersSheetProps)
   }
 
   return (
-    <Sheet title={t('Proxy Headers')} onClose={cancelForm} action={{ label: t('Save'), onPress: saveHeaders }}>
+    <Sheet title={t('Proxy Headers')} onClose={cancelForm}>
       <ScrollScreen>
         <Text variant="secondary" color="textSecondary">
           {t(
@@ -108,6 +109,7 @@ function ProxyHeadersSheet({ headers, onSave, onClose }: ProxyHeadersSheetProps)
           <Button variant="secondary" label={t('Add Header')} onPress={() => setEditedRows([...rows, BLANK_HEADER])} />
         )}
       </ScrollScreen>
+      <SavePanel onSave={saveHeaders} />
     </Sheet>
   );
 }

@@ -18,6 +18,7 @@ import { useForm } from '../../hooks/input/use-form';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { Button } from '../../ui/controls/button';
 import { TextField } from '../../ui/controls/text-field';
+import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Sheet } from '../../ui/layout/sheet';
 import { ListRow } from '../../ui/lists/list-row';
@@ -69,11 +70,7 @@ export function CardMappingSheet({ initialMapping, onClose }: CardMappingSheetPr
   }
 
   return (
-    <Sheet
-      title={t('Map Card')}
-      onClose={cancelForm}
-      action={{ label: t('Save'), isDisabled: account === undefined, onPress: saveMapping }}
-    >
+    <Sheet title={t('Map Card')} onClose={cancelForm}>
       <ScrollScreen>
         <TextField
           {...fieldProps}
@@ -95,6 +92,7 @@ export function CardMappingSheet({ initialMapping, onClose }: CardMappingSheetPr
           />
         )}
       </ScrollScreen>
+      <SavePanel isDisabled={account === undefined} onSave={saveMapping} />
       {isPickerOpen && (
         <AccountPicker
           selectedId={mapping.accountId}

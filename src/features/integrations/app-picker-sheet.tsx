@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { foldText } from '../../core/foundation/text/fold-text';
 import type { InstalledApp } from '../../core/integrations/shortcuts/notification-capture';
 import { useForm } from '../../hooks/input/use-form';
 import { SearchField } from '../../ui/controls/search-field';
 import { Separator } from '../../ui/elements/separator';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { SavePanel } from '../../ui/layout/save-panel';
 import { Sheet } from '../../ui/layout/sheet';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { VirtualList } from '../../ui/lists/virtual-list';
@@ -43,34 +44,33 @@ export function AppPickerSheet({ listApps, initialPackageNames, onSave, onClose 
   }
 
   return (
-    <Sheet
-      title={t('Apps to Read')}
-      onClose={cancelForm}
-      action={{ label: t('Save'), onPress: saveSelection, isDisabled: status !== 'success' }}
-    >
+    <Sheet title={t('Apps to Read')} onClose={cancelForm}>
       <SearchField label={t('Search apps')} value={searchText} onChangeText={setSearchText} />
-      {status === 'pending' && <ActivityIndicator accessible accessibilityLabel={t('Loading apps')} />}
-      {status === 'error' && (
-        <EmptyState title={t('Couldn’t list your apps')} action={{ label: t('Try Again'), onPress: refetch }} />
-      )}
-      {status === 'success' && (
-        <VirtualList
-          data={matchingApps}
-          extraData={packageNames}
-          keyExtractor={({ packageName }) => packageName}
-          maintainVisibleContentPosition={{ disabled: true }}
-          ItemSeparatorComponent={Separator}
-          ListEmptyComponent={<EmptyState title={t('No apps match “{{searchText}}”', { searchText })} />}
-          renderItem={({ item: { name, packageName } }) => (
-            <SwitchRow
-              title={name}
-              subtitle={packageName}
-              value={packageNames.includes(packageName)}
-              onValueChange={(isAllowed) => setIsAllowed(packageName, isAllowed)}
-            />
-          )}
-        />
-      )}
+      <View style={{ flex: 1 }}>
+        {status === 'pending' && <ActivityIndicator accessible accessibilityLabel={t('Loading apps')} />}
+        {status === 'error' && (
+          <EmptyState title={t('Couldn’t list your apps')} action={{ label: t('Try Again'), onPress: refetch }} />
+        )}
+        {status === 'success' && (
+          <VirtualList
+            data={matchingApps}
+            extraData={packageNames}
+            keyExtractor={({ packageName }) => packageName}
+            maintainVisibleContentPosition={{ disabled: true }}
+            ItemSeparatorComponent={Separator}
+            ListEmptyComponent={<EmptyState title={t('No apps match “{{searchText}}”', { searchText })} />}
+            renderItem={({ item: { name, packageName } }) => (
+              <SwitchRow
+                title={name}
+                subtitle={packageName}
+                value={packageNames.includes(packageName)}
+                onValueChange={(isAllowed) => setIsAllowed(packageName, isAllowed)}
+              />
+            )}
+          />
+        )}
+      </View>
+      <SavePanel isDisabled={status !== 'success'} onSave={saveSelection} />
     </Sheet>
   );
 }

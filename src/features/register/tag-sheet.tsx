@@ -11,6 +11,7 @@ import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useTags } from '../../hooks/domain/use-tags';
 import { TextField } from '../../ui/controls/text-field';
 import { Touchable } from '../../ui/controls/touchable';
+import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Sheet } from '../../ui/layout/sheet';
 import { Section } from '../../ui/lists/section';
@@ -56,7 +57,7 @@ export function TagSheet({ onSelect, onClose }: TagSheetProps): ReactElement {
   }
 
   return (
-    <Sheet title={t('Add Tag')} onClose={onClose} action={{ label: t('Add'), onPress: () => selectTag(typedName) }}>
+    <Sheet title={t('Add Tag')} onClose={onClose}>
       <ScrollScreen>
         <TextField
           label={t('Tag name')}
@@ -78,6 +79,7 @@ export function TagSheet({ onSelect, onClose }: TagSheetProps): ReactElement {
           </Section>
         )}
       </ScrollScreen>
+      <SavePanel label={t('Add')} onSave={() => selectTag(typedName)} />
     </Sheet>
   );
 }

@@ -21,6 +21,7 @@ import { ErrorText } from '../../ui/elements/error-text';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
+import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Sheet } from '../../ui/layout/sheet';
 import { Section } from '../../ui/lists/section';
@@ -124,11 +125,7 @@ function CustomPeriodSheet({ initialPeriod, onSelect, onClose }: CustomPeriodShe
   }
 
   return (
-    <Sheet
-      title={t('Custom Dates')}
-      onClose={onClose}
-      action={{ label: t('Done'), onPress: submitPeriod, isDisabled: !validation.isOk }}
-    >
+    <Sheet title={t('Custom Dates')} onClose={onClose}>
       <ScrollScreen>
         <Section>
           <DateRow
@@ -144,6 +141,7 @@ function CustomPeriodSheet({ initialPeriod, onSelect, onClose }: CustomPeriodShe
         </Section>
         {!validation.isOk && <ErrorText message={PERIOD_REJECTION_TEXTS[validation.rejection](t)} />}
       </ScrollScreen>
+      <SavePanel label={t('Done')} isDisabled={!validation.isOk} onSave={submitPeriod} />
     </Sheet>
   );
 }

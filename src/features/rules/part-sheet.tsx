@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useForm } from '../../hooks/input/use-form';
 import { ErrorText } from '../../ui/elements/error-text';
 import { Text } from '../../ui/elements/text';
+import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Sheet } from '../../ui/layout/sheet';
 import { createStyles } from '../../ui/theme/create-styles';
@@ -36,7 +37,7 @@ export function PartSheet({ title, hasChanges, error, hint, onDone, onClose, chi
   }
 
   return (
-    <Sheet title={title} onClose={cancelForm} action={{ label: t('Done'), onPress: submitPart }}>
+    <Sheet title={title} onClose={cancelForm}>
       <ScrollScreen>
         {children}
         <View style={styles.notes}>
@@ -48,6 +49,7 @@ export function PartSheet({ title, hasChanges, error, hint, onDone, onClose, chi
           )}
         </View>
       </ScrollScreen>
+      <SavePanel label={t('Done')} onSave={submitPart} />
     </Sheet>
   );
 }

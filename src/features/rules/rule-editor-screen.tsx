@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Stack } from 'expo-router';
 import type { PickerOption } from '../../components/pickers/option-picker';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
 import { listConflictingRules, createRuleWithRenaming } from '../../core/domain/rules/create-rule';
@@ -13,11 +12,11 @@ import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useForm } from '../../hooks/input/use-form';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { Button } from '../../ui/controls/button';
-import { HeaderButton } from '../../ui/controls/header-button';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { ICONS } from '../../ui/elements/icons';
 import { Banner } from '../../ui/feedback/banner';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { SwitchRow } from '../../ui/lists/switch-row';
@@ -95,8 +94,6 @@ function RuleForm({ initialRule }: { initialRule: InitialRule }): ReactElement {
 
   return (
     <>
-      <Stack.Screen options={{ headerRight: () => <HeaderButton label={t('Save')} onPress={submitRule} /> }} />
-      {isSubmitted && error !== null && <Banner tone="negative" icon={ICONS.error} message={error} />}
       {updatesOtherRule && !isSubmitted && (
         <Banner
           tone="neutral"
@@ -135,6 +132,7 @@ function RuleForm({ initialRule }: { initialRule: InitialRule }): ReactElement {
         {rule.conditions.length > 0 && <MatchSection rule={rule} />}
         {ruleId !== undefined && <DeleteRuleButton ruleId={ruleId} onDeleted={() => submitForm(() => 'deleted')} />}
       </ScrollScreen>
+      <SavePanel errorMessage={isSubmitted ? (error ?? undefined) : undefined} onSave={submitRule} />
     </>
   );
 }

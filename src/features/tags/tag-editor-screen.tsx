@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TagChip } from '../../components/transactions/tag-chip';
@@ -14,8 +13,8 @@ import { useTags } from '../../hooks/domain/use-tags';
 import { useForm } from '../../hooks/input/use-form';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { Button } from '../../ui/controls/button';
-import { HeaderButton } from '../../ui/controls/header-button';
 import { TextField } from '../../ui/controls/text-field';
+import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
@@ -61,30 +60,30 @@ export function TagEditorScreen({ tagName }: { tagName: string | null }): ReactE
   }
 
   return (
-    <ScrollScreen>
-      <Stack.Screen
-        options={{ headerRight: () => <HeaderButton label={t('Save')} onPress={() => submitForm(saveTag)} /> }}
-      />
-      <View aria-hidden style={{ alignItems: 'center' }}>
-        <TagChip name={normalizeTagName(name) || t('tag')} color={color} size="large" />
-      </View>
-      <TextField
-        label={t('Name')}
-        value={name}
-        onChangeText={changeName}
-        error={errorText}
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus={tagName === null}
-        returnKeyType="done"
-      />
-      <Section
-        title={t('Color')}
-        footer={tag && t('A new name replaces the tag in every note. Deleting the tag leaves notes as they are.')}
-      >
-        <ColorPicker selectedColor={color} onSelect={setChosenColor} />
-      </Section>
-      {tag && <Button variant="destructive" label={t('Delete Tag')} onPress={() => removeTag(tag.name)} />}
-    </ScrollScreen>
+    <>
+      <ScrollScreen>
+        <View aria-hidden style={{ alignItems: 'center' }}>
+          <TagChip name={normalizeTagName(name) || t('tag')} color={color} size="large" />
+        </View>
+        <TextField
+          label={t('Name')}
+          value={name}
+          onChangeText={changeName}
+          error={errorText}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus={tagName === null}
+          returnKeyType="done"
+        />
+        <Section
+          title={t('Color')}
+          footer={tag && t('A new name replaces the tag in every note. Deleting the tag leaves notes as they are.')}
+        >
+          <ColorPicker selectedColor={color} onSelect={setChosenColor} />
+        </Section>
+        {tag && <Button variant="destructive" label={t('Delete Tag')} onPress={() => removeTag(tag.name)} />}
+      </ScrollScreen>
+      <SavePanel onSave={() => submitForm(saveTag)} />
+    </>
   );
 }

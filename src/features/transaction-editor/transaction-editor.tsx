@@ -1,7 +1,6 @@
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { toast } from 'sonner-native';
 import { AmountKeypad } from '../../components/amounts/amount-keypad';
 import { NotesField } from '../../components/forms/notes-field';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
@@ -88,9 +87,6 @@ export function TransactionEditor({
     (offsetY: number) => scrollViewRef.current?.scrollTo({ y: Math.max(0, offsetY - lastVisibleRowOffset) }),
     [lastVisibleRowOffset],
   );
-
-  // The previous save's toast would cover the keypad.
-  useEffect(() => void toast.dismiss(), []);
 
   function showKeypad(fieldId: string): void {
     Keyboard.dismiss();

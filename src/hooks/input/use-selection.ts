@@ -1,5 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { dismissToast } from '../../ui/feedback/show-toast';
 import { useBackButton } from './use-back-button';
 import { useServices } from '../runtime/use-services';
 
@@ -15,7 +16,14 @@ export interface Selection {
 export function useSelection(): Selection {
   const { haptics } = useServices();
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-  useBackButton(() => setSelectedIds(null), selectedIds !== null);
+  const isSelecting = selectedIds !== null;
+  useBackButton(() => setSelectedIds(null), isSelecting);
+  useEffect(() => {
+    // A toast would cover the selection bar.
+    if (isSelecting) {
+      dismissToast();
+    }
+  }, [isSelecting]);
 
   const toggleId = useCallback(
     (rowId: string) => {

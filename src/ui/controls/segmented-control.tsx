@@ -4,7 +4,7 @@ import { createStyles } from '../theme/create-styles';
 import { Text } from '../elements/text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/theme';
 import { Touchable } from './touchable';
-import { useIsLargeText } from '../theme/use-is-large-text';
+import { useFontScale } from '../theme/use-is-large-text';
 
 interface SegmentedControlProps<Id> {
   label: string;
@@ -22,7 +22,8 @@ export function SegmentedControl<Id extends string>({
   onSelect,
 }: SegmentedControlProps<Id>): ReactElement {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  // Enlarged text can be wider than an equal share, and would break within a word.
+  const hasEqualWidths = useFontScale() <= 1;
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map(({ id, title }) => (
@@ -31,7 +32,7 @@ export function SegmentedControl<Id extends string>({
           role="radio"
           aria-checked={id === selectedId}
           onPress={() => onSelect(id)}
-          style={[styles.target, !isLargeText && styles.equalTarget]}
+          style={[styles.target, hasEqualWidths && styles.equalTarget]}
         >
           <View style={[styles.segment, id === selectedId && styles.selectedSegment]}>
             <Text

@@ -11,3 +11,7 @@ export function showErrorToast(message: string): void {
   toast.error(message);
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function dismissToast(): void {
+  toast.dismiss();
+}

@@ -9,16 +9,19 @@ import { useTranslator } from '../use-translator';
 import { FormPanel } from './form-panel';
 
 interface SavePanelProps {
+  /** Defaults to Save. */
+  label?: string;
   /** Why Save is disabled, or what it will do. */
   hint?: string;
   /** Replaces the hint. */
   errorMessage?: string;
-  isDisabled: boolean;
+  isDisabled?: boolean;
+  isLoading?: boolean;
   onSave: () => void;
 }
 
-/** A form's docked Save button. */
-export function SavePanel({ hint, errorMessage, isDisabled, onSave }: SavePanelProps): ReactElement {
+/** The button that submits a form, docked under its content. */
+export function SavePanel({ label, hint, errorMessage, onSave, ...buttonProps }: SavePanelProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   return (
@@ -34,7 +37,7 @@ export function SavePanel({ hint, errorMessage, isDisabled, onSave }: SavePanelP
           )}
         </View>
       )}
-      <Button label={t('Save')} isDisabled={isDisabled} onPress={onSave} />
+      <Button {...buttonProps} label={label ?? t('Save')} onPress={onSave} />
     </FormPanel>
   );
 }

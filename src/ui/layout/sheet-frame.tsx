@@ -9,7 +9,7 @@ import { MAX_BAR_FONT_SCALE, SHEET_WIDTH, SPACING } from '../theme/theme';
 interface SheetFrameProps {
   title: string;
   leadingButton: ReactNode;
-  trailingButton: ReactNode;
+  trailingButton?: ReactNode;
   /** A card is centered over a backdrop. Otherwise the frame fills its parent. Changing this remounts nothing. */
   isCard: boolean;
   children: ReactNode;

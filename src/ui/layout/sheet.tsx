@@ -4,6 +4,7 @@ import { Modal, Platform, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { HeaderButton } from '../controls/header-button';
 import { CanShowKeyboardContext } from '../controls/text-input';
+import { dismissToast } from '../feedback/show-toast';
 import { ToastHost } from '../feedback/toast-host';
 import { useFitsSheetCard } from '../theme/use-window-class';
 import { useTranslator } from '../use-translator';
@@ -25,8 +26,6 @@ interface SheetProps {
   onClose: () => void;
   /** Defaults to Cancel. A sheet whose actions are saved at once passes Done. */
   closeLabel?: string;
-  /** The trailing header button. */
-  action?: { label: string; onPress: () => void; isDisabled?: boolean };
   children: ReactNode;
 }
 
@@ -34,13 +33,14 @@ interface SheetProps {
  * A native sheet that is open while it is mounted. iOS cannot present a sheet while a sibling closes, so render a
  * second sheet inside the first.
  */
-export function Sheet({ title, onClose, closeLabel, action, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, closeLabel, children }: SheetProps): ReactElement {
   const t = useTranslator();
   // iOS centers a form sheet itself, and Android has no such presentation.
   const isCard = useFitsSheetCard() && Platform.OS !== 'ios';
   const { key, isVisible } = useModalPresentation();
   // Android mounts the content in a window that is not focusable until it is shown.
   const [canShowKeyboard, setCanShowKeyboard] = useState(Platform.OS !== 'android');
+  useEffect(() => dismissToast(), []);
   return (
     <Modal
       key={key}
@@ -53,7 +53,6 @@ export function Sheet({ title, onClose, closeLabel, action, children }: SheetPro
         <SheetFrame
           title={title}
           leadingButton={<HeaderButton label={closeLabel ?? t('Cancel')} onPress={onClose} />}
-          trailingButton={action && <HeaderButton {...action} />}
           isCard={isCard}
         >
           <CanShowKeyboardContext value={canShowKeyboard}>{children}</CanShowKeyboardContext>

@@ -6,7 +6,7 @@ import { HeaderButton } from '../controls/header-button';
 import { SheetFrame } from '../layout/sheet-frame';
 import { useFitsSheetCard } from '../theme/use-window-class';
 import { useTranslator } from '../use-translator';
-import { STACK_OPTIONS } from './stack-options';
+import { STACK_LISTENERS, STACK_OPTIONS } from './stack-options';
 
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
   ...STACK_OPTIONS,
@@ -51,6 +51,7 @@ export function SheetStack({ children }: { children: ReactNode }): ReactElement 
   return (
     <Stack
       screenOptions={({ route }) => (isSheet(route, routes) ? sheetOptions : STACK_OPTIONS)}
+      screenListeners={STACK_LISTENERS}
       screenLayout={({ route, options, children: screen }) =>
         isFramed && isSheet(route, routes) ? (
           <SheetFrame

@@ -5,7 +5,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/create-styles';
 import { LazyTab } from './tab-stack';
 import { RetainedView } from '../layout/retained-view';
-import { STACK_OPTIONS } from './stack-options';
+import { STACK_LISTENERS, STACK_OPTIONS } from './stack-options';
 import { SidebarContext } from './use-detail-link';
 import { useWindowClass } from '../theme/use-window-class';
 
@@ -40,7 +40,7 @@ export function SidebarStack({ indexPath, sidebar }: SidebarStackProps): ReactEl
             </SafeAreaView>
           </RetainedView>
           <View style={styles.fill}>
-            <Stack screenOptions={isWide ? DETAIL_OPTIONS : STACK_OPTIONS} />
+            <Stack screenListeners={STACK_LISTENERS} screenOptions={isWide ? DETAIL_OPTIONS : STACK_OPTIONS} />
           </View>
         </View>
       </LazyTab>

@@ -2,14 +2,14 @@ import { Stack, useNavigation, useRoute } from 'expo-router';
 import { CommonActions, useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { STACK_OPTIONS } from './stack-options';
+import { STACK_LISTENERS, STACK_OPTIONS } from './stack-options';
 
 /** The layout of one tab. Its own provider measures the insets that the tab bar leaves on each platform. */
 export function TabStack(): ReactElement {
   return (
     <SafeAreaProvider>
       <LazyTab>
-        <Stack screenOptions={STACK_OPTIONS} />
+        <Stack screenOptions={STACK_OPTIONS} screenListeners={STACK_LISTENERS} />
       </LazyTab>
     </SafeAreaProvider>
   );
