@@ -71,9 +71,9 @@ describe('RuleEditorScreen', () => {
 
     await pressButton(/^Amount/);
     await pressKeys('2.60');
-    await userEvent.press(screen.getAllByRole('button', { name: 'Done' }).at(-1));
+    await userEvent.press(screen.getAllByRole('button', { name: 'Done' }).at(0));
     await pressButton(/^Amount/);
-    await userEvent.press(screen.getAllByRole('button', { name: 'Done' }).at(-1));
+    await userEvent.press(screen.getAllByRole('button', { name: 'Done' }).at(0));
     await pressButton('Done');
     await pressButton('Save');
 
