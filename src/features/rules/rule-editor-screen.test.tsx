@@ -10,7 +10,6 @@ import {
   runRules,
 } from '../../../test/support/rule-builders';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
-import { t } from '../../../test/support/test-translator';
 import { findRule, listRules } from '../../core/domain/rules/rule-queries';
 import { updateRule } from '../../core/domain/rules/save-rule';
 import { getTransaction } from '../../core/domain/transactions/transaction-queries';
