@@ -11,6 +11,18 @@ export function runAllSteps<Value>(task: SteppedTask<Value>): Value {
   return step.value;
 }
 
+/** Calls `visitItem` for each of `items`, in steps of `stepItemCount`. */
+export function* forEachInSteps<Item>(
+  items: readonly Item[],
+  stepItemCount: number,
+  visitItem: (item: Item) => void,
+): SteppedTask<void> {
+  for (let index = 0; index < items.length; index += stepItemCount) {
+    items.slice(index, index + stepItemCount).forEach((item) => visitItem(item));
+    yield;
+  }
+}
+
 /** Runs `task`, yielding to the event loop every `chunkStepCount` steps. Rejects with `cancelled` after `signal` aborts. */
 export async function runStepsInChunks<Value>(
   task: SteppedTask<Value>,

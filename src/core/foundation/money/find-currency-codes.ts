@@ -54,17 +54,26 @@ const CODES_BY_SYMBOL: Record<string, string> = {
   'GH₵': 'GHS',
 };
 
+const CODES_BY_MARKER_KEY = groupCodesByMarkerKey();
+
 /** Returns the currencies that the symbol or ISO code `marker` can mean, the most common first, or [] for other text. */
 export function findCurrencyCodes(marker: string): string[] {
   const key = toMarkerKey(marker);
   if (key === '' || (WORD_LIKE_CODES.includes(key) && !marker.startsWith(key))) {
     return [];
   }
-  const symbolMatch = Object.entries(CODES_BY_SYMBOL).find(([symbol]) => toMarkerKey(symbol) === key);
-  return (
-    symbolMatch?.[1].split(' ') ??
-    ISO_CURRENCY_CODES.filter((code) => code === key || toMarkerKey(getCurrencySymbol(code)) === key)
-  );
+  return CODES_BY_MARKER_KEY.get(key) ?? [];
+}
+
+function groupCodesByMarkerKey(): Map<string, string[]> {
+  const codesByKey = new Map<string, string[]>();
+  for (const code of ISO_CURRENCY_CODES) {
+    for (const key of new Set([code, toMarkerKey(getCurrencySymbol(code))])) {
+      codesByKey.set(key, [...(codesByKey.get(key) ?? []), code]);
+    }
+  }
+  Object.entries(CODES_BY_SYMBOL).forEach(([symbol, codes]) => codesByKey.set(toMarkerKey(symbol), codes.split(' ')));
+  return codesByKey;
 }
 
 /** Returns `marker` without letter case, character width and trailing punctuation, so that "Rs." and "RS" are equal. */

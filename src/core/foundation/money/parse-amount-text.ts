@@ -37,7 +37,7 @@ export function parseAmountText(text: string, options: AmountTextOptions): Parse
   if (text.length > MAX_TEXT_LENGTH) {
     return createRejection('invalid');
   }
-  const candidates = listCandidates(normalizeText(text));
+  const candidates = listCandidates(normalizeAmountText(text));
   const markedCandidates = candidates.filter(({ markerCodes }) => markerCodes.length > 0);
   const [candidate, ...otherCandidates] = markedCandidates.length > 0 ? markedCandidates : candidates;
   if (otherCandidates.length > 0) {
@@ -58,7 +58,8 @@ export function parseAmountText(text: string, options: AmountTextOptions): Parse
   return createSuccess({ amount, currencyCode });
 }
 
-function normalizeText(text: string): string {
+/** Gives `text` ASCII digits, spaces, minus signs and apostrophes. */
+export function normalizeAmountText(text: string): string {
   return (
     normalizeDigits(text.normalize('NFKC'))
       .replace(/[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')

@@ -12,13 +12,13 @@ export interface AmountTextOptions {
 
 export type AmountTextRejection = 'invalid' | 'ambiguous';
 
-const THREE_DECIMAL_CURRENCY_CODES = ['BHD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'];
+export const THREE_DECIMAL_CURRENCY_CODES = ['BHD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'];
 
 /** Actual shows these with decimals or does not list them, but their prices are written without a fraction. */
 const WHOLE_UNIT_CURRENCY_CODES = ['CLP', 'COP', 'HUF', 'IDR', 'ISK', 'PYG', 'TZS', 'UGX', 'UZS', 'XAF', 'XOF'];
 
 /** No grouping, groups of three, or Indian lakh grouping. All separators of one number are the same. */
-const INTEGER_PART_PATTERN = /^(\d*|[1-9]\d{0,2}([.,' ])\d{3}(\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})$/;
+export const INTEGER_PART_PATTERN = /^(\d*|[1-9]\d{0,2}([.,' ])\d{3}(\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})$/;
 
 /** Parses `text`, which has digits with the group and decimal separators of any locale. `options` only resolves ambiguous text. */
 export function parseNumberText(text: string, options: AmountTextOptions): Result<Amount, AmountTextRejection> {

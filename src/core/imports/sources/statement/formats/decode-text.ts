@@ -1,0 +1,31 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { detect } from 'chardet';
+import type { SteppedTask } from '../../../../foundation/async/stepped-task';
+import { StatementError } from '../statement-error';
+
+const SAMPLE_BYTE_COUNT = 2048;
+const STEP_BYTE_COUNT = 128 * 1024;
+
+/** Decodes `bytes` in the encoding that chardet detects. A byte order mark takes precedence. */
+export function* decodeText(bytes: Uint8Array): SteppedTask<string> {
+  const encoding = detect(yield* selectSample(bytes)) ?? undefined;
+  yield;
+  try {
+    return legacyHookDecode(bytes, encoding);
+  } catch (cause) {
+    throw new StatementError('unknownFormat', { cause });
+  }
+}
+
+/** Returns the bytes around the first one that is not ASCII. chardet would need minutes for the whole of a large file. */
+function* selectSample(bytes: Uint8Array): SteppedTask<Uint8Array> {
+  for (let offset = 0; offset < bytes.length; offset += STEP_BYTE_COUNT) {
+    const index = bytes.subarray(offset, offset + STEP_BYTE_COUNT).findIndex((byte) => byte > 0x7f);
+    yield;
+    if (index !== -1) {
+      const startIndex = Math.max(0, offset + index - SAMPLE_BYTE_COUNT / 4);
+      return bytes.subarray(startIndex, startIndex + SAMPLE_BYTE_COUNT);
+    }
+  }
+  return bytes.subarray(0, SAMPLE_BYTE_COUNT);
+}

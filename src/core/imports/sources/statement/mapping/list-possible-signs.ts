@@ -1,0 +1,106 @@
+import type { Direction } from '../../../import-entry';
+import { findCellDirection, findTextDirection } from '../cells/value-keywords';
+import { getCell, type TableRow } from '../formats/table-row';
+import type { ColumnLayout } from './column-mapping';
+import { getUsualSign } from './create-amount-reader';
+import type { BalanceFit } from './find-balance-fit';
+import { selectBest } from './select-best';
+import { hasAnyKeyword, listAmounts, type Column, type StatementTable } from './statement-table';
+
+const MAX_DIRECTION_VALUE_COUNT = 12;
+
+/** Returns the column in which most sample rows have a word such as "Debit" or "Credit". */
+export function findDirectionColumn({ columns, sampleRows }: StatementTable): Column | undefined {
+  const candidates = columns
+    .filter(({ type, distinctCount }) => type !== 'number' && distinctCount <= MAX_DIRECTION_VALUE_COUNT)
+    .flatMap((column) => {
+      const directions = sampleRows.flatMap((row) => findCellDirection(getCell(row, column.index)) ?? []);
+      const isNamed = hasAnyKeyword(column, 'direction', 'outflow');
+      // A constant "Credit" can be the type of a card, and a constant letter or dash can be anything.
+      const hasOutflowWord =
+        directions.includes('outflow') && column.filledCells.some((cell) => isNamed || cell.length > 1);
+      const isCredible =
+        new Set(directions).size === 2 ||
+        hasOutflowWord ||
+        (column.keywords.has('outflow') && column.keywords.has('inflow'));
+      return isCredible && 2 * directions.length >= sampleRows.length ? { column, directions } : [];
+    });
+  return selectBest(candidates, ({ directions }) => [new Set(directions).size, directions.length])[0]?.column;
+}
+
+interface SignEvidence {
+  column: Column;
+  directionColumn: Column | undefined;
+  fit: BalanceFit | null;
+}
+
+/**
+ * Returns `layout` with each sign that its one amount column can have. A balance alone does not decide, because card
+ * statements show both purchases and debt as positive.
+ */
+export function listSingleColumnSigns(
+  table: StatementTable,
+  layout: ColumnLayout,
+  { column, directionColumn, fit }: SignEvidence,
+): ColumnLayout[] {
+  const amounts = listAmounts(column);
+  const negativeCount = amounts.filter(({ amount }) => amount < 0).length;
+  const markedInflowCount = amounts.filter(({ amount, isSigned }) => amount > 0 && isSigned).length;
+  const hasOnlyInflowMarks = negativeCount === 0 && markedInflowCount > 0;
+  const opposite: ColumnLayout = { ...layout, sign: hasOnlyInflowMarks ? 'unsignedIsOutflow' : 'reversed' };
+  if (markedInflowCount > 0) {
+    return hasOnlyInflowMarks ? [layout, opposite] : [layout];
+  }
+
+  const marks = countVotes(table, column, (row) => findCellDirection(getCell(row, directionColumn?.index)));
+  if (marks.agreeingCount !== marks.opposingCount) {
+    return marks.agreeingCount > marks.opposingCount ? [layout] : [opposite];
+  }
+
+  const textColumns = table.columns.filter(({ type }) => type === 'text');
+  const { agreeingCount, opposingCount } = countVotes(table, column, (row) =>
+    findTextDirection(textColumns.map(({ index }) => getCell(row, index)).join(' ')),
+  );
+  if (2 * negativeCount >= amounts.length) {
+    return opposingCount > agreeingCount ? [layout, opposite] : [layout];
+  }
+  const balanceSign = fit?.order ? fit.sign : null;
+  if (balanceSign === -1 && opposingCount >= agreeingCount) {
+    return [opposite];
+  }
+  const isConfirmed = agreeingCount > 0 && opposingCount === 0 && (negativeCount > 0 || balanceSign === 1);
+  return isConfirmed ? [layout] : [layout, opposite];
+}
+
+/** Returns `layout` with each assignment of outflow and inflow that two columns without a known header can have. */
+export function listPairSigns(
+  layout: ColumnLayout,
+  [left, right]: [Column, Column],
+  fit: BalanceFit | null,
+): ColumnLayout[] {
+  const swapped = { ...layout, columns: { ...layout.columns, outflow: right.index, inflow: left.index } };
+  // Each is positive when it suggests that the left column has the outflows.
+  const signVote = Math.sign(getUsualSign(right) - getUsualSign(left));
+  const balanceVote = fit?.order ? fit.sign : 0;
+  const countVote = Math.sign(listAmounts(left).length - listAmounts(right).length);
+  const votes = [signVote, balanceVote, countVote].filter((vote) => vote !== 0);
+  if (votes.length < 2 || new Set(votes).size > 1) {
+    return [layout, swapped];
+  }
+  return votes[0] === 1 ? [layout] : [swapped];
+}
+
+/** Counts the sample rows whose sign in `column` agrees with, and opposes, the direction from `findDirection`. */
+function countVotes(
+  { sampleRows }: StatementTable,
+  column: Column,
+  findDirection: (row: TableRow) => Direction | null,
+): { agreeingCount: number; opposingCount: number } {
+  const votes = sampleRows.flatMap((row) => {
+    const amount = column.amountsByCell.get(getCell(row, column.index))?.amount;
+    const direction = findDirection(row);
+    return amount && direction ? amount < 0 === (direction === 'outflow') : [];
+  });
+  const agreeingCount = votes.filter(Boolean).length;
+  return { agreeingCount, opposingCount: votes.length - agreeingCount };
+}

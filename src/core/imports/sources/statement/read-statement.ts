@@ -1,0 +1,190 @@
+import { forEachInSteps, type SteppedTask } from '../../../foundation/async/stepped-task';
+import type { CalendarDate } from '../../../foundation/dates/calendar-date';
+import type { Amount } from '../../../foundation/money/amount';
+import { findCurrencyCodes } from '../../../foundation/money/find-currency-codes';
+import { guessAmountCell, isBlankCell } from './cells/parse-amount-cell';
+import { hasDateShape, parseDateCell } from './cells/parse-date-cell';
+import { findSummaryKind, getCellStatus } from './cells/value-keywords';
+import { getCell, type TableRow } from './formats/table-row';
+import type { ColumnMapping } from './mapping/column-mapping';
+import { createAmountReader } from './mapping/create-amount-reader';
+import { getUsualWidth, haveEqualCells, isNamedHeader, listDataRows } from './mapping/find-table';
+import { hasFixedColumns, type StatementTable } from './mapping/statement-table';
+import { MAX_ROW_COUNT, StatementError } from './statement-error';
+
+const STEP_ROW_COUNT = 200;
+const MAX_TEXT_LENGTH = 2000;
+
+export interface StatementTransaction {
+  row: TableRow;
+  date: CalendarDate;
+  amount: Amount;
+  payee: string | null;
+  notes: string | null;
+  category: string | null;
+  importedId: string | null;
+  /** The file's name or number for the account. Empty when it has none. */
+  account: string;
+  /** An ISO code, or a symbol or name that does not identify one currency. */
+  currency: string | null;
+  isSettled: boolean;
+}
+
+export type SkipReason =
+  'noDate' | 'noAmount' | 'zeroAmount' | 'summary' | 'cancelled' | 'outsideTable' | 'otherCurrency';
+
+export interface SkippedRow {
+  row: TableRow;
+  reason: SkipReason;
+}
+
+export interface Statement {
+  /** In the order of the file. */
+  transactions: StatementTransaction[];
+  skippedRows: SkippedRow[];
+}
+
+/** Reads every row of `table` with `mapping`. Throws a `StatementError` that names the first unreadable row. */
+export function* readStatement(table: StatementTable, mapping: ColumnMapping): SteppedTask<Statement> {
+  const readRow = createRowReader(table, mapping);
+  const transactions: StatementTransaction[] = [];
+  const skippedRows = (yield* listDataRows(table.titleRows)).map((row): SkippedRow => ({
+    row,
+    reason: 'outsideTable',
+  }));
+  let previousTransaction: StatementTransaction | null = null;
+  let isUnderOtherHeader = false;
+  let total = 0;
+
+  yield* forEachInSteps(table.rows, STEP_ROW_COUNT, (row) => {
+    if (table.header !== null && !/\d/.test(getCell(row, mapping.columns.date)) && isNamedHeader(row)) {
+      // A header directly under the first is its second line.
+      isUnderOtherHeader = row !== table.rows[0] && !haveEqualCells(table.header, row);
+      return;
+    }
+    if (previousTransaction !== null && isContinuation(row, mapping)) {
+      previousTransaction.notes = cleanText([previousTransaction.notes, ...row.cells].join(' '));
+      return;
+    }
+    const result = isUnderOtherHeader ? 'outsideTable' : readRow(row, total);
+    if (typeof result === 'string') {
+      skippedRows.push({ row, reason: result });
+      previousTransaction = null;
+    } else {
+      transactions.push(result);
+      previousTransaction = result;
+      total += result.amount;
+    }
+  });
+  if (transactions.length > MAX_ROW_COUNT) {
+    throw new StatementError('tooManyRows');
+  }
+  return { transactions, skippedRows };
+}
+
+/** `precedingTotal` is the sum of the transactions above `row`. */
+type ReadRow = (row: TableRow, precedingTotal: Amount) => StatementTransaction | SkipReason;
+
+function createRowReader(table: StatementTable, mapping: ColumnMapping): ReadRow {
+  const { columns } = mapping;
+  const isRecord = hasFixedColumns(table);
+  const readAmount = createAmountReader(table, mapping);
+  const width = Math.max(table.header?.cells.length ?? 0, getUsualWidth(table.sampleRows));
+  const datesByText = new Map<string, CalendarDate | null>();
+
+  function readDate(row: TableRow): CalendarDate | null {
+    const text = getCell(row, columns.date);
+    const date = datesByText.get(text) ?? parseDateCell(text, mapping.dateOrder);
+    if (date === null && (isRecord ? text !== '' : hasDateShape(text))) {
+      throw new StatementError('unreadableDate', { rowNumber: row.number, text });
+    }
+    datesByText.set(text, date);
+    return date;
+  }
+
+  return (row, precedingTotal) => {
+    const status = getCellStatus(getCell(row, columns.status));
+    const summaryKind = isRecord ? null : findSummaryKind(getCell(row, columns.payee) || getCell(row, columns.notes));
+    const date = readDate(row);
+    if (status === 'cancelled') {
+      return 'cancelled';
+    }
+    if (date === null || summaryKind === 'balance') {
+      return row.cells.some(findSummaryKind) ? 'summary' : 'noDate';
+    }
+    if (table.format === 'csv' && row.cells.length > width && !hasTrailingTextOnly(row, mapping)) {
+      throw new StatementError('extraColumns', { rowNumber: row.number });
+    }
+    const result = readAmount(row);
+    if (!result.isOk) {
+      throw new StatementError(result.rejection.code, { rowNumber: row.number, text: result.rejection.text });
+    }
+    if (result.value === null && isRecord) {
+      throw new StatementError('unreadableAmount', { rowNumber: row.number });
+    }
+    if (result.value === null || result.value.amount === 0) {
+      return result.value === null ? 'noAmount' : 'zeroAmount';
+    }
+    const { amount, currency } = result.value;
+    // Total is also the name of a merchant.
+    if (summaryKind === 'total' && amount === precedingTotal) {
+      return 'summary';
+    }
+    return {
+      row,
+      date,
+      amount,
+      ...readTexts(row, mapping, amount),
+      currency: normalizeCurrency(getCell(row, columns.currency) || currency),
+      isSettled: status === 'settled',
+    };
+  };
+}
+
+function readTexts(
+  row: TableRow,
+  { columns }: ColumnMapping,
+  amount: Amount,
+): Pick<StatementTransaction, 'payee' | 'notes' | 'category' | 'importedId' | 'account'> {
+  const readText = (columnIndex: number | undefined): string | null => cleanText(getCell(row, columnIndex));
+  const notes = readText(columns.notes);
+  const payee = (amount > 0 ? readText(columns.payer) : null) ?? readText(columns.payee) ?? notes;
+  return {
+    payee,
+    notes: notes === payee ? null : notes,
+    category: readText(columns.category),
+    importedId: getCell(row, columns.importedId).slice(0, MAX_TEXT_LENGTH) || null,
+    account: getCell(row, columns.account),
+  };
+}
+
+/** Returns whether `row` only continues the description of the row above it. */
+function isContinuation({ cells }: TableRow, { columns }: ColumnMapping): boolean {
+  return (
+    cells.length > 1 && cells.every((cell, index) => cell === '' || index === columns.payee || index === columns.notes)
+  );
+}
+
+/** Returns whether the unquoted delimiter in `row` is in text after the amount, where it shifts no column that matters. */
+function hasTrailingTextOnly(row: TableRow, { columns, decimalMark }: ColumnMapping): boolean {
+  return getCell(row, columns.amount).includes(decimalMark) && guessAmountCell(row.cells.at(-1) ?? '') === null;
+}
+
+/** Joins the lines of `text`, and removes control characters and repeated spaces. Returns null when nothing is left. */
+function cleanText(text: string): string | null {
+  if (isBlankCell(text)) {
+    return null;
+  }
+  return (
+    text
+      .slice(0, MAX_TEXT_LENGTH)
+      .normalize('NFC')
+      .replace(/[\s\x00-\x1f]+/g, ' ')
+      .trim() || null
+  );
+}
+
+function normalizeCurrency(currency: string | null): string | null {
+  const [code, otherCode] = currency === null ? [] : findCurrencyCodes(currency);
+  return code !== undefined && otherCode === undefined ? code : cleanText(currency ?? '');
+}
