@@ -1,17 +1,33 @@
 import { startOfficialEngine } from '../../dev/server/start-official-engine';
 import { getToday } from '../../src/core/foundation/dates/calendar-date';
+import { applyCleanup } from '../../src/core/planning/cleanup/apply-cleanup';
+import { calculateNeeds } from '../../src/core/planning/needs/calculate-needs';
 import { fetchFileInfo } from '../../src/core/server/file-requests';
 import { setNote } from '../../src/core/domain/preferences/notes';
 import { applyTemplates } from '../../src/core/planning/templates/apply-templates';
 import { saveTemplateForm } from '../../src/core/planning/templates/save-template-form';
 import { partitionTemplates } from '../../src/core/planning/templates/template-form';
-import { setPreferences } from '../support/builders';
+import { setBudgetRow, setPreferences } from '../support/builders';
 import { insertIncome, insertTemplateCategory } from '../support/template-builders';
 import { CASE_INCOME, COMPETING_CATEGORIES, REMAINDER_CATEGORIES, STABLE_CASES } from '../support/template-cases';
 import { createTestBudget, listMessages, receiveMessages, runCommand, TEST_MONTH } from '../support/test-budget';
 import { openInClient, setUpTestServer, uploadBudget } from '../support/test-server';
 
-const HANDLERS = { fillEmpty: 'budget/apply-goal-template', overwrite: 'budget/overwrite-goal-template' };
+const applyMode = (mode) => (budget) =>
+  runCommand(budget, (change) => applyTemplates(change, { month: TEST_MONTH, mode }));
+const readNeeds = async (budget) =>
+  (await calculateNeeds(budget.database, undefined, TEST_MONTH, getToday(budget.clock))).needs;
+
+/** The app's function and the official handler of each action. */
+const ACTIONS = {
+  fillEmpty: [applyMode('fillEmpty'), 'budget/apply-goal-template'],
+  overwrite: [applyMode('overwrite'), 'budget/overwrite-goal-template'],
+  readNeeds: [readNeeds, 'budget/overwrite-goal-template'],
+  cleanup: [
+    (budget) => runCommand(budget, (change) => applyCleanup(change, TEST_MONTH)),
+    'budget/cleanup-goal-template',
+  ],
+};
 
 // The official engine also creates an empty row for each category without a template.
 const BUDGET_ROWS_SQL = `
@@ -29,8 +45,9 @@ describe('templates in the app and in the official engine', () => {
   beforeAll(async () => (engine = await startOfficialEngine(server.url)));
   afterAll(() => engine.stop());
 
-  /** Runs the templates of one budget on both sides, each on its own copy, and returns their budget rows. */
-  async function runOnBothSides(writeBudget, mode) {
+  /** Runs `action` on one budget on both sides, each on its own copy, and returns their budget rows. */
+  async function runOnBothSides(writeBudget, action) {
+    const [runInApp, officialHandler] = ACTIONS[action];
     const remoteBudget = await uploadBudget(server);
     const client = await openInClient(server, remoteBudget);
     client.budget.database.runTransaction(() => writeBudget(client.budget));
@@ -42,9 +59,10 @@ describe('templates in the app and in the official engine', () => {
     await engine.api.getBudgetMonths();
     await engine.callHandler('reset-budget-cache');
 
-    runCommand(offlineCopy, (change) => applyTemplates(change, { month: TEST_MONTH, mode }));
-    await engine.callHandler(HANDLERS[mode], { month: TEST_MONTH });
+    const clientResult = await runInApp(offlineCopy);
+    await engine.callHandler(officialHandler, { month: TEST_MONTH });
     return {
+      clientResult,
       clientRows: offlineCopy.database.selectRows(BUDGET_ROWS_SQL),
       officialRows: await engine.selectRows(BUDGET_ROWS_SQL),
     };
@@ -86,7 +104,62 @@ describe('templates in the app and in the official engine', () => {
     expect(clientRows).toMatchObject([{ amount: 5000 }]);
     expect(officialRows).toMatchObject([{ amount: 5000 }]);
   });
+
+  it('agree on the needs, which the official engine stores as goals', async () => {
+    const { clientResult: needs } = await runOnBothSides((budget) => {
+      insertIncome(budget, CASE_INCOME);
+      [...CASE_CATEGORIES, ...COMPETING_CATEGORIES].forEach((category) => insertTemplateCategory(budget, category));
+    }, 'readNeeds');
+
+    const officialGoals = await engine.selectRows('SELECT category, goal FROM zero_budgets WHERE goal IS NOT NULL');
+    const clientGoals = needs
+      .map(({ categoryId, amount, balanceGoal }) => ({ category: categoryId, goal: balanceGoal ?? amount }))
+      .filter(({ goal }) => goal !== null);
+    expect(officialGoals.length).toBeGreaterThan(20);
+    expect(new Set(clientGoals)).toEqual(new Set(officialGoals));
+  });
+
+  it.each([
+    ['money left for the sinks', 100000, { name: 'Vacation', amount: 63000 }],
+    ['too little money to cover the overspending', 13000, { name: 'Dining', amount: 2000 }],
+  ])('write the same amounts and goals in a cleanup with %s', async (_title, income, expectedRow) => {
+    const { clientRows, officialRows } = await runOnBothSides(
+      (budget) => insertCleanupCategories(budget, income),
+      'cleanup',
+    );
+
+    expect(clientRows).toEqual(officialRows);
+    expect(officialRows).toContainEqual(expect.objectContaining(expectedRow));
+  });
 });
+
+/** Every share is a whole number of cents, because API 26.10 rounds shares differently from Actual 27.1. */
+function insertCleanupCategories(budget, income) {
+  const insertCategory = (name, note, budgeted, spent, options = {}) =>
+    insertTemplateCategory(budget, {
+      name,
+      note,
+      budgeted: { [TEST_MONTH]: budgeted },
+      spent: { '2027-01-05': spent },
+      ...options,
+    });
+  insertIncome(budget, { '2027-01-01': income });
+  insertCategory('Utility Buffer', '#cleanup Utilities source', 5000, 0);
+  insertCategory('Power', '#cleanup UTILITIES', 1000, -3000);
+  insertCategory('Water', '#cleanup utilities sink', 0, 0);
+  insertCategory('Heating', '#cleanup Utilities sink 2', 0, 0);
+  insertCategory('No Recipient', '#cleanup Garden source', 500, 0);
+  insertCategory('Fuel', '#template 90\n#cleanup source', 9000, -4000);
+  insertCategory('Hidden Source', '#cleanup source', 2000, 0, { isHidden: true });
+  insertCategory('Overspent Source', '#cleanup source', 100, -300);
+  insertCategory('Unreadable', '#cleanup sources', 200, 0);
+  setBudgetRow(budget, { categoryId: insertCategory('Rolls Over', '', 0, -800), hasCarryover: true });
+  insertCategory('Dining', '', 1000, -5000);
+  insertCategory('Savings', '#cleanup sink', 0, 0);
+  const vacationId = insertCategory('Vacation', '#cleanup source', 0, 0, { goalDef: [] });
+  const cleanupDef = JSON.stringify([{ role: 'sink', groupId: null, weight: 3 }]);
+  runCommand(budget, (change) => change.updateRow('categories', vacationId, { cleanup_def: cleanupDef }));
+}
 
 /** Saves each kind once to `goal_def` and once to a note. */
 function saveEditorTemplates(budget) {

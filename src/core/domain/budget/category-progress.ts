@@ -4,12 +4,29 @@ import type { Database } from '../../storage/database/database';
 import { getBudgetTable, type BudgetType } from './budget-type';
 import type { BudgetAmounts, CategoryMonth } from './get-budget-month';
 
-/** The goal that applying a template stores on a month's budget row. */
+/** An amount to budget in one month or, with `isLongTerm`, a balance to reach. */
 export interface CategoryGoal {
   amount: Amount;
   isLongTerm: boolean;
 }
 
+/** What the templates of a category specify for one month. */
+export interface CategoryNeed {
+  categoryId: string;
+  /** The amount to budget. Null when the category has only a balance goal or a remainder. */
+  amount: Amount | null;
+  balanceGoal: Amount | null;
+}
+
+/** Returns the monthly goal of `need` until `budgeted` reaches it, and then the balance goal if there is one. */
+export function getNextGoal({ amount, balanceGoal }: CategoryNeed, budgeted: Amount): CategoryGoal | null {
+  if (amount !== null && (budgeted < amount || balanceGoal === null)) {
+    return { amount, isLongTerm: false };
+  }
+  return balanceGoal === null ? null : { amount: balanceGoal, isLongTerm: true };
+}
+
+/** Returns the goals that applying templates has stored on the budget rows of `month`. */
 export function getGoalsByCategoryId(
   database: Database,
   budgetType: BudgetType,
@@ -44,7 +61,11 @@ export function getCategoryStatus(category: CategoryMonth & { goal: CategoryGoal
   if (category.goal === null) {
     return 'neutral';
   }
-  return calculateGoalShortfall(category.goal, category) > 0 ? 'underfunded' : 'funded';
+  if (calculateGoalShortfall(category.goal, category) === 0) {
+    return 'funded';
+  }
+  // A balance goal has no due date, so it requires nothing of this month.
+  return category.goal.isLongTerm ? 'neutral' : 'underfunded';
 }
 
 /** Returns the used fraction of `budgeted` plus `carried`, from 0 to 1, or with `isInverse` the remaining fraction. */

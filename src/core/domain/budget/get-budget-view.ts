@@ -1,9 +1,10 @@
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import type { Month } from '../../foundation/dates/month';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
 import type { Database } from '../../storage/database/database';
 import type { CategoryGroup } from '../categories/list-category-groups';
 import { isBudgetable } from './budget-type';
-import { getGoalsByCategoryId, type CategoryGoal } from './category-progress';
+import { getGoalsByCategoryId, getNextGoal, type CategoryGoal, type CategoryNeed } from './category-progress';
 import { listExcludedCategoryIds } from './excluded-categories';
 import {
   filterCountedItems,
@@ -14,8 +15,23 @@ import {
   type CategoryMonth,
 } from './get-budget-month';
 
+/** The scheduled outflows of a category in one month that are not paid yet. */
+export interface DueBills {
+  categoryId: string;
+  /** Their total, which is positive. */
+  amount: Amount;
+  /** Their distinct dates, earliest first. */
+  dates: CalendarDate[];
+}
+
+export interface CategoryForecasts {
+  needs: CategoryNeed[];
+  dueBills: DueBills[];
+}
+
 export interface CategoryView extends CategoryMonth {
   goal: CategoryGoal | null;
+  dueBills: DueBills | null;
   isBudgetable: boolean;
   isExcludedFromSpent: boolean;
 }
@@ -32,17 +48,33 @@ export interface BudgetView extends BudgetMonth {
   displayedSpent: Amount;
 }
 
-/** Returns the result of `getBudgetMonth` with the goals and the Spent totals that the Budget tab displays. */
-export function getBudgetView(database: Database, month: Month, currentMonth: Month): BudgetView {
+/**
+ * Returns the result of `getBudgetMonth` with the goals and the Spent totals that the Budget tab displays. The needs in
+ * `forecasts` replace the stored goals, which are only as recent as the last run of the templates.
+ */
+export function getBudgetView(
+  database: Database,
+  month: Month,
+  currentMonth: Month,
+  forecasts: CategoryForecasts | null = null,
+): BudgetView {
   const budgetMonth = getBudgetMonth(database, month, currentMonth);
   const { budgetType } = budgetMonth;
-  const goals = getGoalsByCategoryId(database, budgetType, month);
+  const storedGoals = forecasts === null ? getGoalsByCategoryId(database, budgetType, month) : null;
+  const needs = new Map(forecasts?.needs.map((need) => [need.categoryId, need]));
+  const dueBills = new Map(forecasts?.dueBills.map((bills) => [bills.categoryId, bills]));
   const excludedIds = new Set(listExcludedCategoryIds(database));
+
+  function getGoal({ id, budgeted }: CategoryMonth): CategoryGoal | null {
+    const need = needs.get(id);
+    return need === undefined ? (storedGoals?.get(id) ?? null) : getNextGoal(need, budgeted);
+  }
 
   const groups = budgetMonth.groups.map((group): GroupView => {
     const categories = group.categories.map((category): CategoryView => ({
       ...category,
-      goal: isBudgetable(budgetType, category) ? (goals.get(category.id) ?? null) : null,
+      goal: isBudgetable(budgetType, category) ? getGoal(category) : null,
+      dueBills: dueBills.get(category.id) ?? null,
       isBudgetable: isBudgetable(budgetType, category),
       isExcludedFromSpent: excludedIds.has(category.id),
     }));

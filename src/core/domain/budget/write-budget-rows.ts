@@ -13,6 +13,8 @@ export interface BudgetRowUpdate {
   amount?: Amount;
   hasCarryover?: boolean;
   goal?: { amount: Amount | null; isLongTerm: boolean };
+  /** The goal of a category that a cleanup has emptied. Actual stores it with `long_goal` 0 instead of null. */
+  cleanupGoal?: Amount;
 }
 
 /** Writes `updates` to the table of the active budget type. Each pair of month and category may occur once. */
@@ -22,7 +24,7 @@ export function writeBudgetRows(
   mergeOptions?: MergeOptions,
 ): void {
   const table = getBudgetTable(getBudgetType(change.database));
-  const rows = updates.map(({ month, categoryId, amount, hasCarryover, goal }) => {
+  const rows = updates.map(({ month, categoryId, amount, hasCarryover, goal, cleanupGoal }) => {
     assertValidAmount(amount ?? 0);
     const storedMonth = toStoredMonth(month);
     // Old files use another id format, so an existing row is found by its columns.
@@ -37,6 +39,7 @@ export function writeBudgetRows(
       amount,
       ...(hasCarryover !== undefined && { carryover: toFlag(hasCarryover) }),
       ...(goal !== undefined && { goal: goal.amount, long_goal: goal.isLongTerm ? toFlag(true) : null }),
+      ...(cleanupGoal !== undefined && { goal: cleanupGoal, long_goal: toFlag(false) }),
     };
   });
   change.writeRows(table, rows, mergeOptions);

@@ -1,8 +1,12 @@
+import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import type { Database } from '../../storage/database/database';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import { createRuleRunner, type RunRules } from '../transactions/run-rules-on-draft';
 import { getPendingStatus, type ScheduleState } from './list-schedule-states';
+import { listPendingDates } from './pending-dates';
 import type { ScheduledTransaction } from './scheduled-transaction';
+
+const CHUNK_SCHEDULE_COUNT = 10;
 
 interface PreviewRequest {
   schedules: readonly ScheduleState[];
@@ -40,6 +44,33 @@ export function previewOccurrences(
     }),
   );
   return previews.sort((first, second) => compareByDate(first, second) || first.amount - second.amount);
+}
+
+interface PendingPreviewRequest extends Omit<PreviewRequest, 'listDates'> {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+/**
+ * Previews the occurrences from `startDate` through `endDate` that have no transaction, in no particular order. Yields
+ * between chunks of schedules, and rejects with `cancelled` after `signal` aborts.
+ */
+export async function previewPendingOccurrences(
+  database: Database,
+  signal: AbortSignal | undefined,
+  { schedules, today, startDate, endDate }: PendingPreviewRequest,
+): Promise<ScheduledTransaction[]> {
+  const previews: ScheduledTransaction[] = [];
+  for (let index = 0; index < schedules.length; index += CHUNK_SCHEDULE_COUNT) {
+    await yieldToEventLoop(signal);
+    const chunkPreviews = previewOccurrences(database, {
+      schedules: schedules.slice(index, index + CHUNK_SCHEDULE_COUNT),
+      today,
+      listDates: (schedule) => listPendingDates(schedule, { startDate, endDate }),
+    });
+    previews.push(...chunkPreviews);
+  }
+  return previews;
 }
 
 export function compareByDate(first: { date: CalendarDate }, second: { date: CalendarDate }): number {

@@ -11,15 +11,11 @@ import {
 } from '../../foundation/dates/calendar-date';
 import { isValidAmount, sumAmounts, type Amount } from '../../foundation/money/amount';
 import { listScheduleStates } from '../../domain/schedules/list-schedule-states';
-import { listPendingDates } from '../../domain/schedules/pending-dates';
-import { compareByDate, previewOccurrences } from '../../domain/schedules/preview-occurrences';
+import { compareByDate, previewPendingOccurrences } from '../../domain/schedules/preview-occurrences';
 import { createSideLister, type ScheduledTransaction } from '../../domain/schedules/scheduled-transaction';
-import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 
 /** An older missed date was most likely paid without being linked to its schedule. */
 const MISSED_DAY_COUNT = 30;
-
-const CHUNK_SCHEDULE_COUNT = 25;
 
 type BalanceDelta = Pick<ScheduledTransaction, 'id' | 'accountId' | 'date' | 'amount' | 'name' | 'payeeId'>;
 
@@ -108,16 +104,7 @@ async function listScheduledDeltas(
 ): Promise<BalanceDelta[]> {
   const startDate = addCalendarDays(today, -MISSED_DAY_COUNT);
   const schedules = listScheduleStates(database, today);
-  const previews: ScheduledTransaction[] = [];
-  for (let index = 0; index < schedules.length; index += CHUNK_SCHEDULE_COUNT) {
-    await yieldToEventLoop(signal);
-    const chunkPreviews = previewOccurrences(database, {
-      schedules: schedules.slice(index, index + CHUNK_SCHEDULE_COUNT),
-      today,
-      listDates: (schedule) => listPendingDates(schedule, { startDate, endDate }),
-    });
-    previews.push(...chunkPreviews);
-  }
+  const previews = await previewPendingOccurrences(database, signal, { schedules, today, startDate, endDate });
   return previews.flatMap(createSideLister(database)).map(({ id, accountId, date, amount, payeeId, name }) => ({
     id,
     accountId,

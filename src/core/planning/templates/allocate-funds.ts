@@ -9,6 +9,12 @@ export interface CategoryTemplates {
   templates: Template[];
 }
 
+/** What a category's templates request up to and including `priority`. */
+export interface CumulativeRequest {
+  priority: number;
+  amount: Amount;
+}
+
 export interface TemplateAssignment {
   categoryId: string;
   categoryName: string;
@@ -17,6 +23,8 @@ export interface TemplateAssignment {
   /** The part of the request that the available funds did not cover. */
   shortfall: Amount;
   goal: { amount: Amount | null; isLongTerm: boolean };
+  /** In ascending order of priority. Empty when the category has only a goal or a remainder. */
+  requests: CumulativeRequest[];
 }
 
 /** The running totals of one category. */
@@ -25,8 +33,7 @@ interface Allocation {
   templates: Template[];
   isLimitMet: boolean;
   amount: Amount;
-  /** Null until a template with a priority has run. */
-  requestedAmount: Amount | null;
+  requests: CumulativeRequest[];
 }
 
 /**
@@ -51,7 +58,8 @@ export function* allocateFunds(
       const requestedAmount = calculateRequestedAmount(allocation.context, templates, fundsAtStart);
       const { isIncome } = allocation.context.category;
       // Priority 0 may overbudget. Budgeted income adds to the funds of a tracking budget.
-      const amount = grantRequest(allocation, requestedAmount, priority === 0 || isIncome ? Infinity : availableFunds);
+      const maxFunds = priority === 0 || isIncome ? Infinity : availableFunds;
+      const amount = grantRequest(allocation, priority, requestedAmount, maxFunds);
       availableFunds += isIncome ? amount : -amount;
       yield;
     }
@@ -67,8 +75,8 @@ function createAllocation(context: TemplateContext, { category, templates }: Cat
   const isLimitMet = maxAmount <= 0;
   // Without `hold`, a negative amount removes the carried balance above the limit.
   const amount = isLimitMet && !limit?.hold ? maxAmount : 0;
-  const requestedAmount = isLimitMet ? amount : null;
-  return { context: { ...context, category, carried, maxAmount }, templates, isLimitMet, amount, requestedAmount };
+  const requests = isLimitMet ? [{ priority: 0, amount }] : [];
+  return { context: { ...context, category, carried, maxAmount }, templates, isLimitMet, amount, requests };
 }
 
 function groupByPriority(allocations: Allocation[]): [priority: number, members: Allocation[]][] {
@@ -84,12 +92,17 @@ function groupByPriority(allocations: Allocation[]): [priority: number, members:
 }
 
 /** Adds to `allocation` the part of `requestedAmount` that its limit and `availableFunds` allow, and returns it. */
-function grantRequest(allocation: Allocation, requestedAmount: Amount, availableFunds: number): Amount {
+function grantRequest(
+  allocation: Allocation,
+  priority: number,
+  requestedAmount: Amount,
+  availableFunds: number,
+): Amount {
   const limitedAmount = applyLimit(allocation, requestedAmount);
   const roundedAmount = roundAmount(limitedAmount, allocation.context.roundingUnit);
   const missingFunds = limitedAmount - availableFunds;
   const grantedAmount = missingFunds > 0 ? Math.max(0, roundedAmount - missingFunds) : roundedAmount;
-  allocation.requestedAmount = (allocation.requestedAmount ?? 0) + roundedAmount;
+  allocation.requests.push({ priority, amount: (getRequestedAmount(allocation) ?? 0) + roundedAmount });
   allocation.amount += grantedAmount;
   return grantedAmount;
 }
@@ -137,15 +150,22 @@ function isGoalOnly({ templates }: Allocation): boolean {
 function toAssignment(allocation: Allocation): TemplateAssignment {
   const { category } = allocation.context;
   const [goal] = filterTemplates(allocation.templates, 'goal');
+  const requestedAmount = getRequestedAmount(allocation);
   return {
     categoryId: category.id,
     categoryName: category.name,
     previousAmount: category.budgeted,
     amount: isGoalOnly(allocation) ? category.budgeted : allocation.amount,
-    shortfall: Math.max(0, (allocation.requestedAmount ?? allocation.amount) - allocation.amount),
+    shortfall: Math.max(0, (requestedAmount ?? allocation.amount) - allocation.amount),
     goal: {
-      amount: goal === undefined ? allocation.requestedAmount : fromMajorUnits(goal.amount),
+      amount: goal === undefined ? requestedAmount : fromMajorUnits(goal.amount),
       isLongTerm: goal !== undefined,
     },
+    requests: allocation.requests,
   };
+}
+
+/** Returns the total of `requests`, or null when there are none. */
+export function getRequestedAmount({ requests }: { requests: CumulativeRequest[] }): Amount | null {
+  return requests.at(-1)?.amount ?? null;
 }

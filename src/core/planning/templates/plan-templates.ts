@@ -15,12 +15,14 @@ import { createTemplateContext, type TemplateContext } from './template-context'
 import { validateTemplates, type TemplateError } from './validate-templates';
 
 /** The forecast of a schedule template takes about 2 ms without a JIT. */
-const CHUNK_REQUEST_COUNT = 10;
+const CHUNK_REQUEST_COUNT = 5;
 
 export type TemplateMode = 'fillEmpty' | 'overwrite';
 
 /** A run covers the month's visible categories, or one category, whose amount it always overwrites. */
-export type TemplateRun = { month: Month } & ({ mode: TemplateMode } | { categoryId: string });
+export type TemplateRun = { month: Month } & (
+  { mode: TemplateMode; excludedCategoryIds?: string[] } | { categoryId: string }
+);
 
 interface CategoryReference {
   categoryId: string;
@@ -46,6 +48,8 @@ export interface TemplatePlan extends CategoryPlan {
   /** The templates in the notes of categories whose source is `goal_def`. They request nothing. */
   ignoredNoteTemplates: (CategoryReference & { template: Template })[];
 }
+
+export type TemplateIssues = Pick<TemplatePlan, 'errors' | 'ignoredTemplates' | 'ignoredNoteTemplates'>;
 
 /** Calculates what `applyTemplates` would write. */
 export function planTemplates(database: Database, run: TemplateRun, today: CalendarDate): TemplatePlan {
@@ -114,7 +118,9 @@ function listRunCategories(budgetMonth: BudgetMonth, run: TemplateRun): Category
   return budgetMonth.groups
     .flatMap((group) =>
       group.categories.filter(({ id, isHidden }) =>
-        'categoryId' in run ? id === run.categoryId : !isHidden && !group.isHidden,
+        'categoryId' in run
+          ? id === run.categoryId
+          : !isHidden && !group.isHidden && !run.excludedCategoryIds?.includes(id),
       ),
     )
     .filter((category) => isBudgetable(budgetMonth.budgetType, category));
