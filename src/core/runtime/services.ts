@@ -64,6 +64,8 @@ export interface DeviceInfo {
   appVersion: string;
   /** Such as "iOS 18.2". */
   systemVersion: string;
+  /** Such as "iPhone" or "Pixel 8". */
+  deviceName?: string;
   /** The ISO 4217 code of the device's region. Null when the region has none. */
   getCurrencyCode(): string | null;
   getLocale(): DeviceLocale;

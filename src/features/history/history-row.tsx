@@ -1,38 +1,35 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { ChangeText } from '../../components/history/change-text';
+import { describeDevice } from '../../core/domain/history/device-names';
 import { getHistoryDetails } from '../../core/domain/history/get-history-details';
-import { formatFieldChanges, describeHistoryDetails } from '../../core/domain/history/history-details';
 import type { HistoryEntry } from '../../core/domain/history/list-history-entries';
+import { describeLogAction, findLogDetails } from '../../core/domain/history/log/find-log-details';
+import type { LogEntry } from '../../core/domain/history/log/log-entry';
+import { describeUndoRejection, type UndoRejection } from '../../core/domain/history/undo-rejection';
+import { formatTime } from '../../core/foundation/dates/format-date';
+import { describeChange } from '../../core/storage/changes/change-description';
+import { findRestoreRejection, isRestorable, restoreLogEntry } from '../../core/sync/undo/restore-log-entry';
 import { findUndoRejection } from '../../core/sync/undo/undo-history-entry';
-import { describeUndoRejection } from '../../core/domain/history/undo-rejection';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useBudgetScan } from '../../hooks/data/use-budget-scan';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
-import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useServices } from '../../hooks/runtime/use-services';
-import { createStyles } from '../../ui/theme/create-styles';
+import { Touchable } from '../../ui/controls/touchable';
 import { ErrorText } from '../../ui/elements/error-text';
 import { Text } from '../../ui/elements/text';
+import { createStyles } from '../../ui/theme/create-styles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/controls/touchable';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../ui/use-translator';
-import { describeChange } from '../../core/storage/changes/change-description';
-import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
-import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
-import { formatTime } from '../../core/foundation/dates/format-date';
 
+/** A change of this phone, with Undo. */
 export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const t = useTranslator();
-  const styles = useStyles();
-  const isLargeText = useIsLargeText();
-  const { formatAmount, describeAmount, maskText } = useMoneyFormatter();
   const { id, description, timeMs, isUndone } = entry;
   const title = describeChange(t, description);
   const details = useBudgetQuery(getHistoryDetails, id);
-  const { dateFormat } = useDisplayPreferences();
-  const visibleDetails = describeHistoryDetails(t, details, { dateFormat, maskText, formatAmount });
-  const spokenDetails = describeHistoryDetails(t, details, { dateFormat, maskText, formatAmount: describeAmount });
   const { haptics } = useServices();
   const { undoEntry } = useBudgetCommands();
   const undo = useExclusiveMutation({
@@ -40,86 +37,122 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
     onSuccess: ({ isOk }) => haptics.playFeedback(isOk ? 'success' : 'error'),
   });
   const rejection = useBudgetScan(findUndoRejection, id).data ?? null;
-  const time = formatTime(t, timeMs);
-  const spokenParts = [
-    title,
-    ...spokenDetails.summary,
-    ...formatFieldChanges(t, spokenDetails.fieldChanges, 'spoken'),
-    time,
-  ];
   return (
-    <View style={styles.entry}>
-      <View style={isLargeText ? styles.stackedRow : styles.row}>
-        <View
-          accessible
-          aria-label={spokenParts.join(', ')}
-          style={[styles.texts, !isLargeText && styles.flexibleTexts]}
-        >
-          <Text color={isUndone ? 'textSecondary' : 'text'} style={[styles.title, isUndone && styles.undoneTitle]}>
-            {title}
-          </Text>
-          {visibleDetails.summary.length > 0 && (
-            <View style={styles.summary}>
-              {visibleDetails.summary.map((text, index) => (
-                <Text key={index} variant="secondary" color="textSecondary" numberOfLines={1}>
-                  {index < visibleDetails.summary.length - 1 ? `${text} ·` : text}
-                </Text>
-              ))}
-            </View>
-          )}
-          {formatFieldChanges(t, visibleDetails.fieldChanges, 'visible').map((line, index) => (
-            <Text key={index} variant="secondary" color={isUndone ? 'textSecondary' : 'text'} numberOfLines={3}>
-              {line}
-            </Text>
-          ))}
+    <RevertibleRow
+      button={{
+        label: t('Undo'),
+        spokenLabel: t('Undo {{title}}', { title }),
+        isDisabled: undo.isPending,
+        onPress: () => undo.mutate(),
+      }}
+      revertedText={isUndone ? t('Undone') : null}
+      rejection={rejection}
+    >
+      <ChangeText
+        actionText={title}
+        details={details}
+        caption={`${t('This Phone')} · ${formatTime(t, timeMs)}`}
+        isReverted={isUndone}
+      />
+      {undo.data?.isOk === false && <ErrorText message={undo.data.rejection} />}
+    </RevertibleRow>
+  );
+}
+
+/** A change from the message log, with Restore. */
+export function LogRow({ entry }: { entry: LogEntry }): ReactElement | null {
+  const t = useTranslator();
+  const { timestamp, timeMs, nodeId, action } = entry;
+  const title = describeLogAction(t, entry);
+  const device = useBudgetQuery(describeDevice, t, nodeId);
+  const details = useBudgetQuery(findLogDetails, timestamp);
+  const rejection = useBudgetQuery(findRestoreRejection, timestamp);
+  const { runUndoableCommand } = useBudgetCommands();
+  if (details === null) {
+    return null;
+  }
+  const isRestored = isRestorable(entry) && details.isReverted;
+  // A rejected restore writes nothing, and the row then shows the reason.
+  const restoreEntry = (): unknown =>
+    runUndoableCommand({ type: action === 'deleted' ? 'restoreDeletion' : 'restoreValues' }, (change) =>
+      restoreLogEntry(change, timestamp),
+    );
+  const button = { label: t('Restore'), spokenLabel: t('Restore, {{title}}', { title }), onPress: restoreEntry };
+  return (
+    <RevertibleRow
+      button={isRestorable(entry) ? button : null}
+      revertedText={isRestored ? t('Restored') : null}
+      rejection={rejection}
+    >
+      <ChangeText
+        actionText={title}
+        details={details}
+        caption={`${device} · ${formatTime(t, timeMs)}`}
+        isReverted={isRestored}
+      />
+    </RevertibleRow>
+  );
+}
+
+interface RevertibleRowProps {
+  button: { label: string; spokenLabel: string; isDisabled?: boolean; onPress: () => void } | null;
+  /** Replaces `button` once the change is reverted. */
+  revertedText: string | null;
+  /** Replaces `button` while the change cannot be reverted. */
+  rejection: UndoRejection | null;
+  children: ReactNode;
+}
+
+function RevertibleRow({ button, revertedText, rejection, children }: RevertibleRowProps): ReactElement {
+  const t = useTranslator();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const isRevertible = button !== null && revertedText === null;
+  return (
+    <View style={[styles.entry, isLargeText ? styles.stackedRow : styles.row]}>
+      <View style={[styles.texts, !isLargeText && styles.flexibleTexts]}>
+        {children}
+        {isRevertible && rejection !== null && (
           <Text variant="caption" color="textSecondary">
-            {rejection === null || isUndone ? time : `${time} · ${describeUndoRejection(t, rejection)}`}
+            {describeUndoRejection(t, rejection)}
           </Text>
-        </View>
-        {isUndone && (
-          <Text variant="secondary" color="textSecondary">
-            {t('Undone')}
-          </Text>
-        )}
-        {!isUndone && rejection === null && (
-          <Touchable
-            aria-label={t('Undo {{title}}', { title })}
-            disabled={undo.isPending}
-            onPress={() => undo.mutate()}
-            style={styles.undoTarget}
-          >
-            <View style={styles.undoButton}>
-              <Text variant="secondary" color="accent" style={styles.title}>
-                {t('Undo')}
-              </Text>
-            </View>
-          </Touchable>
         )}
       </View>
-      {undo.data?.isOk === false && <ErrorText message={undo.data.rejection} />}
+      {revertedText !== null && (
+        <Text variant="secondary" color="textSecondary">
+          {revertedText}
+        </Text>
+      )}
+      {isRevertible && rejection === null && (
+        <Touchable
+          aria-label={button.spokenLabel}
+          disabled={button.isDisabled}
+          onPress={button.onPress}
+          style={styles.buttonTarget}
+        >
+          <View style={styles.button}>
+            <Text variant="secondary" color="accent" style={styles.buttonLabel}>
+              {button.label}
+            </Text>
+          </View>
+        </Touchable>
+      )}
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  entry: {
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    backgroundColor: colors.surface,
-  },
+  entry: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, backgroundColor: colors.surface },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stackedRow: { alignItems: 'flex-start' },
-  texts: { gap: 2 },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  texts: { gap: 2, maxWidth: '100%' },
   flexibleTexts: { flex: 1 },
-  title: { fontWeight: '500' },
-  undoneTitle: { textDecorationLine: 'line-through' },
-  undoTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  undoButton: {
+  buttonTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  button: {
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accentFill,
   },
+  buttonLabel: { fontWeight: '500' },
 }));

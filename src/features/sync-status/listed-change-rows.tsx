@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatDateAndTime } from '../../core/foundation/dates/format-date';
 import type { ListedChange, ReplayRejection } from '../../core/sync/recovery/replay-report';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
@@ -20,7 +21,6 @@ import { useTranslator } from '../../ui/use-translator';
 import { describeChange } from '../../core/storage/changes/change-description';
 import { describeHistoryDetails, type HistoryDetailsText } from '../../core/domain/history/history-details';
 import { useConfirmAction } from '../../hooks/input/use-confirm-action';
-import { formatDateAndTime } from './format-date-and-time';
 
 function describeReplayRejection(t: Translator, rejection: ReplayRejection): string {
   const texts: Record<ReplayRejection, string> = {

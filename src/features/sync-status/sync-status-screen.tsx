@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { formatDateAndTime } from '../../core/foundation/dates/format-date';
 import { countUnsentChanges, hasWithheldMessages } from '../../core/storage/changes/outbox';
 import { getSyncState } from '../../core/storage/changes/sync-state';
 import { HAS_AUTOMATION_FAILED } from '../../core/runtime/session/run-automations';
@@ -18,7 +19,6 @@ import { formatServerAddress } from '../../core/server/format-server-address';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useTranslator } from '../../ui/use-translator';
 import { useSyncStateQuery } from '../../hooks/data/use-budget-query';
-import { formatDateAndTime } from './format-date-and-time';
 import { ReplayReportSection } from './replay-report-section';
 import { StatusCard } from './status-card';
 

@@ -1,5 +1,6 @@
 import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { ItemHistoryRow } from '../../components/history/item-history-row';
 import { MenuButton } from '../../components/pickers/menu-button';
 import { measureCategoryImpact } from '../../core/domain/budget/measure-category-impact';
 import { deleteTransactionAndRestoreDates } from '../../core/domain/schedules/restore-prepaid-dates';
@@ -155,14 +156,15 @@ function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): Rea
             />
           )
         }
-        footer={
+        footer={<>
+<ItemHistoryRow scope={{ type: 'transaction', transactionId }} />
           <Button
             variant="destructive"
             label={isTransfer ? t('Delete Transfer') : t('Delete Transaction')}
             isDisabled={current === null}
             onPress={deleteAndClose}
           />
-        }
+</>}
         onChange={setEdits}
         onSave={saveChanges}
       />

@@ -6,6 +6,7 @@ import type { DeviceInfo } from '../../core/runtime/services';
 export const deviceInfo: DeviceInfo = {
   appVersion: Constants.expoConfig?.version ?? 'Unknown',
   systemVersion: Platform.OS === 'android' ? `Android ${Platform.constants.Release}` : `iOS ${Platform.Version}`,
+  deviceName: Constants.deviceName,
   getCurrencyCode: () => getLocales()[0].currencyCode,
   getLocale: () => ({
     languageTag: getLocales()[0].languageTag,

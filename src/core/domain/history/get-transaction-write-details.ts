@@ -26,7 +26,10 @@ interface TransactionWrite extends RowChange {
 }
 
 /** Returns the details of the transactions in `rowChanges`: the fields of a single one, or the payees of several. */
-export function getTransactionWriteDetails(database: Database, rowChanges: readonly RowChange[]): HistoryDetails {
+export function getTransactionWriteDetails(
+  database: Database,
+  rowChanges: readonly RowChange[],
+): HistoryDetails & { subject: HistoryValue[] } {
   const writes = removeCounterparts(
     rowChanges
       .filter(({ table }) => table === 'transactions')
@@ -37,12 +40,13 @@ export function getTransactionWriteDetails(database: Database, rowChanges: reado
   const rows = [...transactionIds].map((id) => changedRowsById.get(id) ?? readStoredRow(database, 'transactions', id));
   const [row, ...otherRows] = rows;
   if (row === undefined || otherRows.length > 0) {
-    return { summary: listPayeeNames(database, rows), fieldChanges: [] };
+    return { subject: [], summary: listPayeeNames(database, rows), fieldChanges: [] };
   }
 
   const ownWrite = writes.find((write) => write.row === row && !isAddedOrRemoved(write));
   const editedColumns = ownWrite?.cells.map(({ column }) => column) ?? [];
   return {
+    subject: [toHistoryValue(database, 'description', row.description), toHistoryValue(database, 'amount', row.amount)],
     summary: SUMMARY_COLUMNS.filter((column) => (row[column] ?? null) !== null && !editedColumns.includes(column)).map(
       (column) => toHistoryValue(database, column, row[column]),
     ),
@@ -90,16 +94,14 @@ function listTransactionEdits(database: Database, { row, cells }: TransactionWri
   if (!cells.some(({ column }) => column === 'isParent')) {
     return listCellEdits(database, cells);
   }
-  const categoryCell = cells.find(
-    ({ column, previousValue, value }) => column === 'category' && value !== previousValue,
-  );
+  const categoryCell = cells.find(({ column }) => column === 'category');
   const otherCells = cells.filter(({ column }) => column !== 'category');
   const isSplit = row.isParent === 1;
   return [
     ...listCellEdits(database, otherCells),
     {
       label: { type: 'category' },
-      previousValue: isSplit ? toHistoryValue(database, 'category', categoryCell?.previousValue) : { type: 'split' },
+      previousValue: isSplit ? toPreviousValue(database, 'category', categoryCell) : { type: 'split' },
       value: isSplit ? { type: 'split' } : toHistoryValue(database, 'category', categoryCell?.value),
     },
   ];
@@ -132,14 +134,18 @@ function listCellEdits(
 ): FieldChange[] {
   return Object.entries(LABELS_BY_COLUMN).flatMap(([column, label]) =>
     cells
-      .filter((cell) => cell.column === column && cell.value !== cell.previousValue)
+      .filter((cell) => cell.column === column && (cell.value !== cell.previousValue || cell.isPreviousValueUnknown))
       .map((cell) => ({
         label: getLabel?.(column) ?? label,
-        previousValue: toHistoryValue(database, column, cell.previousValue),
+        previousValue: toPreviousValue(database, column, cell),
         value: toHistoryValue(database, column, cell.value),
         ...(column === 'notes' && { isFreeText: true }),
       })),
   );
+}
+
+function toPreviousValue(database: Database, column: string, cell?: RowChange['cells'][number]): HistoryValue {
+  return cell?.isPreviousValueUnknown ? { type: 'unknown' } : toHistoryValue(database, column, cell?.previousValue);
 }
 
 /** Converts `value` of the transaction column `column`. An id becomes a name, also when its row is deleted. */

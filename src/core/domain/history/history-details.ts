@@ -6,7 +6,7 @@ import type { LazyText, Translator } from '../../foundation/i18n/translator';
 /** A string is the user's own text, such as a name, and a number is an amount. */
 const historyValueSchema = type.or(
   'string | number',
-  { type: "'uncategorized' | 'noPayee' | 'noAccount' | 'none' | 'yes' | 'no' | 'split'" },
+  { type: "'uncategorized' | 'noPayee' | 'noAccount' | 'none' | 'yes' | 'no' | 'split' | 'unknown'" },
   { type: "'date'", date: 'string' },
   { type: "'notes'", text: 'string' },
   { type: "'transfer'", accountName: 'string | null' },
@@ -17,7 +17,9 @@ const historyValueSchema = type.or(
 const fieldLabelSchema = type.or(
   'string',
   { type: "'amount' | 'payee' | 'category' | 'account' | 'date' | 'notes' | 'cleared' | 'reconciled'" },
-  { type: "'splitLine' | 'heldAmount' | 'name'" },
+  {
+    type: "'splitLine' | 'heldAmount' | 'name' | 'group' | 'hidden' | 'offBudget' | 'closed' | 'completed' | 'automatic'",
+  },
   { type: "'addedLine' | 'editedLine' | 'removedLine'", categoryName: 'string | null' },
   { type: "'budgetedAmount'", categoryName: 'string | null', month: 'string' },
 );
@@ -71,6 +73,7 @@ const VALUE_TEXTS = {
   yes: (t) => t('Yes'),
   no: (t) => t('No'),
   split: (t) => t('Split'),
+  unknown: (t) => t('Unknown'),
 } satisfies Record<string, LazyText>;
 
 const LABEL_TEXTS = {
@@ -83,6 +86,12 @@ const LABEL_TEXTS = {
   cleared: (t) => t('Cleared'),
   reconciled: (t) => t('Reconciled'),
   name: (t) => t('Name'),
+  group: (t) => t('Group'),
+  hidden: (t) => t('Hidden'),
+  offBudget: (t) => t('Off budget'),
+  closed: (t) => t('Closed'),
+  completed: (t) => t('Completed'),
+  automatic: (t) => t('Post Automatically'),
   splitLine: (t) => t('Split line'),
   heldAmount: (t) => t('Held for next month'),
 } satisfies Record<string, LazyText>;
@@ -94,7 +103,7 @@ export function describeHistoryDetails(
   format: DetailsFormat,
 ): HistoryDetailsText {
   return {
-    summary: details.summary.map((value) => describeValue(t, value, format)),
+    summary: details.summary.map((value) => describeHistoryValue(t, value, format)),
     fieldChanges: details.fieldChanges.map((fieldChange) => describeFieldChange(t, fieldChange, format)),
   };
 }
@@ -120,7 +129,7 @@ export function formatFieldChanges(
 function describeFieldChange(t: Translator, fieldChange: FieldChange, format: DetailsFormat): FieldChangeText {
   const { label, previousValue, value, isFreeText } = fieldChange;
   const describeMaskedValue = (historyValue: HistoryValue): string => {
-    const text = describeValue(t, historyValue, format);
+    const text = describeHistoryValue(t, historyValue, format);
     return isFreeText ? format.maskText(text) : text;
   };
   return {
@@ -130,7 +139,11 @@ function describeFieldChange(t: Translator, fieldChange: FieldChange, format: De
   };
 }
 
-function describeValue(t: Translator, value: HistoryValue, { dateFormat, formatAmount }: DetailsFormat): string {
+export function describeHistoryValue(
+  t: Translator,
+  value: HistoryValue,
+  { dateFormat, formatAmount }: DetailsFormat,
+): string {
   if (typeof value !== 'object') {
     return typeof value === 'number' ? formatAmount(value) : value;
   }

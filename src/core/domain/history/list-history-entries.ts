@@ -20,19 +20,20 @@ export interface HistoryEntry {
 /** A larger entry is listed without being parsed. The sync status of one account takes about 250 bytes. */
 const MAX_STATUS_BYTE_COUNT = 10_000;
 
-/** The entry holds only the status that a bank sync records, so undoing it would not reverse any import. */
-const IS_BANK_STATUS_SQL = `octet_length(row_changes) <= ${MAX_STATUS_BYTE_COUNT} AND json_valid(row_changes)
+/** The entry holds only the status that a bank sync records, or a device's name, so there is nothing to undo. */
+const IS_BOOKKEEPING_SQL = `octet_length(row_changes) <= ${MAX_STATUS_BYTE_COUNT} AND json_valid(row_changes)
   AND NOT EXISTS (
     SELECT 1 FROM json_each(row_changes) row_change, json_each(row_change.value, '$.cells') cell
     WHERE cell.value ->> '$.column' NOT IN ('last_sync', 'bank_sync_status', 'balance_current')
-      AND row_change.value ->> '$.rowId' NOT LIKE 'sync-reimport-deleted-%')`;
+      AND row_change.value ->> '$.rowId' NOT LIKE 'sync-reimport-deleted-%'
+      AND row_change.value ->> '$.rowId' NOT LIKE 'budgetclient:device_name:%')`;
 
 /** Returns the newest `limit` changes that were made on this phone. */
 export function listHistoryEntries(database: Database, limit: number): HistoryEntry[] {
   const rows = database.selectRows<Omit<ClientTables['client_history'], 'row_changes' | 'batch_id'>>(
     `SELECT id, created_at, description, is_undone FROM client_history entry
      WHERE batch_id IS NULL
-       AND (EXISTS (SELECT 1 FROM client_history WHERE batch_id = entry.id) OR NOT (${IS_BANK_STATUS_SQL}))
+       AND (EXISTS (SELECT 1 FROM client_history WHERE batch_id = entry.id) OR NOT (${IS_BOOKKEEPING_SQL}))
      ORDER BY id DESC LIMIT ?`,
     [limit],
   );

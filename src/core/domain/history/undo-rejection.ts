@@ -12,6 +12,9 @@ const REJECTION_TEXTS = {
   stillInUse: (t) => t('Can’t undo: something that this added is now in use.'),
   breaksTransfer: (t) => t('Can’t undo: the two sides of a transfer would no longer match.'),
   breaksSplit: (t) => t('Can’t undo: the lines of a split would no longer match their transaction.'),
+  previousValueUnknown: (t) => t('Can’t undo: the previous value is not known.'),
+  importedAgain: (t) => t('Can’t undo: this payment has been imported again since.'),
+  tooLarge: (t) => t('Can’t undo: this changed too many items at once. A backup may still have them.'),
   locationErased: (t) => t('Can’t undo: the location’s coordinates were erased.'),
   renamesTag: (t) => t('Can’t undo: another device may be using the tag’s old name. Rename it in Tags instead.'),
 } satisfies Record<string, LazyText>;

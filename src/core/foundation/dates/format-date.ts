@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { Translator } from '../i18n/translator';
-import { addCalendarDays, isCalendarDate, toLocalDate, type CalendarDate } from './calendar-date';
+import { addCalendarDays, isCalendarDate, toCalendarDate, toLocalDate, type CalendarDate } from './calendar-date';
 import type { Month } from './month';
 
 /** The values of Actual's `dateFormat` preference. The first is the default. */
@@ -82,6 +82,11 @@ export function formatMonth(t: Translator, month: Month, style: MonthStyle = 'mo
 /** Formats the time of day of `timeMs` for the device's 12 or 24 hour clock. */
 export function formatTime(t: Translator, timeMs: number): string {
   return format(timeMs, t.deviceLocale.uses24HourClock ? 'HH:mm' : t('h:mm a'), { locale: t.dateLocale });
+}
+
+/** Returns text such as "Today, 9:41 AM". */
+export function formatDateAndTime(t: Translator, timeMs: number, today: CalendarDate, dateFormat: DateFormat): string {
+  return `${formatRelativeDate(t, toCalendarDate(timeMs), today, dateFormat)}, ${formatTime(t, timeMs)}`;
 }
 
 /** Returns text such as "5 minutes ago". */

@@ -1,5 +1,6 @@
 import { getDisplayNames } from '../../domain/accounts/get-display-names';
 import { getDisplayedPayeeId, getTransactionLabels } from '../../domain/accounts/get-transaction-labels';
+import { findDeviceName } from '../../domain/history/device-names';
 import { loadTransactions } from '../../domain/transactions/transaction-queries';
 import { formatList } from '../../foundation/i18n/format-list';
 import type { Translator } from '../../foundation/i18n/translator';
@@ -28,8 +29,10 @@ export function describeReceivedTransactions(
   previousRowid: number,
   moneyFormat: MoneyFormat,
 ): ActivityNotice | null {
-  const rows = database.selectRows<LiveTransactionRow>(
-    `SELECT live.* FROM transactions stored CROSS JOIN client_live_transactions live ON live.id = stored.id
+  const rows = database.selectRows<LiveTransactionRow & { nodeId: string }>(
+    `SELECT live.*,
+       (SELECT substr(min(+timestamp), -16) FROM messages_crdt WHERE dataset = 'transactions' AND "row" = live.id) AS nodeId
+     FROM transactions stored CROSS JOIN client_live_transactions live ON live.id = stored.id
      WHERE stored.rowid > ? AND live.isChild = 0 AND (live.transferId IS NULL OR live.amount < 0)
        AND NOT EXISTS (
          SELECT 1 FROM messages_crdt WHERE dataset = 'transactions' AND "row" = live.id AND substr(timestamp, -16) = ?)
@@ -47,16 +50,15 @@ export function describeReceivedTransactions(
     return formatPayment(payee, transaction.amount, moneyFormat);
   });
   const count = rows.length;
+  const paymentList = formatList(t, count > MAX_NAMED_COUNT ? [...payments, t('more', { context: 'last item of a list' })] : payments);
+  const deviceNames = [...new Set(rows.map(({ nodeId }) => findDeviceName(database, nodeId)))];
   return {
     kind: 'newTransactions',
     title:
       rows.length === MAX_COUNTED_ROW_COUNT
         ? t('At least {{count}} new transactions', { count, defaultValue_one: 'At least {{count}} new transaction' })
         : t('{{count}} new transactions', { count, defaultValue_one: '{{count}} new transaction' }),
-    body: formatList(
-      t,
-      rows.length > MAX_NAMED_COUNT ? [...payments, t('more', { context: 'last item of a list' })] : payments,
-    ),
+    body: deviceNames.every((name) => name !== null) ? t('Added on {{devices}}: {{payments}}', { devices: formatList(t, deviceNames), payments: paymentList }) : paymentList,
     path: rows.length === 1 ? formatPath('/edit-transaction', { transactionId: latestRow.id }) : '/accounts/all',
   };
 }

@@ -1,3 +1,4 @@
+import { recordUnseenChanges } from '../../domain/history/log/unseen-changes';
 import { waitForState } from '../../foundation/async/wait-for-state';
 import {
   describeReceivedTransactions,
@@ -8,6 +9,7 @@ import {
   listCurrentOverspending,
 } from '../../integrations/notifications/describe-overspending';
 import type { Budget } from '../../storage/changes/budget';
+import { getLastMessageId, hasReceivedMessages } from '../../storage/changes/message-log';
 import type { SyncScheduler } from '../../sync/exchange/sync-scheduler';
 import { recordError } from '../logging/error-log';
 import { getTranslator, type Runtime } from '../runtime';
@@ -31,6 +33,7 @@ export function watchSyncActivity(runtime: Runtime): () => void {
 
 async function notifyAfterSync(runtime: Runtime, budget: Budget, syncScheduler: SyncScheduler): Promise<void> {
   const previousRowid = getLatestTransactionRowid(budget.database);
+  const lastMessageId = getLastMessageId(budget.database);
   let previousOverspending = listCurrentOverspending(budget);
   // A commit before the server's response is an edit or an import on this phone, so the sync did not cause its
   // overspending.
@@ -55,5 +58,6 @@ async function notifyAfterSync(runtime: Runtime, budget: Budget, syncScheduler: 
   await Promise.all([
     postActivityNotice(runtime, describeReceivedTransactions(budget.database, t, previousRowid, moneyFormat)),
     postActivityNotice(runtime, describeNewOverspending(t, budget, previousOverspending, moneyFormat)),
+    hasReceivedMessages(budget.database, lastMessageId) && recordUnseenChanges(budget, lastMessageId),
   ]);
 }

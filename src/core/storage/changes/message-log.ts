@@ -10,7 +10,7 @@ export interface LoggedMessage extends Message {
 }
 
 /** A timestamp ends with the 16 characters of its writer's node id. */
-const IS_RECEIVED_SQL = 'substr(timestamp, -16) != (SELECT node_id FROM client_sync_state)';
+export const IS_RECEIVED_SQL = 'substr(timestamp, -16) != (SELECT node_id FROM client_sync_state)';
 
 /** Returns the latest logged timestamp below `before`. It skips one without a valid time, which a snapshot can have. */
 export function getLatestTimestamp(database: Database, before: Timestamp = MAX_TIMESTAMP): Timestamp {

@@ -10,7 +10,8 @@ export interface RowWrite {
   table: SyncedTableName;
   rowId: string;
   isInsert: boolean;
-  cells: { column: string; previousValue: SqlValue; value: SqlValue }[];
+  /** Only a write that was reconstructed from the log can have an unknown previous value, which is then null. */
+  cells: { column: string; previousValue: SqlValue; value: SqlValue; isPreviousValueUnknown?: true }[];
 }
 
 /** Throws for a write whose message would block sync, for this device or for the official clients, until a reset. */

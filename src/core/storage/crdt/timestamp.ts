@@ -35,9 +35,14 @@ export function normalizeTimestamp(text: string): Timestamp | null {
   return CANONICAL_PATTERN.test(text) ? text : (ActualTimestamp.parse(text)?.toString() ?? null);
 }
 
+/** Returns the time of `timestamp`, or NaN when it has no valid one. */
+export function getTimeMs(timestamp: Timestamp): number {
+  return Date.parse(timestamp.slice(0, TIME_LENGTH));
+}
+
 /** Returns a timestamp after `latestTimestamp`, whatever the device time. It never throws, so an edit always saves. */
 export function getNextTimestamp(latestTimestamp: Timestamp, currentTimeMs: number, nodeId: string): Timestamp {
-  const latestTimeMs = Date.parse(latestTimestamp.slice(0, TIME_LENGTH));
+  const latestTimeMs = getTimeMs(latestTimestamp);
   if (currentTimeMs > latestTimeMs) {
     return formatTimestamp(currentTimeMs, 0, nodeId);
   }

@@ -21,16 +21,24 @@ const RECONCILED_BALANCE_COLUMNS = ['acct', 'amount', 'cleared', 'date', 'tombst
 /** Saving a transaction, a rule or a schedule can create rows in these tables. A payee's mapping has the payee's id. */
 const SIDE_EFFECT_TABLES: SyncedTableName[] = ['payees', 'payee_locations'];
 
-/**
- * Returns the row changes that an undo of `chunk` reverts, or the reason why there is no undo. A row that the chunk
- * created as a side effect is left out when it has been edited or used since, such as a payee with a second purchase.
- */
+/** Returns the row changes that an undo of `chunk` reverts, or the reason why there is no undo. */
 export function planUndo(database: Database, chunk: HistoryChunk): Result<RowChange[], UndoRejection> {
   // The first deletion of an import writes a preference on which every later deletion relies.
   const rowChanges = mergeRowChanges(chunk.rowChanges)
     .filter((rowChange) => !isReimportPreference(rowChange))
     .map((rowChange) => rebaseNoteAppend(database, rowChange));
-  const lastMessageId = findLastMessageId(database, chunk.rowChanges, chunk.timeMs) ?? 0;
+  return planRevert(database, rowChanges, findLastMessageId(database, chunk.rowChanges, chunk.timeMs) ?? 0);
+}
+
+/**
+ * Checks `rowChanges`, which has one element for each row, against the messages after `lastMessageId`. A row that they
+ * created as a side effect is left out when it has been edited or used since, such as a payee with a second purchase.
+ */
+export function planRevert(
+  database: Database,
+  rowChanges: RowChange[],
+  lastMessageId: number,
+): Result<RowChange[], UndoRejection> {
   const listLaterColumns = createLaterColumnLister(database, lastMessageId);
   const sideEffectIds = listSideEffectIds(database, rowChanges);
 

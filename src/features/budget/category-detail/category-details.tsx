@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ItemHistoryRow } from '../../../components/history/item-history-row';
 import { getNoteId, type NoteSubject } from '../../../core/domain/budget/budget-notes';
 import type { CategoryView } from '../../../core/domain/budget/get-budget-view';
 import { getNote } from '../../../core/domain/preferences/notes';
@@ -28,6 +29,7 @@ export function CategoryDetails({ month, category, onPrompt }: CategoryDetailsPr
     <ScrollScreen>
       <CategoryBalance month={month} category={category} />
       <CategoryTransactions month={month} category={category} />
+      <ItemHistoryRow scope={{ type: 'budgetedAmount', categoryId: category.id, month }} />
       <Section title={t('Notes')}>
         <CategoryNoteRow label={t('General Note')} subject={{ type: 'category', category }} onPrompt={onPrompt} />
         <CategoryNoteRow

@@ -4,5 +4,8 @@ export const SYNC_TITLES = {
   mergeSentChanges: (t) => t('Merged with another device’s changes'),
   repairConflicts: (t, { count }: { count: number }) =>
     t('Repaired {{count}} conflicts', { count, defaultValue_one: 'Repaired {{count}} conflict' }),
+  restoreDeletion: (t) => t('Restored a deleted item'),
+  restoreValues: (t) => t('Restored the previous values'),
+  nameDevice: (t, { name }: { name: string }) => t('Named a device {{name}}', { name }),
   unknown: (t) => t('Unknown change'),
 } satisfies Record<string, (t: Translator, parameters: never) => string>;
