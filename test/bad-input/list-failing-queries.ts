@@ -1,3 +1,6 @@
+import { findLogDetails } from '../../src/core/domain/history/log/find-log-details';
+import { listLogEntries } from '../../src/core/domain/history/log/list-log-entries';
+import { findRestoreRejection } from '../../src/core/sync/undo/restore-log-entry';
 import { listAccountGroups } from '../../src/core/domain/accounts/account-groups';
 import { getDisplayNames } from '../../src/core/domain/accounts/get-display-names';
 import { getTransactionLabels } from '../../src/core/domain/accounts/get-transaction-labels';
@@ -94,6 +97,7 @@ function listQueryCalls(database, { accountId, categoryId, transactionId, schedu
     () => countUncategorizedTransactions(database),
     () => readCategorySuggestions(database),
     () => readHistory(database),
+    () => readLog(database),
     () => countPayeeTransactions(database),
     () => suggestPayees(database, COORDINATES),
     () => listPayeeLocations(database),
@@ -152,6 +156,17 @@ function readAmountSuggestions(database) {
 function readCategorySuggestions(database) {
   const transaction = findNextUncategorizedTransaction(database, null, []);
   return transaction && suggestCategories(database, transaction, TEST_TODAY);
+}
+
+async function readLog(database) {
+  const entries = await listLogEntries(database, undefined, { type: 'deleted' }, 100);
+  const messages = database.selectRows(
+    'SELECT max(timestamp) AS timestamp FROM messages_crdt GROUP BY dataset, "column"',
+  );
+  return [...entries, ...messages].map(({ timestamp }) => [
+    findLogDetails(database, timestamp),
+    findRestoreRejection(database, timestamp),
+  ]);
 }
 
 function readHistory(database) {

@@ -16,14 +16,14 @@ describe('HistoryScreen', () => {
   it('describes an edit', async () => {
     await renderApp(createEditedBudget(), '/history');
 
-    expect(screen.getByText('Amount: −10.00 → −12.50')).toBeOnTheScreen();
+    expect(await screen.findByText('Amount: −10.00 → −12.50')).toBeOnTheScreen();
   });
 
   it('undoes a history entry', async () => {
     const budget = createEditedBudget();
     await renderApp(budget, '/history');
 
-    await fireEvent.press(screen.getAllByLabelText('Undo Test change')[0]);
+    await fireEvent.press((await screen.findAllByLabelText('Undo Test change'))[0]);
 
     expect(readTransactions(budget)).toMatchObject([{ amount: -1000 }]);
   });
@@ -50,7 +50,7 @@ describe('HistoryScreen', () => {
 
     await renderApp(budget, '/history');
 
-    expect(screen.getByText('Unknown change')).toBeOnTheScreen();
+    expect(await screen.findByText('Unknown change')).toBeOnTheScreen();
   });
 });
 
@@ -59,7 +59,9 @@ describe('the changes of another device', () => {
 
   beforeEach(() => {
     ({ local, editRemotely } = createTwoClients());
-    transactionId = editRemotely((budget) => insertTransaction(budget, { amount: -4877, payeeId: insertPayee(budget, { name: 'Corner Café' }) }));
+    transactionId = editRemotely((budget) =>
+      insertTransaction(budget, { amount: -4877, payeeId: insertPayee(budget, { name: 'Corner Café' }) }),
+    );
   });
 
   it('have the payee and the amount as their title', async () => {
@@ -98,11 +100,10 @@ describe('the changes of another device', () => {
     expect(await screen.findByText(/^Added on Device \w{4} · Last changed on This Phone$/)).toBeOnTheScreen();
   });
 
-  it('open from the Budget tab after a sync', async () => {
+  it('open under New after a sync', async () => {
     await recordUnseenChanges(local, 0);
-    await renderApp(local, '/budget');
 
-    await pressButton(/^2 changes from Device/);
+    await renderApp(local, '/history?view=new');
 
     expect(screen.getByRole('radio', { name: 'New' })).toBeChecked();
   });

@@ -8,6 +8,7 @@ import {
 import { createPaymentInvocation, startTestClient } from '../../../../test/support/start-test-client';
 import { createTestBudget, mergeBudgets, receiveMessages } from '../../../../test/support/test-budget';
 import { t } from '../../../../test/support/test-translator';
+import { publishDeviceName } from '../../domain/history/device-names';
 import { createTranslator } from '../../foundation/i18n/translator';
 import { MUTED_ACTIVITY_KINDS } from '../../integrations/notifications/activity-notice';
 import { buildNoBudgetContents } from '../../integrations/widgets/build-widget-contents';
@@ -150,6 +151,17 @@ describe('the notification after a sync', () => {
     await syncBudget();
 
     expect(client.listNotifications()).toMatchObject([{ title: '1 new transaction', body: 'Corner Market −18.50' }]);
+  });
+
+  it('names the device that added a transaction', async () => {
+    editOnOtherDevice((budget) => {
+      insertTransaction(budget, { amount: -1850, payeeId: insertPayee(budget, { name: 'Bakery' }) });
+      publishDeviceName(budget, 'Pixel 8');
+    });
+
+    await syncBudget();
+
+    expect(client.listNotifications()).toMatchObject([{ body: 'Added on Pixel 8: Bakery −18.50' }]);
   });
 
   it('is one summary that counts a split and a transfer once each', async () => {

@@ -1,9 +1,20 @@
-import { insertAccount, insertCategory, insertTransaction, insertTransfer, setBudgetRow } from '../../../../../test/support/builders';
+import {
+  insertAccount,
+  insertCategory,
+  insertTransaction,
+  insertTransfer,
+  setBudgetRow,
+} from '../../../../../test/support/builders';
 import { insertRule } from '../../../../../test/support/rule-builders';
 import { insertSchedule } from '../../../../../test/support/schedule-builders';
 import { getStoredRow, receiveMessages, runCommand, TEST_MONTH } from '../../../../../test/support/test-budget';
 import { t } from '../../../../../test/support/test-translator';
-import { editTransaction, insertSplit, removeTransaction, writeRow } from '../../../../../test/support/transaction-builders';
+import {
+  editTransaction,
+  insertSplit,
+  removeTransaction,
+  writeRow,
+} from '../../../../../test/support/transaction-builders';
 import { createTwoClients, listRemoteEntries, resetLogs } from '../../../../../test/support/two-clients';
 import { getLastMessageId } from '../../../storage/changes/message-log';
 import { getLocalNodeId, setDeviceName } from '../device-names';
@@ -31,7 +42,9 @@ async function getLatestDetails() {
 }
 
 function receiveAmountMessage(row, value) {
-  receiveMessages(local, [{ timestamp: THIRD_DEVICE_TIMESTAMP, dataset: 'transactions', row, column: 'amount', value }]);
+  receiveMessages(local, [
+    { timestamp: THIRD_DEVICE_TIMESTAMP, dataset: 'transactions', row, column: 'amount', value },
+  ]);
 }
 
 describe('the entries of other devices', () => {
@@ -89,7 +102,7 @@ describe('the entries of other devices', () => {
 
   it('skips a message whose timestamp has no time', async () => {
     local.database.runStatement(
-      `INSERT INTO messages_crdt (timestamp, dataset, "row", "column", value) VALUES ('2999', 'accounts', 'a', 'name', 'S:A')`,
+      `INSERT INTO messages_crdt (timestamp, dataset, "row", "column", value) VALUES ('2999-99-99', 'accounts', 'a', 'name', 'S:A')`,
     );
 
     expect(describeEntries(await listRemoteEntries(local))).toEqual(['Added account']);
@@ -102,7 +115,9 @@ describe('findLogDetails', () => {
 
     editRemotely((budget) => editTransaction(budget, id, { amount: -14800 }));
 
-    expect((await getLatestDetails()).fieldChanges).toEqual([{ label: { type: 'amount' }, previousValue: -4877, value: -14800 }]);
+    expect((await getLatestDetails()).fieldChanges).toEqual([
+      { label: { type: 'amount' }, previousValue: -4877, value: -14800 },
+    ]);
   });
 
   it('has an old amount that only the snapshot contained', async () => {
@@ -192,7 +207,9 @@ describe('the history of one item', () => {
   });
 
   it('has the other category of a move', async () => {
-    const [categoryId, otherId] = ['Dining', 'Fuel'].map((name) => editRemotely((budget) => insertCategory(budget, { name })));
+    const [categoryId, otherId] = ['Dining', 'Fuel'].map((name) =>
+      editRemotely((budget) => insertCategory(budget, { name })),
+    );
     editRemotely((budget) => {
       setBudgetRow(budget, { categoryId, amount: 2000 });
       setBudgetRow(budget, { categoryId: otherId, amount: -2000 });
