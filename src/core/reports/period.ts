@@ -41,6 +41,11 @@ export function intersectPeriods(first: Period, second: Period): Period {
   };
 }
 
+/** Returns `period` without the days after `lastDate`. */
+export function endPeriodBy(period: Period, lastDate: CalendarDate): Period {
+  return intersectPeriods(period, { ...period, endDate: lastDate });
+}
+
 export function countDays({ startDate, endDate }: Period): number {
   return toDayNumber(endDate) - toDayNumber(startDate) + 1;
 }

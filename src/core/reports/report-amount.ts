@@ -3,9 +3,26 @@ import type { TransactionListFilter } from '../domain/registers/list-filtered-tr
 import type { Period } from './period';
 import type { CategorySum } from './sum-categories';
 
-/** An amount of a report. Spending is positive, so the transactions of its `filter` add up to the opposite amount. */
-export interface ReportAmount {
+/** An amount, and the filter that lists its transactions. */
+export interface LinkedAmount {
   amount: Amount;
+  filter: TransactionListFilter;
+}
+
+/** The amounts by which a figure differs from the one that another screen shows for the same thing. */
+export interface AmountNotes {
+  includedUncategorized?: Amount;
+  /** In the categories that the user has excluded from Spent on the Budget tab. */
+  includedExcludedCategories?: Amount;
+  /** Dated after today. */
+  includedLater?: Amount;
+  /** Dated after the figure's period. */
+  omittedLater?: Amount;
+  omittedTransfers?: Amount;
+}
+
+/** An amount of a report. Spending is positive, so the transactions of its `filter` add up to the opposite amount. */
+export interface ReportAmount extends LinkedAmount {
   filter: TransactionListFilter & Period;
 }
 

@@ -45,6 +45,11 @@ export function createSlidingTimeFrame(today: CalendarDate, monthCount: number):
   return { start: addMonths(getMonth(today), 1 - monthCount), end: getMonth(today), mode: 'sliding-window' };
 }
 
+/** Returns the time frame from the current month to the latest transaction. */
+export function createOpenEndedTimeFrame(today: CalendarDate): TimeFrame {
+  return { start: `${getMonth(today)}-01`, end: today, mode: 'full' };
+}
+
 /** Returns the time frame of a card whose type has no default of its own. */
 export function getDefaultTimeFrame(today: CalendarDate): TimeFrame {
   return createSlidingTimeFrame(today, 6);

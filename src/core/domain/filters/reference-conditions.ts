@@ -83,7 +83,7 @@ export function buildReferenceCondition(
   ]);
 }
 
-function compileTargetTest({ op, value = null }: FilterCondition): (target: Target) => boolean {
+export function compileTargetTest({ op, value = null }: FilterCondition): (target: Target) => boolean {
   const ids = new Set(Array.isArray(value) ? value : [value]);
   switch (op) {
     case 'is':

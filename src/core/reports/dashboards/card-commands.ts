@@ -15,8 +15,14 @@ const DEFAULT_SIZE: CardSize = { width: 4, height: 2 };
  * Adds a card at the end of the page `pageId`, and returns its id. It turns on the type's feature flag, without which
  * the official app would leave a gap.
  */
-export function addCard(change: Change, pageId: string, typeId: CardTypeId, options: CardMeta = {}): string {
-  const { initialMeta, initialSize = DEFAULT_SIZE, featureFlag } = getCardType(typeId);
+export function addCard(
+  change: Change,
+  pageId: string,
+  typeId: CardTypeId,
+  options: CardMeta = {},
+  size: CardSize = getCardType(typeId).initialSize ?? DEFAULT_SIZE,
+): string {
+  const { initialMeta, featureFlag } = getCardType(typeId);
   const meta = { ...initialMeta, ...options };
   // An invalid meta can crash the official app, as that of a custom report without an id does.
   if (!validateCard(typeId, meta).isOk) {
@@ -29,8 +35,8 @@ export function addCard(change: Change, pageId: string, typeId: CardTypeId, opti
   return change.insertRow('dashboard', {
     meta: JSON.stringify(meta),
     dashboard_page_id: pageId,
-    ...initialSize,
-    ...getAppendPosition(cards, initialSize.width),
+    ...size,
+    ...getAppendPosition(cards, size.width),
     // The type is the last message, so a client that has received only some of them shows no incomplete card.
     type: typeId,
   });
