@@ -5,7 +5,7 @@ import { addCalendarDays, toStoredDate, type CalendarDate } from '../../foundati
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
 import { scanMatchingRows } from './card-filter';
 import { AMOUNT_SUM_SQL, calculateBalances, matchesAllRows } from './card-sums';
-import type { CardContext } from './card-type';
+import type { ScanContext } from './card-type';
 
 export interface AccountHistory {
   id: string;
@@ -32,7 +32,7 @@ interface EarlySide extends BalanceDelta {
  * The faster `resolution` of `month` requires each date to be the last of its month.
  */
 export async function calculateBalanceHistory(
-  context: CardContext,
+  context: ScanContext,
   filter: Filter,
   dates: CalendarDate[],
   resolution: 'day' | 'month',
@@ -86,7 +86,7 @@ function accumulateDeltas(startBalance: Amount, deltas: BalanceDelta[], storedDa
 }
 
 /** Lists the transfers that are completed from `startDate` on, and whose sides both match `filter` and cancel out. */
-async function listEarlySides(context: CardContext, filter: Filter, startDate: CalendarDate): Promise<EarlySide[]> {
+async function listEarlySides(context: ScanContext, filter: Filter, startDate: CalendarDate): Promise<EarlySide[]> {
   const sides = await scanMatchingRows<EarlySide>(context, {
     filters: [filter],
     startDate,

@@ -7,7 +7,7 @@ import { isRuleField } from '../../domain/rules/rule-fields';
 import type { Database } from '../../storage/database/database';
 import { scanTransactions, type DateRange } from '../../storage/database/scan-transactions';
 import { timeFrameSchema } from '../time-frame';
-import type { CardContext } from './card-type';
+import type { ScanContext } from './card-type';
 
 /** Rejects an unknown field, because the release of Actual that stored it would not ignore that condition. */
 export const cardConditionsSchema = filterConditionsSchema.narrow((conditions) =>
@@ -72,7 +72,7 @@ interface RowQuery extends RowSelection {
  * dates, newest first, so a group that spans several dates can occur several times.
  */
 export function scanMatchingRows<Row>(
-  { database, signal }: Pick<CardContext, 'database' | 'signal'>,
+  { database, signal }: ScanContext,
   { filters, startDate, endDate, columnsSql, joinSql = '', clausesSql = '' }: RowQuery,
 ): Promise<Row[]> {
   const buildCondition = compileFilter(database, ...filters);

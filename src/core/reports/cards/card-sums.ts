@@ -5,7 +5,7 @@ import { sumAmounts, type Amount } from '../../foundation/money/amount';
 import type { Period } from '../period';
 import type { ReportAmount } from '../report-amount';
 import { scanMatchingRows, type RowSelection } from './card-filter';
-import type { CardContext } from './card-type';
+import type { ScanContext } from './card-type';
 
 export const AMOUNT_SUM_SQL = 'CAST(total(txn.amount) AS INTEGER) AS amount';
 
@@ -19,7 +19,7 @@ export function createExclusionFilter(field: 'category' | 'payee', ids: string[]
 }
 
 export async function sumRows(
-  context: CardContext,
+  context: ScanContext,
   selection: RowSelection,
 ): Promise<{ amount: Amount; rowCount: number }> {
   const sums = await scanMatchingRows<{ amount: Amount; rowCount: number }>(context, {
@@ -39,7 +39,7 @@ export interface DaySum {
 }
 
 /** Returns one sum for each date that has a matching row, newest first. */
-export async function sumRowsByDay(context: CardContext, selection: RowSelection): Promise<DaySum[]> {
+export async function sumRowsByDay(context: ScanContext, selection: RowSelection): Promise<DaySum[]> {
   const rows = await scanMatchingRows<{ date: number; amount: Amount; inflow: Amount }>(context, {
     ...selection,
     columnsSql: `txn.date, ${AMOUNT_SUM_SQL}, CAST(total(max(txn.amount, 0)) AS INTEGER) AS inflow`,
@@ -82,7 +82,7 @@ export function matchesAllRows({ conditions }: Filter): boolean {
  * the later rows from the stored balances, and so reads no earlier row.
  */
 export async function calculateBalances(
-  context: CardContext,
+  context: ScanContext,
   filter: Filter,
   endDate: CalendarDate,
 ): Promise<Map<string, Amount>> {

@@ -5,9 +5,12 @@ import type { Database } from '../../storage/database/database';
 import type { Period } from '../period';
 import type { TimeFrame, TimeRange } from '../time-frame';
 
-export interface CardContext {
+export interface ScanContext {
   database: Database;
   signal: AbortSignal | undefined;
+}
+
+export interface CardContext extends ScanContext {
   t: Translator;
   today: CalendarDate;
 }

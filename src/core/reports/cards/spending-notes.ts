@@ -66,9 +66,11 @@ export async function calculateSpendingNotes(
 /** Lists the categories that the Budget tab's Spent omits: the excluded ones and, in a tracking budget, the hidden ones. */
 function listUncountedCategoryIds(database: Database): string[] {
   const groups = listCategoryGroups(database);
-  const countedCategories = new Set(listCountedCategories(getBudgetType(database), groups));
-  const hiddenCategories = groups
+  const { expenseCategories } = listCountedCategories({ budgetType: getBudgetType(database), groups });
+  const countedIds = new Set(expenseCategories.map(({ id }) => id));
+  listExcludedCategoryIds(database).forEach((id) => countedIds.delete(id));
+  return groups
     .flatMap(({ categories }) => categories)
-    .filter((category) => !countedCategories.has(category));
-  return [...listExcludedCategoryIds(database), ...hiddenCategories.map(({ id }) => id)];
+    .filter(({ id, isIncome }) => !isIncome && !countedIds.has(id))
+    .map(({ id }) => id);
 }
