@@ -9,6 +9,7 @@ import { toImportRecords } from '../../src/core/imports/sources/bank/to-import-r
 import { SERVER_PROFILE } from '../../src/core/runtime/auth/server-profile';
 import { saveCredentials } from '../../src/core/runtime/auth/stored-credentials';
 import { insertAccount, insertTransaction } from './builders';
+import { createCredentials } from './create-credentials';
 import { createTestBudget, runCommand, TEST_TODAY } from './test-budget';
 import { readTransactions } from './transaction-builders';
 
@@ -86,7 +87,7 @@ export function runOnPendingImport(client, command, ...args) {
 export async function createSignedInStores() {
   const serverUrl = 'https://budget.example.com';
   const stores = { secureStore: new MemoryStore(), keyValueStore: new MemoryStore() };
-  await saveCredentials(stores.secureStore, { serverUrl, token: 'test-token' });
+  await saveCredentials(stores.secureStore, createCredentials([{ serverUrl }]));
   stores.keyValueStore.setItem(SERVER_PROFILE.key, JSON.stringify({ serverUrl }));
   return stores;
 }

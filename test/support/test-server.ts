@@ -11,6 +11,7 @@ import { refreshServerVersion, SERVER_PROFILE } from '../../src/core/runtime/aut
 import { saveCredentials } from '../../src/core/runtime/auth/stored-credentials';
 import { logInWithPassword } from '../../src/core/server/account-requests';
 import { fetchFileInfo } from '../../src/core/server/file-requests';
+import { createCredentials } from './create-credentials';
 import { registerCleanup } from './register-cleanup';
 import { createTestDirectory, EMPTY_SNAPSHOT_PATH } from './test-paths';
 import { createServerIdentity } from '../../src/core/server/server-identity';
@@ -47,7 +48,10 @@ export async function renewServerToken({ connection }) {
 /** Returns a runtime that has the existing token of `server`, because each login costs the server a password hash. */
 export async function createSignedInRuntime(server, serviceOverrides = {}) {
   const runtime = createTestRuntime(serviceOverrides);
-  await saveCredentials(runtime.services.secureStore, { serverUrl: server.url, token: server.connection.token });
+  await saveCredentials(
+    runtime.services.secureStore,
+    createCredentials([{ serverUrl: server.url }], server.connection.token),
+  );
   runtime.settings.setValue(SERVER_PROFILE, createServerIdentity(server.url));
   await refreshServerVersion(runtime);
   return runtime;

@@ -46,6 +46,10 @@ function SyncIssueBanner(): ReactElement | null {
   const recoveryButtons = {
     retry: retryAction,
     signIn: { label: t('Sign In'), onPress: () => router.navigate('/connect') },
+    replaceCertificate: {
+      label: t('Review', { context: 'verb' }),
+      onPress: () => router.navigate('/server-addresses'),
+    },
     enterKey: { label: t('Unlock'), onPress: openStatus },
     downloadAgain: { label: t('Review', { context: 'verb' }), onPress: openStatus },
     external: { label: t('Details'), onPress: openStatus },

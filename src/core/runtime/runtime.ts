@@ -23,6 +23,8 @@ export interface RuntimeState {
   startupError: AppError | null;
   /** Whether the device has a network. The server may still be unreachable. */
   isConnected: boolean;
+  /** The server's address that last answered, or that the user chose, on the current network. */
+  activeServerUrl: string | null;
   session: BudgetSession | null;
   /** Replaced when the device's language or clock setting changes. */
   translator: Translator;
@@ -45,6 +47,7 @@ export function createRuntime(services: CoreServices): Runtime {
     isStarted: false,
     startupError: null,
     isConnected: true,
+    activeServerUrl: null,
     session: null,
     translator: createTranslator(services.deviceInfo.getLocale()),
   }));
@@ -54,7 +57,7 @@ export function createRuntime(services: CoreServices): Runtime {
       state.setState({ translator: createTranslator(deviceLocale) });
     }
   });
-  services.networkMonitor.subscribe((isConnected) => state.setState({ isConnected }));
+  services.networkMonitor.subscribe((isConnected) => state.setState({ isConnected, activeServerUrl: null }));
   const { keyValueStore } = services;
   return {
     services,

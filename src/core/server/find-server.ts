@@ -33,11 +33,20 @@ export async function findServer(
       if (TLS_ERROR_CODES.includes(error.code)) {
         throw error;
       }
-      if (NO_RESPONSE_CODES.includes(error.code)) {
+      if (hasNoResponse(error)) {
         unreachableOrigins.add(origin);
       }
       errors.push(error);
     }
   }
-  throw errors.find(({ code }) => !NO_RESPONSE_CODES.includes(code)) ?? errors[0];
+  throw selectReportedError(errors);
+}
+
+export function hasNoResponse({ code }: AppError): boolean {
+  return NO_RESPONSE_CODES.includes(code);
+}
+
+/** Returns the most informative of the `errors` of several addresses: the first from an address that responded. */
+export function selectReportedError(errors: AppError[]): AppError | undefined {
+  return errors.find((error) => !hasNoResponse(error)) ?? errors[0];
 }

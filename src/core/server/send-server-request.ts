@@ -8,6 +8,8 @@ import { getRequestOptions, type ServerEndpoint } from './server-endpoint';
 export interface ServerConnection extends ServerEndpoint {
   httpClient: HttpClient;
   token: string | null;
+  /** Returns the endpoint for a request, which then replaces the endpoint fields of this connection. */
+  resolveEndpoint?: (signal: AbortSignal | undefined) => Promise<ServerEndpoint>;
 }
 
 export interface ServerRequest extends Partial<Omit<HttpRequest, 'url' | 'trustedFingerprint' | 'clientIdentity'>> {
@@ -23,11 +25,16 @@ const DEFAULT_IDLE_TIMEOUT_MS = 30_000;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 const MAX_REDIRECT_COUNT = 5;
 
-/** Sends `request` to the server of `connection`. Throws an `AppError` for an HTML page or a non-2xx status. */
+/**
+ * Sends `request` once, to one endpoint of the server of `connection`. Throws an `AppError` for an HTML page or a
+ * non-2xx status.
+ */
 export async function sendServerRequest(connection: ServerConnection, request: ServerRequest): Promise<HttpResponse> {
-  const response = await sendWithTimeout(connection, request);
+  const { httpClient, token, resolveEndpoint } = connection;
+  const endpoint = resolveEndpoint === undefined ? connection : await resolveEndpoint(request.signal);
+  const response = await sendWithTimeout({ ...endpoint, httpClient, token }, request);
   if (response.status < 200 || response.status >= 300 || isHtmlPage(response)) {
-    throw createResponseError(request.path, response, connection.token);
+    throw createResponseError(request.path, response, token);
   }
   return response;
 }

@@ -7,17 +7,17 @@ import { closeBudgetSession } from '../../core/runtime/session/budget-session';
 import { getServerConnection, signIn } from '../../core/runtime/auth/server-profile';
 import { revokeToken } from '../../core/server/account-requests';
 import { insertPayee } from '../../../test/support/builders';
-import { createTestAuthBrowser } from '../../../test/support/create-test-auth-browser';
-import { pressButtonTwice } from '../../../test/support/press-button-twice';
-import { fillField, launchApp, pressButton } from '../../../test/support/render-app';
-import { startReverseProxy } from '../../../test/support/start-reverse-proxy';
 import {
-  createTestRuntime,
-  openInClient,
-  renewServerToken,
-  setUpTestServer,
-  uploadBudget,
-} from '../../../test/support/test-server';
+  CERTIFICATE_PASSWORD,
+  getCertificatePath,
+  readClientCertificate,
+} from '../../../test/support/client-certificates';
+import { createTestAuthBrowser } from '../../../test/support/create-test-auth-browser';
+import { openThroughEndpoints, toEndpoint } from '../../../test/support/open-through-endpoints';
+import { pressButtonTwice } from '../../../test/support/press-button-twice';
+import { fillField, launchApp, pressButton, selectMenuItem } from '../../../test/support/render-app';
+import { startReverseProxy } from '../../../test/support/start-reverse-proxy';
+import { createTestRuntime, renewServerToken, setUpTestServer, uploadBudget } from '../../../test/support/test-server';
 
 const ACCESS_HEADER = { name: 'X-Access-Key', value: 'proxy-secret' };
 
@@ -51,11 +51,11 @@ function signInThroughProxy(runtime, proxy) {
 }
 
 /** Returns a runtime that is not started, and whose last budget has one unsent change. */
-async function createRuntimeWithUnsentChange(serviceOverrides = {}) {
-  const { runtime, budget } = await openInClient(server, uploadedBudget);
+async function createRuntimeWithUnsentChange(endpoints = [{ serverUrl: server.url }]) {
+  const { runtime, budget } = await openThroughEndpoints(server, uploadedBudget, endpoints);
   insertPayee(budget);
   await closeBudgetSession(runtime);
-  return createTestRuntime({ ...runtime.services, ...serviceOverrides });
+  return createTestRuntime(runtime.services);
 }
 
 describe('a fresh install and a server with OpenID', () => {
@@ -167,5 +167,69 @@ describe('a revoked token', () => {
     await submitPassword(SERVER_PASSWORD);
 
     await waitFor(() => expect(countUnsentChanges(database)).toBe(0));
+  });
+});
+
+describe('a proxy that requires a client certificate', () => {
+  async function importCertificate(runtime, buttonName, fileName, password = CERTIFICATE_PASSWORD) {
+    runtime.services.clientIdentityProvider.pickedPath = getCertificatePath(fileName);
+    await pressButton(/^Client Certificate/);
+    await pressButton(buttonName);
+    await fillField('File password', password);
+    await pressButton('Import');
+  }
+
+  it.each([
+    ['valid', 'wrong', /Wrong password for this file/],
+    ['expired', CERTIFICATE_PASSWORD, /has expired/],
+  ])('refuses the %s file with the password %s', async (fileName, password, expectedPattern) => {
+    const { runtime } = await launchApp(createTestRuntime(), '/connect');
+
+    await importCertificate(runtime, 'Choose Certificate', fileName, password);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedPattern);
+  });
+
+  it('sends the unsent change after the user replaces an expired certificate', async () => {
+    const proxy = await startReverseProxy(server, { clientAuth: 'close' });
+    const endpoint = toEndpoint(proxy, { clientCertificate: readClientCertificate('expired') });
+    const { runtime } = await launchApp(await createRuntimeWithUnsentChange([endpoint]));
+    await pressButton('Review');
+
+    await importCertificate(runtime, 'Replace Certificate', 'valid');
+
+    await waitFor(() => expect(countUnsentChanges(runtime.state.getState().session.budget.database)).toBe(0));
+  });
+});
+
+describe('Server Addresses', () => {
+  it('lists an address after the user has signed in at it', async () => {
+    const proxy = await startReverseProxy(server);
+    await launchApp(await createRuntimeWithUnsentChange(), '/server-addresses');
+    await pressButton('Add Address');
+
+    await submitAddress(proxy.url);
+    await pressButton('Trust Certificate');
+    await submitPassword(SERVER_PASSWORD);
+
+    expect(await screen.findByText(new URL(proxy.url).host)).toBeOnTheScreen();
+  });
+
+  it('asks before it uses an HTTP address', async () => {
+    const endpoints = [toEndpoint(await startReverseProxy(server)), { serverUrl: server.url }];
+    const { services } = await launchApp(await createRuntimeWithUnsentChange(endpoints), '/server-addresses');
+
+    await selectMenuItem(`Options for ${server.url}`, 'Use on This Network');
+
+    expect(services.controls.confirmAction.mock.lastCall[0].title).toBe('Is this your own network?');
+  });
+
+  it('fills in the address at which the user signs in again', async () => {
+    const endpoints = [toEndpoint(await startReverseProxy(server)), { serverUrl: server.url }];
+    await launchApp(await createRuntimeWithUnsentChange(endpoints), '/server-addresses');
+
+    await selectMenuItem(`Options for ${server.url}`, 'Sign In Again');
+
+    expect(await screen.findByDisplayValue(server.url)).toBeOnTheScreen();
   });
 });

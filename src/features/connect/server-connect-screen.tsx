@@ -1,68 +1,39 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
-import { describeError } from '../../core/foundation/errors/describe-error';
+import { SERVER_PROFILE, signIn } from '../../core/runtime/auth/server-profile';
+import { isFromServer } from '../../core/runtime/budget-origin';
 import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets/local-budgets';
-import type { ServerEndpoint } from '../../core/server/server-endpoint';
-import { useRuntimeState } from '../../hooks/runtime/use-runtime';
+import { useRuntime, useRuntimeState } from '../../hooks/runtime/use-runtime';
 import { useSetting } from '../../hooks/runtime/use-setting';
 import { Button } from '../../ui/controls/button';
-import { TextField } from '../../ui/controls/text-field';
-import { Icon } from '../../ui/elements/icon';
-import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
-import { ListRow } from '../../ui/lists/list-row';
-import { Section } from '../../ui/lists/section';
 import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
-import { CertificatePrompt } from './certificate-prompt';
-import { ProxyHeadersRow } from './proxy-headers-row';
-import { SignInOptions } from './sign-in-options';
-import { useServerSearch } from './use-server-search';
+import { ServerForm } from './server-form';
+import { useDefaultAddress } from './use-default-address';
 
-export function ServerConnectScreen(): ReactElement {
+/** `endpointIndex` selects the stored address to sign in at. */
+export function ServerConnectScreen({ endpointIndex }: { endpointIndex?: number }): ReactElement {
   const t = useTranslator();
   const router = useRouter();
+  const runtime = useRuntime();
   const hasOpenBudget = useRuntimeState((state) => state.session !== null);
   const [localBudgets] = useSetting(LOCAL_BUDGETS);
-  const search = useServerSearch();
+  const defaultAddress = useDefaultAddress(endpointIndex);
+
+  function leaveAfterSignIn(): void {
+    const { session } = runtime.state.getState();
+    const serverId = runtime.settings.getValue(SERVER_PROFILE)?.serverId;
+    router.dismissTo(session !== null && isFromServer(session.localBudget, serverId) ? '/budget' : '/budgets');
+  }
 
   return (
     <ScrollScreen>
       <ConnectIntroduction hasLocalBudgets={localBudgets.length > 0} />
-      <TextField
-        label={t('Server address')}
-        placeholder="budget.example.com"
-        value={search.address}
-        onChangeText={search.changeAddress}
-        onSubmitEditing={() => search.submitAddress()}
-        error={search.error && describeError(t, search.error)}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="next"
-      />
-      {search.server && (
-        <>
-          <ConnectionStatus endpoint={search.server.endpoint} />
-          <SignInOptions server={search.server} />
-        </>
-      )}
-      {search.certificate && <CertificatePrompt {...search.certificate} onTrust={search.trustCertificate} />}
-      {!search.server && !search.certificate && (
-        <Button label={t('Continue')} isLoading={search.isSearching} onPress={search.submitAddress} />
-      )}
-      <Section title={t('Connection Options')}>
-        <ProxyHeadersRow headers={search.proxyHeaders} onChange={search.changeProxyHeaders} />
-        <ListRow
-          title={t('Self-Signed Certificates')}
-          icon={ICONS.help}
-          onPress={() => router.navigate('/certificate-help')}
-        />
-        <ListRow title={t('Support & Diagnostics')} icon={ICONS.info} onPress={() => router.navigate('/support')} />
-      </Section>
+      <ServerForm defaultAddress={defaultAddress} submitLogin={signIn} onSignedIn={leaveAfterSignIn} />
       {localBudgets.length > 0 && (
         <Button
           variant="plain"
@@ -94,33 +65,7 @@ function ConnectIntroduction({ hasLocalBudgets }: { hasLocalBudgets: boolean }):
   );
 }
 
-/** Shows the URL that will receive the password, because the typed address may lack the scheme. */
-function ConnectionStatus({ endpoint: { serverUrl } }: { endpoint: ServerEndpoint }): ReactElement {
-  const t = useTranslator();
-  const styles = useStyles();
-  const isEncrypted = serverUrl.startsWith('https:');
-  const color = isEncrypted ? 'positive' : 'warning';
-  return (
-    <View style={styles.status}>
-      <Icon source={isEncrypted ? ICONS.lock : ICONS.unlocked} color={color} size={16} />
-      <Text variant="caption" color={color} aria-live="polite" style={styles.statusText}>
-        {isEncrypted
-          ? t('Encrypted connection to {{serverUrl}}', { serverUrl })
-          : t('Unencrypted connection to {{serverUrl}}', { serverUrl })}
-      </Text>
-    </View>
-  );
-}
-
 const useStyles = createStyles(() => ({
   introduction: { gap: SPACING.sm },
   logo: { width: 64, height: 64, marginBottom: SPACING.sm },
-  status: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    marginTop: -SPACING.lg,
-    paddingHorizontal: SPACING.lg,
-  },
-  statusText: { flex: 1 },
 }));

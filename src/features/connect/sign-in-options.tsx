@@ -1,12 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PasswordForm } from '../../components/forms/password-form';
 import { toAppError } from '../../core/foundation/errors/app-error';
 import { describeError } from '../../core/foundation/errors/describe-error';
-import { SERVER_PROFILE, signIn, type Login } from '../../core/runtime/auth/server-profile';
-import { isFromServer } from '../../core/runtime/budget-origin';
+import type { Login, signIn } from '../../core/runtime/auth/server-profile';
 import { recordError } from '../../core/runtime/logging/error-log';
 import type { FoundServer } from '../../core/server/find-server';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
@@ -22,21 +20,24 @@ type SignInForm = 'openId' | 'firstOpenId' | 'password' | 'apiKey' | 'header';
 
 const API_KEY_PLACEHOLDER = 'actual_…';
 
-export function SignInOptions({ server }: { server: FoundServer }): ReactElement {
+export interface SignInOptionsProps {
+  server: FoundServer;
+  submitLogin: typeof signIn;
+  onSignedIn: () => void;
+}
+
+export function SignInOptions({ server, submitLogin, onSignedIn }: SignInOptionsProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   const runtime = useRuntime();
-  const router = useRouter();
   const queryClient = useQueryClient();
   const [form, setForm] = useState<SignInForm>(server.offersOpenId ? 'openId' : 'password');
   const { mutate, reset, error, isPending } = useExclusiveMutation({
-    mutationFn: (login: Login) => signIn(runtime, server.endpoint, login),
+    mutationFn: (login: Login) => submitLogin(runtime, server.endpoint, login),
     onSuccess() {
       void queryClient.invalidateQueries();
-      const { session } = runtime.state.getState();
-      void session?.syncScheduler.syncNow();
-      const serverId = runtime.settings.getValue(SERVER_PROFILE)?.serverId;
-      router.dismissTo(session !== null && isFromServer(session.localBudget, serverId) ? '/budget' : '/budgets');
+      void runtime.state.getState().session?.syncScheduler.syncNow();
+      onSignedIn();
     },
     onError(signInError) {
       recordError(runtime, 'Sign-in', signInError);

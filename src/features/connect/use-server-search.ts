@@ -1,19 +1,18 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { toAppError } from '../../core/foundation/errors/app-error';
 import { recordError } from '../../core/runtime/logging/error-log';
-import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
-import { loadCredentials } from '../../core/runtime/auth/stored-credentials';
-import { findServerUrl } from '../../core/runtime/budget-origin';
 import { findServer, type FoundServer } from '../../core/server/find-server';
 import { retryAfterLocalNetworkPrompt } from '../../core/server/local-network-prompt';
-import type { ProxyHeader } from '../../core/server/proxy-headers';
-import { useRuntime, useRuntimeState } from '../../hooks/runtime/use-runtime';
-import { useSetting } from '../../hooks/runtime/use-setting';
+import type { ServerEndpoint } from '../../core/server/server-endpoint';
+import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { useStoredEndpoints } from './use-stored-endpoints';
 
-interface ServerSearch {
+type ConnectionOptions = Pick<ServerEndpoint, 'proxyHeaders' | 'clientCertificate'>;
+
+export interface ServerSearch {
   address: string;
-  proxyHeaders: ProxyHeader[];
+  options: ConnectionOptions;
   isSearching: boolean;
   /** At most one of `server`, `certificate` and `error` is set. */
   server: FoundServer | undefined;
@@ -21,50 +20,57 @@ interface ServerSearch {
   certificate: { fingerprint: string; hasChanged: boolean } | null;
   error: Error | null;
   changeAddress: (address: string) => void;
-  changeProxyHeaders: (proxyHeaders: ProxyHeader[]) => void;
+  changeOptions: (patch: ConnectionOptions) => void;
   submitAddress: () => void;
   trustCertificate: () => void;
 }
 
-export function useServerSearch(): ServerSearch {
+/** `defaultAddress` applies until the user edits the address. */
+export function useServerSearch(defaultAddress: string): ServerSearch {
   const runtime = useRuntime();
-  const { httpClient, secureStore, localNetworkPrompt } = runtime.services;
-  const openBudgetUrl = useRuntimeState(({ session }) => session && findServerUrl(session.localBudget));
-  const [serverProfile] = useSetting(SERVER_PROFILE);
-  const [address, setAddress] = useState(openBudgetUrl ?? serverProfile?.serverUrl ?? '');
-  const { data: credentials } = useQuery({ queryKey: ['credentials'], queryFn: () => loadCredentials(secureStore) });
+  const { httpClient, localNetworkPrompt } = runtime.services;
+  const [typedAddress, setTypedAddress] = useState<string | null>(null);
+  const address = typedAddress ?? defaultAddress;
 
-  // The stored headers, edited or not, are secrets of the stored address. Another address has a list of its own.
-  const storedEndpoint = credentials?.serverUrl === address ? credentials : null;
-  const headerScope = storedEndpoint === null ? 'newAddress' : 'storedAddress';
-  const [editedHeaders, setEditedHeaders] = useState<{ newAddress?: ProxyHeader[]; storedAddress?: ProxyHeader[] }>({});
-  const proxyHeaders = editedHeaders[headerScope] ?? storedEndpoint?.proxyHeaders ?? [];
+  // The options of a stored address, edited or not, are its secrets. Any other address has options of its own.
+  const storedEndpoint = useStoredEndpoints()?.find(({ serverUrl }) => serverUrl === address);
+  const optionsKey = storedEndpoint?.serverUrl ?? 'newAddress';
+  const [editedOptions, setEditedOptions] = useState<Record<string, ConnectionOptions>>({});
+  const { proxyHeaders, clientCertificate } = editedOptions[optionsKey] ?? storedEndpoint ?? {};
+  const options = { proxyHeaders, clientCertificate };
+  const [acceptedFingerprint, setAcceptedFingerprint] = useState<string>();
 
   const search = useMutation({
     mutationFn: (trustedFingerprint: string | undefined) =>
       retryAfterLocalNetworkPrompt(localNetworkPrompt, () =>
-        findServer(httpClient, address, { proxyHeaders, trustedFingerprint }),
+        findServer(httpClient, address, { ...options, trustedFingerprint }),
       ),
+    // A later `defaultAddress` must not replace the address that the result belongs to.
+    onMutate: () => setTypedAddress(address),
     onError: (error) => recordError(runtime, 'Sign-in', error),
   });
   const fingerprint = search.isError ? toAppError(search.error).details.certificateFingerprint : undefined;
 
   return {
     address,
-    proxyHeaders,
+    options,
     isSearching: search.isPending,
     server: search.data,
-    certificate: fingerprint === undefined ? null : { fingerprint, hasChanged: storedEndpoint !== null },
+    certificate: fingerprint === undefined ? null : { fingerprint, hasChanged: storedEndpoint !== undefined },
     error: fingerprint === undefined ? search.error : null,
     changeAddress(newAddress) {
-      setAddress(newAddress);
+      setTypedAddress(newAddress);
+      setAcceptedFingerprint(undefined);
       search.reset();
     },
-    changeProxyHeaders(newHeaders) {
-      setEditedHeaders({ ...editedHeaders, [headerScope]: newHeaders });
+    changeOptions(patch) {
+      setEditedOptions({ ...editedOptions, [optionsKey]: { ...options, ...patch } });
       search.reset();
     },
-    submitAddress: () => search.mutate(storedEndpoint?.trustedFingerprint),
-    trustCertificate: () => search.mutate(fingerprint),
+    submitAddress: () => search.mutate(acceptedFingerprint ?? storedEndpoint?.trustedFingerprint),
+    trustCertificate() {
+      setAcceptedFingerprint(fingerprint);
+      search.mutate(fingerprint);
+    },
   };
 }

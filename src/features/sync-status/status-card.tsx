@@ -71,6 +71,9 @@ function SyncControls({ recoveryAction }: { recoveryAction: SyncRecoveryAction }
   return (
     <>
       {recoveryAction === 'signIn' && <Button label={t('Sign In')} onPress={() => router.navigate('/connect')} />}
+      {recoveryAction === 'replaceCertificate' && (
+        <Button label={t('Review Certificate')} onPress={() => router.navigate('/server-addresses')} />
+      )}
       <Button
         variant="secondary"
         label={t('Sync Now')}

@@ -17,6 +17,7 @@ import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import { findServerUrl, isFromServer } from '../../core/runtime/budget-origin';
 import { formatServerAddress } from '../../core/server/format-server-address';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useRuntimeState } from '../../hooks/runtime/use-runtime';
 import { useTranslator } from '../../ui/use-translator';
 import { useSyncStateQuery } from '../../hooks/data/use-budget-query';
 import { ReplayReportSection } from './replay-report-section';
@@ -74,16 +75,18 @@ function ServerAccountSection(): ReactElement {
   const router = useRouter();
   const { localBudget } = useBudgetSession();
   const [serverProfile] = useSetting(SERVER_PROFILE);
-  const serverVersion = isFromServer(localBudget, serverProfile?.serverId) ? serverProfile?.serverVersion : undefined;
+  const activeServerUrl = useRuntimeState((state) => state.activeServerUrl);
+  const budgetServer = isFromServer(localBudget, serverProfile?.serverId) ? serverProfile : null;
+  const serverUrl = budgetServer === null ? findServerUrl(localBudget) : (activeServerUrl ?? budgetServer.serverUrl);
   return (
     <Section title={t('Server')}>
       <ListRow
         title={t('Address')}
-        subtitle={formatServerAddress(findServerUrl(localBudget) ?? '')}
+        subtitle={formatServerAddress(serverUrl ?? '')}
         icon={ICONS.server}
-        onPress={() => router.navigate('/connect')}
+        onPress={() => router.navigate(budgetServer === null ? '/connect' : '/server-addresses')}
       />
-      <ListRow title={t('Version')} icon={ICONS.info} value={serverVersion ?? t('Unknown')} />
+      <ListRow title={t('Version')} icon={ICONS.info} value={budgetServer?.serverVersion ?? t('Unknown')} />
       <SignedInRow />
       <ListRow title={t('Switch Budget')} icon={ICONS.folder} onPress={() => router.navigate('/budgets')} />
       <SignOutRow />

@@ -36,7 +36,10 @@ export function installBudget(device: Device, budget: Budget): void {
   storeSetting(device, SERVER_PROFILE, origin);
   storeSetting(device, LOCAL_BUDGETS, [LOCAL_BUDGET]);
   storeSetting(device, ACTIVE_BUDGET_DIRECTORY, LOCAL_BUDGET.directory);
-  device.secrets.set('credentials', JSON.stringify({ ...origin, token: 'test-token' }));
+  device.secrets.set(
+    'credentials',
+    JSON.stringify({ serverId: origin.serverId, token: 'test-token', endpoints: [{ serverUrl: origin.serverUrl }] }),
+  );
   device.launchTime = budget.clock.getCurrentTime();
   device.isOnline = false;
 }

@@ -10,6 +10,7 @@ import {
 } from '../../server/account-requests';
 import { logInWithOpenId } from '../../server/log-in-with-openid';
 import { addServerId, createServerIdentity, type ServerIdentity } from '../../server/server-identity';
+import { listCandidateEndpoints, selectEndpoint } from '../../server/select-endpoint';
 import type { ServerConnection } from '../../server/send-server-request';
 import type { ServerEndpoint } from '../../server/server-endpoint';
 import type { Setting } from '../../storage/settings/settings-store';
@@ -17,7 +18,7 @@ import { isFromServer } from '../budget-origin';
 import { recordError } from '../logging/error-log';
 import type { Runtime } from '../runtime';
 import type { CoreServices } from '../services';
-import { loadCredentials, saveCredentials } from './stored-credentials';
+import { loadCredentials, saveCredentials, type Credentials } from './stored-credentials';
 
 const serverProfileSchema = type({
   'serverId?': 'string',
@@ -57,28 +58,75 @@ export async function getServerConnection(
 }
 
 /**
- * The connection for requests that concern no budget. Reads the token on each use, because the secure store is
- * unreadable until the phone's first unlock.
+ * The connection for requests that concern no budget. Its first request selects one of the server's endpoints, and its
+ * later requests use the same one.
  */
-export async function getAccountConnection({ services, settings }: Runtime): Promise<AccountConnection> {
+export async function getAccountConnection(runtime: Runtime): Promise<AccountConnection> {
+  const { serverId, token, endpoints } = await getCredentials(runtime);
+  const [preferredEndpoint] = listCandidateEndpoints(endpoints, runtime.state.getState().activeServerUrl);
+  let selectedEndpoint: ServerEndpoint | undefined;
+  return {
+    ...preferredEndpoint,
+    serverId,
+    token,
+    httpClient: runtime.services.httpClient,
+    resolveEndpoint: async (signal) => (selectedEndpoint ??= await selectActiveEndpoint(runtime, endpoints, signal)),
+  };
+}
+
+async function selectActiveEndpoint(
+  { services, state }: Runtime,
+  endpoints: ServerEndpoint[],
+  signal: AbortSignal | undefined,
+): Promise<ServerEndpoint> {
+  const { activeServerUrl } = state.getState();
+  const endpoint = await selectEndpoint(
+    services.httpClient,
+    listCandidateEndpoints(endpoints, activeServerUrl),
+    signal,
+  );
+  // A change of network or a choice of the user during the probe takes precedence.
+  if (state.getState().activeServerUrl === activeServerUrl && endpoint.serverUrl !== activeServerUrl) {
+    state.setState({ activeServerUrl: endpoint.serverUrl });
+  }
+  return endpoint;
+}
+
+/** Reads the token on each use, because the secure store is unreadable until the phone's first unlock. */
+export async function getCredentials({ services, settings }: Runtime): Promise<Credentials> {
   const credentials = await loadCredentials(services.secureStore);
   if (credentials === null || credentials.serverId !== settings.getValue(SERVER_PROFILE)?.serverId) {
     throw new AppError('unauthorized', 'No token is stored for the server profile');
   }
-  return { ...credentials, httpClient: services.httpClient };
+  return credentials;
 }
 
-/** Replaces any earlier sign-in. Budgets on the phone stay, each bound to the server that it came from. */
+/**
+ * Replaces any earlier sign-in. An `endpoint` with a stored address keeps its server's id and other endpoints, and any
+ * other starts a new server. Budgets on the phone stay, each bound to the server that it came from.
+ */
 export async function signIn(runtime: Runtime, endpoint: ServerEndpoint, login: Login): Promise<void> {
   const token = await requestToken(runtime.services, endpoint, login);
-  const server = createServerIdentity(endpoint.serverUrl);
-  await saveCredentials(runtime.services.secureStore, { ...endpoint, ...server, token });
-  runtime.settings.setValue(SERVER_PROFILE, server);
+  // A sign-in is the remedy for a secret that the secure store can no longer decrypt.
+  const credentials = await loadCredentials(runtime.services.secureStore).catch(() => null);
+  const server = credentials?.endpoints.some(({ serverUrl }) => serverUrl === endpoint.serverUrl)
+    ? credentials
+    : { serverId: createServerIdentity(endpoint.serverUrl).serverId, endpoints: [] };
+  await storeSignIn(runtime, { ...server, token }, endpoint);
+}
+
+/** Stores `credentials` with `endpoint`, which replaces the one at its address or becomes the last. */
+export async function storeSignIn(runtime: Runtime, credentials: Credentials, endpoint: ServerEndpoint): Promise<void> {
+  const endpointsByUrl = new Map([...credentials.endpoints, endpoint].map((item) => [item.serverUrl, item]));
+  const { serverUrl } = credentials.endpoints[0] ?? endpoint;
+  await saveCredentials(runtime.services.secureStore, { ...credentials, endpoints: [...endpointsByUrl.values()] });
+  runtime.settings.setValue(SERVER_PROFILE, { serverId: credentials.serverId, serverUrl });
+  runtime.state.setState({ activeServerUrl: endpoint.serverUrl });
   await refreshServerVersion(runtime);
   await identifyUser(runtime);
 }
 
-function requestToken(services: CoreServices, endpoint: ServerEndpoint, login: Login): Promise<string> {
+export function requestToken(services: CoreServices, endpoint: ServerEndpoint, login: Login): Promise<string> {
   const connection = { ...endpoint, httpClient: services.httpClient, token: null };
   switch (login.method) {
     case 'password':

@@ -33,7 +33,8 @@ async function openClientWithSecrets() {
   const { runtime, budget } = await openInClient(server, remoteBudget, { keyPassword });
   const { secureStore } = runtime.services;
   const credentials = await loadCredentials(secureStore);
-  await saveCredentials(secureStore, { ...credentials, proxyHeaders: [{ name: 'X-Gate', value: 'open-sesame' }] });
+  const endpoint = { serverUrl: server.url, proxyHeaders: [{ name: 'X-Gate', value: 'open-sesame' }] };
+  await saveCredentials(secureStore, { ...credentials, endpoints: [endpoint] });
   insertTransaction(budget, {
     accountId: insertAccount(budget, { name: 'Offshore Savings' }),
     categoryId: insertCategory(budget, { name: 'Therapy' }),

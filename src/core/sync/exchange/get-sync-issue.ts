@@ -5,7 +5,7 @@ import type { Translator } from '../../foundation/i18n/translator';
 import { isClockWrong } from './server-clock';
 
 /** `external` is something that the user must do outside this app. */
-export type SyncRecoveryAction = 'retry' | 'signIn' | 'enterKey' | 'downloadAgain' | 'external';
+export type SyncRecoveryAction = 'retry' | 'signIn' | 'replaceCertificate' | 'enterKey' | 'downloadAgain' | 'external';
 
 export interface SyncIssue {
   severity: 'offline' | 'warning' | 'error';
@@ -27,6 +27,9 @@ const RECOVERY_ACTIONS: Partial<Record<ErrorCode, SyncRecoveryAction>> = {
   unauthorized: 'signIn',
   untrustedCertificate: 'signIn',
   crossOriginRedirect: 'signIn',
+  clientCertificateRequired: 'replaceCertificate',
+  clientCertificateRejected: 'replaceCertificate',
+  clientCertificateExpired: 'replaceCertificate',
   keyRequired: 'enterKey',
   fileHasReset: 'downloadAgain',
   outOfSync: 'downloadAgain',
