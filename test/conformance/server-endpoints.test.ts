@@ -5,7 +5,7 @@ import {
   moveEndpointFirst,
   removeEndpoint,
   replaceClientCertificate,
-} from '../../src/core/runtime/auth/edit-endpoints';
+} from '../../src/core/runtime/lifecycle/edit-endpoints';
 import { getAccountConnection, getCredentials, signIn } from '../../src/core/runtime/auth/server-profile';
 import { listRemoteBudgets } from '../../src/core/server/file-requests';
 import { sendServerRequest } from '../../src/core/server/send-server-request';

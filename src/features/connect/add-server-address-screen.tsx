@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { addEndpoint } from '../../core/runtime/auth/edit-endpoints';
+import { addEndpoint } from '../../core/runtime/lifecycle/edit-endpoints';
 import { Text } from '../../ui/elements/text';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { useTranslator } from '../../ui/use-translator';

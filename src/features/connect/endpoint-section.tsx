@@ -10,7 +10,7 @@ import {
   removeEndpoint,
   replaceClientCertificate,
   updateEndpoint,
-} from '../../core/runtime/auth/edit-endpoints';
+} from '../../core/runtime/lifecycle/edit-endpoints';
 import { recordError } from '../../core/runtime/logging/error-log';
 import { hasNoResponse } from '../../core/server/find-server';
 import { formatServerAddress } from '../../core/server/format-server-address';

@@ -6,8 +6,8 @@ import { listCandidateEndpoints, probeEndpoint, selectEndpoint } from '../../ser
 import type { ServerEndpoint } from '../../server/server-endpoint';
 import { findLocalCopy } from '../local-budgets/local-budgets';
 import type { Runtime } from '../runtime';
-import { getCredentials, requestToken, SERVER_PROFILE, storeSignIn, type Login } from './server-profile';
-import { saveCredentials, type Credentials } from './stored-credentials';
+import { getCredentials, requestToken, SERVER_PROFILE, storeSignIn, type Login } from '../auth/server-profile';
+import { saveCredentials, type Credentials } from '../auth/stored-credentials';
 
 /** The user waits for a check that is skipped when its endpoint is unreachable. */
 const CHECK_TIMEOUT_MS = 3000;
