@@ -67,8 +67,9 @@ test('a split on a small phone is saved only once it balances', async ({ page, s
   await expect(getVisibleText(page, '10.00 left')).toBeInViewport();
   await expect(getButton(page, 'Save')).toBeDisabled();
 
-  await getButton(page, /Use Remainder/).click();
-  await expect(getButton(page, 'Line 2 amount, −40.00')).toBeInViewport({ ratio: 1 });
+  await getButton(page, /Spread Over Lines/).click();
+  await expect(getVisibleText(page, 'Total −$100.00')).toBeInViewport();
+  await expect(getButton(page, 'Line 2 amount, −33.33')).toBeInViewport({ ratio: 1 });
   await getButton(page, 'Save').click();
   await expect(getVisibleText(page, 'Added transaction')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { findRestoreRejection } from '../../src/core/sync/undo/restore-log-entry
 import { listAccountGroups } from '../../src/core/domain/accounts/account-groups';
 import { getDisplayNames } from '../../src/core/domain/accounts/get-display-names';
 import { getTransactionLabels } from '../../src/core/domain/accounts/get-transaction-labels';
+import { guessAccountKinds } from '../../src/core/domain/accounts/guess-account-kinds';
 import { findLastReconciledDate } from '../../src/core/domain/accounts/reconcile-account';
 import { planBudgetPreset } from '../../src/core/domain/budget/budget-presets';
 import { getBudgetView } from '../../src/core/domain/budget/get-budget-view';
@@ -28,7 +29,7 @@ import { describeReceivedTransactions } from '../../src/core/integrations/notifi
 import { listDueItems } from '../../src/core/integrations/notifications/list-due-items';
 import { countPayeeTransactions } from '../../src/core/domain/payees/count-payee-transactions';
 import { listPayeeLocations } from '../../src/core/domain/payees/payee-locations';
-import { suggestPayees } from '../../src/core/domain/payees/suggest-payees';
+import { listFavoritePayeeIds, listRecentPayeeIds, suggestPayees } from '../../src/core/domain/payees/suggest-payees';
 import { getDisplayPreferences } from '../../src/core/domain/preferences/get-display-preferences';
 import { calculateIncomeReport } from '../../src/core/reports/calculate-income-report';
 import { calculateNetWorthReport } from '../../src/core/reports/calculate-net-worth-report';
@@ -49,7 +50,7 @@ import {
   listRegisterTransactions,
 } from '../../src/core/domain/registers/list-register-transactions';
 import { scanRuleMatches } from '../../src/core/domain/transactions/scan-rule-matches';
-import { suggestCategories } from '../../src/core/domain/transactions/suggest-categories';
+import { listRecentCategoryIds, suggestCategories } from '../../src/core/domain/transactions/suggest-categories';
 import { findTransaction } from '../../src/core/domain/transactions/transaction-queries';
 import {
   countUncategorizedTransactions,
@@ -86,6 +87,7 @@ function listQueryCalls(database, { accountId, categoryId, transactionId, schedu
     () => listFundingStatuses(database, TEST_TODAY),
     () => findFundingTerms(database, automationId),
     () => listAccountGroups(database),
+    () => guessAccountKinds(database),
     () => listAccountsWithTerms(database),
     () => findLastReconciledDate(database, accountId),
     () => findPageStartDate(database, null, 50),
@@ -100,6 +102,9 @@ function listQueryCalls(database, { accountId, categoryId, transactionId, schedu
     () => readLog(database),
     () => countPayeeTransactions(database),
     () => suggestPayees(database, COORDINATES),
+    () => listRecentPayeeIds(database, false),
+    () => listFavoritePayeeIds(database),
+    () => listRecentCategoryIds(database),
     () => listPayeeLocations(database),
     () => listTags(database),
     () => scanTags(database),

@@ -8,14 +8,20 @@ import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { AmountText } from './amount-text';
 
+interface AmountTransitionProps {
+  before: Amount;
+  after: Amount;
+  variant?: 'secondary' | 'caption';
+}
+
 /** An amount before and after an action, or the amount alone when it stays the same. */
-export function AmountTransition({ before, after }: { before: Amount; after: Amount }): ReactElement {
+export function AmountTransition({ before, after, variant = 'secondary' }: AmountTransitionProps): ReactElement {
   const t = useTranslator();
   const { describeAmount } = useMoneyFormatter();
   const result = (
     <AmountText
       amount={after}
-      variant="secondary"
+      variant={variant}
       color={after < 0 ? 'negative' : 'text'}
       style={{ fontWeight: '600' }}
     />
@@ -28,7 +34,7 @@ export function AmountTransition({ before, after }: { before: Amount; after: Amo
       aria-label={t('from {{before}} to {{after}}', { before: describeAmount(before), after: describeAmount(after) })}
       style={{ flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', columnGap: SPACING.xs }}
     >
-      <AmountText amount={before} variant="secondary" color="textSecondary" />
+      <AmountText amount={before} variant={variant} color="textSecondary" />
       <Icon source={ICONS.arrowForward} size={14} />
       {result}
     </View>

@@ -19,27 +19,70 @@ export interface PickerOption<Id> {
   value?: ReactNode;
 }
 
-interface OptionPickerProps<Id> {
-  title: string;
+interface OptionListProps<Id> {
   options: PickerOption<Id>[];
   selectedId?: Id | null;
   onSelect: (id: Id) => void;
-  onClose: () => void;
   /** Offers to create an option from the search text. */
   onCreate?: (title: string) => void;
+  shouldFocusSearch?: boolean;
+}
+
+interface OptionPickerProps<Id> extends Omit<OptionListProps<Id>, 'shouldFocusSearch'> {
+  title: string;
+  onClose: () => void;
 }
 
 const MIN_SEARCHABLE_OPTION_COUNT = 9;
 
-/** A sheet for choosing one option, with search when the list is long. It closes itself after a choice. */
+/** Returns `options` with those of `ids` first, in that order and under the heading `section`. */
+export function moveOptionsToTop<Id>(
+  options: PickerOption<Id>[],
+  ids: readonly Id[],
+  section: string,
+): PickerOption<Id>[] {
+  const movedOptions = ids.flatMap((id) => options.find((option) => option.id === id) ?? []);
+  return [...movedOptions.map((option) => ({ ...option, section })), ...options.filter(({ id }) => !ids.includes(id))];
+}
+
+/** A sheet for choosing one option. It closes itself after a choice. */
 export function OptionPicker<Id extends string | number | null>({
   title,
+  onSelect,
+  onCreate,
+  onClose,
+  ...listProps
+}: OptionPickerProps<Id>): ReactElement {
+  function selectOption(id: Id): void {
+    onSelect(id);
+    onClose();
+  }
+
+  function createOption(newTitle: string): void {
+    onCreate?.(newTitle);
+    onClose();
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <OptionList
+        {...listProps}
+        shouldFocusSearch={onCreate !== undefined}
+        onSelect={selectOption}
+        onCreate={onCreate && createOption}
+      />
+    </Sheet>
+  );
+}
+
+/** The content of a picker, with search when the list is long. A sheet with several steps renders it directly. */
+export function OptionList<Id extends string | number | null>({
   options,
   selectedId,
   onSelect,
-  onClose,
   onCreate,
-}: OptionPickerProps<Id>): ReactElement {
+  shouldFocusSearch = false,
+}: OptionListProps<Id>): ReactElement {
   const t = useTranslator();
   const [searchText, setSearchText] = useState('');
   const newTitle = searchText.trim();
@@ -50,24 +93,15 @@ export function OptionPicker<Id extends string | number | null>({
     newTitle !== '' &&
     !matches.some((option) => option.title.toLowerCase() === newTitle.toLowerCase());
 
-  function selectOption(id: Id): void {
-    onSelect(id);
-    onClose();
-  }
-
-  function createOption(): void {
-    onCreate?.(newTitle);
-    onClose();
-  }
-
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       {(onCreate !== undefined || options.length >= MIN_SEARCHABLE_OPTION_COUNT) && (
         <SearchField
           label={t('Search')}
+          placeholder={onCreate && t('Search or create')}
           value={searchText}
           onChangeText={setSearchText}
-          autoFocus={onCreate !== undefined}
+          autoFocus={shouldFocusSearch}
         />
       )}
       <VirtualList
@@ -81,7 +115,7 @@ export function OptionPicker<Id extends string | number | null>({
               titleColor="accent"
               icon={ICONS.add}
               accessory={null}
-              onPress={createOption}
+              onPress={() => onCreate(newTitle)}
             />
           ) : null
         }
@@ -108,11 +142,11 @@ export function OptionPicker<Id extends string | number | null>({
               value={item.value}
               aria-selected={item.id === selectedId}
               accessory={item.id === selectedId ? <Icon source={ICONS.check} color="accent" size={18} /> : null}
-              onPress={() => selectOption(item.id)}
+              onPress={() => onSelect(item.id)}
             />
           </>
         )}
       />
-    </Sheet>
+    </>
   );
 }

@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
 import { listPayees } from '../../core/domain/payees/payee-queries';
+import { listFavoritePayeeIds, listRecentPayeeIds } from '../../core/domain/payees/suggest-payees';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useTranslator } from '../../ui/use-translator';
-import { OptionPicker, type PickerOption } from './option-picker';
+import { moveOptionsToTop, OptionPicker, type PickerOption } from './option-picker';
 
 interface PayeePickerProps {
   selectedId?: string | null;
   /** The transaction's account, which cannot be its own transfer destination. */
   accountId?: string | null;
   allowsTransfers?: boolean;
+  /** The direction whose recent payees come first. */
+  isInflow?: boolean;
   onSelect: (payeeId: string) => void;
   onCreate?: (name: string) => void;
   /** Adds a No Payee option. */
@@ -17,16 +20,19 @@ interface PayeePickerProps {
   onClose: () => void;
 }
 
-/** Lists the open accounts as transfer destinations, which are few and need no search, and then the payees. */
+/** Lists the recent and the favorite payees, the open accounts as transfer destinations, and then the other payees. */
 export function PayeePicker({
   accountId,
   allowsTransfers = true,
+  isInflow = false,
   onSelect,
   onClear,
   ...pickerProps
 }: PayeePickerProps): ReactElement {
   const t = useTranslator();
   const payees = useBudgetQuery(listPayees);
+  const recentIds = useBudgetQuery(listRecentPayeeIds, isInflow);
+  const favoriteIds = useBudgetQuery(listFavoritePayeeIds);
   const transferOptions = useBudgetQuery(listAccounts)
     .filter((account) => allowsTransfers && !account.isClosed && account.id !== accountId)
     .sort((first, second) => Number(first.isOffBudget) - Number(second.isOffBudget))
@@ -38,10 +44,10 @@ export function PayeePicker({
   const payeeOptions = payees
     .filter(({ transferAccountId }) => transferAccountId === null)
     .map(({ id, name }) => ({ id, title: name, section: t('Payees') }));
+  const favoritesFirst = moveOptionsToTop([...transferOptions, ...payeeOptions], favoriteIds, t('Favorites'));
   const options: PickerOption<string | null>[] = [
     ...(onClear ? [{ id: null, title: t('No Payee') }] : []),
-    ...transferOptions,
-    ...payeeOptions,
+    ...moveOptionsToTop(favoritesFirst, recentIds, t('Recent')),
   ];
   return (
     <OptionPicker

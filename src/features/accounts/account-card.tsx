@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useFutureAmountNote } from '../../components/accounts/use-future-amount-note';
 import { AmountText } from '../../components/amounts/amount-text';
 import type { AccountKind } from '../../core/domain/accounts/account-kind';
 import type { Account } from '../../core/domain/accounts/list-accounts';
@@ -17,7 +18,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../ui/use-translator';
 
-const ACCOUNT_KIND_ICONS: Record<AccountKind, IconSource> = {
+export const ACCOUNT_KIND_ICONS: Record<AccountKind, IconSource> = {
   checking: ICONS.bank,
   savings: { ios: 'chart.line.uptrend.xyaxis', material: 'savings' },
   credit: ICONS.creditCard,
@@ -69,11 +70,13 @@ function AccountRow({ account }: { account: Account }): ReactElement {
   const t = useTranslator();
   const router = useRouter();
   const link = useDetailLink(`/accounts/${encodeURIComponent(account.id)}`);
+  const futureAmountNote = useFutureAmountNote([account]);
   const params = { accountId: account.id };
   const openEditor = (): void => router.navigate({ pathname: '/edit-account', params });
   return (
     <ListRow
       title={account.name}
+      subtitle={futureAmountNote}
       titleColor={account.isClosed ? 'textSecondary' : undefined}
       icon={ACCOUNT_KIND_ICONS[account.kind]}
       value={<AmountText amount={account.balance} />}

@@ -91,7 +91,7 @@ function GroupRow({ form, groups }: { form: AccountFormState; groups: AccountGro
   );
 }
 
-function listKindOptions(t: Translator): PickerOption<AccountKind>[] {
+export function listKindOptions(t: Translator): PickerOption<AccountKind>[] {
   return [
     { id: 'checking', title: t('Checking') },
     { id: 'savings', title: t('Savings') },

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { insertAccount, insertTransaction, readAccount } from '../../../test/support/builders';
 import { createImportBudget, createSignedInStores } from '../../../test/support/import-builders';
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { pressButton, renderApp } from '../../../test/support/render-app';
@@ -32,6 +33,33 @@ describe('AccountListScreen', () => {
     await renderApp(client.budget, '/accounts');
 
     expect(screen.getByText('Couldn’t sync Checking.')).toBeOnTheScreen();
+  });
+
+  it('explains the On Budget total and the balance that include a later transaction', async () => {
+    insertTransaction(budget, { amount: -32000, date: '2027-01-20' });
+
+    await renderApp(budget, '/accounts');
+
+    expect(screen.getAllByText('Includes −320.00 dated later')).toHaveLength(2);
+  });
+
+  it('stores the guessed kind of an account from the official app after Save', async () => {
+    const accountId = insertAccount(budget, { name: 'Visa' });
+    await renderApp(budget, '/accounts');
+
+    await pressButton(/^Set Account Kinds/);
+    await pressButton('Save');
+
+    expect(readAccount(budget, accountId).kind).toBe('credit');
+  });
+
+  it('stops asking for account kinds after a dismissal', async () => {
+    insertAccount(budget, { name: 'Visa' });
+    await renderApp(budget, '/accounts');
+
+    await pressButton('Don’t ask again');
+
+    expect(screen.queryByText('Set Account Kinds')).toBeNull();
   });
 
   it('shows the subtotal of a group', async () => {

@@ -1,28 +1,26 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useFutureAmountNote } from '../../components/accounts/use-future-amount-note';
 import { AmountText } from '../../components/amounts/amount-text';
 import { SyncBanner } from '../../components/status/sync-banner';
 import { ADD_BUTTON_CLEARANCE, AddTransactionButton } from '../../components/transactions/add-transaction-button';
 import { PendingImportsCard } from '../../components/transactions/pending-imports-card';
 import { groupAccounts } from '../../core/domain/accounts/group-accounts';
-import { calculateAccountsTotal, listAccounts } from '../../core/domain/accounts/list-accounts';
-import type { Amount } from '../../core/foundation/money/amount';
+import { calculateAccountsTotal, listAccounts, type Account } from '../../core/domain/accounts/list-accounts';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useAccountGroups } from '../../hooks/domain/use-account-groups';
 import { useSyncRefresh } from '../../hooks/domain/use-sync-refresh';
-import { Touchable } from '../../ui/controls/touchable';
-import { Icon } from '../../ui/elements/icon';
-import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
+import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { useDetailLink } from '../../ui/navigation/use-detail-link';
-import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { AccountCard } from './account-card';
+import { AccountKindsCard } from './account-kinds-card';
 import { AccountSectionView } from './account-section-view';
 import { BankSyncCard } from './bank-sync-card';
 
@@ -45,8 +43,9 @@ export function AccountListScreen(): ReactElement {
             action={{ label: t('Add Account'), onPress: () => router.navigate('/edit-account') }}
           />
         ) : (
-          <AllAccountsCard total={calculateAccountsTotal(accounts)} />
+          <TotalsCard accounts={accounts} />
         )}
+        <AccountKindsCard />
         <BankSyncCard />
         <PendingImportsCard />
         {sections.map((section) => (
@@ -68,27 +67,30 @@ export function AccountListScreen(): ReactElement {
   );
 }
 
-function AllAccountsCard({ total }: { total: Amount }): ReactElement {
+/** Shows the money that the budget can use, above the link to the register of all accounts. */
+function TotalsCard({ accounts }: { accounts: Account[] }): ReactElement {
   const t = useTranslator();
-  const styles = useStyles();
-  const { isSelected, onPress } = useDetailLink('/accounts/all');
+  const allAccountsLink = useDetailLink('/accounts/all');
+  const onBudgetAccounts = accounts.filter(({ isOffBudget, isClosed }) => !isOffBudget && !isClosed);
+  const futureAmountNote = useFutureAmountNote(onBudgetAccounts);
   return (
     <Section>
-      <Touchable aria-selected={isSelected} onPress={onPress} style={[styles.row, isSelected && styles.selectedRow]}>
-        <View style={styles.content}>
-          <Text variant="secondary" color="textSecondary">
-            {t('All Accounts')}
+      <View accessible style={{ padding: SPACING.lg }}>
+        <Text variant="secondary" color="textSecondary">
+          {t('On Budget')}
+        </Text>
+        <AmountText amount={calculateAccountsTotal(onBudgetAccounts)} variant="display" showSymbol />
+        {futureAmountNote !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {futureAmountNote}
           </Text>
-          <AmountText amount={total} variant="display" showSymbol />
-        </View>
-        <Icon source={ICONS.chevronForward} size={16} />
-      </Touchable>
+        )}
+      </View>
+      <ListRow
+        title={t('All Accounts')}
+        value={<AmountText amount={calculateAccountsTotal(accounts)} color="textSecondary" showSymbol />}
+        {...allAccountsLink}
+      />
     </Section>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
-  selectedRow: { backgroundColor: colors.accentFill },
-  content: { flex: 1 },
-}));

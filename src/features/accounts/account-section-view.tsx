@@ -17,7 +17,7 @@ const COLLAPSED_SUBSECTION_IDS: Setting<string[]> = {
   defaultValue: [],
 };
 
-/** Renders the On Budget or Off Budget total, and a card for each group that has such accounts. */
+/** Renders the heading of `section`, and a card for each of its groups. The On Budget total is at the top of the screen. */
 export function AccountSectionView({ section }: { section: AccountSection }): ReactElement | null {
   const t = useTranslator();
   const styles = useStyles();
@@ -39,13 +39,15 @@ export function AccountSectionView({ section }: { section: AccountSection }): Re
         <Text variant="secondary" color="textSecondary" style={styles.headingText}>
           {getAccountSectionTitle(t, section)}
         </Text>
-        <AmountText
-          amount={section.total}
-          variant="secondary"
-          color="textSecondary"
-          showSymbol
-          style={styles.headingText}
-        />
+        {section.isOffBudget && (
+          <AmountText
+            amount={section.total}
+            variant="secondary"
+            color="textSecondary"
+            showSymbol
+            style={styles.headingText}
+          />
+        )}
       </View>
       {subsections.map(({ id, group, accounts, subtotal }) => (
         <AccountCard

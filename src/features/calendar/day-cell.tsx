@@ -77,7 +77,7 @@ export const DayCell = memo(function DayCell({
 });
 
 /** Renders the symbol of one item in the month grid. It is hollow once paid. */
-function ItemMark({ item, isSelected }: { item: CalendarItem; isSelected: boolean }): ReactElement {
+export function ItemMark({ item, isSelected = false }: { item: CalendarItem; isSelected?: boolean }): ReactElement {
   const styles = useStyles();
   const { isHidden } = useMoneyFormatter();
   const color = useTheme().colors[isSelected ? 'onAccent' : getMarkColor(item, isHidden)];
@@ -106,7 +106,7 @@ const useStyles = createStyles((colors) => ({
   today: { backgroundColor: colors.accentFill },
   selected: { backgroundColor: colors.accent },
   marks: { height: MARK_SIZE, flexDirection: 'row', gap: 3 },
-  dot: { width: MARK_SIZE, borderRadius: RADIUS.pill },
-  rectangle: { width: MARK_SIZE * 1.75, borderRadius: 1 },
-  diamond: { width: MARK_SIZE, transform: [{ rotate: '45deg' }] },
+  dot: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: RADIUS.pill },
+  rectangle: { width: MARK_SIZE * 1.75, height: MARK_SIZE, borderRadius: 1 },
+  diamond: { width: MARK_SIZE, height: MARK_SIZE, transform: [{ rotate: '45deg' }] },
 }));

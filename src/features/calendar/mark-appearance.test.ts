@@ -1,4 +1,5 @@
-import { getMarkShape } from './mark-appearance';
+import { t } from '../../../test/support/test-translator';
+import { describeMark, getMarkShape } from './mark-appearance';
 
 const INCOME = { kind: 'schedule', status: 'upcoming', amount: 5000 };
 
@@ -14,5 +15,16 @@ describe('getMarkShape', () => {
 
   it('does not reveal income under Hide Balances', () => {
     expect(getMarkShape(INCOME, true)).toBe('dot');
+  });
+});
+
+describe('describeMark', () => {
+  it.each([
+    ['Income', INCOME],
+    ['Received', { ...INCOME, status: 'paid' }],
+    ['Bill', { ...INCOME, amount: -5000 }],
+    ['Card due', { kind: 'card', status: 'open' }],
+  ])('returns "%s" for %j', (expectedText, item) => {
+    expect(describeMark(t, item, false)).toBe(expectedText);
   });
 });

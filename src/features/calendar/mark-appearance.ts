@@ -1,3 +1,4 @@
+import type { Translator } from '../../core/foundation/i18n/translator';
 import type { CalendarItem } from '../../core/planning/calendar/get-calendar-month';
 import type { ColorRole } from '../../ui/theme/theme';
 
@@ -21,6 +22,19 @@ export function getMarkColor(item: CalendarItem, areBalancesHidden: boolean): Co
     return 'negative';
   }
   return isShownAsIncome(item, areBalancesHidden) ? 'positive' : 'accent';
+}
+
+/** Returns the meaning of the mark of `item`, for the legend. */
+export function describeMark(t: Translator, item: CalendarItem, areBalancesHidden: boolean): string {
+  const shape = getMarkShape(item, areBalancesHidden);
+  if (item.status === 'paid') {
+    return shape === 'triangle' ? t('Received') : t('Paid');
+  }
+  if (item.status === 'carriedOver') {
+    return t('Carried over');
+  }
+  const dotText = areBalancesHidden ? t('Scheduled') : t('Bill');
+  return { dot: dotText, triangle: t('Income'), rectangle: t('Card due'), diamond: t('Missed') }[shape];
 }
 
 export function isOverdue({ status }: CalendarItem): boolean {

@@ -8,11 +8,13 @@ import { formatDate } from '../../core/foundation/dates/format-date';
 import { getMonth } from '../../core/foundation/dates/month';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { createStyles } from '../../ui/theme/create-styles';
 import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
-import { DayCell, MAX_GRID_FONT_SCALE } from './day-cell';
+import { DayCell, ItemMark, MAX_GRID_FONT_SCALE } from './day-cell';
+import { describeMark } from './mark-appearance';
 
 interface MonthGridProps {
   /** The grid shows this date's month. */
@@ -62,6 +64,27 @@ export function MonthGrid({ selectedDate, today, items, onSelect }: MonthGridPro
           ))}
         </View>
       ))}
+      <MarkLegend items={items} />
+    </View>
+  );
+}
+
+/** Explains each kind of mark among `items`. A screen reader gets the same facts from the agenda. */
+function MarkLegend({ items }: { items: CalendarItem[] }): ReactElement {
+  const t = useTranslator();
+  const styles = useStyles();
+  const { isHidden } = useMoneyFormatter();
+  const itemsByText = Map.groupBy(items, (item) => describeMark(t, item, isHidden));
+  return (
+    <View aria-hidden style={styles.legend}>
+      {[...itemsByText].map(([text, [item]]) => (
+        <View key={text} style={styles.legendEntry}>
+          {item && <ItemMark item={item} />}
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+            {text}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
@@ -70,5 +93,13 @@ const useStyles = createStyles(() => ({
   grid: { paddingVertical: SPACING.sm },
   week: { flexDirection: 'row' },
   column: { flex: 1 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   weekday: { flex: 1, paddingVertical: SPACING.xs, textAlign: 'center' },
 }));

@@ -84,6 +84,7 @@ export function PendingImportFields({ item, names, onEdit }: PendingImportFields
         <PayeePicker
           selectedId={payeeId}
           allowsTransfers={false}
+          isInflow={(item.amount ?? 0) > 0}
           onSelect={selectPayee}
           onCreate={(newPayeeName) => onEdit({ payee: { payeeId: null, newPayeeName } })}
           onClear={() => selectPayee(null)}
@@ -93,6 +94,7 @@ export function PendingImportFields({ item, names, onEdit }: PendingImportFields
       {openPicker === 'category' && (
         <CategoryPicker
           selectedId={categoryId}
+          isInflow={(item.amount ?? 0) > 0}
           noCategoryTitle={t('Uncategorized')}
           onSelect={(id) => onEdit({ categoryId: id })}
           onClose={closePicker}

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AccountProjectionRow } from '../../components/accounts/account-projection-row';
+import { useFutureAmountNote } from '../../components/accounts/use-future-amount-note';
 import { AmountText } from '../../components/amounts/amount-text';
 import { LabelledAmount } from '../../components/amounts/labeled-amount';
 import { formatShortDate } from '../../components/transactions/describe-due-date';
@@ -17,6 +18,7 @@ import { useDisplayPreferences } from '../../hooks/data/use-display-preferences'
 import { useToday } from '../../hooks/runtime/use-today';
 import { Chip } from '../../ui/controls/chip';
 import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { createStyles } from '../../ui/theme/create-styles';
@@ -30,11 +32,17 @@ export function RegisterHeader({ account }: { account: Account | undefined }): R
   const styles = useStyles();
   const router = useRouter();
   const accounts = useBudgetQuery(listAccounts);
+  const futureAmountNote = useFutureAmountNote(account ? [account] : accounts.filter(({ isClosed }) => !isClosed));
   const isCard = useBudgetQuery(isCreditCard, account);
   return (
     <>
       <View style={styles.header}>
         <AmountText amount={account?.balance ?? calculateAccountsTotal(accounts)} variant="display" showSymbol />
+        {futureAmountNote !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {futureAmountNote}
+          </Text>
+        )}
         {account && (
           <View style={styles.details}>
             <LabelledAmount label={t('Cleared')} amount={account.clearedBalance} />

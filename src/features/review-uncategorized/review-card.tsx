@@ -89,6 +89,7 @@ export function ReviewCard({ transaction, onCategorize, onSkip }: ReviewCardProp
       {isPickerOpen && (
         <CategoryPicker
           month={getMonth(date)}
+          isInflow={amount > 0}
           onSelect={(categoryId) => categoryId !== null && onCategorize(categoryId)}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -20,6 +20,7 @@ import {
   readTransactions,
   writeRow,
 } from '../../../test/support/transaction-builders';
+import { getCategory } from '../../core/domain/categories/list-category-groups';
 import { listPayeeLocations, recordPayeeLocation } from '../../core/domain/payees/payee-locations';
 import { CATEGORY_FROM_PAYEE_HISTORY, CENTS_FIRST_INPUT } from '../../core/domain/transactions/transaction-settings';
 import { COLORS } from '../../ui/theme/theme';
@@ -212,6 +213,67 @@ describe('a new transaction', () => {
     await pressButton('Cancel');
 
     expect(getPathname()).toBe(expectedPathname);
+  });
+});
+
+describe('the category balance', () => {
+  it('is shown before and after the typed amount', async () => {
+    await renderNew(createBudgetFixture().budget);
+    await pressButton('Corner Market');
+
+    await pressKeys('95');
+
+    expect(screen.getByLabelText('from 90.00 to −5.00')).toBeOnTheScreen();
+  });
+
+  it('can be covered from the popup after a save that overspends', async () => {
+    const { budget, categoryId } = createBudgetFixture();
+    const { getPathname } = await renderApp(budget, `/add-transaction?amount=95&categoryId=${categoryId}`);
+    await pressButton('Save');
+
+    await pressButton('Cover Groceries');
+
+    expect(getPathname()).toBe('/cover-overspending');
+  });
+});
+
+describe('the pickers', () => {
+  const listHeadings = (names) => screen.getAllByText(names).map((heading) => heading.props.children);
+
+  it('create a category in the chosen group, and select it', async () => {
+    const { budget } = createBudgetFixture();
+    await renderApp(budget, '/add-transaction?amount=5');
+    await pressButton(/^Category/);
+    await fillField('Search', 'Pets');
+
+    await pressButton('Create “Pets”');
+    await pressButton('Expenses');
+
+    expect(getCategory(budget.database, (await saveAndRead(budget)).categoryId).name).toBe('Pets');
+  });
+
+  it.each([
+    ['-5', ['Recent', 'Income']],
+    ['%2B5', ['Income', 'Recent']],
+  ])('order the categories for the amount %s as %j', async (amount, expectedHeadings) => {
+    const { budget } = createBudgetFixture();
+    insertCategory(budget, { name: 'Salary', isIncome: true });
+    await renderApp(budget, `/add-transaction?amount=${amount}`);
+
+    await pressButton(/^Category/);
+
+    expect(listHeadings(/^(Recent|Income)$/)).toEqual(expectedHeadings);
+  });
+
+  it('list recent and favorite payees before the others', async () => {
+    const { budget } = createBudgetFixture();
+    insertPayee(budget, { name: 'Airport Kiosk' });
+    writeRow(budget, 'payees', insertPayee(budget, { name: 'Zoo' }), { favorite: 1 });
+    await renderNew(budget);
+
+    await pressButton(/^Payee/);
+
+    expect(listHeadings(/^(Recent|Favorites|Payees)$/)).toEqual(['Recent', 'Favorites', 'Payees']);
   });
 });
 

@@ -25,6 +25,7 @@ import { Banner } from '../../ui/feedback/banner';
 import { Section } from '../../ui/lists/section';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { useTranslator } from '../../ui/use-translator';
+import { isOutflowResult } from './amount-field';
 import { applyRulesToForm } from './apply-rules-to-form';
 import { useImpactToast } from './impact-toast';
 import { parseTransactionLink, type LinkParameters } from './parse-transaction-link';
@@ -134,6 +135,7 @@ function NewTransactionForm({ parameters, newParameters, onAcceptLink }: NewTran
       {(form.lines.length === 0 || !hasPayee(form.payee)) && (
         <PayeeSuggestions
           coordinates={coordinates}
+          isInflow={!isOutflowResult(form.amount)}
           selectedId={form.payee.payeeId}
           onSelect={(payeeId) => setEdits((current) => ({ ...current, payee: toPayeeChoice(payeeId) }))}
           onRequestLocation={
@@ -175,7 +177,11 @@ function useCompletedForm(edits: FormEdits, lastAccountId: string | null): Trans
     setDefaults({ ...defaults, date: today });
   }
   const form = applyRulesToForm(defaults, edits, useBudgetQuery(createRuleRunner, today));
-  const lastCategoryId = useBudgetQuery(findLastCategoryId, usesPayeeHistory ? form.payee.payeeId : null);
+  const lastCategoryId = useBudgetQuery(
+    findLastCategoryId,
+    usesPayeeHistory ? form.payee.payeeId : null,
+    !isOutflowResult(form.amount),
+  );
   return edits.categoryId === undefined && form.categoryId === null ? { ...form, categoryId: lastCategoryId } : form;
 }
 

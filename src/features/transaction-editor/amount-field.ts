@@ -27,6 +27,11 @@ export function createTypedAmountField(amount: Amount): AmountField {
   return { input: createTypedInput(input.expression || '0'), isOutflow };
 }
 
+/** Returns the field of a stored or calculated `amount`. A 0 is not an empty field, which could not be saved. */
+export function createFilledAmountField(amount: Amount): AmountField {
+  return amount === 0 ? createTypedAmountField(0) : createAmountField(amount);
+}
+
 export function isAmountFieldEmpty({ input }: AmountField): boolean {
   return input.expression === '';
 }

@@ -123,21 +123,29 @@ function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): Rea
         ? router.replace({ pathname: '/schedule', params: { scheduleId } })
         : router.navigate({ pathname: '/edit-schedule', params: { transactionId } }),
   };
-  const deleteAction = { title: t('Delete'), icon: ICONS.delete, isDestructive: true, onSelect: deleteAndClose };
+  const duplicateAction: MenuAction = {
+    title: t('Duplicate', { context: 'verb' }),
+    icon: { ios: 'plus.square.on.square', material: 'content_copy' },
+    onSelect: () => router.replace({ pathname: '/add-transaction', params: { duplicateOf: transactionId } }),
+  };
+  const refundAction: MenuAction = {
+    title: t('Refund', { context: 'verb' }),
+    icon: { ios: 'arrow.uturn.backward', material: 'undo' },
+    onSelect: () => router.replace({ pathname: '/add-transaction', params: { refundOf: transactionId } }),
+  };
+  const copyActions = transaction.amount < 0 && !isTransfer ? [duplicateAction, refundAction] : [duplicateAction];
   return (
     <>
       <Stack.Screen
         options={{
           headerRight: () => (
-            <MenuButton
-              label={t('Transaction actions')}
-              sections={[[createRuleAction, scheduleAction], [deleteAction]]}
-            />
+            <MenuButton label={t('Transaction actions')} sections={[copyActions, [createRuleAction, scheduleAction]]} />
           ),
         }}
       />
       <TransactionEditor
         form={form}
+        savedForm={current?.form}
         formError={current === null ? deletedText : undefined}
         header={
           transaction.importedPayee ? (

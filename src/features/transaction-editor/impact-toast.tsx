@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
@@ -11,6 +12,7 @@ import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { DisplayPreferencesContext, useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useToday } from '../../hooks/runtime/use-today';
+import { Chip } from '../../ui/controls/chip';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
@@ -72,27 +74,36 @@ function ImpactRow({ impact, showsMonth }: { impact: CategoryImpact; showsMonth:
   const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const { describeAmount } = useMoneyFormatter();
-  const { oldAmount, newAmount } = impact;
+  const { describeAmount, isHidden } = useMoneyFormatter();
   const title = getImpactTitle(t, impact, showsMonth);
+  const { categoryId, month, name, oldAmount, newAmount } = impact;
   return (
-    <View
-      accessible
-      aria-label={t('{{title}}, from {{oldAmount}} to {{newAmount}}', {
-        title,
-        oldAmount: describeAmount(oldAmount),
-        newAmount: describeAmount(newAmount),
-      })}
-      style={!isLargeText && styles.row}
-    >
-      <Text variant="headline" numberOfLines={1} style={!isLargeText && styles.title}>
-        {title}
-      </Text>
-      <View style={[styles.row, isLargeText && styles.wrappingRow]}>
-        <AmountText amount={oldAmount} variant="secondary" color="textSecondary" />
-        <Icon source={ICONS.arrowForward} size={14} />
-        <AmountText amount={newAmount} variant="headline" color={newAmount < 0 ? 'negative' : 'positive'} />
+    <View style={styles.row}>
+      <View
+        accessible
+        aria-label={t('{{title}}, from {{oldAmount}} to {{newAmount}}', {
+          title,
+          oldAmount: describeAmount(oldAmount),
+          newAmount: describeAmount(newAmount),
+        })}
+        style={[styles.fill, !isLargeText && styles.row]}
+      >
+        <Text variant="headline" numberOfLines={1} style={!isLargeText && styles.fill}>
+          {title}
+        </Text>
+        <View style={[styles.row, isLargeText && styles.wrappingRow]}>
+          <AmountText amount={oldAmount} variant="secondary" color="textSecondary" />
+          <Icon source={ICONS.arrowForward} size={14} />
+          <AmountText amount={newAmount} variant="headline" color={newAmount < 0 ? 'negative' : 'positive'} />
+        </View>
       </View>
+      {impact.isOverspent && !isHidden && (
+        <Chip
+          label={t('Cover')}
+          aria-label={t('Cover {{name}}', { name })}
+          onPress={() => router.navigate({ pathname: '/cover-overspending', params: { month, categoryId } })}
+        />
+      )}
     </View>
   );
 }
@@ -109,5 +120,5 @@ const useStyles = createStyles(() => ({
   popup: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   wrappingRow: { flexWrap: 'wrap' },
-  title: { flex: 1 },
+  fill: { flex: 1 },
 }));

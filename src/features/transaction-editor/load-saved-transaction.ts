@@ -1,11 +1,10 @@
 import { getDisplayedPayeeId } from '../../core/domain/accounts/get-transaction-labels';
 import type { Database } from '../../core/storage/database/database';
-import type { Amount } from '../../core/foundation/money/amount';
 import { getCategorySide } from '../../core/domain/transactions/category-side';
 import { listCounterparts, listParentAndSplitLines } from '../../core/domain/transactions/list-transactions-by-id';
 import type { Transaction } from '../../core/domain/transactions/transaction';
 import { findTransaction } from '../../core/domain/transactions/transaction-queries';
-import { createAmountField, createTypedAmountField, type AmountField } from './amount-field';
+import { createFilledAmountField } from './amount-field';
 import { toPayeeChoice, type TransactionForm } from './transaction-form';
 
 export interface SavedTransaction {
@@ -37,16 +36,11 @@ function resolveCategory(database: Database, row: Transaction): Transaction {
     : row;
 }
 
-/** Returns the field of a stored `amount`. A stored 0 is not an empty field, which could not be saved. */
-function toAmountField(amount: Amount): AmountField {
-  return amount === 0 ? createTypedAmountField(0) : createAmountField(amount);
-}
-
 function toTransactionForm(transaction: Transaction): TransactionForm {
   const { amount, accountId, date, categoryId, isCleared, isReconciled, scheduleId, children } = transaction;
   const payeeId = getDisplayedPayeeId(transaction);
   return {
-    amount: toAmountField(amount),
+    amount: createFilledAmountField(amount),
     accountId,
     date,
     payee: toPayeeChoice(payeeId),
@@ -58,7 +52,7 @@ function toTransactionForm(transaction: Transaction): TransactionForm {
     scheduleId,
     lines: children.map((line) => ({
       id: line.id,
-      amount: toAmountField(line.amount),
+      amount: createFilledAmountField(line.amount),
       categoryId: line.categoryId,
       payee: line.payeeId === payeeId ? undefined : toPayeeChoice(line.payeeId),
       notes: line.notes || null,

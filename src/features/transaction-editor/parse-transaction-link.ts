@@ -7,7 +7,9 @@ import type { Translator, LazyText } from '../../core/foundation/i18n/translator
 import { evaluateAmountExpression } from '../../core/foundation/money/evaluate-amount-expression';
 import type { Database } from '../../core/storage/database/database';
 import { isLiveRow } from '../../core/storage/database/is-live-row';
-import { createAmountField } from './amount-field';
+import { createAmountField, reverseAmountField } from './amount-field';
+import { loadSavedTransaction } from './load-saved-transaction';
+import { reverseSplitLines } from './split-lines';
 import { MAX_NOTES_LENGTH, toPayeeChoice, type FormEdits } from './transaction-form';
 
 export type LinkParameters = Record<string, string | string[] | undefined>;
@@ -28,6 +30,8 @@ const MAX_UNKNOWN_NAME_COUNT = 5;
 const MAX_UNKNOWN_NAME_LENGTH = 20;
 
 const PARAMETERS: [name: string, getFieldName: LazyText, parse: ParseParameter][] = [
+  ['duplicateOf', (t) => t('transaction'), parseDuplicateId],
+  ['refundOf', (t) => t('transaction'), parseRefundId],
   ['amount', (t) => t('amount'), parseAmount],
   ['payee', (t) => t('payee'), parsePayeeName],
   ['payeeId', (t) => t('payee'), (id, database) => findPayee(database, id) && { payee: toPayeeChoice(id) }],
@@ -63,6 +67,25 @@ function listUnknownNames(t: Translator, parameters: LinkParameters): string[] {
     .filter((key) => !PARAMETERS.some(([name]) => name === key))
     .slice(0, MAX_UNKNOWN_NAME_COUNT)
     .map((key) => t('“{{name}}”', { name: key.slice(0, MAX_UNKNOWN_NAME_LENGTH) }));
+}
+
+/** Returns the fields that repeat `transactionId`. Its date, status, schedule and bank record are not copied. */
+function parseDuplicateId(transactionId: string, database: Database): FormEdits | null {
+  const form = loadSavedTransaction(database, transactionId)?.form;
+  if (form === undefined) {
+    return null;
+  }
+  const { amount, payee, categoryId, notes, lines } = form;
+  return { amount, payee, categoryId, notes, lines, ...parseAccountId(form.accountId, database) };
+}
+
+/** Returns the fields that repeat `transactionId` in the opposite direction. */
+function parseRefundId(transactionId: string, database: Database): FormEdits | null {
+  const edits = parseDuplicateId(transactionId, database);
+  if (edits?.amount === undefined) {
+    return null;
+  }
+  return { ...edits, amount: reverseAmountField(edits.amount), lines: reverseSplitLines(edits.lines ?? []) };
 }
 
 /** Parses `text` as an outflow, unless it starts with "+" or with the space that an unescaped "+" decodes to. */

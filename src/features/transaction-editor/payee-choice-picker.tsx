@@ -6,6 +6,7 @@ interface PayeeChoicePickerProps {
   payee: PayeeChoice;
   accountId: string;
   allowsTransfers: boolean;
+  isInflow: boolean;
   onSelect: (payee: PayeeChoice) => void;
   onClose: () => void;
 }

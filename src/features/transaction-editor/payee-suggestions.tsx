@@ -14,6 +14,7 @@ const NEARBY_ICON: IconSource = { ios: 'location.fill', material: 'near_me' };
 
 interface PayeeSuggestionsProps {
   coordinates: Coordinates | null;
+  isInflow: boolean;
   selectedId: string | null;
   onSelect: (payeeId: string) => void;
   /** Adds a button that asks for location access. */
@@ -22,13 +23,14 @@ interface PayeeSuggestionsProps {
 
 export function PayeeSuggestions({
   coordinates,
+  isInflow,
   selectedId,
   onSelect,
   onRequestLocation,
 }: PayeeSuggestionsProps): ReactElement | null {
   const t = useTranslator();
   const styles = useStyles();
-  const suggestions = useBudgetQuery(suggestPayees, coordinates);
+  const suggestions = useBudgetQuery(suggestPayees, coordinates, isInflow);
   if (suggestions.length === 0) {
     return null;
   }

@@ -9,8 +9,8 @@ import { Text } from '../../ui/elements/text';
 import { createStyles } from '../../ui/theme/create-styles';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
-import { getFieldAmount } from './amount-field';
-import { calculateRemainder } from './split-lines';
+import { getFieldAmount, type AmountField } from './amount-field';
+import { calculateRemainder, canSpreadRemainder } from './split-lines';
 import type { TransactionForm } from './transaction-form';
 
 interface SaveBarProps {
@@ -30,6 +30,7 @@ export function SaveBar({ form, formError, onAssignRemainder, onSave }: SaveBarP
   const { amount } = [form, ...form.lines].find((row) => row.amount.input.prefilledAmount !== null) ?? form;
   const remainderText = formatMoney(Math.abs(remainder), getInputMoneyFormat(moneyFormat, amount.input, remainder));
   const isOverTotal = Math.sign(remainder) !== Math.sign(getFieldAmount(form.amount));
+  const singleLineLabel = isOverTotal ? t('Balance Lines') : t('Use Remainder');
   return (
     <View style={styles.bar}>
       {formError !== null && (
@@ -45,14 +46,14 @@ export function SaveBar({ form, formError, onAssignRemainder, onSave }: SaveBarP
             variant="secondary"
             color="warning"
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.remainderText}
+            style={styles.amountText}
           >
             {isOverTotal
               ? t('{{amount}} over', { amount: remainderText })
               : t('{{amount}} left', { amount: remainderText })}
           </Text>
           <Text variant="caption" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {isOverTotal ? t('Balance Lines') : t('Use Remainder')}
+            {canSpreadRemainder(form) ? t('Spread Over Lines') : singleLineLabel}
           </Text>
         </Touchable>
       )}
@@ -67,6 +68,19 @@ export function SaveBar({ form, formError, onAssignRemainder, onSave }: SaveBarP
   );
 }
 
+/** Repeats the total of a split above the keypad, because the lines scroll the amount at the top out of view. */
+export function SplitTotal({ field }: { field: AmountField }): ReactElement {
+  const t = useTranslator();
+  const styles = useStyles();
+  const total = getFieldAmount(field);
+  const inputFormat = getInputMoneyFormat(useDisplayPreferences().moneyFormat, field.input, total);
+  return (
+    <Text aria-hidden variant="secondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.amountText}>
+      {t('Total {{amount}}', { amount: formatMoney(total, inputFormat, { showSymbol: true }) })}
+    </Text>
+  );
+}
+
 const useStyles = createStyles((colors) => ({
   bar: { flexDirection: 'row', gap: SPACING.xs },
   reason: {
@@ -78,6 +92,6 @@ const useStyles = createStyles((colors) => ({
   },
   text: { textAlign: 'center' },
   remainder: { borderRadius: RADIUS.control, backgroundColor: colors.warningFill },
-  remainderText: { textAlign: 'center', fontWeight: '600', fontVariant: ['tabular-nums'] },
+  amountText: { textAlign: 'center', fontWeight: '600', fontVariant: ['tabular-nums'] },
   button: { flexGrow: 1 },
 }));

@@ -104,11 +104,11 @@ describe('saveEditedTransaction', () => {
     const categoryId = insertCategory(budget);
     const { form, saveEdits } = openForm(budget, id);
     editTransaction(budget, children[1].id, { categoryId });
-    const amount = createAmountField(-9500);
+    const amount = createAmountField(-9900);
 
-    const saved = saveEdits({ amount, ...assignRemainder({ ...form, amount }) });
+    const saved = saveEdits({ amount, ...assignRemainder({ ...form, amount }, 1) });
 
-    expect(saved.children).toMatchObject([{ amount: -5000 }, { amount: -4500, categoryId }]);
+    expect(saved.children).toMatchObject([{ amount: -5500 }, { amount: -4400, categoryId }]);
   });
 
   it('saves a category although the transaction was split concurrently', () => {

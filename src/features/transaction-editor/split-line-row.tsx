@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountDisplay } from '../../components/amounts/amount-display';
+import { AmountTransition } from '../../components/amounts/amount-transition';
 import { NotesField } from '../../components/forms/notes-field';
 import { CategoryPicker } from '../../components/pickers/category-picker';
 import { MenuButton } from '../../components/pickers/menu-button';
@@ -23,11 +24,14 @@ import { useTranslator } from '../../ui/use-translator';
 import { evaluateAmountField, getFieldAmount, isOutflowResult } from './amount-field';
 import { getFieldLabels } from './form-texts';
 import { PayeeChoicePicker } from './payee-choice-picker';
+import { addRemainder, calculateRemainder } from './split-lines';
 import type { SplitLineForm, TransactionForm } from './transaction-form';
+import type { BalancePreview } from './use-balance-previews';
 
 interface SplitLineRowProps {
   form: TransactionForm;
   line: SplitLineForm;
+  balance: BalancePreview | undefined;
   /** Whether the keypad edits this line. */
   isActive: boolean;
   onChange: (fields: Partial<SplitLineForm>) => void;
@@ -42,6 +46,7 @@ interface SplitLineRowProps {
 export function SplitLineRow({
   form,
   line,
+  balance,
   isActive,
   onChange,
   onRemove,
@@ -65,6 +70,7 @@ export function SplitLineRow({
   const amount = getFieldAmount(line.amount);
   const inputFormat = getInputMoneyFormat(moneyFormat, line.amount.input, amount);
   const amountText = inputFormat.isHidden ? describeAmount(amount) : formatMoney(amount, inputFormat);
+  const isInflow = !isOutflowResult(line.amount);
   const needsCategory = hasCategory && line.categoryId === null;
 
   useEffect(() => {
@@ -84,6 +90,11 @@ export function SplitLineRow({
       ? [{ title: t('Add Notes'), icon: ICONS.edit, onSelect: () => onChange({ notes: '' }) }]
       : []),
   ];
+  const remainderAction: MenuAction = {
+    title: t('Use Remainder Here'),
+    icon: ICONS.add,
+    onSelect: () => onChange({ amount: addRemainder(form, line) }),
+  };
   const removeAction = { title: t('Remove Line'), icon: ICONS.delete, isDestructive: true, onSelect: onRemove };
 
   return (
@@ -92,6 +103,13 @@ export function SplitLineRow({
         <View style={isLargeText ? styles.stackedFields : styles.fields}>
           <Touchable
             aria-label={line.payee ? `${categoryLabel}, ${labels.payee}` : categoryLabel}
+            aria-valuetext={
+              balance &&
+              t('from {{before}} to {{after}}', {
+                before: describeAmount(balance.before),
+                after: describeAmount(balance.after),
+              })
+            }
             onPress={() => showPicker(hasCategory ? 'category' : 'payee')}
             style={[styles.target, styles.category]}
           >
@@ -103,6 +121,7 @@ export function SplitLineRow({
                 {labels.payee}
               </Text>
             )}
+            {balance && <AmountTransition {...balance} variant="caption" />}
           </Touchable>
           <Touchable
             aria-label={t('Line {{lineNumber}} amount, {{amount}}', { lineNumber, amount: amountText })}
@@ -115,14 +134,14 @@ export function SplitLineRow({
                 input={line.amount.input}
                 evaluation={evaluateAmountField(line.amount)}
                 variant="headline"
-                color={isOutflowResult(line.amount) ? 'text' : 'positive'}
+                color={isInflow ? 'positive' : 'text'}
               />
             </View>
           </Touchable>
         </View>
         <MenuButton
           label={t('Line {{lineNumber}} actions', { lineNumber })}
-          sections={[detailActions, [removeAction]]}
+          sections={[calculateRemainder(form) === 0 ? [] : [remainderAction], detailActions, [removeAction]]}
         />
       </View>
       {line.notes !== null && (
@@ -132,6 +151,7 @@ export function SplitLineRow({
         <CategoryPicker
           month={getMonth(form.date)}
           selectedId={line.categoryId}
+          isInflow={isInflow}
           noCategoryTitle={t('Uncategorized')}
           onSelect={(categoryId) => onChange({ categoryId })}
           onClose={() => setOpenPicker(null)}
@@ -142,6 +162,7 @@ export function SplitLineRow({
           payee={payee}
           accountId={accountId}
           allowsTransfers
+          isInflow={isInflow}
           onSelect={(linePayee) => onChange({ payee: linePayee })}
           onClose={() => setOpenPicker(null)}
         />

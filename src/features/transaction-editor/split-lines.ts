@@ -1,6 +1,8 @@
 import { sumAmounts, type Amount } from '../../core/foundation/money/amount';
+import { distributeAmount } from '../../core/foundation/money/distribute-amount';
 import {
   createAmountField,
+  createFilledAmountField,
   getFieldAmount,
   isAmountFieldEmpty,
   reverseAmountField,
@@ -58,15 +60,44 @@ export function calculateRemainder({ amount, lines }: TransactionForm): Amount {
   return lines.length === 0 ? 0 : getFieldAmount(amount) - sumAmounts(lines, (line) => getFieldAmount(line.amount));
 }
 
-/** Adds the remainder to the first empty line, or else to the last line. */
-export function assignRemainder(form: TransactionForm): FormEdits {
-  const line = form.lines.find(({ amount }) => isAmountFieldEmpty(amount)) ?? form.lines.at(-1);
-  if (line === undefined) {
-    return {};
+/** Returns whether every line has an amount, and their sum has the direction of the total, so that they can be scaled. */
+export function canSpreadRemainder(form: TransactionForm): boolean {
+  const total = getFieldAmount(form.amount);
+  const lineSum = total - calculateRemainder(form);
+  return lineSum * total > 0 && !form.lines.some(({ amount }) => isAmountFieldEmpty(amount));
+}
+
+/** Spreads the remainder over the lines in proportion, or else adds it to the first empty line or the last line. */
+export function assignRemainder(form: TransactionForm, minorUnit: Amount): FormEdits {
+  if (canSpreadRemainder(form)) {
+    return { lines: addInProportion(form.lines, calculateRemainder(form), minorUnit) };
   }
-  return updateSplitLine(form, line.id, {
-    amount: createAmountField(getFieldAmount(line.amount) + calculateRemainder(form)),
-  });
+  const line = form.lines.find(({ amount }) => isAmountFieldEmpty(amount)) ?? form.lines.at(-1);
+  return line === undefined ? {} : updateSplitLine(form, line.id, { amount: addRemainder(form, line) });
+}
+
+/** Returns the amount of `line` plus the remainder of `form`. */
+export function addRemainder(form: TransactionForm, line: SplitLineForm): AmountField {
+  return createAmountField(getFieldAmount(line.amount) + calculateRemainder(form));
+}
+
+/** Adds `amount` to `lines` in proportion to their amounts, whose sum must not be 0. */
+function addInProportion(lines: SplitLineForm[], amount: Amount, minorUnit: Amount): SplitLineForm[] {
+  const lineAmounts = lines.map((line) => getFieldAmount(line.amount));
+  const shares = distributeAmount(amount, lineAmounts, minorUnit);
+  return setLineAmounts(
+    lines,
+    lineAmounts.map((lineAmount, index) => lineAmount + (shares[index] ?? 0)),
+  );
+}
+
+export function splitEvenly({ amount, lines }: TransactionForm, minorUnit: Amount): FormEdits {
+  const equalWeights = lines.map(() => 1);
+  return { lines: setLineAmounts(lines, distributeAmount(getFieldAmount(amount), equalWeights, minorUnit)) };
+}
+
+function setLineAmounts(lines: SplitLineForm[], amounts: Amount[]): SplitLineForm[] {
+  return lines.map((line, index) => ({ ...line, amount: createFilledAmountField(amounts[index] ?? 0) }));
 }
 
 export function getAmountField(form: TransactionForm, fieldId: string | null): AmountField {
@@ -82,5 +113,9 @@ export function setAmountField(form: TransactionForm, fieldId: string | null, am
   if (amount.isOutflow === form.amount.isOutflow || form.lines.length === 0) {
     return { amount };
   }
-  return { amount, lines: form.lines.map((line) => ({ ...line, amount: reverseAmountField(line.amount) })) };
+  return { amount, lines: reverseSplitLines(form.lines) };
+}
+
+export function reverseSplitLines(lines: SplitLineForm[]): SplitLineForm[] {
+  return lines.map((line) => ({ ...line, amount: reverseAmountField(line.amount) }));
 }

@@ -1,12 +1,15 @@
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { AmountKeypad } from '../../components/amounts/amount-keypad';
 import { NotesField } from '../../components/forms/notes-field';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
 import { getCategorySide } from '../../core/domain/transactions/category-side';
+import { getMinorUnit } from '../../core/foundation/money/currencies';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { Chip } from '../../ui/controls/chip';
 import { ICONS } from '../../ui/elements/icons';
 import { FormPanel, useKeyboardClearance } from '../../ui/layout/form-panel';
 import { ListRow } from '../../ui/lists/list-row';
@@ -19,7 +22,7 @@ import { useTranslator } from '../../ui/use-translator';
 import { applyFieldKey, isAmountFieldEmpty, type AmountField } from './amount-field';
 import { AmountHeader } from './amount-header';
 import { findFormError } from './form-texts';
-import { SaveBar } from './save-bar';
+import { SaveBar, SplitTotal } from './save-bar';
 import { SplitLineRow } from './split-line-row';
 import {
   assignRemainder,
@@ -28,20 +31,25 @@ import {
   removeEmptyLines,
   removeSplitLine,
   setAmountField,
+  splitEvenly,
   startSplit,
   TOTAL_FIELD_ID,
   updateSplitLine,
 } from './split-lines';
 import { TransactionFields } from './transaction-fields';
 import type { FormEdits, SplitLineForm, TransactionForm } from './transaction-form';
+import { useBalancePreviews } from './use-balance-previews';
 
 /** The distance from the top of the page to the bottom of the card's first row. */
 const FIRST_ROW_BOTTOM = 3 * MIN_TOUCH_SIZE + SPACING.xxl;
 
 const CONTENT_STYLE = { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.md };
+const SPLIT_ACTIONS_STYLE = { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.sm } as const;
 
 interface TransactionEditorProps {
   form: TransactionForm;
+  /** The stored version of an existing transaction. */
+  savedForm?: TransactionForm;
   /** Disables Save for any value of `form`. */
   formError?: string;
   /** Shown between the amount and the cards. */
@@ -56,6 +64,7 @@ interface TransactionEditorProps {
 /** Shows the page that Add Transaction and Edit Transaction share. */
 export function TransactionEditor({
   form,
+  savedForm,
   formError,
   header,
   extraRow,
@@ -73,6 +82,8 @@ export function TransactionEditor({
     categoryId: hasCategory && form.lines.length === 0 ? form.categoryId : null,
     notes: form.ruleNotes ?? form.notes,
   });
+  const balances = useBalancePreviews(form, savedForm);
+  const minorUnit = getMinorUnit(useDisplayPreferences().currencyCode);
   const keyboardClearance = useKeyboardClearance();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   // The amount that the keypad edits. Null hides the keypad.
@@ -112,6 +123,7 @@ export function TransactionEditor({
         key={line.id}
         form={form}
         line={line}
+        balance={balances.get(line.categoryId)}
         isActive={line.id === activeFieldId}
         onChange={(fields) => setFields(updateSplitLine(form, line.id, fields))}
         onRemove={() => {
@@ -123,20 +135,26 @@ export function TransactionEditor({
         onReveal={revealRow}
       />
     )),
-    <ListRow
-      key="add"
-      title={t('Add Line')}
-      titleColor="accent"
-      icon={ICONS.add}
-      accessory={null}
-      onPress={() => addLines([createSplitLine(form)])}
-    />,
+    <View key="actions" style={SPLIT_ACTIONS_STYLE}>
+      <View style={{ flex: 1 }}>
+        <ListRow
+          title={t('Add Line')}
+          titleColor="accent"
+          icon={ICONS.add}
+          accessory={null}
+          onPress={() => addLines([createSplitLine(form)])}
+        />
+      </View>
+      {!isAmountFieldEmpty(form.amount) && (
+        <Chip label={t('Split Evenly')} onPress={() => setFields(splitEvenly(form, minorUnit))} />
+      )}
+    </View>,
   ];
   const saveBar = (
     <SaveBar
       form={form}
       formError={formError ?? findFormError(t, formToSave, names)}
-      onAssignRemainder={() => setFields(assignRemainder(form))}
+      onAssignRemainder={() => setFields(assignRemainder(form, minorUnit))}
       onSave={() => onSave(formToSave)}
     />
   );
@@ -160,6 +178,7 @@ export function TransactionEditor({
         <TransactionFields
           form={form}
           hasCategory={hasCategory}
+          balance={balances.get(form.categoryId)}
           splitRows={splitRows}
           onChange={setFields}
           onSplit={() => addLines(startSplit(form))}
@@ -185,6 +204,7 @@ export function TransactionEditor({
         {footer}
       </KeyboardAwareScrollView>
       <FormPanel>
+        {form.lines.length > 0 && <SplitTotal field={form.amount} />}
         {activeFieldId === null ? (
           saveBar
         ) : (

@@ -8,16 +8,18 @@ import { Touchable } from './touchable';
 
 interface ChipProps {
   label: string;
+  /** Defaults to `label`. */
+  'aria-label'?: string;
   onPress: () => void;
   icon?: IconSource;
   isSelected?: boolean;
 }
 
-export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactElement {
+export function Chip({ label, 'aria-label': ariaLabel = label, onPress, icon, isSelected }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'accent';
   return (
-    <Touchable aria-label={label} aria-selected={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable aria-label={ariaLabel} aria-selected={isSelected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon source={icon} color={color} size={16} />}
         <Text variant="secondary" color={color} numberOfLines={1} style={styles.label}>

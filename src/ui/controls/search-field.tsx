@@ -11,6 +11,8 @@ import { TextInput } from './text-input';
 
 interface SearchFieldProps {
   label: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
@@ -26,7 +28,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         <Icon source={ICONS.search} size={20} />
         <TextInput
           {...props}
-          placeholder={props.label}
+          placeholder={props.placeholder ?? props.label}
           autoCorrect={false}
           returnKeyType="search"
           style={styles.input}

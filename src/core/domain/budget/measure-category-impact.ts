@@ -11,6 +11,8 @@ export interface CategoryImpact {
   isIncome: boolean;
   oldAmount: Amount;
   newAmount: Amount;
+  /** The write lowered the balance to a negative amount that does not roll over. */
+  isOverspent: boolean;
 }
 
 /** Runs `writeTransactions`, and returns the categories whose transactions and balance it changed in `months`. */
@@ -25,12 +27,13 @@ export function measureCategoryImpact(
   writeTransactions();
   return snapshots.flatMap(({ month, oldCategories }) =>
     listCategories(change, month).flatMap((category) => {
-      const { id, name, isIncome, spent } = category;
+      const { id, name, isIncome, spent, hasCarryover } = category;
       const oldCategory = oldCategories.find((candidate) => candidate.id === id) ?? category;
       const oldAmount = getDisplayedAmount(oldCategory);
       const newAmount = getDisplayedAmount(category);
       const isAffected = oldCategory.spent !== spent && oldAmount !== newAmount;
-      return isAffected ? { categoryId: id, name, month, isIncome, oldAmount, newAmount } : [];
+      const isOverspent = !isIncome && !hasCarryover && newAmount < Math.min(0, oldAmount);
+      return isAffected ? { categoryId: id, name, month, isIncome, oldAmount, newAmount, isOverspent } : [];
     }),
   );
 }

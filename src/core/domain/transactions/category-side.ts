@@ -1,5 +1,7 @@
+import type { Amount } from '../../foundation/money/amount';
 import type { Database } from '../../storage/database/database';
 import { findPayee } from '../payees/payee-queries';
+import type { TransactionDraft } from './transaction-draft';
 
 /**
  * Returns which row stores the category of a transaction in `accountId` with `payeeId`. Only money that enters or
@@ -17,6 +19,18 @@ export function getCategorySide(
     return 'none';
   }
   return isOwnSideOnBudget ? 'own' : 'counterpart';
+}
+
+/** Returns the amount that `draft` adds to the balance of each category, by category id. */
+export function sumAmountsByCategory(database: Database, draft: TransactionDraft): Record<string, Amount> {
+  const sums: Record<string, Amount> = {};
+  for (const { amount, categoryId, payeeId = null } of draft.children?.length ? draft.children : [draft]) {
+    const side = getCategorySide(database, draft.accountId, payeeId);
+    if (categoryId && side !== 'none') {
+      sums[categoryId] = (sums[categoryId] ?? 0) + (side === 'own' ? amount : -amount);
+    }
+  }
+  return sums;
 }
 
 function isOnBudgetAccount(database: Database, accountId: string | null): boolean {

@@ -1,15 +1,9 @@
 import { isDebtKind } from '../../domain/accounts/account-kind';
 import { listAccounts, type Account } from '../../domain/accounts/list-accounts';
-import type { LiveTransactionRow } from '../../storage/database/client-tables';
+import { listFutureTransactions } from '../../domain/accounts/list-future-transactions';
 import type { Database } from '../../storage/database/database';
-import {
-  addCalendarDays,
-  fromStoredDate,
-  isCalendarDate,
-  toStoredDate,
-  type CalendarDate,
-} from '../../foundation/dates/calendar-date';
-import { isValidAmount, sumAmounts, type Amount } from '../../foundation/money/amount';
+import { addCalendarDays, type CalendarDate } from '../../foundation/dates/calendar-date';
+import { sumAmounts, type Amount } from '../../foundation/money/amount';
 import { listScheduleStates } from '../../domain/schedules/list-schedule-states';
 import { compareByDate, previewPendingOccurrences } from '../../domain/schedules/preview-occurrences';
 import { createSideLister, type ScheduledTransaction } from '../../domain/schedules/scheduled-transaction';
@@ -52,7 +46,9 @@ export async function forecastBalances(
 ): Promise<AccountForecast[]> {
   const endDate = addCalendarDays(today, dayCount);
   const scheduledDeltas = await listScheduledDeltas(database, signal, today, endDate);
-  const enteredDeltas = listFutureTransactions(database, today);
+  const enteredDeltas = listFutureTransactions(database, today).map(
+    ({ id, accountId, date, amount, payeeId }): BalanceDelta => ({ id, accountId, date, amount, payeeId, name: null }),
+  );
   // Inflows come first within a day, so no step is below zero on a day that ends above it.
   const deltas = [...enteredDeltas, ...scheduledDeltas]
     .filter(({ date }) => date <= endDate)
@@ -77,22 +73,6 @@ export async function forecastBalances(
         shortfallDate: isDebtKind(account.kind) ? null : (shortfall?.date ?? null),
       };
     });
-}
-
-function listFutureTransactions(database: Database, today: CalendarDate): BalanceDelta[] {
-  return database
-    .selectRows<LiveTransactionRow>('SELECT * FROM client_live_transactions WHERE date > ? AND isChild = 0', [
-      toStoredDate(today),
-    ])
-    .map(({ id, accountId, date, amount, payeeId }) => ({
-      id,
-      accountId,
-      date: fromStoredDate(date),
-      amount,
-      payeeId,
-      name: null,
-    }))
-    .filter(({ date, amount }) => isCalendarDate(date) && isValidAmount(amount));
 }
 
 /** Lists the pending occurrences until `endDate`. One missed in the last `MISSED_DAY_COUNT` days is dated `today`. */

@@ -4,6 +4,7 @@ import { formatMonth } from '../../../foundation/dates/format-date';
 
 export const PLANNING_TITLES = {
   createAccount: (t, { name }: { name: string }) => t('Added {{name}}', { name }),
+  setAccountKinds: (t) => t('Set account kinds'),
   updateAccount: (t, { name }: { name: string }) => t('Edited {{name}}', { name }),
   moveAccount: (t, { name }: { name: string }) => t('Moved {{name}}', { name }),
   closeAccount: (t, { name }: { name: string }) => t('Closed {{name}}', { name }),
