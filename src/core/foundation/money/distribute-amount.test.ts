@@ -12,10 +12,10 @@ describe('distributeAmount', () => {
     expect(distributeAmount(amount, weights, minorUnit)).toEqual(expectedShares);
   });
 
-  it('returns shares that add up to the amount', () => {
+  it('returns shares that add up to the amount', async () => {
     const weightLists = fc.array(fc.integer({ min: 1 }), { minLength: 1 });
 
-    fc.assert(
+    await fc.assert(
       fc.property(fc.integer(), weightLists, fc.constantFrom(1, 100), (amount, weights, minorUnit) => {
         expect(sumAmounts(distributeAmount(amount, weights, minorUnit), (share) => share)).toBe(amount);
       }),
