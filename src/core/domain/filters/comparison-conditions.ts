@@ -1,4 +1,4 @@
-import { addCalendarDays, isCalendarDate, toStoredDate } from '../../foundation/dates/calendar-date';
+import { addCalendarDays, isCalendarDate, toStoredDate, type CalendarDate } from '../../foundation/dates/calendar-date';
 import { fromDayNumber, getMonthStartDay, toDayNumber } from '../../foundation/dates/day-number';
 import { expandRecurrence } from '../../foundation/dates/expand-recurrence';
 import { isRecurrence, type Recurrence } from '../../foundation/dates/recurrence';
@@ -6,7 +6,7 @@ import type { DateRange } from '../../storage/database/scan-transactions';
 import { joinConditions, VALUE_LIST_SQL, type SqlCondition } from '../../storage/database/sql-condition';
 import { APPROXIMATE_DAY_COUNT, getAmountTolerance, isDateValue } from '../rules/compile-condition';
 import { getConditionDirection, isFiniteNumber, isValueRange } from '../rules/rule';
-import type { FilterCondition } from './filter';
+import { isApplicableCondition, type Filter, type FilterCondition } from './filter';
 
 const OPERATOR_SQL: Record<string, string> = { is: '=', gt: '>', gte: '>=', lt: '<', lte: '<=' };
 
@@ -46,6 +46,17 @@ export function buildDateCondition(condition: FilterCondition): SqlCondition {
     startDate !== undefined && { sql: '+txn.date >= ?', parameters: [toStoredDate(startDate)] },
     endDate !== undefined && { sql: '+txn.date <= ?', parameters: [toStoredDate(endDate)] },
   ]);
+}
+
+/** Returns the part of `range` that every required `date` condition of `filters` allows. */
+export function getFilterDateRange(filters: Filter[], range: DateRange = {}): DateRange {
+  const conditionRanges = filters
+    .flatMap(({ conditions, conditionsOp }) => (conditionsOp === 'and' ? conditions : []))
+    .filter((condition) => condition.field === 'date' && isApplicableCondition(condition))
+    .map(getConditionDateRange);
+  const listSortedDates = (bound: keyof DateRange): CalendarDate[] =>
+    [range, ...conditionRanges].flatMap((item) => item[bound] ?? []).sort();
+  return { startDate: listSortedDates('startDate').at(-1), endDate: listSortedDates('endDate')[0] };
 }
 
 /** Returns the dates that a valid `date` condition matches. The range of a recurring date is unbounded. */

@@ -6,6 +6,8 @@ import type { RuleCondition } from '../rules/rule';
 export interface FilterCondition extends RuleCondition {
   /** Labels a condition that Actual's own screens have built from a query. */
   customName?: string | null;
+  /** `month` and `year` make Actual's editor show a date with that precision. */
+  options?: (RuleCondition['options'] & { month?: unknown; year?: unknown }) | null;
 }
 
 export interface Filter {

@@ -18,8 +18,10 @@ const NOTES_SQL = "IFNULL(txn.notes, '')";
 const PARENT_NOTES_SQL = `iif(txn.isChild = 1,
   (SELECT IFNULL(parent.notes, '') FROM transactions AS parent WHERE parent.id = txn.parentId), NULL)`;
 
-/** A GLOB class of the characters that end a tag: `#` and JavaScript's `\s`. */
-const TAG_END_GLOB = '[#\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]';
+/** The characters that end a tag, for a GLOB class: `#` and JavaScript's `\s`. */
+const TAG_END_CHARACTERS = '#\t-\r \u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff';
+/** Matches text that has any tag. The text must start with a space. */
+export const ANY_TAG_GLOB = `*[^#]#[^${TAG_END_CHARACTERS}]*`;
 
 /** The letters without a decomposition that Actual's filters fold. `foldText` folds more, and would match more rows. */
 const FOLDED_LETTERS: Record<string, string> = { ł: 'l', ø: 'o', ß: 'ss', œ: 'oe', ı: 'i' };
@@ -100,7 +102,7 @@ function buildTagListCondition(operator: string, tagNames: string[]): SqlConditi
 
 /** Matches the tag `tagName` in the row's notes or its parent's, but not a longer tag or one escaped as `##`. */
 function buildTagCondition(tagName: string): SqlCondition {
-  const pattern = `*[^#]#${tagName.replace(/[*?[]/g, '[$&]')}${TAG_END_GLOB}*`;
+  const pattern = `*[^#]#${tagName.replace(/[*?[]/g, '[$&]')}[${TAG_END_CHARACTERS}]*`;
   // `instr` rejects most rows several times faster than GLOB.
   const matches = [NOTES_SQL, PARENT_NOTES_SQL].map((notesSql) => ({
     sql: `instr(${notesSql}, ?) > 0 AND ' ' || ${notesSql} || ' ' GLOB ?`,

@@ -1,13 +1,12 @@
-import type { Database } from '../../storage/database/database';
-import { scanTransactions, type DateRange } from '../../storage/database/scan-transactions';
-import { IS_ON_BUDGET_SQL, joinConditions } from '../../storage/database/sql-condition';
-import { parseTags } from '../../foundation/text/parse-tags';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
-import { compileFilter } from '../filters/compile-filter';
-import type { Filter } from '../filters/filter';
+import type { Database } from '../../storage/database/database';
+import type { DateRange } from '../../storage/database/scan-transactions';
+import { IS_ON_BUDGET_SQL, joinConditions, type SqlCondition } from '../../storage/database/sql-condition';
+import { createReferenceConditions, createTagConditions } from '../filters/create-conditions';
+import { createFilter, type Filter } from '../filters/filter';
+import { ANY_TAG_GLOB } from '../filters/text-conditions';
 import { FLOW_SQL, type Flow } from './flow-conditions';
-import { REGISTER_ITEM_COLUMNS_SQL, type RegisterItem } from './list-register-transactions';
-import { REGISTER_ORDER_SQL } from '../transactions/transaction-queries';
+import { listRegisterTransactions, type RegisterFilter, type RegisterItem } from './list-register-transactions';
 
 export const OPTIONAL_FIELDS = ['category', 'group', 'payee', 'tag'] as const;
 export type OptionalField = (typeof OPTIONAL_FIELDS)[number];
@@ -29,42 +28,38 @@ export interface TransactionListFilter extends DateRange {
 export const NOTES_WITH_PARENT_SQL = `IFNULL(notes, '') || ' ' || IFNULL(
   (SELECT parent.notes FROM transactions AS parent WHERE txn.isChild = 1 AND parent.id = txn.parentId), '')`;
 
+const MISSING_FIELD_CONDITIONS: Record<OptionalField, SqlCondition> = {
+  category: { sql: 'categoryId IS NULL', parameters: [] },
+  group: { sql: '(SELECT cat_group FROM categories WHERE id = txn.categoryId) IS NULL', parameters: [] },
+  payee: { sql: 'payeeId IS NULL', parameters: [] },
+  tag: { sql: `' ' || ${NOTES_WITH_PARENT_SQL} NOT GLOB ?`, parameters: [ANY_TAG_GLOB] },
+};
+
 /** Lists and sums split lines instead of their parents, so that a category's total equals the budget's. */
 export async function listFilteredTransactions(
   database: Database,
   signal: AbortSignal | undefined,
-  { categoryId, groupId, payeeId, tag, missingField, flow, filters = [], startDate, endDate }: TransactionListFilter,
+  filter: TransactionListFilter,
 ): Promise<{ items: RegisterItem[]; total: Amount }> {
-  const condition = joinConditions([
-    { sql: 'isParent = 0', parameters: [] },
-    categoryId !== undefined && { sql: 'categoryId = ?', parameters: [categoryId] },
-    groupId !== undefined && {
-      sql: 'categoryId IN (SELECT id FROM categories WHERE cat_group = ?)',
-      parameters: [groupId],
-    },
-    (categoryId ?? groupId) !== undefined && { sql: IS_ON_BUDGET_SQL, parameters: [] },
-    payeeId !== undefined && { sql: 'payeeId = ?', parameters: [payeeId] },
-    tag !== undefined && { sql: `instr(${NOTES_WITH_PARENT_SQL}, ?) > 0`, parameters: [`#${tag}`] },
-    missingField === 'category' && { sql: 'categoryId IS NULL', parameters: [] },
-    missingField === 'group' && {
-      sql: '(SELECT cat_group FROM categories WHERE id = txn.categoryId) IS NULL',
-      parameters: [],
-    },
-    missingField === 'payee' && { sql: 'payeeId IS NULL', parameters: [] },
-    flow !== undefined && { sql: FLOW_SQL[flow], parameters: [] },
-  ]);
-  const buildFilterCondition = compileFilter(database, ...filters);
-  const items = await scanTransactions(database, { signal, startDate, endDate }, (bounds) => {
-    const { sql, parameters } = joinConditions([buildFilterCondition(bounds), condition]);
-    const rows = database.selectRows<RegisterItem & { allNotes: string }>(
-      `SELECT ${REGISTER_ITEM_COLUMNS_SQL}, ${NOTES_WITH_PARENT_SQL} AS allNotes FROM client_live_transactions AS txn
-       WHERE ${sql} ORDER BY ${REGISTER_ORDER_SQL}`,
-      parameters,
-    );
-    // SQL cannot distinguish a tag from a longer tag or an escaped one.
-    return rows
-      .filter((row) => tag === undefined || parseTags(row.allNotes).includes(tag))
-      .filter((row) => missingField !== 'tag' || parseTags(row.allNotes).length === 0);
-  });
+  const items = await listRegisterTransactions(database, signal, toRegisterFilter(filter));
   return { items, total: sumAmounts(items, (item) => item.amount) };
+}
+
+export function toRegisterFilter(filter: TransactionListFilter): RegisterFilter {
+  const { categoryId, groupId, payeeId, tag, missingField, flow, filters = [], startDate, endDate } = filter;
+  const referenceConditions = Object.entries({ category: categoryId, category_group: groupId, payee: payeeId }).flatMap(
+    ([field, id]) => (id === undefined ? [] : createReferenceConditions(field, [id])),
+  );
+  const tagConditions = tag === undefined ? [] : createTagConditions([tag]);
+  return {
+    accountId: null,
+    startDate,
+    endDate,
+    filters: [createFilter([...referenceConditions, ...tagConditions]), ...filters],
+    lineCondition: joinConditions([
+      { sql: flow === undefined ? 'true' : FLOW_SQL[flow], parameters: [] },
+      (categoryId ?? groupId) !== undefined && { sql: IS_ON_BUDGET_SQL, parameters: [] },
+      missingField !== undefined && MISSING_FIELD_CONDITIONS[missingField],
+    ]),
+  };
 }

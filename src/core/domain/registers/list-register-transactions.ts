@@ -1,5 +1,5 @@
 import type { Database } from '../../storage/database/database';
-import { scanTransactions } from '../../storage/database/scan-transactions';
+import { buildChunkCondition, scanTransactions, type DateRange } from '../../storage/database/scan-transactions';
 import { joinConditions, type SqlCondition } from '../../storage/database/sql-condition';
 import {
   fromStoredDate,
@@ -8,27 +8,26 @@ import {
   type CalendarDate,
 } from '../../foundation/dates/calendar-date';
 import type { Amount } from '../../foundation/money/amount';
-import { createSearchCondition, parseSearchTerms } from './search-condition';
+import { getFilterDateRange } from '../filters/comparison-conditions';
+import { compileFilter } from '../filters/compile-filter';
+import { STATUS_CONDITIONS, type StatusFilter } from '../filters/create-conditions';
+import { createFilter, type Filter } from '../filters/filter';
+import { MAX_SEARCH_LENGTH } from '../filters/suggest-filters';
 import { REGISTER_ORDER_SQL } from '../transactions/transaction-queries';
+import { createSearchCondition, parseSearchTerms } from './search-condition';
 
-export const MAX_SEARCH_LENGTH = 100;
+/** The fields that can differ between the lines of a split, apart from the amount. */
+const SPLIT_LINE_FIELDS = ['category', 'category_group', 'payee', 'notes', 'transfer'];
 
-const STATUS_SQL = {
-  all: 'true',
-  uncleared: 'isCleared IS NOT 1 AND isReconciled IS NOT 1',
-  cleared: 'isCleared = 1 AND isReconciled IS NOT 1',
-  reconciled: 'isReconciled = 1',
-  unreconciled: 'isReconciled IS NOT 1',
-};
-
-export type StatusFilter = keyof typeof STATUS_SQL;
-
-export interface RegisterFilter {
+/** A row must match every field that is set. */
+export interface RegisterFilter extends DateRange {
   /** Null for all accounts. */
   accountId: string | null;
   searchText?: string;
   status?: StatusFilter;
-  startDate?: CalendarDate;
+  filters?: Filter[];
+  /** A condition on split lines and unsplit transactions, for what a `Filter` cannot express. */
+  lineCondition?: SqlCondition;
 }
 
 /** One row of a list. It is small because only the rows on screen load their transaction. */
@@ -44,31 +43,49 @@ export interface RegisterItem {
 /** The cast keeps one corrupt amount from spreading to totals and running balances. */
 export const REGISTER_ITEM_COLUMNS_SQL = 'id, date AS storedDate, CAST(amount AS INTEGER) AS amount';
 
-export function isRegisterFiltered({ searchText = '', status = 'all' }: RegisterFilter): boolean {
-  return searchText.trim() !== '' || status !== 'all';
+export function isRegisterFiltered({
+  searchText = '',
+  status,
+  filters = [],
+  lineCondition,
+  endDate,
+}: RegisterFilter): boolean {
+  const hasConditions = filters.some(({ conditions }) => conditions.length > 0);
+  return hasConditions || searchText.trim() !== '' || (status ?? lineCondition ?? endDate) !== undefined;
 }
 
-/** Returns the matching transactions, newest first. A search text longer than `MAX_SEARCH_LENGTH` matches nothing. */
+/**
+ * Returns the matching transactions, newest first. A filter that can match only a part of a split lists the lines
+ * instead of their parent. A search text longer than `MAX_SEARCH_LENGTH` matches nothing.
+ */
 export async function listRegisterTransactions(
   database: Database,
   signal: AbortSignal | undefined,
   filter: RegisterFilter,
 ): Promise<RegisterItem[]> {
-  const { accountId, searchText = '', status = 'all', startDate } = filter;
+  const { accountId, searchText = '', status, filters = [] } = filter;
   if (searchText.length > MAX_SEARCH_LENGTH) {
     return [];
   }
   const terms = parseSearchTerms(database, searchText);
+  const buildFilterCondition = compileFilter(
+    database,
+    ...filters,
+    createFilter(status ? STATUS_CONDITIONS[status] : []),
+  );
   const hasRunningBalance = accountId !== null && !isRegisterFiltered(filter);
   // Subtracting from the stored balance avoids reading the transactions before startDate.
   let balance = getStoredBalance(database, accountId);
 
-  return scanTransactions(database, { signal, accountId, startDate }, (bounds) => {
-    const scope = joinConditions([{ sql: 'date BETWEEN ? AND ?', parameters: bounds }, filterByAccount(accountId)]);
-    const condition = joinConditions([scope, terms.length > 0 && createSearchCondition(database, terms, scope)]);
+  return scanTransactions(database, { signal, accountId, ...getFilterDateRange(filters, filter) }, (bounds) => {
+    const condition = joinConditions([
+      buildSplitCondition(filter),
+      buildFilterCondition(bounds, accountId),
+      terms.length > 0 && createSearchCondition(database, terms, buildChunkCondition(bounds, accountId)),
+    ]);
     const items = database.selectRows<RegisterItem>(
       `SELECT ${REGISTER_ITEM_COLUMNS_SQL} FROM client_live_transactions AS txn
-       WHERE isChild = 0 AND ${STATUS_SQL[status]} AND ${condition.sql} ORDER BY ${REGISTER_ORDER_SQL}`,
+       WHERE ${condition.sql} ORDER BY ${REGISTER_ORDER_SQL}`,
       condition.parameters,
     );
     if (hasRunningBalance) {
@@ -79,6 +96,16 @@ export async function listRegisterTransactions(
     }
     return items;
   });
+}
+
+/** Returns a condition that selects either a split or its lines, so that no amount is listed twice. */
+function buildSplitCondition({ filters = [], lineCondition }: RegisterFilter): SqlCondition {
+  const testsLines = filters.some(({ conditions }) =>
+    conditions.some(({ field }) => SPLIT_LINE_FIELDS.includes(field)),
+  );
+  return testsLines || lineCondition !== undefined
+    ? joinConditions([{ sql: 'isParent = 0', parameters: [] }, lineCondition ?? false])
+    : { sql: 'isChild = 0', parameters: [] };
 }
 
 /**

@@ -1,11 +1,15 @@
-import { listCategoryGroups } from '../categories/list-category-groups';
-import type { Database } from '../../storage/database/database';
-import { joinConditions, VALUE_LIST_SQL, type SqlCondition } from '../../storage/database/sql-condition';
-import { foldText } from '../../foundation/text/fold-text';
 import { AMOUNT_SCALE } from '../../foundation/money/amount';
 import { normalizeDigits } from '../../foundation/money/normalize-digits';
 import { parseAmountText } from '../../foundation/money/parse-amount-text';
 import type { AmountTextOptions } from '../../foundation/money/parse-number-text';
+import { foldText } from '../../foundation/text/fold-text';
+import type { FoldedText } from '../../storage/database/budget-caches';
+import type { Database } from '../../storage/database/database';
+import { joinConditions, VALUE_LIST_SQL, type SqlCondition } from '../../storage/database/sql-condition';
+import { listCategoryGroups } from '../categories/list-category-groups';
+import { buildAmountCondition } from '../filters/comparison-conditions';
+import { OPERATOR_PATTERN, parseAmountFilter } from '../filters/parse-amount-filter';
+import { splitSearchWords } from '../filters/suggest-filters';
 import { listPayees } from '../payees/payee-queries';
 import { getDisplayPreferences } from '../preferences/get-display-preferences';
 
@@ -14,6 +18,8 @@ interface SearchTerm {
   foldedText: string;
   /** One condition for each field that can match. */
   fieldConditions: (SqlCondition | false)[];
+  /** Set for a word such as `>100`, which tests only the amount that the list shows. */
+  comparisons: SqlCondition[];
 }
 
 const PAYEE_MATCH_SQL = `+unmappedPayeeId IN (SELECT id FROM payee_mapping WHERE targetId IN (${VALUE_LIST_SQL}))`;
@@ -21,67 +27,79 @@ const CATEGORY_MATCH_SQL = `isParent = 0
   AND +unmappedCategoryId IN (SELECT id FROM category_mapping WHERE transferId IN (${VALUE_LIST_SQL}))`;
 
 export function parseSearchTerms(database: Database, searchText: string): SearchTerm[] {
-  const words = foldText(searchText).match(/\S+/g);
-  if (words === null) {
+  const words = splitSearchWords(searchText);
+  if (words.length === 0) {
     return [];
   }
   const { currencyCode, moneyFormat } = getDisplayPreferences(database, false);
-  const findPayeeIds = createNameMatcher(listPayees(database));
-  const findCategoryIds = createNameMatcher(listCategoryGroups(database).flatMap((group) => group.categories));
-  return words.map((word) => ({
-    foldedText: word,
-    fieldConditions: [
-      buildValueListCondition(PAYEE_MATCH_SQL, findPayeeIds(word)),
-      buildValueListCondition(CATEGORY_MATCH_SQL, findCategoryIds(word)),
-      buildAmountCondition(word, { currencyCode, numberFormat: moneyFormat.numberFormat }),
-      { sql: 'notes IS NOT NULL AND instr(lower(notes), ?) > 0', parameters: [word] },
-    ],
-  }));
+  const amountOptions = { currencyCode, numberFormat: moneyFormat.numberFormat };
+  const payeeNames = foldNames(listPayees(database));
+  const categoryNames = foldNames(listCategoryGroups(database).flatMap((group) => group.categories));
+  return words.map((word) => {
+    const foldedText = foldText(word);
+    return {
+      foldedText,
+      fieldConditions: [
+        buildTextListCondition(PAYEE_MATCH_SQL, payeeNames, foldedText),
+        buildTextListCondition(CATEGORY_MATCH_SQL, categoryNames, foldedText),
+        buildAmountPrefixCondition(word, amountOptions),
+        { sql: 'notes IS NOT NULL AND instr(lower(notes), ?) > 0', parameters: [foldedText] },
+      ],
+      comparisons: parseAmountFilter(word, amountOptions).map((conditions) =>
+        joinConditions(conditions.map(buildAmountCondition)),
+      ),
+    };
+  });
 }
 
 /**
- * Returns a condition on `client_live_transactions AS txn`: each of `terms` matches the transaction or one of its split
- * lines. It is valid only for the rows within `scope`.
+ * Returns a condition on `client_live_transactions AS txn`: each of `terms` matches the row, one of its split lines or
+ * its parent. It is valid only for the rows within `scope`.
  */
 export function createSearchCondition(database: Database, terms: SearchTerm[], scope: SqlCondition): SqlCondition {
-  // SQLite folds only ASCII, so notes with other characters are matched in JavaScript.
-  const findNotes = createNameMatcher(
-    database.selectRows(
-      `SELECT DISTINCT notes AS id, notes AS name FROM client_live_transactions
-       WHERE length(notes) < length(CAST(notes AS BLOB)) AND ${scope.sql}`,
-      scope.parameters,
-    ),
-  );
+  const notes = listFoldedNotes(database, scope);
   return joinConditions(
-    terms.map(({ foldedText, fieldConditions }) => {
-      const notesCondition = buildValueListCondition(`notes IN (${VALUE_LIST_SQL})`, findNotes(foldedText));
+    terms.map(({ foldedText, fieldConditions, comparisons }) => {
+      const notesCondition = buildTextListCondition(`notes IN (${VALUE_LIST_SQL})`, notes, foldedText);
       const { sql, parameters } = joinConditions([...fieldConditions, notesCondition], 'OR');
-      return {
-        sql: `${sql} OR (isParent = 1 AND EXISTS (
-          SELECT 1 FROM client_live_transactions WHERE parentId = txn.id AND isChild = 1 AND (${sql})))`,
-        parameters: [...parameters, ...parameters],
-      };
+      const selectMatchesSql = `SELECT 1 FROM client_live_transactions WHERE (${sql})`;
+      const matches = [
+        sql,
+        `isParent = 1 AND EXISTS (${selectMatchesSql} AND parentId = txn.id AND isChild = 1)`,
+        `isChild = 1 AND EXISTS (${selectMatchesSql} AND id = txn.parentId)`,
+      ];
+      return joinConditions([...comparisons, ...matches.map((matchSql) => ({ sql: matchSql, parameters }))], 'OR');
     }),
   );
 }
 
-/** Binds `values` to the one `VALUE_LIST_SQL` in `sql`. Returns false when `values` is empty. */
-function buildValueListCondition(sql: string, values: string[]): SqlCondition | false {
-  return values.length > 0 && { sql, parameters: [JSON.stringify(values)] };
+/** Returns the distinct notes within `scope` that are not ASCII, which SQLite cannot fold. Each keystroke reuses them. */
+function listFoldedNotes(database: Database, scope: SqlCondition): FoldedText[] {
+  const { foldedNotes } = database.caches;
+  const key = scope.parameters.join();
+  const sql = `SELECT DISTINCT notes AS id, notes AS name FROM client_live_transactions AS txn
+    WHERE length(notes) < length(CAST(notes AS BLOB)) AND ${scope.sql}`;
+  const notes = foldedNotes.get(key) ?? foldNames(database.selectRows(sql, scope.parameters));
+  foldedNotes.set(key, notes);
+  return notes;
 }
 
-/** Returns a function that lists the ids of the rows whose name contains `foldedText`. */
-function createNameMatcher(rows: { id: string; name: string }[]): (foldedText: string) => string[] {
-  const foldedRows = rows.map(({ id, name }) => ({ id, foldedName: foldText(name) }));
-  return (foldedText) => foldedRows.filter((row) => row.foldedName.includes(foldedText)).map((row) => row.id);
+function foldNames(rows: { id: string; name: string }[]): FoldedText[] {
+  return rows.map(({ id, name }) => ({ id, foldedText: foldText(name) }));
+}
+
+/** Binds the ids of the `texts` that contain `word` to the one `VALUE_LIST_SQL` in `sql`. Returns false without any. */
+function buildTextListCondition(sql: string, texts: FoldedText[], word: string): SqlCondition | false {
+  const ids = texts.filter(({ foldedText }) => foldedText.includes(word)).map(({ id }) => id);
+  return ids.length > 0 && { sql, parameters: [JSON.stringify(ids)] };
 }
 
 /**
  * Returns a condition for the amount in `word`, or false. Omitted decimals match any digit: "12.5" is 12.50 to 12.59.
  */
-function buildAmountCondition(word: string, options: AmountTextOptions): SqlCondition | false {
+function buildAmountPrefixCondition(word: string, options: AmountTextOptions): SqlCondition | false {
   const parsed = parseAmountText(word, options);
-  if (!parsed.isOk) {
+  if (!parsed.isOk || OPERATOR_PATTERN.test(word)) {
     return false;
   }
   const decimalCount = /[.,](\d\d?)\D*$/.exec(normalizeDigits(word))?.[1]?.length ?? 0;

@@ -29,6 +29,7 @@ export function maintainDerivedData(
   const rowIds = [...cellsByRow.keys()];
   switch (table) {
     case 'transactions':
+      database.caches.foldedNotes.clear();
       return maintainStoredSums(database, buildTransactionCondition(database, cellsByRow), writeRows);
     case 'accounts':
       return maintainStoredSums(database, buildAccountCondition(database, cellsByRow), writeRows);

@@ -12,6 +12,12 @@ export interface MonthInputs {
   buffered: Amount;
 }
 
+/** A text as `foldText` returns it, and the value that identifies it in a query. */
+export interface FoldedText {
+  id: string;
+  foldedText: string;
+}
+
 /** One value, and the key that it was created for. Read it with `getCachedValue`, from one function only. */
 interface KeyedCache {
   key?: string | number;
@@ -31,12 +37,21 @@ export interface BudgetCaches {
   readonly monthStates: KeyedCache;
   /** The result of `listRules`. Its key is the stored text of the rules and of the merged payee and category ids. */
   readonly rules: KeyedCache;
+  /** The notes that a search has folded, by chunk. `maintainDerivedData` clears them when a transaction is written. */
+  readonly foldedNotes: Map<string, FoldedText[]>;
   /** The results of `useBudgetQuery`. Its key is the budget's revision, so each commit discards them. */
   readonly queryResults: KeyedCache;
 }
 
 export function createBudgetCaches(): BudgetCaches {
-  return { writableColumns: null, monthInputs: new Map(), monthStates: {}, rules: {}, queryResults: {} };
+  return {
+    writableColumns: null,
+    monthInputs: new Map(),
+    monthStates: {},
+    rules: {},
+    foldedNotes: new Map(),
+    queryResults: {},
+  };
 }
 
 /** Returns the value of `cache`, after replacing it with `createValue()` if it was not created for `key`. */

@@ -103,6 +103,7 @@ export interface SyncedTables {
     base_next_date_ts: number | null;
   };
   tags: DeletableRow & { tag: string | null; color: string | null; description: string | null; hidden: Flag };
+  transaction_filters: NamedRow & { conditions: string | null; conditions_op: string | null };
   transactions: DeletableRow & {
     acct: string | null;
     date: number | null;

@@ -15,7 +15,23 @@ export const TRANSACTION_TITLES = {
   clearTransactions: (t, { count }: { count: number }) =>
     t('Cleared {{count}} transactions', { count, defaultValue_one: 'Cleared {{count}} transaction' }),
   unclearTransactions: (t, { count }: { count: number }) =>
-    t('Uncleared {{count}} transactions', { count, defaultValue_one: 'Uncleared {{count}} transaction' }),
+    t('Marked {{count}} transactions uncleared', { count, defaultValue_one: 'Marked {{count}} transaction uncleared' }),
+  setTransactionPayees: (t, { count }: { count: number }) =>
+    t('Changed the payee of {{count}} transactions', {
+      count,
+      defaultValue_one: 'Changed the payee of {{count}} transaction',
+    }),
+  setTransactionDates: (t, { count }: { count: number }) =>
+    t('Changed the date of {{count}} transactions', {
+      count,
+      defaultValue_one: 'Changed the date of {{count}} transaction',
+    }),
+  moveTransactions: (t, { count, name }: { count: number; name: string }) =>
+    t('Moved {{count}} transactions to {{name}}', {
+      count,
+      name,
+      defaultValue_one: 'Moved {{count}} transaction to {{name}}',
+    }),
   unlockTransactions: (t, { count }: { count: number }) =>
     t('Unlocked {{count}} transactions', { count, defaultValue_one: 'Unlocked {{count}} transaction' }),
   deleteTransactions: (t, { count }: { count: number }) =>
@@ -52,4 +68,6 @@ export const TRANSACTION_TITLES = {
     t('Renamed #{{previousName}} to #{{name}}', { previousName, name }),
   recolorTag: (t, { name }: { name: string }) => t('Changed the color of #{{name}}', { name }),
   deleteTag: (t, { name }: { name: string }) => t('Deleted #{{name}}', { name }),
+  saveFilter: (t, { name }: { name: string }) => t('Saved filter {{name}}', { name }),
+  deleteFilter: (t, { name }: { name: string }) => t('Deleted filter {{name}}', { name }),
 } satisfies Record<string, (t: Translator, parameters: never) => string>;
