@@ -1,70 +1,63 @@
-import type { ReactElement } from 'react';
+import { Stack } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AmountText } from '../../components/amounts/amount-text';
 import { SyncBanner } from '../../components/status/sync-banner';
-import {
-  listFilteredTransactions,
-  type TransactionListFilter,
-} from '../../core/domain/registers/list-filtered-transactions';
-import { formatDate, type DateFormat } from '../../core/foundation/dates/format-date';
-import type { Translator } from '../../core/foundation/i18n/translator';
-import type { DateRange } from '../../core/storage/database/scan-transactions';
-import { useBudgetScan } from '../../hooks/data/use-budget-scan';
-import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { createDateConditions } from '../../core/domain/filters/create-conditions';
+import { createFilter } from '../../core/domain/filters/filter';
+import type { FilterFacet } from '../../core/domain/filters/filter-facets';
+import { toRegisterFilter, type TransactionListFilter } from '../../core/domain/registers/list-filtered-transactions';
 import { useSelection } from '../../hooks/input/use-selection';
-import { Text } from '../../ui/elements/text';
-import { EmptyState } from '../../ui/feedback/empty-state';
-import { createStyles } from '../../ui/theme/create-styles';
-import { SPACING } from '../../ui/theme/theme';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
 import { useTranslator } from '../../ui/use-translator';
-import { SelectionBar } from './selection-bar';
-import { TransactionList } from './transaction-list';
+import { FilterBar, SearchButton } from './filter-bar';
+import { ExportProgress, useListExport } from './list-export';
+import { RegisterList } from './register-list';
+import { useListSearch } from './use-list-search';
 
-/** Shows the transactions that match `filter`, with their total. */
-export function FilteredTransactionsScreen({ filter }: { filter: TransactionListFilter }): ReactElement {
+interface FilteredTransactionsScreenProps {
+  title: string;
+  filter: TransactionListFilter;
+}
+
+/** Shows the transactions that match `filter`. Its dates become a chip that the user can change. */
+export function FilteredTransactionsScreen({ title, filter }: FilteredTransactionsScreenProps): ReactElement {
   const t = useTranslator();
-  const styles = useStyles();
   const selection = useSelection();
-  const { data, error } = useBudgetScan(listFilteredTransactions, filter);
-  const rangeText = formatDateRange(t, filter, useDisplayPreferences().dateFormat);
-  const header = data?.items.length ? (
-    <View accessible style={styles.header}>
-      <AmountText amount={data.total} variant="display" showSymbol />
-      <Text variant="secondary" color="textSecondary">
-        {[
-          t('{{count}} transactions', { count: data.items.length, defaultValue_one: '{{count}} transaction' }),
-          rangeText,
-        ].join(' · ')}
-      </Text>
+  const [isSearching, setIsSearching] = useState(false);
+  const { startDate, endDate, ...scope } = toRegisterFilter(filter);
+  const search = useListSearch(scope, createFilter(createDateConditions({ startDate, endDate })));
+  const listExport = useListExport(title, search.filter);
+
+  function toggleSearch(): void {
+    setIsSearching(!isSearching);
+    search.setSearchText('');
+  }
+
+  const renderHeaderButtons = (): ReactElement => (
+    <View style={{ flexDirection: 'row' }}>
+      <SearchButton isSearching={isSearching} onPress={toggleSearch} />
+      <IconButton label={t('Share CSV')} icon={ICONS.share} onPress={listExport.shareList} />
     </View>
-  ) : null;
+  );
 
   return (
     <>
+      <Stack.Screen options={{ headerRight: renderHeaderButtons }} />
       <SyncBanner />
-      <TransactionList
-        items={data?.items}
-        error={error}
-        header={header}
-        emptyState={<EmptyState title={t('No transactions')} message={rangeText} />}
-        showsAccount
-        selection={selection}
+      <FilterBar
+        search={search}
+        searchLabel={isSearching ? t('Search {{name}}', { name: title }) : undefined}
+        hiddenFacets={listFixedFacets(filter)}
+        hasSavedFilters={false}
       />
-      {selection.selectedIds !== null && <SelectionBar selection={selection} selectableItems={data?.items} />}
+      <ExportProgress listExport={listExport} />
+      <RegisterList search={search} selection={selection} />
     </>
   );
 }
 
-function formatDateRange(t: Translator, { startDate, endDate }: DateRange, dateFormat: DateFormat): string {
-  if (startDate === undefined) {
-    return endDate === undefined ? t('All time') : t('Until {{date}}', { date: formatDate(t, endDate, dateFormat) });
-  }
-  const startText = formatDate(t, startDate, dateFormat);
-  return endDate === undefined
-    ? t('Since {{date}}', { date: startText })
-    : `${startText} – ${formatDate(t, endDate, dateFormat)}`;
+function listFixedFacets({ categoryId, payeeId, tag }: TransactionListFilter): FilterFacet[] {
+  const values = { category: categoryId, payee: payeeId, tag };
+  return (['category', 'payee', 'tag'] as const).filter((facet) => values[facet] !== undefined);
 }
-
-const useStyles = createStyles(() => ({
-  header: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-}));

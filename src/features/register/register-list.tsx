@@ -1,26 +1,26 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ADD_BUTTON_CLEARANCE } from '../../components/transactions/add-transaction-button';
+import { MAX_SEARCH_LENGTH, suggestFilters } from '../../core/domain/filters/suggest-filters';
 import {
   findPageStartDate,
   isRegisterFiltered,
   listRegisterTransactions,
-  MAX_SEARCH_LENGTH,
   type RegisterItem,
   type RegisterFilter,
-  type StatusFilter,
 } from '../../core/domain/registers/list-register-transactions';
-import type { LazyText } from '../../core/foundation/i18n/translator';
 import type { Database } from '../../core/storage/database/database';
+import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useBudgetScan } from '../../hooks/data/use-budget-scan';
 import type { Selection } from '../../hooks/input/use-selection';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
-import { Text } from '../../ui/elements/text';
+import { useToday } from '../../hooks/runtime/use-today';
 import { EmptyState } from '../../ui/feedback/empty-state';
-import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
+import { MatchSummary } from './match-summary';
 import { SelectionBar } from './selection-bar';
 import { TransactionList } from './transaction-list';
+import type { ListSearch } from './use-list-search';
 
 const FIRST_PAGE_ROW_COUNT = 100;
 const NEXT_PAGE_ROW_COUNT = 1000;
@@ -38,7 +38,7 @@ interface Register {
 }
 
 /**
- * Lists every match of a search or status filter, and otherwise the newest pages. A page ends at a date rather than at
+ * Lists every match of a search or filter, and otherwise the newest pages. A page ends at a date rather than at
  * a row count, so that transactions from a sync never push the visible rows out of the list.
  */
 function useRegister(filter: RegisterFilter): Register {
@@ -67,32 +67,42 @@ async function scanRegister(database: Database, signal: AbortSignal, filter: Reg
 }
 
 interface RegisterListProps {
-  filter: RegisterFilter;
+  search: ListSearch;
   selection: Selection;
-  /** The number of matches replaces it while the list is filtered. */
+  /** Comes first, also when nothing matches. */
+  leadingContent?: ReactElement;
+  /** The count and the total replace it while the list is filtered. */
   header?: ReactElement | null;
   showsRunningBalance?: boolean;
 }
 
-/** Shows the transactions of a register or a search, and the selection bar. */
+/** Shows the transactions of a register, a search or a link, and the selection bar. */
 export function RegisterList({
-  filter,
+  search,
   selection,
-  header = null,
+  leadingContent,
+  header,
   showsRunningBalance,
 }: RegisterListProps): ReactElement {
-  const { result, error, loadNextPage } = useRegister(filter);
-  const shownFilter = result?.filter ?? filter;
+  const { result, error, loadNextPage } = useRegister(search.filter);
+  const shownFilter = result?.filter ?? search.filter;
   const matches = isRegisterFiltered(shownFilter) ? result?.items : undefined;
   return (
     <>
       <TransactionList
         items={result?.items}
         error={error}
-        filterKey={`${shownFilter.status}:${shownFilter.searchText}`}
-        header={matches === undefined ? header : <MatchCount count={matches.length} />}
-        emptyState={<RegisterEmptyState {...shownFilter} />}
-        showsAccount={filter.accountId === null}
+        filterKey={JSON.stringify([shownFilter.searchText, shownFilter.filters])}
+        header={
+          <>
+            {leadingContent}
+            {matches === undefined
+              ? header
+              : matches.length > 0 && <MatchSummary items={matches} filter={shownFilter} search={search} />}
+          </>
+        }
+        emptyState={<RegisterEmptyState filter={shownFilter} search={search} />}
+        showsAccount={shownFilter.accountId === null}
         showsRunningBalance={showsRunningBalance}
         selection={selection}
         bottomClearance={ADD_BUTTON_CLEARANCE}
@@ -103,33 +113,14 @@ export function RegisterList({
   );
 }
 
-function MatchCount({ count }: { count: number }): ReactElement | null {
-  const t = useTranslator();
-  return count === 0 ? null : (
-    <Text variant="caption" color="textSecondary" aria-live="polite" style={{ paddingHorizontal: SPACING.lg }}>
-      {t('{{count}} matches', { count, defaultValue_one: '{{count}} match' })}
-    </Text>
-  );
-}
-
-const NO_MATCH_HINTS: Record<StatusFilter, LazyText> = {
-  all: (t) => t('Try a payee, category, note, #tag or amount.'),
-  uncleared: (t) => t('Only uncleared transactions were searched.'),
-  cleared: (t) => t('Only cleared transactions were searched.'),
-  reconciled: (t) => t('Only reconciled transactions were searched.'),
-  unreconciled: (t) => t('Only unreconciled transactions were searched.'),
-};
-
-const EMPTY_TITLES: Record<Exclude<StatusFilter, 'all'>, LazyText> = {
-  uncleared: (t) => t('No uncleared transactions'),
-  cleared: (t) => t('No cleared transactions'),
-  reconciled: (t) => t('No reconciled transactions'),
-  unreconciled: (t) => t('No unreconciled transactions'),
-};
-
-function RegisterEmptyState({ accountId, searchText = '', status = 'all' }: RegisterFilter): ReactElement {
+function RegisterEmptyState({ filter, search }: { filter: RegisterFilter; search: ListSearch }): ReactElement {
   const t = useTranslator();
   const router = useRouter();
+  const { accountId, searchText = '' } = filter;
+  const hasDateSuggestion = useBudgetQuery(suggestFilters, t, searchText, useToday()).some(
+    ({ field }) => field === 'date',
+  );
+  const resetAction = search.hasChangedChips ? { label: t('Reset Filters'), onPress: search.resetChips } : undefined;
   if (searchText.length > MAX_SEARCH_LENGTH) {
     return (
       <EmptyState
@@ -142,12 +133,17 @@ function RegisterEmptyState({ accountId, searchText = '', status = 'all' }: Regi
     return (
       <EmptyState
         title={t('No match for “{{text}}”', { text: searchText.trim() })}
-        message={NO_MATCH_HINTS[status](t)}
+        message={
+          hasDateSuggestion
+            ? t('To filter by date, tap the date under the search field.')
+            : t('Try a payee, category, note or #tag, or an amount such as 12, >100 or 50-100.')
+        }
+        action={resetAction}
       />
     );
   }
-  if (status !== 'all') {
-    return <EmptyState title={EMPTY_TITLES[status](t)} />;
+  if (isRegisterFiltered(filter)) {
+    return <EmptyState title={t('No transactions')} action={resetAction} />;
   }
   const openEditor = (): void =>
     router.navigate({ pathname: '/add-transaction', params: { accountId: accountId ?? undefined } });

@@ -6,22 +6,22 @@ import { MenuButton } from '../../components/pickers/menu-button';
 import { SyncBanner } from '../../components/status/sync-banner';
 import { AddTransactionButton } from '../../components/transactions/add-transaction-button';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
-import type { StatusFilter } from '../../core/domain/registers/list-register-transactions';
+import { findStatusFilter, STATUS_CONDITIONS } from '../../core/domain/filters/create-conditions';
+import { listFacetConditions, replaceFacetConditions } from '../../core/domain/filters/filter-facets';
 import type { Setting } from '../../core/storage/settings/settings-store';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useBackButton } from '../../hooks/input/use-back-button';
 import { useSelection } from '../../hooks/input/use-selection';
 import { useSetting } from '../../hooks/runtime/use-setting';
 import type { MenuAction } from '../../ui/controls/controls';
-import { IconButton } from '../../ui/controls/icon-button';
-import { SearchField } from '../../ui/controls/search-field';
 import { ICONS } from '../../ui/elements/icons';
-import { useReadableWidth } from '../../ui/theme/use-readable-width';
 import { useTranslator } from '../../ui/use-translator';
+import { FilterBar, SearchButton } from './filter-bar';
+import { ExportProgress, useListExport } from './list-export';
 import { MissingAccount } from './missing-account';
 import { RegisterHeader } from './register-header';
 import { RegisterList } from './register-list';
-import { STATUS_FILTER_OPTIONS, StatusFilters } from './status-filters';
+import { useListSearch } from './use-list-search';
 
 const SHOW_RUNNING_BALANCE: Setting<boolean> = {
   key: 'showRunningBalance',
@@ -32,20 +32,25 @@ const SHOW_RUNNING_BALANCE: Setting<boolean> = {
 /** Shows the register of `accountId`, or of all accounts when it is null. */
 export function RegisterScreen({ accountId }: { accountId: string | null }): ReactElement {
   const t = useTranslator();
-  const readableWidth = useReadableWidth();
   const router = useRouter();
   const selection = useSelection();
   const [showsRunningBalance, setShowsRunningBalance] = useSetting(SHOW_RUNNING_BALANCE);
-  // Null while the search field is closed.
-  const [searchText, setSearchText] = useState<string | null>(null);
-  const [status, setStatus] = useState<StatusFilter>('all');
+  const [isSearching, setIsSearching] = useState(false);
+  const search = useListSearch({ accountId });
   const account = useBudgetQuery(listAccounts).find(({ id }) => id === accountId);
   const title = account?.name ?? t('All Accounts');
-  const isSearching = searchText !== null;
+  const listExport = useListExport(title, search.filter);
+  const hidesReconciled = findStatusFilter(listFacetConditions(search.chipFilter, 'status')) === 'unreconciled';
 
   function closeSearch(): void {
-    setSearchText(null);
-    setStatus('all');
+    setIsSearching(false);
+    search.setSearchText('');
+    search.resetChips();
+  }
+
+  function toggleReconciled(): void {
+    const conditions = hidesReconciled ? [] : STATUS_CONDITIONS.unreconciled;
+    search.setChipFilter(replaceFacetConditions(search.chipFilter, 'status', conditions));
   }
 
   useBackButton(closeSearch, isSearching && selection.selectedIds === null);
@@ -61,12 +66,9 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
         icon: { ios: 'checkmark.square', material: 'check_box' },
         onSelect: () => selection.setSelectedIds([]),
       },
+      { title: t('Share CSV'), icon: ICONS.share, onSelect: listExport.shareList },
     ],
-    STATUS_FILTER_OPTIONS.map((option) => ({
-      title: option.getMenuTitle(t),
-      isChecked: option.status === status,
-      onSelect: () => setStatus(option.status),
-    })),
+    [{ title: t('Hide Reconciled'), isChecked: hidesReconciled, onSelect: toggleReconciled }],
   ];
   if (account !== undefined) {
     menuSections.push([
@@ -85,11 +87,7 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
 
   const renderHeaderButtons = (): ReactElement => (
     <View style={{ flexDirection: 'row' }}>
-      {isSearching ? (
-        <IconButton label={t('Close search')} icon={ICONS.close} onPress={closeSearch} />
-      ) : (
-        <IconButton label={t('Search')} icon={ICONS.search} onPress={() => setSearchText('')} />
-      )}
+      <SearchButton isSearching={isSearching} onPress={isSearching ? closeSearch : () => setIsSearching(true)} />
       <MenuButton label={t('Register options')} sections={menuSections} />
     </View>
   );
@@ -98,19 +96,16 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
     <>
       <Stack.Screen options={{ title, headerRight: renderHeaderButtons }} />
       <SyncBanner />
-      <View style={readableWidth}>
-        {isSearching && (
-          <SearchField
-            label={account === undefined ? t('Search All Accounts') : t('Search {{name}}', { name: account.name })}
-            value={searchText}
-            onChangeText={setSearchText}
-            autoFocus
-          />
-        )}
-        {(isSearching || status !== 'all') && <StatusFilters selectedStatus={status} onSelect={setStatus} />}
-      </View>
+      {(isSearching || search.hasChangedChips) && (
+        <FilterBar
+          search={search}
+          searchLabel={isSearching ? t('Search {{name}}', { name: title }) : undefined}
+          hiddenFacets={account === undefined ? [] : ['account']}
+        />
+      )}
+      <ExportProgress listExport={listExport} />
       <RegisterList
-        filter={{ accountId, searchText: searchText ?? '', status }}
+        search={search}
         selection={selection}
         header={isSearching ? null : <RegisterHeader account={account} />}
         showsRunningBalance={showsRunningBalance && !isSearching}

@@ -1,27 +1,34 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import type { StatusFilter } from '../../core/domain/registers/list-register-transactions';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { CategoryMatches } from '../../components/categories/category-matches';
 import { useSelection } from '../../hooks/input/use-selection';
-import { SearchField } from '../../ui/controls/search-field';
-import { useReadableWidth } from '../../ui/theme/use-readable-width';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ICONS } from '../../ui/elements/icons';
 import { useTranslator } from '../../ui/use-translator';
+import { FilterBar } from './filter-bar';
+import { ExportProgress, useListExport } from './list-export';
 import { RegisterList } from './register-list';
-import { StatusFilters } from './status-filters';
+import { useListSearch } from './use-list-search';
 
-/** Searches all accounts. Until the user types, it lists the latest transactions. */
+/** Searches the categories and all accounts. Until the user types or filters, it lists the latest transactions. */
 export function SearchScreen(): ReactElement {
   const t = useTranslator();
-  const readableWidth = useReadableWidth();
   const selection = useSelection();
-  const [searchText, setSearchText] = useState('');
-  const [status, setStatus] = useState<StatusFilter>('all');
+  const search = useListSearch({ accountId: null });
+  const listExport = useListExport(t('Transactions'), search.filter);
+  const renderShareButton = (): ReactElement => (
+    <IconButton label={t('Share CSV')} icon={ICONS.share} onPress={listExport.shareList} />
+  );
   return (
     <>
-      <View style={readableWidth}>
-        <SearchField label={t('Search all accounts')} value={searchText} onChangeText={setSearchText} autoFocus />
-        <StatusFilters selectedStatus={status} onSelect={setStatus} />
-      </View>
-      <RegisterList filter={{ accountId: null, searchText, status }} selection={selection} />
+      <Stack.Screen options={{ headerRight: renderShareButton }} />
+      <FilterBar search={search} searchLabel={t('Search all accounts')} />
+      <ExportProgress listExport={listExport} />
+      <RegisterList
+        search={search}
+        selection={selection}
+        leadingContent={<CategoryMatches searchText={search.searchText} />}
+      />
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
-import { CategoryPicker } from '../../components/pickers/category-picker';
 import { limitBulkSelection, MAX_BULK_ROW_COUNT } from '../../core/domain/transactions/limit-bulk-selection';
 import type { RegisterItem } from '../../core/domain/registers/list-register-transactions';
 import { listTransactionsById } from '../../core/domain/transactions/list-transactions-by-id';
@@ -9,16 +8,19 @@ import { sumAmounts } from '../../core/foundation/money/amount';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import type { Selection } from '../../hooks/input/use-selection';
 import { Button } from '../../ui/controls/button';
+import type { MenuAction } from '../../ui/controls/controls';
 import { Touchable } from '../../ui/controls/touchable';
 import { ErrorText } from '../../ui/elements/error-text';
 import { Icon, type IconSource } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
 import { BottomPanel } from '../../ui/layout/bottom-panel';
+import { OverlaySheet } from '../../ui/layout/overlay-sheet';
+import { MenuSections } from '../../ui/lists/menu-sections';
 import { createStyles } from '../../ui/theme/create-styles';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
-import { TagSheet } from './tag-sheet';
+import { SelectionSheet, type SelectionField } from './selection-sheet';
 import { useTransactionActions } from './use-transaction-actions';
 
 interface SelectionBarProps {
@@ -34,11 +36,11 @@ interface BarAction {
   onPress: () => void;
 }
 
-/** Shows the count and total of the selected transactions, and the commands for them. */
+/** Shows the count and total of the selected transactions, and the commands for them. Only Delete ends the selection. */
 export function SelectionBar({ selection, selectableItems }: SelectionBarProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
-  const [openSheet, setOpenSheet] = useState<'category' | 'tag' | null>(null);
+  const [openSheet, setOpenSheet] = useState<SelectionField | 'menu' | null>(null);
   const selectedIds = selection.selectedIds ?? [];
   const transactions = useBudgetQuery(listTransactionsById, selectedIds);
   const isOverLimit = useBudgetQuery(limitBulkSelection, selectedIds).length < selectedIds.length;
@@ -46,9 +48,11 @@ export function SelectionBar({ selection, selectableItems }: SelectionBarProps):
   const [first, second] = transactions;
   const isTransferCandidate = transactions.length === 2 && first?.accountId !== second?.accountId;
   const areAllCleared = transactions.length > 0 && transactions.every((transaction) => transaction.isCleared);
+  const countText = t('{{count}} selected', { count: transactions.length, defaultValue_one: '{{count}} selected' });
+  const closeSheet = (): void => setOpenSheet(null);
 
-  async function endSelectionAfter(action: Promise<boolean>): Promise<void> {
-    if (await action) {
+  async function deleteSelection(): Promise<void> {
+    if (await actions.deleteAll()) {
       selection.setSelectedIds(null);
     }
   }
@@ -56,28 +60,25 @@ export function SelectionBar({ selection, selectableItems }: SelectionBarProps):
   const barActions: BarAction[] = [
     { label: t('Categorize'), icon: ICONS.envelope, onPress: () => setOpenSheet('category') },
     { label: t('Tag', { context: 'verb' }), icon: ICONS.tag, onPress: () => setOpenSheet('tag') },
-    isTransferCandidate
-      ? {
-          label: t('Link', { context: 'verb' }),
-          icon: ICONS.transfer,
-          onPress: () => endSelectionAfter(actions.linkPair()),
-        }
-      : {
-          label: t('Merge'),
-          icon: ICONS.merge,
-          onPress: () => endSelectionAfter(actions.mergePair()),
-        },
     {
-      label: areAllCleared ? t('Unclear') : t('Clear', { context: 'transactionStatus' }),
+      label: areAllCleared ? t('Mark Uncleared') : t('Mark Cleared'),
       icon: ICONS.checkCircle,
-      onPress: () => endSelectionAfter(actions.toggleCleared()),
+      onPress: actions.toggleCleared,
     },
-    {
-      label: t('Delete'),
-      icon: ICONS.delete,
-      isDestructive: true,
-      onPress: () => endSelectionAfter(actions.deleteAll()),
-    },
+    { label: t('Delete'), icon: ICONS.delete, isDestructive: true, onPress: deleteSelection },
+    { label: t('More…'), icon: ICONS.more, onPress: () => setOpenSheet('menu') },
+  ];
+  const menuSections: MenuAction[][] = [
+    [
+      { title: t('Change Payee'), icon: ICONS.edit, onSelect: () => setOpenSheet('payee') },
+      { title: t('Change Date'), icon: ICONS.calendar, onSelect: () => setOpenSheet('date') },
+      { title: t('Move to Account'), icon: ICONS.bank, onSelect: () => setOpenSheet('account') },
+    ],
+    [
+      isTransferCandidate
+        ? { title: t('Link as Transfer'), icon: ICONS.transfer, onSelect: actions.linkPair }
+        : { title: t('Merge'), icon: ICONS.merge, onSelect: actions.mergePair },
+    ],
   ];
 
   return (
@@ -85,7 +86,7 @@ export function SelectionBar({ selection, selectableItems }: SelectionBarProps):
       <View style={styles.row}>
         <View accessible aria-live="polite" style={styles.summary}>
           <Text variant="caption" color="textSecondary">
-            {t('{{count}} selected', { count: transactions.length, defaultValue_one: '{{count}} selected' })}
+            {countText}
           </Text>
           <AmountText amount={sumAmounts(transactions, ({ amount }) => amount)} variant="headline" showSymbol />
         </View>
@@ -123,14 +124,13 @@ export function SelectionBar({ selection, selectableItems }: SelectionBarProps):
           </Touchable>
         ))}
       </View>
-      {openSheet === 'category' && (
-        <CategoryPicker
-          onSelect={(categoryId) => endSelectionAfter(actions.setCategory(categoryId))}
-          onClose={() => setOpenSheet(null)}
-        />
+      {openSheet === 'menu' && (
+        <OverlaySheet title={countText} onClose={closeSheet}>
+          <MenuSections sections={menuSections} onClose={closeSheet} />
+        </OverlaySheet>
       )}
-      {openSheet === 'tag' && (
-        <TagSheet onSelect={(name) => endSelectionAfter(actions.addTag(name))} onClose={() => setOpenSheet(null)} />
+      {openSheet !== null && openSheet !== 'menu' && (
+        <SelectionSheet field={openSheet} actions={actions} onClose={closeSheet} />
       )}
     </BottomPanel>
   );

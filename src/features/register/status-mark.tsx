@@ -20,12 +20,12 @@ export const STATUS_DISPLAYS: Record<TransactionStatus, StatusDisplay> = {
   uncleared: {
     icon: ICONS.circle,
     color: 'textSecondary',
-    getActionLabel: (t) => t('Clear', { context: 'transactionStatus' }),
+    getActionLabel: (t) => t('Mark Cleared'),
   },
   cleared: {
     icon: ICONS.checkCircleFilled,
     color: 'positive',
-    getActionLabel: (t) => t('Unclear'),
+    getActionLabel: (t) => t('Mark Uncleared'),
   },
   reconciled: { icon: ICONS.lock, color: 'textSecondary', getActionLabel: (t) => t('Unlock') },
 };

@@ -1,6 +1,6 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
 import type { RegisterItem } from '../../core/domain/registers/list-register-transactions';
 import { fromStoredDate, type CalendarDate } from '../../core/foundation/dates/calendar-date';
@@ -32,8 +32,15 @@ interface TransactionListProps extends Pick<FlashListProps<RegisterItem>, 'onEnd
   bottomClearance?: number;
 }
 
-/** FlashList keeps the visible rows in place when rows are inserted above them, except at the very top. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 1 };
+/**
+ * FlashList keeps the first visible item in place when rows are inserted. The header is therefore an item: as a
+ * `ListHeaderComponent`, a new first row would push it off the screen.
+ */
+const HEADER_ITEM = 'header';
+type ListItem = RegisterItem | typeof HEADER_ITEM;
+
+/** An empty header needs a height to count as visible. */
+const HEADER_STYLE = { minHeight: 1 };
 
 /** FlashList lays out every item of `data` at once, which takes over 100 ms for 100,000 matches. */
 const LAYOUT_BATCH_SIZE = 5000;
@@ -55,19 +62,44 @@ export function TransactionList({
   const today = useToday();
   const names = useBudgetQuery(getDisplayNames);
   const refreshProps = useSyncRefresh();
-  const listRef = useRef<FlashListRef<RegisterItem>>(null);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
   const [maxItemCount, setMaxItemCount] = useState(LAYOUT_BATCH_SIZE);
   // FlashList reports its end again for each new array, so a short list keeps its identity.
-  const listedItems = items && items.length > maxItemCount ? items.slice(0, maxItemCount) : items;
+  const listedCount = Math.min(items?.length ?? 0, maxItemCount);
+  const listItems = useMemo(
+    (): ListItem[] => [HEADER_ITEM, ...(items ?? []).slice(0, listedCount)],
+    [items, listedCount],
+  );
   const errorState = error && <EmptyState title={t('Can’t show transactions')} message={describeError(t, error)} />;
+  const placeholder = items === undefined ? errorState : emptyState;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey]);
 
   function extendList(): void {
-    setMaxItemCount((listedItems?.length ?? 0) + LAYOUT_BATCH_SIZE);
+    setMaxItemCount(listedCount + LAYOUT_BATCH_SIZE);
     onEndReached?.();
+  }
+
+  function renderRow({ id, storedDate, runningBalance }: RegisterItem, rowIndex: number): ReactElement {
+    return (
+      <>
+        {storedDate === items?.[rowIndex - 1]?.storedDate ? (
+          <Separator />
+        ) : (
+          <DateHeading storedDate={storedDate} today={today} />
+        )}
+        <RegisterRow
+          transactionId={id}
+          names={names}
+          showsAccount={showsAccount}
+          runningBalance={showsRunningBalance ? runningBalance : undefined}
+          isSelected={selection?.selectedIds?.includes(id)}
+          onToggleSelection={selection?.toggleId}
+        />
+      </>
+    );
   }
 
   return (
@@ -78,30 +110,15 @@ export function TransactionList({
       {...refreshProps}
       ref={listRef}
       testID="transaction-list"
-      data={listedItems}
-      keyExtractor={(item) => item.id}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onEndReached={extendList}
+      data={listItems}
+      keyExtractor={(item) => (item === HEADER_ITEM ? item : item.id)}
+      getItemType={(item) => (item === HEADER_ITEM ? item : 'row')}
+      onEndReached={listedCount > 0 ? extendList : undefined}
       onEndReachedThreshold={2}
-      ListHeaderComponent={header}
-      ListEmptyComponent={items === undefined ? errorState : emptyState}
-      renderItem={({ item: { id, storedDate, runningBalance }, index }) => (
-        <>
-          {storedDate === items?.[index - 1]?.storedDate ? (
-            <Separator />
-          ) : (
-            <DateHeading storedDate={storedDate} today={today} />
-          )}
-          <RegisterRow
-            transactionId={id}
-            names={names}
-            showsAccount={showsAccount}
-            runningBalance={showsRunningBalance ? runningBalance : undefined}
-            isSelected={selection?.selectedIds?.includes(id)}
-            onToggleSelection={selection?.toggleId}
-          />
-        </>
-      )}
+      ListFooterComponent={listedCount > 0 ? null : placeholder}
+      renderItem={({ item, index }) =>
+        item === HEADER_ITEM ? <View style={HEADER_STYLE}>{header}</View> : renderRow(item, index - 1)
+      }
     />
   );
 }

@@ -47,9 +47,13 @@ function showRejection(t: Translator, rejection: ActionRejection): false {
 }
 
 /** Each action resolves to false when the user cancels it, or when it is rejected or fails. */
-interface TransactionActions {
+export interface TransactionActions {
   setCategory: (categoryId: string | null) => Promise<boolean>;
   addTag: (tagName: string) => Promise<boolean>;
+  /** Creates the payee when it is given by `name`. */
+  setPayee: (payee: { id: string } | { name: string }) => Promise<boolean>;
+  setDate: (date: CalendarDate) => Promise<boolean>;
+  moveToAccount: (accountId: string) => Promise<boolean>;
   /** Clears the uncleared transactions. When there are none, it unclears all. */
   toggleCleared: () => Promise<boolean>;
   unlockAll: () => Promise<boolean>;
@@ -113,12 +117,12 @@ export function useTransactionActions(transactions: Transaction[]): TransactionA
     const { uncleared = [], reconciled = [] } = Object.groupBy(transactions, getTransactionStatus);
     if (uncleared.length === 0) {
       const unclearAll = (change: Change): void => setTransactionStatus(change, ids, 'uncleared');
-      return runAction(t('Unclear'), { type: 'unclearTransactions', count }, unclearAll, reconciled.length);
+      return runAction(t('Mark Uncleared'), { type: 'unclearTransactions', count }, unclearAll, reconciled.length);
     }
     const unclearedIds = uncleared.map((transaction) => transaction.id);
     const description: ChangeDescription = { type: 'clearTransactions', count: unclearedIds.length };
     return runAction(
-      t('Clear', { context: 'transactionStatus' }),
+      t('Mark Cleared'),
       description,
       (change) => setTransactionStatus(change, unclearedIds, 'cleared'),
       0,

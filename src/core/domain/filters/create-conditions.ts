@@ -13,14 +13,15 @@ function createFlagCondition(field: 'cleared' | 'reconciled', value: boolean): F
   return { field, op: 'is', value, type: 'boolean' };
 }
 
-export const STATUS_CONDITIONS = {
+export const STATUS_FILTERS = ['uncleared', 'cleared', 'reconciled', 'unreconciled'] as const;
+export type StatusFilter = (typeof STATUS_FILTERS)[number];
+
+export const STATUS_CONDITIONS: Record<StatusFilter, FilterCondition[]> = {
   uncleared: [createFlagCondition('cleared', false), createFlagCondition('reconciled', false)],
   cleared: [createFlagCondition('cleared', true), createFlagCondition('reconciled', false)],
   reconciled: [createFlagCondition('reconciled', true)],
   unreconciled: [createFlagCondition('reconciled', false)],
 };
-
-export type StatusFilter = keyof typeof STATUS_CONDITIONS;
 
 /** With the direction `either`, the values of `bounds` have a sign. Otherwise they are magnitudes. */
 export function createAmountConditions(direction: ConditionDirection, bounds: AmountBound[]): FilterCondition[] {
@@ -49,4 +50,14 @@ export function createTagConditions(tagNames: string[]): FilterCondition[] {
   const value = tagNames.map((name) => `#${name}`).join(' ');
   const op = tagNames.length === 1 ? 'hasTags' : 'hasAnyTag';
   return tagNames.length === 0 ? [] : [{ field: 'notes', op, value, type: 'string' }];
+}
+
+/** Returns the status whose conditions equal `conditions`, or null. */
+export function findStatusFilter(conditions: FilterCondition[]): StatusFilter | null {
+  const toKey = (list: FilterCondition[]): string =>
+    list
+      .map(({ field, value }) => `${field}:${value}`)
+      .sort()
+      .join();
+  return STATUS_FILTERS.find((status) => toKey(STATUS_CONDITIONS[status]) === toKey(conditions)) ?? null;
 }
