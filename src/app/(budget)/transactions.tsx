@@ -27,13 +27,14 @@ export default function TransactionsRoute(): ReactElement {
   const t = useTranslator();
   const params = paramsSchema(useLocalSearchParams());
   const isInvalid = params instanceof type.errors;
+  const title = (!isInvalid && params.title) || t('Transactions');
   return (
     <>
-      <Stack.Screen options={{ title: (!isInvalid && params.title) || t('Transactions') }} />
+      <Stack.Screen options={{ title }} />
       {isInvalid ? (
         <EmptyState title={t('This link isn’t valid')} message={t('Go back and open the list again.')} />
       ) : (
-        <FilteredTransactionsScreen filter={params} />
+        <FilteredTransactionsScreen key={JSON.stringify(params)} title={title} filter={params} />
       )}
     </>
   );

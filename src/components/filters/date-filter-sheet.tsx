@@ -2,16 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { getFilterDateRange } from '../../core/domain/filters/comparison-conditions';
 import { createDateConditions } from '../../core/domain/filters/create-conditions';
 import { createFilter, type FilterCondition } from '../../core/domain/filters/filter';
-import { addMonths, getMonth, type Month } from '../../core/foundation/dates/month';
-import type { Translator } from '../../core/foundation/i18n/translator';
-import { createMonthPeriod, type Period } from '../../core/reports/period';
+import { getMonth } from '../../core/foundation/dates/month';
+import type { Period } from '../../core/reports/period';
 import { useToday } from '../../hooks/runtime/use-today';
 import { OverlaySheet } from '../../ui/layout/overlay-sheet';
 import { ListRow } from '../../ui/lists/list-row';
 import { MenuSections } from '../../ui/lists/menu-sections';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
-import { PeriodSheet } from '../pickers/period-sheet';
+import { CustomPeriodSheet, listPresetActions } from '../pickers/period-choices';
 
 export interface ConditionSheetProps {
   conditions: FilterCondition[];
@@ -29,31 +28,16 @@ export function DateFilterSheet({ conditions, onChange, onClose }: ConditionShee
 
   if (isCustom) {
     const initialPeriod = { startDate: startDate ?? `${getMonth(endDate ?? today)}-01`, endDate: endDate ?? today };
-    return <PeriodSheet initialPeriod={initialPeriod} onSelect={selectPeriod} onClose={onClose} />;
+    return <CustomPeriodSheet initialPeriod={initialPeriod} onSelect={selectPeriod} onClose={onClose} />;
   }
   const anyAction = { title: t('Any Date'), isChecked: conditions.length === 0, onSelect: () => onChange([]) };
-  const presetActions = listPresets(t, getMonth(today)).map(({ title, period }) => ({
-    title,
-    isChecked: period.startDate === startDate && period.endDate === endDate,
-    onSelect: () => selectPeriod(period),
-  }));
+  const presetActions = listPresetActions(t, getMonth(today), { startDate, endDate }, selectPeriod);
   return (
     <OverlaySheet title={t('Date')} onClose={onClose}>
       <MenuSections sections={[[anyAction], presetActions]} onClose={onClose} />
       <Section>
-        <ListRow title={t('Custom Range')} onPress={() => setIsCustom(true)} />
+        <ListRow title={t('Custom Dates')} onPress={() => setIsCustom(true)} />
       </Section>
     </OverlaySheet>
   );
-}
-
-function listPresets(t: Translator, month: Month): { title: string; period: Period }[] {
-  const january = `${month.slice(0, 4)}-01`;
-  return [
-    { title: t('This Month'), period: createMonthPeriod(month) },
-    { title: t('Last Month'), period: createMonthPeriod(addMonths(month, -1)) },
-    { title: t('Last 12 Months'), period: createMonthPeriod(addMonths(month, -11), month) },
-    { title: t('This Year'), period: createMonthPeriod(january, addMonths(january, 11)) },
-    { title: t('Last Year'), period: createMonthPeriod(addMonths(january, -12), addMonths(january, -1)) },
-  ];
 }

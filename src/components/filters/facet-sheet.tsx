@@ -7,10 +7,10 @@ import {
   STATUS_FILTERS,
 } from '../../core/domain/filters/create-conditions';
 import { listSelectedValues, type FilterFacet } from '../../core/domain/filters/filter-facets';
+import { listTags } from '../../core/domain/tags/list-tags';
 import { listRecentTagNames } from '../../core/domain/tags/suggest-tags';
 import type { LazyText } from '../../core/foundation/i18n/translator';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
-import { useTags } from '../../hooks/domain/use-tags';
 import { OverlaySheet } from '../../ui/layout/overlay-sheet';
 import { MenuSections } from '../../ui/lists/menu-sections';
 import { useTranslator } from '../../ui/use-translator';
@@ -65,7 +65,7 @@ function StatusFilterSheet({ conditions, onChange, onClose }: ConditionSheetProp
 
 function TagFilterSheet({ conditions, onChange, onClose }: ConditionSheetProps): ReactElement {
   const selectedNames = listSelectedValues(conditions).filter((name) => name !== null);
-  const storedNames = useTags().map((tag) => tag.nameInNotes);
+  const storedNames = useBudgetQuery(listTags).map((tag) => tag.name);
   const names = [...new Set([...storedNames, ...useBudgetQuery(listRecentTagNames), ...selectedNames])];
   return (
     <ListFilterSheet

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { TransactionRow } from '../../components/transactions/transaction-row';
 import type { DisplayNames } from '../../core/domain/accounts/get-display-names';
 import type { Transaction } from '../../core/domain/transactions/transaction';
@@ -38,16 +38,12 @@ const InteractiveRow = memo(function InteractiveRow({
   const router = useRouter();
   const { haptics } = useServices();
   const { toggleCleared, unlockAll, deleteAll } = useTransactionActions([transaction]);
-  const [isSwiping, setIsSwiping] = useState(false);
   const status = getTransactionStatus(transaction);
   const actionLabel = STATUS_DISPLAYS[status].getActionLabel(t);
   const isSelecting = isSelected !== undefined;
   const toggleSelection = onToggleSelection && ((): void => onToggleSelection(transaction.id));
 
   function openEditor(): void {
-    if (isSwiping) {
-      return;
-    }
     router.navigate({
       pathname: '/edit-transaction',
       params: { transactionId: transaction.parentId ?? transaction.id },
@@ -72,7 +68,6 @@ const InteractiveRow = memo(function InteractiveRow({
       statusActionLabel={actionLabel}
       onToggleStatus={toggleStatus}
       onDelete={deleteAll}
-      onSwipingChange={setIsSwiping}
     >
       <TransactionRow
         {...rowProps}

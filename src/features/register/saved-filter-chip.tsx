@@ -86,7 +86,7 @@ export function SavedFilterChip({ search }: { search: ListSearch }): ReactElemen
   return (
     <>
       <Chip
-        label={savedFilter?.name || (canSave ? t('Save') : t('Saved'))}
+        label={savedFilter?.name || (canSave ? t('Save Filter') : t('Saved'))}
         icon={BOOKMARK_ICON}
         isSelected={savedFilter !== null}
         onPress={openMenu}

@@ -1,38 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { DateRow } from '../../components/pickers/date-row';
-import { addMonths, getMonth, type Month } from '../../core/foundation/dates/month';
-import type { LazyText, Translator } from '../../core/foundation/i18n/translator';
-import {
-  createMonthPeriod,
-  formatPeriod,
-  getFirstReportMonth,
-  shiftPeriod,
-  validatePeriod,
-  type Period,
-  type PeriodRejection,
-} from '../../core/reports/period';
+import { CustomPeriodSheet, listPresetActions } from '../../components/pickers/period-choices';
+import { getMonth } from '../../core/foundation/dates/month';
+import { formatPeriod, getFirstReportMonth, shiftPeriod, type Period } from '../../core/reports/period';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useServices } from '../../hooks/runtime/use-services';
 import { useToday } from '../../hooks/runtime/use-today';
 import { IconButton } from '../../ui/controls/icon-button';
-import { ErrorText } from '../../ui/elements/error-text';
 import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
 import { Text } from '../../ui/elements/text';
-import { SavePanel } from '../../ui/layout/save-panel';
-import { ScrollScreen } from '../../ui/layout/scroll-screen';
-import { Sheet } from '../../ui/layout/sheet';
-import { Section } from '../../ui/lists/section';
 import { createStyles } from '../../ui/theme/create-styles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
-
-const PERIOD_REJECTION_TEXTS: Record<PeriodRejection, LazyText> = {
-  endsBeforeStart: (t) => t('The end date can’t be before the start date.'),
-  previousPeriodTooEarly: (t) => t('Choose a shorter or more recent period.'),
-};
 
 interface PeriodSwitcherProps {
   period: Period;
@@ -48,11 +29,7 @@ export function PeriodSwitcher({ period, onChange }: PeriodSwitcherProps): React
   const firstMonth = useBudgetQuery(getFirstReportMonth, getMonth(today));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const periodText = formatPeriod(t, period, useDisplayPreferences().dateFormat);
-  const presetActions = listPresetPeriods(t, getMonth(today)).map(({ title, period: preset }) => ({
-    title,
-    isChecked: preset.startDate === period.startDate && preset.endDate === period.endDate,
-    onSelect: () => onChange(preset),
-  }));
+  const presetActions = listPresetActions(t, getMonth(today), period, onChange);
   const customAction = { title: t('Custom Dates…'), onSelect: () => setIsSheetOpen(true) };
 
   function stepPeriod(direction: 1 | -1): void {
@@ -91,58 +68,6 @@ export function PeriodSwitcher({ period, onChange }: PeriodSwitcherProps): React
         <CustomPeriodSheet initialPeriod={period} onSelect={onChange} onClose={() => setIsSheetOpen(false)} />
       )}
     </View>
-  );
-}
-
-function listPresetPeriods(t: Translator, currentMonth: Month): { title: string; period: Period }[] {
-  const january = `${currentMonth.slice(0, 4)}-01`;
-  const currentYear = createMonthPeriod(january, addMonths(january, 11));
-  return [
-    { title: t('This Month'), period: createMonthPeriod(currentMonth) },
-    { title: t('Last Month'), period: createMonthPeriod(addMonths(currentMonth, -1)) },
-    { title: t('Last 3 Months'), period: createMonthPeriod(addMonths(currentMonth, -2), currentMonth) },
-    { title: t('Last 6 Months'), period: createMonthPeriod(addMonths(currentMonth, -5), currentMonth) },
-    { title: t('Last 12 Months'), period: createMonthPeriod(addMonths(currentMonth, -11), currentMonth) },
-    { title: t('This Year'), period: currentYear },
-    { title: t('Last Year'), period: shiftPeriod(currentYear, -1) },
-  ];
-}
-
-interface CustomPeriodSheetProps {
-  initialPeriod: Period;
-  onSelect: (period: Period) => void;
-  onClose: () => void;
-}
-
-function CustomPeriodSheet({ initialPeriod, onSelect, onClose }: CustomPeriodSheetProps): ReactElement {
-  const t = useTranslator();
-  const [period, setPeriod] = useState(initialPeriod);
-  const validation = validatePeriod(period);
-
-  function submitPeriod(): void {
-    onClose();
-    onSelect(period);
-  }
-
-  return (
-    <Sheet title={t('Custom Dates')} onClose={onClose}>
-      <ScrollScreen>
-        <Section>
-          <DateRow
-            title={t('From', { context: 'date' })}
-            date={period.startDate}
-            onChange={(startDate) => setPeriod({ ...period, startDate })}
-          />
-          <DateRow
-            title={t('To', { context: 'date' })}
-            date={period.endDate}
-            onChange={(endDate) => setPeriod({ ...period, endDate })}
-          />
-        </Section>
-        {!validation.isOk && <ErrorText message={PERIOD_REJECTION_TEXTS[validation.rejection](t)} />}
-      </ScrollScreen>
-      <SavePanel label={t('Done')} isDisabled={!validation.isOk} onSave={submitPeriod} />
-    </Sheet>
   );
 }
 

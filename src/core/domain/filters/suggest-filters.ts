@@ -46,6 +46,10 @@ export function suggestFilters(
   }
 
   return words.flatMap((word, index): FilterSuggestion[] => {
+    const isYearOfPreviousWord = index > 0 && suggestDates(index - 1, 2).length > 0;
+    if (isYearOfPreviousWord) {
+      return [];
+    }
     const twoWordDates = suggestDates(index, 2);
     const dates = twoWordDates.length > 0 ? twoWordDates : suggestDates(index, 1);
     const amounts = parseAmountFilter(word, { currencyCode, numberFormat: moneyFormat.numberFormat });

@@ -8,6 +8,7 @@ import {
 } from '../../../../test/support/builders';
 import { insertDailyRows } from '../../../../test/support/insert-daily-rows';
 import { createTestBudget, runCommand } from '../../../../test/support/test-budget';
+import { createFilter } from '../filters/filter';
 import { findPageStartDate, listRegisterTransactions } from './list-register-transactions';
 
 let budget;
@@ -62,7 +63,6 @@ describe('running balances', () => {
 
 describe('the status filter', () => {
   it.each([
-    ['all', [3, 2, 1]],
     ['uncleared', [1]],
     ['cleared', [2]],
     ['reconciled', [3]],
@@ -73,6 +73,65 @@ describe('the status filter', () => {
     insertTransaction(budget, { amount: 3, isCleared: true, isReconciled: true });
 
     expect(await listField('amount', { status })).toEqual(expectedAmounts);
+  });
+});
+
+describe('a filter', () => {
+  const listAmounts = (condition, searchText = '') =>
+    listField('amount', { filters: [createFilter([condition])], searchText });
+  let categoryId;
+
+  beforeEach(() => {
+    categoryId = insertCategory(budget);
+    const children = [{ amount: -8000, categoryId }, { amount: -7000 }];
+    insertTransaction(budget, { date: '2026-12-31', amount: -15000, notes: 'party', children });
+  });
+
+  it('tests the amount of a whole split', async () => {
+    expect(await listAmounts({ field: 'amount', op: 'lt', value: -10000 })).toEqual([-15000]);
+  });
+
+  it('lists only the line that has its category', async () => {
+    expect(await listAmounts({ field: 'category', op: 'is', value: categoryId })).toEqual([-8000]);
+  });
+
+  it("finds that line by its parent's notes", async () => {
+    expect(await listAmounts({ field: 'category', op: 'is', value: categoryId }, 'party')).toEqual([-8000]);
+  });
+
+  it('lists the dates of both conditions with "or"', async () => {
+    insertTransaction(budget, { date: '2025-01-01', amount: 1 });
+    const conditions = ['2026-12', '2025'].map((value) => ({ field: 'date', op: 'is', value }));
+
+    expect(await listField('amount', { filters: [{ conditions, conditionsOp: 'or' }] })).toEqual([-15000, 1]);
+  });
+});
+
+describe('a search with an operator', () => {
+  it.each([
+    ['>100', [25000, -10001]],
+    ['> 100', [25000, -10001]],
+    ['>=100', [25000, -10001, -10000]],
+    ['100+', [25000, -10001, -10000]],
+    ['=100', [-10000]],
+    ['<100', [-5000]],
+    ['<-100', [-10001]],
+    ['50-100', [-10000, -5000]],
+    ['$50 - $100', [-10000, -5000]],
+    ['!=100', []],
+    ['~100', []],
+    ['>>100', []],
+    ['100<', []],
+  ])('"%s" finds %j', async (searchText, expectedAmounts) => {
+    [-5000, -10000, -10001, 25000].forEach((amount) => insertTransaction(budget, { amount }));
+
+    expect(await listField('amount', { searchText })).toEqual(expectedAmounts);
+  });
+
+  it('also finds its text', async () => {
+    const id = insertTransaction(budget, { amount: -9900, payeeId: insertPayee(budget, { name: '7-11' }) });
+
+    expect(await searchIds('7-11')).toEqual([id]);
   });
 });
 
@@ -150,6 +209,25 @@ describe('search', () => {
     runCommand(budget, (change) => change.updateRow('payee_mapping', payeeId, { targetId }));
 
     expect(await searchIds('florist')).toEqual([id]);
+  });
+
+  it('reads the distinct notes once for several keystrokes', async () => {
+    insertPurchase();
+    await searchIds('cr');
+    const selectRows = jest.spyOn(budget.database, 'selectRows');
+
+    await searchIds('cre');
+
+    expect(selectRows).not.toHaveBeenCalledWith(expect.stringContaining('DISTINCT'), expect.anything());
+  });
+
+  it('finds notes that changed after an earlier search', async () => {
+    const id = insertPurchase();
+    await searchIds('creme');
+
+    runCommand(budget, (change) => change.updateRow('transactions', id, { notes: 'Éclair' }));
+
+    expect(await searchIds('eclair')).toEqual([id]);
   });
 
   it('leaves out other accounts', async () => {
