@@ -59,6 +59,18 @@ test('a swipe clears a transaction, and the opposite swipe deletes one', async (
   await expect(getVisibleText(page, 'Deleted 1 transaction')).toBeVisible();
 });
 
+test('a register stays at its balance when a transaction is added', async ({ page, server }) => {
+  await openSampleBudget(page, server);
+  await openCreditCard(page);
+
+  await getButton(page, 'Add Transaction').click();
+  await pressKeys(page, '77.77');
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, /, −77\.77,/)).toBeVisible();
+  await expect(page.getByTestId('transaction-list')).toHaveJSProperty('scrollTop', 0);
+});
+
 test('reconciling with two rows to clear takes 6 taps', async ({ page, server }) => {
   await openSampleBudget(page, server);
 

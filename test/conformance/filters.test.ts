@@ -34,7 +34,7 @@ const TEXTS = ['cafe', 'CRÈME', 'strasse', 'o', '^[A-Z]', 'e$', "'"];
 const server = setUpTestServer();
 
 /** Inserts a merged payee, a deleted category, an off-budget account, transfers and splits, and returns the ids. */
-function insertSampleRows(budget) {
+async function insertSampleRows(budget) {
   const account = [insertAccount(budget), insertAccount(budget, { name: 'Loan', isOffBudget: true })];
   const payee = ['Café Łódź', 'oak', 'Merged'].map((name) => insertPayee(budget, { name }));
   const groupIds = ['Bills', 'Food'].map((name) => insertCategoryGroup(budget, { name }));
@@ -51,7 +51,8 @@ function insertSampleRows(budget) {
     importedPayee: fc.constantFrom(null, 'CAFÉ 42', 'Oak'),
     isCleared: fc.boolean(),
   });
-  fc.sample(transaction, { seed: SEED, numRuns: 80 }).forEach((fields) => insertTransaction(budget, fields));
+  const drafts = await fc.sample(transaction, { seed: SEED, numRuns: 80 });
+  drafts.forEach((fields) => insertTransaction(budget, fields));
   insertTransaction(budget, { isCleared: true, isReconciled: true });
   insertTransfer(budget, { fromAccountId: account[0], toAccountId: account[1] });
   // The parent has no notes, because only release 27.1 applies them to its lines.
@@ -66,7 +67,7 @@ function insertSampleRows(budget) {
 async function openOnBothSides() {
   const remoteBudget = await uploadBudget(server);
   const { budget, syncNow } = await openInClient(server, remoteBudget);
-  const ids = insertSampleRows(budget);
+  const ids = await insertSampleRows(budget);
   await syncNow();
   return { budget, syncNow, ids, engine: await openInOfficialEngine(server, remoteBudget) };
 }
@@ -127,7 +128,7 @@ describe('a filter', () => {
     });
     const filters = [
       ...conditions.map((condition) => createFilter([condition])),
-      ...fc.sample(combinedFilter, { seed: SEED, numRuns: 200 }),
+      ...(await fc.sample(combinedFilter, { seed: SEED, numRuns: 200 })),
     ];
 
     expect(await listDifferingFilters(sides, filters)).toEqual([]);
