@@ -12,9 +12,10 @@ import { listRecentTagNames } from '../../core/domain/tags/suggest-tags';
 import type { LazyText } from '../../core/foundation/i18n/translator';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { OverlaySheet } from '../../ui/layout/overlay-sheet';
+import { Sheet } from '../../ui/layout/sheet';
 import { MenuSections } from '../../ui/lists/menu-sections';
 import { useTranslator } from '../../ui/use-translator';
-import { OptionPicker, type PickerOption } from '../pickers/option-picker';
+import { OptionList, type PickerOption } from '../pickers/option-picker';
 import { listRuleOptions } from '../rules/list-rule-options';
 import { AmountFilterSheet } from './amount-filter-sheet';
 import { DateFilterSheet, type ConditionSheetProps } from './date-filter-sheet';
@@ -122,12 +123,12 @@ function ListFilterSheet({ facet, options, selectedIds, onChange, onClose }: Lis
   }
 
   return (
-    <OptionPicker
-      title={FACET_TITLES[facet](t)}
-      options={[{ id: ANY_OPTION_ID, title: ANY_OPTION_TITLES[facet](t) }, ...options]}
-      selectedIds={selectedIds.length > 0 ? selectedIds : [ANY_OPTION_ID]}
-      onSelect={toggleId}
-      onClose={onClose}
-    />
+    <Sheet title={FACET_TITLES[facet](t)} closeLabel={t('Done')} onClose={onClose}>
+      <OptionList
+        options={[{ id: ANY_OPTION_ID, title: ANY_OPTION_TITLES[facet](t) }, ...options]}
+        selectedIds={selectedIds.length > 0 ? selectedIds : [ANY_OPTION_ID]}
+        onSelect={toggleId}
+      />
+    </Sheet>
   );
 }

@@ -22,13 +22,15 @@ export interface PickerOption<Id> {
 interface OptionListProps<Id> {
   options: PickerOption<Id>[];
   selectedId?: Id | null;
+  /** Replaces `selectedId` when several options can be chosen. */
+  selectedIds?: Id[];
   onSelect: (id: Id) => void;
   /** Offers to create an option from the search text. */
   onCreate?: (title: string) => void;
   shouldFocusSearch?: boolean;
 }
 
-interface OptionPickerProps<Id> extends Omit<OptionListProps<Id>, 'shouldFocusSearch'> {
+interface OptionPickerProps<Id> extends Omit<OptionListProps<Id>, 'shouldFocusSearch' | 'selectedIds'> {
   title: string;
   onClose: () => void;
 }
@@ -79,6 +81,7 @@ export function OptionPicker<Id extends string | number | null>({
 export function OptionList<Id extends string | number | null>({
   options,
   selectedId,
+  selectedIds,
   onSelect,
   onCreate,
   shouldFocusSearch = false,
@@ -92,6 +95,7 @@ export function OptionList<Id extends string | number | null>({
     onCreate !== undefined &&
     newTitle !== '' &&
     !matches.some((option) => option.title.toLowerCase() === newTitle.toLowerCase());
+  const isSelected = (id: Id): boolean => selectedIds?.includes(id) ?? id === selectedId;
 
   return (
     <>
@@ -140,8 +144,8 @@ export function OptionList<Id extends string | number | null>({
             <ListRow
               title={item.title}
               value={item.value}
-              aria-selected={item.id === selectedId}
-              accessory={item.id === selectedId ? <Icon source={ICONS.check} color="accent" size={18} /> : null}
+              aria-selected={isSelected(item.id)}
+              accessory={isSelected(item.id) ? <Icon source={ICONS.check} color="accent" size={18} /> : null}
               onPress={() => onSelect(item.id)}
             />
           </>
