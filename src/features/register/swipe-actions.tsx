@@ -19,19 +19,15 @@ interface SwipeActionsProps {
 }
 
 const ACTION_WIDTH = 104;
+const ACTIVATION_DISTANCE = 10;
 const SETTLE_DURATION_MS = 200;
 /** A released row counts as having moved on at its speed for this long, so that a short flick is enough. */
 const FLICK_DURATION_SECONDS = 0.05;
 
 const CONTAINER_STYLE: ViewStyle = { overflow: 'hidden' };
 
-const PAN_OPTIONS = {
-  // Reanimated's shared values and worklets in every row would take much of the time to open a register.
-  disableReanimated: true,
-  activeOffsetX: [-10, 10] satisfies [number, number],
-  // Leaves the screen's edge to the system's back gesture.
-  hitSlop: { left: -SPACING.xl },
-};
+/** Leaves the screen's edge to the system's back gesture. */
+const HIT_SLOP = { left: -SPACING.xl };
 
 /**
  * Adds swipes to a row: one to the right changes the status, and one to the left reveals Delete. The actions are
@@ -76,7 +72,10 @@ export function SwipeActions({
   };
 
   const panGesture = usePanGesture({
-    ...PAN_OPTIONS,
+    // Reanimated's shared values in every row would take much of the time to open a register.
+    disableReanimated: true,
+    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    hitSlop: HIT_SLOP,
     enabled: isEnabled,
     onActivate: () => setSwipe({ transactionId, restOffset }),
     onUpdate: ({ translationX }) => translateX.setValue(getOffset(translationX)),
