@@ -43,7 +43,7 @@ test('excluding a category with 50 spent drops the Spent total by 50, and it can
   await getMenuItem(page, 'Exclude from Spent').click();
   await expect.poll(() => readSpentTotal(page)).toBe(initialTotal - 5000);
 
-  await getButton(page, /overspent, Cover$/).click();
+  await getButton(page, /overspent, .+, Cover$/).click();
   await getButton(page, /^Pets /).click();
   await getButton(page, /^To Budget /).click();
   await getButton(page, 'Done').click();

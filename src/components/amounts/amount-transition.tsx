@@ -14,10 +14,10 @@ interface AmountTransitionProps {
   variant?: 'secondary' | 'caption';
 }
 
-/** An amount before and after an action, or the amount alone when it stays the same. */
+/** An amount before and after an action, or the amount alone when it stays the same and is not hidden. */
 export function AmountTransition({ before, after, variant = 'secondary' }: AmountTransitionProps): ReactElement {
   const t = useTranslator();
-  const { describeAmount } = useMoneyFormatter();
+  const { describeAmount, isHidden } = useMoneyFormatter();
   const result = (
     <AmountText
       amount={after}
@@ -26,7 +26,7 @@ export function AmountTransition({ before, after, variant = 'secondary' }: Amoun
       style={{ fontWeight: '600' }}
     />
   );
-  if (before === after) {
+  if (before === after && !isHidden) {
     return result;
   }
   return (

@@ -5,6 +5,7 @@ import type { BudgetType } from '../../core/domain/budget/budget-type';
 import type { BudgetView } from '../../core/domain/budget/get-budget-view';
 import { switchBudgetType } from '../../core/domain/budget/transfer-budgeted-amounts';
 import { COLLAPSED_GROUP_IDS, VIEW_OPTIONS, type ViewOptions } from '../../core/domain/budget/view-settings';
+import { formatMonth } from '../../core/foundation/dates/format-date';
 import { listFundingAutomations } from '../../core/planning/funding/funding-automation';
 import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
@@ -46,6 +47,10 @@ export function BudgetActionsMenu({ view, onPrompt, onAction }: BudgetActionsMen
     return { title, icon, onSelect: () => onAction(runAction) };
   }
 
+  function openFundingMethod(method: string): void {
+    router.navigate({ pathname: '/fund-month', params: { ...params, method } });
+  }
+
   const newCategoryMenu: Submenu = {
     title: t('New Category'),
     icon: ICONS.add,
@@ -64,12 +69,11 @@ export function BudgetActionsMenu({ view, onPrompt, onAction }: BudgetActionsMen
       sections={[
         [
           createAction(t('Move Money'), ICONS.transfer, () => router.navigate({ pathname: '/move-money', params })),
-          createAction(t('Set All Amounts'), MENU_ICONS.presets, () =>
-            router.navigate({ pathname: '/set-amounts', params }),
+          createAction(t('Fund {{month}}', { month: formatMonth(t, view.month, 'month') }), ICONS.automation, () =>
+            router.navigate({ pathname: '/fund-month', params }),
           ),
-          createAction(t('Apply Templates'), ICONS.automation, () =>
-            router.navigate({ pathname: '/apply-templates', params }),
-          ),
+          createAction(t('Apply Templates'), BUDGET_ICONS.target, () => openFundingMethod('templates')),
+          createAction(t('Set All Amounts'), MENU_ICONS.presets, () => openFundingMethod('preset')),
           createAction(t('Month Note'), BUDGET_ICONS.note, () => onPrompt(createMonthNotePrompt(view.month))),
         ],
         [

@@ -21,11 +21,13 @@ import { useAssignPanel } from './assign/use-assign-panel';
 import { BudgetActionsMenu } from './budget-actions-menu';
 import { BudgetDetailPane } from './budget-detail-pane';
 import { BudgetPromptSheet, type BudgetPrompt } from './editing/budget-prompt-sheet';
+import { NoMatchingCategories } from './filter/category-filter-views';
+import { useCategoryPredicate } from './filter/use-category-filter';
 import { BudgetList } from './list/budget-list';
 import { findNextCategoryId, listBudgetRows, type BudgetRowActions } from './list/budget-rows';
 import { BudgetOverview } from './overview/budget-overview';
 import { CategoryMenuSheet, GroupMenuSheet } from './row-menu-sheets';
-import { useBudgetView } from './shared/use-budget-view';
+import { useBudgetViewWithForecast } from './shared/use-budget-view';
 
 export function BudgetScreen(): ReactElement {
   const t = useTranslator();
@@ -38,13 +40,15 @@ export function BudgetScreen(): ReactElement {
   const [prompt, setPrompt] = useState<BudgetPrompt | null>(null);
   const [viewOptions] = useSetting(VIEW_OPTIONS);
   const [collapsedGroupIds] = useBudgetSetting(COLLAPSED_GROUP_IDS);
-  const range = useBudgetQuery(getMonthRange, getMonth(useToday()));
+  const currentMonth = getMonth(useToday());
+  const range = useBudgetQuery(getMonthRange, currentMonth);
   // An open keypad keeps its month on screen when the current month ends.
-  const view = useBudgetView(selectedMonth ?? keypadTarget?.month);
+  const { view, forecast } = useBudgetViewWithForecast(selectedMonth ?? keypadTarget?.month);
 
   const { month, groups } = view;
-  const rows = listBudgetRows(groups, viewOptions, collapsedGroupIds);
+  const isForecastPending = forecast === null && month >= currentMonth;
   const selectedCategoryId = keypadTarget?.categoryId ?? null;
+  const rows = listBudgetRows(groups, viewOptions, collapsedGroupIds, useCategoryPredicate(selectedCategoryId));
   const selectedCategory = findCategory(groups, selectedCategoryId);
   const menuCategory = findCategory(groups, menuRowId);
   const menuGroup = groups.find(({ id }) => id === menuRowId);
@@ -97,8 +101,16 @@ export function BudgetScreen(): ReactElement {
       <SplitView detail={<BudgetDetailPane view={view} categoryId={detailCategoryId} actions={rowActions} />}>
         <BudgetList
           view={view}
-          header={<BudgetOverview view={view} onOpenSummary={rowActions.openSummary} onPrompt={setPrompt} />}
+          header={
+            <BudgetOverview
+              view={view}
+              forecast={forecast}
+              onOpenSummary={rowActions.openSummary}
+              onPrompt={setPrompt}
+            />
+          }
           rows={rows}
+          emptyState={isForecastPending ? null : <NoMatchingCategories />}
           selectedCategoryId={selectedCategoryId}
           actions={rowActions}
         />

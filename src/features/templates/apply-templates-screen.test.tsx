@@ -17,7 +17,7 @@ describe('ApplyTemplatesScreen', () => {
   it('previews To Budget without writing', async () => {
     const { budget, categoryId } = await renderPreview({ note: '#template 150' });
 
-    expect(await screen.findByLabelText('To Budget after applying, 850.00, now 1,000.00')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('from 1,000.00 to 850.00')).toBeOnTheScreen();
     expect(readBudgetRow(budget, categoryId)).toBeNull();
   });
 
@@ -39,7 +39,7 @@ describe('ApplyTemplatesScreen', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByLabelText('To Budget after applying, 850.00, now 1,000.00')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('from 1,000.00 to 850.00')).toBeOnTheScreen();
   });
 
   it('offers Overwrite when every category has an amount', async () => {

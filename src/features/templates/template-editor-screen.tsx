@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { describeTemplate, describeTemplateError } from '../../components/categories/describe-template';
 import { isBudgetable } from '../../core/domain/budget/budget-type';
 import { findCategory } from '../../core/domain/categories/list-category-groups';
 import { formatMonth } from '../../core/foundation/dates/format-date';
@@ -27,7 +28,6 @@ import { Section } from '../../ui/lists/section';
 import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
-import { describeTemplate, describeTemplateError } from './describe-template';
 import { TemplateFields } from './template-fields';
 
 const OTHER_TEMPLATE_TEXTS = {

@@ -1,10 +1,14 @@
 import type { Month } from '../../foundation/dates/month';
 import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
 import type { Change } from '../../storage/changes/change';
+import type { Database } from '../../storage/database/database';
 import type { Category } from '../categories/list-category-groups';
 import { getNote, setNote } from '../preferences/notes';
 
 const MAX_NOTE_LENGTH = 50_000;
+
+/** Starts the line that a money move adds to the month note. It is part of Actual's stored data in every language. */
+const MOVE_LINE_PREFIX = '- Reassigned ';
 
 /** What a note of the Budget tab belongs to. */
 export type NoteSubject =
@@ -30,6 +34,16 @@ export function getMonthNoteId(month: Month): string {
 
 export function isMonthNoteId(noteId: string): boolean {
   return noteId.startsWith('budget-');
+}
+
+export function isMoveLine(line = ''): boolean {
+  return line.startsWith(MOVE_LINE_PREFIX);
+}
+
+/** Returns the first line that a user wrote in the note of `month`, or an empty string. */
+export function getMonthNotePreview(database: Database, month: Month): string {
+  const lines = getNote(database, getMonthNoteId(month)).split('\n');
+  return lines.map((line) => line.trim()).find((line) => line !== '' && !isMoveLine(line)) ?? '';
 }
 
 export function getCategoryMonthNoteId(categoryId: string, month: Month): string {

@@ -1,5 +1,4 @@
 import { addMonths, getMonth, type Month } from '../../foundation/dates/month';
-import type { Amount } from '../../foundation/money/amount';
 import type { Change } from '../../storage/changes/change';
 import type { ChangeDescription } from '../../storage/changes/change-description';
 import { getMonthInputs } from '../../storage/changes/month-inputs';
@@ -68,14 +67,9 @@ export function createPresetDescription(preset: BudgetPreset, month: Month): Cha
   }
 }
 
-/** Returns the categories of `budgetMonth` whose budgeted amount differs from the one in `assignments`. */
-export function listAssignmentDifferences(
-  budgetMonth: BudgetMonth,
-  assignments: readonly Assignment[],
-): { id: string; name: string; before: Amount; after: Amount }[] {
-  const amountsByCategoryId = new Map(assignments.map(({ categoryId, amount }) => [categoryId, amount]));
-  return budgetMonth.groups
-    .flatMap((group) => group.categories)
-    .map(({ id, name, budgeted }) => ({ id, name, before: budgeted, after: amountsByCategoryId.get(id) ?? budgeted }))
-    .filter(({ before, after }) => before !== after);
+/** Returns the `assignments` that differ from the amounts budgeted in `budgetMonth`. */
+export function filterChangedAssignments(budgetMonth: BudgetMonth, assignments: readonly Assignment[]): Assignment[] {
+  const categories = budgetMonth.groups.flatMap((group) => group.categories);
+  const budgetedAmounts = new Map(categories.map(({ id, budgeted }) => [id, budgeted]));
+  return assignments.filter(({ categoryId, amount }) => amount !== budgetedAmounts.get(categoryId));
 }

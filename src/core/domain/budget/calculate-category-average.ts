@@ -22,6 +22,12 @@ export function calculateCategoryAverage(database: Database, request: AverageWin
   return createAverageCalculator(database, request)(request.categoryId);
 }
 
+/** Lists the last `monthCount` months that precede both `month` and `currentMonth`, oldest first. */
+export function listAveragedMonths({ month, currentMonth, monthCount }: AverageWindow): Month[] {
+  const lastMonth = addMonths(month < currentMonth ? month : currentMonth, -1);
+  return listMonths(addMonths(lastMonth, 1 - monthCount), lastMonth);
+}
+
 /** Loads the window once, and returns `calculateCategoryAverage` as a function of the category id. */
 export function createAverageCalculator(
   database: Database,
@@ -29,8 +35,7 @@ export function createAverageCalculator(
 ): (categoryId: string) => Amount {
   const budgetTable = getBudgetTable(getBudgetType(database));
   const minorUnit = getBudgetMinorUnit(database);
-  const lastMonth = addMonths(month < currentMonth ? month : currentMonth, -1);
-  const windowMonths = listMonths(addMonths(lastMonth, 1 - monthCount), lastMonth).map((windowMonth) => ({
+  const windowMonths = listAveragedMonths({ month, currentMonth, monthCount }).map((windowMonth) => ({
     storedMonth: toStoredMonth(windowMonth),
     ...getMonthInputs(database, budgetTable, windowMonth),
   }));

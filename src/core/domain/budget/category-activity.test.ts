@@ -1,6 +1,6 @@
 import { insertCategory, insertTransaction } from '../../../../test/support/builders';
 import { createTestBudget, runCommand, TEST_MONTH } from '../../../../test/support/test-budget';
-import { listCategoryTransactions } from './category-activity';
+import { listCategoryTransactions, listRecentCategoryMonths, sumLaterTransactions } from './category-activity';
 import { deleteCategory } from './delete-categories';
 
 function createBudgetWithCategory() {
@@ -36,5 +36,34 @@ describe('listCategoryTransactions', () => {
     runCommand(budget, (change) => deleteCategory(change, deletedId, categoryId));
 
     expect(listAmounts()).toEqual([-1200]);
+  });
+});
+
+describe('listRecentCategoryMonths', () => {
+  it('returns 12 complete months, and their average since the first transaction', () => {
+    const { budget, categoryId } = createBudgetWithCategory();
+    insertTransaction(budget, { categoryId, date: '2026-10-05', amount: -900 });
+    insertTransaction(budget, { categoryId, date: '2027-01-05', amount: -5000 });
+
+    const { months, average } = listRecentCategoryMonths(budget.database, {
+      categoryId,
+      month: '2027-03',
+      currentMonth: TEST_MONTH,
+    });
+
+    expect(months.map(({ spent }) => spent)).toEqual([0, 0, 0, 0, 0, 0, 0, 0, 0, -900, 0, 0]);
+    expect(average).toBe(-300);
+  });
+});
+
+describe('sumLaterTransactions', () => {
+  it('sums the days after today until the end of the month', () => {
+    const { budget, categoryId } = createBudgetWithCategory();
+    insertTransaction(budget, { categoryId, date: '2027-01-15', amount: -1 });
+    insertTransaction(budget, { categoryId, date: '2027-01-16', amount: -20 });
+    insertTransaction(budget, { categoryId, date: '2027-01-31', amount: -300 });
+    insertTransaction(budget, { categoryId, date: '2027-02-01', amount: -4000 });
+
+    expect(sumLaterTransactions(budget.database, '2027-01-15')).toEqual({ [categoryId]: -320 });
   });
 });

@@ -1,4 +1,5 @@
-import { addMonths, listMonths, toStoredMonth, type Month } from '../../foundation/dates/month';
+import { toStoredDate, type CalendarDate } from '../../foundation/dates/calendar-date';
+import { getMonth, toStoredMonth, type Month } from '../../foundation/dates/month';
 import type { Amount } from '../../foundation/money/amount';
 import { getMonthInputs } from '../../storage/changes/month-inputs';
 import type { LiveTransactionRow } from '../../storage/database/client-tables';
@@ -7,30 +8,42 @@ import { IS_ON_BUDGET_SQL } from '../../storage/database/sql-condition';
 import type { Transaction } from '../transactions/transaction';
 import { loadTransactions, REGISTER_ORDER_SQL } from '../transactions/transaction-queries';
 import { getBudgetTable, getBudgetType } from './budget-type';
-import { getFirstMonth } from './month-range';
+import { calculateCategoryAverage, listAveragedMonths } from './calculate-category-average';
 
-const RECENT_MONTH_COUNT = 6;
+const RECENT_MONTH_COUNT = 12;
 
-interface RecentCategoryMonth {
-  month: Month;
-  budgeted: Amount;
-  spent: Amount;
+interface RecentCategoryMonths {
+  /** Oldest first. */
+  months: { month: Month; budgeted: Amount; spent: Amount }[];
+  /** See `calculateCategoryAverage`. */
+  average: Amount;
 }
 
-/** Returns the amounts of `categoryId` in up to `RECENT_MONTH_COUNT` months before `month`, newest first. */
+/** Returns the amounts of `categoryId` in the last `RECENT_MONTH_COUNT` complete months before `month`. */
 export function listRecentCategoryMonths(
   database: Database,
   { categoryId, month, currentMonth }: { categoryId: string; month: Month; currentMonth: Month },
-): RecentCategoryMonth[] {
+): RecentCategoryMonths {
   const budgetTable = getBudgetTable(getBudgetType(database));
-  const firstMonth = getFirstMonth(database, currentMonth);
-  return listMonths(addMonths(month, -RECENT_MONTH_COUNT), addMonths(month, -1))
-    .filter((recentMonth) => recentMonth >= firstMonth)
-    .reverse()
-    .map((recentMonth) => {
+  const averageWindow = { month, currentMonth, monthCount: RECENT_MONTH_COUNT };
+  return {
+    months: listAveragedMonths(averageWindow).map((recentMonth) => {
       const { budgeted, spent } = getMonthInputs(database, budgetTable, recentMonth);
       return { month: recentMonth, budgeted: budgeted[categoryId] ?? 0, spent: spent[categoryId] ?? 0 };
-    });
+    }),
+    average: calculateCategoryAverage(database, { ...averageWindow, categoryId }),
+  };
+}
+
+/** Returns the part of each category's `spent` in the month of `today` that is dated after `today`, by category id. */
+export function sumLaterTransactions(database: Database, today: CalendarDate): Record<string, Amount> {
+  const rows = database.selectRows<{ categoryId: string; amount: Amount }>(
+    `SELECT categoryId, total(amount) AS amount FROM client_live_transactions
+     WHERE date > ? AND date <= ? AND isParent = 0 AND +categoryId IS NOT NULL AND ${IS_ON_BUDGET_SQL}
+     GROUP BY +categoryId`,
+    [toStoredDate(today), toStoredMonth(getMonth(today)) * 100 + 99],
+  );
+  return Object.fromEntries(rows.map(({ categoryId, amount }) => [categoryId, amount]));
 }
 
 /** Returns the newest `limit` transactions and split lines that count as `spent` of `categoryId` in `month`. */

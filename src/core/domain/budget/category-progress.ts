@@ -54,18 +54,21 @@ export function toActivity(spent: Amount, isIncome: boolean): Amount {
   return isIncome ? spent : negateAmount(spent);
 }
 
-export function getCategoryStatus(category: CategoryMonth & { goal: CategoryGoal | null }): CategoryStatus {
+type CategoryWithGoal = CategoryMonth & { goal: CategoryGoal | null };
+
+/** Returns whether `budgeted` is below a monthly `goal`. A balance goal has no due date, so it never underfunds. */
+export function isUnderfunded({ goal, budgeted }: CategoryWithGoal): boolean {
+  return goal !== null && !goal.isLongTerm && budgeted < goal.amount;
+}
+
+export function getCategoryStatus(category: CategoryWithGoal): CategoryStatus {
   if (category.balance < 0 && !category.isIncome) {
     return 'overspent';
   }
-  if (category.goal === null) {
-    return 'neutral';
+  if (isUnderfunded(category)) {
+    return 'underfunded';
   }
-  if (calculateGoalShortfall(category.goal, category) === 0) {
-    return 'funded';
-  }
-  // A balance goal has no due date, so it requires nothing of this month.
-  return category.goal.isLongTerm ? 'neutral' : 'underfunded';
+  return category.goal !== null && calculateGoalShortfall(category.goal, category) === 0 ? 'funded' : 'neutral';
 }
 
 /** Returns the used fraction of `budgeted` plus `carried`, from 0 to 1, or with `isInverse` the remaining fraction. */

@@ -1,4 +1,6 @@
+import type { Translator } from '../../foundation/i18n/translator';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
+import type { BudgetType } from './budget-type';
 import { listCountedCategories, type BudgetMonth, type CategoryMonth } from './get-budget-month';
 
 export interface Assignment {
@@ -23,4 +25,9 @@ export function calculateUnassignedAmount(budgetMonth: BudgetMonth, assignments:
 /** Returns income minus spending. Categories that are excluded from the Spent totals still count. */
 export function calculateActualSavings({ incomeTotals, expenseTotals }: BudgetMonth): Amount {
   return incomeTotals.spent + expenseTotals.spent;
+}
+
+/** Returns the name of the result of `calculateUnassignedAmount`. */
+export function getUnassignedLabel(t: Translator, budgetType: BudgetType): string {
+  return budgetType === 'envelope' ? t('To Budget') : t('Projected Savings');
 }

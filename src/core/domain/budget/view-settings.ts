@@ -34,3 +34,15 @@ function createIdListSetting(key: string): Setting<string[]> {
 export const COLLAPSED_GROUP_IDS = createIdListSetting('collapsedGroupIds');
 export const HIDDEN_PROGRESS_CATEGORY_IDS = createIdListSetting('hiddenProgressCategoryIds');
 export const INVERSE_PROGRESS_CATEGORY_IDS = createIdListSetting('inverseProgressCategoryIds');
+export const PINNED_CATEGORY_IDS = createIdListSetting('pinnedCategoryIds');
+
+const categoryFilterSchema = type("'all' | 'pinned' | 'underfunded' | 'overspent'");
+
+export type CategoryFilter = typeof categoryFilterSchema.infer;
+
+/** Stored for one budget on one device. */
+export const CATEGORY_FILTER: Setting<CategoryFilter> = {
+  key: 'categoryFilter',
+  schema: categoryFilterSchema,
+  defaultValue: 'all',
+};

@@ -1,3 +1,5 @@
+import { toStoredMonth, type Month } from '../../foundation/dates/month';
+import type { Amount } from '../../foundation/money/amount';
 import type { Database } from '../../storage/database/database';
 import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import type { Transaction } from '../transactions/transaction';
@@ -22,6 +24,24 @@ const MAX_UNCATEGORIZED_COUNT = 10_000;
 export function countUncategorizedTransactions(database: Database): number {
   const sql = `SELECT count(*) AS count FROM (${buildUncategorizedSql('1')} LIMIT ${MAX_UNCATEGORIZED_COUNT})`;
   return database.selectRow<{ count: number }>(sql)?.count ?? 0;
+}
+
+interface UncategorizedSummary {
+  /** Up to `MAX_UNCATEGORIZED_COUNT`. */
+  count: number;
+  /** The signed sum of all dates, and the outflows of one month as a positive amount. Null when `count` is capped. */
+  amounts: { total: Amount; monthSpending: Amount } | null;
+}
+
+/** Like `countUncategorizedTransactions`, and also sums the rows. */
+export function summarizeUncategorizedTransactions(database: Database, month: Month): UncategorizedSummary {
+  const { count, ...amounts } = database.selectRow<{ count: number; total: Amount; monthSpending: Amount }>(
+    `SELECT count(*) AS count, total(amount) AS total,
+       total(-amount) FILTER (WHERE amount < 0 AND date / 100 = ?) AS monthSpending
+     FROM (${buildUncategorizedSql('amount, date')} LIMIT ${MAX_UNCATEGORIZED_COUNT})`,
+    [toStoredMonth(month)],
+  ) ?? { count: 0, total: 0, monthSpending: 0 };
+  return { count, amounts: count < MAX_UNCATEGORIZED_COUNT ? amounts : null };
 }
 
 export function formatUncategorizedCount(count: number): string {

@@ -12,7 +12,7 @@ import type { Amount } from '../../foundation/money/amount';
 import type { Change } from '../../storage/changes/change';
 import type { PrioritizedNeed } from './calculate-needs';
 
-export interface Shortfall {
+interface Shortfall {
   category: CategoryMonth;
   /** The need minus the budgeted amount. It is positive. */
   amount: Amount;
@@ -33,36 +33,48 @@ function compareWithNeeds(categories: CategoryMonth[], needs: readonly CategoryN
     .filter(({ amount }) => amount > 0);
 }
 
-/**
- * Returns the amounts that close the shortfalls, by ascending priority and then in the order of the categories, until
- * To Budget is 0. No amount is lower than the budgeted one. A tracking budget first gets the income that its templates
- * expect, and is limited by its projected savings.
- */
-export function planNeedFunding(budgetMonth: BudgetMonth, needs: readonly PrioritizedNeed[]): Assignment[] {
-  const incomeAssignments = compareWithNeeds(listCountedCategories(budgetMonth).incomeCategories, needs).map(
-    ({ category, amount }) => ({ categoryId: category.id, amount: category.budgeted + amount }),
-  );
-  const requestsByCategoryId = new Map(needs.map(({ categoryId, requests }) => [categoryId, requests]));
-  const steps = listShortfalls(budgetMonth, needs).flatMap(({ category, amount: shortfall }) =>
-    (requestsByCategoryId.get(category.id) ?? []).map(({ priority, amount }) => ({
-      category,
-      priority,
-      // A negative template at a later priority makes the need smaller than an earlier request.
-      targetAmount: Math.min(amount, category.budgeted + shortfall),
-    })),
-  );
+interface NeedFunding extends Assignment {
+  /** The part of `amount` that is not budgeted yet. It is 0 when the funds ran out before this category. */
+  addition: Amount;
+  remainingShortfall: Amount;
+}
 
-  const fundedAmounts = new Map<string, Amount>();
-  let availableFunds = calculateUnassignedAmount(budgetMonth, incomeAssignments);
-  for (const { category, targetAmount } of steps.sort((first, second) => first.priority - second.priority)) {
-    const currentAmount = fundedAmounts.get(category.id) ?? category.budgeted;
-    const addition = Math.min(targetAmount - currentAmount, availableFunds);
-    if (addition > 0) {
-      fundedAmounts.set(category.id, currentAmount + addition);
-      availableFunds -= addition;
-    }
+/**
+ * Returns the new amount of each underfunded category. Shortfalls are funded by ascending priority and then in the order
+ * of the categories, until To Budget is 0. A tracking budget first gets the income that its templates expect, and is
+ * limited by its projected savings.
+ */
+export function planNeedFunding(budgetMonth: BudgetMonth, needs: readonly PrioritizedNeed[]): NeedFunding[] {
+  const incomeShortfalls = compareWithNeeds(listCountedCategories(budgetMonth).incomeCategories, needs);
+  const incomeFundings = incomeShortfalls.map((shortfall) => toFunding(shortfall, shortfall.amount));
+  const shortfalls = listShortfalls(budgetMonth, needs);
+  const requestsByCategoryId = new Map(needs.map(({ categoryId, requests }) => [categoryId, requests]));
+  const steps = shortfalls
+    .flatMap((shortfall) =>
+      (requestsByCategoryId.get(shortfall.category.id) ?? []).map((request) => ({ shortfall, request })),
+    )
+    .sort((first, second) => first.request.priority - second.request.priority);
+
+  const additions = new Map<Shortfall, Amount>();
+  let availableFunds = calculateUnassignedAmount(budgetMonth, incomeFundings);
+  for (const { shortfall, request } of steps) {
+    // A negative template at a later priority makes the need smaller than an earlier request.
+    const requestedAddition = Math.min(request.amount - shortfall.category.budgeted, shortfall.amount);
+    const previousAddition = additions.get(shortfall) ?? 0;
+    const grantedAmount = Math.max(0, Math.min(requestedAddition - previousAddition, availableFunds));
+    additions.set(shortfall, previousAddition + grantedAmount);
+    availableFunds -= grantedAmount;
   }
-  return [...incomeAssignments, ...[...fundedAmounts].map(([categoryId, amount]) => ({ categoryId, amount }))];
+  return [...shortfalls.map((shortfall) => toFunding(shortfall, additions.get(shortfall) ?? 0)), ...incomeFundings];
+}
+
+function toFunding({ category, amount }: Shortfall, addition: Amount): NeedFunding {
+  return {
+    categoryId: category.id,
+    amount: category.budgeted + addition,
+    addition,
+    remainingShortfall: amount - addition,
+  };
 }
 
 /**
@@ -70,9 +82,9 @@ export function planNeedFunding(budgetMonth: BudgetMonth, needs: readonly Priori
  * fund is funded once.
  */
 export function fundNeeds(change: Change, month: Month, needs: readonly PrioritizedNeed[]): void {
-  const assignments = planNeedFunding(getBudgetMonth(change.database, month, getMonth(change.today)), needs);
+  const fundings = planNeedFunding(getBudgetMonth(change.database, month, getMonth(change.today)), needs);
   writeBudgetRows(
     change,
-    assignments.map((assignment) => ({ ...assignment, month })),
+    fundings.filter(({ addition }) => addition > 0).map(({ categoryId, amount }) => ({ month, categoryId, amount })),
   );
 }

@@ -20,9 +20,6 @@ interface NoteChange {
   addedLines: string[];
 }
 
-/** Part of Actual's stored data in every language. */
-const MOVE_LINE_PREFIX = '- Reassigned ';
-
 /**
  * Returns the writes that restore what was lost when the month note at `timestamp` was written without this phone's
  * earlier moves or text. It returns none when nothing was lost, or when the note has the lost lines again.
@@ -67,10 +64,6 @@ export function planMoveRepair(database: Database, timestamp: Timestamp): RowCha
 
 function readLines({ value }: LoggedMessage): string[] {
   return splitLines(deserializeValue(value));
-}
-
-function isMoveLine(line = ''): boolean {
-  return line.startsWith(MOVE_LINE_PREFIX);
 }
 
 /**

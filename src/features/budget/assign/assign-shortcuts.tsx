@@ -28,7 +28,7 @@ interface AssignShortcutsProps {
   onSelectAmount: (amount: Amount) => void;
 }
 
-/** The chips above the keypad: the category's actions, then amounts to fill in. */
+/** The chips above the keypad: amounts to fill in, then the category's actions. */
 export function AssignShortcuts({ month, category, actions, onSelectAmount }: AssignShortcutsProps): ReactElement {
   const t = useTranslator();
   const { formatAmount } = useMoneyFormatter();
@@ -40,10 +40,6 @@ export function AssignShortcuts({ month, category, actions, onSelectAmount }: As
       style={{ marginHorizontal: -SPACING.sm }}
       contentContainerStyle={{ gap: SPACING.sm, paddingHorizontal: SPACING.md }}
     >
-      {!category.isIncome && (
-        <Chip label={t('Move Money')} icon={ICONS.transfer} onPress={() => actions.openMoveMoney(category.id)} />
-      )}
-      <Chip label={t('Transactions')} icon={BUDGET_ICONS.details} onPress={() => actions.openDetails(category.id)} />
       {suggestions.map(({ kind, amount }) => (
         <Chip
           key={kind}
@@ -51,6 +47,10 @@ export function AssignShortcuts({ month, category, actions, onSelectAmount }: As
           onPress={() => onSelectAmount(amount)}
         />
       ))}
+      {!category.isIncome && (
+        <Chip label={t('Move Money')} icon={ICONS.transfer} onPress={() => actions.openMoveMoney(category.id)} />
+      )}
+      <Chip label={t('Transactions')} icon={BUDGET_ICONS.details} onPress={() => actions.openDetails(category.id)} />
     </ScrollView>
   );
 }

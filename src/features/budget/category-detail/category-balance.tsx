@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../../components/amounts/amount-text';
+import { toActivity } from '../../../core/domain/budget/category-progress';
 import type { CategoryView } from '../../../core/domain/budget/get-budget-view';
 import { formatMonth } from '../../../core/foundation/dates/format-date';
 import type { Month } from '../../../core/foundation/dates/month';
@@ -16,8 +17,10 @@ import { createStyles } from '../../../ui/theme/create-styles';
 import { SPACING } from '../../../ui/theme/theme';
 import { useTranslator } from '../../../ui/use-translator';
 import { HeadlineAmount } from '../shared/amount-views';
-import { CategoryProgressBar, useGoalStatus } from '../shared/category-status';
+import { CategoryProgressBar, useBillStatus } from '../shared/category-status';
 import { getActivityAmount, getPrimaryAmount } from '../shared/labeled-amounts';
+import { useLaterAmount } from '../shared/use-spent-differences';
+import { CategoryTarget } from './category-target';
 
 /** The top card of a category's detail: its balance, the terms of that balance, and the main actions. */
 export function CategoryBalance({ month, category }: { month: Month; category: CategoryView }): ReactElement {
@@ -25,8 +28,9 @@ export function CategoryBalance({ month, category }: { month: Month; category: C
   const styles = useStyles();
   const router = useRouter();
   const { formatAmount } = useMoneyFormatter();
-  const goalStatus = useGoalStatus(category);
-  const { id: categoryId, goal, carried, budgeted, isIncome, isBudgetable } = category;
+  const billStatus = useBillStatus(category);
+  const { id: categoryId, carried, budgeted, isIncome, isBudgetable } = category;
+  const laterActivity = toActivity(useLaterAmount(month, [category]), isIncome);
   const terms = [
     { label: t('Carried Over'), amount: carried },
     { label: t('Budgeted'), amount: budgeted },
@@ -50,23 +54,14 @@ export function CategoryBalance({ month, category }: { month: Month; category: C
             ))}
           </View>
         )}
+        {laterActivity !== 0 && (
+          <Text variant="caption" color="textSecondary" style={styles.note}>
+            {t('includes {{amount}} dated later', { amount: formatAmount(laterActivity) })}
+          </Text>
+        )}
       </View>
-      {goal !== null && (
-        <ListRow
-          title={
-            goal.isLongTerm
-              ? t('Balance goal of {{amount}}', { amount: formatAmount(goal.amount) })
-              : t('Monthly goal of {{amount}}', { amount: formatAmount(goal.amount) })
-          }
-          value={
-            goalStatus && (
-              <Text variant="secondary" color={goalStatus.color}>
-                {goalStatus.text}
-              </Text>
-            )
-          }
-        />
-      )}
+      {isBudgetable && <CategoryTarget month={month} category={category} />}
+      {billStatus && <ListRow title={billStatus.text} titleColor={billStatus.color} icon={ICONS.schedule} />}
       <View style={styles.actions}>
         {!isIncome && (
           <Chip
@@ -97,6 +92,7 @@ const useStyles = createStyles(() => ({
   card: { gap: SPACING.lg, padding: SPACING.lg },
   terms: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   term: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },
+  note: { marginTop: -SPACING.md, alignSelf: 'flex-end' },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { insertPayee, insertTransaction } from '../../../../test/support/builders';
 import { getButton, renderBudget, selectRowAction } from '../../../../test/support/create-budget-with-overspending';
-import { fillField, pressButton } from '../../../../test/support/render-app';
+import { fillField, pressButton, renderApp } from '../../../../test/support/render-app';
+import { createTemplateBudget } from '../../../../test/support/template-builders';
 import { getNote } from '../../../core/domain/preferences/notes';
 
 describe('CategoryScreen', () => {
@@ -30,7 +31,23 @@ describe('CategoryScreen', () => {
     await pressButton(/^Groceries/);
     await pressButton('Transactions');
 
-    expect(getButton('December 2026, Spent 10.00, budgeted 0.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Recent Months')).toHaveAccessibilityValue({
+      text: 'December 2026, Spent 10.00, Average 10.00, Budgeted 0.00',
+    });
+  });
+
+  it.each([
+    ['#template 12000 by 2027-12', '73.72 of 12,000.00 by December, Needs 926.28, Edit'],
+    ['#goal 500', '73.72 of 500.00, 426.28 to go, Edit'],
+    ['#template 50', '50.00 every month, Funded, Edit'],
+  ])('opens the editor from the target of %j', async (note, expectedLabel) => {
+    const budget = createTemplateBudget(0, { Roof: { note, budgeted: { '2027-01': 7372 } } });
+    const { getPathname } = await renderApp(budget, '/budget');
+    await selectRowAction(/^Roof/, 'Transactions and Notes');
+
+    await pressButton(expectedLabel);
+
+    expect(getPathname()).toBe('/edit-template');
   });
 
   it('saves the note for the month where Actual reads it', async () => {

@@ -7,13 +7,13 @@ import { EmptyState } from '../../../ui/feedback/empty-state';
 import { useTranslator } from '../../../ui/use-translator';
 import { BudgetPromptSheet, type BudgetPrompt } from '../editing/budget-prompt-sheet';
 import { useCategoryMenu } from '../editing/use-category-menu';
-import { useBudgetView } from '../shared/use-budget-view';
+import { useBudgetViewWithForecast } from '../shared/use-budget-view';
 import { CategoryDetails } from './category-details';
 
 export function CategoryScreen({ categoryId, month }: { categoryId?: string; month?: string }): ReactElement {
   const t = useTranslator();
   const router = useRouter();
-  const view = useBudgetView(month);
+  const { view } = useBudgetViewWithForecast(month);
   const category = findCategory(view.groups, categoryId);
   if (category !== null) {
     return <ExistingCategoryScreen view={view} category={category} />;

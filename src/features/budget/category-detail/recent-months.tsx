@@ -1,86 +1,60 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CHART_CARD_STYLE } from '../../../components/charts/chart-card';
+import type { ChartSeries } from '../../../components/charts/chart-layout';
+import { MonthChart } from '../../../components/charts/month-chart';
 import { listRecentCategoryMonths } from '../../../core/domain/budget/category-activity';
 import { toActivity } from '../../../core/domain/budget/category-progress';
 import type { CategoryView } from '../../../core/domain/budget/get-budget-view';
-import { formatMonth } from '../../../core/foundation/dates/format-date';
 import { getMonth, type Month } from '../../../core/foundation/dates/month';
-import type { Amount } from '../../../core/foundation/money/amount';
+import { createMonthPeriod } from '../../../core/reports/period';
 import { useBudgetQuery } from '../../../hooks/data/use-budget-query';
-import { useMoneyFormatter } from '../../../hooks/data/use-money-formatter';
 import { useToday } from '../../../hooks/runtime/use-today';
-import { Touchable } from '../../../ui/controls/touchable';
-import { ProgressBar } from '../../../ui/elements/progress-bar';
-import { Text } from '../../../ui/elements/text';
+import { ListRow } from '../../../ui/lists/list-row';
 import { Section } from '../../../ui/lists/section';
-import { createStyles } from '../../../ui/theme/create-styles';
-import { SPACING } from '../../../ui/theme/theme';
 import { useTranslator } from '../../../ui/use-translator';
 
-/** The months before `month`. The bars share one scale, so they compare the months with each other. */
-export function RecentMonths({ month, category }: { month: Month; category: CategoryView }): ReactElement | null {
+/** The complete months before `month` as bars, with their average. */
+export function RecentMonths({ month, category }: { month: Month; category: CategoryView }): ReactElement {
   const t = useTranslator();
-  const styles = useStyles();
   const router = useRouter();
-  const { formatAmount, describeAmount, isHidden } = useMoneyFormatter();
-  const { id: categoryId, isIncome, isBudgetable } = category;
-  const rows = useBudgetQuery(listRecentCategoryMonths, { categoryId, month, currentMonth: getMonth(useToday()) }).map(
-    (row) => ({
-      ...row,
-      activity: toActivity(row.spent, isIncome),
-    }),
-  );
-  const maxActivity = Math.max(1, ...rows.map(({ activity }) => activity));
+  const { id: categoryId, name, isIncome, isBudgetable } = category;
+  const { months: rows, average } = useBudgetQuery(listRecentCategoryMonths, {
+    categoryId,
+    month,
+    currentMonth: getMonth(useToday()),
+  });
+  const months = rows.map((row) => row.month);
+  const series: ChartSeries[] = [
+    {
+      name: isIncome ? t('Received') : t('Spent'),
+      amounts: rows.map(({ spent }) => toActivity(spent, isIncome)),
+      color: 'accent',
+    },
+    {
+      name: t('Average'),
+      amounts: rows.map(() => toActivity(average, isIncome)),
+      color: 'textSecondary',
+      isDashed: true,
+    },
+  ];
 
-  function formatSummary({ activity, budgeted }: (typeof rows)[number], toText: (amount: Amount) => string): string {
-    const values = { activity: toText(activity), budgeted: toText(budgeted) };
-    if (!isBudgetable) {
-      return t('Received {{activity}}', values);
-    }
-    return isIncome
-      ? t('Received {{activity}}, budgeted {{budgeted}}', values)
-      : t('Spent {{activity}}, budgeted {{budgeted}}', values);
+  function openRegister(): void {
+    const dates = createMonthPeriod(months[0] ?? month, months.at(-1));
+    router.navigate({ pathname: '/transactions', params: { title: name, categoryId, ...dates } });
   }
 
-  // `navigate` would change the month of the open screen, so that Back skipped it.
-  function openMonth(earlierMonth: Month): void {
-    router.push({ pathname: '/category', params: { categoryId, month: earlierMonth } });
-  }
-
-  if (rows.length === 0) {
-    return null;
-  }
   return (
     <Section title={t('Recent Months')}>
-      {rows.map((row) => (
-        <Touchable
-          key={row.month}
-          aria-label={`${formatMonth(t, row.month)}, ${formatSummary(row, describeAmount)}`}
-          onPress={() => openMonth(row.month)}
-          style={styles.row}
-        >
-          <View style={styles.labels}>
-            <Text>{formatMonth(t, row.month, 'month')}</Text>
-            <Text variant="caption" color="textSecondary" style={styles.summary}>
-              {formatSummary(row, formatAmount)}
-            </Text>
-          </View>
-          <ProgressBar fraction={isHidden ? 0 : row.activity / maxActivity} />
-        </Touchable>
-      ))}
+      <View style={CHART_CARD_STYLE}>
+        <MonthChart
+          label={t('Recent Months')}
+          data={{ type: 'bar', months, series }}
+          details={isBudgetable ? [{ name: t('Budgeted'), amounts: rows.map(({ budgeted }) => budgeted) }] : []}
+        />
+      </View>
+      <ListRow title={t('Show Transactions')} titleColor="accent" onPress={openRegister} />
     </Section>
   );
 }
-
-const useStyles = createStyles(() => ({
-  row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  labels: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
-  summary: { fontVariant: ['tabular-nums'] },
-}));

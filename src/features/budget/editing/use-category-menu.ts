@@ -1,7 +1,11 @@
 import { useRouter } from 'expo-router';
 import { setExcludedFromSpent } from '../../../core/domain/budget/excluded-categories';
 import type { BudgetView, CategoryView } from '../../../core/domain/budget/get-budget-view';
-import { HIDDEN_PROGRESS_CATEGORY_IDS, INVERSE_PROGRESS_CATEGORY_IDS } from '../../../core/domain/budget/view-settings';
+import {
+  HIDDEN_PROGRESS_CATEGORY_IDS,
+  INVERSE_PROGRESS_CATEGORY_IDS,
+  PINNED_CATEGORY_IDS,
+} from '../../../core/domain/budget/view-settings';
 import { setCarryover } from '../../../core/domain/budget/write-budget-rows';
 import { setCategoryOrGroupHidden } from '../../../core/domain/categories/category-or-group-commands';
 import type { CategoryOrGroup } from '../../../core/domain/categories/list-category-groups';
@@ -26,16 +30,22 @@ export function useCategoryMenu(
   const { id: categoryId, name, isIncome, isBudgetable, isExcludedFromSpent } = category;
   const [isBarHidden, toggleBarHidden] = useIdFlag(HIDDEN_PROGRESS_CATEGORY_IDS, categoryId);
   const [isBarInverse, toggleBarInverse] = useIdFlag(INVERSE_PROGRESS_CATEGORY_IDS, categoryId);
+  const [isPinned, togglePinned] = useIdFlag(PINNED_CATEGORY_IDS, categoryId);
   const carryoverAction = useCarryoverAction(view, category);
   const removalActions = useRemovalActions(category, onPrompt);
 
+  const pinAction: MenuAction = {
+    title: isPinned ? t('Unpin') : t('Pin'),
+    icon: BUDGET_ICONS.pin,
+    onSelect: togglePinned,
+  };
   const renameAction: MenuAction = {
     title: t('Rename'),
     icon: ICONS.edit,
     onSelect: () => onPrompt({ type: 'renameCategory', item: category }),
   };
   if (!isBudgetable) {
-    return [[renameAction, carryoverAction], removalActions];
+    return [[pinAction, renameAction, carryoverAction], removalActions];
   }
 
   const templateActions: MenuAction[] = [
@@ -46,7 +56,7 @@ export function useCategoryMenu(
     },
     {
       title: t('Edit Template'),
-      icon: { ios: 'target', material: 'track_changes' },
+      icon: BUDGET_ICONS.target,
       onSelect: () => router.navigate({ pathname: '/edit-template', params: { categoryId } }),
     },
   ];
@@ -74,7 +84,7 @@ export function useCategoryMenu(
     },
   ];
   return [
-    [renameAction, ...templateActions],
+    [pinAction, renameAction, ...templateActions],
     [carryoverAction, ...(isIncome ? [] : [exclusionAction]), ...progressActions],
     removalActions,
   ];

@@ -18,24 +18,28 @@ import { SPACING } from '../../../ui/theme/theme';
 import { useIsLargeText } from '../../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../../ui/use-translator';
 import type { BudgetRow, BudgetRowActions } from './budget-rows';
+import { calculateColumnWidth } from './calculate-column-width';
 import { CategoryRow } from './category-row';
 import { GroupHeader } from './group-header';
-
-/** The mean width of a digit or separator in the caption type. */
-const CHARACTER_WIDTH = 7.4;
-/** The width of the widest column heading. */
-const HEADING_WIDTH = 60;
 
 interface BudgetListProps {
   view: BudgetView;
   /** Scrolls with the rows, above the first group. */
   header: ReactNode;
   rows: BudgetRow[];
+  emptyState: ReactElement | null;
   selectedCategoryId: string | null;
   actions: BudgetRowActions;
 }
 
-export function BudgetList({ view, header, rows, selectedCategoryId, actions }: BudgetListProps): ReactElement {
+export function BudgetList({
+  view,
+  header,
+  rows,
+  emptyState,
+  selectedCategoryId,
+  actions,
+}: BudgetListProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   const listRef = useRef<FlashListRef<BudgetRow>>(null);
@@ -44,17 +48,19 @@ export function BudgetList({ view, header, rows, selectedCategoryId, actions }: 
   const [viewportHeight, setViewportHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
   const selectedIndex = rows.findIndex(({ id }) => id === selectedCategoryId);
+  // Above the keypad, a pinned header with large text would cover the selected row.
+  const pinsHeaders = !useIsLargeText() || selectedIndex === -1;
 
   // The viewport shrinks after the selection, when the keypad has been laid out.
   useEffect(() => {
     if (listRef.current !== null && selectedIndex !== -1) {
-      scrollRowIntoView(listRef.current, selectedIndex, viewportHeight);
+      scrollRowIntoView(listRef.current, selectedIndex, { viewportHeight, pinsHeaders });
     }
-  }, [selectedIndex, viewportHeight]);
+  }, [selectedIndex, viewportHeight, pinsHeaders]);
 
   function renderRow({ item: row, index, target }: ListRenderItemInfo<BudgetRow>): ReactElement | null {
     // A list that mounts under another screen measures no header, and pins its first group until the next scroll event.
-    if (target === 'StickyHeader' && !isScrolled) {
+    if (target === 'StickyHeader' && !(isScrolled && pinsHeaders)) {
       return null;
     }
     switch (row.type) {
@@ -120,16 +126,14 @@ export function BudgetList({ view, header, rows, selectedCategoryId, actions }: 
             )}
           </>
         }
+        ListEmptyComponent={emptyState}
         {...refresh}
       />
     </View>
   );
 }
 
-/**
- * Returns the width of a Compact column that fits the longest amount in `groups`, or null in the Clean view and with
- * large text.
- */
+/** Returns the width of a Compact column, or null in the Clean view and with large text. */
 function useColumnWidth({ groups }: BudgetView): number | null {
   const [{ layout }] = useSetting(VIEW_OPTIONS);
   const { formatAmount } = useMoneyFormatter();
@@ -141,20 +145,22 @@ function useColumnWidth({ groups }: BudgetView): number | null {
   const amounts = groups
     .flatMap((group) => [group, ...group.categories])
     .flatMap(({ budgeted, spent, balance, isIncome }) => [budgeted, toActivity(spent, isIncome), balance]);
-  const extremes = [Math.min(0, ...amounts), Math.max(0, ...amounts)];
-  const amountWidths = extremes.map((amount) => formatAmount(amount).length * CHARACTER_WIDTH);
-  return Math.max(HEADING_WIDTH, ...amountWidths) * fontScale;
+  return calculateColumnWidth(amounts, formatAmount) * fontScale;
 }
 
-/** Scrolls the shortest distance that shows the whole row. Row 0 is a group header, as tall as the pinned one. */
-function scrollRowIntoView<Row>(list: FlashListRef<Row>, index: number, viewportHeight: number): void {
+/** Scrolls the shortest distance that shows the whole row, or else its top. Row 0 is a group header, as tall as the pinned one. */
+function scrollRowIntoView<Row>(
+  list: FlashListRef<Row>,
+  index: number,
+  { viewportHeight, pinsHeaders }: { viewportHeight: number; pinsHeaders: boolean },
+): void {
   const layout = list.getLayout(index);
   if (layout === undefined) {
     return;
   }
   const rowTop = list.getFirstItemOffset() + layout.y;
   const minOffset = rowTop + layout.height + SPACING.sm - viewportHeight;
-  const maxOffset = rowTop - (list.getLayout(0)?.height ?? 0);
+  const maxOffset = pinsHeaders ? rowTop - (list.getLayout(0)?.height ?? 0) : rowTop;
   const offset = Math.min(maxOffset, Math.max(minOffset, list.getAbsoluteLastScrollOffset()));
   list.scrollToOffset({ offset, animated: true });
 }

@@ -25,6 +25,12 @@ describe('listBudgetRows', () => {
 
     expect(rows.map(({ id }) => id).join(' ')).toBe(expectedIds);
   });
+
+  it('lists only the matches of a filter and their groups, also when they are hidden', () => {
+    const rows = listBudgetRows(GROUPS, VIEW_OPTIONS.defaultValue, [], ({ id }) => id === 'old');
+
+    expect(rows.map(({ id }) => id)).toEqual(['everyday', 'old']);
+  });
 });
 
 describe('findNextCategoryId', () => {

@@ -17,13 +17,26 @@ export interface BudgetRowActions {
   openPrompt: (prompt: BudgetPrompt) => void;
 }
 
-export function listBudgetRows(groups: GroupView[], options: ViewOptions, collapsedGroupIds: string[]): BudgetRow[] {
+/**
+ * Lists the rows that `options` show or, with `isMatch`, the matching categories and their groups. A match can be hidden,
+ * because the overspending alert also counts hidden categories.
+ */
+export function listBudgetRows(
+  groups: GroupView[],
+  options: ViewOptions,
+  collapsedGroupIds: string[],
+  isMatch: ((category: CategoryView) => boolean) | null = null,
+): BudgetRow[] {
   const isShown = ({ isHidden }: { isHidden: boolean }): boolean => options.showsHiddenCategories || !isHidden;
   return groups
-    .filter((group) => isShown(group) && !(group.isIncome && options.hidesIncome))
+    .filter((group) =>
+      isMatch ? group.categories.some(isMatch) : isShown(group) && !(group.isIncome && options.hidesIncome),
+    )
     .flatMap((group): BudgetRow[] => [
       { type: 'group', id: group.id, group },
-      ...(collapsedGroupIds.includes(group.id) ? [] : listCategoryRows(group, group.categories.filter(isShown))),
+      ...(collapsedGroupIds.includes(group.id)
+        ? []
+        : listCategoryRows(group, group.categories.filter(isMatch ?? isShown))),
     ]);
 }
 

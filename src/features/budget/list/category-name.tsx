@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CategoryView } from '../../../core/domain/budget/get-budget-view';
-import type { Translator } from '../../../core/foundation/i18n/translator';
+import { PINNED_CATEGORY_IDS } from '../../../core/domain/budget/view-settings';
 import { Icon, type IconSource } from '../../../ui/elements/icon';
 import { ICONS } from '../../../ui/elements/icons';
 import { Text, type TextProps } from '../../../ui/elements/text';
@@ -9,9 +9,13 @@ import { createStyles } from '../../../ui/theme/create-styles';
 import { SPACING } from '../../../ui/theme/theme';
 import { useTranslator } from '../../../ui/use-translator';
 import { BUDGET_ICONS } from '../shared/budget-icons';
+import { useIdFlag } from '../shared/use-id-flag';
 
-export function listCategoryIndicators(t: Translator, category: CategoryView): { label: string; icon: IconSource }[] {
+export function useCategoryIndicators(category: CategoryView): { label: string; icon: IconSource }[] {
+  const t = useTranslator();
+  const [isPinned] = useIdFlag(PINNED_CATEGORY_IDS, category.id);
   return [
+    isPinned && { label: t('Pinned'), icon: BUDGET_ICONS.pin },
     category.hasCarryover && { label: t('Rolls over'), icon: BUDGET_ICONS.rollover },
     category.isExcludedFromSpent && { label: t('Excluded from Spent'), icon: BUDGET_ICONS.excluded },
     category.isHidden && { label: t('Hidden'), icon: ICONS.hidden },
@@ -26,8 +30,8 @@ export function CategoryName({
   category: CategoryView;
   variant: TextProps['variant'];
 }): ReactElement {
-  const t = useTranslator();
   const styles = useStyles();
+  const indicators = useCategoryIndicators(category);
   return (
     <View style={styles.line}>
       <Text
@@ -38,7 +42,7 @@ export function CategoryName({
       >
         {category.name}
       </Text>
-      {listCategoryIndicators(t, category).map(({ icon }, index) => (
+      {indicators.map(({ icon }, index) => (
         <Icon key={index} source={icon} size={14} />
       ))}
     </View>

@@ -7,9 +7,9 @@ import { Separator } from '../../../ui/elements/separator';
 import { createStyles } from '../../../ui/theme/create-styles';
 import { RADIUS, SPACING } from '../../../ui/theme/theme';
 import { useTranslator } from '../../../ui/use-translator';
-import { useGoalStatus } from '../shared/category-status';
+import { useBillStatus, useGoalStatus } from '../shared/category-status';
 import type { BudgetRowActions } from './budget-rows';
-import { listCategoryIndicators } from './category-name';
+import { useCategoryIndicators } from './category-name';
 import { CleanRowContent } from './clean-row-content';
 import { CompactRowContent } from './compact-row-content';
 import { describeCarriedAmount, describeCategory } from './describe-category';
@@ -36,12 +36,18 @@ export const CategoryRow = memo(function CategoryRow({
   const styles = useStyles();
   const formatter = useMoneyFormatter();
   const goalStatus = useGoalStatus(category);
+  const billStatus = useBillStatus(category);
   const { id, isIncome, isBudgetable } = category;
   const isClean = columnWidth === null;
   const menuAction = { name: 'longpress', label: t('Category Actions') };
   const moveAction = { name: 'moveMoney', label: t('Move Money') };
-  const indicatorLabels = listCategoryIndicators(t, category).map(({ label }) => label);
-  const states = [describeCarriedAmount(t, category, formatter), goalStatus?.text, ...indicatorLabels].filter(Boolean);
+  const indicatorLabels = useCategoryIndicators(category).map(({ label }) => label);
+  const states = [
+    describeCarriedAmount(t, category, formatter),
+    goalStatus?.text,
+    billStatus?.text,
+    ...indicatorLabels,
+  ].filter(Boolean);
 
   const selectRow = (): void => (isBudgetable ? actions.openKeypad(id) : actions.openDetails(id));
   const openMenu = (): void => actions.openMenu(id);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { isUnderfunded } from '../../../core/domain/budget/category-progress';
 import type { CategoryView } from '../../../core/domain/budget/get-budget-view';
 import { VIEW_OPTIONS } from '../../../core/domain/budget/view-settings';
 import { useMoneyFormatter } from '../../../hooks/data/use-money-formatter';
@@ -10,7 +11,7 @@ import { createStyles } from '../../../ui/theme/create-styles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/theme';
 import { useIsLargeText } from '../../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../../ui/use-translator';
-import { CategoryProgressBar, useGoalStatus } from '../shared/category-status';
+import { CategoryProgressBar, StatusCaption, useBillStatus, useGoalStatus } from '../shared/category-status';
 import { BalancePill } from './balance-pill';
 import { CategoryName } from './category-name';
 import { formatCategoryCaption } from './describe-category';
@@ -27,6 +28,9 @@ export function CleanRowContent({ category, pillProps }: CleanRowContentProps): 
   const [viewOptions] = useSetting(VIEW_OPTIONS);
   const caption = formatCategoryCaption(t, category, viewOptions, useMoneyFormatter());
   const goalStatus = useGoalStatus(category);
+  const billStatus = useBillStatus(category);
+  // A due bill replaces a goal that needs no action, so that the captions fit on one line.
+  const showsGoal = billStatus === null || isUnderfunded(category);
   return (
     <View style={styles.content}>
       <View style={isLargeText ? styles.stackedTitle : styles.title}>
@@ -36,16 +40,13 @@ export function CleanRowContent({ category, pillProps }: CleanRowContentProps): 
         </Touchable>
       </View>
       <CategoryProgressBar category={category} />
-      {(caption !== null || goalStatus !== null) && (
+      {(caption ?? billStatus ?? goalStatus) !== null && (
         <View style={styles.captions}>
           <Text variant="caption" color="textSecondary" style={styles.caption}>
             {caption}
           </Text>
-          {goalStatus && (
-            <Text variant="caption" color={goalStatus.color} style={styles.caption}>
-              {goalStatus.text}
-            </Text>
-          )}
+          {billStatus && <StatusCaption status={billStatus} />}
+          {goalStatus && showsGoal && <StatusCaption status={goalStatus} />}
         </View>
       )}
     </View>
@@ -64,6 +65,6 @@ const useStyles = createStyles(() => ({
   stackedTitle: { zIndex: 1, alignItems: 'flex-start' },
   // The margins cancel the padding, which makes the target 48 high without making the row taller.
   pillTarget: { padding: SPACING.lg, margin: -SPACING.lg, paddingTop: SPACING.sm, marginTop: -SPACING.sm },
-  captions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
-  caption: { fontVariant: ['tabular-nums'] },
+  captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  caption: { flexGrow: 1, fontVariant: ['tabular-nums'] },
 }));

@@ -9,7 +9,7 @@ import { Icon } from '../../../ui/elements/icon';
 import { createStyles } from '../../../ui/theme/create-styles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/theme';
 import { useTranslator } from '../../../ui/use-translator';
-import { CategoryProgressBar, useCategoryStatus } from '../shared/category-status';
+import { CategoryProgressBar, StatusCaption, useBillStatus, useCategoryStatus } from '../shared/category-status';
 import { listOptionalAmounts } from '../shared/labeled-amounts';
 import { BalancePill, PILL_PADDING, STATUS_APPEARANCES } from './balance-pill';
 import { CategoryName } from './category-name';
@@ -25,6 +25,7 @@ export function CompactRowContent({ category, columnWidth, pillProps }: CompactR
   const styles = useStyles();
   const [viewOptions] = useSetting(VIEW_OPTIONS);
   const { icon, color } = STATUS_APPEARANCES[useCategoryStatus(category)];
+  const billStatus = useBillStatus(category);
   return (
     <View style={styles.content}>
       <View style={styles.title}>
@@ -32,7 +33,7 @@ export function CompactRowContent({ category, columnWidth, pillProps }: CompactR
           <CategoryName category={category} variant="secondary" />
           {icon && <Icon source={icon} color={color} size={14} />}
         </View>
-        <CategoryProgressBar category={category} />
+        {billStatus ? <StatusCaption status={billStatus} /> : <CategoryProgressBar category={category} />}
       </View>
       {listOptionalAmounts(t, category, viewOptions).map(({ amount }, index) => (
         <View key={index} style={[styles.column, { minWidth: columnWidth }]}>

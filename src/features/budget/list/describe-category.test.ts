@@ -28,9 +28,11 @@ describe('describeCarriedAmount', () => {
 
 describe('formatCategoryCaption', () => {
   it.each([
-    [{}, {}, 'Spent 45 of 60'],
-    [{ carried: 500 }, {}, 'Spent 45 of 60 + 500 carried'],
-    [{ carried: -12 }, {}, 'Spent 45 of 60 − 12 carried'],
+    [{}, {}, '45 of 60'],
+    [{ carried: 500 }, {}, '45 of 560'],
+    [{ carried: -12 }, {}, '45 of 48'],
+    [{ carried: -61 }, {}, 'Spent 45'],
+    [{ carried: 109, spent: 116 }, {}, '116 refunded'],
     [{ carried: 500 }, { showsSpent: false }, 'Budgeted 60 + 500 carried'],
     [{ carried: 500 }, { hidesBudgeted: true }, 'Spent 45'],
     [{}, { showsSpent: false, hidesBudgeted: true }, null],
@@ -41,9 +43,9 @@ describe('formatCategoryCaption', () => {
     expect(formatCategoryCaption(t, { ...CATEGORY, ...fields }, viewOptions, FORMATTER)).toBe(expectedText);
   });
 
-  it('omits the carried amount with Hide Balances on', () => {
-    const category = { ...CATEGORY, carried: -12 };
+  it('reveals no refund with Hide Balances on', () => {
+    const category = { ...CATEGORY, spent: 116 };
 
-    expect(formatCategoryCaption(t, category, VIEW_OPTIONS.defaultValue, HIDDEN_FORMATTER)).toBe('Spent ••• of •••');
+    expect(formatCategoryCaption(t, category, VIEW_OPTIONS.defaultValue, HIDDEN_FORMATTER)).toBe('••• of •••');
   });
 });

@@ -36,31 +36,44 @@ export function describeCarriedAmount(
 }
 
 /**
- * Returns the line under the progress bar of `category` in the Clean view. It includes the carried amount, without
- * which spending saved money would read as overspending.
+ * Returns the line under the progress bar of `category` in the Clean view. It compares the activity with the budgeted
+ * plus the carried amount, because spending saved money would otherwise read as overspending.
  */
 export function formatCategoryCaption(
   t: Translator,
   category: CategoryView,
   { showsSpent, hidesBudgeted }: ViewOptions,
-  { formatAmount, isHidden }: MoneyFormatter,
+  formatter: MoneyFormatter,
 ): string | null {
-  const { isBudgetable, isIncome, carried } = category;
+  const { formatAmount, isHidden } = formatter;
+  const { isBudgetable, isIncome, budgeted, carried, spent } = category;
   if (!isBudgetable || (hidesBudgeted && !showsSpent)) {
     return null;
   }
-  const activity = formatAmount(toActivity(category.spent, isIncome));
-  if (hidesBudgeted) {
+  if (!showsSpent) {
+    return formatBudgetedCaption(t, category, formatter);
+  }
+  if (spent > 0 && !isIncome && !isHidden) {
+    return t('{{amount}} refunded', { amount: formatAmount(spent) });
+  }
+  const activity = formatAmount(toActivity(spent, isIncome));
+  const funds = budgeted + carried;
+  if (hidesBudgeted || (funds < 0 && !isHidden)) {
     return isIncome ? t('Received {{activity}}', { activity }) : t('Spent {{activity}}', { activity });
   }
-  const budgeted = formatAmount(category.budgeted);
-  const activityCaption = isIncome
-    ? t('Received {{activity}} of {{budgeted}}', { activity, budgeted })
-    : t('Spent {{activity}} of {{budgeted}}', { activity, budgeted });
-  const caption = showsSpent ? activityCaption : t('Budgeted {{budgeted}}', { budgeted });
+  return t('{{amount}} of {{total}}', { amount: activity, total: formatAmount(funds) });
+}
+
+function formatBudgetedCaption(
+  t: Translator,
+  { budgeted, carried }: CategoryView,
+  { formatAmount, isHidden }: MoneyFormatter,
+): string {
+  const values = { budgeted: formatAmount(budgeted), carried: formatAmount(Math.abs(carried)) };
   if (carried === 0 || isHidden) {
-    return caption;
+    return t('Budgeted {{budgeted}}', values);
   }
-  const values = { caption, amount: formatAmount(Math.abs(carried)) };
-  return carried > 0 ? t('{{caption}} + {{amount}} carried', values) : t('{{caption}} − {{amount}} carried', values);
+  return carried > 0
+    ? t('Budgeted {{budgeted}} + {{carried}} carried', values)
+    : t('Budgeted {{budgeted}} − {{carried}} carried', values);
 }

@@ -1,15 +1,18 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AmountText } from '../../../components/amounts/amount-text';
 import type { BudgetView } from '../../../core/domain/budget/get-budget-view';
 import { calculateActualSavings } from '../../../core/domain/budget/unassigned-amount';
 import { formatMonth } from '../../../core/foundation/dates/format-date';
 import { negateAmount } from '../../../core/foundation/money/amount';
 import { ScrollScreen } from '../../../ui/layout/scroll-screen';
+import { ListRow } from '../../../ui/lists/list-row';
 import { Section } from '../../../ui/lists/section';
 import { useTranslator } from '../../../ui/use-translator';
 import { LabeledAmountRow } from '../shared/amount-views';
 import { getUnassignedAmount } from '../shared/labeled-amounts';
 import { useBudgetView } from '../shared/use-budget-view';
+import { useSpentDifferences } from '../shared/use-spent-differences';
 import { EnvelopeBreakdown } from './envelope-breakdown';
 
 export function MonthSummaryScreen({ month }: { month?: string }): ReactElement {
@@ -25,7 +28,8 @@ export function MonthSummaryScreen({ month }: { month?: string }): ReactElement 
 
 export function MonthSummary({ view }: { view: BudgetView }): ReactElement {
   const t = useTranslator();
-  const { envelope, expenseTotals, displayedSpent } = view;
+  const { envelope, displayedSpent } = view;
+  const spentDifferences = useSpentDifferences(view);
   return (
     <ScrollScreen>
       {envelope === null ? (
@@ -33,11 +37,13 @@ export function MonthSummary({ view }: { view: BudgetView }): ReactElement {
       ) : (
         <EnvelopeBreakdown month={view.month} envelope={envelope} />
       )}
-      {displayedSpent !== expenseTotals.spent && (
-        <Section title={t('Spent')} footer={t('Excluded categories are left out of the Spent totals only.')}>
-          <LabeledAmountRow label={t('All Categories')} amount={negateAmount(expenseTotals.spent)} />
-          <LabeledAmountRow label={t('Excluded Categories')} amount={expenseTotals.spent - displayedSpent} />
-          <LabeledAmountRow label={t('Shown as Spent')} amount={negateAmount(displayedSpent)} isTotal />
+      {spentDifferences.length > 0 && (
+        <Section footer={t('Reports count this month up to today, with uncategorized and excluded spending.')}>
+          <ListRow
+            title={t('Spent')}
+            subtitle={spentDifferences.join('\n')}
+            value={<AmountText amount={negateAmount(displayedSpent)} variant="headline" showSymbol />}
+          />
         </Section>
       )}
     </ScrollScreen>

@@ -13,7 +13,7 @@ describe('CoverOverspendingScreen', () => {
       arrange: ({ budget }) => insertTransaction(budget, { categoryId: insertCategory(budget, { name: 'Fuel' }) }),
     });
 
-    await pressButton('2 overspent, Cover');
+    await pressButton('2 overspent, 22.00, Cover');
     await pressButton(/^Dining/);
     await pressButton(/^Groceries/);
 
@@ -49,7 +49,7 @@ describe('CoverOverspendingScreen', () => {
 
   it('undoes a cover from the toast', async () => {
     await renderBudget({ income: 25000, dining: { spent: 1200 } });
-    await pressButton('1 overspent, Cover');
+    await pressButton('1 overspent, 12.00, Cover');
     await pressButton(/^To Budget/);
 
     await userEvent.press(await screen.findByText('Undo'));
@@ -59,7 +59,7 @@ describe('CoverOverspendingScreen', () => {
 
   it('opens one form after a double tap', async () => {
     await renderBudget({ dining: { spent: 1200 } });
-    await pressButtonTwice('1 overspent, Cover');
+    await pressButtonTwice('1 overspent, 12.00, Cover');
 
     await pressButton('Cancel');
 
@@ -71,7 +71,7 @@ describe('CoverOverbudgetedScreen', () => {
   it('covers an overbudgeted month', async () => {
     await renderBudget({ income: 50000, groceries: { budgeted: 60000 } });
 
-    await pressButton('Overbudgeted by 100.00, Cover');
+    await pressButton('Overbudgeted, 100.00, Cover');
     await pressButton(/^Groceries/);
 
     expect(getButton(/^To Budget, 0.00,/)).toBeOnTheScreen();

@@ -1,51 +1,76 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { getMonthNoteId } from '../../../core/domain/budget/budget-notes';
+import { ScrollView, View } from 'react-native';
+import { getMonthNotePreview } from '../../../core/domain/budget/budget-notes';
 import type { BudgetView } from '../../../core/domain/budget/get-budget-view';
 import { VIEW_OPTIONS } from '../../../core/domain/budget/view-settings';
-import { getNote } from '../../../core/domain/preferences/notes';
+import type { MonthForecast } from '../../../core/planning/needs/calculate-month-forecast';
 import { useBudgetQuery } from '../../../hooks/data/use-budget-query';
+import { useMoneyFormatter } from '../../../hooks/data/use-money-formatter';
 import { useSetting } from '../../../hooks/runtime/use-setting';
-import { Section } from '../../../ui/lists/section';
+import { createStyles } from '../../../ui/theme/create-styles';
 import { SPACING } from '../../../ui/theme/theme';
 import { useTranslator } from '../../../ui/use-translator';
 import { createMonthNotePrompt, type BudgetPrompt } from '../editing/budget-prompt-sheet';
-import { NoteRow } from '../shared/note-row';
-import { AlertRow, useBudgetAlerts } from './budget-alerts';
+import { CategoryFilterMenu } from '../filter/category-filter-views';
 import { BudgetSummary } from './budget-summary';
 import { CurrencyMismatchBanner } from './currency-mismatch-banner';
+import { OverviewTile } from './overview-tile';
+import { useBudgetAlerts } from './use-budget-alerts';
 
 interface BudgetOverviewProps {
   view: BudgetView;
+  forecast: MonthForecast | null;
   onOpenSummary: () => void;
   onPrompt: (prompt: BudgetPrompt) => void;
 }
 
-/** The card above the categories. The alerts remain when the Overview option is off. */
-export function BudgetOverview({ view, onOpenSummary, onPrompt }: BudgetOverviewProps): ReactElement {
+/**
+ * The summary above the categories, and one row with the filter, the alerts and the month note. That row scrolls
+ * horizontally, so an alert that appears moves no category. The filter and alerts remain when the Overview option is off.
+ */
+export function BudgetOverview({ view, forecast, onOpenSummary, onPrompt }: BudgetOverviewProps): ReactElement {
   const t = useTranslator();
+  const styles = useStyles();
+  const router = useRouter();
   const [{ showsOverview }] = useSetting(VIEW_OPTIONS);
-  const { month } = view;
-  const note = useBudgetQuery(getNote, getMonthNoteId(month));
-  const alerts = useBudgetAlerts(view);
+  const notePreview = useMoneyFormatter().maskText(useBudgetQuery(getMonthNotePreview, view.month));
+  const alerts = useBudgetAlerts(view, forecast);
 
   return (
-    <View style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs, gap: SPACING.md }}>
+    <View style={styles.overview}>
       <CurrencyMismatchBanner />
-      <Section>
-        {showsOverview && <BudgetSummary view={view} onPress={onOpenSummary} />}
-        {alerts.map((alert) => (
-          <AlertRow key={alert.id} alert={alert} />
-        ))}
-        {showsOverview && note.trim() !== '' && (
-          <NoteRow
-            label={t('Month note')}
-            note={note}
-            lineCount={1}
-            onPress={() => onPrompt(createMonthNotePrompt(month))}
-          />
-        )}
-      </Section>
+      {showsOverview && <BudgetSummary view={view} onPress={onOpenSummary} />}
+      <View style={styles.toolbar}>
+        <CategoryFilterMenu />
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tiles}>
+          {alerts.map(({ id, tone, title, detail, actionLabel, href }) => (
+            <OverviewTile
+              key={id}
+              tone={tone}
+              title={title}
+              detail={detail ?? actionLabel}
+              aria-label={[title, detail, actionLabel].filter(Boolean).join(', ')}
+              onPress={() => router.navigate(href)}
+            />
+          ))}
+          {showsOverview && notePreview !== '' && (
+            <OverviewTile
+              tone="neutral"
+              title={t('Month note')}
+              detail={notePreview}
+              aria-label={`${t('Month note')}, ${notePreview}`}
+              onPress={() => onPrompt(createMonthNotePrompt(view.month))}
+            />
+          )}
+        </ScrollView>
+      </View>
     </View>
   );
 }
+
+const useStyles = createStyles(() => ({
+  overview: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginEnd: -SPACING.lg },
+  tiles: { gap: SPACING.sm, paddingEnd: SPACING.lg },
+}));

@@ -15,9 +15,10 @@ import { ICONS } from '../../../ui/elements/icons';
 import { ProgressBar } from '../../../ui/elements/progress-bar';
 import { Text } from '../../../ui/elements/text';
 import { createStyles } from '../../../ui/theme/create-styles';
-import { SPACING } from '../../../ui/theme/theme';
+import { RADIUS, SPACING } from '../../../ui/theme/theme';
 import { useTranslator } from '../../../ui/use-translator';
 import { getUnassignedAmount, listOptionalAmounts, type LabeledAmount } from '../shared/labeled-amounts';
+import { useSpentDifferences } from '../shared/use-spent-differences';
 
 /** To Budget in an envelope budget. In a tracking budget, budgeted against spent, and the savings. */
 export function BudgetSummary({ view, onPress }: { view: BudgetView; onPress: () => void }): ReactElement {
@@ -35,18 +36,22 @@ export function BudgetSummary({ view, onPress }: { view: BudgetView; onPress: ()
   const savings = isTracking
     ? [getUnassignedAmount(t, view), { label: t('Actual Savings'), amount: calculateActualSavings(view) }]
     : [];
+  const spentDifferences = useSpentDifferences(view);
+  // The month summary, which a press opens, lists all of them.
+  const spentNote = viewOptions.showsSpent ? spentDifferences[0] : undefined;
   const details = [...totals, ...savings].map(({ label, amount }) => `${label} ${describeAmount(amount)}`);
 
   return (
     <Touchable
       aria-label={[headline.label, describeAmount(headline.amount), ...details].join(', ')}
+      aria-valuetext={spentNote}
       onPress={onPress}
       style={styles.summary}
     >
       <View style={styles.line}>
         <View style={styles.amounts}>
           <View style={styles.headline}>
-            <Text variant="secondary" color="textSecondary" style={styles.emphasis}>
+            <Text variant="caption" color="textSecondary" style={styles.emphasis}>
               {headline.label}
             </Text>
             <AmountText
@@ -56,7 +61,7 @@ export function BudgetSummary({ view, onPress }: { view: BudgetView; onPress: ()
               showSymbol
             />
           </View>
-          <AmountTable amounts={totals} />
+          <AmountTable amounts={totals} note={spentNote} />
         </View>
         <Icon source={ICONS.chevronForward} size={16} />
       </View>
@@ -73,7 +78,7 @@ export function BudgetSummary({ view, onPress }: { view: BudgetView; onPress: ()
   );
 }
 
-function AmountTable({ amounts }: { amounts: LabeledAmount[] }): ReactElement {
+function AmountTable({ amounts, note }: { amounts: LabeledAmount[]; note?: string }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.table}>
@@ -85,16 +90,28 @@ function AmountTable({ amounts }: { amounts: LabeledAmount[] }): ReactElement {
           <AmountText amount={amount} variant="caption" style={styles.emphasis} />
         </View>
       ))}
+      {note !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      )}
     </View>
   );
 }
 
-const useStyles = createStyles(() => ({
-  summary: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+const useStyles = createStyles((colors) => ({
+  summary: {
+    gap: SPACING.xs,
+    paddingStart: SPACING.lg,
+    paddingEnd: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   amounts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   headline: { flexGrow: 1, maxWidth: '100%' },
-  table: { gap: SPACING.xs },
+  table: { maxWidth: '100%' },
   tableRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
   emphasis: { fontWeight: '600' },
 }));

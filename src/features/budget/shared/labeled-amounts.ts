@@ -1,6 +1,10 @@
 import { toActivity } from '../../../core/domain/budget/category-progress';
 import type { BudgetView, CategoryView } from '../../../core/domain/budget/get-budget-view';
-import { calculateUnassignedAmount, type Assignment } from '../../../core/domain/budget/unassigned-amount';
+import {
+  calculateUnassignedAmount,
+  getUnassignedLabel,
+  type Assignment,
+} from '../../../core/domain/budget/unassigned-amount';
 import type { ViewOptions } from '../../../core/domain/budget/view-settings';
 import type { Translator } from '../../../core/foundation/i18n/translator';
 import type { Amount } from '../../../core/foundation/money/amount';
@@ -36,6 +40,5 @@ export function listOptionalAmounts(
 }
 
 export function getUnassignedAmount(t: Translator, view: BudgetView, assignments?: Assignment[]): LabeledAmount {
-  const label = view.budgetType === 'envelope' ? t('To Budget') : t('Projected Savings');
-  return { label, amount: calculateUnassignedAmount(view, assignments) };
+  return { label: getUnassignedLabel(t, view.budgetType), amount: calculateUnassignedAmount(view, assignments) };
 }
