@@ -40,6 +40,8 @@ const KEY_LABELS: Partial<Record<AmountKey, LazyText>> = {
   backspace: (t) => t('Backspace'),
 };
 
+type ColumnCount = 4 | 5 | 10;
+
 interface AmountKeypadProps {
   input: AmountInput;
   /** Receives the arguments for `applyAmountKey`. */
@@ -51,10 +53,9 @@ interface AmountKeypadProps {
 export function AmountKeypad({ input, onKeyPress, children }: AmountKeypadProps): ReactElement {
   const styles = useStyles();
   const mode = useInputMode();
-  const { width, height } = useWindowDimensions();
-  const isLandscapePhone = height < MIN_TALL_WINDOW_HEIGHT && width > height;
-  const keyRows = listKeyRows(getScaleKey(input, mode), isLandscapePhone);
-  const keyWidth = isLandscapePhone ? '10%' : '25%';
+  const columnCount = useColumnCount();
+  const keyRows = listKeyRows(getScaleKey(input, mode), columnCount);
+  const keyWidth: DimensionValue = `${100 / columnCount}%`;
 
   // `onKeyPress` changes with each typed digit. The keys get a stable function, so that they do not render again.
   const onKeyPressRef = useRef((key: AmountKey) => onKeyPress(key, mode));
@@ -101,8 +102,25 @@ function getScaleKey(input: AmountInput, mode: AmountInputMode): AmountKey {
   return mode.isCentsFirst ? '00' : '.';
 }
 
-function listKeyRows(scaleKey: AmountKey, isLandscapePhone: boolean): AmountKey[][] {
-  if (isLandscapePhone) {
+/** Returns more columns, and so fewer rows, for a window that is short for its text size. */
+function useColumnCount(): ColumnCount {
+  const { width, height, fontScale } = useWindowDimensions();
+  if (height < MIN_TALL_WINDOW_HEIGHT && width > height) {
+    return 10;
+  }
+  return height / fontScale < MIN_TALL_WINDOW_HEIGHT ? 5 : 4;
+}
+
+function listKeyRows(scaleKey: AmountKey, columnCount: ColumnCount): AmountKey[][] {
+  if (columnCount === 5) {
+    return [
+      ['7', '8', '9', '÷', '×'],
+      ['4', '5', '6', '−', '+'],
+      ['1', '2', '3', 'sign', 'backspace'],
+      [scaleKey, '0'],
+    ];
+  }
+  if (columnCount === 10) {
     return [
       ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0'],
       ['sign', '÷', '×', '−', '+', scaleKey, 'backspace'],

@@ -70,7 +70,7 @@ export function ApplyTemplatesScreen({
               })}
             />
           )}
-          <PlanIssues issues={plan} errorTitle={t('Fix Before Applying')} onSelectCategory={editTemplate} />
+          <PlanIssues issues={plan} areErrorsFatal onSelectCategory={editTemplate} />
           <IssueSection
             title={t('Not Enough Money')}
             tone="warning"

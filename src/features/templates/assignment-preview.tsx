@@ -31,7 +31,6 @@ interface PreviewedAssignment extends Assignment {
 
 interface AssignmentPreviewProps {
   month: Month;
-  /** They are listed in the order of the categories. */
   assignments: PreviewedAssignment[];
   header: ReactNode;
   emptyState: ReactElement | null;
@@ -53,13 +52,13 @@ export function AssignmentPreview({
   const { submitForm } = useForm(false);
   const { runUndoableCommand } = useBudgetCommands();
   const budgetMonth = useBudgetMonth(month);
-  const assignmentsByCategoryId = new Map(assignments.map((assignment) => [assignment.categoryId, assignment]));
-  const rows = budgetMonth.groups
-    .flatMap((group) => group.categories)
-    .flatMap((category) => {
-      const assignment = assignmentsByCategoryId.get(category.id);
-      return assignment === undefined ? [] : { category, assignment };
-    });
+  const categories = budgetMonth.groups.flatMap((group) => group.categories);
+  const categoriesById = new Map(categories.map((category) => [category.id, category]));
+  // A sync can delete a category before the assignments are calculated again.
+  const rows = assignments.flatMap((assignment) => {
+    const category = categoriesById.get(assignment.categoryId);
+    return category === undefined ? [] : { category, assignment };
+  });
 
   return (
     <>

@@ -60,7 +60,7 @@ export function NeedsPreview({ month }: { month: Month }): ReactElement | null {
               }
             />
           )}
-          <PlanIssues issues={issues} errorTitle={t('Skipped Categories')} onSelectCategory={editTemplate} />
+          <PlanIssues issues={issues} areErrorsFatal={false} onSelectCategory={editTemplate} />
         </>
       }
       emptyState={

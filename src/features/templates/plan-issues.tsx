@@ -8,33 +8,35 @@ import { IssueSection } from './issue-section';
 
 interface PlanIssuesProps {
   issues: TemplateIssues;
-  /** The heading of `issues.errors`. */
-  errorTitle: string;
+  /** Whether `issues.errors` cancel the run. Otherwise they are listed with the skipped templates. */
+  areErrorsFatal: boolean;
   onSelectCategory: (categoryId: string) => void;
 }
 
-export function PlanIssues({ issues, errorTitle, onSelectCategory }: PlanIssuesProps): ReactElement {
+export function PlanIssues({ issues, areErrorsFatal, onSelectCategory }: PlanIssuesProps): ReactElement {
   const t = useTranslator();
   const { dateFormat } = useDisplayPreferences();
   const formatter = useMoneyFormatter();
+  const errors = issues.errors.map((issue) => ({ ...issue, text: describeTemplateError(t, issue.error) }));
+  const ignoredTemplates = issues.ignoredTemplates.map(({ template, ...issue }) => {
+    const description = describeTemplate(t, template, formatter, dateFormat);
+    const text = template.type === 'error' ? description : t('The date has passed: {{description}}', { description });
+    return { ...issue, text };
+  });
   return (
     <>
-      <IssueSection
-        title={errorTitle}
-        tone="negative"
-        issues={issues.errors.map((issue) => ({ ...issue, text: describeTemplateError(t, issue.error) }))}
-        onSelectCategory={onSelectCategory}
-      />
+      {areErrorsFatal && (
+        <IssueSection
+          title={t('Fix Before Applying')}
+          tone="negative"
+          issues={errors}
+          onSelectCategory={onSelectCategory}
+        />
+      )}
       <IssueSection
         title={t('Skipped Templates')}
         tone="warning"
-        issues={issues.ignoredTemplates.map(({ template, ...issue }) => {
-          const description = describeTemplate(t, template, formatter, dateFormat);
-          return {
-            ...issue,
-            text: template.type === 'error' ? description : t('The date has passed: {{description}}', { description }),
-          };
-        })}
+        issues={areErrorsFatal ? ignoredTemplates : [...errors, ...ignoredTemplates]}
         onSelectCategory={onSelectCategory}
       />
       <IssueSection

@@ -11,6 +11,7 @@ import type { CommittedChange } from '../../core/storage/changes/commit-change';
 import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { DisplayPreferencesContext, useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useToday } from '../../hooks/runtime/use-today';
 import { Chip } from '../../ui/controls/chip';
 import { Icon } from '../../ui/elements/icon';
@@ -20,6 +21,7 @@ import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../ui/use-translator';
+import { FundingOffer } from './funding-offer';
 
 /** More rows would not fit above the toast on a small screen. */
 const MAX_ROW_COUNT = 8;
@@ -34,17 +36,29 @@ type ShowImpactToast = (
 export function useImpactToast(): ShowImpactToast {
   const t = useTranslator();
   const preferences = useDisplayPreferences();
-  const currentMonth = getMonth(useToday());
+  const { database } = useBudgetSession().budget;
+  const today = useToday();
+  const currentMonth = getMonth(today);
   const { showUndoToast } = useBudgetCommands();
 
   return (description, committedChange) => {
     if (committedChange === null || committedChange.historyEntryId === null) {
       return;
     }
+    const income = committedChange.result.find(
+      ({ isIncome, oldAmount, newAmount }) => isIncome && newAmount > oldAmount,
+    );
     // A toast is rendered outside the budget's providers.
     const popup = committedChange.result.length > 0 && (
       <DisplayPreferencesContext value={preferences}>
         <ImpactPopup impacts={committedChange.result} currentMonth={currentMonth} />
+        {income && (
+          <FundingOffer
+            database={database}
+            month={income.month > currentMonth ? income.month : currentMonth}
+            today={today}
+          />
+        )}
       </DisplayPreferencesContext>
     );
     showUndoToast(describeChange(t, description), committedChange.historyEntryId, popup);

@@ -19,7 +19,7 @@ export type CleanupWarning = { categoryId: string; categoryName: string } & (
 interface CleanupPlan {
   /** False when no category has a valid rule, and in a tracking budget. There are then no assignments. */
   hasRules: boolean;
-  /** The budgeted amounts that change. */
+  /** The budgeted amounts that change, from the largest decrease to the largest increase. */
   assignments: Assignment[];
   /** The goal of each category that returns its balance to To Budget: its budgeted amount without that balance. */
   goals: Assignment[];
@@ -57,7 +57,10 @@ export function planCleanup(database: Database, month: Month, currentMonth: Mont
   const sinks = members.flatMap((member) => listSinks(member, null).slice(0, 1));
   distributeByWeight(sinks, coverOverspending(members, toBudget));
 
-  const assignments = members.filter(({ difference }) => difference !== 0).map(toAssignment);
+  const assignments = members
+    .filter(({ difference }) => difference !== 0)
+    .sort((first, second) => first.difference - second.difference)
+    .map(toAssignment);
   return { hasRules: true, assignments, goals, warnings };
 }
 

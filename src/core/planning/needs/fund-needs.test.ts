@@ -14,7 +14,7 @@ import {
 } from '../../../../test/support/test-budget';
 import { applyCleanup } from '../cleanup/apply-cleanup';
 import { calculateNeeds } from './calculate-needs';
-import { fundNeeds, listShortfalls } from './fund-needs';
+import { findFundableShortfalls, fundNeeds, listShortfalls } from './fund-needs';
 
 const createCategory = (note, budgeted = 0) => ({ note, budgeted: { [TEST_MONTH]: budgeted } });
 const readNeeds = (budget, month = TEST_MONTH) => calculateNeeds(budget.database, undefined, month, TEST_TODAY);
@@ -64,6 +64,18 @@ describe('calculateNeeds', () => {
     const { needs } = await readNeeds(budget);
 
     expect(listShortfalls(readMonth(budget), needs)).toEqual([]);
+  });
+});
+
+describe('findFundableShortfalls', () => {
+  it.each([
+    [2001, 2000, { count: 1, amount: 3000 }],
+    [2000, 2000, null],
+    [9000, 5000, null],
+  ])('with an income of %i and %i of 5000 budgeted returns %j', async (income, budgeted, expectedResult) => {
+    const budget = createTemplateBudget(income, { Fuel: createCategory('#template 50', budgeted) });
+
+    expect(await findFundableShortfalls(budget.database, undefined, TEST_MONTH, TEST_TODAY)).toEqual(expectedResult);
   });
 });
 

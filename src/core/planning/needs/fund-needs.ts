@@ -7,10 +7,12 @@ import {
 } from '../../domain/budget/get-budget-month';
 import { calculateUnassignedAmount, type Assignment } from '../../domain/budget/unassigned-amount';
 import { writeBudgetRows } from '../../domain/budget/write-budget-rows';
+import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import { getMonth, type Month } from '../../foundation/dates/month';
-import type { Amount } from '../../foundation/money/amount';
+import { sumAmounts, type Amount } from '../../foundation/money/amount';
 import type { Change } from '../../storage/changes/change';
-import type { PrioritizedNeed } from './calculate-needs';
+import type { Database } from '../../storage/database/database';
+import { calculateNeeds, type PrioritizedNeed } from './calculate-needs';
 
 interface Shortfall {
   category: CategoryMonth;
@@ -21,6 +23,21 @@ interface Shortfall {
 /** Lists the expense categories of `budgetMonth` that have less budgeted than they need. */
 export function listShortfalls(budgetMonth: BudgetMonth, needs: readonly CategoryNeed[]): Shortfall[] {
   return compareWithNeeds(listCountedCategories(budgetMonth).expenseCategories, needs);
+}
+
+/** Counts and sums the shortfalls of `month`. Returns null when there are none, or no funds for them. */
+export async function findFundableShortfalls(
+  database: Database,
+  signal: AbortSignal | undefined,
+  month: Month,
+  today: CalendarDate,
+): Promise<{ count: number; amount: Amount } | null> {
+  const { needs } = await calculateNeeds(database, signal, month, today);
+  const budgetMonth = getBudgetMonth(database, month, getMonth(today));
+  const shortfalls = listShortfalls(budgetMonth, needs);
+  return shortfalls.length > 0 && calculateUnassignedAmount(budgetMonth) > 0
+    ? { count: shortfalls.length, amount: sumAmounts(shortfalls, ({ amount }) => amount) }
+    : null;
 }
 
 function compareWithNeeds(categories: CategoryMonth[], needs: readonly CategoryNeed[]): Shortfall[] {
@@ -40,8 +57,8 @@ interface NeedFunding extends Assignment {
 }
 
 /**
- * Returns the new amount of each underfunded category. Shortfalls are funded by ascending priority and then in the order
- * of the categories, until To Budget is 0. A tracking budget first gets the income that its templates expect, and is
+ * Returns the new amount of each underfunded category, in the order of funding: by ascending priority and then by
+ * position, until To Budget is 0. A tracking budget first gets the income that its templates expect, and is
  * limited by its projected savings.
  */
 export function planNeedFunding(budgetMonth: BudgetMonth, needs: readonly PrioritizedNeed[]): NeedFunding[] {
@@ -65,7 +82,7 @@ export function planNeedFunding(budgetMonth: BudgetMonth, needs: readonly Priori
     additions.set(shortfall, previousAddition + grantedAmount);
     availableFunds -= grantedAmount;
   }
-  return [...shortfalls.map((shortfall) => toFunding(shortfall, additions.get(shortfall) ?? 0)), ...incomeFundings];
+  return [...incomeFundings, ...[...additions].map(([shortfall, addition]) => toFunding(shortfall, addition))];
 }
 
 function toFunding({ category, amount }: Shortfall, addition: Amount): NeedFunding {

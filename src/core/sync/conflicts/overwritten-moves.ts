@@ -1,5 +1,6 @@
 // The official app does not merge. When it uploads a move after this phone's, one of the two silently overwrites the
 // other. Each move also writes the whole month note, whose lines show which earlier moves its writer had received.
+import { isMoveLine } from '../../domain/budget/budget-notes';
 import { getBudgetTable, getBudgetType } from '../../domain/budget/budget-type';
 import { diffRow, type RowChange } from '../../storage/changes/change';
 import { getNodeId, listRowMessages, type LoggedMessage } from '../../storage/changes/message-log';

@@ -43,7 +43,12 @@ export function BudgetOverview({ view, forecast, onOpenSummary, onPrompt }: Budg
       {showsOverview && <BudgetSummary view={view} onPress={onOpenSummary} />}
       <View style={styles.toolbar}>
         <CategoryFilterMenu />
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tiles}>
+        <ScrollView
+          key={view.month}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.tiles}
+        >
           {alerts.map(({ id, tone, title, detail, actionLabel, href }) => (
             <OverviewTile
               key={id}

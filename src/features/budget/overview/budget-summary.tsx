@@ -20,12 +20,16 @@ import { useTranslator } from '../../../ui/use-translator';
 import { getUnassignedAmount, listOptionalAmounts, type LabeledAmount } from '../shared/labeled-amounts';
 import { useSpentDifferences } from '../shared/use-spent-differences';
 
+/** In characters. A longer headline in the large type would wrap the totals onto further lines. */
+const MAX_LARGE_HEADLINE_LENGTH = 10;
+const MAX_LARGE_HEADLINE_LENGTH_WITH_NOTE = 8;
+
 /** To Budget in an envelope budget. In a tracking budget, budgeted against spent, and the savings. */
 export function BudgetSummary({ view, onPress }: { view: BudgetView; onPress: () => void }): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   const [viewOptions] = useSetting(VIEW_OPTIONS);
-  const { describeAmount, isHidden } = useMoneyFormatter();
+  const { formatAmount, describeAmount, isHidden } = useMoneyFormatter();
   const isTracking = view.budgetType === 'tracking';
   const { budgeted, balance } = view.expenseTotals;
   const carried = sumAmounts(listCountedCategories(view).expenseCategories, (category) => category.carried);
@@ -37,8 +41,11 @@ export function BudgetSummary({ view, onPress }: { view: BudgetView; onPress: ()
     ? [getUnassignedAmount(t, view), { label: t('Actual Savings'), amount: calculateActualSavings(view) }]
     : [];
   const spentDifferences = useSpentDifferences(view);
-  // The month summary, which a press opens, lists all of them.
-  const spentNote = viewOptions.showsSpent ? spentDifferences[0] : undefined;
+  const isCompact = viewOptions.layout === 'compact';
+  // Only the Clean view has room for one difference. The month summary, which a press opens, lists all of them.
+  const spentNote = viewOptions.showsSpent && !isCompact ? spentDifferences[0] : undefined;
+  const maxLargeLength = spentNote === undefined ? MAX_LARGE_HEADLINE_LENGTH : MAX_LARGE_HEADLINE_LENGTH_WITH_NOTE;
+  const isHeadlineLarge = !isCompact && formatAmount(headline.amount, { showSymbol: true }).length <= maxLargeLength;
   const details = [...totals, ...savings].map(({ label, amount }) => `${label} ${describeAmount(amount)}`);
 
   return (
@@ -46,7 +53,7 @@ export function BudgetSummary({ view, onPress }: { view: BudgetView; onPress: ()
       aria-label={[headline.label, describeAmount(headline.amount), ...details].join(', ')}
       aria-valuetext={spentNote}
       onPress={onPress}
-      style={styles.summary}
+      style={[styles.summary, isCompact && styles.compactSummary]}
     >
       <View style={styles.line}>
         <View style={styles.amounts}>
@@ -56,7 +63,7 @@ export function BudgetSummary({ view, onPress }: { view: BudgetView; onPress: ()
             </Text>
             <AmountText
               amount={headline.amount}
-              variant="display"
+              variant={isHeadlineLarge ? 'display' : 'title'}
               color={headline.amount < 0 ? 'negative' : 'positive'}
               showSymbol
             />
@@ -108,6 +115,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
+  compactSummary: { paddingVertical: SPACING.xs / 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   amounts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   headline: { flexGrow: 1, maxWidth: '100%' },
