@@ -11,6 +11,9 @@ import { useTranslator } from '../../ui/use-translator';
 import { AssignmentPreview, PreviewNotice } from './assignment-preview';
 import { IssueSection } from './issue-section';
 
+// eslint-disable-next-line no-restricted-syntax -- The note syntax is not translated.
+const EXAMPLE_LINES = { source: '#cleanup source', sink: '#cleanup sink' };
+
 /** Runs the `#cleanup` rules of the categories on `month`. */
 export function CleanupPreview({ month }: { month: Month }): ReactElement {
   const t = useTranslator();
@@ -44,7 +47,7 @@ export function CleanupPreview({ month }: { month: Month }): ReactElement {
             title={t('No cleanup yet')}
             message={t(
               'To move leftover money at the end of a month, write “{{source}}” in the note of a category that gives it, and “{{sink}}” in one that receives it.',
-              { source: '#cleanup source', sink: '#cleanup sink' },
+              EXAMPLE_LINES,
             )}
           />
         )

@@ -1,6 +1,7 @@
 import type { Href } from 'expo-router';
 import type { BudgetView } from '../../../core/domain/budget/get-budget-view';
 import { listOverspentCategories } from '../../../core/domain/budget/move-endpoints';
+import { describeUnseenChanges } from '../../../core/domain/history/log/unseen-changes';
 import {
   formatUncategorizedCount,
   summarizeUncategorizedTransactions,
@@ -12,6 +13,7 @@ import { listShortfalls } from '../../../core/planning/needs/fund-needs';
 import { useBudgetQuery } from '../../../hooks/data/use-budget-query';
 import { useMoneyFormatter } from '../../../hooks/data/use-money-formatter';
 import { useConflicts } from '../../../hooks/domain/use-conflicts';
+import { useUnseenChanges } from '../../../hooks/domain/use-unseen-changes';
 import { useTranslator } from '../../../ui/use-translator';
 import type { TileTone } from './overview-tile';
 
@@ -33,6 +35,7 @@ export function useBudgetAlerts(view: BudgetView, forecast: MonthForecast | null
   const { conflictCount } = useConflicts();
   const pendingImportCount = useBudgetQuery(countPendingImports);
   const uncategorized = useBudgetQuery(summarizeUncategorizedTransactions, view.month);
+  const unseenChangesText = useBudgetQuery(describeUnseenChanges, t, useUnseenChanges());
   const overspentCategories = listOverspentCategories(view);
   const shortfalls = listShortfalls(view, forecast?.needs ?? []);
   const invalidTemplateCount = forecast?.invalidTemplateCount ?? 0;
@@ -111,6 +114,13 @@ export function useBudgetAlerts(view: BudgetView, forecast: MonthForecast | null
       title: t('End of month'),
       actionLabel: t('Clean Up'),
       href: { pathname: '/fund-month', params: { ...params, method: 'cleanup' } },
+    },
+    unseenChangesText !== null && {
+      id: 'unseenChanges',
+      tone: 'neutral',
+      title: unseenChangesText,
+      actionLabel: t('Review'),
+      href: { pathname: '/history', params: { view: 'new' } },
     },
   ];
   return alerts.filter((alert) => alert !== false);
