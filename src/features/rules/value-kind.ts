@@ -1,4 +1,4 @@
-import { MAX_SOURCE_LENGTH } from '../../core/domain/rules/interpreters/step-limit';
+import { MAX_SOURCE_LENGTH } from '../../core/foundation/patterns/step-limit';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
 import type { Translator } from '../../core/foundation/i18n/translator';
 

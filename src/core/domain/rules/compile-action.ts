@@ -6,7 +6,7 @@ import { getFieldChanges } from './get-field-changes';
 import { getSplitIndex, type RuleAction } from './rule';
 import { isRuleField, RULE_FIELDS, type FieldType, type RuleField } from './rule-fields';
 import type { RuleTransaction } from './rule-transaction';
-import { MAX_ACTION_TEXT_LENGTH } from './interpreters/step-limit';
+import { MAX_ACTION_TEXT_LENGTH } from '../../foundation/patterns/step-limit';
 import { parseTemplateDate } from './interpreters/template-helpers';
 import { getTemplateVariables, type ActionContext } from './template-variables';
 

@@ -1,6 +1,6 @@
-import { compilePattern, type PlanSearch } from './interpreters/compile-pattern';
+import { compilePattern, type PlanSearch } from '../../foundation/patterns/compile-pattern';
 import type { RuleCondition } from './rule';
-import { MAX_STEP_COUNT } from './interpreters/step-limit';
+import { MAX_STEP_COUNT } from '../../foundation/patterns/step-limit';
 
 export type TextTest = (text: string) => boolean;
 

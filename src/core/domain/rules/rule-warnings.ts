@@ -3,7 +3,7 @@ import { compileCondition } from './compile-condition';
 import { compileTemplate } from './interpreters/compile-template';
 import { parsePattern } from './compile-text-test';
 import type { RuleAction, RuleCondition, RuleDraft } from './rule';
-import { MAX_STEP_COUNT } from './interpreters/step-limit';
+import { MAX_STEP_COUNT } from '../../foundation/patterns/step-limit';
 
 /** From most to least serious. The first four make the engine skip the whole rule. */
 const RULE_WARNINGS = [

@@ -5,7 +5,7 @@ import {
   MAX_SOURCE_LENGTH,
   StepLimitError,
   type ReserveSteps,
-} from './step-limit';
+} from '../../../foundation/patterns/step-limit';
 import { createTemplateHelpers } from './template-helpers';
 
 import type * as Handlebars from 'handlebars';

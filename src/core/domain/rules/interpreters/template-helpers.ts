@@ -6,8 +6,8 @@ import { format } from 'date-fns/format';
 import { setDate } from 'date-fns/setDate';
 import type { HelperDelegate } from 'handlebars';
 import { toCalendarDate } from '../../../foundation/dates/calendar-date';
-import { compilePattern } from './compile-pattern';
-import type { ReserveSteps } from './step-limit';
+import { compilePattern } from '../../../foundation/patterns/compile-pattern';
+import type { ReserveSteps } from '../../../foundation/patterns/step-limit';
 
 type ReplacementHelperName = 'regex' | 'replace' | 'replaceAll';
 
