@@ -120,7 +120,7 @@ module.exports = defineConfig([
   { files: ['src/platform/network/fetch-http-client.ts'], rules: { 'no-restricted-globals': 'off' } },
   // Handlebars is loaded only when a rule has a template.
   {
-    files: ['src/core/domain/rules/compile-template.ts', 'dev/**', ...TEST_FILES],
+    files: ['src/core/domain/rules/interpreters/compile-template.ts', 'dev/**', ...TEST_FILES],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   // Playwright requires the first parameter of a fixture to be an object pattern.
