@@ -24,6 +24,8 @@ interface PatternSearch {
   /** An upper bound of the steps that `test` takes. */
   stepCount: number;
   test(text: string): boolean;
+  /** Returns the first match, or every match of a global pattern. It reserves the steps beyond `stepCount`. */
+  listMatches(text: string, reserveSteps: ReserveSteps): RegExpMatchArray[];
   /** Like `String.prototype.replace`. It reserves the steps that it takes beyond `stepCount`. */
   replace(text: string, replacement: string, reserveSteps: ReserveSteps): string;
 }
@@ -44,6 +46,8 @@ export function compilePattern(regExp: RegExp): PlanSearch {
     const nativeSearch: PatternSearch = {
       stepCount: literal === null ? Infinity : estimateBacktrackingSteps(literal, textLength),
       test: (text) => regExp.test(text),
+      listMatches: (text) =>
+        regExp.global ? [...text.matchAll(regExp)] : [regExp.exec(text)].filter((match) => match !== null),
       replace: (text, replacement) => text.replace(regExp, replacement),
     };
     if (literal === null || nativeSearch.stepCount <= MAX_PREFERRED_NATIVE_STEP_COUNT) {
@@ -92,17 +96,30 @@ function compileLinearPattern(regExp: RegExp, nodeCount: number): PlanSearch | n
     return null;
   }
   const countSteps = (textLength: number): number => nodeCount * textLength * RE2_STEPS_PER_CHARACTER;
+
+  const listMatches: PatternSearch['listMatches'] = (text, reserveSteps) => {
+    const matches: RegExpMatchArray[] = [];
+    for (const match of pattern.matchAll(text)) {
+      matches.push(match);
+      if (!regExp.global) {
+        break;
+      }
+      // The search after each match can read the whole remaining text.
+      reserveSteps(countSteps(text.length - (match.index ?? 0)));
+    }
+    return matches;
+  };
+
   return (textLength) => ({
     stepCount: nodeCount * RE2_COMPILE_STEPS + countSteps(textLength),
     test: (text) => pattern.test(text),
+    listMatches,
     replace(text, replacement, reserveSteps) {
       if (!regExp.global) {
         return pattern.matcher(text).replaceFirst(replacement);
       }
-      // The search after each match can read the whole remaining text.
-      for (const { index = 0 } of pattern.matchAll(text)) {
-        reserveSteps(countSteps(text.length - index));
-      }
+      // Listing the matches reserves the steps of the replacement's searches.
+      listMatches(text, reserveSteps);
       return pattern.matcher(text).replaceAll(replacement);
     },
   });
