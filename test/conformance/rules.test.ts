@@ -19,6 +19,7 @@ import {
   startTestEngine,
   uploadBudget,
 } from '../support/test-server';
+import { FORMULAS } from './formula-cases';
 import { generateScenario, recurrence, TEMPLATES } from './rule-arbitraries';
 
 import * as fc from 'fast-check';
@@ -125,6 +126,27 @@ describe('rules made in this client', () => {
     };
     const scenarios = TEMPLATES.map(([field, template]) => ({
       rules: [{ actions: [createSetAction(field, null, { template })] }],
+      drafts: [draft],
+    }));
+
+    const { client, official } = await runScenarios(sides, scenarios);
+
+    expect(client).toEqual(official);
+  });
+
+  it('give the official results for each formula', async () => {
+    const sides = await openOnBothSides();
+    const draft = {
+      accountId: sides.ids.account[0],
+      payeeId: sides.ids.payee[1],
+      categoryId: sides.ids.category[0],
+      date: '2027-01-31',
+      amount: -1234,
+      notes: 'No. 42 #a #b',
+      importedPayee: '0012',
+    };
+    const scenarios = FORMULAS.map(([field, formula]) => ({
+      rules: [{ actions: [createSetAction(field, null, { formula })] }],
       drafts: [draft],
     }));
 

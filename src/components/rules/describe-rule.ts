@@ -1,4 +1,4 @@
-import { isFormulaAction } from '../../core/domain/rules/compile-action';
+import { isFormulaAction } from '../../core/domain/rules/formula-action';
 import { listSplitIndexes } from '../../core/domain/rules/edit-actions';
 import {
   getSplitIndex,

@@ -136,6 +136,6 @@ export const WARNING_TEXTS: Record<RuleListWarning, LazyText> = {
     t('A template is too complex for this phone, which skips this rule when it would take too long.'),
   complexPattern: (t) =>
     t('The pattern is too complex for this phone. It matches nothing when it would take too long.'),
-  splitFormula: (t) => t('Formulas run only in Actual. This phone skips the split.'),
-  formula: (t) => t('Formulas run only in Actual. This phone skips that action.'),
+  splitFormula: (t) => t('This phone can’t calculate a formula, so it skips the split.'),
+  formula: (t) => t('This phone can’t calculate a formula, so it skips that action.'),
 };

@@ -2,9 +2,9 @@ import { createSetAction } from '../../../test/support/rule-builders';
 import { TEST_TODAY } from '../../../test/support/test-budget';
 import { t } from '../../../test/support/test-translator';
 import { createSplitAmountAction } from '../../core/domain/rules/edit-actions';
-import { changeActionType, findActionError, listActionOptions, removeTemplate } from './action-form';
+import { changeActionType, changeValueSource, findActionError, listActionOptions } from './action-form';
 
-describe('removeTemplate', () => {
+describe('changeValueSource', () => {
   it.each([
     ['date', null, TEST_TODAY],
     ['amount', '', 0],
@@ -13,7 +13,7 @@ describe('removeTemplate', () => {
   ])('turns the %s %j into %j', (field, value, expectedValue) => {
     const action = createSetAction(field, value, { template: '{{notes}}' });
 
-    expect(removeTemplate(action, TEST_TODAY)).toEqual(createSetAction(field, expectedValue, {}));
+    expect(changeValueSource(action, 'value', TEST_TODAY)).toEqual(createSetAction(field, expectedValue, {}));
   });
 });
 
@@ -39,6 +39,8 @@ describe('listActionOptions', () => {
 describe('findActionError', () => {
   it.each([
     [/^This template has an error/, createSetAction('notes', '', { template: '{{notes' })],
+    [/^This formula has an error/, createSetAction('notes', '', { formula: '' })],
+    [/can’t calculate VLOOKUP/, createSetAction('notes', '', { formula: '=VLOOKUP(1)' })],
     [/^Choose the account/, createSetAction('account', null)],
     [/^Enter a percentage/, createSplitAmountAction(1, 'fixed-percent', NaN)],
     [/^Enter a value/, { op: 'append-notes', value: ' ' }],

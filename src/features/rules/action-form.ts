@@ -1,12 +1,15 @@
 import type { PickerOption } from '../../components/pickers/option-picker';
-import { isFormulaAction } from '../../core/domain/rules/compile-action';
+import { findRuleFormulaRejection, isFormulaAction } from '../../core/domain/rules/formula-action';
 import { getSplitIndex, isFiniteNumber, type RuleAction } from '../../core/domain/rules/rule';
 import { findActionWarning } from '../../core/domain/rules/rule-warnings';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
+import { describeFormulaRejection } from '../../core/foundation/formulas/describe-formula-rejection';
 import type { Translator, LazyText } from '../../core/foundation/i18n/translator';
 import { isSupportedByServer } from './is-supported-by-server';
 import { ID_FIELD_TEXTS } from '../../components/rules/rule-labels';
 import { findTextLengthError, getDefaultValue, toText, type ValueKind } from './value-kind';
+
+export type ValueSource = 'value' | 'template' | 'formula';
 
 export interface ActionType {
   id: string;
@@ -15,7 +18,8 @@ export interface ActionType {
   field?: string;
   valueKind: ValueKind;
   valueLabel?: LazyText;
-  allowsTemplate?: boolean;
+  /** A template or a formula can give the value. */
+  isCalculable?: boolean;
   appliesToSplitLine?: boolean;
 }
 
@@ -45,7 +49,7 @@ const ACTION_TYPES: ActionType[] = [
     field: 'payee_name',
     valueKind: 'text',
     valueLabel: (t) => t('Name'),
-    allowsTemplate: true,
+    isCalculable: true,
   },
   {
     id: 'setNotes',
@@ -54,7 +58,7 @@ const ACTION_TYPES: ActionType[] = [
     field: 'notes',
     valueKind: 'text',
     valueLabel: (t) => t('Notes'),
-    allowsTemplate: true,
+    isCalculable: true,
     appliesToSplitLine: true,
   },
   {
@@ -82,7 +86,7 @@ const ACTION_TYPES: ActionType[] = [
     field: 'cleared',
     valueKind: 'boolean',
     valueLabel: (t) => t('Cleared'),
-    allowsTemplate: true,
+    isCalculable: true,
   },
   {
     id: 'setAccount',
@@ -99,7 +103,7 @@ const ACTION_TYPES: ActionType[] = [
     field: 'date',
     valueKind: 'date',
     valueLabel: (t) => t('Date'),
-    allowsTemplate: true,
+    isCalculable: true,
   },
   {
     id: 'setAmount',
@@ -108,7 +112,7 @@ const ACTION_TYPES: ActionType[] = [
     field: 'amount',
     valueKind: 'amount',
     valueLabel: (t) => t('Amount'),
-    allowsTemplate: true,
+    isCalculable: true,
   },
   { id: 'deleteTransaction', title: (t) => t('Delete the transaction'), op: 'delete-transaction', valueKind: 'none' },
 ];
@@ -123,7 +127,7 @@ export function findActionType({ op, field }: RuleAction): ActionType | undefine
 
 /** Returns whether the editor has a form for `action`. It lists and keeps the other actions. */
 export function isEditableAction(action: RuleAction): boolean {
-  return !isFormulaAction(action) && (action.op === 'set-split-amount' || findActionType(action) !== undefined);
+  return action.op === 'set-split-amount' || findActionType(action) !== undefined;
 }
 
 /** Returns the action types that `action` can change to on a server of `serverVersion`. */
@@ -148,25 +152,43 @@ export function changeActionType(action: RuleAction, typeId: string, today: Cale
   }
   const shouldKeepText = type.valueKind === 'text' && previousType?.valueKind === 'text';
   const value = shouldKeepText ? action.value : getDefaultValue(type.valueKind, today);
-  const template = type.allowsTemplate ? action.options?.template : undefined;
-  return { op: type.op, field: type.field, value, options: { splitIndex: getSplitIndex(action), template } };
+  const { template, formula } = (type.isCalculable && action.options) || {};
+  return { op: type.op, field: type.field, value, options: { splitIndex: getSplitIndex(action), template, formula } };
 }
 
-export function replaceTemplate(action: RuleAction, template: string | undefined): RuleAction {
-  return { ...action, options: { ...action.options, template } };
+/** A formula has precedence over a template, as in Actual. */
+export function getValueSource({ options }: RuleAction): ValueSource {
+  if (typeof options?.formula === 'string' && (options.formula !== '' || !options.template)) {
+    return 'formula';
+  }
+  return typeof options?.template === 'string' ? 'template' : 'value';
 }
 
-/** Returns `action` without its template. An empty value, which Actual can store, gets the default of its type. */
-export function removeTemplate(action: RuleAction, today: CalendarDate): RuleAction {
-  const isEmpty = (action.value ?? '') === '';
-  const value = isEmpty ? getDefaultValue(findActionType(action)?.valueKind ?? 'none', today) : action.value;
-  return replaceTemplate({ ...action, value }, undefined);
+export function replaceOptions(action: RuleAction, options: RuleAction['options']): RuleAction {
+  return { ...action, options: { ...action.options, ...options } };
+}
+
+/** Returns `action` with an empty `source`. An empty fixed value, which Actual can store, gets the default of its type. */
+export function changeValueSource(action: RuleAction, source: ValueSource, today: CalendarDate): RuleAction {
+  if (source === getValueSource(action)) {
+    return action;
+  }
+  const needsDefault = source === 'value' && (action.value ?? '') === '';
+  const value = needsDefault ? getDefaultValue(findActionType(action)?.valueKind ?? 'none', today) : action.value;
+  return replaceOptions(
+    { ...action, value },
+    { template: source === 'template' ? '' : undefined, formula: source === 'formula' ? '=' : undefined },
+  );
 }
 
 /** Returns the error to show beside the value, or null when the action can be saved. */
 export function findActionError(t: Translator, action: RuleAction): string | null {
   const { op, field, value, options } = action;
   const valueKind = findActionType(action)?.valueKind;
+  if (op === 'set' ? getValueSource(action) === 'formula' : isFormulaAction(action)) {
+    const rejection = findRuleFormulaRejection(options?.formula ?? '');
+    return rejection && describeFormulaRejection(t, rejection);
+  }
   if (typeof options?.template === 'string') {
     return findTemplateError(t, action, options.template);
   }

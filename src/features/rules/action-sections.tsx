@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { MAX_SPLIT_LINE_COUNT } from '../../core/domain/rules/compile-action';
 import { addAction, addSplitLine, listSplitIndexes, removeSplitLine } from '../../core/domain/rules/edit-actions';
+import { isFormulaAction } from '../../core/domain/rules/formula-action';
 import { getSplitIndex, type RuleAction } from '../../core/domain/rules/rule';
 import { findActionWarning } from '../../core/domain/rules/rule-warnings';
 import type { IconSource } from '../../ui/elements/icon';
@@ -8,7 +9,7 @@ import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
-import { createAction, isEditableAction } from './action-form';
+import { createAction, findActionError, isEditableAction } from './action-form';
 import { ActionSheet } from './action-sheet';
 import { AddRow } from './add-row';
 import { describeAction } from '../../components/rules/describe-rule';
@@ -52,7 +53,7 @@ export function ActionSections({ actions, isScheduleRule, onChange }: ActionSect
           <SentenceRow
             key={index}
             sentences={[describeAction(t, action, format)]}
-            warning={warning && WARNING_TEXTS[warning](t)}
+            warning={warning && (isFormulaAction(action) ? findActionError(t, action) : WARNING_TEXTS[warning](t))}
             onPress={isEditableAction(action) ? () => setOpenAction(action) : undefined}
             onRemove={isRequired ? undefined : () => onChange(actions.filter((other) => other !== action))}
           />

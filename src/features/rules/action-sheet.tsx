@@ -1,28 +1,34 @@
 import { useState, type ReactElement } from 'react';
 import { MaskedTextField } from '../../components/amounts/masked-text-field';
+import { FormulaField } from '../../components/forms/formula-field';
 import { ChoiceRow } from '../../components/pickers/choice-row';
+import { isFormulaAction } from '../../core/domain/rules/formula-action';
 import type { RuleAction } from '../../core/domain/rules/rule';
 import { formatList } from '../../core/foundation/i18n/format-list';
 import type { Translator } from '../../core/foundation/i18n/translator';
 import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import { useSetting } from '../../hooks/runtime/use-setting';
 import { useToday } from '../../hooks/runtime/use-today';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { Section } from '../../ui/lists/section';
-import { SwitchRow } from '../../ui/lists/switch-row';
 import { useTranslator } from '../../ui/use-translator';
 import {
   changeActionType,
+  changeValueSource,
   findActionError,
   findActionType,
+  getValueSource,
   listActionOptions,
-  removeTemplate,
-  replaceTemplate,
+  replaceOptions,
+  type ValueSource,
 } from './action-form';
+import { areFormulasSupported } from './is-supported-by-server';
 import { PartSheet } from './part-sheet';
 import { SignedAmountEditor } from './signed-amount-editor';
 import { LITERAL_INPUT_PROPS, MULTILINE_STYLE, ValueEditor } from './value-editor';
 
 const TEMPLATE_EXAMPLES = ['{{imported_payee}}', '{{notes}}', '{{addDays date 2}}'];
+const FORMULA_EXAMPLES = ['=amount / 2', '=UPPER(imported_payee)', '=TEXT(date + 2, "YYYY-MM-DD")'];
 
 export interface ActionSheetProps {
   initialAction: RuleAction;
@@ -36,7 +42,8 @@ export function ActionSheet({ initialAction, onDone, onClose }: ActionSheetProps
   const [serverProfile] = useSetting(SERVER_PROFILE);
   const [action, setAction] = useState(initialAction);
   const type = findActionType(action);
-  const hasTemplate = typeof action.options?.template === 'string';
+  const source = getValueSource(action);
+  const isFormulaOffered = isFormulaAction(initialAction) || areFormulasSupported(serverProfile?.serverVersion);
   return (
     <PartSheet
       title={t('Action')}
@@ -53,17 +60,26 @@ export function ActionSheet({ initialAction, onDone, onClose }: ActionSheetProps
           selectedId={type?.id ?? ''}
           onSelect={(typeId) => setAction(changeActionType(action, typeId, today))}
         />
-        {(type?.allowsTemplate || hasTemplate) && (
-          <SwitchRow
-            title={t('Use a Template')}
-            value={hasTemplate}
-            onValueChange={(isOn) => setAction(isOn ? replaceTemplate(action, '') : removeTemplate(action, today))}
-          />
-        )}
       </Section>
+      {(type?.isCalculable || source !== 'value') && (
+        <SegmentedControl
+          label={t('Method')}
+          options={listSourceOptions(t, isFormulaOffered)}
+          selectedId={source}
+          onSelect={(newSource) => setAction(changeValueSource(action, newSource, today))}
+        />
+      )}
       <ActionValueEditor action={action} onChange={setAction} />
     </PartSheet>
   );
+}
+
+function listSourceOptions(t: Translator, isFormulaOffered: boolean): { id: ValueSource; title: string }[] {
+  return [
+    { id: 'value', title: t('Fixed') },
+    { id: 'template', title: t('Template') },
+    ...(isFormulaOffered ? [{ id: 'formula' as const, title: t('Formula') }] : []),
+  ];
 }
 
 function ActionValueEditor({
@@ -76,6 +92,14 @@ function ActionValueEditor({
   const t = useTranslator();
   const { valueKind = 'none', valueLabel, field = '' } = findActionType(action) ?? {};
   const changeValue = (value: unknown): void => onChange({ ...action, value });
+  if (getValueSource(action) === 'formula') {
+    return (
+      <FormulaField
+        formula={action.options?.formula ?? ''}
+        onChange={(formula) => onChange(replaceOptions(action, { formula }))}
+      />
+    );
+  }
   if (typeof action.options?.template === 'string') {
     return (
       <MaskedTextField
@@ -83,7 +107,7 @@ function ActionValueEditor({
         label={t('Template')}
         value={action.options.template}
         // The iOS keyboard types curly quotes, which Handlebars does not accept.
-        onChangeText={(template) => onChange(replaceTemplate(action, template.replace(/[“”]/g, '"')))}
+        onChangeText={(template) => onChange(replaceOptions(action, { template: template.replace(/[“”]/g, '"') }))}
         multiline
         style={MULTILINE_STYLE}
       />
@@ -103,8 +127,14 @@ function ActionValueEditor({
   );
 }
 
-function getActionHint(t: Translator, { op, field, options }: RuleAction): string | undefined {
-  if (typeof options?.template === 'string') {
+function getActionHint(t: Translator, action: RuleAction): string | undefined {
+  const { op, field } = action;
+  if (getValueSource(action) === 'formula') {
+    return t('Calculate the value as in a spreadsheet, such as {{examples}}.', {
+      examples: formatList(t, FORMULA_EXAMPLES, 'or'),
+    });
+  }
+  if (getValueSource(action) === 'template') {
     return t('Insert the transaction’s own values, such as {{examples}}. Amounts are in hundredths.', {
       examples: formatList(t, TEMPLATE_EXAMPLES, 'or'),
     });

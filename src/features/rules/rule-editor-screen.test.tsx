@@ -79,8 +79,26 @@ describe('RuleEditorScreen', () => {
     expect(findRule(budget.database, ruleId).conditions).toMatchObject([{ value: 260 }]);
   });
 
+  it('turns an action into a formula that runs', async () => {
+    const { budget } = await renderEditor();
+    await pressButton(/^set notes/);
+
+    await userEvent.press(screen.getByRole('radio', { name: 'Formula' }));
+    await fillField('Formula', '=“Half: ” & amount / 2');
+    await pressButton('Done');
+    await pressButton('Save');
+
+    expect(await act(() => runRules(budget, { amount: -1000 }))).toMatchObject({ notes: 'Half: -5' });
+  });
+
+  it('names the function that a formula cannot use here', async () => {
+    await renderEditor({ actions: [createSetAction('amount', 0, { formula: '=RAND()' })] });
+
+    expect(screen.getByText('This app can’t calculate RAND.')).toBeOnTheScreen();
+  });
+
   it('keeps the actions that it cannot edit', async () => {
-    const keptActions = [createSetAction('amount', 0, { formula: '=amount*2' }), { op: 'send-mail', value: [1] }];
+    const keptActions = [{ op: 'send-mail', value: [1] }];
     const { budget, ruleId } = await renderEditor({ actions: [...keptActions, createSetAction('notes', 'a')] });
 
     await pressButton(/^Remove set notes/);

@@ -7,7 +7,7 @@ import { scanRuleWarnings } from './scan-rule-warnings';
 describe('scanRuleWarnings', () => {
   it.each([
     [/pattern has an error/, { conditions: [{ field: 'notes', op: 'matches', value: '(' }] }],
-    [/Formulas run only in Actual/, { actions: [createSetAction('amount', 0, { formula: '=1' })] }],
+    [/can’t calculate a formula/, { actions: [createSetAction('amount', 0, { formula: '=RAND()' })] }],
     [/a condition isn’t valid/, { conditions: [{ field: 'date', op: 'is', value: { frequency: 7 } }] }],
     [/has no conditions/, { conditions: [] }],
   ])('flags a rule with %s', async (expectedText, ruleFields) => {

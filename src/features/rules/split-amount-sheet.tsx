@@ -1,14 +1,21 @@
 import { useState, type ReactElement } from 'react';
+import { FormulaField } from '../../components/forms/formula-field';
+import { isFormulaAction } from '../../core/domain/rules/formula-action';
 import { isFiniteNumber } from '../../core/domain/rules/rule';
 import type { Translator } from '../../core/foundation/i18n/translator';
 import { normalizeDigits } from '../../core/foundation/money/normalize-digits';
+import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
+import { useSetting } from '../../hooks/runtime/use-setting';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { TextField } from '../../ui/controls/text-field';
 import { useTranslator } from '../../ui/use-translator';
-import { findActionError } from './action-form';
+import { findActionError, replaceOptions } from './action-form';
 import type { ActionSheetProps } from './action-sheet';
+import { areFormulasSupported } from './is-supported-by-server';
 import { PartSheet } from './part-sheet';
 import { SignedAmountEditor } from './signed-amount-editor';
+
+const FORMULA_EXAMPLE = '=parent_amount / 3';
 
 function listMethodOptions(t: Translator): { id: string; title: string; hint: string }[] {
   return [
@@ -19,6 +26,11 @@ function listMethodOptions(t: Translator): { id: string; title: string; hint: st
       title: t('Remainder'),
       hint: t('Whatever the other lines leave. Several remainder lines share it equally.'),
     },
+    {
+      id: 'formula',
+      title: t('Formula'),
+      hint: t('Calculate the value as in a spreadsheet, such as {{examples}}.', { examples: FORMULA_EXAMPLE }),
+    },
   ];
 }
 
@@ -26,6 +38,8 @@ function listMethodOptions(t: Translator): { id: string; title: string; hint: st
 export function SplitAmountSheet({ initialAction, onDone, onClose }: ActionSheetProps): ReactElement {
   const t = useTranslator();
   const [action, setAction] = useState(initialAction);
+  const [serverProfile] = useSetting(SERVER_PROFILE);
+  const isFormulaOffered = isFormulaAction(initialAction) || areFormulasSupported(serverProfile?.serverVersion);
   const method = action.options?.method ?? '';
   const changeValue = (value: number): void => setAction({ ...action, value });
 
@@ -34,7 +48,7 @@ export function SplitAmountSheet({ initialAction, onDone, onClose }: ActionSheet
       setAction({
         ...action,
         value: newMethod === 'fixed-amount' ? 0 : null,
-        options: { ...action.options, method: newMethod },
+        options: { ...action.options, method: newMethod, formula: newMethod === 'formula' ? '=' : undefined },
       });
     }
   }
@@ -50,12 +64,18 @@ export function SplitAmountSheet({ initialAction, onDone, onClose }: ActionSheet
     >
       <SegmentedControl
         label={t('Method')}
-        options={listMethodOptions(t)}
+        options={listMethodOptions(t).filter(({ id }) => id !== 'formula' || isFormulaOffered)}
         selectedId={method}
         onSelect={changeMethod}
       />
       {method === 'fixed-amount' && <SignedAmountEditor value={action.value} onChange={changeValue} />}
       {method === 'fixed-percent' && <PercentField initialValue={action.value} onChange={changeValue} />}
+      {method === 'formula' && (
+        <FormulaField
+          formula={action.options?.formula ?? ''}
+          onChange={(formula) => setAction(replaceOptions(action, { formula }))}
+        />
+      )}
     </PartSheet>
   );
 }

@@ -2,6 +2,7 @@ import { isValid } from 'date-fns/isValid';
 import { toCalendarDate } from '../../foundation/dates/calendar-date';
 import { roundAmount, type Amount } from '../../foundation/money/amount';
 import { compileTemplate, type RenderTemplate } from './interpreters/compile-template';
+import { isFormulaAction, runFormulaAction } from './formula-action';
 import { getFieldChanges } from './get-field-changes';
 import { getSplitIndex, type RuleAction } from './rule';
 import { isRuleField, RULE_FIELDS, type FieldType, type RuleField } from './rule-fields';
@@ -18,11 +19,6 @@ const INVALID_TEMPLATE_DATE = '9999-12-31';
 /** Returns the changed fields, or null when the action's template fails. */
 export type RunAction = (transaction: RuleTransaction, context: ActionContext) => Partial<RuleTransaction> | null;
 
-/** Returns whether `action` has a formula. Formulas need a GPL library, so this app keeps but does not run them. */
-export function isFormulaAction({ op, options }: RuleAction): boolean {
-  return op === 'set-split-amount' ? options?.method === 'formula' : op === 'set' && Boolean(options?.formula);
-}
-
 /** Compiles `action`, or returns null when it is invalid. A template is checked when it first runs. */
 export function compileAction(action: RuleAction): RunAction | null {
   const { op, value, options } = action;
@@ -36,6 +32,9 @@ export function compileAction(action: RuleAction): RunAction | null {
     case 'set':
       return compileSetAction(action);
     case 'set-split-amount':
+      if (isFormulaAction(action)) {
+        return (line, context) => runFormulaAction('amount', options?.formula ?? '', line, context);
+      }
       // The other methods depend on all lines, so `allocateSplitAmounts` applies them.
       return (_line, { lookups }) =>
         options?.method === 'fixed-amount' ? getFieldChanges('amount', value, lookups) : {};
@@ -58,7 +57,7 @@ function compileSetAction(action: RuleAction): RunAction | null {
     return null;
   }
   if (isFormulaAction(action)) {
-    return () => ({});
+    return (transaction, context) => runFormulaAction(field, options?.formula ?? '', transaction, context);
   }
   if (options?.template) {
     return compileTemplateAction(field, options.template);

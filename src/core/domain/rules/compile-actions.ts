@@ -1,5 +1,5 @@
 import { allocateSplitAmounts } from './allocate-split-amounts';
-import { compileAction, isFormulaAction, type RunAction } from './compile-action';
+import { compileAction, type RunAction } from './compile-action';
 import { getSplitIndex, type RuleAction } from './rule';
 import type { RuleTransaction } from './rule-transaction';
 import type { ActionContext } from './template-variables';
@@ -23,15 +23,9 @@ export function compileActions(actions: readonly RuleAction[]): RunActions | nul
     }
     (getSplitIndex(action) === 0 ? rowActions : lineActions).push({ action, run });
   }
-  // Without one line's formula amount the other lines would be wrong too, so such a rule does not split.
-  const hasFormulaAmount = lineActions.some(
-    ({ action }) => action.op === 'set-split-amount' && isFormulaAction(action),
-  );
-  const hasSplit = lineActions.length > 0 && !hasFormulaAmount;
-  const hasFormula = actions.some(isFormulaAction);
 
   return (transaction, context) => {
-    const result = hasFormula ? markActionSkipped(transaction) : { ...transaction };
+    const result = { ...transaction };
     for (const { run } of rowActions) {
       const changes = run(result, context);
       if (changes === null) {
@@ -39,7 +33,7 @@ export function compileActions(actions: readonly RuleAction[]): RunActions | nul
       }
       Object.assign(result, changes);
     }
-    return hasSplit && result.canSplit
+    return lineActions.length > 0 && result.canSplit
       ? (splitTransaction(result, lineActions, context) ?? markActionSkipped(transaction))
       : result;
   };
@@ -63,6 +57,10 @@ function splitTransaction(
       return null;
     }
     Object.assign(line, changes);
+  }
+  // Without one line's formula the other lines could be wrong too, so the rule does not split.
+  if (lines.some((line) => line.hasSkippedAction)) {
+    return markActionSkipped(parent);
   }
   const amounts = allocateSplitAmounts(
     parent.amount,
@@ -94,6 +92,7 @@ function findOrCreateLine(parent: RuleTransaction, lines: RuleTransaction[], ind
     scheduleId: null,
     canSplit: false,
     lines: [],
+    hasSkippedAction: false,
   };
   return lines[index];
 }

@@ -8,8 +8,8 @@ type Lookup<Row> = (key: string | null) => Row | null;
 
 /** The live rows that rules refer to. Each key is read once, so create an instance for each batch of work. */
 export interface RuleLookups {
-  findAccount: Lookup<{ id: string; groupId: string | null; isOffBudget: Flag }>;
-  findCategory: Lookup<{ id: string; groupId: string | null }>;
+  findAccount: Lookup<{ id: string; name: string | null; groupId: string | null; isOffBudget: Flag }>;
+  findCategory: Lookup<{ id: string; name: string | null; groupId: string | null }>;
   findPayee: Lookup<Payee>;
   findPayeeByName: Lookup<Payee>;
   /** A calculated amount is rounded to a multiple of this. */
@@ -17,8 +17,8 @@ export interface RuleLookups {
 }
 
 const ACCOUNT_SQL =
-  'SELECT id, account_group_id AS groupId, offbudget AS isOffBudget FROM accounts WHERE id = ? AND tombstone = 0';
-const CATEGORY_SQL = 'SELECT id, cat_group AS groupId FROM categories WHERE id = ? AND tombstone = 0';
+  'SELECT id, name, account_group_id AS groupId, offbudget AS isOffBudget FROM accounts WHERE id = ? AND tombstone = 0';
+const CATEGORY_SQL = 'SELECT id, name, cat_group AS groupId FROM categories WHERE id = ? AND tombstone = 0';
 
 export function createRuleLookups(database: Database): RuleLookups {
   let payees: Payee[] | undefined;

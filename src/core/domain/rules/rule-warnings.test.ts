@@ -10,7 +10,7 @@ describe('findRuleWarning', () => {
     ['invalidAction', ANY_TRANSACTION, createSetAction('account', null)],
     ['invalidAction', ANY_TRANSACTION, createSetAction('notes', 'a', { splitIndex: 1e9 })],
     ['invalidTemplate', ANY_TRANSACTION, createSetAction('notes', null, { template: '{{notes' })],
-    ['formula', ANY_TRANSACTION, createSetAction('amount', null, { formula: '=1' })],
+    ['formula', ANY_TRANSACTION, createSetAction('amount', null, { formula: '=RAND()' })],
     [null, ANY_TRANSACTION, createSetAction('notes', null, { template: '{{notes}}' })],
   ])('returns %s for %j and %j', (expectedWarning, condition, action) => {
     expect(findRuleWarning({ conditions: [condition], actions: [action] })).toBe(expectedWarning);

@@ -1,8 +1,9 @@
-import { compileAction, isFormulaAction } from './compile-action';
+import { compileAction } from './compile-action';
 import { compileCondition } from './compile-condition';
+import { findRuleFormulaRejection, isFormulaAction } from './formula-action';
 import { compileTemplate } from './interpreters/compile-template';
 import { parsePattern } from './compile-text-test';
-import type { RuleAction, RuleCondition, RuleDraft } from './rule';
+import { getSplitIndex, type RuleAction, type RuleCondition, type RuleDraft } from './rule';
 import { MAX_STEP_COUNT } from '../../foundation/patterns/step-limit';
 
 /** From most to least serious. The first four make the engine skip the whole rule. */
@@ -47,7 +48,8 @@ export function findActionWarning(action: RuleAction): RuleWarning | null {
     return 'invalidAction';
   }
   if (isFormulaAction(action)) {
-    return action.op === 'set-split-amount' ? 'splitFormula' : 'formula';
+    const warning = getSplitIndex(action) > 0 ? 'splitFormula' : 'formula';
+    return findRuleFormulaRejection(action.options?.formula ?? '') === null ? null : warning;
   }
   const template = action.op === 'set' && action.options?.template;
   return template ? findTemplateWarning(template) : null;

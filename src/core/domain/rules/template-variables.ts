@@ -48,7 +48,7 @@ export function getTemplateVariables(transaction: RuleTransaction, context: Acti
 }
 
 /** Returns the account's balance before a transaction: the stored sum minus the later rows, which are usually few. */
-function getBalanceBefore(database: Database, { id, accountId, date, sortOrder }: RuleTransaction): Amount {
+export function getBalanceBefore(database: Database, { id, accountId, date, sortOrder }: RuleTransaction): Amount {
   const storedDate = toStoredDate(date);
   const row = database.selectRow<{ balance: Amount }>(
     `SELECT leaf_balance - (

@@ -148,7 +148,7 @@ describe('advanceSchedules with automatic posting', () => {
 
   it.each([
     ['no amount', () => ({ amount: 0 })],
-    ['a formula', () => ({ actions: [createSetAction('amount', null, { formula: '=-73.5' })] })],
+    ['an unsupported formula', () => ({ actions: [createSetAction('amount', null, { formula: '=RAND()' })] })],
     [
       'a transfer to a closed account',
       () => ({

@@ -6,7 +6,7 @@ import { addSplitLine, createSplitAmountAction } from '../rules/edit-actions';
 import { createRuleRunner } from '../transactions/run-rules-on-draft';
 import { findBlockReason } from './find-block-reason';
 
-const FORMULA_ACTION = createSetAction('amount', null, { formula: '=-73.5' });
+const FORMULA_ACTION = createSetAction('amount', null, { formula: '=RAND()' });
 
 let budget, closedAccountId;
 beforeEach(() => {
@@ -35,8 +35,8 @@ describe('findBlockReason', () => {
   });
 
   it.each([
-    ['a formula', FORMULA_ACTION],
-    ['a formula for a split line', createSplitAmountAction(1, 'formula', null)],
+    ['an unsupported formula', FORMULA_ACTION],
+    ['an empty formula for a split line', createSplitAmountAction(1, 'formula', null)],
     ['an unknown action', { op: 'round-up' }],
     ['a template that fails', createSetAction('amount', null, { template: '{{power amount 2}}' })],
   ])('returns skippedAction for %s', (_title, action) => {
@@ -46,11 +46,14 @@ describe('findBlockReason', () => {
   it.each([
     [-5000, { type: 'skippedAction' }],
     [-6000, null],
-  ])('with a formula in another rule for -5000, returns for the amount %i %j', (amount, expectedReason) => {
-    insertRule(budget, { conditions: [{ field: 'amount', op: 'is', value: -5000 }], actions: [FORMULA_ACTION] });
+  ])(
+    'with an unsupported formula in another rule for -5000, returns for the amount %i %j',
+    (amount, expectedReason) => {
+      insertRule(budget, { conditions: [{ field: 'amount', op: 'is', value: -5000 }], actions: [FORMULA_ACTION] });
 
-    expect(findReason({ amount })).toEqual(expectedReason);
-  });
+      expect(findReason({ amount })).toEqual(expectedReason);
+    },
+  );
 
   it.each([
     [[], { type: 'noAmount' }],

@@ -129,9 +129,9 @@ describe('invalid rules', () => {
     expect(runRules(budget).notes).toBe('valid');
   });
 
-  it('skips a formula and runs the other actions of its rule', () => {
+  it('skips an unsupported formula and runs the other actions of its rule', () => {
     const budget = createBudgetWithRule({
-      actions: [createSetAction('amount', 0, { formula: '=1' }), appendNotes('a')],
+      actions: [createSetAction('amount', 0, { formula: '=RAND()' }), appendNotes('a')],
     });
 
     expect(runRules(budget, { amount: -1000 })).toMatchObject({ amount: -1000, notes: 'a' });
@@ -191,7 +191,7 @@ describe('splits', () => {
       ],
       [-300, -200, -500],
     ],
-    ['does not split when a line amount is a formula', -1000, [['formula'], ['remainder']], []],
+    ['does not split when a line amount is an empty formula', -1000, [['formula'], ['remainder']], []],
   ])('%s', (_title, amount, lines, expectedAmounts) => {
     const budget = createBudgetWithRule({ actions: createSplitActions(lines) });
 
