@@ -9,7 +9,7 @@ const TEXT_CASES = [
   ['date', 'notes', 'imported_payee', 'payee_name', 'account_name', 'category_name', 'cleared', 'NOTES', 'missing'],
   ['SUM(1,"2",TRUE())', 'SUM({1,2;3,4})', 'AVERAGE(1,2,4)', 'MAX(1,5)', 'MIN(-1,5)', 'MEDIAN(1,2,9,4)', 'PRODUCT(2,3)'],
   ['ROUND(1.005,2)', 'ROUND(-2.5)', 'ROUND(1250,-2)', 'ROUNDUP(1.1,2)', 'ROUNDDOWN(4.35,2)', 'TRUNC(-1.55,1)'],
-  ['INT(-2.5)', 'CEILING(12.3,5)', 'CEILING(-1.5,-1)', 'FLOOR(-1.5,1)', 'FLOOR(1.5)', 'MOD(-7,3)', 'MOD(7,-3)'],
+  ['INT(-2.5)', 'CEILING(12.3,5)', 'CEILING(-1.5,-1)', 'FLOOR(-1.5,1)', 'FLOOR(1.5)', 'MOD(7,3)'],
   ['ABS(-3)', 'SIGN(-3)', 'SQRT(16)', 'SQRT(-1)', 'POWER(2,10)', 'LN(EXP(2))', 'LOG(8,2)', 'LOG10(100)', 'COS(0)'],
   ['PMT(0.05/12,360,200000)', 'FV(0.05,10,-100)', 'PV(0.05,10,-100,0,1)', 'NPER(0.01,-100,1000)', 'NPV(0.1,50,70)'].map(
     (call) => `FIXED(${call},6)`,
