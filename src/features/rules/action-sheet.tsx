@@ -28,7 +28,7 @@ import { SignedAmountEditor } from './signed-amount-editor';
 import { LITERAL_INPUT_PROPS, MULTILINE_STYLE, ValueEditor } from './value-editor';
 
 const TEMPLATE_EXAMPLES = ['{{imported_payee}}', '{{notes}}', '{{addDays date 2}}'];
-const FORMULA_EXAMPLES = ['=amount / 2', '=UPPER(imported_payee)', '=TEXT(date + 2, "YYYY-MM-DD")'];
+const FORMULA_EXAMPLES = ['=amount/2', '=UPPER(imported_payee)'];
 
 export interface ActionSheetProps {
   initialAction: RuleAction;

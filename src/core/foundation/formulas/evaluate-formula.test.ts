@@ -109,8 +109,8 @@ describe('evaluateFormula with random input', () => {
     ['any text', fc.string({ unit: 'binary' })],
     ['formula symbols', symbols],
     ['calls of every function', expression],
-  ])('returns a finite value or a rejection for %s', (_title, body) => {
-    fc.assert(
+  ])('returns a finite value or a rejection for %s', async (_title, body) => {
+    await fc.assert(
       fc.property(body, (text) => {
         expect([NaN, Infinity, -Infinity]).not.toContainEqual(evaluate(`=${text}`).value);
       }),
