@@ -89,6 +89,12 @@ export function resolveTimeFrame(
   }
 }
 
+/** Like `resolveTimeFrame`, for the cards whose `full` range ends with the current month despite later transactions. */
+export const resolveTimeFrameToPresent: typeof resolveTimeFrame = (database, today, timeFrame, defaultTimeFrame) => {
+  const range = resolveTimeFrame(database, today, timeFrame, defaultTimeFrame);
+  return timeFrame?.mode === 'full' ? { ...range, end: getMonth(today) } : range;
+};
+
 function createMonthRange(start: Month, monthCount: number): TimeRange {
   return { start, end: addMonths(start, monthCount - 1) };
 }
@@ -104,4 +110,21 @@ export function slideRange({ start, end }: TimeRange, today: CalendarDate): Time
 
 export function widenToMonths({ start, end }: TimeRange): Period {
   return createMonthPeriod(getMonth(start), getMonth(end));
+}
+
+/** Widens only a bound that is a month. */
+export function toExactPeriod(range: TimeRange): Period {
+  const { start, end } = range;
+  const { startDate, endDate } = widenToMonths(range);
+  return { startDate: isCalendarDate(start) ? start : startDate, endDate: isCalendarDate(end) ? end : endDate };
+}
+
+/** Returns the months of `range`, moved to within the months of `limits`. The result has at least one month. */
+export function clampToMonths(range: TimeRange, limits: TimeRange): TimeRange {
+  const clampMonth = (month: Month, firstMonth: Month): Month => {
+    const lastMonth = getMonth(limits.end);
+    return (month < firstMonth && firstMonth) || (month > lastMonth && lastMonth) || month;
+  };
+  const start = clampMonth(getMonth(range.start), getMonth(limits.start));
+  return { start, end: clampMonth(getMonth(range.end), start) };
 }

@@ -1,8 +1,7 @@
-import type { Database } from '../../storage/database/database';
 import { buildChunkCondition, type ChunkBounds } from '../../storage/database/scan-transactions';
 import { joinConditions, type SqlCondition } from '../../storage/database/sql-condition';
 import { buildAmountCondition, buildDateCondition } from './comparison-conditions';
-import { isApplicableCondition, type Filter, type FilterCondition } from './filter';
+import { isApplicableCondition, type Filter, type FilterCondition, type RowReader } from './filter';
 import { buildReferenceCondition, isReferenceField } from './reference-conditions';
 import { compileTextCondition, type ScopedCondition } from './text-conditions';
 
@@ -23,7 +22,7 @@ const FLAG_SQL: Record<string, string> = {
  * Compiles `filters`, which must all match, for the chunks of one `scanTransactions` call. As in Actual, an invalid
  * condition is ignored, and a filter without conditions matches every row. Split parents are not excluded.
  */
-export function compileFilter(database: Database, ...filters: Filter[]): CompiledFilter {
+export function compileFilter(database: RowReader, ...filters: Filter[]): CompiledFilter {
   const groups = filters
     .map(({ conditions, conditionsOp }) => ({
       operator: conditionsOp === 'or' ? ('OR' as const) : ('AND' as const),
@@ -41,7 +40,7 @@ export function compileFilter(database: Database, ...filters: Filter[]): Compile
   };
 }
 
-function compileFieldCondition(database: Database, condition: FilterCondition): ScopedCondition {
+function compileFieldCondition(database: RowReader, condition: FilterCondition): ScopedCondition {
   if (condition.field === 'notes' || condition.field === 'imported_payee') {
     return compileTextCondition(database, condition);
   }
@@ -49,7 +48,7 @@ function compileFieldCondition(database: Database, condition: FilterCondition): 
   return () => sqlCondition;
 }
 
-function buildUnscopedCondition(database: Database, condition: FilterCondition): SqlCondition {
+function buildUnscopedCondition(database: RowReader, condition: FilterCondition): SqlCondition {
   const { field, value } = condition;
   if (isReferenceField(field)) {
     return buildReferenceCondition(database, field, condition);

@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import type { Database } from '../../storage/database/database';
 import { compileCondition } from '../rules/compile-condition';
 import type { RuleCondition } from '../rules/rule';
 
@@ -14,6 +15,9 @@ export interface Filter {
   conditions: FilterCondition[];
   conditionsOp: 'and' | 'or';
 }
+
+/** The part of the database that a compiled filter uses. */
+export type RowReader = Pick<Database, 'selectRows'>;
 
 export const filterConditionsSchema = type({
   field: 'string',

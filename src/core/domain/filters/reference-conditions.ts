@@ -1,4 +1,3 @@
-import type { Database } from '../../storage/database/database';
 import {
   joinConditions,
   negateCondition,
@@ -6,7 +5,7 @@ import {
   type SqlCondition,
 } from '../../storage/database/sql-condition';
 import { compilePatternTest } from '../rules/compile-text-test';
-import type { FilterCondition } from './filter';
+import type { FilterCondition, RowReader } from './filter';
 import { compileContainsTest } from './text-conditions';
 
 /** The live row that a transaction refers to, after merges. Both fields are null when there is none. */
@@ -57,7 +56,7 @@ export function isReferenceField(field: string): field is ReferenceField {
 
 /** Tests each account, category or payee once, and returns a condition on the ids that the transactions store. */
 export function buildReferenceCondition(
-  database: Database,
+  database: RowReader,
   field: ReferenceField,
   condition: FilterCondition,
 ): SqlCondition {

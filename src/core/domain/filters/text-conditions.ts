@@ -1,4 +1,3 @@
-import type { Database } from '../../storage/database/database';
 import {
   joinConditions,
   negateCondition,
@@ -6,7 +5,7 @@ import {
   type SqlCondition,
 } from '../../storage/database/sql-condition';
 import { compilePatternTest, type TextTest } from '../rules/compile-text-test';
-import type { FilterCondition } from './filter';
+import type { FilterCondition, RowReader } from './filter';
 
 /** Returns a condition that is valid only for the rows within `scope`. */
 export type ScopedCondition = (scope: SqlCondition) => SqlCondition;
@@ -41,7 +40,7 @@ function foldFilterText(text: string): string {
 }
 
 /** Compiles a valid condition on `notes` or `imported_payee`. */
-export function compileTextCondition(database: Database, { field, op, value }: FilterCondition): ScopedCondition {
+export function compileTextCondition(database: RowReader, { field, op, value }: FilterCondition): ScopedCondition {
   if (op === 'hasTags' || op === 'hasAnyTag' || op === 'hasNoneOfTags') {
     return () => buildTagListCondition(op, parseTagList(String(value)));
   }
@@ -76,7 +75,7 @@ function compilePositiveTest(operator: string, operands: string[]): TextTest {
 }
 
 /** Tests the distinct values of `textSql` in JavaScript, because SQLite has no Unicode case folding or `REGEXP`. */
-function buildTextMatch(database: Database, textSql: string, isMatch: TextTest, scope: SqlCondition): SqlCondition {
+function buildTextMatch(database: RowReader, textSql: string, isMatch: TextTest, scope: SqlCondition): SqlCondition {
   const rows = database.selectRows<{ text: string | null }>(
     `SELECT DISTINCT CAST(${textSql} AS TEXT) AS text FROM client_live_transactions AS txn WHERE ${scope.sql}`,
     scope.parameters,

@@ -5,9 +5,9 @@ import { MAX_STEP_COUNT } from '../../foundation/patterns/step-limit';
 export type TextTest = (text: string) => boolean;
 
 /** Returns null when `source` is not a valid regular expression. */
-export function parsePattern(source: string): PlanSearch | null {
+export function parsePattern(source: string, flags = ''): PlanSearch | null {
   try {
-    return compilePattern(new RegExp(source));
+    return compilePattern(new RegExp(source, flags));
   } catch {
     return null;
   }
@@ -63,8 +63,8 @@ function compileOperator(operator: string, operand: unknown): TextTest | null {
 }
 
 /** Returns a test for the pattern `source`. An invalid or too expensive pattern matches nothing. */
-export function compilePatternTest(source: string): TextTest {
-  const planSearch = parsePattern(source);
+export function compilePatternTest(source: string, flags = ''): TextTest {
+  const planSearch = parsePattern(source, flags);
   return (text) => {
     const search = planSearch?.(text.length);
     return search !== undefined && search.stepCount <= MAX_STEP_COUNT && search.test(text);

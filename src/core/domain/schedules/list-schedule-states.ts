@@ -23,7 +23,7 @@ export interface ScheduleState extends Schedule {
   isAccountClosed: boolean;
 }
 
-const MAX_EARLY_PAYMENT_DAYS = 2;
+export const MAX_EARLY_PAYMENT_DAYS = 2;
 
 const RECENT_DAY_COUNT = 45;
 
@@ -88,7 +88,7 @@ export function getPendingStatus(date: CalendarDate, today: CalendarDate): Pendi
  * Returns whether a transaction on `lastPostedDate` pays `nextDate`. An approximate date without automatic posting may be
  * paid early, but not by an earlier occurrence's transaction.
  */
-function isNextDatePaid(
+export function isNextDatePaid(
   { nextDate, dateCondition, postsTransaction }: Schedule,
   lastPostedDate: CalendarDate | null,
 ): boolean {

@@ -1,5 +1,6 @@
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import type { Database } from '../../storage/database/database';
+import { runAllSteps, runStepsInChunks, type SteppedTask } from '../../foundation/async/stepped-task';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import { createRuleRunner, type RunRules } from '../transactions/run-rules-on-draft';
 import { getPendingStatus, type ScheduleState } from './list-schedule-states';
@@ -8,6 +9,9 @@ import type { ScheduledTransaction } from './scheduled-transaction';
 
 const CHUNK_SCHEDULE_COUNT = 10;
 
+/** A step is one schedule or one occurrence. */
+const CHUNK_STEP_COUNT = 100;
+
 interface PreviewRequest {
   schedules: readonly ScheduleState[];
   today: CalendarDate;
@@ -15,17 +19,32 @@ interface PreviewRequest {
 }
 
 /** Returns the transactions that posting would create, earliest first and then by amount. It writes nothing. */
-export function previewOccurrences(
+export function previewOccurrences(database: Database, request: PreviewRequest): ScheduledTransaction[] {
+  return runAllSteps(previewInSteps(database, request));
+}
+
+/** Like `previewOccurrences`, but yields between chunks, and rejects with `cancelled` after `signal` aborts. */
+export function previewOccurrencesInChunks(
+  database: Database,
+  signal: AbortSignal | undefined,
+  request: PreviewRequest,
+): Promise<ScheduledTransaction[]> {
+  return runStepsInChunks(previewInSteps(database, request), CHUNK_STEP_COUNT, signal);
+}
+
+function* previewInSteps(
   database: Database,
   { schedules, today, listDates }: PreviewRequest,
-): ScheduledTransaction[] {
+): SteppedTask<ScheduledTransaction[]> {
   let runRules: RunRules | undefined;
-  const previews = schedules.flatMap((schedule) =>
-    listDates(schedule).map((date): ScheduledTransaction => {
+  const previews: ScheduledTransaction[] = [];
+  for (const schedule of schedules) {
+    yield;
+    for (const date of listDates(schedule)) {
       const { id: scheduleId, accountId, payeeId, amount } = schedule;
       runRules ??= createRuleRunner(database, today);
       const result = runRules({ accountId: accountId ?? '', date, amount, payeeId, scheduleId });
-      return {
+      previews.push({
         id: `preview/${scheduleId}/${date}`,
         scheduleId,
         name: schedule.name ?? result.newPayeeName,
@@ -40,9 +59,11 @@ export function previewOccurrences(
         categoryId: result.categoryId,
         notes: result.notes,
         children: result.children ?? [],
-      };
-    }),
-  );
+        hasSkippedAction: result.hasSkippedAction || undefined,
+      });
+      yield;
+    }
+  }
   return previews.sort((first, second) => compareByDate(first, second) || first.amount - second.amount);
 }
 

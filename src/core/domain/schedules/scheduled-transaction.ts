@@ -21,6 +21,8 @@ export interface ScheduledTransaction extends Pick<
   status: PendingStatus | 'paid';
   isEstimate: boolean;
   children: SplitLineDraft[];
+  /** Set when a rule has an action that this app could not run. */
+  hasSkippedAction?: true;
 }
 
 const TRANSFER_PAYEES_SQL =

@@ -32,6 +32,7 @@ export function filterCategories<Item extends { id: string | null; name: string;
   database: Database,
   categories: Item[],
   filter: Filter,
+  compileTest = compileTargetTest,
 ): Item[] {
   const conditions = filter.conditions.filter(
     ({ field, customName }) => !customName && (field === 'category' || field === 'category_group'),
@@ -41,7 +42,7 @@ export function filterCategories<Item extends { id: string | null; name: string;
   }
   const groupNames = new Map<string | null, string>(listCategoryGroups(database).map(({ id, name }) => [id, name]));
   const tests = conditions.map((condition) => {
-    const isMatch = compileTargetTest(condition);
+    const isMatch = compileTest(condition);
     return ({ id, name, groupId }: Item) =>
       isMatch(
         condition.field === 'category'

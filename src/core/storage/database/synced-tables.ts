@@ -61,6 +61,11 @@ export interface SyncedTables {
   };
   category_groups: SortedRow & { is_income: Flag; hidden: Flag };
   category_mapping: Row & { transferId: string | null };
+  custom_reports: NamedRow &
+    Record<'mode' | 'graph_type' | 'group_by' | 'balance_type' | 'interval' | 'sort_by', string | null> &
+    Record<'start_date' | 'end_date' | 'date_range' | 'conditions' | 'conditions_op' | 'metadata', string | null> &
+    Record<'date_static' | 'include_current' | 'trim_intervals', Flag> &
+    Record<'show_empty' | 'show_offbudget' | 'show_hidden' | 'show_uncategorized', Flag>;
   dashboard: DeletableRow & {
     dashboard_page_id: string | null;
     type: string | null;
