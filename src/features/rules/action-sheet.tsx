@@ -27,6 +27,7 @@ import { PartSheet } from './part-sheet';
 import { SignedAmountEditor } from './signed-amount-editor';
 import { LITERAL_INPUT_PROPS, MULTILINE_STYLE, ValueEditor } from './value-editor';
 
+// eslint-disable-next-line no-restricted-syntax -- A template is code, which is not translated.
 const TEMPLATE_EXAMPLES = ['{{imported_payee}}', '{{notes}}', '{{addDays date 2}}'];
 const FORMULA_EXAMPLES = ['=amount/2', '=UPPER(imported_payee)'];
 

@@ -3,9 +3,8 @@ import { AppError } from '../../foundation/errors/app-error';
 import { createRejection, createSuccess, throwIfRejected, type Result } from '../../foundation/errors/result';
 import { validateName, type NameValidation } from '../../foundation/errors/validate-name';
 import { parseJson } from '../../foundation/text/parse-json';
-import type { Change } from '../../storage/changes/change';
+import type { Change, RowValues } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
-import type { RowValues } from '../../storage/database/synced-tables';
 import { customReportSchema, type CustomReport } from './custom-report';
 
 export type ReportRejection = 'deleted' | 'unsupportedOption';
