@@ -3,7 +3,7 @@ import { listAccounts } from '../../domain/accounts/list-accounts';
 import { getBudgetType } from '../../domain/budget/budget-type';
 import { createFilter, type Filter } from '../../domain/filters/filter';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
-import { addCalendarDays, toCalendarDate, toLocalDate, type CalendarDate } from '../../foundation/dates/calendar-date';
+import { addCalendarDays, toCalendarDate, toLocalDate } from '../../foundation/dates/calendar-date';
 import { addMonths, getMonth } from '../../foundation/dates/month';
 import type { Translator } from '../../foundation/i18n/translator';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
