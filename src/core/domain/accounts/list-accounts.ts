@@ -61,12 +61,6 @@ export function getAccount(database: Database, accountId: string): Account {
   return account;
 }
 
-/** Returns the account whose id is `idOrName`, or else the first one with exactly that name. */
-export function findAccountByIdOrName(database: Database, idOrName: string): Account | null {
-  const accounts = listAccounts(database);
-  return accounts.find(({ id }) => id === idOrName) ?? accounts.find(({ name }) => name === idOrName) ?? null;
-}
-
 /** Returns the sum of the leaf balances of `accounts`, without the closed ones. */
 export function calculateAccountsTotal(accounts: readonly Account[]): Amount {
   return sumAmounts(accounts, (account) => (account.isClosed ? 0 : account.leafBalance));

@@ -4,7 +4,7 @@ import { evaluateFormula, validateFormula, type FormulaEnvironment } from '../..
 import type { FormulaRejection } from '../../foundation/formulas/formula-error';
 import { parseCellText, toText, type Scalar } from '../../foundation/formulas/formula-value';
 import { AMOUNT_SCALE, roundAmount } from '../../foundation/money/amount';
-import { findAccountByIdOrName } from '../accounts/list-accounts';
+import type { Database } from '../../storage/database/database';
 import { getFormulaFormat } from '../preferences/get-formula-format';
 import { getFieldChanges } from './get-field-changes';
 import type { RuleAction } from './rule';
@@ -17,6 +17,12 @@ const SKIPPED_ACTION_CHANGES = { hasSkippedAction: true };
 
 export function isFormulaAction({ op, options }: RuleAction): boolean {
   return op === 'set-split-amount' ? options?.method === 'formula' : op === 'set' && Boolean(options?.formula);
+}
+
+/** Resolves the argument of `BALANCE_OF`: an account's id, or else the exact name of one. */
+export function findFormulaAccountId(database: Database, idOrName: string): string | null {
+  const sql = 'SELECT id FROM accounts WHERE tombstone = 0 AND ? IN (id, name) ORDER BY id != ?, sort_order';
+  return database.selectRow<{ id: string }>(sql, [idOrName, idOrName])?.id ?? null;
 }
 
 /** Returns why this app cannot run the rule formula `source` on any transaction, or null. */
@@ -66,8 +72,8 @@ function createEnvironment(transaction: RuleTransaction, context: ActionContext)
     findVariable: (name) => toFormulaValue(name, findStoredValue(name, transaction, context)),
     functions: {
       BALANCE_OF: defineFunction([toText], ([idOrName]) => {
-        const account = findAccountByIdOrName(database, idOrName);
-        return account === null ? 0 : getBalanceBefore(database, { ...original, accountId: account.id }) / AMOUNT_SCALE;
+        const accountId = findFormulaAccountId(database, idOrName);
+        return accountId === null ? 0 : getBalanceBefore(database, { ...original, accountId }) / AMOUNT_SCALE;
       }),
     },
   };

@@ -12,6 +12,7 @@ import { calculateBalances, sumRowsByDay } from '../cards/card-sums';
 import type { CardContext, CardDump, CardType } from '../cards/card-type';
 import { getIntervalKey, listIntervalKeys, type IntervalKey } from '../intervals';
 import type { Period } from '../period';
+import type { LinkedAmount } from '../report-amount';
 import {
   rangeBoundSchema,
   resolveTimeFrameToPresent,
@@ -44,8 +45,8 @@ export interface ForecastLine {
   balances: Amount[];
   /** Earliest first. */
   occurrences: ForecastOccurrence[];
-  /** Selects the stored transactions that the balances include. */
-  filters: Filter[];
+  /** The stored transactions in the period. Null in a forecast from the budget. */
+  recorded: LinkedAmount | null;
 }
 
 interface ForecastDates {
@@ -151,7 +152,7 @@ async function projectSchedules(
     endBalance - sumDeltas(deltas),
     keys.map((key) => sumDeltas(deltasByKey[key] ?? [])),
   );
-  return { name, balances, occurrences, filters };
+  return { name, balances, occurrences, recorded: { amount: sumDeltas(daySums), filter: { ...period, filters } } };
 }
 
 /** Adds each month's budgeted income, less its budgeted expenses, to the balance of the on-budget accounts. */
@@ -168,7 +169,7 @@ async function projectBudget(context: CardContext, { keys }: ForecastDates): Pro
     name: context.t('Balance'),
     balances: accumulateAmounts(startBalance, deltas),
     occurrences: [],
-    filters: [],
+    recorded: null,
   };
 }
 

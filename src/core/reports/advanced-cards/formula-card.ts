@@ -1,8 +1,9 @@
 import { type } from 'arktype';
-import { findAccountByIdOrName } from '../../domain/accounts/list-accounts';
+import { getAccount } from '../../domain/accounts/list-accounts';
 import { getBudgetTable, getBudgetType } from '../../domain/budget/budget-type';
 import { listCategoryGroups } from '../../domain/categories/list-category-groups';
 import { getFormulaFormat } from '../../domain/preferences/get-formula-format';
+import { findFormulaAccountId } from '../../domain/rules/formula-action';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { addMonths, getMonth, listMonths, toStoredMonth, type Month } from '../../foundation/dates/month';
 import type { Result } from '../../foundation/errors/result';
@@ -152,10 +153,10 @@ function createQueryFunctions(
     QUERY_EXTRACT_CATEGORIES: defineFunction([findQuery], ([query]) => query?.categoryIds ?? []),
     QUERY_EXTRACT_TIMEFRAME_START: defineFunction([findQuery], ([query]) => query?.range?.start ?? getMonth(today)),
     QUERY_EXTRACT_TIMEFRAME_END: defineFunction([findQuery], ([query]) => query?.range?.end ?? getMonth(today)),
-    BALANCE_OF: defineFunction(
-      [toText],
-      ([name]) => (findAccountByIdOrName(database, name)?.leafBalance ?? 0) / AMOUNT_SCALE,
-    ),
+    BALANCE_OF: defineFunction([toText], ([name]) => {
+      const accountId = findFormulaAccountId(database, name);
+      return accountId === null ? 0 : getAccount(database, accountId).leafBalance / AMOUNT_SCALE;
+    }),
     BUDGET_QUERY: defineFunction(
       [toDimension, toCategoryIds, toMonth, toMonth],
       ([dimension, categoryIds, firstMonth, lastMonth]) =>
