@@ -1,7 +1,7 @@
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { listAccounts } from '../../domain/accounts/list-accounts';
 import { getBudgetType } from '../../domain/budget/budget-type';
-import { createFilter, type Filter } from '../../domain/filters/filter';
+import { createFilter } from '../../domain/filters/filter';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { addCalendarDays, toCalendarDate, toLocalDate } from '../../foundation/dates/calendar-date';
 import { addMonths, getMonth } from '../../foundation/dates/month';
