@@ -168,10 +168,12 @@ async function readLog(database) {
   const messages = database.selectRows(
     'SELECT max(timestamp) AS timestamp FROM messages_crdt GROUP BY dataset, "column"',
   );
-  return [...entries, ...messages].map(({ timestamp }) => [
-    findLogDetails(database, timestamp),
-    findRestoreRejection(database, timestamp),
-  ]);
+  return Promise.all(
+    [...entries, ...messages].flatMap(({ timestamp }) => [
+      findLogDetails(database, timestamp),
+      findRestoreRejection(database, undefined, timestamp),
+    ]),
+  );
 }
 
 function readHistory(database) {

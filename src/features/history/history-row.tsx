@@ -66,7 +66,7 @@ export function LogRow({ entry }: { entry: LogEntry }): ReactElement | null {
   const title = describeLogAction(t, entry);
   const device = useBudgetQuery(describeDevice, t, nodeId);
   const details = useBudgetQuery(findLogDetails, timestamp);
-  const rejection = useBudgetQuery(findRestoreRejection, timestamp);
+  const rejection = useBudgetScan(findRestoreRejection, timestamp).data ?? null;
   const { runUndoableCommand } = useBudgetCommands();
   if (details === null) {
     return null;

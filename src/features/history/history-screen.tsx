@@ -115,7 +115,11 @@ export function HistoryScreen({ startsWithUnseen }: { startsWithUnseen: boolean 
               ) : (
                 <ListHeading title={formatRelativeDate(t, date, today, dateFormat, 'weekdayNumeric')} />
               )}
-              {'nodeId' in entry ? <LogRow entry={entry} /> : <HistoryRow key={entry.id} entry={entry} />}
+              {'nodeId' in entry ? (
+                <LogRow key={entry.timestamp} entry={entry} />
+              ) : (
+                <HistoryRow key={entry.id} entry={entry} />
+              )}
             </>
           );
         }}

@@ -2,6 +2,7 @@ import { listBrokenTransactions, listRelatedTransactionIds } from '../../domain/
 import { findLogEntry, type LogEntry } from '../../domain/history/log/log-entry';
 import { readWithRevertedRows, revertRowChanges } from '../../domain/history/row-changes';
 import type { UndoRejection } from '../../domain/history/undo-rejection';
+import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
 import type { Change, RowChange } from '../../storage/changes/change';
 import type { Timestamp } from '../../storage/crdt/timestamp';
@@ -32,8 +33,13 @@ export function restoreLogEntry(change: Change, timestamp: Timestamp): Result<vo
   return createSuccess();
 }
 
-/** Returns the reason why `restoreLogEntry` would be rejected now, or null. */
-export function findRestoreRejection(database: Database, timestamp: Timestamp): UndoRejection | null {
+/** Resolves with the reason why `restoreLogEntry` would be rejected, or with null. It yields first, so a list can render. */
+export async function findRestoreRejection(
+  database: Database,
+  signal: AbortSignal | undefined,
+  timestamp: Timestamp,
+): Promise<UndoRejection | null> {
+  await yieldToEventLoop(signal);
   const plan = planRestore(database, timestamp);
   return plan.isOk ? null : plan.rejection;
 }
