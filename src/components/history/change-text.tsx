@@ -7,14 +7,15 @@ import {
   formatFieldChanges,
 } from '../../core/domain/history/history-details';
 import type { Rule } from '../../core/domain/rules/rule';
+import { formatList } from '../../core/foundation/i18n/format-list';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { Text } from '../../ui/elements/text';
 import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
-import { describeRule } from '../rules/describe-rule';
-import { getSentenceText, maskSentence } from '../rules/sentence';
+import { describeAction, describeCondition, describeRule } from '../rules/describe-rule';
+import { getSentenceText, maskSentence, type Sentence } from '../rules/sentence';
 import { useSentenceFormat } from '../rules/use-sentence-format';
 
 interface ChangeTextProps {
@@ -75,23 +76,34 @@ export function ChangeText({ actionText, details, caption, isReverted = false }:
   );
 }
 
+/** Shows the clauses in which `current` differs from `previous`, or all of it when `previous` is null. */
 function RuleText({ previous, current }: RuleVersions): ReactElement {
   const t = useTranslator();
   const format = useSentenceFormat();
   const { maskText } = useMoneyFormatter();
-  const describeVersion = (rule: Rule): string =>
-    describeRule(t, rule, format)
-      .map((sentence) => getSentenceText(maskSentence(sentence, maskText)))
-      .join('\n');
+  const getText = (sentence: Sentence): string => getSentenceText(maskSentence(sentence, maskText));
   if (previous === null) {
-    return <Text variant="secondary">{describeVersion(current)}</Text>;
+    return <Text variant="secondary">{describeRule(t, current, format).map(getText).join('\n')}</Text>;
   }
+  const listClauses = (rule: Rule): string[] =>
+    (previous.conditionsOp === current.conditionsOp
+      ? [
+          ...rule.conditions.map((condition) => describeCondition(t, condition, format)),
+          ...rule.actions.map((action) => describeAction(t, action, format)),
+        ]
+      : describeRule(t, rule, format)
+    ).map(getText);
+  const describeDifference = (rule: Rule, otherRule: Rule): string =>
+    formatList(
+      t,
+      listClauses(rule).filter((clause) => !listClauses(otherRule).includes(clause)),
+    ) || t('None');
   return (
     <>
       <Text variant="secondary" color="textSecondary">
-        {t('Before: {{text}}', { text: describeVersion(previous) })}
+        {t('Before: {{text}}', { text: describeDifference(previous, current) })}
       </Text>
-      <Text variant="secondary">{t('After: {{text}}', { text: describeVersion(current) })}</Text>
+      <Text variant="secondary">{t('After: {{text}}', { text: describeDifference(current, previous) })}</Text>
     </>
   );
 }
