@@ -2,6 +2,7 @@ import { getAccount } from '../domain/accounts/list-accounts';
 import { preventReimport } from '../domain/preferences/prevent-reimport';
 import { writeTransferLink } from '../domain/transactions/link-transfer';
 import { findTransaction, getTransaction } from '../domain/transactions/transaction-queries';
+import { runAllSteps } from '../foundation/async/stepped-task';
 import { addCalendarDays, fromStoredDate, toStoredDate, type CalendarDate } from '../foundation/dates/calendar-date';
 import type { Budget } from '../storage/changes/budget';
 import type { Change } from '../storage/changes/change';
@@ -83,7 +84,7 @@ export async function importDownload(
   const { processed = [], open = [] } = Object.groupBy(entries, ({ record }) =>
     processedIds.has(record.id) ? 'processed' : 'open',
   );
-  const coverage = getDownloadCoverage(download, open);
+  const coverage = runAllSteps(getDownloadCoverage(download, open));
 
   function importChunk(change: Change, chunk: ImportEntry[], context: ImportContext): ImportCounts {
     const chunkIds = chunk.map(({ record }) => record.id);

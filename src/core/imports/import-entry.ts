@@ -29,6 +29,10 @@ export interface ImportRecord {
   card?: string;
   merchant: string | null;
   notes: string | null;
+  /** The category that a statement file names. Rules can replace it. */
+  categoryId?: string;
+  /** The format of a statement file, such as `csv`. */
+  fileFormat?: string;
   isSettled: boolean;
   /** The value for `transactions.raw_synced_data`. */
   rawSyncedData: string | null;
@@ -63,8 +67,8 @@ export interface PossibleMatch {
 export interface ImportEntry {
   record: ImportRecord;
   choices: ImportChoices;
-  /** `merged`: another entry stands for the same payment. */
-  status: 'queued' | 'saved' | 'merged' | 'discarded';
+  /** `merged`: another entry stands for the same payment. `undone`: the import of its file was undone. */
+  status: 'queued' | 'saved' | 'merged' | 'discarded' | 'undone';
   /** The sources of the entries that were merged into this one. */
   mergedSources: ImportSource[];
   /** The most likely first. */

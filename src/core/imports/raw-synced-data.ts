@@ -23,7 +23,7 @@ export function getBankRecordAmount({ amount, transactionAmount }: BankRecord): 
   return parseDecimalAmount(amount || transactionAmount.amount);
 }
 
-export type StoredRecord = Pick<ImportRecord, 'source' | 'date' | 'amount' | 'isSettled'>;
+export type StoredRecord = Pick<ImportRecord, 'source' | 'date' | 'amount' | 'isSettled' | 'fileFormat'>;
 
 /** Parses a value of `transactions.raw_synced_data`. A ledger other than a bank names itself in `importSource`. */
 export function parseStoredRecord(json: string | null): StoredRecord | null {
@@ -36,6 +36,7 @@ export function parseStoredRecord(json: string | null): StoredRecord | null {
     date: record.date.slice(0, 10),
     amount: getBankRecordAmount(record),
     isSettled: Boolean(record.booked),
+    fileFormat: typeof record.fileFormat === 'string' ? record.fileFormat : undefined,
   };
 }
 

@@ -9,6 +9,7 @@ import { ICONS } from '../../ui/elements/icons';
 
 const SOURCE_NAMES: Record<ImportSource, LazyText> = {
   bank: (t) => t('Bank'),
+  statement: (t) => t('File'),
   wallet: (t) => t('Wallet'),
   tap: (t) => t('Wallet tap'),
   message: (t) => t('Message'),
@@ -63,6 +64,7 @@ export function describeApprovalRejection(
 
 export const IMPORT_ICONS = {
   bank: ICONS.bank,
+  statement: ICONS.folder,
   wallet: { ios: 'wallet.bifold', material: 'account_balance_wallet' },
   tap: { ios: 'wave.3.right', material: 'contactless' },
   message: ICONS.message,

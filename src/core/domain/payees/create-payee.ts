@@ -1,7 +1,7 @@
 import type { Change } from '../../storage/changes/change';
 import { deriveId } from '../../storage/changes/row-id';
 import { Database } from '../../storage/database/database';
-import { listOrdinaryPayees } from './payee-queries';
+import { createPayeeFinder } from './payee-queries';
 
 export function createPayee(change: Change, payee: { id?: string; name: string; transferAccountId?: string }): string {
   const id = change.insertRow('payees', {
@@ -22,28 +22,16 @@ export function findOrCreatePayee(change: Change, name: string): string {
  * Returns `findOrCreatePayee` for a batch of names, which reads the payees once. With `shouldDeriveIds`, a new payee's id
  * derives from its name, so that two devices that import the same record create one payee.
  */
-export function createPayeeResolver(change: Change, { shouldDeriveIds = false } = {}): (name: string) => string {
-  const { database } = change;
-  let idsByName: Map<string, string> | undefined;
-  return (name) => {
-    idsByName ??= getPayeeIdsByName(database);
-    const lowerCaseName = name.trim().toLowerCase();
-    let id = idsByName.get(lowerCaseName);
-    if (id === undefined) {
-      id = createPayee(change, {
-        id: shouldDeriveIds ? deriveUnusedPayeeId(database, lowerCaseName) : undefined,
-        name,
-      });
-      idsByName.set(lowerCaseName, id);
-    }
-    return id;
-  };
-}
-
-/** Returns the payee ids by lowercase name. Of two payees with one name it keeps the first, as `findPayeeByName` does. */
-function getPayeeIdsByName(database: Database): Map<string, string> {
-  const payees = listOrdinaryPayees(database).reverse();
-  return new Map(payees.map(({ id, name }) => [name.toLowerCase(), id]));
+export function createPayeeResolver(
+  change: Change,
+  { shouldDeriveIds = false, findPayeeByName = createPayeeFinder(change.database) } = {},
+): (name: string) => string {
+  return (name) =>
+    findPayeeByName(name)?.id ??
+    createPayee(change, {
+      id: shouldDeriveIds ? deriveUnusedPayeeId(change.database, name.trim().toLowerCase()) : undefined,
+      name,
+    });
 }
 
 /** Returns the id that derives from `lowerCaseName`, or undefined when a renamed or deleted payee has it. */

@@ -44,3 +44,35 @@ export function findPayeeByName(payees: readonly Payee[], name: string): Payee |
   const lowerCaseName = name.trim().toLowerCase();
   return payees.find((payee) => payee.transferAccountId === null && payee.name.toLowerCase() === lowerCaseName) ?? null;
 }
+
+export type FindPayeeByName = (name: string) => Payee | null;
+
+/**
+ * Returns `findPayeeByName` for a batch of names. It reads each payee once, also one that the batch creates, and does
+ * not notice that a payee was renamed or deleted.
+ */
+export function createPayeeFinder(database: Database): FindPayeeByName {
+  const payeesByName = new Map<string, Payee>();
+  let lastRowId = 0;
+
+  function readNewPayees(): void {
+    const rows = database.selectRows<{ rowId: number; id: string; name: string }>(
+      `SELECT rowid AS rowId, id, IFNULL(name, '') AS name FROM payees
+       WHERE rowid > ? AND +tombstone = 0 AND +transfer_acct IS NULL ORDER BY 3 COLLATE NOCASE, 2`,
+      [lastRowId],
+    );
+    for (const { rowId, id, name } of rows) {
+      const lowerCaseName = name.toLowerCase();
+      payeesByName.set(lowerCaseName, payeesByName.get(lowerCaseName) ?? { id, name, transferAccountId: null });
+      lastRowId = Math.max(lastRowId, rowId);
+    }
+  }
+
+  return (name) => {
+    const lowerCaseName = name.trim().toLowerCase();
+    if (!payeesByName.has(lowerCaseName)) {
+      readNewPayees();
+    }
+    return payeesByName.get(lowerCaseName) ?? null;
+  };
+}

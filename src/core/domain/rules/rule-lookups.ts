@@ -1,7 +1,7 @@
 import type { Database } from '../../storage/database/database';
 import type { Flag } from '../../storage/database/synced-tables';
 import type { Amount } from '../../foundation/money/amount';
-import { findPayee, findPayeeByName, listPayees, type Payee } from '../payees/payee-queries';
+import { createPayeeFinder, findPayee, type Payee } from '../payees/payee-queries';
 import { getBudgetMinorUnit } from '../preferences/format-preferences';
 
 type Lookup<Row> = (key: string | null) => Row | null;
@@ -21,15 +21,11 @@ const ACCOUNT_SQL =
 const CATEGORY_SQL = 'SELECT id, name, cat_group AS groupId FROM categories WHERE id = ? AND tombstone = 0';
 
 export function createRuleLookups(database: Database): RuleLookups {
-  let payees: Payee[] | undefined;
-
-  const getPayees = (): Payee[] => (payees ??= listPayees(database));
-
   return {
     findAccount: memoizeLookup((id) => database.selectRow(ACCOUNT_SQL, [id])),
     findCategory: memoizeLookup((id) => database.selectRow(CATEGORY_SQL, [id])),
     findPayee: memoizeLookup((id) => findPayee(database, id)),
-    findPayeeByName: memoizeLookup((name) => findPayeeByName(getPayees(), name)),
+    findPayeeByName: memoizeLookup(createPayeeFinder(database)),
     minorUnit: getBudgetMinorUnit(database),
   };
 }

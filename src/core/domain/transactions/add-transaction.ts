@@ -1,5 +1,6 @@
 import type { Change } from '../../storage/changes/change';
 import { createPayeeResolver } from '../payees/create-payee';
+import type { FindPayeeByName } from '../payees/payee-queries';
 import { createTransaction } from './create-transaction';
 import { listParentAndSplitLines } from './list-transactions-by-id';
 import type { RuleInput, RuleSplitLine, RuleResult } from './rule-result';
@@ -21,10 +22,14 @@ export function addTransaction(change: Change, draft: RuleInput, runRules?: RunR
  * Adds `drafts`, which must be neither splits nor transfers, in one write. It is several times faster than
  * `addTransaction` for each. New payees get derived ids, because two devices may add the same `drafts`.
  */
-export function addTransactionBatch(change: Change, drafts: readonly (RuleResult & { id: string })[]): void {
+export function addTransactionBatch(
+  change: Change,
+  drafts: readonly (RuleResult & { id: string })[],
+  findPayeeByName?: FindPayeeByName,
+): void {
   const offBudgetAccounts = change.database.selectRows<{ id: string }>('SELECT id FROM accounts WHERE offbudget = 1');
   const offBudgetIds = new Set(offBudgetAccounts.map(({ id }) => id));
-  const resolvePayeeName = createPayeeResolver(change, { shouldDeriveIds: true });
+  const resolvePayeeName = createPayeeResolver(change, { shouldDeriveIds: true, findPayeeByName });
   const rows = drafts.map((draft) => ({
     ...toTransactionColumns(draft),
     id: draft.id,

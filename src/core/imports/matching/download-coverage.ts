@@ -1,14 +1,21 @@
-import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { forEachInSteps, type SteppedTask } from '../../foundation/async/stepped-task';
+import { MAX_CALENDAR_DATE, type CalendarDate } from '../../foundation/dates/calendar-date';
+import { addToGroup } from '../add-to-group';
 import type { ImportEntry, ImportRecord } from '../import-entry';
 import type { ImportSource } from '../source-policies';
 import type { ReportedFields } from './match-types';
 
-/** All that a ledger lists for one account since `startDate`. */
+const STEP_RECORD_COUNT = 5000;
+
+/** All that a ledger lists for one account from `startDate`, until `endDate` or the present. */
 export interface ImportDownload {
   source: ImportSource;
   accountId: string;
   startDate: CalendarDate;
+  endDate?: CalendarDate;
   records: ImportRecord[];
+  /** A record is added although its transaction was deleted. */
+  shouldRestoreDeleted?: boolean;
 }
 
 /** What the whole of a download implies, for matching one chunk of it. */
@@ -16,6 +23,7 @@ export interface DownloadCoverage {
   recordIds: ReadonlySet<string>;
   /** The records that later chunks will match. Each chunk removes its own. */
   laterRecordIds: Set<string>;
+  shouldRestoreDeleted: boolean;
   /** Returns the records with the date and amount of `report`, and the one that alone has its imported id. */
   listRelatedRecords(report: ReportedFields): ImportRecord[];
   isSharedId(importedId: string): boolean;
@@ -24,24 +32,36 @@ export interface DownloadCoverage {
 }
 
 /** Returns the coverage of a download. `openEntries` are those of its records that have to be matched. */
-export function getDownloadCoverage(
-  { startDate, records }: ImportDownload,
+export function* getDownloadCoverage(
+  { startDate, endDate = MAX_CALENDAR_DATE, records, shouldRestoreDeleted = false }: ImportDownload,
   openEntries: ImportEntry[],
-): DownloadCoverage {
-  const [oldestDate] = records.map((record) => record.date).sort();
+): SteppedTask<DownloadCoverage> {
   const getContentKey = ({ date, amount }: ReportedFields): string => `${date}:${amount}`;
-  const recordsByContent = Object.groupBy(records, getContentKey);
-  const recordsByImportedId = Object.groupBy(records, (record) => record.importedId ?? '');
+  const recordsByContent = new Map<string, ImportRecord[]>();
+  const recordsByImportedId = new Map<string, ImportRecord[]>();
+  const recordIds = new Set<string>();
+  const laterRecordIds = new Set<string>();
+  let oldestDate = MAX_CALENDAR_DATE;
+  yield* forEachInSteps(records, STEP_RECORD_COUNT, (record) => {
+    addToGroup(recordsByContent, getContentKey(record), record);
+    addToGroup(recordsByImportedId, record.importedId ?? '', record);
+    recordIds.add(record.id);
+    oldestDate = record.date < oldestDate ? record.date : oldestDate;
+  });
+  yield* forEachInSteps(openEntries, STEP_RECORD_COUNT, ({ record }) => laterRecordIds.add(record.id));
   return {
-    recordIds: new Set(records.map((record) => record.id)),
-    laterRecordIds: new Set(openEntries.map(({ record }) => record.id)),
+    recordIds,
+    laterRecordIds,
+    shouldRestoreDeleted,
     listRelatedRecords(report) {
-      const sameIdRecords = (report.importedId && recordsByImportedId[report.importedId]) || [];
-      return [...(sameIdRecords.length === 1 ? sameIdRecords : []), ...(recordsByContent[getContentKey(report)] ?? [])];
+      const sameIdRecords = (report.importedId && recordsByImportedId.get(report.importedId)) || [];
+      return [
+        ...(sameIdRecords.length === 1 ? sameIdRecords : []),
+        ...(recordsByContent.get(getContentKey(report)) ?? []),
+      ];
     },
-    isSharedId: (importedId) => (recordsByImportedId[importedId]?.length ?? 0) > 1,
+    isSharedId: (importedId) => (recordsByImportedId.get(importedId)?.length ?? 0) > 1,
     // Some banks return less history than was requested.
-    coversReport: ({ date, isSettled }) =>
-      isSettled ? oldestDate !== undefined && date >= oldestDate : date >= startDate,
+    coversReport: ({ date, isSettled }) => date >= (isSettled ? oldestDate : startDate) && date <= endDate,
   };
 }

@@ -9,6 +9,7 @@ import {
 } from './compare-with-payment';
 import type { DownloadCoverage } from './download-coverage';
 import type { MatchCandidate, MatchSubject, Report, Verdict } from './match-types';
+import { isBookedOutsideFile, reviseVerdictOnEarlierFile } from './revise-statement-verdict';
 
 export type Match<Subject> = { subject: Subject } & (
   | { verdict: 'same'; candidate: MatchCandidate }
@@ -93,7 +94,12 @@ function compareWithCandidate(
   }
   if (ownReports.length === 0) {
     const verdict = compareWithPayment(subject, candidate);
-    return verdict === 'different' || hasCommonSource(subject, candidate) ? DIFFERENT : { ...DIFFERENT, verdict };
+    if (verdict === 'different' || hasCommonSource(subject, candidate)) {
+      return DIFFERENT;
+    }
+    const isUncertain =
+      coverage && subject.entry.record.source === 'statement' && isBookedOutsideFile(candidate, coverage);
+    return { ...DIFFERENT, verdict: isUncertain ? 'possiblySame' : verdict };
   }
   const [comparison = DIFFERENT] = ownReports
     .map((report) => compareWithReport(subject.entry, report, candidate, coverage))
@@ -117,7 +123,11 @@ function compareWithReport(
   coverage?: DownloadCoverage,
 ): Comparison {
   const { record } = entry;
-  const verdict = compareWithOwnReport(record, report, coverage);
+  const ledgerVerdict = compareWithOwnReport(record, report, coverage);
+  const verdict =
+    coverage && report.source === 'statement' && record.source === 'statement'
+      ? reviseVerdictOnEarlierFile(ledgerVerdict, record, report, coverage)
+      : ledgerVerdict;
   if (verdict === 'different') {
     return DIFFERENT;
   }
@@ -148,7 +158,8 @@ function isExcluded({ entry }: MatchSubject, candidate: MatchCandidate, coverage
     candidate.entries.some((other) =>
       other.possibleMatches.some((match) => match.isRejected && match.id === record.id),
     );
-  return isListedSeparately || isRejected || (isRestored && candidate.kind === 'deleted');
+  const ignoresDeleted = isRestored || coverage?.shouldRestoreDeleted === true;
+  return isListedSeparately || isRejected || (ignoresDeleted && candidate.kind === 'deleted');
 }
 
 /** Returns whether one source has reported both payments, which makes them different. */

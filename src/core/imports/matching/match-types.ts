@@ -16,8 +16,8 @@ export interface MatchSubject {
 export type ReportedFields = Pick<ImportRecord, 'importedId' | 'date' | 'amount' | 'merchant' | 'isSettled'>;
 
 /** What a source has said about a payment, to this phone or to another device. */
-export interface Report extends ReportedFields, Pick<ImportRecord, 'accountId'> {
-  /** Null when another device left no record of it: a file import, a tap or a bank message. */
+export interface Report extends ReportedFields, Pick<ImportRecord, 'accountId' | 'fileFormat'> {
+  /** Null when another device left no record of it: Actual's file import, a tap or a bank message. */
   source: ImportSource | null;
   /** This phone received the record, and no download has lacked it since. */
   isTracked: boolean;

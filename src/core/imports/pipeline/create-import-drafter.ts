@@ -49,6 +49,7 @@ export function createImportDrafter(database: Database, today: CalendarDate): Dr
       sortOrder,
       date: record.date,
       notes: record.notes,
+      categoryId: record.categoryId,
       isCleared: record.isSettled,
       importedId: record.importedId,
       importedPayee: record.merchant,

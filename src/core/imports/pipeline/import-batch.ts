@@ -1,3 +1,4 @@
+import { createPayeeFinder, type FindPayeeByName } from '../../domain/payees/payee-queries';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { getToday, type CalendarDate } from '../../foundation/dates/calendar-date';
 import { toDayNumber } from '../../foundation/dates/day-number';
@@ -13,9 +14,10 @@ import { listScheduleCandidates, type ScheduleCandidate } from './list-schedule-
 /** Keeps one synchronous step under 100 ms without a JIT, also when every record creates a payee. */
 const CHUNK_SIZE = 25;
 
-/** What the chunks of one import share, so that the rules and the schedules are read once. */
+/** What the chunks of one import share, so that the rules, the payees and the schedules are read once. */
 export interface ImportContext {
   draftImport: DraftImport;
+  findPayeeByName: FindPayeeByName;
   schedules: ScheduleCandidate[];
 }
 
@@ -29,7 +31,11 @@ interface ImportBatch {
 }
 
 export function createImportContext(database: Database, today: CalendarDate): ImportContext {
-  return { draftImport: createImportDrafter(database, today), schedules: listScheduleCandidates(database, today) };
+  return {
+    draftImport: createImportDrafter(database, today),
+    findPayeeByName: createPayeeFinder(database),
+    schedules: listScheduleCandidates(database, today),
+  };
 }
 
 export function startImportBatch(budget: Budget, description: ChangeDescription, signal?: AbortSignal): ImportBatch {

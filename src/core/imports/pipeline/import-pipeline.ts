@@ -35,6 +35,8 @@ interface PipelineOptions {
   /** The possible match that the user answered Same Payment to. */
   confirmedMatch?: PossibleMatch;
   coverage?: DownloadCoverage;
+  /** The records for which `previewImportPipeline` found no match. Pass them only while the budget is unchanged. */
+  unmatchedRecordIds?: ReadonlySet<string>;
   context?: ImportContext;
 }
 
@@ -65,7 +67,8 @@ export function runImportPipeline(change: Change, entries: ImportEntry[], option
   const run: PipelineRun = { ...options, change, context, recordIds: new Set(), outcomes: [], writtenEntries: [] };
   const approvedItems: DraftedImport[] = [];
   const items = draftEntries(run, entries).flatMap((item) => acceptConfirmedMatch(run, item));
-  for (const item of resolveMatches(run, items)) {
+  const areAllNew = items.every(({ entry }) => options.unmatchedRecordIds?.has(entry.record.id));
+  for (const item of areAllNew ? items : resolveMatches(run, items)) {
     if (item.draft.isDeleted) {
       run.outcomes.push({ status: 'discarded', entry: markDiscarded(change.database, item.entry) });
     } else if (run.shouldApprove(item.entry)) {
@@ -153,7 +156,8 @@ function acceptMatch(run: PipelineRun, item: DraftedImport, candidate: MatchCand
   if (kind === 'pendingImport' && entries[0] !== undefined) {
     return [mergePendingEntries(database, item.entry, entries[0])];
   }
-  const entry = replaceEarlierEntry(database, item.entry, entries);
+  // The record of an earlier file stays valid, because that file can be imported again.
+  const entry = replaceEarlierEntry(database, item.entry, record.source === 'statement' ? [] : entries);
   if (kind === 'deleted' && getSyncOption(database, record.accountId, 'reimport-deleted')) {
     return [{ ...setPossibleMatches(entry, []), isRestored: true }];
   }
@@ -251,6 +255,7 @@ function addTransactions(run: PipelineRun, items: DraftedImport[]): void {
   addTransactionBatch(
     change,
     newItems.map((item) => markAdded(run, item)),
+    run.context.findPayeeByName,
   );
 }
 

@@ -117,6 +117,26 @@ export function listProcessedIds(database: Database, importIds: readonly string[
   return database.selectRows<{ id: string }>(sql, [JSON.stringify(importIds)]).map((row) => row.id);
 }
 
+/** Returns what became of those of `importIds` that this phone has imported and not undone. */
+export function listImportResults(
+  database: Database,
+  importIds: readonly string[],
+): { id: string; result: 'matched' | 'question' | 'deleted' }[] {
+  return database.selectRows(
+    `SELECT id, CASE
+       WHEN status = 'merged' OR EXISTS (SELECT 1 FROM client_live_transactions WHERE id = entry.transaction_id) THEN 'matched'
+       WHEN status = 'queued' THEN 'question' ELSE 'deleted' END AS result
+     FROM client_imports entry WHERE id IN (${VALUE_LIST_SQL}) AND status != 'undone'`,
+    [JSON.stringify(importIds)],
+  );
+}
+
+export function hasUndoneEntry(database: Database, { accountId, startDate }: Ledger, endDate: CalendarDate): boolean {
+  const sql =
+    "SELECT 1 FROM client_imports WHERE account_id = ? AND date BETWEEN ? AND ? AND status = 'undone' LIMIT 1";
+  return database.selectRow(sql, [accountId, startDate, endDate]) !== null;
+}
+
 export function findPendingEntry(database: Database, importId: string): ImportEntry | null {
   return listImportEntries(database, `id = ? AND ${IS_PENDING_SQL}`, [importId])[0] ?? null;
 }
@@ -234,7 +254,7 @@ const SAME_ID_PAIRS_SQL = `
       SELECT 1 FROM transactions WHERE financial_id = entry.imported_id AND +tombstone = 0 LIMIT 1 OFFSET 2))
   CROSS JOIN client_live_transactions original ON original.id IN (entry.transaction_id, other.id)
   CROSS JOIN client_live_transactions copy ON copy.id IN (entry.transaction_id, other.id)
-  WHERE +entry.status = 'saved' AND +entry.review IS NULL
+  WHERE +entry.status = 'saved' AND +entry.review IS NULL AND (entry.source != 'statement' OR other.amount = entry.amount)
     AND original.isChild = 0 AND copy.isChild = 0 AND copy.isReconciled = 0
     AND (original.isReconciled, original.isCleared, original.id) > (copy.isReconciled, copy.isCleared, copy.id)
   LIMIT ?`;

@@ -4,6 +4,8 @@
  *   enqueueEntry ──▶ queued ──┬─ markSaved ──────▶ saved ──────┬─ requeueUndoneEntries ──▶ queued
  *                             ├─ markDiscarded ──▶ discarded ──┘
  *                             └─ markMerged ─────▶ merged
+ *
+ * The undo of a file's import makes its entries `undone` instead of queuing them.
  */
 import type { Change } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
@@ -53,13 +55,15 @@ export function dismissReview(database: Database, importId: string): void {
 
 /** Makes the undo of `change` queue `entries` again. A change that writes no synced row has no undo. */
 export function requeueOnUndo(change: Change, entries: readonly ImportEntry[]): void {
-  const importIdsJson = JSON.stringify(entries.map(({ record }) => record.id));
-  change.historyListeners.push((historyId) =>
-    change.database.runStatement(`UPDATE client_imports SET history_id = ? WHERE id IN (${VALUE_LIST_SQL})`, [
-      historyId,
-      importIdsJson,
-    ]),
-  );
+  change.historyListeners.push((historyId) => setHistoryId(change.database, entries, historyId));
+}
+
+/** Makes the undo of history entry `historyId` apply to `entries`. */
+export function setHistoryId(database: Database, entries: readonly ImportEntry[], historyId: number): void {
+  database.runStatement(`UPDATE client_imports SET history_id = ? WHERE id IN (${VALUE_LIST_SQL})`, [
+    historyId,
+    JSON.stringify(entries.map(({ record }) => record.id)),
+  ]);
 }
 
 /**
@@ -67,6 +71,13 @@ export function requeueOnUndo(change: Change, entries: readonly ImportEntry[]): 
  * rows. An entry keeps the id of a transaction that the undo deleted, so that a redo takes it out of the list again.
  */
 export function requeueUndoneEntries(database: Database, historyId: number): void {
+  // The rows of a file were never in Pending Imports, unless one has taken the place of another source's entry.
+  database.runStatement(
+    `UPDATE client_imports SET status = 'undone', has_question = 0, review = NULL, history_id = NULL
+     WHERE history_id = ? AND source = 'statement' AND json_array_length(details, '$.mergedSources') = 0
+       AND (SELECT description ->> 'type' FROM client_history WHERE id = ?) = 'importStatement'`,
+    [historyId, historyId],
+  );
   database.runStatement(
     `UPDATE client_imports SET status = 'queued', is_restored = 1, history_id = NULL,
        transaction_id = (SELECT id FROM transactions WHERE id = transaction_id AND tombstone = 1),

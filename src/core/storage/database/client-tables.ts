@@ -63,7 +63,7 @@ export interface ClientTables {
     amount: number | null;
     is_settled: Flag;
     details: string;
-    status: 'queued' | 'saved' | 'merged' | 'discarded';
+    status: 'queued' | 'saved' | 'merged' | 'discarded' | 'undone';
     has_question: Flag;
     review: 'missing' | 'locked' | 'dismissed' | null;
     transaction_id: string | null;

@@ -1,5 +1,5 @@
 import type { SteppedTask } from '../../../foundation/async/stepped-task';
-import { decodeText } from './formats/decode-text';
+import { decodeText, type DecodedText } from './formats/decode-text';
 import { parseCamt } from './formats/parse-camt';
 import { DELIMITERS, parseCsv, parseCsvSample } from './formats/parse-csv';
 import { parseOfx } from './formats/parse-ofx';
@@ -52,7 +52,7 @@ function* parseWorkbook(bytes: Uint8Array): SteppedTask<StatementTable> {
   return { ...(yield* findTable('xlsx', sheet?.rows ?? [])), unreadSheetNames: unreadSheets.map(({ name }) => name) };
 }
 
-function* parseText(text: string): SteppedTask<StatementTable> {
+function* parseText({ text, encoding }: DecodedText): SteppedTask<StatementTable> {
   yield;
   const start = text.trimStart().slice(0, SIGNATURE_LENGTH);
   if (start === '') {
@@ -69,7 +69,7 @@ function* parseText(text: string): SteppedTask<StatementTable> {
     throw new StatementError('unknownFormat');
   }
   const { rows, lineCount } = yield* parseCsv(text, delimiter);
-  return { ...(yield* findTable('csv', rows)), csv: { delimiter, lineCount } };
+  return { ...(yield* findTable('csv', rows)), csv: { delimiter, lineCount, encoding } };
 }
 
 /** Returns the delimiter that gives the most rows a date and a number, or undefined when `text` is no table. */

@@ -89,13 +89,14 @@ function createRowReader(table: StatementTable, mapping: ColumnMapping): ReadRow
   const { columns } = mapping;
   const isRecord = hasFixedColumns(table);
   const readAmount = createAmountReader(table, mapping);
-  const width = Math.max(table.header?.cells.length ?? 0, getUsualWidth(table.sampleRows));
+  const usualWidth = getUsualWidth(table.sampleRows.filter((row) => !row.hasQuoteError));
+  const maxWidth = Math.max(table.header?.cells.length ?? 0, usualWidth || Infinity);
   const datesByText = new Map<string, CalendarDate | null>();
 
   function readDate(row: TableRow): CalendarDate | null {
     const text = getCell(row, columns.date);
     const date = datesByText.get(text) ?? parseDateCell(text, mapping.dateOrder);
-    if (date === null && (isRecord ? text !== '' : hasDateShape(text))) {
+    if (date === null && (isRecord ? text !== '' : hasDateShape(text) && row.cells.filter(Boolean).length > 1)) {
       throw new StatementError('unreadableDate', { rowNumber: row.number, text });
     }
     datesByText.set(text, date);
@@ -112,7 +113,10 @@ function createRowReader(table: StatementTable, mapping: ColumnMapping): ReadRow
     if (date === null || summaryKind === 'balance') {
       return row.cells.some(findSummaryKind) ? 'summary' : 'noDate';
     }
-    if (table.format === 'csv' && row.cells.length > width && !hasTrailingTextOnly(row, mapping)) {
+    if (row.hasQuoteError && row.cells.length !== (usualWidth || table.header?.cells.length)) {
+      throw new StatementError('unclosedQuote', { rowNumber: row.number });
+    }
+    if (table.format === 'csv' && row.cells.length > maxWidth && !hasTrailingTextOnly(row, mapping)) {
       throw new StatementError('extraColumns', { rowNumber: row.number });
     }
     const result = readAmount(row);
@@ -185,6 +189,10 @@ function cleanText(text: string): string | null {
 }
 
 function normalizeCurrency(currency: string | null): string | null {
-  const [code, otherCode] = currency === null ? [] : findCurrencyCodes(currency);
-  return code !== undefined && otherCode === undefined ? code : cleanText(currency ?? '');
+  // XXX is the ISO code for no currency.
+  if (currency === null || currency === 'XXX') {
+    return null;
+  }
+  const [code, otherCode] = findCurrencyCodes(currency);
+  return code !== undefined && otherCode === undefined ? code : cleanText(currency);
 }

@@ -4,7 +4,7 @@ interface Named {
   name: string;
 }
 
-/** `name` is null for a record without a merchant. */
+/** `name` is null for a record without a merchant, and for a file with several accounts. */
 interface OptionallyNamed {
   name: string | null;
 }
@@ -26,6 +26,8 @@ export const IMPORT_TITLES = {
   addBankStartingBalance: (t, { name }: Named) => t('Added the starting balance of {{name}}', { name }),
   updateBankBalance: (t, { name }: Named) => t('Updated the bank balance of {{name}}', { name }),
   importDownload: (t, { name }: Named) => t('Imported into {{name}}', { name }),
+  importStatement: (t, { name }: OptionallyNamed) =>
+    name === null ? t('Imported a file') : t('Imported a file into {{name}}', { name }),
   setBankSyncInterval: (t) => t('Changed automatic bank sync'),
   saveBankSyncStatus: (t) => t('Synced with the bank'),
   removeBankConnection: (t) => t('Ended a bank connection'),

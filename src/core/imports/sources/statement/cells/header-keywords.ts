@@ -40,16 +40,17 @@ const HEADER_PATTERNS = {
     valuta, munt*, waluta, mena, devizanem*, валюта, 币种, 幣別, 通貨, 통화`),
   payee: createKeywordPattern(`payee, merchant, counter*, beneficiar*, recipient, vendor, party, partner*, *empfanger,
     begunstigter, beguenstigter, zahlungsbeteiligter, handler, beneficiaire, commercant, tiers, comercio,
-    estabelecimento, esercente, tegenpartij, handelaar, mottagare, mottaker, modtager, saaja*, odbiorc*, kontrahent*,
-    protistran*, protiuct*, получатель, контрагент, 对方, 对手, 商户, 店名, 利用先, 가맹점`),
+    estabelecimento, esercente, tegenpartij, tegenrekeninghouder, handelaar, mottagare, mottaker, modtager, saaja*, odbiorc*, kontrahent*,
+    protistran*, protiuct*, получатель, контрагент, 对方, 对手, 商户, 场所, 店名, 利用先, 가맹점`),
   payer:
     createKeywordPattern(`payer, sender, zahlungspflichtige*, auftraggeber*, avsandare, avsender, afsender, maksaja,
     nadawc*, плательщик`),
-  name: createKeywordPattern('name, naam, nom, nombre, nome, navn, namn, nimi, nazwa, nazev'),
+  name: createKeywordPattern('name, naam, nom, nombre, nome, navn, namn, nimi, nazwa, nazev, nev'),
   description: createKeywordPattern(`descri*, desc, detail*, narrati*, particulars, title, text, beschreibung, libelle*,
     concepto, historico, lancamento, causale, omschrijving*, tekst, beskriv*, rubrik, opis, popis, tytul, aciklama,
     keterangan, noi dung, mo ta, описание, опис, περιγραφη, 摘要, 内容, 说明, 적요, 내용, תיאור`),
-  notes: createKeywordPattern(`memo, note, notes, comment*, remark*, message, purpose, verwendungszweck, communication,
+  notes:
+    createKeywordPattern(`memo, note, notes, comment*, remark*, message, subject, purpose, verwendungszweck, communication,
     mededeling*, toelichting, melding, viesti, zprava, poznamka, kozlemeny, назначение, 备注, 附言, 備考, メモ, 메모`),
   /** Text that describes a payment or its parties without naming them. */
   attribute: createKeywordPattern(`*category, categor*, *kategorie, type, *typ, account, *konto, *rekening, compte,

@@ -71,6 +71,7 @@ function splitFields(text: string, order: DateOrder): string[] {
       .replace(/^'|'$|[日일]/g, ''),
   )
     .replace(/(?<=\d)(st|nd|rd|th)\b| de(?= )/g, '')
+    .replace(/^(\d{4}):(\d\d):/, '$1-$2-')
     .replace(/\s+/g, ' ');
   const digits = COMPACT_PATTERN.exec(plainText)?.[1];
   const compactFieldsPattern = order === 'yearFirst' ? /^(\d+)(\d\d)(\d\d)$/ : /^(\d\d)(\d\d)(\d+)$/;

@@ -3,9 +3,9 @@ import { createKeywordPattern, foldCharacters, hasKeyword } from '../../message/
 
 const MAX_TEXT_LENGTH = 200;
 
-/** Returns a pattern for a cell that is one of the keywords of `table`, and nothing else. */
+/** Returns a pattern for a cell that is one of the keywords of `table`, apart from punctuation. */
 function createCellPattern(table: string): RegExp {
-  return new RegExp(`^(?:${createKeywordPattern(table).source})[.:]?$`);
+  return new RegExp(`^[*|=\\s]{0,4}(?:${createKeywordPattern(table).source})[*|=.:\\s]*$`);
 }
 
 const OUTFLOW_CELL_PATTERN =
@@ -24,7 +24,8 @@ const INFLOW_TEXT_PATTERN = createKeywordPattern(`salary, payroll, paycheck, wag
   payment received, gehalt, lohn, gutschrift, ihre zahlung, salaire, remboursement, nomina, salario, stipendio, salaris,
   pagamento recebido, estorno, 工资, 給与`);
 
-const PENDING_PATTERN = createCellPattern(`pending, pdng, processing, authorized, authorised, reserved, vorgemerkt,
+const PENDING_PATTERN =
+  createCellPattern(`pending, pdng, umsatz vorgemerkt, autorizzato, в обработке, processing, authorized, authorised, reserved, vorgemerkt,
   ausstehend, en attente, pendiente, pendente, in sospeso, in behandeling`);
 const CANCELLED_PATTERN =
   createCellPattern(`declined, denied, failed, rejected, reverted, cancelled, canceled, void, voided,

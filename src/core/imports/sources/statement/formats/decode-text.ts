@@ -6,12 +6,18 @@ import { StatementError } from '../statement-error';
 const SAMPLE_BYTE_COUNT = 2048;
 const STEP_BYTE_COUNT = 128 * 1024;
 
+export interface DecodedText {
+  text: string;
+  /** chardet's name of the encoding. */
+  encoding: string | undefined;
+}
+
 /** Decodes `bytes` in the encoding that chardet detects. A byte order mark takes precedence. */
-export function* decodeText(bytes: Uint8Array): SteppedTask<string> {
+export function* decodeText(bytes: Uint8Array): SteppedTask<DecodedText> {
   const encoding = detect(yield* selectSample(bytes)) ?? undefined;
   yield;
   try {
-    return legacyHookDecode(bytes, encoding);
+    return { text: legacyHookDecode(bytes, encoding), encoding };
   } catch (cause) {
     throw new StatementError('unknownFormat', { cause });
   }

@@ -32,7 +32,7 @@ export function* parseCsv(text: string, delimiter: string): SteppedTask<{ rows: 
       if (row.hasQuoteError && row.text.trimEnd().includes('\n')) {
         throw new StatementError('unclosedQuote', { rowNumber: lineNumber });
       }
-      appendRow(rows, { number: lineNumber, cells: row.cells });
+      appendRow(rows, { number: lineNumber, cells: row.cells, hasQuoteError: row.hasQuoteError });
       lineNumber += row.text.split('\n').length - 1;
     }
     if (incompleteRow.length > STEP_LENGTH) {

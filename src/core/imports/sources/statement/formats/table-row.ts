@@ -5,6 +5,8 @@ export interface TableRow {
   /** The line of a text file, the row of a sheet, or the position of an OFX or CAMT transaction. The first is 1. */
   number: number;
   cells: string[];
+  /** The row has a stray quotation mark, which may have joined cells. */
+  hasQuoteError?: boolean;
 }
 
 export const MAX_COLUMN_COUNT = 200;

@@ -49,7 +49,7 @@ export function* addCellFormats(
 }
 
 /** These formats sign their amounts. An OFX file whose debits are all positive contradicts itself, so it has two layouts. */
-function listRecordLayouts(table: StatementTable): ColumnLayout[] {
+export function listRecordLayouts(table: StatementTable): ColumnLayout[] {
   const layout: ColumnLayout = { columns: { ...RECORD_COLUMNS, direction: undefined }, sign: 'asWritten' };
   const amounts = readSampleAmounts(table, layout).map((amount) => amount ?? 0);
   const debitAmounts = table.sampleRows.flatMap(

@@ -90,7 +90,7 @@ function hasCurrencies({ type, keywords, filledCells }: Column): boolean {
 
 /** Returns whether the header names a code or a property, as in "Merchant Category" and "Payee IBAN". */
 function isDetail(column: Column): boolean {
-  return hasAnyKeyword(column, 'identifier', 'attribute', 'currency');
+  return hasAnyKeyword(column, 'identifier', 'attribute', 'currency', 'status', 'foreign');
 }
 
 /** Without a header, any varying text can be notes. */

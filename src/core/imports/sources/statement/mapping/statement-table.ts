@@ -20,7 +20,7 @@ export interface StatementTable {
   columns: Column[];
   /** The balances that the format states, by account. */
   closingBalances?: Map<string, Amount>;
-  csv?: { delimiter: string; lineCount: number };
+  csv?: { delimiter: string; lineCount: number; encoding: string | undefined };
   /** The other sheets of a workbook that have transactions. */
   unreadSheetNames?: string[];
 }

@@ -1,0 +1,87 @@
+import { getAccount } from '../../../domain/accounts/list-accounts';
+import { runStepsInChunks } from '../../../foundation/async/stepped-task';
+import { AppError } from '../../../foundation/errors/app-error';
+import type { Budget } from '../../../storage/changes/budget';
+import type { Change } from '../../../storage/changes/change';
+import type { CommittedChange } from '../../../storage/changes/commit-change';
+import type { ImportEntry } from '../../import-entry';
+import { startImportBatch } from '../../pipeline/import-batch';
+import { runImportPipeline } from '../../pipeline/import-pipeline';
+import { setHistoryId } from '../../queue/transitions';
+import type { StatementPlan } from './plan-statement-import';
+import { getKnownResults, prepareStatementEntries } from './prepare-statement-entries';
+import { saveStatementSettings } from './settings/statement-settings';
+
+export interface StatementCounts {
+  addedCount: number;
+  /** The rows that wait in Pending Imports for Same Payment or Keep Both. */
+  questionCount: number;
+}
+
+/**
+ * Imports the file of `plan` as one History entry, and remembers how it was read. After a failure, running it again
+ * imports the remaining rows. `onProgress` receives a fraction from 0 to 1.
+ */
+export async function importStatement(
+  budget: Budget,
+  plan: StatementPlan,
+  onProgress: (fraction: number) => void = () => undefined,
+): Promise<CommittedChange<StatementCounts>> {
+  const { database, clock, lastCommit } = budget;
+  const { accountPlans } = plan;
+  const accounts = accountPlans.map(({ download }) => getAccount(database, download.accountId));
+  if (accounts.some(({ isClosed }) => isClosed)) {
+    throw new AppError('accountDeleted', 'An account of plan was closed after the preview');
+  }
+  const name = accounts.length === 1 ? (accounts[0]?.name ?? null) : null;
+  const { commitChunks, commitStep } = startImportBatch(budget, { type: 'importStatement', name });
+  const queuedEntries: ImportEntry[] = [];
+  let addedCount = 0;
+  /** The budget has this revision as long as only this import has changed it since the preview. */
+  let expectedRevision = plan.revision;
+
+  for (const [accountIndex, { download, unmatchedRecordIds }] of accountPlans.entries()) {
+    const { chunks, coverage } = await runStepsInChunks(
+      prepareStatementEntries(database, download, clock.getCurrentTime()),
+      1,
+      undefined,
+    );
+    let chunkCount = 0;
+    await commitChunks(chunks, (change, chunk, context) => {
+      const records = chunk.map(({ record }) => record);
+      records.forEach(({ id }) => coverage.laterRecordIds.delete(id));
+      // A transfer from an earlier account of the file creates a match that the preview could not see.
+      const isPreviewCurrent = lastCommit.getState().revision === expectedRevision && accountIndex === 0;
+      const knownResults = getKnownResults(database, download, records);
+      const outcomes = runImportPipeline(
+        change,
+        chunk.filter(({ record }) => !knownResults.has(record.id)),
+        {
+          shouldApprove: () => true,
+          coverage,
+          context,
+          unmatchedRecordIds: isPreviewCurrent ? unmatchedRecordIds : undefined,
+        },
+      );
+      addedCount += outcomes.filter(({ status }) => status === 'added').length;
+      queuedEntries.push(...outcomes.flatMap(({ status, entry }) => (status === 'queued' ? entry : [])));
+      expectedRevision += 1;
+      chunkCount += 1;
+      onProgress((accountIndex + chunkCount / chunks.length) / accountPlans.length);
+    });
+  }
+
+  const { historyEntryId } = commitStep((change) => saveSettings(change, plan));
+  if (historyEntryId !== null) {
+    setHistoryId(database, queuedEntries, historyEntryId);
+  }
+  return { result: { addedCount, questionCount: queuedEntries.length }, historyEntryId };
+}
+
+function saveSettings(change: Change, plan: StatementPlan): void {
+  for (const { fileAccount, accountId } of plan.assignments) {
+    if (accountId) {
+      saveStatementSettings(change, accountId, fileAccount, plan);
+    }
+  }
+}
