@@ -10,6 +10,12 @@ async function readBlob(path: string, mimeType: string): Promise<Blob> {
   return new Blob([new Uint8Array(await browserFileSystem.readFile(path))], { type: mimeType });
 }
 
+export async function pickFile(accept = ''): Promise<File | undefined> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+  await new Promise((resolve) => Object.assign(input, { onchange: resolve, oncancel: resolve }).click());
+  return input.files?.[0];
+}
+
 async function loadDirectoryHandle({ uri }: BackupDirectory): Promise<FileSystemDirectoryHandle> {
   const handle = await get<FileSystemDirectoryHandle>(uri);
   if (handle === undefined) {
@@ -50,9 +56,7 @@ export const browserFileExchange: FileExchange = {
     URL.revokeObjectURL(href);
   },
   async pickZip(outputPath) {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept: '.zip' });
-    await new Promise((resolve) => Object.assign(input, { onchange: resolve, oncancel: resolve }).click());
-    const file = input.files?.[0];
+    const file = await pickFile('.zip');
     if (file === undefined) {
       return false;
     }

@@ -15,6 +15,7 @@ import { browserCryptoProvider } from './browser-crypto-provider';
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserFileSystem } from './browser-file-system';
 import { browserDirectoryAccess, browserFileExchange } from './browser-pickers';
+import { createBrowserStatementFileSource } from './browser-statement-file-source';
 import { createJsZipArchiver } from '../fakes/create-js-zip-archiver';
 import { createFakeIntegrationServices } from '../fakes/create-fake-integration-services';
 import { openBrowserSqliteConnection } from './open-browser-sqlite-connection';
@@ -55,6 +56,7 @@ export function createBrowserServices(): Services {
     excludeFromCloudBackup: async () => undefined,
     zipArchiver: createJsZipArchiver(browserFileSystem),
     directoryAccess: browserDirectoryAccess,
+    statementFileSource: createBrowserStatementFileSource(),
     fileExchange: browserFileExchange,
     deviceAuthenticator: {
       authenticateUser: async (promptMessage) => (window.confirm(promptMessage) ? 'authenticated' : 'denied'),

@@ -10,6 +10,7 @@ import { FakeLocationProvider } from '../fakes/fake-location-provider';
 import { FakeNotificationScheduler } from '../fakes/fake-notification-scheduler';
 import { FakeWalletSource } from '../fakes/fake-wallet-source';
 import { MemoryStore } from '../fakes/memory-store';
+import { createStatementFileSource } from './create-statement-file-source';
 import { createDirectoryAccess, createFileExchange } from './node-pickers';
 import { createNodeZipArchiver } from './create-node-zip-archiver';
 import { createNodeFileSystem } from './create-node-file-system';
@@ -52,6 +53,7 @@ export function createNodeServices(rootDirectory: string): NodeServices {
     excludeFromCloudBackup: async () => undefined,
     zipArchiver: createNodeZipArchiver(rootDirectory),
     directoryAccess: createDirectoryAccess(rootDirectory),
+    statementFileSource: createStatementFileSource(),
     fileExchange: createFileExchange(fileSystem),
     deviceAuthenticator: { authenticateUser: async () => 'authenticated' },
     appSwitcherProtection: { setEnabled: async () => undefined },

@@ -8,5 +8,6 @@ export function createStatementFileSource(pickedPath: string | null = null): Sta
     getSharedFileUri: () => null,
     getByteCount: async (path) => statSync(path).size,
     readBytes: async (path) => readFileSync(path),
+    deleteCopies: async () => undefined,
   };
 }

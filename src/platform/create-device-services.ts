@@ -27,6 +27,7 @@ import { androidDirectoryAccess } from './storage/android-directory-access';
 import { createIosDirectoryAccess, type BackupStorageModule } from './storage/create-ios-directory-access';
 import { deviceAppSwitcherProtection, deviceAuthenticator } from './security/device-app-lock';
 import { deviceFileExchange } from './storage/device-file-exchange';
+import { deviceStatementFileSource } from './storage/device-statement-file-source';
 import { deviceZipArchiver } from './storage/device-zip-archiver';
 import { createDeviceInvocationQueue } from './integrations/create-device-invocation-queue';
 import { createDeviceNotificationCapture } from './integrations/create-device-notification-capture';
@@ -66,6 +67,7 @@ export function createDeviceServices(): Services {
     zipArchiver: deviceZipArchiver,
     directoryAccess: Platform.OS === 'ios' ? createIosDirectoryAccess(backupStorage) : androidDirectoryAccess,
     fileExchange: deviceFileExchange,
+    statementFileSource: deviceStatementFileSource,
     deviceAuthenticator,
     appSwitcherProtection: deviceAppSwitcherProtection,
     widgetHost: createDeviceWidgetHost(),

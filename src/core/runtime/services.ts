@@ -1,4 +1,5 @@
 import type { BankSyncClient } from '../imports/sources/bank/bank-sync-client';
+import type { StatementFileSource } from '../imports/sources/statement/statement-file-source';
 import type { WalletSource } from '../imports/sources/wallet/wallet-source';
 import type { NotificationScheduler } from '../integrations/notifications/notification-scheduler';
 import type { LocationProvider } from '../domain/payees/location-provider';
@@ -101,6 +102,7 @@ export interface CoreServices extends DownloadServices {
   zipArchiver: ZipArchiver;
   directoryAccess: DirectoryAccess;
   fileExchange: FileExchange;
+  statementFileSource: StatementFileSource;
   deviceAuthenticator: DeviceAuthenticator;
   appSwitcherProtection: AppSwitcherProtection;
   widgetHost: WidgetHost;

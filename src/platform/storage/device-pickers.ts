@@ -23,6 +23,12 @@ export async function pickPkcs12File(): Promise<string | null> {
   return files?.[0].uri ?? null;
 }
 
+/** Returns the URI of a temporary copy on iOS, and a content URI on Android. Neither system has a type for OFX or QIF. */
+export async function pickAnyFile(): Promise<string | null> {
+  const files = await pick({ mode: 'import', type: types.allFiles }).catch(ignoreCancellation);
+  return files?.[0].uri ?? null;
+}
+
 export async function pickBackupDirectory(): Promise<BackupDirectory | null> {
   const result = await pickDirectory({ requestLongTermAccess: true }).catch(ignoreCancellation);
   if (result?.bookmarkStatus === 'error') {
