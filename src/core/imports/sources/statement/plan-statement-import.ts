@@ -13,7 +13,7 @@ import type { StatementTable } from './mapping/statement-table';
 import { previewStatementDownload, type DownloadPreview } from './preview-statement-download';
 import { readStatement, type SkippedRow, type Statement, type StatementTransaction } from './read-statement';
 import { listAccountMappings } from './settings/list-account-mappings';
-import { getStatementSettings, listRememberedAccountIds, type StatementReading } from './settings/statement-settings';
+import { getStatementSettings, type StatementReading } from './settings/statement-settings';
 import { canBeSameCurrency, listPossibleCurrencies } from './statement-currencies';
 import { StatementError } from './statement-error';
 import { toStatementDownload, type StatementDownload } from './to-statement-download';
