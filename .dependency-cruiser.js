@@ -2,6 +2,7 @@
 const CORE_LAYERS = [
   'runtime',
   'integrations',
+  'setup',
   'sync',
   'imports',
   'planning',

@@ -2,7 +2,16 @@ import { expect } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { ENCRYPTED_BUDGET_NAME, KEY_PASSWORD } from '../dev/seed/seed-server';
 import { listRemoteBudgets } from '../src/core/server/file-requests';
-import { getButton, getVisibleText, openSampleBudget, openTab, selectMenuItem, signIn, test } from './support/fixtures';
+import {
+  enterNewPassword,
+  getButton,
+  getVisibleText,
+  openSampleBudget,
+  openTab,
+  selectMenuItem,
+  signIn,
+  test,
+} from './support/fixtures';
 
 const BACKUP_PASSWORD = 'correct horse battery';
 
@@ -30,11 +39,6 @@ async function openBackups(page) {
 async function backUpNow(page) {
   await getButton(page, 'Back Up Now').click();
   await expect(getVisibleText(page, 'Backed up')).toBeVisible();
-}
-
-async function enterNewPassword(page, label, password) {
-  await page.getByLabel(label).fill(password);
-  await page.getByLabel('Repeat password').fill(password);
 }
 
 test('a forced backup appears as a zip in the chosen directory, also after a restart', async ({ page, server }) => {

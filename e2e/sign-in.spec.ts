@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { ENVELOPE_BUDGET_NAME } from '../dev/seed/seed-server';
 import { startOpenIdProvider } from '../dev/server/start-openid-provider';
 import { SERVER_PASSWORD } from '../dev/server/start-sync-server';
-import { getButton, test } from './support/fixtures';
+import { getButton, submitServerAddress, test } from './support/fixtures';
 
 const openIdTest = test.extend({
   // The server accepts an HTTP return URL only when its host is "localhost".
@@ -16,21 +16,17 @@ const openIdTest = test.extend({
   },
 });
 
-async function submitAddress(page, address) {
-  await page.goto('/');
-  await page.getByLabel('Server address').fill(address);
-  await getButton(page, 'Continue').click();
-}
-
 openIdTest('a fresh install shows the OpenID button before any password field', async ({ page, openIdServer }) => {
-  await submitAddress(page, openIdServer.url);
+  await page.goto('/');
+  await submitServerAddress(page, openIdServer);
 
   await expect(getButton(page, 'Sign In with OpenID')).toBeVisible();
   await expect(page.locator('input[type=password]')).toHaveCount(0);
 });
 
 openIdTest('a first OpenID login leads to the budget', async ({ page, openIdServer }) => {
-  await submitAddress(page, openIdServer.url);
+  await page.goto('/');
+  await submitServerAddress(page, openIdServer);
   await getButton(page, 'Sign In with OpenID').click();
   await page.getByLabel('Server password').fill(SERVER_PASSWORD);
   const popupEvent = page.waitForEvent('popup');

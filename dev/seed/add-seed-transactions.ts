@@ -1,19 +1,19 @@
-import { addCalendarDays } from '../../src/core/foundation/dates/calendar-date';
-import type { SeedTransaction } from './generate-household-transactions';
+import {
+  getFirstUnclearedDate,
+  type SampleTransaction,
+} from '../../src/core/setup/sample/generate-household-transactions';
 import type { SeedContext } from './seed-context';
-
-const CLEARING_DAY_COUNT = 2;
 
 export async function addSeedTransactions(
   { engine, today, getId, getTransferPayeeId }: SeedContext,
-  transactions: SeedTransaction[],
+  transactions: SampleTransaction[],
 ): Promise<void> {
   for (const [accountName, accountTransactions] of Map.groupBy(transactions, ({ account }) => account)) {
     const rows = accountTransactions.map(async ({ date, amount, notes, payee, transferTo, category, lines }) => ({
       date,
       amount,
       notes,
-      cleared: date < addCalendarDays(today, -CLEARING_DAY_COUNT),
+      cleared: date < getFirstUnclearedDate(today),
       payee_name: payee,
       payee: transferTo && (await getTransferPayeeId(transferTo)),
       category: category && (await getId('categories', category)),

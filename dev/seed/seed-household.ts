@@ -4,9 +4,18 @@ import { addMonths, getMonth, listMonths, type Month } from '../../src/core/foun
 import { AMOUNT_SCALE } from '../../src/core/foundation/money/amount';
 import type { OfficialEngine } from '../server/start-official-engine';
 import { addSeedTransactions } from './add-seed-transactions';
-import { createRandom } from './create-random';
-import { generateHouseholdTransactions } from './generate-household-transactions';
-import { ACCOUNTS, INCOME_CATEGORY, MONTHLY_BUDGET, MONTHLY_INCOME } from './household-plan';
+import {
+  generateHouseholdTransactions,
+  listRecentTransactions,
+} from '../../src/core/setup/sample/generate-household-transactions';
+import {
+  ACCOUNTS,
+  HELD_AMOUNT,
+  INCOME_CATEGORY,
+  INITIAL_EMERGENCY_FUND,
+  MONTHLY_BUDGET,
+  MONTHLY_INCOME,
+} from '../../src/core/setup/sample/household-plan';
 import { createSeedContext, type SeedContext } from './seed-context';
 
 export interface HouseholdOptions {
@@ -16,7 +25,7 @@ export interface HouseholdOptions {
   keyPassword?: string;
 }
 
-/** Creates a household's budget on the engine's server. The last week exists only as messages, not in the snapshot. */
+/** Has the official engine write the sample household to its server. The last week is not in the snapshot. */
 export async function seedHousehold(
   engine: OfficialEngine,
   { budgetName, budgetType, historyMonthCount, keyPassword }: HouseholdOptions,
@@ -25,8 +34,7 @@ export async function seedHousehold(
   const context = createSeedContext(engine, today);
   const firstMonth = addMonths(getMonth(today), -historyMonthCount);
   const months = listMonths(firstMonth, getMonth(today));
-  const random = createRandom(historyMonthCount);
-  const transactions = months.flatMap((month) => generateHouseholdTransactions(month, random));
+  const transactions = generateHouseholdTransactions(firstMonth, today);
   const snapshotDate = addCalendarDays(today, -7);
 
   await engine.callHandler('api/start-import', { budgetName });
@@ -46,7 +54,7 @@ export async function seedHousehold(
   await assignAmounts(context, months, budgetType);
   await addSeedTransactions(
     context,
-    transactions.filter(({ date }) => date > snapshotDate && date <= today),
+    transactions.filter(({ date }) => date > snapshotDate),
   );
   await applyRecentEdits(context, firstMonth);
   await engine.api.sync();
@@ -62,16 +70,16 @@ async function createStructure(context: SeedContext, firstMonth: Month): Promise
       await api.createCategory({ name, group_id: groupId });
     }
   }
-  for (const { name, offbudget } of ACCOUNTS) {
-    await api.createAccount({ name, offbudget });
+  for (const { name, isOffBudget } of ACCOUNTS) {
+    await api.createAccount({ name, offbudget: isOffBudget });
   }
   const startingBalances = ACCOUNTS.filter((account) => account.startingBalance !== 0).map(
-    ({ name, offbudget, startingBalance }) => ({
+    ({ name, isOffBudget, startingBalance }) => ({
       account: name,
       date: `${firstMonth}-01`,
       amount: startingBalance * AMOUNT_SCALE,
       payee: 'Starting Balance',
-      category: offbudget ? undefined : 'Starting Balances',
+      category: isOffBudget ? undefined : 'Starting Balances',
     }),
   );
   await addSeedTransactions(context, startingBalances);
@@ -102,20 +110,11 @@ async function applyRecentEdits(context: SeedContext, firstMonth: Month): Promis
   await api.mergePayees(await getId('payees', 'Green Basket'), [await getId('payees', 'Green Basket Express')]);
   await api.deleteCategory(await getId('categories', 'Snacks'), await getId('categories', 'Groceries'));
   await api.setBudgetCarryover(firstMonth, await getId('categories', 'Health'), true);
-  await api.setBudgetAmount(firstMonth, await getId('categories', 'Emergency Fund'), 9900 * AMOUNT_SCALE);
-  await api.holdBudgetForNextMonth(addMonths(getMonth(today), -1), 200 * AMOUNT_SCALE);
-  const account = 'Credit Card';
-  await addSeedTransactions(context, [
-    {
-      account,
-      date: today,
-      payee: 'Grand Cinema',
-      category: 'Entertainment',
-      amount: -18400,
-      notes: 'Festival passes #birthday',
-    },
-    { account, date: addCalendarDays(today, -1), payee: 'Corner Market', amount: -2318 },
-    { account, date: addCalendarDays(today, -2), payee: 'Noodle House', amount: -3150, notes: 'Team lunch #work' },
-    { account, date: addCalendarDays(today, -3), payee: 'Fuel Stop', amount: -4102, notes: '#work' },
-  ]);
+  await api.setBudgetAmount(
+    firstMonth,
+    await getId('categories', 'Emergency Fund'),
+    INITIAL_EMERGENCY_FUND * AMOUNT_SCALE,
+  );
+  await api.holdBudgetForNextMonth(addMonths(getMonth(today), -1), HELD_AMOUNT * AMOUNT_SCALE);
+  await addSeedTransactions(context, listRecentTransactions(today));
 }

@@ -1,8 +1,8 @@
-import { existsSync, globSync, renameSync, rmSync } from 'node:fs';
-import path from 'node:path';
+import { existsSync, renameSync, rmSync } from 'node:fs';
 import { startOfficialEngine } from '../server/start-official-engine';
 import { startSyncServer } from '../server/start-sync-server';
 import { seedHousehold } from './seed-household';
+import { uploadSampleBudget } from './upload-sample-budget';
 
 export const ENVELOPE_BUDGET_NAME = 'Household';
 export const ENCRYPTED_BUDGET_NAME = 'Private Tracking';
@@ -19,16 +19,7 @@ export async function seedServer(dataDirectory: string): Promise<void> {
   const server = await startSyncServer({ dataDirectory: temporaryDirectory });
   const engine = await startOfficialEngine(server.url);
   try {
-    const context = await seedHousehold(engine, {
-      budgetName: ENVELOPE_BUDGET_NAME,
-      budgetType: 'envelope',
-      historyMonthCount: 12,
-    });
-    // Each file there exports seedFeature(context), which adds the sample data of one feature.
-    for (const filePath of globSync('dev/seed/features/*.ts').sort()) {
-      await require(path.resolve(filePath)).seedFeature(context);
-    }
-    await engine.api.sync();
+    await uploadSampleBudget(server.url, ENVELOPE_BUDGET_NAME);
     await seedHousehold(engine, {
       budgetName: ENCRYPTED_BUDGET_NAME,
       budgetType: 'tracking',

@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { logInWithPassword } from '../../src/core/server/account-requests';
+import { bootstrapServer, logInWithPassword } from '../../src/core/server/account-requests';
 import { probeServer } from '../../src/core/server/probe-server';
-import { sendServerRequest, type ServerConnection } from '../../src/core/server/send-server-request';
+import type { ServerConnection } from '../../src/core/server/send-server-request';
 import { findFreePort, LOOPBACK_ADDRESS, stopProcess, waitForHttpServer } from '../node/child-processes';
 import { nodeHttpClient } from '../node/node-http-client';
 
@@ -19,12 +19,19 @@ export interface SyncServer {
 interface SyncServerOptions {
   dataDirectory: string;
   port?: number;
+  /** When false, a new server stays without a password, and `connection` has no token. */
+  hasPassword?: boolean;
   /** Further settings of the server. */
   env?: Record<string, string>;
 }
 
 /** Starts the real Actual sync server on loopback, and sets its password when it is new. */
-export async function startSyncServer({ dataDirectory, port, env }: SyncServerOptions): Promise<SyncServer> {
+export async function startSyncServer({
+  dataDirectory,
+  port,
+  env,
+  hasPassword = true,
+}: SyncServerOptions): Promise<SyncServer> {
   mkdirSync(dataDirectory, { recursive: true });
   const serverPort = await findFreePort(port);
   const url = `http://${LOOPBACK_ADDRESS}:${serverPort}`;
@@ -47,13 +54,15 @@ export async function startSyncServer({ dataDirectory, port, env }: SyncServerOp
   try {
     await waitForHttpServer(`${url}/health`, child);
     const connection = { httpClient: nodeHttpClient, serverUrl: url, token: null };
-    await probeServer(connection).catch(() =>
-      sendServerRequest(connection, { path: '/account/bootstrap', json: { password: SERVER_PASSWORD } }),
-    );
-    const token = await logInWithPassword(connection, SERVER_PASSWORD);
+    const token = hasPassword ? await requestToken(connection) : null;
     return { url, connection: { ...connection, token }, stop: () => stopProcess(child) };
   } catch (error) {
     await stopProcess(child);
     throw error;
   }
+}
+
+async function requestToken(connection: ServerConnection): Promise<string> {
+  const { needsFirstPassword } = await probeServer(connection);
+  return (needsFirstPassword ? bootstrapServer : logInWithPassword)(connection, SERVER_PASSWORD);
 }

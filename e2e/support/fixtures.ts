@@ -118,10 +118,20 @@ export function openTab(page, title) {
   return page.getByLabel(`${title} tab`).click();
 }
 
-export async function signIn(page, server) {
-  await page.goto('/');
+export async function enterNewPassword(page, label, password) {
+  await page.getByLabel(label).fill(password);
+  await page.getByLabel('Repeat password').fill(password);
+}
+
+export async function submitServerAddress(page, server) {
+  await getButton(page, 'Connect to Your Server').click();
   await page.getByLabel('Server address').fill(server.url);
   await getButton(page, 'Continue').click();
+}
+
+export async function signIn(page, server) {
+  await page.goto('/');
+  await submitServerAddress(page, server);
   await page.getByLabel('Password', { exact: true }).fill(SERVER_PASSWORD);
   await getButton(page, 'Sign In').click();
 }

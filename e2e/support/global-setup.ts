@@ -14,7 +14,7 @@ const PREVIEW_DIRECTORY = path.resolve('dev/.expo/preview');
 /** The sample budgets run up to today, so a cached copy is valid for one day and one version of the seed code. */
 function getSeedDirectory() {
   const hash = createHash('sha256').update(new Date().toDateString());
-  globSync('dev/seed/**/*.ts')
+  globSync(['dev/seed/*.ts', 'src/core/setup/**/*.ts'])
     .sort()
     .forEach((filePath) => hash.update(readFileSync(filePath)));
   return path.resolve(`.cache/seed-${hash.digest('hex').slice(0, 12)}`);

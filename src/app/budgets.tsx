@@ -1,15 +1,13 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SERVER_PROFILE } from '../core/runtime/auth/server-profile';
 import { BudgetPickerScreen } from '../features/budget-picker/budget-picker-screen';
-import { useSetting } from '../hooks/runtime/use-setting';
 import { useTranslator } from '../ui/use-translator';
+import { useIsFirstRun } from '../features/first-run/use-is-first-run';
 
 export default function BudgetsRoute(): ReactElement {
   const t = useTranslator();
-  const [serverProfile] = useSetting(SERVER_PROFILE);
-  if (serverProfile === null) {
-    return <Redirect href="/connect" />;
+  if (useIsFirstRun()) {
+    return <Redirect href="/welcome" />;
   }
   return (
     <>

@@ -1,14 +1,13 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SERVER_PROFILE } from '../core/runtime/auth/server-profile';
 import { useRuntimeState } from '../hooks/runtime/use-runtime';
-import { useSetting } from '../hooks/runtime/use-setting';
+import { useIsFirstRun } from '../features/first-run/use-is-first-run';
 
 export default function IndexRoute(): ReactElement {
   const hasOpenBudget = useRuntimeState((state) => state.session !== null);
-  const [serverProfile] = useSetting(SERVER_PROFILE);
+  const isFirstRun = useIsFirstRun();
   if (hasOpenBudget) {
     return <Redirect href="/budget" />;
   }
-  return <Redirect href={serverProfile === null ? '/connect' : '/budgets'} />;
+  return <Redirect href={isFirstRun ? '/welcome' : '/budgets'} />;
 }

@@ -13,6 +13,7 @@ describe('a first launch', () => {
     await uploadBudget(server, { name: 'Household' });
     await launchApp();
 
+    await pressButton('Connect to Your Server');
     await fillField('Server address', server.url);
     await pressButton('Continue');
     await fillField('Password', SERVER_PASSWORD);

@@ -12,6 +12,7 @@ describe('a fresh install and a server with OpenID', () => {
     registerCleanup(provider.stop);
     await launchApp();
 
+    await pressButton('Connect to Your Server');
     await fillField('Server address', server.url);
     await pressButton('Continue');
 

@@ -20,6 +20,7 @@ async function uploadEncryptedBudget() {
 }
 
 async function submitServerAddress(app, serverUrl) {
+  await app.press('Connect to Your Server');
   await app.fillField('Server address', serverUrl);
   await app.press('Continue');
 }
@@ -137,6 +138,7 @@ describe('on iOS', () => {
 
   it('connects again after the Local Network prompt has failed the first request', async () => {
     const app = await launchApp(createTestDevice(IOS_26));
+    await app.press('Connect to Your Server');
     await app.fillField('Server address', server.url);
     app.device.isOnline = false;
     await app.press('Continue', { durationMs: 100 });

@@ -1,4 +1,4 @@
-import { createRandom } from '../../dev/seed/create-random';
+import { createRandom } from '../../src/core/setup/sample/create-random';
 import { seedHousehold } from '../../dev/seed/seed-household';
 import { listRemoteBudgets } from '../../src/core/server/file-requests';
 import { readBudgetDumps } from '../support/read-budget-dumps';

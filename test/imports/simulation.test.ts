@@ -1,4 +1,4 @@
-import { createRandom } from '../../dev/seed/create-random';
+import { createRandom } from '../../src/core/setup/sample/create-random';
 import { findOrCreatePayee } from '../../src/core/domain/payees/create-payee';
 import { addCalendarDays } from '../../src/core/foundation/dates/calendar-date';
 import { SHOULD_APPROVE_AUTOMATICALLY } from '../../src/core/imports/import-preferences';

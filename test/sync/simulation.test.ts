@@ -1,4 +1,4 @@
-import { createRandom } from '../../dev/seed/create-random';
+import { createRandom } from '../../src/core/setup/sample/create-random';
 import { deleteTransaction } from '../../src/core/domain/transactions/delete-transaction';
 import { updateTransaction } from '../../src/core/domain/transactions/update-transaction';
 import { insertAccount, insertCategory, insertTransaction, insertTransfer, setBudgetRow } from '../support/builders';

@@ -35,7 +35,7 @@ export function NewPasswordFields({ label, newPassword, onSubmit }: NewPasswordF
   );
 }
 
-interface NewPassword {
+export interface NewPassword {
   password: string;
   confirmation: string;
   passwordError: string | null;

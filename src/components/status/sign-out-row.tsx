@@ -13,6 +13,8 @@ import { useSetting } from '../../hooks/runtime/use-setting';
 import { showErrorToast, showToast } from '../../ui/feedback/show-toast';
 import { ListRow } from '../../ui/lists/list-row';
 import { useTranslator } from '../../ui/use-translator';
+import { isLocalOnly } from '../../core/runtime/budget-origin';
+import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets/local-budgets';
 
 export function SignOutRow(): ReactElement {
   const t = useTranslator();
@@ -21,9 +23,14 @@ export function SignOutRow(): ReactElement {
   const { mutate } = useExclusiveMutation({
     async mutationFn() {
       const warning = await describeSignOutLoss(runtime);
+      const scope = runtime.settings.getValue(LOCAL_BUDGETS).some(isLocalOnly)
+        ? t(
+            'This removes your server’s budgets and their backups from this phone. Budgets that are only on this phone stay.',
+          )
+        : t('This removes every budget from this phone, and erases the backups in the app too.');
       const isConfirmed = await confirmAction({
         title: t('Sign out?'),
-        message: `${t('This removes every budget from this phone, and erases the backups in the app too.')} ${warning}`,
+        message: `${scope} ${warning}`,
         confirmLabel: t('Sign Out'),
         isDestructive: true,
       });

@@ -9,12 +9,15 @@ import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { ICONS } from '../../ui/elements/icons';
 import { Banner } from '../../ui/feedback/banner';
 import { useTranslator } from '../../ui/use-translator';
+import { usesServer } from '../../core/runtime/local-budgets/local-budgets';
+import { LocalBudgetBanner } from './local-budget-banner';
 
 /** Shows the current sync issue and its recovery action, or nothing when there is no issue. */
 export function SyncBanner(): ReactElement {
+  const { localBudget } = useBudgetSession();
   return (
     <SafeAreaView edges={['left', 'right']}>
-      <SyncIssueBanner />
+      {usesServer(localBudget) ? <SyncIssueBanner /> : <LocalBudgetBanner />}
     </SafeAreaView>
   );
 }

@@ -11,6 +11,21 @@ export async function logInWithPassword(connection: ServerConnection, password: 
   return (await fetchJson(connection, request, loginSchema)).data.token;
 }
 
+/** Sets the first password of a new server, and returns the token. */
+export async function bootstrapServer(connection: ServerConnection, password: string): Promise<string> {
+  try {
+    return (await fetchJson(connection, { path: '/account/bootstrap', json: { password } }, loginSchema)).data.token;
+  } catch (error) {
+    if (toAppError(error).code !== 'serverAlreadyBootstrapped') {
+      throw error;
+    }
+    // An earlier attempt, whose response was lost, can have set the same password.
+    return logInWithPassword(connection, password).catch((loginError) => {
+      throw toAppError(loginError).code === 'invalidPassword' ? error : loginError;
+    });
+  }
+}
+
 /** Returns the token of a login for which the user's proxy supplies the password in a header. */
 export async function logInWithHeader(connection: ServerConnection): Promise<string> {
   const request = { path: '/account/login', json: { loginMethod: 'header' } };

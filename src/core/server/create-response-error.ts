@@ -5,6 +5,7 @@ import type { HttpResponse } from './http-client';
 import { isApiKey } from './is-api-key';
 
 const ERROR_CODES_BY_REASON = new Map<string, ErrorCode>([
+  ['already-bootstrapped', 'serverAlreadyBootstrapped'],
   ['invalid-password', 'invalidPassword'],
   ['openid-enforced', 'openIdRequired'],
   // A server that disallows the requested login method uses its configured one instead.

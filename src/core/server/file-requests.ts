@@ -64,6 +64,14 @@ function createFileRequest(path: string, fileId: string, options: DownloadOption
   };
 }
 
+export async function renameFile(
+  connection: ServerConnection,
+  file: Pick<RemoteBudget, 'fileId' | 'name'>,
+  signal?: AbortSignal,
+): Promise<void> {
+  await sendServerRequest(connection, { path: '/sync/update-user-filename', json: file, signal });
+}
+
 const keyInfoSchema = type({ data: { id: 'string | null', salt: 'string | null', test: 'string | null' } });
 
 export type KeyInfo = (typeof keyInfoSchema.infer)['data'];

@@ -1,8 +1,9 @@
 import { type } from 'arktype';
-import { AppError } from '../foundation/errors/app-error';
 import { fetchJson, type ServerConnection } from './send-server-request';
 
 export interface ServerProbe {
+  /** The server is new, and the first password that it receives becomes its password. */
+  needsFirstPassword?: boolean;
   offersPassword: boolean;
   offersOpenId: boolean;
   /** The first OpenID user becomes the server's owner, and so must supply the server's password. */
@@ -24,7 +25,7 @@ export async function probeServer(connection: ServerConnection): Promise<ServerP
   const request = { path: '/account/needs-bootstrap', idleTimeoutMs: PROBE_TIMEOUT_MS };
   const { data } = await fetchJson(connection, request, bootstrapSchema);
   if (!data.bootstrapped) {
-    throw new AppError('serverNotBootstrapped', 'The server reports bootstrapped = false');
+    return { needsFirstPassword: true, offersPassword: false, offersOpenId: false, openIdNeedsPassword: false };
   }
   const loginMethods = data.availableLoginMethods?.map(({ method }) => method) ?? ['password'];
   const offersPassword = loginMethods.includes('password');

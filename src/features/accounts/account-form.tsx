@@ -1,10 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ChoiceRow } from '../../components/pickers/choice-row';
 import { MaskedTextField } from '../../components/amounts/masked-text-field';
-import { OptionPicker, type PickerOption } from '../../components/pickers/option-picker';
+import { OptionPicker } from '../../components/pickers/option-picker';
 import type { AccountGroup } from '../../core/domain/accounts/account-groups';
-import type { AccountKind } from '../../core/domain/accounts/account-kind';
-import type { Translator } from '../../core/foundation/i18n/translator';
 import { useAccountGroups } from '../../hooks/domain/use-account-groups';
 import { SavePanel } from '../../ui/layout/save-panel';
 import { ListRow } from '../../ui/lists/list-row';
@@ -13,6 +11,7 @@ import { Section } from '../../ui/lists/section';
 import { TextField } from '../../ui/controls/text-field';
 import { useTranslator } from '../../ui/use-translator';
 import type { AccountFormState } from './use-account-form';
+import { listAccountKindOptions } from '../../components/accounts/list-account-kind-options';
 
 interface AccountFormProps {
   form: AccountFormState;
@@ -44,7 +43,7 @@ export function AccountForm({ form, onSave, balanceSection, footer }: AccountFor
         <Section>
           <ChoiceRow
             title={t('Kind')}
-            options={listKindOptions(t)}
+            options={listAccountKindOptions(t)}
             selectedId={values.kind}
             onSelect={(kind) => updateValues({ kind })}
           />
@@ -89,14 +88,4 @@ function GroupRow({ form, groups }: { form: AccountFormState; groups: AccountGro
       )}
     </>
   );
-}
-
-export function listKindOptions(t: Translator): PickerOption<AccountKind>[] {
-  return [
-    { id: 'checking', title: t('Checking') },
-    { id: 'savings', title: t('Savings') },
-    { id: 'credit', title: t('Credit Card') },
-    { id: 'cash', title: t('Cash') },
-    { id: 'loan', title: t('Loan') },
-  ];
 }

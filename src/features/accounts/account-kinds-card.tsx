@@ -20,7 +20,7 @@ import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
 import { ACCOUNT_KIND_ICONS } from './account-card';
-import { listKindOptions } from './account-form';
+import { listAccountKindOptions } from '../../components/accounts/list-account-kind-options';
 
 const DISMISSED_ACCOUNT_IDS: Setting<string[]> = {
   key: 'dismissedKindAccountIds',
@@ -88,7 +88,7 @@ function AccountKindsSheet({ accounts, onClose }: { accounts: Account[]; onClose
               key={id}
               title={name}
               icon={ACCOUNT_KIND_ICONS[kind]}
-              options={listKindOptions(t)}
+              options={listAccountKindOptions(t)}
               selectedId={kind}
               onSelect={(chosenKind) => setChosenKinds({ ...chosenKinds, [id]: chosenKind })}
             />

@@ -20,7 +20,6 @@ import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, launchApp, pressButton, selectMenuItem } from '../../../test/support/render-app';
 import { createTestDirectory } from '../../../test/support/test-paths';
 import { createSignedInRuntime, openInClient, setUpTestServer, uploadBudget } from '../../../test/support/test-server';
-import { createServerIdentity } from '../../core/server/server-identity';
 
 const server = setUpTestServer();
 
@@ -208,16 +207,16 @@ describe('Restore', () => {
     expect(await screen.findByText('As of January 15, 2027, 12:00 PM')).toBeOnTheScreen();
   });
 
-  it('asks a user with an API key to sign in with a password', async () => {
-    const runtime = await createSignedInRuntime(server);
-    runtime.settings.setValue(SERVER_PROFILE, {
-      ...createServerIdentity(server.url),
-      user: { loginMethod: 'api-key' },
-    });
+  it('offers the phone to a user with an API key, which cannot add a budget to the server', async () => {
+    const { runtime } = await openInClient(server, await uploadBudget(server));
+    const profile = runtime.settings.getValue(SERVER_PROFILE);
+    runtime.settings.setValue(SERVER_PROFILE, { ...profile, user: { loginMethod: 'api-key' } });
+    await backUpNow(runtime);
+    await launchApp(runtime, '/backups');
 
-    await launchApp(runtime, '/restore-backup');
+    await selectBackupAction('Restore as New Budget');
 
-    expect(await screen.findByText('Sign in with a password to restore')).toBeOnTheScreen();
+    expect(await screen.findByText('This Phone Only')).toBeOnTheScreen();
   });
 
   it('rejects the name of an existing budget', async () => {

@@ -62,7 +62,7 @@ export function BackupsScreen(): ReactElement | null {
             ))}
           </Section>
         )}
-        <Section footer={t('Restoring adds a new budget to your server. It never overwrites one.')}>
+        <Section footer={t('Restoring adds a new budget. It never overwrites one.')}>
           <ListRow title={t('Restore from a File')} onPress={() => router.navigate('/restore-backup')} />
         </Section>
       </ScrollScreen>
@@ -110,7 +110,7 @@ function DirectorySection({ actions }: { actions: BackupActions }): ReactElement
       <Section
         title={t('Copy to a Folder')}
         footer={t(
-          'Backups in the app are erased when you sign out. Copies in a cloud folder survive even a lost phone.',
+          'Backups in the app are erased with their budget. Copies in a cloud folder survive even a lost phone.',
         )}
       >
         <ListRow title={t('Choose Folder')} titleColor="accent" accessory={null} onPress={actions.chooseDirectory} />

@@ -4,6 +4,7 @@ import { LAST_BACKUP_RESULT, loadBackupPassword } from '../../core/sync/backups/
 import type { Backup } from '../../core/sync/backups/internal-backups';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import {
+  chooseBackupDirectory,
   deleteBackup,
   setBackupDirectory,
   setCopyProtection,
@@ -43,7 +44,7 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
   const queryClient = useQueryClient();
   const session = useBudgetSession();
   const confirmAction = useConfirmAction();
-  const { directoryAccess, fileExchange, haptics, secureStore } = useServices();
+  const { fileExchange, haptics, secureStore } = useServices();
   const [passwordPrompt, setPasswordPrompt] = useState<BackupActions['passwordPrompt']>(null);
 
   function showError(error: Error): void {
@@ -78,12 +79,8 @@ export function useBackupActions(isEncrypted: boolean): BackupActions {
   }
 
   async function chooseDirectory(): Promise<void> {
-    const directory = await directoryAccess.pickDirectory();
-    if (directory === null) {
-      return;
-    }
-    await setBackupDirectory(runtime, directory);
-    if (runtime.settings.getValue(LAST_BACKUP_RESULT)?.problem === 'passwordRequired') {
+    const isChosen = await chooseBackupDirectory(runtime);
+    if (isChosen && runtime.settings.getValue(LAST_BACKUP_RESULT)?.problem === 'passwordRequired') {
       setPasswordPrompt({});
     }
   }

@@ -84,7 +84,7 @@ export function BackupFileChooser({ internalFileName, onOpened }: BackupFileChoo
         tone="accent"
         icon={{ ios: 'doc.zipper', material: 'folder_zip' }}
         title={opening.isPending ? t('Opening the backup') : t('Choose a backup')}
-        message={t('A zip from this app or from Actual’s export becomes a new budget on your server.')}
+        message={t('A zip from this app or from Actual’s export becomes a new budget.')}
       >
         <Button label={t('Choose File')} isLoading={opening.isPending} onPress={chooseFile} />
       </StatusSummary>

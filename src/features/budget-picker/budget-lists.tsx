@@ -46,6 +46,7 @@ export function BudgetLists({ previousChoice, openError, onChoose, onChooseMoved
   const query = useQuery({
     queryKey: ['remoteBudgets', serverId],
     queryFn: () => refreshRemoteBudgets(runtime),
+    enabled: serverProfile !== null,
   });
   const listing = { serverId, remoteBudgets: query.data ?? [], localBudgets };
   const isDamaged = toAppError(openError ?? startupError).code === 'corruptDatabase';
@@ -61,7 +62,9 @@ export function BudgetLists({ previousChoice, openError, onChoose, onChooseMoved
   }
 
   return (
-    <ScrollScreen refresh={{ refreshing: query.isRefetching, onRefresh: () => void query.refetch() }}>
+    <ScrollScreen
+      refresh={query.isEnabled ? { refreshing: query.isRefetching, onRefresh: () => void query.refetch() } : {}}
+    >
       {openError && <ErrorText message={describeError(t, openError)} />}
       {!openError && startupError && (
         <ErrorText
@@ -87,26 +90,41 @@ export function BudgetLists({ previousChoice, openError, onChoose, onChooseMoved
           ))}
         </Section>
       )}
-      <RemoteBudgetList
-        query={query}
-        budgets={listDownloadableBudgets(listing)}
-        onSelect={(budget) => chooseBudget({ source: 'remote', budget })}
-      />
+      {serverProfile !== null && (
+        <RemoteBudgetList
+          query={query}
+          budgets={listDownloadableBudgets(listing)}
+          onSelect={(budget) => chooseBudget({ source: 'remote', budget })}
+        />
+      )}
       <Section>
+        <ListRow title={t('New Budget')} icon={ICONS.add} onPress={() => router.navigate('/new-budget')} />
         <ListRow
           title={t('Restore from a Backup')}
           icon={ICONS.restore}
           onPress={() => router.navigate('/restore-backup')}
         />
-        <ListRow
-          title={t('Change Server')}
-          subtitle={formatServerAddress(serverProfile?.serverUrl ?? '')}
-          icon={ICONS.server}
-          onPress={() => router.navigate('/connect')}
-        />
-        <SignedInRow />
-        <SignOutRow />
       </Section>
+      {serverProfile === null ? (
+        <Section>
+          <ListRow
+            title={t('Connect to Your Server')}
+            icon={ICONS.server}
+            onPress={() => router.navigate('/connect')}
+          />
+        </Section>
+      ) : (
+        <Section>
+          <ListRow
+            title={t('Change Server')}
+            subtitle={formatServerAddress(serverProfile.serverUrl)}
+            icon={ICONS.server}
+            onPress={() => router.navigate('/connect')}
+          />
+          <SignedInRow />
+          <SignOutRow />
+        </Section>
+      )}
     </ScrollScreen>
   );
 }

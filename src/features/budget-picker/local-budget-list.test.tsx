@@ -102,6 +102,7 @@ describe('the budget picker', () => {
     await pressButton('Sign Out');
     await screen.findByText(/^Signed out on this phone/);
 
+    await pressButton('Connect to Your Server');
     expect(await screen.findByLabelText('Server address')).toHaveDisplayValue('');
   });
 

@@ -1,21 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { describeError } from '../../core/foundation/errors/describe-error';
-import { describeRemovalLoss } from '../../core/runtime/lifecycle/describe-unsent-change-loss';
-import { recordError } from '../../core/runtime/logging/error-log';
-import { findServerUrl } from '../../core/runtime/budget-origin';
+import { findServerUrl, isLocalOnly } from '../../core/runtime/budget-origin';
 import type { LocalBudget } from '../../core/runtime/local-budgets/local-budgets';
-import { removeLocalBudget } from '../../core/runtime/lifecycle/remove-local-budget';
 import { formatServerAddress } from '../../core/server/format-server-address';
-import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
-import { useRuntime, useRuntimeState } from '../../hooks/runtime/use-runtime';
-import { useConfirmAction } from '../../hooks/input/use-confirm-action';
+import { useRuntimeState } from '../../hooks/runtime/use-runtime';
 import { createStyles } from '../../ui/theme/create-styles';
 import { IconButton } from '../../ui/controls/icon-button';
 import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
-import { showErrorToast } from '../../ui/feedback/show-toast';
 import { useTranslator } from '../../ui/use-translator';
+import { useRemoveBudget } from '../../hooks/domain/use-remove-budget';
 
 interface LocalBudgetRowProps {
   localBudget: LocalBudget;
@@ -33,31 +27,15 @@ export function LocalBudgetRow({
 }: LocalBudgetRowProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
-  const runtime = useRuntime();
-  const confirmAction = useConfirmAction();
+  const { confirmRemoval, isRemoving } = useRemoveBudget(localBudget);
   const { name, directory } = localBudget;
   const serverUrl = findServerUrl(localBudget);
   const isOpen = useRuntimeState((state) => state.session?.localBudget.directory === directory);
-  const removal = useExclusiveMutation({
-    async mutationFn() {
-      const warning = await describeRemovalLoss(runtime, localBudget);
-      const isConfirmed = await confirmAction({
-        title: t('Remove “{{name}}” from this phone?', { name }),
-        message: `${warning} ${t('Its backups in the app are removed too.')}`,
-        confirmLabel: t('Remove'),
-        isDestructive: true,
-      });
-      if (isConfirmed) {
-        await removeLocalBudget(runtime, localBudget);
-      }
-    },
-    onError(error) {
-      recordError(runtime, 'Recovery', error);
-      showErrorToast(describeError(t, error));
-    },
-  });
 
   function describeAvailability(): string {
+    if (isLocalOnly(localBudget)) {
+      return localBudget.pendingUpload === undefined ? t('Only on this phone') : t('Not uploaded yet');
+    }
     if (isFromOtherServer) {
       return serverUrl === null
         ? t('Not syncing')
@@ -84,8 +62,8 @@ export function LocalBudgetRow({
         label={t('Remove {{name}} from this phone', { name })}
         icon={ICONS.delete}
         color="textSecondary"
-        isDisabled={removal.isPending}
-        onPress={removal.mutate}
+        isDisabled={isRemoving}
+        onPress={confirmRemoval}
       />
     </View>
   );

@@ -41,8 +41,8 @@ export function RemoteBudgetList({ query, budgets, onSelect }: RemoteBudgetListP
     return (
       <EmptyState
         title={t('No budgets on the server')}
-        message={t('Create one in Actual’s web app, or ask a budget’s owner to share it with you.')}
-        action={retryAction}
+        message={t('Start one here, or ask a budget’s owner to share it with you.')}
+        action={{ label: t('Create a Budget'), onPress: () => router.navigate('/new-budget') }}
       />
     );
   }

@@ -1,16 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { NewPasswordFields, useNewPassword } from '../../components/forms/new-password-fields';
 import { formatBackupTime } from '../../core/sync/backups/backup-file-name';
 import type { BackupFile } from '../../core/sync/backups/open-backup-file';
-import { toAppError, type ErrorCode } from '../../core/foundation/errors/app-error';
 import { describeError } from '../../core/foundation/errors/describe-error';
 import { recordError } from '../../core/runtime/logging/error-log';
-import { restoreBackup } from '../../core/runtime/backups/restore-backup';
-import type { RemoteBudget } from '../../core/server/file-requests';
+import { restoreBackup, restoreBackupToPhone } from '../../core/runtime/backups/restore-backup';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
 import { useKeepScreenOn } from '../../hooks/runtime/use-keep-screen-on';
-import { useRuntime } from '../../hooks/runtime/use-runtime';
+import { useRuntime, useRuntimeState } from '../../hooks/runtime/use-runtime';
 import { Button } from '../../ui/controls/button';
 import { ErrorText } from '../../ui/elements/error-text';
 import { ICONS } from '../../ui/elements/icons';
@@ -18,16 +16,18 @@ import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Section } from '../../ui/lists/section';
 import { Text } from '../../ui/elements/text';
-import { TextField } from '../../ui/controls/text-field';
 import { useTranslator } from '../../ui/use-translator';
 import { useForm } from '../../hooks/input/use-form';
+import { BudgetNameField, isNameError } from '../../components/forms/budget-name-field';
+import { DestinationSection, useDefaultDestination } from '../../components/forms/destination-section';
+import { isLocalOnly } from '../../core/runtime/budget-origin';
+import type { BudgetChoice } from '../../core/runtime/lifecycle/open-budget';
+import { useUnmountSignal } from '../../hooks/data/use-unmount-signal';
 
 interface RestoreFormProps {
   file: BackupFile;
-  onRestored: (budget: RemoteBudget) => void;
+  onRestored: (choice: BudgetChoice) => void;
 }
-
-const NAME_ERROR_CODES: ErrorCode[] = ['emptyName', 'duplicateName', 'textTooLong'];
 
 export function RestoreForm({ file, onRestored }: RestoreFormProps): ReactElement {
   const t = useTranslator();
@@ -36,33 +36,37 @@ export function RestoreForm({ file, onRestored }: RestoreFormProps): ReactElemen
   const suggestedName = t('{{name}} (Restored)', { name: file.budgetName });
   const [name, setName] = useState(suggestedName);
   const keyPassword = useNewPassword();
-  const abortController = useRef<AbortController>(null);
+  const defaultDestination = useDefaultDestination();
+  const hasLocalOnlySession = useRuntimeState(({ session }) => session !== null && isLocalOnly(session.localBudget));
+  const [destination, setDestination] = useState(hasLocalOnlySession ? 'phone' : defaultDestination);
+  const needsKey = file.wasEncrypted && destination === 'server';
+  const createSignal = useUnmountSignal();
   const { mutate, error, isPending } = useExclusiveMutation({
-    mutationFn() {
-      abortController.current = new AbortController();
-      const { signal } = abortController.current;
-      return restoreBackup(runtime, file, { name, keyPassword: keyPassword.password, signal });
+    async mutationFn(): Promise<BudgetChoice> {
+      if (destination === 'phone') {
+        return { source: 'local', budget: await restoreBackupToPhone(runtime, file, name) };
+      }
+      const options = { name, keyPassword: keyPassword.password, signal: createSignal() };
+      return { source: 'remote', budget: await restoreBackup(runtime, file, options) };
     },
-    onSuccess(budget) {
+    onSuccess(choice) {
       void queryClient.invalidateQueries({ queryKey: ['remoteBudgets'] });
-      onRestored(budget);
+      onRestored(choice);
     },
     onError: (cause) => recordError(runtime, 'Backup', cause),
   });
   useKeepScreenOn(isPending);
-  useEffect(() => () => abortController.current?.abort(), []);
   useForm(name !== suggestedName || keyPassword.hasInput || isPending);
-  const isNameError = error !== null && NAME_ERROR_CODES.includes(toAppError(error).code);
 
   function submitForm(): void {
-    if (!file.wasEncrypted || keyPassword.validateInput()) {
+    if (!needsKey || keyPassword.validateInput()) {
       mutate();
     }
   }
 
   return (
     <ScrollScreen>
-      <Section footer={t('This backup becomes a new budget on your server. Your existing budgets stay as they are.')}>
+      <Section footer={t('This backup becomes a new budget. Your existing budgets stay as they are.')}>
         <ListRow
           title={file.budgetName}
           subtitle={
@@ -73,13 +77,16 @@ export function RestoreForm({ file, onRestored }: RestoreFormProps): ReactElemen
           icon={ICONS.restore}
         />
       </Section>
-      <TextField
-        label={t('New budget name')}
-        value={name}
-        onChangeText={setName}
-        error={isNameError ? describeError(t, error) : null}
-      />
-      {file.wasEncrypted && (
+      <BudgetNameField label={t('New budget name')} name={name} onChange={setName} submitError={error} />
+      <DestinationSection destination={destination} onChange={setDestination} />
+      {file.wasEncrypted && !needsKey && (
+        <Text variant="caption" color="textSecondary">
+          {t(
+            'The original was end-to-end encrypted. A budget on this phone has no key, so its backups have no password.',
+          )}
+        </Text>
+      )}
+      {needsKey && (
         <>
           <NewPasswordFields label={t('New key password')} newPassword={keyPassword} onSubmit={submitForm} />
           <Text variant="caption" color="textSecondary">
@@ -89,7 +96,7 @@ export function RestoreForm({ file, onRestored }: RestoreFormProps): ReactElemen
           </Text>
         </>
       )}
-      {error && !isNameError && <ErrorText message={describeError(t, error)} />}
+      {error && !isNameError(error) && <ErrorText message={describeError(t, error)} />}
       <Button label={t('Restore as New Budget')} isLoading={isPending} onPress={submitForm} />
     </ScrollScreen>
   );

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { countUnsentChanges } from '../../core/storage/changes/outbox';
 import { getSyncState } from '../../core/storage/changes/sync-state';
@@ -14,6 +13,8 @@ import type { Confirmation } from '../../ui/controls/controls';
 import { type BudgetChoice, switchBudget } from '../../core/runtime/lifecycle/open-budget';
 import { useTranslator } from '../../ui/use-translator';
 import type { Translator } from '../../core/foundation/i18n/translator';
+import { usesServer } from '../../core/runtime/local-budgets/local-budgets';
+import { useShowBudget } from '../../hooks/runtime/use-show-budget';
 
 interface OpenRequest {
   choice: BudgetChoice;
@@ -37,7 +38,7 @@ interface BudgetOpener {
 export function useOpenBudget(): BudgetOpener {
   const t = useTranslator();
   const runtime = useRuntime();
-  const router = useRouter();
+  const showBudget = useShowBudget();
   const confirmAction = useConfirmAction();
   const abortController = useRef<AbortController>(null);
   const [progress, setProgress] = useState<DownloadProgress | null>(null);
@@ -51,7 +52,7 @@ export function useOpenBudget(): BudgetOpener {
         onProgress: setProgress,
       });
     },
-    onSuccess: () => router.dismissTo('/budget'),
+    onSuccess: () => showBudget(),
     onError(error) {
       if (!abortController.current?.signal.aborted && toAppError(error).code !== 'keyRequired') {
         recordError(runtime, 'Download', error);
@@ -93,7 +94,7 @@ function getSwitchConfirmation(
     return null;
   }
   const unsentCount = countUnsentChanges(session.budget.database);
-  if (unsentCount === 0) {
+  if (unsentCount === 0 || !usesServer(session.localBudget)) {
     return null;
   }
   return {

@@ -5,7 +5,7 @@ import { createTestRuntime } from '../../../test/support/test-server';
 
 describe('CertificateHelpScreen', () => {
   it('opens from Server Connect', async () => {
-    await launchApp();
+    await launchApp(createTestRuntime(), '/connect');
 
     await pressButton('Self-Signed Certificates');
 

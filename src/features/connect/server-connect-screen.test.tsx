@@ -60,7 +60,7 @@ async function createRuntimeWithUnsentChange(endpoints = [{ serverUrl: server.ur
 
 describe('a fresh install and a server with OpenID', () => {
   it('lists the budgets after the first OpenID login', async () => {
-    await launchApp(createTestRuntime({ authBrowser: createTestAuthBrowser() }));
+    await launchApp(createTestRuntime({ authBrowser: createTestAuthBrowser() }), '/connect');
     await submitAddress(server.url);
 
     await pressButton('Sign In with OpenID');
@@ -71,7 +71,7 @@ describe('a fresh install and a server with OpenID', () => {
   });
 
   async function fillApiKey(runtime) {
-    await launchApp(runtime);
+    await launchApp(runtime, '/connect');
     await submitAddress(server.url);
     await pressButton('Use API Key');
     await fillField('API key', 'actual_unknown');
@@ -110,7 +110,7 @@ describe('an access proxy with a self-signed certificate', () => {
 
   it('signs in a user who adds its header and trusts its certificate', async () => {
     const proxy = await startReverseProxy(server, { requiredHeader: ACCESS_HEADER });
-    await launchApp();
+    await launchApp(createTestRuntime(), '/connect');
 
     await pressButton(/^Proxy Headers/);
     await fillField('Header 1 name', ACCESS_HEADER.name);

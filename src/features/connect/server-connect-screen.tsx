@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { SERVER_PROFILE, signIn } from '../../core/runtime/auth/server-profile';
-import { isFromServer } from '../../core/runtime/budget-origin';
+import { isFromServer, isLocalOnly } from '../../core/runtime/budget-origin';
 import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets/local-budgets';
 import { useRuntime, useRuntimeState } from '../../hooks/runtime/use-runtime';
 import { useSetting } from '../../hooks/runtime/use-setting';
@@ -27,6 +27,13 @@ export function ServerConnectScreen({ endpointIndex }: { endpointIndex?: number 
   function leaveAfterSignIn(): void {
     const { session } = runtime.state.getState();
     const serverId = runtime.settings.getValue(SERVER_PROFILE)?.serverId;
+    if (session !== null && isLocalOnly(session.localBudget) && router.canGoBack()) {
+      return router.back();
+    }
+    if (session === null && router.canDismiss()) {
+      // The list replaces the welcome screen.
+      router.dismissAll();
+    }
     router.dismissTo(session !== null && isFromServer(session.localBudget, serverId) ? '/budget' : '/budgets');
   }
 

@@ -15,6 +15,7 @@ import { Text } from '../../ui/elements/text';
 import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
+import { FirstPasswordForm } from './first-password-form';
 
 type SignInForm = 'openId' | 'firstOpenId' | 'password' | 'apiKey' | 'header';
 
@@ -68,6 +69,13 @@ export function SignInOptions({ server, submitLogin, onSignedIn }: SignInOptions
     mutate({ method: 'header' });
   }
 
+  if (server.needsFirstPassword) {
+    return (
+      <View style={styles.options}>
+        <FirstPasswordForm {...formState} onSubmit={(password) => mutate({ method: 'firstPassword', password })} />
+      </View>
+    );
+  }
   return (
     <View style={styles.options}>
       {server.offersOpenId && form !== 'firstOpenId' && (

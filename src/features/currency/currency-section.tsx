@@ -1,19 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { OptionPicker, type PickerOption } from '../../components/pickers/option-picker';
+import { OptionPicker } from '../../components/pickers/option-picker';
 import { setCurrency } from '../../core/domain/preferences/format-preferences';
-import type { Translator } from '../../core/foundation/i18n/translator';
-import { CURRENCIES, findCurrency } from '../../core/foundation/money/currencies';
+import { findCurrency } from '../../core/foundation/money/currencies';
 import { isServerAtLeast } from '../../core/foundation/text/is-server-at-least';
-import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useServices } from '../../hooks/runtime/use-services';
-import { useSetting } from '../../hooks/runtime/use-setting';
 import { ICONS } from '../../ui/elements/icons';
 import { Banner } from '../../ui/feedback/banner';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
+import { listCurrencyOptions } from '../../components/pickers/list-currency-options';
+import { useServerVersion } from '../../hooks/runtime/use-server-version';
 
 /** Before this version, the official app stored some amounts of these currencies without the factor of 100. */
 const SCALE_FIX = { version: '26.12', currencyCodes: ['IRR', 'JPY', 'KRW'] };
@@ -23,12 +22,12 @@ export function CurrencySection(): ReactElement {
   const { runUndoableCommand } = useBudgetCommands();
   const { currencyCode } = useDisplayPreferences();
   const { deviceInfo } = useServices();
-  const [serverProfile] = useSetting(SERVER_PROFILE);
+  const serverVersion = useServerVersion();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const needsScaleWarning =
     SCALE_FIX.currencyCodes.includes(currencyCode) &&
-    serverProfile?.serverVersion !== undefined &&
-    !isServerAtLeast(serverProfile.serverVersion, SCALE_FIX.version);
+    serverVersion !== undefined &&
+    !isServerAtLeast(serverVersion, SCALE_FIX.version);
   const footerSentences = [
     t('Choosing a currency also sets its usual format. Amounts are never converted.'),
     ...(currencyCode === 'VND' ? [t('Actual itself shows dong amounts without the ₫ symbol.')] : []),
@@ -72,22 +71,4 @@ export function CurrencySection(): ReactElement {
       )}
     </>
   );
-}
-
-/**
- * Returns all currencies, with `budgetCode` and `deviceCode` first. `budgetCode` may be a code that only a newer Actual
- * lists.
- */
-function listCurrencyOptions(t: Translator, budgetCode: string, deviceCode: string | null): PickerOption<string>[] {
-  const allCodes = ['', ...CURRENCIES.map(({ code }) => code)];
-  const suggestedCodes = [budgetCode, ...allCodes.filter((code) => code === deviceCode)];
-  return [...new Set([...suggestedCodes, ...allCodes])].map((code) => {
-    const currency = findCurrency(code);
-    return {
-      id: code,
-      title: currency === null ? code || t('None') : `${code} · ${currency.getName(t)}`,
-      value: currency?.symbol,
-      section: suggestedCodes.includes(code) ? t('Suggested') : t('Other Currencies'),
-    };
-  });
 }

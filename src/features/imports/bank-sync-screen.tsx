@@ -25,6 +25,8 @@ import { IMPORT_ICONS } from './describe-imports';
 import { LinkedAccountCard } from './linked-account-card';
 import { SimpleFinSection } from './simplefin-section';
 import { WalletSection } from './wallet-section';
+import { isLocalOnly } from '../../core/runtime/budget-origin';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 
 const MESSAGE_STYLE: ViewStyle = { alignItems: 'center', padding: SPACING.xs };
 
@@ -32,6 +34,7 @@ export function BankSyncScreen(): ReactElement {
   const t = useTranslator();
   const router = useRouter();
   const { walletSource } = useServices();
+  const { localBudget } = useBudgetSession();
   const accounts = useBankSyncStates();
   const [walletLinks] = useBudgetSetting(WALLET_LINKS);
   const sync = useImportRun();
@@ -56,7 +59,11 @@ export function BankSyncScreen(): ReactElement {
           <LinkedAccountCard key={account.accountId} account={account} onSync={() => syncAccount(account.accountId)} />
         ))}
         {accounts.length > 0 && <AutomaticSyncSection />}
-        <SimpleFinSection onConnected={resyncAccounts} onLinked={syncAccount} />
+        {isLocalOnly(localBudget) ? (
+          <UploadSection />
+        ) : (
+          <SimpleFinSection onConnected={resyncAccounts} onLinked={syncAccount} />
+        )}
         {walletSource.isAvailable() ? (
           <WalletSection
             failedWalletAccountIds={sync.data?.failedWalletAccountIds}
@@ -93,6 +100,23 @@ export function BankSyncScreen(): ReactElement {
         </BottomPanel>
       )}
     </>
+  );
+}
+
+function UploadSection(): ReactElement {
+  const t = useTranslator();
+  const router = useRouter();
+  return (
+    <Section
+      title={t('Banks')}
+      footer={t('Banks connect through an Actual server, and this budget is only on this phone.')}
+    >
+      <ListRow
+        title={t('Upload to Your Server')}
+        icon={ICONS.server}
+        onPress={() => router.navigate('/upload-budget')}
+      />
+    </Section>
   );
 }
 

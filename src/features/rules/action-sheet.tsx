@@ -6,8 +6,6 @@ import { isFormulaAction } from '../../core/domain/rules/formula-action';
 import type { RuleAction } from '../../core/domain/rules/rule';
 import { formatList } from '../../core/foundation/i18n/format-list';
 import type { Translator } from '../../core/foundation/i18n/translator';
-import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
-import { useSetting } from '../../hooks/runtime/use-setting';
 import { useToday } from '../../hooks/runtime/use-today';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { Section } from '../../ui/lists/section';
@@ -26,6 +24,7 @@ import { areFormulasSupported } from './is-supported-by-server';
 import { PartSheet } from './part-sheet';
 import { SignedAmountEditor } from './signed-amount-editor';
 import { LITERAL_INPUT_PROPS, MULTILINE_STYLE, ValueEditor } from './value-editor';
+import { useServerVersion } from '../../hooks/runtime/use-server-version';
 
 // eslint-disable-next-line no-restricted-syntax -- A template is code, which is not translated.
 const TEMPLATE_EXAMPLES = ['{{imported_payee}}', '{{notes}}', '{{addDays date 2}}'];
@@ -40,11 +39,11 @@ export interface ActionSheetProps {
 export function ActionSheet({ initialAction, onDone, onClose }: ActionSheetProps): ReactElement {
   const t = useTranslator();
   const today = useToday();
-  const [serverProfile] = useSetting(SERVER_PROFILE);
+  const serverVersion = useServerVersion();
   const [action, setAction] = useState(initialAction);
   const type = findActionType(action);
   const source = getValueSource(action);
-  const isFormulaOffered = isFormulaAction(initialAction) || areFormulasSupported(serverProfile?.serverVersion);
+  const isFormulaOffered = isFormulaAction(initialAction) || areFormulasSupported(serverVersion);
   return (
     <PartSheet
       title={t('Action')}
@@ -57,7 +56,7 @@ export function ActionSheet({ initialAction, onDone, onClose }: ActionSheetProps
       <Section>
         <ChoiceRow
           title={t('Action')}
-          options={listActionOptions(t, action, serverProfile?.serverVersion)}
+          options={listActionOptions(t, action, serverVersion)}
           selectedId={type?.id ?? ''}
           onSelect={(typeId) => setAction(changeActionType(action, typeId, today))}
         />

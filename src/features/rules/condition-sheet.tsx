@@ -4,8 +4,6 @@ import type { PickerOption } from '../../components/pickers/option-picker';
 import { getConditionDirection, type ConditionDirection } from '../../core/domain/rules/rule';
 import type { ConditionOperator } from '../../core/domain/rules/rule-fields';
 import type { Translator, LazyText } from '../../core/foundation/i18n/translator';
-import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
-import { useSetting } from '../../hooks/runtime/use-setting';
 import { useToday } from '../../hooks/runtime/use-today';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { Section } from '../../ui/lists/section';
@@ -25,6 +23,7 @@ import { DateMatchEditor } from './date-match-editor';
 import { PartSheet } from './part-sheet';
 import { FIELD_TITLES } from '../../components/rules/rule-labels';
 import { ValueEditor } from './value-editor';
+import { useServerVersion } from '../../hooks/runtime/use-server-version';
 
 function listDirectionOptions(t: Translator): PickerOption<ConditionDirection>[] {
   return [
@@ -51,7 +50,7 @@ interface ConditionSheetProps {
 export function ConditionSheet({ initialCondition, onDone, onClose }: ConditionSheetProps): ReactElement {
   const t = useTranslator();
   const today = useToday();
-  const [serverProfile] = useSetting(SERVER_PROFILE);
+  const serverVersion = useServerVersion();
   const [condition, setCondition] = useState(initialCondition);
   const { field, op, value } = condition;
   const direction = getConditionDirection(condition);
@@ -68,13 +67,13 @@ export function ConditionSheet({ initialCondition, onDone, onClose }: ConditionS
       <Section>
         <ChoiceRow
           title={t('Field')}
-          options={listFieldOptions(t, condition, serverProfile?.serverVersion)}
+          options={listFieldOptions(t, condition, serverVersion)}
           selectedId={field}
           onSelect={(newField) => setCondition(changeConditionField(condition, newField, today))}
         />
         <ChoiceRow
           title={t('Comparison')}
-          options={listOperatorOptions(t, condition, serverProfile?.serverVersion)}
+          options={listOperatorOptions(t, condition, serverVersion)}
           selectedId={op}
           onSelect={(operator) => setCondition(changeConditionOperator(condition, operator, today))}
         />

@@ -25,6 +25,7 @@ import type { Translator } from '../../core/foundation/i18n/translator';
 import { useTranslator } from '../../ui/use-translator';
 import { RecoveryControls } from './recovery-controls';
 import { useBudgetRecovery } from './use-budget-recovery';
+import { isLocalOnly } from '../../core/runtime/budget-origin';
 
 function summarizeRepair(t: Translator, result: RepairResult): StatusSummaryProps {
   const summaries: Record<RepairResult, StatusSummaryProps> = {
@@ -101,23 +102,24 @@ function RepairSteps({ localBudget }: { localBudget: LocalBudget }): ReactElemen
     );
   }
   const summary = summarizeRepair(t, repair.data);
-  const needsDownload = repair.data === 'damaged' || repair.data === 'changesLost';
+  const isDamaged = repair.data === 'damaged' || repair.data === 'changesLost';
+  const needsDownload = isDamaged && !isLocalOnly(localBudget);
+  const message =
+    isDamaged && isLocalOnly(localBudget)
+      ? t('No server has this budget. Restore its latest backup to continue.')
+      : summary.message;
   const closeScreen = (): void => router.dismissTo(runtime.state.getState().session === null ? '/budgets' : '/budget');
   return (
     <ScrollScreen>
-      <StatusSummary {...summary}>
+      <StatusSummary {...summary} message={message}>
         {needsDownload ? (
           <RecoveryControls recovery={recovery} oldCopyText={t('The damaged file is replaced.')} />
         ) : (
           <Button label={t('Done')} onPress={closeScreen} />
         )}
       </StatusSummary>
-      {needsDownload && !recovery.isRunning && (
-        <>
-          <BackupSection directory={localBudget.directory} />
-          <Button variant="plain" label={t('Not Now')} onPress={closeScreen} />
-        </>
-      )}
+      {isDamaged && !recovery.isRunning && <BackupSection directory={localBudget.directory} />}
+      {needsDownload && !recovery.isRunning && <Button variant="plain" label={t('Not Now')} onPress={closeScreen} />}
     </ScrollScreen>
   );
 }
@@ -138,7 +140,7 @@ function BackupSection({ directory }: { directory: string }): ReactElement | nul
     return error && <ErrorText message={describeError(t, error)} />;
   }
   return (
-    <Section title={t('Or Restore a Backup')} footer={t('A backup becomes a new budget on your server.')}>
+    <Section title={t('Restore from a Backup')} footer={t('Restoring adds a new budget. It never overwrites one.')}>
       {backups.map(({ fileName, createdAt }) => (
         <ListRow
           key={fileName}

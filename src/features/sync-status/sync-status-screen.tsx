@@ -22,6 +22,7 @@ import { useTranslator } from '../../ui/use-translator';
 import { useSyncStateQuery } from '../../hooks/data/use-budget-query';
 import { ReplayReportSection } from './replay-report-section';
 import { StatusCard } from './status-card';
+import { RenameBudgetRow } from '../../components/status/rename-budget-row';
 
 export function SyncStatusScreen(): ReactElement {
   const t = useTranslator();
@@ -54,6 +55,7 @@ export function SyncStatusScreen(): ReactElement {
           onPress={unsentCount === 0 ? undefined : () => router.navigate('/history')}
         />
         <ListRow title={t('End-to-End Encryption')} value={keyId === null ? t('Off') : t('On')} />
+        <RenameBudgetRow />
         <ListRow title={t('Check & Repair')} onPress={() => router.navigate('/repair-budget')} />
         {hasAutomationFailed && (
           <ListRow

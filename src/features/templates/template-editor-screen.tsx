@@ -11,14 +11,12 @@ import { getStoredTemplates, listIgnoredNoteTemplates } from '../../core/plannin
 import type { Template } from '../../core/planning/templates/template';
 import { partitionTemplates, type TemplateForm } from '../../core/planning/templates/template-form';
 import { MAX_TEMPLATE_COUNT } from '../../core/planning/templates/validate-templates';
-import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter, type MoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useBudgetMonth } from '../../hooks/domain/use-budget-month';
 import { useForm } from '../../hooks/input/use-form';
-import { useSetting } from '../../hooks/runtime/use-setting';
 import { useToday } from '../../hooks/runtime/use-today';
 import { Text } from '../../ui/elements/text';
 import { EmptyState } from '../../ui/feedback/empty-state';
@@ -29,6 +27,7 @@ import { createStyles } from '../../ui/theme/create-styles';
 import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { TemplateFields } from './template-fields';
+import { useServerVersion } from '../../hooks/runtime/use-server-version';
 
 const OTHER_TEMPLATE_TEXTS = {
   note: {
@@ -52,7 +51,7 @@ export function TemplateEditorScreen({ categoryId }: { categoryId: string }): Re
   const t = useTranslator();
   const formatter = useMoneyFormatter();
   const { runUndoableCommand } = useBudgetCommands();
-  const [serverProfile] = useSetting(SERVER_PROFILE);
+  const serverVersion = useServerVersion();
   const budgetMonth = useBudgetMonth();
   const category = findCategory(budgetMonth.groups, categoryId);
   const stored = useBudgetQuery(getStoredTemplates, categoryId);
@@ -77,7 +76,7 @@ export function TemplateEditorScreen({ categoryId }: { categoryId: string }): Re
   const saveForm = (): void => {
     submitForm(() =>
       runUndoableCommand({ type: 'saveTemplate', name: category.name }, (change) =>
-        saveTemplateForm(change, categoryId, form, serverProfile?.serverVersion),
+        saveTemplateForm(change, categoryId, form, serverVersion),
       ),
     );
   };

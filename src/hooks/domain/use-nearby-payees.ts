@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { canStorePayeeLocations } from '../../core/domain/payees/payee-locations';
-import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import { isServerAtLeast } from '../../core/foundation/text/is-server-at-least';
 import { NEARBY_PAYEES } from '../../core/domain/transactions/transaction-settings';
 import { useBudgetQuery } from '../data/use-budget-query';
 import { useServices } from '../runtime/use-services';
 import { useSetting } from '../runtime/use-setting';
+import { useServerVersion } from '../runtime/use-server-version';
 
 interface NearbyPayees {
   /** `needsPermission`: the system prompt has not been answered. `denied`: only the system Settings can grant access. */
@@ -24,7 +24,7 @@ const STATUS_BY_PERMISSION = { granted: 'on', denied: 'denied', undetermined: 'n
 export function useNearbyPayees(): NearbyPayees {
   const { locationProvider, appLifecycle } = useServices();
   const [isEnabled, storeIsEnabled] = useSetting(NEARBY_PAYEES);
-  const [profile] = useSetting(SERVER_PROFILE);
+  const serverVersion = useServerVersion();
   const hasLocationTable = useBudgetQuery(canStorePayeeLocations);
   const { data: permissionStatus, refetch } = useQuery({
     queryKey: ['locationPermission'],
@@ -41,7 +41,7 @@ export function useNearbyPayees(): NearbyPayees {
     }
   }
 
-  if (!hasLocationTable || !isServerAtLeast(profile?.serverVersion ?? MIN_SERVER_VERSION, MIN_SERVER_VERSION)) {
+  if (!hasLocationTable || !isServerAtLeast(serverVersion ?? MIN_SERVER_VERSION, MIN_SERVER_VERSION)) {
     return { status: 'unsupported', setIsEnabled };
   }
   return { status: isEnabled && permissionStatus ? STATUS_BY_PERMISSION[permissionStatus] : 'off', setIsEnabled };

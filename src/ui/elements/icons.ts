@@ -36,6 +36,7 @@ export const ICONS = {
   offline: { ios: 'wifi.slash', material: 'cloud_off' },
   options: { ios: 'slider.horizontal.3', material: 'tune' },
   paste: { ios: 'doc.on.clipboard', material: 'content_paste' },
+  phone: { ios: 'iphone', material: 'smartphone' },
   remove: { ios: 'minus.circle', material: 'do_not_disturb_on' },
   reorder: { ios: 'arrow.up.arrow.down', material: 'swap_vert' },
   restore: { ios: 'clock.arrow.circlepath', material: 'settings_backup_restore' },

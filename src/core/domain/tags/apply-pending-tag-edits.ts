@@ -43,7 +43,8 @@ export function applyPendingTagEdits(budget: Budget): void {
   }
 }
 
-function writeTagRow(change: Change, { previousName, name, color }: TagEdit): void {
+/** Creates, renames or recolors the row of a tag. Call it only when the data is current. */
+export function writeTagRow(change: Change, { previousName, name, color }: TagEdit): void {
   const rows = change.database.selectRows<TagRow>('SELECT id, tag, color, tombstone FROM tags');
   const namedRow = rows.find((row) => row.tag === name);
   const renamedRow = rows.find((row) => row.tag === previousName && row.tombstone === 0 && row !== namedRow);

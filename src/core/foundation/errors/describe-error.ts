@@ -28,10 +28,12 @@ const ERROR_TEXTS: Record<ErrorCode, LazyText> = {
   unexpectedResponse: (t) =>
     t('Something other than Actual answered, such as a proxy or login page. Check the address and any proxy headers.'),
   serverError: (t) => t('The server or its proxy had a problem. Try again in a moment.'),
-  serverNotBootstrapped: (t) => t('This server isn’t set up yet. Open it in a browser and choose a password first.'),
+  serverAlreadyBootstrapped: (t) => t('This server has just been given another password. Enter that one to sign in.'),
+  serverTooOld: (t) => t('Update your server to Actual 26.9 or later. Older versions can’t open this budget.'),
   invalidPassword: (t) => t('Wrong password.'),
   invalidApiKey: (t) =>
     t('The server doesn’t accept this API key. Check that you pasted all of it and that it wasn’t revoked.'),
+  apiKeyCannotUpload: (t) => t('An API key can’t add a budget to your server. Sign in with its password or OpenID.'),
   passwordHeaderMissing: (t) =>
     t(
       'This server signs in only through its proxy, which didn’t add the login header. Use the proxy’s address, with any headers that it needs.',

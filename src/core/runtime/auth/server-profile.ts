@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { AppError } from '../../foundation/errors/app-error';
 import {
+  bootstrapServer,
   fetchServerVersion,
   fetchSignedInUser,
   logInWithApiKey,
@@ -37,7 +38,7 @@ export const SERVER_PROFILE: Setting<typeof serverProfileSchema.infer | null> = 
 export type AccountConnection = ServerConnection & ServerIdentity;
 
 export type Login =
-  | { method: 'password'; password: string }
+  | { method: 'password' | 'firstPassword'; password: string }
   | { method: 'openId'; password?: string }
   | { method: 'header' }
   | { method: 'apiKey'; apiKey: string };
@@ -131,6 +132,8 @@ export function requestToken(services: CoreServices, endpoint: ServerEndpoint, l
   switch (login.method) {
     case 'password':
       return logInWithPassword(connection, login.password);
+    case 'firstPassword':
+      return bootstrapServer(connection, login.password);
     case 'openId':
       return logInWithOpenId(services, connection, login.password);
     case 'header':

@@ -8,6 +8,7 @@ import { isApiKey } from '../../server/is-api-key';
 import { recordError } from '../logging/error-log';
 import type { BudgetSession, Runtime } from '../runtime';
 import { getServerConnection } from '../auth/server-profile';
+import { isLocalOnly } from '../budget-origin';
 
 export async function getBankSyncServer(runtime: Runtime, { budget }: BudgetSession): Promise<BankSyncServer> {
   const { fileId } = getSyncState(budget.database);
@@ -30,8 +31,8 @@ export async function syncBanks(runtime: Runtime, session: BudgetSession, accoun
 
 /** Runs bank sync when the budget's `bank-sync-interval` has passed, and sends the result to the other devices. */
 export async function runDueBankSync(runtime: Runtime, signal?: AbortSignal): Promise<void> {
-  const { session, isConnected } = runtime.state.getState();
-  if (session === null || !isConnected || !isBankSyncDue(session.budget)) {
+  const session = findOnlineSession(runtime);
+  if (session === null || !isBankSyncDue(session.budget)) {
     return;
   }
   await syncBudgetOrThrow(session);
@@ -44,8 +45,8 @@ export async function runDueBankSync(runtime: Runtime, signal?: AbortSignal): Pr
 
 /** Ends the GoCardless consents whose last account was unlinked or closed. After a failure, the next call retries. */
 export async function removeUnusedRequisitions(runtime: Runtime, signal?: AbortSignal): Promise<void> {
-  const { session, isConnected } = runtime.state.getState();
-  if (session === null || !isConnected || listUnusedRequisitionIds(session.budget.database).length === 0) {
+  const session = findOnlineSession(runtime);
+  if (session === null || listUnusedRequisitionIds(session.budget.database).length === 0) {
     return;
   }
   const server = { ...(await getBankSyncServer(runtime, session)), signal };
@@ -60,6 +61,12 @@ export async function removeUnusedRequisitions(runtime: Runtime, signal?: AbortS
       finishRequisitionRemoval(change, requisitionId),
     );
   }
+}
+
+/** Returns the open session, unless the phone is offline or the budget has no server to ask the banks. */
+function findOnlineSession({ state }: Runtime): BudgetSession | null {
+  const { session, isConnected } = state.getState();
+  return session !== null && isConnected && !isLocalOnly(session.localBudget) ? session : null;
 }
 
 /** Runs bank sync until it ends, `signal` aborts or the budget closes. */

@@ -16,6 +16,15 @@ export async function setBackupDirectory(runtime: Runtime, directory: BackupDire
   await runDueBackup(runtime);
 }
 
+/** Opens the system's picker and sets the backup directory. Returns false when the user cancels. */
+export async function chooseBackupDirectory(runtime: Runtime): Promise<boolean> {
+  const directory = await runtime.services.directoryAccess.pickDirectory();
+  if (directory !== null) {
+    await setBackupDirectory(runtime, directory);
+  }
+  return directory !== null;
+}
+
 async function replaceBackupDirectory(runtime: Runtime, directory: BackupDirectory | null): Promise<void> {
   const { services, settings } = runtime;
   const previousDirectory = settings.getValue(BACKUP_DIRECTORY);

@@ -9,17 +9,18 @@ import {
 import { createRandomId } from '../../storage/changes/row-id';
 import { AppError } from '../../foundation/errors/app-error';
 import { createRemoteBudget } from '../../server/create-remote-budget';
-import { createServerKey, getIterationCount, type ServerKey } from '../../server/create-server-key';
 import { listRemoteBudgets, type RemoteBudget } from '../../server/file-requests';
 import { DATABASE_FILE_NAME } from '../../storage/budget-file/open-budget-directory';
 import type { Runtime } from '../runtime';
 import { getAccountConnection, SERVER_PROFILE } from '../auth/server-profile';
 import { saveBudgetKey } from '../auth/stored-budget-keys';
 import { listBackups } from '../../sync/backups/internal-backups';
-import { LOCAL_BUDGETS } from '../local-budgets/local-budgets';
+import { addLocalOnlyBudget } from '../local-budgets/add-local-only-budget';
+import { validateBudgetName, validateLocalBudgetName } from '../local-budgets/budget-name';
+import { LOCAL_BUDGETS, type LocalBudget } from '../local-budgets/local-budgets';
+import { createBudgetKey } from '../local-budgets/pending-upload';
 import { loadBackupPassword } from '../../sync/backups/backup-settings';
 import { throwIfRejected } from '../../foundation/errors/result';
-import { validateName } from '../../foundation/errors/validate-name';
 
 const PICKED_ZIP_PATH = `${RESTORE_DIRECTORY}/picked.zip`;
 
@@ -41,9 +42,9 @@ export async function restoreBackup(
   const { keyPassword, signal } = options;
   const name = options.name.trim();
   const connection = await getAccountConnection(runtime);
-  // Two budgets with the same name could not be told apart in the list.
-  throwIfRejected(validateName(name, await listRemoteBudgets(connection)));
-  const key = file.wasEncrypted ? await createKey(runtime, keyPassword) : null;
+  throwIfRejected(validateBudgetName(name, await listRemoteBudgets(connection)));
+  const serverVersion = runtime.settings.getValue(SERVER_PROFILE)?.serverVersion;
+  const key = file.wasEncrypted ? await createBudgetKey(runtime, keyPassword, serverVersion) : null;
   // The zip is written again, because an official export holds a login token and the log of its old sync group.
   const zipBytes = await withUnpackedBackup(services, file, async (directory) => {
     const zipPath = await exportBudgetZip(services, {
@@ -62,12 +63,19 @@ export async function restoreBackup(
   return remoteBudget;
 }
 
-function createKey({ services: { cryptoProvider }, settings }: Runtime, password?: string): Promise<ServerKey> {
-  if (!password) {
-    throw new AppError('keyRequired', 'keyPassword is required to restore an encrypted budget');
-  }
-  const iterationCount = getIterationCount(settings.getValue(SERVER_PROFILE)?.serverVersion);
-  return createServerKey(cryptoProvider, { keyId: createRandomId(cryptoProvider), password, iterationCount });
+/** Adds `file` as a new local-only budget, without the network. No existing budget is changed. */
+export async function restoreBackupToPhone(runtime: Runtime, file: BackupFile, name: string): Promise<LocalBudget> {
+  const { services } = runtime;
+  throwIfRejected(validateLocalBudgetName(runtime, name));
+  const { localBudget, budget } = await addLocalOnlyBudget(runtime, {
+    name: name.trim(),
+    writeDatabase: (path) =>
+      withUnpackedBackup(services, file, (directory) =>
+        services.fileSystem.moveFile(`${directory}/${DATABASE_FILE_NAME}`, path),
+      ),
+  });
+  budget.database.close();
+  return localBudget;
 }
 
 /**

@@ -8,6 +8,7 @@ import { countUnsentChanges } from '../../storage/changes/outbox';
 import { getSyncState } from '../../storage/changes/sync-state';
 import { isClockWrong } from '../../sync/exchange/server-clock';
 import { getAccountConnection, SERVER_PROFILE } from '../auth/server-profile';
+import { usesServer } from '../local-budgets/local-budgets';
 import { ERROR_LOG, getDiagnosticCode } from '../logging/error-log';
 import { LAST_BACKGROUND_RUN, LAST_WIDGET_UPDATE, type LastRun } from '../logging/last-runs';
 import type { Runtime } from '../runtime';
@@ -94,6 +95,14 @@ function listSyncRows(t: Translator, { state, services }: Runtime): ReportRow[] 
   const { keyId, lastSyncedAt, clockOffsetMs } = getSyncState(database);
   const { error } = session.syncScheduler.status.getState();
   const hasAutomationFailed = settings.getValue(HAS_AUTOMATION_FAILED);
+  const automationRow = {
+    label: t('Automations'),
+    value: hasAutomationFailed ? t('Failed') : t('OK'),
+    isError: hasAutomationFailed,
+  };
+  if (!usesServer(session.localBudget)) {
+    return [{ label: t('Only on this phone'), value: t('Yes') }, automationRow];
+  }
   return [
     { label: t('Online'), value: formatYesNo(t, isConnected), isError: !isConnected },
     {
@@ -108,7 +117,7 @@ function listSyncRows(t: Translator, { state, services }: Runtime): ReportRow[] 
       value: t('{{seconds}} s', { seconds: Math.round(clockOffsetMs / 1000) }),
       isError: isClockWrong(clockOffsetMs),
     },
-    { label: t('Automations'), value: hasAutomationFailed ? t('Failed') : t('OK'), isError: hasAutomationFailed },
+    automationRow,
   ];
 }
 

@@ -7,14 +7,15 @@ import { listRemoteBudgets } from '../../server/file-requests';
 import { createBudgetSettings } from '../../storage/settings/create-budget-settings';
 import { REPLAY_REPORT } from '../../sync/recovery/replay-report';
 import { PENDING_TAG_EDITS } from '../../domain/tags/pending-tag-edits';
-import { LOCAL_BUDGETS, type LocalBudget } from '../local-budgets/local-budgets';
-import { listQueuedCaptures, type QueuedCapture } from '../background/queued-captures';
+import type { LocalBudget } from '../local-budgets/local-budgets';
+import type { QueuedCapture } from '../background/queued-captures';
 import { readLocalBudget } from '../local-budgets/read-local-budget';
 import { type Runtime, getTranslator } from '../runtime';
 import { getAccountConnection } from '../auth/server-profile';
 import type { Translator } from '../../foundation/i18n/translator';
 import { listCapturesErasedWith } from './remove-local-budget';
-import { isFromServer } from '../budget-origin';
+import { isFromServer, isLocalOnly } from '../budget-origin';
+import { listCapturesErasedBySignOut, listServerBudgets } from './sign-out';
 
 interface ServerListing {
   serverId: string;
@@ -26,12 +27,16 @@ const SERVER_CHECK_TIMEOUT_MS = 3000;
 
 /** Returns a warning about what removing `localBudget` from the phone would lose. */
 export async function describeRemovalLoss(runtime: Runtime, localBudget: LocalBudget): Promise<string> {
+  if (isLocalOnly(localBudget)) {
+    const t = getTranslator(runtime);
+    return t('No server has this budget, so this deletes its only copy.');
+  }
   return describeLoss(runtime, [localBudget], await listCapturesErasedWith(runtime, localBudget));
 }
 
-/** Returns a warning about what a sign-out, which erases every local budget and queued payment, would lose. */
+/** Returns a warning about what a sign-out would lose. */
 export async function describeSignOutLoss(runtime: Runtime): Promise<string> {
-  return describeLoss(runtime, runtime.settings.getValue(LOCAL_BUDGETS), await listQueuedCaptures(runtime));
+  return describeLoss(runtime, listServerBudgets(runtime), await listCapturesErasedBySignOut(runtime));
 }
 
 async function describeLoss(runtime: Runtime, localBudgets: LocalBudget[], captures: QueuedCapture[]): Promise<string> {

@@ -1,11 +1,10 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { listRemoteBudgets, type RemoteBudget } from '../../server/file-requests';
 import { openBudgetDirectory } from '../../storage/budget-file/open-budget-directory';
 import { startBudgetSession, closeBudgetSession } from '../session/budget-session';
 import { recordError } from '../logging/error-log';
+import { storeBudgetIdentity } from '../local-budgets/budget-identity';
 import { downloadLocalCopy, type DownloadOptions } from '../local-budgets/download-local-copy';
 import {
-  BUDGET_ORIGIN,
   findLocalCopy,
   LOCAL_BUDGETS,
   renameLocalCopy,
@@ -41,9 +40,7 @@ export async function openLocalBudget(runtime: Runtime, localBudget: LocalBudget
   }
   const budget = await openBudgetDirectory(runtime.services, localBudget.directory);
   try {
-    if (!shallow(budget.settings.getValue(BUDGET_ORIGIN), localBudget.origin)) {
-      budget.settings.setValue(BUDGET_ORIGIN, localBudget.origin);
-    }
+    storeBudgetIdentity(budget, localBudget);
   } catch (error) {
     // A budget stays readable on a full disk.
     recordError(runtime, 'Launch', error);

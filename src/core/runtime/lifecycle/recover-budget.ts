@@ -6,8 +6,8 @@ import { replayChanges } from '../../sync/recovery/replay-changes';
 import { startBudgetSession } from '../session/budget-session';
 import { downloadLocalCopy, type DownloadOptions } from '../local-budgets/download-local-copy';
 import {
-  DISPOSABLE_DIRECTORIES,
   markAsDisposable,
+  unmarkAsDisposable,
   updateLocalBudget,
   type LocalBudget,
 } from '../local-budgets/local-budgets';
@@ -92,10 +92,7 @@ export async function replaceLocalCopy(
     throw error;
   }
   const session = await startBudgetSession(runtime, localBudget, budget);
-  settings.setValue(
-    DISPOSABLE_DIRECTORIES,
-    settings.getValue(DISPOSABLE_DIRECTORIES).filter((other) => other !== directory),
-  );
+  unmarkAsDisposable(settings, directory);
   await archiveReplacedCopy(runtime, oldCopy.directory, directory);
   return session;
 }

@@ -1,6 +1,6 @@
 import { toAppError } from '../../foundation/errors/app-error';
 import { recordError } from '../logging/error-log';
-import { findActiveBudget } from '../local-budgets/local-budgets';
+import { findActiveBudget, usesServer } from '../local-budgets/local-budgets';
 import { openLocalBudget } from './open-budget';
 import { reconcileBudgetDirectories } from './reconcile-budget-directories';
 import type { Runtime } from '../runtime';
@@ -20,7 +20,10 @@ export async function startRuntime(runtime: Runtime): Promise<void> {
     runtime.state.setState({ startupError: toAppError(error) });
   }
   runtime.state.setState({ isStarted: true });
-  void refreshServerVersion(runtime).then(() => identifyUser(runtime));
+  const { session } = runtime.state.getState();
+  if (session === null || usesServer(session.localBudget)) {
+    void refreshServerVersion(runtime).then(() => identifyUser(runtime));
+  }
 }
 
 /**

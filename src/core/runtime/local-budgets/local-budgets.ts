@@ -3,11 +3,20 @@ import { createRandomId } from '../../storage/changes/row-id';
 import type { CryptoProvider } from '../../storage/crdt/crypto-provider';
 import type { Setting, SettingsStore } from '../../storage/settings/settings-store';
 import type { RemoteBudget } from '../../server/file-requests';
-import { createServerIdentity } from '../../server/server-identity';
-import { budgetOriginSchema, isFromServer, UNKNOWN_SERVER, type BudgetOrigin } from '../budget-origin';
+import { createServerIdentity, serverIdentitySchema } from '../../server/server-identity';
+import { budgetOriginSchema, isFromServer, isLocalOnly, UNKNOWN_SERVER, type BudgetOrigin } from '../budget-origin';
 
 /** The parent of every budget's directory. */
 export const BUDGETS_DIRECTORY = 'budgets';
+
+const pendingUploadSchema = type({
+  server: serverIdentitySchema,
+  /** The public part of the new key. The key itself is in the secure store. */
+  key: type({ id: 'string', salt: 'string', testContent: 'string' }).or('null'),
+});
+
+/** An upload that has started. The budget stays local-only until the server has its file and its key. */
+export type PendingUpload = typeof pendingUploadSchema.infer;
 
 const localBudgetSchema = type({
   origin: budgetOriginSchema,
@@ -17,6 +26,7 @@ const localBudgetSchema = type({
   directory: 'string',
   /** The directory of the copy that this one replaced. It exists until its content has become backups. */
   'replacedDirectory?': 'string',
+  'pendingUpload?': pendingUploadSchema,
 });
 
 /** A budget that is stored on this phone. */
@@ -82,6 +92,11 @@ export function createDirectoryPath(cryptoProvider: CryptoProvider): string {
   return `${BUDGETS_DIRECTORY}/${createRandomId(cryptoProvider)}`;
 }
 
+/** Returns whether `localBudget` syncs or is being uploaded. Any other budget makes no request. */
+export function usesServer(localBudget: LocalBudget): boolean {
+  return !isLocalOnly(localBudget) || localBudget.pendingUpload !== undefined;
+}
+
 export function findActiveBudget(settings: SettingsStore): LocalBudget | undefined {
   return settings
     .getValue(LOCAL_BUDGETS)
@@ -96,9 +111,14 @@ export function updateLocalBudget(settings: SettingsStore, directory: string, va
   );
 }
 
+/** A local-only budget has the id of a server's file while its upload is pending. */
+function isCopyOfFile(copy: LocalBudget, serverId: string | undefined, fileId: string): boolean {
+  return copy.fileId === fileId && (isLocalOnly(copy) || isFromServer(copy, serverId));
+}
+
 /** Returns this phone's copy of the file `fileId` of the server `serverId`. */
 export function findLocalCopy(settings: SettingsStore, serverId: string, fileId: string): LocalBudget | undefined {
-  return settings.getValue(LOCAL_BUDGETS).find((copy) => copy.fileId === fileId && isFromServer(copy, serverId));
+  return settings.getValue(LOCAL_BUDGETS).find((copy) => isCopyOfFile(copy, serverId, fileId));
 }
 
 /** Stores `name` for this phone's copy of the file, if it has one. */
@@ -117,11 +137,14 @@ export function markAsDisposable(settings: SettingsStore, directories: string[])
   settings.setValue(DISPOSABLE_DIRECTORIES, [...settings.getValue(DISPOSABLE_DIRECTORIES), ...directories]);
 }
 
+export function unmarkAsDisposable(settings: SettingsStore, directory: string): void {
+  const otherDirectories = settings.getValue(DISPOSABLE_DIRECTORIES).filter((other) => other !== directory);
+  settings.setValue(DISPOSABLE_DIRECTORIES, otherDirectories);
+}
+
 /** Returns the remote budgets of which the phone has no copy from the same server. */
 export function listDownloadableBudgets({ serverId, remoteBudgets, localBudgets }: BudgetListing): RemoteBudget[] {
-  return remoteBudgets.filter(
-    ({ fileId }) => !localBudgets.some((copy) => copy.fileId === fileId && isFromServer(copy, serverId)),
-  );
+  return remoteBudgets.filter(({ fileId }) => !localBudgets.some((copy) => isCopyOfFile(copy, serverId, fileId)));
 }
 
 export function findMovedBudget(listing: BudgetListing, fileId: string): MovedBudget | null {

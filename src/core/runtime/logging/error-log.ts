@@ -22,6 +22,7 @@ export type ErrorSource =
   | 'Sign-in'
   | 'Sign-out'
   | 'Download'
+  | 'New budget'
   | 'Sync'
   | 'Recovery'
   | 'Edit'

@@ -6,12 +6,13 @@ import { fetchFileInfo } from '../../server/file-requests';
 import { releaseWithheldColumns } from '../../storage/budget-file/migrate-actual-schema';
 import { syncBudget } from '../../sync/exchange/sync-budget';
 import { SyncScheduler } from '../../sync/exchange/sync-scheduler';
-import { ACTIVE_BUDGET_DIRECTORY, renameLocalCopy, type LocalBudget } from '../local-budgets/local-budgets';
+import { ACTIVE_BUDGET_DIRECTORY, renameLocalCopy, usesServer, type LocalBudget } from '../local-budgets/local-budgets';
 import { runAutomations } from './run-automations';
 import type { BudgetSession, Runtime } from '../runtime';
 import { getServerConnection, SERVER_PROFILE } from '../auth/server-profile';
 import { loadBudgetKey } from '../auth/stored-budget-keys';
-import { isLocalOnly } from '../budget-origin';
+import { sendBudgetName } from '../local-budgets/budget-name';
+import { completeUpload } from '../local-budgets/pending-upload';
 
 /** Edits within this time share one request. */
 const SYNC_DEBOUNCE_MS = 1000;
@@ -60,7 +61,11 @@ async function refreshBudget(runtime: Runtime, budget: Budget, signal: AbortSign
   if (session?.budget !== budget) {
     throw new AppError('cancelled', 'budget is no longer open');
   }
-  if (!isLocalOnly(session.localBudget)) {
+  const { pendingUpload } = session.localBudget;
+  if (pendingUpload !== undefined) {
+    await completeUpload(runtime, session, pendingUpload, signal);
+  }
+  if (usesServer(session.localBudget)) {
     await syncWithStoredCredentials(runtime, budget, signal);
   }
   await runAutomations(runtime, budget, signal);
@@ -76,6 +81,7 @@ async function syncWithStoredCredentials(runtime: Runtime, budget: Budget, signa
   }
   releaseWithheldColumns(budget.database, runtime.settings.getValue(SERVER_PROFILE)?.serverVersion);
   await syncBudget({ budget, connection, key, signal });
+  await sendBudgetName(budget, connection, signal);
   const name = getSyncState(budget.database).budgetName;
   renameLocalCopy(runtime.settings, connection.serverId, { fileId, name });
 }

@@ -38,7 +38,7 @@ export async function prepareSnapshotFile(
   }
 }
 
-/** Turns a `db.sqlite` from the server into this device's copy. `runFirstSync` adds its transaction indexes and sums. */
+/** Turns a `db.sqlite` in Actual's format into this device's copy, which `buildIndexesAndSums` completes. */
 export function prepareSnapshot(database: Database, identity: BudgetIdentity, cryptoProvider: CryptoProvider): void {
   if (database.selectRow('SELECT 1 FROM __migrations__ WHERE id = ?', [MIN_MIGRATION_ID]) === null) {
     throw new AppError('budgetTooOld', `The snapshot lacks migration ${MIN_MIGRATION_ID}`);

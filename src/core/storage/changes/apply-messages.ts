@@ -11,7 +11,7 @@ import { getWritableColumns } from './writable-columns';
 import { writeCells, type CellsByRow } from './write-cells';
 
 /** Not a table: its row `budgetName` renames the budget. */
-const METADATA_DATASET = 'prefs';
+export const METADATA_DATASET = 'prefs';
 
 interface ApplyOptions {
   /** Leaves the stored sums invalid, which is faster for a first sync. The caller must rebuild them afterwards. */

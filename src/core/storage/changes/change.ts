@@ -1,11 +1,11 @@
-import { serializeValue } from '../crdt/message';
+import { serializeValue, type Message } from '../crdt/message';
 import type { Timestamp } from '../crdt/timestamp';
 import type { Database } from '../database/database';
 import { VALUE_LIST_SQL } from '../database/sql-condition';
 import type { SqlValue } from '../database/sqlite-connection';
 import type { DeletableTableName, SyncedTableName, SyncedTables } from '../database/synced-tables';
 import { toCalendarDate, type CalendarDate } from '../../foundation/dates/calendar-date';
-import { applyMessages } from './apply-messages';
+import { applyMessages, METADATA_DATASET } from './apply-messages';
 import type { Budget } from './budget';
 import { assignTimestamps } from './logical-clock';
 import { createRandomId } from './row-id';
@@ -86,6 +86,11 @@ export class Change {
     this.applyRowChanges(rowChanges.filter((rowChange) => rowChange.cells.length > 0));
   }
 
+  /** Sets the synced name of the budget. It is no row, so it has no undo. */
+  setBudgetName(name: string): void {
+    this.applyWrites([{ dataset: METADATA_DATASET, row: 'budgetName', column: 'value', value: serializeValue(name) }]);
+  }
+
   private applyRowChanges(rowChanges: RowChange[]): void {
     if (rowChanges.length === 0) {
       return;
@@ -94,9 +99,13 @@ export class Change {
     const writes = rowChanges.flatMap(({ table, rowId, cells }) =>
       cells.map(({ column, value }) => ({ dataset: table, row: rowId, column, value: serializeValue(value) })),
     );
+    this.applyWrites(writes);
+    rowChanges.forEach((rowChange) => this.rowChanges.push(rowChange));
+  }
+
+  private applyWrites(writes: Omit<Message, 'timestamp'>[]): void {
     const messages = assignTimestamps(this.database, this.time, writes);
     applyMessages(this.database, messages);
-    rowChanges.forEach((rowChange) => this.rowChanges.push(rowChange));
     messages.forEach((message) => this.timestamps.push(message.timestamp));
   }
 }

@@ -38,13 +38,13 @@ export function createBatchCommitter(budget: Budget, description: ChangeDescript
   };
 }
 
-/** Returns the id of the new row of `client_history`, or null when the change wrote no synced row. */
+/** Returns the id of the new row of `client_history`, or null when the change has no message. */
 function recordChange(
   { database, time, rowChanges, timestamps, historyListeners }: Change,
   description: ChangeDescription,
   batchId: number | null,
 ): number | null {
-  if (rowChanges.length === 0) {
+  if (timestamps.length === 0) {
     return null;
   }
   const latestRow = database.selectRow<{ id: number | null }>('SELECT max(id) AS id FROM client_history');

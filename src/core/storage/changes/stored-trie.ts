@@ -41,6 +41,13 @@ export function mergePendingHashes(database: Database): TrieNode | null {
   });
 }
 
+/** Merges the pending hashes in chunks, until the stored trie covers the whole log. */
+export async function mergeAllPendingHashes(database: Database): Promise<void> {
+  while (mergePendingHashes(database) === null) {
+    await yieldToEventLoop();
+  }
+}
+
 /**
  * Repairs a trie that does not match the log, which a snapshot from another client can contain. After an interruption
  * the trie still does not match, so the next sync rebuilds it again.

@@ -2,6 +2,9 @@ import type { Timestamp } from '../crdt/timestamp';
 import type { ClientTables } from '../database/client-tables';
 import type { Database } from '../database/database';
 
+/** The `groupId` of a budget that has not been uploaded. */
+export const NO_GROUP_ID = '';
+
 export interface SyncState {
   /** Identifies the budget permanently. */
   fileId: string;

@@ -24,24 +24,25 @@ const KEEP_UNAPPLIED_MESSAGES_SQL = `
     SELECT t.name, c.name FROM sqlite_master t JOIN pragma_table_info(t.name) c WHERE t.type = 'table')
   GROUP BY dataset, "row", "column"`;
 
-// An imported budget starts a new log, as after a sync reset. kvcache holds totals that our edits have outdated.
-const RESET_SYNC_SQL = `
-  DELETE FROM messages_crdt;
-  DELETE FROM messages_clock;
-  DELETE FROM kvcache;
-  DELETE FROM kvcache_key`;
+// An imported budget starts a new log, as after a sync reset.
+const RESET_SYNC_SQL = 'DELETE FROM messages_crdt; DELETE FROM messages_clock';
 
-/** Returns the SQL that turns a copy of this phone's database into a file of the official app. */
-export function buildExportScript(database: Database): string {
+// kvcache holds totals that our edits have outdated.
+const CLEAR_CACHE_SQL = 'DELETE FROM kvcache; DELETE FROM kvcache_key';
+
+/**
+ * Returns the SQL that turns a copy of this phone's database into a file of the official app. With `includesLog`, the file
+ * keeps its messages, and so also the columns that they refer to.
+ */
+export function buildExportScript(database: Database, { includesLog = false } = {}): string {
   return [
     'BEGIN',
     // A trigger in a picked file would run during this script.
     ...buildDropClientObjectStatements(database),
     ...buildTagConstraintStatements(database, { isUnique: true }),
     ...(canStorePayeeLocations(database) ? ERASE_REMOVED_COORDINATES_STATEMENTS : []),
-    ...buildRevertMigrationStatements(database),
-    KEEP_UNAPPLIED_MESSAGES_SQL,
-    RESET_SYNC_SQL,
+    ...(includesLog ? [] : [...buildRevertMigrationStatements(database), KEEP_UNAPPLIED_MESSAGES_SQL, RESET_SYNC_SQL]),
+    CLEAR_CACHE_SQL,
     'COMMIT',
   ].join(';\n');
 }

@@ -1,4 +1,5 @@
 import { createRandomId } from '../../storage/changes/row-id';
+import { mergeAllPendingHashes } from '../../storage/changes/stored-trie';
 import { Database } from '../../storage/database/database';
 import type { FileSystem } from '../../storage/budget-file/file-system';
 import { DATABASE_FILE_NAME, type StorageServices } from '../../storage/budget-file/open-budget-directory';
@@ -23,6 +24,8 @@ interface ExportRequest {
   keyId: string | null;
   /** The time that Restore shows. An upload has none, because Actual would copy it into its later exports. */
   backupCreatedAt?: number;
+  /** Keeps the message log, for the first upload of a budget whose log continues. */
+  includesLog?: boolean;
   /** The caller deletes it. */
   temporaryDirectory: string;
 }
@@ -30,7 +33,7 @@ interface ExportRequest {
 /** Writes a zip in the format of Actual's export to `temporaryDirectory`, and returns its path. */
 export async function exportBudgetZip(
   services: ExportServices,
-  { databasePath, budgetName, keyId, backupCreatedAt, temporaryDirectory }: ExportRequest,
+  { databasePath, budgetName, keyId, backupCreatedAt, includesLog, temporaryDirectory }: ExportRequest,
 ): Promise<string> {
   const getPath = (fileName: string): string => `${temporaryDirectory}/${fileName}`;
   // Actual 26.10 imports into the directory that has this id, and would replace a budget that is already there.
@@ -43,7 +46,7 @@ export async function exportBudgetZip(
   };
   await services.fileSystem.writeFile(getPath(METADATA_FILE_NAME), new TextEncoder().encode(JSON.stringify(metadata)));
   await copyDatabase(services, databasePath, getPath('copy.sqlite'));
-  await convertDatabase(services, getPath('copy.sqlite'), getPath(DATABASE_FILE_NAME));
+  await convertDatabase(services, getPath('copy.sqlite'), getPath(DATABASE_FILE_NAME), { includesLog });
   await services.zipArchiver.createZip(BUDGET_FILE_NAMES.map(getPath), getPath('budget.zip'));
   return getPath('budget.zip');
 }
@@ -68,12 +71,17 @@ async function convertDatabase(
   { openSqliteConnection }: ExportServices,
   copyPath: string,
   outputPath: string,
+  { includesLog }: Pick<ExportRequest, 'includesLog'>,
 ): Promise<void> {
   const connection = await openSqliteConnection(copyPath);
   const database = new Database(connection);
   try {
     await connection.runScriptAsync('PRAGMA synchronous = OFF; PRAGMA foreign_keys = OFF; PRAGMA trusted_schema = OFF');
-    await connection.runScriptAsync(buildExportScript(database));
+    if (includesLog) {
+      // The trie is completed in the copy, where no edit can add a message that it lacks.
+      await mergeAllPendingHashes(database);
+    }
+    await connection.runScriptAsync(buildExportScript(database, { includesLog }));
     await connection.vacuumInto(outputPath);
   } finally {
     database.close();

@@ -1,4 +1,4 @@
-import { createRandom } from '../../../../dev/seed/create-random';
+import { createRandom } from '../../setup/sample/create-random';
 import {
   createMessageLog,
   insertConflictRows,

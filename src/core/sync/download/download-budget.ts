@@ -1,5 +1,6 @@
 import type { Budget } from '../../storage/changes/budget';
 import { getSyncState } from '../../storage/changes/sync-state';
+import type { Database } from '../../storage/database/database';
 import { AppError, toAppError, type ErrorCode } from '../../foundation/errors/app-error';
 import { openBudgetDirectory } from '../../storage/budget-file/open-budget-directory';
 import { TRANSACTION_INDEX_STATEMENTS } from '../../storage/budget-file/transaction-indexes';
@@ -92,10 +93,12 @@ async function openNewSnapshot(services: DownloadServices, request: DownloadRequ
  * sync, which is cheaper than maintaining them for each chunk. Every step can be repeated after an interruption.
  */
 async function runFirstSync(context: SyncContext): Promise<void> {
-  const { budget, signal } = context;
-  const { database } = budget;
-
   await syncWithoutFinalCheckpoint({ ...context, areSumsDeferred: true }).catch(ignoreOutOfSyncError);
+  await buildIndexesAndSums(context.budget.database, context.signal);
+}
+
+/** Adds the transaction indexes and the stored sums to a prepared snapshot, and flushes it. */
+export async function buildIndexesAndSums(database: Database, signal?: AbortSignal): Promise<void> {
   await yieldToEventLoop(signal);
   for (const statement of TRANSACTION_INDEX_STATEMENTS) {
     await database.runUnflushedScriptAsync(statement);

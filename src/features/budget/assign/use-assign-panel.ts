@@ -1,6 +1,9 @@
 import { useCallback, useRef, useState, type RefObject } from 'react';
 import type { Month } from '../../../core/foundation/dates/month';
 import type { AssignPanelHandle } from './assign-panel';
+import { useLocalSearchParams } from 'expo-router';
+import { getMonth } from '../../../core/foundation/dates/month';
+import { useToday } from '../../../hooks/runtime/use-today';
 
 interface KeypadTarget {
   categoryId: string;
@@ -18,9 +21,17 @@ interface AssignPanelState {
   runAfterClose: (runAction: () => void) => Promise<void>;
 }
 
+/** The route parameter `assignCategoryId` opens the keypad once. */
 export function useAssignPanel(): AssignPanelState {
   const panelRef = useRef<AssignPanelHandle>(null);
   const [keypadTarget, setKeypadTarget] = useState<KeypadTarget | null>(null);
+  const currentMonth = getMonth(useToday());
+  const { assignCategoryId } = useLocalSearchParams<{ assignCategoryId?: string }>();
+  const [linkedCategoryId, setLinkedCategoryId] = useState<string>();
+  if (typeof assignCategoryId === 'string' && assignCategoryId !== linkedCategoryId) {
+    setLinkedCategoryId(assignCategoryId);
+    setKeypadTarget({ categoryId: assignCategoryId, month: currentMonth });
+  }
 
   const runAfterSave = useCallback(async (runAction: () => void) => {
     if (panelRef.current === null || (await panelRef.current.finishInput())) {

@@ -1,13 +1,20 @@
+import type { AccountKind } from '../../domain/accounts/account-kind';
+
 // Amounts are in major units.
 
-export const ACCOUNTS = [
-  { name: 'Checking', startingBalance: 3400, offbudget: false },
-  { name: 'Credit Card', startingBalance: 0, offbudget: false },
-  { name: 'Savings', startingBalance: 6200, offbudget: false },
-  { name: 'Cash', startingBalance: 420, offbudget: false },
-  { name: 'Retirement', startingBalance: 38500, offbudget: true },
-  { name: 'Car Loan', startingBalance: -14200, offbudget: true },
+export const ACCOUNTS: { name: string; kind: AccountKind; startingBalance: number; isOffBudget: boolean }[] = [
+  { name: 'Checking', kind: 'checking', startingBalance: 3400, isOffBudget: false },
+  { name: 'Credit Card', kind: 'credit', startingBalance: 0, isOffBudget: false },
+  { name: 'Savings', kind: 'savings', startingBalance: 6200, isOffBudget: false },
+  { name: 'Cash', kind: 'cash', startingBalance: 420, isOffBudget: false },
+  { name: 'Retirement', kind: 'savings', startingBalance: 38500, isOffBudget: true },
+  { name: 'Car Loan', kind: 'loan', startingBalance: -14200, isOffBudget: true },
 ];
+
+export const ACCOUNTS_BY_GROUP = {
+  'Day to Day': ['Checking', 'Credit Card', 'Cash'],
+  'Long Term': ['Savings', 'Retirement'],
+};
 
 /** Group → category → the amount budgeted each month. */
 export const MONTHLY_BUDGET: Record<string, Record<string, number>> = {
@@ -24,6 +31,12 @@ export const MONTHLY_BUDGET: Record<string, Record<string, number>> = {
   Lifestyle: { Health: 70, Clothing: 80, Entertainment: 60, Gifts: 50 },
   'Savings Goals': { 'Emergency Fund': 400, Vacation: 350, Retirement: 600 },
 };
+
+/** Budgeted in the first month. */
+export const INITIAL_EMERGENCY_FUND = 9900;
+
+/** Held in the previous month for the current one. */
+export const HELD_AMOUNT = 200;
 
 export const INCOME_CATEGORY = 'Income';
 export const MONTHLY_INCOME = 5480;
@@ -64,3 +77,12 @@ export const RANDOM_PURCHASES = [
   { category: 'Entertainment', payees: ['Grand Cinema', 'Paper Trail Books'], count: 2, min: 14, max: 42 },
   { category: 'Gifts', payees: ['Pine Florist'], count: 1, min: 22, max: 65, notes: '#birthday' },
 ];
+
+export const PAYEE_LOCATIONS = [
+  { payeeName: 'Café Lumière', latitude: 45.5231, longitude: -122.6765 },
+  { payeeName: 'Harbor Deli', latitude: 45.5238, longitude: -122.6759 },
+  { payeeName: 'Green Basket', latitude: 45.5352, longitude: -122.6504 },
+  { payeeName: 'Fuel Stop', latitude: 45.5049, longitude: -122.6227 },
+];
+
+export const COLORS_BY_TAG = { birthday: '#F8BBD0', vacation: '#00796B', work: '#1565C0' };

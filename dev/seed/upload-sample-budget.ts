@@ -1,0 +1,35 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { linkSimpleFinAccount } from '../../src/core/imports/sources/bank/linked-accounts';
+import { signIn } from '../../src/core/runtime/auth/server-profile';
+import { startBudget } from '../../src/core/runtime/lifecycle/create-budget';
+import { prepareUpload } from '../../src/core/runtime/local-budgets/pending-upload';
+import { createRuntime } from '../../src/core/runtime/runtime';
+import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
+import { addSampleData } from '../../src/core/setup/sample/add-sample-data';
+import { createSampleContext } from '../../src/core/setup/sample/sample-context';
+import { FAKE_BANK_CHECKING } from '../fakes/fake-bank-sync-client';
+import { createNodeServices } from '../node/create-node-services';
+import { SERVER_PASSWORD } from '../server/start-sync-server';
+
+/** Creates the budget `name` on the server as the app does, with the demo's data and a link to the fake bank. */
+export async function uploadSampleBudget(serverUrl: string, name: string): Promise<void> {
+  const rootDirectory = mkdtempSync(path.join(tmpdir(), 'budget-seed-'));
+  const runtime = createRuntime(createNodeServices(rootDirectory));
+  try {
+    await signIn(runtime, { serverUrl }, { method: 'password', password: SERVER_PASSWORD });
+    const pendingUpload = await prepareUpload(runtime, { name });
+    const { syncScheduler } = await startBudget(runtime, { name, pendingUpload }, (change) => {
+      addSampleData(change);
+      linkSimpleFinAccount(change, FAKE_BANK_CHECKING, createSampleContext(change).getAccountId('Checking'));
+    });
+    const error = await syncScheduler.syncNow();
+    if (error !== null) {
+      throw error;
+    }
+  } finally {
+    await closeBudgetSession(runtime);
+    rmSync(rootDirectory, { recursive: true });
+  }
+}

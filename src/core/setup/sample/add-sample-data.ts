@@ -1,0 +1,102 @@
+import { createAccountGroup } from '../../domain/accounts/account-groups';
+import { addStartingBalance } from '../../domain/accounts/add-starting-balance';
+import { createAccount } from '../../domain/accounts/create-account';
+import { updateAccount } from '../../domain/accounts/update-account';
+import { getMonthNoteId } from '../../domain/budget/budget-notes';
+import { deleteCategory } from '../../domain/budget/delete-categories';
+import { mergePayees } from '../../domain/payees/edit-payees';
+import { recordPayeeLocation } from '../../domain/payees/payee-locations';
+import { getNote, setNote } from '../../domain/preferences/notes';
+import { writeTagRow } from '../../domain/tags/apply-pending-tag-edits';
+import { addMonths, getMonth, type Month } from '../../foundation/dates/month';
+import { createTranslator, type Translator } from '../../foundation/i18n/translator';
+import { AMOUNT_SCALE } from '../../foundation/money/amount';
+import { saveCardMapping } from '../../imports/card-mappings';
+import { saveAccountTerms } from '../../planning/calculators/saved-terms';
+import { saveCardDays } from '../../planning/credit-cards/card-details';
+import type { Change } from '../../storage/changes/change';
+import { setUpBudget } from '../set-up-budget';
+import { addSamplePlans } from './add-sample-plans';
+import { addSampleRules } from './add-sample-rules';
+import { addSampleSchedules } from './add-sample-schedules';
+import { addSampleTransactions, reconcileSampleAccounts } from './add-sample-transactions';
+import { generateHouseholdTransactions, listRecentTransactions } from './generate-household-transactions';
+import { ACCOUNTS, ACCOUNTS_BY_GROUP, COLORS_BY_TAG, MONTHLY_BUDGET, PAYEE_LOCATIONS } from './household-plan';
+import { createSampleContext, type SampleContext } from './sample-context';
+
+const HISTORY_MONTH_COUNT = 12;
+
+/** The currencies in which the sample amounts are realistic. */
+const SAMPLE_CURRENCY_CODES = ['AUD', 'CAD', 'CHF', 'EUR', 'GBP', 'SGD', 'USD'];
+
+/** Adds the sample data in the device's currency, if that suits the amounts, with a month note that labels it. */
+export function addDemoData(change: Change, t: Translator, deviceCurrencyCode: string | null): void {
+  const currencyCode = SAMPLE_CURRENCY_CODES.find((code) => code === deviceCurrencyCode);
+  addSampleData(change, currencyCode);
+  const noteId = getMonthNoteId(getMonth(change.today));
+  setNote(change, noteId, `${t('This is a demo. Change anything you like.')}\n${getNote(change.database, noteId)}`);
+}
+
+/** Fills an empty budget with one year of a household, up to today. Its names are English in every language. */
+export function addSampleData(change: Change, currencyCode = 'USD'): void {
+  const { today } = change;
+  const firstMonth = addMonths(getMonth(today), -HISTORY_MONTH_COUNT);
+  const groups = Object.entries(MONTHLY_BUDGET).map(([name, amounts]) => ({
+    name,
+    categoryNames: Object.keys(amounts),
+  }));
+  const englishTranslator = createTranslator({ languageTag: 'en', uses24HourClock: false });
+  setUpBudget(change, englishTranslator, { currencyCode, budgetType: 'envelope', groups });
+  addAccounts(change, firstMonth);
+
+  const context = createSampleContext(change);
+  const { getPayeeId, getCategoryId } = context;
+  const transactions = [...listRecentTransactions(today), ...generateHouseholdTransactions(firstMonth, today)];
+  addSampleTransactions(context, transactions, addSampleSchedules(context));
+  reconcileSampleAccounts(context);
+  addAccountDetails(context);
+  addSampleRules(context);
+  mergePayees(change, getPayeeId('Green Basket'), [getPayeeId('Green Basket Express')]);
+  deleteCategory(change, getCategoryId('Snacks'), getCategoryId('Groceries'));
+  addSamplePlans(context, firstMonth);
+  for (const { payeeName, ...coordinates } of PAYEE_LOCATIONS) {
+    recordPayeeLocation(change, getPayeeId(payeeName), coordinates);
+  }
+  for (const [name, color] of Object.entries(COLORS_BY_TAG)) {
+    writeTagRow(change, { previousName: name, name, color });
+  }
+}
+
+function addAccounts(change: Change, firstMonth: Month): void {
+  for (const { startingBalance, ...account } of ACCOUNTS) {
+    const accountId = createAccount(change, account);
+    if (startingBalance !== 0) {
+      addStartingBalance(change, { accountId, date: `${firstMonth}-01`, amount: startingBalance * AMOUNT_SCALE });
+    }
+  }
+}
+
+/** Adds the account groups, the terms of the loan and the savings, and the card's billing cycle and mappings. */
+function addAccountDetails({ change, getAccountId }: SampleContext): void {
+  for (const [groupName, accountNames] of Object.entries(ACCOUNTS_BY_GROUP)) {
+    const groupId = createAccountGroup(change, groupName);
+    accountNames.forEach((name) => updateAccount(change, getAccountId(name), { groupId }));
+  }
+  saveAccountTerms(change, getAccountId('Car Loan'), {
+    kind: 'loan',
+    annualRatePercent: 5.9,
+    monthlyPayment: 34500,
+    extraPayment: 0,
+  });
+  saveAccountTerms(change, getAccountId('Savings'), {
+    kind: 'savings',
+    annualRatePercent: 3.75,
+    compoundingsPerYear: 12,
+    monthlyDeposit: 75000,
+    endMonth: addMonths(getMonth(change.today), 120),
+  });
+  const cardAccountId = getAccountId('Credit Card');
+  saveCardDays(change, cardAccountId, { statementDay: 28, dueDay: 26 });
+  saveCardMapping(change, { source: 'tap', card: 'Rewards Visa', accountId: cardAccountId });
+  saveCardMapping(change, { source: 'message', card: '4410', accountId: cardAccountId });
+}

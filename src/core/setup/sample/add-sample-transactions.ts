@@ -1,0 +1,67 @@
+import { addTransactionBatch } from '../../domain/transactions/add-transaction';
+import { createTransaction } from '../../domain/transactions/create-transaction';
+import type { RuleResult } from '../../domain/transactions/rule-result';
+import { setTransactionStatus } from '../../domain/transactions/transaction-status';
+import { addCalendarDays, toLocalDate, toStoredDate } from '../../foundation/dates/calendar-date';
+import { getFirstUnclearedDate, type SampleTransaction } from './generate-household-transactions';
+import { resolvePayeeId, type SampleContext } from './sample-context';
+
+/** The schedules are as old as this. */
+const LINKED_DAY_COUNT = 92;
+const STATEMENT_AGE_DAYS = 10;
+const RECONCILED_ACCOUNT_NAMES = ['Checking', 'Credit Card', 'Savings'];
+
+export function addSampleTransactions(
+  context: SampleContext,
+  transactions: SampleTransaction[],
+  scheduleIdsByPayeeId: Map<string, string>,
+): void {
+  const { change, getAccountId, getCategoryId } = context;
+  const firstUnclearedDate = getFirstUnclearedDate(change.today);
+  const firstLinkedDate = addCalendarDays(change.today, -LINKED_DAY_COUNT);
+  const simpleDrafts: (RuleResult & { id: string })[] = [];
+  for (const [index, transaction] of transactions.entries()) {
+    const { account, date, amount, notes = null, payee = null, category, lines = [], transferTo } = transaction;
+    const payeeId = resolvePayeeId(context, transaction);
+    const draft = {
+      id: change.createId(),
+      accountId: getAccountId(account),
+      date,
+      amount,
+      notes,
+      payeeId,
+      importedPayee: payee,
+      categoryId: category === undefined ? null : getCategoryId(category),
+      scheduleId: date >= firstLinkedDate ? (scheduleIdsByPayeeId.get(payeeId) ?? null) : null,
+      isCleared: date < firstUnclearedDate,
+      sortOrder: change.time - index,
+      children: lines.map((line) => ({ amount: line.amount, categoryId: getCategoryId(line.category) })),
+    };
+    if (lines.length === 0 && transferTo === undefined) {
+      simpleDrafts.push({
+        ...draft,
+        isReconciled: false,
+        newPayeeName: null,
+        isDeleted: false,
+        hasSkippedAction: false,
+      });
+    } else {
+      createTransaction(change, draft);
+    }
+  }
+  addTransactionBatch(change, simpleDrafts);
+}
+
+/** Reconciles the bank accounts with recent statements. */
+export function reconcileSampleAccounts({ change, getAccountId }: SampleContext): void {
+  const statementDate = addCalendarDays(change.today, -STATEMENT_AGE_DAYS);
+  for (const accountId of RECONCILED_ACCOUNT_NAMES.map(getAccountId)) {
+    const rows = change.database.selectRows<{ id: string }>(
+      'SELECT id FROM client_live_transactions WHERE accountId = ? AND date <= ?',
+      [accountId, toStoredDate(statementDate)],
+    );
+    const transactionIds = rows.map(({ id }) => id);
+    setTransactionStatus(change, transactionIds, 'reconciled');
+    change.updateRow('accounts', accountId, { last_reconciled: String(toLocalDate(statementDate).getTime()) });
+  }
+}

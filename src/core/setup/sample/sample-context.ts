@@ -1,0 +1,46 @@
+import { createPayeeResolver } from '../../domain/payees/create-payee';
+import type { Change } from '../../storage/changes/change';
+
+/** The change that writes the sample data, and the ids of the rows that the data refers to by name. */
+export interface SampleContext {
+  change: Change;
+  getAccountId: (name: string) => string;
+  getCategoryId: (name: string) => string;
+  /** Creates the payee if there is none. */
+  getPayeeId: (name: string) => string;
+  getTransferPayeeId: (accountName: string) => string;
+}
+
+/** Call it once the accounts and the categories exist. */
+export function createSampleContext(change: Change): SampleContext {
+  return {
+    change,
+    getAccountId: createIdLookup(change, 'SELECT name, id FROM accounts'),
+    getCategoryId: createIdLookup(change, 'SELECT name, id FROM categories'),
+    getPayeeId: createPayeeResolver(change),
+    getTransferPayeeId: createIdLookup(
+      change,
+      'SELECT a.name, p.id FROM payees p JOIN accounts a ON a.id = p.transfer_acct',
+    ),
+  };
+}
+
+function createIdLookup({ database }: Change, sql: string): (name: string) => string {
+  const rows = database.selectRows<{ name: string; id: string }>(sql);
+  const idsByName = new Map(rows.map(({ name, id }) => [name, id]));
+  return (name) => {
+    const id = idsByName.get(name);
+    if (id === undefined) {
+      throw new Error(`The sample budget has no row named ${name}`);
+    }
+    return id;
+  };
+}
+
+/** Returns the id of `payee`, or that of the transfer payee of the account `transferTo`. */
+export function resolvePayeeId(
+  context: SampleContext,
+  { payee = '', transferTo }: { payee?: string; transferTo?: string },
+): string {
+  return transferTo === undefined ? context.getPayeeId(payee) : context.getTransferPayeeId(transferTo);
+}
