@@ -1,79 +1,74 @@
-import { useRouter } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AccountProjectionRow } from '../../components/accounts/account-projection-row';
-import { CALCULATORS } from '../../components/accounts/projection-displays';
+import { View } from 'react-native';
 import { SyncBanner } from '../../components/status/sync-banner';
-import { getMonth } from '../../core/foundation/dates/month';
-import { calculateIncomeReport } from '../../core/reports/calculate-income-report';
-import { calculateNetWorthReport } from '../../core/reports/calculate-net-worth-report';
-import { calculateSpendingReport } from '../../core/reports/calculate-spending-report';
-import { createMonthPeriod } from '../../core/reports/period';
-import { hasProjection, listAccountsWithTerms } from '../../core/planning/calculators/saved-terms';
-import { useBudgetQuery } from '../../hooks/data/use-budget-query';
-import { useBudgetScan } from '../../hooks/data/use-budget-scan';
-import { useSyncRefresh } from '../../hooks/domain/use-sync-refresh';
-import { useToday } from '../../hooks/runtime/use-today';
-import { ListRow } from '../../ui/lists/list-row';
-import { ScrollScreen } from '../../ui/layout/scroll-screen';
-import { Section } from '../../ui/lists/section';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon, type IconSource } from '../../ui/elements/icon';
+import { ICONS } from '../../ui/elements/icons';
+import { Text } from '../../ui/elements/text';
+import { useDetailLink } from '../../ui/navigation/use-detail-link';
+import { createStyles } from '../../ui/theme/create-styles';
+import { RADIUS, SPACING } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../ui/use-translator';
-import { DEFAULT_INCOME_MONTH_COUNT, DEFAULT_NET_WORTH_MONTH_COUNT } from './month-count-control';
-import { MonthPreview, ReportCard, SpendingPreview } from './report-card';
-import { toIncomeChart, toNetWorthChart } from './report-charts';
-import { getIncomeHeadline, getNetWorthHeadline, getSpendingHeadline } from './report-headline';
+import { DashboardList } from './dashboard/dashboard-list';
 
+/** The built-in reports, above the budget's own dashboard. */
 export function ReportsScreen(): ReactElement {
   const t = useTranslator();
-  const router = useRouter();
-  const refresh = useSyncRefresh();
-  const today = useToday();
-  const currentMonth = getMonth(today);
-  const period = createMonthPeriod(currentMonth);
-  const spending = useBudgetScan(calculateSpendingReport, t, { field: 'category', period, today });
-  const netWorth = useBudgetScan(calculateNetWorthReport, currentMonth, DEFAULT_NET_WORTH_MONTH_COUNT);
-  const income = useBudgetScan(calculateIncomeReport, today, DEFAULT_INCOME_MONTH_COUNT);
-  const projectedAccounts = useBudgetQuery(listAccountsWithTerms).filter(hasProjection);
+  const styles = useStyles();
   return (
     <>
       <SyncBanner />
-      <ScrollScreen refresh={refresh}>
-        <ReportCard
-          title={t('Spending This Month')}
-          pathname="/reports/spending"
-          values={spending.data && getSpendingHeadline(spending.data, t('vs. this time last month'))}
-          error={spending.error}
-        >
-          {spending.data && <SpendingPreview report={spending.data} />}
-        </ReportCard>
-        <ReportCard
-          title={t('Net Worth')}
-          pathname="/reports/net-worth"
-          values={netWorth.data && getNetWorthHeadline(t, netWorth.data)}
-          error={netWorth.error}
-        >
-          {netWorth.data && <MonthPreview data={toNetWorthChart(t, netWorth.data)} />}
-        </ReportCard>
-        <ReportCard
-          title={t('Income & Spending')}
-          pathname="/reports/income"
-          values={income.data && getIncomeHeadline(t, income.data)}
-          error={income.error}
-        >
-          {income.data && <MonthPreview data={toIncomeChart(t, income.data)} showsTotals />}
-        </ReportCard>
-        {projectedAccounts.length > 0 && (
-          <Section title={t('Estimates')}>
-            {projectedAccounts.map(({ id }) => (
-              <AccountProjectionRow key={id} accountId={id} showsAccountName />
-            ))}
-          </Section>
-        )}
-        <Section title={t('Calculators')}>
-          {Object.values(CALCULATORS).map(({ getTitle, icon, pathname }) => (
-            <ListRow key={pathname} title={getTitle(t)} icon={icon} onPress={() => router.navigate(pathname)} />
-          ))}
-        </Section>
-      </ScrollScreen>
+      <DashboardList
+        header={
+          <View style={styles.links}>
+            <ReportLink title={t('Spending')} icon={{ ios: 'chart.pie', material: 'donut_large' }} path="/reports/spending" />
+            <ReportLink title={t('Income')} icon={ICONS.chart} path="/reports/income" />
+            <ReportLink title={t('Net Worth')} icon={ICONS.bank} path="/reports/net-worth" />
+            <ReportLink title={t('Calculators')} icon={{ ios: 'percent', material: 'calculate' }} path="/reports/calculators" />
+          </View>
+        }
+      />
     </>
   );
 }
+
+interface ReportLinkProps {
+  title: string;
+  icon: IconSource;
+  path: Extract<Href, string>;
+}
+
+function ReportLink({ title, icon, path }: ReportLinkProps): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { isSelected, onPress } = useDetailLink(path);
+  return (
+    <Touchable
+      aria-label={title}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.link, { width: isLargeText ? '50%' : '25%' }, isSelected && styles.selectedLink]}
+    >
+      <Icon source={icon} color="accent" />
+      <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: SPACING.lg,
+    marginVertical: SPACING.sm,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  link: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm, borderRadius: RADIUS.control },
+  selectedLink: { backgroundColor: colors.accentFill },
+}));
