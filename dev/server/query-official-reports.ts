@@ -5,9 +5,11 @@ import { sumAmounts, type Amount } from '../../src/core/foundation/money/amount'
 import { createMonthPeriod, type Period } from '../../src/core/reports/period';
 import type { OfficialEngine } from './start-official-engine';
 
-type CallHandler = OfficialEngine['callHandler'];
+export type CallHandler = OfficialEngine['callHandler'];
 
 export interface OfficialSum {
+  /** A month or a day, by the interval. */
+  date: string;
   categoryId: string | null;
   groupId: string | null;
   payeeId: string | null;
@@ -24,21 +26,22 @@ interface TransferSide {
   amount: Amount;
 }
 
-interface TransactionQuery {
+interface RowQuery {
+  table?: string;
   filters: object[];
   groups?: unknown[];
   columns: unknown[];
 }
 
-const SUM_COLUMN = { amount: { $sum: '$amount' } };
+export const SUM_COLUMN = { amount: { $sum: '$amount' } };
 const MONTH_EXPRESSION = { $month: '$date' };
 
-async function queryTransactions<Row>(
+export async function queryRows<Row>(
   callHandler: CallHandler,
-  { filters, groups = [], columns }: TransactionQuery,
+  { table = 'transactions', filters, groups = [], columns }: RowQuery,
 ): Promise<Row[]> {
   const { data } = await callHandler<{ data: Row[] }>('query', {
-    table: 'transactions',
+    table,
     tableOptions: {},
     filterExpressions: filters,
     groupExpressions: groups,
@@ -49,14 +52,20 @@ async function queryTransactions<Row>(
   return data;
 }
 
-/** The on-budget sums of a monthly report, which queries deposits and payments separately. */
-export async function queryOfficialSums(callHandler: CallHandler, period: Period): Promise<OfficialSum[]> {
+/** The on-budget sums of a report, which queries deposits and payments separately. */
+export async function queryOfficialSums(
+  callHandler: CallHandler,
+  period: Period,
+  interval: 'Monthly' | 'Daily' = 'Monthly',
+): Promise<OfficialSum[]> {
+  const dateExpression = interval === 'Monthly' ? MONTH_EXPRESSION : { $day: '$date' };
   const results = await Promise.all(
     [{ $gt: 0 }, { $lt: 0 }].map((amount) =>
-      queryTransactions<OfficialSum>(callHandler, {
+      queryRows<OfficialSum>(callHandler, {
         filters: [{ date: { $gte: period.startDate } }, { date: { $lte: period.endDate } }, { amount }],
-        groups: [MONTH_EXPRESSION, { $id: '$account' }, { $id: '$payee' }, { $id: '$category' }],
+        groups: [dateExpression, { $id: '$account' }, { $id: '$payee' }, { $id: '$category' }],
         columns: [
+          { date: dateExpression },
           { categoryId: { $id: '$category.id' } },
           { groupId: { $id: '$category.group.id' } },
           { payeeId: { $id: '$payee.id' } },
@@ -76,11 +85,11 @@ export async function queryOfficialNetWorth(callHandler: CallHandler, months: Mo
   const { startDate, endDate } = createMonthPeriod(months[0] ?? '', months.at(-1));
   const sums: { month?: Month; amount: Amount | null }[] = [];
   for (const { id: account } of await callHandler<{ id: string }[]>('accounts-get')) {
-    const startingSums = await queryTransactions<{ amount: Amount | null }>(callHandler, {
+    const startingSums = await queryRows<{ amount: Amount | null }>(callHandler, {
       filters: [{ account }, { date: { $lt: startDate } }],
       columns: [SUM_COLUMN],
     });
-    const monthlySums = await queryTransactions<{ month: Month; amount: Amount }>(callHandler, {
+    const monthlySums = await queryRows<{ month: Month; amount: Amount }>(callHandler, {
       filters: [{ account }, { date: { $gte: startDate } }, { date: { $lte: endDate } }],
       groups: [MONTH_EXPRESSION],
       columns: [{ month: MONTH_EXPRESSION }, SUM_COLUMN],
@@ -93,7 +102,7 @@ export async function queryOfficialNetWorth(callHandler: CallHandler, months: Mo
 
 /** The amounts that move the earlier side of each transfer to the date of the later side. */
 async function queryTransferCorrections(callHandler: CallHandler): Promise<{ month: Month; amount: Amount }[]> {
-  const sides = await queryTransactions<TransferSide>(callHandler, {
+  const sides = await queryRows<TransferSide>(callHandler, {
     filters: [{ transfer_id: { $ne: null } }],
     columns: ['id', 'transfer_id', 'date', 'amount'],
   });

@@ -7,9 +7,19 @@ import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 
 interface AmountTextProps extends FormatMoneyOptions, Pick<TextProps, 'variant' | 'color' | 'style'> {
   amount: Amount;
+  /** For a narrow container. Large text and the `display` variant always shrink. */
+  shrinksToFit?: boolean;
 }
 
-export function AmountText({ amount, showSymbol, showPlusSign, variant, color, style }: AmountTextProps): ReactElement {
+export function AmountText({
+  amount,
+  showSymbol,
+  showPlusSign,
+  variant,
+  color,
+  style,
+  shrinksToFit,
+}: AmountTextProps): ReactElement {
   const { formatAmount, describeAmount, isHidden } = useMoneyFormatter();
   const isLargeText = useIsLargeText();
   return (
@@ -18,7 +28,7 @@ export function AmountText({ amount, showSymbol, showPlusSign, variant, color, s
       color={isHidden || amount === 0 ? 'textSecondary' : color}
       aria-label={isHidden ? describeAmount(amount) : undefined}
       numberOfLines={1}
-      adjustsFontSizeToFit={isLargeText || variant === 'display'}
+      adjustsFontSizeToFit={shrinksToFit || isLargeText || variant === 'display'}
       style={[{ fontVariant: ['tabular-nums'], flexShrink: 0, maxWidth: '100%' }, style]}
     >
       {formatAmount(amount, { showSymbol, showPlusSign })}

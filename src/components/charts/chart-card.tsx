@@ -13,9 +13,9 @@ import { AmountText } from '../amounts/amount-text';
 
 export const CHART_CARD_STYLE = { padding: SPACING.lg, gap: SPACING.md };
 
-export function ChartCard({ children }: { children: ReactNode }): ReactElement {
+export function ChartCard({ title, children }: { title?: string; children: ReactNode }): ReactElement {
   return (
-    <Section>
+    <Section title={title}>
       <View style={CHART_CARD_STYLE}>{children}</View>
     </Section>
   );

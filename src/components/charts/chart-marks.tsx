@@ -1,6 +1,6 @@
 import { area, curveMonotoneX } from 'd3-shape';
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 import type { Amount } from '../../core/foundation/money/amount';
 import { useChartPalette } from '../../ui/theme/chart-palette';
 import {
@@ -30,15 +30,15 @@ export function ChartMarks({ data, layout }: { data: ChartData; layout: ChartLay
   return (
     <G>
       {barSeries.map(({ color, extents }, index) => (
-        <G key={index} fill={getColor(color)}>
-          <SeriesBars
-            extents={extents}
-            layout={layout}
-            xOffset={((isStacked ? 0 : index) - columnCount / 2) * barStep}
-            barWidth={barStep * 0.9}
-            radius={isStacked ? 0 : BAR_RADIUS}
-          />
-        </G>
+        <Path
+          key={index}
+          fill={getColor(color)}
+          d={buildBarPath(extents, layout, {
+            xOffset: ((isStacked ? 0 : index) - columnCount / 2) * barStep,
+            width: barStep * 0.9,
+            maxRadius: isStacked ? 0 : BAR_RADIUS,
+          })}
+        />
       ))}
       {data.series
         .filter((series) => isLineSeries(data, series))
@@ -82,33 +82,35 @@ function SeriesLine({ series: { amounts, color, isDashed }, layout, hasArea }: S
   );
 }
 
-interface SeriesBarsProps {
-  extents: BarExtent[];
-  layout: ChartLayout;
+interface BarShape {
+  /** From a point's center to the left edge of its bar. */
   xOffset: number;
-  barWidth: number;
-  radius: number;
+  width: number;
+  maxRadius: number;
 }
 
-function SeriesBars({
-  extents,
-  layout: { xScale, yScale },
-  xOffset,
-  barWidth,
-  radius,
-}: SeriesBarsProps): ReactElement[] {
-  return extents.flatMap(([base, tip], index) =>
-    base === tip ? (
-      []
-    ) : (
-      <Rect
-        key={index}
-        x={xScale(index) + xOffset}
-        y={yScale(Math.max(base, tip))}
-        width={barWidth}
-        height={Math.abs(yScale(tip) - yScale(base))}
-        rx={Math.min(radius, barWidth / 2)}
-      />
-    ),
-  );
+/** Returns one path of rounded rectangles. A daily series can have thousands of bars, too many for a view each. */
+function buildBarPath(
+  extents: BarExtent[],
+  { xScale, yScale }: ChartLayout,
+  { xOffset, width, maxRadius }: BarShape,
+): string {
+  return extents
+    .map(([base, tip], index) => {
+      const left = xScale(index) + xOffset;
+      const right = left + width;
+      const top = yScale(Math.max(base, tip));
+      const bottom = yScale(Math.min(base, tip));
+      const radius = Math.min(maxRadius, width / 2, (bottom - top) / 2);
+      if (radius === 0) {
+        return `M${left},${top}H${right}V${bottom}H${left}Z`;
+      }
+      return [
+        `M${left},${top + radius}Q${left},${top} ${left + radius},${top}`,
+        `H${right - radius}Q${right},${top} ${right},${top + radius}`,
+        `V${bottom - radius}Q${right},${bottom} ${right - radius},${bottom}`,
+        `H${left + radius}Q${left},${bottom} ${left},${bottom - radius}Z`,
+      ].join('');
+    })
+    .join('');
 }

@@ -4,7 +4,7 @@ import { useIntervalAxis } from './chart-axis';
 import type { ChartData } from './chart-layout';
 import { SeriesChart, type SeriesChartProps } from './series-chart';
 
-export type MonthChartData = Omit<ChartData, 'axis'> & { months: Month[] };
+type MonthChartData = Omit<ChartData, 'axis'> & { months: Month[] };
 
 interface MonthChartProps extends Omit<SeriesChartProps, 'data'> {
   data: MonthChartData;

@@ -109,6 +109,20 @@ export function formatPeriod(t: Translator, period: Period, dateFormat: DateForm
   return [startDate, endDate].map((date) => formatMonth(t, getMonth(date), 'shortMonthYear')).join(' – ');
 }
 
+/** Like `formatPeriod`, but names the months of partial ones, as in "Jan 1 – Jan 15, 2027". */
+export function formatCardPeriod(t: Translator, period: Period, dateFormat: DateFormat): string {
+  const { startDate, endDate } = period;
+  if (endDate < startDate) {
+    return t('Starts {{date}}', { date: formatDate(t, startDate, dateFormat, 'shortMonthDayYear') });
+  }
+  if (countWholeMonths(period) !== null) {
+    return formatPeriod(t, period, dateFormat);
+  }
+  const endText = formatDate(t, endDate, dateFormat, 'shortMonthDayYear');
+  const startStyle = startDate.slice(0, 4) === endDate.slice(0, 4) ? 'shortMonthDay' : 'shortMonthDayYear';
+  return startDate === endDate ? endText : `${formatDate(t, startDate, dateFormat, startStyle)} – ${endText}`;
+}
+
 function findBoundaryDate(database: Database, order: 'ASC' | 'DESC'): CalendarDate | null {
   const row = database.selectRow<{ date: number }>(
     `SELECT date FROM client_live_transactions WHERE date BETWEEN ? AND ? ORDER BY date ${order} LIMIT 1`,

@@ -8,12 +8,11 @@ import { useDisplayPreferences } from '../../hooks/data/use-display-preferences'
 import { useServices } from '../../hooks/runtime/use-services';
 import { useToday } from '../../hooks/runtime/use-today';
 import { IconButton } from '../../ui/controls/icon-button';
-import { Icon } from '../../ui/elements/icon';
 import { ICONS } from '../../ui/elements/icons';
-import { Text } from '../../ui/elements/text';
 import { createStyles } from '../../ui/theme/create-styles';
-import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
+import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
+import { TitleMenu } from './cards/title-menu';
 
 interface PeriodSwitcherProps {
   period: Period;
@@ -24,7 +23,7 @@ interface PeriodSwitcherProps {
 export function PeriodSwitcher({ period, onChange }: PeriodSwitcherProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
-  const { haptics, controls } = useServices();
+  const { haptics } = useServices();
   const today = useToday();
   const firstMonth = useBudgetQuery(getFirstReportMonth, getMonth(today));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -46,17 +45,11 @@ export function PeriodSwitcher({ period, onChange }: PeriodSwitcherProps): React
         isDisabled={period.startDate <= `${firstMonth}-01`}
         onPress={() => stepPeriod(-1)}
       />
-      <controls.Menu
+      <TitleMenu
+        title={periodText}
         label={t('{{period}}, choose period', { period: periodText })}
         sections={[presetActions, [customAction]]}
-      >
-        <View style={styles.title}>
-          <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.1}>
-            {periodText}
-          </Text>
-          <Icon source={ICONS.chevronDown} color="accent" size={14} />
-        </View>
-      </controls.Menu>
+      />
       <IconButton
         isRepeatable
         label={t('Later period')}
@@ -79,5 +72,4 @@ const useStyles = createStyles(() => ({
     justifyContent: 'space-between',
     marginHorizontal: -SPACING.sm,
   },
-  title: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 }));

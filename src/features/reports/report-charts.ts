@@ -1,8 +1,5 @@
-import type { MonthChartData } from '../../components/charts/month-chart';
 import { sumAmounts, type Amount } from '../../core/foundation/money/amount';
 import type { Translator } from '../../core/foundation/i18n/translator';
-import type { IncomeReport } from '../../core/reports/calculate-income-report';
-import type { NetWorthReport } from '../../core/reports/calculate-net-worth-report';
 import type { SpendingReport } from '../../core/reports/calculate-spending-report';
 import { PALETTE_SIZE } from '../../ui/theme/chart-palette';
 
@@ -36,23 +33,4 @@ export function sumNetRefunds({ rows }: SpendingReport): Amount {
 /** Returns whether a transaction is in several rows, as one with two tags is. The rows are then not parts of a whole. */
 export function hasOverlappingRows({ rows, current }: SpendingReport): boolean {
   return sumAmounts(rows, (row) => row.current.amount) !== current.amount;
-}
-
-export function toNetWorthChart(t: Translator, { months }: NetWorthReport): MonthChartData {
-  return {
-    type: 'line',
-    months: months.map(({ month }) => month),
-    series: [{ name: t('Net worth'), color: 'accent', amounts: months.map(({ netWorth }) => netWorth) }],
-  };
-}
-
-export function toIncomeChart(t: Translator, { months }: IncomeReport): MonthChartData {
-  return {
-    type: 'bar',
-    months: months.map(({ month }) => month),
-    series: [
-      { name: t('Income'), color: 'positive', amounts: months.map(({ income }) => income.amount) },
-      { name: t('Spending'), color: 'accent', amounts: months.map(({ spending }) => spending.amount) },
-    ],
-  };
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { SyncBanner } from '../../components/status/sync-banner';
 import { getMonth } from '../../core/foundation/dates/month';
 import type { LazyText } from '../../core/foundation/i18n/translator';
 import { calculateSpendingReport, type SpendingRow } from '../../core/reports/calculate-spending-report';
@@ -35,29 +36,32 @@ export function SpendingScreen(): ReactElement {
   const columns = useSpendingColumns(rows);
   const fieldOptions = OPTIONAL_FIELDS.map((id) => ({ id, title: FIELD_TITLES[id](t) }));
   return (
-    <ReportList
-      rows={isHidden ? sortByName(rows) : rows}
-      error={error}
-      getRowKey={({ id }) => id}
-      renderRow={(row, index) => <SpendingRowView row={row} barColor={getColor(index)} {...columns} />}
-      headings={[FIELD_TITLES[report?.field ?? field](t), t('Previous')]}
-      footer={
-        report?.field === 'tag'
-          ? t(
-              'On-budget accounts only. Refunds reduce spending. A transaction with several tags counts under each of them.',
-            )
-          : t('On-budget accounts only. Refunds reduce spending.')
-      }
-    >
-      <PeriodSwitcher period={period} onChange={setPeriod} />
-      <SegmentedControl label={t('Spending by')} options={fieldOptions} selectedId={field} onSelect={setField} />
-      {report &&
-        (rows.length > 0 ? (
-          <SpendingSummary report={report} />
-        ) : (
-          <EmptyState title={t('No spending')} message={t('Choose another period, or add a transaction.')} />
-        ))}
-    </ReportList>
+    <>
+      <SyncBanner />
+      <ReportList
+        rows={isHidden ? sortByName(rows) : rows}
+        error={error}
+        getRowKey={({ id }) => id}
+        renderRow={(row, index) => <SpendingRowView row={row} barColor={getColor(index)} {...columns} />}
+        headings={[FIELD_TITLES[report?.field ?? field](t), t('Previous')]}
+        footer={
+          report?.field === 'tag'
+            ? t(
+                'On-budget accounts only. Refunds reduce spending. A transaction with several tags counts under each of them.',
+              )
+            : t('On-budget accounts only. Refunds reduce spending.')
+        }
+      >
+        <PeriodSwitcher period={period} onChange={setPeriod} />
+        <SegmentedControl label={t('Spending by')} options={fieldOptions} selectedId={field} onSelect={setField} />
+        {report &&
+          (rows.length > 0 ? (
+            <SpendingSummary report={report} period={period} />
+          ) : (
+            <EmptyState title={t('No spending')} message={t('Choose another period, or add a transaction.')} />
+          ))}
+      </ReportList>
+    </>
   );
 }
 

@@ -58,7 +58,8 @@ export interface SpendingData extends ComparedMonths {
   totals: Amount[];
   referenceTotals: Amount[];
   spent: ReportAmount;
-  /** The reference at today's point, or at the last point unless `month` is the current one. */
+  /** The compared point: today's, or the last one unless `month` is the current month. */
+  pointIndex: number;
   referenceAmount: Amount;
   /** The dates of the rows that add up to `referenceAmount`. Null for a budget and an average. */
   referencePeriod: Period | null;
@@ -110,6 +111,7 @@ async function calculateSpending(context: CardContext, meta: SpendingMeta): Prom
     totals: totals.map(negateAmount),
     referenceTotals,
     spent: { amount: negateAmount(total), filter: { ...period, filters } },
+    pointIndex,
     referenceAmount: referenceTotals[pointIndex] ?? 0,
     referencePeriod: reference.period,
     difference: roundAmount((reference.totals[pointIndex] ?? 0) - total, 1),

@@ -12,7 +12,7 @@ export interface CardResult extends CardDefinition {
   data: CardData;
 }
 
-interface CardRequest extends CardDefinition {
+export interface CardRequest extends CardDefinition {
   today: CalendarDate;
 }
 

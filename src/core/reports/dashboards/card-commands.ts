@@ -3,7 +3,7 @@ import { AppError } from '../../foundation/errors/app-error';
 import type { Change } from '../../storage/changes/change';
 import { moveItemBefore } from '../../storage/changes/sort-order';
 import type { CardSize } from '../cards/card-type';
-import { parseCardMeta, validateCard, type CardMeta } from './card-definition';
+import { hasMetaChanges, parseCardMeta, validateCard, type CardMeta } from './card-definition';
 import { getCardType, type CardTypeId } from './card-types';
 import { calculateReorderedPositions, getAppendPosition } from './grid-layout';
 import { listPages, type Card } from './list-pages';
@@ -48,9 +48,8 @@ export function updateCardMeta(change: Change, cardId: string, patch: CardMeta):
   if (meta === null) {
     throw new Error(`The meta of card ${cardId} is not a JSON object`);
   }
-  const metaJson = JSON.stringify({ ...meta, ...patch });
-  if (metaJson !== JSON.stringify(meta)) {
-    change.updateRow('dashboard', cardId, { meta: metaJson });
+  if (hasMetaChanges(meta, patch)) {
+    change.updateRow('dashboard', cardId, { meta: JSON.stringify({ ...meta, ...patch }) });
   }
 }
 

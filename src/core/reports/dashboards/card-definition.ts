@@ -24,6 +24,10 @@ export function parseCardMeta(metaJson: string | null): CardMeta | null {
   return metaJson === null || metaJson === 'null' ? {} : parseJson(metaJson, storedMetaSchema);
 }
 
+export function hasMetaChanges(meta: CardMeta, patch: CardMeta): boolean {
+  return JSON.stringify({ ...meta, ...patch }) !== JSON.stringify(meta);
+}
+
 export function validateCard(typeId: string, meta: CardMeta | null): Result<CardDefinition, CardRejection> {
   if (!isCardTypeId(typeId)) {
     return createRejection('unsupportedType');
@@ -71,4 +75,11 @@ export function findCardName(database: Database, t: Translator, typeId: string, 
 export function getCardLabel(database: Database, t: Translator, typeId: string, meta: CardMeta | null): string {
   const name = findCardName(database, t, typeId, meta);
   return name ?? (isCardTypeId(typeId) ? getCardType(typeId).getDefaultName(t) : t('Unknown Card'));
+}
+
+export function listCardLabels(database: Database, t: Translator, cards: Card[]): { id: string; title: string }[] {
+  return cards.map(({ id, typeId, metaJson }) => ({
+    id,
+    title: getCardLabel(database, t, typeId, parseCardMeta(metaJson)),
+  }));
 }

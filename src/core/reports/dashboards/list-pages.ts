@@ -1,3 +1,4 @@
+import type { Translator } from '../../foundation/i18n/translator';
 import { deriveId } from '../../storage/changes/row-id';
 import { getWritableColumns } from '../../storage/changes/writable-columns';
 import type { Database } from '../../storage/database/database';
@@ -50,6 +51,10 @@ export function listPages(database: Database): [DashboardPage, ...DashboardPage[
 
 function createUnstoredPage(): DashboardPage {
   return { id: deriveId('dashboardPage', FIRST_PAGE_NAME), name: FIRST_PAGE_NAME, cards: [] };
+}
+
+export function getPageTitle(t: Translator, { name }: DashboardPage): string {
+  return name || t('Unnamed');
 }
 
 export function findCard(database: Database, cardId: string): Card | null {

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AmountText } from '../../../components/amounts/amount-text';
 import { getTransactionListHref } from '../../../components/transactions/get-transaction-list-href';
-import type { ReportAmount } from '../../../core/reports/report-amount';
+import type { LinkedAmount } from '../../../core/reports/report-amount';
 import { Touchable, type TouchableProps } from '../../../ui/controls/touchable';
 import { Icon } from '../../../ui/elements/icon';
 import { ICONS } from '../../../ui/elements/icons';
@@ -10,7 +10,7 @@ import { ListRow } from '../../../ui/lists/list-row';
 import { useTranslator } from '../../../ui/use-translator';
 
 interface ReportAmountLinkProps extends Pick<TouchableProps, 'aria-label' | 'style' | 'children'> {
-  reportAmount: ReportAmount;
+  reportAmount: LinkedAmount;
   /** The title of the list. */
   title: string;
 }
@@ -28,17 +28,22 @@ export function ReportAmountLink({ reportAmount, title, ...touchableProps }: Rep
   );
 }
 
+interface ReportAmountRowProps {
+  title: string;
+  subtitle?: string;
+  /** The title of the transaction list, unless it is `title`. */
+  listTitle?: string;
+  reportAmount: LinkedAmount;
+}
+
 export function ReportAmountRow({
   title,
   subtitle,
+  listTitle = title,
   reportAmount,
-}: {
-  title: string;
-  subtitle?: string;
-  reportAmount: ReportAmount;
-}): ReactElement {
+}: ReportAmountRowProps): ReactElement {
   return (
-    <ReportAmountLink reportAmount={reportAmount} title={title}>
+    <ReportAmountLink reportAmount={reportAmount} title={listTitle}>
       <ListRow
         title={title}
         subtitle={subtitle}

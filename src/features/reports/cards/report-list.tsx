@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { SyncBanner } from '../../../components/status/sync-banner';
 import { describeError } from '../../../core/foundation/errors/describe-error';
 import { createStyles } from '../../../ui/theme/create-styles';
 import { EmptyState } from '../../../ui/feedback/empty-state';
@@ -13,14 +12,14 @@ import { useTranslator } from '../../../ui/use-translator';
 interface ReportListProps<Row> {
   /** Undefined until the report is calculated. */
   rows: Row[] | undefined;
-  error: Error | null;
+  error?: Error | null;
   getRowKey: (row: Row) => string;
   renderRow: (row: Row, index: number) => ReactElement;
   /** The titles of the first and the last column. */
   headings: [start: string, end: string];
   footer: string;
   /** The controls and cards above the rows. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Renders the layout of a report. Its rows are virtualized, since a budget can have thousands of payees. */
@@ -36,43 +35,38 @@ export function ReportList<Row>({
   const t = useTranslator();
   const styles = useStyles();
   return (
-    <>
-      <SyncBanner />
-      <VirtualList
-        data={rows}
-        keyExtractor={getRowKey}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {children}
-            {rows.length > 0 && (
-              <View style={styles.headings}>
-                {headings.map((heading, index) => (
-                  <Text key={index} role="heading" variant="secondary" color="textSecondary" style={styles.heading}>
-                    {heading}
-                  </Text>
-                ))}
-              </View>
-            )}
-          </View>
-        }
-        ListEmptyComponent={
-          error && <EmptyState title={t('Can’t show this report')} message={describeError(t, error)} />
-        }
-        ListFooterComponent={
-          rows.length > 0 ? (
-            <Text variant="caption" color="textSecondary" style={styles.footer}>
-              {footer}
-            </Text>
-          ) : null
-        }
-        renderItem={({ item, index }) => (
-          <SectionRow index={index} rowCount={rows.length}>
-            {renderRow(item, index)}
-          </SectionRow>
-        )}
-      />
-    </>
+    <VirtualList
+      data={rows}
+      keyExtractor={getRowKey}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {children}
+          {rows.length > 0 && (
+            <View style={styles.headings}>
+              {headings.map((heading, index) => (
+                <Text key={index} role="heading" variant="secondary" color="textSecondary" style={styles.heading}>
+                  {heading}
+                </Text>
+              ))}
+            </View>
+          )}
+        </View>
+      }
+      ListEmptyComponent={error && <EmptyState title={t('Can’t show this report')} message={describeError(t, error)} />}
+      ListFooterComponent={
+        rows.length > 0 ? (
+          <Text variant="caption" color="textSecondary" style={styles.footer}>
+            {footer}
+          </Text>
+        ) : null
+      }
+      renderItem={({ item, index }) => (
+        <SectionRow index={index} rowCount={rows.length}>
+          {renderRow(item, index)}
+        </SectionRow>
+      )}
+    />
   );
 }
 

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { describeCardRejection, findCardName, parseCardMeta, validateCard, type CardDefinition, type CardMeta } from '../../../core/reports/dashboards/card-definition';
+import {
+  describeCardRejection,
+  findCardName,
+  parseCardMeta,
+  validateCard,
+  type CardDefinition,
+  type CardMeta,
+} from '../../../core/reports/dashboards/card-definition';
 import type { Card } from '../../../core/reports/dashboards/list-pages';
 import { formatCardPeriod, type Period } from '../../../core/reports/period';
 import { useBudgetQuery } from '../../../hooks/data/use-budget-query';
@@ -14,6 +21,7 @@ import { RADIUS, SPACING, TYPOGRAPHY } from '../../../ui/theme/theme';
 import { useTranslator } from '../../../ui/use-translator';
 import { CardBoundary } from './card-boundary';
 import { getCardView } from './card-views';
+import { useCardResult } from './use-card-result';
 
 const SELECTION_BORDER_WIDTH = 2;
 
@@ -61,7 +69,9 @@ function CalculatedContent({ name, definition }: { name: string | null; definiti
           <Body meta={result.meta} data={result.data} />
         </CardBoundary>
       )}
-      {!result && errorText === null && <View style={{ height: isCompact ? COMPACT_PLACEHOLDER_HEIGHT : PLACEHOLDER_HEIGHT }} />}
+      {!result && errorText === null && (
+        <View style={{ height: isCompact ? COMPACT_PLACEHOLDER_HEIGHT : PLACEHOLDER_HEIGHT }} />
+      )}
     </>
   );
 }
