@@ -6,10 +6,14 @@ import { openInClient, setUpTestServer, uploadBudget } from '../support/test-ser
 
 const server = setUpTestServer();
 
-function dumpBudget(budgetName, keyPassword) {
-  const args = ['run', '-s', 'dump-budget', '--', '--server-url', server.url, '--budget-name', budgetName];
+function runScript(scriptName, budgetName, { keyPassword, extraArgs = [] }) {
+  const args = ['run', '-s', scriptName, '--', '--server-url', server.url, '--budget-name', budgetName, ...extraArgs];
   return promisify(execFile)('npm', args, { env: { ...process.env, SERVER_PASSWORD, KEY_PASSWORD: keyPassword } });
 }
+
+const dumpBudget = (budgetName, keyPassword) => runScript('dump-budget', budgetName, { keyPassword });
+const dumpDashboards = (budgetName, today) =>
+  runScript('dump-dashboards', budgetName, { extraArgs: ['--today', today] });
 
 describe('npm run dump-budget', () => {
   it('prints an encrypted budget as JSON', async () => {
@@ -48,6 +52,29 @@ describe('npm run dump-budget', () => {
       code: 1,
       stdout: '',
       stderr: 'Key incorrect\n',
+    });
+  });
+});
+
+describe('npm run dump-dashboards', () => {
+  it('prints the figures of the cards on the given day', async () => {
+    const { budget, syncNow } = await openInClient(server, await uploadBudget(server, { name: 'Cards' }));
+    insertTransaction(budget, { date: '2025-03-01', amount: 1850 });
+    await syncNow();
+
+    const { stdout } = await dumpDashboards('Cards', '2025-04-10');
+
+    expect(JSON.parse(stdout).widgets[0]).toMatchObject({
+      name: 'Total Income (YTD)',
+      range: { start: '2025-01', end: '2025-04' },
+      figures: { value: 1850 },
+    });
+  });
+
+  it('rejects a date that does not exist', async () => {
+    await expect(dumpDashboards('Cards', '2027-02-30')).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('--today must be a date'),
     });
   });
 });

@@ -36,7 +36,7 @@ describe('CalculatorScreen for a loan', () => {
 
   it("shows the estimate on the account's row after the terms are saved", async () => {
     insertLoan();
-    await renderApp(budget, '/reports');
+    await renderApp(budget, '/reports/calculators');
     await pressButton(/^Car Loan/);
     await fillField('Interest Rate', '12');
     await enterAmount(/^Monthly Payment/, '400');

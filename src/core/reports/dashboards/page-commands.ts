@@ -19,13 +19,11 @@ export function ensurePage(change: Change, pageId: string): DashboardPage {
 }
 
 function appendPage(change: Change, id: string, name: string): void {
-  const { database } = change;
-  const sortOrder = hasPageOrder(database)
-    ? getAppendSortOrder(
-        database.selectRows('SELECT id, sort_order AS sortOrder FROM dashboard_pages WHERE tombstone = 0'),
-      )
-    : undefined;
-  change.insertRow('dashboard_pages', { id, name, sort_order: sortOrder, tombstone: 0 });
+  change.insertRow('dashboard_pages', { id, name, tombstone: 0 });
+  if (hasPageOrder(change.database)) {
+    const sql = 'SELECT id, sort_order AS sortOrder FROM dashboard_pages WHERE tombstone = 0 AND id != ?';
+    change.updateRow('dashboard_pages', id, { sort_order: getAppendSortOrder(change.database.selectRows(sql, [id])) });
+  }
 }
 
 /** Adds an empty page after the others, and returns its id. */
