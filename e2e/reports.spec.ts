@@ -9,7 +9,7 @@ test.beforeEach(async ({ page, server }) => {
 });
 
 test("opens the transactions that add up to a payee's spending", async ({ page }) => {
-  await getButton(page, /^Spending This Month/).click();
+  await getButton(page, 'Spending').click();
   await getButton(page, /choose period$/).click();
   await page.getByText('Last 3 Months').click();
   await page.getByRole('radio', { name: 'Payee' }).click();
@@ -22,7 +22,7 @@ test("opens the transactions that add up to a payee's spending", async ({ page }
 });
 
 test('shows the net worth of the touched month', async ({ page }) => {
-  await getButton(page, /^Net Worth/).click();
+  await getButton(page, 'Net Worth').click();
   const chart = page.getByRole('slider', { name: 'Net worth chart' });
   const latestValue = await chart.getAttribute('aria-valuetext');
 

@@ -231,7 +231,10 @@ describe('with Hide Balances on', () => {
   });
 
   it('orders spending by name', async () => {
-    await renderHidden('/reports/spending');
+    insertCard(budget);
+    await renderHidden('/reports');
+
+    await pressButton('Spending');
 
     expect((await screen.findAllByText(/^(Groceries|Uncategorized)$/))[0]).toHaveTextContent('Groceries');
   });
