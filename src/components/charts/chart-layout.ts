@@ -73,7 +73,12 @@ export function listBarSeries(data: ChartData): { color: SeriesColor; extents: B
 }
 
 /** Returns the scales for a plot of `width` by `height`. Bars start at 0, and a line fills the height. */
-export function createChartLayout(data: ChartData, width: number, height: number): ChartLayout {
+export function createChartLayout(
+  data: ChartData,
+  width: number,
+  height: number,
+  { hasAxis = true } = {},
+): ChartLayout {
   const values = [
     ...data.series.flatMap((series) => (isLineSeries(data, series) ? series.amounts : [])),
     ...listBarSeries(data).flatMap(({ extents }) => extents.flat()),
@@ -82,7 +87,8 @@ export function createChartLayout(data: ChartData, width: number, height: number
   const majorUnit = data.formatValue === undefined ? AMOUNT_SCALE : 1;
   const minSpan = Math.max(MIN_AXIS_SPAN * majorUnit, Math.abs(minValue) * MIN_RELATIVE_AXIS_SPAN);
   const maxValue = values.reduce((max, value) => Math.max(max, value), minValue + minSpan);
-  const yScale = scaleLinear([minValue, maxValue], [height - INSET, INSET]).nice(Y_TICK_COUNT);
+  const exactScale = scaleLinear([minValue, maxValue], [height - INSET, INSET]);
+  const yScale = hasAxis ? exactScale.nice(Y_TICK_COUNT) : exactScale;
   const { pointCount } = data.axis;
   const xScale =
     data.type === 'line'

@@ -18,7 +18,7 @@ export function ChartPreview({ data }: { data: ChartData }): ReactElement {
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <Svg width={width} height={CHART_HEIGHT}>
-        <ChartMarks data={data} layout={createChartLayout(data, width, CHART_HEIGHT)} />
+        <ChartMarks data={data} layout={createChartLayout(data, width, CHART_HEIGHT, { hasAxis: false })} />
       </Svg>
     </View>
   );

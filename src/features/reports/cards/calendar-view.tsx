@@ -29,7 +29,8 @@ export const CALENDAR_VIEW: CardView<CalendarMeta, CalendarData> = {
 /** Renders the days of the month that is nearest to today, and the totals of the months before it. */
 function CalendarBody({ data: { months } }: CardBodyProps<CalendarMeta, CalendarData>): ReactElement | null {
   const currentMonth = getMonth(useToday());
-  const [nearestMonth = months[0], ...earlierMonths] = months.filter(({ month }) => month <= currentMonth).reverse();
+  const [latestMonth, ...earlierMonths] = months.filter(({ month }) => month <= currentMonth).reverse();
+  const nearestMonth = latestMonth ?? months[0];
   if (nearestMonth === undefined) {
     return null;
   }

@@ -15,10 +15,15 @@ interface FilterSectionProps {
 export function FilterSection({ title, filter, onChange }: FilterSectionProps): ReactElement {
   return (
     <View style={{ marginHorizontal: -SPACING.lg }}>
-      <Text role="heading" variant="secondary" color="textSecondary" style={{ paddingHorizontal: SPACING.xxl, fontWeight: '600' }}>
+      <Text
+        role="heading"
+        variant="secondary"
+        color="textSecondary"
+        style={{ paddingHorizontal: SPACING.xxl, fontWeight: '600' }}
+      >
         {title}
       </Text>
-      <FilterChips filter={filter} onChange={onChange} />
+      <FilterChips filter={filter} onChange={onChange} hiddenFacets={['date']} />
     </View>
   );
 }

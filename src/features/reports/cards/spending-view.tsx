@@ -45,6 +45,13 @@ function getReferenceName(t: Translator, { mode, otherMonth }: SpendingData): st
   }
 }
 
+/** Returns the title of `data.referenceAmount`, which for a month is the compared days. */
+function useReferenceTitle(data: SpendingData): string {
+  const t = useTranslator();
+  const { dateFormat } = useDisplayPreferences();
+  return data.referencePeriod ? formatCardPeriod(t, data.referencePeriod, dateFormat) : getReferenceName(t, data);
+}
+
 function describeDifference(t: Translator, { mode, otherMonth, difference }: SpendingData): string {
   const month = formatMonth(t, otherMonth);
   switch (mode) {
@@ -71,7 +78,13 @@ function toSpendingChart(t: Translator, data: SpendingData): ChartData {
     },
     series: [
       { name: formatMonth(t, data.month), color: 'accent', amounts: data.totals, isInProgress: true },
-      { name: getReferenceName(t, data), color: 'textSecondary', amounts: data.referenceTotals, isDashed: true, isInProgress: true },
+      {
+        name: getReferenceName(t, data),
+        color: 'textSecondary',
+        amounts: data.referenceTotals,
+        isDashed: true,
+        isInProgress: true,
+      },
     ],
   };
 }
@@ -92,14 +105,13 @@ function SpendingHeadline({ data }: { data: SpendingData }): ReactElement {
 function SpendingBody({ data }: CardBodyProps<SpendingMeta, SpendingData>): ReactElement {
   const t = useTranslator();
   const { colors } = useTheme();
-  const { dateFormat } = useDisplayPreferences();
-  const referenceName = data.referencePeriod ? formatCardPeriod(t, data.referencePeriod, dateFormat) : getReferenceName(t, data);
+  const referenceTitle = useReferenceTitle(data);
   return (
     <>
       <SpendingHeadline data={data} />
       <ChartPreview data={toSpendingChart(t, data)} />
       <View style={{ gap: SPACING.xs }}>
-        <LegendRow name={referenceName} amount={data.referenceAmount} color={colors.textSecondary} />
+        <LegendRow name={referenceTitle} amount={data.referenceAmount} color={colors.textSecondary} />
         <LegendRow name={t('Spent')} amount={data.spent.amount} color={colors.accent} />
         <AmountNoteList notes={data.notes} />
       </View>
@@ -110,6 +122,7 @@ function SpendingBody({ data }: CardBodyProps<SpendingMeta, SpendingData>): Reac
 function SpendingFullView({ name, meta, data, onChange }: CardFullViewProps<SpendingMeta, SpendingData>): ReactElement {
   const t = useTranslator();
   const { spent, referenceAmount, referencePeriod, pointIndex } = data;
+  const referenceTitle = useReferenceTitle(data);
   return (
     <ScrollScreen>
       <SpendingModeControl meta={meta} onChange={onChange} />
@@ -120,18 +133,15 @@ function SpendingFullView({ name, meta, data, onChange }: CardFullViewProps<Spen
         </View>
         <SeriesChart label={t('Spending chart')} data={toSpendingChart(t, data)} initialIndex={pointIndex} />
       </ChartCard>
-      <Section
-        title={getPointTitle(t, pointIndex)}
-        footer={t('On-budget accounts only. Refunds and uncategorized deposits reduce spending.')}
-      >
-        <ReportAmountRow title={formatMonth(t, data.month)} listTitle={name} reportAmount={spent} />
+      <Section footer={t('On-budget accounts only. Refunds and uncategorized deposits reduce spending.')}>
+        <ReportAmountRow title={t('Spent')} listTitle={name} reportAmount={spent} />
         {referencePeriod ? (
           <ReportAmountRow
-            title={getReferenceName(t, data)}
+            title={referenceTitle}
             reportAmount={{ amount: referenceAmount, filter: { ...spent.filter, ...referencePeriod } }}
           />
         ) : (
-          <ListRow title={getReferenceName(t, data)} value={<AmountText amount={referenceAmount} />} />
+          <ListRow title={referenceTitle} value={<AmountText amount={referenceAmount} />} />
         )}
       </Section>
     </ScrollScreen>

@@ -2,7 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { ChartCard } from '../../../components/charts/chart-card';
 import { filterMetaSchema, getCardFilter } from '../../../core/reports/cards/card-filter';
 import { addCard, updateCardMeta } from '../../../core/reports/dashboards/card-commands';
-import { describeCardRejection, getCardLabel, hasMetaChanges, parseCard, validateCard, type CardDefinition, type CardMeta } from '../../../core/reports/dashboards/card-definition';
+import {
+  describeCardRejection,
+  getCardLabel,
+  hasMetaChanges,
+  parseCard,
+  validateCard,
+  type CardDefinition,
+  type CardMeta,
+} from '../../../core/reports/dashboards/card-definition';
 import { getCardType, type CardTypeId } from '../../../core/reports/dashboards/card-types';
 import { findCard } from '../../../core/reports/dashboards/list-pages';
 import { findTimeFrameChoices } from '../../../core/reports/dashboards/time-frame-presets';
@@ -20,7 +28,7 @@ import { FilterSection } from '../cards/filter-section';
 import { getCardView } from './card-views';
 import { CardContent } from './dashboard-card';
 import { MissingCard } from './missing-card';
-import { TimeFrameSection } from './time-frame-section';
+import { TimeFrameSection } from '../cards/time-frame-section';
 
 export function AddCardScreen({ pageId, typeId }: { pageId: string; typeId: CardTypeId }): ReactElement {
   return (
@@ -81,9 +89,15 @@ function CardForm({ definition: { typeId, meta: initialMeta }, changeType, write
             onChangeText={(text) => changeMeta({ name: text })}
           />
         )}
-        {timeFrameChoices && <TimeFrameSection choices={timeFrameChoices} onChange={(timeFrame) => changeMeta({ timeFrame })} />}
+        {timeFrameChoices && (
+          <TimeFrameSection choices={timeFrameChoices} onChange={(timeFrame) => changeMeta({ timeFrame })} />
+        )}
         {hasFilter && filterMetaSchema.allows(meta) && (
-          <FilterSection title={t('Filter')} filter={getCardFilter(meta)} onChange={(filter) => changeMeta({ ...filter })} />
+          <FilterSection
+            title={t('Filter')}
+            filter={getCardFilter(meta)}
+            onChange={(filter) => changeMeta({ ...filter })}
+          />
         )}
         {Settings && <Settings meta={meta} onChange={changeMeta} />}
         {isValid && (
@@ -95,7 +109,9 @@ function CardForm({ definition: { typeId, meta: initialMeta }, changeType, write
       <SavePanel
         isDisabled={!isValid}
         hint={isValid ? undefined : t('Correct the settings above.')}
-        onSave={() => submitForm(() => runUndoableCommand({ type: changeType, name }, (change) => writePatch(change, patch)))}
+        onSave={() =>
+          submitForm(() => runUndoableCommand({ type: changeType, name }, (change) => writePatch(change, patch)))
+        }
       />
     </>
   );

@@ -13,7 +13,7 @@ import { Sheet } from '../../../ui/layout/sheet';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme/theme';
 import { useTranslator } from '../../../ui/use-translator';
 import { TitleMenu } from '../cards/title-menu';
-import { TimeFrameSection } from './time-frame-section';
+import { TimeFrameSection } from '../cards/time-frame-section';
 
 interface CardPeriodBarProps {
   result: CardResult;
@@ -39,7 +39,11 @@ export function CardPeriodBar({ result: { typeId, meta, data }, onChange }: Card
           title={periodText}
           label={t('{{period}}, choose period', { period: periodText })}
           sections={[
-            choices.presets.map(({ title, timeFrame, isSelected }) => ({ title, isChecked: isSelected, onSelect: () => onChange(timeFrame) })),
+            choices.presets.map(({ title, timeFrame, isSelected }) => ({
+              title,
+              isChecked: isSelected,
+              onSelect: () => onChange(timeFrame),
+            })),
             [{ title: t('Custom Dates…'), onSelect: () => setIsSheetOpen(true) }],
           ]}
         />

@@ -56,7 +56,7 @@ function FilterCaption({ meta }: { meta: CardMeta }): ReactElement | null {
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       style={{ marginTop: -SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xs, textAlign: 'center' }}
     >
-      {describeFilter(t, filter, format)}
+      {t('Filter: {{conditions}}', { conditions: describeFilter(t, filter, format) })}
     </Text>
   );
 }

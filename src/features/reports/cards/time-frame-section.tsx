@@ -7,7 +7,7 @@ import { useToday } from '../../../hooks/runtime/use-today';
 import { Section } from '../../../ui/lists/section';
 import { SwitchRow } from '../../../ui/lists/switch-row';
 import { useTranslator } from '../../../ui/use-translator';
-import { MonthRow } from '../cards/month-row';
+import { MonthRow } from './month-row';
 
 /** The option that stands for a time frame which is no preset. */
 const CUSTOM_INDEX = -1;
@@ -34,9 +34,14 @@ export function TimeFrameSection({ choices: { current, presets }, onChange }: Ti
     <Section>
       <ChoiceRow
         title={t('Period')}
-        options={[...presets.map(({ title }, index) => ({ id: index, title })), { id: CUSTOM_INDEX, title: t('Custom') }]}
+        options={[
+          ...presets.map(({ title }, index) => ({ id: index, title })),
+          { id: CUSTOM_INDEX, title: t('Custom') },
+        ]}
         selectedId={presets.findIndex(({ isSelected }) => isSelected)}
-        onSelect={(index) => (presets[index] ? onChange(presets[index].timeFrame) : changeMonths(startMonth, endMonth, false))}
+        onSelect={(index) =>
+          presets[index] ? onChange(presets[index].timeFrame) : changeMonths(startMonth, endMonth, false)
+        }
       />
       <MonthRow
         title={t('From', { context: 'date' })}
@@ -49,7 +54,11 @@ export function TimeFrameSection({ choices: { current, presets }, onChange }: Ti
         onChange={(end) => changeMonths(end < startMonth ? end : startMonth, end)}
       />
       {endMonth === currentMonth && (isSliding || current.mode === 'static') && (
-        <SwitchRow title={t('Move Forward Each Month')} value={isSliding} onValueChange={(slides) => changeMonths(startMonth, endMonth, slides)} />
+        <SwitchRow
+          title={t('Move Forward Each Month')}
+          value={isSliding}
+          onValueChange={(slides) => changeMonths(startMonth, endMonth, slides)}
+        />
       )}
     </Section>
   );
