@@ -16,7 +16,7 @@ import { Section } from '../../../ui/lists/section';
 import { useTranslator } from '../../../ui/use-translator';
 
 /** The complete months before `month` as bars, with their average. */
-export function RecentMonths({ month, category }: { month: Month; category: CategoryView }): ReactElement {
+export function RecentMonths({ month, category }: { month: Month; category: CategoryView }): ReactElement | null {
   const t = useTranslator();
   const router = useRouter();
   const { id: categoryId, name, isIncome, isBudgetable } = category;
@@ -45,6 +45,9 @@ export function RecentMonths({ month, category }: { month: Month; category: Cate
     router.navigate({ pathname: '/transactions', params: { title: name, categoryId, ...dates } });
   }
 
+  if (rows.every(({ spent, budgeted }) => spent === 0 && budgeted === 0)) {
+    return null;
+  }
   return (
     <Section title={t('Recent Months')}>
       <View style={CHART_CARD_STYLE}>
