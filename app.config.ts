@@ -106,6 +106,7 @@ const config: ExpoConfig = {
     './plugins/with-financekit.ts',
     './plugins/with-wallet-delivery.ts',
     './plugins/with-quick-action.ts',
+    './plugins/with-translations.ts',
     './plugins/with-app-delegate-calls.ts',
     './plugins/with-launch-intent.ts',
     './plugins/with-android-release.ts',

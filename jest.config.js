@@ -1,6 +1,6 @@
 /** Packages that are published only as ES modules. */
 const ES_MODULE_PACKAGES =
-  '@actual-app/crdt|@exodus/bytes|@noble|@zip.js|arktype|d3-|dom-serializer|domelementtype|domhandler|domutils|entities|fast-check|htmlparser2|internmap|marked|pure-rand|uuid';
+  '@actual-app/crdt|@exodus/bytes|@formatjs|@noble|@zip.js|arktype|d3-|dom-serializer|domelementtype|domhandler|domutils|entities|fast-check|htmlparser2|internmap|marked|pure-rand|uuid';
 const REACT_NATIVE_PACKAGES = '@?expo|@?react-native|@shopify/flash-list|sonner-native|standard-navigation';
 
 const ESBUILD_TRANSFORMER = '<rootDir>/test/support/esbuild-transformer.js';

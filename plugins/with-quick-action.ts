@@ -14,9 +14,8 @@ const TITLE = 'Add Transaction';
 const TARGET_ACTIVITY = 'org.budgetclient.quickaction.QuickActionActivity';
 const XML_NAMESPACE = 'xmlns:android="http://schemas.android.com/apk/res/android"';
 
-/** By path under res/. Android requires a string resource for the label and a literal for the package. */
+/** By path under res/. Android requires a literal for the package. with-translations.ts defines the label. */
 const createAndroidResources = (packageName: string): Record<string, string> => ({
-  'values/quick_action.xml': `<resources><string name="add_transaction">${TITLE}</string></resources>`,
   'drawable/add_transaction.xml': `<vector ${XML_NAMESPACE}
   android:width="48dp" android:height="48dp" android:viewportWidth="48" android:viewportHeight="48">
   <path android:fillColor="#F1E6FC" android:pathData="M24,2a22,22 0,1 0,0 44a22,22 0,1 0,0 -44z" />

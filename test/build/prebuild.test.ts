@@ -14,7 +14,15 @@ import { createTestDirectory } from '../support/test-paths';
 /** The property list parser that Expo's config plugins use. */
 const plist = createRequire(require.resolve('expo/config-plugins'))('@expo/plist').default;
 
-const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'app-intents', 'assets', 'modules', 'plugins'];
+const PREBUILD_INPUTS = [
+  'app.config.ts',
+  'package.json',
+  'app-intents',
+  'assets',
+  'modules',
+  'plugins',
+  'src/core/foundation/i18n/catalogs',
+];
 const APP_GROUP_ENTITLEMENT = { 'com.apple.security.application-groups': ['group.org.budgetclient.app'] };
 const FINANCEKIT_ENTITLEMENT = { 'com.apple.developer.financekit': ['financial-data'] };
 const USAGE_KEYS = [
@@ -352,5 +360,42 @@ describe('an iOS build with the FinanceKit flag', () => {
       destination: '$(EXTENSIONS_FOLDER_PATH)',
       paths: ['WalletDeliveryExtension.appex'],
     });
+  });
+});
+
+describe('the German system texts', () => {
+  const readTable = (name) => readProjectFile(`ios/Budget/Supporting/de.lproj/${name}.strings`);
+  const listMissingKeys = (table, keys) => keys.filter((key) => !table.includes(`"${key}"`));
+
+  it('include each permission text', () => {
+    expect(listMissingKeys(readTable('InfoPlist'), listUsageKeys(builds.financeKit))).toEqual([]);
+  });
+
+  it('include each sentence, title and Siri phrase of the App Intents', () => {
+    const literals = globSync('app-intents/*{Entity,Intents,Shortcuts}.swift')
+      .flatMap((filePath) =>
+        readFileSync(filePath, 'utf8')
+          .replace(/\/\/.*/g, '')
+          .match(/(?<=[\s([]")[A-Z][^"]*/g),
+      )
+      .map((literal) => literal.replace(/\\\([\\.$]+(\w+)\)/g, '${$1}'));
+
+    expect(listMissingKeys(readTable('Localizable') + readTable('AppShortcuts'), literals)).toEqual([]);
+  });
+
+  it('include each string of the Android widgets', () => {
+    const names = readProjectFile('modules/home-widgets/android/src/main/res/values/strings.xml').match(
+      /(?<=name=")\w+/g,
+    );
+
+    expect(listMissingKeys(readProjectFile('android/app/src/main/res/values-b+de/strings.xml'), names)).toEqual([]);
+  });
+
+  it('can be chosen in the per-app setting of iOS', () => {
+    expect(builds.default.targets.Budget.infoPlist.CFBundleLocalizations).toContain('de');
+  });
+
+  it('can be chosen in the per-app setting of Android', () => {
+    expect(readProjectFile('android/app/src/main/res/xml/locales_config.xml')).toContain('"de"');
   });
 });

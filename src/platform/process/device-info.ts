@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
+import { findLanguage } from '../../core/foundation/i18n/languages';
 import type { DeviceInfo } from '../../core/runtime/services';
 
 export const deviceInfo: DeviceInfo = {
@@ -9,7 +10,7 @@ export const deviceInfo: DeviceInfo = {
   deviceName: Constants.deviceName,
   getCurrencyCode: () => getLocales()[0].currencyCode,
   getLocale: () => ({
-    languageTag: getLocales()[0].languageTag,
+    languageTag: getLocales().find(({ languageTag }) => findLanguage(languageTag))?.languageTag ?? 'en',
     uses24HourClock: getCalendars()[0].uses24hourClock ?? false,
   }),
 };

@@ -1,14 +1,8 @@
 import type { Locale } from 'date-fns';
-import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
-import { es } from 'date-fns/locale/es';
-import { fr } from 'date-fns/locale/fr';
-import { it } from 'date-fns/locale/it';
-import { nl } from 'date-fns/locale/nl';
-import { ptBR } from 'date-fns/locale/pt-BR';
-import { vi } from 'date-fns/locale/vi';
-import { zhCN } from 'date-fns/locale/zh-CN';
 import { createInstance } from 'i18next';
+import { findLanguage } from './languages';
+import { TRANSLATIONS, type Translation } from './translations';
 
 export interface DeviceLocale {
   /** A BCP 47 tag, such as `pt-BR`. */
@@ -39,29 +33,16 @@ export interface Translator {
 /** Text that is defined without a translator, such as a value of a module-level table. */
 export type LazyText = (t: Translator) => string;
 
-/** Each value is a function, so that `inlineRequires` evaluates only the locale in use. */
-const LOCALES_BY_LANGUAGE: Record<string, () => Locale> = {
-  de: () => de,
-  es: () => es,
-  fr: () => fr,
-  it: () => it,
-  nl: () => nl,
-  pt: () => ptBR,
-  vi: () => vi,
-  zh: () => zhCN,
-};
-
-/** Returns the month and weekday names for `languageTag`, or the English ones for another language. */
-function getDateLocale(languageTag: string): Locale {
-  const [language = ''] = languageTag.split('-');
-  return LOCALES_BY_LANGUAGE[language]?.() ?? enUS;
-}
+/** The keys are the English texts. */
+const ENGLISH: Translation = { catalog: {}, dateLocale: enUS };
 
 export function createTranslator(deviceLocale: DeviceLocale): Translator {
+  const language = findLanguage(deviceLocale.languageTag) ?? 'en';
+  const { catalog, dateLocale } = language === 'en' ? ENGLISH : TRANSLATIONS[language]();
   const i18n = createInstance();
   void i18n.init({
-    lng: 'en',
-    resources: {},
+    lng: language,
+    resources: { [language]: { translation: catalog } },
     initAsync: false,
     keySeparator: false,
     nsSeparator: false,
@@ -69,5 +50,5 @@ export function createTranslator(deviceLocale: DeviceLocale): Translator {
     interpolation: { escapeValue: false },
   });
   const translateText = (key: string, options: object = {}): string => i18n.t(key, { ...options });
-  return Object.assign(translateText, { deviceLocale, dateLocale: getDateLocale(deviceLocale.languageTag) });
+  return Object.assign(translateText, { deviceLocale, dateLocale });
 }
