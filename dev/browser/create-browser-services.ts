@@ -67,7 +67,7 @@ export function createBrowserServices(): Services {
       appVersion: 'Development',
       systemVersion: 'Browser preview',
       getCurrencyCode: () => 'USD',
-      getLocale: () => ({ languageTag: 'en-US', uses24HourClock: false }),
+      getLocale: () => ({ languageTag: navigator.language, uses24HourClock: false }),
     },
     backgroundReader: inlineBackgroundReader,
     localNetworkPrompt: null,
