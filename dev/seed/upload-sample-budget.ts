@@ -8,7 +8,8 @@ import { prepareUpload } from '../../src/core/runtime/local-budgets/pending-uplo
 import { createRuntime } from '../../src/core/runtime/runtime';
 import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
 import { addSampleData } from '../../src/core/setup/sample/add-sample-data';
-import { createSampleContext } from '../../src/core/setup/sample/sample-context';
+import type { Budget } from '../../src/core/storage/changes/budget';
+import { commitChange } from '../../src/core/storage/changes/commit-change';
 import { FAKE_BANK_CHECKING } from '../fakes/fake-bank-sync-client';
 import { createNodeServices } from '../node/create-node-services';
 import { SERVER_PASSWORD } from '../server/start-sync-server';
@@ -20,10 +21,7 @@ export async function uploadSampleBudget(serverUrl: string, name: string): Promi
   try {
     await signIn(runtime, { serverUrl }, { method: 'password', password: SERVER_PASSWORD });
     const pendingUpload = await prepareUpload(runtime, { name });
-    const { syncScheduler } = await startBudget(runtime, { name, pendingUpload }, (change) => {
-      addSampleData(change);
-      linkSimpleFinAccount(change, FAKE_BANK_CHECKING, createSampleContext(change).getAccountId('Checking'));
-    });
+    const { syncScheduler } = await startBudget(runtime, { name, pendingUpload }, fillBudget);
     const error = await syncScheduler.syncNow();
     if (error !== null) {
       throw error;
@@ -32,4 +30,11 @@ export async function uploadSampleBudget(serverUrl: string, name: string): Promi
     await closeBudgetSession(runtime);
     rmSync(rootDirectory, { recursive: true });
   }
+}
+
+function fillBudget(budget: Budget): void {
+  commitChange(budget, { type: 'createBudget' }, (change) => {
+    const { getAccountId } = addSampleData(change);
+    linkSimpleFinAccount(change, FAKE_BANK_CHECKING, getAccountId('Checking'));
+  });
 }

@@ -1,10 +1,11 @@
 import { globSync } from 'node:fs';
+import { LOCAL_BUDGETS } from '../../src/core/runtime/local-budgets/local-budgets';
 import { HIDE_BALANCES } from '../../src/core/storage/settings/display-settings';
 import { createFullBudget } from '../support/create-full-budget';
 import { ANDROID, IOS_18, IOS_26 } from './host/device';
-import { storeSetting } from './host/install-budget';
+import { LOCAL_BUDGET, storeSetting } from './host/install-budget';
 import { listTexts, listVisibleViews } from './host/view-queries';
-import { createTestDevice, launchSharedApp } from './launch-app';
+import { countRequests, createTestDevice, launchSharedApp } from './launch-app';
 import { findInaccessibleControls, findShownAmounts, listHeaders, listScreens } from './view-checks';
 
 /** The last segment of the route to which each of these files redirects. */
@@ -30,15 +31,18 @@ function createLink(routePath, parameters) {
 // Each route is rendered once for each device, and all of its tests read those views.
 describe.each([
   { ...IOS_26, areBalancesHidden: false },
-  { ...IOS_18, areBalancesHidden: true },
+  { ...IOS_18, areBalancesHidden: true, isLocalOnly: true },
   { ...ANDROID, areBalancesHidden: true },
-])('on $name', ({ areBalancesHidden, ...model }) => {
+])('on $name', ({ areBalancesHidden, isLocalOnly = false, ...model }) => {
   let app, parameters;
 
   beforeAll(async () => {
     const { budget, routeParameters } = createFullBudget();
     const device = createTestDevice(model, budget);
     storeSetting(device, HIDE_BALANCES, areBalancesHidden);
+    if (isLocalOnly) {
+      storeSetting(device, LOCAL_BUDGETS, [{ ...LOCAL_BUDGET, origin: 'local' }]);
+    }
     parameters = { ...routeParameters, page: 'tags' };
     app = await launchSharedApp(device);
   });
@@ -46,11 +50,13 @@ describe.each([
   afterAll(() => app.terminate());
 
   describe.each(ROUTES)('the link to /$path', ({ path, screenName }) => {
-    let root;
+    let root, requestCount;
 
     beforeAll(async () => {
+      const previousRequestCount = countRequests(app);
       await app.openLink(createLink(path, parameters));
       ({ root } = app.viewTree);
+      requestCount = countRequests(app) - previousRequestCount;
     });
 
     afterAll(() => app.goBackToRoot());
@@ -83,6 +89,17 @@ describe.each([
             .filter(({ props }) => props.fullScreenSwipeEnabled !== 'false')
             .map(({ props }) => props.screenId),
         ).toEqual([]);
+      });
+    }
+
+    // The phone is also signed in to a server, whose budgets that list shows.
+    if (isLocalOnly && path !== 'budgets') {
+      it('makes no request for a local-only budget', () => {
+        expect(requestCount).toBe(0);
+      });
+
+      it('shows no sync issue for a local-only budget', () => {
+        expect(listTexts(root).join('\n')).not.toMatch(/Offline|Not [sS]yncing|Can’t reach|Sign in again|[uU]nsent/);
       });
     }
 

@@ -1,4 +1,4 @@
-import { createTestDevice, DEVICE_MODELS, launchApp } from './launch-app';
+import { countRequests, createTestDevice, DEVICE_MODELS, launchApp } from './launch-app';
 
 describe.each(DEVICE_MODELS)('a new installation on $name', (model) => {
   it('opens the demo in one tap, without a request', async () => {
@@ -7,7 +7,7 @@ describe.each(DEVICE_MODELS)('a new installation on $name', (model) => {
     await app.press('Try a Demo');
 
     expect(app.listTexts()).toEqual(expect.arrayContaining(['“Demo Budget” is only on this phone.', 'Groceries']));
-    expect(app.host.listCallNames(/NativeRequest|PinnedHttp/)).toEqual([]);
+    expect(countRequests(app)).toBe(0);
   });
 
   it('leads from New Budget to the keypad of its first category', async () => {

@@ -36,3 +36,7 @@ export async function launchApp(device, launchOptions = {}) {
 export function launchWithBudget(model, launchOptions = {}) {
   return launchApp(createTestDevice(model, createDiningBudget().budget), launchOptions);
 }
+
+export function countRequests(app) {
+  return app.host.listCalls('NativeRequest.start').length;
+}

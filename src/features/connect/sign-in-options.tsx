@@ -17,7 +17,7 @@ import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { FirstPasswordForm } from './first-password-form';
 
-type SignInForm = 'openId' | 'firstOpenId' | 'password' | 'apiKey' | 'header';
+type SignInForm = 'openId' | 'firstOpenId' | 'password' | 'firstPassword' | 'apiKey' | 'header';
 
 const API_KEY_PLACEHOLDER = 'actual_…';
 
@@ -32,7 +32,8 @@ export function SignInOptions({ server, submitLogin, onSignedIn }: SignInOptions
   const styles = useStyles();
   const runtime = useRuntime();
   const queryClient = useQueryClient();
-  const [form, setForm] = useState<SignInForm>(server.offersOpenId ? 'openId' : 'password');
+  const defaultForm = server.offersOpenId ? 'openId' : 'password';
+  const [form, setForm] = useState<SignInForm>(server.needsFirstPassword ? 'firstPassword' : defaultForm);
   const { mutate, reset, error, isPending } = useExclusiveMutation({
     mutationFn: (login: Login) => submitLogin(runtime, server.endpoint, login),
     onSuccess() {
@@ -45,6 +46,9 @@ export function SignInOptions({ server, submitLogin, onSignedIn }: SignInOptions
       // A server before 27.1 that enforces OpenID does not reveal that it has a password.
       if (form === 'openId' && toAppError(signInError).code === 'invalidPassword') {
         setForm('firstOpenId');
+      }
+      if (toAppError(signInError).code === 'serverAlreadyBootstrapped') {
+        setForm('password');
       }
     },
   });
@@ -69,7 +73,7 @@ export function SignInOptions({ server, submitLogin, onSignedIn }: SignInOptions
     mutate({ method: 'header' });
   }
 
-  if (server.needsFirstPassword) {
+  if (form === 'firstPassword') {
     return (
       <View style={styles.options}>
         <FirstPasswordForm {...formState} onSubmit={(password) => mutate({ method: 'firstPassword', password })} />

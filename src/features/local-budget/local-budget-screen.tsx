@@ -8,9 +8,11 @@ import { requiresSignIn } from '../../core/foundation/errors/requires-sign-in';
 import { cancelUpload } from '../../core/runtime/local-budgets/pending-upload';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useKeepScreenOn } from '../../hooks/runtime/use-keep-screen-on';
+import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
 import { useRemoveBudget } from '../../hooks/domain/use-remove-budget';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { Button } from '../../ui/controls/button';
+import { ErrorText } from '../../ui/elements/error-text';
 import { ICONS } from '../../ui/elements/icons';
 import { StatusSummary } from '../../ui/elements/status-summary';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
@@ -55,6 +57,7 @@ function UploadStatusCard(): ReactElement {
   const runtime = useRuntime();
   const { localBudget, syncScheduler } = useBudgetSession();
   const { isSyncing, error } = useStore(syncScheduler.status);
+  const cancellation = useExclusiveMutation({ mutationFn: async () => cancelUpload(runtime, localBudget) });
   useKeepScreenOn(isSyncing);
 
   if (isSyncing || error === null) {
@@ -79,7 +82,8 @@ function UploadStatusCard(): ReactElement {
       ) : (
         <Button label={t('Try Again')} onPress={() => void syncScheduler.syncNow()} />
       )}
-      <Button variant="plain" label={t('Cancel Upload')} onPress={() => cancelUpload(runtime, localBudget)} />
+      <Button variant="plain" label={t('Cancel Upload')} onPress={cancellation.mutate} />
+      {cancellation.error && <ErrorText message={describeError(t, cancellation.error)} />}
     </StatusSummary>
   );
 }

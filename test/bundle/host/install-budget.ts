@@ -8,7 +8,7 @@ import type { Setting } from '../../../src/core/storage/settings/settings-store'
 import type { Device } from './device';
 import { createServerIdentity } from '../../../src/core/server/server-identity';
 
-const LOCAL_BUDGET = {
+export const LOCAL_BUDGET = {
   origin: createServerIdentity('https://localhost'),
   fileId: 'test-file',
   name: 'Test Budget',

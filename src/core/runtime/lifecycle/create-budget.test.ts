@@ -166,6 +166,21 @@ describe('openDemoBudget', () => {
     );
   });
 
+  it.each([
+    'schedules',
+    'tags',
+    'rules',
+    'dashboard',
+    'payee_locations',
+    'zero_budgets WHERE goal IS NOT NULL',
+    "preferences WHERE id GLOB 'budgetclient:credit_card:*'",
+    "client_imports WHERE status = 'queued'",
+  ])('has rows in %s', async (source) => {
+    const { budget } = await openDemoBudget(createClient());
+
+    expect(budget.database.selectRow(`SELECT 1 FROM ${source}`)).not.toBeNull();
+  });
+
   it('posts an automatic schedule on its date', async () => {
     const { budget, syncScheduler } = await openDemoBudget(createClient());
     const transactionCount = countTransactions(budget);

@@ -1,8 +1,8 @@
 import { throwIfRejected } from '../../foundation/errors/result';
-import { addDemoData } from '../../setup/sample/add-sample-data';
+import { addDemoData } from '../../setup/sample/add-demo-data';
 import { setUpBudget, type BudgetSetup } from '../../setup/set-up-budget';
 import { createEmptyDatabase } from '../../storage/budget-file/create-empty-database';
-import type { Change } from '../../storage/changes/change';
+import type { Budget } from '../../storage/changes/budget';
 import { commitChange } from '../../storage/changes/commit-change';
 import { isLocalOnly } from '../budget-origin';
 import { addLocalOnlyBudget } from '../local-budgets/add-local-only-budget';
@@ -27,8 +27,8 @@ export async function createNewBudget(runtime: Runtime, newBudget: NewBudget): P
   throwIfRejected(validateLocalBudgetName(runtime, name));
   const pendingUpload = newBudget.destination === 'server' ? await prepareUpload(runtime, newBudget) : undefined;
   newBudget.signal?.throwIfAborted();
-  return startBudget(runtime, { name, pendingUpload }, (change) =>
-    setUpBudget(change, getTranslator(runtime), newBudget),
+  return startBudget(runtime, { name, pendingUpload }, (budget) =>
+    commitChange(budget, { type: 'createBudget' }, (change) => setUpBudget(change, getTranslator(runtime), newBudget)),
   );
 }
 
@@ -40,20 +40,20 @@ export function openDemoBudget(runtime: Runtime): Promise<BudgetSession> {
     .getValue(LOCAL_BUDGETS)
     .find((other) => isLocalOnly(other) && other.name === name);
   return existingDemo === undefined
-    ? startBudget(runtime, { name }, (change) => addDemoData(change, t, runtime.services.deviceInfo.getCurrencyCode()))
+    ? startBudget(runtime, { name }, (budget) => addDemoData(budget, t, runtime.services.deviceInfo.getCurrencyCode()))
     : openLocalBudget(runtime, existingDemo);
 }
 
-/** Creates an empty local-only budget, runs `setUp` as its first change, and opens it. */
+/** Creates an empty local-only budget, runs `fillBudget` on it, and opens it. */
 export async function startBudget(
   runtime: Runtime,
   identity: Pick<LocalBudget, 'name' | 'pendingUpload'>,
-  setUp: (change: Change) => void,
+  fillBudget: (budget: Budget) => void,
 ): Promise<BudgetSession> {
   const { localBudget, budget } = await addLocalOnlyBudget(runtime, {
     ...identity,
     writeDatabase: (path) => writeEmptyDatabase(runtime, path),
-    fillBudget: (emptyBudget) => commitChange(emptyBudget, { type: 'createBudget' }, setUp),
+    fillBudget,
   });
   return startBudgetSession(runtime, localBudget, budget);
 }

@@ -34,8 +34,9 @@ export async function removeLocalBudget(runtime: Runtime, localBudget: LocalBudg
   );
   // A running backup would create the directory again, with a copy of the budget in it.
   await runtime.enqueueBackupTask(() => services.fileSystem.deleteDirectory(directory));
-  if (syncState?.keyId && !hasOtherCopy(runtime, localBudget)) {
-    await deleteBudgetKey(services.secureStore, syncState.keyId);
+  const keyId = syncState?.keyId ?? localBudget.pendingUpload?.key?.id;
+  if (keyId && !hasOtherCopy(runtime, localBudget)) {
+    await deleteBudgetKey(services.secureStore, keyId);
   }
 }
 

@@ -2,14 +2,12 @@ import { createAccountGroup } from '../../domain/accounts/account-groups';
 import { addStartingBalance } from '../../domain/accounts/add-starting-balance';
 import { createAccount } from '../../domain/accounts/create-account';
 import { updateAccount } from '../../domain/accounts/update-account';
-import { getMonthNoteId } from '../../domain/budget/budget-notes';
 import { deleteCategory } from '../../domain/budget/delete-categories';
 import { mergePayees } from '../../domain/payees/edit-payees';
 import { recordPayeeLocation } from '../../domain/payees/payee-locations';
-import { getNote, setNote } from '../../domain/preferences/notes';
 import { writeTagRow } from '../../domain/tags/apply-pending-tag-edits';
 import { addMonths, getMonth, type Month } from '../../foundation/dates/month';
-import { createTranslator, type Translator } from '../../foundation/i18n/translator';
+import { createTranslator } from '../../foundation/i18n/translator';
 import { AMOUNT_SCALE } from '../../foundation/money/amount';
 import { saveCardMapping } from '../../imports/card-mappings';
 import { saveAccountTerms } from '../../planning/calculators/saved-terms';
@@ -26,19 +24,8 @@ import { createSampleContext, type SampleContext } from './sample-context';
 
 const HISTORY_MONTH_COUNT = 12;
 
-/** The currencies in which the sample amounts are realistic. */
-const SAMPLE_CURRENCY_CODES = ['AUD', 'CAD', 'CHF', 'EUR', 'GBP', 'SGD', 'USD'];
-
-/** Adds the sample data in the device's currency, if that suits the amounts, with a month note that labels it. */
-export function addDemoData(change: Change, t: Translator, deviceCurrencyCode: string | null): void {
-  const currencyCode = SAMPLE_CURRENCY_CODES.find((code) => code === deviceCurrencyCode);
-  addSampleData(change, currencyCode);
-  const noteId = getMonthNoteId(getMonth(change.today));
-  setNote(change, noteId, `${t('This is a demo. Change anything you like.')}\n${getNote(change.database, noteId)}`);
-}
-
 /** Fills an empty budget with one year of a household, up to today. Its names are English in every language. */
-export function addSampleData(change: Change, currencyCode = 'USD'): void {
+export function addSampleData(change: Change, currencyCode = 'USD'): SampleContext {
   const { today } = change;
   const firstMonth = addMonths(getMonth(today), -HISTORY_MONTH_COUNT);
   const groups = Object.entries(MONTHLY_BUDGET).map(([name, amounts]) => ({
@@ -65,6 +52,7 @@ export function addSampleData(change: Change, currencyCode = 'USD'): void {
   for (const [name, color] of Object.entries(COLORS_BY_TAG)) {
     writeTagRow(change, { previousName: name, name, color });
   }
+  return context;
 }
 
 function addAccounts(change: Change, firstMonth: Month): void {
