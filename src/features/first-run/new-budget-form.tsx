@@ -111,12 +111,12 @@ export function NewBudgetForm({ onCreated }: { onCreated: () => void }): ReactEl
           />
         </Section>
         <FirstAccountFields values={values} nameError={accountNameError} onChange={updateValues} />
+        <DestinationSection destination={destination} onChange={(id) => updateValues({ destination: id })} />
+        {destination === 'server' && <EncryptionFields encryption={encryption} onSubmit={submitValues} />}
         <StarterCategoryPicker
           selectedNames={values.categoryNames}
           onChange={(categoryNames) => updateValues({ categoryNames })}
         />
-        <DestinationSection destination={destination} onChange={(id) => updateValues({ destination: id })} />
-        {destination === 'server' && <EncryptionFields encryption={encryption} onSubmit={submitValues} />}
       </ScrollScreen>
       <SavePanel
         label={t('Create Budget')}
