@@ -12,6 +12,7 @@ import { registerCleanup } from './register-cleanup';
 import { createTestClock } from './test-budget';
 import { createTestDirectory, EMPTY_SNAPSHOT_PATH } from './test-paths';
 import { createTestRuntime } from './test-server';
+import { UNKNOWN_SERVER } from '../../src/core/runtime/budget-origin';
 
 export const BACKUP_PASSWORD = 'correct horse battery';
 
@@ -34,7 +35,7 @@ export async function createStoredBudget({ keyId = null } = {}) {
 /** Returns a client that has `budget` open and never syncs. A second call with the same `services` is a restart. */
 export function createOfflineRuntime({ budget, services }) {
   const runtime = createTestRuntime(services);
-  const localBudget = { directory: BUDGET_DIRECTORY, fileId: 'test-file' };
+  const localBudget = { origin: UNKNOWN_SERVER, directory: BUDGET_DIRECTORY, fileId: 'test-file' };
   const syncScheduler = new SyncScheduler(async () => undefined);
   runtime.state.setState({ session: { localBudget, budget, syncScheduler, close: () => syncScheduler.stop() } });
   return runtime;
