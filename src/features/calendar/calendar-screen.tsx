@@ -5,6 +5,7 @@ import { AmountText } from '../../components/amounts/amount-text';
 import { LabelledAmount } from '../../components/amounts/labeled-amount';
 import { MonthHeader } from '../../components/pickers/month-header';
 import { SyncBanner } from '../../components/status/sync-banner';
+import { RecurringPaymentsCard } from '../../components/transactions/recurring-payments-card';
 import { isDebtKind } from '../../core/domain/accounts/account-kind';
 import { getMonthRange } from '../../core/domain/budget/month-range';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
@@ -92,6 +93,7 @@ export function CalendarScreen(): ReactElement {
             <MonthGrid selectedDate={selectedDate} today={today} items={items} onSelect={setChosenDate} />
             <MonthTotals totals={totals} />
           </Section>
+          <RecurringPaymentsCard />
           <RetainedView isVisible={!isWide} style={{ gap: SPACING.xl }}>
             {details}
           </RetainedView>

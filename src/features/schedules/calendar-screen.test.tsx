@@ -1,8 +1,12 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { insertAccount, setPreferences } from '../../../test/support/builders';
+import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { pressButton, renderApp } from '../../../test/support/render-app';
 import { insertSchedule } from '../../../test/support/schedule-builders';
+import { insertSeries } from '../../../test/support/series-builders';
 import { createTestBudget } from '../../../test/support/test-budget';
+import { listSchedules } from '../../core/domain/schedules/list-schedules';
+import { PAYMENTS_SQL } from '../../core/planning/recurring/scan-payments';
 import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 
 let budget;
@@ -49,5 +53,63 @@ describe('CalendarScreen', () => {
     await act(() => runtime.settings.setValue(HIDE_BALANCES, true));
 
     expect(warning).not.toBeOnTheScreen();
+  });
+});
+
+describe('a recurring payment', () => {
+  it('is offered on the Calendar with its yearly cost', async () => {
+    insertSeries(budget);
+
+    await renderApp(budget, '/calendar');
+
+    expect(await screen.findByText('1 recurring payment, 119.88 a year')).toBeOnTheScreen();
+  });
+
+  it('gets one schedule for a double tap on Track', async () => {
+    insertSeries(budget);
+    await renderApp(budget, '/recurring-payments');
+
+    await pressButtonTwice('Track, StreamBox');
+
+    expect(listSchedules(budget.database)).toHaveLength(1);
+  });
+
+  it('can be tracked after it was ignored and restored', async () => {
+    insertSeries(budget);
+    await renderApp(budget, '/recurring-payments');
+
+    await pressButton('Ignore, StreamBox');
+    await pressButton('Restore, StreamBox');
+
+    expect(screen.getByRole('button', { name: 'Track, StreamBox' })).toBeOnTheScreen();
+  });
+
+  it('updates its schedule after a price rise', async () => {
+    insertRent({ payeeId: insertSeries(budget, { amounts: [-5000, -5000, -5000, -5500] }) });
+    await renderApp(budget, '/schedules');
+    await pressButton(/^1 price rise/);
+
+    await pressButton('Update, Rent');
+
+    expect(listSchedules(budget.database)).toMatchObject([{ amount: -5500 }]);
+  });
+
+  it('shows no amount under Hide Balances', async () => {
+    insertSeries(budget, { amounts: [-999, -999, -999, -1299] });
+    const { runtime } = await renderApp(budget, '/recurring-payments');
+    await screen.findByText('Up from 9.99 on Jan 5');
+
+    await act(() => runtime.settings.setValue(HIDE_BALANCES, true));
+
+    expect(screen.queryAllByText(/\d\.\d\d/)).toEqual([]);
+  });
+
+  it('is not looked for on the Budget tab', async () => {
+    const selectRows = jest.spyOn(budget.database, 'selectRows');
+
+    await renderApp(budget, '/budget');
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    expect(selectRows.mock.calls.map(([sql]) => sql)).not.toContain(PAYMENTS_SQL);
   });
 });

@@ -26,9 +26,11 @@ import { ICONS } from '../../ui/elements/icons';
 import { ListHeading } from '../../ui/elements/list-heading';
 import { Separator } from '../../ui/elements/separator';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { RetainedView } from '../../ui/layout/retained-view';
 import { VirtualList } from '../../ui/lists/virtual-list';
 import { useTranslator } from '../../ui/use-translator';
 import { describeDates, describeScheduleState, listUpcomingLengthOptions } from './describe-schedule';
+import { ScheduleSummary } from './schedule-summary';
 
 /** In display order. */
 const SECTIONS: { title: LazyText; statuses: ScheduleStatus[] }[] = [
@@ -86,6 +88,11 @@ export function ScheduleListScreen(): ReactElement {
         data={rows}
         keyExtractor={({ schedule }) => schedule.id}
         maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <RetainedView isVisible={searchText === ''}>
+            <ScheduleSummary />
+          </RetainedView>
+        }
         ListEmptyComponent={emptyState}
         renderItem={({ item: { section, schedule }, index }) => (
           <>

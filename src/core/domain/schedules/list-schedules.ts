@@ -102,7 +102,8 @@ function parseSchedule(row: ScheduleRow, rule: Rule, lookups: ScheduleLookups): 
   };
 }
 
-function getPayeeTitle(payee: Payee | undefined, amount: Amount): ScheduleTitle {
+/** Returns the title of an unnamed schedule. */
+export function getPayeeTitle(payee: Payee | undefined, amount: Amount): ScheduleTitle {
   if (payee?.transferAccountId) {
     return { transferAccountName: payee.name, isOutflow: amount < 0 };
   }

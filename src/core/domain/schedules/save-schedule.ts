@@ -51,17 +51,29 @@ export function saveScheduleEdits(change: Change, edits: ScheduleEdits): void {
   }
 }
 
-/** Writes the schedule, its next date and its rule, and returns its id. */
-export function createSchedule(change: Change, draft: ScheduleDraft, extraActions: RuleAction[] = []): string {
+export interface ScheduleRowIds {
+  scheduleId: string;
+  ruleId: string;
+  nextDateId: string;
+}
+
+/** Writes the schedule, its next date and its rule, and returns its id. Without `rowIds`, the ids are random. */
+export function createSchedule(
+  change: Change,
+  draft: ScheduleDraft,
+  extraActions: RuleAction[] = [],
+  rowIds?: ScheduleRowIds,
+): string {
   validatePatch(change, null, draft);
-  const id = change.createId();
+  const id = rowIds?.scheduleId ?? change.createId();
   const ruleId = saveRule(change, {
+    id: rowIds?.ruleId,
     stage: 'default',
     conditionsOp: 'and',
     conditions: patchConditions([], toConditionPatch(draft)),
     actions: patchActions(change, [{ op: 'link-schedule', value: id }, ...extraActions], draft),
   });
-  insertNextDate(change, id, getInitialNextDate(change, draft.dateCondition));
+  insertNextDate(change, id, getInitialNextDate(change, draft.dateCondition), rowIds?.nextDateId);
   return change.insertRow('schedules', { ...toScheduleColumns(draft), id, rule: ruleId });
 }
 

@@ -4,8 +4,9 @@ import { toStoredDate, type CalendarDate } from '../../foundation/dates/calendar
 // The local date applies only while its timestamp equals the base date's. So when one device edits a schedule's dates
 // while another advances it, the edit wins.
 
-export function insertNextDate(change: Change, scheduleId: string, date: CalendarDate): void {
+export function insertNextDate(change: Change, scheduleId: string, date: CalendarDate, rowId?: string): void {
   change.insertRow('schedules_next_date', {
+    id: rowId,
     schedule_id: scheduleId,
     local_next_date: toStoredDate(date),
     local_next_date_ts: change.time,

@@ -6,6 +6,7 @@ import type { Recurrence } from './recurrence';
 const SUNDAY_INDEX = 0;
 const SATURDAY_INDEX = 6;
 export const MAX_SHIFT_DAYS = 2;
+const PERIODS_PER_YEAR = { daily: 365, weekly: 52, monthly: 12, yearly: 1 };
 
 /** Returns the distinct dates of `recurrence` from `startDate` to `endDate` inclusive, after the weekend shift. */
 export function listOccurrences(
@@ -30,6 +31,12 @@ export function listOccurrences(
 /** Returns the first date of `listOccurrences` on or after `startDate`, or null when `recurrence` has ended. */
 export function findNextOccurrence(recurrence: Recurrence, startDate: CalendarDate): CalendarDate | null {
   return listOccurrences(recurrence, startDate, MAX_CALENDAR_DATE, 1)[0] ?? null;
+}
+
+/** Returns the nominal number of occurrences in a year, whatever the end of the recurrence. It can be a fraction. */
+export function countYearlyOccurrences({ frequency, interval, patterns }: Recurrence): number {
+  const countPerPeriod = frequency === 'monthly' ? patterns?.length || 1 : 1;
+  return (PERIODS_PER_YEAR[frequency] * countPerPeriod) / (interval || 1);
 }
 
 /**

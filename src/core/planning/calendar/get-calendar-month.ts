@@ -101,13 +101,21 @@ function listCardItems(database: Database, month: Month, today: CalendarDate): C
   );
 }
 
-function calculateTotals(database: Database, transactions: readonly ScheduledTransaction[]): CalendarTotals {
+/** Returns a function for the net amount that a transaction adds to the on-budget accounts. An invalid amount adds 0. */
+export function createBudgetFlowGetter(database: Database): (transaction: ScheduledTransaction) => Amount {
   const offBudgetAccountIds = new Set(listAccounts(database).flatMap(({ id, isOffBudget }) => (isOffBudget ? id : [])));
   const listSides = createSideLister(database);
+  return (transaction) => {
+    const sides = isValidAmount(transaction.amount) ? listSides(transaction) : [];
+    return sumAmounts(sides, ({ accountId, amount }) => (offBudgetAccountIds.has(accountId) ? 0 : amount));
+  };
+}
+
+function calculateTotals(database: Database, transactions: readonly ScheduledTransaction[]): CalendarTotals {
+  const getBudgetFlow = createBudgetFlowGetter(database);
   const totals = { income: 0, bills: 0, unpaidBills: 0 };
-  for (const transaction of transactions.filter(({ amount }) => isValidAmount(amount))) {
-    const onBudgetSides = listSides(transaction).filter(({ accountId }) => !offBudgetAccountIds.has(accountId));
-    const amount = sumAmounts(onBudgetSides, (side) => side.amount);
+  for (const transaction of transactions) {
+    const amount = getBudgetFlow(transaction);
     if (amount > 0) {
       totals.income += amount;
     } else {

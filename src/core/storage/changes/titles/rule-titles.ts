@@ -40,4 +40,12 @@ export const RULE_TITLES = {
     t('Restarted schedule {{name}}', { name: formatScheduleTitle(t, title) }),
   deleteSchedule: (t, { title }: ScheduleParameters) =>
     t('Deleted schedule {{name}}', { name: formatScheduleTitle(t, title) }),
+  trackSeries: (t, { title }: ScheduleParameters) =>
+    t('Added schedule {{name}}', { name: formatScheduleTitle(t, title) }),
+  updateTrackedAmount: (t, { title }: ScheduleParameters) =>
+    t('Updated schedule {{name}}', { name: formatScheduleTitle(t, title) }),
+  ignoreSeries: (t, { title }: ScheduleParameters) =>
+    t('Ignored the suggestion for {{name}}', { name: formatScheduleTitle(t, title) }),
+  restoreSuggestion: (t, { title }: ScheduleParameters) =>
+    t('Restored the suggestion for {{name}}', { name: formatScheduleTitle(t, title) }),
 } satisfies Record<string, (t: Translator, parameters: never) => string>;
