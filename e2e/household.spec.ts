@@ -1,5 +1,9 @@
 import { expect } from '@playwright/test';
+import { toCalendarDate } from '../src/core/foundation/dates/calendar-date';
+import { getDateInMonth } from '../src/core/foundation/dates/get-date-in-month';
+import { addMonths, getMonth } from '../src/core/foundation/dates/month';
 import {
+  DOUBLE_TAP,
   getButton,
   getVisibleText,
   openSampleBudget,
@@ -50,4 +54,30 @@ test('two clients and the official engine see and restore each other’s changes
   await getButton(page, 'Restore, Deleted transaction').click();
   await expect.poll(readPurchases).toEqual([{ id, amount: -4877 }]);
   await secondPage.close();
+});
+
+test('a detected bill on the Calendar', async ({ page, server, engine }) => {
+  const today = toCalendarDate(Date.now());
+  const charges = [-3900, -3900, -3900, -3900, -4500, -4500].map((amount, index) => ({
+    date: getDateInMonth(addMonths(getMonth(today), index - 6), Number(today.slice(8))),
+    payee_name: 'Summit Climbing',
+    amount,
+  }));
+  await engine.api.addTransactions(await engine.api.getIDByName('accounts', 'Checking'), charges);
+  await engine.api.sync();
+  await openSampleBudget(page, server);
+  await openTab(page, 'Calendar');
+
+  await getButton(page, /^\d+ recurring payments?, [\d,.]+ a year/).click();
+  await expect(getVisibleText(page, /^Up from 39.00/)).toBeVisible();
+  await getButton(page, 'Track, Summit Climbing').click(DOUBLE_TAP);
+  await page.goBack();
+
+  await expect(getButton(page, /^Summit Climbing, −45.00, Due today/)).toBeVisible();
+  const payeeId = await engine.api.getIDByName('payees', 'Summit Climbing');
+  const readSchedules = async () => {
+    await engine.api.sync();
+    return (await engine.api.getSchedules()).filter(({ payee }) => payee === payeeId);
+  };
+  await expect.poll(readSchedules).toMatchObject([{ amount: -4500, next_date: today, posts_transaction: false }]);
 });

@@ -12,6 +12,9 @@ import { getHoldableAmount } from '../../src/core/domain/budget/hold-money';
 import { listAmountSuggestions } from '../../src/core/domain/budget/list-amount-suggestions';
 import { listCategoryTransactions, listRecentCategoryMonths } from '../../src/core/domain/budget/category-activity';
 import { getMonthRange } from '../../src/core/domain/budget/month-range';
+import { getScheduleTotals } from '../../src/core/planning/calendar/get-schedule-totals';
+import { detectRecurringSeries } from '../../src/core/planning/recurring/detect-recurring-series';
+import { listSuggestions } from '../../src/core/planning/recurring/list-suggestions';
 import { forecastBalances } from '../../src/core/planning/calendar/forecast-balances';
 import { getCalendarMonth } from '../../src/core/planning/calendar/get-calendar-month';
 import { findCardSummary } from '../../src/core/planning/credit-cards/find-card-summary';
@@ -125,6 +128,8 @@ function listQueryCalls(database, { accountId, categoryId, transactionId, schedu
     () => loadScheduleForm(database, { scheduleId: null, transactionId, startDate: TEST_TODAY }),
     () => getCalendarMonth(database, TEST_MONTH, TEST_TODAY),
     () => forecastBalances(database, undefined, TEST_TODAY, 90),
+    () => getScheduleTotals(database, TEST_TODAY),
+    async () => listSuggestions(database, await detectRecurringSeries(database, undefined, TEST_TODAY)),
     () => findCardSummary(database, accountId, TEST_TODAY),
     () => findStatementActivity(database, accountId, TEST_MONTH),
     () => suggestPaymentTransfer(database, accountId),

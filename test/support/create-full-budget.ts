@@ -18,6 +18,7 @@ import { createBankRecord, insertLinkedAccount } from './import-builders';
 import { insertTag } from './insert-tag';
 import { createSetAction, insertRule } from './rule-builders';
 import { insertCreditCard, insertSchedule } from './schedule-builders';
+import { insertSeries } from './series-builders';
 import { insertIncome, insertTemplateCategory } from './template-builders';
 import { createTestBudget, runCommand, TEST_MONTH } from './test-budget';
 import { editTransaction } from './transaction-builders';
@@ -40,6 +41,7 @@ export function createFullBudget() {
     budgeted: { '2026-12': 31_547, [TEST_MONTH]: 52_961 },
     spent: { '2026-12-09': -28_733 },
   });
+  insertSeries(budget, { categoryId, amounts: [-1_097, -1_097, -1_097, -1_297] });
   insertTag(budget, { name: 'work' });
   const transactionId = insertTransaction(budget, { categoryId, payeeId, amount: -73_519, importedPayee: NOTES });
   insertTransaction(budget, { payeeId, amount: -6_871, notes: NOTES, importedPayee: NOTES });
