@@ -23,7 +23,8 @@ export function* fitPaymentGroup(payments: Payment[], today: DayNumber): Stepped
   ];
   const alternatives =
     wholeFit === null ? divisions : [[wholeFit], ...divisions.filter((fits) => !arePartsOfFit(fits, wholeFit))];
-  return findMaxBy(alternatives, (fits) => fits.flatMap((fit) => fit.payments).length) ?? [];
+  // The number of fits decides a tie: two alternating prices are two monthly series, and not one twice a month.
+  return findMaxBy(alternatives, (fits) => fits.flatMap((fit) => fit.payments).length + fits.length) ?? [];
 }
 
 /** Returns whether `fits` only separate the usual payments of `wholeFit` from unusual ones, such as each December's pay. */

@@ -60,9 +60,7 @@ function isNewLevel(earlierAmounts: Amount[], laterAmounts: Amount[]): boolean {
   const previousAmounts = earlierAmounts.slice(-PREVIOUS_LEVEL_PAYMENT_COUNT);
   const spreads = [calculateSpread(previousAmounts), calculateSpread(laterAmounts)] as const;
   const gap = calculateSpread([...previousAmounts, ...laterAmounts]) - spreads[0] - spreads[1];
-  return (
-    Math.min(previousAmounts.length, laterAmounts.length) >= MIN_LEVEL_PAYMENT_COUNT && gap > Math.max(...spreads) / 2
-  );
+  return Math.min(previousAmounts.length, laterAmounts.length) >= MIN_LEVEL_PAYMENT_COUNT && gap > Math.max(...spreads);
 }
 
 function calculateSpread(amounts: Amount[]): Amount {
