@@ -17,14 +17,14 @@ const PRICE_CHANGE_TOLERANCE_DAYS = 5;
 export function* fitPaymentGroup(payments: Payment[], today: DayNumber): SteppedTask<CadenceFit[]> {
   const wholeFit = fitCadence(payments, { today, isSelectedByAmount: false });
   yield;
-  const divisions = [
-    yield* fitClusters(clusterBySimilarAmount(payments), today),
-    yield* fitClusters(clusterByPrice(payments), today),
-  ];
-  const alternatives =
-    wholeFit === null ? divisions : [[wholeFit], ...divisions.filter((fits) => !arePartsOfFit(fits, wholeFit))];
-  // The number of fits decides a tie: two alternating prices are two monthly series, and not one twice a month.
-  return findMaxBy(alternatives, (fits) => fits.flatMap((fit) => fit.payments).length + fits.length) ?? [];
+  const priceFits = yield* fitClusters(clusterByPrice(payments), today);
+  const amountFits = yield* fitClusters(clusterBySimilarAmount(payments), today);
+  const wholeFits = wholeFit === null ? [] : [wholeFit];
+  // The order decides a tie: two alternating prices are two monthly series, and not one twice a month.
+  const alternatives = [priceFits, wholeFits, amountFits].filter(
+    (fits) => fits === wholeFits || wholeFit === null || !arePartsOfFit(fits, wholeFit),
+  );
+  return findMaxBy(alternatives, (fits) => fits.flatMap((fit) => fit.payments).length) ?? [];
 }
 
 /** Returns whether `fits` only separate the usual payments of `wholeFit` from unusual ones, such as each December's pay. */
