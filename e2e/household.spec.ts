@@ -68,7 +68,7 @@ test('a detected bill on the Calendar', async ({ page, server, engine }) => {
   await openSampleBudget(page, server);
   await openTab(page, 'Calendar');
 
-  await getButton(page, /^\d+ recurring payments?, [\d,.]+ a year/).click();
+  await getButton(page, /^\d+ recurring payments?, \$[\d,]+ a year/).click();
   await expect(getVisibleText(page, /^Up from 39.00/)).toBeVisible();
   await getButton(page, 'Track, Summit Climbing').click(DOUBLE_TAP);
   await page.goBack();

@@ -189,6 +189,14 @@ describe('addEndpoint', () => {
     expect(otherProxy.receivedTokens).not.toContain(server.connection.token);
   });
 
+  it('sends no first password, which only another server can need', async () => {
+    const { runtime } = await openClient(toEndpoint(home));
+
+    await addEndpoint(runtime, toEndpoint(away), { ...LOGIN, method: 'firstPassword' }).catch(() => undefined);
+
+    expect(away.requestPaths).toEqual([]);
+  });
+
   it('refuses another server that has a copy of the budget', async () => {
     const copiedBudget = await uploadBudget(server);
     const { runtime } = await openThroughEndpoints(server, copiedBudget, [toEndpoint(home)]);

@@ -1,6 +1,6 @@
 import { generatePaymentHistory } from '../../benchmarks/generate-payment-history';
 import { insertPaymentHistory } from '../../benchmarks/insert-payment-history';
-import { createRandom } from '../../dev/seed/create-random';
+import { createRandom } from '../../src/core/setup/sample/create-random';
 import { addCalendarDays } from '../../src/core/foundation/dates/calendar-date';
 import { countYearlyOccurrences } from '../../src/core/foundation/dates/occurrences';
 import { detectRecurringSeries } from '../../src/core/planning/recurring/detect-recurring-series';

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { sumYearlyAmounts } from '../../core/planning/recurring/list-suggestions';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useSeriesSuggestions } from '../../hooks/domain/use-series-suggestions';
-import { ICONS } from '../../ui/elements/icons';
 import { ListRow } from '../../ui/lists/list-row';
 import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
@@ -19,7 +18,7 @@ export function RecurringPaymentsCard(): ReactElement | null {
     payments.length > 0 &&
       t('{{count}} recurring payments, {{amount}} a year', {
         count: payments.length,
-        amount: formatAmount(sumYearlyAmounts(payments)),
+        amount: formatAmount(sumYearlyAmounts(payments), { showSymbol: true, hideFraction: true }),
         defaultValue_one: '{{count}} recurring payment, {{amount}} a year',
       }),
     riseCount > 0 && t('{{count}} price rises', { count: riseCount, defaultValue_one: '{{count}} price rise' }),
@@ -33,8 +32,8 @@ export function RecurringPaymentsCard(): ReactElement | null {
     <Section>
       <ListRow
         title={title}
+        titleColor="accent"
         subtitle={details.length > 0 ? details.join(' · ') : t('Found in your transactions')}
-        icon={ICONS.automation}
         onPress={() => router.navigate('/recurring-payments')}
       />
     </Section>

@@ -60,6 +60,7 @@ export function CalendarScreen(): ReactElement {
   const details = (
     <>
       <Agenda selectedDate={selectedDate} today={today} items={items} />
+      <RecurringPaymentsCard />
       <ForecastSection forecasts={forecasts} />
       {forecastError && (
         <ErrorText message={t('Can’t show the forecast. {{reason}}', { reason: describeError(t, forecastError) })} />
@@ -93,7 +94,6 @@ export function CalendarScreen(): ReactElement {
             <MonthGrid selectedDate={selectedDate} today={today} items={items} onSelect={setChosenDate} />
             <MonthTotals totals={totals} />
           </Section>
-          <RecurringPaymentsCard />
           <RetainedView isVisible={!isWide} style={{ gap: SPACING.xl }}>
             {details}
           </RetainedView>

@@ -166,7 +166,7 @@ function ClientCertificateSheet({
               'Save the .p12 or .pfx file in Files first. The app keeps it in the Keychain, for this address only.',
             ),
             default: t(
-              'Install it on this phone first: search Settings for “user certificate”. The app uses it for this address only.',
+              'Install a new certificate on this phone first: search Settings for “user certificate”. The app uses it for this address only.',
             ),
           })}
         </Text>

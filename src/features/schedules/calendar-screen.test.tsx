@@ -62,7 +62,7 @@ describe('a recurring payment', () => {
 
     await renderApp(budget, '/calendar');
 
-    expect(await screen.findByText('1 recurring payment, 119.88 a year')).toBeOnTheScreen();
+    expect(await screen.findByText('1 recurring payment, 120 a year')).toBeOnTheScreen();
   });
 
   it('gets one schedule for a double tap on Track', async () => {

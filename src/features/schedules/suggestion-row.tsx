@@ -27,7 +27,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { describeDates } from './describe-schedule';
 
-const MIN_DETAILS_WIDTH = 140;
+const MIN_DETAILS_WIDTH = 100;
 
 /** A recurring series with its actions. Tapping it opens the payee's transactions. */
 export function SuggestionRow({ suggestion }: { suggestion: SeriesSuggestion }): ReactElement {

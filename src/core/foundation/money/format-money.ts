@@ -16,6 +16,8 @@ export interface FormatMoneyOptions {
   /** Summaries show the currency symbol; columns do not. */
   showSymbol?: boolean;
   showPlusSign?: boolean;
+  /** Rounds an estimate to whole units, whatever the budget's preference. */
+  hideFraction?: boolean;
 }
 
 export const HIDDEN_AMOUNT_TEXT = '•••';
@@ -33,7 +35,7 @@ export function formatMoney(amount: Amount, format: MoneyFormat, options: Format
     return HIDDEN_AMOUNT_TEXT;
   }
   const roundsToZero = amount !== 0 && Math.abs(amount) < AMOUNT_SCALE / 2;
-  const isFractionHidden = format.isFractionHidden && !roundsToZero;
+  const isFractionHidden = (format.isFractionHidden || options.hideFraction === true) && !roundsToZero;
   const roundingUnit = isFractionHidden ? AMOUNT_SCALE : 1;
   const magnitude = Math.round(Math.abs(amount) / roundingUnit) * roundingUnit;
   const digits = formatMagnitude(magnitude, { ...format, isFractionHidden });

@@ -61,6 +61,7 @@ async function listServerRows(t: Translator, runtime: Runtime): Promise<ReportRo
     { label: t('Protocol'), value: protocol === 'https:' ? 'HTTPS' : 'HTTP' },
     { label: t('Private network'), value: formatYesNo(t, isPrivateHost(hostname)) },
     { label: t('Pinned certificate'), value: formatYesNo(t, connection.trustedFingerprint !== undefined) },
+    { label: t('Client certificate'), value: formatYesNo(t, connection.clientCertificate !== undefined) },
     { label: t('Proxy headers'), value: String(connection.proxyHeaders?.length ?? 0) },
   ];
 }

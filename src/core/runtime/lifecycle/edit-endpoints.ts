@@ -17,6 +17,9 @@ const CHECK_TIMEOUT_MS = 3000;
  * token: it must issue its own, and list a budget of this phone, whose id is random. Otherwise throws `differentServer`.
  */
 export async function addEndpoint(runtime: Runtime, endpoint: ServerEndpoint, login: Login): Promise<void> {
+  if (login.method === 'firstPassword') {
+    throw new AppError('differentServer', 'endpoint leads to a server that is not bootstrapped');
+  }
   const { services, settings } = runtime;
   const credentials = { ...(await getCredentials(runtime)), token: await requestToken(services, endpoint, login) };
   const budgets = await listRemoteBudgets({ ...endpoint, httpClient: services.httpClient, token: credentials.token });
