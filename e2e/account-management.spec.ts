@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { dragRow } from './support/drag-row';
 import {
   enterAmount,
   getButton,
@@ -10,16 +11,6 @@ import {
   selectSyncedRows,
   test,
 } from './support/fixtures';
-
-async function dragRow(page, title, destinationTitle) {
-  const destination = await getButton(page, `Reorder ${destinationTitle}`).boundingBox();
-  await getButton(page, `Reorder ${title}`).hover();
-  await page.mouse.down();
-  // The list raises the row above the others once the drag has started.
-  await expect(page.getByRole('listitem', { name: title }).locator('..')).toHaveCSS('z-index', '999');
-  await page.mouse.move(destination.x + destination.width / 2, destination.y + 8, { steps: 30 });
-  await page.mouse.up();
-}
 
 test('an account is created, closed with a balance transfer and reopened', async ({ page, server }) => {
   await openSampleBudget(page, server);

@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { parse } from 'papaparse';
+import { ENVELOPE_BUDGET_NAME } from '../dev/seed/seed-server';
+import { SERVER_PASSWORD } from '../dev/server/start-sync-server';
+import { dragRow } from './support/drag-row';
 import {
   DOUBLE_TAP,
   getButton,
@@ -67,4 +70,74 @@ test.describe('filters and exports', () => {
       .poll(() => selectSyncedRows(engine, savedFiltersSql))
       .toEqual([{ name: 'Large purchases', conditionCount: 2 }]);
   });
+});
+
+/** Opens the Reports page of the official web app, which the sync server hosts, in a desktop window. */
+async function openOfficialReports(browser, server) {
+  const context = await browser.newContext({ viewport: { width: 1400, height: 1700 }, serviceWorkers: 'block' });
+  // Blocks the official app's requests to other hosts.
+  await context.route(
+    (url) => url.origin !== server.url,
+    (route) => route.abort(),
+  );
+  const page = await context.newPage();
+  await page.goto(server.url);
+  await page.getByPlaceholder('Password').fill(SERVER_PASSWORD);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await page.getByText(ENVELOPE_BUDGET_NAME, { exact: true }).click();
+  await page.getByRole('link', { name: 'Reports' }).click();
+  return page;
+}
+
+test('the official web app shows a dashboard that was edited offline', async ({
+  page,
+  context,
+  browser,
+  server,
+  engine,
+}) => {
+  test.slow();
+  await openSampleBudget(page, server);
+  await openTab(page, 'Reports');
+  await context.setOffline(true);
+
+  await getButton(page, /^Total Income/).click();
+  await selectMenuItem(page, 'Card actions', 'Edit Card');
+  await page.getByLabel('Name', { exact: true }).fill('Pay last month');
+  await getButton(page, /^Period/).click();
+  await getButton(page, 'Last Month').click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Pay last month' })).toBeVisible();
+  await page.goBack();
+  await getButton(page, /^Avg Per Transaction/).click();
+  await selectMenuItem(page, 'Card actions', 'Remove Card');
+  await selectMenuItem(page, 'Page actions', 'Reorder Cards');
+  await dragRow(page, 'Cash Flow', 'Total Expenses (YTD)');
+  await expect(page.getByRole('listitem').nth(1)).toHaveText(/Cash Flow/);
+  await getButton(page, 'Done').click();
+  const [payText] = (await getButton(page, /^Pay last month/).innerText()).match(/[\d,]+\.\d\d/);
+  await getButton(page, 'Add Card').click();
+  await getButton(page, 'Text').click();
+  await page.getByLabel('Text in Markdown').fill('Saving for **Lisbon**');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Saving for Lisbon')).toBeInViewport();
+  await context.setOffline(false);
+  await expect
+    .poll(() => selectSyncedRows(engine, "SELECT id FROM dashboard WHERE meta LIKE '%Lisbon%'"))
+    .toHaveLength(1);
+
+  const officialPage = await openOfficialReports(browser, server);
+
+  const cards = officialPage.locator('.react-grid-item');
+  const getCard = (text) => cards.filter({ hasText: text });
+  await expect(getCard('Pay last month')).toContainText(payText);
+  await expect(cards).toHaveCount(11);
+  await expect(getCard('Saving for Lisbon')).toBeVisible();
+  await expect(getCard('Avg Per Transaction')).toHaveCount(0);
+  const [cashFlowBox, expensesBox] = await Promise.all(
+    ['Cash Flow', 'Total Expenses'].map((text) => getCard(text).boundingBox()),
+  );
+  expect(cashFlowBox.y).toBe(expensesBox.y);
+  expect(cashFlowBox.x).toBeLessThan(expensesBox.x);
+  await officialPage.context().close();
 });

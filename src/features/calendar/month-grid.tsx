@@ -1,13 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { getFirstWeekdayIndex } from '../../core/domain/preferences/get-display-preferences';
-import { listCalendarWeeks } from '../../core/planning/calendar/calendar-weeks';
+import { WeekGrid } from '../../components/charts/week-grid';
 import type { CalendarItem } from '../../core/planning/calendar/get-calendar-month';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
-import { formatDate } from '../../core/foundation/dates/format-date';
 import { getMonth } from '../../core/foundation/dates/month';
-import { useBudgetQuery } from '../../hooks/data/use-budget-query';
-import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { createStyles } from '../../ui/theme/create-styles';
 import { Text } from '../../ui/elements/text';
@@ -25,45 +21,23 @@ interface MonthGridProps {
 }
 
 export function MonthGrid({ selectedDate, today, items, onSelect }: MonthGridProps): ReactElement {
-  const t = useTranslator();
-  const styles = useStyles();
-  const { dateFormat } = useDisplayPreferences();
-  const month = getMonth(selectedDate);
-  const weeks = listCalendarWeeks(month, useBudgetQuery(getFirstWeekdayIndex));
   // The arrays keep their identity, so that selecting a day renders only two cells.
   const itemsByDate = useMemo(() => Object.groupBy(items, ({ date }) => date), [items]);
   return (
-    <View style={styles.grid}>
-      <View aria-hidden style={styles.week}>
-        {weeks[0]?.map((date) => (
-          <Text
-            key={date}
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-            style={styles.weekday}
-          >
-            {formatDate(t, date, dateFormat, 'shortWeekday')}
-          </Text>
-        ))}
-      </View>
-      {weeks.map((week) => (
-        <View key={week[0]} style={styles.week}>
-          {week.map((date) => (
-            <View key={date} style={styles.column}>
-              {getMonth(date) === month && (
-                <DayCell
-                  date={date}
-                  items={itemsByDate[date]}
-                  isToday={date === today}
-                  isSelected={date === selectedDate}
-                  onSelect={onSelect}
-                />
-              )}
-            </View>
-          ))}
-        </View>
-      ))}
+    <View>
+      <WeekGrid
+        month={getMonth(selectedDate)}
+        maxFontScale={MAX_GRID_FONT_SCALE}
+        renderDay={(date) => (
+          <DayCell
+            date={date}
+            items={itemsByDate[date]}
+            isToday={date === today}
+            isSelected={date === selectedDate}
+            onSelect={onSelect}
+          />
+        )}
+      />
       <MarkLegend items={items} />
     </View>
   );
@@ -90,16 +64,13 @@ function MarkLegend({ items }: { items: CalendarItem[] }): ReactElement {
 }
 
 const useStyles = createStyles(() => ({
-  grid: { paddingVertical: SPACING.sm },
-  week: { flexDirection: 'row' },
-  column: { flex: 1 },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: SPACING.md,
     paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
   },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  weekday: { flex: 1, paddingVertical: SPACING.xs, textAlign: 'center' },
 }));

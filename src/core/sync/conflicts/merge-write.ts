@@ -8,6 +8,7 @@ import type { SqlValue } from '../../storage/database/sqlite-connection';
 import { readStoredRow, type StoredRow } from '../../domain/history/read-stored-row';
 import { hasTombstoneColumn } from '../../domain/history/row-changes';
 import type { Conflict, ConflictReason } from './conflict-notices';
+import { mergeJsonKeys } from './merge-json-keys';
 import { mergeLines, splitLines } from './merge-lines';
 import type { UnsentWrite } from './unsent-writes';
 
@@ -40,6 +41,8 @@ const CALCULATED_COLUMNS = [
   'long_goal',
   'raw_synced_data',
   'sort_order',
+  'x',
+  'y',
 ];
 
 /** A flag that another device has set rejects a write to `columns`, which default to all. */
@@ -152,6 +155,12 @@ function mergeCell(context: MergeContext, cell: Cell): { value: SqlValue; reason
     if (text.length <= MAX_TEXT_LENGTH) {
       // A category's note can hold templates, so two versions of a line can change its budget.
       return { value: text, reason: isMonthNoteId(write.rowId) || text === value ? undefined : 'notesCombined' };
+    }
+  }
+  if (write.table === 'dashboard' && column === 'meta') {
+    const json = mergeJsonKeys({ base: previousValue, local: value, remote: storedValue });
+    if (json !== null && json.length <= MAX_TEXT_LENGTH) {
+      return { value: json };
     }
   }
 
