@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { ChoiceRow } from '../../../components/pickers/choice-row';
 import { getMonth, type Month } from '../../../core/foundation/dates/month';
 import type { LazyText } from '../../../core/foundation/i18n/translator';
-import { DEFAULT_AVERAGE_RANGE, resolveComparedMonths, type AverageRange, type SpendingMeta } from '../../../core/reports/cards/spending-card';
+import {
+  DEFAULT_AVERAGE_RANGE,
+  resolveComparedMonths,
+  type AverageRange,
+  type SpendingMeta,
+} from '../../../core/reports/cards/spending-card';
 import { useToday } from '../../../hooks/runtime/use-today';
 import { SegmentedControl } from '../../../ui/controls/segmented-control';
 import { Section } from '../../../ui/lists/section';
@@ -34,7 +39,8 @@ export function SpendingModeControl({ meta, onChange }: CardSettingsProps<Spendi
         { id: 'average', title: t('Average') },
       ]}
       selectedId={meta.mode ?? 'single-month'}
-      onSelect={(mode) => onChange({ mode })}
+      // Actual stores equal months for the other modes, which would compare a month with itself.
+      onSelect={(mode) => onChange({ mode, ...(meta.compareTo === meta.compare && { compareTo: undefined }) })}
     />
   );
 }
@@ -58,14 +64,20 @@ export function SpendingSettings({ meta, onChange }: CardSettingsProps<SpendingM
       <Section>
         <MonthRow title={t('Spending In')} month={month} onChange={(compare) => changeMonths(compare, otherMonth)} />
         {mode === 'single-month' && (
-          <MonthRow title={t('Compare With')} month={otherMonth} onChange={(compareTo) => changeMonths(month, compareTo)} />
+          <MonthRow
+            title={t('Compare With')}
+            month={otherMonth}
+            onChange={(compareTo) => changeMonths(month, compareTo)}
+          />
         )}
         {mode === 'average' && (
           <ChoiceRow
             title={t('Average Of')}
             options={AVERAGE_OPTIONS.map(({ range, getTitle }) => ({ id: getAverageId(range), title: getTitle(t) }))}
             selectedId={getAverageId(averageRange)}
-            onSelect={(id) => onChange({ averageRange: AVERAGE_OPTIONS.find(({ range }) => getAverageId(range) === id)?.range })}
+            onSelect={(id) =>
+              onChange({ averageRange: AVERAGE_OPTIONS.find(({ range }) => getAverageId(range) === id)?.range })
+            }
           />
         )}
         <SwitchRow
