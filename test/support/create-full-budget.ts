@@ -14,6 +14,7 @@ import {
   setBudgetRow,
   setPreferences,
 } from './builders';
+import { insertCard, readFirstPage } from './card-builders';
 import { createBankRecord, insertLinkedAccount } from './import-builders';
 import { insertTag } from './insert-tag';
 import { createSetAction, insertRule } from './rule-builders';
@@ -74,6 +75,11 @@ export function createFullBudget() {
   });
   editTransaction(budget, transactionId, { notes: `#work ${NOTES}` });
 
+  const cardParameters = {
+    cardId: insertCard(budget, { typeId: 'cash-flow-card' }),
+    pageId: readFirstPage(budget).id,
+    typeId: 'spending-card',
+  };
   const rowIds = { accountId, categoryId, transactionId, automationId, ruleId, scheduleId, importId };
-  return { budget, routeParameters: { ...rowIds, month: TEST_MONTH, tag: 'work', text: NOTES } };
+  return { budget, routeParameters: { ...rowIds, ...cardParameters, month: TEST_MONTH, tag: 'work', text: NOTES } };
 }
