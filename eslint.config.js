@@ -14,8 +14,10 @@ const NOT_USER_TEXT = [
   'NewExpression[callee.name=/Error$/] *',
   'CallExpression[callee.name=/^(recordError|type)$/] *',
   'TSLiteralType *',
-  // Actual stores these names of intervals.
+  // Actual stores these names of intervals and of report settings.
   'Literal[value=/^(Daily|Weekly|Monthly|Quarterly|Yearly)$/]',
+  'Literal[value=/^(Bar|Line)$/]',
+  'BinaryExpression > Literal[value=/^(Interval|Payee|Tag|Budgeted|Payment|Net Payment|Net Deposit)$/]',
 ].join();
 
 module.exports = defineConfig([

@@ -1,7 +1,6 @@
+import { formatPercent } from '../../components/charts/format-percent';
 import type { Amount } from '../../core/foundation/money/amount';
 import type { Translator } from '../../core/foundation/i18n/translator';
-
-const MAX_PERCENT = 999;
 
 /** Describes `current` as a percentage above or below `previous`. Returns null unless `previous` is positive. */
 export function describeTrend(
@@ -19,11 +18,4 @@ export function describeTrend(
   return current > previous
     ? { text: `↑ ${percent}`, label: t('up {{percent}}', { percent }) }
     : { text: `↓ ${percent}`, label: t('down {{percent}}', { percent }) };
-}
-
-export function formatPercent(percent: number): string {
-  if (percent > MAX_PERCENT) {
-    return `>${MAX_PERCENT}%`;
-  }
-  return percent < 1 ? '<1%' : `${Math.round(percent)}%`;
 }

@@ -1,28 +1,17 @@
+import { listDonutSlices, type DonutSlice } from '../../components/charts/combine-small-items';
 import { sumAmounts, type Amount } from '../../core/foundation/money/amount';
 import type { Translator } from '../../core/foundation/i18n/translator';
 import type { SpendingReport } from '../../core/reports/calculate-spending-report';
-import { PALETTE_SIZE } from '../../ui/theme/chart-palette';
-
-export interface SpendingSlice {
-  name: string;
-  amount: Amount;
-}
 
 /**
  * Returns one slice for each row with positive spending. Slice n has the color of row n, and the last slice combines
  * the rows without a color.
  */
-export function listSpendingSlices(t: Translator, { rows }: SpendingReport): SpendingSlice[] {
-  const slices = rows.map(({ name, current }) => ({ name, amount: current.amount })).filter(({ amount }) => amount > 0);
-  const smallSlices = slices.slice(PALETTE_SIZE);
-  if (smallSlices.length <= 1) {
-    return slices;
-  }
-  const remainder = {
-    name: t('{{count}} others', { count: smallSlices.length, defaultValue_one: '{{count}} other' }),
-    amount: sumAmounts(smallSlices, ({ amount }) => amount),
-  };
-  return [...slices.slice(0, PALETTE_SIZE), remainder];
+export function listSpendingSlices(t: Translator, { rows }: SpendingReport): DonutSlice[] {
+  return listDonutSlices(
+    t,
+    rows.map(({ name, current }) => ({ name, amount: current.amount })),
+  );
 }
 
 /** Returns the sum of the rows in which more was refunded than spent. It is negative or 0. */

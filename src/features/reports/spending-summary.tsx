@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
 import { CHART_CARD_STYLE, HiddenChart } from '../../components/charts/chart-card';
+import { DonutChart } from '../../components/charts/donut-chart';
 import type { SpendingReport } from '../../core/reports/calculate-spending-report';
 import { calculateSpendingNotes, NO_UNCATEGORIZED_DEPOSITS } from '../../core/reports/cards/spending-notes';
 import { formatPeriod, getComparedPeriods, type Period } from '../../core/reports/period';
@@ -15,7 +16,6 @@ import { hasOverlappingRows, listSpendingSlices, sumNetRefunds } from './report-
 import { ReportHeadline } from './report-headline';
 import { AmountNoteList } from './cards/amount-notes';
 import { ReportAmountLink, ReportAmountRow } from './cards/report-amount-link';
-import { SpendingDonut } from './spending-donut';
 
 /** `period` is the chosen one, which can end later than the report does. */
 export function SpendingSummary({ report, period }: { report: SpendingReport; period: Period }): ReactElement {
@@ -45,7 +45,9 @@ export function SpendingSummary({ report, period }: { report: SpendingReport; pe
           {notes && <AmountNoteList notes={notes} />}
         </ReportAmountLink>
         {moneyFormat.isHidden && <HiddenChart />}
-        {hasDonut && <SpendingDonut key={report.field} slices={listSpendingSlices(t, report)} />}
+        {hasDonut && (
+          <DonutChart key={report.field} label={t('Spending chart')} slices={listSpendingSlices(t, report)} />
+        )}
       </View>
       {hasDonut && netRefunds !== 0 && (
         <ListRow

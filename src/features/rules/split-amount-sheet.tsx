@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { FormulaField } from '../../components/forms/formula-field';
+import { PercentField } from '../../components/forms/percent-field';
 import { isFormulaAction } from '../../core/domain/rules/formula-action';
 import { isFiniteNumber } from '../../core/domain/rules/rule';
 import type { Translator } from '../../core/foundation/i18n/translator';
-import { normalizeDigits } from '../../core/foundation/money/normalize-digits';
 import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
 import { useSetting } from '../../hooks/runtime/use-setting';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
-import { TextField } from '../../ui/controls/text-field';
 import { useTranslator } from '../../ui/use-translator';
 import { findActionError, replaceOptions } from './action-form';
 import type { ActionSheetProps } from './action-sheet';
@@ -41,7 +40,7 @@ export function SplitAmountSheet({ initialAction, onDone, onClose }: ActionSheet
   const [serverProfile] = useSetting(SERVER_PROFILE);
   const isFormulaOffered = isFormulaAction(initialAction) || areFormulasSupported(serverProfile?.serverVersion);
   const method = action.options?.method ?? '';
-  const changeValue = (value: number): void => setAction({ ...action, value });
+  const changeValue = (value: number | undefined): void => setAction({ ...action, value });
 
   function changeMethod(newMethod: string): void {
     if (newMethod !== method) {
@@ -69,7 +68,13 @@ export function SplitAmountSheet({ initialAction, onDone, onClose }: ActionSheet
         onSelect={changeMethod}
       />
       {method === 'fixed-amount' && <SignedAmountEditor value={action.value} onChange={changeValue} />}
-      {method === 'fixed-percent' && <PercentField initialValue={action.value} onChange={changeValue} />}
+      {method === 'fixed-percent' && (
+        <PercentField
+          label={t('Percentage')}
+          initialPercent={isFiniteNumber(action.value) ? action.value : undefined}
+          onChange={changeValue}
+        />
+      )}
       {method === 'formula' && (
         <FormulaField
           formula={action.options?.formula ?? ''}
@@ -78,23 +83,4 @@ export function SplitAmountSheet({ initialAction, onDone, onClose }: ActionSheet
       )}
     </PartSheet>
   );
-}
-
-/** Reports NaN while the text is not a number. */
-function PercentField({
-  initialValue,
-  onChange,
-}: {
-  initialValue: unknown;
-  onChange: (percent: number) => void;
-}): ReactElement {
-  const t = useTranslator();
-  const [text, setText] = useState(isFiniteNumber(initialValue) ? String(initialValue) : '');
-
-  function changeText(newText: string): void {
-    setText(newText);
-    onChange(Number(normalizeDigits(newText).replace(',', '.')));
-  }
-
-  return <TextField label={t('Percentage')} inputMode="decimal" value={text} onChangeText={changeText} />;
 }

@@ -62,6 +62,14 @@ export function changeReport(report: CustomReport, patch: Partial<CustomReport>)
   return changedReport;
 }
 
+/** Returns the settings of `report` that differ from those of `baseReport`. */
+export function diffReports(baseReport: CustomReport, report: CustomReport): Partial<CustomReport> {
+  const baseValues = new Map(Object.entries(baseReport));
+  return Object.fromEntries(
+    Object.entries(report).filter(([key, value]) => JSON.stringify(value) !== JSON.stringify(baseValues.get(key))),
+  );
+}
+
 /** Returns whether the report keeps the days of its range, instead of widening it to months or years. */
 export function hasExactDays({ interval }: Pick<CustomReport, 'interval'>): boolean {
   return interval === 'Daily' || interval === 'Weekly';

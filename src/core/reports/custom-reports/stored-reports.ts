@@ -97,11 +97,6 @@ export function updateCustomReport(change: Change, reportId: string, patch: Part
   change.updateRow('custom_reports', reportId, toColumns(patch, parseMetadata(row) ?? {}));
 }
 
-/** Deletes the report `reportId`. As in Actual, a card that shows it stays, and says that it is deleted. */
-export function deleteCustomReport(change: Change, reportId: string): void {
-  change.deleteRow('custom_reports', reportId);
-}
-
 function toColumns(patch: Partial<CustomReport>, storedMetadata: object): RowValues<'custom_reports'> {
   const { name, conditions, tagIds } = patch;
   const tagScope = tagIds?.length ? { mode: 'selected', tagIds } : { mode: 'all' };

@@ -58,6 +58,16 @@ export function removeCard(change: Change, cardId: string): void {
   change.deleteRow('dashboard', cardId);
 }
 
+/** Deletes the custom report `reportId` and the cards that show it. */
+export function deleteReportWithCards(change: Change, reportId: string): void {
+  for (const { id, typeId, metaJson } of listPages(change.database).flatMap(({ cards }) => cards)) {
+    if (typeId === 'custom-report' && parseCardMeta(metaJson)?.id === reportId) {
+      removeCard(change, id);
+    }
+  }
+  change.deleteRow('custom_reports', reportId);
+}
+
 /** Moves the card `cardId` before `beforeId` in the phone's order, or to the end of its page when that is null. */
 export function moveCard(change: Change, cardId: string, beforeId: string | null): void {
   const { card, siblings } = getCardWithSiblings(change, cardId);

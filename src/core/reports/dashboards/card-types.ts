@@ -1,3 +1,10 @@
+import { AGE_OF_MONEY_CARD } from '../advanced-cards/age-of-money-card';
+import { BALANCE_FORECAST_CARD } from '../advanced-cards/balance-forecast-card';
+import { BUDGET_ANALYSIS_CARD } from '../advanced-cards/budget-analysis-card';
+import { CROSSOVER_CARD } from '../advanced-cards/crossover-card';
+import { FORMULA_CARD } from '../advanced-cards/formula-card';
+import { SANKEY_CARD } from '../advanced-cards/sankey-card';
+import { CUSTOM_REPORT_CARD } from '../custom-reports/custom-report-card';
 import type { CardType } from '../cards/card-type';
 import { CALENDAR_CARD } from '../cards/calendar-card';
 import { CASH_FLOW_CARD } from '../cards/cash-flow-card';
@@ -17,6 +24,13 @@ const CARD_TYPES = {
   'spending-card': () => SPENDING_CARD,
   'calendar-card': () => CALENDAR_CARD,
   'markdown-card': () => MARKDOWN_CARD,
+  'custom-report': () => CUSTOM_REPORT_CARD,
+  'budget-analysis-card': () => BUDGET_ANALYSIS_CARD,
+  'age-of-money-card': () => AGE_OF_MONEY_CARD,
+  'crossover-card': () => CROSSOVER_CARD,
+  'balance-forecast-card': () => BALANCE_FORECAST_CARD,
+  'sankey-card': () => SANKEY_CARD,
+  'formula-card': () => FORMULA_CARD,
 };
 
 export type CardTypeId = keyof typeof CARD_TYPES;

@@ -3,7 +3,13 @@ import { getMonth } from '../../foundation/dates/month';
 import type { Translator } from '../../foundation/i18n/translator';
 import type { Database } from '../../storage/database/database';
 import { getFirstReportMonth } from '../period';
-import { createSlidingTimeFrame, resolveTimeFrame, timeFrameSchema, type TimeFrame } from '../time-frame';
+import {
+  createSlidingTimeFrame,
+  getDefaultTimeFrame,
+  resolveTimeFrame,
+  timeFrameSchema,
+  type TimeFrame,
+} from '../time-frame';
 import type { CardDefinition } from './card-definition';
 import { getCardType } from './card-types';
 
@@ -21,15 +27,23 @@ export function findTimeFrameChoices(
   { typeId, meta }: CardDefinition,
 ): TimeFrameChoices | null {
   const defaultTimeFrame = getCardType(typeId).getDefaultTimeFrame?.(today, database);
-  if (defaultTimeFrame === undefined) {
-    return null;
-  }
+  const timeFrame = timeFrameSchema.allows(meta.timeFrame) ? meta.timeFrame : {};
+  return defaultTimeFrame ? listTimeFrameChoices(database, t, today, timeFrame, defaultTimeFrame) : null;
+}
+
+export function listTimeFrameChoices(
+  database: Database,
+  t: Translator,
+  today: CalendarDate,
+  storedTimeFrame: Partial<TimeFrame>,
+  defaultTimeFrame = getDefaultTimeFrame(today),
+): TimeFrameChoices {
   const resolveBounds = (timeFrame: Partial<TimeFrame>): TimeFrame => ({
     ...defaultTimeFrame,
     ...timeFrame,
     ...resolveTimeFrame(database, today, timeFrame, defaultTimeFrame),
   });
-  const current = resolveBounds(timeFrameSchema.allows(meta.timeFrame) ? meta.timeFrame : {});
+  const current = resolveBounds(storedTimeFrame);
   const presets: [string, Partial<TimeFrame>][] = [
     [t('This Month'), createSlidingTimeFrame(today, 1)],
     [t('Last Month'), { mode: 'lastMonth' }],

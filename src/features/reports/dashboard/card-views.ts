@@ -1,5 +1,12 @@
 import type { CardType } from '../../../core/reports/cards/card-type';
 import type { CardTypeId, CardTypeOf } from '../../../core/reports/dashboards/card-types';
+import { AGE_OF_MONEY_VIEW } from '../advanced-cards/age-of-money-view';
+import { BALANCE_FORECAST_VIEW } from '../advanced-cards/balance-forecast-view';
+import { BUDGET_ANALYSIS_VIEW } from '../advanced-cards/budget-analysis-view';
+import { CROSSOVER_VIEW } from '../advanced-cards/crossover-view';
+import { FORMULA_VIEW } from '../advanced-cards/formula-view';
+import { SANKEY_VIEW } from '../advanced-cards/sankey-view';
+import { CUSTOM_REPORT_VIEW } from '../custom-reports/custom-report-view';
 import { CALENDAR_VIEW } from '../cards/calendar-view';
 import type { CardView } from '../cards/card-view';
 import { CASH_FLOW_VIEW } from '../cards/cash-flow-view';
@@ -19,6 +26,13 @@ const CARD_VIEWS: { [Id in CardTypeId]: () => CardViewOf<Id> } = {
   'spending-card': () => SPENDING_VIEW,
   'calendar-card': () => CALENDAR_VIEW,
   'markdown-card': () => MARKDOWN_VIEW,
+  'custom-report': () => CUSTOM_REPORT_VIEW,
+  'budget-analysis-card': () => BUDGET_ANALYSIS_VIEW,
+  'age-of-money-card': () => AGE_OF_MONEY_VIEW,
+  'crossover-card': () => CROSSOVER_VIEW,
+  'balance-forecast-card': () => BALANCE_FORECAST_VIEW,
+  'sankey-card': () => SANKEY_VIEW,
+  'formula-card': () => FORMULA_VIEW,
 };
 
 export function getCardView(typeId: CardTypeId): CardView {

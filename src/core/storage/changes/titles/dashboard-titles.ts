@@ -10,6 +10,7 @@ export const DASHBOARD_TITLES = {
   editDashboardCard: (t, { name }: NameParameters) => t('Edited {{name}} in Reports', { name }),
   removeDashboardCard: (t, { name }: NameParameters) => t('Removed {{name}} from Reports', { name }),
   moveDashboardCard: (t, { name }: NameParameters) => t('Moved {{name}} in Reports', { name }),
+  deleteCustomReport: (t, { name }: NameParameters) => t('Deleted report {{name}}', { name }),
   addDashboardPage: (t, { name }: NameParameters) => t('Added page {{name}}', { name }),
   renameDashboardPage: (t, { name }: NameParameters) => t('Renamed a page to {{name}}', { name }),
   deleteDashboardPage: (t, { name }: NameParameters) => t('Deleted page {{name}}', { name }),

@@ -2,7 +2,6 @@ import { arc, pie, type PieArcDatum } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useChartSelection } from '../../components/charts/use-chart-selection';
 import { sumAmounts } from '../../core/foundation/money/amount';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useChartPalette } from '../../ui/theme/chart-palette';
@@ -11,24 +10,46 @@ import { Text } from '../../ui/elements/text';
 import { SPACING } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/use-is-large-text';
 import { useTranslator } from '../../ui/use-translator';
-import { formatPercent } from './describe-trend';
-import type { SpendingSlice } from './report-charts';
+import type { DonutSlice } from './combine-small-items';
+import { formatPercent } from './format-percent';
+import { useChartSelection } from './use-chart-selection';
 
 const RADIUS = 66;
 const INNER_RADIUS = 42;
 const UNSELECTED_RADIUS = 60;
 const FULL_TURN = 2 * Math.PI;
 
-const layOutArcs = pie<SpendingSlice>()
+const layOutArcs = pie<DonutSlice>()
   .sort(null)
   .value((slice) => slice.amount);
 
-function buildArcPath(datum: PieArcDatum<SpendingSlice>, outerRadius: number): string {
+function buildArcPath(datum: PieArcDatum<DonutSlice>, outerRadius: number): string {
   return arc().cornerRadius(3)({ ...datum, innerRadius: INNER_RADIUS, outerRadius, padAngle: 0.03 }) ?? '';
 }
 
+interface DonutRingProps {
+  slices: DonutSlice[];
+  size: number;
+  selectedIndex?: number;
+}
+
+export function DonutRing({ slices, size, selectedIndex }: DonutRingProps): ReactElement {
+  const getColor = useChartPalette();
+  return (
+    <Svg width={size} height={size} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
+      {layOutArcs(slices).map((datum, index) => (
+        <Path
+          key={index}
+          d={buildArcPath(datum, index === selectedIndex ? RADIUS : UNSELECTED_RADIUS)}
+          fill={getColor(index)}
+        />
+      ))}
+    </Svg>
+  );
+}
+
 /** Renders a ring with the name, amount and share of the touched slice. Without slices it renders nothing. */
-export function SpendingDonut({ slices }: { slices: SpendingSlice[] }): ReactElement | null {
+export function DonutChart({ label, slices }: { label: string; slices: DonutSlice[] }): ReactElement | null {
   const t = useTranslator();
   const styles = useStyles();
   const getColor = useChartPalette();
@@ -54,16 +75,8 @@ export function SpendingDonut({ slices }: { slices: SpendingSlice[] }): ReactEle
   const shareText = formatPercent((amount / total) * 100);
   return (
     <View style={[styles.chart, !isLargeText && styles.inlineChart]}>
-      <View {...chartProps} aria-label={t('Spending chart')} aria-valuetext={`${name}, ${amountText}, ${shareText}`}>
-        <Svg width={2 * RADIUS} height={2 * RADIUS} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
-          {arcs.map((datum, index) => (
-            <Path
-              key={index}
-              d={buildArcPath(datum, index === selectedIndex ? RADIUS : UNSELECTED_RADIUS)}
-              fill={getColor(index)}
-            />
-          ))}
-        </Svg>
+      <View {...chartProps} aria-label={label} aria-valuetext={`${name}, ${amountText}, ${shareText}`}>
+        <DonutRing slices={slices} size={2 * RADIUS} selectedIndex={selectedIndex} />
         <View style={styles.center}>
           <Text variant="title" maxFontSizeMultiplier={1.3}>
             {shareText}
