@@ -17,7 +17,7 @@ const NOT_USER_TEXT = [
   // Actual stores these names of intervals and of report settings.
   'Literal[value=/^(Daily|Weekly|Monthly|Quarterly|Yearly)$/]',
   'Literal[value=/^(Bar|Line)$/]',
-  'BinaryExpression > Literal[value=/^(Interval|Payee|Tag|Budgeted|Payment|Net Payment|Net Deposit)$/]',
+  'BinaryExpression > Literal[value=/^(Interval|Payee|Tag|Budgeted|Payment)$/]',
 ].join();
 
 module.exports = defineConfig([

@@ -41,13 +41,17 @@ export function createRuleEngine(
     return isScheduleRuleValid ? applicableRules : [INVALID_RULE_SUBSTITUTE, ...applicableRules];
   }
 
+  const rulesByScheduleId = new Map<string | null, CompiledRule[]>();
+
   return (original) => {
+    const applicableRules = rulesByScheduleId.get(original.scheduleId) ?? listApplicableRules(original.scheduleId);
+    rulesByScheduleId.set(original.scheduleId, applicableRules);
     const context = { database, lookups, today, original };
     const originalInput = toConditionInput(original, lookups);
     let transaction = original;
     let input = originalInput;
 
-    for (const rule of listApplicableRules(original.scheduleId)) {
+    for (const rule of applicableRules) {
       if (rule.isMatch(input) && (rule.isCandidate?.(originalInput) ?? true) && !excludedRuleIds.has(rule.id)) {
         transaction = rule.runActions(transaction, context);
         input = toConditionInput(transaction, lookups, original.accountId);

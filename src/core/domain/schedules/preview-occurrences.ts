@@ -10,7 +10,7 @@ import type { ScheduledTransaction } from './scheduled-transaction';
 const CHUNK_SCHEDULE_COUNT = 10;
 
 /** A step is one schedule or one occurrence. */
-const CHUNK_STEP_COUNT = 100;
+const CHUNK_STEP_COUNT = 40;
 
 interface PreviewRequest {
   schedules: readonly ScheduleState[];

@@ -9,7 +9,7 @@ beforeEach(() => {
   budget = createTestBudget();
   categoryId = insertCategory(budget);
   setBudgetRow(budget, { categoryId, month: '2026-12', amount: 10000 });
-  setBudgetRow(budget, { categoryId, amount: 5000, goal: 6000 });
+  setBudgetRow(budget, { categoryId, amount: 5000, goal: { amount: 6000, isLongTerm: false } });
   insertTransaction(budget, { categoryId, date: '2026-12-20', amount: -2500 });
   insertTransaction(budget, { categoryId, date: '2027-01-10', amount: -1000 });
 });

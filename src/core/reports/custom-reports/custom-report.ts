@@ -86,3 +86,8 @@ export function createDefaultReport(today: CalendarDate): CustomReport {
 export function isPaymentReport({ balanceType }: CustomReport): boolean {
   return balanceType === 'Payment' || balanceType === 'Net Payment';
 }
+
+/** Returns whether the report counts a net amount only when it has one sign. */
+export function hasOneSidedNets({ balanceType }: Pick<CustomReport, 'balanceType'>): boolean {
+  return balanceType === 'Net Payment' || balanceType === 'Net Deposit';
+}

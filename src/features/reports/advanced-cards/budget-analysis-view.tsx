@@ -91,13 +91,10 @@ function BudgetAnalysisFullView({
     <ReportList
       rows={[...points].reverse()}
       getRowKey={({ month }) => month}
-      renderRow={({ month, budgeted, spent, balance }) => (
+      renderRow={({ month, budgeted, spent }) => (
         <ReportAmountRow
           title={formatMonth(t, month)}
-          subtitle={t('Budgeted {{budgeted}} · Balance {{balance}}', {
-            budgeted: formatAmount(budgeted),
-            balance: formatAmount(balance),
-          })}
+          subtitle={t('Budgeted {{amount}}', { amount: formatAmount(budgeted) })}
           reportAmount={{ amount: negateAmount(spent), filter: { ...createMonthPeriod(month), filters } }}
         />
       )}

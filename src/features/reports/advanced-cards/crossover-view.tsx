@@ -56,7 +56,7 @@ function CrossoverHeadline({ data: { projection, remainingMonthCount } }: { data
   ) : (
     <DurationHeadline
       duration={formatMonthCount(t, remainingMonthCount)}
-      caption={t('Investments could cover expenses from {{month}}', { month: formatMonth(t, lastPoint.month) })}
+      caption={t('Could cover expenses from {{month}}', { month: formatMonth(t, lastPoint.month) })}
     />
   );
 }

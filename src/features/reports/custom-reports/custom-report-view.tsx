@@ -14,7 +14,7 @@ import {
   type CustomReportResult,
   type ReportInterval,
 } from '../../../core/reports/custom-reports/calculate-custom-report';
-import type { CustomReport } from '../../../core/reports/custom-reports/custom-report';
+import { hasOneSidedNets, type CustomReport } from '../../../core/reports/custom-reports/custom-report';
 import {
   describeReportRejection,
   type CustomReportData,
@@ -113,9 +113,11 @@ function TotalHeadline({ result: { report, buckets, total } }: ResultProps): Rea
 
 /** Renders a report's total and a small chart, without any control. */
 export function ReportSummary({ result }: ResultProps): ReactElement {
+  // Above rows that do not add up to it, the total would look wrong.
+  const isTotalOmitted = hasOneSidedNets(result.report) && result.buckets.length > 0 && getChartKind(result) !== 'time';
   return (
     <>
-      <TotalHeadline result={result} />
+      {!isTotalOmitted && <TotalHeadline result={result} />}
       {getChartKind(result) === 'time' ? (
         <TimeChart result={result} isPreview />
       ) : (
@@ -173,11 +175,13 @@ function ReportDetails({ result }: ResultProps): ReactElement {
       headings={[VALUE_TITLES.grouping[report.grouping](t), VALUE_TITLES.balanceType[report.balanceType](t)]}
       footer={getFootnote(t, report)}
     >
-      <ChartCard>
-        <TotalHeadline result={result} />
-        {chartKind === 'time' && <TimeChart result={result} />}
-        {chartKind === 'donut' && !isHidden && <DonutChart label={report.name} slices={listReportSlices(t, rows)} />}
-      </ChartCard>
+      {(chartKind !== 'none' || rows.length === 0) && (
+        <ChartCard>
+          <TotalHeadline result={result} />
+          {chartKind === 'time' && <TimeChart result={result} />}
+          {chartKind === 'donut' && !isHidden && <DonutChart label={report.name} slices={listReportSlices(t, rows)} />}
+        </ChartCard>
+      )}
       <Section>
         {hasCells && report.mode === 'time' && (
           <ChoiceRow
@@ -222,7 +226,7 @@ function TotalRow({ result, interval }: ResultProps & { interval: ReportInterval
 
 /** Explains the rule by which a total is most likely to differ from what the user expects. */
 function getFootnote(t: Translator, { balanceType, grouping }: CustomReport): string {
-  if (balanceType === 'Net Payment' || balanceType === 'Net Deposit') {
+  if (hasOneSidedNets({ balanceType })) {
     return t(
       'Each row is its own net amount. The total adds up the net amounts of the intervals, so it can differ from the rows.',
     );
