@@ -17,6 +17,9 @@ import { WARNING_TEXTS } from '../../components/rules/rule-labels';
 import { SentenceRow } from './sentence-row';
 import { SplitAmountSheet } from './split-amount-sheet';
 import { useSentenceFormat } from '../../components/rules/use-sentence-format';
+import { hasLegacyFormulas } from '../../core/domain/rules/legacy-formulas';
+import { isScheduleRule } from '../../core/domain/rules/rule-queries';
+import { useServerVersion } from '../../hooks/runtime/use-server-version';
 
 const SPLIT_ICON: IconSource = { ios: 'arrow.triangle.branch', material: 'call_split' };
 
@@ -29,6 +32,7 @@ interface ActionSectionsProps {
 /** The actions on the whole transaction, and one section for each split line. */
 export function ActionSections({ actions, isScheduleRule, onChange }: ActionSectionsProps): ReactElement {
   const t = useTranslator();
+  const serverVersion = useServerVersion();
   const format = useSentenceFormat();
   const [openAction, setOpenAction] = useState<RuleAction | null>(null);
   const splitIndexes = listSplitIndexes(actions);
@@ -43,17 +47,26 @@ export function ActionSections({ actions, isScheduleRule, onChange }: ActionSect
     );
   }
 
+  function describeWarning(action: RuleAction): string | null {
+    if (isFormulaAction(action)) {
+      return hasLegacyFormulas(serverVersion)
+        ? t('This phone runs formulas once your server has Actual 26.11 or later.')
+        : findActionError(t, action);
+    }
+    const warning = findActionWarning(action);
+    return warning && WARNING_TEXTS[warning](t);
+  }
+
   function renderActions(splitIndex: number): ReactElement[] {
     return actions
       .filter((action) => getSplitIndex(action) === splitIndex)
       .map((action, index) => {
-        const warning = findActionWarning(action);
         const isRequired = action.op === 'set-split-amount' || (action.op === 'link-schedule' && isScheduleRule);
         return (
           <SentenceRow
             key={index}
             sentences={[describeAction(t, action, format)]}
-            warning={warning && (isFormulaAction(action) ? findActionError(t, action) : WARNING_TEXTS[warning](t))}
+            warning={describeWarning(action)}
             onPress={isEditableAction(action) ? () => setOpenAction(action) : undefined}
             onRemove={isRequired ? undefined : () => onChange(actions.filter((other) => other !== action))}
           />

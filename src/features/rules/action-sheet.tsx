@@ -20,11 +20,11 @@ import {
   replaceOptions,
   type ValueSource,
 } from './action-form';
-import { areFormulasSupported } from './is-supported-by-server';
 import { PartSheet } from './part-sheet';
 import { SignedAmountEditor } from './signed-amount-editor';
 import { LITERAL_INPUT_PROPS, MULTILINE_STYLE, ValueEditor } from './value-editor';
 import { useServerVersion } from '../../hooks/runtime/use-server-version';
+import { hasLegacyFormulas } from '../../core/domain/rules/legacy-formulas';
 
 // eslint-disable-next-line no-restricted-syntax -- A template is code, which is not translated.
 const TEMPLATE_EXAMPLES = ['{{imported_payee}}', '{{notes}}', '{{addDays date 2}}'];
@@ -43,7 +43,7 @@ export function ActionSheet({ initialAction, onDone, onClose }: ActionSheetProps
   const [action, setAction] = useState(initialAction);
   const type = findActionType(action);
   const source = getValueSource(action);
-  const isFormulaOffered = isFormulaAction(initialAction) || areFormulasSupported(serverVersion);
+  const isFormulaOffered = isFormulaAction(initialAction) || !hasLegacyFormulas(serverVersion);
   return (
     <PartSheet
       title={t('Action')}

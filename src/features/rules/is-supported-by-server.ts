@@ -17,8 +17,3 @@ export function isSupportedByServer(part: { field?: string; op: string }, server
     ({ minVersion }) => isServerAtLeast(serverVersion, minVersion),
   );
 }
-
-/** Returns whether the web app of `serverVersion` reads a formula's amounts in major units, as this app does. */
-export function areFormulasSupported(serverVersion: string | undefined): boolean {
-  return isServerAtLeast(serverVersion, '26.11');
-}

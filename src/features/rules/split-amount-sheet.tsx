@@ -4,15 +4,14 @@ import { PercentField } from '../../components/forms/percent-field';
 import { isFormulaAction } from '../../core/domain/rules/formula-action';
 import { isFiniteNumber } from '../../core/domain/rules/rule';
 import type { Translator } from '../../core/foundation/i18n/translator';
-import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
-import { useSetting } from '../../hooks/runtime/use-setting';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { useTranslator } from '../../ui/use-translator';
 import { findActionError, replaceOptions } from './action-form';
 import type { ActionSheetProps } from './action-sheet';
-import { areFormulasSupported } from './is-supported-by-server';
 import { PartSheet } from './part-sheet';
 import { SignedAmountEditor } from './signed-amount-editor';
+import { hasLegacyFormulas } from '../../core/domain/rules/legacy-formulas';
+import { useServerVersion } from '../../hooks/runtime/use-server-version';
 
 const FORMULA_EXAMPLE = '=parent_amount / 3';
 
@@ -37,8 +36,8 @@ function listMethodOptions(t: Translator): { id: string; title: string; hint: st
 export function SplitAmountSheet({ initialAction, onDone, onClose }: ActionSheetProps): ReactElement {
   const t = useTranslator();
   const [action, setAction] = useState(initialAction);
-  const [serverProfile] = useSetting(SERVER_PROFILE);
-  const isFormulaOffered = isFormulaAction(initialAction) || areFormulasSupported(serverProfile?.serverVersion);
+  const serverVersion = useServerVersion();
+  const isFormulaOffered = isFormulaAction(initialAction) || !hasLegacyFormulas(serverVersion);
   const method = action.options?.method ?? '';
   const changeValue = (value: number | undefined): void => setAction({ ...action, value });
 

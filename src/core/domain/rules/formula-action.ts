@@ -12,6 +12,8 @@ import { RULE_FIELDS, type RuleField } from './rule-fields';
 import type { RuleLookups } from './rule-lookups';
 import type { RuleTransaction } from './rule-transaction';
 import { getBalanceBefore, getTemplateVariables, type ActionContext } from './template-variables';
+import { createBudgetSettings } from '../../storage/settings/create-budget-settings';
+import { HAS_LEGACY_FORMULAS } from './legacy-formulas';
 
 const SKIPPED_ACTION_CHANGES = { hasSkippedAction: true };
 
@@ -41,6 +43,9 @@ export function runFormulaAction(
   transaction: RuleTransaction,
   context: ActionContext,
 ): Partial<RuleTransaction> {
+  if (createBudgetSettings(context.database).getValue(HAS_LEGACY_FORMULAS)) {
+    return SKIPPED_ACTION_CHANGES;
+  }
   const result = evaluateFormula(source, createEnvironment(transaction, context));
   if (!result.isOk) {
     return result.rejection.code === 'error' ? {} : SKIPPED_ACTION_CHANGES;

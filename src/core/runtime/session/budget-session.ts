@@ -13,6 +13,7 @@ import { getServerConnection, SERVER_PROFILE } from '../auth/server-profile';
 import { loadBudgetKey } from '../auth/stored-budget-keys';
 import { sendBudgetName } from '../local-budgets/budget-name';
 import { completeUpload } from '../local-budgets/pending-upload';
+import { updateLegacyFormulaSetting } from '../../domain/rules/legacy-formulas';
 
 /** Edits within this time share one request. */
 const SYNC_DEBOUNCE_MS = 1000;
@@ -79,7 +80,9 @@ async function syncWithStoredCredentials(runtime: Runtime, budget: Budget, signa
   if (keyId !== null && key === null && (await fetchFileInfo(connection, fileId, signal)).groupId !== groupId) {
     throw new AppError('fileHasReset', `File ${fileId} is no longer in group ${groupId}`);
   }
-  releaseWithheldColumns(budget.database, runtime.settings.getValue(SERVER_PROFILE)?.serverVersion);
+  const serverVersion = runtime.settings.getValue(SERVER_PROFILE)?.serverVersion;
+  releaseWithheldColumns(budget.database, serverVersion);
+  updateLegacyFormulaSetting(budget.settings, serverVersion);
   await syncBudget({ budget, connection, key, signal });
   await sendBudgetName(budget, connection, signal);
   const name = getSyncState(budget.database).budgetName;
