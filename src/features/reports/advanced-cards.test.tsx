@@ -12,7 +12,6 @@ import {
   readCustomReport,
   updateCustomReport,
 } from '../../core/reports/custom-reports/stored-reports';
-import type { Period } from '../../core/reports/period';
 import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 
 const QUERY_META = { formula: '=QUERY("all")', queries: { all: {} } };

@@ -18,7 +18,6 @@ import { SentenceRow } from './sentence-row';
 import { SplitAmountSheet } from './split-amount-sheet';
 import { useSentenceFormat } from '../../components/rules/use-sentence-format';
 import { hasLegacyFormulas } from '../../core/domain/rules/legacy-formulas';
-import { isScheduleRule } from '../../core/domain/rules/rule-queries';
 import { useServerVersion } from '../../hooks/runtime/use-server-version';
 
 const SPLIT_ICON: IconSource = { ios: 'arrow.triangle.branch', material: 'call_split' };

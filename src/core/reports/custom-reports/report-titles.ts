@@ -1,9 +1,4 @@
-import type { Account } from '../../domain/accounts/list-accounts';
-import type { Category, CategoryGroup } from '../../domain/categories/list-category-groups';
-import type { Payee } from '../../domain/payees/payee-queries';
-import type { Tag } from '../../domain/tags/list-tags';
 import type { LazyText } from '../../foundation/i18n/translator';
-import type { Interval } from '../intervals';
 import type { CustomReport } from './custom-report';
 import type { ReportOptions } from './report-options';
 

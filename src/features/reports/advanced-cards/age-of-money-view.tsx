@@ -15,7 +15,6 @@ import {
   type AgeOfMoneyPoint,
 } from '../../../core/reports/advanced-cards/age-of-money-card';
 import { formatIntervalKey } from '../../../core/reports/intervals';
-import { getRowKey } from '../../../core/sync/conflicts/unsent-writes';
 import { useDisplayPreferences } from '../../../hooks/data/use-display-preferences';
 import { SegmentedControl } from '../../../ui/controls/segmented-control';
 import { Text } from '../../../ui/elements/text';

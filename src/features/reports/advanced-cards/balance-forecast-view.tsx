@@ -19,7 +19,6 @@ import {
 } from '../../../core/reports/advanced-cards/balance-forecast-card';
 import type { ForecastOccurrence } from '../../../core/reports/advanced-cards/list-forecast-occurrences';
 import { formatIntervalKey } from '../../../core/reports/intervals';
-import { getRowKey } from '../../../core/sync/conflicts/unsent-writes';
 import { useBudgetQuery } from '../../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../../hooks/data/use-money-formatter';

@@ -10,7 +10,6 @@ import { getMonth } from '../../../core/foundation/dates/month';
 import { negateAmount } from '../../../core/foundation/money/amount';
 import type { BudgetAnalysisData, BudgetAnalysisMeta } from '../../../core/reports/advanced-cards/budget-analysis-card';
 import { createMonthPeriod } from '../../../core/reports/period';
-import { getRowKey } from '../../../core/sync/conflicts/unsent-writes';
 import { useMoneyFormatter } from '../../../hooks/data/use-money-formatter';
 import { Section } from '../../../ui/lists/section';
 import { SwitchRow } from '../../../ui/lists/switch-row';

@@ -8,7 +8,6 @@ import { formatMonth } from '../../../core/foundation/dates/format-date';
 import { formatMonthCount } from '../../../core/foundation/dates/format-month-count';
 import type { CrossoverData, CrossoverMeta } from '../../../core/reports/advanced-cards/crossover-card';
 import { createMonthPeriod } from '../../../core/reports/period';
-import { getRowKey } from '../../../core/sync/conflicts/unsent-writes';
 import { useMoneyFormatter } from '../../../hooks/data/use-money-formatter';
 import { Text } from '../../../ui/elements/text';
 import { useTranslator } from '../../../ui/use-translator';

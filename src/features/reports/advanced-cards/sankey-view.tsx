@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChartCard } from '../../../components/charts/chart-card';
-import { groupAccounts } from '../../../core/domain/accounts/group-accounts';
 import { getBudgetType } from '../../../core/domain/budget/budget-type';
 import type { LazyText } from '../../../core/foundation/i18n/translator';
 import type { Amount } from '../../../core/foundation/money/amount';
@@ -12,7 +11,6 @@ import {
   type SankeyMeta,
 } from '../../../core/reports/advanced-cards/sankey-card';
 import type { Period } from '../../../core/reports/period';
-import { getRowKey } from '../../../core/sync/conflicts/unsent-writes';
 import { useBudgetQuery } from '../../../hooks/data/use-budget-query';
 import { Chip } from '../../../ui/controls/chip';
 import { SegmentedControl } from '../../../ui/controls/segmented-control';

@@ -22,7 +22,6 @@ import {
 } from '../../../core/reports/custom-reports/custom-report-card';
 import { VALUE_TITLES } from '../../../core/reports/custom-reports/report-titles';
 import { formatIntervalKey, type IntervalKey } from '../../../core/reports/intervals';
-import { getRowKey } from '../../../core/sync/conflicts/unsent-writes';
 import { useDisplayPreferences } from '../../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../../hooks/data/use-money-formatter';
 import { Text } from '../../../ui/elements/text';
