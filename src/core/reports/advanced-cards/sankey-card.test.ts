@@ -10,7 +10,6 @@ import {
 } from '../../../../test/support/builders';
 import { calculateCardData, sumLinkedTransactions } from '../../../../test/support/card-builders';
 import { createTestBudget } from '../../../../test/support/test-budget';
-import { groupAccounts } from '../../domain/accounts/group-accounts';
 
 let budget;
 let accountId;
