@@ -1,5 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { isLocalOnly } from '../../core/runtime/budget-origin';
+import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { ICONS } from '../../ui/elements/icons';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
@@ -12,8 +14,12 @@ import { useStoredEndpoints } from './use-stored-endpoints';
 export function ServerAddressesScreen(): ReactElement | null {
   const t = useTranslator();
   const router = useRouter();
+  const { localBudget } = useBudgetSession();
   const endpoints = useStoredEndpoints();
   const openSignIn = (): void => router.navigate('/connect');
+  if (isLocalOnly(localBudget)) {
+    return <EmptyState title={t('This budget has no server')} />;
+  }
   if (endpoints === undefined) {
     return null;
   }

@@ -22,6 +22,7 @@ export function ServerConnectScreen({ endpointIndex }: { endpointIndex?: number 
   const runtime = useRuntime();
   const hasOpenBudget = useRuntimeState((state) => state.session !== null);
   const [localBudgets] = useSetting(LOCAL_BUDGETS);
+  const hasServerBudgets = !localBudgets.every(isLocalOnly);
   const defaultAddress = useDefaultAddress(endpointIndex);
 
   function leaveAfterSignIn(): void {
@@ -39,9 +40,9 @@ export function ServerConnectScreen({ endpointIndex }: { endpointIndex?: number 
 
   return (
     <ScrollScreen>
-      <ConnectIntroduction hasLocalBudgets={localBudgets.length > 0} />
+      <ConnectIntroduction hasServerBudgets={hasServerBudgets} />
       <ServerForm defaultAddress={defaultAddress} submitLogin={signIn} onSignedIn={leaveAfterSignIn} />
-      {localBudgets.length > 0 && (
+      {hasServerBudgets && (
         <Button
           variant="plain"
           label={t('Continue Offline')}
@@ -52,19 +53,19 @@ export function ServerConnectScreen({ endpointIndex }: { endpointIndex?: number 
   );
 }
 
-function ConnectIntroduction({ hasLocalBudgets }: { hasLocalBudgets: boolean }): ReactElement {
+function ConnectIntroduction({ hasServerBudgets }: { hasServerBudgets: boolean }): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   return (
     <View style={styles.introduction}>
-      {!hasLocalBudgets && (
+      {!hasServerBudgets && (
         <Image source={require('../../../assets/splash-icon.png')} style={styles.logo} aria-hidden />
       )}
       <Text role="heading" variant="display">
         {t('Connect to your server')}
       </Text>
       <Text color="textSecondary">
-        {hasLocalBudgets
+        {hasServerBudgets
           ? t('Sign in to keep syncing. Your budgets and unsent changes stay on this phone.')
           : t('Enter the address of your Actual server. This app talks to nothing else.')}
       </Text>
