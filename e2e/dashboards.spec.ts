@@ -56,7 +56,7 @@ test.describe('filters and exports', () => {
     await context.setOffline(true);
     await getButton(page, 'Search transactions').click();
     await page.getByLabel('Search all accounts').last().fill(`hotel >100 ${LAST_YEAR}`);
-    await getButton(page, /^Outflow > .?100\.00/).click();
+    await getButton(page, 'Outflow > 100.00').click();
     await getButton(page, String(LAST_YEAR)).click();
     await expect(getVisibleText(page, '1 match')).toBeVisible();
 

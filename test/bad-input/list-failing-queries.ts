@@ -47,6 +47,10 @@ import { listRecentTagNames } from '../../src/core/domain/tags/suggest-tags';
 import { scanTags } from '../../src/core/domain/tags/summarize-tags';
 import { planTemplates } from '../../src/core/planning/templates/plan-templates';
 import { getStoredTemplates } from '../../src/core/planning/templates/stored-templates';
+import type { Filter } from '../../src/core/domain/filters/filter';
+import { listSavedFilters } from '../../src/core/domain/filters/saved-filters';
+import { exportTransactions } from '../../src/core/reports/export/export-transactions';
+import { sumByMonth } from '../../src/core/reports/sum-by-month';
 import { listFilteredTransactions, OPTIONAL_FIELDS } from '../../src/core/domain/registers/list-filtered-transactions';
 import {
   findPageStartDate,
@@ -68,6 +72,13 @@ import { loadSavedTransaction } from '../../src/features/transaction-editor/load
 import { ANY_TRANSACTION } from '../support/rule-builders';
 import { TEST_MONTH, TEST_TODAY } from '../support/test-budget';
 import { t } from '../support/test-translator';
+
+const EVERY_FIELD_FILTER: Filter = {
+  conditionsOp: 'or',
+  conditions: ['account', 'account_group', 'category', 'category_group', 'payee', 'notes', 'imported_payee'].flatMap(
+    (field) => ['contains', 'matches'].map((op) => ({ field, op, value: 'café' })),
+  ),
+};
 
 const COORDINATES = { latitude: 52.37, longitude: 4.9 };
 const MONTHS = { month: TEST_MONTH, currentMonth: TEST_MONTH };
@@ -97,6 +108,9 @@ function listQueryCalls(database, { accountId, categoryId, transactionId, schedu
     () => listRegisterTransactions(database, undefined, { accountId }),
     () => listRegisterTransactions(database, undefined, { accountId: null, searchText: 'café 12' }),
     () => listFilteredTransactions(database, undefined, { tag: 'work' }),
+    () => listFilteredTransactions(database, undefined, { filters: [EVERY_FIELD_FILTER] }),
+    () => listSavedFilters(database),
+    () => summarizeAndExportList(database),
     () => readRegisterRows(database),
     () => loadSavedTransaction(database, transactionId),
     () => countUncategorizedTransactions(database),
@@ -200,4 +214,10 @@ export async function listFailingQueries({ budget, routeParameters }) {
     }
   }
   return failures;
+}
+
+async function summarizeAndExportList(database) {
+  const { items } = await listFilteredTransactions(database, undefined, {});
+  const ids = items.map(({ id }) => id);
+  return [sumByMonth(items, {}, '2027-01'), await exportTransactions(database, ids)];
 }

@@ -42,7 +42,8 @@ export const STATUS_TITLES: Record<StatusFilter, LazyText> = {
 const OPERATOR_SYMBOLS: Partial<Record<string, string>> = { is: '=', gt: '>', gte: '≥', lt: '<', lte: '≤' };
 
 export function useFilterFormat(): FilterFormat {
-  return { ...useSentenceFormat(), maskText: useMoneyFormatter().maskText };
+  const { formatAmount, maskText } = useMoneyFormatter();
+  return { ...useSentenceFormat(), formatAmount, maskText };
 }
 
 /** Describes each condition of `filter` in full, and marks those that have no effect. */

@@ -3,12 +3,8 @@ import { View } from 'react-native';
 import { ChipRow } from '../../components/filters/chip-row';
 import { describeFacet, useFilterFormat } from '../../components/filters/describe-filter';
 import { FilterChips } from '../../components/filters/filter-chips';
-import { replaceFacetConditions, type FilterFacet } from '../../core/domain/filters/filter-facets';
-import { suggestFilters, type FilterSuggestion } from '../../core/domain/filters/suggest-filters';
-import { useBudgetQuery } from '../../hooks/data/use-budget-query';
-import { useToday } from '../../hooks/runtime/use-today';
+import type { FilterFacet } from '../../core/domain/filters/filter-facets';
 import { Chip } from '../../ui/controls/chip';
-import { IconButton } from '../../ui/controls/icon-button';
 import { SearchField } from '../../ui/controls/search-field';
 import { ICONS } from '../../ui/elements/icons';
 import { useReadableWidth } from '../../ui/theme/use-readable-width';
@@ -41,29 +37,11 @@ export function FilterBar({ search, searchLabel, hiddenFacets, hasSavedFilters =
   );
 }
 
-/** The header button that shows or hides the search field. */
-export function SearchButton({ isSearching, onPress }: { isSearching: boolean; onPress: () => void }): ReactElement {
-  const t = useTranslator();
-  return (
-    <IconButton
-      label={isSearching ? t('Close search') : t('Search')}
-      icon={isSearching ? ICONS.close : ICONS.search}
-      onPress={onPress}
-    />
-  );
-}
-
-/** Offers each typed comparison or date as a chip, which then replaces its words. */
+/** Offers each typed comparison or date as a chip. */
 function SuggestedChips({ search }: { search: ListSearch }): ReactElement | null {
   const t = useTranslator();
   const format = useFilterFormat();
-  const suggestions = useBudgetQuery(suggestFilters, t, search.searchText, useToday());
-
-  function applySuggestion({ field, conditions, remainingText }: FilterSuggestion): void {
-    search.setChipFilter(replaceFacetConditions(search.chipFilter, field, conditions));
-    search.setSearchText(remainingText);
-  }
-
+  const { suggestions, applySuggestion } = search;
   return suggestions.length === 0 ? null : (
     <ChipRow>
       {suggestions.map((suggestion, index) => (

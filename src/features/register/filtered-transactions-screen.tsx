@@ -1,17 +1,17 @@
-import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { SyncBanner } from '../../components/status/sync-banner';
 import { createDateConditions } from '../../core/domain/filters/create-conditions';
 import { createFilter } from '../../core/domain/filters/filter';
 import type { FilterFacet } from '../../core/domain/filters/filter-facets';
 import { toRegisterFilter, type TransactionListFilter } from '../../core/domain/registers/list-filtered-transactions';
+import { useBackButton } from '../../hooks/input/use-back-button';
 import { useSelection } from '../../hooks/input/use-selection';
 import { IconButton } from '../../ui/controls/icon-button';
 import { ICONS } from '../../ui/elements/icons';
 import { useTranslator } from '../../ui/use-translator';
-import { FilterBar, SearchButton } from './filter-bar';
+import { FilterBar } from './filter-bar';
 import { ExportProgress, useListExport } from './list-export';
+import { ListHeaderButtons } from './list-header-buttons';
 import { RegisterList } from './register-list';
 import { useListSearch } from './use-list-search';
 
@@ -34,16 +34,13 @@ export function FilteredTransactionsScreen({ title, filter }: FilteredTransactio
     search.setSearchText('');
   }
 
-  const renderHeaderButtons = (): ReactElement => (
-    <View style={{ flexDirection: 'row' }}>
-      <SearchButton isSearching={isSearching} onPress={toggleSearch} />
-      <IconButton label={t('Share CSV')} icon={ICONS.share} onPress={listExport.shareList} />
-    </View>
-  );
+  useBackButton(toggleSearch, isSearching && selection.selectedIds === null);
 
   return (
     <>
-      <Stack.Screen options={{ headerRight: renderHeaderButtons }} />
+      <ListHeaderButtons isSearching={isSearching} onToggleSearch={toggleSearch}>
+        <IconButton label={t('Share CSV')} icon={ICONS.share} onPress={listExport.shareList} />
+      </ListHeaderButtons>
       <SyncBanner />
       <FilterBar
         search={search}

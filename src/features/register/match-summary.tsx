@@ -26,10 +26,12 @@ interface MatchSummaryProps {
   /** The filter that produced `items`. */
   filter: RegisterFilter;
   search: ListSearch;
+  /** Whether the total is the main figure of its screen. */
+  isHeadline: boolean;
 }
 
 /** Shows the count and the total of a filtered list. */
-export function MatchSummary({ items, filter, search }: MatchSummaryProps): ReactElement {
+export function MatchSummary({ items, filter, search, isHeadline }: MatchSummaryProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   const format = useFilterFormat();
@@ -43,7 +45,7 @@ export function MatchSummary({ items, filter, search }: MatchSummaryProps): Reac
         <View accessible aria-live="polite">
           <AmountText
             amount={sumAmounts(items, ({ amount }) => amount)}
-            variant={isSearch ? 'title' : 'display'}
+            variant={isHeadline ? 'display' : 'title'}
             showSymbol
           />
           <Text variant="secondary" color="textSecondary">
@@ -106,7 +108,7 @@ function MonthlyBars({ items, filters }: { items: RegisterItem[]; filters: Filte
 }
 
 const useStyles = createStyles(() => ({
-  summary: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  summary: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   // Aligns the label, not the button's padding, with the margin.
   reset: { marginEnd: -SPACING.lg },

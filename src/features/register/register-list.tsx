@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { describeFacet, useFilterFormat } from '../../components/filters/describe-filter';
 import { ADD_BUTTON_CLEARANCE } from '../../components/transactions/add-transaction-button';
-import { MAX_SEARCH_LENGTH, suggestFilters } from '../../core/domain/filters/suggest-filters';
+import { MAX_SEARCH_LENGTH } from '../../core/domain/filters/suggest-filters';
 import {
   findPageStartDate,
   isRegisterFiltered,
@@ -10,11 +11,9 @@ import {
   type RegisterFilter,
 } from '../../core/domain/registers/list-register-transactions';
 import type { Database } from '../../core/storage/database/database';
-import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useBudgetScan } from '../../hooks/data/use-budget-scan';
 import type { Selection } from '../../hooks/input/use-selection';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
-import { useToday } from '../../hooks/runtime/use-today';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { useTranslator } from '../../ui/use-translator';
 import { MatchSummary } from './match-summary';
@@ -69,21 +68,13 @@ async function scanRegister(database: Database, signal: AbortSignal, filter: Reg
 interface RegisterListProps {
   search: ListSearch;
   selection: Selection;
-  /** Comes first, also when nothing matches. */
-  leadingContent?: ReactElement;
-  /** The count and the total replace it while the list is filtered. */
+  /** Comes before the count and the total of a filtered list. */
   header?: ReactElement | null;
   showsRunningBalance?: boolean;
 }
 
 /** Shows the transactions of a register, a search or a link, and the selection bar. */
-export function RegisterList({
-  search,
-  selection,
-  leadingContent,
-  header,
-  showsRunningBalance,
-}: RegisterListProps): ReactElement {
+export function RegisterList({ search, selection, header, showsRunningBalance }: RegisterListProps): ReactElement {
   const { result, error, loadNextPage } = useRegister(search.filter);
   const shownFilter = result?.filter ?? search.filter;
   const matches = isRegisterFiltered(shownFilter) ? result?.items : undefined;
@@ -95,10 +86,10 @@ export function RegisterList({
         filterKey={JSON.stringify([shownFilter.searchText, shownFilter.filters])}
         header={
           <>
-            {leadingContent}
-            {matches === undefined
-              ? header
-              : matches.length > 0 && <MatchSummary items={matches} filter={shownFilter} search={search} />}
+            {header}
+            {matches !== undefined && matches.length > 0 && (
+              <MatchSummary items={matches} filter={shownFilter} search={search} isHeadline={header === undefined} />
+            )}
           </>
         }
         emptyState={<RegisterEmptyState filter={shownFilter} search={search} />}
@@ -117,9 +108,12 @@ function RegisterEmptyState({ filter, search }: { filter: RegisterFilter; search
   const t = useTranslator();
   const router = useRouter();
   const { accountId, searchText = '' } = filter;
-  const hasDateSuggestion = useBudgetQuery(suggestFilters, t, searchText, useToday()).some(
-    ({ field }) => field === 'date',
-  );
+  const format = useFilterFormat();
+  const dateSuggestion = search.suggestions.find(({ field }) => field === 'date');
+  const dateAction = dateSuggestion && {
+    label: t('Show {{period}}', { period: describeFacet(t, 'date', dateSuggestion.conditions, format) }),
+    onPress: () => search.applySuggestion(dateSuggestion),
+  };
   const resetAction = search.hasChangedChips ? { label: t('Reset Filters'), onPress: search.resetChips } : undefined;
   if (searchText.length > MAX_SEARCH_LENGTH) {
     return (
@@ -133,12 +127,8 @@ function RegisterEmptyState({ filter, search }: { filter: RegisterFilter; search
     return (
       <EmptyState
         title={t('No match for “{{text}}”', { text: searchText.trim() })}
-        message={
-          hasDateSuggestion
-            ? t('To filter by date, tap the date under the search field.')
-            : t('Try a payee, category, note or #tag, or an amount such as 12, >100 or 50-100.')
-        }
-        action={resetAction}
+        message={t('Try a payee, category, note or #tag, or an amount such as 12, >100 or 50-100.')}
+        action={dateAction ?? resetAction}
       />
     );
   }

@@ -69,24 +69,26 @@ const InteractiveRow = memo(function InteractiveRow({
       onToggleStatus={toggleStatus}
       onDelete={deleteAll}
     >
-      <TransactionRow
-        {...rowProps}
-        transaction={transaction}
-        isSelected={isSelected}
-        onPress={isSelecting ? toggleSelection : openEditor}
-        onLongPress={toggleSelection}
-        accessibilityActions={gestureActions.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          gestureActions.find((action) => action.name === nativeEvent.actionName)?.run?.()
-        }
-        accessory={
-          isSelecting ? (
-            <SelectionMark isSelected={isSelected} onPress={toggleSelection} />
-          ) : (
-            <StatusMark status={status} onPress={toggleStatus} />
-          )
-        }
-      />
+      {(isSwiping) => (
+        <TransactionRow
+          {...rowProps}
+          transaction={transaction}
+          isSelected={isSelected}
+          onPress={isSelecting ? toggleSelection : () => !isSwiping && openEditor()}
+          onLongPress={toggleSelection}
+          accessibilityActions={gestureActions.map(({ name, label }) => ({ name, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            gestureActions.find((action) => action.name === nativeEvent.actionName)?.run?.()
+          }
+          accessory={
+            isSelecting ? (
+              <SelectionMark isSelected={isSelected} onPress={toggleSelection} />
+            ) : (
+              <StatusMark status={status} onPress={toggleStatus} />
+            )
+          }
+        />
+      )}
     </SwipeActions>
   );
 });

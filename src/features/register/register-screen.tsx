@@ -1,7 +1,6 @@
 import { type } from 'arktype';
 import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { MenuButton } from '../../components/pickers/menu-button';
 import { SyncBanner } from '../../components/status/sync-banner';
 import { AddTransactionButton } from '../../components/transactions/add-transaction-button';
@@ -16,8 +15,9 @@ import { useSetting } from '../../hooks/runtime/use-setting';
 import type { MenuAction } from '../../ui/controls/controls';
 import { ICONS } from '../../ui/elements/icons';
 import { useTranslator } from '../../ui/use-translator';
-import { FilterBar, SearchButton } from './filter-bar';
+import { FilterBar } from './filter-bar';
 import { ExportProgress, useListExport } from './list-export';
+import { ListHeaderButtons } from './list-header-buttons';
 import { MissingAccount } from './missing-account';
 import { RegisterHeader } from './register-header';
 import { RegisterList } from './register-list';
@@ -85,16 +85,15 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
     ]);
   }
 
-  const renderHeaderButtons = (): ReactElement => (
-    <View style={{ flexDirection: 'row' }}>
-      <SearchButton isSearching={isSearching} onPress={isSearching ? closeSearch : () => setIsSearching(true)} />
-      <MenuButton label={t('Register options')} sections={menuSections} />
-    </View>
-  );
-
   return (
     <>
-      <Stack.Screen options={{ title, headerRight: renderHeaderButtons }} />
+      <Stack.Screen options={{ title }} />
+      <ListHeaderButtons
+        isSearching={isSearching}
+        onToggleSearch={isSearching ? closeSearch : () => setIsSearching(true)}
+      >
+        <MenuButton label={t('Register options')} sections={menuSections} />
+      </ListHeaderButtons>
       <SyncBanner />
       {(isSearching || search.hasChangedChips) && (
         <FilterBar

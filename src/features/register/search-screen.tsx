@@ -24,11 +24,7 @@ export function SearchScreen(): ReactElement {
       <Stack.Screen options={{ headerRight: renderShareButton }} />
       <FilterBar search={search} searchLabel={t('Search all accounts')} />
       <ExportProgress listExport={listExport} />
-      <RegisterList
-        search={search}
-        selection={selection}
-        leadingContent={<CategoryMatches searchText={search.searchText} />}
-      />
+      <RegisterList search={search} selection={selection} header={<CategoryMatches searchText={search.searchText} />} />
     </>
   );
 }

@@ -15,7 +15,8 @@ interface SwipeActionsProps {
   statusActionLabel: string;
   onToggleStatus: () => void;
   onDelete: () => void;
-  children: ReactNode;
+  /** `isSwiping` is true until the row has closed. A mouse's drag also ends with a press, which the row must ignore. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 const ACTION_WIDTH = 104;
@@ -93,7 +94,7 @@ export function SwipeActions({
       <View testID="swipe-actions" collapsable={false} style={CONTAINER_STYLE}>
         {!isClosed && <RevealedActions statusActionLabel={statusActionLabel} onDelete={deleteRow} />}
         <Animated.View style={{ transform: [{ translateX }] }}>
-          {children}
+          {children(!isClosed)}
           {!isClosed && <Pressable aria-hidden onPress={() => settleRow(0)} style={StyleSheet.absoluteFill} />}
         </Animated.View>
       </View>
