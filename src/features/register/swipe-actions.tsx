@@ -50,11 +50,8 @@ export function SwipeActions({
   }
   const isClosed = swipe === null;
   const restOffset = swipe?.restOffset ?? 0;
-  useEffect(() => {
-    if (isClosed) {
-      translateX.setValue(0);
-    }
-  }, [isClosed, translateX]);
+  // The cleanup resets the offset when a swipe ends, so a row that is only mounted does no work.
+  useEffect(() => (isClosed ? undefined : () => translateX.setValue(0)), [isClosed, translateX]);
 
   /** A row that shows Delete only closes, so one swipe cannot also change the status. */
   const getOffset = (translation: number): number =>
