@@ -1,11 +1,12 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import type { Amount } from '../../core/foundation/money/amount';
 import {
   applyAmountKey,
   createAmountInput,
   evaluateAmountInput,
   hasUserInput,
+  type AmountInput,
 } from '../../core/foundation/money/amount-input';
 import { useForm } from '../../hooks/input/use-form';
 import { Button } from '../../ui/controls/button';
@@ -35,37 +36,76 @@ export function AmountSheet({
   onClose,
 }: AmountSheetProps): ReactElement {
   const t = useTranslator();
-  const styles = useStyles();
   const [input, setInput] = useState(() => createAmountInput(amount));
   const { cancelForm } = useForm(hasUserInput(input), onClose);
-  const evaluation = evaluateAmountInput(input);
-  const isRejectedNegative = evaluation.isOk && evaluation.value < 0 && !allowsNegative;
 
-  function submitAmount(): void {
-    if (evaluation.isOk) {
-      onChange(evaluation.value);
-      onClose();
-    }
+  function submitAmount(newAmount: Amount): void {
+    onChange(newAmount);
+    onClose();
   }
 
   return (
     <Sheet title={title} onClose={cancelForm}>
-      <View style={styles.display}>
-        <AmountDisplay input={input} evaluation={evaluation} />
-        {isRejectedNegative && <ErrorText message={t('This amount can’t be negative.')} />}
-      </View>
-      <BottomPanel>
-        <AmountKeypad
-          input={input}
-          onKeyPress={(key, mode) => setInput((current) => applyAmountKey(current, key, mode))}
-        >
-          <Button label={t('Done')} isDisabled={!evaluation.isOk || isRejectedNegative} onPress={submitAmount} />
-        </AmountKeypad>
-      </BottomPanel>
+      <AmountForm
+        input={input}
+        submitLabel={t('Done')}
+        validateAmount={(value) => (value < 0 && !allowsNegative ? t('This amount can’t be negative.') : null)}
+        onInputChange={setInput}
+        onSubmit={submitAmount}
+      />
     </Sheet>
   );
 }
 
+interface AmountFormProps {
+  input: AmountInput;
+  submitLabel: string;
+  /** Returns the reason why `amount` cannot be submitted, or null. It is not shown while `input` is empty. */
+  validateAmount: (amount: Amount) => string | null;
+  onInputChange: (updateInput: (input: AmountInput) => AmountInput) => void;
+  onSubmit: (amount: Amount) => void;
+  /** Shown between the amount and the keypad. */
+  children?: ReactNode;
+}
+
+/** The content of a sheet that edits one amount: the amount, its error and the keypad. */
+export function AmountForm({
+  input,
+  submitLabel,
+  validateAmount,
+  onInputChange,
+  onSubmit,
+  children,
+}: AmountFormProps): ReactElement {
+  const styles = useStyles();
+  const evaluation = evaluateAmountInput(input);
+  const error = evaluation.isOk ? validateAmount(evaluation.value) : null;
+  return (
+    <>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View style={styles.display}>
+          <AmountDisplay input={input} evaluation={evaluation} />
+          {error !== null && input.expression !== '' && <ErrorText message={error} />}
+        </View>
+        {children}
+      </ScrollView>
+      <BottomPanel>
+        <AmountKeypad
+          input={input}
+          onKeyPress={(key, mode) => onInputChange((current) => applyAmountKey(current, key, mode))}
+        >
+          <Button
+            label={submitLabel}
+            isDisabled={!evaluation.isOk || error !== null}
+            onPress={() => evaluation.isOk && onSubmit(evaluation.value)}
+          />
+        </AmountKeypad>
+      </BottomPanel>
+    </>
+  );
+}
+
 const useStyles = createStyles(() => ({
-  display: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+  display: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -11,18 +11,24 @@ interface AccountPickerProps {
   title?: string;
   selectedId?: string | null;
   excludedId?: string | null;
+  allowsOffBudget?: boolean;
   onSelect: (accountId: string) => void;
   onClose: () => void;
 }
 
 /** Lists the open accounts in the order of the Accounts tab. */
-export function AccountPicker({ title, excludedId, ...pickerProps }: AccountPickerProps): ReactElement {
+export function AccountPicker({
+  title,
+  excludedId,
+  allowsOffBudget = true,
+  ...pickerProps
+}: AccountPickerProps): ReactElement {
   const t = useTranslator();
   const sections = groupAccounts(useBudgetQuery(listAccounts), useAccountGroups() ?? []);
   const options = sections.flatMap((section) =>
     section.subsections
       .flatMap((subsection) => subsection.accounts)
-      .filter((account) => account.id !== excludedId)
+      .filter((account) => account.id !== excludedId && (allowsOffBudget || !account.isOffBudget))
       .map(({ id, name, balance }) => ({
         id,
         title: name,

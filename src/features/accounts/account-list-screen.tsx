@@ -23,6 +23,7 @@ import { AccountCard } from './account-card';
 import { AccountKindsCard } from './account-kinds-card';
 import { AccountSectionView } from './account-section-view';
 import { BankSyncCard } from './bank-sync-card';
+import { OwedCard } from './owed-card';
 
 export function AccountListScreen(): ReactElement {
   const t = useTranslator();
@@ -48,6 +49,7 @@ export function AccountListScreen(): ReactElement {
         <AccountKindsCard />
         <BankSyncCard />
         <PendingImportsCard />
+        <OwedCard />
         {sections.map((section) => (
           <AccountSectionView key={section.id} section={section} />
         ))}

@@ -5,6 +5,8 @@ import { AmountText } from '../../components/amounts/amount-text';
 import { CategoryPicker } from '../../components/pickers/category-picker';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
 import { getTransactionLabels } from '../../core/domain/accounts/get-transaction-labels';
+import { getDebtorLabel } from '../../core/domain/debts/list-debts';
+import { getOfferId, listRepaymentOffers, type RepaymentOffer } from '../../core/domain/debts/repayment-offers';
 import { unescapeNotes } from '../../core/domain/tags/unescape-notes';
 import { suggestCategories } from '../../core/domain/transactions/suggest-categories';
 import type { Transaction } from '../../core/domain/transactions/transaction';
@@ -27,10 +29,11 @@ import { useTranslator } from '../../ui/use-translator';
 interface ReviewCardProps {
   transaction: Transaction;
   onCategorize: (categoryId: string) => void;
+  onAcceptOffer: (offer: RepaymentOffer) => void;
   onSkip: () => void;
 }
 
-export function ReviewCard({ transaction, onCategorize, onSkip }: ReviewCardProps): ReactElement {
+export function ReviewCard({ transaction, onCategorize, onAcceptOffer, onSkip }: ReviewCardProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   const router = useRouter();
@@ -39,6 +42,7 @@ export function ReviewCard({ transaction, onCategorize, onSkip }: ReviewCardProp
   const { maskText } = useMoneyFormatter();
   const labels = getTransactionLabels(t, transaction, useBudgetQuery(getDisplayNames));
   const suggestions = useBudgetQuery(suggestCategories, transaction, today);
+  const offers = useBudgetQuery(listRepaymentOffers, today).filter(({ deposit }) => deposit.id === transaction.id);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { id, amount, date, notes, importedPayee, parentId } = transaction;
   const origin = [
@@ -78,6 +82,16 @@ export function ReviewCard({ transaction, onCategorize, onSkip }: ReviewCardProp
             ))}
           </View>
         )}
+        {offers.map((offer) => (
+          <ListRow
+            key={getOfferId(offer)}
+            title={t('Repayment from {{name}}', { name: getDebtorLabel(t, offer) })}
+            titleColor="accent"
+            icon={ICONS.checkCircle}
+            accessory={null}
+            onPress={() => onAcceptOffer(offer)}
+          />
+        ))}
         <ListRow title={t('All Categories')} icon={ICONS.search} onPress={() => setIsPickerOpen(true)} />
         <ListRow
           title={t('Split, Transfer or Edit')}

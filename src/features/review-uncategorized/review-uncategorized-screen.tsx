@@ -2,12 +2,14 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { getDisplayNames } from '../../core/domain/accounts/get-display-names';
+import { acceptRepaymentOffer, type RepaymentOffer } from '../../core/domain/debts/repayment-offers';
 import { saveTransactionPatch } from '../../core/domain/transactions/save-transaction';
 import {
   countUncategorizedTransactions,
   findNextUncategorizedTransaction,
   formatUncategorizedCount,
 } from '../../core/domain/registers/uncategorized-transactions';
+import type { Change } from '../../core/storage/changes/change';
 import { describeChange, type ChangeDescription } from '../../core/storage/changes/change-description';
 import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
@@ -52,13 +54,24 @@ export function ReviewUncategorizedScreen(): ReactElement {
   }
 
   function categorizeTransaction(transactionId: string, categoryId: string): void {
-    const description: ChangeDescription = {
-      type: 'categorizeTransaction',
-      name: names.categories[categoryId]?.name ?? '',
-    };
-    const historyEntryId = runCommand(description, (change) =>
+    const name = names.categories[categoryId]?.name ?? '';
+    commitDecision(transactionId, { type: 'categorizeTransaction', name }, (change) =>
       saveTransactionPatch(change, transactionId, { categoryId }),
-    )?.historyEntryId;
+    );
+  }
+
+  function acceptOffer(offer: RepaymentOffer): void {
+    commitDecision(offer.deposit.id, { type: 'recordRepayment', name: offer.debtorName }, (change) =>
+      acceptRepaymentOffer(change, offer),
+    );
+  }
+
+  function commitDecision(
+    transactionId: string,
+    description: ChangeDescription,
+    command: (change: Change) => void,
+  ): void {
+    const historyEntryId = runCommand(description, command)?.historyEntryId;
     if (historyEntryId) {
       haptics.playFeedback('selection');
       AccessibilityInfo.announceForAccessibility(describeChange(t, description));
@@ -94,6 +107,7 @@ export function ReviewUncategorizedScreen(): ReactElement {
             key={transaction.id}
             transaction={transaction}
             onCategorize={(categoryId) => categorizeTransaction(transaction.id, categoryId)}
+            onAcceptOffer={acceptOffer}
             onSkip={() => setSkippedIds([...skippedIds, transaction.id])}
           />
         )}

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
 import { measureCategoryImpact } from '../../core/domain/budget/measure-category-impact';
+import { rollOverOwedAmounts } from '../../core/domain/debts/debt-commands';
 import type { Coordinates } from '../../core/domain/payees/location-provider';
 import { listNearbyPayeeIds } from '../../core/domain/payees/payee-locations';
 import { findPayee } from '../../core/domain/payees/payee-queries';
@@ -108,7 +109,11 @@ function NewTransactionForm({ parameters, newParameters, onAcceptLink }: NewTran
     const committedChange = submitForm(() =>
       runCommand(
         description,
-        (change) => measureCategoryImpact(change, months, () => saveNewTransaction(change, draft, payeeLocation)),
+        (change) =>
+          measureCategoryImpact(change, months, () => {
+            saveNewTransaction(change, draft, payeeLocation);
+            rollOverOwedAmounts(change, draft);
+          }),
         (confirmedChange) => {
           submitForm(() => confirmedChange);
           showImpactToast(description, confirmedChange);

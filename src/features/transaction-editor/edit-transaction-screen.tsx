@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ItemHistoryRow } from '../../components/history/item-history-row';
 import { MenuButton } from '../../components/pickers/menu-button';
 import { measureCategoryImpact } from '../../core/domain/budget/measure-category-impact';
+import { rollOverOwedAmounts } from '../../core/domain/debts/debt-commands';
 import { deleteTransactionAndRestoreDates } from '../../core/domain/schedules/restore-prepaid-dates';
 import { saveEditedTransaction } from '../../core/domain/transactions/save-transaction';
 import { isCalendarDate, type CalendarDate } from '../../core/foundation/dates/calendar-date';
@@ -95,8 +96,11 @@ function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): Rea
       submitCommand(
         { type: isTransfer ? 'editTransfer' : 'editTransaction' },
         [...storedDates, savedForm.date],
-        (change) =>
-          saveEditedTransaction(change, transactionId, toTransactionDraft(initial.form), toTransactionDraft(savedForm)),
+        (change) => {
+          const draft = toTransactionDraft(savedForm);
+          saveEditedTransaction(change, transactionId, toTransactionDraft(initial.form), draft);
+          rollOverOwedAmounts(change, draft);
+        },
       );
     }
   }
@@ -164,15 +168,17 @@ function SavedTransactionEditor({ initial }: { initial: SavedTransaction }): Rea
             />
           )
         }
-        footer={<>
-<ItemHistoryRow scope={{ type: 'transaction', transactionId }} />
-          <Button
-            variant="destructive"
-            label={isTransfer ? t('Delete Transfer') : t('Delete Transaction')}
-            isDisabled={current === null}
-            onPress={deleteAndClose}
-          />
-</>}
+        footer={
+          <>
+            <ItemHistoryRow scope={{ type: 'transaction', transactionId }} />
+            <Button
+              variant="destructive"
+              label={isTransfer ? t('Delete Transfer') : t('Delete Transaction')}
+              isDisabled={current === null}
+              onPress={deleteAndClose}
+            />
+          </>
+        }
         onChange={setEdits}
         onSave={saveChanges}
       />

@@ -8,7 +8,7 @@ import {
   reverseAmountField,
   type AmountField,
 } from './amount-field';
-import type { FormEdits, SplitLineForm, TransactionForm } from './transaction-form';
+import { hasPayee, type FormEdits, type SplitLineForm, type TransactionForm } from './transaction-form';
 
 /** Identifies the transaction's own amount where a line's id could stand. */
 export const TOTAL_FIELD_ID = 'total';
@@ -43,7 +43,11 @@ export function removeSplitLine(form: TransactionForm, lineId: string): FormEdit
 /** Returns `form` without the lines that have neither an amount nor notes. */
 export function removeEmptyLines(form: TransactionForm): TransactionForm {
   const lines = form.lines.filter(({ amount, notes }) => !isAmountFieldEmpty(amount) || notes?.trim());
-  return lines.length === form.lines.length ? form : { ...form, ...retainLines(form, lines) };
+  // Removing the split would replace the payee of the transaction with that of its only line.
+  const hasTwoPayees = lines[0]?.payee !== undefined && hasPayee(form.payee);
+  return lines.length === form.lines.length || hasTwoPayees
+    ? { ...form, lines }
+    : { ...form, ...retainLines(form, lines) };
 }
 
 /** Reduces the split to `lines`. Fewer than two remove the split, and the transaction takes the last one's details. */
@@ -82,7 +86,7 @@ export function addRemainder(form: TransactionForm, line: SplitLineForm): Amount
 }
 
 /** Adds `amount` to `lines` in proportion to their amounts, whose sum must not be 0. */
-function addInProportion(lines: SplitLineForm[], amount: Amount, minorUnit: Amount): SplitLineForm[] {
+export function addInProportion(lines: SplitLineForm[], amount: Amount, minorUnit: Amount): SplitLineForm[] {
   const lineAmounts = lines.map((line) => getFieldAmount(line.amount));
   const shares = distributeAmount(amount, lineAmounts, minorUnit);
   return setLineAmounts(

@@ -1,5 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { insertAccount, insertCategory, insertTransaction, readAccount } from '../../../test/support/builders';
+import {
+  insertAccount,
+  insertCategory,
+  insertPayee,
+  insertTransaction,
+  readAccount,
+} from '../../../test/support/builders';
+import { readDebtBalances } from '../../../test/support/debt-builders';
 import { pressButton, pressKeys, renderApp } from '../../../test/support/render-app';
 import { createBudgetFixture, readTransactions } from '../../../test/support/transaction-builders';
 
@@ -29,6 +36,30 @@ describe('from the Budget tab', () => {
 
     expect(tapCount).toBe(3);
     expect(readTransactions(budget).at(-1)).toMatchObject({ amount: -700, payeeId, categoryId });
+  });
+
+  it.each([
+    ['half', '', /^Half/, 450],
+    ['all', '', /^All ·/, 900],
+    ['2.00', '2', 'Done', 200],
+  ])('marking %s of a repeat purchase as owed takes 3 more taps', async (_title, keys, buttonName, expectedBalance) => {
+    const { budget } = createBudgetFixture();
+    insertPayee(budget, { name: 'Sam' });
+    await renderApp(budget, '/budget');
+
+    const tapCount = await countTaps(async () => {
+      await pressButton('Add Transaction');
+      await pressKeys('9');
+      await pressButton('Corner Market');
+      await pressButton('Owed to Me');
+      await pressButton('Sam');
+      await pressKeys(keys);
+      await pressButton(buttonName);
+      await pressButton('Save');
+    });
+
+    expect(tapCount).toBe(6);
+    expect(readDebtBalances(budget)).toEqual({ Sam: expectedBalance });
   });
 
   it('a transfer takes 4 taps', async () => {

@@ -19,9 +19,10 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/theme';
 import { useFontScale } from '../../ui/theme/use-is-large-text';
 import { useReadableWidth } from '../../ui/theme/use-readable-width';
 import { useTranslator } from '../../ui/use-translator';
-import { applyFieldKey, isAmountFieldEmpty, type AmountField } from './amount-field';
+import { applyFieldKey, isAmountFieldEmpty, isOutflowResult, type AmountField } from './amount-field';
 import { AmountHeader } from './amount-header';
 import { findFormError } from './form-texts';
+import { OwedRow } from './owed-row';
 import { SaveBar, SplitTotal } from './save-bar';
 import { SplitLineRow } from './split-line-row';
 import {
@@ -77,6 +78,8 @@ export function TransactionEditor({
   const { maskText } = useMoneyFormatter();
   const names = useBudgetQuery(getDisplayNames);
   const hasCategory = useBudgetQuery(getCategorySide, form.accountId, form.payee.payeeId) !== 'none';
+  const isTransfer = Boolean(names.payees[form.payee.payeeId ?? '']?.transferAccountId);
+  const isPurchase = hasCategory && !isTransfer && isOutflowResult(form.amount);
   const formToSave = removeEmptyLines({
     ...form,
     categoryId: hasCategory && form.lines.length === 0 ? form.categoryId : null,
@@ -192,6 +195,7 @@ export function TransactionEditor({
           }
         >
           <NotesField value={form.notes} onChangeText={(notes) => setFields({ notes })} onFocus={hideKeypad} />
+          {isPurchase && <OwedRow form={form} onChange={setFields} onFocus={hideKeypad} />}
           {!form.isReconciled && (
             <SwitchRow
               title={t('Cleared')}

@@ -9,10 +9,16 @@ import { getCategory, getCategoryGroup, listCategoryGroups } from './list-catego
 export type CategoryMoveRejection = 'incomeMismatch' | 'duplicateName';
 
 /** Creates a category and returns its id. As in Actual, it becomes the first category of `groupId`. */
-export function createCategory(change: Change, { name, groupId }: { name: string; groupId: string }): string {
+export function createCategory(change: Change, draft: { id?: string; name: string; groupId: string }): string {
+  const { name, groupId } = draft;
   const { categories, isIncome } = getCategoryGroup(change.database, groupId);
   throwIfRejected(validateCategoryName(change.database, { name, groupId }));
-  const id = change.insertRow('categories', { name: name.trim(), cat_group: groupId, is_income: toFlag(isIncome) });
+  const id = change.insertRow('categories', {
+    id: draft.id,
+    name: name.trim(),
+    cat_group: groupId,
+    is_income: toFlag(isIncome),
+  });
   moveSortedRow(change, 'categories', { id, beforeId: categories[0]?.id ?? null, siblings: categories });
   change.insertRow('category_mapping', { id, transferId: id });
   return id;

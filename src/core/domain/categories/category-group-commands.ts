@@ -7,10 +7,10 @@ import { toFlag } from '../../storage/database/synced-tables';
 import { getCategoryGroup, listCategoryGroups } from './list-category-groups';
 
 /** Creates an expense group after the existing ones, and returns its id. */
-export function createCategoryGroup(change: Change, name: string): string {
+export function createCategoryGroup(change: Change, name: string, id?: string): string {
   throwIfRejected(validateGroupName(change.database, { name }));
   const groups = listCategoryGroups(change.database);
-  return change.insertRow('category_groups', { name: name.trim(), sort_order: getAppendSortOrder(groups) });
+  return change.insertRow('category_groups', { id, name: name.trim(), sort_order: getAppendSortOrder(groups) });
 }
 
 export function renameCategoryGroup(change: Change, id: string, name: string): void {

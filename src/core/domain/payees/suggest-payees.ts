@@ -1,4 +1,5 @@
 import type { Database } from '../../storage/database/database';
+import { getOwedCategoryId } from '../categories/owed-category';
 import type { Coordinates } from './location-provider';
 import { listNearbyPayeeIds } from './payee-locations';
 import { findPayee } from './payee-queries';
@@ -52,16 +53,16 @@ export function listFavoritePayeeIds(database: Database): string[] {
 
 /**
  * Returns the recently used payees, newest first. The official editor stores a split's payee on its lines, which count
- * once.
+ * once. The debtor of a line is not counted.
  */
 function listPayeeUsage(database: Database, isInflow: boolean): { id: string; transactionCount: number }[] {
   return database.selectRows(
     `SELECT p.id, count(DISTINCT transactionId) AS transactionCount FROM (
-       SELECT IIF(isChild, parentId, id) AS transactionId, payeeId, date, amount, sortOrder
+       SELECT IIF(isChild, parentId, id) AS transactionId, payeeId, categoryId, date, amount, sortOrder
        FROM client_live_transactions WHERE isStartingBalance = 0 ORDER BY date DESC LIMIT ${RECENT_SAMPLE_SIZE}
      ) JOIN payees p ON p.id = payeeId
-     WHERE p.transfer_acct IS NULL AND p.name != '' AND (amount > 0) = ?
+     WHERE p.transfer_acct IS NULL AND p.name != '' AND (amount > 0) = ? AND categoryId IS NOT ?
      GROUP BY p.id ORDER BY max(date) DESC, max(sortOrder) DESC, p.name`,
-    [Number(isInflow)],
+    [Number(isInflow), getOwedCategoryId(database)],
   );
 }

@@ -1,6 +1,7 @@
 import type { Change } from '../../storage/changes/change';
 import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import { addCalendarDays, fromStoredDate, isCalendarDate, toStoredDate } from '../../foundation/dates/calendar-date';
+import { getOwedCategoryId } from '../categories/owed-category';
 import { getPreference } from '../preferences/preferences';
 import type { Rule } from './rule';
 import { listRules } from './rule-queries';
@@ -31,7 +32,7 @@ const LATEST_ROWS_SQL = `
     SELECT id, date, payeeId, categoryId,
       ROW_NUMBER() OVER (PARTITION BY payeeId ORDER BY date DESC, sortOrder DESC, id) AS position
     FROM client_live_transactions
-    WHERE date BETWEEN ? AND ? AND isParent = 0
+    WHERE date BETWEEN ? AND ? AND isParent = 0 AND categoryId IS NOT ?
       AND unmappedPayeeId IN (SELECT id FROM payee_mapping WHERE targetId IN (${VALUE_LIST_SQL}))
       AND (SELECT closed FROM accounts WHERE id = accountId) = 0
   ) WHERE position <= ${SAMPLE_SIZE}`;
@@ -64,6 +65,8 @@ function findMajorityCategories({ database, today }: Change, transactionIds: rea
   const latestRows = database.selectRows<SampleRow>(LATEST_ROWS_SQL, [
     toStoredDate(addCalendarDays(oldestDate, -WINDOW_DAY_COUNT)),
     toStoredDate(addCalendarDays(today, WINDOW_DAY_COUNT)),
+    // A rule for the owed category would turn every deposit from a debtor into a repayment.
+    getOwedCategoryId(database),
     JSON.stringify(editedRows.map((row) => row.payeeId)),
   ]);
   for (const [payeeId, sample = []] of Object.entries(Object.groupBy(latestRows, (row) => row.payeeId))) {

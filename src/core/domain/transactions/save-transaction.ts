@@ -100,6 +100,9 @@ function diffSplit({ initial, edited, current }: TransactionVersions): Transacti
   }
   // The amounts balance only as a set, so all of them are written.
   return {
+    // The official editor stores the payee on the lines only, so it moves to the parent when no line keeps it.
+    ...(current.payeeId === null &&
+      editedLines.every(({ payeeId }) => payeeId !== edited.payeeId) && { payeeId: edited.payeeId }),
     amount: edited.amount,
     children: editedLines.map((line) =>
       isStored(line) ? { id: line.id, amount: line.amount, ...diffLine(line.id) } : line,

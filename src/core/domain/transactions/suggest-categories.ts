@@ -2,6 +2,7 @@ import type { Amount } from '../../foundation/money/amount';
 import { listCategoryGroups, type Category } from '../categories/list-category-groups';
 import type { Database } from '../../storage/database/database';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { getOwedCategoryId } from '../categories/owed-category';
 import { runRulesOnDraft } from './run-rules-on-draft';
 import type { Transaction } from './transaction';
 
@@ -23,13 +24,13 @@ interface SampleRow {
 
 /** Returns the payee's latest visible category. A transaction in the direction of `isInflow` takes precedence. */
 export function findLastCategoryId(database: Database, payeeId: string | null, isInflow = false): string | null {
-  return resolveVisibleCategories(database, listPayeeCategoryIds(database, payeeId, isInflow))[0]?.id ?? null;
+  return resolveSuggestions(database, listPayeeCategoryIds(database, payeeId, isInflow))[0]?.id ?? null;
 }
 
 /** Returns the expense categories of the newest transactions, newest first. */
 export function listRecentCategoryIds(database: Database): string[] {
   const categoryIds = database.selectRows<SampleRow>(RECENT_SAMPLE_SQL).map((row) => row.categoryId);
-  return resolveVisibleCategories(database, categoryIds)
+  return resolveSuggestions(database, categoryIds)
     .filter(({ isIncome }) => !isIncome)
     .slice(0, MAX_RECENT_COUNT)
     .map(({ id }) => id);
@@ -37,7 +38,7 @@ export function listRecentCategoryIds(database: Database): string[] {
 
 /** Returns the category that the rules set, then those of the payee's history, then the most used ones. */
 export function suggestCategories(database: Database, transaction: Transaction, today: CalendarDate): Category[] {
-  return resolveVisibleCategories(database, [
+  return resolveSuggestions(database, [
     runRulesOnDraft(database, transaction, today).categoryId,
     ...listPayeeCategoryIds(database, transaction.payeeId, transaction.amount > 0),
     ...listFrequentCategoryIds(database, transaction.amount > 0),
@@ -66,9 +67,11 @@ function listFrequentCategoryIds(database: Database, isInflow: boolean): (string
   return rows.map((row) => row.categoryId);
 }
 
-function resolveVisibleCategories(database: Database, categoryIds: readonly (string | null)[]): Category[] {
+/** Returns the distinct categories of `categoryIds`, without hidden ones and without the owed category. */
+function resolveSuggestions(database: Database, categoryIds: readonly (string | null)[]): Category[] {
+  const owedCategoryId = getOwedCategoryId(database);
   const categories = listCategoryGroups(database)
     .flatMap((group) => (group.isHidden ? [] : group.categories))
-    .filter((category) => !category.isHidden);
+    .filter((category) => !category.isHidden && category.id !== owedCategoryId);
   return [...new Set(categoryIds)].flatMap((categoryId) => categories.filter(({ id }) => id === categoryId));
 }

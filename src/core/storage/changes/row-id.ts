@@ -12,3 +12,13 @@ export function createRandomId(cryptoProvider: CryptoProvider): string {
 export function deriveId(...parts: string[]): string {
   return v5(JSON.stringify(parts), DERIVED_ID_NAMESPACE);
 }
+
+/** Returns the first id that satisfies `isAvailable` in the sequence that every device derives from `parts`. */
+export function deriveAvailableId(parts: string[], isAvailable: (id: string) => boolean): string {
+  for (let index = 0; ; index += 1) {
+    const id = deriveId(...parts, String(index));
+    if (isAvailable(id)) {
+      return id;
+    }
+  }
+}

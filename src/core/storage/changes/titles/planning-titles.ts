@@ -22,4 +22,10 @@ export const PLANNING_TITLES = {
   applyCategoryTemplates: (t, { name }: { name: string }) => t('Applied templates to {{name}}', { name }),
   applyMonthTemplates: (t, { month }: { month: Month }) =>
     t('Applied templates to {{month}}', { month: formatMonth(t, month) }),
+  setUpDebtor: (t, { name }: { name: string }) => t('Set up Owed to Me for {{name}}', { name }),
+  recordRepayment: (t, { name }: { name: string | null }) =>
+    name === null ? t('Recorded a repayment') : t('Recorded a repayment from {{name}}', { name }),
+  declineRepayment: (t) => t('Marked a deposit as not a repayment'),
+  writeOffDebt: (t, { categoryName }: { categoryName: string }) =>
+    t('Wrote off the rest to {{categoryName}}', { categoryName }),
 } satisfies Record<string, (t: Translator, parameters: never) => string>;
