@@ -14,6 +14,9 @@ import {
 } from './support/fixtures';
 
 const PURCHASE_SQL = "SELECT id, amount FROM v_transactions WHERE notes = 'Team lunch'";
+const OWED_AMOUNTS_SQL = `
+  SELECT t.amount FROM v_transactions t JOIN categories c ON c.id = t.category JOIN payees p ON p.id = t.payee
+  WHERE c.name = 'Owed to Me' AND p.name = 'Roommate' ORDER BY t.amount`;
 
 async function openHistory(page) {
   await openTab(page, 'More');
@@ -80,4 +83,29 @@ test('a detected bill on the Calendar', async ({ page, server, engine }) => {
     return (await engine.api.getSchedules()).filter(({ payee }) => payee === payeeId);
   };
   await expect.poll(readSchedules).toMatchObject([{ amount: -4500, next_date: today, posts_transaction: false }]);
+});
+
+test('a repayment that clears a debt', async ({ page, browser, server, engine }) => {
+  const readOwedAmounts = () => selectSyncedRows(engine, OWED_AMOUNTS_SQL);
+  await openSampleBudget(page, server);
+  await getButton(page, 'Add Transaction').click();
+  await pressKeys(page, '85');
+  await getButton(page, 'Café Lumière').click();
+  await getButton(page, 'Owed to Me').click();
+  await page.getByPlaceholder('Search or create').fill('Roommate');
+  await getButton(page, 'Create “Roommate”').click();
+  await getButton(page, /^Half/).click();
+  await getButton(page, 'Save').click();
+  await expect.poll(readOwedAmounts).toEqual([{ amount: -4250 }]);
+
+  const secondPage = await browser.newPage();
+  await openSampleBudget(secondPage, server);
+  await openTab(secondPage, 'Accounts');
+  await getButton(secondPage, /^Owed to Me.*42\.50/).click();
+  await getButton(secondPage, 'Record Repayment').click();
+  await getButton(secondPage, 'Save').click();
+
+  await expect(getVisibleText(secondPage, 'Nobody owes you anything')).toBeVisible();
+  await expect.poll(readOwedAmounts).toEqual([{ amount: -4250 }, { amount: 4250 }]);
+  await secondPage.close();
 });

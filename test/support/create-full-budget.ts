@@ -15,6 +15,7 @@ import {
   setPreferences,
 } from './builders';
 import { insertCard, readFirstPage } from './card-builders';
+import { insertSharedPurchase } from './debt-builders';
 import { createBankRecord, insertLinkedAccount } from './import-builders';
 import { insertTag } from './insert-tag';
 import { createSetAction, insertRule } from './rule-builders';
@@ -46,6 +47,8 @@ export function createFullBudget() {
   insertTag(budget, { name: 'work' });
   const transactionId = insertTransaction(budget, { categoryId, payeeId, amount: -73_519, importedPayee: NOTES });
   insertTransaction(budget, { payeeId, amount: -6_871, notes: NOTES, importedPayee: NOTES });
+  insertSharedPurchase(budget, { amount: 4_263, categoryId, notes: NOTES });
+  insertTransaction(budget, { amount: 4_263, categoryId, notes: NOTES });
   insertTransfer(budget, { fromAccountId: accountId, amount: 19_237 });
   insertTransaction(budget, {
     accountId: insertAccount(budget, { name: 'Loan', isOffBudget: true }),
