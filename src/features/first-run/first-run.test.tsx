@@ -9,6 +9,8 @@ import { listAccounts } from '../../core/domain/accounts/list-accounts';
 import { listCategoryGroups } from '../../core/domain/categories/list-category-groups';
 import { backUpNow } from '../../core/runtime/backups/run-due-backup';
 import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets/local-budgets';
+import { updateBudgetIdentity } from '../../core/runtime/local-budgets/budget-identity';
+import { createServerIdentity } from '../../core/server/server-identity';
 
 /** Launches a phone that has no network. `sendRequest` records any request that it still attempts. */
 async function launchOfflinePhone({ hasBudget = false, url = '/' } = {}) {
@@ -124,6 +126,18 @@ describe('a local-only budget', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('heading', { name: 'Flat 4' })).toBeOnTheScreen();
+  });
+
+  it('is local-only again when its failed upload is cancelled', async () => {
+    const { runtime } = await launchAt('/server-and-sync');
+    const { localBudget, syncScheduler } = getSession(runtime);
+    const pendingUpload = { server: createServerIdentity('https://localhost'), key: null };
+    updateBudgetIdentity(runtime, localBudget.directory, { pendingUpload });
+    await syncScheduler.syncNow();
+
+    await pressButton('Cancel Upload');
+
+    expect(await screen.findByText('Only on this phone')).toBeOnTheScreen();
   });
 
   it('is followed by the welcome screen when it is removed', async () => {

@@ -3,7 +3,7 @@ import { createPayeeResolver } from '../payees/create-payee';
 import type { FindPayeeByName } from '../payees/payee-queries';
 import { createTransaction } from './create-transaction';
 import { listParentAndSplitLines } from './list-transactions-by-id';
-import type { RuleInput, RuleSplitLine, RuleResult } from './rule-result';
+import type { RuleInput, RuleSplitLine } from './rule-result';
 import { createRuleRunner, type RunRules } from './run-rules-on-draft';
 import { toTransactionColumns, type TransactionDraft } from './transaction-draft';
 import { findTransaction, getTransaction } from './transaction-queries';
@@ -24,7 +24,7 @@ export function addTransaction(change: Change, draft: RuleInput, runRules?: RunR
  */
 export function addTransactionBatch(
   change: Change,
-  drafts: readonly (RuleResult & { id: string })[],
+  drafts: readonly (RuleInput & { id: string })[],
   findPayeeByName?: FindPayeeByName,
 ): void {
   const offBudgetAccounts = change.database.selectRows<{ id: string }>('SELECT id FROM accounts WHERE offbudget = 1');

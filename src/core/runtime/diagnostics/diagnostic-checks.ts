@@ -54,6 +54,10 @@ async function listServerRows(t: Translator, runtime: Runtime): Promise<ReportRo
   if (profile === null) {
     return [{ label: t('Signed in'), value: t('No') }];
   }
+  const { session } = runtime.state.getState();
+  if (session !== null && !usesServer(session.localBudget)) {
+    return [{ label: t('Signed in'), value: t('Yes') }];
+  }
   const connection = await getAccountConnection(runtime);
   const { protocol, hostname } = new URL(connection.serverUrl);
   return [

@@ -1,6 +1,6 @@
 import { addTransactionBatch } from '../../domain/transactions/add-transaction';
 import { createTransaction } from '../../domain/transactions/create-transaction';
-import type { RuleResult } from '../../domain/transactions/rule-result';
+import type { TransactionDraft } from '../../domain/transactions/transaction-draft';
 import { setTransactionStatus } from '../../domain/transactions/transaction-status';
 import { addCalendarDays, toLocalDate, toStoredDate } from '../../foundation/dates/calendar-date';
 import { getFirstUnclearedDate, type SampleTransaction } from './generate-household-transactions';
@@ -19,9 +19,9 @@ export function addSampleTransactions(
   const { change, getAccountId, getCategoryId } = context;
   const firstUnclearedDate = getFirstUnclearedDate(change.today);
   const firstLinkedDate = addCalendarDays(change.today, -LINKED_DAY_COUNT);
-  const simpleDrafts: (RuleResult & { id: string })[] = [];
+  const simpleDrafts: (TransactionDraft & { id: string })[] = [];
   for (const [index, transaction] of transactions.entries()) {
-    const { account, date, amount, notes = null, payee = null, category, lines = [], transferTo } = transaction;
+    const { account, date, amount, notes, payee, category, lines = [], transferTo } = transaction;
     const payeeId = resolvePayeeId(context, transaction);
     const draft = {
       id: change.createId(),
@@ -31,20 +31,14 @@ export function addSampleTransactions(
       notes,
       payeeId,
       importedPayee: payee,
-      categoryId: category === undefined ? null : getCategoryId(category),
-      scheduleId: date >= firstLinkedDate ? (scheduleIdsByPayeeId.get(payeeId) ?? null) : null,
+      categoryId: category && getCategoryId(category),
+      scheduleId: date >= firstLinkedDate ? scheduleIdsByPayeeId.get(payeeId) : undefined,
       isCleared: date < firstUnclearedDate,
       sortOrder: change.time - index,
       children: lines.map((line) => ({ amount: line.amount, categoryId: getCategoryId(line.category) })),
     };
     if (lines.length === 0 && transferTo === undefined) {
-      simpleDrafts.push({
-        ...draft,
-        isReconciled: false,
-        newPayeeName: null,
-        isDeleted: false,
-        hasSkippedAction: false,
-      });
+      simpleDrafts.push(draft);
     } else {
       createTransaction(change, draft);
     }
