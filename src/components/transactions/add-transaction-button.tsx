@@ -37,7 +37,7 @@ export function AddTransactionButton({ accountId }: { accountId?: string }): Rea
 const useStyles = createStyles((colors) => ({
   button: {
     position: 'absolute',
-    // Rows have a name at the start and an amount at the end, so the center covers neither.
+    // At the trailing edge it would cover the amount of a row.
     alignSelf: 'center',
     width: BUTTON_SIZE,
     height: BUTTON_SIZE,

@@ -8,9 +8,13 @@ import { ADD_BUTTON_CLEARANCE, AddTransactionButton } from '../../components/tra
 import { PendingImportsCard } from '../../components/transactions/pending-imports-card';
 import { groupAccounts } from '../../core/domain/accounts/group-accounts';
 import { calculateAccountsTotal, listAccounts, type Account } from '../../core/domain/accounts/list-accounts';
+import { listDebts } from '../../core/domain/debts/list-debts';
+import { listRepaymentOffers } from '../../core/domain/debts/repayment-offers';
+import { sumAmounts } from '../../core/foundation/money/amount';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useAccountGroups } from '../../hooks/domain/use-account-groups';
 import { useSyncRefresh } from '../../hooks/domain/use-sync-refresh';
+import { useToday } from '../../hooks/runtime/use-today';
 import { Text } from '../../ui/elements/text';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
@@ -23,7 +27,6 @@ import { AccountCard } from './account-card';
 import { AccountKindsCard } from './account-kinds-card';
 import { AccountSectionView } from './account-section-view';
 import { BankSyncCard } from './bank-sync-card';
-import { OwedCard } from './owed-card';
 
 export function AccountListScreen(): ReactElement {
   const t = useTranslator();
@@ -49,7 +52,6 @@ export function AccountListScreen(): ReactElement {
         <AccountKindsCard />
         <BankSyncCard />
         <PendingImportsCard />
-        <OwedCard />
         {sections.map((section) => (
           <AccountSectionView key={section.id} section={section} />
         ))}
@@ -69,9 +71,12 @@ export function AccountListScreen(): ReactElement {
   );
 }
 
-/** Shows the money that the budget can use, above the link to the register of all accounts. */
+/** Shows the money that the budget can use, above the links to All Accounts and, while there are debts, Owed to Me. */
 function TotalsCard({ accounts }: { accounts: Account[] }): ReactElement {
   const t = useTranslator();
+  const router = useRouter();
+  const debts = useBudgetQuery(listDebts);
+  const hasRepaymentOffer = useBudgetQuery(listRepaymentOffers, useToday()).length > 0;
   const allAccountsLink = useDetailLink('/accounts/all');
   const onBudgetAccounts = accounts.filter(({ isOffBudget, isClosed }) => !isOffBudget && !isClosed);
   const futureAmountNote = useFutureAmountNote(onBudgetAccounts);
@@ -93,6 +98,14 @@ function TotalsCard({ accounts }: { accounts: Account[] }): ReactElement {
         value={<AmountText amount={calculateAccountsTotal(accounts)} color="textSecondary" showSymbol />}
         {...allAccountsLink}
       />
+      {debts.length > 0 && (
+        <ListRow
+          title={t('Owed to Me')}
+          subtitle={hasRepaymentOffer ? t('A deposit may be a repayment') : undefined}
+          value={<AmountText amount={sumAmounts(debts, ({ balance }) => balance)} color="textSecondary" showSymbol />}
+          onPress={() => router.navigate('/owed-to-me')}
+        />
+      )}
     </Section>
   );
 }

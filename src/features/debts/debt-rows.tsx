@@ -38,6 +38,7 @@ export function DebtorRow({ debt, onRecordRepayment, onWriteOff }: DebtorRowProp
   const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const { isHidden } = useMoneyFormatter();
   const requestActions = useRequestActions(debt);
   const name = getDebtorLabel(t, debt);
   const isOverpaid = debt.balance < 0;
@@ -49,7 +50,7 @@ export function DebtorRow({ debt, onRecordRepayment, onWriteOff }: DebtorRowProp
         </Text>
         <AmountText amount={debt.balance} variant="title" showSymbol />
       </View>
-      {isOverpaid && (
+      {isOverpaid && !isHidden && (
         <Text variant="secondary" color="warning" style={styles.text}>
           {t('You got back more than you were owed. If a repayment is listed twice, open it and delete it.')}
         </Text>

@@ -91,6 +91,7 @@ function ImpactRow({ impact, showsMonth }: { impact: CategoryImpact; showsMonth:
   const { describeAmount, isHidden } = useMoneyFormatter();
   const title = getImpactTitle(t, impact, showsMonth);
   const { categoryId, month, name, oldAmount, newAmount } = impact;
+  const signColor = newAmount < 0 ? 'negative' : 'positive';
   return (
     <View style={styles.row}>
       <View
@@ -108,7 +109,7 @@ function ImpactRow({ impact, showsMonth }: { impact: CategoryImpact; showsMonth:
         <View style={[styles.row, isLargeText && styles.wrappingRow]}>
           <AmountText amount={oldAmount} variant="secondary" color="textSecondary" />
           <Icon source={ICONS.arrowForward} size={14} />
-          <AmountText amount={newAmount} variant="headline" color={newAmount < 0 ? 'negative' : 'positive'} />
+          <AmountText amount={newAmount} variant="headline" color={impact.isOwed ? 'text' : signColor} />
         </View>
       </View>
       {impact.isOverspent && !isHidden && (

@@ -148,7 +148,7 @@ export function TransactionEditor({
           onPress={() => addLines([createSplitLine(form)])}
         />
       </View>
-      {!isAmountFieldEmpty(form.amount) && (
+      {form.lines.length > 1 && !isAmountFieldEmpty(form.amount) && (
         <Chip label={t('Split Evenly')} onPress={() => setFields(splitEvenly(form, minorUnit))} />
       )}
     </View>,

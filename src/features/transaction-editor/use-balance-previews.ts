@@ -1,3 +1,4 @@
+import { getOwedCategoryId } from '../../core/domain/categories/owed-category';
 import { sumAmountsByCategory } from '../../core/domain/transactions/category-side';
 import { getMonth } from '../../core/foundation/dates/month';
 import type { Amount } from '../../core/foundation/money/amount';
@@ -23,6 +24,7 @@ export function useBalancePreviews(
   const { month, groups } = useBudgetMonth(useRequestedMonth(getMonth(form.date)));
   const newAmounts = useBudgetQuery(sumAmountsByCategory, toTransactionDraft(form));
   const savedAmounts = useBudgetQuery(sumAmountsByCategory, toTransactionDraft(savedForm ?? form));
+  const owedCategoryId = useBudgetQuery(getOwedCategoryId);
   const savedMonth = savedForm && getMonth(savedForm.date);
   // Leaving an earlier month also changes what that month carries over, which only the save calculates.
   const leavesEarlierMonth = savedMonth !== undefined && savedMonth < month;
@@ -33,7 +35,7 @@ export function useBalancePreviews(
   return new Map(
     groups
       .flatMap(({ categories }) => categories)
-      .filter(({ id, isIncome }) => !isIncome && id in newAmounts)
+      .filter(({ id, isIncome }) => !isIncome && id !== owedCategoryId && id in newAmounts)
       .map(({ id, balance }) => [
         id,
         { before: balance, after: balance - (replacedAmounts[id] ?? 0) + (newAmounts[id] ?? 0) },

@@ -107,5 +107,5 @@ const useStyles = createStyles((colors) => ({
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
   stackedContent: { flex: 1, alignItems: 'flex-start' },
   titles: { flexShrink: 1 },
-  textValue: { maxWidth: '65%' },
+  textValue: { flexShrink: 0, maxWidth: '65%' },
 }));

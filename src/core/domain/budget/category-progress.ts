@@ -61,8 +61,8 @@ export function isUnderfunded({ goal, budgeted }: CategoryWithGoal): boolean {
   return goal !== null && !goal.isLongTerm && budgeted < goal.amount;
 }
 
-export function getCategoryStatus(category: CategoryWithGoal): CategoryStatus {
-  if (category.balance < 0 && !category.isIncome) {
+export function getCategoryStatus(category: CategoryWithGoal & { isOwed: boolean }): CategoryStatus {
+  if (category.balance < 0 && !category.isIncome && !category.isOwed) {
     return 'overspent';
   }
   if (isUnderfunded(category)) {

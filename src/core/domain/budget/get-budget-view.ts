@@ -3,6 +3,7 @@ import type { Month } from '../../foundation/dates/month';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
 import type { Database } from '../../storage/database/database';
 import type { CategoryGroup } from '../categories/list-category-groups';
+import { getOwedCategoryId } from '../categories/owed-category';
 import { isBudgetable } from './budget-type';
 import { getGoalsByCategoryId, getNextGoal, type CategoryGoal, type CategoryNeed } from './category-progress';
 import { listExcludedCategoryIds } from './excluded-categories';
@@ -34,6 +35,8 @@ export interface CategoryView extends CategoryMonth {
   dueBills: DueBills | null;
   isBudgetable: boolean;
   isExcludedFromSpent: boolean;
+  /** The owed category while it rolls over. Its negative balance is not overspending. */
+  isOwed: boolean;
 }
 
 export interface GroupView extends CategoryGroup<CategoryView>, BudgetAmounts {
@@ -64,6 +67,7 @@ export function getBudgetView(
   const needs = new Map(forecasts?.needs.map((need) => [need.categoryId, need]));
   const dueBills = new Map(forecasts?.dueBills.map((bills) => [bills.categoryId, bills]));
   const excludedIds = new Set(listExcludedCategoryIds(database));
+  const owedCategoryId = getOwedCategoryId(database);
 
   function getGoal({ id, budgeted }: CategoryMonth): CategoryGoal | null {
     const need = needs.get(id);
@@ -77,6 +81,7 @@ export function getBudgetView(
       dueBills: dueBills.get(category.id) ?? null,
       isBudgetable: isBudgetable(budgetType, category),
       isExcludedFromSpent: excludedIds.has(category.id),
+      isOwed: category.id === owedCategoryId && category.hasCarryover,
     }));
     return {
       ...group,

@@ -1,6 +1,7 @@
 import { getMonth, type Month } from '../../foundation/dates/month';
 import type { Amount } from '../../foundation/money/amount';
 import type { Change } from '../../storage/changes/change';
+import { getOwedCategoryId } from '../categories/owed-category';
 import { getBudgetMonth, type CategoryMonth } from './get-budget-month';
 
 export interface CategoryImpact {
@@ -9,6 +10,8 @@ export interface CategoryImpact {
   month: Month;
   /** An income category has no balance, so its amounts are what it has received in `month`. */
   isIncome: boolean;
+  /** The balance of the owed category is normally negative. */
+  isOwed: boolean;
   oldAmount: Amount;
   newAmount: Amount;
   /** The write lowered the balance to a negative amount that does not roll over. */
@@ -25,6 +28,7 @@ export function measureCategoryImpact(
     .sort()
     .map((month) => ({ month, oldCategories: listCategories(change, month) }));
   writeTransactions();
+  const owedCategoryId = getOwedCategoryId(change.database);
   return snapshots.flatMap(({ month, oldCategories }) =>
     listCategories(change, month).flatMap((category) => {
       const { id, name, isIncome, spent, hasCarryover } = category;
@@ -33,7 +37,8 @@ export function measureCategoryImpact(
       const newAmount = getDisplayedAmount(category);
       const isAffected = oldCategory.spent !== spent && oldAmount !== newAmount;
       const isOverspent = !isIncome && !hasCarryover && newAmount < Math.min(0, oldAmount);
-      return isAffected ? { categoryId: id, name, month, isIncome, oldAmount, newAmount, isOverspent } : [];
+      const isOwed = id === owedCategoryId;
+      return isAffected ? { categoryId: id, name, month, isIncome, isOwed, oldAmount, newAmount, isOverspent } : [];
     }),
   );
 }

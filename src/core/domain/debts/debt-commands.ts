@@ -61,6 +61,7 @@ export function recordRepayment(change: Change, repayment: Repayment): void {
     payeeId: debtorId,
     categoryId: getOwedCategoryId(database),
   });
+  enableCarryover(change, date);
 }
 
 /**

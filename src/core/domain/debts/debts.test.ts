@@ -9,10 +9,12 @@ import {
 } from '../../../../test/support/builders';
 import { createConflictFixture, listNoticeReasons, listViolations } from '../../../../test/support/conflict-builders';
 import { insertSharedPurchase, readDebtBalances } from '../../../../test/support/debt-builders';
-import { createTestBudget, runCommand, TEST_TODAY } from '../../../../test/support/test-budget';
+import { createTestBudget, runCommand, TEST_MONTH, TEST_TODAY } from '../../../../test/support/test-budget';
 import { writeRow } from '../../../../test/support/transaction-builders';
+import { getCategoryStatus } from '../budget/category-progress';
+import { getBudgetView } from '../budget/get-budget-view';
 import { listOverspentCategories } from '../budget/move-endpoints';
-import { listCategoryGroups } from '../categories/list-category-groups';
+import { findCategory, listCategoryGroups } from '../categories/list-category-groups';
 import { suggestPayees } from '../payees/suggest-payees';
 import { learnCategories } from '../rules/learn-categories';
 import { listRules } from '../rules/rule-queries';
@@ -65,6 +67,14 @@ describe('the owed category', () => {
     insertSharedPurchase(budget);
 
     expect(listOverspentCategories(readMonth(budget))).toEqual([]);
+  });
+
+  it('has a neutral status on the Budget tab', () => {
+    const { owedCategoryId } = insertSharedPurchase(budget);
+
+    const { groups } = getBudgetView(budget.database, TEST_MONTH, TEST_MONTH);
+
+    expect(getCategoryStatus(findCategory(groups, owedCategoryId))).toBe('neutral');
   });
 
   it.each(['2027-01', '2030-01'])('carries a purchase of 2026 to %s', (month) => {

@@ -60,6 +60,7 @@ export function CategoryBalance({ month, category }: { month: Month; category: C
           </Text>
         )}
       </View>
+      {category.isOwed && <ListRow title={t('Who Owes You?')} onPress={() => router.navigate('/owed-to-me')} />}
       {isBudgetable && <CategoryTarget month={month} category={category} />}
       {billStatus && <ListRow title={billStatus.text} titleColor={billStatus.color} icon={ICONS.schedule} />}
       <View style={styles.actions}>

@@ -50,6 +50,9 @@ export function formatCategoryCaption(
   if (!isBudgetable || (hidesBudgeted && !showsSpent)) {
     return null;
   }
+  if (category.isOwed) {
+    return t('Rolls over until you are repaid');
+  }
   if (!showsSpent) {
     return formatBudgetedCaption(t, category, formatter);
   }

@@ -75,7 +75,7 @@ export function CategoryProgressBar({ category }: { category: CategoryView }): R
   const [isBarHidden] = useIdFlag(HIDDEN_PROGRESS_CATEGORY_IDS, category.id);
   const [isInverse] = useIdFlag(INVERSE_PROGRESS_CATEGORY_IDS, category.id);
   const status = useCategoryStatus(category);
-  if (isBarHidden || !category.isBudgetable) {
+  if (isBarHidden || !category.isBudgetable || category.isOwed) {
     return null;
   }
   return (
