@@ -10,6 +10,7 @@ import { ICONS } from '../../ui/elements/icons';
 import { ListHeading } from '../../ui/elements/list-heading';
 import { Separator } from '../../ui/elements/separator';
 import { ListRow } from '../../ui/lists/list-row';
+import { SPACING } from '../../ui/theme/theme';
 import { useTranslator } from '../../ui/use-translator';
 import { AmountText } from '../amounts/amount-text';
 
@@ -28,7 +29,7 @@ export function CategoryMatches({ searchText }: { searchText: string }): ReactEl
       ? t('Categories ({{shownCount}} of {{totalCount}})', { shownCount: MAX_ROW_COUNT, totalCount: matches.length })
       : t('Categories');
   return (
-    <View>
+    <View style={{ paddingBottom: SPACING.md }}>
       <ListHeading title={title} />
       {matches.slice(0, MAX_ROW_COUNT).map((match, index) => (
         <View key={match.id}>

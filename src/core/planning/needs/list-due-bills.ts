@@ -10,7 +10,7 @@ import { isValidAmount, sumAmounts } from '../../foundation/money/amount';
 import { createMonthPeriod } from '../../reports/period';
 import type { Database } from '../../storage/database/database';
 import { findTemplateSchedule } from '../templates/schedule-template';
-import { getTemplatesByCategoryId } from '../templates/stored-templates';
+import { loadTemplatesByCategoryId, type StoredTemplates } from '../templates/stored-templates';
 import { filterTemplates } from '../templates/template';
 
 /**
@@ -29,9 +29,10 @@ export async function listDueBills(
     today,
     ...createMonthPeriod(month),
   });
+  const templatesByCategoryId = await loadTemplatesByCategoryId(database, signal);
   await yieldToEventLoop(signal);
   const offBudgetAccountIds = new Set(listAccounts(database).flatMap(({ id, isOffBudget }) => (isOffBudget ? id : [])));
-  const templateCategoryIds = getCategoryIdsByScheduleId(database, schedules);
+  const templateCategoryIds = getCategoryIdsByScheduleId(templatesByCategoryId, schedules);
   const outflows = occurrences
     .filter(({ accountId }) => !offBudgetAccountIds.has(accountId))
     .flatMap((occurrence) =>
@@ -49,9 +50,12 @@ export async function listDueBills(
 }
 
 /** Maps each of `schedules` that a schedule template names to the category of that template. */
-function getCategoryIdsByScheduleId(database: Database, schedules: Schedule[]): Map<string, string> {
+function getCategoryIdsByScheduleId(
+  templatesByCategoryId: Map<string, StoredTemplates>,
+  schedules: Schedule[],
+): Map<string, string> {
   const categoryIds = new Map<string, string>();
-  for (const [categoryId, { items }] of getTemplatesByCategoryId(database)) {
+  for (const [categoryId, { items }] of templatesByCategoryId) {
     const templates = items.map(({ template }) => template);
     for (const template of filterTemplates(templates, 'schedule')) {
       const schedule = findTemplateSchedule(schedules, template);

@@ -1,6 +1,7 @@
 import { isBudgetable } from '../../domain/budget/budget-type';
 import type { BudgetMonth, CategoryMonth } from '../../domain/budget/get-budget-month';
 import { calculateUnassignedAmount } from '../../domain/budget/unassigned-amount';
+import { listRules } from '../../domain/rules/rule-queries';
 import type { Database } from '../../storage/database/database';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import { getMonth, type Month } from '../../foundation/dates/month';
@@ -8,7 +9,12 @@ import { isValidAmount, type Amount } from '../../foundation/money/amount';
 import { runAllSteps, runStepsInChunks, type SteppedTask } from '../../foundation/async/stepped-task';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { allocateFunds, type CategoryTemplates, type TemplateAssignment } from './allocate-funds';
-import { getTemplatesByCategoryId, listIgnoredNoteTemplates, type StoredTemplates } from './stored-templates';
+import {
+  getTemplatesByCategoryId,
+  listIgnoredNoteTemplates,
+  loadTemplatesByCategoryId,
+  type StoredTemplates,
+} from './stored-templates';
 import { listExpiredTargets, type TargetTemplate } from './target-templates';
 import { filterTemplates, type Template, type TemplateOfType } from './template';
 import { createTemplateContext, type TemplateContext } from './template-context';
@@ -64,10 +70,12 @@ export async function previewTemplates(
   run: TemplateRun,
   today: CalendarDate,
 ): Promise<TemplatePlan> {
-  const templatesByCategoryId = getTemplatesByCategoryId(database);
+  const templatesByCategoryId = await loadTemplatesByCategoryId(database, signal);
   await yieldToEventLoop(signal);
   const context = createTemplateContext(database, run.month, today);
-  // The context caches the schedules for the calculation.
+  // These two calls fill the caches of the rules and of the schedules, each in its own chunk.
+  listRules(database);
+  await yieldToEventLoop(signal);
   context.getSchedules();
   await yieldToEventLoop(signal);
   return runStepsInChunks(planRun(context, templatesByCategoryId, run), CHUNK_REQUEST_COUNT, signal);

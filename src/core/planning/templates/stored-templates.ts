@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { forEachInChunks } from '../../foundation/async/stepped-task';
 import type { Database } from '../../storage/database/database';
 import { parseJson } from '../../foundation/text/parse-json';
 import { parseTemplateLine } from './parse-template-line';
@@ -28,6 +29,8 @@ interface TemplateRow {
   note: string;
 }
 
+const CHUNK_CATEGORY_COUNT = 40;
+
 const SELECT_TEMPLATE_ROWS_SQL = `
   SELECT c.id, CAST(c.goal_def AS TEXT) AS goalDef, c.template_settings AS settings, IFNULL(n.note, '') AS note
   FROM categories c LEFT JOIN notes n ON n.id = c.id
@@ -49,6 +52,19 @@ export function getStoredTemplates(
 export function getTemplatesByCategoryId(database: Database): Map<string, StoredTemplates> {
   const rows = database.selectRows<TemplateRow>(SELECT_TEMPLATE_ROWS_SQL);
   return new Map(rows.map((row) => [row.id, parseTemplateRow(row, 'note')]));
+}
+
+/** Like `getTemplatesByCategoryId`, but in chunks. */
+export async function loadTemplatesByCategoryId(
+  database: Database,
+  signal: AbortSignal | undefined,
+): Promise<Map<string, StoredTemplates>> {
+  const rows = database.selectRows<TemplateRow>(SELECT_TEMPLATE_ROWS_SQL);
+  const templatesByCategoryId = new Map<string, StoredTemplates>();
+  await forEachInChunks(rows, CHUNK_CATEGORY_COUNT, signal, (row) =>
+    templatesByCategoryId.set(row.id, parseTemplateRow(row, 'note')),
+  );
+  return templatesByCategoryId;
 }
 
 export function listIgnoredNoteTemplates(stored: StoredTemplates): Template[] {

@@ -1,4 +1,4 @@
-import { type } from 'arktype';
+import { scope } from 'arktype';
 import { isCalendarDate } from '../../foundation/dates/calendar-date';
 import { AMOUNT_SCALE, isValidAmount, roundAmount, type Amount } from '../../foundation/money/amount';
 import type { Month } from '../../foundation/dates/month';
@@ -10,6 +10,9 @@ const MAX_PRIORITY = 2 ** 31 - 1;
 
 /** In the order of `getWeekdayIndex`. */
 export const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
+
+// The Budget tab reads the templates at each launch. Compiling these schemas takes longer than interpreting them.
+const { type } = scope({}, { jitless: true });
 
 const majorUnits = type.number.narrow((value) => isValidAmount(fromMajorUnits(value)));
 const count = type('number.integer >= 0').atMost(MAX_COUNT);
@@ -36,8 +39,11 @@ const targetSchema = type({
   'repeat?': count.or('null'),
 });
 
-/** One element of `categories.goal_def`. The field names are Actual's, and amounts are in major units. */
-const templateSchema = type.or(
+/**
+ * The elements of `categories.goal_def`. The field names are Actual's, and amounts are in major units. This is not an
+ * arktype union, because building one compares every pair of schemas.
+ */
+const TEMPLATE_SCHEMAS = [
   type({ type: "'simple'", priority, 'monthly?': majorUnits.or('null'), 'limit?': limitSchema.or('null') }),
   type({
     type: "'periodic'",
@@ -71,16 +77,16 @@ const templateSchema = type.or(
   type({ type: "'goal'", amount: majorUnits }),
   // `elementNumber` is never stored. It identifies an invalid element of `goal_def`, which has no `line` to quote.
   type({ type: "'error'", line: 'string', 'elementNumber?': 'number' }),
-);
+] as const;
 
-export type Template = typeof templateSchema.infer;
+export type Template = (typeof TEMPLATE_SCHEMAS)[number]['infer'];
 export type TemplateOfType<Type extends Template['type']> = Extract<Template, { type: Type }>;
 export type TemplateLimit = typeof limitSchema.infer;
 export type TemplateAdjustment = typeof adjustmentSchema.infer;
 
 /** Returns `definition`, or null when it is not a valid template. */
 export function toTemplate(definition: unknown): Template | null {
-  return templateSchema.allows(definition) ? definition : null;
+  return TEMPLATE_SCHEMAS.some((schema) => schema.allows(definition)) ? (definition as Template) : null;
 }
 
 export function filterTemplates<Type extends Template['type']>(
