@@ -18,7 +18,7 @@ export function ServerAddressesScreen(): ReactElement | null {
   const endpoints = useStoredEndpoints();
   const openSignIn = (): void => router.navigate('/connect');
   if (isLocalOnly(localBudget)) {
-    return <EmptyState title={t('This budget has no server')} />;
+    return <EmptyState title={t('Only on this phone')} />;
   }
   if (endpoints === undefined) {
     return null;
