@@ -1,8 +1,11 @@
+import { runAllSteps, runStepsInChunks, type SteppedTask } from '../../foundation/async/stepped-task';
 import { getCachedValue } from '../../storage/database/budget-caches';
 import type { Database } from '../../storage/database/database';
 import type { Flag } from '../../storage/database/synced-tables';
 import type { Rule } from './rule';
 import { parseRuleRow, type RuleRow } from './rule-row';
+
+const CHUNK_RULE_COUNT = 150;
 
 /** Each table is read as one string, so that a comparison shows whether it has changed. */
 const STORED_RULES_SQL = `
@@ -27,12 +30,27 @@ const NO_RULES: StoredRules = { rowsJson: '[]', mergedIdsJson: '[]' };
  * keeps its identity until a rule changes.
  */
 export function listRules(database: Database): readonly Rule[] {
-  const stored = database.selectRow<StoredRules>(STORED_RULES_SQL) ?? NO_RULES;
-  return getCachedValue(database.caches.rules, stored.rowsJson + stored.mergedIdsJson, () => {
-    const rows: RuleRow[] = JSON.parse(stored.rowsJson);
-    const targetIds = new Map<string, string>(JSON.parse(stored.mergedIdsJson));
-    return rows.map((row) => parseRuleRow(row, targetIds));
-  });
+  return runAllSteps(listRulesInSteps(database));
+}
+
+/** Fills the cache of `listRules` in chunks. */
+export async function preloadRules(database: Database, signal: AbortSignal | undefined): Promise<void> {
+  await runStepsInChunks(listRulesInSteps(database), CHUNK_RULE_COUNT, signal);
+}
+
+function* listRulesInSteps(database: Database): SteppedTask<readonly Rule[]> {
+  const { rowsJson, mergedIdsJson } = database.selectRow<StoredRules>(STORED_RULES_SQL) ?? NO_RULES;
+  const cacheKey = rowsJson + mergedIdsJson;
+  const rules: Rule[] = [];
+  if (database.caches.rules.key !== cacheKey) {
+    const rows: RuleRow[] = JSON.parse(rowsJson);
+    const targetIds = new Map<string, string>(JSON.parse(mergedIdsJson));
+    for (const row of rows) {
+      rules.push(parseRuleRow(row, targetIds));
+      yield;
+    }
+  }
+  return getCachedValue(database.caches.rules, cacheKey, () => rules);
 }
 
 export function findRule(database: Database, ruleId: string): Rule | null {

@@ -2,12 +2,11 @@ import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import type { Database } from '../../storage/database/database';
 import { runAllSteps, runStepsInChunks, type SteppedTask } from '../../foundation/async/stepped-task';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
+import { preloadRules } from '../rules/rule-queries';
 import { createRuleRunner, type RunRules } from '../transactions/run-rules-on-draft';
 import { getPendingStatus, type ScheduleState } from './list-schedule-states';
 import { listPendingDates } from './pending-dates';
 import type { ScheduledTransaction } from './scheduled-transaction';
-
-const CHUNK_SCHEDULE_COUNT = 10;
 
 /** A step is one schedule or one occurrence. */
 const CHUNK_STEP_COUNT = 40;
@@ -20,29 +19,37 @@ interface PreviewRequest {
 
 /** Returns the transactions that posting would create, earliest first and then by amount. It writes nothing. */
 export function previewOccurrences(database: Database, request: PreviewRequest): ScheduledTransaction[] {
-  return runAllSteps(previewInSteps(database, request));
+  let runRules: RunRules | undefined;
+  return runAllSteps(
+    previewInSteps(request, (draft) => (runRules ??= createRuleRunner(database, request.today))(draft)),
+  );
 }
 
 /** Like `previewOccurrences`, but yields between chunks, and rejects with `cancelled` after `signal` aborts. */
-export function previewOccurrencesInChunks(
+export async function previewOccurrencesInChunks(
   database: Database,
   signal: AbortSignal | undefined,
   request: PreviewRequest,
 ): Promise<ScheduledTransaction[]> {
-  return runStepsInChunks(previewInSteps(database, request), CHUNK_STEP_COUNT, signal);
+  if (request.schedules.length === 0) {
+    return [];
+  }
+  await preloadRules(database, signal);
+  await yieldToEventLoop(signal);
+  const runRules = createRuleRunner(database, request.today);
+  await yieldToEventLoop(signal);
+  return runStepsInChunks(previewInSteps(request, runRules), CHUNK_STEP_COUNT, signal);
 }
 
 function* previewInSteps(
-  database: Database,
   { schedules, today, listDates }: PreviewRequest,
+  runRules: RunRules,
 ): SteppedTask<ScheduledTransaction[]> {
-  let runRules: RunRules | undefined;
   const previews: ScheduledTransaction[] = [];
   for (const schedule of schedules) {
     yield;
     for (const date of listDates(schedule)) {
       const { id: scheduleId, accountId, payeeId, amount } = schedule;
-      runRules ??= createRuleRunner(database, today);
       const result = runRules({ accountId: accountId ?? '', date, amount, payeeId, scheduleId });
       previews.push({
         id: `preview/${scheduleId}/${date}`,
@@ -72,26 +79,17 @@ interface PendingPreviewRequest extends Omit<PreviewRequest, 'listDates'> {
   endDate: CalendarDate;
 }
 
-/**
- * Previews the occurrences from `startDate` through `endDate` that have no transaction, in no particular order. Yields
- * between chunks of schedules, and rejects with `cancelled` after `signal` aborts.
- */
-export async function previewPendingOccurrences(
+/** Previews, in chunks, the occurrences from `startDate` through `endDate` that have no transaction. */
+export function previewPendingOccurrences(
   database: Database,
   signal: AbortSignal | undefined,
   { schedules, today, startDate, endDate }: PendingPreviewRequest,
 ): Promise<ScheduledTransaction[]> {
-  const previews: ScheduledTransaction[] = [];
-  for (let index = 0; index < schedules.length; index += CHUNK_SCHEDULE_COUNT) {
-    await yieldToEventLoop(signal);
-    const chunkPreviews = previewOccurrences(database, {
-      schedules: schedules.slice(index, index + CHUNK_SCHEDULE_COUNT),
-      today,
-      listDates: (schedule) => listPendingDates(schedule, { startDate, endDate }),
-    });
-    previews.push(...chunkPreviews);
-  }
-  return previews;
+  return previewOccurrencesInChunks(database, signal, {
+    schedules,
+    today,
+    listDates: (schedule) => listPendingDates(schedule, { startDate, endDate }),
+  });
 }
 
 export function compareByDate(first: { date: CalendarDate }, second: { date: CalendarDate }): number {

@@ -82,7 +82,7 @@ export function findLowestIndex({ balances }: ForecastLine): number {
 }
 
 /** Counts the occurrences of `line`. The two sides of a transfer are one. */
-export function countOccurrences({ occurrences }: ForecastLine): number {
+function countOccurrences({ occurrences }: ForecastLine): number {
   return new Set(occurrences.map(({ scheduleId, occurrenceDate }) => scheduleId + occurrenceDate)).size;
 }
 

@@ -95,7 +95,7 @@ function resolveRange({ database, today }: CardContext, { timeFrame }: Crossover
 }
 
 /** Returns the categories whose spending counts. As in Actual, a hidden group does not exclude its categories. */
-export function listExpenseCategoryIds(database: Database, meta: CrossoverMeta): string[] {
+function listExpenseCategoryIds(database: Database, meta: CrossoverMeta): string[] {
   return listCategoryGroups(database)
     .flatMap((group) => group.categories)
     .filter(({ id, isIncome }) => meta.expenseCategoryIds?.includes(id) ?? !isIncome)

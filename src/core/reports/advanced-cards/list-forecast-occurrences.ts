@@ -28,8 +28,10 @@ export async function listForecastOccurrences(
   { database, signal, today }: CardContext,
   { startDate, endDate }: Period,
 ): Promise<ForecastOccurrence[]> {
+  const schedules = listScheduleStates(database, today).filter(({ isCompleted }) => !isCompleted);
+  await yieldToEventLoop(signal);
   const previews = await previewOccurrencesInChunks(database, signal, {
-    schedules: listScheduleStates(database, today).filter(({ isCompleted }) => !isCompleted),
+    schedules,
     today,
     listDates: (schedule) => listUnpostedDates(database, schedule, endDate),
   });
