@@ -182,13 +182,18 @@ function accumulateAmounts(startBalance: Amount, deltas: Amount[]): Amount[] {
   return deltas.map((delta) => (balance += delta));
 }
 
-function dumpBalanceForecast({ range, keys, lines, isComparison }: BalanceForecastData, t: Translator): CardDump {
+function dumpBalanceForecast(
+  { range, keys, lines, isComparison, isFromBudget }: BalanceForecastData,
+  t: Translator,
+): CardDump {
   const dump: CardDump = { range, figures: {}, series: {} };
   for (const line of lines) {
     const suffix = isComparison ? `/${line.name}` : '';
     dump.figures[`ending${suffix}`] = line.balances.at(-1) ?? 0;
     if (!isComparison) {
       dump.figures.low = line.balances[findLowestIndex(line)] ?? 0;
+    }
+    if (!isComparison && !isFromBudget) {
       dump.figures.scheduledCount = countOccurrences(line);
     }
     line.balances.forEach((balance, index) => {
