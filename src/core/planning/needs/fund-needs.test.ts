@@ -1,17 +1,12 @@
 import { readMonth, setPreferences } from '../../../../test/support/builders';
+import { createConflictFixture, listNoticeReasons } from '../../../../test/support/conflict-builders';
 import {
   createTemplateBudget,
   insertTemplateCategory,
   readBudgetedAmounts,
 } from '../../../../test/support/template-builders';
-import {
-  createTestBudget,
-  listMessages,
-  mergeBudgets,
-  runCommand,
-  TEST_MONTH,
-  TEST_TODAY,
-} from '../../../../test/support/test-budget';
+import { listMessages, runCommand, TEST_MONTH, TEST_TODAY } from '../../../../test/support/test-budget';
+import { coverAllOverspending } from '../../domain/budget/move-money';
 import { applyCleanup } from '../cleanup/apply-cleanup';
 import { calculateNeeds } from './calculate-needs';
 import { findFundableShortfalls, fundNeeds, listShortfalls } from './fund-needs';
@@ -117,16 +112,36 @@ describe('fundNeeds', () => {
 
     expect(readBudgetedAmounts(budget)).toEqual({ Rent: 60000 });
   });
+});
 
-  it('funds a month once when two clients do it', async () => {
-    const budget = createTemplateBudget(20000, { Fuel: createCategory('#template 50', 2000) });
-    const secondClient = createTestBudget();
-    mergeBudgets(budget, secondClient);
-    await fundMonth(budget);
-    await fundMonth(secondClient);
+describe('an action that two offline clients both run', () => {
+  it.each([
+    ['funding', fundMonth, { Fuel: 5000, Savings: 0 }],
+    [
+      'Cover All',
+      (budget) => runCommand(budget, (change) => coverAllOverspending(change, TEST_MONTH)),
+      { Fuel: 2600, Savings: 0 },
+    ],
+    [
+      'a cleanup',
+      (budget) => runCommand(budget, (change) => applyCleanup(change, TEST_MONTH)),
+      { Fuel: 2600, Savings: 72400 },
+    ],
+  ])('moves the money of %s once, without a conflict', async (_title, runAction, expectedAmounts) => {
+    const { first, second, syncClients } = createConflictFixture();
+    insertTemplateCategory(first, {
+      name: 'Fuel',
+      ...createCategory('#template 50', 2000),
+      spent: { [TEST_TODAY]: -2600 },
+    });
+    insertTemplateCategory(first, { name: 'Savings', note: '#cleanup sink' });
+    syncClients(first, second);
+    await runAction(first);
+    await runAction(second);
 
-    mergeBudgets(budget, secondClient);
+    syncClients(first, second);
 
-    expect(readBudgetedAmounts(secondClient)).toEqual({ Fuel: 5000 });
+    expect(readBudgetedAmounts(first)).toMatchObject(expectedAmounts);
+    expect(listNoticeReasons(second)).toEqual([]);
   });
 });
