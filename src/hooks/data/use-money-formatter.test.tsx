@@ -3,7 +3,7 @@ import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 import { createFullBudget } from '../../../test/support/create-full-budget';
 import { createKeyValueStore } from '../../../test/support/create-key-value-store';
 import { findShownAmounts } from '../../../test/support/find-shown-amounts';
-import { pressButton, renderApp } from '../../../test/support/render-app';
+import { pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';
 
 // test/bundle/every-route.test.ts checks the first state of every route.
 describe('Hide Balances', () => {
@@ -18,7 +18,6 @@ describe('Hide Balances', () => {
 
   it.each([
     ['/budget', /^Buffer/],
-    ['/budget', /^Month note/],
     ['/edit-rule', /^notes contains/],
     ['/edit-transaction', /^Category/],
     ['/edit-funding', /^Amount/],
@@ -26,6 +25,14 @@ describe('Hide Balances', () => {
     await renderRoute(routePath, { areBalancesHidden: true });
 
     await pressButton(buttonName);
+
+    expect(findShownAmounts(screen.toJSON())).toEqual([]);
+  });
+
+  it('shows no amount in the lines that money moves added to the month note', async () => {
+    await renderRoute('/budget', { areBalancesHidden: true });
+
+    await selectMenuItem('Budget actions', 'Month Note');
 
     expect(findShownAmounts(screen.toJSON())).toEqual([]);
   });
