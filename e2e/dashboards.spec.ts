@@ -85,7 +85,8 @@ async function openOfficialReports(browser, server) {
   await page.getByPlaceholder('Password').fill(SERVER_PASSWORD);
   await page.getByRole('button', { name: 'Sign in' }).click();
   await page.getByText(ENVELOPE_BUDGET_NAME, { exact: true }).click();
-  await page.getByRole('link', { name: 'Reports' }).click();
+  // The link appears after the app has applied every message of the sample budget.
+  await page.getByRole('link', { name: 'Reports' }).click({ timeout: 120_000 });
   return page;
 }
 

@@ -64,6 +64,8 @@ async function createFilters(
   period: Period,
   conditions: FilterCondition[],
 ): Promise<object[]> {
+  // Each card with a time frame reads the latest date before its own queries.
+  await callHandler('get-latest-transaction');
   const { filters } = await callHandler<{ filters: object[] }>('make-filters-from-conditions', { conditions });
   return [{ date: { $gte: period.startDate } }, { date: { $lte: period.endDate } }, ...filters];
 }

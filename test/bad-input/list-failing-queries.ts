@@ -35,8 +35,10 @@ import { listPayeeLocations } from '../../src/core/domain/payees/payee-locations
 import { listFavoritePayeeIds, listRecentPayeeIds, suggestPayees } from '../../src/core/domain/payees/suggest-payees';
 import { getDisplayPreferences } from '../../src/core/domain/preferences/get-display-preferences';
 import { calculateIncomeReport } from '../../src/core/reports/calculate-income-report';
-import { calculateNetWorthReport } from '../../src/core/reports/calculate-net-worth-report';
 import { calculateSpendingReport } from '../../src/core/reports/calculate-spending-report';
+import { createCardCalculator } from '../../src/core/reports/dashboards/card-calculator';
+import { listCardLabels, parseCard } from '../../src/core/reports/dashboards/card-definition';
+import { listPages } from '../../src/core/reports/dashboards/list-pages';
 import { listAccountsWithTerms } from '../../src/core/planning/calculators/saved-terms';
 import { findScheduleDetails } from '../../src/core/domain/schedules/find-schedule-details';
 import { listLinkedTransactions } from '../../src/core/domain/schedules/linked-transactions';
@@ -157,7 +159,7 @@ function listQueryCalls(database, { accountId, categoryId, transactionId, schedu
       (field) => () => calculateSpendingReport(database, undefined, t, { field, period, today: TEST_TODAY }),
     ),
     () => calculateIncomeReport(database, undefined, TEST_TODAY, null),
-    () => calculateNetWorthReport(database, undefined, TEST_MONTH, null),
+    () => readCards(database),
     () => listWidgetCategories(database, null, TEST_MONTH),
     () => listWidgetAccounts(database, null),
     () => listShortcutEntities(database),
@@ -170,6 +172,16 @@ function readRegisterRows(database) {
   return database
     .selectRows('SELECT id FROM client_live_transactions')
     .map(({ id }) => getTransactionLabels(t, findTransaction(database, id), names));
+}
+
+function readCards(database) {
+  const cards = listPages(database).flatMap((page) => page.cards);
+  const { calculateCard } = createCardCalculator(database);
+  const definitions = cards.map(parseCard).filter(({ isOk }) => isOk);
+  return Promise.all([
+    listCardLabels(database, t, cards),
+    ...definitions.map(({ value }) => calculateCard(undefined, t, { ...value, today: TEST_TODAY })),
+  ]);
 }
 
 function readAmountSuggestions(database) {

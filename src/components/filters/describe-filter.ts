@@ -49,6 +49,9 @@ export function useFilterFormat(): FilterFormat {
 /** Describes each condition of `filter` in full, and marks those that have no effect. */
 export function describeFilter(t: Translator, { conditions, conditionsOp }: Filter, format: FilterFormat): string {
   const texts = conditions.map((condition) => {
+    if (condition.field === 'transfer' && isApplicableCondition(condition)) {
+      return condition.value ? t('only transfers') : t('no transfers');
+    }
     const text = getSentenceText(maskSentence(describeCondition(t, condition, format), format.maskText));
     return isApplicableCondition(condition)
       ? text

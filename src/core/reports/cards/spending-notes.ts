@@ -2,13 +2,15 @@ import { getBudgetType } from '../../domain/budget/budget-type';
 import { listExcludedCategoryIds } from '../../domain/budget/excluded-categories';
 import { listCountedCategories } from '../../domain/budget/get-budget-month';
 import { listCategoryGroups } from '../../domain/categories/list-category-groups';
-import { createFilter, type Filter } from '../../domain/filters/filter';
-import { addCalendarDays, type CalendarDate } from '../../foundation/dates/calendar-date';
-import { negateAmount, type Amount } from '../../foundation/money/amount';
+import type { Filter } from '../../domain/filters/filter';
+import { toStoredDate, type CalendarDate } from '../../foundation/dates/calendar-date';
+import { negateAmount, sumAmounts, type Amount } from '../../foundation/money/amount';
 import type { Database } from '../../storage/database/database';
+import type { Flag } from '../../storage/database/synced-tables';
 import type { Period } from '../period';
 import type { AmountNotes } from '../report-amount';
-import { createExclusionFilter, ON_BUDGET_FILTER, sumRows } from './card-sums';
+import { scanMatchingRows } from './card-filter';
+import { AMOUNT_SUM_SQL, createExclusionFilter, ON_BUDGET_FILTER } from './card-sums';
 
 interface SpendingFigure {
   period: Period;
@@ -16,6 +18,14 @@ interface SpendingFigure {
   budgetEndDate: CalendarDate;
   /** Narrows the rows of `listSpendingFilters`. */
   filter: Filter;
+}
+
+interface PartialSum {
+  categoryId: string | null;
+  isTransfer: Flag;
+  /** Dated after the figure's period. */
+  isLater: Flag;
+  amount: Amount;
 }
 
 /** The Spending report counts an uncategorized deposit as income, while Actual's card subtracts it. */
@@ -42,24 +52,26 @@ export async function calculateSpendingNotes(
   signal: AbortSignal | undefined,
   { period, budgetEndDate, filter }: SpendingFigure,
 ): Promise<AmountNotes> {
-  const filters = listSpendingFilters(database, filter);
-  const uncountedIds = listUncountedCategoryIds(database);
-
-  async function sumSpentAmount(dates: Period, conditions: Filter['conditions']): Promise<Amount> {
-    const { amount } = await sumRows(
-      { database, signal },
-      { ...dates, filters: [createFilter(conditions), ...filters] },
-    );
-    return negateAmount(amount);
-  }
-
+  const sums = await scanMatchingRows<PartialSum>(
+    { database, signal },
+    {
+      startDate: period.startDate,
+      endDate: budgetEndDate,
+      filters: listSpendingFilters(database, filter),
+      columnsSql: `txn.categoryId, txn.transferId IS NOT NULL AS isTransfer,
+      txn.date > ${toStoredDate(period.endDate)} AS isLater, ${AMOUNT_SUM_SQL}`,
+      clausesSql: 'GROUP BY +txn.unmappedCategoryId, isTransfer, isLater',
+    },
+  );
+  const uncountedIds = new Set<string | null>(listUncountedCategoryIds(database));
+  const sumSpending = (isIncluded: (sum: PartialSum) => boolean): Amount =>
+    negateAmount(sumAmounts(sums.filter(isIncluded), ({ amount }) => amount));
   return {
-    includedUncategorized: await sumSpentAmount(period, [{ field: 'category', op: 'is', value: null }]),
-    includedExcludedCategories:
-      uncountedIds.length === 0
-        ? 0
-        : await sumSpentAmount(period, [{ field: 'category', op: 'oneOf', value: uncountedIds }]),
-    omittedLater: await sumSpentAmount({ startDate: addCalendarDays(period.endDate, 1), endDate: budgetEndDate }, []),
+    includedUncategorized: sumSpending(
+      ({ categoryId, isTransfer, isLater }) => !isLater && !isTransfer && categoryId === null,
+    ),
+    includedExcludedCategories: sumSpending(({ categoryId, isLater }) => !isLater && uncountedIds.has(categoryId)),
+    omittedLater: sumSpending(({ isLater }) => isLater === 1),
   };
 }
 
