@@ -2,7 +2,7 @@ import { Stack, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountText } from '../../components/amounts/amount-text';
-import { LabelledAmount } from '../../components/amounts/labeled-amount';
+import { AmountWithLabel } from '../../components/amounts/amount-with-label';
 import { MonthHeader } from '../../components/pickers/month-header';
 import { SyncBanner } from '../../components/status/sync-banner';
 import { RecurringPaymentsCard } from '../../components/transactions/recurring-payments-card';
@@ -107,9 +107,9 @@ function MonthTotals({ totals }: { totals: CalendarTotals }): ReactElement {
   const t = useTranslator();
   return (
     <View style={useStyles().totals}>
-      <LabelledAmount label={t('Income')} amount={totals.income} color="positive" />
-      <LabelledAmount label={t('Bills')} amount={totals.bills} />
-      <LabelledAmount label={t('Left to pay')} amount={totals.unpaidBills} />
+      <AmountWithLabel label={t('Income')} amount={totals.income} color="positive" />
+      <AmountWithLabel label={t('Bills')} amount={totals.bills} />
+      <AmountWithLabel label={t('Left to pay')} amount={totals.unpaidBills} />
     </View>
   );
 }

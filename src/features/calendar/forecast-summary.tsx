@@ -3,7 +3,7 @@ import { area, curveStepAfter } from 'd3-shape';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
-import { LabelledAmount } from '../../components/amounts/labeled-amount';
+import { AmountWithLabel } from '../../components/amounts/amount-with-label';
 import { formatShortDate } from '../../components/transactions/describe-due-date';
 import { toDayNumber } from '../../core/foundation/dates/day-number';
 import type { AccountForecast, DailyBalance } from '../../core/planning/calendar/forecast-balances';
@@ -33,8 +33,8 @@ export function ForecastSummary({ forecast }: { forecast: AccountForecast }): Re
     <View style={styles.card}>
       <View style={styles.content}>
         <View style={styles.balances}>
-          <LabelledAmount label={t('Today')} amount={startBalance} variant="title" />
-          <LabelledAmount
+          <AmountWithLabel label={t('Today')} amount={startBalance} variant="title" />
+          <AmountWithLabel
             label={formatShortDate(t, endDate, startDate, dateFormat)}
             amount={endBalance}
             variant="title"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AmountDisplay } from '../../components/amounts/amount-display';
 import { AmountText } from '../../components/amounts/amount-text';
-import { LabelledAmount } from '../../components/amounts/labeled-amount';
+import { AmountWithLabel } from '../../components/amounts/amount-with-label';
 import { AMOUNT_SCALE, type Amount } from '../../core/foundation/money/amount';
 import { evaluateAmountInput, type AmountInput } from '../../core/foundation/money/amount-input';
 import { DisplayPreferencesContext, useDisplayPreferences } from '../../hooks/data/use-display-preferences';
@@ -59,9 +59,9 @@ export function ReconcileSummary({
         </Touchable>
         <DisplayPreferencesContext value={{ ...preferences, moneyFormat }}>
           <View aria-live="polite" style={styles.amounts}>
-            <LabelledAmount label={t('Cleared')} amount={clearedBalance} variant="headline" style={styles.amount} />
+            <AmountWithLabel label={t('Cleared')} amount={clearedBalance} variant="headline" style={styles.amount} />
             {difference !== null && (
-              <LabelledAmount
+              <AmountWithLabel
                 label={t('Difference')}
                 amount={difference}
                 variant="headline"

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AccountProjectionRow } from '../../components/accounts/account-projection-row';
 import { useFutureAmountNote } from '../../components/accounts/use-future-amount-note';
 import { AmountText } from '../../components/amounts/amount-text';
-import { LabelledAmount } from '../../components/amounts/labeled-amount';
+import { AmountWithLabel } from '../../components/amounts/amount-with-label';
 import { formatShortDate } from '../../components/transactions/describe-due-date';
 import { calculateAccountsTotal, listAccounts, type Account } from '../../core/domain/accounts/list-accounts';
 import type { CalendarDate } from '../../core/foundation/dates/calendar-date';
@@ -45,8 +45,8 @@ export function RegisterHeader({ account }: { account: Account | undefined }): R
         )}
         {account && (
           <View style={styles.details}>
-            <LabelledAmount label={t('Cleared')} amount={account.clearedBalance} />
-            <LabelledAmount label={t('Uncleared')} amount={account.balance - account.clearedBalance} />
+            <AmountWithLabel label={t('Cleared')} amount={account.clearedBalance} />
+            <AmountWithLabel label={t('Uncleared')} amount={account.balance - account.clearedBalance} />
             <View style={styles.action}>
               <Chip
                 label={t('Reconcile')}

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LabelledAmount } from '../../components/amounts/labeled-amount';
+import { AmountWithLabel } from '../../components/amounts/amount-with-label';
 import { formatDate } from '../../core/foundation/dates/format-date';
 import { findStatementActivity } from '../../core/planning/credit-cards/find-statement-activity';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
@@ -31,8 +31,8 @@ export function StatementScreen({ accountId, month }: { accountId: string; month
         error={null}
         header={
           <View style={styles.header}>
-            <LabelledAmount label={t('Charges')} amount={activity.chargeTotal} variant="title" />
-            <LabelledAmount
+            <AmountWithLabel label={t('Charges')} amount={activity.chargeTotal} variant="title" />
+            <AmountWithLabel
               label={t('Payments and refunds')}
               amount={activity.creditTotal}
               variant="title"

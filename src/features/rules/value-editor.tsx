@@ -67,13 +67,13 @@ export function ValueEditor({ kind, allowsNegative, ...props }: ValueEditorProps
       return (
         <Section>
           <AmountRow
-            title={t('From')}
+            title={t('From', { context: 'date' })}
             amount={range.num1}
             allowsNegative={allowsNegative}
             onChange={(num1) => onChange({ ...range, num1 })}
           />
           <AmountRow
-            title={t('To')}
+            title={t('To', { context: 'date' })}
             amount={range.num2}
             allowsNegative={allowsNegative}
             onChange={(num2) => onChange({ ...range, num2 })}
@@ -91,8 +91,16 @@ export function ValueEditor({ kind, allowsNegative, ...props }: ValueEditorProps
       const range = isValueRange(value, isDateValue) ? value : { num1: today, num2: today };
       return (
         <Section>
-          <DateRow title={t('From')} date={range.num1} onChange={(num1) => onChange({ ...range, num1 })} />
-          <DateRow title={t('To')} date={range.num2} onChange={(num2) => onChange({ ...range, num2 })} />
+          <DateRow
+            title={t('From', { context: 'date' })}
+            date={range.num1}
+            onChange={(num1) => onChange({ ...range, num1 })}
+          />
+          <DateRow
+            title={t('To', { context: 'date' })}
+            date={range.num2}
+            onChange={(num2) => onChange({ ...range, num2 })}
+          />
         </Section>
       );
     }

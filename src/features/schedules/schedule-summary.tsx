@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LabelledAmount } from '../../components/amounts/labeled-amount';
+import { AmountWithLabel } from '../../components/amounts/amount-with-label';
 import { RecurringPaymentsCard } from '../../components/transactions/recurring-payments-card';
 import { getScheduleTotals } from '../../core/planning/calendar/get-schedule-totals';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
@@ -31,7 +31,7 @@ export function ScheduleSummary(): ReactElement {
           <View style={styles.totals}>
             {columns.map(({ key, label, monthly, yearly }) => (
               <View key={key} style={styles.column}>
-                <LabelledAmount label={label} amount={monthly} variant="title" />
+                <AmountWithLabel label={label} amount={monthly} variant="title" />
                 <Text variant="caption" color="textSecondary">
                   {t('{{amount}} a year', { amount: formatAmount(yearly, { showSymbol: true }) })}
                 </Text>

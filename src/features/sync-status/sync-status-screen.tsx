@@ -47,7 +47,11 @@ export function SyncStatusScreen(): ReactElement {
       >
         <ListRow
           title={t('Last Sync')}
-          value={lastSyncedAt === null ? t('Never') : formatDateAndTime(t, lastSyncedAt, today, dateFormat)}
+          value={
+            lastSyncedAt === null
+              ? t('Never', { context: 'not yet' })
+              : formatDateAndTime(t, lastSyncedAt, today, dateFormat)
+          }
         />
         <ListRow
           title={t('Unsent Changes')}

@@ -1,7 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { toCalendarDate, toLocalDate, type CalendarDate } from '../../foundation/dates/calendar-date';
-import { formatMonth, type DateFormat } from '../../foundation/dates/format-date';
+import { formatMonth, type DateFormat, type MonthStyle } from '../../foundation/dates/format-date';
 import { addMonths, getMonth, listMonths, type Month } from '../../foundation/dates/month';
 import type { Translator } from '../../foundation/i18n/translator';
 import { normalizeDigits } from '../../foundation/money/normalize-digits';
@@ -65,15 +65,26 @@ function parseNumericDate(text: string, { today, dateFormat }: DateContext): Fil
   });
 }
 
-/** Returns the months whose name starts with the first word of `text`. A second word is their year. */
+/**
+ * Returns the months whose full or short name is `text` without its year, or else the only one whose name starts with that.
+ * Vietnamese and Chinese names contain a number, as in "tháng 12" and "2026年12月".
+ */
 function listNamedMonths(t: Translator, text: string, currentMonth: Month): Month[] {
-  const [, name, year] = /^(\S*\p{L}\S*)(?: (\d{4}))?$/u.exec(text) ?? [];
-  if (name === undefined) {
+  const [yearText = '', year] = /(\d{4})年?/.exec(text) ?? [];
+  const name = normalizeMonthName(text.replace(yearText, ''));
+  if (!/\p{L}/u.test(name)) {
     return [];
   }
   const lastMonth = year === undefined ? currentMonth : `${year}-12`;
-  return listMonths(addMonths(lastMonth, -11), lastMonth).filter((month) => {
-    const monthName = foldText(formatMonth(t, month, 'month'));
-    return name.length < MIN_MONTH_PREFIX_LENGTH ? monthName === name : monthName.startsWith(name);
-  });
+  const months = listMonths(addMonths(lastMonth, -11), lastMonth);
+  const getName = (month: Month, style: MonthStyle): string => normalizeMonthName(formatMonth(t, month, style));
+  const exactMonths = months.filter((month) => [getName(month, 'month'), getName(month, 'shortMonth')].includes(name));
+  const prefixMonths = months.filter((month) => getName(month, 'month').startsWith(name));
+  return exactMonths.length === 0 && name.length >= MIN_MONTH_PREFIX_LENGTH && prefixMonths.length === 1
+    ? prefixMonths
+    : exactMonths;
+}
+
+function normalizeMonthName(name: string): string {
+  return foldText(name).replace(/[\s.]/g, '');
 }

@@ -1,6 +1,7 @@
 import { setPreferences } from '../../../../test/support/builders';
 import { createTestBudget } from '../../../../test/support/test-budget';
 import { t } from '../../../../test/support/test-translator';
+import { createTranslator } from '../../foundation/i18n/translator';
 import { suggestFilters } from './suggest-filters';
 
 let budget;
@@ -34,6 +35,25 @@ describe('suggestFilters', () => {
       expect(listSuggestions(searchText)).toEqual([]);
     },
   );
+
+  it.each([
+    ['de', 'märz 2025', '2025-03'],
+    ['es', 'diciembre', '2026-12'],
+    ['fr', 'fevr.', '2026-02'],
+    ['it', 'Maggio', '2026-05'],
+    ['nl', 'mrt', '2026-03'],
+    ['pt-BR', 'marco', '2026-03'],
+    ['vi', 'thang 1', '2027-01'],
+    ['vi', 'tháng 12 2025', '2025-12'],
+    ['zh-Hans', '十二月', '2026-12'],
+    ['zh-Hans', '2025年12月', '2025-12'],
+  ])('reads the %s month "%s"', (languageTag, searchText, expectedMonth) => {
+    const translator = createTranslator({ languageTag, uses24HourClock: true });
+
+    const [{ conditions }] = suggestFilters(budget.database, translator, searchText, '2027-01-15');
+
+    expect(conditions[0].value).toBe(expectedMonth);
+  });
 
   it("reads a date in the budget's format", () => {
     setPreferences(budget, { dateFormat: 'dd.MM.yyyy' });

@@ -32,7 +32,7 @@ const DATE_PATTERNS = {
 } satisfies Record<string, (t: Translator, dateFormat: DateFormat) => string>;
 
 const MONTH_PATTERNS = {
-  month: () => 'LLLL',
+  month: (t) => t('LLLL'),
   shortMonth: () => 'LLL',
   monthYear: (t) => t('LLLL yyyy'),
   shortMonthYear: (t) => t('LLL yyyy'),

@@ -102,7 +102,7 @@ function listSyncRows(t: Translator, { state, services }: Runtime): ReportRow[] 
   const hasAutomationFailed = settings.getValue(HAS_AUTOMATION_FAILED);
   const automationRow = {
     label: t('Automations'),
-    value: hasAutomationFailed ? t('Failed') : t('OK'),
+    value: hasAutomationFailed ? t('Failed') : t('OK', { context: 'status' }),
     isError: hasAutomationFailed,
   };
   if (!usesServer(session.localBudget)) {
@@ -112,7 +112,10 @@ function listSyncRows(t: Translator, { state, services }: Runtime): ReportRow[] 
     { label: t('Online'), value: formatYesNo(t, isConnected), isError: !isConnected },
     {
       label: t('Last synced'),
-      value: lastSyncedAt === null ? t('Never') : formatRelativeTime(t, lastSyncedAt, services.clock.getCurrentTime()),
+      value:
+        lastSyncedAt === null
+          ? t('Never', { context: 'not yet' })
+          : formatRelativeTime(t, lastSyncedAt, services.clock.getCurrentTime()),
     },
     { label: t('Sync error'), value: error === null ? t('None') : getDiagnosticCode(error), isError: error !== null },
     { label: t('Unsent changes'), value: String(countUnsentChanges(database)) },
@@ -150,7 +153,7 @@ async function listDatabaseRows(t: Translator, { state, services }: Runtime): Pr
   const [integrity] = await backgroundReader.selectRows<{ integrity_check: string }>(file, 'PRAGMA integrity_check(1)');
   const isIntact = integrity?.integrity_check === 'ok';
   return [
-    { label: t('Integrity'), value: isIntact ? t('OK') : t('Damaged'), isError: !isIntact },
+    { label: t('Integrity'), value: isIntact ? t('OK', { context: 'status' }) : t('Damaged'), isError: !isIntact },
     ...countedTables.map(({ label }, index) => ({ label, value: String(counts[index]?.rowCount) })),
   ];
 }
@@ -159,7 +162,7 @@ function listRunRows(t: Translator, { diagnostics, services }: Runtime): ReportR
   const statusTexts = { started: t('Not finished'), succeeded: t('Succeeded'), failed: t('Failed') };
   const createRow = (label: string, run: LastRun | null): ReportRow =>
     run === null
-      ? { label, value: t('Never') }
+      ? { label, value: t('Never', { context: 'not yet' }) }
       : {
           label,
           value: formatRelativeTime(t, run.timeMs, services.clock.getCurrentTime()),

@@ -26,13 +26,13 @@ const ACTION_TEXTS: Partial<Record<SubjectTable, Record<LogAction, LazyText>>> =
   accounts: {
     added: (t) => t('Added account'),
     edited: (t) => t('Edited account'),
-    deleted: (t) => t('Deleted account'),
+    deleted: (t) => t('Deleted account', { context: 'action' }),
     restored: (t) => t('Restored account'),
   },
   categories: {
     added: (t) => t('Saved category'),
     edited: (t) => t('Edited category'),
-    deleted: (t) => t('Deleted category'),
+    deleted: (t) => t('Deleted category', { context: 'action' }),
     restored: (t) => t('Restored category'),
   },
   category_groups: {

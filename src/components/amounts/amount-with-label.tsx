@@ -5,19 +5,19 @@ import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { Text, type TextProps } from '../../ui/elements/text';
 import { AmountText } from './amount-text';
 
-interface LabelledAmountProps extends Pick<TextProps, 'variant' | 'color'> {
+interface AmountWithLabelProps extends Pick<TextProps, 'variant' | 'color'> {
   label: string;
   amount: Amount;
   style?: ViewStyle;
 }
 
-export function LabelledAmount({
+export function AmountWithLabel({
   label,
   amount,
   variant = 'secondary',
   color,
   style,
-}: LabelledAmountProps): ReactElement {
+}: AmountWithLabelProps): ReactElement {
   const { describeAmount } = useMoneyFormatter();
   return (
     <View accessible aria-label={`${label}, ${describeAmount(amount)}`} style={style}>
