@@ -44,7 +44,7 @@ describe('suggestFilters', () => {
     ['nl', 'mrt', '2026-03'],
     ['pt-BR', 'marco', '2026-03'],
     ['vi', 'thang 1', '2027-01'],
-    ['vi', 'tháng 12 2025', '2025-12'],
+    ['vi', 'tháng 12', '2026-12'],
     ['zh-Hans', '十二月', '2026-12'],
     ['zh-Hans', '2025年12月', '2025-12'],
   ])('reads the %s month "%s"', (languageTag, searchText, expectedMonth) => {
