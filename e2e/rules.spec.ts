@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getButton, getVisibleText, openSampleBudget, test } from './support/fixtures';
+import { getButton, getVisibleText, openSampleBudget, selectSyncedRows, test } from './support/fixtures';
 
 async function openRules(page, server) {
   await openSampleBudget(page, server);

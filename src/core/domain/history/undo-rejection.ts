@@ -17,6 +17,7 @@ const REJECTION_TEXTS = {
   tooLarge: (t) => t('Can’t undo: this changed too many items at once. A backup may still have them.'),
   locationErased: (t) => t('Can’t undo: the location’s coordinates were erased.'),
   renamesTag: (t) => t('Can’t undo: another device may be using the tag’s old name. Rename it in Tags instead.'),
+  changesWholeBudget: (t) => t('Can’t undo: rename or remove the budget instead.'),
 } satisfies Record<string, LazyText>;
 
 export type UndoRejection = keyof typeof REJECTION_TEXTS;

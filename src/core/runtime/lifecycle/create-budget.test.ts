@@ -16,6 +16,7 @@ import { requestTagEdit } from '../../domain/tags/request-tag-edit';
 import { setBankSyncIntervalMinutes } from '../../imports/sources/bank/bank-sync-interval';
 import { linkSimpleFinAccount } from '../../imports/sources/bank/linked-accounts';
 import { BACKUP_DIRECTORY } from '../../sync/backups/backup-settings';
+import { undoHistoryEntry } from '../../sync/undo/undo-history-entry';
 import { openInternalBackup, restoreBackupToPhone } from '../backups/restore-backup';
 import { backUpNow } from '../backups/run-due-backup';
 import { runBackgroundWork } from '../background/run-background-work';
@@ -45,6 +46,14 @@ describe('createNewBudget', () => {
     const { budget } = await createHomeBudget(createClient());
 
     expect(readMonth(budget).envelope.toBudget).toBe(120000);
+  });
+
+  it('cannot be undone', async () => {
+    const { budget } = await createHomeBudget(createClient());
+
+    const result = await undoHistoryEntry(budget, listHistoryEntries(budget.database, 1)[0].id);
+
+    expect(result.rejection).toBe('changesWholeBudget');
   });
 
   it('keeps the order of the categories, and omits a group without any', async () => {

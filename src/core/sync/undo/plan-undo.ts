@@ -23,6 +23,9 @@ const SIDE_EFFECT_TABLES: SyncedTableName[] = ['payees', 'payee_locations'];
 
 /** Returns the row changes that an undo of `chunk` reverts, or the reason why there is no undo. */
 export function planUndo(database: Database, chunk: HistoryChunk): Result<RowChange[], UndoRejection> {
+  if (chunk.description.type === 'createBudget' || chunk.description.type === 'renameBudget') {
+    return createRejection('changesWholeBudget');
+  }
   // The first deletion of an import writes a preference on which every later deletion relies.
   const rowChanges = mergeRowChanges(chunk.rowChanges)
     .filter((rowChange) => !isReimportPreference(rowChange))
