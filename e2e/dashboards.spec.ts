@@ -74,7 +74,7 @@ test.describe('filters and exports', () => {
 
 /** Opens the Reports page of the official web app, which the sync server hosts, in a desktop window. */
 async function openOfficialReports(browser, server) {
-  const context = await browser.newContext({ viewport: { width: 1400, height: 1700 }, serviceWorkers: 'block' });
+  const context = await browser.newContext({ viewport: { width: 1400, height: 2000 }, serviceWorkers: 'block' });
   // Blocks the official app's requests to other hosts.
   await context.route(
     (url) => url.origin !== server.url,
@@ -118,6 +118,13 @@ test('the official web app shows a dashboard that was edited offline', async ({
   await getButton(page, 'Done').click();
   const [payText] = (await getButton(page, /^Pay last month/).innerText()).match(/[\d,]+\.\d\d/);
   await getButton(page, 'Add Card').click();
+  await getButton(page, 'Custom Report').click();
+  await page.getByLabel('Name', { exact: true }).fill('Half a year');
+  await getButton(page, /^Chart/).click();
+  await getButton(page, 'Table').click();
+  await getButton(page, 'Save').click();
+  const [reportTotalText] = (await getButton(page, /^Half a year.*Payments/).innerText()).match(/[\d,]+\.\d\d/);
+  await getButton(page, 'Add Card').click();
   await getButton(page, 'Text').click();
   await page.getByLabel('Text in Markdown').fill('Saving for **Lisbon**');
   await getButton(page, 'Save').click();
@@ -132,7 +139,8 @@ test('the official web app shows a dashboard that was edited offline', async ({
   const cards = officialPage.locator('.react-grid-item');
   const getCard = (text) => cards.filter({ hasText: text });
   await expect(getCard('Pay last month')).toContainText(payText);
-  await expect(cards).toHaveCount(11);
+  await expect(getCard('Half a year')).toContainText(reportTotalText);
+  await expect(cards).toHaveCount(12);
   await expect(getCard('Saving for Lisbon')).toBeVisible();
   await expect(getCard('Avg Per Transaction')).toHaveCount(0);
   const [cashFlowBox, expensesBox] = await Promise.all(

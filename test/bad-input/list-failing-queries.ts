@@ -71,9 +71,23 @@ import { listRuleNames } from '../../src/components/rules/list-rule-options';
 import { scanRuleWarnings } from '../../src/features/rules/scan-rule-warnings';
 import { loadScheduleForm } from '../../src/features/schedules/schedule-form';
 import { loadSavedTransaction } from '../../src/features/transaction-editor/load-saved-transaction';
+import { calculateCardData } from '../support/card-builders';
 import { ANY_TRANSACTION } from '../support/rule-builders';
 import { TEST_MONTH, TEST_TODAY } from '../support/test-budget';
 import { t } from '../support/test-translator';
+import { calculateCustomReport } from '../../src/core/reports/custom-reports/calculate-custom-report';
+import { createDefaultReport } from '../../src/core/reports/custom-reports/custom-report';
+import { listReportNames, readCustomReport } from '../../src/core/reports/custom-reports/stored-reports';
+
+const ADVANCED_CARDS = [
+  ['budget-analysis-card', {}],
+  ['age-of-money-card', { granularity: 'weekly' }],
+  ['crossover-card', {}],
+  ['balance-forecast-card', { monthsFromToday: 2, conditions: [{ field: 'notes', op: 'contains', value: 'a' }] }],
+  ['sankey-card', { showTransfers: true }],
+  ['sankey-card', { mode: 'budgeted' }],
+  ['formula-card', { formula: '=QUERY("all")', queries: { all: {} } }],
+];
 
 const EVERY_FIELD_FILTER: Filter = {
   conditionsOp: 'or',
@@ -160,6 +174,25 @@ function listQueryCalls(database, { accountId, categoryId, transactionId, schedu
     ),
     () => calculateIncomeReport(database, undefined, TEST_TODAY, null),
     () => readCards(database),
+    ...ADVANCED_CARDS.map(
+      ([typeId, meta]) =>
+        () =>
+          calculateCardData({ database }, typeId, meta),
+    ),
+    ...['Category', 'Payee', 'Account', 'Tag'].map(
+      (grouping) => () =>
+        calculateCustomReport(
+          { database, signal: undefined, t, today: TEST_TODAY },
+          {
+            ...createDefaultReport(TEST_TODAY),
+            grouping,
+            interval: 'Weekly',
+            dateRange: 'All time',
+            sortOrder: 'name',
+          },
+        ),
+    ),
+    () => listReportNames(database).map(({ id }) => readCustomReport(database, id)),
     () => listWidgetCategories(database, null, TEST_MONTH),
     () => listWidgetAccounts(database, null),
     () => listShortcutEntities(database),

@@ -22,8 +22,10 @@ import { createSetAction, insertRule } from './rule-builders';
 import { insertCreditCard, insertSchedule } from './schedule-builders';
 import { insertSeries } from './series-builders';
 import { insertIncome, insertTemplateCategory } from './template-builders';
-import { createTestBudget, runCommand, TEST_MONTH } from './test-budget';
+import { createTestBudget, runCommand, TEST_MONTH, TEST_TODAY } from './test-budget';
 import { editTransaction } from './transaction-builders';
+import { createDefaultReport } from '../../src/core/reports/custom-reports/custom-report';
+import { createCustomReport } from '../../src/core/reports/custom-reports/stored-reports';
 
 /** Free text that holds an amount. */
 const NOTES = 'BAL 7,312.45';
@@ -79,6 +81,9 @@ export function createFullBudget() {
   editTransaction(budget, transactionId, { notes: `#work ${NOTES}` });
 
   const cardParameters = {
+    reportId: runCommand(budget, (change) =>
+      createCustomReport(change, { ...createDefaultReport(TEST_TODAY), name: 'Payments' }),
+    ),
     cardId: insertCard(budget, { typeId: 'cash-flow-card' }),
     pageId: readFirstPage(budget).id,
     typeId: 'spending-card',
