@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { FormulaField } from '../../components/forms/formula-field';
 import { PercentField } from '../../components/forms/percent-field';
+import { ChoiceRow } from '../../components/pickers/choice-row';
 import { isFormulaAction } from '../../core/domain/rules/formula-action';
 import { isFiniteNumber } from '../../core/domain/rules/rule';
 import type { Translator } from '../../core/foundation/i18n/translator';
-import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { Section } from '../../ui/lists/section';
 import { useTranslator } from '../../ui/use-translator';
 import { findActionError, replaceOptions } from './action-form';
 import type { ActionSheetProps } from './action-sheet';
@@ -60,12 +61,14 @@ export function SplitAmountSheet({ initialAction, onDone, onClose }: ActionSheet
       onDone={() => onDone(action)}
       onClose={onClose}
     >
-      <SegmentedControl
-        label={t('Method')}
-        options={listMethodOptions(t).filter(({ id }) => id !== 'formula' || isFormulaOffered)}
-        selectedId={method}
-        onSelect={changeMethod}
-      />
+      <Section>
+        <ChoiceRow
+          title={t('Method')}
+          options={listMethodOptions(t).filter(({ id }) => id !== 'formula' || isFormulaOffered)}
+          selectedId={method}
+          onSelect={changeMethod}
+        />
+      </Section>
       {method === 'fixed-amount' && <SignedAmountEditor value={action.value} onChange={changeValue} />}
       {method === 'fixed-percent' && (
         <PercentField
