@@ -45,6 +45,49 @@ const WIDGETS = [
   },
 ];
 
+/** Android has no type for OFX and QIF, so most apps send them as application/octet-stream. */
+const STATEMENT_MIME_TYPES = [
+  'text/csv',
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'text/xml',
+  'application/csv',
+  'application/xml',
+  'application/x-ofx',
+  'application/vnd.intu.qfx',
+  'application/qif',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/octet-stream',
+];
+
+/** These Info.plist keys add the app to the share sheet of a statement file. iOS has no type for OFX and QIF. */
+const STATEMENT_DOCUMENT_KEYS = {
+  LSSupportsOpeningDocumentsInPlace: false,
+  CFBundleDocumentTypes: [
+    {
+      CFBundleTypeName: 'Bank statement',
+      CFBundleTypeRole: 'Viewer',
+      LSHandlerRank: 'Alternate',
+      LSItemContentTypes: [
+        'public.comma-separated-values-text',
+        'public.tab-separated-values-text',
+        'public.xml',
+        'org.openxmlformats.spreadsheetml.sheet',
+        `${APPLICATION_ID}.statement`,
+      ],
+    },
+  ],
+  UTImportedTypeDeclarations: [
+    {
+      UTTypeIdentifier: `${APPLICATION_ID}.statement`,
+      UTTypeDescription: 'Bank statement',
+      UTTypeConformsTo: ['public.data', 'public.content'],
+      UTTypeTagSpecification: { 'public.filename-extension': ['ofx', 'qfx', 'qif'] },
+    },
+  ],
+};
+
 const config: ExpoConfig = {
   name: 'Budget',
   slug: 'budget-client',
@@ -62,6 +105,7 @@ const config: ExpoConfig = {
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Budget connects to your Actual server on your local network.',
       ITSEncryptionExportComplianceCode: ENCRYPTION_COMPLIANCE_CODE,
+      ...STATEMENT_DOCUMENT_KEYS,
     },
     config: { usesNonExemptEncryption: ENCRYPTION_COMPLIANCE_CODE !== undefined },
     privacyManifests: {
@@ -82,12 +126,17 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: ACCENT_COLORS.light,
     },
-    // The OpenID callback. The server refuses a return URL with the app's own scheme.
     intentFilters: [
+      // The OpenID callback. The server refuses a return URL with the app's own scheme.
       {
         action: 'VIEW',
         category: ['BROWSABLE', 'DEFAULT'],
         data: { scheme: 'actualbudget', host: 'localhost', pathPrefix: '/budgetclient/' },
+      },
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: [{ scheme: 'content' }, ...STATEMENT_MIME_TYPES.map((mimeType) => ({ mimeType }))],
       },
     ],
     blockedPermissions: [
@@ -117,7 +166,7 @@ const config: ExpoConfig = {
       'expo-widgets',
       { bundleIdentifier: `${APPLICATION_ID}.widgets`, groupIdentifier: `group.${APPLICATION_ID}`, widgets: WIDGETS },
     ],
-    ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: ['text/plain'] } }],
+    ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: ['text/plain', ...STATEMENT_MIME_TYPES] } }],
     ['expo-local-authentication', { faceIDPermission: 'Budget uses Face ID to unlock your budget.' }],
     [
       'expo-splash-screen',

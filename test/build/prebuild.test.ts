@@ -223,11 +223,18 @@ describe('the Android build', () => {
     expect(builds.default.networkSecurityXml).toContain('cleartextTrafficPermitted="true"');
   });
 
-  it('accepts only plain text from the share sheet', () => {
+  it.each([
+    ['SEND', 'text/plain', true],
+    ['SEND', 'text/csv', true],
+    ['VIEW', 'text/csv', true],
+    ['SEND', '*/*', false],
+  ])('has an intent filter for %s of %s: %s', (actionName, mimeType, isAccepted) => {
     const [activity] = builds.default.manifest.application[0].activity;
 
-    const dataElements = activity['intent-filter'].flatMap(({ data = [] }) => data);
-    expect(dataElements.map(({ $ }) => $['android:mimeType']).filter(Boolean)).toEqual(['text/plain']);
+    const dataElements = activity['intent-filter']
+      .filter(({ action }) => action[0].$['android:name'] === `android.intent.action.${actionName}`)
+      .flatMap(({ data = [] }) => data);
+    expect(dataElements.some(({ $ }) => $['android:mimeType'] === mimeType)).toBe(isAccepted);
   });
 
   it('ignores the link of a launch from Recents', () => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ReconcileScreen } from '../../features/register/reconcile-screen';
 
 export default function ReconcileRoute(): ReactElement {
-  const { accountId } = useLocalSearchParams<{ accountId?: string }>();
-  return <ReconcileScreen accountId={accountId} />;
+  const { accountId, balance = '' } = useLocalSearchParams<{ accountId?: string; balance?: string }>();
+  const statementBalance = /^-?\d{1,15}$/.test(balance) ? Number(balance) : undefined;
+  return <ReconcileScreen accountId={accountId} statementBalance={statementBalance} />;
 }

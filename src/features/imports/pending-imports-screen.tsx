@@ -15,6 +15,7 @@ import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useChooseStatement } from '../../hooks/domain/use-choose-statement';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useServices } from '../../hooks/runtime/use-services';
 import { useBudgetSetting } from '../../hooks/runtime/use-setting';
@@ -163,6 +164,7 @@ function ApproveAllPanel({ isDisabled }: { isDisabled: boolean }): ReactElement 
 function ImportOptions(): ReactElement {
   const t = useTranslator();
   const router = useRouter();
+  const chooseStatement = useChooseStatement();
   const [shouldApprove, setShouldApprove] = useBudgetSetting(SHOULD_APPROVE_AUTOMATICALLY);
   return (
     <>
@@ -174,6 +176,7 @@ function ImportOptions(): ReactElement {
         <SwitchRow title={t('Approve Automatically')} value={shouldApprove} onValueChange={setShouldApprove} />
       </Section>
       <Section>
+        <ListRow title={t('Import File')} icon={IMPORT_ICONS.statement} onPress={chooseStatement} />
         <ListRow title={t('Paste Bank Message')} icon={ICONS.paste} onPress={() => router.navigate('/paste-message')} />
         <ListRow title={t('Bank Sync')} icon={IMPORT_ICONS.bank} onPress={() => router.navigate('/bank-sync')} />
         <ListRow

@@ -42,20 +42,32 @@ import { ReconcileHint } from './reconcile-hint';
 import { ReconcileSummary } from './reconcile-summary';
 import { TransactionList } from './transaction-list';
 
-export function ReconcileScreen({ accountId }: { accountId: string | undefined }): ReactElement {
-  const account = useBudgetQuery(listAccounts).find(({ id }) => id === accountId);
-  return account === undefined ? <MissingAccount /> : <ReconcileForm key={account.id} account={account} />;
+interface ReconcileScreenProps {
+  accountId: string | undefined;
+  /** The closing balance of an imported file. */
+  statementBalance: Amount | undefined;
 }
 
-function ReconcileForm({ account }: { account: Account }): ReactElement {
+export function ReconcileScreen({ accountId, statementBalance }: ReconcileScreenProps): ReactElement {
+  const account = useBudgetQuery(listAccounts).find(({ id }) => id === accountId);
+  return account === undefined ? (
+    <MissingAccount />
+  ) : (
+    <ReconcileForm key={account.id} account={account} statementBalance={statementBalance} />
+  );
+}
+
+function ReconcileForm({ account, statementBalance }: { account: Account; statementBalance?: Amount }): ReactElement {
   const t = useTranslator();
   const { id: accountId, name, clearedBalance } = account;
   const { budget } = useBudgetSession();
   const { dateFormat } = useDisplayPreferences();
   const { runUndoableCommand, showUndoToast } = useBudgetCommands();
   const { bankBalance, balanceDifference } = useBankSyncStates().find((link) => link.accountId === accountId) ?? {};
-  const [input, setInput] = useState(() => createAmountInput(clearedBalance + (balanceDifference ?? 0)));
-  const [isKeypadOpen, setIsKeypadOpen] = useState(!balanceDifference);
+  const [input, setInput] = useState(() =>
+    createAmountInput(statementBalance ?? clearedBalance + (balanceDifference ?? 0)),
+  );
+  const [isKeypadOpen, setIsKeypadOpen] = useState(!balanceDifference && statementBalance === undefined);
   const hasTypedBalance = hasUserInput(input);
   const { submitForm } = useForm(hasTypedBalance);
   const lastReconciledDate = useBudgetQuery(findLastReconciledDate, accountId);
@@ -99,7 +111,7 @@ function ReconcileForm({ account }: { account: Account }): ReactElement {
     if (difference !== 0) {
       return t('Clear each transaction that is on your statement.');
     }
-    if (hasTypedBalance) {
+    if (hasTypedBalance || clearedBalance === statementBalance) {
       return t('The cleared balance matches your statement.');
     }
     if (clearedBalance === bankBalance) {

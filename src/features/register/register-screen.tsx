@@ -9,6 +9,7 @@ import { findStatusFilter, STATUS_CONDITIONS } from '../../core/domain/filters/c
 import { listFacetConditions, replaceFacetConditions } from '../../core/domain/filters/filter-facets';
 import type { Setting } from '../../core/storage/settings/settings-store';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useChooseStatement } from '../../hooks/domain/use-choose-statement';
 import { useBackButton } from '../../hooks/input/use-back-button';
 import { useSelection } from '../../hooks/input/use-selection';
 import { useSetting } from '../../hooks/runtime/use-setting';
@@ -40,6 +41,7 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
   const account = useBudgetQuery(listAccounts).find(({ id }) => id === accountId);
   const title = account?.name ?? t('All Accounts');
   const listExport = useListExport(title, search.filter);
+  const chooseStatement = useChooseStatement(account?.id);
   const hidesReconciled = findStatusFilter(listFacetConditions(search.chipFilter, 'status')) === 'unreconciled';
 
   function closeSearch(): void {
@@ -66,6 +68,7 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
         icon: { ios: 'checkmark.square', material: 'check_box' },
         onSelect: () => selection.setSelectedIds([]),
       },
+      { title: t('Import File'), icon: ICONS.folder, onSelect: chooseStatement },
       { title: t('Share CSV'), icon: ICONS.share, onSelect: listExport.shareList },
     ],
     [{ title: t('Hide Reconciled'), isChecked: hidesReconciled, onSelect: toggleReconciled }],

@@ -46,6 +46,11 @@ export function hasFixedColumns({ format }: Pick<StatementTable, 'format'>): boo
   return format !== 'csv' && format !== 'xlsx';
 }
 
+/** Returns whether dates and numbers are spelled as in the bank's country, and not as a standard prescribes. */
+export function hasLocalFormats({ format }: StatementTable): boolean {
+  return format !== 'ofx' && format !== 'camt';
+}
+
 export function* profileColumns(header: TableRow | null, rows: TableRow[]): SteppedTask<Column[]> {
   const columnCount = Math.max(header?.cells.length ?? 0, ...rows.map(({ cells }) => cells.length));
   const columns: Column[] = [];

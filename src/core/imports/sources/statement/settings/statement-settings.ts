@@ -11,7 +11,7 @@ import type { Database } from '../../../../storage/database/database';
 import { maskCardNumbers } from '../../../mask-card-numbers';
 import type { ColumnLayout, ColumnMapping } from '../mapping/column-mapping';
 import { listRecordLayouts } from '../mapping/detect-mappings';
-import { hasFixedColumns, type StatementTable } from '../mapping/statement-table';
+import { hasFixedColumns, hasLocalFormats, type StatementTable } from '../mapping/statement-table';
 import {
   findColumnNamesJson,
   getColumnName,
@@ -82,15 +82,14 @@ export function saveStatementSettings(
   const [mapping] = mappings;
   const isKnown = (field: 'dateOrder' | 'decimalMark'): boolean =>
     mappings.every((other) => other[field] === mapping[field]);
-  const hasLocalFormats = table.format !== 'ofx' && table.format !== 'camt';
   const sourceKey = getSourceKey(table, fileAccount);
   const settings = getStatementSettings(change.database, accountId);
   settings.sourceKeys = [...new Set([...settings.sourceKeys, sourceKey])].slice(-MAX_SOURCE_KEY_COUNT);
   settings.currency = currency ?? settings.currency;
-  if (hasLocalFormats && isKnown('dateOrder')) {
+  if (hasLocalFormats(table) && isKnown('dateOrder')) {
     saveDateOrder(change, accountId, table, mapping);
   }
-  if (hasLocalFormats && isKnown('decimalMark')) {
+  if (hasLocalFormats(table) && isKnown('decimalMark')) {
     settings.decimalMark = mapping.decimalMark;
   }
   if (table.format === 'qif') {
