@@ -136,6 +136,13 @@ describe.each(['default', 'financeKit'])('the %s iOS build', (buildName) => {
     expect(builds[buildName].targets.ExpoWidgetsTarget.entitlements).toEqual(APP_GROUP_ENTITLEMENT);
   });
 
+  it('receives copies of statement files', () => {
+    expect(builds[buildName].targets.Budget.infoPlist).toMatchObject({
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: [{ LSItemContentTypes: expect.arrayContaining(['public.comma-separated-values-text']) }],
+    });
+  });
+
   it('permits the iOS background task', () => {
     expect(builds[buildName].targets.Budget.infoPlist).toMatchObject({
       UIBackgroundModes: ['processing'],

@@ -164,7 +164,8 @@ function PreviewListRow({ row, showsAccount }: { row: PreviewRow; showsAccount: 
         />
       );
     case 'record': {
-      const { merchant, date, amount, accountId, isSettled } = row.record;
+      const { merchant, date, accountId, isSettled } = row.record;
+      const amount = row.record.amount ?? 0;
       const details = [
         formatDate(t, date, dateFormat, 'shortMonthDayYear'),
         showsAccount && accounts.find(({ id }) => id === accountId)?.name,
