@@ -107,7 +107,7 @@ export function CurrencyQuestion({ currencies, onAnswer }: CurrencyQuestionProps
   return (
     <Question
       title={t('Which currency is your budget in?')}
-      message={t('Rows in any other currency are skipped. Amounts are never converted.')}
+      message={t('Choose it as the file names it. Other rows are skipped, because amounts are never converted.')}
       choices={currencies.map((currency) => ({ label: currency, onPress: () => onAnswer(currency) }))}
     />
   );

@@ -30,6 +30,8 @@ const CODES_BY_SYMBOL: Record<string, string> = {
   円: 'JPY',
   元: 'CNY TWD',
   RMB: 'CNY',
+  人民币: 'CNY',
+  RUR: 'RUB',
   원: 'KRW',
   kr: 'SEK DKK NOK ISK',
   Fr: 'CHF',

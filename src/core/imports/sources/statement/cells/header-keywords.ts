@@ -3,8 +3,9 @@ import { createKeywordPattern, foldCharacters, hasKeyword } from '../../message/
 /** What a word in a column's header suggests. In a keyword, `*` stands for further letters. */
 const HEADER_PATTERNS = {
   date: createKeywordPattern(`*date, date*, dt, day, time, timestamp, posted, booked, created, *datum, datum*, *dato,
-    *dag, *tag, buchung, valuta*, wertstellung, data, fecha, *paiva, pvm, tarih*, tanggal, ngay, дата, ημερομηνια,
+    *dag, *tag, buchung, valuta*, wertstellung, data, fecha, *paiva, pvm, idopont*, tarih*, tanggal, ngay, дата, ημερομηνια,
     日, 时间, 時間, 일자, 일시, 날짜, תאריך, تاريخ, วันที่`),
+  purchaseDate: createKeywordPattern('trans, transa*, tranz*, txn, purchase, started, operat*, operac*, operaz*'),
   secondaryDate: createKeywordPattern(`value*, due, statement, period, interest, maturity, valuta*, wertstellung,
     valeur, valor, waluty, rente*, erteknap`),
   amount: createKeywordPattern(`*amount, amount*, amt, value, sum, total, net, gross, *betrag, umsatz, montant, importe,

@@ -53,7 +53,7 @@ export function parseAmountCell(text: string, decimalMark: DecimalMark): CellAmo
 export function guessAmountCell(text: string): CellAmount | null {
   const isCommaLikely = /,(\d\d?|\d{4,})\D*$|\.\d{3}\D*$/.test(text);
   const [likelyMark, otherMark] = isCommaLikely ? ([',', '.'] as const) : DECIMAL_MARKS;
-  return /\d/.test(text) ? (parseAmountCell(text, likelyMark) ?? parseAmountCell(text, otherMark)) : null;
+  return /\p{Nd}/u.test(text) ? (parseAmountCell(text, likelyMark) ?? parseAmountCell(text, otherMark)) : null;
 }
 
 /** Appends a zero to a number with three decimals, which could otherwise be read as a group of thousands. */

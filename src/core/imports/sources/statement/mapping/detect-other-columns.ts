@@ -17,6 +17,7 @@ export function findDateColumn({ columns }: StatementTable): Column | undefined 
       keywords.has('date') || !keywords.has('identifier'),
       filledCells.filter((cell) => /\d/.test(cell)).length,
       !keywords.has('secondaryDate'),
+      keywords.has('purchaseDate'),
       distinctCount > 1,
     ],
   )[0];

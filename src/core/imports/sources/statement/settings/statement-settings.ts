@@ -44,7 +44,7 @@ const settingsSchema = type({
 /** What is remembered about an account's files, beyond Actual's own preferences. */
 export type StatementSettings = typeof settingsSchema.infer;
 
-const STATEMENT_SETTINGS: SharedEntityType<StatementSettings> = { name: 'statement-import', schema: settingsSchema };
+const STATEMENT_SETTINGS: SharedEntityType<StatementSettings> = { name: 'statement_import', schema: settingsSchema };
 
 export function getStatementSettings(database: Database, accountId: string): StatementSettings {
   return findSharedEntity(database, STATEMENT_SETTINGS, accountId) ?? { sourceKeys: [] };
