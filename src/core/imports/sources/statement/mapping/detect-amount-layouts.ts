@@ -5,7 +5,7 @@ import { getCell, type TableRow } from '../formats/table-row';
 import { StatementError } from '../statement-error';
 import type { ColumnLayout } from './column-mapping';
 import { findBalanceFit, type BalanceFit } from './find-balance-fit';
-import { findDirectionColumn, listPairSigns, listSingleColumnSigns } from './list-possible-signs';
+import { findDirectionColumn, findMarkColumn, listPairSigns, listSingleColumnSigns } from './list-possible-signs';
 import { selectBest } from './select-best';
 import { hasAnyKeyword, listAmounts, type Column, type StatementTable } from './statement-table';
 
@@ -77,6 +77,10 @@ function listSingles(table: StatementTable, column: Column, directionColumn: Col
   });
   if (column.type === 'empty' || column === directionColumn) {
     return [];
+  }
+  const markColumn = findMarkColumn(table);
+  if (markColumn !== undefined && !hasNegativeAmount(column)) {
+    return [{ ...createCandidate(markColumn.index, markColumn.outflowText), needsBalance: false }];
   }
   if (directionColumn !== undefined && isSignMissing(table, column, directionColumn)) {
     return [createCandidate(directionColumn.index)];
@@ -165,7 +169,9 @@ function listSigns(
     return moneyColumns.some(findSide) ? [layout] : listPairSigns(layout, moneyColumns, fit);
   }
   if (layout.columns.direction !== undefined) {
-    return layout.outflowText === undefined ? [layout] : [layout, { ...layout, sign: 'reversed' }];
+    return candidate.needsBalance && layout.outflowText !== undefined
+      ? [layout, { ...layout, sign: 'reversed' }]
+      : [layout];
   }
   const isUnsigned = !listAmounts(moneyColumns[0]).some(({ isSigned }) => isSigned);
   if (isUnsigned && fit !== null && fit.oppositeCount > 0) {

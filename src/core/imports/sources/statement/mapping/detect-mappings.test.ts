@@ -14,6 +14,7 @@ describe('the amount columns', () => {
     ['debit and credit columns', 'Text,Credit,Debit', 'Shop,0,4.50', 'Acme,20.00,0', 'Cafe,0,3.00'],
     ['a signed debit column', 'Text,Paid out,Paid in', 'Shop,-4.50,', 'Acme,,20.00', 'Cafe,-3.00,-'],
     ['a direction column', 'Text,Amount,D/C', 'Shop,4.50,D', 'Acme,20.00,C', 'Cafe,3.00,d'],
+    ['a column that marks only credits', 'Amount,Sign', '4.50,', '20.00,CR', '3.00,'],
     ['a direction column that contradicts the signs', 'Type,Amount', 'Debit,4.50', 'Credit,-20.00', 'Debit,3.00'],
     ['a balance that contradicts the signs', 'Amount,Balance', '4.50,95.50', '-20.00,115.50', '3.00,112.50'],
     ['fees that the balance includes', 'Amount,Fee,Balance', '-4.50,0,95.50', '20.00,0,115.50', '-2.00,1.00,112.50'],

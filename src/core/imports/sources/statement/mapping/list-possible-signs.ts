@@ -28,6 +28,19 @@ export function findDirectionColumn({ columns, sampleRows }: StatementTable): Co
   return selectBest(candidates, ({ directions }) => [new Set(directions).size, directions.length])[0]?.column;
 }
 
+/** Returns the column that marks only the credits or only the debits, and the cell that an outflow then has. */
+export function findMarkColumn({
+  columns,
+  sampleRows,
+}: StatementTable): { index: number; outflowText: string } | undefined {
+  const [markColumn] = columns.flatMap(({ index }) => {
+    const [blank, mark = '', otherMark] = [...new Set(sampleRows.map((row) => getCell(row, index)))].sort();
+    const isMarkColumn = blank === '' && otherMark === undefined && /^(cr|dr|credit|debit)$/i.test(mark);
+    return isMarkColumn ? { index, outflowText: findCellDirection(mark) === 'outflow' ? mark : '' } : [];
+  });
+  return markColumn;
+}
+
 interface SignEvidence {
   column: Column;
   directionColumn: Column | undefined;
