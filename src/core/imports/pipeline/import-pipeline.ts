@@ -35,8 +35,8 @@ interface PipelineOptions {
   /** The possible match that the user answered Same Payment to. */
   confirmedMatch?: PossibleMatch;
   coverage?: DownloadCoverage;
-  /** The records for which `previewImportPipeline` found no match. Pass them only while the budget is unchanged. */
-  unmatchedRecordIds?: ReadonlySet<string>;
+  /** What `previewImportPipeline` found no match for, by record id. Pass it only while the budget is unchanged. */
+  unmatchedItems?: ReadonlyMap<string, DraftedImport>;
   context?: ImportContext;
 }
 
@@ -66,9 +66,7 @@ export function runImportPipeline(change: Change, entries: ImportEntry[], option
   const { context = createImportContext(change.database, change.today), shouldRequeueOnUndo = true } = options;
   const run: PipelineRun = { ...options, change, context, recordIds: new Set(), outcomes: [], writtenEntries: [] };
   const approvedItems: DraftedImport[] = [];
-  const items = draftEntries(run, entries).flatMap((item) => acceptConfirmedMatch(run, item));
-  const areAllNew = items.every(({ entry }) => options.unmatchedRecordIds?.has(entry.record.id));
-  for (const item of areAllNew ? items : resolveMatches(run, items)) {
+  for (const item of listNewItems(run, entries)) {
     if (item.draft.isDeleted) {
       run.outcomes.push({ status: 'discarded', entry: markDiscarded(change.database, item.entry) });
     } else if (run.shouldApprove(item.entry)) {
@@ -82,6 +80,16 @@ export function runImportPipeline(change: Change, entries: ImportEntry[], option
     requeueOnUndo(change, run.writtenEntries);
   }
   return run.outcomes;
+}
+
+/** Applies the matches of `entries`, and returns the others with their drafts. */
+function listNewItems(run: PipelineRun, entries: ImportEntry[]): DraftedImport[] {
+  const unmatchedItems = entries.flatMap(({ record }) => run.unmatchedItems?.get(record.id) ?? []);
+  if (unmatchedItems.length === entries.length) {
+    return unmatchedItems;
+  }
+  const items = draftEntries(run, entries).flatMap((item) => acceptConfirmedMatch(run, item));
+  return resolveMatches(run, items);
 }
 
 /** Runs the rules. An entry that lacks an account or an amount is queued. */

@@ -40,7 +40,7 @@ export async function importStatement(
   /** The budget has this revision as long as only this import has changed it since the preview. */
   let expectedRevision = plan.revision;
 
-  for (const [accountIndex, { download, unmatchedRecordIds }] of accountPlans.entries()) {
+  for (const [accountIndex, { download, unmatchedItems }] of accountPlans.entries()) {
     const { chunks, coverage } = await runStepsInChunks(
       prepareStatementEntries(database, download, clock.getCurrentTime()),
       1,
@@ -60,7 +60,7 @@ export async function importStatement(
           shouldApprove: () => true,
           coverage,
           context,
-          unmatchedRecordIds: isPreviewCurrent ? unmatchedRecordIds : undefined,
+          unmatchedItems: isPreviewCurrent ? unmatchedItems : undefined,
         },
       );
       addedCount += outcomes.filter(({ status }) => status === 'added').length;

@@ -14,8 +14,8 @@ const STEP_RECORD_COUNT = 10_000;
 export interface DownloadPreview {
   /** The oldest first. */
   recordsByResult: Record<RecordResult, ImportRecord[]>;
-  /** The records that need no second search for a match while the budget is unchanged. */
-  unmatchedRecordIds: Set<string>;
+  /** By record id. They need neither the rules nor the matching again while the budget is unchanged. */
+  unmatchedItems: Map<string, DraftedImport>;
 }
 
 /** Returns what importing `download` would do with each record. `onProgress` receives a fraction from 0 to 1. */
@@ -34,7 +34,7 @@ export function* previewStatementDownload(
     coverage,
     matchedCandidateIds: new Set<string>(),
   };
-  const unmatchedRecordIds = new Set<string>();
+  const unmatchedItems = new Map<string, DraftedImport>();
   let postsSchedule = false;
   for (const [chunkIndex, chunk] of chunks.entries()) {
     yield;
@@ -44,7 +44,7 @@ export function* previewStatementDownload(
       results.set(id, toRecordResult(match));
       postsSchedule ||= match.verdict === 'same' && match.candidate.kind === 'occurrence';
       if (match.verdict === 'different') {
-        unmatchedRecordIds.add(id);
+        unmatchedItems.set(id, match.subject);
       }
     }
     onProgress((chunkIndex + 1) / chunks.length);
@@ -60,7 +60,7 @@ export function* previewStatementDownload(
     recordsByResult[results.get(record.id) ?? 'new'].push(record),
   );
   // A posted schedule moves on to a date that a further record can match.
-  return { recordsByResult, unmatchedRecordIds: postsSchedule ? new Set() : unmatchedRecordIds };
+  return { recordsByResult, unmatchedItems: postsSchedule ? new Map() : unmatchedItems };
 }
 
 function toRecordResult(match: Match<DraftedImport>): RecordResult {
