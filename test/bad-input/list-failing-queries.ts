@@ -1,5 +1,9 @@
+import { getMonthNotePreview } from '../../src/core/domain/budget/budget-notes';
+import { searchCategories } from '../../src/core/domain/budget/search-categories';
 import { findLogDetails } from '../../src/core/domain/history/log/find-log-details';
 import { listLogEntries } from '../../src/core/domain/history/log/list-log-entries';
+import { planCleanup } from '../../src/core/planning/cleanup/plan-cleanup';
+import { calculateMonthForecast } from '../../src/core/planning/needs/calculate-month-forecast';
 import { findRestoreRejection } from '../../src/core/sync/undo/restore-log-entry';
 import { listAccountGroups } from '../../src/core/domain/accounts/account-groups';
 import { getDisplayNames } from '../../src/core/domain/accounts/get-display-names';
@@ -10,7 +14,11 @@ import { planBudgetPreset } from '../../src/core/domain/budget/budget-presets';
 import { getBudgetView } from '../../src/core/domain/budget/get-budget-view';
 import { getHoldableAmount } from '../../src/core/domain/budget/hold-money';
 import { listAmountSuggestions } from '../../src/core/domain/budget/list-amount-suggestions';
-import { listCategoryTransactions, listRecentCategoryMonths } from '../../src/core/domain/budget/category-activity';
+import {
+  listCategoryTransactions,
+  listRecentCategoryMonths,
+  sumLaterTransactions,
+} from '../../src/core/domain/budget/category-activity';
 import { getMonthRange } from '../../src/core/domain/budget/month-range';
 import { getScheduleTotals } from '../../src/core/planning/calendar/get-schedule-totals';
 import { detectRecurringSeries } from '../../src/core/planning/recurring/detect-recurring-series';
@@ -64,6 +72,7 @@ import { findTransaction } from '../../src/core/domain/transactions/transaction-
 import {
   countUncategorizedTransactions,
   findNextUncategorizedTransaction,
+  summarizeUncategorizedTransactions,
 } from '../../src/core/domain/registers/uncategorized-transactions';
 import { listWidgetAccounts, listWidgetCategories } from '../../src/core/integrations/widgets/widget-items';
 import { listRuleEntries } from '../../src/features/rules/list-rule-entries';
@@ -113,6 +122,12 @@ function listQueryCalls(database, { accountId, categoryId, transactionId, schedu
     () => readAmountSuggestions(database),
     () => planBudgetPreset(database, { preset: 'threeMonthAverage', ...MONTHS }),
     () => planTemplates(database, { month: TEST_MONTH, mode: 'overwrite' }, TEST_TODAY),
+    () => calculateMonthForecast(database, undefined, TEST_MONTH, TEST_TODAY),
+    () => planCleanup(database, TEST_MONTH, TEST_MONTH),
+    () => searchCategories(database, 'e', TEST_MONTH),
+    () => sumLaterTransactions(database, TEST_TODAY),
+    () => summarizeUncategorizedTransactions(database, TEST_MONTH),
+    () => getMonthNotePreview(database, TEST_MONTH),
     () => getStoredTemplates(database, categoryId),
     () => listFundingStatuses(database, TEST_TODAY),
     () => findFundingTerms(database, automationId),
