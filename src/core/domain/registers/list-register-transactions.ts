@@ -63,7 +63,7 @@ export async function listRegisterTransactions(
   signal: AbortSignal | undefined,
   filter: RegisterFilter,
 ): Promise<RegisterItem[]> {
-  const { accountId, searchText = '', status, filters = [] } = filter;
+  const { accountId, searchText = '', status, filters = [], lineCondition } = filter;
   if (searchText.length > MAX_SEARCH_LENGTH) {
     return [];
   }
@@ -73,15 +73,17 @@ export async function listRegisterTransactions(
     ...filters,
     createFilter(status ? STATUS_CONDITIONS[status] : []),
   );
+  const listsLines = lineCondition !== undefined || filters.some(hasSplitLineField);
   const hasRunningBalance = accountId !== null && !isRegisterFiltered(filter);
   // Subtracting from the stored balance avoids reading the transactions before startDate.
   let balance = getStoredBalance(database, accountId);
 
   return scanTransactions(database, { signal, accountId, ...getFilterDateRange(filters, filter) }, (bounds) => {
     const condition = joinConditions([
-      buildSplitCondition(filter),
+      { sql: listsLines ? 'isParent = 0' : 'isChild = 0', parameters: [] },
+      lineCondition ?? false,
       buildFilterCondition(bounds, accountId),
-      terms.length > 0 && createSearchCondition(database, terms, buildChunkCondition(bounds, accountId)),
+      terms.length > 0 && createSearchCondition(database, terms, buildChunkCondition(bounds, accountId), listsLines),
     ]);
     const items = database.selectRows<RegisterItem>(
       `SELECT ${REGISTER_ITEM_COLUMNS_SQL} FROM client_live_transactions AS txn
@@ -98,14 +100,8 @@ export async function listRegisterTransactions(
   });
 }
 
-/** Returns a condition that selects either a split or its lines, so that no amount is listed twice. */
-function buildSplitCondition({ filters = [], lineCondition }: RegisterFilter): SqlCondition {
-  const testsLines = filters.some(({ conditions }) =>
-    conditions.some(({ field }) => SPLIT_LINE_FIELDS.includes(field)),
-  );
-  return testsLines || lineCondition !== undefined
-    ? joinConditions([{ sql: 'isParent = 0', parameters: [] }, lineCondition ?? false])
-    : { sql: 'isChild = 0', parameters: [] };
+function hasSplitLineField({ conditions }: Filter): boolean {
+  return conditions.some(({ field }) => SPLIT_LINE_FIELDS.includes(field));
 }
 
 /**

@@ -53,22 +53,25 @@ export function parseSearchTerms(database: Database, searchText: string): Search
 }
 
 /**
- * Returns a condition on `client_live_transactions AS txn`: each of `terms` matches the row, one of its split lines or
- * its parent. It is valid only for the rows within `scope`.
+ * Returns a condition on `client_live_transactions AS txn`: each of `terms` matches the row or one of its split lines,
+ * or with `listsLines` the row or its parent. It is valid only for the rows within `scope`.
  */
-export function createSearchCondition(database: Database, terms: SearchTerm[], scope: SqlCondition): SqlCondition {
+export function createSearchCondition(
+  database: Database,
+  terms: SearchTerm[],
+  scope: SqlCondition,
+  listsLines: boolean,
+): SqlCondition {
   const notes = listFoldedNotes(database, scope);
   return joinConditions(
     terms.map(({ foldedText, fieldConditions, comparisons }) => {
       const notesCondition = buildTextListCondition(`notes IN (${VALUE_LIST_SQL})`, notes, foldedText);
       const { sql, parameters } = joinConditions([...fieldConditions, notesCondition], 'OR');
       const selectMatchesSql = `SELECT 1 FROM client_live_transactions WHERE (${sql})`;
-      const matches = [
-        sql,
-        `isParent = 1 AND EXISTS (${selectMatchesSql} AND parentId = txn.id AND isChild = 1)`,
-        `isChild = 1 AND EXISTS (${selectMatchesSql} AND id = txn.parentId)`,
-      ];
-      return joinConditions([...comparisons, ...matches.map((matchSql) => ({ sql: matchSql, parameters }))], 'OR');
+      const relatedMatchSql = listsLines
+        ? `isChild = 1 AND EXISTS (${selectMatchesSql} AND id = txn.parentId)`
+        : `isParent = 1 AND EXISTS (${selectMatchesSql} AND parentId = txn.id AND isChild = 1)`;
+      return joinConditions([...comparisons, { sql, parameters }, { sql: relatedMatchSql, parameters }], 'OR');
     }),
   );
 }
