@@ -1,5 +1,13 @@
 import { expect } from '@playwright/test';
-import { getButton, getVisibleText, openSampleBudget, openTab, pressKeys, test } from './support/fixtures';
+import {
+  getButton,
+  getVisibleText,
+  openSampleBudget,
+  openTab,
+  pressKeys,
+  selectMenuItem,
+  test,
+} from './support/fixtures';
 
 // Uncategorized and uncleared transactions of the sample credit card.
 const MARKET_ROW = /^Corner Market, −23\.18,/;
@@ -68,6 +76,17 @@ test('a register stays at its balance when a transaction is added', async ({ pag
   await getButton(page, 'Save').click();
 
   await expect(getButton(page, /, −77\.77,/)).toBeVisible();
+  await expect(page.getByTestId('transaction-list')).toHaveJSProperty('scrollTop', 0);
+});
+
+test('a new filter scrolls a register to its top', async ({ page, server }) => {
+  await openSampleBudget(page, server);
+  await openCreditCard(page);
+  await getButton(page, LUNCH_ROW).evaluate((row) => row.scrollIntoView());
+
+  await selectMenuItem(page, 'Register options', 'Hide Reconciled');
+
+  await expect(getButton(page, 'Reset')).toBeInViewport();
   await expect(page.getByTestId('transaction-list')).toHaveJSProperty('scrollTop', 0);
 });
 

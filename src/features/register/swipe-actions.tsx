@@ -124,7 +124,7 @@ function RevealedActions({
 
 const useStyles = createStyles((colors) => ({
   actions: { position: 'absolute', inset: 0, flexDirection: 'row', justifyContent: 'space-between' },
-  action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.sm },
   statusAction: { backgroundColor: colors.accent },
   deleteAction: { backgroundColor: colors.negative },
   label: { textAlign: 'center', fontWeight: '600' },

@@ -74,7 +74,10 @@ export function TransactionList({
   const placeholder = items === undefined ? errorState : emptyState;
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (listRef.current?.getAbsoluteLastScrollOffset()) {
+      // Unlike `scrollToOffset`, this stops FlashList from returning to a row that is still in the list.
+      void listRef.current.scrollToIndex({ index: 0, animated: false });
+    }
   }, [filterKey]);
 
   function extendList(): void {

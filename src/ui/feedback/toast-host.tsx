@@ -7,8 +7,8 @@ import { COLORS } from '../theme/theme';
 import { useKeyboardHeight } from '../theme/use-keyboard-height';
 import { ColorSchemeContext, useTheme } from '../theme/use-theme';
 
-/** Keeps toasts above the tab bar and the Add button. */
-const BOTTOM_OFFSET = 140;
+/** Keeps toasts above the Add button or a selection bar, and the tab bar under it, which is taller on Android. */
+const BOTTOM_OFFSET = Platform.OS === 'android' ? 204 : 180;
 /** Keeps toasts above a `FormPanel` that is docked to the keyboard. */
 const KEYBOARD_OFFSET = 72;
 const DEFAULT_DURATION_MS = 6000;
