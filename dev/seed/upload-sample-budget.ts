@@ -5,7 +5,7 @@ import { linkSimpleFinAccount } from '../../src/core/imports/sources/bank/linked
 import { signIn } from '../../src/core/runtime/auth/server-profile';
 import { startBudget } from '../../src/core/runtime/lifecycle/create-budget';
 import { prepareUpload } from '../../src/core/runtime/local-budgets/pending-upload';
-import { createRuntime } from '../../src/core/runtime/runtime';
+import { createRuntime, getTranslator, type Runtime } from '../../src/core/runtime/runtime';
 import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
 import { addSampleData } from '../../src/core/setup/sample/add-sample-data';
 import type { Budget } from '../../src/core/storage/changes/budget';
@@ -21,7 +21,9 @@ export async function uploadSampleBudget(serverUrl: string, name: string): Promi
   try {
     await signIn(runtime, { serverUrl }, { method: 'password', password: SERVER_PASSWORD });
     const pendingUpload = await prepareUpload(runtime, { name });
-    const { syncScheduler } = await startBudget(runtime, { name, pendingUpload }, fillBudget);
+    const { syncScheduler } = await startBudget(runtime, { name, pendingUpload }, (budget) =>
+      fillBudget(runtime, budget),
+    );
     const error = await syncScheduler.syncNow();
     if (error !== null) {
       throw error;
@@ -32,9 +34,9 @@ export async function uploadSampleBudget(serverUrl: string, name: string): Promi
   }
 }
 
-function fillBudget(budget: Budget): void {
+function fillBudget(runtime: Runtime, budget: Budget): void {
   commitChange(budget, { type: 'createBudget' }, (change) => {
-    const { getAccountId } = addSampleData(change);
+    const { getAccountId } = addSampleData(change, getTranslator(runtime));
     linkSimpleFinAccount(change, FAKE_BANK_CHECKING, getAccountId('Checking'));
   });
 }

@@ -119,7 +119,7 @@ export function formatCardPeriod(t: Translator, period: Period, dateFormat: Date
     return formatPeriod(t, period, dateFormat);
   }
   const endText = formatDate(t, endDate, dateFormat, 'shortMonthDayYear');
-  const startStyle = startDate.slice(0, 4) === endDate.slice(0, 4) ? 'shortMonthDay' : 'shortMonthDayYear';
+  const startStyle = endText.endsWith(startDate.slice(0, 4)) ? 'shortMonthDay' : 'shortMonthDayYear';
   return startDate === endDate ? endText : `${formatDate(t, startDate, dateFormat, startStyle)} – ${endText}`;
 }
 

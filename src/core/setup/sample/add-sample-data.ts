@@ -7,7 +7,7 @@ import { mergePayees } from '../../domain/payees/edit-payees';
 import { recordPayeeLocation } from '../../domain/payees/payee-locations';
 import { writeTagRow } from '../../domain/tags/apply-pending-tag-edits';
 import { addMonths, getMonth, type Month } from '../../foundation/dates/month';
-import { createTranslator } from '../../foundation/i18n/translator';
+import type { Translator } from '../../foundation/i18n/translator';
 import { AMOUNT_SCALE } from '../../foundation/money/amount';
 import { saveCardMapping } from '../../imports/card-mappings';
 import { saveAccountTerms } from '../../planning/calculators/saved-terms';
@@ -21,22 +21,22 @@ import { addSampleTransactions, reconcileSampleAccounts } from './add-sample-tra
 import { generateHouseholdTransactions, listRecentTransactions } from './generate-household-transactions';
 import { ACCOUNTS, ACCOUNTS_BY_GROUP, COLORS_BY_TAG, MONTHLY_BUDGET, PAYEE_LOCATIONS } from './household-plan';
 import { createSampleContext, type SampleContext } from './sample-context';
+import { translateSampleName } from './translate-sample-name';
 
 const HISTORY_MONTH_COUNT = 12;
 
-/** Fills an empty budget with one year of a household, up to today. Its names are English in every language. */
-export function addSampleData(change: Change, currencyCode = 'USD'): SampleContext {
+/** Fills an empty budget with one year of a household, up to today. */
+export function addSampleData(change: Change, t: Translator, currencyCode = 'USD'): SampleContext {
   const { today } = change;
   const firstMonth = addMonths(getMonth(today), -HISTORY_MONTH_COUNT);
   const groups = Object.entries(MONTHLY_BUDGET).map(([name, amounts]) => ({
-    name,
-    categoryNames: Object.keys(amounts),
+    name: translateSampleName(t, name),
+    categoryNames: Object.keys(amounts).map((categoryName) => translateSampleName(t, categoryName)),
   }));
-  const englishTranslator = createTranslator({ languageTag: 'en', uses24HourClock: false });
-  setUpBudget(change, englishTranslator, { currencyCode, budgetType: 'envelope', groups });
-  addAccounts(change, firstMonth);
+  setUpBudget(change, t, { currencyCode, budgetType: 'envelope', groups });
+  addAccounts(change, t, firstMonth);
 
-  const context = createSampleContext(change);
+  const context = createSampleContext(change, t);
   const { getPayeeId, getCategoryId } = context;
   const transactions = [...listRecentTransactions(today), ...generateHouseholdTransactions(firstMonth, today)];
   addSampleTransactions(context, transactions, addSampleSchedules(context));
@@ -55,9 +55,9 @@ export function addSampleData(change: Change, currencyCode = 'USD'): SampleConte
   return context;
 }
 
-function addAccounts(change: Change, firstMonth: Month): void {
+function addAccounts(change: Change, t: Translator, firstMonth: Month): void {
   for (const { startingBalance, ...account } of ACCOUNTS) {
-    const accountId = createAccount(change, account);
+    const accountId = createAccount(change, { ...account, name: translateSampleName(t, account.name) });
     if (startingBalance !== 0) {
       addStartingBalance(change, { accountId, date: `${firstMonth}-01`, amount: startingBalance * AMOUNT_SCALE });
     }
@@ -65,9 +65,9 @@ function addAccounts(change: Change, firstMonth: Month): void {
 }
 
 /** Adds the account groups, the terms of the loan and the savings, and the card's billing cycle and mappings. */
-function addAccountDetails({ change, getAccountId }: SampleContext): void {
+function addAccountDetails({ change, t, getAccountId }: SampleContext): void {
   for (const [groupName, accountNames] of Object.entries(ACCOUNTS_BY_GROUP)) {
-    const groupId = createAccountGroup(change, groupName);
+    const groupId = createAccountGroup(change, translateSampleName(t, groupName));
     accountNames.forEach((name) => updateAccount(change, getAccountId(name), { groupId }));
   }
   saveAccountTerms(change, getAccountId('Car Loan'), {

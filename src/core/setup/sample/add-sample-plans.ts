@@ -33,11 +33,11 @@ function assignAmounts({ change, getCategoryId }: SampleContext, firstMonth: Mon
   holdForNextMonth(change, { month: addMonths(currentMonth, -1), amount: HELD_AMOUNT * AMOUNT_SCALE });
 }
 
-function addNotes({ change, getCategoryId }: SampleContext, month: Month): void {
+function addNotes({ change, t, getCategoryId }: SampleContext, month: Month): void {
   const categoryId = getCategoryId('Entertainment');
-  setNote(change, getMonthNoteId(month), 'Car service is due this month.');
-  setNote(change, categoryId, 'Films, books and concerts.');
-  setNote(change, getCategoryMonthNoteId(categoryId, month), 'The festival passes are a one-off.');
+  setNote(change, getMonthNoteId(month), t('Car service is due this month.'));
+  setNote(change, categoryId, t('Films, books and concerts.'));
+  setNote(change, getCategoryMonthNoteId(categoryId, month), t('The festival passes are a one-off.'));
 }
 
 /** Adds an automation that has already run in `month`, so that opening the budget moves no money. */
@@ -49,7 +49,7 @@ function addFunding({ change, getCategoryId }: SampleContext, month: Month): voi
 }
 
 /** Adds templates and their goals for `month`, and leaves every budgeted amount as it is. */
-function addTargets({ change, getCategoryId }: SampleContext, month: Month): void {
+function addTargets({ change, t, getCategoryId }: SampleContext, month: Month): void {
   const notesByCategory = {
     Groceries: '#template 680',
     'Dining Out': '#template-2 average 3 months',
@@ -58,7 +58,7 @@ function addTargets({ change, getCategoryId }: SampleContext, month: Month): voi
     Electricity: '#template average 6 months [increase 5%]',
     Internet: '#template 65',
     'Car Payment': '#template 345',
-    'Emergency Fund': 'Four months of expenses\n#template-1 400\n#goal 20000',
+    'Emergency Fund': `${t('Four months of expenses')}\n#template-1 400\n#goal 20000`,
     Vacation: `#template-3 7200 by ${addMonths(month, 5)}`,
     Retirement: '#template-1 10% of all income',
   };

@@ -7,6 +7,7 @@ import { AMOUNT_SCALE } from '../../foundation/money/amount';
 import type { SampleTransaction } from './generate-household-transactions';
 import { MONTHLY_TRANSACTIONS } from './household-plan';
 import { resolvePayeeId, type SampleContext } from './sample-context';
+import { translateSampleName } from './translate-sample-name';
 
 const NAMES_BY_PAYEE: Record<string, string> = {
   'Northfield Payroll': 'Paycheck',
@@ -44,7 +45,7 @@ function addSchedule(
   const { date, account, payee = '', category } = transaction;
   return createSchedule(change, {
     ...createEmptyDraft(getAccountId(account), date),
-    name: NAMES_BY_PAYEE[payee] ?? '',
+    name: translateSampleName(context.t, NAMES_BY_PAYEE[payee] ?? ''),
     payeeId: resolvePayeeId(context, transaction),
     categoryId: category === undefined ? null : getCategoryId(category),
     amountCondition,
