@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { insertTransaction } from '../../../test/support/builders';
 import { createImportBudget, readAmounts } from '../../../test/support/import-builders';
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { pressButton, renderApp } from '../../../test/support/render-app';
@@ -7,8 +8,7 @@ import { createCsv, createOfx, toBytes } from '../../../test/support/statement-f
 const PURCHASE = '2027-01-10,Corner Shop,-4.50';
 
 /** Opens a file with `content` from the Checking account. */
-async function renderImport(content) {
-  const client = createImportBudget();
+async function renderImport(content, client = createImportBudget()) {
   const statementFileSource = {
     getByteCount: async () => content.length,
     readBytes: async () => toBytes(content),
@@ -67,6 +67,22 @@ describe('Import File', () => {
     await pressButton('Reconcile Checking');
 
     expect(await screen.findByText('The cleared balance matches your statement.')).toBeOnTheScreen();
+  });
+
+  it('leads to a possible duplicate in Pending Imports', async () => {
+    const client = createImportBudget();
+    insertTransaction(client.budget, {
+      accountId: client.accountId,
+      date: '2027-01-10',
+      amount: -450,
+      importedPayee: 'Bakery',
+    });
+    await renderImport(createCsv(PURCHASE), client);
+
+    await pressButton('Import');
+    await pressButton('Review 1 possible duplicate');
+
+    expect(await screen.findByRole('button', { name: 'Keep Both' })).toBeOnTheScreen();
   });
 
   it('says that a PDF cannot be imported', async () => {

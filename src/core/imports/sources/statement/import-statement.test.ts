@@ -23,7 +23,9 @@ import { confirmPossibleMatch, rejectPossibleMatch } from '../../reviews/answer-
 import { importStatement } from './import-statement';
 
 const PURCHASE = '2027-01-10,Corner Shop,-4.50';
-const LONG_CSV = createCsv(...Array.from({ length: 60 }, (_, index) => `2027-01-10,Shop ${index},-${index + 1}.00`));
+const LONG_CSV = createCsv(
+  ...Array.from({ length: 60 }, (_, index) => `2027-01-10,Shop ${index % 5},-${index + 1}.00`),
+);
 
 const createFares = (...days) => createCsv(...days.map((day) => `2027-01-0${day},Metro,-2.75`));
 const createOfxWith = (...transactions) => createOfx({ transactions });
@@ -233,9 +235,9 @@ describe('a fare beside one that Actual imported before the period of the file',
 });
 
 describe('one undo', () => {
-  async function importAndUndo() {
+  async function importAndUndo(content = LONG_CSV) {
     const client = createImportBudget();
-    const { historyEntryId } = await importFile(client, LONG_CSV);
+    const { historyEntryId } = await importFile(client, content);
     await undoHistoryEntry(client.budget, historyEntryId);
     return client;
   }
@@ -245,6 +247,14 @@ describe('one undo', () => {
 
     expect(readPayments(client)).toEqual([]);
     expect(readPendingImports(client)).toEqual([]);
+  });
+
+  it('leaves no duplicate when it is reversed and the file is imported again', async () => {
+    const client = await importAndUndo(createCsv(PURCHASE));
+    const { id } = client.budget.database.selectRow('SELECT max(id) AS id FROM client_history WHERE batch_id IS NULL');
+    await undoHistoryEntry(client.budget, id);
+
+    expect(previewFile(client, createCsv(PURCHASE))).toEqual({ matched: 1 });
   });
 
   it('lets the file be imported again', async () => {

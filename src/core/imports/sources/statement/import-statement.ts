@@ -41,11 +41,12 @@ export async function importStatement(
   let expectedRevision = plan.revision;
 
   for (const [accountIndex, { download, unmatchedItems }] of accountPlans.entries()) {
-    const { chunks, coverage } = await runStepsInChunks(
+    const { chunks: preparedChunks, coverage } = await runStepsInChunks(
       prepareStatementEntries(database, download, clock.getCurrentTime()),
       1,
       undefined,
     );
+    const chunks = joinUnmatchedChunks(preparedChunks, unmatchedItems);
     let chunkCount = 0;
     await commitChunks(chunks, (change, chunk, context) => {
       const records = chunk.map(({ record }) => record);
@@ -76,6 +77,17 @@ export async function importStatement(
     setHistoryId(database, queuedEntries, historyEntryId);
   }
   return { result: { addedCount, questionCount: queuedEntries.length }, historyEntryId };
+}
+
+/** Joins pairs of `chunks` that need no matching. Such a chunk is quick, and each commit has a fixed cost. */
+function joinUnmatchedChunks(chunks: ImportEntry[][], unmatchedItems: ReadonlyMap<string, unknown>): ImportEntry[][] {
+  const joinedChunks: ImportEntry[][] = [];
+  for (let index = 0; index < chunks.length; index += 2) {
+    const pair = chunks.slice(index, index + 2);
+    const entries = pair.flat();
+    joinedChunks.push(...(entries.every(({ record }) => unmatchedItems.has(record.id)) ? [entries] : pair));
+  }
+  return joinedChunks;
 }
 
 function saveSettings(change: Change, plan: StatementPlan): void {

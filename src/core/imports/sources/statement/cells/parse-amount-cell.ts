@@ -16,6 +16,7 @@ export interface CellAmount {
 }
 
 const MAX_CELL_LENGTH = 40;
+const BARE_NUMBER_PATTERN = /^-?[\d.,]+$/;
 const EXPONENT_PATTERN = /^[+-]?\d([.,]\d+)?e[+-]\d\d?$/i;
 
 /** The text before the number, the number and the text after it. The dot in "Rs.500" is no decimal mark. */
@@ -35,7 +36,9 @@ export function parseAmountCell(text: string, decimalMark: DecimalMark): CellAmo
   const plainText = EXPONENT_PATTERN.test(text)
     ? Number(text.replace(',', '.')).toFixed(4).replace('.', decimalMark)
     : text;
-  const parts = plainText.length <= MAX_CELL_LENGTH && PARTS_PATTERN.exec(normalizeAmountText(plainText));
+  const parts =
+    plainText.length <= MAX_CELL_LENGTH &&
+    PARTS_PATTERN.exec(BARE_NUMBER_PATTERN.test(plainText) ? plainText : normalizeAmountText(plainText));
   if (!parts) {
     return null;
   }
@@ -70,8 +73,8 @@ function parseMagnitude(numberText: string, decimalMark: DecimalMark): Amount | 
 
 /** Returns the sign and the currency around a number, or null when there is other text or the signs conflict. */
 function readMarkers(prefix: string, suffix: string): { sign: string; currency: string | null } | null {
-  if (prefix === '' && suffix === '') {
-    return { sign: '', currency: null };
+  if ((prefix === '' || prefix === '-') && suffix === '') {
+    return { sign: prefix, currency: null };
   }
   // A single letter before a number is more often part of a reference.
   const signWordPattern = /\b(dr|db|cr)\b\.?|\b[dcsh]$/i;
