@@ -9,6 +9,7 @@ import type { Account } from '../../core/domain/accounts/list-accounts';
 import { useBackButton } from '../../hooks/input/use-back-button';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { Button } from '../../ui/controls/button';
+import { SavePanel } from '../../ui/layout/save-panel';
 import { createStyles } from '../../ui/theme/create-styles';
 import { ListRow } from '../../ui/lists/list-row';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
@@ -66,13 +67,13 @@ export function CloseAccountForm({ account, onConfirm, onCancel }: CloseAccountF
             />
           )}
         </Section>
-        <Button
-          label={t('Transfer and Close')}
-          isDisabled={destination === undefined || (needsCategory && category === undefined)}
-          onPress={() => onConfirm({ accountId: destinationId, categoryId: needsCategory ? categoryId : null })}
-        />
         <Button variant="plain" label={t('Keep Account Open')} onPress={onCancel} />
       </ScrollScreen>
+      <SavePanel
+        label={t('Transfer and Close')}
+        isDisabled={destination === undefined || (needsCategory && category === undefined)}
+        onSave={() => onConfirm({ accountId: destinationId, categoryId: needsCategory ? categoryId : null })}
+      />
       {openPicker === 'account' && (
         <AccountPicker
           title={t('Transfer To')}

@@ -8,9 +8,9 @@ import { useForm } from '../../hooks/input/use-form';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
 import { useRuntime } from '../../hooks/runtime/use-runtime';
 import { useServices } from '../../hooks/runtime/use-services';
-import { Button } from '../../ui/controls/button';
 import { TextField } from '../../ui/controls/text-field';
 import { Text } from '../../ui/elements/text';
+import { SavePanel } from '../../ui/layout/save-panel';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
 import { Sheet } from '../../ui/layout/sheet';
 import { useTranslator } from '../../ui/use-translator';
@@ -56,13 +56,13 @@ export function SetupTokenSheet({ onConnected, onClose }: SetupTokenSheetProps):
           autoCorrect={false}
           autoFocus
         />
-        <Button
-          label={t('Connect')}
-          isDisabled={token.trim() === ''}
-          isLoading={setup.isPending}
-          onPress={setup.mutate}
-        />
       </ScrollScreen>
+      <SavePanel
+        label={t('Connect')}
+        isDisabled={token.trim() === ''}
+        isLoading={setup.isPending}
+        onSave={setup.mutate}
+      />
     </Sheet>
   );
 }
