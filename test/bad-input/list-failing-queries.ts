@@ -1,9 +1,12 @@
 import { getMonthNotePreview } from '../../src/core/domain/budget/budget-notes';
 import { searchCategories } from '../../src/core/domain/budget/search-categories';
+import { listDebts, listRecentDebtorIds } from '../../src/core/domain/debts/list-debts';
+import { listRepaymentOffers } from '../../src/core/domain/debts/repayment-offers';
 import { findLogDetails } from '../../src/core/domain/history/log/find-log-details';
 import { listLogEntries } from '../../src/core/domain/history/log/list-log-entries';
 import { planCleanup } from '../../src/core/planning/cleanup/plan-cleanup';
 import { calculateMonthForecast } from '../../src/core/planning/needs/calculate-month-forecast';
+import { formatDebtMessage } from '../../src/core/reports/export/format-debt-request';
 import { findRestoreRejection } from '../../src/core/sync/undo/restore-log-entry';
 import { listAccountGroups } from '../../src/core/domain/accounts/account-groups';
 import { getDisplayNames } from '../../src/core/domain/accounts/get-display-names';
@@ -154,6 +157,9 @@ function listQueryCalls(database, { accountId, categoryId, transactionId, schedu
     () => listFavoritePayeeIds(database),
     () => listRecentCategoryIds(database),
     () => listPayeeLocations(database),
+    () => listDebts(database).map((debt) => formatDebtMessage(t, debt, getDisplayPreferences(database, false))),
+    () => listRecentDebtorIds(database),
+    () => listRepaymentOffers(database, TEST_TODAY),
     () => listTags(database),
     () => scanTags(database),
     () => listRecentTagNames(database),
