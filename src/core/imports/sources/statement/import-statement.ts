@@ -1,16 +1,22 @@
 import { getAccount } from '../../../domain/accounts/list-accounts';
-import { runStepsInChunks } from '../../../foundation/async/stepped-task';
+import { forEachInSteps, runStepsInChunks, type SteppedTask } from '../../../foundation/async/stepped-task';
 import { AppError } from '../../../foundation/errors/app-error';
 import type { Budget } from '../../../storage/changes/budget';
 import type { Change } from '../../../storage/changes/change';
 import type { CommittedChange } from '../../../storage/changes/commit-change';
 import type { ImportEntry } from '../../import-entry';
+import type { DraftedImport } from '../../pipeline/create-import-drafter';
 import { startImportBatch } from '../../pipeline/import-batch';
 import { runImportPipeline } from '../../pipeline/import-pipeline';
 import { setHistoryId } from '../../queue/transitions';
 import type { StatementPlan } from './plan-statement-import';
 import { getKnownResults, prepareStatementEntries } from './prepare-statement-entries';
 import { saveStatementSettings } from './settings/statement-settings';
+
+/** A cost of 1 is that of adding one transaction. */
+const MAX_JOINED_COST = 100;
+const NEW_PAYEE_COST = 2;
+const STEP_CHUNK_COUNT = 200;
 
 export interface StatementCounts {
   addedCount: number;
@@ -46,13 +52,16 @@ export async function importStatement(
       1,
       undefined,
     );
-    const chunks = joinUnmatchedChunks(preparedChunks, unmatchedItems);
+    // A transfer from an earlier account of the file creates a match that the preview could not see.
+    const isPreviewCurrent = (): boolean => lastCommit.getState().revision === expectedRevision && accountIndex === 0;
+    const chunks = isPreviewCurrent()
+      ? await runStepsInChunks(joinUnmatchedChunks(preparedChunks, unmatchedItems), 1, undefined)
+      : preparedChunks;
     let chunkCount = 0;
     await commitChunks(chunks, (change, chunk, context) => {
       const records = chunk.map(({ record }) => record);
       records.forEach(({ id }) => coverage.laterRecordIds.delete(id));
-      // A transfer from an earlier account of the file creates a match that the preview could not see.
-      const isPreviewCurrent = lastCommit.getState().revision === expectedRevision && accountIndex === 0;
+
       const knownResults = getKnownResults(database, download, records);
       const outcomes = runImportPipeline(
         change,
@@ -61,7 +70,7 @@ export async function importStatement(
           shouldApprove: () => true,
           coverage,
           context,
-          unmatchedItems: isPreviewCurrent ? unmatchedItems : undefined,
+          unmatchedItems: isPreviewCurrent() ? unmatchedItems : undefined,
         },
       );
       addedCount += outcomes.filter(({ status }) => status === 'added').length;
@@ -79,14 +88,27 @@ export async function importStatement(
   return { result: { addedCount, questionCount: queuedEntries.length }, historyEntryId };
 }
 
-/** Joins pairs of `chunks` that need no matching. Such a chunk is quick, and each commit has a fixed cost. */
-function joinUnmatchedChunks(chunks: ImportEntry[][], unmatchedItems: ReadonlyMap<string, unknown>): ImportEntry[][] {
+/** Joins neighboring `chunks` that need no matching. Such a chunk is quick, and each commit has a fixed cost. */
+function* joinUnmatchedChunks(
+  chunks: ImportEntry[][],
+  unmatchedItems: ReadonlyMap<string, DraftedImport>,
+): SteppedTask<ImportEntry[][]> {
   const joinedChunks: ImportEntry[][] = [];
-  for (let index = 0; index < chunks.length; index += 2) {
-    const pair = chunks.slice(index, index + 2);
-    const entries = pair.flat();
-    joinedChunks.push(...(entries.every(({ record }) => unmatchedItems.has(record.id)) ? [entries] : pair));
-  }
+  const newPayeeNames = new Set<string | null>();
+  let joinedCost = Infinity;
+  yield* forEachInSteps(chunks, STEP_CHUNK_COUNT, (chunk) => {
+    const drafts = chunk.flatMap(({ record }) => unmatchedItems.get(record.id)?.draft ?? []);
+    const earlierNameCount = newPayeeNames.size;
+    drafts.forEach(({ newPayeeName }) => newPayeeNames.add(newPayeeName));
+    const newPayeeCount = newPayeeNames.size - earlierNameCount;
+    const cost = drafts.length === chunk.length ? chunk.length + NEW_PAYEE_COST * newPayeeCount : Infinity;
+    if (joinedCost + cost > MAX_JOINED_COST) {
+      joinedChunks.push([]);
+      joinedCost = 0;
+    }
+    joinedChunks.at(-1)?.push(...chunk);
+    joinedCost += cost;
+  });
   return joinedChunks;
 }
 
