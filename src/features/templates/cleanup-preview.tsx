@@ -19,6 +19,8 @@ export function CleanupPreview({ month }: { month: Month }): ReactElement {
   const t = useTranslator();
   const formatter = useMoneyFormatter();
   const { hasRules, assignments, warnings } = useBudgetQuery(planCleanup, month, getMonth(useToday()));
+  // `overspentSource` reveals the sign of a balance.
+  const shownWarnings = formatter.isHidden ? warnings.filter(({ reason }) => reason !== 'overspentSource') : warnings;
   return (
     <AssignmentPreview
       month={month}
@@ -35,7 +37,7 @@ export function CleanupPreview({ month }: { month: Month }): ReactElement {
           <IssueSection
             title={t('Skipped Templates')}
             tone="warning"
-            issues={warnings.map((warning) => ({ ...warning, text: describeWarning(t, warning, formatter) }))}
+            issues={shownWarnings.map((warning) => ({ ...warning, text: describeWarning(t, warning, formatter) }))}
           />
         </>
       }

@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { readMonth } from '../../../test/support/builders';
 import { getButton, renderBudget } from '../../../test/support/create-budget-with-overspending';
 import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTemplateBudget, readBudgetedAmounts } from '../../../test/support/template-builders';
-import { TEST_MONTH } from '../../../test/support/test-budget';
+import { TEST_MONTH, TEST_TODAY } from '../../../test/support/test-budget';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 
 describe('Needs', () => {
   it('funds the shortfalls of the alert once after a double tap', async () => {
@@ -80,6 +81,16 @@ describe('Cleanup', () => {
 
   it('moves the balance of a source and To Budget to a sink', async () => {
     expect(readBudgetedAmounts(await runCleanup())).toEqual({ Fuel: 0, Savings: 6000 });
+  });
+
+  it('omits the warning of an overspent source with Hide Balances', async () => {
+    const budget = createTemplateBudget(0, { Fuel: { note: '#cleanup source', spent: { [TEST_TODAY]: -700 } } });
+    const { runtime } = await renderApp(budget, '/fund-month?method=cleanup');
+    await screen.findByText('It has no money to give.');
+
+    await act(() => runtime.settings.setValue(HIDE_BALANCES, true));
+
+    expect(screen.queryByText('It has no money to give.')).toBeNull();
   });
 
   it('is reverted by one Undo', async () => {

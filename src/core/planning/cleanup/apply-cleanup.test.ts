@@ -29,6 +29,18 @@ describe('applyCleanup', () => {
     expect(readBudgetedAmounts(budget)).toEqual({ First: 21, Second: 20, Third: 61 });
   });
 
+  it('gives whole units in a currency without decimals', () => {
+    const budget = createTemplateBudget(100000, {
+      First: createCategory('#cleanup sink'),
+      Second: createCategory('#cleanup sink 2'),
+    });
+    setPreferences(budget, { defaultCurrencyCode: 'JPY' });
+
+    runCleanup(budget);
+
+    expect(readBudgetedAmounts(budget)).toEqual({ First: 33300, Second: 66700 });
+  });
+
   it('takes nothing from sinks or overspent categories while To Budget is negative', () => {
     const budget = createTemplateBudget(0, {
       Rent: createCategory('', 5000),

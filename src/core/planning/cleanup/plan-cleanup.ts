@@ -1,5 +1,6 @@
 import { getBudgetMonth, listCountedCategories, type CategoryMonth } from '../../domain/budget/get-budget-month';
 import type { Assignment } from '../../domain/budget/unassigned-amount';
+import { getBudgetMinorUnit } from '../../domain/preferences/format-preferences';
 import { addCalendarDays, type CalendarDate } from '../../foundation/dates/calendar-date';
 import { getMonth, type Month } from '../../foundation/dates/month';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
@@ -45,8 +46,9 @@ export function planCleanup(database: Database, month: Month, currentMonth: Mont
     return { hasRules: false, assignments: [], goals: [], warnings };
   }
 
+  const minorUnit = getBudgetMinorUnit(database);
   for (const group of listSourceGroups(members)) {
-    warnings.push(...cleanUpGroup(members, group));
+    warnings.push(...cleanUpGroup(members, group, minorUnit));
   }
   const sources = filterMembers(members, 'source', null);
   warnings.push(...listOverspentSources(sources));
@@ -55,7 +57,7 @@ export function planCleanup(database: Database, month: Month, currentMonth: Mont
   const toBudget = budgetMonth.envelope.toBudget - sumAmounts(members, ({ difference }) => difference);
   // Actual counts only the first of a category's sink rules here, and all of them in a group.
   const sinks = members.flatMap((member) => listSinks(member, null).slice(0, 1));
-  distributeByWeight(sinks, coverOverspending(members, toBudget));
+  distributeByWeight(sinks, coverOverspending(members, toBudget), minorUnit);
 
   const assignments = members
     .filter(({ difference }) => difference !== 0)
@@ -92,7 +94,7 @@ function listSourceGroups(members: Member[]): Set<string> {
 }
 
 /** Moves the balances of the sources of `group` to its other members. Without a sink, the rest goes to To Budget. */
-function cleanUpGroup(members: Member[], group: string): CleanupWarning[] {
+function cleanUpGroup(members: Member[], group: string, minorUnit: Amount): CleanupWarning[] {
   const sources = filterMembers(members, 'source', group);
   const coveredMembers = filterMembers(members, 'overspend', group);
   const sinks = members.flatMap((member) => listSinks(member, group));
@@ -101,7 +103,7 @@ function cleanUpGroup(members: Member[], group: string): CleanupWarning[] {
   }
   const warnings = listOverspentSources(sources);
   const releasedFunds = emptySources(sources);
-  distributeByWeight(sinks, coverOverspending(coveredMembers, releasedFunds));
+  distributeByWeight(sinks, coverOverspending(coveredMembers, releasedFunds), minorUnit);
   return warnings;
 }
 
@@ -127,17 +129,21 @@ function coverOverspending(members: Member[], funds: Amount): Amount {
   return remainingFunds;
 }
 
-/** Adds positive `funds` to `sinks`. Shares are rounded down, and the units left go to the largest fractions. */
-function distributeByWeight(sinks: { member: Member; weight: number }[], funds: Amount): void {
+/**
+ * Adds positive `funds` to `sinks`. Shares are rounded down to multiples of `minorUnit`, and the units left go to the
+ * largest fractions.
+ */
+function distributeByWeight(sinks: { member: Member; weight: number }[], funds: Amount, minorUnit: Amount): void {
   const totalWeight = sumAmounts(sinks, ({ weight }) => weight);
   if (funds <= 0 || totalWeight === 0) {
     return;
   }
-  const shares = sinks.map(({ member, weight }) => ({ member, exactAmount: (weight / totalWeight) * funds }));
-  const extraUnitCount = funds - sumAmounts(shares, ({ exactAmount }) => Math.floor(exactAmount));
-  shares.sort((first, second) => (second.exactAmount % 1) - (first.exactAmount % 1));
-  shares.forEach(({ member, exactAmount }, index) => {
-    member.difference += Math.floor(exactAmount) + (index < extraUnitCount ? 1 : 0);
+  const totalUnitCount = Math.floor(funds / minorUnit);
+  const shares = sinks.map(({ member, weight }) => ({ member, unitCount: (weight / totalWeight) * totalUnitCount }));
+  const extraUnitCount = totalUnitCount - sumAmounts(shares, ({ unitCount }) => Math.floor(unitCount));
+  shares.sort((first, second) => (second.unitCount % 1) - (first.unitCount % 1));
+  shares.forEach(({ member, unitCount }, index) => {
+    member.difference += (Math.floor(unitCount) + (index < extraUnitCount ? 1 : 0)) * minorUnit;
   });
 }
 
