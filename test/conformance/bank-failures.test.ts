@@ -1,9 +1,21 @@
+import { renameBudget } from '../../src/core/runtime/local-budgets/budget-name';
 import { SETTLEMENT, setUpBankProviders } from '../support/mock-bank-providers';
 import { insertProviderAccount, openBankClient, openLinkedClient } from '../support/open-bank-client';
 
 const { server, bank, removeSecret } = setUpBankProviders();
 
 describe('a failed download', () => {
+  it('is stored when the budget is renamed during the request', async () => {
+    bank.failureStatus = 500;
+    const client = await openLinkedClient(server);
+
+    const bankSync = client.syncBanks();
+    renameBudget(client.runtime, client.session, 'Renamed');
+    await bankSync;
+
+    expect(client.readStates()).toMatchObject([{ status: 'server-down' }]);
+  });
+
   it.each([
     ['simpleFin', 403, 'reauth-required'],
     ['simpleFin', 500, 'server-down'],

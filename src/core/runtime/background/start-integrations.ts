@@ -1,4 +1,3 @@
-import { DEVICE_NAME, publishDeviceName } from '../../domain/history/device-names';
 import { recordError } from '../logging/error-log';
 import { processInvocations } from './process-invocations';
 import { updateShortcutCatalog, updateWidgets } from './publish-budget';
@@ -28,7 +27,6 @@ export function startIntegrations(runtime: Runtime): () => void {
   const unsubscribeFunctions = [
     watchOpenBudget(runtime, 'Widgets', () => updateWidgets(runtime)),
     watchOpenBudget(runtime, 'Shortcuts', () => updateShortcutCatalog(runtime)),
-    watchOpenBudget(runtime, 'Automation', async () => shareDeviceName(runtime)),
     watchReminders(runtime),
     watchSyncActivity(runtime),
     watchSignOut(runtime),
@@ -67,14 +65,6 @@ function scheduleForegroundWork(runtime: Runtime): () => void {
     clearTimeout(timer);
     unsubscribe();
   };
-}
-
-function shareDeviceName({ services, settings, state }: Runtime): void {
-  const { session } = state.getState();
-  const name = settings.getValue(DEVICE_NAME) ?? services.deviceInfo.deviceName;
-  if (session !== null && name) {
-    publishDeviceName(session.budget, name);
-  }
 }
 
 function watchSignOut(runtime: Runtime): () => void {

@@ -84,7 +84,7 @@ async function importFromBanks(
   const abortImport = (): void => controller.abort();
   signal?.addEventListener('abort', abortImport);
   const unsubscribe = runtime.state.subscribe((state) => {
-    if (state.session !== session) {
+    if (state.session?.budget !== budget) {
       abortImport();
     }
   });

@@ -8,6 +8,7 @@ import { countUnsentChanges } from '../../storage/changes/outbox';
 import { fetchFileInfo } from '../../server/file-requests';
 import { sendServerRequest } from '../../server/send-server-request';
 import { closeBudgetSession } from '../session/budget-session';
+import { renameBudget } from '../local-budgets/budget-name';
 import { LOCAL_BUDGETS } from '../local-budgets/local-budgets';
 import { recoverBudget } from './recover-budget';
 import { backUpNow } from '../backups/run-due-backup';
@@ -63,6 +64,16 @@ describe('after a sync reset', () => {
     const { runRecovery } = await resetWithUnsentChange();
 
     expect(await listOfficialPayeeNames(await runRecovery())).toEqual(['Synced', 'Unsent']);
+  });
+
+  it('a recovery delivers an unsent rename', async () => {
+    const { runtime, session } = await resetWithUnsentChange();
+    renameBudget(runtime, session, 'Renamed');
+
+    const newSession = await recoverBudget(runtime, runtime.state.getState().session, { shouldApplyChanges: true });
+    await newSession.syncScheduler.syncNow();
+
+    expect(await fetchFileInfo(server.connection, session.localBudget.fileId)).toMatchObject({ name: 'Renamed' });
   });
 
   it('a recovery delivers an edit made during the download', async () => {

@@ -4,6 +4,7 @@ import { AppError } from '../../foundation/errors/app-error';
 import { fetchFileInfo } from '../../server/file-requests';
 import { replayChanges } from '../../sync/recovery/replay-changes';
 import { startBudgetSession } from '../session/budget-session';
+import { findUnsentName, renameBudget } from '../local-budgets/budget-name';
 import { downloadLocalCopy, type DownloadOptions } from '../local-budgets/download-local-copy';
 import {
   markAsDisposable,
@@ -37,6 +38,7 @@ export async function recoverBudget(
   options: RecoveryOptions,
 ): Promise<BudgetSession> {
   const { keyId: oldKeyId } = getSyncState(oldSession.budget.database);
+  const unsentName = findUnsentName(oldSession.budget);
   const newCopy = await downloadReplacement(runtime, oldSession.localBudget, options);
   const { keyId } = getSyncState(newCopy.budget.database);
   const session = await replaceLocalCopy(runtime, oldSession.localBudget, newCopy, (commitReplacement) => {
@@ -53,6 +55,10 @@ export async function recoverBudget(
   });
   if (oldKeyId !== null && oldKeyId !== keyId) {
     await deleteBudgetKey(runtime.services.secureStore, oldKeyId);
+  }
+  // A rename writes no row, so `replayChanges` does not repeat it.
+  if (unsentName !== null && options.shouldApplyChanges) {
+    renameBudget(runtime, session, unsentName);
   }
   return session;
 }

@@ -41,6 +41,11 @@ export function renameBudget(runtime: Runtime, { localBudget, budget }: BudgetSe
   updateBudgetIdentity(runtime, localBudget.directory, { name });
 }
 
+/** Returns the name of `budget` while the server's list lacks it, or null. */
+export function findUnsentName({ database, settings }: Budget): string | null {
+  return settings.getValue(HAS_UNSENT_NAME) ? getSyncState(database).budgetName : null;
+}
+
 /** Updates the server's list after a rename. Call it after a sync, which decides between the renames of two devices. */
 export async function sendBudgetName(
   { database, settings }: Budget,

@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { completeCategoryTransfers } from '../../domain/budget/transfer-budgeted-amounts';
+import { DEVICE_NAME, publishDeviceName } from '../../domain/history/device-names';
 import type { Budget } from '../../storage/changes/budget';
 import { getSyncState } from '../../storage/changes/sync-state';
 import { runDueFunding } from '../../planning/funding/run-funding';
@@ -13,14 +14,18 @@ import type { Runtime } from '../runtime';
 /** A write that the app makes by itself. Once its work is done it must write nothing, or sync would never stop. */
 type Automation = (budget: Budget, signal?: AbortSignal) => void | Promise<void>;
 
-const AUTOMATIONS: Automation[] = [applyPendingTagEdits, advanceSchedules, completeCategoryTransfers, runDueFunding];
-
 /** Whether an automation threw in the latest run. */
 export const HAS_AUTOMATION_FAILED: Setting<boolean> = {
   key: 'hasAutomationFailed',
   schema: type('boolean'),
   defaultValue: false,
 };
+
+function listAutomations({ services, settings }: Runtime): Automation[] {
+  const automations = [applyPendingTagEdits, advanceSchedules, completeCategoryTransfers, runDueFunding];
+  const deviceName = settings.getValue(DEVICE_NAME) ?? services.deviceInfo.deviceName;
+  return deviceName ? [...automations, (budget) => publishDeviceName(budget, deviceName)] : automations;
+}
 
 /**
  * Runs `automations` on `budget`. Call it when the data is current, so that each sees the writes of other devices. A
@@ -30,7 +35,7 @@ export async function runAutomations(
   runtime: Runtime,
   budget: Budget,
   signal?: AbortSignal,
-  automations: Automation[] = AUTOMATIONS,
+  automations: Automation[] = listAutomations(runtime),
 ): Promise<void> {
   // A wrong date would fund the wrong month, and a new tag could not be sent at once.
   if (isClockWrong(getSyncState(budget.database).clockOffsetMs)) {
