@@ -14,7 +14,16 @@ const BUTTON_SIZE = 56;
 /** The space that scrolling content leaves under its last row. */
 export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + SPACING.lg;
 
-export function AddTransactionButton({ accountId }: { accountId?: string }): ReactElement | null {
+interface AddTransactionButtonProps {
+  accountId?: string;
+  /** The button must cover no amounts, so `start` is for rows whose amount columns reach the center. */
+  alignment?: 'center' | 'start';
+}
+
+export function AddTransactionButton({
+  accountId,
+  alignment = 'center',
+}: AddTransactionButtonProps): ReactElement | null {
   const t = useTranslator();
   const styles = useStyles();
   const router = useRouter();
@@ -27,7 +36,12 @@ export function AddTransactionButton({ accountId }: { accountId?: string }): Rea
     <Touchable
       aria-label={t('Add Transaction')}
       onPress={() => router.navigate({ pathname: '/add-transaction', params: { accountId } })}
-      style={[styles.button, FLOATING_SHADOW, { bottom: insets.bottom + SPACING.lg }]}
+      style={[
+        styles.button,
+        FLOATING_SHADOW,
+        { bottom: insets.bottom + SPACING.lg },
+        alignment === 'start' && { start: insets.left + SPACING.lg },
+      ]}
     >
       <Icon source={ICONS.add} color="onAccent" size={26} />
     </Touchable>
@@ -37,7 +51,6 @@ export function AddTransactionButton({ accountId }: { accountId?: string }): Rea
 const useStyles = createStyles((colors) => ({
   button: {
     position: 'absolute',
-    // At the trailing edge it would cover the amount of a row.
     alignSelf: 'center',
     width: BUTTON_SIZE,
     height: BUTTON_SIZE,

@@ -85,6 +85,14 @@ describe('the view', () => {
     expect(screen.getByText('600.00')).toBeOnTheScreen();
   });
 
+  it('moves Add Transaction to the column of names in the Compact view', async () => {
+    await renderBudget();
+
+    await selectViewOption('Compact');
+
+    expect(getButton('Add Transaction')).toHaveStyle({ start: 16 });
+  });
+
   it('hides the Overview', async () => {
     await renderBudget();
 

@@ -25,6 +25,7 @@ import { NoMatchingCategories } from './filter/category-filter-views';
 import { useCategoryPredicate } from './filter/use-category-filter';
 import { BudgetList } from './list/budget-list';
 import { findNextCategoryId, listBudgetRows, type BudgetRowActions } from './list/budget-rows';
+import { useHasAmountColumns } from './list/use-has-amount-columns';
 import { BudgetOverview } from './overview/budget-overview';
 import { CategoryMenuSheet, GroupMenuSheet } from './row-menu-sheets';
 import { useBudgetViewWithForecast } from './shared/use-budget-view';
@@ -39,6 +40,7 @@ export function BudgetScreen(): ReactElement {
   const [menuRowId, setMenuRowId] = useState<string | null>(null);
   const [prompt, setPrompt] = useState<BudgetPrompt | null>(null);
   const [viewOptions] = useSetting(VIEW_OPTIONS);
+  const hasAmountColumns = useHasAmountColumns();
   const [collapsedGroupIds] = useBudgetSetting(COLLAPSED_GROUP_IDS);
   const currentMonth = getMonth(useToday());
   const range = useBudgetQuery(getMonthRange, currentMonth);
@@ -125,7 +127,7 @@ export function BudgetScreen(): ReactElement {
             onClose={() => setKeypadTarget(null)}
           />
         ) : (
-          <AddTransactionButton />
+          <AddTransactionButton alignment={hasAmountColumns ? 'start' : 'center'} />
         )}
       </SplitView>
       {menuCategory && (

@@ -4,10 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { ADD_BUTTON_CLEARANCE } from '../../../components/transactions/add-transaction-button';
 import { toActivity } from '../../../core/domain/budget/category-progress';
 import type { BudgetView } from '../../../core/domain/budget/get-budget-view';
-import { VIEW_OPTIONS } from '../../../core/domain/budget/view-settings';
 import { useMoneyFormatter } from '../../../hooks/data/use-money-formatter';
 import { useSyncRefresh } from '../../../hooks/domain/use-sync-refresh';
-import { useSetting } from '../../../hooks/runtime/use-setting';
 import { ICONS } from '../../../ui/elements/icons';
 import { EmptyState } from '../../../ui/feedback/empty-state';
 import { ListRow } from '../../../ui/lists/list-row';
@@ -21,6 +19,7 @@ import type { BudgetRow, BudgetRowActions } from './budget-rows';
 import { calculateColumnWidth } from './calculate-column-width';
 import { CategoryRow } from './category-row';
 import { GroupHeader } from './group-header';
+import { useHasAmountColumns } from './use-has-amount-columns';
 
 interface BudgetListProps {
   view: BudgetView;
@@ -135,11 +134,10 @@ export function BudgetList({
 
 /** Returns the width of a Compact column, or null in the Clean view and with large text. */
 function useColumnWidth({ groups }: BudgetView): number | null {
-  const [{ layout }] = useSetting(VIEW_OPTIONS);
   const { formatAmount } = useMoneyFormatter();
   const { fontScale } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
-  if (layout === 'clean' || isLargeText) {
+  const hasAmountColumns = useHasAmountColumns();
+  if (!hasAmountColumns) {
     return null;
   }
   const amounts = groups
