@@ -6,19 +6,17 @@ import { countUnsentChanges } from '../../core/storage/changes/outbox';
 import { useBudgetQuery, useSyncStateQuery } from '../../hooks/data/use-budget-query';
 import { useSyncIssue } from '../../hooks/domain/use-sync-issue';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useHasServer } from '../../hooks/runtime/use-has-server';
 import { ICONS } from '../../ui/elements/icons';
 import { Banner } from '../../ui/feedback/banner';
 import { useTranslator } from '../../ui/use-translator';
-import { usesServer } from '../../core/runtime/local-budgets/local-budgets';
 import { LocalBudgetBanner } from './local-budget-banner';
 
 /** Shows the current sync issue and its recovery action, or nothing when there is no issue. */
 export function SyncBanner(): ReactElement {
-  const { localBudget } = useBudgetSession();
+  const hasServer = useHasServer();
   return (
-    <SafeAreaView edges={['left', 'right']}>
-      {usesServer(localBudget) ? <SyncIssueBanner /> : <LocalBudgetBanner />}
-    </SafeAreaView>
+    <SafeAreaView edges={['left', 'right']}>{hasServer ? <SyncIssueBanner /> : <LocalBudgetBanner />}</SafeAreaView>
   );
 }
 

@@ -11,6 +11,7 @@ import type { ChangeDescription } from '../../core/storage/changes/change-descri
 import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
+import { useHasServer } from '../../hooks/runtime/use-has-server';
 import { useToday } from '../../hooks/runtime/use-today';
 import { Text } from '../../ui/elements/text';
 import { ScrollScreen } from '../../ui/layout/scroll-screen';
@@ -26,6 +27,7 @@ const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6] as const;
 
 export function CurrencyScreen(): ReactElement {
   const t = useTranslator();
+  const hasServer = useHasServer();
   const { runCommand } = useBudgetCommands();
   const today = useToday();
   const { currencyCode, moneyFormat, dateFormat } = useDisplayPreferences();
@@ -83,7 +85,10 @@ export function CurrencyScreen(): ReactElement {
           />
         )}
       </Section>
-      <Section title={t('Dates')} footer={t('These settings sync to everyone who uses this budget, also in Actual.')}>
+      <Section
+        title={t('Dates')}
+        footer={hasServer ? t('These settings sync to everyone who uses this budget, also in Actual.') : undefined}
+      >
         <ChoiceRow
           title={t('Date Format')}
           options={DATE_FORMATS.map((id) => ({ id, title: id.toUpperCase(), value: formatDate(t, today, id) }))}

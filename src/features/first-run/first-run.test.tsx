@@ -109,6 +109,18 @@ describe('a local-only budget', () => {
     expect(sendRequest).not.toHaveBeenCalled();
   });
 
+  it.each([
+    ['/edit-schedule', 'Post Automatically'],
+    ['/currency', 'Dates'],
+    ['/history', 'Created the budget'],
+  ])('does not mention sync on %s', async (url, expectedText) => {
+    await launchAt(url);
+
+    await screen.findByText(expectedText);
+
+    expect(screen.queryByText(/sync/)).toBeNull();
+  });
+
   it('takes a backup folder', async () => {
     const { runtime } = await launchAt('/server-and-sync');
     runtime.services.directoryAccess.pickedPath = createTestDirectory();

@@ -29,7 +29,7 @@ export function describeFundingRuns(
     return t('Paused until you choose another category');
   }
   if (nextRunDate <= today) {
-    return t('Runs after the next sync');
+    return t('Due now');
   }
   const monthName = formatMonth(t, getMonth(today), 'month');
   const previousMonthName = formatMonth(t, addMonths(getMonth(today), -1), 'month');

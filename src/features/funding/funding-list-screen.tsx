@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { listFundingStatuses } from '../../core/planning/funding/list-funding-statuses';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useRunFunding } from '../../hooks/domain/use-run-funding';
+import { useHasServer } from '../../hooks/runtime/use-has-server';
 import { useToday } from '../../hooks/runtime/use-today';
 import { IconButton } from '../../ui/controls/icon-button';
 import type { IconSource } from '../../ui/elements/icon';
@@ -19,6 +20,7 @@ const RUN_ICON: IconSource = { ios: 'play.fill', material: 'play_arrow' };
 export function FundingListScreen(): ReactElement {
   const t = useTranslator();
   const router = useRouter();
+  const hasServer = useHasServer();
   const runFunding = useRunFunding();
   const automations = useBudgetQuery(listFundingStatuses, useToday());
   const addAutomation = (): void => router.navigate('/edit-funding');
@@ -39,9 +41,15 @@ export function FundingListScreen(): ReactElement {
       ) : (
         <>
           <Section
-            footer={t(
-              'Each runs once a month, at the first sync on or after its day, and takes no more than its source has.',
-            )}
+            footer={
+              hasServer
+                ? t(
+                    'Each runs once a month, at the first sync on or after its day, and takes no more than its source has.',
+                  )
+                : t(
+                    'Each runs once a month, when you open this budget on or after its day, and takes no more than its source has.',
+                  )
+            }
           >
             {automations.map((automation) => (
               <FundingRow

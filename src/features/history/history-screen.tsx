@@ -13,6 +13,7 @@ import { useBudgetScan } from '../../hooks/data/use-budget-scan';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useUnseenChanges } from '../../hooks/domain/use-unseen-changes';
 import { useBudgetSession } from '../../hooks/runtime/use-budget-session';
+import { useHasServer } from '../../hooks/runtime/use-has-server';
 import { useToday } from '../../hooks/runtime/use-today';
 import { HeaderButton } from '../../ui/controls/header-button';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
@@ -53,6 +54,7 @@ export function HistoryScreen({ startsWithUnseen }: { startsWithUnseen: boolean 
   const { dateFormat } = useDisplayPreferences();
   const today = useToday();
   const { settings } = useBudgetSession().budget;
+  const hasServer = useHasServer();
   const unseenChanges = useUnseenChanges();
   const [afterId] = useState(startsWithUnseen ? unseenChanges?.afterId : undefined);
   const [view, setView] = useState<HistoryView>(afterId === undefined ? 'everyone' : 'unseen');
@@ -99,7 +101,7 @@ export function HistoryScreen({ startsWithUnseen }: { startsWithUnseen: boolean 
           isPending ? null : <EmptyState title={view === 'deleted' ? t('Nothing deleted') : t('No changes yet')} />
         }
         ListFooterComponent={
-          view === 'local' || isPending || entries.length === limit ? null : (
+          !hasServer || view === 'local' || isPending || entries.length === limit ? null : (
             <Text variant="caption" color="textSecondary" style={{ padding: SPACING.lg, textAlign: 'center' }}>
               {t('History goes back to the last sync reset or budget import. Earlier changes are not recorded.')}
             </Text>

@@ -17,6 +17,7 @@ import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useForm } from '../../hooks/input/use-form';
+import { useHasServer } from '../../hooks/runtime/use-has-server';
 import { useToday } from '../../hooks/runtime/use-today';
 import { TextField } from '../../ui/controls/text-field';
 import { SavePanel } from '../../ui/layout/save-panel';
@@ -50,6 +51,7 @@ function ScheduleEditor({ source, initialForm }: { source: ScheduleSource; initi
   const { runUndoableCommand } = useBudgetCommands();
   const today = useToday();
   const { dateFormat } = useDisplayPreferences();
+  const hasServer = useHasServer();
   const [form, setForm] = useState(initialForm);
   const [isSaved, setIsSaved] = useState(false);
   const { submitForm } = useForm(JSON.stringify(form) !== JSON.stringify(initialForm));
@@ -97,7 +99,11 @@ function ScheduleEditor({ source, initialForm }: { source: ScheduleSource; initi
         <Section>
           <SwitchRow
             title={t('Post Automatically')}
-            subtitle={t('Adds the transaction at the first sync on or after each date.')}
+            subtitle={
+              hasServer
+                ? t('Adds the transaction at the first sync on or after each date.')
+                : t('Adds the transaction when you open this budget on or after each date.')
+            }
             value={form.postsTransaction}
             onValueChange={(postsTransaction) => updateForm({ postsTransaction })}
           />

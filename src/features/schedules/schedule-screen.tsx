@@ -20,6 +20,7 @@ import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useForm } from '../../hooks/input/use-form';
+import { useHasServer } from '../../hooks/runtime/use-has-server';
 import { useToday } from '../../hooks/runtime/use-today';
 import type { MenuAction } from '../../ui/controls/controls';
 import { IconButton } from '../../ui/controls/icon-button';
@@ -115,6 +116,10 @@ function ScheduleTermsSection({ details }: { details: ScheduleDetails }): ReactE
   const { schedule, occurrence, blockReason } = details;
   const { formatAmount, maskText, isHidden } = useMoneyFormatter();
   const { dateFormat } = useDisplayPreferences();
+  const hasServer = useHasServer();
+  const postingText = hasServer
+    ? t('Posts automatically, at the first sync on or after each date.')
+    : t('Posts automatically, when you open this budget on or after each date.');
   const transaction = occurrence ?? {
     ...schedule,
     accountId: schedule.accountId ?? '',
@@ -125,11 +130,7 @@ function ScheduleTermsSection({ details }: { details: ScheduleDetails }): ReactE
   return (
     <Section
       title={describeDates(t, schedule.dateCondition.value, dateFormat)}
-      footer={
-        schedule.postsTransaction && blockReason === null
-          ? t('Posts automatically, at the first sync on or after each date.')
-          : undefined
-      }
+      footer={schedule.postsTransaction && blockReason === null ? postingText : undefined}
     >
       <ListRow title={t('Payee')} value={labels.payee} />
       <ListRow title={t('Category')} value={labels.category} />

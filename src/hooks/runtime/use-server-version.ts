@@ -1,6 +1,5 @@
 import { SERVER_PROFILE } from '../../core/runtime/auth/server-profile';
-import { usesServer } from '../../core/runtime/local-budgets/local-budgets';
-import { useBudgetSession } from './use-budget-session';
+import { useHasServer } from './use-has-server';
 import { useSetting } from './use-setting';
 
 /** The release of Actual that this app follows. */
@@ -8,7 +7,7 @@ const LATEST_VERSION = '27.1.0';
 
 /** Returns the release of Actual whose features the open budget may use. No server limits a local-only budget. */
 export function useServerVersion(): string | undefined {
-  const { localBudget } = useBudgetSession();
+  const hasServer = useHasServer();
   const [serverProfile] = useSetting(SERVER_PROFILE);
-  return usesServer(localBudget) ? serverProfile?.serverVersion : LATEST_VERSION;
+  return hasServer ? serverProfile?.serverVersion : LATEST_VERSION;
 }
