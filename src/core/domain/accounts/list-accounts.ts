@@ -65,3 +65,7 @@ export function getAccount(database: Database, accountId: string): Account {
 export function calculateAccountsTotal(accounts: readonly Account[]): Amount {
   return sumAmounts(accounts, (account) => (account.isClosed ? 0 : account.leafBalance));
 }
+
+export function getOffBudgetAccountIds(database: Database): Set<string> {
+  return new Set(listAccounts(database).flatMap(({ id, isOffBudget }) => (isOffBudget ? id : [])));
+}

@@ -1,5 +1,5 @@
 import { getDisplayedPayeeId } from '../../domain/accounts/get-transaction-labels';
-import { listAccounts } from '../../domain/accounts/list-accounts';
+import { getOffBudgetAccountIds } from '../../domain/accounts/list-accounts';
 import { listLinkedTransactionsBetween } from '../../domain/schedules/linked-transactions';
 import { isActiveSchedule, listScheduleStates, type ScheduleState } from '../../domain/schedules/list-schedule-states';
 import { listPendingDates } from '../../domain/schedules/pending-dates';
@@ -103,7 +103,7 @@ function listCardItems(database: Database, month: Month, today: CalendarDate): C
 
 /** Returns a function for the net amount that a transaction adds to the on-budget accounts. An invalid amount adds 0. */
 export function createBudgetFlowGetter(database: Database): (transaction: ScheduledTransaction) => Amount {
-  const offBudgetAccountIds = new Set(listAccounts(database).flatMap(({ id, isOffBudget }) => (isOffBudget ? id : [])));
+  const offBudgetAccountIds = getOffBudgetAccountIds(database);
   const listSides = createSideLister(database);
   return (transaction) => {
     const sides = isValidAmount(transaction.amount) ? listSides(transaction) : [];

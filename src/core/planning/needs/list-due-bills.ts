@@ -1,4 +1,4 @@
-import { listAccounts } from '../../domain/accounts/list-accounts';
+import { getOffBudgetAccountIds } from '../../domain/accounts/list-accounts';
 import type { DueBills } from '../../domain/budget/get-budget-view';
 import { previewPendingOccurrences } from '../../domain/schedules/preview-occurrences';
 import type { Schedule } from '../../domain/schedules/schedule';
@@ -31,7 +31,7 @@ export async function listDueBills(
   });
   const templatesByCategoryId = await loadTemplatesByCategoryId(database, signal);
   await yieldToEventLoop(signal);
-  const offBudgetAccountIds = new Set(listAccounts(database).flatMap(({ id, isOffBudget }) => (isOffBudget ? id : [])));
+  const offBudgetAccountIds = getOffBudgetAccountIds(database);
   const templateCategoryIds = getCategoryIdsByScheduleId(templatesByCategoryId, schedules);
   const outflows = occurrences
     .filter(({ accountId }) => !offBudgetAccountIds.has(accountId))

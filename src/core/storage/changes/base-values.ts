@@ -4,7 +4,7 @@ import type { SyncedTableName } from '../database/synced-tables';
 import type { CellsByRow } from './write-cells';
 
 /** The tables whose logged changes History can revert. */
-export const REVERTIBLE_TABLES: readonly string[] = [
+const REVERTIBLE_TABLES: readonly string[] = [
   'accounts',
   'categories',
   'category_groups',

@@ -39,7 +39,11 @@ export async function recordUnseenChanges({ database, settings }: Budget, lastMe
 }
 
 /** Returns text such as "5 changes from 2 devices", or null when `unseenChanges` is. */
-export function describeUnseenChanges(database: Database, t: Translator, unseenChanges: UnseenChanges | null): string | null {
+export function describeUnseenChanges(
+  database: Database,
+  t: Translator,
+  unseenChanges: UnseenChanges | null,
+): string | null {
   if (unseenChanges === null) {
     return null;
   }
@@ -48,7 +52,10 @@ export function describeUnseenChanges(database: Database, t: Translator, unseenC
   return t('{{countText}} changes from {{devices}}', {
     count,
     countText: count < MAX_UNSEEN_CHANGE_COUNT ? count : `${count}+`,
-    devices: nodeIds.length === 1 ? describeDevice(database, t, nodeId) : t('{{count}} devices', { count: nodeIds.length, defaultValue_one: '{{count}} device' }),
+    devices:
+      nodeIds.length === 1
+        ? describeDevice(database, t, nodeId)
+        : t('{{count}} devices', { count: nodeIds.length, defaultValue_one: '{{count}} device' }),
     defaultValue_one: '{{countText}} change from {{devices}}',
   });
 }
