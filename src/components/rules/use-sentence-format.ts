@@ -13,6 +13,6 @@ export function useSentenceFormat(): SentenceFormat {
   return {
     names: new Map(names),
     formatAmount: (amount) => formatAmount(amount, { showSymbol: true }),
-    dateFormat: dateFormat,
+    dateFormat,
   };
 }

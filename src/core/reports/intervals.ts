@@ -11,6 +11,11 @@ export type Interval = 'Daily' | 'Weekly' | 'Monthly' | 'Quarterly' | 'Yearly';
 /** Identifies one step by its start: `YYYY-MM-DD` for a day or a week, `YYYY-MM` for a month or a quarter, or `YYYY`. */
 export type IntervalKey = string;
 
+/** Returns whether a report by `interval` keeps the days of its range, instead of widening it to months or years. */
+export function hasExactDays(interval: Interval): boolean {
+  return interval === 'Daily' || interval === 'Weekly';
+}
+
 function getQuarterIndex(month: Month): number {
   return Math.floor((Number(month.slice(5, 7)) - 1) / 3);
 }

@@ -90,10 +90,15 @@ export function resolveTimeFrame(
 }
 
 /** Like `resolveTimeFrame`, for the cards whose `full` range ends with the current month despite later transactions. */
-export const resolveTimeFrameToPresent: typeof resolveTimeFrame = (database, today, timeFrame, defaultTimeFrame) => {
+export function resolveTimeFrameToPresent(
+  database: Database,
+  today: CalendarDate,
+  timeFrame: Partial<TimeFrame> | undefined,
+  defaultTimeFrame?: TimeFrame,
+): TimeRange {
   const range = resolveTimeFrame(database, today, timeFrame, defaultTimeFrame);
   return timeFrame?.mode === 'full' ? { ...range, end: getMonth(today) } : range;
-};
+}
 
 function createMonthRange(start: Month, monthCount: number): TimeRange {
   return { start, end: addMonths(start, monthCount - 1) };
@@ -121,9 +126,12 @@ export function toExactPeriod(range: TimeRange): Period {
 
 /** Returns the months of `range`, moved to within the months of `limits`. The result has at least one month. */
 export function clampToMonths(range: TimeRange, limits: TimeRange): TimeRange {
+  const lastMonth = getMonth(limits.end);
   const clampMonth = (month: Month, firstMonth: Month): Month => {
-    const lastMonth = getMonth(limits.end);
-    return (month < firstMonth && firstMonth) || (month > lastMonth && lastMonth) || month;
+    if (month < firstMonth) {
+      return firstMonth;
+    }
+    return month > lastMonth ? lastMonth : month;
   };
   const start = clampMonth(getMonth(range.start), getMonth(limits.start));
   return { start, end: clampMonth(getMonth(range.end), start) };

@@ -5,10 +5,12 @@ import {
   insertPayee,
   insertTransaction,
   readAccount,
+  setPreferences,
 } from '../../../test/support/builders';
 import { insertDailyRows } from '../../../test/support/insert-daily-rows';
 import { fillField, pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget, listMessages, receiveMessages, runCommand } from '../../../test/support/test-budget';
+import { getPreference } from '../../core/domain/preferences/preferences';
 import { findTransaction } from '../../core/domain/transactions/transaction-queries';
 import { updateTransaction } from '../../core/domain/transactions/update-transaction';
 import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
@@ -202,6 +204,24 @@ describe('search', () => {
 
     await screen.findByText('1 transaction');
     expect(await findRow('Deli')).toBeOnTheScreen();
+  });
+
+  it("stores Hide Reconciled in Actual's preference for the account", async () => {
+    await renderRegister();
+
+    await selectMenuItem('Register options', 'Hide Reconciled');
+
+    expect(getPreference(budget.database, `hide-reconciled-${accountId}`)).toBe('true');
+  });
+
+  it('opens with the Hide Reconciled chip when another device has stored the preference', async () => {
+    insertPurchase('Market', { isCleared: true, isReconciled: true });
+    setPreferences(budget, { [`hide-reconciled-${accountId}`]: 'true' });
+
+    await renderRegister();
+
+    expect(await screen.findByText('1 transaction')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Hide Reconciled' })).toBeSelected();
   });
 });
 

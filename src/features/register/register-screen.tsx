@@ -6,8 +6,11 @@ import { SyncBanner } from '../../components/status/sync-banner';
 import { AddTransactionButton } from '../../components/transactions/add-transaction-button';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
 import { findStatusFilter, STATUS_CONDITIONS } from '../../core/domain/filters/create-conditions';
+import { createFilter } from '../../core/domain/filters/filter';
 import { listFacetConditions, replaceFacetConditions } from '../../core/domain/filters/filter-facets';
+import { setHideReconciled, shouldHideReconciled } from '../../core/domain/registers/hide-reconciled';
 import type { Setting } from '../../core/storage/settings/settings-store';
+import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useChooseStatement } from '../../hooks/domain/use-choose-statement';
 import { useBackButton } from '../../hooks/input/use-back-button';
@@ -37,7 +40,9 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
   const selection = useSelection();
   const [showsRunningBalance, setShowsRunningBalance] = useSetting(SHOW_RUNNING_BALANCE);
   const [isSearching, setIsSearching] = useState(false);
-  const search = useListSearch({ accountId });
+  const { runCommand } = useBudgetCommands();
+  const storedConditions = useBudgetQuery(shouldHideReconciled, accountId) ? STATUS_CONDITIONS.unreconciled : [];
+  const search = useListSearch({ accountId }, createFilter(storedConditions));
   const account = useBudgetQuery(listAccounts).find(({ id }) => id === accountId);
   const title = account?.name ?? t('All Accounts');
   const listExport = useListExport(title, search.filter);
@@ -53,6 +58,9 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
   function toggleReconciled(): void {
     const conditions = hidesReconciled ? [] : STATUS_CONDITIONS.unreconciled;
     search.setChipFilter(replaceFacetConditions(search.chipFilter, 'status', conditions));
+    runCommand({ type: hidesReconciled ? 'showReconciled' : 'hideReconciled' }, (change) =>
+      setHideReconciled(change, accountId, !hidesReconciled),
+    );
   }
 
   useBackButton(closeSearch, isSearching && selection.selectedIds === null);
@@ -98,7 +106,7 @@ export function RegisterScreen({ accountId }: { accountId: string | null }): Rea
         <MenuButton label={t('Register options')} sections={menuSections} />
       </ListHeaderButtons>
       <SyncBanner />
-      {(isSearching || search.hasChangedChips) && (
+      {(isSearching || hidesReconciled || search.hasChangedChips) && (
         <FilterBar
           search={search}
           searchLabel={isSearching ? t('Search {{name}}', { name: title }) : undefined}

@@ -4,6 +4,7 @@ import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, pressKeys, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { createTestBudget, runCommand } from '../../../test/support/test-budget';
 import { createSavedFilter, deleteSavedFilter, listSavedFilters } from '../../core/domain/filters/saved-filters';
+import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
 
 let budget;
 
@@ -161,5 +162,18 @@ describe('Share CSV', () => {
       '\ufeffAccount,Date,Payee,Notes,Category_Group,Category,Amount,Split_Amount,Cleared\n' +
         'Checking,2026-12-24,Deli,#work,,,-6.5,0,Not cleared\n',
     );
+  });
+
+  it('asks first while Hide Balances is on', async () => {
+    const { runtime, services } = await renderApp(budget, '/search');
+    await act(() => runtime.settings.setValue(HIDE_BALANCES, true));
+    services.controls.confirmAction.mockResolvedValue(false);
+
+    await pressButton('Share CSV');
+
+    expect(services.controls.confirmAction).toHaveBeenCalledWith(
+      expect.objectContaining({ title: 'Share the hidden amounts?' }),
+    );
+    expect(services.fileExchange.sharedPaths).toEqual([]);
   });
 });

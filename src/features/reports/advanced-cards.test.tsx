@@ -75,6 +75,18 @@ describe.each([
   });
 });
 
+it.each([
+  ['custom-report', () => ({ id: insertReport() })],
+  ['sankey-card', () => ({})],
+])('orders the rows of %s by name with Hide Balances on', async (typeId, createMeta) => {
+  insertTransaction(budget, { amount: -100, categoryId: insertCategory(budget, { name: 'Books' }) });
+  const { runtime } = await renderCard(typeId, createMeta());
+
+  await act(() => runtime.settings.setValue(HIDE_BALANCES, true));
+
+  expect((await screen.findAllByText(/Books$|Dining$/))[0]).toHaveTextContent(/Books$/);
+});
+
 describe('a custom report', () => {
   it('is added once after a double tap on Save', async () => {
     await renderApp(budget, '/reports');

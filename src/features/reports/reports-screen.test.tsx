@@ -6,9 +6,11 @@ import { pressButtonTwice } from '../../../test/support/press-button-twice';
 import { fillField, pressButton, renderApp, selectMenuItem } from '../../../test/support/render-app';
 import { runCommand } from '../../../test/support/test-budget';
 import { writeRow } from '../../../test/support/transaction-builders';
+import { SUMMARY_CARD } from '../../core/reports/cards/summary-card';
 import { removeCard, updateCardMeta } from '../../core/reports/dashboards/card-commands';
 import { listPages } from '../../core/reports/dashboards/list-pages';
 import { HIDE_BALANCES } from '../../core/storage/settings/display-settings';
+import { MARKDOWN_VIEW } from './cards/markdown-view';
 
 let budget;
 
@@ -26,6 +28,8 @@ beforeEach(() => {
 const findButton = (name) => screen.findByRole('button', { name });
 
 describe('the dashboard', () => {
+  afterEach(() => jest.restoreAllMocks());
+
   it('shows the dates and the figure of a card', async () => {
     insertCard(budget);
 
@@ -54,6 +58,30 @@ describe('the dashboard', () => {
     expect(await screen.findByText('−145.70')).toBeOnTheScreen();
     expect(await findButton(/^Monte Carlo Analysis.*Open it in Actual/)).toBeOnTheScreen();
     expect(await findButton(/settings can’t be read/)).toBeOnTheScreen();
+  });
+
+  it('shows the cards beside one that fails to render', async () => {
+    // React logs each error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation();
+    jest.spyOn(MARKDOWN_VIEW, 'Body').mockImplementation(() => {
+      throw new Error('Rendering failed');
+    });
+    insertCard(budget, { typeId: 'markdown-card' });
+    insertCard(budget);
+
+    await renderApp(budget, '/reports');
+
+    expect(await screen.findByText('−145.70')).toBeOnTheScreen();
+    expect(screen.getByText('This card can’t be shown. Open it in Actual.')).toBeOnTheScreen();
+  });
+
+  it('shows a skeleton during a long calculation', async () => {
+    jest.spyOn(SUMMARY_CARD, 'calculateData').mockReturnValue(new Promise(() => undefined));
+    insertCard(budget);
+
+    await renderApp(budget, '/reports');
+
+    expect(await screen.findByLabelText('Calculating')).toBeOnTheScreen();
   });
 
   it('adds one card after a double tap on Save', async () => {

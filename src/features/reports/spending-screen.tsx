@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { SyncBanner } from '../../components/status/sync-banner';
 import { getMonth } from '../../core/foundation/dates/month';
 import type { LazyText } from '../../core/foundation/i18n/translator';
-import { calculateSpendingReport, type SpendingRow } from '../../core/reports/calculate-spending-report';
+import { calculateSpendingReport } from '../../core/reports/calculate-spending-report';
 import { createMonthPeriod } from '../../core/reports/period';
 import { OPTIONAL_FIELDS, type OptionalField } from '../../core/domain/registers/list-filtered-transactions';
 import { useBudgetScan } from '../../hooks/data/use-budget-scan';
@@ -12,6 +12,7 @@ import { useChartPalette } from '../../ui/theme/chart-palette';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { useTranslator } from '../../ui/use-translator';
+import { sortByName } from './cards/sort-by-name';
 import { PeriodSwitcher } from './period-switcher';
 import { ReportList } from './cards/report-list';
 import { SpendingRowView, useSpendingColumns } from './spending-row-view';
@@ -63,10 +64,4 @@ export function SpendingScreen(): ReactElement {
       </ReportList>
     </>
   );
-}
-
-/** Sorts `rows` by name. With Hide Balances on, an order by amount would reveal the largest expenses. */
-function sortByName(rows: SpendingRow[]): SpendingRow[] {
-  const collator = new Intl.Collator();
-  return [...rows].sort((first, second) => collator.compare(first.name, second.name));
 }

@@ -8,6 +8,7 @@ import { showErrorToast } from '../../ui/feedback/show-toast';
 import { useTranslator } from '../../ui/use-translator';
 import { useBudgetSession } from '../runtime/use-budget-session';
 import { useRuntime } from '../runtime/use-runtime';
+import { useConfirmShare } from './use-confirm-share';
 import { useExclusiveMutation } from './use-exclusive-mutation';
 
 interface CsvRequest {
@@ -29,12 +30,16 @@ export function useCsvExport(): CsvExport {
   const t = useTranslator();
   const runtime = useRuntime();
   const session = useBudgetSession();
+  const confirmShare = useConfirmShare();
   const [progress, setProgress] = useState<number | null>(null);
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   const { mutate: shareCsv } = useExclusiveMutation({
     async mutationFn({ title, createCsv }: CsvRequest) {
+      if (!(await confirmShare())) {
+        return;
+      }
       controllerRef.current = new AbortController();
       const csvText = await createCsv({ signal: controllerRef.current.signal, onProgress: setProgress });
       setProgress(null);

@@ -9,6 +9,8 @@ export interface FilterCondition extends RuleCondition {
   customName?: string | null;
   /** `month` and `year` make Actual's editor show a date with that precision. */
   options?: (RuleCondition['options'] & { month?: unknown; year?: unknown }) | null;
+  /** Makes a tag condition read only a split line's own notes. Actual lacks this key, so it is never stored. */
+  ignoresParentTags?: boolean;
 }
 
 export interface Filter {

@@ -15,7 +15,8 @@ const COMPARISONS: [pattern: RegExp, operators: AmountBound['op'][]][] = [
   [/^<(.+)$/, ['lt']],
   [/^=(.+)$/, ['is']],
   [/^(.+)\+$/, ['gte']],
-  [/^(\D*\d[^–-]*?)(?:[–-]|\.\.)([^–-]+)$/, ['gte', 'lte']],
+  // A month, such as 2026-12, is not a range.
+  [/^(?!\d{4}-\d\d$)(\D*\d[^–-]*?)(?:[–-]|\.\.)([^–-]+)$/, ['gte', 'lte']],
 ];
 
 /**

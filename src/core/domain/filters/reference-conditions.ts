@@ -14,6 +14,8 @@ interface Target {
   name: string | null;
 }
 
+export type TargetTest = (target: Target) => boolean;
+
 const NO_TARGET: Target = { id: null, name: null };
 
 const ACCOUNT_MATCH_SQL = `txn.accountId IN (${VALUE_LIST_SQL})`;
@@ -82,7 +84,7 @@ export function buildReferenceCondition(
   ]);
 }
 
-export function compileTargetTest({ op, value = null }: FilterCondition): (target: Target) => boolean {
+export function compileTargetTest({ op, value = null }: FilterCondition): TargetTest {
   const ids = new Set(Array.isArray(value) ? value : [value]);
   switch (op) {
     case 'is':

@@ -40,9 +40,11 @@ function foldFilterText(text: string): string {
 }
 
 /** Compiles a valid condition on `notes` or `imported_payee`. */
-export function compileTextCondition(database: RowReader, { field, op, value }: FilterCondition): ScopedCondition {
+export function compileTextCondition(database: RowReader, condition: FilterCondition): ScopedCondition {
+  const { field, op, value, ignoresParentTags } = condition;
   if (op === 'hasTags' || op === 'hasAnyTag' || op === 'hasNoneOfTags') {
-    return () => buildTagListCondition(op, parseTagList(String(value)));
+    const notesExpressions = ignoresParentTags ? [NOTES_SQL] : [NOTES_SQL, PARENT_NOTES_SQL];
+    return () => buildTagListCondition(op, parseTagList(String(value)), notesExpressions);
   }
   const operands = (Array.isArray(value) ? value.filter(Boolean) : [value]).map((item) => String(item).toLowerCase());
   if (operands.length === 0) {
@@ -89,21 +91,22 @@ export function parseTagList(tagList: string): string[] {
   return tagList.match(/[^#\s]+/g) ?? [];
 }
 
-function buildTagListCondition(operator: string, tagNames: string[]): SqlCondition {
+function buildTagListCondition(operator: string, tagNames: string[], notesExpressions: string[]): SqlCondition {
   if (tagNames.length === 0) {
     return NO_MATCH;
   }
-  const tagMatch = joinConditions(tagNames.map(buildTagCondition), operator === 'hasTags' ? 'AND' : 'OR');
+  const tagConditions = tagNames.map((tagName) => buildTagCondition(tagName, notesExpressions));
+  const tagMatch = joinConditions(tagConditions, operator === 'hasTags' ? 'AND' : 'OR');
   return operator === 'hasNoneOfTags'
     ? joinConditions([{ sql: 'txn.isParent = 0', parameters: [] }, negateCondition(tagMatch)])
     : tagMatch;
 }
 
-/** Matches the tag `tagName` in the row's notes or its parent's, but not a longer tag or one escaped as `##`. */
-function buildTagCondition(tagName: string): SqlCondition {
+/** Matches the tag `tagName` in any of `notesExpressions`, but not a longer tag or one escaped as `##`. */
+function buildTagCondition(tagName: string, notesExpressions: string[]): SqlCondition {
   const pattern = `*[^#]#${tagName.replace(/[*?[]/g, '[$&]')}[${TAG_END_CHARACTERS}]*`;
   // `instr` rejects most rows several times faster than GLOB.
-  const matches = [NOTES_SQL, PARENT_NOTES_SQL].map((notesSql) => ({
+  const matches = notesExpressions.map((notesSql) => ({
     sql: `instr(${notesSql}, ?) > 0 AND ' ' || ${notesSql} || ' ' GLOB ?`,
     parameters: [`#${tagName}`, pattern],
   }));

@@ -1,7 +1,7 @@
 import { getBudgetMonth, type BudgetMonth } from '../../domain/budget/get-budget-month';
 import type { Category } from '../../domain/categories/list-category-groups';
-import type { Filter } from '../../domain/filters/filter';
-import { compileTargetTest } from '../../domain/filters/reference-conditions';
+import type { Filter, FilterCondition } from '../../domain/filters/filter';
+import { compileTargetTest, type TargetTest } from '../../domain/filters/reference-conditions';
 import { compilePatternTest } from '../../domain/rules/compile-text-test';
 import { forEachInChunks } from '../../foundation/async/stepped-task';
 import { getMonth, type Month } from '../../foundation/dates/month';
@@ -66,7 +66,7 @@ export function filterBudgetCategories(database: Database, categories: Category[
 }
 
 /** Unlike in a filter, a pattern ignores letter case, diacritics count, and an empty `notOneOf` matches everything. */
-const compileBudgetTest: typeof compileTargetTest = (condition) => {
+function compileBudgetTest(condition: FilterCondition): TargetTest {
   const { op, value } = condition;
   if (op === 'matches') {
     const testName = compilePatternTest(String(value), 'i');
@@ -76,4 +76,4 @@ const compileBudgetTest: typeof compileTargetTest = (condition) => {
     return ({ name }) => (name ?? '').toLowerCase().includes(String(value).toLowerCase()) === (op === 'contains');
   }
   return op === 'notOneOf' && Array.isArray(value) && value.length === 0 ? () => true : compileTargetTest(condition);
-};
+}

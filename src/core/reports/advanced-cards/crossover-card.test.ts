@@ -35,13 +35,13 @@ describe('the crossover card', () => {
   });
 
   it('compounds the estimated return monthly', async () => {
-    expect((await calculateCrossover({ estimatedReturn: 0.1 })).projection[11].nestEgg).toBe(1_100_000);
+    expect((await calculateCrossover({ estimatedReturn: 0.1 })).projection[11].investedBalance).toBe(1_100_000);
   });
 
   it('continues the past growth without an estimated return', async () => {
     insertTransaction(budget, { accountId, date: '2026-12-01', amount: 331_000 });
 
-    expect((await calculateCrossover()).projection[0].nestEgg).toBe(1_464_100);
+    expect((await calculateCrossover()).projection[0].investedBalance).toBe(1_464_100);
   });
 
   it('has no crossover when the balance never grows', async () => {

@@ -34,7 +34,6 @@ export const DEFAULT_WITHDRAWAL_RATE = 0.04;
 const MAX_PROJECTED_MONTH_COUNT = 600;
 /** Three standard deviations of a normal distribution, in median absolute deviations. */
 const OUTLIER_DISTANCE = 3 * 1.4826;
-const DUMPED_FIELDS = ['nestEgg', 'investmentIncome', 'expenses'] as const;
 
 const metaSchema = type({
   'timeFrame?': timeFrameSchema,
@@ -52,7 +51,7 @@ export type CrossoverMeta = typeof metaSchema.infer;
 
 export interface CrossoverPoint {
   month: Month;
-  nestEgg: Amount;
+  investedBalance: Amount;
   /** What the withdrawal rate allows in one month. */
   investmentIncome: Amount;
   expenses: Amount;
@@ -115,13 +114,17 @@ async function calculateCrossover(context: CardContext, meta: CrossoverMeta): Pr
     return { range, period, history: [], projection: [], targetIncome: 0, remainingMonthCount: null, expenseFilter };
   }
 
-  const spentAmounts = await sumByMonth(context, expenseFilter, range);
-  const deltas = await sumByMonth(context, createFilter([{ field: 'account', op: 'oneOf', value: accountIds }]), range);
+  const spentAmounts = await sumRowsByMonth(context, expenseFilter, range);
+  const deltas = await sumRowsByMonth(
+    context,
+    createFilter([{ field: 'account', op: 'oneOf', value: accountIds }]),
+    range,
+  );
   const endBalances = await calculateBalances(context, createFilter([]), period.endDate);
-  let nestEgg = sumAmounts(accountIds, (id) => endBalances.get(id) ?? 0) - sumAmounts(deltas, (delta) => delta);
+  let investedBalance = sumAmounts(accountIds, (id) => endBalances.get(id) ?? 0) - sumAmounts(deltas, (delta) => delta);
   const history = listMonths(range.start, range.end).map((month, index) => {
-    nestEgg += deltas[index] ?? 0;
-    return createPoint(month, nestEgg, negateAmount(spentAmounts[index] ?? 0), meta);
+    investedBalance += deltas[index] ?? 0;
+    return createPoint(month, investedBalance, negateAmount(spentAmounts[index] ?? 0), meta);
   });
 
   const { projection, targetIncome } = projectHistory(history, range.end, meta);
@@ -132,7 +135,7 @@ async function calculateCrossover(context: CardContext, meta: CrossoverMeta): Pr
 }
 
 /** Returns one sum for each month of `range`, oldest first. */
-async function sumByMonth(context: CardContext, filter: Filter, range: TimeRange): Promise<Amount[]> {
+async function sumRowsByMonth(context: CardContext, filter: Filter, range: TimeRange): Promise<Amount[]> {
   const sums = await scanMatchingRows<{ storedMonth: number; amount: Amount }>(context, {
     ...widenToMonths(range),
     filters: [filter],
@@ -145,12 +148,12 @@ async function sumByMonth(context: CardContext, filter: Filter, range: TimeRange
   );
 }
 
-function createPoint(month: Month, nestEgg: number, expenses: number, meta: CrossoverMeta): CrossoverPoint {
+function createPoint(month: Month, investedBalance: number, expenses: number, meta: CrossoverMeta): CrossoverPoint {
   const monthlyRate = (meta.safeWithdrawalRate ?? DEFAULT_WITHDRAWAL_RATE) / 12;
   return {
     month,
-    nestEgg: roundAmount(nestEgg, 1),
-    investmentIncome: roundAmount(nestEgg * monthlyRate, 1),
+    investedBalance: roundAmount(investedBalance, 1),
+    investmentIncome: roundAmount(investedBalance * monthlyRate, 1),
     expenses: roundAmount(expenses, 1),
   };
 }
@@ -161,19 +164,19 @@ function projectHistory(
   meta: CrossoverMeta,
 ): Pick<CrossoverData, 'projection' | 'targetIncome'> {
   const { estimatedReturn, expectedContribution = 0, projectionType = 'hampel', expenseAdjustmentFactor = 1 } = meta;
-  const balances = history.map((point) => point.nestEgg);
+  const balances = history.map((point) => point.investedBalance);
   const monthlyFactor =
     estimatedReturn === undefined ? calculateGrowthFactor(balances) : (1 + estimatedReturn) ** (1 / 12);
   const expenses = Math.max(0, EXPENSE_ESTIMATORS[projectionType](history.map((point) => point.expenses)));
   const targetIncome = roundAmount(expenses * expenseAdjustmentFactor, 1);
 
   const projection: CrossoverPoint[] = [];
-  let nestEgg = balances.at(-1) ?? 0;
+  let investedBalance = balances.at(-1) ?? 0;
   for (let monthOffset = 1; monthOffset <= MAX_PROJECTED_MONTH_COUNT; monthOffset += 1) {
-    nestEgg = (nestEgg + expectedContribution) * monthlyFactor;
-    const point = createPoint(addMonths(lastMonth, monthOffset), nestEgg, expenses, meta);
+    investedBalance = (investedBalance + expectedContribution) * monthlyFactor;
+    const point = createPoint(addMonths(lastMonth, monthOffset), investedBalance, expenses, meta);
     // A growing debt leaves the range of amounts, and never reaches the target.
-    if (!isValidAmount(point.nestEgg)) {
+    if (!isValidAmount(point.investedBalance)) {
       break;
     }
     projection.push(point);
@@ -214,7 +217,11 @@ function dumpCrossover({ range, history, projection, remainingMonthCount }: Cros
     range,
     figures: { ...(remainingMonthCount !== null && { yearsHundredths: Math.round((remainingMonthCount / 12) * 100) }) },
     series: Object.fromEntries(
-      points.flatMap((point) => DUMPED_FIELDS.map((field) => [`${field}/${point.month}`, point[field]])),
+      points.flatMap(({ month, investedBalance, investmentIncome, expenses }) => [
+        [`nestEgg/${month}`, investedBalance],
+        [`investmentIncome/${month}`, investmentIncome],
+        [`expenses/${month}`, expenses],
+      ]),
     ),
   };
 }

@@ -22,6 +22,8 @@ interface Net {
   amount: Amount;
 }
 
+type Link = [source: FlowNode, target: FlowNode];
+
 /** Lists the flows of the categorized rows in `selection`: payee → category → account, and account → group → category. */
 export async function listSpentFlows(
   context: CardContext,
@@ -39,31 +41,39 @@ export async function listSpentFlows(
     ),
   );
 
-  function listPath({ payeeId, amount }: Net, account: FlowNode, category: Category, group: CategoryGroup): FlowNode[] {
+  function listLinks({ payeeId, amount }: Net, account: FlowNode, category: Category, group: CategoryGroup): Link[] {
     if (amount > 0) {
-      const payee = { id: payeeId ?? '', name: payeeNames.get(payeeId) ?? t('(No payee)') };
-      return [createNode('payee', payee), createNode('income_category', category), account];
+      const payeeNode = createNode('payee', { id: payeeId ?? '', name: payeeNames.get(payeeId) ?? t('(No payee)') });
+      const categoryNode = createNode('income_category', category);
+      return [
+        [payeeNode, categoryNode],
+        [categoryNode, account],
+      ];
     }
-    return group.isIncome
-      ? [account, createNode('category_group', category)]
-      : [account, createNode('category_group', group), createNode('category', category)];
+    if (group.isIncome) {
+      return [[account, createNode('category_group', category)]];
+    }
+    const groupNode = createNode('category_group', group);
+    return [
+      [account, groupNode],
+      [groupNode, createNode('category', category)],
+    ];
   }
 
   const flows = new Map<string, MoneyFlow & { nets: Net[] }>();
-  function addToFlow(source: FlowNode, target: FlowNode, net: Net): FlowNode {
+  function addToFlow([source, target]: Link, net: Net): void {
     const key = getFlowKey({ source, target });
     const flow = flows.get(key) ?? { source, target, amount: 0, nets: [] };
     flow.amount += Math.abs(net.amount);
     flow.nets.push(net);
     flows.set(key, flow);
-    return target;
   }
 
   await forEachInChunks(nets, CHUNK_SUM_COUNT, signal, (net) => {
     const account = accountNodes.get(net.accountId);
     const { category, group } = categories.get(net.categoryId) ?? {};
     if (account && category && group && net.amount !== 0) {
-      listPath(net, account, category, group).reduce((source, target) => addToFlow(source, target, net));
+      listLinks(net, account, category, group).forEach((link) => addToFlow(link, net));
     }
   });
   return [...flows.values()].map(({ nets: flowNets, ...flow }) => ({

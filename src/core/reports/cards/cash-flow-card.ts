@@ -49,7 +49,7 @@ export interface CashFlowData extends CashFlow {
 export const CASH_FLOW_CARD: CardType<CashFlowMeta, CashFlowData> = {
   getDefaultName: (t) => t('Cash Flow'),
   metaSchema,
-  getDefaultTimeFrame,
+  getDefaultTimeFrame: getCurrentMonthTimeFrame,
   calculateData: calculateCashFlow,
   createDump: ({ range, income, expenses, net }) => ({
     range,
@@ -58,14 +58,14 @@ export const CASH_FLOW_CARD: CardType<CashFlowMeta, CashFlowData> = {
   }),
 };
 
-function getDefaultTimeFrame(today: CalendarDate): TimeFrame {
+function getCurrentMonthTimeFrame(today: CalendarDate): TimeFrame {
   return createSlidingTimeFrame(today, 1);
 }
 
 async function calculateCashFlow(context: CardContext, meta: CashFlowMeta): Promise<CashFlowData> {
   const { database, today } = context;
   const filter = getCardFilter(meta);
-  const range = resolveTimeFrame(database, today, meta.timeFrame, getDefaultTimeFrame(today));
+  const range = resolveTimeFrame(database, today, meta.timeFrame, getCurrentMonthTimeFrame(today));
   const period = endPeriodBy(widenToMonths(range), today);
   const { ordinaryFilters, transferFilters } = splitByTransferPayee(database, filter);
   const ordinarySums = await sumRowsByDay(context, { ...period, filters: ordinaryFilters });

@@ -5,7 +5,7 @@ import { getFirstWeekdayIndex } from '../../domain/preferences/get-display-prefe
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { addCalendarDays, type CalendarDate } from '../../foundation/dates/calendar-date';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
-import { getIntervalPeriod, listIntervalKeys, type Interval, type IntervalKey } from '../intervals';
+import { getIntervalPeriod, hasExactDays, listIntervalKeys, type Interval, type IntervalKey } from '../intervals';
 import { endPeriodBy, findEarliestDate, type Period } from '../period';
 import type { AmountNotes } from '../report-amount';
 import { getDefaultTimeFrame, resolveTimeFrame, widenToMonths, type TimeRange } from '../time-frame';
@@ -63,9 +63,8 @@ async function calculateNetWorth(context: CardContext, meta: NetWorthMeta): Prom
   const { interval = 'Monthly' } = meta;
   const filter = getCardFilter(meta);
   const range = resolveTimeFrame(database, today, meta.timeFrame);
-  const hasExactDays = interval === 'Daily' || interval === 'Weekly';
-  const period = hasExactDays ? endPeriodBy(widenToMonths(range), today) : widenToMonths(range);
-  const startDate = getFirstPointDate(period.startDate, findEarliestDate(database), hasExactDays);
+  const period = hasExactDays(interval) ? endPeriodBy(widenToMonths(range), today) : widenToMonths(range);
+  const startDate = getFirstPointDate(period.startDate, findEarliestDate(database), interval);
   const intervals = listIntervalKeys({ ...period, startDate }, interval, getFirstWeekdayIndex(database)).map((key) => ({
     key,
     period: endPeriodBy(getIntervalPeriod(key, interval), period.endDate),
@@ -73,7 +72,7 @@ async function calculateNetWorth(context: CardContext, meta: NetWorthMeta): Prom
   await yieldToEventLoop(signal);
 
   const endDates = intervals.map((item) => item.period.endDate);
-  const accounts = await calculateBalanceHistory(context, filter, endDates, hasExactDays ? 'day' : 'month');
+  const accounts = await calculateBalanceHistory(context, filter, endDates, hasExactDays(interval) ? 'day' : 'month');
   await yieldToEventLoop(signal);
 
   const points = intervals.map((item, index) => {
@@ -105,12 +104,12 @@ async function calculateNetWorth(context: CardContext, meta: NetWorthMeta): Prom
 function getFirstPointDate(
   startDate: CalendarDate,
   earliestDate: CalendarDate | null,
-  hasExactDays: boolean,
+  interval: Interval,
 ): CalendarDate {
   if (earliestDate === null || earliestDate < startDate) {
     return addCalendarDays(startDate, -1);
   }
-  return hasExactDays ? earliestDate : startDate;
+  return hasExactDays(interval) ? earliestDate : startDate;
 }
 
 function dumpNetWorth({ range, points, accounts, isStacked, netWorth, difference }: NetWorthData): CardDump {

@@ -12,7 +12,7 @@ import type { AmountNotes } from '../report-amount';
 import { scanMatchingRows } from './card-filter';
 import { AMOUNT_SUM_SQL, createExclusionFilter, ON_BUDGET_FILTER } from './card-sums';
 
-interface SpendingFigure {
+interface SpendingSelection {
   period: Period;
   /** The last day of the period's last month, up to which the Budget tab counts. */
   budgetEndDate: CalendarDate;
@@ -50,7 +50,7 @@ export function listSpendingFilters(database: Database, filter: Filter): Filter[
 export async function calculateSpendingNotes(
   database: Database,
   signal: AbortSignal | undefined,
-  { period, budgetEndDate, filter }: SpendingFigure,
+  { period, budgetEndDate, filter }: SpendingSelection,
 ): Promise<AmountNotes> {
   const sums = await scanMatchingRows<PartialSum>(
     { database, signal },

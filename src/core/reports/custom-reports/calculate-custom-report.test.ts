@@ -10,8 +10,9 @@ import {
 } from '../../../../test/support/builders';
 import { sumLinkedTransactions } from '../../../../test/support/card-builders';
 import { insertTag } from '../../../../test/support/insert-tag';
-import { createTestBudget, TEST_TODAY } from '../../../../test/support/test-budget';
+import { createTestBudget, runCommand, TEST_TODAY } from '../../../../test/support/test-budget';
 import { t } from '../../../../test/support/test-translator';
+import { createTransaction } from '../../domain/transactions/create-transaction';
 import { calculateCustomReport } from './calculate-custom-report';
 import { createDefaultReport } from './custom-report';
 
@@ -114,6 +115,21 @@ describe('the buckets of a custom report', () => {
     insertTransaction(budget, { notes: '#old', amount: -100 });
 
     expect(await describeBuckets({ grouping: 'Tag' })).toEqual(['#gift + #tax -300', '#tax -200', 'Untagged -100']);
+  });
+
+  it('by tag open the lines of a split without the tags of its parent', async () => {
+    ['tax', 'trip'].forEach((name) => insertTag(budget, { name }));
+    const children = [{ amount: -200, notes: '#tax' }, { amount: -100 }];
+    runCommand(budget, (change) =>
+      createTransaction(change, { accountId, date: TEST_TODAY, amount: -300, notes: '#trip', children }),
+    );
+    const { buckets, filters } = await calculateReport({ grouping: 'Tag' });
+
+    const totals = buckets.map((bucket) =>
+      sumLinkedTransactions(budget, { filter: { filters: [...filters, ...bucket.filters] } }),
+    );
+
+    expect(await Promise.all(totals)).toEqual([-200, -100]);
   });
 
   it('omit the categories of a hidden group on request', async () => {

@@ -6,12 +6,11 @@ import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { getMonth } from '../../foundation/dates/month';
 import { roundAmount, sumAmounts, type Amount } from '../../foundation/money/amount';
 import type { CardContext } from '../cards/card-type';
-import { getIntervalPeriod, listIntervalKeys, type IntervalKey } from '../intervals';
+import { getIntervalPeriod, hasExactDays, listIntervalKeys, type IntervalKey } from '../intervals';
 import { createMonthPeriod, intersectPeriods, type Period } from '../period';
 import type { TimeRange } from '../time-frame';
 import { isPaymentReport, type CustomReport } from './custom-report';
 import { createBucketing, listReportFilters, type BucketDefinition } from './report-buckets';
-import { hasExactDays } from './report-options';
 import { resolveReportPeriod } from './resolve-report-period';
 import { addToSum, sumReportCells, type IntervalSums } from './sum-report-cells';
 
@@ -122,7 +121,7 @@ function listRowConditions({ balanceType, grouping }: CustomReport): FilterCondi
 /** Widens `period` to whole months or, for the transactions of a yearly report, to whole years. */
 function widenPeriod(period: Period, report: CustomReport): Period {
   const { startDate, endDate } = period;
-  if (hasExactDays(report)) {
+  if (hasExactDays(report.interval)) {
     return period;
   }
   return report.interval === 'Yearly' && report.balanceType !== 'Budgeted'

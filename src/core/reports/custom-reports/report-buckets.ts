@@ -158,9 +158,10 @@ function createTagBucketing({ database, t }: CardContext, { tagIds, showsEmptyRo
 
   function defineTagBucket(id: string): BucketDefinition {
     const names = id.split(' ').filter(Boolean);
+    const otherNames = tagNames.filter((name) => !names.includes(name));
     const conditions = [
-      { field: 'notes', op: 'hasTags', value: id },
-      { field: 'notes', op: 'hasNoneOfTags', value: tagNames.filter((name) => !names.includes(name)).join(' ') },
+      { field: 'notes', op: 'hasTags', value: id, ignoresParentTags: true },
+      { field: 'notes', op: 'hasNoneOfTags', value: otherNames.join(' '), ignoresParentTags: true },
     ];
     return {
       id,

@@ -1,3 +1,4 @@
+import { hasExactDays } from '../intervals';
 import { BALANCE_TYPES, DATE_RANGES, GROUPINGS, INTERVALS, type CustomReport } from './custom-report';
 
 type DateRange = CustomReport['dateRange'];
@@ -36,7 +37,7 @@ export function listReportOptions(report: CustomReport): ReportOptions {
     graphType: GRAPH_TYPES[report.mode],
     grouping: GROUPINGS.filter((grouping) => isGroupingAllowed({ ...report, grouping })),
     balanceType: BALANCE_TYPES.filter((balanceType) => isBalanceTypeAllowed({ ...report, balanceType })),
-    interval: INTERVALS.filter((interval) => report.balanceType !== 'Budgeted' || !hasExactDays({ interval })),
+    interval: INTERVALS.filter((interval) => report.balanceType !== 'Budgeted' || !hasExactDays(interval)),
     dateRange: DATE_RANGES_BY_INTERVAL[report.interval].ranges,
   };
 }
@@ -68,11 +69,6 @@ export function diffReports(baseReport: CustomReport, report: CustomReport): Par
   return Object.fromEntries(
     Object.entries(report).filter(([key, value]) => JSON.stringify(value) !== JSON.stringify(baseValues.get(key))),
   );
-}
-
-/** Returns whether the report keeps the days of its range, instead of widening it to months or years. */
-export function hasExactDays({ interval }: Pick<CustomReport, 'interval'>): boolean {
-  return interval === 'Daily' || interval === 'Weekly';
 }
 
 function isGroupingAllowed({ mode, graphType, grouping }: CustomReport): boolean {

@@ -8,11 +8,10 @@ import { mapBudgetMonths } from '../advanced-cards/category-months';
 import { filterCategories, getCardFilter, scanMatchingRows } from '../cards/card-filter';
 import { AMOUNT_SUM_SQL } from '../cards/card-sums';
 import type { CardContext } from '../cards/card-type';
-import { getIntervalKey, type IntervalKey } from '../intervals';
+import { getIntervalKey, hasExactDays, type IntervalKey } from '../intervals';
 import type { Period } from '../period';
 import type { CustomReport } from './custom-report';
 import type { Bucketing } from './report-buckets';
-import { hasExactDays } from './report-options';
 import type { Filter } from '../../domain/filters/filter';
 
 const CHUNK_SUM_COUNT = 1000;
@@ -46,16 +45,16 @@ export async function sumReportCells(
       ...period,
       filters,
       columnsSql: `CAST(IFNULL(${keySql}, '') AS TEXT) AS bucketKey, min(txn.date) AS storedDate, ${AMOUNT_SUM_SQL}`,
-      clausesSql: `AND txn.amount != 0 GROUP BY bucketKey, ${hasExactDays(report) ? 'txn.date' : 'txn.date / 100'}`,
+      clausesSql: `AND txn.amount != 0 GROUP BY bucketKey, ${hasExactDays(report.interval) ? 'txn.date' : 'txn.date / 100'}`,
     });
     await forEachInChunks(rows, CHUNK_SUM_COUNT, signal, ({ bucketKey, storedDate, amount }) => {
       const date = fromStoredDate(storedDate);
       // A corrupt date, such as a 45th day, is in no week.
-      if (!hasExactDays(report) || !Number.isNaN(Date.parse(date))) {
+      if (!hasExactDays(report.interval) || !Number.isNaN(Date.parse(date))) {
         addAmount(getBucketId(bucketKey), date, amount);
       }
     });
-  } else if (!hasExactDays(report)) {
+  } else if (!hasExactDays(report.interval)) {
     const expenseCategories = listCategoryGroups(database).flatMap((group) => (group.isIncome ? [] : group.categories));
     const categoryIds = new Set(
       filterCategories(database, expenseCategories, getCardFilter(report)).map(({ id }) => id),

@@ -97,7 +97,12 @@ function CrossoverFullView({ data, name }: CardFullViewProps<CrossoverMeta, Cros
           <SeriesChart
             label={name}
             data={chart}
-            details={[{ name: t('Balance'), amounts: [...history, ...projection].map(({ nestEgg }) => nestEgg) }]}
+            details={[
+              {
+                name: t('Balance'),
+                amounts: [...history, ...projection].map(({ investedBalance }) => investedBalance),
+              },
+            ]}
           />
         )}
       </ChartCard>

@@ -12,6 +12,7 @@ import {
 } from '../../../core/reports/advanced-cards/sankey-card';
 import type { Period } from '../../../core/reports/period';
 import { useBudgetQuery } from '../../../hooks/data/use-budget-query';
+import { useMoneyFormatter } from '../../../hooks/data/use-money-formatter';
 import { Chip } from '../../../ui/controls/chip';
 import { SegmentedControl } from '../../../ui/controls/segmented-control';
 import { Text } from '../../../ui/elements/text';
@@ -23,8 +24,11 @@ import { useTranslator } from '../../../ui/use-translator';
 import type { CardBodyProps, CardFullViewProps, CardSettingsProps, CardView } from '../cards/card-view';
 import { getMaxMagnitude, RankedBarPreview, RankedRow } from '../cards/ranked-bar';
 import { ReportList } from '../cards/report-list';
+import { sortByName } from '../cards/sort-by-name';
 
 type FlowStage = 'payees' | 'inflows' | 'transfers' | 'budget' | 'groups' | 'categories';
+
+type NamedFlow = MoneyFlow & { name: string };
 
 /** In the order in which money passes them. */
 const STAGES: { id: FlowStage; getTitle: LazyText; color: SeriesColor }[] = [
@@ -60,15 +64,13 @@ function getStage({ source, target }: MoneyFlow): FlowStage {
 }
 
 /** Returns the stages that have a flow. */
-function groupFlows(allFlows: MoneyFlow[] | null): ((typeof STAGES)[number] & { flows: MoneyFlow[] })[] {
-  const flowsByStage = Object.groupBy(allFlows ?? [], getStage);
+function useStages(data: SankeyData): ((typeof STAGES)[number] & { flows: NamedFlow[] })[] {
+  const { isHidden } = useMoneyFormatter();
+  const namedFlows = (data.flows ?? []).map((flow) => ({ ...flow, name: `${flow.source.name} → ${flow.target.name}` }));
+  const flowsByStage = Object.groupBy(isHidden ? sortByName(namedFlows) : namedFlows, getStage);
   return STAGES.map((stage) => ({ ...stage, flows: flowsByStage[stage.id] ?? [] })).filter(
     ({ flows }) => flows.length > 0,
   );
-}
-
-function getFlowName({ source, target }: MoneyFlow): string {
-  return `${source.name} → ${target.name}`;
 }
 
 function NoFlows({ data }: { data: SankeyData }): ReactElement {
@@ -79,20 +81,18 @@ function NoFlows({ data }: { data: SankeyData }): ReactElement {
 }
 
 function SankeyBody({ data }: CardBodyProps<SankeyMeta, SankeyData>): ReactElement {
-  const stage = groupFlows(data.flows).at(-1);
+  const stage = useStages(data).at(-1);
   return stage === undefined ? (
     <NoFlows data={data} />
   ) : (
-    <RankedBarPreview
-      items={stage.flows.map((flow) => ({ name: getFlowName(flow), amount: flow.amount, color: stage.color }))}
-    />
+    <RankedBarPreview items={stage.flows.map(({ name, amount }) => ({ name, amount, color: stage.color }))} />
   );
 }
 
 function SankeyFullView({ meta, data, onChange }: CardFullViewProps<SankeyMeta, SankeyData>): ReactElement {
   const t = useTranslator();
   const [selectedId, setSelectedId] = useState<FlowStage | null>(null);
-  const stages = groupFlows(data.flows);
+  const stages = useStages(data);
   const {
     id: stageId,
     flows = [],
@@ -127,18 +127,18 @@ function SankeyFullView({ meta, data, onChange }: CardFullViewProps<SankeyMeta, 
 }
 
 interface FlowRowProps {
-  flow: MoneyFlow;
+  flow: NamedFlow;
   period: Period;
   color: SeriesColor;
   maxMagnitude: Amount;
 }
 
 function FlowRow({ flow, period, ...barProps }: FlowRowProps): ReactElement {
-  const { amount, createFilters } = flow;
+  const { name, amount, createFilters } = flow;
   return (
     <RankedRow
       {...barProps}
-      name={getFlowName(flow)}
+      name={name}
       amount={amount}
       createFilter={createFilters && (() => ({ ...period, filters: createFilters() }))}
     />

@@ -18,12 +18,24 @@ export const MARKDOWN_VIEW: CardView<MarkdownMeta, MarkdownData> = {
   Settings: MarkdownSettings,
 };
 
-function MarkdownBody({ meta, data, opensLinks = false }: CardBodyProps<MarkdownMeta, MarkdownData> & { opensLinks?: boolean }): ReactElement {
+function MarkdownBody({
+  meta,
+  data,
+  opensLinks = false,
+}: CardBodyProps<MarkdownMeta, MarkdownData> & { opensLinks?: boolean }): ReactElement {
   const t = useTranslator();
-  return data.blocks.length === 0 ? (
-    <Text color="textSecondary">{t('No text yet')}</Text>
-  ) : (
-    <MarkdownBlocks blocks={data.blocks} options={{ textAlign: meta.text_align, opensLinks }} />
+  if (data.blocks.length === 0 && !data.isTruncated) {
+    return <Text color="textSecondary">{t('No text yet')}</Text>;
+  }
+  return (
+    <>
+      <MarkdownBlocks blocks={data.blocks} options={{ textAlign: meta.text_align, opensLinks }} />
+      {data.isTruncated && (
+        <Text variant="secondary" color="textSecondary">
+          {t('This text is too long to show here. Read the rest in Actual.')}
+        </Text>
+      )}
+    </>
   );
 }
 

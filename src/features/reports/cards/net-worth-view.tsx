@@ -7,8 +7,13 @@ import type { ChartData, ChartSeries } from '../../../components/charts/chart-la
 import { ChartPreview } from '../../../components/charts/chart-preview';
 import { SeriesChart } from '../../../components/charts/series-chart';
 import { formatDate } from '../../../core/foundation/dates/format-date';
-import type { LazyText } from '../../../core/foundation/i18n/translator';
-import { NET_WORTH_INTERVALS, type NetWorthData, type NetWorthMeta, type NetWorthPoint } from '../../../core/reports/cards/net-worth-card';
+import {
+  NET_WORTH_INTERVALS,
+  type NetWorthData,
+  type NetWorthMeta,
+  type NetWorthPoint,
+} from '../../../core/reports/cards/net-worth-card';
+import { VALUE_TITLES } from '../../../core/reports/custom-reports/report-titles';
 import { formatIntervalKey } from '../../../core/reports/intervals';
 import { useDisplayPreferences } from '../../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../../hooks/data/use-money-formatter';
@@ -25,13 +30,6 @@ import type { CardBodyProps, CardFullViewProps, CardSettingsProps, CardView } fr
 import { ReportAmountLink } from './report-amount-link';
 import { ReportList } from './report-list';
 
-const INTERVAL_TITLES: Record<(typeof NET_WORTH_INTERVALS)[number], LazyText> = {
-  Daily: (t) => t('Daily'),
-  Weekly: (t) => t('Weekly'),
-  Monthly: (t) => t('Monthly'),
-  Yearly: (t) => t('Yearly'),
-};
-
 export const NET_WORTH_VIEW: CardView<NetWorthMeta, NetWorthData> = {
   icon: { ios: 'chart.line.uptrend.xyaxis', material: 'show_chart' },
   hasFilter: true,
@@ -42,7 +40,10 @@ export const NET_WORTH_VIEW: CardView<NetWorthMeta, NetWorthData> = {
 
 function useNetWorthChart({ points, accounts, interval, isStacked }: NetWorthData): ChartData {
   const t = useTranslator();
-  const axis = useIntervalAxis(points.map(({ key }) => key), interval);
+  const axis = useIntervalAxis(
+    points.map(({ key }) => key),
+    interval,
+  );
   const total: ChartSeries = { name: t('Net worth'), color: 'accent', amounts: points.map(({ netWorth }) => netWorth) };
   if (!isStacked) {
     return { type: 'line', axis, series: [total] };
@@ -93,7 +94,9 @@ function NetWorthFullView({ meta, data, onChange }: CardFullViewProps<NetWorthMe
       getRowKey={({ key }) => key}
       renderRow={(point, index) => <NetWorthRow data={data} point={point} previousPoint={rows[index + 1]} />}
       headings={[t('Period'), t('Net Worth')]}
-      footer={t('The balance at the end of each period, including off-budget and closed accounts. A transfer counts when its later side is dated.')}
+      footer={t(
+        'The balance at the end of each period, including off-budget and closed accounts. A transfer counts when its later side is dated.',
+      )}
     >
       <IntervalControl meta={meta} onChange={onChange} />
       <ChartCard>
@@ -143,7 +146,12 @@ function NetWorthRow({ data, point: { key, period, netWorth }, previousPoint }: 
         value={
           <View style={{ alignItems: isLargeText ? 'flex-start' : 'flex-end' }}>
             <AmountText amount={netWorth} />
-            <AmountText amount={difference} variant="caption" color={difference > 0 ? 'positive' : 'textSecondary'} showPlusSign />
+            <AmountText
+              amount={difference}
+              variant="caption"
+              color={difference > 0 ? 'positive' : 'textSecondary'}
+              showPlusSign
+            />
           </View>
         }
       />
@@ -156,7 +164,7 @@ function IntervalControl({ meta, onChange }: CardSettingsProps<NetWorthMeta>): R
   return (
     <SegmentedControl
       label={t('Interval')}
-      options={NET_WORTH_INTERVALS.map((id) => ({ id, title: INTERVAL_TITLES[id](t) }))}
+      options={NET_WORTH_INTERVALS.map((id) => ({ id, title: VALUE_TITLES.interval[id](t) }))}
       selectedId={meta.interval ?? 'Monthly'}
       onSelect={(interval) => onChange({ interval })}
     />

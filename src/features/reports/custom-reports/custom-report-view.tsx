@@ -37,7 +37,8 @@ import type { CardBodyProps, CardFullViewProps, CardView } from '../cards/card-v
 import { getMaxMagnitude, RankedBarPreview, RankedRow } from '../cards/ranked-bar';
 import { ReportAmountRow } from '../cards/report-amount-link';
 import { ReportList } from '../cards/report-list';
-import { listReportRows, listReportSeries, listReportSlices, toShownAmount } from './report-rows';
+import { sortByName } from '../cards/sort-by-name';
+import { listReportRows, listReportSeries, listReportSlices, toShownAmount, type ReportRow } from './report-rows';
 
 const PREVIEW_DONUT_SIZE = 104;
 
@@ -126,13 +127,22 @@ export function ReportSummary({ result }: ResultProps): ReactElement {
   );
 }
 
+function useReportRows(result: CustomReportResult, interval?: ReportInterval): ReportRow[] {
+  const t = useTranslator();
+  const { dateFormat, moneyFormat } = useDisplayPreferences();
+  const buckets = moneyFormat.isHidden
+    ? sortByName(result.buckets).map((bucket) => ({ ...bucket, children: sortByName(bucket.children) }))
+    : result.buckets;
+  return listReportRows(t, { ...result, buckets }, dateFormat, interval);
+}
+
 function RowsPreview({ result }: ResultProps): ReactElement {
   const t = useTranslator();
   const getColor = useChartPalette();
   const isLargeText = useIsLargeText();
-  const { dateFormat, moneyFormat } = useDisplayPreferences();
-  const rows = listReportRows(t, result, dateFormat);
-  if (getChartKind(result) !== 'donut' || moneyFormat.isHidden || isLargeText) {
+  const { isHidden } = useMoneyFormatter();
+  const rows = useReportRows(result);
+  if (getChartKind(result) !== 'donut' || isHidden || isLargeText) {
     return <RankedBarPreview items={rows.filter(({ isNested }) => !isNested)} />;
   }
   const slices = listReportSlices(t, rows);
@@ -156,7 +166,7 @@ function ReportDetails({ result }: ResultProps): ReactElement {
   const { report, intervals } = result;
   const hasCells = report.grouping !== 'Interval' && intervals.length > 1;
   const interval = hasCells && report.mode === 'time' ? intervals.find(({ key }) => key === intervalKey) : undefined;
-  const rows = listReportRows(t, result, dateFormat, interval);
+  const rows = useReportRows(result, interval);
   const maxMagnitude = getMaxMagnitude(rows);
   const chartKind = getChartKind(result);
   return (

@@ -17,17 +17,14 @@ import { ErrorText } from '../../../ui/elements/error-text';
 import { Text } from '../../../ui/elements/text';
 import { useDetailLink } from '../../../ui/navigation/use-detail-link';
 import { createStyles } from '../../../ui/theme/create-styles';
-import { RADIUS, SPACING, TYPOGRAPHY } from '../../../ui/theme/theme';
+import { RADIUS, SPACING } from '../../../ui/theme/theme';
 import { useTranslator } from '../../../ui/use-translator';
 import { CardBoundary } from './card-boundary';
+import { CardPlaceholder } from './card-placeholder';
 import { getCardView } from './card-views';
 import { useCardResult } from './use-card-result';
 
 const SELECTION_BORDER_WIDTH = 2;
-
-/** Reserves the usual height, so that the list does not mount, and so calculate, the cards below the screen. */
-const PLACEHOLDER_HEIGHT = 160;
-const COMPACT_PLACEHOLDER_HEIGHT = TYPOGRAPHY.caption.lineHeight + TYPOGRAPHY.title.lineHeight;
 
 /** A card of the Reports tab. It opens the card's full view. */
 export function DashboardCard({ card }: { card: Card }): ReactElement {
@@ -69,9 +66,7 @@ function CalculatedContent({ name, definition }: { name: string | null; definiti
           <Body meta={result.meta} data={result.data} />
         </CardBoundary>
       )}
-      {!result && errorText === null && (
-        <View style={{ height: isCompact ? COMPACT_PLACEHOLDER_HEIGHT : PLACEHOLDER_HEIGHT }} />
-      )}
+      {!result && errorText === null && <CardPlaceholder isCompact={isCompact} />}
     </>
   );
 }

@@ -113,6 +113,17 @@ describe('a CAMT file', () => {
     expect(readField(createCamt(entry), 'amount')).toEqual([expectedAmounts]);
   });
 
+  it.each([
+    ['BOOK', true],
+    ['PDNG', false],
+    ['FUTR', false],
+    ['INFO', false],
+  ])('gives an entry with the status %s isSettled: %s', (status, isSettled) => {
+    const entry = createCamtEntry().replace('BOOK', status);
+
+    expect(readTransactions(createCamt(entry))).toMatchObject([{ isSettled }]);
+  });
+
   it('does not expand an entity', () => {
     const content = createCamt(createCamtEntry({ details: ['<RmtInf><Ustrd>&name;</Ustrd></RmtInf>'] })).replace(
       '?>',

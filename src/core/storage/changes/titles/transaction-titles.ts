@@ -70,4 +70,6 @@ export const TRANSACTION_TITLES = {
   deleteTag: (t, { name }: { name: string }) => t('Deleted #{{name}}', { name }),
   saveFilter: (t, { name }: { name: string }) => t('Saved filter {{name}}', { name }),
   deleteFilter: (t, { name }: { name: string }) => t('Deleted filter {{name}}', { name }),
+  hideReconciled: (t) => t('Hid reconciled transactions'),
+  showReconciled: (t) => t('Showed reconciled transactions'),
 } satisfies Record<string, (t: Translator, parameters: never) => string>;

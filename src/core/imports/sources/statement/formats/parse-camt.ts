@@ -16,6 +16,8 @@ interface Scope {
 }
 
 const SCOPE_NAMES = ['stmt', 'rpt', 'ntfctn', 'bal', 'ntry', 'txdtls'];
+/** Pending, dated in the future, and for information only. */
+const UNBOOKED_STATUSES = ['PDNG', 'FUTR', 'INFO'];
 
 /** Reads the entries of a camt.052, camt.053 or camt.054 file. */
 export function* parseCamt(text: string): SteppedTask<RecordTable> {
@@ -53,7 +55,7 @@ export function* parseCamt(text: string): SteppedTask<RecordTable> {
       date: findValue(entry, 'valdt/dt', 'valdt/dttm', 'bookgdt/dt', 'bookgdt/dttm')?.slice(0, 10),
       account: getAccount(),
       currency: findValue(entry, 'amt/ccy'),
-      status: findValue(entry, 'sts', 'sts/cd'),
+      status: UNBOOKED_STATUSES.includes(findValue(entry, 'sts', 'sts/cd') ?? '') ? 'pending' : '',
     };
     listPayments(entry).forEach((fields) => appendRecord(table.rows, { ...sharedFields, ...fields }));
   }

@@ -1,0 +1,19 @@
+import { calculateCardData } from '../../../../test/support/card-builders';
+import { createTestBudget } from '../../../../test/support/test-budget';
+
+const calculateMarkdown = (content) => calculateCardData(createTestBudget(), 'markdown-card', { content });
+
+describe('a Markdown card', () => {
+  it('has all of a text of 10,000 characters', async () => {
+    const text = 'a'.repeat(10_000);
+
+    expect(await calculateMarkdown(text)).toMatchObject({ blocks: [{ spans: [{ text }] }], isTruncated: false });
+  });
+
+  it('ends before the line that exceeds 10,000 characters', async () => {
+    expect(await calculateMarkdown(`Goals\n${'a'.repeat(10_000)}`)).toMatchObject({
+      blocks: [{ spans: [{ text: 'Goals' }] }],
+      isTruncated: true,
+    });
+  });
+});
