@@ -8,8 +8,8 @@ import { prepareUpload } from '../../src/core/runtime/local-budgets/pending-uplo
 import { createRuntime, getTranslator, type Runtime } from '../../src/core/runtime/runtime';
 import { closeBudgetSession } from '../../src/core/runtime/session/budget-session';
 import { addSampleData } from '../../src/core/setup/sample/add-sample-data';
+import { createStepCommitter } from '../../src/core/setup/sample/sample-context';
 import type { Budget } from '../../src/core/storage/changes/budget';
-import { commitChange } from '../../src/core/storage/changes/commit-change';
 import { FAKE_BANK_CHECKING } from '../fakes/fake-bank-sync-client';
 import { createNodeServices } from '../node/create-node-services';
 import { SERVER_PASSWORD } from '../server/start-sync-server';
@@ -34,9 +34,10 @@ export async function uploadSampleBudget(serverUrl: string, name: string): Promi
   }
 }
 
-function fillBudget(runtime: Runtime, budget: Budget): void {
-  commitChange(budget, { type: 'createBudget' }, (change) => {
-    const { getAccountId } = addSampleData(change, getTranslator(runtime));
+async function fillBudget(runtime: Runtime, budget: Budget): Promise<void> {
+  const commitStep = createStepCommitter(budget, getTranslator(runtime));
+  await addSampleData(commitStep);
+  await commitStep(({ change, getAccountId }) => {
     linkSimpleFinAccount(change, FAKE_BANK_CHECKING, getAccountId('Checking'));
   });
 }

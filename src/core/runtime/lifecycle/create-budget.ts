@@ -48,7 +48,7 @@ export function openDemoBudget(runtime: Runtime): Promise<BudgetSession> {
 export async function startBudget(
   runtime: Runtime,
   identity: Pick<LocalBudget, 'name' | 'pendingUpload'>,
-  fillBudget: (budget: Budget) => void,
+  fillBudget: (budget: Budget) => unknown,
 ): Promise<BudgetSession> {
   const { localBudget, budget } = await addLocalOnlyBudget(runtime, {
     ...identity,

@@ -17,8 +17,8 @@ import {
 interface NewLocalBudget extends Pick<LocalBudget, 'name' | 'pendingUpload'> {
   /** Writes a `db.sqlite` in Actual's format to `path`, whose directory does not exist yet. */
   writeDatabase: (path: string) => Promise<void>;
-  /** Commits the budget's first changes. */
-  fillBudget?: (budget: Budget) => void;
+  /** Commits the budget's first changes. Its result is awaited. */
+  fillBudget?: (budget: Budget) => unknown;
 }
 
 /**
@@ -42,7 +42,7 @@ export async function addLocalOnlyBudget(
     await prepareSnapshotFile(await services.openSqliteConnection(databasePath), identity, cryptoProvider);
     budget = await openBudgetDirectory(services, directory);
     await buildIndexesAndSums(budget.database);
-    fillBudget?.(budget);
+    await fillBudget?.(budget);
     budget.settings.setValue(BUDGET_ORIGIN, 'local');
     // From here on, a launch lists the directory even if the next write is missing.
     unmarkAsDisposable(settings, directory);

@@ -7,12 +7,10 @@ import { mergePayees } from '../../domain/payees/edit-payees';
 import { recordPayeeLocation } from '../../domain/payees/payee-locations';
 import { writeTagRow } from '../../domain/tags/apply-pending-tag-edits';
 import { addMonths, getMonth, type Month } from '../../foundation/dates/month';
-import type { Translator } from '../../foundation/i18n/translator';
 import { AMOUNT_SCALE } from '../../foundation/money/amount';
 import { saveCardMapping } from '../../imports/card-mappings';
 import { saveAccountTerms } from '../../planning/calculators/saved-terms';
 import { saveCardDays } from '../../planning/credit-cards/card-details';
-import type { Change } from '../../storage/changes/change';
 import { setUpBudget } from '../set-up-budget';
 import { addSamplePlans } from './add-sample-plans';
 import { addSampleRules } from './add-sample-rules';
@@ -20,42 +18,42 @@ import { addSampleSchedules } from './add-sample-schedules';
 import { addSampleTransactions, reconcileSampleAccounts } from './add-sample-transactions';
 import { generateHouseholdTransactions, listRecentTransactions } from './generate-household-transactions';
 import { ACCOUNTS, ACCOUNTS_BY_GROUP, COLORS_BY_TAG, MONTHLY_BUDGET, PAYEE_LOCATIONS } from './household-plan';
-import { createSampleContext, type SampleContext } from './sample-context';
+import type { CommitStep, SampleContext } from './sample-context';
 import { translateSampleName } from './translate-sample-name';
 
 const HISTORY_MONTH_COUNT = 12;
 
 /** Fills an empty budget with one year of a household, up to today. */
-export function addSampleData(change: Change, t: Translator, currencyCode = 'USD'): SampleContext {
-  const { today } = change;
+export async function addSampleData(commitStep: CommitStep, currencyCode = 'USD'): Promise<void> {
+  const { today, time } = await commitStep((context) => {
+    setUpSampleBudget(context, currencyCode);
+    return context.change;
+  });
   const firstMonth = addMonths(getMonth(today), -HISTORY_MONTH_COUNT);
+  const transactions = [...listRecentTransactions(today), ...generateHouseholdTransactions(firstMonth, today)].map(
+    (transaction, index) => ({ ...transaction, sortOrder: time - index }),
+  );
+
+  await commitStep((context) => addAccounts(context, firstMonth));
+  const scheduleIdsByPayeeId = await commitStep(addSampleSchedules);
+  await addSampleTransactions(commitStep, transactions, scheduleIdsByPayeeId);
+  await reconcileSampleAccounts(commitStep);
+  await commitStep(addAccountDetails);
+  await commitStep(addSampleRules);
+  await commitStep(mergeDuplicates);
+  await commitStep((context) => addSamplePlans(context, firstMonth));
+  await commitStep(addLocationsAndTags);
+}
+
+function setUpSampleBudget({ change, t }: SampleContext, currencyCode: string): void {
   const groups = Object.entries(MONTHLY_BUDGET).map(([name, amounts]) => ({
     name: translateSampleName(t, name),
     categoryNames: Object.keys(amounts).map((categoryName) => translateSampleName(t, categoryName)),
   }));
   setUpBudget(change, t, { currencyCode, budgetType: 'envelope', groups });
-  addAccounts(change, t, firstMonth);
-
-  const context = createSampleContext(change, t);
-  const { getPayeeId, getCategoryId } = context;
-  const transactions = [...listRecentTransactions(today), ...generateHouseholdTransactions(firstMonth, today)];
-  addSampleTransactions(context, transactions, addSampleSchedules(context));
-  reconcileSampleAccounts(context);
-  addAccountDetails(context);
-  addSampleRules(context);
-  mergePayees(change, getPayeeId('Green Basket'), [getPayeeId('Green Basket Express')]);
-  deleteCategory(change, getCategoryId('Snacks'), getCategoryId('Groceries'));
-  addSamplePlans(context, firstMonth);
-  for (const { payeeName, ...coordinates } of PAYEE_LOCATIONS) {
-    recordPayeeLocation(change, getPayeeId(payeeName), coordinates);
-  }
-  for (const [name, color] of Object.entries(COLORS_BY_TAG)) {
-    writeTagRow(change, { previousName: name, name, color });
-  }
-  return context;
 }
 
-function addAccounts(change: Change, t: Translator, firstMonth: Month): void {
+function addAccounts({ change, t }: SampleContext, firstMonth: Month): void {
   for (const { startingBalance, ...account } of ACCOUNTS) {
     const accountId = createAccount(change, { ...account, name: translateSampleName(t, account.name) });
     if (startingBalance !== 0) {
@@ -87,4 +85,18 @@ function addAccountDetails({ change, t, getAccountId }: SampleContext): void {
   saveCardDays(change, cardAccountId, { statementDay: 28, dueDay: 26 });
   saveCardMapping(change, { source: 'tap', card: 'Rewards Visa', accountId: cardAccountId });
   saveCardMapping(change, { source: 'message', card: '4410', accountId: cardAccountId });
+}
+
+function mergeDuplicates({ change, getPayeeId, getCategoryId }: SampleContext): void {
+  mergePayees(change, getPayeeId('Green Basket'), [getPayeeId('Green Basket Express')]);
+  deleteCategory(change, getCategoryId('Snacks'), getCategoryId('Groceries'));
+}
+
+function addLocationsAndTags({ change, getPayeeId }: SampleContext): void {
+  for (const { payeeName, ...coordinates } of PAYEE_LOCATIONS) {
+    recordPayeeLocation(change, getPayeeId(payeeName), coordinates);
+  }
+  for (const [name, color] of Object.entries(COLORS_BY_TAG)) {
+    writeTagRow(change, { previousName: name, name, color });
+  }
 }

@@ -1,6 +1,9 @@
 import type { Translator } from '../../foundation/i18n/translator';
 import { createPayeeResolver } from '../../domain/payees/create-payee';
+import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
+import type { Budget } from '../../storage/changes/budget';
 import type { Change } from '../../storage/changes/change';
+import { createBatchCommitter } from '../../storage/changes/commit-change';
 import { translateSampleName } from './translate-sample-name';
 
 /** The change that writes the sample data, and the ids of the rows that the data refers to by name. */
@@ -14,8 +17,19 @@ export interface SampleContext {
   getTransferPayeeId: (accountName: string) => string;
 }
 
-/** Call it once the accounts and the categories exist. */
-export function createSampleContext(change: Change, t: Translator): SampleContext {
+/** Yields to the event loop and commits `step`, whose context has the accounts and categories of the earlier steps. */
+export type CommitStep = <Value>(step: (context: SampleContext) => Value) => Promise<Value>;
+
+/** Returns a function whose steps form the one history entry that creates `budget`. */
+export function createStepCommitter(budget: Budget, t: Translator): CommitStep {
+  const commitChunk = createBatchCommitter(budget, { type: 'createBudget' });
+  return async (step) => {
+    await yieldToEventLoop();
+    return commitChunk((change) => step(createSampleContext(change, t))).result;
+  };
+}
+
+function createSampleContext(change: Change, t: Translator): SampleContext {
   return {
     change,
     t,
