@@ -22,6 +22,10 @@ export function listOrdinaryPayees(database: Database): Payee[] {
   return listPayees(database).filter((payee) => payee.transferAccountId === null);
 }
 
+export function listTransferPayees(database: Database): Payee[] {
+  return database.selectRows<Payee>(`${LIVE_PAYEES_SQL} AND p.transfer_acct IS NOT NULL`);
+}
+
 export function findPayee(database: Database, payeeId: string | null): Payee | null {
   return database.selectRow<Payee>(`${LIVE_PAYEES_SQL} AND p.id = ?`, [payeeId]);
 }

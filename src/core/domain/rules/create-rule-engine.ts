@@ -27,31 +27,35 @@ export function createRuleEngine(
   const links = listScheduleLinks(database);
   const linksByRuleId = new Map(links.map((link) => [link.ruleId, link]));
   const activeRules = rules.filter(({ id }) => !linksByRuleId.get(id)?.isCompleted);
+  const ruleIdsByScheduleId = new Map<string | null, string>(links.map((link) => [link.scheduleId, link.ruleId]));
+  const ordinaryRules: CompiledRule[] = [];
+  /** `index` is where the rule ranks among `ordinaryRules`. */
+  const scheduleRulesById = new Map<string, { rule: CompiledRule; index: number }>();
+  for (const rule of rules) {
+    if (linksByRuleId.has(rule.id)) {
+      scheduleRulesById.set(rule.id, { rule, index: ordinaryRules.length });
+    } else {
+      ordinaryRules.push(rule);
+    }
+  }
 
   /** Returns the rules for a transaction of `scheduleId`: its own rule always matches, and no other schedule's runs. */
   function listApplicableRules(scheduleId: string | null): CompiledRule[] {
-    const scheduleRuleId = links.find((link) => link.scheduleId === scheduleId)?.ruleId;
+    const scheduleRuleId = ruleIdsByScheduleId.get(scheduleId);
     if (scheduleRuleId === undefined) {
       return activeRules;
     }
-    const applicableRules = rules
-      .filter(({ id }) => id === scheduleRuleId || !linksByRuleId.has(id))
-      .map((rule) => (rule.id === scheduleRuleId ? { ...rule, isMatch: () => true } : rule));
-    const isScheduleRuleValid = applicableRules.some(({ id }) => id === scheduleRuleId);
-    return isScheduleRuleValid ? applicableRules : [INVALID_RULE_SUBSTITUTE, ...applicableRules];
+    const { rule, index } = scheduleRulesById.get(scheduleRuleId) ?? { rule: INVALID_RULE_SUBSTITUTE, index: 0 };
+    return ordinaryRules.slice(0, index).concat({ ...rule, isMatch: () => true }, ordinaryRules.slice(index));
   }
 
-  const rulesByScheduleId = new Map<string | null, CompiledRule[]>();
-
   return (original) => {
-    const applicableRules = rulesByScheduleId.get(original.scheduleId) ?? listApplicableRules(original.scheduleId);
-    rulesByScheduleId.set(original.scheduleId, applicableRules);
     const context = { database, lookups, today, original };
     const originalInput = toConditionInput(original, lookups);
     let transaction = original;
     let input = originalInput;
 
-    for (const rule of applicableRules) {
+    for (const rule of listApplicableRules(original.scheduleId)) {
       if (rule.isMatch(input) && (rule.isCandidate?.(originalInput) ?? true) && !excludedRuleIds.has(rule.id)) {
         transaction = rule.runActions(transaction, context);
         input = toConditionInput(transaction, lookups, original.accountId);

@@ -5,7 +5,7 @@ import { isValidAmount, roundAmount, type Amount } from '../../foundation/money/
 import type { ScheduleTitle } from '../../storage/changes/titles/rule-titles';
 import type { Database } from '../../storage/database/database';
 import type { Flag } from '../../storage/database/synced-tables';
-import { listPayees, type Payee } from '../payees/payee-queries';
+import { listTransferPayees, type Payee } from '../payees/payee-queries';
 import { isFiniteNumber, isValueRange, type Rule } from '../rules/rule';
 import { createRuleLookups, type RuleLookups } from '../rules/rule-lookups';
 import { listRules } from '../rules/rule-queries';
@@ -20,10 +20,6 @@ interface ScheduleRow {
   isCompleted: Flag;
   postsTransaction: Flag;
   customUpcomingLength: string | null;
-}
-
-interface ScheduleLookups extends Pick<RuleLookups, 'findAccount' | 'minorUnit'> {
-  payeesById: ReadonlyMap<string | null, Payee>;
 }
 
 const SCHEDULES_SQL = `
@@ -42,10 +38,7 @@ export function listSchedules(database: Database): Schedule[] {
     return [];
   }
   const rulesById = new Map(listRules(database).map((rule) => [rule.id, rule]));
-  const lookups: ScheduleLookups = {
-    ...createRuleLookups(database),
-    payeesById: new Map(listPayees(database).map((payee) => [payee.id, payee])),
-  };
+  const lookups = createRuleLookups(database);
   return rows.flatMap((row) => {
     const rule = rulesById.get(row.ruleId);
     return (rule && parseSchedule(row, rule, lookups)) ?? [];
@@ -66,7 +59,7 @@ export function getSchedule(database: Database, scheduleId: string): Schedule {
  */
 export function listReferringSchedules(database: Database, rowIds: readonly string[]): Schedule[] {
   const ids = new Set<unknown>(rowIds);
-  listPayees(database)
+  listTransferPayees(database)
     .filter(({ transferAccountId }) => ids.has(transferAccountId))
     .forEach(({ id }) => ids.add(id));
   return listSchedules(database).filter(
@@ -75,14 +68,14 @@ export function listReferringSchedules(database: Database, rowIds: readonly stri
   );
 }
 
-function parseSchedule(row: ScheduleRow, rule: Rule, lookups: ScheduleLookups): Schedule | null {
+function parseSchedule(row: ScheduleRow, rule: Rule, lookups: RuleLookups): Schedule | null {
   const amountCondition = parseAmountCondition(rule);
   const dateCondition = parseDateCondition(rule);
   const nextDate = fromStoredDate(row.nextDate ?? 0);
   if (amountCondition === null || dateCondition === null || !isCalendarDate(nextDate)) {
     return null;
   }
-  const payee = lookups.payeesById.get(findConditionId(rule, 'payee'));
+  const payee = lookups.findPayee(findConditionId(rule, 'payee')) ?? undefined;
   const amount = getEffectiveAmount(amountCondition, lookups.minorUnit);
   return {
     id: row.id,

@@ -2,7 +2,7 @@
 import { toStoredDate, type CalendarDate } from '../../foundation/dates/calendar-date';
 import type { Change } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
-import { listPayees } from '../payees/payee-queries';
+import { listTransferPayees } from '../payees/payee-queries';
 import { getCategorySide } from './category-side';
 import { listParentAndSplitLines, listTransactionsById, listWholeTransactions } from './list-transactions-by-id';
 import type { Transaction } from './transaction';
@@ -64,7 +64,7 @@ function excludeTransfers(
   candidates: Transaction[],
   listChangedRows: (transaction: Transaction) => Transaction[],
 ): BulkEditTargets {
-  const transferPayees = listPayees(database).filter((payee) => payee.transferAccountId !== null);
+  const transferPayees = listTransferPayees(database);
   const isTransfer = (row: Transaction): boolean =>
     row.transferId !== null || transferPayees.some(({ id }) => id === row.payeeId);
   const transactions = candidates.filter((candidate) => !listChangedRows(candidate).some(isTransfer));

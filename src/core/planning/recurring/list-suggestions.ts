@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { listPayees } from '../../domain/payees/payee-queries';
+import { listTransferPayees } from '../../domain/payees/payee-queries';
 import { listSharedEntities, type SharedEntityType } from '../../domain/preferences/shared-entities';
 import { listSchedules } from '../../domain/schedules/list-schedules';
 import { getScheduleAmountRange, type Schedule } from '../../domain/schedules/schedule';
@@ -83,7 +83,7 @@ export function sumYearlyAmounts(suggestions: readonly SeriesSuggestion[]): Amou
 /** Returns a function that finds the repeating schedule of a series, whichever client created it. */
 export function createScheduleFinder(database: Database): (series: RecurringSeries) => Schedule | null {
   const schedules = listSchedules(database).filter(({ dateCondition }) => typeof dateCondition.value !== 'string');
-  const transferAccountIds = new Map(listPayees(database).map((payee) => [payee.id, payee.transferAccountId]));
+  const transferAccountIds = new Map(listTransferPayees(database).map((payee) => [payee.id, payee.transferAccountId]));
 
   function coversSeries({ payeeId, accountId, amount }: Schedule, series: RecurringSeries): boolean {
     if (payeeId === null) {
