@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { addMonths, countMonthsBetween, type Month } from '../../foundation/dates/month';
 import { getMonthInputs } from '../../storage/changes/month-inputs';
 import { getCachedValue, type MonthInputs } from '../../storage/database/budget-caches';
@@ -6,6 +7,9 @@ import { listCategoryGroups, type CategoryGroup } from '../categories/list-categ
 import { getBudgetTable, getBudgetType, type BudgetType } from './budget-type';
 import { calculateMonthState, type MonthState } from './calculate-month-state';
 import { getFirstMonth, getMaxMonth } from './month-range';
+
+/** The size of a chunk of `preloadMonthStates`, as categories × months. */
+const CHUNK_BALANCE_COUNT = 8000;
 
 /** The inputs of the calculation that all months have in common. */
 interface BudgetStructure {
@@ -54,6 +58,21 @@ export function getMonthState(database: Database, structure: BudgetStructure, ta
     }
   }
   return months[targetIndex] ?? createEmptyMonth(structure, targetMonth);
+}
+
+/**
+ * Fills the cache of `getMonthState` in chunks, until at most one chunk remains before `currentMonth`. It does nothing
+ * for a budget that fits in one chunk.
+ */
+export async function preloadMonthStates(database: Database, currentMonth: Month): Promise<void> {
+  const structure = getBudgetStructure(database, currentMonth);
+  const categoryCount = structure.groups.flatMap((group) => group.categories).length;
+  const chunkMonthCount = Math.ceil(CHUNK_BALANCE_COUNT / categoryCount);
+  const monthCount = countMonthsBetween(structure.firstMonth, currentMonth);
+  for (let monthIndex = chunkMonthCount; monthIndex < monthCount; monthIndex += chunkMonthCount) {
+    getMonthState(database, structure, addMonths(structure.firstMonth, monthIndex));
+    await yieldToEventLoop();
+  }
 }
 
 /** Returns the mutable list of months that were calculated for an equal structure, starting at `firstMonth`. */

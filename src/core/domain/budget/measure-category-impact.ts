@@ -26,13 +26,13 @@ export function measureCategoryImpact(
 ): CategoryImpact[] {
   const snapshots = [...new Set(months)]
     .sort()
-    .map((month) => ({ month, oldCategories: listCategories(change, month) }));
+    .map((month) => ({ month, oldCategoriesById: getCategoriesById(change, month) }));
   writeTransactions();
   const owedCategoryId = getOwedCategoryId(change.database);
-  return snapshots.flatMap(({ month, oldCategories }) =>
-    listCategories(change, month).flatMap((category) => {
+  return snapshots.flatMap(({ month, oldCategoriesById }) =>
+    [...getCategoriesById(change, month).values()].flatMap((category) => {
       const { id, name, isIncome, spent, hasCarryover } = category;
-      const oldCategory = oldCategories.find((candidate) => candidate.id === id) ?? category;
+      const oldCategory = oldCategoriesById.get(id) ?? category;
       const oldAmount = getDisplayedAmount(oldCategory);
       const newAmount = getDisplayedAmount(category);
       const isAffected = oldCategory.spent !== spent && oldAmount !== newAmount;
@@ -43,8 +43,9 @@ export function measureCategoryImpact(
   );
 }
 
-function listCategories({ database, today }: Change, month: Month): CategoryMonth[] {
-  return getBudgetMonth(database, month, getMonth(today)).groups.flatMap((group) => group.categories);
+function getCategoriesById({ database, today }: Change, month: Month): Map<string, CategoryMonth> {
+  const categories = getBudgetMonth(database, month, getMonth(today)).groups.flatMap((group) => group.categories);
+  return new Map(categories.map((category) => [category.id, category]));
 }
 
 function getDisplayedAmount({ isIncome, spent, balance }: CategoryMonth): Amount {

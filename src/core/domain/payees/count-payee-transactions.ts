@@ -10,12 +10,14 @@ const PAYEE_COUNTS_SQL = `
 
 /** Returns the number of transactions by payee id, without unused payees. It reads every transaction. */
 export async function countPayeeTransactions(database: Database, signal?: AbortSignal): Promise<Map<string, number>> {
-  const rows = await scanTransactions(database, { signal }, (bounds) =>
-    database.selectRows<{ payeeId: string; transactionCount: number }>(PAYEE_COUNTS_SQL, bounds),
-  );
   const counts = new Map<string, number>();
-  for (const { payeeId, transactionCount } of rows) {
-    counts.set(payeeId, (counts.get(payeeId) ?? 0) + transactionCount);
-  }
+  await scanTransactions(database, { signal }, (bounds) => {
+    const rows = database.selectRows<{ payeeId: string; transactionCount: number }>(PAYEE_COUNTS_SQL, bounds);
+    for (const { payeeId, transactionCount } of rows) {
+      counts.set(payeeId, (counts.get(payeeId) ?? 0) + transactionCount);
+    }
+    // Adding all rows after the scan would be one long step.
+    return [];
+  });
   return counts;
 }

@@ -1,5 +1,9 @@
+import { preloadMonthStates } from '../../domain/budget/get-month-state';
+import { getToday } from '../../foundation/dates/calendar-date';
+import { getMonth } from '../../foundation/dates/month';
 import { listRemoteBudgets, type RemoteBudget } from '../../server/file-requests';
 import { openBudgetDirectory } from '../../storage/budget-file/open-budget-directory';
+import type { Budget } from '../../storage/changes/budget';
 import { startBudgetSession, closeBudgetSession } from '../session/budget-session';
 import { recordError } from '../logging/error-log';
 import { storeBudgetIdentity } from '../local-budgets/budget-identity';
@@ -45,6 +49,7 @@ export async function openLocalBudget(runtime: Runtime, localBudget: LocalBudget
     // A budget stays readable on a full disk.
     recordError(runtime, 'Launch', error);
   }
+  await preloadBudgetTab(runtime, budget);
   return startBudgetSession(runtime, localBudget, budget);
 }
 
@@ -63,7 +68,13 @@ export async function openRemoteBudget(
 
   const { localBudget, budget } = await downloadLocalCopy(runtime, connection, remoteBudget, options);
   settings.setValue(LOCAL_BUDGETS, [...settings.getValue(LOCAL_BUDGETS), localBudget]);
+  await preloadBudgetTab(runtime, budget);
   return startBudgetSession(runtime, localBudget, budget);
+}
+
+/** Calculates the earlier months of a large budget. A failure is only recorded, so that a damaged budget still opens. */
+async function preloadBudgetTab(runtime: Runtime, { database, clock }: Budget): Promise<void> {
+  await preloadMonthStates(database, getMonth(getToday(clock))).catch((error) => recordError(runtime, 'Launch', error));
 }
 
 export async function switchBudget(

@@ -44,7 +44,7 @@ export function maintainDerivedData(
       return invalidateMonthInputs(database, rowIds.map(toStoredMonth));
     case 'category_mapping':
       writeRows();
-      return database.caches.monthInputs.clear();
+      return invalidateMonthInputs(database, listCategorySumMonths(database, rowIds));
     default:
       return writeRows();
   }
@@ -85,4 +85,9 @@ function listBudgetRowMonths(database: Database, table: BudgetTableName, rowIds:
       JSON.stringify(rowIds),
     ])
     .map((row) => row.month);
+}
+
+function listCategorySumMonths(database: Database, categoryIds: string[]): number[] {
+  const sql = `SELECT DISTINCT month FROM client_category_sums WHERE category_id IN (${VALUE_LIST_SQL})`;
+  return database.selectRows<{ month: number }>(sql, [JSON.stringify(categoryIds)]).map((row) => row.month);
 }
