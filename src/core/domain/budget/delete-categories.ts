@@ -43,7 +43,7 @@ function isTransferRequired(database: Database, categories: Category[]): boolean
     `SELECT id FROM client_live_transactions WHERE unmappedCategoryId IN (${VALUE_LIST_SQL}) LIMIT 1`,
     [JSON.stringify(listMappedIds(database, categories))],
   );
-  return transaction !== null || categories.some((category) => hasBudgetedAmounts(database, category));
+  return transaction !== null || hasBudgetedAmounts(database, categories);
 }
 
 /** Returns whether `target` can receive the transactions and amounts of `deletedCategories`. */
@@ -64,7 +64,7 @@ function deleteCategories(change: Change, categories: Category[], transferId: st
 
 /** Adds the amounts of `categories` to `target` and maps their ids to it. Transactions keep their category id. */
 function transferCategories(change: Change, categories: Category[], target: Category): void {
-  categories.forEach((category) => transferBudgetedAmounts(change, category, target.id));
+  transferBudgetedAmounts(change, categories, target.id);
   change.writeRows(
     'category_mapping',
     listMappedIds(change.database, categories).map((id) => ({ id, transferId: target.id })),
