@@ -1,6 +1,6 @@
 import type { Database } from '../../storage/database/database';
 import { listCategoryGroups } from '../categories/list-category-groups';
-import { listPayees, type Payee } from '../payees/payee-queries';
+import { getPayeesById, type Payee } from '../payees/payee-queries';
 import { listAccounts, type Account } from './list-accounts';
 
 /** Lookups by id for labelling rows. They contain no amounts, so an ordinary edit leaves them unchanged. */
@@ -17,7 +17,6 @@ export function getDisplayNames(database: Database): DisplayNames {
       listAccounts(database).map(({ id, name, isOffBudget }) => [id, { name, isOffBudget }]),
     ),
     categories: Object.fromEntries(categories.map(({ id, name }) => [id, { name }])),
-    // A driver's row is not always a plain object, and only plain objects keep their identity between reads.
-    payees: Object.fromEntries(listPayees(database).map((payee) => [payee.id, { ...payee }])),
+    payees: getPayeesById(database),
   };
 }

@@ -3,7 +3,7 @@ import { addCalendarDays, toStoredDate, type CalendarDate } from '../../foundati
 import { foldText } from '../../foundation/text/fold-text';
 import type { Change } from '../../storage/changes/change';
 import type { Database } from '../../storage/database/database';
-import { IS_ON_BUDGET_SQL } from '../../storage/database/sql-condition';
+import { IS_ON_BUDGET_SQL, VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import { getOwedCategoryId } from '../categories/owed-category';
 import { findPayee } from '../payees/payee-queries';
 import { findSharedEntity, setSharedEntity, type SharedEntityType } from '../preferences/shared-entities';
@@ -25,9 +25,10 @@ const DECLINED_REPAYMENT: SharedEntityType<true> = { name: 'declined_repayment',
 
 const MAX_DEPOSIT_AGE_DAYS = 90;
 
+/** A categorized deposit can match only with the amount of a balance or an item. See `listMatchingDebts`. */
 const DEPOSITS_SQL = `${SELECT_TRANSACTIONS_SQL}
   WHERE date >= ? AND amount > 0 AND isParent = 0 AND isChild = 0 AND isStartingBalance = 0 AND +transferId IS NULL
-    AND categoryId IS NOT ? AND ${IS_ON_BUDGET_SQL}
+    AND categoryId IS NOT ? AND (amount IN (${VALUE_LIST_SQL}) OR categoryId IS NULL) AND ${IS_ON_BUDGET_SQL}
   ORDER BY date DESC`;
 
 /** Returns an offer for each recent deposit and each debt that it matches, unless the household has declined it. */
@@ -37,8 +38,9 @@ export function listRepaymentOffers(database: Database, today: CalendarDate): Re
     return [];
   }
   const startDate = toStoredDate(addCalendarDays(today, -MAX_DEPOSIT_AGE_DAYS));
+  const amounts = debts.flatMap(({ balance, items }) => [balance, ...items.map((item) => item.amount)]);
   return database
-    .selectRows<TransactionRow>(DEPOSITS_SQL, [startDate, getOwedCategoryId(database)])
+    .selectRows<TransactionRow>(DEPOSITS_SQL, [startDate, getOwedCategoryId(database), JSON.stringify(amounts)])
     .map((row) => toTransaction(row))
     .flatMap((deposit) =>
       listMatchingDebts(database, deposit, debts).map(({ debtorId, debtorName }) => ({

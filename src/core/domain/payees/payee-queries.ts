@@ -18,6 +18,15 @@ export function listPayees(database: Database): Payee[] {
   return database.selectRows<Payee>(`${LIVE_PAYEES_SQL} ORDER BY p.transfer_acct IS NOT NULL, 2 COLLATE NOCASE, p.id`);
 }
 
+export function getPayeesById(database: Database): Record<string, Payee> {
+  // One JSON value is much cheaper to transfer than a row for each payee.
+  const row = database.selectRow<{ json: string }>(
+    `SELECT json_group_object(id, json_object('id', id, 'name', name, 'transferAccountId', transferAccountId)) AS json
+     FROM (${LIVE_PAYEES_SQL}) WHERE +id IS NOT NULL`,
+  );
+  return JSON.parse(row?.json ?? '{}');
+}
+
 export function listOrdinaryPayees(database: Database): Payee[] {
   return listPayees(database).filter((payee) => payee.transferAccountId === null);
 }
