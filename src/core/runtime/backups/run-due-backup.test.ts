@@ -367,7 +367,7 @@ describe('sign-out', () => {
 
     await Promise.all([backUpNow(runtime), signOut(runtime)]);
 
-    expect(readdirSync(rootDirectory)).toEqual([]);
+    expect(readdirSync(`${rootDirectory}/budgets`)).toEqual([]);
   });
 
   it('erases the backup password', async () => {

@@ -136,3 +136,22 @@ describe('findUndoRejection', () => {
     expect(getStoredRow(budget, 'accounts', accountId).tombstone).toBe(0);
   });
 });
+
+describe('a batch whose chunks share a new payee', () => {
+  it('is redone after its undo', async () => {
+    const commitChunk = createBatchCommitter(budget, TEST_CHANGE);
+    const addPurchase = (change, payeeId) =>
+      createTransaction(change, { accountId, date: TEST_TODAY, amount: -100, payeeId });
+    const { result: payeeId, historyEntryId } = commitChunk((change) => {
+      const id = createPayee(change, { name: 'Corner Café' });
+      addPurchase(change, id);
+      return id;
+    });
+    commitChunk((change) => addPurchase(change, payeeId));
+    await undoHistoryEntry(budget, historyEntryId);
+
+    await undoHistoryEntry(budget, listHistoryEntries(budget.database, 1)[0].id);
+
+    expect(readTransactions(budget)).toMatchObject([{ payeeId }, { payeeId }]);
+  });
+});

@@ -1,5 +1,5 @@
 import type { Budget } from '../../storage/changes/budget';
-import type { Change } from '../../storage/changes/change';
+import type { Change, RowChange } from '../../storage/changes/change';
 import { createBatchCommitter, type CommitChunk } from '../../storage/changes/commit-change';
 import type { Database } from '../../storage/database/database';
 import { requeueUndoneEntries } from '../../imports/queue/transitions';
@@ -8,6 +8,7 @@ import type { UndoRejection } from '../../domain/history/undo-rejection';
 import { type Result, createRejection, createSuccess } from '../../foundation/errors/result';
 import { listUndoableChunkIds, getHistoryChunk } from '../../domain/history/list-history-entries';
 import { reverseDescription } from '../../storage/changes/change-description';
+import { readStoredRow } from '../../domain/history/read-stored-row';
 import { revertRowChanges } from '../../domain/history/row-changes';
 import { planUndo } from './plan-undo';
 
@@ -66,17 +67,19 @@ function* createUndoTask(
 }
 
 /**
- * Returns the first rejection among `chunkIds`, which are ordered newest first. It skips a chunk that shares a row with a
- * newer one, because that row has its expected values only after the newer chunk is undone.
+ * Returns the first rejection among `chunkIds`, which are ordered newest first. It skips a chunk that writes or refers to a
+ * row of a newer one, because that row has its expected values only after the newer chunk is undone.
  */
 function* checkChunks(database: Database, chunkIds: readonly number[]): SteppedTask<UndoRejection | null> {
-  const newerRowIds = new Set<string>();
+  const newerRowIds = new Set<unknown>();
+  const dependsOnNewerRow = ({ table, rowId }: RowChange): boolean =>
+    Object.values(readStoredRow(database, table, rowId)).some((value) => newerRowIds.has(value));
   for (const [index, chunkId] of chunkIds.entries()) {
     if (index > 0) {
       yield;
     }
     const chunk = getHistoryChunk(database, chunkId);
-    const plan = chunk.rowChanges.some(({ rowId }) => newerRowIds.has(rowId)) ? null : planUndo(database, chunk);
+    const plan = chunk.rowChanges.some(dependsOnNewerRow) ? null : planUndo(database, chunk);
     if (plan !== null && !plan.isOk) {
       return plan.rejection;
     }
