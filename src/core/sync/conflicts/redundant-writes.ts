@@ -1,3 +1,4 @@
+import { getBudgetTable, getBudgetType } from '../../domain/budget/budget-type';
 import { listReceivedMessages } from '../../storage/changes/message-log';
 import { deserializeValue } from '../../storage/crdt/message';
 import type { Database } from '../../storage/database/database';
@@ -15,8 +16,23 @@ export function findDiscardReason(database: Database, write: UnsentWrite): Confl
   if (isDuplicateChange(database, write) || isDuplicateCategoryTransfer(database, write)) {
     return 'duplicate';
   }
+  if (deletesRebudgetedCategory(database, write)) {
+    return 'inconsistent';
+  }
   // The other half of a move, or of a category's deletion, would change To Budget.
   return isCategoryDeletionReceived(database, getAdjustedCategoryId(database, write), write) ? 'deleted' : null;
+}
+
+/** Returns whether `write` deletes a category whose amounts another device has changed. It transferred the old ones. */
+function deletesRebudgetedCategory(database: Database, write: UnsentWrite): boolean {
+  if (write.table !== 'categories' || write.isUndone || findLastValue([write], 'tombstone') !== 1) {
+    return false;
+  }
+  const table = getBudgetTable(getBudgetType(database));
+  const rowIds = database
+    .selectRows<{ id: string }>(`SELECT id FROM ${table} WHERE category = ?`, [write.rowId])
+    .map(({ id }) => id);
+  return listReceivedMessages(database, table, rowIds, write.messageId).some(({ column }) => column === 'amount');
 }
 
 /** Returns the category whose amount `write` adjusts, or to which it maps a deleted category. */

@@ -292,6 +292,13 @@ describe.each(Object.keys(SYNC_SEQUENCES))('%s', (sequenceName) => {
       expect(listNoticeReasons(fixture.second)).toEqual(['deleted']);
     });
 
+    it('leaves out the deletion of a category to which the other client moved money', async () => {
+      await editConcurrently(EDITS.moveToFun, createCategoryDeletion('funId', 'rentId'));
+
+      expect(readCategories('budgeted')).toEqual([7000, 13000, 10000]);
+      expect(listNoticeReasons(fixture.second)).toEqual(['inconsistent']);
+    });
+
     describe('and a move that follows a discarded one', () => {
       beforeEach(() =>
         editConcurrently(createCategoryDeletion('funId', 'foodId'), (budget, ids) => {
