@@ -8,10 +8,15 @@ describe('a failed download', () => {
   it('is stored when the budget is renamed during the request', async () => {
     bank.failureStatus = 500;
     const client = await openLinkedClient(server);
+    const { httpClient } = client.runtime.services;
+    client.runtime.services.httpClient = {
+      sendRequest(request) {
+        renameBudget(client.runtime, client.session, `Renamed at ${new URL(request.url).pathname}`);
+        return httpClient.sendRequest(request);
+      },
+    };
 
-    const bankSync = client.syncBanks();
-    renameBudget(client.runtime, client.session, 'Renamed');
-    await bankSync;
+    await client.syncBanks();
 
     expect(client.readStates()).toMatchObject([{ status: 'server-down' }]);
   });

@@ -12,8 +12,8 @@ import { LOCAL_BUDGETS } from '../../core/runtime/local-budgets/local-budgets';
 import { updateBudgetIdentity } from '../../core/runtime/local-budgets/budget-identity';
 import { createServerIdentity } from '../../core/server/server-identity';
 
-/** Launches a phone that has no network. `sendRequest` records any request that it still attempts. */
-async function launchOfflinePhone({ hasBudget = false, url = '/' } = {}) {
+/** Launches a client that has no network. `sendRequest` records any request that it still attempts. */
+async function launchOfflineClient({ hasBudget = false, url = '/' } = {}) {
   const sendRequest = jest.fn();
   const runtime = createTestRuntime({ httpClient: { sendRequest } });
   runtime.state.setState({ isConnected: false });
@@ -26,7 +26,7 @@ async function launchOfflinePhone({ hasBudget = false, url = '/' } = {}) {
 
 describe('Try a Demo', () => {
   it('opens one labelled budget for a double tap', async () => {
-    const { runtime } = await launchOfflinePhone();
+    const { runtime } = await launchOfflineClient();
 
     await pressButtonTwice('Try a Demo');
 
@@ -37,7 +37,7 @@ describe('Try a Demo', () => {
 
 describe('Start on This Phone', () => {
   async function openNewBudget() {
-    const { runtime } = await launchOfflinePhone();
+    const { runtime } = await launchOfflineClient();
     await pressButton('Start on This Phone');
     return runtime;
   }
@@ -91,7 +91,7 @@ describe('Start on This Phone', () => {
 });
 
 describe('a local-only budget', () => {
-  const launchAt = (url) => launchOfflinePhone({ hasBudget: true, url });
+  const launchAt = (url) => launchOfflineClient({ hasBudget: true, url });
 
   it.each([
     ['/budget', '“Home” is only on this phone.'],

@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { listHistoryEntries, type HistoryEntry } from '../../core/domain/history/list-history-entries';
-import { listHouseholdEntries } from '../../core/domain/history/log/list-household-entries';
+import { listEntriesOfAllDevices } from '../../core/domain/history/log/list-entries-of-all-devices';
 import { listLogEntries } from '../../core/domain/history/log/list-log-entries';
 import type { LogEntry } from '../../core/domain/history/log/log-entry';
 import { UNSEEN_CHANGES } from '../../core/domain/history/log/unseen-changes';
@@ -40,7 +40,7 @@ async function listViewEntries(
     case 'unseen':
       return listLogEntries(database, signal, { type: 'received', afterId }, limit);
     case 'everyone':
-      return listHouseholdEntries(database, signal, limit);
+      return listEntriesOfAllDevices(database, signal, limit);
     case 'local':
       return listHistoryEntries(database, limit);
     case 'deleted':

@@ -23,16 +23,16 @@ export function* forEachInSteps<Item>(
   }
 }
 
-/** Calls `visit` for each of `items`, yielding to the event loop before each chunk of `chunkItemCount`. */
+/** Calls `visitItem` for each of `items`, yielding to the event loop before each chunk of `chunkItemCount`. */
 export async function forEachInChunks<Item>(
   items: readonly Item[],
   chunkItemCount: number,
   signal: AbortSignal | undefined,
-  visit: (item: Item) => void,
+  visitItem: (item: Item) => void,
 ): Promise<void> {
   for (let index = 0; index < items.length; index += chunkItemCount) {
     await yieldToEventLoop(signal);
-    items.slice(index, index + chunkItemCount).forEach(visit);
+    items.slice(index, index + chunkItemCount).forEach(visitItem);
   }
 }
 

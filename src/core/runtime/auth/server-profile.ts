@@ -108,7 +108,7 @@ export async function getCredentials({ services, settings }: Runtime): Promise<C
  */
 export async function signIn(runtime: Runtime, endpoint: ServerEndpoint, login: Login): Promise<void> {
   const token = await requestToken(runtime.services, endpoint, login);
-  // A sign-in is the remedy for a secret that the secure store can no longer decrypt.
+  // A sign-in must also replace a secret that the secure store can no longer decrypt.
   const credentials = await loadCredentials(runtime.services.secureStore).catch(() => null);
   const server = credentials?.endpoints.some(({ serverUrl }) => serverUrl === endpoint.serverUrl)
     ? credentials

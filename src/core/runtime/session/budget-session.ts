@@ -76,7 +76,7 @@ async function syncWithStoredCredentials(runtime: Runtime, budget: Budget, signa
   const connection = await getServerConnection(runtime);
   const { fileId, groupId, keyId } = getSyncState(budget.database);
   const key = await loadBudgetKey(runtime.services.secureStore, keyId);
-  // After a key change no password gives the missing key, so the remedy is a recovery.
+  // After a key change no password gives the missing key, so the budget needs a recovery.
   if (keyId !== null && key === null && (await fetchFileInfo(connection, fileId, signal)).groupId !== groupId) {
     throw new AppError('fileHasReset', `File ${fileId} is no longer in group ${groupId}`);
   }

@@ -15,9 +15,9 @@ export function mergeJsonKeys(versions: Record<'base' | 'local' | 'remote', SqlV
   if (!base || !local || !remote) {
     return null;
   }
-  const differs = (first: unknown, second: unknown): boolean => JSON.stringify(first) !== JSON.stringify(second);
-  const changedKeys = Object.keys({ ...base, ...local }).filter((key) => differs(local[key], base[key]));
-  if (changedKeys.some((key) => differs(remote[key], base[key]) && differs(remote[key], local[key]))) {
+  const areDifferent = (first: unknown, second: unknown): boolean => JSON.stringify(first) !== JSON.stringify(second);
+  const changedKeys = Object.keys({ ...base, ...local }).filter((key) => areDifferent(local[key], base[key]));
+  if (changedKeys.some((key) => areDifferent(remote[key], base[key]) && areDifferent(remote[key], local[key]))) {
     return null;
   }
   return JSON.stringify({ ...remote, ...Object.fromEntries(changedKeys.map((key) => [key, local[key]])) });

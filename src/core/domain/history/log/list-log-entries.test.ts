@@ -19,7 +19,7 @@ import { createTwoClients, listRemoteEntries, resetLogs } from '../../../../../t
 import { getLastMessageId } from '../../../storage/changes/message-log';
 import { getLocalNodeId, setDeviceName } from '../device-names';
 import { describeLogAction, findLogDetails } from './find-log-details';
-import { listHouseholdEntries } from './list-household-entries';
+import { listEntriesOfAllDevices } from './list-entries-of-all-devices';
 import { listLogEntries } from './list-log-entries';
 import { describeUnseenChanges, recordUnseenChanges, UNSEEN_CHANGES } from './unseen-changes';
 
@@ -224,12 +224,12 @@ describe('the history of one item', () => {
   });
 });
 
-describe('listHouseholdEntries', () => {
+describe('listEntriesOfAllDevices', () => {
   it('orders the changes of both devices by time', async () => {
     insertAccount(local, { name: 'Savings' });
     addPurchase();
 
-    expect(await listHouseholdEntries(local.database, undefined, 10)).toMatchObject([
+    expect(await listEntriesOfAllDevices(local.database, undefined, 10)).toMatchObject([
       { table: 'transactions' },
       { description: { text: 'Test change' } },
       { table: 'accounts' },

@@ -7,7 +7,7 @@ import type { LogEntry } from './log-entry';
  * Resolves with the newest `limit` changes of all devices. Those of this phone come from its own history, which has
  * their exact boundaries and titles.
  */
-export async function listHouseholdEntries(
+export async function listEntriesOfAllDevices(
   database: Database,
   signal: AbortSignal | undefined,
   limit: number,
