@@ -64,7 +64,12 @@ export function PrivacyScreen(): ReactElement {
       {lockMutation.data === 'unavailable' && (
         <ErrorText message={t('App Lock needs a passcode or screen lock. Set one in your phone’s settings first.')} />
       )}
-      <Section title={t('Always On')}>
+      <Section
+        title={t('Always On')}
+        footer={
+          Platform.OS === 'ios' ? t('iOS does back up the names and balances that your widgets show.') : undefined
+        }
+      >
         <ListRow
           title={t('Only Your Server')}
           subtitle={t('No analytics, and no other connections.')}
