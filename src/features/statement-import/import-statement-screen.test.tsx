@@ -69,6 +69,21 @@ describe('Import File', () => {
     expect(await screen.findByText('The cleared balance matches your statement.')).toBeOnTheScreen();
   });
 
+  it('says how much of the cleared balance is dated after the file', async () => {
+    const client = createImportBudget();
+    insertTransaction(client.budget, {
+      accountId: client.accountId,
+      date: '2027-01-15',
+      amount: -2000,
+      isCleared: true,
+    });
+    await renderImport(createOfx({ balance: '-4.50' }), client);
+
+    await pressButton('Import');
+
+    expect(await screen.findByText('Includes −20.00 dated later')).toBeOnTheScreen();
+  });
+
   it('leads to a possible duplicate in Pending Imports', async () => {
     const client = createImportBudget();
     insertTransaction(client.budget, {

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AmountText } from '../../components/amounts/amount-text';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
+import { sumClearedAfter } from '../../core/domain/accounts/reconcile-account';
 import type { Translator } from '../../core/foundation/i18n/translator';
 import type { StatementCounts } from '../../core/imports/sources/statement/import-statement';
 import type { AccountPlan, StatementPlan } from '../../core/imports/sources/statement/plan-statement-import';
@@ -9,6 +10,7 @@ import type { CommittedChange } from '../../core/storage/changes/commit-change';
 import { useBudgetCommands } from '../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../hooks/data/use-budget-query';
 import { useExclusiveMutation } from '../../hooks/data/use-exclusive-mutation';
+import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { Button } from '../../ui/controls/button';
 import { ICONS } from '../../ui/elements/icons';
 import { StatusSummary } from '../../ui/elements/status-summary';
@@ -104,13 +106,21 @@ function ReconcileOffer({
   const t = useTranslator();
   const router = useRouter();
   const account = useBudgetQuery(listAccounts).find(({ id }) => id === download.accountId);
+  const laterAmount = useBudgetQuery(sumClearedAfter, download.accountId, download.endDate);
+  const { formatAmount } = useMoneyFormatter();
   if (account === undefined || closingBalance === null) {
     return null;
   }
   return (
     <Section title={account.name}>
       <ListRow title={t('Closing Balance')} value={<AmountText amount={closingBalance} />} />
-      <ListRow title={t('Cleared')} value={<AmountText amount={account.clearedBalance} />} />
+      <ListRow
+        title={t('Cleared')}
+        subtitle={
+          laterAmount === 0 ? undefined : t('Includes {{amount}} dated later', { amount: formatAmount(laterAmount) })
+        }
+        value={<AmountText amount={account.clearedBalance} />}
+      />
       <ListRow
         title={t('Reconcile')}
         titleColor="accent"

@@ -4,7 +4,7 @@ import type { ChangeDescription } from '../../storage/changes/change-description
 import { createBatchCommitter, type CommittedChange } from '../../storage/changes/commit-change';
 import type { Database } from '../../storage/database/database';
 import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
-import { toCalendarDate, type CalendarDate } from '../../foundation/dates/calendar-date';
+import { toCalendarDate, toStoredDate, type CalendarDate } from '../../foundation/dates/calendar-date';
 import type { Amount } from '../../foundation/money/amount';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { createRejection, createSuccess, type Result } from '../../foundation/errors/result';
@@ -88,4 +88,11 @@ function lockTransactions(change: Change, { accountId }: Statement, transactionI
   );
   const clearedIds = clearedRows.map((row) => row.id);
   setTransactionStatus(change, clearedIds, 'reconciled');
+}
+
+/** Returns the part of the cleared balance of `accountId` that is dated after `date`. */
+export function sumClearedAfter(database: Database, accountId: string, date: CalendarDate): Amount {
+  const sql = `SELECT CAST(total(amount) AS INTEGER) AS amount FROM client_live_transactions
+    WHERE accountId = ? AND date > ? AND isChild = 0 AND isCleared = 1`;
+  return database.selectRow<{ amount: Amount }>(sql, [accountId, toStoredDate(date)])?.amount ?? 0;
 }

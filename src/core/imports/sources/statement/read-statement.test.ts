@@ -42,6 +42,37 @@ describe('readStatement', () => {
     expect(readField(createCsv(PURCHASE, '2027-01-11,TOTAL,-60.00'), 'amount')).toEqual([[-450, -6000]]);
   });
 
+  it.each([
+    'Balance as of 01/11/2027',
+    'Kontostand vom 11.01.2027',
+    'Summe',
+    'Solde d’ouverture',
+    'Saldo actual',
+    'Saldo atual',
+    'Saldo contabile',
+    'Nieuw saldo',
+    '期末余额',
+    'Số dư đầu kỳ',
+    '前月繰越',
+    '합계',
+    'Saldo początkowe',
+    'Konečný zůstatek',
+    'Záró egyenleg',
+    'Входящий остаток',
+    'KAPANIŞ BAKİYESİ',
+    'Açılış bakiyesi',
+    'Ingående saldo',
+    'Primosaldo',
+    'Yhteensä',
+    'Lokastaða',
+  ])('skips a dated row with the label "%s"', (label) => {
+    expect(readField(createCsv(PURCHASE, `2027-01-11,${label},-95.50`), 'amount')).toEqual([[-450]]);
+  });
+
+  it.each(['New Balance', 'Balance transfer', 'Recarga saldo', 'Suma'])('keeps a payment to "%s"', (payee) => {
+    expect(readField(createCsv(PURCHASE, `2027-01-11,${payee},-95.50`), 'amount')).toEqual([[-450, -9550]]);
+  });
+
   it('appends a continued description to the notes', () => {
     expect(readField(createCsv(PURCHASE, ',High Street 4,'), 'notes')).toEqual([['High Street 4']]);
   });
@@ -56,5 +87,31 @@ describe('readStatement', () => {
     const content = createCsv(PURCHASE, PURCHASE, 'Due Date,Amount,Rate', '2027-01-20,-30.00,-1.50');
 
     expect(readInterpretations(content)[0].skippedRows).toMatchObject([{ row: { number: 5 }, reason: 'outsideTable' }]);
+  });
+});
+
+describe('a row with an unknown label, in a file with running balances', () => {
+  const HEADER = 'Date,Text,Amount,Balance';
+  const PAYMENTS = ['2027-01-07,Shop,-1.00,99.00', '2027-01-08,Cafe,-2.00,97.00', '2027-01-09,Deli,-4.00,93.00'];
+
+  const readAmounts = (lines) => readField([HEADER, ...lines].join('\n'), 'amount');
+
+  it.each([
+    ['the balance', '93.00,93.00'],
+    ['the balance without having one', '93.00,'],
+    ['the total', '-7.00,'],
+  ])('is skipped when it repeats %s', (_description, cells) => {
+    expect(readAmounts([...PAYMENTS, `2027-01-10,Salio,${cells}`])).toEqual([[-100, -200, -400]]);
+  });
+
+  it('is skipped at the top of a file that starts with the newest row', () => {
+    expect(readAmounts([...PAYMENTS, '2027-01-10,Salio,93.00,93.00'].reverse())).toEqual([[-400, -200, -100]]);
+  });
+
+  it.each([
+    ['doubles the balance', '93.00,186.00', 9300],
+    ['withdraws the whole balance', '-93.00,', -9300],
+  ])('is kept when it %s', (_description, cells, amount) => {
+    expect(readAmounts([...PAYMENTS, `2027-01-10,Sam,${cells}`])).toEqual([[-100, -200, -400, amount]]);
   });
 });

@@ -10,6 +10,7 @@ import type { ColumnMapping } from './mapping/column-mapping';
 import { createAmountReader } from './mapping/create-amount-reader';
 import { getUsualWidth, haveEqualCells, isNamedHeader, listDataRows } from './mapping/find-table';
 import { hasFixedColumns, type StatementTable } from './mapping/statement-table';
+import { listTrailingSummaries } from './running-balances';
 import { MAX_ROW_COUNT, StatementError } from './statement-error';
 
 const STEP_ROW_COUNT = 200;
@@ -79,7 +80,10 @@ export function* readStatement(table: StatementTable, mapping: ColumnMapping): S
   if (transactions.length > MAX_ROW_COUNT) {
     throw new StatementError('tooManyRows');
   }
-  return { transactions, skippedRows };
+  yield;
+  const summaries = new Set(listTrailingSummaries(table, mapping, transactions));
+  summaries.forEach(({ row }) => skippedRows.push({ row, reason: 'summary' }));
+  return { transactions: transactions.filter((transaction) => !summaries.has(transaction)), skippedRows };
 }
 
 /** `precedingTotal` is the sum of the transactions above `row`. */
@@ -110,7 +114,7 @@ function createRowReader(table: StatementTable, mapping: ColumnMapping): ReadRow
     if (status === 'cancelled') {
       return 'cancelled';
     }
-    if (date === null || summaryKind === 'balance') {
+    if (date === null || summaryKind === 'summary') {
       return row.cells.some(findSummaryKind) ? 'summary' : 'noDate';
     }
     if (row.hasQuoteError && row.cells.length !== (usualWidth || table.header?.cells.length)) {
@@ -130,8 +134,7 @@ function createRowReader(table: StatementTable, mapping: ColumnMapping): ReadRow
       return result.value === null ? 'noAmount' : 'zeroAmount';
     }
     const { amount, currency } = result.value;
-    // Total is also the name of a merchant.
-    if (summaryKind === 'total' && amount === precedingTotal) {
+    if (summaryKind === 'possibleTotal' && amount === precedingTotal) {
       return 'summary';
     }
     return {

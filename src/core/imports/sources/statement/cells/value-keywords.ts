@@ -3,9 +3,9 @@ import { createKeywordPattern, foldCharacters, hasKeyword } from '../../message/
 
 const MAX_TEXT_LENGTH = 200;
 
-/** Returns a pattern for a cell that is one of the keywords of `table`, apart from punctuation. */
-function createCellPattern(table: string): RegExp {
-  return new RegExp(`^[*|=\\s]{0,4}(?:${createKeywordPattern(table).source})[*|=.:\\s]*$`);
+/** Returns a pattern for a cell that is one of the keywords of `table`, apart from `suffixSource` and punctuation. */
+function createCellPattern(table: string, suffixSource = ''): RegExp {
+  return new RegExp(`^[*|=\\s]{0,4}(?:${createKeywordPattern(table).source})${suffixSource}[*|=.:\\s]*$`);
 }
 
 const OUTFLOW_CELL_PATTERN =
@@ -32,14 +32,31 @@ const CANCELLED_PATTERN =
   abgelehnt, fehlgeschlagen, refuse, annule, rechazad*, cancelad*, recusad*, rifiutat*, annullat*, geweigerd,
   geannuleerd, 交易关闭, 交易失败`);
 
-const BALANCE_PATTERN = createCellPattern(`balance, opening balance, closing balance, beginning balance, ending balance,
-  previous balance, balance forward, balance brought forward, balance carried forward, brought forward, carried forward,
-  balance b/f, balance c/f, saldo, anfangssaldo, endsaldo, schlusssaldo, kontostand, alter kontostand, neuer kontostand,
-  solde, solde initial, solde final, ancien solde, nouveau solde, saldo anterior, saldo inicial, saldo final,
-  saldo do dia, saldo iniziale, saldo finale, beginsaldo, eindsaldo`);
-const TOTAL_PATTERN = createCellPattern(
-  'total, totals, subtotal, sum, summe, gesamt, totale, totaal, итого, 合计, 合計',
-);
+const BALANCE_LABELS = `
+  balance, opening balance, closing balance, beginning balance, starting balance, ending balance,
+  previous balance, balance forward, balance brought forward, balance carried forward, brought forward,
+  carried forward, balance b/f, balance c/f, *saldo, anfangsbestand, endbestand, kontostand, alter kontostand,
+  neuer kontostand, alter saldo, neuer saldo, saldovortrag, solde, solde initial, solde final, solde precedent,
+  solde crediteur, solde debiteur, solde d'ouverture, solde de cloture, ancien solde, nouveau solde,
+  saldo anterior, saldo inicial, saldo final, saldo actual, saldo atual, saldo do dia, saldo iniziale,
+  saldo finale, saldo precedente, saldo contabile, oud saldo, vorig saldo, nieuw saldo, ingaende saldo,
+  utgaende saldo, inngaende saldo, indgaende saldo, udgaende saldo, ingaende balans, utgaende balans,
+  saldo primo, saldo ultimo, upphafsstaða, lokastaða, saldo poczatkowe, saldo koncowe, saldo otwarcia,
+  saldo zamkniecia, zustatek, pocatecni zustatek, konecny zustatek, egyenleg, nyito egyenleg, zaro egyenleg,
+  nyitoegyenleg, zaroegyenleg, остаток, входящий остаток, исходящий остаток, остаток на начало периода,
+  остаток на конец периода, bakiye, acilis bakiyesi, kapanis bakiyesi, devreden bakiye, devir bakiyesi, so du,
+  so du dau ky, so du cuoi ky, 余额, 期初余额, 期末余额, 上期余额, 餘額, 期初餘額, 期末餘額, 承前結餘, 残高, 繰越, 前月繰越, 繰越残高, 期首残高, 期末残高, 잔액,
+  기초잔액, 기말잔액, 이월잔액, 전월이월`;
+const TOTAL_LABELS = `
+  totals, subtotal, grand total, total debits, total credits, total deposits, total withdrawals, summe, gesamt,
+  gesamtsumme, zwischensumme, sous-total, total des operations, totale, totaal, totalt, i alt, yhteensa,
+  samtals, razem, celkem, osszesen, итого, всего, toplam, genel toplam, tong cong, 合计, 总计, 小计, 合計, 總計, 小計, 합계,
+  총계, 소계`;
+/** The date in "Balance as of 01/31/2027" and "Kontostand vom 31.01.2027". */
+const LABEL_DATE = String.raw`(?:(?: (?:as of|as at|at|on|am|vom|per|au|al|em|op|na|k|на))?:? \d+[-/.]\d+[-/.]\d+)?`;
+const SUMMARY_PATTERN = createCellPattern(`${BALANCE_LABELS}, ${TOTAL_LABELS}`, LABEL_DATE);
+/** These labels are also names of merchants. */
+const POSSIBLE_TOTAL_PATTERN = createCellPattern('total, sum, suma, summa');
 
 /** Returns the direction that the whole of `cell` names, as in a Debit/Credit column. */
 export function findCellDirection(cell: string): Direction | null {
@@ -59,13 +76,13 @@ export function getCellStatus(cell: string): 'settled' | 'pending' | 'cancelled'
   return PENDING_PATTERN.test(text) ? 'pending' : 'settled';
 }
 
-/** Returns what a row with the description `cell` summarizes, or null when it describes a payment. */
-export function findSummaryKind(cell: string): 'balance' | 'total' | null {
+/** Returns whether the description `cell` labels a balance or a total, or null when it describes a payment. */
+export function findSummaryKind(cell: string): 'summary' | 'possibleTotal' | null {
   const text = foldCell(cell);
-  if (BALANCE_PATTERN.test(text)) {
-    return 'balance';
+  if (SUMMARY_PATTERN.test(text)) {
+    return 'summary';
   }
-  return TOTAL_PATTERN.test(text) ? 'total' : null;
+  return POSSIBLE_TOTAL_PATTERN.test(text) ? 'possibleTotal' : null;
 }
 
 function findDirection(text: string, outflowPattern: RegExp, inflowPattern: RegExp): Direction | null {

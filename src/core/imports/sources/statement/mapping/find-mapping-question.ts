@@ -41,7 +41,7 @@ export function* findMappingQuestion(
   function readAmount(mapping: ColumnMapping, row: TableRow): Amount | null {
     const result = readers.get(mapping)?.(row);
     const isPayment =
-      readDate(mapping, row) !== null && findSummaryKind(getCell(row, mapping.columns.payee)) !== 'balance';
+      readDate(mapping, row) !== null && findSummaryKind(getCell(row, mapping.columns.payee)) !== 'summary';
     return result?.isOk && isPayment ? (result.value?.amount ?? 0) : null;
   }
   // On a card statement a purchase has no minus sign, and is easier to recognize than a repayment.
