@@ -17,6 +17,7 @@ interface Target {
 export type TargetTest = (target: Target) => boolean;
 
 const NO_TARGET: Target = { id: null, name: null };
+const ID_OPERATORS = ['is', 'isNot', 'oneOf', 'notOneOf'];
 
 const ACCOUNT_MATCH_SQL = `txn.accountId IN (${VALUE_LIST_SQL})`;
 const CATEGORY_MATCH_SQL = `txn.isParent = 0 AND txn.unmappedCategoryId IN (${VALUE_LIST_SQL})`;
@@ -72,8 +73,7 @@ export function buildReferenceCondition(
   const isMatch = compileTargetTest(condition);
   // A missing target has no id to list, so a condition that matches one lists the ids that do not match.
   const isNegated = isMatch(NO_TARGET);
-  const storedIds = database
-    .selectRows<Target & { storedId: string }>(targetsSql)
+  const storedIds = listTestedTargets(database, targetsSql, condition)
     .filter((target) => isMatch(target) !== isNegated)
     .map((target) => target.storedId);
   const listCondition = { sql: matchSql, parameters: [JSON.stringify(storedIds)] };
@@ -82,6 +82,18 @@ export function buildReferenceCondition(
     isNegated ? negateCondition(listCondition) : listCondition,
     isUncategorized && { sql: 'txn.transferId IS NULL AND txn.isParent = 0', parameters: [] },
   ]);
+}
+
+/** Returns the rows of `targetsSql`. A condition on ids needs only those rows, because all others match like `NO_TARGET`. */
+function listTestedTargets(
+  database: RowReader,
+  targetsSql: string,
+  { op, value }: FilterCondition,
+): (Target & { storedId: string })[] {
+  const ids: unknown[] = [value].flat();
+  return ID_OPERATORS.includes(op) && ids.every((id) => typeof id === 'string')
+    ? database.selectRows(`SELECT * FROM (${targetsSql}) WHERE +id IN (${VALUE_LIST_SQL})`, [JSON.stringify(ids)])
+    : database.selectRows(targetsSql);
 }
 
 export function compileTargetTest({ op, value = null }: FilterCondition): TargetTest {
