@@ -50,7 +50,13 @@ export function CalendarScreen(): ReactElement {
   const selectedDate = chosenDate ?? today;
   const month = getMonth(selectedDate);
   const range = useBudgetQuery(getMonthRange, getMonth(today));
-  const { items, totals, missedScheduleCount } = useBudgetQuery(getCalendarMonth, month, today);
+  const { data: calendar, error } = useBudgetScan(getCalendarMonth, month, today);
+  const { items = [], totals, missedScheduleCount = 0 } = calendar ?? {};
+  // The agenda keeps its day until the new month is read, so that it never shows an unread day as empty.
+  const [agendaDate, setAgendaDate] = useState(selectedDate);
+  if (calendar?.month === month && agendaDate !== selectedDate) {
+    setAgendaDate(selectedDate);
+  }
   const { data: forecasts = [], error: forecastError } = useBudgetScan(forecastBalances, today, forecastDayCount);
 
   function selectMonth(selectedMonth: Month): void {
@@ -59,7 +65,8 @@ export function CalendarScreen(): ReactElement {
 
   const details = (
     <>
-      <Agenda selectedDate={selectedDate} today={today} items={items} />
+      {calendar && <Agenda selectedDate={agendaDate} today={today} items={items} />}
+      {error && <ErrorText message={describeError(t, error)} />}
       <RecurringPaymentsCard />
       <ForecastSection forecasts={forecasts} />
       {forecastError && (
@@ -92,7 +99,7 @@ export function CalendarScreen(): ReactElement {
           <CalendarAlerts forecasts={forecasts} missedScheduleCount={missedScheduleCount} today={today} />
           <Section>
             <MonthGrid selectedDate={selectedDate} today={today} items={items} onSelect={setChosenDate} />
-            <MonthTotals totals={totals} />
+            {totals && <MonthTotals totals={totals} />}
           </Section>
           <RetainedView isVisible={!isWide} style={{ gap: SPACING.xl }}>
             {details}

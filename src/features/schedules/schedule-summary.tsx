@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AmountWithLabel } from '../../components/amounts/amount-with-label';
 import { RecurringPaymentsCard } from '../../components/transactions/recurring-payments-card';
 import { getScheduleTotals } from '../../core/planning/calendar/get-schedule-totals';
-import { useBudgetQuery } from '../../hooks/data/use-budget-query';
+import { useBudgetScan } from '../../hooks/data/use-budget-scan';
 import { useMoneyFormatter } from '../../hooks/data/use-money-formatter';
 import { useToday } from '../../hooks/runtime/use-today';
 import { Text } from '../../ui/elements/text';
@@ -19,7 +19,7 @@ export function ScheduleSummary(): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   const { formatAmount } = useMoneyFormatter();
-  const totals = useBudgetQuery(getScheduleTotals, useToday());
+  const totals = useBudgetScan(getScheduleTotals, useToday()).data;
   const columns = totals && [
     { key: 'bills', label: t('Bills a month'), ...totals.bills },
     { key: 'income', label: t('Income a month'), ...totals.income },

@@ -1,9 +1,9 @@
 import { getDisplayedPayeeId } from '../../domain/accounts/get-transaction-labels';
 import { getOffBudgetAccountIds } from '../../domain/accounts/list-accounts';
+import { preloadRules } from '../../domain/rules/rule-queries';
 import { listLinkedTransactionsBetween } from '../../domain/schedules/linked-transactions';
 import { isActiveSchedule, listScheduleStates, type ScheduleState } from '../../domain/schedules/list-schedule-states';
-import { listPendingDates } from '../../domain/schedules/pending-dates';
-import { compareByDate, previewOccurrences } from '../../domain/schedules/preview-occurrences';
+import { compareByDate, previewPendingOccurrences } from '../../domain/schedules/preview-occurrences';
 import { createSideLister, type ScheduledTransaction } from '../../domain/schedules/scheduled-transaction';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import { getDateInMonth } from '../../foundation/dates/get-date-in-month';
@@ -32,33 +32,45 @@ export interface CalendarTotals {
 }
 
 interface CalendarMonth {
+  month: Month;
   items: CalendarItem[];
   totals: CalendarTotals;
   /** The schedules that have a missed date, in any month. */
   missedScheduleCount: number;
 }
 
-/** Returns the paid and pending occurrences and the card due dates of `month`, earliest first, with their totals. */
-export function getCalendarMonth(database: Database, month: Month, today: CalendarDate): CalendarMonth {
+/**
+ * Returns the paid and pending occurrences and the card due dates of `month`, earliest first, with their totals. Yields
+ * between chunks, and rejects with `cancelled` after `signal` aborts.
+ */
+export async function getCalendarMonth(
+  database: Database,
+  signal: AbortSignal | undefined,
+  month: Month,
+  today: CalendarDate,
+): Promise<CalendarMonth> {
+  await preloadRules(database, signal);
   const schedules = listScheduleStates(database, today);
-  const transactions = listScheduledTransactions(database, schedules, month, today);
+  const transactions = await listScheduledTransactions(database, signal, schedules, month, today);
   const items: CalendarItem[] = [
     ...listCardItems(database, month, today),
     ...transactions.map((transaction) => ({ ...transaction, kind: 'schedule' as const })),
   ];
   return {
+    month,
     items: items.sort(compareByDate),
     totals: calculateTotals(database, transactions),
     missedScheduleCount: schedules.filter(isActiveSchedule).filter(({ status }) => status === 'missed').length,
   };
 }
 
-function listScheduledTransactions(
+async function listScheduledTransactions(
   database: Database,
+  signal: AbortSignal | undefined,
   schedules: ScheduleState[],
   month: Month,
   today: CalendarDate,
-): ScheduledTransaction[] {
+): Promise<ScheduledTransaction[]> {
   const startDate = getDateInMonth(month, 1);
   const endDate = getDateInMonth(month, 31);
   const namesByScheduleId = new Map(schedules.map(({ id, name }) => [id, name]));
@@ -76,11 +88,7 @@ function listScheduledTransactions(
       };
     },
   );
-  const previews = previewOccurrences(database, {
-    schedules,
-    today,
-    listDates: (schedule) => listPendingDates(schedule, { startDate, endDate }),
-  });
+  const previews = await previewPendingOccurrences(database, signal, { schedules, today, startDate, endDate });
   return [...previews, ...paidTransactions];
 }
 

@@ -10,7 +10,7 @@ beforeEach(() => {
   insertAccount(budget);
 });
 
-const readTotals = () => getScheduleTotals(budget.database, TEST_TODAY);
+const readTotals = () => getScheduleTotals(budget.database, undefined, TEST_TODAY);
 
 describe('getScheduleTotals', () => {
   it.each([
@@ -25,41 +25,41 @@ describe('getScheduleTotals', () => {
       { frequency: 'yearly', interval: 2 },
       { monthly: 208, yearly: 2500 },
     ],
-  ])('counts a bill of 50.00 with %j as %j', (recurrence, expectedTotals) => {
+  ])('counts a bill of 50.00 with %j as %j', async (recurrence, expectedTotals) => {
     insertSchedule(budget, { amount: -5000, recurrence });
 
-    expect(readTotals().bills).toEqual(expectedTotals);
+    expect((await readTotals()).bills).toEqual(expectedTotals);
   });
 
-  it('keeps income apart from bills', () => {
+  it('keeps income apart from bills', async () => {
     insertSchedule(budget, { amount: -5000 });
     insertSchedule(budget, { amount: 200_000 });
 
-    expect(readTotals()).toMatchObject({ bills: { monthly: 5000 }, income: { monthly: 200_000 } });
+    expect(await readTotals()).toMatchObject({ bills: { monthly: 5000 }, income: { monthly: 200_000 } });
   });
 
   it.each([
     [false, 0],
     [true, 5000],
-  ])('counts a transfer to an account with isOffBudget %s as %i', (isOffBudget, expectedAmount) => {
+  ])('counts a transfer to an account with isOffBudget %s as %i', async (isOffBudget, expectedAmount) => {
     const payeeId = getTransferPayeeId(budget, insertAccount(budget, { name: 'Other', isOffBudget }));
 
     insertSchedule(budget, { amount: -5000, payeeId });
 
-    expect(readTotals().bills.monthly).toBe(expectedAmount);
+    expect((await readTotals()).bills.monthly).toBe(expectedAmount);
   });
 
-  it('omits a one-time schedule', () => {
+  it('omits a one-time schedule', async () => {
     insertSchedule(budget, { date: '2027-02-01' });
 
-    expect(readTotals()).toBeNull();
+    expect(await readTotals()).toBeNull();
   });
 
-  it('omits a completed schedule', () => {
+  it('omits a completed schedule', async () => {
     const scheduleId = insertSchedule(budget);
 
     runCommand(budget, (change) => completeSchedule(change, scheduleId));
 
-    expect(readTotals()).toBeNull();
+    expect(await readTotals()).toBeNull();
   });
 });

@@ -1,7 +1,8 @@
 import { getBudgetMinorUnit } from '../../domain/preferences/format-preferences';
+import { preloadRules } from '../../domain/rules/rule-queries';
 import { listScheduleStates } from '../../domain/schedules/list-schedule-states';
 import { findFirstPendingDate } from '../../domain/schedules/pending-dates';
-import { previewOccurrences } from '../../domain/schedules/preview-occurrences';
+import { previewOccurrencesInChunks } from '../../domain/schedules/preview-occurrences';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import { countYearlyOccurrences, findNextOccurrence } from '../../foundation/dates/occurrences';
 import { roundAmount, sumAmounts, type Amount } from '../../foundation/money/amount';
@@ -18,9 +19,14 @@ export type ScheduleTotals = Record<'bills' | 'income', PeriodTotals>;
 
 /**
  * Returns the average rate at which the repeating schedules move money out of and into the budget, from the next
- * occurrence of each. Null when no schedule repeats after `today`.
+ * occurrence of each. Null when no schedule repeats after `today`. Yields between chunks.
  */
-export function getScheduleTotals(database: Database, today: CalendarDate): ScheduleTotals | null {
+export async function getScheduleTotals(
+  database: Database,
+  signal: AbortSignal | undefined,
+  today: CalendarDate,
+): Promise<ScheduleTotals | null> {
+  await preloadRules(database, signal);
   const allSchedules = listScheduleStates(database, today);
   const yearlyCounts = new Map<string, number>();
   for (const { id, dateCondition } of allSchedules) {
@@ -28,7 +34,7 @@ export function getScheduleTotals(database: Database, today: CalendarDate): Sche
       yearlyCounts.set(id, countYearlyOccurrences(dateCondition.value));
     }
   }
-  const previews = previewOccurrences(database, {
+  const previews = await previewOccurrencesInChunks(database, signal, {
     schedules: allSchedules.filter(({ id }) => yearlyCounts.has(id)),
     today,
     listDates: (schedule) => [findFirstPendingDate(schedule)].filter((date) => date !== null),
