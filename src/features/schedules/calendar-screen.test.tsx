@@ -32,7 +32,7 @@ describe('CalendarScreen', () => {
     insertRent({ date: '2027-01-04' });
     await renderApp(budget, '/calendar');
 
-    await userEvent.press(screen.getByLabelText('Monday, January 4, 1 item, 1 missed'));
+    await userEvent.press(await screen.findByLabelText('Monday, January 4, 1 item, 1 missed'));
 
     expect(screen.getByLabelText(/^Rent, −50.00, Missed Jan 4/)).toBeOnTheScreen();
   });

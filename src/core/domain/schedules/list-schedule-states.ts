@@ -3,6 +3,7 @@ import type { Database } from '../../storage/database/database';
 import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import { addCalendarDays, fromStoredDate, toStoredDate, type CalendarDate } from '../../foundation/dates/calendar-date';
 import { toDayNumber } from '../../foundation/dates/day-number';
+import { preloadRules } from '../rules/rule-queries';
 import { listSchedules } from './list-schedules';
 import type { Schedule } from './schedule';
 import { listDatesBetween } from './schedule-dates';
@@ -56,6 +57,16 @@ export function listScheduleStates(database: Database, today: CalendarDate): Sch
       isAccountClosed: closedAccounts.some(({ id }) => id === schedule.accountId),
     };
   });
+}
+
+/** Like `listScheduleStates`, but parses the rules in chunks, and rejects with `cancelled` after `signal` aborts. */
+export async function loadScheduleStates(
+  database: Database,
+  signal: AbortSignal | undefined,
+  today: CalendarDate,
+): Promise<ScheduleState[]> {
+  await preloadRules(database, signal);
+  return listScheduleStates(database, today);
 }
 
 export function findScheduleState(database: Database, scheduleId: string, today: CalendarDate): ScheduleState | null {

@@ -2,7 +2,6 @@ import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import type { Database } from '../../storage/database/database';
 import { runAllSteps, runStepsInChunks, type SteppedTask } from '../../foundation/async/stepped-task';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
-import { preloadRules } from '../rules/rule-queries';
 import { createRuleRunner, type RunRules } from '../transactions/run-rules-on-draft';
 import { getPendingStatus, type ScheduleState } from './list-schedule-states';
 import { listPendingDates } from './pending-dates';
@@ -34,7 +33,6 @@ export async function previewOccurrencesInChunks(
   if (request.schedules.length === 0) {
     return [];
   }
-  await preloadRules(database, signal);
   await yieldToEventLoop(signal);
   const runRules = createRuleRunner(database, request.today);
   await yieldToEventLoop(signal);

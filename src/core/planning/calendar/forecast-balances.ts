@@ -4,7 +4,7 @@ import { listFutureTransactions } from '../../domain/accounts/list-future-transa
 import type { Database } from '../../storage/database/database';
 import { addCalendarDays, type CalendarDate } from '../../foundation/dates/calendar-date';
 import { sumAmounts, type Amount } from '../../foundation/money/amount';
-import { listScheduleStates } from '../../domain/schedules/list-schedule-states';
+import { loadScheduleStates } from '../../domain/schedules/list-schedule-states';
 import { compareByDate, previewPendingOccurrences } from '../../domain/schedules/preview-occurrences';
 import { createSideLister, type ScheduledTransaction } from '../../domain/schedules/scheduled-transaction';
 
@@ -83,7 +83,7 @@ async function listScheduledDeltas(
   endDate: CalendarDate,
 ): Promise<BalanceDelta[]> {
   const startDate = addCalendarDays(today, -MISSED_DAY_COUNT);
-  const schedules = listScheduleStates(database, today);
+  const schedules = await loadScheduleStates(database, signal, today);
   const previews = await previewPendingOccurrences(database, signal, { schedules, today, startDate, endDate });
   return previews.flatMap(createSideLister(database)).map(({ id, accountId, date, amount, payeeId, name }) => ({
     id,

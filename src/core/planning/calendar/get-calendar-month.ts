@@ -1,8 +1,7 @@
 import { getDisplayedPayeeId } from '../../domain/accounts/get-transaction-labels';
 import { getOffBudgetAccountIds } from '../../domain/accounts/list-accounts';
-import { preloadRules } from '../../domain/rules/rule-queries';
 import { listLinkedTransactionsBetween } from '../../domain/schedules/linked-transactions';
-import { isActiveSchedule, listScheduleStates, type ScheduleState } from '../../domain/schedules/list-schedule-states';
+import { isActiveSchedule, loadScheduleStates, type ScheduleState } from '../../domain/schedules/list-schedule-states';
 import { compareByDate, previewPendingOccurrences } from '../../domain/schedules/preview-occurrences';
 import { createSideLister, type ScheduledTransaction } from '../../domain/schedules/scheduled-transaction';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
@@ -49,8 +48,7 @@ export async function getCalendarMonth(
   month: Month,
   today: CalendarDate,
 ): Promise<CalendarMonth> {
-  await preloadRules(database, signal);
-  const schedules = listScheduleStates(database, today);
+  const schedules = await loadScheduleStates(database, signal, today);
   const transactions = await listScheduledTransactions(database, signal, schedules, month, today);
   const items: CalendarItem[] = [
     ...listCardItems(database, month, today),

@@ -1,6 +1,5 @@
 import { getBudgetMinorUnit } from '../../domain/preferences/format-preferences';
-import { preloadRules } from '../../domain/rules/rule-queries';
-import { listScheduleStates } from '../../domain/schedules/list-schedule-states';
+import { loadScheduleStates } from '../../domain/schedules/list-schedule-states';
 import { findFirstPendingDate } from '../../domain/schedules/pending-dates';
 import { previewOccurrencesInChunks } from '../../domain/schedules/preview-occurrences';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
@@ -26,8 +25,7 @@ export async function getScheduleTotals(
   signal: AbortSignal | undefined,
   today: CalendarDate,
 ): Promise<ScheduleTotals | null> {
-  await preloadRules(database, signal);
-  const allSchedules = listScheduleStates(database, today);
+  const allSchedules = await loadScheduleStates(database, signal, today);
   const yearlyCounts = new Map<string, number>();
   for (const { id, dateCondition } of allSchedules) {
     if (typeof dateCondition.value !== 'string' && findNextOccurrence(dateCondition.value, today) !== null) {

@@ -2,7 +2,7 @@ import { getOffBudgetAccountIds } from '../../domain/accounts/list-accounts';
 import type { DueBills } from '../../domain/budget/get-budget-view';
 import { previewPendingOccurrences } from '../../domain/schedules/preview-occurrences';
 import type { Schedule } from '../../domain/schedules/schedule';
-import { listScheduleStates } from '../../domain/schedules/list-schedule-states';
+import { loadScheduleStates } from '../../domain/schedules/list-schedule-states';
 import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import type { Month } from '../../foundation/dates/month';
@@ -23,7 +23,7 @@ export async function listDueBills(
   month: Month,
   today: CalendarDate,
 ): Promise<DueBills[]> {
-  const schedules = listScheduleStates(database, today);
+  const schedules = await loadScheduleStates(database, signal, today);
   const occurrences = await previewPendingOccurrences(database, signal, {
     schedules,
     today,

@@ -2,7 +2,7 @@ import { createFilter, type Filter, type FilterCondition } from '../../domain/fi
 import { filterUnsavedRows } from '../../domain/filters/filter-unsaved-rows';
 import {
   isNextDatePaid,
-  listScheduleStates,
+  loadScheduleStates,
   MAX_EARLY_PAYMENT_DAYS,
 } from '../../domain/schedules/list-schedule-states';
 import { previewOccurrencesInChunks } from '../../domain/schedules/preview-occurrences';
@@ -28,7 +28,7 @@ export async function listForecastOccurrences(
   { database, signal, today }: CardContext,
   { startDate, endDate }: Period,
 ): Promise<ForecastOccurrence[]> {
-  const schedules = listScheduleStates(database, today).filter(({ isCompleted }) => !isCompleted);
+  const schedules = (await loadScheduleStates(database, signal, today)).filter(({ isCompleted }) => !isCompleted);
   await yieldToEventLoop(signal);
   const previews = await previewOccurrencesInChunks(database, signal, {
     schedules,
