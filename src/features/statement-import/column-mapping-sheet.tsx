@@ -3,6 +3,7 @@ import { ChoiceRow } from '../../components/pickers/choice-row';
 import { formatDate } from '../../core/foundation/dates/format-date';
 import { changeColumn, readFirstTransaction } from '../../core/imports/sources/statement/manual-mapping';
 import type { ColumnMapping, ColumnRole } from '../../core/imports/sources/statement/mapping/column-mapping';
+import { canBeInHundredths } from '../../core/imports/sources/statement/mapping/list-cell-formats';
 import { hasFixedColumns, type StatementTable } from '../../core/imports/sources/statement/mapping/statement-table';
 import { describeStatementError } from '../../core/imports/sources/statement/statement-error';
 import { useDisplayPreferences } from '../../hooks/data/use-display-preferences';
@@ -97,6 +98,9 @@ export function ColumnMappingSheet({ table, initialMapping, onSave, onClose }: C
             options={[
               { id: '.', title: t('Point') },
               { id: ',', title: t('Comma') },
+              ...(canBeInHundredths(table, mapping.columns)
+                ? [{ id: 'implied' as const, title: t('None, in Cents') }]
+                : []),
             ]}
             selectedId={mapping.decimalMark}
             onSelect={(decimalMark) => setMapping({ ...mapping, decimalMark })}

@@ -5,6 +5,7 @@ const REASON_TEXTS: Record<SkipReason, LazyText> = {
   noDate: (t) => t('No date'),
   noAmount: (t) => t('No amount'),
   zeroAmount: (t) => t('The amount is zero'),
+  neutral: (t) => t('Neither spent nor received'),
   summary: (t) => t('A balance or a total'),
   cancelled: (t) => t('Declined or cancelled'),
   outsideTable: (t) => t('Outside the table of transactions'),

@@ -37,6 +37,12 @@ describe('a CSV file', () => {
     expect(readTransactions(content)).toMatchObject([{ date: '2027-01-10', payee: 'Café', amount: -450 }]);
   });
 
+  it.each(['"Cafe "Rose""', '"Cafe ""Rose"""'])('keeps the inner quotes of the cell %s', (cell) => {
+    const content = createCsv(`"2027-01-10",${cell},"-4.50"`);
+
+    expect(readTransactions(content)).toMatchObject([{ payee: 'Cafe "Rose"', amount: -450 }]);
+  });
+
   it('keeps its rows, line numbers and encoding across many steps', () => {
     const content = createCsv(
       ...Array(3000).fill('2027-01-10,"Corner\nShop",-4.50'),

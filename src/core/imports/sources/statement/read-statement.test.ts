@@ -65,12 +65,34 @@ describe('readStatement', () => {
     'Primosaldo',
     'Yhteensä',
     'Lokastaða',
+    'S A L D O',
+    'Opening Balance (EUR)',
+    'Saldo contabile finale al 11/01/2027',
+    'Остаток на конец дня',
   ])('skips a dated row with the label "%s"', (label) => {
     expect(readField(createCsv(PURCHASE, `2027-01-11,${label},-95.50`), 'amount')).toEqual([[-450]]);
   });
 
   it.each(['New Balance', 'Balance transfer', 'Recarga saldo', 'Suma'])('keeps a payment to "%s"', (payee) => {
     expect(readField(createCsv(PURCHASE, `2027-01-11,${payee},-95.50`), 'amount')).toEqual([[-450, -9550]]);
+  });
+
+  it('keeps a row labelled Balance that moves the running balance', () => {
+    const content = 'Date,Text,Amount,Balance\n2027-01-10,Shop,-1.00,99.00\n2027-01-11,Balance,-20.00,79.00';
+
+    expect(readField(content, 'amount')).toEqual([[-100, -2000]]);
+  });
+
+  it('skips a row without a description that has a balance label in another column', () => {
+    const content = 'Date,Type,Text,Amount\n2027-01-10,Card,Shop,-4.50\n2027-01-11,Closing balance,,-95.50';
+
+    expect(readField(content, 'amount')).toEqual([[-450]]);
+  });
+
+  it('skips a row that is marked as neither an outflow nor an inflow', () => {
+    const content = '时间,收/支,金额\n2027-01-10,支出,4.50\n2027-01-11,收入,20.00\n2027-01-12,不计收支,3.00';
+
+    expect(readInterpretations(content)).toMatchObject([{ skippedRows: [{ row: { number: 4 }, reason: 'neutral' }] }]);
   });
 
   it('appends a continued description to the notes', () => {

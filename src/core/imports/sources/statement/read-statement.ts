@@ -2,15 +2,16 @@ import { forEachInSteps, type SteppedTask } from '../../../foundation/async/step
 import type { CalendarDate } from '../../../foundation/dates/calendar-date';
 import type { Amount } from '../../../foundation/money/amount';
 import { findCurrencyCodes } from '../../../foundation/money/find-currency-codes';
+import { findSummaryKind, type SummaryKind } from './cells/find-summary-kind';
 import { guessAmountCell, isBlankCell } from './cells/parse-amount-cell';
 import { hasDateShape, parseDateCell } from './cells/parse-date-cell';
-import { findSummaryKind, getCellStatus } from './cells/value-keywords';
+import { getCellStatus, isNeutralDirection } from './cells/value-keywords';
 import { getCell, type TableRow } from './formats/table-row';
 import type { ColumnMapping } from './mapping/column-mapping';
 import { createAmountReader } from './mapping/create-amount-reader';
 import { getUsualWidth, haveEqualCells, isNamedHeader, listDataRows } from './mapping/find-table';
 import { hasFixedColumns, type StatementTable } from './mapping/statement-table';
-import { listTrailingSummaries } from './running-balances';
+import { createBalanceChangeReader, listTrailingSummaries } from './running-balances';
 import { MAX_ROW_COUNT, StatementError } from './statement-error';
 
 const STEP_ROW_COUNT = 200;
@@ -32,7 +33,7 @@ export interface StatementTransaction {
 }
 
 export type SkipReason =
-  'noDate' | 'noAmount' | 'zeroAmount' | 'summary' | 'cancelled' | 'outsideTable' | 'otherCurrency';
+  'noDate' | 'noAmount' | 'zeroAmount' | 'neutral' | 'summary' | 'cancelled' | 'outsideTable' | 'otherCurrency';
 
 export interface SkippedRow {
   row: TableRow;
@@ -48,6 +49,7 @@ export interface Statement {
 /** Reads every row of `table` with `mapping`. Throws a `StatementError` that names the first unreadable row. */
 export function* readStatement(table: StatementTable, mapping: ColumnMapping): SteppedTask<Statement> {
   const readRow = createRowReader(table, mapping);
+  yield;
   const transactions: StatementTransaction[] = [];
   const skippedRows = (yield* listDataRows(table.titleRows)).map((row): SkippedRow => ({
     row,
@@ -57,7 +59,7 @@ export function* readStatement(table: StatementTable, mapping: ColumnMapping): S
   let isUnderOtherHeader = false;
   let total = 0;
 
-  yield* forEachInSteps(table.rows, STEP_ROW_COUNT, (row) => {
+  yield* forEachInSteps([...table.rows.entries()], STEP_ROW_COUNT, ([rowIndex, row]) => {
     if (table.header !== null && !/\d/.test(getCell(row, mapping.columns.date)) && isNamedHeader(row)) {
       // A header directly under the first is its second line.
       isUnderOtherHeader = row !== table.rows[0] && !haveEqualCells(table.header, row);
@@ -67,7 +69,7 @@ export function* readStatement(table: StatementTable, mapping: ColumnMapping): S
       previousTransaction.notes = cleanText([previousTransaction.notes, ...row.cells].join(' '));
       return;
     }
-    const result = isUnderOtherHeader ? 'outsideTable' : readRow(row, total);
+    const result = isUnderOtherHeader ? 'outsideTable' : readRow(row, rowIndex, total);
     if (typeof result === 'string') {
       skippedRows.push({ row, reason: result });
       previousTransaction = null;
@@ -87,12 +89,13 @@ export function* readStatement(table: StatementTable, mapping: ColumnMapping): S
 }
 
 /** `precedingTotal` is the sum of the transactions above `row`. */
-type ReadRow = (row: TableRow, precedingTotal: Amount) => StatementTransaction | SkipReason;
+type ReadRow = (row: TableRow, rowIndex: number, precedingTotal: Amount) => StatementTransaction | SkipReason;
 
 function createRowReader(table: StatementTable, mapping: ColumnMapping): ReadRow {
   const { columns } = mapping;
   const isRecord = hasFixedColumns(table);
   const readAmount = createAmountReader(table, mapping);
+  const readBalanceChange = createBalanceChangeReader(table, mapping);
   const usualWidth = getUsualWidth(table.sampleRows.filter((row) => !row.hasQuoteError));
   const maxWidth = Math.max(table.header?.cells.length ?? 0, usualWidth || Infinity);
   const datesByText = new Map<string, CalendarDate | null>();
@@ -107,9 +110,17 @@ function createRowReader(table: StatementTable, mapping: ColumnMapping): ReadRow
     return date;
   }
 
-  return (row, precedingTotal) => {
+  /** A row that moves the running balance by its amount is a payment, whatever its label. */
+  function movesBalance(row: TableRow, rowIndex: number): boolean {
+    const result = readAmount(row);
+    const change = readBalanceChange(rowIndex);
+    return change !== 0 && result.isOk && result.value?.amount === change;
+  }
+
+  return (row, rowIndex, precedingTotal) => {
     const status = getCellStatus(getCell(row, columns.status));
-    const summaryKind = isRecord ? null : findSummaryKind(getCell(row, columns.payee) || getCell(row, columns.notes));
+    const labelKind = isRecord ? null : findLabelKind(row, mapping);
+    const summaryKind = labelKind !== null && movesBalance(row, rowIndex) ? null : labelKind;
     const date = readDate(row);
     if (status === 'cancelled') {
       return 'cancelled';
@@ -122,6 +133,9 @@ function createRowReader(table: StatementTable, mapping: ColumnMapping): ReadRow
     }
     if (table.format === 'csv' && row.cells.length > maxWidth && !hasTrailingTextOnly(row, mapping)) {
       throw new StatementError('extraColumns', { rowNumber: row.number });
+    }
+    if (mapping.outflowText === undefined && isNeutralDirection(getCell(row, columns.direction))) {
+      return 'neutral';
     }
     const result = readAmount(row);
     if (!result.isOk) {
@@ -146,6 +160,13 @@ function createRowReader(table: StatementTable, mapping: ColumnMapping): ReadRow
       isSettled: status === 'settled',
     };
   };
+}
+
+/** Returns the summary kind of the description of `row`. Without a description, any cell can be the label. */
+function findLabelKind(row: TableRow, { columns }: ColumnMapping): SummaryKind | null {
+  const description = getCell(row, columns.payee) || getCell(row, columns.notes);
+  const labels = isBlankCell(description) ? row.cells : [description];
+  return labels.map(findSummaryKind).find(Boolean) ?? null;
 }
 
 function readTexts(

@@ -2,7 +2,7 @@ import { sumAmounts, type Amount } from '../../../foundation/money/amount';
 import { parseAmountCell } from './cells/parse-amount-cell';
 import { getCell, type TableRow } from './formats/table-row';
 import type { ColumnMapping } from './mapping/column-mapping';
-import { findBalanceFit } from './mapping/find-balance-fit';
+import { findBalanceFit, type BalanceFit } from './mapping/find-balance-fit';
 import { hasFixedColumns, type StatementTable } from './mapping/statement-table';
 
 /** The fields of a `StatementTransaction` that its balance depends on. */
@@ -57,6 +57,23 @@ export function listTrailingSummaries(table: StatementTable, mapping: ColumnMapp
     .filter(({ amount, isSettled }) => isSettled && (amount === lastBalance || amount === total));
 }
 
+/** Returns a function that gives the change of the running balance at `table.rows[rowIndex]`, or null when it is unknown. */
+export function createBalanceChangeReader(
+  table: StatementTable,
+  mapping: ColumnMapping,
+): (rowIndex: number) => Amount | null {
+  const fit = hasFixedColumns(table) ? null : findBalanceFit(table, mapping);
+  if (!fit?.order) {
+    return () => null;
+  }
+  const earlierRowOffset = fit.order === 'oldestFirst' ? -1 : 1;
+  return (rowIndex) => {
+    const balance = readRowBalance(table.rows[rowIndex], fit, mapping);
+    const earlierBalance = readRowBalance(table.rows[rowIndex + earlierRowOffset], fit, mapping);
+    return balance === undefined || earlierBalance === undefined ? null : balance - earlierBalance;
+  };
+}
+
 function findRunningBalances(
   table: StatementTable,
   mapping: ColumnMapping,
@@ -68,11 +85,13 @@ function findRunningBalances(
   }
   return {
     oldestFirst: fit.order === 'oldestFirst' ? payments : [...payments].reverse(),
-    readBalance(payment) {
-      const cell = payment && parseAmountCell(getCell(payment.row, fit.columnIndex), mapping.decimalMark);
-      return cell ? fit.sign * cell.amount : undefined;
-    },
+    readBalance: (payment) => readRowBalance(payment?.row, fit, mapping),
   };
+}
+
+function readRowBalance(row: TableRow | undefined, fit: BalanceFit, mapping: ColumnMapping): Amount | undefined {
+  const cell = row && parseAmountCell(getCell(row, fit.columnIndex), mapping.decimalMark);
+  return cell ? fit.sign * cell.amount : undefined;
 }
 
 function sumSettledAmounts(payments: Payment[]): Amount {

@@ -5,7 +5,9 @@ import { INTEGER_PART_PATTERN } from '../../../../foundation/money/parse-number-
 import { parseDecimalAmount } from '../../../parse-decimal-amount';
 
 export const DECIMAL_MARKS = ['.', ','] as const;
-export type DecimalMark = (typeof DECIMAL_MARKS)[number];
+
+/** With `implied`, a number is in hundredths. */
+export type DecimalMark = (typeof DECIMAL_MARKS)[number] | 'implied';
 
 export interface CellAmount {
   amount: Amount;
@@ -65,6 +67,9 @@ export function toUnambiguousDecimal(text: string): string {
 }
 
 function parseMagnitude(numberText: string, decimalMark: DecimalMark): Amount | null {
+  if (decimalMark === 'implied') {
+    return /^\d+$/.test(numberText) ? parseDecimalAmount(numberText.padStart(3, '0').replace(/\d\d$/, '.$&')) : null;
+  }
   const [integerPart = '', fraction = '0', ...extraParts] = numberText.split(decimalMark);
   return extraParts.length === 0 && INTEGER_PART_PATTERN.test(integerPart)
     ? parseDecimalAmount(`0${integerPart.replace(/\D/g, '')}.${fraction}`)

@@ -14,20 +14,20 @@ const MIN_TWO_DIGIT_YEAR_OF_1900S = 70;
 /** The spreadsheet serial number of 1970-01-01. */
 const EPOCH_SERIAL_NUMBER = 25_569;
 
-/** The starts of each month's names in western and northern European languages, Indonesian and Russian. */
+/** The starts of each month's names in western and northern European languages, Romanian, Turkish, Indonesian and Russian. */
 const MONTH_PATTERNS = [
-  'jan|ene|gen|янв',
-  'feb|fev|фев',
+  'jan|ene|gen|ian|oca|янв',
+  'feb|fev|sub|фев',
   'mar|maa|maer|mrt|mrz|мар',
-  'apr|abr|avr|апр',
+  'apr|abr|avr|nis|апр',
   'may|mai|mag|maj|mei|маи|мая',
-  'jun|juin|giu|июн',
-  'jul|juil|lug|июл',
+  'jun|juin|giu|iun|haz|июн',
+  'jul|juil|lug|iul|tem|июл',
   'aug|ago|agu|aou|авг',
-  'sep|set|сен',
-  'oct|okt|ott|out|окт',
-  'nov|ноя',
-  'dec|des|dez|dic|дек',
+  'sep|set|eyl|сен',
+  'oct|okt|ott|out|eki|окт',
+  'nov|noi|kas|ноя',
+  'dec|des|dez|dic|ara|дек',
 ].map((prefixes) => new RegExp(`^(${prefixes})`));
 
 const FIELD = String.raw`(\d{1,4}|[a-zа-я]{3,10})`;

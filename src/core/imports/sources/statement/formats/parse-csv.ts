@@ -53,8 +53,7 @@ export function parseCsvSample(text: string, delimiter: string): Pick<TableRow, 
 
 /** A `maxRowCount` of 0 means all rows. */
 function parseRows(rawText: string, delimiter: string, maxRowCount = 0): ParsedRow[] {
-  // The parser takes one kind of line end, and a quote only directly after the delimiter.
-  const text = rawText.replace(/\r\n?/g, '\n').replace(new RegExp(`[${delimiter}] +"`, 'g'), `${delimiter}"`);
+  const text = normalizeCsv(rawText, delimiter);
   const rows: ParsedRow[] = [];
   let startIndex = 0;
   parse<string[]>(text, {
@@ -68,6 +67,21 @@ function parseRows(rawText: string, delimiter: string, maxRowCount = 0): ParsedR
     },
   });
   return rows;
+}
+
+/**
+ * Returns `text` with one kind of line end, no spaces before an opening quote, and escaped inner quotes in a cell such as
+ * "Cafe "Rose"", which the parser would join with the next cell.
+ */
+function normalizeCsv(text: string, delimiter: string): string {
+  const unescapedQuotesPattern = new RegExp(
+    `((?:^|[${delimiter}])"[^"\\n]*[^"\\n${delimiter}])("[^"\\n${delimiter}]+")(?=[^"\\n]*"(?:[${delimiter}]|$))`,
+    'gm',
+  );
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replace(new RegExp(`[${delimiter}] +"`, 'g'), `${delimiter}"`)
+    .replace(unescapedQuotesPattern, '$1"$2"');
 }
 
 /** Trims `cell`, and unwraps ="…", with which an export keeps a spreadsheet from converting a value. */

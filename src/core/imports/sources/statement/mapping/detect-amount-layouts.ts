@@ -4,8 +4,15 @@ import { findCellDirection } from '../cells/value-keywords';
 import { getCell, type TableRow } from '../formats/table-row';
 import { StatementError } from '../statement-error';
 import type { ColumnLayout } from './column-mapping';
+import { readSampleAmounts } from './create-amount-reader';
 import { findBalanceFit, type BalanceFit } from './find-balance-fit';
-import { findDirectionColumn, findMarkColumn, listPairSigns, listSingleColumnSigns } from './list-possible-signs';
+import {
+  findDirectionColumn,
+  findMarkColumn,
+  listGuessedDirections,
+  listPairSigns,
+  listSingleColumnSigns,
+} from './list-possible-signs';
 import { selectBest } from './select-best';
 import { hasAnyKeyword, listAmounts, type Column, type StatementTable } from './statement-table';
 
@@ -55,9 +62,14 @@ function listMoneyColumns({ columns }: StatementTable): Column[] {
     (column) =>
       column.type === 'number' &&
       !isNamedAsMoney(column) &&
+      !isZeroPadded(column) &&
       !hasAnyKeyword(column, 'balance', 'identifier', 'measure', 'fee', 'date', 'attribute'),
   );
   return [...columns.filter(isNamedAsMoney), ...unnamedColumns].slice(0, MAX_MONEY_COLUMN_COUNT);
+}
+
+function isZeroPadded({ filledCells }: Column): boolean {
+  return filledCells.every((cell) => /^0\d+$/.test(cell));
 }
 
 /** Such a column counts also when it holds text, so that an unreadable amount is not replaced with another number. */
@@ -116,19 +128,29 @@ function listPairs({ sampleRows }: StatementTable, left: Column, right: Column):
 }
 
 /** Returns `candidate` without and with each column of fees, because the amount may or may not include them. */
-function addFees({ columns }: StatementTable, candidate: Candidate): Candidate[] {
+function addFees(table: StatementTable, candidate: Candidate): Candidate[] {
   const { layout, moneyColumns } = candidate;
-  const feeColumns = columns.filter(
+  const feeColumns = table.columns.filter(
     (column) => column.keywords.has('fee') && !moneyColumns.includes(column) && listAmounts(column).length > 0,
   );
   return [
     candidate,
-    ...feeColumns.map(({ index }) => ({
-      layout: { ...layout, columns: { ...layout.columns, fee: index } },
+    ...feeColumns.map((feeColumn) => ({
+      layout: { ...layout, columns: { ...layout.columns, fee: feeColumn.index } },
       moneyColumns,
-      needsBalance: candidate.needsBalance || moneyColumns[0].keywords.has('settled'),
+      needsBalance:
+        candidate.needsBalance || moneyColumns[0].keywords.has('settled') || hasRowForEachFee(table, layout, feeColumn),
     })),
   ];
+}
+
+/** Returns whether each fee in `feeColumn` is also the amount of an adjacent row, which then already charges it. */
+function hasRowForEachFee(table: StatementTable, layout: ColumnLayout, feeColumn: Column): boolean {
+  const amounts = readSampleAmounts(table, layout);
+  return table.sampleRows.every((row, index) => {
+    const fee = Math.abs(findAmount(row, feeColumn) ?? 0);
+    return fee === 0 || amounts[index - 1] === -fee || amounts[index + 1] === -fee;
+  });
 }
 
 function rankCandidate({ sampleRows }: StatementTable, candidate: TestedCandidate): (number | boolean)[] {
@@ -177,7 +199,8 @@ function listSigns(
   if (isUnsigned && fit !== null && fit.oppositeCount > 0) {
     throw new StatementError('noDirectionColumn');
   }
-  return listSingleColumnSigns(table, layout, { column: moneyColumns[0], directionColumn, fit });
+  const layouts = listSingleColumnSigns(table, layout, { column: moneyColumns[0], directionColumn, fit });
+  return isUnsigned && fit === null ? [...layouts, ...listGuessedDirections(table, layout)] : layouts;
 }
 
 function findSide({ keywords }: Column): 'outflow' | 'inflow' | null {

@@ -18,6 +18,14 @@ describe('the amount columns', () => {
     ['a direction column that contradicts the signs', 'Type,Amount', 'Debit,4.50', 'Credit,-20.00', 'Debit,3.00'],
     ['a balance that contradicts the signs', 'Amount,Balance', '4.50,95.50', '-20.00,115.50', '3.00,112.50'],
     ['fees that the balance includes', 'Amount,Fee,Balance', '-4.50,0,95.50', '20.00,0,115.50', '-2.00,1.00,112.50'],
+    ['fees that have their own row', 'Amount,Fee', '-4.50,0', '20.00,3.00', '-3.00,0'],
+    [
+      'a constant number and a code that differs by it',
+      'A,B,C,Debit,Credit',
+      '1,2,x,4.50,',
+      '1,3,y,,20.00',
+      '1,2,x,3.00,',
+    ],
     ['a foreign amount', 'Original Amount,Amount', '-5.00,-4.50', '22.00,20.00', '-3.30,-3.00'],
     ['no header, and a cheque number', null, '101,Shop,-4.50', '102,Acme,20.00', '103,Cafe,-3.00'],
     ['no header, two columns and a balance', null, 'Shop,4.50,,95.50', 'Acme,,20.00,115.50', 'Cafe,3.00,,112.50'],
@@ -61,6 +69,12 @@ describe('the amount columns', () => {
     ]);
   });
 
+  it('can take their direction from two unknown words without a balance', () => {
+    const content = createDatedCsv('Kind,Amount', 'Meno,4.50', 'Tulo,20.00', 'Meno,3.00');
+
+    expect(readField(content, 'amount')).toContainEqual([-450, 2000, -300]);
+  });
+
   it('are rejected when only the balance shows that unsigned amounts go both ways', () => {
     const content = createDatedCsv('Amount,Balance', '4.50,95.50', '20.00,115.50', '3.00,112.50');
 
@@ -79,6 +93,14 @@ describe('the decimal mark', () => {
     ['the currency', 'Datum;Betrag (€)\n13.01.2027;-1.000'],
   ])('of "1.000" follows from %s', (_name, content) => {
     expect(readField(content, 'amount').map(([amount]) => amount)).toEqual([-100000]);
+  });
+
+  it.each(['booking_date,amount', 'Date,Amount in cents'])('can be implied in the integers under "%s"', (header) => {
+    expect(readField(`${header}\n2027-01-13,-450`, 'amount')).toEqual([[-45000], [-450]]);
+  });
+
+  it('is not implied in the integers under an ordinary header', () => {
+    expect(readField(createCsv('2027-01-13,Shop,-450'), 'amount')).toEqual([[-45000]]);
   });
 
   it('stays open without evidence', () => {

@@ -26,6 +26,7 @@ interface BalanceRow {
 export function findBalanceFit(table: StatementTable, layout: ColumnLayout): BalanceFit | null {
   const moneyIndexes = listMoneyIndexes(layout.columns);
   const amounts = readSampleAmounts(table, layout);
+  const hasVariedAmounts = new Set(amounts.flatMap((amount) => (amount ? Math.abs(amount) : []))).size > 1;
   const fits = table.columns
     .filter((column) => canBeBalance(column) && !moneyIndexes.includes(column.index))
     .flatMap((column) => {
@@ -35,7 +36,7 @@ export function findBalanceFit(table: StatementTable, layout: ColumnLayout): Bal
       }));
       const fit = fitColumn(column.index, rows);
       // Without a header, one pair can be chance, and equal amounts also fit a column of row numbers.
-      const isCredible = column.keywords.has('balance') || (new Set(amounts).size > 1 && (fit?.matchCount ?? 0) > 1);
+      const isCredible = column.keywords.has('balance') || (hasVariedAmounts && (fit?.matchCount ?? 0) > 1);
       return fit !== null && isCredible ? fit : [];
     });
   return selectBest(fits, (fit) => [fit.matchCount])[0] ?? null;

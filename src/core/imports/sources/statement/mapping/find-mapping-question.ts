@@ -1,8 +1,8 @@
 import type { SteppedTask } from '../../../../foundation/async/stepped-task';
 import type { CalendarDate } from '../../../../foundation/dates/calendar-date';
 import type { Amount } from '../../../../foundation/money/amount';
+import { findSummaryKind } from '../cells/find-summary-kind';
 import { parseDateCell } from '../cells/parse-date-cell';
-import { findSummaryKind } from '../cells/value-keywords';
 import { getCell, type TableRow } from '../formats/table-row';
 import type { ColumnMapping } from './column-mapping';
 import { createAmountReader } from './create-amount-reader';

@@ -47,6 +47,9 @@ export function* listDateOrders(
 
 /** Returns the decimal marks with which every amount in `columns` is readable. */
 export function* listDecimalMarks(table: StatementTable, columns: ColumnIndexes): SteppedTask<DecimalMark[]> {
+  if (canBeInHundredths(table, columns)) {
+    return ['.', 'implied'];
+  }
   const isReadable = (cell: string, mark: DecimalMark): boolean => parseAmountCell(cell, mark) !== null;
   const moneyIndexes = listMoneyIndexes(columns);
   const balanceIndexes = table.columns.flatMap(({ keywords, index }) => (keywords.has('balance') ? index : []));
@@ -57,6 +60,16 @@ export function* listDecimalMarks(table: StatementTable, columns: ColumnIndexes)
   }
   // Each separator is followed by three digits, so it groups thousands.
   return yield* narrowOptions(marks, table.rows, moneyIndexes, (cell, mark) => !cell.includes(mark));
+}
+
+/** Returns whether all amounts are integers, under a header that names cents or has the snake_case fields of an API. */
+export function canBeInHundredths(table: StatementTable, columns: ColumnIndexes): boolean {
+  return (
+    table.columns.some(({ name }) => /^[a-z]+(_[a-z]+)+$|\b([Cc]ents|[Pp]ence)\b/.test(name)) &&
+    listMoneyIndexes(columns).every((index) =>
+      table.columns[index]?.filledCells.every((cell) => /^[-+]?\d+$/.test(cell)),
+    )
+  );
 }
 
 /** A file with three decimals writes them in every amount, and only for a few currencies. */

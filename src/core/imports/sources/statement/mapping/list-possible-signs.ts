@@ -85,6 +85,22 @@ export function listSingleColumnSigns(
   return isConfirmed ? [layout] : [layout, opposite];
 }
 
+/** Returns `layout` with both meanings of each column of two unknown words, which may be "debit" and "credit". */
+export function listGuessedDirections({ columns, sampleRows }: StatementTable, layout: ColumnLayout): ColumnLayout[] {
+  const canBeDirection = ({ name, keywords, distinctCount, filledCells }: Column): boolean =>
+    (keywords.has('direction') || (name !== '' && keywords.size === 0)) &&
+    distinctCount === 2 &&
+    filledCells.length === sampleRows.length &&
+    filledCells.every((cell) => /^[\p{L}\p{M}]+$/u.test(cell));
+  return columns.filter(canBeDirection).flatMap(({ index, filledCells }) =>
+    [...new Set(filledCells)].map((outflowText) => ({
+      ...layout,
+      columns: { ...layout.columns, direction: index },
+      outflowText,
+    })),
+  );
+}
+
 /** Returns `layout` with each assignment of outflow and inflow that two columns without a known header can have. */
 export function listPairSigns(
   layout: ColumnLayout,

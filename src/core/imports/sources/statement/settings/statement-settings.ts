@@ -29,7 +29,7 @@ const settingsSchema = type({
   /** See `getSourceKey`. The latest is last. */
   sourceKeys: 'string[]',
   'currency?': 'string',
-  'decimalMark?': "'.' | ','",
+  'decimalMark?': "'.' | ',' | 'implied'",
   /** Whether the amounts of an OFX file apply as written when its debits are positive. */
   'keepsOfxSigns?': 'boolean',
   /** It completes the `csv-mappings` preference while that equals `columnNamesJson`. */
