@@ -9,7 +9,8 @@ import { getLinkPath } from '../core/foundation/links/get-link-path';
 export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string | null {
   const routePath = path.startsWith('/') ? path : getLinkPath(path);
   if (initial) {
-    return routePath ?? '/';
+    // The index route would render only to redirect here. Without an open budget, the router falls back to it.
+    return routePath ?? '/budget';
   }
   return routePath === null || deferLink(routePath) ? null : routePath;
 }

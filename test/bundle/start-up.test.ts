@@ -12,7 +12,7 @@ const launchHeadlessApp = (model) => launchWithBudget(model, { isHeadless: true 
 describe.each(DEVICE_MODELS)('a launch on $name', (model) => {
   it('shows the Budget tab before it evaluates a library that the tab does not need', async () => {
     const deferredPattern =
-      /node_modules\/(handlebars|@formulajs|re2js|@eslint-community|react-native-(quick-crypto|zip-archive)|@react-native-documents|expo-location)\//;
+      /node_modules\/(@bufbuild|handlebars|@formulajs|re2js|@eslint-community|react-native-(quick-crypto|zip-archive)|@react-native-documents|expo-location)\//;
 
     const app = await launchWithBudget(model, { durationMs: 100 });
 

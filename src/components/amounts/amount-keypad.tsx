@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View, type DimensionValue } from 'react-native';
 import { CENTS_FIRST_INPUT } from '../../core/domain/transactions/transaction-settings';
 import type { LazyText } from '../../core/foundation/i18n/translator';
@@ -141,7 +141,7 @@ interface KeypadKeyProps {
   onKeyPress: (key: AmountKey) => void;
 }
 
-function KeypadKey({ amountKey, width, onKeyPress }: KeypadKeyProps): ReactElement {
+const KeypadKey = memo(function KeypadKey({ amountKey, width, onKeyPress }: KeypadKeyProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   const { haptics } = useServices();
@@ -174,7 +174,7 @@ function KeypadKey({ amountKey, width, onKeyPress }: KeypadKeyProps): ReactEleme
       </View>
     </Touchable>
   );
-}
+});
 
 const KEY_PADDING = SPACING.xs / 2;
 

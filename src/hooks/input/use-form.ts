@@ -1,4 +1,5 @@
-import { usePreventRemove, useRouter } from 'expo-router';
+import { useNavigation, usePreventRemove } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import type { Translator } from '../../core/foundation/i18n/translator';
 import type { Confirmation } from '../../ui/controls/controls';
@@ -24,7 +25,7 @@ export function useForm(hasUnsavedInput: boolean, onClose?: () => void): Form {
   const t = useTranslator();
   const { haptics } = useServices();
   const confirmAction = useConfirmAction();
-  const router = useRouter();
+  const navigation = useNavigation();
   const [isClosing, setIsClosing] = useState(false);
   const isSavedRef = useRef(false);
   const confirmDiscard = (): Promise<boolean> => confirmAction(createDiscardConfirmation(t));
@@ -39,7 +40,8 @@ export function useForm(hasUnsavedInput: boolean, onClose?: () => void): Form {
   function closeRoute(): void {
     setIsClosing(true);
     disableRouteGuard();
-    router.back();
+    // `router.back` is queued, so every navigator would render once for the guard and again for the navigation.
+    navigation.dispatchSync(CommonActions.goBack());
   }
 
   const closeForm = onClose ?? closeRoute;

@@ -1,6 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { parseJson } from '../../core/foundation/text/parse-json';
-import { invocationSchema, type InvocationQueue } from '../../core/integrations/shortcuts/invocation';
+import { type InvocationQueue } from '../../core/integrations/shortcuts/invocation';
+import { invocationSchema } from '../../core/integrations/shortcuts/invocation-schema';
 import { findNotificationCaptureModule } from './create-device-notification-capture';
 
 export function createDeviceInvocationQueue(): InvocationQueue {

@@ -1,6 +1,7 @@
 import { requireOptionalNativeModule } from 'expo';
 import { addAppIntentListener, getPendingInvocationsAsync, removePendingInvocationAsync } from 'expo-app-intents';
-import { invocationSchema, type InvocationQueue } from '../../core/integrations/shortcuts/invocation';
+import { type InvocationQueue } from '../../core/integrations/shortcuts/invocation';
+import { invocationSchema } from '../../core/integrations/shortcuts/invocation-schema';
 
 /** The inline module in app-intents/AppIntentsSetup.swift. */
 interface AppIntentsSetupModule {

@@ -13,6 +13,9 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
   bottomClearance?: number;
 }
 
+/** By default FlashList fills its first screen two rows at a time, with a commit and a layout for each pair. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 20 };
+
 /** A virtualized list that fills its screen, at a readable width and clear of the home bar and the keyboard. */
 export function VirtualList<Item>({ bottomClearance = 0, ...props }: VirtualListProps<Item>): ReactElement {
   const readableWidth = useReadableWidth();
@@ -23,6 +26,7 @@ export function VirtualList<Item>({ bottomClearance = 0, ...props }: VirtualList
     <View style={[readableWidth, { flex: 1 }]}>
       <FlashList
         CellRendererComponent={VirtualListCell}
+        overrideProps={FIRST_RENDER_OPTIONS}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom }}

@@ -50,7 +50,7 @@ export function suggestFilters(
     if (isYearOfPreviousWord) {
       return [];
     }
-    const twoWordDates = suggestDates(index, 2);
+    const twoWordDates = index + 1 < words.length ? suggestDates(index, 2) : [];
     const dates = twoWordDates.length > 0 ? twoWordDates : suggestDates(index, 1);
     const amounts = parseAmountFilter(word, { currencyCode, numberFormat: moneyFormat.numberFormat });
     return dates.length > 0

@@ -5,9 +5,10 @@ import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import type { Transaction } from '../transactions/transaction';
 import { findTransaction } from '../transactions/transaction-queries';
 
-/** Not a split parent, in an on-budget account, and not a transfer within the budget. */
+const ON_BUDGET_ACCOUNT_IDS_SQL = 'SELECT id FROM accounts WHERE offbudget = 0 AND tombstone = 0';
+
+/** Neither a split parent nor a transfer to an on-budget account. */
 const NEEDS_CATEGORY_SQL = `isParent = 0
-  AND +accountId IN (SELECT id FROM accounts WHERE offbudget = 0 AND tombstone = 0)
   AND IFNULL(unmappedPayeeId, '') NOT IN (
     SELECT m.id FROM payee_mapping m JOIN payees p ON p.id = m.targetId JOIN accounts a ON a.id = p.transfer_acct
     WHERE p.tombstone = 0 AND a.offbudget = 0)`;
@@ -67,6 +68,7 @@ export function findNextUncategorizedTransaction(
  */
 function buildUncategorizedSql(columnsSql: string): string {
   const selectSql = `SELECT ${columnsSql} FROM client_live_transactions WHERE ${NEEDS_CATEGORY_SQL}`;
-  return `${selectSql} AND unmappedCategoryId IS NULL
-    UNION ALL ${selectSql} AND unmappedCategoryId IN (${DELETED_CATEGORY_IDS_SQL})`;
+  return `${selectSql} AND unmappedCategoryId IS NULL AND accountId IN (${ON_BUDGET_ACCOUNT_IDS_SQL})
+    UNION ALL ${selectSql} AND unmappedCategoryId IN (${DELETED_CATEGORY_IDS_SQL})
+      AND +accountId IN (${ON_BUDGET_ACCOUNT_IDS_SQL})`;
 }

@@ -49,6 +49,17 @@ export function createTranslator(deviceLocale: DeviceLocale): Translator {
     returnEmptyString: false,
     interpolation: { escapeValue: false },
   });
-  const translateText = (key: string, options: object = {}): string => i18n.t(key, { ...options });
+  // Each row of a list requests the same labels.
+  const constantTextsByKey = new Map<string, string>();
+
+  function translateText(key: string, options?: object): string {
+    if (options !== undefined) {
+      return i18n.t(key, { ...options });
+    }
+    const text = constantTextsByKey.get(key) ?? i18n.t(key);
+    constantTextsByKey.set(key, text);
+    return text;
+  }
+
   return Object.assign(translateText, { deviceLocale, dateLocale });
 }

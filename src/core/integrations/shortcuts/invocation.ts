@@ -1,33 +1,6 @@
-import { type } from 'arktype';
-import { logTransaction } from '../../imports/sources/tap/log-transaction';
+import type { invocationSchema } from './invocation-schema';
 
 /** A request that native code has stored: an App Intent, the quick action, or a captured Android notification. */
-export const invocationSchema = type({
-  id: 'string',
-  /** Milliseconds since the Unix epoch. */
-  createdAt: 'number',
-}).and(
-  type.or(
-    {
-      name: '"logTransaction"',
-      params: {
-        amount: 'string',
-        payee: 'string',
-        'accountEntityId?': 'string',
-        'categoryEntityId?': 'string',
-        'cardHint?': 'string',
-        'notes?': 'string',
-        /** ISO 8601. */
-        'dateTime?': 'string',
-      },
-    },
-    { name: '"importBankMessage"', params: { text: 'string' } },
-    { name: '"importNotification"', params: { title: 'string', text: 'string' } },
-    { name: '"getCategoryBalance" | "getAccountBalance"', params: { entityId: 'string' } },
-    { name: '"openAddTransaction"' },
-  ),
-);
-
 export type Invocation = typeof invocationSchema.infer;
 
 export type NamedInvocation<Name extends Invocation['name']> = Extract<Invocation, { name: Name }>;

@@ -84,7 +84,7 @@ function findActualiTerms(database: Database, accountId: string): AccountTerms |
   const terms =
     parseJson(getPreference(database, `actuali:loan:${accountId}`), loanSchema) ??
     parseJson(getPreference(database, `actuali:deposit:${accountId}`), depositSchema);
-  if (!accountTermsSchema.allows(terms)) {
+  if (terms === null || !accountTermsSchema.allows(terms)) {
     return null;
   }
   return terms.kind === 'savings'

@@ -1,7 +1,8 @@
 import { type } from 'arktype';
 import type { Setting } from '../../storage/settings/settings-store';
 import { findCaptureFileId } from '../../integrations/shortcuts/import-capture';
-import { invocationSchema, isCapture, type Capture } from '../../integrations/shortcuts/invocation';
+import { isCapture, type Capture } from '../../integrations/shortcuts/invocation';
+import { invocationSchema } from '../../integrations/shortcuts/invocation-schema';
 import { findActiveBudget, LOCAL_BUDGETS } from '../local-budgets/local-budgets';
 import type { Runtime } from '../runtime';
 
@@ -15,7 +16,8 @@ export interface QueuedCapture {
 /** The captures that wait for their budget. They leave the invocation queue, which on iOS keeps only 100 items. */
 const DEFERRED_CAPTURES: Setting<QueuedCapture[]> = {
   key: 'deferredCaptures',
-  schema: type({ capture: invocationSchema.narrow(isCapture), fileId: 'string | null' }).array(),
+  // The schema is slow to build, and most launches have no stored value to check.
+  schema: (data) => type({ capture: invocationSchema.narrow(isCapture), fileId: 'string | null' }).array()(data),
   defaultValue: [],
 };
 

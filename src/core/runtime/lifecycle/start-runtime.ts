@@ -1,11 +1,15 @@
+import { waitForState } from '../../foundation/async/wait-for-state';
 import { toAppError } from '../../foundation/errors/app-error';
 import { recordError } from '../logging/error-log';
 import { findActiveBudget, usesServer } from '../local-budgets/local-budgets';
 import { openLocalBudget } from './open-budget';
 import { reconcileBudgetDirectories } from './reconcile-budget-directories';
-import type { Runtime } from '../runtime';
+import type { BudgetSession, Runtime } from '../runtime';
 import { identifyUser, refreshServerVersion } from '../auth/server-profile';
 import { completeInterruptedSignOut, deleteStaleSecrets } from './sign-out';
+
+/** The first screen renders before the first requests load their code. */
+const FIRST_SYNC_DELAY_MS = 200;
 
 /** Opens the last used budget from local storage. It never waits for the network and never rejects. */
 export async function startRuntime(runtime: Runtime): Promise<void> {
@@ -14,7 +18,8 @@ export async function startRuntime(runtime: Runtime): Promise<void> {
   try {
     const localBudget = findActiveBudget(runtime.settings);
     if (localBudget !== undefined) {
-      await openLocalBudget(runtime, localBudget);
+      const { syncScheduler } = await openLocalBudget(runtime, localBudget);
+      syncScheduler.scheduleSync(FIRST_SYNC_DELAY_MS);
     }
   } catch (error) {
     runtime.state.setState({ startupError: toAppError(error) });
@@ -22,8 +27,17 @@ export async function startRuntime(runtime: Runtime): Promise<void> {
   runtime.state.setState({ isStarted: true });
   const { session } = runtime.state.getState();
   if (session === null || usesServer(session.localBudget)) {
-    void refreshServerVersion(runtime).then(() => identifyUser(runtime));
+    void refreshServerProfile(runtime, session);
   }
+}
+
+/** Requests the server's version and the user. With a `session`, it waits until the first sync starts. */
+async function refreshServerProfile(runtime: Runtime, session: BudgetSession | null): Promise<void> {
+  if (session !== null) {
+    await waitForState(session.syncScheduler.status, ({ isSyncing }) => isSyncing);
+  }
+  await refreshServerVersion(runtime);
+  await identifyUser(runtime);
 }
 
 /**

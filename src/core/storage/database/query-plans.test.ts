@@ -88,7 +88,7 @@ describe.each([
   {
     query: countUncategorizedTransactions,
     args: [],
-    expectedSearch: 'COVERING INDEX client_transactions_without_category (category=? AND isParent=?)',
+    expectedSearch: 'COVERING INDEX client_transactions_without_category (category=? AND isParent=? AND acct=?)',
   },
 ])('$query.name', ({ query, args, expectedSearch }) => {
   it(`searches the transactions with ${expectedSearch}`, async () => {

@@ -17,7 +17,7 @@ export class ViewTree {
   eventPriority = EVENT_PRIORITIES.default;
   /** Called after a commit for each view that is new or has new props. `previousView` is undefined for a new view. */
   readonly updateListeners: ((view: View, previousView: View | undefined) => void)[] = [];
-  private mountedViewsByTag = new Map<number, View>();
+  private readonly mountedViewsByTag = new Map<number, View>();
 
   constructor(private readonly host: NativeHost) {}
 
@@ -32,21 +32,20 @@ export class ViewTree {
 
   commitViews(children: View[]): void {
     this.root = { ...this.root, children };
-    this.host.runtime.scheduleTask(() => this.mountViews());
+    this.host.runtime.scheduleTask(() => this.mountView(this.root));
   }
 
-  private mountViews(): void {
-    const previousViewsByTag = this.mountedViewsByTag;
-    if (previousViewsByTag.get(this.root.tag) === this.root) {
+  /** React clones the ancestors of a changed view, so a `view` that is already mounted has no changed descendant. */
+  private mountView(view: View): void {
+    const previousView = this.mountedViewsByTag.get(view.tag);
+    if (view === previousView) {
       return;
     }
-    this.mountedViewsByTag = new Map(listViews(this.root).map((view) => [view.tag, view]));
-    for (const view of this.mountedViewsByTag.values()) {
-      const previousView = previousViewsByTag.get(view.tag);
-      if (view.props !== previousView?.props) {
-        this.updateListeners.forEach((listener) => listener(view, previousView));
-      }
+    this.mountedViewsByTag.set(view.tag, view);
+    if (view.props !== previousView?.props) {
+      this.updateListeners.forEach((listener) => listener(view, previousView));
     }
+    view.children.forEach((child) => this.mountView(child));
   }
 }
 
