@@ -37,6 +37,16 @@ describe('CalendarScreen', () => {
     expect(screen.getByLabelText(/^Rent, −50.00, Missed Jan 4/)).toBeOnTheScreen();
   });
 
+  it('shows the agenda of the first day of another month', async () => {
+    insertRent({ date: '2027-02-01' });
+    await renderApp(budget, '/calendar');
+
+    await pressButton('Next month');
+
+    expect(await screen.findByRole('heading', { name: 'Monday, February 1' })).toBeOnTheScreen();
+    expect(screen.queryByText('Nothing is scheduled for this day.')).toBeNull();
+  });
+
   it("starts the week on the budget's first day", async () => {
     setPreferences(budget, { firstDayOfWeekIdx: '1' });
 
