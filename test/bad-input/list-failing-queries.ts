@@ -12,7 +12,7 @@ import { listAccountGroups } from '../../src/core/domain/accounts/account-groups
 import { getDisplayNames } from '../../src/core/domain/accounts/get-display-names';
 import { getTransactionLabels } from '../../src/core/domain/accounts/get-transaction-labels';
 import { guessAccountKinds } from '../../src/core/domain/accounts/guess-account-kinds';
-import { findLastReconciledDate } from '../../src/core/domain/accounts/reconcile-account';
+import { findLastReconciledDate, sumClearedAfter } from '../../src/core/domain/accounts/reconcile-account';
 import { planBudgetPreset } from '../../src/core/domain/budget/budget-presets';
 import { getBudgetView } from '../../src/core/domain/budget/get-budget-view';
 import { getHoldableAmount } from '../../src/core/domain/budget/hold-money';
@@ -138,6 +138,7 @@ function listQueryCalls(database, { accountId, categoryId, transactionId, schedu
     () => guessAccountKinds(database),
     () => listAccountsWithTerms(database),
     () => findLastReconciledDate(database, accountId),
+    () => sumClearedAfter(database, accountId, '2000-01-01'),
     () => findPageStartDate(database, null, 50),
     () => listRegisterTransactions(database, undefined, { accountId }),
     () => listRegisterTransactions(database, undefined, { accountId: null, searchText: 'café 12' }),
