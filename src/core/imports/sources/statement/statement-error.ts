@@ -29,6 +29,8 @@ const ERROR_TEXTS = {
   unclosedQuote: (t, { rowNumber }) => t('Row {{rowNumber}} has a quotation mark that isn’t closed.', { rowNumber }),
   extraColumns: (t, { rowNumber }) =>
     t('Row {{rowNumber}} has more columns than the others, so its amount is uncertain.', { rowNumber }),
+  outflowAndInflow: (t, { rowNumber }) =>
+    t('Row {{rowNumber}} has both an outflow and an inflow, so its amount is uncertain.', { rowNumber }),
   unreadableAmount: (t, cell) => t('Row {{rowNumber}}: the amount “{{text}}” can’t be read.', cell),
   unreadableDate: (t, cell) => t('Row {{rowNumber}}: the date “{{text}}” can’t be read, or is before 1995.', cell),
   unreadableDirection: (t, cell) =>

@@ -1,4 +1,4 @@
-import { createKeywordPattern } from '../../message/parser/keyword-pattern';
+import { createKeywordPattern, hasKeyword } from '../../message/parser/keyword-pattern';
 import { foldCell } from './value-keywords';
 
 export type SummaryKind = 'summary' | 'possibleTotal';
@@ -31,26 +31,23 @@ const QUALIFIERS = `opening, closing, beginning, starting, ending, previous, cur
   期初, 期末, 上期, 本期, 承前, 收入, 支出, 期首, 前月, 次月, 翌月, 前日, 기초, 기말, 전월, 전일,
   eur, euro, chf, gbp, usd`;
 
-const TERM = createKeywordPattern(`${BALANCE_TERMS}, ${TOTAL_TERMS}`).source;
-const QUALIFIER = createKeywordPattern(QUALIFIERS).source;
+const TERM_PATTERN = createKeywordPattern(`${BALANCE_TERMS}, ${TOTAL_TERMS}`);
+const WORD = createKeywordPattern(`${BALANCE_TERMS}, ${TOTAL_TERMS}, ${QUALIFIERS}`).source;
 const DATE = String.raw`\d{1,4}[-/.]\d\d?[-/.]\d{1,4}`;
-const PUNCTUATION = String.raw`[-*|=.,:()€$£\s]*`;
+const PUNCTUATION = String.raw`[-*|=.,:()€$£\s]`;
 
-/** A term with nothing but qualifiers and dates around it, such as "Closing balance as of 01/31/2027". */
-const SUMMARY_PATTERN = new RegExp(
-  `^${PUNCTUATION}(?:(?:${QUALIFIER})${PUNCTUATION}){0,3}(?:${TERM})${PUNCTUATION}` +
-    `(?:(?:${QUALIFIER}|${TERM}|${DATE})${PUNCTUATION}){0,6}$`,
-);
+/** Matches each part of a label such as "Closing balance as of 01/31/2027", and stops at the first other text. */
+const LABEL_PART_PATTERN = new RegExp(`${WORD}|${DATE}|${PUNCTUATION}`, 'gy');
 
 /** These labels are also names of merchants. */
-const POSSIBLE_TOTAL_PATTERN = new RegExp(`^${PUNCTUATION}(?:total|sum|suma|summa)${PUNCTUATION}$`);
+const POSSIBLE_TOTAL_PATTERN = new RegExp(`^${PUNCTUATION}*(?:total|sum|suma|summa)${PUNCTUATION}*$`);
 
 const LETTER_SPACED_PATTERN = /^(\S )+\S$/;
 
 /** Returns whether the description `cell` labels a balance or a total, or null when it describes a payment. */
 export function findSummaryKind(cell: string): SummaryKind | null {
   const text = foldCell(LETTER_SPACED_PATTERN.test(cell) ? cell.replaceAll(' ', '') : cell);
-  if (SUMMARY_PATTERN.test(text)) {
+  if (text.replace(LABEL_PART_PATTERN, '') === '' && hasKeyword(text, TERM_PATTERN)) {
     return 'summary';
   }
   return POSSIBLE_TOTAL_PATTERN.test(text) ? 'possibleTotal' : null;

@@ -40,7 +40,7 @@ const HEADER_PATTERNS = {
     koers, taux, cambio, курс, кэшбэк, бонус*, 汇率, レート`),
   currency:
     createKeywordPattern(`*currency, ccy, curr, *wahrung, *waehrung, devise, monnaie, monn, moneda, divisa, moeda,
-    valuta, munt*, waluta, mena, devizanem*, валюта, 币种, 幣別, 通貨, 통화`),
+    valuta, munt*, waluta, mena, devizanem*, para birimi, валюта, νομισμα, מטבע, عملة, 币种, 幣別, 通貨, 통화`),
   payee: createKeywordPattern(`payee, merchant, counter*, beneficiar*, recipient, vendor, party, partner*, *empfanger,
     begunstigter, beguenstigter, zahlungsbeteiligter, handler, beneficiaire, commercant, tiers, comercio,
     estabelecimento, esercente, tegenpartij, tegenrekeninghouder, handelaar, mottagare, mottaker, modtager, saaja*, odbiorc*, kontrahent*,
@@ -65,7 +65,7 @@ export type HeaderKeyword = keyof typeof HEADER_PATTERNS;
 
 /** A header that is only one of these names the user's own account. With other words, it may be the payee's. */
 const ACCOUNT_PATTERN =
-  createKeywordPattern(`account, account name, account number, account #, account no, bank account,
+  createKeywordPattern(`account, account name, account number, account #, account no, bank account, source account,
   product, konto, auftragskonto, iban auftragskonto, rekening, rekeningnummer, iban/bban, compte, produit, cuenta, conta,
   conto`);
 

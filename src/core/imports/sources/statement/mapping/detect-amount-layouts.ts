@@ -121,7 +121,7 @@ function listPairs({ sampleRows }: StatementTable, left: Column, right: Column):
     findSide(outflow) !== 'inflow' &&
     findSide(inflow) !== 'outflow' &&
     [left, right].every((column) => column.type === 'number' && listAmounts(column).length > 0) &&
-    !sampleRows.some((row) => hasAmount(row, left) && hasAmount(row, right));
+    !sampleRows.some((row) => findAmount(row, left) && findAmount(row, right));
   const layout: ColumnLayout = { columns: { outflow: outflow.index, inflow: inflow.index }, sign: 'asWritten' };
   const hasOneCurrency = left.currency === null || right.currency === null || left.currency === right.currency;
   return hasOneCurrency && (isNamedPair || isExclusivePair()) ? [{ layout, moneyColumns: [outflow, inflow] }] : [];
@@ -188,6 +188,9 @@ function listSigns(
 ): ColumnLayout[] {
   const { layout, moneyColumns, fit } = candidate;
   if (moneyColumns.length === 2) {
+    if (fit === null) {
+      assertMostlyExclusive(table, moneyColumns);
+    }
     return moneyColumns.some(findSide) ? [layout] : listPairSigns(layout, moneyColumns, fit);
   }
   if (layout.columns.direction !== undefined) {
@@ -201,6 +204,14 @@ function listSigns(
   }
   const layouts = listSingleColumnSigns(table, layout, { column: moneyColumns[0], directionColumn, fit });
   return isUnsigned && fit === null ? [...layouts, ...listGuessedDirections(table, layout)] : layouts;
+}
+
+/** Throws when most sample rows have an amount in both `moneyColumns`, as when a decimal comma has split the amount. */
+function assertMostlyExclusive({ sampleRows }: StatementTable, moneyColumns: Column[]): void {
+  const rows = sampleRows.filter((row) => moneyColumns.every((column) => findAmount(row, column)));
+  if (2 * rows.length > sampleRows.length) {
+    throw new StatementError('outflowAndInflow', { rowNumber: rows[0]?.number });
+  }
 }
 
 function findSide({ keywords }: Column): 'outflow' | 'inflow' | null {

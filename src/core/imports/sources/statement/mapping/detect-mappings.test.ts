@@ -81,6 +81,24 @@ describe('the amount columns', () => {
     expect(catchReadError(content)).toMatchObject({ code: 'noDirectionColumn' });
   });
 
+  it('take their direction from a column in which most rows are neutral', () => {
+    const content = createDatedCsv('收/支,金额', '支出,4.50', '不计收支,20.00', '不计收支,3.00');
+
+    expect(readField(content, 'amount')).toEqual([[-450]]);
+  });
+
+  it('are rejected when decimal commas have split the amounts over both columns', () => {
+    const content = createDatedCsv('Text,Debit,Credit', 'Shop,4,50', 'Cafe,3,20');
+
+    expect(catchReadError(content)).toMatchObject({ code: 'outflowAndInflow', rowNumber: 2 });
+  });
+
+  it('are not replaced with the balance when one of two unnamed columns has an unreadable cell', () => {
+    const content = createDatedCsv(null, 'Acme,NaN,50.00,50.00', 'Shop,10.00,0,40.00', 'Acme,0,70.00,110.00');
+
+    expect(catchReadError(content)).toMatchObject({ code: 'unreadableAmount', text: 'NaN' });
+  });
+
   it('are not replaced with the balance when they are missing', () => {
     expect(catchReadError(createDatedCsv('Text,Balance', 'Shop,95.50'))).toMatchObject({ code: 'noAmountColumn' });
   });

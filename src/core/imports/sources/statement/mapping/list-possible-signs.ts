@@ -1,5 +1,5 @@
 import type { Direction } from '../../../import-entry';
-import { findCellDirection, findTextDirection } from '../cells/value-keywords';
+import { findCellDirection, findTextDirection, isNeutralDirection } from '../cells/value-keywords';
 import { getCell, type TableRow } from '../formats/table-row';
 import type { ColumnLayout } from './column-mapping';
 import { getUsualSign } from './create-amount-reader';
@@ -23,7 +23,8 @@ export function findDirectionColumn({ columns, sampleRows }: StatementTable): Co
         new Set(directions).size === 2 ||
         hasOutflowWord ||
         (column.keywords.has('outflow') && column.keywords.has('inflow'));
-      return isCredible && 2 * directions.length >= sampleRows.length ? { column, directions } : [];
+      const knownCellCount = directions.length + column.filledCells.filter(isNeutralDirection).length;
+      return isCredible && 2 * knownCellCount >= sampleRows.length ? { column, directions } : [];
     });
   return selectBest(candidates, ({ directions }) => [new Set(directions).size, directions.length])[0]?.column;
 }
@@ -88,10 +89,11 @@ export function listSingleColumnSigns(
 /** Returns `layout` with both meanings of each column of two unknown words, which may be "debit" and "credit". */
 export function listGuessedDirections({ columns, sampleRows }: StatementTable, layout: ColumnLayout): ColumnLayout[] {
   const canBeDirection = ({ name, keywords, distinctCount, filledCells }: Column): boolean =>
-    (keywords.has('direction') || (name !== '' && keywords.size === 0)) &&
+    (keywords.has('direction') || keywords.size === 0) &&
     distinctCount === 2 &&
     filledCells.length === sampleRows.length &&
-    filledCells.every((cell) => /^[\p{L}\p{M}]+$/u.test(cell));
+    // Without a header, a longer word is more often a payee.
+    filledCells.every((cell) => /^[\p{L}\p{M}]+$/u.test(cell) && (name !== '' || cell.length === 1));
   return columns.filter(canBeDirection).flatMap(({ index, filledCells }) =>
     [...new Set(filledCells)].map((outflowText) => ({
       ...layout,
