@@ -25,6 +25,17 @@ describe('an answer', () => {
     expect(readRecords(client, createCsv(secondRow))).toMatchObject([expectedFields]);
   });
 
+  it.each([
+    ['cents', -450, -300],
+    ['whole units', -45000, -30000],
+  ])('that integers are %s applies to the next file of the account', async (_unit, value, expectedAmount) => {
+    const client = createImportBudget();
+
+    await importWithAnswer(client, 'booking_date,amount\n2027-01-10,-450', value);
+
+    expect(readRecords(client, 'booking_date,amount\n2027-01-11,-300')).toMatchObject([{ amount: expectedAmount }]);
+  });
+
   it('does not apply to a file that contradicts it', async () => {
     const client = createImportBudget();
 

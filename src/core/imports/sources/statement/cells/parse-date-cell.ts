@@ -14,7 +14,7 @@ const MIN_TWO_DIGIT_YEAR_OF_1900S = 70;
 /** The spreadsheet serial number of 1970-01-01. */
 const EPOCH_SERIAL_NUMBER = 25_569;
 
-/** The starts of each month's names in western and northern European languages, Romanian, Turkish, Indonesian and Russian. */
+/** The starts of each month's names in Germanic and Romance languages, Turkish, Indonesian and Russian. */
 const MONTH_PATTERNS = [
   'jan|ene|gen|ian|oca|янв',
   'feb|fev|sub|фев',

@@ -25,13 +25,14 @@ const NEUTRAL_CELL_PATTERN = createCellPattern('/, 不计收支, 不計收支, �
 const OUTFLOW_TEXT_PATTERN =
   createKeywordPattern(`purchase, sale, withdrawal, atm, pos, fee, kartenzahlung, achat, retrait,
   compra, acquisto, prelievo, 消费`);
-const INFLOW_TEXT_PATTERN = createKeywordPattern(`salary, payroll, paycheck, wages, deposit, refund, return, thank you,
-  payment received, gehalt, lohn, gutschrift, ihre zahlung, salaire, remboursement, nomina, salario, stipendio, salaris,
-  pagamento recebido, estorno, 工资, 給与`);
+const INFLOW_TEXT_PATTERN = createKeywordPattern(`salary, payroll, paycheck, wages, deposit, refund, return,
+  thank you, payment received, gehalt, lohn, gutschrift, ihre zahlung, salaire, remboursement, nomina, salario,
+  stipendio, salaris, pagamento recebido, estorno, 工资, 給与`);
 
 const PENDING_PATTERN =
-  createCellPattern(`pending, pdng, umsatz vorgemerkt, autorizzato, в обработке, processing, authorized, authorised, reserved, vorgemerkt,
-  ausstehend, oczekujac*, blokada, blokace, reserverat, reservert, beklemede, 处理中, en attente, pendiente, pendente, in sospeso, in behandeling`);
+  createCellPattern(`pending, pdng, umsatz vorgemerkt, autorizzato, в обработке, processing, authorized,
+  authorised, reserved, vorgemerkt, ausstehend, oczekujac*, blokada, blokace, reserverat, reservert, beklemede,
+  处理中, en attente, pendiente, pendente, in sospeso, in behandeling`);
 const CANCELLED_PATTERN =
   createCellPattern(`declined, denied, failed, rejected, reverted, cancelled, canceled, void, voided,
   abgelehnt, fehlgeschlagen, refuse, annule, rechazad*, cancelad*, recusad*, rifiutat*, annullat*, geweigerd,
