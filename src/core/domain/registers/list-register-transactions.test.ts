@@ -147,6 +147,15 @@ describe('search', () => {
     });
   }
 
+  it('finds a payee that sorts after 6,000 others', async () => {
+    const id = insertPurchase();
+    budget.database.runStatement("INSERT INTO payees (id, name) SELECT key, 'Bakery' FROM json_each(?)", [
+      JSON.stringify(Array.from({ length: 6000 })),
+    ]);
+
+    expect(await searchIds('lumiere')).toEqual([id]);
+  });
+
   it.each([
     'cafe',
     'DINING',

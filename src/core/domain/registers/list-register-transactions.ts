@@ -67,7 +67,7 @@ export async function listRegisterTransactions(
   if (searchText.length > MAX_SEARCH_LENGTH) {
     return [];
   }
-  const terms = parseSearchTerms(database, searchText);
+  const terms = await parseSearchTerms(database, signal, searchText);
   const buildFilterCondition = compileFilter(
     database,
     ...filters,

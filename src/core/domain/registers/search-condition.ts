@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../foundation/async/yield-to-event-loop';
 import { AMOUNT_SCALE } from '../../foundation/money/amount';
 import { normalizeDigits } from '../../foundation/money/normalize-digits';
 import { parseAmountText } from '../../foundation/money/parse-amount-text';
@@ -22,18 +23,24 @@ interface SearchTerm {
   comparisons: SqlCondition[];
 }
 
+const CHUNK_PAYEE_COUNT = 5000;
+
 const PAYEE_MATCH_SQL = `+unmappedPayeeId IN (SELECT id FROM payee_mapping WHERE targetId IN (${VALUE_LIST_SQL}))`;
 const CATEGORY_MATCH_SQL = `isParent = 0
   AND +unmappedCategoryId IN (SELECT id FROM category_mapping WHERE transferId IN (${VALUE_LIST_SQL}))`;
 
-export function parseSearchTerms(database: Database, searchText: string): SearchTerm[] {
+export async function parseSearchTerms(
+  database: Database,
+  signal: AbortSignal | undefined,
+  searchText: string,
+): Promise<SearchTerm[]> {
   const words = splitSearchWords(searchText);
   if (words.length === 0) {
     return [];
   }
   const { currencyCode, moneyFormat } = getDisplayPreferences(database, false);
   const amountOptions = { currencyCode, numberFormat: moneyFormat.numberFormat };
-  const payeeNames = foldNames(listPayees(database));
+  const payeeNames = await foldPayeeNames(database, signal);
   const categoryNames = foldNames(listCategoryGroups(database).flatMap((group) => group.categories));
   return words.map((word) => {
     const foldedText = foldText(word);
@@ -85,6 +92,16 @@ function listFoldedNotes(database: Database, scope: SqlCondition): FoldedText[] 
   const notes = foldedNotes.get(key) ?? foldNames(database.selectRows(sql, scope.parameters));
   foldedNotes.set(key, notes);
   return notes;
+}
+
+async function foldPayeeNames(database: Database, signal: AbortSignal | undefined): Promise<FoldedText[]> {
+  const payees = listPayees(database);
+  const names = foldNames(payees.slice(0, CHUNK_PAYEE_COUNT));
+  while (names.length < payees.length) {
+    await yieldToEventLoop(signal);
+    names.push(...foldNames(payees.slice(names.length, names.length + CHUNK_PAYEE_COUNT)));
+  }
+  return names;
 }
 
 function foldNames(rows: { id: string; name: string }[]): FoldedText[] {
