@@ -1,7 +1,7 @@
 import type { Day } from 'date-fns';
 import { formatList } from '../i18n/format-list';
 import type { Translator } from '../i18n/translator';
-import { formatDate, type DateFormat } from './format-date';
+import { formatDate, formatDayOfMonth, type DateFormat } from './format-date';
 import { WEEKDAY_CODES, type Recurrence, type RecurrencePattern } from './recurrence';
 
 /** `standalone` text starts a sentence, and `inline` text is a parameter of another sentence. */
@@ -23,7 +23,7 @@ export function describeRecurrencePattern(t: Translator, { type, value }: Recurr
   const ordinal = t.dateLocale.localize.ordinalNumber(Math.abs(value));
   if (type === 'day') {
     if (value > 0) {
-      return t.dateLocale.localize.ordinalNumber(value, { unit: 'date' });
+      return formatDayOfMonth(t, value);
     }
     return value === -1 ? t('last day') : t('{{ordinal}} to last day', { ordinal });
   }

@@ -79,6 +79,11 @@ export function formatMonth(t: Translator, month: Month, style: MonthStyle = 'mo
   return formatWithPattern(t, `${month}-01`, MONTH_PATTERNS[style](t));
 }
 
+/** Returns text such as "15th". Some languages use a plain number for `day`, so the pattern is translated. */
+export function formatDayOfMonth(t: Translator, day: number): string {
+  return formatWithPattern(t, `2000-01-${String(day).padStart(2, '0')}`, t('do'));
+}
+
 /** Formats the time of day of `timeMs` for the device's 12 or 24 hour clock. */
 export function formatTime(t: Translator, timeMs: number): string {
   return format(timeMs, t.deviceLocale.uses24HourClock ? 'HH:mm' : t('h:mm a'), { locale: t.dateLocale });
