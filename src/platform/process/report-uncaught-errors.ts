@@ -1,5 +1,5 @@
 interface HermesRuntime {
-  enablePromiseRejectionTracker(options: {
+  enablePromiseRejectionTracker?(options: {
     allRejections: boolean;
     onUnhandled(rejectionId: number, error: unknown): void;
   }): void;
@@ -14,7 +14,7 @@ export function reportUncaughtErrors(listener: (error: unknown) => void): void {
   });
   // Hermes has one tracker. React Native uses it in development only, where it shows the rejection on screen.
   if (!__DEV__) {
-    (globalThis as { HermesInternal?: HermesRuntime }).HermesInternal?.enablePromiseRejectionTracker({
+    (globalThis as { HermesInternal?: HermesRuntime }).HermesInternal?.enablePromiseRejectionTracker?.({
       allRejections: true,
       onUnhandled: (_rejectionId, error) => listener(error),
     });
