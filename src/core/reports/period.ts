@@ -95,10 +95,12 @@ export function validatePeriod({ startDate, endDate }: Period): Result<void, Per
 
 export function formatPeriod(t: Translator, period: Period, dateFormat: DateFormat): string {
   const { startDate, endDate } = period;
+  if (endDate < startDate) {
+    return t('Starts {{date}}', { date: formatDate(t, startDate, dateFormat, 'shortMonthDayYear') });
+  }
   const monthCount = countWholeMonths(period);
   if (monthCount === null) {
-    const startText = formatDate(t, startDate, dateFormat);
-    return startDate === endDate ? startText : `${startText} – ${formatDate(t, endDate, dateFormat)}`;
+    return formatDayRange(t, period, dateFormat);
   }
   if (monthCount === 1) {
     return formatMonth(t, getMonth(startDate));
@@ -109,15 +111,8 @@ export function formatPeriod(t: Translator, period: Period, dateFormat: DateForm
   return [startDate, endDate].map((date) => formatMonth(t, getMonth(date), 'shortMonthYear')).join(' – ');
 }
 
-/** Like `formatPeriod`, but names the months of partial ones, as in "Jan 1 – Jan 15, 2027". */
-export function formatCardPeriod(t: Translator, period: Period, dateFormat: DateFormat): string {
-  const { startDate, endDate } = period;
-  if (endDate < startDate) {
-    return t('Starts {{date}}', { date: formatDate(t, startDate, dateFormat, 'shortMonthDayYear') });
-  }
-  if (countWholeMonths(period) !== null) {
-    return formatPeriod(t, period, dateFormat);
-  }
+/** Returns text such as "Jan 1 – Jan 15, 2027". */
+function formatDayRange(t: Translator, { startDate, endDate }: Period, dateFormat: DateFormat): string {
   const endText = formatDate(t, endDate, dateFormat, 'shortMonthDayYear');
   const startStyle = endText.endsWith(startDate.slice(0, 4)) ? 'shortMonthDay' : 'shortMonthDayYear';
   return startDate === endDate ? endText : `${formatDate(t, startDate, dateFormat, startStyle)} – ${endText}`;

@@ -38,6 +38,14 @@ describe('the dashboard', () => {
     expect(await findButton(/^Summary.*Jan 1 – Jan 15, 2027.*−145\.70/)).toBeOnTheScreen();
   });
 
+  it('says that a monthly average counts part of the current month', async () => {
+    insertCard(budget, { meta: { content: JSON.stringify({ type: 'avgPerMonth' }) } });
+
+    await renderApp(budget, '/reports');
+
+    expect(await screen.findByText(/^This month counts only by the share of its days/)).toBeOnTheScreen();
+  });
+
   it('updates a card after a commit', async () => {
     insertCard(budget);
     await renderApp(budget, '/reports');

@@ -50,8 +50,8 @@ describe('SpendingScreen', () => {
     });
 
     it.each([
-      ['Groceries, 50.00, up 25%', '01/01/2027 – 01/15/2027'],
-      ['Groceries in the previous period, 40.00', '12/01/2026 – 12/15/2026'],
+      ['Groceries, 50.00, up 25%', 'Jan 1 – Jan 15, 2027'],
+      ['Groceries in the previous period, 40.00', 'Dec 1 – Dec 15, 2026'],
     ])('opens the transactions of "%s"', async (buttonName, expectedText) => {
       await renderApp(budget, '/reports/spending');
 

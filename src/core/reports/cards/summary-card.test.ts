@@ -1,4 +1,4 @@
-import { insertTransaction } from '../../../../test/support/builders';
+import { insertAccount, insertTransaction, insertTransfer } from '../../../../test/support/builders';
 import { calculateCardData, sumLinkedTransactions } from '../../../../test/support/card-builders';
 import { createTestBudget } from '../../../../test/support/test-budget';
 
@@ -57,5 +57,30 @@ describe('a summary card of the payments from December to January 15', () => {
     const { total } = await calculateSummary({ type: 'avgPerMonth' });
 
     expect(await sumLinkedTransactions(budget, total)).toBe(-4600);
+  });
+});
+
+describe('the omitted transfers of a total', () => {
+  const NOT_A_TRANSFER = { field: 'transfer', op: 'is', value: false };
+
+  beforeEach(() => {
+    insertTransfer(budget, { amount: 2000, toAccountId: insertAccount(budget, { name: 'Loan', isOffBudget: true }) });
+    insertTransfer(budget, { amount: 700 });
+  });
+
+  it('are those to off-budget accounts', async () => {
+    const { notes } = await calculateSummary({ type: 'sum' }, { conditions: [...PAYMENTS, NOT_A_TRANSFER] });
+
+    expect(notes.omittedTransfers).toBe(-2000);
+  });
+
+  it('match the other conditions of the filter', async () => {
+    const { notes } = await calculateSummary({ type: 'sum' }, { conditions: [...DEPOSITS, NOT_A_TRANSFER] });
+
+    expect(notes.omittedTransfers).toBe(0);
+  });
+
+  it('are 0 when the filter includes transfers', async () => {
+    expect((await calculateSummary({ type: 'sum' })).notes.omittedTransfers).toBe(0);
   });
 });

@@ -1,10 +1,13 @@
 import { type } from 'arktype';
+import { listAccounts } from '../../domain/accounts/list-accounts';
+import { createFilter, type Filter } from '../../domain/filters/filter';
+import { findTransferPayee } from '../../domain/payees/payee-queries';
 import type { CalendarDate } from '../../foundation/dates/calendar-date';
 import { countMonthsBetween, getMonth } from '../../foundation/dates/month';
-import { roundAmount } from '../../foundation/money/amount';
+import { roundAmount, type Amount } from '../../foundation/money/amount';
 import { parseJson } from '../../foundation/text/parse-json';
 import { countDays, createMonthPeriod, type Period } from '../period';
-import type { LinkedAmount } from '../report-amount';
+import type { AmountNotes, LinkedAmount } from '../report-amount';
 import { createOpenEndedTimeFrame, resolveTimeFrame, widenToMonths, type TimeRange } from '../time-frame';
 import { cardConditionsSchema, getCardFilter, timeFrameMetaSchema } from './card-filter';
 import { sumRows } from './card-sums';
@@ -42,6 +45,7 @@ export interface SummaryData {
   divisor: number;
   /** The total that a percentage refers to. */
   baseTotal: LinkedAmount | null;
+  notes: AmountNotes;
 }
 
 /** Returns the options in `meta.content`, which is JSON within the JSON of the meta. Unknown keys stay. */
@@ -64,7 +68,8 @@ async function calculateSummary(context: CardContext, meta: SummaryMeta): Promis
   const content = getSummaryContent(meta);
   const range = resolveTimeFrame(database, today, meta.timeFrame, createOpenEndedTimeFrame(today));
   const period = getSummaryPeriod(range, today);
-  const selection = { ...period, filters: [getCardFilter(meta)] };
+  const filter = getCardFilter(meta);
+  const selection = { ...period, filters: [filter] };
   const { amount, rowCount } = await sumRows(context, selection);
   const baseTotal = content.type === 'percentage' ? await sumBaseRows(context, content, period) : null;
   const divisor = {
@@ -76,7 +81,25 @@ async function calculateSummary(context: CardContext, meta: SummaryMeta): Promis
   }[content.type];
   const value =
     content.type === 'percentage' ? calculatePercentage(amount, divisor) : calculateAverage(amount, divisor);
-  return { range, period, summaryType: content.type, value, total: { amount, filter: selection }, divisor, baseTotal };
+  const total = { amount, filter: selection };
+  const notes = content.type === 'sum' ? { omittedTransfers: await sumOmittedTransfers(context, filter, period) } : {};
+  return { range, period, summaryType: content.type, value, total, divisor, baseTotal, notes };
+}
+
+/**
+ * Sums the transfers to and from off-budget accounts that fail only the `transfer` condition of `filter`. The Budget tab
+ * and the Spending report count them.
+ */
+async function sumOmittedTransfers(context: CardContext, filter: Filter, period: Period): Promise<Amount> {
+  const conditions = filter.conditions.filter(({ field, value }) => field !== 'transfer' || value !== false);
+  const payeeIds = listAccounts(context.database)
+    .filter(({ isOffBudget }) => isOffBudget)
+    .flatMap(({ id }) => findTransferPayee(context.database, id)?.id ?? []);
+  if (filter.conditionsOp === 'or' || conditions.length === filter.conditions.length || payeeIds.length === 0) {
+    return 0;
+  }
+  const filters = [createFilter([...conditions, { field: 'payee', op: 'oneOf', value: payeeIds }])];
+  return (await sumRows(context, { ...period, filters })).amount;
 }
 
 /** As in Actual, the period ends `today` only when its last month is the current one. */

@@ -94,7 +94,11 @@ export function useBudgetAlerts(view: BudgetView, forecast: MonthForecast | null
         countText: formatUncategorizedCount(uncategorized.count),
         defaultValue_one: '{{countText}} uncategorized',
       }),
-      detail: uncategorized.amounts === null || isHidden ? undefined : formatAmount(uncategorized.amounts.total),
+      // As in the other alerts, spending has no sign.
+      detail:
+        uncategorized.amounts === null || isHidden
+          ? undefined
+          : formatAmount(Math.abs(uncategorized.amounts.total), { showPlusSign: uncategorized.amounts.total > 0 }),
       actionLabel: t('Review'),
       href: '/review-uncategorized',
     },

@@ -8,7 +8,7 @@ import { SeriesChart } from '../../../components/charts/series-chart';
 import { formatMonth } from '../../../core/foundation/dates/format-date';
 import type { Translator } from '../../../core/foundation/i18n/translator';
 import { SPENDING_POINT_COUNT, type SpendingData, type SpendingMeta } from '../../../core/reports/cards/spending-card';
-import { formatCardPeriod } from '../../../core/reports/period';
+import { formatPeriod } from '../../../core/reports/period';
 import { useDisplayPreferences } from '../../../hooks/data/use-display-preferences';
 import { useMoneyFormatter } from '../../../hooks/data/use-money-formatter';
 import { ICONS } from '../../../ui/elements/icons';
@@ -49,7 +49,7 @@ function getReferenceName(t: Translator, { mode, otherMonth }: SpendingData): st
 function useReferenceTitle(data: SpendingData): string {
   const t = useTranslator();
   const { dateFormat } = useDisplayPreferences();
-  return data.referencePeriod ? formatCardPeriod(t, data.referencePeriod, dateFormat) : getReferenceName(t, data);
+  return data.referencePeriod ? formatPeriod(t, data.referencePeriod, dateFormat) : getReferenceName(t, data);
 }
 
 function describeDifference(t: Translator, { mode, otherMonth, difference }: SpendingData): string {

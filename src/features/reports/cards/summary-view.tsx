@@ -4,7 +4,14 @@ import { ChartCard } from '../../../components/charts/chart-card';
 import type { LazyText } from '../../../core/foundation/i18n/translator';
 import { formatMoney, HIDDEN_AMOUNT_TEXT, type MoneyFormat } from '../../../core/foundation/money/format-money';
 import { getCardFilter } from '../../../core/reports/cards/card-filter';
-import { getSummaryContent, SUMMARY_TYPES, type SummaryContent, type SummaryData, type SummaryMeta, type SummaryType } from '../../../core/reports/cards/summary-card';
+import {
+  getSummaryContent,
+  SUMMARY_TYPES,
+  type SummaryContent,
+  type SummaryData,
+  type SummaryMeta,
+  type SummaryType,
+} from '../../../core/reports/cards/summary-card';
 import { useDisplayPreferences } from '../../../hooks/data/use-display-preferences';
 import { ChoiceRow } from '../../../components/pickers/choice-row';
 import { Text } from '../../../ui/elements/text';
@@ -13,6 +20,7 @@ import { ListRow } from '../../../ui/lists/list-row';
 import { Section } from '../../../ui/lists/section';
 import { SwitchRow } from '../../../ui/lists/switch-row';
 import { useTranslator } from '../../../ui/use-translator';
+import { AmountNoteList } from './amount-notes';
 import type { CardBodyProps, CardFullViewProps, CardSettingsProps, CardView } from './card-view';
 import { FilterSection } from './filter-section';
 import { ReportAmountRow } from './report-amount-link';
@@ -45,21 +53,50 @@ function formatHundredths(hundredths: number, moneyFormat: MoneyFormat): string 
   return formatMoney(hundredths, { ...moneyFormat, isHidden: false, isFractionHidden: hundredths % 100 === 0 });
 }
 
-function SummaryValue({ data: { value, summaryType }, variant }: { data: SummaryData; variant: 'title' | 'display' }): ReactElement {
+function SummaryValue({
+  data: { value, summaryType },
+  variant,
+}: {
+  data: SummaryData;
+  variant: 'title' | 'display';
+}): ReactElement {
   const t = useTranslator();
   const { moneyFormat } = useDisplayPreferences();
   if (value === null) {
-    return <Text variant={variant} color="textSecondary">{t('N/A')}</Text>;
+    return (
+      <Text variant={variant} color="textSecondary">
+        {t('N/A')}
+      </Text>
+    );
   }
   return summaryType === 'percentage' ? (
-    <Text variant={variant}>{moneyFormat.isHidden ? HIDDEN_AMOUNT_TEXT : `${formatHundredths(value, moneyFormat)}%`}</Text>
+    <Text variant={variant}>
+      {moneyFormat.isHidden ? HIDDEN_AMOUNT_TEXT : `${formatHundredths(value, moneyFormat)}%`}
+    </Text>
   ) : (
     <AmountText amount={value} variant={variant} color={value > 0 ? 'positive' : 'text'} showSymbol shrinksToFit />
   );
 }
 
+function SummaryNotes({ data: { summaryType, divisor, notes } }: { data: SummaryData }): ReactElement {
+  const t = useTranslator();
+  return summaryType === 'avgPerMonth' && !Number.isInteger(divisor) ? (
+    <Text variant="caption" color="textSecondary">
+      {t('This month counts only by the share of its days that have passed.')}
+    </Text>
+  ) : (
+    <AmountNoteList notes={notes} />
+  );
+}
+
+/** The notes come first, so that the figures of two cards in one row stay aligned. */
 function SummaryBody({ data }: CardBodyProps<SummaryMeta, SummaryData>): ReactElement {
-  return <SummaryValue data={data} variant="title" />;
+  return (
+    <>
+      <SummaryNotes data={data} />
+      <SummaryValue data={data} variant="title" />
+    </>
+  );
 }
 
 function SummaryFullView({ name, meta, data }: CardFullViewProps<SummaryMeta, SummaryData>): ReactElement {
@@ -67,16 +104,24 @@ function SummaryFullView({ name, meta, data }: CardFullViewProps<SummaryMeta, Su
   const { moneyFormat } = useDisplayPreferences();
   const { summaryType, total, divisor, baseTotal } = data;
   const getDivisorTitle = DIVISOR_TITLES[summaryType];
-  const hasPartialMonth = summaryType === 'avgPerMonth' && !Number.isInteger(divisor);
   return (
     <ScrollScreen>
       <ChartCard>
-        <Text variant="secondary" color="textSecondary">{TYPE_TITLES[summaryType](t)}</Text>
+        <Text variant="secondary" color="textSecondary">
+          {TYPE_TITLES[summaryType](t)}
+        </Text>
         <SummaryValue data={data} variant="display" />
+        <SummaryNotes data={data} />
       </ChartCard>
-      <Section footer={hasPartialMonth ? t('This month counts only by the share of its days that have passed.') : undefined}>
-        <ReportAmountRow title={summaryType === 'sum' ? t('Transactions') : t('Total')} listTitle={name} reportAmount={total} />
-        {getDivisorTitle && <ListRow title={getDivisorTitle(t)} value={formatHundredths(Math.round(divisor * 100), moneyFormat)} />}
+      <Section>
+        <ReportAmountRow
+          title={summaryType === 'sum' ? t('Transactions') : t('Total')}
+          listTitle={name}
+          reportAmount={total}
+        />
+        {getDivisorTitle && (
+          <ListRow title={getDivisorTitle(t)} value={formatHundredths(Math.round(divisor * 100), moneyFormat)} />
+        )}
         {baseTotal && (
           <ReportAmountRow
             title={t('Divided By')}
@@ -93,7 +138,10 @@ function SummaryFullView({ name, meta, data }: CardFullViewProps<SummaryMeta, Su
 function SummarySettings({ meta, onChange }: CardSettingsProps<SummaryMeta>): ReactElement {
   const t = useTranslator();
   const content = getSummaryContent(meta);
-  const baseFilter = getCardFilter({ conditions: content.divisorConditions, conditionsOp: content.divisorConditionsOp });
+  const baseFilter = getCardFilter({
+    conditions: content.divisorConditions,
+    conditionsOp: content.divisorConditionsOp,
+  });
 
   function changeContent(patch: Partial<SummaryContent>): void {
     // The official app expects both keys of the divisor's filter.
@@ -122,7 +170,9 @@ function SummarySettings({ meta, onChange }: CardSettingsProps<SummaryMeta>): Re
         <FilterSection
           title={t('Divided By')}
           filter={baseFilter}
-          onChange={({ conditions, conditionsOp }) => changeContent({ divisorConditions: conditions, divisorConditionsOp: conditionsOp })}
+          onChange={({ conditions, conditionsOp }) =>
+            changeContent({ divisorConditions: conditions, divisorConditionsOp: conditionsOp })
+          }
         />
       )}
     </>

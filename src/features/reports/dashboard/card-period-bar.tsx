@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CardResult } from '../../../core/reports/dashboards/card-calculator';
 import { findTimeFrameChoices } from '../../../core/reports/dashboards/time-frame-presets';
-import { formatCardPeriod } from '../../../core/reports/period';
+import { formatPeriod } from '../../../core/reports/period';
 import type { TimeFrame } from '../../../core/reports/time-frame';
 import { useBudgetQuery } from '../../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../../hooks/data/use-display-preferences';
@@ -29,7 +29,7 @@ export function CardPeriodBar({ result: { typeId, meta, data }, onChange }: Card
   if (data.period === null) {
     return null;
   }
-  const periodText = formatCardPeriod(t, data.period, dateFormat);
+  const periodText = formatPeriod(t, data.period, dateFormat);
   return (
     <View style={{ minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' }}>
       {choices === null ? (

@@ -9,7 +9,7 @@ import {
   type CardMeta,
 } from '../../../core/reports/dashboards/card-definition';
 import type { Card } from '../../../core/reports/dashboards/list-pages';
-import { formatCardPeriod, type Period } from '../../../core/reports/period';
+import { formatPeriod, type Period } from '../../../core/reports/period';
 import { useBudgetQuery } from '../../../hooks/data/use-budget-query';
 import { useDisplayPreferences } from '../../../hooks/data/use-display-preferences';
 import { Touchable } from '../../../ui/controls/touchable';
@@ -82,7 +82,7 @@ function CardTitle({ name, period }: { name: string | null; period?: Period | nu
       </Text>
       {period && (
         <Text variant="caption" color="textSecondary">
-          {formatCardPeriod(t, period, dateFormat)}
+          {formatPeriod(t, period, dateFormat)}
         </Text>
       )}
     </View>
