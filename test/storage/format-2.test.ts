@@ -1,3 +1,4 @@
+import { loadCredentials } from '../../src/core/runtime/auth/stored-credentials';
 import { listHistoryEntries } from '../../src/core/domain/history/list-history-entries';
 import { undoHistoryEntry } from '../../src/core/sync/undo/undo-history-entry';
 import { confirmPossibleMatch } from '../../src/core/imports/reviews/answer-question';
@@ -5,8 +6,9 @@ import { answerQuestion, readPayments, readPendingImports } from '../support/imp
 import { listClientSchema, startSampleClient } from './start-sample-client';
 
 /**
- * format-2.zip is the sample of format 1 plus a bank download: a question about its outflow of 18.50, and 30 imports that
- * Approve All saved in two chunks. Never regenerate the file, because phones hold data in this format.
+ * format-2.zip is the sample of format 1 plus a second address and a bank download: a question about its outflow of
+ * 18.50, and 30 imports that Approve All saved in two chunks.
+ * Never regenerate the file, because phones hold data in this format.
  */
 const startClient = () => startSampleClient('format-2.zip');
 
@@ -17,6 +19,15 @@ describe('a client with storage format 2', () => {
     answerQuestion(client, confirmPossibleMatch);
 
     expect(readPayments(client).filter(({ amount }) => amount === -1850)).toMatchObject([{ importedId: 'Q1' }]);
+  });
+
+  it('has both addresses of its server', async () => {
+    const { runtime } = await startClient();
+
+    expect(await loadCredentials(runtime.services.secureStore)).toMatchObject({
+      serverId: runtime.state.getState().session.localBudget.origin.serverId,
+      endpoints: [{ serverUrl: 'https://budget.example.com' }, { clientCertificate: { subject: 'Phone' } }],
+    });
   });
 
   it('can undo its batch', async () => {

@@ -34,6 +34,8 @@ export interface Device extends DeviceModel {
   /** The system time at the next launch, in milliseconds since the epoch. */
   launchTime: number;
   isOnline: boolean;
+  /** The user's languages, in order of preference. */
+  languageTags: string[];
   secrets: Map<string, string>;
   /** The PKCS#12 files that the user has installed on Android, by alias. */
   keyChain: Map<string, ClientIdentity>;
@@ -57,6 +59,7 @@ export function createDevice(model: DeviceModel, rootDirectory: string): Device 
     cacheDirectory,
     launchTime: Date.now(),
     isOnline: true,
+    languageTags: ['en-US'],
     secrets: new Map(),
     keyChain: new Map(),
     invocations: [],

@@ -1,4 +1,5 @@
 import { t } from '../../../../test/support/test-translator';
+import { LANGUAGES } from '../i18n/languages';
 import { createTranslator } from '../i18n/translator';
 import { formatDate, formatMonth, formatRelativeDate, formatTime } from './format-date';
 
@@ -43,5 +44,40 @@ describe('formatTime', () => {
     const translator = createTranslator({ languageTag: 'en-US', uses24HourClock });
 
     expect(formatTime(translator, new Date('2027-03-01T14:05').getTime())).toBe(expectedText);
+  });
+});
+
+describe('the translated patterns', () => {
+  const STYLES = [
+    'monthDay',
+    'monthOrdinalDay',
+    'shortMonthDay',
+    'weekdayMonthDay',
+    'shortWeekdayMonthDay',
+    'monthDayYear',
+    'shortMonthDayYear',
+  ];
+
+  it.each(LANGUAGES)('write the day of the month in %s', (languageTag) => {
+    const translator = createTranslator({ languageTag, uses24HourClock: false });
+
+    const texts = ['MM/dd/yyyy', 'dd/MM/yyyy'].flatMap((dateFormat) =>
+      STYLES.map((style) => formatDate(translator, '2027-01-15', dateFormat, style)),
+    );
+
+    expect(texts.filter((text) => !text.includes('15'))).toEqual([]);
+  });
+
+  it.each(LANGUAGES)('write the year of a month in %s', (languageTag) => {
+    const translator = createTranslator({ languageTag, uses24HourClock: false });
+
+    expect(formatMonth(translator, '2027-01')).toContain('2027');
+    expect(formatMonth(translator, '2027-01', 'shortMonthYear')).toContain('2027');
+  });
+
+  it.each(LANGUAGES)('write a 12-hour time in %s', (languageTag) => {
+    const translator = createTranslator({ languageTag, uses24HourClock: false });
+
+    expect(formatTime(translator, new Date('2027-01-15T21:41').getTime())).toContain('9:41');
   });
 });
