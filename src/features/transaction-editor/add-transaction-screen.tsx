@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { listAccounts } from '../../core/domain/accounts/list-accounts';
 import { measureCategoryImpact } from '../../core/domain/budget/measure-category-impact';
 import { rollOverOwedAmounts } from '../../core/domain/debts/debt-commands';
@@ -181,7 +181,9 @@ function useCompletedForm(edits: FormEdits, lastAccountId: string | null): Trans
   if (edits.amount === undefined && defaults.date !== today) {
     setDefaults({ ...defaults, date: today });
   }
-  const form = applyRulesToForm(defaults, edits, useBudgetQuery(createRuleRunner, today));
+  const runRules = useBudgetQuery(createRuleRunner, today);
+  // React Compiler does not memoize this value, and a new one renders every field again.
+  const form = useMemo(() => applyRulesToForm(defaults, edits, runRules), [defaults, edits, runRules]);
   const lastCategoryId = useBudgetQuery(
     findLastCategoryId,
     usesPayeeHistory ? form.payee.payeeId : null,
