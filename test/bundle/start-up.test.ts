@@ -20,6 +20,13 @@ describe.each(DEVICE_MODELS)('a launch on $name', (model) => {
     expect(app.host.runtime.evaluatedModulePaths.filter((path) => deferredPattern.test(path))).toEqual([]);
   });
 
+  it('opens the Budget tab without the redirect of the index route', async () => {
+    const app = await launchWithBudget(model);
+
+    expect(app.host.runtime.evaluatedModulePaths).toContain('/src/app/(budget)/(tabs)/budget/index.tsx');
+    expect(app.host.runtime.evaluatedModulePaths).not.toContain('/src/app/index.tsx');
+  });
+
   it('hides the splash screen', async () => {
     const app = await launchApp(createTestDevice(model));
 
