@@ -10,8 +10,11 @@ describe('a Markdown card', () => {
     expect(await calculateMarkdown(text)).toMatchObject({ blocks: [{ spans: [{ text }] }], isTruncated: false });
   });
 
-  it('ends before the line that exceeds 10,000 characters', async () => {
-    expect(await calculateMarkdown(`Goals\n${'a'.repeat(10_000)}`)).toMatchObject({
+  it.each([
+    ['10,000 characters', 'a'.repeat(10_000)],
+    ['500 emphasis marks', '*a _ '.repeat(251)],
+  ])('ends before the line that exceeds %s', async (_name, line) => {
+    expect(await calculateMarkdown(`Goals\n${line}`)).toMatchObject({
       blocks: [{ spans: [{ text: 'Goals' }] }],
       isTruncated: true,
     });

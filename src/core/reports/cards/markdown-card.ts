@@ -4,6 +4,8 @@ import { getPlainText, parseMarkdown, type MarkdownBlock } from './parse-markdow
 
 /** A longer text would take more than 50 ms to parse, and longer still to render. */
 const MAX_CONTENT_LENGTH = 10_000;
+/** The time of the lexer is quadratic in the number of unmatched emphasis marks and brackets. */
+const MAX_DELIMITER_COUNT = 500;
 
 const metaSchema = type({ 'content?': 'string', 'text_align?': "'left' | 'center' | 'right'" });
 
@@ -11,7 +13,7 @@ export type MarkdownMeta = typeof metaSchema.infer;
 
 export interface MarkdownData extends CardData {
   blocks: MarkdownBlock[];
-  /** `blocks` has only the lines that end within `MAX_CONTENT_LENGTH`. */
+  /** `blocks` has only the lines that end within both limits. */
   isTruncated: boolean;
 }
 
@@ -25,7 +27,9 @@ export const MARKDOWN_CARD: CardType<MarkdownMeta, MarkdownData> = {
 };
 
 function parseContent(content: string): MarkdownData {
-  const isTruncated = content.length > MAX_CONTENT_LENGTH;
-  const shownContent = isTruncated ? content.slice(0, content.lastIndexOf('\n', MAX_CONTENT_LENGTH) + 1) : content;
+  const delimiters = [...content.slice(0, MAX_CONTENT_LENGTH).matchAll(/[*_~]+|\[/g)];
+  const maxLength = delimiters[MAX_DELIMITER_COUNT]?.index ?? MAX_CONTENT_LENGTH;
+  const isTruncated = content.length > maxLength;
+  const shownContent = isTruncated ? content.slice(0, content.lastIndexOf('\n', maxLength) + 1) : content;
   return { period: null, blocks: parseMarkdown(shownContent), isTruncated };
 }
