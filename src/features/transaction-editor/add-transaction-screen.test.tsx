@@ -37,6 +37,59 @@ async function saveAndRead(budget) {
   return readTransactions(budget).at(-1);
 }
 
+describe('an income category', () => {
+  let budget;
+
+  async function chooseOption(rowName, optionName) {
+    await pressButton(rowName);
+    await pressButton(optionName);
+  }
+
+  beforeEach(async () => {
+    ({ budget } = createBudgetFixture());
+    const categoryId = insertCategory(budget, { name: 'Salary', isIncome: true });
+    insertCategory(budget, { name: 'Gifts' });
+    insertTransaction(budget, { amount: 9000, categoryId, payeeId: insertPayee(budget, { name: 'Employer' }) });
+    await renderNew(budget);
+    await pressKeys('30');
+  });
+
+  it('makes the amount an inflow when it is chosen', async () => {
+    await chooseOption(/^Category/, /^Salary/);
+
+    expect(await saveAndRead(budget)).toMatchObject({ amount: 3000 });
+  });
+
+  it('makes the amount an inflow when it comes from the payee', async () => {
+    await chooseOption(/^Payee/, 'Employer');
+
+    expect(await saveAndRead(budget)).toMatchObject({ amount: 3000 });
+  });
+
+  it('allows an outflow with the sign key', async () => {
+    await chooseOption(/^Category/, /^Salary/);
+    await chooseOption(/^Inflow/, 'Change sign');
+    await chooseOption(/^Payee/, 'Employer');
+
+    expect(await saveAndRead(budget)).toMatchObject({ amount: -3000 });
+  });
+
+  it('restores the outflow when an expense category replaces it', async () => {
+    await chooseOption(/^Payee/, 'Employer');
+    await chooseOption(/^Category/, /^Gifts/);
+
+    expect(await saveAndRead(budget)).toMatchObject({ amount: -3000 });
+  });
+
+  it('keeps a typed inflow when an expense category replaces it', async () => {
+    await pressButton('Change sign');
+    await pressButton('Employer');
+    await chooseOption(/^Category/, /^Gifts/);
+
+    expect(await saveAndRead(budget)).toMatchObject({ amount: 3000 });
+  });
+});
+
 describe('the amount', () => {
   it('shows a division by zero in red', async () => {
     await renderNew(createBudgetFixture().budget);

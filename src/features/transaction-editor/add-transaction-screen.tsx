@@ -40,6 +40,7 @@ import {
   type FormEdits,
   type TransactionForm,
 } from './transaction-form';
+import { useIncomeDirection } from './use-income-direction';
 
 /** Shows the form for a new transaction. `parameters` is a new object for each link that arrives while it is open. */
 export function AddTransactionScreen({ parameters = {} }: { parameters?: LinkParameters }): ReactElement {
@@ -71,6 +72,7 @@ function NewTransactionForm({ parameters, newParameters, onAcceptLink }: NewTran
   const [edits, setEdits] = useState(link.edits);
   const [lastAccountId, setLastAccountId] = useBudgetSetting(LAST_ACCOUNT_ID);
   const form = useCompletedForm(edits, lastAccountId);
+  useIncomeDirection(form, edits, setEdits);
   const { runCommand } = useBudgetCommands();
   const { submitForm } = useForm(edits !== link.edits);
   const showImpactToast = useImpactToast();
