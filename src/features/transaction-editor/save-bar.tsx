@@ -52,7 +52,7 @@ export function SaveBar({ form, formError, onAssignRemainder, onSave }: SaveBarP
               ? t('{{amount}} over', { amount: remainderText })
               : t('{{amount}} left', { amount: remainderText })}
           </Text>
-          <Text variant="caption" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <Text variant="caption" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.text}>
             {canSpreadRemainder(form) ? t('Spread Over Lines') : singleLineLabel}
           </Text>
         </Touchable>
@@ -84,7 +84,7 @@ export function SplitTotal({ field }: { field: AmountField }): ReactElement {
 const useStyles = createStyles((colors) => ({
   bar: { flexDirection: 'row', gap: SPACING.xs },
   reason: {
-    flex: 2,
+    flex: 5,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
@@ -93,5 +93,5 @@ const useStyles = createStyles((colors) => ({
   text: { textAlign: 'center' },
   remainder: { borderRadius: RADIUS.control, backgroundColor: colors.warningFill },
   amountText: { textAlign: 'center', fontWeight: '600', fontVariant: ['tabular-nums'] },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 }));
