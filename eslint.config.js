@@ -14,6 +14,7 @@ const NOT_USER_TEXT = [
   'NewExpression[callee.name=/Error$/] *',
   'CallExpression[callee.name=/^(recordError|type)$/] *',
   'TSLiteralType *',
+  'MemberExpression[computed=true] > TemplateLiteral > *',
   // Actual stores these names of intervals and of report settings.
   'Literal[value=/^(Daily|Weekly|Monthly|Quarterly|Yearly)$/]',
   'Literal[value=/^(Bar|Line)$/]',

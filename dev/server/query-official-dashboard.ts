@@ -14,7 +14,7 @@ import {
   type CallHandler,
 } from './query-official-reports';
 
-type Figures = CardDump['figures'];
+type CardAmounts = CardDump['figures'];
 
 interface DatedSum {
   date: CalendarDate;
@@ -24,7 +24,7 @@ interface DatedSum {
 const NOT_A_TRANSFER = { field: 'transfer', op: 'is', value: false };
 
 /** Returns the figures of each card of `listDefaultCards`, in an envelope budget. */
-export async function queryOfficialDashboard(callHandler: CallHandler, today: CalendarDate): Promise<Figures[]> {
+export async function queryOfficialDashboard(callHandler: CallHandler, today: CalendarDate): Promise<CardAmounts[]> {
   const currentMonth = getMonth(today);
   const yearToDate = { startDate: `${today.slice(0, 4)}-01-01`, endDate: today };
   const recentMonths = createMonthPeriod(getMonth(addCalendarDays(today, -90)), currentMonth);
@@ -94,7 +94,7 @@ async function queryBySign(
   return { inflows: await querySums({ $gt: 0 }), outflows: await querySums({ $lt: 0 }) };
 }
 
-async function queryCashFlow(callHandler: CallHandler, period: Period): Promise<Figures> {
+async function queryCashFlow(callHandler: CallHandler, period: Period): Promise<CardAmounts> {
   const filters = [
     ...(await createFilters(callHandler, period, [])),
     { 'account.offbudget': false, 'payee.transfer_acct': null },
@@ -107,7 +107,7 @@ async function queryCashFlow(callHandler: CallHandler, period: Period): Promise<
   };
 }
 
-async function queryCalendar(callHandler: CallHandler, period: Period): Promise<Figures> {
+async function queryCalendar(callHandler: CallHandler, period: Period): Promise<CardAmounts> {
   const { inflows, outflows } = await queryBySign(
     callHandler,
     await createFilters(callHandler, period, [NOT_A_TRANSFER]),
@@ -122,7 +122,7 @@ async function queryCalendar(callHandler: CallHandler, period: Period): Promise<
 }
 
 /** The official card sends the same queries in each `mode`. */
-async function querySpending(callHandler: CallHandler, today: CalendarDate, mode: SpendingMode): Promise<Figures> {
+async function querySpending(callHandler: CallHandler, today: CalendarDate, mode: SpendingMode): Promise<CardAmounts> {
   const month = getMonth(today);
   const otherMonth = mode === 'single-month' ? addMonths(month, -1) : month;
   const dayCount = countDays(createMonthPeriod(month));

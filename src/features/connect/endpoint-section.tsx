@@ -52,14 +52,14 @@ export function EndpointSection({ endpoint, endpoints }: EndpointSectionProps): 
   const isManualOnly = !usesHttps(endpoint) && endpoints.some(usesHttps);
   const statusText = useEndpointStatus(endpoint, isCandidate);
   const task = useExclusiveMutation({
-    mutationFn: (runTask: () => Promise<void>) => runTask().then(reconnect),
+    mutationFn: (runTask: () => Promise<void>) => runTask().then(reconnectToServer),
     onError(error) {
       recordError(runtime, 'Sign-in', error);
       showErrorToast(describeError(t, error));
     },
   });
 
-  async function reconnect(): Promise<void> {
+  async function reconnectToServer(): Promise<void> {
     void syncScheduler.syncNow();
     await queryClient.invalidateQueries({ queryKey: ENDPOINTS_QUERY_KEY });
   }
@@ -123,8 +123,8 @@ export function EndpointSection({ endpoint, endpoints }: EndpointSectionProps): 
       {usesHttps(endpoint) && (
         <ClientCertificateRow
           certificate={endpoint.clientCertificate}
-          onReplace={(certificate) => replaceClientCertificate(runtime, endpoint, certificate).then(reconnect)}
-          onRemove={() => updateEndpoint(runtime, serverUrl, { clientCertificate: undefined }).then(reconnect)}
+          onReplace={(certificate) => replaceClientCertificate(runtime, endpoint, certificate).then(reconnectToServer)}
+          onRemove={() => updateEndpoint(runtime, serverUrl, { clientCertificate: undefined }).then(reconnectToServer)}
         />
       )}
     </Section>

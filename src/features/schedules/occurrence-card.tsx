@@ -48,7 +48,7 @@ export function OccurrenceCard({
       <PaymentCard
         title={title}
         amount={schedule.amount}
-        caption="No more dates"
+        caption={t('No more dates')}
         status={describeScheduleState(t, schedule, today, dateFormat)}
       >
         {schedule.isCompleted ? (

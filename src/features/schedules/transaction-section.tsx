@@ -35,7 +35,7 @@ export function TransactionSection({ form, onChange }: TransactionSectionProps):
           value={payeeId === null ? (newPayeeName ?? t('None')) : labels.payee}
           onPress={() => setOpenPicker('payee')}
         />
-        {isSplit && <ListRow title={t('Category')} value="Split" />}
+        {isSplit && <ListRow title={t('Category')} value={t('Split')} />}
         {!isSplit && (accountId === null || categorySide !== 'none') && (
           <ListRow
             title={t('Category')}

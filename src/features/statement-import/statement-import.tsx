@@ -72,7 +72,7 @@ function CloseButtonOption(): null {
   useEffect(() => {
     const setLabel = (label: string): void =>
       navigation.setOptions({ headerLeft: () => <HeaderButton label={label} onPress={() => navigation.goBack()} /> });
-    setLabel(t('Close'));
+    setLabel(t('Close', { context: 'dismiss' }));
     return () => setLabel(t('Cancel'));
   }, [navigation, t]);
   return null;

@@ -5,7 +5,7 @@ import { MAX_NESTING_DEPTH } from './parse-formula';
 
 const FUZZ_OPTIONS = { seed: 20270110, numRuns: 3000 };
 
-function evaluate(source) {
+function evaluateSource(source) {
   return evaluateFormula(source, {
     today: '2027-01-15',
     getFormat: () => ({ groupSeparator: ',', decimalSeparator: '.', numberDecimalCount: 2, currencyDecimalCount: 2 }),
@@ -34,7 +34,7 @@ describe('evaluateFormula', () => {
     ['=REGEXREPLACE("a-b-c", "-", "")', 'abc'],
     [`=0${'+1'.repeat(2000)}`, 2000],
   ])('calculates case %#', (source, expectedValue) => {
-    expect(evaluate(source)).toEqual({ isOk: true, value: expectedValue });
+    expect(evaluateSource(source)).toEqual({ isOk: true, value: expectedValue });
   });
 
   it.each([
@@ -45,11 +45,11 @@ describe('evaluateFormula', () => {
     ['=ABS(1, 2)', 'NA'],
     ['=REGEXMATCH("a", "(")', 'VALUE'],
   ])('rejects %s with the spreadsheet error %s', (source, errorType) => {
-    expect(evaluate(source).rejection).toEqual({ code: 'error', errorType });
+    expect(evaluateSource(source).rejection).toEqual({ code: 'error', errorType });
   });
 
   it.each(['', '1', '=', '=1 +', '=(1', '="a', '=1 2', '=SUM (1)'])('rejects the syntax of %j', (source) => {
-    expect(evaluate(source).rejection).toEqual({ code: 'invalidSyntax' });
+    expect(evaluateSource(source).rejection).toEqual({ code: 'invalidSyntax' });
   });
 
   it.each([
@@ -58,7 +58,7 @@ describe('evaluateFormula', () => {
     ['=A1 + 1', 'A1'],
     ['=IFERROR(TEXT(1, "mmmm"), "")', 'TEXT(…, "mmmm")'],
   ])('names the unsupported part of %s', (source, name) => {
-    expect(evaluate(source).rejection).toEqual({ code: 'unsupported', name });
+    expect(evaluateSource(source).rejection).toEqual({ code: 'unsupported', name });
   });
 
   it.each([
@@ -68,7 +68,7 @@ describe('evaluateFormula', () => {
     ['pattern work', `=REGEXMATCH("${'a'.repeat(60)}!", "^(?=a)(a+)+$")`],
     ['period count', '=CUMIPMT(0.1, 1e9, 1, 1, 1e9, 0)'],
   ])('rejects a formula above the limit of %s', (_limit, source) => {
-    expect(evaluate(source).rejection).toEqual({ code: 'tooComplex' });
+    expect(evaluateSource(source).rejection).toEqual({ code: 'tooComplex' });
   });
 });
 
@@ -112,7 +112,7 @@ describe('evaluateFormula with random input', () => {
   ])('returns a finite value or a rejection for %s', async (_title, body) => {
     await fc.assert(
       fc.property(body, (text) => {
-        expect([NaN, Infinity, -Infinity]).not.toContainEqual(evaluate(`=${text}`).value);
+        expect([NaN, Infinity, -Infinity]).not.toContainEqual(evaluateSource(`=${text}`).value);
       }),
       FUZZ_OPTIONS,
     );

@@ -21,7 +21,7 @@ export function* listDateOrders(
   today: CalendarDate,
 ): SteppedTask<DateOrder[]> {
   const maxDate = addCalendarDays(today, MAX_FUTURE_DAY_COUNT);
-  const isPlausible = (cell: string, order: DateOrder): boolean => {
+  const isValidDate = (cell: string, order: DateOrder): boolean => {
     const date = parseDateCell(cell, order);
     return date !== null && date <= maxDate;
   };
@@ -29,7 +29,7 @@ export function* listDateOrders(
   const countYears = (order: DateOrder): number =>
     new Set(sampleCells.map((cell) => parseDateCell(cell, order)?.slice(0, 4))).size;
 
-  let orders = yield* narrowOptions(DATE_ORDERS, table.rows, [dateIndex], isPlausible);
+  let orders = yield* narrowOptions(DATE_ORDERS, table.rows, [dateIndex], isValidDate);
   // Reading the day as a two-digit year would spread one month over decades.
   orders = selectBest(orders, (order) => [-countYears(order)]);
   // No country writes the month first with dots.
@@ -42,7 +42,7 @@ export function* listDateOrders(
   );
   return orders.includes('yearFirst')
     ? orders
-    : yield* narrowOptions(orders, table.sampleRows, otherIndexes, isPlausible);
+    : yield* narrowOptions(orders, table.sampleRows, otherIndexes, isValidDate);
 }
 
 /** Returns the decimal marks with which every amount in `columns` is readable. */
