@@ -29,7 +29,13 @@ export function WeekGrid({ month, maxFontScale, renderDay }: WeekGridProps): Rea
     <View style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {weeks[0]?.map((date) => (
-          <Text key={date} variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScale} style={styles.weekday}>
+          <Text
+            key={date}
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={maxFontScale}
+            style={styles.weekday}
+          >
             {formatDate(t, date, dateFormat, 'shortWeekday')}
           </Text>
         ))}

@@ -23,10 +23,18 @@ export function ReportsScreen(): ReactElement {
       <DashboardList
         header={
           <View style={styles.links}>
-            <ReportLink title={t('Spending')} icon={{ ios: 'chart.pie', material: 'donut_large' }} path="/reports/spending" />
+            <ReportLink
+              title={t('Spending')}
+              icon={{ ios: 'chart.pie', material: 'donut_large' }}
+              path="/reports/spending"
+            />
             <ReportLink title={t('Income')} icon={ICONS.chart} path="/reports/income" />
             <ReportLink title={t('Net Worth')} icon={ICONS.bank} path="/reports/net-worth" />
-            <ReportLink title={t('Calculators')} icon={{ ios: 'percent', material: 'calculate' }} path="/reports/calculators" />
+            <ReportLink
+              title={t('Calculators')}
+              icon={{ ios: 'percent', material: 'calculate' }}
+              path="/reports/calculators"
+            />
           </View>
         }
       />

@@ -50,7 +50,10 @@ export function describeReceivedTransactions(
     return formatPayment(payee, transaction.amount, moneyFormat);
   });
   const count = rows.length;
-  const paymentList = formatList(t, count > MAX_NAMED_COUNT ? [...payments, t('more', { context: 'last item of a list' })] : payments);
+  const paymentList = formatList(
+    t,
+    count > MAX_NAMED_COUNT ? [...payments, t('more', { context: 'last item of a list' })] : payments,
+  );
   const deviceNames = [...new Set(rows.map(({ nodeId }) => findDeviceName(database, nodeId)))];
   return {
     kind: 'newTransactions',
@@ -58,7 +61,9 @@ export function describeReceivedTransactions(
       rows.length === MAX_COUNTED_ROW_COUNT
         ? t('At least {{count}} new transactions', { count, defaultValue_one: 'At least {{count}} new transaction' })
         : t('{{count}} new transactions', { count, defaultValue_one: '{{count}} new transaction' }),
-    body: deviceNames.every((name) => name !== null) ? t('Added on {{devices}}: {{payments}}', { devices: formatList(t, deviceNames), payments: paymentList }) : paymentList,
+    body: deviceNames.every((name) => name !== null)
+      ? t('Added on {{devices}}: {{payments}}', { devices: formatList(t, deviceNames), payments: paymentList })
+      : paymentList,
     path: rows.length === 1 ? formatPath('/edit-transaction', { transactionId: latestRow.id }) : '/accounts/all',
   };
 }

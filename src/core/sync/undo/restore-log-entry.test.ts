@@ -1,6 +1,19 @@
-import { insertAccount, insertCategory, insertTransaction, insertTransfer, readCategoryMonth, setBudgetRow } from '../../../../test/support/builders';
+import {
+  insertAccount,
+  insertCategory,
+  insertTransaction,
+  insertTransfer,
+  readCategoryMonth,
+  setBudgetRow,
+} from '../../../../test/support/builders';
 import { mergeBudgets, runCommand } from '../../../../test/support/test-budget';
-import { editTransaction, insertSplit, readTransactions, removeTransaction, writeRow } from '../../../../test/support/transaction-builders';
+import {
+  editTransaction,
+  insertSplit,
+  readTransactions,
+  removeTransaction,
+  writeRow,
+} from '../../../../test/support/transaction-builders';
 import { createTwoClients, listRemoteEntries, resetLogs } from '../../../../test/support/two-clients';
 import { deleteCategory } from '../../domain/budget/delete-categories';
 import { restoreLogEntry } from './restore-log-entry';
@@ -52,10 +65,14 @@ describe('restoreLogEntry', () => {
   });
 
   it('takes the amounts of a deleted category back from its target', async () => {
-    const [sourceId, targetId] = ['Fun', 'Rent'].map((name) => editRemotely((budget) => insertCategory(budget, { name })));
+    const [sourceId, targetId] = ['Fun', 'Rent'].map((name) =>
+      editRemotely((budget) => insertCategory(budget, { name })),
+    );
     editRemotely((budget) => setBudgetRow(budget, { categoryId: sourceId, amount: 3000 }));
     editRemotely((budget) => setBudgetRow(budget, { categoryId: targetId, amount: 5000 }));
-    const restore = await makeRestorableEdit((budget) => runCommand(budget, (change) => deleteCategory(change, sourceId, targetId)));
+    const restore = await makeRestorableEdit((budget) =>
+      runCommand(budget, (change) => deleteCategory(change, sourceId, targetId)),
+    );
 
     restore();
 
@@ -105,7 +122,9 @@ describe('restoreLogEntry', () => {
     const { sourceId, counterpartId } = editRemotely(insertTransfer);
     editRemotely((budget) => writeRow(budget, 'transactions', sourceId, { amount: -700 }));
 
-    const restore = await makeRestorableEdit((budget) => writeRow(budget, 'transactions', counterpartId, { amount: 700 }));
+    const restore = await makeRestorableEdit((budget) =>
+      writeRow(budget, 'transactions', counterpartId, { amount: 700 }),
+    );
 
     expect(restore().rejection).toBe('breaksTransfer');
   });

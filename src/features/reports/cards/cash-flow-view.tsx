@@ -35,7 +35,12 @@ function CashFlowHeadline({ data: { net, transfers } }: { data: CashFlowData }):
   const t = useTranslator();
   return (
     <View>
-      <CardHeadline amount={net} color={net > 0 ? 'positive' : 'text'} showPlusSign caption={t('Income minus expenses')} />
+      <CardHeadline
+        amount={net}
+        color={net > 0 ? 'positive' : 'text'}
+        showPlusSign
+        caption={t('Income minus expenses')}
+      />
       <AmountNoteList notes={{ omittedTransfers: transfers.amount }} />
     </View>
   );
@@ -65,11 +70,17 @@ function CashFlowBody({ data }: CardBodyProps<CashFlowMeta, CashFlowData>): Reac
   );
 }
 
-function CashFlowFullView({ meta: { showBalance = true }, data }: CardFullViewProps<CashFlowMeta, CashFlowData>): ReactElement {
+function CashFlowFullView({
+  meta: { showBalance = true },
+  data,
+}: CardFullViewProps<CashFlowMeta, CashFlowData>): ReactElement {
   const t = useTranslator();
   const { dateFormat } = useDisplayPreferences();
   const { points, interval } = data;
-  const axis = useIntervalAxis(points.map(({ key }) => key), interval);
+  const axis = useIntervalAxis(
+    points.map(({ key }) => key),
+    interval,
+  );
   return (
     <ReportList
       rows={points.filter(({ income, expenses }) => income.amount + expenses.amount > 0).reverse()}
@@ -85,7 +96,9 @@ function CashFlowFullView({ meta: { showBalance = true }, data }: CardFullViewPr
         />
       )}
       headings={[t('Period'), t('Net')]}
-      footer={t('On-budget accounts, up to today. Every deposit is income, also a refund. Transfers are left out, also those to off-budget accounts.')}
+      footer={t(
+        'On-budget accounts, up to today. Every deposit is income, also a refund. Transfers are left out, also those to off-budget accounts.',
+      )}
     >
       <ChartCard>
         <CashFlowHeadline data={data} />
@@ -97,8 +110,16 @@ function CashFlowFullView({ meta: { showBalance = true }, data }: CardFullViewPr
               axis,
               series: [
                 { name: t('Income'), color: 'positive', amounts: points.map(({ income }) => income.amount) },
-                { name: t('Expenses'), color: 'accent', amounts: points.map(({ expenses }) => negateAmount(expenses.amount)) },
-                { name: t('Transfers'), color: 'textSecondary', amounts: points.map(({ transfers }) => transfers.amount) },
+                {
+                  name: t('Expenses'),
+                  color: 'accent',
+                  amounts: points.map(({ expenses }) => negateAmount(expenses.amount)),
+                },
+                {
+                  name: t('Transfers'),
+                  color: 'textSecondary',
+                  amounts: points.map(({ transfers }) => transfers.amount),
+                },
               ],
             }}
           />
@@ -113,7 +134,11 @@ function CashFlowFullView({ meta: { showBalance = true }, data }: CardFullViewPr
         <ChartCard>
           <SeriesChart
             label={t('Balance chart')}
-            data={{ type: 'line', axis, series: [{ name: t('Balance'), color: 'accent', amounts: points.map(({ balance }) => balance) }] }}
+            data={{
+              type: 'line',
+              axis,
+              series: [{ name: t('Balance'), color: 'accent', amounts: points.map(({ balance }) => balance) }],
+            }}
           />
         </ChartCard>
       )}

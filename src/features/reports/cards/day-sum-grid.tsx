@@ -44,7 +44,11 @@ export function DaySumGrid({ month, days, filter }: DaySumGridProps): ReactEleme
     const day = days.find((item) => item.date === date);
     const cell = (
       <View style={[styles.cell, filter && styles.touchableCell, date === today && styles.todayCell]}>
-        <Text variant={filter ? 'secondary' : 'caption'} color={day ? 'text' : 'textSecondary'} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text
+          variant={filter ? 'secondary' : 'caption'}
+          color={day ? 'text' : 'textSecondary'}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {Number(date.slice(8))}
         </Text>
         <View style={[styles.inflowBar, { width: getBarWidth(day?.inflow) }]} />

@@ -15,7 +15,13 @@ interface MarkdownOptions {
   opensLinks: boolean;
 }
 
-export function MarkdownBlocks({ blocks, options }: { blocks: MarkdownBlock[]; options: MarkdownOptions }): ReactElement {
+export function MarkdownBlocks({
+  blocks,
+  options,
+}: {
+  blocks: MarkdownBlock[];
+  options: MarkdownOptions;
+}): ReactElement {
   return (
     <View style={useStyles().blocks}>
       {blocks.map((block, index) => (
@@ -31,7 +37,9 @@ function Block({ block, options }: { block: MarkdownBlock; options: MarkdownOpti
     case 'paragraph':
       return <Spans spans={block.spans} options={options} />;
     case 'heading':
-      return <Spans spans={block.spans} options={options} role="heading" variant={block.depth <= 2 ? 'title' : 'headline'} />;
+      return (
+        <Spans spans={block.spans} options={options} role="heading" variant={block.depth <= 2 ? 'title' : 'headline'} />
+      );
     case 'quote':
       return (
         <View style={styles.quote}>
@@ -41,7 +49,9 @@ function Block({ block, options }: { block: MarkdownBlock; options: MarkdownOpti
     case 'listItem':
       return (
         <View style={styles.listItem}>
-          <Text variant="secondary" color="textSecondary">{block.marker}</Text>
+          <Text variant="secondary" color="textSecondary">
+            {block.marker}
+          </Text>
           <MarkdownBlocks blocks={block.blocks} options={options} />
         </View>
       );
@@ -51,7 +61,12 @@ function Block({ block, options }: { block: MarkdownBlock; options: MarkdownOpti
           {block.rows.map((cells, rowIndex) => (
             <View key={rowIndex} style={[styles.tableRow, rowIndex > 0 && styles.rule]}>
               {cells.map((spans, index) => (
-                <Spans key={index} spans={spans} options={options} style={[styles.tableCell, rowIndex === 0 && styles.bold]} />
+                <Spans
+                  key={index}
+                  spans={spans}
+                  options={options}
+                  style={[styles.tableCell, rowIndex === 0 && styles.bold]}
+                />
               ))}
             </View>
           ))}
@@ -67,7 +82,13 @@ interface SpansProps extends Pick<TextProps, 'role' | 'variant' | 'style'> {
   options: MarkdownOptions;
 }
 
-function Spans({ spans, options: { textAlign, opensLinks }, variant = 'secondary', role, style }: SpansProps): ReactElement {
+function Spans({
+  spans,
+  options: { textAlign, opensLinks },
+  variant = 'secondary',
+  role,
+  style,
+}: SpansProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   const acceptTap = useTapFilter();
@@ -76,7 +97,8 @@ function Spans({ spans, options: { textAlign, opensLinks }, variant = 'secondary
   function getLinkProps(url: string): TextProps {
     return {
       role: 'link',
-      onPress: (event) => acceptTap(event) && Linking.openURL(url).catch(() => showErrorToast(t('No app can open this link.'))),
+      onPress: (event) =>
+        acceptTap(event) && Linking.openURL(url).catch(() => showErrorToast(t('No app can open this link.'))),
     };
   }
 
@@ -87,7 +109,13 @@ function Spans({ spans, options: { textAlign, opensLinks }, variant = 'secondary
         <NativeText
           key={index}
           {...(opensLinks && url !== undefined && getLinkProps(url))}
-          style={[isBold && styles.bold, isItalic && styles.italic, isCode && styles.code, url !== undefined && styles.link, isStruckThrough && styles.struckThrough]}
+          style={[
+            isBold && styles.bold,
+            isItalic && styles.italic,
+            isCode && styles.code,
+            url !== undefined && styles.link,
+            isStruckThrough && styles.struckThrough,
+          ]}
         >
           {maskText(text)}
         </NativeText>
@@ -106,6 +134,9 @@ const useStyles = createStyles((colors) => ({
   bold: { fontWeight: '600' },
   italic: { fontStyle: 'italic' },
   struckThrough: { textDecorationLine: 'line-through' },
-  code: { fontFamily: Platform.select({ ios: 'ui-monospace', default: 'monospace' }), backgroundColor: colors.background },
+  code: {
+    fontFamily: Platform.select({ ios: 'ui-monospace', default: 'monospace' }),
+    backgroundColor: colors.background,
+  },
   link: { color: colors.accent, textDecorationLine: 'underline' },
 }));

@@ -19,7 +19,9 @@ export function TitleMenu({ title, variant = 'headline', maxWidth, ...menuProps 
   const { Menu } = useServices().controls;
   return (
     <Menu {...menuProps}>
-      <View style={{ minHeight: MIN_TOUCH_SIZE, maxWidth, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs }}>
+      <View
+        style={{ minHeight: MIN_TOUCH_SIZE, maxWidth, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs }}
+      >
         <Text variant={variant} numberOfLines={1} maxFontSizeMultiplier={1.1} style={{ flexShrink: 1 }}>
           {title}
         </Text>

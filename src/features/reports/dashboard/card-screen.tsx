@@ -2,7 +2,14 @@ import { Stack, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MenuButton } from '../../../components/pickers/menu-button';
 import { removeCard, updateCardMeta } from '../../../core/reports/dashboards/card-commands';
-import { describeCardRejection, getCardLabel, parseCard, parseCardMeta, type CardDefinition, type CardMeta } from '../../../core/reports/dashboards/card-definition';
+import {
+  describeCardRejection,
+  getCardLabel,
+  parseCard,
+  parseCardMeta,
+  type CardDefinition,
+  type CardMeta,
+} from '../../../core/reports/dashboards/card-definition';
 import { findCard, type Card } from '../../../core/reports/dashboards/list-pages';
 import { useBudgetCommands } from '../../../hooks/data/use-budget-commands';
 import { useBudgetQuery } from '../../../hooks/data/use-budget-query';
@@ -35,11 +42,16 @@ function StoredCardScreen({ card }: { card: Card }): ReactElement {
   const cardId = card.id;
 
   function openEditor({ typeId, meta }: CardDefinition): void {
-    router.navigate(getCardView(typeId).getEditorPath?.({ cardId, meta }) ?? { pathname: '/edit-card', params: { cardId } });
+    router.navigate(
+      getCardView(typeId).getEditorPath?.({ cardId, meta }) ?? { pathname: '/edit-card', params: { cardId } },
+    );
   }
 
   function savePatch(patch: CardMeta): boolean {
-    return runUndoableCommand({ type: 'editDashboardCard', name }, (change) => updateCardMeta(change, cardId, patch)) !== null;
+    return (
+      runUndoableCommand({ type: 'editDashboardCard', name }, (change) => updateCardMeta(change, cardId, patch)) !==
+      null
+    );
   }
 
   function removeAndClose(): void {
@@ -54,7 +66,9 @@ function StoredCardScreen({ card }: { card: Card }): ReactElement {
   ];
   return (
     <>
-      <Stack.Screen options={{ title: name, headerRight: () => <MenuButton label={t('Card actions')} sections={menuSections} /> }} />
+      <Stack.Screen
+        options={{ title: name, headerRight: () => <MenuButton label={t('Card actions')} sections={menuSections} /> }}
+      />
       {definition.isOk ? (
         <CardReport name={name} definition={definition.value} onSave={savePatch} />
       ) : (

@@ -17,7 +17,12 @@ import { getCardView } from './card-views';
 import { DashboardCard } from './dashboard-card';
 import { PageBar } from './page-bar';
 
-const ROW_STYLE = { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md } as const;
+const ROW_STYLE = {
+  flexDirection: 'row',
+  gap: SPACING.md,
+  paddingHorizontal: SPACING.lg,
+  paddingBottom: SPACING.md,
+} as const;
 
 /** Renders one page of cards under `header`. The list is virtualized, so only the cards near the screen are calculated. */
 export function DashboardList({ header }: { header: ReactNode }): ReactElement {
@@ -44,7 +49,9 @@ export function DashboardList({ header }: { header: ReactNode }): ReactElement {
 
   function openCardEditor(typeId: CardTypeId): void {
     pendingAdditionRef.current = { pageId, previousCount: cards.length };
-    router.navigate(getCardView(typeId).getEditorPath?.({ pageId }) ?? { pathname: '/add-card', params: { pageId, typeId } });
+    router.navigate(
+      getCardView(typeId).getEditorPath?.({ pageId }) ?? { pathname: '/add-card', params: { pageId, typeId } },
+    );
   }
 
   function fillPage(): void {

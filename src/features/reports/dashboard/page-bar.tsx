@@ -53,13 +53,22 @@ export function PageBar({ pages, page, onSelectPage, onAddCard }: PageBarProps):
     return runCommand({ type: 'renameDashboardPage', name }, (change) => renamePage(change, page.id, name)) !== null;
   }
 
-  const reorderPagesAction = { title: t('Reorder Pages'), icon: ICONS.reorder, onSelect: () => setSheetName('reorderPages') };
-  const reorderCardsAction = { title: t('Reorder Cards'), icon: ICONS.reorder, onSelect: () => setSheetName('reorderCards') };
+  const reorderPagesAction = {
+    title: t('Reorder Pages'),
+    icon: ICONS.reorder,
+    onSelect: () => setSheetName('reorderPages'),
+  };
+  const reorderCardsAction = {
+    title: t('Reorder Cards'),
+    icon: ICONS.reorder,
+    onSelect: () => setSheetName('reorderCards'),
+  };
   const deleteAction = {
     title: t('Delete Page'),
     icon: ICONS.delete,
     isDestructive: true,
-    onSelect: () => runUndoableCommand({ type: 'deleteDashboardPage', name: title }, (change) => deletePage(change, page.id)),
+    onSelect: () =>
+      runUndoableCommand({ type: 'deleteDashboardPage', name: title }, (change) => deletePage(change, page.id)),
   };
   return (
     <View style={styles.bar}>
@@ -70,8 +79,15 @@ export function PageBar({ pages, page, onSelectPage, onAddCard }: PageBarProps):
           maxWidth={MAX_TITLE_WIDTH}
           label={t('{{name}}, choose page', { name: title })}
           sections={[
-            pages.map((item) => ({ title: getPageTitle(t, item), isChecked: item.id === page.id, onSelect: () => onSelectPage(item.id) })),
-            [{ title: t('New Page'), icon: ICONS.add, onSelect: () => setSheetName('addPage') }, ...(canReorderPages ? [reorderPagesAction] : [])],
+            pages.map((item) => ({
+              title: getPageTitle(t, item),
+              isChecked: item.id === page.id,
+              onSelect: () => onSelectPage(item.id),
+            })),
+            [
+              { title: t('New Page'), icon: ICONS.add, onSelect: () => setSheetName('addPage') },
+              ...(canReorderPages ? [reorderPagesAction] : []),
+            ],
           ]}
         />
       </View>
@@ -85,7 +101,9 @@ export function PageBar({ pages, page, onSelectPage, onAddCard }: PageBarProps):
         ]}
       />
       {sheetName === 'addCard' && <CardTypeSheet onSelect={onAddCard} onClose={closeSheet} />}
-      {sheetName === 'addPage' && <PageNameSheet title={t('New Page')} otherPages={pages} onSave={addAndSelectPage} onClose={closeSheet} />}
+      {sheetName === 'addPage' && (
+        <PageNameSheet title={t('New Page')} otherPages={pages} onSave={addAndSelectPage} onClose={closeSheet} />
+      )}
       {sheetName === 'renamePage' && (
         <PageNameSheet
           title={t('Rename Page')}
@@ -101,7 +119,13 @@ export function PageBar({ pages, page, onSelectPage, onAddCard }: PageBarProps):
   );
 }
 
-function CardTypeSheet({ onSelect, onClose }: { onSelect: (typeId: CardTypeId) => void; onClose: () => void }): ReactElement {
+function CardTypeSheet({
+  onSelect,
+  onClose,
+}: {
+  onSelect: (typeId: CardTypeId) => void;
+  onClose: () => void;
+}): ReactElement {
   const t = useTranslator();
 
   function selectType(typeId: CardTypeId): void {
@@ -113,7 +137,12 @@ function CardTypeSheet({ onSelect, onClose }: { onSelect: (typeId: CardTypeId) =
     <OverlaySheet title={t('Add Card')} onClose={onClose}>
       <Section>
         {CARD_TYPE_IDS.map((typeId) => (
-          <ListRow key={typeId} title={getCardType(typeId).getDefaultName(t)} icon={getCardView(typeId).icon} onPress={() => selectType(typeId)} />
+          <ListRow
+            key={typeId}
+            title={getCardType(typeId).getDefaultName(t)}
+            icon={getCardView(typeId).icon}
+            onPress={() => selectType(typeId)}
+          />
         ))}
       </Section>
     </OverlaySheet>

@@ -30,7 +30,14 @@ export function PageNameSheet({ otherPages, onSave, ...sheetProps }: PageNameShe
     return validation.isOk ? null : describeErrorCode(t, validation.rejection);
   }
 
-  return <TextPromptSheet {...sheetProps} label={t('Name')} validateText={validateText} onSave={(text) => onSave(text.trim())} />;
+  return (
+    <TextPromptSheet
+      {...sheetProps}
+      label={t('Name')}
+      validateText={validateText}
+      onSave={(text) => onSave(text.trim())}
+    />
+  );
 }
 
 export function ReorderCardsSheet({ page, onClose }: { page: DashboardPage; onClose: () => void }): ReactElement {
