@@ -1,4 +1,5 @@
 import type { Database } from '../../storage/database/database';
+import { VALUE_LIST_SQL } from '../../storage/database/sql-condition';
 import { AppError } from '../../foundation/errors/app-error';
 
 export interface Payee {
@@ -33,6 +34,10 @@ export function listOrdinaryPayees(database: Database): Payee[] {
 
 export function listTransferPayees(database: Database): Payee[] {
   return database.selectRows<Payee>(`${LIVE_PAYEES_SQL} AND p.transfer_acct IS NOT NULL`);
+}
+
+export function listPayeesById(database: Database, payeeIds: readonly (string | null)[]): Payee[] {
+  return database.selectRows<Payee>(`${LIVE_PAYEES_SQL} AND p.id IN (${VALUE_LIST_SQL})`, [JSON.stringify(payeeIds)]);
 }
 
 export function findPayee(database: Database, payeeId: string | null): Payee | null {

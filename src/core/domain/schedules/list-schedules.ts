@@ -5,7 +5,7 @@ import { isValidAmount, roundAmount, type Amount } from '../../foundation/money/
 import type { ScheduleTitle } from '../../storage/changes/titles/rule-titles';
 import type { Database } from '../../storage/database/database';
 import type { Flag } from '../../storage/database/synced-tables';
-import { listTransferPayees, type Payee } from '../payees/payee-queries';
+import { listPayeesById, listTransferPayees, type Payee } from '../payees/payee-queries';
 import { isFiniteNumber, isValueRange, type Rule } from '../rules/rule';
 import { createRuleLookups, type RuleLookups } from '../rules/rule-lookups';
 import { listRules } from '../rules/rule-queries';
@@ -39,9 +39,13 @@ export function listSchedules(database: Database): Schedule[] {
   }
   const rulesById = new Map(listRules(database).map((rule) => [rule.id, rule]));
   const lookups = createRuleLookups(database);
+  const payeeIds = rows
+    .flatMap(({ ruleId }) => rulesById.get(ruleId) ?? [])
+    .map((rule) => findConditionId(rule, 'payee'));
+  const payeesById = new Map(listPayeesById(database, payeeIds).map((payee) => [payee.id, payee]));
   return rows.flatMap((row) => {
     const rule = rulesById.get(row.ruleId);
-    return (rule && parseSchedule(row, rule, lookups)) ?? [];
+    return (rule && parseSchedule(row, rule, lookups, payeesById)) ?? [];
   });
 }
 
@@ -68,14 +72,19 @@ export function listReferringSchedules(database: Database, rowIds: readonly stri
   );
 }
 
-function parseSchedule(row: ScheduleRow, rule: Rule, lookups: RuleLookups): Schedule | null {
+function parseSchedule(
+  row: ScheduleRow,
+  rule: Rule,
+  lookups: RuleLookups,
+  payeesById: Map<string, Payee>,
+): Schedule | null {
   const amountCondition = parseAmountCondition(rule);
   const dateCondition = parseDateCondition(rule);
   const nextDate = fromStoredDate(row.nextDate ?? 0);
   if (amountCondition === null || dateCondition === null || !isCalendarDate(nextDate)) {
     return null;
   }
-  const payee = lookups.findPayee(findConditionId(rule, 'payee')) ?? undefined;
+  const payee = payeesById.get(findConditionId(rule, 'payee') ?? '');
   const amount = getEffectiveAmount(amountCondition, lookups.minorUnit);
   return {
     id: row.id,

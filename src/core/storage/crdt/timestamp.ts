@@ -44,15 +44,15 @@ export function getTimeMs(timestamp: Timestamp): number {
 export function getNextTimestamp(latestTimestamp: Timestamp, currentTimeMs: number, nodeId: string): Timestamp {
   const latestTimeMs = getTimeMs(latestTimestamp);
   if (currentTimeMs > latestTimeMs) {
-    return formatTimestamp(currentTimeMs, 0, nodeId);
+    return formatTimestamp(new Date(currentTimeMs).toISOString(), 0, nodeId);
   }
   const counter = parseInt(latestTimestamp.slice(TIME_LENGTH + 1, TIME_LENGTH + 1 + COUNTER_LENGTH), 16);
   return counter < MAX_COUNTER
-    ? formatTimestamp(latestTimeMs, counter + 1, nodeId)
-    : formatTimestamp(latestTimeMs + 1, 0, nodeId);
+    ? formatTimestamp(latestTimestamp.slice(0, TIME_LENGTH), counter + 1, nodeId)
+    : formatTimestamp(new Date(latestTimeMs + 1).toISOString(), 0, nodeId);
 }
 
-function formatTimestamp(timeMs: number, counter: number, nodeId: string): Timestamp {
+function formatTimestamp(isoTime: string, counter: number, nodeId: string): Timestamp {
   const counterText = counter.toString(16).toUpperCase().padStart(COUNTER_LENGTH, '0');
-  return `${new Date(timeMs).toISOString()}-${counterText}-${nodeId}`;
+  return `${isoTime}-${counterText}-${nodeId}`;
 }
