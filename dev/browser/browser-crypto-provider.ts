@@ -1,5 +1,6 @@
 import { gcm } from '@noble/ciphers/aes.js';
 import { concatBytes, randomBytes } from '@noble/ciphers/utils.js';
+import { v4 } from 'uuid';
 import { IV_LENGTH_BYTES, KEY_LENGTH_BYTES, type CryptoProvider } from '../../src/core/storage/crdt/crypto-provider';
 
 const AUTH_TAG_LENGTH_BYTES = 16;
@@ -7,6 +8,7 @@ const AUTH_TAG_LENGTH_BYTES = 16;
 /** Web Crypto has no synchronous AES, so that part is a JavaScript library. */
 export const browserCryptoProvider: CryptoProvider = {
   getRandomBytes: randomBytes,
+  createUuid: () => v4(),
   async deriveKey(password, salt, iterationCount) {
     const encoder = new TextEncoder();
     const baseKey = await crypto.subtle.importKey('raw', encoder.encode(password), 'PBKDF2', false, ['deriveBits']);

@@ -1,6 +1,7 @@
 import { runInNewContext } from 'node:vm';
 import { createDiningBudget, createPaymentInvocation } from '../support/start-test-client';
 import { ANDROID, IOS_26 } from './host/device';
+import { selectInstalledRows } from './host/install-budget';
 import { startHeadlessTask } from './host/modules/react-native/headless-task';
 import { createTestDevice, DEVICE_MODELS, launchApp, launchWithBudget } from './launch-app';
 
@@ -25,6 +26,16 @@ describe.each(DEVICE_MODELS)('a launch on $name', (model) => {
 
     expect(app.host.runtime.evaluatedModulePaths).toContain('/src/app/(budget)/(tabs)/budget/index.tsx');
     expect(app.host.runtime.evaluatedModulePaths).not.toContain('/src/app/index.tsx');
+  });
+
+  it('saves the first transaction without evaluating quick-crypto', async () => {
+    const app = await launchWithBudget(model, { url: 'budgetclient://add-transaction' });
+
+    await app.press('5');
+    await app.press('Save');
+
+    expect(selectInstalledRows(app.device, 'SELECT id FROM transactions WHERE amount = -500')).toHaveLength(1);
+    expect(app.host.runtime.evaluatedModulePaths.filter((path) => path.includes('quick-crypto'))).toEqual([]);
   });
 
   it('hides the splash screen', async () => {

@@ -7,9 +7,10 @@ interface CipherStream {
   final(): Uint8Array;
 }
 
-/** The part of Node's crypto API that react-native-quick-crypto also implements. */
+/** The part of Node's crypto API that the app uses. */
 interface CryptoModule {
   randomBytes(byteCount: number): Uint8Array;
+  randomUUID(): string;
   pbkdf2(
     password: string,
     salt: string,
@@ -42,6 +43,7 @@ export function createCryptoProvider(cryptoModule: CryptoModule): CryptoProvider
   // GCM is a stream mode: update() returns every byte, and final() only completes or verifies the tag.
   return {
     getRandomBytes: (byteCount) => toUint8Array(cryptoModule.randomBytes(byteCount)),
+    createUuid: () => cryptoModule.randomUUID(),
     deriveKey: (password, salt, iterationCount) =>
       new Promise((resolve, reject) => {
         cryptoModule.pbkdf2(password, salt, iterationCount, KEY_LENGTH_BYTES, 'sha512', (error, key) =>

@@ -1,11 +1,11 @@
-import { parse, v4, v5 } from 'uuid';
+import { parse, v5 } from 'uuid';
 import type { CryptoProvider } from '../crdt/crypto-provider';
 
 /** Changing this value would make two app versions derive different ids for the same row. */
 const DERIVED_ID_NAMESPACE = parse('3f0c6f0e-5b7d-4a52-9c1e-8d2a7b64e915');
 
 export function createRandomId(cryptoProvider: CryptoProvider): string {
-  return v4({ random: cryptoProvider.getRandomBytes(16) });
+  return cryptoProvider.createUuid();
 }
 
 /** Returns the same id for the same `parts` on every device, so that two devices that create a row create only one. */

@@ -9,6 +9,8 @@ export const IV_LENGTH_BYTES = 12;
 
 export interface CryptoProvider {
   getRandomBytes(byteCount: number): Uint8Array;
+  /** Returns a lowercase version 4 UUID. */
+  createUuid(): string;
   /** Returns PBKDF2-HMAC-SHA512 over the UTF-8 bytes of `password` and `salt`. */
   deriveKey(password: string, salt: string, iterationCount: number): Promise<Uint8Array>;
   /** Encrypts `plaintext` with AES-256-GCM and a random IV. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ExpoEventEmitter, SharedObject } from '../../expo-event-emitter';
 import type { NativeHost } from '../../native-host';
 
@@ -38,6 +39,7 @@ export function installModulesCore(host: NativeHost): void {
       SharedRef: SharedObject,
       modules: host.createModuleRegistry('expo'),
       getViewConfig,
+      uuidv4: () => randomUUID(),
     }),
   });
   host.defineAbsentModules('ExpoGo', 'ExpoUpdates', 'EXDevLauncher', 'NativeModulesProxy', 'NativeUnimoduleProxy');
