@@ -12,6 +12,7 @@ type BudgetScan<Args extends unknown[], Value> = (
 ) => Promise<Value>;
 
 const ignoreCommits = () => (): void => undefined;
+const selectWholeResult = <Value>(result: Value): Value => result;
 
 /**
  * Runs `scan(database, signal, ...args)`, and again after each commit while the screen is focused. A commit, new `args`
@@ -22,6 +23,26 @@ const ignoreCommits = () => (): void => undefined;
 export function useBudgetScan<Args extends unknown[], Value>(
   scan: BudgetScan<Args, Value>,
   ...args: Args
+): UseQueryResult<Value> {
+  return useScanQuery(scan, args);
+}
+
+/**
+ * Like `useBudgetScan`, but `data` keeps its identity when a scan returns an equal result, so the caller does not render
+ * again. The comparison is deep, which is too slow for a list of transactions.
+ */
+export function useStableBudgetScan<Args extends unknown[], Value>(
+  scan: BudgetScan<Args, Value>,
+  ...args: Args
+): UseQueryResult<Value> {
+  // TanStack Query applies structural sharing across query keys only to the result of `select`.
+  return useScanQuery(scan, args, selectWholeResult);
+}
+
+function useScanQuery<Args extends unknown[], Value>(
+  scan: BudgetScan<Args, Value>,
+  args: Args,
+  select?: (result: Value) => Value,
 ): UseQueryResult<Value> {
   const { database, lastCommit } = useBudgetSession().budget;
   const { deviceLocale } = useTranslator();
@@ -37,5 +58,6 @@ export function useBudgetScan<Args extends unknown[], Value>(
     enabled: isFocused,
     staleTime: Infinity,
     placeholderData: keepPreviousData,
+    select,
   });
 }

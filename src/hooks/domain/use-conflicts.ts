@@ -1,7 +1,7 @@
 import type { BrokenRow } from '../../core/sync/conflicts/broken-rows';
 import { CONFLICT_NOTICES, type ConflictNotice } from '../../core/sync/conflicts/conflict-notices';
 import { IGNORED_BROKEN_ROW_KEYS, scanBrokenRows } from '../../core/sync/conflicts/scan-broken-rows';
-import { useBudgetScan } from '../data/use-budget-scan';
+import { useStableBudgetScan } from '../data/use-budget-scan';
 import { useBudgetSetting } from '../runtime/use-setting';
 
 interface Conflicts {
@@ -17,7 +17,7 @@ interface Conflicts {
 export function useConflicts(): Conflicts {
   const [notices, setNotices] = useBudgetSetting(CONFLICT_NOTICES);
   const [ignoredKeys, setIgnoredKeys] = useBudgetSetting(IGNORED_BROKEN_ROW_KEYS);
-  const brokenRows = useBudgetScan(scanBrokenRows, ignoredKeys).data;
+  const brokenRows = useStableBudgetScan(scanBrokenRows, ignoredKeys).data;
   return {
     brokenRows,
     notices,

@@ -2,7 +2,7 @@ import { getBudgetView, type BudgetView } from '../../../core/domain/budget/get-
 import { getMonth } from '../../../core/foundation/dates/month';
 import { calculateMonthForecast, type MonthForecast } from '../../../core/planning/needs/calculate-month-forecast';
 import { useBudgetQuery } from '../../../hooks/data/use-budget-query';
-import { useBudgetScan } from '../../../hooks/data/use-budget-scan';
+import { useStableBudgetScan } from '../../../hooks/data/use-budget-scan';
 import { useRequestedMonth } from '../../../hooks/domain/use-budget-month';
 import { useToday } from '../../../hooks/runtime/use-today';
 
@@ -20,7 +20,7 @@ export function useBudgetViewWithForecast(requestedMonth?: string): {
 } {
   const today = useToday();
   const month = useRequestedMonth(requestedMonth);
-  const { data } = useBudgetScan(calculateMonthForecast, month, today);
+  const { data } = useStableBudgetScan(calculateMonthForecast, month, today);
   const forecast = data?.month === month ? data : null;
   return { view: useBudgetQuery(getBudgetView, month, getMonth(today), forecast), forecast };
 }
