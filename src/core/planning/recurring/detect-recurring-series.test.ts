@@ -6,6 +6,7 @@ import { t } from '../../../../test/support/test-translator';
 import { describeRecurrence } from '../../foundation/dates/describe-recurrence';
 import { listOccurrences } from '../../foundation/dates/occurrences';
 import { detectRecurringSeries } from './detect-recurring-series';
+import { PAYMENTS_SQL } from './scan-payments';
 
 let budget, accountId;
 beforeEach(() => {
@@ -184,6 +185,53 @@ describe('detectRecurringSeries', () => {
     await expect(detectRecurringSeries(budget.database, AbortSignal.abort(), TEST_TODAY)).rejects.toMatchObject({
       code: 'cancelled',
     });
+  });
+});
+
+describe('a second detection', () => {
+  let payeeId;
+  beforeEach(async () => {
+    payeeId = insertSeries(budget, { dates: listMonthlyDates(6, 5, '2026-12') });
+    await detectSeries(budget);
+  });
+
+  it('reads no payments after an unrelated change', async () => {
+    runCommand(budget, (change) => change.insertRow('tags', { tag: 'trip' }));
+    const selectRows = jest.spyOn(budget.database, 'selectRows');
+
+    expect(await detectSeries(budget)).toMatchObject([{ payeeId }]);
+    expect(selectRows).not.toHaveBeenCalledWith(PAYMENTS_SQL, expect.anything());
+  });
+
+  it('includes a new payment', async () => {
+    insertSeries(budget, { payeeId, dates: ['2027-01-05'] });
+
+    expect(await detectSeries(budget)).toMatchObject([{ lastDate: '2027-01-05' }]);
+  });
+
+  it('follows a remapped payee', async () => {
+    const targetId = insertPayee(budget);
+    await detectSeries(budget);
+
+    runCommand(budget, (change) => change.updateRow('payee_mapping', payeeId, { targetId }));
+
+    expect(await detectSeries(budget)).toMatchObject([{ payeeId: targetId }]);
+  });
+
+  it('omits a deleted payee', async () => {
+    runCommand(budget, (change) => change.updateRow('payees', payeeId, { tombstone: 1 }));
+
+    expect(await detectSeries(budget)).toEqual([]);
+  });
+
+  it('omits an account that has moved off budget', async () => {
+    runCommand(budget, (change) => change.updateRow('accounts', accountId, { offbudget: 1 }));
+
+    expect(await detectSeries(budget)).toEqual([]);
+  });
+
+  it('omits a series that has ended by a later date', async () => {
+    expect(await detectRecurringSeries(budget.database, undefined, '2027-06-01')).toEqual([]);
   });
 });
 

@@ -10,6 +10,7 @@ import { findNextOccurrence } from '../../foundation/dates/occurrences';
 import type { Recurrence } from '../../foundation/dates/recurrence';
 import type { Amount } from '../../foundation/money/amount';
 import { deriveId } from '../../storage/changes/row-id';
+import { getCachedValue } from '../../storage/database/budget-caches';
 import type { Database } from '../../storage/database/database';
 import { getPeriodDays, type CadenceFit } from './fit-cadence';
 import { fitPaymentGroup } from './fit-payment-group';
@@ -50,8 +51,7 @@ export async function detectRecurringSeries(
 ): Promise<RecurringSeries[]> {
   // The screen that starts the detection is drawn first.
   await yieldToEventLoop(signal);
-  const groups = await scanPaymentGroups(database, signal, today);
-  const fitsByGroup = await runStepsInChunks(fitPaymentGroups(groups, today), CHUNK_STEP_COUNT, signal);
+  const fitsByGroup = await loadCadenceFits(database, signal, today);
   const minorUnit = getBudgetMinorUnit(database);
   const closedAccountIds = listAccounts(database).flatMap(({ id, isClosed }) => (isClosed ? id : []));
 
@@ -68,6 +68,21 @@ export async function detectRecurringSeries(
     }
   }
   return allSeries.filter(({ accountId }) => !closedAccountIds.includes(accountId));
+}
+
+/** Returns the fits of each payment group, which are cached until a payment can have changed. */
+async function loadCadenceFits(
+  database: Database,
+  signal: AbortSignal | undefined,
+  today: CalendarDate,
+): Promise<CadenceFit[][]> {
+  // A write during the scan discards this entry, so the outdated fits are not reused.
+  const cacheEntry = getCachedValue<{ fitsByGroup?: CadenceFit[][] }>(database.caches.cadenceFits, today, () => ({}));
+  if (cacheEntry.fitsByGroup === undefined) {
+    const groups = await scanPaymentGroups(database, signal, today);
+    cacheEntry.fitsByGroup = await runStepsInChunks(fitPaymentGroups(groups, today), CHUNK_STEP_COUNT, signal);
+  }
+  return cacheEntry.fitsByGroup;
 }
 
 function* fitPaymentGroups(groups: Payment[][], today: CalendarDate): SteppedTask<CadenceFit[][]> {

@@ -98,8 +98,9 @@ function fitWindow(
   { isSelectedByAmount }: FitOptions,
 ): CadenceFit | null {
   const periodDays = getPeriodDays(cadence);
-  const windowPayments = listWindowPayments(allPayments, cadence, periodCount);
-  const maxPaymentCount = periodCount * (1 + MAX_IRREGULARITY_RATIO);
+  const maxPaymentCount = Math.floor(periodCount * (1 + MAX_IRREGULARITY_RATIO));
+  // One payment above the maximum already rejects the window, so the earlier ones are not read.
+  const windowPayments = listWindowPayments(allPayments.slice(-(maxPaymentCount + 1)), cadence, periodCount);
   if (windowPayments.length < cadence.minPaymentCount || windowPayments.length > maxPaymentCount) {
     return null;
   }

@@ -19,7 +19,10 @@ const SUMMED_COLUMNS = [
   'tombstone',
 ];
 
-/** Runs `writeRows`, and keeps the stored sums and the cached month inputs equal to a full recalculation. */
+/** The tables that `scanPaymentGroups` reads. */
+const PAYMENT_TABLES = ['transactions', 'accounts', 'payees', 'payee_mapping'];
+
+/** Runs `writeRows`, and keeps the stored sums and the caches equal to a full recalculation. */
 export function maintainDerivedData(
   database: Database,
   table: string,
@@ -27,6 +30,9 @@ export function maintainDerivedData(
   writeRows: () => void,
 ): void {
   const rowIds = [...cellsByRow.keys()];
+  if (PAYMENT_TABLES.includes(table)) {
+    database.caches.cadenceFits = {};
+  }
   switch (table) {
     case 'transactions':
       database.caches.foldedNotes.clear();

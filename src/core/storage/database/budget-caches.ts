@@ -39,6 +39,8 @@ export interface BudgetCaches {
   readonly rules: KeyedCache;
   /** The notes that a search has folded, by chunk. `maintainDerivedData` clears them when a transaction is written. */
   readonly foldedNotes: Map<string, FoldedText[]>;
+  /** The fits of `detectRecurringSeries`. Its key is the date. `maintainDerivedData` discards it when a payment can change. */
+  cadenceFits: KeyedCache;
   /** The results of `useBudgetQuery`. Its key is the budget's revision, so each commit discards them. */
   readonly queryResults: KeyedCache;
 }
@@ -50,6 +52,7 @@ export function createBudgetCaches(): BudgetCaches {
     monthStates: {},
     rules: {},
     foldedNotes: new Map(),
+    cadenceFits: {},
     queryResults: {},
   };
 }
