@@ -80,11 +80,6 @@ export function TransactionEditor({
   const hasCategory = useBudgetQuery(getCategorySide, form.accountId, form.payee.payeeId) !== 'none';
   const isTransfer = Boolean(names.payees[form.payee.payeeId ?? '']?.transferAccountId);
   const isPurchase = hasCategory && !isTransfer && isOutflowResult(form.amount);
-  const formToSave = removeEmptyLines({
-    ...form,
-    categoryId: hasCategory && form.lines.length === 0 ? form.categoryId : null,
-    notes: form.ruleNotes ?? form.notes,
-  });
   const balances = useBalancePreviews(form, savedForm);
   const minorUnit = getMinorUnit(useDisplayPreferences().currencyCode);
   const keyboardClearance = useKeyboardClearance();
@@ -153,6 +148,11 @@ export function TransactionEditor({
       )}
     </View>,
   ];
+  const formToSave = removeEmptyLines({
+    ...form,
+    categoryId: hasCategory && form.lines.length === 0 ? form.categoryId : null,
+    notes: form.ruleNotes ?? form.notes,
+  });
   const saveBar = (
     <SaveBar
       form={form}
