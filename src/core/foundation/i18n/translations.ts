@@ -18,14 +18,6 @@ import { nl } from 'date-fns/locale/nl';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { vi } from 'date-fns/locale/vi';
 import { zhCN } from 'date-fns/locale/zh-CN';
-import deCatalog from './catalogs/de.json';
-import esCatalog from './catalogs/es.json';
-import frCatalog from './catalogs/fr.json';
-import itCatalog from './catalogs/it.json';
-import nlCatalog from './catalogs/nl.json';
-import ptCatalog from './catalogs/pt-BR.json';
-import viCatalog from './catalogs/vi.json';
-import zhCatalog from './catalogs/zh-Hans.json';
 import type { Language } from './languages';
 
 export interface Translation {
@@ -33,14 +25,17 @@ export interface Translation {
   dateLocale: Locale;
 }
 
-/** Each value is a function, so that `inlineRequires` evaluates only the language in use. */
+/**
+ * Each value is a function, so that only the language in use is evaluated. The catalogs use `require`, because
+ * `inlineRequires` does not defer a default import.
+ */
 export const TRANSLATIONS: Record<Exclude<Language, 'en'>, () => Translation> = {
-  de: () => ({ catalog: deCatalog, dateLocale: de }),
-  es: () => ({ catalog: esCatalog, dateLocale: es }),
-  fr: () => ({ catalog: frCatalog, dateLocale: fr }),
-  it: () => ({ catalog: itCatalog, dateLocale: it }),
-  nl: () => ({ catalog: nlCatalog, dateLocale: nl }),
-  'pt-BR': () => ({ catalog: ptCatalog, dateLocale: ptBR }),
-  vi: () => ({ catalog: viCatalog, dateLocale: vi }),
-  'zh-Hans': () => ({ catalog: zhCatalog, dateLocale: zhCN }),
+  de: () => ({ catalog: require('./catalogs/de.json'), dateLocale: de }),
+  es: () => ({ catalog: require('./catalogs/es.json'), dateLocale: es }),
+  fr: () => ({ catalog: require('./catalogs/fr.json'), dateLocale: fr }),
+  it: () => ({ catalog: require('./catalogs/it.json'), dateLocale: it }),
+  nl: () => ({ catalog: require('./catalogs/nl.json'), dateLocale: nl }),
+  'pt-BR': () => ({ catalog: require('./catalogs/pt-BR.json'), dateLocale: ptBR }),
+  vi: () => ({ catalog: require('./catalogs/vi.json'), dateLocale: vi }),
+  'zh-Hans': () => ({ catalog: require('./catalogs/zh-Hans.json'), dateLocale: zhCN }),
 };
