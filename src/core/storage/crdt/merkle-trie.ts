@@ -1,5 +1,5 @@
 import { merkle } from '@actual-app/crdt';
-import murmurhash from 'murmurhash';
+import { calculateMurmurHash } from './calculate-murmur-hash';
 import type { Timestamp } from './timestamp';
 
 /** A node holds the XOR of the timestamp hashes below it. The path to a leaf is its minute since 1970 in base 3. */
@@ -21,10 +21,15 @@ const MINUTE_PREFIX_LENGTH = 'YYYY-MM-DDTHH:MM'.length;
 
 /** Returns the XOR of the hashes of `timestamps` for each minute, so that the trie is traversed once for each minute. */
 export function hashTimestamps(timestamps: readonly Timestamp[]): MinuteHash[] {
+  // Timestamps are ASCII, so string offsets are byte offsets. One encoder call replaces one for each timestamp.
+  const bytes = new TextEncoder().encode(timestamps.join(''));
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const hashesByPrefix = new Map<string, number>();
+  let offset = 0;
   for (const timestamp of timestamps) {
     const prefix = timestamp.slice(0, MINUTE_PREFIX_LENGTH);
-    hashesByPrefix.set(prefix, (hashesByPrefix.get(prefix) ?? 0) ^ murmurhash(timestamp));
+    hashesByPrefix.set(prefix, (hashesByPrefix.get(prefix) ?? 0) ^ calculateMurmurHash(view, offset, timestamp.length));
+    offset += timestamp.length;
   }
   return Array.from(hashesByPrefix, ([prefix, hash]) => ({ minute: Date.parse(`${prefix}:00Z`) / 60_000, hash }));
 }
