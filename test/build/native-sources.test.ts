@@ -55,13 +55,13 @@ describe('native code and TypeScript', () => {
 
   it('name the same invocations', () => {
     expect(listUniqueMatches(nativeSource, /(?:Invocation\(name:|invocationName:|put\("name",) "(\w+)"/g)).toEqual(
-      listUniqueMatches(readText('src/core/integrations/shortcuts/invocation.ts'), /"(\w+)"/g),
+      listUniqueMatches(readText('src/core/integrations/shortcuts/invocation-schema.ts'), /"(\w+)"/g),
     );
   });
 
   it('name the same optional parameters of Log Transaction', () => {
     expect(listUniqueMatches(nativeSource, /parameters\["(\w+)"\]/g)).toEqual(
-      listUniqueMatches(readText('src/core/integrations/shortcuts/invocation.ts'), /'(\w+)\?'/g),
+      listUniqueMatches(readText('src/core/integrations/shortcuts/invocation-schema.ts'), /'(\w+)\?'/g),
     );
   });
 
