@@ -25,12 +25,11 @@ async function openHistory(page) {
 
 test('two clients and the official engine see and restore each other’s changes', async ({
   page,
-  browser,
+  secondPage,
   server,
   engine,
 }) => {
   const readPurchases = () => selectSyncedRows(engine, PURCHASE_SQL);
-  const secondPage = await browser.newPage();
   await Promise.all([openSampleBudget(page, server), openSampleBudget(secondPage, server)]);
   await getButton(page, 'Add Transaction').click();
   await pressKeys(page, '48.77');
@@ -56,7 +55,6 @@ test('two clients and the official engine see and restore each other’s changes
   await openHistory(page);
   await getButton(page, 'Restore, Deleted transaction').click();
   await expect.poll(readPurchases).toEqual([{ id, amount: -4877 }]);
-  await secondPage.close();
 });
 
 test('a detected bill on the Calendar', async ({ page, server, engine }) => {
@@ -85,7 +83,7 @@ test('a detected bill on the Calendar', async ({ page, server, engine }) => {
   await expect.poll(readSchedules).toMatchObject([{ amount: -4500, next_date: today, posts_transaction: false }]);
 });
 
-test('a repayment that clears a debt', async ({ page, browser, server, engine }) => {
+test('a repayment that clears a debt', async ({ page, secondPage, server, engine }) => {
   const readOwedAmounts = () => selectSyncedRows(engine, OWED_AMOUNTS_SQL);
   await openSampleBudget(page, server);
   await getButton(page, 'Add Transaction').click();
@@ -98,7 +96,6 @@ test('a repayment that clears a debt', async ({ page, browser, server, engine })
   await getButton(page, 'Save').click();
   await expect.poll(readOwedAmounts).toEqual([{ amount: -4250 }]);
 
-  const secondPage = await browser.newPage();
   await openSampleBudget(secondPage, server);
   await openTab(secondPage, 'Accounts');
   await getButton(secondPage, /^Owed to Me.*42\.50/).click();
@@ -107,5 +104,4 @@ test('a repayment that clears a debt', async ({ page, browser, server, engine })
 
   await expect(getVisibleText(secondPage, 'Nobody owes you anything')).toBeVisible();
   await expect.poll(readOwedAmounts).toEqual([{ amount: -4250 }, { amount: 4250 }]);
-  await secondPage.close();
 });

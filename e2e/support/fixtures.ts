@@ -40,6 +40,24 @@ async function setSafeAreaInsets(page, insets) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
+/** Gives `page` a notch and a home indicator. Fails the test on an uncaught error, or on a request to any other origin. */
+async function providePage(page, allowedOrigins, provideFixture) {
+  const violations = [];
+  page.on('pageerror', (error) => violations.push(`Uncaught error: ${error.message}`));
+  await page.context().route(
+    (url) => !allowedOrigins.includes(url.origin),
+    (route) => {
+      violations.push(`Request to ${route.request().url()}`);
+      return route.abort();
+    },
+  );
+  await page.context().addInitScript(installClickClock);
+  await page.context().addInitScript(skipCssAnimations);
+  await setSafeAreaInsets(page, PORTRAIT_INSETS);
+  await provideFixture(page);
+  expect(violations).toEqual([]);
+}
+
 export const test = baseTest.extend({
   baseURL: ({}, provideFixture) => provideFixture(process.env.PREVIEW_URL),
 
@@ -65,28 +83,22 @@ export const test = baseTest.extend({
   /** The origins that the app may contact. A test adds those of any further server that it starts. */
   allowedOrigins: ({ baseURL, server }, provideFixture) => provideFixture([baseURL, server.url]),
 
-  /** Has a notch and a home indicator. Fails the test on an uncaught error, or on a request to any other origin. */
-  page: async ({ page, allowedOrigins }, provideFixture) => {
-    const violations = [];
-    page.on('pageerror', (error) => violations.push(`Uncaught error: ${error.message}`));
-    await page.context().route(
-      (url) => !allowedOrigins.includes(url.origin),
-      (route) => {
-        violations.push(`Request to ${route.request().url()}`);
-        return route.abort();
-      },
-    );
-    await page.context().addInitScript(installClickClock);
-    await page.context().addInitScript(skipCssAnimations);
-    await setSafeAreaInsets(page, PORTRAIT_INSETS);
-    await provideFixture(page);
-    expect(violations).toEqual([]);
+  page: ({ page, allowedOrigins }, provideFixture) => providePage(page, allowedOrigins, provideFixture),
+
+  /** A second client, with its own storage. */
+  secondPage: async ({ browser, allowedOrigins }, provideFixture) => {
+    const page = await browser.newPage();
+    await providePage(page, allowedOrigins, provideFixture);
+    await page.close();
   },
 });
 
-/** `name` is a whole label or a regular expression. The last match is the topmost one when a sheet is open. */
+/**
+ * `name` is a whole label or a regular expression. The last match is the topmost one when a sheet is open. An unselected
+ * tab stays in the page, but is inert.
+ */
 export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last();
+  return page.getByRole('button', { name, exact: true }).and(page.locator(':not([inert] *)')).last();
 }
 
 export function getVisibleText(page, text) {
