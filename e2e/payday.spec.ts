@@ -5,6 +5,7 @@ import {
   getButton,
   getMenuItem,
   openSampleBudget,
+  openTab,
   pressKeys,
   selectMenuItem,
   test,
@@ -56,6 +57,8 @@ test('two taps fund the month offline, and the official engine receives the amou
 
   await getButton(page, '3 underfunded, 415.00, Fund').click();
   await getButton(page, 'Fund 3 Categories').click(DOUBLE_TAP);
+  // The tab bar has no tap filter, so the second tap can select the tab under the button.
+  await openTab(page, 'Budget');
 
   await expect(getButton(page, /^Groceries,.* of 750\.00$/)).toBeVisible();
   await expect(getButton(page, /underfunded/)).toBeHidden();
