@@ -98,6 +98,8 @@ test('a repayment that clears a debt', async ({ page, secondPage, server, engine
 
   await openSampleBudget(secondPage, server);
   await openTab(secondPage, 'Accounts');
+  // Until the tab has changed, the next selector matches the Budget tab's category.
+  await expect(getButton(secondPage, /^All Accounts/)).toBeVisible();
   await getButton(secondPage, /^Owed to Me.*42\.50/).click();
   await getButton(secondPage, 'Record Repayment').click();
   await getButton(secondPage, 'Save').click();
